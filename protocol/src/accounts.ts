@@ -1,0 +1,111 @@
+import { z } from 'zod';
+import { MAX_PROFILE_FIELD_LENGTH } from './limits';
+import {
+  countSchema,
+  createTextSchema,
+  idSchema,
+  phoneSchema,
+  timestampSchema,
+} from './primitives';
+import { identityPublicKeySchema } from './signedEncodings';
+
+export const PROFESSIONS = [
+  'doctor',
+  'nurse',
+  'pharmacist',
+  'paramedic',
+  'student',
+  'other',
+] as const;
+export const professionSchema = z.enum(PROFESSIONS);
+export type Profession = z.infer<typeof professionSchema>;
+
+/** One line of text that the server stores: no control characters, bidirectional overrides or lone surrogates. */
+export const profileTextSchema = createTextSchema(
+  1,
+  MAX_PROFILE_FIELD_LENGTH,
+).refine(
+  text => !/[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/u.test(text),
+  'expected no control characters',
+);
+
+export const profileInputSchema = z.object({
+  fullName: profileTextSchema,
+  profession: professionSchema,
+  specialisation: profileTextSchema.nullable().default(null),
+  organisation: profileTextSchema.nullable().default(null),
+  /** Whether people who are not connections can find this profile in the directory. */
+  isListed: z.boolean().default(false),
+});
+export type ProfileInput = z.infer<typeof profileInputSchema>;
+
+export const AVAILABILITY_STATUSES = [
+  'available',
+  'busy',
+  'on_call',
+  'off_duty',
+] as const;
+export const availabilityStatusSchema = z.enum(AVAILABILITY_STATUSES);
+export type AvailabilityStatus = z.infer<typeof availabilityStatusSchema>;
+
+export const availabilitySchema = z.object({
+  status: availabilityStatusSchema,
+  endsAt: timestampSchema,
+  cover: z.object({ userId: idSchema, fullName: z.string() }).nullable(),
+});
+export type Availability = z.infer<typeof availabilitySchema>;
+
+/** What other users may see. It never includes a phone number. */
+export const profileSchema = z.object({
+  userId: idSchema,
+  fullName: z.string(),
+  profession: professionSchema,
+  specialisation: z.string().nullable(),
+  organisation: z.string().nullable(),
+  /** Set by the operator, and cleared when the name, profession or identity key changes. */
+  isVerified: z.boolean(),
+  /** Null when unset, ended, or the viewer is not a connection and the profile is not listed. */
+  availability: availabilitySchema.nullable(),
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+export const accountSchema = z.object({
+  userId: idSchema,
+  phone: phoneSchema,
+  /** Null until `PUT /me` on this device, also after re-registration. */
+  profile: profileSchema.nullable(),
+  isListed: z.boolean(),
+  identityPublicKey: identityPublicKeySchema.nullable(),
+  /** After re-registration: the colleagues and groups that have yet to confirm this device. */
+  pendingConfirmations: z.object({
+    colleagueCount: countSchema,
+    groupCount: countSchema,
+  }),
+});
+export type Account = z.infer<typeof accountSchema>;
+
+export const contactSchema = z.object({
+  connectionId: idSchema,
+  /**
+   * The caller's view. `blocked` appears only to the blocker; the other side keeps seeing the earlier state.
+   * `unconfirmed` is an accepted connection whose other side has registered again.
+   */
+  state: z.enum(['incoming', 'outgoing', 'accepted', 'blocked', 'unconfirmed']),
+  /** While `unconfirmed`, the profile from before the re-registration. */
+  profile: profileSchema,
+  /** Set only when `accepted` or `unconfirmed`. */
+  phone: phoneSchema.nullable(),
+  /** The current device's key. Null while a new device has not published one. */
+  identityPublicKey: identityPublicKeySchema.nullable(),
+  /** While `unconfirmed`, the name entered on the new device. */
+  claimedFullName: z.string().nullable(),
+});
+export type Contact = z.infer<typeof contactSchema>;
+
+/** Case, spaces and hyphens do not matter in a typed or pasted invite code. */
+export function normalizeInviteCode(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/[\s\p{Pd}\p{Cf}]/gu, '')
+    .toUpperCase();
+}

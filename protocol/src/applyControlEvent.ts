@@ -1,0 +1,365 @@
+import {
+  type ChainMember,
+  type ChainState,
+  findMember,
+  getSendRefusal,
+  type MemberRole,
+} from './chainState';
+import {
+  type ControlAction,
+  type ControlActionOf,
+  type ControlEvent,
+  controlEventSchema,
+  type MemberIdentity,
+  type SignedControlEvent,
+} from './controlEvents';
+import { decodeBase64, parseJson } from './encoding';
+import { type ErrorCode, parseInput, ProtocolError } from './errors';
+import { MAX_GROUP_MEMBER_COUNT } from './limits';
+import {
+  encodeControlEventForSigning,
+  hashControlEvent,
+  type VerificationCrypto,
+  verifyIdentitySignature,
+} from './signedEncodings';
+
+export interface AppliedControlEvent {
+  readonly chain: ChainState;
+  readonly event: ControlEvent;
+}
+
+type MemberAction = Exclude<
+  ControlAction,
+  { type: 'create_conversation' | 'suspend_membership' }
+>;
+
+export function parseControlEvent(
+  signedEvent: SignedControlEvent,
+): ControlEvent {
+  return parseInput(
+    controlEventSchema,
+    parseJson(signedEvent.body),
+    'invalid_control_event',
+  );
+}
+
+/**
+ * The pure reducer that holds every membership rule. The server and each device run it.
+ * Throws a `ProtocolError` when `signedEvent` cannot follow `chain`.
+ *
+ * Invariant: any change of members raises `epoch` by one and leaves it without a key.
+ */
+export function applyControlEvent(
+  chain: ChainState | null,
+  signedEvent: SignedControlEvent,
+  crypto: VerificationCrypto,
+): AppliedControlEvent {
+  const event = parseControlEvent(signedEvent);
+  const { action, authorId, index } = event;
+  const expectedIndex = chain?.length ?? 0;
+  assertRule(
+    index === expectedIndex && event.previousHash === (chain?.headHash ?? null),
+    'stale_chain',
+    `control event does not follow the chain head: index=${index} expectedIndex=${expectedIndex}`,
+  );
+  const position = {
+    length: index + 1,
+    headHash: hashControlEvent(crypto, signedEvent.body),
+  };
+
+  if (action.type === 'create_conversation') {
+    assertRule(
+      !chain,
+      'invalid_control_event',
+      'create_conversation must have index=0',
+    );
+    const [creator] = action.members;
+    assertRule(
+      creator?.userId === authorId,
+      'invalid_control_event',
+      'members[0] must be the author',
+    );
+    assertSignature(crypto, creator, signedEvent);
+    return {
+      event,
+      chain: createChain(
+        { ...position, conversationId: event.conversationId },
+        creator,
+        action,
+      ),
+    };
+  }
+
+  assertRule(
+    chain?.conversationId === event.conversationId,
+    'invalid_control_event',
+    `no chain for conversationId=${event.conversationId}`,
+  );
+  const advancedChain = { ...chain, ...position };
+  if (action.type === 'suspend_membership') {
+    assertRule(
+      authorId === null,
+      'invalid_control_event',
+      'suspend_membership must have authorId=null',
+    );
+    return { event, chain: suspendMember(advancedChain, action) };
+  }
+
+  assertRule(
+    authorId !== null,
+    'invalid_control_event',
+    `${action.type} requires an authorId`,
+  );
+  const author = getMember(chain, authorId);
+  assertSignature(crypto, author, signedEvent);
+  return { event, chain: applyMemberAction(advancedChain, author, action) };
+}
+
+function createChain(
+  position: Pick<ChainState, 'conversationId' | 'length' | 'headHash'>,
+  creator: MemberIdentity,
+  { kind, members, titleCommitment }: ControlActionOf<'create_conversation'>,
+): ChainState {
+  const isGroup = kind === 'group';
+  assertRule(
+    isGroup || members.length === 2,
+    'invalid_control_event',
+    `a direct conversation has 2 members: memberCount=${members.length}`,
+  );
+  assertRule(
+    isGroup === (titleCommitment !== null),
+    'invalid_control_event',
+    'titleCommitment must be set if and only if kind=group',
+  );
+  const emptyChain: ChainState = {
+    ...position,
+    kind,
+    createdBy: creator.userId,
+    epoch: 0,
+    rotationHash: null,
+    titleCommitment,
+    isClosed: false,
+    members: [
+      { ...creator, role: isGroup ? 'admin' : 'member', admittedEpoch: 1 },
+    ],
+    suspendedMembers: [],
+  };
+  return admitMembers(emptyChain, members.slice(1), 'member');
+}
+
+function applyMemberAction(
+  chain: ChainState,
+  author: ChainMember,
+  action: MemberAction,
+): ChainState {
+  assertRule(
+    !chain.isClosed || action.type === 'leave_group',
+    'conversation_closed',
+    `conversation is closed: conversationId=${chain.conversationId}`,
+  );
+  const isAllowedForEveryMember =
+    action.type === 'rotate_key' ||
+    action.type === (chain.kind === 'group' ? 'leave_group' : 'approve_member');
+  assertRule(
+    isAllowedForEveryMember || author.role === 'admin',
+    'not_admin',
+    `${action.type} requires a group admin: authorId=${author.userId}`,
+  );
+
+  switch (action.type) {
+    case 'add_members':
+      return admitMembers(chain, action.members, 'member');
+    case 'approve_member': {
+      const { userId, identityPublicKey } = action;
+      const suspendedMember = chain.suspendedMembers.find(
+        member => member.userId === userId,
+      );
+      assertRule(
+        suspendedMember,
+        'invalid_state',
+        `membership is not suspended: userId=${userId}`,
+      );
+      return admitMembers(
+        chain,
+        [{ userId, identityPublicKey }],
+        suspendedMember.role,
+      );
+    }
+    case 'remove_members':
+      assertRule(
+        !action.userIds.includes(author.userId),
+        'invalid_control_event',
+        'userIds must not include the author; use leave_group',
+      );
+      return removeMembers(chain, action.userIds);
+    case 'leave_group':
+      return removeMembers(chain, [author.userId]);
+    case 'promote_member':
+      assertRule(
+        findMember(chain, action.userId)?.role === 'member',
+        'invalid_state',
+        `expected role=member: userId=${action.userId}`,
+      );
+      return { ...chain, members: promoteMember(chain.members, action.userId) };
+    case 'rename_group':
+      assertRule(
+        chain.rotationHash,
+        'stale_epoch',
+        `epoch has no key: epoch=${chain.epoch}`,
+      );
+      return { ...chain, titleCommitment: action.titleCommitment };
+    case 'close_group':
+      return { ...chain, isClosed: true };
+    case 'rotate_key': {
+      const refusal = getSendRefusal(chain, author.userId);
+      if (refusal) {
+        throw new ProtocolError(
+          refusal,
+          `cannot rotate the key: conversationId=${chain.conversationId}`,
+        );
+      }
+      const expectedEpoch = getNextRotationEpoch(chain);
+      assertRule(
+        action.epoch === expectedEpoch,
+        'stale_epoch',
+        `epoch mismatch: expected=${expectedEpoch} actual=${action.epoch}`,
+      );
+      return { ...chain, epoch: expectedEpoch, rotationHash: chain.headHash };
+    }
+  }
+}
+
+export function getNextRotationEpoch(chain: ChainState): number {
+  return chain.rotationHash ? chain.epoch + 1 : chain.epoch;
+}
+
+function admitMembers(
+  chain: ChainState,
+  identities: readonly MemberIdentity[],
+  role: MemberRole,
+): ChainState {
+  const epoch = chain.epoch + 1;
+  const members = [
+    ...chain.members,
+    ...identities.map(identity => ({
+      ...identity,
+      role,
+      admittedEpoch: epoch,
+    })),
+  ];
+  const userIds = new Set(members.map(member => member.userId));
+  assertRule(
+    userIds.size === members.length,
+    'already_member',
+    'members includes a current or repeated userId',
+  );
+  assertRule(
+    members.length <= MAX_GROUP_MEMBER_COUNT,
+    'group_full',
+    `group is full: memberCount=${members.length} limit=${MAX_GROUP_MEMBER_COUNT}`,
+  );
+  const suspendedMembers = chain.suspendedMembers.filter(
+    member => !userIds.has(member.userId),
+  );
+  return { ...chain, epoch, rotationHash: null, members, suspendedMembers };
+}
+
+/** Removes active or suspended members, and promotes the oldest member when no admin remains. */
+function removeMembers(
+  chain: ChainState,
+  userIds: readonly string[],
+): ChainState {
+  const removedIds = new Set(userIds);
+  const members = chain.members.filter(
+    member => !removedIds.has(member.userId),
+  );
+  const suspendedMembers = chain.suspendedMembers.filter(
+    member => !removedIds.has(member.userId),
+  );
+  assertRule(
+    members.length + suspendedMembers.length + userIds.length ===
+      chain.members.length + chain.suspendedMembers.length,
+    'invalid_state',
+    'userIds includes a repeated userId or one that is not a member',
+  );
+  if (members.length === chain.members.length) {
+    return { ...chain, suspendedMembers };
+  }
+  const successor =
+    chain.kind === 'group' && members.every(member => member.role !== 'admin')
+      ? members[0]
+      : undefined;
+  return {
+    ...chain,
+    epoch: chain.epoch + 1,
+    rotationHash: null,
+    members: successor ? promoteMember(members, successor.userId) : members,
+    suspendedMembers,
+  };
+}
+
+function suspendMember(
+  chain: ChainState,
+  { userId, reason }: ControlActionOf<'suspend_membership'>,
+): ChainState {
+  const reducedChain = removeMembers(chain, [userId]);
+  if (reason === 'deleted') {
+    return {
+      ...reducedChain,
+      isClosed: chain.isClosed || chain.kind === 'direct',
+    };
+  }
+  return {
+    ...reducedChain,
+    suspendedMembers: [
+      ...reducedChain.suspendedMembers,
+      getMember(chain, userId),
+    ],
+  };
+}
+
+function promoteMember(
+  members: readonly ChainMember[],
+  userId: string,
+): readonly ChainMember[] {
+  return members.map(member =>
+    member.userId === userId ? { ...member, role: 'admin' } : member,
+  );
+}
+
+function getMember(chain: ChainState, userId: string): ChainMember {
+  const member = findMember(chain, userId);
+  assertRule(
+    member,
+    'not_member',
+    `not a member: conversationId=${chain.conversationId} userId=${userId}`,
+  );
+  return member;
+}
+
+function assertSignature(
+  crypto: VerificationCrypto,
+  author: MemberIdentity,
+  { body, signature }: SignedControlEvent,
+): void {
+  assertRule(
+    verifyIdentitySignature(
+      crypto,
+      author.identityPublicKey,
+      encodeControlEventForSigning(body),
+      decodeBase64(signature),
+    ),
+    'invalid_signature',
+    `control event signature is invalid: authorId=${author.userId}`,
+  );
+}
+
+function assertRule(
+  condition: unknown,
+  code: ErrorCode,
+  message: string,
+): asserts condition {
+  if (!condition) {
+    throw new ProtocolError(code, message);
+  }
+}

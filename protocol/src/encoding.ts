@@ -1,0 +1,86 @@
+import { fromByteArray, toByteArray } from 'base64-js';
+
+const textEncoder = new TextEncoder();
+const textDecoder = new TextDecoder();
+const LENGTH_PREFIX_BYTES = 4;
+
+export const encodeBase64: (bytes: Uint8Array) => string = fromByteArray;
+export const decodeBase64: (text: string) => Uint8Array = toByteArray;
+
+export function encodeUtf8(text: string): Uint8Array {
+  return textEncoder.encode(text);
+}
+
+export function decodeUtf8(bytes: Uint8Array): string {
+  return textDecoder.decode(bytes);
+}
+
+export function concatBytes(...parts: readonly Uint8Array[]): Uint8Array {
+  const result = new Uint8Array(
+    parts.reduce((sum, part) => sum + part.length, 0),
+  );
+  let offset = 0;
+  for (const part of parts) {
+    result.set(part, offset);
+    offset += part.length;
+  }
+  return result;
+}
+
+export type DomainLabel =
+  | 'control-event'
+  | 'control-event-hash'
+  | 'direct-key'
+  | 'epoch-commitment'
+  | 'identity-agreement-key'
+  | 'identity-signing-key'
+  | 'media'
+  | 'message-header'
+  | 'message-signature'
+  | 'prekey'
+  | 'safety-code'
+  | 'sealed-epoch-secret'
+  | 'store-key'
+  | 'title'
+  | 'title-commitment';
+
+/**
+ * Encodes `wardline/v1/<label>` and then `fields`, each after a 32-bit big-endian byte length.
+ * Strings are UTF-8 and numbers are decimal strings.
+ */
+export function encodeFields(
+  label: DomainLabel,
+  ...fields: readonly (string | number | Uint8Array)[]
+): Uint8Array {
+  const parts = [`wardline/v1/${label}`, ...fields].map(field =>
+    typeof field === 'object' ? field : encodeUtf8(String(field)),
+  );
+  const result = new Uint8Array(
+    parts.reduce((sum, part) => sum + LENGTH_PREFIX_BYTES + part.length, 0),
+  );
+  const view = new DataView(result.buffer);
+  let offset = 0;
+  for (const part of parts) {
+    view.setUint32(offset, part.length);
+    result.set(part, offset + LENGTH_PREFIX_BYTES);
+    offset += LENGTH_PREFIX_BYTES + part.length;
+  }
+  return result;
+}
+
+/** Returns undefined when `text` is not JSON. */
+export function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+export function truncateCodePoints(text: string, maxLength: number): string {
+  return Array.from(text).slice(0, maxLength).join('');
+}

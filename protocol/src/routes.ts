@@ -1,0 +1,324 @@
+import { z } from 'zod';
+import {
+  accountSchema,
+  availabilityStatusSchema,
+  contactSchema,
+  professionSchema,
+  profileInputSchema,
+  profileSchema,
+  profileTextSchema,
+} from './accounts';
+import { sealedKeySchema, signedControlEventSchema } from './controlEvents';
+import { MAX_GROUP_MEMBER_COUNT, REGISTRATION_CODE_LENGTH } from './limits';
+import {
+  countSchema,
+  idSchema,
+  phoneSchema,
+  timestampSchema,
+} from './primitives';
+import { identityPublicKeySchema, prekeySchema } from './signedEncodings';
+
+/**
+ * One JSON route. `input` describes the path parameters (`:name`) together with the JSON body,
+ * or with the query string for GET and DELETE. Success is status 200 with `output`.
+ */
+export interface RouteDefinition {
+  readonly method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  readonly path: string;
+  readonly summary: string;
+  /** `session` needs a bearer token; `registered` also needs a profile and an identity key. */
+  readonly access: 'public' | 'session' | 'registered';
+  readonly input: z.ZodObject;
+  readonly output: z.ZodType;
+}
+
+export const MAX_RESTORE_EVENT_COUNT = 8;
+
+const emptySchema = z.object({});
+const connectionIdSchema = z.object({ connectionId: idSchema });
+const userIdSchema = z.object({ userId: idSchema });
+const userIdsSchema = z.object({
+  userIds: z.array(idSchema).max(MAX_GROUP_MEMBER_COUNT),
+});
+
+/** Control events that commit together: a change, its `rotate_key`, or both in that order. */
+const controlSubmissionSchema = z.object({
+  conversationId: idSchema,
+  events: z.array(signedControlEventSchema).min(1).max(2),
+  /** For the `rotate_key` event: exactly one copy for each member that it does not omit. */
+  sealedKeys: z
+    .array(sealedKeySchema.extend({ userId: idSchema }))
+    .max(MAX_GROUP_MEMBER_COUNT),
+});
+export type ControlSubmission = z.infer<typeof controlSubmissionSchema>;
+
+function defineRoute<Input extends z.ZodObject, Output extends z.ZodType>(
+  method: RouteDefinition['method'],
+  path: string,
+  summary: string,
+  input: Input,
+  output: Output,
+  access: RouteDefinition['access'] = 'registered',
+) {
+  return { method, path, summary, input, output, access };
+}
+
+function defineControlRoute(path: string, summary: string) {
+  return defineRoute(
+    'POST',
+    path,
+    summary,
+    controlSubmissionSchema,
+    z.object({ sequence: countSchema }),
+  );
+}
+
+export const routes = {
+  requestCode: defineRoute(
+    'POST',
+    '/auth/code',
+    'Send a registration code',
+    z.object({ phone: phoneSchema, channel: z.enum(['sms', 'voice']) }),
+    emptySchema,
+    'public',
+  ),
+  verifyCode: defineRoute(
+    'POST',
+    '/auth/verify',
+    'Exchange a registration code for a session token',
+    z.object({
+      phone: phoneSchema,
+      code: z
+        .string()
+        .length(REGISTRATION_CODE_LENGTH)
+        .regex(/^\d*$/, 'expected digits'),
+    }),
+    z.object({ sessionToken: z.string(), account: accountSchema }),
+    'public',
+  ),
+  signOut: defineRoute(
+    'POST',
+    '/auth/sign-out',
+    'End the session',
+    emptySchema,
+    emptySchema,
+    'session',
+  ),
+
+  getAccount: defineRoute(
+    'GET',
+    '/me',
+    'Read the account',
+    emptySchema,
+    accountSchema,
+    'session',
+  ),
+  updateProfile: defineRoute(
+    'PUT',
+    '/me',
+    'Set the profile',
+    profileInputSchema,
+    accountSchema,
+    'session',
+  ),
+  deleteAccount: defineRoute(
+    'DELETE',
+    '/me',
+    'Delete the account and all linked data',
+    emptySchema,
+    emptySchema,
+    'session',
+  ),
+  publishIdentity: defineRoute(
+    'PUT',
+    '/me/identity',
+    "Publish this session's only identity key and its first prekey",
+    z.object({
+      identityPublicKey: identityPublicKeySchema,
+      prekey: prekeySchema,
+      deviceName: profileTextSchema,
+    }),
+    accountSchema,
+    'session',
+  ),
+  publishPrekey: defineRoute(
+    'PUT',
+    '/me/prekey',
+    'Replace the prekey',
+    prekeySchema,
+    emptySchema,
+  ),
+  registerPushToken: defineRoute(
+    'PUT',
+    '/me/push-token',
+    'Set the address for wakes',
+    z.object({ token: z.string().regex(/^[!-~]{1,512}$/) }),
+    emptySchema,
+  ),
+  setAvailability: defineRoute(
+    'PUT',
+    '/me/availability',
+    'Set availability until a time',
+    z.object({
+      status: availabilityStatusSchema,
+      endsAt: timestampSchema,
+      coverUserId: idSchema.nullable().default(null),
+    }),
+    accountSchema,
+  ),
+  clearAvailability: defineRoute(
+    'DELETE',
+    '/me/availability',
+    'Clear availability',
+    emptySchema,
+    accountSchema,
+  ),
+
+  createInvite: defineRoute(
+    'POST',
+    '/invites',
+    'Create a single-use invite code',
+    emptySchema,
+    z.object({ code: z.string(), expiresAt: timestampSchema }),
+  ),
+  redeemInvite: defineRoute(
+    'POST',
+    '/invites/redeem',
+    "Connect with an invite's owner",
+    z.object({ code: z.string().max(64) }),
+    contactSchema,
+  ),
+
+  listContacts: defineRoute(
+    'GET',
+    '/contacts',
+    'List connections and requests',
+    emptySchema,
+    z.object({ contacts: z.array(contactSchema) }),
+  ),
+  requestConnection: defineRoute(
+    'POST',
+    '/connections',
+    'Send a connection request',
+    userIdSchema,
+    contactSchema,
+  ),
+  acceptConnection: defineRoute(
+    'POST',
+    '/connections/:connectionId/accept',
+    'Accept a request',
+    connectionIdSchema,
+    contactSchema,
+  ),
+  declineConnection: defineRoute(
+    'POST',
+    '/connections/:connectionId/decline',
+    'Decline or withdraw a request, or reject a re-registered colleague',
+    connectionIdSchema,
+    emptySchema,
+  ),
+  confirmConnection: defineRoute(
+    'POST',
+    '/connections/:connectionId/confirm',
+    "Confirm a re-registered colleague's new identity key",
+    connectionIdSchema.extend({ identityPublicKey: identityPublicKeySchema }),
+    contactSchema,
+  ),
+  blockUser: defineRoute(
+    'PUT',
+    '/blocks/:userId',
+    'Block a person',
+    userIdSchema,
+    emptySchema,
+  ),
+  unblockUser: defineRoute(
+    'DELETE',
+    '/blocks/:userId',
+    'Unblock a person',
+    userIdSchema,
+    emptySchema,
+  ),
+
+  searchDirectory: defineRoute(
+    'POST',
+    '/directory/search',
+    'Find listed professionals by text or exact phone number',
+    z.object({
+      query: z.string().max(200),
+      profession: professionSchema.optional(),
+      pageToken: z.string().max(1024).optional(),
+    }),
+    z.object({
+      profiles: z.array(profileSchema),
+      nextPageToken: z.string().nullable(),
+    }),
+  ),
+  queryProfiles: defineRoute(
+    'POST',
+    '/profiles/query',
+    'Read the profiles that the caller may see',
+    userIdsSchema,
+    z.object({ profiles: z.array(profileSchema) }),
+  ),
+  queryKeys: defineRoute(
+    'POST',
+    '/keys/query',
+    'Read the current keys of connections and fellow members',
+    userIdsSchema,
+    z.object({
+      keys: z.array(
+        z.object({
+          userId: idSchema,
+          identityPublicKey: identityPublicKeySchema,
+          prekey: prekeySchema,
+        }),
+      ),
+    }),
+  ),
+
+  createDirectConversation: defineControlRoute(
+    '/conversations',
+    'Create a direct chat',
+  ),
+  createGroup: defineControlRoute('/groups', 'Create a group'),
+  changeGroupMembers: defineControlRoute(
+    '/groups/:conversationId/members',
+    'Add, remove, approve or promote members, or leave',
+  ),
+  appendControlEvents: defineControlRoute(
+    '/conversations/:conversationId/control-events',
+    'Rename, close, rotate the key, or approve in a direct chat',
+  ),
+  restoreControlEvents: defineRoute(
+    'POST',
+    '/conversations/:conversationId/restore',
+    'Upload control events that a restored database lacks',
+    z.object({
+      conversationId: idSchema,
+      events: z
+        .array(signedControlEventSchema)
+        .min(1)
+        .max(MAX_RESTORE_EVENT_COUNT),
+    }),
+    emptySchema,
+  ),
+} satisfies Record<string, RouteDefinition>;
+
+export type RouteName = keyof typeof routes;
+export type RouteRequest<Name extends RouteName> = z.input<
+  (typeof routes)[Name]['input']
+>;
+export type RouteInput<Name extends RouteName> = z.output<
+  (typeof routes)[Name]['input']
+>;
+export type RouteOutput<Name extends RouteName> = z.output<
+  (typeof routes)[Name]['output']
+>;
+
+/** The query string of `POST /media`, whose body is `application/octet-stream`. */
+export const mediaUploadQuerySchema = z.object({
+  conversationId: idSchema,
+  messageId: idSchema,
+});
+/** The response of `POST /media`, and the path parameters of `GET /media/:objectKey`. */
+export const mediaObjectSchema = z.object({ objectKey: idSchema });
