@@ -1,0 +1,50 @@
+import type { CryptoProvider } from './crypto';
+import type { Camera, ImageCodec, PhotoPicker } from './media';
+import type { NetworkMonitor, PushChannel, Transport } from './network';
+import type {
+  BiometricStorage,
+  FileStorage,
+  KeyValueStorage,
+  SecureStorage,
+} from './storage';
+import type {
+  AppLifecycle,
+  Clipboard,
+  Clock,
+  CrashReporter,
+  DeviceInfo,
+  Haptics,
+  Links,
+  ScreenCaptureGuard,
+  ShareSheet,
+} from './system';
+
+export type * from './crypto';
+export type * from './media';
+export type * from './network';
+export type * from './storage';
+export type * from './system';
+
+/** Everything that the app needs from a device. An entry point builds one and passes it to `<App>`. */
+export interface Platform {
+  readonly crypto: CryptoProvider;
+  readonly secureStorage: SecureStorage;
+  readonly biometricStorage: BiometricStorage;
+  readonly keyValueStorage: KeyValueStorage;
+  readonly fileStorage: FileStorage;
+  readonly camera: Camera;
+  readonly photoPicker: PhotoPicker;
+  readonly imageCodec: ImageCodec;
+  readonly transport: Transport;
+  readonly networkMonitor: NetworkMonitor;
+  readonly pushChannel: PushChannel | null;
+  readonly clock: Clock;
+  readonly appLifecycle: AppLifecycle;
+  readonly screenCaptureGuard: ScreenCaptureGuard;
+  readonly shareSheet: ShareSheet;
+  readonly clipboard: Clipboard;
+  readonly haptics: Haptics;
+  readonly links: Links;
+  readonly deviceInfo: DeviceInfo;
+  readonly crashReporter: CrashReporter;
+}

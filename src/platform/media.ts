@@ -1,0 +1,57 @@
+import type { ComponentType, Ref } from 'react';
+
+export type PermissionStatus = 'granted' | 'denied';
+
+export interface CameraHandle {
+  /** Resolves to an encoded image held in memory. No file is written. */
+  capturePhoto(): Promise<Uint8Array>;
+}
+
+export interface CameraPreviewProps {
+  readonly ref: Ref<CameraHandle>;
+  readonly isActive: boolean;
+  readonly position: 'back' | 'front';
+  readonly isFlashEnabled: boolean;
+  readonly onError: (error: Error) => void;
+}
+
+export interface Camera {
+  requestPermission(): Promise<PermissionStatus>;
+  /** Fills its parent view. */
+  readonly Preview: ComponentType<CameraPreviewProps>;
+}
+
+export type PhotoPickerResult =
+  | { readonly status: 'picked'; readonly files: readonly Uint8Array[] }
+  | { readonly status: 'cancelled' | 'denied' };
+
+export interface PhotoPicker {
+  /** Deletes the picker's plaintext copies before it settles. */
+  pickPhotos(maxCount: number): Promise<PhotoPickerResult>;
+  /** Deletes plaintext copies left by a process that was terminated during `pickPhotos`. */
+  deleteTemporaryFiles(): Promise<void>;
+}
+
+/** RGBA pixels, 4 bytes each, in row order without padding. */
+export interface PixelBuffer {
+  readonly width: number;
+  readonly height: number;
+  readonly data: Uint8Array;
+}
+
+export interface ImageViewProps {
+  readonly jpeg: Uint8Array;
+  readonly resizeMode: 'cover' | 'contain';
+}
+
+export interface ImageCodec {
+  /**
+   * Applies the orientation tag and scales down, never up, so that the long edge is at most `maxEdge`.
+   * Rejects when `encoded` is not an image.
+   */
+  decodeImage(encoded: Uint8Array, maxEdge: number): Promise<PixelBuffer>;
+  /** `quality` is 0 to 100. */
+  encodeJpeg(pixels: PixelBuffer, quality: number): Promise<Uint8Array>;
+  /** Fills its parent view and draws from memory, with no disk cache. The parent supplies the accessible label. */
+  readonly ImageView: ComponentType<ImageViewProps>;
+}

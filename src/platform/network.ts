@@ -1,0 +1,49 @@
+import type { Unsubscribe } from './system';
+
+export interface NetworkMonitor {
+  isOnline(): boolean;
+  addListener(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface HttpRequest {
+  readonly method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  readonly url: string;
+  readonly headers: Readonly<Record<string, string>>;
+  readonly body?: string | Uint8Array;
+  readonly signal: AbortSignal;
+  /** Called as bytes are sent or received. `totalByteCount` is 0 when unknown. */
+  readonly onProgress?: (
+    direction: 'upload' | 'download',
+    byteCount: number,
+    totalByteCount: number,
+  ) => void;
+}
+
+export interface HttpResponse {
+  readonly status: number;
+  readonly body: Uint8Array;
+}
+
+export interface SocketHandlers {
+  onOpen(): void;
+  onFrame(frame: string): void;
+  /** Called once, also when the connection could not be opened. */
+  onClose(): void;
+}
+
+export interface SocketConnection {
+  sendFrame(frame: string): void;
+  close(): void;
+}
+
+export interface Transport {
+  /** Resolves for every HTTP status. Rejects on a network error or abort. Nothing is cached. */
+  sendRequest(request: HttpRequest): Promise<HttpResponse>;
+  openSocket(url: string, handlers: SocketHandlers): SocketConnection;
+}
+
+export interface PushChannel {
+  /** Subscribes this device to wakes addressed to `token`. */
+  register(token: string): Promise<void>;
+  onWake(listener: (conversationId: string) => void): Unsubscribe;
+}

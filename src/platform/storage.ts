@@ -1,0 +1,46 @@
+/** The keychain. Items stay on this device. A read error rejects; it never resolves to null. */
+export interface SecureStorage {
+  getItem(name: string): Promise<string | null>;
+  setItem(name: string, value: string): Promise<void>;
+  removeItem(name: string): Promise<void>;
+  listItemNames(): Promise<readonly string[]>;
+}
+
+export type BiometryKind = 'face' | 'fingerprint';
+
+/** One keychain item that the operating system releases only after a biometric check. */
+export interface BiometricStorage {
+  getBiometryKind(): Promise<BiometryKind | null>;
+  setSecret(secret: string): Promise<void>;
+  /** Resolves to null when the item is missing or the user cancels. */
+  getSecret(prompt: { title: string; cancel: string }): Promise<string | null>;
+  removeSecret(): Promise<void>;
+}
+
+/** Synchronous, with no transactions. One `set` is atomic and throws when the disk is full. */
+export interface KeyValueStore {
+  get(key: string): Uint8Array | undefined;
+  set(key: string, value: Uint8Array): void;
+  remove(key: string): void;
+  getAllKeys(): readonly string[];
+  /** Rewrites the backing file without removed and overwritten values. */
+  compactFile(): void;
+}
+
+export interface KeyValueStorage {
+  /** Creates the store if it is missing. `encryptionKey` has exactly 32 ASCII characters. */
+  openStore(storeId: string, encryptionKey?: string): KeyValueStore;
+  /** Does nothing when the store is missing. */
+  deleteStore(storeId: string): void;
+}
+
+/** One flat, private directory that is excluded from device backups. */
+export interface FileStorage {
+  /** Replaces the file atomically. */
+  writeFile(fileName: string, data: Uint8Array): Promise<void>;
+  readFile(fileName: string): Promise<Uint8Array | null>;
+  /** Does nothing when the file is missing. */
+  deleteFile(fileName: string): Promise<void>;
+  listFileNames(): Promise<readonly string[]>;
+  deleteAllFiles(): Promise<void>;
+}

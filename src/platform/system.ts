@@ -1,0 +1,58 @@
+export type Unsubscribe = () => void;
+export type CancelTimer = () => void;
+
+export interface Clock {
+  /** Milliseconds since the Unix epoch. The user can change this clock. */
+  getWallTimeMs(): number;
+  /** Milliseconds from an arbitrary origin in this process. Never decreases, but may pause during device sleep. */
+  getMonotonicTimeMs(): number;
+  startTimer(callback: () => void, delayMs: number): CancelTimer;
+  /** Resolves in a later task, so that input and rendering can run during a long computation. */
+  yieldToEventLoop(): Promise<void>;
+}
+
+export type AppLifecycleState = 'active' | 'inactive' | 'background';
+
+export interface AppLifecycle {
+  getState(): AppLifecycleState;
+  addListener(listener: (state: AppLifecycleState) => void): Unsubscribe;
+}
+
+export interface ScreenCaptureGuard {
+  /** Blocks screenshots and recording until every caller has called the returned function. */
+  blockCapture(): Unsubscribe;
+}
+
+export interface ShareSheet {
+  /** Also resolves when the user cancels. */
+  shareText(text: string): Promise<void>;
+}
+
+export interface Clipboard {
+  copyText(text: string): void;
+}
+
+export type HapticKind =
+  'selection' | 'light' | 'longPress' | 'success' | 'error';
+
+export interface Haptics {
+  triggerFeedback(kind: HapticKind): void;
+}
+
+export interface Links {
+  openUrl(url: string): Promise<void>;
+  openAppSettings(): Promise<void>;
+}
+
+export interface DeviceInfo {
+  getDeviceName(): Promise<string>;
+  getAppVersion(): string;
+  /** A BCP 47 tag, such as `en-GB`. */
+  getLocale(): string;
+}
+
+export interface CrashReporter {
+  /** Nothing is recorded or sent while reporting is disabled, which is the initial state. */
+  setEnabled(isEnabled: boolean): void;
+  reportError(error: unknown): void;
+}
