@@ -1,0 +1,60 @@
+interface GcmCipher {
+  setAAD(associatedData: Uint8Array): unknown;
+  update(data: Uint8Array): Uint8Array;
+  final(): Uint8Array;
+}
+
+interface DerKey<Type> {
+  key: Uint8Array;
+  format: 'der';
+  type: Type;
+}
+
+export interface KeyObject {
+  export(options: { format: 'der'; type: 'spki' }): Uint8Array;
+}
+
+/** The part of the node:crypto API that react-native-quick-crypto also implements and Wardline uses. */
+export interface NodeCryptoModule {
+  randomBytes(byteCount: number): Uint8Array;
+  createHash(algorithm: 'sha256'): {
+    update(data: Uint8Array): { digest(): Uint8Array };
+  };
+  hkdfSync(
+    digest: 'sha256',
+    inputKey: Uint8Array,
+    salt: Uint8Array,
+    info: Uint8Array,
+    keyLength: number,
+  ): ArrayBuffer | Uint8Array;
+  scrypt(
+    password: Uint8Array,
+    salt: Uint8Array,
+    keyLength: number,
+    options: { N: number; r: number; p: number; maxmem: number },
+    callback: (error: Error | null, key?: Uint8Array) => void,
+  ): void;
+  createCipheriv(
+    algorithm: 'aes-256-gcm',
+    key: Uint8Array,
+    nonce: Uint8Array,
+  ): GcmCipher & { getAuthTag(): Uint8Array };
+  createDecipheriv(
+    algorithm: 'aes-256-gcm',
+    key: Uint8Array,
+    nonce: Uint8Array,
+  ): GcmCipher & { setAuthTag(tag: Uint8Array): unknown };
+  createPrivateKey(key: DerKey<'pkcs8'>): KeyObject;
+  createPublicKey(key: DerKey<'spki'> | KeyObject): KeyObject;
+  diffieHellman(keys: {
+    privateKey: KeyObject;
+    publicKey: KeyObject;
+  }): Uint8Array;
+  sign(algorithm: null, message: Uint8Array, key: KeyObject): Uint8Array;
+  verify(
+    algorithm: null,
+    message: Uint8Array,
+    key: KeyObject,
+    signature: Uint8Array,
+  ): boolean;
+}
