@@ -4,11 +4,8 @@ interface GcmCipher {
   final(): Uint8Array;
 }
 
-interface DerKey<Type> {
-  key: Uint8Array;
-  format: 'der';
-  type: Type;
-}
+/** Wide because Node's types require a Buffer as a DER key, although any Uint8Array is accepted. */
+type KeyInput = object | string;
 
 export interface KeyObject {
   export(options: { format: 'der'; type: 'spki' }): Uint8Array;
@@ -44,8 +41,8 @@ export interface NodeCryptoModule {
     key: Uint8Array,
     nonce: Uint8Array,
   ): GcmCipher & { setAuthTag(tag: Uint8Array): unknown };
-  createPrivateKey(key: DerKey<'pkcs8'>): KeyObject;
-  createPublicKey(key: DerKey<'spki'> | KeyObject): KeyObject;
+  createPrivateKey(key: KeyInput): KeyObject;
+  createPublicKey(key: KeyInput): KeyObject;
   diffieHellman(keys: {
     privateKey: KeyObject;
     publicKey: KeyObject;
