@@ -1,0 +1,90 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { ProtocolError } from '@wardline/protocol';
+import { getDate, type ServerClock, type ServerContext } from '../context';
+import type { Database, DatabaseTransaction } from '../database/types';
+
+export interface Session {
+  readonly userId: string;
+  readonly tokenHash: Buffer;
+  readonly identityPublicKey: string | null;
+  /** Whether the account has a profile and an identity key. */
+  readonly isRegistered: boolean;
+}
+
+function hashToken(token: string): Buffer {
+  return createHash('sha256').update(token).digest();
+}
+
+export async function loadSession(
+  database: Database,
+  tokenHash: Buffer,
+): Promise<Session> {
+  const row = await database
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.user_id')
+    .select([
+      'user_id',
+      'state',
+      'full_name',
+      'identity_public_key',
+      'suspended_at',
+    ])
+    .where('token_hash', '=', tokenHash)
+    .executeTakeFirst();
+  if (!row) {
+    throw new ProtocolError(
+      'unauthenticated',
+      'session token is missing or unknown',
+    );
+  }
+  if (row.state !== 'active') {
+    throw new ProtocolError(`session_${row.state}`, `session was ${row.state}`);
+  }
+  if (row.suspended_at) {
+    throw new ProtocolError(
+      'account_suspended',
+      'account is suspended by the operator',
+    );
+  }
+  return {
+    userId: row.user_id,
+    tokenHash,
+    identityPublicKey: row.identity_public_key,
+    isRegistered: row.full_name !== null && row.identity_public_key !== null,
+  };
+}
+
+/** Throws `unauthenticated`, `session_replaced`, `session_revoked`, `account_suspended` or `registration_incomplete`. */
+export async function authenticateSession(
+  context: ServerContext,
+  token: string,
+  access: 'session' | 'registered' = 'registered',
+): Promise<Session> {
+  const session = await loadSession(context.database, hashToken(token));
+  if (access === 'registered' && !session.isRegistered) {
+    throw new ProtocolError(
+      'registration_incomplete',
+      'account needs a profile and an identity key',
+    );
+  }
+  return session;
+}
+
+/** Returns the token, which is stored only as a hash. */
+export async function createSession(
+  transaction: DatabaseTransaction,
+  clock: ServerClock,
+  userId: string,
+): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await transaction
+    .insertInto('sessions')
+    .values({
+      token_hash: hashToken(token),
+      user_id: userId,
+      state: 'active',
+      created_at: getDate(clock),
+    })
+    .execute();
+  return token;
+}

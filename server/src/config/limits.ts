@@ -1,0 +1,29 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@wardline/protocol';
+
+export const DEFAULT_LIMITS = {
+  maxBodyBytes: 32 * 1024,
+  /** Fits a membership change together with a key sealed to 500 members. */
+  maxControlBodyBytes: 1536 * 1024,
+  databasePoolSize: 16,
+  databaseConnectTimeoutMs: 8 * SECOND_MS,
+  maxAvailabilityDurationMs: 366 * DAY_MS,
+
+  /** Per network address, which a whole hospital may share. */
+  codeRequestsPerAddressPerHour: 2000,
+  inviteGuessesPerHour: 20,
+  inviteCreationsPerDay: 1000,
+  connectionRequestsPerDay: 600,
+  directoryQueriesPerMinute: 120,
+};
+
+export type Limits = Readonly<typeof DEFAULT_LIMITS>;
+
+export const RATE_LIMIT_WINDOWS_MS = {
+  codeRequestsPerAddressPerHour: HOUR_MS,
+  inviteGuessesPerHour: HOUR_MS,
+  inviteCreationsPerDay: DAY_MS,
+  connectionRequestsPerDay: DAY_MS,
+  directoryQueriesPerMinute: MINUTE_MS,
+} satisfies Partial<Limits>;
+
+export type RateLimitName = keyof typeof RATE_LIMIT_WINDOWS_MS;

@@ -1,0 +1,45 @@
+import type { VerificationCrypto } from '@wardline/protocol';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { ServerConfig } from './config/serverConfig';
+import { nodeVerificationCrypto } from './crypto';
+import { createDatabase, createPool } from './database/connection';
+import type { Database } from './database/types';
+
+/** All expiry logic reads this clock, never SQL `now()`. */
+export interface ServerClock {
+  getWallTimeMs(): number;
+}
+
+export const systemClock: ServerClock = { getWallTimeMs: () => Date.now() };
+
+export interface ServerContext {
+  readonly config: ServerConfig;
+  readonly pool: Pool;
+  /** Runs on `pool`. */
+  readonly database: Database;
+  readonly logger: Logger;
+  readonly clock: ServerClock;
+  readonly crypto: VerificationCrypto;
+}
+
+/** The caller ends `pool`. */
+export function createServerContext(
+  config: ServerConfig,
+  clock: ServerClock,
+  logger: Logger,
+): ServerContext {
+  const pool = createPool(config, logger);
+  return {
+    config,
+    pool,
+    database: createDatabase(pool),
+    logger,
+    clock,
+    crypto: nodeVerificationCrypto,
+  };
+}
+
+export function getDate(clock: ServerClock, offsetMs = 0): Date {
+  return new Date(clock.getWallTimeMs() + offsetMs);
+}

@@ -1,0 +1,124 @@
+import type {
+  AvailabilityStatus,
+  Prekey,
+  Profession,
+  Profile,
+} from '@wardline/protocol';
+import type { Generated, Selectable } from 'kysely';
+
+/** A deleted account keeps only `id` and its dates, because signed control events name it. */
+interface UsersTable {
+  id: Generated<string>;
+  phone: string | null;
+  full_name: string | null;
+  profession: Profession | null;
+  specialisation: string | null;
+  organisation: string | null;
+  is_listed: Generated<boolean>;
+  is_verified: Generated<boolean>;
+  identity_public_key: string | null;
+  prekey: Prekey | null;
+  device_name: string | null;
+  push_token: string | null;
+  availability_status: AvailabilityStatus | null;
+  availability_ends_at: Date | null;
+  cover_user_id: string | null;
+  created_at: Date;
+  suspended_at: Date | null;
+  deleted_at: Date | null;
+}
+
+interface SessionsTable {
+  token_hash: Buffer;
+  user_id: string;
+  state: 'active' | 'replaced' | 'revoked';
+  created_at: Date;
+}
+
+/** One row per number. Its row lock serialises code requests and attempts. */
+interface PhoneVerificationsTable {
+  phone_hash: Buffer;
+  request_times: Generated<Date[]>;
+  failed_attempt_count: Generated<number>;
+  locked_until: Date | null;
+  expires_at: Date;
+}
+
+interface RegistrationCodesTable {
+  phone_hash: Buffer;
+  code_hash: Buffer;
+  expires_at: Date;
+}
+
+/** One row per pair of users. */
+interface ConnectionsTable {
+  id: Generated<string>;
+  requester_id: string;
+  addressee_id: string;
+  state: 'pending' | 'accepted' | 'declined';
+  /** The side that registered again and awaits confirmation. The next three columns apply only while it is set. */
+  unconfirmed_user_id: string | null;
+  previous_profile: Profile | null;
+  /** The previous device had blocked the other side, so confirmation restores the block. */
+  was_blocked: Generated<boolean>;
+  /** The new device has sent a request, so it sees the connection as outgoing. */
+  is_requested_again: Generated<boolean>;
+  created_at: Date;
+}
+
+interface BlocksTable {
+  /** The contact's `connectionId` when the pair has no connection. */
+  id: Generated<string>;
+  blocker_id: string;
+  blocked_id: string;
+}
+
+interface InvitesTable {
+  code: string;
+  owner_id: string;
+  expires_at: Date;
+  used_by: string | null;
+}
+
+/** One row per searchable term of a listed user. */
+interface DirectoryTermsTable {
+  term: string;
+  sort_name: string;
+  user_id: string;
+  /** The user's preceding term in index order, or an empty string. */
+  previous_term: string;
+  /** All of the user's terms, each after a space. */
+  all_terms: string;
+}
+
+interface RateLimitsTable {
+  key_hash: Buffer;
+  hit_count: number;
+  expires_at: Date;
+}
+
+interface AuditEventsTable {
+  id: Generated<string>;
+  occurred_at: Date;
+  type: string;
+  actor_id: string | null;
+  user_ids: string[];
+  conversation_id: string | null;
+}
+
+export interface AccountTables {
+  users: UsersTable;
+  sessions: SessionsTable;
+  phone_verifications: PhoneVerificationsTable;
+  registration_codes: RegistrationCodesTable;
+  blocked_phones: { phone: string };
+  connections: ConnectionsTable;
+  blocks: BlocksTable;
+  invites: InvitesTable;
+  directory_terms: DirectoryTermsTable;
+  rate_limits: RateLimitsTable;
+  audit_events: AuditEventsTable;
+}
+
+export type UserRow = Selectable<UsersTable>;
+export type ConnectionRow = Selectable<ConnectionsTable>;

@@ -1,0 +1,50 @@
+import { Kysely, PostgresDialect } from 'kysely';
+import { DatabaseError, Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { ServerConfig } from '../config/serverConfig';
+import type { Database } from './types';
+
+/** Connection exception, rollback (deadlock), insufficient resources, operator intervention, database closed or missing. */
+const TRANSIENT_SQLSTATE = /^(08|40|53|57|55000|3D000)/;
+const NETWORK_ERROR_CODE =
+  /^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)$/;
+/** `pg` gives its own connection errors no code. */
+const DRIVER_CONNECTION_MESSAGE =
+  /^Connection terminated|is not queryable$|^timeout exceeded when trying to connect/;
+
+export function createPool(config: ServerConfig, logger: Logger): Pool {
+  const pool = new Pool({
+    connectionString: config.databaseUrl,
+    max: config.limits.databasePoolSize,
+    connectionTimeoutMillis: config.limits.databaseConnectTimeoutMs,
+    keepAlive: true,
+    application_name: 'wardline',
+  });
+  const logError = (error: Error) =>
+    logger.warn({ err: error }, 'database connection lost');
+  // An unhandled `error` event ends the process. The pool emits it for idle clients only.
+  pool.on('error', logError);
+  pool.on('connect', client => client.on('error', logError));
+  return pool;
+}
+
+export function createDatabase(pool: Pool): Database {
+  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+}
+
+/** Whether the same operation may succeed when repeated later. */
+export function isDatabaseUnavailable(error: unknown): boolean {
+  if (error instanceof DatabaseError) {
+    return TRANSIENT_SQLSTATE.test(error.code ?? '');
+  }
+  const {
+    code = '',
+    syscall,
+    message = '',
+  }: Partial<NodeJS.ErrnoException> = Object(error);
+  return (
+    syscall === 'connect' ||
+    NETWORK_ERROR_CODE.test(code) ||
+    DRIVER_CONNECTION_MESSAGE.test(message)
+  );
+}

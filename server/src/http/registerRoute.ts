@@ -1,0 +1,93 @@
+import {
+  parseInput,
+  ProtocolError,
+  routes,
+  type RouteDefinition,
+  type RouteInput,
+  type RouteName,
+  type RouteOutput,
+} from '@wardline/protocol';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { authenticateSession, type Session } from '../auth/sessions';
+import type { ServerContext } from '../context';
+
+export interface RouteCall<Name extends RouteName> {
+  readonly input: RouteInput<Name>;
+  /** Throws when read in a public route. */
+  readonly session: Session;
+  readonly request: FastifyRequest;
+}
+
+export function authenticateRequest(
+  context: ServerContext,
+  request: FastifyRequest,
+  access?: 'session' | 'registered',
+): Promise<Session> {
+  const token = /^Bearer +(\S+)$/i.exec(
+    request.headers.authorization ?? '',
+  )?.[1];
+  return token
+    ? authenticateSession(context, token, access)
+    : Promise.reject(
+        new ProtocolError(
+          'unauthenticated',
+          'Authorization header has no bearer token',
+        ),
+      );
+}
+
+function collectInput(request: FastifyRequest): object {
+  const hasBody = request.method === 'POST' || request.method === 'PUT';
+  const fields = (hasBody ? request.body : request.query) ?? {};
+  if (typeof fields !== 'object' || Array.isArray(fields)) {
+    throw new ProtocolError('invalid_request', 'body: expected a JSON object', {
+      field: 'body',
+    });
+  }
+  return { ...fields, ...(request.params as object) };
+}
+
+export function registerRoute<Name extends RouteName>(
+  app: FastifyInstance,
+  context: ServerContext,
+  routeName: Name,
+  handler: (call: RouteCall<Name>) => Promise<RouteOutput<Name>>,
+): void {
+  const route: RouteDefinition = routes[routeName];
+  const { limits } = context.config;
+  const sessions = new WeakMap<FastifyRequest, Session>();
+  app.route({
+    method: route.method,
+    url: route.path,
+    bodyLimit:
+      'events' in route.input.shape
+        ? limits.maxControlBodyBytes
+        : limits.maxBodyBytes,
+    // Runs before the body is read, so that an anonymous caller cannot make the server buffer one.
+    async onRequest(request) {
+      if (route.access !== 'public') {
+        sessions.set(
+          request,
+          await authenticateRequest(context, request, route.access),
+        );
+      }
+    },
+    handler: async request =>
+      handler({
+        input: parseInput(
+          route.input,
+          collectInput(request),
+        ) as RouteInput<Name>,
+        request,
+        get session() {
+          const session = sessions.get(request);
+          if (!session) {
+            throw new Error(
+              `public route has no session: routeName=${routeName}`,
+            );
+          }
+          return session;
+        },
+      }),
+  });
+}
