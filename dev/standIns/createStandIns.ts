@@ -1,0 +1,48 @@
+import type { Platform, Transport } from '../../src/platform';
+import { systemClock } from '../../src/platform/native/systemClock';
+import { createMemoryAppLifecycle } from './appLifecycle';
+import { createMemoryBiometricStorage } from './biometricStorage';
+import { createMemoryCamera } from './camera';
+import { createAdjustableClock } from './clock';
+import { createStaticDeviceInfo } from './deviceInfo';
+import { createMemoryFileStorage } from './fileStorage';
+import { createMemoryKeyValueStorage } from './keyValueStorage';
+import type { MemoryDisk } from './memoryDisk';
+import { createMemoryNetworkMonitor } from './networkMonitor';
+import { createMemoryPhotoPicker } from './photoPicker';
+import { createMemoryPushChannel } from './pushChannel';
+import {
+  createRecordingClipboard,
+  createRecordingCrashReporter,
+  createRecordingHaptics,
+  createRecordingLinks,
+  createRecordingShareSheet,
+} from './recorders';
+import { createMemoryScreenCaptureGuard } from './screenCaptureGuard';
+import { createMemorySecureStorage } from './secureStorage';
+import { createSwitchableTransport } from './switchableTransport';
+
+/** The stand-ins that Node and the browser share. */
+export function createStandIns(disk: MemoryDisk, transport: Transport) {
+  const networkMonitor = createMemoryNetworkMonitor();
+  return {
+    secureStorage: createMemorySecureStorage(disk),
+    biometricStorage: createMemoryBiometricStorage(disk),
+    keyValueStorage: createMemoryKeyValueStorage(disk),
+    fileStorage: createMemoryFileStorage(disk),
+    camera: createMemoryCamera(),
+    photoPicker: createMemoryPhotoPicker(),
+    transport: createSwitchableTransport(transport, networkMonitor),
+    networkMonitor,
+    pushChannel: createMemoryPushChannel(),
+    clock: createAdjustableClock(systemClock),
+    appLifecycle: createMemoryAppLifecycle(),
+    screenCaptureGuard: createMemoryScreenCaptureGuard(),
+    shareSheet: createRecordingShareSheet(),
+    clipboard: createRecordingClipboard(),
+    haptics: createRecordingHaptics(),
+    links: createRecordingLinks(),
+    deviceInfo: createStaticDeviceInfo(),
+    crashReporter: createRecordingCrashReporter(),
+  } satisfies Omit<Platform, 'crypto' | 'imageCodec'>;
+}

@@ -1,0 +1,87 @@
+import type {
+  Clipboard,
+  CrashReporter,
+  HapticKind,
+  Haptics,
+  Links,
+  ShareSheet,
+} from '../../src/platform';
+
+export function createRecordingShareSheet(): ShareSheet & {
+  readonly sharedTexts: readonly string[];
+} {
+  const sharedTexts: string[] = [];
+  return {
+    sharedTexts,
+    async shareText(text) {
+      sharedTexts.push(text);
+    },
+  };
+}
+
+export function createRecordingClipboard(): Clipboard & {
+  readonly copiedTexts: readonly string[];
+} {
+  const copiedTexts: string[] = [];
+  return {
+    copiedTexts,
+    copyText(text) {
+      copiedTexts.push(text);
+    },
+  };
+}
+
+export function createRecordingHaptics(): Haptics & {
+  readonly feedbackKinds: readonly HapticKind[];
+} {
+  const feedbackKinds: HapticKind[] = [];
+  return {
+    feedbackKinds,
+    triggerFeedback(kind) {
+      feedbackKinds.push(kind);
+    },
+  };
+}
+
+/** The entry that `openAppSettings` appends to `openedUrls`. */
+export const APP_SETTINGS_URL = 'app-settings:';
+
+export function createRecordingLinks(): Links & {
+  readonly openedUrls: readonly string[];
+} {
+  const openedUrls: string[] = [];
+  async function openUrl(url: string) {
+    openedUrls.push(url);
+  }
+  return {
+    openedUrls,
+    openUrl,
+    openAppSettings: () => openUrl(APP_SETTINGS_URL),
+  };
+}
+
+export function createRecordingCrashReporter(): CrashReporter & {
+  /** Errors passed to `reportError` while reporting was enabled. */
+  readonly reportedErrors: readonly unknown[];
+  /** Every error passed to `reportError`, so that a test can detect a failure that the app caught. */
+  readonly caughtErrors: readonly unknown[];
+  isEnabled(): boolean;
+} {
+  const reportedErrors: unknown[] = [];
+  const caughtErrors: unknown[] = [];
+  let isReportingEnabled = false;
+  return {
+    reportedErrors,
+    caughtErrors,
+    isEnabled: () => isReportingEnabled,
+    setEnabled(isEnabled) {
+      isReportingEnabled = isEnabled;
+    },
+    reportError(error) {
+      caughtErrors.push(error);
+      if (isReportingEnabled) {
+        reportedErrors.push(error);
+      }
+    },
+  };
+}
