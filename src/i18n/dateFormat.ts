@@ -1,0 +1,117 @@
+import { commonText } from './common';
+
+const DAY_MS = 86_400_000;
+const DAYS_PER_WEEK = 7;
+
+/** Arguments are milliseconds since the Unix epoch. Results are in the device's time zone. */
+export interface DateFormatter {
+  /** "14:05" */
+  formatTime(timeMs: number): string;
+  /** "Today", "Yesterday", "Monday", "3 March" or "3 March 2025" */
+  formatDayLabel(timeMs: number, nowMs: number): string;
+  /** "14:05", "Yesterday", "Mon", "3 Mar" or "03/03/2025" */
+  formatListTime(timeMs: number, nowMs: number): string;
+  /** "Today at 14:05" or "3 March at 14:05" */
+  formatDateTime(timeMs: number, nowMs: number): string;
+  /** The text after "until": "14:05", "tomorrow at 08:00", "Monday at 08:00" or "3 March at 08:00" */
+  formatUntil(timeMs: number, nowMs: number): string;
+}
+
+/** Counts local calendar days, so a 23-hour or 25-hour day is still one day. */
+function getDayIndex(timeMs: number): number {
+  const date = new Date(timeMs);
+  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS;
+}
+
+function countDaysBetween(startMs: number, endMs: number): number {
+  return getDayIndex(endMs) - getDayIndex(startMs);
+}
+
+function isSameYear(timeMs: number, nowMs: number): boolean {
+  return new Date(timeMs).getFullYear() === new Date(nowMs).getFullYear();
+}
+
+function isWithinWeek(dayCount: number): boolean {
+  return dayCount > 0 && dayCount < DAYS_PER_WEEK;
+}
+
+export function createDateFormatter(locale: string): DateFormatter {
+  /** Constructing an Intl.DateTimeFormat is slow, so each is built on first use and kept. */
+  function createFormat(options: Intl.DateTimeFormatOptions) {
+    let format: Intl.DateTimeFormat | undefined;
+    return (timeMs: number) =>
+      (format ??= new Intl.DateTimeFormat(locale, options)).format(timeMs);
+  }
+
+  const formatTime = createFormat({ timeStyle: 'short' });
+  const formatWeekday = createFormat({ weekday: 'long' });
+  const formatShortWeekday = createFormat({ weekday: 'short' });
+  const formatMonthDay = createFormat({ day: 'numeric', month: 'long' });
+  const formatShortMonthDay = createFormat({ day: 'numeric', month: 'short' });
+  const formatFullDate = createFormat({ dateStyle: 'long' });
+  const formatNumericDate = createFormat({ dateStyle: 'short' });
+
+  function formatDate(timeMs: number, nowMs: number): string {
+    return isSameYear(timeMs, nowMs)
+      ? formatMonthDay(timeMs)
+      : formatFullDate(timeMs);
+  }
+
+  function formatDayLabel(timeMs: number, nowMs: number): string {
+    const dayCount = countDaysBetween(timeMs, nowMs);
+    if (dayCount === 0) {
+      return commonText.today;
+    }
+    if (dayCount === 1) {
+      return commonText.yesterday;
+    }
+    return isWithinWeek(dayCount)
+      ? formatWeekday(timeMs)
+      : formatDate(timeMs, nowMs);
+  }
+
+  function formatListTime(timeMs: number, nowMs: number): string {
+    const dayCount = countDaysBetween(timeMs, nowMs);
+    if (dayCount === 0) {
+      return formatTime(timeMs);
+    }
+    if (isWithinWeek(dayCount)) {
+      return dayCount === 1 ? commonText.yesterday : formatShortWeekday(timeMs);
+    }
+    return isSameYear(timeMs, nowMs)
+      ? formatShortMonthDay(timeMs)
+      : formatNumericDate(timeMs);
+  }
+
+  function formatDateTime(timeMs: number, nowMs: number): string {
+    return commonText.formatDayAt(
+      formatDayLabel(timeMs, nowMs),
+      formatTime(timeMs),
+    );
+  }
+
+  function formatUntil(timeMs: number, nowMs: number): string {
+    const dayCount = countDaysBetween(nowMs, timeMs);
+    const time = formatTime(timeMs);
+    if (dayCount === 0) {
+      return time;
+    }
+    if (dayCount === 1) {
+      return commonText.formatTomorrowAt(time);
+    }
+    return commonText.formatDayAt(
+      isWithinWeek(dayCount)
+        ? formatWeekday(timeMs)
+        : formatDate(timeMs, nowMs),
+      time,
+    );
+  }
+
+  return {
+    formatTime,
+    formatDayLabel,
+    formatListTime,
+    formatDateTime,
+    formatUntil,
+  };
+}

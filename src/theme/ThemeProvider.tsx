@@ -1,0 +1,26 @@
+import { createContext, useContext, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { darkTheme, lightTheme, type Theme } from './themes';
+
+export type Appearance = 'system' | 'light' | 'dark';
+
+const ThemeContext = createContext(lightTheme);
+
+interface ThemeProviderProps {
+  appearance: Appearance;
+  children: ReactNode;
+}
+
+export function ThemeProvider({ appearance, children }: ThemeProviderProps) {
+  const systemScheme = useColorScheme();
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+  return (
+    <ThemeContext value={scheme === 'dark' ? darkTheme : lightTheme}>
+      {children}
+    </ThemeContext>
+  );
+}
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}

@@ -1,0 +1,37 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { commonText } from '../i18n/common';
+import { spacing, useTheme } from '../theme';
+import { AppText } from './AppText';
+
+export function LoadingState({ label }: { label?: string }) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.container}>
+      <ActivityIndicator
+        aria-label={label ?? commonText.loading}
+        size="large"
+        color={colors.accent}
+      />
+      {label ? (
+        <AppText
+          aria-hidden
+          variant="secondary"
+          tone="secondary"
+          align="center"
+        >
+          {label}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: 32,
+  },
+});

@@ -1,0 +1,42 @@
+import { useReducer, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ConfirmationProvider } from './ConfirmationProvider';
+import { InertView } from './InertView';
+import { OverlayDispatchContext, reduceOverlayLayers } from './overlayRegistry';
+import { ToastHost } from './ToastHost';
+
+/**
+ * Hosts sheets, menus, confirmations and toasts in the React tree. React Native's Modal and Alert open
+ * native windows, which the lock screen could not cover.
+ */
+export function OverlayProvider({ children }: { children: ReactNode }) {
+  const [layers, dispatch] = useReducer(reduceOverlayLayers, []);
+  const activeLayer = layers.filter(layer => !layer.isClosing).pop();
+
+  return (
+    <OverlayDispatchContext value={dispatch}>
+      <ConfirmationProvider>
+        <View style={styles.host}>
+          <InertView isInert={activeLayer !== undefined} style={styles.content}>
+            {children}
+          </InertView>
+          {layers.map(layer => (
+            <InertView
+              key={layer.id}
+              isInert={layer !== activeLayer}
+              style={StyleSheet.absoluteFill}
+            >
+              {layer.content}
+            </InertView>
+          ))}
+          <ToastHost />
+        </View>
+      </ConfirmationProvider>
+    </OverlayDispatchContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { flex: 1, overflow: 'hidden' },
+  content: { flex: 1 },
+});

@@ -1,0 +1,45 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { radii, spacing, useTheme, type StatusTone } from '../theme';
+import { AppText } from './AppText';
+import type { IconComponent } from './iconComponent';
+
+interface StatusPillProps {
+  label: string;
+  tone?: StatusTone;
+  icon?: IconComponent;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function StatusPill({
+  label,
+  tone = 'neutral',
+  icon: Icon,
+  style,
+}: StatusPillProps) {
+  const { text: color, tint } = useTheme().tones[tone];
+  return (
+    <View style={[styles.pill, { backgroundColor: tint }, style]}>
+      {Icon && <Icon size={12} strokeWidth={2.6} color={color} />}
+      <AppText
+        variant="badge"
+        numberOfLines={1}
+        style={[styles.label, { color }]}
+      >
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    minHeight: 22,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.pill,
+  },
+  label: { flexShrink: 1 },
+});

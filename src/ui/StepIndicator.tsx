@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+import { commonText } from '../i18n/common';
+import { createThemedStyles } from '../theme';
+import { AppText } from './AppText';
+
+interface StepIndicatorProps {
+  /** Starts at 1. */
+  step: number;
+  stepCount: number;
+  /** Defaults to "Step 1 of 2". */
+  caption?: string;
+}
+
+export function StepIndicator({
+  step,
+  stepCount,
+  caption = commonText.formatStep(step, stepCount),
+}: StepIndicatorProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <View style={styles.bars}>
+        {Array.from({ length: stepCount }, (_, index) => (
+          <View
+            key={index}
+            style={[styles.bar, index < step && styles.reached]}
+          />
+        ))}
+      </View>
+      <AppText variant="subtitle" tone="secondary">
+        {caption}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  container: { gap: spacing.sm },
+  bars: { flexDirection: 'row', gap: 6 },
+  bar: {
+    flex: 1,
+    height: 5,
+    borderRadius: radii.pill,
+    backgroundColor: colors.controlFill,
+  },
+  reached: { backgroundColor: colors.accent },
+}));
