@@ -1,5 +1,6 @@
 import jpeg from 'jpeg-js';
 import type { ImageCodec, PixelBuffer } from '../../src/platform';
+import { getScaledSize } from './getScaledSize';
 
 const ORIENTATION_TAG = 0x0112;
 const TIFF_ENTRY_BYTES = 12;
@@ -33,10 +34,10 @@ function resamplePixels(
   const isTransposed = orientation >= 5;
   const isSourceXReversed = [2, 3, 7, 8].includes(orientation);
   const isSourceYReversed = [3, 4, 6, 7].includes(orientation);
-  const scale = Math.min(1, maxEdge / Math.max(source.width, source.height));
-  const scaleEdge = (edge: number) => Math.max(1, Math.round(edge * scale));
-  const width = scaleEdge(isTransposed ? source.height : source.width);
-  const height = scaleEdge(isTransposed ? source.width : source.height);
+  const { width, height } = getScaledSize(
+    isTransposed ? { width: source.height, height: source.width } : source,
+    maxEdge,
+  );
   const sourcePixels = new Uint32Array(source.data.buffer);
   const pixels = new Uint32Array(width * height).map((_, index) => {
     const xFraction = ((index % width) + 0.5) / width;
