@@ -73,6 +73,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       id uuid not null default gen_random_uuid(),
       blocker_id uuid not null references users,
       blocked_id uuid not null references users,
+      previous_profile jsonb,
       primary key (blocker_id, blocked_id)
     );
     create index on blocks (blocked_id);

@@ -1,4 +1,4 @@
-import { createHash, createHmac, verify } from 'node:crypto';
+import { createHash, createHmac, randomInt, verify } from 'node:crypto';
 import type { VerificationCrypto } from '@wardline/protocol';
 
 export const nodeVerificationCrypto: VerificationCrypto = {
@@ -23,4 +23,11 @@ export function computeKeyedHash(
   return createHmac('sha256', serverSecret)
     .update(JSON.stringify([label, ...fields]))
     .digest();
+}
+
+export function generateRandomCode(alphabet: string, length: number): string {
+  return Array.from(
+    { length },
+    () => alphabet[randomInt(alphabet.length)],
+  ).join('');
 }

@@ -7,9 +7,11 @@ export const DEFAULT_LIMITS = {
   databasePoolSize: 16,
   databaseConnectTimeoutMs: 8 * SECOND_MS,
   maxAvailabilityDurationMs: 366 * DAY_MS,
+  directoryPageSize: 25,
 
   /** Per network address, which a whole hospital may share. */
   codeRequestsPerAddressPerHour: 2000,
+  codeAttemptsPerAddressPerHour: 4000,
   inviteGuessesPerHour: 20,
   inviteCreationsPerDay: 1000,
   connectionRequestsPerDay: 600,
@@ -20,6 +22,7 @@ export type Limits = Readonly<typeof DEFAULT_LIMITS>;
 
 export const RATE_LIMIT_WINDOWS_MS = {
   codeRequestsPerAddressPerHour: HOUR_MS,
+  codeAttemptsPerAddressPerHour: HOUR_MS,
   inviteGuessesPerHour: HOUR_MS,
   inviteCreationsPerDay: DAY_MS,
   connectionRequestsPerDay: DAY_MS,

@@ -1,5 +1,9 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/types';
+import {
+  selectBlockedUserIds,
+  selectConfirmedConnections,
+} from './connectionRepository';
 
 /** Returns those of `userIds` whose connection with `userId` is accepted, confirmed and not blocked in either direction. */
 export async function filterAcceptedConnections(
@@ -7,16 +11,19 @@ export async function filterAcceptedConnections(
   userId: string,
   userIds: readonly string[],
 ): Promise<string[]> {
-  const { rows } = await sql<{ other_id: string }>`
-    select other_id
-    from connections,
-      lateral (select case requester_id when ${userId} then addressee_id else requester_id end) as other (other_id)
-    where (requester_id = ${userId} or addressee_id = ${userId})
-      and other_id = any(${userIds}::uuid[])
-      and state = 'accepted'
-      and unconfirmed_user_id is null
-      and not exists (select from blocks where blocker_id = ${userId} and blocked_id = other_id)
-      and not exists (select from blocks where blocker_id = other_id and blocked_id = ${userId})
-  `.execute(database);
+  const rows = await database
+    .selectFrom(selectConfirmedConnections(database, userId).as('confirmed'))
+    .select('other_id')
+    .where('other_id', '=', sql<string>`any(${userIds}::uuid[])`)
+    .where('other_id', 'not in', selectBlockedUserIds(database, userId))
+    .where(
+      'other_id',
+      'not in',
+      database
+        .selectFrom('blocks')
+        .select('blocker_id')
+        .where('blocked_id', '=', userId),
+    )
+    .execute();
   return rows.map(row => row.other_id);
 }

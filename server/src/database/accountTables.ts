@@ -71,6 +71,8 @@ interface BlocksTable {
   id: Generated<string>;
   blocker_id: string;
   blocked_id: string;
+  /** Set when the blocked user registers again, so that the blocker still recognises the entry. */
+  previous_profile: Profile | null;
 }
 
 interface InvitesTable {

@@ -48,3 +48,16 @@ export function isDatabaseUnavailable(error: unknown): boolean {
     DRIVER_CONNECTION_MESSAGE.test(message)
   );
 }
+
+/** A refused connection to a name with several addresses has a code but no message. */
+export function describeConnectionError(error: NodeJS.ErrnoException): string {
+  return error.message || String(error.code);
+}
+
+export async function assertDatabaseReachable(pool: Pool): Promise<void> {
+  await pool.query('select 1').catch(error => {
+    throw new Error(
+      `DATABASE_URL is not usable: ${describeConnectionError(error)}`,
+    );
+  });
+}

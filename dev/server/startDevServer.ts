@@ -1,0 +1,79 @@
+import { resolve } from 'node:path';
+import type { Logger } from 'pino';
+import type { CodeDelivery } from '../../server/src/codeDelivery/codeDelivery';
+import { DEFAULT_LIMITS, type Limits } from '../../server/src/config/limits';
+import { systemClock, type ServerClock } from '../../server/src/context';
+import { createLogger } from '../../server/src/logger';
+import {
+  startServer,
+  type RunningServer,
+  type ServerOptions,
+} from '../../server/src/startServer';
+import { createDatabase } from './database';
+import { allowLoopbackOrigins, registerDevRoutes } from './devRoutes';
+import { createFakePushSender, type FakePushSender } from './fakePushSender';
+import {
+  createRecordingCodeDelivery,
+  type RecordingCodeDelivery,
+} from './recordingCodeDelivery';
+
+const DEV_DATABASE_NAME = 'wardline_dev';
+const DEV_SERVER_SECRET = 'development-secret-for-loopback-only';
+
+export interface DevServerOptions extends Pick<
+  ServerOptions,
+  'registerExtraRoutes'
+> {
+  /** Defaults to a free port. */
+  readonly port?: number;
+  /** Defaults to the development database, which is created when missing. */
+  readonly databaseUrl?: string;
+  readonly mediaDirectory?: string;
+  readonly trustedProxies?: readonly string[];
+  readonly limits?: Partial<Limits>;
+  readonly isVoiceAvailable?: boolean;
+  /** Delivers codes instead of the recorder. */
+  readonly codeDelivery?: CodeDelivery;
+  readonly clock?: ServerClock;
+  readonly logger?: Logger;
+}
+
+export interface DevServer extends RunningServer {
+  readonly codeDelivery: RecordingCodeDelivery;
+  readonly pushSender: FakePushSender;
+}
+
+/** Always listens on loopback, because `/dev/codes` lets a caller sign in as anyone. */
+export async function startDevServer(
+  options: DevServerOptions = {},
+): Promise<DevServer> {
+  const { clock = systemClock, logger = createLogger('warn') } = options;
+  const codeDelivery = createRecordingCodeDelivery(
+    clock,
+    options.isVoiceAvailable,
+  );
+  const pushSender = createFakePushSender();
+  const server = await startServer({
+    config: {
+      databaseUrl:
+        options.databaseUrl ?? (await createDatabase(DEV_DATABASE_NAME)),
+      host: '127.0.0.1',
+      port: options.port ?? 0,
+      serverSecret: DEV_SERVER_SECRET,
+      mediaDirectory: options.mediaDirectory ?? resolve('.dev-data/media'),
+      trustedProxies: options.trustedProxies ?? [],
+      metricsPort: null,
+      limits: { ...DEFAULT_LIMITS, ...options.limits },
+    },
+    codeDelivery: options.codeDelivery ?? codeDelivery,
+    pushSender,
+    clock,
+    logger,
+    registerExtraRoutes(app, context) {
+      allowLoopbackOrigins(app);
+      registerDevRoutes(app, context, codeDelivery, pushSender);
+      options.registerExtraRoutes?.(app, context);
+    },
+  });
+  return { ...server, codeDelivery, pushSender };
+}

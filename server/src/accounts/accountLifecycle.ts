@@ -1,0 +1,206 @@
+import type { Session } from '../auth/sessions';
+import {
+  matchConnectionsOf,
+  selectBlockedUserIds,
+  selectOtherUserId,
+} from '../contacts/connectionRepository';
+import { recordAuditEvent } from '../audit/recordAuditEvent';
+import { getDate } from '../context';
+import type { UserRow } from '../database/accountTables';
+import type { DatabaseTransaction } from '../database/types';
+import { deleteInvites } from '../invites/inviteService';
+import { toDeclaredProfile } from '../profiles/userViews';
+import type { AccountContext } from './accountContext';
+import { publishUserUpdate } from './accountService';
+import {
+  CLEARED_AVAILABILITY,
+  getUser,
+  runSessionTransaction,
+  updateUser,
+} from './userRepository';
+
+/** Removes what the current device entered, and signals the contacts while the connections still exist. */
+async function clearDeviceData(
+  context: AccountContext,
+  transaction: DatabaseTransaction,
+  userId: string,
+): Promise<void> {
+  await publishUserUpdate(context, transaction, userId, {
+    ...CLEARED_AVAILABILITY,
+    full_name: null,
+    profession: null,
+    specialisation: null,
+    organisation: null,
+    is_listed: false,
+    is_verified: false,
+    identity_public_key: null,
+    prekey: null,
+    device_name: null,
+    push_token: null,
+  });
+  await transaction
+    .updateTable('users')
+    .set({ cover_user_id: null })
+    .where('cover_user_id', '=', userId)
+    .execute();
+  // Colleagues that register again at the same time share these rows. Id order prevents a deadlock.
+  await transaction
+    .selectFrom('connections')
+    .select('id')
+    .where(matchConnectionsOf(userId))
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+  await deleteInvites(transaction, userId);
+}
+
+async function endActiveSession(
+  context: AccountContext,
+  transaction: DatabaseTransaction,
+  userId: string,
+  state: 'replaced' | 'revoked',
+): Promise<void> {
+  await transaction
+    .updateTable('sessions')
+    .set({ state })
+    .where('user_id', '=', userId)
+    .where('state', '=', 'active')
+    .execute();
+  await context.relay.closeSessions(transaction, userId, `session_${state}`);
+}
+
+async function markConnectionsUnconfirmed(
+  transaction: DatabaseTransaction,
+  user: UserRow,
+): Promise<void> {
+  const previousProfile = toDeclaredProfile(user);
+  // Nobody can confirm a connection whose other side is unconfirmed too.
+  await transaction
+    .deleteFrom('connections')
+    .where(matchConnectionsOf(user.id))
+    .where(where =>
+      where('state', '<>', 'accepted').or('unconfirmed_user_id', '<>', user.id),
+    )
+    .execute();
+  // A connection that is already unconfirmed keeps the profile that the colleague knows.
+  await transaction
+    .updateTable('connections')
+    .set(expression => ({
+      unconfirmed_user_id: user.id,
+      previous_profile: expression.fn.coalesce(
+        'previous_profile',
+        expression.val(previousProfile),
+      ),
+      was_blocked: expression(
+        selectOtherUserId(user.id),
+        'in',
+        selectBlockedUserIds(transaction, user.id),
+      )
+        .or('was_blocked', '=', true)
+        .$castTo<boolean>(),
+      is_requested_again: false,
+    }))
+    .where(matchConnectionsOf(user.id))
+    .execute();
+  await transaction
+    .deleteFrom('blocks')
+    .where('blocker_id', '=', user.id)
+    .execute();
+  await transaction
+    .updateTable('blocks')
+    .set({ previous_profile: previousProfile })
+    .where('blocked_id', '=', user.id)
+    .where('previous_profile', 'is', null)
+    .execute();
+}
+
+/** Prepares the locked `user` for a new device, whose holder may be another person with the same number. */
+export async function replaceDevice(
+  context: AccountContext,
+  transaction: DatabaseTransaction,
+  user: UserRow,
+): Promise<void> {
+  await endActiveSession(context, transaction, user.id, 'replaced');
+  await clearDeviceData(context, transaction, user.id);
+  await markConnectionsUnconfirmed(transaction, user);
+  if (user.identity_public_key) {
+    await context.relay.suspendMemberships(
+      transaction,
+      user.id,
+      'reregistered',
+    );
+    await recordAuditEvent(transaction, context.clock, {
+      type: 'reregister_account',
+      actorId: user.id,
+      userIds: [user.id],
+    });
+  }
+}
+
+/** Deletes everything linked to the locked `user`. Its id remains, and so do the hashes that answer old tokens. */
+export async function eraseAccount(
+  context: AccountContext,
+  transaction: DatabaseTransaction,
+  user: UserRow,
+): Promise<void> {
+  await endActiveSession(context, transaction, user.id, 'revoked');
+  await clearDeviceData(context, transaction, user.id);
+  await transaction
+    .deleteFrom('connections')
+    .where(matchConnectionsOf(user.id))
+    .execute();
+  await transaction
+    .deleteFrom('blocks')
+    .where(where => where.or({ blocker_id: user.id, blocked_id: user.id }))
+    .execute();
+  await context.relay.suspendMemberships(transaction, user.id, 'deleted');
+  await updateUser(transaction, user.id, {
+    phone: null,
+    deleted_at: getDate(context.clock),
+  });
+}
+
+/** Replaced sessions stay replaced, so that someone who took over the number cannot wipe the owner's phone. */
+export function deleteOwnAccount(
+  context: AccountContext,
+  session: Session,
+): Promise<void> {
+  const { userId } = session;
+  return runSessionTransaction(context, session, [], async transaction => {
+    await eraseAccount(
+      context,
+      transaction,
+      await getUser(transaction, userId),
+    );
+    await recordAuditEvent(transaction, context.clock, {
+      type: 'delete_account',
+      actorId: userId,
+      userIds: [userId],
+    });
+  });
+}
+
+export function signOut(
+  context: AccountContext,
+  session: Session,
+): Promise<void> {
+  const { userId } = session;
+  return runSessionTransaction(context, session, [], async transaction => {
+    await transaction
+      .deleteFrom('sessions')
+      .where('token_hash', '=', session.tokenHash)
+      .execute();
+    await publishUserUpdate(context, transaction, userId, {
+      ...CLEARED_AVAILABILITY,
+      is_listed: false,
+      push_token: null,
+    });
+    await deleteInvites(transaction, userId);
+    await context.relay.closeSessions(transaction, userId, 'unauthenticated');
+    await recordAuditEvent(transaction, context.clock, {
+      type: 'sign_out',
+      actorId: userId,
+      userIds: [userId],
+    });
+  });
+}

@@ -1,0 +1,51 @@
+import type { FastifyInstance } from 'fastify';
+import { registerRoute } from '../http/registerRoute';
+import type { AccountContext } from './accountContext';
+import { deleteOwnAccount } from './accountLifecycle';
+import {
+  clearAvailability,
+  getAccount,
+  publishIdentity,
+  publishPrekey,
+  registerPushToken,
+  setAvailability,
+  updateProfile,
+} from './accountService';
+
+export function registerAccountRoutes(
+  app: FastifyInstance,
+  context: AccountContext,
+): void {
+  registerRoute(app, context, 'getAccount', ({ session }) =>
+    getAccount(context, session.userId),
+  );
+  registerRoute(app, context, 'updateProfile', ({ session, input }) =>
+    updateProfile(context, session, input),
+  );
+  registerRoute(app, context, 'publishIdentity', ({ session, input }) =>
+    publishIdentity(context, session, input),
+  );
+  registerRoute(app, context, 'setAvailability', ({ session, input }) =>
+    setAvailability(context, session, input),
+  );
+  registerRoute(app, context, 'clearAvailability', ({ session }) =>
+    clearAvailability(context, session),
+  );
+  registerRoute(app, context, 'publishPrekey', async ({ session, input }) => {
+    await publishPrekey(context, session, input);
+    return {};
+  });
+  registerRoute(
+    app,
+    context,
+    'registerPushToken',
+    async ({ session, input }) => {
+      await registerPushToken(context, session, input.token);
+      return {};
+    },
+  );
+  registerRoute(app, context, 'deleteAccount', async ({ session }) => {
+    await deleteOwnAccount(context, session);
+    return {};
+  });
+}

@@ -1,0 +1,219 @@
+import {
+  ProtocolError,
+  verifyPrekey,
+  type Account,
+  type Prekey,
+  type ProfileInput,
+  type RouteInput,
+} from '@wardline/protocol';
+import type { Session } from '../auth/sessions';
+import {
+  countUnconfirmedConnections,
+  listConnectedUserIds,
+} from '../contacts/connectionRepository';
+import { getContactState } from '../contacts/toContact';
+import type { UserRow } from '../database/accountTables';
+import type { DatabaseTransaction } from '../database/types';
+import { updateDirectoryEntry } from '../directory/directoryRepository';
+import { loadUserViews, toProfile } from '../profiles/userViews';
+import type { AccountContext } from './accountContext';
+import {
+  CLEARED_AVAILABILITY,
+  getUser,
+  runSessionTransaction,
+  updateUser,
+  type UserUpdate,
+} from './userRepository';
+
+/** Applies a change that others can see: updates the directory and signals the user's contacts. */
+export async function publishUserUpdate(
+  context: AccountContext,
+  transaction: DatabaseTransaction,
+  userId: string,
+  update: UserUpdate,
+): Promise<void> {
+  await updateDirectoryEntry(
+    transaction,
+    await updateUser(transaction, userId, update),
+  );
+  await context.relay.notifyContactsChanged(transaction, [
+    userId,
+    ...(await listConnectedUserIds(transaction, userId)),
+  ]);
+}
+
+export async function getAccount(
+  context: AccountContext,
+  userId: string,
+): Promise<Account> {
+  const [view] = await loadUserViews(context.database, userId, [userId]);
+  if (!view?.phone) {
+    throw new ProtocolError('session_revoked', 'account was deleted');
+  }
+  return {
+    userId,
+    phone: view.phone,
+    profile: toProfile(view, context.clock),
+    isListed: view.is_listed,
+    identityPublicKey: view.identity_public_key,
+    pendingConfirmations: {
+      colleagueCount: await countUnconfirmedConnections(
+        context.database,
+        userId,
+      ),
+      groupCount: await context.relay.countSuspendedGroups(userId),
+    },
+  };
+}
+
+async function changeAccount(
+  context: AccountContext,
+  session: Session,
+  createUpdate: (user: UserRow) => UserUpdate,
+): Promise<Account> {
+  const { userId } = session;
+  await runSessionTransaction(context, session, [], async transaction =>
+    publishUserUpdate(
+      context,
+      transaction,
+      userId,
+      createUpdate(await getUser(transaction, userId)),
+    ),
+  );
+  return getAccount(context, userId);
+}
+
+export function updateProfile(
+  context: AccountContext,
+  session: Session,
+  profile: ProfileInput,
+): Promise<Account> {
+  return changeAccount(context, session, user => ({
+    full_name: profile.fullName,
+    profession: profile.profession,
+    specialisation: profile.specialisation,
+    organisation: profile.organisation,
+    is_listed: profile.isListed,
+    is_verified:
+      user.is_verified &&
+      user.full_name === profile.fullName &&
+      user.profession === profile.profession,
+  }));
+}
+
+function assertValidPrekey(
+  context: AccountContext,
+  userId: string,
+  identityPublicKey: string | null,
+  prekey: Prekey,
+  field: string,
+): void {
+  if (
+    !identityPublicKey ||
+    !verifyPrekey(context.crypto, userId, identityPublicKey, prekey)
+  ) {
+    throw new ProtocolError(
+      'invalid_signature',
+      `${field}: does not match the identity key`,
+      { field },
+    );
+  }
+}
+
+export function publishIdentity(
+  context: AccountContext,
+  session: Session,
+  { identityPublicKey, prekey, deviceName }: RouteInput<'publishIdentity'>,
+): Promise<Account> {
+  return changeAccount(context, session, user => {
+    if (
+      user.identity_public_key &&
+      user.identity_public_key !== identityPublicKey
+    ) {
+      throw new ProtocolError(
+        'identity_mismatch',
+        'identityPublicKey: this session has published another key',
+        { field: 'identityPublicKey' },
+      );
+    }
+    assertValidPrekey(
+      context,
+      user.id,
+      identityPublicKey,
+      prekey,
+      'prekey.signature',
+    );
+    return {
+      identity_public_key: identityPublicKey,
+      prekey,
+      device_name: deviceName,
+    };
+  });
+}
+
+export async function publishPrekey(
+  context: AccountContext,
+  session: Session,
+  prekey: Prekey,
+): Promise<void> {
+  assertValidPrekey(
+    context,
+    session.userId,
+    session.identityPublicKey,
+    prekey,
+    'signature',
+  );
+  await runSessionTransaction(context, session, [], transaction =>
+    updateUser(transaction, session.userId, { prekey }),
+  );
+}
+
+export async function registerPushToken(
+  context: AccountContext,
+  session: Session,
+  token: string,
+): Promise<void> {
+  await runSessionTransaction(context, session, [], transaction =>
+    updateUser(transaction, session.userId, { push_token: token }),
+  );
+}
+
+export async function setAvailability(
+  context: AccountContext,
+  session: Session,
+  { status, endsAt, coverUserId }: RouteInput<'setAvailability'>,
+): Promise<Account> {
+  const { maxAvailabilityDurationMs } = context.config.limits;
+  const durationMs = endsAt - context.clock.getWallTimeMs();
+  if (durationMs <= 0 || durationMs > maxAvailabilityDurationMs) {
+    throw new ProtocolError(
+      'invalid_request',
+      `endsAt: expected a time within the next ${maxAvailabilityDurationMs} ms`,
+      { field: 'endsAt' },
+    );
+  }
+  if (coverUserId) {
+    const [cover] = await loadUserViews(context.database, session.userId, [
+      coverUserId,
+    ]);
+    if (!cover || getContactState(cover) !== 'accepted') {
+      throw new ProtocolError(
+        'not_connected',
+        'coverUserId: expected an accepted connection',
+        { field: 'coverUserId' },
+      );
+    }
+  }
+  return changeAccount(context, session, () => ({
+    availability_status: status,
+    availability_ends_at: new Date(endsAt),
+    cover_user_id: coverUserId,
+  }));
+}
+
+export function clearAvailability(
+  context: AccountContext,
+  session: Session,
+): Promise<Account> {
+  return changeAccount(context, session, () => CLEARED_AVAILABILITY);
+}

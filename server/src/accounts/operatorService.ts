@@ -1,0 +1,175 @@
+import { ProtocolError } from '@wardline/protocol';
+import {
+  recordAuditEvent,
+  type AuditEventType,
+} from '../audit/recordAuditEvent';
+import { createNotFoundError } from '../contacts/contactService';
+import { getDate, type ServerContext } from '../context';
+import type { UserRow } from '../database/accountTables';
+import type { DatabaseTransaction } from '../database/types';
+import { deleteInvites } from '../invites/inviteService';
+import type { AccountContext } from './accountContext';
+import { eraseAccount } from './accountLifecycle';
+import { publishUserUpdate } from './accountService';
+import { CLEARED_AVAILABILITY, lockUsers } from './userRepository';
+
+function runOperatorAction(
+  context: ServerContext,
+  type: AuditEventType,
+  userId: string,
+  applyAction: (
+    transaction: DatabaseTransaction,
+    user: UserRow & { phone: string },
+  ) => Promise<unknown>,
+): Promise<void> {
+  return context.database.transaction().execute(async transaction => {
+    const [user] = await lockUsers(transaction, [userId]);
+    if (!user?.phone) {
+      throw createNotFoundError('userId');
+    }
+    await applyAction(transaction, { ...user, phone: user.phone });
+    await recordAuditEvent(transaction, context.clock, {
+      type,
+      actorId: null,
+      userIds: [userId],
+    });
+  });
+}
+
+/** Includes replaced sessions, because the lost phone may be one that the user has replaced already. */
+async function revokeAllSessions(
+  transaction: DatabaseTransaction,
+  userId: string,
+): Promise<void> {
+  await transaction
+    .updateTable('sessions')
+    .set({ state: 'revoked' })
+    .where('user_id', '=', userId)
+    .execute();
+}
+
+export function findUserByPhone(
+  context: ServerContext,
+  phone: string,
+): Promise<UserRow | undefined> {
+  return context.database
+    .selectFrom('users')
+    .selectAll()
+    .where('phone', '=', phone)
+    .executeTakeFirst();
+}
+
+export function setAccountVerified(
+  context: AccountContext,
+  userId: string,
+  isVerified: boolean,
+): Promise<void> {
+  return runOperatorAction(
+    context,
+    isVerified ? 'verify_account' : 'unverify_account',
+    userId,
+    async (transaction, user) => {
+      if (isVerified && !(user.full_name && user.identity_public_key)) {
+        throw new ProtocolError(
+          'registration_incomplete',
+          `account has no profile or identity key: userId=${userId}`,
+        );
+      }
+      await publishUserUpdate(context, transaction, userId, {
+        is_verified: isVerified,
+      });
+    },
+  );
+}
+
+/** A suspended account keeps its data, session and memberships, but every request is refused. */
+export function setAccountSuspended(
+  context: AccountContext,
+  userId: string,
+  isSuspended: boolean,
+): Promise<void> {
+  return runOperatorAction(
+    context,
+    isSuspended ? 'suspend_account' : 'unsuspend_account',
+    userId,
+    async transaction => {
+      await publishUserUpdate(context, transaction, userId, {
+        suspended_at: isSuspended ? getDate(context.clock) : null,
+      });
+      if (isSuspended) {
+        await context.relay.closeSessions(
+          transaction,
+          userId,
+          'account_suspended',
+        );
+      }
+    },
+  );
+}
+
+/** Wipes the account's phones at their next connection, and blocks its number until `unblockRegistration`. */
+export function revokeDevice(
+  context: AccountContext,
+  userId: string,
+): Promise<void> {
+  return runOperatorAction(
+    context,
+    'revoke_device',
+    userId,
+    async (transaction, { phone }) => {
+      await revokeAllSessions(transaction, userId);
+      await context.relay.closeSessions(transaction, userId, 'session_revoked');
+      await transaction
+        .insertInto('blocked_phones')
+        .values({ phone })
+        .onConflict(conflict => conflict.doNothing())
+        .execute();
+      await publishUserUpdate(context, transaction, userId, {
+        ...CLEARED_AVAILABILITY,
+        is_listed: false,
+        prekey: null,
+        push_token: null,
+      });
+      await deleteInvites(transaction, userId);
+      await context.relay.suspendMemberships(transaction, userId, 'revoked');
+    },
+  );
+}
+
+/** Takes the number, because a block outlives the deletion of its account. Returns whether it was blocked. */
+export async function unblockRegistration(
+  context: ServerContext,
+  phone: string,
+): Promise<boolean> {
+  const user = await findUserByPhone(context, phone);
+  return context.database.transaction().execute(async transaction => {
+    const { numDeletedRows } = await transaction
+      .deleteFrom('blocked_phones')
+      .where('phone', '=', phone)
+      .executeTakeFirst();
+    const wasBlocked = numDeletedRows > 0;
+    if (wasBlocked) {
+      await recordAuditEvent(transaction, context.clock, {
+        type: 'unblock_registration',
+        actorId: null,
+        userIds: user ? [user.id] : [],
+      });
+    }
+    return wasBlocked;
+  });
+}
+
+export function deleteAccount(
+  context: AccountContext,
+  userId: string,
+): Promise<void> {
+  return runOperatorAction(
+    context,
+    'delete_account',
+    userId,
+    async (transaction, user) => {
+      await revokeAllSessions(transaction, userId);
+      await eraseAccount(context, transaction, user);
+    },
+  );
+}

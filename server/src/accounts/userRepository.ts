@@ -1,0 +1,68 @@
+import type { Updateable } from 'kysely';
+import { loadSession, type Session } from '../auth/sessions';
+import type { ServerContext } from '../context';
+import type { UserRow } from '../database/accountTables';
+import type { DatabaseTransaction, Tables } from '../database/types';
+
+export type UserUpdate = Updateable<Tables['users']>;
+
+export const CLEARED_AVAILABILITY = {
+  availability_status: null,
+  availability_ends_at: null,
+  cover_user_id: null,
+} satisfies UserUpdate;
+
+/** Every change to an account or a pair of accounts holds these locks. Id order prevents deadlocks. */
+export function lockUsers(
+  transaction: DatabaseTransaction,
+  userIds: readonly string[],
+): Promise<UserRow[]> {
+  return transaction
+    .selectFrom('users')
+    .selectAll()
+    .where('id', 'in', userIds)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+export function updateUser(
+  transaction: DatabaseTransaction,
+  userId: string,
+  update: UserUpdate,
+): Promise<UserRow> {
+  return transaction
+    .updateTable('users')
+    .set(update)
+    .where('id', '=', userId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/**
+ * Locks the caller and `otherUserIds`, then checks the session again,
+ * so that a request in flight cannot write after its session was replaced or revoked.
+ */
+export function runSessionTransaction<Result>(
+  context: ServerContext,
+  session: Session,
+  otherUserIds: readonly string[],
+  operation: (transaction: DatabaseTransaction) => Promise<Result>,
+): Promise<Result> {
+  return context.database.transaction().execute(async transaction => {
+    await lockUsers(transaction, [session.userId, ...otherUserIds]);
+    await loadSession(transaction, session.tokenHash);
+    return operation(transaction);
+  });
+}
+
+export function getUser(
+  transaction: DatabaseTransaction,
+  userId: string,
+): Promise<UserRow> {
+  return transaction
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,43 @@
+import { ProtocolError } from '@wardline/protocol';
+import type { FastifyInstance } from 'fastify';
+import type { AccountContext } from '../accounts/accountContext';
+import { signOut } from '../accounts/accountLifecycle';
+import type { CodeDelivery } from '../codeDelivery/codeDelivery';
+import { registerRoute } from '../http/registerRoute';
+import { consumeRateLimit } from '../rateLimits/rateLimits';
+import { requestCode, verifyCode } from './authService';
+
+export function registerAuthRoutes(
+  app: FastifyInstance,
+  context: AccountContext,
+  codeDelivery: CodeDelivery,
+): void {
+  registerRoute(app, context, 'requestCode', async ({ input, request }) => {
+    if (input.channel === 'voice' && !codeDelivery.isVoiceAvailable) {
+      throw new ProtocolError(
+        'voice_unavailable',
+        'channel: no voice gateway is configured',
+        { field: 'channel' },
+      );
+    }
+    await consumeRateLimit(
+      context,
+      'codeRequestsPerAddressPerHour',
+      request.ip,
+    );
+    await requestCode(context, input);
+    return {};
+  });
+  registerRoute(app, context, 'verifyCode', async ({ input, request }) => {
+    await consumeRateLimit(
+      context,
+      'codeAttemptsPerAddressPerHour',
+      request.ip,
+    );
+    return verifyCode(context, input);
+  });
+  registerRoute(app, context, 'signOut', async ({ session }) => {
+    await signOut(context, session);
+    return {};
+  });
+}

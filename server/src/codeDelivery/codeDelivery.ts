@@ -1,0 +1,11 @@
+import type { RouteInput } from '@wardline/protocol';
+
+export interface CodeMessage extends RouteInput<'requestCode'> {
+  readonly code: string;
+}
+
+export interface CodeDelivery {
+  readonly isVoiceAvailable: boolean;
+  /** Resolves when the gateway has accepted the code. A rejection is logged, so it holds no number or code. */
+  deliverCode(message: CodeMessage): Promise<void>;
+}

@@ -1,0 +1,105 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+import type { GatewayConfig } from '../codeDelivery/gatewayCodeDelivery';
+import { DEFAULT_LIMITS } from './limits';
+import type { ServerConfig } from './serverConfig';
+
+const MIN_SECRET_LENGTH = 32;
+
+const portSchema = z
+  .string()
+  .refine(
+    text => /^\d+$/.test(text) && Number(text) <= 65_535,
+    'expected a port from 0 to 65535',
+  )
+  .transform(Number);
+
+const proxySchema = z
+  .union(
+    [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+    'expected comma-separated IP addresses or CIDR ranges',
+  )
+  .refine(
+    range => !range.endsWith('/0'),
+    'expected no range that matches every address',
+  );
+
+const environmentSchema = z.object({
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: portSchema.default(8080),
+  SERVER_SECRET: z
+    .string()
+    .min(
+      MIN_SECRET_LENGTH,
+      `expected at least ${MIN_SECRET_LENGTH} characters`,
+    ),
+  MEDIA_DIRECTORY: z.string(),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    hostname: /./,
+    error: 'expected an smtp:// or smtps:// URL',
+  }),
+  SMTP_FROM: z.string().regex(/^.+@.+$/, 'expected an email address'),
+  SMS_GATEWAY_ADDRESS: z
+    .string()
+    .regex(
+      /^[^\s@]*\{phone\}[^\s@]*@[^\s@]+$/,
+      'expected a template such as {phone}@sms.example.org',
+    ),
+  VOICE_GATEWAY_URL: z
+    .url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' })
+    .refine(
+      url => !URL.parse(url)?.username,
+      'expected no user name in the URL; put a secret in the path or query',
+    )
+    .optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform(text => text.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(proxySchema))
+    .default([]),
+  METRICS_PORT: portSchema.optional(),
+});
+
+/** Throws a one-line error that names the first missing or invalid variable, and never its value. */
+export function parseEnvironment(
+  environment: Readonly<Record<string, string | undefined>>,
+): { config: ServerConfig; gateways: GatewayConfig } {
+  const variables = Object.fromEntries(
+    Object.entries(environment).map(([name, value]) => [
+      name,
+      value?.trim() || undefined,
+    ]),
+  );
+  const { data, error } = environmentSchema.safeParse(variables);
+  if (error) {
+    const [issue] = error.issues;
+    const name = String(issue?.path[0]);
+    throw new Error(
+      variables[name]
+        ? `${name} is invalid: ${issue?.message}`
+        : `${name} is not set`,
+    );
+  }
+  return {
+    config: {
+      databaseUrl: data.DATABASE_URL,
+      host: data.HOST,
+      port: data.PORT,
+      serverSecret: data.SERVER_SECRET,
+      mediaDirectory: resolve(data.MEDIA_DIRECTORY),
+      trustedProxies: data.TRUSTED_PROXIES,
+      metricsPort: data.METRICS_PORT ?? null,
+      limits: DEFAULT_LIMITS,
+    },
+    gateways: {
+      smtpUrl: data.SMTP_URL,
+      smtpFrom: data.SMTP_FROM,
+      smsGatewayAddress: data.SMS_GATEWAY_ADDRESS,
+      voiceGatewayUrl: data.VOICE_GATEWAY_URL ?? null,
+    },
+  };
+}

@@ -1,0 +1,142 @@
+import { sql, type RawBuilder, type Updateable } from 'kysely';
+import { getDate, type ServerClock, type ServerContext } from '../context';
+import type { ConnectionRow } from '../database/accountTables';
+import type { Database, DatabaseTransaction, Tables } from '../database/types';
+
+const CLEARED_CONFIRMATION = {
+  unconfirmed_user_id: null,
+  previous_profile: null,
+  was_blocked: false,
+  is_requested_again: false,
+};
+
+export function matchConnectionsOf(userId: string): RawBuilder<boolean> {
+  return sql`(requester_id = ${userId} or addressee_id = ${userId})`;
+}
+
+export function selectOtherUserId(userId: string): RawBuilder<string> {
+  return sql`case requester_id when ${userId} then addressee_id else requester_id end`;
+}
+
+/** The other sides of the user's requests and connections, confirmed or not. */
+export async function listConnectedUserIds(
+  database: Database,
+  userId: string,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('connections')
+    .select(selectOtherUserId(userId).as('other_id'))
+    .where(matchConnectionsOf(userId))
+    .where('state', '<>', 'declined')
+    .execute();
+  return rows.map(row => row.other_id);
+}
+
+export function selectConfirmedConnections(database: Database, userId: string) {
+  return database
+    .selectFrom('connections')
+    .select(selectOtherUserId(userId).as('other_id'))
+    .where(matchConnectionsOf(userId))
+    .where('state', '=', 'accepted')
+    .where('unconfirmed_user_id', 'is', null);
+}
+
+/** The users who currently cover for a connection of `userId`. */
+export async function listCoverUserIds(
+  { database, clock }: ServerContext,
+  userId: string,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('users')
+    .select('cover_user_id')
+    .where('id', 'in', selectConfirmedConnections(database, userId))
+    .where('availability_ends_at', '>', getDate(clock))
+    .execute();
+  return rows.flatMap(row => row.cover_user_id ?? []);
+}
+
+export async function countUnconfirmedConnections(
+  database: Database,
+  userId: string,
+): Promise<number> {
+  const { count } = await database
+    .selectFrom('connections')
+    .select(database.fn.countAll().as('count'))
+    .where(matchConnectionsOf(userId))
+    .where('unconfirmed_user_id', '=', userId)
+    .executeTakeFirstOrThrow();
+  return Number(count);
+}
+
+export async function findOtherUserId(
+  database: Database,
+  userId: string,
+  connectionId: string,
+): Promise<string | undefined> {
+  const row = await database
+    .selectFrom('connections')
+    .select(selectOtherUserId(userId).as('other_id'))
+    .where('id', '=', connectionId)
+    .where(matchConnectionsOf(userId))
+    .executeTakeFirst();
+  return row?.other_id;
+}
+
+/** Creates the pair's connection, or overwrites the existing one and keeps its id. */
+export async function saveConnection(
+  transaction: DatabaseTransaction,
+  clock: ServerClock,
+  connection: Pick<ConnectionRow, 'requester_id' | 'addressee_id' | 'state'>,
+): Promise<void> {
+  const values = {
+    ...connection,
+    ...CLEARED_CONFIRMATION,
+    created_at: getDate(clock),
+  };
+  await transaction
+    .insertInto('connections')
+    .values(values)
+    .onConflict(conflict =>
+      conflict
+        .expression(
+          sql`least(requester_id, addressee_id), greatest(requester_id, addressee_id)`,
+        )
+        .doUpdateSet(values),
+    )
+    .execute();
+}
+
+/** Setting `state` also ends any wait for confirmation. */
+export async function updateConnection(
+  transaction: DatabaseTransaction,
+  connectionId: string,
+  update: Pick<
+    Updateable<Tables['connections']>,
+    'state' | 'is_requested_again'
+  >,
+): Promise<void> {
+  await transaction
+    .updateTable('connections')
+    .set({ ...(update.state && CLEARED_CONFIRMATION), ...update })
+    .where('id', '=', connectionId)
+    .execute();
+}
+
+export async function insertBlock(
+  transaction: DatabaseTransaction,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
+  await transaction
+    .insertInto('blocks')
+    .values({ blocker_id: blockerId, blocked_id: blockedId })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+}
+
+export function selectBlockedUserIds(database: Database, blockerId: string) {
+  return database
+    .selectFrom('blocks')
+    .select('blocked_id')
+    .where('blocker_id', '=', blockerId);
+}

@@ -1,0 +1,201 @@
+import {
+  ProtocolError,
+  type Contact,
+  type RouteInput,
+} from '@wardline/protocol';
+import type { AccountContext } from '../accounts/accountContext';
+import { runSessionTransaction } from '../accounts/userRepository';
+import type { Session } from '../auth/sessions';
+import type { DatabaseTransaction } from '../database/types';
+import { isConfirmedConnection, type UserView } from '../profiles/userViews';
+import { consumeRateLimit } from '../rateLimits/rateLimits';
+import {
+  findOtherUserId,
+  insertBlock,
+  saveConnection,
+  updateConnection,
+} from './connectionRepository';
+import {
+  assertNotBlockedByViewer,
+  assertVisibleOtherUser,
+  createNotFoundError,
+  getContact,
+  getUserView,
+} from './contactService';
+import { getContactState } from './toContact';
+
+function createStateError(
+  view: UserView,
+  expectedState: string,
+): ProtocolError {
+  return new ProtocolError(
+    'invalid_state',
+    `connection state mismatch: expected=${expectedState} actual=${getContactState(view)}`,
+  );
+}
+
+async function changeConnection<Result>(
+  context: AccountContext,
+  session: Session,
+  connectionId: string,
+  applyChange: (
+    transaction: DatabaseTransaction,
+    other: UserView,
+  ) => Promise<Result>,
+): Promise<Result> {
+  const otherId = await findOtherUserId(
+    context.database,
+    session.userId,
+    connectionId,
+  );
+  if (!otherId) {
+    throw createNotFoundError('connectionId');
+  }
+  return runSessionTransaction(
+    context,
+    session,
+    [otherId],
+    async transaction => {
+      const other = await getUserView(transaction, session.userId, otherId);
+      if (other.connection_id !== connectionId) {
+        throw createNotFoundError('connectionId');
+      }
+      const result = await applyChange(transaction, other);
+      await context.relay.notifyContactsChanged(transaction, [
+        session.userId,
+        otherId,
+      ]);
+      return result;
+    },
+  );
+}
+
+async function restoreConnection(
+  transaction: DatabaseTransaction,
+  connectionId: string,
+  viewerId: string,
+  other: UserView,
+): Promise<void> {
+  await updateConnection(transaction, connectionId, { state: 'accepted' });
+  if (other.was_blocked && !other.is_requested_again) {
+    await insertBlock(transaction, other.id, viewerId);
+  }
+}
+
+export async function requestConnection(
+  context: AccountContext,
+  session: Session,
+  otherId: string,
+): Promise<Contact> {
+  const { userId } = session;
+  await consumeRateLimit(context, 'connectionRequestsPerDay', userId);
+  await assertVisibleOtherUser(context, userId, otherId);
+  return runSessionTransaction(
+    context,
+    session,
+    [otherId],
+    async transaction => {
+      const other = await getUserView(transaction, userId, otherId);
+      assertNotBlockedByViewer(other);
+      if (!other.connection_id || other.connection_state === 'declined') {
+        await saveConnection(transaction, context.clock, {
+          requester_id: userId,
+          addressee_id: otherId,
+          state: 'pending',
+        });
+      } else if (getContactState(other) === 'incoming') {
+        await updateConnection(transaction, other.connection_id, {
+          state: 'accepted',
+        });
+      } else if (other.unconfirmed_user_id === userId) {
+        // The colleague keeps seeing `unconfirmed`: a request must not remove the warning about a new device.
+        await updateConnection(transaction, other.connection_id, {
+          is_requested_again: true,
+        });
+      }
+      await context.relay.notifyContactsChanged(transaction, [userId, otherId]);
+      return getContact(transaction, context.clock, userId, otherId);
+    },
+  );
+}
+
+export function acceptConnection(
+  context: AccountContext,
+  session: Session,
+  connectionId: string,
+): Promise<Contact> {
+  return changeConnection(
+    context,
+    session,
+    connectionId,
+    async (transaction, other) => {
+      const state = getContactState(other);
+      if (state === 'incoming') {
+        await updateConnection(transaction, connectionId, {
+          state: 'accepted',
+        });
+      } else if (state === 'unconfirmed' && other.is_requested_again) {
+        await restoreConnection(
+          transaction,
+          connectionId,
+          session.userId,
+          other,
+        );
+      } else if (state !== 'accepted') {
+        throw createStateError(other, 'incoming');
+      }
+      return getContact(transaction, context.clock, session.userId, other.id);
+    },
+  );
+}
+
+export function declineConnection(
+  context: AccountContext,
+  session: Session,
+  connectionId: string,
+): Promise<void> {
+  return changeConnection(
+    context,
+    session,
+    connectionId,
+    async (transaction, other) => {
+      if (isConfirmedConnection(other)) {
+        throw createStateError(other, 'incoming|outgoing|unconfirmed');
+      }
+      await updateConnection(
+        transaction,
+        connectionId,
+        other.unconfirmed_user_id === session.userId
+          ? { is_requested_again: false }
+          : { state: 'declined' },
+      );
+    },
+  );
+}
+
+export function confirmConnection(
+  context: AccountContext,
+  session: Session,
+  { connectionId, identityPublicKey }: RouteInput<'confirmConnection'>,
+): Promise<Contact> {
+  return changeConnection(
+    context,
+    session,
+    connectionId,
+    async (transaction, other) => {
+      const state = getContactState(other);
+      if (state !== 'unconfirmed' && state !== 'accepted') {
+        throw createStateError(other, 'unconfirmed');
+      }
+      if (other.identity_public_key !== identityPublicKey) {
+        throw new ProtocolError(
+          'identity_mismatch',
+          `identityPublicKey is not the current key of userId=${other.id}`,
+          { field: 'identityPublicKey' },
+        );
+      }
+      await restoreConnection(transaction, connectionId, session.userId, other);
+      return getContact(transaction, context.clock, session.userId, other.id);
+    },
+  );
+}

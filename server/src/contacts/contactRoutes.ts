@@ -1,0 +1,46 @@
+import type { FastifyInstance } from 'fastify';
+import type { AccountContext } from '../accounts/accountContext';
+import { registerRoute } from '../http/registerRoute';
+import { blockUser, unblockUser } from './blockService';
+import {
+  acceptConnection,
+  confirmConnection,
+  declineConnection,
+  requestConnection,
+} from './connectionService';
+import { listContacts } from './contactService';
+
+export function registerContactRoutes(
+  app: FastifyInstance,
+  context: AccountContext,
+): void {
+  registerRoute(app, context, 'listContacts', async ({ session }) => ({
+    contacts: await listContacts(context, session.userId),
+  }));
+  registerRoute(app, context, 'requestConnection', ({ session, input }) =>
+    requestConnection(context, session, input.userId),
+  );
+  registerRoute(app, context, 'acceptConnection', ({ session, input }) =>
+    acceptConnection(context, session, input.connectionId),
+  );
+  registerRoute(app, context, 'confirmConnection', ({ session, input }) =>
+    confirmConnection(context, session, input),
+  );
+  registerRoute(
+    app,
+    context,
+    'declineConnection',
+    async ({ session, input }) => {
+      await declineConnection(context, session, input.connectionId);
+      return {};
+    },
+  );
+  registerRoute(app, context, 'blockUser', async ({ session, input }) => {
+    await blockUser(context, session, input.userId);
+    return {};
+  });
+  registerRoute(app, context, 'unblockUser', async ({ session, input }) => {
+    await unblockUser(context, session, input.userId);
+    return {};
+  });
+}

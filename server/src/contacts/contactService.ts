@@ -1,0 +1,87 @@
+import { ProtocolError, type Contact } from '@wardline/protocol';
+import type { AccountContext } from '../accounts/accountContext';
+import type { ServerClock, ServerContext } from '../context';
+import type { Database } from '../database/types';
+import { queryProfiles } from '../profiles/profileService';
+import { loadUserViews, type UserView } from '../profiles/userViews';
+import {
+  listConnectedUserIds,
+  selectBlockedUserIds,
+} from './connectionRepository';
+import { toContact } from './toContact';
+
+export function createNotFoundError(
+  field: 'userId' | 'connectionId',
+): ProtocolError {
+  return new ProtocolError('not_found', `${field}: not found`, { field });
+}
+
+export async function listContacts(
+  { database, clock }: ServerContext,
+  userId: string,
+): Promise<Contact[]> {
+  const connectedIds = await listConnectedUserIds(database, userId);
+  const blocks = await selectBlockedUserIds(database, userId).execute();
+  const views = await loadUserViews(database, userId, [
+    ...connectedIds,
+    ...blocks.map(block => block.blocked_id),
+  ]);
+  return views.flatMap(view => toContact(view, clock) ?? []);
+}
+
+export async function getUserView(
+  database: Database,
+  viewerId: string,
+  userId: string,
+): Promise<UserView> {
+  const [view] = await loadUserViews(database, viewerId, [userId]);
+  // A deleted account has no phone number.
+  if (!view?.phone) {
+    throw createNotFoundError('userId');
+  }
+  return view;
+}
+
+export async function getContact(
+  database: Database,
+  clock: ServerClock,
+  viewerId: string,
+  userId: string,
+): Promise<Contact> {
+  const contact = toContact(
+    await getUserView(database, viewerId, userId),
+    clock,
+  );
+  if (!contact) {
+    throw createNotFoundError('userId');
+  }
+  return contact;
+}
+
+/** A request or a block puts the other profile in the caller's contacts, so it must be visible already. */
+export async function assertVisibleOtherUser(
+  context: AccountContext,
+  viewerId: string,
+  userId: string,
+): Promise<void> {
+  if (userId === viewerId) {
+    throw new ProtocolError(
+      'invalid_request',
+      'userId: expected another user',
+      { field: 'userId' },
+    );
+  }
+  const [profile] = await queryProfiles(context, viewerId, [userId]);
+  if (!profile) {
+    throw createNotFoundError('userId');
+  }
+}
+
+export function assertNotBlockedByViewer(view: UserView): void {
+  if (view.block_id) {
+    throw new ProtocolError(
+      'invalid_state',
+      `caller has blocked this user: userId=${view.id}`,
+    );
+  }
+}

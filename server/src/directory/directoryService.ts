@@ -1,0 +1,107 @@
+import {
+  idSchema,
+  parseJson,
+  phoneSchema,
+  ProtocolError,
+  type Profile,
+  type RouteInput,
+  type RouteOutput,
+} from '@wardline/protocol';
+import { z } from 'zod';
+import type { ServerContext } from '../context';
+import { loadUserViews, toProfile } from '../profiles/userViews';
+import { consumeRateLimit } from '../rateLimits/rateLimits';
+import {
+  findDirectoryPage,
+  findListedUserIdByPhone,
+  type DirectoryPosition,
+} from './directoryRepository';
+import { extractWords, getProfessionTerm } from './searchTerms';
+
+const termSchema = z.string().regex(/^[\p{L}\p{M}\p{N} :]*$/u);
+const positionSchema = z.object({
+  scanPrefix: termSchema,
+  cursor: z.tuple([termSchema, termSchema, idSchema]),
+});
+
+function decodePageToken(
+  pageToken: string,
+  prefixes: readonly string[],
+): DirectoryPosition {
+  const { data } = positionSchema.safeParse(
+    parseJson(Buffer.from(pageToken, 'base64url').toString()),
+  );
+  if (
+    !data ||
+    !prefixes.includes(data.scanPrefix) ||
+    !data.cursor[0].startsWith(data.scanPrefix)
+  ) {
+    throw new ProtocolError(
+      'invalid_request',
+      'pageToken: expected the nextPageToken of the same query',
+      { field: 'pageToken' },
+    );
+  }
+  return data;
+}
+
+function parsePhone(query: string): string | undefined {
+  return phoneSchema.safeParse(
+    query
+      .normalize('NFKC')
+      .replace(/\(0\)|[\s().\p{Pd}\p{Cf}]/gu, '')
+      .replace(/^00/, '+'),
+  ).data;
+}
+
+async function loadProfilesInOrder(
+  { database, clock }: ServerContext,
+  viewerId: string,
+  userIds: readonly string[],
+): Promise<Profile[]> {
+  const views = await loadUserViews(database, viewerId, userIds);
+  return views
+    .sort((left, right) => userIds.indexOf(left.id) - userIds.indexOf(right.id))
+    .flatMap(view => toProfile(view, clock) ?? []);
+}
+
+export async function searchDirectory(
+  context: ServerContext,
+  viewerId: string,
+  { query, profession, pageToken }: RouteInput<'searchDirectory'>,
+): Promise<RouteOutput<'searchDirectory'>> {
+  await consumeRateLimit(context, 'directoryQueriesPerMinute', viewerId);
+  const phone = parsePhone(query);
+  if (phone) {
+    const userId = await findListedUserIdByPhone(context.database, phone);
+    return {
+      profiles:
+        userId && userId !== viewerId
+          ? await loadProfilesInOrder(context, viewerId, [userId])
+          : [],
+      nextPageToken: null,
+    };
+  }
+  const prefixes = [...new Set(extractWords(query))];
+  if (prefixes.length === 0 && query.trim() !== '') {
+    return { profiles: [], nextPageToken: null };
+  }
+  if (profession || prefixes.length === 0) {
+    prefixes.push(getProfessionTerm(profession));
+  }
+  const { userIds, nextPosition } = await findDirectoryPage(
+    context.database,
+    {
+      prefixes,
+      excludedUserId: viewerId,
+      pageSize: context.config.limits.directoryPageSize,
+    },
+    pageToken ? decodePageToken(pageToken, prefixes) : undefined,
+  );
+  return {
+    profiles: await loadProfilesInOrder(context, viewerId, userIds),
+    nextPageToken:
+      nextPosition &&
+      Buffer.from(JSON.stringify(nextPosition)).toString('base64url'),
+  };
+}

@@ -1,0 +1,37 @@
+import { SECOND_MS } from '@wardline/protocol';
+import { createGatewayCodeDelivery } from './codeDelivery/gatewayCodeDelivery';
+import { parseEnvironment } from './config/parseEnvironment';
+import { systemClock } from './context';
+import { createLogger } from './logger';
+import { startServer } from './startServer';
+
+const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
+
+function exitWithError(error: unknown): never {
+  console.error(error instanceof Error ? error.message : error);
+  process.exit(1);
+}
+
+async function runServer(): Promise<void> {
+  const { config, gateways } = parseEnvironment(process.env);
+  const logger = createLogger();
+  const shutdownSignal = new Promise<string>(resolve => {
+    process.once('SIGTERM', resolve).once('SIGINT', resolve);
+  });
+  const server = await startServer({
+    config,
+    codeDelivery: createGatewayCodeDelivery(gateways),
+    pushSender: null,
+    clock: systemClock,
+    logger,
+  });
+
+  logger.info({ signal: await shutdownSignal }, 'shutting down');
+  setTimeout(
+    () => exitWithError(`shutdown exceeded timeoutMs=${SHUTDOWN_TIMEOUT_MS}`),
+    SHUTDOWN_TIMEOUT_MS,
+  ).unref();
+  await server.close();
+}
+
+runServer().catch(exitWithError);

@@ -1,0 +1,80 @@
+import type { Profile, RouteOutput } from '@wardline/protocol';
+import { sql } from 'kysely';
+import type { AccountContext } from '../accounts/accountContext';
+import { listCoverUserIds } from '../contacts/connectionRepository';
+import { getContactState, toContact } from '../contacts/toContact';
+import { loadUserViews, toProfile, type UserView } from './userViews';
+
+/** Keeps the viewer, the viewer's fellow members, and the users for whom `isAllowed` holds. */
+async function loadAllowedViews(
+  context: AccountContext,
+  viewerId: string,
+  userIds: readonly string[],
+  isAllowed: (view: UserView) => boolean,
+): Promise<UserView[]> {
+  const views = await loadUserViews(context.database, viewerId, userIds);
+  const deniedIds = new Set(
+    views
+      .filter(view => !view.is_viewer && !isAllowed(view))
+      .map(view => view.id),
+  );
+  if (deniedIds.size > 0) {
+    for (const userId of await context.relay.filterFellowMembers(viewerId, [
+      ...deniedIds,
+    ])) {
+      deniedIds.delete(userId);
+    }
+  }
+  return views.filter(view => !deniedIds.has(view.id));
+}
+
+/** A profile is visible when it is listed, or belongs to a contact, a connection's cover or a fellow member. */
+export async function queryProfiles(
+  context: AccountContext,
+  viewerId: string,
+  userIds: readonly string[],
+): Promise<Profile[]> {
+  const coverIds = new Set(await listCoverUserIds(context, viewerId));
+  const views = await loadAllowedViews(
+    context,
+    viewerId,
+    userIds,
+    view =>
+      (view.is_listed && !view.suspended_at) ||
+      getContactState(view) !== null ||
+      coverIds.has(view.id),
+  );
+  return views.flatMap(
+    view =>
+      toContact(view, context.clock)?.profile ??
+      toProfile(view, context.clock) ??
+      [],
+  );
+}
+
+export async function queryKeys(
+  context: AccountContext,
+  viewerId: string,
+  userIds: readonly string[],
+): Promise<RouteOutput<'queryKeys'>['keys']> {
+  const views = await loadAllowedViews(
+    context,
+    viewerId,
+    userIds,
+    view =>
+      view.connection_state === 'accepted' &&
+      view.unconfirmed_user_id !== viewerId,
+  );
+  const rows = await context.database
+    .selectFrom('users')
+    .select([
+      'id as userId',
+      'identity_public_key as identityPublicKey',
+      'prekey',
+    ])
+    .where('id', '=', sql<string>`any(${views.map(view => view.id)}::uuid[])`)
+    .execute();
+  return rows.flatMap(({ userId, identityPublicKey, prekey }) =>
+    identityPublicKey && prekey ? { userId, identityPublicKey, prekey } : [],
+  );
+}

@@ -1,0 +1,127 @@
+import type { Availability, Profile } from '@wardline/protocol';
+import { sql } from 'kysely';
+import type { ServerClock } from '../context';
+import type { UserRow } from '../database/accountTables';
+import type { Database } from '../database/types';
+
+/** Loads each user together with the viewer's connection to and block of that user. */
+export function loadUserViews(
+  database: Database,
+  viewerId: string,
+  userIds: readonly string[],
+) {
+  return database
+    .selectFrom('users')
+    .leftJoin('users as cover', 'cover.id', 'users.cover_user_id')
+    .leftJoin('connections', join =>
+      join
+        .on(
+          sql`least(requester_id, addressee_id)`,
+          '=',
+          sql`least(users.id, ${viewerId}::uuid)`,
+        )
+        .on(
+          sql`greatest(requester_id, addressee_id)`,
+          '=',
+          sql`greatest(users.id, ${viewerId}::uuid)`,
+        ),
+    )
+    .leftJoin('blocks', join =>
+      join.on('blocker_id', '=', viewerId).onRef('blocked_id', '=', 'users.id'),
+    )
+    .select([
+      'users.id',
+      'users.phone',
+      'users.full_name',
+      'users.profession',
+      'users.specialisation',
+      'users.organisation',
+      'users.is_listed',
+      'users.is_verified',
+      'users.identity_public_key',
+      'users.availability_status',
+      'users.availability_ends_at',
+      'users.cover_user_id',
+      'users.suspended_at',
+      'cover.full_name as cover_full_name',
+      'cover.is_listed as is_cover_listed',
+      'connections.id as connection_id',
+      'connections.state as connection_state',
+      'connections.requester_id',
+      'connections.unconfirmed_user_id',
+      'connections.previous_profile',
+      'connections.was_blocked',
+      'connections.is_requested_again',
+      'blocks.id as block_id',
+      'blocks.previous_profile as blocked_profile',
+      sql<boolean>`users.id = ${viewerId}`.as('is_viewer'),
+    ])
+    .where('users.id', '=', sql<string>`any(${userIds}::uuid[])`)
+    .execute();
+}
+
+export type UserView = Awaited<ReturnType<typeof loadUserViews>>[number];
+
+export function isConfirmedConnection(view: UserView): boolean {
+  return (
+    view.connection_state === 'accepted' && view.unconfirmed_user_id === null
+  );
+}
+
+function toAvailability(
+  view: UserView,
+  clock: ServerClock,
+): Availability | null {
+  const isTrusted = view.is_viewer || isConfirmedConnection(view);
+  const endsAt = view.availability_ends_at?.getTime() ?? 0;
+  if (
+    !view.availability_status ||
+    endsAt <= clock.getWallTimeMs() ||
+    !(isTrusted || view.is_listed)
+  ) {
+    return null;
+  }
+  return {
+    status: view.availability_status,
+    endsAt,
+    // A listed profile must not reveal an unlisted cover to strangers.
+    cover:
+      view.cover_user_id &&
+      view.cover_full_name &&
+      (isTrusted || view.is_cover_listed)
+        ? { userId: view.cover_user_id, fullName: view.cover_full_name }
+        : null,
+  };
+}
+
+/** The fields that the user entered, with no badge and no availability. */
+export function toDeclaredProfile(
+  user: Pick<
+    UserRow,
+    'id' | 'full_name' | 'profession' | 'specialisation' | 'organisation'
+  >,
+): Profile | null {
+  if (user.full_name === null || user.profession === null) {
+    return null;
+  }
+  return {
+    userId: user.id,
+    fullName: user.full_name,
+    profession: user.profession,
+    specialisation: user.specialisation,
+    organisation: user.organisation,
+    isVerified: false,
+    availability: null,
+  };
+}
+
+export function toProfile(view: UserView, clock: ServerClock): Profile | null {
+  const profile = toDeclaredProfile(view);
+  return (
+    profile && {
+      ...profile,
+      isVerified: view.is_verified,
+      availability: toAvailability(view, clock),
+    }
+  );
+}

@@ -1,0 +1,77 @@
+import { ProtocolError } from '@wardline/protocol';
+import { sql } from 'kysely';
+import { RATE_LIMIT_WINDOWS_MS, type RateLimitName } from '../config/limits';
+import { getDate, type ServerContext } from '../context';
+import { computeKeyedHash } from '../crypto';
+import type { Database } from '../database/types';
+
+function hashKey(
+  context: ServerContext,
+  name: RateLimitName,
+  subject: string,
+): Buffer {
+  return computeKeyedHash(
+    context.config.serverSecret,
+    'rate-limit',
+    name,
+    subject,
+  );
+}
+
+export function createRateLimitError(
+  name: string,
+  limit: number,
+  retryAfterMs: number,
+): ProtocolError {
+  return new ProtocolError(
+    'rate_limited',
+    `rate limit exceeded: ${name}=${limit}`,
+    { retryAfterMs },
+  );
+}
+
+/** Counts one hit in a fixed window that starts at the subject's first hit, and throws past the limit. */
+export async function consumeRateLimit(
+  context: ServerContext,
+  name: RateLimitName,
+  subject: string,
+  database: Database = context.database,
+): Promise<void> {
+  const now = getDate(context.clock);
+  const row = await database
+    .insertInto('rate_limits')
+    .values({
+      key_hash: hashKey(context, name, subject),
+      hit_count: 1,
+      expires_at: getDate(context.clock, RATE_LIMIT_WINDOWS_MS[name]),
+    })
+    .onConflict(conflict =>
+      conflict.column('key_hash').doUpdateSet({
+        hit_count: sql`case when rate_limits.expires_at > ${now} then rate_limits.hit_count + 1 else 1 end`,
+        expires_at: sql`case when rate_limits.expires_at > ${now} then rate_limits.expires_at else excluded.expires_at end`,
+      }),
+    )
+    .returning(['hit_count', 'expires_at'])
+    .executeTakeFirstOrThrow();
+  const limit = context.config.limits[name];
+  if (row.hit_count > limit) {
+    throw createRateLimitError(
+      name,
+      limit,
+      row.expires_at.getTime() - now.getTime(),
+    );
+  }
+}
+
+export async function refundRateLimit(
+  context: ServerContext,
+  name: RateLimitName,
+  subject: string,
+  database: Database,
+): Promise<void> {
+  await database
+    .updateTable('rate_limits')
+    .set({ hit_count: sql`hit_count - 1` })
+    .where('key_hash', '=', hashKey(context, name, subject))
+    .execute();
+}

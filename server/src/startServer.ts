@@ -1,0 +1,78 @@
+import type { FastifyInstance } from 'fastify';
+import type { Logger } from 'pino';
+import type { AccountContext } from './accounts/accountContext';
+import { registerAccountRoutes } from './accounts/accountRoutes';
+import { registerAuthRoutes } from './auth/authRoutes';
+import type { CodeDelivery } from './codeDelivery/codeDelivery';
+import type { ServerConfig } from './config/serverConfig';
+import { registerContactRoutes } from './contacts/contactRoutes';
+import { createServerContext, type ServerClock } from './context';
+import { createRelay } from './conversations/createRelay';
+import { assertDatabaseReachable } from './database/connection';
+import { migrateDatabase } from './database/migrateDatabase';
+import { registerDirectoryRoutes } from './directory/directoryRoutes';
+import { createApp } from './http/createApp';
+import { registerInviteRoutes } from './invites/inviteRoutes';
+import { startJobRunner } from './jobs/startJobRunner';
+import { registerProfileRoutes } from './profiles/profileRoutes';
+import type { PushSender } from './push/pushSender';
+
+export interface ServerOptions {
+  readonly config: ServerConfig;
+  readonly codeDelivery: CodeDelivery;
+  /** Null when there is no platform delivery, so that devices are reached only over their sockets. */
+  readonly pushSender: PushSender | null;
+  readonly clock: ServerClock;
+  readonly logger: Logger;
+  readonly registerExtraRoutes?: (
+    app: FastifyInstance,
+    context: AccountContext,
+  ) => void;
+}
+
+export interface RunningServer {
+  readonly url: string;
+  readonly context: AccountContext;
+  readonly relay: Awaited<ReturnType<typeof createRelay>>;
+  /** Finishes the requests and jobs in flight. Idempotent. */
+  close(): Promise<void>;
+}
+
+export async function startServer(
+  options: ServerOptions,
+): Promise<RunningServer> {
+  const { config, codeDelivery, pushSender, clock, logger } = options;
+  const resources = new AsyncDisposableStack();
+  try {
+    const baseContext = createServerContext(config, clock, logger);
+    resources.defer(() => baseContext.pool.end());
+    await assertDatabaseReachable(baseContext.pool);
+    await migrateDatabase(baseContext.database);
+
+    const jobRunner = await startJobRunner(baseContext, codeDelivery);
+    resources.defer(() => jobRunner.stop());
+
+    const app = createApp(baseContext);
+    resources.defer(() => app.close());
+
+    // Closed first, because open sockets would keep the HTTP server from closing.
+    const relay = await createRelay(baseContext, { pushSender });
+    resources.defer(() => relay.close());
+
+    const context = { ...baseContext, relay };
+    options.registerExtraRoutes?.(app, context);
+    registerAuthRoutes(app, context, codeDelivery);
+    registerAccountRoutes(app, context);
+    registerInviteRoutes(app, context);
+    registerContactRoutes(app, context);
+    registerDirectoryRoutes(app, context);
+    registerProfileRoutes(app, context);
+    relay.attachTo(app);
+
+    const url = await app.listen({ host: config.host, port: config.port });
+    return { url, context, relay, close: () => resources.disposeAsync() };
+  } catch (error) {
+    await resources.disposeAsync();
+    throw error;
+  }
+}
