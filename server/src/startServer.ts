@@ -7,7 +7,7 @@ import type { CodeDelivery } from './codeDelivery/codeDelivery';
 import type { ServerConfig } from './config/serverConfig';
 import { registerContactRoutes } from './contacts/contactRoutes';
 import { createServerContext, type ServerClock } from './context';
-import { createRelay } from './conversations/createRelay';
+import { createRelay, type Relay } from './conversations/createRelay';
 import { assertDatabaseReachable } from './database/connection';
 import { migrateDatabase } from './database/migrateDatabase';
 import { registerDirectoryRoutes } from './directory/directoryRoutes';
@@ -33,7 +33,7 @@ export interface ServerOptions {
 export interface RunningServer {
   readonly url: string;
   readonly context: AccountContext;
-  readonly relay: Awaited<ReturnType<typeof createRelay>>;
+  readonly relay: Relay;
   /** Finishes the requests and jobs in flight. Idempotent. */
   close(): Promise<void>;
 }

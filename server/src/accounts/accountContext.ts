@@ -1,9 +1,9 @@
 import type { ServerContext } from '../context';
-import type { createRelay } from '../conversations/createRelay';
+import type { Relay } from '../conversations/createRelay';
 
 export interface AccountContext extends ServerContext {
   readonly relay: Pick<
-    Awaited<ReturnType<typeof createRelay>>,
+    Relay,
     | 'suspendMemberships'
     | 'countSuspendedGroups'
     | 'filterFellowMembers'

@@ -1,0 +1,64 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo, Server } from 'node:net';
+import { json, text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+
+async function listenOnLoopback(server: Server): Promise<string> {
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return `127.0.0.1:${(server.address() as AddressInfo).port}`;
+}
+
+/** A real SMTP server and an HTTP voice gateway on loopback, which record what they accept. */
+export async function startLocalGateways() {
+  const mails: { recipients: string[]; content: string }[] = [];
+  const calls: { phone: string; code: string }[] = [];
+  let remainingRefusalCount = 0;
+  const consumeRefusal = () => remainingRefusalCount-- > 0;
+
+  const smtpServer = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onRcptTo({ address }, _session, callback) {
+      callback(
+        consumeRefusal() ? new Error(`unknown recipient ${address}`) : null,
+      );
+    },
+    async onData(stream, session, callback) {
+      mails.push({
+        recipients: session.envelope.rcptTo.map(({ address }) => address),
+        content: await text(stream),
+      });
+      callback();
+    },
+  });
+  const voiceServer = createServer(async (request, response) => {
+    const call = (await json(request)) as (typeof calls)[number];
+    if (consumeRefusal()) {
+      response.writeHead(502).end(`cannot call ${call.phone}`);
+    } else {
+      calls.push(call);
+      response.end();
+    }
+  });
+
+  return {
+    mails,
+    calls,
+    config: {
+      smtpUrl: `smtp://${await listenOnLoopback(smtpServer.server)}`,
+      smtpFrom: 'codes@wardline.test',
+      smsGatewayAddress: '{phone}@sms.wardline.test',
+      voiceGatewayUrl: `http://${await listenOnLoopback(voiceServer)}/calls`,
+    },
+    refuseNextRequests(count: number) {
+      remainingRefusalCount = count;
+    },
+    async close() {
+      await new Promise<void>(resolve => smtpServer.close(resolve));
+      await voiceServer[Symbol.asyncDispose]();
+    },
+  };
+}
+
+export type LocalGateways = Awaited<ReturnType<typeof startLocalGateways>>;
