@@ -55,7 +55,7 @@ async function dumpTables(pool: Pool): Promise<string> {
     tables.rows
       .map(
         ({ name }) =>
-          `select '${name} ' || to_jsonb(entry) as line from ${name} as entry`,
+          `select '${name} ' || to_jsonb(entry)::text as line from ${name} as entry`,
       )
       .join(' union all '),
   );
