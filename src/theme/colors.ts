@@ -24,13 +24,13 @@ const sharedColors = {
   quoteOutgoingSnippet: 'rgba(255, 255, 255, 0.86)',
   quoteIncomingBar: '#1FB37A',
   messageHighlight: 'rgba(255, 78, 140, 0.16)',
-  deliveryMark: '#8E8E93',
+  deliveryMark: '#85858B',
   searchHighlight: '#FFD84D',
   searchHighlightText: '#0E0F14',
   urgentBorder: '#FF9F0A',
 
   photoUploadOverlay: 'rgba(0, 0, 0, 0.42)',
-  photoFailureOverlay: 'rgba(211, 18, 43, 0.7)',
+  photoFailureOverlay: 'rgba(160, 10, 30, 0.78)',
   /** Dark enough for `viewerText` over a white photo. */
   photoLabelBackground: 'rgba(0, 0, 0, 0.62)',
   photoProgressTrack: 'rgba(255, 255, 255, 0.3)',

@@ -92,5 +92,11 @@ const styles = StyleSheet.create({
   boxes: { flexDirection: 'row', gap: spacing.sm },
   disabled: { opacity: 0.6 },
   // iOS sends no touches, and so offers no Paste, to a view whose opacity is 0.01 or less.
-  input: { width: '100%', opacity: 0.02, color: 'transparent' },
+  input: {
+    width: '100%',
+    opacity: 0.02,
+    color: 'transparent',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });

@@ -2,7 +2,13 @@ import {
   NavigationContext,
   NavigationRouteContext,
 } from '@react-navigation/native';
-import { useContext, useId, useLayoutEffect, type ReactNode } from 'react';
+import {
+  useContext,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  type ReactNode,
+} from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { OverlayDispatchContext } from './overlayRegistry';
 import { useAndroidBack } from './useAndroidBack';
@@ -10,9 +16,9 @@ import { useAndroidBack } from './useAndroidBack';
 export interface OverlayProps {
   /** Names the dialog for screen readers. */
   label: string;
-  /** Called for Android's Back and VoiceOver's escape gesture. */
+  /** Called for Android's Back, VoiceOver's escape gesture, and navigation away from the caller's screen. */
   onClose: () => void;
-  /** Set during an exit animation, so that the content beneath is usable at once. */
+  /** Set during an exit animation, so that the content beneath can take focus at once. */
   isClosing?: boolean;
   children: ReactNode;
 }
@@ -32,6 +38,11 @@ export function Overlay({
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
   useAndroidBack(!isClosing, onClose);
+  useEffect(
+    () =>
+      isClosing ? undefined : navigation?.addListener('blur', () => onClose()),
+    [isClosing, navigation, onClose],
+  );
 
   useLayoutEffect(() => {
     Keyboard.dismiss();

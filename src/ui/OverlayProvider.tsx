@@ -21,13 +21,16 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
             {children}
           </InertView>
           {layers.map(layer => (
-            <InertView
+            // The outer view absorbs touches during the exit animation, so a double tap cannot press what is beneath.
+            <View
               key={layer.id}
-              isInert={layer !== activeLayer}
+              collapsable={false}
               style={StyleSheet.absoluteFill}
             >
-              {layer.content}
-            </InertView>
+              <InertView isInert={layer !== activeLayer} style={styles.content}>
+                {layer.content}
+              </InertView>
+            </View>
           ))}
           <ToastHost />
         </View>

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { InertView } from './InertView';
 import { SurfaceContext, useSurfaceColor, type Surface } from './surface';
+import { useIsRouteFocused } from './useIsRouteFocused';
 
 export interface ScreenProps {
   background?: Surface;
@@ -20,6 +22,7 @@ export function Screen({
   testID,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const isRouteFocused = useIsRouteFocused();
   const pageStyle = {
     backgroundColor: useSurfaceColor(background),
     paddingTop: edges.includes('top') ? insets.top : 0,
@@ -29,9 +32,9 @@ export function Screen({
   };
   return (
     <View style={[styles.fill, pageStyle]} testID={testID}>
-      <View style={[styles.fill, style]}>
+      <InertView isInert={!isRouteFocused} style={[styles.fill, style]}>
         <SurfaceContext value={background}>{children}</SurfaceContext>
-      </View>
+      </InertView>
     </View>
   );
 }

@@ -87,10 +87,16 @@ export function SheetPanel({
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
             enablePanDownToClose
+            // Over-drag adds padding below the window, which a browser scrolls to when a field takes focus.
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             topInset={insets.top + spacing.xxl}
             onClose={handleSheetClosed}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+            >
               <SheetContent {...contentProps} />
             </BottomSheetScrollView>
           </BottomSheet>

@@ -1,4 +1,3 @@
-import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
@@ -7,16 +6,12 @@ import Toast, {
 } from 'react-native-toast-message';
 import { durationsMs, spacing } from '../theme';
 import { TOAST_TYPE, type ToastOptions } from './showToast';
-import { ToastPill } from './ToastPill';
+import { ToastStack } from './ToastStack';
 
 // The library keeps a hidden toast mounted off screen, where a screen reader would still reach its text.
 const TOAST_CONFIG: ToastConfig = {
   [TOAST_TYPE]: ({ isVisible, props }: ToastConfigParams<ToastOptions>) =>
-    isVisible && (
-      <View style={styles.container}>
-        <ToastPill {...props} />
-      </View>
-    ),
+    isVisible && <ToastStack latestToast={props} />,
   // The library renders its default type until the first toast is shown.
   success: () => null,
 };
@@ -37,5 +32,3 @@ export function ToastHost() {
     />
   );
 }
-
-const styles = StyleSheet.create({ container: { maxWidth: '92%' } });

@@ -1,0 +1,19 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
+
+/** Like React Navigation's `useIsFocused`, but true outside a navigator, where that hook throws. */
+export function useIsRouteFocused(): boolean {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const removeFocusListener = navigation?.addListener('focus', listener);
+      const removeBlurListener = navigation?.addListener('blur', listener);
+      return () => {
+        removeFocusListener?.();
+        removeBlurListener?.();
+      };
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
