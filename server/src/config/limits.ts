@@ -6,6 +6,7 @@ export const DEFAULT_LIMITS = {
   maxControlBodyBytes: 1536 * 1024,
   databasePoolSize: 16,
   databaseConnectTimeoutMs: 8 * SECOND_MS,
+  shutdownGracePeriodMs: 10 * SECOND_MS,
   maxAvailabilityDurationMs: 366 * DAY_MS,
   directoryPageSize: 25,
 
@@ -16,6 +17,25 @@ export const DEFAULT_LIMITS = {
   inviteCreationsPerDay: 1000,
   connectionRequestsPerDay: 600,
   directoryQueriesPerMinute: 120,
+  /** The total size of an account's uploads that retention has not yet deleted. */
+  mediaQuotaBytes: 5_000_000_000,
+
+  // Per socket.
+  helloTimeoutMs: 10 * SECOND_MS,
+  socketHeartbeatIntervalMs: 30 * SECOND_MS,
+  framesPerSecond: 10_000,
+  sendsPerSecond: 3000,
+  /** Received frames that are waiting for the database. */
+  maxPendingFrameBytes: 2 * 1024 * 1024,
+  /** Unsent bytes beyond which a slow reader is disconnected. */
+  maxSocketBufferBytes: 4 * 1024 * 1024,
+  maxSyncPageEventCount: 200,
+  maxSyncPageBytes: 256 * 1024,
+
+  // Per process.
+  maxSocketsPerAccount: 8,
+  maxUnauthenticatedSockets: 20_000,
+  cachedConversationCount: 10_000,
 };
 
 export type Limits = Readonly<typeof DEFAULT_LIMITS>;

@@ -1,0 +1,106 @@
+import type { ErrorCode } from '@wardline/protocol';
+import type { ServerContext } from '../context';
+import type { EventPublisher } from '../conversations/eventPublisher';
+import type { MessageWriter } from '../conversations/messageWriter';
+import type { RosterCache } from '../conversations/rosterCache';
+import type { WakeService } from '../push/wakeService';
+import { pushReceipts } from '../receipts/pushReceipts';
+import type { ConnectionRegistry } from '../socket/connectionRegistry';
+import type { RelayCounters } from '../socket/relayCounters';
+import { closeEndedSessions } from '../socket/socketSessions';
+import { BatchQueue } from './batchQueue';
+import { findMissedChanges } from './findMissedChanges';
+import { SignalListener } from './signalListener';
+import type { ReceiptChange } from './signals';
+
+interface RelayParts {
+  readonly processName: string;
+  readonly counters: RelayCounters;
+  readonly registry: ConnectionRegistry;
+  readonly rosterCache: RosterCache;
+  readonly publisher: EventPublisher;
+  readonly writer: MessageWriter;
+  readonly wakeService: WakeService | null;
+}
+
+/** Applies every process's commits to this process's sockets. Returns the function that stops it. */
+export async function startSignalHandling(
+  context: ServerContext,
+  parts: RelayParts,
+): Promise<() => Promise<void>> {
+  const { database, logger } = context;
+  const { registry } = parts;
+
+  function pushContactsChanged(userId: string): void {
+    for (const connection of registry.getUserConnections(userId)) {
+      connection.sendFrame({ type: 'contacts_changed' });
+    }
+  }
+
+  const receiptQueue = new BatchQueue<ReceiptChange>({
+    name: 'receipt changes',
+    logger,
+    processBatch: changes =>
+      pushReceipts(database, parts.rosterCache, registry, changes),
+  });
+  const sessionQueue = new BatchQueue<{
+    userId: string;
+    errorCode?: ErrorCode;
+  }>({
+    name: 'sessions',
+    logger,
+    async processBatch(checks) {
+      for (const { userId, errorCode } of checks) {
+        await closeEndedSessions(context, registry, userId, errorCode);
+      }
+    },
+  });
+  const recoveryQueue = new BatchQueue<number>({
+    name: 'recovery',
+    logger,
+    async processBatch(lastHealthyTimesMs) {
+      const userIds = registry.listUserIds();
+      const { heads, receiptChanges } = await findMissedChanges(
+        database,
+        userIds,
+        Math.min(...lastHealthyTimesMs),
+      );
+      heads.forEach(head => parts.publisher.publishHead(head));
+      receiptChanges.forEach(change => receiptQueue.enqueue(change));
+      for (const userId of userIds) {
+        sessionQueue.enqueue({ userId });
+        pushContactsChanged(userId);
+        parts.wakeService?.updatePresence(userId);
+      }
+    },
+  });
+
+  const listener = new SignalListener(context, {
+    processName: parts.processName,
+    onSignal({ type, items, writerId }) {
+      switch (type) {
+        case 'log_appended':
+          return parts.writer.receiveAppends(items, writerId);
+        case 'receipts_changed':
+          return items.forEach(change => receiptQueue.enqueue(change));
+        case 'contacts_changed':
+          return items.forEach(pushContactsChanged);
+        case 'sessions_closed':
+          return items.forEach(check => sessionQueue.enqueue(check));
+      }
+    },
+    onReconnect(lastHealthyTimeMs) {
+      parts.counters.signalReconnectCount++;
+      recoveryQueue.enqueue(lastHealthyTimeMs);
+    },
+  });
+  await listener.start();
+
+  return async () => {
+    await Promise.all(
+      [listener, recoveryQueue, receiptQueue, sessionQueue].map(part =>
+        part.close(),
+      ),
+    );
+  };
+}

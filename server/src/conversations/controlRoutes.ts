@@ -1,0 +1,54 @@
+import type { FastifyInstance } from 'fastify';
+import type { ServerContext } from '../context';
+import { registerRoute } from '../http/registerRoute';
+import { restoreControlEvents } from './restoreControlEvents';
+import { submitControlEvents } from './submitControlEvents';
+
+const ACCEPTED_ACTIONS_BY_ROUTE = [
+  ['createDirectConversation', { direct: ['create_conversation'] }],
+  ['createGroup', { group: ['create_conversation'] }],
+  [
+    'changeGroupMembers',
+    {
+      group: [
+        'add_members',
+        'remove_members',
+        'approve_member',
+        'promote_member',
+        'leave_group',
+      ],
+    },
+  ],
+  [
+    'appendControlEvents',
+    {
+      group: ['rename_group', 'close_group', 'rotate_key'],
+      direct: ['approve_member', 'rotate_key'],
+    },
+  ],
+] as const;
+
+export function registerControlRoutes(
+  app: FastifyInstance,
+  context: ServerContext,
+): void {
+  for (const [routeName, acceptedActions] of ACCEPTED_ACTIONS_BY_ROUTE) {
+    registerRoute(app, context, routeName, async ({ session, input }) => ({
+      sequence: await submitControlEvents(
+        context,
+        session,
+        input,
+        acceptedActions,
+      ),
+    }));
+  }
+  registerRoute(
+    app,
+    context,
+    'restoreControlEvents',
+    async ({ session, input }) => {
+      await restoreControlEvents(context, session, input);
+      return {};
+    },
+  );
+}

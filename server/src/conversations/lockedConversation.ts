@@ -1,0 +1,281 @@
+import { randomUUID } from 'node:crypto';
+import {
+  applyControlEvent,
+  ProtocolError,
+  type AppliedControlEvent,
+  type ChainState,
+  type ControlEvent,
+  type SignedControlEvent,
+} from '@wardline/protocol';
+import { sql } from 'kysely';
+import { recordAuditEvent } from '../audit/recordAuditEvent';
+import { sendSignal } from '../cluster/signals';
+import { getDate, type ServerContext } from '../context';
+import type { DatabaseTransaction } from '../database/types';
+import { diffWatermarks } from '../receipts/watermarks';
+import { getAffectedUserIds } from './controlActions';
+import {
+  reconcileMemberships,
+  retireDevice,
+  type Membership,
+} from './memberships';
+
+interface AppendedEvent {
+  readonly sequence: number;
+  readonly eventId: string;
+  readonly event: ControlEvent;
+  readonly signedEvent: SignedControlEvent;
+}
+
+function getDirectPairKey(chain: ChainState): string | null {
+  return chain.kind === 'direct' && !chain.isClosed && chain.members.length > 0
+    ? [...chain.members, ...chain.suspendedMembers]
+        .map(member => member.userId)
+        .sort()
+        .join(':')
+    : null;
+}
+
+/**
+ * A conversation's chain and memberships under their row locks. Changes are in memory until `saveChanges`.
+ *
+ * Lock order, which every transaction follows to avoid deadlocks: users by id; then
+ * conversations by id, each followed by its memberships by user id.
+ */
+export class LockedConversation {
+  private readonly appendedEvents: AppendedEvent[] = [];
+  private readonly memberships: Map<string, Membership>;
+
+  private constructor(
+    private readonly context: ServerContext,
+    private readonly transaction: DatabaseTransaction,
+    private readonly conversationId: string,
+    private readonly storedMemberships: ReadonlyMap<string, Membership>,
+    /** Null for a conversation that does not exist. */
+    public chain: ChainState | null,
+    public lastSequence: number,
+  ) {
+    this.memberships = new Map(storedMemberships);
+  }
+
+  static async acquire(
+    context: ServerContext,
+    transaction: DatabaseTransaction,
+    conversationId: string,
+  ): Promise<LockedConversation> {
+    const conversation = await transaction
+      .selectFrom('conversations')
+      .select('last_sequence')
+      .where('id', '=', conversationId)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    if (!conversation) {
+      return new LockedConversation(
+        context,
+        transaction,
+        conversationId,
+        new Map(),
+        null,
+        0,
+      );
+    }
+    // Separate statements, so that their snapshots include the commit that the lock waited for.
+    const { state } = await transaction
+      .selectFrom('chains')
+      .select('state')
+      .where('conversation_id', '=', conversationId)
+      .executeTakeFirstOrThrow();
+    const memberships = await transaction
+      .selectFrom('memberships')
+      .selectAll()
+      .where('conversation_id', '=', conversationId)
+      .orderBy('user_id')
+      .forNoKeyUpdate()
+      .execute();
+    return new LockedConversation(
+      context,
+      transaction,
+      conversationId,
+      new Map(memberships.map(membership => [membership.user_id, membership])),
+      state,
+      conversation.last_sequence,
+    );
+  }
+
+  appendEvent(signedEvent: SignedControlEvent): AppliedControlEvent {
+    const { chain, event } = applyControlEvent(
+      this.chain,
+      signedEvent,
+      this.context.crypto,
+    );
+    this.chain = chain;
+    const sequence = ++this.lastSequence;
+    this.appendedEvents.push({
+      sequence,
+      eventId: randomUUID(),
+      event,
+      signedEvent,
+    });
+    for (const membership of reconcileMemberships(
+      this.memberships,
+      chain,
+      sequence,
+    )) {
+      this.memberships.set(membership.user_id, membership);
+    }
+    return { chain, event };
+  }
+
+  retireDevice(userId: string): void {
+    const membership = this.memberships.get(userId);
+    if (membership) {
+      this.memberships.set(userId, retireDevice(membership, this.lastSequence));
+    }
+  }
+
+  async saveChanges(): Promise<void> {
+    await this.saveEvents();
+    await this.saveMemberships();
+  }
+
+  private async saveEvents(): Promise<void> {
+    const { transaction, conversationId, chain, appendedEvents } = this;
+    const [firstEvent] = appendedEvents;
+    const lastEvent = appendedEvents.at(-1);
+    if (!chain || !firstEvent || !lastEvent) {
+      return;
+    }
+    await this.saveHead(chain, lastEvent, firstEvent.sequence === 1);
+    await transaction
+      .insertInto('chains')
+      .values({ conversation_id: conversationId, state: chain })
+      .onConflict(conflict =>
+        conflict
+          .column('conversation_id')
+          .doUpdateSet(row => ({ state: row.ref('excluded.state') })),
+      )
+      .execute();
+    await transaction
+      .insertInto('control_events')
+      .values(
+        appendedEvents.map(({ sequence, eventId, event, signedEvent }) => ({
+          conversation_id: conversationId,
+          sequence,
+          event_id: eventId,
+          sent_at: getDate(this.context.clock),
+          chain_index: event.index,
+          action_type: event.action.type,
+          ...signedEvent,
+        })),
+      )
+      .execute();
+    for (const { event } of appendedEvents) {
+      const userIds = getAffectedUserIds(event);
+      if (userIds) {
+        await recordAuditEvent(transaction, this.context.clock, {
+          type: event.action.type,
+          actorId: event.authorId,
+          userIds,
+          conversationId,
+        });
+      }
+    }
+    await sendSignal(transaction, 'log_appended', [
+      {
+        conversationId,
+        headHash: chain.headHash,
+        range: [firstEvent.sequence, lastEvent.sequence],
+      },
+    ]);
+  }
+
+  private async saveHead(
+    chain: ChainState,
+    lastEvent: AppendedEvent,
+    isNew: boolean,
+  ): Promise<void> {
+    const { transaction, conversationId: id } = this;
+    const head = {
+      direct_pair_key: getDirectPairKey(chain),
+      head_hash: chain.headHash,
+      last_sequence: lastEvent.sequence,
+      last_event_id: lastEvent.eventId,
+      updated_at: sql<Date>`now()`,
+    };
+    if (!isNew) {
+      await transaction
+        .updateTable('conversations')
+        .set(head)
+        .where('id', '=', id)
+        .execute();
+      return;
+    }
+    // A new conversation has no row to lock, so its unique indexes decide a race.
+    const inserted = await transaction
+      .insertInto('conversations')
+      .values({ id, ...head })
+      .onConflict(conflict => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (!inserted) {
+      const sameId = await transaction
+        .selectFrom('conversations')
+        .select('id')
+        .where('id', '=', id)
+        .executeTakeFirst();
+      throw sameId
+        ? new ProtocolError(
+            'stale_chain',
+            `chain was created concurrently: conversationId=${id}`,
+          )
+        : new ProtocolError(
+            'conversation_exists',
+            'members already have a direct conversation',
+          );
+    }
+  }
+
+  private async saveMemberships(): Promise<void> {
+    const { transaction, conversationId, storedMemberships } = this;
+    const changedMemberships = [...this.memberships.values()].filter(
+      membership => membership !== storedMemberships.get(membership.user_id),
+    );
+    if (changedMemberships.length === 0) {
+      return;
+    }
+    await transaction
+      .insertInto('memberships')
+      .values(
+        changedMemberships.map(membership => ({
+          ...membership,
+          periods: JSON.stringify(membership.periods),
+        })),
+      )
+      .onConflict(conflict =>
+        conflict.columns(['conversation_id', 'user_id']).doUpdateSet(row => ({
+          status: row.ref('excluded.status'),
+          identity_public_key: row.ref('excluded.identity_public_key'),
+          periods: sql`excluded.periods`,
+          watermarks: row.ref('excluded.watermarks'),
+          frozen_watermarks: row.ref('excluded.frozen_watermarks'),
+          updated_at: sql`now()`,
+        })),
+      )
+      .execute();
+    await sendSignal(
+      transaction,
+      'receipts_changed',
+      changedMemberships.flatMap(membership => {
+        const userId = membership.user_id;
+        return diffWatermarks(
+          storedMemberships.get(userId) ?? membership,
+          membership,
+        ).map(change => ({
+          conversationId,
+          userId,
+          ...change,
+        }));
+      }),
+    );
+  }
+}

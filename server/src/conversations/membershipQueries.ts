@@ -1,0 +1,33 @@
+import { sql } from 'kysely';
+import type { Database } from '../database/types';
+
+/** Counts the groups in which an admin can still approve the user's new device. */
+export async function countSuspendedGroups(
+  database: Database,
+  userId: string,
+): Promise<number> {
+  const { rows } = await sql`
+    select conversation_id from memberships join chains using (conversation_id)
+    where user_id = ${userId} and status = 'suspended'
+      and state @> '{"kind": "group", "isClosed": false}' and state -> 'members' <> '[]'
+  `.execute(database);
+  return rows.length;
+}
+
+/** Returns those of `userIds` that appear in a log that the viewer's current device may read. */
+export async function filterFellowMembers(
+  database: Database,
+  viewerId: string,
+  userIds: readonly string[],
+): Promise<string[]> {
+  const { rows } = await sql<{ user_id: string }>`
+    select distinct fellow.user_id
+    from users
+    join memberships as viewer on viewer.user_id = users.id and viewer.identity_public_key = users.identity_public_key
+    join memberships as fellow using (conversation_id)
+    where users.id = ${viewerId}
+      and fellow.user_id = any(${userIds}::uuid[])
+      and fellow.joined_sequence <= (viewer.periods -> -1 ->> 1)::integer
+  `.execute(database);
+  return rows.map(row => row.user_id);
+}

@@ -1,0 +1,189 @@
+import { randomUUID } from 'node:crypto';
+import {
+  ProtocolError,
+  type ChainState,
+  type ClientFrameOf,
+  type MessageLogEvent,
+} from '@wardline/protocol';
+import type { Pool } from 'pg';
+import { BatchQueue } from '../cluster/batchQueue';
+import type { LogAppend } from '../cluster/signals';
+import type { ServerContext } from '../context';
+import { toProtocolError } from '../http/toProtocolError';
+import type { SocketRequest } from '../socket/connection';
+import type { EventPublisher } from './eventPublisher';
+import { createWriterPool, insertMessages } from './insertMessages';
+import { checkSender } from './memberships';
+import type { RosterCache } from './rosterCache';
+
+type SendRequest = SocketRequest<ClientFrameOf<'send'>>;
+
+const MAX_BATCH_SEND_COUNT = 1000;
+const MAX_BATCH_BYTES = 1024 * 1024;
+
+function checkEpoch(
+  chain: ChainState | undefined,
+  epoch: number,
+): ProtocolError | null {
+  return chain?.rotationHash && chain.epoch === epoch
+    ? null
+    : new ProtocolError(
+        'stale_epoch',
+        `epoch is not current or has no key: expected=${chain?.epoch} actual=${epoch}`,
+      );
+}
+
+/** Defers what exceeds the batch limits, and a repeated `messageId` together with its sender's later sends. */
+function splitBatch(requests: readonly SendRequest[]): {
+  batch: SendRequest[];
+  deferred: SendRequest[];
+} {
+  const batch: SendRequest[] = [];
+  const deferred: SendRequest[] = [];
+  const messageIds = new Set<string>();
+  const deferredSenderIds = new Set<string>();
+  let byteCount = 0;
+  for (const request of requests) {
+    const { frame, device } = request;
+    if (
+      batch.length >= MAX_BATCH_SEND_COUNT ||
+      byteCount >= MAX_BATCH_BYTES ||
+      messageIds.has(frame.messageId) ||
+      deferredSenderIds.has(device.userId)
+    ) {
+      deferredSenderIds.add(device.userId);
+      deferred.push(request);
+    } else {
+      messageIds.add(frame.messageId);
+      byteCount += frame.ciphertext.length;
+      batch.push(request);
+    }
+  }
+  return { batch, deferred };
+}
+
+/** Commits sends in batches, one batch at a time, keeping each socket's order within a conversation. */
+export class MessageWriter {
+  private readonly pool: Pool;
+  private readonly queue: BatchQueue<SendRequest>;
+  private writerId = randomUUID();
+  /** This writer's own signals since the current batch began. */
+  private ownAppends: LogAppend[] = [];
+
+  constructor(
+    private readonly context: ServerContext,
+    private readonly rosterCache: RosterCache,
+    private readonly publisher: EventPublisher,
+    private readonly onCommit: (events: readonly MessageLogEvent[]) => void,
+  ) {
+    this.pool = createWriterPool(context);
+    this.queue = new BatchQueue({
+      name: 'messages',
+      logger: context.logger,
+      processBatch: requests => this.processRequests(requests),
+    });
+  }
+
+  enqueueSend(request: SendRequest): void {
+    this.queue.enqueue(request);
+  }
+
+  /** Publishes signalled appends, except those that this writer publishes from memory. */
+  receiveAppends(appends: readonly LogAppend[], writerId?: string): void {
+    if (writerId === this.writerId) {
+      this.ownAppends.push(...appends);
+    } else {
+      appends.forEach(append => this.publisher.publishAppend(append));
+    }
+  }
+
+  async close(): Promise<void> {
+    await this.queue.close();
+    await this.pool.end();
+  }
+
+  private async processRequests(
+    requests: readonly SendRequest[],
+  ): Promise<void> {
+    const { batch, deferred } = splitBatch(requests);
+    this.queue.requeue(deferred);
+    try {
+      this.queue.requeue(await this.commitBatch(batch));
+    } catch (error) {
+      this.context.logger.error(
+        { err: error, sendCount: batch.length },
+        'message batch failed',
+      );
+      // The statement may have committed before its connection failed. Its signals then count as another writer's.
+      this.writerId = randomUUID();
+      this.receiveAppends(this.ownAppends);
+      batch.forEach(request => request.refuse(toProtocolError(error)));
+    }
+  }
+
+  /** Returns the requests that were checked against a stale chain and must be checked again. */
+  private async commitBatch(
+    batch: readonly SendRequest[],
+  ): Promise<SendRequest[]> {
+    this.ownAppends = [];
+    const rosters = await this.rosterCache.loadRosters(
+      batch.map(request => request.frame.conversationId),
+    );
+    const candidates = batch.map(request => {
+      const { frame, device } = request;
+      const chain = rosters.get(frame.conversationId)?.chain;
+      const refusal =
+        checkSender(frame.conversationId, chain, device) ??
+        checkEpoch(chain, frame.epoch);
+      return {
+        request,
+        refusal,
+        frame,
+        senderId: device.userId,
+        eventId: randomUUID(),
+        headHash: chain?.headHash ?? null,
+        isAllowed: !refusal,
+      };
+    });
+    const sentAt = this.context.clock.getWallTimeMs();
+    const results = await insertMessages(
+      this.pool,
+      candidates,
+      sentAt,
+      this.writerId,
+    );
+
+    const events: MessageLogEvent[] = [];
+    const staleRequests: SendRequest[] = [];
+    for (const [index, candidate] of candidates.entries()) {
+      const { request, refusal, frame, senderId, eventId } = candidate;
+      const { conversationId, messageId } = frame;
+      const { sequence, original, headHash = null } = results[index] ?? {};
+      if (original) {
+        request.finish({ type: 'already_sent', messageId, ...original });
+      } else if (sequence && headHash) {
+        const event: MessageLogEvent = {
+          ...frame,
+          type: 'message',
+          senderId,
+          sequence,
+          eventId,
+          sentAt,
+        };
+        events.push(event);
+        this.publisher.publishAppend(
+          { conversationId, headHash, range: [sequence, sequence] },
+          [{ event }],
+        );
+        request.finish();
+      } else if (refusal && headHash === candidate.headHash) {
+        request.refuse(refusal);
+      } else {
+        this.rosterCache.evictUnlessCurrent(conversationId, headHash);
+        staleRequests.push(request);
+      }
+    }
+    this.onCommit(events);
+    return staleRequests;
+  }
+}

@@ -1,0 +1,73 @@
+import type { ChainState, SequenceRange } from '@wardline/protocol';
+import { sql } from 'kysely';
+import QuickLRU from 'quick-lru';
+import type { ServerContext } from '../context';
+import type { Device } from './memberships';
+
+export interface Reader extends Device {
+  readonly periods: readonly SequenceRange[];
+}
+
+/** One snapshot of a conversation. It gives the recipients of every event up to the next control event. */
+export interface Roster {
+  readonly chain: ChainState;
+  /** Current and former members' devices, by user id. */
+  readonly readers: ReadonlyMap<string, Reader>;
+}
+
+/** An entry can be stale. A caller that authorises with it compares `chain.headHash` with the database's. */
+export class RosterCache {
+  private readonly rosters: QuickLRU<string, Roster>;
+
+  constructor(private readonly context: ServerContext) {
+    this.rosters = new QuickLRU({
+      maxSize: context.config.limits.cachedConversationCount,
+    });
+  }
+
+  evictUnlessCurrent(conversationId: string, headHash: string | null): void {
+    if (this.rosters.peek(conversationId)?.chain.headHash !== headHash) {
+      this.rosters.delete(conversationId);
+    }
+  }
+
+  /** The result omits conversations that do not exist. */
+  async loadRosters(
+    conversationIds: readonly string[],
+  ): Promise<ReadonlyMap<string, Roster>> {
+    const result = new Map<string, Roster>();
+    const missingIds: string[] = [];
+    for (const conversationId of new Set(conversationIds)) {
+      const roster = this.rosters.get(conversationId);
+      if (roster) {
+        result.set(conversationId, roster);
+      } else {
+        missingIds.push(conversationId);
+      }
+    }
+    if (missingIds.length > 0) {
+      const { rows } = await sql<{
+        state: ChainState;
+        readers: Reader[] | null;
+      }>`
+        select state, (
+          select json_agg(json_build_object(
+            'userId', user_id, 'identityPublicKey', identity_public_key, 'periods', periods
+          ))
+          from memberships
+          where conversation_id = chains.conversation_id and identity_public_key is not null
+        ) as readers
+        from chains where conversation_id = any(${missingIds}::uuid[])
+      `.execute(this.context.database);
+      for (const { state: chain, readers } of rows) {
+        const roster = {
+          chain,
+          readers: new Map(readers?.map(reader => [reader.userId, reader])),
+        };
+        this.rosters.set(chain.conversationId, roster);
+        result.set(chain.conversationId, roster);
+      }
+    }
+    return result;
+  }
+}

@@ -1,0 +1,198 @@
+import {
+  parseControlEvent,
+  ProtocolError,
+  type AppliedControlEvent,
+  type ControlAction,
+  type ControlEvent,
+  type ControlSubmission,
+  type ConversationKind,
+  type MemberIdentity,
+} from '@wardline/protocol';
+import { filterAcceptedConnections } from '../contacts/filterAcceptedConnections';
+import type { ServerContext } from '../context';
+import type { DatabaseTransaction } from '../database/types';
+import { getAdmittedMembers } from './controlActions';
+import { LockedConversation } from './lockedConversation';
+import {
+  createNotMemberError,
+  isActiveDevice,
+  type Device,
+} from './memberships';
+
+/** The action types that a route accepts as its first event. */
+export type AcceptedActions = Partial<
+  Record<ConversationKind, readonly ControlAction['type'][]>
+>;
+
+const ACTIONS_REQUIRING_KEY: readonly ControlAction['type'][] = [
+  'create_conversation',
+  'add_members',
+  'remove_members',
+  'approve_member',
+];
+
+export function assertField(
+  condition: unknown,
+  field: string,
+  reason: string,
+): asserts condition {
+  if (!condition) {
+    throw new ProtocolError('invalid_control_event', `${field}: ${reason}`, {
+      field,
+    });
+  }
+}
+
+function parseFirstEvent(
+  caller: Device,
+  { conversationId, events }: ControlSubmission,
+): ControlEvent {
+  const parsedEvents = events.map(parseControlEvent);
+  const [firstEvent, secondEvent] = parsedEvents;
+  assertField(
+    parsedEvents.every(
+      event =>
+        event.conversationId === conversationId &&
+        event.authorId === caller.userId,
+    ),
+    'events',
+    `expected conversationId=${conversationId} authorId=${caller.userId}`,
+  );
+  assertField(
+    firstEvent &&
+      (!secondEvent ||
+        (secondEvent.action.type === 'rotate_key' &&
+          firstEvent.action.type !== 'rotate_key')),
+    'events',
+    'expected a change, its rotate_key, or both in that order',
+  );
+  return firstEvent;
+}
+
+/** The lock conflicts with `suspendMemberships`, so a key cannot be admitted while it is being replaced. */
+async function lockIdentityKeys(
+  transaction: DatabaseTransaction,
+  members: readonly MemberIdentity[],
+): Promise<ReadonlyMap<string, string | null>> {
+  if (members.length === 0) {
+    return new Map();
+  }
+  const users = await transaction
+    .selectFrom('users')
+    .select(['id', 'identity_public_key'])
+    .where(
+      'id',
+      'in',
+      members.map(member => member.userId),
+    )
+    .orderBy('id')
+    .forShare()
+    .execute();
+  return new Map(users.map(user => [user.id, user.identity_public_key]));
+}
+
+async function assertConnected(
+  transaction: DatabaseTransaction,
+  authorId: string,
+  members: readonly MemberIdentity[],
+): Promise<void> {
+  const userIds = members.map(member => member.userId);
+  const connectedIds = new Set(
+    await filterAcceptedConnections(transaction, authorId, userIds),
+  );
+  const strangerId = userIds.find(
+    userId => userId !== authorId && !connectedIds.has(userId),
+  );
+  if (strangerId) {
+    throw new ProtocolError(
+      'not_connected',
+      `member is not an accepted connection: userId=${strangerId}`,
+    );
+  }
+}
+
+function assertSealedKeys(
+  { chain, event: { action } }: AppliedControlEvent,
+  sealedKeys: ControlSubmission['sealedKeys'],
+): void {
+  const recipients =
+    action.type === 'rotate_key'
+      ? chain.members.filter(
+          member => !action.omittedUserIds.includes(member.userId),
+        )
+      : [];
+  const userIds = new Set(sealedKeys.map(sealedKey => sealedKey.userId));
+  assertField(
+    sealedKeys.length === recipients.length &&
+      recipients.every(member => userIds.has(member.userId)),
+    'sealedKeys',
+    `expected one copy for each member that rotate_key does not omit: expectedCount=${recipients.length}`,
+  );
+}
+
+/** Returns the sequence of the last event. */
+export function submitControlEvents(
+  context: ServerContext,
+  caller: Device,
+  submission: ControlSubmission,
+  acceptedActions: AcceptedActions,
+): Promise<number> {
+  const { conversationId, events, sealedKeys } = submission;
+  const { action } = parseFirstEvent(caller, submission);
+  const admittedMembers = getAdmittedMembers(action);
+
+  return context.database.transaction().execute(async transaction => {
+    const identityKeys = await lockIdentityKeys(transaction, admittedMembers);
+    const conversation = await LockedConversation.acquire(
+      context,
+      transaction,
+      conversationId,
+    );
+    if (conversation.chain && !isActiveDevice(conversation.chain, caller)) {
+      throw createNotMemberError(conversationId);
+    }
+    const result = events.map(event => conversation.appendEvent(event)).at(-1);
+    assertField(
+      result && acceptedActions[result.chain.kind]?.includes(action.type),
+      'events',
+      `route does not accept type=${action.type} for kind=${result?.chain.kind}`,
+    );
+
+    const isGroupApproval =
+      action.type === 'approve_member' && result.chain.kind === 'group';
+    if (admittedMembers.length > 0 && !isGroupApproval) {
+      await assertConnected(transaction, caller.userId, admittedMembers);
+    }
+    for (const { userId, identityPublicKey } of admittedMembers) {
+      if (identityKeys.get(userId) !== identityPublicKey) {
+        throw new ProtocolError(
+          'identity_mismatch',
+          `identityPublicKey is not the current key: userId=${userId}`,
+        );
+      }
+    }
+    assertField(
+      result.chain.rotationHash || !ACTIONS_REQUIRING_KEY.includes(action.type),
+      'events',
+      `${action.type} must be followed by its rotate_key`,
+    );
+    assertSealedKeys(result, sealedKeys);
+
+    await conversation.saveChanges();
+    if (sealedKeys.length > 0) {
+      await transaction
+        .insertInto('sealed_keys')
+        .values(
+          sealedKeys.map(({ userId, prekeyId, ciphertext }) => ({
+            conversation_id: conversationId,
+            user_id: userId,
+            sequence: conversation.lastSequence,
+            prekey_id: prekeyId,
+            ciphertext,
+          })),
+        )
+        .execute();
+    }
+    return conversation.lastSequence;
+  });
+}

@@ -1,0 +1,83 @@
+import {
+  encodeControlEventBody,
+  findMember,
+  type SuspensionReason,
+} from '@wardline/protocol';
+import { sql } from 'kysely';
+import type { ServerContext } from '../context';
+import type { DatabaseTransaction } from '../database/types';
+import { LockedConversation } from './lockedConversation';
+import { signServerEvent } from './serverSignature';
+
+/** Signed control events stay, because other members verify them. Retention removes the ownerless media files. */
+async function deleteUserData(
+  transaction: DatabaseTransaction,
+  userId: string,
+): Promise<void> {
+  await sql`
+    with deleted_memberships as (delete from memberships where user_id = ${userId} returning conversation_id),
+      deleted_messages as (delete from messages where sender_id = ${userId}),
+      deleted_downloads as (delete from media_downloads where user_id = ${userId}),
+      deleted_senders as (
+        delete from expired_message_senders
+        where sender_id = ${userId} and conversation_id in (select conversation_id from deleted_memberships)
+      )
+    update media_objects set uploader_id = null where uploader_id = ${userId}
+  `.execute(transaction);
+}
+
+/** Ends the access of the user's current device to every conversation, those that it has left included. */
+export async function suspendMemberships(
+  context: ServerContext,
+  transaction: DatabaseTransaction,
+  userId: string,
+  reason: SuspensionReason,
+): Promise<void> {
+  // Waits for admissions of the current key, so that the next statement sees them.
+  await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .execute();
+  const memberships = await transaction
+    .selectFrom('memberships')
+    .select('conversation_id')
+    .where('user_id', '=', userId)
+    .orderBy('conversation_id')
+    .execute();
+
+  for (const { conversation_id: conversationId } of memberships) {
+    const conversation = await LockedConversation.acquire(
+      context,
+      transaction,
+      conversationId,
+    );
+    const { chain } = conversation;
+    const needsEvent =
+      chain &&
+      (findMember(chain, userId) ||
+        (reason === 'deleted' &&
+          chain.suspendedMembers.some(member => member.userId === userId)));
+    if (needsEvent) {
+      const body = encodeControlEventBody(conversationId, chain, null, {
+        type: 'suspend_membership',
+        userId,
+        reason,
+      });
+      conversation.appendEvent(
+        signServerEvent(context.config.serverSecret, body),
+      );
+    }
+    conversation.retireDevice(userId);
+    await conversation.saveChanges();
+    await transaction
+      .deleteFrom('sealed_keys')
+      .where('conversation_id', '=', conversationId)
+      .where('user_id', '=', userId)
+      .execute();
+  }
+  if (reason === 'deleted') {
+    await deleteUserData(transaction, userId);
+  }
+}

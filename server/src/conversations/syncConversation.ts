@@ -1,0 +1,206 @@
+import {
+  removeRange,
+  type ClientFrameOf,
+  type Cursor,
+  type MemberWatermark,
+  type SequenceRange,
+  type ServerFrameOf,
+} from '@wardline/protocol';
+import { sql } from 'kysely';
+import type { ServerContext } from '../context';
+import type { Database } from '../database/types';
+import {
+  clampWatermark,
+  getPublicWatermark,
+  type ReceiptKind,
+} from '../receipts/watermarks';
+import { getEventForUser, loadEvents, loadHeads } from './logQueries';
+import { createNotMemberError, type Device } from './memberships';
+
+/** Approximate JSON sizes of an event's other fields, with a sealed key for a control event. */
+const MESSAGE_OVERHEAD_BYTES = 350;
+const CONTROL_OVERHEAD_BYTES = 2000;
+
+function intersectRanges(
+  ranges: readonly SequenceRange[],
+  [first, last]: SequenceRange,
+): readonly SequenceRange[] {
+  return removeRange(removeRange(ranges, [0, first - 1]), [last + 1, Infinity]);
+}
+
+/** Sequences are gapless, so one within the log that has no event was deleted by retention. */
+async function isCursorRecognised(
+  database: Database,
+  conversationId: string,
+  cursor: Cursor,
+  head: Cursor,
+): Promise<boolean> {
+  if (cursor.sequence >= head.sequence) {
+    return cursor.sequence === head.sequence && cursor.eventId === head.eventId;
+  }
+  const { rows } = await sql<{ event_id: string }>`
+    select event_id from messages where conversation_id = ${conversationId} and sequence = ${cursor.sequence}
+    union all
+    select event_id from control_events where conversation_id = ${conversationId} and sequence = ${cursor.sequence}
+  `.execute(database);
+  return rows.every(row => row.event_id === cursor.eventId);
+}
+
+/** Returns the last event that fits a page, or null when all of `range` fits. */
+async function findPageEnd(
+  { database, config: { limits } }: ServerContext,
+  conversationId: string,
+  range: SequenceRange,
+  periods: readonly SequenceRange[],
+): Promise<Cursor | null> {
+  const messageRanges = intersectRanges(periods, range);
+  const rowLimit = limits.maxSyncPageEventCount + 1;
+  const { rows } = await sql<Cursor & { byte_count: number }>`
+    select sequence, event_id as "eventId", byte_count
+    from unnest(
+      ${messageRanges.map(([first]) => first)}::integer[], ${messageRanges.map(([, last]) => last)}::integer[]
+    ) as bounds (first, last), lateral (
+      select sequence, event_id, octet_length(ciphertext) / 3 * 4 + ${MESSAGE_OVERHEAD_BYTES} as byte_count
+      from messages
+      where conversation_id = ${conversationId} and sequence between bounds.first and bounds.last
+      order by sequence limit ${rowLimit}
+    ) as message
+    union all (
+      select sequence, event_id, octet_length(body) + ${CONTROL_OVERHEAD_BYTES}
+      from control_events
+      where conversation_id = ${conversationId} and sequence between ${range[0]} and ${range[1]}
+      order by sequence limit ${rowLimit}
+    )
+    order by sequence limit ${rowLimit}
+  `.execute(database);
+
+  let pageByteCount = 0;
+  let pageEnd: Cursor | null = null;
+  for (const [index, { byte_count: byteCount, ...cursor }] of rows.entries()) {
+    pageByteCount += byteCount;
+    if (
+      pageEnd &&
+      (index === limits.maxSyncPageEventCount ||
+        pageByteCount > limits.maxSyncPageBytes)
+    ) {
+      return pageEnd;
+    }
+    pageEnd = cursor;
+  }
+  return null;
+}
+
+async function loadPage(
+  context: ServerContext,
+  userId: string,
+  conversationId: string,
+  firstSequence: number,
+  head: Cursor,
+): Promise<Pick<ServerFrameOf<'sync_page'>, 'events' | 'cursor' | 'hasMore'>> {
+  if (firstSequence > head.sequence) {
+    return { events: [], cursor: head, hasMore: false };
+  }
+  const { periods } = await context.database
+    .selectFrom('memberships')
+    .select('periods')
+    .where('conversation_id', '=', conversationId)
+    .where('user_id', '=', userId)
+    .executeTakeFirstOrThrow(() => createNotMemberError(conversationId));
+  const pageEnd = await findPageEnd(
+    context,
+    conversationId,
+    [firstSequence, head.sequence],
+    periods,
+  );
+  const cursor = pageEnd ?? head;
+  const range = [firstSequence, cursor.sequence] as const;
+  const [storedEvents = []] = await loadEvents(context.database, [
+    {
+      conversationId,
+      range,
+      messageRanges: intersectRanges(periods, range),
+      userIds: [userId],
+    },
+  ]);
+  return {
+    events: storedEvents.map(stored => getEventForUser(stored, userId)),
+    cursor,
+    hasMore: pageEnd !== null,
+  };
+}
+
+async function loadFellowWatermarks(
+  database: Database,
+  userId: string,
+  conversationId: string,
+  lastSequence: number,
+): Promise<Record<ReceiptKind, MemberWatermark[]>> {
+  const memberships = await database
+    .selectFrom('memberships')
+    .select(['user_id', 'watermarks', 'frozen_watermarks'])
+    .where('conversation_id', '=', conversationId)
+    .where('user_id', '<>', userId)
+    .where('joined_sequence', '<=', lastSequence)
+    .execute();
+  const listWatermarks = (kind: ReceiptKind) =>
+    memberships
+      .map(membership => ({
+        userId: membership.user_id,
+        ...clampWatermark(getPublicWatermark(membership, kind), lastSequence),
+      }))
+      .filter(watermark => watermark.sequence > 0);
+  return {
+    delivered: listWatermarks('delivered'),
+    read: listWatermarks('read'),
+  };
+}
+
+/** Needs no transaction: the head is read first, and the events up to it never change. */
+export async function syncConversation(
+  context: ServerContext,
+  device: Device,
+  { requestId, conversationId, cursor }: ClientFrameOf<'sync'>,
+): Promise<ServerFrameOf<'sync_page' | 'log_reset'>> {
+  const { database } = context;
+  const [{ cursor: head } = { cursor: null }] = await loadHeads(
+    database,
+    device,
+    conversationId,
+  );
+  if (
+    !head ||
+    (cursor &&
+      !(await isCursorRecognised(database, conversationId, cursor, head)))
+  ) {
+    const chain = await database
+      .selectFrom('chains')
+      .select('state')
+      .where('conversation_id', '=', conversationId)
+      .executeTakeFirst();
+    if (chain && !head) {
+      throw createNotMemberError(conversationId);
+    }
+    return {
+      type: 'log_reset',
+      requestId,
+      chainLength: chain?.state.length ?? 0,
+      chainHeadHash: chain?.state.headHash ?? null,
+    };
+  }
+  const page = await loadPage(
+    context,
+    device.userId,
+    conversationId,
+    (cursor?.sequence ?? 0) + 1,
+    head,
+  );
+  const watermarks = page.hasMore
+    ? { delivered: [], read: [] }
+    : await loadFellowWatermarks(
+        database,
+        device.userId,
+        conversationId,
+        head.sequence,
+      );
+  return { type: 'sync_page', requestId, ...page, ...watermarks };
+}

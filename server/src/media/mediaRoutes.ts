@@ -1,0 +1,66 @@
+import {
+  mediaObjectSchema,
+  mediaUploadQuerySchema,
+  parseInput,
+} from '@wardline/protocol';
+import type { FastifyInstance } from 'fastify';
+import type { ServerContext } from '../context';
+import { authenticateRequest } from '../http/registerRoute';
+import { openDownload, recordDownload, storeUpload } from './mediaService';
+
+const CONTENT_TYPE = 'application/octet-stream';
+
+export function registerMediaRoutes(
+  app: FastifyInstance,
+  context: ServerContext,
+): void {
+  app.register(async scope => {
+    // The handler streams the body itself.
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser(CONTENT_TYPE, (_request, _body, done) =>
+      done(null),
+    );
+
+    scope.post('/media', async request => {
+      const session = await authenticateRequest(context, request);
+      const contentLength = request.headers['content-length'];
+      try {
+        return {
+          objectKey: await storeUpload(context, session, {
+            ...parseInput(mediaUploadQuerySchema, request.query),
+            contentLength:
+              contentLength === undefined ? undefined : Number(contentLength),
+            body: request.raw,
+          }),
+        };
+      } finally {
+        // Discards the rest of a refused body, because many clients read the answer only after sending it all.
+        request.raw.resume();
+      }
+    });
+
+    // A HEAD request would count as a download.
+    scope.get(
+      '/media/:objectKey',
+      { exposeHeadRoute: false },
+      async (request, reply) => {
+        const session = await authenticateRequest(context, request);
+        const { objectKey } = parseInput(mediaObjectSchema, request.params);
+        const { body, byteCount } = await openDownload(
+          context,
+          session,
+          objectKey,
+        );
+        body.once('end', () =>
+          recordDownload(context, session.userId, objectKey).catch(error =>
+            context.logger.warn({ err: error }, 'download was not recorded'),
+          ),
+        );
+        return reply
+          .type(CONTENT_TYPE)
+          .header('content-length', byteCount)
+          .send(body);
+      },
+    );
+  });
+}

@@ -1,0 +1,180 @@
+import { randomUUID } from 'node:crypto';
+import type { Readable } from 'node:stream';
+import { MAX_MEDIA_BYTES, ProtocolError } from '@wardline/protocol';
+import { sql } from 'kysely';
+import { getDate, type ServerContext } from '../context';
+import { checkSender, type Device } from '../conversations/memberships';
+import {
+  assertMediaSize,
+  deleteMediaFile,
+  openMediaFile,
+  writeMediaFile,
+} from './mediaFiles';
+
+/** The quota counts each object as at least this size, which bounds the number of files. */
+const MIN_CHARGED_BYTES = 16 * 1024;
+
+/** `media_objects` with the `sequence` of each object's message, which is null until that message is sent. */
+export const sequencedMediaObjects = sql`(
+  select media_objects.*, coalesce(message_sequence, messages.sequence) as sequence
+  from media_objects
+  left join messages on (sender_id, messages.message_id, messages.conversation_id)
+    = (uploader_id, media_objects.message_id, media_objects.conversation_id)
+)`;
+
+interface Upload {
+  readonly conversationId: string;
+  readonly messageId: string;
+  /** Undefined for a chunked body. */
+  readonly contentLength: number | undefined;
+  readonly body: Readable;
+}
+
+/** The row precedes the file, so concurrent uploads count against the quota and retention finds a partial file. */
+function reserveObject(
+  { database, clock, config: { limits } }: ServerContext,
+  uploader: Device,
+  { conversationId, messageId, contentLength = MAX_MEDIA_BYTES }: Upload,
+): Promise<string> {
+  assertMediaSize(contentLength);
+  return database.transaction().execute(async transaction => {
+    const chain = await transaction
+      .selectFrom('chains')
+      .select('state')
+      .where('conversation_id', '=', conversationId)
+      .executeTakeFirst();
+    const refusal = checkSender(conversationId, chain?.state, uploader);
+    if (refusal) {
+      throw refusal;
+    }
+    await transaction
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', uploader.userId)
+      .forNoKeyUpdate()
+      .execute();
+    const { usedBytes } = await transaction
+      .selectFrom('media_objects')
+      .select(
+        sql<number>`coalesce(sum(greatest(byte_count, ${MIN_CHARGED_BYTES})), 0)::float8`.as(
+          'usedBytes',
+        ),
+      )
+      .where('uploader_id', '=', uploader.userId)
+      .executeTakeFirstOrThrow();
+    if (usedBytes + contentLength > limits.mediaQuotaBytes) {
+      throw new ProtocolError(
+        'quota_exceeded',
+        `limit exceeded: mediaQuotaBytes=${limits.mediaQuotaBytes}`,
+      );
+    }
+    const objectKey = randomUUID();
+    await transaction
+      .insertInto('media_objects')
+      .values({
+        object_key: objectKey,
+        conversation_id: conversationId,
+        message_id: messageId,
+        uploader_id: uploader.userId,
+        byte_count: contentLength,
+        created_at: getDate(clock),
+      })
+      .execute();
+    return objectKey;
+  });
+}
+
+/** Deletes the file first, so that an interruption leaves a row for the next attempt. */
+export async function deleteMediaObject(
+  { database, config }: ServerContext,
+  objectKey: string,
+): Promise<void> {
+  await deleteMediaFile(config.mediaDirectory, objectKey);
+  await database
+    .deleteFrom('media_objects')
+    .where('object_key', '=', objectKey)
+    .execute();
+}
+
+/** Returns the object key. */
+export async function storeUpload(
+  context: ServerContext,
+  uploader: Device,
+  upload: Upload,
+): Promise<string> {
+  const objectKey = await reserveObject(context, uploader, upload);
+  try {
+    const byteCount = await writeMediaFile(
+      context.config.mediaDirectory,
+      objectKey,
+      upload.body,
+    );
+    if (byteCount === 0) {
+      throw new ProtocolError(
+        'invalid_request',
+        'body: expected at least 1 byte',
+        { field: 'body' },
+      );
+    }
+    await context.database
+      .updateTable('media_objects')
+      .set({ byte_count: byteCount, is_complete: true })
+      .where('object_key', '=', objectKey)
+      .execute();
+    return objectKey;
+  } catch (error) {
+    await deleteMediaObject(context, objectKey);
+    throw upload.body.readableAborted
+      ? new ProtocolError('invalid_request', 'body: upload was interrupted', {
+          field: 'body',
+        })
+      : error;
+  }
+}
+
+/** Serves the uploader's device, and the devices that were members when the object's message was sequenced. */
+export async function openDownload(
+  { database, config }: ServerContext,
+  device: Device,
+  objectKey: string,
+): Promise<{ body: Readable; byteCount: number }> {
+  const {
+    rows: [object],
+  } = await sql<{ byte_count: number; is_allowed: boolean }>`
+    select byte_count, exists (
+      select from membership_periods as period
+      where period.conversation_id = object.conversation_id
+        and user_id = ${device.userId} and identity_public_key = ${device.identityPublicKey}
+        and coalesce(sequence between first_sequence and last_sequence, user_id = uploader_id)
+    ) as is_allowed
+    from ${sequencedMediaObjects} as object
+    where object_key = ${objectKey} and is_complete and uploader_id is not null
+  `.execute(database);
+  if (object && !object.is_allowed) {
+    throw new ProtocolError(
+      'not_member',
+      `device is not a recipient: objectKey=${objectKey}`,
+    );
+  }
+  const body =
+    object && (await openMediaFile(config.mediaDirectory, objectKey));
+  if (!body) {
+    throw new ProtocolError(
+      'not_found',
+      `media object does not exist: objectKey=${objectKey}`,
+    );
+  }
+  return { body, byteCount: object.byte_count };
+}
+
+export async function recordDownload(
+  { database, clock }: ServerContext,
+  userId: string,
+  objectKey: string,
+): Promise<void> {
+  await sql`
+    insert into media_downloads (object_key, user_id, downloaded_at)
+    select object_key, ${userId}, ${getDate(clock)} from media_objects where object_key = ${objectKey}
+    on conflict (object_key, user_id) do update set downloaded_at = excluded.downloaded_at
+  `.execute(database);
+}

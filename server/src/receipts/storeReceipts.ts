@@ -1,0 +1,123 @@
+import type { ClientFrameOf } from '@wardline/protocol';
+import { sql } from 'kysely';
+import { sendSignal } from '../cluster/signals';
+import { getDate, type ServerContext } from '../context';
+import { lastVisibleSequence } from '../conversations/logQueries';
+import { createNotMemberError } from '../conversations/memberships';
+import type { SocketRequest } from '../socket/connection';
+import {
+  clampWatermark,
+  createWatermarks,
+  diffWatermarks,
+  type Watermarks,
+  type StoredWatermarks,
+} from './watermarks';
+
+export type ReceiptRequest = SocketRequest<ClientFrameOf<'ack' | 'read'>>;
+
+interface LockedMembership extends StoredWatermarks {
+  readonly conversation_id: string;
+  readonly user_id: string;
+  readonly identity_public_key: string | null;
+  readonly max_sequence: number;
+}
+
+function applyReceipts(
+  membership: LockedMembership,
+  receipts: readonly ReceiptRequest[],
+): Watermarks {
+  return createWatermarks(kind => {
+    const stored = membership.watermarks[kind];
+    const frameType = kind === 'delivered' ? 'ack' : 'read';
+    const latest = receipts.reduce(
+      (watermark, { frame }) =>
+        frame.type === frameType && frame.sequence >= watermark.sequence
+          ? frame
+          : watermark,
+      stored,
+    );
+    // `max_sequence` is from the statement's snapshot, which can be older than the locked row.
+    return clampWatermark(
+      latest,
+      Math.max(membership.max_sequence, stored.sequence),
+    );
+  });
+}
+
+/** Writes each membership at most once, and returns the receipts that came from a member's device. */
+function commitReceipts(
+  { database, clock }: ServerContext,
+  receipts: readonly ReceiptRequest[],
+): Promise<ReadonlySet<ReceiptRequest>> {
+  const receiptsByMembership = Map.groupBy(
+    receipts,
+    receipt => `${receipt.frame.conversationId}:${receipt.device.userId}`,
+  );
+  return database.transaction().execute(async transaction => {
+    const { rows } = await sql<LockedMembership>`
+      select conversation_id, user_id, identity_public_key, watermarks, frozen_watermarks,
+        ${lastVisibleSequence} as max_sequence
+      from unnest(${[...receiptsByMembership.keys()]}::text[]) as membership_key
+      join memberships on conversation_id = split_part(membership_key, ':', 1)::uuid
+        and user_id = split_part(membership_key, ':', 2)::uuid
+      join conversations on id = conversation_id
+      order by conversation_id, user_id
+      for no key update of memberships
+    `.execute(transaction);
+
+    const acceptedReceipts = new Set<ReceiptRequest>();
+    const updates = rows.flatMap(row => {
+      const { conversation_id: conversationId, user_id: userId } = row;
+      const memberReceipts = (
+        receiptsByMembership.get(`${conversationId}:${userId}`) ?? []
+      ).filter(
+        receipt => receipt.device.identityPublicKey === row.identity_public_key,
+      );
+      memberReceipts.forEach(receipt => acceptedReceipts.add(receipt));
+      const watermarks = applyReceipts(row, memberReceipts);
+      const changes = diffWatermarks(row, { ...row, watermarks });
+      return changes.length > 0
+        ? [{ conversationId, userId, watermarks, changes }]
+        : [];
+    });
+
+    if (updates.length > 0) {
+      await sql`
+        update memberships set
+          watermarks = next.watermarks,
+          updated_at = now(),
+          acknowledged_at = case
+            when next.watermarks #> '{delivered,sequence}' > memberships.watermarks #> '{delivered,sequence}'
+            then ${getDate(clock)} else acknowledged_at end
+        from unnest(
+          ${updates.map(update => update.conversationId)}::uuid[],
+          ${updates.map(update => update.userId)}::uuid[],
+          ${updates.map(update => update.watermarks)}::jsonb[]
+        ) as next (conversation_id, user_id, watermarks)
+        where memberships.conversation_id = next.conversation_id and memberships.user_id = next.user_id
+      `.execute(transaction);
+      await sendSignal(
+        transaction,
+        'receipts_changed',
+        updates.flatMap(({ conversationId, userId, changes }) =>
+          changes.map(change => ({ conversationId, userId, ...change })),
+        ),
+      );
+    }
+    return acceptedReceipts;
+  });
+}
+
+export async function storeReceipts(
+  context: ServerContext,
+  receipts: readonly ReceiptRequest[],
+): Promise<void> {
+  const acceptedReceipts = await commitReceipts(context, receipts);
+  for (const receipt of receipts) {
+    if (acceptedReceipts.has(receipt)) {
+      receipt.finish();
+    } else {
+      receipt.refuse(createNotMemberError(receipt.frame.conversationId));
+    }
+  }
+}

@@ -1,0 +1,44 @@
+import { sql } from 'kysely';
+import type { ServerContext } from '../context';
+import type { Database } from '../database/types';
+import { isProcessAlive } from '../push/wakeService';
+import {
+  deleteAbandonedConversations,
+  expireMessages,
+  expireSealedKeys,
+} from './expireLog';
+import { deleteOrphanedFiles, expireMediaObjects } from './expireMedia';
+
+/** Keeps each statement, and so its locks, short. */
+const CONVERSATIONS_PER_PAGE = 200;
+
+async function* listConversationIdPages(
+  database: Database,
+): AsyncGenerator<string[]> {
+  const query = database
+    .selectFrom('conversations')
+    .select('id')
+    .orderBy('id')
+    .limit(CONVERSATIONS_PER_PAGE);
+  let rows = await query.execute();
+  for (let lastRow = rows.at(-1); lastRow; lastRow = rows.at(-1)) {
+    yield rows.map(row => row.id);
+    rows = await query.where('id', '>', lastRow.id).execute();
+  }
+}
+
+/** Deletes the messages, sealed keys, media and conversations that have expired by `context.clock`. Idempotent. */
+export async function runRetention(context: ServerContext): Promise<void> {
+  for await (const conversationIds of listConversationIdPages(
+    context.database,
+  )) {
+    await expireMessages(context, conversationIds);
+    await expireSealedKeys(context, conversationIds);
+    await deleteAbandonedConversations(context, conversationIds);
+  }
+  await expireMediaObjects(context);
+  await deleteOrphanedFiles(context);
+  await sql`delete from online_users where not (${isProcessAlive})`.execute(
+    context.database,
+  );
+}
