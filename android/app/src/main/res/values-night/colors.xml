@@ -1,0 +1,3 @@
+<resources>
+    <color name="page_background">#0B0B0F</color>
+</resources>
