@@ -128,7 +128,7 @@ export function createCryptoProvider(
         cryptoModule.diffieHellman({
           privateKey: importPrivateKey('x25519', privateKey),
           publicKey: importPublicKey('x25519', publicKey),
-        }),
+        }) as Uint8Array,
       ),
 
     createEd25519Signer(seed) {

@@ -4,7 +4,7 @@ interface GcmCipher {
   final(): Uint8Array;
 }
 
-/** Wide because Node's types require a Buffer as a DER key, although any Uint8Array is accepted. */
+/** A KeyObject or a DER key. Wide because each module's types name its own KeyObject and Buffer classes. */
 type KeyInput = object | string;
 
 export interface KeyObject {
@@ -43,15 +43,13 @@ export interface NodeCryptoModule {
   ): GcmCipher & { setAuthTag(tag: Uint8Array): unknown };
   createPrivateKey(key: KeyInput): KeyObject;
   createPublicKey(key: KeyInput): KeyObject;
-  diffieHellman(keys: {
-    privateKey: KeyObject;
-    publicKey: KeyObject;
-  }): Uint8Array;
-  sign(algorithm: null, message: Uint8Array, key: KeyObject): Uint8Array;
+  /** Returns a Buffer, which react-native-quick-crypto types as `Buffer | void`. */
+  diffieHellman(keys: { privateKey: KeyInput; publicKey: KeyInput }): unknown;
+  sign(algorithm: null, message: Uint8Array, key: KeyInput): Uint8Array;
   verify(
     algorithm: null,
     message: Uint8Array,
-    key: KeyObject,
+    key: KeyInput,
     signature: Uint8Array,
   ): boolean;
 }

@@ -1,0 +1,73 @@
+import { Platform } from 'react-native';
+import * as fs from 'react-native-fs';
+import { fromByteArray } from 'react-native-quick-base64';
+import type { FileStorage } from '../storage';
+import { readFileBytes } from './readFileBytes';
+
+const TEMPORARY_SUFFIX = '.partial';
+
+/** Checks existence after the failure, because Android reports a missing file with no error code. */
+async function runIgnoringMissingFile<Result>(
+  path: string,
+  operation: (path: string) => Promise<Result>,
+): Promise<Result | null> {
+  try {
+    return await operation(path);
+  } catch (error) {
+    if (await fs.exists(path)) {
+      throw error;
+    }
+    return null;
+  }
+}
+
+export function createFileStorage(directoryName: string): FileStorage {
+  const directory = `${fs.DocumentDirectoryPath}/${directoryName}`;
+  let writeCount = 0;
+
+  function getPath(fileName: string): string {
+    if (!/^\w[^/]*$/.test(fileName)) {
+      throw new RangeError(
+        'fileName must start with a word character and contain no slash',
+      );
+    }
+    return `${directory}/${fileName}`;
+  }
+
+  return {
+    async writeFile(fileName, data) {
+      const path = getPath(fileName);
+      await fs.mkdir(directory, { NSURLIsExcludedFromBackupKey: true });
+      if (Platform.OS === 'ios') {
+        // NSFileManager writes atomically, and its move refuses to replace a file.
+        await fs.writeFile(path, fromByteArray(data), 'base64');
+        return;
+      }
+      writeCount += 1;
+      const temporaryPath = getPath(`${writeCount}${TEMPORARY_SUFFIX}`);
+      try {
+        await fs.writeFile(temporaryPath, fromByteArray(data), 'base64');
+        await fs.moveFile(temporaryPath, path);
+      } catch (error) {
+        await runIgnoringMissingFile(temporaryPath, fs.unlink);
+        throw error;
+      }
+    },
+
+    readFile: async fileName =>
+      runIgnoringMissingFile(getPath(fileName), readFileBytes),
+
+    async deleteFile(fileName) {
+      await runIgnoringMissingFile(getPath(fileName), fs.unlink);
+    },
+
+    async listFileNames() {
+      const fileNames = await runIgnoringMissingFile(directory, fs.readdir);
+      return (fileNames ?? []).filter(name => !name.endsWith(TEMPORARY_SUFFIX));
+    },
+
+    async deleteAllFiles() {
+      await runIgnoringMissingFile(directory, fs.unlink);
+    },
+  };
+}

@@ -1,0 +1,74 @@
+import {
+  getBuildNumber,
+  getBundleId,
+  getVersion,
+} from 'react-native-device-info';
+import QuickCrypto from 'react-native-quick-crypto';
+import type { Platform } from '..';
+import { camera } from './camera';
+import { createCrashReporter } from './createCrashReporter';
+import { createCryptoProvider } from './createCryptoProvider';
+import { createFileStorage } from './createFileStorage';
+import { createKeySealer, createWebCryptoSuite } from './createKeySealer';
+import { createNetworkMonitor } from './createNetworkMonitor';
+import { createXhrTransport } from './createXhrTransport';
+import { imageCodec } from './imageCodec';
+import { createBiometricStorage, createSecureStorage } from './keychain';
+import { mmkvStorage } from './mmkvStorage';
+import { photoPicker } from './photoPicker';
+import { createScreenCaptureGuard } from './screenCaptureGuard';
+import { systemClock } from './systemClock';
+import {
+  appLifecycle,
+  clipboard,
+  deviceInfo,
+  haptics,
+  links,
+  shareSheet,
+} from './systemServices';
+
+// Changing either name makes the data of installed apps unreachable.
+const KEYCHAIN_NAMESPACE = 'org.wardline';
+const VAULT_DIRECTORY_NAME = 'vault';
+
+/** Requires the globals of `installGlobals`. */
+export function createNativePlatform({
+  sentryDsn,
+}: {
+  readonly sentryDsn?: string;
+}): Platform {
+  const crashReporter = createCrashReporter({
+    dsn: sentryDsn,
+    release: `${getBundleId()}@${getVersion()}`,
+    dist: getBuildNumber(),
+  });
+
+  return {
+    crypto: createCryptoProvider(
+      QuickCrypto,
+      createKeySealer(createWebCryptoSuite()),
+    ),
+    secureStorage: createSecureStorage(KEYCHAIN_NAMESPACE),
+    biometricStorage: createBiometricStorage(KEYCHAIN_NAMESPACE),
+    keyValueStorage: mmkvStorage,
+    fileStorage: createFileStorage(VAULT_DIRECTORY_NAME),
+    camera,
+    photoPicker,
+    imageCodec,
+    transport: createXhrTransport(),
+    networkMonitor: createNetworkMonitor(),
+    pushChannel: null,
+    clock: systemClock,
+    appLifecycle,
+    screenCaptureGuard: createScreenCaptureGuard(
+      appLifecycle,
+      crashReporter.reportError,
+    ),
+    shareSheet,
+    clipboard,
+    haptics,
+    links,
+    deviceInfo,
+    crashReporter,
+  };
+}

@@ -1,0 +1,76 @@
+import { Platform } from 'react-native';
+import { Images, type Image } from 'react-native-nitro-image';
+import type { ImageCodec } from '../media';
+import { convertToRgba } from './convertToRgba';
+import { ImageView } from './ImageView';
+import { loadEncodedImage } from './loadEncodedImage';
+import { readJpegOrientation, UPRIGHT } from './readJpegOrientation';
+import { toArrayBuffer } from './toArrayBuffer';
+
+const WHITE = { r: 1, g: 1, b: 1, a: 1 };
+
+type TrackImage = (image: Promise<Image>) => Promise<Image>;
+
+/** Frees every tracked bitmap as soon as `operation` settles; each can take tens of megabytes. */
+async function runWithImages<Result>(
+  operation: (trackImage: TrackImage) => Promise<Result>,
+): Promise<Result> {
+  const images: Image[] = [];
+  try {
+    return await operation(async pendingImage => {
+      const image = await pendingImage;
+      images.push(image);
+      return image;
+    });
+  } finally {
+    images.forEach(image => image.dispose());
+  }
+}
+
+export const imageCodec: ImageCodec = {
+  ImageView,
+
+  decodeImage: (encoded, maxEdge) =>
+    runWithImages(async trackImage => {
+      let image = await trackImage(loadEncodedImage(encoded));
+      const scale = Math.min(1, maxEdge / Math.max(image.width, image.height));
+      const scaleEdge = (edge: number) => Math.max(1, Math.round(edge * scale));
+      image = await trackImage(
+        image.resizeAsync(scaleEdge(image.width), scaleEdge(image.height)),
+      );
+
+      // iOS applied the orientation tag while resizing. Android's decoder ignores it.
+      const { rotationDegrees, isMirrored } =
+        Platform.OS === 'android' ? readJpegOrientation(encoded) : UPRIGHT;
+      if (rotationDegrees !== 0) {
+        image = await trackImage(image.rotateAsync(rotationDegrees));
+      }
+      if (isMirrored) {
+        image = await trackImage(image.mirrorHorizontallyAsync());
+      }
+
+      // Transparent pixels would become black in a JPEG, and hide black text or traces.
+      const { width, height } = image;
+      const background = await trackImage(
+        Images.createBlankImageAsync(width, height, true, WHITE),
+      );
+      image = await trackImage(
+        background.renderIntoAsync(image, 0, 0, width, height),
+      );
+      return convertToRgba(await image.toRawPixelDataAsync());
+    }),
+
+  encodeJpeg: ({ width, height, data }, quality) =>
+    runWithImages(async trackImage => {
+      const image = await trackImage(
+        Images.loadFromRawPixelDataAsync({
+          buffer: toArrayBuffer(data),
+          width,
+          height,
+          pixelFormat: 'RGBA',
+        }),
+      );
+      const { buffer } = await image.toEncodedImageDataAsync('jpg', quality);
+      return new Uint8Array(buffer);
+    }),
+};

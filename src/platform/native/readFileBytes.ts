@@ -1,0 +1,7 @@
+import { readFile } from 'react-native-fs';
+import { toByteArray } from 'react-native-quick-base64';
+
+/** react-native-fs transfers binary data only as base64. */
+export async function readFileBytes(path: string): Promise<Uint8Array> {
+  return toByteArray(await readFile(path, 'base64'));
+}
