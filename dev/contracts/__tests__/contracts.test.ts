@@ -1,0 +1,82 @@
+import { startTestServer } from '../../../test/support/testServer';
+import {
+  createMemoryPlatform,
+  type MemoryPlatform,
+} from '../../standIns/createMemoryPlatform';
+import { createNobleCryptoProvider } from '../../standIns/createNobleCryptoProvider';
+import { CONTRACTS, type ContractDriver } from '..';
+import { assertEqual, assertFailure, assertTrue } from '../assertions';
+import { createQuadrantImage } from '../testImages';
+
+let server;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server?.close());
+
+function createStandInDriver(platform: MemoryPlatform): ContractDriver {
+  return {
+    confirmSharedText: async text =>
+      platform.shareSheet.sharedTexts.includes(text),
+    confirmCopiedText: async text =>
+      platform.clipboard.copiedTexts.includes(text),
+    confirmOpenedUrl: async url => platform.links.openedUrls.includes(url),
+    confirmFeedback: async kind =>
+      platform.haptics.feedbackKinds.includes(kind),
+    confirmCaptureBlocked: async () =>
+      platform.screenCaptureGuard.getBlockCount() > 0,
+    async preparePhotoSelection(photoCount) {
+      const jpeg = await platform.imageCodec.encodeJpeg(
+        createQuadrantImage(64, 32),
+        90,
+      );
+      platform.photoPicker.setNextSelection(Array(photoCount).fill(jpeg));
+    },
+    prepareBiometricPrompt: async isAccepted =>
+      platform.biometricStorage.setPromptAccepted(isAccepted),
+    cycleAppState: async () =>
+      ['inactive', 'background', 'active'].forEach(
+        platform.appLifecycle.setState,
+      ),
+    cycleNetwork: async () =>
+      [false, true].forEach(platform.networkMonitor.setOnline),
+    fireWake: platform.pushChannel.fireWake,
+  };
+}
+
+describe.each([
+  ...Object.entries(CONTRACTS).map(([name, contract]) => ({
+    name,
+    contract,
+    overrides: {},
+  })),
+  {
+    name: 'noble crypto',
+    contract: CONTRACTS.crypto,
+    overrides: { crypto: createNobleCryptoProvider() },
+  },
+])('$name contract', ({ contract, overrides }) => {
+  test.each(contract.map(({ title, run }) => [title, run]))(
+    '%s',
+    async (_title, run) => {
+      const platform = createMemoryPlatform(overrides);
+      await run({
+        ...platform,
+        serverUrl: server.url,
+        driver: createStandInDriver(platform),
+      });
+    },
+  );
+});
+
+test('the assertions of the suites can fail', async () => {
+  expect(() => assertEqual(Uint8Array.of(1), Uint8Array.of(2))).toThrow(
+    'expected="0x02" actual="0x01"',
+  );
+  expect(() => assertEqual(null, undefined)).toThrow('mismatch');
+  expect(() => assertTrue(false, 'condition')).toThrow('condition');
+  await expect(assertFailure(() => 1, 'operation')).rejects.toThrow(
+    'operation',
+  );
+});

@@ -1,0 +1,35 @@
+import type { HapticKind, Platform } from '../../src/platform';
+
+/** Performs and observes what happens outside the app: a person on a phone, the stand-ins' controls in Jest. */
+export interface ContractDriver {
+  confirmSharedText(text: string): Promise<boolean>;
+  confirmCopiedText(text: string): Promise<boolean>;
+  confirmOpenedUrl(url: string): Promise<boolean>;
+  confirmFeedback(kind: HapticKind): Promise<boolean>;
+  confirmCaptureBlocked(): Promise<boolean>;
+  /** Arranges that the next picker selects `photoCount` photos, or is cancelled when that is 0. */
+  preparePhotoSelection(photoCount: number): Promise<void>;
+  /** Arranges that the next biometric prompt is accepted or cancelled. */
+  prepareBiometricPrompt(isAccepted: boolean): Promise<void>;
+  /** Moves the app to the background and back. */
+  cycleAppState(): Promise<void>;
+  /** Disconnects the network and reconnects it. */
+  cycleNetwork(): Promise<void>;
+  fireWake(conversationId: string): void;
+}
+
+export interface ContractContext extends Platform {
+  /** Origin of a running Wardline server. */
+  readonly serverUrl: string;
+  readonly driver: ContractDriver;
+}
+
+export interface ContractCase {
+  readonly title: string;
+  /** On a phone, the case needs a person to act or answer. */
+  readonly isInteractive?: boolean;
+  /** Throws when the implementation breaks the contract. */
+  run(context: ContractContext): void | Promise<void>;
+}
+
+export type Contract = readonly ContractCase[];

@@ -1,0 +1,35 @@
+import type { Platform } from '../../src/platform';
+import type { Contract } from './contract';
+import { cryptoContract } from './cryptoContract';
+import * as media from './mediaContracts';
+import * as network from './networkContracts';
+import { runtimeContract } from './runtimeContract';
+import * as storage from './storageContracts';
+import * as system from './systemContracts';
+
+export type * from './contract';
+
+/** The suites use no test framework, so that Jest and the phone's self-test screen run the same cases. */
+export const CONTRACTS: Record<keyof Platform | 'runtime', Contract> = {
+  runtime: runtimeContract,
+  crypto: cryptoContract,
+  secureStorage: storage.secureStorageContract,
+  biometricStorage: storage.biometricStorageContract,
+  keyValueStorage: storage.keyValueStorageContract,
+  fileStorage: storage.fileStorageContract,
+  camera: media.cameraContract,
+  photoPicker: media.photoPickerContract,
+  imageCodec: media.imageCodecContract,
+  transport: network.transportContract,
+  networkMonitor: network.networkMonitorContract,
+  pushChannel: network.pushChannelContract,
+  clock: system.clockContract,
+  appLifecycle: system.appLifecycleContract,
+  screenCaptureGuard: system.screenCaptureGuardContract,
+  shareSheet: system.shareSheetContract,
+  clipboard: system.clipboardContract,
+  haptics: system.hapticsContract,
+  links: system.linksContract,
+  deviceInfo: system.deviceInfoContract,
+  crashReporter: system.crashReporterContract,
+};

@@ -1,0 +1,100 @@
+import { encodeUtf8 } from '@wardline/protocol';
+import { assertEqual, assertFailure, assertTrue } from './assertions';
+import type { Contract } from './contract';
+import {
+  createQuadrantImage,
+  describeQuadrants,
+  setOrientationTag,
+  UPRIGHT_QUADRANTS,
+} from './testImages';
+
+export const imageCodecContract: Contract = [
+  {
+    title: 'keeps colours, and scales down but never up',
+    async run({ imageCodec }) {
+      const jpeg = await imageCodec.encodeJpeg(
+        createQuadrantImage(200, 100),
+        90,
+      );
+      assertEqual(
+        jpeg.slice(0, 2),
+        Uint8Array.of(0xff, 0xd8),
+        'JPEG signature',
+      );
+      assertEqual(
+        describeQuadrants(await imageCodec.decodeImage(jpeg, 2048)),
+        '200x100 RGBW',
+      );
+
+      const scaled = await imageCodec.decodeImage(jpeg, 50);
+      assertEqual(describeQuadrants(scaled), '50x25 RGBW');
+      assertEqual(scaled.data.length, 50 * 25 * 4, 'byte length');
+      assertEqual(scaled.data[3], 255, 'alpha');
+    },
+  },
+  {
+    title: 'applies each of the eight orientation tag values',
+    async run({ imageCodec }) {
+      const jpeg = await imageCodec.encodeJpeg(createQuadrantImage(64, 32), 90);
+      for (const [index, expected] of UPRIGHT_QUADRANTS.entries()) {
+        const pixels = await imageCodec.decodeImage(
+          setOrientationTag(jpeg, index + 1),
+          64,
+        );
+        assertEqual(
+          describeQuadrants(pixels),
+          expected,
+          `orientation ${index + 1}`,
+        );
+      }
+    },
+  },
+  {
+    title: 'rejects bytes that are not an image',
+    run: ({ imageCodec }) =>
+      assertFailure(
+        () => imageCodec.decodeImage(encodeUtf8('%PDF-1.7'), 64),
+        'PDF header',
+      ),
+  },
+];
+
+export const cameraContract: Contract = [
+  {
+    title: 'reports a granted permission, also when asked again',
+    isInteractive: true,
+    async run({ camera }) {
+      assertEqual(await camera.requestPermission(), 'granted');
+      assertEqual(await camera.requestPermission(), 'granted');
+    },
+  },
+];
+
+export const photoPickerContract: Contract = [
+  {
+    title: 'reports a cancelled selection',
+    isInteractive: true,
+    async run({ photoPicker, driver }) {
+      await driver.preparePhotoSelection(0);
+      assertEqual(await photoPicker.pickPhotos(2), { status: 'cancelled' });
+    },
+  },
+  {
+    title: 'returns photos that decode after the temporary files are deleted',
+    isInteractive: true,
+    async run({ photoPicker, imageCodec, driver }) {
+      await driver.preparePhotoSelection(2);
+      const result = await photoPicker.pickPhotos(2);
+      await photoPicker.deleteTemporaryFiles();
+      assertTrue(
+        result.status === 'picked',
+        `status=${result.status} is picked`,
+      );
+      assertEqual(result.files.length, 2, 'file count');
+      for (const file of result.files) {
+        const { width, height } = await imageCodec.decodeImage(file, 16);
+        assertEqual(Math.max(width, height), 16, 'long edge');
+      }
+    },
+  },
+];

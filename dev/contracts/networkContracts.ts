@@ -1,0 +1,112 @@
+import {
+  decodeUtf8,
+  errorResponseSchema,
+  parseJson,
+  SOCKET_PATH,
+} from '@wardline/protocol';
+import type { HttpRequest } from '../../src/platform';
+import { assertEqual, assertFailure } from './assertions';
+import type { Contract, ContractContext } from './contract';
+
+function sendRequest(
+  { transport, serverUrl }: ContractContext,
+  path: string,
+  overrides: Partial<HttpRequest> = {},
+) {
+  return transport.sendRequest({
+    method: 'GET',
+    url: serverUrl + path,
+    headers: {},
+    signal: new AbortController().signal,
+    ...overrides,
+  });
+}
+
+export const transportContract: Contract = [
+  {
+    title: 'resolves a successful request',
+    async run(context) {
+      assertEqual((await sendRequest(context, '/health')).status, 200);
+    },
+  },
+  {
+    title: 'sends a body, and resolves an error status with its body',
+    async run(context) {
+      const { status, body } = await sendRequest(context, '/auth/code', {
+        method: 'POST',
+        headers: { 'content-type': 'application/json' },
+        body: JSON.stringify({ phone: 'invalid', channel: 'sms' }),
+      });
+      const { error } = errorResponseSchema.parse(parseJson(decodeUtf8(body)));
+      assertEqual([status, error.field], [400, 'phone']);
+    },
+  },
+  {
+    title: 'rejects a request that is aborted during or before sending',
+    async run(context) {
+      const controller = new AbortController();
+      const startRequest = () =>
+        sendRequest(context, '/health', { signal: controller.signal });
+      const response = startRequest();
+      controller.abort();
+      await assertFailure(() => response, 'abort during sending');
+      await assertFailure(startRequest, 'abort before sending');
+    },
+  },
+  {
+    title: 'opens a socket, exchanges frames and reports the close',
+    async run({ transport, serverUrl }) {
+      const events: string[] = [];
+      await new Promise<void>(resolve => {
+        const socket = transport.openSocket(
+          serverUrl.replace(/^http/, 'ws') + SOCKET_PATH,
+          {
+            onOpen() {
+              events.push('open');
+              // The server answers an invalid frame with an error frame.
+              socket.sendFrame('{}');
+            },
+            onFrame() {
+              events.push('frame');
+              socket.close();
+            },
+            onClose: resolve,
+          },
+        );
+      });
+      assertEqual(events, ['open', 'frame']);
+    },
+  },
+];
+
+export const networkMonitorContract: Contract = [
+  {
+    title: 'reports each change to its current listeners',
+    isInteractive: true,
+    async run({ networkMonitor, driver }) {
+      const states: boolean[] = [];
+      const unsubscribe = networkMonitor.addListener(isOnline =>
+        states.push(isOnline),
+      );
+      networkMonitor.addListener(isOnline => states.push(isOnline))();
+      await driver.cycleNetwork();
+      unsubscribe();
+      assertEqual(states, [false, true]);
+      assertEqual(networkMonitor.isOnline(), true);
+    },
+  },
+];
+
+export const pushChannelContract: Contract = [
+  {
+    title: 'delivers wakes until the listener is removed',
+    run({ pushChannel, driver }) {
+      const conversationIds: string[] = [];
+      const unsubscribe = pushChannel?.onWake(id => conversationIds.push(id));
+      driver.fireWake('first');
+      unsubscribe?.();
+      driver.fireWake('second');
+      assertEqual(conversationIds, ['first']);
+    },
+  },
+];

@@ -1,0 +1,153 @@
+import { assertEqual, assertFailure, assertTrue } from './assertions';
+import type { Contract } from './contract';
+
+const STORE_ID = 'contract-test';
+const STORE_KEY = 'a'.repeat(32);
+const PROMPT = { title: 'Wardline self-test', cancel: 'Cancel' };
+
+/** Every byte value, in a view with an offset, which catches an implementation that stores the whole buffer. */
+const BYTES = Uint8Array.from({ length: 300 }, (_, index) => index).subarray(
+  5,
+  290,
+);
+const OTHER_BYTES = Uint8Array.of(1, 2, 3);
+
+export const secureStorageContract: Contract = [
+  {
+    title: 'stores, replaces, lists and removes items',
+    async run({ secureStorage }) {
+      await secureStorage.setItem('first', 'initial');
+      await secureStorage.setItem('first', 'Zoë 🩺');
+      await secureStorage.setItem('second', 'x'.repeat(4000));
+      assertEqual(await secureStorage.getItem('first'), 'Zoë 🩺');
+      assertEqual(await secureStorage.getItem('second'), 'x'.repeat(4000));
+      assertEqual([...(await secureStorage.listItemNames())].sort(), [
+        'first',
+        'second',
+      ]);
+
+      await secureStorage.removeItem('first');
+      await secureStorage.removeItem('second');
+      assertEqual(await secureStorage.listItemNames(), []);
+    },
+  },
+  {
+    title: 'reads a missing item as null and ignores its removal',
+    async run({ secureStorage }) {
+      await secureStorage.removeItem('missing');
+      assertEqual(await secureStorage.getItem('missing'), null);
+    },
+  },
+];
+
+export const biometricStorageContract: Contract = [
+  {
+    title: 'reads a missing secret as null',
+    async run({ biometricStorage }) {
+      await biometricStorage.removeSecret();
+      assertEqual(await biometricStorage.getSecret(PROMPT), null);
+    },
+  },
+  {
+    title: 'releases the secret only after an accepted prompt',
+    isInteractive: true,
+    async run({ biometricStorage, driver }) {
+      assertTrue(
+        (await biometricStorage.getBiometryKind()) !== null,
+        'a face or fingerprint is enrolled',
+      );
+      await biometricStorage.setSecret('secret');
+      await driver.prepareBiometricPrompt(false);
+      assertEqual(await biometricStorage.getSecret(PROMPT), null);
+      await driver.prepareBiometricPrompt(true);
+      assertEqual(await biometricStorage.getSecret(PROMPT), 'secret');
+      await biometricStorage.removeSecret();
+      assertEqual(await biometricStorage.getSecret(PROMPT), null);
+    },
+  },
+];
+
+export const keyValueStorageContract: Contract = [
+  ...[STORE_KEY, undefined].map((encryptionKey): Contract[number] => ({
+    title: `keeps only live values across compaction and reopening, ${encryptionKey ? 'with' : 'without'} a key`,
+    run({ keyValueStorage }) {
+      keyValueStorage.deleteStore(STORE_ID);
+      const store = keyValueStorage.openStore(STORE_ID, encryptionKey);
+      store.set('kept', OTHER_BYTES);
+      store.set('kept', BYTES);
+      store.set('removed', BYTES);
+      store.remove('removed');
+      store.compactFile();
+
+      const reopenedStore = keyValueStorage.openStore(STORE_ID, encryptionKey);
+      assertEqual(reopenedStore.getAllKeys(), ['kept']);
+      assertEqual(reopenedStore.get('kept'), BYTES);
+      assertEqual(reopenedStore.get('removed'), undefined);
+    },
+  })),
+  {
+    title: 'opens a deleted store as empty and usable under another key',
+    run({ keyValueStorage }) {
+      keyValueStorage.openStore(STORE_ID, STORE_KEY).set('old', BYTES);
+      keyValueStorage.deleteStore(STORE_ID);
+      assertEqual(
+        keyValueStorage.openStore(STORE_ID, STORE_KEY).getAllKeys(),
+        [],
+      );
+      keyValueStorage.deleteStore(STORE_ID);
+      keyValueStorage.deleteStore('contract-missing');
+
+      const store = keyValueStorage.openStore(STORE_ID, 'b'.repeat(32));
+      store.set('new', BYTES);
+      assertEqual(store.get('new'), BYTES);
+      keyValueStorage.deleteStore(STORE_ID);
+    },
+  },
+  {
+    title: 'refuses an encryption key of the wrong length',
+    run: ({ keyValueStorage }) =>
+      assertFailure(
+        () => keyValueStorage.openStore(STORE_ID, 'a'.repeat(64)),
+        'key of 64 characters',
+      ),
+  },
+];
+
+export const fileStorageContract: Contract = [
+  {
+    title: 'writes, replaces, lists and deletes files',
+    async run({ fileStorage }) {
+      await fileStorage.deleteAllFiles();
+      await fileStorage.writeFile('first', BYTES);
+      await fileStorage.writeFile('second', BYTES);
+      await fileStorage.writeFile('second', OTHER_BYTES);
+      assertEqual(await fileStorage.readFile('first'), BYTES);
+      assertEqual(await fileStorage.readFile('second'), OTHER_BYTES);
+
+      await fileStorage.deleteFile('first');
+      assertEqual(await fileStorage.listFileNames(), ['second']);
+      await fileStorage.deleteAllFiles();
+      assertEqual(await fileStorage.listFileNames(), []);
+    },
+  },
+  {
+    title: 'reads a missing file as null and ignores its deletion',
+    async run({ fileStorage }) {
+      await fileStorage.deleteFile('missing');
+      assertEqual(await fileStorage.readFile('missing'), null);
+    },
+  },
+  {
+    title: 'stores a file of 10 MB',
+    async run({ fileStorage, crypto }) {
+      const data = new Uint8Array(10_000_000).fill(0xa5);
+      await fileStorage.writeFile('large', data);
+      const storedData = await fileStorage.readFile('large');
+      await fileStorage.deleteFile('large');
+      assertEqual(
+        storedData && crypto.computeSha256(storedData),
+        crypto.computeSha256(data),
+      );
+    },
+  },
+];

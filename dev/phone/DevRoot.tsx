@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+import { DevSettings } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { App } from '../../App';
+import { hideBootSplash } from '../../src/platform/native/hideBootSplash';
+import { config, platform, wakeLatestConversation } from './devPlatform';
+import { selfTestContext } from './selfTestContext';
+import { SelfTestScreen } from './SelfTestScreen';
+
+export function DevRoot() {
+  const [isSelfTestOpen, setIsSelfTestOpen] = useState(false);
+
+  useEffect(() => {
+    DevSettings.addMenuItem('Wardline: self-test', () => {
+      hideBootSplash();
+      setIsSelfTestOpen(true);
+    });
+    DevSettings.addMenuItem(
+      'Wardline: fire a push wake',
+      wakeLatestConversation,
+    );
+  }, []);
+
+  // The app is unmounted during the self-test, because its lock screen blocks screen capture.
+  return isSelfTestOpen ? (
+    <SafeAreaProvider>
+      <SelfTestScreen
+        context={selfTestContext}
+        onClose={() => DevSettings.reload()}
+      />
+    </SafeAreaProvider>
+  ) : (
+    <App platform={platform} config={config} onReady={hideBootSplash} />
+  );
+}

@@ -1,0 +1,70 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import { Alert } from 'react-native';
+import { createCrashReporter } from '../../src/platform/native/createCrashReporter';
+import { createFileStorage } from '../../src/platform/native/createFileStorage';
+import {
+  createBiometricStorage,
+  createSecureStorage,
+} from '../../src/platform/native/keychain';
+import type { ContractContext, ContractDriver } from '../contracts';
+import { config, platform, pushChannel } from './devPlatform';
+
+const DIALOG_TITLE = 'Self-test';
+const NAMESPACE = 'self-test';
+
+function askQuestion(question: string): Promise<boolean> {
+  return new Promise(resolve =>
+    Alert.alert(DIALOG_TITLE, question, [
+      { text: 'No', onPress: () => resolve(false) },
+      { text: 'Yes', onPress: () => resolve(true) },
+    ]),
+  );
+}
+
+function showInstruction(instruction: string): Promise<void> {
+  return new Promise(resolve =>
+    Alert.alert(DIALOG_TITLE, instruction, [
+      { text: 'Continue', onPress: () => resolve() },
+    ]),
+  );
+}
+
+const driver: ContractDriver = {
+  confirmSharedText: text =>
+    askQuestion(`Did the share sheet offer "${text}"?`),
+  confirmCopiedText: async text => (await Clipboard.getString()) === text,
+  confirmOpenedUrl: url => askQuestion(`Did the browser open ${url}?`),
+  confirmFeedback: () => askQuestion('Did the phone vibrate?'),
+  confirmCaptureBlocked: () =>
+    askQuestion('Take a screenshot now. Was it refused or blank?'),
+  preparePhotoSelection: photoCount =>
+    showInstruction(
+      photoCount > 0
+        ? `Choose ${photoCount} photos on the next screen.`
+        : 'Cancel the next screen.',
+    ),
+  prepareBiometricPrompt: isAccepted =>
+    showInstruction(
+      isAccepted
+        ? 'Pass the next face or fingerprint check.'
+        : 'Look away, and cancel the next face or fingerprint check.',
+    ),
+  cycleAppState: () =>
+    showInstruction('Go to the home screen and come back, then continue.'),
+  cycleNetwork: () =>
+    showInstruction(
+      'Turn off Wi-Fi and mobile data, turn them on again, and continue once connected.',
+    ),
+  fireWake: pushChannel.fireWake,
+};
+
+/** The native adapters, with separate storage so that the suites leave the signed-in account intact. */
+export const selfTestContext: ContractContext = {
+  ...platform,
+  secureStorage: createSecureStorage(NAMESPACE),
+  biometricStorage: createBiometricStorage(NAMESPACE),
+  fileStorage: createFileStorage(NAMESPACE),
+  crashReporter: createCrashReporter({}),
+  serverUrl: config.serverUrl,
+  driver,
+};
