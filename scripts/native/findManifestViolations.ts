@@ -1,0 +1,101 @@
+import { XMLParser } from 'fast-xml-parser';
+
+/** None of these reads or writes the gallery; the system photo picker needs no permission. */
+const ALLOWED_ANDROID_PERMISSIONS = [
+  'ACCESS_NETWORK_STATE',
+  'ACCESS_WIFI_STATE',
+  'CAMERA',
+  'DETECT_SCREEN_CAPTURE',
+  'INTERNET',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+  'VIBRATE',
+].map(name => `android.permission.${name}`);
+
+const EXPECTED_APPLICATION_ATTRIBUTES = {
+  'android:allowBackup': 'false',
+  'android:dataExtractionRules': '@xml/data_extraction_rules',
+  // The React Native Gradle plugin sets this placeholder to false for release builds.
+  'android:usesCleartextTraffic': '${usesCleartextTraffic}',
+  // A network security configuration would override the attribute above.
+  'android:networkSecurityConfig': undefined,
+};
+
+const FORBIDDEN_IOS_KEYS = [
+  'NSPhotoLibraryAddUsageDescription',
+  'UIFileSharingEnabled',
+  'NSAllowsArbitraryLoads',
+  'NSAllowsLocalNetworking',
+  'NSExceptionDomains',
+];
+
+type Attributes = Partial<Record<string, string>>;
+
+interface AndroidManifest {
+  readonly 'uses-permission'?: readonly Attributes[];
+  readonly application?: Attributes;
+}
+
+const xmlParser = new XMLParser({
+  ignoreAttributes: false,
+  attributeNamePrefix: '',
+  isArray: name => name === 'uses-permission',
+});
+
+function parseAndroidManifest(xml: string): AndroidManifest {
+  return xmlParser.parse(xml).manifest;
+}
+
+/** Checks the app's manifest together with the permissions that Gradle merges in from `libraryXmls`. */
+export function findAndroidViolations(
+  appXml: string,
+  libraryXmls: readonly string[],
+): string[] {
+  const appManifest = parseAndroidManifest(appXml);
+  const permissions = [
+    appManifest,
+    ...libraryXmls.map(parseAndroidManifest),
+  ].flatMap(manifest => manifest['uses-permission'] ?? []);
+  const acceptedNames = new Set([
+    ...ALLOWED_ANDROID_PERMISSIONS,
+    ...permissions
+      .filter(permission => permission['tools:node'] === 'remove')
+      .map(permission => permission['android:name']),
+  ]);
+
+  return [
+    ...permissions
+      .map(permission => permission['android:name'])
+      .filter(name => !acceptedNames.has(name))
+      .map(name => `Android permission is not allowed: name=${name}`),
+    ...Object.entries(EXPECTED_APPLICATION_ATTRIBUTES).flatMap(
+      ([name, expected]) => {
+        const actual = appManifest.application?.[name];
+        return actual === expected
+          ? []
+          : `${name} mismatch: expected=${expected} actual=${actual}`;
+      },
+    ),
+  ];
+}
+
+export function findIosViolations(
+  releasePlist: string,
+  debugPlist: string,
+): string[] {
+  const violations = FORBIDDEN_IOS_KEYS.filter(key =>
+    new RegExp(`<key>${key}</key>(?!\\s*<false/>)`).test(releasePlist),
+  ).map(key => `Info.plist key is not allowed: key=${key}`);
+
+  if (
+    debugPlist.replace(
+      /(NSAllowsLocalNetworking<\/key>\s*)<true\/>/,
+      '$1<false/>',
+    ) !== releasePlist
+  ) {
+    violations.push(
+      'Info-Debug.plist must differ from Info.plist only in NSAllowsLocalNetworking',
+    );
+  }
+  return violations;
+}

@@ -1,0 +1,69 @@
+import { readFileSync } from 'node:fs';
+import { findBundleViolations } from '../../scripts/native/findBundleViolations';
+import {
+  findAndroidViolations,
+  findIosViolations,
+} from '../../scripts/native/findManifestViolations';
+
+const manifest = readFileSync(
+  'android/app/src/main/AndroidManifest.xml',
+  'utf8',
+);
+const libraryManifest = readFileSync(
+  'node_modules/react-native-fs/android/src/main/AndroidManifest.xml',
+  'utf8',
+);
+const releasePlist = readFileSync('ios/Wardline/Info.plist', 'utf8');
+const debugPlist = readFileSync('ios/Wardline/Info-Debug.plist', 'utf8');
+
+test('neither manifest allows writing to the gallery, backup or cleartext in release', () => {
+  expect(findAndroidViolations(manifest, [libraryManifest])).toEqual([]);
+  expect(findIosViolations(releasePlist, debugPlist)).toEqual([]);
+});
+
+test.each([
+  [
+    'WRITE_EXTERNAL_STORAGE',
+    /<uses-permission [^>]*WRITE_EXTERNAL_STORAGE[^>]*>/,
+    '',
+  ],
+  ['READ_MEDIA_IMAGES', 'permission.CAMERA', 'permission.READ_MEDIA_IMAGES'],
+  ['allowBackup', 'android:allowBackup="false"', ''],
+  ['usesCleartextTraffic', '${usesCleartextTraffic}', 'true'],
+])(
+  'an Android manifest that allows %s is reported',
+  (name, pattern, replacement) => {
+    expect(
+      findAndroidViolations(manifest.replace(pattern, replacement), [
+        libraryManifest,
+      ]),
+    ).toEqual([expect.stringContaining(name)]);
+  },
+);
+
+test.each([
+  ['NSPhotoLibraryAddUsageDescription', 'LibraryUsage', 'LibraryAddUsage'],
+  ['NSAllowsArbitraryLoads', /(ArbitraryLoads<\/key>\s*)<false/, '$1<true'],
+  ['NSAllowsLocalNetworking', /(LocalNetworking<\/key>\s*)<false/, '$1<true'],
+])('an Info.plist that sets %s is reported', (key, pattern, replacement) => {
+  expect(
+    findIosViolations(releasePlist.replace(pattern, replacement), debugPlist),
+  ).toEqual([
+    expect.stringContaining(`key=${key}`),
+    expect.stringContaining('Info-Debug.plist'),
+  ]);
+});
+
+test('development modules and APIs that Hermes lacks are reported', () => {
+  expect(
+    findBundleViolations([
+      { path: 'dev/standIns/clock.ts', source: '' },
+      { path: 'src/names.ts', source: 'new Intl.ListFormat(locale)' },
+      { path: 'src/dates.ts', source: 'new Intl.DateTimeFormat(locale)' },
+      { path: 'node_modules/library/dev/index.js', source: '' },
+    ]),
+  ).toEqual([
+    expect.stringContaining('dev/standIns/clock.ts'),
+    'Hermes lacks Intl.ListFormat(): path=src/names.ts',
+  ]);
+});
