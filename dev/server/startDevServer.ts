@@ -19,6 +19,8 @@ import {
 
 const DEV_DATABASE_NAME = 'wardline_dev';
 const DEV_SERVER_SECRET = 'development-secret-for-loopback-only';
+/** A browser's preconnected sockets never count as idle. */
+const DEV_SHUTDOWN_GRACE_PERIOD_MS = 1000;
 
 export interface DevServerOptions extends Pick<
   ServerOptions,
@@ -63,7 +65,11 @@ export async function startDevServer(
       mediaDirectory: options.mediaDirectory ?? resolve('.dev-data/media'),
       trustedProxies: options.trustedProxies ?? [],
       metricsPort: null,
-      limits: { ...DEFAULT_LIMITS, ...options.limits },
+      limits: {
+        ...DEFAULT_LIMITS,
+        shutdownGracePeriodMs: DEV_SHUTDOWN_GRACE_PERIOD_MS,
+        ...options.limits,
+      },
     },
     codeDelivery: options.codeDelivery ?? codeDelivery,
     pushSender,

@@ -11,6 +11,7 @@ import { createRelay, type Relay } from './conversations/createRelay';
 import { assertDatabaseReachable } from './database/connection';
 import { migrateDatabase } from './database/migrateDatabase';
 import { registerDirectoryRoutes } from './directory/directoryRoutes';
+import { closeApp } from './http/closeApp';
 import { createApp } from './http/createApp';
 import { registerInviteRoutes } from './invites/inviteRoutes';
 import { startJobRunner } from './jobs/startJobRunner';
@@ -53,7 +54,7 @@ export async function startServer(
     resources.defer(() => jobRunner.stop());
 
     const app = createApp(baseContext);
-    resources.defer(() => app.close());
+    resources.defer(() => closeApp(app, config.limits.shutdownGracePeriodMs));
 
     // Closed first, because open sockets would keep the HTTP server from closing.
     const relay = await createRelay(baseContext, { pushSender });

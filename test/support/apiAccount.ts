@@ -1,6 +1,5 @@
 import {
   generateKeyPairSync,
-  randomBytes,
   randomInt,
   randomUUID,
   sign,

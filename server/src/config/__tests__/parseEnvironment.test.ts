@@ -1,0 +1,65 @@
+import { parseEnvironment } from '../parseEnvironment';
+
+const environment = {
+  DATABASE_URL: 'postgres://wardline@localhost/wardline',
+  SERVER_SECRET: 's'.repeat(32),
+  MEDIA_DIRECTORY: '/var/lib/wardline',
+  SMTP_URL: 'smtps://user:password@mail.example.org',
+  SMTP_FROM: 'Wardline <codes@example.org>',
+  SMS_GATEWAY_ADDRESS: '{phone}@sms.example.org',
+};
+
+test('empty optional variables take their defaults', () => {
+  expect(
+    parseEnvironment({ ...environment, PORT: '', VOICE_GATEWAY_URL: ' ' }),
+  ).toMatchObject({
+    config: {
+      host: '127.0.0.1',
+      port: 8080,
+      trustedProxies: [],
+      metricsPort: null,
+    },
+    gateways: { voiceGatewayUrl: null },
+  });
+});
+
+test('optional variables are parsed', () => {
+  const { config } = parseEnvironment({
+    ...environment,
+    PORT: '0',
+    METRICS_PORT: '9090',
+    TRUSTED_PROXIES: '10.0.0.0/8, ::1',
+  });
+  expect(config).toMatchObject({
+    port: 0,
+    metricsPort: 9090,
+    trustedProxies: ['10.0.0.0/8', '::1'],
+  });
+});
+
+test.each(Object.keys(environment))('a missing %s is named', name => {
+  expect(() => parseEnvironment({ ...environment, [name]: undefined })).toThrow(
+    `${name} is not set`,
+  );
+});
+
+test.each([
+  ['DATABASE_URL', 'mysql://localhost/wardline'],
+  ['SERVER_SECRET', 'too-short'],
+  ['PORT', '65536'],
+  ['METRICS_PORT', '80a'],
+  ['SMTP_URL', 'mail.example.org:25'],
+  ['SMTP_FROM', 'Wardline'],
+  ['SMS_GATEWAY_ADDRESS', 'gateway@sms.example.org'],
+  ['VOICE_GATEWAY_URL', 'ftp://voice.example.org'],
+  ['VOICE_GATEWAY_URL', 'https://user:password@voice.example.org'],
+  ['TRUSTED_PROXIES', 'proxy.example.org'],
+  ['TRUSTED_PROXIES', '0.0.0.0/0'],
+])('%s=%s is refused in one line without the value', (name, value) => {
+  const parseVariables = () =>
+    parseEnvironment({ ...environment, [name]: value });
+  expect(parseVariables).toThrow(
+    new RegExp(`^${name} is invalid: expected .*$`),
+  );
+  expect(parseVariables).not.toThrow(value);
+});

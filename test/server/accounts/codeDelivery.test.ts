@@ -1,0 +1,108 @@
+import { REGISTRATION_CODE_LIFETIME_MS } from '@wardline/protocol';
+import { createGatewayCodeDelivery } from '../../../server/src/codeDelivery/gatewayCodeDelivery';
+import { createRouteCaller, generatePhone } from '../../support/apiAccount';
+import {
+  startLocalGateways,
+  type LocalGateways,
+} from '../../support/localGateways';
+import { startTestServer, type TestServer } from '../../support/testServer';
+import { waitUntil } from '../../support/waitUntil';
+import { expectRefusal } from './support';
+
+let gateways: LocalGateways;
+let server: TestServer;
+
+beforeAll(async () => {
+  gateways = await startLocalGateways();
+  server = await startTestServer({
+    codeDelivery: createGatewayCodeDelivery(gateways.config),
+  });
+});
+afterAll(async () => {
+  await server.close();
+  await gateways.close();
+});
+beforeEach(() => gateways.refuseNextRequests(0));
+
+/** Skips the retry delays, which the worker measures on the database's clock. */
+function drainJobQueue() {
+  return waitUntil(async () => {
+    const { rowCount } = await server.context.pool.query(`
+      select (select count(*) from graphile_worker.reschedule_jobs(array[jobs.id], run_at => now()))
+      from graphile_worker.jobs
+    `);
+    return rowCount === 0;
+  });
+}
+
+async function requestCode(channel: 'sms' | 'voice') {
+  const phone = generatePhone();
+  await createRouteCaller(server.url)('requestCode', { phone, channel });
+  return phone;
+}
+
+test('a refused call is retried, and the spoken code signs in', async () => {
+  gateways.refuseNextRequests(1);
+  const phone = await requestCode('voice');
+  await drainJobQueue();
+
+  expect(gateways.calls).toEqual([
+    { phone, code: expect.stringMatching(/^\d{6}$/) },
+  ]);
+  expect(
+    (await server.dumpDatabase()).match(/^public\.registration_codes/gm),
+  ).toHaveLength(1);
+  expect(server.getLogText()).toContain('channel=voice code=EHTTP status=502');
+  await createRouteCaller(server.url)('verifyCode', gateways.calls[0]);
+});
+
+test('an SMS that is always refused leaves the number in neither the log nor the database', async () => {
+  gateways.refuseNextRequests(Infinity);
+  const phone = await requestCode('sms');
+  await drainJobQueue();
+
+  expect(server.getLogText()).toMatch(
+    /channel=sms code=EENVELOPE status=550.*after the last attempt/,
+  );
+  expect(server.getLogText() + (await server.dumpDatabase())).not.toContain(
+    phone.slice(1),
+  );
+});
+
+test('a request older than a code lifetime is not delivered', async () => {
+  const phone = generatePhone();
+  await server.context.pool.query(
+    `select graphile_worker.add_job('deliver_code', $1)`,
+    [
+      {
+        phone,
+        channel: 'voice',
+        requestedAt: Date.now() - REGISTRATION_CODE_LIFETIME_MS,
+      },
+    ],
+  );
+  await drainJobQueue();
+  expect(gateways.calls.map(call => call.phone)).not.toContain(phone);
+});
+
+test('without a voice gateway, calls are refused and do not count as requests', async () => {
+  const smsServer = await startTestServer({
+    codeDelivery: createGatewayCodeDelivery({
+      ...gateways.config,
+      voiceGatewayUrl: null,
+    }),
+  });
+  try {
+    const callRoute = createRouteCaller(smsServer.url);
+    const phone = generatePhone();
+    for (let requestIndex = 0; requestIndex < 3; requestIndex++) {
+      await expectRefusal(
+        callRoute('requestCode', { phone, channel: 'voice' }),
+        'voice_unavailable',
+      );
+    }
+    await callRoute('requestCode', { phone, channel: 'sms' });
+  } finally {
+    await smsServer.close();
+  }
+});

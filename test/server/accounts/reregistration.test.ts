@@ -1,0 +1,248 @@
+import { HOUR_MS } from '@wardline/protocol';
+import { updateProfile } from '../../../server/src/accounts/accountService';
+import { authenticateSession } from '../../../server/src/auth/sessions';
+import { filterAcceptedConnections } from '../../../server/src/contacts/filterAcceptedConnections';
+import {
+  connectAccounts,
+  createApiSession,
+  registerApiAccount,
+  type ApiAccount,
+} from '../../support/apiAccount';
+import {
+  expectRefusal,
+  findKeys,
+  findProfile,
+  listContacts,
+  listContactStates,
+  registerConnectedPair,
+  registerPair,
+  searchNames,
+  sendRequest,
+  setUpServer,
+} from './support';
+
+const server = setUpServer();
+
+function registerAgain({ phone }: ApiAccount, fullName = 'Claimed Name') {
+  return registerApiAccount(server, { phone, fullName });
+}
+
+async function getOnlyContact(viewer: ApiAccount) {
+  const contacts = await listContacts(viewer);
+  expect(contacts).toHaveLength(1);
+  return contacts[0]!;
+}
+
+async function confirmDevice(
+  colleague: ApiAccount,
+  { identityPublicKey }: ApiAccount,
+) {
+  const { connectionId } = await getOnlyContact(colleague);
+  return colleague.callRoute('confirmConnection', {
+    connectionId,
+    identityPublicKey,
+  });
+}
+
+test('the new device sees a count and nothing else of the old one', async () => {
+  const [alice, bob] = await registerConnectedPair(server, {
+    fullName: 'Original Holder',
+  });
+  const [requester, blocked] = await registerPair(server);
+  await bob.callRoute('updateProfile', {
+    fullName: 'Bob',
+    profession: 'nurse',
+    isListed: false,
+  });
+  await sendRequest(requester, alice);
+  await alice.callRoute('blockUser', { userId: blocked.userId });
+  const endsAt = server.clock.getWallTimeMs() + HOUR_MS;
+  await alice.callRoute('setAvailability', {
+    status: 'busy',
+    endsAt,
+    coverUserId: bob.userId,
+  });
+  await bob.callRoute('setAvailability', {
+    status: 'busy',
+    endsAt,
+    coverUserId: alice.userId,
+  });
+  const invite = await alice.callRoute('createInvite');
+
+  const session = await createApiSession(server, alice.phone);
+  await expectRefusal(alice.callRoute('getAccount'), 'session_replaced');
+  expect(await session.callRoute('getAccount')).toEqual({
+    userId: alice.userId,
+    phone: alice.phone,
+    profile: null,
+    isListed: false,
+    identityPublicKey: null,
+    pendingConfirmations: { colleagueCount: 1, groupCount: 0 },
+  });
+  expect(await getOnlyContact(bob)).toMatchObject({
+    state: 'unconfirmed',
+    identityPublicKey: null,
+    claimedFullName: null,
+  });
+
+  const newAlice = await registerAgain(alice);
+  expect(await listContacts(newAlice)).toEqual([]);
+  expect(await findProfile(newAlice, bob)).toBeUndefined();
+  expect(await findKeys(newAlice, bob)).toBeUndefined();
+  expect((await findProfile(newAlice, newAlice))?.availability).toBeNull();
+  expect((await findProfile(bob, bob))?.availability?.cover).toBeNull();
+  expect(await searchNames(bob, 'original holder')).toEqual([]);
+  await expectRefusal(
+    requester.callRoute('redeemInvite', invite),
+    'invite_invalid',
+  );
+});
+
+test('the colleague sees the known profile through repeated registrations, and can confirm only the current key', async () => {
+  const [alice, bob] = await registerConnectedPair(server, {
+    fullName: 'Known Name',
+  });
+  const secondDevice = await registerAgain(alice, 'Second Name');
+  const thirdDevice = await registerAgain(alice, 'Third Name');
+
+  const contact = await getOnlyContact(bob);
+  expect(contact).toMatchObject({
+    state: 'unconfirmed',
+    profile: { fullName: 'Known Name' },
+    claimedFullName: 'Third Name',
+    phone: alice.phone,
+    identityPublicKey: thirdDevice.identityPublicKey,
+  });
+  await expectRefusal(confirmDevice(bob, secondDevice), 'identity_mismatch');
+  await expectRefusal(
+    bob.callRoute('acceptConnection', contact),
+    'invalid_state',
+  );
+  expect(
+    await filterAcceptedConnections(server.context.database, bob.userId, [
+      alice.userId,
+    ]),
+  ).toEqual([]);
+});
+
+test('the new device cannot confirm itself or remove the warning', async () => {
+  const [alice, bob] = await registerConnectedPair(server);
+  const newAlice = await registerAgain(alice);
+  const { connectionId, state } = await sendRequest(newAlice, bob);
+
+  expect(state).toBe('outgoing');
+  await expectRefusal(
+    newAlice.callRoute('acceptConnection', { connectionId }),
+    'invalid_state',
+  );
+  await expectRefusal(confirmDevice(newAlice, bob), 'invalid_state');
+  await newAlice.callRoute('declineConnection', { connectionId });
+  expect(await listContacts(newAlice)).toEqual([]);
+  await sendRequest(newAlice, bob);
+  expect(await listContactStates(bob)).toEqual(['unconfirmed']);
+});
+
+test.each<
+  [string, (newAlice: ApiAccount, bob: ApiAccount) => Promise<unknown>]
+>([
+  ['confirmation', (newAlice, bob) => confirmDevice(bob, newAlice)],
+  [
+    'a repeated confirmation',
+    (newAlice, bob) =>
+      Promise.all([confirmDevice(bob, newAlice), confirmDevice(bob, newAlice)]),
+  ],
+  [
+    "the new device's invite",
+    (newAlice, bob) => connectAccounts(newAlice, bob),
+  ],
+  ["the colleague's invite", (newAlice, bob) => connectAccounts(bob, newAlice)],
+  [
+    'an accepted request',
+    async (newAlice, bob) =>
+      bob.callRoute('acceptConnection', await sendRequest(newAlice, bob)),
+  ],
+  [
+    'a request after a rejection',
+    async (newAlice, bob) => {
+      await bob.callRoute('declineConnection', await getOnlyContact(bob));
+      expect(await listContacts(bob)).toEqual([]);
+      await newAlice.callRoute(
+        'acceptConnection',
+        await sendRequest(bob, newAlice),
+      );
+    },
+  ],
+])('%s restores the connection', async (_, reconnect) => {
+  const [alice, bob] = await registerConnectedPair(server);
+  const newAlice = await registerAgain(alice);
+  await reconnect(newAlice, bob);
+
+  expect(await getOnlyContact(bob)).toMatchObject({
+    state: 'accepted',
+    profile: { fullName: 'Claimed Name' },
+    identityPublicKey: newAlice.identityPublicKey,
+  });
+  expect(await listContactStates(newAlice)).toEqual(['accepted']);
+  expect(
+    (await newAlice.callRoute('getAccount')).pendingConfirmations
+      .colleagueCount,
+  ).toBe(0);
+  expect(
+    await filterAcceptedConnections(server.context.database, alice.userId, [
+      bob.userId,
+    ]),
+  ).toEqual([bob.userId]);
+});
+
+test('a connection is deleted when both sides register again, even at the same time', async () => {
+  const [alice, bob] = await registerConnectedPair(server);
+  for (const device of await Promise.all([
+    registerAgain(alice),
+    registerAgain(bob),
+  ])) {
+    expect(await listContacts(device)).toEqual([]);
+    expect(
+      (await device.callRoute('getAccount')).pendingConfirmations
+        .colleagueCount,
+    ).toBe(0);
+  }
+});
+
+test('a blocked colleague who confirms the new device is still blocked', async () => {
+  const [alice, bob] = await registerConnectedPair(server);
+  await alice.callRoute('blockUser', { userId: bob.userId });
+  const newAlice = await registerAgain(alice);
+  expect(await listContacts(newAlice)).toEqual([]);
+  expect(await confirmDevice(bob, newAlice)).toMatchObject({
+    state: 'accepted',
+  });
+  expect(await listContactStates(newAlice)).toEqual(['blocked']);
+});
+
+test('registering again does not escape a block', async () => {
+  const [blocked, blocker] = await registerPair(server, {
+    fullName: 'Blocked Name',
+  });
+  await blocker.callRoute('blockUser', { userId: blocked.userId });
+  await sendRequest(await registerAgain(blocked), blocker);
+  expect(await getOnlyContact(blocker)).toMatchObject({
+    state: 'blocked',
+    profile: { fullName: 'Blocked Name' },
+  });
+});
+
+test('a request that was authenticated before the replacement cannot write after it', async () => {
+  const alice = await registerApiAccount(server);
+  const session = await authenticateSession(server.context, alice.sessionToken);
+  await createApiSession(server, alice.phone);
+  await expectRefusal(
+    updateProfile(server.context, session, {
+      fullName: 'Late',
+      profession: 'nurse',
+      specialisation: null,
+      organisation: null,
+      isListed: true,
+    }),
+    'session_replaced',
+  );
+});
