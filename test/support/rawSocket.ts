@@ -1,0 +1,149 @@
+import { randomUUID } from 'node:crypto';
+import { EventEmitter, once } from 'node:events';
+import {
+  PROTOCOL_VERSION,
+  ProtocolError,
+  serverFrameSchema,
+  SOCKET_PATH,
+  type Cursor,
+  type ServerFrame,
+  type ServerFrameOf,
+} from '@wardline/protocol';
+import { WebSocket, type ClientOptions } from 'ws';
+
+type FrameType = ServerFrame['type'];
+
+/** A socket without client logic. It records every frame, after validating it against the protocol. */
+export class RawSocket {
+  readonly frames: ServerFrame[] = [];
+  private readonly changes = new EventEmitter().setMaxListeners(0);
+  private closeCode: number | undefined;
+
+  private constructor(readonly webSocket: WebSocket) {
+    webSocket.on('message', data => {
+      this.frames.push(serverFrameSchema.parse(JSON.parse(String(data))));
+      this.changes.emit('change');
+    });
+    webSocket.on('close', code => {
+      this.closeCode = code;
+      this.changes.emit('change');
+    });
+  }
+
+  /** Opens a socket without sending `hello`. */
+  static async open(
+    serverUrl: string,
+    options?: ClientOptions,
+  ): Promise<RawSocket> {
+    const socket = new RawSocket(
+      new WebSocket(serverUrl + SOCKET_PATH, options),
+    );
+    await once(socket.webSocket, 'open');
+    return socket;
+  }
+
+  /** Resolves after `ready`, or rejects with the server's `ProtocolError`. */
+  static async connect(
+    serverUrl: string,
+    sessionToken: string,
+    options?: ClientOptions,
+  ): Promise<RawSocket> {
+    const socket = await RawSocket.open(serverUrl, options);
+    await socket.sendRequest(
+      { type: 'hello', protocolVersion: PROTOCOL_VERSION, sessionToken },
+      () => true,
+    );
+    return socket;
+  }
+
+  sendFrame(frame: unknown): void {
+    this.webSocket.send(JSON.stringify(frame));
+  }
+
+  getFrames<Type extends FrameType>(...types: Type[]): ServerFrameOf<Type>[] {
+    return this.frames.filter((frame): frame is ServerFrameOf<Type> =>
+      types.includes(frame.type as Type),
+    );
+  }
+
+  /** Resolves to the first matching frame, which may have arrived already. */
+  waitForFrame<Type extends FrameType>(
+    type: Type,
+    isMatch: (frame: ServerFrameOf<Type>) => unknown = () => true,
+  ): Promise<ServerFrameOf<Type>> {
+    return this.waitUntil(() => this.getFrames(type).find(isMatch));
+  }
+
+  /** Evaluates `getResult` after each frame until it is truthy. Rejects when the socket closes first. */
+  async waitUntil<Result>(
+    getResult: () => Result,
+  ): Promise<NonNullable<Result>> {
+    for (;;) {
+      const result = getResult();
+      if (result) {
+        return result;
+      }
+      if (this.closeCode) {
+        throw new Error(`socket closed: closeCode=${this.closeCode}`);
+      }
+      await once(this.changes, 'change');
+    }
+  }
+
+  /** Resolves to the close code. */
+  waitForClose(): Promise<number> {
+    return this.waitUntil(() => this.closeCode);
+  }
+
+  /** Resolves to the confirmation, or rejects with the server's `ProtocolError`. */
+  sendMessage(fields: {
+    conversationId: string;
+    epoch: number;
+    messageId?: string;
+    ciphertext?: string;
+    quotedMessageId?: string;
+  }) {
+    const frame = {
+      type: 'send',
+      messageId: randomUUID(),
+      ciphertext: 'AAAA',
+      ...fields,
+    };
+    return this.sendRequest<'message' | 'already_sent'>(
+      frame,
+      answer =>
+        ('messageId' in answer && answer.messageId === frame.messageId) ||
+        (answer.type === 'error' && answer.requestId === frame.messageId),
+    );
+  }
+
+  requestSync(conversationId: string, cursor: Cursor | null = null) {
+    const requestId = randomUUID();
+    return this.sendRequest<'sync_page' | 'log_reset'>(
+      { type: 'sync', requestId, conversationId, cursor },
+      answer => 'requestId' in answer && answer.requestId === requestId,
+    );
+  }
+
+  async close(): Promise<void> {
+    this.webSocket.terminate();
+    await this.waitForClose();
+  }
+
+  private async sendRequest<Type extends FrameType>(
+    frame: unknown,
+    isAnswer: (answer: ServerFrame) => boolean,
+  ): Promise<ServerFrameOf<Type>> {
+    let checkedCount = this.frames.length;
+    this.sendFrame(frame);
+    const answer = await this.waitUntil(() => {
+      const newFrames = this.frames.slice(checkedCount);
+      checkedCount = this.frames.length;
+      return newFrames.find(isAnswer);
+    });
+    if (answer.type === 'error') {
+      throw new ProtocolError(answer.code, answer.message, answer);
+    }
+    return answer as ServerFrameOf<Type>;
+  }
+}
