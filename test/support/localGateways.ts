@@ -10,7 +10,9 @@ async function listenOnLoopback(server: Server): Promise<string> {
 }
 
 /** A real SMTP server and an HTTP voice gateway on loopback, which record what they accept. */
-export async function startLocalGateways() {
+export async function startLocalGateways(
+  beforeCallResponse?: () => Promise<unknown>,
+) {
   const mails: { recipients: string[]; content: string }[] = [];
   const calls: { phone: string; code: string }[] = [];
   let remainingRefusalCount = 0;
@@ -34,6 +36,7 @@ export async function startLocalGateways() {
   });
   const voiceServer = createServer(async (request, response) => {
     const call = (await json(request)) as (typeof calls)[number];
+    await beforeCallResponse?.();
     if (consumeRefusal()) {
       response.writeHead(502).end(`cannot call ${call.phone}`);
     } else {

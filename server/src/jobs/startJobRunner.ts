@@ -5,6 +5,7 @@ import {
   createCodeDeliveryTask,
 } from '../codeDelivery/codeDeliveryJob';
 import type { ServerContext } from '../context';
+import { isDatabaseUnavailable } from '../database/connection';
 import { runRetention } from '../retention/runRetention';
 import { deleteExpiredRecords } from './deleteExpiredRecords';
 
@@ -22,17 +23,7 @@ const CRONTAB = `
 47 * * * * run_retention ?max=3&queue=retention
 `;
 
-/** By default, one worker's exit after a database error stops the whole runner, and with it all code delivery. */
-const workerReplacementPlugin: GraphileConfig.Plugin = {
-  name: 'WorkerReplacementPlugin',
-  worker: {
-    middleware: {
-      poolWorkerPrematureExit: (_next, event) => event.replaceWithNewWorker(),
-    },
-  },
-};
-
-export function startJobRunner(
+function runWorkers(
   context: ServerContext,
   codeDelivery: CodeDelivery,
 ): Promise<Runner> {
@@ -45,11 +36,31 @@ export function startJobRunner(
       () => (level, message) => context.logger[LOG_LEVELS[level]](message),
     ),
     crontab: CRONTAB,
-    preset: { plugins: [workerReplacementPlugin] },
     taskList: {
       [CODE_DELIVERY_TASK]: createCodeDeliveryTask(context, codeDelivery),
       run_retention: () => runRetention(context),
       delete_expired_records: () => deleteExpiredRecords(context),
     },
   });
+}
+
+export async function startJobRunner(
+  context: ServerContext,
+  codeDelivery: CodeDelivery,
+): Promise<Pick<Runner, 'stop'>> {
+  // graphile-worker does not await the query that stores a job's result, so a database outage during a job would end the process.
+  const handleRejection = (error: unknown) => {
+    if (!isDatabaseUnavailable(error)) {
+      throw error;
+    }
+    context.logger.error({ err: error }, 'job result was not stored');
+  };
+  const runner = await runWorkers(context, codeDelivery);
+  process.on('unhandledRejection', handleRejection);
+  return {
+    stop: () =>
+      runner
+        .stop()
+        .finally(() => process.off('unhandledRejection', handleRejection)),
+  };
 }

@@ -3,7 +3,10 @@ import {
   connectAccounts,
   createApiSession,
   generateIdentity,
+  registerApiAccount,
 } from '../../support/apiAccount';
+import { RawConversation } from '../../support/rawConversation';
+import { RawSocket } from '../../support/rawSocket';
 import {
   expectRefusal,
   findKeys,
@@ -88,6 +91,41 @@ test('a stranger gets no keys, and only listed profiles', async () => {
   });
   await sendRequest(unlisted, listed);
   expect(await findKeys(unlisted, listed)).toBeUndefined();
+});
+
+test('a fellow member sees an unlisted profile and its keys, but not from a new device', async () => {
+  const [unlisted, admin] = await registerConnectedPair(server, {
+    isListed: false,
+  });
+  const member = await registerApiAccount(server);
+  await connectAccounts(admin, member);
+  await RawConversation.create('group', admin, [unlisted, member]);
+  expect(await findKeys(member, unlisted)).toMatchObject({
+    prekey: unlisted.prekey,
+  });
+  expect(await sendRequest(member, unlisted)).toMatchObject({
+    state: 'outgoing',
+  });
+
+  const newDevice = await registerApiAccount(server, { phone: member.phone });
+  expect(await findProfile(newDevice, unlisted)).toBeUndefined();
+  expect(
+    (await newDevice.callRoute('getAccount')).pendingConfirmations,
+  ).toEqual({ colleagueCount: 1, groupCount: 1 });
+});
+
+test("a profile change is signalled to a colleague's socket", async () => {
+  const [alice, bob] = await registerConnectedPair(server);
+  const socket = await RawSocket.connect(server.url, bob.sessionToken);
+  await alice.callRoute('updateProfile', {
+    fullName: 'New Name',
+    profession: 'nurse',
+  });
+  await socket.waitForFrame('contacts_changed');
+  await socket.close();
+  expect(await listContacts(bob)).toMatchObject([
+    { profile: { fullName: 'New Name' } },
+  ]);
 });
 
 describe('availability', () => {

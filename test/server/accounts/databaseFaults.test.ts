@@ -1,6 +1,5 @@
-import { Client } from 'pg';
-import { getMaintenanceDatabaseUrl } from '../../../dev/server/database';
 import { registerApiAccount } from '../../support/apiAccount';
+import { setDatabaseAvailable } from '../../support/databaseOutage';
 import { createTestDatabase, startTestServer } from '../../support/testServer';
 import { expectRefusal } from './support';
 
@@ -27,26 +26,12 @@ test('servers that start together on an empty database all come up', async () =>
 test('a database outage gives 503, and requests and jobs resume after it', async () => {
   const server = await startServerOn();
   const account = await registerApiAccount(server);
-  const { database } = new Client(server.databaseUrl);
-  const maintenanceClient = resources.adopt(
-    new Client(getMaintenanceDatabaseUrl()),
-    client => client.end(),
-  );
-  await maintenanceClient.connect();
 
-  await maintenanceClient.query(
-    `alter database ${database} allow_connections false`,
-  );
-  await maintenanceClient.query(
-    'select pg_terminate_backend(pid, 30000) from pg_stat_activity where datname = $1 and usename = current_user',
-    [database],
-  );
+  await setDatabaseAvailable(server.databaseUrl, false);
   await expectRefusal(account.callRoute('createInvite'), 'unavailable');
   expect((await fetch(`${server.url}/health`)).status).toBe(503);
 
-  await maintenanceClient.query(
-    `alter database ${database} allow_connections true`,
-  );
+  await setDatabaseAvailable(server.databaseUrl, true);
   await account.callRoute('createInvite');
   await registerApiAccount(server);
 });

@@ -8,6 +8,7 @@ import {
   startLocalGateways,
   type LocalGateways,
 } from '../../support/localGateways';
+import { setDatabaseAvailable } from '../../support/databaseOutage';
 import { createTestDatabase } from '../../support/testServer';
 import { waitUntil } from '../../support/waitUntil';
 
@@ -52,13 +53,18 @@ function spawnServer(overrides = {}) {
   };
 }
 
+async function waitForUrl(output: { stdout: string; stderr: string }) {
+  const url = await waitUntil(
+    () => output.stderr || /http:\/\/127\.0\.0\.1:\d+/.exec(output.stdout)?.[0],
+  );
+  expect(output.stderr).toBe('');
+  return url;
+}
+
 test('the production entry registers a number by SMS, has no dev route, and stops on SIGTERM', async () => {
   const phone = '+447700900123';
   const { child, output, exitCode } = spawnServer();
-  const findUrl = () => /http:\/\/127\.0\.0\.1:\d+/.exec(output.stdout)?.[0];
-  await waitUntil(() => findUrl() !== undefined || child.exitCode !== null);
-  expect(output.stderr).toBe('');
-  const url = findUrl()!;
+  const url = await waitForUrl(output);
   expect(await (await fetch(`${url}/health`)).json()).toEqual({ status: 'ok' });
   expect((await fetch(`${url}/dev/codes`)).status).toBe(404);
 
@@ -75,6 +81,32 @@ test('the production entry registers a number by SMS, has no dev route, and stop
   expect(await exitCode).toBe(0);
   expect(output.stdout).not.toContain(sessionToken);
   expect(output.stdout).not.toContain(phone.slice(1));
+});
+
+test('it survives a database outage during a job, and delivers the next code', async () => {
+  const setAvailable = (isAvailable: boolean) =>
+    setDatabaseAvailable(environment.DATABASE_URL!, isAvailable);
+  const voiceGateway: LocalGateways = await startLocalGateways(() =>
+    setAvailable(voiceGateway.calls.length > 0),
+  );
+  resources.defer(voiceGateway.close);
+  const { child, output } = spawnServer({
+    VOICE_GATEWAY_URL: voiceGateway.config.voiceGatewayUrl,
+  });
+  const callRoute = createRouteCaller(await waitForUrl(output));
+  const request = { phone: '+447700900124', channel: 'voice' } as const;
+
+  await callRoute('requestCode', request);
+  await waitUntil(
+    () =>
+      output.stdout.includes('job result was not stored') ||
+      child.exitCode !== null,
+  );
+  await setAvailable(true);
+  expect(child.exitCode).toBeNull();
+
+  await callRoute('requestCode', request);
+  await callRoute('verifyCode', await waitUntil(() => voiceGateway.calls[1]));
 });
 
 test('a missing variable stops it with one line', async () => {
