@@ -3,6 +3,7 @@ import { DevSettings } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../App';
 import { hideBootSplash } from '../../src/platform/native/hideBootSplash';
+import { ThemeProvider } from '../../src/theme';
 import { config, platform, wakeLatestConversation } from './devPlatform';
 import { selfTestContext } from './selfTestContext';
 import { SelfTestScreen } from './SelfTestScreen';
@@ -24,10 +25,12 @@ export function DevRoot() {
   // The app is unmounted during the self-test, because its lock screen blocks screen capture.
   return isSelfTestOpen ? (
     <SafeAreaProvider>
-      <SelfTestScreen
-        context={selfTestContext}
-        onClose={() => DevSettings.reload()}
-      />
+      <ThemeProvider appearance="system">
+        <SelfTestScreen
+          context={selfTestContext}
+          onClose={() => DevSettings.reload()}
+        />
+      </ThemeProvider>
     </SafeAreaProvider>
   ) : (
     <App platform={platform} config={config} onReady={hideBootSplash} />
