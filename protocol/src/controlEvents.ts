@@ -7,7 +7,6 @@ import {
   hashSchema,
   idSchema,
   signatureSchema,
-  timestampSchema,
 } from './primitives';
 import {
   encodeControlEventForSigning,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { idSchema } from './primitives';
 
 export const HTTP_STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
@@ -47,6 +48,8 @@ export const errorDetailsSchema = z.object({
   field: z.string().optional(),
   /** Set for `rate_limited` and `code_locked`. */
   retryAfterMs: z.number().optional(),
+  /** Set for `conversation_exists`. */
+  conversationId: idSchema.optional(),
 });
 export type ErrorDetails = z.infer<typeof errorDetailsSchema>;
 
@@ -62,7 +65,7 @@ export class ProtocolError extends Error {
   constructor(
     code: ErrorCode,
     message: string,
-    options: Pick<ErrorDetails, 'field' | 'retryAfterMs'> = {},
+    options: Omit<ErrorDetails, 'code' | 'message'> = {},
   ) {
     super(message);
     this.code = code;

@@ -1,7 +1,6 @@
 /** Diacritics of Latin, Greek and Cyrillic, Hebrew points, and Arabic vowel marks and tatweel. */
-// eslint-disable-next-line no-misleading-character-class
 const OPTIONAL_MARKS =
-  /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u0640\u064b-\u065f\u0670]/g;
+  /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u0670\u0640]/g;
 const NON_ASCII = /[\u0080-\uffff]/;
 
 /** Letters and punctuation that have no Unicode decomposition. */
