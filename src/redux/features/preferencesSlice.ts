@@ -1,0 +1,30 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { ExpiryDays } from '@wardline/protocol';
+
+export interface Preferences {
+  readonly appearance: 'system' | 'light' | 'dark';
+  readonly arePreviewsEnabled: boolean;
+  readonly isCrashReportingEnabled: boolean;
+  readonly defaultExpiryDays: ExpiryDays;
+}
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  appearance: 'system',
+  arePreviewsEnabled: false,
+  isCrashReportingEnabled: false,
+  defaultExpiryDays: 0,
+};
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState: DEFAULT_PREFERENCES,
+  reducers: {
+    /** Preferences that the payload omits take their defaults. */
+    replacePreferences: (
+      _state,
+      action: PayloadAction<Partial<Preferences>>,
+    ) => ({ ...DEFAULT_PREFERENCES, ...action.payload }),
+  },
+});
+
+export const { replacePreferences } = preferencesSlice.actions;

@@ -1,0 +1,36 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+/** `replaced`: the number has registered on another phone, so this one is read-only. */
+export type SessionPhase =
+  | 'starting'
+  | 'startFailed'
+  | 'signedOut'
+  | 'profileSetup'
+  | 'pinSetup'
+  | 'active'
+  | 'replaced';
+
+export type WipeReason =
+  | 'pin_attempts'
+  | 'forgot_pin'
+  | 'revoked'
+  | 'signed_out'
+  | 'account_deleted'
+  | 'registration_cancelled';
+
+export interface SessionState {
+  readonly phase: SessionPhase;
+  /** Why this process has just deleted the local data. */
+  readonly wipeReason?: WipeReason;
+}
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState: { phase: 'starting' } as SessionState,
+  reducers: {
+    setSessionState: (_state, action: PayloadAction<SessionState>) =>
+      action.payload,
+  },
+});
+
+export const { setSessionState } = sessionSlice.actions;

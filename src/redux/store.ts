@@ -1,0 +1,14 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { lockSlice } from './features/lockSlice';
+import { preferencesSlice } from './features/preferencesSlice';
+import { sessionSlice } from './features/sessionSlice';
+
+const rootReducer = combineSlices(sessionSlice, lockSlice, preferencesSlice);
+
+/** Services dispatch to this store, and screens select from it. */
+export function createAppStore() {
+  return configureStore({ reducer: rootReducer, devTools: false });
+}
+
+export type AppStore = ReturnType<typeof createAppStore>;
+export type AppState = ReturnType<typeof rootReducer>;

@@ -1,0 +1,89 @@
+import {
+  decodeBase64,
+  encodeBase64,
+  profileTextSchema,
+  type RouteRequest,
+} from '@wardline/protocol';
+import { KEY_BYTES } from '../e2ee/aead';
+import { deriveIdentity } from '../e2ee/identity';
+import { generatePrekey } from '../e2ee/prekeys';
+import type { PinVerifier } from '../lock/pinVerifier';
+import { assertDefined } from '../runtime/errors';
+import type { AppContext } from '../sessionContext';
+import {
+  deleteLocalData,
+  writeInstallationMarker,
+} from '../storage/installation';
+import type { SessionManager } from './sessionManager';
+
+const FALLBACK_DEVICE_NAME = 'Phone';
+
+/** The steps from Phone entry to Chats. Each is safe to repeat, and a restart resumes after the last completed one. */
+export function createRegistration(
+  { platform, api, secrets }: AppContext,
+  pinVerifier: PinVerifier,
+  sessionManager: SessionManager,
+) {
+  const { crypto, clock, deviceInfo } = platform;
+  const readStoredSession = async () =>
+    assertDefined(await secrets.readSecret('session'), 'session keychain item');
+  const generateKey = () => encodeBase64(crypto.getRandomBytes(KEY_BYTES));
+
+  return {
+    requestCode: (input: RouteRequest<'requestCode'>) =>
+      api.callRoute('requestCode', input),
+
+    async verifyCode(input: RouteRequest<'verifyCode'>): Promise<void> {
+      const { sessionToken, account } = await api.callRoute(
+        'verifyCode',
+        input,
+      );
+      await deleteLocalData(platform);
+      writeInstallationMarker(platform);
+      await sessionManager.savePhase({
+        userId: account.userId,
+        sessionToken,
+        phase: 'profileSetup',
+      });
+    },
+
+    async submitProfile(input: RouteRequest<'updateProfile'>): Promise<void> {
+      await api.callRoute('updateProfile', input);
+      await sessionManager.savePhase({
+        ...(await readStoredSession()),
+        phase: 'pinSetup',
+      });
+    },
+
+    /** Keys are stored before they are published, and a repeated call publishes the same ones. */
+    async completeRegistration(pin: string): Promise<void> {
+      const storedSession = await readStoredSession();
+      const keys = (await secrets.readSecret('keys')) ?? {
+        identityPrivateKey: generateKey(),
+        dbKey: generateKey(),
+      };
+      const identity = deriveIdentity(
+        crypto,
+        storedSession.userId,
+        decodeBase64(keys.identityPrivateKey),
+      );
+      const storedPrekey =
+        (await secrets.readSecret('prekeys'))?.[0] ??
+        (await generatePrekey(crypto, identity, clock.getWallTimeMs()));
+      await secrets.writeSecret('keys', keys);
+      await secrets.writeSecret('prekeys', [storedPrekey]);
+      await pinVerifier.setPin(pin);
+      const account = await api.callRoute('publishIdentity', {
+        identityPublicKey: identity.identityPublicKey,
+        prekey: storedPrekey.prekey,
+        deviceName: profileTextSchema
+          .catch(FALLBACK_DEVICE_NAME)
+          .parse(await deviceInfo.getDeviceName()),
+      });
+      await sessionManager.savePhase(
+        { ...storedSession, phase: 'active' },
+        account,
+      );
+    },
+  };
+}

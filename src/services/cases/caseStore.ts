@@ -1,0 +1,232 @@
+import type { ContentPayload } from '@wardline/protocol';
+import type { ConversationStore } from '../conversations/conversationStore';
+import { createEventChannel } from '../runtime/eventChannel';
+import { setListMembership } from '../runtime/lists';
+import type { SessionContext } from '../sessionContext';
+import {
+  getMainTimeline,
+  getTimelineId,
+  type TimelineStore,
+} from '../timeline/timelineStore';
+import type {
+  MessageContent,
+  MessageEntry,
+  PayloadOrigin,
+} from '../timeline/types';
+
+/** Also the `TimelineRef` of the case's thread. */
+export interface CaseRef {
+  readonly conversationId: string;
+  readonly caseId: string;
+}
+
+export type CaseCard = MessageEntry & {
+  readonly content: Extract<MessageContent, { kind: 'case' }>;
+};
+
+/** The text of a case is in its card and conclusion messages, so deleting those leaves none here. */
+export interface CaseRecord extends CaseRef {
+  readonly authorId: string;
+  /** The original card and each time it was shared again, oldest first, without deleted ones. */
+  readonly cardMessageIds: readonly string[];
+  /** The title that replies carry. Set only while this device has never had a card. */
+  readonly claimedTitle: string | null;
+  readonly isResolved: boolean;
+  readonly conclusionMessageId: string | null;
+  readonly replyCount: number;
+  readonly lastActivityAt: number;
+}
+
+export function createCaseStore(
+  { store }: SessionContext,
+  {
+    timelines,
+    conversations,
+  }: { timelines: TimelineStore; conversations: ConversationStore },
+) {
+  const records = store.openTable<CaseRecord>('case');
+  const caseIds = store.openTable<readonly string[]>('caseIds', []);
+  const caseConversationIds = store.openRecord<readonly string[]>(
+    'caseConversationIds',
+    [],
+  );
+  const closures = createEventChannel<CaseRef>();
+
+  const getCase = (ref: CaseRef) => records.get(getTimelineId(ref));
+
+  /** A case whose card was deleted is not open. */
+  function isCaseOpen(ref: CaseRef): boolean {
+    const record = getCase(ref);
+    return (
+      !!record &&
+      !record.isResolved &&
+      (record.cardMessageIds.length > 0 || record.claimedTitle !== null)
+    );
+  }
+
+  function updateCase(record: CaseRecord, changes: Partial<CaseRecord>): void {
+    const wasOpen = isCaseOpen(record);
+    records.set(getTimelineId(record), { ...record, ...changes });
+    if (wasOpen && !isCaseOpen(record)) {
+      closures.emitEvent(record);
+    }
+  }
+
+  function insertCase(
+    { conversationId, sentAt }: PayloadOrigin,
+    fields: Pick<CaseRecord, 'caseId' | 'authorId'> & Partial<CaseRecord>,
+  ): void {
+    const record = {
+      conversationId,
+      cardMessageIds: [],
+      claimedTitle: null,
+      isResolved: false,
+      conclusionMessageId: null,
+      replyCount: 0,
+      lastActivityAt: sentAt,
+      ...fields,
+    };
+    records.set(getTimelineId(record), record);
+    caseIds.set(
+      conversationId,
+      setListMembership(caseIds.get(conversationId), record.caseId, true),
+    );
+    caseConversationIds.set(
+      setListMembership(caseConversationIds.get(), conversationId, true),
+    );
+  }
+
+  /** Who may resolve, reopen and share again. */
+  function canManageCase(
+    {
+      conversationId,
+      authorId,
+    }: Pick<CaseRecord, 'conversationId' | 'authorId'>,
+    userId: string,
+  ): boolean {
+    return (
+      authorId === userId || conversations.isGroupAdmin(conversationId, userId)
+    );
+  }
+
+  function findCard(ref: CaseRef): CaseCard | undefined {
+    const messageId = getCase(ref)?.cardMessageIds.at(-1);
+    return messageId
+      ? (timelines.findMessage(ref.conversationId, messageId) as CaseCard)
+      : undefined;
+  }
+
+  /**
+   * Creates the case that `payload` refers to, if it is new. Returns the payload to store: a conclusion from
+   * someone who may not resolve becomes a plain reply, and a card from someone who may not share it a new case.
+   */
+  function admitPayload(
+    origin: PayloadOrigin,
+    payload: ContentPayload,
+  ): ContentPayload {
+    const { conversationId, messageId, senderId } = origin;
+    if (payload.kind === 'case') {
+      const { sharedCase, ...newCasePayload } = payload;
+      const fields = sharedCase ?? { caseId: messageId, authorId: senderId };
+      const record = getCase({ conversationId, caseId: fields.caseId });
+      if (
+        sharedCase &&
+        !canManageCase(record ?? { conversationId, ...sharedCase }, senderId)
+      ) {
+        return admitPayload(origin, newCasePayload);
+      }
+      if (!record) {
+        insertCase(origin, fields);
+      } else if (record.cardMessageIds.length === 0) {
+        updateCase(record, fields);
+      }
+      return payload;
+    }
+
+    const { thread } = payload;
+    if (thread && !getCase({ conversationId, ...thread })) {
+      insertCase(origin, {
+        caseId: thread.caseId,
+        authorId: thread.authorId,
+        claimedTitle: thread.title || null,
+      });
+      timelines.appendNotice(getMainTimeline(conversationId), origin.sentAt, {
+        kind: 'earlier_case',
+        caseId: thread.caseId,
+      });
+    }
+    const record = thread && getCase({ conversationId, ...thread });
+    return payload.kind === 'conclusion' &&
+      !(record && canManageCase(record, senderId))
+      ? { ...payload, kind: 'text' }
+      : payload;
+  }
+
+  timelines.onMessageChange(({ previous, message }) => {
+    const { conversationId, messageId, content, sentAt } = message;
+    const isAdded = !previous;
+    const isDeleted =
+      content.kind === 'deleted' && previous?.content.kind !== 'deleted';
+    const caseId = getOwningCaseId(message);
+    const record =
+      caseId && (isAdded || isDeleted)
+        ? getCase({ conversationId, caseId })
+        : undefined;
+    if (!record) {
+      return;
+    }
+    const lastActivityAt = Math.max(record.lastActivityAt, sentAt);
+    if (!message.caseId) {
+      updateCase(record, {
+        lastActivityAt,
+        claimedTitle: null,
+        cardMessageIds: setListMembership(
+          record.cardMessageIds,
+          messageId,
+          isAdded,
+        ),
+      });
+      return;
+    }
+    const replyCount = record.replyCount + (isAdded ? 1 : -1);
+    updateCase(record, {
+      lastActivityAt,
+      replyCount,
+      ...(replyCount === 0 && { claimedTitle: null }),
+      ...(content.kind === 'conclusion' && {
+        isResolved: true,
+        conclusionMessageId: messageId,
+      }),
+    });
+  });
+
+  return {
+    getCase,
+    findCard,
+    isCaseOpen,
+    canManageCase,
+    admitPayload,
+    updateCase,
+    /** Null when the case was deleted. */
+    getCaseTitle: (ref: CaseRef) =>
+      findCard(ref)?.content.details.title ??
+      getCase(ref)?.claimedTitle ??
+      null,
+    listCaseConversationIds: caseConversationIds.get,
+    /** Oldest first. */
+    listCases: (conversationId: string): CaseRef[] =>
+      caseIds.get(conversationId).map(caseId => ({ conversationId, caseId })),
+    /** Fires inside the transaction that resolves or deletes an open case. */
+    onCaseClosed: closures.addListener,
+  };
+}
+
+/** The case that `message` is a card of or a reply to. */
+export function getOwningCaseId({
+  caseId,
+  content,
+}: MessageEntry): string | null {
+  return caseId ?? ('caseId' in content ? (content.caseId ?? null) : null);
+}
+
+export type CaseStore = ReturnType<typeof createCaseStore>;

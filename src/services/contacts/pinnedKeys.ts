@@ -1,0 +1,49 @@
+import type { SessionContext } from '../sessionContext';
+
+interface PinRecord {
+  /** Every key that this device has accepted for the person, oldest first. */
+  readonly identityPublicKeys: readonly string[];
+  /** The key whose safety code the user has compared. */
+  readonly checkedKey: string | null;
+}
+
+/** A colleague's key is pinned on first use. Only the user's confirmation pins another. */
+export function createPinnedKeys({ store }: SessionContext) {
+  const pins = store.openTable<PinRecord>('pinnedKey', {
+    identityPublicKeys: [],
+    checkedKey: null,
+  });
+  return {
+    getPinnedKey: (userId: string) =>
+      pins.get(userId).identityPublicKeys.at(-1) ?? null,
+
+    /** True when the person has a pinned key and `identityPublicKey` has never been it. */
+    conflictsWithPin(userId: string, identityPublicKey: string): boolean {
+      const { identityPublicKeys } = pins.get(userId);
+      return (
+        identityPublicKeys.length > 0 &&
+        !identityPublicKeys.includes(identityPublicKey)
+      );
+    },
+
+    pinKey(userId: string, identityPublicKey: string): void {
+      const pin = pins.get(userId);
+      const formerKeys = pin.identityPublicKeys.filter(
+        key => key !== identityPublicKey,
+      );
+      pins.setIfChanged(userId, {
+        ...pin,
+        identityPublicKeys: [...formerKeys, identityPublicKey],
+      });
+    },
+
+    isKeyChecked: (userId: string, identityPublicKey: string) =>
+      pins.get(userId).checkedKey === identityPublicKey,
+
+    setCheckedKey(userId: string, checkedKey: string | null): void {
+      pins.set(userId, { ...pins.get(userId), checkedKey });
+    },
+  };
+}
+
+export type PinnedKeys = ReturnType<typeof createPinnedKeys>;

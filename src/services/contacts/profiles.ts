@@ -1,0 +1,97 @@
+import {
+  type Account,
+  MAX_GROUP_MEMBER_COUNT,
+  type Profile,
+  type RouteRequest,
+} from '@wardline/protocol';
+import pLimit from 'p-limit';
+import { createRetryingTask } from '../runtime/retryingTask';
+import type { SessionContext } from '../sessionContext';
+
+/** The user's own account and everyone's profile, stored so that names show offline. */
+export function createProfiles(context: SessionContext) {
+  const { store, api, socket, scheduler } = context;
+  const account = store.openRecord<Account | null>('account', null);
+  const profiles = store.openTable<Profile>('profile');
+  const requestedUserIds = store.openRecord<readonly string[]>(
+    'requestedProfileIds',
+    [],
+  );
+  // Account requests run in order, so that an older response never overwrites a newer one.
+  const runInOrder = pLimit(1);
+
+  function saveProfiles(newProfiles: readonly Profile[]): void {
+    store.runTransaction(() =>
+      newProfiles.forEach(profile =>
+        profiles.setIfChanged(profile.userId, profile),
+      ),
+    );
+  }
+
+  function saveAccount(newAccount: Account): void {
+    store.runTransaction(() => {
+      account.set(newAccount);
+      saveProfiles(newAccount.profile ? [newAccount.profile] : []);
+    });
+  }
+
+  function requestAccount(sendRequest: () => Promise<Account>): Promise<void> {
+    return runInOrder(async () => saveAccount(await sendRequest()));
+  }
+
+  async function refreshProfiles(userIds: readonly string[]): Promise<void> {
+    for (
+      let offset = 0;
+      offset < userIds.length;
+      offset += MAX_GROUP_MEMBER_COUNT
+    ) {
+      const response = await api.callRoute('queryProfiles', {
+        userIds: userIds.slice(offset, offset + MAX_GROUP_MEMBER_COUNT),
+      });
+      saveProfiles(response.profiles);
+    }
+  }
+
+  const loadRequestedProfiles = createRetryingTask(context, async () => {
+    const userIds = requestedUserIds.get();
+    await refreshProfiles(userIds);
+    requestedUserIds.set(requestedUserIds.get().slice(userIds.length));
+  });
+  socket.onFrame(['ready'], loadRequestedProfiles);
+
+  const refreshAccount = () =>
+    requestAccount(() => api.callRoute('getAccount', {}));
+  socket.onFrame(['ready', 'contacts_changed'], refreshAccount);
+
+  return {
+    getAccount: account.get,
+    /** Undefined for a deleted account and until the profile is loaded. */
+    getProfile: profiles.get,
+    saveAccount,
+    saveProfiles,
+    refreshAccount,
+    refreshProfiles,
+
+    /** Loads the profiles that are not stored, in the background. The request survives a restart. */
+    requestProfiles(userIds: readonly string[]): void {
+      requestedUserIds.set([
+        ...new Set([
+          ...requestedUserIds.get(),
+          ...userIds.filter(userId => !profiles.get(userId)),
+        ]),
+      ]);
+      store.runAfterCommit(() =>
+        scheduler.runInBackground(loadRequestedProfiles),
+      );
+    },
+
+    updateProfile: (input: RouteRequest<'updateProfile'>) =>
+      requestAccount(() => api.callRoute('updateProfile', input)),
+    setAvailability: (input: RouteRequest<'setAvailability'>) =>
+      requestAccount(() => api.callRoute('setAvailability', input)),
+    clearAvailability: () =>
+      requestAccount(() => api.callRoute('clearAvailability', {})),
+  };
+}
+
+export type Profiles = ReturnType<typeof createProfiles>;

@@ -1,0 +1,123 @@
+import { type ChainState, getSendRefusal } from '@wardline/protocol';
+import type { Prekeys } from '../e2ee/prekeys';
+import type { LocalStores } from '../localStores';
+import { setListMembership } from '../runtime/lists';
+import { createKeyedRetryingTask } from '../runtime/retryingTask';
+import type { SessionContext } from '../sessionContext';
+import type { ControlSubmitter } from './controlSubmitter';
+import type { LogApplier } from './logApplier';
+import type { LogSync } from './logSync';
+
+interface KeyRotationDependencies {
+  readonly logApplier: LogApplier;
+  readonly logSync: LogSync;
+  readonly prekeys: Prekeys;
+  readonly submitControlChange: ControlSubmitter;
+}
+
+/** Decides when epoch keys and prekeys are replaced. */
+export function createKeyRotation(
+  context: SessionContext,
+  { conversations }: LocalStores,
+  {
+    logApplier,
+    logSync,
+    prekeys,
+    submitControlChange,
+  }: KeyRotationDependencies,
+) {
+  const { store, scheduler, serverClock, userId } = context;
+  const { epochKeys } = conversations;
+  /** Conversations whose latest rotation, by another member, gave this device no usable copy. */
+  const unreadableConversationIds = store.openRecord<readonly string[]>(
+    'unreadableConversationIds',
+    [],
+  );
+
+  function rotateKeyIf(
+    conversationId: string,
+    isRotationDue: (chain: ChainState) => boolean,
+  ): Promise<void> {
+    return submitControlChange(conversationId, chain =>
+      chain && !getSendRefusal(chain, userId) && isRotationDue(chain)
+        ? {}
+        : null,
+    );
+  }
+
+  /** Rotates when the current epoch has no key yet, or this device lacks it. */
+  function supplyEpochKey(conversationId: string): Promise<void> {
+    return rotateKeyIf(conversationId, () => !epochKeys.get(conversationId));
+  }
+
+  const repairedEpochs = new Map<string, number | undefined>();
+  const repairEpochKey = createKeyedRetryingTask(
+    context,
+    async conversationId => {
+      const epoch = conversations.chains.get(conversationId)?.epoch;
+      if (
+        !unreadableConversationIds.get().includes(conversationId) ||
+        conversations.getConversation(conversationId).fault
+      ) {
+        return;
+      }
+      if (repairedEpochs.get(conversationId) !== epoch) {
+        await prekeys.replacePrekey();
+        repairedEpochs.set(conversationId, epoch);
+      }
+      await supplyEpochKey(conversationId);
+    },
+  );
+
+  // A rotation of this device's own is never repaired, so a server that withholds copies cannot cause a loop.
+  logApplier.onControlEventApplied(
+    ({ chain: { conversationId, rotationHash }, event }) => {
+      if (event.action.type === 'rotate_key' || !rotationHash) {
+        const isUnreadable =
+          !!rotationHash &&
+          event.authorId !== userId &&
+          !epochKeys.get(conversationId);
+        unreadableConversationIds.set(
+          setListMembership(
+            unreadableConversationIds.get(),
+            conversationId,
+            isUnreadable,
+          ),
+        );
+        if (isUnreadable) {
+          store.runAfterCommit(() =>
+            scheduler.runInBackground(() =>
+              logSync
+                .waitUntilSynced(conversationId)
+                .then(() => repairEpochKey(conversationId)),
+            ),
+          );
+        }
+      }
+    },
+  );
+
+  logSync.onCompleteSync(({ prekeyId, serverTime }) => {
+    scheduler.runInBackground(() =>
+      prekeys.maintainPrekeys(prekeyId, serverTime),
+    );
+    unreadableConversationIds
+      .get()
+      .forEach(conversationId =>
+        scheduler.runInBackground(() => repairEpochKey(conversationId)),
+      );
+  });
+
+  return {
+    supplyEpochKey,
+
+    async rotateExpiredKey(conversationId: string): Promise<void> {
+      const isExpired = () =>
+        (epochKeys.get(conversationId)?.expiresAt ?? Infinity) <=
+        serverClock.getLowerBoundMs();
+      if (isExpired()) {
+        await rotateKeyIf(conversationId, isExpired);
+      }
+    },
+  };
+}

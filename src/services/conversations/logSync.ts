@@ -1,0 +1,220 @@
+import {
+  type ConversationHead,
+  hasErrorCode,
+  type LogEvent,
+  ProtocolError,
+  type ServerFrameOf,
+} from '@wardline/protocol';
+import pLimit from 'p-limit';
+import type { LocalStores } from '../localStores';
+import { createId } from '../runtime/createId';
+import { createEventChannel } from '../runtime/eventChannel';
+import { createKeyedRetryingTask } from '../runtime/retryingTask';
+import type { SessionContext } from '../sessionContext';
+import { getMainTimeline } from '../timeline/timelineStore';
+import { ChainFaultError } from './conversationStore';
+import type { LogApplier } from './logApplier';
+import { recoverFromRestore } from './logRecovery';
+
+const MAX_CONCURRENT_FETCH_COUNT = 4;
+
+/** Keeps each local log level with the server's: pushed events while they are contiguous, pages after a gap. */
+export function createLogSync(
+  context: SessionContext,
+  stores: LocalStores,
+  logApplier: LogApplier,
+) {
+  const { socket, scheduler, store, crypto, serverClock } = context;
+  const { conversations, chatActivity } = stores;
+  const { logStates, getCursorSequence } = conversations;
+  const staleConversationIds = new Set<string>();
+  const fetchingConversationIds = new Set<string>();
+  const pushedEvents = new Map<string, LogEvent[]>();
+  const limitFetches = pLimit(MAX_CONCURRENT_FETCH_COUNT);
+  const syncedConversations = createEventChannel<string>();
+  const lastPages = createEventChannel<{
+    readonly conversationId: string;
+    readonly page: ServerFrameOf<'sync_page'>;
+  }>();
+  const completeSyncs = createEventChannel<ServerFrameOf<'ready'>>();
+
+  async function requestPage(conversationId: string) {
+    const { cursor } = logStates.get(conversationId);
+    try {
+      return await socket.sendRequest({
+        type: 'sync',
+        requestId: createId(crypto),
+        conversationId,
+        cursor,
+      });
+    } catch (error) {
+      // The server lets former members sync, so this refusal means that it has lost this device's admission.
+      if (hasErrorCode(error, 'not_member')) {
+        return {
+          type: 'log_reset',
+          chainLength: 0,
+          chainHeadHash: null,
+        } as const;
+      }
+      throw error;
+    }
+  }
+
+  async function fetchPages(conversationId: string): Promise<void> {
+    let canRecover = conversations.chains.get(conversationId) !== null;
+    for (;;) {
+      const answer = await requestPage(conversationId);
+      if (answer.type === 'log_reset' && canRecover) {
+        canRecover = false;
+        await recoverFromRestore(context, stores, conversationId, answer);
+        continue;
+      }
+      if (answer.type !== 'sync_page') {
+        throw new ProtocolError(
+          'unavailable',
+          `unexpected answer to sync: conversationId=${conversationId} type=${answer.type}`,
+        );
+      }
+      await logApplier.applyEvents(
+        answer.events.filter(event => event.conversationId === conversationId),
+      );
+      logApplier.skipToCursor(conversationId, answer.cursor);
+      if (!answer.hasMore) {
+        return store.runTransaction(() => {
+          logStates.setIfChanged(conversationId, {
+            ...logStates.get(conversationId),
+            isReplaying: false,
+          });
+          conversations.updateConversation(conversationId, { fault: null });
+          lastPages.emitEvent({ conversationId, page: answer });
+        });
+      }
+    }
+  }
+
+  async function applyPendingEvents(conversationId: string): Promise<void> {
+    const cursorSequence = getCursorSequence(conversationId);
+    const events = (pushedEvents.get(conversationId) ?? []).filter(
+      event => event.sequence > cursorSequence,
+    );
+    pushedEvents.delete(conversationId);
+    try {
+      if (
+        staleConversationIds.delete(conversationId) ||
+        events.some(
+          (event, index) => event.sequence !== cursorSequence + index + 1,
+        )
+      ) {
+        fetchingConversationIds.add(conversationId);
+        await limitFetches(() => fetchPages(conversationId));
+      } else {
+        await logApplier.applyEvents(events);
+      }
+    } catch (error) {
+      staleConversationIds.add(conversationId);
+      if (!(error instanceof ChainFaultError)) {
+        throw error;
+      }
+      recordFault(conversationId, error);
+    } finally {
+      fetchingConversationIds.delete(conversationId);
+    }
+  }
+
+  function recordFault(
+    conversationId: string,
+    { fault }: ChainFaultError,
+  ): void {
+    if (conversations.getConversation(conversationId).fault !== fault) {
+      store.runTransaction(() => {
+        conversations.updateConversation(conversationId, { fault });
+        chatActivity.recordActivity(
+          getMainTimeline(conversationId),
+          serverClock.getEstimateMs(),
+        );
+      });
+    }
+  }
+
+  /** Resolves when every event known at the time of the call has been applied, or a chain fault is recorded. */
+  const waitUntilSynced = createKeyedRetryingTask(
+    context,
+    async conversationId => {
+      await applyPendingEvents(conversationId);
+      syncedConversations.emitEvent(conversationId);
+    },
+  );
+
+  /** Asks the server for new events and the members' watermarks. */
+  function syncConversation(conversationId: string): Promise<void> {
+    staleConversationIds.add(conversationId);
+    return waitUntilSynced(conversationId);
+  }
+
+  function isAtHead({ conversationId, cursor }: ConversationHead): boolean {
+    const logState = logStates.get(conversationId);
+    return logState.cursor?.eventId === cursor.eventId && !logState.isReplaying;
+  }
+
+  socket.onFrame(['message', 'member_changed', 'group_key'], event => {
+    const events = pushedEvents.get(event.conversationId) ?? [];
+    pushedEvents.set(event.conversationId, events);
+    events.push(event);
+    return waitUntilSynced(event.conversationId);
+  });
+
+  // Conversations are marked stale before any pushed event is handled. Otherwise an event of a restored log
+  // could be dropped because its sequence is below the local cursor.
+  socket.onFrame(['ready'], async frame => {
+    const listedIds = new Set(
+      frame.conversations.map(head => head.conversationId),
+    );
+    const unlistedIds = conversations.conversationIds
+      .get()
+      .filter(
+        conversationId =>
+          !listedIds.has(conversationId) &&
+          conversations.isMember(conversationId),
+      );
+    await Promise.all([
+      ...frame.conversations.map(head =>
+        (isAtHead(head) ? waitUntilSynced : syncConversation)(
+          head.conversationId,
+        ),
+      ),
+      ...unlistedIds.map(syncConversation),
+    ]);
+    completeSyncs.emitEvent(frame);
+  });
+
+  return {
+    waitUntilSynced,
+    syncConversation,
+    /** False while the local log may be behind or ahead of the server's. */
+    isSynced: (conversationId: string) =>
+      socket.isConnected() &&
+      !staleConversationIds.has(conversationId) &&
+      !fetchingConversationIds.has(conversationId),
+
+    async waitForSequence(
+      conversationId: string,
+      sequence: number,
+    ): Promise<void> {
+      await waitUntilSynced(conversationId);
+      if (getCursorSequence(conversationId) < sequence) {
+        await syncConversation(conversationId);
+      }
+    },
+
+    /** A listener's failure is reported and does not affect the sync. */
+    onConversationSynced: (listener: (conversationId: string) => unknown) =>
+      syncedConversations.addListener(conversationId =>
+        scheduler.runInBackground(() => listener(conversationId)),
+      ),
+    /** Fires with the `ready` frame once every conversation has caught up with it. */
+    onCompleteSync: completeSyncs.addListener,
+    onLastPage: lastPages.addListener,
+  };
+}
+
+export type LogSync = ReturnType<typeof createLogSync>;

@@ -1,0 +1,165 @@
+import {
+  type ChainState,
+  type ControlAction,
+  createTextSchema,
+  decodeBase64,
+  findMember,
+  getSendRefusal,
+  MAX_GROUP_TITLE_LENGTH,
+  parseInput,
+  ProtocolError,
+} from '@wardline/protocol';
+import type { ConversationServices } from '../conversations/conversationLog';
+import {
+  computeTitleCommitment,
+  createSaltedTitle,
+  encryptTitle,
+  type SaltedTitle,
+} from '../e2ee/titleCipher';
+import type { Composer } from '../messaging/composer';
+import { createId } from '../runtime/createId';
+import { assertDefined } from '../runtime/errors';
+import type { SessionContext } from '../sessionContext';
+
+export const groupTitleSchema = createTextSchema(1, MAX_GROUP_TITLE_LENGTH);
+
+/**
+ * Group management. Each call needs the network, rejects with a `ProtocolError` when a rule refuses it,
+ * and is safe to repeat after a timeout: it skips whatever the chain already shows.
+ */
+export function createGroups(
+  { crypto, identity, userId }: SessionContext,
+  {
+    conversations,
+    contacts,
+    keyRotation,
+    submitControlChange,
+  }: ConversationServices,
+  composer: Composer,
+) {
+  function changeGroup(
+    conversationId: string,
+    buildAction: (chain: ChainState) => ControlAction | false,
+  ): Promise<void> {
+    return submitControlChange(conversationId, chain => {
+      const action = buildAction(
+        assertDefined(chain, `chain of conversationId=${conversationId}`),
+      );
+      return action ? { action } : null;
+    });
+  }
+
+  function parseTitle(text: string): SaltedTitle {
+    return createSaltedTitle(
+      crypto,
+      parseInput(groupTitleSchema, text.replace(/\s+/g, ' ')),
+    );
+  }
+
+  return {
+    /** A form takes one id and passes it to every attempt of `createGroup`. */
+    createGroupId: () => createId(crypto),
+
+    async createGroup(
+      conversationId: string,
+      titleText: string,
+      memberIds: readonly string[],
+    ): Promise<void> {
+      const title = parseTitle(titleText);
+      const members = [
+        { userId, identityPublicKey: identity.identityPublicKey },
+        ...memberIds.map(contacts.getTrustedIdentity),
+      ];
+      const titleCommitment = computeTitleCommitment(
+        crypto,
+        conversationId,
+        title,
+      );
+      await submitControlChange(conversationId, chain =>
+        chain
+          ? null
+          : {
+              action: {
+                type: 'create_conversation',
+                kind: 'group',
+                members,
+                titleCommitment,
+              },
+              title,
+            },
+      );
+      composer.applyDefaultExpiry(conversationId);
+    },
+
+    addMembers: (conversationId: string, userIds: readonly string[]) =>
+      changeGroup(conversationId, chain => {
+        const members = userIds
+          .filter(memberId => !findMember(chain, memberId))
+          .map(contacts.getTrustedIdentity);
+        return members.length > 0 && { type: 'add_members', members };
+      }),
+
+    /** Also rejects the return of suspended members. */
+    removeMembers: (conversationId: string, memberIds: readonly string[]) =>
+      changeGroup(conversationId, chain => {
+        const userIds = [...chain.members, ...chain.suspendedMembers]
+          .map(member => member.userId)
+          .filter(memberId => memberIds.includes(memberId));
+        return userIds.length > 0 && { type: 'remove_members', userIds };
+      }),
+
+    promoteMember: (conversationId: string, memberId: string) =>
+      changeGroup(
+        conversationId,
+        chain =>
+          findMember(chain, memberId)?.role !== 'admin' && {
+            type: 'promote_member',
+            userId: memberId,
+          },
+      ),
+
+    leaveGroup: (conversationId: string) =>
+      changeGroup(
+        conversationId,
+        chain =>
+          conversations.includesThisDevice(chain) && { type: 'leave_group' },
+      ),
+
+    closeGroup: (conversationId: string) =>
+      changeGroup(
+        conversationId,
+        chain => !chain.isClosed && { type: 'close_group' },
+      ),
+
+    async renameGroup(
+      conversationId: string,
+      titleText: string,
+    ): Promise<void> {
+      const title = parseTitle(titleText);
+      await keyRotation.supplyEpochKey(conversationId);
+      await changeGroup(conversationId, chain => {
+        const epochKey = conversations.epochKeys.get(conversationId);
+        if (!epochKey) {
+          throw new ProtocolError(
+            getSendRefusal(chain, userId) ?? 'stale_epoch',
+            `no epoch key: conversationId=${conversationId} epoch=${chain.epoch}`,
+          );
+        }
+        return {
+          type: 'rename_group',
+          titleCommitment: computeTitleCommitment(
+            crypto,
+            conversationId,
+            title,
+          ),
+          encryptedTitle: encryptTitle(
+            crypto,
+            conversationId,
+            decodeBase64(epochKey.key),
+            title,
+          ),
+        };
+      });
+    },
+  };
+}

@@ -1,0 +1,131 @@
+import { decodeBase64, encodeBase64, encodeUtf8 } from '@wardline/protocol';
+import pLimit from 'p-limit';
+import type {
+  BiometricStorage,
+  Platform,
+  ScryptParameters,
+} from '../../platform';
+import { assertDefined } from '../runtime/errors';
+import type { DeviceSecrets, SecretItems } from '../storage/deviceSecrets';
+
+export const PIN_LENGTH = 6;
+export const MAX_PIN_ATTEMPT_COUNT = 10;
+const SCRYPT_PARAMETERS: ScryptParameters = {
+  N: 2 ** 15,
+  r: 8,
+  p: 1,
+  keyLength: 32,
+};
+
+export type BiometricPrompt = Parameters<BiometricStorage['getSecret']>[0];
+
+export interface PinResult {
+  readonly isCorrect: boolean;
+  readonly remainingAttemptCount: number;
+}
+
+/** Owns the `pin` keychain item. Calls run one at a time, so that concurrent guesses are all counted. */
+export function createPinVerifier(
+  { crypto, biometricStorage }: Platform,
+  secrets: DeviceSecrets,
+) {
+  const runExclusively = pLimit(1);
+
+  const readPinItem = async () =>
+    assertDefined(await secrets.readSecret('pin'), 'pin keychain item');
+  const updatePinItem = async (changes: Partial<SecretItems['pin']>) =>
+    secrets.writeSecret('pin', { ...(await readPinItem()), ...changes });
+  const hashBiometricSecret = (secret: string) =>
+    encodeBase64(crypto.computeSha256(encodeUtf8(secret)));
+
+  async function hashPin(
+    pin: string,
+    pinSalt: string,
+    parameters: ScryptParameters,
+  ): Promise<string> {
+    return encodeBase64(
+      await crypto.deriveScrypt(
+        encodeUtf8(pin),
+        decodeBase64(pinSalt),
+        parameters,
+      ),
+    );
+  }
+
+  return {
+    getRemainingAttemptCount: async () =>
+      Math.max(0, MAX_PIN_ATTEMPT_COUNT - (await readPinItem()).failedPinCount),
+    isBiometricUnlockEnabled: async () =>
+      (await readPinItem()).biometricSecretHash !== null,
+
+    setPin: (pin: string) =>
+      runExclusively(async () => {
+        if (pin.length !== PIN_LENGTH || /\D/.test(pin)) {
+          throw new Error(`pin must have ${PIN_LENGTH} digits`);
+        }
+        const pinSalt = encodeBase64(crypto.getRandomBytes(16));
+        await secrets.writeSecret('pin', {
+          pinHash: await hashPin(pin, pinSalt, SCRYPT_PARAMETERS),
+          pinSalt,
+          scryptParameters: SCRYPT_PARAMETERS,
+          failedPinCount: 0,
+          biometricSecretHash:
+            (await secrets.readSecret('pin'))?.biometricSecretHash ?? null,
+        });
+      }),
+
+    /** The attempt is saved as failed before the comparison, so terminating the app does not undo it. */
+    verifyPin: (pin: string) =>
+      runExclusively(async (): Promise<PinResult> => {
+        const { pinHash, pinSalt, scryptParameters, failedPinCount } =
+          await readPinItem();
+        await updatePinItem({ failedPinCount: failedPinCount + 1 });
+        if (
+          failedPinCount < MAX_PIN_ATTEMPT_COUNT &&
+          (await hashPin(pin, pinSalt, scryptParameters)) === pinHash
+        ) {
+          await updatePinItem({ failedPinCount: 0 });
+          return {
+            isCorrect: true,
+            remainingAttemptCount: MAX_PIN_ATTEMPT_COUNT,
+          };
+        }
+        return {
+          isCorrect: false,
+          remainingAttemptCount: Math.max(
+            0,
+            MAX_PIN_ATTEMPT_COUNT - failedPinCount - 1,
+          ),
+        };
+      }),
+
+    async verifyBiometrics(prompt: BiometricPrompt): Promise<boolean> {
+      const secret = await biometricStorage.getSecret(prompt);
+      return runExclusively(async () => {
+        const isCorrect =
+          secret !== null &&
+          hashBiometricSecret(secret) ===
+            (await readPinItem()).biometricSecretHash;
+        if (isCorrect) {
+          await updatePinItem({ failedPinCount: 0 });
+        }
+        return isCorrect;
+      });
+    },
+
+    setBiometricUnlockEnabled: (isEnabled: boolean) =>
+      runExclusively(async () => {
+        const secret = isEnabled
+          ? encodeBase64(crypto.getRandomBytes(32))
+          : null;
+        await (secret
+          ? biometricStorage.setSecret(secret)
+          : biometricStorage.removeSecret());
+        await updatePinItem({
+          biometricSecretHash: secret && hashBiometricSecret(secret),
+        });
+      }),
+  };
+}
+
+export type PinVerifier = ReturnType<typeof createPinVerifier>;

@@ -1,0 +1,142 @@
+import type { Conversation } from '../conversations/conversationStore';
+import type { LocalStores } from '../localStores';
+import { setListMembership } from '../runtime/lists';
+import type { SessionContext } from '../sessionContext';
+import { isUrgent } from '../timeline/messageContent';
+import type { TimelineReader } from '../timeline/timelineReader';
+import { getMainTimeline } from '../timeline/timelineStore';
+import type { MessageEntry, TimelineEntry } from '../timeline/types';
+
+/** The `mutedUntil` of a chat that stays muted until the user unmutes it. */
+export const MUTED_INDEFINITELY = Number.MAX_SAFE_INTEGER;
+
+export type ChatFlag = 'pinned' | 'archived' | 'markedUnread';
+
+export interface ChatSummary extends Conversation {
+  readonly conversationId: string;
+  readonly lastEntry: TimelineEntry | null;
+  readonly lastActivityAt: number;
+  /** Includes the chat's case threads. */
+  readonly unreadCount: number;
+  readonly mentionCount: number;
+  readonly isMuted: boolean;
+  readonly flags: Readonly<Record<ChatFlag, boolean>>;
+}
+
+/** The chat list and each chat's private settings. A row's cost does not depend on the number or length of chats. */
+export function createChatList(
+  { store, serverClock, userId }: SessionContext,
+  { conversations, chatActivity, unread }: LocalStores,
+  timelineReader: TimelineReader,
+) {
+  /** Keyed by flag. */
+  const flaggedIds = store.openTable<readonly string[]>(
+    'flaggedConversationIds',
+    [],
+  );
+  const mutedUntil = store.openTable('mutedUntil', 0);
+
+  const hasFlag = (conversationId: string, flag: ChatFlag) =>
+    flaggedIds.get(flag).includes(conversationId);
+  const isMuted = (conversationId: string) =>
+    mutedUntil.get(conversationId) > serverClock.getEstimateMs();
+
+  function setFlag(
+    conversationId: string,
+    flag: ChatFlag,
+    isSet: boolean,
+  ): void {
+    flaggedIds.setIfChanged(
+      flag,
+      setListMembership(flaggedIds.get(flag), conversationId, isSet),
+    );
+  }
+
+  /** Urgent messages and mentions pass mute. */
+  function shouldAlert(message: MessageEntry): boolean {
+    return (
+      !isMuted(message.conversationId) ||
+      isUrgent(message) ||
+      !!message.mentionedUserIds?.includes(userId)
+    );
+  }
+
+  unread.onMessageArrival(
+    message =>
+      shouldAlert(message) &&
+      setFlag(message.conversationId, 'archived', false),
+  );
+
+  return {
+    hasFlag,
+    setFlag,
+    isMuted,
+    shouldAlert,
+    getMutedUntil: mutedUntil.get,
+    /** 0 unmutes. */
+    setMutedUntil: mutedUntil.set,
+
+    /** Pinned chats first, then by latest activity. */
+    listChatIds({ isArchived }: { isArchived: boolean }): string[] {
+      const archivedIds = new Set(flaggedIds.get('archived'));
+      const pinnedIds = new Set(flaggedIds.get('pinned'));
+      const conversationIds = chatActivity
+        .listConversationIds()
+        .filter(
+          conversationId => archivedIds.has(conversationId) === isArchived,
+        );
+      return [
+        ...conversationIds.filter(id => pinnedIds.has(id)),
+        ...conversationIds.filter(id => !pinnedIds.has(id)),
+      ];
+    },
+
+    listUnreadChatIds: () => [
+      ...new Set([
+        ...unread.listUnreadConversationIds(),
+        ...flaggedIds.get('markedUnread'),
+      ]),
+    ],
+
+    /** Clears the badge without telling senders that their messages were read. */
+    clearUnreadBadge(conversationId: string): void {
+      store.runTransaction(() => {
+        setFlag(conversationId, 'markedUnread', false);
+        unread
+          .listUnreadTimelines(conversationId)
+          .forEach(timeline =>
+            unread.removeUnreadEntries(timeline, [0, Infinity]),
+          );
+      });
+    },
+
+    getChatSummary(conversationId: string): ChatSummary {
+      const { lastActivityAt, caseId } =
+        chatActivity.getActivity(conversationId);
+      const unreadTimelines = unread.listUnreadTimelines(conversationId);
+      const lastItem =
+        timelineReader.getLastItem({ conversationId, caseId }) ??
+        timelineReader.getLastItem(getMainTimeline(conversationId));
+      return {
+        ...conversations.getConversation(conversationId),
+        conversationId,
+        lastEntry: lastItem?.entry ?? null,
+        lastActivityAt,
+        unreadCount: unreadTimelines.reduce(
+          (sum, timeline) => sum + unread.getUnreadCount(timeline),
+          0,
+        ),
+        mentionCount: unreadTimelines.reduce(
+          (sum, timeline) => sum + unread.getMentionCount(timeline),
+          0,
+        ),
+        isMuted: isMuted(conversationId),
+        flags: {
+          pinned: hasFlag(conversationId, 'pinned'),
+          archived: hasFlag(conversationId, 'archived'),
+          markedUnread: hasFlag(conversationId, 'markedUnread'),
+        },
+      };
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import { isContentPayload, type Payload } from '@wardline/protocol';
+import type { LocalStores } from '../localStores';
+import { getPrimaryText, getQuoteSnippet } from '../timeline/messageContent';
+
+/** Adds what a payload copies from the chat's current state: quote snippet, case title, settings and pinned messages. */
+export function completePayload(
+  { timelines, cases, chatSettings }: LocalStores,
+  conversationId: string,
+  payload: Payload,
+): Payload {
+  const settings = chatSettings.getSettings(conversationId);
+  const expiryDays = settings.expiryDays ?? 0;
+
+  if (payload.kind === 'shared_state') {
+    const pinnedMessages = settings.pinnedMessageIds.flatMap(messageId => {
+      const message = timelines.findMessage(conversationId, messageId);
+      const text = message && getPrimaryText(message.content);
+      return text
+        ? {
+            messageId,
+            senderId: message.senderId,
+            sentAt: message.sentAt,
+            text,
+            expiryDays: message.expiryDays ?? 0,
+          }
+        : [];
+    });
+    return {
+      ...payload,
+      expiryDays,
+      isUrgencyRestricted: settings.isUrgencyRestricted,
+      pinnedMessages,
+    };
+  }
+  if (!isContentPayload(payload)) {
+    return payload;
+  }
+
+  const { quote, thread } = payload;
+  const original =
+    quote && timelines.findMessage(conversationId, quote.messageId);
+  return {
+    ...payload,
+    ...(expiryDays > 0 && { expiryDays }),
+    ...(original && {
+      quote: {
+        ...quote,
+        snippet: getQuoteSnippet(original, quote.revision) ?? '',
+      },
+    }),
+    ...(thread && {
+      thread: {
+        ...thread,
+        title:
+          cases.getCaseTitle({ conversationId, caseId: thread.caseId }) ?? '',
+      },
+    }),
+  };
+}

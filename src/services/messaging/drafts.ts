@@ -1,0 +1,38 @@
+import type { SessionContext } from '../sessionContext';
+import { getTimelineId } from '../timeline/timelineStore';
+import type { TimelineRef } from '../timeline/types';
+
+/** The revision is the one that was on screen when the user chose Reply. */
+export interface QuoteRef {
+  readonly messageId: string;
+  readonly revision: number;
+}
+
+export interface Draft {
+  readonly text: string;
+  readonly quote: QuoteRef | null;
+  readonly isUrgent: boolean;
+  readonly mentionedUserIds: readonly string[];
+}
+
+export const EMPTY_DRAFT: Draft = {
+  text: '',
+  quote: null,
+  isUrgent: false,
+  mentionedUserIds: [],
+};
+
+export function createDrafts({ store }: SessionContext) {
+  const drafts = store.openTable('draft', EMPTY_DRAFT);
+  const getDraft = (timeline: TimelineRef) =>
+    drafts.get(getTimelineId(timeline));
+  return {
+    getDraft,
+    updateDraft(timeline: TimelineRef, changes: Partial<Draft>): void {
+      drafts.setIfChanged(getTimelineId(timeline), {
+        ...getDraft(timeline),
+        ...changes,
+      });
+    },
+  };
+}

@@ -1,0 +1,169 @@
+import {
+  isContentPayload,
+  isMessageAction,
+  type Payload,
+} from '@wardline/protocol';
+import { createEventChannel } from '../runtime/eventChannel';
+import { setListMembership } from '../runtime/lists';
+import type { SessionContext } from '../sessionContext';
+import { getMessageKey } from '../timeline/timelineStore';
+import type { MessageRef, PayloadOrigin } from '../timeline/types';
+
+export type SendFailure =
+  | 'no_response'
+  | 'not_member'
+  | 'conversation_closed'
+  | 'payload_too_large'
+  | 'quota_exceeded';
+
+export interface OutboxItem extends MessageRef {
+  /** Holds no text copied from other messages. That is added at send time, so a deletion leaves none here. */
+  readonly payload: Payload;
+  readonly counter: number;
+  readonly createdAt: number;
+  readonly attemptCount: number;
+  /** Null while the item is queued. */
+  readonly failure: SendFailure | null;
+  /** An item whose photos have no `objectKey` holds up later items until this is set. */
+  readonly hasUploadFailed: boolean;
+}
+
+/** Whether a bubble shows this item's queued or failed state. */
+export function isShownOnBubble({ payload }: OutboxItem): boolean {
+  return (
+    isContentPayload(payload) ||
+    payload.kind === 'edit' ||
+    payload.kind === 'delete'
+  );
+}
+
+export function isAwaitingUpload({ payload }: OutboxItem): boolean {
+  return (
+    'photos' in payload &&
+    payload.photos.some(photo => photo.objectKey === null)
+  );
+}
+
+/** Above the order of any applied payload, so that a queued action overrides them on screen. */
+const PENDING_ORDER_OFFSET = 2 ** 52;
+
+/** Payloads that are not in the log yet. An item is removed in the transaction that applies its event. */
+export function createOutbox({ store, userId, serverClock }: SessionContext) {
+  const items = store.openTable<OutboxItem>('outboxItem');
+  const messageIds = store.openTable<readonly string[]>('outboxMessageIds', []);
+  const conversationIds = store.openRecord<readonly string[]>(
+    'outboxConversationIds',
+    [],
+  );
+  const counters = store.openTable('senderCounter', 0);
+  const changes = createEventChannel<{
+    readonly item: OutboxItem;
+    readonly change: 'added' | 'updated' | 'removed';
+  }>();
+
+  const getItem = (ref: MessageRef) => items.get(getMessageKey(ref));
+
+  /** Oldest first. */
+  function listItems(conversationId: string): OutboxItem[] {
+    return messageIds
+      .get(conversationId)
+      .flatMap(messageId => getItem({ conversationId, messageId }) ?? []);
+  }
+
+  function saveItem(
+    item: OutboxItem,
+    change: 'added' | 'updated' | 'removed',
+  ): void {
+    const { conversationId, messageId } = item;
+    store.runTransaction(() => {
+      if (change === 'removed') {
+        items.remove(getMessageKey(item));
+      } else {
+        items.set(getMessageKey(item), item);
+      }
+      messageIds.setIfChanged(
+        conversationId,
+        setListMembership(
+          messageIds.get(conversationId),
+          messageId,
+          change !== 'removed',
+        ),
+      );
+      conversationIds.set(
+        setListMembership(
+          conversationIds.get(),
+          conversationId,
+          messageIds.get(conversationId).length > 0,
+        ),
+      );
+      changes.emitEvent({ item, change });
+    });
+  }
+
+  return {
+    getItem,
+    listConversationIds: conversationIds.get,
+    listItems,
+    /** The message itself while it is unsent, and the unsent actions on it. */
+    listItemsOfMessage: ({ conversationId, messageId }: MessageRef) =>
+      listItems(conversationId).filter(
+        item =>
+          (isMessageAction(item.payload)
+            ? item.payload.targetMessageId
+            : item.messageId) === messageId,
+      ),
+    hasEverSent: (conversationId: string) => counters.get(conversationId) > 0,
+    /** Listeners run inside the transaction. */
+    onItemChange: changes.addListener,
+
+    /** Takes the conversation's next sender counter. */
+    createItem(ref: MessageRef, payload: Payload): OutboxItem {
+      const counter = counters.get(ref.conversationId) + 1;
+      counters.set(ref.conversationId, counter);
+      return {
+        ...ref,
+        payload,
+        counter,
+        createdAt: serverClock.getEstimateMs(),
+        attemptCount: 0,
+        failure: null,
+        hasUploadFailed: false,
+      };
+    },
+
+    addItem: (item: OutboxItem) => saveItem(item, 'added'),
+
+    /** Does nothing when the item has been removed. */
+    updateItem(ref: MessageRef, itemChanges: Partial<OutboxItem>): void {
+      const item = getItem(ref);
+      if (item) {
+        saveItem({ ...item, ...itemChanges }, 'updated');
+      }
+    },
+
+    removeItem(ref: MessageRef): void {
+      const item = getItem(ref);
+      if (item) {
+        saveItem(item, 'removed');
+      }
+    },
+
+    getPendingOrigin({
+      conversationId,
+      messageId,
+      createdAt,
+      counter,
+    }: OutboxItem): PayloadOrigin {
+      return {
+        conversationId,
+        messageId,
+        senderId: userId,
+        sentAt: createdAt,
+        position: null,
+        order: PENDING_ORDER_OFFSET + counter,
+      };
+    },
+  };
+}
+
+export type Outbox = ReturnType<typeof createOutbox>;

@@ -1,0 +1,50 @@
+import { createConversationLog } from './conversations/conversationLog';
+import { createDirectChats } from './conversations/directChats';
+import { createApprovals } from './groups/approvals';
+import { createGroups } from './groups/groups';
+import { createLocalStores } from './localStores';
+import { createChatList } from './messaging/chatList';
+import { createComposer } from './messaging/composer';
+import { createDelivery } from './messaging/delivery';
+import { startMessageExpiry } from './messaging/messageExpiry';
+import { startOutboxSender } from './messaging/outboxSender';
+import { createReceiptSender } from './messaging/receiptSender';
+import { createPreferences } from './preferences';
+import type { SessionContext } from './sessionContext';
+import { createTimelineReader } from './timeline/timelineReader';
+
+function createMessagingServices(context: SessionContext) {
+  const stores = createLocalStores(context);
+  const services = { ...stores, ...createConversationLog(context, stores) };
+  const timelineReader = createTimelineReader(context, stores);
+  const composer = createComposer(context, services);
+  const directChats = createDirectChats(context, services);
+  startOutboxSender(context, services);
+  startMessageExpiry(context, stores);
+  return {
+    ...context,
+    ...services,
+    timelineReader,
+    composer,
+    directChats,
+    preferences: createPreferences(context),
+    groups: createGroups(context, services, composer),
+    approvals: createApprovals(context, services, directChats),
+    chatList: createChatList(context, stores, timelineReader),
+    delivery: createDelivery(context, services),
+    receipts: createReceiptSender(context, services, timelineReader),
+  };
+}
+
+/** What features such as photos, search and notifications are built on. */
+export type MessagingServices = ReturnType<typeof createMessagingServices>;
+
+/** Every service of a registered account. */
+export function createSession(context: SessionContext) {
+  const messaging = createMessagingServices(context);
+  return {
+    ...messaging,
+  };
+}
+
+export type Session = ReturnType<typeof createSession>;

@@ -1,0 +1,75 @@
+import { decodeBase64 } from '@wardline/protocol';
+import type { AppConfig } from '../config/appConfig';
+import type { Platform } from '../platform';
+import type { AppStore } from '../redux/store';
+import type { ApiClient } from './api/apiClient';
+import { deriveIdentity } from './e2ee/identity';
+import { createChangeTracker } from './runtime/changeTracker';
+import { createScheduler } from './runtime/scheduler';
+import { createServerClock } from './socket/serverClock';
+import { createSocketClient } from './socket/socketClient';
+import { createCompactionScheduler } from './storage/compaction';
+import type { DeviceSecrets, SecretItems } from './storage/deviceSecrets';
+import { openEncryptedStore } from './storage/encryptedStore';
+import { openRecordStore } from './storage/recordStore';
+
+/** The infrastructure that exists before registration. */
+export interface AppContext {
+  readonly platform: Platform;
+  readonly config: AppConfig;
+  readonly appStore: AppStore;
+  readonly api: ApiClient;
+  readonly secrets: DeviceSecrets;
+}
+
+/** The infrastructure that every service of a registered account shares. */
+export function createSessionContext(
+  appContext: AppContext,
+  { userId, sessionToken }: SecretItems['session'],
+  keys: SecretItems['keys'],
+) {
+  const { platform, config } = appContext;
+  const { crypto, clock } = platform;
+  const changeTracker = createChangeTracker();
+  const scheduler = createScheduler(platform);
+  const store = openRecordStore(
+    openEncryptedStore(platform, decodeBase64(keys.dbKey)),
+    changeTracker,
+  );
+  const socket = createSocketClient({
+    platform,
+    scheduler,
+    changeTracker,
+    serverUrl: config.serverUrl,
+    sessionToken,
+  });
+  return {
+    ...appContext,
+    userId,
+    crypto,
+    changeTracker,
+    scheduler,
+    store,
+    socket,
+    identity: deriveIdentity(
+      crypto,
+      userId,
+      decodeBase64(keys.identityPrivateKey),
+    ),
+    serverClock: createServerClock(clock, socket, store),
+    /** Call in each transaction that deletes message content or a key. */
+    requestCompaction: createCompactionScheduler(
+      store,
+      scheduler,
+      platform.appLifecycle,
+    ),
+
+    closeSession(): void {
+      scheduler.stopScheduler();
+      socket.stopConnecting();
+      store.closeStore();
+    },
+  };
+}
+
+export type SessionContext = ReturnType<typeof createSessionContext>;

@@ -1,0 +1,148 @@
+import type { MessageAction } from '@wardline/protocol';
+import {
+  createMessageEntry,
+  getLatestRevision,
+  isUrgent,
+} from './messageContent';
+import type { DeletionReason, MessageEntry, PayloadOrigin } from './types';
+
+export interface Actor extends Pick<
+  PayloadOrigin,
+  'senderId' | 'sentAt' | 'order'
+> {
+  readonly isGroupAdmin: boolean;
+}
+
+/** Keeps only routing fields. */
+export function createTombstone(
+  message: MessageEntry,
+  reason: DeletionReason,
+): MessageEntry {
+  const { content } = message;
+  return {
+    ...createMessageEntry(message, {
+      kind: 'deleted',
+      reason,
+      ...('caseId' in content && { caseId: content.caseId }),
+    }),
+    caseId: message.caseId,
+  };
+}
+
+/** Who may do what. Every receiving device checks it, and the menus offer nothing else. */
+export function canApplyAction(
+  message: MessageEntry,
+  kind: MessageAction['kind'],
+  actor: Pick<Actor, 'senderId' | 'isGroupAdmin'>,
+): boolean {
+  const { content } = message;
+  const isAuthor = message.senderId === actor.senderId;
+  const isOpenPoll = content.kind === 'poll' && !message.isPollClosed;
+  switch (kind) {
+    case 'edit':
+      return isAuthor && 'text' in content;
+    case 'delete':
+      return (isAuthor || actor.isGroupAdmin) && content.kind !== 'deleted';
+    case 'reaction':
+      return content.kind !== 'deleted';
+    case 'vote':
+      return isOpenPoll;
+    case 'close_poll':
+      return isAuthor && isOpenPoll;
+    case 'acknowledge':
+      return (
+        !isAuthor &&
+        isUrgent(message) &&
+        message.urgency?.acknowledgedAt[actor.senderId] === undefined
+      );
+    case 'withdraw_urgency':
+      return isAuthor && isUrgent(message);
+  }
+}
+
+/** A pure reducer. Returns `message` itself when the action is not allowed, invalid or superseded. */
+export function applyMessageAction(
+  message: MessageEntry,
+  action: MessageAction,
+  actor: Actor,
+): MessageEntry {
+  if (!canApplyAction(message, action.kind, actor)) {
+    return message;
+  }
+  const { senderId, sentAt, order } = actor;
+  const { content, urgency, edit } = message;
+  const isNewerThan = (previous?: { readonly order: number }) =>
+    !previous || order > previous.order;
+
+  switch (action.kind) {
+    case 'edit':
+      if (!('text' in content) || !isNewerThan(edit)) {
+        return message;
+      }
+      return {
+        ...message,
+        content: { ...content, text: action.text },
+        edit: {
+          editedAt: sentAt,
+          order,
+          earlierRevisions: [
+            ...(edit?.earlierRevisions ?? []),
+            { text: content.text, sentAt: edit?.editedAt ?? message.sentAt },
+          ],
+        },
+        // An acknowledgement applies to the text that was acknowledged.
+        ...(urgency && { urgency: { ...urgency, acknowledgedAt: {} } }),
+      };
+    case 'delete':
+      return createTombstone(
+        message,
+        senderId === message.senderId ? 'author' : 'admin',
+      );
+    case 'reaction':
+      return isNewerThan(message.reactions?.[senderId])
+        ? {
+            ...message,
+            reactions: {
+              ...message.reactions,
+              [senderId]: { emoji: action.emoji, order },
+            },
+          }
+        : message;
+    case 'vote': {
+      const optionIndexes = [...new Set(action.optionIndexes)];
+      const isValid =
+        content.kind === 'poll' &&
+        (content.isMultipleChoice || optionIndexes.length <= 1) &&
+        optionIndexes.every(index => index < content.options.length);
+      return isValid && isNewerThan(message.votes?.[senderId])
+        ? {
+            ...message,
+            votes: {
+              ...message.votes,
+              [senderId]: {
+                optionIndexes,
+                profession: action.profession,
+                order,
+              },
+            },
+          }
+        : message;
+    }
+    case 'close_poll':
+      return { ...message, isPollClosed: true };
+    case 'acknowledge':
+      return urgency && action.revision === getLatestRevision(message)
+        ? {
+            ...message,
+            urgency: {
+              ...urgency,
+              acknowledgedAt: { ...urgency.acknowledgedAt, [senderId]: sentAt },
+            },
+          }
+        : message;
+    case 'withdraw_urgency':
+      return urgency
+        ? { ...message, urgency: { ...urgency, isWithdrawn: true } }
+        : message;
+  }
+}

@@ -1,0 +1,142 @@
+import {
+  type ContentPayload,
+  MAX_QUOTE_SNIPPET_LENGTH,
+  type PhotoAttachment,
+  truncateCodePoints,
+} from '@wardline/protocol';
+import type {
+  MessageContent,
+  MessageEntry,
+  PayloadOrigin,
+  TimelineEntry,
+} from './types';
+
+function getPayloadContent(
+  payload: ContentPayload,
+  messageId: string,
+): MessageContent {
+  switch (payload.kind) {
+    case 'text':
+    case 'conclusion':
+      return { kind: payload.kind, text: payload.text };
+    case 'photo':
+      return { kind: 'photo', text: payload.text, photos: payload.photos };
+    case 'case': {
+      const { details, photos, isSecondOpinion, sharedCase } = payload;
+      return {
+        kind: 'case',
+        caseId: sharedCase?.caseId ?? messageId,
+        details,
+        photos,
+        ...(isSecondOpinion && { isSecondOpinion }),
+      };
+    }
+    case 'poll': {
+      const { question, options, isMultipleChoice } = payload;
+      return { kind: 'poll', question, options, isMultipleChoice };
+    }
+  }
+}
+
+export function createMessageEntry(
+  {
+    conversationId,
+    messageId,
+    senderId,
+    sentAt,
+    position,
+  }: Omit<PayloadOrigin, 'order'>,
+  content: MessageContent,
+): MessageEntry {
+  return {
+    type: 'message',
+    conversationId,
+    caseId: null,
+    messageId,
+    senderId,
+    sentAt,
+    position,
+    content,
+    isUnread: false,
+  };
+}
+
+export function convertPayloadToEntry(
+  origin: PayloadOrigin,
+  payload: ContentPayload,
+): MessageEntry {
+  const { quote, thread, isUrgent, mentionedUserIds, expiryDays } = payload;
+  return {
+    ...createMessageEntry(origin, getPayloadContent(payload, origin.messageId)),
+    caseId: payload.kind === 'case' ? null : (thread?.caseId ?? null),
+    ...(quote && {
+      quote: { messageId: quote.messageId, revision: quote.revision },
+    }),
+    ...(isUrgent && { urgency: { acknowledgedAt: {}, isWithdrawn: false } }),
+    ...(mentionedUserIds && { mentionedUserIds }),
+    ...(!!expiryDays && { expiryDays }),
+  };
+}
+
+/** The body, caption, case title or poll question. Null when the message has no readable content. */
+export function getPrimaryText(content: MessageContent): string | null {
+  if (content.kind === 'case') {
+    return content.details.title;
+  }
+  if (content.kind === 'poll') {
+    return content.question;
+  }
+  return 'text' in content ? content.text : null;
+}
+
+export function getPhotos(
+  content: MessageContent,
+): readonly (PhotoAttachment | null)[] {
+  return 'photos' in content ? content.photos : [];
+}
+
+export function getLatestRevision(message: MessageEntry): number {
+  return message.edit?.earlierRevisions.length ?? 0;
+}
+
+/** Snippets are derived from the stored original, so deleting it erases every quote of it. */
+export function getQuoteSnippet(
+  original: MessageEntry,
+  revision: number,
+): string | null {
+  const text =
+    revision === getLatestRevision(original)
+      ? getPrimaryText(original.content)
+      : original.edit?.earlierRevisions[revision]?.text;
+  return typeof text === 'string'
+    ? truncateCodePoints(text, MAX_QUOTE_SNIPPET_LENGTH).trim()
+    : null;
+}
+
+export function isUrgent(message: MessageEntry): boolean {
+  return !!message.urgency && !message.urgency.isWithdrawn;
+}
+
+/** The person whose words the entry shows, so that blocking hides it. Membership and settings notices have none. */
+export function getEntryAuthorId(entry: TimelineEntry): string | null {
+  if (entry.type === 'message') {
+    return entry.senderId;
+  }
+  const { notice } = entry;
+  return notice.kind === 'message_corrected' || notice.kind === 'case_reopened'
+    ? notice.actorId
+    : null;
+}
+
+/** Deleted on this device only, by the user or by expiry. */
+export function isLocallyDeleted(
+  content: MessageContent,
+): content is MessageContent & {
+  kind: 'deleted';
+  reason: 'local' | 'expired';
+} {
+  return (
+    content.kind === 'deleted' &&
+    (content.reason === 'local' || content.reason === 'expired')
+  );
+}

@@ -1,0 +1,232 @@
+import { isContentPayload, isMessageAction } from '@wardline/protocol';
+import type { LocalStores } from '../localStores';
+import type { OutboxItem } from '../messaging/outbox';
+import type { SessionContext } from '../sessionContext';
+import { applyMessageAction } from './applyMessageAction';
+import {
+  convertPayloadToEntry,
+  getEntryAuthorId,
+  getLatestRevision,
+  getQuoteSnippet,
+  isLocallyDeleted,
+} from './messageContent';
+import type {
+  MessageEntry,
+  MessageRef,
+  TimelineEntry,
+  TimelineRef,
+} from './types';
+
+export interface TimelineItem {
+  /** Stays the same when a message moves from the outbox to the timeline. */
+  readonly key: string;
+  /** Null for a message in the outbox. */
+  readonly index: number | null;
+  readonly entry: TimelineEntry;
+}
+
+export interface ResolvedQuote {
+  readonly original: MessageEntry;
+  /** The quoted revision's text, which a later correction does not change. */
+  readonly snippet: string;
+  readonly isEditedSince: boolean;
+}
+
+/** What the screens show: stored entries and the outbox, with queued actions applied and hidden entries left out. */
+export function createTimelineReader(
+  { userId }: SessionContext,
+  { timelines, outbox, contacts, conversations, cases }: LocalStores,
+) {
+  /** Keeps the identity of a queued message's entry, so that its row is not rendered again. */
+  const pendingEntries = new WeakMap<OutboxItem, MessageEntry>();
+
+  function getPendingEntry(
+    item: OutboxItem | undefined,
+  ): MessageEntry | undefined {
+    if (item && isContentPayload(item.payload) && !pendingEntries.has(item)) {
+      pendingEntries.set(
+        item,
+        convertPayloadToEntry(outbox.getPendingOrigin(item), item.payload),
+      );
+    }
+    return item && pendingEntries.get(item);
+  }
+
+  function applyPendingActions(
+    message: MessageEntry,
+    items: readonly OutboxItem[],
+  ): MessageEntry {
+    return items.reduce((result, item) => {
+      if (
+        !isMessageAction(item.payload) ||
+        item.payload.targetMessageId !== message.messageId
+      ) {
+        return result;
+      }
+      const isGroupAdmin = conversations.isGroupAdmin(
+        message.conversationId,
+        userId,
+      );
+      return applyMessageAction(result, item.payload, {
+        ...outbox.getPendingOrigin(item),
+        isGroupAdmin,
+      });
+    }, message);
+  }
+
+  function hasReplies(
+    conversationId: string,
+    caseId: string | undefined,
+  ): boolean {
+    return !!caseId && !!cases.getCase({ conversationId, caseId })?.replyCount;
+  }
+
+  function isEntryVisible(entry: TimelineEntry): boolean {
+    const authorId = getEntryAuthorId(entry);
+    if (authorId && contacts.isBlocked(authorId)) {
+      return false;
+    }
+    if (entry.type === 'message') {
+      const { content } = entry;
+      return (
+        !isLocallyDeleted(content) ||
+        hasReplies(entry.conversationId, content.caseId)
+      );
+    }
+    const { conversationId, notice } = entry;
+    if (notice.kind === 'earlier_case') {
+      return hasReplies(conversationId, notice.caseId);
+    }
+    return (
+      !('messageId' in notice) ||
+      timelines.findMessage(conversationId, notice.messageId)?.content.kind !==
+        'deleted'
+    );
+  }
+
+  /** Yields visible entries from `startIndex` in the direction `step`, without reading erased runs. */
+  function* iterateVisibleEntries(
+    timeline: TimelineRef,
+    startIndex: number,
+    step: 1 | -1,
+  ): Generator<{ index: number; entry: TimelineEntry }> {
+    for (let index = startIndex; ; index += step) {
+      index = timelines.skipErasedEntries(timeline, index, step);
+      const entry =
+        index >= 0 ? timelines.getEntry(timeline, index) : undefined;
+      if (!entry) {
+        return;
+      }
+      if (isEntryVisible(entry)) {
+        yield { index, entry };
+      }
+    }
+  }
+
+  function createItem(
+    index: number | null,
+    entry: TimelineEntry,
+    outboxItems: readonly OutboxItem[],
+  ): TimelineItem {
+    return entry.type === 'message'
+      ? {
+          key: entry.messageId,
+          index,
+          entry: applyPendingActions(entry, outboxItems),
+        }
+      : { key: `notice/${index}`, index, entry };
+  }
+
+  /** The visible entries from `firstIndex` up to `endIndex`. Without `endIndex`, up to the end and then the outbox. */
+  function listItems(
+    timeline: TimelineRef,
+    firstIndex: number,
+    endIndex = Infinity,
+  ): TimelineItem[] {
+    const outboxItems = outbox.listItems(timeline.conversationId);
+    const items: TimelineItem[] = [];
+    for (const { index, entry } of iterateVisibleEntries(
+      timeline,
+      firstIndex,
+      1,
+    )) {
+      if (index >= endIndex) {
+        break;
+      }
+      items.push(createItem(index, entry, outboxItems));
+    }
+    const pendingMessages =
+      endIndex === Infinity
+        ? outboxItems.flatMap(item => getPendingEntry(item) ?? [])
+        : [];
+    return items.concat(
+      pendingMessages
+        .filter(message => message.caseId === timeline.caseId)
+        .map(message => createItem(null, message, outboxItems)),
+    );
+  }
+
+  /** The index at which a page of `entryCount` visible entries that ends before `endIndex` starts. 0 for the first page. */
+  function findPageStart(
+    timeline: TimelineRef,
+    endIndex: number,
+    entryCount: number,
+  ): number {
+    let visibleCount = 0;
+    for (const { index } of iterateVisibleEntries(timeline, endIndex - 1, -1)) {
+      if (++visibleCount === entryCount) {
+        return index;
+      }
+    }
+    return 0;
+  }
+
+  /** A stored or queued message, or undefined when it is missing or hidden. */
+  function getMessage(ref: MessageRef): MessageEntry | undefined {
+    const message =
+      timelines.findMessage(ref.conversationId, ref.messageId) ??
+      getPendingEntry(outbox.getItem(ref));
+    return message && isEntryVisible(message)
+      ? applyPendingActions(message, outbox.listItems(ref.conversationId))
+      : undefined;
+  }
+
+  return {
+    isEntryVisible,
+    listItems,
+    findPageStart,
+    getMessage,
+    getLastItem: (timeline: TimelineRef) =>
+      listItems(
+        timeline,
+        findPageStart(timeline, timelines.getLength(timeline), 1),
+      ).at(-1),
+
+    /** The timeline's length when no visible entry is at or after `index`. */
+    findNextVisibleIndex(timeline: TimelineRef, index: number): number {
+      const [next] = iterateVisibleEntries(timeline, index, 1);
+      return next?.index ?? timelines.getLength(timeline);
+    },
+
+    /** Null means "Original message unavailable". */
+    resolveQuote(
+      conversationId: string,
+      { messageId, revision }: NonNullable<MessageEntry['quote']>,
+    ): ResolvedQuote | null {
+      const original = getMessage({ conversationId, messageId });
+      if (!original || revision === null) {
+        return null;
+      }
+      const snippet = getQuoteSnippet(original, revision);
+      return snippet === null
+        ? null
+        : {
+            original,
+            snippet,
+            isEditedSince: revision < getLatestRevision(original),
+          };
+    },
+  };
+}
+
+export type TimelineReader = ReturnType<typeof createTimelineReader>;

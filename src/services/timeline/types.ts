@@ -1,0 +1,151 @@
+import type {
+  CaseDetails,
+  ExpiryDays,
+  PhotoAttachment,
+  Poll,
+  Profession,
+  ReactionEmoji,
+  SuspensionReason,
+  UnsupportedPayload,
+} from '@wardline/protocol';
+
+/** A chat's main timeline, or the thread of one of its cases. */
+export interface TimelineRef {
+  readonly conversationId: string;
+  readonly caseId: string | null;
+}
+
+export interface MessageRef {
+  readonly conversationId: string;
+  readonly messageId: string;
+}
+
+export interface LogPosition {
+  readonly generation: number;
+  readonly sequence: number;
+  readonly epoch: number;
+}
+
+/** The verified origin of a payload. */
+export interface PayloadOrigin extends MessageRef {
+  readonly senderId: string;
+  readonly sentAt: number;
+  /** Null in the outbox and in "My notes". */
+  readonly position: LogPosition | null;
+  /** Orders one sender's edits, reactions and votes, whatever their order in the log. */
+  readonly order: number;
+}
+
+/** A null photo was deleted from this device's vault. */
+type Photos = readonly (PhotoAttachment | null)[];
+
+export type DeletionReason = 'author' | 'admin' | 'local' | 'expired';
+
+export type MessageContent =
+  | { readonly kind: 'text' | 'conclusion'; readonly text: string }
+  | { readonly kind: 'photo'; readonly text: string; readonly photos: Photos }
+  | {
+      readonly kind: 'case';
+      readonly caseId: string;
+      readonly details: CaseDetails;
+      readonly photos: Photos;
+      readonly isSecondOpinion?: boolean;
+    }
+  | ({ readonly kind: 'poll' } & Poll)
+  | UnsupportedPayload
+  | { readonly kind: 'undecryptable' }
+  // `caseId` is set for a deleted case card, whose thread stays reachable.
+  | {
+      readonly kind: 'deleted';
+      readonly reason: DeletionReason;
+      readonly caseId?: string;
+    };
+
+type ByUserId<Value> = Readonly<Record<string, Readonly<Value>>>;
+
+export interface MessageEntry extends TimelineRef, MessageRef {
+  readonly type: 'message';
+  readonly senderId: string;
+  readonly sentAt: number;
+  /** Position of the latest revision, so that receipts follow a correction. */
+  readonly position: LogPosition | null;
+  readonly content: MessageContent;
+  /** True until the latest revision has been on screen. */
+  readonly isUnread: boolean;
+  /** `revision` indexes this device's copy of the original, and is null when no revision matched the snippet. */
+  readonly quote?: {
+    readonly messageId: string;
+    readonly revision: number | null;
+  };
+  readonly mentionedUserIds?: readonly string[];
+  readonly expiryDays?: ExpiryDays;
+  /** The admin who passed on this pinned message from before the join. Its author is that admin's claim. */
+  readonly sharedBy?: string;
+  readonly edit?: {
+    readonly editedAt: number;
+    readonly order: number;
+    /** Oldest first. */
+    readonly earlierRevisions: readonly {
+      readonly text: string;
+      readonly sentAt: number;
+    }[];
+  };
+  readonly reactions?: ByUserId<{ emoji: ReactionEmoji | null; order: number }>;
+  readonly votes?: ByUserId<{
+    optionIndexes: readonly number[];
+    profession: Profession;
+    order: number;
+  }>;
+  readonly isPollClosed?: boolean;
+  readonly urgency?: {
+    readonly acknowledgedAt: ByUserId<number>;
+    readonly isWithdrawn: boolean;
+  };
+}
+
+export type Notice = Readonly<
+  | {
+      kind: 'group_created' | 'group_closed' | 'member_left' | 'case_reopened';
+      actorId: string;
+    }
+  | {
+      kind:
+        | 'members_added'
+        | 'members_removed'
+        | 'member_approved'
+        | 'member_promoted';
+      actorId: string;
+      userIds: readonly string[];
+    }
+  // `admin_succeeded`: promoted because the last admin left. `key_mismatch`: admitted with a key that is not the pinned one.
+  | { kind: 'admin_succeeded' | 'key_mismatch'; userIds: readonly string[] }
+  | { kind: 'member_suspended'; userId: string; reason: SuspensionReason }
+  | { kind: 'group_renamed'; actorId: string; title: string | null }
+  | { kind: 'messages_missed'; messageCount: number }
+  | { kind: 'log_restored' }
+  | {
+      kind: 'message_corrected' | 'message_pinned';
+      actorId: string;
+      messageId: string;
+    }
+  // Stands for the card of a case that was posted before this device joined.
+  | { kind: 'earlier_case'; caseId: string }
+  | {
+      kind: 'expiry_changed' | 'state_shared';
+      actorId: string;
+      expiryDays: ExpiryDays;
+    }
+  | {
+      kind: 'urgency_restriction_changed';
+      actorId: string;
+      isUrgencyRestricted: boolean;
+    }
+>;
+
+export interface NoticeEntry extends TimelineRef {
+  readonly type: 'notice';
+  readonly sentAt: number;
+  readonly notice: Notice;
+}
+
+export type TimelineEntry = MessageEntry | NoticeEntry;

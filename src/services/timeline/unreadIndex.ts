@@ -1,0 +1,155 @@
+import {
+  addRange,
+  containsSequence,
+  countSequences,
+  removeRange,
+  type SequenceRange,
+} from '@wardline/protocol';
+import type { Contacts } from '../contacts/contacts';
+import { createEventChannel } from '../runtime/eventChannel';
+import { setListMembership } from '../runtime/lists';
+import type { SessionContext } from '../sessionContext';
+import { getEntryAuthorId } from './messageContent';
+import { getTimelineId, type TimelineStore } from './timelineStore';
+import type { MessageEntry, TimelineRef } from './types';
+
+interface UnreadEntries {
+  readonly indexRanges: readonly SequenceRange[];
+  readonly mentionIndexes: readonly number[];
+}
+
+/** The entries that unread badges count. Receipts follow `MessageEntry.isUnread` instead, which skipping does not clear. */
+export function createUnreadIndex(
+  { store, userId }: SessionContext,
+  { timelines, contacts }: { timelines: TimelineStore; contacts: Contacts },
+) {
+  const unreadEntries = store.openTable<UnreadEntries>('unreadEntries', {
+    indexRanges: [],
+    mentionIndexes: [],
+  });
+  /** For each conversation, the `caseId` of each timeline with unread entries. */
+  const unreadCaseIds = store.openTable<readonly (string | null)[]>(
+    'unreadCaseIds',
+    [],
+  );
+  const unreadConversationIds = store.openRecord<readonly string[]>(
+    'unreadConversationIds',
+    [],
+  );
+  const arrivals = createEventChannel<MessageEntry>();
+
+  const getUnreadEntries = (timeline: TimelineRef) =>
+    unreadEntries.get(getTimelineId(timeline));
+  const listUnreadTimelines = (conversationId: string) =>
+    unreadCaseIds
+      .get(conversationId)
+      .map(caseId => ({ conversationId, caseId }));
+
+  function saveUnreadEntries(
+    timeline: TimelineRef,
+    value: UnreadEntries,
+  ): void {
+    const { conversationId, caseId } = timeline;
+    const caseIds = setListMembership(
+      unreadCaseIds.get(conversationId),
+      caseId,
+      value.indexRanges.length > 0,
+    );
+    unreadEntries.setIfChanged(getTimelineId(timeline), value);
+    if (caseIds !== unreadCaseIds.get(conversationId)) {
+      unreadCaseIds.set(conversationId, caseIds);
+      unreadConversationIds.set(
+        setListMembership(
+          unreadConversationIds.get(),
+          conversationId,
+          caseIds.length > 0,
+        ),
+      );
+    }
+  }
+
+  function addUnreadEntry(
+    timeline: TimelineRef,
+    index: number,
+    isMention = false,
+  ): void {
+    const { indexRanges, mentionIndexes } = getUnreadEntries(timeline);
+    saveUnreadEntries(timeline, {
+      indexRanges: addRange(indexRanges, [index, index]),
+      mentionIndexes: setListMembership(mentionIndexes, index, isMention),
+    });
+  }
+
+  function removeUnreadEntries(
+    timeline: TimelineRef,
+    range: SequenceRange,
+  ): void {
+    const current = getUnreadEntries(timeline);
+    const indexRanges = removeRange(current.indexRanges, range);
+    saveUnreadEntries(timeline, {
+      indexRanges,
+      mentionIndexes: current.mentionIndexes.filter(index =>
+        containsSequence(indexRanges, index),
+      ),
+    });
+  }
+
+  function removeEntriesOfSender(
+    timeline: TimelineRef,
+    senderId: string,
+  ): void {
+    for (const [first, last] of getUnreadEntries(timeline).indexRanges) {
+      for (let index = first; index <= last; index++) {
+        const entry = timelines.getEntryUncached(timeline, index);
+        if (entry && getEntryAuthorId(entry) === senderId) {
+          removeUnreadEntries(timeline, [index, index]);
+        }
+      }
+    }
+  }
+
+  timelines.onMessageChange(({ previous, message, index }) => {
+    if (message.content.kind === 'deleted') {
+      removeUnreadEntries(message, [index, index]);
+    } else if (message.isUnread && !contacts.isBlocked(message.senderId)) {
+      if (!previous) {
+        addUnreadEntry(
+          message,
+          index,
+          message.mentionedUserIds?.includes(userId),
+        );
+      }
+      if (!previous || previous.edit !== message.edit) {
+        arrivals.emitEvent(message);
+      }
+    }
+  });
+
+  contacts.onBlockChange(change => {
+    if (change.isBlocked) {
+      unreadConversationIds
+        .get()
+        .flatMap(listUnreadTimelines)
+        .forEach(timeline => removeEntriesOfSender(timeline, change.userId));
+    }
+  });
+
+  return {
+    addUnreadEntry,
+    removeUnreadEntries,
+    listUnreadTimelines,
+    listUnreadConversationIds: unreadConversationIds.get,
+    getUnreadCount: (timeline: TimelineRef) =>
+      countSequences(getUnreadEntries(timeline).indexRanges),
+    getMentionCount: (timeline: TimelineRef) =>
+      getUnreadEntries(timeline).mentionIndexes.length,
+    getFirstUnreadIndex: (timeline: TimelineRef) =>
+      getUnreadEntries(timeline).indexRanges[0]?.[0] ?? null,
+    isEntryUnread: (timeline: TimelineRef, index: number) =>
+      containsSequence(getUnreadEntries(timeline).indexRanges, index),
+    /** Fires, inside the transaction, for each new or corrected message from someone who is not blocked. */
+    onMessageArrival: arrivals.addListener,
+  };
+}
+
+export type UnreadIndex = ReturnType<typeof createUnreadIndex>;
