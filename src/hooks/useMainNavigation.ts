@@ -1,0 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { MainStackParamList } from '../navigation/types';
+
+export function useMainNavigation() {
+  return useNavigation<NativeStackNavigationProp<MainStackParamList>>();
+}

@@ -1,0 +1,26 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Chats: undefined;
+  Contacts: undefined;
+  Vault: undefined;
+  Settings: undefined;
+};
+
+export type MainStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  /** `caseId` opens a case thread. `messageId` is the message to scroll to. */
+  Conversation: {
+    conversationId: string;
+    caseId?: string | null;
+    messageId?: string;
+  };
+  NewChat: undefined;
+  ColleagueProfile: { userId: string };
+  RedeemInvite: undefined;
+  BlockedPeople: undefined;
+};
+
+export type MainScreenProps<Name extends keyof MainStackParamList> =
+  NativeStackScreenProps<MainStackParamList, Name>;
