@@ -1,0 +1,72 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { connectionStatusText } from '../../i18n/chats';
+import { spacing, useTheme } from '../../theme';
+import { AppText } from '../../ui';
+
+/** Most connections complete sooner than this, and a bar for each would only flicker. */
+const CONNECTING_DELAY_MS = 2000;
+
+const REFUSAL_APPEARANCE = { Icon: TriangleAlert, tone: 'warning' } as const;
+const STATUS_APPEARANCES = {
+  offline: { Icon: WifiOff, tone: 'neutral' },
+  connecting: { Icon: RefreshCw, tone: 'neutral' },
+  unauthenticated: REFUSAL_APPEARANCE,
+  account_suspended: REFUSAL_APPEARANCE,
+  unsupported_version: REFUSAL_APPEARANCE,
+} as const;
+
+export function ConnectionStatus() {
+  const { tones } = useTheme();
+  const status = useLiveQuery(({ socket }) => socket.getStatus(), []);
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
+  const isConnected = status === 'connected';
+
+  useEffect(() => {
+    if (isConnected) {
+      return undefined;
+    }
+    const timer = setTimeout(
+      () => setHasDelayElapsed(true),
+      CONNECTING_DELAY_MS,
+    );
+    return () => {
+      clearTimeout(timer);
+      setHasDelayElapsed(false);
+    };
+  }, [isConnected]);
+
+  if (isConnected || (status === 'connecting' && !hasDelayElapsed)) {
+    return null;
+  }
+  const { Icon, tone } = STATUS_APPEARANCES[status];
+  const { text: color, tint } = tones[tone];
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      style={[styles.bar, { backgroundColor: tint }]}
+    >
+      <Icon size={14} color={color} />
+      <AppText variant="caption" weight="600" style={[styles.text, { color }]}>
+        {connectionStatusText[status]}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.listMargin,
+    paddingVertical: 6,
+  },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,4 @@
+export const contactsText = {
+  verified: 'Verified',
+  selfDeclared: 'Self-declared',
+};
