@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+import {
+  decodePayload,
+  encodeFields,
+  encodePayload,
+  foldSearchText,
+  payloadSchema,
+} from '..';
+import * as limits from '../limits';
+
+test.each([
+  '{"version":1,"kind":"voice_note"}',
+  '{"version":2,"kind":"text","text":"hello"}',
+])('a payload from a later release is kept: %s', json => {
+  expect(decodePayload(json)).toEqual({ kind: 'unsupported', json });
+});
+
+test.each([
+  '',
+  'null',
+  '[]',
+  '{"kind":"text","text":"hello"}',
+  '{"version":1,"kind":"text","text":" "}',
+  '['.repeat(100_000),
+])('malformed payload %# is rejected', json => {
+  expect(decodePayload(json)).toBeNull();
+});
+
+test('the largest valid payloads fit the ciphertext limit', () => {
+  const createText = length => '\u0001'.repeat(length);
+  const createBase64 = byteCount => Buffer.alloc(byteCount).toString('base64');
+  const id = randomUUID();
+  const userIds = Array(limits.MAX_GROUP_MEMBER_COUNT).fill(id);
+  const caseField = createText(limits.MAX_CASE_FIELD_LENGTH);
+  const title = createText(limits.MAX_CASE_TITLE_LENGTH);
+  const payloads = [
+    {
+      kind: 'shared_state',
+      recipientIds: userIds,
+      expiryDays: 90,
+      isUrgencyRestricted: false,
+      pinnedMessages: Array(limits.MAX_PINNED_MESSAGE_COUNT).fill({
+        messageId: id,
+        senderId: id,
+        sentAt: Date.now(),
+        text: createText(limits.MAX_TEXT_LENGTH),
+        expiryDays: 90,
+      }),
+    },
+    {
+      kind: 'case',
+      mentionedUserIds: userIds,
+      quote: {
+        messageId: id,
+        revision: 0,
+        snippet: createText(limits.MAX_QUOTE_SNIPPET_LENGTH),
+      },
+      details: {
+        title,
+        question: caseField,
+        situation: caseField,
+        background: caseField,
+        assessment: caseField,
+        recommendation: caseField,
+        patientReference: createText(limits.MAX_PATIENT_REFERENCE_LENGTH),
+        tags: Array(limits.MAX_TAG_COUNT).fill(
+          createText(limits.MAX_TAG_LENGTH),
+        ),
+      },
+      photos: Array(limits.MAX_PHOTO_COUNT).fill({
+        objectKey: id,
+        contentKey: createBase64(32),
+        width: 2048,
+        height: 2048,
+        byteCount: limits.MAX_MEDIA_BYTES,
+        preview: createBase64(limits.MAX_PHOTO_PREVIEW_BYTES),
+      }),
+    },
+  ];
+  const maxOverheadBytes = 17 * 1024;
+  for (const payload of payloads) {
+    expect(
+      Buffer.byteLength(encodePayload(payloadSchema.parse(payload))),
+    ).toBeLessThan(limits.MAX_CIPHERTEXT_BYTES - maxOverheadBytes);
+  }
+});
+
+test('field boundaries are part of a signed encoding', () => {
+  expect(encodeFields('title', 'ab', 'c')).not.toEqual(
+    encodeFields('title', 'a', 'bc'),
+  );
+  expect(Buffer.from(encodeFields('title', 7)).toString('latin1')).toBe(
+    '\0\0\0\x11wardline/v1/title\0\0\0\x017',
+  );
+});
+
+test.each([
+  ['Müller', 'MULLER'],
+  ['Œdème', 'oedeme'],
+  ['Straße', 'STRASSE'],
+  ['O’Brien', "o'brien"],
+  ['ΠΌΝΟΣ', 'πονοσ'],
+  ['İLAÇ', 'ilac'],
+  ['ＥＣＧ', 'ecg'],
+  ['دَوَاء', 'دواء'],
+])('%s and %s fold to the same search text', (left, right) => {
+  expect(foldSearchText(left)).toBe(foldSearchText(right));
+});
