@@ -1,0 +1,56 @@
+import type {
+  DeliveryState,
+  DeliveryStatus,
+} from '../services/messaging/delivery';
+import type { SendFailure } from '../services/messaging/outbox';
+
+export const deliveryText = {
+  states: {
+    queued: 'Queued',
+    sent: 'Sent',
+    delivered: 'Delivered',
+    read: 'Read',
+    failed: 'Failed',
+    not_delivered: 'Not delivered',
+  } satisfies Record<DeliveryState, string>,
+  failurePrompts: {
+    no_response: 'Not sent. Tap to retry',
+    not_member: 'Not sent: you’re no longer in this chat',
+    conversation_closed: 'Not sent: this group is closed',
+    payload_too_large: 'Not sent: too large',
+    quota_exceeded: 'Not sent: photo storage is full',
+  } satisfies Record<SendFailure, string>,
+  failureReasons: {
+    no_response:
+      'The server didn’t confirm this message after three tries. If it can’t wait, phone your colleague.',
+    not_member: 'You were no longer in this chat when the message went out.',
+    conversation_closed: 'The group was closed before the message went out.',
+    payload_too_large: 'This message is too large to send.',
+    quota_exceeded:
+      'Your photo storage on the server is full. It frees up as colleagues receive your photos.',
+  } satisfies Record<SendFailure, string>,
+  failedTitle: 'Message not sent',
+  notDeliveredTitle: 'Message not delivered',
+  notDeliveredPrompt: 'Not delivered. Tap to send again',
+  notDeliveredReason:
+    'This message can no longer arrive, for example because of a change of phone. Send it again as a new message.',
+  sendAgain: 'Send again',
+  deleteMessage: 'Delete message',
+  discardChange: 'Discard change',
+  formatNotDeliveredCount: (count: number, recipientCount: number) =>
+    `Not delivered to ${count} of ${recipientCount}`,
+};
+
+/** "Read by 212 of 299". Null until a recipient has the message. */
+export function describeReceiptCounts({
+  readCount,
+  deliveredCount,
+  recipientCount,
+}: DeliveryStatus): string | null {
+  if (readCount > 0) {
+    return `Read by ${readCount} of ${recipientCount}`;
+  }
+  return deliveredCount > 0
+    ? `Delivered to ${deliveredCount} of ${recipientCount}`
+    : null;
+}

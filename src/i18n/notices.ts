@@ -1,0 +1,75 @@
+import type { ExpiryDays, SuspensionReason } from '@wardline/protocol';
+import type { Session } from '../services/session';
+import type { Notice } from '../services/timeline/types';
+import { formatCount, formatNameList } from './common';
+import { getPersonName } from './names';
+
+const SUSPENSION_TEXT: Record<SuspensionReason, string> = {
+  reregistered: 'registered on a new phone',
+  revoked: 'can no longer use Wardline',
+  deleted: 'left Wardline',
+};
+
+function describeExpiry(expiryDays: ExpiryDays): string {
+  return expiryDays === 0
+    ? 'New messages are kept'
+    : `New messages are deleted ${formatCount(expiryDays, 'day')} after they are read`;
+}
+
+/** The text of a system line in a chat. */
+export function describeNotice(notice: Notice, session: Session): string {
+  const getName = (userId: string, ownName = 'You') =>
+    userId === session.userId ? ownName : getPersonName(session, userId);
+  const actor = 'actorId' in notice ? getName(notice.actorId) : '';
+  const people =
+    'userIds' in notice
+      ? formatNameList(notice.userIds.map(userId => getName(userId, 'you')))
+      : '';
+
+  switch (notice.kind) {
+    case 'group_created':
+      return `${actor} created the group`;
+    case 'group_closed':
+      return `${actor} closed the group`;
+    case 'group_renamed':
+      return notice.title === null
+        ? `${actor} renamed the group`
+        : `${actor} renamed the group to “${notice.title}”`;
+    case 'member_left':
+      return `${actor} left`;
+    case 'members_added':
+      return `${actor} added ${people}`;
+    case 'members_removed':
+      return `${actor} removed ${people}`;
+    case 'member_approved':
+      return `${actor} confirmed ${people} on a new phone`;
+    case 'member_promoted':
+      return `${actor} made ${people} an admin`;
+    case 'admin_succeeded':
+      return `The admin role passed to ${people}`;
+    case 'member_suspended':
+      return `${getName(notice.userId)} ${SUSPENSION_TEXT[notice.reason]}`;
+    case 'key_mismatch':
+      return `The safety code for ${people} differs from the one on this phone. Check with them by another route`;
+    case 'messages_missed':
+      return `${formatCount(notice.messageCount, 'message')} expired before reaching this phone`;
+    case 'log_restored':
+      return 'The server was restored from a backup. Some recent messages may not have arrived';
+    case 'message_corrected':
+      return `${actor} corrected a message`;
+    case 'message_pinned':
+      return `${actor} pinned a message`;
+    case 'case_reopened':
+      return `${actor} reopened the case`;
+    case 'earlier_case':
+      return 'Replies to a case posted before you joined';
+    case 'expiry_changed':
+      return `${actor} ${notice.expiryDays === 0 ? 'turned off' : 'set'} automatic deletion. ${describeExpiry(notice.expiryDays)}`;
+    case 'state_shared':
+      return `${actor} shared the group’s settings. ${describeExpiry(notice.expiryDays)}`;
+    case 'urgency_restriction_changed':
+      return notice.isUrgencyRestricted
+        ? `${actor} limited urgent messages to admins`
+        : `${actor} allowed everyone to send urgent messages`;
+  }
+}
