@@ -1,0 +1,48 @@
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { hideToasts, InertView } from '../../ui';
+import { PrivacyCover } from '../app/PrivacyCover';
+
+interface LockGateProps {
+  lockScreen: ReactNode;
+  children: ReactNode;
+}
+
+/**
+ * Keeps `children` mounted beneath the lock, so unlocking restores the screen, scroll position and draft.
+ * The lock screen has no toast host: a toast from a screen beneath would appear in it.
+ */
+export function LockGate({ lockScreen, children }: LockGateProps) {
+  const { isLocked, isCovered } = useAppSelector(state => state.lock);
+
+  useEffect(() => {
+    if (isLocked) {
+      Keyboard.dismiss();
+      hideToasts();
+    }
+  }, [isLocked]);
+
+  return (
+    <View style={styles.fill}>
+      <InertView
+        isInert={isLocked}
+        style={[styles.fill, isLocked && styles.hidden]}
+        testID="protected-content"
+      >
+        {children}
+      </InertView>
+      {isLocked && <View style={StyleSheet.absoluteFill}>{lockScreen}</View>}
+      {isCovered && !isLocked && (
+        <View style={StyleSheet.absoluteFill}>
+          <PrivacyCover />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: { opacity: 0 },
+});

@@ -1,0 +1,97 @@
+import type { ComponentProps, ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { usePinInput, type SubmitPin } from '../../hooks/usePinInput';
+import { useScreenCaptureBlock } from '../../hooks/useScreenCaptureBlock';
+import { spacing } from '../../theme';
+import { AppText, PinDots, PinKeypad, useAnnouncement } from '../../ui';
+
+const MIN_WINDOW_HEIGHT_FOR_HEADER = 700;
+
+export interface PinPromptProps {
+  title: string;
+  hint?: string;
+  /** Shown above the title when the window has room for it. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Shown in the error line while the last submission has no error of its own. */
+  warningText?: string | null;
+  extraKey?: ComponentProps<typeof PinKeypad>['extraKey'];
+  onSubmit: SubmitPin;
+}
+
+export function PinPrompt({
+  title,
+  hint,
+  header,
+  footer,
+  warningText,
+  extraKey,
+  onSubmit,
+}: PinPromptProps) {
+  const pinInput = usePinInput(onSubmit);
+  const { height } = useWindowDimensions();
+  const alertText = pinInput.errorText ?? warningText ?? undefined;
+  useAnnouncement(alertText);
+  useScreenCaptureBlock(true);
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <View style={styles.introduction}>
+        {height >= MIN_WINDOW_HEIGHT_FOR_HEADER && header && (
+          <View style={styles.header}>{header}</View>
+        )}
+        <AppText role="heading" variant="profileName" align="center">
+          {title}
+        </AppText>
+        {hint ? (
+          <AppText variant="secondary" tone="secondary" align="center">
+            {hint}
+          </AppText>
+        ) : null}
+      </View>
+      <PinDots filledCount={pinInput.filledCount} status={pinInput.status} />
+      <View style={styles.alertLine}>
+        {alertText ? (
+          <AppText
+            role="alert"
+            variant="secondary"
+            tone="danger"
+            align="center"
+          >
+            {alertText}
+          </AppText>
+        ) : null}
+      </View>
+      <PinKeypad
+        onDigitPress={pinInput.appendDigit}
+        onDeletePress={pinInput.deleteDigit}
+        isDisabled={pinInput.status === 'verifying'}
+        extraKey={extraKey}
+      />
+      <View style={styles.footer}>{footer}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.formMargin,
+    paddingVertical: spacing.sm,
+  },
+  introduction: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: 6,
+    paddingBottom: spacing.lg,
+  },
+  header: { alignItems: 'center', paddingBottom: spacing.lg },
+  // Reserved for two lines, so that an error does not move the keypad.
+  alertLine: { minHeight: 52, justifyContent: 'center' },
+  footer: { minHeight: '14%', paddingTop: spacing.md },
+});

@@ -1,0 +1,24 @@
+export const appText = {
+  chatsTab: 'Chats',
+  contactsTab: 'Contacts',
+  vaultTab: 'Vault',
+  settingsTab: 'Settings',
+  crashTitle: 'Something went wrong',
+  crashBody:
+    'Wardline couldn’t show this screen. Your messages and photos are safe, and anything waiting to send will still be sent.',
+  crashAction: 'Reopen Wardline',
+  startFailedTitle: 'Wardline couldn’t start',
+  startFailedBody:
+    'This phone’s secure storage didn’t respond. Check that the phone has free storage, or restart it, then try again.',
+  startFailedErase: 'It still won’t start',
+  startFailedEraseTitle: 'Erase and start again?',
+  startFailedEraseBody:
+    'If restarting the phone didn’t help, erase Wardline on this phone and register again. The messages and photos on this phone can’t be restored.',
+  replacedTitle: 'This phone is read-only',
+  replacedBanner: 'Your number is now on another phone.',
+  replacedDetails: 'Details',
+  replacedBody:
+    'Your number was registered on another phone, so this one can no longer send or receive. You can still read what’s here until you erase it, which can’t be undone. If that wasn’t you, tell your administrator and your colleagues now.',
+  erasePhone: 'Erase this phone',
+  keepReading: 'Keep reading',
+};

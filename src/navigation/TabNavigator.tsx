@@ -1,0 +1,41 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import Settings from 'lucide-react-native/icons/settings';
+import { appText } from '../i18n/app';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import type { IconComponent } from '../ui';
+import { FloatingTabBar } from './FloatingTabBar';
+import type { TabParamList } from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function getTabOptions(
+  title: string,
+  Icon: IconComponent,
+  badgeCount = 0,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarBadge: badgeCount,
+    tabBarIcon: ({ focused, color, size }) => (
+      <Icon color={color} size={size} strokeWidth={focused ? 2.3 : 1.9} />
+    ),
+  };
+}
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={props => <FloatingTabBar {...props} />}
+    >
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={getTabOptions(appText.settingsTab, Settings)}
+      />
+    </Tab.Navigator>
+  );
+}
