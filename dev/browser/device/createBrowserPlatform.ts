@@ -1,0 +1,39 @@
+import type { Platform } from '../../../src/platform';
+import { createXhrTransport } from '../../../src/platform/native/createXhrTransport';
+import { createMemoryCamera } from '../../standIns/camera';
+import { createNobleCryptoProvider } from '../../standIns/createNobleCryptoProvider';
+import type { MemoryPlatform } from '../../standIns/createMemoryPlatform';
+import { createStandIns } from '../../standIns/createStandIns';
+import { createStaticDeviceInfo } from '../../standIns/deviceInfo';
+import type { MemoryDisk } from '../../standIns/memoryDisk';
+import { createMemoryPhotoPicker } from '../../standIns/photoPicker';
+import { CameraPreview } from './CameraPreview';
+import { canvasImageCodec } from './canvasImageCodec';
+import { promptForGalleryFiles } from './gallery';
+import type { PersistentDisk } from './persistentDisk';
+
+export function createBrowserPlatform(
+  disk: MemoryDisk & Partial<PersistentDisk>,
+): MemoryPlatform {
+  const standIns = createStandIns(disk, createXhrTransport());
+  const fileStorage: Platform['fileStorage'] = {
+    ...standIns.fileStorage,
+    async writeFile(fileName, data) {
+      await standIns.fileStorage.writeFile(fileName, data);
+      await disk.flushWrites?.();
+    },
+  };
+  return {
+    ...standIns,
+    disk,
+    fileStorage,
+    crypto: createNobleCryptoProvider(),
+    imageCodec: canvasImageCodec,
+    camera: createMemoryCamera(CameraPreview),
+    photoPicker: createMemoryPhotoPicker(promptForGalleryFiles),
+    deviceInfo: createStaticDeviceInfo(
+      'Browser',
+      new Intl.DateTimeFormat().resolvedOptions().locale,
+    ),
+  };
+}

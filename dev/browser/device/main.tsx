@@ -1,0 +1,103 @@
+// Query parameters of device.html:
+//   device=NAME      selects the phone; a new NAME is a fresh install
+//   storage=memory   keeps nothing across reloads
+//   snapshotUrl=URL  replaces the phone's storage with that StorageSnapshot
+//   pin=DIGITS       unlocks the phone
+// The last two are removed from the address, so that a reload is an ordinary cold start.
+import { AppRegistry } from 'react-native';
+import { App } from '../../../App';
+import type { Services } from '../../../src/bootstrap/createServices';
+import type { AppConfig } from '../../../src/config/appConfig';
+import type { MemoryPlatform } from '../../standIns/createMemoryPlatform';
+import {
+  createMemoryDisk,
+  type MemoryDisk,
+  type StorageSnapshot,
+} from '../../standIns/memoryDisk';
+import { fetchJson } from '../fetchJson';
+import { createBrowserPlatform } from './createBrowserPlatform';
+import { galleryPictures } from './gallery';
+import { openPersistentDisk, type PersistentDisk } from './persistentDisk';
+
+const rootElement = document.getElementById('root');
+const parameters = new URLSearchParams(location.search);
+const deviceName = parameters.get('device') ?? 'default';
+
+/** Holds the lock until the page unloads, because two tabs would overwrite each other's keys and cursors. */
+async function acquireDeviceLock() {
+  rootElement?.toggleAttribute('data-waiting', true);
+  await new Promise<void>(resolve =>
+    navigator.locks.request(
+      `device:${deviceName}`,
+      () => new Promise(() => resolve()),
+    ),
+  );
+  rootElement?.toggleAttribute('data-waiting', false);
+}
+
+async function openDisk(): Promise<MemoryDisk & Partial<PersistentDisk>> {
+  if (parameters.get('storage') === 'memory') {
+    return createMemoryDisk();
+  }
+  await acquireDeviceLock();
+  return openPersistentDisk(deviceName);
+}
+
+/** A phone that is offline stays offline when the app restarts. */
+function persistNetworkState({ networkMonitor }: MemoryPlatform) {
+  const storageKey = `wardline-online:${deviceName}`;
+  networkMonitor.setOnline(sessionStorage.getItem(storageKey) !== 'false');
+  networkMonitor.addListener(isOnline =>
+    sessionStorage.setItem(storageKey, String(isOnline)),
+  );
+}
+
+function takeQueryParameter(name: string): string | null {
+  const url = new URL(location.href);
+  const value = url.searchParams.get(name);
+  url.searchParams.delete(name);
+  history.replaceState(null, '', url);
+  return value;
+}
+
+async function publishHandle(platform: MemoryPlatform, services: Services) {
+  const pin = takeQueryParameter('pin');
+  if (pin && services.sessionManager.getSession()) {
+    await services.appLock.unlockWithPin(pin);
+  }
+  window.wardline = {
+    platform,
+    services,
+    getGalleryCount: () => galleryPictures.length,
+    setBackgrounded(isBackgrounded) {
+      platform.appLifecycle.setState('inactive');
+      platform.appLifecycle.setState(isBackgrounded ? 'background' : 'active');
+    },
+  };
+}
+
+async function startDevice() {
+  const [config, disk] = await Promise.all([
+    fetchJson<AppConfig>('/api/config'),
+    openDisk(),
+  ]);
+  const snapshotUrl = takeQueryParameter('snapshotUrl');
+  if (snapshotUrl) {
+    disk.importSnapshot(await fetchJson<StorageSnapshot>(snapshotUrl));
+    await disk.flushWrites?.();
+  }
+
+  const platform = createBrowserPlatform(disk);
+  persistNetworkState(platform);
+  const handleReady = (services: Services) => publishHandle(platform, services);
+  AppRegistry.registerComponent('Wardline', () => () => (
+    <App platform={platform} config={config} onReady={handleReady} />
+  ));
+  // react-native-web takes a DOM element where React Native's types declare a native root tag.
+  AppRegistry.runApplication('Wardline', {
+    initialProps: {},
+    rootTag: rootElement as never,
+  });
+}
+
+void startDevice();

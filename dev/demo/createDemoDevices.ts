@@ -1,0 +1,43 @@
+import { NOTES_CONVERSATION_ID } from '../../src/services/conversations/conversationStore';
+import type { HeadlessDevice } from '../headless/headlessDevice';
+import { registerDevice, type RegistrationServer } from '../headless/scenarios';
+import {
+  DEMO_CLINICIAN_IDS,
+  DEMO_CLINICIANS,
+  type DemoClinicianId,
+} from './clinicians';
+import { runDemoScript, type DemoDevices } from './demoScript';
+import { getFictionalPhone } from './fictionalPhone';
+
+async function syncAllChats(device: HeadlessDevice) {
+  for (const conversationId of device.session.chatActivity.listConversationIds()) {
+    if (conversationId !== NOTES_CONVERSATION_ID) {
+      await device.syncConversation(conversationId);
+    }
+  }
+}
+
+/** Registers every demo clinician and runs the demo script. The returned devices are stopped. */
+export async function createDemoDevices(
+  server: RegistrationServer,
+  firstPhoneIndex: number,
+) {
+  const devices = new Map<DemoClinicianId, HeadlessDevice>();
+  try {
+    for (const clinicianId of DEMO_CLINICIAN_IDS) {
+      const phone = getFictionalPhone(firstPhoneIndex + devices.size);
+      devices.set(
+        clinicianId,
+        await registerDevice(server, {
+          ...DEMO_CLINICIANS[clinicianId],
+          phone,
+        }),
+      );
+    }
+    await runDemoScript(Object.fromEntries(devices) as DemoDevices);
+    await Promise.all([...devices.values()].map(syncAllChats));
+    return devices;
+  } finally {
+    devices.forEach(device => device.stopApp());
+  }
+}
