@@ -1,0 +1,89 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const COLOR_SCHEMES = ['light', 'dark'] as const;
+
+/** Resolves after 6 frames without a DOM change, or after 120 frames on a screen that animates continuously. */
+export function waitForStableScreen(page: Page) {
+  return page.evaluate(async () => {
+    let stableFrameCount = 0;
+    const observer = new MutationObserver(() => {
+      stableFrameCount = 0;
+    });
+    observer.observe(document, {
+      subtree: true,
+      childList: true,
+      attributes: true,
+    });
+    for (
+      let frameIndex = 0;
+      frameIndex < 120 && stableFrameCount < 6;
+      frameIndex += 1
+    ) {
+      await new Promise(requestAnimationFrame);
+      stableFrameCount += 1;
+    }
+    observer.disconnect();
+  });
+}
+
+async function mapColorSchemes<Result>(
+  page: Page,
+  action: (colorScheme: string) => Promise<Result>,
+) {
+  const wasDark = await page.evaluate(
+    () => matchMedia('(prefers-color-scheme: dark)').matches,
+  );
+  const results: Result[] = [];
+  for (const colorScheme of COLOR_SCHEMES) {
+    await page.emulateMedia({ colorScheme });
+    await waitForStableScreen(page);
+    results.push(await action(colorScheme));
+  }
+  await page.emulateMedia({ colorScheme: wasDark ? 'dark' : 'light' });
+  await waitForStableScreen(page);
+  return results;
+}
+
+/** Runs axe on the current screen in both colour schemes, and fails on a serious or critical violation. */
+export async function expectAccessible(page: Page) {
+  const descriptions = await mapColorSchemes(page, async colorScheme => {
+    const { violations } = await new AxeBuilder({ page })
+      .setLegacyMode()
+      .options({ resultTypes: ['violations'] })
+      .analyze();
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) =>
+        nodes.map(
+          node => `${colorScheme}: ${id}: ${node.html}\n${node.failureSummary}`,
+        ),
+      );
+  });
+  expect(descriptions.flat(), 'accessibility violations').toEqual([]);
+}
+
+/** Returns PNGs of the current screen, light then dark. */
+export function captureScreenshots(page: Page) {
+  return mapColorSchemes(page, () => page.screenshot());
+}
+
+/**
+ * Saves the current screen to `outputPath` as one PNG, light beside dark.
+ * To combine several screens, pass `screenshots` collected with `captureScreenshots`.
+ */
+export async function saveScreenshots(
+  page: Page,
+  outputPath: string,
+  screenshots?: readonly Buffer[],
+) {
+  const images = (screenshots ?? (await captureScreenshots(page))).map(
+    png => `<img src="data:image/png;base64,${png.toString('base64')}">`,
+  );
+  const layoutPage = await page.context().browser()!.newPage();
+  await layoutPage.setContent(
+    `<main style="display: inline-grid; grid-template-columns: repeat(${Math.min(images.length, 4)}, max-content); gap: 12px; padding: 12px; background: gray">${images.join('')}</main>`,
+  );
+  await layoutPage.locator('main').screenshot({ path: outputPath });
+  await layoutPage.close();
+}
