@@ -1,4 +1,27 @@
 import type { SocketStatus } from '../services/socket/socketClient';
+import { formatCount } from './common';
+
+export const chatsText = {
+  heading: 'Wardline chats',
+  newChat: 'New chat',
+  startChat: 'Start a chat',
+  emptyTitle: 'No chats yet',
+  emptyBody:
+    'Connect with a colleague to discuss patients in an end-to-end encrypted chat.',
+  emptyBodyWithColleagues:
+    'Write to a colleague. Every chat is end-to-end encrypted.',
+  draft: 'Draft:',
+  notSent: 'Not sent:',
+  notDelivered: 'Not delivered:',
+  earlierNotSent: 'An earlier message wasn’t sent',
+  noMessages: 'No messages yet',
+  chainFault: 'This chat couldn’t be verified',
+  muted: 'Muted',
+  searchColleagues: 'Search colleagues',
+  formatPreviewWithSender: (sender: string, preview: string) =>
+    `${sender}: ${preview}`,
+  formatUnreadCount: (count: number) => formatCount(count, 'unread message'),
+};
 
 export const connectionStatusText: Readonly<
   Record<Exclude<SocketStatus, 'connected'>, string>

@@ -3,11 +3,17 @@ import {
   type MemberIdentity,
   normalizeInviteCode,
   ProtocolError,
+  type RouteRequest,
 } from '@wardline/protocol';
 import pLimit from 'p-limit';
 import { createEventChannel } from '../runtime/eventChannel';
 import { createRetryingTask } from '../runtime/retryingTask';
 import type { SessionContext } from '../sessionContext';
+import {
+  compareByName,
+  filterContacts,
+  parsePhoneQuery,
+} from './contactSearch';
 import type { PinnedKeys } from './pinnedKeys';
 import type { Profiles } from './profiles';
 
@@ -113,12 +119,28 @@ export function createContacts(
     };
   }
 
+  function listContacts(): Contact[] {
+    return contactUserIds.get().flatMap(userId => getContact(userId) ?? []);
+  }
+
+  async function declineRequest(connectionId: string): Promise<void> {
+    await api.callRoute('declineConnection', { connectionId });
+    await refreshContacts();
+  }
+
+  async function setBlocked(
+    userId: string,
+    shouldBlock: boolean,
+  ): Promise<void> {
+    await api.callRoute(shouldBlock ? 'blockUser' : 'unblockUser', { userId });
+    await refreshContacts();
+  }
+
   socket.onFrame(['ready', 'contacts_changed'], refreshContacts);
 
   return {
     getContact,
-    listContacts: (): Contact[] =>
-      contactUserIds.get().flatMap(userId => getContact(userId) ?? []),
+    listContacts,
     isBlocked,
     refreshContacts,
     /** Listeners run inside the transaction that stores the change. */
@@ -140,6 +162,24 @@ export function createContacts(
       }
       return { userId, identityPublicKey: contact.identityPublicKey };
     },
+
+    /** The contacts in one of `states` that match `query` by profile or phone, in name order. */
+    searchContacts: (
+      states: readonly Contact['state'][],
+      query = '',
+    ): Contact[] =>
+      filterContacts(listContacts(), query, profiles.getAccount()?.phone)
+        .filter(contact => states.includes(contact.state))
+        .sort(compareByName),
+
+    /** The server matches a phone number only in its international form. */
+    searchDirectory: (request: RouteRequest<'searchDirectory'>) =>
+      api.callRoute('searchDirectory', {
+        ...request,
+        query:
+          parsePhoneQuery(request.query, profiles.getAccount()?.phone) ??
+          request.query,
+      }),
 
     createInvite: () => api.callRoute('createInvite', {}),
     redeemInvite: (code: string) =>
@@ -172,17 +212,16 @@ export function createContacts(
       }
     },
 
-    /** Declines an incoming request, withdraws an outgoing one, or rejects a re-registered colleague. */
-    async declineRequest(connectionId: string): Promise<void> {
-      await api.callRoute('declineConnection', { connectionId });
-      await refreshContacts();
-    },
+    /** Declines an incoming request or withdraws an outgoing one. */
+    declineRequest,
+    setBlocked,
 
-    async setBlocked(userId: string, shouldBlock: boolean): Promise<void> {
-      await api.callRoute(shouldBlock ? 'blockUser' : 'unblockUser', {
-        userId,
-      });
-      await refreshContacts();
+    /** The server cannot decline a connection that it reports as accepted, so a key change that it did not announce is blocked instead. */
+    rejectIdentityKey(userId: string): Promise<void> {
+      const connection = connections.get(userId);
+      return connection?.state === 'unconfirmed'
+        ? declineRequest(connection.connectionId)
+        : setBlocked(userId, true);
     },
   };
 }

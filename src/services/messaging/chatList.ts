@@ -6,6 +6,7 @@ import { isUrgent } from '../timeline/messageContent';
 import type { TimelineReader } from '../timeline/timelineReader';
 import { getMainTimeline } from '../timeline/timelineStore';
 import type { MessageEntry, TimelineEntry } from '../timeline/types';
+import { isShownOnBubble } from './outbox';
 
 /** The `mutedUntil` of a chat that stays muted until the user unmutes it. */
 export const MUTED_INDEFINITELY = Number.MAX_SAFE_INTEGER;
@@ -19,6 +20,8 @@ export interface ChatSummary extends Conversation {
   /** Includes the chat's case threads. */
   readonly unreadCount: number;
   readonly mentionCount: number;
+  /** True for any failed message in the chat, also when later ones were sent. */
+  readonly hasFailedMessage: boolean;
   readonly isMuted: boolean;
   readonly flags: Readonly<Record<ChatFlag, boolean>>;
 }
@@ -26,7 +29,7 @@ export interface ChatSummary extends Conversation {
 /** The chat list and each chat's private settings. A row's cost does not depend on the number or length of chats. */
 export function createChatList(
   { store, serverClock, userId }: SessionContext,
-  { conversations, chatActivity, unread }: LocalStores,
+  { conversations, chatActivity, unread, outbox }: LocalStores,
   timelineReader: TimelineReader,
 ) {
   /** Keyed by flag. */
@@ -130,6 +133,9 @@ export function createChatList(
           (sum, timeline) => sum + unread.getMentionCount(timeline),
           0,
         ),
+        hasFailedMessage: outbox
+          .listItems(conversationId)
+          .some(item => item.failure && isShownOnBubble(item)),
         isMuted: isMuted(conversationId),
         flags: {
           pinned: hasFlag(conversationId, 'pinned'),

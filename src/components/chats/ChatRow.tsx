@@ -1,0 +1,113 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { chatsText } from '../../i18n/chats';
+import { deliveryText } from '../../i18n/delivery';
+import { createThemedStyles, useTheme } from '../../theme';
+import { AppText, CountBadge } from '../../ui';
+import { ChatAvatar } from './ChatAvatar';
+import { ChatPreviewLine } from './ChatPreviewLine';
+import { getChatRowContent } from './getChatRowContent';
+
+interface ChatRowProps {
+  conversationId: string;
+  startOfTodayMs: number;
+  onPress: (conversationId: string) => void;
+}
+
+export const ChatRow = memo(function ChatRow({
+  conversationId,
+  startOfTodayMs,
+  onPress,
+}: ChatRowProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { title, preview, lastActivityAt, unreadCount, isMuted } = useLiveQuery(
+    session => getChatRowContent(session, conversationId),
+    [conversationId],
+  );
+  const time = useDateFormatter().formatListTime(
+    lastActivityAt,
+    startOfTodayMs,
+  );
+  const isUnread = unreadCount > 0;
+  const label = [
+    title,
+    isUnread && chatsText.formatUnreadCount(unreadCount),
+    `${preview.prefix?.label ?? ''} ${preview.text}`.trim(),
+    preview.deliveryState && deliveryText.states[preview.deliveryState],
+    time,
+    isMuted && chatsText.muted,
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress(conversationId)}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      testID="chat-row"
+    >
+      <ChatAvatar conversationId={conversationId} size={54} />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <AppText
+            variant="chatTitle"
+            weight={isUnread ? '800' : undefined}
+            align="left"
+            numberOfLines={1}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          <AppText
+            variant="caption"
+            tone={isUnread && !isMuted ? 'accent' : 'secondary'}
+            weight={isUnread ? '600' : undefined}
+          >
+            {time}
+          </AppText>
+        </View>
+        <View style={styles.line}>
+          <ChatPreviewLine preview={preview} isUnread={isUnread} />
+          {isMuted && <BellOff size={16} color={colors.iconMuted} />}
+          {/* The key stops a recycled row from animating another chat's count. */}
+          {isUnread && (
+            <CountBadge
+              key={conversationId}
+              count={unreadCount}
+              isMuted={isMuted}
+            />
+          )}
+        </View>
+      </View>
+    </Pressable>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
+  row: {
+    minHeight: sizes.chatRow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 13,
+    marginHorizontal: spacing.sm,
+    marginBottom: 2,
+    paddingHorizontal: 9,
+    paddingVertical: spacing.sm,
+    borderRadius: 26,
+  },
+  pressed: { backgroundColor: colors.controlFill },
+  lines: { flex: 1, gap: 2 },
+  line: {
+    minHeight: 22,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,51 @@
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { chatsText } from '../../i18n/chats';
+import { commonText } from '../../i18n/common';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme';
+import { AppText, IconButton, Logo } from '../../ui';
+
+interface ChatsHeaderProps {
+  onCompose: () => void;
+  /** Full-width rows under the wordmark. */
+  children?: ReactNode;
+}
+
+export function ChatsHeader({ onCompose, children }: ChatsHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.wordmarkLine}>
+        <Logo size={30} />
+        <AppText
+          role="heading"
+          aria-label={chatsText.heading}
+          variant="tabTitle"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          style={styles.wordmark}
+        >
+          {commonText.appName}
+        </AppText>
+        <IconButton
+          icon={SquarePen}
+          label={chatsText.newChat}
+          onPress={onCompose}
+        />
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: 6, paddingBottom: spacing.xs },
+  wordmarkLine: {
+    minHeight: 46,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: spacing.titleMargin,
+    paddingEnd: spacing.sm,
+  },
+  wordmark: { flex: 1, marginStart: spacing.sm, fontSize: 28 },
+});

@@ -1,0 +1,84 @@
+import { chatsText } from '../../i18n/chats';
+import { getChatTitle, getPersonName, nameText } from '../../i18n/names';
+import { describeNotice } from '../../i18n/notices';
+import { formatPreviewLine, getMessagePreview } from '../../i18n/previews';
+import type { ChatSummary } from '../../services/messaging/chatList';
+import type { DeliveryState } from '../../services/messaging/delivery';
+import type { Session } from '../../services/session';
+import { getMainTimeline } from '../../services/timeline/timelineStore';
+
+export interface ChatPreview {
+  readonly text: string;
+  /** Emphasised words before `text`. */
+  readonly prefix?: {
+    readonly label: string;
+    readonly tone: 'danger' | 'accent';
+  };
+  readonly deliveryState?: DeliveryState;
+  readonly isPhoto?: boolean;
+}
+
+function getLastEntryPreview(
+  session: Session,
+  { lastEntry, kind }: ChatSummary,
+): ChatPreview {
+  if (lastEntry?.type !== 'message') {
+    return {
+      text: lastEntry
+        ? describeNotice(lastEntry.notice, session)
+        : chatsText.noMessages,
+    };
+  }
+  const { senderId, content } = lastEntry;
+  const text = getMessagePreview(lastEntry);
+  const sender =
+    senderId === session.userId
+      ? nameText.you
+      : getPersonName(session, senderId);
+  return {
+    text:
+      kind === 'group' ? chatsText.formatPreviewWithSender(sender, text) : text,
+    deliveryState: session.delivery.getDeliveryStatus(lastEntry)?.state,
+    isPhoto: content.kind === 'photo',
+  };
+}
+
+function createFailurePreview(label: string, text = ''): ChatPreview {
+  return { prefix: { label, tone: 'danger' }, text };
+}
+
+/** A failure takes precedence over a draft and over later messages, so that neither hides it. */
+function getChatPreview(session: Session, summary: ChatSummary): ChatPreview {
+  const preview = getLastEntryPreview(session, summary);
+  if (summary.fault) {
+    return createFailurePreview(chatsText.chainFault);
+  }
+  if (preview.deliveryState === 'failed') {
+    return createFailurePreview(chatsText.notSent, preview.text);
+  }
+  if (preview.deliveryState === 'not_delivered') {
+    return createFailurePreview(chatsText.notDelivered, preview.text);
+  }
+  if (summary.hasFailedMessage) {
+    return createFailurePreview(chatsText.earlierNotSent);
+  }
+  const draftText = formatPreviewLine(
+    session.drafts.getDraft(getMainTimeline(summary.conversationId)).text,
+  );
+  // An unread message matters more than the user's own draft.
+  return draftText && summary.unreadCount === 0
+    ? { prefix: { label: chatsText.draft, tone: 'accent' }, text: draftText }
+    : preview;
+}
+
+export function getChatRowContent(session: Session, conversationId: string) {
+  const summary = session.chatList.getChatSummary(conversationId);
+  const { lastActivityAt, unreadCount, isMuted } = summary;
+  return {
+    title: getChatTitle(session, conversationId),
+    preview: getChatPreview(session, summary),
+    lastActivityAt,
+    unreadCount,
+    isMuted,
+  };
+}

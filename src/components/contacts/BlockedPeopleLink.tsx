@@ -1,0 +1,30 @@
+import Ban from 'lucide-react-native/icons/ban';
+import { StyleSheet } from 'react-native';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { contactsText } from '../../i18n/contacts';
+import { spacing } from '../../theme';
+import { Card, Row } from '../../ui';
+
+export function BlockedPeopleLink() {
+  const navigation = useMainNavigation();
+  const blockedCount = useLiveQuery(
+    ({ contacts }) => contacts.searchContacts(['blocked']).length,
+    [],
+  );
+  if (blockedCount === 0) {
+    return null;
+  }
+  return (
+    <Card style={styles.card}>
+      <Row
+        title={contactsText.blockedPeople}
+        value={String(blockedCount)}
+        icon={Ban}
+        onPress={() => navigation.navigate('BlockedPeople')}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { marginTop: spacing.lg } });

@@ -1,0 +1,122 @@
+import type { Contact, Profile } from '@wardline/protocol';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useContactActions } from '../../hooks/useContactActions';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { useOpenDirectChatMutation } from '../../hooks/useOpenDirectChatMutation';
+import { useSession } from '../../hooks/useServices';
+import { contactsText } from '../../i18n/contacts';
+import { describeProfile } from '../../i18n/names';
+import { spacing } from '../../theme';
+import { Button, IconButton, PersonRow } from '../../ui';
+import { NewPhoneRequest } from './NewPhoneRequest';
+import { RequestButtons } from './RequestButtons';
+import { RetryNotice } from './RetryNotice';
+import { RowSpinner } from './RowSpinner';
+
+export interface ContactRowProps {
+  profile: Profile;
+  /** `none` is a person from the directory who is not a contact. */
+  state: Contact['state'] | 'none';
+}
+
+const INLINE_ACTIONS = {
+  none: 'connect',
+  outgoing: 'withdraw',
+  blocked: 'unblock',
+} as const;
+
+/** A stranger's line always starts with the verification, so that profile text cannot imitate it. */
+function getSubtitle({ profile, state }: ContactRowProps): string {
+  const description = describeProfile(profile);
+  if (state === 'none' || state === 'incoming') {
+    return `${profile.isVerified ? contactsText.verified : contactsText.selfDeclared} · ${description}`;
+  }
+  return state === 'outgoing'
+    ? `${contactsText.requestSent} · ${description}`
+    : description;
+}
+
+/** A person with the actions that fit `state`. Pressing the row opens the profile. */
+export const ContactRow = memo(function ContactRow({
+  profile,
+  state,
+}: ContactRowProps) {
+  const { userId, fullName } = profile;
+  const { profiles } = useSession();
+  const navigation = useMainNavigation();
+  const actions = useContactActions(profile);
+  const chatMutation = useOpenDirectChatMutation();
+  const isChatMutationCurrent = chatMutation.variables === userId;
+  const openChat = () => chatMutation.mutate(userId);
+
+  function openProfile(): void {
+    if (state === 'none') {
+      profiles.saveProfiles([profile]);
+    }
+    navigation.navigate('ColleagueProfile', { userId });
+  }
+
+  function renderAction() {
+    switch (state) {
+      case 'incoming':
+      case 'unconfirmed':
+        return null;
+      case 'accepted':
+        return isChatMutationCurrent && chatMutation.isPending ? (
+          <RowSpinner />
+        ) : (
+          <IconButton
+            icon={MessageCircle}
+            iconSize={19}
+            variant="filled"
+            label={contactsText.formatMessageLabel(fullName)}
+            onPress={openChat}
+          />
+        );
+      default:
+        return (
+          <Button
+            size="small"
+            variant="secondary"
+            {...actions.getButtonProps(INLINE_ACTIONS[state])}
+          />
+        );
+    }
+  }
+
+  if (state === 'unconfirmed') {
+    return <NewPhoneRequest userId={userId} />;
+  }
+  return (
+    <View testID={`contact-${state}`}>
+      <PersonRow
+        id={userId}
+        name={fullName}
+        subtitle={getSubtitle({ profile, state })}
+        action={renderAction()}
+        onPress={openProfile}
+      />
+      {state === 'incoming' && (
+        <View style={styles.requestButtons}>
+          <RequestButtons
+            choices={['block', 'decline', 'accept']}
+            actions={actions}
+          />
+        </View>
+      )}
+      <RetryNotice error={actions.error} onRetry={actions.retryAction} />
+      {isChatMutationCurrent && (
+        <RetryNotice error={chatMutation.error} onRetry={openChat} />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  requestButtons: {
+    paddingHorizontal: spacing.listMargin,
+    paddingBottom: spacing.sm,
+  },
+});

@@ -1,0 +1,45 @@
+import BookUser from 'lucide-react-native/icons/book-user';
+import Ticket from 'lucide-react-native/icons/ticket';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import { StyleSheet } from 'react-native';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { directoryText } from '../../i18n/contacts';
+import { inviteText } from '../../i18n/invites';
+import { spacing } from '../../theme';
+import { Card, Row } from '../../ui';
+
+interface ContactShortcutsProps {
+  onInvite: () => void;
+  onBrowseDirectory: () => void;
+}
+
+export function ContactShortcuts({
+  onInvite,
+  onBrowseDirectory,
+}: ContactShortcutsProps) {
+  const navigation = useMainNavigation();
+  return (
+    <Card style={styles.card}>
+      <Row
+        title={inviteText.invite}
+        icon={UserRoundPlus}
+        iconColor="violet"
+        onPress={onInvite}
+      />
+      <Row
+        title={inviteText.redeem}
+        icon={Ticket}
+        iconColor="teal"
+        onPress={() => navigation.navigate('RedeemInvite')}
+      />
+      <Row
+        title={directoryText.browse}
+        icon={BookUser}
+        iconColor="blue"
+        onPress={onBrowseDirectory}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { marginTop: spacing.xs } });

@@ -1,0 +1,58 @@
+import { StyleSheet } from 'react-native';
+import type { DirectoryQuery } from '../../hooks/useDirectoryQuery';
+import { directoryText } from '../../i18n/contacts';
+import { inviteText } from '../../i18n/invites';
+import { spacing } from '../../theme';
+import { Button, LoadingState, Notice } from '../../ui';
+import { RetryNotice } from './RetryNotice';
+
+interface DirectoryFooterProps {
+  directory: DirectoryQuery;
+  hasResults: boolean;
+  onInvite: () => void;
+}
+
+export function DirectoryFooter({
+  directory,
+  hasResults,
+  onInvite,
+}: DirectoryFooterProps) {
+  if (directory.isQueryTooLong) {
+    return (
+      <Notice
+        tone="warning"
+        text={directoryText.queryTooLong}
+        style={styles.footer}
+      />
+    );
+  }
+  if (directory.isLoading) {
+    return <LoadingState label={directoryText.searching} />;
+  }
+  if (directory.error) {
+    return (
+      <RetryNotice error={directory.error} onRetry={directory.retryRequest} />
+    );
+  }
+  if (directory.hasNextPage) {
+    return (
+      <Button
+        label={directoryText.showMore}
+        variant="text"
+        onPress={directory.loadNextPage}
+        style={styles.footer}
+      />
+    );
+  }
+  return hasResults ? null : (
+    <Notice
+      text={directoryText.noResults}
+      action={{ label: inviteText.invite, onPress: onInvite }}
+      style={styles.footer}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { marginHorizontal: spacing.listMargin, marginTop: spacing.sm },
+});

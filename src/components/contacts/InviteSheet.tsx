@@ -1,0 +1,93 @@
+import type { RouteOutput } from '@wardline/protocol';
+import Copy from 'lucide-react-native/icons/copy';
+import Share from 'lucide-react-native/icons/share';
+import { StyleSheet } from 'react-native';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import type { InviteMutation } from '../../hooks/useInviteMutation';
+import { useSession } from '../../hooks/useServices';
+import { getErrorText } from '../../i18n/errors';
+import { inviteText } from '../../i18n/invites';
+import { formatInviteCode } from '../../services/contacts/inviteCode';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme';
+import {
+  AppText,
+  Button,
+  Card,
+  ErrorState,
+  LoadingState,
+  Sheet,
+  showToast,
+} from '../../ui';
+
+function InviteDetails({ invite }: { invite: RouteOutput<'createInvite'> }) {
+  const { platform, config, serverClock } = useSession();
+  const code = formatInviteCode(invite.code);
+  const expiry = useDateFormatter().formatUntil(
+    invite.expiresAt,
+    serverClock.getEstimateMs(),
+  );
+
+  function shareInvite(): void {
+    platform.shareSheet
+      .shareText(inviteText.formatInvitation(code, expiry, config.downloadUrl))
+      .catch(() => showToast({ tone: 'error', text: inviteText.shareFailed }));
+  }
+
+  function copyCode(): void {
+    platform.clipboard.copyText(code);
+    showToast({ tone: 'success', text: inviteText.copied });
+  }
+
+  return (
+    <>
+      <AppText variant="secondary" tone="secondary" align="center">
+        {inviteText.explanation}
+      </AppText>
+      <Card isPadded hasMargin={false}>
+        <AppText
+          variant="heroTitle"
+          align="center"
+          hasTabularNumerals
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          style={styles.code}
+          testID="invite-code"
+        >
+          {code}
+        </AppText>
+        <AppText variant="subtitle" tone="secondary" align="center">
+          {inviteText.formatExpiry(expiry)}
+        </AppText>
+      </Card>
+      <Button label={inviteText.share} icon={Share} onPress={shareInvite} />
+      <Button
+        label={inviteText.copy}
+        icon={Copy}
+        variant="secondary"
+        onPress={copyCode}
+      />
+    </>
+  );
+}
+
+/** Open from `mutation.mutate()` until it is dismissed. */
+export function InviteSheet({ mutation }: { mutation: InviteMutation }) {
+  return (
+    <Sheet
+      isOpen={!mutation.isIdle}
+      onClose={mutation.reset}
+      label={inviteText.invite}
+      title={inviteText.invite}
+      isPadded
+    >
+      {mutation.isPending && <LoadingState label={inviteText.creating} />}
+      {mutation.isError && (
+        <ErrorState
+          title={inviteText.creationFailed}
+          body={getErrorText(mutation.error)}
+          onRetry={mutation.mutate}
+        />
+      )}
+      {mutation.isSuccess && <InviteDetails invite={mutation.data} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,87 @@
+import type { Contact } from '@wardline/protocol';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Phone from 'lucide-react-native/icons/phone';
+import { StyleSheet, View } from 'react-native';
+import type { ContactActions } from '../../hooks/useContactActions';
+import { useOpenDirectChatMutation } from '../../hooks/useOpenDirectChatMutation';
+import { usePhoneCall } from '../../hooks/usePhoneCall';
+import { contactsText, profileText } from '../../i18n/contacts';
+import { spacing } from '../../theme';
+import { AppText, Button, Card } from '../../ui';
+import { NewPhoneRequest } from './NewPhoneRequest';
+import { RequestButtons } from './RequestButtons';
+import { RetryNotice } from './RetryNotice';
+
+const CHOICES = {
+  none: ['connect'],
+  incoming: ['decline', 'accept'],
+  outgoing: ['withdraw'],
+  blocked: ['unblock'],
+} as const;
+
+function ColleagueButtons({
+  contact: { profile, phone },
+}: {
+  contact: Contact;
+}) {
+  const startCall = usePhoneCall();
+  const chatMutation = useOpenDirectChatMutation();
+  const openChat = () => chatMutation.mutate(profile.userId);
+  return (
+    <View>
+      <View style={styles.buttons}>
+        <Button
+          label={contactsText.message}
+          icon={MessageCircle}
+          isLoading={chatMutation.isPending}
+          onPress={openChat}
+          style={styles.button}
+        />
+        {phone !== null && (
+          <Button
+            label={contactsText.call}
+            icon={Phone}
+            variant="secondary"
+            onPress={() => startCall(phone)}
+            style={styles.button}
+          />
+        )}
+      </View>
+      <RetryNotice error={chatMutation.error} onRetry={openChat} />
+    </View>
+  );
+}
+
+interface ProfileActionsProps {
+  contact: Contact | undefined;
+  actions: ContactActions;
+}
+
+export function ProfileActions({ contact, actions }: ProfileActionsProps) {
+  if (contact?.state === 'accepted') {
+    return <ColleagueButtons contact={contact} />;
+  }
+  // No Call here: it would reach the phone that is in doubt.
+  if (contact?.state === 'unconfirmed') {
+    return <NewPhoneRequest userId={contact.profile.userId} />;
+  }
+  const state = contact?.state ?? 'none';
+  return (
+    <Card isPadded>
+      <AppText variant="secondary" tone="secondary" align="center">
+        {profileText.stateNotes[state]}
+      </AppText>
+      <RequestButtons choices={CHOICES[state]} actions={actions} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.cardMargin,
+  },
+  button: { flexGrow: 1, minWidth: '45%' },
+});

@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import type {
+  ContactAction,
+  ContactActions,
+} from '../../hooks/useContactActions';
+import { spacing } from '../../theme';
+import { Button, type ButtonProps } from '../../ui';
+
+const VARIANTS: Record<ContactAction, ButtonProps['variant']> = {
+  connect: 'primary',
+  accept: 'primary',
+  confirm: 'primary',
+  decline: 'secondary',
+  withdraw: 'secondary',
+  unblock: 'secondary',
+  block: 'dangerSecondary',
+  reject: 'dangerSecondary',
+};
+
+interface RequestButtonsProps {
+  choices: readonly ContactAction[];
+  actions: ContactActions;
+}
+
+/** Pills that share a line, and wrap under large text. */
+export function RequestButtons({ choices, actions }: RequestButtonsProps) {
+  return (
+    <View style={styles.buttons}>
+      {choices.map(choice => (
+        <Button
+          key={choice}
+          size="medium"
+          variant={VARIANTS[choice]}
+          style={styles.button}
+          {...actions.getButtonProps(choice)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  button: { flexGrow: 1 },
+});

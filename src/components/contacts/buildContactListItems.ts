@@ -1,0 +1,61 @@
+import type { Contact } from '@wardline/protocol';
+import { contactsText } from '../../i18n/contacts';
+import type { ContactRowProps } from './ContactRow';
+
+export type ContactListItem = { readonly key: string } & (
+  | { readonly type: 'label'; readonly text: string }
+  | ({ readonly type: 'person' } & ContactRowProps)
+  | { readonly type: 'directoryHeader' }
+);
+
+const SECTIONS = [
+  { text: contactsText.requests, states: ['unconfirmed', 'incoming'] },
+  { text: contactsText.colleagues, states: ['accepted'] },
+  { text: contactsText.sentRequests, states: ['outgoing'] },
+] as const;
+
+export const LISTED_STATES = SECTIONS.flatMap(section => section.states);
+
+function createPersonItem({
+  profile,
+  state,
+}: ContactRowProps): ContactListItem {
+  return { type: 'person', key: profile.userId, profile, state };
+}
+
+const collectUserIds = (people: readonly ContactRowProps[]) =>
+  new Set(people.map(person => person.profile.userId));
+
+/**
+ * Lists each person once. `directoryPeople` is null while the directory is closed. A request sent from the
+ * directory stays there, so that the next result does not move under the finger.
+ */
+export function buildContactListItems(
+  contacts: readonly Contact[],
+  directoryPeople: readonly ContactRowProps[] | null,
+): ContactListItem[] {
+  const directoryUserIds = collectUserIds(directoryPeople ?? []);
+  const sectionContacts = contacts.filter(
+    ({ state, profile }) =>
+      state !== 'outgoing' || !directoryUserIds.has(profile.userId),
+  );
+  const items = SECTIONS.flatMap(({ text, states }): ContactListItem[] => {
+    const people = states.flatMap(state =>
+      sectionContacts.filter(contact => contact.state === state),
+    );
+    return people.length > 0
+      ? [{ type: 'label', key: text, text }, ...people.map(createPersonItem)]
+      : [];
+  });
+  if (!directoryPeople) {
+    return items;
+  }
+  const sectionUserIds = collectUserIds(sectionContacts);
+  return [
+    ...items,
+    { type: 'directoryHeader', key: 'directory' },
+    ...directoryPeople
+      .filter(({ profile }) => !sectionUserIds.has(profile.userId))
+      .map(createPersonItem),
+  ];
+}

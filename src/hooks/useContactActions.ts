@@ -1,0 +1,109 @@
+import { useMutation } from '@tanstack/react-query';
+import type { Contact, Profile } from '@wardline/protocol';
+import { type ContactActionText, contactActionText } from '../i18n/contacts';
+import { getErrorText } from '../i18n/errors';
+import { assertDefined } from '../services/runtime/errors';
+import type { Session } from '../services/session';
+import { type ButtonProps, showToast, useConfirmation } from '../ui';
+import { useSession } from './useServices';
+
+export type ContactAction = keyof typeof contactActionText;
+
+interface ActionRequest {
+  readonly action: ContactAction;
+  readonly profile: Profile;
+  /** As it was when the user chose the action, so a key that changes during the confirmation is not confirmed. */
+  readonly contact: Contact | undefined;
+}
+
+async function applyAction(
+  { contacts, approvals }: Session,
+  { action, profile: { userId }, contact }: ActionRequest,
+): Promise<unknown> {
+  const getConnectionId = () =>
+    assertDefined(contact?.connectionId, 'connectionId');
+  switch (action) {
+    case 'connect':
+      return contacts.requestConnection(userId);
+    case 'accept':
+      return contacts.acceptRequest(getConnectionId());
+    case 'decline':
+    case 'withdraw':
+      return contacts.declineRequest(getConnectionId());
+    case 'block':
+    case 'unblock':
+      return contacts.setBlocked(userId, action === 'block');
+    case 'confirm':
+      return approvals.confirmColleague({
+        userId,
+        identityPublicKey: assertDefined(
+          contact?.identityPublicKey,
+          'identityPublicKey',
+        ),
+      });
+    case 'reject':
+      return contacts.rejectIdentityKey(userId);
+  }
+}
+
+/** Changes the connection with one person, one action at a time. */
+export function useContactActions(profile: Profile) {
+  const session = useSession();
+  const requestConfirmation = useConfirmation();
+  const hasStateChanged = (request: ActionRequest) =>
+    session.contacts.getContact(request.profile.userId)?.state !==
+    request.contact?.state;
+
+  const { mutate, variables, isPending, error } = useMutation({
+    mutationFn: (request: ActionRequest) => applyAction(session, request),
+    onSuccess: (_result, request) =>
+      showToast({
+        tone: 'success',
+        text: contactActionText[request.action].formatSuccess(
+          request.profile.fullName,
+        ),
+      }),
+    onError(failure, request) {
+      // The inline error disappears with the state that it belongs to.
+      if (hasStateChanged(request)) {
+        showToast({ tone: 'error', text: getErrorText(failure) });
+      }
+    },
+  });
+  // A recycled list row keeps the mutation of the person that it showed before.
+  const currentRequest =
+    variables?.profile.userId === profile.userId && !hasStateChanged(variables)
+      ? variables
+      : null;
+  const pendingAction = isPending ? currentRequest?.action : undefined;
+
+  async function runAction(action: ContactAction): Promise<void> {
+    const contact = session.contacts.getContact(profile.userId);
+    const text: ContactActionText = contactActionText[action];
+    const isConfirmed =
+      !text.warning ||
+      (await requestConfirmation({
+        title: `${text.formatLabel(profile.fullName)}?`,
+        body: text.warning,
+        confirmLabel: text.label,
+        isDestructive: action !== 'confirm',
+      }));
+    if (isConfirmed) {
+      mutate({ action, profile, contact });
+    }
+  }
+
+  return {
+    error: currentRequest && error,
+    retryAction: () => currentRequest && mutate(currentRequest),
+    getButtonProps: (action: ContactAction): ButtonProps => ({
+      label: contactActionText[action].label,
+      'aria-label': contactActionText[action].formatLabel(profile.fullName),
+      isLoading: pendingAction === action,
+      isDisabled: !!pendingAction && pendingAction !== action,
+      onPress: () => runAction(action),
+    }),
+  };
+}
+
+export type ContactActions = ReturnType<typeof useContactActions>;

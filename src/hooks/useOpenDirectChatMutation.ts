@@ -1,0 +1,20 @@
+import { useMutation } from '@tanstack/react-query';
+import { useMainNavigation } from './useMainNavigation';
+import { useSession } from './useServices';
+
+/** `mutate(userId)` shows the direct chat. With `replace`, Back skips the calling screen. */
+export function useOpenDirectChatMutation(
+  transition: 'navigate' | 'replace' = 'navigate',
+) {
+  const { directChats } = useSession();
+  const navigation = useMainNavigation();
+  return useMutation({
+    mutationFn: (userId: string) => directChats.openDirectChat(userId),
+    onSuccess(conversationId) {
+      // A slow response must not open a chat over a screen that the user has moved to since.
+      if (navigation.isFocused()) {
+        navigation[transition]('Conversation', { conversationId });
+      }
+    },
+  });
+}

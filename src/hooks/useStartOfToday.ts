@@ -1,0 +1,22 @@
+import { MINUTE_MS } from '@wardline/protocol';
+import { useCallback, useSyncExternalStore } from 'react';
+import { useSession } from './useServices';
+
+/** Local midnight in milliseconds. It changes once a day, so that memoised rows turn "14:05" into "Yesterday". */
+export function useStartOfToday(): number {
+  const { serverClock, platform } = useSession();
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const timer = setInterval(listener, MINUTE_MS);
+      const removeListener = platform.appLifecycle.addListener(listener);
+      return () => {
+        clearInterval(timer);
+        removeListener();
+      };
+    },
+    [platform],
+  );
+  return useSyncExternalStore(subscribe, () =>
+    new Date(serverClock.getEstimateMs()).setHours(0, 0, 0, 0),
+  );
+}

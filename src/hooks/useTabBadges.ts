@@ -1,0 +1,24 @@
+import { useLiveQuery } from './useLiveQuery';
+
+/** `chats` counts unread chats, muted ones only for a mention. `contacts` counts requests that await an answer. */
+export function useTabBadges(): { chats: number; contacts: number } {
+  const chats = useLiveQuery(
+    ({ chatList, unread }) =>
+      chatList
+        .listUnreadChatIds()
+        .filter(
+          conversationId =>
+            !chatList.isMuted(conversationId) ||
+            unread
+              .listUnreadTimelines(conversationId)
+              .some(timeline => unread.getMentionCount(timeline) > 0),
+        ).length,
+    [],
+  );
+  const contacts = useLiveQuery(
+    session =>
+      session.contacts.searchContacts(['incoming', 'unconfirmed']).length,
+    [],
+  );
+  return { chats, contacts };
+}

@@ -1,0 +1,51 @@
+import { FlashList } from '@shopify/flash-list';
+import Ban from 'lucide-react-native/icons/ban';
+import { StyleSheet } from 'react-native';
+import { ContactRow } from '../components/contacts/ContactRow';
+import { useLiveQuery } from '../hooks/useLiveQuery';
+import { contactsText } from '../i18n/contacts';
+import type { MainScreenProps } from '../navigation/types';
+import { spacing } from '../theme';
+import { EmptyState, Notice, Screen, StackHeader } from '../ui';
+
+export function BlockedPeopleScreen({
+  navigation,
+}: MainScreenProps<'BlockedPeople'>) {
+  const blockedContacts = useLiveQuery(
+    ({ contacts }) => contacts.searchContacts(['blocked']),
+    [],
+  );
+  return (
+    <Screen>
+      <StackHeader
+        title={contactsText.blockedPeople}
+        onBack={navigation.goBack}
+      />
+      {blockedContacts.length > 0 ? (
+        <FlashList
+          data={blockedContacts}
+          keyExtractor={contact => contact.profile.userId}
+          renderItem={({ item }) => (
+            <ContactRow profile={item.profile} state={item.state} />
+          )}
+          ListHeaderComponent={
+            <Notice
+              text={contactsText.blockedExplanation}
+              style={styles.notice}
+            />
+          }
+        />
+      ) : (
+        <EmptyState
+          icon={Ban}
+          title={contactsText.noBlockedTitle}
+          body={contactsText.noBlockedBody}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.listMargin, marginBottom: spacing.sm },
+});

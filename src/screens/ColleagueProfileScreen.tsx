@@ -1,0 +1,126 @@
+import { useQuery } from '@tanstack/react-query';
+import type { Profile } from '@wardline/protocol';
+import Ban from 'lucide-react-native/icons/ban';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { ProfileActions } from '../components/contacts/ProfileActions';
+import { ProfileDetails } from '../components/contacts/ProfileDetails';
+import { RetryNotice } from '../components/contacts/RetryNotice';
+import { VerificationPill } from '../components/contacts/VerificationPill';
+import { useContactActions } from '../hooks/useContactActions';
+import { useLiveQuery } from '../hooks/useLiveQuery';
+import { useSession } from '../hooks/useServices';
+import { profileText } from '../i18n/contacts';
+import { getErrorText } from '../i18n/errors';
+import type { MainScreenProps } from '../navigation/types';
+import { spacing } from '../theme';
+import {
+  AppText,
+  Avatar,
+  Card,
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  Row,
+  Screen,
+  StackHeader,
+} from '../ui';
+
+function ProfileContent({ profile }: { profile: Profile }) {
+  const { userId, fullName, isVerified } = profile;
+  const isOwnProfile = useSession().userId === userId;
+  const contact = useLiveQuery(
+    ({ contacts }) => contacts.getContact(userId),
+    [userId],
+  );
+  const actions = useContactActions(profile);
+  const { label: blockLabel, ...blockProps } = actions.getButtonProps('block');
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <View style={styles.identity}>
+        <Avatar id={userId} name={fullName} size={108} />
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="profileName"
+          align="center"
+          style={styles.name}
+        >
+          {fullName}
+        </AppText>
+        <VerificationPill
+          isVerified={isVerified && contact?.state !== 'unconfirmed'}
+        />
+      </View>
+      {!isOwnProfile && <ProfileActions contact={contact} actions={actions} />}
+      <RetryNotice error={actions.error} onRetry={actions.retryAction} />
+      <ProfileDetails profile={profile} phone={contact?.phone ?? null} />
+      {!isOwnProfile && contact?.state !== 'blocked' && (
+        <Card>
+          <Row {...blockProps} title={blockLabel} icon={Ban} isDestructive />
+        </Card>
+      )}
+    </ScrollView>
+  );
+}
+
+export function ColleagueProfileScreen({
+  navigation,
+  route,
+}: MainScreenProps<'ColleagueProfile'>) {
+  const { userId } = route.params;
+  const session = useSession();
+  const profile = useLiveQuery(
+    ({ profiles }) => profiles.getProfile(userId),
+    [userId],
+  );
+  // The record store owns the profile; this query only tracks the request that refreshes it.
+  const refreshQuery = useQuery({
+    queryKey: ['profileRefresh', userId],
+    queryFn: () => session.profiles.refreshProfiles([userId]).then(() => null),
+    gcTime: 0,
+  });
+
+  function renderContent() {
+    if (profile) {
+      return <ProfileContent profile={profile} />;
+    }
+    if (refreshQuery.isPending) {
+      return <LoadingState />;
+    }
+    return refreshQuery.isError ? (
+      <ErrorState
+        body={getErrorText(refreshQuery.error)}
+        onRetry={refreshQuery.refetch}
+      />
+    ) : (
+      <EmptyState
+        icon={UserRoundX}
+        title={profileText.unavailableTitle}
+        body={profileText.unavailableBody}
+      />
+    );
+  }
+
+  return (
+    <Screen background="grouped" testID="colleague-profile-screen">
+      <StackHeader title={profileText.title} onBack={navigation.goBack} />
+      {renderContent()}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xxl,
+  },
+  identity: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.formMargin,
+  },
+  name: { alignSelf: 'stretch' },
+});

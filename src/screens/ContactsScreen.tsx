@@ -1,0 +1,169 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { Profession } from '@wardline/protocol';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useRef, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { BlockedPeopleLink } from '../components/contacts/BlockedPeopleLink';
+import {
+  buildContactListItems,
+  type ContactListItem,
+  LISTED_STATES,
+} from '../components/contacts/buildContactListItems';
+import { ContactRow } from '../components/contacts/ContactRow';
+import { ContactShortcuts } from '../components/contacts/ContactShortcuts';
+import { DirectoryFooter } from '../components/contacts/DirectoryFooter';
+import { DirectoryHeader } from '../components/contacts/DirectoryHeader';
+import { InviteSheet } from '../components/contacts/InviteSheet';
+import { PendingConfirmationsNotice } from '../components/contacts/PendingConfirmationsNotice';
+import { useDirectoryQuery } from '../hooks/useDirectoryQuery';
+import { useInviteMutation } from '../hooks/useInviteMutation';
+import { useLiveQuery } from '../hooks/useLiveQuery';
+import { commonText } from '../i18n/common';
+import { contactsText } from '../i18n/contacts';
+import { spacing } from '../theme';
+import {
+  Button,
+  EmptyState,
+  Screen,
+  SearchField,
+  SectionLabel,
+  TabHeader,
+  useTabBarInset,
+} from '../ui';
+
+export function ContactsScreen() {
+  const listRef = useRef<FlashListRef<ContactListItem>>(null);
+  const paddingBottom = useTabBarInset();
+  const inviteMutation = useInviteMutation();
+  const [searchText, setSearchText] = useState('');
+  const [isBrowsing, setIsBrowsing] = useState(false);
+  const [profession, setProfession] = useState<Profession>();
+  const query = searchText.trim();
+  const isDirectoryOpen = isBrowsing || query !== '';
+  const directory = useDirectoryQuery(
+    isDirectoryOpen ? query : null,
+    profession,
+  );
+
+  const items = useLiveQuery(
+    ({ contacts }) =>
+      buildContactListItems(
+        isDirectoryOpen && query === ''
+          ? []
+          : contacts.searchContacts(LISTED_STATES, query),
+        isDirectoryOpen
+          ? directory.profiles.map(
+              profile =>
+                contacts.getContact(profile.userId) ?? {
+                  profile,
+                  state: 'none',
+                },
+            )
+          : null,
+      ),
+    [query, isDirectoryOpen, directory.profiles],
+  );
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function closeDirectory(): void {
+    Keyboard.dismiss();
+    changeSearchText('');
+    setIsBrowsing(false);
+  }
+
+  // A filter left from an earlier search would hide results of the next.
+  if (!isDirectoryOpen && profession) {
+    setProfession(undefined);
+  }
+
+  function renderItem({ item }: { item: ContactListItem }) {
+    switch (item.type) {
+      case 'label':
+        return <SectionLabel inset="list">{item.text}</SectionLabel>;
+      case 'person':
+        return <ContactRow profile={item.profile} state={item.state} />;
+      case 'directoryHeader':
+        return (
+          <DirectoryHeader
+            profession={profession}
+            onProfessionChange={setProfession}
+          />
+        );
+    }
+  }
+
+  return (
+    <Screen edges={['top']} testID="contacts-screen">
+      <TabHeader
+        title={contactsText.title}
+        actions={
+          isDirectoryOpen && (
+            <Button
+              label={commonText.done}
+              variant="text"
+              size="medium"
+              onPress={closeDirectory}
+            />
+          )
+        }
+      >
+        <SearchField
+          label={contactsText.search}
+          value={searchText}
+          onChangeText={changeSearchText}
+        />
+      </TabHeader>
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={item => item.key}
+        getItemType={item => item.type}
+        renderItem={renderItem}
+        ListHeaderComponent={
+          isDirectoryOpen ? null : (
+            <>
+              <PendingConfirmationsNotice />
+              <ContactShortcuts
+                onInvite={inviteMutation.mutate}
+                onBrowseDirectory={() => setIsBrowsing(true)}
+              />
+            </>
+          )
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={UsersRound}
+            title={contactsText.emptyTitle}
+            body={contactsText.emptyBody}
+            style={styles.emptyState}
+          />
+        }
+        ListFooterComponent={
+          isDirectoryOpen ? (
+            <DirectoryFooter
+              directory={directory}
+              hasResults={items.at(-1)?.type === 'person'}
+              onInvite={inviteMutation.mutate}
+            />
+          ) : (
+            <BlockedPeopleLink />
+          )
+        }
+        onEndReached={directory.loadNextPage}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom }}
+      />
+      <InviteSheet mutation={inviteMutation} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyState: { paddingVertical: spacing.xxl },
+});

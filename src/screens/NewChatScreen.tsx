@@ -1,0 +1,125 @@
+import { FlashList } from '@shopify/flash-list';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { InviteSheet } from '../components/contacts/InviteSheet';
+import { RetryNotice } from '../components/contacts/RetryNotice';
+import { RowSpinner } from '../components/contacts/RowSpinner';
+import { useInviteMutation } from '../hooks/useInviteMutation';
+import { useLiveQuery } from '../hooks/useLiveQuery';
+import { useOpenDirectChatMutation } from '../hooks/useOpenDirectChatMutation';
+import { chatsText } from '../i18n/chats';
+import { contactsText, reregistrationText } from '../i18n/contacts';
+import { inviteText } from '../i18n/invites';
+import { describeProfile } from '../i18n/names';
+import type { MainScreenProps } from '../navigation/types';
+import { spacing } from '../theme';
+import {
+  Card,
+  EmptyState,
+  PersonRow,
+  Row,
+  Screen,
+  SearchField,
+  SectionLabel,
+  StackHeader,
+} from '../ui';
+
+export function NewChatScreen({ navigation }: MainScreenProps<'NewChat'>) {
+  const [query, setQuery] = useState('');
+  const inviteMutation = useInviteMutation();
+  const {
+    mutate: openChat,
+    variables: selectedUserId,
+    isPending,
+    error,
+  } = useOpenDirectChatMutation('replace');
+  const colleagues = useLiveQuery(
+    ({ contacts }) =>
+      contacts.searchContacts(['accepted', 'unconfirmed'], query),
+    [query],
+  );
+  const isSearching = query.trim() !== '';
+
+  return (
+    <Screen testID="new-chat-screen">
+      <StackHeader title={chatsText.newChat} onBack={navigation.goBack} />
+      <SearchField
+        label={chatsText.searchColleagues}
+        value={query}
+        onChangeText={setQuery}
+        style={styles.search}
+      />
+      {selectedUserId !== undefined && (
+        <RetryNotice error={error} onRetry={() => openChat(selectedUserId)} />
+      )}
+      <FlashList
+        data={colleagues}
+        keyExtractor={contact => contact.profile.userId}
+        renderItem={({ item: { profile, state } }) => (
+          <PersonRow
+            id={profile.userId}
+            name={profile.fullName}
+            subtitle={
+              state === 'accepted'
+                ? describeProfile(profile)
+                : reregistrationText.needsConfirmation
+            }
+            trailing={
+              isPending && selectedUserId === profile.userId && <RowSpinner />
+            }
+            onPress={() =>
+              state === 'accepted'
+                ? openChat(profile.userId)
+                : navigation.navigate('ColleagueProfile', {
+                    userId: profile.userId,
+                  })
+            }
+          />
+        )}
+        ListHeaderComponent={
+          isSearching ? null : (
+            <>
+              <Card>
+                <Row
+                  title={inviteText.invite}
+                  icon={UserRoundPlus}
+                  iconColor="violet"
+                  onPress={inviteMutation.mutate}
+                />
+              </Card>
+              {colleagues.length > 0 && (
+                <SectionLabel inset="list">
+                  {contactsText.colleagues}
+                </SectionLabel>
+              )}
+            </>
+          )
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={UserRoundSearch}
+            title={
+              isSearching ? contactsText.noMatchTitle : contactsText.emptyTitle
+            }
+            body={contactsText.noMatchBody}
+            action={{
+              label: contactsText.openContacts,
+              variant: 'secondary',
+              onPress: () => navigation.popTo('Tabs', { screen: 'Contacts' }),
+            }}
+          />
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+      <InviteSheet mutation={inviteMutation} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.listMargin, paddingBottom: spacing.sm },
+});
