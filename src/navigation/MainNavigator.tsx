@@ -1,4 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { BlockedPeopleScreen } from '../screens/BlockedPeopleScreen';
+import { ColleagueProfileScreen } from '../screens/ColleagueProfileScreen';
+import { NewChatScreen } from '../screens/NewChatScreen';
+import { RedeemInviteScreen } from '../screens/RedeemInviteScreen';
 import { TabNavigator } from './TabNavigator';
 import type { MainStackParamList } from './types';
 
@@ -9,6 +13,13 @@ export function MainNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="NewChat" component={NewChatScreen} />
+      <Stack.Screen
+        name="ColleagueProfile"
+        component={ColleagueProfileScreen}
+      />
+      <Stack.Screen name="RedeemInvite" component={RedeemInviteScreen} />
+      <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
     </Stack.Navigator>
   );
 }

@@ -2,8 +2,13 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
+import { useTabBadges } from '../hooks/useTabBadges';
 import { appText } from '../i18n/app';
+import { ChatsScreen } from '../screens/ChatsScreen';
+import { ContactsScreen } from '../screens/ContactsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import type { IconComponent } from '../ui';
 import { FloatingTabBar } from './FloatingTabBar';
@@ -26,11 +31,30 @@ function getTabOptions(
 }
 
 export function TabNavigator() {
+  const badgeCounts = useTabBadges();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={props => <FloatingTabBar {...props} />}
     >
+      <Tab.Screen
+        name="Chats"
+        component={ChatsScreen}
+        options={getTabOptions(
+          appText.chatsTab,
+          MessageCircle,
+          badgeCounts.chats,
+        )}
+      />
+      <Tab.Screen
+        name="Contacts"
+        component={ContactsScreen}
+        options={getTabOptions(
+          appText.contactsTab,
+          Users,
+          badgeCounts.contacts,
+        )}
+      />
       <Tab.Screen
         name="Settings"
         component={SettingsScreen}
