@@ -91,3 +91,7 @@ export function InviteSheet({ mutation }: { mutation: InviteMutation }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  code: { fontSize: 30, letterSpacing: 2, marginBottom: 2 },
+});
