@@ -31,14 +31,13 @@ export const deliveryText = {
   } satisfies Record<SendFailure, string>,
   failedTitle: 'Message not sent',
   notDeliveredTitle: 'Message not delivered',
-  notDeliveredPrompt: 'Not delivered. Tap to send again',
   notDeliveredReason:
     'This message can no longer arrive, for example because of a change of phone. Send it again as a new message.',
   sendAgain: 'Send again',
   deleteMessage: 'Delete message',
   discardChange: 'Discard change',
-  formatNotDeliveredCount: (count: number, recipientCount: number) =>
-    `Not delivered to ${count} of ${recipientCount}`,
+  formatResendPrompt: (description: string) =>
+    `${description}. Tap to send again`,
 };
 
 /** "Read by 212 of 299". Null until a recipient has the message. */
@@ -53,4 +52,18 @@ export function describeReceiptCounts({
   return deliveredCount > 0
     ? `Delivered to ${deliveredCount} of ${recipientCount}`
     : null;
+}
+
+/** The line under a message that failed, or that at least one recipient can no longer receive. */
+export function describeDeliveryFailure({
+  failure,
+  notDeliveredCount,
+  recipientCount,
+}: DeliveryStatus): string {
+  if (failure) {
+    return deliveryText.failurePrompts[failure];
+  }
+  return notDeliveredCount < recipientCount
+    ? `Not delivered to ${notDeliveredCount} of ${recipientCount}`
+    : deliveryText.states.not_delivered;
 }

@@ -34,5 +34,13 @@ export function createDrafts({ store }: SessionContext) {
         ...changes,
       });
     },
+
+    /** Runs `sendDraft` and removes the draft in one transaction, so that the text is always in exactly one of the two. */
+    submitDraft(timeline: TimelineRef, sendDraft: () => void): void {
+      store.runTransaction(() => {
+        sendDraft();
+        drafts.remove(getTimelineId(timeline));
+      });
+    },
   };
 }

@@ -181,6 +181,30 @@ export function createTimelineReader(
     return 0;
   }
 
+  /** The `endIndex` of a page of `entryCount` visible entries from `firstIndex`. Infinity for the last page. */
+  function findPageEnd(
+    timeline: TimelineRef,
+    firstIndex: number,
+    entryCount: number,
+  ): number {
+    let visibleCount = 0;
+    for (const { index } of iterateVisibleEntries(timeline, firstIndex, 1)) {
+      if (visibleCount++ === entryCount) {
+        return index;
+      }
+    }
+    return Infinity;
+  }
+
+  /** The last visible entry before `index`. */
+  function findPreviousEntry(
+    timeline: TimelineRef,
+    index: number,
+  ): TimelineEntry | undefined {
+    const [previous] = iterateVisibleEntries(timeline, index - 1, -1);
+    return previous?.entry;
+  }
+
   /** A stored or queued message, or undefined when it is missing or hidden. */
   function getMessage(ref: MessageRef): MessageEntry | undefined {
     const message =
@@ -195,6 +219,8 @@ export function createTimelineReader(
     isEntryVisible,
     listItems,
     findPageStart,
+    findPageEnd,
+    findPreviousEntry,
     getMessage,
     getLastItem: (timeline: TimelineRef) =>
       listItems(

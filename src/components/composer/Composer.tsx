@@ -1,0 +1,142 @@
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import {
+  type ComponentRef,
+  type Ref,
+  useImperativeHandle,
+  useRef,
+} from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useDraft } from '../../hooks/useDraft';
+import { composerText } from '../../i18n/conversation';
+import { getLatestRevision } from '../../services/timeline/messageContent';
+import type { MessageEntry, TimelineRef } from '../../services/timeline/types';
+import { COMPACT_MAX_FONT_SCALE, createThemedStyles } from '../../theme';
+import {
+  IconButton,
+  InlineError,
+  useHaptics,
+  useInputColorProps,
+} from '../../ui';
+import { ReplyBar } from './ReplyBar';
+import { ScaleInView } from './ScaleInView';
+
+export interface ComposerHandle {
+  /** Quotes the revision of `message` that is on screen, and focuses the field. */
+  startReply(message: MessageEntry): void;
+}
+
+interface ComposerProps {
+  ref: Ref<ComposerHandle>;
+  timeline: TimelineRef;
+  onDidSend: () => void;
+}
+
+/** The only component on the screen that reads the draft, so typing renders nothing else. */
+export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
+  const styles = useStyles();
+  const haptics = useHaptics();
+  const colorProps = useInputColorProps();
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const { draft, hasText, isTooLong, errorText, updateDraft, sendDraft } =
+    useDraft(timeline);
+
+  useImperativeHandle(ref, () => ({
+    startReply(message) {
+      updateDraft({
+        quote: {
+          messageId: message.messageId,
+          revision: getLatestRevision(message),
+        },
+      });
+      // The field is inert until the menu has started to close.
+      requestAnimationFrame(() => inputRef.current?.focus());
+    },
+  }));
+
+  function handleSend(): void {
+    if (sendDraft()) {
+      haptics.triggerFeedback('light');
+      onDidSend();
+    }
+  }
+
+  return (
+    <View style={styles.composer}>
+      {draft.quote && (
+        <ReplyBar
+          conversationId={timeline.conversationId}
+          quote={draft.quote}
+          onCancel={() => updateDraft({ quote: null })}
+        />
+      )}
+      <InlineError text={errorText} />
+      <View style={styles.inputLine}>
+        <View style={styles.field}>
+          {/* No `maxLength`: it counts UTF-16 units and would cut pasted text without notice. */}
+          <TextInput
+            ref={inputRef}
+            {...colorProps}
+            aria-label={composerText.field}
+            aria-invalid={isTooLong}
+            placeholder={composerText.field}
+            multiline
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            value={draft.text}
+            onChangeText={text => updateDraft({ text })}
+            style={styles.input}
+          />
+        </View>
+        {hasText && (
+          <ScaleInView initialScale={0.4}>
+            <IconButton
+              icon={SendHorizontal}
+              iconSize={19}
+              variant="accent"
+              label={composerText.send}
+              isDisabled={isTooLong}
+              onPress={handleSend}
+            />
+          </ScaleInView>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(
+  ({ colors, radii, sizes, spacing, typography }) => ({
+    composer: {
+      gap: 6,
+      paddingHorizontal: spacing.sm,
+      paddingVertical: 6,
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderTopColor: colors.separator,
+    },
+    inputLine: {
+      flexDirection: 'row',
+      alignItems: 'flex-end',
+      gap: spacing.xs,
+    },
+    field: {
+      flex: 1,
+      marginVertical: 2,
+      borderRadius: radii.composer,
+      backgroundColor: colors.composerField,
+    },
+    // The input extends 2 past the 40 high field on each side, for a 44 touch target.
+    input: {
+      ...typography.composer,
+      minHeight: sizes.touchTarget,
+      maxHeight: 144,
+      marginVertical: -2,
+      paddingHorizontal: 14,
+      paddingTop: spacing.md,
+      paddingBottom: spacing.md,
+      color: colors.textPrimary,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+      // Makes react-native-web's textarea grow with its text, as a native input does.
+      fieldSizing: 'content',
+    },
+  }),
+);

@@ -1,0 +1,47 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { View } from 'react-native';
+import { composerText } from '../../i18n/conversation';
+import { createThemedStyles, useTheme } from '../../theme';
+import { AppText } from '../../ui';
+
+interface ReadOnlyBarProps {
+  reason: keyof typeof composerText.readOnlyReasons;
+}
+
+/** Replaces the composer. A stored draft is kept for when the chat is writable again. */
+export function ReadOnlyBar({ reason }: ReadOnlyBarProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <View role="status" style={styles.bar}>
+      <View>
+        <Lock size={16} color={colors.textSecondary} />
+      </View>
+      <AppText
+        variant="secondary"
+        weight="600"
+        tone="secondary"
+        style={styles.text}
+      >
+        {composerText.readOnlyReasons[reason]}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  bar: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    marginHorizontal: spacing.sm,
+    marginBottom: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.notice,
+    backgroundColor: colors.backgroundGrouped,
+  },
+  text: { flexShrink: 1, fontSize: 14.5 },
+}));

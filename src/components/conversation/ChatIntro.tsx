@@ -1,0 +1,68 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { View } from 'react-native';
+import { useChatHeading } from '../../hooks/useChatHeading';
+import { conversationText } from '../../i18n/conversation';
+import { NOTES_CONVERSATION_ID } from '../../services/conversations/conversationStore';
+import type { TimelineRef } from '../../services/timeline/types';
+import { createThemedStyles, useTheme } from '../../theme';
+import { AppText } from '../../ui';
+import { ChatAvatar } from '../chats/ChatAvatar';
+
+/** Marks the start of history. */
+export function ChatIntro({ timeline }: { timeline: TimelineRef }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { title, subtitle } = useChatHeading(timeline);
+  return (
+    <View style={styles.intro}>
+      <View style={styles.ring}>
+        <ChatAvatar conversationId={timeline.conversationId} size={88} />
+      </View>
+      <AppText variant="headline" align="center" style={styles.line}>
+        {title}
+      </AppText>
+      {subtitle ? (
+        <AppText
+          variant="subtitle"
+          tone="secondary"
+          align="center"
+          style={styles.line}
+        >
+          {subtitle}
+        </AppText>
+      ) : null}
+      <View style={styles.note}>
+        <Lock size={14} color={colors.textSecondary} />
+        <AppText variant="caption" tone="secondary" style={styles.noteText}>
+          {timeline.conversationId === NOTES_CONVERSATION_ID
+            ? conversationText.notesEncryptionNote
+            : conversationText.encryptionNote}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  intro: { alignItems: 'center', gap: spacing.xs, padding: spacing.xl },
+  ring: {
+    marginBottom: spacing.xs,
+    padding: spacing.xs,
+    borderWidth: 2,
+    borderColor: colors.accentRing,
+    borderRadius: radii.pill,
+  },
+  line: { alignSelf: 'stretch' },
+  note: {
+    maxWidth: 280,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginTop: spacing.md,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.search,
+    backgroundColor: colors.backgroundGrouped,
+  },
+  noteText: { flexShrink: 1 },
+}));

@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { describeNotice } from '../../i18n/notices';
+import type { NoticeEntry } from '../../services/timeline/types';
+import { spacing } from '../../theme';
+import { AppText, Notice } from '../../ui';
+
+/** These mean that a message may be missing or a key wrong, which must not pass as a grey line. */
+const WARNING_KINDS: readonly NoticeEntry['notice']['kind'][] = [
+  'key_mismatch',
+  'messages_missed',
+  'log_restored',
+];
+
+export function SystemLine({ entry: { notice } }: { entry: NoticeEntry }) {
+  const text = useLiveQuery(
+    session => describeNotice(notice, session),
+    [notice],
+  );
+  return (
+    <View style={styles.row}>
+      {WARNING_KINDS.includes(notice.kind) ? (
+        <Notice tone="warning" text={text} />
+      ) : (
+        <AppText variant="quote" tone="secondary" align="center">
+          {text}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { width: '80%', alignSelf: 'center', paddingVertical: spacing.sm },
+});

@@ -1,0 +1,44 @@
+import isEqual from 'fast-deep-equal';
+import { memo } from 'react';
+import type { TimelineRow } from '../../services/timeline/timelineRows';
+import type { TimelineRef } from '../../services/timeline/types';
+import type { MessageHandlers } from '../message/messageHandlers';
+import { MessageRow } from '../message/MessageRow';
+import { ChatIntro } from './ChatIntro';
+import { DatePill } from './DatePill';
+import { SystemLine } from './SystemLine';
+import { UnreadDivider } from './UnreadDivider';
+
+interface TimelineRowViewProps {
+  row: TimelineRow;
+  timeline: TimelineRef;
+  handlers: MessageHandlers;
+  isHighlighted: boolean;
+}
+
+/** Row objects are rebuilt on every change of the window, so props are compared by value. */
+export const TimelineRowView = memo(function TimelineRowView({
+  row,
+  timeline,
+  handlers,
+  isHighlighted,
+}: TimelineRowViewProps) {
+  switch (row.type) {
+    case 'intro':
+      return <ChatIntro timeline={timeline} />;
+    case 'date':
+      return <DatePill timeMs={row.timeMs} />;
+    case 'unread':
+      return <UnreadDivider unreadCount={row.unreadCount} />;
+    case 'notice':
+      return <SystemLine entry={row.entry} />;
+    case 'message':
+      return (
+        <MessageRow
+          row={row}
+          handlers={handlers}
+          isHighlighted={isHighlighted}
+        />
+      );
+  }
+}, isEqual);

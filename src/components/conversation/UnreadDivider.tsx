@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import { conversationText } from '../../i18n/conversation';
+import { createThemedStyles } from '../../theme';
+import { AppText } from '../../ui';
+
+export function UnreadDivider({ unreadCount }: { unreadCount: number }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <View style={styles.line} />
+      <AppText
+        role="heading"
+        variant="badge"
+        tone="accent"
+        align="center"
+        style={styles.label}
+      >
+        {conversationText.formatUnreadCount(unreadCount)}
+      </AppText>
+      <View style={styles.line} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.xxl,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+  line: { flex: 1, height: 1, backgroundColor: colors.accentRing },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,133 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { type Ref, useEffect, useImperativeHandle, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useReadReceipts } from '../../hooks/useReadReceipts';
+import { useTimelineWindow } from '../../hooks/useTimelineWindow';
+import type {
+  TimelineRow,
+  UnreadBoundary,
+} from '../../services/timeline/timelineRows';
+import type { TimelineRef } from '../../services/timeline/types';
+import { spacing } from '../../theme';
+import { ScrollToLatestButton } from './ScrollToLatestButton';
+import { useDisplayedKeys } from './useDisplayedKeys';
+import { type ListAnchor, useTimelineScroll } from './useTimelineScroll';
+
+const CONTENT_POSITION = { startRenderingFromBottom: true };
+/** In list heights from an edge. */
+const PAGE_LOAD_THRESHOLD = 1;
+/** The share of the window's height above an anchored message, which centres a short one in the list. */
+const MESSAGE_ANCHOR_OFFSET_RATIO = 0.34;
+
+/** Each method returns false, and does nothing, when its target is outside the window. */
+export interface WindowedListHandle {
+  scrollToMessage(messageId: string): boolean;
+  scrollToLatest(): boolean;
+}
+
+interface WindowedListProps {
+  ref: Ref<WindowedListHandle>;
+  timeline: TimelineRef;
+  /** Read on mount only. */
+  anchor: ListAnchor;
+  unreadBoundary: UnreadBoundary | null;
+  renderRow: ListRenderItem<TimelineRow>;
+  onUnreadOverflow: () => void;
+  onLatestPress: () => void;
+}
+
+const getRowKey = (row: TimelineRow) => row.key;
+const getRowType = (row: TimelineRow) =>
+  row.type === 'message' ? row.message.content.kind : row.type;
+
+export function WindowedList({
+  ref,
+  timeline,
+  anchor,
+  unreadBoundary,
+  renderRow,
+  onUnreadOverflow,
+  onLatestPress,
+}: WindowedListProps) {
+  const windowHeight = useWindowDimensions().height;
+  const { displayedKeys, viewabilityConfigCallbackPairs } = useDisplayedKeys();
+  const { rows, items, hasNewerPage, loadOlderPage, loadNewerPage } =
+    useTimelineWindow({
+      timeline,
+      initialIndex: anchor.index,
+      unreadBoundary,
+      displayedKeys,
+    });
+  const { listRef, isFollowing, scrollHandlers, scrollToEnd, scrollToRow } =
+    useTimelineScroll({
+      timeline,
+      anchor,
+      rows,
+      hasNewerPage,
+      onUnreadOverflow,
+    });
+  useReadReceipts(timeline, items, displayedKeys);
+
+  // FlashList reports changes of viewable indexes, and so misses a new row at an index that was viewable already.
+  useEffect(() => listRef.current?.recomputeViewableItems(), [listRef, rows]);
+
+  const [initialScrollProps] = useState(() => {
+    const rowIndex = rows.findIndex(row => row.index === anchor.index);
+    const viewOffset =
+      anchor.kind === 'message'
+        ? -windowHeight * MESSAGE_ANCHOR_OFFSET_RATIO
+        : 0;
+    return rowIndex === -1
+      ? {}
+      : {
+          initialScrollIndex: rowIndex,
+          initialScrollIndexParams: { viewOffset },
+        };
+  });
+
+  useImperativeHandle(ref, () => ({
+    scrollToMessage(messageId) {
+      const rowIndex = rows.findIndex(row => row.key === messageId);
+      if (rowIndex !== -1) {
+        scrollToRow(rowIndex);
+      }
+      return rowIndex !== -1;
+    },
+    scrollToLatest() {
+      if (!hasNewerPage) {
+        scrollToEnd();
+      }
+      return !hasNewerPage;
+    },
+  }));
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        maintainVisibleContentPosition={CONTENT_POSITION}
+        viewabilityConfigCallbackPairs={viewabilityConfigCallbackPairs}
+        onStartReached={loadOlderPage}
+        onStartReachedThreshold={PAGE_LOAD_THRESHOLD}
+        onEndReached={loadNewerPage}
+        onEndReachedThreshold={PAGE_LOAD_THRESHOLD}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        scrollsToTop={false}
+        contentContainerStyle={styles.content}
+        testID="message-list"
+        {...initialScrollProps}
+        {...scrollHandlers}
+      />
+      {!isFollowing && (
+        <ScrollToLatestButton timeline={timeline} onPress={onLatestPress} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: spacing.sm } });

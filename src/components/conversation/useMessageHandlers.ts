@@ -1,0 +1,61 @@
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { useSession } from '../../hooks/useServices';
+import { messageText } from '../../i18n/conversation';
+import type { MessageRef, TimelineRef } from '../../services/timeline/types';
+import { showToast } from '../../ui';
+import type { ComposerHandle } from '../composer/Composer';
+import type { MenuTarget, MessageHandlers } from '../message/messageHandlers';
+import type { MessageListHandle } from './MessageList';
+
+/** Connects the rows to the screen's one list, composer, menu and sheet. */
+export function useMessageHandlers(timeline: TimelineRef, canSend: boolean) {
+  const { timelineReader } = useSession();
+  const navigation = useMainNavigation();
+  const listRef = useRef<MessageListHandle>(null);
+  const composerRef = useRef<ComposerHandle>(null);
+  const [menuTarget, setMenuTarget] = useState<MenuTarget | null>(null);
+  const [failedMessageRef, setFailedMessageRef] = useState<MessageRef | null>(
+    null,
+  );
+
+  const showMessage = useCallback(
+    (messageId: string) => {
+      const { conversationId } = timeline;
+      const message = timelineReader.getMessage({ conversationId, messageId });
+      if (!message) {
+        showToast({ tone: 'info', text: messageText.originalUnavailable });
+      } else if (message.caseId === timeline.caseId) {
+        listRef.current?.showMessage(messageId);
+      } else {
+        navigation.push('Conversation', {
+          conversationId,
+          caseId: message.caseId,
+          messageId,
+        });
+      }
+    },
+    [navigation, timeline, timelineReader],
+  );
+
+  const handlers = useMemo(
+    (): MessageHandlers => ({
+      canSend,
+      showMessage,
+      startReply: message => composerRef.current?.startReply(message),
+      openMenu: setMenuTarget,
+      openFailureSheet: setFailedMessageRef,
+    }),
+    [canSend, showMessage],
+  );
+
+  return {
+    handlers,
+    listRef,
+    composerRef,
+    menuTarget,
+    failedMessageRef,
+    closeMenu: useCallback(() => setMenuTarget(null), []),
+    closeFailureSheet: useCallback(() => setFailedMessageRef(null), []),
+  };
+}

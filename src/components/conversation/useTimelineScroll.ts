@@ -1,0 +1,164 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+import type {
+  LayoutChangeEvent,
+  NativeScrollEvent,
+  NativeSyntheticEvent,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSession } from '../../hooks/useServices';
+import type { TimelineRow } from '../../services/timeline/timelineRows';
+import type { TimelineRef } from '../../services/timeline/types';
+
+/** Within this distance of its end, the list counts as scrolled to the end. */
+const END_TOLERANCE = 16;
+const MAX_ANIMATED_VIEWPORT_COUNT = 2;
+
+/** Where a list opens. For `latest`, `index` is the timeline's length. */
+export interface ListAnchor {
+  readonly kind: 'latest' | 'unread' | 'message';
+  readonly index: number;
+}
+
+interface TimelineScrollOptions {
+  timeline: TimelineRef;
+  anchor: ListAnchor;
+  rows: readonly TimelineRow[];
+  hasNewerPage: boolean;
+  /** Called when more unread messages have arrived than fit on screen. */
+  onUnreadOverflow: () => void;
+}
+
+/**
+ * Keeps a list that is at its end there while messages arrive, rows grow or the keyboard opens.
+ * Unlike FlashList's own autoscroll, it stops before an unread message would leave the top of the screen.
+ */
+export function useTimelineScroll({
+  timeline,
+  anchor,
+  rows,
+  hasNewerPage,
+  onUnreadOverflow,
+}: TimelineScrollOptions) {
+  const { unread, timelines } = useSession();
+  const isMotionReduced = useReducedMotion();
+  const listRef = useRef<FlashListRef<TimelineRow>>(null);
+  const [isFollowing, setIsFollowing] = useState(anchor.kind !== 'message');
+  // Several scroll and layout events can occur between two renders.
+  const state = useRef({
+    isFollowing,
+    isPositioning: true,
+    offset: 0,
+    endDistance: 0,
+    contentHeight: 0,
+    viewportHeight: 0,
+    /** The user chose to skip the unread entries before this index. */
+    skippedEndIndex: anchor.kind === 'latest' ? anchor.index : 0,
+  }).current;
+
+  function updateFollowing(value: boolean): void {
+    state.isFollowing = value;
+    setIsFollowing(value);
+  }
+
+  function getFirstUnreadOffset(): number {
+    const firstUnreadIndex = unread.getFirstUnreadIndex(timeline) ?? Infinity;
+    const minIndex = Math.max(firstUnreadIndex, state.skippedEndIndex);
+    const rowIndex = rows.findIndex(
+      ({ index }) => index !== null && index >= minIndex,
+    );
+    return listRef.current?.getLayout(rowIndex)?.y ?? Infinity;
+  }
+
+  function followEnd({ isAnimated }: { isAnimated: boolean }): void {
+    if (
+      state.isPositioning ||
+      state.contentHeight === 0 ||
+      state.viewportHeight === 0
+    ) {
+      return;
+    }
+    const endOffset = Math.max(0, state.contentHeight - state.viewportHeight);
+    if (!state.isFollowing && endOffset > END_TOLERANCE) {
+      return;
+    }
+    const unreadOffset = getFirstUnreadOffset();
+    const hasUnreadOverflow = unreadOffset < endOffset - END_TOLERANCE;
+    const offset = hasUnreadOverflow ? unreadOffset : endOffset;
+    const isNear =
+      Math.abs(offset - state.offset) <
+      MAX_ANIMATED_VIEWPORT_COUNT * state.viewportHeight;
+    listRef.current?.scrollToOffset({
+      offset,
+      animated: isAnimated && isNear && !isMotionReduced,
+    });
+    updateFollowing(!hasUnreadOverflow);
+    if (hasUnreadOverflow) {
+      onUnreadOverflow();
+    }
+  }
+
+  function startFollowing(): void {
+    state.skippedEndIndex = timelines.getLength(timeline);
+    updateFollowing(true);
+  }
+
+  function finishPositioning(): void {
+    state.isPositioning = false;
+    followEnd({ isAnimated: false });
+  }
+
+  function handleScroll({
+    nativeEvent,
+  }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const offset = nativeEvent.contentOffset.y;
+    const endDistance =
+      nativeEvent.contentSize.height -
+      nativeEvent.layoutMeasurement.height -
+      offset;
+    // An offset correction changes only `offset`, and a new row only `endDistance`.
+    const isScrollingUp =
+      offset < state.offset && endDistance > state.endDistance;
+    if (endDistance > END_TOLERANCE) {
+      updateFollowing(state.isFollowing && !isScrollingUp);
+    } else if (!state.isFollowing && !hasNewerPage) {
+      startFollowing();
+    }
+    state.offset = offset;
+    state.endDistance = endDistance;
+  }
+
+  return {
+    listRef,
+    isFollowing,
+    scrollHandlers: {
+      onLoad: finishPositioning,
+      onScroll: handleScroll,
+      onLayout({ nativeEvent }: LayoutChangeEvent): void {
+        state.viewportHeight = nativeEvent.layout.height;
+        followEnd({ isAnimated: false });
+      },
+      onContentSizeChange(_width: number, height: number): void {
+        state.contentHeight = height;
+        followEnd({ isAnimated: true });
+      },
+    },
+
+    scrollToEnd(): void {
+      startFollowing();
+      followEnd({ isAnimated: true });
+    },
+
+    /** Centres the row, or shows its start when it is taller than the list. */
+    async scrollToRow(index: number): Promise<void> {
+      const rowHeight = listRef.current?.getLayout(index)?.height ?? 0;
+      state.isPositioning = true;
+      await listRef.current?.scrollToIndex({
+        index,
+        viewPosition: rowHeight > state.viewportHeight ? 0 : 0.5,
+        animated: !isMotionReduced,
+      });
+      finishPositioning();
+    },
+  };
+}

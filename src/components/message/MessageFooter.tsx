@@ -1,0 +1,88 @@
+import { StyleSheet, View } from 'react-native';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useMessageFooter } from '../../hooks/useMessageFooter';
+import { describeReceiptCounts } from '../../i18n/delivery';
+import type { MessageRowData } from '../../services/timeline/timelineRows';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme';
+import { AppText, Avatar } from '../../ui';
+import { DeliveryMark } from './DeliveryMark';
+import { FailurePrompt } from './FailurePrompt';
+import type { MessageHandlers } from './messageHandlers';
+
+const TEXT_PROPS = {
+  variant: 'timestamp',
+  tone: 'secondary',
+  maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE,
+} as const;
+
+interface MessageFooterProps {
+  row: MessageRowData;
+  handlers: MessageHandlers;
+  isGroup: boolean;
+}
+
+/** The time and delivery state under a bubble. A receipt renders only this part of a row. */
+export function MessageFooter({ row, handlers, isGroup }: MessageFooterProps) {
+  const { message } = row;
+  const dateFormatter = useDateFormatter();
+  const footer = useMessageFooter(row);
+  if (!footer) {
+    return null;
+  }
+  const { status, readers } = footer;
+  const receiptCounts =
+    isGroup && status ? describeReceiptCounts(status) : null;
+
+  function renderMark() {
+    if (
+      !status ||
+      status.state === 'failed' ||
+      status.state === 'not_delivered'
+    ) {
+      return null;
+    }
+    return isGroup && readers.length > 0 ? (
+      <View style={styles.readers}>
+        {readers.map(({ userId, name }) => (
+          <View key={userId} style={styles.reader}>
+            <Avatar id={userId} name={name} size={15} />
+          </View>
+        ))}
+      </View>
+    ) : (
+      <DeliveryMark state={status.state} reader={readers[0]} />
+    );
+  }
+
+  return (
+    <>
+      {!status?.failure && (
+        <View style={styles.footer}>
+          <AppText {...TEXT_PROPS} aria-hidden>
+            {dateFormatter.formatTime(message.sentAt)}
+          </AppText>
+          {renderMark()}
+          {receiptCounts !== null && (
+            <AppText {...TEXT_PROPS}>{receiptCounts}</AppText>
+          )}
+        </View>
+      )}
+      {status && (status.failure !== null || status.notDeliveredCount > 0) && (
+        <FailurePrompt message={message} status={status} handlers={handlers} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    minHeight: 15,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    marginTop: 3,
+    paddingHorizontal: spacing.xs,
+  },
+  readers: { flexDirection: 'row', paddingStart: 4 },
+  reader: { marginStart: -4 },
+});

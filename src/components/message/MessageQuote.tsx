@@ -1,0 +1,111 @@
+import { StyleSheet, View } from 'react-native';
+import { useQuotePreview } from '../../hooks/useQuotePreview';
+import { messageText } from '../../i18n/conversation';
+import { nameText } from '../../i18n/names';
+import type { MessageEntry } from '../../services/timeline/types';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  pressScales,
+  radii,
+  sizes,
+  spacing,
+  type ThemeColors,
+  useTheme,
+} from '../../theme';
+import { AppText, PressableScale } from '../../ui';
+
+const TEXT_PROPS = {
+  variant: 'quote',
+  maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE,
+} as const;
+
+interface MessageQuoteProps {
+  conversationId: string;
+  quote: NonNullable<MessageEntry['quote']>;
+  isOnAccent: boolean;
+  onPress: (messageId: string) => void;
+}
+
+function getColorStyles(colors: ThemeColors, isOnAccent: boolean) {
+  const prefix = isOnAccent ? 'quoteOutgoing' : 'quoteIncoming';
+  return {
+    frame: {
+      backgroundColor: colors[`${prefix}Background`],
+      borderStartColor: colors[`${prefix}Bar`],
+    },
+    author: { color: colors[`${prefix}Author`] },
+    snippet: { color: colors[`${prefix}Snippet`] },
+  };
+}
+
+export function MessageQuote({
+  conversationId,
+  quote,
+  isOnAccent,
+  onPress,
+}: MessageQuoteProps) {
+  const colorStyles = getColorStyles(useTheme().colors, isOnAccent);
+  const preview = useQuotePreview(conversationId, quote);
+  if (!preview) {
+    return (
+      <View style={[styles.frame, colorStyles.frame]}>
+        <AppText {...TEXT_PROPS} style={[styles.remark, colorStyles.snippet]}>
+          {messageText.originalUnavailable}
+        </AppText>
+      </View>
+    );
+  }
+  const author = preview.isOwnMessage ? nameText.you : preview.authorName;
+  const label = messageText.formatQuoteLabel(author, preview.snippet);
+  return (
+    <PressableScale
+      aria-label={
+        preview.isEditedSince ? `${label}. ${messageText.editedSince}` : label
+      }
+      accessibilityHint={messageText.showOriginalHint}
+      onPress={() => onPress(quote.messageId)}
+      pressedScale={pressScales.card}
+      style={[styles.frame, colorStyles.frame]}
+    >
+      <View style={styles.authorLine}>
+        <AppText
+          {...TEXT_PROPS}
+          weight="700"
+          numberOfLines={1}
+          style={[styles.author, colorStyles.author]}
+        >
+          {author}
+        </AppText>
+        {preview.isEditedSince && (
+          <AppText
+            {...TEXT_PROPS}
+            weight="600"
+            style={[styles.remark, colorStyles.snippet]}
+          >
+            {messageText.editedSince}
+          </AppText>
+        )}
+      </View>
+      <AppText {...TEXT_PROPS} numberOfLines={3} style={colorStyles.snippet}>
+        {preview.snippet}
+      </AppText>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    marginTop: 3,
+    marginBottom: 5,
+    marginHorizontal: -3,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 5,
+    borderStartWidth: 3,
+    borderRadius: radii.quote,
+  },
+  authorLine: { flexDirection: 'row', gap: spacing.sm },
+  author: { flex: 1 },
+  remark: { fontStyle: 'italic' },
+});

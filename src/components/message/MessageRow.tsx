@@ -1,0 +1,147 @@
+import { type ComponentRef, useRef } from 'react';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { messageText } from '../../i18n/conversation';
+import { getPersonName, nameText } from '../../i18n/names';
+import { getMessagePreview } from '../../i18n/previews';
+import { getPrimaryText } from '../../services/timeline/messageContent';
+import type { MessageRowData } from '../../services/timeline/timelineRows';
+import { COMPACT_MAX_FONT_SCALE, createThemedStyles } from '../../theme';
+import { AppText, Avatar, useHaptics } from '../../ui';
+import { MessageBubble } from './MessageBubble';
+import { MessageFooter } from './MessageFooter';
+import { MessageGestures } from './MessageGestures';
+import type { MessageHandlers } from './messageHandlers';
+import { useEntranceStyle } from './useEntranceStyle';
+import { useMenuActions } from './useMenuActions';
+
+const SENDER_INDENT = 34;
+
+interface MessageRowProps {
+  row: MessageRowData;
+  handlers: MessageHandlers;
+  isHighlighted: boolean;
+}
+
+export function MessageRow({ row, handlers, isHighlighted }: MessageRowProps) {
+  const { message, isFirstInSequence, isLastInSequence } = row;
+  const { conversationId, senderId } = message;
+  const styles = useStyles();
+  const haptics = useHaptics();
+  const bubbleRef = useRef<ComponentRef<typeof View>>(null);
+  const entranceStyle = useEntranceStyle(message);
+  const { actions, runAction } = useMenuActions(message, handlers);
+  const { isOutgoing, isGroup, senderName } = useLiveQuery(
+    session => ({
+      isOutgoing: senderId === session.userId,
+      isGroup:
+        session.conversations.getConversation(conversationId).kind === 'group',
+      senderName: getPersonName(session, senderId),
+    }),
+    [conversationId, senderId],
+  );
+  const showsSender = isGroup && !isOutgoing;
+  const label = messageText.formatMessageLabel(
+    isOutgoing ? nameText.you : senderName,
+    getPrimaryText(message.content) || getMessagePreview(message),
+    useDateFormatter().formatTime(message.sentAt),
+  );
+
+  function openMenu(): void {
+    if (actions.length > 0) {
+      haptics.triggerFeedback('longPress');
+      bubbleRef.current?.measureInWindow((x, y, width, height) =>
+        handlers.openMenu({ row, frame: { x, y, width, height } }),
+      );
+    }
+  }
+
+  return (
+    <View
+      style={isFirstInSequence && styles.sequenceStart}
+      testID="message-row"
+    >
+      <View
+        style={isHighlighted && styles.highlight}
+        testID={isHighlighted ? 'highlighted-message' : undefined}
+      >
+        <MessageGestures
+          canReply={actions.some(action => action.name === 'reply')}
+          onReply={() => runAction('reply')}
+          onLongPress={openMenu}
+        >
+          <Animated.View
+            style={[
+              styles.column,
+              isOutgoing && styles.outgoingColumn,
+              showsSender && styles.indentedColumn,
+              entranceStyle,
+            ]}
+          >
+            {showsSender && isFirstInSequence && (
+              <AppText
+                aria-hidden
+                variant="badge"
+                weight="600"
+                tone="secondary"
+                numberOfLines={1}
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                style={styles.senderName}
+              >
+                {senderName}
+              </AppText>
+            )}
+            <View
+              ref={bubbleRef}
+              collapsable={false}
+              style={styles.bubbleFrame}
+            >
+              {showsSender && isLastInSequence && (
+                <View style={styles.avatar}>
+                  <Avatar id={senderId} name={senderName} size={28} />
+                </View>
+              )}
+              <MessageBubble
+                row={row}
+                handlers={handlers}
+                accessibilityProps={{
+                  accessible: true,
+                  role: 'article',
+                  'aria-label': label,
+                  accessibilityActions: actions.map(action => ({
+                    name: action.name,
+                    label: action.label,
+                  })),
+                  onAccessibilityAction: event =>
+                    runAction(event.nativeEvent.actionName),
+                }}
+              />
+            </View>
+            <MessageFooter row={row} handlers={handlers} isGroup={isGroup} />
+          </Animated.View>
+        </MessageGestures>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  sequenceStart: { paddingTop: 6 },
+  highlight: { backgroundColor: colors.messageHighlight },
+  column: {
+    alignItems: 'flex-start',
+    paddingVertical: 3,
+    paddingHorizontal: spacing.xxl,
+  },
+  outgoingColumn: { alignItems: 'flex-end' },
+  indentedColumn: { marginStart: SENDER_INDENT },
+  senderName: {
+    maxWidth: '100%',
+    marginBottom: 3,
+    paddingHorizontal: spacing.xs,
+  },
+  bubbleFrame: { maxWidth: '100%', flexDirection: 'row' },
+  avatar: { position: 'absolute', start: -SENDER_INDENT, bottom: 0 },
+}));

@@ -1,0 +1,20 @@
+import type { LayoutRectangle } from 'react-native';
+import type { MessageRowData } from '../../services/timeline/timelineRows';
+import type { MessageEntry, MessageRef } from '../../services/timeline/types';
+
+export interface MenuTarget {
+  readonly row: MessageRowData;
+  /** The bubble's frame in the window. */
+  readonly frame: LayoutRectangle;
+}
+
+/** What a row can ask of its screen. A new object renders every row again, so the screen memoises it. */
+export interface MessageHandlers {
+  /** False in a read-only chat. */
+  readonly canSend: boolean;
+  readonly startReply: (message: MessageEntry) => void;
+  /** Scrolls to a message of this conversation, or opens the thread that holds it. */
+  readonly showMessage: (messageId: string) => void;
+  readonly openMenu: (target: MenuTarget) => void;
+  readonly openFailureSheet: (message: MessageRef) => void;
+}

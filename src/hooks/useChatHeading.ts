@@ -1,0 +1,35 @@
+import { conversationText } from '../i18n/conversation';
+import { describeProfile, getChatTitle } from '../i18n/names';
+import type { Session } from '../services/session';
+import type { TimelineRef } from '../services/timeline/types';
+import { useLiveQuery } from './useLiveQuery';
+
+function getSubtitle(
+  { conversations, profiles }: Session,
+  conversationId: string,
+): string | null {
+  const { kind, peerId } = conversations.getConversation(conversationId);
+  if (kind === 'notes') {
+    return conversationText.notesSubtitle;
+  }
+  if (peerId) {
+    const profile = profiles.getProfile(peerId);
+    return profile ? describeProfile(profile) : null;
+  }
+  const chain = conversations.chains.get(conversationId);
+  // A former member's chain is no longer updated.
+  return chain && conversations.includesThisDevice(chain)
+    ? conversationText.formatMemberCount(chain.members.length)
+    : null;
+}
+
+/** The title and subtitle of the conversation's header and intro. */
+export function useChatHeading({ conversationId }: TimelineRef) {
+  return useLiveQuery(
+    session => ({
+      title: getChatTitle(session, conversationId),
+      subtitle: getSubtitle(session, conversationId),
+    }),
+    [conversationId],
+  );
+}

@@ -1,0 +1,31 @@
+import { getPersonName } from '../i18n/names';
+import { getMessagePreview } from '../i18n/previews';
+import type { MessageEntry } from '../services/timeline/types';
+import { useLiveQuery } from './useLiveQuery';
+
+/** What a quote shows in a bubble and in the reply bar. Null when the original is unavailable. */
+export function useQuotePreview(
+  conversationId: string,
+  { messageId, revision }: NonNullable<MessageEntry['quote']>,
+) {
+  return useLiveQuery(
+    session => {
+      const quote = session.timelineReader.resolveQuote(conversationId, {
+        messageId,
+        revision,
+      });
+      return (
+        quote && {
+          isOwnMessage: quote.original.senderId === session.userId,
+          authorName: getPersonName(session, quote.original.senderId),
+          // The preview of a corrected original would show text that was not quoted.
+          snippet:
+            quote.snippet ||
+            (quote.isEditedSince ? '' : getMessagePreview(quote.original)),
+          isEditedSince: quote.isEditedSince,
+        }
+      );
+    },
+    [conversationId, messageId, revision],
+  );
+}

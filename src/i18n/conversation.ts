@@ -1,0 +1,65 @@
+import { MAX_TEXT_LENGTH } from '@wardline/protocol';
+import type { SendRestriction } from '../services/messaging/sendRestriction';
+import { formatCount } from './common';
+
+const formatUnreadCount = (count: number) =>
+  formatCount(count, 'unread message');
+
+export const conversationText = {
+  encrypted: 'End-to-end encrypted',
+  encryptionNote:
+    'Messages are end-to-end encrypted. Only the people in this chat can read them.',
+  notesSubtitle: 'Only on this phone',
+  notesEncryptionNote: 'Notes are stored encrypted and never leave this phone.',
+  openDetailsHint: 'Opens details',
+  formatUnreadCount,
+  formatMemberCount: (count: number) => formatCount(count, 'member'),
+  formatScrollToLatest: (unreadCount: number) =>
+    unreadCount > 0
+      ? `Scroll to latest, ${formatUnreadCount(unreadCount)}`
+      : 'Scroll to latest',
+};
+
+export const messageText = {
+  menu: 'Message actions',
+  reply: 'Reply',
+  copy: 'Copy',
+  copied: 'Copied',
+  originalUnavailable: 'Original message unavailable',
+  editedSince: 'Edited since',
+  showOriginalHint: 'Shows the original message',
+  saveFailed:
+    'This couldn’t be saved. Free up storage on this phone and try again.',
+  formatQuoteLabel: (author: string, snippet: string) =>
+    `Quote from ${author}: ${snippet}`,
+  formatMessageLabel: (sender: string, text: string, time: string) =>
+    `${sender}: ${text}, ${time}`,
+};
+
+export const composerText = {
+  field: 'Message',
+  send: 'Send',
+  cancelReply: 'Cancel reply',
+  replyingToSelf: 'Replying to yourself',
+  draftNotSaved:
+    'This draft couldn’t be saved. Free up storage on this phone before you leave the chat.',
+  sendFailed: 'Not sent. Free up storage on this phone and try again.',
+  formatReplyingTo: (name: string) => `Replying to ${name}`,
+  formatTooLong: (excessCount: number) =>
+    `Too long by ${formatCount(excessCount, 'character')}. A message holds up to ${MAX_TEXT_LENGTH.toLocaleString('en')}.`,
+  formatRecipientUnavailable: (name: string) =>
+    `${name} can’t receive messages at the moment. What you send will wait on this phone.`,
+  readOnlyReasons: {
+    not_member: 'You’re no longer in this chat',
+    conversation_closed: 'This group is closed',
+    peer_blocked: 'You blocked this person',
+    session_replaced:
+      'Your account is now on another phone. This one is read-only.',
+    invalid_chain:
+      'Sending is off: a change to this chat couldn’t be verified. Update Wardline or ask your IT team.',
+    conflicting_chain:
+      'Sending is off: this phone and the server disagree about who is in this chat. Ask your IT team.',
+    untrusted_inviter:
+      'Sending is off: you were added by someone who isn’t a confirmed colleague.',
+  } satisfies Record<Exclude<SendRestriction, 'recipient_unconfirmed'>, string>,
+};

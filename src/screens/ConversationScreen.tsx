@@ -1,0 +1,139 @@
+import { useEffect, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { ConnectionStatus } from '../components/chats/ConnectionStatus';
+import { Composer } from '../components/composer/Composer';
+import { ReadOnlyBar } from '../components/composer/ReadOnlyBar';
+import { ConversationHeader } from '../components/conversation/ConversationHeader';
+import { MessageList } from '../components/conversation/MessageList';
+import { RecipientNotice } from '../components/conversation/RecipientNotice';
+import { useMessageHandlers } from '../components/conversation/useMessageHandlers';
+import { FailureSheet } from '../components/message/FailureSheet';
+import { MessageMenu } from '../components/message/MessageMenu';
+import { useAppSelector } from '../hooks/useAppSelector';
+import { useLiveQuery } from '../hooks/useLiveQuery';
+import { useSession } from '../hooks/useServices';
+import type { MainScreenProps } from '../navigation/types';
+import { getTimelineId } from '../services/timeline/timelineStore';
+import type { TimelineRef } from '../services/timeline/types';
+import { Screen } from '../ui';
+
+type ConversationScreenProps = MainScreenProps<'Conversation'>;
+
+export function ConversationScreen(props: ConversationScreenProps) {
+  const { conversationId, caseId = null } = props.route.params;
+  const timeline = useMemo(
+    () => ({ conversationId, caseId }),
+    [caseId, conversationId],
+  );
+  // `navigate` can give this route another chat's params. No state may carry over to that chat.
+  return (
+    <TimelineScreen
+      key={getTimelineId(timeline)}
+      {...props}
+      timeline={timeline}
+    />
+  );
+}
+
+function TimelineScreen({
+  navigation,
+  route: { params },
+  timeline,
+}: ConversationScreenProps & { timeline: TimelineRef }) {
+  const { conversationId } = timeline;
+  const { delivery, scheduler } = useSession();
+  const sessionPhase = useAppSelector(state => state.session.phase);
+  const { peerId, restriction, isConnected } = useLiveQuery(
+    ({ conversations, composer, socket }) => ({
+      peerId: conversations.getConversation(conversationId).peerId,
+      restriction: composer.getSendRestriction(conversationId),
+      isConnected: socket.isConnected(),
+    }),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- `getSendRestriction` reads the phase from Redux, which live queries do not track.
+    [conversationId, sessionPhase],
+  );
+  const readOnlyReason =
+    restriction === 'recipient_unconfirmed' ? null : restriction;
+  const {
+    handlers,
+    listRef,
+    composerRef,
+    menuTarget,
+    failedMessageRef,
+    closeMenu,
+    closeFailureSheet,
+  } = useMessageHandlers(timeline, readOnlyReason === null);
+  const { showMessage } = handlers;
+
+  useEffect(() => {
+    if (isConnected) {
+      scheduler.runInBackground(() => delivery.refreshReceipts(conversationId));
+    }
+  }, [conversationId, delivery, isConnected, scheduler]);
+
+  // Each navigation makes a new `params` object, so the same message can be shown twice.
+  useEffect(() => {
+    if (params.messageId) {
+      showMessage(params.messageId);
+    }
+  }, [params, showMessage]);
+
+  return (
+    <Screen testID="conversation-screen">
+      <ConversationHeader
+        timeline={timeline}
+        onBack={navigation.goBack}
+        onTitlePress={
+          peerId
+            ? () => navigation.navigate('ColleagueProfile', { userId: peerId })
+            : undefined
+        }
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        automaticOffset
+        style={styles.body}
+      >
+        {/* Bars above the list. */}
+        <ConnectionStatus />
+
+        <MessageList
+          ref={listRef}
+          timeline={timeline}
+          initialMessageId={params.messageId}
+          handlers={handlers}
+        />
+
+        {/* Notices above the composer. */}
+        {restriction === 'recipient_unconfirmed' && peerId !== null && (
+          <RecipientNotice peerId={peerId} />
+        )}
+
+        {readOnlyReason ? (
+          <ReadOnlyBar reason={readOnlyReason} />
+        ) : (
+          <Composer
+            ref={composerRef}
+            timeline={timeline}
+            onDidSend={() => listRef.current?.showSentMessage()}
+          />
+        )}
+      </KeyboardAvoidingView>
+      {menuTarget && (
+        <MessageMenu
+          target={menuTarget}
+          handlers={handlers}
+          onDidClose={closeMenu}
+        />
+      )}
+      <FailureSheet
+        messageRef={failedMessageRef}
+        canSend={handlers.canSend}
+        onClose={closeFailureSheet}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ body: { flex: 1 } });

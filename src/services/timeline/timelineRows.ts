@@ -1,0 +1,111 @@
+import { MINUTE_MS } from '@wardline/protocol';
+import type { WindowContent } from './timelineWindow';
+import type { MessageEntry, NoticeEntry, TimelineEntry } from './types';
+
+/** After a longer interval a message shows its own time, although its sequence continues. */
+const MAX_SHARED_FOOTER_INTERVAL_MS = 5 * MINUTE_MS;
+
+export interface UnreadBoundary {
+  readonly firstIndex: number;
+  readonly unreadCount: number;
+}
+
+/** A sequence is consecutive messages from one sender on one day. */
+export interface MessageRowData {
+  readonly message: MessageEntry;
+  readonly isFirstInSequence: boolean;
+  readonly isLastInSequence: boolean;
+  /** The next message, when its footer can stand for this one too. */
+  readonly followingMessageId: string | null;
+}
+
+export type TimelineRow = Readonly<
+  {
+    key: string;
+    /** The index of the entry that the row shows or precedes. Null for the intro and the outbox. */
+    index: number | null;
+  } & (
+    | { type: 'intro' }
+    | { type: 'date'; timeMs: number }
+    | { type: 'unread'; unreadCount: number }
+    | { type: 'notice'; entry: NoticeEntry }
+    | ({ type: 'message' } & MessageRowData)
+  )
+>;
+
+function isSameDay(first: TimelineEntry, second: TimelineEntry): boolean {
+  return (
+    new Date(first.sentAt).toDateString() ===
+    new Date(second.sentAt).toDateString()
+  );
+}
+
+function isSameSequence(
+  message: MessageEntry,
+  neighbour: TimelineEntry | undefined,
+): boolean {
+  return (
+    neighbour?.type === 'message' &&
+    neighbour.senderId === message.senderId &&
+    isSameDay(message, neighbour)
+  );
+}
+
+function getMessageRowData(
+  message: MessageEntry,
+  previous: TimelineEntry | undefined,
+  next: TimelineEntry | undefined,
+): MessageRowData {
+  const isLastInSequence = !isSameSequence(message, next);
+  const canShareFooter =
+    !isLastInSequence &&
+    next?.type === 'message' &&
+    Math.abs(next.sentAt - message.sentAt) <= MAX_SHARED_FOOTER_INTERVAL_MS;
+  return {
+    message,
+    isFirstInSequence: !isSameSequence(message, previous),
+    isLastInSequence,
+    followingMessageId: canShareFooter ? next.messageId : null,
+  };
+}
+
+/** An entry's rows do not depend on where the window ends, so loading a page changes no row that is on screen. */
+export function buildTimelineRows(
+  { items, previousEntry, nextEntry }: WindowContent,
+  unreadBoundary: UnreadBoundary | null,
+): TimelineRow[] {
+  const rows: TimelineRow[] = previousEntry
+    ? []
+    : [{ type: 'intro', key: 'intro', index: null }];
+  items.forEach(({ key, index, entry }, itemIndex) => {
+    const previous = items[itemIndex - 1]?.entry ?? previousEntry;
+    const next = items[itemIndex + 1]?.entry ?? nextEntry;
+    if (!previous || !isSameDay(previous, entry)) {
+      rows.push({
+        type: 'date',
+        key: `date/${key}`,
+        index,
+        timeMs: entry.sentAt,
+      });
+    }
+    if (index === unreadBoundary?.firstIndex) {
+      rows.push({
+        type: 'unread',
+        key: `unread/${key}`,
+        index,
+        unreadCount: unreadBoundary.unreadCount,
+      });
+    }
+    rows.push(
+      entry.type === 'notice'
+        ? { type: 'notice', key, index, entry }
+        : {
+            type: 'message',
+            key,
+            index,
+            ...getMessageRowData(entry, previous, next),
+          },
+    );
+  });
+  return rows;
+}
