@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { BlockedPeopleScreen } from '../screens/BlockedPeopleScreen';
 import { ColleagueProfileScreen } from '../screens/ColleagueProfileScreen';
+import { ConversationScreen } from '../screens/ConversationScreen';
 import { NewChatScreen } from '../screens/NewChatScreen';
 import { RedeemInviteScreen } from '../screens/RedeemInviteScreen';
 import { TabNavigator } from './TabNavigator';
@@ -20,6 +21,7 @@ export function MainNavigator() {
       />
       <Stack.Screen name="RedeemInvite" component={RedeemInviteScreen} />
       <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
+      <Stack.Screen name="Conversation" component={ConversationScreen} />
     </Stack.Navigator>
   );
 }
