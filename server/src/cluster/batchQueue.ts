@@ -7,8 +7,8 @@ const RETRY_DELAY_MS = 250;
 interface BatchQueueOptions<Item> {
   readonly name: string;
   readonly logger: Logger;
-  /** How long items accumulate before each batch. */
-  readonly collectionDelayMs?: number;
+  /** Awaited before each batch, so that more items join those already queued. */
+  waitForMoreItems?(queuedItems: readonly Item[]): Promise<unknown> | undefined;
   /** Repeated while it fails because the database is unavailable. Any other error drops the batch. */
   processBatch(items: readonly Item[]): Promise<void>;
 }
@@ -40,13 +40,11 @@ export class BatchQueue<Item> {
   }
 
   private async drainItems(): Promise<void> {
-    const { name, logger, collectionDelayMs, processBatch } = this.options;
+    const { name, logger, waitForMoreItems, processBatch } = this.options;
     // Includes every socket that is readable in this turn of the event loop.
     await setImmediate();
     while (this.items.length > 0) {
-      if (collectionDelayMs) {
-        await setTimeout(collectionDelayMs);
-      }
+      await waitForMoreItems?.(this.items);
       const batch = this.items;
       this.items = [];
       try {

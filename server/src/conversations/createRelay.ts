@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import type { ErrorCode, SuspensionReason } from '@wardline/protocol';
 import type { FastifyInstance } from 'fastify';
 import { BatchQueue } from '../cluster/batchQueue';
@@ -80,7 +81,7 @@ export async function createRelay(
   const receiptQueue = new BatchQueue<ReceiptRequest>({
     name: 'receipts',
     logger,
-    collectionDelayMs: RECEIPT_COLLECTION_DELAY_MS,
+    waitForMoreItems: () => setTimeout(RECEIPT_COLLECTION_DELAY_MS),
     async processBatch(requests) {
       await storeReceipts(context, requests);
       counters.receiptCount += requests.length;

@@ -15,6 +15,8 @@ import type { Roster, RosterCache } from './rosterCache';
 
 /** A longer gap is left to the devices, which sync it in pages. */
 const MAX_GAP_LENGTH = 200;
+/** From this size, one write to every member's socket takes longer than a commit. */
+const LARGE_GROUP_MEMBER_COUNT = 100;
 
 interface Publication {
   readonly append: LogAppend;
@@ -32,6 +34,10 @@ interface PublishedPosition {
 export class EventPublisher {
   private readonly positions: QuickLRU<string, PublishedPosition>;
   private readonly queue: BatchQueue<Publication>;
+  private pendingCommit?: {
+    rosters: ReadonlyMap<string, Roster>;
+    completion: Promise<unknown>;
+  };
 
   constructor(
     private readonly context: ServerContext,
@@ -44,6 +50,7 @@ export class EventPublisher {
     this.queue = new BatchQueue({
       name: 'events',
       logger: context.logger,
+      waitForMoreItems: publications => this.findCommitToAwait(publications),
       processBatch: publications => this.pushPublications(publications),
     });
   }
@@ -86,8 +93,32 @@ export class EventPublisher {
     }
   }
 
+  /** Announces a batch for the conversations of `rosters`. Its events are published before `completion` settles. */
+  announceCommit(
+    rosters: ReadonlyMap<string, Roster>,
+    completion: Promise<unknown>,
+  ): void {
+    this.pendingCommit = {
+      rosters,
+      completion: Promise.allSettled([completion]),
+    };
+  }
+
   close(): Promise<void> {
     return this.queue.close();
+  }
+
+  /** A large group's events wait for its batch in flight, which halves the socket writes under load. */
+  private findCommitToAwait(
+    publications: readonly Publication[],
+  ): Promise<unknown> | undefined {
+    const { rosters, completion } = this.pendingCommit ?? {};
+    const hasLargeGroup = publications.some(
+      ({ append }) =>
+        (rosters?.get(append.conversationId)?.chain.members.length ?? 0) >=
+        LARGE_GROUP_MEMBER_COUNT,
+    );
+    return hasLargeGroup ? completion : undefined;
   }
 
   private async pushPublications(

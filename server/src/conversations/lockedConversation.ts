@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
   applyControlEvent,
-  ProtocolError,
   type AppliedControlEvent,
   type ChainState,
   type ControlEvent,
@@ -19,21 +18,13 @@ import {
   retireDevice,
   type Membership,
 } from './memberships';
+import { storeChain } from './storeChain';
 
 interface AppendedEvent {
   readonly sequence: number;
   readonly eventId: string;
   readonly event: ControlEvent;
   readonly signedEvent: SignedControlEvent;
-}
-
-function getDirectPairKey(chain: ChainState): string | null {
-  return chain.kind === 'direct' && !chain.isClosed && chain.members.length > 0
-    ? [...chain.members, ...chain.suspendedMembers]
-        .map(member => member.userId)
-        .sort()
-        .join(':')
-    : null;
 }
 
 /**
@@ -145,16 +136,7 @@ export class LockedConversation {
     if (!chain || !firstEvent || !lastEvent) {
       return;
     }
-    await this.saveHead(chain, lastEvent, firstEvent.sequence === 1);
-    await transaction
-      .insertInto('chains')
-      .values({ conversation_id: conversationId, state: chain })
-      .onConflict(conflict =>
-        conflict
-          .column('conversation_id')
-          .doUpdateSet(row => ({ state: row.ref('excluded.state') })),
-      )
-      .execute();
+    await storeChain(transaction, chain, lastEvent, firstEvent.sequence === 1);
     await transaction
       .insertInto('control_events')
       .values(
@@ -187,52 +169,6 @@ export class LockedConversation {
         range: [firstEvent.sequence, lastEvent.sequence],
       },
     ]);
-  }
-
-  private async saveHead(
-    chain: ChainState,
-    lastEvent: AppendedEvent,
-    isNew: boolean,
-  ): Promise<void> {
-    const { transaction, conversationId: id } = this;
-    const head = {
-      direct_pair_key: getDirectPairKey(chain),
-      head_hash: chain.headHash,
-      last_sequence: lastEvent.sequence,
-      last_event_id: lastEvent.eventId,
-      updated_at: sql<Date>`now()`,
-    };
-    if (!isNew) {
-      await transaction
-        .updateTable('conversations')
-        .set(head)
-        .where('id', '=', id)
-        .execute();
-      return;
-    }
-    // A new conversation has no row to lock, so its unique indexes decide a race.
-    const inserted = await transaction
-      .insertInto('conversations')
-      .values({ id, ...head })
-      .onConflict(conflict => conflict.doNothing())
-      .returning('id')
-      .executeTakeFirst();
-    if (!inserted) {
-      const sameId = await transaction
-        .selectFrom('conversations')
-        .select('id')
-        .where('id', '=', id)
-        .executeTakeFirst();
-      throw sameId
-        ? new ProtocolError(
-            'stale_chain',
-            `chain was created concurrently: conversationId=${id}`,
-          )
-        : new ProtocolError(
-            'conversation_exists',
-            'members already have a direct conversation',
-          );
-    }
   }
 
   private async saveMemberships(): Promise<void> {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import {
   ProtocolError,
   type ChainState,
@@ -14,7 +15,7 @@ import type { SocketRequest } from '../socket/connection';
 import type { EventPublisher } from './eventPublisher';
 import { createWriterPool, insertMessages } from './insertMessages';
 import { checkSender } from './memberships';
-import type { RosterCache } from './rosterCache';
+import type { Roster, RosterCache } from './rosterCache';
 
 type SendRequest = SocketRequest<ClientFrameOf<'send'>>;
 
@@ -107,8 +108,14 @@ export class MessageWriter {
   ): Promise<void> {
     const { batch, deferred } = splitBatch(requests);
     this.queue.requeue(deferred);
+    this.ownAppends = [];
     try {
-      this.queue.requeue(await this.commitBatch(batch));
+      const rosters = await this.rosterCache.loadRosters(
+        batch.map(request => request.frame.conversationId),
+      );
+      const staleRequests = this.commitBatch(batch, rosters);
+      this.publisher.announceCommit(rosters, staleRequests);
+      this.queue.requeue(await staleRequests);
     } catch (error) {
       this.context.logger.error(
         { err: error, sendCount: batch.length },
@@ -124,11 +131,8 @@ export class MessageWriter {
   /** Returns the requests that were checked against a stale chain and must be checked again. */
   private async commitBatch(
     batch: readonly SendRequest[],
+    rosters: ReadonlyMap<string, Roster>,
   ): Promise<SendRequest[]> {
-    this.ownAppends = [];
-    const rosters = await this.rosterCache.loadRosters(
-      batch.map(request => request.frame.conversationId),
-    );
     const candidates = batch.map(request => {
       const { frame, device } = request;
       const chain = rosters.get(frame.conversationId)?.chain;
@@ -152,6 +156,8 @@ export class MessageWriter {
       sentAt,
       this.writerId,
     );
+    // Reads the waiting sockets first, so that PostgreSQL commits a full batch while this one is pushed.
+    await setImmediate();
 
     const events: MessageLogEvent[] = [];
     const staleRequests: SendRequest[] = [];

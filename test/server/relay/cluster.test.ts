@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Client } from 'pg';
 import { registerApiAccount } from '../../support/apiAccount';
 import { RawConversation } from '../../support/rawConversation';
 import { waitUntil } from '../../support/waitUntil';
@@ -191,4 +192,35 @@ test('a closing process first commits the sends and receipts that it has receive
   expect(await readHeads(server, alice)).toMatchObject([
     { delivered: { sequence: 2 } },
   ]);
+});
+
+test('a batch that commits after its connection was lost is still pushed', async () => {
+  const {
+    chat,
+    conversationId,
+    members: [alice, bob],
+  } = await createChat(2, server);
+  const fields = { ...chat.target, messageId: randomUUID() };
+  const querySpy = jest.spyOn(Client.prototype, 'query');
+  const lock = await lockConversation(server, conversationId);
+  const refusal = expectRefusal(
+    alice.socket.sendMessage(fields),
+    'unavailable',
+  );
+  await lock.waitForWaiters(1);
+  const { calls, contexts } = querySpy.mock;
+  // PostgreSQL notices the closed connection only after it has committed.
+  await contexts[
+    calls.findIndex(([query]) => query.name === 'insert_messages')
+  ].end();
+  querySpy.mockRestore();
+  await refusal;
+  await lock.release();
+
+  expect(await bob.socket.waitForFrame('message')).toMatchObject(fields);
+  await alice.socket.waitForFrame('message');
+  expect(await alice.socket.sendMessage(fields)).toMatchObject({
+    type: 'already_sent',
+    sequence: 3,
+  });
 });

@@ -101,9 +101,39 @@ test('a pair that creates direct chats concurrently gets one', async () => {
     RawConversation.create('direct', alice, [bob]),
   ]);
 
-  expect(
-    results.map(result => result.reason?.code ?? 'created').sort(),
-  ).toEqual(['conversation_exists', 'conversation_exists', 'created']);
+  const { fulfilled, rejected } = Object.groupBy(
+    results,
+    result => result.status,
+  );
+  const expected = {
+    code: 'conversation_exists',
+    conversationId: fulfilled[0].value.conversationId,
+  };
+  expect(rejected.map(result => result.reason.details)).toMatchObject([
+    expected,
+    expected,
+  ]);
+});
+
+test('a repeated creation is a stale chain, also when it is concurrent', async () => {
+  const members = await insertAccounts(server, 2);
+  const { submission } = new RawConversation().prepareSubmission(members[0], {
+    type: 'create_conversation',
+    kind: 'direct',
+    members: members.map(toIdentity),
+    titleCommitment: null,
+  });
+  const submitCreation = () =>
+    members[0].callRoute('createDirectConversation', submission);
+
+  const results = await Promise.allSettled([
+    submitCreation(),
+    submitCreation(),
+  ]);
+  expect(results.flatMap(result => result.reason?.code ?? [])).toEqual([
+    'stale_chain',
+  ]);
+  await expectRefusal(submitCreation(), 'stale_chain');
 });
 
 test('an invalid submission is refused by name and stores nothing', async () => {

@@ -183,3 +183,20 @@ test.each([1, 2])(
     await Promise.all([removal, refusal]);
   },
 );
+
+test("every member of a large group gets concurrent senders' messages in one order", async () => {
+  const { chat, members } = await createChat(100, server);
+  await Promise.all(
+    members.slice(0, 8).map(async ({ socket }) => {
+      for (let round = 0; round < 5; round++) {
+        await socket.sendMessage(chat.target);
+      }
+    }),
+  );
+
+  for (const { socket } of members) {
+    expect(getSequences(await waitForMessages(socket, 40))).toEqual(
+      listIntegers(3, 40),
+    );
+  }
+});
