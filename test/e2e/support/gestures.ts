@@ -62,8 +62,21 @@ export function performSwipe(
 }
 
 /** Holds a touch on `target` until `expectedResult` is visible or, without one, for a second on the page's own timer. */
-export function performLongPress(target: Locator, expectedResult?: Locator) {
-  return performTouch(target, undefined, () =>
+export async function performLongPress(
+  target: Locator,
+  expectedResult?: Locator,
+) {
+  // Desktop Chromium would send a click on release, which a phone does not, to whatever the press has opened.
+  await target
+    .page()
+    .evaluate(() =>
+      window.addEventListener(
+        'touchend',
+        event => event.cancelable && event.preventDefault(),
+        { once: true, capture: true },
+      ),
+    );
+  await performTouch(target, undefined, () =>
     expectedResult
       ? expectedResult.waitFor()
       : target
