@@ -87,8 +87,8 @@ export function ControlPage() {
           </p>
         </header>
         <DeliveredCodesCard />
-        {FRAME_IDS.map(renderControls)}
         <StoredCiphertextCard />
+        {FRAME_IDS.map(renderControls)}
       </div>
     </>
   );

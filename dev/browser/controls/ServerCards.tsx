@@ -7,12 +7,10 @@ export function DeliveredCodesCard() {
   const { data: codes = [], error } = useServerRecords('codes');
   return (
     <Card title="Delivered codes" error={error}>
-      {codes.length === 0 && (
-        <p className="hint">
-          Enter a number on a phone, such as +44 20 7946 0001. Its code appears
-          here.
-        </p>
-      )}
+      <p className="hint">
+        Enter a number on a phone, such as +44 20 7946 0001. Its code appears
+        here.
+      </p>
       <ul>
         {codes
           .slice(0, VISIBLE_RECORD_COUNT)

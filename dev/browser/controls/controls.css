@@ -73,7 +73,7 @@ iframe {
   flex: none;
   width: 375px;
   height: clamp(640px, 100vh - 56px, 812px);
-  border: 8px solid light-dark(#0e0f14, #34343f);
+  border: 8px solid #2a2a34;
   border-radius: 48px;
   background: var(--card);
 
@@ -84,14 +84,22 @@ iframe {
 }
 
 .controls {
+  display: grid;
   flex: 1 1 320px;
-  max-width: 780px;
-  columns: 320px;
+  grid-template-columns: repeat(auto-fit, minmax(300px, 1fr));
   gap: 12px;
+  max-width: 780px;
+  container-type: inline-size;
 
   header {
-    column-span: all;
-    margin-bottom: 12px;
+    grid-column: 1 / -1;
+  }
+
+  /* In one column, the device controls come before the ciphertext. */
+  @container (width < 612px) {
+    .card:has(.ciphertext) {
+      order: 1;
+    }
   }
 }
 
@@ -99,11 +107,10 @@ iframe {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 8px;
-  margin-bottom: 12px;
+  align-content: start;
   padding: 16px;
   border-radius: 22px;
   background: var(--card);
-  break-inside: avoid;
   overflow-wrap: anywhere;
 
   dl {
