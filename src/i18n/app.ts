@@ -19,6 +19,6 @@ export const appText = {
   replacedDetails: 'Details',
   replacedBody:
     'Your number was registered on another phone, so this one can no longer send or receive. You can still read what’s here until you erase it, which can’t be undone. If that wasn’t you, tell your administrator and your colleagues now.',
-  erasePhone: 'Erase this phone',
+  eraseData: 'Erase Wardline on this phone',
   keepReading: 'Keep reading',
 };

@@ -21,7 +21,12 @@ export function MainNavigator() {
       />
       <Stack.Screen name="RedeemInvite" component={RedeemInviteScreen} />
       <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
-      <Stack.Screen name="Conversation" component={ConversationScreen} />
+      <Stack.Screen
+        name="Conversation"
+        component={ConversationScreen}
+        // From iOS 26, a swipe right anywhere goes back by default, which would take the swipe that replies.
+        options={{ fullScreenGestureEnabled: false }}
+      />
     </Stack.Navigator>
   );
 }

@@ -1,56 +1,46 @@
-import { ErrorBoundary } from '../components/app/ErrorBoundary';
+import { ErrorBoundary } from 'react-error-boundary';
 import { PrivacyCover } from '../components/app/PrivacyCover';
-import { QueryScope } from '../components/app/QueryScope';
-import { LockGate } from '../components/lock/LockGate';
 import { useAppSelector } from '../hooks/useAppSelector';
-import { ActiveSessionContext, useServices } from '../hooks/useServices';
-import { appText } from '../i18n/app';
-import { LockScreen } from '../screens/LockScreen';
-import { RecoveryScreen } from '../screens/RecoveryScreen';
+import { useServices } from '../hooks/useServices';
+import { CrashScreen } from '../screens/CrashScreen';
+import { StartFailedScreen } from '../screens/StartFailedScreen';
 import { OverlayProvider } from '../ui';
-import { MainNavigator } from './MainNavigator';
-import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+import { OnboardingNavigator } from './OnboardingNavigator';
+import { SessionNavigator } from './SessionNavigator';
 
 export function RootNavigator() {
   const { crashReporter } = useServices().platform;
   return (
-    <ErrorBoundary
-      onError={error => crashReporter.reportError(error)}
-      renderFallback={resetBoundary => (
-        <RecoveryScreen
-          title={appText.crashTitle}
-          body={appText.crashBody}
-          action={{ label: appText.crashAction, onPress: resetBoundary }}
-        />
-      )}
-    >
-      <PhaseNavigator />
-    </ErrorBoundary>
+    <>
+      <ErrorBoundary
+        FallbackComponent={CrashScreen}
+        onError={error => crashReporter.reportError(error)}
+      >
+        <PhaseNavigator />
+      </ErrorBoundary>
+      <PrivacyCover />
+    </>
   );
 }
 
 /** Each branch has its own query cache and overlays, so a wipe unmounts everything that held the account's data. */
 function PhaseNavigator() {
-  const { sessionManager } = useServices();
   const phase = useAppSelector(state => state.session.phase);
-
   switch (phase) {
+    case 'starting':
+      return null;
+    case 'startFailed':
+      return (
+        <OverlayProvider>
+          <StartFailedScreen />
+        </OverlayProvider>
+      );
+    case 'signedOut':
+    case 'profileSetup':
+    case 'pinSetup':
+      return <OnboardingNavigator phase={phase} />;
     case 'active':
     case 'replaced':
-      return (
-        <ActiveSessionContext value={sessionManager.getSession()}>
-          <QueryScope>
-            <LockGate lockScreen={<LockScreen />}>
-              <OverlayProvider>
-                <ThemedNavigationContainer>
-                  <MainNavigator />
-                </ThemedNavigationContainer>
-              </OverlayProvider>
-            </LockGate>
-          </QueryScope>
-        </ActiveSessionContext>
-      );
-    default:
-      return <PrivacyCover />;
+      return <SessionNavigator />;
   }
 }

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CountryCode } from 'libphonenumber-js';
 
 export type TabParamList = {
   Chats: undefined;
@@ -24,3 +25,16 @@ export type MainStackParamList = {
 
 export type MainScreenProps<Name extends keyof MainStackParamList> =
   NativeStackScreenProps<MainStackParamList, Name>;
+
+export type OnboardingStackParamList = {
+  Welcome: undefined;
+  PhoneEntry: { countryCode: CountryCode };
+  CountryPicker: { countryCode: CountryCode };
+  /** `requestedAt` is the wall time of the last code request. */
+  CodeEntry: { phone: string; requestedAt: number };
+  ProfileSetup: undefined;
+  PinSetup: undefined;
+};
+
+export type OnboardingScreenProps<Name extends keyof OnboardingStackParamList> =
+  NativeStackScreenProps<OnboardingStackParamList, Name>;

@@ -1,15 +1,23 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { Logo, Screen } from '../../ui';
 
-/** Shown during start-up and a wipe, and in the app switcher. */
+/** Covers the window during start-up and a wipe, and while the app is inactive. */
 export function PrivacyCover() {
+  const isVisible = useAppSelector(
+    ({ lock, session }) => lock.isCovered || session.phase === 'starting',
+  );
   return (
-    <Screen edges={[]} style={styles.cover} testID="privacy-cover">
-      <Logo size={84} />
-    </Screen>
+    isVisible && (
+      <View style={StyleSheet.absoluteFill} testID="privacy-cover">
+        <Screen edges={[]} style={styles.content}>
+          <Logo size={84} />
+        </Screen>
+      </View>
+    )
   );
 }
 
 const styles = StyleSheet.create({
-  cover: { alignItems: 'center', justifyContent: 'center' },
+  content: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -2,7 +2,6 @@ import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { hideToasts, InertView } from '../../ui';
-import { PrivacyCover } from '../app/PrivacyCover';
 
 interface LockGateProps {
   lockScreen: ReactNode;
@@ -14,7 +13,7 @@ interface LockGateProps {
  * The lock screen has no toast host: a toast from a screen beneath would appear in it.
  */
 export function LockGate({ lockScreen, children }: LockGateProps) {
-  const { isLocked, isCovered } = useAppSelector(state => state.lock);
+  const isLocked = useAppSelector(state => state.lock.isLocked);
 
   useEffect(() => {
     if (isLocked) {
@@ -33,11 +32,6 @@ export function LockGate({ lockScreen, children }: LockGateProps) {
         {children}
       </InertView>
       {isLocked && <View style={StyleSheet.absoluteFill}>{lockScreen}</View>}
-      {isCovered && !isLocked && (
-        <View style={StyleSheet.absoluteFill}>
-          <PrivacyCover />
-        </View>
-      )}
     </View>
   );
 }

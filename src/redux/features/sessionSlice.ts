@@ -16,7 +16,8 @@ export type WipeReason =
   | 'revoked'
   | 'signed_out'
   | 'account_deleted'
-  | 'registration_cancelled';
+  | 'registration_cancelled'
+  | 'registration_replaced';
 
 export interface SessionState {
   readonly phase: SessionPhase;

@@ -107,7 +107,7 @@ export function createSessionManager(
           storedSession?.phase === 'profileSetup' ||
           storedSession?.phase === 'pinSetup'
         ) {
-          await deleteData('registration_cancelled');
+          await deleteData('registration_replaced');
         }
       });
     }

@@ -1,0 +1,89 @@
+import { PROFESSIONS } from '@wardline/protocol';
+import Hospital from 'lucide-react-native/icons/hospital';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { StyleSheet, View } from 'react-native';
+import type { ProfileForm } from '../../hooks/useProfileForm';
+import { professionLabels } from '../../i18n/names';
+import { profileFormText } from '../../i18n/onboarding';
+import { spacing } from '../../theme';
+import {
+  AppText,
+  Card,
+  Chip,
+  ChipRow,
+  InlineError,
+  Row,
+  TextField,
+} from '../../ui';
+
+export function ProfileFields({ form }: { form: ProfileForm }) {
+  const { draft, errors, updateDraft } = form;
+
+  function getFieldProps(
+    field: 'fullName' | 'specialisation' | 'organisation',
+  ) {
+    const error = errors[field];
+    return {
+      label: profileFormText[field],
+      value: draft[field],
+      error: error && profileFormText.errors[error],
+      onChangeText: (text: string) => updateDraft({ [field]: text }),
+    };
+  }
+
+  return (
+    <>
+      <TextField
+        {...getFieldProps('fullName')}
+        icon={UserRound}
+        autoComplete="name"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <View style={styles.professions}>
+        <AppText
+          aria-hidden
+          variant="sectionLabel"
+          tone="secondary"
+          style={styles.label}
+        >
+          {profileFormText.profession}
+        </AppText>
+        <ChipRow label={profileFormText.profession} isWrapping>
+          {PROFESSIONS.map(profession => (
+            <Chip
+              key={profession}
+              label={professionLabels[profession]}
+              isSelected={profession === draft.profession}
+              onPress={() => updateDraft({ profession })}
+            />
+          ))}
+        </ChipRow>
+        <InlineError
+          text={errors.profession && profileFormText.professionRequired}
+        />
+      </View>
+      <TextField {...getFieldProps('specialisation')} icon={Stethoscope} />
+      <TextField
+        {...getFieldProps('organisation')}
+        icon={Hospital}
+        autoCapitalize="words"
+      />
+      <Card hasMargin={false}>
+        <Row
+          title={profileFormText.isListed}
+          subtitle={profileFormText.listedDescription}
+          control="switch"
+          isChecked={draft.isListed}
+          onPress={() => updateDraft({ isListed: !draft.isListed })}
+        />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  professions: { gap: 2 },
+  label: { paddingHorizontal: spacing.xs },
+});

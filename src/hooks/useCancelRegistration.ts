@@ -1,0 +1,18 @@
+import { cancelRegistrationText } from '../i18n/onboarding';
+import { useAndroidBack, useConfirmation } from '../ui';
+import { useServices } from './useServices';
+
+/** Returns the Back handler of the steps after Code entry, and binds it to Android's Back. */
+export function useCancelRegistration(): () => Promise<void> {
+  const { sessionManager } = useServices();
+  const requestConfirmation = useConfirmation();
+
+  async function cancelRegistration() {
+    if (await requestConfirmation(cancelRegistrationText)) {
+      await sessionManager.signOut('registration_cancelled');
+    }
+  }
+
+  useAndroidBack(true, cancelRegistration);
+  return cancelRegistration;
+}

@@ -1,0 +1,50 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { QueryScope } from '../components/app/QueryScope';
+import { CodeEntryScreen } from '../screens/CodeEntryScreen';
+import { CountryPickerScreen } from '../screens/CountryPickerScreen';
+import { PhoneEntryScreen } from '../screens/PhoneEntryScreen';
+import { PinSetupScreen } from '../screens/PinSetupScreen';
+import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
+import { WelcomeScreen } from '../screens/WelcomeScreen';
+import { OverlayProvider } from '../ui';
+import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+import type { OnboardingStackParamList } from './types';
+
+const Stack = createNativeStackNavigator<OnboardingStackParamList>();
+
+interface OnboardingNavigatorProps {
+  phase: 'signedOut' | 'profileSetup' | 'pinSetup';
+}
+
+export function OnboardingNavigator({ phase }: OnboardingNavigatorProps) {
+  return (
+    <QueryScope>
+      <OverlayProvider>
+        <ThemedNavigationContainer>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {phase === 'signedOut' && (
+              <>
+                <Stack.Screen name="Welcome" component={WelcomeScreen} />
+                <Stack.Screen name="PhoneEntry" component={PhoneEntryScreen} />
+                <Stack.Screen
+                  name="CountryPicker"
+                  component={CountryPickerScreen}
+                />
+                <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
+              </>
+            )}
+            {phase === 'profileSetup' && (
+              <Stack.Screen
+                name="ProfileSetup"
+                component={ProfileSetupScreen}
+              />
+            )}
+            {phase === 'pinSetup' && (
+              <Stack.Screen name="PinSetup" component={PinSetupScreen} />
+            )}
+          </Stack.Navigator>
+        </ThemedNavigationContainer>
+      </OverlayProvider>
+    </QueryScope>
+  );
+}

@@ -1,0 +1,58 @@
+import { FlashList } from '@shopify/flash-list';
+import Globe from 'lucide-react-native/icons/globe';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { phoneEntryText } from '../i18n/onboarding';
+import type { OnboardingScreenProps } from '../navigation/types';
+import { searchCountries } from '../services/auth/countries';
+import { spacing } from '../theme';
+import { EmptyState, Row, Screen, SearchField, StackHeader } from '../ui';
+
+export function CountryPickerScreen({
+  navigation,
+  route,
+}: OnboardingScreenProps<'CountryPicker'>) {
+  const [query, setQuery] = useState('');
+  const countries = useMemo(() => searchCountries(query), [query]);
+
+  return (
+    <Screen>
+      <StackHeader title={phoneEntryText.country} onBack={navigation.goBack} />
+      <SearchField
+        label={phoneEntryText.searchCountries}
+        value={query}
+        onChangeText={setQuery}
+        autoFocus
+        style={styles.search}
+      />
+      {/* The key returns the list to its best match after each edit. */}
+      <FlashList
+        key={query}
+        data={countries}
+        keyExtractor={country => country.countryCode}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        renderItem={({ item: { countryCode, name, callingCode } }) => (
+          <Row
+            title={name}
+            value={callingCode}
+            control="radio"
+            isChecked={countryCode === route.params.countryCode}
+            onPress={() => navigation.popTo('PhoneEntry', { countryCode })}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon={Globe}
+            title={phoneEntryText.noCountryTitle}
+            body={phoneEntryText.noCountryBody}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.listMargin, paddingBottom: spacing.sm },
+});

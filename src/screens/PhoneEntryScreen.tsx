@@ -1,0 +1,115 @@
+import { CODE_RESEND_DELAY_MS, hasErrorCode } from '@wardline/protocol';
+import Phone from 'lucide-react-native/icons/phone';
+import { useState } from 'react';
+import { CodeRequestError } from '../components/onboarding/CodeRequestError';
+import { RegistrationProgress } from '../components/onboarding/RegistrationProgress';
+import {
+  useCodeRequestMutation,
+  type CodeRequest,
+} from '../hooks/useCodeRequestMutation';
+import { useServices } from '../hooks/useServices';
+import { commonText } from '../i18n/common';
+import { phoneEntryText } from '../i18n/onboarding';
+import type { OnboardingScreenProps } from '../navigation/types';
+import { getCountry } from '../services/auth/countries';
+import { parsePhoneInput } from '../services/auth/phoneNumber';
+import { Button, Card, FormPage, Row, TextField } from '../ui';
+
+export function PhoneEntryScreen({
+  navigation,
+  route,
+}: OnboardingScreenProps<'PhoneEntry'>) {
+  const { clock } = useServices().platform;
+  const [text, setText] = useState('');
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [lastRequest, setLastRequest] = useState<CodeRequest | null>(null);
+  const codeRequest = useCodeRequestMutation(request => {
+    setLastRequest(request);
+    openCodeEntry(request.phone, request.requestedAt);
+  });
+  const { phoneNumber, error } = parsePhoneInput(
+    text,
+    route.params.countryCode,
+  );
+  const { countryCode, name, callingCode } = getCountry(
+    phoneNumber?.getPossibleCountries()[0] ?? route.params.countryCode,
+  );
+
+  function openCodeEntry(phone: string, requestedAt: number) {
+    if (navigation.isFocused()) {
+      navigation.navigate('CodeEntry', { phone, requestedAt });
+    }
+  }
+
+  function changeText(newText: string) {
+    setText(newText);
+    setWasSubmitted(false);
+    if (codeRequest.isError) {
+      codeRequest.reset();
+    }
+  }
+
+  function submitPhone() {
+    setWasSubmitted(true);
+    if (!phoneNumber || codeRequest.isPending) {
+      return;
+    }
+    // Going back to check the number must not use up one of the hour's requests.
+    if (
+      lastRequest?.phone === phoneNumber.number &&
+      clock.getWallTimeMs() - lastRequest.requestedAt < CODE_RESEND_DELAY_MS
+    ) {
+      openCodeEntry(lastRequest.phone, lastRequest.requestedAt);
+    } else {
+      codeRequest.mutate({ phone: phoneNumber.number, channel: 'sms' });
+    }
+  }
+
+  return (
+    <FormPage
+      title={phoneEntryText.title}
+      description={phoneEntryText.description}
+      aboveTitle={<RegistrationProgress step="phone" />}
+      onBack={navigation.goBack}
+      footer={
+        <>
+          <CodeRequestError error={codeRequest.error} />
+          <Button
+            label={
+              codeRequest.isError ? commonText.retry : phoneEntryText.sendCode
+            }
+            isLoading={codeRequest.isPending}
+            onPress={submitPhone}
+          />
+          {phoneNumber && hasErrorCode(codeRequest.error, 'rate_limited') && (
+            <Button
+              variant="text"
+              label={phoneEntryText.enterExistingCode}
+              onPress={() => openCodeEntry(phoneNumber.number, 0)}
+            />
+          )}
+        </>
+      }
+    >
+      <Card hasMargin={false}>
+        <Row
+          title={phoneEntryText.country}
+          value={`${name} (${callingCode})`}
+          isDisabled={codeRequest.isPending}
+          onPress={() => navigation.navigate('CountryPicker', { countryCode })}
+        />
+      </Card>
+      <TextField
+        label={phoneEntryText.phoneNumber}
+        icon={Phone}
+        value={text}
+        error={wasSubmitted && error ? phoneEntryText.errors[error] : null}
+        onChangeText={changeText}
+        onSubmitEditing={submitPhone}
+        inputMode="tel"
+        autoComplete="tel"
+        autoFocus
+      />
+    </FormPage>
+  );
+}

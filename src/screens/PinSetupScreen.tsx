@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { NewPinForm } from '../components/lock/NewPinForm';
+import { RegistrationProgress } from '../components/onboarding/RegistrationProgress';
+import { useCancelRegistration } from '../hooks/useCancelRegistration';
+import { useServices } from '../hooks/useServices';
+import { pinSetupText } from '../i18n/onboarding';
+import { spacing } from '../theme';
+import { Screen, StackHeader } from '../ui';
+
+export function PinSetupScreen() {
+  const { registration } = useServices();
+  const cancelRegistration = useCancelRegistration();
+
+  return (
+    <Screen>
+      <StackHeader onBack={cancelRegistration} />
+      <View style={styles.progress}>
+        <RegistrationProgress step="pin" />
+      </View>
+      <NewPinForm
+        title={pinSetupText.chooseTitle}
+        savingLabel={pinSetupText.creatingKeys}
+        failureTitle={pinSetupText.failureTitle}
+        onSave={registration.completeRegistration}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { paddingHorizontal: spacing.formMargin, paddingTop: spacing.sm },
+});

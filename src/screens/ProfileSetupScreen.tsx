@@ -1,0 +1,29 @@
+import { ProfileFields } from '../components/onboarding/ProfileFields';
+import { ProfileFormFooter } from '../components/onboarding/ProfileFormFooter';
+import { RegistrationProgress } from '../components/onboarding/RegistrationProgress';
+import { useCancelRegistration } from '../hooks/useCancelRegistration';
+import { useProfileForm } from '../hooks/useProfileForm';
+import { useServices } from '../hooks/useServices';
+import { commonText } from '../i18n/common';
+import { profileFormText } from '../i18n/onboarding';
+import { FormPage } from '../ui';
+
+export function ProfileSetupScreen() {
+  const { registration } = useServices();
+  const form = useProfileForm(null, registration.submitProfile);
+  const cancelRegistration = useCancelRegistration();
+
+  return (
+    <FormPage
+      title={profileFormText.title}
+      description={profileFormText.description}
+      aboveTitle={<RegistrationProgress step="profile" />}
+      onBack={cancelRegistration}
+      footer={
+        <ProfileFormFooter form={form} submitLabel={commonText.continue} />
+      }
+    >
+      <ProfileFields form={form} />
+    </FormPage>
+  );
+}

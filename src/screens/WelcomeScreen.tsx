@@ -1,0 +1,81 @@
+import Images from 'lucide-react-native/icons/images';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../hooks/useAppSelector';
+import { useServices } from '../hooks/useServices';
+import { commonText } from '../i18n/common';
+import { welcomeText } from '../i18n/onboarding';
+import type { OnboardingScreenProps } from '../navigation/types';
+import { getLocaleCountryCode } from '../services/auth/countries';
+import { spacing } from '../theme';
+import { AppText, Button, Card, Logo, Notice, Row, Screen } from '../ui';
+
+export function WelcomeScreen({
+  navigation,
+}: OnboardingScreenProps<'Welcome'>) {
+  const { deviceInfo } = useServices().platform;
+  const wipeReason = useAppSelector(state => state.session.wipeReason);
+  const wipeExplanation =
+    wipeReason && welcomeText.wipeExplanations[wipeReason];
+
+  function openPhoneEntry() {
+    navigation.navigate('PhoneEntry', {
+      countryCode: getLocaleCountryCode(deviceInfo.getLocale()),
+    });
+  }
+
+  return (
+    <Screen testID="welcome-screen">
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.introduction}>
+          <Logo size={84} hasShadow />
+          <AppText role="heading" variant="tabTitle" style={styles.name}>
+            {commonText.appName}
+          </AppText>
+          <AppText variant="bubble" tone="secondary" align="center">
+            {welcomeText.tagline}
+          </AppText>
+        </View>
+        {wipeExplanation ? (
+          <Notice title={welcomeText.wipeTitle} text={wipeExplanation} />
+        ) : (
+          <Card hasMargin={false}>
+            <Row
+              icon={ShieldCheck}
+              iconColor="green"
+              title={welcomeText.encryptionFeature}
+            />
+            <Row
+              icon={Images}
+              iconColor="blue"
+              title={welcomeText.vaultFeature}
+            />
+            <Row
+              icon={KeyRound}
+              iconColor="violet"
+              title={welcomeText.lockFeature}
+            />
+          </Card>
+        )}
+        <Button label={welcomeText.start} onPress={openPhoneEntry} />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.xl,
+    paddingHorizontal: spacing.formMargin,
+    paddingVertical: spacing.md,
+  },
+  introduction: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  name: { marginTop: spacing.lg },
+});

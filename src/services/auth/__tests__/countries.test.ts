@@ -1,0 +1,30 @@
+import { getCountries } from 'libphonenumber-js';
+import { getLocaleCountryCode, searchCountries } from '../countries';
+
+test.each([
+  ['en-GB', 'GB'],
+  ['zh-Hant-TW', 'TW'],
+  ['de-CH-u-nu-latn', 'CH'],
+  ['es-419', 'US'],
+  ['fr', 'US'],
+])('locale %s defaults to %s', (locale, expectedCountryCode) => {
+  expect(getLocaleCountryCode(locale)).toBe(expectedCountryCode);
+});
+
+test.each([
+  [' germ', 'DE'],
+  ['Deutschland', 'DE'],
+  ['turkiye', 'TR'],
+  ['UK', 'GB'],
+  ['+49', 'DE'],
+  ['0049', 'DE'],
+  ['٤٩', 'DE'],
+])('the best match for %j is %s', (query, expectedCountryCode) => {
+  expect(searchCountries(query)[0].countryCode).toBe(expectedCountryCode);
+});
+
+test('an empty query lists every country by name', () => {
+  const names = searchCountries('').map(country => country.name);
+  expect(names).toHaveLength(getCountries().length);
+  expect([names[0], names.at(-1)]).toEqual(['Afghanistan', 'Zimbabwe']);
+});
