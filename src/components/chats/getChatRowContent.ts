@@ -1,5 +1,5 @@
 import { chatsText } from '../../i18n/chats';
-import { getChatTitle, getPersonName, nameText } from '../../i18n/names';
+import { getChatTitle, getPersonName } from '../../i18n/names';
 import { describeNotice } from '../../i18n/notices';
 import { formatPreviewLine, getMessagePreview } from '../../i18n/previews';
 import type { ChatSummary } from '../../services/messaging/chatList';
@@ -31,13 +31,15 @@ function getLastEntryPreview(
   }
   const { senderId, content } = lastEntry;
   const text = getMessagePreview(lastEntry);
-  const sender =
-    senderId === session.userId
-      ? nameText.you
-      : getPersonName(session, senderId);
+  // The delivery mark identifies the user's own message.
+  const hasSenderName = kind === 'group' && senderId !== session.userId;
   return {
-    text:
-      kind === 'group' ? chatsText.formatPreviewWithSender(sender, text) : text,
+    text: hasSenderName
+      ? chatsText.formatPreviewWithSender(
+          getPersonName(session, senderId),
+          text,
+        )
+      : text,
     deliveryState: session.delivery.getDeliveryStatus(lastEntry)?.state,
     isPhoto: content.kind === 'photo',
   };

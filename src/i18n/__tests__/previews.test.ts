@@ -1,0 +1,19 @@
+import { getMessagePreview } from '../previews';
+
+test.each([
+  [{ kind: 'text', text: ' Bed 4\n\nK+ 6.1 ' }, 'Bed 4 K+ 6.1'],
+  [{ kind: 'text', text: '🩺'.repeat(161) }, `${'🩺'.repeat(160)}…`],
+  [{ kind: 'conclusion', text: 'Admit' }, 'Conclusion: Admit'],
+  [{ kind: 'photo', text: '', photos: [null] }, 'Photo'],
+  [{ kind: 'photo', text: 'Day 2', photos: [null, null] }, '2 photos: Day 2'],
+  [
+    { kind: 'case', details: { title: 'Rash', patientReference: 'MRN 1' } },
+    'Case: Rash',
+  ],
+  [{ kind: 'poll', question: 'Operate?' }, 'Poll: Operate?'],
+  [{ kind: 'unsupported', json: '{}' }, 'Update Wardline to see this message'],
+  [{ kind: 'undecryptable' }, 'This message couldn’t be decrypted'],
+  [{ kind: 'deleted', reason: 'author' }, 'Message deleted'],
+])('previews content %#', (content, expectedPreview) => {
+  expect(getMessagePreview({ content })).toBe(expectedPreview);
+});

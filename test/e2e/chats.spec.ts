@@ -1,0 +1,125 @@
+import { getMainTimeline } from '../../src/services/timeline/timelineStore';
+import { getPersonRow, getTab } from './contactSteps';
+import {
+  connectDevices,
+  createGroup,
+  expect,
+  expectAccessible,
+  test,
+} from './support';
+
+test('chats: rows follow new messages, unread counts, drafts and delivery', async ({
+  createClinician,
+  openPhone,
+}) => {
+  const alice = await createClinician('Alice Hart');
+  const bob = await createClinician('Bob Osei');
+  const carol = await createClinician('Carol Diaz');
+  const bobChatId = await connectDevices(alice, bob);
+  const carolChatId = await connectDevices(alice, carol);
+  const phone = await openPhone(alice);
+  const bobRow = getPersonRow(phone, 'Bob Osei');
+  const carolRow = getPersonRow(phone, 'Carol Diaz');
+  const isBobFirst = async () =>
+    (await bobRow.boundingBox())!.y < (await carolRow.boundingBox())!.y;
+
+  await bob.sendText(bobChatId, 'Bloods are back');
+  await carol.sendText(carolChatId, 'Round at nine');
+  await expect(carolRow).toHaveAccessibleName(
+    /1 unread message, Round at nine/,
+  );
+  await expect.poll(isBobFirst).toBe(false);
+  await bob.sendText(bobChatId, 'Potassium\nis 6.1');
+  await expect(bobRow).toHaveAccessibleName(
+    /2 unread messages, Potassium is 6\.1/,
+  );
+  await expect.poll(isBobFirst).toBe(true);
+  await expect(getTab(phone, 'Chats')).toHaveAccessibleName('Chats, 2 new');
+
+  await bobRow.click();
+  await phone.page.getByRole('textbox').fill('Repeat the sample');
+  await bob.waitUntil(
+    ({ delivery }) =>
+      delivery.getDeliveryStatus(bob.listMessages(bobChatId).at(-1)!)?.state ===
+      'read',
+  );
+  await phone.getButton('Back').click();
+  await expect(bobRow).toHaveAccessibleName(
+    /^Bob Osei, Draft: Repeat the sample/,
+  );
+  await expect(getTab(phone, 'Chats')).toHaveAccessibleName('Chats, 1 new');
+
+  await phone.setOnline(false);
+  await expect(phone.page.getByRole('status')).toContainText('You’re offline');
+  await bobRow.click();
+  await phone.getButton('Send').click();
+  await phone.getButton('Back').click();
+  await expect(bobRow).toHaveAccessibleName(
+    /^Bob Osei, Repeat the sample, Queued/,
+  );
+  await phone.setOnline(true);
+  await expect(bobRow).toHaveAccessibleName(/Repeat the sample, Delivered/);
+  await expect(phone.getVisibleText('You’re offline')).toBeHidden();
+});
+
+test('chats: New chat finds a colleague, and Back returns to Chats', async ({
+  createClinician,
+  openPhone,
+}) => {
+  const alice = await createClinician('Alice Hart');
+  await connectDevices(alice, await createClinician('Bob Osei'));
+  await connectDevices(alice, await createClinician('Carol Díaz'));
+  const phone = await openPhone(alice);
+
+  await phone.getButton('New chat').click();
+  await phone.page.getByRole('searchbox').fill('quinn');
+  await expect(phone.getVisibleText('No colleague matches')).toBeVisible();
+  await phone.page.getByRole('searchbox').fill('diaz');
+  await expect(getPersonRow(phone, 'Bob Osei')).toBeHidden();
+  await getPersonRow(phone, 'Carol Díaz').click();
+  await phone.page.getByRole('textbox').fill('Are you on site?');
+  await phone.getButton('Send').click();
+  await phone.getButton('Back').click();
+
+  await expect(getPersonRow(phone, 'Carol Díaz')).toHaveAccessibleName(
+    /Are you on site\?, Delivered/,
+  );
+});
+
+test('accessibility: Chats with unread, draft and failed rows, and New chat', async ({
+  createClinician,
+  openPhone,
+}) => {
+  const alice = await createClinician('Alice Hart');
+  const bob = await createClinician('Bob Osei-Featherstonehaugh Montgomery');
+  await bob.sendText(
+    await connectDevices(alice, bob),
+    'Can you review bed 4 before the round starts?',
+  );
+  await alice.sendText(
+    await connectDevices(alice, await createClinician('ليلى حداد')),
+    'شكرا جزيلا',
+  );
+  const draftChatId = await connectDevices(
+    alice,
+    await createClinician('Carol Diaz'),
+  );
+  await alice.sendText(draftChatId, 'Morning');
+  alice.session.drafts.updateDraft(getMainTimeline(draftChatId), {
+    text: 'About the dose',
+  });
+  const groupId = await createGroup(bob, 'Night team', [alice]);
+  alice.setOnline(false);
+  alice.session.composer.sendText(getMainTimeline(groupId), 'Give 5 mg');
+  await bob.session.groups.closeGroup(groupId);
+  const phone = await openPhone(alice, { width: 320 });
+
+  await expect(phone.getButton(/^Night team/)).toContainText(
+    'Not sent: Give 5 mg',
+  );
+  await phone.setOnline(false);
+  await expectAccessible(phone.page);
+  await phone.getButton('New chat').click();
+  await expect(phone.page.getByRole('searchbox')).toBeVisible();
+  await expectAccessible(phone.page);
+});
