@@ -7,9 +7,12 @@ import { createSessionManager } from '../services/auth/sessionManager';
 import { createAppLock } from '../services/lock/appLock';
 import { createPinVerifier } from '../services/lock/pinVerifier';
 import { createDeviceSecrets } from '../services/storage/deviceSecrets';
+import { createInstallation } from '../services/storage/installation';
 
 /** The composition root. Nothing touches the device or the network until `startServices`. */
-export function createServices(platform: Platform, config: AppConfig) {
+export function createServices(devicePlatform: Platform, config: AppConfig) {
+  const installation = createInstallation(devicePlatform);
+  const platform = installation.guardedPlatform;
   const appStore = createAppStore();
   const secrets = createDeviceSecrets(platform.secureStorage);
   const appContext = {
@@ -20,7 +23,11 @@ export function createServices(platform: Platform, config: AppConfig) {
     api: createApiClient(platform, config.serverUrl),
   };
   const pinVerifier = createPinVerifier(platform, secrets);
-  const sessionManager = createSessionManager(appContext, pinVerifier);
+  const sessionManager = createSessionManager(
+    appContext,
+    installation,
+    pinVerifier,
+  );
   const appLock = createAppLock(
     platform,
     appStore,

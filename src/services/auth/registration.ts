@@ -10,10 +10,6 @@ import { generatePrekey } from '../e2ee/prekeys';
 import type { PinVerifier } from '../lock/pinVerifier';
 import { assertDefined } from '../runtime/errors';
 import type { AppContext } from '../sessionContext';
-import {
-  deleteLocalData,
-  writeInstallationMarker,
-} from '../storage/installation';
 import type { SessionManager } from './sessionManager';
 
 const FALLBACK_DEVICE_NAME = 'Phone';
@@ -38,19 +34,14 @@ export function createRegistration(
         'verifyCode',
         input,
       );
-      await deleteLocalData(platform);
-      writeInstallationMarker(platform);
-      await sessionManager.savePhase({
-        userId: account.userId,
-        sessionToken,
-        phase: 'profileSetup',
-      });
+      await sessionManager.beginRegistration(account.userId, sessionToken);
     },
 
     async submitProfile(input: RouteRequest<'updateProfile'>): Promise<void> {
+      const storedSession = await readStoredSession();
       await api.callRoute('updateProfile', input);
-      await sessionManager.savePhase({
-        ...(await readStoredSession()),
+      await sessionManager.advanceRegistration({
+        ...storedSession,
         phase: 'pinSetup',
       });
     },
@@ -80,7 +71,7 @@ export function createRegistration(
           .catch(FALLBACK_DEVICE_NAME)
           .parse(await deviceInfo.getDeviceName()),
       });
-      await sessionManager.savePhase(
+      await sessionManager.advanceRegistration(
         { ...storedSession, phase: 'active' },
         account,
       );

@@ -10,21 +10,22 @@ import { assertDefined } from '../runtime/errors';
 import { createSession, type Session } from '../session';
 import { type AppContext, createSessionContext } from '../sessionContext';
 import type { SecretItems } from '../storage/deviceSecrets';
-import {
-  deleteLocalData,
-  hasInstallationMarker,
-} from '../storage/installation';
+import type { Installation } from '../storage/installation';
 
 type StoredSession = SecretItems['session'];
 
 /** Opens and closes the session, and owns the session phase. Phase changes run one at a time. */
 export function createSessionManager(
   appContext: AppContext,
+  installation: Installation,
   pinVerifier: PinVerifier,
 ) {
   const { platform, appStore, api, secrets } = appContext;
   const runExclusively = pLimit(1);
   let session: Session | null = null;
+  /** Stays set after a failed wipe, so that the retry completes it. */
+  let pendingWipeReason: WipeReason | undefined;
+  let isDeletingAccount = false;
 
   async function enterPhase(
     storedSession: StoredSession,
@@ -61,16 +62,18 @@ export function createSessionManager(
     await enterPhase(storedSession, account);
   }
 
-  function closeSession(): void {
+  function closeSession(phase: 'starting' | 'startFailed' = 'starting'): void {
+    appStore.dispatch(setSessionState({ phase }));
     session?.closeSession();
     session = null;
     api.setSessionToken(null);
   }
 
   async function deleteData(wipeReason?: WipeReason): Promise<void> {
-    appStore.dispatch(setSessionState({ phase: 'starting' }));
+    pendingWipeReason = wipeReason;
     closeSession();
-    await deleteLocalData(platform);
+    await installation.deleteLocalData();
+    pendingWipeReason = undefined;
     appStore.dispatch(updateLockState({ isLocked: false }));
     appStore.dispatch(setSessionState({ phase: 'signedOut', wipeReason }));
   }
@@ -79,8 +82,7 @@ export function createSessionManager(
   function runPhaseChange(changePhase: () => Promise<void>): Promise<void> {
     return runExclusively(changePhase).catch((error: unknown) => {
       platform.crashReporter.reportError(error);
-      appStore.dispatch(setSessionState({ phase: 'startFailed' }));
-      closeSession();
+      closeSession('startFailed');
     });
   }
 
@@ -92,13 +94,14 @@ export function createSessionManager(
     });
   }
 
-  let isDeletingAccount = false;
-
   /** A plain `unauthenticated` changes nothing: a server fault must never cost the user's history. */
   async function handleRefusal({ code }: { code: ErrorCode }): Promise<void> {
     if (code === 'session_revoked') {
       await wipeDevice(isDeletingAccount ? 'account_deleted' : 'revoked');
-    } else if (code === 'session_replaced') {
+    } else if (
+      code === 'session_replaced' &&
+      appStore.getState().session.phase !== 'replaced'
+    ) {
       await runPhaseChange(async () => {
         const storedSession = await secrets.readSecret('session');
         if (storedSession && session) {
@@ -117,16 +120,40 @@ export function createSessionManager(
 
   return {
     getSession: () => session,
-    savePhase: (storedSession: StoredSession, account?: Account) =>
-      runExclusively(() => savePhase(storedSession, account)),
     closeSession,
     wipeDevice,
+
+    beginRegistration: (userId: string, sessionToken: string) =>
+      runExclusively(async () => {
+        const { phase } = appStore.getState().session;
+        if (phase !== 'signedOut') {
+          throw new Error(`cannot begin a registration: phase=${phase}`);
+        }
+        await installation.deleteLocalData();
+        installation.writeMarker();
+        await savePhase({ userId, sessionToken, phase: 'profileSetup' });
+      }),
+
+    /** Rejects when the registration that `storedSession` belongs to has been abandoned. */
+    advanceRegistration: (storedSession: StoredSession, account?: Account) =>
+      runExclusively(async () => {
+        const currentSession = await secrets.readSecret('session');
+        if (currentSession?.sessionToken !== storedSession.sessionToken) {
+          throw new Error(
+            `registration was abandoned before phase=${storedSession.phase}`,
+          );
+        }
+        await savePhase(storedSession, account);
+      }),
 
     /** Runs at cold start, and again from the `startFailed` phase. */
     restoreSession: () =>
       runPhaseChange(async () => {
-        if (!hasInstallationMarker(platform)) {
-          return deleteData();
+        if (session) {
+          return;
+        }
+        if (pendingWipeReason || !installation.hasMarker()) {
+          return deleteData(pendingWipeReason);
         }
         const storedSession = await secrets.readSecret('session');
         if (!storedSession) {

@@ -74,17 +74,21 @@ export function createPinVerifier(
         });
       }),
 
-    /** The attempt is saved as failed before the comparison, so terminating the app does not undo it. */
+    /**
+     * The attempt is saved as failed before the comparison, so terminating the app does not undo it.
+     * Reading and hashing come first, so their failure costs no attempt.
+     */
     verifyPin: (pin: string) =>
       runExclusively(async (): Promise<PinResult> => {
-        const { pinHash, pinSalt, scryptParameters, failedPinCount } =
-          await readPinItem();
-        await updatePinItem({ failedPinCount: failedPinCount + 1 });
-        if (
-          failedPinCount < MAX_PIN_ATTEMPT_COUNT &&
-          (await hashPin(pin, pinSalt, scryptParameters)) === pinHash
-        ) {
-          await updatePinItem({ failedPinCount: 0 });
+        const pinItem = await readPinItem();
+        const { pinHash, pinSalt, scryptParameters, failedPinCount } = pinItem;
+        const enteredHash = await hashPin(pin, pinSalt, scryptParameters);
+        await secrets.writeSecret('pin', {
+          ...pinItem,
+          failedPinCount: failedPinCount + 1,
+        });
+        if (failedPinCount < MAX_PIN_ATTEMPT_COUNT && enteredHash === pinHash) {
+          await secrets.writeSecret('pin', { ...pinItem, failedPinCount: 0 });
           return {
             isCorrect: true,
             remainingAttemptCount: MAX_PIN_ATTEMPT_COUNT,
