@@ -16,7 +16,6 @@ export const appText = {
     'If restarting the phone didn’t help, erase Wardline on this phone and register again. The messages and photos on this phone can’t be restored.',
   replacedTitle: 'This phone is read-only',
   replacedBanner: 'Your number is now on another phone.',
-  replacedDetails: 'Details',
   replacedBody:
     'Your number was registered on another phone, so this one can no longer send or receive. You can still read what’s here until you erase it, which can’t be undone. If that wasn’t you, tell your administrator and your colleagues now.',
   eraseData: 'Erase Wardline on this phone',

@@ -1,4 +1,5 @@
 import type { BiometryKind } from '../platform';
+import type { PinResult } from '../services/lock/pinVerifier';
 import { formatCount } from './common';
 
 export const lockText = {
@@ -20,6 +21,14 @@ export const lockText = {
   } satisfies Record<BiometryKind, string>,
   formatRemainingAttempts: (count: number) =>
     `${formatCount(count, 'attempt')} left before Wardline erases its data on this phone.`,
-  formatWrongPin: (remainingCount: number): string =>
-    `Wrong PIN. ${lockText.formatRemainingAttempts(remainingCount)}`,
 };
+
+/** Null for a correct PIN. */
+export function getPinErrorText({
+  isCorrect,
+  remainingAttemptCount,
+}: PinResult): string | null {
+  return isCorrect
+    ? null
+    : `Wrong PIN. ${lockText.formatRemainingAttempts(remainingAttemptCount)}`;
+}

@@ -1,7 +1,7 @@
 import { ErrorBoundary } from 'react-error-boundary';
 import { PrivacyCover } from '../components/app/PrivacyCover';
 import { useAppSelector } from '../hooks/useAppSelector';
-import { useServices } from '../hooks/useServices';
+import { ActiveSessionContext, useServices } from '../hooks/useServices';
 import { CrashScreen } from '../screens/CrashScreen';
 import { StartFailedScreen } from '../screens/StartFailedScreen';
 import { OverlayProvider } from '../ui';
@@ -25,6 +25,7 @@ export function RootNavigator() {
 
 /** Each branch has its own query cache and overlays, so a wipe unmounts everything that held the account's data. */
 function PhaseNavigator() {
+  const { sessionManager } = useServices();
   const phase = useAppSelector(state => state.session.phase);
   switch (phase) {
     case 'starting':
@@ -41,6 +42,10 @@ function PhaseNavigator() {
       return <OnboardingNavigator phase={phase} />;
     case 'active':
     case 'replaced':
-      return <SessionNavigator />;
+      return (
+        <ActiveSessionContext value={sessionManager.getSession()}>
+          <SessionNavigator />
+        </ActiveSessionContext>
+      );
   }
 }

@@ -1,24 +1,30 @@
+import { useNavigationContainerRef } from '@react-navigation/native';
 import { QueryScope } from '../components/app/QueryScope';
+import { ReadOnlyFrame } from '../components/app/ReadOnlyFrame';
 import { LockGate } from '../components/lock/LockGate';
-import { ActiveSessionContext, useServices } from '../hooks/useServices';
+import { MessageBanner } from '../components/notifications/MessageBanner';
 import { LockScreen } from '../screens/LockScreen';
 import { OverlayProvider } from '../ui';
 import { MainNavigator } from './MainNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+import type { MainStackParamList } from './types';
+import { useBannerNavigation } from './useBannerNavigation';
 
 export function SessionNavigator() {
-  const { sessionManager } = useServices();
+  const navigationRef = useNavigationContainerRef<MainStackParamList>();
+  const openBannerTarget = useBannerNavigation(navigationRef);
   return (
-    <ActiveSessionContext value={sessionManager.getSession()}>
-      <QueryScope>
-        <LockGate lockScreen={<LockScreen />}>
-          <OverlayProvider>
-            <ThemedNavigationContainer>
+    <QueryScope>
+      <LockGate lockScreen={<LockScreen />}>
+        <OverlayProvider>
+          <ReadOnlyFrame>
+            <ThemedNavigationContainer ref={navigationRef}>
               <MainNavigator />
             </ThemedNavigationContainer>
-          </OverlayProvider>
-        </LockGate>
-      </QueryScope>
-    </ActiveSessionContext>
+          </ReadOnlyFrame>
+        </OverlayProvider>
+      </LockGate>
+      <MessageBanner onOpen={openBannerTarget} />
+    </QueryScope>
   );
 }

@@ -1,12 +1,21 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
+import { useMemo, type ReactNode, type Ref } from 'react';
 import { useTheme } from '../theme';
+import type { MainStackParamList } from './types';
+
+interface ThemedNavigationContainerProps {
+  ref?: Ref<NavigationContainerRef<MainStackParamList>>;
+  children: ReactNode;
+}
 
 export function ThemedNavigationContainer({
+  ref,
   children,
-}: {
-  children: ReactNode;
-}) {
+}: ThemedNavigationContainerProps) {
   const { colors, isDark } = useTheme();
   const navigationTheme = useMemo(
     () => ({
@@ -25,6 +34,7 @@ export function ThemedNavigationContainer({
   );
   return (
     <NavigationContainer
+      ref={ref}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >

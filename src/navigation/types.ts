@@ -21,6 +21,10 @@ export type MainStackParamList = {
   ColleagueProfile: { userId: string };
   RedeemInvite: undefined;
   BlockedPeople: undefined;
+  EditProfile: undefined;
+  ChangePin: undefined;
+  BiometricSetup: undefined;
+  ServerPrivacy: undefined;
 };
 
 export type MainScreenProps<Name extends keyof MainStackParamList> =

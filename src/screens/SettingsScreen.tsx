@@ -1,10 +1,41 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { AccountSection } from '../components/settings/AccountSection';
+import { DisplaySection } from '../components/settings/DisplaySection';
+import { NotificationsSection } from '../components/settings/NotificationsSection';
+import { OwnProfileCard } from '../components/settings/OwnProfileCard';
+import { PrivacySection } from '../components/settings/PrivacySection';
+import { SecuritySection } from '../components/settings/SecuritySection';
+import { useServices } from '../hooks/useServices';
 import { appText } from '../i18n/app';
-import { Screen, TabHeader } from '../ui';
+import { settingsText } from '../i18n/settings';
+import { spacing } from '../theme';
+import { AppText, Screen, TabHeader, useTabBarInset } from '../ui';
 
 export function SettingsScreen() {
+  const { deviceInfo } = useServices().platform;
+  const paddingBottom = useTabBarInset();
+
   return (
     <Screen background="grouped" edges={['top']}>
       <TabHeader title={appText.settingsTab} />
+      <ScrollView contentContainerStyle={{ paddingBottom }}>
+        <OwnProfileCard />
+        <SecuritySection />
+        <PrivacySection />
+        <NotificationsSection />
+        <DisplaySection />
+        <AccountSection />
+        <AppText
+          variant="caption"
+          tone="secondary"
+          align="center"
+          style={styles.version}
+        >
+          {settingsText.formatVersion(deviceInfo.getAppVersion())}
+        </AppText>
+      </ScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ version: { marginTop: spacing.lg } });

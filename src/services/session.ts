@@ -9,6 +9,7 @@ import { createDelivery } from './messaging/delivery';
 import { startMessageExpiry } from './messaging/messageExpiry';
 import { startOutboxSender } from './messaging/outboxSender';
 import { createReceiptSender } from './messaging/receiptSender';
+import { createNotifications } from './notifications/notifications';
 import { createPreferences } from './preferences';
 import type { SessionContext } from './sessionContext';
 import { createTimelineReader } from './timeline/timelineReader';
@@ -44,6 +45,7 @@ export function createSession(context: SessionContext) {
   const messaging = createMessagingServices(context);
   return {
     ...messaging,
+    notifications: createNotifications(messaging),
   };
 }
 

@@ -1,0 +1,58 @@
+import UserPen from 'lucide-react-native/icons/user-pen';
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { describeProfile } from '../../i18n/names';
+import { settingsText } from '../../i18n/settings';
+import { formatPhone } from '../../services/auth/phoneNumber';
+import { spacing } from '../../theme';
+import { AppText, Avatar, Card, Row } from '../../ui';
+import { VerificationPill } from '../contacts/VerificationPill';
+
+export function OwnProfileCard() {
+  const navigation = useMainNavigation();
+  const isActive = useAppSelector(state => state.session.phase === 'active');
+  const account = useLiveQuery(({ profiles }) => profiles.getAccount(), []);
+  if (!account?.profile) {
+    return null;
+  }
+  const { profile, phone } = account;
+
+  return (
+    <Card>
+      <View style={styles.summary}>
+        <Avatar id={profile.userId} name={profile.fullName} size={58} />
+        <View style={styles.text}>
+          <AppText variant="headline">{profile.fullName}</AppText>
+          <AppText variant="subtitle" tone="secondary">
+            {describeProfile(profile)}
+          </AppText>
+          <AppText variant="subtitle" tone="secondary" style={styles.phone}>
+            {formatPhone(phone)}
+          </AppText>
+          <VerificationPill isVerified={profile.isVerified} />
+        </View>
+      </View>
+      {isActive && (
+        <Row
+          icon={UserPen}
+          iconColor="blue"
+          title={settingsText.editProfile}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.cardMargin,
+  },
+  text: { flex: 1, gap: 2 },
+  phone: { marginBottom: spacing.xs },
+});

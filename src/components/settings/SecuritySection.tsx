@@ -1,0 +1,58 @@
+import { useMutation } from '@tanstack/react-query';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Lock from 'lucide-react-native/icons/lock';
+import { useLockStatusQuery } from '../../hooks/useLockStatusQuery';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { useServices } from '../../hooks/useServices';
+import { getErrorText } from '../../i18n/errors';
+import { lockText } from '../../i18n/lock';
+import { settingsText } from '../../i18n/settings';
+import { Card, Row, SectionLabel, showToast } from '../../ui';
+import { biometryIcons } from '../lock/biometryIcons';
+
+export function SecuritySection() {
+  const { appLock } = useServices();
+  const navigation = useMainNavigation();
+  const { data: lockStatus, refetch } = useLockStatusQuery();
+  const disableBiometrics = useMutation({
+    mutationFn: () => appLock.setBiometricUnlockEnabled(false),
+    onError: error => showToast({ tone: 'error', text: getErrorText(error) }),
+    onSettled: () => refetch(),
+  });
+
+  return (
+    <>
+      <SectionLabel>{settingsText.securitySection}</SectionLabel>
+      <Card>
+        <Row
+          icon={KeyRound}
+          iconColor="violet"
+          title={settingsText.changePin}
+          onPress={() => navigation.navigate('ChangePin')}
+        />
+        {lockStatus?.biometryKind && (
+          <Row
+            icon={biometryIcons[lockStatus.biometryKind]}
+            iconColor="teal"
+            title={lockText.biometricUnlockLabels[lockStatus.biometryKind]}
+            control="switch"
+            isChecked={lockStatus.isBiometricUnlockEnabled}
+            onPress={() =>
+              lockStatus.isBiometricUnlockEnabled
+                ? disableBiometrics.mutate()
+                : navigation.navigate('BiometricSetup')
+            }
+          />
+        )}
+        <Row
+          icon={Lock}
+          iconColor="green"
+          title={settingsText.lockNow}
+          subtitle={settingsText.lockNowSubtitle}
+          hasChevron={false}
+          onPress={appLock.lockApp}
+        />
+      </Card>
+    </>
+  );
+}

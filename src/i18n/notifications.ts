@@ -1,0 +1,40 @@
+import type { Banner } from '../services/notifications/notifications';
+import type { Session } from '../services/session';
+import { commonText } from './common';
+import { getChatTitle, getPersonName } from './names';
+import { getMessagePreview } from './previews';
+
+function describeCounts({ messageCount, chatCount, isUrgent }: Banner): string {
+  if (messageCount === 1) {
+    return isUrgent ? 'Urgent message' : 'New message';
+  }
+  if (isUrgent) {
+    return `Urgent message and ${messageCount - 1} more`;
+  }
+  return `${messageCount} new messages${chatCount > 1 ? ` in ${chatCount} chats` : ''}`;
+}
+
+export function describeBanner(
+  banner: Banner,
+  session: Session,
+): { title: string; text: string } {
+  const { previewMessage: message, messageCount, isUrgent } = banner;
+  if (!message) {
+    return { title: commonText.appName, text: describeCounts(banner) };
+  }
+  const { conversationId, senderId, edit } = message;
+  const chatTitle = getChatTitle(session, conversationId);
+  const isGroup =
+    session.conversations.getConversation(conversationId).kind === 'group';
+  return {
+    title:
+      messageCount > 1 ? `${chatTitle} (+${messageCount - 1} more)` : chatTitle,
+    text: [
+      isUrgent && 'Urgent',
+      edit && 'Corrected',
+      `${isGroup ? `${getPersonName(session, senderId)}: ` : ''}${getMessagePreview(message)}`,
+    ]
+      .filter(Boolean)
+      .join(' · '),
+  };
+}

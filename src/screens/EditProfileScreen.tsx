@@ -1,0 +1,53 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { ProfileFields } from '../components/onboarding/ProfileFields';
+import { ProfileFormFooter } from '../components/onboarding/ProfileFormFooter';
+import { useLiveQuery } from '../hooks/useLiveQuery';
+import { useProfileForm } from '../hooks/useProfileForm';
+import { useSession } from '../hooks/useServices';
+import { commonText } from '../i18n/common';
+import { editProfileText, settingsText } from '../i18n/settings';
+import { closeSavedScreen } from '../navigation/closeSavedScreen';
+import type { MainScreenProps } from '../navigation/types';
+import { FormPage, Notice, useConfirmation } from '../ui';
+
+export function EditProfileScreen({
+  navigation,
+}: MainScreenProps<'EditProfile'>) {
+  const session = useSession();
+  const requestConfirmation = useConfirmation();
+  const account = useLiveQuery(({ profiles }) => profiles.getAccount(), []);
+  const form = useProfileForm(account, session.profiles.updateProfile);
+  const isSaved = form.mutation.isSuccess;
+
+  usePreventRemove(form.isDirty && !isSaved, async ({ data }) => {
+    if (
+      await requestConfirmation({
+        ...editProfileText.discardConfirmation,
+        isDestructive: true,
+      })
+    ) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  // An effect, so that removal is no longer prevented when the screen closes.
+  useEffect(() => {
+    if (isSaved) {
+      closeSavedScreen(navigation, editProfileText.saved);
+    }
+  }, [isSaved, navigation]);
+
+  return (
+    <FormPage
+      headerTitle={settingsText.editProfile}
+      onBack={navigation.goBack}
+      footer={<ProfileFormFooter form={form} submitLabel={commonText.save} />}
+    >
+      {account?.profile?.isVerified && (
+        <Notice text={editProfileText.verificationWarning} />
+      )}
+      <ProfileFields form={form} />
+    </FormPage>
+  );
+}

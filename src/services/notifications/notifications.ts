@@ -1,0 +1,163 @@
+import { SECOND_MS } from '@wardline/protocol';
+import type { CancelTimer } from '../../platform';
+import type { MessagingServices } from '../session';
+import { isUrgent } from '../timeline/messageContent';
+import { getMainTimeline } from '../timeline/timelineStore';
+import type { MessageEntry, TimelineRef } from '../timeline/types';
+import { startPushWakes } from './pushWakes';
+
+export const BANNER_BATCH_DELAY_MS = 400;
+export const BANNER_DURATION_MS = 6 * SECOND_MS;
+
+/** `messageId` is null for a wake whose message has not been fetched. */
+interface Alert extends TimelineRef {
+  readonly messageId: string | null;
+}
+
+export interface Banner {
+  /** What a tap opens. Null stands for the chat list. */
+  readonly target: TimelineRef | null;
+  readonly messageCount: number;
+  readonly chatCount: number;
+  /** False while locked. */
+  readonly isUrgent: boolean;
+  /** Null while locked, or unless the user has enabled previews. */
+  readonly previewMessage: MessageEntry | null;
+}
+
+/** Merges arriving messages and wakes into at most one banner. */
+export function createNotifications(services: MessagingServices) {
+  const { store, scheduler, changeTracker, appStore } = services;
+  const { unread, chatList, contacts, timelines } = services;
+  const shownAlerts = changeTracker.createSignal<readonly Alert[]>([]);
+  const visibleTimeline = changeTracker.createSignal<TimelineRef | null>(null);
+  const pendingAlerts: Alert[] = [];
+  let isFlushScheduled = false;
+  let cancelDismissal: CancelTimer | null = null;
+
+  /** A chat's main timeline also shows the activity of its case threads. */
+  function isOnScreen(alert: Alert, isLocked: boolean): boolean {
+    const timeline = visibleTimeline.get();
+    return (
+      !isLocked &&
+      timeline?.conversationId === alert.conversationId &&
+      (timeline.caseId === null || timeline.caseId === alert.caseId)
+    );
+  }
+
+  function dismissBanner(): void {
+    cancelDismissal?.();
+    shownAlerts.set([]);
+  }
+
+  /** Alerts wait while the app is in the background, where a banner would expire unseen. */
+  function flushAlerts(): void {
+    isFlushScheduled = false;
+    const { isCovered, isLocked } = appStore.getState().lock;
+    const alerts = isCovered
+      ? []
+      : pendingAlerts.splice(0).filter(alert => !isOnScreen(alert, isLocked));
+    if (alerts.length > 0) {
+      shownAlerts.set([...shownAlerts.get(), ...alerts]);
+      cancelDismissal?.();
+      cancelDismissal = scheduler.startTimer(dismissBanner, BANNER_DURATION_MS);
+    }
+  }
+
+  function scheduleFlush(): void {
+    if (!isFlushScheduled && pendingAlerts.length > 0) {
+      isFlushScheduled = true;
+      scheduler.startTimer(flushAlerts, BANNER_BATCH_DELAY_MS);
+    }
+  }
+
+  function enqueueAlert({ conversationId, caseId, messageId }: Alert): void {
+    pendingAlerts.push({ conversationId, caseId, messageId });
+    scheduleFlush();
+  }
+
+  function handleWake(conversationId: string): void {
+    const { lastEntry, isMuted, peerId } =
+      chatList.getChatSummary(conversationId);
+    if (lastEntry?.type === 'message' && lastEntry.isUnread) {
+      if (chatList.shouldAlert(lastEntry)) {
+        enqueueAlert(lastEntry);
+      }
+    } else if (!isMuted && !(peerId && contacts.isBlocked(peerId))) {
+      enqueueAlert({ ...getMainTimeline(conversationId), messageId: null });
+    }
+  }
+
+  /** For each alerting chat, its messages that are still unread. The list is empty for a wake without a message. */
+  function groupAlerts(isLocked: boolean): Map<string, MessageEntry[]> {
+    const messageIdsByChat = new Map<string, Set<string>>();
+    for (const alert of shownAlerts.get()) {
+      if (!isOnScreen(alert, isLocked)) {
+        const messageIds =
+          messageIdsByChat.get(alert.conversationId) ?? new Set();
+        messageIdsByChat.set(
+          alert.conversationId,
+          alert.messageId ? messageIds.add(alert.messageId) : messageIds,
+        );
+      }
+    }
+    const messagesByChat = new Map<string, MessageEntry[]>();
+    for (const [conversationId, messageIds] of messageIdsByChat) {
+      const messages = [...messageIds]
+        .flatMap(id => timelines.findMessage(conversationId, id) ?? [])
+        .filter(
+          ({ isUnread, content, senderId }) =>
+            isUnread &&
+            content.kind !== 'deleted' &&
+            !contacts.isBlocked(senderId),
+        );
+      if (messages.length > 0 || messageIds.size === 0) {
+        messagesByChat.set(conversationId, messages);
+      }
+    }
+    return messagesByChat;
+  }
+
+  unread.onMessageArrival(
+    message =>
+      chatList.shouldAlert(message) &&
+      store.runAfterCommit(() => enqueueAlert(message)),
+  );
+  scheduler.addCleanup(appStore.subscribe(scheduleFlush));
+  startPushWakes(services, handleWake);
+
+  return {
+    dismissBanner,
+    setVisibleTimeline: visibleTimeline.set,
+
+    /** The caller passes the state that it renders, so a preview is gone in the frame that shows the lock. */
+    getBanner(isLocked: boolean, arePreviewsEnabled: boolean): Banner | null {
+      const messagesByChat = groupAlerts(isLocked);
+      const [firstChatId] = messagesByChat.keys();
+      if (!firstChatId) {
+        return null;
+      }
+      const messageLists = [...messagesByChat.values()];
+      const messages = messageLists.flat();
+      const urgentMessage = messages.filter(isUrgent).at(-1);
+      const isSingleChat = messagesByChat.size === 1;
+      const message =
+        urgentMessage ?? (isSingleChat ? messages.at(-1) : undefined);
+      const timeline =
+        message ?? (isSingleChat ? getMainTimeline(firstChatId) : null);
+      return {
+        target: timeline && {
+          conversationId: timeline.conversationId,
+          caseId: timeline.caseId,
+        },
+        messageCount: messageLists.reduce(
+          (sum, list) => sum + Math.max(1, list.length),
+          0,
+        ),
+        chatCount: messagesByChat.size,
+        isUrgent: !isLocked && urgentMessage !== undefined,
+        previewMessage: (arePreviewsEnabled && !isLocked && message) || null,
+      };
+    },
+  };
+}
