@@ -1,7 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { BiometricSetupScreen } from '../screens/BiometricSetupScreen';
 import { BlockedPeopleScreen } from '../screens/BlockedPeopleScreen';
+import { ChangePinScreen } from '../screens/ChangePinScreen';
 import { ColleagueProfileScreen } from '../screens/ColleagueProfileScreen';
 import { ConversationScreen } from '../screens/ConversationScreen';
+import { EditProfileScreen } from '../screens/EditProfileScreen';
 import { NewChatScreen } from '../screens/NewChatScreen';
 import { RedeemInviteScreen } from '../screens/RedeemInviteScreen';
 import { TabNavigator } from './TabNavigator';
@@ -27,6 +30,9 @@ export function MainNavigator() {
         // From iOS 26, a swipe right anywhere goes back by default, which would take the swipe that replies.
         options={{ fullScreenGestureEnabled: false }}
       />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="ChangePin" component={ChangePinScreen} />
+      <Stack.Screen name="BiometricSetup" component={BiometricSetupScreen} />
     </Stack.Navigator>
   );
 }
