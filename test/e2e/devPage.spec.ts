@@ -105,9 +105,9 @@ test.describe('control page', () => {
     await expect(
       page.getByRole('region', { name: 'Stored ciphertext' }),
     ).toContainText(rows[0].ciphertext.toString('base64'));
-    await expectAccessible(page);
     await expect(phoneA.screen.getByText(LAST_DEMO_MESSAGE)).toBeVisible();
     await expect(phoneB.screen.getByText(LAST_DEMO_MESSAGE)).toBeVisible();
+    await expectAccessible(page);
   });
 
   test('device controls act on their own frame only', async ({ page }) => {
