@@ -7,6 +7,7 @@ import { ConversationScreen } from '../screens/ConversationScreen';
 import { EditProfileScreen } from '../screens/EditProfileScreen';
 import { NewChatScreen } from '../screens/NewChatScreen';
 import { RedeemInviteScreen } from '../screens/RedeemInviteScreen';
+import { ServerPrivacyScreen } from '../screens/ServerPrivacyScreen';
 import { TabNavigator } from './TabNavigator';
 import type { MainStackParamList } from './types';
 
@@ -33,6 +34,7 @@ export function MainNavigator() {
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="ChangePin" component={ChangePinScreen} />
       <Stack.Screen name="BiometricSetup" component={BiometricSetupScreen} />
+      <Stack.Screen name="ServerPrivacy" component={ServerPrivacyScreen} />
     </Stack.Navigator>
   );
 }
