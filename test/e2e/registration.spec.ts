@@ -227,6 +227,10 @@ test.describe('on a server without a voice gateway', () => {
       phone.getVisibleText('A new code is on its way'),
     ).toBeVisible();
   });
+});
+
+test.describe('with its own server clock', () => {
+  test.use({ serverOptions: {} });
 
   test('five wrong codes lock entry for 15 minutes', async ({
     createPhone,

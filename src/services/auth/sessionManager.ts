@@ -156,6 +156,10 @@ export function createSessionManager(
           return deleteData(pendingWipeReason);
         }
         const storedSession = await secrets.readSecret('session');
+        // Without keys nothing is readable: a wipe failed to remove the marker, or a registration never began.
+        if (!storedSession && !(await secrets.readSecret('keys'))) {
+          return deleteData();
+        }
         if (!storedSession) {
           appStore.dispatch(setSessionState({ phase: 'signedOut' }));
           return;

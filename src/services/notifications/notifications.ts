@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@wardline/protocol';
 import type { CancelTimer } from '../../platform';
 import type { MessagingServices } from '../session';
-import { isUrgent } from '../timeline/messageContent';
+import { getEntryAuthorId, isUrgent } from '../timeline/messageContent';
 import { getMainTimeline } from '../timeline/timelineStore';
 import type { MessageEntry, TimelineRef } from '../timeline/types';
 import { startPushWakes } from './pushWakes';
@@ -76,6 +76,7 @@ export function createNotifications(services: MessagingServices) {
     scheduleFlush();
   }
 
+  /** A wake with no unread message still alerts, because its sync may have failed. */
   function handleWake(conversationId: string): void {
     const { lastEntry, isMuted, peerId } =
       chatList.getChatSummary(conversationId);
@@ -83,8 +84,16 @@ export function createNotifications(services: MessagingServices) {
       if (chatList.shouldAlert(lastEntry)) {
         enqueueAlert(lastEntry);
       }
-    } else if (!isMuted && !(peerId && contacts.isBlocked(peerId))) {
-      enqueueAlert({ ...getMainTimeline(conversationId), messageId: null });
+      return;
+    }
+    const timeline = getMainTimeline(conversationId);
+    const storedEntry = timelines.getEntry(
+      timeline,
+      timelines.getLength(timeline) - 1,
+    );
+    const senderId = peerId ?? (storedEntry && getEntryAuthorId(storedEntry));
+    if (!isMuted && !(senderId && contacts.isBlocked(senderId))) {
+      enqueueAlert({ ...timeline, messageId: null });
     }
   }
 

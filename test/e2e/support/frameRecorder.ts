@@ -1,0 +1,47 @@
+import type { Page } from '@playwright/test';
+
+/**
+ * Inspects the page in every animation frame and after every DOM change. The returned function stops, and resolves
+ * to each text that matched `pattern` while it was neither transparent nor beneath the privacy cover.
+ */
+export async function recordExposedTexts(page: Page, pattern: RegExp) {
+  const stopHandle = await page.evaluateHandle(textPattern => {
+    const exposedTexts = new Set<string>();
+    function inspectPage() {
+      if (document.querySelector('[data-testid="privacy-cover"]')) {
+        return;
+      }
+      const walker = document.createTreeWalker(
+        document.body,
+        NodeFilter.SHOW_TEXT,
+      );
+      while (walker.nextNode()) {
+        const { textContent, parentElement } = walker.currentNode;
+        if (
+          textPattern.test(textContent!) &&
+          parentElement!.checkVisibility({ opacityProperty: true })
+        ) {
+          exposedTexts.add(textContent!);
+        }
+      }
+    }
+    const observer = new MutationObserver(inspectPage);
+    observer.observe(document.body, {
+      subtree: true,
+      childList: true,
+      attributes: true,
+      characterData: true,
+    });
+    let frameId = requestAnimationFrame(function inspectFrame() {
+      inspectPage();
+      frameId = requestAnimationFrame(inspectFrame);
+    });
+    return () => {
+      inspectPage();
+      observer.disconnect();
+      cancelAnimationFrame(frameId);
+      return [...exposedTexts];
+    };
+  }, pattern);
+  return () => stopHandle.evaluate(stopRecording => stopRecording());
+}

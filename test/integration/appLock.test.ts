@@ -1,0 +1,136 @@
+import { MINUTE_MS } from '@wardline/protocol';
+import {
+  DEV_PIN,
+  type HeadlessDevice,
+} from '../../dev/headless/headlessDevice';
+import { setUpTestDevices } from '../support/testDevices';
+
+const WRONG_PIN = '000000';
+const PROMPT = { title: 'Unlock', cancel: 'Cancel' };
+const { createDevice } = setUpTestDevices();
+
+const getLockState = (device: HeadlessDevice) =>
+  device.services.appStore.getState().lock;
+
+describe('returning from the background', () => {
+  test.each([
+    ['1 min', MINUTE_MS, 0, false],
+    ['2 min', 2 * MINUTE_MS, 0, true],
+    ['3 min of device sleep', 0, 3 * MINUTE_MS, true],
+    [
+      '3 min with the wall clock set back by 3 min',
+      3 * MINUTE_MS,
+      -3 * MINUTE_MS,
+      true,
+    ],
+    [
+      '1 min awake and 2 min asleep with the wall clock set back by 3 min',
+      MINUTE_MS,
+      -MINUTE_MS,
+      true,
+    ],
+    [
+      'device sleep with the wall clock set back by an hour',
+      0,
+      -60 * MINUTE_MS,
+      true,
+    ],
+  ])(
+    'after %s, offline',
+    async (_name, awakeDurationMs, wallOffsetMs, isLocked) => {
+      const device = await createDevice('Alice');
+      const { appLifecycle, clock } = device.platform;
+      device.setOnline(false);
+      appLifecycle.setState('inactive');
+      expect(getLockState(device)).toEqual({
+        isCovered: true,
+        isLocked: false,
+      });
+      let wasExposed = false;
+      device.services.appStore.subscribe(() => {
+        wasExposed ||= !Object.values(getLockState(device)).includes(true);
+      });
+
+      appLifecycle.setState('background');
+      clock.advanceTime(awakeDurationMs);
+      clock.shiftWallTime(wallOffsetMs);
+      appLifecycle.setState('inactive');
+      appLifecycle.setState('active');
+      expect(getLockState(device)).toEqual({ isCovered: false, isLocked });
+      expect(wasExposed).toBe(!isLocked);
+    },
+  );
+});
+
+test('a cold start is locked, and the right PIN on the last attempt restores all ten', async () => {
+  const device = await createDevice('Alice');
+  await device.restartApp({ shouldUnlock: false });
+  const { appLock } = device.services;
+  const results = await Promise.all(
+    Array.from({ length: 9 }, () => appLock.unlockWithPin(WRONG_PIN)),
+  );
+  expect(results.map(result => result.remainingAttemptCount)).toEqual([
+    9, 8, 7, 6, 5, 4, 3, 2, 1,
+  ]);
+  expect(getLockState(device).isLocked).toBe(true);
+
+  await appLock.unlockWithPin(DEV_PIN);
+  expect(getLockState(device).isLocked).toBe(false);
+  expect(await appLock.getRemainingAttemptCount()).toBe(10);
+});
+
+test('a guess that cannot be counted is not answered', async () => {
+  const device = await createDevice('Alice');
+  const { appLock } = device.services;
+  appLock.lockApp();
+  device.disk.setWriteHook(({ area }) => {
+    if (area === 'keychain') {
+      throw new Error('disk full');
+    }
+  });
+  await expect(appLock.unlockWithPin(WRONG_PIN)).rejects.toThrow('disk full');
+  await expect(appLock.unlockWithPin(DEV_PIN)).rejects.toThrow('disk full');
+  expect(getLockState(device).isLocked).toBe(true);
+});
+
+test('a failure to hash the PIN costs no attempt', async () => {
+  let shouldFail = false;
+  const device = await createDevice('Alice', {
+    overridePlatform: ({ crypto }) => ({
+      crypto: {
+        ...crypto,
+        deriveScrypt: (...parameters) =>
+          shouldFail
+            ? Promise.reject(new Error('out of memory'))
+            : crypto.deriveScrypt(...parameters),
+      },
+    }),
+  });
+  const { appLock } = device.services;
+  shouldFail = true;
+  await expect(appLock.unlockWithPin(DEV_PIN)).rejects.toThrow('out of memory');
+  expect(await appLock.getRemainingAttemptCount()).toBe(10);
+});
+
+test('biometrics unlock only while enabled and accepted, and survive a PIN change', async () => {
+  const device = await createDevice('Alice');
+  const { appLock } = device.services;
+  const { biometricStorage } = device.platform;
+  async function tryBiometricUnlock() {
+    appLock.lockApp();
+    await appLock.unlockWithBiometrics(PROMPT);
+    return !getLockState(device).isLocked;
+  }
+
+  expect(await tryBiometricUnlock()).toBe(false);
+  await appLock.setBiometricUnlockEnabled(true);
+  await appLock.changePin('135790');
+  expect(await tryBiometricUnlock()).toBe(true);
+  biometricStorage.setPromptAccepted(false);
+  expect(await tryBiometricUnlock()).toBe(false);
+  biometricStorage.setPromptAccepted(true);
+  await biometricStorage.setSecret('another secret');
+  expect(await tryBiometricUnlock()).toBe(false);
+  await appLock.setBiometricUnlockEnabled(false);
+  expect(device.disk.listKeys('biometric')).toEqual([]);
+});

@@ -1,0 +1,193 @@
+import { randomUUID } from 'node:crypto';
+import type { HeadlessDevice } from '../../dev/headless/headlessDevice';
+import { connectDevices, createGroup } from '../../dev/headless/scenarios';
+import { MUTED_INDEFINITELY } from '../../src/services/messaging/chatList';
+import {
+  BANNER_BATCH_DELAY_MS,
+  BANNER_DURATION_MS,
+} from '../../src/services/notifications/notifications';
+import { setUpTestDevices } from '../support/testDevices';
+import { waitUntil } from '../support/waitUntil';
+
+const { createDevice, createPair, getServer } = setUpTestDevices();
+
+/** Alice's banner timers fire only on request, so that no result depends on the machine's speed. */
+async function createScenario() {
+  const timers = new Map<() => void, number>();
+  const pair = await createPair({
+    overridePlatform: ({ clock }) => ({
+      clock: {
+        ...clock,
+        startTimer(callback, delayMs) {
+          if (![BANNER_BATCH_DELAY_MS, BANNER_DURATION_MS].includes(delayMs)) {
+            return clock.startTimer(callback, delayMs);
+          }
+          timers.set(callback, delayMs);
+          return () => timers.delete(callback);
+        },
+      },
+    }),
+  });
+  const { alice, bob, conversationId } = pair;
+
+  function fireTimers(expectedDelayMs: number) {
+    for (const [callback, delayMs] of [...timers]) {
+      if (delayMs === expectedDelayMs && timers.delete(callback)) {
+        callback();
+      }
+    }
+  }
+
+  return {
+    ...pair,
+    fireTimers,
+    getBanner({ isLocked = false, arePreviewsEnabled = true } = {}) {
+      fireTimers(BANNER_BATCH_DELAY_MS);
+      return alice.session.notifications.getBanner(
+        isLocked,
+        arePreviewsEnabled,
+      );
+    },
+    async receiveText(text: string, options = {}, chatId = conversationId) {
+      const message = await bob.sendText(chatId, text, options);
+      return alice.waitForMessage(chatId, message.messageId);
+    },
+  };
+}
+
+async function fireWake(device: HeadlessDevice, conversationId: string) {
+  const { logSync } = device.session;
+  const lastPage = new Promise(resolve => logSync.onLastPage(resolve));
+  device.platform.pushChannel.fireWake(conversationId);
+  await lastPage;
+  await logSync.syncConversation(conversationId);
+}
+
+test('the server wakes the registered token with no content, and the wake syncs and shows one banner', async () => {
+  const { alice, bob, conversationId, getBanner } = await createScenario();
+  const server = getServer();
+  const pushToken = await waitUntil(
+    alice.platform.pushChannel.getRegisteredToken,
+  );
+  await waitUntil(async () =>
+    (await server.dumpDatabase()).includes(pushToken),
+  );
+  alice.setOnline(false);
+  let messageCount = 0;
+  const wake = await waitUntil(async () => {
+    await bob.sendText(conversationId, `Result ${++messageCount}`);
+    return server.pushSender.wakes.find(entry => entry.pushToken === pushToken);
+  });
+  expect(Object.values(wake.payload).sort()).toEqual(
+    [conversationId, 'New message'].sort(),
+  );
+
+  alice.setOnline(true);
+  await fireWake(alice, conversationId);
+  expect(alice.listTexts(conversationId)).toHaveLength(messageCount);
+  expect(getBanner()).toMatchObject({
+    messageCount,
+    target: { conversationId, caseId: null },
+  });
+});
+
+test('a preview needs the preference and an unlocked app, and the banner expires', async () => {
+  const { receiveText, getBanner, fireTimers } = await createScenario();
+  const message = await receiveText('Bed 4 is hypotensive', { isUrgent: true });
+  expect(getBanner()).toMatchObject({
+    previewMessage: message,
+    isUrgent: true,
+  });
+  expect(getBanner({ arePreviewsEnabled: false })?.previewMessage).toBeNull();
+  expect(getBanner({ isLocked: true })).toMatchObject({
+    previewMessage: null,
+    isUrgent: false,
+  });
+  fireTimers(BANNER_DURATION_MS);
+  expect(getBanner()).toBeNull();
+});
+
+test('the chat on screen alerts only behind the lock', async () => {
+  const { alice, conversationId, receiveText, getBanner } =
+    await createScenario();
+  alice.session.notifications.setVisibleTimeline({
+    conversationId,
+    caseId: null,
+  });
+  await receiveText('First');
+  expect(getBanner()).toBeNull();
+  alice.services.appLock.lockApp();
+  await receiveText('Second');
+  expect(getBanner({ isLocked: true })?.messageCount).toBe(1);
+});
+
+test('mute silences messages and wakes, but not urgent messages', async () => {
+  const { alice, conversationId, receiveText, getBanner } =
+    await createScenario();
+  alice.session.chatList.setMutedUntil(conversationId, MUTED_INDEFINITELY);
+  await fireWake(alice, conversationId);
+  await receiveText('Routine');
+  await fireWake(alice, conversationId);
+  expect(getBanner()).toBeNull();
+  await receiveText('Come now', { isUrgent: true });
+  expect(getBanner()).toMatchObject({ messageCount: 1, isUrgent: true });
+});
+
+test('a blocked person causes no banner, in a direct chat or a group', async () => {
+  const { alice, bob, conversationId, receiveText, getBanner } =
+    await createScenario();
+  const groupId = await createGroup(bob, 'Ward 7', [alice]);
+  await receiveText('Before the block');
+  expect(getBanner()).not.toBeNull();
+  await alice.session.contacts.setBlocked(bob.userId, true);
+  await receiveText('After the block', {}, groupId);
+  await fireWake(alice, conversationId);
+  await fireWake(alice, groupId);
+  expect(getBanner()).toBeNull();
+});
+
+test('a deleted message leaves the banner', async () => {
+  const { alice, receiveText, getBanner } = await createScenario();
+  const message = await receiveText('Wrong patient');
+  expect(getBanner()).not.toBeNull();
+  alice.session.composer.deleteForMe(message);
+  expect(getBanner()).toBeNull();
+});
+
+test('a catch-up in the background becomes one summary on return', async () => {
+  const { alice, bob, conversationId, getBanner } = await createScenario();
+  const carol = await createDevice('Carol');
+  const otherConversationId = await connectDevices(alice, carol);
+  alice.setOnline(false);
+  alice.platform.appLifecycle.setState('background');
+  for (let index = 0; index < 10; index++) {
+    await bob.sendText(conversationId, `Result ${index}`);
+    await carol.sendText(otherConversationId, `Result ${index}`);
+  }
+  alice.setOnline(true);
+  await alice.syncConversation(conversationId);
+  await alice.syncConversation(otherConversationId);
+  expect(getBanner()).toBeNull();
+  alice.platform.appLifecycle.setState('active');
+  expect(getBanner()).toEqual({
+    messageCount: 20,
+    chatCount: 2,
+    target: null,
+    previewMessage: null,
+    isUrgent: false,
+  });
+});
+
+test('a wake for an unknown conversation is ignored', async () => {
+  const { alice, conversationId, getBanner } = await createScenario();
+  alice.platform.pushChannel.fireWake(randomUUID());
+  alice.platform.pushChannel.fireWake('not an id');
+  await fireWake(alice, conversationId);
+  expect(getBanner()).toMatchObject({
+    chatCount: 1,
+    target: { conversationId },
+  });
+  expect(alice.session.conversations.conversationIds.get()).toEqual([
+    conversationId,
+  ]);
+});

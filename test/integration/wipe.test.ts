@@ -1,0 +1,238 @@
+import { DEV_PIN, HeadlessDevice } from '../../dev/headless/headlessDevice';
+import { revokeDevice } from '../../server/src/accounts/operatorService';
+import { generatePhone } from '../support/apiAccount';
+import { setUpTestDevices } from '../support/testDevices';
+import { waitUntil } from '../support/waitUntil';
+
+const MESSAGE_TEXT = 'Bed 4: potassium 6.8';
+const { createDevice, createPair, getServer } = setUpTestDevices();
+
+const getSessionState = (device: HeadlessDevice) =>
+  device.services.appStore.getState().session;
+const waitForPhase = (device: HeadlessDevice, phase: string) =>
+  waitUntil(() => getSessionState(device).phase === phase);
+
+async function expectWiped(device: HeadlessDevice, wipeReason?: string) {
+  await waitForPhase(device, 'signedOut');
+  expect(getSessionState(device).wipeReason).toBe(wipeReason);
+  expect(device.disk.listEntries()).toEqual([]);
+  expect(device.services.sessionManager.getSession()).toBeNull();
+}
+
+/** A device with data in every storage area. */
+async function createPopulatedDevice() {
+  const phone = generatePhone();
+  const { alice: device, bob, conversationId } = await createPair({ phone });
+  const { messageId } = await bob.sendText(conversationId, MESSAGE_TEXT);
+  await device.waitForMessage(conversationId, messageId);
+  await device.services.appLock.setBiometricUnlockEnabled(true);
+  await device.platform.fileStorage.writeFile('first', Uint8Array.of(1));
+  await device.platform.fileStorage.writeFile('second', Uint8Array.of(2));
+  return { device, conversationId, phone };
+}
+
+test('9 wrong PINs, a restart and 1 more wipe every store, file, cache and keychain item, offline', async () => {
+  const { device, conversationId } = await createPopulatedDevice();
+  device.session.preferences.updatePreferences({
+    isCrashReportingEnabled: true,
+  });
+  device.setOnline(false);
+  for (let attempt = 1; attempt <= 9; attempt++) {
+    await device.services.appLock.unlockWithPin('000000');
+  }
+  await device.restartApp({ shouldUnlock: false });
+  const { chatList } = device.session;
+  const { photoPicker, crashReporter } = device.platform;
+  const cleanupCount = photoPicker.getCleanupCount();
+  expect(chatList.getChatSummary(conversationId).lastEntry).not.toBeNull();
+
+  await device.services.appLock.unlockWithPin('000000');
+  await expectWiped(device, 'pin_attempts');
+  expect(chatList.getChatSummary(conversationId).lastEntry).toBeNull();
+  expect(photoPicker.getCleanupCount()).toBeGreaterThan(cleanupCount);
+  expect(crashReporter.isEnabled()).toBe(false);
+});
+
+test.each([
+  ['the app is terminated', (index, faultIndex) => index >= faultIndex],
+  ['one write fails', (index, faultIndex) => index === faultIndex],
+])(
+  'when %s at each write of a wipe, the next start completes it',
+  async (_name, shouldFail) => {
+    const { device } = await createPopulatedDevice();
+    device.setOnline(false);
+    const { secrets } = device.session;
+    const pinItem = await secrets.readSecret('pin');
+    // The state that the tenth wrong PIN saves before the wipe begins.
+    await secrets.writeSecret('pin', { ...pinItem!, failedPinCount: 10 });
+    const snapshot = device.disk.exportSnapshot();
+
+    let writeCount = Infinity;
+    for (let faultIndex = 0; faultIndex < writeCount; faultIndex++) {
+      device.disk.importSnapshot(snapshot);
+      writeCount = 0;
+      device.disk.setWriteHook(() => {
+        if (shouldFail(writeCount++, faultIndex)) {
+          throw new Error(`write failed: faultIndex=${faultIndex}`);
+        }
+      });
+      await device.restartApp({ shouldUnlock: false });
+      expect(getSessionState(device).phase).toBe('startFailed');
+      if (faultIndex > 1) {
+        expect(device.disk.listKeys('keychain')).not.toContain('keys');
+      }
+
+      device.disk.setWriteHook(null);
+      await device.restartApp({ shouldUnlock: false });
+      expect([
+        faultIndex,
+        getSessionState(device).phase,
+        device.disk.listEntries(),
+      ]).toEqual([faultIndex, 'signedOut', []]);
+    }
+    expect(writeCount).toBeGreaterThanOrEqual(8);
+  },
+);
+
+test('"Try again" after a failed wipe completes it instead of reopening the session', async () => {
+  const { device } = await createPopulatedDevice();
+  device.setOnline(false);
+  device.disk.setWriteHook(() => {
+    throw new Error('storage unavailable');
+  });
+  await device.services.sessionManager.signOut('signed_out');
+  expect(getSessionState(device).phase).toBe('startFailed');
+  device.disk.setWriteHook(null);
+  await device.services.sessionManager.restoreSession();
+  await expectWiped(device, 'signed_out');
+  await device.restartApp();
+});
+
+test('tasks that outlive a wipe recreate no keychain item or file', async () => {
+  const slowWrite = Promise.withResolvers<undefined>();
+  const device = await createDevice('Alice', {
+    overridePlatform: ({ fileStorage }) => ({
+      fileStorage: {
+        ...fileStorage,
+        writeFile: (name, data) =>
+          slowWrite.promise.then(() => fileStorage.writeFile(name, data)),
+      },
+    }),
+  });
+  const { platform, prekeys } = device.session;
+  const tasks = Promise.allSettled([
+    platform.fileStorage.writeFile('in-flight', Uint8Array.of(1)),
+    device.services.appLock.changePin('135790'),
+    prekeys.replacePrekey(),
+    device.services.sessionManager.wipeDevice('revoked'),
+  ]);
+  await waitUntil(() => !device.disk.listKeys('keychain').includes('keys'));
+  slowWrite.resolve(undefined);
+  await tasks;
+  await expect(
+    platform.fileStorage.writeFile('late', Uint8Array.of(1)),
+  ).rejects.toThrow('wiped');
+  await expectWiped(device, 'revoked');
+});
+
+test('a registration that is abandoned while its keys are created leaves nothing', async () => {
+  const phone = generatePhone();
+  const device = new HeadlessDevice({ serverUrl: getServer().url });
+  const { registration, sessionManager, startServices } = device.services;
+  await startServices();
+  await registration.requestCode({ phone, channel: 'sms' });
+  await registration.verifyCode({
+    phone,
+    code: await getServer().waitForCode(phone),
+  });
+  await registration.submitProfile({ fullName: 'Alice', profession: 'nurse' });
+  await Promise.all([
+    expect(registration.completeRegistration(DEV_PIN)).rejects.toThrow(),
+    sessionManager.signOut('registration_cancelled'),
+  ]);
+  await expectWiped(device, 'registration_cancelled');
+});
+
+test('keychain items that outlived a reinstall are deleted', async () => {
+  const { device } = await createPopulatedDevice();
+  device.stopApp();
+  device.disk.importSnapshot(
+    device.disk
+      .exportSnapshot()
+      .filter(({ area }) => area === 'keychain' || area === 'biometric'),
+  );
+  await device.restartApp();
+  await expectWiped(device);
+});
+
+test.each([true, false])(
+  'revocation wipes a locked phone (isOnline=%s at the time)',
+  async isOnline => {
+    const { device } = await createPopulatedDevice();
+    device.services.appLock.lockApp();
+    device.setOnline(isOnline);
+    await revokeDevice(getServer().context, device.userId);
+    device.setOnline(true);
+    await expectWiped(device, 'revoked');
+  },
+);
+
+test('a keychain read error wipes nothing and costs no attempt', async () => {
+  const { device, conversationId } = await createPopulatedDevice();
+  const { appLock, sessionManager } = device.services;
+  device.platform.secureStorage.setReadError(new Error('keychain locked'));
+  for (let attempt = 1; attempt <= 10; attempt++) {
+    await expect(appLock.unlockWithPin(DEV_PIN)).rejects.toThrow('keychain');
+  }
+  sessionManager.closeSession();
+  const snapshot = device.disk.exportSnapshot();
+  await sessionManager.restoreSession();
+  expect(getSessionState(device).phase).toBe('startFailed');
+  expect(device.disk.exportSnapshot()).toEqual(snapshot);
+
+  await device.restartApp();
+  expect(device.listTexts(conversationId)).toEqual([MESSAGE_TEXT]);
+});
+
+test('a plain 401 wipes nothing', async () => {
+  const { device, conversationId } = await createPopulatedDevice();
+  const { secrets } = device.session;
+  const storedSession = (await secrets.readSecret('session'))!;
+  await secrets.writeSecret('session', {
+    ...storedSession,
+    sessionToken: [...storedSession.sessionToken].reverse().join(''),
+  });
+  await device.restartApp();
+  await device.waitUntil(
+    ({ socket }) => socket.getStatus() === 'unauthenticated',
+  );
+  await expect(device.session.profiles.refreshAccount()).rejects.toMatchObject({
+    code: 'unauthenticated',
+  });
+  await device.restartApp();
+  expect(device.listTexts(conversationId)).toEqual([MESSAGE_TEXT]);
+});
+
+test('a replaced phone keeps its history behind the PIN', async () => {
+  const { device, conversationId, phone } = await createPopulatedDevice();
+  await createDevice('Alice', { phone });
+  await waitForPhase(device, 'replaced');
+  await device.restartApp({ shouldUnlock: false });
+  expect(device.services.appStore.getState()).toMatchObject({
+    session: { phase: 'replaced' },
+    lock: { isLocked: true },
+  });
+  expect(device.listTexts(conversationId)).toEqual([MESSAGE_TEXT]);
+});
+
+test('signing out ends the session on the server', async () => {
+  const { device } = await createPopulatedDevice();
+  const { sessionToken } =
+    (await device.session.secrets.readSecret('session'))!;
+  await device.services.sessionManager.signOut('signed_out');
+  await expectWiped(device, 'signed_out');
+  const response = await fetch(`${getServer().url}/me`, {
+    headers: { authorization: `Bearer ${sessionToken}` },
+  });
+  expect(response.status).toBe(401);
+});
