@@ -52,7 +52,7 @@ export const composerText = {
   readOnlyReasons: {
     not_member: 'You’re no longer in this chat',
     conversation_closed: 'This group is closed',
-    peer_blocked: 'You blocked this person',
+    peer_blocked: 'You blocked this person. Tap their name to unblock.',
     session_replaced:
       'Your account is now on another phone. This one is read-only.',
     invalid_chain:

@@ -102,6 +102,7 @@ function TimelineScreen({
           ref={listRef}
           timeline={timeline}
           initialMessageId={params.messageId}
+          menuMessageId={menuTarget?.row.message.messageId}
           handlers={handlers}
         />
 

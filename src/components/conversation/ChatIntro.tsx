@@ -32,7 +32,9 @@ export function ChatIntro({ timeline }: { timeline: TimelineRef }) {
         </AppText>
       ) : null}
       <View style={styles.note}>
-        <Lock size={14} color={colors.textSecondary} />
+        <View>
+          <Lock size={14} color={colors.textSecondary} />
+        </View>
         <AppText variant="caption" tone="secondary" style={styles.noteText}>
           {timeline.conversationId === NOTES_CONVERSATION_ID
             ? conversationText.notesEncryptionNote

@@ -33,6 +33,8 @@ interface MessageListProps {
   timeline: TimelineRef;
   /** Without it, the list opens at the first unread message or at the end. */
   initialMessageId: string | undefined;
+  /** The message whose bubble the menu is drawing. */
+  menuMessageId: string | undefined;
   handlers: MessageHandlers;
 }
 
@@ -63,6 +65,7 @@ export const MessageList = memo(function MessageList({
   ref,
   timeline,
   initialMessageId,
+  menuMessageId,
   handlers,
 }: MessageListProps) {
   const session = useSession();
@@ -121,9 +124,10 @@ export const MessageList = memo(function MessageList({
         timeline={timeline}
         handlers={handlers}
         isHighlighted={item.key === highlight?.messageId}
+        isBubbleHidden={item.key === menuMessageId}
       />
     ),
-    [handlers, highlight, timeline],
+    [handlers, highlight, menuMessageId, timeline],
   );
 
   return (

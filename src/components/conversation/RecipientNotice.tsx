@@ -1,24 +1,44 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { composerText } from '../../i18n/conversation';
 import { getPersonName } from '../../i18n/names';
-import { spacing } from '../../theme';
+import { createThemedStyles } from '../../theme';
 import { Notice } from '../../ui';
+import { NewPhoneRequest } from '../contacts/NewPhoneRequest';
 
-/** Says why messages to `peerId` are waiting. */
+/** Says why messages to `peerId` are waiting, and asks the user to confirm the peer's new phone if there is one. */
 export function RecipientNotice({ peerId }: { peerId: string }) {
-  const name = useLiveQuery(
-    session => getPersonName(session, peerId),
+  const styles = useStyles();
+  const { name, hasRequest } = useLiveQuery(
+    session => ({
+      name: getPersonName(session, peerId),
+      hasRequest: session.contacts.getContact(peerId)?.state === 'unconfirmed',
+    }),
     [peerId],
   );
-  return (
-    <View style={styles.container}>
-      <Notice
-        tone="warning"
-        text={composerText.formatRecipientUnavailable(name)}
-      />
-    </View>
+  return hasRequest ? (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={styles.request}
+      contentContainerStyle={styles.requestContent}
+    >
+      <NewPhoneRequest userId={peerId} />
+    </ScrollView>
+  ) : (
+    <Notice
+      tone="warning"
+      text={composerText.formatRecipientUnavailable(name)}
+      style={styles.notice}
+    />
   );
 }
 
-const styles = StyleSheet.create({ container: { padding: spacing.sm } });
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  request: {
+    flexGrow: 0,
+    maxHeight: '60%',
+    backgroundColor: colors.backgroundGrouped,
+  },
+  requestContent: { paddingVertical: spacing.sm },
+  notice: { margin: spacing.sm },
+}));

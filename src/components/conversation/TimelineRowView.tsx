@@ -2,26 +2,22 @@ import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import type { TimelineRow } from '../../services/timeline/timelineRows';
 import type { TimelineRef } from '../../services/timeline/types';
-import type { MessageHandlers } from '../message/messageHandlers';
-import { MessageRow } from '../message/MessageRow';
+import { MessageRow, type MessageRowProps } from '../message/MessageRow';
 import { ChatIntro } from './ChatIntro';
 import { DatePill } from './DatePill';
 import { SystemLine } from './SystemLine';
 import { UnreadDivider } from './UnreadDivider';
 
-interface TimelineRowViewProps {
+interface TimelineRowViewProps extends Omit<MessageRowProps, 'row'> {
   row: TimelineRow;
   timeline: TimelineRef;
-  handlers: MessageHandlers;
-  isHighlighted: boolean;
 }
 
 /** Row objects are rebuilt on every change of the window, so props are compared by value. */
 export const TimelineRowView = memo(function TimelineRowView({
   row,
   timeline,
-  handlers,
-  isHighlighted,
+  ...messageRowProps
 }: TimelineRowViewProps) {
   switch (row.type) {
     case 'intro':
@@ -33,12 +29,6 @@ export const TimelineRowView = memo(function TimelineRowView({
     case 'notice':
       return <SystemLine entry={row.entry} />;
     case 'message':
-      return (
-        <MessageRow
-          row={row}
-          handlers={handlers}
-          isHighlighted={isHighlighted}
-        />
-      );
+      return <MessageRow row={row} {...messageRowProps} />;
   }
 }, isEqual);

@@ -48,8 +48,9 @@ export function useTimelineScroll({
   const state = useRef({
     isFollowing,
     isPositioning: true,
-    offset: 0,
-    endDistance: 0,
+    /** True from a programmatic scroll until the list is at its end. */
+    isScrollingToEnd: false,
+    lastScroll: { offset: 0, endOffset: 0 },
     contentHeight: 0,
     viewportHeight: 0,
     /** The user chose to skip the unread entries before this index. */
@@ -86,12 +87,13 @@ export function useTimelineScroll({
     const hasUnreadOverflow = unreadOffset < endOffset - END_TOLERANCE;
     const offset = hasUnreadOverflow ? unreadOffset : endOffset;
     const isNear =
-      Math.abs(offset - state.offset) <
+      Math.abs(offset - state.lastScroll.offset) <
       MAX_ANIMATED_VIEWPORT_COUNT * state.viewportHeight;
     listRef.current?.scrollToOffset({
       offset,
       animated: isAnimated && isNear && !isMotionReduced,
     });
+    state.isScrollingToEnd = !hasUnreadOverflow;
     updateFollowing(!hasUnreadOverflow);
     if (hasUnreadOverflow) {
       onUnreadOverflow();
@@ -112,20 +114,23 @@ export function useTimelineScroll({
     nativeEvent,
   }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const offset = nativeEvent.contentOffset.y;
-    const endDistance =
-      nativeEvent.contentSize.height -
-      nativeEvent.layoutMeasurement.height -
-      offset;
-    // An offset correction changes only `offset`, and a new row only `endDistance`.
-    const isScrollingUp =
-      offset < state.offset && endDistance > state.endDistance;
-    if (endDistance > END_TOLERANCE) {
-      updateFollowing(state.isFollowing && !isScrollingUp);
-    } else if (!state.isFollowing && !hasNewerPage) {
+    const endOffset =
+      nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
+    const offsetChange = offset - state.lastScroll.offset;
+    const endOffsetChange = endOffset - state.lastScroll.endOffset;
+    state.lastScroll = { offset, endOffset };
+    // A change of size can lower the offset too, as when the composer shrinks after a send.
+    const isUserScrollingUp =
+      offsetChange < Math.min(0, endOffsetChange) &&
+      (endOffsetChange === 0 || !state.isScrollingToEnd);
+    if (endOffset - offset > END_TOLERANCE) {
+      updateFollowing(state.isFollowing && !isUserScrollingUp);
+      return;
+    }
+    state.isScrollingToEnd = false;
+    if (!state.isFollowing && !hasNewerPage) {
       startFollowing();
     }
-    state.offset = offset;
-    state.endDistance = endDistance;
   }
 
   return {
@@ -151,8 +156,13 @@ export function useTimelineScroll({
 
     /** Centres the row, or shows its start when it is taller than the list. */
     async scrollToRow(index: number): Promise<void> {
+      // The list is opening at this row already.
+      if (state.isPositioning && rows[index]?.index === anchor.index) {
+        return;
+      }
       const rowHeight = listRef.current?.getLayout(index)?.height ?? 0;
       state.isPositioning = true;
+      state.isScrollingToEnd = false;
       await listRef.current?.scrollToIndex({
         index,
         viewPosition: rowHeight > state.viewportHeight ? 0 : 0.5,

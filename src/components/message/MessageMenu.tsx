@@ -84,10 +84,10 @@ export function MessageMenu({
 
   const scrimStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const columnStyle = useAnimatedStyle(() => ({
-    opacity: opacity.get(),
     transform: [{ translateY: shift * (1 - progress.get()) }],
   }));
   const cardStyle = useAnimatedStyle(() => ({
+    opacity: opacity.get(),
     transform: [{ scale: 0.8 + 0.2 * progress.get() }],
   }));
 

@@ -19,13 +19,19 @@ import { useMenuActions } from './useMenuActions';
 
 const SENDER_INDENT = 34;
 
-interface MessageRowProps {
+export interface MessageRowProps {
   row: MessageRowData;
   handlers: MessageHandlers;
   isHighlighted: boolean;
+  isBubbleHidden: boolean;
 }
 
-export function MessageRow({ row, handlers, isHighlighted }: MessageRowProps) {
+export function MessageRow({
+  row,
+  handlers,
+  isHighlighted,
+  isBubbleHidden,
+}: MessageRowProps) {
   const { message, isFirstInSequence, isLastInSequence } = row;
   const { conversationId, senderId } = message;
   const styles = useStyles();
@@ -96,7 +102,7 @@ export function MessageRow({ row, handlers, isHighlighted }: MessageRowProps) {
             <View
               ref={bubbleRef}
               collapsable={false}
-              style={styles.bubbleFrame}
+              style={[styles.bubbleFrame, isBubbleHidden && styles.hidden]}
             >
               {showsSender && isLastInSequence && (
                 <View style={styles.avatar}>
@@ -143,5 +149,6 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     paddingHorizontal: spacing.xs,
   },
   bubbleFrame: { maxWidth: '100%', flexDirection: 'row' },
+  hidden: { opacity: 0 },
   avatar: { position: 'absolute', start: -SENDER_INDENT, bottom: 0 },
 }));
