@@ -5,7 +5,7 @@ import { createNativePlatform } from '../../src/platform/native/createNativePlat
 import { createMemoryPushChannel } from '../standIns/pushChannel';
 
 /** Where `npm run dev` listens by default. */
-const DEV_SERVER_URL = 'http://localhost:5173';
+const DEV_SERVER_URL = 'http://localhost:5273';
 
 export const config = parseBuildConfig(
   {

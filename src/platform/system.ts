@@ -4,7 +4,7 @@ export type CancelTimer = () => void;
 export interface Clock {
   /** Milliseconds since the Unix epoch. The user can change this clock. */
   getWallTimeMs(): number;
-  /** Milliseconds from an arbitrary origin in this process. Never decreases, but may pause during device sleep. */
+  /** Milliseconds from an arbitrary origin. Never decreases. On phones it includes device sleep; elsewhere it may pause. */
   getMonotonicTimeMs(): number;
   startTimer(callback: () => void, delayMs: number): CancelTimer;
   /** Resolves in a later task, so that input and rendering can run during a long computation. */

@@ -17,6 +17,7 @@ import { createBiometricStorage, createSecureStorage } from './keychain';
 import { mmkvStorage } from './mmkvStorage';
 import { photoPicker } from './photoPicker';
 import { createScreenCaptureGuard } from './screenCaptureGuard';
+import BootClock from './specs/NativeBootClock';
 import { systemClock } from './systemClock';
 import {
   appLifecycle,
@@ -58,7 +59,10 @@ export function createNativePlatform({
     transport: createXhrTransport(),
     networkMonitor: createNetworkMonitor(),
     pushChannel: null,
-    clock: systemClock,
+    clock: {
+      ...systemClock,
+      getMonotonicTimeMs: () => BootClock.getElapsedTimeMs(),
+    },
     appLifecycle,
     screenCaptureGuard: createScreenCaptureGuard(
       appLifecycle,
