@@ -26,7 +26,7 @@ export const chatsText = {
 export const connectionStatusText: Readonly<
   Record<Exclude<SocketStatus, 'connected'>, string>
 > = {
-  offline: 'You’re offline. Messages will send when you reconnect.',
+  offline: 'You’re offline. Messages will send later.',
   connecting: 'Connecting…',
   unauthenticated:
     'The server doesn’t recognise this phone, so messages can’t be sent or received. Contact your administrator.',

@@ -93,7 +93,7 @@ export const directoryText = {
   searching: 'Searching the directory',
   showMore: 'Show more',
   noResults:
-    'Nobody else found. Only people who chose to be listed appear here, and a phone number must be complete.',
+    'No new colleagues found. Only people who chose to be listed appear here, and a phone number must be complete.',
   queryTooLong:
     'That search is too long. Try a name, specialisation or organisation.',
 };

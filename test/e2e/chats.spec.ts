@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { getMainTimeline } from '../../src/services/timeline/timelineStore';
 import { getPersonRow, getTab } from './contactSteps';
 import {
@@ -6,6 +7,7 @@ import {
   expect,
   expectAccessible,
   test,
+  waitForStableScreen,
 } from './support';
 
 test('chats: rows follow new messages, unread counts, drafts and delivery', async ({
@@ -26,12 +28,12 @@ test('chats: rows follow new messages, unread counts, drafts and delivery', asyn
   await bob.sendText(bobChatId, 'Bloods are back');
   await carol.sendText(carolChatId, 'Round at nine');
   await expect(carolRow).toHaveAccessibleName(
-    /1 unread message, Round at nine/,
+    /Round at nine 1 unread message$/,
   );
   await expect.poll(isBobFirst).toBe(false);
   await bob.sendText(bobChatId, 'Potassium\nis 6.1');
   await expect(bobRow).toHaveAccessibleName(
-    /2 unread messages, Potassium is 6\.1/,
+    /Potassium is 6\.1 2 unread messages$/,
   );
   await expect.poll(isBobFirst).toBe(true);
   await expect(getTab(phone, 'Chats')).toHaveAccessibleName('Chats, 2 new');
@@ -44,9 +46,7 @@ test('chats: rows follow new messages, unread counts, drafts and delivery', asyn
       'read',
   );
   await phone.getButton('Back').click();
-  await expect(bobRow).toHaveAccessibleName(
-    /^Bob Osei, Draft: Repeat the sample/,
-  );
+  await expect(bobRow).toHaveAccessibleName(/Draft: Repeat the sample$/);
   await expect(getTab(phone, 'Chats')).toHaveAccessibleName('Chats, 1 new');
 
   await phone.setOnline(false);
@@ -54,11 +54,9 @@ test('chats: rows follow new messages, unread counts, drafts and delivery', asyn
   await bobRow.click();
   await phone.getButton('Send').click();
   await phone.getButton('Back').click();
-  await expect(bobRow).toHaveAccessibleName(
-    /^Bob Osei, Repeat the sample, Queued/,
-  );
+  await expect(bobRow).toHaveAccessibleName(/Queued Repeat the sample/);
   await phone.setOnline(true);
-  await expect(bobRow).toHaveAccessibleName(/Repeat the sample, Delivered/);
+  await expect(bobRow).toHaveAccessibleName(/Delivered Repeat the sample/);
   await expect(phone.getVisibleText('You’re offline')).toBeHidden();
 });
 
@@ -82,8 +80,26 @@ test('chats: New chat finds a colleague, and Back returns to Chats', async ({
   await phone.getButton('Back').click();
 
   await expect(getPersonRow(phone, 'Carol Díaz')).toHaveAccessibleName(
-    /Are you on site\?, Delivered/,
+    /Delivered Are you on site\?/,
   );
+});
+
+test('chats: a list of 500 mounts only the rows near the viewport', async ({
+  createClinician,
+  openPhone,
+}) => {
+  const alice = await createClinician('Alice Hart');
+  const { store, chatActivity } = alice.session;
+  store.runTransaction(() => {
+    for (let index = 0; index < 500; index++) {
+      chatActivity.recordActivity(getMainTimeline(randomUUID()), Date.now());
+    }
+  });
+  const rows = (await openPhone(alice)).page.getByTestId('chat-row');
+
+  await expect(rows.nth(8)).toBeVisible();
+  await waitForStableScreen(rows.page());
+  expect(await rows.count()).toBeLessThan(40);
 });
 
 test('accessibility: Chats with unread, draft and failed rows, and New chat', async ({

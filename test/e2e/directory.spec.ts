@@ -125,6 +125,6 @@ test('accessibility: directory with and without results', async ({
   await expect(getPersonRow(phone, 'Ama Osei')).toBeVisible();
   await expectAccessible(phone.page);
   await phone.page.getByRole('searchbox').fill('quinn');
-  await expect(phone.getVisibleText('Nobody else found')).toBeVisible();
+  await expect(phone.getVisibleText('No new colleagues found')).toBeVisible();
   await expectAccessible(phone.page);
 });

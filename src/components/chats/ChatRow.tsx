@@ -4,7 +4,6 @@ import { Pressable, View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { chatsText } from '../../i18n/chats';
-import { deliveryText } from '../../i18n/delivery';
 import { createThemedStyles, useTheme } from '../../theme';
 import { AppText, CountBadge } from '../../ui';
 import { ChatAvatar } from './ChatAvatar';
@@ -33,21 +32,10 @@ export const ChatRow = memo(function ChatRow({
     startOfTodayMs,
   );
   const isUnread = unreadCount > 0;
-  const label = [
-    title,
-    isUnread && chatsText.formatUnreadCount(unreadCount),
-    `${preview.prefix?.label ?? ''} ${preview.text}`.trim(),
-    preview.deliveryState && deliveryText.states[preview.deliveryState],
-    time,
-    isMuted && chatsText.muted,
-  ]
-    .filter(Boolean)
-    .join(', ');
 
   return (
     <Pressable
       role="button"
-      aria-label={label}
       onPress={() => onPress(conversationId)}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       testID="chat-row"
@@ -74,14 +62,23 @@ export const ChatRow = memo(function ChatRow({
         </View>
         <View style={styles.line}>
           <ChatPreviewLine preview={preview} isUnread={isUnread} />
-          {isMuted && <BellOff size={16} color={colors.iconMuted} />}
+          {isMuted && (
+            <View role="img" aria-label={chatsText.muted}>
+              <BellOff size={16} color={colors.iconMuted} />
+            </View>
+          )}
           {/* The key stops a recycled row from animating another chat's count. */}
           {isUnread && (
-            <CountBadge
-              key={conversationId}
-              count={unreadCount}
-              isMuted={isMuted}
-            />
+            <View
+              role="img"
+              aria-label={chatsText.formatUnreadCount(unreadCount)}
+            >
+              <CountBadge
+                key={conversationId}
+                count={unreadCount}
+                isMuted={isMuted}
+              />
+            </View>
           )}
         </View>
       </View>

@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { connectionStatusText } from '../../i18n/chats';
 import { spacing, useTheme } from '../../theme';
@@ -24,6 +25,10 @@ export function ConnectionStatus() {
   const { tones } = useTheme();
   const status = useLiveQuery(({ socket }) => socket.getStatus(), []);
   const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
+  // A replaced phone never reconnects, and the app shell explains why.
+  const isReplaced = useAppSelector(
+    state => state.session.phase === 'replaced',
+  );
   const isConnected = status === 'connected';
 
   useEffect(() => {
@@ -40,7 +45,11 @@ export function ConnectionStatus() {
     };
   }, [isConnected]);
 
-  if (isConnected || (status === 'connecting' && !hasDelayElapsed)) {
+  if (
+    isConnected ||
+    isReplaced ||
+    (status === 'connecting' && !hasDelayElapsed)
+  ) {
     return null;
   }
   const { Icon, tone } = STATUS_APPEARANCES[status];
@@ -51,7 +60,9 @@ export function ConnectionStatus() {
       aria-live="polite"
       style={[styles.bar, { backgroundColor: tint }]}
     >
-      <Icon size={14} color={color} />
+      <View>
+        <Icon size={14} color={color} />
+      </View>
       <AppText variant="caption" weight="600" style={[styles.text, { color }]}>
         {connectionStatusText[status]}
       </AppText>

@@ -9,10 +9,10 @@ import { getMainTimeline } from '../../services/timeline/timelineStore';
 
 export interface ChatPreview {
   readonly text: string;
-  /** Emphasised words before `text`. */
+  /** Emphasised words before `text`. Only a failure has colour, because the accent is close to red. */
   readonly prefix?: {
     readonly label: string;
-    readonly tone: 'danger' | 'accent';
+    readonly tone: 'danger' | 'primary';
   };
   readonly deliveryState?: DeliveryState;
   readonly isPhoto?: boolean;
@@ -69,7 +69,7 @@ function getChatPreview(session: Session, summary: ChatSummary): ChatPreview {
   );
   // An unread message matters more than the user's own draft.
   return draftText && summary.unreadCount === 0
-    ? { prefix: { label: chatsText.draft, tone: 'accent' }, text: draftText }
+    ? { prefix: { label: chatsText.draft, tone: 'primary' }, text: draftText }
     : preview;
 }
 

@@ -67,7 +67,7 @@ export function ProfileActions({ contact, actions }: ProfileActionsProps) {
   }
   const state = contact?.state ?? 'none';
   return (
-    <Card isPadded>
+    <Card isPadded style={styles.card}>
       <AppText variant="secondary" tone="secondary" align="center">
         {profileText.stateNotes[state]}
       </AppText>
@@ -77,6 +77,7 @@ export function ProfileActions({ contact, actions }: ProfileActionsProps) {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: spacing.md },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',

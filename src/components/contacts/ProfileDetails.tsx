@@ -1,8 +1,8 @@
 import type { Contact } from '@wardline/protocol';
-import { formatIncompletePhoneNumber } from 'libphonenumber-js';
 import { StyleSheet, View } from 'react-native';
 import { profileText } from '../../i18n/contacts';
 import { professionLabels } from '../../i18n/names';
+import { formatPhone } from '../../services/auth/phoneNumber';
 import { spacing } from '../../theme';
 import { AppText, Card, Row } from '../../ui';
 
@@ -19,7 +19,7 @@ export function ProfileDetails({
     { title: profileText.organisation, value: profile.organisation },
     {
       title: profileText.phone,
-      value: phone && formatIncompletePhoneNumber(phone),
+      value: phone && formatPhone(phone),
     },
   ];
   return (

@@ -3,6 +3,7 @@ import {
   parseIncompletePhoneNumber,
   parsePhoneNumberFromString,
 } from 'libphonenumber-js';
+import { parsePhoneInput } from '../auth/phoneNumber';
 
 type Person = Pick<Contact, 'profile' | 'phone'>;
 
@@ -16,18 +17,10 @@ function extractPhoneDigits(query: string): string | null {
 
 /** The E.164 value of a complete number. A national number is read in the country of `ownPhone`. */
 export function parsePhoneQuery(query: string, ownPhone = ''): string | null {
-  const digits = extractPhoneDigits(query);
-  if (!digits) {
-    return null;
-  }
-  const defaultCallingCode =
-    parsePhoneNumberFromString(ownPhone)?.countryCallingCode;
-  const phoneNumber = [digits.replace(/^00/, '+'), digits]
-    .map(spelling =>
-      parsePhoneNumberFromString(spelling, { defaultCallingCode }),
-    )
-    .find(candidate => candidate?.isPossible());
-  return phoneNumber?.number ?? null;
+  const ownNumber = parsePhoneNumberFromString(ownPhone);
+  // Countries that share a calling code give the same E.164 value. The default serves a non-geographic `ownPhone`.
+  const [country = 'US'] = ownNumber?.getPossibleCountries() ?? [];
+  return parsePhoneInput(query, country).phoneNumber?.number ?? null;
 }
 
 /** Drops apostrophes, so that "obrien" finds O’Brien. */
@@ -53,8 +46,8 @@ export function filterContacts<Item extends Person>(
   return contacts.filter(({ profile, phone }) => {
     if (
       phone &&
-      partialPhone !== undefined &&
-      (phone === exactPhone || phone.includes(partialPhone))
+      (phone === exactPhone ||
+        (partialPhone !== undefined && phone.includes(partialPhone)))
     ) {
       return true;
     }
