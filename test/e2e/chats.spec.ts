@@ -20,8 +20,9 @@ test('chats: rows follow new messages, unread counts, drafts and delivery', asyn
   const bobChatId = await connectDevices(alice, bob);
   const carolChatId = await connectDevices(alice, carol);
   const phone = await openPhone(alice);
-  const bobRow = getPersonRow(phone, 'Bob Osei');
-  const carolRow = getPersonRow(phone, 'Carol Diaz');
+  const rows = phone.page.getByTestId('chat-row');
+  const bobRow = rows.filter({ hasText: 'Bob Osei' });
+  const carolRow = rows.filter({ hasText: 'Carol Diaz' });
   const isBobFirst = async () =>
     (await bobRow.boundingBox())!.y < (await carolRow.boundingBox())!.y;
 
@@ -50,7 +51,7 @@ test('chats: rows follow new messages, unread counts, drafts and delivery', asyn
   await expect(getTab(phone, 'Chats')).toHaveAccessibleName('Chats, 1 new');
 
   await phone.setOnline(false);
-  await expect(phone.page.getByRole('status')).toContainText('You’re offline');
+  await expect(phone.getVisibleText('You’re offline')).toBeVisible();
   await bobRow.click();
   await phone.getButton('Send').click();
   await phone.getButton('Back').click();
