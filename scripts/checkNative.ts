@@ -3,7 +3,10 @@ import { execFileSync } from 'node:child_process';
 import { globSync, mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { findBundleViolations } from './native/findBundleViolations';
+import {
+  findBundleViolations,
+  type BundleModule,
+} from './native/findBundleViolations';
 import {
   findAndroidViolations,
   findIosViolations,
@@ -104,6 +107,20 @@ function checkCodegen(
     : [`codegen wrote no source file: platform=${platform}`];
 }
 
+/** Metro writes an indexed source map, with one section per module. */
+function readBundleModules(sourceMapPath: string): BundleModule[] {
+  const sections: { map: { sources: string[]; sourcesContent: string[] } }[] =
+    JSON.parse(readText(sourceMapPath)).sections;
+  return sections.flatMap(({ map }) =>
+    map.sources.map((sourcePath, index) => ({
+      path: path
+        .relative(PROJECT_DIRECTORY, sourcePath)
+        .replaceAll(path.sep, '/'),
+      source: map.sourcesContent[index] ?? '',
+    })),
+  );
+}
+
 function checkBundle(
   platform: PlatformName,
   outputDirectory: string,
@@ -130,15 +147,7 @@ function checkBundle(
     bundlePath,
   ]);
 
-  const sourceMap: { sources: string[]; sourcesContent: string[] } = JSON.parse(
-    readText(`${bundlePath}.map`),
-  );
-  const modules = sourceMap.sources.map((sourcePath, index) => ({
-    path: path
-      .relative(PROJECT_DIRECTORY, sourcePath)
-      .replaceAll(path.sep, '/'),
-    source: sourceMap.sourcesContent[index] ?? '',
-  }));
+  const modules = readBundleModules(`${bundlePath}.map`);
   const megabytes = (statSync(`${bundlePath}.hbc`).size / 1e6).toFixed(1);
   console.log(
     `${platform} bundle: ${modules.length} modules, ${megabytes} MB of Hermes bytecode`,
