@@ -2,10 +2,8 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import {
   type ComponentRef,
   type Ref,
-  useEffect,
   useImperativeHandle,
   useRef,
-  useState,
 } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useDraft } from '../../hooks/useDraft';
@@ -39,7 +37,6 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
   const haptics = useHaptics();
   const colorProps = useInputColorProps();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const [focusRequestCount, setFocusRequestCount] = useState(0);
   const { draft, hasText, isTooLong, errorText, updateDraft, sendDraft } =
     useDraft(timeline);
 
@@ -51,16 +48,10 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
           revision: getLatestRevision(message),
         },
       });
-      setFocusRequestCount(count => count + 1);
+      // The field is inert until the menu has started to close.
+      requestAnimationFrame(() => inputRef.current?.focus());
     },
   }));
-
-  // The field is inert until the render that starts closing the menu has been committed.
-  useEffect(() => {
-    if (focusRequestCount > 0) {
-      requestAnimationFrame(() => inputRef.current?.focus());
-    }
-  }, [focusRequestCount]);
 
   function handleSend(): void {
     if (sendDraft()) {

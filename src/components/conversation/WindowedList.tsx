@@ -1,6 +1,6 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { type Ref, useEffect, useImperativeHandle, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { useReadReceipts } from '../../hooks/useReadReceipts';
 import { useTimelineWindow } from '../../hooks/useTimelineWindow';
 import type {
@@ -11,11 +11,12 @@ import type { TimelineRef } from '../../services/timeline/types';
 import { spacing } from '../../theme';
 import { ScrollToLatestButton } from './ScrollToLatestButton';
 import { useDisplayedKeys } from './useDisplayedKeys';
+import { useDrawDistance } from './useDrawDistance';
 import { type ListAnchor, useTimelineScroll } from './useTimelineScroll';
 
 const CONTENT_POSITION = { startRenderingFromBottom: true };
 /** In list heights from an edge. */
-const PAGE_LOAD_THRESHOLD = 1;
+const PAGE_LOAD_THRESHOLD = 0.75;
 /** The share of the window's height above an anchored message, which centres a short one in the list. */
 const MESSAGE_ANCHOR_OFFSET_RATIO = 0.34;
 
@@ -66,6 +67,7 @@ export function WindowedList({
       hasNewerPage,
       onUnreadOverflow,
     });
+  const drawDistance = useDrawDistance(listRef, rows);
   useReadReceipts(timeline, items, displayedKeys);
 
   // FlashList reports changes of viewable indexes, and so misses a new row at an index that was viewable already.
@@ -115,7 +117,8 @@ export function WindowedList({
         onStartReachedThreshold={PAGE_LOAD_THRESHOLD}
         onEndReached={loadNewerPage}
         onEndReachedThreshold={PAGE_LOAD_THRESHOLD}
-        keyboardDismissMode="on-drag"
+        drawDistance={drawDistance}
+        onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         scrollsToTop={false}
         contentContainerStyle={styles.content}

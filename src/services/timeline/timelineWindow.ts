@@ -2,7 +2,7 @@ import type { MessagingServices } from '../session';
 import type { TimelineItem } from './timelineReader';
 import type { TimelineEntry, TimelineRef } from './types';
 
-export const PAGE_ENTRY_COUNT = 40;
+const PAGE_ENTRY_COUNT = 30;
 /** How many entries a window keeps on each side of those on screen. */
 const RETAINED_ENTRY_COUNT = 2 * PAGE_ENTRY_COUNT;
 

@@ -1,0 +1,164 @@
+import { randomUUID } from 'node:crypto';
+import { MINUTE_MS } from '@wardline/protocol';
+import { createMessageEntry } from '../../src/services/timeline/messageContent';
+import type { MessageContent } from '../../src/services/timeline/types';
+import {
+  connectDevices,
+  expect,
+  type HeadlessDevice,
+  type Phone,
+  test as baseTest,
+  waitForStableScreen,
+} from './support';
+
+/** Adds `pair`: two connected clinicians on headless devices, and their direct chat. */
+export const test = baseTest.extend<{
+  pair: { alice: HeadlessDevice; bob: HeadlessDevice; conversationId: string };
+}>({
+  pair: async ({ createClinician }, provide) => {
+    const [alice, bob] = await Promise.all([
+      createClinician('Alice Hart'),
+      createClinician('Bob Osei', { specialisation: 'Cardiology' }),
+    ]);
+    await provide({
+      alice,
+      bob,
+      conversationId: await connectDevices(alice, bob),
+    });
+  },
+});
+
+/** Locators and steps for the conversation that is open on `phone`. */
+export function getChat(phone: Phone) {
+  const { page } = phone;
+  const list = page.getByTestId('message-list').filter({ visible: true });
+  const field = page.getByRole('textbox', { name: 'Message', exact: true });
+  const getBody = (text: string) =>
+    page
+      .getByRole('article')
+      .filter({ has: page.getByText(text, { exact: true }) });
+  const getRow = (text: string) =>
+    list.getByTestId('message-row').filter({ has: getBody(text) });
+  const menu = page.getByRole('dialog', { name: 'Message actions' });
+  const openMenu = (text: string) => phone.longPress(getBody(text), menu);
+
+  return {
+    phone,
+    page,
+    list,
+    field,
+    menu,
+    replyBar: page.getByTestId('reply-bar'),
+    highlightedRow: list.getByTestId('highlighted-message'),
+    latestButton: phone.getButton(/^Scroll to latest/),
+    /** The message whose whole text is `text`, and not a quote of it. */
+    getBody,
+    getRow,
+    getMark: (text: string, name: string) =>
+      getRow(text).getByRole('img', { name, exact: true }),
+    getQuote: (replyText: string) =>
+      getRow(replyText).getByRole('button', { name: /^Quote from/ }),
+    openMenu,
+
+    async sendText(text: string) {
+      await field.fill(text);
+      await phone.getButton('Send').click();
+      await expect(field).toHaveValue('');
+    },
+
+    async chooseAction(text: string, name: string) {
+      await openMenu(text);
+      await menu.getByRole('button', { name, exact: true }).click();
+    },
+
+    /** From top to bottom. The DOM order of recycled rows is arbitrary. */
+    listTexts: () =>
+      list
+        .getByRole('article')
+        .evaluateAll(elements =>
+          elements
+            .sort(
+              (first, second) =>
+                first.getBoundingClientRect().y -
+                second.getBoundingClientRect().y,
+            )
+            .map(element => element.textContent),
+        ),
+
+    async scrollBy(distance: number) {
+      await list.evaluate(
+        (element, top) => element.scrollBy({ top }),
+        distance,
+      );
+      await waitForStableScreen(page);
+    },
+  };
+}
+
+export type Chat = ReturnType<typeof getChat>;
+
+/** Opens a chat from the Chats tab. */
+export async function openChat(phone: Phone, title: string) {
+  await phone.getButton(new RegExp(`^${title}`)).click();
+  const chat = getChat(phone);
+  await expect(chat.list).toBeVisible();
+  return chat;
+}
+
+/** Opens a chat through New chat, because Chats does not list one without messages. */
+export async function startChat(phone: Phone, fullName: string) {
+  await phone.getButton('New chat').first().click();
+  return openChat(phone, fullName);
+}
+
+/** Stores read messages on `device` alone, a minute apart and ending now. Returns their ids. */
+export function appendHistory(
+  device: HeadlessDevice,
+  conversationId: string,
+  messages: readonly { senderId: string; content: MessageContent }[],
+) {
+  const { store, timelines } = device.session;
+  return store.runTransaction(() =>
+    messages.map(({ senderId, content }, index) => {
+      const messageId = randomUUID();
+      const sentAt = Date.now() - (messages.length - index) * MINUTE_MS;
+      timelines.appendMessage(
+        createMessageEntry(
+          { conversationId, messageId, senderId, sentAt, position: null },
+          content,
+        ),
+      );
+      return messageId;
+    }),
+  );
+}
+
+/** Appends "Note 0", "Note 1" and so on, in sequences of varying length from both people. */
+export function appendNumberedHistory(
+  device: HeadlessDevice,
+  conversationId: string,
+  messageCount: number,
+) {
+  const { peerId } =
+    device.session.conversations.getConversation(conversationId);
+  return appendHistory(
+    device,
+    conversationId,
+    Array.from({ length: messageCount }, (_value, index) => ({
+      senderId: index % 7 < 2 ? device.userId : peerId!,
+      content: { kind: 'text', text: `Note ${index}` },
+    })),
+  );
+}
+
+export function listDeliveryStates(
+  device: HeadlessDevice,
+  conversationId: string,
+) {
+  return device
+    .listMessages(conversationId)
+    .flatMap(
+      message =>
+        device.session.delivery.getDeliveryStatus(message)?.state ?? [],
+    );
+}
