@@ -16,7 +16,8 @@ async function runServer(): Promise<void> {
   const { config, gateways } = parseEnvironment(process.env);
   const logger = createLogger();
   const shutdownSignal = new Promise<string>(resolve => {
-    process.once('SIGTERM', resolve).once('SIGINT', resolve);
+    // The handlers stay, because a process group and its npm parent can each deliver the same signal.
+    process.on('SIGTERM', resolve).on('SIGINT', resolve);
   });
   const server = await startServer({
     config,

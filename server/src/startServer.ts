@@ -8,13 +8,17 @@ import type { ServerConfig } from './config/serverConfig';
 import { registerContactRoutes } from './contacts/contactRoutes';
 import { createServerContext, type ServerClock } from './context';
 import { createRelay, type Relay } from './conversations/createRelay';
-import { assertDatabaseReachable } from './database/connection';
+import { assertDatabaseUsable } from './database/connection';
 import { migrateDatabase } from './database/migrateDatabase';
 import { registerDirectoryRoutes } from './directory/directoryRoutes';
 import { closeApp } from './http/closeApp';
 import { createApp } from './http/createApp';
+import { listenOnPort } from './http/listenOnPort';
 import { registerInviteRoutes } from './invites/inviteRoutes';
 import { startJobRunner } from './jobs/startJobRunner';
+import { prepareMediaDirectory } from './media/mediaFiles';
+import { registerProbeRoutes } from './monitoring/probeRoutes';
+import { startMetricsServer } from './monitoring/startMetricsServer';
 import { registerProfileRoutes } from './profiles/profileRoutes';
 import type { PushSender } from './push/pushSender';
 
@@ -47,7 +51,8 @@ export async function startServer(
   try {
     const baseContext = createServerContext(config, clock, logger);
     resources.defer(() => baseContext.pool.end());
-    await assertDatabaseReachable(baseContext.pool);
+    await prepareMediaDirectory(config.mediaDirectory);
+    await assertDatabaseUsable(baseContext.pool);
     await migrateDatabase(baseContext.database);
 
     const jobRunner = await startJobRunner(baseContext, codeDelivery);
@@ -68,9 +73,17 @@ export async function startServer(
     registerContactRoutes(app, context);
     registerDirectoryRoutes(app, context);
     registerProfileRoutes(app, context);
+    registerProbeRoutes(app, context, relay);
     relay.attachTo(app);
 
-    const url = await app.listen({ host: config.host, port: config.port });
+    const { host, port, metricsPort } = config;
+    const metricsServer = resources.use(
+      metricsPort === null
+        ? null
+        : await startMetricsServer(app, context, relay.counters, metricsPort),
+    );
+    const url = await listenOnPort(app, { host, port }, 'PORT');
+    logger.info({ url, metricsUrl: metricsServer?.url }, 'server started');
     return { url, context, relay, close: () => resources.disposeAsync() };
   } catch (error) {
     await resources.disposeAsync();

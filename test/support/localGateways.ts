@@ -3,6 +3,8 @@ import { createServer } from 'node:http';
 import type { AddressInfo, Server } from 'node:net';
 import { json, text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
+import { createRecordingCodeDelivery } from '../../dev/server/recordingCodeDelivery';
+import { systemClock } from '../../server/src/context';
 
 async function listenOnLoopback(server: Server): Promise<string> {
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -15,6 +17,7 @@ export async function startLocalGateways(
 ) {
   const mails: { recipients: string[]; content: string }[] = [];
   const calls: { phone: string; code: string }[] = [];
+  const smsRecorder = createRecordingCodeDelivery(systemClock);
   let remainingRefusalCount = 0;
   const consumeRefusal = () => remainingRefusalCount-- > 0;
 
@@ -27,13 +30,19 @@ export async function startLocalGateways(
       );
     },
     async onData(stream, session, callback) {
-      mails.push({
-        recipients: session.envelope.rcptTo.map(({ address }) => address),
-        content: await text(stream),
+      const recipients = session.envelope.rcptTo.map(({ address }) => address);
+      const content = await text(stream);
+      mails.push({ recipients, content });
+      await smsRecorder.deliverCode({
+        channel: 'sms',
+        phone: `+${recipients[0]!.split('@')[0]}`,
+        code: /code is (\d+)/.exec(content)![1]!,
       });
       callback();
     },
   });
+  // A server process that a test kills resets its connection.
+  smtpServer.on('error', () => {});
   const voiceServer = createServer(async (request, response) => {
     const call = (await json(request)) as (typeof calls)[number];
     await beforeCallResponse?.();
@@ -48,6 +57,7 @@ export async function startLocalGateways(
   return {
     mails,
     calls,
+    waitForCode: smsRecorder.waitForCode,
     config: {
       smtpUrl: `smtp://${await listenOnLoopback(smtpServer.server)}`,
       smtpFrom: 'codes@wardline.test',

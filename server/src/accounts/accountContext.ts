@@ -1,13 +1,6 @@
 import type { ServerContext } from '../context';
-import type { Relay } from '../conversations/createRelay';
+import type { AccountRelay } from '../conversations/accountRelay';
 
 export interface AccountContext extends ServerContext {
-  readonly relay: Pick<
-    Relay,
-    | 'suspendMemberships'
-    | 'countSuspendedGroups'
-    | 'filterFellowMembers'
-    | 'notifyContactsChanged'
-    | 'closeSessions'
-  >;
+  readonly relay: AccountRelay;
 }

@@ -16,6 +16,7 @@ interface SignalListenerOptions {
 
 /** Keeps one LISTEN connection open. */
 export class SignalListener {
+  isListening = false;
   private client: Client | null = null;
   private timer: NodeJS.Timeout | undefined;
   private lastHealthyTimeMs = 0;
@@ -38,6 +39,7 @@ export class SignalListener {
   async close(): Promise<void> {
     const { client } = this;
     this.client = null;
+    this.isListening = false;
     clearTimeout(this.timer);
     await client?.end();
   }
@@ -71,6 +73,7 @@ export class SignalListener {
     const startTimeMs = performance.now();
     await client.query(`listen ${SIGNAL_CHANNEL}`);
     if (client === this.client) {
+      this.isListening = true;
       this.lastHealthyTimeMs = startTimeMs;
       this.timer = setTimeout(
         () =>

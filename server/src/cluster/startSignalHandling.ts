@@ -23,11 +23,11 @@ interface RelayParts {
   readonly wakeService: WakeService | null;
 }
 
-/** Applies every process's commits to this process's sockets. Returns the function that stops it. */
+/** Applies every process's commits to this process's sockets. */
 export async function startSignalHandling(
   context: ServerContext,
   parts: RelayParts,
-): Promise<() => Promise<void>> {
+): Promise<{ isListening(): boolean; close(): Promise<void> }> {
   const { database, logger } = context;
   const { registry } = parts;
 
@@ -96,11 +96,14 @@ export async function startSignalHandling(
   });
   await listener.start();
 
-  return async () => {
-    await Promise.all(
-      [listener, recoveryQueue, receiptQueue, sessionQueue].map(part =>
-        part.close(),
-      ),
-    );
+  return {
+    isListening: () => listener.isListening,
+    async close() {
+      await Promise.all(
+        [listener, recoveryQueue, receiptQueue, sessionQueue].map(part =>
+          part.close(),
+        ),
+      );
+    },
   };
 }

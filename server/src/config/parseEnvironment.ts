@@ -5,6 +5,8 @@ import { DEFAULT_LIMITS } from './limits';
 import type { ServerConfig } from './serverConfig';
 
 const MIN_SECRET_LENGTH = 32;
+/** The job runner holds one connection and runs several jobs at a time. */
+const MIN_POOL_SIZE = 4;
 
 const portSchema = z
   .string()
@@ -28,6 +30,11 @@ const environmentSchema = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
+  DATABASE_POOL_SIZE: z.coerce
+    .number('expected a number')
+    .int()
+    .min(MIN_POOL_SIZE)
+    .default(DEFAULT_LIMITS.databasePoolSize),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(8080),
   SERVER_SECRET: z
@@ -93,7 +100,7 @@ export function parseEnvironment(
       mediaDirectory: resolve(data.MEDIA_DIRECTORY),
       trustedProxies: data.TRUSTED_PROXIES,
       metricsPort: data.METRICS_PORT ?? null,
-      limits: DEFAULT_LIMITS,
+      limits: { ...DEFAULT_LIMITS, databasePoolSize: data.DATABASE_POOL_SIZE },
     },
     gateways: {
       smtpUrl: data.SMTP_URL,

@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
-import type { ErrorCode, SuspensionReason } from '@wardline/protocol';
 import type { FastifyInstance } from 'fastify';
 import { BatchQueue } from '../cluster/batchQueue';
 import { startSignalHandling } from '../cluster/startSignalHandling';
-import { sendSignal } from '../cluster/signals';
 import type { ServerContext } from '../context';
-import type { Database, DatabaseTransaction } from '../database/types';
 import { registerMediaRoutes } from '../media/mediaRoutes';
 import type { PushSender } from '../push/pushSender';
 import { WakeService } from '../push/wakeService';
@@ -17,40 +14,21 @@ import {
   type RelayCounters,
 } from '../socket/relayCounters';
 import { SocketServer } from '../socket/socketServer';
+import { createAccountRelay, type AccountRelay } from './accountRelay';
 import { registerControlRoutes } from './controlRoutes';
 import { EventPublisher } from './eventPublisher';
-import { countSuspendedGroups, filterFellowMembers } from './membershipQueries';
 import { MessageWriter } from './messageWriter';
 import { RosterCache } from './rosterCache';
-import { suspendMemberships } from './suspendMemberships';
 
 const RECEIPT_COLLECTION_DELAY_MS = 100;
 
-/** The conversation log and its sockets. A call with a transaction takes effect on every process when it commits. */
-export interface Relay {
+/** The conversation log and its sockets. */
+export interface Relay extends AccountRelay {
   readonly counters: Readonly<RelayCounters>;
   /** Serves the socket, the control routes and the media routes. */
   attachTo(app: FastifyInstance): void;
-  suspendMemberships(
-    transaction: DatabaseTransaction,
-    userId: string,
-    reason: SuspensionReason,
-  ): Promise<void>;
-  countSuspendedGroups(userId: string): Promise<number>;
-  filterFellowMembers(
-    viewerId: string,
-    userIds: readonly string[],
-  ): Promise<string[]>;
-  notifyContactsChanged(
-    transaction: Database,
-    userIds: readonly string[],
-  ): Promise<void>;
-  /** Closes the sockets of the sessions that `transaction` ends. */
-  closeSessions(
-    transaction: Database,
-    userId: string,
-    errorCode: ErrorCode,
-  ): Promise<void>;
+  /** False during shutdown, and while signals from other processes cannot arrive. */
+  isReady(): boolean;
   /** Answers the sends already received, then closes every socket. */
   close(): Promise<void>;
 }
@@ -59,7 +37,7 @@ export async function createRelay(
   context: ServerContext,
   { pushSender }: { readonly pushSender: PushSender | null },
 ): Promise<Relay> {
-  const { database, logger } = context;
+  const { logger } = context;
   const processName = `wardline-signals-${randomUUID()}`;
   const counters = createRelayCounters();
   const registry: ConnectionRegistry = new ConnectionRegistry(userId =>
@@ -92,7 +70,7 @@ export async function createRelay(
     enqueueSend: request => writer.enqueueSend(request),
     enqueueReceipt: request => receiptQueue.enqueue(request),
   });
-  const stopSignalHandling = await startSignalHandling(context, {
+  const signalHandling = await startSignalHandling(context, {
     processName,
     counters,
     registry,
@@ -103,25 +81,18 @@ export async function createRelay(
   });
 
   return {
+    ...createAccountRelay(context),
     counters,
     attachTo(app) {
       socketServer.attachTo(app.server);
       registerControlRoutes(app, context);
       registerMediaRoutes(app, context);
     },
-    suspendMemberships: (transaction, userId, reason) =>
-      suspendMemberships(context, transaction, userId, reason),
-    countSuspendedGroups: userId => countSuspendedGroups(database, userId),
-    filterFellowMembers: (viewerId, userIds) =>
-      filterFellowMembers(database, viewerId, userIds),
-    notifyContactsChanged: (transaction, userIds) =>
-      sendSignal(transaction, 'contacts_changed', userIds),
-    closeSessions: (transaction, userId, errorCode) =>
-      sendSignal(transaction, 'sessions_closed', [{ userId, errorCode }]),
+    isReady: () => socketServer.isReceiving && signalHandling.isListening(),
     async close() {
       socketServer.stopReceiving();
       await Promise.all([writer.close(), receiptQueue.close()]);
-      await stopSignalHandling();
+      await signalHandling.close();
       await publisher.close();
       await socketServer.closeConnections();
       await wakeService?.close();

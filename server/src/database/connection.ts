@@ -4,6 +4,8 @@ import type { Logger } from 'pino';
 import type { ServerConfig } from '../config/serverConfig';
 import type { Database } from './types';
 
+/** Retention uses multiranges. */
+const MIN_POSTGRESQL_VERSION = 14;
 /** Connection exception, rollback (deadlock), insufficient resources, operator intervention, database closed or missing. */
 const TRANSIENT_SQLSTATE = /^(08|40|53|57|55000|3D000)/;
 const NETWORK_ERROR_CODE =
@@ -54,10 +56,16 @@ export function describeConnectionError(error: NodeJS.ErrnoException): string {
   return error.message || String(error.code);
 }
 
-export async function assertDatabaseReachable(pool: Pool): Promise<void> {
-  await pool.query('select 1').catch(error => {
+export async function assertDatabaseUsable(pool: Pool): Promise<void> {
+  const { rows } = await pool.query('show server_version').catch(error => {
     throw new Error(
       `DATABASE_URL is not usable: ${describeConnectionError(error)}`,
     );
   });
+  const majorVersion = parseInt(rows[0].server_version, 10);
+  if (majorVersion < MIN_POSTGRESQL_VERSION) {
+    throw new Error(
+      `DATABASE_URL is not usable: expected PostgreSQL ${MIN_POSTGRESQL_VERSION} or later, actual=${majorVersion}`,
+    );
+  }
 }

@@ -90,9 +90,5 @@ export function createApp(context: ServerContext): FastifyInstance {
       'no route matches the method and path',
     );
   });
-  app.get('/health', async () => {
-    await context.pool.query('select 1');
-    return { status: 'ok' };
-  });
   return app;
 }

@@ -32,7 +32,7 @@ export class SocketServer {
   private readonly helloTimers = new Map<Connection, NodeJS.Timeout>();
   private readonly handlers: FrameHandlers;
   private heartbeatTimer: NodeJS.Timeout | undefined;
-  private isReceiving = true;
+  isReceiving = true;
 
   constructor(
     private readonly context: ServerContext,
@@ -88,6 +88,7 @@ export class SocketServer {
 
     socket.on('message', (bytes: Buffer) => {
       if (this.isReceiving && connection.isOpen) {
+        this.counters.receivedFrameCount++;
         receiver.receiveFrame(bytes);
       }
     });

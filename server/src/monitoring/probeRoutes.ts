@@ -1,0 +1,30 @@
+import { ProtocolError } from '@wardline/protocol';
+import type { FastifyInstance } from 'fastify';
+import type { ServerContext } from '../context';
+import type { Relay } from '../conversations/createRelay';
+import { prepareMediaDirectory } from '../media/mediaFiles';
+
+export function registerProbeRoutes(
+  app: FastifyInstance,
+  { pool, config }: ServerContext,
+  relay: Relay,
+): void {
+  async function checkHealth() {
+    await pool.query('select 1');
+    return { status: 'ok' };
+  }
+
+  app.get('/health', checkHealth);
+  app.get('/ready', async () => {
+    if (!relay.isReady()) {
+      throw new ProtocolError(
+        'unavailable',
+        'process is shutting down or has no signal connection',
+      );
+    }
+    await prepareMediaDirectory(config.mediaDirectory).catch(error => {
+      throw new ProtocolError('unavailable', error.message);
+    });
+    return checkHealth();
+  });
+}

@@ -1,0 +1,114 @@
+import { SECOND_MS } from '@wardline/protocol';
+import { fastify, type FastifyInstance } from 'fastify';
+import {
+  collectDefaultMetrics,
+  Counter,
+  Gauge,
+  Histogram,
+  Registry,
+} from 'prom-client';
+import type { ServerContext } from '../context';
+import { listenOnPort } from '../http/listenOnPort';
+import type { RelayCounters } from '../socket/relayCounters';
+
+const RELAY_TOTALS = [
+  ['receivedFrameCount', 'received_frames', 'Socket frames received'],
+  ['sentFrameCount', 'sent_frames', 'Socket frames sent'],
+  ['messageCount', 'messages', 'Messages committed'],
+  ['messageBatchCount', 'message_batches', 'Commits of messages'],
+  ['receiptCount', 'receipts', 'Receipts processed'],
+  ['receiptBatchCount', 'receipt_batches', 'Commits of receipts'],
+  ['slowReaderCount', 'slow_readers', 'Sockets closed for a full buffer'],
+  ['deadConnectionCount', 'dead_sockets', 'Sockets that missed a heartbeat'],
+  ['signalReconnectCount', 'signal_reconnects', 'LISTEN reconnections'],
+] as const;
+
+function createRegistry(
+  app: FastifyInstance,
+  { pool }: ServerContext,
+  counters: Readonly<RelayCounters>,
+): Registry {
+  const registry = new Registry();
+  const describeMetric = (name: string, help: string) => ({
+    name: `wardline_${name}`,
+    help,
+    registers: [registry],
+  });
+  const addGauge = (name: string, help: string, getValue: () => number) =>
+    new Gauge({
+      ...describeMetric(name, help),
+      collect() {
+        this.set(getValue());
+      },
+    });
+
+  collectDefaultMetrics({ register: registry });
+  addGauge('sockets', 'Open sockets', () => counters.connectionCount);
+  addGauge(
+    'unauthenticated_sockets',
+    'Open sockets without a session',
+    () => counters.unauthenticatedConnectionCount,
+  );
+  addGauge(
+    'max_message_batch_size',
+    'Most messages in one commit',
+    () => counters.maxMessageBatchSize,
+  );
+  addGauge(
+    'database_waiting_queries',
+    'Queries waiting for a pooled connection',
+    () => pool.waitingCount,
+  );
+  for (const [key, name, help] of RELAY_TOTALS) {
+    new Counter({
+      ...describeMetric(`${name}_total`, help),
+      collect() {
+        this.reset();
+        this.inc(counters[key]);
+      },
+    });
+  }
+  new Counter({
+    ...describeMetric('socket_refusals_total', 'Error frames sent'),
+    labelNames: ['code'],
+    collect() {
+      this.reset();
+      counters.refusalCounts.forEach((count, code) =>
+        this.inc({ code }, count),
+      );
+    },
+  });
+
+  const requestDuration = new Histogram({
+    ...describeMetric('http_request_duration_seconds', 'HTTP response time'),
+    labelNames: ['method', 'route', 'status'],
+  });
+  app.addHook('onResponse', async ({ method, routeOptions }, reply) =>
+    requestDuration.observe(
+      // The route pattern, because a URL holds ids and any text that a caller sends.
+      { method, route: routeOptions.url ?? 'none', status: reply.statusCode },
+      reply.elapsedTime / SECOND_MS,
+    ),
+  );
+  return registry;
+}
+
+/** Serves this process's metrics on a port of their own. Call it before `app` listens. */
+export async function startMetricsServer(
+  app: FastifyInstance,
+  context: ServerContext,
+  counters: Readonly<RelayCounters>,
+  port: number,
+): Promise<{ readonly url: string } & AsyncDisposable> {
+  const registry = createRegistry(app, context, counters);
+  const metricsApp = fastify({ forceCloseConnections: true });
+  metricsApp.get('/metrics', (_request, reply) => {
+    reply.type(registry.contentType);
+    return registry.metrics();
+  });
+  const { host } = context.config;
+  return {
+    url: await listenOnPort(metricsApp, { host, port }, 'METRICS_PORT'),
+    [Symbol.asyncDispose]: () => metricsApp.close(),
+  };
+}
