@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { NewPinForm } from '../components/lock/NewPinForm';
 import { RegistrationProgress } from '../components/onboarding/RegistrationProgress';
 import { useCancelRegistration } from '../hooks/useCancelRegistration';
+import { useIsWindowShort } from '../hooks/useIsWindowShort';
 import { useServices } from '../hooks/useServices';
 import { pinSetupText } from '../i18n/onboarding';
 import { spacing } from '../theme';
@@ -10,13 +11,16 @@ import { Screen, StackHeader } from '../ui';
 export function PinSetupScreen() {
   const { registration } = useServices();
   const cancelRegistration = useCancelRegistration();
+  const isWindowShort = useIsWindowShort();
 
   return (
     <Screen>
       <StackHeader onBack={cancelRegistration} />
-      <View style={styles.progress}>
-        <RegistrationProgress step="pin" />
-      </View>
+      {!isWindowShort && (
+        <View style={styles.progress}>
+          <RegistrationProgress step="pin" />
+        </View>
+      )}
       <NewPinForm
         title={pinSetupText.chooseTitle}
         savingLabel={pinSetupText.creatingKeys}

@@ -1,16 +1,10 @@
 import type { ComponentProps, ReactNode } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { usePinInput, type SubmitPin } from '../../hooks/usePinInput';
 import { useScreenCaptureBlock } from '../../hooks/useScreenCaptureBlock';
 import { spacing } from '../../theme';
 import { AppText, PinDots, PinKeypad, useAnnouncement } from '../../ui';
-
-const MIN_WINDOW_HEIGHT_FOR_HEADER = 700;
 
 export interface PinPromptProps {
   title: string;
@@ -34,7 +28,7 @@ export function PinPrompt({
   onSubmit,
 }: PinPromptProps) {
   const pinInput = usePinInput(onSubmit);
-  const { height } = useWindowDimensions();
+  const isWindowShort = useIsWindowShort();
   const alertText = pinInput.errorText ?? warningText ?? undefined;
   useAnnouncement(alertText);
   useScreenCaptureBlock(true);
@@ -42,7 +36,7 @@ export function PinPrompt({
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <View style={styles.introduction}>
-        {height >= MIN_WINDOW_HEIGHT_FOR_HEADER && header && (
+        {!isWindowShort && header && (
           <View style={styles.header}>{header}</View>
         )}
         <AppText role="heading" variant="profileName" align="center">
@@ -81,6 +75,9 @@ export function PinPrompt({
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 360,
     paddingHorizontal: spacing.formMargin,
     paddingVertical: spacing.sm,
   },

@@ -28,10 +28,12 @@ export function OwnProfileCard() {
           <AppText variant="subtitle" tone="secondary">
             {describeProfile(profile)}
           </AppText>
-          <AppText variant="subtitle" tone="secondary" style={styles.phone}>
+          <AppText variant="subtitle" tone="secondary">
             {formatPhone(phone)}
           </AppText>
-          <VerificationPill isVerified={profile.isVerified} />
+          <View style={styles.pill}>
+            <VerificationPill isVerified={profile.isVerified} />
+          </View>
         </View>
       </View>
       {isActive && (
@@ -54,5 +56,5 @@ const styles = StyleSheet.create({
     padding: spacing.cardMargin,
   },
   text: { flex: 1, gap: 2 },
-  phone: { marginBottom: spacing.xs },
+  pill: { flexDirection: 'row', marginTop: spacing.xs },
 });
