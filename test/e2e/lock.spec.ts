@@ -75,6 +75,7 @@ test('a message that arrives behind the lock stays delivered until the PIN is en
   pair: { alice, bob, conversationId },
   openPhone,
 }) => {
+  await alice.sendText(conversationId, 'Any results?');
   const phone = await openPhone(alice);
   await openChat(phone, 'Bob Osei');
   await phone.backgroundFor(3 * MINUTE_MS);

@@ -19,6 +19,7 @@ test('with previews on, only another chat shows a banner, with its sender and te
   pair: { alice, bob, conversationId },
   openPhone,
 }) => {
+  await alice.sendText(conversationId, 'Any results?');
   const groupId = await createGroup(bob, 'Ward 7', [alice]);
   alice.session.preferences.updatePreferences({ arePreviewsEnabled: true });
   const phone = await openPhone(alice);

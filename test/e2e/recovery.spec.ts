@@ -68,6 +68,7 @@ test('accessibility: a rendering error is reported and shows a recovery screen w
   pageErrors,
 }) => {
   const errorMessage = 'render failure for patient Jane Doe';
+  await pair.alice.sendText(pair.conversationId, 'Any results?');
   const phone = await openPhone(pair.alice);
   const restoreHandle = await phone.page.evaluateHandle(message => {
     const { deviceInfo } = window.wardline!.platform;
