@@ -39,6 +39,15 @@ async function getMessageTops(chat: Chat) {
   );
 }
 
+/** Retries, because a list that has just opened repeats its initial scroll. */
+function scrollUpFromEnd(chat: Chat) {
+  return expect(async () => {
+    await waitForStableScreen(chat.page);
+    await chat.scrollBy(-400);
+    await expect(chat.latestButton).toBeVisible({ timeout: 3000 });
+  }).toPass({ timeout: 30_000 });
+}
+
 test('list: a chat opens at the unread divider, and only displayed messages are read', async ({
   pair: { alice, bob, conversationId },
   openPhone,
@@ -86,8 +95,7 @@ test('list: new messages scroll into view at the end, but do not move a list tha
   await waitForStableScreen(chat.page);
   await expect(chat.getBody('First result')).toBeInViewport({ ratio: 1 });
 
-  await chat.scrollBy(-500);
-  await expect(chat.latestButton).toBeVisible();
+  await scrollUpFromEnd(chat);
   const expectedTop = (await getMessageTops(chat)).get('Note 85')!;
   await bob.sendText(conversationId, 'Second result');
   await expect(chat.latestButton).toHaveAccessibleName(
@@ -104,6 +112,31 @@ test('list: new messages scroll into view at the end, but do not move a list tha
   await expect
     .poll(() => listDeliveryStates(bob, conversationId))
     .toEqual(['read', 'read']);
+});
+
+test('list: the scroll position is kept under another screen', async ({
+  pair: { alice, bob, conversationId },
+  openPhone,
+}) => {
+  appendNumberedHistory(alice, conversationId, 100);
+  const chat = await openChat(await openPhone(alice), 'Bob Osei');
+  async function receiveUnderProfile(text: string) {
+    await chat.page.getByTestId('conversation-heading').click();
+    await bob.sendText(conversationId, text);
+    await waitForStableScreen(chat.page);
+    await chat.phone.getButton('Back').click();
+    await waitForStableScreen(chat.page);
+  }
+  const getTop = async () => (await getMessageTops(chat)).get('Note 85');
+
+  await scrollUpFromEnd(chat);
+  const expectedTop = (await getTop())!;
+  await receiveUnderProfile('First result');
+  await expect.poll(getTop).toBeCloseTo(expectedTop, -1);
+
+  await chat.latestButton.click();
+  await receiveUnderProfile('Second result');
+  await expect(chat.getBody('Second result')).toBeInViewport({ ratio: 1 });
 });
 
 test('list: pages load in both directions without moving the rows on screen', async ({
@@ -125,7 +158,7 @@ test('list: pages load in both directions without moving the rows on screen', as
   );
   const chat = await openChat(await openPhone(alice), 'Bob Osei');
   await expect(chat.getBody('Note 199')).toBeInViewport();
-  await waitForStableScreen(chat.page);
+  await scrollUpFromEnd(chat);
   const listTop = (await chat.list.boundingBox())!.y;
 
   // A step stays within the rows that FlashList has already measured, as a frame of a real scroll does.

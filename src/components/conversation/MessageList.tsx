@@ -8,15 +8,19 @@ import {
   useRef,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSession } from '../../hooks/useServices';
 import { useUnreadBoundary } from '../../hooks/useUnreadBoundary';
-import type { Session } from '../../services/session';
 import type { TimelineRow } from '../../services/timeline/timelineRows';
 import type { TimelineRef } from '../../services/timeline/types';
 import type { MessageHandlers } from '../message/messageHandlers';
+import {
+  getDefaultAnchor,
+  getLatestAnchor,
+  getMessageAnchor,
+  type ListAnchor,
+} from './listAnchor';
 import { TimelineRowView } from './TimelineRowView';
-import type { ListAnchor } from './useTimelineScroll';
 import { WindowedList, type WindowedListHandle } from './WindowedList';
 
 const HIGHLIGHT_DURATION_MS = 2500;
@@ -38,28 +42,6 @@ interface MessageListProps {
   handlers: MessageHandlers;
 }
 
-function getLatestAnchor(
-  { timelines }: Session,
-  timeline: TimelineRef,
-): ListAnchor {
-  return { kind: 'latest', index: timelines.getLength(timeline) };
-}
-
-/** A message that is not stored is in the outbox, at the end of the list. */
-function getMessageAnchor(
-  session: Session,
-  timeline: TimelineRef,
-  messageId: string,
-): ListAnchor {
-  const message = session.timelines.findMessage(
-    timeline.conversationId,
-    messageId,
-  );
-  return message?.caseId === timeline.caseId
-    ? { kind: 'message', index: session.timelines.getMessageIndex(message) }
-    : getLatestAnchor(session, timeline);
-}
-
 /** A jump beyond the loaded window mounts a new window at the target, so its cost does not depend on the distance. */
 export const MessageList = memo(function MessageList({
   ref,
@@ -76,18 +58,29 @@ export const MessageList = memo(function MessageList({
     null,
   );
   const [windowKey, setWindowKey] = useState(0);
-  const [anchor, setAnchor] = useState((): ListAnchor => {
-    if (initialMessageId) {
-      return getMessageAnchor(session, timeline, initialMessageId);
-    }
-    return unreadBoundary
-      ? { kind: 'unread', index: unreadBoundary.firstIndex }
-      : getLatestAnchor(session, timeline);
-  });
+  const [anchor, setAnchor] = useState(() =>
+    initialMessageId
+      ? getMessageAnchor(session, timeline, initialMessageId)
+      : getDefaultAnchor(session, timeline),
+  );
+  const [hiddenState, setHiddenState] = useState<{
+    anchor: ListAnchor | null;
+  } | null>(null);
 
   function openWindow(newAnchor: ListAnchor): void {
+    setHiddenState(null);
     setAnchor(newAnchor);
     setWindowKey(key => key + 1);
+  }
+
+  /** Under `display: none` FlashList measures every row as 0 and loses its offset, so the window is reopened afterwards. */
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const isHidden = nativeEvent.layout.width === 0;
+    if (isHidden && windowRef.current) {
+      setHiddenState({ anchor: windowRef.current.getCurrentAnchor() });
+    } else if (!isHidden && hiddenState) {
+      openWindow(hiddenState.anchor ?? getDefaultAnchor(session, timeline));
+    }
   }
 
   function scrollToLatest(): void {
@@ -131,17 +124,19 @@ export const MessageList = memo(function MessageList({
   );
 
   return (
-    <View style={styles.container}>
-      <WindowedList
-        key={windowKey}
-        ref={windowRef}
-        timeline={timeline}
-        anchor={anchor}
-        unreadBoundary={unreadBoundary}
-        renderRow={renderRow}
-        onUnreadOverflow={refreshBoundary}
-        onLatestPress={scrollToLatest}
-      />
+    <View style={styles.container} onLayout={handleLayout}>
+      {!hiddenState && (
+        <WindowedList
+          key={windowKey}
+          ref={windowRef}
+          timeline={timeline}
+          anchor={anchor}
+          unreadBoundary={unreadBoundary}
+          renderRow={renderRow}
+          onUnreadOverflow={refreshBoundary}
+          onLatestPress={scrollToLatest}
+        />
+      )}
     </View>
   );
 });

@@ -9,10 +9,11 @@ import type {
 } from '../../services/timeline/timelineRows';
 import type { TimelineRef } from '../../services/timeline/types';
 import { spacing } from '../../theme';
+import type { ListAnchor } from './listAnchor';
 import { ScrollToLatestButton } from './ScrollToLatestButton';
 import { useDisplayedKeys } from './useDisplayedKeys';
 import { useDrawDistance } from './useDrawDistance';
-import { type ListAnchor, useTimelineScroll } from './useTimelineScroll';
+import { useTimelineScroll } from './useTimelineScroll';
 
 const CONTENT_POSITION = { startRenderingFromBottom: true };
 /** In list heights from an edge. */
@@ -20,10 +21,12 @@ const PAGE_LOAD_THRESHOLD = 0.75;
 /** The share of the window's height above an anchored message, which centres a short one in the list. */
 const MESSAGE_ANCHOR_OFFSET_RATIO = 0.34;
 
-/** Each method returns false, and does nothing, when its target is outside the window. */
+/** A scroll method returns false, and does nothing, when its target is outside the window. */
 export interface WindowedListHandle {
   scrollToMessage(messageId: string): boolean;
   scrollToLatest(): boolean;
+  /** Null while the list is at its end. */
+  getCurrentAnchor(): ListAnchor | null;
 }
 
 interface WindowedListProps {
@@ -40,6 +43,26 @@ interface WindowedListProps {
 const getRowKey = (row: TimelineRow) => row.key;
 const getRowType = (row: TimelineRow) =>
   row.type === 'message' ? row.message.content.kind : row.type;
+
+function getInitialScrollProps(
+  rows: readonly TimelineRow[],
+  anchor: ListAnchor,
+  windowHeight: number,
+) {
+  const isPosition = anchor.kind === 'position';
+  const rowIndex = rows.findIndex(row =>
+    isPosition ? row.key === anchor.rowKey : row.index === anchor.index,
+  );
+  const entryOffset =
+    anchor.kind === 'message' ? -windowHeight * MESSAGE_ANCHOR_OFFSET_RATIO : 0;
+  const viewOffset = isPosition ? anchor.rowOffset : entryOffset;
+  return rowIndex === -1
+    ? {}
+    : {
+        initialScrollIndex: rowIndex,
+        initialScrollIndexParams: { viewOffset },
+      };
+}
 
 export function WindowedList({
   ref,
@@ -59,35 +82,32 @@ export function WindowedList({
       unreadBoundary,
       displayedKeys,
     });
-  const { listRef, isFollowing, scrollHandlers, scrollToEnd, scrollToRow } =
-    useTimelineScroll({
-      timeline,
-      anchor,
-      rows,
-      hasNewerPage,
-      onUnreadOverflow,
-    });
+  const {
+    listRef,
+    isFollowing,
+    scrollHandlers,
+    scrollToEnd,
+    scrollToRow,
+    getCurrentAnchor,
+  } = useTimelineScroll({
+    timeline,
+    anchor,
+    rows,
+    hasNewerPage,
+    onUnreadOverflow,
+  });
   const drawDistance = useDrawDistance(listRef, rows);
   useReadReceipts(timeline, items, displayedKeys);
 
   // FlashList reports changes of viewable indexes, and so misses a new row at an index that was viewable already.
   useEffect(() => listRef.current?.recomputeViewableItems(), [listRef, rows]);
 
-  const [initialScrollProps] = useState(() => {
-    const rowIndex = rows.findIndex(row => row.index === anchor.index);
-    const viewOffset =
-      anchor.kind === 'message'
-        ? -windowHeight * MESSAGE_ANCHOR_OFFSET_RATIO
-        : 0;
-    return rowIndex === -1
-      ? {}
-      : {
-          initialScrollIndex: rowIndex,
-          initialScrollIndexParams: { viewOffset },
-        };
-  });
+  const [initialScrollProps] = useState(() =>
+    getInitialScrollProps(rows, anchor, windowHeight),
+  );
 
   useImperativeHandle(ref, () => ({
+    getCurrentAnchor,
     scrollToMessage(messageId) {
       const rowIndex = rows.findIndex(row => row.key === messageId);
       if (rowIndex !== -1) {

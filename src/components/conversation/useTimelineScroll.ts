@@ -9,16 +9,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSession } from '../../hooks/useServices';
 import type { TimelineRow } from '../../services/timeline/timelineRows';
 import type { TimelineRef } from '../../services/timeline/types';
+import type { ListAnchor } from './listAnchor';
 
 /** Within this distance of its end, the list counts as scrolled to the end. */
 const END_TOLERANCE = 16;
 const MAX_ANIMATED_VIEWPORT_COUNT = 2;
-
-/** Where a list opens. For `latest`, `index` is the timeline's length. */
-export interface ListAnchor {
-  readonly kind: 'latest' | 'unread' | 'message';
-  readonly index: number;
-}
 
 interface TimelineScrollOptions {
   timeline: TimelineRef;
@@ -43,11 +38,14 @@ export function useTimelineScroll({
   const { unread, timelines } = useSession();
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
-  const [isFollowing, setIsFollowing] = useState(anchor.kind !== 'message');
+  const [isFollowing, setIsFollowing] = useState(
+    anchor.kind === 'latest' || anchor.kind === 'unread',
+  );
   // Several scroll and layout events can occur between two renders.
   const state = useRef({
     isFollowing,
     isPositioning: true,
+    currentAnchor: anchor,
     /** True from a programmatic scroll until the list is at its end. */
     isScrollingToEnd: false,
     lastScroll: { offset: 0, endOffset: 0 },
@@ -110,10 +108,30 @@ export function useTimelineScroll({
     followEnd({ isAnimated: false });
   }
 
+  function recordPosition(offset: number): void {
+    const rowIndex = listRef.current?.getFirstVisibleIndex() ?? 0;
+    const layout = listRef.current?.getLayout(rowIndex);
+    const row = rows[rowIndex];
+    if (row && layout) {
+      state.currentAnchor = {
+        kind: 'position',
+        index:
+          row.index ??
+          (row.type === 'intro' ? 0 : timelines.getLength(timeline)),
+        rowKey: row.key,
+        rowOffset: offset - layout.y,
+      };
+    }
+  }
+
   function handleScroll({
     nativeEvent,
   }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    if (nativeEvent.layoutMeasurement.height === 0) {
+      return;
+    }
     const offset = nativeEvent.contentOffset.y;
+    recordPosition(offset);
     const endOffset =
       nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
     const offsetChange = offset - state.lastScroll.offset;
@@ -148,6 +166,8 @@ export function useTimelineScroll({
         followEnd({ isAnimated: true });
       },
     },
+
+    getCurrentAnchor: () => (state.isFollowing ? null : state.currentAnchor),
 
     scrollToEnd(): void {
       startFollowing();
