@@ -25,12 +25,14 @@ import type { SessionContext } from '../sessionContext';
 import { getMainTimeline } from '../timeline/timelineStore';
 import { getControlNotices } from './controlNotices';
 import { ChainFaultError } from './conversationStore';
+import { getInviterTrust, UntrustedInviterError } from './inviterTrust';
 
 /** Verifies control events and stores their effects. Throws a `ChainFaultError` for one that it rejects. */
 export function createControlApplier(
   { crypto, identity, userId, requestCompaction }: SessionContext,
-  { conversations, timelines, contacts, pinnedKeys }: LocalStores,
+  stores: LocalStores,
 ) {
+  const { conversations, timelines, pinnedKeys } = stores;
   const { chains, controlEvents, epochKeys, memberEpochs, includesThisDevice } =
     conversations;
   const appliedEvents = createEventChannel<AppliedControlEvent>();
@@ -66,22 +68,17 @@ export function createControlApplier(
     throw new ChainFaultError('invalid_chain', conversationId);
   }
 
-  /** An admin who approves this device's return need not be a connection. */
   function joinConversation({ chain, event }: AppliedControlEvent): void {
     const { conversationId, kind } = chain;
-    const inviter = findMember(chain, event.authorId ?? userId);
-    if (inviter && inviter.userId !== userId) {
-      const state = contacts.getContact(inviter.userId)?.state;
-      const isKnown =
-        state === 'unconfirmed' ||
-        pinnedKeys.getPinnedKey(inviter.userId) !== null;
-      const isGroupApproval =
-        kind === 'group' && event.action.type === 'approve_member';
-      if (
-        !(isKnown || isGroupApproval) ||
-        pinnedKeys.conflictsWithPin(inviter.userId, inviter.identityPublicKey)
-      ) {
-        throw new ChainFaultError('untrusted_inviter', conversationId);
+    const author = findMember(chain, event.authorId ?? userId);
+    if (author && author.userId !== userId) {
+      const inviter = {
+        ...author,
+        isGroupApproval:
+          kind === 'group' && event.action.type === 'approve_member',
+      };
+      if (getInviterTrust(stores, inviter) !== 'trusted') {
+        throw new UntrustedInviterError(inviter, conversationId);
       }
     }
     const peerId =

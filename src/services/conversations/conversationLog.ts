@@ -30,7 +30,14 @@ export function createConversationLog(
     submitControlChange,
   });
 
-  logApplier.onControlEventApplied(({ chain }) => {
+  logApplier.onControlEventApplied(({ chain, event: { action } }) => {
+    if (action.type === 'approve_member') {
+      context.store.runAfterCommit(() =>
+        context.scheduler.runInBackground(() =>
+          stores.profiles.refreshProfiles([action.userId]),
+        ),
+      );
+    }
     if (!chain.rotationHash) {
       stores.profiles.requestProfiles(
         [...chain.members, ...chain.suspendedMembers].map(

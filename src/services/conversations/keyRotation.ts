@@ -1,4 +1,9 @@
-import { type ChainState, getSendRefusal } from '@wardline/protocol';
+import {
+  type ChainState,
+  getSendRefusal,
+  HOUR_MS,
+  MINUTE_MS,
+} from '@wardline/protocol';
 import type { Prekeys } from '../e2ee/prekeys';
 import type { LocalStores } from '../localStores';
 import { setListMembership } from '../runtime/lists';
@@ -13,6 +18,16 @@ interface KeyRotationDependencies {
   readonly logSync: LogSync;
   readonly prekeys: Prekeys;
   readonly submitControlChange: ControlSubmitter;
+}
+
+/**
+ * Two devices that cannot seal to each other would answer each other's repairs forever,
+ * so repairs back off until a rotation by another member is readable again.
+ */
+function getRepairDelayMs(repairCount: number): number {
+  return repairCount === 0
+    ? 0
+    : Math.min(HOUR_MS, MINUTE_MS * 2 ** (repairCount - 1));
 }
 
 /** Decides when epoch keys and prekeys are replaced. */
@@ -51,6 +66,7 @@ export function createKeyRotation(
   }
 
   const repairedEpochs = new Map<string, number | undefined>();
+  const repairCounts = new Map<string, number>();
   const repairEpochKey = createKeyedRetryingTask(
     context,
     async conversationId => {
@@ -64,6 +80,10 @@ export function createKeyRotation(
       if (repairedEpochs.get(conversationId) !== epoch) {
         await prekeys.replacePrekey();
         repairedEpochs.set(conversationId, epoch);
+        repairCounts.set(
+          conversationId,
+          (repairCounts.get(conversationId) ?? 0) + 1,
+        );
       }
       await supplyEpochKey(conversationId);
     },
@@ -86,12 +106,16 @@ export function createKeyRotation(
         );
         if (isUnreadable) {
           store.runAfterCommit(() =>
-            scheduler.runInBackground(() =>
-              logSync
-                .waitUntilSynced(conversationId)
-                .then(() => repairEpochKey(conversationId)),
+            scheduler.startTimer(
+              () =>
+                logSync
+                  .waitUntilSynced(conversationId)
+                  .then(() => repairEpochKey(conversationId)),
+              getRepairDelayMs(repairCounts.get(conversationId) ?? 0),
             ),
           );
+        } else if (rotationHash && event.authorId !== userId) {
+          repairCounts.delete(conversationId);
         }
       }
     },

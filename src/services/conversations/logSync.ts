@@ -11,7 +11,7 @@ import { createId } from '../runtime/createId';
 import { createEventChannel } from '../runtime/eventChannel';
 import { createKeyedRetryingTask } from '../runtime/retryingTask';
 import type { SessionContext } from '../sessionContext';
-import { getMainTimeline } from '../timeline/timelineStore';
+import { createChainFaults } from './chainFaults';
 import { ChainFaultError } from './conversationStore';
 import type { LogApplier } from './logApplier';
 import { recoverFromRestore } from './logRecovery';
@@ -24,8 +24,9 @@ export function createLogSync(
   stores: LocalStores,
   logApplier: LogApplier,
 ) {
-  const { socket, scheduler, store, crypto, serverClock } = context;
-  const { conversations, chatActivity } = stores;
+  const { socket, scheduler, store, crypto } = context;
+  const { conversations, contacts } = stores;
+  const chainFaults = createChainFaults(context, stores);
   const { logStates, getCursorSequence } = conversations;
   const staleConversationIds = new Set<string>();
   const fetchingConversationIds = new Set<string>();
@@ -61,10 +62,14 @@ export function createLogSync(
   }
 
   async function fetchPages(conversationId: string): Promise<void> {
-    let canRecover = conversations.chains.get(conversationId) !== null;
+    let canRecover = true;
     for (;;) {
       const answer = await requestPage(conversationId);
       if (answer.type === 'log_reset' && canRecover) {
+        // Without a local chain there is nothing to restore: this device has not been admitted.
+        if (!conversations.chains.get(conversationId)) {
+          return;
+        }
         canRecover = false;
         await recoverFromRestore(context, stores, conversationId, answer);
         continue;
@@ -115,24 +120,9 @@ export function createLogSync(
       if (!(error instanceof ChainFaultError)) {
         throw error;
       }
-      recordFault(conversationId, error);
+      chainFaults.recordFault(conversationId, error);
     } finally {
       fetchingConversationIds.delete(conversationId);
-    }
-  }
-
-  function recordFault(
-    conversationId: string,
-    { fault }: ChainFaultError,
-  ): void {
-    if (conversations.getConversation(conversationId).fault !== fault) {
-      store.runTransaction(() => {
-        conversations.updateConversation(conversationId, { fault });
-        chatActivity.recordActivity(
-          getMainTimeline(conversationId),
-          serverClock.getEstimateMs(),
-        );
-      });
     }
   }
 
@@ -162,6 +152,14 @@ export function createLogSync(
     events.push(event);
     return waitUntilSynced(event.conversationId);
   });
+
+  contacts.onContactsChange(() =>
+    chainFaults
+      .takeRetryableConversationIds()
+      .forEach(conversationId =>
+        scheduler.runInBackground(() => syncConversation(conversationId)),
+      ),
+  );
 
   // Conversations are marked stale before any pushed event is handled. Otherwise an event of a restored log
   // could be dropped because its sequence is below the local cursor.

@@ -1,141 +1,124 @@
-import {
-  isAdmin,
-  MAX_GROUP_MEMBER_COUNT,
-  type MemberIdentity,
-} from '@wardline/protocol';
+import { findMember, type MemberIdentity } from '@wardline/protocol';
+import type { ControlChangeBuilder } from '../conversations/controlSubmitter';
 import type { ConversationServices } from '../conversations/conversationLog';
 import type { DirectChats } from '../conversations/directChats';
-import { setListMembership } from '../runtime/lists';
 import type { SessionContext } from '../sessionContext';
-
-/** A suspended member whose new device has published `identityPublicKey`. */
-export interface ApprovalRequest extends MemberIdentity {
-  /** The groups that this user can approve the return to. */
-  readonly conversationIds: readonly string[];
-}
+import { createApprovalRequests } from './approvalRequests';
 
 /** Lets a re-registered colleague back into chats and groups, once the user has confirmed the new key. */
 export function createApprovals(
-  { api, store, scheduler, userId }: SessionContext,
-  {
-    conversations,
-    contacts,
-    pinnedKeys,
-    profiles,
-    logApplier,
-    logSync,
-    submitControlChange,
-  }: ConversationServices,
+  context: SessionContext,
+  services: ConversationServices,
   directChats: DirectChats,
 ) {
-  /** Conversations that have a suspended member whom this user can approve. */
-  const conversationIds = store.openRecord<readonly string[]>(
-    'approvalConversationIds',
-    [],
-  );
+  const { scheduler, socket } = context;
+  const { conversations, contacts, pinnedKeys, logSync, submitControlChange } =
+    services;
+  const requests = createApprovalRequests(context, services);
 
-  function listSuspensions() {
-    return conversationIds.get().flatMap(conversationId => {
-      const chain = conversations.chains.get(conversationId);
-      return chain?.kind === 'group'
-        ? chain.suspendedMembers.map(member => ({ ...member, conversationId }))
-        : [];
-    });
+  /** The changed connection and each suspension arrive separately, and a decision must cover all of them. */
+  async function syncColleague(userId: string): Promise<void> {
+    await socket.waitUntilConnected();
+    const conversationIds = conversations.conversationIds
+      .get()
+      .filter(conversationId => {
+        const chain = conversations.chains.get(conversationId);
+        return (
+          chain &&
+          findMember(chain, userId) &&
+          conversations.canManageChat(conversationId, context.userId)
+        );
+      });
+    await Promise.all([
+      contacts.refreshContacts(),
+      ...conversationIds.map(logSync.syncConversation),
+    ]);
   }
 
-  logApplier.onControlEventApplied(({ chain }) => {
-    const canApprove =
-      chain.suspendedMembers.length > 0 &&
-      !chain.isClosed &&
-      (chain.kind === 'direct' || isAdmin(chain, userId));
-    conversationIds.set(
-      setListMembership(
-        conversationIds.get(),
-        chain.conversationId,
-        canApprove,
-      ),
-    );
-  });
+  /** A group that refuses the change, such as a full one, does not prevent it in the others. */
+  async function changeGroups(
+    conversationIds: readonly string[],
+    buildChange: ControlChangeBuilder,
+  ): Promise<void> {
+    const errors: unknown[] = [];
+    for (const conversationId of conversationIds) {
+      await submitControlChange(conversationId, buildChange).catch(error =>
+        errors.push(error),
+      );
+    }
+    if (errors.length > 0) {
+      requests.refreshRequests();
+      throw errors[0];
+    }
+  }
 
   // Completes a confirmation that was interrupted between the connection and the direct chat.
-  logSync.onCompleteSync(() => {
-    const directChatIds = conversationIds
-      .get()
+  logSync.onCompleteSync(() =>
+    requests
+      .listConversationIds()
       .filter(
         conversationId =>
           conversations.getConversation(conversationId).kind === 'direct',
-      );
-    directChatIds.forEach(conversationId =>
-      scheduler.runInBackground(() => directChats.restorePeer(conversationId)),
-    );
-  });
+      )
+      .forEach(conversationId =>
+        scheduler.runInBackground(() =>
+          directChats.restorePeer(conversationId),
+        ),
+      ),
+  );
 
   return {
-    /** The suspended members of the groups that this user administers. */
-    listSuspensions,
+    listRequests: requests.listRequests,
 
-    /** Asks the server which suspended members have a new device. */
-    async loadApprovalRequests(): Promise<ApprovalRequest[]> {
-      const suspensions = listSuspensions();
-      const userIds = [
-        ...new Set(suspensions.map(suspension => suspension.userId)),
-      ].slice(0, MAX_GROUP_MEMBER_COUNT);
-      const { keys } =
-        userIds.length > 0
-          ? await api.callRoute('queryKeys', { userIds })
-          : { keys: [] };
-      return keys
-        .map(current => ({
-          userId: current.userId,
-          identityPublicKey: current.identityPublicKey,
-          conversationIds: suspensions
-            .filter(
-              former =>
-                former.userId === current.userId &&
-                former.identityPublicKey !== current.identityPublicKey,
-            )
-            .map(former => former.conversationId),
-        }))
-        .filter(request => request.conversationIds.length > 0);
-    },
+    /** Omits the people whose connection awaits confirmation, because that request covers their groups. */
+    listGroupOnlyRequests: () =>
+      requests
+        .listRequests()
+        .filter(
+          ({ userId }) => contacts.getContact(userId)?.state !== 'unconfirmed',
+        ),
 
     /** Restores the connection, the direct chat, and the role in each group that this user administers. */
     async confirmColleague({
-      userId: colleagueId,
+      userId,
       identityPublicKey,
     }: MemberIdentity): Promise<void> {
+      await syncColleague(userId);
       if (
-        contacts.getContact(colleagueId) ||
-        pinnedKeys.getPinnedKey(colleagueId)
+        contacts.getContact(userId)?.state === 'unconfirmed' ||
+        pinnedKeys.getPinnedKey(userId)
       ) {
-        await contacts.confirmIdentityKey(colleagueId, identityPublicKey);
+        await contacts.confirmIdentityKey(userId, identityPublicKey);
       }
-      const directChatId = directChats.findDirectChat(colleagueId);
+      const directChatId = directChats.findDirectChat(userId);
       if (directChatId) {
         await directChats.restorePeer(directChatId);
       }
-      const findSuspensions = () =>
-        listSuspensions().filter(
-          former =>
-            former.userId === colleagueId &&
-            former.identityPublicKey !== identityPublicKey,
-        );
-      for (const { conversationId } of findSuspensions()) {
-        await submitControlChange(conversationId, () =>
-          findSuspensions().some(
-            former => former.conversationId === conversationId,
-          )
-            ? {
-                action: {
-                  type: 'approve_member',
-                  userId: colleagueId,
-                  identityPublicKey,
-                },
-              }
+      const member = { userId, identityPublicKey };
+      await changeGroups(requests.listApprovableGroupIds(member), chain =>
+        chain &&
+        requests.listApprovableGroupIds(member).includes(chain.conversationId)
+          ? { action: { type: 'approve_member', ...member } }
+          : null,
+      );
+    },
+
+    /** Ends the connection, and the suspended membership in each group that this user administers. */
+    async rejectColleague(userId: string): Promise<void> {
+      await syncColleague(userId);
+      await changeGroups(
+        requests
+          .listSuspensions()
+          .filter(member => member.userId === userId)
+          .map(member => member.conversationId),
+        chain =>
+          chain?.suspendedMembers.some(member => member.userId === userId)
+            ? { action: { type: 'remove_members', userIds: [userId] } }
             : null,
-        );
+      );
+      if (contacts.getContact(userId)?.state === 'unconfirmed') {
+        await contacts.rejectIdentityKey(userId);
       }
-      scheduler.runInBackground(() => profiles.refreshProfiles([colleagueId]));
     },
   };
 }

@@ -21,7 +21,23 @@ import { createId } from '../runtime/createId';
 import { assertDefined } from '../runtime/errors';
 import type { SessionContext } from '../sessionContext';
 
-export const groupTitleSchema = createTextSchema(1, MAX_GROUP_TITLE_LENGTH);
+const groupTitleSchema = createTextSchema(1, MAX_GROUP_TITLE_LENGTH);
+
+/** A title is one line, without the bidirectional overrides that would reorder the text around it. */
+export function normalizeGroupTitle(text: string): string {
+  return text
+    .replace(/[\u200b\u202a-\u202e\u2066-\u2069]/g, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+}
+
+export function getGroupTitleError(text: string): 'empty' | 'too_long' | null {
+  const title = normalizeGroupTitle(text);
+  if (title === '') {
+    return 'empty';
+  }
+  return groupTitleSchema.safeParse(title).success ? null : 'too_long';
+}
 
 /**
  * Group management. Each call needs the network, rejects with a `ProtocolError` when a rule refuses it,
@@ -52,11 +68,31 @@ export function createGroups(
   function parseTitle(text: string): SaltedTitle {
     return createSaltedTitle(
       crypto,
-      parseInput(groupTitleSchema, text.replace(/\s+/g, ' ')),
+      parseInput(groupTitleSchema, normalizeGroupTitle(text)),
     );
   }
 
-  return {
+  /** An attempt that timed out may have been committed, and the user may have changed the form before the retry. */
+  async function reconcileGroup(
+    conversationId: string,
+    titleText: string,
+    memberIds: readonly string[],
+  ): Promise<void> {
+    const deselectedIds = (
+      conversations.chains.get(conversationId)?.members ?? []
+    )
+      .map(member => member.userId)
+      .filter(memberId => memberId !== userId && !memberIds.includes(memberId));
+    await groups.removeMembers(conversationId, deselectedIds);
+    if (
+      conversations.getConversation(conversationId).title?.text !== titleText
+    ) {
+      await groups.renameGroup(conversationId, titleText);
+    }
+    await groups.addMembers(conversationId, memberIds);
+  }
+
+  const groups = {
     /** A form takes one id and passes it to every attempt of `createGroup`. */
     createGroupId: () => createId(crypto),
 
@@ -88,6 +124,12 @@ export function createGroups(
               title,
             },
       );
+      if (
+        conversations.chains.get(conversationId)?.titleCommitment !==
+        titleCommitment
+      ) {
+        await reconcileGroup(conversationId, title.text, memberIds);
+      }
       composer.applyDefaultExpiry(conversationId);
     },
 
@@ -162,4 +204,5 @@ export function createGroups(
       });
     },
   };
+  return groups;
 }

@@ -206,6 +206,9 @@ export function createDelivery(
   return {
     listRecipients,
     getDeliveryStatus,
+    /** True for the user's own message once it is in the log. */
+    hasReceipts: ({ senderId, position, content }: MessageEntry) =>
+      senderId === userId && position !== null && content.kind !== 'deleted',
 
     /** Call when a chat is opened. Fetches the receipts that arrived while this device was offline. */
     async refreshReceipts(conversationId: string): Promise<void> {

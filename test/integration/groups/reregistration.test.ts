@@ -1,0 +1,207 @@
+import { connectDevices } from '../../../dev/headless/scenarios';
+import { dumpDecryptedRecords } from '../../support/storageDumps';
+import {
+  dropPushedControlEvents,
+  getChain,
+  getTitle,
+  GROUP_TITLE,
+  listChatIds,
+  listRoles,
+  queueText,
+  reconnectDevice,
+  setUpGroupTests,
+  syncDevices,
+} from './support';
+
+const { createMember, createTrio } = setUpGroupTests();
+
+function waitForRequest(admin, replacement) {
+  const { identityPublicKey } = replacement.session.identity;
+  return admin.waitUntil(({ approvals }) =>
+    approvals
+      .listRequests()
+      .find(request => request.identityPublicKey === identityPublicKey),
+  );
+}
+
+function waitForNewKey(device, replacement) {
+  const { userId, identityPublicKey } = replacement.session.identity;
+  return device.waitUntil(
+    ({ contacts }) =>
+      contacts.getContact(userId)?.identityPublicKey === identityPublicKey,
+  );
+}
+
+test('after a wipe, one confirmation restores the chat and the group, and what went to the old key is never read', async () => {
+  const { alice, bob, conversationId } = await createTrio();
+  const directId = alice.session.directChats.findDirectChat(bob.userId);
+  for (let attempt = 0; attempt < 10; attempt++) {
+    await bob.services.appLock.unlockWithPin('000000');
+  }
+  const lostMessage = await alice.sendText(directId, 'to the old key');
+  const newBob = await createMember('Robert', bob.phone);
+  await waitForNewKey(alice, newBob);
+  const request = await waitForRequest(alice, newBob);
+  expect(request).toMatchObject({
+    claimedFullName: 'Robert',
+    conversationIds: [conversationId],
+  });
+  expect(alice.session.approvals.listGroupOnlyRequests()).toEqual([]);
+  await alice.syncConversation(directId);
+  const waitingId = queueText(alice, directId, 'waiting');
+  expect(alice.session.composer.getSendRestriction(directId)).toBe(
+    'recipient_unconfirmed',
+  );
+
+  await alice.session.approvals.confirmColleague(request);
+  await newBob.waitForMessage(directId, waitingId);
+  newBob.readTimeline(directId);
+  const waitingMessage = await alice.waitForMessage(directId, waitingId);
+  await alice.waitUntil(
+    ({ delivery }) =>
+      delivery.getDeliveryStatus(waitingMessage).state === 'read',
+  );
+  await alice.sendText(conversationId, 'welcome back');
+  await newBob.syncConversation(conversationId);
+
+  expect(alice.session.delivery.getDeliveryStatus(lostMessage).state).toBe(
+    'not_delivered',
+  );
+  expect(
+    alice.session.contacts
+      .listContacts()
+      .filter(contact => contact.profile.userId === newBob.userId),
+  ).toMatchObject([{ state: 'accepted' }]);
+  expect(alice.session.contacts.listContacts()).toHaveLength(2);
+  expect(alice.session.approvals.listRequests()).toEqual([]);
+  expect(newBob.listTexts(directId)).toEqual(['waiting']);
+  expect(newBob.listTexts(conversationId)).toEqual(['welcome back']);
+  expect(getTitle(newBob, conversationId)).toBe(GROUP_TITLE);
+});
+
+test("when a group's only admin registers again, the oldest member is promoted and approves the return", async () => {
+  const { alice, bob, carol, conversationId } = await createTrio();
+  const newAlice = await createMember('Alice', alice.phone);
+  await bob.session.approvals.confirmColleague(
+    await waitForRequest(bob, newAlice),
+  );
+  await syncDevices([newAlice, carol], conversationId);
+  expect(listRoles(carol, conversationId)).toEqual([
+    [bob.userId, 'admin'],
+    [carol.userId, 'member'],
+    [alice.userId, 'admin'],
+  ]);
+  await newAlice.sendText(conversationId, 'back');
+  await carol.syncConversation(conversationId);
+  expect(carol.listTexts(conversationId)).toEqual(['back']);
+  expect(alice.session.composer.getSendRestriction(conversationId)).toBe(
+    'session_replaced',
+  );
+});
+
+test('an admin who is not a connection gets the request, and keeps the known name until approving', async () => {
+  const { alice, bob, carol, conversationId } = await createTrio();
+  await alice.session.groups.leaveGroup(conversationId);
+  await bob.waitUntil(({ profiles }) => profiles.getProfile(carol.userId));
+  const newCarol = await createMember('Caroline', carol.phone);
+  const request = await waitForRequest(bob, newCarol);
+  expect(bob.session.approvals.listGroupOnlyRequests()).toMatchObject([
+    { claimedFullName: 'Caroline' },
+  ]);
+  expect(bob.session.profiles.getProfile(carol.userId).fullName).toBe('Carol');
+
+  await bob.session.approvals.confirmColleague(request);
+  await bob.sendText(conversationId, 'hello');
+  await newCarol.syncConversation(conversationId);
+  expect(newCarol.listTexts(conversationId)).toEqual(['hello']);
+  expect(newCarol.session.contacts.listContacts()).toEqual([]);
+  await bob.waitUntil(
+    ({ profiles }) => profiles.getProfile(carol.userId).fullName === 'Caroline',
+  );
+});
+
+test('a stranger with the number sees only counts, and a rejection ends the connection and the membership', async () => {
+  const { alice, bob, carol, conversationId } = await createTrio();
+  const stranger = await createMember('Stranger', bob.phone);
+  await carol.sendText(conversationId, 'confidential');
+  await reconnectDevice(stranger);
+  await stranger.session.contacts.refreshContacts();
+  await stranger.session.profiles.refreshAccount();
+  expect(stranger.session.profiles.getAccount().pendingConfirmations).toEqual({
+    colleagueCount: 1,
+    groupCount: 1,
+  });
+
+  await waitForNewKey(alice, stranger);
+  await waitForRequest(alice, stranger);
+  await alice.session.approvals.rejectColleague(bob.userId);
+  expect(getChain(alice, conversationId).suspendedMembers).toEqual([]);
+  expect(alice.session.approvals.listRequests()).toEqual([]);
+  expect(alice.session.contacts.getContact(bob.userId)).toBeUndefined();
+
+  await reconnectDevice(stranger);
+  const received =
+    JSON.stringify(stranger.interceptor.serverFrames) +
+    (await dumpDecryptedRecords(stranger.disk.exportSnapshot()));
+  expect(listChatIds(stranger)).toEqual([]);
+  for (const secret of [
+    conversationId,
+    alice.userId,
+    carol.userId,
+    '"Bob"',
+    GROUP_TITLE,
+  ]) {
+    expect(received).not.toContain(secret);
+  }
+});
+
+test('a confirmation does not carry over to a device that registered after the request', async () => {
+  const { alice, bob, conversationId } = await createTrio();
+  const request = await waitForRequest(
+    alice,
+    await createMember('Bob', bob.phone),
+  );
+  const stranger = await createMember('Bob', bob.phone);
+  await expect(
+    alice.session.approvals.confirmColleague(request),
+  ).rejects.toMatchObject({ code: 'identity_mismatch' });
+  await waitForRequest(alice, stranger);
+  expect(getChain(alice, conversationId).members).toHaveLength(2);
+});
+
+test('a rejected colleague who connects again returns to the same chat', async () => {
+  const { alice, bob } = await createTrio();
+  const directId = alice.session.directChats.findDirectChat(bob.userId);
+  const newBob = await createMember('Bob', bob.phone);
+  await waitForNewKey(alice, newBob);
+  await alice.session.approvals.rejectColleague(bob.userId);
+  await newBob.session.contacts.redeemInvite(
+    (await alice.session.contacts.createInvite()).code,
+  );
+  await waitForNewKey(alice, newBob);
+  await alice.session.approvals.confirmColleague(newBob.session.identity);
+  await alice.sendText(directId, 'sorry');
+  await newBob.syncConversation(directId);
+  expect(newBob.listTexts(directId)).toEqual(['sorry']);
+});
+
+test('two colleagues who both register again start a new chat', async () => {
+  const { alice, bob } = await createTrio();
+  const newAlice = await createMember('Alice', alice.phone);
+  const newBob = await createMember('Bob', bob.phone);
+  const directId = await connectDevices(newAlice, newBob);
+  await newAlice.sendText(directId, 'hello again');
+  await newBob.syncConversation(directId);
+  expect(newBob.listTexts(directId)).toEqual(['hello again']);
+});
+
+test('a confirmation made before the suspensions have arrived still restores the chat and the group', async () => {
+  const { alice, bob, conversationId } = await createTrio();
+  const directId = alice.session.directChats.findDirectChat(bob.userId);
+  dropPushedControlEvents(alice);
+  const newBob = await createMember('Bob', bob.phone);
+  await waitForNewKey(alice, newBob);
+  await alice.session.approvals.confirmColleague(newBob.session.identity);
+  await reconnectDevice(newBob);
+  expect(listChatIds(newBob).sort()).toEqual([conversationId, directId].sort());
+});
