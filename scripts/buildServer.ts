@@ -22,7 +22,7 @@ function writeJson(fileName: string, value: unknown): void {
 
 const { metafile } = buildSync({
   absWorkingDir: PROJECT_DIRECTORY,
-  entryPoints: ['server/src/main.ts'],
+  entryPoints: ['server/src/main.ts', 'server/src/admin.ts'],
   outdir: path.resolve(outputDirectory),
   bundle: true,
   platform: 'node',

@@ -48,7 +48,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on registration_codes (phone_hash);
 
-    create table blocked_phones (phone text primary key);
+    create table blocked_phones (phone_hash text primary key, phone text unique);
 
     create table connections (
       id uuid primary key default gen_random_uuid(),
@@ -105,11 +105,13 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     create table audit_events (
       id bigint generated always as identity primary key,
+      event_id uuid not null unique,
       occurred_at timestamptz not null,
       type text not null,
       actor_id uuid,
       user_ids uuid[] not null,
-      conversation_id uuid
+      conversation_id uuid,
+      details jsonb not null
     );
   `.execute(database);
 }

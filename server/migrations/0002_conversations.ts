@@ -15,7 +15,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     create table chains (
       conversation_id uuid primary key references conversations on delete cascade,
-      state jsonb not null
+      state jsonb not null,
+      device_check_length integer,
+      unfinished_uploader_id uuid
     );
 
     -- user_id has no foreign key: a chain uploaded after a restore can name an account that the backup lacks.
@@ -24,6 +26,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       user_id uuid not null,
       status text not null check (status in ('active', 'suspended', 'former')),
       identity_public_key text,
+      pending_inviter_id uuid,
       joined_sequence integer not null,
       periods jsonb not null,
       watermarks jsonb not null,

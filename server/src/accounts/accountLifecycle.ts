@@ -1,4 +1,4 @@
-import type { Session } from '../auth/sessions';
+import { listRevokedTokenHashes, type Session } from '../auth/sessions';
 import {
   matchConnectionsOf,
   selectBlockedUserIds,
@@ -129,11 +129,6 @@ export async function replaceDevice(
       user.id,
       'reregistered',
     );
-    await recordAuditEvent(transaction, context.clock, {
-      type: 'reregister_account',
-      actorId: user.id,
-      userIds: [user.id],
-    });
   }
 }
 
@@ -176,6 +171,9 @@ export function deleteOwnAccount(
       type: 'delete_account',
       actorId: userId,
       userIds: [userId],
+      details: {
+        revokedTokenHashes: await listRevokedTokenHashes(transaction, userId),
+      },
     });
   });
 }

@@ -1,8 +1,7 @@
 import { ProtocolError } from '@wardline/protocol';
-import {
-  recordAuditEvent,
-  type AuditEventType,
-} from '../audit/recordAuditEvent';
+import type { AuditDetails, AuditEventType } from '../audit/auditRecord';
+import { recordAuditEvent } from '../audit/recordAuditEvent';
+import { listRevokedTokenHashes } from '../auth/sessions';
 import { createNotFoundError } from '../contacts/contactService';
 import { getDate, type ServerContext } from '../context';
 import type { UserRow } from '../database/accountTables';
@@ -11,6 +10,11 @@ import { deleteInvites } from '../invites/inviteService';
 import type { AccountContext } from './accountContext';
 import { eraseAccount } from './accountLifecycle';
 import { publishUserUpdate } from './accountService';
+import {
+  deletePhoneBlock,
+  insertPhoneBlock,
+  toPhoneBlock,
+} from './phoneBlocks';
 import { CLEARED_AVAILABILITY, lockUsers } from './userRepository';
 
 function runOperatorAction(
@@ -20,18 +24,22 @@ function runOperatorAction(
   applyAction: (
     transaction: DatabaseTransaction,
     user: UserRow & { phone: string },
-  ) => Promise<unknown>,
+  ) => Promise<AuditDetails | void>,
 ): Promise<void> {
   return context.database.transaction().execute(async transaction => {
     const [user] = await lockUsers(transaction, [userId]);
     if (!user?.phone) {
       throw createNotFoundError('userId');
     }
-    await applyAction(transaction, { ...user, phone: user.phone });
+    const details = await applyAction(transaction, {
+      ...user,
+      phone: user.phone,
+    });
     await recordAuditEvent(transaction, context.clock, {
       type,
       actorId: null,
       userIds: [userId],
+      details: details ?? {},
     });
   });
 }
@@ -82,6 +90,21 @@ export function setAccountVerified(
   );
 }
 
+/** The caller holds the lock of `userId`. */
+export async function applySuspension(
+  context: AccountContext,
+  transaction: DatabaseTransaction,
+  userId: string,
+  isSuspended: boolean,
+): Promise<void> {
+  await publishUserUpdate(context, transaction, userId, {
+    suspended_at: isSuspended ? getDate(context.clock) : null,
+  });
+  if (isSuspended) {
+    await context.relay.closeSessions(transaction, userId, 'account_suspended');
+  }
+}
+
 /** A suspended account keeps its data, session and memberships, but every request is refused. */
 export function setAccountSuspended(
   context: AccountContext,
@@ -92,19 +115,26 @@ export function setAccountSuspended(
     context,
     isSuspended ? 'suspend_account' : 'unsuspend_account',
     userId,
-    async transaction => {
-      await publishUserUpdate(context, transaction, userId, {
-        suspended_at: isSuspended ? getDate(context.clock) : null,
-      });
-      if (isSuspended) {
-        await context.relay.closeSessions(
-          transaction,
-          userId,
-          'account_suspended',
-        );
-      }
-    },
+    transaction => applySuspension(context, transaction, userId, isSuspended),
   );
+}
+
+/** Revokes the phones of the locked `user`. */
+export async function applyRevocation(
+  context: AccountContext,
+  transaction: DatabaseTransaction,
+  { id: userId }: UserRow,
+): Promise<void> {
+  await revokeAllSessions(transaction, userId);
+  await context.relay.closeSessions(transaction, userId, 'session_revoked');
+  await publishUserUpdate(context, transaction, userId, {
+    ...CLEARED_AVAILABILITY,
+    is_listed: false,
+    prekey: null,
+    push_token: null,
+  });
+  await deleteInvites(transaction, userId);
+  await context.relay.suspendMemberships(transaction, userId, 'revoked');
 }
 
 /** Wipes the account's phones at their next connection, and blocks its number until `unblockRegistration`. */
@@ -116,22 +146,14 @@ export function revokeDevice(
     context,
     'revoke_device',
     userId,
-    async (transaction, { phone }) => {
-      await revokeAllSessions(transaction, userId);
-      await context.relay.closeSessions(transaction, userId, 'session_revoked');
-      await transaction
-        .insertInto('blocked_phones')
-        .values({ phone })
-        .onConflict(conflict => conflict.doNothing())
-        .execute();
-      await publishUserUpdate(context, transaction, userId, {
-        ...CLEARED_AVAILABILITY,
-        is_listed: false,
-        prekey: null,
-        push_token: null,
-      });
-      await deleteInvites(transaction, userId);
-      await context.relay.suspendMemberships(transaction, userId, 'revoked');
+    async (transaction, user) => {
+      const block = toPhoneBlock(context, user.phone);
+      await insertPhoneBlock(transaction, block);
+      await applyRevocation(context, transaction, user);
+      return {
+        phoneHash: block.phone_hash,
+        revokedTokenHashes: await listRevokedTokenHashes(transaction, userId),
+      };
     },
   );
 }
@@ -143,16 +165,14 @@ export async function unblockRegistration(
 ): Promise<boolean> {
   const user = await findUserByPhone(context, phone);
   return context.database.transaction().execute(async transaction => {
-    const { numDeletedRows } = await transaction
-      .deleteFrom('blocked_phones')
-      .where('phone', '=', phone)
-      .executeTakeFirst();
-    const wasBlocked = numDeletedRows > 0;
+    const block = toPhoneBlock(context, phone);
+    const wasBlocked = await deletePhoneBlock(transaction, block);
     if (wasBlocked) {
       await recordAuditEvent(transaction, context.clock, {
         type: 'unblock_registration',
         actorId: null,
         userIds: user ? [user.id] : [],
+        details: { phoneHash: block.phone_hash },
       });
     }
     return wasBlocked;
@@ -170,6 +190,9 @@ export function deleteAccount(
     async (transaction, user) => {
       await revokeAllSessions(transaction, userId);
       await eraseAccount(context, transaction, user);
+      return {
+        revokedTokenHashes: await listRevokedTokenHashes(transaction, userId),
+      };
     },
   );
 }

@@ -1,29 +1,34 @@
-import type { ControlAction } from '@wardline/protocol';
+import { randomUUID } from 'node:crypto';
 import { getDate, type ServerClock } from '../context';
 import type { Database } from '../database/types';
+import type { AuditRecord } from './auditRecord';
 
-export type AuditEventType =
-  | ControlAction['type']
-  | 'register_account'
-  | 'reregister_account'
-  | 'sign_out'
-  | 'delete_account'
-  | 'revoke_device'
-  | 'unblock_registration'
-  | 'suspend_account'
-  | 'unsuspend_account'
-  | 'verify_account'
-  | 'unverify_account'
-  | 'send_test_code';
+type AuditEvent = Pick<AuditRecord, 'type' | 'actorId' | 'userIds'> &
+  Partial<Pick<AuditRecord, 'conversationId' | 'details'>>;
 
-/** Identifiers only: no field can hold text or a phone number. */
-export interface AuditEvent {
-  readonly type: AuditEventType;
-  /** Null for the operator or the server. */
-  readonly actorId: string | null;
-  /** The accounts affected. */
-  readonly userIds: readonly string[];
-  readonly conversationId?: string;
+/** Returns the records that were not stored already. */
+export async function insertAuditRecords<
+  Entry extends Omit<AuditRecord, 'version'>,
+>(transaction: Database, records: readonly Entry[]): Promise<Entry[]> {
+  const rows = await transaction
+    .insertInto('audit_events')
+    .values(
+      records.map(record => ({
+        event_id: record.eventId,
+        occurred_at: new Date(record.occurredAt),
+        type: record.type,
+        actor_id: record.actorId,
+        user_ids: [...record.userIds],
+        conversation_id: record.conversationId,
+        details: record.details,
+      })),
+    )
+    .onConflict(conflict => conflict.column('event_id').doNothing())
+    .returning('event_id')
+    .execute();
+  const insertedIds = new Set(rows.map(row => row.event_id));
+  // Deleting drops the second copy of a record that `records` repeats.
+  return records.filter(record => insertedIds.delete(record.eventId));
 }
 
 export async function recordAuditEvent(
@@ -31,14 +36,13 @@ export async function recordAuditEvent(
   clock: ServerClock,
   event: AuditEvent,
 ): Promise<void> {
-  await transaction
-    .insertInto('audit_events')
-    .values({
-      occurred_at: getDate(clock),
-      type: event.type,
-      actor_id: event.actorId,
-      user_ids: [...event.userIds],
-      conversation_id: event.conversationId,
-    })
-    .execute();
+  await insertAuditRecords(transaction, [
+    {
+      eventId: randomUUID(),
+      occurredAt: getDate(clock).toISOString(),
+      conversationId: null,
+      details: {},
+      ...event,
+    },
+  ]);
 }

@@ -4,6 +4,7 @@ import type { AccountContext } from '../accounts/accountContext';
 import { signOut } from '../accounts/accountLifecycle';
 import type { CodeDelivery } from '../codeDelivery/codeDelivery';
 import { registerRoute } from '../http/registerRoute';
+import { getNetworkKey } from '../rateLimits/getNetworkKey';
 import { consumeRateLimit } from '../rateLimits/rateLimits';
 import { requestCode, verifyCode } from './authService';
 
@@ -23,7 +24,7 @@ export function registerAuthRoutes(
     await consumeRateLimit(
       context,
       'codeRequestsPerAddressPerHour',
-      request.ip,
+      getNetworkKey(request.ip),
     );
     await requestCode(context, input);
     return {};
@@ -32,7 +33,7 @@ export function registerAuthRoutes(
     await consumeRateLimit(
       context,
       'codeAttemptsPerAddressPerHour',
-      request.ip,
+      getNetworkKey(request.ip),
     );
     return verifyCode(context, input);
   });

@@ -10,6 +10,7 @@ import {
 import type { AccountContext } from '../accounts/accountContext';
 import { replaceDevice } from '../accounts/accountLifecycle';
 import { getAccount } from '../accounts/accountService';
+import { isPhoneBlocked, toPhoneBlock } from '../accounts/phoneBlocks';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
 import { enqueueCodeDelivery } from '../codeDelivery/codeDeliveryJob';
 import { getDate, type ServerContext } from '../context';
@@ -108,12 +109,7 @@ async function prepareAccount(
     .where('phone', '=', phone)
     .forNoKeyUpdate()
     .executeTakeFirst();
-  const phoneBlock = await transaction
-    .selectFrom('blocked_phones')
-    .selectAll()
-    .where('phone', '=', phone)
-    .executeTakeFirst();
-  if (phoneBlock) {
+  if (await isPhoneBlocked(transaction, toPhoneBlock(context, phone))) {
     throw new ProtocolError(
       'registration_blocked',
       'registration of this number is blocked by the operator',
@@ -127,6 +123,13 @@ async function prepareAccount(
   }
   if (user) {
     await replaceDevice(context, transaction, user);
+    if (user.identity_public_key) {
+      await recordAuditEvent(transaction, context.clock, {
+        type: 'reregister_account',
+        actorId: user.id,
+        userIds: [user.id],
+      });
+    }
     return user.id;
   }
   const { id } = await transaction

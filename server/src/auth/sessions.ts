@@ -70,6 +70,20 @@ export async function authenticateSession(
   return session;
 }
 
+/** Returns base64 hashes. */
+export async function listRevokedTokenHashes(
+  database: Database,
+  userId: string,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('sessions')
+    .select('token_hash')
+    .where('user_id', '=', userId)
+    .where('state', '=', 'revoked')
+    .execute();
+  return rows.map(row => row.token_hash.toString('base64'));
+}
+
 /** Returns the token, which is stored only as a hash. */
 export async function createSession(
   transaction: DatabaseTransaction,

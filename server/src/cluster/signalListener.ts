@@ -1,3 +1,4 @@
+import { clearTimeout, setTimeout } from 'node:timers';
 import { SECOND_MS } from '@wardline/protocol';
 import { Client } from 'pg';
 import type { ServerContext } from '../context';

@@ -41,6 +41,21 @@ export function selectConfirmedConnections(database: Database, userId: string) {
     .where('unconfirmed_user_id', 'is', null);
 }
 
+/** The connections of `userId` that have registered again, except those that had blocked `userId`. */
+export async function listUnconfirmedColleagueIds(
+  database: Database,
+  userId: string,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('connections')
+    .select(selectOtherUserId(userId).as('other_id'))
+    .where(matchConnectionsOf(userId))
+    .where('unconfirmed_user_id', '<>', userId)
+    .where('was_blocked', '=', false)
+    .execute();
+  return rows.map(row => row.other_id);
+}
+
 /** The users who currently cover for a connection of `userId`. */
 export async function listCoverUserIds(
   { database, clock }: ServerContext,

@@ -5,16 +5,11 @@ import {
   selectConfirmedConnections,
 } from './connectionRepository';
 
-/** Returns those of `userIds` whose connection with `userId` is accepted, confirmed and not blocked in either direction. */
-export async function filterAcceptedConnections(
-  database: Database,
-  userId: string,
-  userIds: readonly string[],
-): Promise<string[]> {
-  const rows = await database
+/** The users whose connection with `userId` is accepted, confirmed and not blocked in either direction. */
+export function selectAcceptedConnections(database: Database, userId: string) {
+  return database
     .selectFrom(selectConfirmedConnections(database, userId).as('confirmed'))
     .select('other_id')
-    .where('other_id', '=', sql<string>`any(${userIds}::uuid[])`)
     .where('other_id', 'not in', selectBlockedUserIds(database, userId))
     .where(
       'other_id',
@@ -23,7 +18,16 @@ export async function filterAcceptedConnections(
         .selectFrom('blocks')
         .select('blocker_id')
         .where('blocked_id', '=', userId),
-    )
+    );
+}
+
+export async function filterAcceptedConnections(
+  database: Database,
+  userId: string,
+  userIds: readonly string[],
+): Promise<string[]> {
+  const rows = await selectAcceptedConnections(database, userId)
+    .where('other_id', '=', sql<string>`any(${userIds}::uuid[])`)
     .execute();
   return rows.map(row => row.other_id);
 }

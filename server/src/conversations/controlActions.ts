@@ -1,4 +1,5 @@
 import type {
+  ChainState,
   ControlAction,
   ControlEvent,
   MemberIdentity,
@@ -11,6 +12,14 @@ export function getAdmittedMembers(
     return [action];
   }
   return 'members' in action ? action.members : [];
+}
+
+/** The only admission that needs no connection between its author and the member. */
+export function isGroupApproval(
+  chain: ChainState,
+  action: ControlAction,
+): boolean {
+  return action.type === 'approve_member' && chain.kind === 'group';
 }
 
 /** Null for an event that changes no membership and is left out of the audit log. */

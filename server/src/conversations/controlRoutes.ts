@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
 import { registerRoute } from '../http/registerRoute';
-import { restoreControlEvents } from './restoreControlEvents';
+import { restoreControlEvents } from '../restore/restoreControlEvents';
 import { submitControlEvents } from './submitControlEvents';
 
 const ACCEPTED_ACTIONS_BY_ROUTE = [

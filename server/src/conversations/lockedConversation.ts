@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import {
   applyControlEvent,
+  encodeControlEventBody,
   type AppliedControlEvent,
   type ChainState,
   type ControlEvent,
   type SignedControlEvent,
+  type SuspensionReason,
 } from '@wardline/protocol';
 import { sql } from 'kysely';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
@@ -16,8 +18,10 @@ import { getAffectedUserIds } from './controlActions';
 import {
   reconcileMemberships,
   retireDevice,
+  type Device,
   type Membership,
 } from './memberships';
+import { signServerEvent } from './serverSignature';
 import { storeChain } from './storeChain';
 
 interface AppendedEvent {
@@ -117,6 +121,32 @@ export class LockedConversation {
     return { chain, event };
   }
 
+  appendSuspension(userId: string, reason: SuspensionReason): void {
+    const body = encodeControlEventBody(this.conversationId, this.chain, null, {
+      type: 'suspend_membership',
+      userId,
+      reason,
+    });
+    this.appendEvent(signServerEvent(this.context.config.serverSecret, body));
+  }
+
+  /** Whether `device` is a current or former member. */
+  hasReader({ userId, identityPublicKey }: Device): boolean {
+    return (
+      this.memberships.get(userId)?.identity_public_key === identityPublicKey
+    );
+  }
+
+  setPendingInviter(userId: string, inviterId: string | null): void {
+    const membership = this.memberships.get(userId);
+    if (membership) {
+      this.memberships.set(userId, {
+        ...membership,
+        pending_inviter_id: inviterId,
+      });
+    }
+  }
+
   retireDevice(userId: string): void {
     const membership = this.memberships.get(userId);
     if (membership) {
@@ -124,12 +154,13 @@ export class LockedConversation {
     }
   }
 
-  async saveChanges(): Promise<void> {
-    await this.saveEvents();
+  /** `uploaderId` is set for events that a device uploaded after a restore. */
+  async saveChanges(uploaderId?: string): Promise<void> {
+    await this.saveEvents(uploaderId);
     await this.saveMemberships();
   }
 
-  private async saveEvents(): Promise<void> {
+  private async saveEvents(uploaderId?: string): Promise<void> {
     const { transaction, conversationId, chain, appendedEvents } = this;
     const [firstEvent] = appendedEvents;
     const lastEvent = appendedEvents.at(-1);
@@ -152,13 +183,19 @@ export class LockedConversation {
       )
       .execute();
     for (const { event } of appendedEvents) {
+      const { action } = event;
       const userIds = getAffectedUserIds(event);
       if (userIds) {
         await recordAuditEvent(transaction, this.context.clock, {
-          type: event.action.type,
+          type: action.type,
           actorId: event.authorId,
           userIds,
           conversationId,
+          details: {
+            chainIndex: event.index,
+            suspensionReason: 'reason' in action ? action.reason : undefined,
+            uploaderId,
+          },
         });
       }
     }
@@ -191,6 +228,7 @@ export class LockedConversation {
         conflict.columns(['conversation_id', 'user_id']).doUpdateSet(row => ({
           status: row.ref('excluded.status'),
           identity_public_key: row.ref('excluded.identity_public_key'),
+          pending_inviter_id: row.ref('excluded.pending_inviter_id'),
           periods: sql`excluded.periods`,
           watermarks: row.ref('excluded.watermarks'),
           frozen_watermarks: row.ref('excluded.frozen_watermarks'),

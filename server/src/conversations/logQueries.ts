@@ -5,6 +5,7 @@ import type {
   SequenceRange,
 } from '@wardline/protocol';
 import { sql } from 'kysely';
+import { selectAcceptedConnections } from '../contacts/filterAcceptedConnections';
 import type { Database } from '../database/types';
 import type { Device } from './memberships';
 
@@ -86,12 +87,18 @@ export async function loadEvents(
   return queries.map((_query, index) => eventsByQuery.get(index) ?? []);
 }
 
-/** Returns the heads of the conversations that `device` may read, or of `conversationId` alone. */
+/**
+ * Returns the heads of the conversations that `device` may read, or of `conversationId` alone.
+ * The full list includes a pending admission whose inviter has become a connection, so that the device claims it.
+ */
 export async function loadHeads(
   database: Database,
   device: Device,
   conversationId?: string,
 ): Promise<ConversationHead[]> {
+  const filter = conversationId
+    ? sql`id = ${conversationId} and pending_inviter_id is null`
+    : sql`pending_inviter_id is null or pending_inviter_id in ${selectAcceptedConnections(database, device.userId)}`;
   const { rows } = await sql<ConversationHead>`
     select id as "conversationId", watermarks -> 'delivered' as delivered, watermarks -> 'read' as read,
       json_build_object('sequence', ${lastVisibleSequence}, 'eventId', case status when 'active' then last_event_id else (
@@ -99,7 +106,7 @@ export async function loadHeads(
       ) end) as cursor
     from memberships join conversations on id = conversation_id
     where user_id = ${device.userId} and identity_public_key = ${device.identityPublicKey}
-      and ${conversationId ? sql`id = ${conversationId}` : sql`true`}
+      and (${filter})
   `.execute(database);
   return rows;
 }

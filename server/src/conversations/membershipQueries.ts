@@ -8,7 +8,7 @@ export async function countSuspendedGroups(
 ): Promise<number> {
   const { rows } = await sql`
     select conversation_id from memberships join chains using (conversation_id)
-    where user_id = ${userId} and status = 'suspended'
+    where user_id = ${userId} and status = 'suspended' and pending_inviter_id is null
       and state @> '{"kind": "group", "isClosed": false}' and state -> 'members' <> '[]'
   `.execute(database);
   return rows.length;
@@ -27,6 +27,7 @@ export async function filterFellowMembers(
     join memberships as fellow using (conversation_id)
     where users.id = ${viewerId}
       and fellow.user_id = any(${userIds}::uuid[])
+      and viewer.pending_inviter_id is null and fellow.pending_inviter_id is null
       and fellow.joined_sequence <= (viewer.periods -> -1 ->> 1)::integer
   `.execute(database);
   return rows.map(row => row.user_id);

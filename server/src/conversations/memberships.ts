@@ -92,6 +92,7 @@ export function reconcileMemberships(
       changedMemberships.push({
         conversation_id: chain.conversationId,
         user_id: userId,
+        pending_inviter_id: null,
         joined_sequence: sequence,
         watermarks: EMPTY_WATERMARKS,
         frozen_watermarks: null,

@@ -48,11 +48,12 @@ export class RosterCache {
     if (missingIds.length > 0) {
       const { rows } = await sql<{
         state: ChainState;
-        readers: Reader[] | null;
+        readers: (Reader & { isPending: boolean })[] | null;
       }>`
         select state, (
           select json_agg(json_build_object(
-            'userId', user_id, 'identityPublicKey', identity_public_key, 'periods', periods
+            'userId', user_id, 'identityPublicKey', identity_public_key, 'periods', periods,
+            'isPending', pending_inviter_id is not null
           ))
           from memberships
           where conversation_id = chains.conversation_id and identity_public_key is not null
@@ -62,9 +63,16 @@ export class RosterCache {
       for (const { state: chain, readers } of rows) {
         const roster = {
           chain,
-          readers: new Map(readers?.map(reader => [reader.userId, reader])),
+          readers: new Map(
+            readers
+              ?.filter(reader => !reader.isPending)
+              .map(reader => [reader.userId, reader]),
+          ),
         };
-        this.rosters.set(chain.conversationId, roster);
+        // A pending admission is claimed without a new chain head, which a cached roster would not notice.
+        if (!readers?.some(reader => reader.isPending)) {
+          this.rosters.set(chain.conversationId, roster);
+        }
         result.set(chain.conversationId, roster);
       }
     }

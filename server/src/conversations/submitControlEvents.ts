@@ -11,7 +11,7 @@ import {
 import { filterAcceptedConnections } from '../contacts/filterAcceptedConnections';
 import type { ServerContext } from '../context';
 import type { DatabaseTransaction } from '../database/types';
-import { getAdmittedMembers } from './controlActions';
+import { getAdmittedMembers, isGroupApproval } from './controlActions';
 import { LockedConversation } from './lockedConversation';
 import {
   createNotMemberError,
@@ -70,9 +70,9 @@ function parseFirstEvent(
 }
 
 /** The lock conflicts with `suspendMemberships`, so a key cannot be admitted while it is being replaced. */
-async function lockIdentityKeys(
+export async function lockIdentityKeys(
   transaction: DatabaseTransaction,
-  members: readonly MemberIdentity[],
+  members: readonly Pick<MemberIdentity, 'userId'>[],
 ): Promise<ReadonlyMap<string, string | null>> {
   if (members.length === 0) {
     return new Map();
@@ -158,10 +158,11 @@ export function submitControlEvents(
       `route does not accept type=${action.type} for kind=${result?.chain.kind}`,
     );
 
-    const isGroupApproval =
-      action.type === 'approve_member' && result.chain.kind === 'group';
-    if (admittedMembers.length > 0 && !isGroupApproval) {
+    if (admittedMembers.length > 0 && !isGroupApproval(result.chain, action)) {
       await assertConnected(transaction, caller.userId, admittedMembers);
+      admittedMembers.forEach(({ userId }) =>
+        conversation.setPendingInviter(userId, null),
+      );
     }
     for (const { userId, identityPublicKey } of admittedMembers) {
       if (identityKeys.get(userId) !== identityPublicKey) {

@@ -1,16 +1,11 @@
-import {
-  encodeControlEventBody,
-  findMember,
-  type SuspensionReason,
-} from '@wardline/protocol';
+import { findMember, type SuspensionReason } from '@wardline/protocol';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { DatabaseTransaction } from '../database/types';
 import { LockedConversation } from './lockedConversation';
-import { signServerEvent } from './serverSignature';
 
 /** Signed control events stay, because other members verify them. Retention removes the ownerless media files. */
-async function deleteUserData(
+export async function deleteUserData(
   transaction: DatabaseTransaction,
   userId: string,
 ): Promise<void> {
@@ -18,6 +13,10 @@ async function deleteUserData(
     with deleted_memberships as (delete from memberships where user_id = ${userId} returning conversation_id),
       deleted_messages as (delete from messages where sender_id = ${userId}),
       deleted_downloads as (delete from media_downloads where user_id = ${userId}),
+      deleted_keys as (
+        delete from sealed_keys
+        where user_id = ${userId} and conversation_id in (select conversation_id from deleted_memberships)
+      ),
       deleted_senders as (
         delete from expired_message_senders
         where sender_id = ${userId} and conversation_id in (select conversation_id from deleted_memberships)
@@ -60,14 +59,7 @@ export async function suspendMemberships(
         (reason === 'deleted' &&
           chain.suspendedMembers.some(member => member.userId === userId)));
     if (needsEvent) {
-      const body = encodeControlEventBody(conversationId, chain, null, {
-        type: 'suspend_membership',
-        userId,
-        reason,
-      });
-      conversation.appendEvent(
-        signServerEvent(context.config.serverSecret, body),
-      );
+      conversation.appendSuspension(userId, reason);
     }
     conversation.retireDevice(userId);
     await conversation.saveChanges();

@@ -14,6 +14,8 @@ import {
   getPublicWatermark,
   type ReceiptKind,
 } from '../receipts/watermarks';
+import { applyDeferredSuspensions } from '../restore/deferredSuspensions';
+import { claimAdmission } from '../restore/pendingAdmissions';
 import { getEventForUser, loadEvents, loadHeads } from './logQueries';
 import { createNotMemberError, type Device } from './memberships';
 
@@ -155,6 +157,20 @@ async function loadFellowWatermarks(
   };
 }
 
+/** A request for a conversation claims the device's pending admission to it. */
+async function loadClaimedHead(
+  database: Database,
+  device: Device,
+  conversationId: string,
+): Promise<Cursor | undefined> {
+  const loadHead = async () =>
+    (await loadHeads(database, device, conversationId))[0]?.cursor;
+  const head = await loadHead();
+  return !head && (await claimAdmission(database, device, conversationId))
+    ? loadHead()
+    : head;
+}
+
 /** Needs no transaction: the head is read first, and the events up to it never change. */
 export async function syncConversation(
   context: ServerContext,
@@ -162,11 +178,10 @@ export async function syncConversation(
   { requestId, conversationId, cursor }: ClientFrameOf<'sync'>,
 ): Promise<ServerFrameOf<'sync_page' | 'log_reset'>> {
   const { database } = context;
-  const [{ cursor: head } = { cursor: null }] = await loadHeads(
-    database,
-    device,
-    conversationId,
-  );
+  if (!cursor) {
+    await applyDeferredSuspensions(context, device, conversationId);
+  }
+  const head = await loadClaimedHead(database, device, conversationId);
   if (
     !head ||
     (cursor &&

@@ -18,12 +18,23 @@ interface ConversationsTable {
   updated_at: Generated<Date>;
 }
 
+interface ChainsTable {
+  conversation_id: string;
+  state: ChainState;
+  /** After a restore, the chain length from which members are compared with their accounts' current devices. */
+  device_check_length: number | null;
+  /** Set while this account's upload of the chain may have more requests to come. */
+  unfinished_uploader_id: string | null;
+}
+
 export interface MembershipsTable {
   conversation_id: string;
   user_id: string;
   status: 'active' | 'suspended' | 'former';
   /** The only device that may read the conversation. Null once that device is replaced. */
   identity_public_key: string | null;
+  /** Set while an admission that was uploaded after a restore awaits its own device. */
+  pending_inviter_id: string | null;
   /** The user's first admission, under any key. */
   joined_sequence: number;
   /** From each admission of `identity_public_key` through its removal. */
@@ -87,7 +98,7 @@ interface MediaObjectsTable {
 
 export interface ConversationTables {
   conversations: ConversationsTable;
-  chains: { conversation_id: string; state: ChainState };
+  chains: ChainsTable;
   memberships: MembershipsTable;
   control_events: ControlEventsTable;
   sealed_keys: SealedKeysTable;

@@ -5,6 +5,7 @@ import type {
   Profile,
 } from '@wardline/protocol';
 import type { Generated, Selectable } from 'kysely';
+import type { AuditDetails, AuditEventType } from '../audit/auditRecord';
 
 /** A deleted account keeps only `id` and its dates, because signed control events name it. */
 interface UsersTable {
@@ -101,11 +102,20 @@ interface RateLimitsTable {
 
 interface AuditEventsTable {
   id: Generated<string>;
+  /** Unlike `id`, it is not reused after a restore. */
+  event_id: string;
   occurred_at: Date;
-  type: string;
+  type: AuditEventType;
   actor_id: string | null;
   user_ids: string[];
   conversation_id: string | null;
+  details: AuditDetails;
+}
+
+/** Either column matches: an audit log has only the hash, and only the number survives a new `SERVER_SECRET`. */
+interface BlockedPhonesTable {
+  phone_hash: string;
+  phone: string | null;
 }
 
 export interface AccountTables {
@@ -113,7 +123,7 @@ export interface AccountTables {
   sessions: SessionsTable;
   phone_verifications: PhoneVerificationsTable;
   registration_codes: RegistrationCodesTable;
-  blocked_phones: { phone: string };
+  blocked_phones: BlockedPhonesTable;
   connections: ConnectionsTable;
   blocks: BlocksTable;
   invites: InvitesTable;

@@ -78,6 +78,7 @@ export class WakeService {
       join memberships using (conversation_id)
       join users on users.id = user_id and users.identity_public_key = memberships.identity_public_key
       where status = 'active' and user_id <> sender_id and push_token is not null and suspended_at is null
+        and pending_inviter_id is null
         and not exists (select from blocks where blocker_id = users.id and blocked_id = sender_id)
         and not exists (
           select from online_users

@@ -1,6 +1,12 @@
 import type { Server } from 'node:http';
 import type { Duplex } from 'node:stream';
 import {
+  clearInterval,
+  clearTimeout,
+  setInterval,
+  setTimeout,
+} from 'node:timers';
+import {
   MAX_CLIENT_FRAME_BYTES,
   ProtocolError,
   SOCKET_PATH,

@@ -1,10 +1,21 @@
 import { encodeControlEventBody } from '@wardline/protocol';
-import { registerApiAccount } from '../../support/apiAccount';
-import { generateBase64, readLog } from '../../support/rawConversation';
 import {
+  connectAccounts,
+  generateIdentity,
+  registerApiAccount,
+} from '../../support/apiAccount';
+import {
+  generateBase64,
+  RawConversation,
+  readLog,
+  toIdentity,
+} from '../../support/rawConversation';
+import {
+  connectSocket,
   createChat,
   expectRefusal,
   insertAccounts,
+  readHeads,
   useTestServer,
 } from './support';
 
@@ -108,4 +119,90 @@ test('a suspension that the server did not author is refused', async () => {
     ]),
     'invalid_signature',
   );
+});
+
+/** Signs a chain that the server has never seen. */
+function signLostChain(author, actions, chat = new RawConversation()) {
+  const events = actions.flatMap(action => {
+    const { submission, chain } = chat.prepareSubmission(author, action);
+    chat.chain = chain;
+    return submission.events;
+  });
+  return { chat, conversationId: chat.conversationId, events };
+}
+
+function describeGroup(...members) {
+  return {
+    type: 'create_conversation',
+    kind: 'group',
+    members: members.map(toIdentity),
+    titleCommitment: generateBase64(32),
+  };
+}
+
+async function countVisibleRecords(viewer, { userId }) {
+  const input = { userIds: [userId] };
+  const { profiles } = await viewer.callRoute('queryProfiles', input);
+  const { keys } = await viewer.callRoute('queryKeys', input);
+  return profiles.length + keys.length;
+}
+
+test('an uploaded admission of a stranger has no effect until their device claims it', async () => {
+  const [uploader] = await insertAccounts(server, 1);
+  const {
+    chat: otherChat,
+    members: [stranger],
+  } = await createChat(2, server);
+  const socket = await connectSocket(server, uploader);
+  const { chat, conversationId, events } = signLostChain(uploader, [
+    describeGroup(uploader, stranger),
+  ]);
+  await uploadEvents(uploader, conversationId, events);
+  await socket.sendMessage(chat.target);
+  // Pushes keep their order, so this answer would follow any frame of the uploaded group.
+  await stranger.socket.sendMessage(otherChat.target);
+
+  expect(await countVisibleRecords(uploader, stranger)).toBe(0);
+  expect(
+    JSON.stringify([stranger.socket.frames, await readHeads(server, stranger)]),
+  ).not.toContain(conversationId);
+
+  expect(await readLog(stranger.socket, conversationId)).toHaveLength(3);
+  expect(await countVisibleRecords(uploader, stranger)).toBe(2);
+  const { eventId } = await socket.sendMessage(chat.target);
+  await stranger.socket.waitForFrame(
+    'message',
+    frame => frame.eventId === eventId,
+  );
+});
+
+test("naming a user's connection as the author, or approving the user, reveals nothing", async () => {
+  const [uploader] = await insertAccounts(server, 1);
+  const [user, colleague] = await insertAccounts(server, 2);
+  const author = generateIdentity(colleague.userId);
+  const { chat, conversationId, events } = signLostChain(author, [
+    describeGroup(author, uploader, generateIdentity(user.userId)),
+  ]);
+  await uploadEvents(uploader, conversationId, events);
+  await chat.syncChain(await connectSocket(server, uploader));
+  expect(await server.relay.countSuspendedGroups(user.userId)).toBe(0);
+  await chat.submitAction(uploader, {
+    type: 'approve_member',
+    ...toIdentity(user),
+  });
+
+  expect(await countVisibleRecords(uploader, user)).toBe(0);
+  expect(await countVisibleRecords(uploader, colleague)).toBe(0);
+  expect(await readHeads(server, user)).toEqual([]);
+});
+
+test('a pending admission is offered once its inviter is a connection again', async () => {
+  const [inviter] = await insertAccounts(server, 1);
+  const [member] = await insertAccounts(server, 1);
+  const { conversationId, events } = signLostChain(inviter, [
+    describeGroup(inviter, member),
+  ]);
+  await uploadEvents(inviter, conversationId, events);
+  await connectAccounts(inviter, member);
+  expect(await readHeads(server, member)).toMatchObject([{ conversationId }]);
 });

@@ -1,0 +1,62 @@
+import {
+  controlActionSchema,
+  countSchema,
+  hashSchema,
+  idSchema,
+  type SuspensionReason,
+} from '@wardline/protocol';
+import { z } from 'zod';
+
+export const AUDIT_RECORD_VERSION = 1;
+
+const SUSPENSION_REASONS: readonly SuspensionReason[] = [
+  'reregistered',
+  'revoked',
+  'deleted',
+];
+
+/** What is needed to apply the event again to a restored database. */
+const detailsSchema = z
+  .object({
+    /** The position of a control event in its chain. */
+    chainIndex: countSchema,
+    suspensionReason: z.enum(SUSPENSION_REASONS),
+    /** Set for a control event that this account uploaded after a restore. `actorId` is then its claim. */
+    uploaderId: idSchema,
+    /** SHA-256 of the tokens that no longer authenticate, and whose phones must be wiped. */
+    revokedTokenHashes: z.array(hashSchema),
+    /** HMAC under `SERVER_SECRET` of the number that was blocked or unblocked. */
+    phoneHash: hashSchema,
+  })
+  .partial();
+export type AuditDetails = z.infer<typeof detailsSchema>;
+
+/** One line of an exported audit log. No field can hold text or a phone number. */
+export const auditRecordSchema = z.object({
+  version: z.literal(AUDIT_RECORD_VERSION),
+  eventId: idSchema,
+  occurredAt: z.iso.datetime(),
+  type: z.enum([
+    ...controlActionSchema.options.map(action => action.shape.type.value),
+    'register_account',
+    'reregister_account',
+    'sign_out',
+    'delete_account',
+    'revoke_device',
+    'unblock_registration',
+    'suspend_account',
+    'unsuspend_account',
+    'verify_account',
+    'unverify_account',
+    'send_test_code',
+    'reapply_audit_log',
+  ]),
+  /** Null for the operator or the server. */
+  actorId: idSchema.nullable(),
+  /** The accounts affected. */
+  userIds: z.array(idSchema).readonly(),
+  conversationId: idSchema.nullable(),
+  details: detailsSchema,
+});
+export type AuditRecord = z.infer<typeof auditRecordSchema>;
+export type AuditEventType = AuditRecord['type'];

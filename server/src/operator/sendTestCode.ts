@@ -1,0 +1,21 @@
+import { REGISTRATION_CODE_LENGTH } from '@wardline/protocol';
+import { recordAuditEvent } from '../audit/recordAuditEvent';
+import type { CodeDelivery, CodeMessage } from '../codeDelivery/codeDelivery';
+import type { ServerContext } from '../context';
+import { generateRandomCode } from '../crypto';
+
+/** Returns the code. It is not stored, so it cannot register a phone. */
+export async function sendTestCode(
+  { database, clock }: ServerContext,
+  codeDelivery: CodeDelivery,
+  request: Omit<CodeMessage, 'code'>,
+): Promise<string> {
+  const code = generateRandomCode('0123456789', REGISTRATION_CODE_LENGTH);
+  await codeDelivery.deliverCode({ ...request, code });
+  await recordAuditEvent(database, clock, {
+    type: 'send_test_code',
+    actorId: null,
+    userIds: [],
+  });
+  return code;
+}

@@ -1,0 +1,167 @@
+/*
+ * After a restore, a chain can list a device that has since been replaced, revoked or deleted. Suspending it at
+ * once would conflict with the events that devices have yet to upload, and a conflict makes a chat read-only.
+ * The suspension therefore waits until a member has finished its upload.
+ */
+import type { ChainState, SuspensionReason } from '@wardline/protocol';
+import { sql } from 'kysely';
+import type { AuditRecord } from '../audit/auditRecord';
+import type { ServerContext } from '../context';
+import { LockedConversation } from '../conversations/lockedConversation';
+import { isActiveDevice, type Device } from '../conversations/memberships';
+import { deleteUserData } from '../conversations/suspendMemberships';
+import type { Database, DatabaseTransaction } from '../database/types';
+
+function requestDeviceChecks(database: Database) {
+  return database
+    .updateTable('chains')
+    .set({ device_check_length: sql`coalesce(device_check_length, 0)` });
+}
+
+export async function requestDeviceCheck(
+  transaction: DatabaseTransaction,
+  conversationId: string,
+  unfinishedUploaderId: string | null,
+): Promise<void> {
+  await requestDeviceChecks(transaction)
+    .set({ unfinished_uploader_id: unfinishedUploaderId })
+    .where('conversation_id', '=', conversationId)
+    .execute();
+}
+
+/** Takes the place of `suspendMemberships` while an audit log is applied again. */
+export async function deferSuspensions(
+  transaction: DatabaseTransaction,
+  userId: string,
+  reason: SuspensionReason,
+): Promise<void> {
+  await requestDeviceChecks(transaction)
+    .where(
+      'conversation_id',
+      'in',
+      transaction
+        .selectFrom('memberships')
+        .select('conversation_id')
+        .where('user_id', '=', userId),
+    )
+    .execute();
+  if (reason === 'deleted') {
+    await deleteUserData(transaction, userId);
+  }
+}
+
+/** The active members whose key is no longer their account's usable key, by user id. */
+async function findEndedDevices(
+  transaction: DatabaseTransaction,
+  { members }: ChainState,
+): Promise<ReadonlyMap<string, SuspensionReason>> {
+  const { rows } = await sql<{ userId: string; reason: SuspensionReason }>`
+    select "userId", case
+      when phone is null then 'deleted'
+      when identity_public_key = "identityPublicKey" then 'revoked'
+      else 'reregistered'
+    end as reason
+    from jsonb_to_recordset(${JSON.stringify(members)}) as member ("userId" uuid, "identityPublicKey" text)
+    left join users on id = "userId"
+    where prekey is null or identity_public_key <> "identityPublicKey"
+  `.execute(transaction);
+  return new Map(rows.map(row => [row.userId, row.reason]));
+}
+
+async function setDeviceCheckLength(
+  transaction: DatabaseTransaction,
+  conversationId: string,
+  chainLength: number,
+  chainIndex: number,
+): Promise<void> {
+  // Only the first gap is awaited, because a later one can follow a suspension that no device received.
+  await transaction
+    .updateTable('chains')
+    .set({ device_check_length: chainIndex })
+    .where('conversation_id', '=', conversationId)
+    .where('device_check_length', '<=', chainLength)
+    .execute();
+}
+
+/** At its original position, a suspension has the same body as the one that devices may hold. */
+export async function replaySuspension(
+  context: ServerContext,
+  transaction: DatabaseTransaction,
+  { conversationId, userIds: [userId], details }: AuditRecord,
+): Promise<void> {
+  const { chainIndex, suspensionReason } = details;
+  if (!conversationId || !userId || !chainIndex || !suspensionReason) {
+    return;
+  }
+  const conversation = await LockedConversation.acquire(
+    context,
+    transaction,
+    conversationId,
+  );
+  const { chain } = conversation;
+  if (chain && chain.length < chainIndex) {
+    await setDeviceCheckLength(
+      transaction,
+      conversationId,
+      chain.length,
+      chainIndex,
+    );
+  } else if (
+    chain?.length === chainIndex &&
+    (await findEndedDevices(transaction, chain)).has(userId)
+  ) {
+    conversation.appendSuspension(userId, suspensionReason);
+    await conversation.saveChanges();
+  }
+}
+
+/** Call when `device` syncs from the start of the log, which it does after uploading its whole chain. */
+export async function applyDeferredSuspensions(
+  context: ServerContext,
+  device: Device,
+  conversationId: string,
+): Promise<void> {
+  const dueCheck = await context.database
+    .selectFrom('chains')
+    .select('device_check_length')
+    .where('conversation_id', '=', conversationId)
+    .where(
+      'device_check_length',
+      '<=',
+      sql<number>`(state ->> 'length')::integer`,
+    )
+    .where(where =>
+      where('unfinished_uploader_id', 'is', null).or(
+        'unfinished_uploader_id',
+        '=',
+        device.userId,
+      ),
+    )
+    .executeTakeFirst();
+  if (!dueCheck) {
+    return;
+  }
+  await context.database.transaction().execute(async transaction => {
+    const conversation = await LockedConversation.acquire(
+      context,
+      transaction,
+      conversationId,
+    );
+    const { chain } = conversation;
+    // A former member's chain ends at its removal, so its upload may not be the whole chain.
+    if (chain && isActiveDevice(chain, device)) {
+      for (const [userId, reason] of await findEndedDevices(
+        transaction,
+        chain,
+      )) {
+        conversation.appendSuspension(userId, reason);
+      }
+      await conversation.saveChanges();
+      await transaction
+        .updateTable('chains')
+        .set({ device_check_length: null, unfinished_uploader_id: null })
+        .where('conversation_id', '=', conversationId)
+        .execute();
+    }
+  });
+}

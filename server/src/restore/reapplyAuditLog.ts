@@ -1,0 +1,154 @@
+import type { AccountContext } from '../accounts/accountContext';
+import { eraseAccount, replaceDevice } from '../accounts/accountLifecycle';
+import { publishUserUpdate } from '../accounts/accountService';
+import { applyRevocation, applySuspension } from '../accounts/operatorService';
+import { deletePhoneBlock, insertPhoneBlock } from '../accounts/phoneBlocks';
+import { lockUsers } from '../accounts/userRepository';
+import type { AuditEventType, AuditRecord } from '../audit/auditRecord';
+import {
+  insertAuditRecords,
+  recordAuditEvent,
+} from '../audit/recordAuditEvent';
+import type { UserRow } from '../database/accountTables';
+import type { DatabaseTransaction } from '../database/types';
+import { deferSuspensions, replaySuspension } from './deferredSuspensions';
+
+const RECORDS_PER_STATEMENT = 1000;
+
+type AccountEffect = (
+  context: AccountContext,
+  transaction: DatabaseTransaction,
+  user: UserRow,
+) => Promise<void>;
+
+/** `verify_account` is absent, because the restored name may not be the one that was verified. */
+const ACCOUNT_EFFECTS: Partial<Record<AuditEventType, AccountEffect>> = {
+  revoke_device: applyRevocation,
+  delete_account: eraseAccount,
+  reregister_account: replaceDevice,
+  suspend_account: (context, transaction, user) =>
+    applySuspension(context, transaction, user.id, true),
+  unsuspend_account: (context, transaction, user) =>
+    applySuspension(context, transaction, user.id, false),
+  unverify_account: (context, transaction, user) =>
+    publishUserUpdate(context, transaction, user.id, { is_verified: false }),
+};
+
+export interface ReapplyResult {
+  /** The events that the database lacked. */
+  importedCount: number;
+  appliedCount: number;
+  /** Account events whose account is not in the backup, or has registered again since the restore. */
+  readonly skippedRecords: AuditRecord[];
+}
+
+/** An account that the backup lacks is stored as deleted, so that its phone is still wiped. */
+async function revokeTokens(
+  transaction: DatabaseTransaction,
+  userId: string,
+  { details, occurredAt }: AuditRecord,
+): Promise<void> {
+  const date = new Date(occurredAt);
+  for (const tokenHash of details.revokedTokenHashes ?? []) {
+    await transaction
+      .insertInto('users')
+      .values({ id: userId, created_at: date, deleted_at: date })
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+    await transaction
+      .insertInto('sessions')
+      .values({
+        token_hash: Buffer.from(tokenHash, 'base64'),
+        user_id: userId,
+        state: 'revoked',
+        created_at: date,
+      })
+      .onConflict(conflict =>
+        conflict.column('token_hash').doUpdateSet({ state: 'revoked' }),
+      )
+      .execute();
+  }
+}
+
+/** A session that is newer than the event belongs to a phone that the event did not concern. */
+async function findAffectedUser(
+  transaction: DatabaseTransaction,
+  userId: string,
+  { occurredAt }: AuditRecord,
+): Promise<UserRow | null> {
+  const [user] = await lockUsers(transaction, [userId]);
+  const newerSession = await transaction
+    .selectFrom('sessions')
+    .select('state')
+    .where('user_id', '=', userId)
+    .where('state', '=', 'active')
+    .where('created_at', '>', new Date(occurredAt))
+    .executeTakeFirst();
+  return user?.phone && !newerSession ? user : null;
+}
+
+async function applyRecord(
+  context: AccountContext,
+  transaction: DatabaseTransaction,
+  record: AuditRecord,
+  result: ReapplyResult,
+): Promise<void> {
+  const applyEffect = ACCOUNT_EFFECTS[record.type];
+  const [userId] = record.userIds;
+  if (applyEffect && userId) {
+    const user = await findAffectedUser(transaction, userId, record);
+    if (user) {
+      await applyEffect(context, transaction, user);
+      result.appliedCount++;
+    } else {
+      result.skippedRecords.push(record);
+    }
+    await revokeTokens(transaction, userId, record);
+  }
+  const { phoneHash } = record.details;
+  if (phoneHash) {
+    const changeBlock =
+      record.type === 'revoke_device' ? insertPhoneBlock : deletePhoneBlock;
+    await changeBlock(transaction, { phone: null, phone_hash: phoneHash });
+  }
+}
+
+/** Stores the records that a restored database lacks and repeats their effects, in one transaction. Idempotent. */
+export function reapplyAuditLog(
+  baseContext: AccountContext,
+  records: readonly AuditRecord[],
+): Promise<ReapplyResult> {
+  const context = {
+    ...baseContext,
+    relay: { ...baseContext.relay, suspendMemberships: deferSuspensions },
+  };
+  return context.database.transaction().execute(async transaction => {
+    const lostRecords: AuditRecord[] = [];
+    for (
+      let index = 0;
+      index < records.length;
+      index += RECORDS_PER_STATEMENT
+    ) {
+      const page = records.slice(index, index + RECORDS_PER_STATEMENT);
+      lostRecords.push(...(await insertAuditRecords(transaction, page)));
+    }
+    const result = {
+      importedCount: lostRecords.length,
+      appliedCount: 0,
+      skippedRecords: [],
+    };
+    for (const record of lostRecords) {
+      await applyRecord(context, transaction, record, result);
+    }
+    // A second pass, because the log has each suspension before the account event that caused it.
+    for (const record of lostRecords) {
+      await replaySuspension(context, transaction, record);
+    }
+    await recordAuditEvent(transaction, context.clock, {
+      type: 'reapply_audit_log',
+      actorId: null,
+      userIds: [],
+    });
+    return result;
+  });
+}

@@ -1,0 +1,410 @@
+import { randomUUID } from 'node:crypto';
+import {
+  clientFrameSchema,
+  controlActionSchema,
+  HOUR_MS,
+} from '@wardline/protocol';
+import { documentedRoutes } from '../../server/src/http/createOpenApiDocument';
+import { createRouteCaller, generatePhone } from '../support/apiAccount';
+import {
+  generateBase64,
+  RawConversation,
+  readLog,
+} from '../support/rawConversation';
+import { RawSocket } from '../support/rawSocket';
+import {
+  connectSocket,
+  downloadMedia,
+  insertAccounts,
+  uploadMedia,
+  useTestServer,
+} from './relay/support';
+
+const ROLES = [
+  'anonymous',
+  'stranger',
+  'blocked',
+  'formerMember',
+  'member',
+  'admin',
+];
+const servedRoutes = [];
+const sockets = [];
+const server = useTestServer({
+  registerExtraRoutes: app =>
+    app.addHook(
+      'onRoute',
+      ({ method, url }) => void servedRoutes.push(`${method} ${url}`),
+    ),
+});
+
+afterEach(() => Promise.all(sockets.splice(0).map(socket => socket.close())));
+
+/**
+ * A group with a photo that was sent after the former member's removal. The subject is an unlisted member,
+ * connected with the admin and with the blocked user, whom it has blocked.
+ */
+async function createScenario(role) {
+  const [admin, member, formerMember, subject] = await insertAccounts(
+    server,
+    4,
+  );
+  const [stranger, blocked] = await insertAccounts(server, 2);
+  await blocked.callRoute(
+    'redeemInvite',
+    await subject.callRoute('createInvite'),
+  );
+  await subject.callRoute('blockUser', blocked);
+  const chat = await RawConversation.create('group', admin, [
+    member,
+    formerMember,
+    subject,
+  ]);
+  await chat.submitAction(admin, {
+    type: 'remove_members',
+    userIds: [formerMember.userId],
+  });
+
+  const { conversationId } = chat;
+  const subjectSocket = await connectSocket(server, subject);
+  sockets.push(subjectSocket);
+  const { messageId } = await subjectSocket.sendMessage(chat.target);
+  const upload = await uploadMedia(
+    server,
+    subject,
+    { conversationId, messageId },
+    'photo',
+  );
+  const { contacts } = await subject.callRoute('listContacts');
+  const anonymous = {
+    ...stranger,
+    sessionToken: '',
+    callRoute: createRouteCaller(server.url),
+  };
+  return {
+    caller: { anonymous, stranger, blocked, formerMember, member, admin }[role],
+    admin,
+    subject,
+    subjectSocket,
+    chat,
+    conversationId,
+    connectionId: contacts.find(({ state }) => state === 'accepted')
+      .connectionId,
+    objectKey: (await upload.json()).objectKey,
+  };
+}
+
+/** Gives the outcomes for the roles after `anonymous`. The last one repeats. */
+function expectSignedIn(...outcomes) {
+  return [
+    'unauthenticated',
+    ...ROLES.slice(1).map((_, index) => outcomes[index] ?? outcomes.at(-1)),
+  ];
+}
+const EVERYONE = ROLES.map(() => 'ok');
+const SIGNED_IN = expectSignedIn('ok');
+const MEMBERS = expectSignedIn('not_member', 'not_member', 'not_member', 'ok');
+const MEMBERS_PAST_AND_PRESENT = expectSignedIn(
+  'not_member',
+  'not_member',
+  'ok',
+);
+const ADMINS = MEMBERS.with(-2, 'not_admin');
+/** Only the admin is a connection of the subject. */
+const expectConnection = (refusal, outcome = 'ok') =>
+  expectSignedIn(refusal).with(-1, outcome);
+
+const callWith =
+  (getInput = _scenario => ({})) =>
+  async (scenario, routeName) =>
+    scenario.caller.callRoute(routeName, await getInput(scenario));
+
+async function querySubject({ caller, subject }, routeName) {
+  const output = await caller.callRoute(routeName, {
+    userIds: [subject.userId],
+  });
+  return Object.values(output).flat().length > 0 ? 'ok' : 'hidden';
+}
+
+const submitAction = getAction =>
+  callWith(({ caller, subject, chat, conversationId }) => ({
+    conversationId,
+    events: [chat.signAction(caller, getAction(subject))],
+    sealedKeys: [],
+  }));
+
+async function readOutcome(request) {
+  const response = await request;
+  const body = await response.text();
+  return response.ok ? 'ok' : JSON.parse(body).error.code;
+}
+
+const ROUTE_ROWS = {
+  getHealth: [EVERYONE, () => readOutcome(fetch(`${server.url}/health`))],
+  getReadiness: [EVERYONE, () => readOutcome(fetch(`${server.url}/ready`))],
+  requestCode: [
+    EVERYONE,
+    callWith(() => ({ phone: generatePhone(), channel: 'sms' })),
+  ],
+  verifyCode: [
+    ROLES.map(() => 'invalid_code'),
+    callWith(({ subject }) => ({ phone: subject.phone, code: '000000' })),
+  ],
+  signOut: [SIGNED_IN, callWith()],
+  getAccount: [SIGNED_IN, callWith()],
+  updateProfile: [
+    SIGNED_IN,
+    callWith(() => ({ fullName: 'A', profession: 'nurse' })),
+  ],
+  deleteAccount: [SIGNED_IN, callWith()],
+  publishIdentity: [
+    SIGNED_IN,
+    callWith(({ caller }) => ({ ...caller, deviceName: 'Phone' })),
+  ],
+  publishPrekey: [SIGNED_IN, callWith(({ caller }) => caller.prekey)],
+  registerPushToken: [SIGNED_IN, callWith(() => ({ token: 'token' }))],
+  setAvailability: [
+    expectSignedIn(
+      'not_connected',
+      'ok',
+      'not_connected',
+      'not_connected',
+      'ok',
+    ),
+    callWith(({ subject }) => ({
+      status: 'busy',
+      endsAt: Date.now() + HOUR_MS,
+      coverUserId: subject.userId,
+    })),
+  ],
+  clearAvailability: [SIGNED_IN, callWith()],
+  createInvite: [SIGNED_IN, callWith()],
+  redeemInvite: [
+    expectSignedIn('ok', 'invite_invalid', 'ok'),
+    callWith(({ subject }) => subject.callRoute('createInvite')),
+  ],
+  listContacts: [SIGNED_IN, callWith()],
+  // A blocked user gets a connection's answers, so that the block is not revealed.
+  requestConnection: [
+    expectSignedIn('not_found', 'ok'),
+    callWith(({ subject }) => subject),
+  ],
+  blockUser: [
+    expectSignedIn('not_found', 'ok'),
+    callWith(({ subject }) => subject),
+  ],
+  queryProfiles: [expectSignedIn('hidden', 'ok'), querySubject],
+  queryKeys: [expectSignedIn('hidden', 'ok'), querySubject],
+  unblockUser: [SIGNED_IN, callWith(({ subject }) => subject)],
+  acceptConnection: [
+    expectConnection('not_found'),
+    callWith(({ connectionId }) => ({ connectionId })),
+  ],
+  declineConnection: [
+    expectConnection('not_found', 'invalid_state'),
+    callWith(({ connectionId }) => ({ connectionId })),
+  ],
+  confirmConnection: [
+    expectConnection('not_found'),
+    callWith(({ connectionId, subject }) => ({ ...subject, connectionId })),
+  ],
+  searchDirectory: [
+    expectSignedIn('hidden'),
+    async ({ caller, subject }) => {
+      const { profiles } = await caller.callRoute('searchDirectory', {
+        query: subject.phone,
+      });
+      return profiles.length > 0 ? 'ok' : 'hidden';
+    },
+  ],
+  createDirectConversation: [
+    expectConnection('not_connected'),
+    ({ caller, subject }) =>
+      RawConversation.create('direct', caller, [subject]),
+  ],
+  createGroup: [
+    expectConnection('not_connected'),
+    ({ caller, subject }) => RawConversation.create('group', caller, [subject]),
+  ],
+  changeGroupMembers: [
+    ADMINS,
+    submitAction(({ userId }) => ({ type: 'promote_member', userId })),
+  ],
+  appendControlEvents: [ADMINS, submitAction(() => ({ type: 'close_group' }))],
+  restoreControlEvents: [
+    MEMBERS_PAST_AND_PRESENT,
+    callWith(async ({ subjectSocket, conversationId }) => ({
+      conversationId,
+      events: (await readLog(subjectSocket, conversationId)).flatMap(
+        event => event.control ?? [],
+      ),
+    })),
+  ],
+  uploadMedia: [
+    MEMBERS,
+    ({ caller, conversationId }) =>
+      readOutcome(
+        uploadMedia(
+          server,
+          caller,
+          { conversationId, messageId: randomUUID() },
+          'photo',
+        ),
+      ),
+  ],
+  downloadMedia: [
+    MEMBERS,
+    ({ caller, objectKey }) =>
+      readOutcome(downloadMedia(server, caller, objectKey)),
+  ],
+};
+
+const useSocket = sendFrames => async scenario => {
+  const { caller } = scenario;
+  const socket = await (caller.sessionToken
+    ? connectSocket(server, caller)
+    : RawSocket.open(server.url));
+  sockets.push(socket);
+  // An error that closes the socket has no `requestId`.
+  return sendFrames(socket, scenario).catch(error =>
+    Promise.reject(socket.getFrames('error')[0] ?? error),
+  );
+};
+
+/** An accepted receipt has no answer, so a receipt for an unknown conversation follows it. */
+const sendReceipt = type =>
+  useSocket(async (socket, { conversationId }) => {
+    const unknownId = randomUUID();
+    socket.sendFrame({ type, conversationId, sequence: 1 });
+    socket.sendFrame({ type, conversationId: unknownId, sequence: 1 });
+    const { code, message } = await socket.waitForFrame('error');
+    return message.includes(unknownId) ? 'ok' : code;
+  });
+
+const FRAME_ROWS = {
+  hello: [
+    SIGNED_IN,
+    async ({ caller }) => sockets.push(await connectSocket(server, caller)),
+  ],
+  ping: [
+    SIGNED_IN,
+    useSocket(async socket => {
+      socket.sendFrame({ type: 'ping' });
+      return (
+        await socket.waitUntil(() => socket.getFrames('pong', 'error')[0])
+      ).code;
+    }),
+  ],
+  send: [
+    MEMBERS,
+    useSocket((socket, { chat }) => socket.sendMessage(chat.target)),
+  ],
+  ack: [MEMBERS_PAST_AND_PRESENT, sendReceipt('ack')],
+  read: [MEMBERS_PAST_AND_PRESENT, sendReceipt('read')],
+  sync: [
+    expectSignedIn('not_member', 'not_member', 'hidden', 'ok'),
+    useSocket(async (socket, { conversationId }) =>
+      (await readLog(socket, conversationId)).some(
+        event => event.type === 'message',
+      )
+        ? 'ok'
+        : 'hidden',
+    ),
+  ],
+};
+
+/** The restore route takes every action type, and applies the same rules as the other control routes. */
+const uploadAction = getFields => (scenario, type) =>
+  submitAction(subject => ({ type, ...getFields(subject, scenario) }))(
+    scenario,
+    'restoreControlEvents',
+  );
+const describeNewMember = ({ identityPublicKey }) => ({
+  userId: randomUUID(),
+  identityPublicKey,
+});
+
+const CONTROL_ACTION_ROWS = {
+  create_conversation: [
+    expectSignedIn('invalid_control_event'),
+    uploadAction(subject => ({
+      kind: 'direct',
+      members: [describeNewMember(subject)],
+      titleCommitment: null,
+    })),
+  ],
+  add_members: [
+    ADMINS,
+    uploadAction(subject => ({ members: [describeNewMember(subject)] })),
+  ],
+  remove_members: [
+    ADMINS,
+    uploadAction(({ userId }) => ({ userIds: [userId] })),
+  ],
+  approve_member: [
+    ADMINS.with(-1, 'invalid_state'),
+    uploadAction(describeNewMember),
+  ],
+  promote_member: [ADMINS, uploadAction(({ userId }) => ({ userId }))],
+  rename_group: [
+    ADMINS,
+    uploadAction(() => ({
+      titleCommitment: generateBase64(32),
+      encryptedTitle: 'AAAA',
+    })),
+  ],
+  close_group: [ADMINS, uploadAction(() => ({}))],
+  leave_group: [MEMBERS, uploadAction(() => ({}))],
+  rotate_key: [
+    MEMBERS,
+    uploadAction((_, { chat }) => ({
+      epoch: chat.target.epoch + 1,
+      commitment: generateBase64(32),
+      encryptedTitle: null,
+      omittedUserIds: [],
+    })),
+  ],
+  suspend_membership: [
+    expectSignedIn('invalid_signature'),
+    uploadAction(({ userId }) => ({ userId, reason: 'revoked' })),
+  ],
+};
+
+test('every served route, frame and control action has a row', () => {
+  const listTypes = schema =>
+    new Set(schema.options.map(option => option.shape.type.value));
+  expect(
+    new Set(servedRoutes.filter(route => !route.startsWith('HEAD'))),
+  ).toEqual(
+    new Set(
+      Object.values(documentedRoutes).map(
+        ({ method, path }) => `${method} ${path}`,
+      ),
+    ),
+  );
+  expect(new Set(Object.keys(ROUTE_ROWS))).toEqual(
+    new Set(Object.keys(documentedRoutes)),
+  );
+  expect(new Set(Object.keys(FRAME_ROWS))).toEqual(
+    listTypes(clientFrameSchema),
+  );
+  expect(new Set(Object.keys(CONTROL_ACTION_ROWS))).toEqual(
+    listTypes(controlActionSchema),
+  );
+});
+
+test.each(
+  Object.entries({ ...ROUTE_ROWS, ...FRAME_ROWS, ...CONTROL_ACTION_ROWS }),
+)('%s', async (name, [expectedOutcomes, sendRequest]) => {
+  const outcomes = await Promise.all(
+    ROLES.map(async role =>
+      sendRequest(await createScenario(role), name).then(
+        result => (typeof result === 'string' ? result : 'ok'),
+        error => error.code ?? error,
+      ),
+    ),
+  );
+  const keyByRole = values =>
+    Object.fromEntries(ROLES.map((role, index) => [role, values[index]]));
+  expect(keyByRole(outcomes)).toEqual(keyByRole(expectedOutcomes));
+});
