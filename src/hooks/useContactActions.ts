@@ -42,7 +42,7 @@ async function applyAction(
         ),
       });
     case 'reject':
-      return contacts.rejectIdentityKey(userId);
+      return approvals.rejectColleague(userId);
   }
 }
 

@@ -17,7 +17,8 @@ export function useTabBadges(): { chats: number; contacts: number } {
   );
   const contacts = useLiveQuery(
     session =>
-      session.contacts.searchContacts(['incoming', 'unconfirmed']).length,
+      session.contacts.searchContacts(['incoming', 'unconfirmed']).length +
+      session.approvals.listGroupOnlyRequests().length,
     [],
   );
   return { chats, contacts };

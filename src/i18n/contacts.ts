@@ -81,7 +81,7 @@ export const contactActionText = {
     formatLabel: name => `Reject ${name}’s new phone`,
     formatSuccess: () => 'New phone rejected',
     warning:
-      'They’ll be removed from your colleagues, and that phone gets none of your direct messages. Your chat history stays here.',
+      'They’ll be removed from your colleagues and the groups you manage, and that phone gets none of your direct messages. Your chat history stays here.',
   },
 } satisfies Record<string, ContactActionText>;
 

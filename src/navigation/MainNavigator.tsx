@@ -1,12 +1,19 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AddMembersScreen } from '../screens/AddMembersScreen';
 import { BiometricSetupScreen } from '../screens/BiometricSetupScreen';
 import { BlockedPeopleScreen } from '../screens/BlockedPeopleScreen';
 import { ChangePinScreen } from '../screens/ChangePinScreen';
+import { ChatInfoScreen } from '../screens/ChatInfoScreen';
 import { ColleagueProfileScreen } from '../screens/ColleagueProfileScreen';
 import { ConversationScreen } from '../screens/ConversationScreen';
 import { EditProfileScreen } from '../screens/EditProfileScreen';
+import { GroupMembersScreen } from '../screens/GroupMembersScreen';
+import { MessageInfoScreen } from '../screens/MessageInfoScreen';
 import { NewChatScreen } from '../screens/NewChatScreen';
+import { NewGroupScreen } from '../screens/NewGroupScreen';
 import { RedeemInviteScreen } from '../screens/RedeemInviteScreen';
+import { RemoveMembersScreen } from '../screens/RemoveMembersScreen';
+import { SafetyCodeScreen } from '../screens/SafetyCodeScreen';
 import { ServerPrivacyScreen } from '../screens/ServerPrivacyScreen';
 import { TabNavigator } from './TabNavigator';
 import type { MainStackParamList } from './types';
@@ -31,6 +38,13 @@ export function MainNavigator() {
         // From iOS 26, a swipe right anywhere goes back by default, which would take the swipe that replies.
         options={{ fullScreenGestureEnabled: false }}
       />
+      <Stack.Screen name="NewGroup" component={NewGroupScreen} />
+      <Stack.Screen name="ChatInfo" component={ChatInfoScreen} />
+      <Stack.Screen name="MessageInfo" component={MessageInfoScreen} />
+      <Stack.Screen name="GroupMembers" component={GroupMembersScreen} />
+      <Stack.Screen name="AddMembers" component={AddMembersScreen} />
+      <Stack.Screen name="RemoveMembers" component={RemoveMembersScreen} />
+      <Stack.Screen name="SafetyCode" component={SafetyCodeScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="ChangePin" component={ChangePinScreen} />
       <Stack.Screen name="BiometricSetup" component={BiometricSetupScreen} />

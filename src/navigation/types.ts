@@ -17,7 +17,14 @@ export type MainStackParamList = {
     caseId?: string | null;
     messageId?: string;
   };
+  ChatInfo: { conversationId: string };
+  MessageInfo: { conversationId: string; messageId: string };
+  GroupMembers: { conversationId: string };
+  AddMembers: { conversationId: string };
+  RemoveMembers: { conversationId: string };
+  SafetyCode: { userId: string; identityPublicKey: string };
   NewChat: undefined;
+  NewGroup: undefined;
   ColleagueProfile: { userId: string };
   RedeemInvite: undefined;
   BlockedPeople: undefined;

@@ -18,7 +18,10 @@ export function ChatsScreen() {
 
   return (
     <Screen edges={['top']} testID="chats-screen">
-      <ChatsHeader onCompose={() => navigation.navigate('NewChat')} />
+      <ChatsHeader
+        onCompose={() => navigation.navigate('NewChat')}
+        onCreateGroup={() => navigation.navigate('NewGroup')}
+      />
       <ConnectionStatus />
       {conversationIds.length > 0 ? (
         <ChatList conversationIds={conversationIds} />

@@ -7,6 +7,8 @@ import { ProfileActions } from '../components/contacts/ProfileActions';
 import { ProfileDetails } from '../components/contacts/ProfileDetails';
 import { RetryNotice } from '../components/contacts/RetryNotice';
 import { VerificationPill } from '../components/contacts/VerificationPill';
+import { SafetyCodeCard } from '../components/groups/SafetyCodeCard';
+import { SharedGroupsCard } from '../components/groups/SharedGroupsCard';
 import { useContactActions } from '../hooks/useContactActions';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
@@ -56,6 +58,12 @@ function ProfileContent({ profile }: { profile: Profile }) {
       {!isOwnProfile && <ProfileActions contact={contact} actions={actions} />}
       <RetryNotice error={actions.error} onRetry={actions.retryAction} />
       <ProfileDetails profile={profile} phone={contact?.phone ?? null} />
+      {!isOwnProfile && (
+        <>
+          <SafetyCodeCard userId={userId} />
+          <SharedGroupsCard userId={userId} />
+        </>
+      )}
       {!isOwnProfile && contact?.state !== 'blocked' && (
         <Card>
           <Row {...blockProps} title={blockLabel} icon={Ban} isDestructive />

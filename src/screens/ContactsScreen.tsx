@@ -15,6 +15,7 @@ import { DirectoryFooter } from '../components/contacts/DirectoryFooter';
 import { DirectoryHeader } from '../components/contacts/DirectoryHeader';
 import { InviteSheet } from '../components/contacts/InviteSheet';
 import { PendingConfirmationsNotice } from '../components/contacts/PendingConfirmationsNotice';
+import { ApprovalCards } from '../components/groups/ApprovalCards';
 import { useDirectoryQuery } from '../hooks/useDirectoryQuery';
 import { useInviteMutation } from '../hooks/useInviteMutation';
 import { useLiveQuery } from '../hooks/useLiveQuery';
@@ -127,6 +128,7 @@ export function ContactsScreen() {
           isDirectoryOpen ? null : (
             <>
               <PendingConfirmationsNotice />
+              <ApprovalCards />
               <ContactShortcuts
                 onInvite={inviteMutation.mutate}
                 onBrowseDirectory={() => setIsBrowsing(true)}

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { InviteSheet } from '../components/contacts/InviteSheet';
@@ -11,6 +12,7 @@ import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useOpenDirectChatMutation } from '../hooks/useOpenDirectChatMutation';
 import { chatsText } from '../i18n/chats';
 import { contactsText, reregistrationText } from '../i18n/contacts';
+import { groupText } from '../i18n/groups';
 import { inviteText } from '../i18n/invites';
 import { describeProfile } from '../i18n/names';
 import type { MainScreenProps } from '../navigation/types';
@@ -82,6 +84,12 @@ export function NewChatScreen({ navigation }: MainScreenProps<'NewChat'>) {
           isSearching ? null : (
             <>
               <Card>
+                <Row
+                  title={groupText.newGroup}
+                  icon={UsersRound}
+                  iconColor="blue"
+                  onPress={() => navigation.navigate('NewGroup')}
+                />
                 <Row
                   title={inviteText.invite}
                   icon={UserRoundPlus}

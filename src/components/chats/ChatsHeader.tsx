@@ -1,18 +1,25 @@
 import SquarePen from 'lucide-react-native/icons/square-pen';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { chatsText } from '../../i18n/chats';
 import { commonText } from '../../i18n/common';
+import { groupText } from '../../i18n/groups';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme';
 import { AppText, IconButton, Logo } from '../../ui';
 
 interface ChatsHeaderProps {
   onCompose: () => void;
+  onCreateGroup: () => void;
   /** Full-width rows under the wordmark. */
   children?: ReactNode;
 }
 
-export function ChatsHeader({ onCompose, children }: ChatsHeaderProps) {
+export function ChatsHeader({
+  onCompose,
+  onCreateGroup,
+  children,
+}: ChatsHeaderProps) {
   return (
     <View style={styles.header}>
       <View style={styles.wordmarkLine}>
@@ -27,6 +34,11 @@ export function ChatsHeader({ onCompose, children }: ChatsHeaderProps) {
         >
           {commonText.appName}
         </AppText>
+        <IconButton
+          icon={UsersRound}
+          label={groupText.newGroup}
+          onPress={onCreateGroup}
+        />
         <IconButton
           icon={SquarePen}
           label={chatsText.newChat}

@@ -19,7 +19,7 @@ const VARIANTS: Record<ContactAction, ButtonProps['variant']> = {
 
 interface RequestButtonsProps {
   choices: readonly ContactAction[];
-  actions: ContactActions;
+  actions: Pick<ContactActions, 'getButtonProps'>;
 }
 
 /** Pills that share a line, and wrap under large text. */

@@ -1,0 +1,65 @@
+import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
+import type { ContactAction } from '../../hooks/useContactActions';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useSession } from '../../hooks/useServices';
+import { contactActionText } from '../../i18n/contacts';
+import { approvalText } from '../../i18n/groups';
+import { getChatTitle, getPersonName } from '../../i18n/names';
+import type { ApprovalRequest } from '../../services/groups/approvalRequests';
+import type { ButtonProps } from '../../ui';
+import { NewPhoneCard } from '../contacts/NewPhoneCard';
+import { RequestButtons } from '../contacts/RequestButtons';
+
+/** Asks an admin to confirm or reject a member who has registered again. */
+export function ApprovalCard({ request }: { request: ApprovalRequest }) {
+  const { approvals } = useSession();
+  const { pendingKey, requestChange } = useConfirmedMutation();
+  const { name, groupTitles } = useLiveQuery(
+    session => ({
+      name: getPersonName(session, request.userId),
+      groupTitles: request.conversationIds.map(conversationId =>
+        getChatTitle(session, conversationId),
+      ),
+    }),
+    [request],
+  );
+
+  function getButtonProps(action: ContactAction): ButtonProps {
+    const isRejection = action === 'reject';
+    const text = contactActionText[isRejection ? 'reject' : 'confirm'];
+    return {
+      label: text.label,
+      'aria-label': text.formatLabel(name),
+      isLoading: pendingKey === action,
+      isDisabled: pendingKey !== null && pendingKey !== action,
+      onPress: () =>
+        requestChange({
+          key: action,
+          confirmation: {
+            title: `${text.formatLabel(name)}?`,
+            body: text.warning,
+            confirmLabel: text.label,
+            isDestructive: isRejection,
+          },
+          submitChange: () =>
+            isRejection
+              ? approvals.rejectColleague(request.userId)
+              : approvals.confirmColleague(request),
+          successText: text.formatSuccess(name),
+        }),
+    };
+  }
+
+  return (
+    <NewPhoneCard
+      name={name}
+      advice={approvalText.formatAdvice(groupTitles)}
+      claimedFullName={request.claimedFullName}
+    >
+      <RequestButtons
+        choices={['reject', 'confirm']}
+        actions={{ getButtonProps }}
+      />
+    </NewPhoneCard>
+  );
+}

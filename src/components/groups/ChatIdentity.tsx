@@ -1,0 +1,94 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Lock from 'lucide-react-native/icons/lock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useChatHeading } from '../../hooks/useChatHeading';
+import { useGroupStatus } from '../../hooks/useGroupStatus';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useMuteStatus } from '../../hooks/useMuteStatus';
+import { chatInfoText } from '../../i18n/chatInfo';
+import { groupText } from '../../i18n/groups';
+import { pressScales, sizes, spacing, useTheme } from '../../theme';
+import { AppText, PressableScale, StatusPill } from '../../ui';
+import { ChatAvatar } from '../chats/ChatAvatar';
+import { RenameForm } from './RenameForm';
+
+/** The avatar, name and state of a chat. An admin taps the name to rename the group. */
+export function ChatIdentity({ conversationId }: { conversationId: string }) {
+  const { colors } = useTheme();
+  const { title, subtitle } = useChatHeading({ conversationId, caseId: null });
+  const { canManage, isClosed } = useGroupStatus(conversationId);
+  const muteStatus = useMuteStatus(conversationId);
+  const isFormerMember = useLiveQuery(
+    ({ composer }) =>
+      composer.getSendRestriction(conversationId) === 'not_member',
+    [conversationId],
+  );
+  const [isRenaming, setIsRenaming] = useState(false);
+  const titleText = (
+    <AppText variant="profileName" align="center" style={styles.title}>
+      {title}
+    </AppText>
+  );
+
+  function renderTitle() {
+    if (isRenaming) {
+      return (
+        <RenameForm
+          conversationId={conversationId}
+          currentTitle={title}
+          onClose={() => setIsRenaming(false)}
+        />
+      );
+    }
+    return canManage ? (
+      <PressableScale
+        aria-label={groupText.formatRename(title)}
+        pressedScale={pressScales.card}
+        onPress={() => setIsRenaming(true)}
+        style={styles.titleLine}
+      >
+        {titleText}
+        <View>
+          <Pencil size={18} color={colors.accent} />
+        </View>
+      </PressableScale>
+    ) : (
+      <View accessible role="heading" style={styles.titleLine}>
+        {titleText}
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.identity}>
+      <ChatAvatar conversationId={conversationId} size={108} />
+      {renderTitle()}
+      {subtitle ? (
+        <AppText variant="secondary" tone="secondary" align="center">
+          {subtitle}
+        </AppText>
+      ) : null}
+      {isClosed && <StatusPill label={groupText.closed} icon={Lock} />}
+      {isFormerMember && <StatusPill label={chatInfoText.formerMember} />}
+      {muteStatus !== null && <StatusPill label={muteStatus} icon={BellOff} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.formMargin,
+  },
+  titleLine: {
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
+});

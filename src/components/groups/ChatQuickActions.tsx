@@ -1,0 +1,109 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Phone from 'lucide-react-native/icons/phone';
+import UserRound from 'lucide-react-native/icons/user-round';
+import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useGroupStatus } from '../../hooks/useGroupStatus';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { usePhoneCall } from '../../hooks/usePhoneCall';
+import { useSession } from '../../hooks/useServices';
+import { chatInfoText, muteText } from '../../i18n/chatInfo';
+import { contactsText } from '../../i18n/contacts';
+import { memberText } from '../../i18n/groups';
+import { spacing } from '../../theme';
+import { MuteSheet } from './MuteSheet';
+import { QuickAction } from './QuickAction';
+import { saveOrShowError } from './saveOrShowError';
+
+export function ChatQuickActions({
+  conversationId,
+}: {
+  conversationId: string;
+}) {
+  const navigation = useMainNavigation();
+  const session = useSession();
+  const startCall = usePhoneCall();
+  const [isMuteSheetOpen, setIsMuteSheetOpen] = useState(false);
+  const isGroupMember = useGroupStatus(conversationId).isMember;
+  const { peerId, phone, isMuted, canMute } = useLiveQuery(
+    ({ conversations, contacts, chatList }) => {
+      const conversation = conversations.getConversation(conversationId);
+      const contact = conversation.peerId
+        ? contacts.getContact(conversation.peerId)
+        : undefined;
+      return {
+        peerId: conversation.peerId,
+        // A call to an unconfirmed colleague would reach the phone that is in doubt.
+        phone: contact?.state === 'accepted' ? contact.phone : null,
+        isMuted: chatList.isMuted(conversationId),
+        canMute: conversations.isMember(conversationId),
+      };
+    },
+    [conversationId],
+  );
+
+  return (
+    <View style={styles.actions}>
+      {isMuted ? (
+        <QuickAction
+          label={muteText.unmute}
+          icon={Bell}
+          onPress={() =>
+            saveOrShowError(() =>
+              session.chatList.setMutedUntil(conversationId, 0),
+            )
+          }
+        />
+      ) : (
+        canMute && (
+          <QuickAction
+            label={muteText.mute}
+            icon={BellOff}
+            onPress={() => setIsMuteSheetOpen(true)}
+          />
+        )
+      )}
+      {isGroupMember && (
+        <QuickAction
+          label={memberText.title}
+          icon={UserRoundSearch}
+          onPress={() =>
+            navigation.navigate('GroupMembers', { conversationId })
+          }
+        />
+      )}
+      {phone !== null && (
+        <QuickAction
+          label={contactsText.call}
+          icon={Phone}
+          onPress={() => startCall(phone)}
+        />
+      )}
+      {peerId !== null && (
+        <QuickAction
+          label={chatInfoText.profile}
+          icon={UserRound}
+          onPress={() =>
+            navigation.navigate('ColleagueProfile', { userId: peerId })
+          }
+        />
+      )}
+      <MuteSheet
+        conversationId={conversationId}
+        isOpen={isMuteSheetOpen}
+        onClose={() => setIsMuteSheetOpen(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.cardMargin,
+  },
+});

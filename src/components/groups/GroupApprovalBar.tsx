@@ -1,0 +1,37 @@
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { StyleSheet } from 'react-native';
+import { useApprovalRequests } from '../../hooks/useApprovalRequests';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { approvalText } from '../../i18n/groups';
+import { getPersonName } from '../../i18n/names';
+import { spacing } from '../../theme';
+import { Notice } from '../../ui';
+
+/** Tells an admin who is waiting to rejoin. The requests themselves are in Chat info. */
+export function GroupApprovalBar({
+  conversationId,
+}: {
+  conversationId: string;
+}) {
+  const navigation = useMainNavigation();
+  const requests = useApprovalRequests(conversationId);
+  const names = useLiveQuery(
+    session => requests.map(request => getPersonName(session, request.userId)),
+    [requests],
+  );
+  return names.length === 0 ? null : (
+    <Notice
+      tone="warning"
+      icon={ShieldAlert}
+      text={approvalText.formatWaiting(names)}
+      action={{
+        label: approvalText.review,
+        onPress: () => navigation.navigate('ChatInfo', { conversationId }),
+      }}
+      style={styles.notice}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ notice: { margin: spacing.sm } });

@@ -1,0 +1,36 @@
+import type { MemberActions } from '../../hooks/useMemberActions';
+import { useSession } from '../../hooks/useServices';
+import { memberText } from '../../i18n/groups';
+import type { GroupMember } from '../../services/groups/groupMembers';
+import { PersonRow } from '../../ui';
+import { RowSpinner } from '../contacts/RowSpinner';
+import { getPersonRowProps } from './getPersonRowProps';
+import { RolePill } from './RolePill';
+
+interface MemberRowProps {
+  member: GroupMember;
+  actions: MemberActions;
+  avatarSize?: number;
+}
+
+export function MemberRow({ member, actions, avatarSize }: MemberRowProps) {
+  const { id, name, subtitle } = getPersonRowProps(member);
+  const isOwnRow = useSession().userId === id;
+  return (
+    <PersonRow
+      id={id}
+      name={isOwnRow ? memberText.formatOwnName(name) : name}
+      subtitle={subtitle}
+      avatarSize={avatarSize}
+      trailing={
+        actions.pendingUserId === id ? (
+          <RowSpinner />
+        ) : (
+          <RolePill status={member.status} />
+        )
+      }
+      onPress={isOwnRow ? undefined : () => actions.selectMember(id)}
+      testID="member-row"
+    />
+  );
+}

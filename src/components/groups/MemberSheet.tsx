@@ -1,0 +1,109 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserRound from 'lucide-react-native/icons/user-round';
+import UserRoundCog from 'lucide-react-native/icons/user-round-cog';
+import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
+import { StyleSheet, View } from 'react-native';
+import { useGroupStatus } from '../../hooks/useGroupStatus';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import type { MemberActions } from '../../hooks/useMemberActions';
+import { safetyCodeText } from '../../i18n/chatInfo';
+import { memberText } from '../../i18n/groups';
+import type { GroupMember } from '../../services/groups/groupMembers';
+import { spacing } from '../../theme';
+import { ActionSheet, AppText, Avatar, type SheetAction } from '../../ui';
+import { CodeCheckedPill } from './CodeCheckedPill';
+import { getPersonRowProps } from './getPersonRowProps';
+import { RolePill } from './RolePill';
+
+function MemberHeader({ member }: { member: GroupMember }) {
+  const { id, name, subtitle } = getPersonRowProps(member);
+  return (
+    <View style={styles.header}>
+      <Avatar id={id} name={name} size={84} />
+      <AppText
+        role="heading"
+        variant="title"
+        align="center"
+        style={styles.text}
+      >
+        {name}
+      </AppText>
+      <AppText
+        variant="secondary"
+        tone="secondary"
+        align="center"
+        style={styles.text}
+      >
+        {member.status === 'suspended'
+          ? memberText.suspendedExplanation
+          : subtitle}
+      </AppText>
+      <RolePill status={member.status} />
+      {member.status !== 'suspended' && (
+        <CodeCheckedPill
+          userId={id}
+          identityPublicKey={member.identityPublicKey}
+        />
+      )}
+    </View>
+  );
+}
+
+export function MemberSheet({ actions }: { actions: MemberActions }) {
+  const navigation = useMainNavigation();
+  const { conversationId, selectedMember } = actions;
+  const { canManage } = useGroupStatus(conversationId);
+
+  function listActions(member: GroupMember): SheetAction[] {
+    const { userId, identityPublicKey, status } = member;
+    const isActive = status !== 'suspended';
+    const candidates: (SheetAction | false)[] = [
+      isActive && {
+        label: memberText.viewProfile,
+        icon: UserRound,
+        iconColor: 'blue',
+        onPress: () => navigation.navigate('ColleagueProfile', { userId }),
+      },
+      isActive && {
+        label: safetyCodeText.title,
+        icon: ShieldCheck,
+        iconColor: 'teal',
+        onPress: () =>
+          navigation.navigate('SafetyCode', { userId, identityPublicKey }),
+      },
+      canManage &&
+        status === 'member' && {
+          label: memberText.promote,
+          icon: UserRoundCog,
+          iconColor: 'violet',
+          onPress: () => actions.promoteMember(userId),
+        },
+      canManage && {
+        label: memberText.removeOne,
+        icon: UserRoundMinus,
+        isDestructive: true,
+        onPress: () => actions.removeMember(userId),
+      },
+    ];
+    return candidates.filter(action => action !== false);
+  }
+
+  return (
+    <ActionSheet
+      isOpen={selectedMember !== undefined}
+      onClose={() => actions.selectMember(null)}
+      label={memberText.sheetLabel}
+      header={selectedMember && <MemberHeader member={selectedMember} />}
+      actions={selectedMember ? listActions(selectedMember) : []}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.formMargin,
+  },
+  text: { alignSelf: 'stretch' },
+});

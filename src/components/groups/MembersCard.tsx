@@ -1,0 +1,69 @@
+import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useGroupMembers } from '../../hooks/useGroupMembers';
+import { useGroupStatus } from '../../hooks/useGroupStatus';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { useMemberActions } from '../../hooks/useMemberActions';
+import { errorTextByCode } from '../../i18n/errors';
+import { memberText } from '../../i18n/groups';
+import { Card, Row } from '../../ui';
+import { MemberRow } from './MemberRow';
+import { MemberSheet } from './MemberSheet';
+
+const PREVIEW_MEMBER_COUNT = 6;
+
+export function MembersCard({ conversationId }: { conversationId: string }) {
+  const navigation = useMainNavigation();
+  const { isMember, canManage, memberCount, remainingCapacity } =
+    useGroupStatus(conversationId);
+  const members = useGroupMembers(conversationId);
+  const actions = useMemberActions(conversationId, members);
+  if (!isMember) {
+    return null;
+  }
+  return (
+    <Card role="group" aria-label={memberText.title}>
+      {canManage && (
+        <Row
+          title={memberText.add}
+          subtitle={
+            remainingCapacity === 0 ? errorTextByCode.group_full : undefined
+          }
+          icon={UserRoundPlus}
+          iconColor="blue"
+          onPress={() => navigation.navigate('AddMembers', { conversationId })}
+        />
+      )}
+      {members.slice(0, PREVIEW_MEMBER_COUNT).map(member => (
+        <MemberRow
+          key={member.userId}
+          member={member}
+          actions={actions}
+          avatarSize={32}
+        />
+      ))}
+      {members.length > PREVIEW_MEMBER_COUNT && (
+        <Row
+          title={memberText.seeAll}
+          value={String(memberCount)}
+          icon={UsersRound}
+          iconColor="teal"
+          onPress={() =>
+            navigation.navigate('GroupMembers', { conversationId })
+          }
+        />
+      )}
+      {canManage && members.length > 1 && (
+        <Row
+          title={memberText.remove}
+          icon={UserRoundMinus}
+          onPress={() =>
+            navigation.navigate('RemoveMembers', { conversationId })
+          }
+        />
+      )}
+      <MemberSheet actions={actions} />
+    </Card>
+  );
+}

@@ -1,0 +1,111 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
+import type { PeopleSelection } from '../../hooks/usePeopleSelection';
+import { errorTextByCode, getErrorText } from '../../i18n/errors';
+import { groupText, memberText } from '../../i18n/groups';
+import { filterPeople } from '../../services/groups/groupMembers';
+import { spacing } from '../../theme';
+import { Button, type ButtonProps, Notice, PersonRow } from '../../ui';
+import { getPersonRowProps } from './getPersonRowProps';
+import { SearchableList } from './SearchableList';
+import { SelectedPeople } from './SelectedPeople';
+
+const MIN_SELECT_ALL_COUNT = 5;
+
+interface PeoplePickerProps {
+  selection: PeopleSelection;
+  /** A larger selection shows "Group is full" and cannot be submitted. */
+  maxCount?: number;
+  searchLabel: string;
+  emptyState: ReactElement;
+  submitButton: ButtonProps;
+  error?: Error | null;
+}
+
+export function PeoplePicker({
+  selection,
+  maxCount = Infinity,
+  searchLabel,
+  emptyState,
+  submitButton,
+  error,
+}: PeoplePickerProps) {
+  const [query, setQuery] = useState('');
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const { people, selectedIds, isSelected } = selection;
+  const matches = useMemo(() => filterPeople(people, query), [people, query]);
+  const isOverCapacity = selectedIds.length > maxCount;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      automaticOffset
+      style={styles.fill}
+    >
+      {/* A small phone has no room for the avatars, the keyboard and the matches together. */}
+      {selectedIds.length > 0 && !isKeyboardVisible && (
+        <SelectedPeople selection={selection} />
+      )}
+      <SearchableList
+        searchLabel={searchLabel}
+        query={query}
+        onQueryChange={setQuery}
+        data={matches}
+        keyExtractor={person => person.userId}
+        renderItem={({ item }) => (
+          <PersonRow
+            {...getPersonRowProps(item)}
+            isChecked={isSelected(item.userId)}
+            isDisabled={submitButton.isLoading}
+            onPress={() => selection.togglePerson(item.userId)}
+          />
+        )}
+        ListHeaderComponent={
+          matches.length >= MIN_SELECT_ALL_COUNT ? (
+            <Button
+              label={memberText.formatSelectAll(matches.length)}
+              variant="text"
+              size="small"
+              isDisabled={
+                submitButton.isLoading ||
+                matches.every(person => isSelected(person.userId))
+              }
+              onPress={() => selection.selectPeople(matches)}
+              style={styles.selectAll}
+            />
+          ) : null
+        }
+        ListEmptyComponent={emptyState}
+      />
+      <View style={styles.footer}>
+        {isOverCapacity || maxCount === 0 ? (
+          <Notice
+            tone="danger"
+            title={errorTextByCode.group_full}
+            text={groupText.capacityExplanation}
+          />
+        ) : (
+          error && <Notice tone="danger" text={getErrorText(error)} />
+        )}
+        <Button
+          {...submitButton}
+          isDisabled={selectedIds.length === 0 || isOverCapacity}
+        />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  selectAll: { alignSelf: 'flex-end' },
+  footer: {
+    gap: 10,
+    paddingHorizontal: spacing.formMargin,
+    paddingVertical: spacing.md,
+  },
+});

@@ -1,0 +1,84 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useSession } from '../../hooks/useServices';
+import { commonText } from '../../i18n/common';
+import { getErrorText } from '../../i18n/errors';
+import { groupText } from '../../i18n/groups';
+import {
+  getGroupTitleError,
+  normalizeGroupTitle,
+} from '../../services/groups/groups';
+import { spacing } from '../../theme';
+import { Button, InlineError } from '../../ui';
+import { GroupNameField } from './GroupNameField';
+
+interface RenameFormProps {
+  conversationId: string;
+  currentTitle: string;
+  onClose: () => void;
+}
+
+export function RenameForm({
+  conversationId,
+  currentTitle,
+  onClose,
+}: RenameFormProps) {
+  const { groups } = useSession();
+  const [title, setTitle] = useState(currentTitle);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () => groups.renameGroup(conversationId, title),
+    onSuccess: onClose,
+  });
+  const isChanged = normalizeGroupTitle(title) !== currentTitle;
+  useDiscardGuard(isChanged, groupText.discardNameConfirmation);
+
+  function submitTitle(): void {
+    setWasSubmitted(true);
+    if (!isChanged) {
+      onClose();
+    } else if (!isPending && !getGroupTitleError(title)) {
+      mutate();
+    }
+  }
+
+  return (
+    <View style={styles.form}>
+      <GroupNameField
+        value={title}
+        onChangeText={setTitle}
+        onSubmitEditing={submitTitle}
+        readOnly={isPending}
+        wasSubmitted={wasSubmitted}
+      />
+      <InlineError text={error && getErrorText(error)} />
+      <View style={styles.buttons}>
+        <Button
+          label={commonText.cancel}
+          variant="secondary"
+          size="small"
+          isDisabled={isPending}
+          onPress={onClose}
+        />
+        <Button
+          label={commonText.save}
+          size="small"
+          isLoading={isPending}
+          onPress={submitTitle}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { alignSelf: 'stretch', gap: spacing.xs },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+  },
+});

@@ -1,0 +1,78 @@
+import X from 'lucide-react-native/icons/x';
+import { FlatList, StyleSheet, View } from 'react-native';
+import type { PeopleSelection } from '../../hooks/usePeopleSelection';
+import { memberText } from '../../i18n/groups';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  createThemedStyles,
+  pressScales,
+  useTheme,
+} from '../../theme';
+import { AppText, Avatar, IconCircle, PressableScale } from '../../ui';
+import { getPersonRowProps } from './getPersonRowProps';
+
+/** The latest choice is first, so that it is in view. */
+export function SelectedPeople({ selection }: { selection: PeopleSelection }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <FlatList
+      horizontal
+      role="group"
+      aria-label={memberText.selectedPeople}
+      data={[...selection.selectedPeople].reverse()}
+      keyExtractor={person => person.userId}
+      renderItem={({ item }) => {
+        const { id, name } = getPersonRowProps(item);
+        return (
+          <View style={styles.person}>
+            <Avatar id={id} name={name} size={54} />
+            <AppText
+              aria-hidden
+              variant="timestamp"
+              numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
+              {name}
+            </AppText>
+            <PressableScale
+              aria-label={memberText.formatDeselect(name)}
+              pressedScale={pressScales.chip}
+              onPress={() => selection.togglePerson(id)}
+              style={StyleSheet.absoluteFill}
+            >
+              <View style={styles.badge}>
+                <IconCircle
+                  icon={X}
+                  size={20}
+                  iconSize={12}
+                  color={colors.backgroundPrimary}
+                  backgroundColor={colors.textSecondary}
+                />
+              </View>
+            </PressableScale>
+          </View>
+        );
+      }}
+      windowSize={3}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  list: { flexGrow: 0, flexShrink: 0 },
+  content: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  person: { width: 72, alignItems: 'center', gap: spacing.xs, padding: 2 },
+  badge: {
+    position: 'absolute',
+    top: 0,
+    end: spacing.xs,
+    borderWidth: 2,
+    borderRadius: radii.pill,
+    borderColor: colors.backgroundPrimary,
+  },
+}));

@@ -1,0 +1,41 @@
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { View } from 'react-native';
+import { useChatHeading } from '../../hooks/useChatHeading';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { groupText } from '../../i18n/groups';
+import { showChat } from '../../navigation/showChat';
+import { listSharedGroupIds } from '../../services/groups/groupMembers';
+import { Card, PersonRow, SectionLabel } from '../../ui';
+
+function GroupRow({ conversationId }: { conversationId: string }) {
+  const navigation = useMainNavigation();
+  const { title, subtitle } = useChatHeading({ conversationId, caseId: null });
+  return (
+    <PersonRow
+      id={conversationId}
+      name={title}
+      subtitle={subtitle ?? undefined}
+      avatarIcon={UsersRound}
+      avatarSize={32}
+      onPress={() => showChat(navigation, conversationId)}
+    />
+  );
+}
+
+export function SharedGroupsCard({ userId }: { userId: string }) {
+  const conversationIds = useLiveQuery(
+    session => listSharedGroupIds(session, userId),
+    [userId],
+  );
+  return conversationIds.length === 0 ? null : (
+    <View>
+      <SectionLabel>{groupText.sharedGroups}</SectionLabel>
+      <Card>
+        {conversationIds.map(conversationId => (
+          <GroupRow key={conversationId} conversationId={conversationId} />
+        ))}
+      </Card>
+    </View>
+  );
+}

@@ -1,0 +1,9 @@
+import { getGroupStatus } from '../services/groups/groupMembers';
+import { useLiveQuery } from './useLiveQuery';
+
+export function useGroupStatus(conversationId: string) {
+  return useLiveQuery(
+    session => getGroupStatus(session, conversationId),
+    [conversationId],
+  );
+}

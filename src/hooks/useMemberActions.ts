@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { memberText } from '../i18n/groups';
+import { getPersonName } from '../i18n/names';
+import type { GroupMember } from '../services/groups/groupMembers';
+import { useConfirmedMutation } from './useConfirmedMutation';
+import { useSession } from './useServices';
+
+/** The state that a list of `members` shares with its one member sheet. */
+export function useMemberActions(
+  conversationId: string,
+  members: readonly GroupMember[],
+) {
+  const session = useSession();
+  const { pendingKey, requestChange } = useConfirmedMutation();
+  const [selectedUserId, selectMember] = useState<string | null>(null);
+  const selectedMember = members.find(
+    member => member.userId === selectedUserId,
+  );
+  // Otherwise the sheet would reopen when a removed member is added again.
+  if (selectedUserId !== null && !selectedMember) {
+    selectMember(null);
+  }
+
+  return {
+    conversationId,
+    selectedMember,
+    selectMember,
+    pendingUserId: pendingKey,
+
+    promoteMember(userId: string) {
+      const name = getPersonName(session, userId);
+      return requestChange({
+        key: userId,
+        confirmation: memberText.formatPromoteConfirmation(name),
+        submitChange: () =>
+          session.groups.promoteMember(conversationId, userId),
+        successText: memberText.formatPromoteSuccess(name),
+      });
+    },
+
+    removeMember: (userId: string) =>
+      requestChange({
+        key: userId,
+        confirmation: {
+          ...memberText.formatRemoveConfirmation([
+            getPersonName(session, userId),
+          ]),
+          isDestructive: true,
+        },
+        submitChange: () =>
+          session.groups.removeMembers(conversationId, [userId]),
+        successText: memberText.formatRemoveSuccess(1),
+      }),
+  };
+}
+
+export type MemberActions = ReturnType<typeof useMemberActions>;

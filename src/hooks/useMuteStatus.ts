@@ -1,0 +1,23 @@
+import { muteText } from '../i18n/chatInfo';
+import { MUTED_INDEFINITELY } from '../services/messaging/chatList';
+import { useDateFormatter } from './useDateFormatter';
+import { useLiveQuery } from './useLiveQuery';
+
+/** "Muted until 14:05", or null when the chat is not muted. */
+export function useMuteStatus(conversationId: string): string | null {
+  const dateFormatter = useDateFormatter();
+  return useLiveQuery(
+    ({ chatList, serverClock }) => {
+      if (!chatList.isMuted(conversationId)) {
+        return null;
+      }
+      const mutedUntil = chatList.getMutedUntil(conversationId);
+      return mutedUntil === MUTED_INDEFINITELY
+        ? muteText.muted
+        : muteText.formatMutedUntil(
+            dateFormatter.formatUntil(mutedUntil, serverClock.getEstimateMs()),
+          );
+    },
+    [conversationId, dateFormatter],
+  );
+}

@@ -1,0 +1,55 @@
+import { useMutation } from '@tanstack/react-query';
+import { NobodyToAdd } from '../components/groups/NobodyToAdd';
+import { PeoplePicker } from '../components/groups/PeoplePicker';
+import { useGroupStatus } from '../hooks/useGroupStatus';
+import { useLiveQuery } from '../hooks/useLiveQuery';
+import { usePeopleSelection } from '../hooks/usePeopleSelection';
+import { useSession } from '../hooks/useServices';
+import { chatsText } from '../i18n/chats';
+import { memberText } from '../i18n/groups';
+import { closeSavedScreen } from '../navigation/closeSavedScreen';
+import { showErrorIfClosed } from '../navigation/showErrorIfClosed';
+import type { MainScreenProps } from '../navigation/types';
+import { listAddablePeople } from '../services/groups/groupMembers';
+import { Screen, StackHeader } from '../ui';
+
+export function AddMembersScreen({
+  navigation,
+  route,
+}: MainScreenProps<'AddMembers'>) {
+  const { conversationId } = route.params;
+  const { groups } = useSession();
+  const { remainingCapacity } = useGroupStatus(conversationId);
+  const selection = usePeopleSelection(
+    useLiveQuery(
+      session => listAddablePeople(session, conversationId),
+      [conversationId],
+    ),
+  );
+  const { mutate, isPending, isSuccess, error } = useMutation({
+    mutationFn: (userIds: readonly string[]) =>
+      groups.addMembers(conversationId, userIds),
+    onSuccess: (_result, userIds) =>
+      closeSavedScreen(navigation, memberText.formatAddSuccess(userIds.length)),
+    onError: failure => showErrorIfClosed(navigation, failure),
+  });
+
+  return (
+    <Screen testID="add-members-screen">
+      <StackHeader title={memberText.add} onBack={navigation.goBack} />
+      <PeoplePicker
+        selection={selection}
+        // The addition that fills the group is not an error.
+        maxCount={isPending || isSuccess ? Infinity : remainingCapacity}
+        searchLabel={chatsText.searchColleagues}
+        emptyState={<NobodyToAdd />}
+        error={error}
+        submitButton={{
+          label: memberText.formatAdd(selection.selectedIds.length),
+          isLoading: isPending,
+          onPress: () => mutate(selection.selectedIds),
+        }}
+      />
+    </Screen>
+  );
+}

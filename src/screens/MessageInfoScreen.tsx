@@ -1,0 +1,60 @@
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
+import { StyleSheet } from 'react-native';
+import { RecipientList } from '../components/groups/RecipientList';
+import { useDateFormatter } from '../hooks/useDateFormatter';
+import { useLiveQuery } from '../hooks/useLiveQuery';
+import { useSession } from '../hooks/useServices';
+import { messageInfoText } from '../i18n/messageInfo';
+import { getMessagePreview } from '../i18n/previews';
+import type { MainScreenProps } from '../navigation/types';
+import { spacing } from '../theme';
+import { AppText, Card, EmptyState, Screen, StackHeader } from '../ui';
+
+export function MessageInfoScreen({
+  navigation,
+  route,
+}: MainScreenProps<'MessageInfo'>) {
+  const { conversationId, messageId } = route.params;
+  const { delivery, serverClock } = useSession();
+  const dateFormatter = useDateFormatter();
+  const message = useLiveQuery(
+    ({ timelines }) => timelines.findMessage(conversationId, messageId),
+    [conversationId, messageId],
+  );
+  const formatTime = (timeMs: number) =>
+    dateFormatter.formatDateTime(timeMs, serverClock.getEstimateMs());
+
+  return (
+    <Screen testID="message-info-screen">
+      <StackHeader title={messageInfoText.title} onBack={navigation.goBack} />
+      {message && delivery.hasReceipts(message) ? (
+        <>
+          <Card isPadded style={styles.summary}>
+            <AppText numberOfLines={3}>{getMessagePreview(message)}</AppText>
+            <AppText variant="caption" tone="secondary">
+              {messageInfoText.formatSentAt(formatTime(message.sentAt))}
+            </AppText>
+            {message.edit && (
+              <AppText variant="caption" tone="secondary">
+                {messageInfoText.formatEditedAt(
+                  formatTime(message.edit.editedAt),
+                )}
+              </AppText>
+            )}
+          </Card>
+          <RecipientList message={message} />
+        </>
+      ) : (
+        <EmptyState
+          icon={MessageCircleOff}
+          title={messageInfoText.unavailableTitle}
+          body={messageInfoText.unavailableBody}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.xs, marginBottom: spacing.md },
+});

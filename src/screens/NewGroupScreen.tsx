@@ -1,0 +1,156 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { MAX_GROUP_MEMBER_COUNT } from '@wardline/protocol';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getPersonRowProps } from '../components/groups/getPersonRowProps';
+import { GroupNameField } from '../components/groups/GroupNameField';
+import { NobodyToAdd } from '../components/groups/NobodyToAdd';
+import { PeoplePicker } from '../components/groups/PeoplePicker';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { useLiveQuery } from '../hooks/useLiveQuery';
+import { usePeopleSelection } from '../hooks/usePeopleSelection';
+import { useSession } from '../hooks/useServices';
+import { chatsText } from '../i18n/chats';
+import { formatNameList } from '../i18n/common';
+import { conversationText } from '../i18n/conversation';
+import { getErrorText } from '../i18n/errors';
+import { groupText } from '../i18n/groups';
+import { nameText } from '../i18n/names';
+import type { MainScreenProps } from '../navigation/types';
+import { listAddablePeople } from '../services/groups/groupMembers';
+import { getGroupTitleError } from '../services/groups/groups';
+import { spacing } from '../theme';
+import {
+  Avatar,
+  Button,
+  Card,
+  FormPage,
+  Notice,
+  Row,
+  Screen,
+  StackHeader,
+  StepIndicator,
+  useAndroidBack,
+} from '../ui';
+
+export function NewGroupScreen({ navigation }: MainScreenProps<'NewGroup'>) {
+  const { groups } = useSession();
+  const isFocused = useIsFocused();
+  const [conversationId] = useState(groups.createGroupId);
+  const [step, setStep] = useState<1 | 2>(1);
+  const [title, setTitle] = useState('');
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const selection = usePeopleSelection(
+    useLiveQuery(session => listAddablePeople(session), []),
+  );
+  const { selectedIds, selectedPeople } = selection;
+  const { mutate, isPending, isSuccess, error } = useMutation({
+    mutationFn: () => groups.createGroup(conversationId, title, selectedIds),
+  });
+
+  useDiscardGuard(
+    !isSuccess && (selectedIds.length > 0 || title !== ''),
+    groupText.discardConfirmation,
+  );
+  useAndroidBack(isFocused && step === 2, returnToMembers);
+
+  // An effect, so that removal is no longer prevented when the screen closes.
+  useEffect(() => {
+    if (isSuccess && isFocused) {
+      navigation.popToTop();
+      navigation.navigate('Conversation', { conversationId });
+    }
+  }, [conversationId, isFocused, isSuccess, navigation]);
+
+  function returnToMembers(): void {
+    if (!isPending) {
+      setStep(1);
+    }
+  }
+
+  function submitGroup(): void {
+    setWasSubmitted(true);
+    if (!isPending && !getGroupTitleError(title)) {
+      mutate();
+    }
+  }
+
+  if (step === 1) {
+    return (
+      <Screen testID="new-group-screen">
+        <StackHeader title={groupText.newGroup} onBack={navigation.goBack} />
+        <View style={styles.steps}>
+          <StepIndicator
+            step={1}
+            stepCount={2}
+            caption={groupText.chooseMembersStep}
+          />
+        </View>
+        <PeoplePicker
+          selection={selection}
+          maxCount={MAX_GROUP_MEMBER_COUNT - 1}
+          searchLabel={chatsText.searchColleagues}
+          emptyState={<NobodyToAdd />}
+          submitButton={{
+            label: groupText.formatNext(selectedIds.length),
+            onPress: () => setStep(2),
+          }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <FormPage
+      headerTitle={groupText.newGroup}
+      background="grouped"
+      onBack={returnToMembers}
+      aboveTitle={
+        <StepIndicator step={2} stepCount={2} caption={groupText.nameStep} />
+      }
+      footer={
+        <>
+          {error && <Notice tone="danger" text={getErrorText(error)} />}
+          <Button
+            label={groupText.create}
+            isLoading={isPending}
+            onPress={submitGroup}
+          />
+        </>
+      }
+      testID="new-group-screen"
+    >
+      <View style={styles.avatar}>
+        <Avatar id={conversationId} icon={UsersRound} size={96} />
+      </View>
+      <GroupNameField
+        value={title}
+        onChangeText={setTitle}
+        onSubmitEditing={submitGroup}
+        readOnly={isPending}
+        wasSubmitted={wasSubmitted}
+      />
+      <Card hasMargin={false}>
+        <Row
+          title={conversationText.formatMemberCount(selectedIds.length + 1)}
+          subtitle={formatNameList(
+            [
+              nameText.you,
+              ...selectedPeople.map(person => getPersonRowProps(person).name),
+            ],
+            4,
+          )}
+          icon={UsersRound}
+          iconColor="blue"
+          onPress={returnToMembers}
+        />
+      </Card>
+    </FormPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: { paddingHorizontal: spacing.formMargin, paddingVertical: spacing.sm },
+  avatar: { alignItems: 'center' },
+});

@@ -1,0 +1,75 @@
+import { useMutation } from '@tanstack/react-query';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useMemo } from 'react';
+import { PeoplePicker } from '../components/groups/PeoplePicker';
+import { useGroupMembers } from '../hooks/useGroupMembers';
+import { usePeopleSelection } from '../hooks/usePeopleSelection';
+import { useSession } from '../hooks/useServices';
+import { memberText } from '../i18n/groups';
+import { getPersonName } from '../i18n/names';
+import { closeSavedScreen } from '../navigation/closeSavedScreen';
+import { showErrorIfClosed } from '../navigation/showErrorIfClosed';
+import type { MainScreenProps } from '../navigation/types';
+import { EmptyState, Screen, StackHeader, useConfirmation } from '../ui';
+
+export function RemoveMembersScreen({
+  navigation,
+  route,
+}: MainScreenProps<'RemoveMembers'>) {
+  const { conversationId } = route.params;
+  const session = useSession();
+  const requestConfirmation = useConfirmation();
+  const members = useGroupMembers(conversationId);
+  const selection = usePeopleSelection(
+    useMemo(
+      () => members.filter(member => member.userId !== session.userId),
+      [members, session],
+    ),
+  );
+  const { selectedIds } = selection;
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: (userIds: readonly string[]) =>
+      session.groups.removeMembers(conversationId, userIds),
+    onSuccess: (_result, userIds) =>
+      closeSavedScreen(
+        navigation,
+        memberText.formatRemoveSuccess(userIds.length),
+      ),
+    onError: failure => showErrorIfClosed(navigation, failure),
+  });
+
+  async function confirmRemoval(): Promise<void> {
+    const names = selectedIds.map(userId => getPersonName(session, userId));
+    if (
+      await requestConfirmation({
+        ...memberText.formatRemoveConfirmation(names),
+        isDestructive: true,
+      })
+    ) {
+      mutate(selectedIds);
+    }
+  }
+
+  return (
+    <Screen testID="remove-members-screen">
+      <StackHeader title={memberText.remove} onBack={navigation.goBack} />
+      <PeoplePicker
+        selection={selection}
+        searchLabel={memberText.search}
+        emptyState={
+          <EmptyState
+            icon={UsersRound}
+            title={memberText.nobodyToRemoveTitle}
+          />
+        }
+        error={error}
+        submitButton={{
+          label: memberText.formatRemove(selectedIds.length),
+          variant: 'danger',
+          isLoading: isPending,
+          onPress: confirmRemoval,
+        }}
+      />
+    </Screen>
+  );
+}

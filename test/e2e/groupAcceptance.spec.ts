@@ -1,0 +1,175 @@
+import { MAX_GROUP_MEMBER_COUNT } from '@wardline/protocol';
+import pLimit from 'p-limit';
+import { createRouteCaller, registerApiAccount } from '../support/apiAccount';
+import { canDecryptMessage, recordEpochKeys } from '../support/epochKeys';
+import { createFrameInterceptor } from '../support/frameInterceptor';
+import { openEpochSecret } from '../../src/services/e2ee/epochSecret';
+import { confirmInSheet } from './contactSteps';
+import { getChat } from './conversationSteps';
+import {
+  getMemberRow,
+  GROUP_TITLE,
+  openChatInfo,
+  openListedChat,
+  searchList,
+  test,
+  togglePeople,
+} from './groupSteps';
+import { createGroup, expect } from './support';
+
+test('acceptance 10: adding to a group of 500 shows "Group is full", and the count stays at 500', async ({
+  server,
+  createClinician,
+  openPhone,
+}) => {
+  test.slow();
+  const admin = await createClinician('Alice Hart');
+  const { groups, contacts, secrets, socket } = admin.session;
+  const conversationId = groups.createGroupId();
+  const callAsAdmin = createRouteCaller(
+    server.url,
+    (await secrets.readSecret('session'))!.sessionToken,
+  );
+  const [extraId, ...memberIds] =
+    await test.step('register 500 colleagues', () => {
+      // Online, the admin would fetch the whole contact list after each connection.
+      admin.setOnline(false);
+      return pLimit(12).map(
+        Array(MAX_GROUP_MEMBER_COUNT).keys(),
+        async index => {
+          const account = await registerApiAccount(server, {
+            fullName: index === 0 ? 'Zoe Extra' : `Colleague ${index}`,
+          });
+          await account.callRoute(
+            'redeemInvite',
+            await callAsAdmin('createInvite'),
+          );
+          return account.userId;
+        },
+      );
+    });
+  await test.step('create the group', async () => {
+    admin.setOnline(true);
+    await admin.waitUntil(() => socket.isConnected());
+    await contacts.refreshContacts();
+    await groups.createGroup(conversationId, GROUP_TITLE, memberIds);
+  });
+
+  const phone = await openPhone(admin);
+  await openListedChat(phone);
+  const info = await openChatInfo(phone);
+  await expect(info.getByText('500 members')).toBeVisible();
+  await phone.getButton(/^Add members/).click();
+  await togglePeople(phone, 'Zoe Extra');
+  await expect(phone.page.getByRole('alert')).toContainText('Group is full');
+  await expect(phone.getButton('Add 1 member')).toBeDisabled();
+  const errorCode = await phone.page.evaluate(
+    input =>
+      window
+        .wardline!.services.sessionManager.getSession()!
+        .groups.addMembers(input.conversationId, [input.extraId])
+        .catch(error => error.code),
+    { conversationId, extraId },
+  );
+  expect(errorCode).toBe('group_full');
+  await phone.getButton('Back').click();
+  await expect(info.getByText('500 members')).toBeVisible();
+  const { rows } = await server.context.pool.query(
+    `select (select count(*)::int from memberships where conversation_id = $1) as "memberCount",
+      (select count(*)::int from sealed_keys where conversation_id = $1) as "sealedKeyCount"`,
+    [conversationId],
+  );
+  expect(rows).toEqual([{ memberCount: 500, sealedKeyCount: 500 }]);
+
+  await test.step('search the virtualised member list', async () => {
+    await phone.getButton(/^See all members/).click();
+    const memberRows = phone.page
+      .getByTestId('group-members-screen')
+      .getByTestId('member-row');
+    await expect(memberRows.nth(8)).toBeVisible();
+    expect(await memberRows.count()).toBeLessThan(50);
+    await searchList(phone, 'Search members', 'colleague 499');
+    await expect(memberRows.filter({ visible: true })).toHaveText([
+      /Colleague 499/,
+    ]);
+  });
+});
+
+test('acceptance 11: after a removal the epoch increases, and the removed member cannot decrypt a new message', async ({
+  server,
+  createClinician,
+  openPhone,
+}) => {
+  const interceptor = createFrameInterceptor();
+  const [alice, bob, carol] = await Promise.all([
+    createClinician('Alice Hart'),
+    createClinician('Bob Osei', {
+      overridePlatform: interceptor.overridePlatform,
+    }),
+    createClinician('Carol Núñez'),
+  ]);
+  const conversationId = await createGroup(alice, GROUP_TITLE, [bob, carol]);
+  const [bobKeys, carolKeys] = [bob, carol].map(device =>
+    recordEpochKeys(device, conversationId),
+  );
+  const sender = alice.session;
+  const { prekeys } = carol.session;
+  const carolPrivateKey = await prekeys.findPrivateKey(
+    (await prekeys.getCurrentPrekey()).prekeyId,
+  );
+  const [alicePhone, carolPhone] = await Promise.all([
+    openPhone(alice),
+    openPhone(carol),
+  ]);
+  await Promise.all([openListedChat(alicePhone), openListedChat(carolPhone)]);
+  await getChat(alicePhone).sendText('Before the removal');
+  await expect(getChat(carolPhone).getBody('Before the removal')).toBeVisible();
+
+  const info = await openChatInfo(alicePhone);
+  await getMemberRow(alicePhone, 'Carol Núñez').click();
+  await confirmInSheet(alicePhone, 'Remove from group');
+  await confirmInSheet(alicePhone, 'Remove');
+  await expect(info.getByText('2 members')).toBeVisible();
+  await alicePhone.getButton('Back').click();
+  await getChat(alicePhone).sendText('After the removal');
+  await bob.waitUntil(() =>
+    bob.listTexts(conversationId).includes('After the removal'),
+  );
+
+  const events = interceptor.serverFrames.filter(
+    frame => frame.type === 'message',
+  );
+  expect(events.map(event => event.epoch)).toEqual([1, 2]);
+  expect(
+    events.map(event => canDecryptMessage(bobKeys, sender, event)),
+  ).toEqual([true, true]);
+  expect(
+    events.map(event => canDecryptMessage(carolKeys, sender, event)),
+  ).toEqual([true, false]);
+
+  const { rows: newCopies } = await server.context.pool.query(
+    `select user_id as "userId", prekey_id as "prekeyId", ciphertext from sealed_keys
+    where conversation_id = $1 and sequence > $2`,
+    [conversationId, events[0].sequence],
+  );
+  expect(newCopies.map(copy => copy.userId).sort()).toEqual(
+    [alice.userId, bob.userId].sort(),
+  );
+  for (const copy of newCopies) {
+    expect(
+      await openEpochSecret(
+        sender.crypto,
+        { conversationId, epoch: 2, userId: copy.userId },
+        carolPrivateKey!,
+        copy,
+      ),
+    ).toBeNull();
+  }
+  await expect(
+    carolPhone.getVisibleText('Alice Hart removed you'),
+  ).toBeVisible();
+  await expect(
+    carolPhone.getVisibleText('You’re no longer in this chat'),
+  ).toBeVisible();
+  await expect(carolPhone.page.getByText('After the removal')).toHaveCount(0);
+});
