@@ -47,6 +47,9 @@ export function useDraft(timeline: TimelineRef) {
       ? composerText.formatTooLong(textLength - MAX_TEXT_LENGTH)
       : failure?.errorText,
 
+    /** Call after the draft has been sent as the caption of another kind of message. */
+    clearFailure: () => setFailure(null),
+
     updateDraft(changes: Partial<Draft>): void {
       const unsavedChanges = { ...failure?.unsavedChanges, ...changes };
       tryWrite(() => drafts.updateDraft(timeline, unsavedChanges), {

@@ -1,5 +1,7 @@
 import { getPersonName } from '../i18n/names';
 import { getMessagePreview } from '../i18n/previews';
+import { listPhotoRefs } from '../services/media/photoRef';
+import { getPhotos } from '../services/timeline/messageContent';
 import type { MessageEntry } from '../services/timeline/types';
 import { useLiveQuery } from './useLiveQuery';
 
@@ -23,6 +25,10 @@ export function useQuotePreview(
             quote.snippet ||
             (quote.isEditedSince ? '' : getMessagePreview(quote.original)),
           isEditedSince: quote.isEditedSince,
+          photoRef: listPhotoRefs(
+            quote.original,
+            getPhotos(quote.original.content),
+          )[0],
         }
       );
     },

@@ -19,6 +19,7 @@ export const deliveryText = {
     conversation_closed: 'Not sent: this group is closed',
     payload_too_large: 'Not sent: too large',
     quota_exceeded: 'Not sent: photo storage is full',
+    photo_missing: 'Not sent: a photo is missing',
   } satisfies Record<SendFailure, string>,
   failureReasons: {
     no_response:
@@ -28,6 +29,8 @@ export const deliveryText = {
     payload_too_large: 'This message is too large to send.',
     quota_exceeded:
       'Your photo storage on the server is full. It frees up as colleagues receive your photos.',
+    photo_missing:
+      'A photo in this message is no longer on this phone. Delete the message and add the photo again.',
   } satisfies Record<SendFailure, string>,
   failedTitle: 'Message not sent',
   notDeliveredTitle: 'Message not delivered',

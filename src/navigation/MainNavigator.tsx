@@ -4,6 +4,7 @@ import { BiometricSetupScreen } from '../screens/BiometricSetupScreen';
 import { BlockedPeopleScreen } from '../screens/BlockedPeopleScreen';
 import { ChangePinScreen } from '../screens/ChangePinScreen';
 import { ChatInfoScreen } from '../screens/ChatInfoScreen';
+import { ChatPhotosScreen } from '../screens/ChatPhotosScreen';
 import { ColleagueProfileScreen } from '../screens/ColleagueProfileScreen';
 import { ConversationScreen } from '../screens/ConversationScreen';
 import { EditProfileScreen } from '../screens/EditProfileScreen';
@@ -11,6 +12,9 @@ import { GroupMembersScreen } from '../screens/GroupMembersScreen';
 import { MessageInfoScreen } from '../screens/MessageInfoScreen';
 import { NewChatScreen } from '../screens/NewChatScreen';
 import { NewGroupScreen } from '../screens/NewGroupScreen';
+import { PhotoFlowScreen } from '../screens/PhotoFlowScreen';
+import { PhotoRecipientScreen } from '../screens/PhotoRecipientScreen';
+import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
 import { RedeemInviteScreen } from '../screens/RedeemInviteScreen';
 import { RemoveMembersScreen } from '../screens/RemoveMembersScreen';
 import { SafetyCodeScreen } from '../screens/SafetyCodeScreen';
@@ -49,6 +53,13 @@ export function MainNavigator() {
       <Stack.Screen name="ChangePin" component={ChangePinScreen} />
       <Stack.Screen name="BiometricSetup" component={BiometricSetupScreen} />
       <Stack.Screen name="ServerPrivacy" component={ServerPrivacyScreen} />
+      <Stack.Screen name="ChatPhotos" component={ChatPhotosScreen} />
+      <Stack.Screen name="PhotoRecipient" component={PhotoRecipientScreen} />
+      {/* The back gesture would take the drags that edit, pan and page. */}
+      <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
+        <Stack.Screen name="PhotoFlow" component={PhotoFlowScreen} />
+        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

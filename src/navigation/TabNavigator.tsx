@@ -2,6 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import Images from 'lucide-react-native/icons/images';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
@@ -10,6 +11,7 @@ import { appText } from '../i18n/app';
 import { ChatsScreen } from '../screens/ChatsScreen';
 import { ContactsScreen } from '../screens/ContactsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { VaultScreen } from '../screens/VaultScreen';
 import type { IconComponent } from '../ui';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabParamList } from './types';
@@ -54,6 +56,11 @@ export function TabNavigator() {
           Users,
           badgeCounts.contacts,
         )}
+      />
+      <Tab.Screen
+        name="Vault"
+        component={VaultScreen}
+        options={getTabOptions(appText.vaultTab, Images)}
       />
       <Tab.Screen
         name="Settings"

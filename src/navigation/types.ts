@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CountryCode } from 'libphonenumber-js';
+import type { PhotoStackParamList } from '../components/photos/photoRoutes';
 
 export type TabParamList = {
   Chats: undefined;
@@ -9,7 +10,7 @@ export type TabParamList = {
   Settings: undefined;
 };
 
-export type MainStackParamList = {
+export type MainStackParamList = PhotoStackParamList & {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** `caseId` opens a case thread. `messageId` is the message to scroll to. */
   Conversation: {

@@ -8,6 +8,7 @@ import { ConversationHeader } from '../components/conversation/ConversationHeade
 import { MessageList } from '../components/conversation/MessageList';
 import { RecipientNotice } from '../components/conversation/RecipientNotice';
 import { useMessageHandlers } from '../components/conversation/useMessageHandlers';
+import { GroupApprovalBar } from '../components/groups/GroupApprovalBar';
 import { FailureSheet } from '../components/message/FailureSheet';
 import { MessageMenu } from '../components/message/MessageMenu';
 import { useAppSelector } from '../hooks/useAppSelector';
@@ -84,11 +85,7 @@ function TimelineScreen({
       <ConversationHeader
         timeline={timeline}
         onBack={navigation.goBack}
-        onTitlePress={
-          peerId
-            ? () => navigation.navigate('ColleagueProfile', { userId: peerId })
-            : undefined
-        }
+        onTitlePress={() => navigation.navigate('ChatInfo', { conversationId })}
       />
       <KeyboardAvoidingView
         behavior="padding"
@@ -107,6 +104,7 @@ function TimelineScreen({
         />
 
         {/* Notices above the composer. */}
+        <GroupApprovalBar conversationId={conversationId} />
         {restriction === 'recipient_unconfirmed' && peerId !== null && (
           <RecipientNotice peerId={peerId} />
         )}

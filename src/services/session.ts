@@ -3,6 +3,7 @@ import { createDirectChats } from './conversations/directChats';
 import { createApprovals } from './groups/approvals';
 import { createGroups } from './groups/groups';
 import { createLocalStores } from './localStores';
+import { createMedia } from './media/media';
 import { createChatList } from './messaging/chatList';
 import { createComposer } from './messaging/composer';
 import { createDelivery } from './messaging/delivery';
@@ -45,6 +46,7 @@ export function createSession(context: SessionContext) {
   const messaging = createMessagingServices(context);
   return {
     ...messaging,
+    media: createMedia(messaging),
     notifications: createNotifications(messaging),
   };
 }

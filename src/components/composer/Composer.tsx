@@ -1,3 +1,4 @@
+import Camera from 'lucide-react-native/icons/camera';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import {
   type ComponentRef,
@@ -7,16 +8,25 @@ import {
 } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useDraft } from '../../hooks/useDraft';
+import type { PhotoSource } from '../../hooks/usePhotoFlow';
+import { usePhotoMessageFlow } from '../../hooks/usePhotoMessageFlow';
 import { composerText } from '../../i18n/conversation';
+import { attachmentText } from '../../i18n/photos';
 import { getLatestRevision } from '../../services/timeline/messageContent';
 import type { MessageEntry, TimelineRef } from '../../services/timeline/types';
-import { COMPACT_MAX_FONT_SCALE, createThemedStyles } from '../../theme';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  createThemedStyles,
+  useTheme,
+} from '../../theme';
 import {
   IconButton,
   InlineError,
   useHaptics,
   useInputColorProps,
 } from '../../ui';
+import { createPhotoSourceTiles } from '../photos/photoSourceTiles';
+import { AttachButton } from './AttachButton';
 import { ReplyBar } from './ReplyBar';
 import { ScaleInView } from './ScaleInView';
 
@@ -33,12 +43,21 @@ interface ComposerProps {
 
 /** The only component on the screen that reads the draft, so typing renders nothing else. */
 export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
+  const { colors } = useTheme();
   const styles = useStyles();
+  const openPhotoMessageFlow = usePhotoMessageFlow();
   const haptics = useHaptics();
   const colorProps = useInputColorProps();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const { draft, hasText, isTooLong, errorText, updateDraft, sendDraft } =
-    useDraft(timeline);
+  const {
+    draft,
+    hasText,
+    isTooLong,
+    errorText,
+    updateDraft,
+    sendDraft,
+    clearFailure,
+  } = useDraft(timeline);
 
   useImperativeHandle(ref, () => ({
     startReply(message) {
@@ -60,6 +79,20 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
     }
   }
 
+  function openPhotoSource(source: PhotoSource): void {
+    openPhotoMessageFlow(
+      timeline,
+      { source },
+      {
+        draft,
+        onDidSubmit() {
+          clearFailure();
+          onDidSend();
+        },
+      },
+    );
+  }
+
   return (
     <View style={styles.composer}>
       {draft.quote && (
@@ -71,6 +104,7 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
       )}
       <InlineError text={errorText} />
       <View style={styles.inputLine}>
+        <AttachButton tiles={createPhotoSourceTiles(openPhotoSource)} />
         <View style={styles.field}>
           {/* No `maxLength`: it counts UTF-16 units and would cut pasted text without notice. */}
           <TextInput
@@ -85,6 +119,15 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
             onChangeText={text => updateDraft({ text })}
             style={styles.input}
           />
+          {draft.text === '' && (
+            <IconButton
+              icon={Camera}
+              color={colors.textSecondary}
+              label={attachmentText.takePhoto}
+              onPress={() => openPhotoSource('camera')}
+              style={styles.cameraButton}
+            />
+          )}
         </View>
         {hasText && (
           <ScaleInView initialScale={0.4}>
@@ -123,6 +166,7 @@ const useStyles = createThemedStyles(
       borderRadius: radii.composer,
       backgroundColor: colors.composerField,
     },
+    cameraButton: { position: 'absolute', end: 0, bottom: -2 },
     // The input extends 2 past the 40 high field on each side, for a 44 touch target.
     input: {
       ...typography.composer,

@@ -10,6 +10,7 @@ import {
   useTheme,
 } from '../../theme';
 import { AppText, IconButton, useAnnouncement } from '../../ui';
+import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 import { ScaleInView } from './ScaleInView';
 
 const TEXT_PROPS = {
@@ -61,6 +62,9 @@ export function ReplyBar({ conversationId, quote, onCancel }: ReplyBarProps) {
           </AppText>
         )}
       </View>
+      {preview?.photoRef && (
+        <PhotoThumbnail photoRef={preview.photoRef} size={38} />
+      )}
       <IconButton
         icon={X}
         iconSize={18}

@@ -44,9 +44,11 @@ export function useMessageHandlers(timeline: TimelineRef, canSend: boolean) {
       showMessage,
       startReply: message => composerRef.current?.startReply(message),
       openMenu: setMenuTarget,
+      openMessageInfo: ({ conversationId, messageId }) =>
+        navigation.navigate('MessageInfo', { conversationId, messageId }),
       openFailureSheet: setFailedMessageRef,
     }),
-    [canSend, showMessage],
+    [canSend, navigation, showMessage],
   );
 
   return {

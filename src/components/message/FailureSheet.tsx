@@ -54,9 +54,9 @@ export function FailureSheet({
     }
   }, [messageRef, onClose, target]);
 
-  function runWrite(write: () => void): void {
+  async function runWrite(write: () => unknown): Promise<void> {
     try {
-      write();
+      await write();
     } catch (error) {
       session.scheduler.reportUnexpectedError(error);
       showToast({ tone: 'error', text: messageText.saveFailed });

@@ -4,6 +4,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ViewProps } from 'react-native';
 import { getMessagePreview } from '../../i18n/previews';
 import type { MessageEntry } from '../../services/timeline/types';
+import { PhotoBody } from './PhotoBody';
 import { PlaceholderBody } from './PlaceholderBody';
 import { TextBody } from './TextBody';
 
@@ -29,6 +30,9 @@ export function MessageBody({
     case 'text':
       return <TextBody {...bodyProps} text={content.text} />;
     case 'photo':
+      return (
+        <PhotoBody {...bodyProps} message={message} caption={content.text} />
+      );
     case 'case':
     case 'poll':
     case 'conclusion':

@@ -11,8 +11,10 @@ import { createThemedStyles } from '../../theme';
 import { MessageBody } from './MessageBody';
 import type { MessageHandlers } from './messageHandlers';
 import { MessageQuote } from './MessageQuote';
+import { isBarePhoto } from './PhotoBody';
 
 const MAX_WIDTH_RATIO = 0.76;
+const PHOTO_WIDTH = 210;
 
 interface MessageBubbleProps {
   row: MessageRowData;
@@ -49,6 +51,8 @@ export function MessageBubble({
           (isOutgoing ? styles.joinedTopEnd : styles.joinedTopStart),
         !isLastInSequence &&
           (isOutgoing ? styles.joinedBottomEnd : styles.joinedBottomStart),
+        message.content.kind === 'photo' && styles.photo,
+        isBarePhoto(message) && styles.barePhoto,
         message.quote ? { width: maxWidth } : { maxWidth },
       ]}
       testID="message-bubble"
@@ -81,6 +85,14 @@ const useStyles = createThemedStyles(({ colors, radii }) => ({
   },
   outgoing: { backgroundColor: colors.bubbleOutgoing },
   failed: { backgroundColor: colors.accentTint },
+  photo: { width: PHOTO_WIDTH + 10 },
+  barePhoto: {
+    width: PHOTO_WIDTH,
+    paddingHorizontal: 0,
+    paddingTop: 0,
+    paddingBottom: 0,
+    backgroundColor: 'transparent',
+  },
   joinedTopStart: { borderTopStartRadius: radii.bubbleJoined },
   joinedTopEnd: { borderTopEndRadius: radii.bubbleJoined },
   joinedBottomStart: { borderBottomStartRadius: radii.bubbleJoined },

@@ -13,7 +13,9 @@ import {
   useTheme,
 } from '../../theme';
 import { AppText, PressableScale } from '../../ui';
+import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 
+const THUMBNAIL_SIZE = 48;
 const TEXT_PROPS = {
   variant: 'quote',
   maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE,
@@ -65,7 +67,11 @@ export function MessageQuote({
       accessibilityHint={messageText.showOriginalHint}
       onPress={() => onPress(quote.messageId)}
       pressedScale={pressScales.card}
-      style={[styles.frame, colorStyles.frame]}
+      style={[
+        styles.frame,
+        colorStyles.frame,
+        preview.photoRef && styles.withThumbnail,
+      ]}
     >
       <View style={styles.authorLine}>
         <AppText
@@ -89,6 +95,11 @@ export function MessageQuote({
       <AppText {...TEXT_PROPS} numberOfLines={3} style={colorStyles.snippet}>
         {preview.snippet}
       </AppText>
+      {preview.photoRef && (
+        <View style={styles.thumbnail}>
+          <PhotoThumbnail photoRef={preview.photoRef} size={THUMBNAIL_SIZE} />
+        </View>
+      )}
     </PressableScale>
   );
 }
@@ -105,6 +116,11 @@ const styles = StyleSheet.create({
     borderStartWidth: 3,
     borderRadius: radii.quote,
   },
+  withThumbnail: {
+    minHeight: THUMBNAIL_SIZE + 6,
+    paddingEnd: THUMBNAIL_SIZE + spacing.md,
+  },
+  thumbnail: { position: 'absolute', top: 3, end: 3 },
   authorLine: { flexDirection: 'row', gap: spacing.sm },
   author: { flex: 1 },
   remark: { fontStyle: 'italic' },

@@ -1,6 +1,8 @@
 import Copy from 'lucide-react-native/icons/copy';
+import Info from 'lucide-react-native/icons/info';
 import Reply from 'lucide-react-native/icons/reply';
 import { messageText } from '../../i18n/conversation';
+import { messageInfoText } from '../../i18n/messageInfo';
 import type { Session } from '../../services/session';
 import { getPrimaryText } from '../../services/timeline/messageContent';
 import type { MessageEntry } from '../../services/timeline/types';
@@ -46,5 +48,13 @@ export const MENU_ACTIONS: readonly MenuAction[] = [
       );
       showToast({ tone: 'success', text: messageText.copied });
     },
+  },
+  {
+    name: 'info',
+    label: messageInfoText.title,
+    icon: Info,
+    isAvailable: ({ message, session }) =>
+      session.delivery.hasReceipts(message),
+    runAction: ({ message, handlers }) => handlers.openMessageInfo(message),
   },
 ];

@@ -16,5 +16,6 @@ export interface MessageHandlers {
   /** Scrolls to a message of this conversation, or opens the thread that holds it. */
   readonly showMessage: (messageId: string) => void;
   readonly openMenu: (target: MenuTarget) => void;
+  readonly openMessageInfo: (message: MessageRef) => void;
   readonly openFailureSheet: (message: MessageRef) => void;
 }

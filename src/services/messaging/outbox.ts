@@ -2,6 +2,7 @@ import {
   isContentPayload,
   isMessageAction,
   type Payload,
+  type PhotoAttachment,
 } from '@wardline/protocol';
 import { createEventChannel } from '../runtime/eventChannel';
 import { setListMembership } from '../runtime/lists';
@@ -14,7 +15,8 @@ export type SendFailure =
   | 'not_member'
   | 'conversation_closed'
   | 'payload_too_large'
-  | 'quota_exceeded';
+  | 'quota_exceeded'
+  | 'photo_missing';
 
 export interface OutboxItem extends MessageRef {
   /** Holds no text copied from other messages. That is added at send time, so a deletion leaves none here. */
@@ -26,6 +28,11 @@ export interface OutboxItem extends MessageRef {
   readonly failure: SendFailure | null;
   /** An item whose photos have no `objectKey` holds up later items until this is set. */
   readonly hasUploadFailed: boolean;
+  /** The server time and log generation of the oldest upload that the payload refers to. */
+  readonly firstUpload?: {
+    readonly startedAt: number;
+    readonly generation: number;
+  };
 }
 
 /** Whether a bubble shows this item's queued or failed state. */
@@ -37,11 +44,14 @@ export function isShownOnBubble({ payload }: OutboxItem): boolean {
   );
 }
 
-export function isAwaitingUpload({ payload }: OutboxItem): boolean {
-  return (
-    'photos' in payload &&
-    payload.photos.some(photo => photo.objectKey === null)
-  );
+export function getItemPhotos(
+  item: OutboxItem | undefined,
+): readonly PhotoAttachment[] {
+  return item && 'photos' in item.payload ? item.payload.photos : [];
+}
+
+export function isAwaitingUpload(item: OutboxItem): boolean {
+  return getItemPhotos(item).some(photo => photo.objectKey === null);
 }
 
 /** Above the order of any applied payload, so that a queued action overrides them on screen. */

@@ -1,21 +1,62 @@
+import { listPhotoRefs } from '../media/photoRef';
 import { assertDefined } from '../runtime/errors';
-import type { MessagingServices } from '../session';
-import { isUrgent } from '../timeline/messageContent';
+import type { Session } from '../session';
+import { getPhotos, isUrgent } from '../timeline/messageContent';
 import { getMessageKey } from '../timeline/timelineStore';
 import type { MessageEntry } from '../timeline/types';
-import type { OutgoingContent } from './composer';
+import type { SendOptions } from './composer';
 
-type ResendServices = Pick<MessagingServices, 'store' | 'composer'>;
+type ResendServices = Pick<Session, 'store' | 'composer' | 'media' | 'cases'>;
 
 function openResentFlags({ store }: ResendServices) {
   return store.openTable('isMessageResent', false);
 }
 
-/** Null for content that a copy would not reproduce: uploads, votes and case state belong to one message id. */
-function getResendableContent({
-  content,
-}: MessageEntry): OutgoingContent | null {
-  return content.kind === 'text' ? { kind: 'text', text: content.text } : null;
+/** The content of a copy, without its photos. Null when there is nothing to send. */
+function getCopyContent(
+  { cases }: ResendServices,
+  { conversationId, caseId, content, isPollClosed }: MessageEntry,
+) {
+  switch (content.kind) {
+    case 'text':
+      return { kind: 'text' as const, text: content.text };
+    case 'conclusion': {
+      // A copy must not resolve a case that has been reopened.
+      const isResolved =
+        caseId && cases.getCase({ conversationId, caseId })?.isResolved;
+      return isResolved
+        ? { kind: 'conclusion' as const, text: content.text }
+        : { kind: 'text' as const, text: content.text };
+    }
+    case 'poll':
+      // Votes belong to a message id, so the copy starts without any.
+      return isPollClosed ? null : content;
+    case 'photo':
+      return content.photos.some(Boolean)
+        ? { kind: content.kind, text: content.text }
+        : null;
+    case 'case': {
+      // A shared card keeps the original's thread.
+      const { kind, details, isSecondOpinion } = content;
+      const record = cases.getCase({ conversationId, caseId: content.caseId });
+      return record
+        ? {
+            kind,
+            details,
+            isSecondOpinion,
+            sharedCase: {
+              caseId: record.caseId,
+              authorId: record.authorId,
+              isResolved: record.isResolved,
+            },
+          }
+        : null;
+    }
+    case 'deleted':
+    case 'undecryptable':
+    case 'unsupported':
+      return null;
+  }
 }
 
 export function canResendMessage(
@@ -23,30 +64,50 @@ export function canResendMessage(
   message: MessageEntry,
 ): boolean {
   return (
-    getResendableContent(message) !== null &&
+    getCopyContent(services, message) !== null &&
     !openResentFlags(services).get(getMessageKey(message))
   );
 }
 
 /** Sends a copy of a message that can no longer be delivered. The original stays as the record of the first attempt. */
-export function resendMessage(
+export async function resendMessage(
   services: ResendServices,
   message: MessageEntry,
-): void {
+): Promise<void> {
+  const { store, composer, media } = services;
   const { messageId, quote, mentionedUserIds } = message;
   const content = assertDefined(
-    getResendableContent(message),
+    getCopyContent(services, message),
     `resendable content of messageId=${messageId}`,
   );
-  services.store.runTransaction(() => {
-    services.composer.sendContent(message, content, {
-      quote:
-        quote && quote.revision !== null
-          ? { messageId: quote.messageId, revision: quote.revision }
-          : null,
-      isUrgent: isUrgent(message),
-      mentionedUserIds,
-    });
+  const options: SendOptions = {
+    quote:
+      quote && quote.revision !== null
+        ? { messageId: quote.messageId, revision: quote.revision }
+        : null,
+    isUrgent: isUrgent(message),
+    mentionedUserIds,
+  };
+
+  function markResent(): void {
+    if (!canResendMessage(services, message)) {
+      throw new Error(`message cannot be sent again: messageId=${messageId}`);
+    }
     openResentFlags(services).set(getMessageKey(message), true);
-  });
+  }
+
+  if (content.kind === 'photo' || content.kind === 'case') {
+    const photos = await Promise.all(
+      listPhotoRefs(message, getPhotos(message.content)).map(media.readPhoto),
+    );
+    await media.sendContentWithPhotos(message, content, photos, {
+      ...options,
+      onQueue: markResent,
+    });
+  } else {
+    store.runTransaction(() => {
+      markResent();
+      composer.sendContent(message, content, options);
+    });
+  }
 }

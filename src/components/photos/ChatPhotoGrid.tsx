@@ -1,0 +1,48 @@
+import { FlashList } from '@shopify/flash-list';
+import Images from 'lucide-react-native/icons/images';
+import { useState } from 'react';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { vaultText } from '../../i18n/photos';
+import { getPhotoKey } from '../../services/media/photoRef';
+import { EmptyState } from '../../ui';
+import { GRID_COLUMN_COUNT, GridCell, type PhotoSelection } from './GridCell';
+
+const LOAD_STEP_COUNT = 60;
+
+interface ChatPhotoGridProps {
+  conversationId: string;
+  selection?: PhotoSelection;
+}
+
+/** All photos of one chat, newest first. Older ones load as the user scrolls. */
+export function ChatPhotoGrid({
+  conversationId,
+  selection,
+}: ChatPhotoGridProps) {
+  const [maxCount, setMaxCount] = useState(LOAD_STEP_COUNT);
+  const photoRefs = useLiveQuery(
+    ({ media }) => media.vault.listPhotos(conversationId, maxCount),
+    [conversationId, maxCount],
+  );
+  return (
+    <FlashList
+      data={photoRefs}
+      numColumns={GRID_COLUMN_COUNT}
+      keyExtractor={getPhotoKey}
+      renderItem={({ item }) => (
+        <GridCell photoRef={item} selection={selection} />
+      )}
+      onEndReached={() => setMaxCount(photoRefs.length + LOAD_STEP_COUNT)}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListEmptyComponent={
+        <EmptyState
+          icon={Images}
+          title={vaultText.emptyTitle}
+          body={vaultText.emptyChatBody}
+        />
+      }
+      testID="chat-photo-grid"
+    />
+  );
+}

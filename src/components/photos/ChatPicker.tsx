@@ -1,0 +1,109 @@
+import { FlashList } from '@shopify/flash-list';
+import { foldSearchText } from '@wardline/protocol';
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useChatHeading } from '../../hooks/useChatHeading';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { getChatTitle } from '../../i18n/names';
+import { viewerText } from '../../i18n/photos';
+import { NOTES_CONVERSATION_ID } from '../../services/conversations/conversationStore';
+import { getMainTimeline } from '../../services/timeline/timelineStore';
+import { pressScales, sizes, spacing } from '../../theme';
+import { AppText, EmptyState, PressableScale, SearchField } from '../../ui';
+import { ChatAvatar } from '../chats/ChatAvatar';
+
+interface ChatPickerProps {
+  onSelect: (conversationId: string) => void;
+}
+
+/** A searchable list of the chats that the user can write in. */
+export function ChatPicker({ onSelect }: ChatPickerProps) {
+  const [query, setQuery] = useState('');
+  const chats = useLiveQuery(
+    session =>
+      [
+        ...new Set([
+          ...session.chatActivity.listConversationIds(),
+          ...session.conversations.conversationIds.get(),
+          NOTES_CONVERSATION_ID,
+        ]),
+      ]
+        .filter(id => !session.composer.getSendRestriction(id))
+        .map(id => ({
+          id,
+          searchText: foldSearchText(getChatTitle(session, id)),
+        })),
+    [],
+  );
+  const foldedQuery = foldSearchText(query).trim();
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          label={viewerText.searchChats}
+          placeholder={viewerText.searchChats}
+          value={query}
+          onChangeText={setQuery}
+        />
+      </View>
+      <FlashList
+        data={chats.filter(({ searchText }) =>
+          searchText.includes(foldedQuery),
+        )}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => (
+          <ChatPickerRow conversationId={item.id} onSelect={onSelect} />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon={Search}
+            title={viewerText.noChatsTitle}
+            body={viewerText.noChatsBody}
+          />
+        }
+      />
+    </>
+  );
+}
+
+function ChatPickerRow({
+  conversationId,
+  onSelect,
+}: ChatPickerProps & { conversationId: string }) {
+  const { title, subtitle } = useChatHeading(getMainTimeline(conversationId));
+  return (
+    <PressableScale
+      pressedScale={pressScales.row}
+      onPress={() => onSelect(conversationId)}
+      style={styles.row}
+    >
+      <ChatAvatar conversationId={conversationId} size={44} />
+      <View style={styles.titles}>
+        <AppText weight="600" numberOfLines={1}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="subtitle" tone="secondary" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.listMargin, paddingBottom: spacing.sm },
+  row: {
+    minHeight: sizes.personRow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.listMargin,
+  },
+  titles: { flex: 1, alignItems: 'flex-start' },
+});

@@ -1,0 +1,54 @@
+import { Polyline, Rect } from 'react-native-svg';
+import type { ImageSize } from '../../services/media/jpegSegments';
+import {
+  getMarkPolyline,
+  getPixelBounds,
+  type PhotoEdit,
+} from '../../services/media/photoEdits';
+import { useTheme } from '../../theme';
+
+interface EditOutlineProps {
+  edit: PhotoEdit;
+  /** The image's size on screen. */
+  size: ImageSize;
+}
+
+/** Stands for an edit that is not in the pixels yet. A region is translucent, so it is never mistaken for a finished cover. */
+export function EditOutline({ edit, size }: EditOutlineProps) {
+  const { colors } = useTheme();
+  if (edit.kind === 'rotate') {
+    return null;
+  }
+  if (edit.kind === 'arrow' || edit.kind === 'freehand') {
+    const { points, strokeWidth } = getMarkPolyline(edit, size);
+    return (
+      <Polyline
+        points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
+        fill="none"
+        stroke={edit.color}
+        strokeWidth={strokeWidth}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    );
+  }
+  const { left, top, right, bottom } = getPixelBounds(edit, size);
+  const frame = { x: left, y: top, width: right - left, height: bottom - top };
+  return (
+    <>
+      <Rect
+        {...frame}
+        fill={edit.kind === 'crop' ? 'none' : colors.photoUploadOverlay}
+        stroke={colors.photoRedaction}
+        strokeWidth={2}
+      />
+      <Rect
+        {...frame}
+        fill="none"
+        stroke={colors.viewerText}
+        strokeWidth={2}
+        strokeDasharray={[6, 6]}
+      />
+    </>
+  );
+}

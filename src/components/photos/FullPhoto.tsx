@@ -1,0 +1,43 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { usePhotoDetails } from '../../hooks/usePhotoDetails';
+import { usePhotoJpeg } from '../../hooks/usePhotoJpeg';
+import { useSession } from '../../hooks/useServices';
+import { commonText } from '../../i18n/common';
+import { photoText, viewerText } from '../../i18n/photos';
+import type { PhotoRef } from '../../services/media/photoRef';
+import { EmptyState } from '../../ui';
+import { JpegImage } from './JpegImage';
+import { ProgressOverlay } from './ProgressOverlay';
+
+/** The decrypted photo, or the reason why it cannot be shown. */
+export function FullPhoto({ photoRef }: { photoRef: PhotoRef }) {
+  const { media } = useSession();
+  const details = usePhotoDetails(photoRef);
+  const { jpeg, status, downloadProgress } = usePhotoJpeg(photoRef, 'full');
+  if (!details) {
+    return <EmptyState icon={ImageOff} {...viewerText.errors.unavailable} />;
+  }
+  if (status === 'failed' || status === 'unavailable') {
+    return (
+      <EmptyState
+        icon={ImageOff}
+        {...viewerText.errors[status]}
+        action={{
+          label: commonText.retry,
+          onPress: () => media.retryDownload(photoRef),
+        }}
+      />
+    );
+  }
+  return (
+    <>
+      <JpegImage jpeg={jpeg} resizeMode="contain" label={details.label} />
+      {status === 'pending' && (
+        <ProgressOverlay
+          label={photoText.downloading}
+          progress={downloadProgress}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { StyleSheet, View } from 'react-native';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { photoText } from '../../i18n/photos';
+import { listPhotoRefs } from '../../services/media/photoRef';
+import { getPhotos } from '../../services/timeline/messageContent';
+import type { MessageEntry } from '../../services/timeline/types';
+import { radii } from '../../theme';
+import { PhotoOverlay } from './PhotoOverlay';
+import { PhotoTile } from './PhotoTile';
+import { UploadOverlay } from './UploadOverlay';
+
+const MAX_TILE_COUNT = 4;
+
+/** A square of up to four of a message's photos, as wide as its parent. It serves photo messages and case cards. */
+export function MessagePhotos({ message }: { message: MessageEntry }) {
+  const navigation = useMainNavigation();
+  const photoRefs = listPhotoRefs(message, getPhotos(message.content));
+  const tileCount = Math.min(photoRefs.length, MAX_TILE_COUNT);
+  const hiddenCount = photoRefs.length - tileCount;
+  if (tileCount === 0) {
+    return (
+      <View style={[styles.frame, styles.placeholder]}>
+        <PhotoOverlay icon={ImageOff} text={photoText.deleted} />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.frame}>
+      <View style={styles.grid}>
+        {photoRefs.slice(0, tileCount).map((photoRef, index) => (
+          <View
+            key={photoRef.photoIndex}
+            style={[
+              styles.cell,
+              tileCount === 1 && styles.fullCell,
+              tileCount === 3 && index === 0 && styles.wideCell,
+            ]}
+          >
+            <PhotoTile
+              photoRef={photoRef}
+              label={photoText.formatPosition(index, photoRefs.length)}
+              onPress={() => navigation.navigate('PhotoViewer', { photoRef })}
+            />
+            {hiddenCount > 0 && index === tileCount - 1 && (
+              <PhotoOverlay text={photoText.formatHiddenCount(hiddenCount)} />
+            )}
+          </View>
+        ))}
+      </View>
+      <UploadOverlay messageRef={message} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: radii.photo, overflow: 'hidden' },
+  placeholder: { height: 80 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -1 },
+  cell: { width: '50%', aspectRatio: 1, padding: 1 },
+  fullCell: { width: '100%' },
+  wideCell: { width: '100%', aspectRatio: 2 },
+});

@@ -1,0 +1,184 @@
+import Crop from 'lucide-react-native/icons/crop';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import Move from 'lucide-react-native/icons/move';
+import MoveUpRight from 'lucide-react-native/icons/move-up-right';
+import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePhotoEdits } from '../../hooks/usePhotoEdits';
+import { commonText } from '../../i18n/common';
+import { editorText } from '../../i18n/photos';
+import {
+  createEdit,
+  DEFAULT_SELECTION,
+  EDITOR_TOOLS,
+  type EditorTool,
+} from '../../services/media/editorTools';
+import type { PhotoEdit, Span } from '../../services/media/photoEdits';
+import type { PhotoDraft } from '../../services/media/photoRenderer';
+import { annotationColors, COMPACT_MAX_FONT_SCALE, spacing } from '../../theme';
+import {
+  AppText,
+  Button,
+  IconButton,
+  InlineError,
+  useConfirmation,
+} from '../../ui';
+import { type ColorName, ColorPicker } from './ColorPicker';
+import { EditorCanvas } from './EditorCanvas';
+import { PhotoHeader } from './PhotoHeader';
+import { SelectionControls } from './SelectionControls';
+import { ToolbarButton } from './ToolbarButton';
+
+const TOOL_ICONS = {
+  cover: EyeOff,
+  pixelate: Grid3x3,
+  crop: Crop,
+  arrow: MoveUpRight,
+  freehand: Pencil,
+};
+
+interface PhotoEditorProps {
+  initialDraft: PhotoDraft;
+  onDone: (draft: PhotoDraft) => void;
+  onClose: () => void;
+}
+
+export function PhotoEditor({
+  initialDraft,
+  onDone,
+  onClose,
+}: PhotoEditorProps) {
+  const requestConfirmation = useConfirmation();
+  const editor = usePhotoEdits(initialDraft);
+  const [tool, setTool] = useState<EditorTool>('cover');
+  const [colorName, setColorName] = useState<ColorName>('yellow');
+  const [selection, setSelection] = useState<Span | null>(null);
+  const color = annotationColors[colorName];
+  const selectionEdit = selection && createEdit(tool, color, selection);
+
+  function applyEdit(edit: PhotoEdit): void {
+    editor.addEdit(edit);
+    setSelection(null);
+  }
+
+  async function closeEditor(): Promise<void> {
+    if (
+      !editor.hasChanges ||
+      (await requestConfirmation({
+        ...editorText.discardConfirmation,
+        isDestructive: true,
+      }))
+    ) {
+      onClose();
+    }
+  }
+
+  return (
+    <>
+      <PhotoHeader title={editorText.title} onClose={closeEditor}>
+        <Button
+          size="medium"
+          label={commonText.done}
+          // An outlined cover is not in the pixels, so the user must apply or cancel it first.
+          isDisabled={selection !== null}
+          isLoading={editor.isRendering}
+          onPress={() => onDone(editor.draft)}
+        />
+      </PhotoHeader>
+      <EditorCanvas
+        photo={editor.draft.photo}
+        outlinedEdits={editor.pendingEdits.concat(selectionEdit ?? [])}
+        isEnabled={!editor.isGeometryPending}
+        createDragEdit={(span, points) => createEdit(tool, color, span, points)}
+        onDragEnd={edit =>
+          edit.kind === 'crop'
+            ? setSelection({ start: edit.start, end: edit.end })
+            : applyEdit(edit)
+        }
+      />
+      <View style={styles.footer}>
+        <InlineError text={editor.hasFailed ? editorText.editFailed : null} />
+        {selection && selectionEdit ? (
+          <SelectionControls
+            selection={selection}
+            onChange={setSelection}
+            onApply={() => applyEdit(selectionEdit)}
+          />
+        ) : (
+          <>
+            <View style={styles.toolOptions}>
+              {tool === 'arrow' || tool === 'freehand' ? (
+                <ColorPicker selectedName={colorName} onSelect={setColorName} />
+              ) : (
+                <AppText
+                  variant="secondary"
+                  tone="secondary"
+                  align="center"
+                  maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                >
+                  {editorText.hints[tool]}
+                </AppText>
+              )}
+            </View>
+            <View style={styles.row}>
+              <IconButton
+                variant="viewer"
+                icon={Undo2}
+                label={editorText.undo}
+                isDisabled={!editor.canUndo}
+                onPress={editor.undoEdit}
+              />
+              <Button
+                variant="secondary"
+                size="small"
+                icon={Move}
+                label={editorText.useButtons}
+                onPress={() => setSelection(DEFAULT_SELECTION)}
+                style={styles.shrinkable}
+              />
+              <IconButton
+                variant="viewer"
+                icon={RotateCwSquare}
+                label={editorText.rotate}
+                onPress={() => applyEdit({ kind: 'rotate' })}
+              />
+            </View>
+            <View
+              role="radiogroup"
+              aria-label={editorText.toolsLabel}
+              style={styles.row}
+            >
+              {EDITOR_TOOLS.map(name => (
+                <ToolbarButton
+                  key={name}
+                  icon={TOOL_ICONS[name]}
+                  label={editorText.tools[name]}
+                  isSelected={name === tool}
+                  onPress={() => setTool(name)}
+                />
+              ))}
+            </View>
+          </>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Both sets of controls fit `minHeight`, so the photo does not move when they switch.
+  footer: {
+    minHeight: 180,
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.md,
+  },
+  toolOptions: { minHeight: 44, justifyContent: 'center' },
+  row: { flexDirection: 'row', justifyContent: 'space-around' },
+  shrinkable: { flexShrink: 1 },
+});

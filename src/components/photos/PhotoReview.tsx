@@ -1,0 +1,139 @@
+import { countCodePoints, MAX_TEXT_LENGTH } from '@wardline/protocol';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
+import type { PhotoDrafts } from '../../hooks/usePhotoDrafts';
+import { composerText } from '../../i18n/conversation';
+import { photoText, reviewText } from '../../i18n/photos';
+import { createThemedStyles } from '../../theme';
+import {
+  Button,
+  type ButtonProps,
+  IconButton,
+  InertView,
+  InlineError,
+  TextField,
+} from '../../ui';
+import { AttachmentSheet } from '../composer/AttachmentSheet';
+import { DraftStrip } from './DraftStrip';
+import { JpegImage } from './JpegImage';
+import { PhotoHeader } from './PhotoHeader';
+import { createPhotoSourceTiles } from './photoSourceTiles';
+
+interface PhotoReviewProps {
+  flow: PhotoDrafts;
+  title: string;
+  /** When undefined, there is no caption field. */
+  caption: string | undefined;
+  submitAction: ButtonProps;
+  onChangeCaption: (caption: string) => void;
+  onClose: () => void;
+}
+
+export function PhotoReview({
+  flow,
+  title,
+  caption,
+  submitAction,
+  onChangeCaption,
+  onClose,
+}: PhotoReviewProps) {
+  const styles = useStyles();
+  const { drafts, selectedIndex, errorText } = flow;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const excessLength = countCodePoints(caption?.trim() ?? '') - MAX_TEXT_LENGTH;
+
+  return (
+    <InertView isInert={!!submitAction.isLoading} style={styles.fill}>
+      <PhotoHeader
+        title={title}
+        subtitle={reviewText.reminder}
+        onClose={onClose}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        automaticOffset
+        style={styles.fill}
+      >
+        <View style={styles.fill} onTouchEnd={Keyboard.dismiss}>
+          <JpegImage
+            jpeg={drafts[selectedIndex]?.photo.jpeg ?? null}
+            resizeMode="contain"
+            label={photoText.formatPosition(selectedIndex, drafts.length)}
+          />
+        </View>
+        <View style={styles.footer}>
+          {!isKeyboardVisible && drafts.length > 1 && (
+            <DraftStrip
+              drafts={drafts}
+              selectedIndex={selectedIndex}
+              onSelect={flow.setSelectedIndex}
+            />
+          )}
+          {!isKeyboardVisible && (
+            <View style={styles.actions}>
+              <Button
+                variant="secondary"
+                size="medium"
+                icon={PenLine}
+                label={reviewText.edit}
+                onPress={() => flow.setStep('editor')}
+                style={styles.fill}
+              />
+              <IconButton
+                variant="viewer"
+                icon={ImagePlus}
+                label={reviewText.addPhoto}
+                isDisabled={flow.remainingCount <= 0}
+                onPress={() => setIsSheetOpen(true)}
+              />
+              {drafts.length > 1 && (
+                <IconButton
+                  variant="viewer"
+                  icon={Trash}
+                  label={reviewText.removePhoto}
+                  onPress={flow.removeSelectedDraft}
+                />
+              )}
+            </View>
+          )}
+          {caption !== undefined && (
+            <TextField
+              label={reviewText.caption}
+              value={caption}
+              onChangeText={onChangeCaption}
+              multiline
+              error={
+                excessLength > 0
+                  ? composerText.formatTooLong(excessLength)
+                  : null
+              }
+              inputStyle={styles.captionInput}
+            />
+          )}
+          <InlineError text={errorText} />
+          <Button {...submitAction} isDisabled={excessLength > 0} />
+        </View>
+      </KeyboardAvoidingView>
+      <AttachmentSheet
+        isOpen={isSheetOpen}
+        tiles={createPhotoSourceTiles(flow.openSource)}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </InertView>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  fill: { flex: 1 },
+  footer: { gap: spacing.sm, padding: spacing.md },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  captionInput: { minHeight: 52, maxHeight: 96, fieldSizing: 'content' },
+}));

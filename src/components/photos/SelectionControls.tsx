@@ -1,0 +1,92 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { commonText } from '../../i18n/common';
+import { editorText } from '../../i18n/photos';
+import { adjustSelection } from '../../services/media/editorTools';
+import type { Span } from '../../services/media/photoEdits';
+import { spacing } from '../../theme';
+import { Button, Chip, ChipRow, IconButton, useAnnouncement } from '../../ui';
+
+const ADJUSTMENTS = ['move', 'resize'] as const;
+const DIRECTIONS = [
+  { name: 'left', icon: ArrowLeft, x: -1, y: 0 },
+  { name: 'up', icon: ArrowUp, x: 0, y: -1 },
+  { name: 'down', icon: ArrowDown, x: 0, y: 1 },
+  { name: 'right', icon: ArrowRight, x: 1, y: 0 },
+] as const;
+
+interface SelectionControlsProps {
+  selection: Span;
+  /** Null cancels the selection. */
+  onChange: (selection: Span | null) => void;
+  onApply: () => void;
+}
+
+/** The alternative to dragging, for every tool. */
+export function SelectionControls({
+  selection,
+  onChange,
+  onApply,
+}: SelectionControlsProps) {
+  const [adjustment, setAdjustment] = useState<'move' | 'resize'>('move');
+  const { start, end } = selection;
+  useAnnouncement(
+    editorText.formatSelection(
+      editorText.formatPoint(start.x, start.y),
+      editorText.formatPoint(end.x, end.y),
+    ),
+  );
+  return (
+    <>
+      <View style={styles.row}>
+        <ChipRow label={editorText.adjustmentLabel} isWrapping>
+          {ADJUSTMENTS.map(name => (
+            <Chip
+              key={name}
+              label={editorText.adjustments[name]}
+              isSelected={name === adjustment}
+              onPress={() => setAdjustment(name)}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      <View style={styles.row}>
+        {DIRECTIONS.map(({ name, icon, ...direction }) => (
+          <IconButton
+            key={name}
+            variant="viewer"
+            icon={icon}
+            label={editorText.directions[name]}
+            onPress={() =>
+              onChange(adjustSelection(selection, adjustment, direction))
+            }
+          />
+        ))}
+      </View>
+      <View style={styles.row}>
+        <Button
+          variant="secondary"
+          size="medium"
+          label={commonText.cancel}
+          onPress={() => onChange(null)}
+          style={styles.fill}
+        />
+        <Button
+          size="medium"
+          label={editorText.apply}
+          onPress={onApply}
+          style={styles.fill}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.md },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,39 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { photoText } from '../../i18n/photos';
+import { isAwaitingUpload } from '../../services/messaging/outbox';
+import type { MessageRef } from '../../services/timeline/types';
+import { PhotoOverlay } from './PhotoOverlay';
+import { ProgressOverlay } from './ProgressOverlay';
+
+/** The state of a photo message that is still in the outbox. */
+export function UploadOverlay({ messageRef }: { messageRef: MessageRef }) {
+  const { item, progress } = useLiveQuery(
+    ({ outbox, media }) => ({
+      item: outbox.getItem(messageRef),
+      progress: media.getUploadProgress(messageRef),
+    }),
+    [messageRef],
+  );
+  if (item?.failure) {
+    return (
+      <PhotoOverlay isFailure icon={CircleAlert} text={photoText.notSent} />
+    );
+  }
+  if (!item || !isAwaitingUpload(item)) {
+    return null;
+  }
+  return progress === null ? (
+    <PhotoOverlay
+      icon={Clock}
+      text={
+        item.hasUploadFailed
+          ? photoText.uploadRetrying
+          : photoText.uploadWaiting
+      }
+    />
+  ) : (
+    <ProgressOverlay label={photoText.uploading} progress={progress} />
+  );
+}

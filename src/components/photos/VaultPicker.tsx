@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { getChatTitle } from '../../i18n/names';
+import { vaultText } from '../../i18n/photos';
+import {
+  getPhotoKey,
+  parsePhotoKey,
+  type PhotoRef,
+} from '../../services/media/photoRef';
+import { setListMembership } from '../../services/runtime/lists';
+import { spacing } from '../../theme';
+import { Button, showToast } from '../../ui';
+import { ChatPhotoGrid } from './ChatPhotoGrid';
+import type { PhotoSelection } from './GridCell';
+import { PhotoHeader } from './PhotoHeader';
+import { VaultList } from './VaultList';
+
+interface VaultPickerProps {
+  maxCount: number;
+  onSelect: (photoRefs: readonly PhotoRef[]) => void;
+  onClose: () => void;
+}
+
+export function VaultPicker({ maxCount, onSelect, onClose }: VaultPickerProps) {
+  const [selectedKeys, setSelectedKeys] = useState<readonly string[]>([]);
+  const [conversationId, setConversationId] = useState<string>();
+  const chatTitle = useLiveQuery(
+    session => conversationId && getChatTitle(session, conversationId),
+    [conversationId],
+  );
+
+  const selection: PhotoSelection = {
+    isSelected: photoRef => selectedKeys.includes(getPhotoKey(photoRef)),
+    togglePhoto(photoRef) {
+      const photoKeys = setListMembership(
+        selectedKeys,
+        getPhotoKey(photoRef),
+        !selection.isSelected(photoRef),
+      );
+      if (photoKeys.length > maxCount) {
+        const text = vaultText.formatSelectionLimit(maxCount);
+        showToast({ tone: 'info', text });
+      } else {
+        setSelectedKeys(photoKeys);
+      }
+    },
+  };
+
+  return (
+    <>
+      <PhotoHeader
+        title={vaultText.pickerTitle}
+        subtitle={chatTitle}
+        isNested={!!conversationId}
+        onClose={conversationId ? () => setConversationId(undefined) : onClose}
+      />
+      {conversationId ? (
+        <ChatPhotoGrid conversationId={conversationId} selection={selection} />
+      ) : (
+        <VaultList selection={selection} onSeeAll={setConversationId} />
+      )}
+      <Button
+        label={vaultText.formatAddSelection(selectedKeys.length)}
+        isDisabled={selectedKeys.length === 0}
+        onPress={() => onSelect(selectedKeys.map(parsePhotoKey))}
+        style={styles.submit}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ submit: { margin: spacing.md } });

@@ -1,0 +1,22 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Image from 'lucide-react-native/icons/image';
+import Images from 'lucide-react-native/icons/images';
+import type { PhotoSource } from '../../hooks/usePhotoFlow';
+import { attachmentText } from '../../i18n/photos';
+import type { AttachmentTile } from '../composer/AttachmentSheet';
+
+const SOURCE_TILES = [
+  { source: 'camera', icon: Camera, color: 'blue' },
+  { source: 'vault', icon: Images, color: 'green' },
+  { source: 'gallery', icon: Image, color: 'violet' },
+] as const;
+
+export function createPhotoSourceTiles(
+  openSource: (source: PhotoSource) => void,
+): AttachmentTile[] {
+  return SOURCE_TILES.map(({ source, ...tile }) => ({
+    ...tile,
+    label: attachmentText.sources[source],
+    onPress: () => openSource(source),
+  }));
+}

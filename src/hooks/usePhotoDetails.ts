@@ -1,0 +1,35 @@
+import { getPersonName, nameText } from '../i18n/names';
+import { photoText } from '../i18n/photos';
+import { formatPreviewLine } from '../i18n/previews';
+import type { PhotoRef } from '../services/media/photoRef';
+import { getPrimaryText } from '../services/timeline/messageContent';
+import { useDateFormatter } from './useDateFormatter';
+import { useLiveQuery } from './useLiveQuery';
+
+/** Who sent a photo, when, and with which text. Null when its message is deleted or hidden. */
+export function usePhotoDetails({ conversationId, messageId }: PhotoRef) {
+  const dateFormatter = useDateFormatter();
+  return useLiveQuery(
+    session => {
+      const ref = { conversationId, messageId };
+      const message = session.timelineReader.getMessage(ref);
+      if (!message || message.content.kind === 'deleted') {
+        return null;
+      }
+      const senderName =
+        message.senderId === session.userId
+          ? nameText.you
+          : getPersonName(session, message.senderId);
+      const time = dateFormatter.formatDateTime(
+        message.sentAt,
+        session.serverClock.getEstimateMs(),
+      );
+      const caption = formatPreviewLine(getPrimaryText(message.content) ?? '');
+      const label = [photoText.formatVaultLabel(senderName, time), caption]
+        .filter(Boolean)
+        .join('. ');
+      return { senderName, time, caption, label, caseId: message.caseId };
+    },
+    [conversationId, dateFormatter, messageId],
+  );
+}

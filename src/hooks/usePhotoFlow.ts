@@ -1,0 +1,46 @@
+import type { PhotoRef } from '../services/media/photoRef';
+import type { PhotoDraft } from '../services/media/photoRenderer';
+import { assertDefined } from '../services/runtime/errors';
+import { useMainNavigation } from './useMainNavigation';
+
+export type PhotoSource = 'camera' | 'vault' | 'gallery';
+
+/** A source to open, vault photos to start from, or the drafts of an earlier flow. */
+export type PhotoFlowInput =
+  | { readonly source: PhotoSource }
+  | { readonly vaultRefs: readonly PhotoRef[] }
+  | { readonly drafts: readonly PhotoDraft[] };
+
+export interface PhotoFlowRequest {
+  readonly input: PhotoFlowInput;
+  readonly title: string;
+  readonly submitLabel: string;
+  /** Defaults to `MAX_PHOTO_COUNT`. */
+  readonly maxCount?: number;
+  /** When undefined, the review has no caption field. */
+  readonly initialCaption?: string;
+  /** When this throws or rejects, the review stays open and shows the error. */
+  onSubmit(drafts: readonly PhotoDraft[], caption: string): unknown;
+  /** Called after the flow's screen has closed. */
+  onDidSubmit?(): void;
+}
+
+/** Navigation params hold only an empty object as the key, so no photo or caption enters the navigation state. */
+const requests = new WeakMap<object, PhotoFlowRequest>();
+
+export function getPhotoFlowRequest(requestKey: object): PhotoFlowRequest {
+  return assertDefined(requests.get(requestKey), 'photo flow request');
+}
+
+/** Returns the function that opens capture or selection, then review and editing. The flow stores nothing itself. */
+export function usePhotoFlow(): (request: PhotoFlowRequest) => void {
+  const navigation = useMainNavigation();
+  return request => {
+    // Ignores the second press of a double tap.
+    if (navigation.isFocused()) {
+      const requestKey = {};
+      requests.set(requestKey, request);
+      navigation.push('PhotoFlow', { requestKey });
+    }
+  };
+}

@@ -1,0 +1,80 @@
+import { useEffect, useMemo, useState } from 'react';
+import { decodePreview } from '../services/media/media';
+import type { DownloadStatus } from '../services/media/photoDownloader';
+import type { PhotoVariant } from '../services/media/photoFiles';
+import {
+  getPhotoKey,
+  parsePhotoKey,
+  type PhotoRef,
+} from '../services/media/photoRef';
+import { useAppSelector } from './useAppSelector';
+import { useLiveQuery } from './useLiveQuery';
+import { useSession } from './useServices';
+
+interface PhotoJpeg {
+  /** The best available image: the variant, a cached thumbnail or the tiny preview. Null while the app is locked. */
+  readonly jpeg: Uint8Array | null;
+  readonly status: DownloadStatus;
+  readonly downloadProgress: number | null;
+}
+
+/** Decrypts a vault photo in memory. A stored file that cannot be read has the status `failed`. */
+export function usePhotoJpeg(
+  photoRef: PhotoRef,
+  variant: PhotoVariant,
+): PhotoJpeg {
+  const { media, scheduler } = useSession();
+  const isLocked = useAppSelector(state => state.lock.isLocked);
+  const photoKey = getPhotoKey(photoRef);
+  const ref = useMemo(() => parsePhotoKey(photoKey), [photoKey]);
+  const { preview, status, downloadProgress } = useLiveQuery(
+    () => ({
+      preview: media.getAttachment(ref)?.preview,
+      status: media.getDownloadStatus(ref),
+      downloadProgress: media.getDownloadProgress(ref),
+    }),
+    [media, ref],
+  );
+  const [result, setResult] = useState<{
+    ref: PhotoRef;
+    jpeg: Uint8Array | null;
+  }>();
+  const previewJpeg = useMemo(
+    () => (preview ? decodePreview(preview) : null),
+    [preview],
+  );
+  const canLoad = !!preview && status === 'stored' && !isLocked;
+
+  useEffect(() => {
+    if (!canLoad) {
+      return;
+    }
+    let isCurrent = true;
+    media
+      .loadJpeg(ref, variant)
+      .catch(scheduler.reportUnexpectedError)
+      .then(jpeg => isCurrent && setResult({ ref, jpeg: jpeg ?? null }));
+    return () => {
+      isCurrent = false;
+      setResult(undefined);
+    };
+  }, [canLoad, media, ref, scheduler, variant]);
+
+  if (!preview || isLocked) {
+    return {
+      jpeg: null,
+      status: preview ? status : 'unavailable',
+      downloadProgress,
+    };
+  }
+  // A recycled list cell renders once with its previous photo's result.
+  if (canLoad && result?.ref === ref) {
+    const { jpeg } = result;
+    return { jpeg, status: jpeg ? 'stored' : 'failed', downloadProgress };
+  }
+  return {
+    jpeg: media.getCachedThumbnail(ref) ?? previewJpeg,
+    status,
+    downloadProgress,
+  };
+}

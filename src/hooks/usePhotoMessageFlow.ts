@@ -1,0 +1,47 @@
+import { getChatTitle } from '../i18n/names';
+import { reviewText } from '../i18n/photos';
+import { NOTES_CONVERSATION_ID } from '../services/conversations/conversationStore';
+import { type Draft, EMPTY_DRAFT } from '../services/messaging/drafts';
+import type { TimelineRef } from '../services/timeline/types';
+import { type PhotoFlowInput, usePhotoFlow } from './usePhotoFlow';
+import { useSession } from './useServices';
+
+interface PhotoMessageOptions {
+  /** The composer's draft. Its text is the initial caption, and it is cleared only when the message is queued. */
+  readonly draft?: Draft;
+  readonly onDidSubmit?: () => void;
+}
+
+/** Returns the function that opens the photo flow and sends its result to `timeline`. */
+export function usePhotoMessageFlow() {
+  const session = useSession();
+  const openPhotoFlow = usePhotoFlow();
+  return (
+    timeline: TimelineRef,
+    input: PhotoFlowInput,
+    { draft, onDidSubmit }: PhotoMessageOptions = {},
+  ) => {
+    const { text, ...sendOptions } = draft ?? EMPTY_DRAFT;
+    const isNotes = timeline.conversationId === NOTES_CONVERSATION_ID;
+    openPhotoFlow({
+      input,
+      title: reviewText.formatRecipient(
+        getChatTitle(session, timeline.conversationId),
+      ),
+      submitLabel: isNotes ? reviewText.saveToVault : reviewText.send,
+      initialCaption: text,
+      onSubmit: (photoDrafts, caption) =>
+        session.media.sendContentWithPhotos(
+          timeline,
+          { kind: 'photo', text: caption },
+          photoDrafts.map(({ photo }) => photo),
+          {
+            ...sendOptions,
+            onQueue: () =>
+              draft && session.drafts.updateDraft(timeline, EMPTY_DRAFT),
+          },
+        ),
+      onDidSubmit,
+    });
+  };
+}

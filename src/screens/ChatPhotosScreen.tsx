@@ -1,0 +1,25 @@
+import { useIsFocused } from '@react-navigation/native';
+import { ChatPhotoGrid } from '../components/photos/ChatPhotoGrid';
+import { useLiveQuery } from '../hooks/useLiveQuery';
+import { useScreenCaptureBlock } from '../hooks/useScreenCaptureBlock';
+import { getChatTitle } from '../i18n/names';
+import type { MainScreenProps } from '../navigation/types';
+import { Screen, StackHeader } from '../ui';
+
+export function ChatPhotosScreen({
+  navigation,
+  route,
+}: MainScreenProps<'ChatPhotos'>) {
+  const { conversationId } = route.params;
+  const title = useLiveQuery(
+    session => getChatTitle(session, conversationId),
+    [conversationId],
+  );
+  useScreenCaptureBlock(useIsFocused());
+  return (
+    <Screen testID="chat-photos-screen">
+      <StackHeader title={title} onBack={navigation.goBack} />
+      <ChatPhotoGrid conversationId={conversationId} />
+    </Screen>
+  );
+}

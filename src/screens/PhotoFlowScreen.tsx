@@ -1,0 +1,134 @@
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
+import { MAX_PHOTO_COUNT } from '@wardline/protocol';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useEffect, useState } from 'react';
+import { CameraCapture } from '../components/photos/CameraCapture';
+import { PermissionDenied } from '../components/photos/PermissionDenied';
+import { PhotoEditor } from '../components/photos/PhotoEditor';
+import { PhotoHeader } from '../components/photos/PhotoHeader';
+import { PhotoPage } from '../components/photos/PhotoPage';
+import { PhotoReview } from '../components/photos/PhotoReview';
+import { VaultPicker } from '../components/photos/VaultPicker';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { usePhotoDrafts } from '../hooks/usePhotoDrafts';
+import { getPhotoFlowRequest } from '../hooks/usePhotoFlow';
+import { useSession } from '../hooks/useServices';
+import { getErrorText } from '../i18n/errors';
+import { reviewText } from '../i18n/photos';
+import type { MainScreenProps } from '../navigation/types';
+import { EmptyState, LoadingState } from '../ui';
+
+/** Capture, selection, review and editing. The photos exist only in this screen's state until the request takes them. */
+export function PhotoFlowScreen({
+  navigation,
+  route,
+}: MainScreenProps<'PhotoFlow'>) {
+  const request = getPhotoFlowRequest(route.params.requestKey);
+  const { scheduler } = useSession();
+  const isFocused = useIsFocused();
+  const flow = usePhotoDrafts(
+    request.input,
+    request.maxCount ?? MAX_PHOTO_COUNT,
+  );
+  const [caption, setCaption] = useState(request.initialCaption);
+  const [status, setStatus] = useState<'idle' | 'submitting' | 'submitted'>(
+    'idle',
+  );
+  const { drafts, step, errorText } = flow;
+  const selectedDraft = drafts[flow.selectedIndex];
+  const isCancelled = step === 'review' && !selectedDraft && !errorText;
+  const showReview = () => flow.setStep('review');
+
+  useDiscardGuard(
+    !!selectedDraft && status === 'idle',
+    reviewText.discardConfirmation,
+  );
+  // Leaving now would hide a failed save.
+  usePreventRemove(status === 'submitting', () => {});
+
+  // An effect, so that removal is no longer prevented when the screen closes.
+  useEffect(() => {
+    if (isFocused && (isCancelled || status === 'submitted')) {
+      navigation.goBack();
+      if (status === 'submitted') {
+        request.onDidSubmit?.();
+      }
+    }
+  }, [isCancelled, isFocused, navigation, request, status]);
+
+  async function submitPhotos(): Promise<void> {
+    flow.setErrorText(null);
+    setStatus('submitting');
+    try {
+      await request.onSubmit(drafts, caption ?? '');
+      setStatus('submitted');
+    } catch (error) {
+      scheduler.reportUnexpectedError(error);
+      flow.setErrorText(getErrorText(error));
+      setStatus('idle');
+    }
+  }
+
+  function renderStep() {
+    if (step === 'camera') {
+      return <CameraCapture onCapture={flow.addCapture} onClose={showReview} />;
+    }
+    if (step === 'vault') {
+      return (
+        <VaultPicker
+          maxCount={flow.remainingCount}
+          onSelect={flow.addVaultPhotos}
+          onClose={showReview}
+        />
+      );
+    }
+    if (step === 'cameraDenied' || step === 'galleryDenied') {
+      const source = step === 'cameraDenied' ? 'camera' : 'gallery';
+      return <PermissionDenied source={source} onClose={showReview} />;
+    }
+    if (step === 'loading' || !selectedDraft) {
+      const { input } = request;
+      return (
+        <>
+          <PhotoHeader title={request.title} onClose={navigation.goBack} />
+          {step === 'review' && errorText ? (
+            <EmptyState
+              icon={ImageOff}
+              title={reviewText.importFailedTitle}
+              body={errorText}
+              action={{
+                label: reviewText.chooseAgain,
+                onPress: () =>
+                  flow.openSource('source' in input ? input.source : 'vault'),
+              }}
+            />
+          ) : (
+            <LoadingState />
+          )}
+        </>
+      );
+    }
+    return step === 'editor' ? (
+      <PhotoEditor
+        initialDraft={selectedDraft}
+        onDone={flow.replaceSelectedDraft}
+        onClose={showReview}
+      />
+    ) : (
+      <PhotoReview
+        flow={flow}
+        title={request.title}
+        caption={caption}
+        submitAction={{
+          label: request.submitLabel,
+          isLoading: status !== 'idle',
+          onPress: submitPhotos,
+        }}
+        onChangeCaption={setCaption}
+        onClose={navigation.goBack}
+      />
+    );
+  }
+
+  return <PhotoPage testID="photo-flow-screen">{renderStep()}</PhotoPage>;
+}

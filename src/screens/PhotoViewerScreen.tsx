@@ -1,0 +1,168 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Forward from 'lucide-react-native/icons/forward';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Trash from 'lucide-react-native/icons/trash';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { FullPhoto } from '../components/photos/FullPhoto';
+import { PhotoHeader } from '../components/photos/PhotoHeader';
+import { PhotoPage } from '../components/photos/PhotoPage';
+import { ToolbarButton } from '../components/photos/ToolbarButton';
+import { useZoomGestures } from '../components/photos/useZoomGestures';
+import { useLiveQuery } from '../hooks/useLiveQuery';
+import { usePhotoDetails } from '../hooks/usePhotoDetails';
+import { useSession } from '../hooks/useServices';
+import { getErrorText } from '../i18n/errors';
+import { photoText, viewerText } from '../i18n/photos';
+import type { MainScreenProps } from '../navigation/types';
+import type { PhotoRef } from '../services/media/photoRef';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '../theme';
+import { AppText, IconButton, showToast, useConfirmation } from '../ui';
+
+const DELETED_PHOTO_SIZE = { width: 1, height: 1 };
+
+export function PhotoViewerScreen({
+  navigation,
+  route,
+}: MainScreenProps<'PhotoViewer'>) {
+  const { photoRef, isNewestFirst } = route.params;
+  const { conversationId, messageId } = photoRef;
+  const { media, outbox, scheduler } = useSession();
+  const requestConfirmation = useConfirmation();
+  const details = usePhotoDetails(photoRef);
+  const { attachment, isStored, olderRef, newerRef } = useLiveQuery(
+    () => ({
+      attachment: media.getAttachment(photoRef),
+      isStored: media.getDownloadStatus(photoRef) === 'stored',
+      olderRef: media.vault.findAdjacentPhoto(photoRef, -1),
+      newerRef: media.vault.findAdjacentPhoto(photoRef, 1),
+    }),
+    [media, photoRef],
+  );
+  const isAvailable = !!details && !!attachment;
+  const previousRef = isNewestFirst ? newerRef : olderRef;
+  const nextRef = isNewestFirst ? olderRef : newerRef;
+  const zoom = useZoomGestures(attachment ?? DELETED_PHOTO_SIZE, step =>
+    showPhoto(step === 1 ? nextRef : previousRef),
+  );
+
+  function showPhoto(ref: PhotoRef | null): void {
+    if (ref) {
+      zoom.setZoomed(false, { isAnimated: false });
+      navigation.setParams({ photoRef: ref });
+    }
+  }
+
+  async function deletePhoto(): Promise<void> {
+    const confirmation = outbox.getItem(photoRef)
+      ? viewerText.deleteUnsentConfirmation
+      : viewerText.deleteConfirmation;
+    if (
+      !(await requestConfirmation({ ...confirmation, isDestructive: true }))
+    ) {
+      return;
+    }
+    try {
+      media.deletePhoto(photoRef);
+    } catch (error) {
+      scheduler.reportUnexpectedError(error);
+      return showToast({ tone: 'error', text: getErrorText(error) });
+    }
+    const remainingRef = [nextRef, previousRef].find(
+      ref => ref && media.getAttachment(ref),
+    );
+    return remainingRef ? showPhoto(remainingRef) : navigation.goBack();
+  }
+
+  return (
+    <PhotoPage testID="photo-viewer-screen">
+      <PhotoHeader
+        title={details?.senderName ?? photoText.photo}
+        subtitle={details?.time}
+        onClose={navigation.goBack}
+      />
+      <GestureDetector gesture={zoom.gesture}>
+        <View
+          collapsable={false}
+          style={styles.viewport}
+          onLayout={zoom.handleLayout}
+        >
+          <Animated.View style={[styles.fill, zoom.imageStyle]}>
+            <FullPhoto photoRef={photoRef} />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <View style={[styles.toolbar, styles.pager]}>
+        <IconButton
+          variant="viewer"
+          icon={ChevronLeft}
+          label={viewerText.previous}
+          isDisabled={!previousRef}
+          onPress={() => showPhoto(previousRef)}
+        />
+        <AppText
+          variant="secondary"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          style={styles.fill}
+        >
+          {details?.caption}
+        </AppText>
+        <IconButton
+          variant="viewer"
+          icon={ChevronRight}
+          label={viewerText.next}
+          isDisabled={!nextRef}
+          onPress={() => showPhoto(nextRef)}
+        />
+      </View>
+      <View style={styles.toolbar}>
+        <ToolbarButton
+          icon={MessageCircle}
+          label={viewerText.showInChat}
+          isDisabled={!details}
+          onPress={() =>
+            navigation.popTo('Conversation', {
+              conversationId,
+              messageId,
+              caseId: details?.caseId,
+            })
+          }
+        />
+        <ToolbarButton
+          icon={Forward}
+          label={viewerText.sendToChat}
+          isDisabled={!isAvailable || !isStored}
+          onPress={() => navigation.navigate('PhotoRecipient', { photoRef })}
+        />
+        <ToolbarButton
+          icon={zoom.isZoomed ? ZoomOut : ZoomIn}
+          label={zoom.isZoomed ? viewerText.zoomOut : viewerText.zoomIn}
+          onPress={() => zoom.setZoomed(!zoom.isZoomed)}
+        />
+        <ToolbarButton
+          icon={Trash}
+          label={viewerText.delete}
+          isDisabled={!isAvailable}
+          onPress={deletePhoto}
+        />
+      </View>
+    </PhotoPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  viewport: { flex: 1, overflow: 'hidden' },
+  toolbar: { flexDirection: 'row', paddingVertical: spacing.sm },
+  pager: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+});

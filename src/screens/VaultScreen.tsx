@@ -1,0 +1,44 @@
+import { useIsFocused } from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
+import { VaultList } from '../components/photos/VaultList';
+import { useMainNavigation } from '../hooks/useMainNavigation';
+import { usePhotoMessageFlow } from '../hooks/usePhotoMessageFlow';
+import { useScreenCaptureBlock } from '../hooks/useScreenCaptureBlock';
+import { appText } from '../i18n/app';
+import { attachmentText, vaultText } from '../i18n/photos';
+import { NOTES_CONVERSATION_ID } from '../services/conversations/conversationStore';
+import { getMainTimeline } from '../services/timeline/timelineStore';
+import { IconButton, Screen, TabHeader, useTabBarInset } from '../ui';
+
+export function VaultScreen() {
+  const navigation = useMainNavigation();
+  const openPhotoMessageFlow = usePhotoMessageFlow();
+  const paddingBottom = useTabBarInset();
+  useScreenCaptureBlock(useIsFocused());
+  const openCamera = () =>
+    openPhotoMessageFlow(getMainTimeline(NOTES_CONVERSATION_ID), {
+      source: 'camera',
+    });
+
+  return (
+    <Screen edges={['top']} testID="vault-screen">
+      <TabHeader
+        title={appText.vaultTab}
+        actions={
+          <IconButton
+            icon={Camera}
+            label={vaultText.takePhoto}
+            onPress={openCamera}
+          />
+        }
+      />
+      <VaultList
+        emptyAction={{ label: attachmentText.takePhoto, onPress: openCamera }}
+        paddingBottom={paddingBottom}
+        onSeeAll={conversationId =>
+          navigation.navigate('ChatPhotos', { conversationId })
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { encodeBase64, type PhotoAttachment } from '@wardline/protocol';
+import { KEY_BYTES } from '../e2ee/aead';
+import type { OutgoingContent, SendOptions } from '../messaging/composer';
+import { createId } from '../runtime/createId';
+import type { MessagingServices } from '../session';
+import type { TimelineRef } from '../timeline/types';
+import type { PhotoFiles } from './photoFiles';
+import { listPhotoRefs, type PhotoRef } from './photoRef';
+import type { EncodedPhoto, PhotoRenderer } from './photoRenderer';
+
+type WithoutPhotos<Content> = Content extends { photos: unknown }
+  ? Omit<Content, 'photos'>
+  : never;
+
+export interface PhotoSendOptions extends Omit<SendOptions, 'messageId'> {
+  /** Runs in the transaction that queues the message, for example to clear the draft. */
+  readonly onQueue?: () => void;
+}
+
+/**
+ * Returns the function that stores `photos` in the vault, each under a new content key, and queues their message.
+ * It works offline and resolves to the message id. When it rejects, nothing is queued and no file remains.
+ */
+export function createPhotoSender(
+  { store, crypto, composer }: MessagingServices,
+  files: PhotoFiles,
+  renderer: PhotoRenderer,
+) {
+  async function storePhoto(
+    ref: PhotoRef,
+    { jpeg, width, height }: EncodedPhoto,
+  ): Promise<PhotoAttachment> {
+    const contentKey = encodeBase64(crypto.getRandomBytes(KEY_BYTES));
+    const thumbnail = await renderer.renderThumbnail(jpeg);
+    const preview = encodeBase64(await renderer.renderPreview(thumbnail));
+    const encrypted = files.encryptJpeg(ref, 'full', contentKey, jpeg);
+    await files.writeFiles(ref, { contentKey, encrypted, thumbnail });
+    const byteCount = encrypted.length;
+    return { objectKey: null, contentKey, width, height, byteCount, preview };
+  }
+
+  return (
+    timeline: TimelineRef,
+    content: WithoutPhotos<OutgoingContent>,
+    photos: readonly EncodedPhoto[],
+    { onQueue, ...options }: PhotoSendOptions = {},
+  ): Promise<string> => {
+    const messageId = createId(crypto);
+    const messageRef = { conversationId: timeline.conversationId, messageId };
+    return files.runWriteTask(listPhotoRefs(messageRef, photos), async () => {
+      const attachments: PhotoAttachment[] = [];
+      for (const [photoIndex, photo] of photos.entries()) {
+        attachments.push(
+          await storePhoto({ ...messageRef, photoIndex }, photo),
+        );
+      }
+      return store.runTransaction(() => {
+        onQueue?.();
+        return composer.sendContent(
+          timeline,
+          { ...content, photos: attachments },
+          { ...options, messageId },
+        );
+      });
+    });
+  };
+}

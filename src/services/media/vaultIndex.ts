@@ -1,0 +1,190 @@
+import { getItemPhotos } from '../messaging/outbox';
+import { setListMembership } from '../runtime/lists';
+import type { MessagingServices } from '../session';
+import { getPhotos } from '../timeline/messageContent';
+import { getMessageKey } from '../timeline/timelineStore';
+import type { MessageEntry } from '../timeline/types';
+import { getPhotoKey, listPhotoRefs, type PhotoRef } from './photoRef';
+
+/** A message's photos stay together, so a page can exceed this by one message. */
+const PAGE_PHOTO_COUNT = 40;
+/** Stands for the outbox, whose photos are newer than every stored one. */
+const OUTBOX_PAGE_ID = -1;
+
+interface PageEntry extends Omit<PhotoRef, 'conversationId'> {
+  readonly senderId: string;
+}
+
+interface ChatIndex {
+  /** The pages that are not empty, oldest first. */
+  readonly pageIds: readonly number[];
+  readonly photoCountBySenderId: Readonly<Record<string, number>>;
+}
+
+/** Each chat's photos, in pages, so that a query reads only what it returns. Blocked senders' photos are left out. */
+export function createVaultIndex({
+  store,
+  outbox,
+  contacts,
+  timelines,
+}: MessagingServices) {
+  const pages = store.openTable<readonly PageEntry[]>('vaultPage', []);
+  const messagePageIds = store.openTable<number>('vaultMessagePageId');
+  const chatIndexes = store.openTable<ChatIndex>('vaultChat', {
+    pageIds: [],
+    photoCountBySenderId: {},
+  });
+  const chatOrder = store.openRecord<readonly string[]>('vaultChatOrder', []);
+
+  function updatePage(
+    { conversationId, senderId }: MessageEntry,
+    pageId: number,
+    changeEntries: (entries: readonly PageEntry[]) => readonly PageEntry[],
+  ): void {
+    const pageKey = `${conversationId}/${pageId}`;
+    const previousEntries = pages.get(pageKey);
+    const entries = changeEntries(previousEntries);
+    if (entries.length > 0) {
+      pages.set(pageKey, entries);
+    } else {
+      pages.remove(pageKey);
+    }
+    const { pageIds, photoCountBySenderId: counts } =
+      chatIndexes.get(conversationId);
+    chatIndexes.set(conversationId, {
+      pageIds: setListMembership(pageIds, pageId, entries.length > 0),
+      photoCountBySenderId: {
+        ...counts,
+        [senderId]:
+          (counts[senderId] ?? 0) + entries.length - previousEntries.length,
+      },
+    });
+  }
+
+  /** Messages whose deletion for everyone is still in the outbox. */
+  function listPendingDeletionIds(conversationId: string): Set<string> {
+    return new Set(
+      outbox
+        .listItems(conversationId)
+        .flatMap(({ payload }) =>
+          payload.kind === 'delete' ? payload.targetMessageId : [],
+        ),
+    );
+  }
+
+  const listPageIds = (conversationId: string) => [
+    ...chatIndexes.get(conversationId).pageIds,
+    OUTBOX_PAGE_ID,
+  ];
+
+  /** The visible photos, oldest first. */
+  function readPage(conversationId: string, pageId: number): PhotoRef[] {
+    const deletedIds = listPendingDeletionIds(conversationId);
+    const refs =
+      pageId === OUTBOX_PAGE_ID
+        ? outbox
+            .listItems(conversationId)
+            .flatMap(item => listPhotoRefs(item, getItemPhotos(item)))
+        : pages
+            .get(`${conversationId}/${pageId}`)
+            .filter(({ senderId }) => !contacts.isBlocked(senderId))
+            .map(({ senderId, ...entry }) => ({ conversationId, ...entry }));
+    return refs.filter(({ messageId }) => !deletedIds.has(messageId));
+  }
+
+  function getPhotoCount(conversationId: string): number {
+    const { photoCountBySenderId } = chatIndexes.get(conversationId);
+    let photoCount = readPage(conversationId, OUTBOX_PAGE_ID).length;
+    for (const [senderId, count] of Object.entries(photoCountBySenderId)) {
+      photoCount += contacts.isBlocked(senderId) ? 0 : count;
+    }
+    for (const messageId of listPendingDeletionIds(conversationId)) {
+      const message = timelines.findMessage(conversationId, messageId);
+      if (message && !contacts.isBlocked(message.senderId)) {
+        photoCount -= getPhotos(message.content).filter(Boolean).length;
+      }
+    }
+    return photoCount;
+  }
+
+  return {
+    getPhotoCount,
+
+    addPhotos(message: MessageEntry, refs: readonly PhotoRef[]): void {
+      const { conversationId, messageId, senderId } = message;
+      const lastPageId = chatIndexes.get(conversationId).pageIds.at(-1) ?? 0;
+      const isFull =
+        pages.get(`${conversationId}/${lastPageId}`).length >= PAGE_PHOTO_COUNT;
+      const pageId = isFull ? lastPageId + 1 : lastPageId;
+      messagePageIds.set(getMessageKey(message), pageId);
+      updatePage(message, pageId, entries => [
+        ...entries,
+        ...refs.map(({ photoIndex }) => ({ messageId, photoIndex, senderId })),
+      ]);
+      chatOrder.set([...new Set([conversationId, ...chatOrder.get()])]);
+    },
+
+    /** Removes the photos that `message` no longer has. */
+    removeDeletedPhotos(message: MessageEntry): void {
+      const { conversationId, messageId } = message;
+      const photos = getPhotos(message.content);
+      const pageId = messagePageIds.get(getMessageKey(message)) ?? 0;
+      updatePage(message, pageId, entries =>
+        entries.filter(
+          entry => entry.messageId !== messageId || photos[entry.photoIndex],
+        ),
+      );
+      if (!photos.some(Boolean)) {
+        messagePageIds.remove(getMessageKey(message));
+      }
+      if (chatIndexes.get(conversationId).pageIds.length === 0) {
+        chatOrder.set(
+          setListMembership(chatOrder.get(), conversationId, false),
+        );
+      }
+    },
+
+    /** The chat with the newest photo first. A chat whose photos are all hidden is listed, with a count of 0. */
+    listConversationIds: () => [
+      ...new Set([
+        ...outbox
+          .listConversationIds()
+          .filter(id => readPage(id, OUTBOX_PAGE_ID).length > 0),
+        ...chatOrder.get(),
+      ]),
+    ],
+
+    /** Newest first. */
+    listPhotos(conversationId: string, maxCount: number): PhotoRef[] {
+      const refs: PhotoRef[] = [];
+      for (const pageId of listPageIds(conversationId).reverse()) {
+        if (refs.length >= maxCount) {
+          break;
+        }
+        refs.push(...readPage(conversationId, pageId).reverse());
+      }
+      return refs.slice(0, maxCount);
+    },
+
+    /** The next newer photo of the same chat for `step` 1, and the next older one for -1. A hidden photo has none. */
+    findAdjacentPhoto(ref: PhotoRef, step: 1 | -1): PhotoRef | null {
+      const orderByStep = <Value>(values: Value[]) =>
+        step === 1 ? values : values.reverse();
+      const pageIds = orderByStep(listPageIds(ref.conversationId));
+      const ownPageId =
+        messagePageIds.get(getMessageKey(ref)) ?? OUTBOX_PAGE_ID;
+      for (const pageId of pageIds.slice(pageIds.indexOf(ownPageId))) {
+        const refs = orderByStep(readPage(ref.conversationId, pageId));
+        const ownIndex = refs.map(getPhotoKey).indexOf(getPhotoKey(ref));
+        if (pageId === ownPageId && ownIndex === -1) {
+          return null;
+        }
+        const adjacentRef = refs[ownIndex + 1];
+        if (adjacentRef) {
+          return adjacentRef;
+        }
+      }
+      return null;
+    },
+  };
+}

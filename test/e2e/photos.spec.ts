@@ -1,0 +1,286 @@
+import sharp from 'sharp';
+import { sendPhotos } from '../../dev/headless/photos';
+import {
+  createQuadrantImage,
+  findDecodableImages,
+  readMediaFiles,
+} from '../support/photoFixtures';
+import { openChat, test } from './conversationSteps';
+import {
+  capturePhoto,
+  countFiles,
+  expectImageWidth,
+  openSource,
+  openTab,
+  pickFiles,
+  receivePhotos,
+  submitPhotos,
+} from './photoSteps';
+import { expect, expectAccessible } from './support';
+
+test('acceptance 8: a captured photo is in the chat and the Vault, and the gallery is unchanged', async ({
+  pair: { alice, bob, conversationId },
+  openPhone,
+  server,
+}) => {
+  const phone = await openPhone(alice);
+  const galleryCount = await phone.getGalleryCount();
+  const chat = await openChat(phone, 'Bob Osei');
+  await capturePhoto(phone);
+  await submitPhotos(phone);
+  await expectImageWidth(chat.list, 384);
+  expect(await receivePhotos(bob, conversationId)).toMatchObject([
+    { width: 1536, height: 2048, hasMetadata: false },
+  ]);
+
+  await phone.getButton('Back').click();
+  await openTab(phone, 'Vault');
+  const section = phone.page.getByTestId('vault-section');
+  await expect(section.getByRole('heading')).toHaveText('Bob Osei');
+  await expectImageWidth(section, 384);
+  expect(await phone.getGalleryCount()).toBe(galleryCount);
+
+  expect(await countFiles(phone)).toBe(2);
+  expect(
+    await findDecodableImages([
+      ...(await phone.dumpStorage()).map(entry => entry.value),
+      ...(await readMediaFiles(server.mediaDirectory)),
+    ]),
+  ).toEqual([]);
+});
+
+test('picked photos of any size, format and orientation arrive upright and without metadata', async ({
+  pair: { alice, bob, conversationId },
+  openPhone,
+}) => {
+  const { phone, list } = await openChat(await openPhone(alice), 'Bob Osei');
+  const files = await Promise.all([
+    createQuadrantImage({ width: 800, height: 600 }),
+    createQuadrantImage({ width: 4000, height: 3000 }),
+    createQuadrantImage({ orientation: 6 }),
+    createQuadrantImage({ format: 'png' }),
+    createQuadrantImage({ format: 'webp' }),
+    sharp({
+      create: { width: 40, height: 30, channels: 4, background: '#0000' },
+    })
+      .png()
+      .toBuffer(),
+  ]);
+  await pickFiles(phone, files);
+  await submitPhotos(phone);
+  await expect(list.getByText('+2')).toBeVisible();
+
+  const quadrants = ['red', 'green', 'blue', 'white'];
+  expect(await receivePhotos(bob, conversationId, files.length)).toMatchObject(
+    [
+      { width: 800, height: 600, quadrants },
+      { width: 2048, height: 1536, quadrants },
+      { width: 240, height: 320, quadrants: ['blue', 'red', 'white', 'green'] },
+      { width: 320, height: 240, quadrants },
+      { width: 320, height: 240, quadrants },
+      { width: 40, height: 30, quadrants: Array(4).fill('white') },
+    ].map(expected => ({ ...expected, format: 'jpeg', hasMetadata: false })),
+  );
+});
+
+test('a file that is no image gets a message, and the other photos are kept', async ({
+  pair: { alice, bob, conversationId },
+  openPhone,
+}) => {
+  const { phone, page } = await openChat(await openPhone(alice), 'Bob Osei');
+  const pdfFile = Buffer.from('%PDF-1.7');
+  await pickFiles(phone, [pdfFile]);
+  await expect(page.getByText('One file isn’t a photo')).toBeVisible();
+  await expectAccessible(page);
+
+  await phone.setPickedFiles([pdfFile, await createQuadrantImage(), pdfFile]);
+  await phone.getButton('Choose another').click();
+  await expect(page.getByText('2 files aren’t photos')).toBeVisible();
+  await submitPhotos(phone);
+  expect(await receivePhotos(bob, conversationId)).toMatchObject([
+    { width: 320 },
+  ]);
+});
+
+test('cancelling or terminating stores no photo and keeps the typed text', async ({
+  pair: { alice },
+  openPhone,
+}) => {
+  const { phone, field } = await openChat(await openPhone(alice), 'Bob Osei');
+  const file = await createQuadrantImage();
+  await field.fill('Rash since Monday');
+  await pickFiles(phone, []);
+  await pickFiles(phone, [file]);
+  await expect(phone.getButton('Cover or edit')).toBeVisible();
+  await phone.getButton('Close').click();
+  await phone.getButton('Discard').click();
+  await expect(field).toHaveValue('Rash since Monday');
+
+  await pickFiles(phone, [file]);
+  await expect(phone.getButton('Cover or edit')).toBeVisible();
+  await phone.restart();
+  expect(await countFiles(phone)).toBe(0);
+  expect(
+    await findDecodableImages(
+      (await phone.dumpStorage()).map(entry => entry.value),
+    ),
+  ).toEqual([]);
+  await phone.enterPin();
+  await openChat(phone, 'Bob Osei');
+  await expect(field).toHaveValue('Rash since Monday');
+});
+
+test('a photo can be quoted, and the draft becomes the caption and quote of a photo reply', async ({
+  pair: { alice, bob, conversationId },
+  openPhone,
+}) => {
+  const { messageId } = await sendPhotos(bob, conversationId);
+  const chat = await openChat(await openPhone(alice), 'Bob Osei');
+  const { phone, page } = chat;
+  await phone.swipe(phone.getButton('Photo'), { x: 120 });
+  await expectImageWidth(chat.replyBar, 320);
+  await chat.field.fill('Compare with this');
+  await pickFiles(phone, [await createQuadrantImage({ width: 100 })]);
+  await openSource(phone, 'Vault', 'Add another photo');
+  await page.getByRole('checkbox', { name: /^Photo, Bob Osei/ }).click();
+  await phone.getButton('Add 1 photo').click();
+  await page.getByRole('radio', { name: 'Photo 1 of 2' }).click();
+  await phone.getButton('Remove this photo').click();
+  await submitPhotos(phone);
+
+  await expect(chat.field).toHaveValue('');
+  await expect(chat.replyBar).toBeHidden();
+  await expectImageWidth(chat.getQuote('Compare with this'), 320);
+  expect((await receivePhotos(bob, conversationId, 2))[1].width).toBe(320);
+  expect(bob.listMessages(conversationId)[1]).toMatchObject({
+    content: { text: 'Compare with this' },
+    quote: { messageId },
+  });
+});
+
+test('a failed save and a lock both keep the photo and its caption', async ({
+  pair: { alice, bob, conversationId },
+  openPhone,
+  pageErrors,
+}) => {
+  const { phone, page } = await openChat(await openPhone(alice), 'Bob Osei');
+  await pickFiles(phone, [await createQuadrantImage()]);
+  const caption = page.getByRole('textbox', { name: 'Caption' });
+  await caption.fill('x'.repeat(4001));
+  await expect(phone.getButton('Send')).toBeDisabled();
+  await caption.fill('Day 3');
+  await phone.backgroundFor(180_000);
+  await phone.enterPin();
+
+  await page.evaluate(() => {
+    const { disk } = window.wardline!.platform;
+    disk.setWriteHook(({ area }) => {
+      if (area === 'files') {
+        disk.setWriteHook(null);
+        throw new Error('ENOSPC');
+      }
+    });
+  });
+  await phone.getButton('Send').click();
+  await expect(page.getByText('Check that it has free storage')).toBeVisible();
+  expect(pageErrors.splice(0)).toEqual([expect.stringContaining('ENOSPC')]);
+  await submitPhotos(phone);
+  await receivePhotos(bob, conversationId);
+  expect(bob.listTexts(conversationId)).toEqual(['Day 3']);
+});
+
+test('a damaged download shows an error and no image until it is retried', async ({
+  pair: { alice, bob, conversationId },
+  openPhone,
+}) => {
+  const { phone, page, list } = await openChat(
+    await openPhone(alice),
+    'Bob Osei',
+  );
+  let responseCount = 0;
+  await page.route('**/media/*', async route => {
+    const response = await route.fetch();
+    const body = await response.body();
+    await route.fulfill({
+      response,
+      body: ++responseCount > 3 ? body : body.fill(0, body.length >> 1),
+    });
+  });
+  await sendPhotos(bob, conversationId);
+  await expect.poll(() => responseCount).toBe(3);
+  const tile = phone.getButton('Photo. Didn’t load. Tap to try again.');
+  await expect(tile).toBeVisible();
+  await expect(list.locator('img')).toHaveCount(0);
+  await expectAccessible(page);
+  await tile.click();
+  await expectImageWidth(list, 320);
+});
+
+test.describe('with a full quota', () => {
+  test.use({ serverOptions: { limits: { mediaQuotaBytes: 100 } } });
+
+  test('a photo waits offline, then fails with its reason and can be deleted', async ({
+    pair: { alice },
+    openPhone,
+  }) => {
+    const { phone, page, list } = await openChat(
+      await openPhone(alice),
+      'Bob Osei',
+    );
+    await phone.setOnline(false);
+    await pickFiles(phone, [await createQuadrantImage()]);
+    await submitPhotos(phone);
+    await expect(list.getByText('Waiting to upload')).toBeVisible();
+    await phone.setOnline(true);
+    await list.getByRole('button', { name: /photo storage is full/ }).click();
+    await expect(
+      page.getByText('photo storage on the server is full'),
+    ).toBeVisible();
+    await phone.getButton('Delete message').click();
+    await expect.poll(() => countFiles(phone)).toBe(0);
+  });
+});
+
+for (const [source, member, title] of [
+  ['Camera', 'camera', 'Camera access is off'],
+  ['Gallery', 'photoPicker', 'Photo access is off'],
+] as const) {
+  test(`accessibility: denied ${source} access explains itself and links to Settings, and text still sends`, async ({
+    pair: { alice, bob, conversationId },
+    openPhone,
+  }) => {
+    const chat = await openChat(await openPhone(alice), 'Bob Osei');
+    const { phone, page } = chat;
+    await phone.setPermission(member, 'denied');
+    await openSource(phone, source);
+    await expect(page.getByRole('heading', { name: title })).toBeVisible();
+    await expectAccessible(page);
+    await phone.getButton('Open Settings').click();
+    expect(await phone.getOpenedUrls()).toEqual(['app-settings:']);
+    await chat.sendText('No photo today');
+    await expect
+      .poll(() => bob.listTexts(conversationId))
+      .toEqual(['No photo today']);
+  });
+}
+
+test('accessibility: attachment sheet, camera, vault picker, review and photo bubbles', async ({
+  pair: { alice, bob, conversationId },
+  openPhone,
+}) => {
+  await sendPhotos(bob, conversationId, { caption: 'Lead II' });
+  const { phone, page } = await openChat(await openPhone(alice), 'Bob Osei');
+  await phone.getButton('Attach').click();
+  await expectAccessible(page);
+  await phone.getButton('Camera').click();
+  await expectAccessible(page);
+  await phone.getButton('Capture photo').click();
+  await openSource(phone, 'Vault', 'Add another photo');
+  await page.getByRole('checkbox').click();
+  await expectAccessible(page);
+  await phone.getButton('Add 1 photo').click();
+  await expect(page.getByRole('radio')).toHaveCount(2);
+  await expectAccessible(page);
+  await submitPhotos(phone);
+  await expectAccessible(page);
+});
