@@ -1,5 +1,5 @@
 import type { AppConfig } from '../config/appConfig';
-import type { Platform, Unsubscribe } from '../platform';
+import type { AppLifecycleState, Platform, Unsubscribe } from '../platform';
 import { createAppStore } from '../redux/store';
 import { createApiClient } from '../services/api/apiClient';
 import { createRegistration } from '../services/auth/registration';
@@ -34,7 +34,25 @@ export function createServices(devicePlatform: Platform, config: AppConfig) {
     pinVerifier,
     sessionManager,
   );
-  let stopWatchingLifecycle: Unsubscribe | null = null;
+  let subscriptions: Unsubscribe[] = [];
+
+  /** Android can destroy the activity during a start, and its successor must be the store's only user. */
+  async function restoreSession(): Promise<void> {
+    await sessionManager.restoreSession();
+    if (subscriptions.length === 0) {
+      sessionManager.closeSession();
+    }
+  }
+
+  /** Storage that was unavailable in the background is usually available in the foreground. */
+  function retryFailedStart(state: AppLifecycleState): void {
+    if (
+      state === 'active' &&
+      appStore.getState().session.phase === 'startFailed'
+    ) {
+      void restoreSession();
+    }
+  }
 
   return {
     platform,
@@ -45,12 +63,15 @@ export function createServices(devicePlatform: Platform, config: AppConfig) {
     registration: createRegistration(appContext, pinVerifier, sessionManager),
 
     startServices(): Promise<void> {
-      stopWatchingLifecycle = appLock.watchLifecycle();
-      return sessionManager.restoreSession();
+      subscriptions = [
+        appLock.watchLifecycle(),
+        platform.appLifecycle.addListener(retryFailedStart),
+      ];
+      return restoreSession();
     },
 
     stopServices(): void {
-      stopWatchingLifecycle?.();
+      subscriptions.splice(0).forEach(unsubscribe => unsubscribe());
       sessionManager.closeSession();
     },
   };

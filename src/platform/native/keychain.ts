@@ -25,7 +25,8 @@ export function createSecureStorage(namespace: string): SecureStorage {
     async setItem(name, value) {
       await Keychain.setGenericPassword(ACCOUNT_NAME, value, {
         service: servicePrefix + name,
-        accessible: ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+        // A key rotation, a revocation or a wake can arrive after the phone's screen has locked.
+        accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
         storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
       });
     },

@@ -152,10 +152,14 @@ export function createSessionManager(
         if (session) {
           return;
         }
-        if (pendingWipeReason || !installation.hasMarker()) {
+        if (pendingWipeReason) {
           return deleteData(pendingWipeReason);
         }
+        // Read before the marker: until the first unlock after a reboot this rejects, whereas a store can appear empty.
         const storedSession = await secrets.readSecret('session');
+        if (!installation.hasMarker()) {
+          return deleteData();
+        }
         // Without keys nothing is readable: a wipe failed to remove the marker, or a registration never began.
         if (!storedSession && !(await secrets.readSecret('keys'))) {
           return deleteData();

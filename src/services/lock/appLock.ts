@@ -17,7 +17,7 @@ export function createAppLock(
   let leftForegroundAt: { wallTimeMs: number; monotonicTimeMs: number } | null =
     null;
 
-  /** The monotonic clock can pause during device sleep and the wall clock can be changed, so either one locks. */
+  /** The monotonic clock includes device sleep and cannot be set. The wall clock can only cause a lock, never prevent one. */
   function hasLockDelayPassed(): boolean {
     if (!leftForegroundAt) {
       return false;

@@ -24,6 +24,10 @@ export interface PinResult {
   readonly remainingAttemptCount: number;
 }
 
+function countRemainingAttempts(failedPinCount: number): number {
+  return Math.max(0, MAX_PIN_ATTEMPT_COUNT - failedPinCount);
+}
+
 /** Owns the `pin` keychain item. Calls run one at a time, so that concurrent guesses are all counted. */
 export function createPinVerifier(
   { crypto, biometricStorage }: Platform,
@@ -54,7 +58,7 @@ export function createPinVerifier(
 
   return {
     getRemainingAttemptCount: async () =>
-      Math.max(0, MAX_PIN_ATTEMPT_COUNT - (await readPinItem()).failedPinCount),
+      countRemainingAttempts((await readPinItem()).failedPinCount),
     isBiometricUnlockEnabled: async () =>
       (await readPinItem()).biometricSecretHash !== null,
 
@@ -75,31 +79,21 @@ export function createPinVerifier(
       }),
 
     /**
-     * The attempt is saved as failed before the comparison, so terminating the app does not undo it.
-     * Reading and hashing come first, so their failure costs no attempt.
+     * A right and a wrong PIN each make one write and are answered only after it, so terminating the app gains no
+     * guess. Counting first and resetting in a second write would let a right last attempt wipe the phone.
      */
     verifyPin: (pin: string) =>
       runExclusively(async (): Promise<PinResult> => {
         const pinItem = await readPinItem();
-        const { pinHash, pinSalt, scryptParameters, failedPinCount } = pinItem;
-        const enteredHash = await hashPin(pin, pinSalt, scryptParameters);
-        await secrets.writeSecret('pin', {
-          ...pinItem,
-          failedPinCount: failedPinCount + 1,
-        });
-        if (failedPinCount < MAX_PIN_ATTEMPT_COUNT && enteredHash === pinHash) {
-          await secrets.writeSecret('pin', { ...pinItem, failedPinCount: 0 });
-          return {
-            isCorrect: true,
-            remainingAttemptCount: MAX_PIN_ATTEMPT_COUNT,
-          };
-        }
+        const { pinHash, pinSalt, scryptParameters } = pinItem;
+        const isCorrect =
+          (await hashPin(pin, pinSalt, scryptParameters)) === pinHash &&
+          pinItem.failedPinCount < MAX_PIN_ATTEMPT_COUNT;
+        const failedPinCount = isCorrect ? 0 : pinItem.failedPinCount + 1;
+        await secrets.writeSecret('pin', { ...pinItem, failedPinCount });
         return {
-          isCorrect: false,
-          remainingAttemptCount: Math.max(
-            0,
-            MAX_PIN_ATTEMPT_COUNT - failedPinCount - 1,
-          ),
+          isCorrect,
+          remainingAttemptCount: countRemainingAttempts(failedPinCount),
         };
       }),
 
