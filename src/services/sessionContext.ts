@@ -3,6 +3,7 @@ import type { AppConfig } from '../config/appConfig';
 import type { Platform } from '../platform';
 import type { AppStore } from '../redux/store';
 import type { ApiClient } from './api/apiClient';
+import { trackSessionPhase } from './auth/trackSessionPhase';
 import { deriveIdentity } from './e2ee/identity';
 import { createChangeTracker } from './runtime/changeTracker';
 import { createScheduler } from './runtime/scheduler';
@@ -28,7 +29,7 @@ export function createSessionContext(
   { userId, sessionToken }: SecretItems['session'],
   keys: SecretItems['keys'],
 ) {
-  const { platform, config } = appContext;
+  const { platform, config, appStore } = appContext;
   const { crypto, clock } = platform;
   const changeTracker = createChangeTracker();
   const scheduler = createScheduler(platform);
@@ -51,6 +52,7 @@ export function createSessionContext(
     scheduler,
     store,
     socket,
+    getSessionPhase: trackSessionPhase(appStore, changeTracker, scheduler),
     identity: deriveIdentity(
       crypto,
       userId,

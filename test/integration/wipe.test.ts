@@ -1,5 +1,6 @@
 import { DEV_PIN, HeadlessDevice } from '../../dev/headless/headlessDevice';
 import { revokeDevice } from '../../server/src/accounts/operatorService';
+import { getSendRestriction } from '../../src/services/messaging/sendRestriction';
 import { generatePhone } from '../support/apiAccount';
 import { setUpTestDevices } from '../support/testDevices';
 import { waitUntil } from '../support/waitUntil';
@@ -17,6 +18,16 @@ async function expectWiped(device: HeadlessDevice, wipeReason?: string) {
   expect(getSessionState(device).wipeReason).toBe(wipeReason);
   expect(device.disk.listEntries()).toEqual([]);
   expect(device.services.sessionManager.getSession()).toBeNull();
+}
+
+async function startWithUnreadableKeychain(device: HeadlessDevice) {
+  const readError = new Error('keychain locked');
+  device.platform.secureStorage.setReadError(readError);
+  await device.services.startServices();
+  expect(getSessionState(device).phase).toBe('startFailed');
+  expect(device.platform.crashReporter.caughtErrors.splice(0)).toEqual([
+    readError,
+  ]);
 }
 
 /** A device with data in every storage area. */
@@ -194,6 +205,65 @@ test('a keychain read error wipes nothing and costs no attempt', async () => {
   expect(device.listTexts(conversationId)).toEqual([MESSAGE_TEXT]);
 });
 
+test('a start at which neither the keychain nor the stores are readable wipes nothing', async () => {
+  const { device } = await createPopulatedDevice();
+  device.stopApp();
+  // Until the first unlock after a reboot, iOS refuses keychain reads and a store can appear empty.
+  const snapshot = device.disk
+    .exportSnapshot()
+    .filter(({ area }) => area === 'keychain');
+  device.disk.importSnapshot(snapshot);
+  await startWithUnreadableKeychain(device);
+  expect(device.disk.exportSnapshot()).toEqual(snapshot);
+});
+
+test('a start that failed in the background is repeated in the foreground, locked', async () => {
+  const { device, conversationId } = await createPopulatedDevice();
+  const { appLifecycle, secureStorage } = device.platform;
+  device.stopApp();
+  appLifecycle.setState('background');
+  await startWithUnreadableKeychain(device);
+
+  secureStorage.setReadError(null);
+  appLifecycle.setState('active');
+  await waitForPhase(device, 'active');
+  expect(device.services.appStore.getState().lock.isLocked).toBe(true);
+  expect(device.listTexts(conversationId)).toEqual([MESSAGE_TEXT]);
+});
+
+test('services that stop while they start leave no session on the store', async () => {
+  const device = await createDevice('Alice');
+  const { startServices, stopServices, sessionManager } = device.services;
+  device.stopApp();
+  const start = startServices();
+  stopServices();
+  await start;
+  expect(sessionManager.getSession() === null).toBe(true);
+});
+
+test.each([0, 1])(
+  'the right PIN on the last attempt wipes nothing when the app is terminated after %d keychain writes',
+  async allowedWriteCount => {
+    const { device, conversationId } = await createPopulatedDevice();
+    device.setOnline(false);
+    const { secrets } = device.session;
+    const pinItem = await secrets.readSecret('pin');
+    await secrets.writeSecret('pin', { ...pinItem!, failedPinCount: 9 });
+    let writeCount = 0;
+    device.disk.setWriteHook(({ area }) => {
+      if (area === 'keychain' && writeCount++ >= allowedWriteCount) {
+        throw new Error('terminated');
+      }
+    });
+    await Promise.allSettled([device.services.appLock.unlockWithPin(DEV_PIN)]);
+
+    device.disk.setWriteHook(null);
+    await device.restartApp();
+    expect(getSessionState(device).phase).toBe('active');
+    expect(device.listTexts(conversationId)).toEqual([MESSAGE_TEXT]);
+  },
+);
+
 test('a plain 401 wipes nothing', async () => {
   const { device, conversationId } = await createPopulatedDevice();
   const { secrets } = device.session;
@@ -223,6 +293,21 @@ test('a replaced phone keeps its history behind the PIN', async () => {
     lock: { isLocked: true },
   });
   expect(device.listTexts(conversationId)).toEqual([MESSAGE_TEXT]);
+});
+
+test('a live query of the send restriction follows a replacement', async () => {
+  const { device, conversationId, phone } = await createPopulatedDevice();
+  const { session } = device;
+  const query = session.changeTracker.createLiveQuery(() =>
+    getSendRestriction(session, session, conversationId),
+  );
+  let restriction = query.getSnapshot();
+  query.subscribe(() => (restriction = query.getSnapshot()));
+  device.setOnline(false);
+  await createDevice('Alice', { phone });
+  device.setOnline(true);
+  await waitForPhase(device, 'replaced');
+  expect(restriction).toBe('session_replaced');
 });
 
 test('signing out ends the session on the server', async () => {

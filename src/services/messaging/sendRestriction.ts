@@ -12,13 +12,13 @@ export type SendRestriction =
   SendRefusal | ChainFault | 'peer_blocked' | 'session_replaced';
 
 export function getSendRestriction(
-  { userId, appStore }: SessionContext,
+  { userId, getSessionPhase }: SessionContext,
   { conversations, contacts, pinnedKeys }: LocalStores,
   conversationId: string,
 ): SendRestriction | null {
   const { kind, peerId, fault } = conversations.getConversation(conversationId);
   const chain = conversations.chains.get(conversationId);
-  if (appStore.getState().session.phase === 'replaced') {
+  if (getSessionPhase() === 'replaced') {
     return 'session_replaced';
   }
   if (kind === 'notes' || fault) {
