@@ -174,7 +174,7 @@ test('accessibility: Lock, its banner and Forgot PIN', async ({
   });
   await phone.enterPin(WRONG_PIN);
   await expect(phone.page.getByRole('alert')).toBeVisible();
-  await phone.fireWake(pair.conversationId);
+  await pair.bob.sendText(pair.conversationId, 'Any results?');
   await expect(phone.page.getByTestId('message-banner')).toBeVisible();
   await expectAccessible(phone.page);
   await phone.getButton('Forgot PIN?').click();

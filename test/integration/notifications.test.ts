@@ -183,11 +183,37 @@ test('a wake for an unknown conversation is ignored', async () => {
   alice.platform.pushChannel.fireWake(randomUUID());
   alice.platform.pushChannel.fireWake('not an id');
   await fireWake(alice, conversationId);
-  expect(getBanner()).toMatchObject({
-    chatCount: 1,
-    target: { conversationId },
-  });
+  expect(getBanner()).toBeNull();
   expect(alice.session.conversations.conversationIds.get()).toEqual([
     conversationId,
   ]);
+});
+
+test('a wake alerts without an unread message only when its sync fails', async () => {
+  const { alice, conversationId, getBanner } = await createScenario();
+  await fireWake(alice, conversationId);
+  expect(getBanner()).toBeNull();
+
+  alice.setOnline(false);
+  alice.platform.pushChannel.fireWake(conversationId);
+  expect(await waitUntil(() => getBanner())).toMatchObject({
+    messageCount: 1,
+    target: { conversationId },
+  });
+});
+
+test('a wake whose sync fails respects mute and blocking', async () => {
+  const { alice, bob, conversationId, getBanner } = await createScenario();
+  const mutedId = await createGroup(alice, 'Muted', [bob]);
+  const unmutedId = await createGroup(alice, 'Unmuted', [bob]);
+  alice.session.chatList.setMutedUntil(mutedId, MUTED_INDEFINITELY);
+  await alice.session.contacts.setBlocked(bob.userId, true);
+  alice.setOnline(false);
+  for (const chatId of [conversationId, mutedId, unmutedId]) {
+    alice.platform.pushChannel.fireWake(chatId);
+  }
+  expect(await waitUntil(() => getBanner())).toMatchObject({
+    chatCount: 1,
+    target: { conversationId: unmutedId },
+  });
 });

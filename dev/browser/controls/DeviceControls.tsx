@@ -108,7 +108,7 @@ export function DeviceControls({ frameTitle, children }: DeviceControlsProps) {
           <button
             className="button"
             disabled={!status?.latestConversationId}
-            title="Wakes the latest chat"
+            title="Wakes the latest chat. A banner appears if it has unread messages or the phone is offline."
             onClick={() => controlDevice(fireWake)}
           >
             Fire a wake

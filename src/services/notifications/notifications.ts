@@ -76,10 +76,13 @@ export function createNotifications(services: MessagingServices) {
     scheduleFlush();
   }
 
-  /** A wake with no unread message still alerts, because its sync may have failed. */
-  function handleWake(conversationId: string): void {
-    const { lastEntry, isMuted, peerId } =
+  /** The server also wakes for reactions and votes, so a wake with nothing unread alerts only if its sync failed. */
+  function handleWake(conversationId: string, hasSyncFailed: boolean): void {
+    const { lastEntry, isMuted, peerId, unreadCount } =
       chatList.getChatSummary(conversationId);
+    if (unreadCount === 0 && !hasSyncFailed) {
+      return;
+    }
     if (lastEntry?.type === 'message' && lastEntry.isUnread) {
       if (chatList.shouldAlert(lastEntry)) {
         enqueueAlert(lastEntry);

@@ -5,7 +5,7 @@ import type { MessagingServices } from '../session';
 /** Registers for wakes, where the platform has a channel, and calls `onWake` after trying to sync each one's conversation. */
 export function startPushWakes(
   services: MessagingServices,
-  onWake: (conversationId: string) => void,
+  onWake: (conversationId: string, hasSyncFailed: boolean) => void,
 ): void {
   const { store, socket, api, scheduler, crypto, conversations, logSync } =
     services;
@@ -27,6 +27,7 @@ export function startPushWakes(
   socket.onFrame(['ready'], () => isRegistered || registerToken());
 
   async function handleWake(conversationId: string): Promise<void> {
+    let hasSyncFailed = false;
     try {
       await socket.waitUntilConnected();
       await logSync.waitUntilSynced(conversationId);
@@ -35,10 +36,11 @@ export function startPushWakes(
         await logSync.syncConversation(conversationId);
       }
     } catch (error) {
+      hasSyncFailed = true;
       scheduler.reportUnexpectedError(error);
     }
     if (conversations.isMember(conversationId)) {
-      onWake(conversationId);
+      onWake(conversationId, hasSyncFailed);
     }
   }
 
