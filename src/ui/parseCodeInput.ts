@@ -1,21 +1,7 @@
-const DECIMAL_DIGIT = /\p{Nd}/u;
-
-/** Unicode encodes each script's digits contiguously from 0 to 9, and some such ranges are adjacent. */
-function getDigitValue(digit: string): number {
-  const codePoint = digit.codePointAt(0) ?? 0;
-  let offset = 0;
-  while (DECIMAL_DIGIT.test(String.fromCodePoint(codePoint - offset - 1))) {
-    offset++;
-  }
-  return offset % 10;
-}
+import { normalizeDigits } from '../i18n/normalizeDigits';
 
 function extractDigits(text: string, maxDigitCount: number): string {
-  return Array.from(text)
-    .filter(character => DECIMAL_DIGIT.test(character))
-    .slice(0, maxDigitCount)
-    .map(getDigitValue)
-    .join('');
+  return normalizeDigits(text).replace(/\D/g, '').slice(0, maxDigitCount);
 }
 
 /** Returns up to `length` ASCII digits. A whole code pasted after `previousCode` replaces it. */
