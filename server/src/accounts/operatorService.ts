@@ -24,7 +24,7 @@ function runOperatorAction(
   applyAction: (
     transaction: DatabaseTransaction,
     user: UserRow & { phone: string },
-  ) => Promise<AuditDetails | void>,
+  ) => Promise<AuditDetails> | Promise<void>,
 ): Promise<void> {
   return context.database.transaction().execute(async transaction => {
     const [user] = await lockUsers(transaction, [userId]);

@@ -1,4 +1,3 @@
-import { clearTimeout, setTimeout } from 'node:timers';
 import { SECOND_MS } from '@wardline/protocol';
 import { Client } from 'pg';
 import type { ServerContext } from '../context';
@@ -19,7 +18,7 @@ interface SignalListenerOptions {
 export class SignalListener {
   isListening = false;
   private client: Client | null = null;
-  private timer: NodeJS.Timeout | undefined;
+  private timer: NodeJS.Timeout | number | undefined;
   private lastHealthyTimeMs = 0;
 
   constructor(

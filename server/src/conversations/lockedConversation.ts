@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   applyControlEvent,
+  containsSequence,
   encodeControlEventBody,
   type AppliedControlEvent,
   type ChainState,
@@ -18,6 +19,7 @@ import { getAffectedUserIds } from './controlActions';
 import {
   reconcileMemberships,
   retireDevice,
+  withholdMessages,
   type Device,
   type Membership,
 } from './memberships';
@@ -135,6 +137,24 @@ export class LockedConversation {
     return (
       this.memberships.get(userId)?.identity_public_key === identityPublicKey
     );
+  }
+
+  /** False also for a member whose removal a restored chain still lacks. */
+  hasActiveMember(device: Device): boolean {
+    const periods = this.memberships.get(device.userId)?.periods ?? [];
+    return (
+      this.hasReader(device) && containsSequence(periods, this.lastSequence + 1)
+    );
+  }
+
+  withholdMessages(userId: string): void {
+    const membership = this.memberships.get(userId);
+    if (membership) {
+      this.memberships.set(
+        userId,
+        withholdMessages(membership, this.lastSequence),
+      );
+    }
   }
 
   setPendingInviter(userId: string, inviterId: string | null): void {

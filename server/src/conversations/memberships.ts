@@ -1,4 +1,5 @@
 import {
+  addRange,
   findMember,
   getSendRefusal,
   ProtocolError,
@@ -75,6 +76,33 @@ export function retireDevice(
       };
 }
 
+/** Ends the member's access to new messages. Its last period still ends at the maximum, so it can sync control events. */
+export function withholdMessages(
+  membership: Membership,
+  lastSequence: number,
+): Membership {
+  return {
+    ...membership,
+    periods: removeRange(membership.periods, [
+      lastSequence + 1,
+      OPEN_PERIOD_END - 1,
+    ]),
+  };
+}
+
+/** The result includes `sequence`, the removal itself, even when the messages before it were withheld. */
+function closePeriods(
+  { periods }: Membership,
+  sequence: number,
+): Membership['periods'] {
+  return periods.length === 0
+    ? periods
+    : addRange(removeRange(periods, [sequence + 1, Infinity]), [
+        sequence,
+        sequence,
+      ]);
+}
+
 /** Returns the memberships that differ from `chain`, updated as of the event at `sequence`. */
 export function reconcileMemberships(
   memberships: ReadonlyMap<string, Membership>,
@@ -116,7 +144,7 @@ export function reconcileMemberships(
           : {
               ...stored,
               status,
-              periods: removeRange(stored.periods, [sequence + 1, Infinity]),
+              periods: closePeriods(stored, sequence),
             },
       );
     }

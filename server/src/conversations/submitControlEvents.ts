@@ -13,11 +13,7 @@ import type { ServerContext } from '../context';
 import type { DatabaseTransaction } from '../database/types';
 import { getAdmittedMembers, isGroupApproval } from './controlActions';
 import { LockedConversation } from './lockedConversation';
-import {
-  createNotMemberError,
-  isActiveDevice,
-  type Device,
-} from './memberships';
+import { createNotMemberError, type Device } from './memberships';
 
 /** The action types that a route accepts as its first event. */
 export type AcceptedActions = Partial<
@@ -148,7 +144,7 @@ export function submitControlEvents(
       transaction,
       conversationId,
     );
-    if (conversation.chain && !isActiveDevice(conversation.chain, caller)) {
+    if (conversation.chain && !conversation.hasActiveMember(caller)) {
       throw createNotMemberError(conversationId);
     }
     const result = events.map(event => conversation.appendEvent(event)).at(-1);

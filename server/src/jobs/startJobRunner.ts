@@ -1,4 +1,5 @@
 import { Logger, run, type Runner } from 'graphile-worker';
+import { sql } from 'kysely';
 import type { CodeDelivery } from '../codeDelivery/codeDelivery';
 import {
   CODE_DELIVERY_TASK,
@@ -55,7 +56,15 @@ export async function startJobRunner(
     }
     context.logger.error({ err: error }, 'job result was not stored');
   };
-  const runner = await runWorkers(context, codeDelivery);
+  // The runner migrates its own schema, which fails when another process does so at the same time.
+  const runner = await context.database
+    .transaction()
+    .execute(async transaction => {
+      await sql`select pg_advisory_xact_lock(hashtextextended('graphile_worker', 0))`.execute(
+        transaction,
+      );
+      return runWorkers(context, codeDelivery);
+    });
   process.on('unhandledRejection', handleRejection);
   return {
     stop: () =>

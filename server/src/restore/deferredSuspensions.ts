@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 import type { AuditRecord } from '../audit/auditRecord';
 import type { ServerContext } from '../context';
 import { LockedConversation } from '../conversations/lockedConversation';
-import { isActiveDevice, type Device } from '../conversations/memberships';
+import type { Device } from '../conversations/memberships';
 import { deleteUserData } from '../conversations/suspendMemberships';
 import type { Database, DatabaseTransaction } from '../database/types';
 
@@ -149,7 +149,7 @@ export async function applyDeferredSuspensions(
     );
     const { chain } = conversation;
     // A former member's chain ends at its removal, so its upload may not be the whole chain.
-    if (chain && isActiveDevice(chain, device)) {
+    if (chain && conversation.hasActiveMember(device)) {
       for (const [userId, reason] of await findEndedDevices(
         transaction,
         chain,

@@ -12,6 +12,7 @@ import {
 import type { UserRow } from '../database/accountTables';
 import type { DatabaseTransaction } from '../database/types';
 import { deferSuspensions, replaySuspension } from './deferredSuspensions';
+import { replayRemoval } from './replayRemoval';
 
 const RECORDS_PER_STATEMENT = 1000;
 
@@ -142,6 +143,7 @@ export function reapplyAuditLog(
     }
     // A second pass, because the log has each suspension before the account event that caused it.
     for (const record of lostRecords) {
+      await replayRemoval(context, transaction, record);
       await replaySuspension(context, transaction, record);
     }
     await recordAuditEvent(transaction, context.clock, {

@@ -1,12 +1,6 @@
 import type { Server } from 'node:http';
 import type { Duplex } from 'node:stream';
 import {
-  clearInterval,
-  clearTimeout,
-  setInterval,
-  setTimeout,
-} from 'node:timers';
-import {
   MAX_CLIENT_FRAME_BYTES,
   ProtocolError,
   SOCKET_PATH,
@@ -35,9 +29,9 @@ export class SocketServer {
     maxPayload: 2 * MAX_CLIENT_FRAME_BYTES,
   });
   private readonly connections = new Set<Connection>();
-  private readonly helloTimers = new Map<Connection, NodeJS.Timeout>();
+  private readonly helloTimers = new Map<Connection, NodeJS.Timeout | number>();
   private readonly handlers: FrameHandlers;
-  private heartbeatTimer: NodeJS.Timeout | undefined;
+  private heartbeatTimer: NodeJS.Timeout | number | undefined;
   isReceiving = true;
 
   constructor(

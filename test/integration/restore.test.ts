@@ -1,0 +1,437 @@
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import {
+  connectDevices,
+  createGroup,
+  registerDevice,
+} from '../../dev/headless/scenarios';
+import {
+  createApiSession,
+  generatePhone,
+  registerApiAccount,
+} from '../support/apiAccount';
+import { createFrameInterceptor } from '../support/frameInterceptor';
+import { createProductionDeployment } from '../support/productionDeployment';
+import { createTestDatabase } from '../support/testServer';
+import { waitUntil } from '../support/waitUntil';
+
+const runProgram = promisify(execFile);
+const resources = new AsyncDisposableStack();
+const devices = [];
+let deployment;
+let server;
+let environment;
+
+beforeAll(async () => {
+  deployment = await createProductionDeployment();
+  server = await deployment.startServer();
+  environment = {
+    DATABASE_URL: deployment.databaseUrl,
+    PORT: new URL(server.url).port,
+  };
+});
+afterEach(() => {
+  const testDevices = devices.splice(0);
+  testDevices.forEach(device => device.stopApp());
+  expect(
+    testDevices.flatMap(device => device.platform.crashReporter.caughtErrors),
+  ).toEqual([]);
+});
+afterAll(async () => {
+  await deployment.close();
+  await resources.disposeAsync();
+});
+
+async function createDevice(
+  fullName,
+  { phone = generatePhone(), ...options } = {},
+) {
+  const device = await registerDevice(server, { fullName, phone, ...options });
+  devices.push(device);
+  return Object.assign(device, { phone });
+}
+
+function createDevices(...names) {
+  return Promise.all(names.map(name => createDevice(name)));
+}
+
+async function runAdmin(...commandArguments) {
+  const { stdout, stderr } = await deployment.runAdmin(
+    commandArguments,
+    environment,
+  );
+  expect(stderr).toBe('');
+  return stdout;
+}
+
+async function createBackup() {
+  const dumpPath = join(deployment.directory, `${randomUUID()}.dump`);
+  await runProgram('pg_dump', [
+    '--format=custom',
+    `--file=${dumpPath}`,
+    environment.DATABASE_URL,
+  ]);
+  return dumpPath;
+}
+
+/** Follows the procedure in docs/operations.md. `offlineDevices` stay offline afterwards. */
+async function restoreBackup(dumpPath, offlineDevices = []) {
+  offlineDevices.forEach(device => device.setOnline(false));
+  await server.stopProcess();
+  const auditPath = `${randomUUID()}.jsonl`;
+  await runAdmin('export-audit', auditPath);
+  environment.DATABASE_URL = resources.use(await createTestDatabase()).url;
+  await runProgram('pg_restore', [
+    '--single-transaction',
+    '--no-owner',
+    `--dbname=${environment.DATABASE_URL}`,
+    dumpPath,
+  ]);
+  const output = await runAdmin('reapply-audit', auditPath);
+  server = await deployment.startServer(environment);
+  return output;
+}
+
+function waitForState(sender, message, state) {
+  return sender.waitUntil(
+    ({ delivery }) => delivery.getDeliveryStatus(message)?.state === state,
+  );
+}
+
+function waitForMemberCount(device, conversationId, memberCount) {
+  return device.waitUntil(
+    ({ conversations }) =>
+      conversations.chains.get(conversationId)?.members.length === memberCount,
+  );
+}
+
+function countRestoreNotices(device, conversationId) {
+  return device.session.timelineReader
+    .listItems({ conversationId, caseId: null }, 0)
+    .filter(({ entry }) => entry.notice?.kind === 'log_restored').length;
+}
+
+/** Each member sends a message, which every member must decrypt. */
+async function expectWorkingChat(conversationId, members) {
+  for (const sender of members) {
+    const text = randomUUID();
+    const { messageId } = await sender.sendText(conversationId, text);
+    for (const member of members) {
+      await member.waitForMessage(conversationId, messageId);
+      expect(member.listTexts(conversationId).at(-1)).toBe(text);
+    }
+  }
+}
+
+test('devices keep their history, notice each restore, and drop no message that reuses a sequence', async () => {
+  const [alice, bob] = await createDevices('Alice', 'Bob');
+  const chatId = await connectDevices(alice, bob);
+  const expectedTexts = ['in the backup', 'after the backup'];
+  await alice.sendText(chatId, expectedTexts[0]);
+  const dumpPath = await createBackup();
+  await alice.sendText(chatId, expectedTexts[1]);
+
+  // Bob returns to a log that is shorter than his own, then as long, then longer.
+  for (const restoreCount of [1, 2, 3]) {
+    const text = `before restore ${restoreCount}`;
+    expectedTexts.push(text);
+    const receivedMessage = await alice.sendText(chatId, text);
+    await waitForState(alice, receivedMessage, 'delivered');
+    await restoreBackup(dumpPath, [bob]);
+
+    const newMessages = [];
+    while (newMessages.length < 2 ** (restoreCount - 1)) {
+      expectedTexts.push(`after restore ${restoreCount}.${newMessages.length}`);
+      newMessages.push(await alice.sendText(chatId, expectedTexts.at(-1)));
+    }
+    await waitForState(alice, newMessages[0], 'sent');
+    bob.setOnline(true);
+    await waitForState(alice, newMessages.at(-1), 'delivered');
+    await waitForState(alice, receivedMessage, 'delivered');
+    for (const device of [alice, bob]) {
+      expect(device.listTexts(chatId)).toEqual(expectedTexts);
+      expect(countRestoreNotices(device, chatId)).toBe(restoreCount);
+    }
+  }
+  await bob.restartApp();
+  await expectWorkingChat(chatId, [bob, alice]);
+});
+
+test('a message lost with the restore shows as not delivered, and one in the backup still arrives', async () => {
+  const [alice, bob] = await createDevices('Alice', 'Bob');
+  const chatId = await connectDevices(alice, bob);
+  bob.setOnline(false);
+  const keptMessage = await alice.sendText(chatId, 'kept');
+  const dumpPath = await createBackup();
+  const lostMessage = await alice.sendText(chatId, 'lost');
+  await restoreBackup(dumpPath);
+  const newMessage = await alice.sendText(chatId, 'new');
+
+  bob.setOnline(true);
+  await bob.waitForMessage(chatId, newMessage.messageId);
+  bob.readTimeline(chatId);
+  await waitForState(alice, newMessage, 'read');
+  await waitForState(alice, keptMessage, 'read');
+  await waitForState(alice, lostMessage, 'not_delivered');
+  expect(bob.listTexts(chatId)).toEqual(['kept', 'new']);
+});
+
+test('a member removed after the backup stays removed', async () => {
+  const [alice, bob, carol] = await createDevices('Alice', 'Bob', 'Carol');
+  const groupId = await createGroup(alice, 'Ward 7', [bob, carol]);
+  const dumpPath = await createBackup();
+  bob.setOnline(false);
+  carol.setOnline(false);
+  await alice.session.groups.removeMembers(groupId, [carol.userId]);
+  await restoreBackup(dumpPath);
+  // Bob's copy of the new key was lost, so this message cannot reach him, and Alice is told.
+  const unreadableMessage = await alice.sendText(
+    groupId,
+    'before Bob has a key',
+  );
+
+  bob.setOnline(true);
+  carol.setOnline(true);
+  await waitForState(alice, unreadableMessage, 'not_delivered');
+  await expectWorkingChat(groupId, [bob, alice]);
+  await carol.syncConversation(groupId);
+  expect(carol.session.conversations.isMember(groupId)).toBe(false);
+  expect(carol.listTexts(groupId)).toEqual([]);
+});
+
+test('a removed member receives nothing even before any device uploads the removal', async () => {
+  const [alice, bob, carol] = await createDevices('Alice', 'Bob', 'Carol');
+  const groupId = await createGroup(alice, 'Ward 7', [bob, carol]);
+  await alice.session.groups.promoteMember(groupId, carol.userId);
+  const dumpPath = await createBackup();
+  [bob, carol].forEach(device => device.setOnline(false));
+  await alice.session.groups.removeMembers(groupId, [carol.userId]);
+  await restoreBackup(dumpPath, [alice]);
+
+  [bob, carol].forEach(device => device.setOnline(true));
+  await carol.syncConversation(groupId);
+  const message = await bob.sendText(groupId, 'under the old key');
+  await carol.syncConversation(groupId);
+  await expect(carol.session.groups.closeGroup(groupId)).rejects.toMatchObject({
+    code: 'not_member',
+  });
+
+  alice.setOnline(true);
+  await waitForMemberCount(carol, groupId, 2);
+  await waitForState(bob, message, 'not_delivered');
+  await expectWorkingChat(groupId, [bob, alice]);
+  expect(carol.listTexts(groupId)).toEqual([]);
+});
+
+test('chats created after the backup carry on, although their connections are lost', async () => {
+  const [alice, bob, carol] = await createDevices('Alice', 'Bob', 'Carol');
+  const dumpPath = await createBackup();
+  const chatId = await connectDevices(alice, bob);
+  const groupId = await createGroup(alice, 'Ward 7', [bob, carol]);
+  await expectWorkingChat(groupId, [alice, bob, carol]);
+  await restoreBackup(dumpPath);
+
+  await expectWorkingChat(chatId, [alice, bob]);
+  await expectWorkingChat(groupId, [alice, bob, carol]);
+  expect(carol.listTexts(groupId)).toHaveLength(6);
+  await alice.session.groups.removeMembers(groupId, [carol.userId]);
+  await expectWorkingChat(groupId, [alice, bob]);
+});
+
+test.each(['before', 'after'])(
+  'a late member alone restores a long chain of a group created %s the backup',
+  async creationTime => {
+    const [alice, bob, carol] = await createDevices('Alice', 'Bob', 'Carol');
+    await connectDevices(alice, carol);
+    const earlyDumpPath = await createBackup();
+    const groupId = await createGroup(alice, 'Ward', [bob]);
+    const dumpPath =
+      creationTime === 'after' ? earlyDumpPath : await createBackup();
+    for (let index = 0; index < 18; index++) {
+      await alice.session.groups.renameGroup(groupId, `Ward ${index}`);
+    }
+    await alice.session.groups.addMembers(groupId, [carol.userId]);
+    await expectWorkingChat(groupId, [alice, bob, carol]);
+    await restoreBackup(dumpPath, [alice, bob]);
+
+    await carol.sendText(groupId, 'first to return');
+    alice.setOnline(true);
+    await expectWorkingChat(groupId, [alice, carol]);
+    expect(alice.listTexts(groupId)).toContain('first to return');
+  },
+);
+
+test('a member who registers again before a lost group is uploaded is suspended, and can be approved', async () => {
+  const [alice, bob] = await createDevices('Alice', 'Bob');
+  await connectDevices(alice, bob);
+  const dumpPath = await createBackup();
+  const lateColleague = await createDevice('Not in the backup');
+  const groupId = await createGroup(alice, 'Ward 7', [bob, lateColleague]);
+  await restoreBackup(dumpPath, [alice, bob]);
+  const newBob = await createDevice('Bob', { phone: bob.phone });
+
+  alice.setOnline(true);
+  await waitForMemberCount(alice, groupId, 1);
+  const request = await alice.waitUntil(
+    ({ approvals }) => approvals.listRequests()[0],
+  );
+  expect(request.userId).toBe(bob.userId);
+  await alice.session.approvals.confirmColleague(request);
+  await expectWorkingChat(groupId, [alice, newBob]);
+});
+
+test('a second restore that interrupts the recovery from the first is recovered from too', async () => {
+  const interceptor = createFrameInterceptor();
+  const alice = await createDevice('Alice', {
+    overridePlatform: interceptor.overridePlatform,
+  });
+  const [bob, carol] = await createDevices('Bob', 'Carol');
+  const groupId = await createGroup(alice, 'Ward 7', [bob, carol]);
+  const dumpPath = await createBackup();
+  [bob, carol].forEach(device => device.setOnline(false));
+  await alice.session.groups.removeMembers(groupId, [carol.userId]);
+
+  interceptor.mapServerFrame = frame =>
+    frame.type === 'sync_page' ? null : frame;
+  await restoreBackup(dumpPath);
+  await alice.waitUntil(
+    ({ conversations }) => conversations.logStates.get(groupId).isReplaying,
+  );
+  await restoreBackup(dumpPath, [alice]);
+  interceptor.mapServerFrame = frame => frame;
+
+  for (const device of [alice, bob]) {
+    device.setOnline(true);
+    await device.syncConversation(groupId);
+  }
+  expect(bob.session.conversations.chains.get(groupId).members).toHaveLength(2);
+  await expectWorkingChat(groupId, [bob, alice]);
+});
+
+test('a chat that conflicts with the restored server becomes read-only and keeps its history', async () => {
+  const [alice, bob, carol] = await createDevices('Alice', 'Bob', 'Carol');
+  const groupId = await createGroup(alice, 'Ward 7', [bob]);
+  await connectDevices(alice, carol);
+  const bobInvite = await bob.session.contacts.createInvite();
+  const carolInvite = await carol.session.contacts.createInvite();
+  const dumpPath = await createBackup();
+  bob.setOnline(false);
+  await alice.session.groups.addMembers(groupId, [carol.userId]);
+  await waitForMemberCount(carol, groupId, 3);
+  await carol.session.contacts.redeemInvite(bobInvite.code);
+  const chatId = await carol.session.directChats.openDirectChat(bob.userId);
+  for (const conversationId of [groupId, chatId]) {
+    await carol.sendText(conversationId, 'history');
+  }
+  await restoreBackup(dumpPath, [alice, carol]);
+
+  // Bob knows neither lost change, and makes his own first.
+  bob.setOnline(true);
+  await bob.syncConversation(groupId);
+  await bob.session.groups.leaveGroup(groupId);
+  await bob.session.contacts.redeemInvite(carolInvite.code);
+  const newChatId = await bob.session.directChats.openDirectChat(carol.userId);
+  carol.setOnline(true);
+  for (const conversationId of [groupId, chatId]) {
+    await carol.syncConversation(conversationId);
+    expect(
+      carol.session.conversations.getConversation(conversationId).fault,
+    ).toBe('conflicting_chain');
+    expect(carol.listTexts(conversationId)).toEqual(['history']);
+  }
+  await expectWorkingChat(newChatId, [bob, carol]);
+});
+
+test('revocations are applied again without a conflict in any chain', async () => {
+  const [alice, bob, carol] = await createDevices('Alice', 'Bob', 'Carol');
+  const groupIds = [];
+  for (const title of ['Unchanged', 'Renamed']) {
+    groupIds.push(await createGroup(alice, title, [bob, carol]));
+  }
+  const dumpPath = await createBackup();
+  await alice.session.groups.renameGroup(groupIds[1], 'Renamed again');
+  const dan = await createDevice('Dan');
+  for (const lostPhone of [carol, dan]) {
+    lostPhone.setOnline(false);
+    await runAdmin('revoke', lostPhone.phone);
+  }
+  for (const groupId of groupIds) {
+    await expectWorkingChat(groupId, [alice, bob]);
+  }
+  expect(await restoreBackup(dumpPath)).toContain(
+    `type=revoke_device userId=${dan.userId}`,
+  );
+
+  for (const lostPhone of [carol, dan]) {
+    lostPhone.setOnline(true);
+    await waitUntil(() => !lostPhone.services.sessionManager.getSession());
+    await expect(
+      createApiSession(server, lostPhone.phone),
+    ).rejects.toMatchObject({
+      code: 'registration_blocked',
+    });
+  }
+  for (const groupId of groupIds) {
+    await expectWorkingChat(groupId, [alice, bob]);
+  }
+  await runAdmin('unblock', dan.phone);
+  await createApiSession(server, dan.phone);
+});
+
+test('a revocation and a deletion that no device received still end the memberships', async () => {
+  const [alice, bob, carol, dan] = await createDevices(
+    'Alice',
+    'Bob',
+    'Carol',
+    'Dan',
+  );
+  const groupId = await createGroup(alice, 'Ward 7', [bob, carol, dan]);
+  const dumpPath = await createBackup();
+  // Bob is ahead of the backup but behind Alice, and returns first.
+  await expectWorkingChat(groupId, [bob]);
+  [bob, carol, dan].forEach(device => device.setOnline(false));
+  await alice.session.groups.renameGroup(groupId, 'Ward 8');
+  alice.setOnline(false);
+  await runAdmin('revoke', carol.phone);
+  await runAdmin('delete', dan.phone, '--yes');
+  await restoreBackup(dumpPath);
+
+  for (const device of [bob, alice]) {
+    device.setOnline(true);
+    await device.syncConversation(groupId);
+  }
+  await waitForMemberCount(bob, groupId, 2);
+  await expectWorkingChat(groupId, [alice, bob]);
+});
+
+test('suspensions, deletions, replaced phones and reversals are applied again', async () => {
+  const [suspended, reinstated, deleted, replaced] = await Promise.all(
+    Array.from({ length: 4 }, () => registerApiAccount(server)),
+  );
+  await runAdmin('suspend', reinstated.phone);
+  await runAdmin('verify', reinstated.phone);
+  const dumpPath = await createBackup();
+  await runAdmin('suspend', suspended.phone);
+  await runAdmin('unsuspend', reinstated.phone);
+  await runAdmin('unverify', reinstated.phone);
+  await deleted.callRoute('deleteAccount');
+  await registerApiAccount(server, { phone: replaced.phone });
+
+  // The second restore uses an export of the first restored database.
+  for (let index = 0; index < 2; index++) {
+    await restoreBackup(dumpPath);
+    const outcomes = await Promise.all(
+      [suspended, reinstated, deleted, replaced].map(account =>
+        account.callRoute('getAccount').catch(error => error.code),
+      ),
+    );
+    expect(outcomes).toMatchObject([
+      'account_suspended',
+      { profile: { isVerified: false } },
+      'session_revoked',
+      'session_replaced',
+    ]);
+  }
+});
