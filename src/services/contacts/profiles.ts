@@ -12,6 +12,7 @@ import type { SessionContext } from '../sessionContext';
 export function createProfiles(context: SessionContext) {
   const { store, api, socket, scheduler } = context;
   const account = store.openRecord<Account | null>('account', null);
+  const isReplacementDevice = store.openRecord('isReplacementDevice', false);
   const profiles = store.openTable<Profile>('profile');
   const requestedUserIds = store.openRecord<readonly string[]>(
     'requestedProfileIds',
@@ -30,6 +31,10 @@ export function createProfiles(context: SessionContext) {
 
   function saveAccount(newAccount: Account): void {
     store.runTransaction(() => {
+      if (!account.get()) {
+        const { colleagueCount, groupCount } = newAccount.pendingConfirmations;
+        isReplacementDevice.set(colleagueCount + groupCount > 0);
+      }
       account.set(newAccount);
       saveProfiles(newAccount.profile ? [newAccount.profile] : []);
     });
@@ -65,6 +70,8 @@ export function createProfiles(context: SessionContext) {
 
   return {
     getAccount: account.get,
+    /** Fixed at registration, so that the server cannot claim it later. */
+    isReplacementDevice: isReplacementDevice.get,
     /** Undefined for a deleted account and until the profile is loaded. */
     getProfile: profiles.get,
     saveAccount,

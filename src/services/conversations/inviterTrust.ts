@@ -4,7 +4,7 @@ import { ChainFaultError } from './conversationStore';
 
 /** The author of the control event that admits this device. */
 export interface Inviter extends MemberIdentity {
-  /** An admin who approves this device's return to a group need not be a connection. */
+  /** An admin who approves a replacement device's return to a group need not be a connection. */
   readonly isGroupApproval: boolean;
 }
 
@@ -20,7 +20,7 @@ export class UntrustedInviterError extends ChainFaultError {
 }
 
 export function getInviterTrust(
-  { contacts, pinnedKeys }: Pick<LocalStores, 'contacts' | 'pinnedKeys'>,
+  { contacts, pinnedKeys, profiles }: LocalStores,
   { userId, identityPublicKey, isGroupApproval }: Inviter,
 ): InviterTrust {
   const state = contacts.getContact(userId)?.state;
@@ -28,7 +28,7 @@ export function getInviterTrust(
   const isConnected =
     state === 'unconfirmed' ||
     (state !== 'blocked' && pinnedKeys.getPinnedKey(userId) !== null);
-  if (!isConnected && !isGroupApproval) {
+  if (!isConnected && !(isGroupApproval && profiles.isReplacementDevice())) {
     return 'not_connected';
   }
   return pinnedKeys.conflictsWithPin(userId, identityPublicKey)

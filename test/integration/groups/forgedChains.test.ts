@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { signControlEvent } from '@wardline/protocol';
+import { applyControlEvent, signControlEvent } from '@wardline/protocol';
 import { connectDevices } from '../../../dev/headless/scenarios';
 import { generateIdentity } from '../../support/apiAccount';
 import { generateBase64, toIdentity } from '../../support/rawConversation';
@@ -118,6 +118,45 @@ test.each(['group', 'direct'])(
     expect(victim.session.chatList.listUnreadChatIds()).toEqual([]);
   },
 );
+
+test('the server cannot admit a first device to an invented group by suspending and approving it', async () => {
+  const victim = await createMember('Victim');
+  const { crypto, identity, conversations } = victim.session;
+  const conversationId = randomUUID();
+  const admin = generateIdentity(randomUUID());
+  let chain = null;
+  for (const [author, action] of [
+    [
+      admin,
+      {
+        type: 'create_conversation',
+        kind: 'group',
+        members: [admin, generateIdentity(victim.userId)].map(toIdentity),
+        titleCommitment: generateBase64(32),
+      },
+    ],
+    [
+      generateIdentity(null),
+      {
+        type: 'suspend_membership',
+        userId: victim.userId,
+        reason: 'reregistered',
+      },
+    ],
+    [admin, { type: 'approve_member', ...toIdentity(identity) }],
+  ]) {
+    const control = signControlEvent(conversationId, chain, author, action);
+    chain = applyControlEvent(chain, control, crypto).chain;
+    await injectEvent(victim, conversationId, {
+      type: 'member_changed',
+      control,
+    });
+  }
+  expect(conversations.getConversation(conversationId).fault).toBe(
+    'untrusted_inviter',
+  );
+  expect(listChatIds(victim)).toEqual([]);
+});
 
 test("a blocked colleague's group puts nothing in the chat list", async () => {
   const { alice, bob, conversationId } = await createTrio();
