@@ -7,6 +7,7 @@ import { ChatQuickActions } from '../components/groups/ChatQuickActions';
 import { EncryptionCard } from '../components/groups/EncryptionCard';
 import { LeaveGroupCard } from '../components/groups/LeaveGroupCard';
 import { MembersCard } from '../components/groups/MembersCard';
+import { ChatPhotosCard } from '../components/photos/ChatPhotosCard';
 import { chatInfoText } from '../i18n/chatInfo';
 import type { MainScreenProps } from '../navigation/types';
 import { spacing } from '../theme';
@@ -33,6 +34,7 @@ export function ChatInfoScreen({
         <ChatIdentity conversationId={conversationId} />
         <ChatQuickActions conversationId={conversationId} />
         <ApprovalCards conversationId={conversationId} />
+        <ChatPhotosCard conversationId={conversationId} />
         <EncryptionCard conversationId={conversationId} />
         <MembersCard conversationId={conversationId} />
         <LeaveGroupCard conversationId={conversationId} />
