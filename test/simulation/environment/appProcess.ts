@@ -1,0 +1,111 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { HeadlessDevice } from '../../../dev/headless/headlessDevice';
+import type { MemoryDisk, WriteHook } from '../../../dev/standIns/memoryDisk';
+import { createMemoryNetworkMonitor } from '../../../dev/standIns/networkMonitor';
+import { createSwitchableTransport } from '../../../dev/standIns/switchableTransport';
+import type { CryptoProvider, Transport } from '../../../src/platform';
+import {
+  type Environment,
+  InjectedStorageError,
+  recordWarning,
+} from './environment';
+import { SERVER_URL } from './faultyNetwork';
+
+interface AppProcessOptions {
+  readonly deviceName: string;
+  readonly disk: MemoryDisk;
+  readonly transport: Transport;
+  readonly onWrite: WriteHook;
+  readonly getWallTimeMs: () => number;
+}
+
+function observeCrypto(
+  { clock, keyRecorder }: Environment,
+  deviceName: string,
+  crypto: CryptoProvider,
+): CryptoProvider {
+  const keySealer = keyRecorder.observeKeySealer(deviceName, crypto.keySealer);
+  return {
+    ...crypto,
+    keySealer: {
+      generateKeyPair: () => clock.trackWork(keySealer.generateKeyPair()),
+      sealSecret: (...parameters) =>
+        clock.trackWork(keySealer.sealSecret(...parameters)),
+      openSecret: (...parameters) =>
+        clock.trackWork(keySealer.openSecret(...parameters)),
+    },
+  };
+}
+
+/**
+ * One process of the app. JavaScript cannot stop its pending tasks, so after `killProcess`
+ * they lose every effect instead: no write, frame, request or timer of theirs succeeds.
+ */
+export function createAppProcess(
+  environment: Environment,
+  options: AppProcessOptions,
+) {
+  const { clock } = environment;
+  const { deviceName, disk } = options;
+  const exit = Promise.withResolvers<undefined>();
+  // Separate from the app's own monitor, so that cutting the link runs no app code.
+  const link = createMemoryNetworkMonitor();
+  let isRunning = true;
+
+  const app = new HeadlessDevice({
+    serverUrl: SERVER_URL,
+    disk: {
+      ...disk,
+      writeValue(area, key, value) {
+        if (isRunning) {
+          options.onWrite({ area, key, value });
+        }
+        if (!isRunning) {
+          throw new InjectedStorageError('write failed: the process has ended');
+        }
+        disk.writeValue(area, key, value);
+      },
+    },
+    overridePlatform: ({ crypto, crashReporter }) => ({
+      crypto: observeCrypto(environment, deviceName, crypto),
+      transport: createSwitchableTransport(options.transport, link),
+      clock: {
+        getWallTimeMs: options.getWallTimeMs,
+        getMonotonicTimeMs: () => clock.getElapsedMs() + performance.now(),
+        startTimer: (callback, delayMs) =>
+          clock.startTimer(() => isRunning && callback(), delayMs),
+        yieldToEventLoop: () => yieldToEventLoop(),
+      },
+      crashReporter: {
+        ...crashReporter,
+        reportError(error) {
+          if (isRunning && !(error instanceof InjectedStorageError)) {
+            recordWarning(environment, 'crash report', error);
+          }
+        },
+      },
+    }),
+  });
+
+  return {
+    app,
+    isRunning: () => isRunning,
+    /** Resolves to undefined when the process ends before `task` does. */
+    raceWithExit: <Result>(task: Promise<Result>) =>
+      Promise.race([task, exit.promise]),
+
+    setOnline(isOnline: boolean): void {
+      link.setOnline(isOnline && isRunning);
+      app.setOnline(isOnline && isRunning);
+    },
+
+    killProcess(): void {
+      isRunning = false;
+      link.setOnline(false);
+      queueMicrotask(() => app.stopApp());
+      setImmediate(exit.resolve, undefined);
+    },
+  };
+}
+
+export type AppProcess = ReturnType<typeof createAppProcess>;

@@ -1,0 +1,125 @@
+import type { MemberIdentity } from '@wardline/protocol';
+import {
+  createMemoryDisk,
+  type StorageWrite,
+} from '../../../dev/standIns/memoryDisk';
+import { updateLockState } from '../../../src/redux/features/lockSlice';
+import type { Session } from '../../../src/services/session';
+import { createRandom, type Random } from '../random';
+import { type AppProcess, createAppProcess } from './appProcess';
+import { type Environment, InjectedStorageError } from './environment';
+import { createFaultyNetwork, type FaultyNetwork } from './faultyNetwork';
+
+const MAX_RESTART_DELAY_MS = 5000;
+
+/** A phone with one installation of the app. Its disk, network and clock outlive the app's processes. */
+export class SimulatedDevice {
+  readonly network: FaultyNetwork;
+  /** The messages that this device has shown as failed, or whose upload has failed. */
+  readonly releasedMessageIds = new Set<string>();
+  disk = createMemoryDisk();
+  process!: AppProcess;
+  /** Null until registration is complete. */
+  identity: MemberIdentity | null = null;
+  /** Set when the user starts to register another device. */
+  isReplaced = false;
+  clockSkewMs = 0;
+  /** Selects the writes that fail. Null while the disk has space. */
+  isWriteRefused: ((write: StorageWrite) => boolean) | null = null;
+  writeCountBeforeCrash = Infinity;
+
+  private readonly random: Random;
+  private readonly startTimeMs = Date.now();
+  private isOnline = true;
+  private cancelRestart = () => {};
+
+  constructor(
+    private readonly environment: Environment,
+    readonly name: string,
+    readonly phone: string,
+  ) {
+    this.random = createRandom(`${environment.seed}/device/${name}`);
+    this.network = createFaultyNetwork(environment, this.random);
+  }
+
+  /** Null unless the app is running and registered. */
+  getSession(): Session | null {
+    return this.process.isRunning()
+      ? this.process.app.services.sessionManager.getSession()
+      : null;
+  }
+
+  async startApp(): Promise<void> {
+    const process = createAppProcess(this.environment, {
+      deviceName: this.name,
+      disk: this.disk,
+      transport: this.network.transport,
+      onWrite: write => this.injectWriteFault(write),
+      getWallTimeMs: () =>
+        this.startTimeMs +
+        this.environment.clock.getElapsedMs() +
+        this.clockSkewMs,
+    });
+    this.process = process;
+    process.setOnline(this.isOnline);
+    const { appStore, sessionManager, startServices } = process.app.services;
+    const unsubscribe = appStore.subscribe(() => {
+      const session = sessionManager.getSession();
+      if (session) {
+        unsubscribe();
+        this.observeSession(session);
+      }
+    });
+    await startServices();
+    // Entering the PIN would spend most of the run on scrypt.
+    appStore.dispatch(updateLockState({ isLocked: false }));
+  }
+
+  stopApp(): void {
+    this.writeCountBeforeCrash = Infinity;
+    this.cancelRestart();
+    this.process.killProcess();
+  }
+
+  setOnline(isOnline: boolean): void {
+    this.isOnline = isOnline;
+    this.process.setOnline(isOnline);
+  }
+
+  private injectWriteFault(write: StorageWrite): void {
+    const { clock, faults } = this.environment;
+    if (this.writeCountBeforeCrash-- === 0) {
+      faults.incrementCount('client_crashes');
+      this.stopApp();
+      this.cancelRestart = clock.startTimer(
+        () => this.startApp(),
+        this.random.getInteger(1, MAX_RESTART_DELAY_MS),
+      );
+    } else if (this.isWriteRefused?.(write)) {
+      faults.incrementCount('full_disk_writes');
+      throw new InjectedStorageError('write failed: the disk is full');
+    }
+  }
+
+  private observeSession({
+    identity,
+    logApplier,
+    conversations,
+    outbox,
+    store,
+  }: Session): void {
+    const { userId, identityPublicKey } = identity;
+    this.identity = { userId, identityPublicKey };
+    logApplier.onControlEventApplied(({ chain }) => {
+      const epochKey = conversations.epochKeys.get(chain.conversationId);
+      if (epochKey) {
+        this.environment.keyRecorder.recordKey(this.name, epochKey.key);
+      }
+    });
+    outbox.onItemChange(({ item }) => {
+      if (item.failure || item.hasUploadFailed) {
+        store.runAfterCommit(() => this.releasedMessageIds.add(item.messageId));
+      }
+    });
+  }
+}

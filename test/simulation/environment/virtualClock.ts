@@ -1,0 +1,68 @@
+import {
+  setImmediate as yieldToEventLoop,
+  setTimeout as sleep,
+} from 'node:timers/promises';
+import type { CancelTimer } from '../../../src/platform';
+
+/** The virtual latency of real work. It is far below the request timeout, so a slow machine causes no timeouts. */
+const MAX_VIRTUAL_LATENCY_MS = 1000;
+/** Real work that takes longer no longer blocks the clock, so an unanswered request times out. */
+const MAX_REAL_LATENCY_MS = 3000;
+
+/** The time of all devices. It advances only when the schedule says so, so timeouts and backoff cost no real time. */
+export function createVirtualClock() {
+  const timers = new Set<{ callback: () => void; dueTimeMs: number }>();
+  const pendingWork = new Set<{
+    virtualDeadlineMs: number;
+    realDeadlineMs: number;
+  }>();
+  let elapsedMs = 0;
+
+  function startTimer(callback: () => void, delayMs: number): CancelTimer {
+    const timer = { callback, dueTimeMs: elapsedMs + delayMs };
+    timers.add(timer);
+    return () => void timers.delete(timer);
+  }
+
+  /** Registers work that takes real time, such as a request to a server. Returns the function that ends it. */
+  function beginWork(): () => void {
+    const work = {
+      virtualDeadlineMs: elapsedMs + MAX_VIRTUAL_LATENCY_MS,
+      realDeadlineMs: performance.now() + MAX_REAL_LATENCY_MS,
+    };
+    pendingWork.add(work);
+    return () => void pendingWork.delete(work);
+  }
+
+  const isBlocked = () =>
+    pendingWork
+      .values()
+      .some(
+        work =>
+          work.virtualDeadlineMs <= elapsedMs &&
+          performance.now() < work.realDeadlineMs,
+      );
+
+  return {
+    startTimer,
+    beginWork,
+    getElapsedMs: () => elapsedMs,
+    trackWork: <Result>(work: Promise<Result>) => work.finally(beginWork()),
+    waitForDelay: (delayMs: number) =>
+      new Promise<void>(resolve => startTimer(resolve, delayMs)),
+
+    async advanceTime(durationMs: number): Promise<void> {
+      while (isBlocked()) {
+        await sleep(1);
+      }
+      elapsedMs += durationMs;
+      [...timers]
+        .filter(timer => timer.dueTimeMs <= elapsedMs)
+        .sort((left, right) => left.dueTimeMs - right.dueTimeMs)
+        .forEach(timer => timers.delete(timer) && timer.callback());
+      await yieldToEventLoop();
+    },
+  };
+}
+
+export type VirtualClock = ReturnType<typeof createVirtualClock>;

@@ -1,0 +1,52 @@
+import type { Session } from '../../src/services/session';
+import type { MessageEntry } from '../../src/services/timeline/types';
+import type { SimulatedDevice } from './environment/simulatedDevice';
+import type { DeviceObservation, DisplayedMessage } from './model/observation';
+
+async function observeMessage(
+  { delivery, media, userId }: Session,
+  message: MessageEntry,
+): Promise<DisplayedMessage> {
+  const { conversationId, messageId, senderId, content } = message;
+  const status =
+    senderId === userId ? delivery.getDeliveryStatus(message) : null;
+  const recipients = status ? delivery.listRecipients(message) : [];
+  return {
+    messageId,
+    senderId,
+    text: 'text' in content ? content.text : null,
+    photos: await Promise.all(
+      ('photos' in content ? content.photos : []).map((_photo, photoIndex) =>
+        media.loadJpeg({ conversationId, messageId, photoIndex }, 'full'),
+      ),
+    ),
+    isUnsent: status?.state === 'queued' || status?.state === 'failed',
+    failure: status?.failure ?? null,
+    recipientStates: Object.fromEntries(
+      recipients.map(recipient => [recipient.userId, recipient.state]),
+    ),
+  };
+}
+
+/** Reads what the device shows after an offline restart, so that only stored data counts. */
+export async function observeDevice(
+  device: SimulatedDevice,
+  conversationIds: Iterable<string>,
+): Promise<DeviceObservation> {
+  device.stopApp();
+  device.setOnline(false);
+  await device.startApp();
+  const { name, identity, isReplaced, releasedMessageIds, process } = device;
+  const timelines = new Map<string, DisplayedMessage[]>();
+  for (const conversationId of conversationIds) {
+    timelines.set(
+      conversationId,
+      await Promise.all(
+        process.app
+          .listMessages(conversationId)
+          .map(message => observeMessage(process.app.session, message)),
+      ),
+    );
+  }
+  return { ...identity!, name, isReplaced, releasedMessageIds, timelines };
+}

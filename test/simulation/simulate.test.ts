@@ -1,0 +1,115 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { text as readText } from 'node:stream/consumers';
+import { waitUntil } from '../support/waitUntil';
+
+const RUN_TIMEOUT_MS = 600_000;
+
+function startSimulation(commandArguments, environment = {}) {
+  const child = spawn(
+    process.execPath,
+    ['--import', 'tsx', join(__dirname, 'main.ts'), ...commandArguments],
+    {
+      env: { ...process.env, ...environment },
+      timeout: RUN_TIMEOUT_MS,
+    },
+  );
+  const completion = Promise.all([
+    readText(child.stdout),
+    readText(child.stderr),
+    once(child, 'close'),
+  ]).then(([stdout, stderr, [exitCode]]) => ({ stdout, stderr, exitCode }));
+  return { child, completion };
+}
+
+function parseCounts(stderr, label) {
+  return JSON.parse(stderr.match(new RegExp(`^${label}: (.*)$`, 'm'))[1]);
+}
+
+test(
+  'no message is lost, duplicated, reordered, undecryptable or leaked in a round with every kind of fault',
+  async () => {
+    const { stdout, stderr, exitCode } = await startSimulation([
+      '--seed',
+      '1',
+      '--operations',
+      '500',
+    ]).completion;
+
+    expect(exitCode === 0 ? '' : stderr).toBe('');
+    expect(JSON.parse(stdout)).toEqual({
+      operation_count: 500,
+      lost_message_count: 0,
+      duplicate_message_count: 0,
+      reordered_message_count: 0,
+      undecryptable_message_count: 0,
+      leaked_message_count: 0,
+    });
+    expect(Object.keys(parseCounts(stderr, 'faults'))).toEqual(
+      expect.arrayContaining([
+        'dropped_frames',
+        'stalled_frames',
+        'duplicated_frames',
+        'client_crashes',
+        'full_disk_writes',
+        'clock_skews',
+        'server_kills',
+        'database_terminations',
+      ]),
+    );
+    const outcomes = parseCounts(stderr, 'outcomes');
+    expect(outcomes.logged_messages).toBeGreaterThan(200);
+    expect(Object.keys(outcomes)).toEqual(
+      expect.arrayContaining([
+        'checked_photos',
+        'logged_add_members',
+        'logged_suspend_membership',
+        'logged_approve_member',
+      ]),
+    );
+  },
+  RUN_TIMEOUT_MS,
+);
+
+test('an interrupted run removes its files and prints no result', async () => {
+  const temporaryDirectory = await mkdtemp(
+    join(tmpdir(), 'wardline-interrupt-'),
+  );
+  const listRunFiles = async () =>
+    (await readdir(temporaryDirectory, { recursive: true })).filter(path =>
+      path.startsWith('wardline-'),
+    );
+  const { child, completion } = startSimulation(['--operations', '100000'], {
+    TMPDIR: temporaryDirectory,
+  });
+  try {
+    await waitUntil(async () =>
+      (await listRunFiles()).some(path => path.endsWith('media')),
+    );
+    child.kill('SIGINT');
+
+    expect(await completion).toMatchObject({ exitCode: 130, stdout: '' });
+    expect(await listRunFiles()).toEqual([]);
+  } finally {
+    child.kill('SIGINT');
+    await rm(temporaryDirectory, { recursive: true, force: true });
+  }
+});
+
+test.each([
+  [['--seed', 'abc'], '--seed must be an integer'],
+  [['--operations', '0'], '--operations must be an integer from 1'],
+  [['--steps', '5'], "Unknown option '--steps'"],
+])(
+  'the arguments %j are refused with the usage',
+  async (commandArguments, expectedMessage) => {
+    const { stdout, stderr, exitCode } =
+      await startSimulation(commandArguments).completion;
+    expect({ stdout, exitCode }).toEqual({ stdout: '', exitCode: 2 });
+    expect(stderr).toContain(expectedMessage);
+    expect(stderr).toContain('Usage: npm run simulate');
+  },
+);
