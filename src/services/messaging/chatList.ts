@@ -13,6 +13,8 @@ export const MUTED_INDEFINITELY = Number.MAX_SAFE_INTEGER;
 
 export type ChatFlag = 'pinned' | 'archived' | 'markedUnread';
 
+export type ChatFilter = 'all' | 'unread' | 'groups';
+
 export interface ChatSummary extends Conversation {
   readonly conversationId: string;
   readonly lastEntry: TimelineEntry | null;
@@ -55,6 +57,28 @@ export function createChatList(
     );
   }
 
+  const listUnreadChatIds = () => [
+    ...new Set([
+      ...unread.listUnreadConversationIds(),
+      ...flaggedIds.get('markedUnread'),
+    ]),
+  ];
+
+  function createChatPredicate(
+    filter: ChatFilter,
+  ): (conversationId: string) => boolean {
+    switch (filter) {
+      case 'all':
+        return () => true;
+      case 'groups':
+        return id => conversations.getConversation(id).kind === 'group';
+      case 'unread': {
+        const unreadIds = new Set(listUnreadChatIds());
+        return id => unreadIds.has(id);
+      }
+    }
+  }
+
   /** Urgent messages and mentions pass mute. */
   function shouldAlert(message: MessageEntry): boolean {
     return (
@@ -75,31 +99,32 @@ export function createChatList(
     setFlag,
     isMuted,
     shouldAlert,
+    listUnreadChatIds,
     getMutedUntil: mutedUntil.get,
     /** 0 unmutes. */
     setMutedUntil: mutedUntil.set,
 
     /** Pinned chats first, then by latest activity. */
-    listChatIds({ isArchived }: { isArchived: boolean }): string[] {
+    listChatIds({
+      isArchived,
+      filter = 'all',
+    }: {
+      isArchived: boolean;
+      filter?: ChatFilter;
+    }): string[] {
       const archivedIds = new Set(flaggedIds.get('archived'));
       const pinnedIds = new Set(flaggedIds.get('pinned'));
       const conversationIds = chatActivity
         .listConversationIds()
         .filter(
           conversationId => archivedIds.has(conversationId) === isArchived,
-        );
+        )
+        .filter(createChatPredicate(filter));
       return [
         ...conversationIds.filter(id => pinnedIds.has(id)),
         ...conversationIds.filter(id => !pinnedIds.has(id)),
       ];
     },
-
-    listUnreadChatIds: () => [
-      ...new Set([
-        ...unread.listUnreadConversationIds(),
-        ...flaggedIds.get('markedUnread'),
-      ]),
-    ],
 
     /** Clears the badge without telling senders that their messages were read. */
     clearUnreadBadge(conversationId: string): void {

@@ -4,10 +4,9 @@ import {
   type ExpiryDays,
   MINUTE_MS,
 } from '@wardline/protocol';
-import { getOwningCaseId } from '../cases/caseStore';
+import { type CaseRef, getOwningCaseId } from '../cases/caseStore';
 import type { LocalStores } from '../localStores';
 import { assertDefined } from '../runtime/errors';
-import { setListMembership } from '../runtime/lists';
 import type { SessionContext } from '../sessionContext';
 import { createTombstone } from '../timeline/applyMessageAction';
 import { getLatestRevision } from '../timeline/messageContent';
@@ -22,6 +21,8 @@ interface ExpiryItem extends MessageRef {
   readonly startedAt: number;
   /** A correction starts the period again when it is read. */
   readonly revision: number;
+  /** So does each resolution of the message's case. */
+  readonly closureCount: number;
 }
 
 /** Items from `confirmedEnd` on were added since the last contact with the server. */
@@ -48,11 +49,7 @@ export function startMessageExpiry(
     end: 0,
   });
   const items = store.openTable<ExpiryItem>('expiryItem');
-  /** For each open case, the messages whose period starts when it is resolved. */
-  const retainedMessageIds = store.openTable<readonly string[]>(
-    'retainedMessageIds',
-    [],
-  );
+  const closureCounts = store.openTable('caseClosureCount', 0);
 
   const getItem = (expiryDays: ExpiryDays, index: number) =>
     assertDefined(
@@ -60,30 +57,32 @@ export function startMessageExpiry(
       `expiry item index=${index}`,
     );
 
-  /** Returns true when `message` belongs to an open case, which now retains it. */
-  function retainForOpenCase(message: MessageEntry): boolean {
+  /** How often the case of `message` has been closed. Null while it is open, and 0 outside a case. */
+  function getClosureCount(message: MessageEntry): number | null {
     const caseId = getOwningCaseId(message);
-    const caseRef = caseId && {
-      conversationId: message.conversationId,
-      caseId,
-    };
-    if (!caseRef || !cases.isCaseOpen(caseRef)) {
-      return false;
+    if (!caseId) {
+      return 0;
     }
-    const timelineId = getTimelineId(caseRef);
-    retainedMessageIds.set(
-      timelineId,
-      setListMembership(
-        retainedMessageIds.get(timelineId),
-        message.messageId,
-        true,
-      ),
-    );
-    return true;
+    const caseRef = { conversationId: message.conversationId, caseId };
+    return cases.isCaseOpen(caseRef)
+      ? null
+      : closureCounts.get(getTimelineId(caseRef));
   }
 
-  function startPeriod(message: MessageEntry | undefined): void {
-    if (!message?.expiryDays || retainForOpenCase(message)) {
+  function listCaseEntries(caseRef: CaseRef) {
+    return [
+      ...(cases.getCase(caseRef)?.cardMessageIds ?? []).map(messageId =>
+        timelines.findMessage(caseRef.conversationId, messageId),
+      ),
+      ...Array.from({ length: timelines.getLength(caseRef) }, (_value, index) =>
+        timelines.getEntryUncached(caseRef, index),
+      ),
+    ];
+  }
+
+  function startPeriod(message: MessageEntry): void {
+    const closureCount = getClosureCount(message);
+    if (!message.expiryDays || message.isUnread || closureCount === null) {
       return;
     }
     const { conversationId, messageId, expiryDays } = message;
@@ -93,6 +92,7 @@ export function startMessageExpiry(
       messageId,
       startedAt: serverClock.getLowerBoundMs(),
       revision: getLatestRevision(message),
+      closureCount,
     });
     queueBounds.set(`${expiryDays}`, { ...bounds, end: bounds.end + 1 });
   }
@@ -113,7 +113,7 @@ export function startMessageExpiry(
     if (
       message?.expiryDays &&
       getLatestRevision(message) === item.revision &&
-      !retainForOpenCase(message)
+      getClosureCount(message) === item.closureCount
     ) {
       timelines.replaceMessage(createTombstone(message, 'expired'));
     }
@@ -142,20 +142,17 @@ export function startMessageExpiry(
   }
 
   timelines.onMessageChange(({ previous, message }) => {
-    if (
-      !message.isUnread &&
-      (!previous || previous.isUnread || previous.edit !== message.edit)
-    ) {
+    if (!previous || previous.isUnread || previous.edit !== message.edit) {
       startPeriod(message);
     }
   });
 
   cases.onCaseClosed(caseRef => {
-    const messageIds = retainedMessageIds.get(getTimelineId(caseRef));
-    retainedMessageIds.remove(getTimelineId(caseRef));
-    messageIds.forEach(messageId =>
-      startPeriod(timelines.findMessage(caseRef.conversationId, messageId)),
-    );
+    const timelineId = getTimelineId(caseRef);
+    closureCounts.set(timelineId, closureCounts.get(timelineId) + 1);
+    listCaseEntries(caseRef)
+      .filter(entry => entry?.type === 'message')
+      .forEach(startPeriod);
   });
 
   serverClock.onCorrection(({ correctionMs }) => {

@@ -1,25 +1,21 @@
-import { type ChatAction, MAX_PINNED_MESSAGE_COUNT } from '@wardline/protocol';
+import type { ChatAction } from '@wardline/protocol';
 import type { LocalStores } from '../localStores';
-import { setListMembership } from '../runtime/lists';
 import type { SessionContext } from '../sessionContext';
-import { createMessageEntry } from './messageContent';
+import { applyPin } from './chatSettings';
+import { createSharedStateApplier } from './sharedStateApplier';
 import { getMainTimeline } from './timelineStore';
 import type { Notice, PayloadOrigin } from './types';
 
-type ChatActionOf<Kind> = Extract<ChatAction, { kind: Kind }>;
-
 /** Returns the function that applies a chat action, or ignores it when its sender lacks the right. */
 export function createChatActionApplier(
-  { userId }: SessionContext,
-  {
-    conversations,
-    timelines,
-    chatSettings,
-    cases,
-    unread,
-    contacts,
-  }: LocalStores,
+  context: SessionContext,
+  stores: LocalStores,
 ) {
+  const { userId } = context;
+  const { conversations, timelines, chatSettings, cases, unread, contacts } =
+    stores;
+  const applySharedState = createSharedStateApplier(context, stores);
+
   function appendNotice(origin: PayloadOrigin, notice: Notice): void {
     timelines.appendNotice(
       getMainTimeline(origin.conversationId),
@@ -51,7 +47,7 @@ export function createChatActionApplier(
 
   function pinMessage(
     origin: PayloadOrigin,
-    { messageId, isPinned }: ChatActionOf<'pin'>,
+    { messageId, isPinned }: Extract<ChatAction, { kind: 'pin' }>,
   ): void {
     const { conversationId, senderId } = origin;
     const message = timelines.findMessage(conversationId, messageId);
@@ -64,11 +60,7 @@ export function createChatActionApplier(
       return;
     }
     chatSettings.updateSettings(conversationId, {
-      pinnedMessageIds: setListMembership(
-        pinnedMessageIds,
-        messageId,
-        isPinned,
-      ).slice(-MAX_PINNED_MESSAGE_COUNT),
+      pinnedMessageIds: applyPin(pinnedMessageIds, { messageId, isPinned }),
     });
     if (isPinned) {
       appendNotice(origin, {
@@ -77,45 +69,6 @@ export function createChatActionApplier(
         messageId,
       });
     }
-  }
-
-  function adoptSharedState(
-    origin: PayloadOrigin,
-    {
-      expiryDays,
-      isUrgencyRestricted,
-      pinnedMessages,
-    }: ChatActionOf<'shared_state'>,
-  ): void {
-    const { conversationId, senderId } = origin;
-    const pinnedMessageIds: string[] = [];
-    appendNotice(origin, {
-      kind: 'state_shared',
-      actorId: senderId,
-      expiryDays,
-    });
-    for (const pinned of pinnedMessages) {
-      const entry = createMessageEntry(
-        { ...pinned, conversationId, position: null },
-        { kind: 'text', text: pinned.text },
-      );
-      if (!timelines.getAppliedMessage(entry)) {
-        timelines.appendMessage({
-          ...entry,
-          sharedBy: senderId,
-          expiryDays: pinned.expiryDays,
-        });
-      }
-      const stored = timelines.findMessage(conversationId, pinned.messageId);
-      if (stored && stored.content.kind !== 'deleted') {
-        pinnedMessageIds.push(pinned.messageId);
-      }
-    }
-    chatSettings.updateSettings(conversationId, {
-      expiryDays,
-      isUrgencyRestricted,
-      pinnedMessageIds,
-    });
   }
 
   return (origin: PayloadOrigin, action: ChatAction): void => {
@@ -148,9 +101,7 @@ export function createChatActionApplier(
           isUrgencyRestricted: action.isUrgencyRestricted,
         });
       case 'shared_state':
-        if (action.recipientIds.includes(userId)) {
-          adoptSharedState(origin, action);
-        }
+        return applySharedState(origin, action);
     }
   };
 }

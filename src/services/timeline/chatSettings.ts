@@ -1,4 +1,4 @@
-import type { ExpiryDays } from '@wardline/protocol';
+import { type ExpiryDays, MAX_PINNED_MESSAGE_COUNT } from '@wardline/protocol';
 import { setListMembership } from '../runtime/lists';
 import type { SessionContext } from '../sessionContext';
 import type { TimelineStore } from './timelineStore';
@@ -10,6 +10,17 @@ export interface SharedChatSettings {
   readonly isUrgencyRestricted: boolean;
   /** Oldest first. */
   readonly pinnedMessageIds: readonly string[];
+}
+
+/** Concurrent pins can exceed the limit, and then the oldest is dropped. An unchanged list keeps its identity. */
+export function applyPin(
+  pinnedMessageIds: readonly string[],
+  { messageId, isPinned }: { messageId: string; isPinned: boolean },
+): readonly string[] {
+  const messageIds = setListMembership(pinnedMessageIds, messageId, isPinned);
+  return messageIds.length > MAX_PINNED_MESSAGE_COUNT
+    ? messageIds.slice(1)
+    : messageIds;
 }
 
 export function createChatSettings(

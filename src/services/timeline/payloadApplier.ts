@@ -16,7 +16,9 @@ import {
   createMessageEntry,
   getLatestRevision,
   getQuoteSnippet,
+  isLocallyDeleted,
 } from './messageContent';
+import { storeCorrection } from './storeCorrection';
 import type { MessageEntry, PayloadOrigin } from './types';
 
 /** Applies decrypted payloads to the timelines. The result depends only on the order of the payloads. */
@@ -25,8 +27,7 @@ export function createPayloadApplier(
   stores: LocalStores,
 ) {
   const { userId, requestCompaction } = context;
-  const { conversations, timelines, chatSettings, cases, unread, contacts } =
-    stores;
+  const { conversations, timelines, chatSettings, cases, outbox } = stores;
   const applyChatAction = createChatActionApplier(context, stores);
 
   function canSendUrgent(conversationId: string, senderId: string): boolean {
@@ -91,23 +92,12 @@ export function createPayloadApplier(
     origin: PayloadOrigin,
     corrected: MessageEntry,
   ): void {
-    const { senderId, sentAt, position } = origin;
-    const isUnread = senderId !== userId;
-    const index = timelines.getMessageIndex(corrected);
-    timelines.replaceMessage({ ...corrected, position, isUnread });
-    timelines.markApplied(origin, { caseId: corrected.caseId, index });
-    const noticeIndex = timelines.appendNotice(corrected, sentAt, {
-      kind: 'message_corrected',
-      actorId: senderId,
-      messageId: corrected.messageId,
+    const { sentAt, position } = origin;
+    storeCorrection(context, stores, { ...corrected, position }, sentAt);
+    timelines.markApplied(origin, {
+      caseId: corrected.caseId,
+      index: timelines.getMessageIndex(corrected),
     });
-    if (
-      isUnread &&
-      !unread.isEntryUnread(corrected, index) &&
-      !contacts.isBlocked(senderId)
-    ) {
-      unread.addUnreadEntry(corrected, noticeIndex);
-    }
   }
 
   /** Deleting a case's original card also deletes its shared copies, on devices that never had the original too. */
@@ -158,9 +148,24 @@ export function createPayloadApplier(
     }
   }
 
-  timelines.onMessageChange(
-    ({ message }) => message.content.kind === 'deleted' && requestCompaction(),
-  );
+  /** After a deletion on this device only, a correction that can still be sent stays queued, because others have the original. */
+  function discardObsoleteActions(tombstone: MessageEntry): void {
+    outbox
+      .listItemsOfMessage(tombstone)
+      .filter(
+        ({ payload, failure }) =>
+          (failure !== null && failure !== 'no_response') ||
+          (payload.kind === 'edit' && !isLocallyDeleted(tombstone.content)),
+      )
+      .forEach(outbox.removeItem);
+  }
+
+  timelines.onMessageChange(({ message }) => {
+    if (message.content.kind === 'deleted') {
+      discardObsoleteActions(message);
+      requestCompaction();
+    }
+  });
 
   return {
     canSendUrgent,

@@ -234,6 +234,24 @@ export function createTimelineReader(
       return next?.index ?? timelines.getLength(timeline);
     },
 
+    /** The message whose current text `entry` announces. Undefined for other entries and for a superseded correction. */
+    findCorrectedMessage(entry: TimelineEntry): MessageEntry | undefined {
+      if (
+        entry.type !== 'notice' ||
+        entry.notice.kind !== 'message_corrected'
+      ) {
+        return undefined;
+      }
+      const { messageId, revision } = entry.notice;
+      const message = getMessage({
+        conversationId: entry.conversationId,
+        messageId,
+      });
+      return message && getLatestRevision(message) === revision
+        ? message
+        : undefined;
+    },
+
     /** Null means "Original message unavailable". */
     resolveQuote(
       conversationId: string,

@@ -123,10 +123,12 @@ export type Notice = Readonly<
   | { kind: 'group_renamed'; actorId: string; title: string | null }
   | { kind: 'messages_missed'; messageCount: number }
   | { kind: 'log_restored' }
+  | { kind: 'message_pinned'; actorId: string; messageId: string }
   | {
-      kind: 'message_corrected' | 'message_pinned';
+      kind: 'message_corrected';
       actorId: string;
       messageId: string;
+      revision: number;
     }
   // Stands for the card of a case that was posted before this device joined.
   | { kind: 'earlier_case'; caseId: string }

@@ -11,7 +11,7 @@ import { setListMembership } from '../runtime/lists';
 import type { SessionContext } from '../sessionContext';
 import { getEntryAuthorId } from './messageContent';
 import { getTimelineId, type TimelineStore } from './timelineStore';
-import type { MessageEntry, TimelineRef } from './types';
+import type { MessageEntry, TimelineEntry, TimelineRef } from './types';
 
 interface UnreadEntries {
   readonly indexRanges: readonly SequenceRange[];
@@ -94,14 +94,14 @@ export function createUnreadIndex(
     });
   }
 
-  function removeEntriesOfSender(
+  function removeMatchingEntries(
     timeline: TimelineRef,
-    senderId: string,
+    isMatch: (entry: TimelineEntry) => boolean,
   ): void {
     for (const [first, last] of getUnreadEntries(timeline).indexRanges) {
       for (let index = first; index <= last; index++) {
         const entry = timelines.getEntryUncached(timeline, index);
-        if (entry && getEntryAuthorId(entry) === senderId) {
+        if (entry && isMatch(entry)) {
           removeUnreadEntries(timeline, [index, index]);
         }
       }
@@ -111,6 +111,15 @@ export function createUnreadIndex(
   timelines.onMessageChange(({ previous, message, index }) => {
     if (message.content.kind === 'deleted') {
       removeUnreadEntries(message, [index, index]);
+      if (previous?.edit) {
+        removeMatchingEntries(
+          message,
+          entry =>
+            entry.type === 'notice' &&
+            entry.notice.kind === 'message_corrected' &&
+            entry.notice.messageId === message.messageId,
+        );
+      }
     } else if (message.isUnread && !contacts.isBlocked(message.senderId)) {
       if (!previous) {
         addUnreadEntry(
@@ -130,7 +139,12 @@ export function createUnreadIndex(
       unreadConversationIds
         .get()
         .flatMap(listUnreadTimelines)
-        .forEach(timeline => removeEntriesOfSender(timeline, change.userId));
+        .forEach(timeline =>
+          removeMatchingEntries(
+            timeline,
+            entry => getEntryAuthorId(entry) === change.userId,
+          ),
+        );
     }
   });
 

@@ -1,0 +1,62 @@
+import { StyleSheet, Text } from 'react-native';
+import { useOpenLink, useTextSpans } from '../../hooks/useTextSpans';
+import type { TextSpan } from '../../services/timeline/textSpans';
+import { useTheme } from '../../theme';
+import { AppText, type AppTextProps } from '../../ui';
+
+type TextProps = Omit<AppTextProps, 'children'>;
+
+/** Nothing is fetched for a link until the user opens it. */
+export function SpanText({
+  spans,
+  ...textProps
+}: TextProps & { spans: readonly TextSpan[] }) {
+  const { colors } = useTheme();
+  const openLink = useOpenLink();
+  const emphasis = textProps.tone !== 'onAccent' && {
+    color: colors.accentText,
+  };
+  return (
+    <AppText {...textProps}>
+      {spans.map((span, index) => {
+        switch (span.kind) {
+          case 'plain':
+            return span.text;
+          case 'mention':
+            return (
+              <Text
+                key={index}
+                style={[styles.mention, emphasis]}
+                testID="mention"
+              >
+                {span.text}
+              </Text>
+            );
+          case 'link':
+            return (
+              <Text
+                key={index}
+                role="link"
+                onPress={() => openLink(span.url)}
+                style={[styles.link, emphasis]}
+              >
+                {span.text}
+              </Text>
+            );
+        }
+      })}
+    </AppText>
+  );
+}
+
+export function LinkedText({
+  text,
+  ...textProps
+}: TextProps & { text: string }) {
+  return <SpanText {...textProps} spans={useTextSpans(text)} />;
+}
+
+const styles = StyleSheet.create({
+  mention: { fontWeight: '700' },
+  link: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,39 @@
+import { formatCount } from './common';
+
+export const chatListText = {
+  filterLabel: 'Filter chats',
+  filters: { all: 'All', unread: 'Unread', groups: 'Groups', cases: 'Cases' },
+  searchCases: 'Search cases',
+  actions: 'Chat actions',
+  pin: 'Pin chat',
+  unpin: 'Unpin chat',
+  archive: 'Archive chat',
+  unarchive: 'Move out of archive',
+  markUnread: 'Mark as unread',
+  markRead: 'Mark as read',
+  pinned: 'Pinned',
+  markedUnread: 'Marked as unread',
+  archived: 'Archived',
+  archiveExplanation:
+    'A chat leaves the archive when a message arrives. A muted chat leaves only for an urgent message or a mention.',
+  emptyArchiveTitle: 'No archived chats',
+  emptyArchiveBody:
+    'To archive a chat, press and hold it, or open its Chat info.',
+  emptyStates: {
+    all: {
+      title: 'All your chats are archived',
+      body: 'Open the archive, or start a new chat.',
+    },
+    unread: {
+      title: 'Nothing unread',
+      body: 'Chats with new messages appear here.',
+    },
+    groups: {
+      title: 'No groups yet',
+      body: 'Create one for your team with New group.',
+    },
+  },
+  formatArchiveCount: (chatCount: number, unreadCount: number) =>
+    unreadCount > 0 ? `${unreadCount} unread` : formatCount(chatCount, 'chat'),
+  formatMentionCount: (count: number) => formatCount(count, 'mention'),
+};

@@ -1,0 +1,23 @@
+import { formatCount } from './common';
+
+export const searchText = {
+  searchChats: 'Search chats and messages',
+  searchChat: 'Search this chat',
+  chats: 'Chats',
+  searching: 'Searching…',
+  failed:
+    'The search stopped because a message couldn’t be read. Older results may be missing.',
+  promptTitle: 'Search on this phone',
+  promptBody:
+    'Find messages, captions, cases and polls. What you search for isn’t sent or saved.',
+  noMatchTitle: 'Nothing found',
+  noMatchBody: 'Check the spelling, or try fewer words.',
+  olderResult: 'Older result',
+  newerResult: 'Newer result',
+  showResults: 'Show all results',
+  formatMessageCount: (count: number, isComplete: boolean) =>
+    isComplete ? formatCount(count, 'message') : `${count}+ messages`,
+  formatPosition: (position: number, count: number, isComplete: boolean) =>
+    `${position} of ${count}${isComplete ? '' : '+'}`,
+  formatCaseContext: (title: string) => `In case: ${title}`,
+};

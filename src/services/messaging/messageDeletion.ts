@@ -1,0 +1,48 @@
+import { NOTES_CONVERSATION_ID } from '../conversations/conversationStore';
+import type { MessagingServices } from '../session';
+import { isLocallyDeleted } from '../timeline/messageContent';
+import type { MessageEntry, MessageRef } from '../timeline/types';
+import { isShownOnBubble } from './outbox';
+
+export type DeletionScope = 'everyone' | 'device';
+
+/** A bubble that shows an unsent message, correction or deletion cannot be hidden, because its failure would be too. */
+export function listDeletionScopes(
+  { composer, outbox }: MessagingServices,
+  message: MessageEntry,
+): DeletionScope[] {
+  const { conversationId, content } = message;
+  const restriction = composer.getSendRestriction(conversationId);
+  const canSend =
+    restriction === null || restriction === 'recipient_unconfirmed';
+  const scopes: DeletionScope[] = [];
+  if (
+    canSend &&
+    conversationId !== NOTES_CONVERSATION_ID &&
+    composer.canApplyAction(message, 'delete')
+  ) {
+    scopes.push('everyone');
+  }
+  if (
+    !isLocallyDeleted(content) &&
+    !(canSend && outbox.listItemsOfMessage(message).some(isShownOnBubble))
+  ) {
+    scopes.push('device');
+  }
+  return scopes;
+}
+
+/** Unsent text is never sent. The deletion is sent regardless, because the server may have stored an unconfirmed attempt. */
+export function deleteForEveryone(
+  { store, outbox, composer, requestCompaction }: MessagingServices,
+  ref: MessageRef,
+): void {
+  store.runTransaction(() => {
+    outbox.listItemsOfMessage(ref).forEach(outbox.removeItem);
+    composer.sendAction(ref.conversationId, {
+      kind: 'delete',
+      targetMessageId: ref.messageId,
+    });
+    requestCompaction();
+  });
+}

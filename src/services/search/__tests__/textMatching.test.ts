@@ -1,0 +1,63 @@
+import fc from 'fast-check';
+import { createExcerpt, matchesTerms, parseSearchTerms } from '../textMatching';
+
+const markMatches = (text: string, query: string) =>
+  createExcerpt(text, parseSearchTerms(query))
+    .map(segment => (segment.isMatch ? `[${segment.text}]` : segment.text))
+    .join('');
+
+test.each([
+  ['Ménière’s disease', "MENIERE'S", '[Ménière’s] disease'],
+  ['Cafe\u0301 au lait', 'café', '[Cafe\u0301] au lait'],
+  ['Große Œdeme am Fuß', 'fuss oedeme', 'Große [Œdeme] am [Fuß]'],
+  ['Atrial ﬁbrillation', 'fib', 'Atrial [ﬁb]rillation'],
+  ['İlaç dozu', 'ilac', '[İlaç] dozu'],
+  ['ΠΥΡΕΤΌΣ 39', 'πυρετος', '[ΠΥΡΕΤΌΣ] 39'],
+  ['Отёк лёгких', 'отек', '[Отёк] лёгких'],
+  ['جرعة الدَّوَاء', 'دواء', 'جرعة ال[دَّوَاء]'],
+  ['患者は肺炎です', '肺炎', '患者は[肺炎]です'],
+  ['ｶﾞｰｾﾞ交換', 'ガーゼ', '[ｶﾞｰｾﾞ]交換'],
+  ['환자 폐렴 의심', '폐렴', '환자 [폐렴] 의심'],
+  ['तेज़ बुखार है', 'बुखार', 'तेज़ [बुखार] है'],
+  ['🩺🩺 K+ (5.9)', '\u200e k+  (5.9) ', '🩺🩺 [K+] [(5.9)]'],
+  ['heparin\n\nHeparin', 'hep epa', '[hepa]rin [Hepa]rin'],
+])('%j matches %j at its original characters', (text, query, expected) => {
+  expect(matchesTerms(text, parseSearchTerms(query))).toBe(true);
+  expect(markMatches(text, query)).toBe(expected);
+});
+
+test('every term must match, and none is a pattern', () => {
+  expect(matchesTerms('warfarin 5 mg', parseSearchTerms('warfarin 6'))).toBe(
+    false,
+  );
+  expect(matchesTerms('warfarin 5 mg', parseSearchTerms('w.*n'))).toBe(false);
+});
+
+test('the excerpt of a long text starts at a word shortly before the match', () => {
+  const excerpt = markMatches(
+    `${'stable '.repeat(400)}sepsis ${'again '.repeat(100)}`,
+    'sepsis',
+  );
+  expect(excerpt).toMatch(/^…(stable ){3}\[sepsis\] again .*…$/);
+  expect(excerpt.length).toBeLessThan(170);
+});
+
+test('any text that matches has a highlight', () => {
+  const textArbitrary = fc.string({ unit: 'grapheme', maxLength: 12 });
+  fc.assert(
+    fc.property(
+      textArbitrary,
+      textArbitrary,
+      textArbitrary,
+      (prefix, query, suffix) => {
+        const terms = parseSearchTerms(query);
+        const text = prefix + query + suffix;
+        fc.pre(terms.length > 0 && matchesTerms(text, terms));
+        expect(
+          createExcerpt(text, terms).some(segment => segment.isMatch),
+        ).toBe(true);
+      },
+    ),
+    { seed: 7, numRuns: 500 },
+  );
+});

@@ -1,0 +1,169 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wardline/protocol';
+import type { HeadlessDevice } from '../../../dev/headless/headlessDevice';
+import { sendPhotos, waitForPhoto } from '../../../dev/headless/photos';
+import { COMPACTION_DELAY_MS } from '../../../src/services/storage/compaction';
+import { setUpTestDevices } from '../../support/testDevices';
+import { waitForFileCount } from '../photos/support';
+import {
+  createActionSender,
+  dumpRecords,
+  dumpStaleEntries,
+  queueCase,
+  syncDevices,
+} from './support';
+
+const { createPair, getServer } = setUpTestDevices();
+
+/** A chat with a 1-day period and one message from Alice, which Bob has received and not read. */
+async function createExpiringChat() {
+  const { alice, bob, conversationId } = await createPair();
+  const sendAction = createActionSender(conversationId, [alice, bob]);
+  await sendAction(bob, { kind: 'set_expiry', expiryDays: 1 });
+  const { messageId } = await alice.sendText(conversationId, 'Okafor: text');
+  await bob.waitForMessage(conversationId, messageId);
+
+  /** Advances the server and both devices together. */
+  async function advanceTime(durationMs: number) {
+    [alice, bob].forEach(device => advanceOffline(device, durationMs));
+    getServer().clock.advanceTime(durationMs);
+    [alice, bob].forEach(device => device.setOnline(true));
+    await syncDevices(conversationId, [alice, bob]);
+  }
+  return { alice, bob, conversationId, messageId, sendAction, advanceTime };
+}
+
+/** The periodic check runs synchronously once `durationMs` covers its interval. */
+function advanceOffline(device: HeadlessDevice, durationMs: number) {
+  device.setOnline(false);
+  device.platform.clock.advanceTime(durationMs);
+}
+
+test('the period starts on each device when the message is read there, and runs offline', async () => {
+  const { alice, bob, conversationId, advanceTime } =
+    await createExpiringChat();
+  bob.platform.keyValueStorage.retainStaleEntries();
+  await waitForPhoto(
+    bob,
+    await sendPhotos(alice, conversationId, { caption: 'Okafor: caption' }),
+  );
+  await advanceTime(2 * DAY_MS);
+  expect(alice.listTexts(conversationId)).toEqual([]);
+
+  bob.readTimeline(conversationId);
+  advanceOffline(bob, 23 * HOUR_MS);
+  expect(bob.listTexts(conversationId)).toHaveLength(2);
+  advanceOffline(bob, HOUR_MS);
+  await waitForFileCount(bob, 0);
+  expect(bob.listTexts(conversationId)).toEqual([]);
+  expect(await dumpRecords(bob)).not.toContain('Okafor:');
+  expect(await dumpStaleEntries(bob)).toContain('Okafor:');
+  advanceOffline(bob, COMPACTION_DELAY_MS);
+  expect(await dumpStaleEntries(bob)).not.toContain('Okafor:');
+});
+
+test('a message keeps the period that it was sent with', async () => {
+  const { alice, conversationId, sendAction, advanceTime } =
+    await createExpiringChat();
+  await sendAction(alice, { kind: 'set_expiry', expiryDays: 0 });
+  await alice.sendText(conversationId, 'Kept');
+  await sendAction(alice, { kind: 'set_expiry', expiryDays: 7 });
+  await alice.sendText(conversationId, 'One week');
+  await advanceTime(6 * DAY_MS);
+  expect(alice.listTexts(conversationId)).toEqual(['Kept', 'One week']);
+  await advanceTime(2 * DAY_MS);
+  expect(alice.listTexts(conversationId)).toEqual(['Kept']);
+});
+
+test.each([
+  ['ahead after reading', 0, 400 * DAY_MS],
+  ['behind while reading and then corrected', -400 * DAY_MS, 400 * DAY_MS],
+  ['behind after reading', 0, -400 * DAY_MS],
+])(
+  'a device clock that is %s neither shortens nor extends the period',
+  async (_description, shiftBeforeMs, shiftAfterMs) => {
+    const { bob, conversationId, advanceTime } = await createExpiringChat();
+    bob.platform.clock.shiftWallTime(shiftBeforeMs);
+    bob.readTimeline(conversationId);
+    bob.platform.clock.shiftWallTime(shiftAfterMs);
+    advanceOffline(bob, 2 * MINUTE_MS);
+    await bob.restartApp();
+    bob.platform.clock.shiftWallTime(shiftBeforeMs + shiftAfterMs);
+    await advanceTime(23 * HOUR_MS);
+    expect(bob.listTexts(conversationId)).toEqual(['Okafor: text']);
+    await advanceTime(2 * HOUR_MS);
+    expect(bob.listTexts(conversationId)).toEqual([]);
+  },
+);
+
+test('time with the app closed counts only when it is known to follow the reading', async () => {
+  const { alice, bob, conversationId, advanceTime } =
+    await createExpiringChat();
+  await advanceTime(MINUTE_MS);
+  [alice, bob].forEach(device => device.setOnline(false));
+  getServer().clock.advanceTime(2 * DAY_MS);
+  await Promise.all([alice.restartApp(), bob.restartApp()]);
+  bob.readTimeline(conversationId);
+  await advanceTime(MINUTE_MS);
+  await advanceTime(HOUR_MS);
+  expect(alice.listTexts(conversationId)).toEqual([]);
+  expect(bob.listTexts(conversationId)).toEqual(['Okafor: text']);
+  await advanceTime(DAY_MS);
+  expect(bob.listTexts(conversationId)).toEqual([]);
+});
+
+test('an unread correction is kept, and its period starts when it is read', async () => {
+  const { alice, bob, conversationId, messageId, sendAction, advanceTime } =
+    await createExpiringChat();
+  bob.readTimeline(conversationId);
+  await sendAction(alice, {
+    kind: 'edit',
+    targetMessageId: messageId,
+    text: 'Okafor: corrected',
+  });
+  await advanceTime(2 * DAY_MS);
+  expect(bob.listTexts(conversationId)).toEqual(['Okafor: corrected']);
+  bob.readTimeline(conversationId);
+  await advanceTime(25 * HOUR_MS);
+  expect(await dumpRecords(bob)).not.toContain('Okafor:');
+});
+
+test('an open or reopened case is kept, and expires a full period after it is resolved', async () => {
+  const { alice, bob, conversationId, sendAction, advanceTime } =
+    await createExpiringChat();
+  const caseId = queueCase(alice, conversationId, {
+    title: 'Okafor: case',
+    background: 'Okafor: history',
+  });
+  const thread = { conversationId, caseId };
+  async function sendAndRead(kind: 'text' | 'conclusion') {
+    alice.session.composer.sendContent(thread, {
+      kind,
+      text: `Okafor: ${kind}`,
+    });
+    await syncDevices(conversationId, [alice, bob]);
+    bob.readTimeline(conversationId);
+    bob.readTimeline(conversationId, caseId);
+  }
+  await sendAndRead('text');
+  await advanceTime(2 * DAY_MS);
+  await sendAndRead('conclusion');
+  await sendAction(alice, { kind: 'reopen_case', caseId });
+  await advanceTime(23 * HOUR_MS);
+  await sendAndRead('conclusion');
+  await advanceTime(23 * HOUR_MS);
+  expect(bob.listTexts(conversationId)).toEqual(['Okafor: case']);
+  expect(bob.listTexts(conversationId, caseId)).toHaveLength(3);
+  await advanceTime(2 * HOUR_MS);
+  expect((await dumpRecords(alice)) + (await dumpRecords(bob))).not.toContain(
+    'Okafor:',
+  );
+});
+
+test('the personal default applies to a new chat, and never overrides a choice', async () => {
+  const { alice, bob, conversationId } = await createPair();
+  alice.session.preferences.updatePreferences({ defaultExpiryDays: 30 });
+  bob.session.preferences.updatePreferences({ defaultExpiryDays: 1 });
+  expect((await alice.sendText(conversationId, 'First')).expiryDays).toBe(30);
+  await bob.syncConversation(conversationId);
+  expect((await bob.sendText(conversationId, 'Second')).expiryDays).toBe(30);
+});

@@ -1,0 +1,77 @@
+import { decodeBase64, decodeUtf8, encodeUtf8 } from '@wardline/protocol';
+import type { HeadlessDevice } from '../../../dev/headless/headlessDevice';
+import { decryptBytes } from '../../../src/services/e2ee/aead';
+import type { Composer } from '../../../src/services/messaging/composer';
+import { dumpDecryptedRecords } from '../../support/storageDumps';
+import { waitUntil } from '../../support/waitUntil';
+import { CASE_CONTENT } from '../photos/support';
+
+export type Action = Parameters<Composer['sendAction']>[1];
+
+/** Resolves when every device has sent its outbox and applied the whole log. */
+export async function syncDevices(
+  conversationId: string,
+  devices: readonly HeadlessDevice[],
+) {
+  for (let round = 0; round < 2; round++) {
+    await Promise.all(
+      devices.map(device => device.syncConversation(conversationId)),
+    );
+  }
+}
+
+/** Returns a function that sends an action and waits until all `devices` have applied it. */
+export function createActionSender(
+  conversationId: string,
+  devices: readonly HeadlessDevice[],
+) {
+  return (sender: HeadlessDevice, action: Action) => {
+    sender.session.composer.sendAction(conversationId, action);
+    return syncDevices(conversationId, devices);
+  };
+}
+
+export function queueCase(
+  device: HeadlessDevice,
+  conversationId: string,
+  details: object,
+) {
+  return device.session.composer.sendContent(
+    { conversationId, caseId: null },
+    {
+      kind: 'case',
+      details: { ...CASE_CONTENT.details, ...details },
+      photos: [],
+    },
+  );
+}
+
+export const getUnreadCount = (
+  device: HeadlessDevice,
+  conversationId: string,
+) => device.session.chatList.getChatSummary(conversationId).unreadCount;
+
+export const dumpRecords = (device: HeadlessDevice) =>
+  dumpDecryptedRecords(device.disk.exportSnapshot());
+
+/** The decrypted values that were overwritten since `retainStaleEntries` and are still in the store's file. */
+export async function dumpStaleEntries({ session, platform }: HeadlessDevice) {
+  const dbKey = decodeBase64((await session.secrets.readSecret('keys'))!.dbKey);
+  return platform.keyValueStorage
+    .listStaleEntries()
+    .filter(({ area }) => area === 'store:records')
+    .map(({ key, value }) =>
+      decodeUtf8(decryptBytes(platform.crypto, dbKey, value, encodeUtf8(key))!),
+    )
+    .join('\n');
+}
+
+/** Leaving the app runs a compaction that is due. */
+export async function waitForCompaction({ platform }: HeadlessDevice) {
+  const compactionCount = platform.keyValueStorage.getCompactionCount();
+  platform.appLifecycle.setState('background');
+  await waitUntil(
+    () => platform.keyValueStorage.getCompactionCount() > compactionCount,
+  );
+  platform.appLifecycle.setState('active');
+}
