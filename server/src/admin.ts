@@ -51,7 +51,7 @@ async function executeCommand(
   try {
     await assertDatabaseUsable(context.pool);
     // A restored database can be from an earlier release.
-    await migrateDatabase(context.database);
+    await migrateDatabase(context);
     return await command.runCommand(
       {
         ...context,

@@ -53,7 +53,7 @@ export async function startServer(
     resources.defer(() => baseContext.pool.end());
     await prepareMediaDirectory(config.mediaDirectory);
     await assertDatabaseUsable(baseContext.pool);
-    await migrateDatabase(baseContext.database);
+    await migrateDatabase(baseContext);
 
     const jobRunner = await startJobRunner(baseContext, codeDelivery);
     resources.defer(() => jobRunner.stop());

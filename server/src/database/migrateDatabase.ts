@@ -1,15 +1,28 @@
+import { runMigrations } from 'graphile-worker';
+import { sql } from 'kysely';
 import { Migrator } from 'kysely/migration';
 import { migrations } from '../../migrations';
-import type { Database } from './types';
+import type { ServerContext } from '../context';
+import { createWorkerOptions } from '../jobs/createWorkerOptions';
 
-/** Safe when processes start together: the migrator holds an advisory lock and uses one transaction. */
-export async function migrateDatabase(database: Database): Promise<void> {
+/**
+ * Migrates the server's schema and the job queue's, one process at a time. The migrator's own lock is not
+ * enough: it first reads the catalogue of every schema, which fails while another process alters a table.
+ */
+export function migrateDatabase(context: ServerContext): Promise<void> {
+  const { database } = context;
   const migrator = new Migrator({
     db: database,
     provider: { getMigrations: async () => migrations },
   });
-  const { error } = await migrator.migrateToLatest();
-  if (error) {
-    throw error;
-  }
+  return database.transaction().execute(async lockTransaction => {
+    await sql`select pg_advisory_xact_lock(hashtextextended('migrations', 0))`.execute(
+      lockTransaction,
+    );
+    const { error } = await migrator.migrateToLatest();
+    if (error) {
+      throw error;
+    }
+    await runMigrations(createWorkerOptions(context));
+  });
 }

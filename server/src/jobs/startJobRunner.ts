@@ -1,5 +1,4 @@
-import { Logger, run, type Runner } from 'graphile-worker';
-import { sql } from 'kysely';
+import { run, type Runner } from 'graphile-worker';
 import type { CodeDelivery } from '../codeDelivery/codeDelivery';
 import {
   CODE_DELIVERY_TASK,
@@ -8,15 +7,10 @@ import {
 import type { ServerContext } from '../context';
 import { isDatabaseUnavailable } from '../database/connection';
 import { runRetention } from '../retention/runRetention';
+import { createWorkerOptions } from './createWorkerOptions';
 import { deleteExpiredRecords } from './deleteExpiredRecords';
 
 const JOB_CONCURRENCY = 4;
-const LOG_LEVELS = {
-  error: 'error',
-  warning: 'warn',
-  info: 'debug',
-  debug: 'trace',
-} as const;
 
 /** The named queue keeps retention runs from overlapping. */
 const CRONTAB = `
@@ -29,13 +23,9 @@ function runWorkers(
   codeDelivery: CodeDelivery,
 ): Promise<Runner> {
   return run({
-    pgPool: context.pool,
+    ...createWorkerOptions(context),
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
-    // The worker's log metadata is dropped, because it includes job payloads.
-    logger: new Logger(
-      () => (level, message) => context.logger[LOG_LEVELS[level]](message),
-    ),
     crontab: CRONTAB,
     taskList: {
       [CODE_DELIVERY_TASK]: createCodeDeliveryTask(context, codeDelivery),
@@ -56,15 +46,7 @@ export async function startJobRunner(
     }
     context.logger.error({ err: error }, 'job result was not stored');
   };
-  // The runner migrates its own schema, which fails when another process does so at the same time.
-  const runner = await context.database
-    .transaction()
-    .execute(async transaction => {
-      await sql`select pg_advisory_xact_lock(hashtextextended('graphile_worker', 0))`.execute(
-        transaction,
-      );
-      return runWorkers(context, codeDelivery);
-    });
+  const runner = await runWorkers(context, codeDelivery);
   process.on('unhandledRejection', handleRejection);
   return {
     stop: () =>
