@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
-import { countMessages, VIOLATION_KINDS } from './model/findViolations';
+import { VIOLATION_KINDS } from './model/checker';
+import { countMessages } from './model/findViolations';
 import { runSimulation, type SimulationResult } from './runSimulation';
 
 const USAGE = `Usage: npm run simulate -- [--seed N] [--operations N]

@@ -48,5 +48,14 @@ export async function observeDevice(
       ),
     );
   }
-  return { ...identity!, name, isReplaced, releasedMessageIds, timelines };
+  const isReadOnly =
+    process.app.services.appStore.getState().session.phase === 'replaced';
+  return {
+    ...identity!,
+    name,
+    isReplaced,
+    isReadOnly,
+    releasedMessageIds,
+    timelines,
+  };
 }

@@ -10,6 +10,7 @@ import {
   recordWarning,
 } from './environment';
 import { SERVER_URL } from './faultyNetwork';
+import { blankImageCodec } from './photos';
 
 interface AppProcessOptions {
   readonly deviceName: string;
@@ -68,6 +69,7 @@ export function createAppProcess(
     },
     overridePlatform: ({ crypto, crashReporter }) => ({
       crypto: observeCrypto(environment, deviceName, crypto),
+      imageCodec: blankImageCodec,
       transport: createSwitchableTransport(options.transport, link),
       clock: {
         getWallTimeMs: options.getWallTimeMs,

@@ -43,8 +43,15 @@ export function createVirtualClock() {
           performance.now() < work.realDeadlineMs,
       );
 
+  async function waitForOverdueWork(): Promise<void> {
+    while (isBlocked()) {
+      await sleep(1);
+    }
+  }
+
   return {
     startTimer,
+    waitForOverdueWork,
     beginWork,
     getElapsedMs: () => elapsedMs,
     trackWork: <Result>(work: Promise<Result>) => work.finally(beginWork()),
@@ -52,9 +59,7 @@ export function createVirtualClock() {
       new Promise<void>(resolve => startTimer(resolve, delayMs)),
 
     async advanceTime(durationMs: number): Promise<void> {
-      while (isBlocked()) {
-        await sleep(1);
-      }
+      await waitForOverdueWork();
       elapsedMs += durationMs;
       [...timers]
         .filter(timer => timer.dueTimeMs <= elapsedMs)

@@ -11,6 +11,8 @@ export interface ConversationModel {
   readonly messages: LoggedMessage[];
   /** The sequence at which each identity key last stopped being a member. */
   readonly removalSequences: Map<string, number>;
+  /** The users whose new device a member has yet to approve. */
+  readonly suspendedUserIds: Set<string>;
   memberKeys: ReadonlySet<string>;
   isClosed: boolean;
 }
@@ -72,6 +74,7 @@ function replayConversation(
   const model: ConversationModel = {
     messages: [],
     removalSequences: new Map(),
+    suspendedUserIds: new Set(),
     memberKeys: new Set(),
     isClosed: false,
   };
@@ -93,10 +96,15 @@ function replayConversation(
       .map(removal => removal.userId);
     if (row.control) {
       removedUserIds.push(...listRemovedUserIds(row.control));
-      listAdmittedMembers(row, history).forEach(member =>
-        keysByUserId.set(member.userId, member.identityPublicKey),
-      );
-      model.isClosed ||= row.control.action.type === 'close_group';
+      for (const member of listAdmittedMembers(row, history)) {
+        keysByUserId.set(member.userId, member.identityPublicKey);
+        model.suspendedUserIds.delete(member.userId);
+      }
+      const { action } = row.control;
+      if (action.type === 'suspend_membership') {
+        model.suspendedUserIds.add(action.userId);
+      }
+      model.isClosed ||= action.type === 'close_group';
     } else {
       model.messages.push({ ...row, memberKeys: model.memberKeys });
     }

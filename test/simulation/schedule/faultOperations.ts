@@ -99,8 +99,11 @@ export const skewClock: Operation = (simulation, random) => {
 /** Days pass at once, so that epoch keys and prekeys expire and retention deletes delivered messages. */
 export const skipDays: Operation = async ({ cluster, clock }, random) => {
   const durationMs = random.getInteger(1, 8) * DAY_MS;
-  cluster.advanceTime(durationMs);
+  // Stalled and duplicated frames arrive and are answered first, because no network delays a frame for days.
+  await clock.advanceTime(MAX_FAULT_DURATION_MS);
   await clock.advanceTime(durationMs);
+  await clock.waitForOverdueWork();
+  cluster.advanceTime(durationMs);
   return true;
 };
 

@@ -1,11 +1,9 @@
-import { randomBytes } from 'node:crypto';
-import { jpegImageCodec } from '../../../dev/standIns/jpegImageCodec';
 import type { OutboxItem } from '../../../src/services/messaging/outbox';
 import { getMainTimeline } from '../../../src/services/timeline/timelineStore';
+import { createUniquePhoto } from '../environment/photos';
 import type { ComposedMessage } from '../model/history';
 import { type Actor, defineUserOperation, type Simulation } from './simulation';
 
-const PHOTO_SIZE = { width: 16, height: 16 };
 const VISIBLE_ENTRY_COUNT = 10;
 let composedCount = 0;
 
@@ -84,25 +82,22 @@ export const sendTextBurst = defineTextOperation('group', 5);
 
 export const sendPhotos = defineUserOperation(
   actor => listWritableChatIds(actor),
-  async (context, conversationId) => {
-    const jpegs = await Promise.all(
-      Array.from({ length: context.random.getInteger(1, 2) }, () =>
-        jpegImageCodec.encodeJpeg(
-          {
-            ...PHOTO_SIZE,
-            data: randomBytes(PHOTO_SIZE.width * PHOTO_SIZE.height * 4),
-          },
-          90,
-        ),
-      ),
+  (context, conversationId) => {
+    const { session, random } = context;
+    const photos = Array.from({ length: random.getInteger(1, 2) }, () =>
+      createUniquePhoto(random.getInteger(100, 20_000)),
     );
-    await composeMessage(context, conversationId, jpegs, (text, onQueue) =>
-      context.session.media.sendContentWithPhotos(
-        getMainTimeline(conversationId),
-        { kind: 'photo', text },
-        jpegs.map(jpeg => ({ ...PHOTO_SIZE, jpeg })),
-        { onQueue },
-      ),
+    return composeMessage(
+      context,
+      conversationId,
+      photos.map(photo => photo.jpeg),
+      (text, onQueue) =>
+        session.media.sendContentWithPhotos(
+          getMainTimeline(conversationId),
+          { kind: 'photo', text },
+          photos,
+          { onQueue },
+        ),
     );
   },
 );

@@ -64,21 +64,33 @@ async function listPendingDeliveries(
     history.messages.map(message => [message.messageId, message.photos]),
   );
   return listActors(simulation).flatMap(({ device, session }) =>
-    [...conversations].flatMap(([conversationId, { messages }]) => {
-      const expectedMessages = messages.filter(message =>
-        message.memberKeys.has(session.identity.identityPublicKey),
-      );
-      const expectedSequence = expectedMessages.at(-1)?.sequence ?? 0;
-      const sequence = session.conversations.getCursorSequence(conversationId);
-      if (sequence < expectedSequence) {
-        const { fault } = session.conversations.getConversation(conversationId);
-        return `${device.name} is behind: conversationId=${conversationId} expected=${expectedSequence} actual=${sequence} fault=${fault}`;
-      }
-      return expectedMessages
-        .filter(({ messageId }) =>
-          photosByMessageId
-            .get(messageId)
-            ?.some((_photo, photoIndex) =>
+    [...conversations].flatMap(
+      ([
+        conversationId,
+        { messages, memberKeys, suspendedUserIds, isClosed },
+      ]) => {
+        const { identityPublicKey } = session.identity;
+        if (
+          suspendedUserIds.size > 0 &&
+          !isClosed &&
+          memberKeys.has(identityPublicKey)
+        ) {
+          return `nobody is asked to approve a new device: conversationId=${conversationId}`;
+        }
+        const expectedMessages = messages.filter(message =>
+          message.memberKeys.has(identityPublicKey),
+        );
+        const expectedSequence = expectedMessages.at(-1)?.sequence ?? 0;
+        const sequence =
+          session.conversations.getCursorSequence(conversationId);
+        if (sequence < expectedSequence) {
+          const { fault } =
+            session.conversations.getConversation(conversationId);
+          return `${device.name} is behind: conversationId=${conversationId} expected=${expectedSequence} actual=${sequence} fault=${fault}`;
+        }
+        return expectedMessages
+          .filter(({ messageId }) =>
+            photosByMessageId.get(messageId)?.some((_photo, photoIndex) =>
               ['pending', 'failed'].includes(
                 session.media.getDownloadStatus({
                   conversationId,
@@ -87,12 +99,13 @@ async function listPendingDeliveries(
                 }),
               ),
             ),
-        )
-        .map(
-          ({ messageId }) =>
-            `${device.name} has not downloaded a photo: messageId=${messageId}`,
-        );
-    }),
+          )
+          .map(
+            ({ messageId }) =>
+              `${device.name} has not downloaded a photo: messageId=${messageId}`,
+          );
+      },
+    ),
   );
 }
 
