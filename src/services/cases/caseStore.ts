@@ -33,6 +33,8 @@ export interface CaseRecord extends CaseRef {
   readonly claimedTitle: string | null;
   readonly isResolved: boolean;
   readonly conclusionMessageId: string | null;
+  /** From then on, this device knows `isResolved` from the log. */
+  readonly hasAppliedConclusion?: boolean;
   readonly replyCount: number;
   readonly lastActivityAt: number;
 }
@@ -109,8 +111,9 @@ export function createCaseStore(
     );
   }
 
+  /** The oldest card, so that sharing a case again cannot replace its author's text. */
   function findCard(ref: CaseRef): CaseCard | undefined {
-    const messageId = getCase(ref)?.cardMessageIds.at(-1);
+    const messageId = getCase(ref)?.cardMessageIds[0];
     return messageId
       ? (timelines.findMessage(ref.conversationId, messageId) as CaseCard)
       : undefined;
@@ -138,7 +141,11 @@ export function createCaseStore(
       if (!record) {
         insertCase(origin, fields);
       } else if (record.cardMessageIds.length === 0) {
-        updateCase(record, fields);
+        // A card that waited in an outbox can be older than a conclusion or reopening that this device has applied.
+        updateCase(record, {
+          ...fields,
+          ...(record.hasAppliedConclusion && { isResolved: record.isResolved }),
+        });
       }
       return payload;
     }
@@ -196,6 +203,7 @@ export function createCaseStore(
       ...(content.kind === 'conclusion' && {
         isResolved: true,
         conclusionMessageId: messageId,
+        hasAppliedConclusion: true,
       }),
     });
   });

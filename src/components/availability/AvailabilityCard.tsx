@@ -1,0 +1,61 @@
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useAvailability } from '../../hooks/useAvailability';
+import { useSession } from '../../hooks/useServices';
+import { availabilityText } from '../../i18n/availability';
+import { spacing } from '../../theme';
+import { AppText, Card, IconTile } from '../../ui';
+import { AVAILABILITY_ICONS } from './availabilityIcons';
+import { CoverAction } from './CoverAction';
+
+interface AvailabilityCardProps {
+  userId: string;
+  /** Starts the status with the person's name. */
+  hasName?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A person's status and the way to their cover. Nothing is rendered when it is unset or has ended. */
+export function AvailabilityCard({
+  userId,
+  hasName = false,
+  style,
+}: AvailabilityCardProps) {
+  const ownUserId = useSession().userId;
+  const availability = useAvailability(userId);
+  if (!availability) {
+    return null;
+  }
+  const { status, cover } = availability;
+  const isOwnCover = cover?.userId === ownUserId;
+  return (
+    <Card role="status" style={[styles.card, style]} testID="availability-card">
+      <IconTile
+        icon={AVAILABILITY_ICONS[status].icon}
+        color={AVAILABILITY_ICONS[status].iconColor}
+      />
+      <View style={styles.lines}>
+        <AppText variant="secondary" weight="700">
+          {hasName ? availability.namedStatusText : availability.statusText}
+        </AppText>
+        {cover && (
+          <AppText variant="secondary">
+            {isOwnCover
+              ? availabilityText.youAreCovering
+              : availabilityText.formatCover(cover.fullName)}
+          </AppText>
+        )}
+        {cover && !isOwnCover && <CoverAction userId={cover.userId} />}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  lines: { flex: 1, justifyContent: 'center' },
+});

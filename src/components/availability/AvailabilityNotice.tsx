@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { useAvailability } from '../../hooks/useAvailability';
+import { isAway } from '../../services/availability/availability';
+import { radii, spacing } from '../../theme';
+import { AvailabilityCard } from './AvailabilityCard';
+
+/** Shown above the composer while the person being written to is away. */
+export function AvailabilityNotice({ userId }: { userId: string }) {
+  const availability = useAvailability(userId);
+  return (
+    availability &&
+    isAway(availability) && (
+      <AvailabilityCard userId={userId} hasName style={styles.notice} />
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    marginHorizontal: spacing.sm,
+    marginVertical: 6,
+    borderRadius: radii.notice,
+  },
+});

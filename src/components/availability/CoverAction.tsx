@@ -1,0 +1,73 @@
+import type { Profile } from '@wardline/protocol';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { useContactActions } from '../../hooks/useContactActions';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useOpenDirectChatMutation } from '../../hooks/useOpenDirectChatMutation';
+import { useSession } from '../../hooks/useServices';
+import { availabilityText } from '../../i18n/availability';
+import { contactActionText, contactsText } from '../../i18n/contacts';
+import { getErrorText } from '../../i18n/errors';
+import { AppText, Button, type ButtonProps, InlineError } from '../../ui';
+
+function CoverButton({ profile }: { profile: Profile }) {
+  const { userId, fullName } = profile;
+  const actions = useContactActions(profile);
+  const chatMutation = useOpenDirectChatMutation();
+  const state = useLiveQuery(
+    ({ contacts }) => contacts.getContact(userId)?.state,
+    [userId],
+  );
+  const error = chatMutation.error ?? actions.error;
+  if (state === 'blocked') {
+    return null;
+  }
+  if (state === 'outgoing') {
+    return (
+      <AppText variant="subtitle" tone="secondary">
+        {availabilityText.coverRequestSent}
+      </AppText>
+    );
+  }
+  const action = state === 'incoming' ? 'accept' : 'connect';
+  const buttonProps: ButtonProps =
+    state === 'accepted' || state === 'unconfirmed'
+      ? {
+          label: contactsText.formatMessageLabel(fullName),
+          isLoading: chatMutation.isPending,
+          onPress: () => chatMutation.mutate(userId),
+        }
+      : {
+          ...actions.getButtonProps(action),
+          label: contactActionText[action].formatLabel(fullName),
+        };
+  return (
+    <>
+      <Button
+        {...buttonProps}
+        variant="inverted"
+        size="small"
+        style={styles.button}
+      />
+      <InlineError text={error && getErrorText(error)} />
+    </>
+  );
+}
+
+/** Opens a chat with the covering colleague, or first asks to connect. */
+export function CoverAction({ userId }: { userId: string }) {
+  const { profiles, scheduler } = useSession();
+  const profile = useLiveQuery(
+    session => session.profiles.getProfile(userId),
+    [userId],
+  );
+  useEffect(
+    () => scheduler.runInBackground(() => profiles.requestProfiles([userId])),
+    [profiles, scheduler, userId],
+  );
+  return profile ? <CoverButton profile={profile} /> : null;
+}
+
+const styles = StyleSheet.create({
+  button: { alignSelf: 'flex-start', maxWidth: '100%' },
+});

@@ -1,0 +1,67 @@
+import type { Availability } from '@wardline/protocol';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { availabilityText } from '../../i18n/availability';
+import { describeProfile } from '../../i18n/names';
+import { spacing } from '../../theme';
+import { AppText, Card, Row, SearchField } from '../../ui';
+
+const MAX_ROW_COUNT = 30;
+
+interface CoverPickerProps {
+  cover: Availability['cover'];
+  onSelect: (cover: Availability['cover']) => void;
+}
+
+export function CoverPicker({ cover, onSelect }: CoverPickerProps) {
+  const [query, setQuery] = useState('');
+  const colleagues = useLiveQuery(
+    ({ contacts }) => contacts.searchContacts(['accepted'], query),
+    [query],
+  );
+  return (
+    <View style={styles.content}>
+      <SearchField
+        label={availabilityText.searchColleagues}
+        value={query}
+        onChangeText={setQuery}
+      />
+      <Card
+        hasMargin={false}
+        role="radiogroup"
+        aria-label={availabilityText.cover}
+      >
+        <Row
+          title={availabilityText.noCover}
+          control="radio"
+          isChecked={!cover}
+          onPress={() => onSelect(null)}
+        />
+        {colleagues.slice(0, MAX_ROW_COUNT).map(({ profile }) => (
+          <Row
+            key={profile.userId}
+            title={profile.fullName}
+            subtitle={describeProfile(profile)}
+            control="radio"
+            isChecked={profile.userId === cover?.userId}
+            onPress={() =>
+              onSelect({ userId: profile.userId, fullName: profile.fullName })
+            }
+          />
+        ))}
+      </Card>
+      {(colleagues.length === 0 || colleagues.length > MAX_ROW_COUNT) && (
+        <AppText variant="subtitle" tone="secondary" align="center">
+          {colleagues.length === 0
+            ? availabilityText.noColleagues
+            : availabilityText.moreColleagues}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.cardMargin },
+});

@@ -1,0 +1,104 @@
+import { HOUR_MS, MINUTE_MS } from '@wardline/protocol';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet, View } from 'react-native';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useSession } from '../../hooks/useServices';
+import { availabilityText } from '../../i18n/availability';
+import {
+  addCalendarDays,
+  getNextLocalHour,
+} from '../../services/availability/availability';
+import { spacing } from '../../theme';
+import {
+  AppText,
+  Card,
+  Chip,
+  ChipRow,
+  IconButton,
+  useAnnouncement,
+} from '../../ui';
+
+const TIME_STEP_MS = 30 * MINUTE_MS;
+const PRESET_HOUR_COUNTS = [1, 4, 12];
+/** Usual handover times. */
+const PRESET_LOCAL_HOURS = [8, 17, 20];
+
+export function roundUpToTimeStep(timeMs: number): number {
+  return Math.ceil(timeMs / TIME_STEP_MS) * TIME_STEP_MS;
+}
+
+interface EndTimeFieldProps {
+  endsAt: number;
+  onChange: (endsAt: number) => void;
+}
+
+export function EndTimeField({ endsAt, onChange }: EndTimeFieldProps) {
+  const { getEstimateMs } = useSession().serverClock;
+  const dateFormatter = useDateFormatter();
+  const nowMs = getEstimateMs();
+  const summary = `${availabilityText.until} ${dateFormatter.formatUntil(endsAt, nowMs)}`;
+  const steppers = [
+    {
+      ...availabilityText.dayStepper,
+      earlierMs: addCalendarDays(endsAt, -1),
+      laterMs: addCalendarDays(endsAt, 1),
+    },
+    {
+      ...availabilityText.timeStepper,
+      earlierMs: roundUpToTimeStep(endsAt) - TIME_STEP_MS,
+      laterMs: roundUpToTimeStep(endsAt + 1),
+    },
+  ];
+  useAnnouncement(summary);
+
+  return (
+    <Card isPadded hasMargin={false} style={styles.card}>
+      <AppText variant="headline">{summary}</AppText>
+      <ChipRow label={availabilityText.until} role="group" isWrapping>
+        {PRESET_HOUR_COUNTS.map(hourCount => (
+          <Chip
+            key={hourCount}
+            label={availabilityText.formatHours(hourCount)}
+            onPress={() => onChange(getEstimateMs() + hourCount * HOUR_MS)}
+          />
+        ))}
+        {PRESET_LOCAL_HOURS.map(hour => (
+          <Chip
+            key={hour}
+            label={dateFormatter.formatTime(getNextLocalHour(nowMs, hour))}
+            onPress={() => onChange(getNextLocalHour(getEstimateMs(), hour))}
+          />
+        ))}
+      </ChipRow>
+      {steppers.map(
+        ({ label, earlierLabel, laterLabel, earlierMs, laterMs }) => (
+          <View key={label} style={styles.stepper}>
+            <AppText variant="rowTitle" style={styles.label}>
+              {label}
+            </AppText>
+            <IconButton
+              icon={Minus}
+              variant="filled"
+              label={earlierLabel}
+              isDisabled={earlierMs <= nowMs}
+              onPress={() => onChange(earlierMs)}
+            />
+            <IconButton
+              icon={Plus}
+              variant="filled"
+              label={laterLabel}
+              onPress={() => onChange(laterMs)}
+            />
+          </View>
+        ),
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { flex: 1 },
+});

@@ -1,0 +1,33 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { StyleSheet } from 'react-native';
+import { useAvailability } from '../../hooks/useAvailability';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { useSession } from '../../hooks/useServices';
+import { availabilityText } from '../../i18n/availability';
+import { spacing } from '../../theme';
+import { Card, Row } from '../../ui';
+import { AVAILABILITY_ICONS } from './availabilityIcons';
+
+export function OwnAvailabilityCard() {
+  const navigation = useMainNavigation();
+  const availability = useAvailability(useSession().userId);
+  const lines = [
+    availability?.statusText ?? availabilityText.notSet,
+    availability?.cover &&
+      availabilityText.formatCover(availability.cover.fullName),
+  ];
+  return (
+    <Card style={styles.card}>
+      <Row
+        {...(availability
+          ? AVAILABILITY_ICONS[availability.status]
+          : { icon: CalendarClock, iconColor: 'teal' })}
+        title={availabilityText.title}
+        subtitle={lines.filter(Boolean).join('. ')}
+        onPress={() => navigation.navigate('Availability')}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { marginTop: spacing.md } });

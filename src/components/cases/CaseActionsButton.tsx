@@ -1,0 +1,104 @@
+import ChartBar from 'lucide-react-native/icons/chart-bar';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Copy from 'lucide-react-native/icons/copy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import MessageSquareShare from 'lucide-react-native/icons/message-square-share';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useState } from 'react';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { useSession } from '../../hooks/useServices';
+import { caseText } from '../../i18n/cases';
+import { formatCaseSummary } from '../../i18n/caseSummary';
+import { getErrorText } from '../../i18n/errors';
+import { shareCaseAgain } from '../../services/cases/caseSharing';
+import type { CaseRef } from '../../services/cases/caseStore';
+import {
+  type CaseAction,
+  listCaseActions,
+} from '../../services/cases/caseView';
+import {
+  ActionSheet,
+  IconButton,
+  type SheetAction,
+  showToast,
+  useConfirmation,
+} from '../../ui';
+
+const ACTION_ICONS: Record<
+  CaseAction,
+  Pick<SheetAction, 'icon' | 'iconColor'>
+> = {
+  resolve: { icon: CircleCheck, iconColor: 'green' },
+  reopen: { icon: RotateCcw, iconColor: 'amber' },
+  addPoll: { icon: ChartBar, iconColor: 'teal' },
+  copySummary: { icon: Copy, iconColor: 'darkGrey' },
+  secondOpinion: { icon: MessageSquareShare, iconColor: 'violet' },
+  shareAgain: { icon: UsersRound, iconColor: 'blue' },
+};
+
+export function CaseActionsButton({ conversationId, caseId }: CaseRef) {
+  const session = useSession();
+  const navigation = useMainNavigation();
+  const requestConfirmation = useConfirmation();
+  const [isOpen, setIsOpen] = useState(false);
+  const actions = useLiveQuery(
+    services => listCaseActions(services, { conversationId, caseId }),
+    [caseId, conversationId],
+  );
+
+  async function runAction(action: CaseAction): Promise<void> {
+    const ref = { conversationId, caseId };
+    switch (action) {
+      case 'resolve':
+        return navigation.navigate('ResolveCase', ref);
+      case 'addPoll':
+        return navigation.navigate('NewPoll', ref);
+      case 'secondOpinion':
+        return navigation.navigate('SecondOpinionRecipient', ref);
+      case 'reopen':
+        session.composer.sendAction(conversationId, {
+          kind: 'reopen_case',
+          caseId,
+        });
+        return showToast({ tone: 'success', text: caseText.reopened });
+      case 'copySummary':
+        session.platform.clipboard.copyText(formatCaseSummary(session, ref));
+        return showToast({ tone: 'success', text: caseText.summaryCopied });
+      case 'shareAgain':
+        if (await requestConfirmation(caseText.shareAgainConfirmation)) {
+          const { missingCount } = await shareCaseAgain(session, ref);
+          showToast({
+            tone: missingCount > 0 ? 'warning' : 'success',
+            text: caseText.formatSharedAgain(missingCount),
+          });
+        }
+    }
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        variant="filled"
+        label={caseText.actionsLabel}
+        isDisabled={actions.length === 0}
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        label={caseText.actionsLabel}
+        actions={actions.map(action => ({
+          ...ACTION_ICONS[action],
+          label: caseText.actions[action],
+          onPress: () =>
+            runAction(action).catch(error =>
+              showToast({ tone: 'error', text: getErrorText(error) }),
+            ),
+        }))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useCaseView } from '../../hooks/useCaseView';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { caseText } from '../../i18n/cases';
+import { getPersonName } from '../../i18n/names';
+import type { CaseRef } from '../../services/cases/caseStore';
+import type { CaseView } from '../../services/cases/caseView';
+import { getPhotos } from '../../services/timeline/messageContent';
+import type { MessageEntry } from '../../services/timeline/types';
+import { spacing } from '../../theme';
+import { AppText } from '../../ui';
+import { MessagePhotos } from '../photos/MessagePhotos';
+import { CaseIdentity } from './CaseIdentity';
+import { CaseSection } from './CaseSection';
+import { CaseTags } from './CaseTags';
+import { ThreadLink } from './ThreadLink';
+
+interface CaseBodyProps extends CaseRef {
+  /** The card's own message. A case from before the user joined has none. */
+  message?: MessageEntry;
+  accessibilityProps?: ViewProps;
+}
+
+/** The short card in the chat. The thread shows the full one. */
+export function CaseBody({
+  message,
+  accessibilityProps,
+  ...caseRef
+}: CaseBodyProps) {
+  const currentView = useCaseView(caseRef);
+  // Another card of the same case can outlive this one.
+  const view: CaseView =
+    message?.content.kind === 'deleted'
+      ? {
+          ...currentView,
+          status: 'deleted',
+          title: null,
+          card: null,
+          conclusion: null,
+        }
+      : currentView;
+  const { authorId, card, conclusion, status } = view;
+  const authorName = useLiveQuery(
+    session => getPersonName(session, authorId),
+    [authorId],
+  );
+  const details = card?.content.details;
+  const summary = details?.question || details?.situation;
+  const isSharedCopy =
+    message?.content.kind === 'case' && message.messageId !== view.caseId;
+  // The label replaces the text inside for screen readers.
+  const label = [
+    caseText.case,
+    accessibilityProps?.['aria-label'],
+    caseText.statuses[status],
+    details?.patientReference &&
+      caseText.formatPatient(details.patientReference),
+    summary,
+  ]
+    .filter(Boolean)
+    .join(', ');
+  return (
+    <View style={styles.card} testID="case-card">
+      <View
+        {...(accessibilityProps && {
+          ...accessibilityProps,
+          'aria-label': label,
+        })}
+        style={styles.text}
+      >
+        <CaseIdentity view={view} />
+        {summary ? <AppText numberOfLines={4}>{summary}</AppText> : null}
+        <CaseTags tags={details?.tags} numberOfLines={2} />
+        <CaseSection
+          label={caseText.conclusion}
+          text={conclusion?.text}
+          tone="success"
+          numberOfLines={4}
+        />
+        {isSharedCopy && (
+          <AppText variant="caption" tone="secondary">
+            {caseText.formatSharedCopy(authorName)}
+          </AppText>
+        )}
+      </View>
+      {message && getPhotos(message.content).length > 0 && (
+        <MessagePhotos message={message} />
+      )}
+      {(status !== 'deleted' || view.replyCount > 0) && (
+        <ThreadLink view={view} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10, paddingTop: spacing.xs },
+  text: { gap: 6 },
+});

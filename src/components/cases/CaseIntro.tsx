@@ -1,0 +1,78 @@
+import { StyleSheet, View } from 'react-native';
+import { useCaseView } from '../../hooks/useCaseView';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useStartOfToday } from '../../hooks/useStartOfToday';
+import { caseFieldLabels, caseText } from '../../i18n/cases';
+import { getPersonName } from '../../i18n/names';
+import { SBAR_FIELDS } from '../../services/cases/caseForm';
+import type { CaseRef } from '../../services/cases/caseStore';
+import { spacing } from '../../theme';
+import { AppText, Card, Notice } from '../../ui';
+import { MessagePhotos } from '../photos/MessagePhotos';
+import { CaseIdentity } from './CaseIdentity';
+import { CaseSection } from './CaseSection';
+import { CaseTags } from './CaseTags';
+
+/** The full card, at the start of its thread. */
+export function CaseIntro(caseRef: CaseRef) {
+  const view = useCaseView(caseRef);
+  const { status, card, conclusion, authorId } = view;
+  const dateFormatter = useDateFormatter();
+  const startOfTodayMs = useStartOfToday();
+  const authorName = useLiveQuery(
+    session => getPersonName(session, authorId),
+    [authorId],
+  );
+  return (
+    <Card isPadded style={styles.card} testID="case-intro">
+      <View style={styles.identity}>
+        <CaseIdentity view={view} />
+        {card && (
+          <AppText variant="caption" tone="secondary">
+            {card.messageId === view.caseId
+              ? caseText.formatByline(
+                  authorName,
+                  dateFormatter.formatDateTime(card.sentAt, startOfTodayMs),
+                )
+              : caseText.formatSharedCopy(authorName)}
+          </AppText>
+        )}
+      </View>
+      {status === 'unsent' && (
+        <Notice tone="warning" text={caseText.unsentNote} />
+      )}
+      {!card && (
+        <Notice
+          text={
+            status === 'deleted' ? caseText.deletedNote : caseText.earlierNote
+          }
+        />
+      )}
+      {(['question', ...SBAR_FIELDS] as const).map(field => (
+        <CaseSection
+          key={field}
+          label={caseFieldLabels[field]}
+          text={card?.content.details[field]}
+        />
+      ))}
+      {card && card.content.photos.length > 0 && (
+        <View style={styles.photos}>
+          <MessagePhotos message={card} />
+        </View>
+      )}
+      <CaseTags tags={card?.content.details.tags} />
+      <CaseSection
+        label={caseText.conclusion}
+        text={conclusion?.text}
+        tone="success"
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, marginTop: spacing.md, marginBottom: spacing.xs },
+  identity: { gap: spacing.xs },
+  photos: { maxWidth: 240 },
+});

@@ -1,0 +1,94 @@
+import { FlashList } from '@shopify/flash-list';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Search from 'lucide-react-native/icons/search';
+import { useMemo, useState } from 'react';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useStartOfToday } from '../../hooks/useStartOfToday';
+import { caseLibraryText, caseText } from '../../i18n/cases';
+import {
+  filterLibraryEntries,
+  type LibraryFilter,
+  listLibraryEntries,
+  listLibraryTags,
+} from '../../services/cases/caseLibrary';
+import { getTimelineId } from '../../services/timeline/timelineStore';
+import { Chip, ChipRow, EmptyState, useTabBarInset } from '../../ui';
+import { CaseLibraryRow } from './CaseLibraryRow';
+
+/** Rarer tags are found by searching. */
+const MAX_TAG_CHIP_COUNT = 20;
+
+export function CaseLibrary({ query = '' }: Pick<LibraryFilter, 'query'>) {
+  const paddingBottom = useTabBarInset();
+  const startOfTodayMs = useStartOfToday();
+  const [status, setStatus] = useState<LibraryFilter['status']>(null);
+  const [selectedTag, setSelectedTag] = useState<string | null>(null);
+  const entries = useLiveQuery(session => listLibraryEntries(session), []);
+  const tags = useMemo(
+    () => listLibraryTags(entries).slice(0, MAX_TAG_CHIP_COUNT),
+    [entries],
+  );
+  // A tag whose chip has gone could not be deselected.
+  const tag = tags.find(other => other === selectedTag);
+  const matches = useMemo(
+    () => filterLibraryEntries(entries, { query, status, tag }),
+    [entries, query, status, tag],
+  );
+
+  return (
+    <>
+      {entries.length > 0 && (
+        <ChipRow label={caseLibraryText.filters} role="group">
+          {(['open', 'resolved'] as const).map(option => (
+            <Chip
+              key={option}
+              role="checkbox"
+              label={caseText.statuses[option]}
+              isSelected={option === status}
+              onPress={() => setStatus(option === status ? null : option)}
+            />
+          ))}
+          {tags.map(option => (
+            <Chip
+              key={option}
+              role="checkbox"
+              label={caseLibraryText.formatTag(option)}
+              isSelected={option === tag}
+              onPress={() => setSelectedTag(option === tag ? null : option)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <FlashList
+        data={matches}
+        keyExtractor={getTimelineId}
+        renderItem={({ item }) => (
+          <CaseLibraryRow
+            conversationId={item.conversationId}
+            caseId={item.caseId}
+            startOfTodayMs={startOfTodayMs}
+          />
+        )}
+        ListEmptyComponent={
+          entries.length > 0 ? (
+            <EmptyState
+              icon={Search}
+              title={caseLibraryText.noMatchTitle}
+              body={caseLibraryText.noMatchBody}
+            />
+          ) : (
+            <EmptyState
+              icon={ClipboardList}
+              title={caseLibraryText.emptyTitle}
+              body={caseLibraryText.emptyBody}
+            />
+          )
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom }}
+      />
+    </>
+  );
+}

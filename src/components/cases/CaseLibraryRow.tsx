@@ -1,0 +1,91 @@
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+import { useCaseUnreadCounts, useCaseView } from '../../hooks/useCaseView';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { caseText } from '../../i18n/cases';
+import { getChatTitle } from '../../i18n/names';
+import { formatPreviewLine } from '../../i18n/previews';
+import type { CaseRef } from '../../services/cases/caseStore';
+import { createThemedStyles } from '../../theme';
+import { AppText } from '../../ui';
+import { CaseStatusPill } from './CaseStatusPill';
+import { CaseTags } from './CaseTags';
+import { ThreadBadges } from './ThreadBadges';
+
+export const CaseLibraryRow = memo(function CaseLibraryRow({
+  startOfTodayMs,
+  ...caseRef
+}: CaseRef & { startOfTodayMs: number }) {
+  const { conversationId } = caseRef;
+  const styles = useStyles();
+  const navigation = useMainNavigation();
+  const dateFormatter = useDateFormatter();
+  const { status, title, card, conclusion, lastActivityAt } =
+    useCaseView(caseRef);
+  const counts = useCaseUnreadCounts(caseRef);
+  const chatTitle = useLiveQuery(
+    session => getChatTitle(session, conversationId),
+    [conversationId],
+  );
+  const details = card?.content.details;
+  const summary = conclusion?.text || details?.question || details?.situation;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('Conversation', caseRef)}
+      style={({ pressed }) => [styles.card, pressed && styles.pressed]}
+      testID="case-library-row"
+    >
+      <View style={styles.line}>
+        <AppText variant="chatTitle" numberOfLines={2} style={styles.fill}>
+          {title}
+        </AppText>
+        <ThreadBadges {...counts} />
+      </View>
+      <AppText
+        variant="subtitle"
+        weight="600"
+        tone="secondary"
+        numberOfLines={1}
+      >
+        {[
+          card?.content.isSecondOpinion && caseText.secondOpinion,
+          details?.patientReference,
+          chatTitle,
+        ]
+          .filter(Boolean)
+          .join(' · ')}
+      </AppText>
+      {summary ? (
+        <AppText variant="secondary" numberOfLines={2}>
+          {formatPreviewLine(summary)}
+        </AppText>
+      ) : null}
+      <View style={styles.line}>
+        <CaseStatusPill status={status} />
+        <View style={styles.fill}>
+          <CaseTags tags={details?.tags} numberOfLines={1} />
+        </View>
+        <AppText variant="caption" tone="secondary">
+          {dateFormatter.formatListTime(lastActivityAt, startOfTodayMs)}
+        </AppText>
+      </View>
+    </Pressable>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  card: {
+    gap: 6,
+    marginHorizontal: spacing.listMargin,
+    marginVertical: spacing.xs,
+    padding: 14,
+    borderRadius: radii.card,
+    backgroundColor: colors.backgroundGrouped,
+  },
+  pressed: { backgroundColor: colors.controlFill },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
+}));

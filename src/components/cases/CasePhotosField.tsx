@@ -1,0 +1,100 @@
+import { MAX_PHOTO_COUNT } from '@wardline/protocol';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { type PhotoFlowRequest, usePhotoFlow } from '../../hooks/usePhotoFlow';
+import { caseFormText } from '../../i18n/cases';
+import type { PhotoDraft } from '../../services/media/photoRenderer';
+import { createThemedStyles } from '../../theme';
+import { Button, IconButton, PressableScale } from '../../ui';
+import { AttachmentSheet } from '../composer/AttachmentSheet';
+import { JpegImage } from '../photos/JpegImage';
+import { createPhotoSourceTiles } from '../photos/photoSourceTiles';
+
+interface CasePhotosFieldProps {
+  drafts: readonly PhotoDraft[];
+  onChange: (drafts: readonly PhotoDraft[]) => void;
+}
+
+export function CasePhotosField({ drafts, onChange }: CasePhotosFieldProps) {
+  const styles = useStyles();
+  const openPhotoFlow = usePhotoFlow();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const remainingCount = MAX_PHOTO_COUNT - drafts.length;
+
+  /** The flow's photos take the place of the draft at `index`, or follow the last one. */
+  function reviewPhotos(
+    input: PhotoFlowRequest['input'],
+    index = drafts.length,
+  ): void {
+    openPhotoFlow({
+      input,
+      title: caseFormText.photoFlowTitle,
+      submitLabel: caseFormText.keepPhotos,
+      maxCount: remainingCount + Number(index < drafts.length),
+      onSubmit: reviewed =>
+        onChange([
+          ...drafts.slice(0, index),
+          ...reviewed,
+          ...drafts.slice(index + 1),
+        ]),
+    });
+  }
+
+  return (
+    <>
+      {drafts.length > 0 && (
+        <View role="group" aria-label={caseFormText.photos} style={styles.grid}>
+          {drafts.map((draft, index) => (
+            <View key={index}>
+              <PressableScale
+                aria-label={caseFormText.formatEditPhoto(index)}
+                onPress={() => reviewPhotos({ drafts: [draft] }, index)}
+                style={styles.photo}
+              >
+                <JpegImage jpeg={draft.thumbnail} resizeMode="contain" />
+              </PressableScale>
+              <IconButton
+                icon={X}
+                variant="viewer"
+                size={28}
+                iconSize={16}
+                label={caseFormText.formatRemovePhoto(index)}
+                onPress={() =>
+                  onChange(drafts.filter(other => other !== draft))
+                }
+                style={styles.removeButton}
+              />
+            </View>
+          ))}
+        </View>
+      )}
+      <Button
+        variant="secondary"
+        size="medium"
+        icon={ImagePlus}
+        label={caseFormText.addPhotos}
+        isDisabled={remainingCount <= 0}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <AttachmentSheet
+        isOpen={isSheetOpen}
+        tiles={createPhotoSourceTiles(source => reviewPhotos({ source }))}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  photo: {
+    width: 132,
+    height: 132,
+    borderRadius: radii.photo,
+    overflow: 'hidden',
+    backgroundColor: colors.controlFill,
+  },
+  removeButton: { position: 'absolute', top: 0, end: 0 },
+}));

@@ -1,0 +1,18 @@
+import { caseText } from '../../i18n/cases';
+import type { CaseStatus } from '../../services/cases/caseView';
+import type { StatusTone } from '../../theme';
+import { StatusPill } from '../../ui';
+
+const STATUS_TONES: Record<CaseStatus, StatusTone> = {
+  unsent: 'warning',
+  open: 'accent',
+  resolved: 'success',
+  earlier: 'neutral',
+  deleted: 'neutral',
+};
+
+export function CaseStatusPill({ status }: { status: CaseStatus }) {
+  return (
+    <StatusPill label={caseText.statuses[status]} tone={STATUS_TONES[status]} />
+  );
+}

@@ -1,0 +1,21 @@
+import { caseLibraryText } from '../../i18n/cases';
+import { AppText } from '../../ui';
+
+interface CaseTagsProps {
+  tags: readonly string[] | undefined;
+  numberOfLines?: number;
+}
+
+export function CaseTags({ tags = [], numberOfLines }: CaseTagsProps) {
+  return (
+    tags.length > 0 && (
+      <AppText
+        variant="subtitle"
+        tone="secondary"
+        numberOfLines={numberOfLines}
+      >
+        {tags.map(caseLibraryText.formatTag).join('  ')}
+      </AppText>
+    )
+  );
+}

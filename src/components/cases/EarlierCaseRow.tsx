@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import type { CaseRef } from '../../services/cases/caseStore';
+import { spacing } from '../../theme';
+import { Card } from '../../ui';
+import { CaseBody } from './CaseBody';
+
+/** Leads to the thread of a case for as long as this device has no card for it. */
+export function EarlierCaseRow({ conversationId, caseId }: CaseRef) {
+  const hasCard = useLiveQuery(
+    ({ cases }) => !!cases.findCard({ conversationId, caseId }),
+    [caseId, conversationId],
+  );
+  return (
+    !hasCard && (
+      <Card hasMargin={false} style={styles.card}>
+        <CaseBody conversationId={conversationId} caseId={caseId} />
+      </Card>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    marginHorizontal: spacing.xxl,
+    marginVertical: spacing.sm,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+  },
+});

@@ -1,0 +1,55 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet } from 'react-native';
+import { useCaseUnreadCounts } from '../../hooks/useCaseView';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { caseText } from '../../i18n/cases';
+import type { CaseView } from '../../services/cases/caseView';
+import { createThemedStyles, pressScales, useTheme } from '../../theme';
+import { AppText, PressableScale } from '../../ui';
+import { ThreadBadges } from './ThreadBadges';
+
+export function ThreadLink({ view }: { view: CaseView }) {
+  const { conversationId, caseId, title, replyCount } = view;
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const navigation = useMainNavigation();
+  const counts = useCaseUnreadCounts(view);
+  return (
+    <PressableScale
+      aria-label={caseText.formatThreadLabel(
+        title ?? caseText.deletedTitle,
+        replyCount,
+        counts.unreadCount,
+        counts.mentionCount,
+      )}
+      pressedScale={pressScales.card}
+      // The focus check ignores the second press of a double tap.
+      onPress={() =>
+        navigation.isFocused() &&
+        navigation.push('Conversation', { conversationId, caseId })
+      }
+      style={styles.link}
+    >
+      <AppText variant="buttonSmall" tone="accent" style={styles.label}>
+        {replyCount > 0
+          ? caseText.formatReplyCount(replyCount)
+          : caseText.openThread}
+      </AppText>
+      <ThreadBadges {...counts} />
+      <ChevronRight size={18} color={colors.iconMuted} />
+    </PressableScale>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
+  link: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginBottom: -spacing.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.separator,
+  },
+  label: { flex: 1 },
+}));

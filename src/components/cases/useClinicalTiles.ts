@@ -1,0 +1,46 @@
+import ChartBar from 'lucide-react-native/icons/chart-bar';
+import ClipboardPlus from 'lucide-react-native/icons/clipboard-plus';
+import Siren from 'lucide-react-native/icons/siren';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { useSession } from '../../hooks/useServices';
+import { caseText } from '../../i18n/cases';
+import { pollText } from '../../i18n/polls';
+import { urgencyText } from '../../i18n/urgency';
+import { NOTES_CONVERSATION_ID } from '../../services/conversations/conversationStore';
+import type { TimelineRef } from '../../services/timeline/types';
+import { showToast } from '../../ui';
+import type { AttachmentTile } from '../composer/AttachmentSheet';
+
+/** The attachment sheet's tiles other than photos. A thread holds no case, and "My notes" has nobody to ask. */
+export function useClinicalTiles(
+  { conversationId, caseId }: TimelineRef,
+  markUrgent: () => void,
+): AttachmentTile[] {
+  const { composer } = useSession();
+  const navigation = useMainNavigation();
+  const hasRecipients = conversationId !== NOTES_CONVERSATION_ID;
+  const tiles: (AttachmentTile | false)[] = [
+    !caseId && {
+      label: caseText.case,
+      icon: ClipboardPlus,
+      color: 'accent',
+      onPress: () => navigation.navigate('NewCase', { conversationId }),
+    },
+    hasRecipients && {
+      label: pollText.poll,
+      icon: ChartBar,
+      color: 'teal',
+      onPress: () => navigation.navigate('NewPoll', { conversationId, caseId }),
+    },
+    hasRecipients && {
+      label: urgencyText.urgent,
+      icon: Siren,
+      color: 'amber',
+      onPress: () =>
+        composer.canSendUrgent(conversationId)
+          ? markUrgent()
+          : showToast({ tone: 'warning', text: urgencyText.restricted }),
+    },
+  ];
+  return tiles.filter(tile => tile !== false);
+}

@@ -1,0 +1,78 @@
+import type { Profile } from '@wardline/protocol';
+import { ScrollView } from 'react-native';
+import { useAvailability } from '../../hooks/useAvailability';
+import { useIsWindowShort } from '../../hooks/useIsWindowShort';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { mentionText } from '../../i18n/mentions';
+import { describeProfile } from '../../i18n/names';
+import {
+  listMentionableProfiles,
+  suggestMentions,
+} from '../../services/mentions/mentions';
+import { sizes } from '../../theme';
+import { PersonRow } from '../../ui';
+
+const MAX_SUGGESTION_COUNT = 12;
+
+interface MentionSuggestionsProps {
+  conversationId: string;
+  /** The text after the `@`. */
+  query: string;
+  onSelect: (profile: Profile) => void;
+}
+
+function SuggestionRow({
+  profile,
+  onPress,
+}: {
+  profile: Profile;
+  onPress: () => void;
+}) {
+  const availability = useAvailability(profile);
+  return (
+    <PersonRow
+      id={profile.userId}
+      name={profile.fullName}
+      subtitle={[availability?.statusText, describeProfile(profile)]
+        .filter(Boolean)
+        .join(' · ')}
+      avatarSize={32}
+      onPress={onPress}
+    />
+  );
+}
+
+export function MentionSuggestions({
+  conversationId,
+  query,
+  onSelect,
+}: MentionSuggestionsProps) {
+  // The half row shows that the list scrolls.
+  const maxHeight = (useIsWindowShort() ? 1.5 : 2.5) * sizes.personRow;
+  const profiles = useLiveQuery(
+    session =>
+      suggestMentions(
+        listMentionableProfiles(session, conversationId),
+        query,
+      ).slice(0, MAX_SUGGESTION_COUNT),
+    [conversationId, query],
+  );
+  return (
+    profiles.length > 0 && (
+      <ScrollView
+        role="group"
+        aria-label={mentionText.suggestions}
+        keyboardShouldPersistTaps="always"
+        style={{ maxHeight }}
+      >
+        {profiles.map(profile => (
+          <SuggestionRow
+            key={profile.userId}
+            profile={profile}
+            onPress={() => onSelect(profile)}
+          />
+        ))}
+      </ScrollView>
+    )
+  );
+}

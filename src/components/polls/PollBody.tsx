@@ -1,0 +1,108 @@
+import type { Poll } from '@wardline/protocol';
+import ChartBar from 'lucide-react-native/icons/chart-bar';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useCanWrite } from '../../hooks/useCanWrite';
+import { useIsActionQueued } from '../../hooks/useIsActionQueued';
+import { useSession } from '../../hooks/useServices';
+import { pollText } from '../../i18n/polls';
+import { tallyPoll, toggleVote } from '../../services/polls/polls';
+import type { MessageEntry } from '../../services/timeline/types';
+import { spacing } from '../../theme';
+import {
+  AppText,
+  Button,
+  StatusPill,
+  useConfirmation,
+  useHaptics,
+} from '../../ui';
+import { CardHeading } from '../cases/CardHeading';
+import { saveOrShowError } from '../groups/saveOrShowError';
+import { PollOption } from './PollOption';
+
+interface PollBodyProps {
+  message: MessageEntry;
+  poll: Poll;
+  accessibilityProps?: ViewProps;
+}
+
+export function PollBody({ message, poll, accessibilityProps }: PollBodyProps) {
+  const { conversationId, messageId, votes, isPollClosed } = message;
+  const session = useSession();
+  const { composer, userId } = session;
+  const haptics = useHaptics();
+  const requestConfirmation = useConfirmation();
+  const canWrite = useCanWrite(conversationId);
+  const isVoteQueued = useIsActionQueued(message, 'vote');
+  const { voterCount, options } = tallyPoll(poll, votes);
+  const instruction = poll.isMultipleChoice
+    ? pollText.chooseAny
+    : pollText.chooseOne;
+
+  async function closePoll(): Promise<void> {
+    if (await requestConfirmation(pollText.closeConfirmation)) {
+      saveOrShowError(() =>
+        composer.sendAction(conversationId, {
+          kind: 'close_poll',
+          targetMessageId: messageId,
+        }),
+      );
+    }
+  }
+
+  return (
+    <View style={styles.card} testID="poll-card">
+      <CardHeading icon={ChartBar} label={pollText.poll}>
+        <StatusPill label={isPollClosed ? pollText.closed : instruction} />
+      </CardHeading>
+      <View {...accessibilityProps}>
+        <AppText variant="headline">{poll.question}</AppText>
+      </View>
+      <View
+        role={poll.isMultipleChoice ? 'group' : 'radiogroup'}
+        aria-label={poll.question}
+      >
+        {options.map((tally, optionIndex) => (
+          <PollOption
+            key={optionIndex}
+            tally={tally}
+            voterCount={voterCount}
+            role={poll.isMultipleChoice ? 'checkbox' : 'radio'}
+            isChecked={!!votes?.[userId]?.optionIndexes.includes(optionIndex)}
+            isDisabled={!canWrite || !!isPollClosed}
+            onPress={() => {
+              haptics.triggerFeedback('selection');
+              saveOrShowError(() => toggleVote(session, message, optionIndex));
+            }}
+          />
+        ))}
+      </View>
+      <View style={styles.footer}>
+        <AppText variant="caption" tone="secondary">
+          {isVoteQueued
+            ? pollText.voteQueued
+            : pollText.formatVoterCount(voterCount)}
+        </AppText>
+        {canWrite && composer.canApplyAction(message, 'close_poll') && (
+          <Button
+            variant="text"
+            size="small"
+            label={pollText.close}
+            onPress={closePoll}
+            style={styles.closeButton}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 6, paddingVertical: spacing.xs },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  closeButton: { marginEnd: -spacing.md, marginVertical: -6 },
+});

@@ -1,0 +1,32 @@
+import Check from 'lucide-react-native/icons/check';
+import { useCanWrite } from '../../hooks/useCanWrite';
+import { useSession } from '../../hooks/useServices';
+import { commonText } from '../../i18n/common';
+import { urgencyText } from '../../i18n/urgency';
+import type { MessageEntry } from '../../services/timeline/types';
+import { Button, showToast, useHaptics } from '../../ui';
+import { saveOrShowError } from '../groups/saveOrShowError';
+
+export function AcknowledgeButton({ message }: { message: MessageEntry }) {
+  const { urgency, socket } = useSession();
+  const haptics = useHaptics();
+  const canWrite = useCanWrite(message.conversationId);
+
+  function acknowledgeMessage(): void {
+    urgency.acknowledgeMessage(message);
+    haptics.triggerFeedback('success');
+    if (canWrite && !socket.isConnected()) {
+      showToast({ tone: 'warning', text: urgencyText.acknowledgedOffline });
+    }
+  }
+
+  return (
+    <Button
+      variant="inverted"
+      size="small"
+      icon={Check}
+      label={canWrite ? urgencyText.acknowledge : commonText.dismiss}
+      onPress={() => saveOrShowError(acknowledgeMessage)}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useStartOfToday } from '../../hooks/useStartOfToday';
+import { caseText } from '../../i18n/cases';
+import { getChatTitle, getPersonName } from '../../i18n/names';
+import { getMessagePreview } from '../../i18n/previews';
+import { urgencyText } from '../../i18n/urgency';
+import { getCaseView } from '../../services/cases/caseView';
+import type { MessageEntry } from '../../services/timeline/types';
+import { AcknowledgeButton } from './AcknowledgeButton';
+import { UrgentBanner } from './UrgentBanner';
+
+interface IncomingUrgentBannerProps {
+  message: MessageEntry;
+  onPress: () => void;
+}
+
+export function IncomingUrgentBanner({
+  message,
+  onPress,
+}: IncomingUrgentBannerProps) {
+  const { conversationId, caseId, senderId, edit } = message;
+  const time = useDateFormatter().formatListTime(
+    edit?.editedAt ?? message.sentAt,
+    useStartOfToday(),
+  );
+  const { senderName, sources } = useLiveQuery(
+    session => ({
+      senderName: getPersonName(session, senderId),
+      sources: [
+        caseId &&
+          (getCaseView(session, { conversationId, caseId }).title ??
+            caseText.deletedTitle),
+        session.conversations.getConversation(conversationId).kind ===
+          'group' && getChatTitle(session, conversationId),
+      ],
+    }),
+    [caseId, conversationId, senderId],
+  );
+  return (
+    <UrgentBanner
+      tone="warning"
+      title={urgencyText.formatBannerTitle(senderName, !!edit)}
+      text={getMessagePreview(message)}
+      detail={[time, ...sources].filter(Boolean).join(' · ')}
+      onPress={onPress}
+      testID="urgent-banner"
+    >
+      <AcknowledgeButton message={message} />
+    </UrgentBanner>
+  );
+}

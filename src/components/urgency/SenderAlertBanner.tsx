@@ -1,0 +1,69 @@
+import X from 'lucide-react-native/icons/x';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { useSession } from '../../hooks/useServices';
+import { commonText, formatNameList } from '../../i18n/common';
+import { getChatTitle, getPersonName } from '../../i18n/names';
+import { getMessagePreview } from '../../i18n/previews';
+import { senderAlertText, urgencyText } from '../../i18n/urgency';
+import type { SenderAlert } from '../../services/urgency/senderAlerts';
+import { Button, IconButton } from '../../ui';
+import { saveOrShowError } from '../groups/saveOrShowError';
+import { CallButton } from './CallButton';
+import { UrgentBanner } from './UrgentBanner';
+
+const MAX_NAME_COUNT = 2;
+
+interface SenderAlertBannerProps {
+  alert: SenderAlert;
+  onPress: () => void;
+}
+
+export function SenderAlertBanner({ alert, onPress }: SenderAlertBannerProps) {
+  const { kind, message, userIds } = alert;
+  const { conversationId, messageId } = message;
+  const { urgency } = useSession();
+  const navigation = useMainNavigation();
+  const recipients = useLiveQuery(
+    session =>
+      formatNameList(
+        userIds.map(userId => getPersonName(session, userId)),
+        MAX_NAME_COUNT,
+      ) || getChatTitle(session, conversationId),
+    [conversationId, userIds],
+  );
+  return (
+    <UrgentBanner
+      {...senderAlertText[kind]}
+      tone="danger"
+      detail={urgencyText.formatAlertSubject(
+        recipients,
+        getMessagePreview(message),
+      )}
+      onPress={onPress}
+      testID="sender-alert"
+    >
+      {userIds.length > 1 ? (
+        <Button
+          variant="inverted"
+          size="small"
+          label={urgencyText.showRecipients}
+          onPress={() =>
+            navigation.navigate('Acknowledgements', {
+              conversationId,
+              messageId,
+            })
+          }
+        />
+      ) : (
+        userIds.map(userId => <CallButton key={userId} userId={userId} />)
+      )}
+      <IconButton
+        icon={X}
+        iconSize={18}
+        label={commonText.dismiss}
+        onPress={() => saveOrShowError(() => urgency.dismissSenderAlert(alert))}
+      />
+    </UrgentBanner>
+  );
+}

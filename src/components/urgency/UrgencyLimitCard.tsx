@@ -1,0 +1,47 @@
+import Siren from 'lucide-react-native/icons/siren';
+import { useCanWrite } from '../../hooks/useCanWrite';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useSession } from '../../hooks/useServices';
+import { urgencyText } from '../../i18n/urgency';
+import { Card, Row } from '../../ui';
+import { saveOrShowError } from '../groups/saveOrShowError';
+
+/** Rendered for a group's admins only. */
+export function UrgencyLimitCard({
+  conversationId,
+}: {
+  conversationId: string;
+}) {
+  const { composer } = useSession();
+  const canWrite = useCanWrite(conversationId);
+  const { isAdmin, isRestricted } = useLiveQuery(
+    ({ conversations, urgency, userId }) => ({
+      isAdmin:
+        conversations.getConversation(conversationId).kind === 'group' &&
+        conversations.isGroupAdmin(conversationId, userId),
+      isRestricted: urgency.isRestricted(conversationId),
+    }),
+    [conversationId],
+  );
+  const toggleRestriction = () =>
+    composer.sendAction(conversationId, {
+      kind: 'restrict_urgency',
+      isUrgencyRestricted: !isRestricted,
+    });
+  return (
+    isAdmin &&
+    canWrite && (
+      <Card>
+        <Row
+          icon={Siren}
+          iconColor="amber"
+          title={urgencyText.limitTitle}
+          subtitle={urgencyText.limitSubtitle}
+          control="switch"
+          isChecked={isRestricted}
+          onPress={() => saveOrShowError(toggleRestriction)}
+        />
+      </Card>
+    )
+  );
+}

@@ -1,0 +1,111 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Clock from 'lucide-react-native/icons/clock';
+import Siren from 'lucide-react-native/icons/siren';
+import { StyleSheet, View } from 'react-native';
+import { useCanWrite } from '../../hooks/useCanWrite';
+import { useIsActionQueued } from '../../hooks/useIsActionQueued';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { useSession } from '../../hooks/useServices';
+import { urgencyText } from '../../i18n/urgency';
+import type { MessageEntry } from '../../services/timeline/types';
+import { listAcknowledgements } from '../../services/urgency/acknowledgements';
+import { sizes, spacing, useTheme } from '../../theme';
+import { PressableScale, StatusPill } from '../../ui';
+import { AcknowledgeButton } from './AcknowledgeButton';
+
+interface UrgencyStripProps {
+  message: MessageEntry;
+}
+
+function SenderStatus({ message }: UrgencyStripProps) {
+  const { conversationId, messageId } = message;
+  const { colors } = useTheme();
+  const navigation = useMainNavigation();
+  const recipientCount = useLiveQuery(
+    session => listAcknowledgements(session, message).length,
+    [message],
+  );
+  const acknowledgedCount = Object.keys(
+    message.urgency?.acknowledgedAt ?? {},
+  ).length;
+  const isComplete =
+    acknowledgedCount > 0 && acknowledgedCount >= recipientCount;
+  return (
+    <PressableScale
+      onPress={() =>
+        navigation.navigate('Acknowledgements', { conversationId, messageId })
+      }
+      style={styles.link}
+    >
+      <StatusPill
+        tone={isComplete ? 'success' : 'warning'}
+        icon={isComplete ? Check : Siren}
+        label={urgencyText.formatProgress(acknowledgedCount, recipientCount)}
+        style={styles.pill}
+      />
+      <ChevronRight size={16} color={colors.iconMuted} />
+    </PressableScale>
+  );
+}
+
+function RecipientStatus({ message }: UrgencyStripProps) {
+  const { userId } = useSession();
+  const canWrite = useCanWrite(message.conversationId);
+  if (useIsActionQueued(message, 'acknowledge')) {
+    return (
+      <StatusPill
+        tone="warning"
+        icon={Clock}
+        label={urgencyText.acknowledgementQueued}
+      />
+    );
+  }
+  return message.urgency?.acknowledgedAt[userId] === undefined ? (
+    <>
+      <StatusPill tone="warning" icon={Siren} label={urgencyText.urgent} />
+      {canWrite && <AcknowledgeButton message={message} />}
+    </>
+  ) : (
+    <StatusPill
+      tone="success"
+      icon={Check}
+      label={urgencyText.acknowledgedByYou}
+    />
+  );
+}
+
+/** The state of an urgent message, under its bubble. */
+export function UrgencyStrip({ message }: UrgencyStripProps) {
+  const Status =
+    message.senderId === useSession().userId ? SenderStatus : RecipientStatus;
+  return message.urgency ? (
+    <View style={styles.strip} testID="urgency-strip">
+      {message.urgency.isWithdrawn ? (
+        <StatusPill label={urgencyText.withdrawn} />
+      ) : (
+        <Status message={message} />
+      )}
+    </View>
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    maxWidth: '100%',
+    minHeight: 30,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  link: {
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  pill: { flexShrink: 1 },
+});

@@ -1,0 +1,92 @@
+import PhoneMissed from 'lucide-react-native/icons/phone-missed';
+import Siren from 'lucide-react-native/icons/siren';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { pressScales, radii, sizes, spacing, useTheme } from '../../theme';
+import { AppText, PressableScale } from '../../ui';
+
+const TONE_ICONS = { warning: Siren, danger: PhoneMissed };
+
+interface UrgentBannerProps {
+  tone: keyof typeof TONE_ICONS;
+  title: string;
+  text: string;
+  detail: string;
+  /** Shows the message. */
+  onPress: () => void;
+  /** The buttons. */
+  children: ReactNode;
+  testID: string;
+}
+
+export function UrgentBanner({
+  tone,
+  title,
+  text,
+  detail,
+  onPress,
+  children,
+  testID,
+}: UrgentBannerProps) {
+  const { text: color, tint } = useTheme().tones[tone];
+  const Icon = TONE_ICONS[tone];
+  return (
+    <View
+      role="alert"
+      style={[styles.banner, { backgroundColor: tint }]}
+      testID={testID}
+    >
+      <PressableScale
+        pressedScale={pressScales.card}
+        onPress={onPress}
+        style={styles.message}
+      >
+        <View style={styles.titleLine}>
+          <Icon size={16} strokeWidth={2.4} color={color} />
+          <AppText
+            variant="secondary"
+            weight="700"
+            tone={tone}
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+        </View>
+        <AppText variant="secondary" weight="500" numberOfLines={4}>
+          {text}
+        </AppText>
+      </PressableScale>
+      <View style={styles.footer}>
+        <AppText
+          variant="caption"
+          tone="secondary"
+          numberOfLines={2}
+          style={styles.detail}
+        >
+          {detail}
+        </AppText>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.xs,
+    borderRadius: radii.notice,
+  },
+  message: { minHeight: sizes.touchTarget, gap: 2, paddingTop: 10 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  title: { flex: 1 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.xs,
+  },
+  detail: { flex: 1, minWidth: 100 },
+});

@@ -1,0 +1,61 @@
+import Siren from 'lucide-react-native/icons/siren';
+import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
+import { urgencyText } from '../../i18n/urgency';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  createThemedStyles,
+  useTheme,
+} from '../../theme';
+import { AppText, IconButton, useAnnouncement } from '../../ui';
+
+interface UrgentDraftBarProps {
+  /** False when an admin has limited urgent messages since the draft was marked. */
+  canSendUrgent: boolean;
+  onCancel: () => void;
+}
+
+export function UrgentDraftBar({
+  canSendUrgent,
+  onCancel,
+}: UrgentDraftBarProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const text = canSendUrgent
+    ? `${urgencyText.urgent}. ${urgencyText.explanation}`
+    : urgencyText.restrictedDraft;
+  useAnnouncement(text);
+  return (
+    <View style={styles.bar} testID="urgent-draft-bar">
+      <Siren size={18} color={colors.urgentText} />
+      <AppText
+        variant="subtitle"
+        weight="600"
+        tone="warning"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.text}
+      >
+        {text}
+      </AppText>
+      <IconButton
+        icon={X}
+        iconSize={18}
+        color={colors.urgentText}
+        label={urgencyText.unmarkUrgent}
+        onPress={onCancel}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingStart: 10,
+    borderRadius: radii.replyBar,
+    backgroundColor: colors.urgentBackground,
+  },
+  text: { flex: 1, paddingVertical: spacing.xs },
+}));

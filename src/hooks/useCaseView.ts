@@ -1,0 +1,20 @@
+import type { CaseRef } from '../services/cases/caseStore';
+import { type CaseView, getCaseView } from '../services/cases/caseView';
+import { useLiveQuery } from './useLiveQuery';
+
+export function useCaseView({ conversationId, caseId }: CaseRef): CaseView {
+  return useLiveQuery(
+    session => getCaseView(session, { conversationId, caseId }),
+    [caseId, conversationId],
+  );
+}
+
+export function useCaseUnreadCounts({ conversationId, caseId }: CaseRef) {
+  return useLiveQuery(
+    ({ unread }) => ({
+      unreadCount: unread.getUnreadCount({ conversationId, caseId }),
+      mentionCount: unread.getMentionCount({ conversationId, caseId }),
+    }),
+    [caseId, conversationId],
+  );
+}

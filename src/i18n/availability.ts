@@ -1,0 +1,52 @@
+import type { AvailabilityStatus } from '@wardline/protocol';
+import { formatCount } from './common';
+
+const statuses: Readonly<Record<AvailabilityStatus, string>> = {
+  available: 'Available',
+  busy: 'Busy',
+  on_call: 'On call',
+  off_duty: 'Off duty',
+};
+
+export const availabilityText = {
+  statuses,
+  title: 'Availability',
+  notSet: 'Not set',
+  explanation:
+    'Your connections see this until it ends. So does anyone who finds you, if your profile is listed.',
+  status: 'Status',
+  until: 'Until',
+  dayStepper: {
+    label: 'Day',
+    earlierLabel: 'One day earlier',
+    laterLabel: 'One day later',
+  },
+  timeStepper: {
+    label: 'Time',
+    earlierLabel: 'Half an hour earlier',
+    laterLabel: 'Half an hour later',
+  },
+  endInPast: 'Choose a time that hasn’t passed.',
+  cover: 'Covering colleague',
+  noCover: 'Nobody',
+  searchColleagues: 'Search colleagues',
+  noColleagues: 'No colleagues found. Only your connections can cover for you.',
+  moreColleagues: 'Search to find other colleagues.',
+  clear: 'Clear availability',
+  saved: 'Availability saved',
+  cleared: 'Availability cleared',
+  youAreCovering: 'You are covering.',
+  coverRequestSent: 'Request sent. You can write once they accept.',
+  discardConfirmation: {
+    title: 'Discard your changes?',
+    body: 'Colleagues won’t see them until you save.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  },
+  formatHours: (count: number) => formatCount(count, 'hour'),
+  formatStatus: (status: AvailabilityStatus, until: string) =>
+    `${statuses[status]} until ${until}`,
+  formatAway: (name: string, status: AvailabilityStatus, until: string) =>
+    `${name} is ${statuses[status].toLowerCase()} until ${until}`,
+  formatCover: (name: string) => `${name} is covering.`,
+};

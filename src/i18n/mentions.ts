@@ -1,0 +1,3 @@
+export const mentionText = {
+  suggestions: 'People to mention',
+};

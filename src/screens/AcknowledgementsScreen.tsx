@@ -1,0 +1,91 @@
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
+import { StyleSheet } from 'react-native';
+import { saveOrShowError } from '../components/groups/saveOrShowError';
+import { AcknowledgementList } from '../components/urgency/AcknowledgementList';
+import { useCanWrite } from '../hooks/useCanWrite';
+import { useLiveQuery } from '../hooks/useLiveQuery';
+import { useSession } from '../hooks/useServices';
+import { getMessagePreview } from '../i18n/previews';
+import { acknowledgementsText, urgencyText } from '../i18n/urgency';
+import type { MainScreenProps } from '../navigation/types';
+import { spacing } from '../theme';
+import {
+  AppText,
+  Button,
+  Card,
+  EmptyState,
+  Screen,
+  StackHeader,
+  useConfirmation,
+} from '../ui';
+
+export function AcknowledgementsScreen({
+  navigation,
+  route: { params },
+}: MainScreenProps<'Acknowledgements'>) {
+  const { composer } = useSession();
+  const requestConfirmation = useConfirmation();
+  const canWrite = useCanWrite(params.conversationId);
+  const message = useLiveQuery(
+    ({ timelineReader }) => timelineReader.getMessage(params),
+    [params],
+  );
+
+  async function withdrawUrgency(): Promise<void> {
+    if (await requestConfirmation(urgencyText.withdrawConfirmation)) {
+      saveOrShowError(() =>
+        composer.sendAction(params.conversationId, {
+          kind: 'withdraw_urgency',
+          targetMessageId: params.messageId,
+        }),
+      );
+    }
+  }
+
+  return (
+    <Screen testID="acknowledgements-screen">
+      <StackHeader
+        title={acknowledgementsText.title}
+        onBack={navigation.goBack}
+      />
+      {message?.urgency ? (
+        <>
+          <Card isPadded style={styles.summary}>
+            <AppText
+              variant="sectionLabel"
+              tone={message.urgency.isWithdrawn ? 'secondary' : 'warning'}
+            >
+              {message.urgency.isWithdrawn
+                ? urgencyText.withdrawn
+                : urgencyText.urgent}
+            </AppText>
+            <AppText numberOfLines={3}>{getMessagePreview(message)}</AppText>
+          </Card>
+          <AcknowledgementList message={message} />
+          {!message.urgency.isWithdrawn && canWrite && (
+            <Button
+              variant="secondary"
+              label={urgencyText.withdraw}
+              onPress={withdrawUrgency}
+              style={styles.withdrawButton}
+            />
+          )}
+        </>
+      ) : (
+        <EmptyState
+          icon={MessageCircleOff}
+          title={acknowledgementsText.unavailableTitle}
+          body={acknowledgementsText.unavailableBody}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.xs, marginBottom: spacing.md },
+  withdrawButton: {
+    marginHorizontal: spacing.formMargin,
+    marginVertical: spacing.md,
+  },
+});

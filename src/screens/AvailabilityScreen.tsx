@@ -1,0 +1,160 @@
+import { useMutation } from '@tanstack/react-query';
+import {
+  type Availability,
+  AVAILABILITY_STATUSES,
+  HOUR_MS,
+  type RouteRequest,
+} from '@wardline/protocol';
+import isEqual from 'fast-deep-equal';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import { useEffect, useState } from 'react';
+import { AVAILABILITY_ICONS } from '../components/availability/availabilityIcons';
+import { CoverPicker } from '../components/availability/CoverPicker';
+import {
+  EndTimeField,
+  roundUpToTimeStep,
+} from '../components/availability/EndTimeField';
+import { useAvailability } from '../hooks/useAvailability';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { useSession } from '../hooks/useServices';
+import { availabilityText } from '../i18n/availability';
+import { commonText } from '../i18n/common';
+import { getErrorText } from '../i18n/errors';
+import { closeSavedScreen } from '../navigation/closeSavedScreen';
+import { showErrorIfClosed } from '../navigation/showErrorIfClosed';
+import type { MainScreenProps } from '../navigation/types';
+import { Button, Card, FormPage, InlineError, Row, Sheet } from '../ui';
+
+const DEFAULT_DURATION_MS = 8 * HOUR_MS;
+
+export function AvailabilityScreen({
+  navigation,
+}: MainScreenProps<'Availability'>) {
+  const { userId, profiles, serverClock } = useSession();
+  const current = useAvailability(userId);
+  const [initialValues] = useState(
+    (): Availability =>
+      current ?? {
+        status: 'available',
+        endsAt: roundUpToTimeStep(
+          serverClock.getEstimateMs() + DEFAULT_DURATION_MS,
+        ),
+        cover: null,
+      },
+  );
+  const [values, setValues] = useState(initialValues);
+  const [isEndInPast, setIsEndInPast] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { status, endsAt, cover } = values;
+  const { mutate, variables, isPending, isSuccess, error } = useMutation({
+    mutationFn: (input: RouteRequest<'setAvailability'> | null) =>
+      input ? profiles.setAvailability(input) : profiles.clearAvailability(),
+    onError: failure => showErrorIfClosed(navigation, failure),
+  });
+
+  useDiscardGuard(
+    !isSuccess && !isEqual(values, initialValues),
+    availabilityText.discardConfirmation,
+  );
+  // An effect, so that the guard is off when the screen closes.
+  useEffect(() => {
+    if (isSuccess) {
+      closeSavedScreen(
+        navigation,
+        variables ? availabilityText.saved : availabilityText.cleared,
+      );
+    }
+  }, [isSuccess, navigation, variables]);
+
+  function updateValues(changes: Partial<Availability>): void {
+    setValues({ ...values, ...changes });
+    setIsEndInPast(false);
+    setIsPickerOpen(false);
+  }
+
+  function saveAvailability(): void {
+    if (endsAt <= serverClock.getEstimateMs()) {
+      setIsEndInPast(true);
+    } else {
+      mutate({ status, endsAt, coverUserId: cover?.userId ?? null });
+    }
+  }
+
+  return (
+    <FormPage
+      background="grouped"
+      headerTitle={availabilityText.title}
+      description={availabilityText.explanation}
+      onBack={navigation.goBack}
+      footer={
+        <>
+          <InlineError
+            text={
+              isEndInPast
+                ? availabilityText.endInPast
+                : error && getErrorText(error)
+            }
+          />
+          <Button
+            label={commonText.save}
+            isLoading={isPending && !!variables}
+            isDisabled={isPending && !variables}
+            onPress={saveAvailability}
+          />
+        </>
+      }
+      testID="availability-screen"
+    >
+      <Card
+        hasMargin={false}
+        role="radiogroup"
+        aria-label={availabilityText.status}
+      >
+        {AVAILABILITY_STATUSES.map(option => (
+          <Row
+            key={option}
+            {...AVAILABILITY_ICONS[option]}
+            title={availabilityText.statuses[option]}
+            control="radio"
+            isChecked={option === status}
+            onPress={() => updateValues({ status: option })}
+          />
+        ))}
+      </Card>
+      <EndTimeField
+        endsAt={endsAt}
+        onChange={timeMs => updateValues({ endsAt: timeMs })}
+      />
+      <Card hasMargin={false}>
+        <Row
+          icon={UserRoundCheck}
+          iconColor="blue"
+          title={availabilityText.cover}
+          subtitle={cover?.fullName ?? availabilityText.noCover}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </Card>
+      {current && (
+        <Button
+          variant="dangerSecondary"
+          label={availabilityText.clear}
+          isLoading={isPending && !variables}
+          isDisabled={isPending && !!variables}
+          onPress={() => mutate(null)}
+        />
+      )}
+      <Sheet
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+        label={availabilityText.cover}
+        title={availabilityText.cover}
+        background="grouped"
+      >
+        <CoverPicker
+          cover={cover}
+          onSelect={selected => updateValues({ cover: selected })}
+        />
+      </Sheet>
+    </FormPage>
+  );
+}

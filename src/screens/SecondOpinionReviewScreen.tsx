@@ -1,0 +1,69 @@
+import { useQuery } from '@tanstack/react-query';
+import ClipboardX from 'lucide-react-native/icons/clipboard-x';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { CaseForm } from '../components/cases/CaseForm';
+import { useSession } from '../hooks/useServices';
+import { caseText, secondOpinionText } from '../i18n/cases';
+import { getErrorText } from '../i18n/errors';
+import type { MainScreenProps } from '../navigation/types';
+import { prepareSecondOpinion } from '../services/cases/caseSharing';
+import {
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  Notice,
+  Screen,
+  StackHeader,
+} from '../ui';
+
+export function SecondOpinionReviewScreen({
+  navigation,
+  route,
+}: MainScreenProps<'SecondOpinionReview'>) {
+  const { source, conversationId } = route.params;
+  const session = useSession();
+  // The photos must leave memory with the screen.
+  const { data, error, isPending, refetch } = useQuery({
+    queryKey: ['secondOpinion', route.key],
+    queryFn: () => prepareSecondOpinion(session, source),
+    networkMode: 'always',
+    staleTime: 'static',
+    gcTime: 0,
+  });
+
+  if (data) {
+    return (
+      <CaseForm
+        conversationId={conversationId}
+        secondOpinion={data}
+        onBack={navigation.goBack}
+        onDidSend={() => {
+          navigation.popToTop();
+          navigation.push('Conversation', { conversationId });
+        }}
+      >
+        <Notice icon={ShieldCheck} text={secondOpinionText.explanation} />
+        {data.missingCount > 0 && (
+          <Notice
+            tone="warning"
+            text={secondOpinionText.formatMissingPhotos(data.missingCount)}
+          />
+        )}
+      </CaseForm>
+    );
+  }
+  return (
+    <Screen>
+      <StackHeader title={caseText.secondOpinion} onBack={navigation.goBack} />
+      {isPending && <LoadingState />}
+      {error && <ErrorState body={getErrorText(error)} onRetry={refetch} />}
+      {data === null && (
+        <EmptyState
+          icon={ClipboardX}
+          title={secondOpinionText.unavailableTitle}
+          body={secondOpinionText.unavailableBody}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,128 @@
+import { canWriteInChat } from '../messaging/canWriteInChat';
+import type { MessagingServices } from '../session';
+import type { MessageEntry } from '../timeline/types';
+import type { CaseCard, CaseRef } from './caseStore';
+
+/** `unsent`: the card is in the outbox. `earlier`: it was posted before this device joined, so its state is unknown. */
+export type CaseStatus = 'unsent' | 'open' | 'resolved' | 'earlier' | 'deleted';
+
+/** A case as the screens show it, with the user's queued actions applied. */
+export interface CaseView extends CaseRef {
+  readonly status: CaseStatus;
+  /** Null when `status` is `deleted`. */
+  readonly title: string | null;
+  readonly authorId: string;
+  readonly card: CaseCard | null;
+  readonly conclusion:
+    | (Pick<MessageEntry, 'senderId' | 'sentAt'> & { readonly text: string })
+    | null;
+  readonly replyCount: number;
+  readonly lastActivityAt: number;
+}
+
+export type CaseAction =
+  | 'resolve'
+  | 'reopen'
+  | 'addPoll'
+  | 'copySummary'
+  | 'secondOpinion'
+  | 'shareAgain';
+
+function applyQueuedResolution(
+  { outbox }: MessagingServices,
+  { conversationId, caseId }: CaseRef,
+  isResolvedInLog: boolean,
+): boolean {
+  return outbox
+    .listItems(conversationId)
+    .filter(item => !item.failure)
+    .reduce((isResolved, { payload }) => {
+      if (payload.kind === 'reopen_case' && payload.caseId === caseId) {
+        return false;
+      }
+      return (
+        isResolved ||
+        (payload.kind === 'conclusion' && payload.thread?.caseId === caseId)
+      );
+    }, isResolvedInLog);
+}
+
+/** A card that blocking hides counts as deleted. */
+export function getCaseView(
+  services: MessagingServices,
+  { conversationId, caseId }: CaseRef,
+): CaseView {
+  const { cases, outbox, timelineReader, userId } = services;
+  const ref = { conversationId, caseId };
+  const record = cases.getCase(ref);
+  const getMessage = (messageId: string) =>
+    timelineReader.getMessage({ conversationId, messageId });
+  const cardMessage = getMessage(record?.cardMessageIds[0] ?? caseId);
+  const card =
+    cardMessage?.content.kind === 'case' ? (cardMessage as CaseCard) : null;
+  const title = card?.content.details.title ?? record?.claimedTitle ?? null;
+  const isResolved = applyQueuedResolution(services, ref, !!record?.isResolved);
+  const conclusion =
+    isResolved && record?.conclusionMessageId
+      ? getMessage(record.conclusionMessageId)
+      : undefined;
+
+  function getStatus(): CaseStatus {
+    if (title === null) {
+      return 'deleted';
+    }
+    if (card && outbox.getItem(card)) {
+      return 'unsent';
+    }
+    if (isResolved) {
+      return 'resolved';
+    }
+    return card ? 'open' : 'earlier';
+  }
+
+  return {
+    ...ref,
+    status: getStatus(),
+    title,
+    authorId: record?.authorId ?? userId,
+    card,
+    conclusion:
+      conclusion?.content.kind === 'conclusion'
+        ? {
+            senderId: conclusion.senderId,
+            sentAt: conclusion.sentAt,
+            text: conclusion.content.text,
+          }
+        : null,
+    replyCount: record?.replyCount ?? 0,
+    lastActivityAt: record?.lastActivityAt ?? card?.sentAt ?? 0,
+  };
+}
+
+/** What this user may do with the case, in menu order. */
+export function listCaseActions(
+  services: MessagingServices,
+  ref: CaseRef,
+): CaseAction[] {
+  const view = getCaseView(services, ref);
+  const { status, card } = view;
+  const canWrite = canWriteInChat(services, ref.conversationId);
+  const canManage =
+    canWrite && services.cases.canManageCase(view, services.userId);
+  const isAllowed: Record<CaseAction, boolean> = {
+    resolve: canManage && (status === 'open' || status === 'earlier'),
+    reopen: canManage && status === 'resolved',
+    addPoll: canWrite && status !== 'deleted',
+    copySummary: status !== 'deleted' || view.replyCount > 0,
+    secondOpinion: !!card,
+    shareAgain:
+      canManage &&
+      !!card &&
+      status !== 'unsent' &&
+      services.conversations.getConversation(ref.conversationId).kind ===
+        'group',
+  };
+  return (Object.keys(isAllowed) as CaseAction[]).filter(
+    action => isAllowed[action],
+  );
+}

@@ -1,0 +1,60 @@
+import {
+  findMentionQuery,
+  insertMention,
+  resolveMentionedUserIds,
+  suggestMentions,
+} from '../mentions';
+
+const PEOPLE = [
+  { userId: 'ann', fullName: 'Ann Lee' },
+  { userId: 'annJones', fullName: 'Ann Lee-Jones' },
+  { userId: 'carol', fullName: 'Carol Núñez' },
+  { userId: 'firstSam', fullName: 'Sam O’Brien' },
+  { userId: 'secondSam', fullName: 'Sam O’Brien' },
+  { userId: 'wang', fullName: '王伟' },
+];
+
+test.each([
+  ['@carol nunez, bed 4?', [], ['carol']],
+  ['(@Ann Lee-Jones) and @Ann Lee', [], ['annJones', 'ann']],
+  ['@Ann Leek', [], []],
+  ['mail@Ann Lee', [], []],
+  ['@Carol Núñe', ['carol'], []],
+  ['@Sam O’Brien', ['secondSam'], ['secondSam']],
+  ["@Sam O'Brien", [], ['firstSam', 'secondSam']],
+  ['请@王伟看一下', [], ['wang']],
+])('resolves the mentions in %j', (text, selectedUserIds, expectedUserIds) => {
+  expect(resolveMentionedUserIds(text, PEOPLE, selectedUserIds)).toEqual(
+    expectedUserIds,
+  );
+});
+
+test('completes a mention in the middle of the text', () => {
+  const text = 'Ask @ca about bed 4';
+  expect(
+    insertMention(
+      text,
+      findMentionQuery('Ask @c about bed 4', text),
+      'Carol Núñez',
+    ),
+  ).toBe('Ask @Carol Núñez about bed 4');
+});
+
+test.each(['ann@ward', 'Saline @ 125 ml/h', '@Ann\nBed 4', 'No marker'])(
+  'finds no query in %j',
+  text => {
+    expect(findMentionQuery('', text)).toBeNull();
+  },
+);
+
+test.each([
+  ['NUN', ['carol']],
+  ['jones', ['annJones']],
+  ['obr', ['firstSam', 'secondSam']],
+  ['rol', []],
+  ['Carol Núñez ', []],
+])('suggests people for %j', (query, expectedUserIds) => {
+  expect(suggestMentions(PEOPLE, query).map(person => person.userId)).toEqual(
+    expectedUserIds,
+  );
+});

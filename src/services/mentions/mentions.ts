@@ -1,0 +1,153 @@
+import { foldSearchText, type Profile } from '@wardline/protocol';
+import { compareByName } from '../contacts/contactSearch';
+import type { MessagingServices } from '../session';
+
+type NamedPerson = Pick<Profile, 'userId' | 'fullName'>;
+
+/** UTF-16 offsets. `start` is the index of the `@`, and `end` is exclusive. */
+export interface TextRange {
+  readonly start: number;
+  readonly end: number;
+}
+
+export interface Mention extends TextRange {
+  /** More than one when people share a name. */
+  readonly userIds: readonly string[];
+}
+
+const MAX_QUERY_LENGTH = 40;
+/** Letters of scripts that separate words with spaces, and digits. */
+const WORD_CHARACTER = /[\p{Lu}\p{Ll}\p{N}]/u;
+
+/** Omits the `@` of an email address. */
+function listMarkerIndexes(text: string): number[] {
+  return [...text.matchAll(/[@＠]/g)]
+    .map(match => match.index)
+    .filter(index => !WORD_CHARACTER.test(text.charAt(index - 1)));
+}
+
+/** Each "@Full Name" in `text`, ignoring case and accents. The longest matching name wins. */
+export function findMentions(
+  text: string,
+  people: readonly NamedPerson[],
+): Mention[] {
+  const markerIndexes = listMarkerIndexes(text);
+  if (markerIndexes.length === 0) {
+    return [];
+  }
+  const names = people.map(person => ({
+    ...person,
+    foldedName: foldSearchText(person.fullName),
+  }));
+  return markerIndexes.flatMap(start => {
+    const initial = foldSearchText(text.charAt(start + 1));
+    const matches = names.filter(({ fullName, foldedName }) => {
+      const end = start + 1 + fullName.length;
+      return (
+        foldedName.startsWith(initial) &&
+        foldSearchText(text.slice(start + 1, end)) === foldedName &&
+        !WORD_CHARACTER.test(text.charAt(end))
+      );
+    });
+    const nameLength = Math.max(
+      0,
+      ...matches.map(match => match.fullName.length),
+    );
+    const userIds = matches
+      .filter(match => match.fullName.length === nameLength)
+      .map(match => match.userId);
+    return userIds.length > 0
+      ? { start, end: start + 1 + nameLength, userIds }
+      : [];
+  });
+}
+
+/** Among people who share a name, those in `selectedUserIds` are meant; without a selection, all of them. */
+export function resolveMentionedUserIds(
+  text: string,
+  people: readonly NamedPerson[],
+  selectedUserIds: readonly string[],
+): string[] {
+  const mentionedIds = findMentions(text, people).flatMap(({ userIds }) => {
+    const selectedIds = userIds.filter(userId =>
+      selectedUserIds.includes(userId),
+    );
+    return selectedIds.length > 0 ? selectedIds : userIds;
+  });
+  return [...new Set(mentionedIds)];
+}
+
+/**
+ * The unfinished mention that ends where `previousText` was edited into `text`. The caret is derived from the
+ * edit, because platforms report selection and text changes in different orders.
+ */
+export function findMentionQuery(
+  previousText: string,
+  text: string,
+): TextRange | null {
+  const commonLength = Math.min(previousText.length, text.length);
+  let prefixLength = 0;
+  while (
+    prefixLength < commonLength &&
+    previousText[prefixLength] === text[prefixLength]
+  ) {
+    prefixLength++;
+  }
+  let suffixLength = 0;
+  while (
+    prefixLength + suffixLength < commonLength &&
+    previousText.at(-1 - suffixLength) === text.at(-1 - suffixLength)
+  ) {
+    suffixLength++;
+  }
+  const end = text.length - suffixLength;
+  const start = listMarkerIndexes(text.slice(0, end)).at(-1);
+  return start !== undefined &&
+    end - start <= MAX_QUERY_LENGTH &&
+    !/^\s|[\n,]/.test(text.slice(start + 1, end))
+    ? { start, end }
+    : null;
+}
+
+export function insertMention(
+  text: string,
+  { start, end }: TextRange,
+  fullName: string,
+): string {
+  return `${text.slice(0, start)}@${fullName} ${text.slice(end).replace(/^ /, '')}`;
+}
+
+/** The other active members of a group. Empty for any other chat. */
+export function listMentionableProfiles(
+  { conversations, profiles, userId }: MessagingServices,
+  conversationId: string,
+): Profile[] {
+  const isGroup =
+    conversations.getConversation(conversationId).kind === 'group';
+  const members =
+    (isGroup && conversations.chains.get(conversationId)?.members) || [];
+  return members.flatMap(
+    member =>
+      (member.userId !== userId && profiles.getProfile(member.userId)) || [],
+  );
+}
+
+/** The people with a name, or a word of it, that starts with `query`, in name order. */
+export function suggestMentions(
+  people: readonly Profile[],
+  query: string,
+): Profile[] {
+  const foldWords = (text: string) =>
+    ` ${foldSearchText(text)
+      .replace(/'/g, '')
+      .replace(/\p{Pd}/gu, ' ')}`;
+  const foldedQuery = foldWords(query);
+  return people
+    .filter(person => foldWords(person.fullName).includes(foldedQuery))
+    .sort((left, right) =>
+      compareByName(
+        { profile: left, phone: null },
+        { profile: right, phone: null },
+      ),
+    );
+}
