@@ -14,7 +14,7 @@ import type { SessionContext } from '../sessionContext';
 import { createChainFaults } from './chainFaults';
 import { ChainFaultError } from './conversationStore';
 import type { LogApplier } from './logApplier';
-import { recoverFromRestore } from './logRecovery';
+import { recoverFromRestore, uploadChain } from './logRecovery';
 
 const MAX_CONCURRENT_FETCH_COUNT = 4;
 
@@ -62,6 +62,10 @@ export function createLogSync(
   }
 
   async function fetchPages(conversationId: string): Promise<void> {
+    // The cursor of an interrupted replay can be valid in a log that has been restored again.
+    if (logStates.get(conversationId).isReplaying) {
+      await uploadChain(context, stores, conversationId, 0);
+    }
     let canRecover = true;
     for (;;) {
       const answer = await requestPage(conversationId);
