@@ -48,7 +48,7 @@ function coversSequence(
 
 /** Derives the delivery state of the user's messages from the other members' watermarks. */
 export function createDelivery(
-  { store, socket, userId, serverClock }: SessionContext,
+  { store, socket, userId, serverClock, getSessionPhase }: SessionContext,
   { conversations, timelines, outbox, logSync }: ConversationServices,
 ) {
   /** Keyed by `<conversationId>/<generation>/<kind>`. */
@@ -119,7 +119,10 @@ export function createDelivery(
       .listItemsOfMessage(message)
       .filter(isShownOnBubble);
     if (pendingItems.length > 0) {
-      const failure = pendingItems.find(item => item.failure)?.failure ?? null;
+      // A replaced device is suspended from every chat, but cannot connect to learn it.
+      const failure =
+        pendingItems.find(item => item.failure)?.failure ??
+        (getSessionPhase() === 'replaced' ? 'not_member' : null);
       return {
         state: failure ? 'failed' : 'queued',
         failure,

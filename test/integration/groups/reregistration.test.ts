@@ -205,3 +205,16 @@ test('a confirmation made before the suspensions have arrived still restores the
   await reconnectDevice(newBob);
   expect(listChatIds(newBob).sort()).toEqual([conversationId, directId].sort());
 });
+
+test('a message still queued on the old phone shows as failed', async () => {
+  const { bob, conversationId } = await createTrio();
+  bob.setOnline(false);
+  queueText(bob, conversationId, 'unsent');
+  await createMember('Bob', bob.phone);
+  bob.setOnline(true);
+  await bob.waitUntil(
+    ({ getSessionPhase }) => getSessionPhase() === 'replaced',
+  );
+  const [message] = bob.listMessages(conversationId);
+  expect(bob.session.delivery.getDeliveryStatus(message).state).toBe('failed');
+});
