@@ -5,6 +5,8 @@ import type { MemoryPlatform } from '../standIns/createMemoryPlatform';
 export interface DeviceHandle {
   readonly platform: MemoryPlatform;
   readonly services: Services;
+  /** What a screen reader has been asked to speak, oldest first. */
+  readonly announcements: readonly string[];
   getGalleryCount(): number;
   /** Passes through `inactive`, as iOS does. */
   setBackgrounded(isBackgrounded: boolean): void;

@@ -56,6 +56,6 @@ export { useControlColor } from './surface';
 export { TabHeader } from './TabHeader';
 export { TextField, type TextFieldProps } from './TextField';
 export { useAndroidBack } from './useAndroidBack';
-export { useAnnouncement } from './useAnnouncement';
+export { AnnouncementsMutedContext, useAnnouncement } from './useAnnouncement';
 export { useInputColorProps } from './useInputColorProps';
 export { useTabBarInset, useTabBarOffset } from './useTabBarInset';

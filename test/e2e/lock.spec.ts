@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@wardline/protocol';
+import { createEcgJpeg, sendPhotos } from '../../dev/headless/photos';
 import {
   appendNumberedHistory,
   getChat,
@@ -6,15 +7,17 @@ import {
   openChat,
   test,
 } from './conversationSteps';
+import { expectImageWidth } from './photoSteps';
 import {
   expect,
   expectAccessible,
   type Phone,
   waitForStableScreen,
 } from './support';
-import { recordExposedTexts } from './support/frameRecorder';
+import { recordExposedContent } from './support/frameRecorder';
 
 const WRONG_PIN = '000000';
+const PHOTO_WIDTH = 600;
 const CONTENT_PATTERN = /potassium|Osei|Hart|Sign out|Profile saved|Reply/;
 
 const getLockScreen = ({ page }: Phone) => page.getByTestId('lock-screen');
@@ -99,6 +102,22 @@ const OVERLAY_STEPS: Record<string, (phone: Phone) => Promise<unknown>> = {
     await phone.page.getByRole('tab', { name: 'Chats' }).click();
     await (await openChat(phone, 'Bob Osei')).openMenu('Check the potassium');
   },
+  async 'a photo'(phone) {
+    await phone.page.getByRole('tab', { name: 'Chats' }).click();
+    await openChat(phone, 'Bob Osei');
+    await phone.getButton('Photo').click();
+    await expectImageWidth(
+      phone.page.getByTestId('photo-viewer-screen'),
+      PHOTO_WIDTH,
+    );
+    const stopRecording = await recordExposedContent(
+      phone.page,
+      CONTENT_PATTERN,
+    );
+    expect(await stopRecording()).toContainEqual(
+      expect.stringMatching(/^blob:/),
+    );
+  },
   async 'a toast'(phone) {
     await phone.getButton('Edit profile').click();
     await phone.getButton('Save').click();
@@ -111,11 +130,14 @@ for (const [overlayName, openOverlay] of Object.entries(OVERLAY_STEPS)) {
     pair: { alice, bob, conversationId },
     openPhone,
   }) => {
+    await sendPhotos(alice, conversationId, {
+      sources: [await createEcgJpeg({ width: PHOTO_WIDTH })],
+    });
     await alice.sendText(conversationId, 'Check the potassium');
     alice.session.preferences.updatePreferences({ arePreviewsEnabled: true });
     const phone = await openPhone(alice);
     const { page } = phone;
-    const stopControlRecording = await recordExposedTexts(
+    const stopControlRecording = await recordExposedContent(
       page,
       CONTENT_PATTERN,
     );
@@ -124,7 +146,7 @@ for (const [overlayName, openOverlay] of Object.entries(OVERLAY_STEPS)) {
     expect(await stopControlRecording()).not.toEqual([]);
 
     await phone.setLifecycleState('inactive');
-    const stopRecording = await recordExposedTexts(page, CONTENT_PATTERN);
+    const stopRecording = await recordExposedContent(page, CONTENT_PATTERN);
     expect(await page.getByTestId('privacy-cover').boundingBox()).toEqual({
       x: 0,
       y: 0,
@@ -146,6 +168,33 @@ for (const [overlayName, openOverlay] of Object.entries(OVERLAY_STEPS)) {
     ).toBeVisible();
   });
 }
+
+test('a screen reader speaks nothing from beneath the lock', async ({
+  createClinician,
+  openPhone,
+}) => {
+  const alice = await createClinician('Alice Hart');
+  const bob = await createClinician('Bob Osei');
+  await bob.session.contacts.requestConnection(alice.userId);
+  const phone = await openPhone(alice);
+  const { page } = phone;
+  await page.route(/\/accept$/, async route => {
+    await page.evaluate(() => window.wardline!.services.appLock.lockApp());
+    await route.continue();
+  });
+  await page.getByRole('tab', { name: 'Contacts' }).click();
+  await phone.getButton('Accept Bob Osei').click();
+  await expect(
+    page
+      .getByRole('status', { includeHidden: true })
+      .filter({ hasText: 'Bob Osei' }),
+  ).toBeAttached();
+
+  await phone.enterPin(WRONG_PIN);
+  await expect
+    .poll(() => page.evaluate(() => window.wardline!.announcements))
+    .toEqual([expect.stringContaining('Wrong PIN')]);
+});
 
 test('"Forgot PIN?" explains the consequence and starts again', async ({
   createClinician,

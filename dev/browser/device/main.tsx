@@ -4,7 +4,7 @@
 //   snapshotUrl=URL  replaces the phone's storage with that StorageSnapshot
 //   pin=DIGITS       unlocks the phone
 // The last two are removed from the address, so that a reload is an ordinary cold start.
-import { AppRegistry } from 'react-native';
+import { AccessibilityInfo, AppRegistry } from 'react-native';
 import { App } from '../../../App';
 import type { Services } from '../../../src/bootstrap/createServices';
 import type { AppConfig } from '../../../src/config/appConfig';
@@ -22,6 +22,11 @@ import { openPersistentDisk, type PersistentDisk } from './persistentDisk';
 const rootElement = document.getElementById('root');
 const parameters = new URLSearchParams(location.search);
 const deviceName = parameters.get('device') ?? 'default';
+const announcements: string[] = [];
+
+// react-native-web implements this as a no-op.
+AccessibilityInfo.announceForAccessibility = text =>
+  void announcements.push(text);
 
 /** Holds the lock until the page unloads, because two tabs would overwrite each other's keys and cursors. */
 async function acquireDeviceLock() {
@@ -68,6 +73,7 @@ async function publishHandle(platform: MemoryPlatform, services: Services) {
   window.wardline = {
     platform,
     services,
+    announcements,
     getGalleryCount: () => galleryPictures.length,
     setBackgrounded(isBackgrounded) {
       platform.appLifecycle.setState('inactive');

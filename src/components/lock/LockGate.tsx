@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { hideToasts, InertView } from '../../ui';
+import { AnnouncementsMutedContext, hideToasts, InertView } from '../../ui';
 
 interface LockGateProps {
   lockScreen: ReactNode;
@@ -29,7 +29,9 @@ export function LockGate({ lockScreen, children }: LockGateProps) {
         style={[styles.fill, isLocked && styles.hidden]}
         testID="protected-content"
       >
-        {children}
+        <AnnouncementsMutedContext value={isLocked}>
+          {children}
+        </AnnouncementsMutedContext>
       </InertView>
       {isLocked && <View style={StyleSheet.absoluteFill}>{lockScreen}</View>}
     </View>

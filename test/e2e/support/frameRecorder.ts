@@ -2,14 +2,19 @@ import type { Page } from '@playwright/test';
 
 /**
  * Inspects the page in every animation frame and after every DOM change. The returned function stops, and resolves
- * to each text that matched `pattern` while it was neither transparent nor beneath the privacy cover.
+ * to each text that matched `pattern`, and each photo's URL, that was neither transparent nor beneath the privacy cover.
  */
-export async function recordExposedTexts(page: Page, pattern: RegExp) {
+export async function recordExposedContent(page: Page, pattern: RegExp) {
   const stopHandle = await page.evaluateHandle(textPattern => {
-    const exposedTexts = new Set<string>();
+    const exposedContent = new Set<string>();
     function inspectPage() {
       if (document.querySelector('[data-testid="privacy-cover"]')) {
         return;
+      }
+      for (const image of document.images) {
+        if (image.checkVisibility({ opacityProperty: true })) {
+          exposedContent.add(image.src);
+        }
       }
       const walker = document.createTreeWalker(
         document.body,
@@ -21,7 +26,7 @@ export async function recordExposedTexts(page: Page, pattern: RegExp) {
           textPattern.test(textContent!) &&
           parentElement!.checkVisibility({ opacityProperty: true })
         ) {
-          exposedTexts.add(textContent!);
+          exposedContent.add(textContent!);
         }
       }
     }
@@ -40,7 +45,7 @@ export async function recordExposedTexts(page: Page, pattern: RegExp) {
       inspectPage();
       observer.disconnect();
       cancelAnimationFrame(frameId);
-      return [...exposedTexts];
+      return [...exposedContent];
     };
   }, pattern);
   return () => stopHandle.evaluate(stopRecording => stopRecording());
