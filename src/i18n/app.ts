@@ -1,3 +1,5 @@
+import { formatCount } from './common';
+
 export const appText = {
   chatsTab: 'Chats',
   contactsTab: 'Contacts',
@@ -16,6 +18,8 @@ export const appText = {
     'If restarting the phone didn’t help, erase Wardline on this phone and register again. The messages and photos on this phone can’t be restored.',
   replacedTitle: 'This phone is read-only',
   replacedBanner: 'Your number is now on another phone.',
+  formatNeverSent: (messageCount: number) =>
+    `${formatCount(messageCount, 'message')} here will never be sent.`,
   replacedBody:
     'Your number was registered on another phone, so this one can no longer send or receive. You can still read what’s here until you erase it, which can’t be undone. If that wasn’t you, tell your administrator and your colleagues now.',
   eraseData: 'Erase Wardline on this phone',

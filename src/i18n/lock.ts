@@ -8,7 +8,7 @@ export const lockText = {
   forgotPin: 'Forgot PIN?',
   forgotPinTitle: 'Forgot your PIN?',
   forgotPinBody:
-    'Nobody can reset your PIN, so the only way back in is to erase Wardline on this phone and register again. The messages and photos on this phone can’t be restored. Your colleagues keep their copies and will be asked to confirm it’s you.',
+    'Nobody can reset your PIN, so the only way back in is to erase Wardline on this phone and register again. The messages and photos on this phone can’t be restored, and any still waiting to send won’t be sent. Your colleagues keep their copies and will be asked to confirm it’s you.',
   eraseAndRestart: 'Erase and start again',
   backToPin: 'Try my PIN again',
   understandErasure: 'I understand that my messages and photos will be erased',

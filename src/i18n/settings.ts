@@ -41,9 +41,11 @@ export const settingsText = {
   wipeLinkedDataSubtitle: 'Delete your account from the server too.',
   wipeLinkedDataTitle: 'Delete your account?',
   wipeLinkedDataBody:
-    'Your profile, connections and group memberships will be deleted from the server, and every message and photo from this phone. Colleagues keep what they’ve already received. This can’t be undone.',
+    'Your profile, connections and group memberships will be deleted from the server, and every message and photo from this phone. Colleagues keep what they’ve received, but messages not yet delivered will never arrive. This can’t be undone.',
   wipeLinkedDataConfirm: 'Delete account and data',
   wipeLinkedDataFailed: 'Deletion didn’t finish',
+  formatUnsentWarning: (messageCount: number) =>
+    `${formatCount(messageCount, 'unsent message')} will be lost.`,
   formatExpiry: (expiryDays: ExpiryDays) =>
     expiryDays === 0 ? 'Off' : formatCount(expiryDays, 'day'),
   formatVersion: (version: string) => `Wardline ${version}`,

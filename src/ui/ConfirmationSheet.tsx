@@ -6,11 +6,14 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import type { IconComponent } from './iconComponent';
 import { IconTile } from './IconTile';
+import { Notice } from './Notice';
 import { Sheet } from './Sheet';
 
 export interface ConfirmationOptions {
   title: string;
   body?: string;
+  /** Shown in a notice above the buttons. */
+  warning?: string;
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
@@ -33,6 +36,7 @@ export const ConfirmationSheet = memo(function ConfirmationSheet({
   const {
     title,
     body,
+    warning,
     confirmLabel,
     cancelLabel = commonText.cancel,
     isDestructive,
@@ -81,6 +85,7 @@ export const ConfirmationSheet = memo(function ConfirmationSheet({
           </AppText>
         ) : null}
       </View>
+      {warning ? <Notice tone="warning" text={warning} /> : null}
       <View style={styles.buttons}>
         <Button
           label={confirmLabel}

@@ -26,8 +26,13 @@ test('accessibility: a replaced phone is read-only, says why and can be erased',
   const account = alice.session.profiles.getAccount()!;
   const phone = await openPhone(alice);
   const chat = await openChat(phone, 'Bob Osei');
+  await phone.setOnline(false);
+  await chat.sendText('Give calcium gluconate');
   await createClinician('Alice Hart', { phone: account.phone });
-  await expect(phone.getButton(/^This phone is read-only/)).toBeVisible();
+  await phone.setOnline(true);
+  await expect(phone.getButton(/^This phone is read-only/)).toContainText(
+    '1 message here will never be sent.',
+  );
   await expect(chat.getBody('Bed 4: potassium 6.8')).toBeVisible();
   await expect(chat.field).toBeHidden();
   await expectAccessible(phone.page);

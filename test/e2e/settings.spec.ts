@@ -1,10 +1,8 @@
+import { MINUTE_MS } from '@wardline/protocol';
 import { setAccountVerified } from '../../server/src/accounts/operatorService';
-import {
-  expect,
-  expectAccessible,
-  type Phone,
-  test as baseTest,
-} from './support';
+import { getMainTimeline } from '../../src/services/timeline/timelineStore';
+import { test as baseTest } from './conversationSteps';
+import { expect, expectAccessible, type Phone } from './support';
 import { choosePin } from './support/registrationSteps';
 
 const openSettings = ({ page }: Phone) =>
@@ -71,6 +69,22 @@ test('changing the PIN needs the current one, and only the new one unlocks', asy
   await expect(phone.getButton('Change PIN')).toBeVisible();
 });
 
+test('a lock during a PIN change asks for the current PIN again', async ({
+  phone,
+}) => {
+  await phone.page.evaluate(() =>
+    window.wardline!.services.appLock.setBiometricUnlockEnabled(true),
+  );
+  await phone.getButton('Change PIN').click();
+  await phone.enterPin();
+  await expect(phone.getVisibleText('Choose a new PIN')).toBeVisible();
+  await phone.backgroundFor(3 * MINUTE_MS);
+  await phone.getButton('Unlock with your face').click();
+  await expect(
+    phone.page.getByRole('heading', { name: 'Enter your current PIN' }),
+  ).toBeVisible();
+});
+
 test('biometric unlock is off until the PIN enables it', async ({ phone }) => {
   const biometricSwitch = phone.page.getByRole('switch', {
     name: 'Unlock with your face',
@@ -133,6 +147,29 @@ test('signing out warns that history is lost, and works offline', async ({
   await phone.getButton('Sign out and erase').click();
   await expect(phone.getVisibleText('You’ve signed out')).toBeVisible();
   expect(await phone.dumpStorage()).toEqual([]);
+});
+
+test('signing out and deleting the account say which messages will never arrive', async ({
+  pair: { alice, conversationId },
+  openPhone,
+}) => {
+  const phone = await openPhone(alice);
+  const dialog = phone.page.getByRole('dialog');
+  await phone.setOnline(false);
+  await phone.page.evaluate(timeline => {
+    const { composer } = window.wardline!.services.sessionManager.getSession()!;
+    ['Stop the heparin', 'Repeat the APTT'].forEach(text =>
+      composer.sendText(timeline, text),
+    );
+  }, getMainTimeline(conversationId));
+  await openSettings(phone);
+
+  await phone.getButton('Sign out').click();
+  await expect(dialog).toContainText('2 unsent messages will be lost.');
+  await phone.getButton('Cancel').click();
+  await phone.getButton(/^Wipe linked data/).click();
+  await expect(dialog).toContainText('2 unsent messages will be lost.');
+  await expect(dialog).toContainText('not yet delivered will never arrive');
 });
 
 test('a linked-data wipe erases the phone only once the server has deleted the account', async ({

@@ -7,8 +7,10 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServices } from '../../hooks/useServices';
 import { appText } from '../../i18n/app';
+import { countUnsentMessages } from '../../services/auth/countUnsentMessages';
 import { createThemedStyles, pressScales, useTheme } from '../../theme';
 import { AppText, PressableScale, useConfirmation } from '../../ui';
 
@@ -43,6 +45,10 @@ function ReadOnlyButton() {
   const { colors } = useTheme();
   const styles = useStyles();
   const requestConfirmation = useConfirmation();
+  const unsentCount = useLiveQuery(
+    ({ outbox }) => countUnsentMessages(outbox),
+    [],
+  );
 
   async function showExplanation() {
     const shouldWipe = await requestConfirmation({
@@ -70,6 +76,11 @@ function ReadOnlyButton() {
           {appText.replacedTitle}
         </AppText>
         <AppText variant="subtitle">{appText.replacedBanner}</AppText>
+        {unsentCount > 0 && (
+          <AppText variant="subtitle" weight="700">
+            {appText.formatNeverSent(unsentCount)}
+          </AppText>
+        )}
       </View>
       <ChevronRight size={18} color={colors.warningText} />
     </PressableScale>

@@ -2,13 +2,15 @@ import { useMutation } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useServices } from '../../hooks/useServices';
+import { useServices, useSession } from '../../hooks/useServices';
 import { getErrorText } from '../../i18n/errors';
 import { settingsText } from '../../i18n/settings';
+import { countUnsentMessages } from '../../services/auth/countUnsentMessages';
 import { Card, Row, SectionLabel, showToast, useConfirmation } from '../../ui';
 
 export function AccountSection() {
   const { sessionManager } = useServices();
+  const { outbox } = useSession();
   const requestConfirmation = useConfirmation();
   const isActive = useAppSelector(state => state.session.phase === 'active');
   const accountDeletion = useMutation({
@@ -21,10 +23,18 @@ export function AccountSection() {
       }),
   });
 
+  function getUnsentWarning(): string | undefined {
+    const messageCount = countUnsentMessages(outbox);
+    return messageCount > 0
+      ? settingsText.formatUnsentWarning(messageCount)
+      : undefined;
+  }
+
   async function confirmSignOut() {
     const isConfirmed = await requestConfirmation({
       title: settingsText.signOutTitle,
       body: settingsText.signOutBody,
+      warning: getUnsentWarning(),
       confirmLabel: settingsText.signOutConfirm,
       icon: LogOut,
       isDestructive: true,
@@ -38,6 +48,7 @@ export function AccountSection() {
     const isConfirmed = await requestConfirmation({
       title: settingsText.wipeLinkedDataTitle,
       body: settingsText.wipeLinkedDataBody,
+      warning: getUnsentWarning(),
       confirmLabel: settingsText.wipeLinkedDataConfirm,
       icon: Trash,
       isDestructive: true,
