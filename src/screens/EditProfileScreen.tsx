@@ -1,7 +1,7 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { ProfileFields } from '../components/onboarding/ProfileFields';
 import { ProfileFormFooter } from '../components/onboarding/ProfileFormFooter';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useProfileForm } from '../hooks/useProfileForm';
 import { useSession } from '../hooks/useServices';
@@ -9,27 +9,20 @@ import { commonText } from '../i18n/common';
 import { editProfileText, settingsText } from '../i18n/settings';
 import { closeSavedScreen } from '../navigation/closeSavedScreen';
 import type { MainScreenProps } from '../navigation/types';
-import { FormPage, Notice, useConfirmation } from '../ui';
+import { FormPage, Notice } from '../ui';
 
 export function EditProfileScreen({
   navigation,
 }: MainScreenProps<'EditProfile'>) {
   const session = useSession();
-  const requestConfirmation = useConfirmation();
   const account = useLiveQuery(({ profiles }) => profiles.getAccount(), []);
   const form = useProfileForm(account, session.profiles.updateProfile);
   const isSaved = form.mutation.isSuccess;
 
-  usePreventRemove(form.isDirty && !isSaved, async ({ data }) => {
-    if (
-      await requestConfirmation({
-        ...editProfileText.discardConfirmation,
-        isDestructive: true,
-      })
-    ) {
-      navigation.dispatch(data.action);
-    }
-  });
+  useDiscardGuard(
+    form.isDirty && !isSaved,
+    editProfileText.discardConfirmation,
+  );
 
   // An effect, so that removal is no longer prevented when the screen closes.
   useEffect(() => {
