@@ -8,8 +8,8 @@ export function DeliveredCodesCard() {
   return (
     <Card title="Delivered codes" error={error}>
       <p className="hint">
-        Enter a number on a phone, such as +44 20 7946 0001. Its code appears
-        here.
+        Enter a number on a phone, such as +44&nbsp;20&nbsp;7946&nbsp;0001. Its
+        code appears here.
       </p>
       <ul>
         {codes

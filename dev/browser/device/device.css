@@ -56,8 +56,8 @@ body {
   background: currentColor;
 }
 
-#root[data-waiting]::before {
-  content: 'This phone is open in another tab. Close that tab to continue here.';
+#root:empty::before {
+  content: 'Loading Wardline…';
   margin: auto;
   padding: 32px;
   font:
@@ -65,6 +65,10 @@ body {
     sans-serif;
   text-align: center;
   animation: delay-appearance 1s step-end;
+}
+
+#root[data-waiting]::before {
+  content: 'This phone is open in another tab. Close that tab to continue here.';
 }
 
 @keyframes delay-appearance {
