@@ -1,5 +1,6 @@
 import { getChatTitle } from '../i18n/names';
 import { reviewText } from '../i18n/photos';
+import { getCaseView } from '../services/cases/caseView';
 import { NOTES_CONVERSATION_ID } from '../services/conversations/conversationStore';
 import { type Draft, EMPTY_DRAFT } from '../services/messaging/drafts';
 import type { TimelineRef } from '../services/timeline/types';
@@ -23,10 +24,12 @@ export function usePhotoMessageFlow() {
   ) => {
     const { text, ...sendOptions } = draft ?? EMPTY_DRAFT;
     const isNotes = timeline.conversationId === NOTES_CONVERSATION_ID;
+    const { conversationId, caseId } = timeline;
     openPhotoFlow({
       input,
       title: reviewText.formatRecipient(
-        getChatTitle(session, timeline.conversationId),
+        getChatTitle(session, conversationId),
+        caseId && getCaseView(session, { conversationId, caseId }).title,
       ),
       submitLabel: isNotes ? reviewText.saveToVault : reviewText.send,
       initialCaption: text,

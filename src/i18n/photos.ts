@@ -68,7 +68,8 @@ export const reviewText = {
     confirmLabel: 'Discard',
     cancelLabel: 'Keep editing',
   },
-  formatRecipient: (chatTitle: string) => `To ${chatTitle}`,
+  formatRecipient: (chatTitle: string, caseTitle: string | null) =>
+    caseTitle ? `To ${caseTitle}, ${chatTitle}` : `To ${chatTitle}`,
   formatNotImages: (count: number) =>
     `${count === 1 ? 'One file isn’t a photo' : `${count} files aren’t photos`} that Wardline can open. Choose a photo, such as a JPEG or PNG.`,
 };

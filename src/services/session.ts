@@ -1,3 +1,4 @@
+import { createAvailability } from './availability/availability';
 import { createConversationLog } from './conversations/conversationLog';
 import { createDirectChats } from './conversations/directChats';
 import { createApprovals } from './groups/approvals';
@@ -14,6 +15,7 @@ import { createNotifications } from './notifications/notifications';
 import { createPreferences } from './preferences';
 import type { SessionContext } from './sessionContext';
 import { createTimelineReader } from './timeline/timelineReader';
+import { createUrgency } from './urgency/urgency';
 
 function createMessagingServices(context: SessionContext) {
   const stores = createLocalStores(context);
@@ -47,6 +49,8 @@ export function createSession(context: SessionContext) {
   return {
     ...messaging,
     media: createMedia(messaging),
+    urgency: createUrgency(messaging),
+    availability: createAvailability(messaging),
     notifications: createNotifications(messaging),
   };
 }

@@ -1,6 +1,12 @@
 import { createQuadrantImage } from '../support/photoFixtures';
-import { openChat, test as baseTest } from './conversationSteps';
-import { dragTool, pickFiles, receivePhotos, submitPhotos } from './photoSteps';
+import { test as baseTest } from './conversationSteps';
+import {
+  dragTool,
+  pickFiles,
+  receivePhotos,
+  startChat,
+  submitPhotos,
+} from './photoSteps';
 import { expect, expectAccessible, type Phone } from './support';
 
 /** Adds `phone`, whose editor is open on a quadrant image of 1200 by 800, and `sendResult`, which returns what Bob receives. */
@@ -9,7 +15,7 @@ const test = baseTest.extend<{
   sendResult(): ReturnType<typeof receivePhotos>;
 }>({
   phone: async ({ pair, openPhone }, provide) => {
-    const { phone } = await openChat(await openPhone(pair.alice), 'Bob Osei');
+    const { phone } = await startChat(await openPhone(pair.alice), 'Bob Osei');
     await pickFiles(phone, [
       await createQuadrantImage({ width: 1200, height: 800 }),
     ]);

@@ -1,7 +1,14 @@
 import type { Locator } from '@playwright/test';
 import { waitForPhoto } from '../../dev/headless/photos';
 import { inspectImage } from '../support/photoFixtures';
+import { openChat } from './conversationSteps';
 import { expect, type HeadlessDevice, type Phone } from './support';
+
+/** Goes through New chat, because the chat list omits a chat without messages. */
+export async function startChat(phone: Phone, name: string) {
+  await phone.getButton('New chat').click();
+  return openChat(phone, name);
+}
 
 export function openTab({ page }: Phone, name: string) {
   return page.getByRole('tab', { name }).click();

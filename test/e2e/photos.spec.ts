@@ -5,7 +5,7 @@ import {
   findDecodableImages,
   readMediaFiles,
 } from '../support/photoFixtures';
-import { openChat, test } from './conversationSteps';
+import { test } from './conversationSteps';
 import {
   capturePhoto,
   countFiles,
@@ -14,6 +14,7 @@ import {
   openTab,
   pickFiles,
   receivePhotos,
+  startChat,
   submitPhotos,
 } from './photoSteps';
 import { expect, expectAccessible } from './support';
@@ -25,7 +26,7 @@ test('acceptance 8: a captured photo is in the chat and the Vault, and the galle
 }) => {
   const phone = await openPhone(alice);
   const galleryCount = await phone.getGalleryCount();
-  const chat = await openChat(phone, 'Bob Osei');
+  const chat = await startChat(phone, 'Bob Osei');
   await capturePhoto(phone);
   await submitPhotos(phone);
   await expectImageWidth(chat.list, 384);
@@ -53,7 +54,7 @@ test('picked photos of any size, format and orientation arrive upright and witho
   pair: { alice, bob, conversationId },
   openPhone,
 }) => {
-  const { phone, list } = await openChat(await openPhone(alice), 'Bob Osei');
+  const { phone, list } = await startChat(await openPhone(alice), 'Bob Osei');
   const files = await Promise.all([
     createQuadrantImage({ width: 800, height: 600 }),
     createQuadrantImage({ width: 4000, height: 3000 }),
@@ -87,7 +88,7 @@ test('a file that is no image gets a message, and the other photos are kept', as
   pair: { alice, bob, conversationId },
   openPhone,
 }) => {
-  const { phone, page } = await openChat(await openPhone(alice), 'Bob Osei');
+  const { phone, page } = await startChat(await openPhone(alice), 'Bob Osei');
   const pdfFile = Buffer.from('%PDF-1.7');
   await pickFiles(phone, [pdfFile]);
   await expect(page.getByText('One file isn’t a photo')).toBeVisible();
@@ -106,7 +107,7 @@ test('cancelling or terminating stores no photo and keeps the typed text', async
   pair: { alice },
   openPhone,
 }) => {
-  const { phone, field } = await openChat(await openPhone(alice), 'Bob Osei');
+  const { phone, field } = await startChat(await openPhone(alice), 'Bob Osei');
   const file = await createQuadrantImage();
   await field.fill('Rash since Monday');
   await pickFiles(phone, []);
@@ -126,7 +127,7 @@ test('cancelling or terminating stores no photo and keeps the typed text', async
     ),
   ).toEqual([]);
   await phone.enterPin();
-  await openChat(phone, 'Bob Osei');
+  await startChat(phone, 'Bob Osei');
   await expect(field).toHaveValue('Rash since Monday');
 });
 
@@ -135,7 +136,7 @@ test('a photo can be quoted, and the draft becomes the caption and quote of a ph
   openPhone,
 }) => {
   const { messageId } = await sendPhotos(bob, conversationId);
-  const chat = await openChat(await openPhone(alice), 'Bob Osei');
+  const chat = await startChat(await openPhone(alice), 'Bob Osei');
   const { phone, page } = chat;
   await phone.swipe(phone.getButton('Photo'), { x: 120 });
   await expectImageWidth(chat.replyBar, 320);
@@ -163,7 +164,7 @@ test('a failed save and a lock both keep the photo and its caption', async ({
   openPhone,
   pageErrors,
 }) => {
-  const { phone, page } = await openChat(await openPhone(alice), 'Bob Osei');
+  const { phone, page } = await startChat(await openPhone(alice), 'Bob Osei');
   await pickFiles(phone, [await createQuadrantImage()]);
   const caption = page.getByRole('textbox', { name: 'Caption' });
   await caption.fill('x'.repeat(4001));
@@ -193,7 +194,7 @@ test('a damaged download shows an error and no image until it is retried', async
   pair: { alice, bob, conversationId },
   openPhone,
 }) => {
-  const { phone, page, list } = await openChat(
+  const { phone, page, list } = await startChat(
     await openPhone(alice),
     'Bob Osei',
   );
@@ -223,7 +224,7 @@ test.describe('with a full quota', () => {
     pair: { alice },
     openPhone,
   }) => {
-    const { phone, page, list } = await openChat(
+    const { phone, page, list } = await startChat(
       await openPhone(alice),
       'Bob Osei',
     );
@@ -249,7 +250,7 @@ for (const [source, member, title] of [
     pair: { alice, bob, conversationId },
     openPhone,
   }) => {
-    const chat = await openChat(await openPhone(alice), 'Bob Osei');
+    const chat = await startChat(await openPhone(alice), 'Bob Osei');
     const { phone, page } = chat;
     await phone.setPermission(member, 'denied');
     await openSource(phone, source);
@@ -269,7 +270,7 @@ test('accessibility: attachment sheet, camera, vault picker, review and photo bu
   openPhone,
 }) => {
   await sendPhotos(bob, conversationId, { caption: 'Lead II' });
-  const { phone, page } = await openChat(await openPhone(alice), 'Bob Osei');
+  const { phone, page } = await startChat(await openPhone(alice), 'Bob Osei');
   await phone.getButton('Attach').click();
   await expectAccessible(page);
   await phone.getButton('Camera').click();
