@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
+import { OwnAvailabilityCard } from '../components/availability/OwnAvailabilityCard';
 import { AccountSection } from '../components/settings/AccountSection';
 import { DisplaySection } from '../components/settings/DisplaySection';
 import { NotificationsSection } from '../components/settings/NotificationsSection';
@@ -20,6 +21,7 @@ export function SettingsScreen() {
       <TabHeader title={appText.settingsTab} />
       <ScrollView contentContainerStyle={{ paddingBottom }}>
         <OwnProfileCard />
+        <OwnAvailabilityCard />
         <SecuritySection />
         <PrivacySection />
         <NotificationsSection />
