@@ -1,11 +1,12 @@
 import { type MemberIdentity, ProtocolError } from '@wardline/protocol';
 import pLimit from 'p-limit';
 import { createId } from '../runtime/createId';
+import { createKeyedRetryingTask } from '../runtime/retryingTask';
 import type { SessionContext } from '../sessionContext';
 import type { ConversationServices } from './conversationLog';
 
 export function createDirectChats(
-  { crypto, identity, scheduler }: SessionContext,
+  context: SessionContext,
   {
     conversations,
     contacts,
@@ -13,6 +14,7 @@ export function createDirectChats(
     submitControlChange,
   }: ConversationServices,
 ) {
+  const { crypto, identity, scheduler } = context;
   const runExclusively = pLimit(1);
 
   function findDirectChat(peerId: string): string | null {
@@ -47,8 +49,11 @@ export function createDirectChats(
     }
   }
 
-  /** Signs `approve_member` when the user has confirmed the new key of a suspended peer. */
-  async function restorePeer(conversationId: string): Promise<void> {
+  /**
+   * Signs `approve_member` when the user has confirmed the new key of a suspended peer.
+   * It retries by itself, because the request is no longer shown once the connection is confirmed.
+   */
+  const restorePeer = createKeyedRetryingTask(context, async conversationId => {
     const getApproval = () => {
       const [suspendedPeer] =
         conversations.chains.get(conversationId)?.suspendedMembers ?? [];
@@ -66,7 +71,7 @@ export function createDirectChats(
     if (getApproval()) {
       await submitControlChange(conversationId, getApproval);
     }
-  }
+  });
 
   /** Resolves to the conversation id. Needs the network only when the chat does not exist yet. */
   async function openDirectChat(peerId: string): Promise<string> {

@@ -52,8 +52,8 @@ export function createApprovals(
     }
   }
 
-  // Completes a confirmation that was interrupted between the connection and the direct chat.
-  logSync.onCompleteSync(() =>
+  /** Completes a confirmation that was interrupted between the connection and the direct chat. */
+  function restoreDirectChats(): void {
     requests
       .listConversationIds()
       .filter(
@@ -64,8 +64,11 @@ export function createApprovals(
         scheduler.runInBackground(() =>
           directChats.restorePeer(conversationId),
         ),
-      ),
-  );
+      );
+  }
+
+  logSync.onCompleteSync(restoreDirectChats);
+  contacts.onContactsChange(restoreDirectChats);
 
   return {
     listRequests: requests.listRequests,

@@ -218,3 +218,35 @@ test('a message still queued on the old phone shows as failed', async () => {
   const [message] = bob.listMessages(conversationId);
   expect(bob.session.delivery.getDeliveryStatus(message).state).toBe('failed');
 });
+
+test.each([
+  ['confirmConnection', /\/confirm$/],
+  ['queryKeys', /\/keys/],
+])(
+  'a waiting message is sent without a reconnection when %s fails during the confirmation',
+  async (_routeName, urlPattern) => {
+    const [alice, bob] = await Promise.all([
+      createMember('Alice'),
+      createMember('Bob'),
+    ]);
+    const directId = await connectDevices(alice, bob);
+    const newBob = await createMember('Bob', bob.phone);
+    await waitForNewKey(alice, newBob);
+    await alice.syncConversation(directId);
+    const waitingId = queueText(alice, directId, 'waiting');
+
+    let failureCount = 0;
+    alice.interceptor.mapResponse = (request, response) => {
+      if (urlPattern.test(request.url) && failureCount++ < 3) {
+        throw new Error('response lost');
+      }
+      return response;
+    };
+    await expect(
+      alice.session.approvals.confirmColleague(newBob.session.identity),
+    ).rejects.toThrow('unreachable');
+
+    await newBob.waitForMessage(directId, waitingId);
+    expect(newBob.listTexts(directId)).toEqual(['waiting']);
+  },
+);
