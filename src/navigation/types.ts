@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CountryCode } from 'libphonenumber-js';
 import type { PhotoStackParamList } from '../components/photos/photoRoutes';
+import type { ClinicalStackParamList } from './clinicalRoutes';
 
 export type TabParamList = {
   Chats: undefined;
@@ -10,7 +11,11 @@ export type TabParamList = {
   Settings: undefined;
 };
 
-export type MainStackParamList = PhotoStackParamList & {
+export type MainStackParamList = PhotoStackParamList &
+  ClinicalStackParamList &
+  CoreStackParamList;
+
+type CoreStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** `caseId` opens a case thread. `messageId` is the message to scroll to. */
   Conversation: {
