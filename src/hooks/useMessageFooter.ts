@@ -17,7 +17,7 @@ function needsOwnMark(status: DeliveryStatus | null): boolean {
 
 /**
  * A message's delivery status and first readers. Null when the following message's footer stands for both,
- * which requires the same status: a skipped message must not appear read because a later one is.
+ * which requires the same period and status: a skipped message must not appear read because a later one is.
  */
 export function useMessageFooter({
   message,
@@ -36,6 +36,7 @@ export function useMessageFooter({
       if (
         followingMessage &&
         !needsOwnMark(status) &&
+        followingMessage.expiryDays === message.expiryDays &&
         isEqual(status, delivery.getDeliveryStatus(followingMessage))
       ) {
         return null;

@@ -10,16 +10,32 @@ export function useReadReceipts(
   items: readonly TimelineItem[],
   displayedKeys: ReadonlySet<string>,
 ): void {
-  const { receipts, scheduler } = useSession();
+  const { receipts, scheduler, timelines, timelineReader } = useSession();
   const isScreenActive = useIsScreenActive();
   useEffect(() => {
     if (isScreenActive) {
-      const indexes = items.flatMap(({ key, index }) =>
-        index !== null && displayedKeys.has(key) ? index : [],
-      );
+      const indexes = items.flatMap(({ key, index, entry }) => {
+        if (index === null || !displayedKeys.has(key)) {
+          return [];
+        }
+        // A correction notice displays the whole text of its message.
+        const corrected = timelineReader.findCorrectedMessage(entry);
+        return corrected
+          ? [index, timelines.getMessageIndex(corrected)]
+          : index;
+      });
       scheduler.runInBackground(() =>
         receipts.markDisplayed(timeline, indexes),
       );
     }
-  }, [displayedKeys, isScreenActive, items, receipts, scheduler, timeline]);
+  }, [
+    displayedKeys,
+    isScreenActive,
+    items,
+    receipts,
+    scheduler,
+    timeline,
+    timelineReader,
+    timelines,
+  ]);
 }

@@ -17,6 +17,7 @@ export const correctionText = {
   discard: 'Discard',
   keepEditing: 'Keep editing',
   edited: 'Edited',
+  formatPreview: (preview: string) => `Correction: ${preview}`,
   historyHint: 'Shows earlier versions',
   historyTitle: 'Versions of this message',
   currentVersion: 'Current',
@@ -33,7 +34,7 @@ export const deletionText = {
   forMe: 'Delete for me',
   forMeSubtitle: 'Removes it from this phone only',
   forEveryone: 'Delete for everyone',
-  forEveryoneSubtitle: 'Colleagues may already have read it',
+  forEveryoneSubtitle: 'It may already have been read',
   irreversible: 'Its text and photos can’t be restored.',
 };
 

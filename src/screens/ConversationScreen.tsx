@@ -1,16 +1,24 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { AvailabilityNotice } from '../components/availability/AvailabilityNotice';
 import { ConnectionStatus } from '../components/chats/ConnectionStatus';
 import { Composer } from '../components/composer/Composer';
 import { ReadOnlyBar } from '../components/composer/ReadOnlyBar';
 import { ConversationHeader } from '../components/conversation/ConversationHeader';
 import { MessageList } from '../components/conversation/MessageList';
+import { PinnedBar } from '../components/conversation/PinnedBar';
 import { RecipientNotice } from '../components/conversation/RecipientNotice';
 import { useMessageHandlers } from '../components/conversation/useMessageHandlers';
 import { GroupApprovalBar } from '../components/groups/GroupApprovalBar';
 import { FailureSheet } from '../components/message/FailureSheet';
 import { MessageMenu } from '../components/message/MessageMenu';
+import { MessageSheets } from '../components/message/MessageSheets';
+import {
+  ConversationSearch,
+  type SearchMode,
+} from '../components/search/ConversationSearch';
+import { UrgentBanners } from '../components/urgency/UrgentBanners';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
@@ -43,7 +51,9 @@ function TimelineScreen({
   timeline,
 }: ConversationScreenProps & { timeline: TimelineRef }) {
   const { conversationId } = timeline;
-  const { delivery, scheduler } = useSession();
+  const isMainTimeline = timeline.caseId === null;
+  const { delivery, scheduler, chatList } = useSession();
+  const [searchMode, setSearchMode] = useState<SearchMode>('closed');
   const sessionPhase = useAppSelector(state => state.session.phase);
   const { peerId, restriction, isConnected } = useLiveQuery(
     ({ conversations, composer, socket }) => ({
@@ -61,8 +71,10 @@ function TimelineScreen({
     listRef,
     composerRef,
     menuTarget,
+    sheetTarget,
     failedMessageRef,
     closeMenu,
+    closeSheet,
     closeFailureSheet,
   } = useMessageHandlers(timeline, readOnlyReason === null);
   const { showMessage } = handlers;
@@ -73,6 +85,12 @@ function TimelineScreen({
     }
   }, [conversationId, delivery, isConnected, scheduler]);
 
+  useEffect(() => {
+    scheduler.runInBackground(() =>
+      chatList.setFlag(conversationId, 'markedUnread', false),
+    );
+  }, [chatList, conversationId, scheduler]);
+
   // Each navigation makes a new `params` object, so the same message can be shown twice.
   useEffect(() => {
     if (params.messageId) {
@@ -82,43 +100,71 @@ function TimelineScreen({
 
   return (
     <Screen testID="conversation-screen">
-      <ConversationHeader
-        timeline={timeline}
-        onBack={navigation.goBack}
-        onTitlePress={() => navigation.navigate('ChatInfo', { conversationId })}
-      />
-      <KeyboardAvoidingView
-        behavior="padding"
-        automaticOffset
-        style={styles.body}
-      >
-        {/* Bars above the list. */}
-        <ConnectionStatus />
-
-        <MessageList
-          ref={listRef}
+      {searchMode === 'closed' ? (
+        <ConversationHeader
           timeline={timeline}
-          initialMessageId={params.messageId}
-          menuMessageId={menuTarget?.row.message.messageId}
-          handlers={handlers}
+          onBack={navigation.goBack}
+          onTitlePress={() =>
+            navigation.navigate('ChatInfo', { conversationId })
+          }
+          onSearch={isMainTimeline ? () => setSearchMode('results') : undefined}
         />
-
-        {/* Notices above the composer. */}
-        <GroupApprovalBar conversationId={conversationId} />
-        {restriction === 'recipient_unconfirmed' && peerId !== null && (
-          <RecipientNotice peerId={peerId} />
-        )}
-
-        {readOnlyReason ? (
-          <ReadOnlyBar reason={readOnlyReason} />
-        ) : (
-          <Composer
-            ref={composerRef}
-            timeline={timeline}
-            onDidSend={() => listRef.current?.showSentMessage()}
+      ) : (
+        <ConversationSearch
+          conversationId={conversationId}
+          mode={searchMode}
+          onModeChange={setSearchMode}
+          onShowMessage={messageId => navigation.setParams({ messageId })}
+        />
+      )}
+      {/* The list is unmounted under search results, so that nothing is marked as read unseen. */}
+      {searchMode !== 'results' && (
+        <KeyboardAvoidingView
+          behavior="padding"
+          automaticOffset
+          style={styles.body}
+        >
+          {/* Bars above the list. */}
+          <UrgentBanners
+            conversationId={conversationId}
+            onShowMessage={showMessage}
           />
-        )}
-      </KeyboardAvoidingView>
+          <ConnectionStatus />
+          {isMainTimeline && (
+            <PinnedBar
+              conversationId={conversationId}
+              onShowMessage={showMessage}
+            />
+          )}
+
+          <MessageList
+            ref={listRef}
+            timeline={timeline}
+            initialMessageId={params.messageId}
+            menuMessageId={menuTarget?.row.message.messageId}
+            handlers={handlers}
+          />
+
+          {/* Notices above the composer. */}
+          <GroupApprovalBar conversationId={conversationId} />
+          {peerId !== null && !restriction && (
+            <AvailabilityNotice userId={peerId} />
+          )}
+          {restriction === 'recipient_unconfirmed' && peerId !== null && (
+            <RecipientNotice peerId={peerId} />
+          )}
+
+          {readOnlyReason ? (
+            <ReadOnlyBar reason={readOnlyReason} />
+          ) : (
+            <Composer
+              ref={composerRef}
+              timeline={timeline}
+              onDidSend={() => listRef.current?.showSentMessage()}
+            />
+          )}
+        </KeyboardAvoidingView>
+      )}
       {menuTarget && (
         <MessageMenu
           target={menuTarget}
@@ -126,6 +172,11 @@ function TimelineScreen({
           onDidClose={closeMenu}
         />
       )}
+      <MessageSheets
+        target={sheetTarget}
+        canSend={handlers.canSend}
+        onClose={closeSheet}
+      />
       <FailureSheet
         messageRef={failedMessageRef}
         canSend={handlers.canSend}

@@ -2,8 +2,11 @@ import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import type { TimelineRow } from '../../services/timeline/timelineRows';
 import type { TimelineRef } from '../../services/timeline/types';
+import { CaseIntro } from '../cases/CaseIntro';
+import { EarlierCaseRow } from '../cases/EarlierCaseRow';
 import { MessageRow, type MessageRowProps } from '../message/MessageRow';
 import { ChatIntro } from './ChatIntro';
+import { CorrectionNotice } from './CorrectionNotice';
 import { DatePill } from './DatePill';
 import { SystemLine } from './SystemLine';
 import { UnreadDivider } from './UnreadDivider';
@@ -21,13 +24,37 @@ export const TimelineRowView = memo(function TimelineRowView({
 }: TimelineRowViewProps) {
   switch (row.type) {
     case 'intro':
-      return <ChatIntro timeline={timeline} />;
+      return timeline.caseId ? (
+        <CaseIntro
+          conversationId={timeline.conversationId}
+          caseId={timeline.caseId}
+        />
+      ) : (
+        <ChatIntro timeline={timeline} />
+      );
     case 'date':
       return <DatePill timeMs={row.timeMs} />;
     case 'unread':
       return <UnreadDivider unreadCount={row.unreadCount} />;
     case 'notice':
-      return <SystemLine entry={row.entry} />;
+      switch (row.entry.notice.kind) {
+        case 'earlier_case':
+          return (
+            <EarlierCaseRow
+              conversationId={timeline.conversationId}
+              caseId={row.entry.notice.caseId}
+            />
+          );
+        case 'message_corrected':
+          return (
+            <CorrectionNotice
+              entry={row.entry}
+              onShowMessage={messageRowProps.handlers.showMessage}
+            />
+          );
+        default:
+          return <SystemLine entry={row.entry} />;
+      }
     case 'message':
       return <MessageRow row={row} {...messageRowProps} />;
   }

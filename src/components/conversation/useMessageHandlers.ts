@@ -5,16 +5,21 @@ import { messageText } from '../../i18n/conversation';
 import type { MessageRef, TimelineRef } from '../../services/timeline/types';
 import { showToast } from '../../ui';
 import type { ComposerHandle } from '../composer/Composer';
-import type { MenuTarget, MessageHandlers } from '../message/messageHandlers';
+import type {
+  MenuTarget,
+  MessageHandlers,
+  SheetTarget,
+} from '../message/messageHandlers';
 import type { MessageListHandle } from './MessageList';
 
-/** Connects the rows to the screen's one list, composer, menu and sheet. */
+/** Connects the rows to the screen's one list, composer, menu and sheets. */
 export function useMessageHandlers(timeline: TimelineRef, canSend: boolean) {
   const { timelineReader } = useSession();
   const navigation = useMainNavigation();
   const listRef = useRef<MessageListHandle>(null);
   const composerRef = useRef<ComposerHandle>(null);
   const [menuTarget, setMenuTarget] = useState<MenuTarget | null>(null);
+  const [sheetTarget, setSheetTarget] = useState<SheetTarget | null>(null);
   const [failedMessageRef, setFailedMessageRef] = useState<MessageRef | null>(
     null,
   );
@@ -44,6 +49,8 @@ export function useMessageHandlers(timeline: TimelineRef, canSend: boolean) {
       showMessage,
       startReply: message => composerRef.current?.startReply(message),
       openMenu: setMenuTarget,
+      openSheet: (kind, { conversationId, messageId }) =>
+        setSheetTarget({ kind, conversationId, messageId }),
       openMessageInfo: ({ conversationId, messageId }) =>
         navigation.navigate('MessageInfo', { conversationId, messageId }),
       openFailureSheet: setFailedMessageRef,
@@ -56,8 +63,10 @@ export function useMessageHandlers(timeline: TimelineRef, canSend: boolean) {
     listRef,
     composerRef,
     menuTarget,
+    sheetTarget,
     failedMessageRef,
     closeMenu: useCallback(() => setMenuTarget(null), []),
+    closeSheet: () => setSheetTarget(null),
     closeFailureSheet: useCallback(() => setFailedMessageRef(null), []),
   };
 }

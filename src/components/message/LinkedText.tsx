@@ -40,7 +40,8 @@ export function SpanText({
                 onPress={() => openLink(span.url)}
                 style={[styles.link, emphasis]}
               >
-                {span.text}
+                {/* No-break spaces keep a phone number on one line. */}
+                {span.text.replace(/ /g, '\u00a0')}
               </Text>
             );
         }

@@ -8,6 +8,7 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import type { MessageRowData } from '../../services/timeline/timelineRows';
 import { createThemedStyles } from '../../theme';
+import { isCardContent } from '../cases/isCardContent';
 import { MessageBody } from './MessageBody';
 import type { MessageHandlers } from './messageHandlers';
 import { MessageQuote } from './MessageQuote';
@@ -34,8 +35,9 @@ export function MessageBubble({
     ({ outbox }) => !!outbox.getItem(message)?.failure,
     [message],
   );
+  const isCard = isCardContent(message.content);
   // A failed bubble is tinted instead of translucent, which keeps the contrast of its text.
-  const isOnAccent = isOutgoing && !hasFailed;
+  const isOnAccent = isOutgoing && !hasFailed && !isCard;
 
   return (
     <Pressable
@@ -53,7 +55,7 @@ export function MessageBubble({
           (isOutgoing ? styles.joinedBottomEnd : styles.joinedBottomStart),
         message.content.kind === 'photo' && styles.photo,
         isBarePhoto(message) && styles.barePhoto,
-        message.quote ? { width: maxWidth } : { maxWidth },
+        message.quote || isCard ? { width: maxWidth } : { maxWidth },
       ]}
       testID="message-bubble"
     >

@@ -1,9 +1,11 @@
+import Timer from 'lucide-react-native/icons/timer';
 import { StyleSheet, View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useMessageFooter } from '../../hooks/useMessageFooter';
 import { describeReceiptCounts } from '../../i18n/delivery';
+import { expiryText } from '../../i18n/messageActions';
 import type { MessageRowData } from '../../services/timeline/timelineRows';
-import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme';
+import { COMPACT_MAX_FONT_SCALE, spacing, useTheme } from '../../theme';
 import { AppText, Avatar } from '../../ui';
 import { DeliveryMark } from './DeliveryMark';
 import { FailurePrompt } from './FailurePrompt';
@@ -24,6 +26,7 @@ interface MessageFooterProps {
 /** The time and delivery state under a bubble. A receipt renders only this part of a row. */
 export function MessageFooter({ row, handlers, isGroup }: MessageFooterProps) {
   const { message } = row;
+  const { colors } = useTheme();
   const dateFormatter = useDateFormatter();
   const footer = useMessageFooter(row);
   if (!footer) {
@@ -58,6 +61,19 @@ export function MessageFooter({ row, handlers, isGroup }: MessageFooterProps) {
     <>
       {!status?.failure && (
         <View style={styles.footer}>
+          {message.expiryDays ? (
+            <View
+              accessible
+              role="img"
+              aria-label={expiryText.formatMark(message.expiryDays)}
+              style={styles.expiryMark}
+            >
+              <Timer size={12} color={colors.textSecondary} />
+              <AppText {...TEXT_PROPS}>
+                {expiryText.formatShortPeriod(message.expiryDays)}
+              </AppText>
+            </View>
+          ) : null}
           <AppText {...TEXT_PROPS} aria-hidden>
             {dateFormatter.formatTime(message.sentAt)}
           </AppText>
@@ -82,6 +98,12 @@ const styles = StyleSheet.create({
     gap: 5,
     marginTop: 3,
     paddingHorizontal: spacing.xs,
+  },
+  expiryMark: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 1,
+    marginEnd: 2,
   },
   readers: { flexDirection: 'row', paddingStart: 4 },
   reader: { marginStart: -4 },

@@ -16,6 +16,11 @@ import { InertView, Overlay } from '../../ui';
 import { MenuCard } from './MenuCard';
 import { MessageBubble } from './MessageBubble';
 import type { MenuTarget, MessageHandlers } from './messageHandlers';
+import {
+  REACTION_PICKER_HEIGHT,
+  REACTION_PICKER_WIDTH,
+  ReactionPicker,
+} from './ReactionPicker';
 import { useMenuActions } from './useMenuActions';
 
 const CARD_GAP = 6;
@@ -28,7 +33,7 @@ interface MessageMenuProps {
   onDidClose: () => void;
 }
 
-/** Redraws the bubble above a scrim, with its actions below it. Both move as far as needed to fit on screen. */
+/** Redraws the bubble over a scrim, between the reactions and its actions. They move as far as needed to fit on screen. */
 export function MessageMenu({
   target: { row, frame },
   handlers,
@@ -44,7 +49,7 @@ export function MessageMenu({
   );
   const message = currentMessage ?? row.message;
   const isOutgoing = message.senderId === useSession().userId;
-  const { actions, runAction } = useMenuActions(message, handlers);
+  const { actions, canReact, runAction } = useMenuActions(message, handlers);
   const [cardHeight, setCardHeight] = useState(0);
   const [isDismissed, setIsDismissed] = useState(false);
   const isClosing = isDismissed || !currentMessage || actions.length === 0;
@@ -66,7 +71,8 @@ export function MessageMenu({
     return undefined;
   }, [isClosing, isMeasured, onDidClose, opacity, progress]);
 
-  const minTop = insets.top + spacing.sm;
+  const pickerHeight = canReact ? REACTION_PICKER_HEIGHT + CARD_GAP : 0;
+  const minTop = insets.top + spacing.sm + pickerHeight;
   const maxBubbleBottom =
     window.height -
     Math.max(insets.bottom, MIN_BOTTOM_MARGIN) -
@@ -76,11 +82,15 @@ export function MessageMenu({
     0,
     Math.min(frame.height, maxBubbleBottom - minTop),
   );
-  const top = Math.max(
+  const bubbleTop = Math.max(
     minTop,
     Math.min(frame.y, maxBubbleBottom - bubbleHeight),
   );
-  const shift = frame.y - top;
+  const top = bubbleTop - pickerHeight;
+  const shift = frame.y - bubbleTop;
+  const pickerOverflow = isOutgoing
+    ? 0
+    : Math.max(0, frame.x + REACTION_PICKER_WIDTH + spacing.sm - window.width);
 
   const scrimStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   const columnStyle = useAnimatedStyle(() => ({
@@ -119,6 +129,11 @@ export function MessageMenu({
           columnStyle,
         ]}
       >
+        {canReact && (
+          <Animated.View style={[{ marginLeft: -pickerOverflow }, cardStyle]}>
+            <ReactionPicker message={message} onDidSelect={dismissMenu} />
+          </Animated.View>
+        )}
         <InertView
           isInert
           style={[

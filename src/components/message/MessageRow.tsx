@@ -4,12 +4,15 @@ import Animated from 'react-native-reanimated';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { messageText } from '../../i18n/conversation';
+import { reactionText } from '../../i18n/messageActions';
 import { getPersonName, nameText } from '../../i18n/names';
 import { getMessagePreview } from '../../i18n/previews';
 import { getPrimaryText } from '../../services/timeline/messageContent';
 import type { MessageRowData } from '../../services/timeline/timelineRows';
 import { COMPACT_MAX_FONT_SCALE, createThemedStyles } from '../../theme';
 import { AppText, Avatar, useHaptics } from '../../ui';
+import { UrgencyStrip } from '../urgency/UrgencyStrip';
+import { hasAnnotations, MessageAnnotations } from './MessageAnnotations';
 import { MessageBubble } from './MessageBubble';
 import { MessageFooter } from './MessageFooter';
 import { MessageGestures } from './MessageGestures';
@@ -18,6 +21,7 @@ import { useEntranceStyle } from './useEntranceStyle';
 import { useMenuActions } from './useMenuActions';
 
 const SENDER_INDENT = 34;
+const REACT_ACTION = { name: 'react', label: reactionText.react };
 
 export interface MessageRowProps {
   row: MessageRowData;
@@ -38,7 +42,7 @@ export function MessageRow({
   const haptics = useHaptics();
   const bubbleRef = useRef<ComponentRef<typeof View>>(null);
   const entranceStyle = useEntranceStyle(message);
-  const { actions, runAction } = useMenuActions(message, handlers);
+  const { actions, canReact, runAction } = useMenuActions(message, handlers);
   const { isOutgoing, isGroup, senderName } = useLiveQuery(
     session => ({
       isOutgoing: senderId === session.userId,
@@ -116,15 +120,24 @@ export function MessageRow({
                   accessible: true,
                   role: 'article',
                   'aria-label': label,
-                  accessibilityActions: actions.map(action => ({
+                  accessibilityActions: (canReact
+                    ? [...actions, REACT_ACTION]
+                    : actions
+                  ).map(action => ({
                     name: action.name,
                     label: action.label,
                   })),
-                  onAccessibilityAction: event =>
-                    runAction(event.nativeEvent.actionName),
+                  onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
+                    actionName === REACT_ACTION.name
+                      ? openMenu()
+                      : runAction(actionName),
                 }}
               />
             </View>
+            {message.urgency && <UrgencyStrip message={message} />}
+            {hasAnnotations(message) && (
+              <MessageAnnotations message={message} handlers={handlers} />
+            )}
             <MessageFooter row={row} handlers={handlers} isGroup={isGroup} />
           </Animated.View>
         </MessageGestures>

@@ -34,7 +34,13 @@ export function PhotoBody({ message, caption, ...bodyProps }: PhotoBodyProps) {
         )}
         <MessagePhotos message={message} />
       </View>
-      {caption ? <TextBody {...bodyProps} text={caption} /> : null}
+      {caption ? (
+        <TextBody
+          {...bodyProps}
+          text={caption}
+          mentionedUserIds={message.mentionedUserIds}
+        />
+      ) : null}
     </>
   );
 }

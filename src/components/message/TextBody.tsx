@@ -1,22 +1,50 @@
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
+import { useOpenLink, useTextSpans } from '../../hooks/useTextSpans';
+import { linkText } from '../../i18n/messageActions';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme';
-import { AppText } from '../../ui';
+import { SpanText } from './LinkedText';
 import type { BodyProps } from './MessageBody';
+
+interface TextBodyProps extends BodyProps {
+  text: string;
+  mentionedUserIds?: readonly string[];
+}
 
 export function TextBody({
   text,
+  mentionedUserIds,
   isOnAccent,
   accessibilityProps,
-}: BodyProps & { text: string }) {
+}: TextBodyProps) {
+  const openLink = useOpenLink();
+  const spans = useTextSpans(text, mentionedUserIds);
+  const links = spans.filter(span => span.kind === 'link');
+  // A screen reader treats the message as one element, so each link is also one of its actions.
+  const linkProps: ViewProps | undefined = accessibilityProps && {
+    accessibilityActions: [
+      ...(accessibilityProps.accessibilityActions ?? []),
+      ...links.map(link => ({
+        name: link.url,
+        label: linkText.formatOpenAction(link.text),
+      })),
+    ],
+    onAccessibilityAction(event) {
+      const link = links.find(
+        ({ url }) => url === event.nativeEvent.actionName,
+      );
+      return link
+        ? openLink(link.url)
+        : accessibilityProps.onAccessibilityAction?.(event);
+    },
+  };
   return (
-    <View {...accessibilityProps}>
-      <AppText
+    <View {...accessibilityProps} {...linkProps}>
+      <SpanText
+        spans={spans}
         variant="bubble"
         tone={isOnAccent ? 'onAccent' : 'primary'}
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-      >
-        {text}
-      </AppText>
+      />
     </View>
   );
 }

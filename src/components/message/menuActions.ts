@@ -1,12 +1,25 @@
+import { MAX_PINNED_MESSAGE_COUNT } from '@wardline/protocol';
 import Copy from 'lucide-react-native/icons/copy';
 import Info from 'lucide-react-native/icons/info';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
 import Reply from 'lucide-react-native/icons/reply';
+import Trash from 'lucide-react-native/icons/trash';
 import { messageText } from '../../i18n/conversation';
+import {
+  correctionText,
+  deletionText,
+  pinText,
+} from '../../i18n/messageActions';
 import { messageInfoText } from '../../i18n/messageInfo';
+import { listDeletionScopes } from '../../services/messaging/messageDeletion';
 import type { Session } from '../../services/session';
+import { listPinnedMessages } from '../../services/timeline/displayedSettings';
 import { getPrimaryText } from '../../services/timeline/messageContent';
 import type { MessageEntry } from '../../services/timeline/types';
 import { type IconComponent, showToast } from '../../ui';
+import { saveOrShowError } from '../groups/saveOrShowError';
 import type { MessageHandlers } from './messageHandlers';
 
 export interface MenuActionContext {
@@ -25,16 +38,63 @@ export interface MenuAction {
   runAction(context: MenuActionContext): void;
 }
 
+/** Whether a reply, reaction, correction or pin can be sent for the message. */
+export function canActOnMessage({
+  message,
+  session,
+  handlers,
+}: MenuActionContext): boolean {
+  return (
+    handlers.canSend &&
+    getPrimaryText(message.content) !== null &&
+    !session.outbox.getItem(message)?.failure
+  );
+}
+
+function createPinAction(isPinned: boolean): MenuAction {
+  return {
+    name: isPinned ? 'pin' : 'unpin',
+    label: isPinned ? pinText.pin : pinText.unpin,
+    icon: isPinned ? Pin : PinOff,
+    isAvailable(context) {
+      const {
+        session,
+        message: { conversationId, messageId },
+      } = context;
+      return (
+        canActOnMessage(context) &&
+        session.conversations.canManageChat(conversationId, session.userId) &&
+        listPinnedMessages(session, conversationId).some(
+          pinned => pinned.messageId === messageId,
+        ) !== isPinned
+      );
+    },
+    runAction({ session, message: { conversationId, messageId } }) {
+      if (
+        isPinned &&
+        listPinnedMessages(session, conversationId).length >=
+          MAX_PINNED_MESSAGE_COUNT
+      ) {
+        return showToast({ tone: 'info', text: pinText.limitReached });
+      }
+      saveOrShowError(() =>
+        session.composer.sendAction(conversationId, {
+          kind: 'pin',
+          messageId,
+          isPinned,
+        }),
+      );
+    },
+  };
+}
+
 /** The rows of the long-press menu, in order. They are also each message's accessibility actions. */
 export const MENU_ACTIONS: readonly MenuAction[] = [
   {
     name: 'reply',
     label: messageText.reply,
     icon: Reply,
-    isAvailable: ({ message, session, handlers }) =>
-      handlers.canSend &&
-      getPrimaryText(message.content) !== null &&
-      !session.outbox.getItem(message)?.failure,
+    isAvailable: canActOnMessage,
     runAction: ({ message, handlers }) => handlers.startReply(message),
   },
   {
@@ -50,11 +110,33 @@ export const MENU_ACTIONS: readonly MenuAction[] = [
     },
   },
   {
+    name: 'correct',
+    label: correctionText.correct,
+    icon: Pencil,
+    isAvailable: context =>
+      canActOnMessage(context) &&
+      context.session.composer.canApplyAction(context.message, 'edit'),
+    runAction: ({ message, handlers }) =>
+      handlers.openSheet('correction', message),
+  },
+  createPinAction(true),
+  createPinAction(false),
+  {
     name: 'info',
     label: messageInfoText.title,
     icon: Info,
     isAvailable: ({ message, session }) =>
       session.delivery.hasReceipts(message),
     runAction: ({ message, handlers }) => handlers.openMessageInfo(message),
+  },
+  {
+    name: 'delete',
+    label: deletionText.delete,
+    icon: Trash,
+    isDestructive: true,
+    isAvailable: ({ message, session }) =>
+      listDeletionScopes(session, message).length > 0,
+    runAction: ({ message, handlers }) =>
+      handlers.openSheet('deletion', message),
   },
 ];

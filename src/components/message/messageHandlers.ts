@@ -8,6 +8,12 @@ export interface MenuTarget {
   readonly frame: LayoutRectangle;
 }
 
+export type SheetKind = 'correction' | 'revisions' | 'reactions' | 'deletion';
+
+export interface SheetTarget extends MessageRef {
+  readonly kind: SheetKind;
+}
+
 /** What a row can ask of its screen. A new object renders every row again, so the screen memoises it. */
 export interface MessageHandlers {
   /** False in a read-only chat. */
@@ -16,6 +22,7 @@ export interface MessageHandlers {
   /** Scrolls to a message of this conversation, or opens the thread that holds it. */
   readonly showMessage: (messageId: string) => void;
   readonly openMenu: (target: MenuTarget) => void;
+  readonly openSheet: (kind: SheetKind, message: MessageRef) => void;
   readonly openMessageInfo: (message: MessageRef) => void;
   readonly openFailureSheet: (message: MessageRef) => void;
 }

@@ -1,7 +1,7 @@
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import type { MessageEntry } from '../../services/timeline/types';
-import { MENU_ACTIONS } from './menuActions';
+import { canActOnMessage, MENU_ACTIONS } from './menuActions';
 import type { MessageHandlers } from './messageHandlers';
 
 /** The actions that are available for `message`. */
@@ -10,16 +10,19 @@ export function useMenuActions(
   handlers: MessageHandlers,
 ) {
   const context = { message, handlers, session: useSession() };
-  const availability = useLiveQuery(
-    session =>
-      MENU_ACTIONS.map(action =>
+  const { availability, canReact } = useLiveQuery(
+    session => ({
+      canReact: canActOnMessage({ message, session, handlers }),
+      availability: MENU_ACTIONS.map(action =>
         action.isAvailable({ message, session, handlers }),
       ),
+    }),
     [handlers, message],
   );
   const actions = MENU_ACTIONS.filter((_action, index) => availability[index]);
   return {
     actions,
+    canReact,
     runAction: (name: string) =>
       actions.find(action => action.name === name)?.runAction(context),
   };

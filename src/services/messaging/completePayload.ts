@@ -4,7 +4,7 @@ import { getPrimaryText, getQuoteSnippet } from '../timeline/messageContent';
 
 /** Adds what a payload copies from the chat's current state: quote snippet, case title, settings and pinned messages. */
 export function completePayload(
-  { timelines, cases, chatSettings }: LocalStores,
+  { timelines, cases, chatSettings, outbox }: LocalStores,
   conversationId: string,
   payload: Payload,
 ): Payload {
@@ -36,12 +36,22 @@ export function completePayload(
     return payload;
   }
 
+  // A change of period that has failed no longer holds up later messages, and they must still carry it.
+  const messageExpiryDays = outbox
+    .listItems(conversationId)
+    .reduce(
+      (days, item) =>
+        item.failure && item.payload.kind === 'set_expiry'
+          ? item.payload.expiryDays
+          : days,
+      expiryDays,
+    );
   const { quote, thread } = payload;
   const original =
     quote && timelines.findMessage(conversationId, quote.messageId);
   return {
     ...payload,
-    ...(expiryDays > 0 && { expiryDays }),
+    ...(messageExpiryDays > 0 && { expiryDays: messageExpiryDays }),
     ...(original && {
       quote: {
         ...quote,

@@ -159,6 +159,22 @@ test('an open or reopened case is kept, and expires a full period after it is re
   );
 });
 
+test('a message that overtakes a failed change of period carries the new period', async () => {
+  const { alice, conversationId } = await createPair();
+  const { store, composer, outbox } = alice.session;
+  store.runTransaction(() => {
+    const messageId = composer.sendAction(conversationId, {
+      kind: 'set_expiry',
+      expiryDays: 7,
+    });
+    outbox.updateItem(
+      { conversationId, messageId },
+      { failure: 'no_response' },
+    );
+  });
+  expect((await alice.sendText(conversationId, 'Later')).expiryDays).toBe(7);
+});
+
 test('the personal default applies to a new chat, and never overrides a choice', async () => {
   const { alice, bob, conversationId } = await createPair();
   alice.session.preferences.updatePreferences({ defaultExpiryDays: 30 });

@@ -74,7 +74,7 @@ test('a correction and a deletion that overtake the shared state still reach the
     await createPinnedGroup();
   const { socket } = alice.session;
   const { sendRequest } = socket;
-  const release = Promise.withResolvers<void>();
+  const release = Promise.withResolvers();
   let isSendDelayed = false;
   jest.spyOn(socket, 'sendRequest').mockImplementation(async frame => {
     if (frame.type === 'send') {
@@ -92,7 +92,7 @@ test('a correction and a deletion that overtake the shared state still reach the
     text: 'Gentamicin 5 mg/kg',
   });
   await sendAction(bob, { kind: 'delete', targetMessageId: codeId });
-  release.resolve();
+  release.resolve(null);
   await syncDevices(groupId, [alice, bob, carol]);
 
   expect(listPinnedMessages(carol.session, groupId)).toMatchObject([

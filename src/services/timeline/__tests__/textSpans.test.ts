@@ -37,7 +37,6 @@ test.each([
 });
 
 test.each([
-  // eslint-disable-next-line no-script-url -- The input under test.
   'javascript:alert(1)',
   'file:///etc/hosts intent://scan data:text/html,x wardline://wipe',
   'https://hospital.example.org@example.com/login',

@@ -1,0 +1,92 @@
+import Pin from 'lucide-react-native/icons/pin';
+import { useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { correctionText, pinText } from '../../i18n/messageActions';
+import { getPersonName } from '../../i18n/names';
+import { getMessagePreview } from '../../i18n/previews';
+import { listPinnedMessages } from '../../services/timeline/displayedSettings';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  createThemedStyles,
+  useTheme,
+} from '../../theme';
+import { AppText } from '../../ui';
+
+const TEXT_PROPS = {
+  align: 'left',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE,
+} as const;
+
+interface PinnedBarProps {
+  conversationId: string;
+  onShowMessage: (messageId: string) => void;
+}
+
+/** A press jumps to the pinned message, and then the bar shows the next one. */
+export function PinnedBar({ conversationId, onShowMessage }: PinnedBarProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const [shownMessageId, setShownMessageId] = useState<string>();
+  const pins = useLiveQuery(
+    session =>
+      listPinnedMessages(session, conversationId).map(message => ({
+        messageId: message.messageId,
+        preview: getMessagePreview(message),
+        labels: [
+          message.edit && correctionText.edited,
+          message.sharedBy &&
+            pinText.formatSharedBy(getPersonName(session, message.sharedBy)),
+        ].filter(Boolean),
+      })),
+    [conversationId],
+  );
+  const index = Math.max(
+    0,
+    pins.findIndex(({ messageId }) => messageId === shownMessageId),
+  );
+  const pin = pins[index];
+  if (!pin) {
+    return null;
+  }
+  return (
+    <Pressable
+      role="button"
+      accessibilityHint={correctionText.showMessageHint}
+      onPress={() => {
+        onShowMessage(pin.messageId);
+        setShownMessageId(pins[index + 1]?.messageId);
+      }}
+      style={({ pressed }) => [styles.bar, pressed && styles.pressed]}
+      testID="pinned-bar"
+    >
+      <Pin size={18} color={colors.accent} />
+      <View style={styles.lines}>
+        <AppText {...TEXT_PROPS} variant="badge" tone="accent">
+          {[pinText.formatTitle(index + 1, pins.length), ...pin.labels].join(
+            ' · ',
+          )}
+        </AppText>
+        <AppText {...TEXT_PROPS} variant="secondary">
+          {pin.preview}
+        </AppText>
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
+  bar: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.listMargin,
+    paddingVertical: 6,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.separator,
+  },
+  pressed: { backgroundColor: colors.controlFill },
+  lines: { flex: 1 },
+}));

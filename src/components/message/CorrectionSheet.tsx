@@ -1,0 +1,122 @@
+import { countCodePoints, MAX_TEXT_LENGTH } from '@wardline/protocol';
+import { useRef, useState } from 'react';
+import { useSession } from '../../hooks/useServices';
+import { composerText } from '../../i18n/conversation';
+import { correctionText } from '../../i18n/messageActions';
+import { getPrimaryText } from '../../services/timeline/messageContent';
+import type { MessageEntry } from '../../services/timeline/types';
+import { Button, Sheet, TextField, useConfirmation } from '../../ui';
+
+interface CorrectionFormProps {
+  message: MessageEntry;
+  onDirtyChange: (isDirty: boolean) => void;
+  onDidSend: () => void;
+}
+
+function CorrectionForm({
+  message,
+  onDirtyChange,
+  onDidSend,
+}: CorrectionFormProps) {
+  const { composer } = useSession();
+  const currentText = getPrimaryText(message.content) ?? '';
+  const [text, setText] = useState(currentText);
+  const [submitError, setSubmitError] = useState<string | null>(null);
+  const trimmedText = text.trim();
+  const excessCount = countCodePoints(trimmedText) - MAX_TEXT_LENGTH;
+
+  function handleChange(newText: string): void {
+    setText(newText);
+    setSubmitError(null);
+    onDirtyChange(newText.trim() !== currentText);
+  }
+
+  function sendCorrection(): void {
+    if (trimmedText === '') {
+      return setSubmitError(correctionText.empty);
+    }
+    try {
+      composer.sendAction(message.conversationId, {
+        kind: 'edit',
+        targetMessageId: message.messageId,
+        text,
+      });
+      onDidSend();
+    } catch {
+      setSubmitError(composerText.sendFailed);
+    }
+  }
+
+  return (
+    <>
+      <TextField
+        label={correctionText.field}
+        value={text}
+        onChangeText={handleChange}
+        error={
+          excessCount > 0
+            ? composerText.formatTooLong(excessCount)
+            : submitError
+        }
+        hint={correctionText.hint}
+        multiline
+        autoFocus
+      />
+      <Button
+        label={correctionText.send}
+        isDisabled={trimmedText === currentText || excessCount > 0}
+        onPress={sendCorrection}
+      />
+    </>
+  );
+}
+
+interface CorrectionSheetProps {
+  /** Undefined closes the sheet. */
+  message: MessageEntry | undefined;
+  onClose: () => void;
+}
+
+/** Has its own field, so the composer's draft is not touched. */
+export function CorrectionSheet({ message, onClose }: CorrectionSheetProps) {
+  const requestConfirmation = useConfirmation();
+  const isDirtyRef = useRef(false);
+
+  function setIsDirty(isDirty: boolean): void {
+    isDirtyRef.current = isDirty;
+  }
+
+  async function closeIfConfirmed(): Promise<void> {
+    if (
+      !isDirtyRef.current ||
+      (await requestConfirmation({
+        title: correctionText.discardTitle,
+        body: correctionText.discardBody,
+        confirmLabel: correctionText.discard,
+        cancelLabel: correctionText.keepEditing,
+        isDestructive: true,
+      }))
+    ) {
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet
+      isOpen={!!message}
+      onClose={closeIfConfirmed}
+      onDidClose={() => setIsDirty(false)}
+      label={correctionText.title}
+      title={correctionText.title}
+      isPadded
+    >
+      {message && (
+        <CorrectionForm
+          message={message}
+          onDirtyChange={setIsDirty}
+          onDidSend={onClose}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,135 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { View } from 'react-native';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import {
+  correctionText,
+  pinText,
+  reactionText,
+} from '../../i18n/messageActions';
+import { getPersonName } from '../../i18n/names';
+import { groupReactions } from '../../services/timeline/reactions';
+import type { MessageEntry } from '../../services/timeline/types';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  createThemedStyles,
+  pressScales,
+  useTheme,
+} from '../../theme';
+import { AppText, PressableScale } from '../../ui';
+import type { MessageHandlers } from './messageHandlers';
+
+const TEXT_PROPS = {
+  variant: 'caption',
+  tone: 'secondary',
+  weight: '600',
+  maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE,
+} as const;
+
+interface MessageAnnotationsProps {
+  message: MessageEntry;
+  handlers: MessageHandlers;
+}
+
+export function hasAnnotations({
+  edit,
+  reactions,
+  sharedBy,
+}: MessageEntry): boolean {
+  return !!(edit || reactions || sharedBy);
+}
+
+/** Under a bubble: who shared it, "Edited" and the reactions. */
+export function MessageAnnotations({
+  message,
+  handlers,
+}: MessageAnnotationsProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { reactions, sharerName } = useLiveQuery(
+    session => ({
+      reactions: groupReactions(session, message).map(({ emoji, userIds }) => ({
+        emoji,
+        count: userIds.length,
+        isOwn: userIds.includes(session.userId),
+      })),
+      sharerName: message.sharedBy && getPersonName(session, message.sharedBy),
+    }),
+    [message],
+  );
+  return (
+    <View style={styles.line}>
+      {sharerName ? (
+        <AppText {...TEXT_PROPS} style={styles.sharer}>
+          {pinText.formatSharedBy(sharerName)}
+        </AppText>
+      ) : null}
+      {message.edit && (
+        <PressableScale
+          accessibilityHint={correctionText.historyHint}
+          pressedScale={pressScales.chip}
+          onPress={() => handlers.openSheet('revisions', message)}
+          style={styles.target}
+        >
+          <View style={styles.pill}>
+            <Pencil size={12} color={colors.textSecondary} />
+            <AppText {...TEXT_PROPS}>{correctionText.edited}</AppText>
+          </View>
+        </PressableScale>
+      )}
+      {reactions.length > 0 && (
+        <PressableScale
+          accessibilityHint={reactionText.listHint}
+          pressedScale={pressScales.chip}
+          onPress={() => handlers.openSheet('reactions', message)}
+          style={styles.target}
+          testID="message-reactions"
+        >
+          {reactions.map(({ emoji, count, isOwn }) => (
+            <View key={emoji} style={[styles.pill, isOwn && styles.ownPill]}>
+              <AppText
+                {...TEXT_PROPS}
+                tone="primary"
+              >{`${emoji} ${count}`}</AppText>
+            </View>
+          ))}
+        </PressableScale>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
+  line: {
+    zIndex: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+  },
+  sharer: { flexShrink: 1, paddingTop: 3, paddingHorizontal: spacing.xs },
+  // The padding makes a 44 dp target, and the margins keep it from adding height.
+  target: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    paddingTop: 6,
+    paddingBottom: 12,
+    marginTop: -3,
+    marginBottom: -12,
+  },
+  pill: {
+    minWidth: sizes.touchTarget,
+    minHeight: 26,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.separator,
+  },
+  ownPill: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+}));

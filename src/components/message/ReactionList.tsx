@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useSession } from '../../hooks/useServices';
+import { reactionText } from '../../i18n/messageActions';
+import { getPersonName, nameText } from '../../i18n/names';
+import {
+  groupReactions,
+  toggleReaction,
+} from '../../services/timeline/reactions';
+import type { MessageEntry } from '../../services/timeline/types';
+import { AppText, Button, PersonRow } from '../../ui';
+import { saveOrShowError } from '../groups/saveOrShowError';
+
+const PAGE_SIZE = 30;
+
+interface ReactionListProps {
+  message: MessageEntry;
+  canRemove: boolean;
+  onDidRemove: () => void;
+}
+
+/** Who reacted, with the user's own reaction first. */
+export function ReactionList({
+  message,
+  canRemove,
+  onDidRemove,
+}: ReactionListProps) {
+  const session = useSession();
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const rows = useLiveQuery(
+    services =>
+      groupReactions(services, message)
+        .flatMap(({ emoji, userIds }) =>
+          userIds.map(userId => ({
+            emoji,
+            userId,
+            name: getPersonName(services, userId),
+            isOwn: userId === services.userId,
+          })),
+        )
+        .sort((left, right) => Number(right.isOwn) - Number(left.isOwn)),
+    [message],
+  );
+  return (
+    <>
+      {rows.slice(0, rowCount).map(({ emoji, userId, name, isOwn }) => (
+        <PersonRow
+          key={userId}
+          id={userId}
+          name={name}
+          subtitle={isOwn ? nameText.you : undefined}
+          trailing={<AppText variant="title">{emoji}</AppText>}
+          action={
+            isOwn &&
+            canRemove && (
+              <Button
+                variant="secondary"
+                size="small"
+                label={reactionText.remove}
+                onPress={() => {
+                  onDidRemove();
+                  saveOrShowError(() =>
+                    toggleReaction(session, message, emoji),
+                  );
+                }}
+              />
+            )
+          }
+        />
+      ))}
+      {rows.length > rowCount && (
+        <Button
+          variant="text"
+          label={reactionText.formatShowMore(rows.length - rowCount)}
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
+      )}
+    </>
+  );
+}

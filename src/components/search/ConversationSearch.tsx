@@ -1,0 +1,148 @@
+import { useIsFocused } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import List from 'lucide-react-native/icons/list';
+import { useDeferredValue, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useMessageSearch } from '../../hooks/useMessageSearch';
+import { commonText } from '../../i18n/common';
+import { searchText } from '../../i18n/search';
+import { createThemedStyles } from '../../theme';
+import {
+  AppText,
+  Button,
+  IconButton,
+  SearchField,
+  useAndroidBack,
+} from '../../ui';
+import { type SearchResult, SearchResults } from './SearchResults';
+
+/** In `results` the list of results replaces the chat. In `message` the chat shows one of them. */
+export type SearchMode = 'closed' | 'results' | 'message';
+
+interface ConversationSearchProps {
+  conversationId: string;
+  mode: SearchMode;
+  onModeChange: (mode: SearchMode) => void;
+  onShowMessage: (messageId: string) => void;
+}
+
+/** Replaces the conversation's header while the user searches the chat and its case threads. */
+export function ConversationSearch({
+  conversationId,
+  mode,
+  onModeChange,
+  onShowMessage,
+}: ConversationSearchProps) {
+  const styles = useStyles();
+  const [query, setQuery] = useState('');
+  const [shownMessageId, setShownMessageId] = useState<string>();
+  const search = useMessageSearch(useDeferredValue(query), conversationId);
+  const { results, status } = search;
+  const shownIndex = results.findIndex(
+    ({ messageId }) => messageId === shownMessageId,
+  );
+  const olderResult = results[shownIndex + 1];
+  const newerResult = results[shownIndex - 1];
+  const closeSearch = () => onModeChange('closed');
+  const showResults = () => onModeChange('results');
+  useAndroidBack(useIsFocused(), closeSearch);
+
+  function showResult(result: SearchResult | undefined): void {
+    if (result?.type !== 'message') {
+      return;
+    }
+    if (result.messageId === results.at(-1)?.messageId) {
+      search.loadNextPage();
+    }
+    Keyboard.dismiss();
+    setShownMessageId(result.messageId);
+    onModeChange('message');
+    onShowMessage(result.messageId);
+  }
+
+  return (
+    <>
+      <View style={styles.header}>
+        <View style={styles.fieldLine}>
+          <SearchField
+            label={searchText.searchChat}
+            value={query}
+            onChangeText={text => {
+              setQuery(text);
+              showResults();
+            }}
+            autoFocus
+            style={styles.fill}
+          />
+          <Button
+            variant="text"
+            label={commonText.done}
+            onPress={closeSearch}
+          />
+        </View>
+        {mode === 'message' && (
+          <View style={styles.stepper}>
+            <IconButton
+              icon={List}
+              label={searchText.showResults}
+              onPress={showResults}
+            />
+            <AppText
+              variant="secondary"
+              weight="600"
+              aria-live="polite"
+              hasTabularNumerals
+              style={styles.fill}
+            >
+              {shownIndex === -1
+                ? searchText.formatMessageCount(
+                    results.length,
+                    status === 'complete',
+                  )
+                : searchText.formatPosition(
+                    shownIndex + 1,
+                    results.length,
+                    status === 'complete',
+                  )}
+            </AppText>
+            <IconButton
+              icon={ChevronUp}
+              label={searchText.olderResult}
+              isDisabled={!olderResult}
+              onPress={() => showResult(olderResult)}
+            />
+            <IconButton
+              icon={ChevronDown}
+              label={searchText.newerResult}
+              isDisabled={!newerResult}
+              onPress={() => showResult(newerResult)}
+            />
+          </View>
+        )}
+      </View>
+      {mode === 'results' && (
+        <SearchResults search={search} onSelect={showResult} />
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  header: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.separator,
+  },
+  fieldLine: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: spacing.listMargin,
+  },
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+  },
+  fill: { flex: 1 },
+}));

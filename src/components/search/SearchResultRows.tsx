@@ -1,0 +1,148 @@
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { getChatTitle, getPersonName, nameText } from '../../i18n/names';
+import { searchText } from '../../i18n/search';
+import { getSearchableText } from '../../services/search/textMatching';
+import type { Session } from '../../services/session';
+import type { MessageEntry } from '../../services/timeline/types';
+import { createThemedStyles } from '../../theme';
+import { AppText, Avatar } from '../../ui';
+import { ChatAvatar } from '../chats/ChatAvatar';
+import { HighlightedText } from './HighlightedText';
+
+const AVATAR_SIZE = 44;
+
+export interface ChatResult {
+  readonly type: 'chat';
+  readonly conversationId: string;
+  readonly title: string;
+}
+
+interface ResultRowProps<Result> {
+  result: Result;
+  terms: readonly string[];
+  onPress: (result: Result) => void;
+}
+
+export function ChatResultRow({
+  result,
+  terms,
+  onPress,
+}: ResultRowProps<ChatResult>) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress(result)}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      testID="chat-result"
+    >
+      <ChatAvatar conversationId={result.conversationId} size={AVATAR_SIZE} />
+      <HighlightedText
+        text={result.title}
+        terms={terms}
+        variant="listTitle"
+        numberOfLines={2}
+        style={styles.fill}
+      />
+    </Pressable>
+  );
+}
+
+function describeSource(
+  session: Session,
+  { conversationId, caseId, senderId }: MessageEntry,
+  showsChat: boolean,
+) {
+  const senderName = getPersonName(session, senderId);
+  const senderLabel = senderId === session.userId ? nameText.you : senderName;
+  const title = showsChat ? getChatTitle(session, conversationId) : senderLabel;
+  const caseTitle =
+    caseId && session.cases.getCaseTitle({ conversationId, caseId });
+  const context = [
+    senderLabel !== title && senderLabel,
+    caseTitle && searchText.formatCaseContext(caseTitle),
+  ];
+  return { senderName, title, context: context.filter(Boolean).join(' · ') };
+}
+
+export const MessageResultRow = memo(function MessageResultRow({
+  result,
+  terms,
+  showsChat,
+  startOfTodayMs,
+  onPress,
+}: ResultRowProps<MessageEntry> & {
+  showsChat: boolean;
+  startOfTodayMs: number;
+}) {
+  const styles = useStyles();
+  const time = useDateFormatter().formatListTime(result.sentAt, startOfTodayMs);
+  const { senderName, title, context } = useLiveQuery(
+    session => describeSource(session, result, showsChat),
+    [result, showsChat],
+  );
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress(result)}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      testID="message-result"
+    >
+      {showsChat ? (
+        <ChatAvatar conversationId={result.conversationId} size={AVATAR_SIZE} />
+      ) : (
+        <Avatar id={result.senderId} name={senderName} size={AVATAR_SIZE} />
+      )}
+      <View style={styles.fill}>
+        <View style={styles.titleLine}>
+          <AppText
+            variant="listTitle"
+            align="left"
+            numberOfLines={1}
+            style={styles.fill}
+          >
+            {title}
+          </AppText>
+          <AppText variant="caption" tone="secondary">
+            {time}
+          </AppText>
+        </View>
+        {context !== '' && (
+          <AppText
+            variant="subtitle"
+            weight="600"
+            tone="secondary"
+            align="left"
+            numberOfLines={1}
+          >
+            {context}
+          </AppText>
+        )}
+        <HighlightedText
+          text={getSearchableText(result.content)}
+          terms={terms}
+          variant="secondary"
+          tone="secondary"
+          numberOfLines={2}
+        />
+      </View>
+    </Pressable>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
+  row: {
+    minHeight: sizes.personRow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.listMargin,
+    paddingVertical: spacing.sm,
+  },
+  pressed: { backgroundColor: colors.controlFill },
+  fill: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+}));

@@ -1,0 +1,154 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import type { MessageSearchState } from '../../hooks/useMessageSearch';
+import { useStartOfToday } from '../../hooks/useStartOfToday';
+import { searchText } from '../../i18n/search';
+import { getMessageKey } from '../../services/timeline/timelineStore';
+import type { MessageEntry } from '../../services/timeline/types';
+import { spacing } from '../../theme';
+import {
+  AppText,
+  EmptyState,
+  Notice,
+  SectionLabel,
+  useAnnouncement,
+} from '../../ui';
+import {
+  type ChatResult,
+  ChatResultRow,
+  MessageResultRow,
+} from './SearchResultRows';
+
+export type SearchResult = ChatResult | MessageEntry;
+type ResultItem =
+  SearchResult | { readonly type: 'heading'; readonly title: string };
+
+interface SearchResultsProps {
+  search: MessageSearchState;
+  /** Undefined in a search within one chat. */
+  chatResults?: readonly ChatResult[];
+  paddingBottom?: number;
+  onSelect: (result: SearchResult) => void;
+}
+
+function createSection(
+  title: string,
+  results: readonly SearchResult[],
+): ResultItem[] {
+  return results.length > 0 ? [{ type: 'heading', title }, ...results] : [];
+}
+
+function getItemKey(item: ResultItem): string {
+  switch (item.type) {
+    case 'heading':
+      return item.title;
+    case 'chat':
+      return item.conversationId;
+    case 'message':
+      return getMessageKey(item);
+  }
+}
+
+export function SearchResults({
+  search: { terms, results, status, loadNextPage },
+  chatResults,
+  paddingBottom = 0,
+  onSelect,
+}: SearchResultsProps) {
+  const listRef = useRef<FlashListRef<ResultItem>>(null);
+  const startOfTodayMs = useStartOfToday();
+  const hasQuery = terms.length > 0;
+  const isComplete = status === 'complete';
+  const messageCountText = searchText.formatMessageCount(
+    results.length,
+    isComplete,
+  );
+  useAnnouncement(hasQuery && isComplete ? messageCountText : undefined);
+  const items = hasQuery
+    ? [
+        ...createSection(searchText.chats, chatResults ?? []),
+        ...createSection(messageCountText, results),
+      ]
+    : [];
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [terms]);
+
+  function renderItem({ item }: { item: ResultItem }) {
+    switch (item.type) {
+      case 'heading':
+        return <SectionLabel inset="list">{item.title}</SectionLabel>;
+      case 'chat':
+        return <ChatResultRow result={item} terms={terms} onPress={onSelect} />;
+      case 'message':
+        return (
+          <MessageResultRow
+            result={item}
+            terms={terms}
+            showsChat={!!chatResults}
+            startOfTodayMs={startOfTodayMs}
+            onPress={onSelect}
+          />
+        );
+    }
+  }
+
+  function renderFooter() {
+    if (!hasQuery) {
+      return (
+        <EmptyState
+          icon={Search}
+          title={searchText.promptTitle}
+          body={searchText.promptBody}
+        />
+      );
+    }
+    if (status === 'failed') {
+      return (
+        <Notice tone="warning" text={searchText.failed} style={styles.footer} />
+      );
+    }
+    if (!isComplete) {
+      return (
+        <AppText
+          variant="secondary"
+          tone="secondary"
+          align="center"
+          style={styles.footer}
+        >
+          {searchText.searching}
+        </AppText>
+      );
+    }
+    return items.length === 0 ? (
+      <EmptyState
+        icon={SearchX}
+        title={searchText.noMatchTitle}
+        body={searchText.noMatchBody}
+      />
+    ) : null;
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      getItemType={item => item.type}
+      onEndReached={loadNextPage}
+      ListFooterComponent={renderFooter()}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom }}
+      testID="search-results"
+    />
+  );
+}
+
+const styles = StyleSheet.create({ footer: { margin: spacing.lg } });
