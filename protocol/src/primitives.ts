@@ -23,19 +23,23 @@ export const phoneSchema = z
   .string()
   .regex(/^\+[1-9]\d{6,14}$/, 'expected an E.164 phone number');
 
+/** A failed check aborts, so that a later refinement can decode the text. */
 export function createBase64Schema(
   minByteCount: number,
   maxByteCount = minByteCount,
 ) {
   return z
     .string()
-    .regex(/^[A-Za-z0-9+/]*={0,2}$/, 'expected base64')
+    .regex(/^[A-Za-z0-9+/]*={0,2}$/, { error: 'expected base64', abort: true })
     .refine(
       text =>
         text.length % 4 === 0 &&
         byteLength(text) >= minByteCount &&
         byteLength(text) <= maxByteCount,
-      `expected padded base64 of ${minByteCount} to ${maxByteCount} bytes`,
+      {
+        error: `expected padded base64 of ${minByteCount} to ${maxByteCount} bytes`,
+        abort: true,
+      },
     );
 }
 
