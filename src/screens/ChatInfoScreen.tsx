@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { ChatActionsCard } from '../components/chats/ChatActionsCard';
+import { ExpiryCard } from '../components/chats/ExpiryCard';
 import { ApprovalCards } from '../components/groups/ApprovalCards';
 import { BlockCard } from '../components/groups/BlockCard';
 import { ChatIdentity } from '../components/groups/ChatIdentity';
@@ -8,6 +10,7 @@ import { EncryptionCard } from '../components/groups/EncryptionCard';
 import { LeaveGroupCard } from '../components/groups/LeaveGroupCard';
 import { MembersCard } from '../components/groups/MembersCard';
 import { ChatPhotosCard } from '../components/photos/ChatPhotosCard';
+import { UrgencyLimitCard } from '../components/urgency/UrgencyLimitCard';
 import { chatInfoText } from '../i18n/chatInfo';
 import type { MainScreenProps } from '../navigation/types';
 import { spacing } from '../theme';
@@ -35,8 +38,11 @@ export function ChatInfoScreen({
         <ChatQuickActions conversationId={conversationId} />
         <ApprovalCards conversationId={conversationId} />
         <ChatPhotosCard conversationId={conversationId} />
+        <ExpiryCard conversationId={conversationId} />
+        <UrgencyLimitCard conversationId={conversationId} />
         <EncryptionCard conversationId={conversationId} />
         <MembersCard conversationId={conversationId} />
+        <ChatActionsCard conversationId={conversationId} />
         <LeaveGroupCard conversationId={conversationId} />
         <BlockCard conversationId={conversationId} />
       </KeyboardAwareScrollView>

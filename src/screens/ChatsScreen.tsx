@@ -1,30 +1,135 @@
-import { ChatList } from '../components/chats/ChatList';
+import Search from 'lucide-react-native/icons/search';
+import { useDeferredValue, useRef, useState } from 'react';
+import { type TextInputInstance, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { CaseLibrary } from '../components/cases/CaseLibrary';
+import {
+  ChatFilterChips,
+  type FilterChip,
+} from '../components/chats/ChatFilterChips';
 import { ChatsHeader } from '../components/chats/ChatsHeader';
 import { ConnectionStatus } from '../components/chats/ConnectionStatus';
 import { EmptyChats } from '../components/chats/EmptyChats';
+import { FilteredChatList } from '../components/chats/FilteredChatList';
+import { useCollapsingSearch } from '../components/chats/useCollapsingSearch';
 import { InviteSheet } from '../components/contacts/InviteSheet';
+import { ChatsSearchResults } from '../components/search/ChatsSearchResults';
+import { UrgentBanners } from '../components/urgency/UrgentBanners';
 import { useInviteMutation } from '../hooks/useInviteMutation';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useMainNavigation } from '../hooks/useMainNavigation';
-import { Screen } from '../ui';
+import { chatListText } from '../i18n/chatList';
+import { commonText } from '../i18n/common';
+import { searchText } from '../i18n/search';
+import { createThemedStyles, sizes } from '../theme';
+import { IconButton, InertView, Screen, SearchField } from '../ui';
 
 export function ChatsScreen() {
+  const styles = useStyles();
   const navigation = useMainNavigation();
   const inviteMutation = useInviteMutation();
-  const conversationIds = useLiveQuery(
-    ({ chatList }) => chatList.listChatIds({ isArchived: false }),
+  const searchFieldRef = useRef<TextInputInstance>(null);
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query.trim());
+  const [chip, setChip] = useState<FilterChip>('all');
+  const [toolbarHeight, setToolbarHeight] = useState(2 * sizes.touchTarget);
+  const {
+    isCollapsed,
+    toolbarStyle,
+    fieldStyle,
+    buttonStyle,
+    expandSearch,
+    handleScroll,
+  } = useCollapsingSearch();
+  const hasChats = useLiveQuery(
+    ({ chatActivity }) => chatActivity.listConversationIds().length > 0,
     [],
   );
+
+  function focusSearch(): void {
+    expandSearch();
+    // The field is inert until the next render.
+    requestAnimationFrame(() => searchFieldRef.current?.focus());
+  }
+
+  function selectChip(newChip: FilterChip): void {
+    expandSearch();
+    setChip(newChip);
+  }
+
+  function renderList() {
+    if (chip !== 'cases' && deferredQuery === '') {
+      return (
+        <FilteredChatList
+          key={chip}
+          filter={chip}
+          paddingTop={toolbarHeight}
+          onScroll={handleScroll}
+        />
+      );
+    }
+    return (
+      <View style={[styles.content, { marginTop: toolbarHeight }]}>
+        {chip === 'cases' ? (
+          <CaseLibrary query={deferredQuery} />
+        ) : (
+          <ChatsSearchResults query={deferredQuery} />
+        )}
+      </View>
+    );
+  }
 
   return (
     <Screen edges={['top']} testID="chats-screen">
       <ChatsHeader
         onCompose={() => navigation.navigate('NewChat')}
         onCreateGroup={() => navigation.navigate('NewGroup')}
+        searchButton={
+          isCollapsed && (
+            <Animated.View style={buttonStyle}>
+              <IconButton
+                icon={Search}
+                label={commonText.search}
+                onPress={focusSearch}
+              />
+            </Animated.View>
+          )
+        }
       />
       <ConnectionStatus />
-      {conversationIds.length > 0 ? (
-        <ChatList conversationIds={conversationIds} />
+      <UrgentBanners />
+      {hasChats ? (
+        <View style={styles.content}>
+          <Animated.View
+            style={[styles.toolbar, toolbarStyle]}
+            onLayout={event =>
+              setToolbarHeight(event.nativeEvent.layout.height)
+            }
+          >
+            <Animated.View style={fieldStyle}>
+              <InertView isInert={isCollapsed}>
+                <SearchField
+                  ref={searchFieldRef}
+                  label={
+                    chip === 'cases'
+                      ? chatListText.searchCases
+                      : searchText.searchChats
+                  }
+                  value={query}
+                  onChangeText={text => {
+                    expandSearch();
+                    setQuery(text);
+                  }}
+                  style={styles.searchField}
+                />
+              </InertView>
+            </Animated.View>
+            {(chip === 'cases' || deferredQuery === '') && (
+              <ChatFilterChips selectedChip={chip} onSelect={selectChip} />
+            )}
+          </Animated.View>
+          {renderList()}
+        </View>
       ) : (
         <EmptyChats onInvite={inviteMutation.mutate} />
       )}
@@ -32,3 +137,17 @@ export function ChatsScreen() {
     </Screen>
   );
 }
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  content: { flex: 1, overflow: 'hidden' },
+  // The toolbar lies over the list, so that collapsing it does not resize the list.
+  toolbar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    backgroundColor: colors.backgroundPrimary,
+  },
+  searchField: { paddingHorizontal: spacing.listMargin },
+}));

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -12,10 +13,12 @@ import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useOpenDirectChatMutation } from '../hooks/useOpenDirectChatMutation';
 import { chatsText } from '../i18n/chats';
 import { contactsText, reregistrationText } from '../i18n/contacts';
+import { conversationText } from '../i18n/conversation';
 import { groupText } from '../i18n/groups';
 import { inviteText } from '../i18n/invites';
-import { describeProfile } from '../i18n/names';
+import { describeProfile, nameText } from '../i18n/names';
 import type { MainScreenProps } from '../navigation/types';
+import { NOTES_CONVERSATION_ID } from '../services/conversations/conversationStore';
 import { spacing } from '../theme';
 import {
   Card,
@@ -95,6 +98,17 @@ export function NewChatScreen({ navigation }: MainScreenProps<'NewChat'>) {
                   icon={UserRoundPlus}
                   iconColor="violet"
                   onPress={inviteMutation.mutate}
+                />
+                <Row
+                  title={nameText.notes}
+                  subtitle={conversationText.notesSubtitle}
+                  icon={NotebookPen}
+                  iconColor="teal"
+                  onPress={() =>
+                    navigation.replace('Conversation', {
+                      conversationId: NOTES_CONVERSATION_ID,
+                    })
+                  }
                 />
               </Card>
               {colleagues.length > 0 && (

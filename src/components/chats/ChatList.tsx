@@ -1,19 +1,41 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import { useCallback, useState } from 'react';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
-import { useTabBarInset } from '../../ui';
+import { useHaptics } from '../../ui';
+import { ChatActionSheet } from './ChatActionSheet';
 import { ChatRow } from './ChatRow';
 
-/** Only the rows on screen read their chat, so opening costs the same for any number of chats. */
-export function ChatList({
-  conversationIds,
-}: {
+export interface ChatListProps extends Pick<
+  FlashListProps<string>,
+  | 'ListHeaderComponent'
+  | 'ListEmptyComponent'
+  | 'contentContainerStyle'
+  | 'onScroll'
+> {
   conversationIds: readonly string[];
-}) {
+}
+
+/** Only the rows on screen read their chat, so opening costs the same for any number of chats. */
+export function ChatList({ conversationIds, ...listProps }: ChatListProps) {
   const navigation = useMainNavigation();
   const startOfTodayMs = useStartOfToday();
-  const paddingBottom = useTabBarInset();
+  const haptics = useHaptics();
+  const [sheet, setSheet] = useState<{
+    conversationId: string;
+    isOpen: boolean;
+  }>();
+  const openActions = useCallback(
+    (conversationId: string) => {
+      haptics.triggerFeedback('longPress');
+      setSheet({ conversationId, isOpen: true });
+    },
+    [haptics],
+  );
   const openChat = useCallback(
     (conversationId: string) =>
       navigation.navigate('Conversation', { conversationId }),
@@ -25,19 +47,31 @@ export function ChatList({
         conversationId={item}
         startOfTodayMs={startOfTodayMs}
         onPress={openChat}
+        onLongPress={openActions}
       />
     ),
-    [openChat, startOfTodayMs],
+    [openActions, openChat, startOfTodayMs],
   );
 
   return (
-    <FlashList
-      data={conversationIds}
-      keyExtractor={conversationId => conversationId}
-      renderItem={renderRow}
-      // Scroll anchoring would leave a chat that moves to the top above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom }}
-    />
+    <>
+      <FlashList
+        data={conversationIds}
+        keyExtractor={conversationId => conversationId}
+        renderItem={renderRow}
+        // Scroll anchoring would leave a chat that moves to the top above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        testID="chat-list"
+        {...listProps}
+      />
+      {sheet && (
+        <ChatActionSheet
+          {...sheet}
+          onClose={() => setSheet({ ...sheet, isOpen: false })}
+        />
+      )}
+    </>
   );
 }

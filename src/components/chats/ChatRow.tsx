@@ -1,29 +1,46 @@
+import AtSign from 'lucide-react-native/icons/at-sign';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import Pin from 'lucide-react-native/icons/pin';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { chatListText } from '../../i18n/chatList';
 import { chatsText } from '../../i18n/chats';
 import { createThemedStyles, useTheme } from '../../theme';
-import { AppText, CountBadge } from '../../ui';
+import { AppText, CountBadge, IconCircle } from '../../ui';
 import { ChatAvatar } from './ChatAvatar';
 import { ChatPreviewLine } from './ChatPreviewLine';
 import { getChatRowContent } from './getChatRowContent';
+
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'openActions', label: chatListText.actions },
+];
 
 interface ChatRowProps {
   conversationId: string;
   startOfTodayMs: number;
   onPress: (conversationId: string) => void;
+  onLongPress: (conversationId: string) => void;
 }
 
 export const ChatRow = memo(function ChatRow({
   conversationId,
   startOfTodayMs,
   onPress,
+  onLongPress,
 }: ChatRowProps) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const { title, preview, lastActivityAt, unreadCount, isMuted } = useLiveQuery(
+  const {
+    title,
+    preview,
+    lastActivityAt,
+    unreadCount,
+    mentionCount,
+    isMuted,
+    flags,
+  } = useLiveQuery(
     session => getChatRowContent(session, conversationId),
     [conversationId],
   );
@@ -31,12 +48,15 @@ export const ChatRow = memo(function ChatRow({
     lastActivityAt,
     startOfTodayMs,
   );
-  const isUnread = unreadCount > 0;
+  const isUnread = unreadCount > 0 || flags.markedUnread;
 
   return (
     <Pressable
       role="button"
       onPress={() => onPress(conversationId)}
+      onLongPress={() => onLongPress(conversationId)}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={() => onLongPress(conversationId)}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       testID="chat-row"
     >
@@ -67,8 +87,34 @@ export const ChatRow = memo(function ChatRow({
               <BellOff size={16} color={colors.iconMuted} />
             </View>
           )}
+          {flags.pinned && (
+            <View role="img" aria-label={chatListText.pinned}>
+              <Pin size={16} color={colors.iconMuted} />
+            </View>
+          )}
+          {mentionCount > 0 && (
+            <View
+              role="img"
+              aria-label={chatListText.formatMentionCount(mentionCount)}
+            >
+              <IconCircle
+                icon={AtSign}
+                size={22}
+                iconSize={14}
+                color={colors.textOnAccent}
+                backgroundColor={colors.accentStrong}
+              />
+            </View>
+          )}
+          {isUnread && unreadCount === 0 && (
+            <View
+              role="img"
+              aria-label={chatListText.markedUnread}
+              style={styles.unreadDot}
+            />
+          )}
           {/* The key stops a recycled row from animating another chat's count. */}
-          {isUnread && (
+          {unreadCount > 0 && (
             <View
               role="img"
               aria-label={chatsText.formatUnreadCount(unreadCount)}
@@ -107,4 +153,11 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
     gap: spacing.sm,
   },
   title: { flex: 1 },
+  unreadDot: {
+    width: 14,
+    height: 14,
+    marginHorizontal: spacing.xs,
+    borderRadius: 7,
+    backgroundColor: colors.accentStrong,
+  },
 }));

@@ -11,14 +11,13 @@ import { AppText, IconButton, Logo } from '../../ui';
 interface ChatsHeaderProps {
   onCompose: () => void;
   onCreateGroup: () => void;
-  /** Full-width rows under the wordmark. */
-  children?: ReactNode;
+  searchButton: ReactNode;
 }
 
 export function ChatsHeader({
   onCompose,
   onCreateGroup,
-  children,
+  searchButton,
 }: ChatsHeaderProps) {
   return (
     <View style={styles.header}>
@@ -34,6 +33,7 @@ export function ChatsHeader({
         >
           {commonText.appName}
         </AppText>
+        {searchButton}
         <IconButton
           icon={UsersRound}
           label={groupText.newGroup}
@@ -45,7 +45,6 @@ export function ChatsHeader({
           onPress={onCompose}
         />
       </View>
-      {children}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { chatsText } from '../../i18n/chats';
+import { correctionText } from '../../i18n/messageActions';
 import { getChatTitle, getPersonName } from '../../i18n/names';
 import { describeNotice } from '../../i18n/notices';
 import { formatPreviewLine, getMessagePreview } from '../../i18n/previews';
@@ -22,15 +23,19 @@ function getLastEntryPreview(
   session: Session,
   { lastEntry, kind }: ChatSummary,
 ): ChatPreview {
-  if (lastEntry?.type !== 'message') {
+  const corrected =
+    lastEntry && session.timelineReader.findCorrectedMessage(lastEntry);
+  const entry = corrected ?? lastEntry;
+  if (entry?.type !== 'message') {
     return {
-      text: lastEntry
-        ? describeNotice(lastEntry.notice, session)
+      text: entry
+        ? describeNotice(entry.notice, session)
         : chatsText.noMessages,
     };
   }
-  const { senderId, content } = lastEntry;
-  const text = getMessagePreview(lastEntry);
+  const { senderId, content } = entry;
+  const preview = getMessagePreview(entry);
+  const text = corrected ? correctionText.formatPreview(preview) : preview;
   // The delivery mark identifies the user's own message.
   const hasSenderName = kind === 'group' && senderId !== session.userId;
   return {
@@ -40,7 +45,7 @@ function getLastEntryPreview(
           text,
         )
       : text,
-    deliveryState: session.delivery.getDeliveryStatus(lastEntry)?.state,
+    deliveryState: session.delivery.getDeliveryStatus(entry)?.state,
     isPhoto: content.kind === 'photo',
   };
 }
@@ -75,12 +80,14 @@ function getChatPreview(session: Session, summary: ChatSummary): ChatPreview {
 
 export function getChatRowContent(session: Session, conversationId: string) {
   const summary = session.chatList.getChatSummary(conversationId);
-  const { lastActivityAt, unreadCount, isMuted } = summary;
+  const { lastActivityAt, unreadCount, mentionCount, isMuted, flags } = summary;
   return {
     title: getChatTitle(session, conversationId),
     preview: getChatPreview(session, summary),
     lastActivityAt,
     unreadCount,
+    mentionCount,
     isMuted,
+    flags,
   };
 }

@@ -1,0 +1,26 @@
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { Card, Row } from '../../ui';
+import { useChatActions } from './useChatActions';
+
+/** The alternative to a long press on the chat's row. A chat without entries has no row. */
+export function ChatActionsCard({
+  conversationId,
+}: {
+  conversationId: string;
+}) {
+  const actions = useChatActions(conversationId);
+  const isListed = useLiveQuery(
+    ({ chatActivity }) =>
+      chatActivity.listConversationIds().includes(conversationId),
+    [conversationId],
+  );
+  return (
+    isListed && (
+      <Card>
+        {actions.map(({ label, ...rowProps }, index) => (
+          <Row key={index} {...rowProps} title={label} hasChevron={false} />
+        ))}
+      </Card>
+    )
+  );
+}

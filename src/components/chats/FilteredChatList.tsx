@@ -1,0 +1,42 @@
+import Archive from 'lucide-react-native/icons/archive';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { chatListText } from '../../i18n/chatList';
+import type { ChatFilter } from '../../services/messaging/chatList';
+import { EmptyState, useTabBarInset } from '../../ui';
+import { ArchiveRow } from './ArchiveRow';
+import { ChatList, type ChatListProps } from './ChatList';
+
+const EMPTY_ICONS = { all: Archive, unread: CheckCheck, groups: UsersRound };
+
+interface FilteredChatListProps extends Pick<ChatListProps, 'onScroll'> {
+  filter: ChatFilter;
+  paddingTop: number;
+}
+
+export function FilteredChatList({
+  filter,
+  paddingTop,
+  onScroll,
+}: FilteredChatListProps) {
+  const paddingBottom = useTabBarInset();
+  const conversationIds = useLiveQuery(
+    ({ chatList }) => chatList.listChatIds({ isArchived: false, filter }),
+    [filter],
+  );
+  return (
+    <ChatList
+      conversationIds={conversationIds}
+      ListHeaderComponent={filter === 'all' ? ArchiveRow : null}
+      ListEmptyComponent={
+        <EmptyState
+          icon={EMPTY_ICONS[filter]}
+          {...chatListText.emptyStates[filter]}
+        />
+      }
+      contentContainerStyle={{ paddingTop, paddingBottom }}
+      onScroll={onScroll}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import MessageSquareDot from 'lucide-react-native/icons/message-square-dot';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useSession } from '../../hooks/useServices';
+import { chatListText } from '../../i18n/chatList';
+import type { ChatFlag } from '../../services/messaging/chatList';
+import type { SheetAction } from '../../ui';
+import { saveOrShowError } from '../groups/saveOrShowError';
+
+/** What the user can do to a chat's row. The row's sheet and Chat info offer the same. */
+export function useChatActions(conversationId: string): SheetAction[] {
+  const { chatList } = useSession();
+  const { isPinned, isArchived, isUnread } = useLiveQuery(
+    () => ({
+      isPinned: chatList.hasFlag(conversationId, 'pinned'),
+      isArchived: chatList.hasFlag(conversationId, 'archived'),
+      isUnread: chatList.listUnreadChatIds().includes(conversationId),
+    }),
+    [chatList, conversationId],
+  );
+  const setFlag = (flag: ChatFlag, isSet: boolean) =>
+    saveOrShowError(() => chatList.setFlag(conversationId, flag, isSet));
+
+  return [
+    {
+      label: isPinned ? chatListText.unpin : chatListText.pin,
+      icon: isPinned ? PinOff : Pin,
+      iconColor: 'violet',
+      onPress: () => setFlag('pinned', !isPinned),
+    },
+    {
+      label: isUnread ? chatListText.markRead : chatListText.markUnread,
+      icon: isUnread ? CheckCheck : MessageSquareDot,
+      iconColor: 'blue',
+      onPress: () =>
+        isUnread
+          ? saveOrShowError(() => chatList.clearUnreadBadge(conversationId))
+          : setFlag('markedUnread', true),
+    },
+    {
+      label: isArchived ? chatListText.unarchive : chatListText.archive,
+      icon: isArchived ? ArchiveRestore : Archive,
+      iconColor: 'teal',
+      onPress: () => setFlag('archived', !isArchived),
+    },
+  ];
+}

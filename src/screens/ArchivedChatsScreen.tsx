@@ -1,0 +1,49 @@
+import Archive from 'lucide-react-native/icons/archive';
+import { StyleSheet } from 'react-native';
+import { ChatList } from '../components/chats/ChatList';
+import { useLiveQuery } from '../hooks/useLiveQuery';
+import { chatListText } from '../i18n/chatList';
+import type { MainScreenProps } from '../navigation/types';
+import { spacing } from '../theme';
+import { AppText, EmptyState, Screen, StackHeader } from '../ui';
+
+export function ArchivedChatsScreen({
+  navigation,
+}: MainScreenProps<'ArchivedChats'>) {
+  const conversationIds = useLiveQuery(
+    ({ chatList }) => chatList.listChatIds({ isArchived: true }),
+    [],
+  );
+  return (
+    <Screen testID="archived-chats-screen">
+      <StackHeader title={chatListText.archived} onBack={navigation.goBack} />
+      <ChatList
+        conversationIds={conversationIds}
+        ListHeaderComponent={
+          <AppText
+            variant="subtitle"
+            tone="secondary"
+            align="center"
+            style={styles.explanation}
+          >
+            {chatListText.archiveExplanation}
+          </AppText>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={Archive}
+            title={chatListText.emptyArchiveTitle}
+            body={chatListText.emptyArchiveBody}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  explanation: {
+    paddingHorizontal: spacing.formMargin,
+    paddingBottom: spacing.md,
+  },
+});

@@ -1,0 +1,107 @@
+import {
+  appendNumberedHistory,
+  getChat,
+  openChat,
+  test,
+} from './conversationSteps';
+import { getSearchField } from './messagingSteps';
+import { createGroup, expect } from './support';
+
+test('messaging: search works offline across chats, highlights the original characters and jumps to the message', async ({
+  pair: { alice, bob, conversationId },
+  openPhone,
+}) => {
+  const groupId = await createGroup(bob, 'Ménière clinic', [alice]);
+  await bob.sendText(conversationId, 'Likely MÉNIÈRE disease');
+  await alice.syncConversation(conversationId);
+  alice.readTimeline(conversationId);
+  appendNumberedHistory(alice, conversationId, 2000);
+  await bob.sendText(groupId, 'Meniere referrals: 眩晕患者');
+  await alice.syncConversation(groupId);
+  const phone = await openPhone(alice);
+  await phone.setOnline(false);
+  const { page } = phone;
+  const results = page.getByTestId('message-result');
+
+  await getSearchField(phone).fill('眩晕');
+  await expect(page.getByTestId('search-highlight')).toHaveText('眩晕');
+  await getSearchField(phone).fill('note');
+  await expect(page.getByText('50+ messages')).toBeVisible();
+  await expect(async () => {
+    await page
+      .getByTestId('search-results')
+      .evaluate(element => element.scrollBy(0, 600));
+    await expect(results.filter({ hasText: 'Note 1940' })).toBeVisible({
+      timeout: 300,
+    });
+  }).toPass({ intervals: [0] });
+
+  await getSearchField(phone).fill('meniere');
+  await expect(page.getByTestId('chat-result')).toBeInViewport();
+  await expect(page.getByText('2 messages')).toBeVisible();
+  const result = results.filter({ hasText: 'Likely' });
+  await expect(result.getByTestId('search-highlight')).toHaveText('MÉNIÈRE');
+  await result.click();
+  await expect(
+    getChat(phone).getBody('Likely MÉNIÈRE disease'),
+  ).toBeInViewport();
+  await phone.getButton('Back').click();
+  await page.getByTestId('chat-result').click();
+  await expect(
+    getChat(phone).getBody('Meniere referrals: 眩晕患者'),
+  ).toBeVisible();
+});
+
+test('messaging: search within one chat steps through its results and keeps the draft', async ({
+  pair: { alice, bob, conversationId },
+  openPhone,
+}) => {
+  await bob.sendText(
+    await createGroup(bob, 'Ward 7', [alice]),
+    'Potassium protocol',
+  );
+  await alice.sendText(conversationId, 'Potassium 6.1');
+  appendNumberedHistory(alice, conversationId, 300);
+  await bob.sendText(conversationId, 'Potassium now 4.8');
+  await alice.syncConversation(conversationId);
+  const chat = await openChat(await openPhone(alice), 'Bob Osei');
+  const { phone, page } = chat;
+  await phone.setOnline(false);
+  await chat.field.fill('Half a sentence');
+
+  await phone.getButton('Search this chat').click();
+  await expect(getSearchField(phone)).toBeFocused();
+  await page.keyboard.type('potassium');
+  await expect(page.getByTestId('message-result')).toHaveCount(2);
+  await page.getByTestId('message-result').filter({ hasText: '4.8' }).click();
+  await expect(page.getByText('1 of 2')).toBeVisible();
+  await expect(chat.getBody('Potassium now 4.8')).toBeInViewport();
+  await phone.getButton('Older result').click();
+  await expect(chat.getBody('Potassium 6.1')).toBeInViewport();
+  await expect(phone.getButton('Older result')).toBeDisabled();
+  await phone.getButton('Done').click();
+  await expect(chat.getBody('Potassium 6.1')).toBeInViewport();
+  await expect(chat.field).toHaveValue('Half a sentence');
+});
+
+test('messaging: the search field collapses into the header as Chats scrolls', async ({
+  pair: { alice, bob },
+  openPhone,
+}) => {
+  for (let index = 0; index < 8; index++) {
+    await createGroup(bob, `Ward ${index}`, [alice]);
+  }
+  const phone = await openPhone(alice, { width: 320, height: 568 });
+  await expect(getSearchField(phone)).toBeInViewport();
+  await expect(phone.getButton('Search')).toBeHidden();
+  await phone.page
+    .getByTestId('chat-list')
+    .evaluate(element => element.scrollBy(0, 120));
+  await expect(phone.page.getByPlaceholder('Search chats')).not.toBeInViewport({
+    ratio: 0.1,
+  });
+  await expect(phone.page.getByRole('radio', { name: 'All' })).toBeInViewport();
+  await phone.getButton('Search').click();
+  await expect(getSearchField(phone)).toBeFocused();
+  await expect(getSearchField(phone)).toBeInViewport({ ratio: 1 });
+});
