@@ -4,6 +4,7 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { getChatTitle, getPersonName, nameText } from '../../i18n/names';
 import { searchText } from '../../i18n/search';
+import { getOwningCaseId } from '../../services/cases/caseStore';
 import { getSearchableText } from '../../services/search/textMatching';
 import type { Session } from '../../services/session';
 import type { MessageEntry } from '../../services/timeline/types';
@@ -53,9 +54,11 @@ export function ChatResultRow({
 
 function describeSource(
   session: Session,
-  { conversationId, caseId, senderId }: MessageEntry,
+  message: MessageEntry,
   showsChat: boolean,
 ) {
+  const { conversationId, senderId } = message;
+  const caseId = getOwningCaseId(message);
   const senderName = getPersonName(session, senderId);
   const senderLabel = senderId === session.userId ? nameText.you : senderName;
   const title = showsChat ? getChatTitle(session, conversationId) : senderLabel;
