@@ -47,6 +47,32 @@ export function isGeometryEdit({ kind }: PhotoEdit): boolean {
   return kind === 'rotate' || kind === 'crop';
 }
 
+/** Maps a point of the image that `edit` produces to the image that it receives. */
+function mapPointToInput(edit: PhotoEdit, { x, y }: Point): Point {
+  if (edit.kind === 'crop') {
+    const { start, end } = edit;
+    return {
+      x: Math.min(start.x, end.x) + x * Math.abs(end.x - start.x),
+      y: Math.min(start.y, end.y) + y * Math.abs(end.y - start.y),
+    };
+  }
+  return edit.kind === 'rotate' ? { x: y, y: 1 - x } : { x, y };
+}
+
+/** The rectangle of every cover in `edits`, in the coordinates of the image that the first edit receives. */
+export function listCoverSpans(edits: readonly PhotoEdit[]): Span[] {
+  return edits.reduceRight<Span[]>(
+    (laterSpans, edit) =>
+      edit.kind === 'cover'
+        ? [edit, ...laterSpans]
+        : laterSpans.map(({ start, end }) => ({
+            start: mapPointToInput(edit, start),
+            end: mapPointToInput(edit, end),
+          })),
+    [],
+  );
+}
+
 /** Rounds outward, adds `margin` pixels on each side and clips to the image. The result has at least one pixel. */
 export function getPixelBounds(
   { start, end }: Span,

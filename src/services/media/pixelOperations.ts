@@ -5,6 +5,7 @@ import {
   clamp,
   getMarkPolyline,
   getPixelBounds,
+  listCoverSpans,
   type MarkEdit,
   type PhotoEdit,
   type Point,
@@ -174,7 +175,13 @@ export function* applyEdits(
 ): PixelTask<PixelBuffer> {
   let raster = createRaster(width, height);
   new Uint8Array(raster.pixels.buffer).set(data);
-  for (const edit of edits) {
+  for (const [index, edit] of edits.entries()) {
+    if (edit.kind === 'pixelate') {
+      // A cell's mean would carry pixels out from under a later cover, so those covers apply first too.
+      for (const span of listCoverSpans(edits.slice(index))) {
+        yield* applyEdit(raster, { ...span, kind: 'cover' });
+      }
+    }
     raster = yield* applyEdit(raster, edit);
   }
   return {

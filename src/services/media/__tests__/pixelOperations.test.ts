@@ -57,6 +57,24 @@ test('pixelation replaces each cell with its mean and leaves the rest alone', ()
   );
 });
 
+test('an earlier pixelation carries nothing out from under a cover', () => {
+  const [first, second] = [0, 255].map(secretValue =>
+    editImage(
+      createImage(600, 600, (x, y) => [
+        x >= 100 && x < 130 && y >= 300 && y < 330 ? secretValue : 90,
+        90,
+        90,
+      ]),
+      { kind: 'pixelate', ...createSpan(0, 0, 1, 1) },
+      { kind: 'crop', ...createSpan(0, 0.5, 0.5, 1) },
+      ROTATE,
+      { kind: 'cover', ...createSpan(0.9, 100 / 300, 1, 130 / 300) },
+    ),
+  );
+  expect(Buffer.compare(first.data, second.data)).toBe(0);
+  expect(getPixel(first, 50, 50)).toEqual([90, 90, 90]);
+});
+
 test('an arrow has its head at the end of the drag', () => {
   const result = editImage(
     createImage(400, 400, () => [0, 0, 0]),
