@@ -1,4 +1,5 @@
 import type { ProfileInput } from '@wardline/protocol';
+import type { HeadlessDevice } from '../headless/headlessDevice';
 
 /** Every person and organisation here is fictional. */
 export const DEMO_CLINICIANS = {
@@ -41,6 +42,7 @@ export const DEMO_CLINICIANS = {
 } satisfies Record<string, Omit<ProfileInput, 'isListed'>>;
 
 export type DemoClinicianId = keyof typeof DEMO_CLINICIANS;
+export type DemoDevices = Readonly<Record<DemoClinicianId, HeadlessDevice>>;
 
 export const DEMO_CLINICIAN_IDS = Object.keys(
   DEMO_CLINICIANS,

@@ -5,8 +5,9 @@ import {
   DEMO_CLINICIAN_IDS,
   DEMO_CLINICIANS,
   type DemoClinicianId,
+  type DemoDevices,
 } from './clinicians';
-import { runDemoScript, type DemoDevices } from './demoScript';
+import { runDemoScript } from './demoScript';
 import { getFictionalPhone } from './fictionalPhone';
 
 async function syncAllChats(device: HeadlessDevice) {

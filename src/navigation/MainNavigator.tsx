@@ -1,5 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AcknowledgementsScreen } from '../screens/AcknowledgementsScreen';
 import { AddMembersScreen } from '../screens/AddMembersScreen';
+import { ArchivedChatsScreen } from '../screens/ArchivedChatsScreen';
+import { AvailabilityScreen } from '../screens/AvailabilityScreen';
 import { BiometricSetupScreen } from '../screens/BiometricSetupScreen';
 import { BlockedPeopleScreen } from '../screens/BlockedPeopleScreen';
 import { ChangePinScreen } from '../screens/ChangePinScreen';
@@ -10,14 +13,19 @@ import { ConversationScreen } from '../screens/ConversationScreen';
 import { EditProfileScreen } from '../screens/EditProfileScreen';
 import { GroupMembersScreen } from '../screens/GroupMembersScreen';
 import { MessageInfoScreen } from '../screens/MessageInfoScreen';
+import { NewCaseScreen } from '../screens/NewCaseScreen';
 import { NewChatScreen } from '../screens/NewChatScreen';
 import { NewGroupScreen } from '../screens/NewGroupScreen';
+import { NewPollScreen } from '../screens/NewPollScreen';
 import { PhotoFlowScreen } from '../screens/PhotoFlowScreen';
 import { PhotoRecipientScreen } from '../screens/PhotoRecipientScreen';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
 import { RedeemInviteScreen } from '../screens/RedeemInviteScreen';
 import { RemoveMembersScreen } from '../screens/RemoveMembersScreen';
+import { ResolveCaseScreen } from '../screens/ResolveCaseScreen';
 import { SafetyCodeScreen } from '../screens/SafetyCodeScreen';
+import { SecondOpinionRecipientScreen } from '../screens/SecondOpinionRecipientScreen';
+import { SecondOpinionReviewScreen } from '../screens/SecondOpinionReviewScreen';
 import { ServerPrivacyScreen } from '../screens/ServerPrivacyScreen';
 import { TabNavigator } from './TabNavigator';
 import type { MainStackParamList } from './types';
@@ -49,6 +57,23 @@ export function MainNavigator() {
       <Stack.Screen name="AddMembers" component={AddMembersScreen} />
       <Stack.Screen name="RemoveMembers" component={RemoveMembersScreen} />
       <Stack.Screen name="SafetyCode" component={SafetyCodeScreen} />
+      <Stack.Screen name="NewCase" component={NewCaseScreen} />
+      <Stack.Screen name="NewPoll" component={NewPollScreen} />
+      <Stack.Screen name="ResolveCase" component={ResolveCaseScreen} />
+      <Stack.Screen
+        name="SecondOpinionRecipient"
+        component={SecondOpinionRecipientScreen}
+      />
+      <Stack.Screen
+        name="SecondOpinionReview"
+        component={SecondOpinionReviewScreen}
+      />
+      <Stack.Screen
+        name="Acknowledgements"
+        component={AcknowledgementsScreen}
+      />
+      <Stack.Screen name="Availability" component={AvailabilityScreen} />
+      <Stack.Screen name="ArchivedChats" component={ArchivedChatsScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="ChangePin" component={ChangePinScreen} />
       <Stack.Screen name="BiometricSetup" component={BiometricSetupScreen} />

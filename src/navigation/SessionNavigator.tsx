@@ -3,12 +3,13 @@ import { QueryScope } from '../components/app/QueryScope';
 import { ReadOnlyFrame } from '../components/app/ReadOnlyFrame';
 import { LockGate } from '../components/lock/LockGate';
 import { MessageBanner } from '../components/notifications/MessageBanner';
+import { SenderAlertToasts } from '../components/urgency/SenderAlertToasts';
 import { LockScreen } from '../screens/LockScreen';
 import { OverlayProvider } from '../ui';
 import { MainNavigator } from './MainNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 import type { MainStackParamList } from './types';
-import { useBannerNavigation } from './useBannerNavigation';
+import { getVisibleTimeline, useBannerNavigation } from './useBannerNavigation';
 
 export function SessionNavigator() {
   const navigationRef = useNavigationContainerRef<MainStackParamList>();
@@ -25,6 +26,15 @@ export function SessionNavigator() {
         </OverlayProvider>
       </LockGate>
       <MessageBanner onOpen={openBannerTarget} />
+      <SenderAlertToasts
+        hasBannerOnScreen={conversationId =>
+          navigationRef.isReady() &&
+          (navigationRef.getCurrentRoute()?.name === 'Chats' ||
+            getVisibleTimeline(navigationRef)?.conversationId ===
+              conversationId)
+        }
+        onOpen={openBannerTarget}
+      />
     </QueryScope>
   );
 }

@@ -29,6 +29,7 @@ type CoreStackParamList = {
   AddMembers: { conversationId: string };
   RemoveMembers: { conversationId: string };
   SafetyCode: { userId: string; identityPublicKey: string };
+  ArchivedChats: undefined;
   NewChat: undefined;
   NewGroup: undefined;
   ColleagueProfile: { userId: string };

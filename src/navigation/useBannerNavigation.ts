@@ -12,7 +12,7 @@ import type { MainStackParamList } from './types';
 
 type MainNavigationRef = NavigationContainerRef<MainStackParamList>;
 
-function getVisibleTimeline(
+export function getVisibleTimeline(
   navigationRef: MainNavigationRef,
 ): TimelineRef | null {
   const route = navigationRef.getCurrentRoute();

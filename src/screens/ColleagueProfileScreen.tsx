@@ -3,6 +3,7 @@ import type { Profile } from '@wardline/protocol';
 import Ban from 'lucide-react-native/icons/ban';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { AvailabilityCard } from '../components/availability/AvailabilityCard';
 import { ProfileActions } from '../components/contacts/ProfileActions';
 import { ProfileDetails } from '../components/contacts/ProfileDetails';
 import { RetryNotice } from '../components/contacts/RetryNotice';
@@ -57,6 +58,7 @@ function ProfileContent({ profile }: { profile: Profile }) {
       </View>
       {!isOwnProfile && <ProfileActions contact={contact} actions={actions} />}
       <RetryNotice error={actions.error} onRetry={actions.retryAction} />
+      <AvailabilityCard userId={userId} />
       <ProfileDetails profile={profile} phone={contact?.phone ?? null} />
       {!isOwnProfile && (
         <>

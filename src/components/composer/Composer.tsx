@@ -1,5 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import Siren from 'lucide-react-native/icons/siren';
 import {
   type ComponentRef,
   type Ref,
@@ -8,10 +9,13 @@ import {
 } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useDraft } from '../../hooks/useDraft';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useMentionInput } from '../../hooks/useMentionInput';
 import type { PhotoSource } from '../../hooks/usePhotoFlow';
 import { usePhotoMessageFlow } from '../../hooks/usePhotoMessageFlow';
 import { composerText } from '../../i18n/conversation';
 import { attachmentText } from '../../i18n/photos';
+import { urgencyText } from '../../i18n/urgency';
 import { getLatestRevision } from '../../services/timeline/messageContent';
 import type { MessageEntry, TimelineRef } from '../../services/timeline/types';
 import {
@@ -25,7 +29,12 @@ import {
   useHaptics,
   useInputColorProps,
 } from '../../ui';
+import { AvailabilityNotice } from '../availability/AvailabilityNotice';
+import { ThreadLabel } from '../cases/ThreadLabel';
+import { useClinicalTiles } from '../cases/useClinicalTiles';
+import { MentionSuggestions } from '../mentions/MentionSuggestions';
 import { createPhotoSourceTiles } from '../photos/photoSourceTiles';
+import { UrgentDraftBar } from '../urgency/UrgentDraftBar';
 import { AttachButton } from './AttachButton';
 import { ReplyBar } from './ReplyBar';
 import { ScaleInView } from './ScaleInView';
@@ -58,6 +67,20 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
     sendDraft,
     clearFailure,
   } = useDraft(timeline);
+
+  const { conversationId, caseId } = timeline;
+  const { mentionQuery, changeText, selectMention } = useMentionInput(
+    conversationId,
+    draft,
+    updateDraft,
+  );
+  const lastMentionedUserId = draft.mentionedUserIds.at(-1);
+  const markUrgent = () => updateDraft({ isUrgent: true });
+  const clinicalTiles = useClinicalTiles(timeline, markUrgent);
+  const canSendUrgent = useLiveQuery(
+    ({ composer }) => composer.canSendUrgent(conversationId),
+    [conversationId],
+  );
 
   useImperativeHandle(ref, () => ({
     startReply(message) {
@@ -94,17 +117,41 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
   }
 
   return (
-    <View style={styles.composer}>
+    <View style={styles.composer} testID="composer">
+      {mentionQuery !== null && (
+        <MentionSuggestions
+          conversationId={conversationId}
+          query={mentionQuery}
+          onSelect={profile => {
+            selectMention(profile);
+            inputRef.current?.focus();
+          }}
+        />
+      )}
+      {lastMentionedUserId && (
+        <AvailabilityNotice userId={lastMentionedUserId} />
+      )}
+      {caseId !== null && (
+        <ThreadLabel conversationId={conversationId} caseId={caseId} />
+      )}
+      {draft.isUrgent && (
+        <UrgentDraftBar
+          canSendUrgent={canSendUrgent}
+          onCancel={() => updateDraft({ isUrgent: false })}
+        />
+      )}
       {draft.quote && (
         <ReplyBar
-          conversationId={timeline.conversationId}
+          conversationId={conversationId}
           quote={draft.quote}
           onCancel={() => updateDraft({ quote: null })}
         />
       )}
       <InlineError text={errorText} />
       <View style={styles.inputLine}>
-        <AttachButton tiles={createPhotoSourceTiles(openPhotoSource)} />
+        <AttachButton
+          tiles={[...createPhotoSourceTiles(openPhotoSource), ...clinicalTiles]}
+        />
         <View style={styles.field}>
           {/* No `maxLength`: it counts UTF-16 units and would cut pasted text without notice. */}
           <TextInput
@@ -116,7 +163,7 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
             multiline
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             value={draft.text}
-            onChangeText={text => updateDraft({ text })}
+            onChangeText={changeText}
             style={styles.input}
           />
           {draft.text === '' && (
@@ -125,7 +172,16 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
               color={colors.textSecondary}
               label={attachmentText.takePhoto}
               onPress={() => openPhotoSource('camera')}
-              style={styles.cameraButton}
+              style={styles.fieldButton}
+            />
+          )}
+          {hasText && canSendUrgent && !draft.isUrgent && (
+            <IconButton
+              icon={Siren}
+              color={colors.textSecondary}
+              label={urgencyText.markUrgent}
+              onPress={markUrgent}
+              style={styles.fieldButton}
             />
           )}
         </View>
@@ -166,14 +222,15 @@ const useStyles = createThemedStyles(
       borderRadius: radii.composer,
       backgroundColor: colors.composerField,
     },
-    cameraButton: { position: 'absolute', end: 0, bottom: -2 },
+    fieldButton: { position: 'absolute', end: 0, bottom: -2 },
     // The input extends 2 past the 40 high field on each side, for a 44 touch target.
     input: {
       ...typography.composer,
       minHeight: sizes.touchTarget,
       maxHeight: 144,
       marginVertical: -2,
-      paddingHorizontal: 14,
+      paddingStart: 14,
+      paddingEnd: sizes.touchTarget,
       paddingTop: spacing.sm,
       paddingBottom: spacing.sm,
       // Unlike padding, a border clips scrolled text.

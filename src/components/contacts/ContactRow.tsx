@@ -2,6 +2,7 @@ import type { Contact, Profile } from '@wardline/protocol';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAvailability } from '../../hooks/useAvailability';
 import { useContactActions } from '../../hooks/useContactActions';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useOpenDirectChatMutation } from '../../hooks/useOpenDirectChatMutation';
@@ -28,8 +29,13 @@ const INLINE_ACTIONS = {
 } as const;
 
 /** A stranger's line always starts with the verification, so that profile text cannot imitate it. */
-function getSubtitle({ profile, state }: ContactRowProps): string {
-  const description = describeProfile(profile);
+function getSubtitle(
+  { profile, state }: ContactRowProps,
+  availabilityStatus: string | undefined,
+): string {
+  const description = [availabilityStatus, describeProfile(profile)]
+    .filter(Boolean)
+    .join(' · ');
   if (state === 'none' || state === 'incoming') {
     return `${profile.isVerified ? contactsText.verified : contactsText.selfDeclared} · ${description}`;
   }
@@ -47,6 +53,7 @@ export const ContactRow = memo(function ContactRow({
   const { profiles } = useSession();
   const navigation = useMainNavigation();
   const actions = useContactActions(profile);
+  const availability = useAvailability(profile);
   const chatMutation = useOpenDirectChatMutation();
   const isChatMutationCurrent = chatMutation.variables === userId;
   const openChat = () => chatMutation.mutate(userId);
@@ -94,7 +101,7 @@ export const ContactRow = memo(function ContactRow({
       <PersonRow
         id={userId}
         name={fullName}
-        subtitle={getSubtitle({ profile, state })}
+        subtitle={getSubtitle({ profile, state }, availability?.statusText)}
         action={renderAction()}
         onPress={openProfile}
       />

@@ -1,111 +1,104 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import Lock from 'lucide-react-native/icons/lock';
-import { StyleSheet, View } from 'react-native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
+import { useAvailability } from '../../hooks/useAvailability';
+import { useCaseView } from '../../hooks/useCaseView';
 import { useChatHeading } from '../../hooks/useChatHeading';
-import { commonText } from '../../i18n/common';
-import { conversationText } from '../../i18n/conversation';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { caseText } from '../../i18n/cases';
+import { searchText } from '../../i18n/search';
 import type { TimelineRef } from '../../services/timeline/types';
-import {
-  COMPACT_MAX_FONT_SCALE,
-  createThemedStyles,
-  pressScales,
-  useTheme,
-} from '../../theme';
-import { AppText, IconButton, PressableScale } from '../../ui';
+import { IconButton, IconTile, Sheet } from '../../ui';
+import { CaseActionsButton } from '../cases/CaseActionsButton';
+import { CaseIntro } from '../cases/CaseIntro';
 import { ChatAvatar } from '../chats/ChatAvatar';
+import { TimelineHeader } from './TimelineHeader';
 
 interface ConversationHeaderProps {
   timeline: TimelineRef;
   onBack: () => void;
+  /** For the main timeline. A thread's title opens its card. */
   onTitlePress?: () => void;
+  /** For the main timeline. */
+  onSearch?: () => void;
 }
 
-export function ConversationHeader({
+function ChatHeader({
   timeline,
-  onBack,
-  onTitlePress,
+  onSearch,
+  ...headerProps
 }: ConversationHeaderProps) {
-  const { colors } = useTheme();
-  const styles = useStyles();
+  const { conversationId } = timeline;
   const { title, subtitle } = useChatHeading(timeline);
-  const heading = (
-    <>
-      <ChatAvatar conversationId={timeline.conversationId} size={38} />
-      <View style={styles.lines}>
-        <View style={styles.titleLine}>
-          <AppText
-            role="heading"
-            variant="listTitle"
-            weight="700"
-            numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-            style={styles.title}
-          >
-            {title}
-          </AppText>
-          <View role="img" aria-label={conversationText.encrypted}>
-            <Lock size={11} strokeWidth={2.5} color={colors.textSecondary} />
-          </View>
-        </View>
-        {subtitle ? (
-          <AppText
-            variant="caption"
-            tone="secondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          >
-            {subtitle}
-          </AppText>
-        ) : null}
-      </View>
-    </>
+  const peerId = useLiveQuery(
+    ({ conversations }) => conversations.getConversation(conversationId).peerId,
+    [conversationId],
   );
-
+  const availability = useAvailability(peerId);
   return (
-    <View style={styles.header}>
-      <IconButton
-        icon={ChevronLeft}
-        iconSize={26}
-        color={colors.accent}
-        label={commonText.back}
-        onPress={onBack}
-      />
-      {onTitlePress ? (
-        <PressableScale
-          accessibilityHint={conversationText.openDetailsHint}
-          onPress={onTitlePress}
-          pressedScale={pressScales.card}
-          style={styles.heading}
-          testID="conversation-heading"
-        >
-          {heading}
-        </PressableScale>
-      ) : (
-        <View style={styles.heading} testID="conversation-heading">
-          {heading}
-        </View>
+    <TimelineHeader
+      {...headerProps}
+      avatar={<ChatAvatar conversationId={conversationId} size={38} />}
+      title={title}
+      subtitle={availability?.statusText ?? subtitle}
+    >
+      {onSearch && (
+        <IconButton
+          icon={Search}
+          label={searchText.searchChat}
+          onPress={onSearch}
+        />
       )}
-    </View>
+    </TimelineHeader>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
-  header: {
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingEnd: spacing.md,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.separator,
-  },
-  heading: {
-    flex: 1,
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  lines: { flex: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  title: { flexShrink: 1 },
-}));
+function ThreadHeader({
+  timeline,
+  caseId,
+  onBack,
+}: ConversationHeaderProps & { caseId: string }) {
+  const caseRef = { conversationId: timeline.conversationId, caseId };
+  const { title, status, card } = useCaseView(caseRef);
+  const chatTitle = useChatHeading(timeline).title;
+  const [isCardOpen, setIsCardOpen] = useState(false);
+  return (
+    <TimelineHeader
+      avatar={
+        <IconTile
+          icon={ClipboardList}
+          size={38}
+          color={status === 'resolved' ? 'green' : 'accent'}
+        />
+      }
+      title={title ?? caseText.deletedTitle}
+      subtitle={[
+        caseText.statuses[status],
+        card?.content.details.patientReference,
+        chatTitle,
+      ]
+        .filter(Boolean)
+        .join(' · ')}
+      onBack={onBack}
+      onTitlePress={() => setIsCardOpen(true)}
+    >
+      <CaseActionsButton {...caseRef} />
+      <Sheet
+        isOpen={isCardOpen}
+        onClose={() => setIsCardOpen(false)}
+        label={caseText.case}
+      >
+        <CaseIntro {...caseRef} />
+      </Sheet>
+    </TimelineHeader>
+  );
+}
+
+export function ConversationHeader(props: ConversationHeaderProps) {
+  const { caseId } = props.timeline;
+  return caseId ? (
+    <ThreadHeader {...props} caseId={caseId} />
+  ) : (
+    <ChatHeader {...props} />
+  );
+}

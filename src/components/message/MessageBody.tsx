@@ -4,6 +4,9 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ViewProps } from 'react-native';
 import { getMessagePreview } from '../../i18n/previews';
 import type { MessageEntry } from '../../services/timeline/types';
+import { CaseBody } from '../cases/CaseBody';
+import { ConclusionBody } from '../cases/ConclusionBody';
+import { PollBody } from '../polls/PollBody';
 import { PhotoBody } from './PhotoBody';
 import { PlaceholderBody } from './PlaceholderBody';
 import { TextBody } from './TextBody';
@@ -25,18 +28,41 @@ export function MessageBody({
   message,
   ...bodyProps
 }: BodyProps & { message: MessageEntry }) {
-  const { content } = message;
+  const { conversationId, content, mentionedUserIds } = message;
+  const { accessibilityProps } = bodyProps;
+  const renderText = (text: string) => (
+    <TextBody {...bodyProps} text={text} mentionedUserIds={mentionedUserIds} />
+  );
+  const renderCase = (caseId: string) => (
+    <CaseBody
+      conversationId={conversationId}
+      caseId={caseId}
+      message={message}
+      accessibilityProps={accessibilityProps}
+    />
+  );
+  if (content.kind === 'deleted' && content.caseId) {
+    return renderCase(content.caseId);
+  }
   switch (content.kind) {
     case 'text':
-      return <TextBody {...bodyProps} text={content.text} />;
+      return renderText(content.text);
     case 'photo':
       return (
         <PhotoBody {...bodyProps} message={message} caption={content.text} />
       );
     case 'case':
+      return renderCase(content.caseId);
     case 'poll':
+      return (
+        <PollBody
+          message={message}
+          poll={content}
+          accessibilityProps={accessibilityProps}
+        />
+      );
     case 'conclusion':
-      return <TextBody {...bodyProps} text={getMessagePreview(message)} />;
+      return <ConclusionBody>{renderText(content.text)}</ConclusionBody>;
     case 'deleted':
     case 'undecryptable':
     case 'unsupported':

@@ -1,16 +1,19 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { urgencyText } from '../../i18n/urgency';
 import { getMessageKey } from '../../services/timeline/timelineStore';
 import type { MessageEntry } from '../../services/timeline/types';
-import { spacing } from '../../theme';
+import { createThemedStyles } from '../../theme';
 import { AppText } from '../../ui';
 import { IncomingUrgentBanner } from './IncomingUrgentBanner';
 import { SenderAlertBanner } from './SenderAlertBanner';
 
-/** Of each kind. Further banners appear as these are dealt with. */
+/** Further banners appear as these are dealt with. */
 const MAX_BANNER_COUNT = 20;
+/** Touches are blocked this long after a change, so that a double tap cannot acknowledge the next, unread banner. */
+const INPUT_DELAY_MS = 400;
 
 interface UrgentBannersProps {
   /** Without it, every chat is included. */
@@ -19,27 +22,42 @@ interface UrgentBannersProps {
   onShowMessage?: (messageId: string) => void;
 }
 
-/** Urgent messages that the user has yet to acknowledge, then alerts about the user's own. */
+const getRevisionTime = ({ edit, sentAt }: MessageEntry) =>
+  edit?.editedAt ?? sentAt;
+
+/** Urgent messages that the user has yet to acknowledge, and alerts about the user's own, newest first. */
 export function UrgentBanners({
   conversationId,
   onShowMessage,
 }: UrgentBannersProps) {
+  const styles = useStyles();
   const navigation = useMainNavigation();
-  const { messages, alerts } = useLiveQuery(
-    ({ urgency }) => {
-      const isIncluded = (message: MessageEntry) =>
-        !conversationId || message.conversationId === conversationId;
-      return {
-        messages: urgency.listUnacknowledged().filter(isIncluded),
-        alerts: urgency
+  const banners = useLiveQuery(
+    ({ urgency }) =>
+      [
+        ...urgency
+          .listUnacknowledged()
+          .map(message => ({ message, alert: null })),
+        ...urgency
           .listSenderAlerts()
-          .filter(alert => isIncluded(alert.message)),
-      };
-    },
+          .map(alert => ({ message: alert.message, alert })),
+      ]
+        .filter(
+          ({ message }) =>
+            !conversationId || message.conversationId === conversationId,
+        )
+        .sort(
+          (left, right) =>
+            getRevisionTime(right.message) - getRevisionTime(left.message),
+        ),
     [conversationId],
   );
-  const bannerCount = messages.length + alerts.length;
-  if (bannerCount === 0) {
+  const layoutKey = banners
+    .map(({ message }) => `${message.messageId}/${getRevisionTime(message)}`)
+    .join();
+  const isLayoutStable =
+    useDebouncedValue(layoutKey, INPUT_DELAY_MS) === layoutKey;
+  if (banners.length === 0) {
     return null;
   }
 
@@ -62,33 +80,47 @@ export function UrgentBanners({
       aria-label={urgencyText.listLabel}
       keyboardShouldPersistTaps="handled"
       persistentScrollbar
-      style={styles.list}
-      contentContainerStyle={styles.content}
+      style={[
+        styles.list,
+        (!!conversationId || banners.length > 1) && styles.separator,
+      ]}
     >
-      {bannerCount > 1 && (
-        <AppText variant="sectionLabel" tone="warning" align="center">
-          {urgencyText.formatBannerCount(bannerCount)}
-        </AppText>
-      )}
-      {messages.slice(0, MAX_BANNER_COUNT).map(message => (
-        <IncomingUrgentBanner
-          key={getMessageKey(message)}
-          message={message}
-          onPress={() => showMessage(message)}
-        />
-      ))}
-      {alerts.slice(0, MAX_BANNER_COUNT).map(alert => (
-        <SenderAlertBanner
-          key={getMessageKey(alert.message)}
-          alert={alert}
-          onPress={() => showMessage(alert.message)}
-        />
-      ))}
+      <View style={styles.content}>
+        {banners.length > 1 && (
+          <AppText variant="sectionLabel" tone="warning" align="center">
+            {urgencyText.formatBannerCount(banners.length)}
+          </AppText>
+        )}
+        {banners
+          .slice(0, MAX_BANNER_COUNT)
+          .map(({ message, alert }) =>
+            alert ? (
+              <SenderAlertBanner
+                key={getMessageKey(message)}
+                alert={alert}
+                onPress={() => showMessage(message)}
+              />
+            ) : (
+              <IncomingUrgentBanner
+                key={getMessageKey(message)}
+                message={message}
+                onPress={() => showMessage(message)}
+              />
+            ),
+          )}
+        {!isLayoutStable && (
+          <View collapsable={false} style={StyleSheet.absoluteFill} />
+        )}
+      </View>
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({
-  list: { flexGrow: 0, flexShrink: 0, maxHeight: '38%' },
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  list: { flexGrow: 0, maxHeight: '38%' },
+  separator: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.separator,
+  },
   content: { gap: 6, paddingHorizontal: spacing.md, paddingVertical: 6 },
-});
+}));

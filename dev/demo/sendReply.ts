@@ -1,0 +1,24 @@
+import type {
+  OutgoingContent,
+  SendOptions,
+} from '../../src/services/messaging/composer';
+import type { TimelineRef } from '../../src/services/timeline/types';
+import type { HeadlessDevice } from '../headless/headlessDevice';
+
+/** Reads `timeline` and then sends, as a person does. Resolves when the message is in the log. */
+export async function sendReply(
+  device: HeadlessDevice,
+  timeline: TimelineRef,
+  content: string | OutgoingContent,
+  options?: SendOptions,
+) {
+  const { conversationId, caseId } = timeline;
+  await device.syncConversation(conversationId);
+  device.readTimeline(conversationId, caseId);
+  const messageId = device.session.composer.sendContent(
+    timeline,
+    typeof content === 'string' ? { kind: 'text', text: content } : content,
+    options,
+  );
+  return device.waitForMessage(conversationId, messageId);
+}

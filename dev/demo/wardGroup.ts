@@ -1,0 +1,168 @@
+import type { ReactionEmoji } from '@wardline/protocol';
+import { toggleVote } from '../../src/services/polls/polls';
+import { getMainTimeline } from '../../src/services/timeline/timelineStore';
+import type { MessageRef } from '../../src/services/timeline/types';
+import { queueCase, syncDevices } from '../headless/clinical';
+import type { HeadlessDevice } from '../headless/headlessDevice';
+import { createEcgJpeg, waitForPhoto } from '../headless/photos';
+import { createGroup } from '../headless/scenarios';
+import type { DemoDevices } from './clinicians';
+import { sendReply } from './sendReply';
+
+function sendReaction(
+  device: HeadlessDevice,
+  { conversationId, messageId }: MessageRef,
+  emoji: ReactionEmoji,
+) {
+  device.session.composer.sendAction(conversationId, {
+    kind: 'reaction',
+    targetMessageId: messageId,
+    emoji,
+  });
+}
+
+async function postResolvedCase(
+  { amara, yusuf }: DemoDevices,
+  groupId: string,
+) {
+  const thread = await queueCase(amara, groupId, {
+    title: 'Cellulitis with penicillin allergy',
+    patientReference: 'Bed 6',
+    question: 'Which oral antibiotic should she go home on?',
+    situation:
+      '57, cellulitis of the left shin. Afebrile and systemically well.',
+    background:
+      'Anaphylaxis to amoxicillin. Takes simvastatin. Normal renal function.',
+    tags: ['antibiotics', 'allergy'],
+  });
+  await amara.syncConversation(groupId);
+  const advice = await sendReply(
+    yusuf,
+    thread,
+    'Avoid clarithromycin with her simvastatin. Doxycycline is the better choice.',
+  );
+  sendReaction(amara, advice, '🙏');
+  await sendReply(amara, thread, {
+    kind: 'conclusion',
+    text: 'Doxycycline 200 mg today, then 100 mg daily, 7 days in total. Margin marked. Review in 48 hours.',
+  });
+}
+
+async function postOpenCase(
+  { amara, tomas, priya, yusuf }: DemoDevices,
+  groupId: string,
+) {
+  const { photo } = await amara.session.media.renderDraft(
+    await createEcgJpeg({ width: 720, height: 600 }),
+    [
+      {
+        kind: 'cover',
+        start: { x: 0.1, y: 0.015 },
+        end: { x: 0.55, y: 0.075 },
+      },
+    ],
+  );
+  const thread = await queueCase(
+    amara,
+    groupId,
+    {
+      title: 'Syncope on exertion with a murmur',
+      patientReference: 'Bed 8',
+      question: 'She is keen to go home. Can the echo wait for clinic?',
+      situation:
+        '79, collapsed while climbing stairs. Quick recovery, no injury.',
+      background:
+        'Hypertension, on amlodipine. Breathless on hills for three months.',
+      assessment:
+        'Ejection systolic murmur radiating to the carotids. Sinus rhythm. BP 132/84, no postural drop. Troponin normal.',
+      recommendation:
+        'I would keep her on telemetry until severe aortic stenosis is excluded.',
+      tags: ['cardiology', 'syncope'],
+    },
+    [photo],
+  );
+  await amara.syncConversation(groupId);
+  await sendReply(
+    priya,
+    thread,
+    'No pauses or arrhythmia on the monitor so far.',
+  );
+  const poll = await sendReply(amara, thread, {
+    kind: 'poll',
+    question: 'Where should she have her echo?',
+    options: ['As an inpatient', 'Rapid access clinic'],
+    isMultipleChoice: false,
+  });
+  for (const device of [tomas, priya, yusuf]) {
+    await device.waitForMessage(groupId, poll.messageId);
+    toggleVote(device.session, poll, 0);
+    await waitForPhoto(device, {
+      conversationId: groupId,
+      messageId: thread.caseId,
+      photoIndex: 0,
+    });
+  }
+  await sendReply(
+    tomas,
+    thread,
+    'Exertional syncope with that murmur needs an echo before she leaves. No GTN in the meantime.',
+  );
+}
+
+async function postWardMessages(
+  { amara, priya, yusuf }: DemoDevices,
+  groupId: string,
+) {
+  const chat = getMainTimeline(groupId);
+  const formatDoseAdvice = (doseMg: number) =>
+    `Bed 3’s creatinine clearance is 24 ml/min. Prophylactic enoxaparin should be ${doseMg} mg daily.`;
+  const advice = await sendReply(yusuf, chat, formatDoseAdvice(40));
+  await amara.waitForMessage(groupId, advice.messageId);
+  amara.readTimeline(groupId);
+  yusuf.session.composer.sendAction(groupId, {
+    kind: 'edit',
+    targetMessageId: advice.messageId,
+    text: formatDoseAdvice(20),
+  });
+  await yusuf.syncConversation(groupId);
+  sendReaction(priya, advice, '✅');
+  await sendReply(
+    priya,
+    chat,
+    '@Amara Okafor bed 2’s daughter would like an update when you’re free.',
+    { mentionedUserIds: [amara.userId] },
+  );
+  const alert = await sendReply(
+    priya,
+    chat,
+    'Bed 15: potassium 6.7, not haemolysed. ECG running now. Please come and review.',
+    { isUrgent: true },
+  );
+  yusuf.session.urgency.acknowledgeMessage(
+    await yusuf.waitForMessage(groupId, alert.messageId),
+  );
+}
+
+export async function createWardGroup(devices: DemoDevices) {
+  const { amara, tomas, priya, yusuf } = devices;
+  const groupId = await createGroup(amara, 'Acute Medical Unit', [
+    tomas,
+    priya,
+    yusuf,
+  ]);
+  const rota = await sendReply(
+    amara,
+    getMainTimeline(groupId),
+    'Board round 08:30, handover 20:00. The medical registrar is on bleep 417.',
+  );
+  amara.session.composer.sendAction(groupId, {
+    kind: 'pin',
+    messageId: rota.messageId,
+    isPinned: true,
+  });
+  [tomas, priya].forEach(device => sendReaction(device, rota, '👍'));
+  await postResolvedCase(devices, groupId);
+  await postOpenCase(devices, groupId);
+  await postWardMessages(devices, groupId);
+  await syncDevices(groupId, [amara, tomas, priya, yusuf]);
+}

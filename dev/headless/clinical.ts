@@ -1,0 +1,32 @@
+import type { CaseDetails } from '@wardline/protocol';
+import { EMPTY_CASE_FORM } from '../../src/services/cases/caseForm';
+import type { CaseRef } from '../../src/services/cases/caseStore';
+import type { EncodedPhoto } from '../../src/services/media/photoRenderer';
+import { getMainTimeline } from '../../src/services/timeline/timelineStore';
+import type { HeadlessDevice } from './headlessDevice';
+
+/** Works offline. Resolves once the card is in the outbox. */
+export async function queueCase(
+  device: HeadlessDevice,
+  conversationId: string,
+  details: Partial<CaseDetails> & Pick<CaseDetails, 'title'>,
+  photos: readonly EncodedPhoto[] = [],
+): Promise<CaseRef> {
+  const caseId = await device.session.media.sendContentWithPhotos(
+    getMainTimeline(conversationId),
+    { kind: 'case', details: { ...EMPTY_CASE_FORM, tags: [], ...details } },
+    photos,
+  );
+  return { conversationId, caseId };
+}
+
+/** Resolves when each of `devices` has applied everything that any of them had queued. */
+export async function syncDevices(
+  conversationId: string,
+  devices: readonly HeadlessDevice[],
+): Promise<void> {
+  const syncAll = () =>
+    Promise.all(devices.map(device => device.syncConversation(conversationId)));
+  await syncAll();
+  await syncAll();
+}

@@ -1,0 +1,231 @@
+import { getCaseView } from '../../src/services/cases/caseView';
+import {
+  createQuadrantImage,
+  findDecodableImages,
+  readMediaFiles,
+} from '../support/photoFixtures';
+import { dumpDecryptedRecords, findEncodedText } from '../support/storageDumps';
+import {
+  chooseAttachment,
+  chooseCaseAction,
+  fillFields,
+  getField,
+  getVisible,
+  openCaseLibrary,
+  openThread,
+  sendUrgentText,
+} from './clinicalSteps';
+import { confirmInSheet } from './contactSteps';
+import { openListedChat, test } from './groupSteps';
+import { dragTool, receivePhotos, submitPhotos } from './photoSteps';
+import { connectDevices, expect, type Phone } from './support';
+
+const CONTENT = {
+  title: 'Spreading forearm erythema',
+  reference: 'MRN 4471902',
+  question: 'Could this be necrotising fasciitis?',
+  situation: 'Pain out of proportion since this morning',
+  tag: 'soft tissue infection',
+  pollQuestion: 'What should happen next?',
+  firstOption: 'Surgical exploration',
+  secondOption: 'Contrast imaging first',
+  urgentText: 'Lactate is 4.8. Who can review now?',
+  conclusion: 'Debrided in theatre tonight',
+};
+
+async function coverArea(phone: Phone, area: Parameters<typeof dragTool>[2]) {
+  await getVisible(phone, 'photo-flow-screen')
+    .getByRole('button', { name: 'Cover or edit' })
+    .click();
+  await dragTool(phone, 'Cover', area);
+  await phone.getButton('Done').click();
+  await submitPhotos(phone, 'Use photos');
+}
+
+test('clinical: a case goes from a redacted photo through poll, urgent question, conclusion and second opinion to the library', async ({
+  trio,
+  server,
+  createClinician,
+  openPhone,
+}) => {
+  test.slow();
+  const consultant = await createClinician('Dana Weiss');
+  const referralChatId = await connectDevices(trio.alice, consultant);
+  const alice = await openPhone(trio.alice);
+  const bob = await openPhone(trio.bob);
+  const carol = await openPhone(trio.carol);
+  const getOption = ({ page }: Phone, name: string) =>
+    page.getByRole('radio', { name });
+  const acknowledgeBanner = (phone: Phone) =>
+    getVisible(phone, 'urgent-banner')
+      .getByRole('button', { name: 'Acknowledge' })
+      .click();
+  await carol.setOnline(false);
+
+  await test.step('Alice posts a case with a redacted photo', async () => {
+    await openListedChat(alice);
+    await chooseAttachment(alice, 'Case');
+    await alice.getButton('Add SBAR details').click();
+    await fillFields(alice, {
+      Title: CONTENT.title,
+      'Patient reference': CONTENT.reference,
+      Question: CONTENT.question,
+      Situation: `mrn 447-1902: ${CONTENT.situation}`,
+      Tags: CONTENT.tag,
+    });
+    await alice.setPickedFiles([await createQuadrantImage()]);
+    await alice.getButton('Add photos').click();
+    await confirmInSheet(alice, 'Gallery');
+    await coverArea(alice, [0.1, 0.1, 0.4, 0.4]);
+    await alice.getButton('Post case').click();
+    await openThread(alice, CONTENT.title);
+    await openListedChat(bob);
+    await openThread(bob, CONTENT.title);
+    await expect(getVisible(bob, 'case-intro')).toContainText(
+      CONTENT.situation,
+    );
+    await expect(
+      getVisible(bob, 'case-intro').locator('img').last(),
+    ).toHaveJSProperty('naturalWidth', 320);
+  });
+
+  await test.step('Bob votes in its poll and changes his vote', async () => {
+    await chooseCaseAction(alice, 'Add a poll');
+    await fillFields(alice, {
+      Question: CONTENT.pollQuestion,
+      'Option 1': CONTENT.firstOption,
+      'Option 2': CONTENT.secondOption,
+    });
+    await alice.getButton('Post poll').click();
+    await getOption(bob, CONTENT.secondOption).click();
+    await getOption(bob, CONTENT.firstOption).click();
+    await expect(
+      getOption(alice, `${CONTENT.firstOption}: 1 vote (1 doctor)`),
+    ).toBeVisible();
+  });
+
+  await test.step('an urgent question reaches Bob, and Alice is told to phone Carol', async () => {
+    await sendUrgentText(alice, CONTENT.urgentText);
+    await acknowledgeBanner(bob);
+    await expect(alice.getButton('Urgent · 1 of 2 acknowledged')).toBeVisible();
+    await expect(getVisible(alice, 'sender-alert')).toContainText(
+      'They have not been alerted. Phone them',
+    );
+    await alice.getButton('Call Carol Núñez').click();
+    expect(await alice.getOpenedUrls()).toEqual([
+      expect.stringMatching(/^tel:\+44/),
+    ]);
+  });
+
+  await test.step('Carol reconnects, acknowledges and votes', async () => {
+    await carol.setOnline(true);
+    await getVisible(carol, 'urgent-banner')
+      .getByText(CONTENT.urgentText)
+      .click();
+    await expect(getVisible(carol, 'conversation-heading')).toContainText(
+      CONTENT.title,
+    );
+    await acknowledgeBanner(carol);
+    await getOption(carol, CONTENT.firstOption).click();
+    await expect(alice.getButton('Urgent · 2 of 2 acknowledged')).toBeVisible();
+    await expect(getVisible(alice, 'sender-alert')).toHaveCount(0);
+    for (const phone of [alice, bob, carol]) {
+      await expect(
+        getOption(phone, `${CONTENT.firstOption}: 2 votes (1 doctor, 1 nurse)`),
+      ).toBeVisible();
+      await expect(getVisible(phone, 'urgent-banner')).toHaveCount(0);
+    }
+  });
+
+  await test.step('Alice resolves the case, and Bob copies its summary', async () => {
+    await chooseCaseAction(alice, 'Resolve case');
+    await fillFields(alice, { Conclusion: CONTENT.conclusion });
+    await alice.getButton('Resolve case').click();
+    await expect(getVisible(bob, 'conversation-heading')).toContainText(
+      'Resolved',
+    );
+    await bob.getButton('Case actions').click();
+    await expect(bob.getButton('Copy summary')).toBeVisible();
+    await expect(bob.getButton('Reopen case')).toHaveCount(0);
+    await confirmInSheet(bob, 'Copy summary');
+    expect(await bob.getCopiedTexts()).toEqual([
+      expect.stringContaining(
+        `Alice Hart (Doctor), conclusion:\n  ${CONTENT.conclusion}`,
+      ),
+    ]);
+  });
+
+  await test.step('a second opinion leaves out the reference and the replies', async () => {
+    await chooseCaseAction(alice, 'Ask for a second opinion');
+    await alice.getButton(/Dana Weiss/).click();
+    const warning = alice.getVisibleText(
+      'This still contains the patient reference',
+    );
+    await expect(warning).toBeVisible();
+    await expect(getField(alice, 'Patient reference')).toHaveCount(0);
+    await alice.getButton('Send for second opinion').click();
+    await confirmInSheet(alice, 'Keep editing');
+    await expect(alice.page.getByRole('dialog')).toHaveCount(0);
+    await fillFields(alice, { Situation: CONTENT.situation });
+    await expect(warning).toHaveCount(0);
+    await alice.getButton('Review or redact photo 1').click();
+    await coverArea(alice, [0.6, 0.6, 0.9, 0.9]);
+    await alice.getButton('Send for second opinion').click();
+    await expect(getVisible(alice, 'case-card')).toContainText(
+      'Second opinion',
+    );
+
+    const [photo] = await receivePhotos(consultant, referralChatId);
+    expect(photo!.quadrants).toEqual(['black', 'green', 'blue', 'black']);
+    const [caseRef] = consultant.session.cases.listCases(referralChatId);
+    expect(getCaseView(consultant.session, caseRef!)).toMatchObject({
+      title: CONTENT.title,
+      status: 'open',
+      replyCount: 0,
+    });
+    expect(
+      await dumpDecryptedRecords(consultant.disk.exportSnapshot()),
+    ).not.toMatch(/mrn 447|Lactate|Debrided/i);
+  });
+
+  await test.step('Carol finds the case in the library while offline', async () => {
+    await expect(getVisible(carol, 'conversation-heading')).toContainText(
+      'Resolved',
+    );
+    await carol.setOnline(false);
+    await carol.getButton('Back').click();
+    await openCaseLibrary(carol);
+    await carol.page.getByRole('checkbox', { name: 'Open' }).click();
+    await expect(carol.getVisibleText('No matching cases')).toBeVisible();
+    await carol.page.getByRole('checkbox', { name: 'Resolved' }).click();
+    await carol.page.getByRole('checkbox', { name: CONTENT.tag }).click();
+    const searchField = carol.page
+      .getByRole('searchbox')
+      .or(carol.page.getByRole('textbox'));
+    await searchField.fill('pneumonia');
+    await expect(carol.getVisibleText('No matching cases')).toBeVisible();
+    await searchField.fill('FASCIITIS');
+    await getVisible(carol, 'case-library-row').click();
+    await expect(getVisible(carol, 'conversation-heading')).toContainText(
+      CONTENT.title,
+    );
+  });
+
+  await test.step('the server holds none of it', async () => {
+    const mediaFiles = await readMediaFiles(server.mediaDirectory);
+    const dump = Buffer.concat([
+      Buffer.from(await server.dumpDatabase()),
+      ...mediaFiles,
+    ]);
+    expect(dump.includes(trio.conversationId)).toBe(true);
+    expect(mediaFiles.length).toBeGreaterThanOrEqual(2);
+    const texts = [
+      ...Object.values(CONTENT),
+      '"isUrgent"',
+      '"optionIndexes"',
+      '"kind":"acknowledge"',
+    ];
+    expect(texts.flatMap(text => findEncodedText(dump, text))).toEqual([]);
+    expect(await findDecodableImages(mediaFiles)).toEqual([]);
+  });
+});

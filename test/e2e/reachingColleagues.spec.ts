@@ -1,0 +1,156 @@
+import { HOUR_MS } from '@wardline/protocol';
+import { MUTED_INDEFINITELY } from '../../src/services/messaging/chatList';
+import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '../../src/services/urgency/senderAlerts';
+import {
+  chooseAttachment,
+  getField,
+  getVisible,
+  openAvailability,
+  sendUrgentText,
+} from './clinicalSteps';
+import { confirmInSheet } from './contactSteps';
+import { startChat } from './conversationSteps';
+import { GROUP_TITLE, openChatInfo, openListedChat, test } from './groupSteps';
+import { openTab } from './photoSteps';
+import { expect } from './support';
+
+test.describe(() => {
+  test.use({ serverOptions: {} });
+
+  test('clinical: writing to someone who is away offers the cover, until the availability ends', async ({
+    trio,
+    server,
+    openPhone,
+  }) => {
+    const alice = await openPhone(trio.alice);
+    const bob = await openPhone(trio.bob);
+    await startChat(bob, 'Alice Hart');
+    await openAvailability(alice);
+    await alice.page.getByRole('radio', { name: 'Off duty' }).click();
+    await alice.getButton('1 hour').click();
+    await alice.getButton(/^Covering colleague/).click();
+    await alice.page.getByRole('radio', { name: 'Carol Núñez' }).click();
+    await alice.setOnline(false);
+    await alice.getButton('Save').click();
+    await expect(alice.getVisibleText('Can’t reach the server')).toBeVisible();
+    await alice.setOnline(true);
+    await alice.getButton('Save').click();
+    await expect(
+      alice.getButton(/^Availability Off duty until .*Carol Núñez is covering/),
+    ).toBeVisible();
+
+    const notice = getVisible(bob, 'availability-card');
+    await expect(notice).toContainText(/Alice Hart is off duty until .*\d/);
+    await bob.getButton('Connect with Carol Núñez').click();
+    const request = await trio.carol.waitUntil(({ contacts }) =>
+      contacts.getContact(trio.bob.userId),
+    );
+    await trio.carol.session.contacts.acceptRequest(request.connectionId);
+    await bob.getButton('Message Carol Núñez').click();
+    await expect(getVisible(bob, 'conversation-heading')).toContainText(
+      'Carol Núñez',
+    );
+    await bob.getButton('Back').click();
+    await expect(notice).toBeVisible();
+    await bob.getButton('Back').click();
+    await openTab(bob, 'Contacts');
+    await bob.getButton(/^Alice Hart Off duty until/).click();
+    await expect(notice).toContainText('Carol Núñez is covering');
+
+    await bob.setOnline(false);
+    server.clock.advanceTime(HOUR_MS);
+    await Promise.all([alice.advanceTime(HOUR_MS), bob.advanceTime(HOUR_MS)]);
+    await expect(bob.page.getByText(/off duty/i)).toHaveCount(0);
+    await expect(alice.getButton('Availability Not set')).toBeVisible();
+  });
+
+  test('clinical: the sender is told on another tab after five minutes, and withdraws the urgency after a restart', async ({
+    trio: { alice, bob },
+    server,
+    openPhone,
+  }) => {
+    const phone = await openPhone(alice);
+    const chat = await startChat(phone, 'Bob Osei');
+    await sendUrgentText(phone, 'Potassium 6.8');
+    await expect(chat.getMark('Potassium 6.8', 'Delivered')).toBeVisible();
+    await expect(getVisible(phone, 'urgent-draft-bar')).toHaveCount(0);
+    await phone.getButton('Back').click();
+    await openTab(phone, 'Vault');
+    server.clock.advanceTime(ACKNOWLEDGEMENT_TIMEOUT_MS);
+    await phone.advanceTime(ACKNOWLEDGEMENT_TIMEOUT_MS);
+    await expect(
+      phone.getButton(/^Not acknowledged after 5 minutes/),
+    ).toBeVisible();
+
+    await phone.restart();
+    await phone.enterPin();
+    await getVisible(phone, 'sender-alert').getByText('Phone them').click();
+    await phone.getButton('Urgent · Not acknowledged').click();
+    await expect(getVisible(phone, 'recipient-waiting')).toContainText(
+      'Bob Osei',
+    );
+    await phone.getButton('Withdraw urgency').click();
+    await confirmInSheet(phone, 'Withdraw urgency');
+    await bob.waitUntil(
+      ({ urgency }) => urgency.listUnacknowledged().length === 0,
+    );
+    await expect(phone.page.getByTestId('sender-alert')).toHaveCount(0);
+  });
+});
+
+test('clinical: a mention is completed, passes mute and has its own badge', async ({
+  trio,
+  openPhone,
+}) => {
+  trio.carol.session.chatList.setMutedUntil(
+    trio.conversationId,
+    MUTED_INDEFINITELY,
+  );
+  await trio.carol.session.profiles.setAvailability({
+    status: 'busy',
+    endsAt: Date.now() + HOUR_MS,
+  });
+  const bob = await openPhone(trio.bob);
+  const carol = await openPhone(trio.carol);
+  await openListedChat(bob);
+  const field = getField(bob, 'Message');
+  const suggestions = bob.page
+    .getByRole('group', { name: 'People to mention' })
+    .getByRole('button');
+  await field.pressSequentially('Bed 4 @');
+  await expect(suggestions).toHaveCount(2);
+  await field.pressSequentially('nun');
+  await suggestions.click();
+  await bob.page.keyboard.type('please');
+  await expect(field).toHaveValue('Bed 4 @Carol Núñez please');
+  await expect(suggestions).toHaveCount(0);
+  await expect(getVisible(bob, 'availability-card')).toContainText(
+    'Carol Núñez is busy until',
+  );
+  await bob.getButton('Send').click();
+
+  await expect(getVisible(carol, 'message-banner')).toBeVisible();
+  await carol.getButton(new RegExp(`^${GROUP_TITLE}.*mention`, 'i')).click();
+  await expect(getVisible(carol, 'mention')).toHaveText('@Carol Núñez');
+});
+
+test('clinical: an admin limits urgent messages to admins', async ({
+  trio,
+  openPhone,
+}) => {
+  const alice = await openPhone(trio.alice);
+  const bob = await openPhone(trio.bob);
+  await openListedChat(bob);
+  await getField(bob, 'Message').fill('Bed 4');
+  await expect(bob.getButton('Mark as urgent')).toBeVisible();
+  await openListedChat(alice);
+  await openChatInfo(alice);
+  await alice.page
+    .getByRole('switch', { name: 'Limit urgent messages to admins' })
+    .click();
+  await expect(bob.getButton('Mark as urgent')).toHaveCount(0);
+  await chooseAttachment(bob, 'Urgent');
+  await expect(
+    bob.getVisibleText('Only admins can send urgent messages'),
+  ).toBeVisible();
+});

@@ -1,0 +1,54 @@
+import { syncDevices } from '../../../dev/headless/clinical';
+import { connectDevices, createGroup } from '../../../dev/headless/scenarios';
+import { getMainTimeline } from '../../../src/services/timeline/timelineStore';
+import { setUpTestDevices } from '../../support/testDevices';
+
+export function setUpClinicalTests() {
+  const testDevices = setUpTestDevices();
+  const { createDevice, getServer } = testDevices;
+
+  /** Alice, a doctor, is the admin. Bob is a doctor and Carol a nurse. */
+  async function createWard() {
+    const members = await Promise.all([
+      createDevice('Alice'),
+      createDevice('Bob'),
+      createDevice('Carol', { profession: 'nurse' }),
+    ]);
+    const [alice, bob, carol] = members;
+    const conversationId = await createGroup(alice, 'Ward 7', [bob, carol]);
+    const syncOnlineMembers = () =>
+      syncDevices(
+        conversationId,
+        members.filter(device => device.platform.networkMonitor.isOnline()),
+      );
+
+    async function addMember(fullName) {
+      const device = await createDevice(fullName);
+      await connectDevices(device, alice);
+      await alice.session.groups.addMembers(conversationId, [device.userId]);
+      await device.waitUntil(({ conversations }) =>
+        conversations.epochKeys.get(conversationId),
+      );
+      members.push(device);
+      return device;
+    }
+
+    return {
+      alice,
+      bob,
+      carol,
+      members,
+      conversationId,
+      timeline: getMainTimeline(conversationId),
+      syncOnlineMembers,
+      addMember,
+    };
+  }
+
+  function advanceTime(durationMs, devices) {
+    getServer().clock.advanceTime(durationMs);
+    devices.forEach(device => device.platform.clock.advanceTime(durationMs));
+  }
+
+  return { ...testDevices, createWard, advanceTime };
+}
