@@ -47,6 +47,10 @@ export function completePayload(
       expiryDays,
     );
   const { quote, thread } = payload;
+  // A reply overtakes a queued card whose photo upload has failed.
+  const queuedCard =
+    thread &&
+    outbox.getItem({ conversationId, messageId: thread.caseId })?.payload;
   const original =
     quote && timelines.findMessage(conversationId, quote.messageId);
   return {
@@ -62,7 +66,8 @@ export function completePayload(
       thread: {
         ...thread,
         title:
-          cases.getCaseTitle({ conversationId, caseId: thread.caseId }) ?? '',
+          cases.getCaseTitle({ conversationId, caseId: thread.caseId }) ??
+          (queuedCard?.kind === 'case' ? queuedCard.details.title : ''),
       },
     }),
   };
