@@ -18,6 +18,12 @@ import { recoverFromRestore, uploadChain } from './logRecovery';
 
 const MAX_CONCURRENT_FETCH_COUNT = 4;
 
+/** The conversations that have yet to catch up with a connection's `ready` frame. */
+interface InitialSync {
+  readonly frame: ServerFrameOf<'ready'>;
+  readonly pendingIds: Set<string>;
+}
+
 /** Keeps each local log level with the server's: pushed events while they are contiguous, pages after a gap. */
 export function createLogSync(
   context: SessionContext,
@@ -38,6 +44,7 @@ export function createLogSync(
     readonly page: ServerFrameOf<'sync_page'>;
   }>();
   const completeSyncs = createEventChannel<ServerFrameOf<'ready'>>();
+  let initialSync: InitialSync | null = null;
 
   async function requestPage(conversationId: string) {
     const { cursor } = logStates.get(conversationId);
@@ -130,12 +137,23 @@ export function createLogSync(
     }
   }
 
+  function reportIfComplete(sync: InitialSync): void {
+    if (sync === initialSync && sync.pendingIds.size === 0) {
+      scheduler.runInBackground(() => completeSyncs.emitEvent(sync.frame));
+    }
+  }
+
   /** Resolves when every event known at the time of the call has been applied, or a chain fault is recorded. */
   const waitUntilSynced = createKeyedRetryingTask(
     context,
     async conversationId => {
+      // Any run that starts after the `ready` frame counts, so a retry completes a sync that failed at first.
+      const sync = initialSync;
       await applyPendingEvents(conversationId);
       syncedConversations.emitEvent(conversationId);
+      if (sync?.pendingIds.delete(conversationId)) {
+        reportIfComplete(sync);
+      }
     },
   );
 
@@ -178,6 +196,11 @@ export function createLogSync(
           !listedIds.has(conversationId) &&
           conversations.isMember(conversationId),
       );
+    initialSync = {
+      frame,
+      pendingIds: new Set([...listedIds, ...unlistedIds]),
+    };
+    reportIfComplete(initialSync);
     await Promise.all([
       ...frame.conversations.map(head =>
         (isAtHead(head) ? waitUntilSynced : syncConversation)(
@@ -186,7 +209,6 @@ export function createLogSync(
       ),
       ...unlistedIds.map(syncConversation),
     ]);
-    completeSyncs.emitEvent(frame);
   });
 
   return {
@@ -197,6 +219,12 @@ export function createLogSync(
       socket.isConnected() &&
       !staleConversationIds.has(conversationId) &&
       !fetchingConversationIds.has(conversationId),
+
+    /** Includes the conversations whose admission of this device has yet to be fetched. */
+    listUnsyncedIds: () => [
+      ...staleConversationIds,
+      ...fetchingConversationIds,
+    ],
 
     async waitForSequence(
       conversationId: string,

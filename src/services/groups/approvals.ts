@@ -32,6 +32,11 @@ export function createApprovals(
     await Promise.all([
       contacts.refreshContacts(),
       ...conversationIds.map(logSync.syncConversation),
+      // An admission signed with a key that was never pinned is rejected once the new key is.
+      ...logSync
+        .listUnsyncedIds()
+        .filter(conversationId => !conversations.isMember(conversationId))
+        .map(logSync.waitUntilSynced),
     ]);
   }
 
