@@ -9,6 +9,7 @@ export interface LoggedMessage extends MessageRow {
 
 export interface ConversationModel {
   readonly messages: LoggedMessage[];
+  readonly lastSequence: number;
   /** The sequence at which each identity key last stopped being a member. */
   readonly removalSequences: Map<string, number>;
   /** The users whose new device a member has yet to approve. */
@@ -73,6 +74,7 @@ function replayConversation(
   const keysByUserId = new Map<string, string>();
   const model: ConversationModel = {
     messages: [],
+    lastSequence: rows.at(-1)!.sequence,
     removalSequences: new Map(),
     suspendedUserIds: new Set(),
     memberKeys: new Set(),

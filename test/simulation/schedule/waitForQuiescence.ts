@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS, SECOND_MS } from '@wardline/protocol';
-import { replayLog } from '../model/replayLog';
+import type { Session } from '../../../src/services/session';
+import { type ConversationModel, replayLog } from '../model/replayLog';
 import { readLog } from '../model/serverLog';
 import { confirmRequest, listConfirmationRequests } from './accountOperations';
 import { listOutboxItems } from './messageOperations';
@@ -55,6 +56,54 @@ function listPendingSends(simulation: Simulation): string[] {
   ];
 }
 
+/** Returns what the device has yet to do in the conversation, or null. */
+function findPendingDelivery(
+  session: Session,
+  conversationId: string,
+  {
+    messages,
+    memberKeys,
+    suspendedUserIds,
+    isClosed,
+    lastSequence,
+  }: ConversationModel,
+  photosByMessageId: ReadonlyMap<string | null, readonly Uint8Array[]>,
+): string | null {
+  const { conversations, identity, media } = session;
+  const isMember = memberKeys.has(identity.identityPublicKey);
+  const expectedMessages = messages.filter(message =>
+    message.memberKeys.has(identity.identityPublicKey),
+  );
+  const expectedSequence = isMember
+    ? lastSequence
+    : (expectedMessages.at(-1)?.sequence ?? 0);
+  const sequence = conversations.getCursorSequence(conversationId);
+  const { kind, fault } = conversations.getConversation(conversationId);
+  if (sequence < expectedSequence) {
+    return `is behind: expected=${expectedSequence} actual=${sequence} fault=${fault}`;
+  }
+  if (
+    suspendedUserIds.size > 0 &&
+    isMember &&
+    !isClosed &&
+    conversations.canManageChat(conversationId, identity.userId)
+  ) {
+    return `is not asked to approve a new device: kind=${kind} userIds=${[...suspendedUserIds]}`;
+  }
+  const incompleteMessage = expectedMessages.find(({ messageId }) =>
+    photosByMessageId
+      .get(messageId)
+      ?.some((_photo, photoIndex) =>
+        ['pending', 'failed'].includes(
+          media.getDownloadStatus({ conversationId, messageId, photoIndex }),
+        ),
+      ),
+  );
+  return incompleteMessage
+    ? `has not downloaded a photo: messageId=${incompleteMessage.messageId}`
+    : null;
+}
+
 async function listPendingDeliveries(
   simulation: Simulation,
 ): Promise<string[]> {
@@ -64,48 +113,17 @@ async function listPendingDeliveries(
     history.messages.map(message => [message.messageId, message.photos]),
   );
   return listActors(simulation).flatMap(({ device, session }) =>
-    [...conversations].flatMap(
-      ([
+    [...conversations].flatMap(([conversationId, model]) => {
+      const description = findPendingDelivery(
+        session,
         conversationId,
-        { messages, memberKeys, suspendedUserIds, isClosed },
-      ]) => {
-        const { identityPublicKey } = session.identity;
-        if (
-          suspendedUserIds.size > 0 &&
-          !isClosed &&
-          memberKeys.has(identityPublicKey)
-        ) {
-          return `nobody is asked to approve a new device: conversationId=${conversationId}`;
-        }
-        const expectedMessages = messages.filter(message =>
-          message.memberKeys.has(identityPublicKey),
-        );
-        const expectedSequence = expectedMessages.at(-1)?.sequence ?? 0;
-        const sequence =
-          session.conversations.getCursorSequence(conversationId);
-        if (sequence < expectedSequence) {
-          const { fault } =
-            session.conversations.getConversation(conversationId);
-          return `${device.name} is behind: conversationId=${conversationId} expected=${expectedSequence} actual=${sequence} fault=${fault}`;
-        }
-        return expectedMessages
-          .filter(({ messageId }) =>
-            photosByMessageId.get(messageId)?.some((_photo, photoIndex) =>
-              ['pending', 'failed'].includes(
-                session.media.getDownloadStatus({
-                  conversationId,
-                  messageId,
-                  photoIndex,
-                }),
-              ),
-            ),
-          )
-          .map(
-            ({ messageId }) =>
-              `${device.name} has not downloaded a photo: messageId=${messageId}`,
-          );
-      },
-    ),
+        model,
+        photosByMessageId,
+      );
+      return description
+        ? `${device.name} ${description} conversationId=${conversationId}`
+        : [];
+    }),
   );
 }
 
