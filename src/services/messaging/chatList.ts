@@ -30,7 +30,7 @@ export interface ChatSummary extends Conversation {
 
 /** The chat list and each chat's private settings. A row's cost does not depend on the number or length of chats. */
 export function createChatList(
-  { store, serverClock, userId }: SessionContext,
+  { store, serverClock, userId, getSessionPhase }: SessionContext,
   { conversations, chatActivity, unread, outbox }: LocalStores,
   timelineReader: TimelineReader,
 ) {
@@ -160,7 +160,11 @@ export function createChatList(
         ),
         hasFailedMessage: outbox
           .listItems(conversationId)
-          .some(item => item.failure && isShownOnBubble(item)),
+          .some(
+            item =>
+              (item.failure || getSessionPhase() === 'replaced') &&
+              isShownOnBubble(item),
+          ),
         isMuted: isMuted(conversationId),
         flags: {
           pinned: hasFlag(conversationId, 'pinned'),
