@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { composerText } from '../i18n/conversation';
 import { getErrorText } from '../i18n/errors';
@@ -25,6 +26,7 @@ export function useSendForm({
 }: SendFormOptions) {
   const { composer, scheduler } = useSession();
   const navigation = useMainNavigation();
+  const isFocused = useIsFocused();
   const [isSending, setIsSending] = useState(false);
   const [sentMessageId, setSentMessageId] = useState<string | null>(null);
   const [errorText, setErrorText] = useState<string | null>(null);
@@ -40,10 +42,10 @@ export function useSendForm({
       : navigation.popTo('Conversation', { conversationId, caseId, messageId }),
   );
   useEffect(() => {
-    if (sentMessageId !== null) {
+    if (isFocused && sentMessageId !== null) {
       closeScreen(sentMessageId);
     }
-  }, [sentMessageId]);
+  }, [isFocused, sentMessageId]);
 
   /** `queueMessage` gives the message id. */
   async function submitForm(

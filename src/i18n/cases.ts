@@ -20,6 +20,7 @@ export const caseText = {
   conclusion: 'Conclusion',
   deletedTitle: 'Deleted case',
   openThread: 'Open thread',
+  unreadThreads: 'Cases with unread replies',
   actionsLabel: 'Case actions',
   summaryCopied: 'Summary copied. Paste it only into the patient record.',
   reopened: 'Case reopened',
@@ -27,7 +28,7 @@ export const caseText = {
     unsent: 'Not sent yet',
     open: 'Open',
     resolved: 'Resolved',
-    earlier: 'Before you joined',
+    earlier: 'Posted earlier',
     deleted: 'Deleted',
   } satisfies Record<CaseStatus, string>,
   actions: {
@@ -40,9 +41,10 @@ export const caseText = {
   } satisfies Record<CaseAction, string>,
   unsentNote:
     'This case hasn’t left your phone yet. Colleagues can’t see it until it’s sent.',
-  deletedNote: 'This case’s card was deleted. Its replies are kept here.',
+  deletedNote:
+    'This case’s card was deleted, or you blocked its author. Its replies are kept here.',
   earlierNote:
-    'This case was posted before you joined. Ask its author or an admin to share the card again.',
+    'This case was posted before you joined, or its card hasn’t arrived. Ask its author or an admin to share the card again.',
   shareAgainConfirmation: {
     title: 'Share the card again?',
     body: 'Members who joined later will see the whole card, with its patient reference and photos. Earlier replies aren’t shared.',

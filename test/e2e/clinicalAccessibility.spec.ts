@@ -65,7 +65,14 @@ test('accessibility: the case library, a card, its thread, Case actions, Resolve
       await openListedChat(phone);
     },
     () => openThread(phone, 'Syncope in bed 8'),
-    () => phone.getButton('Case actions').click(),
+    () => getVisible(phone, 'conversation-heading').click(),
+    async () => {
+      await phone.page
+        .getByRole('dialog')
+        .getByRole('button', { name: 'Dismiss' })
+        .press('Enter');
+      await phone.getButton('Case actions').click();
+    },
     () => confirmInSheet(phone, 'Resolve case'),
     async () => {
       await phone.getButton('Back').click();

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Search from 'lucide-react-native/icons/search';
@@ -7,6 +8,7 @@ import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { caseLibraryText, caseText } from '../../i18n/cases';
 import {
   filterLibraryEntries,
+  type LibraryEntry,
   type LibraryFilter,
   listLibraryEntries,
   listLibraryTags,
@@ -18,12 +20,26 @@ import { CaseLibraryRow } from './CaseLibraryRow';
 /** Rarer tags are found by searching. */
 const MAX_TAG_CHIP_COUNT = 20;
 
+/** The query reads every case, so it is suspended while another screen, such as a thread, is in front. */
+function useLibraryEntries(): readonly LibraryEntry[] {
+  const isFocused = useIsFocused();
+  const liveEntries = useLiveQuery(
+    session => (isFocused ? listLibraryEntries(session) : null),
+    [isFocused],
+  );
+  const [entries, setEntries] = useState(liveEntries ?? []);
+  if (liveEntries && liveEntries !== entries) {
+    setEntries(liveEntries);
+  }
+  return entries;
+}
+
 export function CaseLibrary({ query = '' }: Pick<LibraryFilter, 'query'>) {
   const paddingBottom = useTabBarInset();
   const startOfTodayMs = useStartOfToday();
   const [status, setStatus] = useState<LibraryFilter['status']>(null);
   const [selectedTag, setSelectedTag] = useState<string | null>(null);
-  const entries = useLiveQuery(session => listLibraryEntries(session), []);
+  const entries = useLibraryEntries();
   const tags = useMemo(
     () => listLibraryTags(entries).slice(0, MAX_TAG_CHIP_COUNT),
     [entries],

@@ -1,18 +1,18 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 import { useCaseUnreadCounts } from '../../hooks/useCaseView';
-import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { caseText } from '../../i18n/cases';
 import type { CaseView } from '../../services/cases/caseView';
 import { createThemedStyles, pressScales, useTheme } from '../../theme';
 import { AppText, PressableScale } from '../../ui';
 import { ThreadBadges } from './ThreadBadges';
+import { useOpenThread } from './useOpenThread';
 
 export function ThreadLink({ view }: { view: CaseView }) {
-  const { conversationId, caseId, title, replyCount } = view;
+  const { title, replyCount } = view;
   const { colors } = useTheme();
   const styles = useStyles();
-  const navigation = useMainNavigation();
+  const openThread = useOpenThread(view);
   const counts = useCaseUnreadCounts(view);
   return (
     <PressableScale
@@ -23,11 +23,7 @@ export function ThreadLink({ view }: { view: CaseView }) {
         counts.mentionCount,
       )}
       pressedScale={pressScales.card}
-      // The focus check ignores the second press of a double tap.
-      onPress={() =>
-        navigation.isFocused() &&
-        navigation.push('Conversation', { conversationId, caseId })
-      }
+      onPress={openThread}
       style={styles.link}
     >
       <AppText variant="buttonSmall" tone="accent" style={styles.label}>

@@ -11,6 +11,7 @@ import type { TimelineRef } from '../../services/timeline/types';
 import { IconButton, IconTile, Sheet } from '../../ui';
 import { CaseActionsButton } from '../cases/CaseActionsButton';
 import { CaseIntro } from '../cases/CaseIntro';
+import { UnreadThreadsBar } from '../cases/UnreadThreadsBar';
 import { ChatAvatar } from '../chats/ChatAvatar';
 import { TimelineHeader } from './TimelineHeader';
 
@@ -95,10 +96,13 @@ function ThreadHeader({
 }
 
 export function ConversationHeader(props: ConversationHeaderProps) {
-  const { caseId } = props.timeline;
+  const { conversationId, caseId } = props.timeline;
   return caseId ? (
     <ThreadHeader {...props} caseId={caseId} />
   ) : (
-    <ChatHeader {...props} />
+    <>
+      <ChatHeader {...props} />
+      <UnreadThreadsBar conversationId={conversationId} />
+    </>
   );
 }

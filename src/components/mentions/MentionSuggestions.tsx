@@ -1,6 +1,7 @@
 import type { Profile } from '@wardline/protocol';
 import { ScrollView } from 'react-native';
 import { useAvailability } from '../../hooks/useAvailability';
+import { useGroupMembers } from '../../hooks/useGroupMembers';
 import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { mentionText } from '../../i18n/mentions';
@@ -47,6 +48,8 @@ export function MentionSuggestions({
   query,
   onSelect,
 }: MentionSuggestionsProps) {
+  // Refreshes every member's availability. A request for one member would tell the server who is mentioned.
+  useGroupMembers(conversationId);
   // The half row shows that the list scrolls.
   const maxHeight = (useIsWindowShort() ? 1.5 : 2.5) * sizes.personRow;
   const profiles = useLiveQuery(

@@ -155,6 +155,27 @@ test('a card in the outbox has a thread and is in the library, also after a rest
   });
 });
 
+test('a reply that overtakes its card names the case, and the card joins that thread', async () => {
+  const { alice, bob, members, conversationId, syncOnlineMembers } =
+    await createWard();
+  bob.setOnline(false);
+  const ref = await queueCase(bob, conversationId, { title: TITLE });
+  const cardRef = { conversationId, messageId: ref.caseId };
+  bob.session.outbox.updateItem(cardRef, { failure: 'quota_exceeded' });
+  bob.session.composer.sendText(ref, 'Wells score 3');
+  bob.setOnline(true);
+  await syncOnlineMembers();
+  expectCaseViews([alice], ref, { title: TITLE, card: null });
+
+  bob.session.composer.retryMessage(cardRef);
+  await syncOnlineMembers();
+  expectCaseViews(members, ref, {
+    status: 'open',
+    authorId: bob.userId,
+    replyCount: 1,
+  });
+});
+
 test('deleting a card keeps its replies and leaves none of its text, also for a later member', async () => {
   const {
     bob,

@@ -1,0 +1,71 @@
+import AtSign from 'lucide-react-native/icons/at-sign';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import { StyleSheet, View } from 'react-native';
+import { useCaseUnreadCounts, useCaseView } from '../../hooks/useCaseView';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { caseText } from '../../i18n/cases';
+import type { CaseRef } from '../../services/cases/caseStore';
+import { createThemedStyles } from '../../theme';
+import { Chip, ChipRow } from '../../ui';
+import { useOpenThread } from './useOpenThread';
+
+/** Further chips appear as these threads are read. */
+const MAX_CHIP_COUNT = 20;
+
+function ThreadChip(caseRef: CaseRef) {
+  const styles = useStyles();
+  const { title } = useCaseView(caseRef);
+  const { unreadCount, mentionCount } = useCaseUnreadCounts(caseRef);
+  const openThread = useOpenThread(caseRef);
+  return (
+    <View style={styles.chip}>
+      <Chip
+        icon={mentionCount > 0 ? AtSign : ClipboardList}
+        label={title ?? caseText.deletedTitle}
+        count={unreadCount}
+        onPress={openThread}
+      />
+    </View>
+  );
+}
+
+/** Leads to the chat's threads with unread replies, whose cards may be far up in its history. */
+export function UnreadThreadsBar({
+  conversationId,
+}: {
+  conversationId: string;
+}) {
+  const styles = useStyles();
+  const caseIds = useLiveQuery(
+    ({ unread }) =>
+      unread
+        .listUnreadTimelines(conversationId)
+        .flatMap(({ caseId }) => caseId ?? [])
+        .slice(-MAX_CHIP_COUNT)
+        .reverse(),
+    [conversationId],
+  );
+  return (
+    caseIds.length > 0 && (
+      <View style={styles.bar}>
+        <ChipRow label={caseText.unreadThreads} role="group">
+          {caseIds.map(caseId => (
+            <ThreadChip
+              key={caseId}
+              conversationId={conversationId}
+              caseId={caseId}
+            />
+          ))}
+        </ChipRow>
+      </View>
+    )
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.separator,
+  },
+  chip: { maxWidth: 270 },
+}));

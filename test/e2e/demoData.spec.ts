@@ -1,0 +1,56 @@
+import { createDemoDevices } from '../../dev/demo/createDemoDevices';
+import { getVisible, openCaseLibrary } from './clinicalSteps';
+import { openListedChat } from './groupSteps';
+import { expect, expectAccessible, test } from './support';
+
+test.use({ serverOptions: {} });
+
+test('clinical: the demo shows cases, a poll, an urgent message, a mention, a correction, a pin and cover', async ({
+  server,
+  openPhone,
+}) => {
+  test.slow();
+  const devices = await createDemoDevices(server, 1500);
+  const phone = await openPhone(devices.get('amara')!, {
+    width: 430,
+    height: 932,
+  });
+  await expect(getVisible(phone, 'urgent-banner')).toContainText(
+    'potassium 6.7',
+  );
+  await expectAccessible(phone.page);
+  await openListedChat(phone, 'Tomás Lindqvist');
+  await expect(getVisible(phone, 'availability-card')).toContainText(
+    'You are covering',
+  );
+  await phone.getButton('Back').click();
+
+  await openListedChat(phone, 'Acute Medical Unit');
+  await expect(getVisible(phone, 'mention')).toHaveText('@Amara Okafor');
+  await expect(phone.getButton(/Pinned.*Board round/)).toBeVisible();
+  const correction = getVisible(phone, 'message-row').filter({
+    hasText: '20 mg daily',
+  });
+  await expect(correction).toContainText('Edited');
+  await expect(correction).toContainText('✅');
+  await expectAccessible(phone.page);
+
+  await phone.page
+    .getByRole('group', { name: 'Cases with unread replies' })
+    .getByRole('button')
+    .click();
+  await expect(
+    phone.page.getByRole('radio', {
+      name: '3 votes (1 doctor, 1 nurse, 1 pharmacist)',
+    }),
+  ).toBeVisible();
+  await expectAccessible(phone.page);
+  await phone.getButton('Back').click();
+  await phone.getButton('Back').click();
+  await openCaseLibrary(phone);
+  await expect(getVisible(phone, 'case-library-row')).toContainText([
+    /Syncope.*Open/,
+    /Cellulitis.*Resolved/,
+  ]);
+  await expectAccessible(phone.page);
+});
