@@ -19,7 +19,6 @@ import {
   type SearchMode,
 } from '../components/search/ConversationSearch';
 import { UrgentBanners } from '../components/urgency/UrgentBanners';
-import { useAppSelector } from '../hooks/useAppSelector';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
 import type { MainScreenProps } from '../navigation/types';
@@ -54,15 +53,13 @@ function TimelineScreen({
   const isMainTimeline = timeline.caseId === null;
   const { delivery, scheduler, chatList } = useSession();
   const [searchMode, setSearchMode] = useState<SearchMode>('closed');
-  const sessionPhase = useAppSelector(state => state.session.phase);
   const { peerId, restriction, isConnected } = useLiveQuery(
     ({ conversations, composer, socket }) => ({
       peerId: conversations.getConversation(conversationId).peerId,
       restriction: composer.getSendRestriction(conversationId),
       isConnected: socket.isConnected(),
     }),
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- `getSendRestriction` reads the phase from Redux, which live queries do not track.
-    [conversationId, sessionPhase],
+    [conversationId],
   );
   const readOnlyReason =
     restriction === 'recipient_unconfirmed' ? null : restriction;
