@@ -105,6 +105,8 @@ function replayConversation(
       const { action } = row.control;
       if (action.type === 'suspend_membership') {
         model.suspendedUserIds.add(action.userId);
+      } else if (action.type === 'remove_members') {
+        action.userIds.forEach(userId => model.suspendedUserIds.delete(userId));
       }
       model.isClosed ||= action.type === 'close_group';
     } else {

@@ -11,6 +11,8 @@ import {
 
 /** Long enough for three send attempts to time out. */
 const MAX_FAULT_DURATION_MS = 45 * SECOND_MS;
+/** Below the server's limit for an unsent upload, because the days also pass between an upload and its `send`. */
+const MAX_SKIPPED_DAY_COUNT = 5;
 const MAX_WRITE_COUNT_BEFORE_CRASH = 60;
 const DIRECTION_CHOICES: readonly Direction[][] = [
   ['upstream'],
@@ -98,7 +100,7 @@ export const skewClock: Operation = (simulation, random) => {
 
 /** Days pass at once, so that epoch keys and prekeys expire and retention deletes delivered messages. */
 export const skipDays: Operation = async ({ cluster, clock }, random) => {
-  const durationMs = random.getInteger(1, 8) * DAY_MS;
+  const durationMs = random.getInteger(1, MAX_SKIPPED_DAY_COUNT) * DAY_MS;
   // Stalled and duplicated frames arrive and are answered first, because no network delays a frame for days.
   await clock.advanceTime(MAX_FAULT_DURATION_MS);
   await clock.advanceTime(durationMs);
