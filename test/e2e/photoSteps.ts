@@ -85,3 +85,23 @@ export async function countFiles(phone: Phone) {
   const entries = await phone.dumpStorage();
   return entries.filter(({ area }) => area === 'files').length;
 }
+
+export async function performPinchOut({ page }: Phone) {
+  const { width, height } = page.viewportSize()!;
+  const session = await page.context().newCDPSession(page);
+  for (let step = 1; step <= 15; step++) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 1 ? 'touchStart' : 'touchMove',
+      touchPoints: [-1, 1].map((sign, id) => ({
+        id,
+        x: width / 2 + sign * step * 10,
+        y: height / 2,
+      })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+  await session.detach();
+}

@@ -10,6 +10,7 @@ import {
   countFiles,
   expectImageWidth,
   openTab,
+  performPinchOut,
   receivePhotos,
   submitPhotos,
 } from './photoSteps';
@@ -49,6 +50,9 @@ test('the viewer pages, zooms, deletes and shows a photo in its chat', async ({
   await expect.poll(getDisplayedWidth).toBe(390);
   await expectImageWidth(viewer, 700);
   await phone.getButton('Zoom in').click();
+  await expect.poll(getDisplayedWidth).toBe(975);
+  await performPinchOut(phone);
+  await expect.poll(getDisplayedWidth).toBe(5 * 390);
   await phone.getButton('Next photo').click();
   await expectImageWidth(viewer, 600);
   await expect.poll(getDisplayedWidth).toBe(390);
@@ -83,7 +87,7 @@ test('accessibility: a photo taken in the empty Vault goes to My notes, and from
 
   await phone.getButton('Send to a chat').click();
   await expectAccessible(page);
-  await page.getByLabel('Search chats').fill(' OSÉI');
+  await page.getByRole('searchbox').fill(' OSÉI');
   await expect(phone.getButton(/^My notes/)).toBeHidden();
   await phone.getButton(/^Bob Osei/).click();
   await expect(
@@ -153,4 +157,19 @@ test('an open photo leaves the page on lock, and when its sender deletes it', as
     viewer.getByText('This photo is no longer available'),
   ).toBeVisible();
   await expect(page.locator('img')).toHaveCount(0);
+});
+
+test('Chat info shows the photos of that chat only', async ({
+  pair: { alice, bob, conversationId },
+  openPhone,
+}) => {
+  await sendPhotos(alice, NOTES_CONVERSATION_ID);
+  await sendPhotos(bob, conversationId, {
+    sources: [await createEcgJpeg({ width: 400 })],
+  });
+  const { phone, page } = await openChat(await openPhone(alice), 'Bob Osei');
+  await phone.getButton(/^Bob Osei/).click();
+  await expectImageWidth(page.getByTestId('chat-photos-card'), 400);
+  await phone.getButton(/^Photos/).click();
+  await expectImageWidth(page.getByTestId('chat-photo-grid'), 400);
 });
