@@ -14,11 +14,12 @@ import { AppText, EmptyState, PressableScale, SearchField } from '../../ui';
 import { ChatAvatar } from '../chats/ChatAvatar';
 
 interface ChatPickerProps {
+  excludedIds?: readonly string[];
   onSelect: (conversationId: string) => void;
 }
 
 /** A searchable list of the chats that the user can write in. */
-export function ChatPicker({ onSelect }: ChatPickerProps) {
+export function ChatPicker({ excludedIds = [], onSelect }: ChatPickerProps) {
   const [query, setQuery] = useState('');
   const chats = useLiveQuery(
     session =>
@@ -48,8 +49,9 @@ export function ChatPicker({ onSelect }: ChatPickerProps) {
         />
       </View>
       <FlashList
-        data={chats.filter(({ searchText }) =>
-          searchText.includes(foldedQuery),
+        data={chats.filter(
+          ({ id, searchText }) =>
+            !excludedIds.includes(id) && searchText.includes(foldedQuery),
         )}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
