@@ -5,6 +5,8 @@ const NOT_ALERTED_ADVICE = 'They have not been alerted. Phone them.';
 
 export const urgencyText = {
   urgent: 'Urgent',
+  urgentCorrection: 'Urgent correction',
+  outsideCase: 'Not from this case',
   withdrawn: 'No longer urgent',
   acknowledge: 'Acknowledge',
   acknowledgedByYou: 'Urgent · You acknowledged',
@@ -27,8 +29,6 @@ export const urgencyText = {
     body: 'The message stays in the chat, but nobody is asked to acknowledge it.',
     confirmLabel: 'Withdraw urgency',
   },
-  formatBannerTitle: (source: string, isCorrected: boolean) =>
-    `${isCorrected ? 'Urgent correction' : 'Urgent'} · ${source}`,
   formatBannerCount: (count: number) => `${count} urgent messages need you`,
   formatProgress: (acknowledgedCount: number, recipientCount: number) => {
     if (recipientCount > 1) {

@@ -44,6 +44,9 @@ test('clinical: the demo shows cases, a poll, an urgent message, a mention, a co
       name: '3 votes (1 doctor, 1 nurse, 1 pharmacist)',
     }),
   ).toBeVisible();
+  await expect(getVisible(phone, 'urgent-banner')).toContainText(
+    'Not from this case',
+  );
   await expectAccessible(phone.page);
   await phone.getButton('Back').click();
   await phone.getButton('Back').click();

@@ -110,7 +110,7 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  lines: { flex: 1 },
+  lines: { flex: 1, paddingEnd: spacing.xs },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   title: { flexShrink: 1 },
 }));

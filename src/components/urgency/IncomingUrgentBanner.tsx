@@ -12,11 +12,13 @@ import { UrgentBanner } from './UrgentBanner';
 
 interface IncomingUrgentBannerProps {
   message: MessageEntry;
+  isOutsideCase: boolean;
   onPress: () => void;
 }
 
 export function IncomingUrgentBanner({
   message,
+  isOutsideCase,
   onPress,
 }: IncomingUrgentBannerProps) {
   const { conversationId, caseId, senderId, edit } = message;
@@ -40,7 +42,13 @@ export function IncomingUrgentBanner({
   return (
     <UrgentBanner
       tone="warning"
-      title={urgencyText.formatBannerTitle(senderName, !!edit)}
+      title={[
+        edit ? urgencyText.urgentCorrection : urgencyText.urgent,
+        isOutsideCase && urgencyText.outsideCase,
+        senderName,
+      ]
+        .filter(Boolean)
+        .join(' · ')}
       text={getMessagePreview(message)}
       detail={[time, ...sources].filter(Boolean).join(' · ')}
       onPress={onPress}

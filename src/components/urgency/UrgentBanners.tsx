@@ -3,6 +3,7 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { urgencyText } from '../../i18n/urgency';
+import { getOwningCaseId } from '../../services/cases/caseStore';
 import { getMessageKey } from '../../services/timeline/timelineStore';
 import type { MessageEntry } from '../../services/timeline/types';
 import { createThemedStyles } from '../../theme';
@@ -18,6 +19,8 @@ const INPUT_DELAY_MS = 400;
 interface UrgentBannersProps {
   /** Without it, every chat is included. */
   conversationId?: string;
+  /** The thread on screen. A message from elsewhere says so, because it may be about another patient. */
+  caseId?: string | null;
   /** Without it, a press opens the message's chat. */
   onShowMessage?: (messageId: string) => void;
 }
@@ -28,6 +31,7 @@ const getRevisionTime = ({ edit, sentAt }: MessageEntry) =>
 /** Urgent messages that the user has yet to acknowledge, and alerts about the user's own, newest first. */
 export function UrgentBanners({
   conversationId,
+  caseId,
   onShowMessage,
 }: UrgentBannersProps) {
   const styles = useStyles();
@@ -102,6 +106,7 @@ export function UrgentBanners({
               />
             ) : (
               <IncomingUrgentBanner
+                isOutsideCase={!!caseId && getOwningCaseId(message) !== caseId}
                 key={getMessageKey(message)}
                 message={message}
                 onPress={() => showMessage(message)}
