@@ -71,6 +71,15 @@ export class SimulatedDevice {
       }
     });
     await startServices();
+    // The first start writes to the disk, which may be full. The user then taps "Try again".
+    while (
+      process.isRunning() &&
+      appStore.getState().session.phase === 'startFailed' &&
+      this.isWriteRefused
+    ) {
+      await this.environment.clock.waitForDelay(MAX_RESTART_DELAY_MS);
+      await sessionManager.restoreSession();
+    }
     // Entering the PIN would spend most of the run on scrypt.
     appStore.dispatch(updateLockState({ isLocked: false }));
   }
