@@ -62,7 +62,7 @@ export const controlActionSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('suspend_membership'),
     userId: idSchema,
-    reason: z.enum(['reregistered', 'revoked', 'deleted']),
+    reason: z.enum(['reregistered', 'signed_out', 'revoked', 'deleted']),
   }),
 ]);
 export type ControlAction = z.infer<typeof controlActionSchema>;

@@ -37,6 +37,8 @@ export const errorTextByCode: Record<ErrorCode, string> = {
     'A colleague has a new phone. Confirm it’s them in Contacts, then try again.',
   invalid_state:
     'That has changed since you opened it. Check it and try again.',
+  recipient_unavailable:
+    'A colleague you chose isn’t signed in to Wardline. Reach them another way.',
   recipient_unconfirmed:
     'This colleague has a new phone. Confirm it’s them before you continue.',
   stale_chain: CONCURRENT_CHANGE_TEXT,

@@ -6,6 +6,7 @@ import { getPersonName } from './names';
 
 const SUSPENSION_TEXT: Record<SuspensionReason, string> = {
   reregistered: 'registered on a new phone',
+  signed_out: 'signed out and won’t get new messages',
   revoked: 'can no longer use Wardline',
   deleted: 'left Wardline',
 };

@@ -81,7 +81,7 @@ const stepArbitrary = fc.record({
   // An index past the users selects an admin, so that about half of the steps are authorised.
   authorIndex: fc.nat(2 * users.length),
   targetIndex: fc.nat(users.length - 1),
-  reason: fc.constantFrom('reregistered', 'revoked', 'deleted'),
+  reason: fc.constantFrom('reregistered', 'signed_out', 'revoked', 'deleted'),
 });
 const historyArbitrary = fc.record({
   kind: fc.constantFrom('group', 'group', 'direct'),
