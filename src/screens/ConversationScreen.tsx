@@ -123,6 +123,7 @@ function TimelineScreen({
         >
           {/* Bars above the list. */}
           <UrgentBanners
+            caseId={timeline.caseId}
             conversationId={conversationId}
             onShowMessage={showMessage}
           />
