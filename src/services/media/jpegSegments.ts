@@ -7,6 +7,11 @@ const START_OF_SCAN = 0xda;
 const FIRST_APPLICATION_MARKER = 0xe0;
 /** Baseline, extended and progressive. */
 const FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
+/** Huffman tables, quantisation tables and the restart interval. */
+const TABLE_MARKERS = [0xc4, 0xdb, 0xdd];
+const COMMENT_MARKER = 0xfe;
+/** Encoders write about 30 at most. Bounds this parser's memory, and the scans that a decoder must process. */
+const MAX_SEGMENT_COUNT = 128;
 
 export interface ImageSize {
   readonly width: number;
@@ -40,7 +45,20 @@ function findScanEnd(jpeg: Uint8Array, startOffset: number): number {
   return jpeg.length;
 }
 
-/** The segments between the start and end markers, or null when `jpeg` is malformed. */
+/** A decoder may read any other marker as having no length, or as a frame, and so find a size that this parser does not. */
+function isSupportedMarker(marker: number): boolean {
+  return (
+    (marker & 0xf0) === FIRST_APPLICATION_MARKER ||
+    [
+      ...FRAME_MARKERS,
+      ...TABLE_MARKERS,
+      START_OF_SCAN,
+      COMMENT_MARKER,
+    ].includes(marker)
+  );
+}
+
+/** The segments between the start and end markers, or null when `jpeg` is malformed or unsupported. */
 function parseSegments(jpeg: Uint8Array): Segment[] | null {
   const segments: Segment[] = [];
   let offset = hasJpegSignature(jpeg) ? 2 : jpeg.length;
@@ -52,6 +70,9 @@ function parseSegments(jpeg: Uint8Array): Segment[] | null {
     if (marker === MARKER_PREFIX) {
       offset += 1;
       continue;
+    }
+    if (!isSupportedMarker(marker) || segments.length === MAX_SEGMENT_COUNT) {
+      return null;
     }
     const headerEnd = offset + 2 + readUint16(jpeg, offset + 2);
     const end =

@@ -149,3 +149,59 @@ test('a truncated JPEG, or one that declares too many pixels, is recognised from
   );
   expect(acceptedLengths).toEqual([]);
 });
+
+test('no marker hides an oversized frame from the header check', async () => {
+  const small = Buffer.from(
+    stripJpegMetadata(await createQuadrantImage({ width: 8, height: 8 })),
+  );
+  const frameOffset = small.indexOf('ffc0', 0, 'hex');
+  const oversized = Buffer.from(small);
+  oversized.writeUInt16BE(16_000, frameOffset + 7);
+  const files = [...Array(256).keys()].flatMap(marker => [
+    // The oversized image is the content of a segment.
+    Buffer.concat([
+      Buffer.of(
+        0xff,
+        0xd8,
+        0xff,
+        marker,
+        oversized.length >> 8,
+        oversized.length,
+      ),
+      oversized.subarray(2),
+      small.subarray(2),
+    ]),
+    // Its frame has another type.
+    Buffer.concat([
+      oversized.with(frameOffset + 1, marker).subarray(0, -2),
+      small.subarray(2),
+    ]),
+  ]);
+  const decodedWidths = await Promise.all(
+    files.map(file =>
+      sharp(file, { failOn: 'none' })
+        .metadata()
+        .then(
+          ({ width }) => width,
+          () => 0,
+        ),
+    ),
+  );
+  const oversizedFiles = files.filter(
+    (_file, index) => decodedWidths[index] > 8,
+  );
+  expect(oversizedFiles.length).toBeGreaterThan(3);
+  expect(oversizedFiles.filter(file => isJpegWithinEdge(file, 8))).toHaveLength(
+    0,
+  );
+});
+
+test('a JPEG of millions of empty segments is refused', async () => {
+  const jpeg = await createQuadrantImage();
+  const file = Buffer.concat([
+    jpeg.subarray(0, 2),
+    Buffer.alloc(9_000_000, 'ffe00002', 'hex'),
+    jpeg.subarray(2),
+  ]);
+  expect(isJpegWithinEdge(file, MAX_PHOTO_EDGE)).toBe(false);
+});
