@@ -30,7 +30,7 @@ export function createMedia(services: MessagingServices) {
   const files = createPhotoFiles(services);
   const { evictThumbnail, ...loader } = createPhotoLoader(services, files);
   const downloader = startPhotoDownloader(services, files, renderer);
-  const { addPhotos, removeDeletedPhotos, ...vault } =
+  const { addPhotos, removeDeletedPhotos, listSenderPhotos, ...vault } =
     createVaultIndex(services);
 
   function registerPhotos(message: MessageEntry, refs: PhotoRef[]): void {
@@ -39,7 +39,7 @@ export function createMedia(services: MessagingServices) {
       message.conversationId === NOTES_CONVERSATION_ID ||
       outbox.getItem(message);
     if (contacts.isBlocked(message.senderId)) {
-      // A blocked sender must not fill the phone's storage. After unblocking, the user can start the download.
+      // A blocked sender must not fill the phone's storage. Unblocking starts the download.
       refs.forEach(ref => downloader.setStatus(ref, 'failed'));
     } else if (!isStored) {
       refs.forEach(downloader.queueDownload);
@@ -65,6 +65,14 @@ export function createMedia(services: MessagingServices) {
     } else if (deletedRefs.length > 0) {
       removeDeletedPhotos(message);
       releasePhotos(deletedRefs);
+    }
+  });
+
+  contacts.onBlockChange(({ userId, isBlocked }) => {
+    if (!isBlocked) {
+      listSenderPhotos(userId)
+        .filter(ref => downloader.getStatus(ref) === 'failed')
+        .forEach(downloader.queueDownload);
     }
   });
 

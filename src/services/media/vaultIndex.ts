@@ -166,6 +166,20 @@ export function createVaultIndex({
       return refs.slice(0, maxCount);
     },
 
+    listSenderPhotos: (senderId: string): PhotoRef[] =>
+      chatOrder.get().flatMap(conversationId => {
+        const { pageIds, photoCountBySenderId } =
+          chatIndexes.get(conversationId);
+        return (photoCountBySenderId[senderId] ? pageIds : [])
+          .flatMap(pageId => pages.get(`${conversationId}/${pageId}`))
+          .filter(entry => entry.senderId === senderId)
+          .map(({ messageId, photoIndex }) => ({
+            conversationId,
+            messageId,
+            photoIndex,
+          }));
+      }),
+
     /** The next newer photo of the same chat for `step` 1, and the next older one for -1. A hidden photo has none. */
     findAdjacentPhoto(ref: PhotoRef, step: 1 | -1): PhotoRef | null {
       const orderByStep = <Value>(values: Value[]) =>

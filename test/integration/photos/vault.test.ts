@@ -147,7 +147,7 @@ test('a full disk rejects the send, and leaves no message or file', async () => 
   expect(alice.listMessages(conversationId)).toEqual([]);
 });
 
-test("a blocked sender's photos are neither listed nor downloaded", async () => {
+test("a blocked sender's photos are neither listed nor downloaded until unblocking", async () => {
   const downloads = createMediaInterceptor();
   const { alice, bob } = await createPair({}, downloads.options);
   const groupId = await createGroup(alice, 'Ward 7', [bob]);
@@ -159,11 +159,11 @@ test("a blocked sender's photos are neither listed nor downloaded", async () => 
   await bob.waitForMessage(groupId, laterRef.messageId);
   expect(media.vault.listPhotos(groupId, 9)).toEqual([]);
   expect(media.vault.getPhotoCount(groupId)).toBe(0);
+  await bob.syncConversation(groupId);
+  expect(downloads.requestCount).toBe(1);
 
   await contacts.setBlocked(alice.userId, false);
-  expect(downloads.requestCount).toBe(1);
   expect(media.vault.listPhotos(groupId, 9)).toEqual([laterRef, earlierRef]);
-  media.retryDownload(laterRef);
   expect(await waitForPhoto(bob, laterRef)).not.toBeNull();
 });
 
