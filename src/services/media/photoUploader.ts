@@ -66,7 +66,7 @@ export function startPhotoUploader(
         (photoIndex + fraction) / photos.length,
       );
     const firstUpload = item.firstUpload ?? {
-      startedAt: serverClock.getEstimateMs(),
+      startedAt: serverClock.getLowerBoundMs(),
       generation: getGeneration(conversationId),
     };
     reportProgress(0);
@@ -135,7 +135,8 @@ export function startPhotoUploader(
     return (
       !!firstUpload &&
       (firstUpload.generation !== getGeneration(conversationId) ||
-        serverClock.getEstimateMs() - firstUpload.startedAt > MAX_UPLOAD_AGE_MS)
+        serverClock.getLowerBoundMs() - firstUpload.startedAt >
+          MAX_UPLOAD_AGE_MS)
     );
   }
 

@@ -209,8 +209,9 @@ test('a damaged local file is downloaded again on request', async () => {
 });
 
 // Last, because it advances the shared server's clock.
-test('an upload whose message waited 8 days is repeated', async () => {
+test('an upload whose message waited 8 days is repeated, whatever the device clock says', async () => {
   const { alice, bob, conversationId, uploads } = await createInterceptedPair();
+  alice.platform.clock.shiftWallTime(30 * DAY_MS);
   uploads.handleRequest = (request, forward) =>
     forward(request).finally(() => alice.setOnline(false));
   const ref = await queuePhotos(alice, conversationId);
