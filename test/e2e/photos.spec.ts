@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { sendPhotos } from '../../dev/headless/photos';
+import { NOTES_CONVERSATION_ID } from '../../src/services/conversations/conversationStore';
 import {
   createQuadrantImage,
   findDecodableImages,
@@ -189,6 +190,37 @@ test('a photo can be quoted, and the draft becomes the caption and quote of a ph
     content: { text: 'Compare with this' },
     quote: { messageId },
   });
+});
+
+test('a double tap that opens the review does not send, and a double tap on Send sends once', async ({
+  pair: { alice, bob, conversationId },
+  openPhone,
+}) => {
+  await sendPhotos(alice, NOTES_CONVERSATION_ID);
+  const chat = await startChat(await openPhone(alice), 'Bob Osei');
+  const { phone, page } = chat;
+  await openSource(phone, 'Vault');
+  await page.getByRole('checkbox').click();
+  // The second tap comes from the page, in the first frame that has Send under the finger, whatever the machine's load.
+  await phone.getButton('Add 1 photo').evaluate(async (button: HTMLElement) => {
+    const { x, y, width, height } = button.getBoundingClientRect();
+    const findButton = () =>
+      document
+        .elementFromPoint(x + width / 2, y + height / 2)
+        ?.closest('button');
+    button.click();
+    while (findButton()?.textContent !== 'Send') {
+      await new Promise(requestAnimationFrame);
+    }
+    findButton()!.click();
+  });
+  await page.getByRole('textbox', { name: 'Caption' }).fill('Reviewed');
+  await phone.getButton('Send').dblclick();
+  await expect(page.getByTestId('photo-flow-screen')).toHaveCount(0);
+  await chat.sendText('Next');
+  await expect
+    .poll(() => bob.listTexts(conversationId))
+    .toEqual(['Reviewed', 'Next']);
 });
 
 test('a failed save and a lock both keep the photo and its caption', async ({

@@ -2,7 +2,7 @@ import { countCodePoints, MAX_TEXT_LENGTH } from '@wardline/protocol';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -25,6 +25,9 @@ import { DraftStrip } from './DraftStrip';
 import { JpegImage } from './JpegImage';
 import { PhotoHeader } from './PhotoHeader';
 import { createPhotoSourceTiles } from './photoSourceTiles';
+
+/** Send appears where the previous step had a button, and the second press of a double tap must not skip the review. */
+const SUBMIT_DELAY_MS = 500;
 
 interface PhotoReviewProps {
   flow: PhotoDrafts;
@@ -49,6 +52,12 @@ export function PhotoReview({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const excessLength = countCodePoints(caption?.trim() ?? '') - MAX_TEXT_LENGTH;
+  const [hasJustOpened, setHasJustOpened] = useState(true);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasJustOpened(false), SUBMIT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <InertView isInert={!!submitAction.isLoading} style={styles.fill}>
@@ -119,7 +128,10 @@ export function PhotoReview({
             />
           )}
           <InlineError text={errorText} />
-          <Button {...submitAction} isDisabled={excessLength > 0} />
+          <Button
+            {...submitAction}
+            isDisabled={hasJustOpened || excessLength > 0}
+          />
         </View>
       </KeyboardAvoidingView>
       <AttachmentSheet
