@@ -86,10 +86,11 @@ export const editorText = {
     freehand: 'Draw',
   },
   hints: {
-    cover: 'Drag over a name, face or number to black it out.',
+    cover: 'Drag to black out a name, face or number.',
     pixelate: 'Drag to pixelate. For names and faces, Cover is safer.',
     crop: 'Drag around the part to keep.',
   },
+  zoomedHint: 'Move the photo with two fingers.',
   colorsLabel: 'Colour',
   colors: {
     yellow: 'Yellow',

@@ -42,6 +42,8 @@ export interface PixelBuffer {
 export interface ImageViewProps {
   readonly jpeg: Uint8Array;
   readonly resizeMode: 'cover' | 'contain';
+  /** Shows the previous `jpeg` while a new one is decoded. Only for a view that always shows versions of one photo. */
+  readonly shouldRetainImage?: boolean;
 }
 
 export interface ImageCodec {

@@ -14,7 +14,7 @@ import { usePhotoDrafts } from '../hooks/usePhotoDrafts';
 import { getPhotoFlowRequest } from '../hooks/usePhotoFlow';
 import { useSession } from '../hooks/useServices';
 import { getErrorText } from '../i18n/errors';
-import { reviewText } from '../i18n/photos';
+import { editorText, reviewText } from '../i18n/photos';
 import type { MainScreenProps } from '../navigation/types';
 import { EmptyState, LoadingState } from '../ui';
 
@@ -24,12 +24,10 @@ export function PhotoFlowScreen({
   route,
 }: MainScreenProps<'PhotoFlow'>) {
   const request = getPhotoFlowRequest(route.params.requestKey);
+  const { input } = request;
   const { scheduler } = useSession();
   const isFocused = useIsFocused();
-  const flow = usePhotoDrafts(
-    request.input,
-    request.maxCount ?? MAX_PHOTO_COUNT,
-  );
+  const flow = usePhotoDrafts(input, request.maxCount ?? MAX_PHOTO_COUNT);
   const [caption, setCaption] = useState(request.initialCaption);
   const [status, setStatus] = useState<'idle' | 'submitting' | 'submitted'>(
     'idle',
@@ -39,9 +37,11 @@ export function PhotoFlowScreen({
   const isCancelled = step === 'review' && !selectedDraft && !errorText;
   const showReview = () => flow.setStep('review');
 
+  // The caller keeps the drafts that it passed in, so leaving discards only the changes to them.
+  const initialDrafts = 'drafts' in input && input.drafts;
   useDiscardGuard(
-    !!selectedDraft && status === 'idle',
-    reviewText.discardConfirmation,
+    !!selectedDraft && drafts !== initialDrafts && status === 'idle',
+    (initialDrafts ? editorText : reviewText).discardConfirmation,
   );
   // Leaving now would hide a failed save.
   usePreventRemove(status === 'submitting', () => {});
@@ -87,7 +87,6 @@ export function PhotoFlowScreen({
       return <PermissionDenied source={source} onClose={showReview} />;
     }
     if (step === 'loading' || !selectedDraft) {
-      const { input } = request;
       return (
         <>
           <PhotoHeader title={request.title} onClose={navigation.goBack} />

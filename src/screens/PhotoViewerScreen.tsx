@@ -5,21 +5,19 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Trash from 'lucide-react-native/icons/trash';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
-import { FullPhoto } from '../components/photos/FullPhoto';
 import { PhotoHeader } from '../components/photos/PhotoHeader';
 import { PhotoPage } from '../components/photos/PhotoPage';
+import { PhotoPager } from '../components/photos/PhotoPager';
 import { ToolbarButton } from '../components/photos/ToolbarButton';
-import { useZoomGestures } from '../components/photos/useZoomGestures';
+import { usePhotoZoom } from '../components/photos/usePhotoZoom';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { usePhotoDetails } from '../hooks/usePhotoDetails';
 import { useSession } from '../hooks/useServices';
 import { getErrorText } from '../i18n/errors';
 import { photoText, viewerText } from '../i18n/photos';
 import type { MainScreenProps } from '../navigation/types';
-import type { PhotoRef } from '../services/media/photoRef';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '../theme';
 import { AppText, IconButton, showToast, useConfirmation } from '../ui';
 
@@ -29,7 +27,11 @@ export function PhotoViewerScreen({
   navigation,
   route,
 }: MainScreenProps<'PhotoViewer'>) {
-  const { photoRef, isNewestFirst } = route.params;
+  const { isNewestFirst } = route.params;
+  const [{ photoRef, pageIndex }, setPage] = useState({
+    photoRef: route.params.photoRef,
+    pageIndex: 0,
+  });
   const { conversationId, messageId } = photoRef;
   const { media, outbox, scheduler } = useSession();
   const requestConfirmation = useConfirmation();
@@ -46,14 +48,14 @@ export function PhotoViewerScreen({
   const isAvailable = !!details && !!attachment;
   const previousRef = isNewestFirst ? newerRef : olderRef;
   const nextRef = isNewestFirst ? olderRef : newerRef;
-  const zoom = useZoomGestures(attachment ?? DELETED_PHOTO_SIZE, step =>
-    showPhoto(step === 1 ? nextRef : previousRef),
-  );
+  const getAdjacentRef = (step: 1 | -1) => (step === 1 ? nextRef : previousRef);
+  const zoom = usePhotoZoom(attachment ?? DELETED_PHOTO_SIZE);
 
-  function showPhoto(ref: PhotoRef | null): void {
+  function showAdjacentPhoto(step: 1 | -1): void {
+    const ref = getAdjacentRef(step);
     if (ref) {
       zoom.setZoomed(false, { isAnimated: false });
-      navigation.setParams({ photoRef: ref });
+      setPage({ photoRef: ref, pageIndex: pageIndex + step });
     }
   }
 
@@ -72,10 +74,13 @@ export function PhotoViewerScreen({
       scheduler.reportUnexpectedError(error);
       return showToast({ tone: 'error', text: getErrorText(error) });
     }
-    const remainingRef = [nextRef, previousRef].find(
-      ref => ref && media.getAttachment(ref),
-    );
-    return remainingRef ? showPhoto(remainingRef) : navigation.goBack();
+    const remainingStep = ([1, -1] as const).find(step => {
+      const ref = getAdjacentRef(step);
+      return ref && media.getAttachment(ref);
+    });
+    return remainingStep
+      ? showAdjacentPhoto(remainingStep)
+      : navigation.goBack();
   }
 
   return (
@@ -85,24 +90,21 @@ export function PhotoViewerScreen({
         subtitle={details?.time}
         onClose={navigation.goBack}
       />
-      <GestureDetector gesture={zoom.gesture}>
-        <View
-          collapsable={false}
-          style={styles.viewport}
-          onLayout={zoom.handleLayout}
-        >
-          <Animated.View style={[styles.fill, zoom.imageStyle]}>
-            <FullPhoto photoRef={photoRef} />
-          </Animated.View>
-        </View>
-      </GestureDetector>
+      <PhotoPager
+        pageIndex={pageIndex}
+        previousRef={previousRef}
+        photoRef={photoRef}
+        nextRef={nextRef}
+        zoom={zoom}
+        onPage={showAdjacentPhoto}
+      />
       <View style={[styles.toolbar, styles.pager]}>
         <IconButton
           variant="viewer"
           icon={ChevronLeft}
           label={viewerText.previous}
           isDisabled={!previousRef}
-          onPress={() => showPhoto(previousRef)}
+          onPress={() => showAdjacentPhoto(-1)}
         />
         <AppText
           variant="secondary"
@@ -118,7 +120,7 @@ export function PhotoViewerScreen({
           icon={ChevronRight}
           label={viewerText.next}
           isDisabled={!nextRef}
-          onPress={() => showPhoto(nextRef)}
+          onPress={() => showAdjacentPhoto(1)}
         />
       </View>
       <View style={styles.toolbar}>
@@ -158,7 +160,6 @@ export function PhotoViewerScreen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  viewport: { flex: 1, overflow: 'hidden' },
   toolbar: { flexDirection: 'row', paddingVertical: spacing.sm },
   pager: {
     alignItems: 'center',

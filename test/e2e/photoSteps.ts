@@ -86,22 +86,34 @@ export async function countFiles(phone: Phone) {
   return entries.filter(({ area }) => area === 'files').length;
 }
 
-export async function performPinchOut({ page }: Phone) {
-  const { width, height } = page.viewportSize()!;
-  const session = await page.context().newCDPSession(page);
+/** Moves two touches around the centre of `target`. The first one moves before the second lands, as real fingers do. */
+export async function performTwoFingerDrag(
+  target: Locator,
+  { spread = 0, x = 0, y = 0 },
+) {
+  const box = (await target.boundingBox())!;
+  const session = await target.page().context().newCDPSession(target.page());
+  const getTouches = (fraction: number) =>
+    [-1, 1].map((sign, id) => ({
+      id,
+      x: box.x + box.width / 2 + sign * 10 + (sign * spread + x) * fraction,
+      y: box.y + box.height / 2 + y * fraction,
+    }));
+  const dispatchTouches = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const [firstTouch] = getTouches(0);
+  await dispatchTouches('touchStart', [
+    { ...firstTouch, y: firstTouch.y - 20 },
+  ]);
+  await dispatchTouches('touchMove', [firstTouch]);
+  await dispatchTouches('touchStart', getTouches(0));
   for (let step = 1; step <= 15; step++) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: step === 1 ? 'touchStart' : 'touchMove',
-      touchPoints: [-1, 1].map((sign, id) => ({
-        id,
-        x: width / 2 + sign * step * 10,
-        y: height / 2,
-      })),
-    });
+    await dispatchTouches('touchMove', getTouches(step / 15));
   }
-  await session.send('Input.dispatchTouchEvent', {
-    type: 'touchEnd',
-    touchPoints: [],
-  });
+  await dispatchTouches('touchEnd', []);
   await session.detach();
+}
+
+export async function getDisplayedWidth(image: Locator) {
+  return Math.round((await image.boundingBox())!.width);
 }

@@ -9,8 +9,9 @@ import {
   capturePhoto,
   countFiles,
   expectImageWidth,
+  getDisplayedWidth,
   openTab,
-  performPinchOut,
+  performTwoFingerDrag,
   receivePhotos,
   submitPhotos,
 } from './photoSteps';
@@ -32,34 +33,42 @@ test('the viewer pages, zooms, deletes and shows a photo in its chat', async ({
   }
   const phone = await openPhone(alice);
   const viewer = phone.page.getByTestId('photo-viewer-screen');
-  const getDisplayedWidth = async () =>
-    Math.round((await viewer.locator('img').boundingBox())!.width);
+  const photo = viewer.getByRole('img', { name: /^Photo,/ });
+  const getPhotoWidth = () => getDisplayedWidth(photo);
   await openTab(phone, 'Vault');
   await expect.poll(() => phone.isCaptureBlocked()).toBe(true);
   await phone.getButton(/Strip 800$/).click();
-  await expectImageWidth(viewer, 800);
+  await expectImageWidth(photo, 800);
   expect(await phone.isCaptureBlocked()).toBe(true);
   await expect(phone.getButton('Previous photo')).toBeDisabled();
 
-  await phone.swipe(viewer, { x: -150 });
-  await expectImageWidth(viewer, 700);
+  const nextPhoto = viewer.getByLabel(/Strip 700$/);
+  await expect(nextPhoto).not.toBeInViewport();
+  await phone.swipe(
+    viewer,
+    { x: -150 },
+    { beforeRelease: () => expect(nextPhoto).toBeInViewport() },
+  );
+  await expectImageWidth(photo, 700);
+  await expect(photo).toBeInViewport({ ratio: 1 });
   await viewer.dblclick();
-  await expect.poll(getDisplayedWidth).toBe(975);
+  await expect.poll(getPhotoWidth).toBe(975);
   await phone.swipe(viewer, { x: -150 });
   await phone.getButton('Zoom out').click();
-  await expect.poll(getDisplayedWidth).toBe(390);
-  await expectImageWidth(viewer, 700);
+  await expect.poll(getPhotoWidth).toBe(390);
+  await expectImageWidth(photo, 700);
   await phone.getButton('Zoom in').click();
-  await expect.poll(getDisplayedWidth).toBe(975);
-  await performPinchOut(phone);
-  await expect.poll(getDisplayedWidth).toBe(5 * 390);
+  await expect.poll(getPhotoWidth).toBe(975);
+  await performTwoFingerDrag(viewer, { spread: 140 });
+  await expect.poll(getPhotoWidth).toBe(5 * 390);
   await phone.getButton('Next photo').click();
-  await expectImageWidth(viewer, 600);
-  await expect.poll(getDisplayedWidth).toBe(390);
+  await expectImageWidth(photo, 600);
+  await expect.poll(getPhotoWidth).toBe(390);
 
   await phone.getButton('Delete').click();
   await phone.getButton('Delete photo').click();
-  await expectImageWidth(viewer, 700);
+  await expectImageWidth(photo, 700);
+  await expect(photo).toBeInViewport({ ratio: 1 });
   await expect.poll(() => countFiles(phone)).toBe(4);
 
   await phone.getButton('Show in chat').click();
@@ -159,7 +168,7 @@ test('an open photo leaves the page on lock, and when its sender deletes it', as
   await expect(page.locator('img')).toHaveCount(0);
 });
 
-test('Chat info shows the photos of that chat only', async ({
+test('Chat info shows the photos of that chat only, with screen capture blocked', async ({
   pair: { alice, bob, conversationId },
   openPhone,
 }) => {
@@ -170,6 +179,7 @@ test('Chat info shows the photos of that chat only', async ({
   const { phone, page } = await openChat(await openPhone(alice), 'Bob Osei');
   await phone.getButton(/^Bob Osei/).click();
   await expectImageWidth(page.getByTestId('chat-photos-card'), 400);
+  expect(await phone.isCaptureBlocked()).toBe(true);
   await phone.getButton(/^Photos/).click();
   await expectImageWidth(page.getByTestId('chat-photo-grid'), 400);
 });

@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { useScreenCaptureBlock } from '../../hooks/useScreenCaptureBlock';
 import { vaultText } from '../../i18n/photos';
 import { Card, Row } from '../../ui';
 import { GRID_COLUMN_COUNT } from './GridCell';
@@ -12,6 +14,7 @@ export function ChatPhotosCard({ conversationId }: { conversationId: string }) {
     ({ media }) => media.vault.getPhotoCount(conversationId),
     [conversationId],
   );
+  useScreenCaptureBlock(useIsFocused() && photoCount > 0);
   return (
     <Card testID="chat-photos-card">
       <Row

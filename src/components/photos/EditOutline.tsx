@@ -9,12 +9,13 @@ import { useTheme } from '../../theme';
 
 interface EditOutlineProps {
   edit: PhotoEdit;
-  /** The image's size on screen. */
+  /** The image's size on screen, before it is zoomed by `scale`. */
   size: ImageSize;
+  scale: number;
 }
 
 /** Stands for an edit that is not in the pixels yet. A region is translucent, so it is never mistaken for a finished cover. */
-export function EditOutline({ edit, size }: EditOutlineProps) {
+export function EditOutline({ edit, size, scale }: EditOutlineProps) {
   const { colors } = useTheme();
   if (edit.kind === 'rotate') {
     return null;
@@ -40,14 +41,14 @@ export function EditOutline({ edit, size }: EditOutlineProps) {
         {...frame}
         fill={edit.kind === 'crop' ? 'none' : colors.photoUploadOverlay}
         stroke={colors.photoRedaction}
-        strokeWidth={2}
+        strokeWidth={2 / scale}
       />
       <Rect
         {...frame}
         fill="none"
         stroke={colors.viewerText}
-        strokeWidth={2}
-        strokeDasharray={[6, 6]}
+        strokeWidth={2 / scale}
+        strokeDasharray={[6 / scale, 6 / scale]}
       />
     </>
   );

@@ -1,6 +1,11 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  usePanGesture,
+  useSimultaneousGestures,
+} from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 import { editorText } from '../../i18n/photos';
@@ -13,13 +18,15 @@ import {
 import type { EncodedPhoto } from '../../services/media/photoRenderer';
 import { EditOutline } from './EditOutline';
 import { JpegImage } from './JpegImage';
-import { useContainedFrame } from './useContainedFrame';
+import type { PhotoZoom } from './usePhotoZoom';
+import { ZoomLayer } from './ZoomLayer';
 
 /** A drag can start in this margin, so that a cover reaches the very edge of the photo. */
-const CANVAS_MARGIN = 20;
+export const CANVAS_MARGIN = 20;
 
 interface EditorCanvasProps {
   photo: EncodedPhoto;
+  zoom: PhotoZoom;
   /** Drawn over the photo. */
   outlinedEdits: readonly PhotoEdit[];
   isEnabled: boolean;
@@ -27,14 +34,17 @@ interface EditorCanvasProps {
   onDragEnd: (edit: PhotoEdit) => void;
 }
 
+/** One finger draws. Two fingers zoom and pan. */
 export function EditorCanvas({
   photo,
+  zoom,
   outlinedEdits,
   isEnabled,
   createDragEdit,
   onDragEnd,
 }: EditorCanvasProps) {
-  const { frame, handleLayout } = useContainedFrame(photo, CANVAS_MARGIN);
+  const { frame, viewSize, scale, offsetX, offsetY, panImage } = zoom;
+  const isMultiTouch = useSharedValue(false);
   const pointsRef = useRef<readonly Point[]>([]);
   const [dragEdit, setDragEdit] = useState<PhotoEdit | null>(null);
 
@@ -55,22 +65,49 @@ export function EditorCanvas({
     setDragEdit(null);
   }
 
+  /** Calls `handlePoint` with the position that a touch has in the view without zoom. */
+  const dispatchPoint = (
+    handlePoint: (x: number, y: number) => unknown,
+    { x, y }: Point,
+  ) => {
+    'worklet';
+    const removeZoom = (position: number, offset: number, length: number) =>
+      (position - length / 2 - offset) / scale.get() + length / 2;
+    scheduleOnRN(
+      handlePoint,
+      removeZoom(x, offsetX.get(), viewSize.width),
+      removeZoom(y, offsetY.get(), viewSize.height),
+    );
+  };
+
+  // One recogniser takes both roles, because `maxPointers` does not cancel an active drag on iOS.
   const drag = usePanGesture({
     enabled: isEnabled,
-    minDistance: 4,
-    maxPointers: 1,
-    onBegin: ({ x, y }) => {
+    minDistance: 6,
+    averageTouches: true,
+    onBegin: event => {
       'worklet';
-      scheduleOnRN(appendPoint, x, y);
+      dispatchPoint(appendPoint, event);
     },
-    onUpdate: ({ x, y }) => {
+    onTouchesDown: ({ numberOfTouches }) => {
       'worklet';
-      scheduleOnRN(extendDrag, x, y);
+      isMultiTouch.set(numberOfTouches > 1);
+      if (numberOfTouches > 1) {
+        scheduleOnRN(resetDrag);
+      }
     },
-    onDeactivate: ({ x, y, canceled }) => {
+    onUpdate: event => {
       'worklet';
-      if (!canceled) {
-        scheduleOnRN(finishDrag, x, y);
+      if (isMultiTouch.get()) {
+        panImage(event.changeX, event.changeY);
+      } else {
+        dispatchPoint(extendDrag, event);
+      }
+    },
+    onDeactivate: event => {
+      'worklet';
+      if (!event.canceled && !isMultiTouch.get()) {
+        dispatchPoint(finishDrag, event);
       }
     },
     onFinalize: () => {
@@ -78,27 +115,44 @@ export function EditorCanvas({
       scheduleOnRN(resetDrag);
     },
   });
+  const gesture = useSimultaneousGestures(zoom.pinch, drag, zoom.doubleTap);
 
   return (
-    <GestureDetector gesture={drag}>
-      <View collapsable={false} style={styles.canvas} onLayout={handleLayout}>
-        <View style={[styles.image, frame]}>
-          <JpegImage jpeg={photo.jpeg} label={editorText.canvas} />
-          <View aria-hidden style={styles.outlines}>
-            <Svg width={frame.width} height={frame.height}>
-              {outlinedEdits.concat(dragEdit ?? []).map((edit, index) => (
-                <EditOutline key={index} edit={edit} size={frame} />
-              ))}
-            </Svg>
+    <GestureDetector gesture={gesture}>
+      <View
+        collapsable={false}
+        style={styles.canvas}
+        onLayout={zoom.handleLayout}
+        testID="editor-canvas"
+      >
+        <ZoomLayer zoom={zoom}>
+          <View style={[styles.image, frame]}>
+            <JpegImage
+              jpeg={photo.jpeg}
+              label={editorText.canvas}
+              shouldRetainImage
+            />
+            <View aria-hidden style={styles.outlines}>
+              <Svg width={frame.width} height={frame.height}>
+                {outlinedEdits.concat(dragEdit ?? []).map((edit, index) => (
+                  <EditOutline
+                    key={index}
+                    edit={edit}
+                    size={frame}
+                    scale={zoom.roundedScale}
+                  />
+                ))}
+              </Svg>
+            </View>
           </View>
-        </View>
+        </ZoomLayer>
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  canvas: { flex: 1 },
+  canvas: { flex: 1, overflow: 'hidden' },
   image: { position: 'absolute' },
   outlines: { pointerEvents: 'none' },
 });

@@ -9,7 +9,7 @@ import { EmptyState } from '../../ui';
 import { JpegImage } from './JpegImage';
 import { ProgressOverlay } from './ProgressOverlay';
 
-/** The decrypted photo, or the reason why it cannot be shown. */
+/** The decrypted photo, or the reason why it cannot be shown. Each photo needs its own `key`. */
 export function FullPhoto({ photoRef }: { photoRef: PhotoRef }) {
   const { media } = useSession();
   const details = usePhotoDetails(photoRef);
@@ -31,7 +31,12 @@ export function FullPhoto({ photoRef }: { photoRef: PhotoRef }) {
   }
   return (
     <>
-      <JpegImage jpeg={jpeg} resizeMode="contain" label={details.label} />
+      <JpegImage
+        jpeg={jpeg}
+        resizeMode="contain"
+        label={details.label}
+        shouldRetainImage
+      />
       {status === 'pending' && (
         <ProgressOverlay
           label={photoText.downloading}

@@ -2,9 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import type { ImageViewProps } from '../../platform';
 
-interface JpegImageProps {
+interface JpegImageProps extends Partial<Omit<ImageViewProps, 'jpeg'>> {
   jpeg: Uint8Array | null;
-  resizeMode?: ImageViewProps['resizeMode'];
   /** Omit inside a control that has its own label. */
   label?: string;
 }
@@ -13,6 +12,7 @@ interface JpegImageProps {
 export function JpegImage({
   jpeg,
   resizeMode = 'cover',
+  shouldRetainImage,
   label,
 }: JpegImageProps) {
   const { ImageView } = useServices().platform.imageCodec;
@@ -23,7 +23,13 @@ export function JpegImage({
       accessibilityIgnoresInvertColors
       style={StyleSheet.absoluteFill}
     >
-      {jpeg && <ImageView jpeg={jpeg} resizeMode={resizeMode} />}
+      {jpeg && (
+        <ImageView
+          jpeg={jpeg}
+          resizeMode={resizeMode}
+          shouldRetainImage={shouldRetainImage}
+        />
+      )}
     </View>
   );
 }

@@ -6,11 +6,13 @@ import MoveUpRight from 'lucide-react-native/icons/move-up-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState } from 'react';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePhotoEdits } from '../../hooks/usePhotoEdits';
 import { commonText } from '../../i18n/common';
-import { editorText } from '../../i18n/photos';
+import { editorText, viewerText } from '../../i18n/photos';
 import {
   createEdit,
   DEFAULT_SELECTION,
@@ -28,10 +30,11 @@ import {
   useConfirmation,
 } from '../../ui';
 import { type ColorName, ColorPicker } from './ColorPicker';
-import { EditorCanvas } from './EditorCanvas';
+import { CANVAS_MARGIN, EditorCanvas } from './EditorCanvas';
 import { PhotoHeader } from './PhotoHeader';
 import { SelectionControls } from './SelectionControls';
 import { ToolbarButton } from './ToolbarButton';
+import { usePhotoZoom } from './usePhotoZoom';
 
 const TOOL_ICONS = {
   cover: EyeOff,
@@ -59,6 +62,21 @@ export function PhotoEditor({
   const [selection, setSelection] = useState<Span | null>(null);
   const color = annotationColors[colorName];
   const selectionEdit = selection && createEdit(tool, color, selection);
+  const zoom = usePhotoZoom(editor.draft.photo, CANVAS_MARGIN);
+
+  const resetZoom = useEffectEvent(() =>
+    zoom.setZoomed(false, { isAnimated: false }),
+  );
+  useEffect(() => {
+    if (editor.isGeometryPending) {
+      resetZoom();
+    }
+  }, [editor.isGeometryPending]);
+
+  function startButtonSelection(): void {
+    zoom.setZoomed(false);
+    setSelection(DEFAULT_SELECTION);
+  }
 
   function applyEdit(edit: PhotoEdit): void {
     editor.addEdit(edit);
@@ -91,6 +109,7 @@ export function PhotoEditor({
       </PhotoHeader>
       <EditorCanvas
         photo={editor.draft.photo}
+        zoom={zoom}
         outlinedEdits={editor.pendingEdits.concat(selectionEdit ?? [])}
         isEnabled={!editor.isGeometryPending}
         createDragEdit={(span, points) => createEdit(tool, color, span, points)}
@@ -120,7 +139,9 @@ export function PhotoEditor({
                   align="center"
                   maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
                 >
-                  {editorText.hints[tool]}
+                  {zoom.isZoomed
+                    ? editorText.zoomedHint
+                    : editorText.hints[tool]}
                 </AppText>
               )}
             </View>
@@ -137,8 +158,14 @@ export function PhotoEditor({
                 size="small"
                 icon={Move}
                 label={editorText.useButtons}
-                onPress={() => setSelection(DEFAULT_SELECTION)}
+                onPress={startButtonSelection}
                 style={styles.shrinkable}
+              />
+              <IconButton
+                variant="viewer"
+                icon={zoom.isZoomed ? ZoomOut : ZoomIn}
+                label={zoom.isZoomed ? viewerText.zoomOut : viewerText.zoomIn}
+                onPress={() => zoom.setZoomed(!zoom.isZoomed)}
               />
               <IconButton
                 variant="viewer"

@@ -8,7 +8,11 @@ import { loadEncodedImage } from './loadEncodedImage';
  * Does not use the library's NitroImage wrapper. That compares sources by their JSON,
  * which omits the bytes, so a recycled row would keep showing another message's photo.
  */
-export function ImageView({ jpeg, resizeMode }: ImageViewProps) {
+export function ImageView({
+  jpeg,
+  resizeMode,
+  shouldRetainImage,
+}: ImageViewProps) {
   const [decoded, setDecoded] = useState<{
     jpeg: Uint8Array;
     image: Image | null;
@@ -29,7 +33,7 @@ export function ImageView({ jpeg, resizeMode }: ImageViewProps) {
     };
   }, [jpeg]);
 
-  if (decoded?.jpeg !== jpeg || !decoded.image) {
+  if (!decoded?.image || (decoded.jpeg !== jpeg && !shouldRetainImage)) {
     return null;
   }
   return (

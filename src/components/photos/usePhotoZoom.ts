@@ -1,41 +1,32 @@
 import { useState } from 'react';
-import {
-  usePanGesture,
-  usePinchGesture,
-  useSimultaneousGestures,
-  useTapGesture,
-} from 'react-native-gesture-handler';
-import {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { usePinchGesture, useTapGesture } from 'react-native-gesture-handler';
+import { clamp, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { ImageSize } from '../../services/media/jpegSegments';
 import { useContainedFrame } from './useContainedFrame';
 
 const MAX_SCALE = 5;
 const TOGGLE_SCALE = 2.5;
-const PAGING_DISTANCE = 60;
 const TIMING = { duration: 180 };
 
-/** Pinch and double tap zoom. A drag pans a zoomed image; otherwise it calls `onPage`, with 1 for a swipe to the left. */
-export function useZoomGestures(
-  imageSize: ImageSize,
-  onPage: (step: 1 | -1) => void,
-) {
-  const { frame, viewSize, handleLayout } = useContainedFrame(imageSize);
-  const [isZoomed, setIsZoomed] = useState(false);
+/** Pinch and double-tap zoom for a photo that is centred in its view, at least `margin` from the edges. */
+export function usePhotoZoom(imageSize: ImageSize, margin = 0) {
+  const { frame, viewSize, handleLayout } = useContainedFrame(
+    imageSize,
+    margin,
+  );
+  const [roundedScale, setRoundedScale] = useState(1);
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
-  const isPaging = useSharedValue(false);
 
-  /** Keeps the zoomed image's edges outside the view. */
+  /** Keeps the zoomed image's edges within `margin` of the view's, or outside it. */
   const clampOffset = (offset: number, axis: keyof ImageSize, zoom: number) => {
     'worklet';
-    const limit = Math.max(0, (frame[axis] * zoom - viewSize[axis]) / 2);
+    const limit = Math.max(
+      0,
+      (frame[axis] * zoom - viewSize[axis]) / 2 + margin,
+    );
     return clamp(offset, -limit, limit);
   };
 
@@ -56,41 +47,14 @@ export function useZoomGestures(
     offsetX.set(isAnimated ? withTiming(targetX, TIMING) : targetX);
     offsetY.set(isAnimated ? withTiming(targetY, TIMING) : targetY);
     scale.set(isAnimated ? withTiming(zoom, TIMING) : zoom);
-    scheduleOnRN(setIsZoomed, zoom > 1);
+    scheduleOnRN(setRoundedScale, Math.ceil(zoom));
   };
 
   const pinch = usePinchGesture({
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
-      isPaging.set(false);
       const zoom = clamp(scale.get() * scaleChange, 1, MAX_SCALE);
       zoomAt(zoom, focalX, focalY, false);
-    },
-  });
-  const pan = usePanGesture({
-    averageTouches: true,
-    onBegin: () => {
-      'worklet';
-      isPaging.set(scale.get() === 1);
-    },
-    onUpdate: ({ changeX, changeY, translationX }) => {
-      'worklet';
-      if (isPaging.get()) {
-        offsetX.set(translationX);
-      } else {
-        const zoom = scale.get();
-        offsetX.set(clampOffset(offsetX.get() + changeX, 'width', zoom));
-        offsetY.set(clampOffset(offsetY.get() + changeY, 'height', zoom));
-      }
-    },
-    onDeactivate: ({ translationX, canceled }) => {
-      'worklet';
-      if (isPaging.get()) {
-        offsetX.set(withTiming(0, TIMING));
-        if (!canceled && Math.abs(translationX) > PAGING_DISTANCE) {
-          scheduleOnRN(onPage, translationX < 0 ? 1 : -1);
-        }
-      }
     },
   });
   const doubleTap = useTapGesture({
@@ -103,16 +67,23 @@ export function useZoomGestures(
   });
 
   return {
-    isZoomed,
+    frame,
+    viewSize,
     handleLayout,
-    gesture: useSimultaneousGestures(pinch, pan, doubleTap),
-    imageStyle: useAnimatedStyle(() => ({
-      transform: [
-        { translateX: offsetX.get() },
-        { translateY: offsetY.get() },
-        { scale: scale.get() },
-      ],
-    })),
+    scale,
+    offsetX,
+    offsetY,
+    /** Rounded up, so that a pinch causes few renders. */
+    roundedScale,
+    isZoomed: roundedScale > 1,
+    pinch,
+    doubleTap,
+
+    panImage: (changeX: number, changeY: number) => {
+      'worklet';
+      offsetX.set(clampOffset(offsetX.get() + changeX, 'width', scale.get()));
+      offsetY.set(clampOffset(offsetY.get() + changeY, 'height', scale.get()));
+    },
 
     setZoomed: (shouldZoom: boolean, { isAnimated = true } = {}) =>
       zoomAt(
@@ -123,3 +94,5 @@ export function useZoomGestures(
       ),
   };
 }
+
+export type PhotoZoom = ReturnType<typeof usePhotoZoom>;
