@@ -25,6 +25,14 @@ export const safetyCodeText = {
   checked: 'Code checked',
   checkedHint:
     'Turn on once every digit matches. It turns off if they change phone.',
+  compare: 'Compare safety code',
+  showOwn: 'Show my safety code',
+  ownPhone: 'Your phone',
+  formatPhoneLabel: (name: string) => `${name}’s phone`,
+  ownInstructions:
+    'Read these digits to a colleague who is checking your new phone, in person or on a call where they know your voice.',
+  formatNewPhoneInstructions: (name: string) =>
+    `Ask ${name} to open Contacts on the new phone and tap “Show my safety code”. Compare in person or on a call where you know their voice.`,
   formatInstructions: (name: string) =>
     `Compare these digits with the ones ${name} sees for you, in person or on a call where you know their voice.`,
   explanation:

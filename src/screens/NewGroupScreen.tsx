@@ -20,7 +20,7 @@ import { groupText } from '../i18n/groups';
 import { nameText } from '../i18n/names';
 import type { MainScreenProps } from '../navigation/types';
 import { listAddablePeople } from '../services/groups/groupMembers';
-import { getGroupTitleError } from '../services/groups/groups';
+import { getGroupTitleError } from '../services/groups/groupTitle';
 import { spacing } from '../theme';
 import {
   Avatar,

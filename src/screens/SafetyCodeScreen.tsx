@@ -1,6 +1,6 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FingerprintCard } from '../components/groups/FingerprintCard';
 import { saveOrShowError } from '../components/groups/saveOrShowError';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
@@ -8,26 +8,31 @@ import { safetyCodeText } from '../i18n/chatInfo';
 import { getPersonName } from '../i18n/names';
 import type { MainScreenProps } from '../navigation/types';
 import { computeSafetyCode } from '../services/e2ee/safetyCode';
-import { COMPACT_MAX_FONT_SCALE, spacing } from '../theme';
 import { AppText, Avatar, Card, FormPage, Notice, Row } from '../ui';
 
+/** A new phone knows no colleague's key until it is confirmed, so until then both phones show only its half. */
 export function SafetyCodeScreen({
   navigation,
   route,
 }: MainScreenProps<'SafetyCode'>) {
   const { userId, identityPublicKey } = route.params;
   const { crypto, identity, pinnedKeys } = useSession();
-  const { name, isChecked } = useLiveQuery(
+  const { name, isChecked, isNewPhone } = useLiveQuery(
     session => ({
       name: getPersonName(session, userId),
       isChecked: session.pinnedKeys.isKeyChecked(userId, identityPublicKey),
+      isNewPhone: session.approvals.isAwaitingConfirmation(userId),
     }),
     [identityPublicKey, userId],
   );
-  const digitGroups = useMemo(
-    () => computeSafetyCode(crypto, identity, { userId, identityPublicKey }),
-    [crypto, identity, identityPublicKey, userId],
-  );
+  const isOwnCode = userId === identity.userId;
+  const safetyCode =
+    isOwnCode || isNewPhone
+      ? computeSafetyCode(crypto, route.params)
+      : computeSafetyCode(crypto, route.params, identity);
+  const formatInstructions = isNewPhone
+    ? safetyCodeText.formatNewPhoneInstructions
+    : safetyCodeText.formatInstructions;
 
   return (
     <FormPage
@@ -40,51 +45,46 @@ export function SafetyCodeScreen({
         <Avatar id={userId} name={name} size={84} />
       </View>
       <AppText align="center">
-        {safetyCodeText.formatInstructions(name)}
+        {isOwnCode ? safetyCodeText.ownInstructions : formatInstructions(name)}
       </AppText>
-      <Card isPadded hasMargin={false} style={styles.code} testID="safety-code">
-        {digitGroups.map((digits, index) => (
-          <AppText
-            key={index}
-            // Spaces make a screen reader speak digits rather than one number.
-            role="img"
-            aria-label={[...digits].join(' ')}
-            variant="title"
-            weight="600"
-            align="center"
-            hasTabularNumerals
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-            style={styles.digits}
-          >
-            {digits}
-          </AppText>
-        ))}
-      </Card>
-      <Card hasMargin={false}>
-        <Row
-          title={safetyCodeText.checked}
-          subtitle={safetyCodeText.checkedHint}
-          icon={ShieldCheck}
-          iconColor="green"
-          control="switch"
-          isChecked={isChecked}
-          onPress={() =>
-            saveOrShowError(() =>
-              pinnedKeys.setCheckedKey(
-                userId,
-                isChecked ? null : identityPublicKey,
-              ),
-            )
+      {safetyCode.map(part => (
+        <FingerprintCard
+          key={part.userId}
+          label={
+            part.userId === identity.userId
+              ? safetyCodeText.ownPhone
+              : safetyCodeText.formatPhoneLabel(name)
           }
+          digitGroups={part.digitGroups}
         />
-      </Card>
-      <Notice text={safetyCodeText.explanation} />
+      ))}
+      {!isOwnCode && (
+        <>
+          <Card hasMargin={false}>
+            <Row
+              title={safetyCodeText.checked}
+              subtitle={safetyCodeText.checkedHint}
+              icon={ShieldCheck}
+              iconColor="green"
+              control="switch"
+              isChecked={isChecked}
+              onPress={() =>
+                saveOrShowError(() =>
+                  pinnedKeys.setCheckedKey(
+                    userId,
+                    isChecked ? null : identityPublicKey,
+                  ),
+                )
+              }
+            />
+          </Card>
+          <Notice text={safetyCodeText.explanation} />
+        </>
+      )}
     </FormPage>
   );
 }
 
 const styles = StyleSheet.create({
   avatar: { alignItems: 'center' },
-  code: { flexDirection: 'row', flexWrap: 'wrap' },
-  digits: { width: '33.3%', paddingVertical: spacing.sm, letterSpacing: 0.5 },
 });

@@ -23,7 +23,7 @@ test('a checked safety code is marked everywhere, until the colleague changes ph
   await getPersonRow(phone, 'Bob Osei').click();
   await phone.getButton('Safety code').click();
   await expect(phone.page.getByTestId('safety-code')).toHaveText(
-    bobCode.join(''),
+    bobCode.map(part => part.digitGroups.join('')),
   );
   await phone.page.getByRole('switch', { name: 'Code checked' }).click();
   await phone.getButton('Back').click();
@@ -115,4 +115,38 @@ test('an admin who is not a connection gets the request in Contacts, and rejects
   expect(
     alice.session.conversations.chains.get(conversationId)!.suspendedMembers,
   ).toEqual([]);
+});
+
+test("a sign-out shows in the chat, and the next phone's safety code can be compared before it is confirmed", async ({
+  trio: { alice, bob },
+  createClinician,
+  openPhone,
+}) => {
+  const phoneNumber = getPhoneNumber(bob);
+  await bob.services.sessionManager.signOut('signed_out');
+  const alicePhone = await openPhone(alice);
+  await openListedChat(alicePhone, 'Bob Osei');
+  await expect(alicePhone.getVisibleText('Bob Osei signed out')).toBeVisible();
+  await expect(
+    alicePhone.getVisibleText('What you send will wait'),
+  ).toBeVisible();
+  await getChat(alicePhone).sendText('Bed 4 needs review');
+
+  const bobPhone = await openPhone(
+    await createClinician('Bob Osei', { phone: phoneNumber }),
+  );
+  await bobPhone.getButton('Show my safety code').click();
+  const digits = await bobPhone.page.getByTestId('safety-code').textContent();
+  expect(digits).toMatch(/^\d{30}$/);
+  await alicePhone.getButton('Compare safety code').click();
+  await expect(alicePhone.page.getByTestId('safety-code')).toHaveText(digits!);
+  await alicePhone.page.getByRole('switch', { name: 'Code checked' }).click();
+  await alicePhone.getButton('Back').click();
+  await expect(alicePhone.getButton('Code checked')).toBeVisible();
+  await alicePhone.getButton('Confirm Bob Osei’s new phone').click();
+  await confirmInSheet(alicePhone, 'Confirm');
+  await bobPhone.getButton('Back').click();
+  await expect(bobPhone.getButton(/^Alice Hart/)).toContainText(
+    'Bed 4 needs review',
+  );
 });

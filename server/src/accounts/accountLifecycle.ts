@@ -178,23 +178,41 @@ export function deleteOwnAccount(
   });
 }
 
+/** The device of the locked `user` has deleted its keys, so its memberships are suspended and senders are told. */
+export async function applySignOut(
+  context: AccountContext,
+  transaction: DatabaseTransaction,
+  user: UserRow,
+): Promise<void> {
+  await transaction
+    .deleteFrom('sessions')
+    .where('user_id', '=', user.id)
+    .where('state', '=', 'active')
+    .execute();
+  await publishUserUpdate(context, transaction, user.id, {
+    ...CLEARED_AVAILABILITY,
+    is_listed: false,
+    prekey: null,
+    push_token: null,
+  });
+  await deleteInvites(transaction, user.id);
+  await context.relay.closeSessions(transaction, user.id, 'unauthenticated');
+  if (user.identity_public_key) {
+    await context.relay.suspendMemberships(transaction, user.id, 'signed_out');
+  }
+}
+
 export function signOut(
   context: AccountContext,
   session: Session,
 ): Promise<void> {
   const { userId } = session;
   return runSessionTransaction(context, session, [], async transaction => {
-    await transaction
-      .deleteFrom('sessions')
-      .where('token_hash', '=', session.tokenHash)
-      .execute();
-    await publishUserUpdate(context, transaction, userId, {
-      ...CLEARED_AVAILABILITY,
-      is_listed: false,
-      push_token: null,
-    });
-    await deleteInvites(transaction, userId);
-    await context.relay.closeSessions(transaction, userId, 'unauthenticated');
+    await applySignOut(
+      context,
+      transaction,
+      await getUser(transaction, userId),
+    );
     await recordAuditEvent(transaction, context.clock, {
       type: 'sign_out',
       actorId: userId,

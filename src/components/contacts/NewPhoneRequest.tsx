@@ -3,6 +3,7 @@ import { useContactActions } from '../../hooks/useContactActions';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { reregistrationText } from '../../i18n/contacts';
 import { AppText } from '../../ui';
+import { CompareCodeButton } from '../groups/CompareCodeButton';
 import { NewPhoneCard } from './NewPhoneCard';
 import { RequestButtons } from './RequestButtons';
 import { RetryNotice } from './RetryNotice';
@@ -16,10 +17,15 @@ function RequestCard({ contact }: { contact: Contact }) {
       advice={reregistrationText.advice}
       claimedFullName={claimedFullName}
     >
-      {identityPublicKey === null && (
+      {identityPublicKey === null ? (
         <AppText variant="secondary" tone="secondary">
           {reregistrationText.setupIncomplete}
         </AppText>
+      ) : (
+        <CompareCodeButton
+          userId={profile.userId}
+          identityPublicKey={identityPublicKey}
+        />
       )}
       <RequestButtons
         choices={identityPublicKey ? ['reject', 'confirm'] : ['reject']}

@@ -9,6 +9,7 @@ import type { ApprovalRequest } from '../../services/groups/approvalRequests';
 import type { ButtonProps } from '../../ui';
 import { NewPhoneCard } from '../contacts/NewPhoneCard';
 import { RequestButtons } from '../contacts/RequestButtons';
+import { CompareCodeButton } from './CompareCodeButton';
 
 /** Asks an admin to confirm or reject a member who has registered again. */
 export function ApprovalCard({ request }: { request: ApprovalRequest }) {
@@ -56,6 +57,10 @@ export function ApprovalCard({ request }: { request: ApprovalRequest }) {
       advice={approvalText.formatAdvice(groupTitles)}
       claimedFullName={request.claimedFullName}
     >
+      <CompareCodeButton
+        userId={request.userId}
+        identityPublicKey={request.identityPublicKey}
+      />
       <RequestButtons
         choices={['reject', 'confirm']}
         actions={{ getButtonProps }}

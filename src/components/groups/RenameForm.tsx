@@ -9,7 +9,7 @@ import { groupText } from '../../i18n/groups';
 import {
   getGroupTitleError,
   normalizeGroupTitle,
-} from '../../services/groups/groups';
+} from '../../services/groups/groupTitle';
 import { spacing } from '../../theme';
 import { Button, InlineError } from '../../ui';
 import { GroupNameField } from './GroupNameField';

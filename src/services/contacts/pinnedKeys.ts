@@ -13,9 +13,11 @@ export function createPinnedKeys({ store }: SessionContext) {
     identityPublicKeys: [],
     checkedKey: null,
   });
+  const getPinnedKey = (userId: string) =>
+    pins.get(userId).identityPublicKeys.at(-1) ?? null;
+
   return {
-    getPinnedKey: (userId: string) =>
-      pins.get(userId).identityPublicKeys.at(-1) ?? null,
+    getPinnedKey,
 
     /** True when the person has a pinned key and `identityPublicKey` has never been it. */
     conflictsWithPin(userId: string, identityPublicKey: string): boolean {
@@ -24,6 +26,12 @@ export function createPinnedKeys({ store }: SessionContext) {
         identityPublicKeys.length > 0 &&
         !identityPublicKeys.includes(identityPublicKey)
       );
+    },
+
+    /** True also for the key of a phone that the person has since replaced. */
+    differsFromPin(userId: string, identityPublicKey: string): boolean {
+      const pinnedKey = getPinnedKey(userId);
+      return pinnedKey !== null && pinnedKey !== identityPublicKey;
     },
 
     pinKey(userId: string, identityPublicKey: string): void {

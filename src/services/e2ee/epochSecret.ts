@@ -9,7 +9,7 @@ import {
 } from '@wardline/protocol';
 import type { CryptoProvider } from '../../platform';
 import { assertDefined } from '../runtime/errors';
-import { deriveKey } from './aead';
+import { deriveKey, KEY_BYTES } from './aead';
 import type { Identity } from './identity';
 
 /** The conversation, epoch and member that one sealed copy is bound to. */
@@ -74,6 +74,21 @@ export function openEpochSecret(
     .catch(() => null);
 }
 
+/**
+ * X25519 gives zeros for a low-order public key (RFC 7748), and libraries throw instead. Throwing would let that
+ * peer stop this device's sync. The epoch key still depends on the sealed secret.
+ */
+function computeAgreement(
+  identity: Identity,
+  peerIdentityPublicKey: string,
+): Uint8Array {
+  try {
+    return identity.computeSharedSecret(peerIdentityPublicKey);
+  } catch {
+    return new Uint8Array(KEY_BYTES);
+  }
+}
+
 /** A group's key is the secret. A direct chat's key also depends on the agreement of the two identity keys. */
 export function deriveEpochKey(
   crypto: CryptoProvider,
@@ -89,7 +104,7 @@ export function deriveEpochKey(
     'peer of a direct conversation',
   );
   const inputKey = concatBytes(
-    identity.computeSharedSecret(peer.identityPublicKey),
+    computeAgreement(identity, peer.identityPublicKey),
     secret,
   );
   return deriveKey(

@@ -13,6 +13,9 @@ import type { SessionContext } from '../sessionContext';
 import type { StoredPrekey } from '../storage/deviceSecrets';
 import type { Identity } from './identity';
 
+/** Any member can provoke a repair, and each replaced prekey stays in the keychain item for 7 days. */
+const MAX_REPAIR_PREKEY_COUNT = 16;
+
 export async function generatePrekey(
   crypto: CryptoProvider,
   identity: Identity,
@@ -89,7 +92,15 @@ export function createPrekeys({
 
   return {
     getCurrentPrekey,
-    replacePrekey: () => runExclusively(publishNewPrekey),
+
+    replacePrekey: () =>
+      runExclusively(async () => {
+        if ((await readPrekeys()).length < MAX_REPAIR_PREKEY_COUNT) {
+          await publishNewPrekey();
+        } else {
+          await api.callRoute('publishPrekey', await getCurrentPrekey());
+        }
+      }),
 
     async findPrivateKey(prekeyId: string): Promise<Uint8Array | null> {
       const stored = (await readPrekeys()).find(

@@ -6,22 +6,18 @@ import {
 import type { CryptoProvider } from '../../platform';
 import { deriveKey } from './aead';
 
-const GROUP_COUNT = 12;
+const GROUP_COUNT = 6;
 const BYTES_PER_GROUP = 5;
 const DIGITS_PER_GROUP = 5;
 
-/** Returns 12 groups of 5 digits. Both people get the same code if and only if they hold the same two keys. */
-export function computeSafetyCode(
+/** Returns 6 groups of 5 digits. A new device can show its own before it knows any colleague's key. */
+function computeFingerprint(
   crypto: CryptoProvider,
-  own: MemberIdentity,
-  peer: MemberIdentity,
+  { userId, identityPublicKey }: MemberIdentity,
 ): string[] {
-  const fields = (own.userId < peer.userId ? [own, peer] : [peer, own]).flatMap(
-    member => [member.userId, decodeBase64(member.identityPublicKey)],
-  );
   const bytes = deriveKey(
     crypto,
-    encodeFields('safety-code', ...fields),
+    encodeFields('safety-code', userId, decodeBase64(identityPublicKey)),
     encodeFields('safety-code'),
     GROUP_COUNT * BYTES_PER_GROUP,
   );
@@ -39,4 +35,17 @@ export function computeSafetyCode(
       '0',
     );
   });
+}
+
+/** The fingerprints of `members` in user id order, which is the same on both phones. */
+export function computeSafetyCode(
+  crypto: CryptoProvider,
+  ...members: readonly MemberIdentity[]
+): { userId: string; digitGroups: string[] }[] {
+  return members
+    .map(member => ({
+      userId: member.userId,
+      digitGroups: computeFingerprint(crypto, member),
+    }))
+    .sort((left, right) => (left.userId < right.userId ? -1 : 1));
 }

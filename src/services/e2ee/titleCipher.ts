@@ -7,6 +7,7 @@ import {
   encodeUtf8,
 } from '@wardline/protocol';
 import type { CryptoProvider } from '../../platform';
+import { getGroupTitleError, normalizeGroupTitle } from '../groups/groupTitle';
 import { decryptBytes, encryptBytes } from './aead';
 import { padBytes, unpadBytes } from './padding';
 
@@ -57,7 +58,7 @@ export function encryptTitle(
   );
 }
 
-/** The caller checks the commitment. */
+/** Returns null also for a title that this app would not send. The caller checks the commitment. */
 export function decryptTitle(
   crypto: CryptoProvider,
   conversationId: string,
@@ -71,10 +72,11 @@ export function decryptTitle(
     encodeFields('title', conversationId),
   );
   const textBytes = plaintext && unpadBytes(plaintext.subarray(SALT_BYTES));
-  return (
-    textBytes && {
-      text: decodeUtf8(textBytes),
-      salt: encodeBase64(plaintext.subarray(0, SALT_BYTES)),
-    }
-  );
+  if (!textBytes) {
+    return null;
+  }
+  const text = decodeUtf8(textBytes);
+  return text === normalizeGroupTitle(text) && !getGroupTitleError(text)
+    ? { text, salt: encodeBase64(plaintext.subarray(0, SALT_BYTES)) }
+    : null;
 }

@@ -1,4 +1,8 @@
-import { findMember, type MemberIdentity } from '@wardline/protocol';
+import {
+  findMember,
+  hasErrorCode,
+  type MemberIdentity,
+} from '@wardline/protocol';
 import type { ControlChangeBuilder } from '../conversations/controlSubmitter';
 import type { ConversationServices } from '../conversations/conversationLog';
 import type { DirectChats } from '../conversations/directChats';
@@ -12,8 +16,14 @@ export function createApprovals(
   directChats: DirectChats,
 ) {
   const { scheduler, socket } = context;
-  const { conversations, contacts, pinnedKeys, logSync, submitControlChange } =
-    services;
+  const {
+    conversations,
+    contacts,
+    pinnedKeys,
+    logApplier,
+    logSync,
+    submitControlChange,
+  } = services;
   const requests = createApprovalRequests(context, services);
 
   /** The changed connection and each suspension arrive separately, and a decision must cover all of them. */
@@ -72,11 +82,21 @@ export function createApprovals(
       );
   }
 
+  // A peer that was replaced before its key was pinned would otherwise have its next key pinned, and approved, unasked.
+  logApplier.onControlEventApplied(({ chain: { kind, suspendedMembers } }) => {
+    const [peer] = kind === 'direct' ? suspendedMembers : [];
+    if (peer && !pinnedKeys.getPinnedKey(peer.userId)) {
+      pinnedKeys.pinKey(peer.userId, peer.identityPublicKey);
+    }
+  });
   logSync.onCompleteSync(restoreDirectChats);
   contacts.onContactsChange(restoreDirectChats);
 
   return {
     listRequests: requests.listRequests,
+    isAwaitingConfirmation: (userId: string) =>
+      contacts.getContact(userId)?.state === 'unconfirmed' ||
+      requests.listRequests().some(request => request.userId === userId),
 
     /** Omits the people whose connection awaits confirmation, because that request covers their groups. */
     listGroupOnlyRequests: () =>
@@ -100,7 +120,12 @@ export function createApprovals(
       }
       const directChatId = directChats.findDirectChat(userId);
       if (directChatId) {
-        await directChats.restorePeer(directChatId);
+        // `not_connected` means that the colleague has blocked this user, who is not told.
+        await directChats.restorePeer(directChatId).catch((error: unknown) => {
+          if (!hasErrorCode(error, 'not_connected')) {
+            throw error;
+          }
+        });
       }
       const member = { userId, identityPublicKey };
       await changeGroups(requests.listApprovableGroupIds(member), chain =>

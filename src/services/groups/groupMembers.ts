@@ -80,7 +80,7 @@ export function listGroupMembers(
     );
 }
 
-/** The accepted connections that are not in the group. A new group has no `conversationId`. */
+/** The accepted connections that have a device and are not in the group. A new group has no `conversationId`. */
 export function listAddablePeople(
   { conversations, contacts }: MessagingServices,
   conversationId?: string,
@@ -88,6 +88,7 @@ export function listAddablePeople(
   const chain = conversationId && conversations.chains.get(conversationId);
   return contacts
     .searchContacts(['accepted'])
+    .filter(contact => contact.hasDevice !== false)
     .map(({ profile, phone }) => ({ userId: profile.userId, profile, phone }))
     .filter(({ userId }) => !(chain && findMember(chain, userId)));
 }

@@ -1,11 +1,9 @@
 import {
   type ChainState,
   type ControlAction,
-  createTextSchema,
   decodeBase64,
   findMember,
   getSendRefusal,
-  MAX_GROUP_TITLE_LENGTH,
   parseInput,
   ProtocolError,
 } from '@wardline/protocol';
@@ -20,24 +18,7 @@ import type { Composer } from '../messaging/composer';
 import { createId } from '../runtime/createId';
 import { assertDefined } from '../runtime/errors';
 import type { SessionContext } from '../sessionContext';
-
-const groupTitleSchema = createTextSchema(1, MAX_GROUP_TITLE_LENGTH);
-
-/** A title is one line, without the bidirectional overrides that would reorder the text around it. */
-export function normalizeGroupTitle(text: string): string {
-  return text
-    .replace(/[\u200b\u202a-\u202e\u2066-\u2069]/g, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
-}
-
-export function getGroupTitleError(text: string): 'empty' | 'too_long' | null {
-  const title = normalizeGroupTitle(text);
-  if (title === '') {
-    return 'empty';
-  }
-  return groupTitleSchema.safeParse(title).success ? null : 'too_long';
-}
+import { groupTitleSchema, normalizeGroupTitle } from './groupTitle';
 
 /**
  * Group management. Each call needs the network, rejects with a `ProtocolError` when a rule refuses it,

@@ -52,7 +52,7 @@ export function createAppLock(
   async function checkPin(pin: string): Promise<PinResult> {
     const result = await pinVerifier.verifyPin(pin);
     if (result.remainingAttemptCount === 0) {
-      await sessionManager.wipeDevice('pin_attempts');
+      await sessionManager.signOut('pin_attempts');
     }
     return result;
   }

@@ -1,5 +1,5 @@
 import { connectDevices } from '../../../dev/headless/scenarios';
-import { getGroupTitleError } from '../../../src/services/groups/groups';
+import { getGroupTitleError } from '../../../src/services/groups/groupTitle';
 import { findEncodedText } from '../../support/storageDumps';
 import {
   getChain,

@@ -11,30 +11,16 @@ import {
   reconnectDevice,
   setUpGroupTests,
   syncDevices,
+  waitForNewKey,
+  waitForRequest,
 } from './support';
 
 const { createMember, createTrio } = setUpGroupTests();
 
-function waitForRequest(admin, replacement) {
-  const { identityPublicKey } = replacement.session.identity;
-  return admin.waitUntil(({ approvals }) =>
-    approvals
-      .listRequests()
-      .find(request => request.identityPublicKey === identityPublicKey),
-  );
-}
-
-function waitForNewKey(device, replacement) {
-  const { userId, identityPublicKey } = replacement.session.identity;
-  return device.waitUntil(
-    ({ contacts }) =>
-      contacts.getContact(userId)?.identityPublicKey === identityPublicKey,
-  );
-}
-
 test('after a wipe, one confirmation restores the chat and the group, and what went to the old key is never read', async () => {
   const { alice, bob, conversationId } = await createTrio();
   const directId = alice.session.directChats.findDirectChat(bob.userId);
+  bob.setOnline(false);
   for (let attempt = 0; attempt < 10; attempt++) {
     await bob.services.appLock.unlockWithPin('000000');
   }

@@ -126,3 +126,20 @@ export function dropPushedControlEvents(device) {
       ? null
       : frame;
 }
+
+export function waitForRequest(admin, replacement) {
+  const { identityPublicKey } = replacement.session.identity;
+  return admin.waitUntil(({ approvals }) =>
+    approvals
+      .listRequests()
+      .find(request => request.identityPublicKey === identityPublicKey),
+  );
+}
+
+export function waitForNewKey(device, replacement) {
+  const { userId, identityPublicKey } = replacement.session.identity;
+  return device.waitUntil(
+    ({ contacts }) =>
+      contacts.getContact(userId)?.identityPublicKey === identityPublicKey,
+  );
+}

@@ -91,7 +91,10 @@ test('short messages have one ciphertext length', () => {
 test('a safety code has 60 digits, is symmetric and changes with either key', () => {
   const peer = createIdentity();
   const safetyCode = computeSafetyCode(crypto, sender, peer);
-  expect(safetyCode.join('')).toMatch(/^\d{60}$/);
+  expect(safetyCode.flatMap(part => part.digitGroups).join('')).toMatch(
+    /^\d{60}$/,
+  );
+  expect(safetyCode).toContainEqual(computeSafetyCode(crypto, peer)[0]);
   expect(computeSafetyCode(crypto, peer, sender)).toEqual(safetyCode);
   expect(
     computeSafetyCode(crypto, sender, createIdentity(peer.userId)),

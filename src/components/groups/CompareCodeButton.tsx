@@ -1,0 +1,30 @@
+import type { MemberIdentity } from '@wardline/protocol';
+import Check from 'lucide-react-native/icons/check';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { safetyCodeText } from '../../i18n/chatInfo';
+import { Button } from '../../ui';
+
+/** Opens the code of a new phone that awaits the user's confirmation. */
+export function CompareCodeButton({
+  userId,
+  identityPublicKey,
+}: MemberIdentity) {
+  const navigation = useMainNavigation();
+  const isChecked = useLiveQuery(
+    ({ pinnedKeys }) => pinnedKeys.isKeyChecked(userId, identityPublicKey),
+    [identityPublicKey, userId],
+  );
+  return (
+    <Button
+      variant="secondary"
+      size="medium"
+      icon={isChecked ? Check : ShieldCheck}
+      label={isChecked ? safetyCodeText.checked : safetyCodeText.compare}
+      onPress={() =>
+        navigation.navigate('SafetyCode', { userId, identityPublicKey })
+      }
+    />
+  );
+}

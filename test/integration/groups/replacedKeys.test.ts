@@ -1,0 +1,45 @@
+import {
+  getChain,
+  queueText,
+  reconnectDevice,
+  setUpGroupTests,
+  waitForNewKey,
+  waitForRequest,
+} from './support';
+
+const { createMember, createTrio } = setUpGroupTests();
+
+test('an admin whom the member has blocked can approve the return, and does not learn of the block', async () => {
+  const { alice, bob, conversationId } = await createTrio();
+  await bob.session.contacts.setBlocked(alice.userId, true);
+  const newBob = await createMember('Bob', bob.phone);
+  await alice.session.approvals.confirmColleague(
+    await waitForRequest(alice, newBob),
+  );
+  await newBob.syncConversation(conversationId);
+  expect(newBob.session.conversations.isMember(conversationId)).toBe(true);
+});
+
+test('waiting messages need a confirmation also when the old phone was replaced before its key was pinned', async () => {
+  const [alice, bob] = await Promise.all([
+    createMember('Alice'),
+    createMember('Bob'),
+  ]);
+  const { contacts, approvals, directChats } = alice.session;
+  const { code } = await contacts.createInvite();
+  alice.setOnline(false);
+  await bob.session.contacts.redeemInvite(code);
+  const directId = await bob.session.directChats.openDirectChat(alice.userId);
+  const stranger = await createMember('Stranger', bob.phone);
+  await reconnectDevice(alice);
+  queueText(alice, directId, 'for Bob');
+  await approvals.rejectColleague(bob.userId);
+
+  const request = await stranger.session.contacts.requestConnection(
+    alice.userId,
+  );
+  await contacts.acceptRequest(request.connectionId);
+  await directChats.restorePeer(directId);
+  expect(getChain(alice, directId).members).toHaveLength(1);
+  expect(contacts.getContact(bob.userId).state).toBe('unconfirmed');
+});
