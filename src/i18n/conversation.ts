@@ -49,6 +49,7 @@ export const composerText = {
     `Too long by ${formatCount(excessCount, 'character')}. A message holds up to ${MAX_TEXT_LENGTH.toLocaleString('en')}.`,
   formatRecipientUnavailable: (name: string) =>
     `${name} can’t receive messages at the moment. What you send will wait on this phone.`,
+  peerDeleted: 'This person has left Wardline',
   readOnlyReasons: {
     not_member: 'You’re no longer in this chat',
     conversation_closed: 'This group is closed',

@@ -16,7 +16,7 @@ export const deliveryText = {
   failurePrompts: {
     no_response: 'Not sent. Tap to retry',
     not_member: 'Not sent: you’re no longer in this chat',
-    conversation_closed: 'Not sent: this group is closed',
+    conversation_closed: 'Not sent: this chat is closed',
     payload_too_large: 'Not sent: too large',
     quota_exceeded: 'Not sent: photo storage is full',
     photo_missing: 'Not sent: a photo is missing',

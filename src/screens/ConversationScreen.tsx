@@ -153,7 +153,10 @@ function TimelineScreen({
           )}
 
           {readOnlyReason ? (
-            <ReadOnlyBar reason={readOnlyReason} />
+            <ReadOnlyBar
+              reason={readOnlyReason}
+              isDirectChat={peerId !== null}
+            />
           ) : (
             <Composer
               ref={composerRef}

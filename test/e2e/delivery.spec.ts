@@ -292,7 +292,7 @@ test('delivery: a group shows counts, and a closed group fails a queued message 
   await bob.session.groups.closeGroup(groupId);
   await chat.phone.setOnline(true);
   await expect(chat.getRow('Bring the charts')).toContainText(
-    'Not sent: this group is closed',
+    'Not sent: this chat is closed',
   );
   await expect(
     chat.phone.getVisibleText('This group is closed', { exact: true }),

@@ -6,10 +6,12 @@ import { AppText } from '../../ui';
 
 interface ReadOnlyBarProps {
   reason: keyof typeof composerText.readOnlyReasons;
+  /** A direct chat closes only when the peer's account is deleted. */
+  isDirectChat: boolean;
 }
 
 /** Replaces the composer. A stored draft is kept for when the chat is writable again. */
-export function ReadOnlyBar({ reason }: ReadOnlyBarProps) {
+export function ReadOnlyBar({ reason, isDirectChat }: ReadOnlyBarProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
@@ -23,7 +25,9 @@ export function ReadOnlyBar({ reason }: ReadOnlyBarProps) {
         tone="secondary"
         style={styles.text}
       >
-        {composerText.readOnlyReasons[reason]}
+        {isDirectChat && reason === 'conversation_closed'
+          ? composerText.peerDeleted
+          : composerText.readOnlyReasons[reason]}
       </AppText>
     </View>
   );
