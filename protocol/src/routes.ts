@@ -302,6 +302,14 @@ export const routes = {
     }),
     emptySchema,
   ),
+
+  confirmMediaDownload: defineRoute(
+    'PUT',
+    '/media/:objectKey/receipt',
+    'Report that this device has stored a downloaded photo',
+    z.object({ objectKey: idSchema }),
+    emptySchema,
+  ),
 } satisfies Record<string, RouteDefinition>;
 
 export type RouteName = keyof typeof routes;
