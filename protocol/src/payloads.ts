@@ -66,12 +66,16 @@ export const pollSchema = z.object({
 });
 export type Poll = z.infer<typeof pollSchema>;
 
+/** SHA-256 of a revision's whole text, in base64. Revision numbers differ on a device that lacks some revisions. */
+const textHashSchema = z.string().max(44).optional();
+
 /** Fields that every payload with its own bubble may have. */
 const envelopeSchema = z.object({
   quote: z
     .object({
       messageId: idSchema,
       revision: countSchema,
+      textHash: textHashSchema,
       snippet: createTextSchema(0, limits.MAX_QUOTE_SNIPPET_LENGTH),
     })
     .optional(),
@@ -117,11 +121,18 @@ export type ContentPayload = z.infer<(typeof contentPayloadSchemas)[number]>;
 
 const targetSchema = z.object({ targetMessageId: idSchema });
 const messageActionSchemas = [
-  targetSchema.extend({ kind: z.literal('edit'), text: messageTextSchema }),
+  targetSchema.extend({
+    kind: z.literal('edit'),
+    text: messageTextSchema,
+    /** Added to the message's mentions. People who were mentioned before need the correction too. */
+    mentionedUserIds: userIdsSchema.optional(),
+  }),
   targetSchema.extend({ kind: z.literal('delete') }),
   targetSchema.extend({
     kind: z.literal('reaction'),
     emoji: z.enum(REACTION_EMOJIS).nullable(),
+    revision: countSchema.optional(),
+    textHash: textHashSchema,
   }),
   targetSchema.extend({
     kind: z.literal('vote'),

@@ -1,6 +1,7 @@
 import { foldSearchText, type Profile } from '@wardline/protocol';
 import { compareByName } from '../contacts/contactSearch';
 import type { MessagingServices } from '../session';
+import type { MessageEntry } from '../timeline/types';
 
 type NamedPerson = Pick<Profile, 'userId' | 'fullName'>;
 
@@ -129,6 +130,19 @@ export function listMentionableProfiles(
   return members.flatMap(
     member =>
       (member.userId !== userId && profiles.getProfile(member.userId)) || [],
+  );
+}
+
+/** The members that a correction of `message` to `text` mentions. Among namesakes, the earlier choice holds. */
+export function resolveCorrectionMentions(
+  services: MessagingServices,
+  { conversationId, mentionedUserIds = [] }: MessageEntry,
+  text: string,
+): string[] {
+  return resolveMentionedUserIds(
+    text,
+    listMentionableProfiles(services, conversationId),
+    mentionedUserIds,
   );
 }
 
