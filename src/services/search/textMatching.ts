@@ -8,6 +8,11 @@ import type { MessageContent } from '../timeline/types';
 
 /** A code point with its combining marks, which a highlight must not separate. */
 const CHARACTER_PATTERN = /\P{M}\p{M}*|\p{M}+/gu;
+/** Invisible characters, and the apostrophes and quotation marks that keyboards substitute or people omit. */
+const IGNORED_PATTERN = /[\p{Cf}\p{Pi}\p{Pf}'"`´ʼ‚„＇＂]|\ufe0f/gu;
+const DASH_PATTERN = /[\p{Pd}−]/gu;
+/** Arabic-Indic and Persian digits, whose value is the last hexadecimal digit of their code point. */
+const ARABIC_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const EXCERPT_LEAD_LENGTH = 24;
 const MAX_EXCERPT_LENGTH = 160;
 
@@ -16,16 +21,28 @@ export interface ExcerptSegment {
   readonly isMatch: boolean;
 }
 
+/** Also folds the Persian forms of yeh and kaf into the Arabic ones. */
+function foldCharacters(text: string): string {
+  return foldSearchText(text.replace(IGNORED_PATTERN, ''))
+    .replace(DASH_PATTERN, '-')
+    .replace(ARABIC_DIGIT_PATTERN, digit => `${digit.charCodeAt(0) % 16}`)
+    .replace(/\u06cc/g, '\u064a')
+    .replace(/\u06a9/g, '\u0643');
+}
+
 /** The folded words of `query`. */
 export function parseSearchTerms(query: string): string[] {
-  return foldSearchText(query)
-    .split(/[\s\p{Cf}]+/u)
+  return foldCharacters(query.replace(/\p{Cf}/gu, ' '))
+    .split(/\s+/)
     .filter(Boolean);
 }
 
-/** Terms match as substrings in any order, so scripts without spaces need no word segmentation. */
+/**
+ * Terms match as substrings in any order, so scripts without spaces need no word segmentation.
+ * White space after a digit is ignored, so that "5mg" finds "5 mg" and an identifier is found in any grouping.
+ */
 export function matchesTerms(text: string, terms: readonly string[]): boolean {
-  const foldedText = foldSearchText(text);
+  const foldedText = foldCharacters(text).replace(/(\d)\s+/g, '$1');
   return terms.every(term => foldedText.includes(term));
 }
 
@@ -47,7 +64,11 @@ function findMatchRanges(
   characters: readonly string[],
   terms: readonly string[],
 ): readonly SequenceRange[] {
-  const foldedCharacters = characters.map(foldSearchText);
+  const foldedCharacters = characters
+    .map(foldCharacters)
+    .map((folded, index, all) =>
+      /\d$/.test(all[index - 1] ?? '') ? folded.trimStart() : folded,
+    );
   const foldedText = foldedCharacters.join('');
   const characterIndexes = foldedCharacters.flatMap((folded, index) =>
     Array<number>(folded.length).fill(index),

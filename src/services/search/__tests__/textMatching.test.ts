@@ -21,6 +21,22 @@ test.each([
   ['तेज़ बुखार है', 'बुखार', 'तेज़ [बुखार] है'],
   ['🩺🩺 K+ (5.9)', '\u200e k+  (5.9) ', '🩺🩺 [K+] [(5.9)]'],
   ['heparin\n\nHeparin', 'hep epa', '[hepa]rin [Hepa]rin'],
+  ['Says “chest pain”', '"chest pain"', 'Says “[chest] [pain]”'],
+  ['New chest\u00a0pain', '“chest\u00a0 pain”', 'New [chest] [pain]'],
+  ['Crohn’s flare', 'crohns', '[Crohn’s] flare'],
+  ['Mr O´Brien', 'oʼbrien', 'Mr [O´Brien]'],
+  [
+    'Co\u2011amoxiclav 5–7 days',
+    'co-amox 5-7',
+    '[Co\u2011amox]iclav [5–7] days',
+  ],
+  ['Base excess −4', '-4', 'Base excess [−4]'],
+  ['Anti\u00adcoagu\u200blant', 'anticoagulant', '[Anti\u00adcoagu\u200blant]'],
+  ['Give 5\u202fmg', '5mg', 'Give [5 mg]'],
+  ['Give 5mg', '5 mg', 'Give [5mg]'],
+  ['NHS 943 476  5919', '9434765919', 'NHS [943 476 5919]'],
+  ['سرير ١٢', '12', 'سرير [١٢]'],
+  ['کلیه ۴', 'كليه ٤', '[کلیه] [۴]'],
 ])('%j matches %j at its original characters', (text, query, expected) => {
   expect(matchesTerms(text, parseSearchTerms(query))).toBe(true);
   expect(markMatches(text, query)).toBe(expected);
