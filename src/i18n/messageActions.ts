@@ -24,6 +24,7 @@ export const correctionText = {
   earlierVersion: 'Earlier',
   originalVersion: 'Original',
   noCaption: 'No caption',
+  deletedVersion: 'Deleted from this phone',
   showMessageHint: 'Shows the message',
   formatVersionLabel: (version: string, time: string) => `${version} · ${time}`,
 };
@@ -67,7 +68,7 @@ export const pinText = {
 
 export const expiryText = {
   explanation:
-    'New messages are deleted from each phone this long after they’re read there. Open cases are kept until they’re resolved.',
+    'New messages are deleted from each phone this long after they’re read, skipped or marked as read there. Unread messages wait up to 90 days first. Open cases are kept until they’re resolved.',
   subtitle: 'For new messages, once read',
   adminsOnly: 'Only an admin can change this',
   formatShortPeriod: (expiryDays: ExpiryDays) => `${expiryDays}d`,

@@ -16,7 +16,7 @@ import {
 import { countFiles } from './photoSteps';
 import { connectDevices, createGroup, expect } from './support';
 
-test('messaging: a correction keeps the draft, is unread for a reader who was offline, and lists its versions', async ({
+test('messaging: a correction keeps the draft, is unread for a reader who was offline, and leaves their quote and reaction with the old version', async ({
   pair: { alice, bob, conversationId },
   openPhone,
 }) => {
@@ -25,6 +25,11 @@ test('messaging: a correction keeps the draft, is unread for a reader who was of
   bob.readTimeline(conversationId);
   const bobPhone = await openPhone(bob);
   await bobPhone.setOnline(false);
+  const bobChat = await openChat(bobPhone, 'Alice Hart');
+  await chooseReaction(bobChat, 'Give 50 mg', 'Done');
+  await bobChat.chooseAction('Give 50 mg', 'Reply');
+  await bobChat.sendText('Agreed');
+  await bobPhone.getButton('Back').click();
   const chat = await openChat(await openPhone(alice), 'Bob Osei');
   const field = chat.page.getByRole('textbox', { name: 'Corrected text' });
   const sendButton = chat.phone.getButton('Send correction');
@@ -49,12 +54,15 @@ test('messaging: a correction keeps the draft, is unread for a reader who was of
   await expect(
     getChatRow(bobPhone, 'Alice Hart').getByLabel('1 unread message'),
   ).toBeVisible();
-  const bobChat = await openChat(bobPhone, 'Alice Hart');
+  await expect(chat.getQuote('Agreed')).toContainText('Give 50 mg');
+  await expect(chat.getQuote('Agreed')).toContainText('Edited since');
+  await expect(chat.page.getByTestId('message-reactions')).toHaveCount(0);
+  await openChat(bobPhone, 'Alice Hart');
   await expect(bobChat.getBody('Give 5 mg')).toBeVisible();
   await bobPhone.getButton('Edited').click();
   await expect(bobChat.page.getByTestId('message-revision')).toHaveText([
     /^Current.*Give 5 mg$/,
-    /^Original.*Give 50 mg$/,
+    /^Original.*Give 50 mg✅ Bob Osei$/,
   ]);
 });
 

@@ -61,8 +61,8 @@ export function useTimelineScroll({
   }
 
   function getFirstUnreadOffset(): number {
-    const firstUnreadIndex = unread.getFirstUnreadIndex(timeline) ?? Infinity;
-    const minIndex = Math.max(firstUnreadIndex, state.skippedEndIndex);
+    const minIndex =
+      unread.getFirstUnreadIndex(timeline, state.skippedEndIndex) ?? Infinity;
     const rowIndex = rows.findIndex(
       ({ index }) => index !== null && index >= minIndex,
     );

@@ -2,7 +2,7 @@ import { REACTION_EMOJIS } from '@wardline/protocol';
 import { Text, View } from 'react-native';
 import { useSession } from '../../hooks/useServices';
 import { reactionText } from '../../i18n/messageActions';
-import { toggleReaction } from '../../services/timeline/reactions';
+import { getReaction, toggleReaction } from '../../services/timeline/reactions';
 import type { MessageEntry } from '../../services/timeline/types';
 import { createThemedStyles, pressScales, sizes, spacing } from '../../theme';
 import { PressableScale, useHaptics } from '../../ui';
@@ -21,7 +21,7 @@ export function ReactionPicker({ message, onDidSelect }: ReactionPickerProps) {
   const styles = useStyles();
   const session = useSession();
   const haptics = useHaptics();
-  const ownEmoji = message.reactions?.[session.userId]?.emoji;
+  const ownEmoji = getReaction(message, session.userId);
   return (
     <View role="group" aria-label={reactionText.react} style={styles.picker}>
       {REACTION_EMOJIS.map(emoji => (

@@ -1,17 +1,21 @@
 import { View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
+import { formatNameList } from '../../i18n/common';
 import { correctionText } from '../../i18n/messageActions';
-import { getPrimaryText } from '../../services/timeline/messageContent';
+import { getPersonName } from '../../i18n/names';
+import {
+  getLatestRevision,
+  getPrimaryText,
+} from '../../services/timeline/messageContent';
+import { groupReactions } from '../../services/timeline/reactions';
 import type { MessageEntry } from '../../services/timeline/types';
 import { AppText, Card, SectionLabel } from '../../ui';
 
-/** Every version of a corrected message, newest first. */
-export function RevisionList({
-  message: { content, edit, sentAt },
-}: {
-  message: MessageEntry;
-}) {
+/** Every version of a corrected message with its reactions, newest first. */
+export function RevisionList({ message }: { message: MessageEntry }) {
+  const { content, edit, sentAt } = message;
   const { formatDateTime } = useDateFormatter();
   const startOfTodayMs = useStartOfToday();
   const revisions = [
@@ -28,6 +32,20 @@ export function RevisionList({
       label: correctionText.currentVersion,
     },
   ].reverse();
+  const reactionLines = useLiveQuery(
+    session =>
+      Array.from(
+        { length: getLatestRevision(message) + 1 },
+        (_value, revision) =>
+          groupReactions(session, message, revision)
+            .map(
+              ({ emoji, userIds }) =>
+                `${emoji} ${formatNameList(userIds.map(userId => getPersonName(session, userId)))}`,
+            )
+            .join('\n'),
+      ).reverse(),
+    [message],
+  );
   return revisions.map((revision, index) => (
     <View key={index} testID="message-revision">
       <SectionLabel>
@@ -41,8 +59,15 @@ export function RevisionList({
           tone={index === 0 ? 'primary' : 'secondary'}
           weight={index === 0 ? '600' : undefined}
         >
-          {revision.text || correctionText.noCaption}
+          {revision.text === null
+            ? correctionText.deletedVersion
+            : revision.text || correctionText.noCaption}
         </AppText>
+        {reactionLines[index] ? (
+          <AppText variant="secondary" tone="secondary">
+            {reactionLines[index]}
+          </AppText>
+        ) : null}
       </Card>
     </View>
   ));

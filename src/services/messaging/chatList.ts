@@ -132,9 +132,7 @@ export function createChatList(
         setFlag(conversationId, 'markedUnread', false);
         unread
           .listUnreadTimelines(conversationId)
-          .forEach(timeline =>
-            unread.removeUnreadEntries(timeline, [0, Infinity]),
-          );
+          .forEach(unread.clearUnreadEntries);
       });
     },
 

@@ -2,7 +2,7 @@ import { isContentPayload, type Payload } from '@wardline/protocol';
 import type { LocalStores } from '../localStores';
 import { getPrimaryText, getQuoteSnippet } from '../timeline/messageContent';
 
-/** Adds what a payload copies from the chat's current state: quote snippet, case title, settings and pinned messages. */
+/** Adds what a payload copies from the chat's current state: quote snippet, text hash, case title, settings and pinned messages. */
 export function completePayload(
   { timelines, cases, chatSettings, outbox }: LocalStores,
   conversationId: string,
@@ -32,6 +32,16 @@ export function completePayload(
       pinnedMessages,
     };
   }
+  if (payload.kind === 'reaction' && payload.revision !== undefined) {
+    const target = timelines.findMessage(
+      conversationId,
+      payload.targetMessageId,
+    );
+    return {
+      ...payload,
+      textHash: target && timelines.hashRevision(target, payload.revision),
+    };
+  }
   if (!isContentPayload(payload)) {
     return payload;
   }
@@ -59,6 +69,7 @@ export function completePayload(
     ...(original && {
       quote: {
         ...quote,
+        textHash: timelines.hashRevision(original, quote.revision),
         snippet: getQuoteSnippet(original, quote.revision) ?? '',
       },
     }),

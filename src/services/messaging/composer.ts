@@ -80,7 +80,6 @@ export function createComposer(
   function applyDefaultExpiry(conversationId: string): void {
     const { defaultExpiryDays } = appStore.getState().preferences;
     const isNewChat =
-      conversationId !== NOTES_CONVERSATION_ID &&
       !outbox.hasEverSent(conversationId) &&
       chatSettings.getSettings(conversationId).expiryDays === null;
     if (
@@ -116,7 +115,10 @@ export function createComposer(
       ...(mentionedUserIds.length > 0 && { mentionedUserIds }),
     };
     return store.runTransaction(() => {
-      applyDefaultExpiry(conversationId);
+      // A group takes only its creator's default, when it is created.
+      if (conversations.getConversation(conversationId).kind === 'direct') {
+        applyDefaultExpiry(conversationId);
+      }
       return enqueuePayload(
         conversationId,
         { ...content, ...envelope },
@@ -191,10 +193,18 @@ export function createComposer(
     discardFailedItems(ref: MessageRef): void {
       store.runTransaction(() => {
         const hasMessageFailed = !!outbox.getItem(ref)?.failure;
-        outbox
+        const message = timelines.findMessage(
+          ref.conversationId,
+          ref.messageId,
+        );
+        const items = outbox
           .listItemsOfMessage(ref)
-          .filter(item => hasMessageFailed || item.failure)
-          .forEach(outbox.removeItem);
+          .filter(item => hasMessageFailed || item.failure);
+        items.forEach(outbox.removeItem);
+        // Others still have the message, so this device must not show "Message deleted".
+        if (message && items.some(({ payload }) => payload.kind === 'delete')) {
+          timelines.replaceMessage(createTombstone(message, 'local'));
+        }
         requestCompaction();
       });
     },

@@ -1,5 +1,6 @@
 import { NOTES_CONVERSATION_ID } from '../conversations/conversationStore';
 import type { MessagingServices } from '../session';
+import { createTombstone } from '../timeline/applyMessageAction';
 import { isLocallyDeleted } from '../timeline/messageContent';
 import type { MessageEntry, MessageRef } from '../timeline/types';
 import { isShownOnBubble } from './outbox';
@@ -32,13 +33,32 @@ export function listDeletionScopes(
   return scopes;
 }
 
-/** Unsent text is never sent. The deletion is sent regardless, because the server may have stored an unconfirmed attempt. */
+/**
+ * Erases this device's copy at once, also offline. Unsent text is never sent. The deletion is sent regardless,
+ * because the server may have stored an unconfirmed attempt.
+ */
 export function deleteForEveryone(
-  { store, outbox, composer, requestCompaction }: MessagingServices,
+  {
+    store,
+    outbox,
+    composer,
+    timelines,
+    userId,
+    requestCompaction,
+  }: MessagingServices,
   ref: MessageRef,
 ): void {
   store.runTransaction(() => {
     outbox.listItemsOfMessage(ref).forEach(outbox.removeItem);
+    const message = timelines.findMessage(ref.conversationId, ref.messageId);
+    if (message) {
+      timelines.replaceMessage(
+        createTombstone(
+          message,
+          message.senderId === userId ? 'author' : 'admin',
+        ),
+      );
+    }
     composer.sendAction(ref.conversationId, {
       kind: 'delete',
       targetMessageId: ref.messageId,

@@ -44,6 +44,10 @@ export function isShownOnBubble({ payload }: OutboxItem): boolean {
   );
 }
 
+export function hasFailedPermanently({ failure }: OutboxItem): boolean {
+  return failure !== null && failure !== 'no_response';
+}
+
 export function getItemPhotos(
   item: OutboxItem | undefined,
 ): readonly PhotoAttachment[] {
@@ -52,6 +56,16 @@ export function getItemPhotos(
 
 export function isAwaitingUpload(item: OutboxItem): boolean {
   return getItemPhotos(item).some(photo => photo.objectKey === null);
+}
+
+/** Names the setting that `payload` overwrites. Receivers apply settings in log order, not by the sender's counter. */
+function getSettingKey(payload: Payload): string | null {
+  if (payload.kind === 'pin') {
+    return `pin/${payload.messageId}`;
+  }
+  return payload.kind === 'set_expiry' || payload.kind === 'restrict_urgency'
+    ? payload.kind
+    : null;
 }
 
 /** Above the order of any applied payload, so that a queued action overrides them on screen. */
@@ -151,11 +165,22 @@ export function createOutbox({ store, userId, serverClock }: SessionContext) {
       }
     },
 
+    /** Also removes earlier values of the same setting that the item has overtaken, because their retry would undo it. */
     removeItem(ref: MessageRef): void {
       const item = getItem(ref);
-      if (item) {
-        saveItem(item, 'removed');
+      if (!item) {
+        return;
       }
+      const settingKey = getSettingKey(item.payload);
+      const removedItems = settingKey
+        ? listItems(item.conversationId).filter(
+            ({ payload, counter }) =>
+              counter <= item.counter && getSettingKey(payload) === settingKey,
+          )
+        : [item];
+      store.runTransaction(() =>
+        removedItems.forEach(removed => saveItem(removed, 'removed')),
+      );
     },
 
     getPendingOrigin({

@@ -2,6 +2,7 @@ import type { MessageAction } from '@wardline/protocol';
 import {
   createMessageEntry,
   getLatestRevision,
+  isLocallyDeleted,
   isUrgent,
 } from './messageContent';
 import type { DeletionReason, MessageEntry, PayloadOrigin } from './types';
@@ -13,19 +14,28 @@ export interface Actor extends Pick<
   readonly isGroupAdmin: boolean;
 }
 
-/** Keeps only routing fields. */
+/** Keeps no text or photo. */
 export function createTombstone(
   message: MessageEntry,
   reason: DeletionReason,
 ): MessageEntry {
-  const { content } = message;
+  const { content, edit, expiryDays = 0 } = message;
+  const tombstone = createMessageEntry(message, {
+    kind: 'deleted',
+    reason,
+    ...('caseId' in content && { caseId: content.caseId }),
+  });
   return {
-    ...createMessageEntry(message, {
-      kind: 'deleted',
-      reason,
-      ...('caseId' in content && { caseId: content.caseId }),
-    }),
+    ...tombstone,
     caseId: message.caseId,
+    ...(isLocallyDeleted(tombstone.content) &&
+      'text' in content && {
+        erasedText: {
+          revisionCount: getLatestRevision(message) + 1,
+          order: edit?.order ?? -1,
+          expiryDays,
+        },
+      }),
   };
 }
 
@@ -104,7 +114,11 @@ export function applyMessageAction(
             ...message,
             reactions: {
               ...message.reactions,
-              [senderId]: { emoji: action.emoji, order },
+              [senderId]: {
+                emoji: action.emoji,
+                revision: action.revision ?? getLatestRevision(message),
+                order,
+              },
             },
           }
         : message;

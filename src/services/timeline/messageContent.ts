@@ -1,8 +1,10 @@
 import {
   type ContentPayload,
+  EXPIRY_DAY_OPTIONS,
   MAX_QUOTE_SNIPPET_LENGTH,
   type PhotoAttachment,
   truncateCodePoints,
+  type UnsupportedPayload,
 } from '@wardline/protocol';
 import type {
   MessageContent,
@@ -61,6 +63,21 @@ export function createMessageEntry(
   };
 }
 
+/** A payload of a later release keeps its deletion period, because its JSON is stored. */
+export function createPlaceholderEntry(
+  origin: PayloadOrigin,
+  payload: UnsupportedPayload | null,
+): MessageEntry {
+  const fields: { expiryDays?: unknown } = JSON.parse(payload?.json ?? '{}');
+  const expiryDays = EXPIRY_DAY_OPTIONS.find(
+    option => option === fields.expiryDays,
+  );
+  return {
+    ...createMessageEntry(origin, payload ?? { kind: 'undecryptable' }),
+    ...(!!expiryDays && { expiryDays }),
+  };
+}
+
 export function convertPayloadToEntry(
   origin: PayloadOrigin,
   payload: ContentPayload,
@@ -99,16 +116,23 @@ export function getLatestRevision(message: MessageEntry): number {
   return message.edit?.earlierRevisions.length ?? 0;
 }
 
+/** Null when this device does not have the revision. */
+export function getRevisionText(
+  message: MessageEntry,
+  revision: number,
+): string | null {
+  return revision === getLatestRevision(message)
+    ? getPrimaryText(message.content)
+    : (message.edit?.earlierRevisions[revision]?.text ?? null);
+}
+
 /** Snippets are derived from the stored original, so deleting it erases every quote of it. */
 export function getQuoteSnippet(
   original: MessageEntry,
   revision: number,
 ): string | null {
-  const text =
-    revision === getLatestRevision(original)
-      ? getPrimaryText(original.content)
-      : original.edit?.earlierRevisions[revision]?.text;
-  return typeof text === 'string'
+  const text = getRevisionText(original, revision);
+  return text !== null
     ? truncateCodePoints(text, MAX_QUOTE_SNIPPET_LENGTH).trim()
     : null;
 }

@@ -8,12 +8,18 @@ import {
   type UnsupportedPayload,
 } from '@wardline/protocol';
 import type { LocalStores } from '../localStores';
+import { hasFailedPermanently } from '../messaging/outbox';
 import type { SessionContext } from '../sessionContext';
-import { applyMessageAction, createTombstone } from './applyMessageAction';
+import {
+  type Actor,
+  applyMessageAction,
+  createTombstone,
+} from './applyMessageAction';
 import { createChatActionApplier } from './chatActionApplier';
+import { applyActionToErasedText } from './erasedText';
 import {
   convertPayloadToEntry,
-  createMessageEntry,
+  createPlaceholderEntry,
   getLatestRevision,
   getQuoteSnippet,
   isLocallyDeleted,
@@ -37,7 +43,25 @@ export function createPayloadApplier(
     );
   }
 
-  /** A copy that an admin shared lacks earlier revisions, so its revision numbers are lower than the sender's. */
+  /** This device's number for a sender's revision. They differ when either device joined late or missed a correction. */
+  function findLocalRevision(
+    message: MessageEntry,
+    { revision, textHash }: { revision?: number; textHash?: string },
+  ): number | null {
+    const latestRevision = getLatestRevision(message);
+    if (!textHash) {
+      return revision ?? latestRevision;
+    }
+    return (
+      [
+        revision ?? latestRevision,
+        ...[...Array(latestRevision + 1).keys()].reverse(),
+      ].find(
+        candidate => timelines.hashRevision(message, candidate) === textHash,
+      ) ?? null
+    );
+  }
+
   function findQuotedRevision(
     conversationId: string,
     quote: NonNullable<Envelope['quote']>,
@@ -46,17 +70,25 @@ export function createPayloadApplier(
     if (!original) {
       return null;
     }
-    const lowestRevision = original.sharedBy ? 0 : quote.revision;
-    for (
-      let revision = Math.min(quote.revision, getLatestRevision(original));
-      revision >= lowestRevision;
-      revision--
-    ) {
-      if (getQuoteSnippet(original, revision) === quote.snippet) {
-        return revision;
-      }
+    const revision = findLocalRevision(original, quote);
+    return revision !== null &&
+      getQuoteSnippet(original, revision) === quote.snippet
+      ? revision
+      : null;
+  }
+
+  /** A reaction to text that this device never had only withdraws the sender's earlier one. */
+  function localizeReaction(
+    target: MessageEntry,
+    action: MessageAction,
+  ): MessageAction {
+    if (action.kind !== 'reaction') {
+      return action;
     }
-    return null;
+    const revision = findLocalRevision(target, action);
+    return revision === null
+      ? { ...action, emoji: null }
+      : { ...action, revision };
   }
 
   function appendMessage(message: MessageEntry): void {
@@ -124,18 +156,38 @@ export function createPayloadApplier(
     }
   }
 
+  /** Someone who has deleted the original may still act on it, so its correction arrives as a new entry. */
+  function applyToErasedText(
+    origin: PayloadOrigin & Actor,
+    tombstone: MessageEntry,
+    action: MessageAction,
+  ): void {
+    const result = applyActionToErasedText(tombstone, action, origin);
+    if (result && action.kind === 'delete') {
+      timelines.replaceMessage({ ...tombstone, erasedText: undefined });
+    } else if (result && action.kind === 'edit' && origin.senderId !== userId) {
+      const corrected = { ...result, sentAt: origin.sentAt };
+      appendMessage(corrected);
+      applyCorrection(origin, corrected);
+    }
+  }
+
   function applyAction(origin: PayloadOrigin, action: MessageAction): void {
     const { conversationId, senderId } = origin;
     const target = timelines.findMessage(
       conversationId,
       action.targetMessageId,
     );
+    const actor = {
+      ...origin,
+      isGroupAdmin: conversations.isGroupAdmin(conversationId, senderId),
+    };
+    if (target?.erasedText) {
+      applyToErasedText(actor, target, action);
+    }
     const changed =
       target &&
-      applyMessageAction(target, action, {
-        ...origin,
-        isGroupAdmin: conversations.isGroupAdmin(conversationId, senderId),
-      });
+      applyMessageAction(target, localizeReaction(target, action), actor);
     if (changed && changed !== target) {
       if (action.kind === 'edit') {
         applyCorrection(origin, changed);
@@ -153,9 +205,10 @@ export function createPayloadApplier(
     outbox
       .listItemsOfMessage(tombstone)
       .filter(
-        ({ payload, failure }) =>
-          (failure !== null && failure !== 'no_response') ||
-          (payload.kind === 'edit' && !isLocallyDeleted(tombstone.content)),
+        item =>
+          hasFailedPermanently(item) ||
+          (item.payload.kind === 'edit' &&
+            !isLocallyDeleted(tombstone.content)),
       )
       .forEach(outbox.removeItem);
   }
@@ -177,9 +230,7 @@ export function createPayloadApplier(
     ): void {
       timelines.markApplied(origin, null);
       if (!payload || payload.kind === 'unsupported') {
-        appendMessage(
-          createMessageEntry(origin, payload ?? { kind: 'undecryptable' }),
-        );
+        appendMessage(createPlaceholderEntry(origin, payload));
       } else if (isContentPayload(payload)) {
         applyContent(origin, payload);
       } else if (isMessageAction(payload)) {

@@ -1,17 +1,29 @@
 import { REACTION_EMOJIS, type ReactionEmoji } from '@wardline/protocol';
 import type { MessagingServices } from '../session';
+import { getLatestRevision } from './messageContent';
 import type { MessageEntry } from './types';
 
-/** Who chose each emoji, without blocked people and withdrawn reactions. */
+export function getReaction(
+  message: MessageEntry,
+  userId: string,
+  revision = getLatestRevision(message),
+): ReactionEmoji | null {
+  const reaction = message.reactions?.[userId];
+  return reaction?.revision === revision ? reaction.emoji : null;
+}
+
+/** Who chose each emoji for `revision`, without blocked people and withdrawn reactions. */
 export function groupReactions(
   { contacts }: MessagingServices,
-  { reactions = {} }: MessageEntry,
+  message: MessageEntry,
+  revision = getLatestRevision(message),
 ) {
   return REACTION_EMOJIS.map(emoji => ({
     emoji,
-    userIds: Object.keys(reactions).filter(
+    userIds: Object.keys(message.reactions ?? {}).filter(
       userId =>
-        reactions[userId]?.emoji === emoji && !contacts.isBlocked(userId),
+        getReaction(message, userId, revision) === emoji &&
+        !contacts.isBlocked(userId),
     ),
   })).filter(({ userIds }) => userIds.length > 0);
 }
@@ -19,12 +31,13 @@ export function groupReactions(
 /** Sets the user's reaction, or withdraws it when it is `emoji` already. */
 export function toggleReaction(
   { composer, userId }: MessagingServices,
-  { conversationId, messageId, reactions }: MessageEntry,
+  message: MessageEntry,
   emoji: ReactionEmoji,
 ): void {
-  composer.sendAction(conversationId, {
+  composer.sendAction(message.conversationId, {
     kind: 'reaction',
-    targetMessageId: messageId,
-    emoji: reactions?.[userId]?.emoji === emoji ? null : emoji,
+    targetMessageId: message.messageId,
+    revision: getLatestRevision(message),
+    emoji: getReaction(message, userId) === emoji ? null : emoji,
   });
 }

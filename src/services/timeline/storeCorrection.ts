@@ -10,7 +10,7 @@ export function storeCorrection(
   corrected: MessageEntry,
   correctedAt: number,
 ): void {
-  const { senderId, messageId, mentionedUserIds } = corrected;
+  const { senderId, messageId } = corrected;
   const isUnread = senderId !== userId;
   timelines.replaceMessage({ ...corrected, isUnread });
   const noticeIndex = timelines.appendNotice(corrected, correctedAt, {
@@ -24,10 +24,6 @@ export function storeCorrection(
     !unread.isEntryUnread(corrected, timelines.getMessageIndex(corrected)) &&
     !contacts.isBlocked(senderId)
   ) {
-    unread.addUnreadEntry(
-      corrected,
-      noticeIndex,
-      mentionedUserIds?.includes(userId),
-    );
+    unread.addUnreadCorrection(corrected, noticeIndex);
   }
 }

@@ -1,8 +1,13 @@
-import { addRange, type SequenceRange } from '@wardline/protocol';
+import {
+  addRange,
+  encodeBase64,
+  encodeUtf8,
+  type SequenceRange,
+} from '@wardline/protocol';
 import { assertDefined } from '../runtime/errors';
 import { createEventChannel } from '../runtime/eventChannel';
 import type { SessionContext } from '../sessionContext';
-import { isLocallyDeleted } from './messageContent';
+import { getRevisionText, isLocallyDeleted } from './messageContent';
 import type {
   MessageEntry,
   MessageRef,
@@ -49,7 +54,7 @@ export function getMessageKey({
  * The index is local: it follows the order in which events were applied and survives a restore of the server.
  * Listeners run inside the transaction that makes the change.
  */
-export function createTimelineStore({ store }: SessionContext) {
+export function createTimelineStore({ store, crypto }: SessionContext) {
   const lengths = store.openTable('timelineLength', 0);
   const entries = store.openTable<TimelineEntry>('entry');
   const appliedMessages = store.openTable<AppliedMessage>('appliedMessage');
@@ -126,6 +131,14 @@ export function createTimelineStore({ store }: SessionContext) {
     ): MessageEntry | undefined {
       const message = findAffectedMessage({ conversationId, messageId });
       return message?.messageId === messageId ? message : undefined;
+    },
+
+    /** Identifies a revision to devices that number it differently. Undefined when this device lacks its text. */
+    hashRevision(message: MessageEntry, revision: number): string | undefined {
+      const text = getRevisionText(message, revision);
+      return text === null
+        ? undefined
+        : encodeBase64(crypto.computeSha256(encodeUtf8(text)));
     },
 
     /** The first index from `index` in the direction `step` that is not in an erased run. */

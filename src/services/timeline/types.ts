@@ -84,13 +84,25 @@ export interface MessageEntry extends TimelineRef, MessageRef {
   readonly edit?: {
     readonly editedAt: number;
     readonly order: number;
-    /** Oldest first. */
+    /** Oldest first. A null `text` was deleted from this device. */
     readonly earlierRevisions: readonly {
-      readonly text: string;
+      readonly text: string | null;
       readonly sentAt: number;
     }[];
   };
-  readonly reactions?: ByUserId<{ emoji: ReactionEmoji | null; order: number }>;
+  /** On the tombstone of a text that only this device has deleted, so that a later correction can be shown. */
+  readonly erasedText?: {
+    readonly revisionCount: number;
+    /** Of the latest correction, or -1. */
+    readonly order: number;
+    readonly expiryDays: ExpiryDays;
+  };
+  /** A reaction applies to the revision that its sender saw. */
+  readonly reactions?: ByUserId<{
+    emoji: ReactionEmoji | null;
+    revision: number;
+    order: number;
+  }>;
   readonly votes?: ByUserId<{
     optionIndexes: readonly number[];
     profession: Profession;

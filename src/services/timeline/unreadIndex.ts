@@ -16,6 +16,11 @@ import type { MessageEntry, TimelineEntry, TimelineRef } from './types';
 interface UnreadEntries {
   readonly indexRanges: readonly SequenceRange[];
   readonly mentionIndexes: readonly number[];
+  /** The correction notices among `indexRanges`. */
+  readonly corrections: readonly {
+    readonly noticeIndex: number;
+    readonly messageIndex: number;
+  }[];
 }
 
 /** The entries that unread badges count. Receipts follow `MessageEntry.isUnread` instead, which skipping does not clear. */
@@ -26,6 +31,7 @@ export function createUnreadIndex(
   const unreadEntries = store.openTable<UnreadEntries>('unreadEntries', {
     indexRanges: [],
     mentionIndexes: [],
+    corrections: [],
   });
   /** For each conversation, the `caseId` of each timeline with unread entries. */
   const unreadCaseIds = store.openTable<readonly (string | null)[]>(
@@ -73,25 +79,65 @@ export function createUnreadIndex(
     index: number,
     isMention = false,
   ): void {
-    const { indexRanges, mentionIndexes } = getUnreadEntries(timeline);
+    const { indexRanges, mentionIndexes, corrections } =
+      getUnreadEntries(timeline);
     saveUnreadEntries(timeline, {
       indexRanges: addRange(indexRanges, [index, index]),
       mentionIndexes: setListMembership(mentionIndexes, index, isMention),
+      corrections,
     });
   }
 
+  function addUnreadCorrection(
+    message: MessageEntry,
+    noticeIndex: number,
+  ): void {
+    addUnreadEntry(
+      message,
+      noticeIndex,
+      message.mentionedUserIds?.includes(userId),
+    );
+    const current = getUnreadEntries(message);
+    const messageIndex = timelines.getMessageIndex(message);
+    saveUnreadEntries(message, {
+      ...current,
+      corrections: [...current.corrections, { noticeIndex, messageIndex }],
+    });
+  }
+
+  function retainUnreadEntries(
+    timeline: TimelineRef,
+    indexRanges: readonly SequenceRange[],
+  ): void {
+    const { mentionIndexes, corrections } = getUnreadEntries(timeline);
+    const isRetained = (index: number) => containsSequence(indexRanges, index);
+    saveUnreadEntries(timeline, {
+      indexRanges,
+      mentionIndexes: mentionIndexes.filter(isRetained),
+      corrections: corrections.filter(({ noticeIndex }) =>
+        isRetained(noticeIndex),
+      ),
+    });
+  }
+
+  /** A correction stays until its text has been displayed, so that skipping cannot hide a changed dose. */
   function removeUnreadEntries(
     timeline: TimelineRef,
     range: SequenceRange,
   ): void {
     const current = getUnreadEntries(timeline);
-    const indexRanges = removeRange(current.indexRanges, range);
-    saveUnreadEntries(timeline, {
-      indexRanges,
-      mentionIndexes: current.mentionIndexes.filter(index =>
-        containsSequence(indexRanges, index),
-      ),
-    });
+    let indexRanges = removeRange(current.indexRanges, range);
+    for (const { noticeIndex, messageIndex } of current.corrections) {
+      const message = timelines.getEntry(timeline, messageIndex);
+      if (
+        message?.type === 'message' &&
+        message.isUnread &&
+        !contacts.isBlocked(message.senderId)
+      ) {
+        indexRanges = addRange(indexRanges, [noticeIndex, noticeIndex]);
+      }
+    }
+    retainUnreadEntries(timeline, indexRanges);
   }
 
   function removeMatchingEntries(
@@ -150,15 +196,31 @@ export function createUnreadIndex(
 
   return {
     addUnreadEntry,
+    addUnreadCorrection,
     removeUnreadEntries,
+    clearUnreadEntries: (timeline: TimelineRef) =>
+      retainUnreadEntries(timeline, []),
     listUnreadTimelines,
     listUnreadConversationIds: unreadConversationIds.get,
     getUnreadCount: (timeline: TimelineRef) =>
       countSequences(getUnreadEntries(timeline).indexRanges),
     getMentionCount: (timeline: TimelineRef) =>
       getUnreadEntries(timeline).mentionIndexes.length,
-    getFirstUnreadIndex: (timeline: TimelineRef) =>
-      getUnreadEntries(timeline).indexRanges[0]?.[0] ?? null,
+    getFirstUnreadIndex(timeline: TimelineRef, minIndex = 0): number | null {
+      const { indexRanges } = getUnreadEntries(timeline);
+      return removeRange(indexRanges, [0, minIndex - 1])[0]?.[0] ?? null;
+    },
+    /** Unsorted. Covers each message that a badge counts, itself or through a correction notice. */
+    listUnreadMessageRanges(timeline: TimelineRef): SequenceRange[] {
+      const { indexRanges, corrections } = getUnreadEntries(timeline);
+      return [
+        ...indexRanges,
+        ...corrections.map(({ messageIndex }): SequenceRange => [
+          messageIndex,
+          messageIndex,
+        ]),
+      ];
+    },
     isEntryUnread: (timeline: TimelineRef, index: number) =>
       containsSequence(getUnreadEntries(timeline).indexRanges, index),
     /** Fires, inside the transaction, for each new or corrected message from someone who is not blocked. */

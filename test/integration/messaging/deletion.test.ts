@@ -115,6 +115,28 @@ test.each(['everyone', 'device'])(
   },
 );
 
+test('a deletion for everyone erases this device’s copy while it is still queued', async () => {
+  const { alice, bob, conversationId } = await createPair();
+  const photoRef = await sendPhotos(alice, conversationId, {
+    caption: 'Okafor: caption',
+  });
+  await waitForPhoto(bob, photoRef);
+  await syncDevices(conversationId, [alice]);
+  alice.setOnline(false);
+  deleteForEveryone(alice.session, photoRef);
+  expect(await dumpRecords(alice)).not.toContain('Okafor:');
+  await waitForFileCount(alice, 0);
+
+  // Others still have the message, so a discarded deletion must not leave "Message deleted".
+  const { outbox, composer } = alice.session;
+  outbox.updateItem(outbox.listItems(conversationId)[0]!, {
+    failure: 'not_member',
+  });
+  expect(alice.listTexts(conversationId)).toEqual(['[deleted]']);
+  composer.discardFailedItems(photoRef);
+  expect(alice.listTexts(conversationId)).toEqual([]);
+});
+
 test('a message that is deleted before it is sent never reaches the recipient', async () => {
   const { alice, bob, conversationId } = await createPair();
   bob.platform.keyValueStorage.retainStaleEntries();

@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wardline/protocol';
 import type { HeadlessDevice } from '../../../dev/headless/headlessDevice';
 import { sendPhotos, waitForPhoto } from '../../../dev/headless/photos';
+import { createGroup } from '../../../dev/headless/scenarios';
 import { COMPACTION_DELAY_MS } from '../../../src/services/storage/compaction';
 import { setUpTestDevices } from '../../support/testDevices';
 import { waitForFileCount } from '../photos/support';
@@ -8,6 +10,7 @@ import {
   createActionSender,
   dumpRecords,
   dumpStaleEntries,
+  getUnreadCount,
   queueCase,
   syncDevices,
 } from './support';
@@ -127,6 +130,102 @@ test('an unread correction is kept, and its period starts when it is read', asyn
   expect(await dumpRecords(bob)).not.toContain('Okafor:');
 });
 
+test.each(['skipped', 'marked as read', 'hidden by a block'])(
+  'a message that is %s expires without a read receipt',
+  async dismissal => {
+    const { alice, bob, conversationId, messageId } =
+      await createExpiringChat();
+    const { chatList, contacts, receipts, timelines, ownWatermarks } =
+      bob.session;
+    const { sequence } = timelines.findMessage(
+      conversationId,
+      messageId,
+    )!.position!;
+    if (dismissal === 'skipped') {
+      const latest = await alice.sendText(conversationId, 'Latest');
+      await bob.waitForMessage(conversationId, latest.messageId);
+      receipts.markDisplayed(latest, [timelines.getMessageIndex(latest)]);
+    } else if (dismissal === 'marked as read') {
+      chatList.clearUnreadBadge(conversationId);
+    } else {
+      await contacts.setBlocked(alice.userId, true);
+    }
+    advanceOffline(bob, MINUTE_MS);
+    advanceOffline(bob, 23 * HOUR_MS);
+    expect(await dumpRecords(bob)).toContain('Okafor:');
+    advanceOffline(bob, 2 * HOUR_MS);
+    expect(await dumpRecords(bob)).not.toContain('Okafor:');
+    expect(ownWatermarks.getWatermarks(conversationId).read).toEqual(
+      dismissal === 'skipped'
+        ? { sequence: sequence + 1, excludedRanges: [[sequence, sequence]] }
+        : { sequence: 0, excludedRanges: [] },
+    );
+  },
+);
+
+test('a message that is read after it was marked as read gets its full period', async () => {
+  const { bob, conversationId } = await createExpiringChat();
+  bob.session.chatList.clearUnreadBadge(conversationId);
+  advanceOffline(bob, MINUTE_MS);
+  advanceOffline(bob, 23 * HOUR_MS);
+  bob.readTimeline(conversationId);
+  advanceOffline(bob, 23 * HOUR_MS);
+  expect(bob.listTexts(conversationId)).toEqual(['Okafor: text']);
+  advanceOffline(bob, 2 * HOUR_MS);
+  expect(bob.listTexts(conversationId)).toEqual([]);
+});
+
+test('a message of a kind from a later release expires too', async () => {
+  const { alice, bob, conversationId } = await createExpiringChat();
+  const json = '{"version":1,"kind":"audio","text":"Okafor:","expiryDays":1}';
+  bob.session.store.runTransaction(() =>
+    bob.session.payloadApplier.applyPayload(
+      {
+        conversationId,
+        messageId: randomUUID(),
+        senderId: alice.userId,
+        sentAt: Date.now(),
+        position: null,
+        order: 0,
+      },
+      { kind: 'unsupported', json },
+    ),
+  );
+  bob.readTimeline(conversationId);
+  advanceOffline(bob, MINUTE_MS);
+  advanceOffline(bob, 25 * HOUR_MS);
+  expect(await dumpRecords(bob)).not.toContain('Okafor:');
+});
+
+test('in a chat that is never opened, the period starts 90 days after arrival', async () => {
+  const { bob, conversationId } = await createExpiringChat();
+  advanceOffline(bob, 89 * DAY_MS);
+  advanceOffline(bob, DAY_MS + HOUR_MS);
+  expect(getUnreadCount(bob, conversationId)).toBe(1);
+  advanceOffline(bob, DAY_MS + HOUR_MS);
+  expect(getUnreadCount(bob, conversationId)).toBe(0);
+  expect(await dumpRecords(bob)).not.toContain('Okafor:');
+});
+
+test('a message is kept while its correction is queued, so that a failure can be shown', async () => {
+  const { alice, conversationId, messageId } = await createExpiringChat();
+  const { composer, outbox } = alice.session;
+  alice.setOnline(false);
+  const correctionId = composer.sendAction(conversationId, {
+    kind: 'edit',
+    targetMessageId: messageId,
+    text: 'Okafor: corrected',
+  });
+  advanceOffline(alice, 25 * HOUR_MS);
+  outbox.updateItem(
+    { conversationId, messageId: correctionId },
+    { failure: 'not_member' },
+  );
+  expect(alice.listTexts(conversationId)).toEqual(['Okafor: corrected']);
+  advanceOffline(alice, 25 * HOUR_MS);
+  expect(await dumpRecords(alice)).not.toContain('Okafor:');
+});
+
 test('an open or reopened case is kept, and expires a full period after it is resolved', async () => {
   const { alice, bob, conversationId, sendAction, advanceTime } =
     await createExpiringChat();
@@ -159,7 +258,7 @@ test('an open or reopened case is kept, and expires a full period after it is re
   );
 });
 
-test('a message that overtakes a failed change of period carries the new period', async () => {
+test('a message that overtakes a failed change of period carries the new period, until a later change replaces it', async () => {
   const { alice, conversationId } = await createPair();
   const { store, composer, outbox } = alice.session;
   store.runTransaction(() => {
@@ -173,6 +272,18 @@ test('a message that overtakes a failed change of period carries the new period'
     );
   });
   expect((await alice.sendText(conversationId, 'Later')).expiryDays).toBe(7);
+  composer.sendAction(conversationId, { kind: 'set_expiry', expiryDays: 90 });
+  expect((await alice.sendText(conversationId, 'Latest')).expiryDays).toBe(90);
+  expect(outbox.listItems(conversationId)).toEqual([]);
+});
+
+test('the personal default of a promoted admin does not change an existing group', async () => {
+  const { alice, bob } = await createPair();
+  bob.session.preferences.updatePreferences({ defaultExpiryDays: 1 });
+  const groupId = await createGroup(alice, 'Ward 7', [bob]);
+  await alice.session.groups.promoteMember(groupId, bob.userId);
+  await syncDevices(groupId, [alice, bob]);
+  expect((await bob.sendText(groupId, 'First')).expiryDays).toBeUndefined();
 });
 
 test('the personal default applies to a new chat, and never overrides a choice', async () => {
