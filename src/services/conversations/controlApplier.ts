@@ -71,7 +71,10 @@ export function createControlApplier(
   function joinConversation({ chain, event }: AppliedControlEvent): void {
     const { conversationId, kind } = chain;
     const author = findMember(chain, event.authorId ?? userId);
-    if (author && author.userId !== userId) {
+    const isEndorsed =
+      conversations.endorsedAdmissionHashes.get(conversationId) ===
+      chain.headHash;
+    if (author && author.userId !== userId && !isEndorsed) {
       const inviter = {
         ...author,
         isGroupApproval:
@@ -230,7 +233,7 @@ export function createControlApplier(
           ),
       )
       .filter(member =>
-        pinnedKeys.conflictsWithPin(member.userId, member.identityPublicKey),
+        pinnedKeys.differsFromPin(member.userId, member.identityPublicKey),
       )
       .map(member => member.userId);
     if (mismatchedUserIds.length > 0) {

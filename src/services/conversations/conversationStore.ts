@@ -102,6 +102,8 @@ export function createConversationStore({
     chains,
     /** Keyed by `<conversationId>/<index>`. */
     controlEvents: store.openTable<SignedControlEvent>('controlEvent'),
+    /** The hash of an admission whose author is not trusted, but after which a connection has signed the chain. */
+    endorsedAdmissionHashes: store.openTable<string>('endorsedAdmissionHash'),
     /** The current epoch's key only. */
     epochKeys: store.openTable<EpochKey>('epochKey'),
     /** For each user, the epochs in which it was an active member. */

@@ -11,8 +11,10 @@ import { createId } from '../runtime/createId';
 import { createEventChannel } from '../runtime/eventChannel';
 import { createKeyedRetryingTask } from '../runtime/retryingTask';
 import type { SessionContext } from '../sessionContext';
+import { createEndorsementSearch } from './admissionEndorsement';
 import { createChainFaults } from './chainFaults';
 import { ChainFaultError } from './conversationStore';
+import { UntrustedInviterError } from './inviterTrust';
 import type { LogApplier } from './logApplier';
 import { recoverFromRestore, uploadChain } from './logRecovery';
 
@@ -33,6 +35,7 @@ export function createLogSync(
   const { socket, scheduler, store, crypto } = context;
   const { conversations, contacts } = stores;
   const chainFaults = createChainFaults(context, stores);
+  const searchForEndorsement = createEndorsementSearch(context, stores);
   const { logStates, getCursorSequence } = conversations;
   const staleConversationIds = new Set<string>();
   const fetchingConversationIds = new Set<string>();
@@ -130,6 +133,12 @@ export function createLogSync(
       staleConversationIds.add(conversationId);
       if (!(error instanceof ChainFaultError)) {
         throw error;
+      }
+      if (
+        error instanceof UntrustedInviterError &&
+        (await searchForEndorsement(conversationId))
+      ) {
+        return await applyPendingEvents(conversationId);
       }
       chainFaults.recordFault(conversationId, error);
     } finally {

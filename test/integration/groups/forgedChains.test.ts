@@ -11,6 +11,7 @@ import {
   queueText,
   reconnectDevice,
   setUpGroupTests,
+  waitForNewKey,
 } from './support';
 
 const { createMember, createTrio } = setUpGroupTests();
@@ -213,5 +214,22 @@ test('a member admitted with a key that differs from the pinned one gets a warni
   expect(listNotices(bob, conversationId).at(-1)).toEqual({
     kind: 'key_mismatch',
     userIds: [dave.userId],
+  });
+});
+
+test("a group under the key of a colleague's replaced phone gets a warning line", async () => {
+  const { alice, bob } = await createTrio();
+  const replacedIdentity = alice.session.identity;
+  const newAlice = await createMember('Alice', alice.phone);
+  await waitForNewKey(bob, newAlice);
+  await bob.session.approvals.confirmColleague(newAlice.session.identity);
+  const conversationId = randomUUID();
+  await injectEvent(bob, conversationId, {
+    type: 'member_changed',
+    control: signCreation(conversationId, replacedIdentity, bob),
+  });
+  expect(listNotices(bob, conversationId).at(-1)).toEqual({
+    kind: 'key_mismatch',
+    userIds: [alice.userId],
   });
 });
