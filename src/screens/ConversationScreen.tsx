@@ -97,6 +97,16 @@ function TimelineScreen({
 
   return (
     <Screen testID="conversation-screen">
+      {/* No other banner announces this chat's urgent messages, and the keyboard would hide them below the results. */}
+      {searchMode === 'results' && (
+        <UrgentBanners
+          conversationId={conversationId}
+          onShowMessage={messageId => {
+            setSearchMode('closed');
+            navigation.setParams({ messageId });
+          }}
+        />
+      )}
       {searchMode === 'closed' ? (
         <ConversationHeader
           timeline={timeline}

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useSession } from '../../hooks/useServices';
 import { composerText } from '../../i18n/conversation';
 import { correctionText } from '../../i18n/messageActions';
+import { resolveCorrectionMentions } from '../../services/mentions/mentions';
 import { getPrimaryText } from '../../services/timeline/messageContent';
 import type { MessageEntry } from '../../services/timeline/types';
 import { Button, Sheet, TextField, useConfirmation } from '../../ui';
@@ -18,7 +19,7 @@ function CorrectionForm({
   onDirtyChange,
   onDidSend,
 }: CorrectionFormProps) {
-  const { composer } = useSession();
+  const session = useSession();
   const currentText = getPrimaryText(message.content) ?? '';
   const [text, setText] = useState(currentText);
   const [submitError, setSubmitError] = useState<string | null>(null);
@@ -36,10 +37,11 @@ function CorrectionForm({
       return setSubmitError(correctionText.empty);
     }
     try {
-      composer.sendAction(message.conversationId, {
+      session.composer.sendAction(message.conversationId, {
         kind: 'edit',
         targetMessageId: message.messageId,
         text,
+        mentionedUserIds: resolveCorrectionMentions(session, message, text),
       });
       onDidSend();
     } catch {

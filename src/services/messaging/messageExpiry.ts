@@ -3,12 +3,16 @@ import { type CaseRef, getOwningCaseId } from '../cases/caseStore';
 import type { LocalStores } from '../localStores';
 import { assertDefined } from '../runtime/errors';
 import type { SessionContext } from '../sessionContext';
-import { createTombstone } from '../timeline/applyMessageAction';
+import {
+  canApplyAction,
+  createTombstone,
+} from '../timeline/applyMessageAction';
 import { getLatestRevision } from '../timeline/messageContent';
 import { getTimelineId } from '../timeline/timelineStore';
 import type { MessageEntry, MessageRef } from '../timeline/types';
 import { createExpiryWaitList } from './expiryWaitList';
 import { hasFailedPermanently } from './outbox';
+import { getSendRestriction } from './sendRestriction';
 
 const EXPIRY_CHECK_INTERVAL_MS = MINUTE_MS;
 /** As long as the server keeps a message that is never delivered. */
@@ -122,14 +126,22 @@ export function startMessageExpiry(
     return !!message;
   }
 
-  /** The bubble of an unsent correction stays, because it is what shows a failure. */
+  const isAwaitingAcknowledgement = (message: MessageEntry) =>
+    canApplyAction(message, 'acknowledge', {
+      senderId: context.userId,
+      isGroupAdmin: false,
+    }) &&
+    !stores.contacts.isBlocked(message.senderId) &&
+    !getSendRestriction(context, stores, message.conversationId);
+
+  /** An urgent message stays until it is acknowledged. So does the bubble of an unsent correction, which shows a failure. */
   function expireMessage(message: MessageEntry): void {
     const hasQueuedCorrection = outbox
       .listItemsOfMessage(message)
       .some(
         item => item.payload.kind === 'edit' && !hasFailedPermanently(item),
       );
-    if (hasQueuedCorrection) {
+    if (hasQueuedCorrection || isAwaitingAcknowledgement(message)) {
       startPeriod(message);
     } else {
       timelines.replaceMessage(createTombstone(message, 'expired'));

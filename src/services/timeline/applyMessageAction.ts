@@ -100,6 +100,13 @@ export function applyMessageAction(
             { text: content.text, sentAt: edit?.editedAt ?? message.sentAt },
           ],
         },
+        ...(!!action.mentionedUserIds?.length && {
+          mentionedUserIds: [
+            ...new Set(
+              action.mentionedUserIds.concat(message.mentionedUserIds ?? []),
+            ),
+          ],
+        }),
         // An acknowledgement applies to the text that was acknowledged.
         ...(urgency && { urgency: { ...urgency, acknowledgedAt: {} } }),
       };

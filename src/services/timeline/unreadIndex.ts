@@ -167,7 +167,11 @@ export function createUnreadIndex(
         );
       }
     } else if (message.isUnread && !contacts.isBlocked(message.senderId)) {
-      if (!previous) {
+      // A correction can add a mention to a message that is still counted.
+      if (
+        !previous ||
+        containsSequence(getUnreadEntries(message).indexRanges, index)
+      ) {
         addUnreadEntry(
           message,
           index,
