@@ -195,6 +195,15 @@ export function createPayloadApplier(
         timelines.replaceMessage(changed);
       }
     }
+    // The sender's receipts follow a correction, so one that is never displayed here must not be acknowledged.
+    if (
+      action.kind === 'edit' &&
+      origin.position &&
+      !timelines.findAffectedMessage(origin)
+    ) {
+      const { sequence } = origin.position;
+      stores.ownWatermarks.addMissedRange(conversationId, [sequence, sequence]);
+    }
     if (action.kind === 'delete') {
       deleteCaseCopies(origin, action.targetMessageId);
     }
