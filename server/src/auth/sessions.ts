@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { ProtocolError } from '@wardline/protocol';
+import type { InferResult } from 'kysely';
 import { getDate, type ServerClock, type ServerContext } from '../context';
 import type { Database, DatabaseTransaction } from '../database/types';
 
@@ -11,26 +12,28 @@ export interface Session {
   readonly isRegistered: boolean;
 }
 
-function hashToken(token: string): Buffer {
+export function hashToken(token: string): Buffer {
   return createHash('sha256').update(token).digest();
 }
 
-export async function loadSession(
-  database: Database,
-  tokenHash: Buffer,
-): Promise<Session> {
-  const row = await database
+export function selectSessions(database: Database) {
+  return database
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.user_id')
     .select([
+      'token_hash',
       'user_id',
       'state',
       'full_name',
       'identity_public_key',
       'suspended_at',
-    ])
-    .where('token_hash', '=', tokenHash)
-    .executeTakeFirst();
+    ]);
+}
+
+/** Throws unless `row` is an active session of an account that is not suspended. */
+export function toActiveSession(
+  row: InferResult<ReturnType<typeof selectSessions>>[number] | undefined,
+): Session {
   if (!row) {
     throw new ProtocolError(
       'unauthenticated',
@@ -48,10 +51,30 @@ export async function loadSession(
   }
   return {
     userId: row.user_id,
-    tokenHash,
+    tokenHash: row.token_hash,
     identityPublicKey: row.identity_public_key,
     isRegistered: row.full_name !== null && row.identity_public_key !== null,
   };
+}
+
+export async function loadSession(
+  database: Database,
+  tokenHash: Buffer,
+): Promise<Session> {
+  return toActiveSession(
+    await selectSessions(database)
+      .where('token_hash', '=', tokenHash)
+      .executeTakeFirst(),
+  );
+}
+
+export function assertRegistered(session: Session): void {
+  if (!session.isRegistered) {
+    throw new ProtocolError(
+      'registration_incomplete',
+      'account needs a profile and an identity key',
+    );
+  }
 }
 
 /** Throws `unauthenticated`, `session_replaced`, `session_revoked`, `account_suspended` or `registration_incomplete`. */
@@ -61,11 +84,8 @@ export async function authenticateSession(
   access: 'session' | 'registered' = 'registered',
 ): Promise<Session> {
   const session = await loadSession(context.database, hashToken(token));
-  if (access === 'registered' && !session.isRegistered) {
-    throw new ProtocolError(
-      'registration_incomplete',
-      'account needs a profile and an identity key',
-    );
+  if (access === 'registered') {
+    assertRegistered(session);
   }
   return session;
 }

@@ -5,7 +5,6 @@ import type {
   SequenceRange,
 } from '@wardline/protocol';
 import { sql } from 'kysely';
-import { selectAcceptedConnections } from '../contacts/filterAcceptedConnections';
 import type { Database } from '../database/types';
 import type { Device } from './memberships';
 
@@ -87,26 +86,37 @@ export async function loadEvents(
   return queries.map((_query, index) => eventsByQuery.get(index) ?? []);
 }
 
-/**
- * Returns the heads of the conversations that `device` may read, or of `conversationId` alone.
- * The full list includes a pending admission whose inviter has become a connection, so that the device claims it.
- */
+export interface MembershipHead {
+  readonly head: ConversationHead;
+  /** Set while the device has yet to claim its admission, and may not read the conversation. */
+  readonly pendingInviterId: string | null;
+}
+
+/** Returns, for each device, the heads of its conversations, or of `conversationId` alone. */
 export async function loadHeads(
   database: Database,
-  device: Device,
+  devices: readonly Device[],
   conversationId?: string,
-): Promise<ConversationHead[]> {
-  const filter = conversationId
-    ? sql`id = ${conversationId} and pending_inviter_id is null`
-    : sql`pending_inviter_id is null or pending_inviter_id in ${selectAcceptedConnections(database, device.userId)}`;
-  const { rows } = await sql<ConversationHead>`
-    select id as "conversationId", watermarks -> 'delivered' as delivered, watermarks -> 'read' as read,
-      json_build_object('sequence', ${lastVisibleSequence}, 'eventId', case status when 'active' then last_event_id else (
+): Promise<MembershipHead[][]> {
+  // `offset 0` keeps each device and each conversation an index scan of its own.
+  const { rows } = await sql<MembershipHead & { device_index: number }>`
+    select (ordinality - 1)::integer as device_index, pending_inviter_id as "pendingInviterId", json_build_object(
+      'conversationId', id, 'delivered', watermarks -> 'delivered', 'read', watermarks -> 'read',
+      'cursor', json_build_object('sequence', ${lastVisibleSequence}, 'eventId', case status when 'active' then last_event_id else (
         select event_id from control_events where conversation_id = id and sequence = ${lastVisibleSequence}
-      ) end) as cursor
-    from memberships join conversations on id = conversation_id
-    where user_id = ${device.userId} and identity_public_key = ${device.identityPublicKey}
-      and (${filter})
+      ) end)
+    ) as head
+    from unnest(
+      ${devices.map(device => device.userId)}::uuid[], ${devices.map(device => device.identityPublicKey)}::text[]
+    ) with ordinality as device (user_id, identity_public_key), lateral (
+      select * from memberships
+      where user_id = device.user_id and identity_public_key = device.identity_public_key
+        and ${conversationId ? sql`conversation_id = ${conversationId}` : sql`true`}
+      offset 0
+    ) as memberships, lateral (
+      select * from conversations where id = conversation_id offset 0
+    ) as conversations
   `.execute(database);
-  return rows;
+  const rowsByDevice = Map.groupBy(rows, row => row.device_index);
+  return devices.map((_device, index) => rowsByDevice.get(index) ?? []);
 }

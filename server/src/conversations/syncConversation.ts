@@ -163,8 +163,10 @@ async function loadClaimedHead(
   device: Device,
   conversationId: string,
 ): Promise<Cursor | undefined> {
-  const loadHead = async () =>
-    (await loadHeads(database, device, conversationId))[0]?.cursor;
+  const loadHead = async () => {
+    const [heads] = await loadHeads(database, [device], conversationId);
+    return heads?.find(row => !row.pendingInviterId)?.head.cursor;
+  };
   const head = await loadHead();
   return !head && (await claimAdmission(database, device, conversationId))
     ? loadHead()

@@ -15,7 +15,7 @@ import {
   type FrameHandlers,
 } from './frameReceiver';
 import type { RelayCounters } from './relayCounters';
-import { openSession } from './socketSessions';
+import { createHelloLoaders, openSession } from './socketSessions';
 
 const MAX_BYTES_BEFORE_HELLO = 4096;
 
@@ -40,11 +40,12 @@ export class SocketServer {
     private readonly counters: RelayCounters,
     handlers: Omit<FrameHandlers, 'openSession'>,
   ) {
+    const loaders = createHelloLoaders(context);
     this.handlers = {
       ...handlers,
       openSession: async (connection, frame) => {
         clearTimeout(this.helloTimers.get(connection));
-        await openSession(context, registry, connection, frame);
+        await openSession(context, loaders, registry, connection, frame);
         this.helloTimers.delete(connection);
         this.updateCounters();
       },

@@ -2,24 +2,87 @@ import {
   PROTOCOL_VERSION,
   ProtocolError,
   type ClientFrameOf,
+  type ConversationHead,
   type ErrorCode,
 } from '@wardline/protocol';
 import { sql } from 'kysely';
-import { authenticateSession, loadSession } from '../auth/sessions';
+import {
+  assertRegistered,
+  hashToken,
+  loadSession,
+  selectSessions,
+  toActiveSession,
+} from '../auth/sessions';
+import { createBatchLoader } from '../cluster/createBatchLoader';
+import { filterAcceptedConnections } from '../contacts/filterAcceptedConnections';
 import type { ServerContext } from '../context';
-import { loadHeads } from '../conversations/logQueries';
+import { loadHeads, type MembershipHead } from '../conversations/logQueries';
+import type { Device } from '../conversations/memberships';
+import type { Database } from '../database/types';
 import type { Connection } from './connection';
 import type { ConnectionRegistry } from './connectionRegistry';
 import { createLimitError } from './frameReceiver';
 
+async function findSessionRows(
+  database: Database,
+  tokenHashes: readonly Buffer[],
+) {
+  const rows = await selectSessions(database)
+    .select(sql<string | null>`prekey ->> 'prekeyId'`.as('prekeyId'))
+    .where('token_hash', '=', sql<Buffer>`any(${tokenHashes}::bytea[])`)
+    .execute();
+  const rowsByHash = new Map(
+    rows.map(row => [row.token_hash.toString('hex'), row]),
+  );
+  return tokenHashes.map(tokenHash =>
+    rowsByHash.get(tokenHash.toString('hex')),
+  );
+}
+
+/** Keeps a pending admission only when its inviter has become a connection, so that the device claims it. */
+async function filterVisibleHeads(
+  database: Database,
+  userId: string,
+  rows: readonly MembershipHead[],
+): Promise<ConversationHead[]> {
+  const inviterIds = rows.flatMap(row => row.pendingInviterId ?? []);
+  const connectedIds =
+    inviterIds.length > 0
+      ? await filterAcceptedConnections(database, userId, inviterIds)
+      : [];
+  return rows
+    .filter(
+      row =>
+        !row.pendingInviterId || connectedIds.includes(row.pendingInviterId),
+    )
+    .map(row => row.head);
+}
+
+/** After a restart every phone connects at once. Their reads share queries, and two connections of the pool. */
+export function createHelloLoaders({ database, logger }: ServerContext) {
+  return {
+    findSessionRow: createBatchLoader(
+      'session rows',
+      logger,
+      (tokenHashes: readonly Buffer[]) =>
+        findSessionRows(database, tokenHashes),
+    ),
+    loadDeviceHeads: createBatchLoader(
+      'heads',
+      logger,
+      (devices: readonly Device[]) => loadHeads(database, devices),
+    ),
+  };
+}
+
 /** Authenticates and registers the connection, then sends `ready`. */
 export async function openSession(
-  context: ServerContext,
+  { database, clock, config }: ServerContext,
+  { findSessionRow, loadDeviceHeads }: ReturnType<typeof createHelloLoaders>,
   registry: ConnectionRegistry,
   connection: Connection,
   { protocolVersion, sessionToken }: ClientFrameOf<'hello'>,
 ): Promise<void> {
-  const { database, clock, config } = context;
   if (protocolVersion !== PROTOCOL_VERSION) {
     throw new ProtocolError(
       'unsupported_version',
@@ -27,7 +90,10 @@ export async function openSession(
       { field: 'protocolVersion' },
     );
   }
-  const session = await authenticateSession(context, sessionToken);
+  const session = toActiveSession(
+    await findSessionRow(hashToken(sessionToken)),
+  );
+  assertRegistered(session);
   if (!connection.isOpen) {
     return;
   }
@@ -44,19 +110,16 @@ export async function openSession(
   }
 
   // Read after registration: an earlier commit is in these results, and a later one is signalled to the connection.
-  const [conversations, { prekeyId }] = await Promise.all([
-    loadHeads(database, session),
-    database
-      .selectFrom('users')
-      .select(sql<string | null>`prekey ->> 'prekeyId'`.as('prekeyId'))
-      .where('id', '=', session.userId)
-      .executeTakeFirstOrThrow(),
-    loadSession(database, session.tokenHash),
+  const [heads, currentRow] = await Promise.all([
+    loadDeviceHeads(session),
+    findSessionRow(session.tokenHash),
   ]);
+  const { userId } = toActiveSession(currentRow);
+  const conversations = await filterVisibleHeads(database, userId, heads);
   connection.sendReady({
     type: 'ready',
     serverTime: clock.getWallTimeMs(),
-    prekeyId,
+    prekeyId: currentRow?.prekeyId ?? null,
     conversations,
   });
 }
