@@ -9,12 +9,15 @@ import {
   type ClientFrame,
   type ClientFrameOf,
 } from '@wardline/protocol';
+import { z } from 'zod';
 import type { Limits } from '../config/limits';
 import type { ServerContext } from '../context';
 import type { Device } from '../conversations/memberships';
 import { syncConversation } from '../conversations/syncConversation';
 import { toProtocolError } from '../http/toProtocolError';
 import type { Connection, SocketRequest } from './connection';
+
+const compiledFrameSchema = z.compile(clientFrameSchema, { strict: true });
 
 export interface FrameHandlers {
   openSession(
@@ -67,7 +70,7 @@ export class FrameReceiver {
           `frame is too large: byteCount=${bytes.length} limit=${MAX_CLIENT_FRAME_BYTES}`,
         );
       }
-      this.dispatchFrame(parseInput(clientFrameSchema, input), bytes.length);
+      this.dispatchFrame(parseInput(compiledFrameSchema, input), bytes.length);
     } catch (error) {
       if (this.hasReceivedHello) {
         this.connection.sendError(
