@@ -97,6 +97,12 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on directory_terms (user_id);
 
+    create function list_prefixes(terms text) returns text[] language sql immutable parallel safe
+      return array(select left(term, generate_series(1, length(term))) from string_to_table(terms, ' ') as term);
+    -- One row per user. Every search would have to read the pending list that fastupdate keeps.
+    create index directory_prefixes on directory_terms using gin (list_prefixes(all_terms))
+      with (fastupdate = off) where previous_term = '';
+
     create table rate_limits (
       key_hash bytea primary key,
       hit_count integer not null,

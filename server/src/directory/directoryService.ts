@@ -14,28 +14,21 @@ import { consumeRateLimit } from '../rateLimits/rateLimits';
 import {
   findDirectoryPage,
   findListedUserIdByPhone,
-  type DirectoryPosition,
+  type DirectoryCursor,
 } from './directoryRepository';
 import { extractWords, getProfessionTerm } from './searchTerms';
 
 const termSchema = z.string().regex(/^[\p{L}\p{M}\p{N} :]*$/u);
-const positionSchema = z.object({
-  scanPrefix: termSchema,
-  cursor: z.tuple([termSchema, termSchema, idSchema]),
-});
+const cursorSchema = z.tuple([termSchema, termSchema, idSchema]);
 
 function decodePageToken(
   pageToken: string,
-  prefixes: readonly string[],
-): DirectoryPosition {
-  const { data } = positionSchema.safeParse(
+  [scanPrefix = '']: readonly string[],
+): DirectoryCursor {
+  const { data } = cursorSchema.safeParse(
     parseJson(Buffer.from(pageToken, 'base64url').toString()),
   );
-  if (
-    !data ||
-    !prefixes.includes(data.scanPrefix) ||
-    !data.cursor[0].startsWith(data.scanPrefix)
-  ) {
+  if (!data?.[0].startsWith(scanPrefix)) {
     throw new ProtocolError(
       'invalid_request',
       'pageToken: expected the nextPageToken of the same query',
@@ -89,7 +82,7 @@ export async function searchDirectory(
   if (profession || prefixes.length === 0) {
     prefixes.push(getProfessionTerm(profession));
   }
-  const { userIds, nextPosition } = await findDirectoryPage(
+  const { userIds, nextCursor } = await findDirectoryPage(
     context.database,
     {
       prefixes,
@@ -101,7 +94,7 @@ export async function searchDirectory(
   return {
     profiles: await loadProfilesInOrder(context, viewerId, userIds),
     nextPageToken:
-      nextPosition &&
-      Buffer.from(JSON.stringify(nextPosition)).toString('base64url'),
+      nextCursor &&
+      Buffer.from(JSON.stringify(nextCursor)).toString('base64url'),
   };
 }
