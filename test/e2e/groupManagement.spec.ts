@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@wardline/protocol';
 import { confirmInSheet } from './contactSteps';
 import { getChat } from './conversationSteps';
 import {
@@ -152,7 +153,7 @@ test('a member has no admin controls until the last admin leaves', async ({
   await expect(adminControls).toHaveCount(4);
 });
 
-test('a chat is muted for a chosen time, and unmuted', async ({
+test('a mute ends when the user unmutes, or when its time has passed', async ({
   trio: { bob },
   openPhone,
 }) => {
@@ -164,6 +165,14 @@ test('a chat is muted for a chosen time, and unmuted', async ({
   await expect(phone.getVisibleText(/^Muted until /)).toBeVisible();
   await phone.getButton('Unmute').click();
   await expect(phone.getVisibleText(/^Muted/)).toHaveCount(0);
+
+  await phone.getButton('Mute').click();
+  await confirmInSheet(phone, 'For 1 hour');
+  await expect(phone.getVisibleText(/^Muted until /)).toBeVisible();
+  await phone.setOnline(false);
+  await phone.advanceTime(HOUR_MS);
+  await expect(phone.getVisibleText(/^Muted/)).toHaveCount(0);
+  await expect(phone.getButton('Mute')).toBeVisible();
 });
 
 test('Message info shows who has and has not received and read a message', async ({

@@ -1,5 +1,6 @@
 import type { Conversation } from '../conversations/conversationStore';
 import type { LocalStores } from '../localStores';
+import { createDeadlineTracker } from '../runtime/deadlineTracker';
 import { setListMembership } from '../runtime/lists';
 import type { SessionContext } from '../sessionContext';
 import { isUrgent } from '../timeline/messageContent';
@@ -30,10 +31,12 @@ export interface ChatSummary extends Conversation {
 
 /** The chat list and each chat's private settings. A row's cost does not depend on the number or length of chats. */
 export function createChatList(
-  { store, serverClock, userId, getSessionPhase }: SessionContext,
+  context: SessionContext,
   { conversations, chatActivity, unread, outbox }: LocalStores,
   timelineReader: TimelineReader,
 ) {
+  const { store, userId, getSessionPhase } = context;
+  const deadlines = createDeadlineTracker(context);
   /** Keyed by flag. */
   const flaggedIds = store.openTable<readonly string[]>(
     'flaggedConversationIds',
@@ -43,8 +46,14 @@ export function createChatList(
 
   const hasFlag = (conversationId: string, flag: ChatFlag) =>
     flaggedIds.get(flag).includes(conversationId);
-  const isMuted = (conversationId: string) =>
-    mutedUntil.get(conversationId) > serverClock.getEstimateMs();
+
+  function isMuted(conversationId: string): boolean {
+    const endsAt = mutedUntil.get(conversationId);
+    return (
+      endsAt === MUTED_INDEFINITELY ||
+      (endsAt > 0 && !deadlines.hasPassed(endsAt))
+    );
+  }
 
   function setFlag(
     conversationId: string,
