@@ -3,7 +3,6 @@ import {
   queueText,
   reconnectDevice,
   setUpGroupTests,
-  waitForNewKey,
   waitForRequest,
 } from './support';
 
