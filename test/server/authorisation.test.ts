@@ -252,6 +252,7 @@ const ROUTE_ROWS = {
         ),
       ),
   ],
+  confirmMediaDownload: [MEMBERS, callWith(({ objectKey }) => ({ objectKey }))],
   downloadMedia: [
     MEMBERS,
     ({ caller, objectKey }) =>

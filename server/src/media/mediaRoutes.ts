@@ -5,7 +5,7 @@ import {
 } from '@wardline/protocol';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
-import { authenticateRequest } from '../http/registerRoute';
+import { authenticateRequest, registerRoute } from '../http/registerRoute';
 import { openDownload, recordDownload, storeUpload } from './mediaService';
 
 const CONTENT_TYPE = 'application/octet-stream';
@@ -14,6 +14,17 @@ export function registerMediaRoutes(
   app: FastifyInstance,
   context: ServerContext,
 ): void {
+  // A finished response does not show that the phone has the photo: a proxy may have buffered it.
+  registerRoute(
+    app,
+    context,
+    'confirmMediaDownload',
+    async ({ session, input }) => {
+      await recordDownload(context, session, input.objectKey);
+      return {};
+    },
+  );
+
   app.register(async scope => {
     // The handler streams the body itself.
     scope.removeAllContentTypeParsers();
@@ -39,7 +50,7 @@ export function registerMediaRoutes(
       }
     });
 
-    // A HEAD request would count as a download.
+    // A HEAD request would read the whole file.
     scope.get(
       '/media/:objectKey',
       { exposeHeadRoute: false },
@@ -50,11 +61,6 @@ export function registerMediaRoutes(
           context,
           session,
           objectKey,
-        );
-        body.once('end', () =>
-          recordDownload(context, session.userId, objectKey).catch(error =>
-            context.logger.warn({ err: error }, 'download was not recorded'),
-          ),
         );
         return reply
           .type(CONTENT_TYPE)

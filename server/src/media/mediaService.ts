@@ -132,12 +132,12 @@ export async function storeUpload(
   }
 }
 
-/** Serves the uploader's device, and the devices that were members when the object's message was sequenced. */
-export async function openDownload(
-  { database, config }: ServerContext,
+/** Throws unless `device` is the uploader's, or was a member when the object's message was sequenced. */
+async function findReadableObject(
+  { database }: ServerContext,
   device: Device,
   objectKey: string,
-): Promise<{ body: Readable; byteCount: number }> {
+) {
   const {
     rows: [object],
   } = await sql<{ byte_count: number; is_allowed: boolean }>`
@@ -156,8 +156,17 @@ export async function openDownload(
       `device is not a recipient: objectKey=${objectKey}`,
     );
   }
+  return object;
+}
+
+export async function openDownload(
+  context: ServerContext,
+  device: Device,
+  objectKey: string,
+): Promise<{ body: Readable; byteCount: number }> {
+  const object = await findReadableObject(context, device, objectKey);
   const body =
-    object && (await openMediaFile(config.mediaDirectory, objectKey));
+    object && (await openMediaFile(context.config.mediaDirectory, objectKey));
   if (!body) {
     throw new ProtocolError(
       'not_found',
@@ -167,14 +176,17 @@ export async function openDownload(
   return { body, byteCount: object.byte_count };
 }
 
+/** Does nothing when the object has been deleted. */
 export async function recordDownload(
-  { database, clock }: ServerContext,
-  userId: string,
+  context: ServerContext,
+  device: Device,
   objectKey: string,
 ): Promise<void> {
+  const { database, clock } = context;
+  await findReadableObject(context, device, objectKey);
   await sql`
     insert into media_downloads (object_key, user_id, downloaded_at)
-    select object_key, ${userId}, ${getDate(clock)} from media_objects where object_key = ${objectKey}
+    select object_key, ${device.userId}, ${getDate(clock)} from media_objects where object_key = ${objectKey}
     on conflict (object_key, user_id) do update set downloaded_at = excluded.downloaded_at
   `.execute(database);
 }

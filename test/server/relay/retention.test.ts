@@ -44,13 +44,7 @@ async function downloadPhoto(account, { objectKey }) {
   expect(await (await downloadMedia(server, account, objectKey)).text()).toBe(
     'ciphertext',
   );
-  await waitUntil(async () => {
-    const { rowCount } = await server.context.pool.query(
-      'select from media_downloads where user_id = $1 and object_key = $2',
-      [account.userId, objectKey],
-    );
-    return rowCount;
-  });
+  await account.callRoute('confirmMediaDownload', { objectKey });
 }
 
 function hasFile({ objectKey }) {
