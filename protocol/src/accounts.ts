@@ -98,7 +98,7 @@ export const contactSchema = z.object({
   /** The current device's key. Null while a new device has not published one. */
   identityPublicKey: identityPublicKeySchema.nullable(),
   /** False after a sign-out or a revocation, until a new device has published its keys. */
-  hasDevice: z.boolean().optional(),
+  hasDevice: z.boolean(),
   /** While `unconfirmed`, the name entered on the new device. */
   claimedFullName: z.string().nullable(),
 });

@@ -406,6 +406,23 @@ test('a revocation and a deletion that no device received still end the membersh
   await expectWorkingChat(groupId, [alice, bob]);
 });
 
+test('a sign-out after the backup still suspends the memberships', async () => {
+  const [alice, bob, carol] = await createDevices('Alice', 'Bob', 'Carol');
+  const groupId = await createGroup(alice, 'Ward 7', [bob, carol]);
+  const dumpPath = await createBackup();
+  await alice.session.groups.renameGroup(groupId, 'Ward 8');
+  [alice, bob].forEach(device => device.setOnline(false));
+  await carol.services.sessionManager.signOut('signed_out');
+  await restoreBackup(dumpPath);
+
+  [alice, bob].forEach(device => device.setOnline(true));
+  await waitForMemberCount(bob, groupId, 2);
+  expect(
+    bob.session.chatList.getChatSummary(groupId).lastEntry.notice,
+  ).toMatchObject({ reason: 'signed_out' });
+  await expectWorkingChat(groupId, [alice, bob]);
+});
+
 test('suspensions, deletions, replaced phones and reversals are applied again', async () => {
   const [suspended, reinstated, deleted, replaced] = await Promise.all(
     Array.from({ length: 4 }, () => registerApiAccount(server)),

@@ -11,6 +11,7 @@ export const AUDIT_RECORD_VERSION = 1;
 
 const SUSPENSION_REASONS: readonly SuspensionReason[] = [
   'reregistered',
+  'signed_out',
   'revoked',
   'deleted',
 ];

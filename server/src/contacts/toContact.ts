@@ -38,6 +38,7 @@ export function toContact(view: UserView, clock: ServerClock): Contact | null {
     profile,
     phone: state === 'accepted' || state === 'unconfirmed' ? view.phone : null,
     identityPublicKey: view.identity_public_key,
+    hasDevice: view.has_device,
     claimedFullName: state === 'unconfirmed' ? view.full_name : null,
   };
 }

@@ -107,6 +107,26 @@ async function assertConnected(
   }
 }
 
+/** A device that has signed out or been revoked leaves its identity key but no prekey. */
+async function assertHaveDevices(
+  transaction: DatabaseTransaction,
+  members: readonly MemberIdentity[],
+): Promise<void> {
+  const userIds = members.map(member => member.userId);
+  const user = await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('id', 'in', userIds)
+    .where('prekey', 'is', null)
+    .executeTakeFirst();
+  if (user) {
+    throw new ProtocolError(
+      'recipient_unavailable',
+      `account has no device: userId=${user.id}`,
+    );
+  }
+}
+
 function assertSealedKeys(
   { chain, event: { action } }: AppliedControlEvent,
   sealedKeys: ControlSubmission['sealedKeys'],
@@ -167,6 +187,9 @@ export function submitControlEvents(
           `identityPublicKey is not the current key: userId=${userId}`,
         );
       }
+    }
+    if (admittedMembers.length > 0) {
+      await assertHaveDevices(transaction, admittedMembers);
     }
     assertField(
       result.chain.rotationHash || !ACTIONS_REQUIRING_KEY.includes(action.type),

@@ -55,6 +55,7 @@ export function loadUserViews(
       'blocks.id as block_id',
       'blocks.previous_profile as blocked_profile',
       sql<boolean>`users.id = ${viewerId}`.as('is_viewer'),
+      sql<boolean>`users.prekey is not null`.as('has_device'),
     ])
     .where('users.id', '=', sql<string>`any(${userIds}::uuid[])`)
     .execute();

@@ -1,7 +1,7 @@
 /*
- * After a restore, a chain can list a device that has since been replaced, revoked or deleted. Suspending it at
- * once would conflict with the events that devices have yet to upload, and a conflict makes a chat read-only.
- * The suspension therefore waits until a member has finished its upload.
+ * After a restore, a chain can list a device that has since been replaced, signed out, revoked or deleted.
+ * Suspending it at once would conflict with the events that devices have yet to upload, and a conflict makes a chat
+ * read-only. The suspension therefore waits until a member has finished its upload.
  */
 import type { ChainState, SuspensionReason } from '@wardline/protocol';
 import { sql } from 'kysely';
@@ -58,8 +58,9 @@ async function findEndedDevices(
   const { rows } = await sql<{ userId: string; reason: SuspensionReason }>`
     select "userId", case
       when phone is null then 'deleted'
-      when identity_public_key = "identityPublicKey" then 'revoked'
-      else 'reregistered'
+      when identity_public_key is distinct from "identityPublicKey" then 'reregistered'
+      when exists (select from sessions where user_id = "userId" and state = 'revoked') then 'revoked'
+      else 'signed_out'
     end as reason
     from jsonb_to_recordset(${JSON.stringify(members)}) as member ("userId" uuid, "identityPublicKey" text)
     left join users on id = "userId"

@@ -1,5 +1,9 @@
 import type { AccountContext } from '../accounts/accountContext';
-import { eraseAccount, replaceDevice } from '../accounts/accountLifecycle';
+import {
+  applySignOut,
+  eraseAccount,
+  replaceDevice,
+} from '../accounts/accountLifecycle';
 import { publishUserUpdate } from '../accounts/accountService';
 import { applyRevocation, applySuspension } from '../accounts/operatorService';
 import { deletePhoneBlock, insertPhoneBlock } from '../accounts/phoneBlocks';
@@ -27,6 +31,7 @@ const ACCOUNT_EFFECTS: Partial<Record<AuditEventType, AccountEffect>> = {
   revoke_device: applyRevocation,
   delete_account: eraseAccount,
   reregister_account: replaceDevice,
+  sign_out: applySignOut,
   suspend_account: (context, transaction, user) =>
     applySuspension(context, transaction, user.id, true),
   unsuspend_account: (context, transaction, user) =>

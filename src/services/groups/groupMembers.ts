@@ -88,7 +88,7 @@ export function listAddablePeople(
   const chain = conversationId && conversations.chains.get(conversationId);
   return contacts
     .searchContacts(['accepted'])
-    .filter(contact => contact.hasDevice !== false)
+    .filter(contact => contact.hasDevice)
     .map(({ profile, phone }) => ({ userId: profile.userId, profile, phone }))
     .filter(({ userId }) => !(chain && findMember(chain, userId)));
 }

@@ -1,0 +1,68 @@
+import { connectDevices } from '../../../dev/headless/scenarios';
+import { listAddablePeople } from '../../../src/services/groups/groupMembers';
+import {
+  getChain,
+  listNotices,
+  queueText,
+  setUpGroupTests,
+  waitForRequest,
+} from './support';
+
+const { createMember, createTrio } = setUpGroupTests();
+
+function signOut(device) {
+  return device.services.sessionManager.signOut('signed_out');
+}
+
+async function enterWrongPins(device) {
+  for (let attempt = 0; attempt < 10; attempt++) {
+    await device.services.appLock.unlockWithPin('000000');
+  }
+}
+
+test.each([
+  ['a sign-out', signOut],
+  ['10 wrong PINs', enterWrongPins],
+])(
+  'after %s the chats say so, and messages wait for the next phone',
+  async (_name, wipeDevice) => {
+    const { alice, bob, conversationId } = await createTrio();
+    const { approvals, delivery, directChats } = alice.session;
+    const directId = directChats.findDirectChat(bob.userId);
+    bob.interceptor.mapServerFrame = frame =>
+      frame.type === 'message' ? null : frame;
+    const lostMessage = await alice.sendText(directId, 'in transit');
+    await wipeDevice(bob);
+
+    for (const id of [directId, conversationId]) {
+      await alice.syncConversation(id);
+      expect(listNotices(alice, id).at(-1)).toEqual({
+        kind: 'member_suspended',
+        userId: bob.userId,
+        reason: 'signed_out',
+      });
+    }
+    expect(getChain(alice, conversationId).epoch).toBe(2);
+    expect(delivery.getDeliveryStatus(lostMessage).state).toBe('not_delivered');
+    expect(approvals.listRequests()).toEqual([]);
+
+    const waitingId = queueText(alice, directId, 'waiting');
+    const newBob = await createMember('Bob', bob.phone);
+    await approvals.confirmColleague(await waitForRequest(alice, newBob));
+    await newBob.waitForMessage(directId, waitingId);
+    expect(newBob.listTexts(directId)).toEqual(['waiting']);
+    expect(getChain(alice, conversationId).members).toHaveLength(3);
+  },
+);
+
+test('a colleague who has signed out cannot be added to a group', async () => {
+  const { alice, conversationId } = await createTrio();
+  const dave = await createMember('Dave');
+  await connectDevices(dave, alice);
+  await signOut(dave);
+  await expect(
+    alice.session.groups.addMembers(conversationId, [dave.userId]),
+  ).rejects.toMatchObject({ code: 'recipient_unavailable' });
+  await alice.session.contacts.refreshContacts();
+  expect(listAddablePeople(alice.session, conversationId)).toEqual([]);
+});
