@@ -14,6 +14,11 @@ export function createProfiles(context: SessionContext) {
   const account = store.openRecord<Account | null>('account', null);
   const isReplacementDevice = store.openRecord('isReplacementDevice', false);
   const profiles = store.openTable<Profile>('profile');
+  /** For each person who has been suspended, by conversation id: whether an admission has followed there. */
+  const readmissions = store.openTable<Readonly<Record<string, boolean>>>(
+    'readmissions',
+    {},
+  );
   const requestedUserIds = store.openRecord<readonly string[]>(
     'requestedProfileIds',
     [],
@@ -44,6 +49,14 @@ export function createProfiles(context: SessionContext) {
     return runInOrder(async () => saveAccount(await sendRequest()));
   }
 
+  /** A profile from a device that nobody has confirmed would rename the author of earlier messages. */
+  function canReplaceProfile({ userId }: Profile): boolean {
+    const states = Object.values(readmissions.get(userId));
+    return (
+      states.length === 0 || states.includes(true) || !profiles.get(userId)
+    );
+  }
+
   async function refreshProfiles(userIds: readonly string[]): Promise<void> {
     for (
       let offset = 0;
@@ -53,7 +66,7 @@ export function createProfiles(context: SessionContext) {
       const response = await api.callRoute('queryProfiles', {
         userIds: userIds.slice(offset, offset + MAX_GROUP_MEMBER_COUNT),
       });
-      saveProfiles(response.profiles);
+      saveProfiles(response.profiles.filter(canReplaceProfile));
     }
   }
 
@@ -78,6 +91,20 @@ export function createProfiles(context: SessionContext) {
     saveProfiles,
     refreshAccount,
     refreshProfiles,
+
+    recordSuspension(userId: string, conversationId: string): void {
+      readmissions.set(userId, {
+        ...readmissions.get(userId),
+        [conversationId]: false,
+      });
+    },
+
+    recordAdmission(userId: string, conversationId: string): void {
+      const states = readmissions.get(userId);
+      if (Object.keys(states).length > 0) {
+        readmissions.set(userId, { ...states, [conversationId]: true });
+      }
+    },
 
     /** Loads the profiles that are not stored, in the background. The request survives a restart. */
     requestProfiles(userIds: readonly string[]): void {

@@ -20,6 +20,7 @@ export function createApprovals(
     conversations,
     contacts,
     pinnedKeys,
+    profiles,
     logApplier,
     logSync,
     submitControlChange,
@@ -87,6 +88,17 @@ export function createApprovals(
     const [peer] = kind === 'direct' ? suspendedMembers : [];
     if (peer && !pinnedKeys.getPinnedKey(peer.userId)) {
       pinnedKeys.pinKey(peer.userId, peer.identityPublicKey);
+    }
+  });
+  logApplier.onControlEventApplied(({ event: { conversationId, action } }) => {
+    if (action.type === 'suspend_membership') {
+      profiles.recordSuspension(action.userId, conversationId);
+    } else if (action.type === 'approve_member') {
+      profiles.recordAdmission(action.userId, conversationId);
+    } else if ('members' in action) {
+      action.members.forEach(({ userId }) =>
+        profiles.recordAdmission(userId, conversationId),
+      );
     }
   });
   logSync.onCompleteSync(restoreDirectChats);

@@ -153,3 +153,13 @@ test('receipts list the members of the epoch in which the message was sent', asy
     { userId: carol.userId, state: 'sent' },
   ]);
 });
+
+test("a blocked admin's changes and keys still apply", async () => {
+  const { alice, bob, carol, conversationId } = await createTrio();
+  await bob.session.contacts.setBlocked(alice.userId, true);
+  await alice.session.groups.removeMembers(conversationId, [carol.userId]);
+  await waitForEpoch(bob, conversationId, 2);
+  expect(getChain(bob, conversationId)).toEqual(
+    getChain(alice, conversationId),
+  );
+});

@@ -42,3 +42,15 @@ test('waiting messages need a confirmation also when the old phone was replaced 
   expect(getChain(alice, directId).members).toHaveLength(1);
   expect(contacts.getContact(bob.userId).state).toBe('unconfirmed');
 });
+
+test('a stranger with the number cannot rename the author of earlier messages', async () => {
+  const { alice, bob, carol, conversationId } = await createTrio();
+  const { profiles } = carol.session;
+  await carol.waitUntil(() => profiles.getProfile(bob.userId));
+  const stranger = await createMember('Professor Stranger', bob.phone);
+  await waitForRequest(alice, stranger);
+  await alice.session.approvals.rejectColleague(bob.userId);
+  await carol.syncConversation(conversationId);
+  await profiles.refreshProfiles([bob.userId]);
+  expect(profiles.getProfile(bob.userId).fullName).toBe('Bob');
+});
