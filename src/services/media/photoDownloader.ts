@@ -78,7 +78,9 @@ export function startPhotoDownloader(
       (await files.readJpeg(ref, 'full'));
     const attachment = findAttachment(services, ref);
     if (isStored || !attachment?.objectKey) {
-      return setStatus(ref, isStored ? 'stored' : 'unavailable');
+      return setStatus(ref, isStored ? 'stored' : 'unavailable', {
+        isQueued: !!isStored,
+      });
     }
     if (!socket.isConnected()) {
       return;
@@ -92,15 +94,31 @@ export function startPhotoDownloader(
       onProgress: (_direction, byteCount) => reportProgress(byteCount),
     });
     await storeDownload(ref, attachment.contentKey, encrypted);
-    setStatus(ref, 'stored');
+    setStatus(ref, 'stored', { isQueued: true });
+  }
+
+  /** The server keeps a photo until every recipient has sent this receipt, so a stored photo stays queued until then. */
+  async function sendReceipt(key: string): Promise<void> {
+    const ref = parsePhotoKey(key);
+    const objectKey = findAttachment(services, ref)?.objectKey;
+    if (objectKey) {
+      await api
+        .callRoute('confirmMediaDownload', { objectKey })
+        .catch(error => {
+          if (!hasErrorCode(error, 'not_member')) {
+            throw error;
+          }
+        });
+    }
+    if (statuses.get(key) === 'stored') {
+      setStatus(ref, 'stored');
+    }
   }
 
   async function attemptDownload(key: string): Promise<void> {
     const ref = parsePhotoKey(key);
     try {
-      if (queuedKeys.get().includes(key)) {
-        await downloadPhoto(ref);
-      }
+      await downloadPhoto(ref);
     } catch (error) {
       if (hasErrorCode(error, 'not_found', 'not_member')) {
         return setStatus(ref, 'unavailable');
@@ -123,8 +141,18 @@ export function startPhotoDownloader(
     }
   }
 
+  async function processQueuedPhoto(key: string): Promise<void> {
+    const isQueued = () => queuedKeys.get().includes(key);
+    if (isQueued() && statuses.get(key) !== 'stored') {
+      await attemptDownload(key);
+    }
+    if (isQueued() && statuses.get(key) === 'stored') {
+      await sendReceipt(key);
+    }
+  }
+
   const runDownload = createKeyedRetryingTask(services, key =>
-    runLimited(attemptDownload, key),
+    runLimited(processQueuedPhoto, key),
   );
   const startDownload = (key: string) =>
     scheduler.runInBackground(() => runDownload(key));

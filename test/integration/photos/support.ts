@@ -8,7 +8,7 @@ import { waitUntil } from '../../support/waitUntil';
 
 type SendRequest = (request: HttpRequest) => Promise<HttpResponse>;
 
-/** Pass `options` to `createDevice`. While `handleRequest` is set, it answers that device's `/media` requests. */
+/** Pass `options` to `createDevice`. While `handleRequest` is set, it answers that device's uploads and downloads. */
 export function createMediaInterceptor() {
   const interceptor = {
     requestCount: 0,
@@ -20,7 +20,9 @@ export function createMediaInterceptor() {
         transport: {
           ...transport,
           sendRequest(request: HttpRequest) {
-            const isMedia = new URL(request.url).pathname.startsWith('/media');
+            const isMedia = /^\/media(\/[^/]+)?$/.test(
+              new URL(request.url).pathname,
+            );
             interceptor.requestCount += Number(isMedia);
             return isMedia && interceptor.handleRequest
               ? interceptor.handleRequest(request, transport.sendRequest)
