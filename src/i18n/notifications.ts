@@ -1,5 +1,6 @@
 import type { Banner } from '../services/notifications/notifications';
 import type { Session } from '../services/session';
+import { getCaseLabel } from './caseLabel';
 import { commonText } from './common';
 import { getChatTitle, getPersonName } from './names';
 import { getMessagePreview } from './previews';
@@ -22,7 +23,7 @@ export function describeBanner(
   if (!message) {
     return { title: commonText.appName, text: describeCounts(banner) };
   }
-  const { conversationId, senderId, edit } = message;
+  const { conversationId, caseId, senderId, edit } = message;
   const chatTitle = getChatTitle(session, conversationId);
   const isGroup =
     session.conversations.getConversation(conversationId).kind === 'group';
@@ -32,6 +33,7 @@ export function describeBanner(
     text: [
       isUrgent && 'Urgent',
       edit && 'Corrected',
+      caseId && getCaseLabel(session, { conversationId, caseId }),
       `${isGroup ? `${getPersonName(session, senderId)}: ` : ''}${getMessagePreview(message)}`,
     ]
       .filter(Boolean)

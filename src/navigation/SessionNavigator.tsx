@@ -2,14 +2,15 @@ import { useNavigationContainerRef } from '@react-navigation/native';
 import { QueryScope } from '../components/app/QueryScope';
 import { ReadOnlyFrame } from '../components/app/ReadOnlyFrame';
 import { LockGate } from '../components/lock/LockGate';
+import { BannerStack } from '../components/notifications/BannerStack';
 import { MessageBanner } from '../components/notifications/MessageBanner';
-import { SenderAlertToasts } from '../components/urgency/SenderAlertToasts';
+import { SenderAlertToast } from '../components/urgency/SenderAlertToast';
 import { LockScreen } from '../screens/LockScreen';
 import { OverlayProvider } from '../ui';
 import { MainNavigator } from './MainNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 import type { MainStackParamList } from './types';
-import { getVisibleTimeline, useBannerNavigation } from './useBannerNavigation';
+import { useBannerNavigation } from './useBannerNavigation';
 
 export function SessionNavigator() {
   const navigationRef = useNavigationContainerRef<MainStackParamList>();
@@ -25,16 +26,10 @@ export function SessionNavigator() {
           </ReadOnlyFrame>
         </OverlayProvider>
       </LockGate>
-      <MessageBanner onOpen={openBannerTarget} />
-      <SenderAlertToasts
-        hasBannerOnScreen={conversationId =>
-          navigationRef.isReady() &&
-          (navigationRef.getCurrentRoute()?.name === 'Chats' ||
-            getVisibleTimeline(navigationRef)?.conversationId ===
-              conversationId)
-        }
-        onOpen={openBannerTarget}
-      />
+      <BannerStack>
+        <SenderAlertToast onOpen={openBannerTarget} />
+        <MessageBanner onOpen={openBannerTarget} />
+      </BannerStack>
     </QueryScope>
   );
 }

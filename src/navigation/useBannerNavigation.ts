@@ -12,7 +12,7 @@ import type { MainStackParamList } from './types';
 
 type MainNavigationRef = NavigationContainerRef<MainStackParamList>;
 
-export function getVisibleTimeline(
+function getVisibleTimeline(
   navigationRef: MainNavigationRef,
 ): TimelineRef | null {
   const route = navigationRef.getCurrentRoute();
@@ -24,7 +24,7 @@ export function getVisibleTimeline(
   return { conversationId, caseId };
 }
 
-/** Reports the chat on screen to the notifications service, and returns a function that opens a banner's target once unlocked. */
+/** Reports the current route to the notifications service, and returns a function that opens a banner's target once unlocked. */
 export function useBannerNavigation(
   navigationRef: MainNavigationRef,
 ): (target: Banner['target']) => void {
@@ -33,10 +33,18 @@ export function useBannerNavigation(
   const [pendingTarget, setPendingTarget] = useState<Banner['target']>();
 
   useEffect(() => {
-    notifications.setVisibleTimeline(null);
-    return navigationRef.addListener('state', () =>
-      notifications.setVisibleTimeline(getVisibleTimeline(navigationRef)),
-    );
+    function reportRoute(): void {
+      const isReady = navigationRef.isReady();
+      notifications.setVisibleTimeline(
+        isReady ? getVisibleTimeline(navigationRef) : null,
+      );
+      // Chats is the initial route.
+      notifications.setChatListVisible(
+        !isReady || navigationRef.getCurrentRoute()?.name === 'Chats',
+      );
+    }
+    reportRoute();
+    return navigationRef.addListener('state', reportRoute);
   }, [navigationRef, notifications]);
 
   useEffect(() => {

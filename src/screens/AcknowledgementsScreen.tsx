@@ -1,5 +1,6 @@
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { StyleSheet } from 'react-native';
+import { ThreadLabel } from '../components/cases/ThreadLabel';
 import { saveOrShowError } from '../components/groups/saveOrShowError';
 import { AcknowledgementList } from '../components/urgency/AcknowledgementList';
 import { useCanWrite } from '../hooks/useCanWrite';
@@ -59,6 +60,12 @@ export function AcknowledgementsScreen({
                 ? urgencyText.withdrawn
                 : urgencyText.urgent}
             </AppText>
+            {message.caseId !== null && (
+              <ThreadLabel
+                conversationId={message.conversationId}
+                caseId={message.caseId}
+              />
+            )}
             <AppText numberOfLines={3}>{getMessagePreview(message)}</AppText>
           </Card>
           <AcknowledgementList message={message} />

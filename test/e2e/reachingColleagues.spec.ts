@@ -1,5 +1,8 @@
-import { HOUR_MS } from '@wardline/protocol';
+import { HOUR_MS, MINUTE_MS } from '@wardline/protocol';
+import { queueCase } from '../../dev/headless/clinical';
+import { searchText } from '../../src/i18n/search';
 import { MUTED_INDEFINITELY } from '../../src/services/messaging/chatList';
+import { BANNER_DURATION_MS } from '../../src/services/notifications/notifications';
 import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '../../src/services/urgency/senderAlerts';
 import {
   chooseAttachment,
@@ -10,7 +13,13 @@ import {
 } from './clinicalSteps';
 import { confirmInSheet } from './contactSteps';
 import { startChat } from './conversationSteps';
-import { GROUP_TITLE, openChatInfo, openListedChat, test } from './groupSteps';
+import {
+  getMemberRow,
+  GROUP_TITLE,
+  openChatInfo,
+  openListedChat,
+  test,
+} from './groupSteps';
 import { openTab } from './photoSteps';
 import { expect } from './support';
 
@@ -78,9 +87,17 @@ test.describe(() => {
     await openTab(phone, 'Vault');
     server.clock.advanceTime(ACKNOWLEDGEMENT_TIMEOUT_MS);
     await phone.advanceTime(ACKNOWLEDGEMENT_TIMEOUT_MS);
-    await expect(
-      phone.getButton(/^Not acknowledged after 5 minutes/),
-    ).toBeVisible();
+    const toast = phone.page
+      .getByTestId('banner-stack')
+      .getByText('Not acknowledged after 5 minutes');
+    await expect(toast).toBeVisible();
+    await phone.backgroundFor(3 * MINUTE_MS);
+    await expect(toast).toBeVisible();
+    await phone.enterPin();
+    await expect(toast).toBeVisible();
+    await openTab(phone, 'Chats');
+    await openTab(phone, 'Vault');
+    await expect(toast).toHaveCount(0);
 
     await phone.restart();
     await phone.enterPin();
@@ -96,6 +113,52 @@ test.describe(() => {
     );
     await expect(phone.page.getByTestId('sender-alert')).toHaveCount(0);
   });
+});
+
+test('clinical: an urgent message in a muted chat waits behind the lock, and names its patient', async ({
+  trio: { alice, bob, conversationId },
+  openPhone,
+}) => {
+  bob.session.chatList.setMutedUntil(conversationId, MUTED_INDEFINITELY);
+  const queueChestPain = (patientReference: string) =>
+    queueCase(alice, conversationId, { title: 'Chest pain', patientReference });
+  const thread = await queueChestPain('Bed 4');
+  await queueChestPain('Bed 9');
+  const phone = await openPhone(bob);
+  await openTab(phone, 'Vault');
+  await phone.backgroundFor(3 * MINUTE_MS);
+  alice.session.composer.sendText(thread, 'Stop the heparin', {
+    isUrgent: true,
+  });
+  const toast = getVisible(phone, 'message-banner');
+  await expect(toast).toContainText('New message');
+  await phone.advanceTime(BANNER_DURATION_MS);
+  await phone.enterPin();
+  await expect(toast).toContainText('Urgent message');
+  await expect(phone.page.getByRole('tab', { name: /Chats.*1/ })).toBeVisible();
+
+  await openTab(phone, 'Chats');
+  await openListedChat(phone);
+  await phone
+    .getButton(/^Open thread: Chest pain/)
+    .last()
+    .click();
+  await expect(getVisible(phone, 'composer')).toContainText('Bed 9');
+  await expect(getVisible(phone, 'urgent-banner')).toContainText(
+    /Not from this case.*Bed 4/,
+  );
+});
+
+test('clinical: an urgent message shows while its chat is being searched', async ({
+  trio: { alice, bob, conversationId },
+  openPhone,
+}) => {
+  const phone = await openPhone(bob);
+  await openListedChat(phone);
+  await phone.getButton(searchText.searchChat).click();
+  await alice.sendText(conversationId, 'Come now', { isUrgent: true });
+  await getVisible(phone, 'urgent-banner').getByText('Come now').click();
+  await expect(getVisible(phone, 'message-row')).toContainText('Come now');
 });
 
 test('clinical: a mention is completed, passes mute and has its own badge', async ({
@@ -153,4 +216,23 @@ test('clinical: an admin limits urgent messages to admins', async ({
   await expect(
     bob.getVisibleText('Only admins can send urgent messages'),
   ).toBeVisible();
+});
+
+test('clinical: the profile of a fellow member shows shared groups and sends a request', async ({
+  trio: { bob, carol },
+  openPhone,
+}) => {
+  const phone = await openPhone(bob);
+  await openListedChat(phone);
+  await openChatInfo(phone);
+  await getMemberRow(phone, 'Carol Núñez').click();
+  await confirmInSheet(phone, 'View profile');
+  const profile = getVisible(phone, 'colleague-profile-screen');
+  await expect(profile).toContainText(
+    new RegExp(`Groups in common.*${GROUP_TITLE}`),
+  );
+  await profile.getByRole('button', { name: /^Connect/ }).click();
+  expect(
+    await carol.waitUntil(({ contacts }) => contacts.getContact(bob.userId)),
+  ).toMatchObject({ state: 'incoming' });
 });

@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { HeadlessDevice } from '../../dev/headless/headlessDevice';
+import {
+  DEV_PIN,
+  type HeadlessDevice,
+} from '../../dev/headless/headlessDevice';
 import { connectDevices, createGroup } from '../../dev/headless/scenarios';
 import { MUTED_INDEFINITELY } from '../../src/services/messaging/chatList';
 import {
@@ -91,8 +94,8 @@ test('the server wakes the registered token with no content, and the wake syncs 
   });
 });
 
-test('a preview needs the preference and an unlocked app, and the banner expires', async () => {
-  const { receiveText, getBanner, fireTimers } = await createScenario();
+test('a preview needs the preference and an unlocked app', async () => {
+  const { receiveText, getBanner } = await createScenario();
   const message = await receiveText('Bed 4 is hypotensive', { isUrgent: true });
   expect(getBanner()).toMatchObject({
     previewMessage: message,
@@ -103,6 +106,22 @@ test('a preview needs the preference and an unlocked app, and the banner expires
     previewMessage: null,
     isUrgent: false,
   });
+});
+
+test('a banner expires, but an urgent one stays, also behind the lock, until a screen that lists the message is shown', async () => {
+  const { alice, receiveText, getBanner, fireTimers } = await createScenario();
+  const { notifications } = alice.session;
+  await receiveText('Routine');
+  await receiveText('Come now', { isUrgent: true });
+  expect(getBanner()?.messageCount).toBe(2);
+  fireTimers(BANNER_DURATION_MS);
+  expect(getBanner()).toMatchObject({ messageCount: 1, isUrgent: true });
+
+  notifications.setChatListVisible(true);
+  alice.services.appLock.lockApp();
+  fireTimers(BANNER_DURATION_MS);
+  expect(getBanner({ isLocked: true })?.messageCount).toBe(1);
+  await alice.services.appLock.unlockWithPin(DEV_PIN);
   fireTimers(BANNER_DURATION_MS);
   expect(getBanner()).toBeNull();
 });

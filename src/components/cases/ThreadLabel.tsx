@@ -1,19 +1,22 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { StyleSheet } from 'react-native';
-import { useCaseView } from '../../hooks/useCaseView';
-import { caseText } from '../../i18n/cases';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { getCaseLabel } from '../../i18n/caseLabel';
 import type { CaseRef } from '../../services/cases/caseStore';
 import { spacing } from '../../theme';
 import { StatusPill } from '../../ui';
 
 /** Names the case beside a field, so that nobody writes about one patient in another's thread. */
-export function ThreadLabel(caseRef: CaseRef) {
-  const { title } = useCaseView(caseRef);
+export function ThreadLabel({ conversationId, caseId }: CaseRef) {
+  const label = useLiveQuery(
+    session => getCaseLabel(session, { conversationId, caseId }),
+    [caseId, conversationId],
+  );
   return (
     <StatusPill
       tone="accent"
       icon={ClipboardList}
-      label={caseText.formatThreadName(title ?? caseText.deletedTitle)}
+      label={label}
       style={styles.label}
     />
   );

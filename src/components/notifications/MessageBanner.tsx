@@ -1,13 +1,11 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { describeBanner } from '../../i18n/notifications';
 import type { Banner } from '../../services/notifications/notifications';
-import { sizes, spacing } from '../../theme';
 import { useHaptics } from '../../ui';
 import { ToastPill } from '../../ui/ToastPill';
 
@@ -19,7 +17,6 @@ interface MessageBannerProps {
 export function MessageBanner({ onOpen }: MessageBannerProps) {
   const { notifications } = useSession();
   const haptics = useHaptics();
-  const insets = useSafeAreaInsets();
   const isLocked = useAppSelector(state => state.lock.isLocked);
   const arePreviewsEnabled = useAppSelector(
     state => state.preferences.arePreviewsEnabled,
@@ -34,20 +31,17 @@ export function MessageBanner({ onOpen }: MessageBannerProps) {
     },
     [isLocked, arePreviewsEnabled],
   );
-  const isVisible = banner !== null;
+  const hapticKind = banner && (banner.isUrgent ? 'error' : 'light');
 
   useEffect(() => {
-    if (isVisible) {
-      haptics.triggerFeedback('light');
+    if (hapticKind) {
+      haptics.triggerFeedback(hapticKind);
     }
-  }, [haptics, isVisible]);
+  }, [haptics, hapticKind]);
 
   return (
     banner && (
-      <View
-        style={[styles.position, { top: insets.top + spacing.xs }]}
-        testID="message-banner"
-      >
+      <View testID="message-banner">
         <ToastPill
           tone={banner.isUrgent ? 'warning' : 'info'}
           icon={banner.isUrgent ? undefined : MessageCircle}
@@ -62,10 +56,3 @@ export function MessageBanner({ onOpen }: MessageBannerProps) {
     )
   );
 }
-
-// The side margins keep a header's Back button and last action reachable.
-const SIDE_MARGIN = sizes.touchTarget + spacing.sm;
-
-const styles = StyleSheet.create({
-  position: { position: 'absolute', left: SIDE_MARGIN, right: SIDE_MARGIN },
-});

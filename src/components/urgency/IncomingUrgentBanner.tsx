@@ -1,11 +1,9 @@
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
-import { caseText } from '../../i18n/cases';
 import { getChatTitle, getPersonName } from '../../i18n/names';
 import { getMessagePreview } from '../../i18n/previews';
 import { urgencyText } from '../../i18n/urgency';
-import { getCaseView } from '../../services/cases/caseView';
 import type { MessageEntry } from '../../services/timeline/types';
 import { AcknowledgeButton } from './AcknowledgeButton';
 import { UrgentBanner } from './UrgentBanner';
@@ -21,26 +19,23 @@ export function IncomingUrgentBanner({
   isOutsideCase,
   onPress,
 }: IncomingUrgentBannerProps) {
-  const { conversationId, caseId, senderId, edit } = message;
+  const { conversationId, senderId, edit } = message;
   const time = useDateFormatter().formatListTime(
     edit?.editedAt ?? message.sentAt,
     useStartOfToday(),
   );
-  const { senderName, sources } = useLiveQuery(
+  const { senderName, groupTitle } = useLiveQuery(
     session => ({
       senderName: getPersonName(session, senderId),
-      sources: [
-        caseId &&
-          (getCaseView(session, { conversationId, caseId }).title ??
-            caseText.deletedTitle),
+      groupTitle:
         session.conversations.getConversation(conversationId).kind ===
           'group' && getChatTitle(session, conversationId),
-      ],
     }),
-    [caseId, conversationId, senderId],
+    [conversationId, senderId],
   );
   return (
     <UrgentBanner
+      message={message}
       tone="warning"
       title={[
         edit ? urgencyText.urgentCorrection : urgencyText.urgent,
@@ -50,7 +45,7 @@ export function IncomingUrgentBanner({
         .filter(Boolean)
         .join(' · ')}
       text={getMessagePreview(message)}
-      detail={[time, ...sources].filter(Boolean).join(' · ')}
+      detail={[time, groupTitle].filter(Boolean).join(' · ')}
       onPress={onPress}
       testID="urgent-banner"
     >

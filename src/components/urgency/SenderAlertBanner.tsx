@@ -35,6 +35,7 @@ export function SenderAlertBanner({ alert, onPress }: SenderAlertBannerProps) {
   return (
     <UrgentBanner
       {...senderAlertText[kind]}
+      message={message}
       tone="danger"
       detail={urgencyText.formatAlertSubject(
         recipients,

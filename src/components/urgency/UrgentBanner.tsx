@@ -2,12 +2,17 @@ import PhoneMissed from 'lucide-react-native/icons/phone-missed';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { getCaseLabel } from '../../i18n/caseLabel';
+import { getOwningCaseId } from '../../services/cases/caseStore';
+import type { MessageEntry } from '../../services/timeline/types';
 import { pressScales, radii, sizes, spacing, useTheme } from '../../theme';
 import { AppText, PressableScale } from '../../ui';
 
 const TONE_ICONS = { warning: Siren, danger: PhoneMissed };
 
 interface UrgentBannerProps {
+  message: MessageEntry;
   tone: keyof typeof TONE_ICONS;
   title: string;
   text: string;
@@ -20,6 +25,7 @@ interface UrgentBannerProps {
 }
 
 export function UrgentBanner({
+  message,
   tone,
   title,
   text,
@@ -30,6 +36,12 @@ export function UrgentBanner({
 }: UrgentBannerProps) {
   const { text: color, tint } = useTheme().tones[tone];
   const Icon = TONE_ICONS[tone];
+  const { conversationId } = message;
+  const caseId = getOwningCaseId(message);
+  const caseLabel = useLiveQuery(
+    session => caseId && getCaseLabel(session, { conversationId, caseId }),
+    [caseId, conversationId],
+  );
   return (
     <View
       role="alert"
@@ -53,6 +65,11 @@ export function UrgentBanner({
             {title}
           </AppText>
         </View>
+        {caseLabel ? (
+          <AppText variant="subtitle" weight="700" numberOfLines={2}>
+            {caseLabel}
+          </AppText>
+        ) : null}
         <AppText variant="secondary" weight="500" numberOfLines={4}>
           {text}
         </AppText>

@@ -28,9 +28,11 @@ export interface Banner {
 /** Merges arriving messages and wakes into at most one banner. */
 export function createNotifications(services: MessagingServices) {
   const { store, scheduler, changeTracker, appStore } = services;
-  const { unread, chatList, contacts, timelines } = services;
+  const { unread, chatList, contacts, timelines, timelineReader, composer } =
+    services;
   const shownAlerts = changeTracker.createSignal<readonly Alert[]>([]);
   const visibleTimeline = changeTracker.createSignal<TimelineRef | null>(null);
+  const isChatListVisible = changeTracker.createSignal(false);
   const pendingAlerts: Alert[] = [];
   let isFlushScheduled = false;
   let cancelDismissal: CancelTimer | null = null;
@@ -45,9 +47,34 @@ export function createNotifications(services: MessagingServices) {
     );
   }
 
-  function dismissBanner(): void {
+  /** Whether the current route lists the urgent messages of `conversationId`. */
+  const hasUrgentBanners = (conversationId: string): boolean =>
+    isChatListVisible.get() ||
+    visibleTimeline.get()?.conversationId === conversationId;
+
+  function isUnseenUrgentAlert({ conversationId, messageId }: Alert): boolean {
+    const { isCovered, isLocked } = appStore.getState().lock;
+    const message =
+      messageId && timelineReader.getMessage({ conversationId, messageId });
+    return (
+      !!message &&
+      message.isUnread &&
+      composer.canApplyAction(message, 'acknowledge') &&
+      (isCovered || isLocked || !hasUrgentBanners(conversationId))
+    );
+  }
+
+  function showAlerts(alerts: readonly Alert[]): void {
+    shownAlerts.set(alerts);
     cancelDismissal?.();
-    shownAlerts.set([]);
+    if (alerts.length > 0) {
+      cancelDismissal = scheduler.startTimer(dismissBanner, BANNER_DURATION_MS);
+    }
+  }
+
+  /** An urgent alert stays until a screen lists its message, because nobody may be looking at the phone. */
+  function dismissBanner(): void {
+    showAlerts(shownAlerts.get().filter(isUnseenUrgentAlert));
   }
 
   /** Alerts wait while the app is in the background, where a banner would expire unseen. */
@@ -58,9 +85,7 @@ export function createNotifications(services: MessagingServices) {
       ? []
       : pendingAlerts.splice(0).filter(alert => !isOnScreen(alert, isLocked));
     if (alerts.length > 0) {
-      shownAlerts.set([...shownAlerts.get(), ...alerts]);
-      cancelDismissal?.();
-      cancelDismissal = scheduler.startTimer(dismissBanner, BANNER_DURATION_MS);
+      showAlerts([...shownAlerts.get(), ...alerts]);
     }
   }
 
@@ -140,7 +165,9 @@ export function createNotifications(services: MessagingServices) {
 
   return {
     dismissBanner,
+    hasUrgentBanners,
     setVisibleTimeline: visibleTimeline.set,
+    setChatListVisible: isChatListVisible.set,
 
     /** The caller passes the state that it renders, so a preview is gone in the frame that shows the lock. */
     getBanner(isLocked: boolean, arePreviewsEnabled: boolean): Banner | null {

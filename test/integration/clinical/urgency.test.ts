@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS } from '@wardline/protocol';
 import { syncDevices } from '../../../dev/headless/clinical';
 import { MUTED_INDEFINITELY } from '../../../src/services/messaging/chatList';
 import { getMainTimeline } from '../../../src/services/timeline/timelineStore';
@@ -235,4 +236,31 @@ test('a removed member is no longer awaited, and can dismiss the message', async
 
   advanceTime(ACKNOWLEDGEMENT_TIMEOUT_MS, members);
   await waitForAlert(alice, 'unacknowledged', [bob.userId]);
+});
+
+test('an urgent message unarchives its chat, and outlasts automatic deletion until it is acknowledged', async () => {
+  const { alice, bob, conversationId } = await createPair();
+  const { chatList } = bob.session;
+  chatList.setMutedUntil(conversationId, MUTED_INDEFINITELY);
+  chatList.setFlag(conversationId, 'archived', true);
+  alice.session.composer.sendAction(conversationId, {
+    kind: 'set_expiry',
+    expiryDays: 1,
+  });
+  queueUrgent(alice, conversationId);
+  await alice.sendText(conversationId, 'Routine');
+  await syncDevices(conversationId, [alice, bob]);
+  expect(chatList.hasFlag(conversationId, 'archived')).toBe(false);
+
+  const waitForExpiry = text => {
+    advanceTime(DAY_MS + HOUR_MS, [alice, bob]);
+    return bob.waitUntil(() => !bob.listTexts(conversationId).includes(text));
+  };
+  bob.readTimeline(conversationId);
+  await waitForExpiry('Routine');
+  expect(listPendingTexts(bob)).toEqual(['Potassium 6.8']);
+  await bob.restartApp();
+  acknowledgeAll(bob);
+  await bob.syncConversation(conversationId);
+  await waitForExpiry('Potassium 6.8');
 });

@@ -1,0 +1,38 @@
+import { resolveCorrectionMentions } from '../../../src/services/mentions/mentions';
+import { MUTED_INDEFINITELY } from '../../../src/services/messaging/chatList';
+import { setUpClinicalTests } from './support';
+
+const { createWard } = setUpClinicalTests();
+
+test.each([{ isRead: true }, { isRead: false }])(
+  'a mention that a correction adds passes mute and has a badge: isRead=$isRead',
+  async ({ isRead }) => {
+    const { alice, bob, carol, conversationId, syncOnlineMembers } =
+      await createWard();
+    carol.session.chatList.setMutedUntil(conversationId, MUTED_INDEFINITELY);
+    const message = await bob.sendText(conversationId, 'Please see bed 4');
+    await syncOnlineMembers();
+    if (isRead) {
+      carol.readTimeline(conversationId);
+    }
+    const text = '@Carol please see bed 4';
+    bob.session.composer.sendAction(conversationId, {
+      kind: 'edit',
+      targetMessageId: message.messageId,
+      text,
+      mentionedUserIds: resolveCorrectionMentions(bob.session, message, text),
+    });
+    await carol.waitUntil(({ notifications }) =>
+      notifications.getBanner(false, false),
+    );
+    await syncOnlineMembers();
+    expect(
+      [alice, carol].map(({ session }) =>
+        session.chatList.getChatSummary(conversationId),
+      ),
+    ).toMatchObject([
+      { unreadCount: 1, mentionCount: 0 },
+      { unreadCount: 1, mentionCount: 1 },
+    ]);
+  },
+);
