@@ -1,7 +1,6 @@
 import { SBAR_FIELDS } from '../services/cases/caseForm';
 import type { CaseCard, CaseRef } from '../services/cases/caseStore';
 import { getCaseView } from '../services/cases/caseView';
-import { isShownOnBubble } from '../services/messaging/outbox';
 import { tallyPoll } from '../services/polls/polls';
 import type { Session } from '../services/session';
 import type { MessageEntry, TimelineEntry } from '../services/timeline/types';
@@ -69,6 +68,18 @@ function listContentLines(message: MessageEntry): string[] {
   }
 }
 
+function listUnsentChanges(
+  { outbox }: Session,
+  message: MessageEntry,
+): string[] {
+  return outbox.listItemsOfMessage(message).flatMap(({ payload }) => {
+    if (payload.kind === 'edit') {
+      return `[Correction not sent: ${payload.text}]`;
+    }
+    return payload.kind === 'delete' ? '[Deletion not sent]' : [];
+  });
+}
+
 function describeEntry(session: Session, entry: TimelineEntry): string[] {
   const formatHeading = (timeMs: number, userId: string) =>
     `${formatTimestamp(timeMs)} ${describeAuthor(session, userId)}`;
@@ -85,19 +96,20 @@ function describeEntry(session: Session, entry: TimelineEntry): string[] {
     content.kind === 'conclusion' && 'conclusion',
     urgency && (urgency.isWithdrawn ? 'urgency withdrawn' : 'urgent'),
     edit && `corrected ${formatTimestamp(edit.editedAt)}`,
-    session.outbox.listItemsOfMessage(entry).some(isShownOnBubble) &&
-      'not sent',
+    session.outbox.getItem(entry) && 'not sent',
   ].filter(Boolean);
   return [
     formatBlock(
       `${[formatHeading(entry.sentAt, entry.senderId), ...marks].join(', ')}:`,
       [
         resolvedQuote &&
-          `In reply to ${getPersonName(session, resolvedQuote.original.senderId)}: “${resolvedQuote.snippet}”`,
+          `In reply to ${getPersonName(session, resolvedQuote.original.senderId)}: “${resolvedQuote.snippet}”${resolvedQuote.isEditedSince ? ' (corrected since)' : ''}`,
         ...listContentLines(entry),
         ...(edit?.earlierRevisions.map(
-          ({ text }) => `[Before correction: ${text}]`,
+          ({ text }) =>
+            `[Before correction: ${text ?? 'deleted from this phone'}]`,
         ) ?? []),
+        ...listUnsentChanges(session, entry),
       ],
     ),
     ...Object.entries(urgency?.acknowledgedAt ?? {}).map(
@@ -125,21 +137,65 @@ function describeCard(
   ];
 }
 
-/** The card and the whole thread as plain text for the patient record. Nobody is called "You". */
+/** A message that was never decrypted has no known thread, so any that follows `firstMessage` may be a reply. */
+function mayLackReplies(
+  { ownWatermarks, conversations }: Session,
+  { conversationId, position }: MessageEntry,
+): boolean {
+  const { generation } = conversations.logStates.get(conversationId);
+  const sequence = position?.generation === generation ? position.sequence : 0;
+  return ownWatermarks
+    .getWatermarks(conversationId)
+    .delivered.excludedRanges.some(([, last]) => last > sequence);
+}
+
+/**
+ * The card and the whole thread as plain text for the patient record. Nobody is called "You".
+ * Unlike the screens, it applies no queued action, because colleagues do not have those.
+ */
 export function formatCaseSummary(session: Session, ref: CaseRef): string {
+  const { cases, timelines, timelineReader } = session;
   const { title, status, card, authorId } = getCaseView(session, ref);
+  const loggedStatus = cases.getCase(ref)?.isResolved
+    ? caseText.statuses.resolved
+    : card
+      ? caseText.statuses.open
+      : 'Unknown';
+  const storedEntries = Array.from(
+    { length: timelines.getLength(ref) },
+    (_value, index) => timelines.getEntryUncached(ref, index) ?? [],
+  ).flat();
+  const storedMessages = storedEntries.filter(
+    entry => entry.type === 'message',
+  );
+  const hiddenCount = storedMessages.filter(
+    message => !timelineReader.isEntryVisible(message),
+  ).length;
+  const unsentMessages = timelineReader
+    .listItems(ref, timelines.getLength(ref))
+    .map(item => item.entry);
+  const firstMessage = card ?? storedMessages[0];
   const sections = [
     [
       formatBlock(caseText.formatThreadName(title ?? caseText.deletedTitle)),
       formatBlock(`Chat: ${getChatTitle(session, ref.conversationId)}`),
-      `Status: ${status === 'earlier' ? 'Unknown' : caseText.statuses[status]}`,
+      `Status: ${status === 'unsent' || status === 'deleted' ? caseText.statuses[status] : loggedStatus}`,
       ...(card
         ? describeCard(session, card, authorId)
         : ['The card is not available. Earlier replies may be missing.']),
+      ...(hiddenCount > 0
+        ? [
+            `Incomplete: ${formatCount(hiddenCount, 'message')} left out (expired, deleted from this phone, or from a blocked person).`,
+          ]
+        : []),
+      ...(firstMessage && mayLackReplies(session, firstMessage)
+        ? ['May be incomplete: this phone missed some messages in this chat.']
+        : []),
     ],
-    ...session.timelineReader
-      .listItems(ref, 0)
-      .map(({ entry }) => describeEntry(session, entry)),
+    ...[
+      ...storedEntries.filter(timelineReader.isEntryVisible),
+      ...unsentMessages,
+    ].map(entry => describeEntry(session, entry)),
     [
       `Copied from Wardline by ${describeAuthor(session, session.userId)}, ${formatTimestamp(session.serverClock.getEstimateMs())}`,
     ],
