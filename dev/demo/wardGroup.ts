@@ -4,9 +4,10 @@ import { getMainTimeline } from '../../src/services/timeline/timelineStore';
 import type { MessageRef } from '../../src/services/timeline/types';
 import { queueCase, syncDevices } from '../headless/clinical';
 import type { HeadlessDevice } from '../headless/headlessDevice';
-import { createEcgJpeg, waitForPhoto } from '../headless/photos';
+import { waitForPhoto } from '../headless/photos';
 import { createGroup } from '../headless/scenarios';
 import type { DemoDevices } from './clinicians';
+import { createEcgPhoto, ECG_LABEL_COVERS } from './ecgPhoto';
 import { sendReply } from './sendReply';
 
 function sendReaction(
@@ -53,14 +54,8 @@ async function postOpenCase(
   groupId: string,
 ) {
   const { photo } = await amara.session.media.renderDraft(
-    await createEcgJpeg({ width: 720, height: 600 }),
-    [
-      {
-        kind: 'cover',
-        start: { x: 0.1, y: 0.015 },
-        end: { x: 0.55, y: 0.075 },
-      },
-    ],
+    await createEcgPhoto(),
+    ECG_LABEL_COVERS,
   );
   const thread = await queueCase(
     amara,
@@ -74,7 +69,7 @@ async function postOpenCase(
       background:
         'Hypertension, on amlodipine. Breathless on hills for three months.',
       assessment:
-        'Ejection systolic murmur radiating to the carotids. Sinus rhythm. BP 132/84, no postural drop. Troponin normal.',
+        'Ejection systolic murmur radiating to the carotids. Sinus rhythm with LVH. BP 132/84, no postural drop. Troponin normal.',
       recommendation:
         'I would keep her on telemetry until severe aortic stenosis is excluded.',
       tags: ['cardiology', 'syncope'],
