@@ -12,20 +12,25 @@ import {
   type LibraryFilter,
   listLibraryEntries,
   listLibraryTags,
+  listRecentLibraryEntries,
 } from '../../services/cases/caseLibrary';
+import { RECENT_CASE_COUNT } from '../../services/cases/caseStore';
 import { getTimelineId } from '../../services/timeline/timelineStore';
 import { Chip, ChipRow, EmptyState, useTabBarInset } from '../../ui';
 import { CaseLibraryRow } from './CaseLibraryRow';
 
-/** Rarer tags are found by searching. */
+/** Rarer and older tags are found by searching. */
 const MAX_TAG_CHIP_COUNT = 20;
 
-/** The query reads every case, so it is suspended while another screen, such as a thread, is in front. */
-function useLibraryEntries(): readonly LibraryEntry[] {
+/** The query can read every case, so it is suspended while another screen, such as a thread, is in front. */
+function useLibraryEntries(needsAllCases: boolean): readonly LibraryEntry[] {
   const isFocused = useIsFocused();
+  const listEntries = needsAllCases
+    ? listLibraryEntries
+    : listRecentLibraryEntries;
   const liveEntries = useLiveQuery(
-    session => (isFocused ? listLibraryEntries(session) : null),
-    [isFocused],
+    session => (isFocused ? listEntries(session) : null),
+    [isFocused, listEntries],
   );
   const [entries, setEntries] = useState(liveEntries ?? []);
   if (liveEntries && liveEntries !== entries) {
@@ -39,9 +44,16 @@ export function CaseLibrary({ query = '' }: Pick<LibraryFilter, 'query'>) {
   const startOfTodayMs = useStartOfToday();
   const [status, setStatus] = useState<LibraryFilter['status']>(null);
   const [selectedTag, setSelectedTag] = useState<string | null>(null);
-  const entries = useLibraryEntries();
+  const [hasReachedEnd, setHasReachedEnd] = useState(false);
+  const entries = useLibraryEntries(
+    hasReachedEnd || !!(query || status || selectedTag),
+  );
   const tags = useMemo(
-    () => listLibraryTags(entries).slice(0, MAX_TAG_CHIP_COUNT),
+    () =>
+      listLibraryTags(entries.slice(0, RECENT_CASE_COUNT)).slice(
+        0,
+        MAX_TAG_CHIP_COUNT,
+      ),
     [entries],
   );
   // A tag whose chip has gone could not be deselected.
@@ -100,6 +112,7 @@ export function CaseLibrary({ query = '' }: Pick<LibraryFilter, 'query'>) {
             />
           )
         }
+        onEndReached={() => setHasReachedEnd(true)}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

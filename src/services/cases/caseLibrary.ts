@@ -1,9 +1,16 @@
 import { foldSearchText } from '@wardline/protocol';
-import { getSearchableText, parseSearchTerms } from '../search/textMatching';
+import {
+  getSearchableText,
+  matchesTerms,
+  parseSearchTerms,
+} from '../search/textMatching';
 import type { MessagingServices } from '../session';
 import { getTimelineId } from '../timeline/timelineStore';
-import type { CaseRef } from './caseStore';
+import { type CaseRef, RECENT_CASE_COUNT } from './caseStore';
 import { getCaseView } from './caseView';
+
+/** Fills more than one screen. */
+const MIN_ENTRY_COUNT = 10;
 
 export interface LibraryEntry extends CaseRef {
   readonly isResolved: boolean;
@@ -18,7 +25,10 @@ export interface LibraryFilter {
   readonly tag?: string | null;
 }
 
-function listCaseRefs({ cases, outbox }: MessagingServices): CaseRef[] {
+function addQueuedRefs(
+  { outbox }: MessagingServices,
+  storedRefs: readonly CaseRef[],
+): CaseRef[] {
   const queuedRefs = outbox
     .listConversationIds()
     .flatMap(outbox.listItems)
@@ -27,18 +37,16 @@ function listCaseRefs({ cases, outbox }: MessagingServices): CaseRef[] {
         ? { conversationId, caseId: messageId }
         : [],
     );
-  const refs = [
-    ...cases.listCaseConversationIds().flatMap(cases.listCases),
-    ...queuedRefs,
-  ];
+  const refs = [...storedRefs, ...queuedRefs];
   return [...new Map(refs.map(ref => [getTimelineId(ref), ref])).values()];
 }
 
-/** The cases of every chat, without deleted ones, by latest activity. No thread is read. */
-export function listLibraryEntries(
+/** Without deleted cases, by latest activity. No thread is read. */
+function readEntries(
   services: MessagingServices,
+  storedRefs: readonly CaseRef[],
 ): LibraryEntry[] {
-  return listCaseRefs(services)
+  return addQueuedRefs(services, storedRefs)
     .flatMap(ref => {
       const { status, title, card, conclusion, lastActivityAt } = getCaseView(
         services,
@@ -52,10 +60,32 @@ export function listLibraryEntries(
             isResolved: status === 'resolved',
             lastActivityAt,
             tags: card?.content.details.tags ?? [],
-            searchText: foldSearchText([cardText, conclusion?.text].join('\n')),
+            searchText: [cardText, conclusion?.text].join(' · '),
           };
     })
     .sort((left, right) => right.lastActivityAt - left.lastActivityAt);
+}
+
+/** Reads every case of every chat. */
+export function listLibraryEntries(
+  services: MessagingServices,
+): LibraryEntry[] {
+  const { cases } = services;
+  return readEntries(
+    services,
+    cases.listCaseConversationIds().flatMap(cases.listCases),
+  );
+}
+
+/** The start of `listLibraryEntries`. It reads older cases only when most recent ones have been deleted. */
+export function listRecentLibraryEntries(
+  services: MessagingServices,
+): LibraryEntry[] {
+  const refs = services.cases.listRecentCases();
+  const entries = readEntries(services, refs);
+  return refs.length === RECENT_CASE_COUNT && entries.length < MIN_ENTRY_COUNT
+    ? listLibraryEntries(services)
+    : entries;
 }
 
 /** Every word of `query` must occur in the card or the conclusion. Case and accents are ignored. */
@@ -68,7 +98,7 @@ export function filterLibraryEntries(
     entry =>
       (!status || entry.isResolved === (status === 'resolved')) &&
       (!tag || entry.tags.map(foldSearchText).includes(foldSearchText(tag))) &&
-      terms.every(term => entry.searchText.includes(term)),
+      (terms.length === 0 || matchesTerms(entry.searchText, terms)),
   );
 }
 

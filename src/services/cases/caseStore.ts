@@ -39,6 +39,10 @@ export interface CaseRecord extends CaseRef {
   readonly lastActivityAt: number;
 }
 
+export const RECENT_CASE_COUNT = 100;
+
+type CaseActivity = CaseRef & Pick<CaseRecord, 'lastActivityAt'>;
+
 export function createCaseStore(
   { store }: SessionContext,
   {
@@ -50,6 +54,10 @@ export function createCaseStore(
   const caseIds = store.openTable<readonly string[]>('caseIds', []);
   const caseConversationIds = store.openRecord<readonly string[]>(
     'caseConversationIds',
+    [],
+  );
+  const recentCases = store.openRecord<readonly CaseActivity[]>(
+    'recentCases',
     [],
   );
   const closures = createEventChannel<CaseRef>();
@@ -66,9 +74,24 @@ export function createCaseStore(
     );
   }
 
+  function saveCase(record: CaseRecord): void {
+    const { conversationId, caseId, lastActivityAt } = record;
+    if (lastActivityAt !== getCase(record)?.lastActivityAt) {
+      const otherCases = recentCases
+        .get()
+        .filter(other => getTimelineId(other) !== getTimelineId(record));
+      recentCases.set(
+        [{ conversationId, caseId, lastActivityAt }, ...otherCases]
+          .sort((left, right) => right.lastActivityAt - left.lastActivityAt)
+          .slice(0, RECENT_CASE_COUNT),
+      );
+    }
+    records.set(getTimelineId(record), record);
+  }
+
   function updateCase(record: CaseRecord, changes: Partial<CaseRecord>): void {
     const wasOpen = isCaseOpen(record);
-    records.set(getTimelineId(record), { ...record, ...changes });
+    saveCase({ ...record, ...changes });
     if (wasOpen && !isCaseOpen(record)) {
       closures.emitEvent(record);
     }
@@ -88,7 +111,7 @@ export function createCaseStore(
       lastActivityAt: sentAt,
       ...fields,
     };
-    records.set(getTimelineId(record), record);
+    saveCase(record);
     caseIds.set(
       conversationId,
       setListMembership(caseIds.get(conversationId), record.caseId, true),
@@ -221,6 +244,8 @@ export function createCaseStore(
       getCase(ref)?.claimedTitle ??
       null,
     listCaseConversationIds: caseConversationIds.get,
+    /** The `RECENT_CASE_COUNT` cases with the latest activity, across chats. */
+    listRecentCases: (): readonly CaseRef[] => recentCases.get(),
     /** Oldest first. */
     listCases: (conversationId: string): CaseRef[] =>
       caseIds.get(conversationId).map(caseId => ({ conversationId, caseId })),
