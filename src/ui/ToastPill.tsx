@@ -36,7 +36,7 @@ export function ToastPill({ tone, text, title, icon, onPress }: ToastOptions) {
       />
       <View style={styles.text}>
         {title ? (
-          <AppText variant="secondary" weight="700" numberOfLines={1}>
+          <AppText variant="secondary" weight="700" numberOfLines={2}>
             {title}
           </AppText>
         ) : null}

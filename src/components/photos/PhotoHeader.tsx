@@ -38,7 +38,7 @@ export function PhotoHeader({
         <AppText
           role="heading"
           variant="button"
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >
           {title}
