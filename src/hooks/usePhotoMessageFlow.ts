@@ -1,6 +1,6 @@
+import { getCaseLabel } from '../i18n/caseLabel';
 import { getChatTitle } from '../i18n/names';
 import { reviewText } from '../i18n/photos';
-import { getCaseView } from '../services/cases/caseView';
 import { NOTES_CONVERSATION_ID } from '../services/conversations/conversationStore';
 import { type Draft, EMPTY_DRAFT } from '../services/messaging/drafts';
 import type { TimelineRef } from '../services/timeline/types';
@@ -29,7 +29,7 @@ export function usePhotoMessageFlow() {
       input,
       title: reviewText.formatRecipient(
         getChatTitle(session, conversationId),
-        caseId && getCaseView(session, { conversationId, caseId }).title,
+        caseId && getCaseLabel(session, { conversationId, caseId }),
       ),
       submitLabel: isNotes ? reviewText.saveToVault : reviewText.send,
       initialCaption: text,
