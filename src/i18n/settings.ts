@@ -12,7 +12,7 @@ export const settingsText = {
   automaticDeletion: 'Automatic deletion',
   automaticDeletionSubtitle: 'Your default for new chats',
   automaticDeletionExplanation:
-    'Messages are deleted from each phone this long after they’re read there. It applies when you first write in a chat that has no setting yet. In groups, you must be an admin.',
+    'Messages are deleted from each phone this long after they’re read there. It applies to groups you create, and when you first write to a colleague in a chat that has no setting yet.',
   crashReports: 'Send crash reports',
   crashReportsSubtitle:
     'Technical details only. Never messages, photos, names or numbers.',

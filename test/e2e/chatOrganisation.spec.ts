@@ -1,5 +1,4 @@
 import { getChat, openChat, test } from './conversationSteps';
-import { openChatInfo } from './groupSteps';
 import { chooseChatAction, getChatRow } from './messagingSteps';
 import { capturePhoto, submitPhotos } from './photoSteps';
 import { createGroup, expect } from './support';
@@ -57,10 +56,8 @@ test('messaging: a chat is archived from Chat info, and returns by hand or with 
   await alice.sendText(conversationId, 'Discharged');
   const phone = await openPhone(alice);
   await phone.setOnline(false);
-  await openChat(phone, 'Bob Osei');
-  await openChatInfo(phone);
+  await chooseChatAction(phone, 'Bob Osei', 'Chat info');
   await phone.getButton('Archive chat').click();
-  await phone.getButton('Back').click();
   await phone.getButton('Back').click();
   await expect(
     phone.getVisibleText('All your chats are archived'),

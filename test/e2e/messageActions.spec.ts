@@ -1,13 +1,17 @@
-import { DAY_MS, HOUR_MS } from '@wardline/protocol';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wardline/protocol';
+import { queueCase } from '../../dev/headless/clinical';
 import { sendPhotos, waitForPhoto } from '../../dev/headless/photos';
 import {
   appendNumberedHistory,
+  getChat,
   listDeliveryStates,
   openChat,
+  startChat,
   test,
 } from './conversationSteps';
 import { openChatInfo } from './groupSteps';
 import {
+  chooseChatAction,
   chooseReaction,
   getChatRow,
   getSearchField,
@@ -178,6 +182,35 @@ test('messaging: automatic deletion is announced, marks later messages and runs 
   await expect.poll(bobChat.listTexts).toEqual(['Before']);
 });
 
+test('messaging: the personal default applies to a chat started offline, and a message marked as read expires unopened', async ({
+  pair: { alice, bob },
+  openPhone,
+}) => {
+  const [phone, bobPhone] = await Promise.all([
+    openPhone(alice),
+    openPhone(bob),
+  ]);
+  await phone.setOnline(false);
+  await phone.page.getByRole('tab', { name: /^Settings/ }).click();
+  await phone.getButton(/^Automatic deletion/).click();
+  await phone.page.getByRole('radio', { name: '7 days' }).click();
+  await phone.page.getByRole('tab', { name: /^Chats/ }).click();
+  const chat = await startChat(phone, 'Bob Osei');
+  await chat.sendText('Okafor is in bed 4');
+  await phone.setOnline(true);
+
+  const row = getChatRow(bobPhone, 'Alice Hart');
+  await expect(row).toContainText('Okafor');
+  await chooseChatAction(bobPhone, 'Alice Hart', 'Mark as read');
+  const deliveredMark = chat.getMark('Okafor is in bed 4', 'Delivered');
+  await expect(deliveredMark).toBeVisible();
+  await bobPhone.setOnline(false);
+  await bobPhone.advanceTime(MINUTE_MS);
+  await bobPhone.advanceTime(7 * DAY_MS);
+  await expect(row).toContainText('Alice Hart set automatic deletion');
+  await expect(deliveredMark).toBeVisible();
+});
+
 test('messaging: a reaction made offline arrives, names who reacted, and can be changed and removed', async ({
   pair: { alice, bob, conversationId },
   openPhone,
@@ -251,6 +284,25 @@ test('messaging: an admin pins messages, and a member who is added while offline
   await carolChat.openMenu('Handover is at 08:00');
   await expect(
     carolChat.menu.getByRole('button').filter({ hasText: /./ }),
+  ).toHaveText(['Reply', 'Copy', 'Delete']);
+});
+
+test('messaging: a reply in a case thread cannot be pinned, because the bar would not name its patient', async ({
+  pair: { alice, bob, conversationId },
+  openPhone,
+}) => {
+  alice.setOnline(false);
+  const thread = await queueCase(bob, conversationId, { title: 'Chest pain' });
+  bob.session.composer.sendText(thread, 'Stop the heparin');
+  await bob.syncConversation(conversationId);
+  const phone = await openPhone(alice);
+  await expect(getChatRow(phone, 'Stop the heparin')).toBeVisible();
+  await getSearchField(phone).fill('heparin');
+  await phone.page.getByTestId('message-result').click();
+  const chat = getChat(phone);
+  await chat.openMenu('Stop the heparin');
+  await expect(
+    chat.menu.getByRole('button').filter({ hasText: /./ }),
   ).toHaveText(['Reply', 'Copy', 'Delete']);
 });
 

@@ -64,7 +64,10 @@ test('messaging: search within one chat steps through its results and keeps the 
   appendNumberedHistory(alice, conversationId, 300);
   await bob.sendText(conversationId, 'Potassium now 4.8');
   await alice.syncConversation(conversationId);
-  const chat = await openChat(await openPhone(alice), 'Bob Osei');
+  const chat = await openChat(
+    await openPhone(alice, { width: 320, height: 568 }),
+    'Bob Osei',
+  );
   const { phone, page } = chat;
   await phone.setOnline(false);
   await chat.field.fill('Half a sentence');
@@ -78,6 +81,10 @@ test('messaging: search within one chat steps through its results and keeps the 
   await expect(chat.getBody('Potassium now 4.8')).toBeInViewport();
   await phone.getButton('Older result').click();
   await expect(chat.getBody('Potassium 6.1')).toBeInViewport();
+  const listBox = (await chat.list.boundingBox())!;
+  await expect
+    .poll(async () => (await chat.getRow('Potassium 6.1').boundingBox())!.y)
+    .toBeLessThan(listBox.y + listBox.height / 2);
   await expect(phone.getButton('Older result')).toBeDisabled();
   await phone.getButton('Done').click();
   await expect(chat.getBody('Potassium 6.1')).toBeInViewport();

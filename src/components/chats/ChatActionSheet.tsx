@@ -1,19 +1,22 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useMuteStatus } from '../../hooks/useMuteStatus';
 import { useSession } from '../../hooks/useServices';
-import { muteText } from '../../i18n/chatInfo';
+import { chatInfoText, muteText } from '../../i18n/chatInfo';
 import { chatListText } from '../../i18n/chatList';
 import { getChatTitle } from '../../i18n/names';
 import { spacing } from '../../theme';
-import { ActionSheet, AppText, type SheetAction } from '../../ui';
+import { ActionSheet, AppText } from '../../ui';
 import { MuteSheet } from '../groups/MuteSheet';
+import { QuickAction } from '../groups/QuickAction';
 import { saveOrShowError } from '../groups/saveOrShowError';
 import { ChatAvatar } from './ChatAvatar';
-import { useChatActions } from './useChatActions';
+import { type ChatRowAction, useChatActions } from './useChatActions';
 
 interface ChatActionSheetProps {
   conversationId: string;
@@ -26,6 +29,7 @@ export function ChatActionSheet({
   ...sheetProps
 }: ChatActionSheetProps) {
   const { chatList } = useSession();
+  const navigation = useMainNavigation();
   const [isMuteSheetOpen, setIsMuteSheetOpen] = useState(false);
   const actions = useChatActions(conversationId);
   const muteStatus = useMuteStatus(conversationId);
@@ -36,10 +40,9 @@ export function ChatActionSheet({
     }),
     [conversationId],
   );
-  const muteAction: SheetAction = muteStatus
+  const muteAction: ChatRowAction = muteStatus
     ? {
         label: muteText.unmute,
-        subtitle: muteStatus,
         icon: Bell,
         onPress: () =>
           saveOrShowError(() => chatList.setMutedUntil(conversationId, 0)),
@@ -56,24 +59,50 @@ export function ChatActionSheet({
         {...sheetProps}
         label={chatListText.actions}
         header={
-          <View style={styles.header}>
-            <ChatAvatar conversationId={conversationId} size={48} />
-            <AppText
-              role="heading"
-              variant="title"
-              align="left"
-              numberOfLines={2}
-              style={styles.title}
-            >
-              {title}
-            </AppText>
-          </View>
+          <>
+            <View style={styles.header}>
+              <ChatAvatar conversationId={conversationId} size={48} />
+              <View style={styles.title}>
+                <AppText
+                  role="heading"
+                  variant="title"
+                  align="left"
+                  numberOfLines={2}
+                >
+                  {title}
+                </AppText>
+                {muteStatus ? (
+                  <AppText variant="secondary" tone="secondary">
+                    {muteStatus}
+                  </AppText>
+                ) : null}
+              </View>
+            </View>
+            <View style={styles.quickActions}>
+              {(canMute ? [...actions, muteAction] : actions).map(
+                ({ label, icon, onPress }) => (
+                  <QuickAction
+                    key={label}
+                    label={label}
+                    icon={icon}
+                    onPress={() => {
+                      sheetProps.onClose();
+                      onPress();
+                    }}
+                  />
+                ),
+              )}
+            </View>
+          </>
         }
-        actions={
-          canMute
-            ? [...actions, { ...muteAction, iconColor: 'amber' }]
-            : actions
-        }
+        actions={[
+          {
+            label: chatInfoText.title,
+            icon: Info,
+            iconColor: 'blue',
+            onPress: () => navigation.navigate('ChatInfo', { conversationId }),
+          },
+        ]}
       />
       <MuteSheet
         conversationId={conversationId}
@@ -92,4 +121,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.formMargin,
   },
   title: { flex: 1 },
+  quickActions: {
+    flexDirection: 'row',
+    justifyContent: 'space-evenly',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
 });

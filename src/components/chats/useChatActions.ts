@@ -8,11 +8,13 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { chatListText } from '../../i18n/chatList';
 import type { ChatFlag } from '../../services/messaging/chatList';
-import type { SheetAction } from '../../ui';
+import type { IconComponent, SheetAction } from '../../ui';
 import { saveOrShowError } from '../groups/saveOrShowError';
 
+export type ChatRowAction = SheetAction & { icon: IconComponent };
+
 /** What the user can do to a chat's row. The row's sheet and Chat info offer the same. */
-export function useChatActions(conversationId: string): SheetAction[] {
+export function useChatActions(conversationId: string): ChatRowAction[] {
   const { chatList } = useSession();
   const { isPinned, isArchived, isUnread } = useLiveQuery(
     () => ({

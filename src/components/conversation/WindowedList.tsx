@@ -18,8 +18,8 @@ import { useTimelineScroll } from './useTimelineScroll';
 const CONTENT_POSITION = { startRenderingFromBottom: true };
 /** In list heights from an edge. */
 const PAGE_LOAD_THRESHOLD = 0.75;
-/** The share of the window's height above an anchored message, which centres a short one in the list. */
-const MESSAGE_ANCHOR_OFFSET_RATIO = 0.34;
+/** The headers, bars and composer around the list, plus a short message. Half of the remaining height centres an anchored message. */
+const ANCHOR_RESERVED_HEIGHT = 380;
 
 /** A scroll method returns false, and does nothing, when its target is outside the window. */
 export interface WindowedListHandle {
@@ -54,7 +54,9 @@ function getInitialScrollProps(
     isPosition ? row.key === anchor.rowKey : row.index === anchor.index,
   );
   const entryOffset =
-    anchor.kind === 'message' ? -windowHeight * MESSAGE_ANCHOR_OFFSET_RATIO : 0;
+    anchor.kind === 'message'
+      ? Math.min(0, (ANCHOR_RESERVED_HEIGHT - windowHeight) / 2)
+      : 0;
   const viewOffset = isPosition ? anchor.rowOffset : entryOffset;
   return rowIndex === -1
     ? {}

@@ -63,6 +63,8 @@ function createPinAction(isPinned: boolean): MenuAction {
       } = context;
       return (
         canActOnMessage(context) &&
+        // The pinned bar and shared copies name no case, so a reply would lose its patient.
+        !(isPinned && context.message.caseId) &&
         session.conversations.canManageChat(conversationId, session.userId) &&
         listPinnedMessages(session, conversationId).some(
           pinned => pinned.messageId === messageId,
