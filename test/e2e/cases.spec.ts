@@ -1,10 +1,13 @@
 import { queueCase, syncDevices } from '../../dev/headless/clinical';
+import { RECENT_CASE_COUNT } from '../../src/services/cases/caseStore';
+import { NOTES_CONVERSATION_ID } from '../../src/services/conversations/conversationStore';
 import {
   chooseAttachment,
   chooseCaseAction,
   fillFields,
   getField,
   getVisible,
+  openCaseLibrary,
   openThread,
 } from './clinicalSteps';
 import { confirmInSheet } from './contactSteps';
@@ -64,6 +67,11 @@ test('clinical: an admin reopens a case, and its replies outlast the card', asyn
     phone.getButton(`Open thread: ${TITLE}, 1 reply, 1 unread`),
   ).toBeVisible();
   await openThread(phone, TITLE);
+  // A pinned reply would be shown without its patient.
+  const { menu, openMenu } = getChat(phone);
+  await openMenu('Muscle strain');
+  await expect(menu.getByRole('button', { name: 'Pin' })).toHaveCount(0);
+  await menu.getByRole('button', { name: 'Copy' }).click();
   await chooseCaseAction(phone, 'Reopen case');
   await bob.waitUntil(({ cases }) => cases.isCaseOpen(caseRef));
 
@@ -152,4 +160,30 @@ test('clinical: a multiple-choice poll is checked, voted on and closed by its au
   expect(alice.listMessages(conversationId)[0]!.votes).toMatchObject({
     [bob.userId]: { optionIndexes: [0, 1] },
   });
+});
+
+test('clinical: the library reaches an old case by scrolling and by searching', async ({
+  createClinician,
+  openPhone,
+}) => {
+  const device = await createClinician('Alice Hart');
+  await queueCase(device, NOTES_CONVERSATION_ID, { title: TITLE });
+  for (let index = 0; index < RECENT_CASE_COUNT; index++) {
+    await queueCase(device, NOTES_CONVERSATION_ID, { title: `Fall ${index}` });
+  }
+  const phone = await openPhone(device);
+  const rows = getVisible(phone, 'case-library-row');
+  await openCaseLibrary(phone);
+  await rows.first().hover();
+  await expect
+    .poll(async () => {
+      await phone.page.mouse.wheel(0, 20_000);
+      return rows.filter({ hasText: TITLE }).count();
+    })
+    .toBe(1);
+
+  await phone.page.getByRole('radio', { name: 'All' }).click();
+  await openCaseLibrary(phone);
+  await phone.page.getByPlaceholder('Search cases').fill('swollen');
+  await expect(rows).toContainText([TITLE]);
 });
