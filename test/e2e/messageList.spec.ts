@@ -159,6 +159,15 @@ test('list: pages load in both directions without moving the rows on screen', as
   const chat = await openChat(await openPhone(alice), 'Bob Osei');
   await expect(chat.getBody('Note 199')).toBeInViewport();
   await scrollUpFromEnd(chat);
+  // Row heights repeat every 9 messages.
+  const initialTops = await getMessageTops(chat);
+  const periodHeight = texts
+    .map(
+      (text, index) =>
+        initialTops.get(texts[index + 9]!)! - initialTops.get(text)!,
+    )
+    .find(height => height > 0)!;
+  const timelineHeight = (periodHeight / 9) * texts.length;
   const listTop = (await chat.list.boundingBox())!.y;
 
   // A step stays within the rows that FlashList has already measured, as a frame of a real scroll does.
@@ -166,7 +175,6 @@ test('list: pages load in both directions without moving the rows on screen', as
     [-230, 'Note 10'],
     [230, 'Note 190'],
   ] as const) {
-    let scrolledDistance = 0;
     for (let tops = await getMessageTops(chat); !tops.has(lastText);) {
       const [text, top] = [...tops].find(
         ([, y]) => y > listTop + 200 && y < listTop + 450,
@@ -177,14 +185,13 @@ test('list: pages load in both directions without moving the rows on screen', as
         tops.get(text),
         `top of ${text} after distance=${distance}`,
       ).toBeCloseTo(top - distance, -1);
-      scrolledDistance += Math.abs(distance);
     }
     await expect
       .poll(
         () => chat.list.evaluate(element => element.scrollHeight),
         'height of the loaded window',
       )
-      .toBeLessThan(scrolledDistance * 0.8);
+      .toBeLessThan(timelineHeight * 0.8);
   }
 });
 
