@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { getErrorText } from '../i18n/errors';
 import { type ConfirmationOptions, showToast, useConfirmation } from '../ui';
+import { showErrorToast } from './errorToasts';
 
 interface ConfirmedChange {
   /** Identifies the control that shows progress. */
@@ -17,7 +17,7 @@ export function useConfirmedMutation() {
     mutationFn: (change: ConfirmedChange) => change.submitChange(),
     onSuccess: (_result, change) =>
       showToast({ tone: 'success', text: change.successText }),
-    onError: error => showToast({ tone: 'error', text: getErrorText(error) }),
+    onError: showErrorToast,
   });
   return {
     pendingKey: isPending ? variables.key : null,

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Contact, Profile } from '@wardline/protocol';
 import { type ContactActionText, contactActionText } from '../i18n/contacts';
-import { getErrorText } from '../i18n/errors';
 import { assertDefined } from '../services/runtime/errors';
 import type { Session } from '../services/session';
 import { type ButtonProps, showToast, useConfirmation } from '../ui';
+import { showErrorToast } from './errorToasts';
 import { useSession } from './useServices';
 
 export type ContactAction = keyof typeof contactActionText;
@@ -66,7 +66,7 @@ export function useContactActions(profile: Profile) {
     onError(failure, request) {
       // The inline error disappears with the state that it belongs to.
       if (hasStateChanged(request)) {
-        showToast({ tone: 'error', text: getErrorText(failure) });
+        showErrorToast(failure);
       }
     },
   });

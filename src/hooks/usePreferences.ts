@@ -1,6 +1,5 @@
-import { getErrorText } from '../i18n/errors';
 import type { Preferences } from '../redux/features/preferencesSlice';
-import { showToast } from '../ui';
+import { saveOrShowError } from './errorToasts';
 import { useAppSelector } from './useAppSelector';
 import { useSession } from './useServices';
 
@@ -10,11 +9,7 @@ export function usePreferences() {
   const preferences = useAppSelector(state => state.preferences);
 
   function updatePreferences(changes: Partial<Preferences>): void {
-    try {
-      session.preferences.updatePreferences(changes);
-    } catch (error) {
-      showToast({ tone: 'error', text: getErrorText(error) });
-    }
+    saveOrShowError(() => session.preferences.updatePreferences(changes));
   }
 
   return { ...preferences, updatePreferences };

@@ -1,8 +1,8 @@
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { StyleSheet } from 'react-native';
 import { ThreadLabel } from '../components/cases/ThreadLabel';
-import { saveOrShowError } from '../components/groups/saveOrShowError';
 import { AcknowledgementList } from '../components/urgency/AcknowledgementList';
+import { saveOrShowError } from '../hooks/errorToasts';
 import { useCanWrite } from '../hooks/useCanWrite';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { NobodyToAdd } from '../components/groups/NobodyToAdd';
 import { PeoplePicker } from '../components/groups/PeoplePicker';
+import { showErrorIfClosed } from '../hooks/errorToasts';
 import { useGroupStatus } from '../hooks/useGroupStatus';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { usePeopleSelection } from '../hooks/usePeopleSelection';
@@ -8,7 +9,6 @@ import { useSession } from '../hooks/useServices';
 import { chatsText } from '../i18n/chats';
 import { memberText } from '../i18n/groups';
 import { closeSavedScreen } from '../navigation/closeSavedScreen';
-import { showErrorIfClosed } from '../navigation/showErrorIfClosed';
 import type { MainScreenProps } from '../navigation/types';
 import { listAddablePeople } from '../services/groups/groupMembers';
 import { Screen, StackHeader } from '../ui';

@@ -14,6 +14,7 @@ import {
   EndTimeField,
   roundUpToTimeStep,
 } from '../components/availability/EndTimeField';
+import { showErrorIfClosed } from '../hooks/errorToasts';
 import { useAvailability } from '../hooks/useAvailability';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useSession } from '../hooks/useServices';
@@ -21,7 +22,6 @@ import { availabilityText } from '../i18n/availability';
 import { commonText } from '../i18n/common';
 import { getErrorText } from '../i18n/errors';
 import { closeSavedScreen } from '../navigation/closeSavedScreen';
-import { showErrorIfClosed } from '../navigation/showErrorIfClosed';
 import type { MainScreenProps } from '../navigation/types';
 import { Button, Card, FormPage, InlineError, Row, Sheet } from '../ui';
 

@@ -12,14 +12,14 @@ import { PhotoPage } from '../components/photos/PhotoPage';
 import { PhotoPager } from '../components/photos/PhotoPager';
 import { ToolbarButton } from '../components/photos/ToolbarButton';
 import { usePhotoZoom } from '../components/photos/usePhotoZoom';
+import { showErrorToast } from '../hooks/errorToasts';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { usePhotoDetails } from '../hooks/usePhotoDetails';
 import { useSession } from '../hooks/useServices';
-import { getErrorText } from '../i18n/errors';
 import { photoText, viewerText } from '../i18n/photos';
 import type { MainScreenProps } from '../navigation/types';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '../theme';
-import { AppText, IconButton, showToast, useConfirmation } from '../ui';
+import { AppText, IconButton, useConfirmation } from '../ui';
 
 const DELETED_PHOTO_SIZE = { width: 1, height: 1 };
 
@@ -72,7 +72,7 @@ export function PhotoViewerScreen({
       media.deletePhoto(photoRef);
     } catch (error) {
       scheduler.reportUnexpectedError(error);
-      return showToast({ tone: 'error', text: getErrorText(error) });
+      return showErrorToast(error);
     }
     const remainingStep = ([1, -1] as const).find(step => {
       const ref = getAdjacentRef(step);

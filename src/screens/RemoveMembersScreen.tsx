@@ -2,13 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useMemo } from 'react';
 import { PeoplePicker } from '../components/groups/PeoplePicker';
+import { showErrorIfClosed } from '../hooks/errorToasts';
 import { useGroupMembers } from '../hooks/useGroupMembers';
 import { usePeopleSelection } from '../hooks/usePeopleSelection';
 import { useSession } from '../hooks/useServices';
 import { memberText } from '../i18n/groups';
 import { getPersonName } from '../i18n/names';
 import { closeSavedScreen } from '../navigation/closeSavedScreen';
-import { showErrorIfClosed } from '../navigation/showErrorIfClosed';
 import type { MainScreenProps } from '../navigation/types';
 import { EmptyState, Screen, StackHeader, useConfirmation } from '../ui';
 

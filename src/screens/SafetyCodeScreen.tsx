@@ -1,7 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet, View } from 'react-native';
 import { FingerprintCard } from '../components/groups/FingerprintCard';
-import { saveOrShowError } from '../components/groups/saveOrShowError';
+import { saveOrShowError } from '../hooks/errorToasts';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
 import { safetyCodeText } from '../i18n/chatInfo';

@@ -6,12 +6,12 @@ import MessageSquareShare from 'lucide-react-native/icons/message-square-share';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
+import { showErrorToast } from '../../hooks/errorToasts';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
 import { caseText } from '../../i18n/cases';
 import { formatCaseSummary } from '../../i18n/caseSummary';
-import { getErrorText } from '../../i18n/errors';
 import { shareCaseAgain } from '../../services/cases/caseSharing';
 import type { CaseRef } from '../../services/cases/caseStore';
 import {
@@ -93,10 +93,7 @@ export function CaseActionsButton({ conversationId, caseId }: CaseRef) {
         actions={actions.map(action => ({
           ...ACTION_ICONS[action],
           label: caseText.actions[action],
-          onPress: () =>
-            runAction(action).catch(error =>
-              showToast({ tone: 'error', text: getErrorText(error) }),
-            ),
+          onPress: () => runAction(action).catch(showErrorToast),
         }))}
       />
     </>

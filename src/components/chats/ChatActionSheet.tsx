@@ -3,6 +3,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { saveOrShowError } from '../../hooks/errorToasts';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useMuteStatus } from '../../hooks/useMuteStatus';
@@ -14,7 +15,6 @@ import { spacing } from '../../theme';
 import { ActionSheet, AppText } from '../../ui';
 import { MuteSheet } from '../groups/MuteSheet';
 import { QuickAction } from '../groups/QuickAction';
-import { saveOrShowError } from '../groups/saveOrShowError';
 import { ChatAvatar } from './ChatAvatar';
 import { type ChatRowAction, useChatActions } from './useChatActions';
 

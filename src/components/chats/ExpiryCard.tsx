@@ -1,12 +1,12 @@
 import { EXPIRY_DAY_OPTIONS, type ExpiryDays } from '@wardline/protocol';
 import Timer from 'lucide-react-native/icons/timer';
+import { saveOrShowError } from '../../hooks/errorToasts';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { expiryText } from '../../i18n/messageActions';
 import { settingsText } from '../../i18n/settings';
 import { getNextExpiryDays } from '../../services/timeline/displayedSettings';
 import { Card, Row } from '../../ui';
-import { saveOrShowError } from '../groups/saveOrShowError';
 import { ChoiceRow } from '../settings/ChoiceRow';
 
 const ROW_PROPS = {

@@ -4,12 +4,12 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import MessageSquareDot from 'lucide-react-native/icons/message-square-dot';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
+import { saveOrShowError } from '../../hooks/errorToasts';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { chatListText } from '../../i18n/chatList';
 import type { ChatFlag } from '../../services/messaging/chatList';
 import type { IconComponent, SheetAction } from '../../ui';
-import { saveOrShowError } from '../groups/saveOrShowError';
 
 export type ChatRowAction = SheetAction & { icon: IconComponent };
 

@@ -5,6 +5,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { saveOrShowError } from '../../hooks/errorToasts';
 import { useGroupStatus } from '../../hooks/useGroupStatus';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
@@ -16,7 +17,6 @@ import { memberText } from '../../i18n/groups';
 import { spacing } from '../../theme';
 import { MuteSheet } from './MuteSheet';
 import { QuickAction } from './QuickAction';
-import { saveOrShowError } from './saveOrShowError';
 
 export function ChatQuickActions({
   conversationId,

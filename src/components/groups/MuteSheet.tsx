@@ -1,11 +1,11 @@
 import { DAY_MS, HOUR_MS } from '@wardline/protocol';
 import { StyleSheet } from 'react-native';
+import { saveOrShowError } from '../../hooks/errorToasts';
 import { useSession } from '../../hooks/useServices';
 import { muteText } from '../../i18n/chatInfo';
 import { MUTED_INDEFINITELY } from '../../services/messaging/chatList';
 import { spacing } from '../../theme';
 import { ActionSheet, AppText } from '../../ui';
-import { saveOrShowError } from './saveOrShowError';
 
 const MUTE_OPTIONS = [
   { label: muteText.durations.hour, durationMs: HOUR_MS },

@@ -1,5 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import { saveOrShowError } from '../../hooks/errorToasts';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { commonText } from '../../i18n/common';
@@ -10,7 +11,6 @@ import {
 } from '../../services/messaging/messageDeletion';
 import type { MessageEntry } from '../../services/timeline/types';
 import { AppText, Button, Card, Row, Sheet } from '../../ui';
-import { saveOrShowError } from '../groups/saveOrShowError';
 
 const SCOPE_ROWS = {
   everyone: {

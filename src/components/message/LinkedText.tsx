@@ -1,5 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
-import { useOpenLink, useTextSpans } from '../../hooks/useTextSpans';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { useTextSpans } from '../../hooks/useTextSpans';
 import type { TextSpan } from '../../services/timeline/textSpans';
 import { useTheme } from '../../theme';
 import { AppText, type AppTextProps } from '../../ui';

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { saveOrShowError } from '../../hooks/errorToasts';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { reactionText } from '../../i18n/messageActions';
@@ -9,7 +10,6 @@ import {
 } from '../../services/timeline/reactions';
 import type { MessageEntry } from '../../services/timeline/types';
 import { AppText, Button, PersonRow } from '../../ui';
-import { saveOrShowError } from '../groups/saveOrShowError';
 
 const PAGE_SIZE = 30;
 

@@ -1,12 +1,12 @@
 import { REACTION_EMOJIS } from '@wardline/protocol';
 import { Text, View } from 'react-native';
+import { saveOrShowError } from '../../hooks/errorToasts';
 import { useSession } from '../../hooks/useServices';
 import { reactionText } from '../../i18n/messageActions';
 import { getReaction, toggleReaction } from '../../services/timeline/reactions';
 import type { MessageEntry } from '../../services/timeline/types';
 import { createThemedStyles, pressScales, sizes, spacing } from '../../theme';
 import { PressableScale, useHaptics } from '../../ui';
-import { saveOrShowError } from '../groups/saveOrShowError';
 
 export const REACTION_PICKER_HEIGHT = sizes.touchTarget + 2 * spacing.xs;
 export const REACTION_PICKER_WIDTH =

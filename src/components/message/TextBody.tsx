@@ -1,5 +1,6 @@
 import { View, type ViewProps } from 'react-native';
-import { useOpenLink, useTextSpans } from '../../hooks/useTextSpans';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { useTextSpans } from '../../hooks/useTextSpans';
 import { linkText } from '../../i18n/messageActions';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme';
 import { SpanText } from './LinkedText';

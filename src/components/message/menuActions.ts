@@ -6,6 +6,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
+import { saveOrShowError } from '../../hooks/errorToasts';
 import { messageText } from '../../i18n/conversation';
 import {
   correctionText,
@@ -19,7 +20,6 @@ import { listPinnedMessages } from '../../services/timeline/displayedSettings';
 import { getPrimaryText } from '../../services/timeline/messageContent';
 import type { MessageEntry } from '../../services/timeline/types';
 import { type IconComponent, showToast } from '../../ui';
-import { saveOrShowError } from '../groups/saveOrShowError';
 import type { MessageHandlers } from './messageHandlers';
 
 export interface MenuActionContext {

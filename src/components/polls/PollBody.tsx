@@ -1,6 +1,7 @@
 import type { Poll } from '@wardline/protocol';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { saveOrShowError } from '../../hooks/errorToasts';
 import { useCanWrite } from '../../hooks/useCanWrite';
 import { useIsActionQueued } from '../../hooks/useIsActionQueued';
 import { useSession } from '../../hooks/useServices';
@@ -16,7 +17,6 @@ import {
   useHaptics,
 } from '../../ui';
 import { CardHeading } from '../cases/CardHeading';
-import { saveOrShowError } from '../groups/saveOrShowError';
 import { PollOption } from './PollOption';
 
 interface PollBodyProps {

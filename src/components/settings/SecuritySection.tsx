@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
+import { showErrorToast } from '../../hooks/errorToasts';
 import { useLockStatusQuery } from '../../hooks/useLockStatusQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useServices } from '../../hooks/useServices';
-import { getErrorText } from '../../i18n/errors';
 import { lockText } from '../../i18n/lock';
 import { settingsText } from '../../i18n/settings';
-import { Card, Row, SectionLabel, showToast } from '../../ui';
+import { Card, Row, SectionLabel } from '../../ui';
 import { biometryIcons } from '../lock/biometryIcons';
 
 export function SecuritySection() {
@@ -16,7 +16,7 @@ export function SecuritySection() {
   const { data: lockStatus, refetch } = useLockStatusQuery();
   const disableBiometrics = useMutation({
     mutationFn: () => appLock.setBiometricUnlockEnabled(false),
-    onError: error => showToast({ tone: 'error', text: getErrorText(error) }),
+    onError: showErrorToast,
     onSettled: () => refetch(),
   });
 

@@ -1,11 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
+import { saveOrShowError } from '../../hooks/errorToasts';
 import { useCanWrite } from '../../hooks/useCanWrite';
 import { useSession } from '../../hooks/useServices';
 import { commonText } from '../../i18n/common';
 import { urgencyText } from '../../i18n/urgency';
 import type { MessageEntry } from '../../services/timeline/types';
 import { Button, showToast, useHaptics } from '../../ui';
-import { saveOrShowError } from '../groups/saveOrShowError';
 
 export function AcknowledgeButton({ message }: { message: MessageEntry }) {
   const { urgency, socket } = useSession();

@@ -1,4 +1,5 @@
 import X from 'lucide-react-native/icons/x';
+import { saveOrShowError } from '../../hooks/errorToasts';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
@@ -8,7 +9,6 @@ import { getMessagePreview } from '../../i18n/previews';
 import { senderAlertText, urgencyText } from '../../i18n/urgency';
 import type { SenderAlert } from '../../services/urgency/senderAlerts';
 import { Button, IconButton } from '../../ui';
-import { saveOrShowError } from '../groups/saveOrShowError';
 import { CallButton } from './CallButton';
 import { UrgentBanner } from './UrgentBanner';
 

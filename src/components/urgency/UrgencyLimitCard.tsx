@@ -1,10 +1,10 @@
 import Siren from 'lucide-react-native/icons/siren';
+import { saveOrShowError } from '../../hooks/errorToasts';
 import { useCanWrite } from '../../hooks/useCanWrite';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { urgencyText } from '../../i18n/urgency';
 import { Card, Row } from '../../ui';
-import { saveOrShowError } from '../groups/saveOrShowError';
 
 /** Rendered for a group's admins only. */
 export function UrgencyLimitCard({
