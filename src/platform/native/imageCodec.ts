@@ -4,7 +4,7 @@ import type { ImageCodec } from '../media';
 import { convertToRgba } from './convertToRgba';
 import { ImageView } from './ImageView';
 import { loadEncodedImage } from './loadEncodedImage';
-import { readJpegOrientation, UPRIGHT } from './readJpegOrientation';
+import { readExifOrientation, UPRIGHT } from './readExifOrientation';
 import { toArrayBuffer } from './toArrayBuffer';
 
 const WHITE = { r: 1, g: 1, b: 1, a: 1 };
@@ -39,9 +39,9 @@ export const imageCodec: ImageCodec = {
         image.resizeAsync(scaleEdge(image.width), scaleEdge(image.height)),
       );
 
-      // iOS applied the orientation tag while resizing. Android's decoder ignores it.
+      // iOS applied the orientation tag while resizing. Android's decoder ignores it; its picker converts HEIC to JPEG.
       const { rotationDegrees, isMirrored } =
-        Platform.OS === 'android' ? readJpegOrientation(encoded) : UPRIGHT;
+        Platform.OS === 'android' ? readExifOrientation(encoded) : UPRIGHT;
       if (rotationDegrees !== 0) {
         image = await trackImage(image.rotateAsync(rotationDegrees));
       }

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
+import sharp from 'sharp';
 import {
   createQuadrantImage,
   setOrientationTag,
   UPRIGHT_QUADRANTS,
 } from '../../../../dev/contracts/testImages';
 import { jpegImageCodec } from '../../../../dev/standIns/jpegImageCodec';
-import { readJpegOrientation, UPRIGHT } from '../readJpegOrientation';
+import { readExifOrientation, UPRIGHT } from '../readExifOrientation';
 
 const encodeTestJpeg = () =>
   jpegImageCodec.encodeJpeg(createQuadrantImage(64, 32), 90);
@@ -23,7 +24,7 @@ function transformQuadrants({ rotationDegrees, isMirrored }) {
 test.each([1, 2, 3, 4, 5, 6, 7, 8])(
   'the transform for tag value %i makes the image upright',
   async tagValue => {
-    const orientation = readJpegOrientation(
+    const orientation = readExifOrientation(
       setOrientationTag(await encodeTestJpeg(), tagValue),
     );
     expect(transformQuadrants(orientation)).toBe(
@@ -47,22 +48,35 @@ test('reads a little-endian tag that follows other segments and entries', () => 
       .replaceAll(' ', ''),
     'hex',
   );
-  expect(readJpegOrientation(jpeg)).toEqual({
+  expect(readExifOrientation(jpeg)).toEqual({
     rotationDegrees: 90,
     isMirrored: false,
   });
 });
 
+test.each(['jpeg', 'png', 'webp'])(
+  'reads the tag of a %s file',
+  async format => {
+    const image = sharp(Buffer.from(await encodeTestJpeg())).toFormat(format);
+    expect(readExifOrientation(await image.toBuffer())).toBe(UPRIGHT);
+    expect(
+      readExifOrientation(
+        await image.withMetadata({ orientation: 7 }).toBuffer(),
+      ),
+    ).toEqual({ rotationDegrees: 270, isMirrored: true });
+  },
+);
+
 test('treats untagged, truncated and arbitrary bytes as upright', async () => {
   const jpeg = await encodeTestJpeg();
-  expect(readJpegOrientation(jpeg)).toBe(UPRIGHT);
-  expect(readJpegOrientation(setOrientationTag(jpeg, 9))).toBe(UPRIGHT);
-  expect(readJpegOrientation(setOrientationTag(jpeg, 6).slice(0, 25))).toBe(
+  expect(readExifOrientation(jpeg)).toBe(UPRIGHT);
+  expect(readExifOrientation(setOrientationTag(jpeg, 9))).toBe(UPRIGHT);
+  expect(readExifOrientation(setOrientationTag(jpeg, 6).slice(0, 25))).toBe(
     UPRIGHT,
   );
   fc.assert(
     fc.property(fc.uint8Array({ maxLength: 64 }), bytes => {
-      expect(readJpegOrientation(Uint8Array.of(0xff, 0xd8, ...bytes))).toBe(
+      expect(readExifOrientation(Uint8Array.of(0xff, 0xd8, ...bytes))).toBe(
         UPRIGHT,
       );
     }),
