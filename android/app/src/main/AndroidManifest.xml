@@ -12,6 +12,7 @@
     <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
 
     <!-- The React Native Gradle plugin sets usesCleartextTraffic to false for release builds. -->
+    <!-- The interface is English. supportsRtl would reverse the keypad and code digits on a right-to-left device. -->
     <application
       android:name=".MainApplication"
       android:label="@string/app_name"
@@ -20,7 +21,8 @@
       android:dataExtractionRules="@xml/data_extraction_rules"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
-      android:supportsRtl="true">
+      android:supportsRtl="false"
+      tools:replace="android:allowBackup,android:supportsRtl">
       <activity
         android:name=".MainActivity"
         android:label="@string/app_name"
