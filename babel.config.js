@@ -8,4 +8,14 @@ module.exports = {
     // Must be last.
     'react-native-worklets/plugin',
   ],
+  overrides: [
+    {
+      test: filename => /config[\\/]buildVariables\.ts$/.test(filename),
+      env: {
+        production: {
+          plugins: ['./scripts/native/validateBuildVariablesPlugin.js'],
+        },
+      },
+    },
+  ],
 };

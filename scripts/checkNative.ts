@@ -15,6 +15,11 @@ import {
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
 const PLATFORMS = ['android', 'ios'] as const;
 const METRO_WORKER_COUNT = 2;
+/** A release bundle does not compile without these. The bundles made here are discarded. */
+const EXAMPLE_BUILD_VARIABLES = {
+  WARDLINE_SERVER_URL: 'https://chat.example.org',
+  WARDLINE_DOWNLOAD_URL: 'https://example.org/wardline',
+};
 const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
@@ -40,6 +45,7 @@ function runCommand(
 ): string {
   return execFileSync(command, commandArguments, {
     cwd: PROJECT_DIRECTORY,
+    env: { ...process.env, ...EXAMPLE_BUILD_VARIABLES },
     encoding: 'utf8',
     stdio: 'pipe',
     maxBuffer: Infinity,
