@@ -30,6 +30,12 @@ export const runtimeContract: Contract = [
         timeZone: 'UTC',
       });
       assertEqual(dateFormat.format(Date.UTC(2026, 2, 4)), '4 March');
+      const formatStyle = (style: Intl.DateTimeFormatOptions) =>
+        new Intl.DateTimeFormat('en-GB', { ...style, timeZone: 'UTC' }).format(
+          Date.UTC(2026, 2, 4, 14, 5),
+        );
+      assertEqual(formatStyle({ timeStyle: 'short' }), '14:05');
+      assertEqual(formatStyle({ dateStyle: 'long' }), '4 March 2026');
       assertEqual(new Intl.NumberFormat('de-DE').format(4000), '4.000');
       assertEqual(['z', 'é', 'A'].sort(new Intl.Collator('en').compare), [
         'A',
