@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useRef, useState } from 'react';
 import { type TextInputInstance, View } from 'react-native';
@@ -22,7 +23,13 @@ import { chatListText } from '../i18n/chatList';
 import { commonText } from '../i18n/common';
 import { searchText } from '../i18n/search';
 import { createThemedStyles, sizes } from '../theme';
-import { IconButton, InertView, Screen, SearchField } from '../ui';
+import {
+  IconButton,
+  InertView,
+  Screen,
+  SearchField,
+  useAndroidBack,
+} from '../ui';
 
 export function ChatsScreen() {
   const styles = useStyles();
@@ -45,6 +52,8 @@ export function ChatsScreen() {
     ({ chatActivity }) => chatActivity.listConversationIds().length > 0,
     [],
   );
+
+  useAndroidBack(useIsFocused() && query !== '', () => setQuery(''));
 
   function focusSearch(): void {
     expandSearch();

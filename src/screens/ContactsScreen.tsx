@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Profession } from '@wardline/protocol';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -29,6 +30,7 @@ import {
   SearchField,
   SectionLabel,
   TabHeader,
+  useAndroidBack,
   useTabBarInset,
 } from '../ui';
 
@@ -75,6 +77,8 @@ export function ContactsScreen() {
     changeSearchText('');
     setIsBrowsing(false);
   }
+
+  useAndroidBack(useIsFocused() && isDirectoryOpen, closeDirectory);
 
   // A filter left from an earlier search would hide results of the next.
   if (!isDirectoryOpen && profession) {

@@ -1,17 +1,13 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { commonText } from '../i18n/common';
+import { StyleSheet, View } from 'react-native';
 import { spacing, useTheme } from '../theme';
 import { AppText } from './AppText';
+import { Spinner } from './Spinner';
 
 export function LoadingState({ label }: { label?: string }) {
   const { colors } = useTheme();
   return (
     <View style={styles.container}>
-      <ActivityIndicator
-        aria-label={label ?? commonText.loading}
-        size="large"
-        color={colors.accent}
-      />
+      <Spinner label={label} size="large" color={colors.accent} />
       {label ? (
         <AppText
           aria-hidden

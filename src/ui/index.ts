@@ -5,6 +5,7 @@ export {
 } from './ActionSheet';
 export { AppText, type AppTextProps, type TextTone } from './AppText';
 export { Avatar } from './Avatar';
+export { BeneathLockContext } from './beneathLockContext';
 export { Button, type ButtonProps } from './Button';
 export { Card } from './Card';
 export { Checkbox } from './Checkbox';
@@ -27,6 +28,7 @@ export type { IconComponent } from './iconComponent';
 export { IconTile } from './IconTile';
 export { InertView } from './InertView';
 export { InlineError } from './InlineError';
+export { LabelledMark } from './LabelledMark';
 export { LoadingState } from './LoadingState';
 export { Logo } from './Logo';
 export { Notice } from './Notice';
@@ -49,6 +51,7 @@ export {
   type ToastOptions,
   type ToastTone,
 } from './showToast';
+export { Spinner } from './Spinner';
 export { StackHeader } from './StackHeader';
 export { StatusPill } from './StatusPill';
 export { StepIndicator } from './StepIndicator';
@@ -56,6 +59,6 @@ export { useControlColor } from './surface';
 export { TabHeader } from './TabHeader';
 export { TextField, type TextFieldProps } from './TextField';
 export { useAndroidBack } from './useAndroidBack';
-export { AnnouncementsMutedContext, useAnnouncement } from './useAnnouncement';
+export { useAnnouncement } from './useAnnouncement';
 export { useInputColorProps } from './useInputColorProps';
 export { useTabBarInset, useTabBarOffset } from './useTabBarInset';

@@ -1,12 +1,10 @@
-import { createContext, use, useEffect, useEffectEvent } from 'react';
+import { use, useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo } from 'react-native';
-
-/** True beneath the lock. Hiding a view from screen readers does not stop its announcements. */
-export const AnnouncementsMutedContext = createContext(false);
+import { BeneathLockContext } from './beneathLockContext';
 
 /** Speaks `text` when it appears or changes. On iOS and Android, `role="alert"` alone announces nothing. */
 export function useAnnouncement(text: string | undefined): void {
-  const isMuted = use(AnnouncementsMutedContext);
+  const isMuted = use(BeneathLockContext);
   const announceText = useEffectEvent((spokenText: string) => {
     if (!isMuted) {
       AccessibilityInfo.announceForAccessibility(spokenText);

@@ -8,7 +8,7 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { chatListText } from '../../i18n/chatList';
 import { chatsText } from '../../i18n/chats';
 import { createThemedStyles, useTheme } from '../../theme';
-import { AppText, CountBadge, IconCircle } from '../../ui';
+import { AppText, CountBadge, IconCircle, LabelledMark } from '../../ui';
 import { ChatAvatar } from './ChatAvatar';
 import { ChatPreviewLine } from './ChatPreviewLine';
 import { getChatRowContent } from './getChatRowContent';
@@ -83,20 +83,17 @@ export const ChatRow = memo(function ChatRow({
         <View style={styles.line}>
           <ChatPreviewLine preview={preview} isUnread={isUnread} />
           {isMuted && (
-            <View role="img" aria-label={chatsText.muted}>
+            <LabelledMark label={chatsText.muted}>
               <BellOff size={16} color={colors.iconMuted} />
-            </View>
+            </LabelledMark>
           )}
           {flags.pinned && (
-            <View role="img" aria-label={chatListText.pinned}>
+            <LabelledMark label={chatListText.pinned}>
               <Pin size={16} color={colors.iconMuted} />
-            </View>
+            </LabelledMark>
           )}
           {mentionCount > 0 && (
-            <View
-              role="img"
-              aria-label={chatListText.formatMentionCount(mentionCount)}
-            >
+            <LabelledMark label={chatListText.formatMentionCount(mentionCount)}>
               <IconCircle
                 icon={AtSign}
                 size={22}
@@ -104,27 +101,23 @@ export const ChatRow = memo(function ChatRow({
                 color={colors.textOnAccent}
                 backgroundColor={colors.accentStrong}
               />
-            </View>
+            </LabelledMark>
           )}
           {isUnread && unreadCount === 0 && (
-            <View
-              role="img"
-              aria-label={chatListText.markedUnread}
+            <LabelledMark
+              label={chatListText.markedUnread}
               style={styles.unreadDot}
             />
           )}
           {/* The key stops a recycled row from animating another chat's count. */}
           {unreadCount > 0 && (
-            <View
-              role="img"
-              aria-label={chatsText.formatUnreadCount(unreadCount)}
-            >
+            <LabelledMark label={chatsText.formatUnreadCount(unreadCount)}>
               <CountBadge
                 key={conversationId}
                 count={unreadCount}
                 isMuted={isMuted}
               />
-            </View>
+            </LabelledMark>
           )}
         </View>
       </View>

@@ -1,16 +1,10 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { commonText } from '../../i18n/common';
+import { StyleSheet } from 'react-native';
 import { sizes, useTheme } from '../../theme';
+import { Spinner } from '../../ui';
 
 export function RowSpinner() {
   const { colors } = useTheme();
-  return (
-    <ActivityIndicator
-      aria-label={commonText.loading}
-      color={colors.iconMuted}
-      style={styles.spinner}
-    />
-  );
+  return <Spinner color={colors.iconMuted} style={styles.spinner} />;
 }
 
 const styles = StyleSheet.create({ spinner: { width: sizes.touchTarget } });

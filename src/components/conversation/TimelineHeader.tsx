@@ -10,7 +10,7 @@ import {
   pressScales,
   useTheme,
 } from '../../theme';
-import { AppText, IconButton, PressableScale } from '../../ui';
+import { AppText, IconButton, LabelledMark, PressableScale } from '../../ui';
 
 interface TimelineHeaderProps {
   avatar: ReactNode;
@@ -47,9 +47,9 @@ export function TimelineHeader({
           >
             {title}
           </AppText>
-          <View role="img" aria-label={conversationText.encrypted}>
+          <LabelledMark label={conversationText.encrypted}>
             <Lock size={11} strokeWidth={2.5} color={colors.textSecondary} />
-          </View>
+          </LabelledMark>
         </View>
         {subtitle ? (
           <AppText

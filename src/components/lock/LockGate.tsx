@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { AnnouncementsMutedContext, hideToasts, InertView } from '../../ui';
+import { BeneathLockContext, hideToasts, InertView } from '../../ui';
 
 interface LockGateProps {
   lockScreen: ReactNode;
@@ -29,9 +29,7 @@ export function LockGate({ lockScreen, children }: LockGateProps) {
         style={[styles.fill, isLocked && styles.hidden]}
         testID="protected-content"
       >
-        <AnnouncementsMutedContext value={isLocked}>
-          {children}
-        </AnnouncementsMutedContext>
+        <BeneathLockContext value={isLocked}>{children}</BeneathLockContext>
       </InertView>
       {isLocked && <View style={StyleSheet.absoluteFill}>{lockScreen}</View>}
     </View>
