@@ -3,7 +3,12 @@ import type { Contact, Profile } from '@wardline/protocol';
 import { type ContactActionText, contactActionText } from '../i18n/contacts';
 import { assertDefined } from '../services/runtime/errors';
 import type { Session } from '../services/session';
-import { type ButtonProps, showToast, useConfirmation } from '../ui';
+import {
+  type ButtonProps,
+  type ConfirmationOptions,
+  showToast,
+  useConfirmation,
+} from '../ui';
 import { showErrorToast } from './errorToasts';
 import { useSession } from './useServices';
 
@@ -46,6 +51,19 @@ async function applyAction(
   }
 }
 
+export function createActionConfirmation(
+  action: ContactAction,
+  fullName: string,
+): ConfirmationOptions {
+  const text: ContactActionText = contactActionText[action];
+  return {
+    title: `${text.formatLabel(fullName)}?`,
+    body: text.warning,
+    confirmLabel: text.label,
+    isDestructive: action !== 'confirm',
+  };
+}
+
 /** Changes the connection with one person, one action at a time. */
 export function useContactActions(profile: Profile) {
   const session = useSession();
@@ -82,12 +100,9 @@ export function useContactActions(profile: Profile) {
     const text: ContactActionText = contactActionText[action];
     const isConfirmed =
       !text.warning ||
-      (await requestConfirmation({
-        title: `${text.formatLabel(profile.fullName)}?`,
-        body: text.warning,
-        confirmLabel: text.label,
-        isDestructive: action !== 'confirm',
-      }));
+      (await requestConfirmation(
+        createActionConfirmation(action, profile.fullName),
+      ));
     if (isConfirmed) {
       mutate({ action, profile, contact });
     }

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { NobodyToAdd } from '../components/groups/NobodyToAdd';
-import { PeoplePicker } from '../components/groups/PeoplePicker';
+import { PeoplePicker } from '../components/people/PeoplePicker';
 import { showErrorIfClosed } from '../hooks/errorToasts';
 import { useGroupStatus } from '../hooks/useGroupStatus';
 import { useLiveQuery } from '../hooks/useLiveQuery';

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { MemberRow } from '../components/groups/MemberRow';
 import { MemberSheet } from '../components/groups/MemberSheet';
-import { SearchableList } from '../components/groups/SearchableList';
+import { SearchableList } from '../components/people/SearchableList';
 import { useGroupMembers } from '../hooks/useGroupMembers';
 import { useGroupStatus } from '../hooks/useGroupStatus';
 import { useMemberActions } from '../hooks/useMemberActions';

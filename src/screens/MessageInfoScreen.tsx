@@ -1,6 +1,6 @@
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { StyleSheet } from 'react-native';
-import { RecipientList } from '../components/groups/RecipientList';
+import { RecipientList } from '../components/message/RecipientList';
 import { useDateFormatter } from '../hooks/useDateFormatter';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useMemo } from 'react';
-import { PeoplePicker } from '../components/groups/PeoplePicker';
+import { PeoplePicker } from '../components/people/PeoplePicker';
 import { showErrorIfClosed } from '../hooks/errorToasts';
 import { useGroupMembers } from '../hooks/useGroupMembers';
 import { usePeopleSelection } from '../hooks/usePeopleSelection';

@@ -1,6 +1,6 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet, View } from 'react-native';
-import { FingerprintCard } from '../components/groups/FingerprintCard';
+import { FingerprintCard } from '../components/safetyCode/FingerprintCard';
 import { saveOrShowError } from '../hooks/errorToasts';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';

@@ -26,7 +26,6 @@ export function SecondOpinionReviewScreen({
   const { data, error, isPending, refetch } = useQuery({
     queryKey: ['secondOpinion', route.key],
     queryFn: () => prepareSecondOpinion(session, source),
-    networkMode: 'always',
     staleTime: 'static',
     gcTime: 0,
   });

@@ -13,9 +13,9 @@ import { chatListText } from '../../i18n/chatList';
 import { getChatTitle } from '../../i18n/names';
 import { spacing } from '../../theme';
 import { ActionSheet, AppText } from '../../ui';
-import { MuteSheet } from '../groups/MuteSheet';
-import { QuickAction } from '../groups/QuickAction';
 import { ChatAvatar } from './ChatAvatar';
+import { MuteSheet } from './MuteSheet';
+import { QuickAction } from './QuickAction';
 import { type ChatRowAction, useChatActions } from './useChatActions';
 
 interface ChatActionSheetProps {

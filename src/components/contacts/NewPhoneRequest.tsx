@@ -3,7 +3,7 @@ import { useContactActions } from '../../hooks/useContactActions';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { reregistrationText } from '../../i18n/contacts';
 import { AppText } from '../../ui';
-import { CompareCodeButton } from '../groups/CompareCodeButton';
+import { CompareCodeButton } from '../safetyCode/CompareCodeButton';
 import { NewPhoneCard } from './NewPhoneCard';
 import { RequestButtons } from './RequestButtons';
 import { RetryNotice } from './RetryNotice';

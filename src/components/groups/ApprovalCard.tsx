@@ -1,5 +1,8 @@
 import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
-import type { ContactAction } from '../../hooks/useContactActions';
+import {
+  type ContactAction,
+  createActionConfirmation,
+} from '../../hooks/useContactActions';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { contactActionText } from '../../i18n/contacts';
@@ -9,7 +12,7 @@ import type { ApprovalRequest } from '../../services/groups/approvalRequests';
 import type { ButtonProps } from '../../ui';
 import { NewPhoneCard } from '../contacts/NewPhoneCard';
 import { RequestButtons } from '../contacts/RequestButtons';
-import { CompareCodeButton } from './CompareCodeButton';
+import { CompareCodeButton } from '../safetyCode/CompareCodeButton';
 
 /** Asks an admin to confirm or reject a member who has registered again. */
 export function ApprovalCard({ request }: { request: ApprovalRequest }) {
@@ -36,12 +39,7 @@ export function ApprovalCard({ request }: { request: ApprovalRequest }) {
       onPress: () =>
         requestChange({
           key: action,
-          confirmation: {
-            title: `${text.formatLabel(name)}?`,
-            body: text.warning,
-            confirmLabel: text.label,
-            isDestructive: isRejection,
-          },
+          confirmation: createActionConfirmation(action, name),
           submitChange: () =>
             isRejection
               ? approvals.rejectColleague(request.userId)

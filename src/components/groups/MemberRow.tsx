@@ -4,7 +4,7 @@ import { memberText } from '../../i18n/groups';
 import type { GroupMember } from '../../services/groups/groupMembers';
 import { PersonRow } from '../../ui';
 import { RowSpinner } from '../contacts/RowSpinner';
-import { getPersonRowProps } from './getPersonRowProps';
+import { getPersonRowProps } from '../people/getPersonRowProps';
 import { RolePill } from './RolePill';
 
 interface MemberRowProps {

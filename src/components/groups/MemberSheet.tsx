@@ -11,8 +11,8 @@ import { memberText } from '../../i18n/groups';
 import type { GroupMember } from '../../services/groups/groupMembers';
 import { spacing } from '../../theme';
 import { ActionSheet, AppText, Avatar, type SheetAction } from '../../ui';
-import { CodeCheckedPill } from './CodeCheckedPill';
-import { getPersonRowProps } from './getPersonRowProps';
+import { getPersonRowProps } from '../people/getPersonRowProps';
+import { CodeCheckedPill } from '../safetyCode/CodeCheckedPill';
 import { RolePill } from './RolePill';
 
 function MemberHeader({ member }: { member: GroupMember }) {

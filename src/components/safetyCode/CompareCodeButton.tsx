@@ -1,7 +1,7 @@
 import type { MemberIdentity } from '@wardline/protocol';
 import Check from 'lucide-react-native/icons/check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useIsKeyChecked } from '../../hooks/useIsKeyChecked';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { safetyCodeText } from '../../i18n/chatInfo';
 import { Button } from '../../ui';
@@ -12,10 +12,7 @@ export function CompareCodeButton({
   identityPublicKey,
 }: MemberIdentity) {
   const navigation = useMainNavigation();
-  const isChecked = useLiveQuery(
-    ({ pinnedKeys }) => pinnedKeys.isKeyChecked(userId, identityPublicKey),
-    [identityPublicKey, userId],
-  );
+  const isChecked = useIsKeyChecked({ userId, identityPublicKey });
   return (
     <Button
       variant="secondary"

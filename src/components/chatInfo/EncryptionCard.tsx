@@ -2,7 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { conversationText } from '../../i18n/conversation';
 import { Card, Row } from '../../ui';
-import { SafetyCodeCard } from './SafetyCodeCard';
+import { SafetyCodeCard } from '../safetyCode/SafetyCodeCard';
 
 export function EncryptionCard({ conversationId }: { conversationId: string }) {
   const { kind, peerId } = useLiveQuery(

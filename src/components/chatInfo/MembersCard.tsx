@@ -8,8 +8,8 @@ import { useMemberActions } from '../../hooks/useMemberActions';
 import { errorTextByCode } from '../../i18n/errors';
 import { memberText } from '../../i18n/groups';
 import { Card, Row } from '../../ui';
-import { MemberRow } from './MemberRow';
-import { MemberSheet } from './MemberSheet';
+import { MemberRow } from '../groups/MemberRow';
+import { MemberSheet } from '../groups/MemberSheet';
 
 const PREVIEW_MEMBER_COUNT = 6;
 

@@ -1,6 +1,6 @@
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { Card, Row } from '../../ui';
-import { useChatActions } from './useChatActions';
+import { useChatActions } from '../chats/useChatActions';
 
 /** The alternative to a long press on the chat's row. A chat without entries has no row. */
 export function ChatActionsCard({

@@ -15,8 +15,8 @@ import { chatInfoText, muteText } from '../../i18n/chatInfo';
 import { contactsText } from '../../i18n/contacts';
 import { memberText } from '../../i18n/groups';
 import { spacing } from '../../theme';
-import { MuteSheet } from './MuteSheet';
-import { QuickAction } from './QuickAction';
+import { MuteSheet } from '../chats/MuteSheet';
+import { QuickAction } from '../chats/QuickAction';
 
 export function ChatQuickActions({
   conversationId,

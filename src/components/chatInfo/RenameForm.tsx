@@ -12,7 +12,7 @@ import {
 } from '../../services/groups/groupTitle';
 import { spacing } from '../../theme';
 import { Button, InlineError } from '../../ui';
-import { GroupNameField } from './GroupNameField';
+import { GroupNameField } from '../groups/GroupNameField';
 
 interface RenameFormProps {
   conversationId: string;
