@@ -12,6 +12,14 @@ body {
   margin: 0;
 }
 
+/* react-native-web sets `dir` on every text and field. Its own list falls back to Arial, which no phone uses. */
+#root [dir],
+body .status-bar::before {
+  font-family:
+    -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Inter, system-ui,
+    sans-serif;
+}
+
 .button {
   padding: 7px 12px;
   border: 0;

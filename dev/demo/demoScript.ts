@@ -98,7 +98,9 @@ export async function runDemoScript(devices: DemoDevices) {
   await createCardiologyChat(devices);
   await createWardGroup(devices);
   await callum.session.contacts.requestConnection(amara.userId);
-  const nextHourMs = new Date().setMinutes(60, 0, 0);
+  const nextHourMs = new Date(
+    amara.session.serverClock.getEstimateMs(),
+  ).setMinutes(60, 0, 0);
   await amara.session.profiles.setAvailability({
     status: 'on_call',
     endsAt: nextHourMs + 12 * HOUR_MS,

@@ -99,9 +99,11 @@ export async function performTwoFingerDrag(
       x: box.x + box.width / 2 + sign * 10 + (sign * spread + x) * fraction,
       y: box.y + box.height / 2 + y * fraction,
     }));
-  const dispatchTouches = (type, touchPoints) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints });
-  const [firstTouch] = getTouches(0);
+  const dispatchTouches = (
+    type: 'touchStart' | 'touchMove' | 'touchEnd',
+    touchPoints: ReturnType<typeof getTouches>,
+  ) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const firstTouch = getTouches(0)[0]!;
   await dispatchTouches('touchStart', [
     { ...firstTouch, y: firstTouch.y - 20 },
   ]);
