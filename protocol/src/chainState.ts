@@ -45,6 +45,11 @@ export function findMember(
   return memberIndex.get(userId);
 }
 
+/** Active members, then suspended ones. */
+export function listAllMembers(chain: ChainState): ChainMember[] {
+  return [...chain.members, ...chain.suspendedMembers];
+}
+
 export function isAdmin(chain: ChainState, userId: string): boolean {
   return findMember(chain, userId)?.role === 'admin';
 }

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { composerText } from '../i18n/conversation';
 import { getErrorText } from '../i18n/errors';
+import { getReadOnlyReason } from '../services/messaging/sendRestriction';
 import type { TimelineRef } from '../services/timeline/types';
 import type { ConfirmationOptions } from '../ui';
 import { showErrorIfClosed } from './errorToasts';
@@ -51,9 +52,11 @@ export function useSendForm({
   async function submitForm(
     queueMessage: () => string | Promise<string>,
   ): Promise<void> {
-    const restriction = composer.getSendRestriction(conversationId);
-    if (restriction && restriction !== 'recipient_unconfirmed') {
-      return setErrorText(composerText.readOnlyReasons[restriction]);
+    const readOnlyReason = getReadOnlyReason(
+      composer.getSendRestriction(conversationId),
+    );
+    if (readOnlyReason) {
+      return setErrorText(composerText.readOnlyReasons[readOnlyReason]);
     }
     if (hasStarted.current) {
       return;

@@ -142,7 +142,7 @@ function mayLackReplies(
   { ownWatermarks, conversations }: Session,
   { conversationId, position }: MessageEntry,
 ): boolean {
-  const { generation } = conversations.logStates.get(conversationId);
+  const generation = conversations.getGeneration(conversationId);
   const sequence = position?.generation === generation ? position.sequence : 0;
   return ownWatermarks
     .getWatermarks(conversationId)

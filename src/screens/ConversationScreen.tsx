@@ -22,6 +22,7 @@ import { UrgentBanners } from '../components/urgency/UrgentBanners';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
 import type { MainScreenProps } from '../navigation/types';
+import { getReadOnlyReason } from '../services/messaging/sendRestriction';
 import { getTimelineId } from '../services/timeline/timelineStore';
 import type { TimelineRef } from '../services/timeline/types';
 import { Screen } from '../ui';
@@ -61,8 +62,7 @@ function TimelineScreen({
     }),
     [conversationId],
   );
-  const readOnlyReason =
-    restriction === 'recipient_unconfirmed' ? null : restriction;
+  const readOnlyReason = getReadOnlyReason(restriction);
   const {
     handlers,
     listRef,

@@ -7,6 +7,7 @@ import { correctionText } from '../../i18n/messageActions';
 import { getPersonName } from '../../i18n/names';
 import {
   getLatestRevision,
+  getLatestRevisionTime,
   getPrimaryText,
 } from '../../services/timeline/messageContent';
 import { groupReactions } from '../../services/timeline/reactions';
@@ -15,7 +16,7 @@ import { AppText, Card, SectionLabel } from '../../ui';
 
 /** Every version of a corrected message with its reactions, newest first. */
 export function RevisionList({ message }: { message: MessageEntry }) {
-  const { content, edit, sentAt } = message;
+  const { content, edit } = message;
   const { formatDateTime } = useDateFormatter();
   const startOfTodayMs = useStartOfToday();
   const revisions = [
@@ -28,7 +29,7 @@ export function RevisionList({ message }: { message: MessageEntry }) {
     })),
     {
       text: getPrimaryText(content),
-      sentAt: edit?.editedAt ?? sentAt,
+      sentAt: getLatestRevisionTime(message),
       label: correctionText.currentVersion,
     },
   ].reverse();

@@ -4,6 +4,7 @@ import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { getChatTitle, getPersonName } from '../../i18n/names';
 import { getMessagePreview } from '../../i18n/previews';
 import { urgencyText } from '../../i18n/urgency';
+import { getLatestRevisionTime } from '../../services/timeline/messageContent';
 import type { MessageEntry } from '../../services/timeline/types';
 import { AcknowledgeButton } from './AcknowledgeButton';
 import { UrgentBanner } from './UrgentBanner';
@@ -21,7 +22,7 @@ export function IncomingUrgentBanner({
 }: IncomingUrgentBannerProps) {
   const { conversationId, senderId, edit } = message;
   const time = useDateFormatter().formatListTime(
-    edit?.editedAt ?? message.sentAt,
+    getLatestRevisionTime(message),
     useStartOfToday(),
   );
   const { senderName, groupTitle } = useLiveQuery(

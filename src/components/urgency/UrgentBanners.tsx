@@ -4,6 +4,7 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { urgencyText } from '../../i18n/urgency';
 import { getOwningCaseId } from '../../services/cases/caseStore';
+import { getLatestRevisionTime } from '../../services/timeline/messageContent';
 import { getMessageKey } from '../../services/timeline/timelineStore';
 import type { MessageEntry } from '../../services/timeline/types';
 import { createThemedStyles } from '../../theme';
@@ -24,9 +25,6 @@ interface UrgentBannersProps {
   /** Without it, a press opens the message's chat. */
   onShowMessage?: (messageId: string) => void;
 }
-
-const getRevisionTime = ({ edit, sentAt }: MessageEntry) =>
-  edit?.editedAt ?? sentAt;
 
 /** Urgent messages that the user has yet to acknowledge, and alerts about the user's own, newest first. */
 export function UrgentBanners({
@@ -52,12 +50,15 @@ export function UrgentBanners({
         )
         .sort(
           (left, right) =>
-            getRevisionTime(right.message) - getRevisionTime(left.message),
+            getLatestRevisionTime(right.message) -
+            getLatestRevisionTime(left.message),
         ),
     [conversationId],
   );
   const layoutKey = banners
-    .map(({ message }) => `${message.messageId}/${getRevisionTime(message)}`)
+    .map(
+      ({ message }) => `${message.messageId}/${getLatestRevisionTime(message)}`,
+    )
     .join();
   const isLayoutStable =
     useDebouncedValue(layoutKey, INPUT_DELAY_MS) === layoutKey;

@@ -1,4 +1,4 @@
-import { canWriteInChat } from '../messaging/canWriteInChat';
+import { canWriteInChat } from '../messaging/sendRestriction';
 import type { MessagingServices } from '../session';
 import type { MessageEntry } from '../timeline/types';
 import type { CaseCard, CaseRef } from './caseStore';

@@ -24,7 +24,7 @@ export function parsePhoneQuery(query: string, ownPhone = ''): string | null {
 }
 
 /** Drops apostrophes, so that "obrien" finds O’Brien. */
-function foldName(text: string): string {
+export function foldName(text: string): string {
   return foldSearchText(text).replace(/'/g, '');
 }
 
@@ -61,6 +61,9 @@ export function filterContacts<Item extends Person>(
 
 const nameCollator = new Intl.Collator(undefined, { sensitivity: 'base' });
 
-export function compareByName(left: Person, right: Person): number {
+export function compareByName(
+  left: Pick<Person, 'profile'>,
+  right: Pick<Person, 'profile'>,
+): number {
   return nameCollator.compare(left.profile.fullName, right.profile.fullName);
 }

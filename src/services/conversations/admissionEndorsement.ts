@@ -3,13 +3,13 @@ import {
   type ChainState,
   type Cursor,
   findMember,
-  hasErrorCode,
   type MemberIdentity,
   ProtocolError,
   type SignedControlEvent,
 } from '@wardline/protocol';
 import type { LocalStores } from '../localStores';
 import { createId } from '../runtime/createId';
+import { ignoreErrorCode } from '../runtime/errors';
 import type { SessionContext } from '../sessionContext';
 import { getInviterTrust } from './inviterTrust';
 
@@ -92,9 +92,7 @@ export function createEndorsementSearch(
           conversationId,
           cursor: lookahead.cursor,
         })
-        .catch((error: unknown) =>
-          hasErrorCode(error, 'not_member') ? null : Promise.reject(error),
-        );
+        .catch(ignoreErrorCode('not_member'));
       if (
         page?.type !== 'sync_page' ||
         !page.events.every(

@@ -1,3 +1,4 @@
+import { listAllMembers } from '@wardline/protocol';
 import { createPrekeys } from '../e2ee/prekeys';
 import type { LocalStores } from '../localStores';
 import type { SessionContext } from '../sessionContext';
@@ -40,9 +41,7 @@ export function createConversationLog(
     }
     if (!chain.rotationHash) {
       stores.profiles.requestProfiles(
-        [...chain.members, ...chain.suspendedMembers].map(
-          member => member.userId,
-        ),
+        listAllMembers(chain).map(member => member.userId),
       );
     }
   });

@@ -117,6 +117,8 @@ export function createConversationStore({
     isGroupAdmin,
     isMember: (conversationId: string) =>
       includesThisDevice(chains.get(conversationId)),
+    getGeneration: (conversationId: string) =>
+      logStates.get(conversationId).generation,
     getCursorSequence: (conversationId: string) =>
       logStates.get(conversationId).cursor?.sequence ?? 0,
 

@@ -25,7 +25,7 @@ export function createMessageApplier(
   return (event: MessageLogEvent): void => {
     const { conversationId, messageId, senderId, sentAt, sequence, epoch } =
       event;
-    const { generation } = conversations.logStates.get(conversationId);
+    const generation = conversations.getGeneration(conversationId);
     const origin = {
       conversationId,
       messageId,

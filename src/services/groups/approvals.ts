@@ -1,11 +1,8 @@
-import {
-  findMember,
-  hasErrorCode,
-  type MemberIdentity,
-} from '@wardline/protocol';
+import { findMember, type MemberIdentity } from '@wardline/protocol';
 import type { ControlChangeBuilder } from '../conversations/controlSubmitter';
 import type { ConversationServices } from '../conversations/conversationLog';
 import type { DirectChats } from '../conversations/directChats';
+import { ignoreErrorCode, runAllSteps } from '../runtime/errors';
 import type { SessionContext } from '../sessionContext';
 import { createApprovalRequests } from './approvalRequests';
 
@@ -56,15 +53,16 @@ export function createApprovals(
     conversationIds: readonly string[],
     buildChange: ControlChangeBuilder,
   ): Promise<void> {
-    const errors: unknown[] = [];
-    for (const conversationId of conversationIds) {
-      await submitControlChange(conversationId, buildChange).catch(error =>
-        errors.push(error),
+    try {
+      await runAllSteps(
+        conversationIds.map(
+          conversationId => () =>
+            submitControlChange(conversationId, buildChange),
+        ),
       );
-    }
-    if (errors.length > 0) {
+    } catch (error) {
       requests.refreshRequests();
-      throw errors[0];
+      throw error;
     }
   }
 
@@ -133,11 +131,9 @@ export function createApprovals(
       const directChatId = directChats.findDirectChat(userId);
       if (directChatId) {
         // `not_connected` means that the colleague has blocked this user, who is not told.
-        await directChats.restorePeer(directChatId).catch((error: unknown) => {
-          if (!hasErrorCode(error, 'not_connected')) {
-            throw error;
-          }
-        });
+        await directChats
+          .restorePeer(directChatId)
+          .catch(ignoreErrorCode('not_connected'));
       }
       const member = { userId, identityPublicKey };
       await changeGroups(requests.listApprovableGroupIds(member), chain =>

@@ -1,6 +1,7 @@
 import {
   findMember,
   isAdmin,
+  listAllMembers,
   MAX_GROUP_MEMBER_COUNT,
   type MemberRole,
   type Profile,
@@ -68,7 +69,7 @@ export function listGroupMembers(
   }
   const getOrder = ({ userId, status }: GroupMember) =>
     userId === session.userId ? 0 : STATUS_ORDER[status];
-  return [...chain.members, ...chain.suspendedMembers]
+  return listAllMembers(chain)
     .map(({ userId, identityPublicKey, role }): GroupMember => ({
       ...getPerson(session, userId),
       identityPublicKey,

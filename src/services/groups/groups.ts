@@ -4,6 +4,7 @@ import {
   decodeBase64,
   findMember,
   getSendRefusal,
+  listAllMembers,
   parseInput,
   ProtocolError,
 } from '@wardline/protocol';
@@ -125,7 +126,7 @@ export function createGroups(
     /** Also rejects the return of suspended members. */
     removeMembers: (conversationId: string, memberIds: readonly string[]) =>
       changeGroup(conversationId, chain => {
-        const userIds = [...chain.members, ...chain.suspendedMembers]
+        const userIds = listAllMembers(chain)
           .map(member => member.userId)
           .filter(memberId => memberIds.includes(memberId));
         return userIds.length > 0 && { type: 'remove_members', userIds };

@@ -4,6 +4,7 @@ import {
   ProtocolError,
 } from '@wardline/protocol';
 import pLimit from 'p-limit';
+import { ignoreErrorCode } from '../runtime/errors';
 import { setListMembership } from '../runtime/lists';
 import { createKeyedRetryingTask } from '../runtime/retryingTask';
 import type { MessagingServices } from '../session';
@@ -104,11 +105,7 @@ export function startPhotoDownloader(
     if (objectKey) {
       await api
         .callRoute('confirmMediaDownload', { objectKey })
-        .catch(error => {
-          if (!hasErrorCode(error, 'not_member')) {
-            throw error;
-          }
-        });
+        .catch(ignoreErrorCode('not_member'));
     }
     if (statuses.get(key) === 'stored') {
       setStatus(ref, 'stored');

@@ -15,7 +15,7 @@ import {
 } from '../messaging/outbox';
 import { createKeyedRetryingTask } from '../runtime/retryingTask';
 import type { MessagingServices } from '../session';
-import { getMessageKey } from '../timeline/timelineStore';
+import { getMessageKey, parseMessageKey } from '../timeline/timelineStore';
 import type { MessageRef } from '../timeline/types';
 import type { PhotoFiles } from './photoFiles';
 import { createTransferProgress } from './transferProgress';
@@ -38,8 +38,7 @@ export function startPhotoUploader(
   const canUpload = (conversationId: string) =>
     logSync.isSynced(conversationId) &&
     !services.composer.getSendRestriction(conversationId);
-  const getGeneration = (conversationId: string) =>
-    services.conversations.logStates.get(conversationId).generation;
+  const { getGeneration } = services.conversations;
 
   function updateObjectKeys(
     ref: MessageRef,
@@ -125,10 +124,9 @@ export function startPhotoUploader(
     }
   }
 
-  const runUpload = createKeyedRetryingTask(services, messageKey => {
-    const [conversationId = '', messageId = ''] = messageKey.split('/');
-    return runLimited(uploadPhotos, { conversationId, messageId });
-  });
+  const runUpload = createKeyedRetryingTask(services, messageKey =>
+    runLimited(uploadPhotos, parseMessageKey(messageKey)),
+  );
 
   /** The server may have removed the object, or lost it when its database was restored. */
   function hasStaleUpload({ conversationId, firstUpload }: OutboxItem) {

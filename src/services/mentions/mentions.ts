@@ -1,5 +1,5 @@
 import { foldSearchText, type Profile } from '@wardline/protocol';
-import { compareByName } from '../contacts/contactSearch';
+import { compareByName, foldName } from '../contacts/contactSearch';
 import type { MessagingServices } from '../session';
 import type { MessageEntry } from '../timeline/types';
 
@@ -152,16 +152,11 @@ export function suggestMentions(
   query: string,
 ): Profile[] {
   const foldWords = (text: string) =>
-    ` ${foldSearchText(text)
-      .replace(/'/g, '')
-      .replace(/\p{Pd}/gu, ' ')}`;
+    ` ${foldName(text).replace(/\p{Pd}/gu, ' ')}`;
   const foldedQuery = foldWords(query);
   return people
     .filter(person => foldWords(person.fullName).includes(foldedQuery))
     .sort((left, right) =>
-      compareByName(
-        { profile: left, phone: null },
-        { profile: right, phone: null },
-      ),
+      compareByName({ profile: left }, { profile: right }),
     );
 }

@@ -4,6 +4,7 @@ import { createTombstone } from '../timeline/applyMessageAction';
 import { isLocallyDeleted } from '../timeline/messageContent';
 import type { MessageEntry, MessageRef } from '../timeline/types';
 import { isShownOnBubble } from './outbox';
+import { getReadOnlyReason } from './sendRestriction';
 
 export type DeletionScope = 'everyone' | 'device';
 
@@ -13,9 +14,9 @@ export function listDeletionScopes(
   message: MessageEntry,
 ): DeletionScope[] {
   const { conversationId, content } = message;
-  const restriction = composer.getSendRestriction(conversationId);
-  const canSend =
-    restriction === null || restriction === 'recipient_unconfirmed';
+  const canSend = !getReadOnlyReason(
+    composer.getSendRestriction(conversationId),
+  );
   const scopes: DeletionScope[] = [];
   if (
     canSend &&

@@ -78,7 +78,7 @@ export function startOutboxSender(
     const { conversationId, counter } = item;
     const chain = conversations.chains.get(conversationId);
     const position = {
-      generation: conversations.logStates.get(conversationId).generation,
+      generation: conversations.getGeneration(conversationId),
       sequence,
       epoch,
     };
@@ -191,7 +191,7 @@ export function startOutboxSender(
     } catch (error) {
       return handleRefusal(item, error, headHash);
     }
-    const { generation } = conversations.logStates.get(conversationId);
+    const generation = conversations.getGeneration(conversationId);
     await logSync.waitForSequence(conversationId, sequence);
     const logState = conversations.logStates.get(conversationId);
     if (

@@ -59,8 +59,7 @@ export function createOwnWatermarks(
     conversationId,
     position,
   }: MessageEntry): number | null {
-    return position?.generation ===
-      conversations.logStates.get(conversationId).generation
+    return position?.generation === conversations.getGeneration(conversationId)
       ? position.sequence
       : null;
   }

@@ -5,6 +5,7 @@ import {
 } from '@wardline/protocol';
 import type { ChainFault } from '../conversations/conversationStore';
 import type { LocalStores } from '../localStores';
+import type { MessagingServices } from '../session';
 import type { SessionContext } from '../sessionContext';
 
 /** Under `recipient_unconfirmed` the user can still write, and messages wait. The others make the chat read-only. */
@@ -37,4 +38,15 @@ export function getSendRestriction(
     getSendRefusal(chain, userId) ??
     (hasUnpinnedPeer ? 'recipient_unconfirmed' : null)
   );
+}
+
+export function getReadOnlyReason(restriction: SendRestriction | null) {
+  return restriction === 'recipient_unconfirmed' ? null : restriction;
+}
+
+export function canWriteInChat(
+  { composer }: MessagingServices,
+  conversationId: string,
+): boolean {
+  return !getReadOnlyReason(composer.getSendRestriction(conversationId));
 }

@@ -1,3 +1,5 @@
+import { type ErrorCode, hasErrorCode } from '@wardline/protocol';
+
 /** The server did not answer. `unreachable` includes a socket that closed before the answer. */
 export class NetworkError extends Error {
   override readonly name = 'NetworkError';
@@ -17,4 +19,31 @@ export function assertDefined<Value>(
     throw new Error(`missing value: ${description}`);
   }
   return value;
+}
+
+/** A rejection handler that turns a `ProtocolError` with `code` into null, and rethrows any other error. */
+export function ignoreErrorCode(code: ErrorCode): (error: unknown) => null {
+  return error => {
+    if (!hasErrorCode(error, code)) {
+      throw error;
+    }
+    return null;
+  };
+}
+
+/** Awaits each of `steps` in turn, also after one has failed. Rejects with the first failure. */
+export async function runAllSteps(
+  steps: readonly (() => unknown)[],
+): Promise<void> {
+  const errors: unknown[] = [];
+  for (const runStep of steps) {
+    try {
+      await runStep();
+    } catch (error) {
+      errors.push(error);
+    }
+  }
+  if (errors.length > 0) {
+    throw errors[0];
+  }
 }

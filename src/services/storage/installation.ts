@@ -1,4 +1,5 @@
 import type { Platform } from '../../platform';
+import { runAllSteps } from '../runtime/errors';
 import { RECORD_STORE_ID } from './encryptedStore';
 
 const INSTALLATION_STORE_ID = 'installation';
@@ -75,17 +76,7 @@ export function createInstallation(platform: Platform) {
     /** A failed step does not prevent the later ones. Rejects with the first failure. */
     async deleteLocalData(): Promise<void> {
       isWiped = true;
-      const errors: unknown[] = [];
-      for (const runStep of wipeSteps) {
-        try {
-          await runStep();
-        } catch (error) {
-          errors.push(error);
-        }
-      }
-      if (errors.length > 0) {
-        throw errors[0];
-      }
+      await runAllSteps(wipeSteps);
     },
   };
 }

@@ -2,6 +2,7 @@ import type { MessageAction } from '@wardline/protocol';
 import {
   createMessageEntry,
   getLatestRevision,
+  getLatestRevisionTime,
   isLocallyDeleted,
   isUrgent,
 } from './messageContent';
@@ -97,7 +98,7 @@ export function applyMessageAction(
           order,
           earlierRevisions: [
             ...(edit?.earlierRevisions ?? []),
-            { text: content.text, sentAt: edit?.editedAt ?? message.sentAt },
+            { text: content.text, sentAt: getLatestRevisionTime(message) },
           ],
         },
         ...(!!action.mentionedUserIds?.length && {

@@ -116,6 +116,10 @@ export function getLatestRevision(message: MessageEntry): number {
   return message.edit?.earlierRevisions.length ?? 0;
 }
 
+export function getLatestRevisionTime({ edit, sentAt }: MessageEntry): number {
+  return edit?.editedAt ?? sentAt;
+}
+
 /** Null when this device does not have the revision. */
 export function getRevisionText(
   message: MessageEntry,

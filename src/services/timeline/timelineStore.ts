@@ -49,6 +49,11 @@ export function getMessageKey({
   return `${conversationId}/${messageId}`;
 }
 
+export function parseMessageKey(messageKey: string): MessageRef {
+  const [conversationId = '', messageId = ''] = messageKey.split('/');
+  return { conversationId, messageId };
+}
+
 /**
  * Append-only timelines with one record per entry, so that no read or write grows with history.
  * The index is local: it follows the order in which events were applied and survives a restore of the server.

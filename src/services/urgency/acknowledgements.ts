@@ -1,3 +1,4 @@
+import { listAllMembers } from '@wardline/protocol';
 import { isShownOnBubble } from '../messaging/outbox';
 import type { MessagingServices } from '../session';
 import type { MessageEntry } from '../timeline/types';
@@ -17,11 +18,7 @@ export function listAcknowledgements(
 ): Acknowledgement[] {
   const chain = conversations.chains.get(message.conversationId);
   const memberIds = new Set(
-    chain
-      ? [...chain.members, ...chain.suspendedMembers].map(
-          member => member.userId,
-        )
-      : [],
+    chain ? listAllMembers(chain).map(member => member.userId) : [],
   );
   // The receipts of an earlier revision say nothing about a queued correction.
   if (outbox.listItemsOfMessage(message).some(isShownOnBubble)) {

@@ -2,7 +2,11 @@ import { isContentPayload, MINUTE_MS, SECOND_MS } from '@wardline/protocol';
 import { isShownOnBubble } from '../messaging/outbox';
 import { createDeadlineTracker } from '../runtime/deadlineTracker';
 import type { MessagingServices } from '../session';
-import { getLatestRevision, isUrgent } from '../timeline/messageContent';
+import {
+  getLatestRevision,
+  getLatestRevisionTime,
+  isUrgent,
+} from '../timeline/messageContent';
 import { getMessageKey } from '../timeline/timelineStore';
 import type { MessageEntry, MessageRef } from '../timeline/types';
 import { listAcknowledgements } from './acknowledgements';
@@ -87,7 +91,7 @@ export function createSenderAlerts(services: MessagingServices) {
     if (!message.urgency) {
       return [{ kind: 'downgraded', message, userIds: [] }];
     }
-    const sentAt = message.edit?.editedAt ?? message.sentAt;
+    const sentAt = getLatestRevisionTime(message);
     const notAlerted = pending.filter(({ state }) => state === 'not_alerted');
     const conditions = [
       {

@@ -1,4 +1,4 @@
-import { canWriteInChat } from '../messaging/canWriteInChat';
+import { canWriteInChat } from '../messaging/sendRestriction';
 import type { MessagingServices } from '../session';
 import { getLatestRevision } from '../timeline/messageContent';
 import { getMessageKey } from '../timeline/timelineStore';
