@@ -7,7 +7,6 @@ import type { MemoryDisk, StorageEntry } from './memoryDisk';
 const ENCRYPTION_KEY_BYTES = 32;
 
 export interface MemoryKeyValueStorage extends KeyValueStorage {
-  listStoreIds(): readonly string[];
   getCompactionCount(): number;
   /** From now on, keeps overwritten and removed values until `compactFile`, as MMKV's append-only file does. */
   retainStaleEntries(): void;
@@ -63,7 +62,6 @@ export function createMemoryKeyValueStorage(
       };
     },
     deleteStore: storeId => resetStore(storeId, null),
-    listStoreIds: () => disk.listKeys('storeIndex'),
     getCompactionCount: () => compactionCount,
     retainStaleEntries() {
       staleEntries ??= [];

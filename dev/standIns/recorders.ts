@@ -44,7 +44,7 @@ export function createRecordingHaptics(): Haptics & {
 }
 
 /** The entry that `openAppSettings` appends to `openedUrls`. */
-export const APP_SETTINGS_URL = 'app-settings:';
+const APP_SETTINGS_URL = 'app-settings:';
 
 export function createRecordingLinks(): Links & {
   readonly openedUrls: readonly string[];
@@ -61,17 +61,13 @@ export function createRecordingLinks(): Links & {
 }
 
 export function createRecordingCrashReporter(): CrashReporter & {
-  /** Errors passed to `reportError` while reporting was enabled. */
-  readonly reportedErrors: readonly unknown[];
   /** Every error passed to `reportError`, so that a test can detect a failure that the app caught. */
   readonly caughtErrors: readonly unknown[];
   isEnabled(): boolean;
 } {
-  const reportedErrors: unknown[] = [];
   const caughtErrors: unknown[] = [];
   let isReportingEnabled = false;
   return {
-    reportedErrors,
     caughtErrors,
     isEnabled: () => isReportingEnabled,
     setEnabled(isEnabled) {
@@ -79,9 +75,6 @@ export function createRecordingCrashReporter(): CrashReporter & {
     },
     reportError(error) {
       caughtErrors.push(error);
-      if (isReportingEnabled) {
-        reportedErrors.push(error);
-      }
     },
   };
 }

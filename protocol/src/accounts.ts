@@ -48,7 +48,7 @@ export const AVAILABILITY_STATUSES = [
 export const availabilityStatusSchema = z.enum(AVAILABILITY_STATUSES);
 export type AvailabilityStatus = z.infer<typeof availabilityStatusSchema>;
 
-export const availabilitySchema = z.object({
+const availabilitySchema = z.object({
   status: availabilityStatusSchema,
   endsAt: timestampSchema,
   cover: z.object({ userId: idSchema, fullName: z.string() }).nullable(),

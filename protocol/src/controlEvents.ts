@@ -13,7 +13,7 @@ import {
   identityPublicKeySchema,
 } from './signedEncodings';
 
-export const CONTROL_EVENT_VERSION = 1;
+const CONTROL_EVENT_VERSION = 1;
 
 const memberIdentitySchema = z.object({
   userId: idSchema,

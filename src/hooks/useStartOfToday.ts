@@ -5,7 +5,7 @@ import { useSession } from './useServices';
 /** Local midnight in milliseconds. It changes once a day, so that memoised rows turn "14:05" into "Yesterday". */
 export function useStartOfToday(): number {
   const { serverClock, platform } = useSession();
-  const subscribe = useCallback(
+  const subscribeToClock = useCallback(
     (listener: () => void) => {
       const timer = setInterval(listener, MINUTE_MS);
       const removeListener = platform.appLifecycle.addListener(listener);
@@ -16,7 +16,7 @@ export function useStartOfToday(): number {
     },
     [platform],
   );
-  return useSyncExternalStore(subscribe, () =>
+  return useSyncExternalStore(subscribeToClock, () =>
     new Date(serverClock.getEstimateMs()).setHours(0, 0, 0, 0),
   );
 }

@@ -8,7 +8,7 @@ export interface Preferences {
   readonly defaultExpiryDays: ExpiryDays;
 }
 
-export const DEFAULT_PREFERENCES: Preferences = {
+const DEFAULT_PREFERENCES: Preferences = {
   appearance: 'system',
   arePreviewsEnabled: false,
   isCrashReportingEnabled: false,

@@ -261,5 +261,3 @@ export function getOwningCaseId({
 }: MessageEntry): string | null {
   return caseId ?? ('caseId' in content ? (content.caseId ?? null) : null);
 }
-
-export type CaseStore = ReturnType<typeof createCaseStore>;

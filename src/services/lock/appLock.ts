@@ -5,7 +5,7 @@ import type { AppStore } from '../../redux/store';
 import type { SessionManager } from '../auth/sessionManager';
 import type { BiometricPrompt, PinResult, PinVerifier } from './pinVerifier';
 
-export const LOCK_DELAY_MS = 2 * MINUTE_MS;
+const LOCK_DELAY_MS = 2 * MINUTE_MS;
 const CLOCK_DRIFT_TOLERANCE_MS = 2 * SECOND_MS;
 
 export function createAppLock(

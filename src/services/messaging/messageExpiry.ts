@@ -26,7 +26,7 @@ const QUEUE_IDS = [
 type QueueId = (typeof QUEUE_IDS)[number];
 
 interface ExpiryItem extends MessageRef {
-  /** On the scale of `ServerClock.getLowerBoundMs`. */
+  /** On the scale of `serverClock.getLowerBoundMs`. */
   readonly startedAt: number;
   /** A correction starts the period again when it is read. */
   readonly revision: number;

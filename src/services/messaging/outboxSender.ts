@@ -23,7 +23,7 @@ import {
 } from './outbox';
 import { getSendRestriction } from './sendRestriction';
 
-export const MAX_SEND_ATTEMPT_COUNT = 3;
+const MAX_SEND_ATTEMPT_COUNT = 3;
 const ACTION_RETRY_DELAY_MS = MINUTE_MS;
 
 /**

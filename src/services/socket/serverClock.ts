@@ -36,5 +36,3 @@ export function createServerClock(
     onCorrection: corrections.addListener,
   };
 }
-
-export type ServerClock = ReturnType<typeof createServerClock>;

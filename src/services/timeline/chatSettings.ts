@@ -59,5 +59,3 @@ export function createChatSettings(
 
   return { getSettings: settings.get, updateSettings };
 }
-
-export type ChatSettings = ReturnType<typeof createChatSettings>;

@@ -231,5 +231,3 @@ export function createUnreadIndex(
     onMessageArrival: arrivals.addListener,
   };
 }
-
-export type UnreadIndex = ReturnType<typeof createUnreadIndex>;
