@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { Client } from 'pg';
 import { z } from 'zod';
 import {
   connectAccounts,
@@ -192,6 +193,43 @@ test('a database outage during a job ends readiness but not the process', async 
   await waitUntil(async () => (await getStatus(`${url}/ready`)) === 200);
   await callRoute('requestCode', request);
   await callRoute('verifyCode', await waitUntil(() => voiceGateway.calls[1]));
+});
+
+test('a code delivery that SIGKILL interrupts is repeated by another process', async () => {
+  const { url: databaseUrl } = resources.use(await createTestDatabase());
+  const voiceGateway = await startLocalGateways(() =>
+    firstServer.stopProcess('SIGKILL'),
+  );
+  resources.defer(voiceGateway.close);
+  const firstServer = await startServer({
+    DATABASE_URL: databaseUrl,
+    VOICE_GATEWAY_URL: voiceGateway.config.voiceGatewayUrl,
+  });
+  const phone = '+447700900125';
+  await createRouteCaller(firstServer.url)('requestCode', {
+    phone,
+    channel: 'voice',
+  });
+  await firstServer.result;
+
+  // The age of a lock is measured on the database's clock.
+  const database = resources.adopt(new Client(databaseUrl), client =>
+    client.end(),
+  );
+  await database.connect();
+  const { rowCount } = await database.query(
+    `update graphile_worker._private_jobs set locked_at = locked_at - interval '30 seconds' where payload ->> 'phone' = $1 and locked_at is not null`,
+    [phone],
+  );
+  expect(rowCount).toBe(1);
+
+  const { url } = await startServer({ DATABASE_URL: databaseUrl });
+  await createRouteCaller(url)(
+    'verifyCode',
+    await waitUntil(() =>
+      deployment.gateways.calls.find(call => call.phone === phone),
+    ),
+  );
 });
 
 test('an unusable setting stops it with one line that names the variable', async () => {

@@ -14,6 +14,9 @@ import type { DatabaseTransaction } from '../database/types';
 import type { CodeDelivery } from './codeDelivery';
 
 export const CODE_DELIVERY_TASK = 'deliver_code';
+/** Operators alert on this text. */
+export const DELIVERY_FAILURE_MESSAGE =
+  'code delivery failed after the last attempt';
 /** The worker retries after about 3, 7 and 20 seconds, all within the app's resend timer. */
 const MAX_DELIVERY_ATTEMPT_COUNT = 4;
 
@@ -62,10 +65,7 @@ export function createCodeDeliveryTask(
         throw error;
       }
       // Completing the job removes the phone number from the queue; a failed job would be kept.
-      context.logger.error(
-        { err: error, channel },
-        'code delivery failed after the last attempt',
-      );
+      context.logger.error({ err: error, channel }, DELIVERY_FAILURE_MESSAGE);
     }
   };
 }

@@ -4,6 +4,7 @@ import {
   CODE_DELIVERY_TASK,
   createCodeDeliveryTask,
 } from '../codeDelivery/codeDeliveryJob';
+import { startDeliveryRecovery } from '../codeDelivery/startDeliveryRecovery';
 import type { ServerContext } from '../context';
 import { isDatabaseUnavailable } from '../database/connection';
 import { runRetention } from '../retention/runRetention';
@@ -48,10 +49,13 @@ export async function startJobRunner(
   };
   const runner = await runWorkers(context, codeDelivery);
   process.on('unhandledRejection', handleRejection);
+  const stopDeliveryRecovery = startDeliveryRecovery(context);
   return {
-    stop: () =>
-      runner
+    async stop() {
+      await stopDeliveryRecovery();
+      await runner
         .stop()
-        .finally(() => process.off('unhandledRejection', handleRejection)),
+        .finally(() => process.off('unhandledRejection', handleRejection));
+    },
   };
 }

@@ -85,6 +85,24 @@ test('a request older than a code lifetime is not delivered', async () => {
   expect(gateways.calls.map(call => call.phone)).not.toContain(phone);
 });
 
+test('a delivery that was interrupted in its last attempt is reported, and its number leaves the database', async () => {
+  const phone = generatePhone();
+  const { pool } = server.context;
+  const { rows } = await pool.query(
+    `select id from graphile_worker.add_job('deliver_code', $1, run_at => now() + interval '1 hour')`,
+    [{ phone, channel: 'voice', requestedAt: Date.now() }],
+  );
+  await pool.query(
+    `update graphile_worker._private_jobs
+     set attempts = max_attempts, locked_by = 'killed-process', locked_at = now() - interval '30 seconds' where id = $1`,
+    [rows[0].id],
+  );
+  await waitUntil(() =>
+    /"jobCount":1.*after the last attempt/.test(server.getLogText()),
+  );
+  expect(await server.dumpDatabase()).not.toContain(phone.slice(1));
+});
+
 test('without a voice gateway, calls are refused and do not count as requests', async () => {
   const smsServer = await startTestServer({
     codeDelivery: createGatewayCodeDelivery({
