@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { Client } from 'pg';
 import { z } from 'zod';
 import type { GatewayConfig } from '../codeDelivery/gatewayCodeDelivery';
 import { DEFAULT_LIMITS } from './limits';
@@ -26,12 +27,25 @@ const proxySchema = z
     'expected no range that matches every address',
   );
 
+/** The constructor parses the URL and reads its certificate files, without connecting. */
+function isAcceptedByDriver(databaseUrl: string): boolean {
+  try {
+    return Boolean(new Client(databaseUrl));
+  } catch {
+    return false;
+  }
+}
+
 const environmentSchema = z.object({
   DATABASE_URL: z
     .string()
-    .regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
+    .regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL')
+    .refine(
+      isAcceptedByDriver,
+      'expected a well-formed URL, with a percent-encoded password and readable certificate files',
+    ),
   DATABASE_POOL_SIZE: z.coerce
-    .number('expected a number')
+    .number(`expected an integer of at least ${MIN_POOL_SIZE}`)
     .int()
     .min(MIN_POOL_SIZE)
     .default(DEFAULT_LIMITS.databasePoolSize),
@@ -59,8 +73,8 @@ const environmentSchema = z.object({
   VOICE_GATEWAY_URL: z
     .url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' })
     .refine(
-      url => !URL.parse(url)?.username,
-      'expected no user name in the URL; put a secret in the path or query',
+      url => !URL.parse(url)?.username && !URL.parse(url)?.password,
+      'expected no user name or password in the URL; put a secret in the path or query',
     )
     .optional(),
   TRUSTED_PROXIES: z
@@ -77,7 +91,8 @@ export function parseEnvironment(
 ): { config: ServerConfig; gateways: GatewayConfig } {
   const variables = Object.fromEntries(
     Object.entries(environment).map(([name, value]) => [
-      name,
+      // `--env-file` leaves a byte order mark in the first name.
+      name.trim(),
       value?.trim() || undefined,
     ]),
   );

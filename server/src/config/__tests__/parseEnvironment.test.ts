@@ -37,6 +37,22 @@ test('optional variables are parsed', () => {
   });
 });
 
+test('a byte order mark, spaces and CRLF give the same configuration as clean input', () => {
+  const entries = Object.entries(environment).map(([name, value], index) => [
+    index === 0 ? `\ufeff${name}` : name,
+    ` ${value} \r`,
+  ]);
+  expect(parseEnvironment(Object.fromEntries(entries))).toEqual(
+    parseEnvironment(environment),
+  );
+});
+
+test('a DATABASE_POOL_SIZE that is too small is refused with the minimum', () => {
+  expect(() =>
+    parseEnvironment({ ...environment, DATABASE_POOL_SIZE: '2' }),
+  ).toThrow('at least 4');
+});
+
 test.each(Object.keys(environment))('a missing %s is named', name => {
   expect(() => parseEnvironment({ ...environment, [name]: undefined })).toThrow(
     `${name} is not set`,
@@ -45,6 +61,9 @@ test.each(Object.keys(environment))('a missing %s is named', name => {
 
 test.each([
   ['DATABASE_URL', 'mysql://localhost/wardline'],
+  ['DATABASE_URL', 'postgres://wardline:pa/ss#word@localhost/wardline'],
+  ['DATABASE_URL', 'postgres://localhost/wardline?sslrootcert=missing.pem'],
+  ['VOICE_GATEWAY_URL', 'https://:password@voice.example.org'],
   ['SERVER_SECRET', 'too-short'],
   ['PORT', '65536'],
   ['METRICS_PORT', '80a'],
