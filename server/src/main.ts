@@ -3,6 +3,7 @@ import { createGatewayCodeDelivery } from './codeDelivery/gatewayCodeDelivery';
 import { parseEnvironment } from './config/parseEnvironment';
 import { systemClock } from './context';
 import { createLogger } from './logger';
+import { closeUnresponsiveConnections } from './monitoring/closeUnresponsiveConnections';
 import { startServer } from './startServer';
 
 const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
@@ -26,6 +27,11 @@ async function runServer(): Promise<void> {
     clock: systemClock,
     logger,
   });
+  // After the start, because a migration may take longer.
+  closeUnresponsiveConnections(
+    server.context.pool,
+    config.limits.databaseResponseTimeoutMs,
+  );
 
   logger.info({ signal: await shutdownSignal }, 'shutting down');
   setTimeout(

@@ -6,6 +6,7 @@ export const DEFAULT_LIMITS = {
   maxControlBodyBytes: 1536 * 1024,
   databasePoolSize: 16,
   databaseConnectTimeoutMs: 8 * SECOND_MS,
+  databaseResponseTimeoutMs: MINUTE_MS,
   shutdownGracePeriodMs: 10 * SECOND_MS,
   maxAvailabilityDurationMs: 366 * DAY_MS,
   directoryPageSize: 25,

@@ -1,0 +1,30 @@
+import type { Socket } from 'node:net';
+import type { Pool, PoolClient } from 'pg';
+
+/**
+ * Closes a database connection whose query gets no bytes for `timeoutMs`. Connections to a host that vanished
+ * would otherwise fill the pool. The driver's `query_timeout` leaves the connection open, inside its transaction.
+ */
+export function closeUnresponsiveConnections(
+  pool: Pool,
+  timeoutMs: number,
+): void {
+  const watchedClients = new WeakSet<PoolClient>();
+  pool.on('acquire', client => {
+    if (watchedClients.has(client)) {
+      return;
+    }
+    watchedClients.add(client);
+    const socket = client.connection.stream as Socket;
+    let answeredByteCount = socket.bytesWritten;
+    client.on('drain', () => (answeredByteCount = socket.bytesWritten));
+    socket.setTimeout(timeoutMs).on('timeout', () => {
+      if (socket.bytesWritten > answeredByteCount) {
+        const error = new Error(
+          `database did not answer: timeoutMs=${timeoutMs}`,
+        );
+        socket.destroy(Object.assign(error, { code: 'ETIMEDOUT' }));
+      }
+    });
+  });
+}
