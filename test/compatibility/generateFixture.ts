@@ -61,6 +61,9 @@ async function createDirectChat({ alice, bob }: Devices) {
   });
   await syncDevices(chatId, [alice, bob]);
   alice.readTimeline(chatId);
+  await alice.waitUntil(
+    ({ delivery }) => delivery.getDeliveryStatus(question)?.state === 'read',
+  );
   return chatId;
 }
 
@@ -112,6 +115,17 @@ async function postResolvedCase({ alice, bob }: Devices, groupId: string) {
   await syncDevices(groupId, [alice, bob]);
 }
 
+/** 32 entries fill one page of the search text. */
+async function writeNotes(alice: HeadlessDevice) {
+  const writeNote = (text: string) =>
+    alice.sendText(NOTES_CONVERSATION_ID, text);
+  alice.session.composer.deleteForMe(await writeNote('Old cultures'));
+  await writeNote('Chase the cultures');
+  for (let bedNumber = 1; bedNumber <= 30; bedNumber++) {
+    await writeNote(`Bed ${bedNumber}`);
+  }
+}
+
 async function writeLocalState(
   alice: HeadlessDevice,
   directChatId: string,
@@ -124,7 +138,7 @@ async function writeLocalState(
     directChatId,
     await createPhotoOptions('Queued photo', 32),
   );
-  await alice.sendText(NOTES_CONVERSATION_ID, 'Chase the cultures');
+  await writeNotes(alice);
   drafts.updateDraft(getMainTimeline(groupId), {
     text: 'Bed 2 needs',
     isUrgent: true,

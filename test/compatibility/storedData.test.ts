@@ -154,13 +154,10 @@ describe.each(listFixtureVersions())('data saved by release %s', version => {
       ]);
     });
 
-    test('the contact, note, draft, pinned chat and preferences are kept', () => {
+    test('the contact, draft, pinned chat and preferences are kept', () => {
       const { contacts, profiles, drafts, chatList, appStore } = alice.session;
       expect(contacts.getContact(bob.userId).state).toBe('accepted');
       expect(profiles.getProfile(bob.userId).fullName).toBe('Bob Núñez');
-      expect(alice.listTexts(NOTES_CONVERSATION_ID)).toEqual([
-        'Chase the cultures',
-      ]);
       expect(drafts.getDraft(getMainTimeline(groupId))).toMatchObject({
         text: 'Bed 2 needs',
         isUrgent: true,
@@ -178,15 +175,23 @@ describe.each(listFixtureVersions())('data saved by release %s', version => {
       });
     });
 
-    test('search finds a stored message', async () => {
+    test('the notes are listed and searchable, without the deleted one', async () => {
+      expect(alice.listTexts(NOTES_CONVERSATION_ID)).toEqual([
+        'Chase the cultures',
+        ...Array.from({ length: 30 }, (_value, index) => `Bed ${index + 1}`),
+      ]);
       const progress = await new Promise(resolve =>
         startMessageSearch(
           alice.session,
-          { terms: ['enoxaparin'] },
+          { terms: ['cultures'] },
           update => update.status !== 'scanning' && resolve(update),
         ),
       );
-      const { messageId } = findMessage(alice, groupId, 'Enoxaparin 20 mg');
+      const { messageId } = findMessage(
+        alice,
+        NOTES_CONVERSATION_ID,
+        'Chase the cultures',
+      );
       expect(progress).toMatchObject({
         status: 'complete',
         results: [{ messageId }],
