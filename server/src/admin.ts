@@ -10,7 +10,7 @@ import { COMMANDS, type Command } from './operator/commands';
 import { UsageError } from './operator/parseTarget';
 
 const EXIT_CODES = { failure: 1, usage: 2 };
-const SUMMARY_COLUMN = 22;
+const SUMMARY_COLUMN = 25;
 
 const HELP_TEXT = `Usage: npm run admin -- COMMAND [OPERAND] [--yes]
 

@@ -452,3 +452,29 @@ test('suspensions, deletions, replaced phones and reversals are applied again', 
     ]);
   }
 });
+
+test('the revocation of a replaced phone is applied again, and spares its replacement', async () => {
+  const [replacedBefore, replacedAfter] = await Promise.all([
+    registerApiAccount(server),
+    registerApiAccount(server),
+  ]);
+  const replacement = await registerApiAccount(server, {
+    phone: replacedBefore.phone,
+  });
+  const dumpPath = await createBackup();
+  await registerApiAccount(server, { phone: replacedAfter.phone });
+  await runAdmin('revoke-replaced', replacedBefore.phone);
+  await runAdmin('revoke-replaced', replacedAfter.phone);
+
+  await restoreBackup(dumpPath);
+  const outcomes = await Promise.all(
+    [replacedBefore, replacedAfter, replacement].map(account =>
+      account.callRoute('getAccount').catch(error => error.code),
+    ),
+  );
+  expect(outcomes).toMatchObject([
+    'session_revoked',
+    'session_revoked',
+    { userId: replacement.userId },
+  ]);
+});

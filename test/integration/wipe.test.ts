@@ -1,5 +1,6 @@
 import { DEV_PIN, HeadlessDevice } from '../../dev/headless/headlessDevice';
 import { revokeDevice } from '../../server/src/accounts/operatorService';
+import { revokeReplacedDevices } from '../../server/src/operator/revokeReplacedDevices';
 import { getSendRestriction } from '../../src/services/messaging/sendRestriction';
 import { generatePhone } from '../support/apiAccount';
 import { setUpTestDevices } from '../support/testDevices';
@@ -294,6 +295,53 @@ test('a replaced phone keeps its history behind the PIN', async () => {
   });
   expect(device.listTexts(conversationId)).toEqual([MESSAGE_TEXT]);
 });
+
+test.each([
+  ['starts', device => device.restartApp({ shouldUnlock: false })],
+  [
+    'returns to the foreground',
+    ({ platform }) => {
+      platform.appLifecycle.setState('background');
+      platform.appLifecycle.setState('active');
+    },
+  ],
+  [
+    'comes online',
+    device => {
+      device.setOnline(false);
+      device.setOnline(true);
+    },
+  ],
+])(
+  'a read-only phone that is revoked later is wiped when it %s, and its replacement is not',
+  async (_name, triggerCheck) => {
+    const phone = generatePhone();
+    let refusalCount = 0;
+    const device = await createDevice('Alice', {
+      phone,
+      overridePlatform: ({ transport }) => ({
+        transport: {
+          ...transport,
+          async sendRequest(request) {
+            const response = await transport.sendRequest(request);
+            refusalCount += Number(response.status === 401);
+            return response;
+          },
+        },
+      }),
+    });
+    const replacement = await createDevice('Alice', { phone });
+    await waitForPhase(device, 'replaced');
+    // The check that follows the replacement must not be the one that finds the revocation.
+    await waitUntil(() => refusalCount > 0);
+
+    await revokeReplacedDevices(getServer().context, replacement.userId);
+    await triggerCheck(device);
+    await expectWiped(device, 'revoked');
+    await replacement.session.profiles.refreshAccount();
+    expect(getSessionState(replacement).phase).toBe('active');
+  },
+);
 
 test('a live query of the send restriction follows a replacement', async () => {
   const { device, conversationId, phone } = await createPopulatedDevice();

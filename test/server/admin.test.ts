@@ -126,6 +126,7 @@ test('suspend, revoke and delete close a live socket, and the first two can be r
     registerApiAccount(server, { phone }),
     'registration_blocked',
   );
+  await expectFailure(['unsuspend', phone], 1, 'use unblock');
   await runAdmin('unblock', userId);
   const replacement = await registerApiAccount(server, { phone });
 
@@ -138,6 +139,26 @@ test('suspend, revoke and delete close a live socket, and the first two can be r
     '--yes',
   );
   await expectFailure(['show', userId], 1, 'no account has this user id');
+});
+
+test('revoke-replaced revokes every earlier phone, and neither the current one nor the number', async () => {
+  const first = await registerApiAccount(server);
+  const { phone } = first;
+  const showAccount = async () => JSON.parse(await runAdmin('show', phone));
+  await expectFailure(['revoke-replaced', phone], 1, 'no replaced phone');
+  const second = await registerApiAccount(server, { phone });
+  const current = await registerApiAccount(server, { phone });
+  expect(await showAccount()).toMatchObject({ replacedDeviceCount: 2 });
+
+  await runAdmin('revoke-replaced', phone);
+  await expectRefusal(first.callRoute('getAccount'), 'session_revoked');
+  await expectRefusal(second.callRoute('getAccount'), 'session_revoked');
+  await current.callRoute('getAccount');
+  expect(await showAccount()).toMatchObject({
+    deviceRegisteredAt: expect.any(String),
+    replacedDeviceCount: 0,
+    isRegistrationBlocked: false,
+  });
 });
 
 test('the exported audit log is content-free, and never replaces a file', async () => {

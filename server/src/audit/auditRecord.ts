@@ -44,6 +44,7 @@ export const auditRecordSchema = z.object({
     'sign_out',
     'delete_account',
     'revoke_device',
+    'revoke_replaced_devices',
     'unblock_registration',
     'suspend_account',
     'unsuspend_account',

@@ -8,12 +8,12 @@ import {
   setAccountVerified,
   unblockRegistration,
 } from '../accounts/operatorService';
-import { isPhoneBlocked, toPhoneBlock } from '../accounts/phoneBlocks';
 import { exportAuditLog, readAuditLog } from '../audit/auditLogFile';
 import type { CodeDelivery, CodeMessage } from '../codeDelivery/codeDelivery';
-import type { UserRow } from '../database/accountTables';
 import { reapplyAuditLog } from '../restore/reapplyAuditLog';
+import { describeAccount, type Account } from './describeAccount';
 import { parseAccountTarget, parsePhone, UsageError } from './parseTarget';
+import { revokeReplacedDevices } from './revokeReplacedDevices';
 import { sendTestCode } from './sendTestCode';
 
 export interface CommandContext extends AccountContext {
@@ -30,8 +30,6 @@ export interface Command {
   /** Returns the text to print. */
   runCommand(context: CommandContext, operand: string): Promise<string | null>;
 }
-
-type Account = UserRow & { readonly phone: string };
 
 async function getAccount(
   { database }: CommandContext,
@@ -55,16 +53,20 @@ function defineAccountCommand(
   name: string,
   summary: string,
   outcome: string,
-  applyAction: (context: CommandContext, userId: string) => Promise<void>,
+  applyAction: (
+    context: CommandContext,
+    userId: string,
+    account: Account,
+  ) => Promise<void>,
 ): Command {
   return {
     name,
     operand: 'ACCOUNT',
     summary,
     async runCommand(context, operand) {
-      const { id } = await getAccount(context, operand);
-      await applyAction(context, id);
-      return `${outcome}: userId=${id}`;
+      const account = await getAccount(context, operand);
+      await applyAction(context, account.id, account);
+      return `${outcome}: userId=${account.id}`;
     },
   };
 }
@@ -80,28 +82,6 @@ function defineGatewayTest(channel: CodeMessage['channel']): Command {
       return `The ${channel} gateway accepted the test code ${code}`;
     },
   };
-}
-
-async function describeAccount(
-  context: CommandContext,
-  operand: string,
-): Promise<string> {
-  const user = await getAccount(context, operand);
-  return JSON.stringify({
-    userId: user.id,
-    phone: user.phone,
-    fullName: user.full_name,
-    profession: user.profession,
-    organisation: user.organisation,
-    deviceName: user.device_name,
-    createdAt: user.created_at,
-    isVerified: user.is_verified,
-    isSuspended: user.suspended_at !== null,
-    isRegistrationBlocked: await isPhoneBlocked(
-      context.database,
-      toPhoneBlock(context, user.phone),
-    ),
-  });
 }
 
 async function unblockNumber(
@@ -162,7 +142,8 @@ export const COMMANDS: readonly Command[] = [
     name: 'show',
     operand: 'ACCOUNT',
     summary: 'Print the account as JSON',
-    runCommand: describeAccount,
+    runCommand: async (context, operand) =>
+      describeAccount(context, await getAccount(context, operand)),
   },
   defineAccountCommand(
     'verify',
@@ -178,9 +159,15 @@ export const COMMANDS: readonly Command[] = [
   ),
   defineAccountCommand(
     'revoke',
-    "Wipe the account's phones when they connect, and block its number",
+    "Wipe all the account's phones when they connect, and block its number",
     'Revoked the phone and blocked its number',
     revokeDevice,
+  ),
+  defineAccountCommand(
+    'revoke-replaced',
+    'Wipe only the phones that a newer registration has replaced',
+    'Revoked the replaced phones',
+    revokeReplacedDevices,
   ),
   {
     name: 'unblock',
@@ -198,7 +185,14 @@ export const COMMANDS: readonly Command[] = [
     'unsuspend',
     'End a suspension',
     'Ended the suspension',
-    (context, userId) => setAccountSuspended(context, userId, false),
+    (context, userId, account) => {
+      if (!account.suspended_at) {
+        throw new Error(
+          `account is not suspended; after revoke, use unblock: userId=${userId}`,
+        );
+      }
+      return setAccountSuspended(context, userId, false);
+    },
   ),
   defineAccountCommand(
     'delete',

@@ -110,6 +110,9 @@ async function applyRecord(
       result.skippedRecords.push(record);
     }
     await revokeTokens(transaction, userId, record);
+  } else if (record.type === 'revoke_replaced_devices' && userId) {
+    await revokeTokens(transaction, userId, record);
+    result.appliedCount++;
   }
   const { phoneHash } = record.details;
   if (phoneHash) {

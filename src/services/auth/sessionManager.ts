@@ -11,6 +11,7 @@ import { createSession, type Session } from '../session';
 import { type AppContext, createSessionContext } from '../sessionContext';
 import type { SecretItems } from '../storage/deviceSecrets';
 import type { Installation } from '../storage/installation';
+import { watchForRevocation } from './watchForRevocation';
 
 type StoredSession = SecretItems['session'];
 
@@ -52,6 +53,9 @@ export function createSessionManager(
       session?.socket.stopConnecting();
     }
     appStore.dispatch(setSessionState({ phase }));
+    if (session && phase === 'replaced') {
+      watchForRevocation(session);
+    }
   }
 
   async function savePhase(

@@ -1,0 +1,33 @@
+import { recordAuditEvent } from '../audit/recordAuditEvent';
+import type { ServerContext } from '../context';
+
+/** Leaves the active session, the memberships and the number alone. A replaced session has no socket to close. */
+export function revokeReplacedDevices(
+  { database, clock }: ServerContext,
+  userId: string,
+): Promise<void> {
+  return database.transaction().execute(async transaction => {
+    const sessions = await transaction
+      .updateTable('sessions')
+      .set({ state: 'revoked' })
+      .where('user_id', '=', userId)
+      .where('state', '=', 'replaced')
+      .returning('token_hash')
+      .execute();
+    if (sessions.length === 0) {
+      throw new Error(
+        `account has no replaced phone left to revoke; for its current phone, use revoke: userId=${userId}`,
+      );
+    }
+    await recordAuditEvent(transaction, clock, {
+      type: 'revoke_replaced_devices',
+      actorId: null,
+      userIds: [userId],
+      details: {
+        revokedTokenHashes: sessions.map(session =>
+          session.token_hash.toString('base64'),
+        ),
+      },
+    });
+  });
+}

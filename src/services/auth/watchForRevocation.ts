@@ -1,0 +1,20 @@
+import type { SessionContext } from '../sessionContext';
+
+/** A replaced session has no socket, so it learns of its revocation only from the refusal of a request. */
+export function watchForRevocation({
+  platform: { appLifecycle, networkMonitor },
+  api,
+  scheduler,
+}: SessionContext): void {
+  function checkSession(): void {
+    if (networkMonitor.isOnline()) {
+      scheduler.runInBackground(() => api.callRoute('getAccount', {}));
+    }
+  }
+
+  scheduler.addCleanup(networkMonitor.addListener(checkSession));
+  scheduler.addCleanup(
+    appLifecycle.addListener(state => state === 'active' && checkSession()),
+  );
+  checkSession();
+}
