@@ -7,6 +7,7 @@ import { createChatActivity } from './messaging/chatActivity';
 import { createDrafts } from './messaging/drafts';
 import { createOutbox } from './messaging/outbox';
 import { createOwnWatermarks } from './messaging/ownWatermarks';
+import { createTextPages } from './search/textPages';
 import type { SessionContext } from './sessionContext';
 import { createChatSettings } from './timeline/chatSettings';
 import { createTimelineStore } from './timeline/timelineStore';
@@ -27,6 +28,7 @@ export function createLocalStores(context: SessionContext) {
     pinnedKeys,
     outbox: createOutbox(context),
     drafts: createDrafts(context),
+    textPages: createTextPages(context, primaryStores),
     cases: createCaseStore(context, primaryStores),
     chatActivity: createChatActivity(context, primaryStores),
     chatSettings: createChatSettings(context, primaryStores),

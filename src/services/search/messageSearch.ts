@@ -41,6 +41,7 @@ export function findMatchingMessage(
 function* iterateCandidates(
   services: MessagingServices,
   conversationIds: readonly string[],
+  terms: readonly string[],
 ): Generator<TimelineEntry | null> {
   const { outbox, timelineReader } = services;
   const outboxItems = outbox
@@ -57,11 +58,11 @@ function* iterateCandidates(
       }) ?? null
     );
   }
-  yield* scanTimelines(services, conversationIds);
+  yield* scanTimelines(services, conversationIds, terms);
 }
 
 /**
- * Decrypts and matches messages in time slices. There is no index, so nothing about a search is stored.
+ * Decrypts and matches messages in time slices. Nothing about a query is stored.
  * `onProgress` is called asynchronously when the results or the status change, and never after `cancelSearch`.
  */
 export function startMessageSearch(
@@ -73,6 +74,7 @@ export function startMessageSearch(
   const candidates = iterateCandidates(
     services,
     conversationId ? [conversationId] : chatActivity.listConversationIds(),
+    terms,
   );
   const results = new Map<string, MessageRef>();
   let status: SearchProgress['status'] = 'paused';

@@ -28,15 +28,17 @@ function findInsertionIndex(
 /**
  * Merges the main timelines and case threads of `conversationIds`, which are ordered by latest activity, newest
  * entry first. A chat is opened only when the merge reaches its latest activity. Opening a timeline yields null,
- * so that every step reads a bounded number of records.
+ * so that every step reads a bounded number of records. Most entries that do not match `terms` are skipped.
  */
 export function* scanTimelines(
   {
     timelines,
     cases,
     chatActivity,
-  }: Pick<LocalStores, 'timelines' | 'cases' | 'chatActivity'>,
+    textPages,
+  }: Pick<LocalStores, 'timelines' | 'textPages' | 'cases' | 'chatActivity'>,
   conversationIds: readonly string[],
+  terms: readonly string[],
 ): Generator<TimelineEntry | null> {
   /** Ascending by `sentAt`. */
   const cursors: TimelineCursor[] = [];
@@ -60,12 +62,13 @@ export function* scanTimelines(
       const { entry, index } = cursor;
       cursors.pop();
       yield entry;
-      insertCursor(
-        entry,
+      const olderIndex =
         entry.type === 'message' && isLocallyDeleted(entry.content)
           ? timelines.skipErasedEntries(entry, index - 1, -1)
-          : index - 1,
-      );
+          : index - 1;
+      if (olderIndex >= 0) {
+        insertCursor(entry, textPages.skipMismatches(entry, olderIndex, terms));
+      }
     }
   }
 

@@ -10,6 +10,7 @@ import {
 } from '../../../src/services/search/messageSearch';
 import { parseSearchTerms } from '../../../src/services/search/textMatching';
 import { createMessageEntry } from '../../../src/services/timeline/messageContent';
+import { dumpDecryptedRecords } from '../../support/storageDumps';
 import { setUpTestDevices } from '../../support/testDevices';
 import { waitUntil } from '../../support/waitUntil';
 import { queueCase, syncDevices } from './support';
@@ -160,4 +161,28 @@ test('a recent match is reported before older messages are read, and cancelling 
     [{ status: 'scanning', results: [expect.anything()] }],
   ]);
   expect(readEntry.mock.calls.length).toBeLessThan(20);
+});
+
+test('a match is found at every index of a long chat, and a deletion leaves no copy of its text', async () => {
+  const device = await createDevice('Alice');
+  const { composer, timelines } = device.session;
+  const timeline = { conversationId: NOTES_CONVERSATION_ID, caseId: null };
+  const messageIds = Array.from({ length: 70 }, (_value, index) =>
+    composer.sendText(timeline, `Heparin <${index}>`),
+  );
+  for (const [index, messageId] of messageIds.entries()) {
+    expect(await searchIds(device, `<${index}>`)).toEqual([messageId]);
+  }
+
+  const getMessage = (index: number) =>
+    timelines.findMessage(NOTES_CONVERSATION_ID, messageIds[index]!)!;
+  timelines.replaceMessage({
+    ...getMessage(5),
+    content: { kind: 'text', text: 'Apixaban' },
+  });
+  composer.deleteForMe(getMessage(40));
+  expect(await searchIds(device, 'apixaban')).toEqual([messageIds[5]]);
+  const records = await dumpDecryptedRecords(device.disk.exportSnapshot());
+  expect(records).toContain('<41>');
+  expect(records).not.toContain('<40>');
 });
