@@ -7,6 +7,7 @@ import {
 } from '@wardline/protocol';
 import pLimit from 'p-limit';
 import { createEventChannel } from '../runtime/eventChannel';
+import { setListMembership } from '../runtime/lists';
 import { createRetryingTask } from '../runtime/retryingTask';
 import type { SessionContext } from '../sessionContext';
 import {
@@ -24,9 +25,14 @@ export function createContacts(
   context: SessionContext,
   { profiles, pinnedKeys }: { profiles: Profiles; pinnedKeys: PinnedKeys },
 ) {
-  const { store, api, socket } = context;
+  const { store, api, socket, scheduler } = context;
   const contactUserIds = store.openRecord<readonly string[]>(
     'contactUserIds',
+    [],
+  );
+  /** Requests, blocks and unconfirmed keys, so that badges do not read every contact. */
+  const unacceptedUserIds = store.openRecord<readonly string[]>(
+    'unacceptedUserIds',
     [],
   );
   const connections = store.openTable<Connection>('connection');
@@ -42,6 +48,17 @@ export function createContacts(
   const isBlocked = (userId: string) =>
     connections.get(userId)?.state === 'blocked';
 
+  function indexContact(userId: string): void {
+    const state = getContact(userId)?.state;
+    unacceptedUserIds.set(
+      setListMembership(
+        unacceptedUserIds.get(),
+        userId,
+        !!state && state !== 'accepted',
+      ),
+    );
+  }
+
   function saveConnection(userId: string, connection: Connection | null): void {
     const wasBlocked = isBlocked(userId);
     if (!connection) {
@@ -56,6 +73,7 @@ export function createContacts(
         pinnedKeys.pinKey(userId, connection.identityPublicKey);
       }
     }
+    indexContact(userId);
     if (wasBlocked !== isBlocked(userId)) {
       blockChanges.emitEvent({ userId, isBlocked: !wasBlocked });
     }
@@ -84,9 +102,12 @@ export function createContacts(
   }
 
   const refreshContacts = createRetryingTask(context, () =>
-    runInOrder(async () =>
-      saveContacts((await api.callRoute('listContacts', {})).contacts, []),
-    ),
+    runInOrder(async () => {
+      const { contacts } = await api.callRoute('listContacts', {});
+      // Fills the record cache, so that the transaction does not decrypt every contact in one task.
+      await scheduler.forEachInTimeSlices(contactUserIds.get(), getContact);
+      saveContacts(contacts, []);
+    }),
   );
 
   function changeConnection(
@@ -119,8 +140,8 @@ export function createContacts(
     };
   }
 
-  function listContacts(): Contact[] {
-    return contactUserIds.get().flatMap(userId => getContact(userId) ?? []);
+  function listContacts(userIds = contactUserIds.get()): Contact[] {
+    return userIds.flatMap(userId => getContact(userId) ?? []);
   }
 
   async function declineRequest(connectionId: string): Promise<void> {
@@ -137,6 +158,7 @@ export function createContacts(
   }
 
   socket.onFrame(['ready', 'contacts_changed'], refreshContacts);
+  pinnedKeys.onKeyPinned(indexContact);
 
   return {
     getContact,
@@ -168,7 +190,16 @@ export function createContacts(
       states: readonly Contact['state'][],
       query = '',
     ): Contact[] =>
-      filterContacts(listContacts(), query, profiles.getAccount()?.phone)
+      filterContacts(
+        listContacts(
+          (states.includes('accepted')
+            ? contactUserIds
+            : unacceptedUserIds
+          ).get(),
+        ),
+        query,
+        profiles.getAccount()?.phone,
+      )
         .filter(contact => states.includes(contact.state))
         .sort(compareByName),
 

@@ -1,3 +1,4 @@
+import { createEventChannel } from '../runtime/eventChannel';
 import type { SessionContext } from '../sessionContext';
 
 interface PinRecord {
@@ -13,11 +14,14 @@ export function createPinnedKeys({ store }: SessionContext) {
     identityPublicKeys: [],
     checkedKey: null,
   });
+  const pinChanges = createEventChannel<string>();
   const getPinnedKey = (userId: string) =>
     pins.get(userId).identityPublicKeys.at(-1) ?? null;
 
   return {
     getPinnedKey,
+    /** Listeners receive the user id inside the transaction that pins the key. */
+    onKeyPinned: pinChanges.addListener,
 
     /** True when the person has a pinned key and `identityPublicKey` has never been it. */
     conflictsWithPin(userId: string, identityPublicKey: string): boolean {
@@ -39,9 +43,12 @@ export function createPinnedKeys({ store }: SessionContext) {
       const formerKeys = pin.identityPublicKeys.filter(
         key => key !== identityPublicKey,
       );
-      pins.setIfChanged(userId, {
-        ...pin,
-        identityPublicKeys: [...formerKeys, identityPublicKey],
+      store.runTransaction(() => {
+        pins.setIfChanged(userId, {
+          ...pin,
+          identityPublicKeys: [...formerKeys, identityPublicKey],
+        });
+        pinChanges.emitEvent(userId);
       });
     },
 

@@ -54,19 +54,14 @@ export async function buildRotation(
 
   const sealedKeys: ControlSubmission['sealedKeys'] = [];
   const omittedUserIds: string[] = [];
-  let hasTimeLeft = scheduler.startTimeSlice();
-  for (const member of members) {
+  await scheduler.forEachInTimeSlices(members, async member => {
     const sealedKey = await sealToMember(member);
     if (sealedKey) {
       sealedKeys.push({ userId: member.userId, ...sealedKey });
     } else {
       omittedUserIds.push(member.userId);
     }
-    if (!hasTimeLeft()) {
-      await scheduler.yieldToEventLoop();
-      hasTimeLeft = scheduler.startTimeSlice();
-    }
-  }
+  });
 
   const event = signControlEvent(conversationId, chain, identity, {
     type: 'rotate_key',

@@ -210,14 +210,16 @@ export function createLogSync(
       pendingIds: new Set([...listedIds, ...unlistedIds]),
     };
     reportIfComplete(initialSync);
-    await Promise.all([
-      ...frame.conversations.map(head =>
-        (isAtHead(head) ? waitUntilSynced : syncConversation)(
-          head.conversationId,
-        ),
-      ),
-      ...unlistedIds.map(syncConversation),
-    ]);
+    frame.conversations
+      .filter(head => !isAtHead(head))
+      .map(head => head.conversationId)
+      .concat(unlistedIds)
+      .forEach(conversationId => staleConversationIds.add(conversationId));
+    await scheduler.forEachInTimeSlices(
+      [...initialSync.pendingIds],
+      conversationId =>
+        scheduler.runInBackground(() => waitUntilSynced(conversationId)),
+    );
   });
 
   return {

@@ -48,7 +48,14 @@ function coversSequence(
 
 /** Derives the delivery state of the user's messages from the other members' watermarks. */
 export function createDelivery(
-  { store, socket, userId, serverClock, getSessionPhase }: SessionContext,
+  {
+    store,
+    socket,
+    scheduler,
+    userId,
+    serverClock,
+    getSessionPhase,
+  }: SessionContext,
   { conversations, timelines, outbox, logSync }: ConversationServices,
 ) {
   /** Keyed by `<conversationId>/<generation>/<kind>`. */
@@ -198,11 +205,12 @@ export function createDelivery(
     },
   );
   socket.onFrame(['ready'], frame =>
-    Promise.all(
-      frame.conversations
-        .map(head => head.conversationId)
-        .filter(isAwaitingReceipts)
-        .map(logSync.syncConversation),
+    scheduler.forEachInTimeSlices(frame.conversations, ({ conversationId }) =>
+      scheduler.runInBackground(
+        () =>
+          isAwaitingReceipts(conversationId) &&
+          logSync.syncConversation(conversationId),
+      ),
     ),
   );
 

@@ -56,20 +56,36 @@ export function createScheduler({
     };
   }
 
+  /** The returned function tells a long computation whether it may continue before it yields. */
+  function startTimeSlice(): () => boolean {
+    const deadlineMs = clock.getMonotonicTimeMs() + TIME_SLICE_MS;
+    return () => clock.getMonotonicTimeMs() < deadlineMs;
+  }
+
   return {
     reportUnexpectedError,
     runInBackground,
     startTimer,
+    startTimeSlice,
 
     /** Never resolves after `stopScheduler`, which ends the loop that awaits it. */
     waitForDelay(delayMs: number): Promise<void> {
       return new Promise(resolve => startTimer(resolve, delayMs));
     },
 
-    /** The returned function tells a long computation whether it may continue before it yields. */
-    startTimeSlice(): () => boolean {
-      const deadlineMs = clock.getMonotonicTimeMs() + TIME_SLICE_MS;
-      return () => clock.getMonotonicTimeMs() < deadlineMs;
+    /** Awaits `processItem` for each of `items` in turn, and yields to the event loop between time slices. */
+    async forEachInTimeSlices<Item>(
+      items: Iterable<Item>,
+      processItem: (item: Item) => unknown,
+    ): Promise<void> {
+      let hasTimeLeft = startTimeSlice();
+      for (const item of items) {
+        if (!hasTimeLeft()) {
+          await clock.yieldToEventLoop();
+          hasTimeLeft = startTimeSlice();
+        }
+        await processItem(item);
+      }
     },
 
     yieldToEventLoop: () => clock.yieldToEventLoop(),
