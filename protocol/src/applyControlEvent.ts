@@ -1,9 +1,9 @@
+import { assertRule } from './assertRule';
 import {
   type ChainMember,
   type ChainState,
   findMember,
   getSendRefusal,
-  type MemberRole,
 } from './chainState';
 import {
   type ControlAction,
@@ -14,8 +14,14 @@ import {
   type SignedControlEvent,
 } from './controlEvents';
 import { decodeBase64, parseJson } from './encoding';
-import { type ErrorCode, parseInput, ProtocolError } from './errors';
-import { MAX_GROUP_MEMBER_COUNT } from './limits';
+import { parseInput, ProtocolError } from './errors';
+import {
+  admitMembers,
+  getMember,
+  promoteMember,
+  removeMembers,
+  suspendMember,
+} from './memberChanges';
 import {
   encodeControlEventForSigning,
   hashControlEvent,
@@ -44,7 +50,7 @@ export function parseControlEvent(
 }
 
 /**
- * The pure reducer that holds every membership rule. The server and each device run it.
+ * The pure reducer that enforces every membership rule. The server and each device run it.
  * Throws a `ProtocolError` when `signedEvent` cannot follow `chain`.
  *
  * Invariant: any change of members raises `epoch` by one and leaves it without a key.
@@ -233,110 +239,6 @@ export function getNextRotationEpoch(chain: ChainState): number {
   return chain.rotationHash ? chain.epoch + 1 : chain.epoch;
 }
 
-function admitMembers(
-  chain: ChainState,
-  identities: readonly MemberIdentity[],
-  role: MemberRole,
-): ChainState {
-  const epoch = chain.epoch + 1;
-  const members = [
-    ...chain.members,
-    ...identities.map(identity => ({
-      ...identity,
-      role,
-      admittedEpoch: epoch,
-    })),
-  ];
-  const userIds = new Set(members.map(member => member.userId));
-  assertRule(
-    userIds.size === members.length,
-    'already_member',
-    'members includes a current or repeated userId',
-  );
-  assertRule(
-    members.length <= MAX_GROUP_MEMBER_COUNT,
-    'group_full',
-    `group is full: memberCount=${members.length} limit=${MAX_GROUP_MEMBER_COUNT}`,
-  );
-  const suspendedMembers = chain.suspendedMembers.filter(
-    member => !userIds.has(member.userId),
-  );
-  return { ...chain, epoch, rotationHash: null, members, suspendedMembers };
-}
-
-/** Removes active or suspended members, and promotes the oldest member when no admin remains. */
-function removeMembers(
-  chain: ChainState,
-  userIds: readonly string[],
-): ChainState {
-  const removedIds = new Set(userIds);
-  const members = chain.members.filter(
-    member => !removedIds.has(member.userId),
-  );
-  const suspendedMembers = chain.suspendedMembers.filter(
-    member => !removedIds.has(member.userId),
-  );
-  assertRule(
-    members.length + suspendedMembers.length + userIds.length ===
-      chain.members.length + chain.suspendedMembers.length,
-    'invalid_state',
-    'userIds includes a repeated userId or one that is not a member',
-  );
-  if (members.length === chain.members.length) {
-    return { ...chain, suspendedMembers };
-  }
-  const successor =
-    chain.kind === 'group' && members.every(member => member.role !== 'admin')
-      ? members[0]
-      : undefined;
-  return {
-    ...chain,
-    epoch: chain.epoch + 1,
-    rotationHash: null,
-    members: successor ? promoteMember(members, successor.userId) : members,
-    suspendedMembers,
-  };
-}
-
-function suspendMember(
-  chain: ChainState,
-  { userId, reason }: ControlActionOf<'suspend_membership'>,
-): ChainState {
-  const reducedChain = removeMembers(chain, [userId]);
-  if (reason === 'deleted') {
-    return {
-      ...reducedChain,
-      isClosed: chain.isClosed || chain.kind === 'direct',
-    };
-  }
-  return {
-    ...reducedChain,
-    suspendedMembers: [
-      ...reducedChain.suspendedMembers,
-      getMember(chain, userId),
-    ],
-  };
-}
-
-function promoteMember(
-  members: readonly ChainMember[],
-  userId: string,
-): readonly ChainMember[] {
-  return members.map(member =>
-    member.userId === userId ? { ...member, role: 'admin' } : member,
-  );
-}
-
-function getMember(chain: ChainState, userId: string): ChainMember {
-  const member = findMember(chain, userId);
-  assertRule(
-    member,
-    'not_member',
-    `not a member: conversationId=${chain.conversationId} userId=${userId}`,
-  );
-  return member;
-}
-
 function assertSignature(
   crypto: VerificationCrypto,
   author: MemberIdentity,
@@ -352,14 +254,4 @@ function assertSignature(
     'invalid_signature',
     `control event signature is invalid: authorId=${author.userId}`,
   );
-}
-
-function assertRule(
-  condition: unknown,
-  code: ErrorCode,
-  message: string,
-): asserts condition {
-  if (!condition) {
-    throw new ProtocolError(code, message);
-  }
 }

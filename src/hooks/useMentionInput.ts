@@ -10,7 +10,7 @@ import {
 import type { Draft } from '../services/messaging/drafts';
 import { useSession } from './useServices';
 
-/** Keeps a draft's mentions in step with its text, and tracks the name being typed after an `@`. */
+/** Keeps a draft's mentions consistent with its text, and tracks the name being typed after an `@`. */
 export function useMentionInput(
   conversationId: string,
   draft: Draft,

@@ -19,13 +19,13 @@ function getFramedPhone(page: Page, title: string) {
   const pressControl = (name: string) =>
     controls.getByRole('button', { name }).click();
   /** Resolves to undefined while the frame is loading. */
-  const evaluate = <Result>(readValue: () => Result) =>
+  const evaluateInFrame = <Result>(readValue: () => Result) =>
     screen
       .locator('body')
       .evaluate(readValue)
       .catch(() => undefined);
   const getAccount = () =>
-    evaluate(() =>
+    evaluateInFrame(() =>
       window
         .wardline!.services.sessionManager.getSession()
         ?.profiles.getAccount(),
@@ -34,20 +34,20 @@ function getFramedPhone(page: Page, title: string) {
     controls,
     screen,
     pressControl,
-    evaluate,
+    evaluateInFrame,
     getAccount,
     isLocked: () =>
-      evaluate(
+      evaluateInFrame(
         () => window.wardline!.services.appStore.getState().lock.isLocked,
       ),
     isConnected: () =>
-      evaluate(() =>
+      evaluateInFrame(() =>
         window
           .wardline!.services.sessionManager.getSession()
           ?.socket.isConnected(),
       ),
     listContactIds: () =>
-      evaluate(() =>
+      evaluateInFrame(() =>
         window
           .wardline!.services.sessionManager.getSession()!
           .contacts.listContacts()
@@ -117,8 +117,8 @@ test.describe('control page', () => {
 
     const isDark = () => matchMedia('(prefers-color-scheme: dark)').matches;
     await phoneA.pressControl('Dark mode');
-    await expect.poll(() => phoneA.evaluate(isDark)).toBe(true);
-    expect(await phoneB.evaluate(isDark)).toBe(false);
+    await expect.poll(() => phoneA.evaluateInFrame(isDark)).toBe(true);
+    expect(await phoneB.evaluateInFrame(isDark)).toBe(false);
 
     await expect.poll(phoneA.isConnected).toBe(true);
     await phoneA.pressControl('Offline');
@@ -127,7 +127,7 @@ test.describe('control page', () => {
     await phoneA.pressControl('Offline');
     await expect.poll(phoneA.isConnected).toBe(true);
 
-    await phoneA.evaluate(() => {
+    await phoneA.evaluateInFrame(() => {
       const { pushChannel, shareSheet } = window.wardline!.platform;
       pushChannel.onWake(() => shareSheet.shareText('Wake received'));
     });
@@ -157,7 +157,7 @@ test.describe('control page', () => {
     ).toBeVisible();
 
     await phoneA.signIn('Priya Raman');
-    await phoneB.evaluate(() =>
+    await phoneB.evaluateInFrame(() =>
       window.wardline!.services.sessionManager.signOut('signed_out'),
     );
     expect(await phoneB.getAccount()).toBeUndefined();
@@ -235,13 +235,11 @@ test.describe('device page', () => {
     expect(await gallerySizes).toEqual(['600x400', '450x600']);
 
     const fileSizes = pickImageSizes();
-    await phone.page
-      .getByLabel('Files on this computer')
-      .setInputFiles({
-        name: 'note.txt',
-        mimeType: 'text/plain',
-        buffer: Buffer.from('text'),
-      });
+    await phone.page.getByLabel('Files on this computer').setInputFiles({
+      name: 'note.txt',
+      mimeType: 'text/plain',
+      buffer: Buffer.from('text'),
+    });
     expect(await fileSizes).toEqual(['4 invalid bytes']);
 
     await phone.setPickedFiles([Buffer.from('preset')]);
