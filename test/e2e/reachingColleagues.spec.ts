@@ -131,7 +131,7 @@ test('clinical: an urgent message in a muted chat waits behind the lock, and nam
     isUrgent: true,
   });
   const toast = getVisible(phone, 'message-banner');
-  await expect(toast).toContainText('New message');
+  await expect(toast).toHaveText('WardlineUrgent message');
   await phone.advanceTime(BANNER_DURATION_MS);
   await phone.enterPin();
   await expect(toast).toContainText('Urgent message');

@@ -104,7 +104,7 @@ test('a preview needs the preference and an unlocked app', async () => {
   expect(getBanner({ arePreviewsEnabled: false })?.previewMessage).toBeNull();
   expect(getBanner({ isLocked: true })).toMatchObject({
     previewMessage: null,
-    isUrgent: false,
+    isUrgent: true,
   });
 });
 

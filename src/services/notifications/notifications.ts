@@ -19,7 +19,7 @@ export interface Banner {
   readonly target: TimelineRef | null;
   readonly messageCount: number;
   readonly chatCount: number;
-  /** False while locked. */
+  /** Also true while locked: it reveals no content, and tells the user to unlock now. */
   readonly isUrgent: boolean;
   /** Null while locked, or unless the user has enabled previews. */
   readonly previewMessage: MessageEntry | null;
@@ -194,7 +194,7 @@ export function createNotifications(services: MessagingServices) {
           0,
         ),
         chatCount: messagesByChat.size,
-        isUrgent: !isLocked && urgentMessage !== undefined,
+        isUrgent: urgentMessage !== undefined,
         previewMessage: (arePreviewsEnabled && !isLocked && message) || null,
       };
     },
