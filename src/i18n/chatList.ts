@@ -1,3 +1,4 @@
+import type { ChatDeletionRefusal } from '../services/messaging/chatDeletion';
 import { formatCount } from './common';
 
 export const chatListText = {
@@ -36,4 +37,19 @@ export const chatListText = {
   formatArchiveCount: (chatCount: number, unreadCount: number) =>
     unreadCount > 0 ? `${unreadCount} unread` : formatCount(chatCount, 'chat'),
   formatMentionCount: (count: number) => formatCount(count, 'mention'),
+};
+
+export const chatDeletionText = {
+  delete: 'Delete chat',
+  confirmation: {
+    title: 'Delete this chat?',
+    body: 'Its messages, cases and photos are erased from this phone and can’t be restored. Anyone else in the chat keeps their copy.',
+    confirmLabel: 'Delete chat',
+  },
+  success: 'Chat deleted',
+  refusals: {
+    unread: 'This chat has unread messages. Read them before you delete it.',
+    unacknowledged: 'This chat has an urgent message. Acknowledge it first.',
+    unsent: 'This chat has unsent messages. Send or delete them first.',
+  } satisfies Record<ChatDeletionRefusal, string>,
 };

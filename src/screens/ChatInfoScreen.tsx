@@ -4,6 +4,7 @@ import { BlockCard } from '../components/chatInfo/BlockCard';
 import { ChatActionsCard } from '../components/chatInfo/ChatActionsCard';
 import { ChatIdentity } from '../components/chatInfo/ChatIdentity';
 import { ChatQuickActions } from '../components/chatInfo/ChatQuickActions';
+import { DeleteChatCard } from '../components/chatInfo/DeleteChatCard';
 import { EncryptionCard } from '../components/chatInfo/EncryptionCard';
 import { ExpiryCard } from '../components/chatInfo/ExpiryCard';
 import { LeaveGroupCard } from '../components/chatInfo/LeaveGroupCard';
@@ -45,6 +46,7 @@ export function ChatInfoScreen({
         <ChatActionsCard conversationId={conversationId} />
         <LeaveGroupCard conversationId={conversationId} />
         <BlockCard conversationId={conversationId} />
+        <DeleteChatCard conversationId={conversationId} />
       </KeyboardAwareScrollView>
     </Screen>
   );

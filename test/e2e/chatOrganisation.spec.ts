@@ -1,4 +1,11 @@
-import { getChat, openChat, test } from './conversationSteps';
+import { confirmInSheet } from './contactSteps';
+import {
+  getChat,
+  listDeliveryStates,
+  openChat,
+  test,
+} from './conversationSteps';
+import { openChatInfo } from './groupSteps';
 import { chooseChatAction, getChatRow } from './messagingSteps';
 import { capturePhoto, submitPhotos } from './photoSteps';
 import { createGroup, expect } from './support';
@@ -73,6 +80,31 @@ test('messaging: a chat is archived from Chat info, and returns by hand or with 
   await phone.setOnline(true);
   await expect(getChatRow(phone, 'Readmitted')).toBeVisible();
   await expect(phone.getButton(/^Archived/)).toBeHidden();
+});
+
+test('messaging: a chat is deleted with its draft once it has been read, and returns with a new message', async ({
+  pair: { alice, bob, conversationId },
+  openPhone,
+}) => {
+  await bob.sendText(conversationId, 'Discharged');
+  const phone = await openPhone(alice);
+  await chooseChatAction(phone, 'Bob Osei', 'Delete chat');
+  await expect(phone.getVisibleText('has unread messages')).toBeVisible();
+
+  const chat = await openChat(phone, 'Bob Osei');
+  await expect
+    .poll(() => listDeliveryStates(bob, conversationId))
+    .toEqual(['read']);
+  await chat.field.fill('Thanks');
+  await openChatInfo(phone);
+  await phone.getButton('Delete chat').click();
+  await confirmInSheet(phone, 'Delete chat');
+  await expect(phone.getVisibleText('No chats yet')).toBeVisible();
+
+  await bob.sendText(conversationId, 'Readmitted');
+  await openChat(phone, 'Bob Osei');
+  await expect.poll(chat.listTexts).toEqual(['Readmitted']);
+  await expect(chat.field).toHaveValue('');
 });
 
 test('messaging: My notes keeps a photo taken offline until a recipient is chosen', async ({

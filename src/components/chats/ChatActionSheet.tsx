@@ -17,6 +17,7 @@ import { ChatAvatar } from './ChatAvatar';
 import { MuteSheet } from './MuteSheet';
 import { QuickAction } from './QuickAction';
 import { type ChatRowAction, useChatActions } from './useChatActions';
+import { useDeleteChatAction } from './useDeleteChatAction';
 
 interface ChatActionSheetProps {
   conversationId: string;
@@ -32,6 +33,7 @@ export function ChatActionSheet({
   const navigation = useMainNavigation();
   const [isMuteSheetOpen, setIsMuteSheetOpen] = useState(false);
   const actions = useChatActions(conversationId);
+  const deleteAction = useDeleteChatAction(conversationId);
   const muteStatus = useMuteStatus(conversationId);
   const { title, canMute } = useLiveQuery(
     session => ({
@@ -102,6 +104,7 @@ export function ChatActionSheet({
             iconColor: 'blue',
             onPress: () => navigation.navigate('ChatInfo', { conversationId }),
           },
+          ...(deleteAction ? [deleteAction] : []),
         ]}
       />
       <MuteSheet

@@ -1,4 +1,5 @@
 import type { Contacts } from '../contacts/contacts';
+import { setListMembership } from '../runtime/lists';
 import type { SessionContext } from '../sessionContext';
 import { getEntryAuthorId } from '../timeline/messageContent';
 import type { TimelineStore } from '../timeline/timelineStore';
@@ -56,6 +57,9 @@ export function createChatActivity(
 
   return {
     recordActivity,
+    /** Keeps the chat's activity, so that only an entry from someone who is not blocked lists it again. */
+    unlistChat: (conversationId: string) =>
+      chatOrder.set(setListMembership(chatOrder.get(), conversationId, false)),
     getActivity: activities.get,
     /** Most recently active first. */
     listConversationIds: chatOrder.get,

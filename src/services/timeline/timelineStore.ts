@@ -63,7 +63,7 @@ export function createTimelineStore({ store, crypto }: SessionContext) {
   const lengths = store.openTable('timelineLength', 0);
   const entries = store.openTable<TimelineEntry>('entry');
   const appliedMessages = store.openTable<AppliedMessage>('appliedMessage');
-  /** Indexes of tombstones that are never shown, so that readers skip months of expired messages at once. */
+  /** Indexes of entries that are never shown, so that readers skip months of expired messages at once. */
   const erasedRanges = store.openTable<readonly SequenceRange[]>(
     'erasedRanges',
     [],
@@ -117,6 +117,15 @@ export function createTimelineStore({ store, crypto }: SessionContext) {
     ).index;
   }
 
+  /** Readers skip the entry from then on. */
+  function markErased(timeline: TimelineRef, index: number): void {
+    const timelineId = getTimelineId(timeline);
+    erasedRanges.set(
+      timelineId,
+      addRange(erasedRanges.get(timelineId), [index, index]),
+    );
+  }
+
   return {
     getLength,
     getEntry: (timeline: TimelineRef, index: number) =>
@@ -127,6 +136,7 @@ export function createTimelineStore({ store, crypto }: SessionContext) {
     getMessageIndex,
     findAffectedMessage,
     markApplied,
+    markErased,
     onEntryAppended: appendedEntries.addListener,
     onMessageChange: messageChanges.addListener,
 
@@ -187,10 +197,7 @@ export function createTimelineStore({ store, crypto }: SessionContext) {
         const index = getMessageIndex(message);
         entries.set(getEntryId(message, index), message);
         if (isLocallyDeleted(message.content) && !message.content.caseId) {
-          erasedRanges.set(
-            getTimelineId(message),
-            addRange(erasedRanges.get(getTimelineId(message)), [index, index]),
-          );
+          markErased(message, index);
         }
         messageChanges.emitEvent({ previous, message, index });
       });

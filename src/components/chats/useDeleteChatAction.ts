@@ -1,0 +1,65 @@
+import { useMutation } from '@tanstack/react-query';
+import Trash from 'lucide-react-native/icons/trash';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useSession } from '../../hooks/useServices';
+import { chatDeletionText } from '../../i18n/chatList';
+import { getErrorText } from '../../i18n/errors';
+import {
+  type ChatDeletionRefusal,
+  deleteChat,
+  getChatDeletionRefusal,
+  isChatDeletable,
+} from '../../services/messaging/chatDeletion';
+import { showToast, useConfirmation } from '../../ui';
+
+const showRefusal = (refusal: ChatDeletionRefusal) =>
+  showToast({ tone: 'warning', text: chatDeletionText.refusals[refusal] });
+
+/** Returns null for a chat that cannot be deleted. */
+export function useDeleteChatAction(
+  conversationId: string,
+  onDidDelete?: () => void,
+) {
+  const session = useSession();
+  const requestConfirmation = useConfirmation();
+  const isDeletable = useLiveQuery(
+    () => isChatDeletable(session, conversationId),
+    [session, conversationId],
+  );
+  const { mutate, isPending } = useMutation({
+    mutationFn: (confirmedId: string) => deleteChat(session, confirmedId),
+    onSuccess(refusal) {
+      if (refusal) {
+        showRefusal(refusal);
+      } else {
+        showToast({ tone: 'success', text: chatDeletionText.success });
+        onDidDelete?.();
+      }
+    },
+    onError: error => showToast({ tone: 'error', text: getErrorText(error) }),
+  });
+  const appearance = { icon: Trash, isDestructive: true };
+
+  async function requestDeletion(): Promise<void> {
+    const refusal = getChatDeletionRefusal(session, conversationId);
+    if (refusal) {
+      showRefusal(refusal);
+    } else if (
+      await requestConfirmation({
+        ...chatDeletionText.confirmation,
+        ...appearance,
+      })
+    ) {
+      mutate(conversationId);
+    }
+  }
+
+  return isDeletable
+    ? {
+        ...appearance,
+        label: chatDeletionText.delete,
+        isLoading: isPending,
+        onPress: requestDeletion,
+      }
+    : null;
+}

@@ -1,0 +1,85 @@
+import { sendPhotos, waitForPhoto } from '../../../dev/headless/photos';
+import { createGroup } from '../../../dev/headless/scenarios';
+import {
+  deleteChat,
+  isChatDeletable,
+} from '../../../src/services/messaging/chatDeletion';
+import { getMainTimeline } from '../../../src/services/timeline/timelineStore';
+import { setUpTestDevices } from '../../support/testDevices';
+import { waitForFileCount } from '../photos/support';
+import {
+  createActionSender,
+  dumpRecords,
+  getUnreadCount,
+  queueCase,
+  syncDevices,
+} from './support';
+
+const { createPair } = setUpTestDevices();
+
+const listChatIds = device =>
+  device.session.chatList.listChatIds({ isArchived: false });
+
+test('deleting a chat erases its text, cases, draft and photos from this device only, and later messages list it again', async () => {
+  const { alice, bob, conversationId } = await createPair();
+  const timeline = getMainTimeline(conversationId);
+  const { chatList, drafts, timelineReader } = bob.session;
+  const { messageId } = await alice.sendText(conversationId, 'Okafor: 50 mg');
+  const caseId = queueCase(alice, conversationId, { title: 'Okafor: case' });
+  const thread = { conversationId, caseId };
+  alice.session.composer.sendText(thread, 'Okafor: reply');
+  await waitForPhoto(bob, await sendPhotos(alice, conversationId));
+  drafts.updateDraft(timeline, { text: 'Okafor: draft' });
+  chatList.clearUnreadBadge(conversationId);
+
+  expect(await deleteChat(bob.session, conversationId)).toBeNull();
+  expect(listChatIds(bob)).toEqual([]);
+  expect(await dumpRecords(bob)).not.toContain('Okafor:');
+  await waitForFileCount(bob, 0);
+  await syncDevices(conversationId, [alice, bob]);
+  expect(listChatIds(bob)).toEqual([]);
+  expect(alice.listTexts(conversationId)).toContain('Okafor: 50 mg');
+
+  alice.session.composer.sendText(thread, 'Later reply');
+  await createActionSender(conversationId, [alice, bob])(alice, {
+    kind: 'edit',
+    targetMessageId: messageId,
+    text: '5 mg',
+  });
+  expect(listChatIds(bob)).toEqual([conversationId]);
+  expect(getUnreadCount(bob, conversationId)).toBe(2);
+  expect(
+    timelineReader
+      .listItems(timeline, 0)
+      .flatMap(({ entry }) => (entry.type === 'message' ? entry.content : [])),
+  ).toMatchObject([{ kind: 'deleted', caseId }, { text: '5 mg' }]);
+});
+
+test('a chat with an unread, unacknowledged or unsent message is not deleted', async () => {
+  const { alice, bob, conversationId } = await createPair();
+  const { session } = bob;
+  const { messageId } = await alice.sendText(conversationId, 'Come now', {
+    isUrgent: true,
+  });
+  const message = await bob.waitForMessage(conversationId, messageId);
+  expect(await deleteChat(session, conversationId)).toBe('unread');
+  session.chatList.clearUnreadBadge(conversationId);
+  expect(await deleteChat(session, conversationId)).toBe('unacknowledged');
+  bob.setOnline(false);
+  session.urgency.acknowledgeMessage(message);
+  session.composer.sendText(getMainTimeline(conversationId), 'On my way');
+  expect(await deleteChat(session, conversationId)).toBe('unsent');
+  expect(bob.listTexts(conversationId)).toEqual(['Come now', 'On my way']);
+});
+
+test('a group is deletable only after leaving it, and its notices do not keep it listed', async () => {
+  const { alice, bob } = await createPair();
+  const groupId = await createGroup(alice, 'Ward 7', [bob]);
+  await bob.sendText(groupId, 'Last shift');
+  expect(isChatDeletable(bob.session, groupId)).toBe(false);
+  await bob.session.groups.leaveGroup(groupId);
+  await bob.waitUntil(session => isChatDeletable(session, groupId));
+
+  expect(await deleteChat(bob.session, groupId)).toBeNull();
+  expect(listChatIds(bob)).toEqual([]);
+});
