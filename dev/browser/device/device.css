@@ -156,3 +156,12 @@ body {
     transform: scale(1.05) translate(3px, -3px) rotate(0.3deg);
   }
 }
+
+/*
+ * On a phone, a covered screen keeps its layout. The web stack uses `display: none`, under which FlashList
+ * measures every row as 0 high, and so renders its whole data and loses its scroll offset.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
