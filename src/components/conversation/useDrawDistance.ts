@@ -6,8 +6,8 @@ const DEFAULT_DRAW_DISTANCE = 400;
 /** Against the scroll direction, FlashList renders little more than half of `drawDistance`. */
 const TRAILING_BUFFER_RATIO = 0.5;
 
-/** How far the first visible row moves when the list's current data is replaced by `rows`. */
-function getAnchorShift(
+/** The `drawDistance` that still renders the first visible row once `rows` replaces the list's current data. */
+function getRequiredDistance(
   list: FlashListRef<TimelineRow> | null,
   rows: readonly TimelineRow[],
 ): number {
@@ -23,7 +23,11 @@ function getAnchorShift(
   const averageRowHeight =
     list.getChildContainerDimensions().height / currentRows.length;
   const newOffset = list.getLayout(newIndex)?.y ?? newIndex * averageRowHeight;
-  return Math.abs(newOffset - list.getAbsoluteLastScrollOffset());
+  const shift = newOffset - list.getAbsoluteLastScrollOffset();
+  // FlashList renders at least one viewport and twice `drawDistance` from the start. Half a viewport is the margin.
+  return shift > 0
+    ? (newOffset - list.getWindowSize().height / 2) / 2
+    : -shift / TRAILING_BUFFER_RATIO;
 }
 
 /**
@@ -37,7 +41,7 @@ export function useDrawDistance(
 ): number {
   const [measuredRows, setMeasuredRows] = useState(rows);
   const requiredDistance = useMemo(
-    () => getAnchorShift(listRef.current, rows) / TRAILING_BUFFER_RATIO,
+    () => getRequiredDistance(listRef.current, rows),
     [listRef, rows],
   );
   const isExtended =

@@ -1,5 +1,5 @@
 import Reply from 'lucide-react-native/icons/reply';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -43,6 +43,8 @@ export function MessageGestures({
   const { colors } = useTheme();
   const haptics = useHaptics();
   const translation = useSharedValue(0);
+  // Most rows are never swiped, and the icon is a large share of the cost of mounting one.
+  const [hasBeenSwiped, setHasBeenSwiped] = useState(false);
   const signalThreshold = () => haptics.triggerFeedback('light');
 
   const swipe = usePanGesture({
@@ -51,6 +53,10 @@ export function MessageGestures({
     failOffsetX: -ACTIVATION_DISTANCE,
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     hitSlop: { left: -SCREEN_EDGE_WIDTH },
+    onActivate: () => {
+      'worklet';
+      scheduleOnRN(setHasBeenSwiped, true);
+    },
     onUpdate: event => {
       'worklet';
       // `translationX` counts from the point of activation.
@@ -93,13 +99,15 @@ export function MessageGestures({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false}>
         <Animated.View style={[styles.indicator, indicatorStyle]}>
-          <IconCircle
-            icon={Reply}
-            size={32}
-            iconSize={16}
-            color={colors.textOnAccent}
-            backgroundColor={colors.accent}
-          />
+          {hasBeenSwiped && (
+            <IconCircle
+              icon={Reply}
+              size={32}
+              iconSize={16}
+              color={colors.textOnAccent}
+              backgroundColor={colors.accent}
+            />
+          )}
         </Animated.View>
         <Animated.View style={contentStyle}>{children}</Animated.View>
       </View>

@@ -35,8 +35,8 @@ export type TimelineRow = Readonly<
 
 function isSameDay(first: TimelineEntry, second: TimelineEntry): boolean {
   return (
-    new Date(first.sentAt).toDateString() ===
-    new Date(second.sentAt).toDateString()
+    new Date(first.sentAt).setHours(0, 0, 0, 0) ===
+    new Date(second.sentAt).setHours(0, 0, 0, 0)
   );
 }
 
