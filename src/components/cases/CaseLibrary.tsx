@@ -1,43 +1,28 @@
-import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState } from 'react';
-import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useLibraryEntries } from '../../hooks/useLibraryEntries';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { caseLibraryText, caseText } from '../../i18n/cases';
 import {
   filterLibraryEntries,
-  type LibraryEntry,
   type LibraryFilter,
-  listLibraryEntries,
   listLibraryTags,
-  listRecentLibraryEntries,
 } from '../../services/cases/caseLibrary';
 import { RECENT_CASE_COUNT } from '../../services/cases/caseStore';
 import { getTimelineId } from '../../services/timeline/timelineStore';
-import { Chip, ChipRow, EmptyState, useTabBarInset } from '../../ui';
+import {
+  Chip,
+  ChipRow,
+  EmptyState,
+  LoadingState,
+  useTabBarInset,
+} from '../../ui';
 import { CaseLibraryRow } from './CaseLibraryRow';
 
 /** Rarer and older tags are found by searching. */
 const MAX_TAG_CHIP_COUNT = 20;
-
-/** The query can read every case, so it is suspended while another screen, such as a thread, is in front. */
-function useLibraryEntries(needsAllCases: boolean): readonly LibraryEntry[] {
-  const isFocused = useIsFocused();
-  const listEntries = needsAllCases
-    ? listLibraryEntries
-    : listRecentLibraryEntries;
-  const liveEntries = useLiveQuery(
-    session => (isFocused ? listEntries(session) : null),
-    [isFocused, listEntries],
-  );
-  const [entries, setEntries] = useState(liveEntries ?? []);
-  if (liveEntries && liveEntries !== entries) {
-    setEntries(liveEntries);
-  }
-  return entries;
-}
 
 export function CaseLibrary({ query = '' }: Pick<LibraryFilter, 'query'>) {
   const paddingBottom = useTabBarInset();
@@ -45,16 +30,19 @@ export function CaseLibrary({ query = '' }: Pick<LibraryFilter, 'query'>) {
   const [status, setStatus] = useState<LibraryFilter['status']>(null);
   const [selectedTag, setSelectedTag] = useState<string | null>(null);
   const [hasReachedEnd, setHasReachedEnd] = useState(false);
-  const entries = useLibraryEntries(
-    hasReachedEnd || !!(query || status || selectedTag),
+  const { entries, loadedScope, isLoading } = useLibraryEntries(
+    hasReachedEnd || query || status || selectedTag ? 'all' : 'recent',
   );
+  // Chips for the first cases alone would change order a moment later.
   const tags = useMemo(
     () =>
-      listLibraryTags(entries.slice(0, RECENT_CASE_COUNT)).slice(
-        0,
-        MAX_TAG_CHIP_COUNT,
-      ),
-    [entries],
+      loadedScope === 'first'
+        ? []
+        : listLibraryTags(entries.slice(0, RECENT_CASE_COUNT)).slice(
+            0,
+            MAX_TAG_CHIP_COUNT,
+          ),
+    [entries, loadedScope],
   );
   // A tag whose chip has gone could not be deselected.
   const tag = tags.find(other => other === selectedTag);
@@ -98,7 +86,9 @@ export function CaseLibrary({ query = '' }: Pick<LibraryFilter, 'query'>) {
           />
         )}
         ListEmptyComponent={
-          entries.length > 0 ? (
+          isLoading ? (
+            <LoadingState />
+          ) : entries.length > 0 ? (
             <EmptyState
               icon={Search}
               title={caseLibraryText.noMatchTitle}
@@ -112,7 +102,7 @@ export function CaseLibrary({ query = '' }: Pick<LibraryFilter, 'query'>) {
             />
           )
         }
-        onEndReached={() => setHasReachedEnd(true)}
+        onEndReached={() => !isLoading && setHasReachedEnd(true)}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

@@ -66,15 +66,39 @@ function readEntries(
     .sort((left, right) => right.lastActivityAt - left.lastActivityAt);
 }
 
+function* iterateAllCases({ cases }: MessagingServices): Generator<CaseRef> {
+  for (const conversationId of cases.listCaseConversationIds()) {
+    yield* cases.listCases(conversationId);
+  }
+}
+
+/** Fills the record cache in time slices, so that listing the cases of `scope` is not one long task. */
+export async function prefetchCases(
+  services: MessagingServices,
+  scope: 'recent' | 'all',
+): Promise<void> {
+  const { cases, scheduler } = services;
+  await scheduler.yieldToEventLoop();
+  await scheduler.forEachInTimeSlices(
+    scope === 'all' ? iterateAllCases(services) : cases.listRecentCases(),
+    ref => getCaseView(services, ref),
+  );
+}
+
+export function listFirstLibraryEntries(
+  services: MessagingServices,
+): LibraryEntry[] {
+  return readEntries(
+    services,
+    services.cases.listRecentCases().slice(0, MIN_ENTRY_COUNT),
+  );
+}
+
 /** Reads every case of every chat. */
 export function listLibraryEntries(
   services: MessagingServices,
 ): LibraryEntry[] {
-  const { cases } = services;
-  return readEntries(
-    services,
-    cases.listCaseConversationIds().flatMap(cases.listCases),
-  );
+  return readEntries(services, [...iterateAllCases(services)]);
 }
 
 /** The start of `listLibraryEntries`. It reads older cases only when most recent ones have been deleted. */
