@@ -19,14 +19,3 @@ export async function queueCase(
   );
   return { conversationId, caseId };
 }
-
-/** Resolves when each of `devices` has applied everything that any of them had queued. */
-export async function syncDevices(
-  conversationId: string,
-  devices: readonly HeadlessDevice[],
-): Promise<void> {
-  const syncAll = () =>
-    Promise.all(devices.map(device => device.syncConversation(conversationId)));
-  await syncAll();
-  await syncAll();
-}

@@ -3,6 +3,7 @@ import {
   type Services,
 } from '../../src/bootstrap/createServices';
 import type { Platform } from '../../src/platform';
+import type { DeliveryState } from '../../src/services/messaging/delivery';
 import { assertDefined } from '../../src/services/runtime/errors';
 import type { Session } from '../../src/services/session';
 import { getPrimaryText } from '../../src/services/timeline/messageContent';
@@ -134,6 +135,16 @@ export class HeadlessDevice {
     );
   }
 
+  async waitForDeliveryState(
+    message: MessageEntry,
+    expectedState: DeliveryState,
+  ): Promise<void> {
+    await this.waitUntil(
+      ({ delivery }) =>
+        delivery.getDeliveryStatus(message)?.state === expectedState,
+    );
+  }
+
   /** Sends whatever is queued, and then applies everything that the server has. */
   async syncConversation(conversationId: string): Promise<void> {
     await this.waitUntil(
@@ -144,6 +155,19 @@ export class HeadlessDevice {
     await this.session.logSync.syncConversation(conversationId);
   }
 
+  /** Works offline. Returns the message id. */
+  queueText(
+    conversationId: string,
+    text: string,
+    options?: SendOptions,
+  ): string {
+    return this.session.composer.sendText(
+      getMainTimeline(conversationId),
+      text,
+      options,
+    );
+  }
+
   /** Resolves when the message is in the log. */
   sendText(
     conversationId: string,
@@ -152,11 +176,7 @@ export class HeadlessDevice {
   ): Promise<MessageEntry> {
     return this.waitForMessage(
       conversationId,
-      this.session.composer.sendText(
-        getMainTimeline(conversationId),
-        text,
-        options,
-      ),
+      this.queueText(conversationId, text, options),
     );
   }
 

@@ -83,7 +83,26 @@ export async function createGroup(
   return conversationId;
 }
 
-async function waitForEpochKey(
+/** Each of `devices` sends its outbox and applies what the server has at that time. */
+export async function syncEachDevice(
+  conversationId: string,
+  devices: readonly HeadlessDevice[],
+): Promise<void> {
+  await Promise.all(
+    devices.map(device => device.syncConversation(conversationId)),
+  );
+}
+
+/** Resolves when each of `devices` has applied everything that any of them had queued. */
+export async function syncDevices(
+  conversationId: string,
+  devices: readonly HeadlessDevice[],
+): Promise<void> {
+  await syncEachDevice(conversationId, devices);
+  await syncEachDevice(conversationId, devices);
+}
+
+export async function waitForEpochKey(
   conversationId: string,
   devices: readonly HeadlessDevice[],
 ): Promise<void> {

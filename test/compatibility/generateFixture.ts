@@ -4,7 +4,7 @@
 //
 // Run it last before each release. Never regenerate or edit the fixture of a version that has been released.
 import { relative } from 'node:path';
-import { queueCase, syncDevices } from '../../dev/headless/clinical';
+import { queueCase } from '../../dev/headless/clinical';
 import { getFictionalPhone } from '../../dev/demo/fictionalPhone';
 import { sendReply } from '../../dev/demo/sendReply';
 import {
@@ -21,6 +21,7 @@ import {
   connectDevices,
   createGroup,
   registerDevice,
+  syncDevices,
 } from '../../dev/headless/scenarios';
 import { version } from '../../package.json';
 import { NOTES_CONVERSATION_ID } from '../../src/services/conversations/conversationStore';

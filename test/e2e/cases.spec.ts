@@ -1,4 +1,5 @@
-import { queueCase, syncDevices } from '../../dev/headless/clinical';
+import { queueCase } from '../../dev/headless/clinical';
+import { syncDevices } from '../../dev/headless/scenarios';
 import { RECENT_CASE_COUNT } from '../../src/services/cases/caseStore';
 import { NOTES_CONVERSATION_ID } from '../../src/services/conversations/conversationStore';
 import {

@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@wardline/protocol';
-import { queueCase, syncDevices } from '../../dev/headless/clinical';
+import { queueCase } from '../../dev/headless/clinical';
 import { createEcgJpeg } from '../../dev/headless/photos';
+import { syncDevices } from '../../dev/headless/scenarios';
 import {
   chooseAttachment,
   chooseCaseAction,

@@ -94,7 +94,5 @@ test('blocking hides messages, unread counts and receipts until the person is un
     'before the block',
     'during the block',
   ]);
-  await alice.waitUntil(
-    ({ delivery }) => delivery.getDeliveryStatus(message).state === 'delivered',
-  );
+  await alice.waitForDeliveryState(message, 'delivered');
 });

@@ -12,13 +12,6 @@ import { waitUntil } from '../support/waitUntil';
 
 const { createPair, getServer } = setUpTestDevices();
 
-function waitForState(device, message, expectedState) {
-  return device.waitUntil(
-    ({ delivery }) =>
-      delivery.getDeliveryStatus(message)?.state === expectedState,
-  );
-}
-
 test('a message becomes sent, delivered and read', async () => {
   const { alice, bob, conversationId } = await createPair();
   bob.setOnline(false);
@@ -26,14 +19,14 @@ test('a message becomes sent, delivered and read', async () => {
   expect(alice.session.delivery.getDeliveryStatus(message).state).toBe('sent');
 
   bob.setOnline(true);
-  await waitForState(alice, message, 'delivered');
+  await alice.waitForDeliveryState(message, 'delivered');
   expect(bob.listTexts(conversationId)).toEqual(['Potassium is 6.1']);
   expect(bob.session.chatList.getChatSummary(conversationId).unreadCount).toBe(
     1,
   );
 
   bob.readTimeline(conversationId);
-  await waitForState(alice, message, 'read');
+  await alice.waitForDeliveryState(message, 'read');
   expect(bob.session.chatList.getChatSummary(conversationId).unreadCount).toBe(
     0,
   );
@@ -45,13 +38,13 @@ test('a skipped message stays delivered while a later one is read', async () => 
   const displayed = await alice.sendText(conversationId, 'displayed');
   await bob.waitForMessage(conversationId, displayed.messageId);
   bob.session.receipts.markDisplayed(getMainTimeline(conversationId), [1]);
-  await waitForState(alice, displayed, 'read');
+  await alice.waitForDeliveryState(displayed, 'read');
   expect(alice.session.delivery.getDeliveryStatus(skipped).state).toBe(
     'delivered',
   );
 
   bob.session.receipts.markDisplayed(getMainTimeline(conversationId), [0]);
-  await waitForState(alice, skipped, 'read');
+  await alice.waitForDeliveryState(skipped, 'read');
 });
 
 test('receipts given while the sender was offline arrive on reconnection', async () => {
@@ -65,7 +58,7 @@ test('receipts given while the sender was offline arrive on reconnection', async
   await bob.syncConversation(conversationId);
 
   alice.setOnline(true);
-  await waitForState(alice, message, 'read');
+  await alice.waitForDeliveryState(message, 'read');
 });
 
 test('no store or log holds message text in any encoding', async () => {
@@ -77,7 +70,7 @@ test('no store or log holds message text in any encoding', async () => {
     quote: { messageId: message.messageId, revision: 0 },
   });
   alice.setOnline(false);
-  alice.session.composer.sendText(getMainTimeline(conversationId), text);
+  alice.queueText(conversationId, text);
   alice.session.drafts.updateDraft(getMainTimeline(conversationId), { text });
 
   const dumps = [
@@ -123,7 +116,7 @@ test('three lost confirmations and a retry give one event and one bubble', async
   interceptor.mapServerFrame = frame =>
     frame.type === 'message' || frame.type === 'already_sent' ? null : frame;
 
-  alice.session.composer.sendText(getMainTimeline(conversationId), 'Give 5 mg');
+  alice.queueText(conversationId, 'Give 5 mg');
   const [message] = alice.listMessages(conversationId);
   for (let attemptCount = 1; attemptCount <= 3; attemptCount++) {
     await waitUntil(
@@ -138,11 +131,11 @@ test('three lost confirmations and a retry give one event and one bubble', async
     );
     alice.platform.clock.advanceTime(REQUEST_TIMEOUT_MS);
   }
-  await waitForState(alice, message, 'failed');
+  await alice.waitForDeliveryState(message, 'failed');
 
   interceptor.mapServerFrame = frame => frame;
   alice.session.composer.retryMessage(message);
-  await waitForState(alice, message, 'delivered');
+  await alice.waitForDeliveryState(message, 'delivered');
   expect(alice.listTexts(conversationId)).toEqual(['Give 5 mg']);
   expect(bob.listTexts(conversationId)).toEqual(['Give 5 mg']);
   expect(
@@ -173,9 +166,7 @@ test('messages queued before a restart are sent in order', async () => {
   const { alice, bob, conversationId } = await createPair();
   const texts = ['one', 'two', 'three'];
   alice.setOnline(false);
-  const messageIds = texts.map(text =>
-    alice.session.composer.sendText(getMainTimeline(conversationId), text),
-  );
+  const messageIds = texts.map(text => alice.queueText(conversationId, text));
   await alice.restartApp();
   expect(
     alice
@@ -202,7 +193,7 @@ test('a full disk never advances the cursor or acknowledges', async () => {
   expect(alice.session.delivery.getDeliveryStatus(message).state).toBe('sent');
 
   bob.disk.setWriteHook(null);
-  await waitForState(alice, message, 'delivered');
+  await alice.waitForDeliveryState(message, 'delivered');
   await bob.restartApp();
   expect(bob.listTexts(conversationId)).toEqual(['must not be lost']);
 });

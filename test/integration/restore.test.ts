@@ -94,12 +94,6 @@ async function restoreBackup(dumpPath, offlineDevices = []) {
   return output;
 }
 
-function waitForState(sender, message, state) {
-  return sender.waitUntil(
-    ({ delivery }) => delivery.getDeliveryStatus(message)?.state === state,
-  );
-}
-
 function waitForMemberCount(device, conversationId, memberCount) {
   return device.waitUntil(
     ({ conversations }) =>
@@ -138,7 +132,7 @@ test('devices keep their history, notice each restore, and drop no message that 
     const text = `before restore ${restoreCount}`;
     expectedTexts.push(text);
     const receivedMessage = await alice.sendText(chatId, text);
-    await waitForState(alice, receivedMessage, 'delivered');
+    await alice.waitForDeliveryState(receivedMessage, 'delivered');
     await restoreBackup(dumpPath, [bob]);
 
     const newMessages = [];
@@ -146,10 +140,10 @@ test('devices keep their history, notice each restore, and drop no message that 
       expectedTexts.push(`after restore ${restoreCount}.${newMessages.length}`);
       newMessages.push(await alice.sendText(chatId, expectedTexts.at(-1)));
     }
-    await waitForState(alice, newMessages[0], 'sent');
+    await alice.waitForDeliveryState(newMessages[0], 'sent');
     bob.setOnline(true);
-    await waitForState(alice, newMessages.at(-1), 'delivered');
-    await waitForState(alice, receivedMessage, 'delivered');
+    await alice.waitForDeliveryState(newMessages.at(-1), 'delivered');
+    await alice.waitForDeliveryState(receivedMessage, 'delivered');
     for (const device of [alice, bob]) {
       expect(device.listTexts(chatId)).toEqual(expectedTexts);
       expect(countRestoreNotices(device, chatId)).toBe(restoreCount);
@@ -172,9 +166,9 @@ test('a message lost with the restore shows as not delivered, and one in the bac
   bob.setOnline(true);
   await bob.waitForMessage(chatId, newMessage.messageId);
   bob.readTimeline(chatId);
-  await waitForState(alice, newMessage, 'read');
-  await waitForState(alice, keptMessage, 'read');
-  await waitForState(alice, lostMessage, 'not_delivered');
+  await alice.waitForDeliveryState(newMessage, 'read');
+  await alice.waitForDeliveryState(keptMessage, 'read');
+  await alice.waitForDeliveryState(lostMessage, 'not_delivered');
   expect(bob.listTexts(chatId)).toEqual(['kept', 'new']);
 });
 
@@ -194,7 +188,7 @@ test('a member removed after the backup stays removed', async () => {
 
   bob.setOnline(true);
   carol.setOnline(true);
-  await waitForState(alice, unreadableMessage, 'not_delivered');
+  await alice.waitForDeliveryState(unreadableMessage, 'not_delivered');
   await expectWorkingChat(groupId, [bob, alice]);
   await carol.syncConversation(groupId);
   expect(carol.session.conversations.isMember(groupId)).toBe(false);
@@ -220,7 +214,7 @@ test('a removed member receives nothing even before any device uploads the remov
 
   alice.setOnline(true);
   await waitForMemberCount(carol, groupId, 2);
-  await waitForState(bob, message, 'not_delivered');
+  await bob.waitForDeliveryState(message, 'not_delivered');
   await expectWorkingChat(groupId, [bob, alice]);
   expect(carol.listTexts(groupId)).toEqual([]);
 });

@@ -1,5 +1,9 @@
-import { syncDevices } from '../../../dev/headless/clinical';
-import { connectDevices, createGroup } from '../../../dev/headless/scenarios';
+import {
+  connectDevices,
+  createGroup,
+  syncDevices,
+  waitForEpochKey,
+} from '../../../dev/headless/scenarios';
 import { getMainTimeline } from '../../../src/services/timeline/timelineStore';
 import { setUpTestDevices } from '../../support/testDevices';
 
@@ -26,9 +30,7 @@ export function setUpClinicalTests() {
       const device = await createDevice(fullName);
       await connectDevices(device, alice);
       await alice.session.groups.addMembers(conversationId, [device.userId]);
-      await device.waitUntil(({ conversations }) =>
-        conversations.epochKeys.get(conversationId),
-      );
+      await waitForEpochKey(conversationId, [device]);
       members.push(device);
       return device;
     }

@@ -1,7 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@wardline/protocol';
-import { syncDevices } from '../../../dev/headless/clinical';
+import { syncDevices } from '../../../dev/headless/scenarios';
 import { MUTED_INDEFINITELY } from '../../../src/services/messaging/chatList';
-import { getMainTimeline } from '../../../src/services/timeline/timelineStore';
 import { listAcknowledgements } from '../../../src/services/urgency/acknowledgements';
 import {
   ACKNOWLEDGEMENT_TIMEOUT_MS,
@@ -15,11 +14,7 @@ const { createWard, createPair, advanceTime } = setUpClinicalTests();
 function queueUrgent(device, conversationId, text = 'Potassium 6.8') {
   return {
     conversationId,
-    messageId: device.session.composer.sendText(
-      getMainTimeline(conversationId),
-      text,
-      { isUrgent: true },
-    ),
+    messageId: device.queueText(conversationId, text, { isUrgent: true }),
   };
 }
 

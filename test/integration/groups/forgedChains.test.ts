@@ -8,7 +8,6 @@ import {
   injectEvent,
   listChatIds,
   listNotices,
-  queueText,
   reconnectDevice,
   setUpGroupTests,
   waitForNewKey,
@@ -92,7 +91,7 @@ test.each([
     'invalid_chain',
   );
 
-  const messageId = queueText(bob, conversationId, 'held');
+  const messageId = bob.queueText(conversationId, 'held');
   await bob.sendText(
     bob.session.directChats.findDirectChat(alice.userId),
     'other chats work',

@@ -1,5 +1,8 @@
 import { MINUTE_MS } from '@wardline/protocol';
-import { connectDevices } from '../../../dev/headless/scenarios';
+import {
+  connectDevices,
+  syncEachDevice,
+} from '../../../dev/headless/scenarios';
 import { sealEpochSecret } from '../../../src/services/e2ee/epochSecret';
 import { computeSafetyCode } from '../../../src/services/e2ee/safetyCode';
 import { generateIdentity } from '../../support/apiAccount';
@@ -10,7 +13,6 @@ import {
   getTitle,
   GROUP_TITLE,
   setUpGroupTests,
-  syncDevices,
   waitForEpoch,
 } from './support';
 
@@ -112,11 +114,8 @@ test('two members who cannot seal to each other back off, and their senders see 
   await alice.session.groups.removeMembers(conversationId, [carol.userId]);
   await waitForEpoch(alice, conversationId, 4);
   const message = await alice.sendText(conversationId, 'unreadable');
-  await alice.waitUntil(
-    ({ delivery }) =>
-      delivery.getDeliveryStatus(message).state === 'not_delivered',
-  );
-  await syncDevices([alice, bob], conversationId);
+  await alice.waitForDeliveryState(message, 'not_delivered');
+  await syncEachDevice(conversationId, [alice, bob]);
   expect(getChain(bob, conversationId).epoch).toBe(4);
   expect(bob.listTexts(conversationId)).toEqual(['[undecryptable]']);
 

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { encodePayload } from '@wardline/protocol';
-import { createGroup } from '../../../dev/headless/scenarios';
+import { createGroup, syncEachDevice } from '../../../dev/headless/scenarios';
 import { encryptMessage } from '../../../src/services/e2ee/messageCipher';
 import {
   findMessageEvent,
   injectEvent,
   setUpGroupTests,
-  syncDevices,
   waitForEpoch,
 } from './support';
 
@@ -96,7 +95,7 @@ test('a message under an old epoch is rejected, from a removed member or a curre
   oldEvents[2].epoch = 2;
   await alice.session.groups.removeMembers(conversationId, [carol.userId]);
   await waitForEpoch(bob, conversationId, 2);
-  await syncDevices(members, conversationId);
+  await syncEachDevice(conversationId, members);
   for (const event of oldEvents) {
     await injectEvent(bob, conversationId, event);
   }

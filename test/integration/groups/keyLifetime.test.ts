@@ -109,10 +109,7 @@ test('a device that missed expired messages and keys says so, and reads later on
     kind: 'messages_missed',
     messageCount: 2,
   });
-  await alice.waitUntil(
-    ({ delivery }) =>
-      delivery.getDeliveryStatus(expiredMessage).state === 'not_delivered',
-  );
+  await alice.waitForDeliveryState(expiredMessage, 'not_delivered');
 
   await bob.sendText(conversationId, 'back');
   await alice.sendText(conversationId, 'welcome');

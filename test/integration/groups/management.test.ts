@@ -1,4 +1,7 @@
-import { connectDevices } from '../../../dev/headless/scenarios';
+import {
+  connectDevices,
+  syncEachDevice,
+} from '../../../dev/headless/scenarios';
 import { getGroupTitleError } from '../../../src/services/groups/groupTitle';
 import { findEncodedText } from '../../support/storageDumps';
 import {
@@ -7,9 +10,7 @@ import {
   GROUP_TITLE,
   listNotices,
   listRoles,
-  queueText,
   setUpGroupTests,
-  syncDevices,
   waitForEpoch,
 } from './support';
 
@@ -32,7 +33,7 @@ test('each change is a system line, and a batch takes one epoch', async () => {
   await carol.syncConversation(conversationId);
   await carol.session.groups.renameGroup(conversationId, 'Ward 8');
   await carol.session.groups.closeGroup(conversationId);
-  await syncDevices([alice, bob], conversationId);
+  await syncEachDevice(conversationId, [alice, bob]);
 
   expect(listNotices(bob, conversationId).map(notice => notice.kind)).toEqual([
     'group_created',
@@ -113,7 +114,7 @@ test.each(['conversation_closed', 'not_member'])(
   async failure => {
     const { alice, bob, conversationId } = await createTrio();
     bob.setOnline(false);
-    queueText(bob, conversationId, 'K is 6.1');
+    bob.queueText(conversationId, 'K is 6.1');
     await (failure === 'not_member'
       ? alice.session.groups.removeMembers(conversationId, [bob.userId])
       : alice.session.groups.closeGroup(conversationId));
@@ -142,7 +143,7 @@ test('receipts list the members of the epoch in which the message was sent', asy
   carol.setOnline(false);
   const message = await alice.sendText(conversationId, 'Handover at 8');
   await alice.session.groups.addMembers(conversationId, [dave.userId]);
-  await syncDevices([bob, dave], conversationId);
+  await syncEachDevice(conversationId, [bob, dave]);
   bob.readTimeline(conversationId);
   await alice.waitUntil(
     ({ delivery }) => delivery.getDeliveryStatus(message).readCount,

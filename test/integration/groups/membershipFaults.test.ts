@@ -1,4 +1,7 @@
-import { connectDevices } from '../../../dev/headless/scenarios';
+import {
+  connectDevices,
+  syncEachDevice,
+} from '../../../dev/headless/scenarios';
 import { canDecryptMessage, recordEpochKeys } from '../../support/epochKeys';
 import { waitUntil } from '../../support/waitUntil';
 import {
@@ -7,10 +10,8 @@ import {
   getChain,
   listNotices,
   listRoles,
-  queueText,
   reconnectDevice,
   setUpGroupTests,
-  syncDevices,
   waitForEpoch,
 } from './support';
 
@@ -48,7 +49,7 @@ test('a message queued offline is unreadable to a member who joined and left mea
     recordEpochKeys(device, conversationId),
   );
   bob.setOnline(false);
-  const messageId = queueText(bob, conversationId, 'queued');
+  const messageId = bob.queueText(conversationId, 'queued');
   await alice.session.groups.addMembers(conversationId, [dave.userId]);
   await waitForEpoch(dave, conversationId, 2);
   await dave.session.groups.leaveGroup(conversationId);
@@ -98,7 +99,7 @@ test('two admins remove different members at once', async () => {
     alice.session.groups.removeMembers(conversationId, [carol.userId]),
     bob.session.groups.removeMembers(conversationId, [dave.userId]),
   ]);
-  await syncDevices([alice, bob, carol, dave], conversationId);
+  await syncEachDevice(conversationId, [alice, bob, carol, dave]);
 
   expect(getChain(bob, conversationId)).toEqual(
     getChain(alice, conversationId),
@@ -124,12 +125,12 @@ test('two admins leave at once, and then two members send at once', async () => 
   await Promise.all(
     [alice, bob].map(admin => admin.session.groups.leaveGroup(conversationId)),
   );
-  await syncDevices([carol, dave], conversationId);
+  await syncEachDevice(conversationId, [carol, dave]);
   await Promise.all([
     carol.sendText(conversationId, 'one'),
     dave.sendText(conversationId, 'two'),
   ]);
-  await syncDevices([carol, dave], conversationId);
+  await syncEachDevice(conversationId, [carol, dave]);
 
   expect(getChain(dave, conversationId)).toEqual(
     getChain(carol, conversationId),

@@ -1,6 +1,5 @@
 import {
   getChain,
-  queueText,
   reconnectDevice,
   setUpGroupTests,
   waitForRequest,
@@ -31,7 +30,7 @@ test('waiting messages need a confirmation also when the old phone was replaced 
   const directId = await bob.session.directChats.openDirectChat(alice.userId);
   const stranger = await createMember('Stranger', bob.phone);
   await reconnectDevice(alice);
-  queueText(alice, directId, 'for Bob');
+  alice.queueText(directId, 'for Bob');
   await approvals.rejectColleague(bob.userId);
 
   const request = await stranger.session.contacts.requestConnection(

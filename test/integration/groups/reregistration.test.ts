@@ -1,4 +1,7 @@
-import { connectDevices } from '../../../dev/headless/scenarios';
+import {
+  connectDevices,
+  syncEachDevice,
+} from '../../../dev/headless/scenarios';
 import { dumpDecryptedRecords } from '../../support/storageDumps';
 import {
   dropPushedControlEvents,
@@ -7,10 +10,8 @@ import {
   GROUP_TITLE,
   listChatIds,
   listRoles,
-  queueText,
   reconnectDevice,
   setUpGroupTests,
-  syncDevices,
   waitForNewKey,
   waitForRequest,
 } from './support';
@@ -34,7 +35,7 @@ test('after a wipe, one confirmation restores the chat and the group, and what w
   });
   expect(alice.session.approvals.listGroupOnlyRequests()).toEqual([]);
   await alice.syncConversation(directId);
-  const waitingId = queueText(alice, directId, 'waiting');
+  const waitingId = alice.queueText(directId, 'waiting');
   expect(alice.session.composer.getSendRestriction(directId)).toBe(
     'recipient_unconfirmed',
   );
@@ -43,10 +44,7 @@ test('after a wipe, one confirmation restores the chat and the group, and what w
   await newBob.waitForMessage(directId, waitingId);
   newBob.readTimeline(directId);
   const waitingMessage = await alice.waitForMessage(directId, waitingId);
-  await alice.waitUntil(
-    ({ delivery }) =>
-      delivery.getDeliveryStatus(waitingMessage).state === 'read',
-  );
+  await alice.waitForDeliveryState(waitingMessage, 'read');
   await alice.sendText(conversationId, 'welcome back');
   await newBob.syncConversation(conversationId);
 
@@ -71,7 +69,7 @@ test("when a group's only admin registers again, the oldest member is promoted a
   await bob.session.approvals.confirmColleague(
     await waitForRequest(bob, newAlice),
   );
-  await syncDevices([newAlice, carol], conversationId);
+  await syncEachDevice(conversationId, [newAlice, carol]);
   expect(listRoles(carol, conversationId)).toEqual([
     [bob.userId, 'admin'],
     [carol.userId, 'member'],
@@ -195,7 +193,7 @@ test('a confirmation made before the suspensions have arrived still restores the
 test('a message still queued on the old phone shows as failed', async () => {
   const { bob, conversationId } = await createTrio();
   bob.setOnline(false);
-  queueText(bob, conversationId, 'unsent');
+  bob.queueText(conversationId, 'unsent');
   await createMember('Bob', bob.phone);
   bob.setOnline(true);
   await bob.waitUntil(
@@ -219,7 +217,7 @@ test.each([
     const newBob = await createMember('Bob', bob.phone);
     await waitForNewKey(alice, newBob);
     await alice.syncConversation(directId);
-    const waitingId = queueText(alice, directId, 'waiting');
+    const waitingId = alice.queueText(directId, 'waiting');
 
     let failureCount = 0;
     alice.interceptor.mapResponse = (request, response) => {

@@ -3,7 +3,6 @@ import { listAddablePeople } from '../../../src/services/groups/groupMembers';
 import {
   getChain,
   listNotices,
-  queueText,
   setUpGroupTests,
   waitForRequest,
 } from './support';
@@ -46,7 +45,7 @@ test.each([
     expect(delivery.getDeliveryStatus(lostMessage).state).toBe('not_delivered');
     expect(approvals.listRequests()).toEqual([]);
 
-    const waitingId = queueText(alice, directId, 'waiting');
+    const waitingId = alice.queueText(directId, 'waiting');
     const newBob = await createMember('Bob', bob.phone);
     await approvals.confirmColleague(await waitForRequest(alice, newBob));
     await newBob.waitForMessage(directId, waitingId);

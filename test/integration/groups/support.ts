@@ -60,19 +60,6 @@ export function listChatIds(device) {
   return device.session.chatList.listChatIds({ isArchived: false });
 }
 
-export function queueText(device, conversationId, text) {
-  return device.session.composer.sendText(
-    getMainTimeline(conversationId),
-    text,
-  );
-}
-
-export async function syncDevices(devices, conversationId) {
-  await Promise.all(
-    devices.map(device => device.syncConversation(conversationId)),
-  );
-}
-
 export function waitForEpoch(device, conversationId, epoch) {
   return device.waitUntil(
     ({ conversations }) =>

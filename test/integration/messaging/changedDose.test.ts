@@ -1,17 +1,16 @@
 import type { HeadlessDevice } from '../../../dev/headless/headlessDevice';
-import { connectDevices, createGroup } from '../../../dev/headless/scenarios';
+import {
+  connectDevices,
+  createGroup,
+  syncDevices,
+} from '../../../dev/headless/scenarios';
 import {
   groupReactions,
   toggleReaction,
 } from '../../../src/services/timeline/reactions';
 import { getMainTimeline } from '../../../src/services/timeline/timelineStore';
 import { setUpTestDevices } from '../../support/testDevices';
-import {
-  createActionSender,
-  dumpRecords,
-  getUnreadCount,
-  syncDevices,
-} from './support';
+import { createActionSender, dumpRecords, getUnreadCount } from './support';
 
 const { createPair, createDevice } = setUpTestDevices();
 

@@ -1,5 +1,5 @@
 import { sendPhotos, waitForPhoto } from '../../../dev/headless/photos';
-import { createGroup } from '../../../dev/headless/scenarios';
+import { createGroup, syncDevices } from '../../../dev/headless/scenarios';
 import {
   deleteChat,
   isChatDeletable,
@@ -12,7 +12,6 @@ import {
   dumpRecords,
   getUnreadCount,
   queueCase,
-  syncDevices,
 } from './support';
 
 const { createPair } = setUpTestDevices();

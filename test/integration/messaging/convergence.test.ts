@@ -5,7 +5,7 @@ import {
 } from '@wardline/protocol';
 import fc from 'fast-check';
 import { HeadlessDevice } from '../../../dev/headless/headlessDevice';
-import { createGroup } from '../../../dev/headless/scenarios';
+import { createGroup, syncDevices } from '../../../dev/headless/scenarios';
 import {
   createMemoryDisk,
   type StorageSnapshot,
@@ -13,7 +13,7 @@ import {
 import { getMainTimeline } from '../../../src/services/timeline/timelineStore';
 import { createFrameInterceptor } from '../../support/frameInterceptor';
 import { setUpTestDevices } from '../../support/testDevices';
-import { queueCase, syncDevices } from './support';
+import { queueCase } from './support';
 
 const { createDevice, getServer } = setUpTestDevices();
 

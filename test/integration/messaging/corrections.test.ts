@@ -1,8 +1,8 @@
-import { createGroup } from '../../../dev/headless/scenarios';
+import { createGroup, syncDevices } from '../../../dev/headless/scenarios';
 import { listPinnedMessages } from '../../../src/services/timeline/displayedSettings';
 import { groupReactions } from '../../../src/services/timeline/reactions';
 import { setUpTestDevices } from '../../support/testDevices';
-import { createActionSender, getUnreadCount, syncDevices } from './support';
+import { createActionSender, getUnreadCount } from './support';
 
 const { createPair, createDevice } = setUpTestDevices();
 

@@ -10,13 +10,12 @@ import {
 } from '../../../src/services/messaging/messageDeletion';
 import { createFrameInterceptor } from '../../support/frameInterceptor';
 import { setUpTestDevices } from '../../support/testDevices';
-import { createGroup } from '../../../dev/headless/scenarios';
+import { createGroup, syncDevices } from '../../../dev/headless/scenarios';
 import { CASE_CONTENT, waitForFileCount } from '../photos/support';
 import {
   createActionSender,
   dumpRecords,
   dumpStaleEntries,
-  syncDevices,
   waitForCompaction,
 } from './support';
 
@@ -141,10 +140,7 @@ test('a message that is deleted before it is sent never reaches the recipient', 
   const { alice, bob, conversationId } = await createPair();
   bob.platform.keyValueStorage.retainStaleEntries();
   alice.setOnline(false);
-  const messageId = alice.session.composer.sendText(
-    { conversationId, caseId: null },
-    'Wrong chat',
-  );
+  const messageId = alice.queueText(conversationId, 'Wrong chat');
   deleteForEveryone(alice.session, { conversationId, messageId });
   alice.setOnline(true);
   await syncDevices(conversationId, [alice, bob]);
@@ -161,10 +157,7 @@ test('a queued message that the server has stored without confirming is deleted 
   });
   await syncDevices(conversationId, [alice, bob]);
   interceptor.mapServerFrame = () => null;
-  const messageId = alice.session.composer.sendText(
-    { conversationId, caseId: null },
-    'Wrong chat',
-  );
+  const messageId = alice.queueText(conversationId, 'Wrong chat');
   await bob.waitForMessage(conversationId, messageId);
   alice.setOnline(false);
   deleteForEveryone(alice.session, { conversationId, messageId });

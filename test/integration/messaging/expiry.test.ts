@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wardline/protocol';
 import type { HeadlessDevice } from '../../../dev/headless/headlessDevice';
 import { sendPhotos, waitForPhoto } from '../../../dev/headless/photos';
-import { createGroup } from '../../../dev/headless/scenarios';
+import { createGroup, syncDevices } from '../../../dev/headless/scenarios';
 import { COMPACTION_DELAY_MS } from '../../../src/services/storage/compaction';
 import { setUpTestDevices } from '../../support/testDevices';
 import { waitForFileCount } from '../photos/support';
@@ -12,7 +12,6 @@ import {
   dumpStaleEntries,
   getUnreadCount,
   queueCase,
-  syncDevices,
 } from './support';
 
 const { createPair, getServer } = setUpTestDevices();

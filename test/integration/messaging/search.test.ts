@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { HeadlessDevice } from '../../../dev/headless/headlessDevice';
 import { sendPhotos } from '../../../dev/headless/photos';
+import { syncDevices } from '../../../dev/headless/scenarios';
 import { NOTES_CONVERSATION_ID } from '../../../src/services/conversations/conversationStore';
 import { deleteForEveryone } from '../../../src/services/messaging/messageDeletion';
 import {
@@ -13,7 +14,7 @@ import { createMessageEntry } from '../../../src/services/timeline/messageConten
 import { dumpDecryptedRecords } from '../../support/storageDumps';
 import { setUpTestDevices } from '../../support/testDevices';
 import { waitUntil } from '../../support/waitUntil';
-import { queueCase, syncDevices } from './support';
+import { queueCase } from './support';
 
 const { createPair, createDevice } = setUpTestDevices();
 

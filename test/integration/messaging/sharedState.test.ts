@@ -1,8 +1,12 @@
-import { connectDevices, createGroup } from '../../../dev/headless/scenarios';
+import {
+  connectDevices,
+  createGroup,
+  syncDevices,
+} from '../../../dev/headless/scenarios';
 import { listPinnedMessages } from '../../../src/services/timeline/displayedSettings';
 import { setUpTestDevices } from '../../support/testDevices';
 import { waitUntil } from '../../support/waitUntil';
-import { createActionSender, dumpRecords, syncDevices } from './support';
+import { createActionSender, dumpRecords } from './support';
 
 const { createPair, createDevice } = setUpTestDevices();
 

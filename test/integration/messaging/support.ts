@@ -1,5 +1,6 @@
 import { decodeBase64, decodeUtf8, encodeUtf8 } from '@wardline/protocol';
 import type { HeadlessDevice } from '../../../dev/headless/headlessDevice';
+import { syncDevices } from '../../../dev/headless/scenarios';
 import { decryptBytes } from '../../../src/services/e2ee/aead';
 import type { Composer } from '../../../src/services/messaging/composer';
 import { dumpDecryptedRecords } from '../../support/storageDumps';
@@ -7,18 +8,6 @@ import { waitUntil } from '../../support/waitUntil';
 import { CASE_CONTENT } from '../photos/support';
 
 export type Action = Parameters<Composer['sendAction']>[1];
-
-/** Resolves when every device has sent its outbox and applied the whole log. */
-export async function syncDevices(
-  conversationId: string,
-  devices: readonly HeadlessDevice[],
-) {
-  for (let round = 0; round < 2; round++) {
-    await Promise.all(
-      devices.map(device => device.syncConversation(conversationId)),
-    );
-  }
-}
 
 /** Returns a function that sends an action and waits until all `devices` have applied it. */
 export function createActionSender(

@@ -4,6 +4,7 @@ import type {
   HttpResponse,
   Platform,
 } from '../../../src/platform';
+import { EMPTY_CASE_FORM } from '../../../src/services/cases/caseForm';
 import { waitUntil } from '../../support/waitUntil';
 
 type SendRequest = (request: HttpRequest) => Promise<HttpResponse>;
@@ -48,14 +49,5 @@ export const waitForFileCount = (device: HeadlessDevice, fileCount: number) =>
 
 export const CASE_CONTENT = {
   kind: 'case',
-  details: {
-    title: 'Rhythm strip',
-    question: '',
-    situation: '',
-    background: '',
-    assessment: '',
-    recommendation: '',
-    patientReference: '',
-    tags: [],
-  },
+  details: { ...EMPTY_CASE_FORM, title: 'Rhythm strip', tags: [] },
 } as const;

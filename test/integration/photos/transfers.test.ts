@@ -7,7 +7,6 @@ import {
   sendPhotos,
   waitForPhoto,
 } from '../../../dev/headless/photos';
-import { getMainTimeline } from '../../../src/services/timeline/timelineStore';
 import { setUpTestDevices } from '../../support/testDevices';
 import { waitUntil } from '../../support/waitUntil';
 import {
@@ -53,7 +52,7 @@ test('photos queued offline are in the vault, survive a restart and are sent in 
     caption: 'first',
   });
   const secondRef = { ...firstRef, photoIndex: 1 };
-  alice.session.composer.sendText(getMainTimeline(conversationId), 'second');
+  alice.queueText(conversationId, 'second');
   await alice.restartApp();
   expect(alice.session.media.vault.listPhotos(conversationId, 9)).toEqual([
     secondRef,
@@ -80,7 +79,7 @@ test('going offline during an upload keeps the order of the queue', async () => 
     return forward(request);
   };
   const ref = await queuePhotos(alice, conversationId, { caption: 'first' });
-  alice.session.composer.sendText(getMainTimeline(conversationId), 'second');
+  alice.queueText(conversationId, 'second');
   await waitUntil(
     () =>
       uploads.requestCount === 1 &&
