@@ -12,12 +12,12 @@ import {
   readLog,
 } from '../support/rawConversation';
 import { RawSocket } from '../support/rawSocket';
+import { setUpTestServer } from '../support/setUpTestServer';
 import {
   connectSocket,
   downloadMedia,
   insertAccounts,
   uploadMedia,
-  useTestServer,
 } from './relay/support';
 
 const ROLES = [
@@ -30,7 +30,7 @@ const ROLES = [
 ];
 const servedRoutes = [];
 const sockets = [];
-const server = useTestServer({
+const server = setUpTestServer({
   registerExtraRoutes: app =>
     app.addHook(
       'onRoute',
@@ -114,7 +114,7 @@ const ADMINS = MEMBERS.with(-2, 'not_admin');
 const expectConnection = (refusal, outcome = 'ok') =>
   expectSignedIn(refusal).with(-1, outcome);
 
-const callWith =
+const callWithInput =
   (getInput = _scenario => ({})) =>
   async (scenario, routeName) =>
     scenario.caller.callRoute(routeName, await getInput(scenario));
@@ -127,7 +127,7 @@ async function querySubject({ caller, subject }, routeName) {
 }
 
 const submitAction = getAction =>
-  callWith(({ caller, subject, chat, conversationId }) => ({
+  callWithInput(({ caller, subject, chat, conversationId }) => ({
     conversationId,
     events: [chat.signAction(caller, getAction(subject))],
     sealedKeys: [],
@@ -144,25 +144,25 @@ const ROUTE_ROWS = {
   getReadiness: [EVERYONE, () => readOutcome(fetch(`${server.url}/ready`))],
   requestCode: [
     EVERYONE,
-    callWith(() => ({ phone: generatePhone(), channel: 'sms' })),
+    callWithInput(() => ({ phone: generatePhone(), channel: 'sms' })),
   ],
   verifyCode: [
     ROLES.map(() => 'invalid_code'),
-    callWith(({ subject }) => ({ phone: subject.phone, code: '000000' })),
+    callWithInput(({ subject }) => ({ phone: subject.phone, code: '000000' })),
   ],
-  signOut: [SIGNED_IN, callWith()],
-  getAccount: [SIGNED_IN, callWith()],
+  signOut: [SIGNED_IN, callWithInput()],
+  getAccount: [SIGNED_IN, callWithInput()],
   updateProfile: [
     SIGNED_IN,
-    callWith(() => ({ fullName: 'A', profession: 'nurse' })),
+    callWithInput(() => ({ fullName: 'A', profession: 'nurse' })),
   ],
-  deleteAccount: [SIGNED_IN, callWith()],
+  deleteAccount: [SIGNED_IN, callWithInput()],
   publishIdentity: [
     SIGNED_IN,
-    callWith(({ caller }) => ({ ...caller, deviceName: 'Phone' })),
+    callWithInput(({ caller }) => ({ ...caller, deviceName: 'Phone' })),
   ],
-  publishPrekey: [SIGNED_IN, callWith(({ caller }) => caller.prekey)],
-  registerPushToken: [SIGNED_IN, callWith(() => ({ token: 'token' }))],
+  publishPrekey: [SIGNED_IN, callWithInput(({ caller }) => caller.prekey)],
+  registerPushToken: [SIGNED_IN, callWithInput(() => ({ token: 'token' }))],
   setAvailability: [
     expectSignedIn(
       'not_connected',
@@ -171,42 +171,45 @@ const ROUTE_ROWS = {
       'not_connected',
       'ok',
     ),
-    callWith(({ subject }) => ({
+    callWithInput(({ subject }) => ({
       status: 'busy',
       endsAt: Date.now() + HOUR_MS,
       coverUserId: subject.userId,
     })),
   ],
-  clearAvailability: [SIGNED_IN, callWith()],
-  createInvite: [SIGNED_IN, callWith()],
+  clearAvailability: [SIGNED_IN, callWithInput()],
+  createInvite: [SIGNED_IN, callWithInput()],
   redeemInvite: [
     expectSignedIn('ok', 'invite_invalid', 'ok'),
-    callWith(({ subject }) => subject.callRoute('createInvite')),
+    callWithInput(({ subject }) => subject.callRoute('createInvite')),
   ],
-  listContacts: [SIGNED_IN, callWith()],
+  listContacts: [SIGNED_IN, callWithInput()],
   // A blocked user gets a connection's answers, so that the block is not revealed.
   requestConnection: [
     expectSignedIn('not_found', 'ok'),
-    callWith(({ subject }) => subject),
+    callWithInput(({ subject }) => subject),
   ],
   blockUser: [
     expectSignedIn('not_found', 'ok'),
-    callWith(({ subject }) => subject),
+    callWithInput(({ subject }) => subject),
   ],
   queryProfiles: [expectSignedIn('hidden', 'ok'), querySubject],
   queryKeys: [expectSignedIn('hidden', 'ok'), querySubject],
-  unblockUser: [SIGNED_IN, callWith(({ subject }) => subject)],
+  unblockUser: [SIGNED_IN, callWithInput(({ subject }) => subject)],
   acceptConnection: [
     expectConnection('not_found'),
-    callWith(({ connectionId }) => ({ connectionId })),
+    callWithInput(({ connectionId }) => ({ connectionId })),
   ],
   declineConnection: [
     expectConnection('not_found', 'invalid_state'),
-    callWith(({ connectionId }) => ({ connectionId })),
+    callWithInput(({ connectionId }) => ({ connectionId })),
   ],
   confirmConnection: [
     expectConnection('not_found'),
-    callWith(({ connectionId, subject }) => ({ ...subject, connectionId })),
+    callWithInput(({ connectionId, subject }) => ({
+      ...subject,
+      connectionId,
+    })),
   ],
   searchDirectory: [
     expectSignedIn('hidden'),
@@ -233,7 +236,7 @@ const ROUTE_ROWS = {
   appendControlEvents: [ADMINS, submitAction(() => ({ type: 'close_group' }))],
   restoreControlEvents: [
     MEMBERS_PAST_AND_PRESENT,
-    callWith(async ({ subjectSocket, conversationId }) => ({
+    callWithInput(async ({ subjectSocket, conversationId }) => ({
       conversationId,
       events: (await readLog(subjectSocket, conversationId)).flatMap(
         event => event.control ?? [],
@@ -252,7 +255,10 @@ const ROUTE_ROWS = {
         ),
       ),
   ],
-  confirmMediaDownload: [MEMBERS, callWith(({ objectKey }) => ({ objectKey }))],
+  confirmMediaDownload: [
+    MEMBERS,
+    callWithInput(({ objectKey }) => ({ objectKey })),
+  ],
   downloadMedia: [
     MEMBERS,
     ({ caller, objectKey }) =>
@@ -260,7 +266,7 @@ const ROUTE_ROWS = {
   ],
 };
 
-const useSocket = sendFrames => async scenario => {
+const sendOverSocket = sendFrames => async scenario => {
   const { caller } = scenario;
   const socket = await (caller.sessionToken
     ? connectSocket(server, caller)
@@ -274,7 +280,7 @@ const useSocket = sendFrames => async scenario => {
 
 /** An accepted receipt has no answer, so a receipt for an unknown conversation follows it. */
 const sendReceipt = type =>
-  useSocket(async (socket, { conversationId }) => {
+  sendOverSocket(async (socket, { conversationId }) => {
     const unknownId = randomUUID();
     socket.sendFrame({ type, conversationId, sequence: 1 });
     socket.sendFrame({ type, conversationId: unknownId, sequence: 1 });
@@ -289,7 +295,7 @@ const FRAME_ROWS = {
   ],
   ping: [
     SIGNED_IN,
-    useSocket(async socket => {
+    sendOverSocket(async socket => {
       socket.sendFrame({ type: 'ping' });
       return (
         await socket.waitUntil(() => socket.getFrames('pong', 'error')[0])
@@ -298,13 +304,13 @@ const FRAME_ROWS = {
   ],
   send: [
     MEMBERS,
-    useSocket((socket, { chat }) => socket.sendMessage(chat.target)),
+    sendOverSocket((socket, { chat }) => socket.sendMessage(chat.target)),
   ],
   ack: [MEMBERS_PAST_AND_PRESENT, sendReceipt('ack')],
   read: [MEMBERS_PAST_AND_PRESENT, sendReceipt('read')],
   sync: [
     expectSignedIn('not_member', 'not_member', 'hidden', 'ok'),
-    useSocket(async (socket, { conversationId }) =>
+    sendOverSocket(async (socket, { conversationId }) =>
       (await readLog(socket, conversationId)).some(
         event => event.type === 'message',
       )

@@ -108,7 +108,7 @@ async function prepareDeployment(
   };
 }
 
-export type ProductionDeployment = Awaited<
+type ProductionDeployment = Awaited<
   ReturnType<typeof createProductionDeployment>
 >;
 export type ServerProcess = Awaited<

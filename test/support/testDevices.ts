@@ -5,23 +5,17 @@ import {
   type RegistrationOptions,
 } from '../../dev/headless/scenarios';
 import { generatePhone } from './apiAccount';
-import {
-  startTestServer,
-  type TestServer,
-  type TestServerOptions,
-} from './testServer';
+import { setUpTestServer } from './setUpTestServer';
+import type { TestServerOptions } from './testServer';
 
 /**
  * Registers Jest hooks for one real server per test file. After each test, its devices are stopped,
  * and it fails if one of them reported an unexpected error.
  */
 export function setUpTestDevices(serverOptions?: TestServerOptions) {
-  let server: TestServer;
+  const server = setUpTestServer(serverOptions);
   const devices: HeadlessDevice[] = [];
 
-  beforeAll(async () => {
-    server = await startTestServer(serverOptions);
-  });
   afterEach(() => {
     const testDevices = devices.splice(0);
     testDevices.forEach(device => device.stopApp());
@@ -29,7 +23,6 @@ export function setUpTestDevices(serverOptions?: TestServerOptions) {
       testDevices.flatMap(device => device.platform.crashReporter.caughtErrors),
     ).toEqual([]);
   });
-  afterAll(() => server.close());
 
   async function createDevice(
     fullName: string,

@@ -13,7 +13,7 @@ import { toDeclaredProfile } from '../profiles/userViews';
 import type { AccountContext } from './accountContext';
 import { publishUserUpdate } from './accountService';
 import {
-  CLEARED_AVAILABILITY,
+  CLEARED_REACHABILITY,
   getUser,
   runSessionTransaction,
   updateUser,
@@ -26,17 +26,14 @@ async function clearDeviceData(
   userId: string,
 ): Promise<void> {
   await publishUserUpdate(context, transaction, userId, {
-    ...CLEARED_AVAILABILITY,
+    ...CLEARED_REACHABILITY,
     full_name: null,
     profession: null,
     specialisation: null,
     organisation: null,
-    is_listed: false,
     is_verified: false,
     identity_public_key: null,
-    prekey: null,
     device_name: null,
-    push_token: null,
   });
   await transaction
     .updateTable('users')
@@ -189,12 +186,7 @@ export async function applySignOut(
     .where('user_id', '=', user.id)
     .where('state', '=', 'active')
     .execute();
-  await publishUserUpdate(context, transaction, user.id, {
-    ...CLEARED_AVAILABILITY,
-    is_listed: false,
-    prekey: null,
-    push_token: null,
-  });
+  await publishUserUpdate(context, transaction, user.id, CLEARED_REACHABILITY);
   await deleteInvites(transaction, user.id);
   await context.relay.closeSessions(transaction, user.id, 'unauthenticated');
   if (user.identity_public_key) {

@@ -15,7 +15,7 @@ import {
   insertPhoneBlock,
   toPhoneBlock,
 } from './phoneBlocks';
-import { CLEARED_AVAILABILITY, lockUsers } from './userRepository';
+import { CLEARED_REACHABILITY, lockUsers } from './userRepository';
 
 function runOperatorAction(
   context: ServerContext,
@@ -56,7 +56,7 @@ async function revokeAllSessions(
     .execute();
 }
 
-export function findUserByPhone(
+function findUserByPhone(
   context: ServerContext,
   phone: string,
 ): Promise<UserRow | undefined> {
@@ -127,12 +127,7 @@ export async function applyRevocation(
 ): Promise<void> {
   await revokeAllSessions(transaction, userId);
   await context.relay.closeSessions(transaction, userId, 'session_revoked');
-  await publishUserUpdate(context, transaction, userId, {
-    ...CLEARED_AVAILABILITY,
-    is_listed: false,
-    prekey: null,
-    push_token: null,
-  });
+  await publishUserUpdate(context, transaction, userId, CLEARED_REACHABILITY);
   await deleteInvites(transaction, userId);
   await context.relay.suspendMemberships(transaction, userId, 'revoked');
 }

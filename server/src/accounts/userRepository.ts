@@ -12,6 +12,14 @@ export const CLEARED_AVAILABILITY = {
   cover_user_id: null,
 } satisfies UserUpdate;
 
+/** Applies whenever an account loses its device. */
+export const CLEARED_REACHABILITY = {
+  ...CLEARED_AVAILABILITY,
+  is_listed: false,
+  prekey: null,
+  push_token: null,
+} satisfies UserUpdate;
+
 /** Every change to an account or a pair of accounts holds these locks. Id order prevents deadlocks. */
 export function lockUsers(
   transaction: DatabaseTransaction,

@@ -18,25 +18,26 @@ export function selectOtherUserId(userId: string): RawBuilder<string> {
   return sql`case requester_id when ${userId} then addressee_id else requester_id end`;
 }
 
+function selectConnectionPeers(database: Database, userId: string) {
+  return database
+    .selectFrom('connections')
+    .select(selectOtherUserId(userId).as('other_id'))
+    .where(matchConnectionsOf(userId));
+}
+
 /** The other sides of the user's requests and connections, confirmed or not. */
 export async function listConnectedUserIds(
   database: Database,
   userId: string,
 ): Promise<string[]> {
-  const rows = await database
-    .selectFrom('connections')
-    .select(selectOtherUserId(userId).as('other_id'))
-    .where(matchConnectionsOf(userId))
+  const rows = await selectConnectionPeers(database, userId)
     .where('state', '<>', 'declined')
     .execute();
   return rows.map(row => row.other_id);
 }
 
 export function selectConfirmedConnections(database: Database, userId: string) {
-  return database
-    .selectFrom('connections')
-    .select(selectOtherUserId(userId).as('other_id'))
-    .where(matchConnectionsOf(userId))
+  return selectConnectionPeers(database, userId)
     .where('state', '=', 'accepted')
     .where('unconfirmed_user_id', 'is', null);
 }
@@ -46,10 +47,7 @@ export async function listUnconfirmedColleagueIds(
   database: Database,
   userId: string,
 ): Promise<string[]> {
-  const rows = await database
-    .selectFrom('connections')
-    .select(selectOtherUserId(userId).as('other_id'))
-    .where(matchConnectionsOf(userId))
+  const rows = await selectConnectionPeers(database, userId)
     .where('unconfirmed_user_id', '<>', userId)
     .where('was_blocked', '=', false)
     .execute();
@@ -88,11 +86,8 @@ export async function findOtherUserId(
   userId: string,
   connectionId: string,
 ): Promise<string | undefined> {
-  const row = await database
-    .selectFrom('connections')
-    .select(selectOtherUserId(userId).as('other_id'))
+  const row = await selectConnectionPeers(database, userId)
     .where('id', '=', connectionId)
-    .where(matchConnectionsOf(userId))
     .executeTakeFirst();
   return row?.other_id;
 }

@@ -6,7 +6,7 @@ import {
 } from './connectionRepository';
 
 /** The users whose connection with `userId` is accepted, confirmed and not blocked in either direction. */
-export function selectAcceptedConnections(database: Database, userId: string) {
+function selectAcceptedConnections(database: Database, userId: string) {
   return database
     .selectFrom(selectConfirmedConnections(database, userId).as('confirmed'))
     .select('other_id')

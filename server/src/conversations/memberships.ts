@@ -21,10 +21,7 @@ export type Membership = Readonly<
   Omit<Selectable<MembershipsTable>, 'acknowledged_at' | 'updated_at'>
 >;
 
-export function isActiveDevice(
-  chain: ChainState | null,
-  device: Device,
-): boolean {
+function isActiveDevice(chain: ChainState | null, device: Device): boolean {
   return (
     chain !== null &&
     findMember(chain, device.userId)?.identityPublicKey ===

@@ -1,14 +1,15 @@
 import {
-  ProtocolError,
   type ChainState,
   type Cursor,
+  listAllMembers,
+  ProtocolError,
 } from '@wardline/protocol';
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../database/types';
 
 function getDirectPairKey(chain: ChainState): string | null {
   return chain.kind === 'direct' && !chain.isClosed && chain.members.length > 0
-    ? [...chain.members, ...chain.suspendedMembers]
+    ? listAllMembers(chain)
         .map(member => member.userId)
         .sort()
         .join(':')

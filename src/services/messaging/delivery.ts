@@ -70,7 +70,7 @@ export function createDelivery(
     kind: WatermarkKind,
     updates: readonly MemberWatermark[],
   ): void {
-    const tableId = `${conversationId}/${conversations.logStates.get(conversationId).generation}/${kind}`;
+    const tableId = `${conversationId}/${conversations.getGeneration(conversationId)}/${kind}`;
     const watermarks = { ...watermarkTable.get(tableId) };
     for (const { userId: memberId, ...watermark } of updates) {
       if (watermark.sequence >= (watermarks[memberId]?.sequence ?? 1)) {
@@ -233,5 +233,3 @@ export function createDelivery(
     },
   };
 }
-
-export type Delivery = ReturnType<typeof createDelivery>;

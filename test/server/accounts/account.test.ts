@@ -15,10 +15,10 @@ import {
   registerConnectedPair,
   registerPair,
   sendRequest,
-  setUpServer,
+  setUpFixedClockServer,
 } from './support';
 
-const server = setUpServer();
+const server = setUpFixedClockServer();
 
 test('registration needs a profile and an identity key, and the key cannot change', async () => {
   const { userId, callRoute } = await createApiSession(server);

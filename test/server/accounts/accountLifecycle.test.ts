@@ -15,10 +15,10 @@ import {
   registerConnectedPair,
   registerPair,
   searchNames,
-  setUpServer,
+  setUpFixedClockServer,
 } from './support';
 
-const server = setUpServer();
+const server = setUpFixedClockServer();
 
 async function listAuditTypes(userId: string) {
   const { rows } = await server.context.pool.query(

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@wardline/protocol';
 import { createRouteCaller, generatePhone } from '../../support/apiAccount';
-import { countOutcomes, setUpServer } from './support';
+import { countOutcomes, setUpFixedClockServer } from './support';
 
 const limits = {
   codeRequestsPerAddressPerHour: 1,
@@ -19,7 +19,7 @@ function requestCodeFrom(serverUrl: string, forwardedFor: string) {
 }
 
 describe('without a trusted proxy', () => {
-  const server = setUpServer({ limits });
+  const server = setUpFixedClockServer({ limits });
 
   test('X-Forwarded-For is ignored, and the refusal names the limit', async () => {
     expect((await requestCodeFrom(server.url, '192.0.2.1')).status).toBe(200);
@@ -52,7 +52,10 @@ describe('without a trusted proxy', () => {
 });
 
 describe('behind a trusted proxy', () => {
-  const server = setUpServer({ limits, trustedProxies: ['127.0.0.0/8'] });
+  const server = setUpFixedClockServer({
+    limits,
+    trustedProxies: ['127.0.0.0/8'],
+  });
 
   test('the address that the proxy appended is counted', async () => {
     expect((await requestCodeFrom(server.url, '192.0.2.1')).status).toBe(200);

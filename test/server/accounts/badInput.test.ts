@@ -6,9 +6,11 @@ import {
   registerApiAccount,
   type ApiAccount,
 } from '../../support/apiAccount';
-import { expectRefusal, setUpServer } from './support';
+import { expectRefusal, setUpFixedClockServer } from './support';
 
-const server = setUpServer({ limits: { inviteGuessesPerHour: 1000 } });
+const server = setUpFixedClockServer({
+  limits: { inviteGuessesPerHour: 1000 },
+});
 const BAD_VALUES = [
   undefined,
   null,

@@ -14,10 +14,12 @@ import {
   registerConnectedPair,
   registerPair,
   sendRequest,
-  setUpServer,
+  setUpFixedClockServer,
 } from './support';
 
-const server = setUpServer({ limits: { connectionRequestsPerDay: 4 } });
+const server = setUpFixedClockServer({
+  limits: { connectionRequestsPerDay: 4 },
+});
 
 async function canStartChat(user: ApiSession, other: ApiSession) {
   return (

@@ -4,10 +4,10 @@ import {
   countOutcomes,
   expectRefusal,
   searchNames,
-  setUpServer,
+  setUpFixedClockServer,
 } from './support';
 
-const server = setUpServer({
+const server = setUpFixedClockServer({
   limits: { directoryPageSize: 3, directoryQueriesPerMinute: 10 },
 });
 const JOSE = 'José Müller-Ødegård';

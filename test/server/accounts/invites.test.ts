@@ -6,10 +6,10 @@ import {
   listContacts,
   listContactStates,
   registerPair,
-  setUpServer,
+  setUpFixedClockServer,
 } from './support';
 
-const server = setUpServer({
+const server = setUpFixedClockServer({
   limits: { inviteGuessesPerHour: 3, inviteCreationsPerDay: 5 },
 });
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { toTermRows } from '../../../server/src/directory/directoryRepository';
 import { registerApiAccount, type ApiAccount } from '../../support/apiAccount';
-import { setUpServer } from './support';
+import { setUpFixedClockServer } from './support';
 
-const server = setUpServer({ limits: { directoryPageSize: 100 } });
+const server = setUpFixedClockServer({ limits: { directoryPageSize: 100 } });
 // Names sort by index, so a scan in result order meets the nurses and the oncologists last.
 const profiles = Array.from({ length: 900 }, (_, index) => ({
   userId: randomUUID(),

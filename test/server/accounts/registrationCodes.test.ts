@@ -6,9 +6,9 @@ import {
 } from '@wardline/protocol';
 import { deleteExpiredRecords } from '../../../server/src/jobs/deleteExpiredRecords';
 import { createRouteCaller, generatePhone } from '../../support/apiAccount';
-import { countOutcomes, expectRefusal, setUpServer } from './support';
+import { countOutcomes, expectRefusal, setUpFixedClockServer } from './support';
 
-const server = setUpServer();
+const server = setUpFixedClockServer();
 let serverUrls: string[];
 let phone: string;
 

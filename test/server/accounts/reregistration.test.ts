@@ -18,10 +18,10 @@ import {
   registerPair,
   searchNames,
   sendRequest,
-  setUpServer,
+  setUpFixedClockServer,
 } from './support';
 
-const server = setUpServer();
+const server = setUpFixedClockServer();
 
 function registerAgain({ phone }: ApiAccount, fullName = 'Claimed Name') {
   return registerApiAccount(server, { phone, fullName });

@@ -9,27 +9,16 @@ import {
   type ApiAccountOptions,
   type ApiSession,
 } from '../../support/apiAccount';
-import {
-  startTestServer,
-  type TestServer,
-  type TestServerOptions,
-} from '../../support/testServer';
+import { setUpTestServer } from '../../support/setUpTestServer';
+import type { TestServer, TestServerOptions } from '../../support/testServer';
 
-/** Returns an object that is filled in before the first test. Time moves only through `advanceTime`. */
-export function setUpServer(options: TestServerOptions = {}): TestServer {
-  const server = {} as TestServer;
+/** Time moves only through `advanceTime`. */
+export function setUpFixedClockServer(options?: TestServerOptions): TestServer {
   const startTimeMs = Date.now();
-  beforeAll(async () => {
-    Object.assign(
-      server,
-      await startTestServer({
-        clock: { getWallTimeMs: () => startTimeMs },
-        ...options,
-      }),
-    );
+  return setUpTestServer({
+    clock: { getWallTimeMs: () => startTimeMs },
+    ...options,
   });
-  afterAll(() => server.close());
-  return server;
 }
 
 export function expectRefusal(

@@ -4,7 +4,7 @@ import { z } from 'zod';
 export const SEED = Number(process.env.FUZZ_SEED ?? 20_270_108);
 export const RUN_COUNT = Number(process.env.FUZZ_RUN_COUNT ?? 60);
 
-export const malformedValues = fc.oneof(
+const malformedValues = fc.oneof(
   fc.jsonValue({ maxDepth: 2, stringUnit: 'binary' }),
   fc.constantFrom(
     undefined,

@@ -11,7 +11,8 @@ import { documentedRoutes } from '../../../server/src/http/createOpenApiDocument
 import { runRetention } from '../../../server/src/retention/runRetention';
 import { RawConversation, readLog } from '../../support/rawConversation';
 import { RawSocket } from '../../support/rawSocket';
-import { createChat, insertAccounts, useTestServer } from '../relay/support';
+import { setUpTestServer } from '../../support/setUpTestServer';
+import { createChat, insertAccounts } from '../relay/support';
 import {
   createNearValidValues,
   encodeWithDamage,
@@ -20,7 +21,7 @@ import {
 } from './arbitraries';
 
 const ERROR_LOG_LEVEL = 50;
-const server = useTestServer();
+const server = setUpTestServer();
 let chat;
 let members;
 let caller;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Client } from 'pg';
 import { registerApiAccount } from '../../support/apiAccount';
 import { RawConversation } from '../../support/rawConversation';
+import { setUpTestServer } from '../../support/setUpTestServer';
 import { waitUntil } from '../../support/waitUntil';
 import {
   connectSocket,
@@ -11,12 +12,11 @@ import {
   listIntegers,
   lockConversation,
   readHeads,
-  useTestServer,
   waitForMessages,
   waitForWatermark,
 } from './support';
 
-const server = useTestServer();
+const server = setUpTestServer();
 let peer;
 
 beforeAll(async () => {

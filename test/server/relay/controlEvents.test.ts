@@ -5,14 +5,10 @@ import {
   RawConversation,
   toIdentity,
 } from '../../support/rawConversation';
-import {
-  createChat,
-  expectRefusal,
-  insertAccounts,
-  useTestServer,
-} from './support';
+import { setUpTestServer } from '../../support/setUpTestServer';
+import { createChat, expectRefusal, insertAccounts } from './support';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 function submitAlone(
   chat,

@@ -5,16 +5,16 @@ import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { MAX_MEDIA_BYTES } from '@wardline/protocol';
 import { toIdentity } from '../../support/rawConversation';
+import { setUpTestServer } from '../../support/setUpTestServer';
 import { waitUntil } from '../../support/waitUntil';
 import {
   createChat,
   downloadMedia,
   insertAccounts,
   uploadMedia,
-  useTestServer,
 } from './support';
 
-const server = useTestServer({ limits: { mediaQuotaBytes: 12_000_000 } });
+const server = setUpTestServer({ limits: { mediaQuotaBytes: 12_000_000 } });
 
 async function createUploadTarget(memberCount = 2) {
   const { chat, conversationId, members } = await createChat(

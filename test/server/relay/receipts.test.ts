@@ -1,6 +1,7 @@
 import { MAX_GROUP_MEMBER_COUNT } from '@wardline/protocol';
 import { connectAccounts } from '../../support/apiAccount';
 import { toIdentity } from '../../support/rawConversation';
+import { setUpTestServer } from '../../support/setUpTestServer';
 import {
   connectSocket,
   createChat,
@@ -8,11 +9,10 @@ import {
   insertAccounts,
   readHeads,
   syncPage,
-  useTestServer,
   waitForWatermark,
 } from './support';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 test('a receipt reaches only the senders of the messages that it covers', async () => {
   const {

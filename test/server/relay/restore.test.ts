@@ -10,16 +10,16 @@ import {
   readLog,
   toIdentity,
 } from '../../support/rawConversation';
+import { setUpTestServer } from '../../support/setUpTestServer';
 import {
   connectSocket,
   createChat,
   expectRefusal,
   insertAccounts,
   readHeads,
-  useTestServer,
 } from './support';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 function uploadEvents(caller, conversationId, events) {
   return caller.callRoute('restoreControlEvents', { conversationId, events });

@@ -6,6 +6,7 @@ import { DAY_MS, HOUR_MS } from '@wardline/protocol';
 import { getDate } from '../../../server/src/context';
 import { runRetention } from '../../../server/src/retention/runRetention';
 import { readLog } from '../../support/rawConversation';
+import { setUpTestServer } from '../../support/setUpTestServer';
 import { waitUntil } from '../../support/waitUntil';
 import {
   createChat,
@@ -13,11 +14,10 @@ import {
   getSequences,
   syncPage,
   uploadMedia,
-  useTestServer,
   waitForWatermark,
 } from './support';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 function runRetentionAfter(durationMs) {
   server.clock.advanceTime(durationMs);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_CIPHERTEXT_BYTES } from '@wardline/protocol';
 import { generateBase64, readLog } from '../../support/rawConversation';
+import { setUpTestServer } from '../../support/setUpTestServer';
 import {
   connectSocket,
   createChat,
@@ -9,11 +10,10 @@ import {
   insertAccounts,
   listIntegers,
   lockConversation,
-  useTestServer,
   waitForMessages,
 } from './support';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 test('sender, recipient and sync get the same event', async () => {
   const {

@@ -6,6 +6,7 @@ import {
 import { createApiSession } from '../../support/apiAccount';
 import { generateBase64, readLog } from '../../support/rawConversation';
 import { RawSocket } from '../../support/rawSocket';
+import { setUpTestServer } from '../../support/setUpTestServer';
 import { waitUntil } from '../../support/waitUntil';
 import {
   connectSocket,
@@ -15,7 +16,6 @@ import {
   insertAccounts,
   listIntegers,
   lockConversation,
-  useTestServer,
 } from './support';
 
 async function expectClosedWith(socket, expectedError) {
@@ -35,7 +35,7 @@ function createLimitMatcher(limitName) {
 }
 
 describe('default limits', () => {
-  const server = useTestServer();
+  const server = setUpTestServer();
 
   test.each([
     ['unauthenticated', { type: 'ping' }],
@@ -196,7 +196,7 @@ describe('default limits', () => {
 });
 
 describe('rates', () => {
-  const server = useTestServer({
+  const server = setUpTestServer({
     limits: { sendsPerSecond: 3, framesPerSecond: 100 },
   });
 
@@ -230,7 +230,7 @@ describe('rates', () => {
 });
 
 describe('unauthenticated socket count', () => {
-  const server = useTestServer({ limits: { maxUnauthenticatedSockets: 1 } });
+  const server = setUpTestServer({ limits: { maxUnauthenticatedSockets: 1 } });
 
   test('is limited, and excludes authenticated sockets', async () => {
     await connectSocket(server, (await insertAccounts(server, 1))[0]);
@@ -244,7 +244,7 @@ describe('unauthenticated socket count', () => {
 });
 
 describe('hello timeout', () => {
-  const server = useTestServer({ limits: { helloTimeoutMs: 20 } });
+  const server = setUpTestServer({ limits: { helloTimeoutMs: 20 } });
 
   test('closes a silent socket', async () => {
     await expectClosedWith(await RawSocket.open(server.url), {
@@ -254,7 +254,7 @@ describe('hello timeout', () => {
 });
 
 describe('heartbeat', () => {
-  const server = useTestServer({ limits: { socketHeartbeatIntervalMs: 50 } });
+  const server = setUpTestServer({ limits: { socketHeartbeatIntervalMs: 50 } });
 
   test('drops a socket that stops answering', async () => {
     const socket = await RawSocket.open(server.url, { autoPong: false });

@@ -9,22 +9,8 @@ import {
 } from '../../support/apiAccount';
 import { RawConversation } from '../../support/rawConversation';
 import { RawSocket } from '../../support/rawSocket';
-import {
-  startTestServer,
-  type TestServer,
-  type TestServerOptions,
-} from '../../support/testServer';
+import type { TestServer } from '../../support/testServer';
 import { waitUntil } from '../../support/waitUntil';
-
-/** Starts a server for the enclosing test file or `describe` block. */
-export function useTestServer(options?: TestServerOptions): TestServer {
-  const server = {} as TestServer;
-  beforeAll(async () => {
-    Object.assign(server, await startTestServer(options));
-  });
-  afterAll(() => server.close());
-  return server;
-}
 
 /** Inserts registered accounts, each connected with the first. */
 export function insertAccounts(

@@ -5,6 +5,7 @@ import {
   readLog,
   toIdentity,
 } from '../../support/rawConversation';
+import { setUpTestServer } from '../../support/setUpTestServer';
 import {
   connectSocket,
   createChat,
@@ -12,11 +13,10 @@ import {
   insertAccounts,
   lockConversation,
   readHeads,
-  useTestServer,
   waitForWatermark,
 } from './support';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 function registerAgain({ phone }) {
   return registerApiAccount(server, { phone });

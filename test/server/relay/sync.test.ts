@@ -5,6 +5,7 @@ import {
   readLog,
   toIdentity,
 } from '../../support/rawConversation';
+import { setUpTestServer } from '../../support/setUpTestServer';
 import {
   connectSocket,
   createChat,
@@ -13,10 +14,9 @@ import {
   insertAccounts,
   readHeads,
   syncPage,
-  useTestServer,
 } from './support';
 
-const server = useTestServer({
+const server = setUpTestServer({
   limits: { maxSyncPageEventCount: 4, maxSyncPageBytes: 20_000 },
 });
 

@@ -1,7 +1,8 @@
+import { setUpTestServer } from '../../support/setUpTestServer';
 import { waitUntil } from '../../support/waitUntil';
-import { createChat, useTestServer } from './support';
+import { createChat } from './support';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 test('only offline members that have not blocked the sender are woken, without content', async () => {
   const peer = await server.startPeer();

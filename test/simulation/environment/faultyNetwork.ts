@@ -51,7 +51,7 @@ export function createFaultyNetwork(
   }
 
   /** Returns false when the frame or HTTP message is dropped. */
-  function transmit(
+  function transmitMessage(
     unit: 'frames' | 'http_messages',
     direction: Direction,
     deliver: () => void,
@@ -96,7 +96,7 @@ export function createFaultyNetwork(
     const { promise, resolve, reject } = Promise.withResolvers<HttpResponse>();
     const rejectRequest = () => reject(signal.reason);
     signal.addEventListener('abort', rejectRequest);
-    transmit('http_messages', 'upstream', () => {
+    transmitMessage('http_messages', 'upstream', () => {
       const url = resolveUrl(request.url);
       if (!url) {
         return reject(new Error('no server process is listening'));
@@ -115,7 +115,9 @@ export function createFaultyNetwork(
               `status 500: ${request.method} ${new URL(url).pathname}`,
             );
           }
-          transmit('http_messages', 'downstream', () => resolve(response));
+          transmitMessage('http_messages', 'downstream', () =>
+            resolve(response),
+          );
         }, reject);
     });
     return promise.finally(() =>
@@ -140,7 +142,7 @@ export function createFaultyNetwork(
       pendingRequests.delete(requestId);
     }
     function transmitFrame(direction: Direction, deliver: () => void): void {
-      if (!transmit('frames', direction, deliver)) {
+      if (!transmitMessage('frames', direction, deliver)) {
         socketsWithDroppedFrames.add(socket);
       }
     }
