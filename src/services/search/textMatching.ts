@@ -6,6 +6,8 @@ import {
 import { getPrimaryText } from '../timeline/messageContent';
 import type { MessageContent } from '../timeline/types';
 
+/** Folded texts are stored, so any change to the result of `foldText` or `foldSearchText` needs a new version. */
+export const FOLDING_VERSION = 1;
 /** A code point with its combining marks, which a highlight must not separate. */
 const CHARACTER_PATTERN = /\P{M}\p{M}*|\p{M}+/gu;
 /** Invisible characters, and the apostrophes and quotation marks that keyboards substitute or people omit. */
@@ -37,13 +39,21 @@ export function parseSearchTerms(query: string): string[] {
     .filter(Boolean);
 }
 
-/**
- * Terms match as substrings in any order, so scripts without spaces need no word segmentation.
- * White space after a digit is ignored, so that "5mg" finds "5 mg" and an identifier is found in any grouping.
- */
-export function matchesTerms(text: string, terms: readonly string[]): boolean {
-  const foldedText = foldCharacters(text).replace(/(\d)\s+/g, '$1');
+/** White space after a digit is dropped, so that "5mg" finds "5 mg" and an identifier is found in any grouping. */
+export function foldText(text: string): string {
+  return foldCharacters(text).replace(/(\d)\s+/g, '$1');
+}
+
+/** Terms match as substrings in any order, so scripts without spaces need no word segmentation. */
+export function containsTerms(
+  foldedText: string,
+  terms: readonly string[],
+): boolean {
   return terms.every(term => foldedText.includes(term));
+}
+
+export function matchesTerms(text: string, terms: readonly string[]): boolean {
+  return containsTerms(foldText(text), terms);
 }
 
 /** Excludes earlier revisions, so that a result never shows text that has been corrected. */
