@@ -49,8 +49,10 @@ export function createLogSync(
   const completeSyncs = createEventChannel<ServerFrameOf<'ready'>>();
   let initialSync: InitialSync | null = null;
 
-  async function requestPage(conversationId: string) {
-    const { cursor } = logStates.get(conversationId);
+  async function requestPage(
+    conversationId: string,
+    cursor = logStates.get(conversationId).cursor,
+  ) {
     try {
       return await socket.sendRequest({
         type: 'sync',
@@ -77,8 +79,11 @@ export function createLogSync(
       await uploadChain(context, stores, conversationId, 0);
     }
     let canRecover = true;
+    let prefetchedAnswer: ReturnType<typeof requestPage> | null = null;
     for (;;) {
-      const answer = await requestPage(conversationId);
+      const answer: Awaited<ReturnType<typeof requestPage>> =
+        await (prefetchedAnswer ?? requestPage(conversationId));
+      prefetchedAnswer = null;
       if (answer.type === 'log_reset' && canRecover) {
         // Without a local chain there is nothing to restore: this device has not been admitted.
         if (!conversations.chains.get(conversationId)) {
@@ -93,6 +98,11 @@ export function createLogSync(
           'unavailable',
           `unexpected answer to sync: conversationId=${conversationId} type=${answer.type}`,
         );
+      }
+      // The next page arrives while this one is applied. It is discarded if applying fails.
+      if (answer.hasMore) {
+        prefetchedAnswer = requestPage(conversationId, answer.cursor);
+        prefetchedAnswer.catch(() => {});
       }
       await logApplier.applyEvents(
         answer.events.filter(event => event.conversationId === conversationId),

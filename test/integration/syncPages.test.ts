@@ -1,0 +1,28 @@
+import { setUpTestDevices } from '../support/testDevices';
+
+const { createPair } = setUpTestDevices({
+  limits: { maxSyncPageEventCount: 3 },
+});
+
+test('a storage error in one page loses no message, although the next page has been requested', async () => {
+  const { alice, bob, conversationId } = await createPair();
+  const texts = Array.from({ length: 14 }, (_value, index) => `Bed ${index}`);
+  bob.setOnline(false);
+  for (const text of texts) {
+    await alice.sendText(conversationId, text);
+  }
+
+  let failureCount = 0;
+  bob.disk.setWriteHook(({ key, value }) => {
+    const isThirdPage = bob.listTexts(conversationId).length > 6;
+    if (key === 'journal' && value && isThirdPage && failureCount === 0) {
+      failureCount += 1;
+      throw new Error('disk is full');
+    }
+  });
+  bob.setOnline(true);
+  await bob.waitUntil(() => bob.listTexts(conversationId).includes('Bed 13'));
+  expect(failureCount).toBe(1);
+  expect(bob.listTexts(conversationId)).toEqual(texts);
+  expect(bob.platform.crashReporter.caughtErrors.splice(0)).not.toEqual([]);
+});
