@@ -1,5 +1,5 @@
 import type { AvailabilityStatus } from '@wardline/protocol';
-import { formatCount } from './common';
+import { formatCount, isolateName } from './common';
 
 const statuses: Readonly<Record<AvailabilityStatus, string>> = {
   available: 'Available',
@@ -13,7 +13,7 @@ export const availabilityText = {
   title: 'Availability',
   notSet: 'Not set',
   explanation:
-    'Your connections see this until it ends. So does anyone who finds you, if your profile is listed.',
+    'Your colleagues see this until it ends. So does anyone who finds you, if your profile is listed.',
   status: 'Status',
   until: 'Until',
   dayStepper: {
@@ -30,7 +30,8 @@ export const availabilityText = {
   cover: 'Covering colleague',
   noCover: 'Nobody',
   searchColleagues: 'Search colleagues',
-  noColleagues: 'No colleagues found. Only your connections can cover for you.',
+  noColleagues:
+    'No colleagues found. Only people in your Contacts can cover for you.',
   moreColleagues: 'Search to find other colleagues.',
   clear: 'Clear availability',
   saved: 'Availability saved',
@@ -47,6 +48,6 @@ export const availabilityText = {
   formatStatus: (status: AvailabilityStatus, until: string) =>
     `${statuses[status]} until ${until}`,
   formatAway: (name: string, status: AvailabilityStatus, until: string) =>
-    `${name} is ${statuses[status].toLowerCase()} until ${until}`,
-  formatCover: (name: string) => `${name} is covering.`,
+    `${isolateName(name)} is ${statuses[status].toLowerCase()} until ${until}`,
+  formatCover: (name: string) => `${isolateName(name)} is covering.`,
 };

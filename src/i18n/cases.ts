@@ -1,7 +1,7 @@
 import { MAX_TAG_COUNT, MAX_TAG_LENGTH } from '@wardline/protocol';
 import type { CaseField } from '../services/cases/caseForm';
 import type { CaseAction, CaseStatus } from '../services/cases/caseView';
-import { formatCount } from './common';
+import { formatCount, isolateName } from './common';
 
 export const caseFieldLabels: Readonly<Record<CaseField, string>> = {
   title: 'Title',
@@ -56,7 +56,8 @@ export const caseText = {
       : 'Card shared again',
   formatSharedCopy: (authorName: string) =>
     `Shared again. First posted by ${authorName}.`,
-  formatByline: (name: string, time: string) => `${name} · ${time}`,
+  formatByline: (name: string, time: string) =>
+    `${isolateName(name)} · ${time}`,
   formatPatient: (reference: string) => `Patient: ${reference}`,
   formatReplyCount: (count: number) => formatCount(count, 'reply', 'replies'),
   formatThreadLabel: (

@@ -1,3 +1,5 @@
+import { isolateName } from './common';
+
 export const chatInfoText = {
   title: 'Chat info',
   profile: 'Profile',
@@ -28,7 +30,7 @@ export const safetyCodeText = {
   compare: 'Compare safety code',
   showOwn: 'Show my safety code',
   ownPhone: 'Your phone',
-  formatPhoneLabel: (name: string) => `${name}’s phone`,
+  formatPhoneLabel: (name: string) => `${isolateName(name)}’s phone`,
   ownInstructions:
     'Read these digits to a colleague who is checking your new phone, in person or on a call where they know your voice.',
   formatNewPhoneInstructions: (name: string) =>
@@ -36,5 +38,5 @@ export const safetyCodeText = {
   formatInstructions: (name: string) =>
     `Compare these digits with the ones ${name} sees for you, in person or on a call where you know their voice.`,
   explanation:
-    'If they match, your messages reach their phone and nobody is in between. If they don’t, send no patient details and tell your IT team.',
+    'If they match, your messages reach their phone and nobody is in between. If they don’t, send no patient details and tell your administrator.',
 };

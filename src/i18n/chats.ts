@@ -1,5 +1,5 @@
 import type { SocketStatus } from '../services/socket/socketClient';
-import { formatCount } from './common';
+import { formatCount, hasRightToLeftText, isolateName } from './common';
 
 export const chatsText = {
   heading: 'Wardline chats',
@@ -15,11 +15,11 @@ export const chatsText = {
   notDelivered: 'Not delivered:',
   earlierNotSent: 'An earlier message wasn’t sent',
   noMessages: 'No messages yet',
-  chainFault: 'This chat couldn’t be verified',
+  chainFault: 'Couldn’t be verified',
   muted: 'Muted',
   searchColleagues: 'Search colleagues',
   formatPreviewWithSender: (sender: string, preview: string) =>
-    `${sender}: ${preview}`,
+    `${hasRightToLeftText(preview) ? sender : isolateName(sender)}: ${preview}`,
   formatUnreadCount: (count: number) => formatCount(count, 'unread message'),
 };
 

@@ -7,12 +7,25 @@ export function formatCount(
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+const LEFT_TO_RIGHT_MARK = '\u200e';
+
+export const hasRightToLeftText = (text: string) =>
+  RIGHT_TO_LEFT_PATTERN.test(text);
+
+/** Stops a right-to-left `name` from reversing the sentence that it starts, or a dose that follows it. */
+export function isolateName(name: string): string {
+  return hasRightToLeftText(name)
+    ? `${LEFT_TO_RIGHT_MARK}${name}${LEFT_TO_RIGHT_MARK}`
+    : name;
+}
+
 /** "Ana, Ben and Cy"; past `maxNameCount` names, "Ana, Ben, Cy and 4 others". */
 export function formatNameList(
   names: readonly string[],
   maxNameCount = 3,
 ): string {
-  const items = names.slice(0, maxNameCount);
+  const items = names.slice(0, maxNameCount).map(isolateName);
   if (names.length > maxNameCount) {
     items.push(formatCount(names.length - maxNameCount, 'other'));
   }

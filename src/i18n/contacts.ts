@@ -1,5 +1,5 @@
 import type { Account } from '@wardline/protocol';
-import { formatCount, formatNameList } from './common';
+import { formatCount, formatNameList, isolateName } from './common';
 
 export const contactsText = {
   title: 'Contacts',
@@ -60,19 +60,19 @@ export const contactActionText = {
   block: {
     label: 'Block',
     formatLabel: name => `Block ${name}`,
-    formatSuccess: name => `${name} is blocked`,
+    formatSuccess: name => `${isolateName(name)} is blocked`,
     warning:
       'You won’t see their requests or messages, even urgent ones or those in groups you share. They aren’t told.',
   },
   unblock: {
     label: 'Unblock',
     formatLabel: name => `Unblock ${name}`,
-    formatSuccess: name => `${name} is unblocked`,
+    formatSuccess: name => `${isolateName(name)} is unblocked`,
   },
   confirm: {
     label: 'Confirm',
     formatLabel: name => `Confirm ${name}’s new phone`,
-    formatSuccess: name => `${name}’s new phone is confirmed`,
+    formatSuccess: name => `${isolateName(name)}’s new phone is confirmed`,
     warning:
       'Whoever holds that phone will get your waiting and future messages, and rejoin the groups you manage. Confirm only if you’ve checked that it’s them.',
   },
@@ -121,7 +121,8 @@ export const profileText = {
 };
 
 export const reregistrationText = {
-  formatTitle: (name: string) => `${name}’s number is on a new phone`,
+  formatTitle: (name: string) =>
+    `${isolateName(name)}’s number is on a new phone`,
   advice:
     'A number can be stolen or reassigned. Check it’s really them by another route, such as in person or through the switchboard. Your messages wait until you confirm.',
   needsConfirmation: 'New phone. Confirm it’s them first.',

@@ -1,6 +1,6 @@
 import { MAX_TEXT_LENGTH } from '@wardline/protocol';
 import type { SendRestriction } from '../services/messaging/sendRestriction';
-import { formatCount } from './common';
+import { formatCount, isolateName } from './common';
 
 const formatUnreadCount = (count: number) =>
   formatCount(count, 'unread message');
@@ -48,7 +48,7 @@ export const composerText = {
   formatTooLong: (excessCount: number) =>
     `Too long by ${formatCount(excessCount, 'character')}. A message holds up to ${MAX_TEXT_LENGTH.toLocaleString('en')}.`,
   formatRecipientUnavailable: (name: string) =>
-    `${name} can’t receive messages at the moment. What you send will wait on this phone.`,
+    `${isolateName(name)} can’t receive messages at the moment. What you send will wait on this phone.`,
   peerDeleted: 'This person has left Wardline',
   readOnlyReasons: {
     not_member: 'You’re no longer in this chat',
@@ -57,9 +57,9 @@ export const composerText = {
     session_replaced:
       'Your account is now on another phone. This one is read-only.',
     invalid_chain:
-      'Sending is off: a change to this chat couldn’t be verified. Update Wardline or ask your IT team.',
+      'Sending is off: a change to this chat couldn’t be verified. Update Wardline or ask your administrator.',
     conflicting_chain:
-      'Sending is off: this phone and the server disagree about who is in this chat. Ask your IT team.',
+      'Sending is off: this phone and the server disagree about who is in this chat. Ask your administrator.',
     untrusted_inviter:
       'Sending is off: you were added by someone who isn’t a confirmed colleague.',
   } satisfies Record<Exclude<SendRestriction, 'recipient_unconfirmed'>, string>,

@@ -2,14 +2,14 @@ import {
   MAX_GROUP_MEMBER_COUNT,
   MAX_GROUP_TITLE_LENGTH,
 } from '@wardline/protocol';
-import { formatCount, formatNameList } from './common';
+import { formatCount, formatNameList, isolateName } from './common';
 
 export const groupText = {
   newGroup: 'New group',
   chooseMembersStep: 'Step 1 of 2: choose members',
   nameStep: 'Step 2 of 2: name the group',
   name: 'Group name',
-  namePlaceholder: 'For example, Ward 7 night team',
+  namePlaceholder: 'For example, Ward 7',
   nameHint: 'Only members can see the name. It’s encrypted like your messages.',
   nameErrors: {
     empty: 'Enter a name for the group.',
@@ -60,7 +60,7 @@ export const memberText = {
   suspendedExplanation:
     'Gets no messages until an admin confirms their new phone.',
   viewProfile: 'View profile',
-  formatOwnName: (name: string) => `${name} (you)`,
+  formatOwnName: (name: string) => `${isolateName(name)} (you)`,
   noMatchTitle: 'Nobody matches',
   noMatchBody: 'Try a name, profession, specialisation or organisation.',
 
@@ -81,7 +81,8 @@ export const memberText = {
     body: 'Admins can add and remove anyone, rename the group and close it.',
     confirmLabel: 'Make admin',
   }),
-  formatPromoteSuccess: (name: string) => `${name} is now an admin`,
+  formatPromoteSuccess: (name: string) =>
+    `${isolateName(name)} is now an admin`,
 
   remove: 'Remove members',
   removeOne: 'Remove from group',

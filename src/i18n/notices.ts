@@ -1,7 +1,7 @@
 import type { ExpiryDays, SuspensionReason } from '@wardline/protocol';
 import type { Session } from '../services/session';
 import type { Notice } from '../services/timeline/types';
-import { formatCount, formatNameList } from './common';
+import { formatCount, formatNameList, isolateName } from './common';
 import { getPersonName } from './names';
 
 const SUSPENSION_TEXT: Record<SuspensionReason, string> = {
@@ -14,14 +14,14 @@ const SUSPENSION_TEXT: Record<SuspensionReason, string> = {
 function describeExpiry(expiryDays: ExpiryDays): string {
   return expiryDays === 0
     ? 'New messages are kept'
-    : `New messages are deleted ${formatCount(expiryDays, 'day')} after they are read`;
+    : `New messages are deleted ${formatCount(expiryDays, 'day')} after they’re read`;
 }
 
 /** The text of a system line in a chat. */
 export function describeNotice(notice: Notice, session: Session): string {
   const getName = (userId: string, ownName = 'You') =>
     userId === session.userId ? ownName : getPersonName(session, userId);
-  const actor = 'actorId' in notice ? getName(notice.actorId) : '';
+  const actor = 'actorId' in notice ? isolateName(getName(notice.actorId)) : '';
   const people =
     'userIds' in notice
       ? formatNameList(notice.userIds.map(userId => getName(userId, 'you')))
@@ -49,7 +49,7 @@ export function describeNotice(notice: Notice, session: Session): string {
     case 'admin_succeeded':
       return `The admin role passed to ${people}`;
     case 'member_suspended':
-      return `${getName(notice.userId)} ${SUSPENSION_TEXT[notice.reason]}`;
+      return `${isolateName(getName(notice.userId))} ${SUSPENSION_TEXT[notice.reason]}`;
     case 'key_mismatch':
       return `The safety code for ${people} differs from the one on this phone. Check with them by another route`;
     case 'messages_missed':

@@ -1,6 +1,7 @@
 import type { Banner } from '../services/notifications/notifications';
 import type { Session } from '../services/session';
 import { getCaseLabel } from './caseLabel';
+import { chatsText } from './chats';
 import { commonText } from './common';
 import { getChatTitle, getPersonName } from './names';
 import { getMessagePreview } from './previews';
@@ -27,6 +28,7 @@ export function describeBanner(
   const chatTitle = getChatTitle(session, conversationId);
   const isGroup =
     session.conversations.getConversation(conversationId).kind === 'group';
+  const preview = getMessagePreview(message);
   return {
     title:
       messageCount > 1 ? `${chatTitle} (+${messageCount - 1} more)` : chatTitle,
@@ -34,7 +36,12 @@ export function describeBanner(
       isUrgent && 'Urgent',
       edit && 'Corrected',
       caseId && getCaseLabel(session, { conversationId, caseId }),
-      `${isGroup ? `${getPersonName(session, senderId)}: ` : ''}${getMessagePreview(message)}`,
+      isGroup
+        ? chatsText.formatPreviewWithSender(
+            getPersonName(session, senderId),
+            preview,
+          )
+        : preview,
     ]
       .filter(Boolean)
       .join(' · '),
