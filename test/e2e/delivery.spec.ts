@@ -179,7 +179,7 @@ test('acceptance 9: messages sent offline are queued, survive a restart and go o
   expect(await chat.listTexts()).toEqual(texts);
 });
 
-test('delivery: a message fails after three server errors, and can be retried or deleted', async ({
+test('accessibility: a message fails after three server errors, and can be retried or deleted', async ({
   pair: { alice, bob, conversationId },
   openPhone,
 }) => {
@@ -220,6 +220,7 @@ test('delivery: a message fails after three server errors, and can be retried or
   await expect(
     phone.getVisibleText('The server didn’t confirm this message'),
   ).toBeVisible();
+  await expectAccessible(phone.page);
   await phone.getButton('Delete message').click();
   await expect(chat.getBody('Give 50 mg')).toHaveCount(0);
   await phone.getButton(/Not sent\. Tap to retry/).click();
@@ -229,7 +230,7 @@ test('delivery: a message fails after three server errors, and can be retried or
   expect(await chat.listTexts()).toEqual(['Give 5 mg']);
 });
 
-test('delivery: a message to a replaced phone is not delivered, and is sent again after confirmation', async ({
+test('accessibility: a message to a replaced phone is not delivered, and is sent again after confirmation', async ({
   createClinician,
   openPhone,
 }) => {
@@ -249,6 +250,12 @@ test('delivery: a message to a replaced phone is not delivered, and is sent agai
     oldChat.phone.getVisibleText('This one is read-only'),
   ).toBeVisible();
   await expect(oldChat.field).toHaveCount(0);
+  await chat.phone.getButton('Back').click();
+  await expect(chat.phone.getButton(/^Bob Osei/)).toContainText(
+    'Not delivered: Bed 4 needs review',
+  );
+  await openChat(chat.phone, 'Bob Osei');
+  await expectAccessible(chat.page);
   await chat.phone.getButton(/^Confirm/).click();
   await chat.page
     .getByRole('dialog')
@@ -256,6 +263,7 @@ test('delivery: a message to a replaced phone is not delivered, and is sent agai
     .click();
 
   await chat.phone.getButton(/Not delivered\. Tap to send again/).click();
+  await expectAccessible(chat.page);
   await chat.phone.getButton('Send again').click();
   await expect
     .poll(() => newBob.listTexts(conversationId))

@@ -7,6 +7,10 @@ import type { ChatSummary } from '../../services/messaging/chatList';
 import type { DeliveryState } from '../../services/messaging/delivery';
 import type { Session } from '../../services/session';
 import { getMainTimeline } from '../../services/timeline/timelineStore';
+import type { MessageEntry } from '../../services/timeline/types';
+
+/** One message and the notices of a sign-out, a new phone and its confirmation. */
+const RECENT_ENTRY_COUNT = 4;
 
 export interface ChatPreview {
   readonly text: string;
@@ -54,6 +58,29 @@ function createFailurePreview(label: string, text = ''): ChatPreview {
   return { prefix: { label, tone: 'danger' }, text };
 }
 
+/** A change of phone makes a message undeliverable and then appends notices, which would hide it. */
+function findUndeliveredMessage(
+  { timelines, timelineReader, delivery }: Session,
+  { lastEntry, kind }: ChatSummary,
+): MessageEntry | undefined {
+  if (kind !== 'direct' || lastEntry?.type !== 'notice') {
+    return undefined;
+  }
+  const firstIndex = timelineReader.findPageStart(
+    lastEntry,
+    timelines.getLength(lastEntry),
+    RECENT_ENTRY_COUNT,
+  );
+  const message = timelineReader
+    .listItems(lastEntry, firstIndex)
+    .flatMap(({ entry }) => (entry.type === 'message' ? entry : []))
+    .at(-1);
+  return message &&
+    delivery.getDeliveryStatus(message)?.state === 'not_delivered'
+    ? message
+    : undefined;
+}
+
 /** A failure takes precedence over a draft and over later messages, so that neither hides it. */
 function getChatPreview(session: Session, summary: ChatSummary): ChatPreview {
   const preview = getLastEntryPreview(session, summary);
@@ -65,6 +92,13 @@ function getChatPreview(session: Session, summary: ChatSummary): ChatPreview {
   }
   if (preview.deliveryState === 'not_delivered') {
     return createFailurePreview(chatsText.notDelivered, preview.text);
+  }
+  const undeliveredMessage = findUndeliveredMessage(session, summary);
+  if (undeliveredMessage) {
+    return createFailurePreview(
+      chatsText.notDelivered,
+      getMessagePreview(undeliveredMessage),
+    );
   }
   if (summary.hasFailedMessage) {
     return createFailurePreview(chatsText.earlierNotSent);
