@@ -2,7 +2,7 @@ import { computeSafetyCode } from '../../src/services/e2ee/safetyCode';
 import { confirmInSheet, getPersonRow, getTab } from './contactSteps';
 import { getChat } from './conversationSteps';
 import { getMemberRow, openChatInfo, openListedChat, test } from './groupSteps';
-import { expect, type HeadlessDevice } from './support';
+import { expect, expectAccessible, type HeadlessDevice } from './support';
 
 function getPhoneNumber(device: HeadlessDevice) {
   return device.session.profiles.getAccount()!.phone;
@@ -41,7 +41,7 @@ test('a checked safety code is marked everywhere, until the colleague changes ph
   await expect(phone.getButton(/^Safety code/)).toHaveText('Safety code');
 });
 
-test("a direct chat's info blocks and unblocks the colleague", async ({
+test("accessibility: a direct chat's info blocks and unblocks the colleague", async ({
   trio: { alice, bob },
   openPhone,
 }) => {
@@ -54,6 +54,7 @@ test("a direct chat's info blocks and unblocks the colleague", async ({
   await openChatInfo(phone);
   await expect(phone.getButton('Safety code')).toBeVisible();
   await expect(phone.getButton('Leave group')).toHaveCount(0);
+  await expectAccessible(phone.page);
   await phone.getButton('Block Bob Osei').click();
   await confirmInSheet(phone, 'Block');
   await phone.getButton('Back').click();
@@ -117,7 +118,7 @@ test('an admin who is not a connection gets the request in Contacts, and rejects
   ).toEqual([]);
 });
 
-test("a sign-out shows in the chat, and the next phone's safety code can be compared before it is confirmed", async ({
+test("accessibility: a sign-out shows in the chat, and the next phone's safety code can be compared before it is confirmed", async ({
   trio: { alice, bob },
   createClinician,
   openPhone,
@@ -138,6 +139,7 @@ test("a sign-out shows in the chat, and the next phone's safety code can be comp
   await bobPhone.getButton('Show my safety code').click();
   const digits = await bobPhone.page.getByTestId('safety-code').textContent();
   expect(digits).toMatch(/^\d{30}$/);
+  await expectAccessible(bobPhone.page);
   await alicePhone.getButton('Compare safety code').click();
   await expect(alicePhone.page.getByTestId('safety-code')).toHaveText(digits!);
   await alicePhone.page.getByRole('switch', { name: 'Code checked' }).click();

@@ -38,6 +38,7 @@ test('accessibility: a replaced phone is read-only, says why and can be erased',
   await expectAccessible(phone.page);
 
   await phone.getButton(/^This phone is read-only/).click();
+  await expectAccessible(phone.page);
   await phone.getButton('Erase Wardline on this phone').click();
   await expect(phone.getButton('Get started')).toBeVisible();
   expect(await phone.dumpStorage()).toEqual([]);

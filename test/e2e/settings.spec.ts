@@ -209,9 +209,14 @@ test('accessibility: Settings, its screens and its sheets', async ({
     await expectAccessible(page);
     await phone.getButton('Back').click();
   }
-  await phone.getButton('Sign out').click();
+  for (const rowName of ['Sign out', /^Wipe linked data/]) {
+    await phone.getButton(rowName).click();
+    await expectAccessible(page);
+    await phone.getButton('Cancel').click();
+  }
+  await phone.getButton(/^Appearance/).click();
   await expectAccessible(page);
-  await phone.getButton('Cancel').click();
+  await page.getByRole('radio', { name: 'Automatic' }).click();
   await phone.getButton(/^Automatic deletion/).click();
   await expectAccessible(page);
 });

@@ -2,6 +2,8 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 const COLOR_SCHEMES = ['light', 'dark'] as const;
+const CONTROL_ROLES = ['button', 'checkbox', 'radio', 'switch', 'tab'];
+const MIN_TARGET_SIZE = 44;
 
 /** Resolves after 6 frames without a DOM change, or after 120 frames on a screen that animates continuously. */
 export function waitForStableScreen(page: Page) {
@@ -45,7 +47,24 @@ async function mapColorSchemes<Result>(
   return results;
 }
 
-/** Runs axe on the current screen in both colour schemes, and fails on a serious or critical violation. */
+/** Links within a sentence are exempt, as in WCAG. */
+function listSmallTargets(page: Page) {
+  return page
+    .locator(CONTROL_ROLES.map(role => `[role=${role}]:visible`).join())
+    .evaluateAll(
+      (elements: HTMLElement[], minSize) =>
+        elements
+          .filter(
+            element =>
+              !element.closest('[inert]') &&
+              Math.min(element.offsetWidth, element.offsetHeight) < minSize,
+          )
+          .map(element => element.ariaLabel ?? element.textContent),
+      MIN_TARGET_SIZE,
+    );
+}
+
+/** Runs axe on the current screen in both colour schemes, and fails on a serious or critical violation or a small touch target. */
 export async function expectAccessible(page: Page) {
   const descriptions = await mapColorSchemes(page, async colorScheme => {
     const { violations } = await new AxeBuilder({ page })
@@ -61,6 +80,7 @@ export async function expectAccessible(page: Page) {
       );
   });
   expect(descriptions.flat(), 'accessibility violations').toEqual([]);
+  expect(await listSmallTargets(page), 'small touch targets').toEqual([]);
 }
 
 /** Returns PNGs of the current screen, light then dark. */
