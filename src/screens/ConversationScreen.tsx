@@ -25,7 +25,7 @@ import type { MainScreenProps } from '../navigation/types';
 import { getReadOnlyReason } from '../services/messaging/sendRestriction';
 import { getTimelineId } from '../services/timeline/timelineStore';
 import type { TimelineRef } from '../services/timeline/types';
-import { Screen } from '../ui';
+import { CompactTextScope, Screen } from '../ui';
 
 type ConversationScreenProps = MainScreenProps<'Conversation'>;
 
@@ -126,55 +126,57 @@ function TimelineScreen({
       )}
       {/* The list is unmounted under search results, so that nothing is marked as read unseen. */}
       {searchMode !== 'results' && (
-        <KeyboardAvoidingView
-          behavior="padding"
-          automaticOffset
-          style={styles.body}
-        >
-          {/* Bars above the list. */}
-          <UrgentBanners
-            caseId={timeline.caseId}
-            conversationId={conversationId}
-            onShowMessage={showMessage}
-          />
-          <ConnectionStatus />
-          {isMainTimeline && (
-            <PinnedBar
+        <CompactTextScope>
+          <KeyboardAvoidingView
+            behavior="padding"
+            automaticOffset
+            style={styles.body}
+          >
+            {/* Bars above the list. */}
+            <UrgentBanners
+              caseId={timeline.caseId}
               conversationId={conversationId}
               onShowMessage={showMessage}
             />
-          )}
+            <ConnectionStatus />
+            {isMainTimeline && (
+              <PinnedBar
+                conversationId={conversationId}
+                onShowMessage={showMessage}
+              />
+            )}
 
-          <MessageList
-            ref={listRef}
-            timeline={timeline}
-            initialMessageId={params.messageId}
-            menuMessageId={menuTarget?.row.message.messageId}
-            handlers={handlers}
-          />
-
-          {/* Notices above the composer. */}
-          <GroupApprovalBar conversationId={conversationId} />
-          {peerId !== null && !restriction && (
-            <AvailabilityNotice userId={peerId} />
-          )}
-          {restriction === 'recipient_unconfirmed' && peerId !== null && (
-            <RecipientNotice peerId={peerId} />
-          )}
-
-          {readOnlyReason ? (
-            <ReadOnlyBar
-              reason={readOnlyReason}
-              isDirectChat={peerId !== null}
-            />
-          ) : (
-            <Composer
-              ref={composerRef}
+            <MessageList
+              ref={listRef}
               timeline={timeline}
-              onDidSend={() => listRef.current?.showSentMessage()}
+              initialMessageId={params.messageId}
+              menuMessageId={menuTarget?.row.message.messageId}
+              handlers={handlers}
             />
-          )}
-        </KeyboardAvoidingView>
+
+            {/* Notices above the composer. */}
+            <GroupApprovalBar conversationId={conversationId} />
+            {peerId !== null && !restriction && (
+              <AvailabilityNotice userId={peerId} />
+            )}
+            {restriction === 'recipient_unconfirmed' && peerId !== null && (
+              <RecipientNotice peerId={peerId} />
+            )}
+
+            {readOnlyReason ? (
+              <ReadOnlyBar
+                reason={readOnlyReason}
+                isDirectChat={peerId !== null}
+              />
+            ) : (
+              <Composer
+                ref={composerRef}
+                timeline={timeline}
+                onDidSend={() => listRef.current?.showSentMessage()}
+              />
+            )}
+          </KeyboardAvoidingView>
+        </CompactTextScope>
       )}
       {menuTarget && (
         <MessageMenu

@@ -145,6 +145,7 @@ export function PhotoViewerScreen({
         <ToolbarButton
           icon={zoom.isZoomed ? ZoomOut : ZoomIn}
           label={zoom.isZoomed ? viewerText.zoomOut : viewerText.zoomIn}
+          isDisabled={!isAvailable}
           onPress={() => zoom.setZoomed(!zoom.isZoomed)}
         />
         <ToolbarButton

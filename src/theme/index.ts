@@ -12,6 +12,7 @@ export { ThemeProvider, useTheme, type Appearance } from './ThemeProvider';
 export type { StatusTone, Theme } from './themes';
 export {
   COMPACT_MAX_FONT_SCALE,
+  MAX_FONT_SCALE,
   typography,
   type TextVariant,
 } from './typography';

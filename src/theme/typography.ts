@@ -36,5 +36,8 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-/** `maxFontSizeMultiplier` for bubbles and for text in a box of fixed size. */
+/** The 200% that WCAG asks for. iOS offers over 350%, at which single words no longer fit a line. */
+export const MAX_FONT_SCALE = 2;
+
+/** `maxFontSizeMultiplier` for titles, bubbles, and text that cannot scroll or wrap. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;

@@ -1,10 +1,16 @@
+import { useContext } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import {
+  COMPACT_MAX_FONT_SCALE,
   typography,
   useTheme,
   type TextVariant,
   type ThemeColors,
 } from '../theme';
+import { MaxFontScaleContext } from './CompactTextScope';
+
+/** Text of this size is large already, and doubling it would break words. */
+const MIN_TITLE_FONT_SIZE = typography.title.fontSize;
 
 export const TEXT_TONE_COLORS = {
   primary: 'textPrimary',
@@ -39,8 +45,11 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
+  const isTitle = typography[variant].fontSize >= MIN_TITLE_FONT_SIZE;
   return (
     <Text
+      maxFontSizeMultiplier={isTitle ? COMPACT_MAX_FONT_SCALE : maxFontScale}
       {...textProps}
       style={[
         styles.base,

@@ -1,5 +1,10 @@
 import { View } from 'react-native';
-import { createThemedStyles, pressScales, useTheme } from '../theme';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  createThemedStyles,
+  pressScales,
+  useTheme,
+} from '../theme';
 import { AppText } from './AppText';
 import { CountBadge } from './CountBadge';
 import { useHaptics } from './HapticsProvider';
@@ -48,6 +53,7 @@ export function Chip({
           variant="secondary"
           weight="600"
           numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           style={[styles.label, { color }]}
         >
           {label}

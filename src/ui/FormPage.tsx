@@ -7,6 +7,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
+import { CompactTextScope } from './CompactTextScope';
 import { Screen } from './Screen';
 import { StackHeader } from './StackHeader';
 import { useSurfaceColor, type Surface } from './surface';
@@ -75,7 +76,7 @@ export function FormPage({
             style={[styles.footer, { backgroundColor }]}
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
           >
-            {footer}
+            <CompactTextScope>{footer}</CompactTextScope>
           </View>
         </KeyboardStickyView>
       ) : null}

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { createThemedStyles } from '../theme';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
+import { CompactTextScope } from './CompactTextScope';
 import type { IconComponent } from './iconComponent';
 import { SelectionMark } from './SelectionMark';
 
@@ -41,7 +42,7 @@ export function PersonRow({
     <>
       <Avatar id={id} name={name} icon={avatarIcon} size={avatarSize} />
       <View style={styles.text}>
-        <AppText variant="rowTitle" weight="600" align="left" numberOfLines={1}>
+        <AppText variant="rowTitle" weight="600" align="left" numberOfLines={2}>
           {name}
         </AppText>
         {subtitle ? (
@@ -79,7 +80,11 @@ export function PersonRow({
       ) : (
         <View style={styles.person}>{content}</View>
       )}
-      {action ? <View style={styles.action}>{action}</View> : null}
+      {action ? (
+        <View style={styles.action}>
+          <CompactTextScope>{action}</CompactTextScope>
+        </View>
+      ) : null}
     </View>
   );
 }

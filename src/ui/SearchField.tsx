@@ -10,7 +10,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { commonText } from '../i18n/common';
-import { createThemedStyles, useTheme } from '../theme';
+import { COMPACT_MAX_FONT_SCALE, createThemedStyles, useTheme } from '../theme';
 import { IconButton } from './IconButton';
 import { useControlColor } from './surface';
 import { useInputColorProps } from './useInputColorProps';
@@ -48,6 +48,7 @@ export function SearchField({
           autoComplete="off"
           autoCorrect={false}
           enterKeyHint="search"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           {...colorProps}
           {...inputProps}
           style={styles.input}

@@ -1,5 +1,11 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { radii, spacing, useTheme, type StatusTone } from '../theme';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  radii,
+  spacing,
+  useTheme,
+  type StatusTone,
+} from '../theme';
 import { AppText } from './AppText';
 import type { IconComponent } from './iconComponent';
 
@@ -23,6 +29,7 @@ export function StatusPill({
       <AppText
         variant="badge"
         numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={[styles.label, { color }]}
       >
         {label}

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { commonText } from '../i18n/common';
-import { createThemedStyles } from '../theme';
+import { COMPACT_MAX_FONT_SCALE, createThemedStyles } from '../theme';
 import { AppText } from './AppText';
 
 interface StepIndicatorProps {
@@ -27,7 +27,11 @@ export function StepIndicator({
           />
         ))}
       </View>
-      <AppText variant="subtitle" tone="secondary">
+      <AppText
+        variant="subtitle"
+        tone="secondary"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
         {caption}
       </AppText>
     </View>

@@ -9,7 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { commonText } from '../i18n/common';
-import { createThemedStyles, useTheme } from '../theme';
+import { createThemedStyles, MAX_FONT_SCALE, useTheme } from '../theme';
 import { AppText } from './AppText';
 import type { IconComponent } from './iconComponent';
 import { InlineError } from './InlineError';
@@ -91,6 +91,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           aria-invalid={isInvalid}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...colorProps}
           {...inputProps}
           onFocus={event => {

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import {
+  COMPACT_MAX_FONT_SCALE,
   createThemedStyles,
   pressScales,
   useTheme,
@@ -36,11 +37,21 @@ export function ToastPill({ tone, text, title, icon, onPress }: ToastOptions) {
       />
       <View style={styles.text}>
         {title ? (
-          <AppText variant="secondary" weight="700" numberOfLines={2}>
+          <AppText
+            variant="secondary"
+            weight="700"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {title}
           </AppText>
         ) : null}
-        <AppText variant="secondary" weight="500" numberOfLines={3}>
+        <AppText
+          variant="secondary"
+          weight="500"
+          numberOfLines={3}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           {text}
         </AppText>
       </View>

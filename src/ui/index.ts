@@ -12,6 +12,7 @@ export { Checkbox } from './Checkbox';
 export { Chip } from './Chip';
 export { ChipRow } from './ChipRow';
 export { CodeInput } from './CodeInput';
+export { CompactTextScope } from './CompactTextScope';
 export {
   useConfirmation,
   type RequestConfirmation,

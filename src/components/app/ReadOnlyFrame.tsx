@@ -12,7 +12,12 @@ import { useServices } from '../../hooks/useServices';
 import { appText } from '../../i18n/app';
 import { countUnsentMessages } from '../../services/auth/countUnsentMessages';
 import { createThemedStyles, pressScales, useTheme } from '../../theme';
-import { AppText, PressableScale, useConfirmation } from '../../ui';
+import {
+  AppText,
+  CompactTextScope,
+  PressableScale,
+  useConfirmation,
+} from '../../ui';
 
 /** In the `replaced` phase, shows a bar above every screen. The bar then takes the top safe-area inset. */
 export function ReadOnlyFrame({ children }: { children: ReactNode }) {
@@ -30,7 +35,9 @@ export function ReadOnlyFrame({ children }: { children: ReactNode }) {
     <View style={styles.frame}>
       {isReplaced && (
         <View style={[styles.bar, { paddingTop: insets.top }]}>
-          <ReadOnlyButton />
+          <CompactTextScope>
+            <ReadOnlyButton />
+          </CompactTextScope>
         </View>
       )}
       <SafeAreaInsetsContext value={contentInsets}>

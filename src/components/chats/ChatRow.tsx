@@ -7,7 +7,11 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { chatListText } from '../../i18n/chatList';
 import { chatsText } from '../../i18n/chats';
-import { createThemedStyles, useTheme } from '../../theme';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  createThemedStyles,
+  useTheme,
+} from '../../theme';
 import { AppText, CountBadge, IconCircle, LabelledMark } from '../../ui';
 import { ChatAvatar } from './ChatAvatar';
 import { ChatPreviewLine } from './ChatPreviewLine';
@@ -76,6 +80,7 @@ export const ChatRow = memo(function ChatRow({
             variant="caption"
             tone={isUnread && !isMuted ? 'accent' : 'secondary'}
             weight={isUnread ? '600' : undefined}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           >
             {time}
           </AppText>

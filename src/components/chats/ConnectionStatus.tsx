@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { connectionStatusText } from '../../i18n/chats';
-import { spacing, useTheme } from '../../theme';
+import { COMPACT_MAX_FONT_SCALE, spacing, useTheme } from '../../theme';
 import { AppText } from '../../ui';
 
 /** Most connections complete sooner than this, and a bar for each would only flicker. */
@@ -63,7 +63,12 @@ export function ConnectionStatus() {
       <View>
         <Icon size={14} color={color} />
       </View>
-      <AppText variant="caption" weight="600" style={[styles.text, { color }]}>
+      <AppText
+        variant="caption"
+        weight="600"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={[styles.text, { color }]}
+      >
         {connectionStatusText[status]}
       </AppText>
     </View>

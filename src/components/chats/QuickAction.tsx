@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { pressScales, useTheme } from '../../theme';
+import { COMPACT_MAX_FONT_SCALE, pressScales, useTheme } from '../../theme';
 import {
   AppText,
   IconCircle,
@@ -30,7 +30,12 @@ export function QuickAction({ label, icon, onPress }: QuickActionProps) {
         color={colors.accent}
         backgroundColor={controlColor}
       />
-      <AppText variant="caption" weight="500" align="center">
+      <AppText
+        variant="caption"
+        weight="500"
+        align="center"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
         {label}
       </AppText>
     </PressableScale>

@@ -4,7 +4,13 @@ import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { usePinInput, type SubmitPin } from '../../hooks/usePinInput';
 import { useScreenCaptureBlock } from '../../hooks/useScreenCaptureBlock';
 import { spacing } from '../../theme';
-import { AppText, PinDots, PinKeypad, useAnnouncement } from '../../ui';
+import {
+  AppText,
+  CompactTextScope,
+  PinDots,
+  PinKeypad,
+  useAnnouncement,
+} from '../../ui';
 
 export interface PinPromptProps {
   title: string;
@@ -34,41 +40,43 @@ export function PinPrompt({
   useScreenCaptureBlock(true);
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <View style={styles.introduction}>
-        {!isWindowShort && header && (
-          <View style={styles.header}>{header}</View>
-        )}
-        <AppText role="heading" variant="profileName" align="center">
-          {title}
-        </AppText>
-        {hint ? (
-          <AppText variant="secondary" tone="secondary" align="center">
-            {hint}
+    <CompactTextScope>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.introduction}>
+          {!isWindowShort && header && (
+            <View style={styles.header}>{header}</View>
+          )}
+          <AppText role="heading" variant="profileName" align="center">
+            {title}
           </AppText>
-        ) : null}
-      </View>
-      <PinDots filledCount={pinInput.filledCount} status={pinInput.status} />
-      <View style={styles.alertLine}>
-        {alertText ? (
-          <AppText
-            role="alert"
-            variant="secondary"
-            tone="danger"
-            align="center"
-          >
-            {alertText}
-          </AppText>
-        ) : null}
-      </View>
-      <PinKeypad
-        onDigitPress={pinInput.appendDigit}
-        onDeletePress={pinInput.deleteDigit}
-        isDisabled={pinInput.status === 'verifying'}
-        extraKey={extraKey}
-      />
-      <View style={styles.footer}>{footer}</View>
-    </ScrollView>
+          {hint ? (
+            <AppText variant="secondary" tone="secondary" align="center">
+              {hint}
+            </AppText>
+          ) : null}
+        </View>
+        <PinDots filledCount={pinInput.filledCount} status={pinInput.status} />
+        <View style={styles.alertLine}>
+          {alertText ? (
+            <AppText
+              role="alert"
+              variant="secondary"
+              tone="danger"
+              align="center"
+            >
+              {alertText}
+            </AppText>
+          ) : null}
+        </View>
+        <PinKeypad
+          onDigitPress={pinInput.appendDigit}
+          onDeletePress={pinInput.deleteDigit}
+          isDisabled={pinInput.status === 'verifying'}
+          extraKey={extraKey}
+        />
+        <View style={styles.footer}>{footer}</View>
+      </ScrollView>
+    </CompactTextScope>
   );
 }
 

@@ -12,7 +12,7 @@ import { useSession } from '../../hooks/useServices';
 import { commonText } from '../../i18n/common';
 import { messageText } from '../../i18n/conversation';
 import { createThemedStyles, durationsMs, spacing, springs } from '../../theme';
-import { InertView, Overlay } from '../../ui';
+import { CompactTextScope, InertView, Overlay } from '../../ui';
 import { MenuCard } from './MenuCard';
 import { MessageBubble } from './MessageBubble';
 import type { MenuTarget, MessageHandlers } from './messageHandlers';
@@ -144,7 +144,9 @@ export function MessageMenu({
             },
           ]}
         >
-          <MessageBubble row={{ ...row, message }} handlers={handlers} />
+          <CompactTextScope>
+            <MessageBubble row={{ ...row, message }} handlers={handlers} />
+          </CompactTextScope>
         </InertView>
         <Animated.View
           onLayout={event => setCardHeight(event.nativeEvent.layout.height)}

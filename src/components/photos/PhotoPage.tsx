@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useScreenCaptureBlock } from '../../hooks/useScreenCaptureBlock';
 import { ThemeProvider, useTheme } from '../../theme';
-import { Screen } from '../../ui';
+import { CompactTextScope, Screen } from '../../ui';
 
 interface PhotoPageProps {
   children: ReactNode;
@@ -27,7 +27,7 @@ export function PhotoPage({ children, testID }: PhotoPageProps) {
         style={{ backgroundColor, paddingTop: top, paddingBottom: bottom }}
         testID={testID}
       >
-        {children}
+        <CompactTextScope>{children}</CompactTextScope>
       </Screen>
     </ThemeProvider>
   );

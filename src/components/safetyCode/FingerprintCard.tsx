@@ -37,6 +37,13 @@ export function FingerprintCard({ label, digitGroups }: FingerprintCardProps) {
 }
 
 const styles = StyleSheet.create({
-  code: { flexDirection: 'row', flexWrap: 'wrap' },
-  digits: { width: '33.3%', paddingVertical: spacing.sm, letterSpacing: 0.5 },
+  code: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  // Three groups per line, or two when large text would split a group.
+  digits: {
+    flexGrow: 1,
+    minWidth: '33.3%',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    letterSpacing: 0.5,
+  },
 });

@@ -7,7 +7,7 @@ import { getCaseLabel } from '../../i18n/caseLabel';
 import { getOwningCaseId } from '../../services/cases/caseStore';
 import type { MessageEntry } from '../../services/timeline/types';
 import { pressScales, radii, sizes, spacing, useTheme } from '../../theme';
-import { AppText, PressableScale } from '../../ui';
+import { AppText, CompactTextScope, PressableScale } from '../../ui';
 
 const TONE_ICONS = { warning: Siren, danger: PhoneMissed };
 
@@ -43,49 +43,51 @@ export function UrgentBanner({
     [caseId, conversationId],
   );
   return (
-    <View
-      role="alert"
-      style={[styles.banner, { backgroundColor: tint }]}
-      testID={testID}
-    >
-      <PressableScale
-        pressedScale={pressScales.card}
-        onPress={onPress}
-        style={styles.message}
+    <CompactTextScope>
+      <View
+        role="alert"
+        style={[styles.banner, { backgroundColor: tint }]}
+        testID={testID}
       >
-        <View style={styles.titleLine}>
-          <Icon size={16} strokeWidth={2.4} color={color} />
-          <AppText
-            variant="secondary"
-            weight="700"
-            tone={tone}
-            numberOfLines={2}
-            style={styles.title}
-          >
-            {title}
-          </AppText>
-        </View>
-        {caseLabel ? (
-          <AppText variant="subtitle" weight="700" numberOfLines={2}>
-            {caseLabel}
-          </AppText>
-        ) : null}
-        <AppText variant="secondary" weight="500" numberOfLines={4}>
-          {text}
-        </AppText>
-      </PressableScale>
-      <View style={styles.footer}>
-        <AppText
-          variant="caption"
-          tone="secondary"
-          numberOfLines={2}
-          style={styles.detail}
+        <PressableScale
+          pressedScale={pressScales.card}
+          onPress={onPress}
+          style={styles.message}
         >
-          {detail}
-        </AppText>
-        {children}
+          <View style={styles.titleLine}>
+            <Icon size={16} strokeWidth={2.4} color={color} />
+            <AppText
+              variant="secondary"
+              weight="700"
+              tone={tone}
+              numberOfLines={2}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+          </View>
+          {caseLabel ? (
+            <AppText variant="subtitle" weight="700" numberOfLines={2}>
+              {caseLabel}
+            </AppText>
+          ) : null}
+          <AppText variant="secondary" weight="500" numberOfLines={4}>
+            {text}
+          </AppText>
+        </PressableScale>
+        <View style={styles.footer}>
+          <AppText
+            variant="caption"
+            tone="secondary"
+            numberOfLines={2}
+            style={styles.detail}
+          >
+            {detail}
+          </AppText>
+          {children}
+        </View>
       </View>
-    </View>
+    </CompactTextScope>
   );
 }
 
