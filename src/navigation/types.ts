@@ -1,8 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CountryCode } from 'libphonenumber-js';
-import type { PhotoStackParamList } from '../components/photos/photoRoutes';
-import type { ClinicalStackParamList } from './clinicalRoutes';
+import type { CaseRef } from '../services/cases/caseStore';
+import type { PhotoRef } from '../services/media/photoRef';
+import type { MessageRef, TimelineRef } from '../services/timeline/types';
 
 export type TabParamList = {
   Chats: undefined;
@@ -11,11 +12,7 @@ export type TabParamList = {
   Settings: undefined;
 };
 
-export type MainStackParamList = PhotoStackParamList &
-  ClinicalStackParamList &
-  CoreStackParamList;
-
-type CoreStackParamList = {
+export type MainStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** `caseId` opens a case thread. `messageId` is the message to scroll to. */
   Conversation: {
@@ -39,6 +36,20 @@ type CoreStackParamList = {
   ChangePin: undefined;
   BiometricSetup: undefined;
   ServerPrivacy: undefined;
+  NewCase: { conversationId: string };
+  NewPoll: TimelineRef;
+  ResolveCase: CaseRef;
+  SecondOpinionRecipient: CaseRef;
+  /** `conversationId` is the chat that is asked. */
+  SecondOpinionReview: { source: CaseRef; conversationId: string };
+  Acknowledgements: MessageRef;
+  Availability: undefined;
+  /** Open it with `usePhotoFlow`. */
+  PhotoFlow: { requestKey: object };
+  /** `isNewestFirst` pages in the order of a grid instead of the order of the chat. */
+  PhotoViewer: { photoRef: PhotoRef; isNewestFirst?: boolean };
+  PhotoRecipient: { photoRef: PhotoRef };
+  ChatPhotos: { conversationId: string };
 };
 
 export type MainScreenProps<Name extends keyof MainStackParamList> =

@@ -1,4 +1,4 @@
-import { ChatPicker } from '../components/photos/ChatPicker';
+import { ChatPicker } from '../components/chats/ChatPicker';
 import { usePhotoMessageFlow } from '../hooks/usePhotoMessageFlow';
 import { viewerText } from '../i18n/photos';
 import type { MainScreenProps } from '../navigation/types';

@@ -1,4 +1,4 @@
-import { ChatPicker } from '../components/photos/ChatPicker';
+import { ChatPicker } from '../components/chats/ChatPicker';
 import { secondOpinionText } from '../i18n/cases';
 import type { MainScreenProps } from '../navigation/types';
 import { NOTES_CONVERSATION_ID } from '../services/conversations/conversationStore';

@@ -10,7 +10,6 @@ const sharedColors = {
   badgeMuted: '#6C7080',
   /** On `accentStrong`, `dangerStrong`, `badgeMuted`, avatars and icon tiles. */
   textOnAccent: '#FFFFFF',
-  textOnWarning: '#0E0F14',
   switchThumb: '#FFFFFF',
   sheetHandle: 'rgba(127, 127, 137, 0.45)',
   scrim: 'rgba(0, 0, 0, 0.45)',
@@ -27,7 +26,6 @@ const sharedColors = {
   deliveryMark: '#85858B',
   searchHighlight: '#FFD84D',
   searchHighlightText: '#0E0F14',
-  urgentBorder: '#FF9F0A',
 
   photoUploadOverlay: 'rgba(0, 0, 0, 0.42)',
   photoFailureOverlay: 'rgba(160, 10, 30, 0.78)',
@@ -38,7 +36,6 @@ const sharedColors = {
   viewerBackground: '#000000',
   viewerControl: 'rgba(40, 40, 46, 0.72)',
   viewerText: '#FFFFFF',
-  viewerTextSecondary: '#C9CBD4',
   cameraShutter: '#FFFFFF',
 };
 
@@ -73,7 +70,6 @@ export const lightColors = {
   warningTint: 'rgba(255, 159, 10, 0.16)',
 
   bubbleIncoming: '#F3F3F6',
-  bubbleIncomingText: '#0E0F14',
   quoteIncomingBackground: 'rgba(0, 0, 0, 0.07)',
   quoteIncomingAuthor: '#0A7049',
   quoteIncomingSnippet: '#5D6170',
@@ -112,7 +108,6 @@ export const darkColors: ThemeColors = {
   warningTint: 'rgba(255, 159, 10, 0.16)',
 
   bubbleIncoming: '#16161C',
-  bubbleIncomingText: '#F4F4F6',
   quoteIncomingBackground: 'rgba(255, 255, 255, 0.07)',
   quoteIncomingAuthor: '#34C98F',
   quoteIncomingSnippet: '#A3A6B2',
@@ -142,7 +137,6 @@ export const tileColors = {
   indigo: '#5E5CE6',
   grey: '#8E8E99',
   darkGrey: '#636366',
-  charcoal: '#3A3A44',
 } as const;
 
 export type TileColor = keyof typeof tileColors;

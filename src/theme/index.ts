@@ -6,10 +6,10 @@ export {
   type TileColor,
 } from './colors';
 export { createThemedStyles } from './createThemedStyles';
-export { radii, shadows, sizes, spacing } from './metrics';
+export { radii, sizes, spacing } from './metrics';
 export { durationsMs, pressScales, springs } from './motion';
-export { ThemeProvider, useTheme, type Appearance } from './ThemeProvider';
-export type { StatusTone, Theme } from './themes';
+export { ThemeProvider, useTheme } from './ThemeProvider';
+export type { StatusTone } from './themes';
 export {
   COMPACT_MAX_FONT_SCALE,
   MAX_FONT_SCALE,

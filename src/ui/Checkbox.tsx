@@ -7,19 +7,11 @@ import { SelectionMark } from './SelectionMark';
 
 interface CheckboxProps {
   label: string;
-  description?: string;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
-  testID?: string;
 }
 
-export function Checkbox({
-  label,
-  description,
-  isChecked,
-  onChange,
-  testID,
-}: CheckboxProps) {
+export function Checkbox({ label, isChecked, onChange }: CheckboxProps) {
   const haptics = useHaptics();
   return (
     <PressableScale
@@ -31,16 +23,10 @@ export function Checkbox({
         onChange(!isChecked);
       }}
       style={styles.target}
-      testID={testID}
     >
       <SelectionMark isChecked={isChecked} />
       <View style={styles.text}>
         <AppText variant="rowTitle">{label}</AppText>
-        {description ? (
-          <AppText variant="subtitle" tone="secondary">
-            {description}
-          </AppText>
-        ) : null}
       </View>
     </PressableScale>
   );
@@ -54,5 +40,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     paddingHorizontal: spacing.xs,
   },
-  text: { flex: 1, gap: 2, paddingTop: 2 },
+  text: { flex: 1, paddingTop: 2 },
 });

@@ -14,12 +14,12 @@ import { PinDot } from './PinDot';
 const SHAKE_OFFSETS = [-10, 10, -6, 0];
 const SHAKE_STEP_MS = 62;
 
-export type PinStatus = 'idle' | 'verifying' | 'error' | 'success';
+export type PinStatus = 'idle' | 'verifying' | 'error';
 
 interface PinDotsProps {
   filledCount: number;
   length?: number;
-  /** `verifying` pulses and `error` shakes. `error` and `success` trigger haptic feedback. */
+  /** `verifying` pulses and `error` shakes with haptic feedback. */
   status?: PinStatus;
 }
 
@@ -34,19 +34,12 @@ export function PinDots({
   const shakeStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }],
   }));
-  const filledColor = {
-    idle: colors.textPrimary,
-    verifying: colors.textPrimary,
-    error: colors.danger,
-    success: colors.accent,
-  }[status];
+  const filledColor = status === 'error' ? colors.danger : colors.textPrimary;
   const emptyColor = status === 'error' ? colors.danger : colors.iconMuted;
 
   useEffect(() => {
-    if (status === 'error' || status === 'success') {
-      haptics.triggerFeedback(status);
-    }
     if (status === 'error') {
+      haptics.triggerFeedback('error');
       offset.set(
         withSequence(
           ...SHAKE_OFFSETS.map(target =>

@@ -1,39 +1,29 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../theme';
+
+const SIZE = 56;
+const STROKE_WIDTH = 4;
+const RADIUS = (SIZE - STROKE_WIDTH) / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const CIRCLE_PROPS = {
+  cx: SIZE / 2,
+  cy: SIZE / 2,
+  r: RADIUS,
+  strokeWidth: STROKE_WIDTH,
+  fill: 'none',
+};
 
 interface ProgressRingProps {
   /** From 0 to 1. */
   progress: number;
   label: string;
-  size?: number;
-  strokeWidth?: number;
-  /** `viewer` goes over a photo. */
-  variant?: 'accent' | 'viewer';
-  children?: ReactNode;
 }
 
-export function ProgressRing({
-  progress,
-  label,
-  size = 56,
-  strokeWidth = 4,
-  variant = 'accent',
-  children,
-}: ProgressRingProps) {
+/** Coloured for display over a photo. */
+export function ProgressRing({ progress, label }: ProgressRingProps) {
   const { colors } = useTheme();
   const fraction = Math.min(1, Math.max(0, progress || 0));
-  const radius = (size - strokeWidth) / 2;
-  const circumference = 2 * Math.PI * radius;
-  const circleProps = {
-    cx: size / 2,
-    cy: size / 2,
-    r: radius,
-    strokeWidth,
-    fill: 'none',
-  };
-  const isOverPhoto = variant === 'viewer';
 
   return (
     <View
@@ -43,31 +33,25 @@ export function ProgressRing({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(fraction * 100)}
-      style={[styles.container, { width: size, height: size }]}
+      style={styles.container}
     >
       <View style={styles.ring}>
-        <Svg width={size} height={size}>
+        <Svg width={SIZE} height={SIZE}>
+          <Circle {...CIRCLE_PROPS} stroke={colors.photoProgressTrack} />
           <Circle
-            {...circleProps}
-            stroke={
-              isOverPhoto ? colors.photoProgressTrack : colors.controlFill
-            }
-          />
-          <Circle
-            {...circleProps}
-            stroke={isOverPhoto ? colors.viewerText : colors.accent}
+            {...CIRCLE_PROPS}
+            stroke={colors.viewerText}
             strokeLinecap="round"
-            strokeDasharray={[circumference, circumference]}
-            strokeDashoffset={circumference * (1 - fraction)}
+            strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
+            strokeDashoffset={CIRCUMFERENCE * (1 - fraction)}
           />
         </Svg>
       </View>
-      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', justifyContent: 'center' },
+  container: { width: SIZE, height: SIZE },
   ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

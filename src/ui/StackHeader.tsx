@@ -1,32 +1,19 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonText } from '../i18n/common';
 import { COMPACT_MAX_FONT_SCALE, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
-import { Button, type ButtonProps } from './Button';
 import { IconButton } from './IconButton';
 
 export interface StackHeaderProps {
   title?: string;
   onBack?: () => void;
-  /** A text button at the trailing edge. */
-  action?: ButtonProps;
-  /** IconButtons at the trailing edge. */
-  trailing?: ReactNode;
 }
 
-export function StackHeader({
-  title,
-  onBack,
-  action,
-  trailing,
-}: StackHeaderProps) {
-  const [trailingWidth, setTrailingWidth] = useState(0);
+export function StackHeader({ title, onBack }: StackHeaderProps) {
   return (
     <View style={styles.header}>
-      {/* Matching the trailing width centres the title. */}
-      <View style={[styles.side, { width: trailingWidth }]}>
+      <View style={styles.side}>
         {onBack && (
           <IconButton
             icon={ChevronLeft}
@@ -49,13 +36,8 @@ export function StackHeader({
           </AppText>
         ) : null}
       </View>
-      <View
-        style={styles.side}
-        onLayout={event => setTrailingWidth(event.nativeEvent.layout.width)}
-      >
-        {trailing}
-        {action && <Button variant="text" {...action} />}
-      </View>
+      {/* A spacer as wide as the Back button centres the title. */}
+      <View style={styles.side} />
     </View>
   );
 }
@@ -68,7 +50,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   side: {
-    minWidth: sizes.touchTarget,
+    width: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
   },

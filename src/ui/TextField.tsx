@@ -29,7 +29,6 @@ export interface TextFieldProps extends Omit<
   hint?: string;
   /** Shows a counter of code points. Longer text is kept and marked; the caller refuses it. */
   characterLimit?: number;
-  leading?: ReactNode;
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
   inputStyle?: StyleProp<TextStyle>;
@@ -42,7 +41,6 @@ export function TextField({
   error,
   hint,
   characterLimit,
-  leading,
   trailing,
   style,
   inputStyle,
@@ -87,7 +85,6 @@ export function TextField({
             />
           </View>
         )}
-        {leading}
         <TextInput
           aria-label={label}
           aria-invalid={isInvalid}

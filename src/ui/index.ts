@@ -1,9 +1,5 @@
-export {
-  ActionSheet,
-  type ActionSheetProps,
-  type SheetAction,
-} from './ActionSheet';
-export { AppText, type AppTextProps, type TextTone } from './AppText';
+export { ActionSheet, type SheetAction } from './ActionSheet';
+export { AppText, type AppTextProps } from './AppText';
 export { Avatar } from './Avatar';
 export { BeneathLockContext } from './beneathLockContext';
 export { Button, type ButtonProps } from './Button';
@@ -13,10 +9,7 @@ export { Chip } from './Chip';
 export { ChipRow } from './ChipRow';
 export { CodeInput } from './CodeInput';
 export { CompactTextScope } from './CompactTextScope';
-export {
-  useConfirmation,
-  type RequestConfirmation,
-} from './ConfirmationProvider';
+export { useConfirmation } from './ConfirmationProvider';
 export type { ConfirmationOptions } from './ConfirmationSheet';
 export { CountBadge } from './CountBadge';
 export { EmptyState } from './EmptyState';
@@ -45,13 +38,8 @@ export { Screen } from './Screen';
 export { SearchField } from './SearchField';
 export { SectionLabel } from './SectionLabel';
 export { SelectionMark } from './SelectionMark';
-export { Sheet, type SheetProps } from './Sheet';
-export {
-  hideToasts,
-  showToast,
-  type ToastOptions,
-  type ToastTone,
-} from './showToast';
+export { Sheet } from './Sheet';
+export { hideToasts, showToast } from './showToast';
 export { Spinner } from './Spinner';
 export { StackHeader } from './StackHeader';
 export { StatusPill } from './StatusPill';

@@ -4,7 +4,7 @@ import { useCallback, useContext, useSyncExternalStore } from 'react';
 /** Like React Navigation's `useIsFocused`, but true outside a navigator, where that hook throws. */
 export function useIsRouteFocused(): boolean {
   const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
+  const subscribeToFocus = useCallback(
     (listener: () => void) => {
       const removeFocusListener = navigation?.addListener('focus', listener);
       const removeBlurListener = navigation?.addListener('blur', listener);
@@ -15,5 +15,8 @@ export function useIsRouteFocused(): boolean {
     },
     [navigation],
   );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+  return useSyncExternalStore(
+    subscribeToFocus,
+    () => navigation?.isFocused() ?? true,
+  );
 }

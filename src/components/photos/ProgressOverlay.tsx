@@ -10,7 +10,7 @@ interface ProgressOverlayProps {
 export function ProgressOverlay({ label, progress }: ProgressOverlayProps) {
   return (
     <PhotoOverlay>
-      <ProgressRing variant="viewer" label={label} progress={progress ?? 0} />
+      <ProgressRing label={label} progress={progress ?? 0} />
     </PhotoOverlay>
   );
 }

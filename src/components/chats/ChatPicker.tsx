@@ -11,7 +11,7 @@ import { NOTES_CONVERSATION_ID } from '../../services/conversations/conversation
 import { getMainTimeline } from '../../services/timeline/timelineStore';
 import { pressScales, sizes, spacing } from '../../theme';
 import { AppText, EmptyState, PressableScale, SearchField } from '../../ui';
-import { ChatAvatar } from '../chats/ChatAvatar';
+import { ChatAvatar } from './ChatAvatar';
 
 interface ChatPickerProps {
   excludedIds?: readonly string[];
