@@ -27,7 +27,6 @@ export const radii = {
   composer: 20,
   card: 22,
   sheet: 24,
-  dialog: 26,
   pill: 999,
 } as const;
 
@@ -46,7 +45,6 @@ export const sizes = {
 export const shadows = {
   tabBar: '0 8px 24px rgba(0, 0, 0, 0.14)',
   toast: '0 6px 20px rgba(0, 0, 0, 0.16)',
-  dialog: '0 16px 30px rgba(0, 0, 0, 0.3)',
   menu: '0 20px 40px rgba(0, 0, 0, 0.32)',
   control: '0 1px 4px rgba(0, 0, 0, 0.2)',
   accent: '0 10px 24px rgba(255, 78, 140, 0.35)',

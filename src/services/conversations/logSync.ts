@@ -26,7 +26,7 @@ interface InitialSync {
   readonly pendingIds: Set<string>;
 }
 
-/** Keeps each local log level with the server's: pushed events while they are contiguous, pages after a gap. */
+/** Keeps each local log synchronised with the server's: pushed events while they are contiguous, pages after a gap. */
 export function createLogSync(
   context: SessionContext,
   stores: LocalStores,
