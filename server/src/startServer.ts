@@ -8,7 +8,7 @@ import type { ServerConfig } from './config/serverConfig';
 import { registerContactRoutes } from './contacts/contactRoutes';
 import { createServerContext, type ServerClock } from './context';
 import { createRelay, type Relay } from './conversations/createRelay';
-import { assertDatabaseUsable } from './database/connection';
+import { assertDatabaseUsable, closePool } from './database/connection';
 import { migrateDatabase } from './database/migrateDatabase';
 import { registerDirectoryRoutes } from './directory/directoryRoutes';
 import { closeApp } from './http/closeApp';
@@ -50,7 +50,7 @@ export async function startServer(
   const resources = new AsyncDisposableStack();
   try {
     const baseContext = createServerContext(config, clock, logger);
-    resources.defer(() => baseContext.pool.end());
+    resources.defer(() => closePool(baseContext.pool));
     await prepareMediaDirectory(config.mediaDirectory);
     await assertDatabaseUsable(baseContext.pool);
     await migrateDatabase(baseContext);

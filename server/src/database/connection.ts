@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { Kysely, PostgresDialect } from 'kysely';
 import { DatabaseError, Pool } from 'pg';
 import type { Logger } from 'pino';
@@ -6,6 +7,7 @@ import type { Database } from './types';
 
 /** Retention uses multiranges. */
 const MIN_POSTGRESQL_VERSION = 14;
+const POOL_DRAIN_INTERVAL_MS = 10;
 /** Connection exception, rollback (deadlock), insufficient resources, operator intervention, database closed or missing. */
 const TRANSIENT_SQLSTATE = /^(08|40|53|57|55000|3D000)/;
 const NETWORK_ERROR_CODE =
@@ -28,6 +30,14 @@ export function createPool(config: ServerConfig, logger: Logger): Pool {
   pool.on('error', logError);
   pool.on('connect', client => client.on('error', logError));
   return pool;
+}
+
+/** `pool.end` never serves a query that is still waiting for a connection, such as the one that stores the last job's result. */
+export async function closePool(pool: Pool): Promise<void> {
+  while (pool.waitingCount > 0) {
+    await setTimeout(POOL_DRAIN_INTERVAL_MS);
+  }
+  await pool.end();
 }
 
 export function createDatabase(pool: Pool): Database {

@@ -1,3 +1,5 @@
+import { Pool } from 'pg';
+import { closePool } from '../../../server/src/database/connection';
 import { registerApiAccount } from '../../support/apiAccount';
 import { setDatabaseAvailable } from '../../support/databaseOutage';
 import { createTestDatabase, startTestServer } from '../../support/testServer';
@@ -34,4 +36,19 @@ test('a database outage gives 503, and requests and jobs resume after it', async
   await setDatabaseAvailable(server.databaseUrl, true);
   await account.callRoute('createInvite');
   await registerApiAccount(server);
+});
+
+test('closing the pool completes the queries that wait for a connection', async () => {
+  const { url } = resources.use(await createTestDatabase());
+  const pool = new Pool({ connectionString: url, max: 1 }).on(
+    'error',
+    () => {},
+  );
+  const queries = [1, 2, 3].map(value =>
+    pool.query('select $1::integer as value', [value]),
+  );
+  await closePool(pool);
+  expect((await Promise.all(queries)).map(({ rows }) => rows[0].value)).toEqual(
+    [1, 2, 3],
+  );
 });
