@@ -16,6 +16,7 @@ export const deliveryText = {
   failurePrompts: {
     no_response: 'Not sent. Tap to retry',
     not_member: 'Not sent: you’re no longer in this chat',
+    session_replaced: 'Not sent: your number is on another phone',
     conversation_closed: 'Not sent: this chat is closed',
     payload_too_large: 'Not sent: too large',
     quota_exceeded: 'Not sent: photo storage is full',
@@ -25,6 +26,8 @@ export const deliveryText = {
     no_response:
       'The server didn’t confirm this message after three tries. If it can’t wait, phone your colleague.',
     not_member: 'You were no longer in this chat when the message went out.',
+    session_replaced:
+      'Your number was registered on another phone before this message went out. Send it from that phone.',
     conversation_closed: 'The group was closed before the message went out.',
     payload_too_large: 'This message is too large to send.',
     quota_exceeded:

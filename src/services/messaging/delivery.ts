@@ -126,10 +126,9 @@ export function createDelivery(
       .listItemsOfMessage(message)
       .filter(isShownOnBubble);
     if (pendingItems.length > 0) {
-      // A replaced device is suspended from every chat, but cannot connect to learn it.
       const failure =
         pendingItems.find(item => item.failure)?.failure ??
-        (getSessionPhase() === 'replaced' ? 'not_member' : null);
+        (getSessionPhase() === 'replaced' ? 'session_replaced' : null);
       return {
         state: failure ? 'failed' : 'queued',
         failure,

@@ -13,6 +13,7 @@ import type { MessageRef, PayloadOrigin } from '../timeline/types';
 export type SendFailure =
   | 'no_response'
   | 'not_member'
+  | 'session_replaced'
   | 'conversation_closed'
   | 'payload_too_large'
   | 'quota_exceeded'
