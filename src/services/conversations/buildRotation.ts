@@ -5,6 +5,7 @@ import {
   getNextRotationEpoch,
   type Prekey,
   signControlEvent,
+  type SealedKey,
   type SignedControlEvent,
   verifyPrekey,
 } from '@wardline/protocol';
@@ -16,6 +17,9 @@ import {
 } from '../e2ee/epochSecret';
 import { encryptTitle, type SaltedTitle } from '../e2ee/titleCipher';
 import type { SessionContext } from '../sessionContext';
+
+/** Each step of a seal is a separate WebCrypto job, so one seal at a time leaves the thread mostly waiting. */
+const SEAL_CONCURRENCY = 3;
 
 /**
  * Builds the `rotate_key` event that follows `chain`, with a sealed copy of a new secret for each of its members.
@@ -52,16 +56,22 @@ export async function buildRotation(
       : null;
   }
 
-  const sealedKeys: ControlSubmission['sealedKeys'] = [];
-  const omittedUserIds: string[] = [];
-  await scheduler.forEachInTimeSlices(members, async member => {
-    const sealedKey = await sealToMember(member);
-    if (sealedKey) {
-      sealedKeys.push({ userId: member.userId, ...sealedKey });
-    } else {
-      omittedUserIds.push(member.userId);
-    }
+  const sealedCopies = new Map<ChainMember, SealedKey | null>();
+  const remainingMembers = members.values();
+  await Promise.all(
+    Array.from({ length: SEAL_CONCURRENCY }, () =>
+      scheduler.forEachInTimeSlices(remainingMembers, async member =>
+        sealedCopies.set(member, await sealToMember(member)),
+      ),
+    ),
+  );
+  const sealedKeys = members.flatMap(member => {
+    const sealedKey = sealedCopies.get(member);
+    return sealedKey ? { userId: member.userId, ...sealedKey } : [];
   });
+  const omittedUserIds = members
+    .filter(member => !sealedCopies.get(member))
+    .map(member => member.userId);
 
   const event = signControlEvent(conversationId, chain, identity, {
     type: 'rotate_key',
