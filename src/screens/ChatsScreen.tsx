@@ -46,6 +46,8 @@ export function ChatsScreen() {
     fieldStyle,
     buttonStyle,
     expandSearch,
+    holdSearchOpen,
+    releaseSearch,
     handleScroll,
   } = useCollapsingSearch();
   const hasChats = useLiveQuery(
@@ -56,7 +58,7 @@ export function ChatsScreen() {
   useAndroidBack(useIsFocused() && query !== '', () => setQuery(''));
 
   function focusSearch(): void {
-    expandSearch();
+    holdSearchOpen();
     // The field is inert until the next render.
     requestAnimationFrame(() => searchFieldRef.current?.focus());
   }
@@ -129,6 +131,7 @@ export function ChatsScreen() {
                     expandSearch();
                     setQuery(text);
                   }}
+                  onBlur={releaseSearch}
                   style={styles.searchField}
                 />
               </InertView>

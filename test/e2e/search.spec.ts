@@ -109,6 +109,11 @@ test('messaging: the search field collapses into the header as Chats scrolls', a
   });
   await expect(phone.page.getByRole('radio', { name: 'All' })).toBeInViewport();
   await phone.getButton('Search').click();
+  // A list that is still decelerating scrolls once more.
+  await phone.page.getByTestId('chat-list').evaluate(element => {
+    element.scrollBy(0, -1);
+    return new Promise(resolve => element.addEventListener('scroll', resolve));
+  });
   await expect(getSearchField(phone)).toBeFocused();
   await expect(getSearchField(phone)).toBeInViewport({ ratio: 1 });
 });

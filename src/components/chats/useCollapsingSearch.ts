@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import {
   clamp,
@@ -13,6 +13,8 @@ const SEARCH_FIELD_HEIGHT = sizes.touchTarget;
 export function useCollapsingSearch() {
   const progress = useSharedValue(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
+  // The list can still be decelerating when the search button is tapped.
+  const isHeldOpen = useRef(false);
 
   function setScrollOffset(offset: number): void {
     const value = clamp(offset / SEARCH_FIELD_HEIGHT, 0, 1);
@@ -28,7 +30,17 @@ export function useCollapsingSearch() {
     fieldStyle: useAnimatedStyle(() => ({ opacity: 1 - progress.get() })),
     buttonStyle: useAnimatedStyle(() => ({ opacity: progress.get() })),
     expandSearch: () => setScrollOffset(0),
+    /** Scrolling does not collapse the field until `releaseSearch`. */
+    holdSearchOpen(): void {
+      isHeldOpen.current = true;
+      setScrollOffset(0);
+    },
+    releaseSearch(): void {
+      isHeldOpen.current = false;
+    },
     handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) =>
-      setScrollOffset(event.nativeEvent.contentOffset.y),
+      setScrollOffset(
+        isHeldOpen.current ? 0 : event.nativeEvent.contentOffset.y,
+      ),
   };
 }
