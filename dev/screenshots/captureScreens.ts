@@ -1,10 +1,10 @@
 import path from 'node:path';
 import sharp from 'sharp';
-import { getVisible } from '../../test/e2e/clinicalSteps';
-import { openListedChat } from '../../test/e2e/groupSteps';
-import { dragTool, pickFiles } from '../../test/e2e/photoSteps';
 import { waitForStableScreen } from '../../test/e2e/support/appearance';
+import { getVisibleElement } from '../../test/e2e/support/commonSteps';
+import { openListedChat } from '../../test/e2e/support/groupSteps';
 import type { Phone } from '../../test/e2e/support/phone';
+import { dragTool, pickFiles } from '../../test/e2e/support/photoSteps';
 import { createEcgPhoto, ECG_LABEL_COVERS } from '../demo/ecgPhoto';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../docs/images');
@@ -48,7 +48,7 @@ export async function captureScreens(phone: Phone) {
   await page.emulateMedia({ colorScheme: 'dark' });
   await page.getByRole('radio', { name: '3 votes' }).waitFor();
   await waitForStableScreen(page);
-  await getVisible(phone, 'case-intro')
+  await getVisibleElement(phone, 'case-intro')
     .getByRole('button', { name: /^Photo/ })
     .evaluate(photo => photo.scrollIntoView({ block: 'start' }));
   await saveScreenshot(phone, 'case');

@@ -2,19 +2,21 @@ import { queueCase } from '../../dev/headless/clinical';
 import { syncDevices } from '../../dev/headless/scenarios';
 import { RECENT_CASE_COUNT } from '../../src/services/cases/caseStore';
 import { NOTES_CONVERSATION_ID } from '../../src/services/conversations/conversationStore';
+import { connectDevices, expect } from './support';
 import {
   chooseAttachment,
   chooseCaseAction,
   fillFields,
-  getField,
-  getVisible,
   openCaseLibrary,
   openThread,
-} from './clinicalSteps';
-import { confirmInSheet } from './contactSteps';
-import { getChat } from './conversationSteps';
-import { openListedChat, test } from './groupSteps';
-import { connectDevices, expect } from './support';
+} from './support/clinicalSteps';
+import {
+  confirmInSheet,
+  getField,
+  getVisibleElement,
+} from './support/commonSteps';
+import { getChat } from './support/conversationSteps';
+import { openListedChat, test } from './support/groupSteps';
 
 const TITLE = 'Swollen left calf';
 
@@ -39,11 +41,13 @@ test('clinical: the case form keeps its input after an error, and a queued card 
 
   await fillFields(phone, { Title: TITLE, Question: '' });
   await phone.getButton('Post case').click();
-  await expect(getVisible(phone, 'case-card')).toContainText('Not sent yet');
+  await expect(getVisibleElement(phone, 'case-card')).toContainText(
+    'Not sent yet',
+  );
   await openThread(phone, TITLE);
   await getChat(phone).sendText('Wells score 3');
   await phone.setOnline(true);
-  await expect(getVisible(phone, 'case-intro')).toContainText('Open');
+  await expect(getVisibleElement(phone, 'case-intro')).toContainText('Open');
   const caseRef = await bob.waitUntil(({ cases }) =>
     cases.listCases(conversationId).find(ref => cases.getCase(ref)?.replyCount),
   );
@@ -104,7 +108,7 @@ test('clinical: a later member sees which case a reply belongs to, and then its 
   const danaPhone = await openPhone(dana);
   await openListedChat(danaPhone);
   await openThread(danaPhone, TITLE);
-  await expect(getVisible(danaPhone, 'case-intro')).toContainText(
+  await expect(getVisibleElement(danaPhone, 'case-intro')).toContainText(
     'posted before you joined',
   );
   await expect(getChat(danaPhone).getBody('Scan booked')).toBeVisible();
@@ -114,11 +118,11 @@ test('clinical: a later member sees which case a reply belongs to, and then its 
   await openThread(alicePhone, TITLE);
   await chooseCaseAction(alicePhone, 'Share the card again');
   await confirmInSheet(alicePhone, 'Share again');
-  await expect(getVisible(danaPhone, 'case-intro')).toContainText(
+  await expect(getVisibleElement(danaPhone, 'case-intro')).toContainText(
     'Long flight last week',
   );
   await danaPhone.getButton('Back').click();
-  await expect(getVisible(danaPhone, 'case-card')).toContainText(
+  await expect(getVisibleElement(danaPhone, 'case-card')).toContainText(
     'First posted by Bob Osei',
   );
 });
@@ -173,7 +177,7 @@ test('clinical: the library reaches an old case by scrolling and by searching', 
     await queueCase(device, NOTES_CONVERSATION_ID, { title: `Fall ${index}` });
   }
   const phone = await openPhone(device);
-  const rows = getVisible(phone, 'case-library-row');
+  const rows = getVisibleElement(phone, 'case-library-row');
   await openCaseLibrary(phone);
   await rows.first().hover();
   await expect

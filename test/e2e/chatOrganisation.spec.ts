@@ -1,14 +1,14 @@
-import { confirmInSheet } from './contactSteps';
+import { createGroup, expect } from './support';
+import { confirmInSheet } from './support/commonSteps';
 import {
   getChat,
   listDeliveryStates,
   openChat,
   test,
-} from './conversationSteps';
-import { openChatInfo } from './groupSteps';
-import { chooseChatAction, getChatRow } from './messagingSteps';
-import { capturePhoto, submitPhotos } from './photoSteps';
-import { createGroup, expect } from './support';
+} from './support/conversationSteps';
+import { openChatInfo } from './support/groupSteps';
+import { chooseChatAction, getChatRow } from './support/messagingSteps';
+import { capturePhoto, submitPhotos } from './support/photoSteps';
 
 test('messaging: chats are pinned, marked unread, muted and filtered offline, without telling the sender', async ({
   pair: { alice, bob, conversationId },

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { getMainTimeline } from '../../src/services/timeline/timelineStore';
-import { getPersonRow, getTab } from './contactSteps';
 import {
   connectDevices,
   createGroup,
@@ -9,6 +8,7 @@ import {
   test,
   waitForStableScreen,
 } from './support';
+import { getListRow, getTab } from './support/commonSteps';
 
 test('chats: rows follow new messages, unread counts, drafts and delivery', async ({
   createClinician,
@@ -74,13 +74,13 @@ test('chats: New chat finds a colleague, and Back returns to Chats', async ({
   await phone.page.getByRole('searchbox').fill('quinn');
   await expect(phone.getVisibleText('No colleague matches')).toBeVisible();
   await phone.page.getByRole('searchbox').fill('diaz');
-  await expect(getPersonRow(phone, 'Bob Osei')).toBeHidden();
-  await getPersonRow(phone, 'Carol Díaz').click();
+  await expect(getListRow(phone, 'Bob Osei')).toBeHidden();
+  await getListRow(phone, 'Carol Díaz').click();
   await phone.page.getByRole('textbox').fill('Are you on site?');
   await phone.getButton('Send').click();
   await phone.getButton('Back').click();
 
-  await expect(getPersonRow(phone, 'Carol Díaz')).toHaveAccessibleName(
+  await expect(getListRow(phone, 'Carol Díaz')).toHaveAccessibleName(
     /Delivered Are you on site\?/,
   );
 });

@@ -5,20 +5,22 @@ import {
   readMediaFiles,
 } from '../support/photoFixtures';
 import { dumpDecryptedRecords, findEncodedText } from '../support/storageDumps';
+import { connectDevices, expect, type Phone } from './support';
 import {
   chooseAttachment,
   chooseCaseAction,
   fillFields,
-  getField,
-  getVisible,
   openCaseLibrary,
   openThread,
   sendUrgentText,
-} from './clinicalSteps';
-import { confirmInSheet } from './contactSteps';
-import { openListedChat, test } from './groupSteps';
-import { dragTool, receivePhotos, submitPhotos } from './photoSteps';
-import { connectDevices, expect, type Phone } from './support';
+} from './support/clinicalSteps';
+import {
+  confirmInSheet,
+  getField,
+  getVisibleElement,
+} from './support/commonSteps';
+import { openListedChat, test } from './support/groupSteps';
+import { dragTool, receivePhotos, submitPhotos } from './support/photoSteps';
 
 const CONTENT = {
   title: 'Spreading forearm erythema',
@@ -34,7 +36,7 @@ const CONTENT = {
 };
 
 async function coverArea(phone: Phone, area: Parameters<typeof dragTool>[2]) {
-  await getVisible(phone, 'photo-flow-screen')
+  await getVisibleElement(phone, 'photo-flow-screen')
     .getByRole('button', { name: 'Cover or edit' })
     .click();
   await dragTool(phone, 'Cover', area);
@@ -57,7 +59,7 @@ test('clinical: a case goes from a redacted photo through poll, urgent question,
   const getOption = ({ page }: Phone, name: string) =>
     page.getByRole('radio', { name });
   const acknowledgeBanner = (phone: Phone) =>
-    getVisible(phone, 'urgent-banner')
+    getVisibleElement(phone, 'urgent-banner')
       .getByRole('button', { name: 'Acknowledge' })
       .click();
   await carol.setOnline(false);
@@ -81,11 +83,11 @@ test('clinical: a case goes from a redacted photo through poll, urgent question,
     await openThread(alice, CONTENT.title);
     await openListedChat(bob);
     await openThread(bob, CONTENT.title);
-    await expect(getVisible(bob, 'case-intro')).toContainText(
+    await expect(getVisibleElement(bob, 'case-intro')).toContainText(
       CONTENT.situation,
     );
     await expect(
-      getVisible(bob, 'case-intro').locator('img').last(),
+      getVisibleElement(bob, 'case-intro').locator('img').last(),
     ).toHaveJSProperty('naturalWidth', 320);
   });
 
@@ -108,7 +110,7 @@ test('clinical: a case goes from a redacted photo through poll, urgent question,
     await sendUrgentText(alice, CONTENT.urgentText);
     await acknowledgeBanner(bob);
     await expect(alice.getButton('Urgent · 1 of 2 acknowledged')).toBeVisible();
-    await expect(getVisible(alice, 'sender-alert')).toContainText(
+    await expect(getVisibleElement(alice, 'sender-alert')).toContainText(
       'They have not been alerted. Phone them',
     );
     await alice.getButton('Call Carol Núñez').click();
@@ -119,21 +121,21 @@ test('clinical: a case goes from a redacted photo through poll, urgent question,
 
   await test.step('Carol reconnects, acknowledges and votes', async () => {
     await carol.setOnline(true);
-    await getVisible(carol, 'urgent-banner')
+    await getVisibleElement(carol, 'urgent-banner')
       .getByText(CONTENT.urgentText)
       .click();
-    await expect(getVisible(carol, 'conversation-heading')).toContainText(
-      CONTENT.title,
-    );
+    await expect(
+      getVisibleElement(carol, 'conversation-heading'),
+    ).toContainText(CONTENT.title);
     await acknowledgeBanner(carol);
     await getOption(carol, CONTENT.firstOption).click();
     await expect(alice.getButton('Urgent · 2 of 2 acknowledged')).toBeVisible();
-    await expect(getVisible(alice, 'sender-alert')).toHaveCount(0);
+    await expect(getVisibleElement(alice, 'sender-alert')).toHaveCount(0);
     for (const phone of [alice, bob, carol]) {
       await expect(
         getOption(phone, `${CONTENT.firstOption}: 2 votes (1 doctor, 1 nurse)`),
       ).toBeVisible();
-      await expect(getVisible(phone, 'urgent-banner')).toHaveCount(0);
+      await expect(getVisibleElement(phone, 'urgent-banner')).toHaveCount(0);
     }
   });
 
@@ -141,7 +143,7 @@ test('clinical: a case goes from a redacted photo through poll, urgent question,
     await chooseCaseAction(alice, 'Resolve case');
     await fillFields(alice, { Conclusion: CONTENT.conclusion });
     await alice.getButton('Resolve case').click();
-    await expect(getVisible(bob, 'conversation-heading')).toContainText(
+    await expect(getVisibleElement(bob, 'conversation-heading')).toContainText(
       'Resolved',
     );
     await bob.getButton('Case actions').click();
@@ -171,7 +173,7 @@ test('clinical: a case goes from a redacted photo through poll, urgent question,
     await alice.getButton('Review or redact photo 1').click();
     await coverArea(alice, [0.6, 0.6, 0.9, 0.9]);
     await alice.getButton('Send for second opinion').click();
-    await expect(getVisible(alice, 'case-card')).toContainText(
+    await expect(getVisibleElement(alice, 'case-card')).toContainText(
       'Second opinion',
     );
 
@@ -189,9 +191,9 @@ test('clinical: a case goes from a redacted photo through poll, urgent question,
   });
 
   await test.step('Carol finds the case in the library while offline', async () => {
-    await expect(getVisible(carol, 'conversation-heading')).toContainText(
-      'Resolved',
-    );
+    await expect(
+      getVisibleElement(carol, 'conversation-heading'),
+    ).toContainText('Resolved');
     await carol.setOnline(false);
     await carol.getButton('Back').click();
     await openCaseLibrary(carol);
@@ -205,10 +207,10 @@ test('clinical: a case goes from a redacted photo through poll, urgent question,
     await searchField.fill('pneumonia');
     await expect(carol.getVisibleText('No matching cases')).toBeVisible();
     await searchField.fill('FASCIITIS');
-    await getVisible(carol, 'case-library-row').click();
-    await expect(getVisible(carol, 'conversation-heading')).toContainText(
-      CONTENT.title,
-    );
+    await getVisibleElement(carol, 'case-library-row').click();
+    await expect(
+      getVisibleElement(carol, 'conversation-heading'),
+    ).toContainText(CONTENT.title);
   });
 
   await test.step('the server holds none of it', async () => {

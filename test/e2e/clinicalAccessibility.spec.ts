@@ -2,19 +2,21 @@ import { HOUR_MS } from '@wardline/protocol';
 import { queueCase } from '../../dev/headless/clinical';
 import { createEcgJpeg } from '../../dev/headless/photos';
 import { syncDevices } from '../../dev/headless/scenarios';
+import { expect, expectAccessible } from './support';
 import {
   chooseAttachment,
   chooseCaseAction,
-  getField,
-  getVisible,
   openAvailability,
   openCaseLibrary,
   openThread,
-} from './clinicalSteps';
-import { confirmInSheet } from './contactSteps';
-import { startChat } from './conversationSteps';
-import { openListedChat, test } from './groupSteps';
-import { expect, expectAccessible } from './support';
+} from './support/clinicalSteps';
+import {
+  confirmInSheet,
+  getField,
+  getVisibleElement,
+} from './support/commonSteps';
+import { startChat } from './support/conversationSteps';
+import { openListedChat, test } from './support/groupSteps';
 
 const SMALL_PHONE = { width: 320, height: 640 };
 
@@ -66,7 +68,7 @@ test('accessibility: the case library, a card, its thread, Case actions, Resolve
       await openListedChat(phone);
     },
     () => openThread(phone, 'Syncope in bed 8'),
-    () => getVisible(phone, 'conversation-heading').click(),
+    () => getVisibleElement(phone, 'conversation-heading').click(),
     async () => {
       await phone.page
         .getByRole('dialog')
@@ -81,7 +83,7 @@ test('accessibility: the case library, a card, its thread, Case actions, Resolve
     },
     async () => {
       await phone.getButton(/Bob Osei/).click();
-      await expect(getVisible(phone, 'case-form')).toBeVisible();
+      await expect(getVisibleElement(phone, 'case-form')).toBeVisible();
     },
   ]) {
     await openNextScreen();
@@ -98,7 +100,7 @@ test('accessibility: urgent banners, mention suggestions and Acknowledgements', 
   });
   await syncDevices(conversationId, [alice, bob]);
   const phone = await openPhone(alice, SMALL_PHONE);
-  await expect(getVisible(phone, 'urgent-banner')).toBeVisible();
+  await expect(getVisibleElement(phone, 'urgent-banner')).toBeVisible();
   await expectAccessible(phone.page);
   await openListedChat(phone);
   await getField(phone, 'Message').fill('On my way @');
@@ -107,12 +109,14 @@ test('accessibility: urgent banners, mention suggestions and Acknowledgements', 
   await phone.getButton(/^Carol Núñez/).click();
   await phone.setOnline(false);
   await phone.getButton('Send').click();
-  await expect(getVisible(phone, 'sender-alert')).toContainText(
+  await expect(getVisibleElement(phone, 'sender-alert')).toContainText(
     'Urgent message not sent',
   );
   await expectAccessible(phone.page);
   await phone.getButton('See who').click();
-  await expect(getVisible(phone, 'recipient-not_alerted')).toHaveCount(2);
+  await expect(getVisibleElement(phone, 'recipient-not_alerted')).toHaveCount(
+    2,
+  );
   await expectAccessible(phone.page);
 });
 

@@ -1,5 +1,5 @@
-import { openChat, startChat, test } from './conversationSteps';
 import { connectDevices, expect } from './support';
+import { openChat, startChat, test } from './support/conversationSteps';
 
 test('composer: text and quote are restored after switching chats and restarting', async ({
   pair: { alice, bob, conversationId },

@@ -1,4 +1,3 @@
-import { confirmInSheet, getPersonRow, getTab } from './contactSteps';
 import {
   connectDevices,
   createGroup,
@@ -7,6 +6,12 @@ import {
   generatePhoneNumber,
   test,
 } from './support';
+import {
+  confirmInSheet,
+  getListRow,
+  getTab,
+  openTab,
+} from './support/commonSteps';
 
 test('contacts: requests are accepted, declined and withdrawn', async ({
   createClinician,
@@ -24,7 +29,7 @@ test('contacts: requests are accepted, declined and withdrawn', async ({
   await expect(getTab(phone, 'Contacts')).toHaveAccessibleName(
     'Contacts, 2 new',
   );
-  await getTab(phone, 'Contacts').click();
+  await openTab(phone, 'Contacts');
   await phone.setOnline(false);
   await phone.getButton('Accept Bob Osei').click();
   await expect(phone.page.getByRole('alert')).toContainText(
@@ -38,11 +43,11 @@ test('contacts: requests are accepted, declined and withdrawn', async ({
   );
 
   await phone.getButton('Decline Carol Diaz').click();
-  await expect(getPersonRow(phone, 'Carol Diaz')).toBeHidden();
+  await expect(getListRow(phone, 'Carol Diaz')).toBeHidden();
   await carol.waitUntil(({ contacts }) => !contacts.getContact(alice.userId));
 
   await phone.getButton('Withdraw request to Dev Patel').click();
-  await expect(getPersonRow(phone, 'Dev Patel')).toBeHidden();
+  await expect(getListRow(phone, 'Dev Patel')).toBeHidden();
   await dev.waitUntil(({ contacts }) => !contacts.getContact(alice.userId));
   await expect(getTab(phone, 'Contacts')).toHaveAccessibleName('Contacts');
 });
@@ -55,7 +60,7 @@ test('contacts: a blocked person cannot request again until unblocked', async ({
   const bob = await createClinician('Bob Osei');
   await bob.session.contacts.requestConnection(alice.userId);
   const phone = await openPhone(alice);
-  await getTab(phone, 'Contacts').click();
+  await openTab(phone, 'Contacts');
 
   await phone.getButton('Block Bob Osei').click();
   await confirmInSheet(phone, 'Block');
@@ -90,8 +95,8 @@ test('contacts: a profile shows its details and can call, message and block', as
   });
   await bob.sendText(await connectDevices(alice, bob), 'Dressing changed');
   const phone = await openPhone(alice);
-  await getTab(phone, 'Contacts').click();
-  await getPersonRow(phone, 'Bob Osei').click();
+  await openTab(phone, 'Contacts');
+  await getListRow(phone, 'Bob Osei').click();
 
   const profileScreen = phone.page.getByTestId('colleague-profile-screen');
   for (const expectedText of [
@@ -137,7 +142,7 @@ test('contacts: a re-registered colleague returns only after confirmation', asyn
   await expect(pendingNotice).toBeVisible();
   await expect(bobPhone.page.getByText(/Alice Hart|Night team/)).toHaveCount(0);
 
-  await getTab(alicePhone, 'Contacts').click();
+  await openTab(alicePhone, 'Contacts');
   const request = alicePhone.page.getByRole('group', {
     name: 'Bob Osei’s number is on a new phone',
   });
@@ -163,7 +168,7 @@ test('contacts: rejecting a new phone ends the connection', async ({
   );
   const newOwner = await createClinician('Sam Reed', { phone: bobNumber });
   const phone = await openPhone(alice);
-  await getTab(phone, 'Contacts').click();
+  await openTab(phone, 'Contacts');
 
   await expect(phone.getVisibleText('Sam Reed')).toBeVisible();
   await phone.getButton('Reject Bob Osei’s new phone').click();
@@ -205,7 +210,7 @@ test('accessibility: Contacts, profiles and Blocked people', async ({
     true,
   );
   const phone = await openPhone(alice, { width: 320 });
-  await getTab(phone, 'Contacts').click();
+  await openTab(phone, 'Contacts');
   await expect(phone.getButton('Accept Carol Diaz')).toBeVisible();
   await expectAccessible(phone.page);
 

@@ -4,7 +4,6 @@ import { WebSocket } from 'ws';
 import { startFakeSocketServer } from '../support/fakeSocketServer';
 import { createFrameInterceptor } from '../support/frameInterceptor';
 import { findEncodedText } from '../support/storageDumps';
-import { type Chat, openChat, startChat, test } from './conversationSteps';
 import {
   connectDevices,
   createGroup,
@@ -13,6 +12,12 @@ import {
   expectAccessible,
   generatePhoneNumber,
 } from './support';
+import {
+  type Chat,
+  openChat,
+  startChat,
+  test,
+} from './support/conversationSteps';
 
 const SECRET_TEXT = 'Mrs Okafor in bed 12 has a potassium of 6.4';
 

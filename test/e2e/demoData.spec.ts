@@ -1,7 +1,8 @@
 import { createDemoDevices } from '../../dev/demo/createDemoDevices';
-import { getVisible, openCaseLibrary } from './clinicalSteps';
-import { openListedChat } from './groupSteps';
 import { expect, expectAccessible, test } from './support';
+import { openCaseLibrary } from './support/clinicalSteps';
+import { getVisibleElement } from './support/commonSteps';
+import { openListedChat } from './support/groupSteps';
 
 test.use({ serverOptions: {} });
 
@@ -15,20 +16,20 @@ test('clinical: the demo shows cases, a poll, an urgent message, a mention, a co
     width: 430,
     height: 932,
   });
-  await expect(getVisible(phone, 'urgent-banner')).toContainText(
+  await expect(getVisibleElement(phone, 'urgent-banner')).toContainText(
     'potassium 6.7',
   );
   await expectAccessible(phone.page);
   await openListedChat(phone, 'Tomás Lindqvist');
-  await expect(getVisible(phone, 'availability-card')).toContainText(
+  await expect(getVisibleElement(phone, 'availability-card')).toContainText(
     'You are covering',
   );
   await phone.getButton('Back').click();
 
   await openListedChat(phone, 'Acute Medical Unit');
-  await expect(getVisible(phone, 'mention')).toHaveText('@Amara Okafor');
+  await expect(getVisibleElement(phone, 'mention')).toHaveText('@Amara Okafor');
   await expect(phone.getButton(/Pinned.*Board round/)).toBeVisible();
-  const correction = getVisible(phone, 'message-row').filter({
+  const correction = getVisibleElement(phone, 'message-row').filter({
     hasText: '20 mg daily',
   });
   await expect(correction).toContainText('Edited');
@@ -44,14 +45,14 @@ test('clinical: the demo shows cases, a poll, an urgent message, a mention, a co
       name: '3 votes (1 doctor, 1 nurse, 1 pharmacist)',
     }),
   ).toBeVisible();
-  await expect(getVisible(phone, 'urgent-banner')).toContainText(
+  await expect(getVisibleElement(phone, 'urgent-banner')).toContainText(
     'Not from this case',
   );
   await expectAccessible(phone.page);
   await phone.getButton('Back').click();
   await phone.getButton('Back').click();
   await openCaseLibrary(phone);
-  await expect(getVisible(phone, 'case-library-row')).toContainText([
+  await expect(getVisibleElement(phone, 'case-library-row')).toContainText([
     /Syncope.*Open/,
     /Cellulitis.*Resolved/,
   ]);

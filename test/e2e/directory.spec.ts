@@ -1,4 +1,3 @@
-import { getPersonRow, getTab } from './contactSteps';
 import {
   connectDevices,
   expect,
@@ -6,6 +5,7 @@ import {
   generatePhoneNumber,
   test,
 } from './support';
+import { getListRow, openTab } from './support/commonSteps';
 
 test.use({ serverOptions: { limits: { directoryPageSize: 2 } } });
 
@@ -30,7 +30,7 @@ test('directory: colleagues and listed strangers are found by name or phone, and
   });
   await createClinician('Uma Muller', { isListed: false });
   const phone = await openPhone(alice);
-  await getTab(phone, 'Contacts').click();
+  await openTab(phone, 'Contacts');
   const searchField = phone.page.getByRole('searchbox');
   const rows = phone.page.getByRole('button', { name: /^(Zoë|Jan|Uma) / });
 
@@ -39,15 +39,15 @@ test('directory: colleagues and listed strangers are found by name or phone, and
   await searchField.fill(formatNationalNumber(strangerNumber));
   await expect(rows).toHaveText([/Jan Muller/]);
   await searchField.fill('MULLER');
-  await expect(getPersonRow(phone, 'Jan Muller')).toBeVisible();
+  await expect(getListRow(phone, 'Jan Muller')).toBeVisible();
   await expect(rows).toHaveCount(2);
 
   await phone.getButton('Connect with Jan Muller').click();
-  await expect(getPersonRow(phone, 'Jan Muller')).toContainText('Request sent');
+  await expect(getListRow(phone, 'Jan Muller')).toContainText('Request sent');
   await stranger.waitUntil(
     ({ contacts }) => contacts.getContact(alice.userId)?.state === 'incoming',
   );
-  await getPersonRow(phone, 'Jan Muller').click();
+  await getListRow(phone, 'Jan Muller').click();
   await expect(
     phone.getVisibleText('You can message them once they accept'),
   ).toBeVisible();
@@ -67,18 +67,18 @@ test('directory: results load in pages and filter by profession', async ({
   }
   await createClinician('Flo Gray', { profession: 'nurse' });
   const phone = await openPhone(await createClinician('Alice Hart'));
-  await getTab(phone, 'Contacts').click();
+  await openTab(phone, 'Contacts');
   await phone.getButton('Browse the directory').click();
 
   const connectButtons = phone.getButton(/^Connect with/);
   await expect(connectButtons).toHaveCount(5);
   await phone.page.getByRole('radio', { name: 'Nurse' }).click();
   await expect(connectButtons).toHaveCount(1);
-  await expect(getPersonRow(phone, 'Flo Gray')).toBeVisible();
+  await expect(getListRow(phone, 'Flo Gray')).toBeVisible();
 
   await phone.getButton('Done').click();
   await phone.page.getByRole('searchbox').fill('bea');
-  await expect(getPersonRow(phone, 'Bea Cole')).toBeVisible();
+  await expect(getListRow(phone, 'Bea Cole')).toBeVisible();
 });
 
 test('directory: an unreachable server keeps the search and own matches, and offers a retry', async ({
@@ -89,8 +89,8 @@ test('directory: an unreachable server keeps the search and own matches, and off
   await connectDevices(alice, await createClinician('Bob Osei'));
   await createClinician('Ama Osei');
   const phone = await openPhone(alice);
-  await getTab(phone, 'Contacts').click();
-  await expect(getPersonRow(phone, 'Bob Osei')).toBeVisible();
+  await openTab(phone, 'Contacts');
+  await expect(getListRow(phone, 'Bob Osei')).toBeVisible();
   await phone.setOnline(false);
 
   const searchField = phone.page.getByRole('searchbox');
@@ -98,11 +98,11 @@ test('directory: an unreachable server keeps the search and own matches, and off
   await expect(phone.page.getByRole('alert')).toContainText(
     'Can’t reach the server',
   );
-  await expect(getPersonRow(phone, 'Bob Osei')).toBeVisible();
+  await expect(getListRow(phone, 'Bob Osei')).toBeVisible();
   await expect(searchField).toHaveValue('osei');
   await phone.setOnline(true);
   await phone.getButton('Try again').click();
-  await expect(getPersonRow(phone, 'Ama Osei')).toBeVisible();
+  await expect(getListRow(phone, 'Ama Osei')).toBeVisible();
 
   await searchField.fill('x'.repeat(201));
   await expect(phone.getVisibleText('That search is too long')).toBeVisible();
@@ -119,10 +119,10 @@ test('accessibility: directory with and without results', async ({
     organisation: 'Northgate Hospital',
   });
   const phone = await openPhone(alice, { width: 320 });
-  await getTab(phone, 'Contacts').click();
+  await openTab(phone, 'Contacts');
 
   await phone.page.getByRole('searchbox').fill('osei');
-  await expect(getPersonRow(phone, 'Ama Osei')).toBeVisible();
+  await expect(getListRow(phone, 'Ama Osei')).toBeVisible();
   await expectAccessible(phone.page);
   await phone.page.getByRole('searchbox').fill('quinn');
   await expect(phone.getVisibleText('No new colleagues found')).toBeVisible();

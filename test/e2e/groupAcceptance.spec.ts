@@ -4,8 +4,9 @@ import { createRouteCaller, registerApiAccount } from '../support/apiAccount';
 import { canDecryptMessage, recordEpochKeys } from '../support/epochKeys';
 import { createFrameInterceptor } from '../support/frameInterceptor';
 import { openEpochSecret } from '../../src/services/e2ee/epochSecret';
-import { confirmInSheet } from './contactSteps';
-import { getChat } from './conversationSteps';
+import { createGroup, expect } from './support';
+import { confirmInSheet } from './support/commonSteps';
+import { getChat } from './support/conversationSteps';
 import {
   getMemberRow,
   GROUP_TITLE,
@@ -14,8 +15,7 @@ import {
   searchList,
   test,
   togglePeople,
-} from './groupSteps';
-import { createGroup, expect } from './support';
+} from './support/groupSteps';
 
 test('acceptance 10: adding to a group of 500 shows "Group is full", and the count stays at 500', async ({
   server,

@@ -1,13 +1,13 @@
-import { confirmInSheet } from './contactSteps';
-import { getChat } from './conversationSteps';
+import { expect, expectAccessible } from './support';
+import { confirmInSheet } from './support/commonSteps';
+import { getChat } from './support/conversationSteps';
 import {
   getMemberRow,
   openChatInfo,
   openListedChat,
   test,
   togglePeople,
-} from './groupSteps';
-import { expect, expectAccessible } from './support';
+} from './support/groupSteps';
 
 const SMALL_PHONE = { width: 320, height: 640 };
 

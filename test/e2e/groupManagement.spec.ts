@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@wardline/protocol';
-import { confirmInSheet } from './contactSteps';
-import { getChat } from './conversationSteps';
+import { expect } from './support';
+import { confirmInSheet } from './support/commonSteps';
+import { getChat } from './support/conversationSteps';
 import {
   getMemberRow,
   GROUP_TITLE,
@@ -9,8 +10,7 @@ import {
   searchList,
   test,
   togglePeople,
-} from './groupSteps';
-import { expect } from './support';
+} from './support/groupSteps';
 
 test('New group keeps its input through both steps and a failure, and opens the chat', async ({
   trio: { alice, carol },

@@ -1,8 +1,18 @@
 import { computeSafetyCode } from '../../src/services/e2ee/safetyCode';
-import { confirmInSheet, getPersonRow, getTab } from './contactSteps';
-import { getChat } from './conversationSteps';
-import { getMemberRow, openChatInfo, openListedChat, test } from './groupSteps';
 import { expect, expectAccessible, type HeadlessDevice } from './support';
+import {
+  confirmInSheet,
+  getListRow,
+  getTab,
+  openTab,
+} from './support/commonSteps';
+import { getChat } from './support/conversationSteps';
+import {
+  getMemberRow,
+  openChatInfo,
+  openListedChat,
+  test,
+} from './support/groupSteps';
 
 function getPhoneNumber(device: HeadlessDevice) {
   return device.session.profiles.getAccount()!.phone;
@@ -19,8 +29,8 @@ test('a checked safety code is marked everywhere, until the colleague changes ph
     alice.session.identity,
   );
   const phone = await openPhone(alice);
-  await getTab(phone, 'Contacts').click();
-  await getPersonRow(phone, 'Bob Osei').click();
+  await openTab(phone, 'Contacts');
+  await getListRow(phone, 'Bob Osei').click();
   await phone.getButton('Safety code').click();
   await expect(phone.page.getByTestId('safety-code')).toHaveText(
     bobCode.map(part => part.digitGroups.join('')),
@@ -107,7 +117,7 @@ test('an admin who is not a connection gets the request in Contacts, and rejects
   await expect(getTab(phone, 'Contacts')).toHaveAccessibleName(
     'Contacts, 1 new',
   );
-  await getTab(phone, 'Contacts').click();
+  await openTab(phone, 'Contacts');
   await expect(phone.getVisibleText('Someone Else')).toBeVisible();
   await phone.getButton('Reject Carol Núñez’s new phone').click();
   await confirmInSheet(phone, 'Reject');

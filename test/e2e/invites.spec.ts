@@ -1,5 +1,5 @@
-import { getPersonRow, getTab } from './contactSteps';
 import { expect, expectAccessible, test } from './support';
+import { getListRow, openTab } from './support/commonSteps';
 
 test('acceptance 5: A shares an invite code, B enters it, and both see each other in Contacts', async ({
   createClinician,
@@ -8,7 +8,7 @@ test('acceptance 5: A shares an invite code, B enters it, and both see each othe
   const alice = await openPhone(await createClinician('Alice Hart'));
   const bob = await openPhone(await createClinician('Bob Osei'));
 
-  await getTab(alice, 'Contacts').click();
+  await openTab(alice, 'Contacts');
   await alice.getButton('Invite a colleague').click();
   await alice.getButton('Share invite').click();
   await alice.getButton('Copy code').click();
@@ -81,7 +81,7 @@ test('invites: an unreachable server keeps the typed code and offers a retry', a
   await expect(codeField).toHaveValue(`${code.slice(0, 4)}-${code.slice(4)}`);
   await phone.setOnline(true);
   await phone.getButton('Try again').click();
-  await expect(getPersonRow(phone, 'Bob Osei')).toBeVisible();
+  await expect(getListRow(phone, 'Bob Osei')).toBeVisible();
 
   await phone.setOnline(false);
   await phone.getButton('Invite a colleague').click();
@@ -109,7 +109,7 @@ test('accessibility: empty Chats, Redeem invite and the invite sheet', async ({
   await expectAccessible(phone.page);
 
   await phone.getButton('Back').click();
-  await getTab(phone, 'Contacts').click();
+  await openTab(phone, 'Contacts');
   await expect(phone.getVisibleText('No colleagues yet')).toBeVisible();
   await expectAccessible(phone.page);
 

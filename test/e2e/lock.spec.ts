@@ -1,20 +1,21 @@
 import { MINUTE_MS } from '@wardline/protocol';
 import { createEcgJpeg, sendPhotos } from '../../dev/headless/photos';
 import {
-  appendNumberedHistory,
-  getChat,
-  listDeliveryStates,
-  openChat,
-  test,
-} from './conversationSteps';
-import { expectImageWidth } from './photoSteps';
-import {
   expect,
   expectAccessible,
   type Phone,
   waitForStableScreen,
 } from './support';
+import { openTab } from './support/commonSteps';
+import {
+  appendNumberedHistory,
+  getChat,
+  listDeliveryStates,
+  openChat,
+  test,
+} from './support/conversationSteps';
 import { recordExposedContent } from './support/frameRecorder';
+import { expectImageWidth } from './support/photoSteps';
 
 const WRONG_PIN = '000000';
 const PHOTO_WIDTH = 600;
@@ -99,11 +100,11 @@ const OVERLAY_STEPS: Record<string, (phone: Phone) => Promise<unknown>> = {
     await expect(phone.page.getByRole('dialog')).toBeVisible();
   },
   async 'a message menu'(phone) {
-    await phone.page.getByRole('tab', { name: 'Chats' }).click();
+    await openTab(phone, 'Chats');
     await (await openChat(phone, 'Bob Osei')).openMenu('Check the potassium');
   },
   async 'a photo'(phone) {
-    await phone.page.getByRole('tab', { name: 'Chats' }).click();
+    await openTab(phone, 'Chats');
     await openChat(phone, 'Bob Osei');
     await phone.getButton('Photo').click();
     await expectImageWidth(

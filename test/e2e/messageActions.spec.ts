@@ -1,6 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wardline/protocol';
 import { queueCase } from '../../dev/headless/clinical';
 import { sendPhotos, waitForPhoto } from '../../dev/headless/photos';
+import { connectDevices, createGroup, expect } from './support';
+import { getSheet } from './support/commonSteps';
 import {
   appendNumberedHistory,
   getChat,
@@ -8,17 +10,15 @@ import {
   openChat,
   startChat,
   test,
-} from './conversationSteps';
-import { openChatInfo } from './groupSteps';
+} from './support/conversationSteps';
+import { openChatInfo } from './support/groupSteps';
 import {
   chooseChatAction,
   chooseReaction,
   getChatRow,
   getSearchField,
-  getSheet,
-} from './messagingSteps';
-import { countFiles } from './photoSteps';
-import { connectDevices, createGroup, expect } from './support';
+} from './support/messagingSteps';
+import { countFiles } from './support/photoSteps';
 
 test('messaging: a correction keeps the draft, is unread for a reader who was offline, and leaves their quote and reaction with the old version', async ({
   pair: { alice, bob, conversationId },

@@ -1,5 +1,11 @@
 import { MINUTE_MS } from '@wardline/protocol';
 import {
+  expect,
+  expectAccessible,
+  type HeadlessDevice,
+  waitForStableScreen,
+} from './support';
+import {
   appendHistory,
   appendNumberedHistory,
   type Chat,
@@ -7,13 +13,7 @@ import {
   openChat,
   startChat,
   test,
-} from './conversationSteps';
-import {
-  expect,
-  expectAccessible,
-  type HeadlessDevice,
-  waitForStableScreen,
-} from './support';
+} from './support/conversationSteps';
 
 async function sendUpdates(
   device: HeadlessDevice,

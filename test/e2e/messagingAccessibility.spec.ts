@@ -1,7 +1,8 @@
-import { openChat, test } from './conversationSteps';
-import { openChatInfo } from './groupSteps';
-import { getChatRow, getSearchField, getSheet } from './messagingSteps';
 import { createGroup, expect, expectAccessible, type Phone } from './support';
+import { getSheet } from './support/commonSteps';
+import { openChat, test } from './support/conversationSteps';
+import { openChatInfo } from './support/groupSteps';
+import { getChatRow, getSearchField } from './support/messagingSteps';
 
 const SMALL_PHONE = { width: 320, height: 568 };
 

@@ -1,5 +1,5 @@
-import { getChat, openChat, test } from './conversationSteps';
 import { createGroup, expect } from './support';
+import { getChat, openChat, test } from './support/conversationSteps';
 
 test('by default a banner names nobody, and a tap opens the chat', async ({
   pair: { alice, bob, conversationId },

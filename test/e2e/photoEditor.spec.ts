@@ -1,5 +1,7 @@
 import { createQuadrantImage } from '../support/photoFixtures';
-import { test as baseTest } from './conversationSteps';
+import { expect, expectAccessible, type Phone } from './support';
+import { waitForStableScreen } from './support/appearance';
+import { startChat, test as baseTest } from './support/conversationSteps';
 import {
   dragTool,
   getDisplayedWidth,
@@ -7,11 +9,8 @@ import {
   performTwoFingerDrag,
   pickFiles,
   receivePhotos,
-  startChat,
   submitPhotos,
-} from './photoSteps';
-import { expect, expectAccessible, type Phone } from './support';
-import { waitForStableScreen } from './support/appearance';
+} from './support/photoSteps';
 
 /** Adds `phone`, whose editor is open on a quadrant image of 1200 by 800, and `sendResult`, which returns what Bob receives. */
 const test = baseTest.extend<{

@@ -6,19 +6,18 @@ import {
   findDecodableImages,
   readMediaFiles,
 } from '../support/photoFixtures';
-import { test } from './conversationSteps';
+import { expect, expectAccessible } from './support';
+import { openTab } from './support/commonSteps';
+import { startChat, test } from './support/conversationSteps';
 import {
   capturePhoto,
   countFiles,
   expectImageWidth,
   openSource,
-  openTab,
   pickFiles,
   receivePhotos,
-  startChat,
   submitPhotos,
-} from './photoSteps';
-import { expect, expectAccessible } from './support';
+} from './support/photoSteps';
 
 test('acceptance 8: a captured photo is in the chat and the Vault, and the gallery is unchanged', async ({
   pair: { alice, bob, conversationId },

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { appendNumberedHistory, openChat, test } from './conversationSteps';
 import { expect, waitForStableScreen } from './support';
+import {
+  appendNumberedHistory,
+  openChat,
+  test,
+} from './support/conversationSteps';
 
 const QUESTION = 'Shall I start amiodarone 300 mg?';
 

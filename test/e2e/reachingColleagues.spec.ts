@@ -4,24 +4,26 @@ import { searchText } from '../../src/i18n/search';
 import { MUTED_INDEFINITELY } from '../../src/services/messaging/chatList';
 import { BANNER_DURATION_MS } from '../../src/services/notifications/notifications';
 import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '../../src/services/urgency/senderAlerts';
+import { expect } from './support';
 import {
   chooseAttachment,
-  getField,
-  getVisible,
   openAvailability,
   sendUrgentText,
-} from './clinicalSteps';
-import { confirmInSheet } from './contactSteps';
-import { startChat } from './conversationSteps';
+} from './support/clinicalSteps';
+import {
+  confirmInSheet,
+  getField,
+  getVisibleElement,
+  openTab,
+} from './support/commonSteps';
+import { startChat } from './support/conversationSteps';
 import {
   getMemberRow,
   GROUP_TITLE,
   openChatInfo,
   openListedChat,
   test,
-} from './groupSteps';
-import { openTab } from './photoSteps';
-import { expect } from './support';
+} from './support/groupSteps';
 
 test.describe(() => {
   test.use({ serverOptions: {} });
@@ -48,7 +50,7 @@ test.describe(() => {
       alice.getButton(/^Availability Off duty until .*Carol Núñez is covering/),
     ).toBeVisible();
 
-    const notice = getVisible(bob, 'availability-card');
+    const notice = getVisibleElement(bob, 'availability-card');
     await expect(notice).toContainText(/Alice Hart is off duty until .*\d/);
     await bob.getButton('Connect with Carol Núñez').click();
     const request = await trio.carol.waitUntil(({ contacts }) =>
@@ -56,7 +58,7 @@ test.describe(() => {
     );
     await trio.carol.session.contacts.acceptRequest(request.connectionId);
     await bob.getButton('Message Carol Núñez').click();
-    await expect(getVisible(bob, 'conversation-heading')).toContainText(
+    await expect(getVisibleElement(bob, 'conversation-heading')).toContainText(
       'Carol Núñez',
     );
     await bob.getButton('Back').click();
@@ -82,7 +84,7 @@ test.describe(() => {
     const chat = await startChat(phone, 'Bob Osei');
     await sendUrgentText(phone, 'Potassium 6.8');
     await expect(chat.getMark('Potassium 6.8', 'Delivered')).toBeVisible();
-    await expect(getVisible(phone, 'urgent-draft-bar')).toHaveCount(0);
+    await expect(getVisibleElement(phone, 'urgent-draft-bar')).toHaveCount(0);
     await phone.getButton('Back').click();
     await openTab(phone, 'Vault');
     server.clock.advanceTime(ACKNOWLEDGEMENT_TIMEOUT_MS);
@@ -101,9 +103,11 @@ test.describe(() => {
 
     await phone.restart();
     await phone.enterPin();
-    await getVisible(phone, 'sender-alert').getByText('Phone them').click();
+    await getVisibleElement(phone, 'sender-alert')
+      .getByText('Phone them')
+      .click();
     await phone.getButton('Urgent · Not acknowledged').click();
-    await expect(getVisible(phone, 'recipient-waiting')).toContainText(
+    await expect(getVisibleElement(phone, 'recipient-waiting')).toContainText(
       'Bob Osei',
     );
     await phone.getButton('Withdraw urgency').click();
@@ -130,7 +134,7 @@ test('clinical: an urgent message in a muted chat waits behind the lock, and nam
   alice.session.composer.sendText(thread, 'Stop the heparin', {
     isUrgent: true,
   });
-  const toast = getVisible(phone, 'message-banner');
+  const toast = getVisibleElement(phone, 'message-banner');
   await expect(toast).toHaveText('WardlineUrgent message');
   await phone.advanceTime(BANNER_DURATION_MS);
   await phone.enterPin();
@@ -143,8 +147,8 @@ test('clinical: an urgent message in a muted chat waits behind the lock, and nam
     .getButton(/^Open thread: Chest pain/)
     .last()
     .click();
-  await expect(getVisible(phone, 'composer')).toContainText('Bed 9');
-  await expect(getVisible(phone, 'urgent-banner')).toContainText(
+  await expect(getVisibleElement(phone, 'composer')).toContainText('Bed 9');
+  await expect(getVisibleElement(phone, 'urgent-banner')).toContainText(
     /Not from this case.*Bed 4/,
   );
 });
@@ -157,8 +161,10 @@ test('clinical: an urgent message shows while its chat is being searched', async
   await openListedChat(phone);
   await phone.getButton(searchText.searchChat).click();
   await alice.sendText(conversationId, 'Come now', { isUrgent: true });
-  await getVisible(phone, 'urgent-banner').getByText('Come now').click();
-  await expect(getVisible(phone, 'message-row')).toContainText('Come now');
+  await getVisibleElement(phone, 'urgent-banner').getByText('Come now').click();
+  await expect(getVisibleElement(phone, 'message-row')).toContainText(
+    'Come now',
+  );
 });
 
 test('clinical: a mention is completed, passes mute and has its own badge', async ({
@@ -187,14 +193,14 @@ test('clinical: a mention is completed, passes mute and has its own badge', asyn
   await bob.page.keyboard.type('please');
   await expect(field).toHaveValue('Bed 4 @Carol Núñez please');
   await expect(suggestions).toHaveCount(0);
-  await expect(getVisible(bob, 'availability-card')).toContainText(
+  await expect(getVisibleElement(bob, 'availability-card')).toContainText(
     'Carol Núñez is busy until',
   );
   await bob.getButton('Send').click();
 
-  await expect(getVisible(carol, 'message-banner')).toBeVisible();
+  await expect(getVisibleElement(carol, 'message-banner')).toBeVisible();
   await carol.getButton(new RegExp(`^${GROUP_TITLE}.*mention`, 'i')).click();
-  await expect(getVisible(carol, 'mention')).toHaveText('@Carol Núñez');
+  await expect(getVisibleElement(carol, 'mention')).toHaveText('@Carol Núñez');
 });
 
 test('clinical: an admin limits urgent messages to admins', async ({
@@ -227,7 +233,7 @@ test('clinical: the profile of a fellow member shows shared groups and sends a r
   await openChatInfo(phone);
   await getMemberRow(phone, 'Carol Núñez').click();
   await confirmInSheet(phone, 'View profile');
-  const profile = getVisible(phone, 'colleague-profile-screen');
+  const profile = getVisibleElement(phone, 'colleague-profile-screen');
   await expect(profile).toContainText(
     new RegExp(`Groups in common.*${GROUP_TITLE}`),
   );

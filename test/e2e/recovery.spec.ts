@@ -1,6 +1,7 @@
 import { revokeDevice } from '../../server/src/accounts/operatorService';
-import { openChat, test } from './conversationSteps';
 import { expect, expectAccessible } from './support';
+import { openTab } from './support/commonSteps';
+import { openChat, test } from './support/conversationSteps';
 
 test('revocation with a chat and a draft open wipes the phone and explains why', async ({
   pair,
@@ -84,7 +85,7 @@ test('accessibility: a rendering error is reported and shows a recovery screen w
     };
     return () => void Object.assign(deviceInfo, { getAppVersion });
   }, errorMessage);
-  await phone.page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(phone, 'Settings');
   await expect(phone.getVisibleText('Something went wrong')).toBeVisible();
   expect(await phone.page.content()).not.toContain(errorMessage);
   expect(

@@ -1,11 +1,11 @@
+import { createGroup, expect } from './support';
 import {
   appendNumberedHistory,
   getChat,
   openChat,
   test,
-} from './conversationSteps';
-import { getSearchField } from './messagingSteps';
-import { createGroup, expect } from './support';
+} from './support/conversationSteps';
+import { getSearchField } from './support/messagingSteps';
 
 test('messaging: search works offline across chats, highlights the original characters and jumps to the message', async ({
   pair: { alice, bob, conversationId },

@@ -1,12 +1,12 @@
 import { MINUTE_MS } from '@wardline/protocol';
 import { setAccountVerified } from '../../server/src/accounts/operatorService';
 import { getMainTimeline } from '../../src/services/timeline/timelineStore';
-import { test as baseTest } from './conversationSteps';
 import { expect, expectAccessible, type Phone } from './support';
+import { openTab } from './support/commonSteps';
+import { test as baseTest } from './support/conversationSteps';
 import { choosePin } from './support/registrationSteps';
 
-const openSettings = ({ page }: Phone) =>
-  page.getByRole('tab', { name: 'Settings' }).click();
+const openSettings = (phone: Phone) => openTab(phone, 'Settings');
 
 const test = baseTest.extend<{ phone: Phone }>({
   phone: async ({ createClinician, openPhone }, provide) => {

@@ -4,18 +4,18 @@ import {
   waitForPhoto,
 } from '../../dev/headless/photos';
 import { NOTES_CONVERSATION_ID } from '../../src/services/conversations/conversationStore';
-import { getChat, openChat, test } from './conversationSteps';
+import { expect, expectAccessible } from './support';
+import { openTab } from './support/commonSteps';
+import { getChat, openChat, test } from './support/conversationSteps';
 import {
   capturePhoto,
   countFiles,
   expectImageWidth,
   getDisplayedWidth,
-  openTab,
   performTwoFingerDrag,
   receivePhotos,
   submitPhotos,
-} from './photoSteps';
-import { expect, expectAccessible } from './support';
+} from './support/photoSteps';
 
 test('the viewer pages, zooms, deletes and shows a photo in its chat', async ({
   pair: { alice, bob, conversationId },

@@ -82,28 +82,3 @@ export async function expectAccessible(page: Page) {
   expect(descriptions.flat(), 'accessibility violations').toEqual([]);
   expect(await listSmallTargets(page), 'small touch targets').toEqual([]);
 }
-
-/** Returns PNGs of the current screen, light then dark. */
-export function captureScreenshots(page: Page) {
-  return mapColorSchemes(page, () => page.screenshot());
-}
-
-/**
- * Saves the current screen to `outputPath` as one PNG, light beside dark.
- * To combine several screens, pass `screenshots` collected with `captureScreenshots`.
- */
-export async function saveScreenshots(
-  page: Page,
-  outputPath: string,
-  screenshots?: readonly Buffer[],
-) {
-  const images = (screenshots ?? (await captureScreenshots(page))).map(
-    png => `<img src="data:image/png;base64,${png.toString('base64')}">`,
-  );
-  const layoutPage = await page.context().browser()!.newPage();
-  await layoutPage.setContent(
-    `<main style="display: inline-grid; grid-template-columns: repeat(${Math.min(images.length, 4)}, max-content); gap: 12px; padding: 12px; background: gray">${images.join('')}</main>`,
-  );
-  await layoutPage.locator('main').screenshot({ path: outputPath });
-  await layoutPage.close();
-}

@@ -4,11 +4,6 @@ export {
   type HeadlessDevice,
 } from '../../../dev/headless/headlessDevice';
 export { connectDevices, createGroup } from '../../../dev/headless/scenarios';
-export {
-  captureScreenshots,
-  expectAccessible,
-  saveScreenshots,
-  waitForStableScreen,
-} from './appearance';
+export { expectAccessible, waitForStableScreen } from './appearance';
 export { generatePhoneNumber, test } from './fixtures';
 export type { Phone } from './phone';

@@ -1,15 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import { expect } from '@playwright/test';
 import { MINUTE_MS } from '@wardline/protocol';
-import { createMessageEntry } from '../../src/services/timeline/messageContent';
-import type { MessageContent } from '../../src/services/timeline/types';
-import {
-  connectDevices,
-  expect,
-  type HeadlessDevice,
-  type Phone,
-  test as baseTest,
-  waitForStableScreen,
-} from './support';
+import type { HeadlessDevice } from '../../../dev/headless/headlessDevice';
+import { connectDevices } from '../../../dev/headless/scenarios';
+import { createMessageEntry } from '../../../src/services/timeline/messageContent';
+import type { MessageContent } from '../../../src/services/timeline/types';
+import { waitForStableScreen } from './appearance';
+import { getListRow } from './commonSteps';
+import { test as baseTest } from './fixtures';
+import type { Phone } from './phone';
 
 /** Adds `pair`: two connected clinicians on headless devices, and their direct chat. */
 export const test = baseTest.extend<{
@@ -99,7 +98,7 @@ export type Chat = ReturnType<typeof getChat>;
 
 /** Opens a chat from the Chats tab. */
 export async function openChat(phone: Phone, title: string) {
-  await phone.getButton(new RegExp(`^${title}`)).click();
+  await getListRow(phone, title).click();
   const chat = getChat(phone);
   await expect(chat.list).toBeVisible();
   return chat;

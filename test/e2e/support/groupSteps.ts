@@ -1,10 +1,9 @@
-import {
-  createGroup,
-  expect,
-  type HeadlessDevice,
-  type Phone,
-  test as baseTest,
-} from './support';
+import { expect } from '@playwright/test';
+import type { HeadlessDevice } from '../../../dev/headless/headlessDevice';
+import { createGroup } from '../../../dev/headless/scenarios';
+import { getListRow } from './commonSteps';
+import { test as baseTest } from './fixtures';
+import type { Phone } from './phone';
 
 export const GROUP_TITLE = 'Ward 7 nights';
 
@@ -30,7 +29,7 @@ export const test = baseTest.extend<{
 });
 
 export function openListedChat(phone: Phone, title = GROUP_TITLE) {
-  return phone.getButton(new RegExp(`^${title}`)).click();
+  return getListRow(phone, title).click();
 }
 
 /** Goes from an open conversation to its Chat info, and returns that screen. */

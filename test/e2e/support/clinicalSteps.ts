@@ -1,13 +1,11 @@
-import { confirmInSheet } from './contactSteps';
-import { expect, type Phone } from './support';
-
-export function getVisible({ page }: Phone, testId: string) {
-  return page.getByTestId(testId).filter({ visible: true });
-}
-
-export function getField({ page }: Phone, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
+import { expect } from '@playwright/test';
+import {
+  confirmInSheet,
+  getField,
+  getVisibleElement,
+  openTab,
+} from './commonSteps';
+import type { Phone } from './phone';
 
 export async function fillFields(phone: Phone, values: Record<string, string>) {
   for (const [name, text] of Object.entries(values)) {
@@ -31,8 +29,12 @@ export async function chooseCaseAction(phone: Phone, name: string) {
 /** Also checks that the header and the composer name the case. */
 export async function openThread(phone: Phone, title: string) {
   await phone.getButton(new RegExp(`^Open thread: ${title}`)).click();
-  await expect(getVisible(phone, 'conversation-heading')).toContainText(title);
-  await expect(getVisible(phone, 'composer')).toContainText(`Case: ${title}`);
+  await expect(getVisibleElement(phone, 'conversation-heading')).toContainText(
+    title,
+  );
+  await expect(getVisibleElement(phone, 'composer')).toContainText(
+    `Case: ${title}`,
+  );
 }
 
 export async function sendUrgentText(phone: Phone, text: string) {
@@ -46,6 +48,6 @@ export function openCaseLibrary({ page }: Phone) {
 }
 
 export async function openAvailability(phone: Phone) {
-  await phone.page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(phone, 'Settings');
   await phone.getButton(/^Availability/).click();
 }

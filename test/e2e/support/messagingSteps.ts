@@ -1,8 +1,7 @@
+import { expect } from '@playwright/test';
 import type { Chat } from './conversationSteps';
-import { expect, type Phone } from './support';
-
-export const getSheet = ({ page }: Phone, name: string) =>
-  page.getByRole('dialog', { name, exact: true });
+import { getSheet } from './commonSteps';
+import type { Phone } from './phone';
 
 export const getChatRow = ({ page }: Phone, title: string) =>
   page.getByTestId('chat-row').filter({ hasText: title, visible: true });

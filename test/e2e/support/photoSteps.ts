@@ -1,18 +1,8 @@
-import type { Locator } from '@playwright/test';
-import { waitForPhoto } from '../../dev/headless/photos';
-import { inspectImage } from '../support/photoFixtures';
-import { openChat } from './conversationSteps';
-import { expect, type HeadlessDevice, type Phone } from './support';
-
-/** Goes through New chat, because the chat list omits a chat without messages. */
-export async function startChat(phone: Phone, name: string) {
-  await phone.getButton('New chat').click();
-  return openChat(phone, name);
-}
-
-export function openTab({ page }: Phone, name: string) {
-  return page.getByRole('tab', { name }).click();
-}
+import { expect, type Locator } from '@playwright/test';
+import type { HeadlessDevice } from '../../../dev/headless/headlessDevice';
+import { waitForPhoto } from '../../../dev/headless/photos';
+import { inspectImage } from '../../support/photoFixtures';
+import type { Phone } from './phone';
 
 export async function openSource(
   phone: Phone,
