@@ -4,6 +4,7 @@ import {
   type ListRenderItem,
 } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { useHaptics } from '../../ui';
@@ -61,7 +62,7 @@ export function ChatList({ conversationIds, ...listProps }: ChatListProps) {
         renderItem={renderRow}
         // Scroll anchoring would leave a chat that moves to the top above the viewport.
         maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         testID="chat-list"
         {...listProps}
