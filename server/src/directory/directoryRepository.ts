@@ -84,12 +84,13 @@ async function findPageRows(
   `;
   async function selectMatches(source: RawBuilder<unknown>) {
     // `previous_term` keeps only a user's first term in the range, so that no user appears twice.
+    // `coalesce` hides the patterns from the planner, which would underestimate the matches and sort the whole range.
     const { rows } = await sql<
       Record<'term' | 'sort_name' | 'user_id', string>
     >`
       select term, sort_name, user_id from ${source} as source
       where ${isInRange} and previous_term < ${scanPrefix} and user_id <> ${excludedUserId}
-        and all_terms like all(${prefixes.map(prefix => `% ${prefix}%`)})
+        and coalesce(all_terms like all(${prefixes.map(prefix => `% ${prefix}%`)}), false)
       order by term, sort_name, user_id limit ${pageSize + 1}
     `.execute(database);
     return rows;
