@@ -1,5 +1,6 @@
 module.exports = {
   arrowParens: 'avoid',
+  proseWrap: 'never',
   singleQuote: true,
   trailingComma: 'all',
 };
