@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import Animated, {
   useAnimatedStyle,
   withSpring,
@@ -9,25 +9,38 @@ import { springs, useTheme } from '../../theme';
 import { IconButton } from '../../ui';
 import { AttachmentSheet, type AttachmentTile } from './AttachmentSheet';
 
-export function AttachButton({ tiles }: { tiles: readonly AttachmentTile[] }) {
+/** Memoised, because the composer renders on every keystroke. */
+const PlusButton = memo(function PlusButton({
+  isOpen,
+  onOpenChange,
+}: {
+  isOpen: boolean;
+  onOpenChange: (isOpen: boolean) => void;
+}) {
   const { colors } = useTheme();
-  const [isOpen, setIsOpen] = useState(false);
   const rotationStyle = useAnimatedStyle(() => ({
     transform: [
       { rotate: withSpring(isOpen ? '45deg' : '0deg', springs.dialog) },
     ],
   }));
   return (
+    <Animated.View style={rotationStyle}>
+      <IconButton
+        icon={Plus}
+        iconSize={27}
+        color={colors.accent}
+        label={attachmentText.attach}
+        onPress={() => onOpenChange(true)}
+      />
+    </Animated.View>
+  );
+});
+
+export function AttachButton({ tiles }: { tiles: readonly AttachmentTile[] }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
     <>
-      <Animated.View style={rotationStyle}>
-        <IconButton
-          icon={Plus}
-          iconSize={27}
-          color={colors.accent}
-          label={attachmentText.attach}
-          onPress={() => setIsOpen(true)}
-        />
-      </Animated.View>
+      <PlusButton isOpen={isOpen} onOpenChange={setIsOpen} />
       <AttachmentSheet
         isOpen={isOpen}
         tiles={tiles}

@@ -16,7 +16,7 @@ interface TimelineRowViewProps extends Omit<MessageRowProps, 'row'> {
   timeline: TimelineRef;
 }
 
-/** Row objects are rebuilt on every change of the window, so props are compared by value. */
+/** Rows without an entry are rebuilt on every change of the window, so props are compared by value. */
 export const TimelineRowView = memo(function TimelineRowView({
   row,
   timeline,

@@ -1,5 +1,5 @@
 import Reply from 'lucide-react-native/icons/reply';
-import { type ReactNode, useState } from 'react';
+import { createContext, memo, type ReactNode, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -9,11 +9,13 @@ import {
 } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
+  type SharedValue,
   useAnimatedStyle,
   useSharedValue,
   withSpring,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { spacing, springs, useTheme } from '../../theme';
 import { IconCircle, useHaptics } from '../../ui';
 
@@ -24,26 +26,74 @@ const ACTIVATION_DISTANCE = 10;
 /** Left to the system's back gesture. */
 const SCREEN_EDGE_WIDTH = 20;
 const LONG_PRESS_DURATION_MS = 350;
+const ENTRANCE_RISE_DISTANCE = 36;
 const RETURN_SPRING = { ...springs.panel, overshootClamping: true };
 
 interface MessageGesturesProps {
   canReply: boolean;
   onReply: () => void;
   onLongPress: () => void;
-  children: ReactNode;
+  /** The content rises and fades in as this goes from 0 to 1. */
+  entranceProgress: SharedValue<number>;
 }
 
-/** Swipe right to reply, and long press, anywhere on a message's row. */
+const ContentContext = createContext<ReactNode>(null);
+
+/**
+ * Swipe right to reply, and long press, anywhere on a message's row.
+ * `children` pass through a context, so that recycling a row does not configure its gestures and animated view again.
+ */
 export function MessageGestures({
-  canReply,
   onReply,
   onLongPress,
   children,
-}: MessageGesturesProps) {
+  ...containerProps
+}: MessageGesturesProps & { children: ReactNode }) {
+  const handleReply = useStableCallback(onReply);
+  const handleLongPress = useStableCallback(onLongPress);
+  return (
+    <ContentContext value={children}>
+      <GestureContainer
+        {...containerProps}
+        onReply={handleReply}
+        onLongPress={handleLongPress}
+      />
+    </ContentContext>
+  );
+}
+
+function Content() {
+  return use(ContentContext);
+}
+
+function ReplyIndicator({ translation }: { translation: SharedValue<number> }) {
   const { colors } = useTheme();
+  const indicatorStyle = useAnimatedStyle(() => {
+    const progress = Math.min(1, translation.get() / REPLY_THRESHOLD);
+    return { opacity: progress, transform: [{ scale: 0.6 + 0.4 * progress }] };
+  });
+  return (
+    <Animated.View style={[styles.indicator, indicatorStyle]}>
+      <IconCircle
+        icon={Reply}
+        size={32}
+        iconSize={16}
+        color={colors.textOnAccent}
+        backgroundColor={colors.accent}
+      />
+    </Animated.View>
+  );
+}
+
+const GestureContainer = memo(function GestureContainer({
+  canReply,
+  onReply,
+  onLongPress,
+  entranceProgress,
+}: MessageGesturesProps) {
   const haptics = useHaptics();
   const translation = useSharedValue(0);
-  // Most rows are never swiped, and the icon is a large share of the cost of mounting one.
+  // Most rows are never swiped, and the indicator is a large share of the cost of mounting one.
   const [hasBeenSwiped, setHasBeenSwiped] = useState(false);
   const signalThreshold = () => haptics.triggerFeedback('light');
 
@@ -88,32 +138,24 @@ export function MessageGestures({
   const gesture = useCompetingGestures(swipe, longPress);
 
   const contentStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: translation.get() }],
+    opacity: entranceProgress.get(),
+    transform: [
+      { translateX: translation.get() },
+      { translateY: ENTRANCE_RISE_DISTANCE * (1 - entranceProgress.get()) },
+    ],
   }));
-  const indicatorStyle = useAnimatedStyle(() => {
-    const progress = Math.min(1, translation.get() / REPLY_THRESHOLD);
-    return { opacity: progress, transform: [{ scale: 0.6 + 0.4 * progress }] };
-  });
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false}>
-        <Animated.View style={[styles.indicator, indicatorStyle]}>
-          {hasBeenSwiped && (
-            <IconCircle
-              icon={Reply}
-              size={32}
-              iconSize={16}
-              color={colors.textOnAccent}
-              backgroundColor={colors.accent}
-            />
-          )}
+        {hasBeenSwiped && <ReplyIndicator translation={translation} />}
+        <Animated.View style={contentStyle}>
+          <Content />
         </Animated.View>
-        <Animated.View style={contentStyle}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );
-}
+});
 
 const styles = StyleSheet.create({
   indicator: {

@@ -1,6 +1,5 @@
 import { type ComponentRef, useRef } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { messageText } from '../../i18n/conversation';
@@ -17,7 +16,7 @@ import { MessageBubble } from './MessageBubble';
 import { MessageFooter } from './MessageFooter';
 import { MessageGestures } from './MessageGestures';
 import type { MessageHandlers } from './messageHandlers';
-import { useEntranceStyle } from './useEntranceStyle';
+import { useEntranceProgress } from './useEntranceProgress';
 import { useMenuActions } from './useMenuActions';
 
 const SENDER_INDENT = 34;
@@ -41,7 +40,7 @@ export function MessageRow({
   const styles = useStyles();
   const haptics = useHaptics();
   const bubbleRef = useRef<ComponentRef<typeof View>>(null);
-  const entranceStyle = useEntranceStyle(message);
+  const entranceProgress = useEntranceProgress(message);
   const { actions, canReact, runAction } = useMenuActions(message, handlers);
   const { isOutgoing, isGroup, senderName } = useLiveQuery(
     session => ({
@@ -81,13 +80,13 @@ export function MessageRow({
           canReply={actions.some(action => action.name === 'reply')}
           onReply={() => runAction('reply')}
           onLongPress={openMenu}
+          entranceProgress={entranceProgress}
         >
-          <Animated.View
+          <View
             style={[
               styles.column,
               isOutgoing && styles.outgoingColumn,
               showsSender && styles.indentedColumn,
-              entranceStyle,
             ]}
           >
             {showsSender && isFirstInSequence && (
@@ -139,7 +138,7 @@ export function MessageRow({
               <MessageAnnotations message={message} handlers={handlers} />
             )}
             <MessageFooter row={row} handlers={handlers} isGroup={isGroup} />
-          </Animated.View>
+          </View>
         </MessageGestures>
       </View>
     </View>

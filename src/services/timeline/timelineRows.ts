@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@wardline/protocol';
+import isEqual from 'fast-deep-equal';
 import type { WindowContent } from './timelineWindow';
 import type { MessageEntry, NoticeEntry, TimelineEntry } from './types';
 
@@ -69,6 +70,18 @@ function getMessageRowData(
   };
 }
 
+const lastRows = new WeakMap<TimelineEntry, TimelineRow>();
+
+/** FlashList renders a cell again whenever its row's identity changes. */
+function reuseEqualRow(entry: TimelineEntry, row: TimelineRow): TimelineRow {
+  const lastRow = lastRows.get(entry);
+  if (lastRow && isEqual(lastRow, row)) {
+    return lastRow;
+  }
+  lastRows.set(entry, row);
+  return row;
+}
+
 /** An entry's rows do not depend on where the window ends, so loading a page changes no row that is on screen. */
 export function buildTimelineRows(
   { items, previousEntry, nextEntry }: WindowContent,
@@ -97,14 +110,17 @@ export function buildTimelineRows(
       });
     }
     rows.push(
-      entry.type === 'notice'
-        ? { type: 'notice', key, index, entry }
-        : {
-            type: 'message',
-            key,
-            index,
-            ...getMessageRowData(entry, previous, next),
-          },
+      reuseEqualRow(
+        entry,
+        entry.type === 'notice'
+          ? { type: 'notice', key, index, entry }
+          : {
+              type: 'message',
+              key,
+              index,
+              ...getMessageRowData(entry, previous, next),
+            },
+      ),
     );
   });
   return rows;

@@ -1,17 +1,11 @@
 import { useEffectEvent, useLayoutEffect } from 'react';
-import {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSession } from '../../hooks/useServices';
 import type { MessageEntry } from '../../services/timeline/types';
 import { durationsMs } from '../../theme';
 
-const RISE_DISTANCE = 36;
-
-/** Raises and fades in a message that the user has just sent. A recycled row shows any other message at once. */
-export function useEntranceStyle({
+/** Runs from 0 to 1 for a message that the user has just sent. A recycled row shows any other message at once. */
+export function useEntranceProgress({
   messageId,
   position,
   sentAt,
@@ -21,13 +15,11 @@ export function useEntranceStyle({
   const startEntrance = useEffectEvent(() => {
     const ageMs = Math.abs(serverClock.getEstimateMs() - sentAt);
     if (position === null && ageMs < durationsMs.transition) {
-      progress.set(0);
-      progress.set(withTiming(1, { duration: durationsMs.transition }));
+      // The animation is timed from the send, so that rendering the row does not delay it.
+      progress.set(ageMs / durationsMs.transition);
+      progress.set(withTiming(1, { duration: durationsMs.transition - ageMs }));
     }
   });
   useLayoutEffect(() => startEntrance(), [messageId]);
-  return useAnimatedStyle(() => ({
-    opacity: progress.get(),
-    transform: [{ translateY: RISE_DISTANCE * (1 - progress.get()) }],
-  }));
+  return progress;
 }
