@@ -1,6 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import { memo } from 'react';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { chatListText } from '../../i18n/chatList';
 import type { ChatFilter } from '../../services/messaging/chatList';
@@ -15,7 +16,7 @@ interface FilteredChatListProps extends Pick<ChatListProps, 'onScroll'> {
   paddingTop: number;
 }
 
-export function FilteredChatList({
+export const FilteredChatList = memo(function FilteredChatList({
   filter,
   paddingTop,
   onScroll,
@@ -39,4 +40,4 @@ export function FilteredChatList({
       onScroll={onScroll}
     />
   );
-}
+});

@@ -5,6 +5,7 @@ import {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { sizes } from '../../theme';
 
 const SEARCH_FIELD_HEIGHT = sizes.touchTarget;
@@ -38,9 +39,11 @@ export function useCollapsingSearch() {
     releaseSearch(): void {
       isHeldOpen.current = false;
     },
-    handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) =>
-      setScrollOffset(
-        isHeldOpen.current ? 0 : event.nativeEvent.contentOffset.y,
-      ),
+    handleScroll: useStableCallback(
+      (event: NativeSyntheticEvent<NativeScrollEvent>) =>
+        setScrollOffset(
+          isHeldOpen.current ? 0 : event.nativeEvent.contentOffset.y,
+        ),
+    ),
   };
 }
