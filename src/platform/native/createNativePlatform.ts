@@ -22,7 +22,7 @@ import { systemClock } from './systemClock';
 import {
   appLifecycle,
   clipboard,
-  deviceInfo,
+  createDeviceInfo,
   haptics,
   links,
   shareSheet,
@@ -72,7 +72,7 @@ export function createNativePlatform({
     clipboard,
     haptics,
     links,
-    deviceInfo,
+    deviceInfo: createDeviceInfo(),
     crashReporter,
   };
 }

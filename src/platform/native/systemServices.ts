@@ -57,8 +57,16 @@ export const links: Links = {
   openAppSettings: () => Linking.openSettings(),
 };
 
-export const deviceInfo: DeviceInfo = {
-  getDeviceName,
-  getAppVersion: getVersion,
-  getLocale: () => new Intl.DateTimeFormat().resolvedOptions().locale,
-};
+export function createDeviceInfo(): DeviceInfo {
+  // Every row reads the locale, and building a formatter is slow. The user must leave the app to change it.
+  let locale: string | null = null;
+  appLifecycle.addListener(() => {
+    locale = null;
+  });
+  return {
+    getDeviceName,
+    getAppVersion: getVersion,
+    getLocale: () =>
+      (locale ??= new Intl.DateTimeFormat().resolvedOptions().locale),
+  };
+}
