@@ -1,13 +1,10 @@
 import { memo, useCallback } from 'react';
 import { Keyboard } from 'react-native';
-import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useMessageSearch } from '../../hooks/useMessageSearch';
-import { getChatTitle } from '../../i18n/names';
-import { matchesTerms } from '../../services/search/textMatching';
 import { useTabBarInset } from '../../ui';
-import type { ChatResult } from './SearchResultRows';
 import { type SearchResult, SearchResults } from './SearchResults';
+import { useChatResults } from './useChatResults';
 
 /** The chats, archived ones included, and the messages that match `query`. */
 export const ChatsSearchResults = memo(function ChatsSearchResults({
@@ -18,17 +15,7 @@ export const ChatsSearchResults = memo(function ChatsSearchResults({
   const navigation = useMainNavigation();
   const paddingBottom = useTabBarInset();
   const search = useMessageSearch(query);
-  const chats = useLiveQuery(
-    session =>
-      session.chatActivity
-        .listConversationIds()
-        .map((conversationId): ChatResult => ({
-          type: 'chat',
-          conversationId,
-          title: getChatTitle(session, conversationId),
-        })),
-    [],
-  );
+  const chatResults = useChatResults(search.terms);
   const openResult = useCallback(
     (result: SearchResult) => {
       Keyboard.dismiss();
@@ -44,10 +31,10 @@ export const ChatsSearchResults = memo(function ChatsSearchResults({
   );
   return (
     <SearchResults
-      search={search}
-      chatResults={chats.filter(({ title }) =>
-        matchesTerms(title, search.terms),
-      )}
+      search={
+        chatResults ? search : { ...search, results: [], status: 'scanning' }
+      }
+      chatResults={chatResults ?? []}
       paddingBottom={paddingBottom}
       onSelect={openResult}
     />

@@ -27,7 +27,7 @@ interface ResultRowProps<Result> {
   onPress: (result: Result) => void;
 }
 
-export function ChatResultRow({
+export const ChatResultRow = memo(function ChatResultRow({
   result,
   terms,
   onPress,
@@ -50,7 +50,7 @@ export function ChatResultRow({
       />
     </Pressable>
   );
-}
+});
 
 function describeSource(
   session: Session,

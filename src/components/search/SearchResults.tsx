@@ -22,6 +22,9 @@ import {
   MessageResultRow,
 } from './SearchResultRows';
 
+/** Each keystroke renders every drawn row again, so few are drawn beyond the screen. */
+const DRAW_DISTANCE = 120;
+
 export type SearchResult = ChatResult | MessageEntry;
 type ResultItem =
   SearchResult | { readonly type: 'heading'; readonly title: string };
@@ -140,6 +143,7 @@ export function SearchResults({
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={item => item.type}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={loadNextPage}
       ListFooterComponent={renderFooter()}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,0 +1,43 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useSession } from '../../hooks/useServices';
+import { getChatTitle } from '../../i18n/names';
+import { matchesTerms } from '../../services/search/textMatching';
+import type { ChatResult } from './SearchResultRows';
+
+/** The chats whose title matches `terms`. Undefined until every title has been read, in time slices, into the record cache. */
+export function useChatResults(
+  terms: readonly string[],
+): readonly ChatResult[] | undefined {
+  const session = useSession();
+  const [areTitlesCached, setAreTitlesCached] = useState(false);
+  useEffect(() => {
+    const { scheduler, chatActivity } = session;
+    scheduler.runInBackground(() =>
+      scheduler
+        .forEachInTimeSlices(
+          chatActivity.listConversationIds(),
+          conversationId => getChatTitle(session, conversationId),
+        )
+        .finally(() => setAreTitlesCached(true)),
+    );
+  }, [session]);
+
+  const chats = useLiveQuery(
+    services =>
+      areTitlesCached
+        ? services.chatActivity
+            .listConversationIds()
+            .map((conversationId): ChatResult => ({
+              type: 'chat',
+              conversationId,
+              title: getChatTitle(services, conversationId),
+            }))
+        : undefined,
+    [areTitlesCached],
+  );
+  return useMemo(
+    () => chats?.filter(({ title }) => matchesTerms(title, terms)),
+    [chats, terms],
+  );
+}
