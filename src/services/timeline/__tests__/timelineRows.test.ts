@@ -88,3 +88,15 @@ test('rows do not depend on where a window starts or ends', () => {
     { seed: 1 },
   );
 });
+
+test('a new message replaces only the row object that it changes', () => {
+  const items = createItems([
+    ['alice', 0],
+    ['alice', 1],
+    ['alice', 2],
+  ]);
+  const [firstRow] = buildSlice(items.slice(0, 2), 0, 2).slice(-2);
+  const newRows = buildSlice(items, 0, 3).slice(-3);
+  expect(newRows[0]).toBe(firstRow);
+  expect(newRows[1]).toMatchObject({ followingMessageId: 'message2' });
+});
