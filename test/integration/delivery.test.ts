@@ -162,6 +162,36 @@ test('a stalled socket times out, and each missed message appears once', async (
   expect(bob.listTexts(conversationId)).toEqual(['first', 'second']);
 });
 
+test('repeated probes do not postpone the timeout of a stalled socket', async () => {
+  const interceptor = createFrameInterceptor();
+  const { alice } = await createPair({
+    overridePlatform: interceptor.overridePlatform,
+  });
+  interceptor.mapServerFrame = () => null;
+  for (let probeCount = 0; probeCount < 2; probeCount++) {
+    alice.session.socket.checkConnection();
+    alice.platform.clock.advanceTime(REQUEST_TIMEOUT_MS / 2);
+  }
+  expect(alice.session.socket.getStatus()).toBe('connecting');
+});
+
+test('an unanswered sync replaces a socket that still answers pings', async () => {
+  const interceptor = createFrameInterceptor();
+  const { alice, conversationId } = await createPair({
+    overridePlatform: interceptor.overridePlatform,
+  });
+  await alice.syncConversation(conversationId);
+  const isSync = frame => frame.type === 'sync';
+  interceptor.clientFrames.length = 0;
+  interceptor.mapClientFrame = frame => (isSync(frame) ? null : frame);
+  const sync = alice.session.logSync.syncConversation(conversationId);
+  await waitUntil(() => interceptor.clientFrames.some(isSync));
+
+  alice.platform.clock.advanceTime(REQUEST_TIMEOUT_MS);
+  await expect(sync).rejects.toMatchObject({ name: 'NetworkError' });
+  expect(alice.session.socket.getStatus()).toBe('connecting');
+});
+
 test('messages queued before a restart are sent in order', async () => {
   const { alice, bob, conversationId } = await createPair();
   const texts = ['one', 'two', 'three'];

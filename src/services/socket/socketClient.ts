@@ -61,6 +61,7 @@ export function createSocketClient({
   let subscriptions: Unsubscribe[] = [];
   let readyFrame: Promise<unknown> | null = null;
   let failureCount = 0;
+  let isAwaitingPong = false;
   // One timer serves each phase in turn: backoff, connection timeout, heartbeat interval, heartbeat timeout.
   let cancelTimer: CancelTimer = () => {};
 
@@ -114,9 +115,13 @@ export function createSocketClient({
     replaceTimer(openConnection, getRetryDelayMs(failureCount));
   }
 
+  /** An unanswered ping keeps its deadline, so that repeated probes cannot keep a dead socket open. */
   function sendHeartbeat(): void {
-    writeFrame({ type: 'ping' });
-    replaceTimer(scheduleReconnection, REQUEST_TIMEOUT_MS);
+    if (!isAwaitingPong) {
+      isAwaitingPong = true;
+      writeFrame({ type: 'ping' });
+      replaceTimer(scheduleReconnection, REQUEST_TIMEOUT_MS);
+    }
   }
 
   function handleFrame(text: string): void {
@@ -127,6 +132,7 @@ export function createSocketClient({
     }
     if (frame.type === 'ready' || frame.type === 'pong') {
       failureCount = 0;
+      isAwaitingPong = false;
       status.set('connected');
       replaceTimer(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
     } else if (frame.type === 'error' && !frame.requestId) {
@@ -220,9 +226,18 @@ export function createSocketClient({
         throw new NetworkError('unreachable', frame.type);
       }
       writeFrame(frame);
-      return pendingRequests.waitForAnswer(
-        frame.type === 'send' ? frame.messageId : frame.requestId,
-      );
+      if (frame.type === 'send') {
+        return pendingRequests.waitForAnswer(frame.messageId);
+      }
+      try {
+        return await pendingRequests.waitForAnswer(frame.requestId);
+      } catch (error) {
+        // The server answers a socket's syncs in order, so every later one would wait behind this one.
+        if (error instanceof NetworkError && isConnected()) {
+          scheduleReconnection();
+        }
+        throw error;
+      }
     },
   };
 }
