@@ -7,7 +7,6 @@ import { isUrgent } from '../timeline/messageContent';
 import type { TimelineReader } from '../timeline/timelineReader';
 import { getMainTimeline } from '../timeline/timelineStore';
 import type { MessageEntry, TimelineEntry } from '../timeline/types';
-import { isShownOnBubble } from './outbox';
 
 /** The `mutedUntil` of a chat that stays muted until the user unmutes it. */
 export const MUTED_INDEFINITELY = Number.MAX_SAFE_INTEGER;
@@ -35,7 +34,7 @@ export function createChatList(
   { conversations, chatActivity, unread, outbox }: LocalStores,
   timelineReader: TimelineReader,
 ) {
-  const { store, userId, getSessionPhase } = context;
+  const { store, userId } = context;
   const deadlines = createDeadlineTracker(context);
   /** Keyed by flag. */
   const flaggedIds = store.openTable<readonly string[]>(
@@ -165,13 +164,9 @@ export function createChatList(
           (sum, timeline) => sum + unread.getMentionCount(timeline),
           0,
         ),
-        hasFailedMessage: outbox
-          .listItems(conversationId)
-          .some(
-            item =>
-              (item.failure || getSessionPhase() === 'replaced') &&
-              isShownOnBubble(item),
-          ),
+        hasFailedMessage:
+          outbox.findDisplayedFailure(outbox.listItems(conversationId)) !==
+          null,
         isMuted: isMuted(conversationId),
         flags: {
           pinned: hasFlag(conversationId, 'pinned'),

@@ -48,14 +48,7 @@ function coversSequence(
 
 /** Derives the delivery state of the user's messages from the other members' watermarks. */
 export function createDelivery(
-  {
-    store,
-    socket,
-    scheduler,
-    userId,
-    serverClock,
-    getSessionPhase,
-  }: SessionContext,
+  { store, socket, scheduler, userId, serverClock }: SessionContext,
   { conversations, timelines, outbox, logSync }: ConversationServices,
 ) {
   /** Keyed by `<conversationId>/<generation>/<kind>`. */
@@ -126,9 +119,7 @@ export function createDelivery(
       .listItemsOfMessage(message)
       .filter(isShownOnBubble);
     if (pendingItems.length > 0) {
-      const failure =
-        pendingItems.find(item => item.failure)?.failure ??
-        (getSessionPhase() === 'replaced' ? 'session_replaced' : null);
+      const failure = outbox.findDisplayedFailure(pendingItems);
       return {
         state: failure ? 'failed' : 'queued',
         failure,

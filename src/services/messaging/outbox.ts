@@ -73,7 +73,12 @@ function getSettingKey(payload: Payload): string | null {
 const PENDING_ORDER_OFFSET = 2 ** 52;
 
 /** Payloads that are not in the log yet. An item is removed in the transaction that applies its event. */
-export function createOutbox({ store, userId, serverClock }: SessionContext) {
+export function createOutbox({
+  store,
+  userId,
+  serverClock,
+  getSessionPhase,
+}: SessionContext) {
   const items = store.openTable<OutboxItem>('outboxItem');
   const messageIds = store.openTable<readonly string[]>('outboxMessageIds', []);
   const conversationIds = store.openRecord<readonly string[]>(
@@ -140,6 +145,19 @@ export function createOutbox({ store, userId, serverClock }: SessionContext) {
     hasEverSent: (conversationId: string) => counters.get(conversationId) > 0,
     /** Listeners run inside the transaction. */
     onItemChange: changes.addListener,
+
+    /** The failure that the user sees for `unsentItems`. A replaced device can never send a queued one. */
+    findDisplayedFailure(
+      unsentItems: readonly OutboxItem[],
+    ): SendFailure | null {
+      const shownItems = unsentItems.filter(isShownOnBubble);
+      const isUnsendable =
+        shownItems.length > 0 && getSessionPhase() === 'replaced';
+      return (
+        shownItems.find(item => item.failure)?.failure ??
+        (isUnsendable ? 'session_replaced' : null)
+      );
+    },
 
     /** Takes the conversation's next sender counter. */
     createItem(ref: MessageRef, payload: Payload): OutboxItem {

@@ -200,7 +200,14 @@ test('a message still queued on the old phone shows as failed', async () => {
     ({ getSessionPhase }) => getSessionPhase() === 'replaced',
   );
   const [message] = bob.listMessages(conversationId);
-  expect(bob.session.delivery.getDeliveryStatus(message).state).toBe('failed');
+  expect(bob.session.delivery.getDeliveryStatus(message)).toMatchObject({
+    state: 'failed',
+    failure: 'session_replaced',
+  });
+  expect(
+    bob.session.chatList.getChatSummary(message.conversationId)
+      .hasFailedMessage,
+  ).toBe(true);
 });
 
 test.each([
