@@ -164,7 +164,7 @@ function checkBundle(
     : [`source map does not list App.tsx: platform=${platform}`];
 }
 
-function main() {
+function runNativeChecks() {
   const violations = checkProjects();
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'wardline-native-'));
   try {
@@ -183,4 +183,4 @@ function main() {
   }
 }
 
-main();
+runNativeChecks();

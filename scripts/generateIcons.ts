@@ -157,11 +157,11 @@ async function writeIosAssets(logoSvg: string) {
   });
 }
 
-async function main() {
+async function generateIcons() {
   const logoSvg = createLogoSvg(LOGO_TILE_RADIUS);
   writeOutput('assets/logo.svg', logoSvg);
   await writeAndroidAssets(logoSvg);
   await writeIosAssets(logoSvg);
 }
 
-void main();
+void generateIcons();
