@@ -1,4 +1,5 @@
 import type { AppConfig } from '../config/appConfig';
+import { nameFormatter } from '../i18n/names';
 import type { AppLifecycleState, Platform, Unsubscribe } from '../platform';
 import { createAppStore } from '../redux/store';
 import { createApiClient } from '../services/api/apiClient';
@@ -20,6 +21,7 @@ export function createServices(devicePlatform: Platform, config: AppConfig) {
     config,
     appStore,
     secrets,
+    nameFormatter,
     api: createApiClient(platform, config.serverUrl),
   };
   const pinVerifier = createPinVerifier(platform, secrets);

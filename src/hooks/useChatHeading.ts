@@ -1,5 +1,5 @@
 import { conversationText } from '../i18n/conversation';
-import { describeProfile, getChatTitle } from '../i18n/names';
+import { describeProfile } from '../i18n/names';
 import type { Session } from '../services/session';
 import type { TimelineRef } from '../services/timeline/types';
 import { useLiveQuery } from './useLiveQuery';
@@ -27,7 +27,7 @@ function getSubtitle(
 export function useChatHeading({ conversationId }: TimelineRef) {
   return useLiveQuery(
     session => ({
-      title: getChatTitle(session, conversationId),
+      title: session.names.getChatTitle(conversationId),
       subtitle: getSubtitle(session, conversationId),
     }),
     [conversationId],

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { memberText } from '../i18n/groups';
-import { getPersonName } from '../i18n/names';
 import type { GroupMember } from '../services/groups/groupMembers';
 import { useConfirmedMutation } from './useConfirmedMutation';
 import { useSession } from './useServices';
@@ -28,7 +27,7 @@ export function useMemberActions(
     pendingUserId: pendingKey,
 
     promoteMember(userId: string) {
-      const name = getPersonName(session, userId);
+      const name = session.names.getPersonName(userId);
       return requestChange({
         key: userId,
         confirmation: memberText.formatPromoteConfirmation(name),
@@ -43,7 +42,7 @@ export function useMemberActions(
         key: userId,
         confirmation: {
           ...memberText.formatRemoveConfirmation([
-            getPersonName(session, userId),
+            session.names.getPersonName(userId),
           ]),
           isDestructive: true,
         },

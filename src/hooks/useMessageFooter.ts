@@ -1,5 +1,4 @@
 import isEqual from 'fast-deep-equal';
-import { getPersonName } from '../i18n/names';
 import type { DeliveryStatus } from '../services/messaging/delivery';
 import type { MessageRowData } from '../services/timeline/timelineRows';
 import { useLiveQuery } from './useLiveQuery';
@@ -48,7 +47,7 @@ export function useMessageFooter({
         .slice(0, MAX_READER_COUNT)
         .map(({ userId }) => ({
           userId,
-          name: getPersonName(session, userId),
+          name: session.names.getPersonName(userId),
         }));
       return { status, readers };
     },

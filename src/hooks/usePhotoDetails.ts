@@ -1,4 +1,4 @@
-import { getPersonName, nameText } from '../i18n/names';
+import { nameText } from '../i18n/names';
 import { photoText } from '../i18n/photos';
 import { formatPreviewLine } from '../i18n/previews';
 import type { PhotoRef } from '../services/media/photoRef';
@@ -19,7 +19,7 @@ export function usePhotoDetails({ conversationId, messageId }: PhotoRef) {
       const senderName =
         message.senderId === session.userId
           ? nameText.you
-          : getPersonName(session, message.senderId);
+          : session.names.getPersonName(message.senderId);
       const time = dateFormatter.formatDateTime(
         message.sentAt,
         session.serverClock.getEstimateMs(),

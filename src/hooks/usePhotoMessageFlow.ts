@@ -1,5 +1,4 @@
 import { getCaseLabel } from '../i18n/caseLabel';
-import { getChatTitle } from '../i18n/names';
 import { reviewText } from '../i18n/photos';
 import { NOTES_CONVERSATION_ID } from '../services/conversations/conversationStore';
 import { type Draft, EMPTY_DRAFT } from '../services/messaging/drafts';
@@ -28,7 +27,7 @@ export function usePhotoMessageFlow() {
     openPhotoFlow({
       input,
       title: reviewText.formatRecipient(
-        getChatTitle(session, conversationId),
+        session.names.getChatTitle(conversationId),
         caseId && getCaseLabel(session, { conversationId, caseId }),
       ),
       submitLabel: isNotes ? reviewText.saveToVault : reviewText.send,

@@ -1,4 +1,3 @@
-import { getPersonName } from '../i18n/names';
 import { getMessagePreview } from '../i18n/previews';
 import { listPhotoRefs } from '../services/media/photoRef';
 import { getPhotos } from '../services/timeline/messageContent';
@@ -19,7 +18,7 @@ export function useQuotePreview(
       return (
         quote && {
           isOwnMessage: quote.original.senderId === session.userId,
-          authorName: getPersonName(session, quote.original.senderId),
+          authorName: session.names.getPersonName(quote.original.senderId),
           // The preview of a corrected original would show text that was not quoted.
           snippet:
             quote.snippet ||

@@ -6,7 +6,7 @@ import type { Session } from '../services/session';
 import type { MessageEntry, TimelineEntry } from '../services/timeline/types';
 import { caseFieldLabels, caseText } from './cases';
 import { formatCount } from './common';
-import { getChatTitle, getPersonName, professionLabels } from './names';
+import { professionLabels } from './names';
 import { describeOptionTally } from './polls';
 import { getMessagePreview } from './previews';
 
@@ -39,7 +39,7 @@ function formatBlock(
 
 function describeAuthor(session: Session, userId: string): string {
   const profession = session.profiles.getProfile(userId)?.profession ?? 'other';
-  const name = getPersonName(session, userId);
+  const name = session.names.getPersonName(userId);
   return profession === 'other'
     ? name
     : `${name} (${professionLabels[profession]})`;
@@ -103,7 +103,7 @@ function describeEntry(session: Session, entry: TimelineEntry): string[] {
       `${[formatHeading(entry.sentAt, entry.senderId), ...marks].join(', ')}:`,
       [
         resolvedQuote &&
-          `In reply to ${getPersonName(session, resolvedQuote.original.senderId)}: “${resolvedQuote.snippet}”${resolvedQuote.isEditedSince ? ' (corrected since)' : ''}`,
+          `In reply to ${session.names.getPersonName(resolvedQuote.original.senderId)}: “${resolvedQuote.snippet}”${resolvedQuote.isEditedSince ? ' (corrected since)' : ''}`,
         ...listContentLines(entry),
         ...(edit?.earlierRevisions.map(
           ({ text }) =>
@@ -178,7 +178,7 @@ export function formatCaseSummary(session: Session, ref: CaseRef): string {
   const sections = [
     [
       formatBlock(caseText.formatThreadName(title ?? caseText.deletedTitle)),
-      formatBlock(`Chat: ${getChatTitle(session, ref.conversationId)}`),
+      formatBlock(`Chat: ${session.names.getChatTitle(ref.conversationId)}`),
       `Status: ${status === 'unsent' || status === 'deleted' ? caseText.statuses[status] : loggedStatus}`,
       ...(card
         ? describeCard(session, card, authorId)

@@ -1,5 +1,5 @@
 import type { Profession, Profile } from '@wardline/protocol';
-import type { Session } from '../services/session';
+import type { NameDetail, NameFormatter } from '../services/contacts/names';
 
 export const professionLabels: Readonly<Record<Profession, string>> = {
   doctor: 'Doctor',
@@ -16,34 +16,37 @@ export const nameText = {
   unknownPerson: 'Unknown colleague',
   untitledGroup: 'Group',
   unverifiedChat: 'Unverified chat',
+  formerAccount: 'left Wardline',
   otherProfession: 'Health professional',
 };
 
-/** A deleted account, or a profile that has not loaded yet, has a placeholder name. */
-export function getPersonName(
-  { profiles }: Pick<Session, 'profiles'>,
-  userId: string,
-): string {
-  return profiles.getProfile(userId)?.fullName ?? nameText.unknownPerson;
+function formatNameDetail(detail: NameDetail): string {
+  switch (detail.kind) {
+    case 'profession':
+      return detail.value === 'other'
+        ? nameText.otherProfession
+        : professionLabels[detail.value];
+    case 'specialisation':
+    case 'organisation':
+      return detail.value;
+    case 'accountCode':
+      return `#${detail.value}`;
+    case 'formerAccount':
+      return nameText.formerAccount;
+  }
 }
 
-/** A chat whose chain failed before it named a peer or a title is an "Unverified chat". */
-export function getChatTitle(
-  session: Pick<Session, 'conversations' | 'profiles'>,
-  conversationId: string,
-): string {
-  const { kind, peerId, title, fault } =
-    session.conversations.getConversation(conversationId);
-  if (kind === 'notes') {
-    return nameText.notes;
-  }
-  if (peerId) {
-    return getPersonName(session, peerId);
-  }
-  return (
-    title?.text ?? (fault ? nameText.unverifiedChat : nameText.untitledGroup)
-  );
-}
+export const nameFormatter: NameFormatter = {
+  formatPersonName: (fullName = nameText.unknownPerson, detail) =>
+    detail ? `${fullName} (${formatNameDetail(detail)})` : fullName,
+
+  /** A chat whose chain failed before it named a peer or a title is an "Unverified chat". */
+  formatChatTitle: ({ kind, title, fault }) =>
+    kind === 'notes'
+      ? nameText.notes
+      : (title?.text ??
+        (fault ? nameText.unverifiedChat : nameText.untitledGroup)),
+};
 
 /** "Doctor · Cardiology · St Anne’s Hospital" */
 export function describeProfile({

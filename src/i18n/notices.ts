@@ -2,7 +2,6 @@ import type { ExpiryDays, SuspensionReason } from '@wardline/protocol';
 import type { Session } from '../services/session';
 import type { Notice } from '../services/timeline/types';
 import { formatCount, formatNameList, isolateName } from './common';
-import { getPersonName } from './names';
 
 const SUSPENSION_TEXT: Record<SuspensionReason, string> = {
   reregistered: 'registered on a new phone',
@@ -20,7 +19,7 @@ function describeExpiry(expiryDays: ExpiryDays): string {
 /** The text of a system line in a chat. */
 export function describeNotice(notice: Notice, session: Session): string {
   const getName = (userId: string, ownName = 'You') =>
-    userId === session.userId ? ownName : getPersonName(session, userId);
+    userId === session.userId ? ownName : session.names.getPersonName(userId);
   const actor = 'actorId' in notice ? isolateName(getName(notice.actorId)) : '';
   const people =
     'userIds' in notice

@@ -3,7 +3,6 @@ import type { Session } from '../services/session';
 import { getCaseLabel } from './caseLabel';
 import { chatsText } from './chats';
 import { commonText } from './common';
-import { getChatTitle, getPersonName } from './names';
 import { getMessagePreview } from './previews';
 
 function describeCounts({ messageCount, chatCount, isUrgent }: Banner): string {
@@ -25,7 +24,7 @@ export function describeBanner(
     return { title: commonText.appName, text: describeCounts(banner) };
   }
   const { conversationId, caseId, senderId, edit } = message;
-  const chatTitle = getChatTitle(session, conversationId);
+  const chatTitle = session.names.getChatTitle(conversationId);
   const isGroup =
     session.conversations.getConversation(conversationId).kind === 'group';
   const preview = getMessagePreview(message);
@@ -38,7 +37,7 @@ export function describeBanner(
       caseId && getCaseLabel(session, { conversationId, caseId }),
       isGroup
         ? chatsText.formatPreviewWithSender(
-            getPersonName(session, senderId),
+            session.names.getPersonName(senderId),
             preview,
           )
         : preview,

@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { ChatPhotoGrid } from '../components/photos/ChatPhotoGrid';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useScreenCaptureBlock } from '../hooks/useScreenCaptureBlock';
-import { getChatTitle } from '../i18n/names';
 import type { MainScreenProps } from '../navigation/types';
 import { Screen, StackHeader } from '../ui';
 
@@ -12,7 +11,7 @@ export function ChatPhotosScreen({
 }: MainScreenProps<'ChatPhotos'>) {
   const { conversationId } = route.params;
   const title = useLiveQuery(
-    session => getChatTitle(session, conversationId),
+    session => session.names.getChatTitle(conversationId),
     [conversationId],
   );
   useScreenCaptureBlock(useIsFocused());

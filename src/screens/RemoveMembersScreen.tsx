@@ -7,7 +7,6 @@ import { useGroupMembers } from '../hooks/useGroupMembers';
 import { usePeopleSelection } from '../hooks/usePeopleSelection';
 import { useSession } from '../hooks/useServices';
 import { memberText } from '../i18n/groups';
-import { getPersonName } from '../i18n/names';
 import { closeSavedScreen } from '../navigation/closeSavedScreen';
 import type { MainScreenProps } from '../navigation/types';
 import { EmptyState, Screen, StackHeader, useConfirmation } from '../ui';
@@ -39,7 +38,9 @@ export function RemoveMembersScreen({
   });
 
   async function confirmRemoval(): Promise<void> {
-    const names = selectedIds.map(userId => getPersonName(session, userId));
+    const names = selectedIds.map(userId =>
+      session.names.getPersonName(userId),
+    );
     if (
       await requestConfirmation({
         ...memberText.formatRemoveConfirmation(names),

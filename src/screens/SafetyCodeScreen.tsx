@@ -5,7 +5,6 @@ import { saveOrShowError } from '../hooks/errorToasts';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
 import { safetyCodeText } from '../i18n/chatInfo';
-import { getPersonName } from '../i18n/names';
 import type { MainScreenProps } from '../navigation/types';
 import { computeSafetyCode } from '../services/e2ee/safetyCode';
 import { AppText, Avatar, Card, FormPage, Notice, Row } from '../ui';
@@ -19,7 +18,7 @@ export function SafetyCodeScreen({
   const { crypto, identity, pinnedKeys } = useSession();
   const { name, isChecked, isNewPhone } = useLiveQuery(
     session => ({
-      name: getPersonName(session, userId),
+      name: session.names.getPersonName(userId),
       isChecked: session.pinnedKeys.isKeyChecked(userId, identityPublicKey),
       isNewPhone: session.approvals.isAwaitingConfirmation(userId),
     }),

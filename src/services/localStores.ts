@@ -1,5 +1,6 @@
 import { createCaseStore } from './cases/caseStore';
 import { createContacts } from './contacts/contacts';
+import { createNames } from './contacts/names';
 import { createPinnedKeys } from './contacts/pinnedKeys';
 import { createProfiles } from './contacts/profiles';
 import { createConversationStore } from './conversations/conversationStore';
@@ -26,6 +27,7 @@ export function createLocalStores(context: SessionContext) {
     ...primaryStores,
     profiles,
     pinnedKeys,
+    names: createNames(context, { ...primaryStores, profiles }),
     outbox: createOutbox(context),
     drafts: createDrafts(context),
     textPages: createTextPages(context, primaryStores),

@@ -4,6 +4,7 @@ import type { Platform } from '../platform';
 import type { AppStore } from '../redux/store';
 import type { ApiClient } from './api/apiClient';
 import { trackSessionPhase } from './auth/trackSessionPhase';
+import type { NameFormatter } from './contacts/names';
 import { deriveIdentity } from './e2ee/identity';
 import { createChangeTracker } from './runtime/changeTracker';
 import { createScheduler } from './runtime/scheduler';
@@ -21,6 +22,7 @@ export interface AppContext {
   readonly appStore: AppStore;
   readonly api: ApiClient;
   readonly secrets: DeviceSecrets;
+  readonly nameFormatter: NameFormatter;
 }
 
 /** The infrastructure that every service of a registered account shares. */

@@ -2,7 +2,6 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useCaseView } from '../../hooks/useCaseView';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { caseText } from '../../i18n/cases';
-import { getPersonName } from '../../i18n/names';
 import type { CaseRef } from '../../services/cases/caseStore';
 import type { CaseView } from '../../services/cases/caseView';
 import { getPhotos } from '../../services/timeline/messageContent';
@@ -41,7 +40,7 @@ export function CaseBody({
       : currentView;
   const { authorId, card, conclusion, status } = view;
   const authorName = useLiveQuery(
-    session => getPersonName(session, authorId),
+    session => session.names.getPersonName(authorId),
     [authorId],
   );
   const details = card?.content.details;

@@ -6,7 +6,6 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSendForm } from '../../hooks/useSendForm';
 import { useSession } from '../../hooks/useServices';
 import { caseFormText, caseText, secondOpinionText } from '../../i18n/cases';
-import { getChatTitle } from '../../i18n/names';
 import { urgencyText } from '../../i18n/urgency';
 import {
   type CaseField,
@@ -69,7 +68,7 @@ export function CaseForm({
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { chatTitle, canSendUrgent } = useLiveQuery(
     session => ({
-      chatTitle: getChatTitle(session, conversationId),
+      chatTitle: session.names.getChatTitle(conversationId),
       canSendUrgent: session.composer.canSendUrgent(conversationId),
     }),
     [conversationId],

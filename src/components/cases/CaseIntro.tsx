@@ -4,7 +4,6 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { caseFieldLabels, caseText } from '../../i18n/cases';
-import { getPersonName } from '../../i18n/names';
 import { SBAR_FIELDS } from '../../services/cases/caseForm';
 import type { CaseRef } from '../../services/cases/caseStore';
 import { spacing } from '../../theme';
@@ -21,7 +20,7 @@ export function CaseIntro(caseRef: CaseRef) {
   const dateFormatter = useDateFormatter();
   const startOfTodayMs = useStartOfToday();
   const authorName = useLiveQuery(
-    session => getPersonName(session, authorId),
+    session => session.names.getPersonName(authorId),
     [authorId],
   );
   return (

@@ -5,7 +5,6 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { caseText } from '../../i18n/cases';
-import { getChatTitle } from '../../i18n/names';
 import { formatPreviewLine } from '../../i18n/previews';
 import type { CaseRef } from '../../services/cases/caseStore';
 import { createThemedStyles } from '../../theme';
@@ -26,7 +25,7 @@ export const CaseLibraryRow = memo(function CaseLibraryRow({
     useCaseView(caseRef);
   const counts = useCaseUnreadCounts(caseRef);
   const chatTitle = useLiveQuery(
-    session => getChatTitle(session, conversationId),
+    session => session.names.getChatTitle(conversationId),
     [conversationId],
   );
   const details = card?.content.details;

@@ -4,7 +4,6 @@ import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import { useGroupStatus } from '../../hooks/useGroupStatus';
 import { useSession } from '../../hooks/useServices';
 import { groupText } from '../../i18n/groups';
-import { getPersonName } from '../../i18n/names';
 import { Card, Row } from '../../ui';
 
 export function LeaveGroupCard({ conversationId }: { conversationId: string }) {
@@ -46,7 +45,7 @@ export function LeaveGroupCard({ conversationId }: { conversationId: string }) {
             key: 'leave',
             confirmation: {
               ...groupText.formatLeaveConfirmation(
-                successorId && getPersonName(session, successorId),
+                successorId && session.names.getPersonName(successorId),
               ),
               icon: LogOut,
               isDestructive: true,

@@ -10,7 +10,6 @@ import { useMuteStatus } from '../../hooks/useMuteStatus';
 import { useSession } from '../../hooks/useServices';
 import { chatInfoText, muteText } from '../../i18n/chatInfo';
 import { chatListText } from '../../i18n/chatList';
-import { getChatTitle } from '../../i18n/names';
 import { spacing } from '../../theme';
 import { ActionSheet, AppText } from '../../ui';
 import { ChatAvatar } from './ChatAvatar';
@@ -37,7 +36,7 @@ export function ChatActionSheet({
   const muteStatus = useMuteStatus(conversationId);
   const { title, canMute } = useLiveQuery(
     session => ({
-      title: getChatTitle(session, conversationId),
+      title: session.names.getChatTitle(conversationId),
       canMute: session.conversations.isMember(conversationId),
     }),
     [conversationId],

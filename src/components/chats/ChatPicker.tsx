@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useChatHeading } from '../../hooks/useChatHeading';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { getChatTitle } from '../../i18n/names';
 import { viewerText } from '../../i18n/photos';
 import { NOTES_CONVERSATION_ID } from '../../services/conversations/conversationStore';
 import { getMainTimeline } from '../../services/timeline/timelineStore';
@@ -33,7 +32,7 @@ export function ChatPicker({ excludedIds = [], onSelect }: ChatPickerProps) {
         .filter(id => !session.composer.getSendRestriction(id))
         .map(id => ({
           id,
-          searchText: foldSearchText(getChatTitle(session, id)),
+          searchText: foldSearchText(session.names.getChatTitle(id)),
         })),
     [],
   );

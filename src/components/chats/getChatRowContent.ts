@@ -1,6 +1,5 @@
 import { chatsText } from '../../i18n/chats';
 import { correctionText } from '../../i18n/messageActions';
-import { getChatTitle, getPersonName } from '../../i18n/names';
 import { describeNotice } from '../../i18n/notices';
 import { formatPreviewLine, getMessagePreview } from '../../i18n/previews';
 import type { ChatSummary } from '../../services/messaging/chatList';
@@ -45,7 +44,7 @@ function getLastEntryPreview(
   return {
     text: hasSenderName
       ? chatsText.formatPreviewWithSender(
-          getPersonName(session, senderId),
+          session.names.getPersonName(senderId),
           text,
         )
       : text,
@@ -116,7 +115,7 @@ export function getChatRowContent(session: Session, conversationId: string) {
   const summary = session.chatList.getChatSummary(conversationId);
   const { lastActivityAt, unreadCount, mentionCount, isMuted, flags } = summary;
   return {
-    title: getChatTitle(session, conversationId),
+    title: session.names.getChatTitle(conversationId),
     preview: getChatPreview(session, summary),
     lastActivityAt,
     unreadCount,

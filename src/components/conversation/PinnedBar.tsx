@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { correctionText, pinText } from '../../i18n/messageActions';
-import { getPersonName } from '../../i18n/names';
 import { getMessagePreview } from '../../i18n/previews';
 import { listPinnedMessages } from '../../services/timeline/displayedSettings';
 import {
@@ -37,7 +36,9 @@ export function PinnedBar({ conversationId, onShowMessage }: PinnedBarProps) {
         labels: [
           message.edit && correctionText.edited,
           message.sharedBy &&
-            pinText.formatSharedBy(getPersonName(session, message.sharedBy)),
+            pinText.formatSharedBy(
+              session.names.getPersonName(message.sharedBy),
+            ),
         ].filter(Boolean),
       })),
     [conversationId],

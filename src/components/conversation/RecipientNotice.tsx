@@ -1,7 +1,6 @@
 import { ScrollView } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { composerText } from '../../i18n/conversation';
-import { getPersonName } from '../../i18n/names';
 import { createThemedStyles } from '../../theme';
 import { Notice } from '../../ui';
 import { NewPhoneRequest } from '../contacts/NewPhoneRequest';
@@ -11,7 +10,7 @@ export function RecipientNotice({ peerId }: { peerId: string }) {
   const styles = useStyles();
   const { name, hasRequest } = useLiveQuery(
     session => ({
-      name: getPersonName(session, peerId),
+      name: session.names.getPersonName(peerId),
       hasRequest: session.contacts.getContact(peerId)?.state === 'unconfirmed',
     }),
     [peerId],

@@ -7,7 +7,6 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { contactActionText } from '../../i18n/contacts';
 import { approvalText } from '../../i18n/groups';
-import { getChatTitle, getPersonName } from '../../i18n/names';
 import type { ApprovalRequest } from '../../services/groups/approvalRequests';
 import type { ButtonProps } from '../../ui';
 import { NewPhoneCard } from '../contacts/NewPhoneCard';
@@ -20,9 +19,9 @@ export function ApprovalCard({ request }: { request: ApprovalRequest }) {
   const { pendingKey, requestChange } = useConfirmedMutation();
   const { name, groupTitles } = useLiveQuery(
     session => ({
-      name: getPersonName(session, request.userId),
+      name: session.names.getPersonName(request.userId),
       groupTitles: request.conversationIds.map(conversationId =>
-        getChatTitle(session, conversationId),
+        session.names.getChatTitle(conversationId),
       ),
     }),
     [request],

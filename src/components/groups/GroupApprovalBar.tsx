@@ -4,7 +4,6 @@ import { useApprovalRequests } from '../../hooks/useApprovalRequests';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { approvalText } from '../../i18n/groups';
-import { getPersonName } from '../../i18n/names';
 import { spacing } from '../../theme';
 import { Notice } from '../../ui';
 
@@ -17,7 +16,8 @@ export function GroupApprovalBar({
   const navigation = useMainNavigation();
   const requests = useApprovalRequests(conversationId);
   const names = useLiveQuery(
-    session => requests.map(request => getPersonName(session, request.userId)),
+    session =>
+      requests.map(request => session.names.getPersonName(request.userId)),
     [requests],
   );
   return names.length === 0 ? null : (

@@ -6,7 +6,6 @@ import {
   pinText,
   reactionText,
 } from '../../i18n/messageActions';
-import { getPersonName } from '../../i18n/names';
 import { groupReactions } from '../../services/timeline/reactions';
 import type { MessageEntry } from '../../services/timeline/types';
 import {
@@ -52,7 +51,8 @@ export function MessageAnnotations({
         count: userIds.length,
         isOwn: userIds.includes(session.userId),
       })),
-      sharerName: message.sharedBy && getPersonName(session, message.sharedBy),
+      sharerName:
+        message.sharedBy && session.names.getPersonName(message.sharedBy),
     }),
     [message],
   );

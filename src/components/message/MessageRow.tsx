@@ -4,7 +4,7 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { messageText } from '../../i18n/conversation';
 import { reactionText } from '../../i18n/messageActions';
-import { getPersonName, nameText } from '../../i18n/names';
+import { nameText } from '../../i18n/names';
 import { getMessagePreview } from '../../i18n/previews';
 import { getPrimaryText } from '../../services/timeline/messageContent';
 import type { MessageRowData } from '../../services/timeline/timelineRows';
@@ -47,7 +47,7 @@ export function MessageRow({
       isOutgoing: senderId === session.userId,
       isGroup:
         session.conversations.getConversation(conversationId).kind === 'group',
-      senderName: getPersonName(session, senderId),
+      senderName: session.names.getPersonName(senderId),
     }),
     [conversationId, senderId],
   );

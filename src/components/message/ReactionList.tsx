@@ -3,7 +3,7 @@ import { saveOrShowError } from '../../hooks/errorToasts';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { reactionText } from '../../i18n/messageActions';
-import { getPersonName, nameText } from '../../i18n/names';
+import { nameText } from '../../i18n/names';
 import {
   groupReactions,
   toggleReaction,
@@ -34,7 +34,7 @@ export function ReactionList({
           userIds.map(userId => ({
             emoji,
             userId,
-            name: getPersonName(services, userId),
+            name: services.names.getPersonName(userId),
             isOwn: userId === services.userId,
           })),
         )

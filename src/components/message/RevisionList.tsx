@@ -4,7 +4,6 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { formatNameList } from '../../i18n/common';
 import { correctionText } from '../../i18n/messageActions';
-import { getPersonName } from '../../i18n/names';
 import {
   getLatestRevision,
   getLatestRevisionTime,
@@ -41,7 +40,7 @@ export function RevisionList({ message }: { message: MessageEntry }) {
           groupReactions(session, message, revision)
             .map(
               ({ emoji, userIds }) =>
-                `${emoji} ${formatNameList(userIds.map(userId => getPersonName(session, userId)))}`,
+                `${emoji} ${formatNameList(userIds.map(userId => session.names.getPersonName(userId)))}`,
             )
             .join('\n'),
       ).reverse(),

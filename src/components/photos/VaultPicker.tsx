@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { getChatTitle } from '../../i18n/names';
 import { vaultText } from '../../i18n/photos';
 import {
   getPhotoKey,
@@ -26,7 +25,7 @@ export function VaultPicker({ maxCount, onSelect, onClose }: VaultPickerProps) {
   const [selectedKeys, setSelectedKeys] = useState<readonly string[]>([]);
   const [conversationId, setConversationId] = useState<string>();
   const chatTitle = useLiveQuery(
-    session => conversationId && getChatTitle(session, conversationId),
+    session => conversationId && session.names.getChatTitle(conversationId),
     [conversationId],
   );
 

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { getChatTitle } from '../../i18n/names';
 import { vaultText } from '../../i18n/photos';
 import { spacing } from '../../theme';
 import { AppText, Button } from '../../ui';
@@ -23,7 +22,7 @@ export function VaultSection({
 }: VaultSectionProps) {
   const { title, photoCount } = useLiveQuery(
     session => ({
-      title: getChatTitle(session, conversationId),
+      title: session.names.getChatTitle(conversationId),
       photoCount: session.media.vault.getPhotoCount(conversationId),
     }),
     [conversationId],

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { getChatTitle, getPersonName, nameText } from '../../i18n/names';
+import { nameText } from '../../i18n/names';
 import { searchText } from '../../i18n/search';
 import { getOwningCaseId } from '../../services/cases/caseStore';
 import { getSearchableText } from '../../services/search/textMatching';
@@ -59,9 +59,11 @@ function describeSource(
 ) {
   const { conversationId, senderId } = message;
   const caseId = getOwningCaseId(message);
-  const senderName = getPersonName(session, senderId);
+  const senderName = session.names.getPersonName(senderId);
   const senderLabel = senderId === session.userId ? nameText.you : senderName;
-  const title = showsChat ? getChatTitle(session, conversationId) : senderLabel;
+  const title = showsChat
+    ? session.names.getChatTitle(conversationId)
+    : senderLabel;
   const caseTitle =
     caseId && session.cases.getCaseTitle({ conversationId, caseId });
   const context = [

@@ -1,7 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
-import { getChatTitle } from '../../i18n/names';
 import { matchesTerms } from '../../services/search/textMatching';
 import type { ChatResult } from './SearchResultRows';
 
@@ -17,7 +16,7 @@ export function useChatResults(
       scheduler
         .forEachInTimeSlices(
           chatActivity.listConversationIds(),
-          conversationId => getChatTitle(session, conversationId),
+          conversationId => session.names.getChatTitle(conversationId),
         )
         .finally(() => setAreTitlesCached(true)),
     );
@@ -31,7 +30,7 @@ export function useChatResults(
             .map((conversationId): ChatResult => ({
               type: 'chat',
               conversationId,
-              title: getChatTitle(services, conversationId),
+              title: services.names.getChatTitle(conversationId),
             }))
         : undefined,
     [areTitlesCached],

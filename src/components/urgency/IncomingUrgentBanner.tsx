@@ -1,7 +1,6 @@
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
-import { getChatTitle, getPersonName } from '../../i18n/names';
 import { getMessagePreview } from '../../i18n/previews';
 import { urgencyText } from '../../i18n/urgency';
 import { getLatestRevisionTime } from '../../services/timeline/messageContent';
@@ -27,10 +26,10 @@ export function IncomingUrgentBanner({
   );
   const { senderName, groupTitle } = useLiveQuery(
     session => ({
-      senderName: getPersonName(session, senderId),
+      senderName: session.names.getPersonName(senderId),
       groupTitle:
         session.conversations.getConversation(conversationId).kind ===
-          'group' && getChatTitle(session, conversationId),
+          'group' && session.names.getChatTitle(conversationId),
     }),
     [conversationId, senderId],
   );

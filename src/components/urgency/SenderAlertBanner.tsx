@@ -4,7 +4,6 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
 import { commonText, formatNameList } from '../../i18n/common';
-import { getChatTitle, getPersonName } from '../../i18n/names';
 import { getMessagePreview } from '../../i18n/previews';
 import { senderAlertText, urgencyText } from '../../i18n/urgency';
 import type { SenderAlert } from '../../services/urgency/senderAlerts';
@@ -27,9 +26,9 @@ export function SenderAlertBanner({ alert, onPress }: SenderAlertBannerProps) {
   const recipients = useLiveQuery(
     session =>
       formatNameList(
-        userIds.map(userId => getPersonName(session, userId)),
+        userIds.map(userId => session.names.getPersonName(userId)),
         MAX_NAME_COUNT,
-      ) || getChatTitle(session, conversationId),
+      ) || session.names.getChatTitle(conversationId),
     [conversationId, userIds],
   );
   return (
