@@ -5,7 +5,7 @@ import {
   SOCKET_PATH,
 } from '@wardline/protocol';
 import type { HttpRequest } from '../../src/platform';
-import { assertEqual, assertFailure } from './assertions';
+import { assertEqual, assertFailure, assertTrue } from './assertions';
 import type { Contract, ContractContext } from './contract';
 
 function sendRequest(
@@ -39,6 +39,24 @@ export const transportContract: Contract = [
       });
       const { error } = errorResponseSchema.parse(parseJson(decodeUtf8(body)));
       assertEqual([status, error.field], [400, 'phone']);
+    },
+  },
+  {
+    title: 'reports no more uploaded bytes than the body has',
+    async run(context) {
+      const body = JSON.stringify({ phone: 'invalid' }).padEnd(8192);
+      const byteCounts: number[] = [];
+      await sendRequest(context, '/auth/code', {
+        method: 'POST',
+        headers: { 'content-type': 'application/json' },
+        body,
+        onProgress: (direction, byteCount) =>
+          direction === 'upload' && byteCounts.push(byteCount),
+      });
+      assertTrue(
+        byteCounts.length > 0 && Math.max(...byteCounts) <= body.length,
+        `byteCounts=${byteCounts} are within bodyLength=${body.length}`,
+      );
     },
   },
   {

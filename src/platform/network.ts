@@ -1,5 +1,6 @@
 import type { Unsubscribe } from './system';
 
+/** A hint: the system can miss a change, so no connection attempt may depend on `isOnline`. */
 export interface NetworkMonitor {
   isOnline(): boolean;
   addListener(listener: (isOnline: boolean) => void): Unsubscribe;
@@ -11,7 +12,7 @@ export interface HttpRequest {
   readonly headers: Readonly<Record<string, string>>;
   readonly body?: string | Uint8Array;
   readonly signal: AbortSignal;
-  /** Called as bytes are sent or received. `totalByteCount` is 0 when unknown. */
+  /** Called as bytes enter the send buffer or are received. `totalByteCount` is 0 when unknown. */
   readonly onProgress?: (
     direction: 'upload' | 'download',
     byteCount: number,

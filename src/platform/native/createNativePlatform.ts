@@ -1,3 +1,4 @@
+import { Platform as ReactNativePlatform } from 'react-native';
 import {
   getBuildNumber,
   getBundleId,
@@ -56,8 +57,11 @@ export function createNativePlatform({
     camera,
     photoPicker,
     imageCodec,
-    transport: createXhrTransport(),
-    networkMonitor: createNetworkMonitor(),
+    transport: createXhrTransport({
+      // React Native's ProgressRequestBody.kt counts each byte twice.
+      uploadCountsPerByte: ReactNativePlatform.OS === 'android' ? 2 : 1,
+    }),
+    networkMonitor: createNetworkMonitor(appLifecycle),
     pushChannel: null,
     clock: {
       ...systemClock,

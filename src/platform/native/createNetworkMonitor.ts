@@ -1,8 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
 import type { NetworkMonitor } from '../network';
+import type { AppLifecycle } from '../system';
 
 /** Reports the link, not Internet reachability: a hospital network may reach only the Wardline server. */
-export function createNetworkMonitor(): NetworkMonitor {
+export function createNetworkMonitor(
+  appLifecycle: AppLifecycle,
+): NetworkMonitor {
   const listeners = new Set<(isOnline: boolean) => void>();
   let isOnline = true;
 
@@ -16,6 +19,8 @@ export function createNetworkMonitor(): NetworkMonitor {
       listeners.forEach(listener => listener(isConnected));
     }
   });
+  // iOS does not report a change that happens while the app is in the background.
+  appLifecycle.addListener(state => state === 'active' && NetInfo.refresh());
 
   return {
     isOnline: () => isOnline,

@@ -1,7 +1,10 @@
 import type { HttpRequest, HttpResponse, Transport } from '../network';
 import { openWebSocket } from './openWebSocket';
 
-function sendRequest(request: HttpRequest): Promise<HttpResponse> {
+function sendRequest(
+  request: HttpRequest,
+  uploadCountsPerByte: number,
+): Promise<HttpResponse> {
   const { method, url, headers, body, signal, onProgress } = request;
 
   return new Promise((resolve, reject) => {
@@ -24,7 +27,7 @@ function sendRequest(request: HttpRequest): Promise<HttpResponse> {
       resolve({ status: xhr.status, body: new Uint8Array(xhr.response ?? 0) });
     if (onProgress) {
       xhr.upload.onprogress = ({ loaded, total }) =>
-        onProgress('upload', loaded, Math.max(total, 0));
+        onProgress('upload', loaded / uploadCountsPerByte, Math.max(total, 0));
       xhr.onprogress = ({ loaded, total }) =>
         onProgress('download', loaded, Math.max(total, 0));
     }
@@ -40,7 +43,15 @@ function sendRequest(request: HttpRequest): Promise<HttpResponse> {
   });
 }
 
-/** Uses XMLHttpRequest because `fetch` reports no upload progress. */
-export function createXhrTransport(): Transport {
-  return { sendRequest, openSocket: openWebSocket };
+/**
+ * Uses XMLHttpRequest because `fetch` reports no upload progress.
+ * `uploadCountsPerByte` is the amount by which one uploaded byte raises a progress event's `loaded`.
+ */
+export function createXhrTransport({
+  uploadCountsPerByte = 1,
+} = {}): Transport {
+  return {
+    sendRequest: request => sendRequest(request, uploadCountsPerByte),
+    openSocket: openWebSocket,
+  };
 }

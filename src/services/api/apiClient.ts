@@ -10,16 +10,33 @@ import {
   type RouteOutput,
   type RouteRequest,
   routes,
+  SECOND_MS,
 } from '@wardline/protocol';
 import type { HttpRequest, Platform } from '../../platform';
 import { NetworkError } from '../runtime/errors';
 import { createEventChannel } from '../runtime/eventChannel';
+
+/** 64 kbit/s: the share of each of two concurrent transfers on a 2G link. */
+const MIN_BYTES_PER_SECOND = 8000;
 
 export interface ApiRequest extends Pick<
   HttpRequest,
   'method' | 'body' | 'onProgress'
 > {
   readonly path: string;
+  /** The expected size of a large response. */
+  readonly responseByteCount?: number;
+}
+
+/**
+ * The longest interval without a progress event. A send buffer can hold a whole body, and nothing is reported while
+ * it drains, so the interval includes the time to transfer `byteCount` bytes on the slowest supported link.
+ */
+function getIdleTimeoutMs(byteCount: number): number {
+  return (
+    REQUEST_TIMEOUT_MS +
+    Math.floor(byteCount / MIN_BYTES_PER_SECOND) * SECOND_MS
+  );
 }
 
 /** The only HTTP client. Calls reject with a `NetworkError`, or a `ProtocolError` when the server refuses. */
@@ -30,17 +47,19 @@ export function createApiClient(
   const refusals = createEventChannel<ProtocolError>();
   let sessionToken: string | null = null;
 
-  /** Times out after 10 s without progress. Resolves to the response body. */
+  /** Resolves to the response body. */
   async function sendRequest({
     method,
     path,
     body,
+    responseByteCount = 0,
     onProgress,
   }: ApiRequest): Promise<Uint8Array> {
     const requestToken = sessionToken;
     const abortController = new AbortController();
+    const timeoutMs = getIdleTimeoutMs((body?.length ?? 0) + responseByteCount);
     const startTimeout = () =>
-      clock.startTimer(() => abortController.abort(), REQUEST_TIMEOUT_MS);
+      clock.startTimer(() => abortController.abort(), timeoutMs);
     let cancelTimeout = startTimeout();
     const response = await transport
       .sendRequest({

@@ -7,12 +7,12 @@ export function watchForRevocation({
   scheduler,
 }: SessionContext): void {
   function checkSession(): void {
-    if (networkMonitor.isOnline()) {
-      scheduler.runInBackground(() => api.callRoute('getAccount', {}));
-    }
+    scheduler.runInBackground(() => api.callRoute('getAccount', {}));
   }
 
-  scheduler.addCleanup(networkMonitor.addListener(checkSession));
+  scheduler.addCleanup(
+    networkMonitor.addListener(isOnline => isOnline && checkSession()),
+  );
   scheduler.addCleanup(
     appLifecycle.addListener(state => state === 'active' && checkSession()),
   );

@@ -92,6 +92,7 @@ export function startPhotoDownloader(
     const encrypted = await api.sendRequest({
       method: 'GET',
       path: `/media/${attachment.objectKey}`,
+      responseByteCount: attachment.byteCount,
       onProgress: (_direction, byteCount) => reportProgress(byteCount),
     });
     await storeDownload(ref, attachment.contentKey, encrypted);

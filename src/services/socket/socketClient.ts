@@ -45,7 +45,10 @@ interface SocketClientOptions {
   readonly sessionToken: string;
 }
 
-/** Keeps one authenticated socket open, with a heartbeat and reconnection with backoff. */
+/**
+ * Keeps one authenticated socket open, with a heartbeat and reconnection with backoff. `networkMonitor` selects the
+ * status and skips waits, but never prevents an attempt.
+ */
 export function createSocketClient({
   platform,
   scheduler,
@@ -72,9 +75,6 @@ export function createSocketClient({
 
   function openConnection(): void {
     closeConnection();
-    if (!networkMonitor.isOnline()) {
-      return;
-    }
     // A closed connection can still deliver callbacks, so each one checks that its connection is current.
     const newConnection = transport.openSocket(
       serverUrl.replace(/^http/, 'ws') + SOCKET_PATH,
@@ -161,12 +161,24 @@ export function createSocketClient({
     }
   }
 
+  function handleNetworkChange(isOnline: boolean): void {
+    failureCount = 0;
+    if (!isOnline) {
+      scheduleReconnection();
+    } else if (isConnected()) {
+      sendHeartbeat();
+    } else {
+      // Also replaces an attempt that started without a network.
+      openConnection();
+    }
+  }
+
   return {
     getStatus: status.get,
     isConnected,
     checkConnection,
 
-    /** Rejects at once when offline, and otherwise after the request timeout. */
+    /** Rejects when the current connection attempt fails or times out. */
     async waitUntilConnected(): Promise<void> {
       if (isConnected()) {
         return;
@@ -183,9 +195,7 @@ export function createSocketClient({
 
     startConnecting(): void {
       subscriptions = [
-        networkMonitor.addListener(isOnline =>
-          isOnline ? checkConnection() : closeConnection(),
-        ),
+        networkMonitor.addListener(handleNetworkChange),
         appLifecycle.addListener(
           state => state === 'active' && checkConnection(),
         ),
