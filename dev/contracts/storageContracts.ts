@@ -1,4 +1,4 @@
-import { assertEqual, assertFailure, assertTrue } from './assertions';
+import { assertEqual, assertFailure } from './assertions';
 import type { Contract } from './contract';
 
 const STORE_ID = 'contract-test';
@@ -49,13 +49,17 @@ export const biometricStorageContract: Contract = [
     },
   },
   {
-    title: 'releases the secret only after an accepted prompt',
+    title:
+      'releases the secret only after an accepted prompt, and never without biometrics',
     isInteractive: true,
     async run({ biometricStorage, driver }) {
-      assertTrue(
-        (await biometricStorage.getBiometryKind()) !== null,
-        'a face or fingerprint is enrolled',
-      );
+      if ((await biometricStorage.getBiometryKind()) === null) {
+        await assertFailure(
+          () => biometricStorage.setSecret('secret'),
+          'setSecret',
+        );
+        return assertEqual(await biometricStorage.getSecret(PROMPT), null);
+      }
       await biometricStorage.setSecret('secret');
       await driver.prepareBiometricPrompt(false);
       assertEqual(await biometricStorage.getSecret(PROMPT), null);

@@ -10,6 +10,7 @@ export type BiometryKind = 'face' | 'fingerprint';
 
 /** One keychain item that the operating system releases only after a biometric check. */
 export interface BiometricStorage {
+  /** Null when nothing is enrolled or the system cannot enforce the check. No secret is released then. */
   getBiometryKind(): Promise<BiometryKind | null>;
   setSecret(secret: string): Promise<void>;
   /** Resolves to null when the item is missing or the user cancels. */

@@ -51,7 +51,26 @@ export function createSecureStorage(namespace: string): SecureStorage {
 
 export function createBiometricStorage(namespace: string): BiometricStorage {
   const service = `${namespace}.biometric`;
-  // The device passcode is not accepted, and on iOS enrolling another face or finger invalidates the item.
+  async function removeSecret() {
+    await Keychain.resetGenericPassword({ service });
+  }
+
+  // The library's Android keys are usable without a prompt for 5 s after the device passcode is entered
+  // (CipherStorageKeystoreRsaEcb.kt, CipherStorageKeystoreAesGcm.kt), so that passcode would unlock the app.
+  if (Platform.OS === 'android') {
+    return {
+      getBiometryKind: async () => null,
+      setSecret: () =>
+        Promise.reject(
+          new Error('biometric storage is unsupported: os=android'),
+        ),
+      getSecret: async () => null,
+      // Release 1.0.0 may have stored the item.
+      removeSecret,
+    };
+  }
+
+  // The device passcode is not accepted, and enrolling another face or finger invalidates the item.
   const accessControl = ACCESS_CONTROL.BIOMETRY_CURRENT_SET;
 
   return {
@@ -71,8 +90,6 @@ export function createBiometricStorage(namespace: string): BiometricStorage {
         service,
         accessControl,
         accessible: ACCESSIBLE.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,
-        // On Android, RSA prompts only to read; AES_GCM would also prompt to write.
-        storage: STORAGE_TYPE.RSA,
       });
     },
 
@@ -87,8 +104,6 @@ export function createBiometricStorage(namespace: string): BiometricStorage {
       }
     },
 
-    async removeSecret() {
-      await Keychain.resetGenericPassword({ service });
-    },
+    removeSecret,
   };
 }
