@@ -69,6 +69,9 @@ export type Poll = z.infer<typeof pollSchema>;
 /** SHA-256 of a revision's whole text, in base64. Revision numbers differ on a device that lacks some revisions. */
 const textHashSchema = z.string().max(44).optional();
 
+/** In server time. Present only when the text is sent late, after a later message of its author, or again. */
+const writtenAtSchema = timestampSchema.optional();
+
 /** Fields that every payload with its own bubble may have. */
 const envelopeSchema = z.object({
   quote: z
@@ -90,6 +93,7 @@ const envelopeSchema = z.object({
   isUrgent: z.boolean().optional(),
   mentionedUserIds: userIdsSchema.optional(),
   expiryDays: expiryDaysSchema.optional(),
+  writtenAt: writtenAtSchema,
 });
 export type Envelope = z.infer<typeof envelopeSchema>;
 
@@ -126,6 +130,7 @@ const messageActionSchemas = [
     text: messageTextSchema,
     /** Added to the message's mentions. People who were mentioned before need the correction too. */
     mentionedUserIds: userIdsSchema.optional(),
+    writtenAt: writtenAtSchema,
   }),
   targetSchema.extend({ kind: z.literal('delete') }),
   targetSchema.extend({

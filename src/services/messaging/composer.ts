@@ -29,6 +29,8 @@ export type OutgoingContent = WithoutEnvelope<ContentPayload>;
 export interface SendOptions extends Partial<Omit<Draft, 'text'>> {
   /** For a caller that has stored photos under the id before it sends. */
   readonly messageId?: string;
+  /** For a copy of an earlier message. */
+  readonly writtenAt?: number;
 }
 
 /**
@@ -99,7 +101,7 @@ export function createComposer(
     content: OutgoingContent,
     options: SendOptions = {},
   ): string {
-    const { quote, isUrgent, mentionedUserIds = [] } = options;
+    const { quote, isUrgent, mentionedUserIds = [], writtenAt } = options;
     const envelope: Envelope = {
       ...(quote && { quote: { ...quote, snippet: '' } }),
       // A case that is not stored yet is this user's own, still in the outbox.
@@ -113,6 +115,7 @@ export function createComposer(
       }),
       ...(isUrgent && { isUrgent }),
       ...(mentionedUserIds.length > 0 && { mentionedUserIds }),
+      ...(writtenAt !== undefined && { writtenAt }),
     };
     return store.runTransaction(() => {
       // A group takes only its creator's default, when it is created.

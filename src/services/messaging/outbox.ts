@@ -1,12 +1,14 @@
 import {
   isContentPayload,
   isMessageAction,
+  MINUTE_MS,
   type Payload,
   type PhotoAttachment,
 } from '@wardline/protocol';
 import { createEventChannel } from '../runtime/eventChannel';
 import { setListMembership } from '../runtime/lists';
 import type { SessionContext } from '../sessionContext';
+import { type ClockReading, createStopwatch } from '../socket/stopwatch';
 import { getMessageKey } from '../timeline/timelineStore';
 import type { MessageRef, PayloadOrigin } from '../timeline/types';
 
@@ -23,7 +25,12 @@ export interface OutboxItem extends MessageRef {
   /** Holds no text copied from other messages. That is added at send time, so a deletion leaves none here. */
   readonly payload: Payload;
   readonly counter: number;
+  /** An estimate that depends on the wall clock. */
   readonly createdAt: number;
+  /** Missing in items of release 1.0.0. */
+  readonly creationClocks?: ClockReading;
+  /** A message or correction that the user wrote later was sent first. */
+  readonly isOvertaken?: boolean;
   readonly attemptCount: number;
   /** Null while the item is queued. */
   readonly failure: SendFailure | null;
@@ -36,13 +43,12 @@ export interface OutboxItem extends MessageRef {
   };
 }
 
+const isRevisionPayload = (payload: Payload) =>
+  isContentPayload(payload) || payload.kind === 'edit';
+
 /** Whether a bubble shows this item's queued or failed state. */
 export function isShownOnBubble({ payload }: OutboxItem): boolean {
-  return (
-    isContentPayload(payload) ||
-    payload.kind === 'edit' ||
-    payload.kind === 'delete'
-  );
+  return isRevisionPayload(payload) || payload.kind === 'delete';
 }
 
 export function hasFailedPermanently({ failure }: OutboxItem): boolean {
@@ -71,14 +77,12 @@ function getSettingKey(payload: Payload): string | null {
 
 /** Above the order of any applied payload, so that a queued action overrides them on screen. */
 const PENDING_ORDER_OFFSET = 2 ** 52;
+const MIN_REPORTED_DELAY_MS = MINUTE_MS;
 
 /** Payloads that are not in the log yet. An item is removed in the transaction that applies its event. */
-export function createOutbox({
-  store,
-  userId,
-  serverClock,
-  getSessionPhase,
-}: SessionContext) {
+export function createOutbox(context: SessionContext) {
+  const { store, userId, serverClock, getSessionPhase } = context;
+  const stopwatch = createStopwatch(context);
   const items = store.openTable<OutboxItem>('outboxItem');
   const messageIds = store.openTable<readonly string[]>('outboxMessageIds', []);
   const conversationIds = store.openRecord<readonly string[]>(
@@ -168,6 +172,7 @@ export function createOutbox({
         payload,
         counter,
         createdAt: serverClock.getEstimateMs(),
+        creationClocks: stopwatch.readClocks(),
         attemptCount: 0,
         failure: null,
         hasUploadFailed: false,
@@ -200,6 +205,33 @@ export function createOutbox({
       store.runTransaction(() =>
         removedItems.forEach(removed => saveItem(removed, 'removed')),
       );
+    },
+
+    /** Call before `item` is sent. */
+    markEarlierItemsOvertaken(item: OutboxItem): void {
+      if (isRevisionPayload(item.payload)) {
+        listItems(item.conversationId)
+          .filter(other => other.counter < item.counter && !other.isOvertaken)
+          .forEach(other =>
+            saveItem({ ...other, isOvertaken: true }, 'updated'),
+          );
+      }
+    },
+
+    /** The item's payload, with `writtenAt` if it is late or overtaken. Call while connected. */
+    getTimedPayload(item: OutboxItem): Payload {
+      const { payload, creationClocks, createdAt, isOvertaken } = item;
+      const { serverTimeMs } = stopwatch.readClocks();
+      const delayMs = creationClocks
+        ? stopwatch.getElapsedMs(creationClocks)
+        : serverTimeMs - createdAt;
+      return isRevisionPayload(payload) &&
+        (isOvertaken || delayMs >= MIN_REPORTED_DELAY_MS)
+        ? {
+            ...payload,
+            writtenAt: payload.writtenAt ?? Math.round(serverTimeMs - delayMs),
+          }
+        : payload;
     },
 
     getPendingOrigin({

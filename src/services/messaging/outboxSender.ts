@@ -89,7 +89,7 @@ export function startOutboxSender(
     store.runTransaction(() => {
       payloadApplier.applyPayload(
         { ...outbox.getPendingOrigin(item), position, order },
-        completePayload(services, conversationId, item.payload),
+        completePayload(services, conversationId, outbox.getTimedPayload(item)),
       );
       outbox.removeItem(item);
     });
@@ -97,9 +97,11 @@ export function startOutboxSender(
 
   /** Resolves to the sequence at which the server has committed the message. */
   async function sendFrame(
-    { conversationId, messageId, counter, payload }: OutboxItem,
+    item: OutboxItem,
     epochKey: EpochKey,
   ): Promise<number> {
+    const { conversationId, messageId, counter } = item;
+    const payload = outbox.getTimedPayload(item);
     const quotedMessageId =
       ('quote' in payload && payload.quote?.messageId) || null;
     const routing = {
@@ -185,6 +187,7 @@ export function startOutboxSender(
       }
       return;
     }
+    outbox.markEarlierItemsOvertaken(item);
     let sequence: number;
     try {
       sequence = await sendFrame(item, epochKey);

@@ -1,7 +1,11 @@
 import { listPhotoRefs } from '../media/photoRef';
 import { assertDefined } from '../runtime/errors';
 import type { Session } from '../session';
-import { getPhotos, isUrgent } from '../timeline/messageContent';
+import {
+  getLatestRevisionTimes,
+  getPhotos,
+  isUrgent,
+} from '../timeline/messageContent';
 import { getMessageKey } from '../timeline/timelineStore';
 import type { MessageEntry } from '../timeline/types';
 import type { SendOptions } from './composer';
@@ -80,6 +84,7 @@ export async function resendMessage(
     getCopyContent(services, message),
     `resendable content of messageId=${messageId}`,
   );
+  const { sentAt, writtenAt = sentAt } = getLatestRevisionTimes(message);
   const options: SendOptions = {
     quote:
       quote && quote.revision !== null
@@ -87,6 +92,7 @@ export async function resendMessage(
         : null,
     isUrgent: isUrgent(message),
     mentionedUserIds,
+    writtenAt,
   };
 
   function markResent(): void {

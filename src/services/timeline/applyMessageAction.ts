@@ -1,8 +1,9 @@
 import type { MessageAction } from '@wardline/protocol';
 import {
   createMessageEntry,
+  createWriteTimeField,
   getLatestRevision,
-  getLatestRevisionTime,
+  getLatestRevisionTimes,
   isLocallyDeleted,
   isUrgent,
 } from './messageContent';
@@ -95,10 +96,11 @@ export function applyMessageAction(
         content: { ...content, text: action.text },
         edit: {
           editedAt: sentAt,
+          ...createWriteTimeField(action, sentAt),
           order,
           earlierRevisions: [
             ...(edit?.earlierRevisions ?? []),
-            { text: content.text, sentAt: getLatestRevisionTime(message) },
+            { text: content.text, ...getLatestRevisionTimes(message) },
           ],
         },
         ...(!!action.mentionedUserIds?.length && {

@@ -10,6 +10,7 @@ import type {
   MessageContent,
   MessageEntry,
   PayloadOrigin,
+  RevisionTimes,
   TimelineEntry,
 } from './types';
 
@@ -78,6 +79,16 @@ export function createPlaceholderEntry(
   };
 }
 
+/** Empty without `writtenAt`. Limits the author's claim to the time at which the server stored the text. */
+export function createWriteTimeField(
+  { writtenAt }: Pick<RevisionTimes, 'writtenAt'>,
+  sentAt: number,
+): Pick<RevisionTimes, 'writtenAt'> {
+  return writtenAt === undefined
+    ? {}
+    : { writtenAt: Math.min(writtenAt, sentAt) };
+}
+
 export function convertPayloadToEntry(
   origin: PayloadOrigin,
   payload: ContentPayload,
@@ -86,6 +97,7 @@ export function convertPayloadToEntry(
   return {
     ...createMessageEntry(origin, getPayloadContent(payload, origin.messageId)),
     caseId: payload.kind === 'case' ? null : (thread?.caseId ?? null),
+    ...createWriteTimeField(payload, origin.sentAt),
     ...(quote && {
       quote: { messageId: quote.messageId, revision: quote.revision },
     }),
@@ -118,6 +130,11 @@ export function getLatestRevision(message: MessageEntry): number {
 
 export function getLatestRevisionTime({ edit, sentAt }: MessageEntry): number {
   return edit?.editedAt ?? sentAt;
+}
+
+export function getLatestRevisionTimes(message: MessageEntry): RevisionTimes {
+  const sentAt = getLatestRevisionTime(message);
+  return { sentAt, ...createWriteTimeField(message.edit ?? message, sentAt) };
 }
 
 /** Null when this device does not have the revision. */

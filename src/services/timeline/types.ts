@@ -63,10 +63,15 @@ export type MessageContent =
 
 type ByUserId<Value> = Readonly<Record<string, Readonly<Value>>>;
 
-export interface MessageEntry extends TimelineRef, MessageRef {
+export interface RevisionTimes {
+  readonly sentAt: number;
+  /** The author's claim, at most `sentAt`. Set only for a revision that was late, overtaken or sent again. */
+  readonly writtenAt?: number;
+}
+
+export interface MessageEntry extends TimelineRef, MessageRef, RevisionTimes {
   readonly type: 'message';
   readonly senderId: string;
-  readonly sentAt: number;
   /** Position of the latest revision, so that receipts follow a correction. */
   readonly position: LogPosition | null;
   readonly content: MessageContent;
@@ -83,12 +88,12 @@ export interface MessageEntry extends TimelineRef, MessageRef {
   readonly sharedBy?: string;
   readonly edit?: {
     readonly editedAt: number;
+    readonly writtenAt?: number;
     readonly order: number;
     /** Oldest first. A null `text` was deleted from this device. */
-    readonly earlierRevisions: readonly {
+    readonly earlierRevisions: readonly (RevisionTimes & {
       readonly text: string | null;
-      readonly sentAt: number;
-    }[];
+    })[];
   };
   /** On the tombstone of a text that only this device has deleted, so that a later correction can be shown. */
   readonly erasedText?: {

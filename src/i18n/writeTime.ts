@@ -1,0 +1,34 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@wardline/protocol';
+import type { RevisionTimes } from '../services/timeline/types';
+
+export const writeTimeText = {
+  formatMessage: (time: string, delay: string) =>
+    `Written ${time}, ${delay} earlier`,
+  formatCorrection: (time: string, delay: string) =>
+    `Correction written ${time}, ${delay} before it was sent`,
+};
+
+function formatDelay(delayMs: number): string {
+  const countUnits = (unitMs: number) =>
+    Math.max(1, Math.round(delayMs / unitMs));
+  if (countUnits(SECOND_MS) < 60) {
+    return `${countUnits(SECOND_MS)} s`;
+  }
+  if (countUnits(MINUTE_MS) < 120) {
+    return `${countUnits(MINUTE_MS)} min`;
+  }
+  return countUnits(HOUR_MS) < 48
+    ? `${countUnits(HOUR_MS)} h`
+    : `${countUnits(DAY_MS)} days`;
+}
+
+/** "Written 03:55, 6 h earlier". Null for a revision that was sent at once and in order. */
+export function describeWriteTime(
+  { writtenAt, sentAt }: RevisionTimes,
+  formatTime: (timeMs: number) => string,
+  formatSentence = writeTimeText.formatMessage,
+): string | null {
+  return writtenAt === undefined
+    ? null
+    : formatSentence(formatTime(writtenAt), formatDelay(sentAt - writtenAt));
+}
