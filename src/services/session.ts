@@ -10,7 +10,7 @@ import { createComposer } from './messaging/composer';
 import { createDelivery } from './messaging/delivery';
 import { startMessageExpiry } from './messaging/messageExpiry';
 import { startOutboxSender } from './messaging/outboxSender';
-import { createReceiptSender } from './messaging/receiptSender';
+import { createReadReceipts } from './messaging/readReceipts';
 import { createNotifications } from './notifications/notifications';
 import { createPreferences } from './preferences';
 import type { SessionContext } from './sessionContext';
@@ -24,7 +24,6 @@ function createMessagingServices(context: SessionContext) {
   const composer = createComposer(context, services);
   const directChats = createDirectChats(context, services);
   startOutboxSender(context, services);
-  startMessageExpiry(context, stores);
   return {
     ...context,
     ...services,
@@ -36,7 +35,6 @@ function createMessagingServices(context: SessionContext) {
     approvals: createApprovals(context, services, directChats),
     chatList: createChatList(context, stores, timelineReader),
     delivery: createDelivery(context, services),
-    receipts: createReceiptSender(context, services, timelineReader),
   };
 }
 
@@ -46,9 +44,12 @@ export type MessagingServices = ReturnType<typeof createMessagingServices>;
 /** Every service of a registered account. */
 export function createSession(context: SessionContext) {
   const messaging = createMessagingServices(context);
+  const media = createMedia(messaging);
+  startMessageExpiry(messaging);
   return {
     ...messaging,
-    media: createMedia(messaging),
+    media,
+    receipts: createReadReceipts(messaging, media),
     urgency: createUrgency(messaging),
     availability: createAvailability(messaging),
     notifications: createNotifications(messaging),

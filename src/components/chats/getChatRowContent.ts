@@ -22,13 +22,13 @@ export interface ChatPreview {
   readonly isPhoto?: boolean;
 }
 
-function getLastEntryPreview(
+function getEntryPreview(
   session: Session,
-  { lastEntry, kind }: ChatSummary,
+  { previewEntry, kind }: ChatSummary,
 ): ChatPreview {
   const corrected =
-    lastEntry && session.timelineReader.findCorrectedMessage(lastEntry);
-  const entry = corrected ?? lastEntry;
+    previewEntry && session.timelineReader.findCorrectedMessage(previewEntry);
+  const entry = corrected ?? previewEntry;
   if (entry?.type !== 'message') {
     return {
       text: entry
@@ -82,7 +82,7 @@ function findUndeliveredMessage(
 
 /** A failure takes precedence over a draft and over later messages, so that neither hides it. */
 function getChatPreview(session: Session, summary: ChatSummary): ChatPreview {
-  const preview = getLastEntryPreview(session, summary);
+  const preview = getEntryPreview(session, summary);
   if (summary.fault) {
     return createFailurePreview(chatsText.chainFault);
   }

@@ -3,7 +3,7 @@ import type { LocalStores } from '../localStores';
 import { createDeadlineTracker } from '../runtime/deadlineTracker';
 import { setListMembership } from '../runtime/lists';
 import type { SessionContext } from '../sessionContext';
-import { isUrgent } from '../timeline/messageContent';
+import { getEntryAuthorId, isUrgent } from '../timeline/messageContent';
 import type { TimelineReader } from '../timeline/timelineReader';
 import { getMainTimeline } from '../timeline/timelineStore';
 import type { MessageEntry, TimelineEntry } from '../timeline/types';
@@ -18,6 +18,8 @@ export type ChatFilter = 'all' | 'unread' | 'groups';
 export interface ChatSummary extends Conversation {
   readonly conversationId: string;
   readonly lastEntry: TimelineEntry | null;
+  /** What the chat's row shows. */
+  readonly previewEntry: TimelineEntry | null;
   readonly lastActivityAt: number;
   /** Includes the chat's case threads. */
   readonly unreadCount: number;
@@ -27,6 +29,9 @@ export interface ChatSummary extends Conversation {
   readonly isMuted: boolean;
   readonly flags: Readonly<Record<ChatFlag, boolean>>;
 }
+
+const isCorrectionNotice = (entry: TimelineEntry) =>
+  entry.type === 'notice' && entry.notice.kind === 'message_corrected';
 
 /** The chat list and each chat's private settings. A row's cost does not depend on the number or length of chats. */
 export function createChatList(
@@ -96,6 +101,27 @@ export function createChatList(
     );
   }
 
+  /** Only the user's own or an unread urgent message replaces an unread correction, and no notice replaces an unread message. */
+  function choosePreviewEntry(lastEntry: TimelineEntry): TimelineEntry {
+    if (
+      getEntryAuthorId(lastEntry) === userId ||
+      (lastEntry.type === 'message' &&
+        lastEntry.isUnread &&
+        isUrgent(lastEntry))
+    ) {
+      return lastEntry;
+    }
+    const unreadEntries = unread
+      .listUnreadTimelines(lastEntry.conversationId)
+      .flatMap(timeline => unread.findPreviewEntry(timeline) ?? [])
+      .sort((left, right) => right.sentAt - left.sentAt);
+    return (
+      unreadEntries.find(isCorrectionNotice) ??
+      (lastEntry.type === 'notice' ? unreadEntries[0] : undefined) ??
+      lastEntry
+    );
+  }
+
   unread.onMessageArrival(
     message =>
       shouldAlert(message) &&
@@ -155,6 +181,7 @@ export function createChatList(
         ...conversations.getConversation(conversationId),
         conversationId,
         lastEntry: lastItem?.entry ?? null,
+        previewEntry: lastItem ? choosePreviewEntry(lastItem.entry) : null,
         lastActivityAt,
         unreadCount: unreadTimelines.reduce(
           (sum, timeline) => sum + unread.getUnreadCount(timeline),

@@ -4,16 +4,16 @@ import {
   removeRange,
   type SequenceRange,
 } from '@wardline/protocol';
-import type { LocalStores } from '../localStores';
-import type { SessionContext } from '../sessionContext';
+import type { MessagingServices } from '../session';
 import { getTimelineId } from '../timeline/timelineStore';
 import type { MessageEntry, TimelineRef } from '../timeline/types';
 
 /** The unread messages that have a deletion period which has not started. */
-export function createExpiryWaitList(
-  { store }: SessionContext,
-  { timelines, unread }: LocalStores,
-) {
+export function createExpiryWaitList({
+  store,
+  timelines,
+  unread,
+}: MessagingServices) {
   const indexRanges = store.openTable<readonly SequenceRange[]>(
     'expiryWaitingRanges',
     [],
@@ -24,6 +24,8 @@ export function createExpiryWaitList(
   );
 
   return {
+    hasWaitingMessages: (timeline: TimelineRef) =>
+      indexRanges.get(getTimelineId(timeline)).length > 0,
     isWaiting: (message: MessageEntry) =>
       containsSequence(
         indexRanges.get(getTimelineId(message)),

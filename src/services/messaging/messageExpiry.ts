@@ -1,77 +1,49 @@
 import { DAY_MS, EXPIRY_DAY_OPTIONS, MINUTE_MS } from '@wardline/protocol';
 import { type CaseRef, getOwningCaseId } from '../cases/caseStore';
-import type { LocalStores } from '../localStores';
-import { assertDefined } from '../runtime/errors';
-import type { SessionContext } from '../sessionContext';
-import {
-  canApplyAction,
-  createTombstone,
-} from '../timeline/applyMessageAction';
+import { setListMembership } from '../runtime/lists';
+import type { MessagingServices } from '../session';
+import { createTombstone } from '../timeline/applyMessageAction';
 import { getLatestRevision } from '../timeline/messageContent';
 import { getTimelineId } from '../timeline/timelineStore';
-import type { MessageEntry, MessageRef } from '../timeline/types';
+import type { MessageEntry } from '../timeline/types';
+import { createExpiryHolds, MAX_WAITING_DAYS } from './expiryHolds';
+import { createExpiryQueues, type ExpiryItem } from './expiryQueues';
 import { createExpiryWaitList } from './expiryWaitList';
-import { hasFailedPermanently } from './outbox';
-import { getSendRestriction } from './sendRestriction';
 
 const EXPIRY_CHECK_INTERVAL_MS = MINUTE_MS;
-/** As long as the server keeps a message that is never delivered. */
-const MAX_UNREAD_DAYS = 90;
-const QUEUE_IDS = [
-  ...EXPIRY_DAY_OPTIONS.filter(expiryDays => expiryDays > 0),
-  'unread',
-] as const;
+const UNREAD_QUEUE_ID = 'unread';
+/** One queue for each deletion period, and one for the time that an unread message waits before its period starts. */
+const TIMED_QUEUES = [
+  ...EXPIRY_DAY_OPTIONS.filter(dayCount => dayCount > 0).map(dayCount => ({
+    queueId: `${dayCount}`,
+    dayCount,
+  })),
+  { queueId: UNREAD_QUEUE_ID, dayCount: MAX_WAITING_DAYS },
+];
 
-/** A deletion period in days, or the time for which an unread message waits before its period starts. */
-type QueueId = (typeof QUEUE_IDS)[number];
-
-interface ExpiryItem extends MessageRef {
-  /** On the scale of `serverClock.getLowerBoundMs`. */
-  readonly startedAt: number;
-  /** A correction starts the period again when it is read. */
-  readonly revision: number;
-  /** So does each resolution of the message's case. */
-  readonly closureCount: number | null;
-  /** So does displaying a message whose period started without it. */
-  readonly isUnread: boolean;
-}
-
-/** Items from `confirmedEnd` on were added since the last contact with the server. */
-interface QueueBounds {
-  readonly start: number;
-  readonly confirmedEnd: number;
-  readonly end: number;
-}
+/** Holds the user's messages that are due and undelivered. Delivery follows the log, so only the oldest is checked. */
+const getUndeliveredQueueId = (conversationId: string) =>
+  `undelivered/${conversationId}`;
 
 /**
- * Deletes messages whose period has passed since they were read here. Each period has one first-in, first-out queue.
- * The period of a message that is never displayed starts when no badge counts it, or after `MAX_UNREAD_DAYS`.
+ * Deletes messages whose period has passed since they were read here.
+ * The period of a message that is never displayed starts when no badge counts it, or after `MAX_WAITING_DAYS`.
  * It stays unread, so its sender gets no read receipt.
  *
- * Only proven time counts: the server's clock, and the time for which the app has run since. When the server
- * reveals that more time has passed, the unconfirmed items move by that amount, because they may have been read at
- * the end of it. So no setting of the device clock deletes early.
+ * Only proven time counts: the server's clock, and the time for which the app has run since.
+ * So no setting of the device clock deletes early.
  */
-export function startMessageExpiry(
-  context: SessionContext,
-  stores: LocalStores,
-): void {
-  const { store, scheduler, serverClock, platform } = context;
-  const { timelines, cases, outbox } = stores;
-  const waitList = createExpiryWaitList(context, stores);
-  const queueBounds = store.openTable<QueueBounds>('expiryQueue', {
-    start: 0,
-    confirmedEnd: 0,
-    end: 0,
-  });
-  const items = store.openTable<ExpiryItem>('expiryItem');
+export function startMessageExpiry(services: MessagingServices): void {
+  const { store, scheduler, serverClock, socket, platform } = services;
+  const { timelines, cases, delivery } = services;
+  const waitList = createExpiryWaitList(services);
+  const queues = createExpiryQueues(services);
+  const holds = createExpiryHolds(services, waitList);
   const closureCounts = store.openTable('caseClosureCount', 0);
-
-  const getItem = (queueId: QueueId, index: number) =>
-    assertDefined(
-      items.get(`${queueId}/${index}`),
-      `expiry item index=${index}`,
-    );
+  const undeliveredConversationIds = store.openRecord<readonly string[]>(
+    'expiryUndeliveredConversationIds',
+    [],
+  );
 
   /** How often the case of `message` has been closed. Null while it is open, and 0 outside a case. */
   function getClosureCount(message: MessageEntry): number | null {
@@ -96,24 +68,31 @@ export function startMessageExpiry(
     ];
   }
 
-  function enqueueItem(queueId: QueueId, message: MessageEntry): void {
+  function enqueueMessage(queueId: string, message: MessageEntry): void {
     const { conversationId, messageId, isUnread } = message;
-    const bounds = queueBounds.get(`${queueId}`);
-    items.set(`${queueId}/${bounds.end}`, {
+    queues.enqueueItem(queueId, {
       conversationId,
       messageId,
-      startedAt: serverClock.getLowerBoundMs(),
       revision: getLatestRevision(message),
       closureCount: getClosureCount(message),
       isUnread,
     });
-    queueBounds.set(`${queueId}`, { ...bounds, end: bounds.end + 1 });
   }
 
   function startPeriod(message: MessageEntry): void {
     waitList.setWaiting(message, false);
     if (message.expiryDays && getClosureCount(message) !== null) {
-      enqueueItem(message.expiryDays, message);
+      enqueueMessage(`${message.expiryDays}`, message);
+    }
+  }
+
+  /** Decides from `message` alone, so the order in which a conclusion's arrival and its case's closure are reported has no effect. */
+  function scheduleExpiry(message: MessageEntry): void {
+    if (message.isUnread) {
+      waitList.setWaiting(message, true);
+      enqueueMessage(UNREAD_QUEUE_ID, message);
+    } else {
+      startPeriod(message);
     }
   }
 
@@ -126,53 +105,92 @@ export function startMessageExpiry(
     return !!message;
   }
 
-  const isAwaitingAcknowledgement = (message: MessageEntry) =>
-    canApplyAction(message, 'acknowledge', {
-      senderId: context.userId,
-      isGroupAdmin: false,
-    }) &&
-    !stores.contacts.isBlocked(message.senderId) &&
-    !getSendRestriction(context, stores, message.conversationId);
+  /** Undefined when `item` is obsolete. A closure does not extend the wait of an unread message. */
+  function findCurrentMessage(
+    queueId: string,
+    item: ExpiryItem,
+  ): MessageEntry | undefined {
+    const message = timelines.findMessage(item.conversationId, item.messageId);
+    return message?.expiryDays &&
+      getLatestRevision(message) === item.revision &&
+      message.isUnread === item.isUnread &&
+      (queueId === UNREAD_QUEUE_ID ||
+        getClosureCount(message) === item.closureCount)
+      ? message
+      : undefined;
+  }
 
-  /** An urgent message stays until it is acknowledged. So does the bubble of an unsent correction, which shows a failure. */
+  /** Receipts that were sent while this device was offline arrive only on request. */
+  function fetchReceipts(conversationId: string): void {
+    scheduler.runInBackground(async () => {
+      await delivery.refreshReceipts(conversationId);
+      await expireDueMessages();
+    });
+  }
+
   function expireMessage(message: MessageEntry): void {
-    const hasQueuedCorrection = outbox
-      .listItemsOfMessage(message)
-      .some(
-        item => item.payload.kind === 'edit' && !hasFailedPermanently(item),
-      );
-    if (hasQueuedCorrection || isAwaitingAcknowledgement(message)) {
+    const { conversationId } = message;
+    if (holds.needsAnotherPeriod(message)) {
       startPeriod(message);
-    } else {
+    } else if (holds.getDeliveryOutcome(message) !== 'pending') {
       timelines.replaceMessage(createTombstone(message, 'expired'));
+    } else {
+      enqueueMessage(getUndeliveredQueueId(conversationId), message);
+      if (!undeliveredConversationIds.get().includes(conversationId)) {
+        undeliveredConversationIds.set([
+          ...undeliveredConversationIds.get(),
+          conversationId,
+        ]);
+        store.runAfterCommit(() => fetchReceipts(conversationId));
+      }
     }
   }
 
   /** Returns false when the queue has no item that is due. */
-  function processOldestItem(queueId: QueueId): boolean {
-    const dayCount = queueId === 'unread' ? MAX_UNREAD_DAYS : queueId;
-    const bounds = queueBounds.get(`${queueId}`);
-    const item = bounds.start < bounds.end && getItem(queueId, bounds.start);
+  function processTimedQueue({
+    queueId,
+    dayCount,
+  }: (typeof TIMED_QUEUES)[number]): boolean {
+    const item = queues.getOldestItem(queueId);
     if (
       !item ||
       serverClock.getLowerBoundMs() < item.startedAt + dayCount * DAY_MS
     ) {
       return false;
     }
-    items.remove(`${queueId}/${bounds.start}`);
-    queueBounds.set(`${queueId}`, { ...bounds, start: bounds.start + 1 });
-    const message = timelines.findMessage(item.conversationId, item.messageId);
-    if (
-      message?.expiryDays &&
-      getLatestRevision(message) === item.revision &&
-      message.isUnread === item.isUnread
-    ) {
-      if (queueId === 'unread') {
-        startPeriod(message);
-      } else if (getClosureCount(message) === item.closureCount) {
-        expireMessage(message);
-      }
+    queues.removeOldestItem(queueId);
+    const message = findCurrentMessage(queueId, item);
+    if (message && queueId === UNREAD_QUEUE_ID) {
+      startPeriod(message);
+    } else if (message && !waitList.isWaiting(message)) {
+      expireMessage(message);
     }
+    return true;
+  }
+
+  /** Returns false while the oldest message can still be delivered. A failure stays on screen for a full period. */
+  function processUndeliveredQueue(conversationId: string): boolean {
+    const queueId = getUndeliveredQueueId(conversationId);
+    const item = queues.getOldestItem(queueId);
+    if (!item) {
+      undeliveredConversationIds.set(
+        setListMembership(
+          undeliveredConversationIds.get(),
+          conversationId,
+          false,
+        ),
+      );
+      return false;
+    }
+    const message = findCurrentMessage(queueId, item);
+    if (message) {
+      const outcome = holds.getDeliveryOutcome(message);
+      if (outcome === 'pending') {
+        return false;
+      }
+      (outcome === 'failed' ? startPeriod : expireMessage)(message);
+    }
+    queues.removeOldestItem(queueId);
     return true;
   }
 
@@ -180,7 +198,8 @@ export function startMessageExpiry(
     const expireWithinTimeSlice = () => {
       const hasTimeLeft = scheduler.startTimeSlice();
       while (
-        QUEUE_IDS.some(processOldestItem) ||
+        TIMED_QUEUES.some(processTimedQueue) ||
+        undeliveredConversationIds.get().some(processUndeliveredQueue) ||
         startPeriodOfDismissedMessage()
       ) {
         if (!hasTimeLeft()) {
@@ -203,14 +222,8 @@ export function startMessageExpiry(
   timelines.onMessageChange(({ previous, message }) => {
     const hasSamePeriod =
       previous?.isUnread === message.isUnread && previous.edit === message.edit;
-    if (hasSamePeriod || !(previous ?? message).expiryDays) {
-      return;
-    }
-    if (message.isUnread) {
-      waitList.setWaiting(message, true);
-      enqueueItem('unread', message);
-    } else {
-      startPeriod(message);
+    if (!hasSamePeriod && (previous ?? message).expiryDays) {
+      scheduleExpiry(message);
     }
   });
 
@@ -219,31 +232,20 @@ export function startMessageExpiry(
     closureCounts.set(timelineId, closureCounts.get(timelineId) + 1);
     listCaseEntries(caseRef)
       .filter(entry => entry?.type === 'message')
-      .filter(message => message.expiryDays && !waitList.isWaiting(message))
-      .forEach(startPeriod);
+      .filter(message => message.expiryDays)
+      .forEach(scheduleExpiry);
   });
 
   serverClock.onCorrection(({ correctionMs }) => {
-    for (const queueId of QUEUE_IDS) {
-      const bounds = queueBounds.get(`${queueId}`);
-      for (
-        let index = Math.max(bounds.start, bounds.confirmedEnd);
-        index < bounds.end;
-        index++
-      ) {
-        const item = getItem(queueId, index);
-        items.set(`${queueId}/${index}`, {
-          ...item,
-          startedAt: item.startedAt + correctionMs,
-        });
-      }
-      queueBounds.setIfChanged(`${queueId}`, {
-        ...bounds,
-        confirmedEnd: bounds.end,
-      });
-    }
+    TIMED_QUEUES.forEach(({ queueId }) =>
+      queues.confirmItems(queueId, correctionMs),
+    );
     store.runAfterCommit(() => scheduler.startTimer(expireDueMessages, 0));
   });
+
+  socket.onFrame(['ready'], () =>
+    undeliveredConversationIds.get().forEach(fetchReceipts),
+  );
 
   // Timers stop in the background, so the check also runs on leaving the app and on returning.
   scheduler.addCleanup(

@@ -1,25 +1,21 @@
 import type { Watermark } from '@wardline/protocol';
 import isEqual from 'fast-deep-equal';
-import type { ConversationServices } from '../conversations/conversationLog';
-import type { SessionContext } from '../sessionContext';
-import type { TimelineReader } from '../timeline/timelineReader';
-import type { TimelineRef } from '../timeline/types';
+import type { MessagingServices } from '../session';
 
 const EMPTY_WATERMARK: Watermark = { sequence: 0, excludedRanges: [] };
 
-/** Sends `ack` and `read` whenever this device's stored watermarks differ from what the server has been told. */
-export function createReceiptSender(
-  { socket, store, appStore, platform }: SessionContext,
-  {
-    conversations,
-    contacts,
-    timelines,
-    unread,
-    ownWatermarks,
-    logSync,
-  }: ConversationServices,
-  timelineReader: TimelineReader,
-) {
+/**
+ * Sends `ack` and `read` whenever this device's stored watermarks differ from what the server has been told.
+ * Returns the function that compares them for one conversation.
+ */
+export function createReceiptSender({
+  socket,
+  store,
+  conversations,
+  contacts,
+  ownWatermarks,
+  logSync,
+}: MessagingServices) {
   let serverWatermarks = new Map<
     string,
     { delivered: Watermark; read: Watermark }
@@ -67,40 +63,5 @@ export function createReceiptSender(
     }
   });
 
-  return {
-    /**
-     * Call with the indexes of the entries on screen. Does nothing while the app is locked or not in the foreground.
-     * The badge also clears for earlier entries, but their senders are not told that they were read.
-     */
-    markDisplayed(timeline: TimelineRef, indexes: readonly number[]): void {
-      if (
-        indexes.length === 0 ||
-        appStore.getState().lock.isLocked ||
-        platform.appLifecycle.getState() !== 'active'
-      ) {
-        return;
-      }
-      store.runTransaction(() => {
-        for (const index of indexes) {
-          const entry = timelines.getEntry(timeline, index);
-          if (
-            entry?.type === 'message' &&
-            entry.isUnread &&
-            entry.content.kind !== 'unsupported' &&
-            timelineReader.isEntryVisible(entry)
-          ) {
-            timelines.replaceMessage({ ...entry, isUnread: false });
-          }
-        }
-        unread.removeUnreadEntries(timeline, [
-          0,
-          timelineReader.findNextVisibleIndex(
-            timeline,
-            Math.max(...indexes) + 1,
-          ) - 1,
-        ]);
-      });
-      sendReceipts(timeline.conversationId);
-    },
-  };
+  return sendReceipts;
 }

@@ -11,6 +11,7 @@ export function createServerClock(
 ) {
   const storedLowerBound = store.openRecord('serverTimeLowerBound', 0);
   const corrections = createEventChannel<{ readonly correctionMs: number }>();
+  let hasServerTime = false;
   let wallOffsetMs = 0;
   let monotonicOffsetMs = storedLowerBound.get() - clock.getMonotonicTimeMs();
 
@@ -26,11 +27,14 @@ export function createServerClock(
       corrections.emitEvent({ correctionMs: serverTime - getLowerBoundMs() });
     });
     monotonicOffsetMs = serverTime - clock.getMonotonicTimeMs();
+    hasServerTime = true;
   });
 
   return {
     getEstimateMs: () => Math.floor(clock.getWallTimeMs() + wallOffsetMs),
     getLowerBoundMs,
+    /** Whether this process has received the server's time. Until then the lower bound lacks the time with the app closed. */
+    hasServerTime: () => hasServerTime,
     persistLowerBound: () => storedLowerBound.set(getLowerBoundMs()),
     /** Listeners run in the transaction that moves the lower bound by `correctionMs`. */
     onCorrection: corrections.addListener,

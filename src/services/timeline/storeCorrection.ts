@@ -1,6 +1,6 @@
 import type { LocalStores } from '../localStores';
 import type { SessionContext } from '../sessionContext';
-import { getLatestRevision } from './messageContent';
+import { getLatestRevision, getPhotos } from './messageContent';
 import type { MessageEntry } from './types';
 
 /** Stores a new revision and announces it at the end of its timeline, as unread unless the message itself still is. */
@@ -19,11 +19,12 @@ export function storeCorrection(
     messageId,
     revision: getLatestRevision(corrected),
   });
-  if (
-    isUnread &&
-    !unread.isEntryUnread(corrected, timelines.getMessageIndex(corrected)) &&
-    !contacts.isBlocked(senderId)
-  ) {
-    unread.addUnreadCorrection(corrected, noticeIndex);
+  if (!isUnread || contacts.isBlocked(senderId)) {
+    return;
   }
+  // The notice has no photos, so it cannot stand for a message that was skipped.
+  if (corrected.isUnread && getPhotos(corrected.content).length > 0) {
+    unread.addUnreadEntry(corrected, timelines.getMessageIndex(corrected));
+  }
+  unread.addUnreadCorrection(corrected, noticeIndex);
 }

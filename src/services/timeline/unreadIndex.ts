@@ -16,14 +16,27 @@ import type { MessageEntry, TimelineEntry, TimelineRef } from './types';
 interface UnreadEntries {
   readonly indexRanges: readonly SequenceRange[];
   readonly mentionIndexes: readonly number[];
-  /** The correction notices among `indexRanges`. */
+  /** The latest correction of each message. `indexRanges` has its notice, or the message if that was unread too. */
   readonly corrections: readonly {
     readonly noticeIndex: number;
     readonly messageIndex: number;
   }[];
 }
 
-/** The entries that unread badges count. Receipts follow `MessageEntry.isUnread` instead, which skipping does not clear. */
+function removeIndexes(
+  ranges: readonly SequenceRange[],
+  indexes: readonly number[],
+): readonly SequenceRange[] {
+  return indexes.reduce(
+    (result, index) => removeRange(result, [index, index]),
+    ranges,
+  );
+}
+
+/**
+ * The entries that unread badges count. One leaves when it is displayed, skipped, marked as read, deleted or hidden.
+ * Receipts follow `MessageEntry.isUnread` instead, which only displaying clears.
+ */
 export function createUnreadIndex(
   { store, userId }: SessionContext,
   { timelines, contacts }: { timelines: TimelineStore; contacts: Contacts },
@@ -46,6 +59,8 @@ export function createUnreadIndex(
 
   const getUnreadEntries = (timeline: TimelineRef) =>
     unreadEntries.get(getTimelineId(timeline));
+  const isEntryUnread = (timeline: TimelineRef, index: number) =>
+    containsSequence(getUnreadEntries(timeline).indexRanges, index);
   const listUnreadTimelines = (conversationId: string) =>
     unreadCaseIds
       .get(conversationId)
@@ -92,13 +107,17 @@ export function createUnreadIndex(
     message: MessageEntry,
     noticeIndex: number,
   ): void {
+    const messageIndex = timelines.getMessageIndex(message);
+    const countedIndex = isEntryUnread(message, messageIndex)
+      ? messageIndex
+      : noticeIndex;
+    removeUnreadEntry(message, messageIndex);
     addUnreadEntry(
       message,
-      noticeIndex,
+      countedIndex,
       message.mentionedUserIds?.includes(userId),
     );
     const current = getUnreadEntries(message);
-    const messageIndex = timelines.getMessageIndex(message);
     saveUnreadEntries(message, {
       ...current,
       corrections: [...current.corrections, { noticeIndex, messageIndex }],
@@ -114,58 +133,60 @@ export function createUnreadIndex(
     saveUnreadEntries(timeline, {
       indexRanges,
       mentionIndexes: mentionIndexes.filter(isRetained),
-      corrections: corrections.filter(({ noticeIndex }) =>
-        isRetained(noticeIndex),
+      corrections: corrections.filter(
+        ({ noticeIndex, messageIndex }) =>
+          isRetained(noticeIndex) || isRetained(messageIndex),
       ),
     });
   }
 
-  /** A correction stays until its text has been displayed, so that skipping cannot hide a changed dose. */
-  function removeUnreadEntries(
-    timeline: TimelineRef,
-    range: SequenceRange,
-  ): void {
-    const current = getUnreadEntries(timeline);
-    let indexRanges = removeRange(current.indexRanges, range);
-    for (const { noticeIndex, messageIndex } of current.corrections) {
-      const message = timelines.getEntry(timeline, messageIndex);
-      if (
-        message?.type === 'message' &&
-        message.isUnread &&
-        !contacts.isBlocked(message.senderId)
-      ) {
-        indexRanges = addRange(indexRanges, [noticeIndex, noticeIndex]);
-      }
-    }
-    retainUnreadEntries(timeline, indexRanges);
+  /** Also removes the notices of the corrections of the message at `index`. */
+  function removeUnreadEntry(timeline: TimelineRef, index: number): void {
+    const { indexRanges, corrections } = getUnreadEntries(timeline);
+    const noticeIndexes = corrections
+      .filter(({ messageIndex }) => messageIndex === index)
+      .map(({ noticeIndex }) => noticeIndex);
+    retainUnreadEntries(
+      timeline,
+      removeIndexes(indexRanges, [index, ...noticeIndexes]),
+    );
   }
 
-  function removeMatchingEntries(
+  function removeEntriesOfAuthor(
     timeline: TimelineRef,
-    isMatch: (entry: TimelineEntry) => boolean,
+    authorId: string,
   ): void {
     for (const [first, last] of getUnreadEntries(timeline).indexRanges) {
       for (let index = first; index <= last; index++) {
         const entry = timelines.getEntryUncached(timeline, index);
-        if (entry && isMatch(entry)) {
-          removeUnreadEntries(timeline, [index, index]);
+        if (entry && getEntryAuthorId(entry) === authorId) {
+          removeUnreadEntry(timeline, index);
         }
       }
     }
   }
 
+  /** The counted entries that skipping does not remove. */
+  function getMarkedIndexes(timeline: TimelineRef) {
+    const { mentionIndexes, corrections } = getUnreadEntries(timeline);
+    return {
+      mentionIndexes,
+      correctionIndexes: corrections.map(({ noticeIndex, messageIndex }) =>
+        isEntryUnread(timeline, noticeIndex) ? noticeIndex : messageIndex,
+      ),
+    };
+  }
+
+  function listSkippableRanges(timeline: TimelineRef, endIndex: number) {
+    return removeIndexes(
+      removeRange(getUnreadEntries(timeline).indexRanges, [endIndex, Infinity]),
+      Object.values(getMarkedIndexes(timeline)).flat(),
+    );
+  }
+
   timelines.onMessageChange(({ previous, message, index }) => {
     if (message.content.kind === 'deleted') {
-      removeUnreadEntries(message, [index, index]);
-      if (previous?.edit) {
-        removeMatchingEntries(
-          message,
-          entry =>
-            entry.type === 'notice' &&
-            entry.notice.kind === 'message_corrected' &&
-            entry.notice.messageId === message.messageId,
-        );
-      }
+      removeUnreadEntry(message, index);
     } else if (message.isUnread && !contacts.isBlocked(message.senderId)) {
       // A correction can add a mention to a message that is still counted.
       if (
@@ -189,19 +210,27 @@ export function createUnreadIndex(
       unreadConversationIds
         .get()
         .flatMap(listUnreadTimelines)
-        .forEach(timeline =>
-          removeMatchingEntries(
-            timeline,
-            entry => getEntryAuthorId(entry) === change.userId,
-          ),
-        );
+        .forEach(timeline => removeEntriesOfAuthor(timeline, change.userId));
     }
   });
 
   return {
     addUnreadEntry,
     addUnreadCorrection,
-    removeUnreadEntries,
+    removeUnreadEntry,
+    getMarkedIndexes,
+    listSkippableRanges,
+    /** Removes the entries before `endIndex`, except mentions and corrections. */
+    skipUnreadEntries: (timeline: TimelineRef, endIndex: number) =>
+      store.runTransaction(() =>
+        retainUnreadEntries(
+          timeline,
+          listSkippableRanges(timeline, endIndex).reduce(
+            removeRange,
+            getUnreadEntries(timeline).indexRanges,
+          ),
+        ),
+      ),
     clearUnreadEntries: (timeline: TimelineRef) =>
       retainUnreadEntries(timeline, []),
     listUnreadTimelines,
@@ -225,8 +254,15 @@ export function createUnreadIndex(
         ]),
       ];
     },
-    isEntryUnread: (timeline: TimelineRef, index: number) =>
-      containsSequence(getUnreadEntries(timeline).indexRanges, index),
+    /** The notice of the latest unread correction, or else the latest unread entry. */
+    findPreviewEntry(timeline: TimelineRef): TimelineEntry | undefined {
+      const { indexRanges, corrections } = getUnreadEntries(timeline);
+      const index = corrections.at(-1)?.noticeIndex ?? indexRanges.at(-1)?.[1];
+      return index === undefined
+        ? undefined
+        : timelines.getEntry(timeline, index);
+    },
+    isEntryUnread,
     /** Fires, inside the transaction, for each new or corrected message from someone who is not blocked. */
     onMessageArrival: arrivals.addListener,
   };

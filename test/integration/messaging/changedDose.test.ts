@@ -39,7 +39,7 @@ async function createPrescription(originalText = 'Give 50 mg') {
   };
 }
 
-test('a correction stays unread when the reader jumps past it', async () => {
+test('a correction stays unread when the reader skips it', async () => {
   const { alice, bob, groupId, sendCorrection } = await createPrescription();
   await sendCorrection('Give 5 mg');
   await alice.sendText(groupId, 'Skipped');
@@ -48,6 +48,7 @@ test('a correction stays unread when the reader jumps past it', async () => {
   bob.session.receipts.markDisplayed(getMainTimeline(groupId), [
     bob.session.timelines.getMessageIndex(latest),
   ]);
+  bob.session.unread.skipUnreadEntries(latest, Infinity);
   expect(getUnreadCount(bob, groupId)).toBe(1);
   bob.readTimeline(groupId);
   expect(getUnreadCount(bob, groupId)).toBe(0);

@@ -22,10 +22,22 @@ async function createExpiringChat() {
   const sendAction = createActionSender(conversationId, [alice, bob]);
   await sendAction(bob, { kind: 'set_expiry', expiryDays: 1 });
   const { messageId } = await alice.sendText(conversationId, 'Okafor: text');
-  await bob.waitForMessage(conversationId, messageId);
+  const waitForDelivery = () =>
+    Promise.all(
+      alice
+        .listMessages(conversationId)
+        .map(message =>
+          alice.waitUntil(
+            ({ delivery }) =>
+              delivery.getDeliveryStatus(message)?.state !== 'sent',
+          ),
+        ),
+    );
+  await waitForDelivery();
 
   /** Advances the server and both devices together. */
   async function advanceTime(durationMs: number) {
+    await waitForDelivery();
     [alice, bob].forEach(device => advanceOffline(device, durationMs));
     getServer().clock.advanceTime(durationMs);
     [alice, bob].forEach(device => device.setOnline(true));
@@ -144,6 +156,7 @@ test.each(['skipped', 'marked as read', 'hidden by a block'])(
       const latest = await alice.sendText(conversationId, 'Latest');
       await bob.waitForMessage(conversationId, latest.messageId);
       receipts.markDisplayed(latest, [timelines.getMessageIndex(latest)]);
+      bob.session.unread.skipUnreadEntries(latest, Infinity);
     } else if (dismissal === 'marked as read') {
       chatList.clearUnreadBadge(conversationId);
     } else {

@@ -1,0 +1,142 @@
+import { sendPhotos, waitForPhoto } from '../../../dev/headless/photos';
+import { getChatRowContent } from '../../../src/components/chats/getChatRowContent';
+import { getMainTimeline } from '../../../src/services/timeline/timelineStore';
+import { setUpTestDevices } from '../../support/testDevices';
+import { createMediaInterceptor, respondWithStatus } from '../photos/support';
+import { createActionSender } from './support';
+
+const { createPair } = setUpTestDevices();
+
+/** A direct chat in which Alice writes and Bob reads. */
+async function createChat() {
+  const downloads = createMediaInterceptor();
+  const { alice, bob, conversationId } = await createPair(
+    {},
+    downloads.options,
+  );
+  const timeline = getMainTimeline(conversationId);
+  const sendAction = createActionSender(conversationId, [alice, bob]);
+  return {
+    alice,
+    bob,
+    conversationId,
+    timeline,
+    downloads,
+    sendAction,
+    getRow: () => getChatRowContent(bob.session, conversationId),
+    getReadWatermark: () =>
+      bob.session.ownWatermarks.getWatermarks(conversationId).read,
+    displayEntries: (...indexes) =>
+      bob.session.receipts.markDisplayed(timeline, indexes),
+    sendCorrection: ({ messageId }, text) =>
+      sendAction(alice, { kind: 'edit', targetMessageId: messageId, text }),
+    async receiveText(text, options?) {
+      const { messageId } = await alice.sendText(conversationId, text, options);
+      return bob.waitForMessage(conversationId, messageId);
+    },
+  };
+}
+
+test('displaying a message leaves the earlier ones in the count', async () => {
+  const { receiveText, displayEntries, getRow } = await createChat();
+  for (const text of ['First', 'Second', 'Third', 'Fourth']) {
+    await receiveText(text);
+  }
+  displayEntries(2);
+  expect(getRow().unreadCount).toBe(3);
+});
+
+test('a mention and the correction of an unread message outlast a jump and a skip', async () => {
+  const { bob, timeline, receiveText, displayEntries, getRow, ...chat } =
+    await createChat();
+  const dose = await receiveText('Give 50 mg');
+  await receiveText('@Bob please review', { mentionedUserIds: [bob.userId] });
+  await chat.sendCorrection(dose, 'Give 5 mg');
+  await receiveText('Routine');
+  await receiveText('Latest');
+
+  displayEntries(4);
+  expect(getRow()).toMatchObject({ unreadCount: 3, mentionCount: 1 });
+  bob.session.unread.skipUnreadEntries(timeline, 4);
+  expect(getRow()).toMatchObject({ unreadCount: 2, mentionCount: 1 });
+  displayEntries(1);
+  expect(getRow()).toMatchObject({ unreadCount: 1, mentionCount: 0 });
+  displayEntries(2);
+  expect(getRow().unreadCount).toBe(0);
+});
+
+test('the notice of a superseded correction does not mark the message as read', async () => {
+  const { receiveText, displayEntries, sendCorrection, getRow } =
+    await createChat();
+  const dose = await receiveText('Give 50 mg');
+  displayEntries(0);
+  await sendCorrection(dose, 'Give 15 mg');
+  await sendCorrection(dose, 'Give 5 mg');
+  displayEntries(1);
+  expect(getRow().unreadCount).toBe(1);
+  displayEntries(2);
+  expect(getRow().unreadCount).toBe(0);
+});
+
+test.each([true, false])(
+  'the chat row shows an unread correction after a pin and a later message, isOriginalRead=%s',
+  async isOriginalRead => {
+    const { alice, bob, conversationId, receiveText, getRow, ...chat } =
+      await createChat();
+    const { messageId } = await receiveText('Give 50 mg');
+    chat.displayEntries(...(isOriginalRead ? [0] : []));
+    await chat.sendCorrection({ messageId }, 'Give 5 mg');
+    await chat.sendAction(alice, { kind: 'pin', messageId, isPinned: true });
+    expect(getRow().preview.text).toMatch(/^Correct.*Give 5 mg/);
+    await receiveText('Thanks');
+    expect(getRow().preview.text).toMatch(/^Correct.*Give 5 mg/);
+    await receiveText('Come now', { isUrgent: true });
+    expect(getRow().preview.text).toContain('Come now');
+    await receiveText('Bed 4');
+    bob.readTimeline(conversationId);
+    expect(getRow().preview.text).toBe('Bed 4');
+  },
+);
+
+test('the chat row shows an unread message instead of a later system line', async () => {
+  const { alice, receiveText, sendAction, displayEntries, getRow } =
+    await createChat();
+  const { messageId } = await receiveText('Stop heparin');
+  await sendAction(alice, { kind: 'pin', messageId, isPinned: true });
+  expect(getRow().preview.text).toBe('Stop heparin');
+  displayEntries(0);
+  expect(getRow().preview.text).toContain('pinned a message');
+});
+
+test('a photo is read only once it has loaded', async () => {
+  const { alice, bob, conversationId, downloads, ...chat } = await createChat();
+  downloads.handleRequest = respondWithStatus(503);
+  const ref = await sendPhotos(alice, conversationId);
+  await bob.waitUntil(({ media }) => media.getDownloadStatus(ref) === 'failed');
+  chat.displayEntries(0);
+  expect(chat.getReadWatermark().sequence).toBe(0);
+  expect(chat.getRow().unreadCount).toBe(1);
+
+  downloads.handleRequest = null;
+  bob.session.media.retryDownload(ref);
+  await waitForPhoto(bob, ref);
+  chat.displayEntries(0);
+  await alice.waitForDeliveryState(
+    alice.listMessages(conversationId)[0],
+    'read',
+  );
+  expect(chat.getRow().unreadCount).toBe(0);
+});
+
+test('the notice of a corrected caption does not mark an unseen photo as read', async () => {
+  const { alice, bob, conversationId, ...chat } = await createChat();
+  const ref = await sendPhotos(alice, conversationId, { caption: 'Left' });
+  await waitForPhoto(bob, ref);
+  bob.session.chatList.clearUnreadBadge(conversationId);
+  await chat.sendCorrection(ref, 'Right');
+  chat.displayEntries(1);
+  expect(chat.getReadWatermark().sequence).toBe(0);
+  expect(chat.getRow().unreadCount).toBe(1);
+  chat.displayEntries(0);
+  expect(chat.getRow().unreadCount).toBe(0);
+});
