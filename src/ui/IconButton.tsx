@@ -18,6 +18,8 @@ export interface IconButtonProps {
   /** Overrides the variant's icon colour. */
   color?: string;
   isDisabled?: boolean;
+  /** For a stepper, which counts every tap. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -31,6 +33,7 @@ export function IconButton({
   iconSize = 22,
   color,
   isDisabled = false,
+  isRepeatable,
   style,
   testID,
 }: IconButtonProps) {
@@ -50,6 +53,7 @@ export function IconButton({
     <PressableScale
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       pressedScale={pressScales.headerIcon}
       style={[styles.target, isDisabled && styles.disabled, style]}

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { createThemedStyles } from '../theme';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { CompactTextScope } from './CompactTextScope';
 import type { IconComponent } from './iconComponent';
+import { Pressable } from './Pressable';
 import { SelectionMark } from './SelectionMark';
 
 export interface PersonRowProps {

@@ -1,8 +1,9 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { COMPACT_MAX_FONT_SCALE, radii, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { useHaptics } from './HapticsProvider';
 import type { IconComponent } from './iconComponent';
+import { Pressable } from './Pressable';
 import { useControlColor } from './surface';
 
 export const PIN_KEY_WIDTH = 72;
@@ -30,6 +31,7 @@ export function PinKey({
       role="button"
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable
       onPress={() => {
         haptics.triggerFeedback('selection');
         onPress();

@@ -1,10 +1,5 @@
 import type { ReactNode } from 'react';
-import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -13,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { durationsMs, pressScales, springs } from '../theme';
+import { Pressable, type PressableProps } from './Pressable';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 

@@ -1,11 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { createThemedStyles, useTheme, type TileColor } from '../theme';
 import { AppText } from './AppText';
 import { useHaptics } from './HapticsProvider';
 import type { IconComponent } from './iconComponent';
 import { IconTile } from './IconTile';
+import { Pressable } from './Pressable';
 import { SelectionMark } from './SelectionMark';
 import { SwitchMark } from './SwitchMark';
 

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
@@ -11,6 +11,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '../i18n/common';
 import { createThemedStyles, durationsMs, spacing } from '../theme';
+import { Pressable } from './Pressable';
 import { SheetBackground } from './SheetBackground';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { SheetHandle } from './SheetHandle';

@@ -8,7 +8,7 @@ import type { Services } from '../../bootstrap/createServices';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { ServicesContext } from '../../hooks/useServices';
 import { ThemeProvider, useTheme } from '../../theme';
-import { HapticsProvider } from '../../ui';
+import { DoubleTapGuard, HapticsProvider } from '../../ui';
 
 interface AppProvidersProps {
   services: Services;
@@ -23,7 +23,9 @@ export function AppProviders({ services, children }: AppProvidersProps) {
           <ReduxProvider store={services.appStore}>
             <PreferredThemeProvider>
               <HapticsProvider haptics={services.platform.haptics}>
-                <ServicesContext value={services}>{children}</ServicesContext>
+                <ServicesContext value={services}>
+                  <DoubleTapGuard>{children}</DoubleTapGuard>
+                </ServicesContext>
               </HapticsProvider>
             </PreferredThemeProvider>
           </ReduxProvider>

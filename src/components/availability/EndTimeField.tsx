@@ -81,6 +81,7 @@ export function EndTimeField({ endsAt, onChange }: EndTimeFieldProps) {
               icon={Minus}
               variant="filled"
               label={earlierLabel}
+              isRepeatable
               isDisabled={earlierMs <= nowMs}
               onPress={() => onChange(earlierMs)}
             />
@@ -88,6 +89,7 @@ export function EndTimeField({ endsAt, onChange }: EndTimeFieldProps) {
               icon={Plus}
               variant="filled"
               label={laterLabel}
+              isRepeatable
               onPress={() => onChange(laterMs)}
             />
           </View>

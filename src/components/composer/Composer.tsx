@@ -6,10 +6,8 @@ import {
   type Ref,
   useImperativeHandle,
   useRef,
-  useState,
 } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useDraft } from '../../hooks/useDraft';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMentionInput } from '../../hooks/useMentionInput';
@@ -40,9 +38,6 @@ import { UrgentDraftBar } from '../urgency/UrgentDraftBar';
 import { AttachButton } from './AttachButton';
 import { ReplyBar } from './ReplyBar';
 import { ScaleInView } from './ScaleInView';
-
-/** The camera button takes Send's position only after this delay, so that a double tap on Send does not press it. */
-const CAMERA_BUTTON_DELAY_MS = 500;
 
 export interface ComposerHandle {
   /** Quotes the revision of `message` that is on screen, and focuses the field. */
@@ -79,9 +74,6 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
     draft,
     updateDraft,
   );
-  const [sendCount, setSendCount] = useState(0);
-  const hasJustSent =
-    useDebouncedValue(sendCount, CAMERA_BUTTON_DELAY_MS) !== sendCount;
   const lastMentionedUserId = draft.mentionedUserIds.at(-1);
   const markUrgent = () => updateDraft({ isUrgent: true });
   const clinicalTiles = useClinicalTiles(timeline, markUrgent);
@@ -105,7 +97,6 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
 
   function handleSend(): void {
     if (sendDraft()) {
-      setSendCount(sendCount + 1);
       haptics.triggerFeedback('light');
       onDidSend();
     }
@@ -175,7 +166,7 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
             onChangeText={changeText}
             style={styles.input}
           />
-          {draft.text === '' && !hasJustSent && (
+          {draft.text === '' && (
             <IconButton
               icon={Camera}
               color={colors.textSecondary}

@@ -61,6 +61,7 @@ export function SelectionControls({
             variant="viewer"
             icon={icon}
             label={editorText.directions[name]}
+            isRepeatable
             onPress={() =>
               onChange(adjustSelection(selection, adjustment, direction))
             }

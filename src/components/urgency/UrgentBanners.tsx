@@ -14,7 +14,7 @@ import { SenderAlertBanner } from './SenderAlertBanner';
 
 /** Further banners appear as these are dealt with. */
 const MAX_BANNER_COUNT = 20;
-/** Touches are blocked this long after a change, so that a double tap cannot acknowledge the next, unread banner. */
+/** Touches are blocked this long after a change, so that a message that arrives under the finger is not acknowledged unread. */
 const INPUT_DELAY_MS = 400;
 
 interface UrgentBannersProps {

@@ -1,0 +1,40 @@
+import { type ComponentProps, use } from 'react';
+import {
+  type GestureResponderEvent,
+  Pressable as UnguardedPressable,
+} from 'react-native';
+import { TapGuardContext } from './DoubleTapGuard';
+
+export interface PressableProps extends ComponentProps<
+  typeof UnguardedPressable
+> {
+  /** For a key or stepper, which stays in position and counts every tap. */
+  isRepeatable?: boolean;
+}
+
+/** The base of every control. A double tap on it acts once; see `DoubleTapGuard`. */
+export function Pressable({
+  isRepeatable = false,
+  onPress,
+  ...pressableProps
+}: PressableProps) {
+  const tapGuard = use(TapGuardContext);
+
+  function handlePress(event: GestureResponderEvent): void {
+    const { pageX, pageY } = event.nativeEvent;
+    // A press by keyboard or screen reader has no coordinates.
+    if (pageX || pageY) {
+      if (tapGuard?.isPointGuarded({ pageX, pageY })) {
+        return;
+      }
+      if (!isRepeatable) {
+        tapGuard?.guardPoint({ pageX, pageY });
+      }
+    }
+    onPress?.(event);
+  }
+
+  return (
+    <UnguardedPressable {...pressableProps} onPress={onPress && handlePress} />
+  );
+}
