@@ -2,6 +2,7 @@ import { listAllMembers } from '@wardline/protocol';
 import { isShownOnBubble } from '../messaging/outbox';
 import type { MessagingServices } from '../session';
 import type { MessageEntry } from '../timeline/types';
+import { listMissedUserIds } from './missedMembers';
 
 export type AcknowledgementState = 'not_alerted' | 'waiting' | 'acknowledged';
 
@@ -11,11 +12,15 @@ export interface Acknowledgement {
   readonly acknowledgedAt: number | null;
 }
 
-/** One element for each recipient of the user's own `message`, without those who left before acknowledging. */
+/**
+ * One element for each recipient of the user's own `message`, and for each member that it missed. Someone who left
+ * without acknowledging is omitted, unless the message mentions them or nobody else remains.
+ */
 export function listAcknowledgements(
-  { delivery, conversations, outbox }: MessagingServices,
+  services: MessagingServices,
   message: MessageEntry,
 ): Acknowledgement[] {
+  const { delivery, conversations, outbox } = services;
   const chain = conversations.chains.get(message.conversationId);
   const memberIds = new Set(
     chain ? listAllMembers(chain).map(member => member.userId) : [],
@@ -26,20 +31,29 @@ export function listAcknowledgements(
       .filter(userId => userId !== message.senderId)
       .map(userId => ({ userId, acknowledgedAt: null, state: 'not_alerted' }));
   }
-  return delivery
-    .listRecipients(message)
-    .flatMap(({ userId, state }): Acknowledgement | [] => {
-      const acknowledgedAt = message.urgency?.acknowledgedAt[userId] ?? null;
-      if (acknowledgedAt !== null) {
-        return { userId, acknowledgedAt, state: 'acknowledged' };
-      }
-      const isDelivered = state === 'delivered' || state === 'read';
-      return memberIds.has(userId)
-        ? {
-            userId,
-            acknowledgedAt,
-            state: isDelivered ? 'waiting' : 'not_alerted',
-          }
-        : [];
-    });
+  const acknowledgements = [
+    ...delivery.listRecipients(message),
+    ...listMissedUserIds(services, message).map(userId => ({
+      userId,
+      state: 'not_delivered',
+    })),
+  ].map(({ userId, state }): Acknowledgement => {
+    const acknowledgedAt = message.urgency?.acknowledgedAt[userId] ?? null;
+    if (acknowledgedAt !== null) {
+      return { userId, acknowledgedAt, state: 'acknowledged' };
+    }
+    const isDelivered = state === 'delivered' || state === 'read';
+    return {
+      userId,
+      acknowledgedAt,
+      state: isDelivered ? 'waiting' : 'not_alerted',
+    };
+  });
+  const remaining = acknowledgements.filter(
+    ({ userId, state }) =>
+      state === 'acknowledged' ||
+      memberIds.has(userId) ||
+      message.mentionedUserIds?.includes(userId),
+  );
+  return remaining.length > 0 ? remaining : acknowledgements;
 }

@@ -10,6 +10,7 @@ import {
 import { getMessageKey } from '../timeline/timelineStore';
 import type { MessageEntry, MessageRef } from '../timeline/types';
 import { listAcknowledgements } from './acknowledgements';
+import { updateMissedUserIds } from './missedMembers';
 
 export const DELIVERY_TIMEOUT_MS = 5 * SECOND_MS;
 export const ACKNOWLEDGEMENT_TIMEOUT_MS = 5 * MINUTE_MS;
@@ -143,7 +144,11 @@ export function createSenderAlerts(services: MessagingServices) {
   });
 
   timelines.onMessageChange(({ previous, message }) => {
-    if (message.senderId !== userId || !previous) {
+    if (message.senderId !== userId) {
+      return;
+    }
+    updateMissedUserIds(services, previous, message);
+    if (!previous) {
       return;
     }
     if (

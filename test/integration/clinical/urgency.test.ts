@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@wardline/protocol';
-import { syncDevices } from '../../../dev/headless/scenarios';
+import { createGroup, syncDevices } from '../../../dev/headless/scenarios';
 import { MUTED_INDEFINITELY } from '../../../src/services/messaging/chatList';
 import { listAcknowledgements } from '../../../src/services/urgency/acknowledgements';
 import {
@@ -9,7 +9,8 @@ import {
 import { dumpDecryptedRecords } from '../../support/storageDumps';
 import { setUpClinicalTests } from './support';
 
-const { createWard, createPair, advanceTime } = setUpClinicalTests();
+const { createWard, createPair, createDevice, advanceTime } =
+  setUpClinicalTests();
 
 function queueUrgent(device, conversationId, text = 'Potassium 6.8') {
   return {
@@ -231,6 +232,76 @@ test('a removed member is no longer awaited, and can dismiss the message', async
 
   advanceTime(ACKNOWLEDGEMENT_TIMEOUT_MS, members);
   await waitForAlert(alice, 'unacknowledged', [bob.userId]);
+});
+
+describe('a member whom an urgent message misses', () => {
+  const signOut = device =>
+    device.services.sessionManager.signOut('signed_out');
+  const leaveGroup = (device, conversationId) =>
+    device.session.groups.leaveGroup(conversationId);
+
+  test.each([
+    ['signed out before it', signOut, false],
+    ['left before it', leaveGroup, false],
+    ['left without acknowledging', leaveGroup, true],
+  ])(
+    'is named when the only other member %s',
+    async (_name, deactivateMember, isSentFirst) => {
+      const [alice, bob] = await Promise.all([
+        createDevice('Alice'),
+        createDevice('Bob'),
+      ]);
+      const conversationId = await createGroup(alice, 'Ward 7', [bob]);
+      if (isSentFirst) {
+        queueUrgent(alice, conversationId);
+        await syncDevices(conversationId, [alice, bob]);
+      }
+      await deactivateMember(bob, conversationId);
+      await alice.syncConversation(conversationId);
+      if (!isSentFirst) {
+        await alice.sendText(conversationId, 'Come now', { isUrgent: true });
+      }
+      advanceTime(
+        isSentFirst ? ACKNOWLEDGEMENT_TIMEOUT_MS : DELIVERY_TIMEOUT_MS,
+        [alice],
+      );
+      await alice.waitUntil(
+        ({ urgency }) => urgency.listSenderAlerts().length > 0,
+      );
+      expect(alice.session.urgency.listSenderAlerts()).toMatchObject([
+        { userIds: [bob.userId] },
+      ]);
+    },
+  );
+
+  test('counts as not alerted, also after their new device is confirmed', async () => {
+    const { alice, bob, carol, conversationId } = await createWard();
+    await signOut(carol);
+    const ref = queueUrgent(alice, conversationId);
+    await syncDevices(conversationId, [alice, bob]);
+    acknowledgeAll(bob);
+    await syncDevices(conversationId, [alice, bob]);
+    const { session } = alice;
+    const listStates = () =>
+      listAcknowledgements(session, session.timelineReader.getMessage(ref));
+    const expectedStates = [
+      { userId: bob.userId, state: 'acknowledged' },
+      { userId: carol.userId, state: 'not_alerted' },
+    ];
+    expect(listStates()).toMatchObject(expectedStates);
+
+    await createDevice('Carol', { phone: carol.phone });
+    await session.approvals.confirmColleague(
+      await alice.waitUntil(({ approvals }) => approvals.listRequests()[0]),
+    );
+    await alice.waitUntil(
+      ({ conversations }) =>
+        conversations.chains.get(conversationId).members.length === 3,
+    );
+    expect(listStates()).toMatchObject(expectedStates);
+    advanceTime(DELIVERY_TIMEOUT_MS, [alice]);
+    await waitForAlert(alice, 'not_delivered', [carol.userId]);
+  });
 });
 
 test('an urgent message unarchives its chat, and outlasts automatic deletion until it is acknowledged', async () => {
