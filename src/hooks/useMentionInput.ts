@@ -3,8 +3,7 @@ import { useState } from 'react';
 import {
   findMentionQuery,
   insertMention,
-  listMentionableProfiles,
-  resolveMentionedUserIds,
+  resolveMemberMentions,
   type TextRange,
 } from '../services/mentions/mentions';
 import type { Draft } from '../services/messaging/drafts';
@@ -24,10 +23,14 @@ export function useMentionInput(
   const range = lastEdit?.text === draft.text ? lastEdit.range : null;
 
   function saveText(text: string, selectedUserIds: readonly string[]): void {
-    const people = listMentionableProfiles(session, conversationId);
     updateDraft({
       text,
-      mentionedUserIds: resolveMentionedUserIds(text, people, selectedUserIds),
+      mentionedUserIds: resolveMemberMentions(
+        session,
+        conversationId,
+        text,
+        selectedUserIds,
+      ),
     });
   }
 

@@ -19,6 +19,11 @@ export interface Mention extends TextRange {
 const MAX_QUERY_LENGTH = 40;
 /** Letters of scripts that separate words with spaces, and digits. */
 const WORD_CHARACTER = /[\p{Lu}\p{Ll}\p{N}]/u;
+const HYPHENATED_SUFFIX = /^[-\u2010\u2011]\p{L}/u;
+/** A capitalised word, such as Smith or O’Neill, unless a number follows it, as in "Bed 4". */
+const FOLLOWING_SURNAME =
+  /^ (?:\p{Lu}['’])?\p{Lu}\p{Ll}[\p{L}\p{M}]*(?![\p{L}\p{M}]| \p{N})/u;
+const NAME_TITLES = /^(?:(?:dr|prof|mrs?|ms|miss|mx|sister)\.? +)+/i;
 
 /** Omits the `@` of an email address. */
 function listMarkerIndexes(text: string): number[] {
@@ -27,7 +32,35 @@ function listMarkerIndexes(text: string): number[] {
     .filter(index => !WORD_CHARACTER.test(text.charAt(index - 1)));
 }
 
-/** Each "@Full Name" in `text`, ignoring case and accents. The longest matching name wins. */
+/** Each person's full name, and each first name that only one of them has. */
+function listMentionNames(people: readonly NamedPerson[]) {
+  const createName = (userId: string, name: string, isFullName: boolean) => ({
+    userId,
+    isFullName,
+    length: name.length,
+    foldedName: foldSearchText(name),
+  });
+  const firstNames = people.map(({ userId, fullName }) =>
+    createName(
+      userId,
+      fullName.replace(NAME_TITLES, '').replace(/\s.*/, ''),
+      false,
+    ),
+  );
+  const nameCounts = new Map<string, number>();
+  for (const { foldedName } of firstNames) {
+    nameCounts.set(foldedName, (nameCounts.get(foldedName) ?? 0) + 1);
+  }
+  return [
+    ...people.map(({ userId, fullName }) => createName(userId, fullName, true)),
+    ...firstNames.filter(name => nameCounts.get(name.foldedName) === 1),
+  ];
+}
+
+/**
+ * Each "@Full Name" or "@First" in `text`, ignoring case and accents. The longest matching name wins. There is no
+ * mention where the text continues as someone else's name: "@First Last-Other" or "@First Other".
+ */
 export function findMentions(
   text: string,
   people: readonly NamedPerson[],
@@ -36,29 +69,23 @@ export function findMentions(
   if (markerIndexes.length === 0) {
     return [];
   }
-  const names = people.map(person => ({
-    ...person,
-    foldedName: foldSearchText(person.fullName),
-  }));
+  const names = listMentionNames(people);
   return markerIndexes.flatMap(start => {
-    const initial = foldSearchText(text.charAt(start + 1));
-    const matches = names.filter(({ fullName, foldedName }) => {
-      const end = start + 1 + fullName.length;
-      return (
+    const rest = text.slice(start + 1);
+    const initial = foldSearchText(rest.charAt(0));
+    const matches = names.filter(
+      ({ length, foldedName, isFullName }) =>
         foldedName.startsWith(initial) &&
-        foldSearchText(text.slice(start + 1, end)) === foldedName &&
-        !WORD_CHARACTER.test(text.charAt(end))
-      );
-    });
-    const nameLength = Math.max(
-      0,
-      ...matches.map(match => match.fullName.length),
+        foldSearchText(rest.slice(0, length)) === foldedName &&
+        !WORD_CHARACTER.test(rest.charAt(length)) &&
+        (isFullName || !FOLLOWING_SURNAME.test(rest.slice(length))),
     );
+    const nameLength = Math.max(0, ...matches.map(match => match.length));
     const userIds = matches
-      .filter(match => match.fullName.length === nameLength)
+      .filter(match => match.length === nameLength)
       .map(match => match.userId);
-    return userIds.length > 0
-      ? { start, end: start + 1 + nameLength, userIds }
+    return nameLength > 0 && !HYPHENATED_SUFFIX.test(rest.slice(nameLength))
+      ? { start, end: start + 1 + nameLength, userIds: [...new Set(userIds)] }
       : [];
   });
 }
@@ -133,15 +160,30 @@ export function listMentionableProfiles(
   );
 }
 
-/** The members that a correction of `message` to `text` mentions. Among namesakes, the earlier choice holds. */
-export function resolveCorrectionMentions(
+/** The members of `conversationId` that `text` mentions. */
+export function resolveMemberMentions(
   services: MessagingServices,
-  { conversationId, mentionedUserIds = [] }: MessageEntry,
+  conversationId: string,
   text: string,
+  selectedUserIds: readonly string[] = [],
 ): string[] {
   return resolveMentionedUserIds(
     text,
     listMentionableProfiles(services, conversationId),
+    selectedUserIds,
+  );
+}
+
+/** The members that a correction of `message` to `text` mentions. Among namesakes, the earlier choice holds. */
+export function resolveCorrectionMentions(
+  services: MessagingServices,
+  { conversationId, mentionedUserIds }: MessageEntry,
+  text: string,
+): string[] {
+  return resolveMemberMentions(
+    services,
+    conversationId,
+    text,
     mentionedUserIds,
   );
 }

@@ -11,6 +11,7 @@ const PEOPLE = [
   { userId: 'carol', fullName: 'Carol Núñez' },
   { userId: 'firstSam', fullName: 'Sam O’Brien' },
   { userId: 'secondSam', fullName: 'Sam O’Brien' },
+  { userId: 'priya', fullName: 'Dr. Priya Rao' },
   { userId: 'wang', fullName: '王伟' },
 ];
 
@@ -23,6 +24,24 @@ test.each([
   ['@Sam O’Brien', ['secondSam'], ['secondSam']],
   ["@Sam O'Brien", [], ['firstSam', 'secondSam']],
   ['请@王伟看一下', [], ['wang']],
+  ['@Carol', [], ['carol']],
+  ['@carol, please', [], ['carol']],
+  ['@Carol please review', [], ['carol']],
+  ['@Carol BP is 80/40', [], ['carol']],
+  ['@Carol I’m on my way', [], ['carol']],
+  ['@Carol Bed 4 is worse', [], ['carol']],
+  ['@Priya please', [], ['priya']],
+  ['@Dr. on call', [], []],
+  ['@Ann please', [], []],
+  ['@Sam please', ['firstSam'], []],
+  ['@Caroline', [], []],
+  ['@Carol-Anne', [], []],
+  ['@Carol Smith please', [], []],
+  ['@Carol O’Neill please', [], []],
+  ['@Carol Núñez-Smith 2.5 mg', [], []],
+  ['@carol nunez\u2011smith', [], []],
+  ['@Carol Núñez - bed 4', [], ['carol']],
+  ['@Carol Núñez—bed 4', [], ['carol']],
 ])('resolves the mentions in %j', (text, selectedUserIds, expectedUserIds) => {
   expect(resolveMentionedUserIds(text, PEOPLE, selectedUserIds)).toEqual(
     expectedUserIds,
