@@ -276,6 +276,7 @@ describe('a member whom an urgent message misses', () => {
 
   test('counts as not alerted, also after their new device is confirmed', async () => {
     const { alice, bob, carol, conversationId } = await createWard();
+    const { phone } = carol.session.profiles.getAccount();
     await signOut(carol);
     const ref = queueUrgent(alice, conversationId);
     await syncDevices(conversationId, [alice, bob]);
@@ -290,7 +291,7 @@ describe('a member whom an urgent message misses', () => {
     ];
     expect(listStates()).toMatchObject(expectedStates);
 
-    await createDevice('Carol', { phone: carol.phone });
+    await createDevice('Carol', { phone });
     await session.approvals.confirmColleague(
       await alice.waitUntil(({ approvals }) => approvals.listRequests()[0]),
     );
