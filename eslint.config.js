@@ -6,7 +6,7 @@ const typescript = require('typescript-eslint');
 
 const deviceLibraries = {
   regex:
-    '^(react-native-(mmkv|keychain|quick-.*|vision-camera|image-picker|fs|share|device-info|nitro-.*|capture-protection|bootsplash)|@react-native-community/netinfo|@react-native-clipboard/.*|@sentry/.*)$',
+    '^(react-native-(mmkv|keychain|quick-.*|vision-camera|image-picker|fs|share|device-info|localize|nitro-.*|capture-protection|bootsplash)|@react-native-community/netinfo|@sentry/.*)$',
   allowTypeImports: true,
   message: 'Only src/platform/native imports a device library.',
 };

@@ -4,14 +4,23 @@ import { App } from './App';
 import { name as appName } from './app.json';
 import { buildVariables } from './src/config/buildVariables';
 import { parseBuildConfig } from './src/config/parseBuildConfig';
+import { appText } from './src/i18n/app';
 import { createNativePlatform } from './src/platform/native/createNativePlatform';
 import { hideBootSplash } from './src/platform/native/hideBootSplash';
+import { requestLocalNetworkAccess } from './src/platform/native/systemServices';
 
 const config = parseBuildConfig(buildVariables);
 const platform = createNativePlatform(config);
 
+function handleReady() {
+  hideBootSplash();
+  requestLocalNetworkAccess(appText.localNetworkRationale).catch(
+    platform.crashReporter.reportError,
+  );
+}
+
 function Root() {
-  return <App platform={platform} config={config} onReady={hideBootSplash} />;
+  return <App platform={platform} config={config} onReady={handleReady} />;
 }
 
 AppRegistry.registerComponent(appName, () => Root);

@@ -1,6 +1,13 @@
 // Checks the phone app as far as is possible without Xcode or the Android SDK.
 import { execFileSync } from 'node:child_process';
-import { globSync, mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
+import {
+  globSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import {
@@ -11,6 +18,10 @@ import {
   findAndroidViolations,
   findIosViolations,
 } from './native/findManifestViolations';
+import {
+  findGradleViolations,
+  findModuleViolations,
+} from './native/findProjectViolations';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
 const PLATFORMS = ['android', 'ios'] as const;
@@ -77,6 +88,7 @@ function checkProjects(): string[] {
     ),
   );
   console.log(`autolinking: ${libraries.length} libraries`);
+  const { codegenConfig } = JSON.parse(readText('package.json'));
 
   return [
     ...PLATFORMS.flatMap(platform =>
@@ -94,6 +106,20 @@ function checkProjects(): string[] {
     ...findIosViolations(
       readText('ios/Wardline/Info.plist'),
       readText('ios/Wardline/Info-Debug.plist'),
+    ),
+    ...findGradleViolations(
+      readText('android/build.gradle'),
+      readText('android/app/build.gradle'),
+    ),
+    ...findModuleViolations(
+      readdirSync(path.join(PROJECT_DIRECTORY, codegenConfig.jsSrcsDir)),
+      {
+        androidPackage: readText(
+          'android/app/src/main/java/org/wardline/app/WardlinePackage.kt',
+        ),
+        xcodeProject: readText('ios/Wardline.xcodeproj/project.pbxproj'),
+        iosClassNames: codegenConfig.ios.modulesProvider,
+      },
     ),
   ];
 }

@@ -96,7 +96,8 @@ export const shareSheetContract: Contract = [
 
 export const clipboardContract: Contract = [
   {
-    title: 'copies text',
+    title: 'copies text as sensitive',
+    isInteractive: true,
     async run({ clipboard, driver }) {
       clipboard.copyText(SAMPLE_TEXT);
       assertTrue(

@@ -1,4 +1,3 @@
-import Clipboard from '@react-native-clipboard/clipboard';
 import { Alert } from 'react-native';
 import { createCrashReporter } from '../../src/platform/native/createCrashReporter';
 import { createFileStorage } from '../../src/platform/native/createFileStorage';
@@ -32,7 +31,10 @@ function showInstruction(instruction: string): Promise<void> {
 const driver: ContractDriver = {
   confirmSharedText: text =>
     askQuestion(`Did the share sheet offer "${text}"?`),
-  confirmCopiedText: async text => (await Clipboard.getString()) === text,
+  confirmCopiedText: text =>
+    askQuestion(
+      `Paste in another app. Did "${text}" appear there, but neither in a clipboard preview nor on your other devices?`,
+    ),
   confirmOpenedUrl: url => askQuestion(`Did the browser open ${url}?`),
   confirmFeedback: () => askQuestion('Did the phone vibrate?'),
   confirmCaptureBlocked: () =>

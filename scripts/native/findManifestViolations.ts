@@ -1,5 +1,9 @@
 import { XMLParser } from 'fast-xml-parser';
 
+/** Android 17 and iOS block connections to a server on the local network without these. */
+const REQUIRED_ANDROID_PERMISSION = 'android.permission.ACCESS_LOCAL_NETWORK';
+const REQUIRED_IOS_KEY = 'NSLocalNetworkUsageDescription';
+
 /** None of these reads or writes the gallery; the system photo picker needs no permission. */
 const ALLOWED_ANDROID_PERMISSIONS = [
   'ACCESS_NETWORK_STATE',
@@ -57,15 +61,19 @@ export function findAndroidViolations(
     ...libraryXmls.map(parseAndroidManifest),
   ].flatMap(manifest => manifest['uses-permission'] ?? []);
   const acceptedNames = new Set([
+    REQUIRED_ANDROID_PERMISSION,
     ...ALLOWED_ANDROID_PERMISSIONS,
     ...permissions
       .filter(permission => permission['tools:node'] === 'remove')
       .map(permission => permission['android:name']),
   ]);
+  const names = permissions.map(permission => permission['android:name']);
 
   return [
-    ...permissions
-      .map(permission => permission['android:name'])
+    ...(names.includes(REQUIRED_ANDROID_PERMISSION)
+      ? []
+      : [`Android permission is missing: name=${REQUIRED_ANDROID_PERMISSION}`]),
+    ...names
       .filter(name => !acceptedNames.has(name))
       .map(name => `Android permission is not allowed: name=${name}`),
     ...Object.entries(EXPECTED_APPLICATION_ATTRIBUTES).flatMap(
@@ -87,6 +95,9 @@ export function findIosViolations(
     new RegExp(`<key>${key}</key>(?!\\s*<false/>)`).test(releasePlist),
   ).map(key => `Info.plist key is not allowed: key=${key}`);
 
+  if (!releasePlist.includes(`<key>${REQUIRED_IOS_KEY}</key>`)) {
+    violations.push(`Info.plist key is missing: key=${REQUIRED_IOS_KEY}`);
+  }
   if (
     debugPlist.replace(
       /(NSAllowsLocalNetworking<\/key>\s*)<true\/>/,

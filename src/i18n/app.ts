@@ -16,6 +16,12 @@ export const appText = {
   startFailedEraseTitle: 'Erase and start again?',
   startFailedEraseBody:
     'If restarting the phone didn’t help, erase Wardline on this phone and register again. The messages and photos on this phone can’t be restored.',
+  localNetworkRationale: {
+    title: 'Allow your hospital’s network',
+    message:
+      'If your hospital runs its own Wardline server, messages can’t arrive on its Wi-Fi until you allow access to nearby devices.',
+    buttonPositive: 'Continue',
+  },
   replacedTitle: 'This phone is read-only',
   replacedBanner: 'Your number is now on another phone.',
   formatNeverSent: (messageCount: number) =>

@@ -29,6 +29,7 @@ export interface ShareSheet {
 }
 
 export interface Clipboard {
+  /** Marks the text as sensitive: local to this device, expiring or hidden, as far as the system allows. */
   copyText(text: string): void;
 }
 
@@ -45,6 +46,7 @@ export interface Links {
 }
 
 export interface DeviceInfo {
+  /** The name that its user gave the device, or its model where the system hides that name. */
   getDeviceName(): Promise<string>;
   getAppVersion(): string;
   /** A BCP 47 tag, such as `en-GB`. */

@@ -4,6 +4,10 @@ import {
   findAndroidViolations,
   findIosViolations,
 } from '../../scripts/native/findManifestViolations';
+import {
+  findGradleViolations,
+  findModuleViolations,
+} from '../../scripts/native/findProjectViolations';
 
 const manifest = readFileSync(
   'android/app/src/main/AndroidManifest.xml',
@@ -16,7 +20,7 @@ const libraryManifest = readFileSync(
 const releasePlist = readFileSync('ios/Wardline/Info.plist', 'utf8');
 const debugPlist = readFileSync('ios/Wardline/Info-Debug.plist', 'utf8');
 
-test('neither manifest allows writing to the gallery, backup or cleartext in release', () => {
+test('both manifests declare local network access, and no gallery writes, backup or cleartext in release', () => {
   expect(findAndroidViolations(manifest, [libraryManifest])).toEqual([]);
   expect(findIosViolations(releasePlist, debugPlist)).toEqual([]);
 });
@@ -51,6 +55,46 @@ test.each([
   ).toEqual([
     expect.stringContaining(`key=${key}`),
     expect.stringContaining('Info-Debug.plist'),
+  ]);
+});
+
+test('a manifest without local network access is reported', () => {
+  const removeKey = plist => plist.replace('NSLocalNetworkUsage', '');
+  expect([
+    ...findAndroidViolations(
+      manifest.replace('ACCESS_LOCAL_NETWORK', 'INTERNET'),
+      [],
+    ),
+    ...findIosViolations(removeKey(releasePlist), removeKey(debugPlist)),
+  ]).toEqual([
+    expect.stringContaining('missing: name=android.permission.ACCESS_LOCAL'),
+    expect.stringContaining('missing: key=NSLocalNetworkUsageDescription'),
+  ]);
+});
+
+test('Android builds require API 26 and exclude the install referrer client', () => {
+  expect(
+    findGradleViolations(
+      readFileSync('android/build.gradle', 'utf8'),
+      readFileSync('android/app/build.gradle', 'utf8'),
+    ),
+  ).toEqual([]);
+  expect(findGradleViolations('minSdkVersion = 25', '')).toEqual([
+    expect.stringContaining('minimum=26 actual=25'),
+    expect.stringContaining('installreferrer'),
+  ]);
+});
+
+test('a module spec without a registered implementation is reported', () => {
+  expect(
+    findModuleViolations(['NativeFirst.ts', 'NativeSecond.ts'], {
+      androidPackage: 'NativeFirstSpec.NAME to ::FirstModule',
+      xcodeProject: '/* SecondModule.mm in Sources */,',
+      iosClassNames: { First: 'FirstModule', Second: 'SecondModule' },
+    }),
+  ).toEqual([
+    expect.stringContaining('name=First platform=ios'),
+    expect.stringContaining('name=Second platform=android'),
   ]);
 });
 

@@ -1,6 +1,12 @@
-import NativeClipboard from '@react-native-clipboard/clipboard';
-import { AppState, Linking } from 'react-native';
-import { getDeviceName, getVersion } from 'react-native-device-info';
+import { MINUTE_MS } from '@wardline/protocol';
+import {
+  AppState,
+  Linking,
+  PermissionsAndroid,
+  Platform,
+  type Rationale,
+} from 'react-native';
+import { getDeviceName, getModel, getVersion } from 'react-native-device-info';
 import { trigger } from 'react-native-haptic-feedback';
 import Share from 'react-native-share';
 import type {
@@ -12,6 +18,10 @@ import type {
   Links,
   ShareSheet,
 } from '../system';
+import SensitiveClipboard from './specs/NativeSensitiveClipboard';
+
+const COPIED_TEXT_LIFETIME_MS = 10 * MINUTE_MS;
+const LOCAL_NETWORK_PERMISSION_API_LEVEL = 37;
 
 const FEEDBACK_TYPE_BY_KIND = {
   selection: 'selection',
@@ -45,7 +55,7 @@ export const shareSheet: ShareSheet = {
 };
 
 export const clipboard: Clipboard = {
-  copyText: text => NativeClipboard.setString(text),
+  copyText: text => SensitiveClipboard.copyText(text, COPIED_TEXT_LIFETIME_MS),
 };
 
 export const haptics: Haptics = {
@@ -57,6 +67,24 @@ export const links: Links = {
   openAppSettings: () => Linking.openSettings(),
 };
 
+/**
+ * The server's name can resolve to a local address on one network only, so Android is asked in advance. It shows
+ * `rationale` after a denial. iOS prompts by itself on the first local connection.
+ */
+export async function requestLocalNetworkAccess(
+  rationale: Rationale,
+): Promise<void> {
+  if (
+    Platform.OS === 'android' &&
+    Platform.Version >= LOCAL_NETWORK_PERMISSION_API_LEVEL
+  ) {
+    await PermissionsAndroid.request(
+      PermissionsAndroid.PERMISSIONS.ACCESS_LOCAL_NETWORK,
+      rationale,
+    );
+  }
+}
+
 export function createDeviceInfo(): DeviceInfo {
   // Every row reads the locale, and building a formatter is slow. The user must leave the app to change it.
   let locale: string | null = null;
@@ -64,7 +92,9 @@ export function createDeviceInfo(): DeviceInfo {
     locale = null;
   });
   return {
-    getDeviceName,
+    // From iOS 16, every name is "iPhone" to an app without a restricted entitlement.
+    getDeviceName: async () =>
+      Platform.OS === 'ios' ? getModel() : getDeviceName(),
     getAppVersion: getVersion,
     getLocale: () =>
       (locale ??= new Intl.DateTimeFormat().resolvedOptions().locale),
