@@ -8,6 +8,7 @@ import type { ServerConfig } from './config/serverConfig';
 import { registerContactRoutes } from './contacts/contactRoutes';
 import { createServerContext, type ServerClock } from './context';
 import { createRelay, type Relay } from './conversations/createRelay';
+import { assertNotificationsArrive } from './database/assertNotificationsArrive';
 import { assertDatabaseUsable, closePool } from './database/connection';
 import { migrateDatabase } from './database/migrateDatabase';
 import { registerDirectoryRoutes } from './directory/directoryRoutes';
@@ -53,6 +54,7 @@ export async function startServer(
     resources.defer(() => closePool(baseContext.pool));
     await prepareMediaDirectory(config.mediaDirectory);
     await assertDatabaseUsable(baseContext.pool);
+    await assertNotificationsArrive(baseContext);
     await migrateDatabase(baseContext);
 
     const jobRunner = await startJobRunner(baseContext, codeDelivery);

@@ -27,8 +27,8 @@ export interface Relay extends AccountRelay {
   readonly counters: Readonly<RelayCounters>;
   /** Serves the socket, the control routes and the media routes. */
   attachTo(app: FastifyInstance): void;
-  /** False during shutdown, and while signals from other processes cannot arrive. */
-  isReady(): boolean;
+  /** False during shutdown, while signals from other processes cannot arrive, and while messages cannot be stored. */
+  isReady(): Promise<boolean>;
   /** Answers the sends already received, then closes every socket. */
   close(): Promise<void>;
 }
@@ -88,7 +88,10 @@ export async function createRelay(
       registerControlRoutes(app, context);
       registerMediaRoutes(app, context);
     },
-    isReady: () => socketServer.isReceiving && signalHandling.isListening(),
+    isReady: async () =>
+      socketServer.isReceiving &&
+      signalHandling.isListening() &&
+      writer.isWritable(),
     async close() {
       socketServer.stopReceiving();
       await Promise.all([writer.close(), receiptQueue.close()]);

@@ -70,6 +70,7 @@ export class MessageWriter {
   private writerId = randomUUID();
   /** This writer's own signals since the current batch began. */
   private ownAppends: LogAppend[] = [];
+  private pendingProbe: Promise<boolean> | null = null;
 
   constructor(
     private readonly context: ServerContext,
@@ -96,6 +97,24 @@ export class MessageWriter {
     } else {
       appends.forEach(append => this.publisher.publishAppend(append));
     }
+  }
+
+  /** Commits an empty batch. Concurrent callers share one statement, so that probes cannot delay sends. */
+  isWritable(): Promise<boolean> {
+    return (this.pendingProbe ??= insertMessages(
+      this.pool,
+      [],
+      0,
+      this.writerId,
+    )
+      .then(
+        () => true,
+        error => {
+          this.context.logger.warn({ err: error }, 'writer probe failed');
+          return false;
+        },
+      )
+      .finally(() => (this.pendingProbe = null)));
   }
 
   async close(): Promise<void> {

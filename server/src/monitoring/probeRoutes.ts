@@ -16,10 +16,10 @@ export function registerProbeRoutes(
 
   app.get('/health', checkHealth);
   app.get('/ready', async () => {
-    if (!relay.isReady()) {
+    if (!(await relay.isReady())) {
       throw new ProtocolError(
         'unavailable',
-        'process is shutting down or has no signal connection',
+        'process is shutting down, has no signal connection or cannot store messages',
       );
     }
     await prepareMediaDirectory(config.mediaDirectory).catch(error => {
