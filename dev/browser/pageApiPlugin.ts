@@ -3,11 +3,12 @@ import type { AppConfig } from '../../src/config/appConfig';
 import { DEMO_CLINICIAN_IDS } from '../demo/clinicians';
 import type { DemoAccounts } from '../demo/demoAccounts';
 
-/** Serves the configuration at run time, so that one build of the pages works with any server. */
-export function createPageApiPlugin(
-  serverUrl: string,
-  demoAccounts?: DemoAccounts,
-): Plugin {
+export interface PageBackend {
+  readonly serverUrl: string;
+  readonly demoAccounts?: DemoAccounts;
+}
+
+function createHandlers({ serverUrl, demoAccounts }: PageBackend) {
   const config: AppConfig = {
     serverUrl,
     downloadUrl: 'https://example.org/wardline',
@@ -23,10 +24,20 @@ export function createPageApiPlugin(
       );
     }
   }
+  return handlers;
+}
+
+/** Serves the configuration at run time, so that one build of the pages works with any server. Every request waits for `backend`. */
+export function createPageApiPlugin(
+  backend: PageBackend | Promise<PageBackend>,
+): Plugin {
+  const handlers = Promise.resolve(backend).then(createHandlers);
 
   function addMiddleware({ middlewares }: { middlewares: Connect.Server }) {
-    middlewares.use((request, response, next) => {
-      const handleRequest = handlers.get(`${request.method} ${request.url}`);
+    middlewares.use(async (request, response, next) => {
+      const handleRequest = (await handlers).get(
+        `${request.method} ${request.url}`,
+      );
       if (!handleRequest) {
         return next();
       }

@@ -15,7 +15,7 @@ export async function servePages(
     logLevel: 'warn',
     build: { outDir: buildDirectory },
     preview: { host: '127.0.0.1', port: 0 },
-    plugins: [createPageApiPlugin(serverUrl, demoAccounts)],
+    plugins: [createPageApiPlugin({ serverUrl, demoAccounts })],
   });
   const { port } = pageServer.httpServer.address() as AddressInfo;
   return { url: `http://127.0.0.1:${port}`, close: () => pageServer.close() };

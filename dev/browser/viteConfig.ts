@@ -2,7 +2,10 @@ import path from 'node:path';
 import { build, type InlineConfig } from 'vite';
 import { createWorkletsPlugin } from './workletsPlugin';
 
-const CACHE_DIRECTORY = path.join(__dirname, '../../node_modules/.cache');
+const CACHE_DIRECTORY = path.resolve(
+  process.env.DEV_CACHE_DIRECTORY ||
+    path.join(__dirname, '../../node_modules/.cache'),
+);
 const extensions = [
   '.web.tsx',
   '.web.ts',

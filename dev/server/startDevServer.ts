@@ -9,7 +9,6 @@ import {
   type RunningServer,
   type ServerOptions,
 } from '../../server/src/startServer';
-import { createDatabase } from './database';
 import { allowLoopbackOrigins, registerDevRoutes } from './devRoutes';
 import { createFakePushSender, type FakePushSender } from './fakePushSender';
 import {
@@ -17,7 +16,6 @@ import {
   type RecordingCodeDelivery,
 } from './recordingCodeDelivery';
 
-const DEV_DATABASE_NAME = 'wardline_dev';
 const DEV_SERVER_SECRET = 'development-secret-for-loopback-only';
 /** A browser's preconnected sockets never count as idle. */
 const DEV_SHUTDOWN_GRACE_PERIOD_MS = 1000;
@@ -28,8 +26,7 @@ export interface DevServerOptions extends Pick<
 > {
   /** Defaults to a free port. */
   readonly port?: number;
-  /** Defaults to the development database, which is created when missing. */
-  readonly databaseUrl?: string;
+  readonly databaseUrl: string;
   readonly mediaDirectory?: string;
   readonly trustedProxies?: readonly string[];
   readonly limits?: Partial<Limits>;
@@ -47,7 +44,7 @@ export interface DevServer extends RunningServer {
 
 /** Always listens on loopback, because `/dev/codes` lets a caller sign in as anyone. */
 export async function startDevServer(
-  options: DevServerOptions = {},
+  options: DevServerOptions,
 ): Promise<DevServer> {
   const { clock = systemClock, logger = createLogger('warn') } = options;
   const codeDelivery = createRecordingCodeDelivery(
@@ -57,8 +54,7 @@ export async function startDevServer(
   const pushSender = createFakePushSender();
   const server = await startServer({
     config: {
-      databaseUrl:
-        options.databaseUrl ?? (await createDatabase(DEV_DATABASE_NAME)),
+      databaseUrl: options.databaseUrl,
       host: '127.0.0.1',
       port: options.port ?? 0,
       serverSecret: DEV_SERVER_SECRET,

@@ -19,7 +19,9 @@ export interface AdjustableClock extends ServerClock {
   advanceTime(durationMs: number): void;
 }
 
-export type TestServerOptions = Omit<DevServerOptions, 'clock' | 'logger'> & {
+export type TestServerOptions = Partial<
+  Omit<DevServerOptions, 'clock' | 'logger'>
+> & {
   /** The clock to which `advanceTime` adds its offset. Defaults to the system clock. */
   readonly clock?: ServerClock;
 };
