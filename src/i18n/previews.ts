@@ -1,6 +1,6 @@
-import { truncateCodePoints } from '@wardline/protocol';
 import type { MessageContent, MessageEntry } from '../services/timeline/types';
 import { formatCount } from './common';
+import { truncateText } from './truncation';
 
 const MAX_PREVIEW_LENGTH = 160;
 
@@ -32,9 +32,7 @@ function describeContent(content: MessageContent): string {
 
 /** One line of at most 160 characters, plus an ellipsis where it is truncated. */
 export function formatPreviewLine(text: string): string {
-  const line = text.replace(/\s+/g, ' ').trim();
-  const truncatedLine = truncateCodePoints(line, MAX_PREVIEW_LENGTH);
-  return truncatedLine === line ? line : `${truncatedLine}…`;
+  return truncateText(text.replace(/\s+/g, ' ').trim(), MAX_PREVIEW_LENGTH);
 }
 
 export function getMessagePreview({

@@ -3,6 +3,10 @@ import { getMessagePreview } from '../previews';
 test.each([
   [{ kind: 'text', text: ' Bed 4\n\nK+ 6.1 ' }, 'Bed 4 K+ 6.1'],
   [{ kind: 'text', text: '🩺'.repeat(161) }, `${'🩺'.repeat(160)}…`],
+  [
+    { kind: 'text', text: `${'note '.repeat(30)}digoxin 250 micrograms` },
+    `${'note '.repeat(30)}digoxin…`,
+  ],
   [{ kind: 'conclusion', text: 'Admit' }, 'Conclusion: Admit'],
   [{ kind: 'photo', text: '', photos: [null] }, 'Photo'],
   [{ kind: 'photo', text: 'Day 2', photos: [null, null] }, '2 photos: Day 2'],

@@ -1,4 +1,9 @@
-import { isContentPayload, isMessageAction } from '@wardline/protocol';
+import {
+  isContentPayload,
+  isMessageAction,
+  MAX_QUOTE_SNIPPET_LENGTH,
+} from '@wardline/protocol';
+import { truncateText } from '../../i18n/truncation';
 import type { LocalStores } from '../localStores';
 import type { OutboxItem } from '../messaging/outbox';
 import type { SessionContext } from '../sessionContext';
@@ -7,7 +12,7 @@ import {
   convertPayloadToEntry,
   getEntryAuthorId,
   getLatestRevision,
-  getQuoteSnippet,
+  getRevisionText,
   isLocallyDeleted,
 } from './messageContent';
 import type {
@@ -261,12 +266,12 @@ export function createTimelineReader(
       if (!original || revision === null) {
         return null;
       }
-      const snippet = getQuoteSnippet(original, revision);
-      return snippet === null
+      const text = getRevisionText(original, revision);
+      return text === null
         ? null
         : {
             original,
-            snippet,
+            snippet: truncateText(text, MAX_QUOTE_SNIPPET_LENGTH),
             isEditedSince: revision < getLatestRevision(original),
           };
     },
