@@ -60,7 +60,11 @@ function readEntries(
             isResolved: status === 'resolved',
             lastActivityAt,
             tags: card?.content.details.tags ?? [],
-            searchText: [cardText, conclusion?.text].join(' · '),
+            searchText: [
+              cardText,
+              conclusion?.text,
+              services.names.getChatTitle(ref.conversationId),
+            ].join(' · '),
           };
     })
     .sort((left, right) => right.lastActivityAt - left.lastActivityAt);
@@ -112,18 +116,27 @@ export function listRecentLibraryEntries(
     : entries;
 }
 
-/** Every word of `query` must occur in the card or the conclusion. Case and accents are ignored. */
+/**
+ * Every word of `query` must occur in the card, the conclusion or the conversation's title.
+ * Cases that have the words in sequence come first, so "Bed 2" precedes "Bed 9, ceftriaxone 2 g".
+ */
 export function filterLibraryEntries(
   entries: readonly LibraryEntry[],
   { query = '', status, tag }: LibraryFilter,
 ): LibraryEntry[] {
   const terms = parseSearchTerms(query.replace(/#/g, ' '));
-  return entries.filter(
+  const matches = entries.filter(
     entry =>
       (!status || entry.isResolved === (status === 'resolved')) &&
       (!tag || entry.tags.map(foldSearchText).includes(foldSearchText(tag))) &&
       (terms.length === 0 || matchesTerms(entry.searchText, terms)),
   );
+  // A hyphen in a term also matches white space.
+  const phraseMatches = matches.filter(
+    entry =>
+      terms.length > 1 && matchesTerms(entry.searchText, [terms.join('-')]),
+  );
+  return [...new Set([...phraseMatches, ...matches])];
 }
 
 /** One spelling of each tag, most used first. */

@@ -3,8 +3,10 @@ import {
   foldSearchText,
   type SequenceRange,
 } from '@wardline/protocol';
+import { ELLIPSIS, findCutOffset, findTokenRange } from '../../i18n/truncation';
 import { getPrimaryText } from '../timeline/messageContent';
 import type { MessageContent } from '../timeline/types';
+import { getTermPatterns } from './termPatterns';
 
 /** Folded texts are stored, so any change to the result of `foldText` or `foldSearchText` needs a new version. */
 export const FOLDING_VERSION = 1;
@@ -15,6 +17,8 @@ const IGNORED_PATTERN = /[\p{Cf}\p{Pi}\p{Pf}'"`´ʼ‚„＇＂]|\ufe0f/gu;
 const DASH_PATTERN = /[\p{Pd}−]/gu;
 /** Arabic-Indic and Persian digits, whose value is the last hexadecimal digit of their code point. */
 const ARABIC_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9]/g;
+const DIGIT_GROUPS_PATTERN = /(?<!\S)\(?\d{2,6}(?:[-\s()]+\d{2,6})+(?!\S)/g;
+const MIN_IDENTIFIER_DIGIT_COUNT = 7;
 const EXCERPT_LEAD_LENGTH = 24;
 const MAX_EXCERPT_LENGTH = 160;
 
@@ -32,28 +36,36 @@ function foldCharacters(text: string): string {
     .replace(/\u06a9/g, '\u0643');
 }
 
-/** The folded words of `query`. */
+/** The folded words of `query`. The digit groups of a phone number or an identifier are one term. */
 export function parseSearchTerms(query: string): string[] {
   return foldCharacters(query.replace(/\p{Cf}/gu, ' '))
+    .replace(DIGIT_GROUPS_PATTERN, groups => {
+      const digits = groups.replace(/\D/g, '');
+      return digits.length >= MIN_IDENTIFIER_DIGIT_COUNT ? digits : groups;
+    })
     .split(/\s+/)
     .filter(Boolean);
 }
 
-/** White space after a digit is dropped, so that "5mg" finds "5 mg" and an identifier is found in any grouping. */
+/** The form of `text` that is stored for `mayMatchTerms`. */
 export function foldText(text: string): string {
   return foldCharacters(text).replace(/(\d)\s+/g, '$1');
 }
 
-/** Terms match as substrings in any order, so scripts without spaces need no word segmentation. */
-export function containsTerms(
+/** False only when the text that `foldText` folded does not match. */
+export function mayMatchTerms(
   foldedText: string,
   terms: readonly string[],
 ): boolean {
-  return terms.every(term => foldedText.includes(term));
+  return terms.every(term => getTermPatterns(term).loose.test(foldedText));
 }
 
+/** Terms match in any order and inside words, so scripts without spaces need no word segmentation. */
 export function matchesTerms(text: string, terms: readonly string[]): boolean {
-  return containsTerms(foldText(text), terms);
+  const foldedText = foldCharacters(text);
+  return terms.every(
+    term => foldedText.search(getTermPatterns(term).exact) !== -1,
+  );
 }
 
 /** Excludes earlier revisions, so that a result never shows text that has been corrected. */
@@ -69,45 +81,44 @@ export function getSearchableText(content: MessageContent): string {
     : (getPrimaryText(content) ?? '');
 }
 
-/** Ranges of indexes into `characters`. Folding changes lengths, so each folded offset is mapped to its character. */
+/** Inclusive ranges of offsets in `text`. Folding changes lengths, so each folded offset is mapped to its character. */
 function findMatchRanges(
-  characters: readonly string[],
+  text: string,
   terms: readonly string[],
 ): readonly SequenceRange[] {
-  const foldedCharacters = characters
-    .map(foldCharacters)
-    .map((folded, index, all) =>
-      /\d$/.test(all[index - 1] ?? '') ? folded.trimStart() : folded,
-    );
-  const foldedText = foldedCharacters.join('');
-  const characterIndexes = foldedCharacters.flatMap((folded, index) =>
-    Array<number>(folded.length).fill(index),
+  const characters = [...text.matchAll(CHARACTER_PATTERN)].map(
+    ({ 0: character, index }) => ({
+      folded: foldCharacters(character),
+      firstOffset: index,
+      lastOffset: index + character.length - 1,
+    }),
   );
-  let ranges: readonly SequenceRange[] = [];
-  for (const term of terms) {
-    let offset = foldedText.indexOf(term);
-    for (let count = 0; offset !== -1 && count < MAX_EXCERPT_LENGTH; count++) {
-      const endOffset = offset + term.length;
-      ranges = addRange(ranges, [
-        characterIndexes[offset] ?? 0,
-        characterIndexes[endOffset - 1] ?? 0,
-      ]);
-      offset = foldedText.indexOf(term, endOffset);
-    }
-  }
-  return ranges;
+  const foldedText = characters.map(({ folded }) => folded).join('');
+  const charactersByOffset = characters.flatMap(character =>
+    Array.from({ length: character.folded.length }, () => character),
+  );
+  return terms
+    .flatMap(term =>
+      [...foldedText.matchAll(getTermPatterns(term).exact)].slice(
+        0,
+        MAX_EXCERPT_LENGTH,
+      ),
+    )
+    .reduce<readonly SequenceRange[]>(
+      (ranges, { 0: match, index }) =>
+        addRange(ranges, [
+          charactersByOffset[index]?.firstOffset ?? 0,
+          charactersByOffset[index + match.length - 1]?.lastOffset ?? 0,
+        ]),
+      [],
+    );
 }
 
-/** Starts shortly before `matchIndex`, at a word boundary where there is one. */
-function findExcerptStart(
-  characters: readonly string[],
-  matchIndex: number,
-): number {
-  const minIndex = matchIndex - EXCERPT_LEAD_LENGTH;
-  if (minIndex <= 0) {
-    return 0;
-  }
-  return minIndex + characters.slice(minIndex, matchIndex).indexOf(' ') + 1;
+/** The start of the first token in the `EXCERPT_LEAD_LENGTH` characters before `tokenStart`. */
+function findExcerptStart(line: string, tokenStart: number): number {
+  const minOffset = tokenStart - EXCERPT_LEAD_LENGTH;
+  const { start, end } = findTokenRange(line, minOffset);
+  return start >= minOffset ? start : findTokenRange(line, end).start;
 }
 
 /** One line of the original characters of `text` around its first match. */
@@ -115,26 +126,29 @@ export function createExcerpt(
   text: string,
   terms: readonly string[],
 ): ExcerptSegment[] {
-  const characters =
-    text.replace(/\s+/g, ' ').trim().match(CHARACTER_PATTERN) ?? [];
-  const ranges = findMatchRanges(characters, terms);
-  let index = findExcerptStart(characters, ranges[0]?.[0] ?? 0);
-  const endIndex = index + MAX_EXCERPT_LENGTH;
-  const segments = [{ text: index > 0 ? '…' : '', isMatch: false }];
+  const line = text.replace(/\s+/g, ' ').trim();
+  const ranges = findMatchRanges(line, terms);
+  const matchToken = findTokenRange(line, ranges[0]?.[0] ?? 0);
+  let offset = findExcerptStart(line, matchToken.start);
+  const endOffset = findCutOffset(
+    line,
+    Math.max(offset + MAX_EXCERPT_LENGTH, matchToken.end),
+  );
+  const segments = [{ text: offset > 0 ? ELLIPSIS : '', isMatch: false }];
 
   function appendSegment(segmentEnd: number, isMatch: boolean): void {
-    const segment = characters.slice(index, Math.min(segmentEnd, endIndex));
-    segments.push({ text: segment.join(''), isMatch });
-    index = segmentEnd;
+    const segment = line.slice(offset, Math.min(segmentEnd, endOffset));
+    segments.push({ text: segment, isMatch });
+    offset = segmentEnd;
   }
 
   for (const [first, last] of ranges) {
     appendSegment(first, false);
     appendSegment(last + 1, true);
   }
-  appendSegment(endIndex, false);
-  if (endIndex < characters.length) {
-    segments.push({ text: '…', isMatch: false });
+  appendSegment(endOffset, false);
+  if (endOffset < line.length) {
+    segments.push({ text: ELLIPSIS, isMatch: false });
   }
   return segments.filter(segment => segment.text !== '');
 }

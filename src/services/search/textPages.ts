@@ -2,10 +2,10 @@ import type { SessionContext } from '../sessionContext';
 import { getTimelineId, type TimelineStore } from '../timeline/timelineStore';
 import type { TimelineRef } from '../timeline/types';
 import {
-  containsTerms,
   FOLDING_VERSION,
   foldText,
   getSearchableText,
+  mayMatchTerms,
 } from './textMatching';
 
 /** Part of the storage format. */
@@ -74,7 +74,7 @@ export function createTextPages(
         return index;
       }
       let offset = index % PAGE_ENTRY_COUNT;
-      while (offset > 0 && !containsTerms(page.texts[offset] ?? '', terms)) {
+      while (offset > 0 && !mayMatchTerms(page.texts[offset] ?? '', terms)) {
         offset -= 1;
       }
       return getPageStart(index) + offset;

@@ -37,6 +37,14 @@ test.each([
   ['NHS 943 476  5919', '9434765919', 'NHS [943 476 5919]'],
   ['سرير ١٢', '12', 'سرير [١٢]'],
   ['کلیه ۴', 'كليه ٤', '[کلیه] [۴]'],
+  ['MRN 999-123-4567', '9991234567', 'MRN [999-123-4567]'],
+  ['MRN 9991234567', '999-123-4567', 'MRN [9991234567]'],
+  ['Page 9991234567', '(999) 123 4567', 'Page [9991234567]'],
+  ['Chest X-ray', 'xray', 'Chest [X-ray]'],
+  ['Xray or x ray', 'x-ray', '[Xray] or [x ray]'],
+  ['COVID-19', 'covid19', '[COVID-19]'],
+  ['Bed 12, then bed 2.', '2', 'Bed 12, then bed [2].'],
+  ['Bed 4 1g', 'bed 4 1g', '[Bed] [4] [1g]'],
 ])('%j matches %j at its original characters', (text, query, expected) => {
   expect(matchesTerms(text, parseSearchTerms(query))).toBe(true);
   expect(markMatches(text, query)).toBe(expected);
@@ -47,6 +55,30 @@ test('every term must match, and none is a pattern', () => {
     false,
   );
   expect(matchesTerms('warfarin 5 mg', parseSearchTerms('w.*n'))).toBe(false);
+});
+
+test.each([
+  ['Bed 4 1g', 'bed 41'],
+  ['Bed 12', 'bed 2'],
+  ['Bed 21', 'bed 2'],
+  ['Bed A41', 'a4'],
+  ['Give 2.5 mg', '5mg'],
+  ['Give 2,5 mg', '2'],
+  ['Give 25 mg', '5 mg'],
+  ['For 5-7 days', '57'],
+  ['Aged 57', '5-7'],
+  ['MRN 55501234', '5550123'],
+])('%j does not match the different number in %j', (text, query) => {
+  expect(matchesTerms(text, parseSearchTerms(query))).toBe(false);
+});
+
+test('neither end of an excerpt splits a quantity', () => {
+  for (let length = 0; length < 170; length++) {
+    const padding = '安'.repeat(length);
+    for (const text of [`肺炎${padding}、12.5 mg`, `12.5 mg、${padding}肺炎`]) {
+      expect(markMatches(text, '肺炎')).toMatch(/12\.5 mg|^[^\dmg]*…[^\dmg]*$/);
+    }
+  }
 });
 
 test('the excerpt of a long text starts at a word shortly before the match', () => {
