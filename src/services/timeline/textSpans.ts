@@ -12,9 +12,9 @@ export type TextSpan = Readonly<
 
 type PositionedSpan = TextSpan & { readonly offset: number };
 
-/** Ends at white space, an invisible formatting character, a quotation mark or CJK punctuation. */
+/** Ends at white space, an invisible formatting character, a quotation mark, or the sentence punctuation of a non-Latin script. */
 const WEB_ADDRESS_PATTERN =
-  /(?<![\w@./])(?:https?:\/\/|www\.)[^\s\p{Cc}\p{Cf}<>"“”«»\\\u3000-\u303f\uff01-\uff1f]+/giu;
+  /(?<![\w@./])(?:https?:\/\/|www\.)(?:[!,.:;?]|[^\s\p{Cc}\p{Cf}\p{Terminal_Punctuation}<>"“”«»\\\u3000-\u303f\uff01-\uff1f])+/giu;
 /** A host and port without user information, which could disguise the real host. */
 const WEB_ORIGIN_PATTERN =
   /^https?:\/\/[\p{L}\p{N}][\p{L}\p{M}\p{N}._-]*(?::\d+)?(?:[/?#]|$)/u;
@@ -25,6 +25,9 @@ const OPENING_BRACKETS: Readonly<Record<string, string>> = {
 };
 
 const PHONE_CANDIDATE_PATTERN = /\d(?:[\s\p{Pd}().]{0,3}\d){6}/u;
+/** A time, or a date with the year last that is not part of a longer sequence of digit groups. */
+const DATE_OR_TIME_PATTERN =
+  /(?<![\d+][./-]?)(?:\d\d?:\d\d|[0-3]?\d([./-]|\. )[0-3]?\d\1(?:19|20)?\d\d(?![./-]?\d))/g;
 const MIN_NATIONAL_DIGIT_COUNT = 9;
 const IDENTIFIER_LABEL_PATTERN =
   /(?:#|\b(?:(?:mrn|nhs|chi|urn|ssn|id|ref|lot|batch|accession)(?:\s+(?:number|num|no|nr))?|(?:hospital|hosp|patient|record|case|sample|lab)\.?\s+(?:number|num|no|nr))(?:\s+is)?)[\s.:#]*$/i;
@@ -90,8 +93,11 @@ function findPhoneLinks(text: string, ownPhone: string): PositionedSpan[] {
   }
   const defaultCountry =
     parsePhoneNumberFromString(ownPhone)?.getPossibleCountries()[0];
-  // The library reads digits after a comma or semicolon as an extension. The replacement keeps every offset.
-  return findPhoneNumbersInText(text.replace(/[,;]/g, '|'), { defaultCountry })
+  // The library reads digits after a comma or semicolon as an extension. The replacements keep every offset.
+  const maskedText = text
+    .replace(/[,;]/g, '|')
+    .replace(DATE_OR_TIME_PATTERN, match => '|'.repeat(match.length));
+  return findPhoneNumbersInText(maskedText, { defaultCountry })
     .filter(found => isWrittenAsPhoneNumber(text, found))
     .map(({ number, startsAt, endsAt }) => ({
       kind: 'link',

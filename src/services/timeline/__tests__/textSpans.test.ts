@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import { splitTextSpans } from '../textSpans';
 
 const UK_PHONE = '+442079460000';
+const GERMAN_PHONE = '+493023125000';
+const FRENCH_PHONE = '+33199000000';
 const US_PHONE = '+12025550100';
 
 const listUrls = (text: string, ownPhone = UK_PHONE) =>
@@ -24,6 +26,9 @@ test.each([
     ['https://example.org', 'http://intranet:8080/rota'],
   ],
   ['请看https://example.org/指南。谢谢', ['https://example.org/指南']],
+  ['انظر https://example.org/af، ثم', ['https://example.org/af']],
+  ['https://example.org/دليل؟', ['https://example.org/دليل']],
+  ['देखें www.example.org।', ['https://www.example.org']],
   ['https://example.org/02079460958', ['https://example.org/02079460958']],
   ['https://example.org/\u202efdp.exe', ['https://example.org/']],
   ['Ring 020 7946 0958, 24 hours', ['tel:+442079460958']],
@@ -60,6 +65,24 @@ test('where numbers have no trunk prefix, a bare run of digits is not a phone nu
     'tel:+12025550143',
   ]);
   expect(listUrls('Bed 4, 2025550143', US_PHONE)).toEqual([]);
+});
+
+test.each([
+  '03.01.2027 14:30',
+  '03.01.2027 1430',
+  '03. 01. 2027 14.30 Uhr',
+  '03-01-27 1430',
+])('the date %j is not a German phone number', text => {
+  expect(listUrls(text, GERMAN_PHONE)).toEqual([]);
+});
+
+test('a phone number is linked after a date, and when written with dots', () => {
+  expect(listUrls('03.01.2027 030 23125123', GERMAN_PHONE)).toEqual([
+    'tel:+493023125123',
+  ]);
+  expect(listUrls('01.23.20.27.14', FRENCH_PHONE)).toEqual([
+    'tel:+33123202714',
+  ]);
 });
 
 test('mentions and links are split together', () => {
