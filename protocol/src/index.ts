@@ -12,3 +12,4 @@ export * from './routes';
 export * from './searchText';
 export * from './sequenceRanges';
 export * from './signedEncodings';
+export * from './userText';

@@ -1,6 +1,7 @@
 import { byteLength } from 'base64-js';
 import { z } from 'zod';
 import { countCodePoints } from './encoding';
+import { trimBlankLines } from './userText';
 
 /** Lower case only, because ids are signed as text and PostgreSQL returns them in lower case. */
 export const idSchema = z
@@ -43,10 +44,14 @@ export function createBase64Schema(
     );
 }
 
-export function createTextSchema(minLength: 0 | 1, maxLength: number) {
+export function createTextSchema(
+  minLength: 0 | 1,
+  maxLength: number,
+  { isMultiline = false } = {},
+) {
   return z
     .string()
-    .trim()
+    .overwrite(text => (isMultiline ? trimBlankLines(text) : text.trim()))
     .min(minLength)
     .refine(
       text => text.length <= maxLength || countCodePoints(text) <= maxLength,

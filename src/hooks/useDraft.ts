@@ -1,4 +1,8 @@
-import { countCodePoints, MAX_TEXT_LENGTH } from '@wardline/protocol';
+import {
+  countCodePoints,
+  MAX_TEXT_LENGTH,
+  trimInput,
+} from '@wardline/protocol';
 import { useState } from 'react';
 import { composerText } from '../i18n/conversation';
 import type { Draft } from '../services/messaging/drafts';
@@ -21,7 +25,7 @@ export function useDraft(timeline: TimelineRef) {
   );
   const [failure, setFailure] = useState<StorageFailure | null>(null);
   const draft = { ...storedDraft, ...failure?.unsavedChanges };
-  const textLength = countCodePoints(draft.text.trim());
+  const textLength = countCodePoints(trimInput(draft.text));
   const isTooLong = textLength > MAX_TEXT_LENGTH;
 
   function tryWrite(
@@ -67,7 +71,7 @@ export function useDraft(timeline: TimelineRef) {
         ...unsavedChanges,
       };
       return (
-        text.trim() !== '' &&
+        trimInput(text) !== '' &&
         tryWrite(
           () =>
             drafts.submitDraft(timeline, () =>

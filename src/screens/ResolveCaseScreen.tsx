@@ -1,4 +1,8 @@
-import { MAX_TEXT_LENGTH, messageTextSchema } from '@wardline/protocol';
+import {
+  MAX_TEXT_LENGTH,
+  messageTextSchema,
+  trimInput,
+} from '@wardline/protocol';
 import { useState } from 'react';
 import { ThreadLabel } from '../components/cases/ThreadLabel';
 import { useLiveQuery } from '../hooks/useLiveQuery';
@@ -20,7 +24,7 @@ export function ResolveCaseScreen({
     session => listCaseActions(session, caseRef).includes('resolve'),
     [caseRef],
   );
-  const hasInput = text.trim() !== '';
+  const hasInput = trimInput(text) !== '';
   const isValid = messageTextSchema.safeParse(text).success;
   const fieldError = hasInput
     ? caseFormText.formatTooLong(MAX_TEXT_LENGTH)

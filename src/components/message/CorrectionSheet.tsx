@@ -1,4 +1,8 @@
-import { countCodePoints, MAX_TEXT_LENGTH } from '@wardline/protocol';
+import {
+  countCodePoints,
+  MAX_TEXT_LENGTH,
+  trimInput,
+} from '@wardline/protocol';
 import { useRef, useState } from 'react';
 import { useSession } from '../../hooks/useServices';
 import { composerText } from '../../i18n/conversation';
@@ -23,13 +27,13 @@ function CorrectionForm({
   const currentText = getPrimaryText(message.content) ?? '';
   const [text, setText] = useState(currentText);
   const [submitError, setSubmitError] = useState<string | null>(null);
-  const trimmedText = text.trim();
+  const trimmedText = trimInput(text);
   const excessCount = countCodePoints(trimmedText) - MAX_TEXT_LENGTH;
 
   function handleChange(newText: string): void {
     setText(newText);
     setSubmitError(null);
-    onDirtyChange(newText.trim() !== currentText);
+    onDirtyChange(trimInput(newText) !== currentText);
   }
 
   function sendCorrection(): void {

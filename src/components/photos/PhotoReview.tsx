@@ -1,4 +1,8 @@
-import { countCodePoints, MAX_TEXT_LENGTH } from '@wardline/protocol';
+import {
+  countCodePoints,
+  MAX_TEXT_LENGTH,
+  trimInput,
+} from '@wardline/protocol';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash from 'lucide-react-native/icons/trash';
@@ -51,7 +55,8 @@ export function PhotoReview({
   const { drafts, selectedIndex, errorText } = flow;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
-  const excessLength = countCodePoints(caption?.trim() ?? '') - MAX_TEXT_LENGTH;
+  const excessLength =
+    countCodePoints(trimInput(caption ?? '')) - MAX_TEXT_LENGTH;
   const [hasJustOpened, setHasJustOpened] = useState(true);
 
   useEffect(() => {

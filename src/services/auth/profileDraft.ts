@@ -5,6 +5,7 @@ import {
   type Profession,
   type ProfileInput,
   profileInputSchema,
+  trimInput,
 } from '@wardline/protocol';
 
 /** The profile form's values, as typed. */
@@ -39,7 +40,7 @@ function normalizeLine(text: string): string | null {
     .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
-  return /[^\s\p{Cf}]/u.test(line) ? line : null;
+  return trimInput(line) || null;
 }
 
 function getFieldError(value: unknown): ProfileFieldError {

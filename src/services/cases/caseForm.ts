@@ -2,6 +2,7 @@ import {
   type CaseDetails,
   caseDetailsSchema,
   foldSearchText,
+  trimInput,
 } from '@wardline/protocol';
 
 export const SBAR_FIELDS = [
@@ -32,7 +33,7 @@ function parseTags(text: string): string[] {
   const tags = new Map<string, string>();
   for (const part of text.split(/[,;\n،，、]|(?:^|\s)#/)) {
     const tag = part.trim().replace(/^#/, '').replace(/\s+/g, ' ');
-    if (tag && !tags.has(foldSearchText(tag))) {
+    if (trimInput(tag) && !tags.has(foldSearchText(tag))) {
       tags.set(foldSearchText(tag), tag);
     }
   }
@@ -42,7 +43,9 @@ function parseTags(text: string): string[] {
 /** `details` is undefined when a field has an error. */
 export function parseCaseForm(values: CaseFormValues) {
   const result = caseDetailsSchema.safeParse({
-    ...values,
+    ...Object.fromEntries(
+      Object.entries(values).map(([field, text]) => [field, trimInput(text)]),
+    ),
     tags: parseTags(values.tags),
   });
   const errors: Partial<Record<CaseField, CaseFieldError>> = {};

@@ -1,10 +1,14 @@
-import { createTextSchema, MAX_GROUP_TITLE_LENGTH } from '@wardline/protocol';
+import {
+  createTextSchema,
+  MAX_GROUP_TITLE_LENGTH,
+  trimInput,
+} from '@wardline/protocol';
 
 export const groupTitleSchema = createTextSchema(1, MAX_GROUP_TITLE_LENGTH);
 
 /** A title is one line, without the bidirectional overrides that would reorder the text around it. */
 export function normalizeGroupTitle(text: string): string {
-  return text
+  return trimInput(text)
     .replace(/[\u200b\u202a-\u202e\u2066-\u2069]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();

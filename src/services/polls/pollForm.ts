@@ -1,4 +1,4 @@
-import { type Poll, pollSchema } from '@wardline/protocol';
+import { type Poll, pollSchema, trimInput } from '@wardline/protocol';
 
 export const MIN_POLL_OPTION_COUNT = 2;
 
@@ -7,15 +7,16 @@ export type PollFieldError = 'required' | 'too_long' | 'duplicate';
 /** Blank options are dropped. `poll` is undefined when a field has an error. */
 export function parsePollForm(values: Poll) {
   const { shape } = pollSchema;
-  const texts = values.options.map(option => option.trim());
+  const question = trimInput(values.question);
+  const texts = values.options.map(option => trimInput(option).trim());
   const options = texts.filter(Boolean);
   const comparableTexts = texts.map(text => text.toLowerCase());
 
   function getQuestionError(): Exclude<PollFieldError, 'duplicate'> | null {
-    if (shape.question.safeParse(values.question).success) {
+    if (shape.question.safeParse(question).success) {
       return null;
     }
-    return values.question.trim() ? 'too_long' : 'required';
+    return question ? 'too_long' : 'required';
   }
 
   const optionErrors = texts.map((text, index): PollFieldError | null => {
@@ -36,7 +37,7 @@ export function parsePollForm(values: Poll) {
   return {
     poll: optionErrors.some(Boolean)
       ? undefined
-      : pollSchema.safeParse({ ...values, options }).data,
+      : pollSchema.safeParse({ ...values, question, options }).data,
     questionError: getQuestionError(),
     optionErrors,
   };
