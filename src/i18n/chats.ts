@@ -1,5 +1,6 @@
 import type { SocketStatus } from '../services/socket/socketClient';
-import { formatCount, hasRightToLeftText, isolateName } from './common';
+import { formatCount, isolateName } from './common';
+import { hasRightToLeftText } from './textDirection';
 
 export const chatsText = {
   heading: 'Wardline chats',

@@ -1,3 +1,5 @@
+import { hasRightToLeftText, LEFT_TO_RIGHT_MARK } from './textDirection';
+
 /** `formatCount(2, 'member')` is "2 members". */
 export function formatCount(
   count: number,
@@ -6,12 +8,6 @@ export function formatCount(
 ): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }
-
-const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
-const LEFT_TO_RIGHT_MARK = '\u200e';
-
-export const hasRightToLeftText = (text: string) =>
-  RIGHT_TO_LEFT_PATTERN.test(text);
 
 /** Stops a right-to-left `name` from reversing the sentence that it starts, or a dose that follows it. */
 export function isolateName(name: string): string {

@@ -1,6 +1,7 @@
 import { StyleSheet, Text } from 'react-native';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useTextSpans } from '../../hooks/useTextSpans';
+import { isolateSpans } from '../../services/timeline/isolateSpans';
 import type { TextSpan } from '../../services/timeline/textSpans';
 import { useTheme } from '../../theme';
 import { AppText, type AppTextProps } from '../../ui';
@@ -19,7 +20,7 @@ export function SpanText({
   };
   return (
     <AppText {...textProps}>
-      {spans.map((span, index) => {
+      {isolateSpans(spans).map((span, index) => {
         switch (span.kind) {
           case 'plain':
             return span.text;
