@@ -1,12 +1,14 @@
+import { formatCaseLabel } from '../i18n/caseLabel';
 import { nameText } from '../i18n/names';
 import { photoText } from '../i18n/photos';
 import { formatPreviewLine } from '../i18n/previews';
+import { findCaseName } from '../services/cases/caseName';
 import type { PhotoRef } from '../services/media/photoRef';
 import { getPrimaryText } from '../services/timeline/messageContent';
 import { useDateFormatter } from './useDateFormatter';
 import { useLiveQuery } from './useLiveQuery';
 
-/** Who sent a photo, when, and with which text. Null when its message is deleted or hidden. */
+/** Who sent a photo, when, in which case and with which text. Null when its message is deleted or hidden. */
 export function usePhotoDetails({ conversationId, messageId }: PhotoRef) {
   const dateFormatter = useDateFormatter();
   return useLiveQuery(
@@ -25,10 +27,22 @@ export function usePhotoDetails({ conversationId, messageId }: PhotoRef) {
         session.serverClock.getEstimateMs(),
       );
       const caption = formatPreviewLine(getPrimaryText(message.content) ?? '');
-      const label = [photoText.formatVaultLabel(senderName, time), caption]
+      const caseName = findCaseName(session, message);
+      const label = [
+        photoText.formatVaultLabel(senderName, time),
+        caseName && formatCaseLabel(caseName),
+        caption,
+      ]
         .filter(Boolean)
         .join('. ');
-      return { senderName, time, caption, label, caseId: message.caseId };
+      return {
+        senderName,
+        time,
+        caption,
+        label,
+        caseName,
+        caseId: message.caseId,
+      };
     },
     [conversationId, dateFormatter, messageId],
   );

@@ -46,8 +46,8 @@ export type MainStackParamList = {
   Availability: undefined;
   /** Open it with `usePhotoFlow`. */
   PhotoFlow: { requestKey: object };
-  /** `isNewestFirst` pages in the order of a grid instead of the order of the chat. */
-  PhotoViewer: { photoRef: PhotoRef; isNewestFirst?: boolean };
+  /** Pages through the photo's case, oldest first, or with `isFromGrid` through its conversation, newest first. */
+  PhotoViewer: { photoRef: PhotoRef; isFromGrid?: boolean };
   PhotoRecipient: { photoRef: PhotoRef };
   ChatPhotos: { conversationId: string };
 };

@@ -1,8 +1,11 @@
+import { StyleSheet } from 'react-native';
+import { MessageCaseLabel } from '../components/cases/MessageCaseLabel';
 import { ChatPicker } from '../components/chats/ChatPicker';
 import { usePhotoMessageFlow } from '../hooks/usePhotoMessageFlow';
 import { viewerText } from '../i18n/photos';
 import type { MainScreenProps } from '../navigation/types';
 import { getMainTimeline } from '../services/timeline/timelineStore';
+import { spacing } from '../theme';
 import { Screen, StackHeader } from '../ui';
 
 /** Sends a vault photo to a chat after a review, and then opens that chat, which shows its delivery state. */
@@ -25,7 +28,18 @@ export function PhotoRecipientScreen({
   return (
     <Screen testID="photo-recipient-screen">
       <StackHeader title={viewerText.sendToChat} onBack={navigation.goBack} />
+      <MessageCaseLabel
+        messageRef={route.params.photoRef}
+        style={styles.caseLabel}
+      />
       <ChatPicker onSelect={reviewPhoto} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  caseLabel: {
+    paddingHorizontal: spacing.listMargin,
+    paddingBottom: spacing.sm,
+  },
+});

@@ -7,6 +7,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MessageCaseLabel } from '../components/cases/MessageCaseLabel';
 import { PhotoHeader } from '../components/photos/PhotoHeader';
 import { PhotoPage } from '../components/photos/PhotoPage';
 import { PhotoPager } from '../components/photos/PhotoPager';
@@ -27,7 +28,8 @@ export function PhotoViewerScreen({
   navigation,
   route,
 }: MainScreenProps<'PhotoViewer'>) {
-  const { isNewestFirst } = route.params;
+  const { isFromGrid } = route.params;
+  const scope = isFromGrid ? 'conversation' : 'case';
   const [{ photoRef, pageIndex }, setPage] = useState({
     photoRef: route.params.photoRef,
     pageIndex: 0,
@@ -40,14 +42,14 @@ export function PhotoViewerScreen({
     () => ({
       attachment: media.getAttachment(photoRef),
       isStored: media.getDownloadStatus(photoRef) === 'stored',
-      olderRef: media.vault.findAdjacentPhoto(photoRef, -1),
-      newerRef: media.vault.findAdjacentPhoto(photoRef, 1),
+      olderRef: media.vault.findAdjacentPhoto(photoRef, -1, scope),
+      newerRef: media.vault.findAdjacentPhoto(photoRef, 1, scope),
     }),
-    [media, photoRef],
+    [media, photoRef, scope],
   );
   const isAvailable = !!details && !!attachment;
-  const previousRef = isNewestFirst ? newerRef : olderRef;
-  const nextRef = isNewestFirst ? olderRef : newerRef;
+  const previousRef = isFromGrid ? newerRef : olderRef;
+  const nextRef = isFromGrid ? olderRef : newerRef;
   const getAdjacentRef = (step: 1 | -1) => (step === 1 ? nextRef : previousRef);
   const zoom = usePhotoZoom(attachment ?? DELETED_PHOTO_SIZE);
 
@@ -90,6 +92,7 @@ export function PhotoViewerScreen({
         subtitle={details?.time}
         onClose={navigation.goBack}
       />
+      <MessageCaseLabel messageRef={photoRef} style={styles.caseLabel} />
       <PhotoPager
         pageIndex={pageIndex}
         previousRef={previousRef}
@@ -161,6 +164,10 @@ export function PhotoViewerScreen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  caseLabel: {
+    paddingHorizontal: spacing.listMargin,
+    paddingBottom: spacing.sm,
+  },
   toolbar: { flexDirection: 'row', paddingVertical: spacing.sm },
   pager: {
     alignItems: 'center',

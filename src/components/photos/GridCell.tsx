@@ -1,8 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { usePhotoDetails } from '../../hooks/usePhotoDetails';
+import { formatShortCaseLabel } from '../../i18n/caseLabel';
 import { photoText } from '../../i18n/photos';
 import type { PhotoRef } from '../../services/media/photoRef';
+import { COMPACT_MAX_FONT_SCALE, createThemedStyles } from '../../theme';
+import { AppText } from '../../ui';
 import { PhotoTile } from './PhotoTile';
 
 export const GRID_COLUMN_COUNT = 3;
@@ -19,6 +22,7 @@ interface GridCellProps {
 }
 
 export function GridCell({ photoRef, selection }: GridCellProps) {
+  const styles = useStyles();
   const navigation = useMainNavigation();
   const details = usePhotoDetails(photoRef);
   return (
@@ -32,14 +36,36 @@ export function GridCell({ photoRef, selection }: GridCellProps) {
             ? selection.togglePhoto(photoRef)
             : navigation.navigate('PhotoViewer', {
                 photoRef,
-                isNewestFirst: true,
+                isFromGrid: true,
               })
         }
       />
+      {details?.caseName && (
+        <View aria-hidden style={styles.caseLabel}>
+          <AppText
+            variant="badge"
+            tone="onAccent"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
+            {formatShortCaseLabel(details.caseName)}
+          </AppText>
+        </View>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   cell: { width: '100%', aspectRatio: 1, padding: 1 },
-});
+  caseLabel: {
+    position: 'absolute',
+    start: 1,
+    end: 1,
+    bottom: 1,
+    paddingHorizontal: 6,
+    paddingVertical: spacing.xs,
+    backgroundColor: colors.photoLabelBackground,
+    pointerEvents: 'none',
+  },
+}));

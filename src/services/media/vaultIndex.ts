@@ -1,9 +1,10 @@
+import { getOwningCaseId } from '../cases/caseStore';
 import { getItemPhotos } from '../messaging/outbox';
 import { setListMembership } from '../runtime/lists';
 import type { MessagingServices } from '../session';
 import { getPhotos } from '../timeline/messageContent';
-import { getMessageKey } from '../timeline/timelineStore';
-import type { MessageEntry } from '../timeline/types';
+import { getMessageKey, getTimelineId } from '../timeline/timelineStore';
+import type { MessageEntry, MessageRef } from '../timeline/types';
 import { getPhotoKey, listPhotoRefs, type PhotoRef } from './photoRef';
 
 /** A message's photos stay together, so a page can exceed this by one message. */
@@ -15,10 +16,18 @@ interface PageEntry extends Omit<PhotoRef, 'conversationId'> {
   readonly senderId: string;
 }
 
+/** `case`: only the photos of the same case, or, from a photo without a case, only those without one. */
+export type PhotoScope = 'conversation' | 'case';
+
 interface ChatIndex {
   /** The pages that are not empty, oldest first. */
   readonly pageIds: readonly number[];
   readonly photoCountBySenderId: Readonly<Record<string, number>>;
+}
+
+/** One key for each case, and one for the rest of the conversation. */
+function getCaseKey(message: MessageEntry): string {
+  return getTimelineId({ ...message, caseId: getOwningCaseId(message) });
 }
 
 /** Each chat's photos, in pages, so that a query reads only what it returns. Blocked senders' photos are left out. */
@@ -27,6 +36,8 @@ export function createVaultIndex({
   outbox,
   contacts,
   timelines,
+  timelineReader,
+  scheduler,
 }: MessagingServices) {
   const pages = store.openTable<readonly PageEntry[]>('vaultPage', []);
   const messagePageIds = store.openTable<number>('vaultMessagePageId');
@@ -35,6 +46,36 @@ export function createVaultIndex({
     photoCountBySenderId: {},
   });
   const chatOrder = store.openRecord<readonly string[]>('vaultChatOrder', []);
+  /** By `getCaseKey`: the pages that have had a photo of the case. */
+  const casePageIds = store.openTable<readonly number[]>(
+    'vaultCasePageIds',
+    [],
+  );
+  const hasCasePageIds = store.openRecord('hasVaultCasePageIds', false);
+
+  function addCasePage(message: MessageEntry, pageId: number): void {
+    const caseKey = getCaseKey(message);
+    casePageIds.setIfChanged(
+      caseKey,
+      setListMembership(casePageIds.get(caseKey), pageId, true),
+    );
+  }
+
+  /** Release 1.0.0 stored no `casePageIds`. */
+  async function backfillCasePages(): Promise<void> {
+    for (const conversationId of chatOrder.get()) {
+      for (const pageId of chatIndexes.get(conversationId).pageIds) {
+        await scheduler.yieldToEventLoop();
+        for (const { messageId } of pages.get(`${conversationId}/${pageId}`)) {
+          const message = timelines.findMessage(conversationId, messageId);
+          if (message) {
+            addCasePage(message, pageId);
+          }
+        }
+      }
+    }
+    hasCasePageIds.set(true);
+  }
 
   function updatePage(
     { conversationId, senderId }: MessageEntry,
@@ -107,6 +148,15 @@ export function createVaultIndex({
     return photoCount;
   }
 
+  function findCaseKey(ref: MessageRef): string | undefined {
+    const message = timelineReader.getMessage(ref);
+    return message && getCaseKey(message);
+  }
+
+  if (!hasCasePageIds.get()) {
+    scheduler.runInBackground(backfillCasePages);
+  }
+
   return {
     getPhotoCount,
 
@@ -117,6 +167,7 @@ export function createVaultIndex({
         pages.get(`${conversationId}/${lastPageId}`).length >= PAGE_PHOTO_COUNT;
       const pageId = isFull ? lastPageId + 1 : lastPageId;
       messagePageIds.set(getMessageKey(message), pageId);
+      addCasePage(message, pageId);
       updatePage(message, pageId, entries => [
         ...entries,
         ...refs.map(({ photoIndex }) => ({ messageId, photoIndex, senderId })),
@@ -180,20 +231,32 @@ export function createVaultIndex({
           }));
       }),
 
-    /** The next newer photo of the same chat for `step` 1, and the next older one for -1. A hidden photo has none. */
-    findAdjacentPhoto(ref: PhotoRef, step: 1 | -1): PhotoRef | null {
+    /** The next newer photo in `scope` for `step` 1, and the next older one for -1. A hidden photo has none. */
+    findAdjacentPhoto(
+      ref: PhotoRef,
+      step: 1 | -1,
+      scope: PhotoScope,
+    ): PhotoRef | null {
       const orderByStep = <Value>(values: Value[]) =>
         step === 1 ? values : values.reverse();
-      const pageIds = orderByStep(listPageIds(ref.conversationId));
       const ownPageId =
         messagePageIds.get(getMessageKey(ref)) ?? OUTBOX_PAGE_ID;
+      const caseKey = scope === 'case' ? findCaseKey(ref) : undefined;
+      const scopePageIds =
+        caseKey &&
+        new Set([...casePageIds.get(caseKey), ownPageId, OUTBOX_PAGE_ID]);
+      const pageIds = orderByStep(listPageIds(ref.conversationId)).filter(
+        pageId => !scopePageIds || scopePageIds.has(pageId),
+      );
       for (const pageId of pageIds.slice(pageIds.indexOf(ownPageId))) {
         const refs = orderByStep(readPage(ref.conversationId, pageId));
         const ownIndex = refs.map(getPhotoKey).indexOf(getPhotoKey(ref));
         if (pageId === ownPageId && ownIndex === -1) {
           return null;
         }
-        const adjacentRef = refs[ownIndex + 1];
+        const adjacentRef = refs
+          .slice(ownIndex + 1)
+          .find(other => !caseKey || findCaseKey(other) === caseKey);
         if (adjacentRef) {
           return adjacentRef;
         }

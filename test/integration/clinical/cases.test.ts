@@ -12,29 +12,21 @@ import {
 } from '../../../src/services/cases/caseView';
 import { toggleVote } from '../../../src/services/polls/polls';
 import { dumpDecryptedRecords } from '../../support/storageDumps';
-import { setUpClinicalTests } from './support';
+import {
+  expectCaseViews,
+  reopenCase,
+  resolveCase,
+  setUpClinicalTests,
+} from './support';
 
 const { createWard } = setUpClinicalTests();
 
 const TITLE = 'Swollen left calf';
-const resolveCase = (device, ref, text = 'DVT confirmed') =>
-  device.session.composer.sendContent(ref, { kind: 'conclusion', text });
-const reopenCase = (device, { conversationId, caseId }) =>
-  device.session.composer.sendAction(conversationId, {
-    kind: 'reopen_case',
-    caseId,
-  });
 const deleteCard = (device, { conversationId, caseId }) =>
   device.session.composer.sendAction(conversationId, {
     kind: 'delete',
     targetMessageId: caseId,
   });
-
-function expectCaseViews(devices, ref, expectedView) {
-  expect(devices.map(device => getCaseView(device.session, ref))).toMatchObject(
-    devices.map(() => expectedView),
-  );
-}
 
 /** Bob is the author. */
 async function createWardWithCase({ hasPhoto = false } = {}) {

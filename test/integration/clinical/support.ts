@@ -4,8 +4,24 @@ import {
   syncDevices,
   waitForEpochKey,
 } from '../../../dev/headless/scenarios';
+import { getCaseView } from '../../../src/services/cases/caseView';
 import { getMainTimeline } from '../../../src/services/timeline/timelineStore';
 import { setUpTestDevices } from '../../support/testDevices';
+
+export const resolveCase = (device, ref, text = 'DVT confirmed') =>
+  device.session.composer.sendContent(ref, { kind: 'conclusion', text });
+
+export const reopenCase = (device, { conversationId, caseId }) =>
+  device.session.composer.sendAction(conversationId, {
+    kind: 'reopen_case',
+    caseId,
+  });
+
+export function expectCaseViews(devices, ref, expectedView) {
+  expect(devices.map(device => getCaseView(device.session, ref))).toMatchObject(
+    devices.map(() => expectedView),
+  );
+}
 
 export function setUpClinicalTests() {
   const testDevices = setUpTestDevices();

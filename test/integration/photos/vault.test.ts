@@ -263,9 +263,11 @@ describe('the vault index', () => {
     );
     expect(media.vault.getPhotoCount(NOTES_CONVERSATION_ID)).toBe(80);
     for (const step of [1, -1]) {
-      expect(refs.map(ref => media.vault.findAdjacentPhoto(ref, step))).toEqual(
-        refs.map((_ref, index) => refs[index + step] ?? null),
-      );
+      expect(
+        refs.map(ref =>
+          media.vault.findAdjacentPhoto(ref, step, 'conversation'),
+        ),
+      ).toEqual(refs.map((_ref, index) => refs[index + step] ?? null));
     }
   });
 });

@@ -1,0 +1,33 @@
+import type { StyleProp, TextStyle } from 'react-native';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { formatCaseLabel } from '../../i18n/caseLabel';
+import { findCaseName } from '../../services/cases/caseName';
+import type { MessageRef } from '../../services/timeline/types';
+import { AppText } from '../../ui';
+
+interface MessageCaseLabelProps {
+  messageRef: MessageRef;
+  style?: StyleProp<TextStyle>;
+}
+
+/** Names the case of a message that is shown outside its thread. Renders nothing for a message without a case. */
+export function MessageCaseLabel({
+  messageRef: { conversationId, messageId },
+  style,
+}: MessageCaseLabelProps) {
+  const caseName = useLiveQuery(
+    session => {
+      const message = session.timelineReader.getMessage({
+        conversationId,
+        messageId,
+      });
+      return message && findCaseName(session, message);
+    },
+    [conversationId, messageId],
+  );
+  return caseName ? (
+    <AppText variant="secondary" weight="700" style={style}>
+      {formatCaseLabel(caseName)}
+    </AppText>
+  ) : null;
+}
