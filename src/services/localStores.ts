@@ -5,7 +5,6 @@ import { createPinnedKeys } from './contacts/pinnedKeys';
 import { createProfiles } from './contacts/profiles';
 import { createConversationStore } from './conversations/conversationStore';
 import { createChatActivity } from './messaging/chatActivity';
-import { createDrafts } from './messaging/drafts';
 import { createOutbox } from './messaging/outbox';
 import { createOwnWatermarks } from './messaging/ownWatermarks';
 import { createTextPages } from './search/textPages';
@@ -29,7 +28,6 @@ export function createLocalStores(context: SessionContext) {
     pinnedKeys,
     names: createNames(context, { ...primaryStores, profiles }),
     outbox: createOutbox(context),
-    drafts: createDrafts(context),
     textPages: createTextPages(context, primaryStores),
     cases: createCaseStore(context, primaryStores),
     chatActivity: createChatActivity(context, primaryStores),

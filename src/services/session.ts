@@ -8,6 +8,9 @@ import { createMedia } from './media/media';
 import { createChatList } from './messaging/chatList';
 import { createComposer } from './messaging/composer';
 import { createDelivery } from './messaging/delivery';
+import { createDraftIndex } from './messaging/draftIndex';
+import { createDrafts } from './messaging/drafts';
+import { createFormDrafts } from './messaging/formDrafts';
 import { startMessageExpiry } from './messaging/messageExpiry';
 import { startOutboxSender } from './messaging/outboxSender';
 import { createReadReceipts } from './messaging/readReceipts';
@@ -21,6 +24,7 @@ function createMessagingServices(context: SessionContext) {
   const stores = createLocalStores(context);
   const services = { ...stores, ...createConversationLog(context, stores) };
   const timelineReader = createTimelineReader(context, stores);
+  const draftIndex = createDraftIndex(context, stores, timelineReader);
   const composer = createComposer(context, services);
   const directChats = createDirectChats(context, services);
   startOutboxSender(context, services);
@@ -30,6 +34,8 @@ function createMessagingServices(context: SessionContext) {
     timelineReader,
     composer,
     directChats,
+    drafts: createDrafts(context, draftIndex),
+    formDrafts: createFormDrafts(context, draftIndex, timelineReader),
     preferences: createPreferences(context),
     groups: createGroups(context, services, composer),
     approvals: createApprovals(context, services, directChats),

@@ -12,17 +12,12 @@ type WithoutPhotos<Content> = Content extends { photos: unknown }
   ? Omit<Content, 'photos'>
   : never;
 
-export interface PhotoSendOptions extends Omit<SendOptions, 'messageId'> {
-  /** Runs in the transaction that queues the message, for example to clear the draft. */
-  readonly onQueue?: () => void;
-}
-
 /**
  * Returns the function that stores `photos` in the vault, each under a new content key, and queues their message.
  * It works offline and resolves to the message id. When it rejects, nothing is queued and no file remains.
  */
 export function createPhotoSender(
-  { store, crypto, composer }: MessagingServices,
+  { crypto, composer }: MessagingServices,
   files: PhotoFiles,
   renderer: PhotoRenderer,
 ) {
@@ -43,7 +38,7 @@ export function createPhotoSender(
     timeline: TimelineRef,
     content: WithoutPhotos<OutgoingContent>,
     photos: readonly EncodedPhoto[],
-    { onQueue, ...options }: PhotoSendOptions = {},
+    options: Omit<SendOptions, 'messageId'> = {},
   ): Promise<string> => {
     const messageId = createId(crypto);
     const messageRef = { conversationId: timeline.conversationId, messageId };
@@ -54,14 +49,11 @@ export function createPhotoSender(
           await storePhoto({ ...messageRef, photoIndex }, photo),
         );
       }
-      return store.runTransaction(() => {
-        onQueue?.();
-        return composer.sendContent(
-          timeline,
-          { ...content, photos: attachments },
-          { ...options, messageId },
-        );
-      });
+      return composer.sendContent(
+        timeline,
+        { ...content, photos: attachments },
+        { ...options, messageId },
+      );
     });
   };
 }

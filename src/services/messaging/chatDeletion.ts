@@ -93,6 +93,9 @@ export async function deleteChat(
     listTimelines().forEach(timeline =>
       session.drafts.updateDraft(timeline, EMPTY_DRAFT),
     );
+    session.drafts
+      .listDrafts(conversationId)
+      .forEach(ref => session.formDrafts.setFormDraft(ref, null));
     for (const flag of ['pinned', 'archived', 'markedUnread'] as const) {
       chatList.setFlag(conversationId, flag, false);
     }

@@ -31,6 +31,8 @@ export interface SendOptions extends Partial<Omit<Draft, 'text'>> {
   readonly messageId?: string;
   /** For a copy of an earlier message. */
   readonly writtenAt?: number;
+  /** Runs in the transaction that queues the message, for example to clear the draft. */
+  readonly onQueue?: () => void;
 }
 
 /**
@@ -118,6 +120,7 @@ export function createComposer(
       ...(writtenAt !== undefined && { writtenAt }),
     };
     return store.runTransaction(() => {
+      options.onQueue?.();
       // A group takes only its creator's default, when it is created.
       if (conversations.getConversation(conversationId).kind === 'direct') {
         applyDefaultExpiry(conversationId);

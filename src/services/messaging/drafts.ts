@@ -1,6 +1,7 @@
 import type { SessionContext } from '../sessionContext';
 import { getTimelineId } from '../timeline/timelineStore';
 import type { TimelineRef } from '../timeline/types';
+import type { DraftIndex } from './draftIndex';
 
 /** The revision is the one that was on screen when the user chose Reply. */
 export interface QuoteRef {
@@ -22,16 +23,29 @@ export const EMPTY_DRAFT: Draft = {
   mentionedUserIds: [],
 };
 
-export function createDrafts({ store }: SessionContext) {
+export function createDrafts(
+  { store }: SessionContext,
+  draftIndex: DraftIndex,
+) {
   const drafts = store.openTable('draft', EMPTY_DRAFT);
   const getDraft = (timeline: TimelineRef) =>
     drafts.get(getTimelineId(timeline));
+  const updateIndex = ({ conversationId, caseId }: TimelineRef) =>
+    draftIndex.setHasContent(
+      { conversationId, caseId },
+      getDraft({ conversationId, caseId }).text.trim() !== '',
+    );
   return {
     getDraft,
+    listDrafts: draftIndex.listDrafts,
+
     updateDraft(timeline: TimelineRef, changes: Partial<Draft>): void {
-      drafts.setIfChanged(getTimelineId(timeline), {
-        ...getDraft(timeline),
-        ...changes,
+      store.runTransaction(() => {
+        drafts.setIfChanged(getTimelineId(timeline), {
+          ...getDraft(timeline),
+          ...changes,
+        });
+        updateIndex(timeline);
       });
     },
 
@@ -40,6 +54,7 @@ export function createDrafts({ store }: SessionContext) {
       store.runTransaction(() => {
         sendDraft();
         drafts.remove(getTimelineId(timeline));
+        updateIndex(timeline);
       });
     },
   };

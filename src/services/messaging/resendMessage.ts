@@ -78,7 +78,7 @@ export async function resendMessage(
   services: ResendServices,
   message: MessageEntry,
 ): Promise<void> {
-  const { store, composer, media } = services;
+  const { composer, media } = services;
   const { messageId, quote, mentionedUserIds } = message;
   const content = assertDefined(
     getCopyContent(services, message),
@@ -92,6 +92,7 @@ export async function resendMessage(
         : null,
     isUrgent: isUrgent(message),
     mentionedUserIds,
+    onQueue: markResent,
     writtenAt,
   };
 
@@ -106,14 +107,8 @@ export async function resendMessage(
     const photos = await Promise.all(
       listPhotoRefs(message, getPhotos(message.content)).map(media.readPhoto),
     );
-    await media.sendContentWithPhotos(message, content, photos, {
-      ...options,
-      onQueue: markResent,
-    });
+    await media.sendContentWithPhotos(message, content, photos, options);
   } else {
-    store.runTransaction(() => {
-      markResent();
-      composer.sendContent(message, content, options);
-    });
+    composer.sendContent(message, content, options);
   }
 }
