@@ -1,41 +1,52 @@
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import type { TimelineItem } from '../services/timeline/timelineReader';
 import type { TimelineRef } from '../services/timeline/types';
+import { BeneathOverlayContext } from '../ui';
 import { useIsScreenActive } from './useIsScreenActive';
+import { useLiveQuery } from './useLiveQuery';
 import { useSession } from './useServices';
 
-/** Marks the items with `displayedKeys` as read, again when one of them changes or the screen becomes active. */
+/** Marks `displayedItems` as read while nothing covers them, again when one of them changes or its photos load. */
 export function useReadReceipts(
   timeline: TimelineRef,
-  items: readonly TimelineItem[],
-  displayedKeys: ReadonlySet<string>,
+  displayedItems: readonly TimelineItem[],
 ): void {
-  const { receipts, scheduler, timelines, timelineReader } = useSession();
-  const isScreenActive = useIsScreenActive();
+  const { receipts, scheduler, media } = useSession();
+  const isBeneathOverlay = useContext(BeneathOverlayContext);
+  const isUncovered = useIsScreenActive() && !isBeneathOverlay;
+  const entries = useLiveQuery(
+    () =>
+      displayedItems.flatMap(({ index }) =>
+        index === null
+          ? []
+          : { index, photos: receipts.listUnreadPhotos(timeline, index) },
+      ),
+    [displayedItems, receipts, timeline],
+  );
+
   useEffect(() => {
-    if (isScreenActive) {
-      const indexes = items.flatMap(({ key, index, entry }) => {
-        if (index === null || !displayedKeys.has(key)) {
-          return [];
-        }
-        // A correction notice displays the whole text of its message.
-        const corrected = timelineReader.findCorrectedMessage(entry);
-        return corrected
-          ? [index, timelines.getMessageIndex(corrected)]
-          : index;
-      });
-      scheduler.runInBackground(() =>
-        receipts.markDisplayed(timeline, indexes),
-      );
+    if (!isUncovered) {
+      return undefined;
     }
-  }, [
-    displayedKeys,
-    isScreenActive,
-    items,
-    receipts,
-    scheduler,
-    timeline,
-    timelineReader,
-    timelines,
-  ]);
+    let isCurrent = true;
+    scheduler.runInBackground(async () => {
+      // A stored photo fails to load too when its file is corrupted.
+      const loadedIndexes = await Promise.all(
+        entries.map(async ({ index, photos }) => {
+          const thumbnails = await Promise.all(
+            photos
+              .filter(({ status }) => status === 'stored')
+              .map(({ ref }) => media.loadJpeg(ref, 'thumbnail')),
+          );
+          return thumbnails.includes(null) ? [] : index;
+        }),
+      );
+      if (isCurrent) {
+        receipts.markDisplayed(timeline, loadedIndexes.flat());
+      }
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [entries, isUncovered, media, receipts, scheduler, timeline]);
 }

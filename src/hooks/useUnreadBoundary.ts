@@ -9,23 +9,33 @@ import { useSession } from './useServices';
 function readBoundary(
   { unread }: Session,
   timeline: TimelineRef,
+  minIndex: number,
 ): UnreadBoundary | null {
-  const firstIndex = unread.getFirstUnreadIndex(timeline);
+  const firstIndex = unread.getFirstUnreadIndex(timeline, minIndex);
   return firstIndex === null
     ? null
-    : { firstIndex, unreadCount: unread.getUnreadCount(timeline) };
+    : { firstIndex, unreadCount: unread.countUnreadFrom(timeline, minIndex) };
 }
 
-/** The position of the unread divider. It stays while the user reads, and moves to what arrives while the screen is inactive. */
-export function useUnreadBoundary(timeline: TimelineRef) {
+/**
+ * The position of the unread divider. It stays while the user reads. While the screen is inactive,
+ * it moves to the first unread entry from `firstDisplayedIndex` on.
+ */
+export function useUnreadBoundary(
+  timeline: TimelineRef,
+  firstDisplayedIndex: number,
+) {
   const session = useSession();
   const isScreenActive = useIsScreenActive();
   const [unreadBoundary, setUnreadBoundary] = useState(() =>
-    readBoundary(session, timeline),
+    readBoundary(session, timeline, 0),
   );
   const inactiveBoundary = useLiveQuery(
-    services => (isScreenActive ? null : readBoundary(services, timeline)),
-    [isScreenActive, timeline],
+    services =>
+      isScreenActive
+        ? null
+        : readBoundary(services, timeline, firstDisplayedIndex),
+    [firstDisplayedIndex, isScreenActive, timeline],
   );
   if (
     inactiveBoundary &&
@@ -37,7 +47,8 @@ export function useUnreadBoundary(timeline: TimelineRef) {
   return {
     unreadBoundary,
     refreshBoundary: useCallback(
-      () => setUnreadBoundary(readBoundary(session, timeline)),
+      (minIndex: number) =>
+        setUnreadBoundary(readBoundary(session, timeline, minIndex)),
       [session, timeline],
     ),
     clearBoundary: useCallback(() => setUnreadBoundary(null), []),

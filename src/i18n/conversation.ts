@@ -20,6 +20,14 @@ export const conversationText = {
       : 'Scroll to latest',
 };
 
+export const unreadBarText = {
+  label: 'Not read yet',
+  skip: 'Skip',
+  formatCorrectionCount: (count: number) => formatCount(count, 'correction'),
+  formatMentionCount: (count: number) => formatCount(count, 'mention'),
+  formatCountAbove: (count: number) => `${count} unread above`,
+};
+
 export const messageText = {
   menu: 'Message actions',
   reply: 'Reply',

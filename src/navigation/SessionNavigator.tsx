@@ -8,6 +8,7 @@ import { SenderAlertToast } from '../components/urgency/SenderAlertToast';
 import { LockScreen } from '../screens/LockScreen';
 import { OverlayProvider } from '../ui';
 import { MainNavigator } from './MainNavigator';
+import { RouteReporter } from './RouteReporter';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 import type { MainStackParamList } from './types';
 import { useBannerNavigation } from './useBannerNavigation';
@@ -24,6 +25,7 @@ export function SessionNavigator() {
               <MainNavigator />
             </ThemedNavigationContainer>
           </ReadOnlyFrame>
+          <RouteReporter navigationRef={navigationRef} />
         </OverlayProvider>
       </LockGate>
       <BannerStack>

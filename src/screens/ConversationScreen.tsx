@@ -122,6 +122,10 @@ function TimelineScreen({
           mode={searchMode}
           onModeChange={setSearchMode}
           onShowMessage={messageId => navigation.setParams({ messageId })}
+          onShowUnread={() => {
+            navigation.setParams({ messageId: undefined });
+            setSearchMode('closed');
+          }}
         />
       )}
       {/* The list is unmounted under search results, so that nothing is marked as read unseen. */}

@@ -5,8 +5,10 @@ import {
 import {
   useContext,
   useEffect,
+  useEffectEvent,
   useId,
   useLayoutEffect,
+  useState,
   type ReactNode,
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -16,7 +18,7 @@ import { useAndroidBack } from './useAndroidBack';
 export interface OverlayProps {
   /** Names the dialog for screen readers. */
   label: string;
-  /** Called for Android's Back, VoiceOver's escape gesture, and navigation away from the caller's screen. */
+  /** Called for Android's Back, VoiceOver's escape gesture, and navigation away from or within the caller's screen. */
   onClose: () => void;
   /** Set during an exit animation, so that the content beneath can take focus at once. */
   isClosing?: boolean;
@@ -38,11 +40,18 @@ export function Overlay({
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
   useAndroidBack(!isClosing, onClose);
+
+  const [initialParams] = useState(route?.params);
+  const handleNavigation = useEffectEvent(() => isClosing || onClose());
   useEffect(
-    () =>
-      isClosing ? undefined : navigation?.addListener('blur', () => onClose()),
-    [isClosing, navigation, onClose],
+    () => navigation?.addListener('blur', () => handleNavigation()),
+    [navigation],
   );
+  useEffect(() => {
+    if (route?.params !== initialParams) {
+      handleNavigation();
+    }
+  }, [initialParams, route?.params]);
 
   useLayoutEffect(() => {
     Keyboard.dismiss();

@@ -2,7 +2,11 @@ import { useReducer, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmationProvider } from './ConfirmationProvider';
 import { InertView } from './InertView';
-import { OverlayDispatchContext, reduceOverlayLayers } from './overlayRegistry';
+import {
+  BeneathOverlayContext,
+  OverlayDispatchContext,
+  reduceOverlayLayers,
+} from './overlayRegistry';
 import { ToastHost } from './ToastHost';
 
 /**
@@ -18,7 +22,9 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
       <ConfirmationProvider>
         <View style={styles.host}>
           <InertView isInert={activeLayer !== undefined} style={styles.content}>
-            {children}
+            <BeneathOverlayContext value={activeLayer !== undefined}>
+              {children}
+            </BeneathOverlayContext>
           </InertView>
           {layers.map(layer => (
             // The outer view absorbs touches during the exit animation, so a double tap cannot press what is beneath.

@@ -29,6 +29,7 @@ export { Logo } from './Logo';
 export { Notice } from './Notice';
 export { Overlay } from './Overlay';
 export { OverlayProvider } from './OverlayProvider';
+export { BeneathOverlayContext } from './overlayRegistry';
 export { PersonRow, type PersonRowProps } from './PersonRow';
 export { PinDots, type PinStatus } from './PinDots';
 export { PinKeypad } from './PinKeypad';

@@ -22,6 +22,9 @@ export function reduceOverlayLayers(
     : [...layers, action.layer];
 }
 
+/** True for the screens while a sheet, menu or confirmation is open above them. */
+export const BeneathOverlayContext = createContext(false);
+
 export const OverlayDispatchContext = createContext<
   (action: OverlayAction) => void
 >(() => {

@@ -1,4 +1,5 @@
 import type { ListRenderItem } from '@shopify/flash-list';
+import type { SequenceRange } from '@wardline/protocol';
 import {
   memo,
   type Ref,
@@ -21,6 +22,7 @@ import {
   type ListAnchor,
 } from './listAnchor';
 import { TimelineRowView } from './TimelineRowView';
+import { UnreadBar } from './UnreadBar';
 import { WindowedList, type WindowedListHandle } from './WindowedList';
 
 const HIGHLIGHT_DURATION_MS = 2500;
@@ -52,8 +54,12 @@ export const MessageList = memo(function MessageList({
 }: MessageListProps) {
   const session = useSession();
   const windowRef = useRef<WindowedListHandle>(null);
-  const { unreadBoundary, refreshBoundary, clearBoundary } =
-    useUnreadBoundary(timeline);
+  const [displayedRange, setDisplayedRange] = useState<SequenceRange>();
+  const firstDisplayedIndex = displayedRange?.[0] ?? 0;
+  const { unreadBoundary, refreshBoundary, clearBoundary } = useUnreadBoundary(
+    timeline,
+    firstDisplayedIndex,
+  );
   const [highlight, setHighlight] = useState<{ messageId: string } | null>(
     null,
   );
@@ -79,7 +85,10 @@ export const MessageList = memo(function MessageList({
     if (isHidden && windowRef.current) {
       setHiddenState({ anchor: windowRef.current.getCurrentAnchor() });
     } else if (!isHidden && hiddenState) {
-      openWindow(hiddenState.anchor ?? getDefaultAnchor(session, timeline));
+      openWindow(
+        hiddenState.anchor ??
+          getDefaultAnchor(session, timeline, firstDisplayedIndex),
+      );
     }
   }
 
@@ -89,13 +98,29 @@ export const MessageList = memo(function MessageList({
     }
   }
 
+  function showMessage(messageId: string): void {
+    setHighlight({ messageId });
+    if (!windowRef.current?.scrollToMessage(messageId)) {
+      openWindow(getMessageAnchor(session, timeline, messageId));
+    }
+  }
+
+  function showEntry(index: number): void {
+    const entry = session.timelines.getEntry(timeline, index);
+    if (entry?.type === 'message') {
+      showMessage(entry.messageId);
+    } else {
+      openWindow({ kind: 'message', index });
+    }
+  }
+
+  function showFirstUnread(): void {
+    refreshBoundary(0);
+    openWindow(getDefaultAnchor(session, timeline));
+  }
+
   useImperativeHandle(ref, () => ({
-    showMessage(messageId) {
-      setHighlight({ messageId });
-      if (!windowRef.current?.scrollToMessage(messageId)) {
-        openWindow(getMessageAnchor(session, timeline, messageId));
-      }
-    },
+    showMessage,
     showSentMessage() {
       clearBoundary();
       scrollToLatest();
@@ -124,20 +149,31 @@ export const MessageList = memo(function MessageList({
   );
 
   return (
-    <View style={styles.container} onLayout={handleLayout}>
-      {!hiddenState && (
-        <WindowedList
-          key={windowKey}
-          ref={windowRef}
+    <>
+      <View style={styles.container} onLayout={handleLayout}>
+        {!hiddenState && (
+          <WindowedList
+            key={windowKey}
+            ref={windowRef}
+            timeline={timeline}
+            anchor={anchor}
+            unreadBoundary={unreadBoundary}
+            renderRow={renderRow}
+            onDisplayedRangeChange={setDisplayedRange}
+            onUnreadOverflow={refreshBoundary}
+            onLatestPress={scrollToLatest}
+          />
+        )}
+      </View>
+      {displayedRange && (
+        <UnreadBar
           timeline={timeline}
-          anchor={anchor}
-          unreadBoundary={unreadBoundary}
-          renderRow={renderRow}
-          onUnreadOverflow={refreshBoundary}
-          onLatestPress={scrollToLatest}
+          displayedRange={displayedRange}
+          onShowEntry={showEntry}
+          onShowFirstUnread={showFirstUnread}
         />
       )}
-    </View>
+    </>
   );
 });
 

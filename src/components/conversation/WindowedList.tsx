@@ -1,7 +1,15 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { type Ref, useEffect, useImperativeHandle, useState } from 'react';
+import type { SequenceRange } from '@wardline/protocol';
+import {
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useState,
+} from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { useReadReceipts } from '../../hooks/useReadReceipts';
+import { useSession } from '../../hooks/useServices';
 import { useTimelineWindow } from '../../hooks/useTimelineWindow';
 import type {
   TimelineRow,
@@ -36,7 +44,9 @@ interface WindowedListProps {
   anchor: ListAnchor;
   unreadBoundary: UnreadBoundary | null;
   renderRow: ListRenderItem<TimelineRow>;
-  onUnreadOverflow: () => void;
+  /** The range has no end while new messages scroll into view. */
+  onDisplayedRangeChange: (range: SequenceRange) => void;
+  onUnreadOverflow: (minIndex: number) => void;
   onLatestPress: () => void;
 }
 
@@ -72,9 +82,11 @@ export function WindowedList({
   anchor,
   unreadBoundary,
   renderRow,
+  onDisplayedRangeChange,
   onUnreadOverflow,
   onLatestPress,
 }: WindowedListProps) {
+  const { timelines } = useSession();
   const windowHeight = useWindowDimensions().height;
   const { displayedKeys, viewabilityConfigCallbackPairs } = useDisplayedKeys();
   const { rows, items, hasNewerPage, loadOlderPage, loadNewerPage } =
@@ -99,7 +111,22 @@ export function WindowedList({
     onUnreadOverflow,
   });
   const drawDistance = useDrawDistance(listRef, rows);
-  useReadReceipts(timeline, items, displayedKeys);
+  const displayedItems = useMemo(
+    () => items.filter(item => displayedKeys.has(item.key)),
+    [displayedKeys, items],
+  );
+  useReadReceipts(timeline, displayedItems);
+
+  const displayedIndexes = displayedItems.map(
+    item => item.index ?? timelines.getLength(timeline),
+  );
+  const firstIndex = displayedIndexes[0];
+  const lastIndex = isFollowing ? Infinity : Math.max(...displayedIndexes);
+  useEffect(() => {
+    if (firstIndex !== undefined) {
+      onDisplayedRangeChange([firstIndex, lastIndex]);
+    }
+  }, [firstIndex, lastIndex, onDisplayedRangeChange]);
 
   // FlashList reports changes of viewable indexes, and so misses a new row at an index that was viewable already.
   useEffect(() => listRef.current?.recomputeViewableItems(), [listRef, rows]);

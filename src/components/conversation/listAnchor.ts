@@ -15,12 +15,13 @@ export function getLatestAnchor(
   return { kind: 'latest', index: timelines.getLength(timeline) };
 }
 
-/** The first unread entry, or the end. */
+/** The first unread entry from `minIndex` on, or the end. */
 export function getDefaultAnchor(
   session: Session,
   timeline: TimelineRef,
+  minIndex = 0,
 ): ListAnchor {
-  const index = session.unread.getFirstUnreadIndex(timeline);
+  const index = session.unread.getFirstUnreadIndex(timeline, minIndex);
   return index === null
     ? getLatestAnchor(session, timeline)
     : { kind: 'unread', index };

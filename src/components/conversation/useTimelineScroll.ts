@@ -20,8 +20,8 @@ interface TimelineScrollOptions {
   anchor: ListAnchor;
   rows: readonly TimelineRow[];
   hasNewerPage: boolean;
-  /** Called when more unread messages have arrived than fit on screen. */
-  onUnreadOverflow: () => void;
+  /** Called when more unread messages have arrived from `minIndex` on than fit on screen. */
+  onUnreadOverflow: (minIndex: number) => void;
 }
 
 /**
@@ -51,8 +51,8 @@ export function useTimelineScroll({
     lastScroll: { offset: 0, endOffset: 0 },
     contentHeight: 0,
     viewportHeight: 0,
-    /** The user chose to skip the unread entries before this index. */
-    skippedEndIndex: anchor.kind === 'latest' ? anchor.index : 0,
+    /** The user has moved past the unread entries before this index, so they do not stop the scrolling. */
+    minUnreadIndex: anchor.index,
   }).current;
 
   function updateFollowing(value: boolean): void {
@@ -62,7 +62,7 @@ export function useTimelineScroll({
 
   function getFirstUnreadOffset(): number {
     const minIndex =
-      unread.getFirstUnreadIndex(timeline, state.skippedEndIndex) ?? Infinity;
+      unread.getFirstUnreadIndex(timeline, state.minUnreadIndex) ?? Infinity;
     const rowIndex = rows.findIndex(
       ({ index }) => index !== null && index >= minIndex,
     );
@@ -94,12 +94,12 @@ export function useTimelineScroll({
     state.isScrollingToEnd = !hasUnreadOverflow;
     updateFollowing(!hasUnreadOverflow);
     if (hasUnreadOverflow) {
-      onUnreadOverflow();
+      onUnreadOverflow(state.minUnreadIndex);
     }
   }
 
   function startFollowing(): void {
-    state.skippedEndIndex = timelines.getLength(timeline);
+    state.minUnreadIndex = timelines.getLength(timeline);
     updateFollowing(true);
   }
 

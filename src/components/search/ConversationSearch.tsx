@@ -2,19 +2,24 @@ import { useIsFocused } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import List from 'lucide-react-native/icons/list';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useDeferredValue, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMessageSearch } from '../../hooks/useMessageSearch';
 import { commonText } from '../../i18n/common';
+import { conversationText } from '../../i18n/conversation';
 import { searchText } from '../../i18n/search';
 import { createThemedStyles } from '../../theme';
 import {
   AppText,
   Button,
+  Chip,
   IconButton,
   SearchField,
   useAndroidBack,
 } from '../../ui';
+import { UnreadThreadsBar } from '../cases/UnreadThreadsBar';
 import { type SearchResult, SearchResults } from './SearchResults';
 
 /** In `results` the list of results replaces the chat. In `message` the chat shows one of them. */
@@ -25,6 +30,7 @@ interface ConversationSearchProps {
   mode: SearchMode;
   onModeChange: (mode: SearchMode) => void;
   onShowMessage: (messageId: string) => void;
+  onShowUnread: () => void;
 }
 
 /** Replaces the conversation's header while the user searches the chat and its case threads. */
@@ -33,12 +39,17 @@ export function ConversationSearch({
   mode,
   onModeChange,
   onShowMessage,
+  onShowUnread,
 }: ConversationSearchProps) {
   const styles = useStyles();
   const [query, setQuery] = useState('');
   const [shownMessageId, setShownMessageId] = useState<string>();
   const search = useMessageSearch(useDeferredValue(query), conversationId);
   const { results, status } = search;
+  const unreadCount = useLiveQuery(
+    ({ chatList }) => chatList.getChatSummary(conversationId).unreadCount,
+    [conversationId],
+  );
   const shownIndex = results.findIndex(
     ({ messageId }) => messageId === shownMessageId,
   );
@@ -81,6 +92,17 @@ export function ConversationSearch({
             onPress={closeSearch}
           />
         </View>
+        {mode === 'results' && unreadCount > 0 && (
+          <View style={styles.unreadLine} aria-live="polite">
+            <Chip
+              role="button"
+              isSelected
+              icon={MessageCircle}
+              label={conversationText.formatUnreadCount(unreadCount)}
+              onPress={onShowUnread}
+            />
+          </View>
+        )}
         {mode === 'message' && (
           <View style={styles.stepper}>
             <IconButton
@@ -121,8 +143,10 @@ export function ConversationSearch({
           </View>
         )}
       </View>
-      {mode === 'results' && (
+      {mode === 'results' ? (
         <SearchResults search={search} onSelect={showResult} />
+      ) : (
+        <UnreadThreadsBar conversationId={conversationId} />
       )}
     </>
   );
@@ -144,5 +168,6 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     alignItems: 'center',
     paddingHorizontal: spacing.sm,
   },
+  unreadLine: { flexDirection: 'row', paddingHorizontal: spacing.listMargin },
   fill: { flex: 1 },
 }));

@@ -59,6 +59,8 @@ export function createUnreadIndex(
 
   const getUnreadEntries = (timeline: TimelineRef) =>
     unreadEntries.get(getTimelineId(timeline));
+  const listRangesFrom = (timeline: TimelineRef, minIndex: number) =>
+    removeRange(getUnreadEntries(timeline).indexRanges, [0, minIndex - 1]);
   const isEntryUnread = (timeline: TimelineRef, index: number) =>
     containsSequence(getUnreadEntries(timeline).indexRanges, index);
   const listUnreadTimelines = (conversationId: string) =>
@@ -239,10 +241,10 @@ export function createUnreadIndex(
       countSequences(getUnreadEntries(timeline).indexRanges),
     getMentionCount: (timeline: TimelineRef) =>
       getUnreadEntries(timeline).mentionIndexes.length,
-    getFirstUnreadIndex(timeline: TimelineRef, minIndex = 0): number | null {
-      const { indexRanges } = getUnreadEntries(timeline);
-      return removeRange(indexRanges, [0, minIndex - 1])[0]?.[0] ?? null;
-    },
+    getFirstUnreadIndex: (timeline: TimelineRef, minIndex = 0) =>
+      listRangesFrom(timeline, minIndex)[0]?.[0] ?? null,
+    countUnreadFrom: (timeline: TimelineRef, minIndex: number) =>
+      countSequences(listRangesFrom(timeline, minIndex)),
     /** Unsorted. Covers each message that a badge counts, itself or through a correction notice. */
     listUnreadMessageRanges(timeline: TimelineRef): SequenceRange[] {
       const { indexRanges, corrections } = getUnreadEntries(timeline);
