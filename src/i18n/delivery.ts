@@ -21,6 +21,7 @@ export const deliveryText = {
     payload_too_large: 'Not sent: too large',
     quota_exceeded: 'Not sent: photo storage is full',
     photo_missing: 'Not sent: a photo is missing',
+    case_not_sent: 'Not sent: its case was deleted',
   } satisfies Record<SendFailure, string>,
   failureReasons: {
     no_response:
@@ -34,6 +35,8 @@ export const deliveryText = {
       'Your photo storage on the server is full. It frees up as colleagues receive your photos.',
     photo_missing:
       'A photo in this message is no longer on this phone. Delete the message and add the photo again.',
+    case_not_sent:
+      'The case was deleted before it was sent, so nobody would know which patient this is about. Post the case again and reply there.',
   } satisfies Record<SendFailure, string>,
   failedTitle: 'Message not sent',
   notDeliveredTitle: 'Message not delivered',

@@ -2,6 +2,7 @@ import type { ExpiryDays, SuspensionReason } from '@wardline/protocol';
 import type { Session } from '../services/session';
 import type { Notice } from '../services/timeline/types';
 import { formatCount, formatNameList, isolateName } from './common';
+import { droppedActionText } from './droppedActions';
 
 const SUSPENSION_TEXT: Record<SuspensionReason, string> = {
   reregistered: 'registered on a new phone',
@@ -53,6 +54,8 @@ export function describeNotice(notice: Notice, session: Session): string {
       return `The safety code for ${people} differs from the one on this phone. Check with them by another route`;
     case 'messages_missed':
       return `${formatCount(notice.messageCount, 'message')} expired before reaching this phone`;
+    case 'action_dropped':
+      return droppedActionText.titles[notice.action];
     case 'log_restored':
       return 'The server was restored from a backup. Some recent messages may not have arrived';
     case 'message_corrected':

@@ -215,6 +215,11 @@ test('accessibility: a message fails after three server errors, and can be retri
 
   await chat.sendText('Give 5 mg');
   await chat.sendText('Give 50 mg');
+  await expect
+    .poll(() => phone.advanceTime(2000).then(() => refusalCount), {
+      intervals: [50],
+    })
+    .toBe(6);
   await expect(chat.getMark('Give 5 mg', 'Failed')).toBeVisible();
   await expect(chat.getMark('Give 50 mg', 'Failed')).toBeInViewport();
   expect(refusalCount).toBe(6);

@@ -8,6 +8,7 @@ import { MessageRow, type MessageRowProps } from '../message/MessageRow';
 import { ChatIntro } from './ChatIntro';
 import { CorrectionNotice } from './CorrectionNotice';
 import { DatePill } from './DatePill';
+import { DroppedActionNotice } from './DroppedActionNotice';
 import { SystemLine } from './SystemLine';
 import { UnreadDivider } from './UnreadDivider';
 
@@ -49,6 +50,14 @@ export const TimelineRowView = memo(function TimelineRowView({
           return (
             <CorrectionNotice
               entry={row.entry}
+              onShowMessage={messageRowProps.handlers.showMessage}
+            />
+          );
+        case 'action_dropped':
+          return (
+            <DroppedActionNotice
+              conversationId={timeline.conversationId}
+              notice={row.entry.notice}
               onShowMessage={messageRowProps.handlers.showMessage}
             />
           );

@@ -8,7 +8,9 @@ import {
 import pLimit from 'p-limit';
 import type { LocalStores } from '../localStores';
 import { createId } from '../runtime/createId';
+import { NetworkError } from '../runtime/errors';
 import { createEventChannel } from '../runtime/eventChannel';
+import { setListMembership } from '../runtime/lists';
 import { createKeyedRetryingTask } from '../runtime/retryingTask';
 import type { SessionContext } from '../sessionContext';
 import { createEndorsementSearch } from './admissionEndorsement';
@@ -47,7 +49,21 @@ export function createLogSync(
     readonly page: ServerFrameOf<'sync_page'>;
   }>();
   const completeSyncs = createEventChannel<ServerFrameOf<'ready'>>();
+  /** In memory, because it records that the store rejects writes. */
+  const unsavedConversationIds = context.changeTracker.createSignal<
+    readonly string[]
+  >([]);
   let initialSync: InitialSync | null = null;
+
+  function setUnsaved(conversationId: string, isUnsaved: boolean): void {
+    unsavedConversationIds.set(
+      setListMembership(
+        unsavedConversationIds.get(),
+        conversationId,
+        isUnsaved,
+      ),
+    );
+  }
 
   async function requestPage(
     conversationId: string,
@@ -139,9 +155,15 @@ export function createLogSync(
       } else {
         await logApplier.applyEvents(events);
       }
+      setUnsaved(conversationId, false);
     } catch (error) {
       staleConversationIds.add(conversationId);
-      if (!(error instanceof ChainFaultError)) {
+      if (error instanceof NetworkError || error instanceof ProtocolError) {
+        throw error;
+      }
+      const isChainFault = error instanceof ChainFaultError;
+      setUnsaved(conversationId, !isChainFault);
+      if (!isChainFault) {
         throw error;
       }
       if (
@@ -240,6 +262,9 @@ export function createLogSync(
       socket.isConnected() &&
       !staleConversationIds.has(conversationId) &&
       !fetchingConversationIds.has(conversationId),
+
+    /** True from a failure to store received events until their conversation has caught up. */
+    hasUnsavedEvents: () => unsavedConversationIds.get().length > 0,
 
     /** Includes the conversations whose admission of this device has yet to be fetched. */
     listUnsyncedIds: () => [

@@ -5,6 +5,7 @@ import {
 } from '@wardline/protocol';
 import { decryptMessage } from '../e2ee/messageCipher';
 import type { LocalStores } from '../localStores';
+import { settleOwnEvent } from '../messaging/actionOutcome';
 import type { SessionContext } from '../sessionContext';
 import type { PayloadApplier } from '../timeline/payloadApplier';
 
@@ -18,10 +19,12 @@ export function computeSenderOrder(
 
 /** Returns the function that deduplicates, decrypts and verifies a message event, and applies its payload. */
 export function createMessageApplier(
-  { crypto, userId }: SessionContext,
-  { conversations, timelines, outbox }: LocalStores,
+  context: SessionContext,
+  stores: LocalStores,
   payloadApplier: PayloadApplier,
 ) {
+  const { crypto, userId } = context;
+  const { conversations, timelines, outbox } = stores;
   return (event: MessageLogEvent): void => {
     const { conversationId, messageId, senderId, sentAt, sequence, epoch } =
       event;
@@ -68,8 +71,8 @@ export function createMessageApplier(
         ? decodePayload(plaintext.payloadJson)
         : (outboxItem?.payload ?? null),
     );
-    if (outboxItem) {
-      outbox.removeItem(outboxItem);
+    if (senderId === userId) {
+      settleOwnEvent(context, stores, event);
     }
   };
 }

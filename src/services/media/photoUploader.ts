@@ -11,6 +11,7 @@ import pLimit from 'p-limit';
 import {
   getItemPhotos,
   isAwaitingUpload,
+  MIN_RETRY_DURATION_MS,
   type OutboxItem,
 } from '../messaging/outbox';
 import { createKeyedRetryingTask } from '../runtime/retryingTask';
@@ -93,6 +94,13 @@ export function startPhotoUploader(
     );
   }
 
+  function unblockLaterItems(ref: MessageRef): void {
+    const item = outbox.getItem(ref);
+    if (item && !item.hasUploadFailed && canUpload(ref.conversationId)) {
+      outbox.updateItem(ref, { hasUploadFailed: true });
+    }
+  }
+
   async function uploadPhotos(ref: MessageRef): Promise<void> {
     try {
       let item = outbox.getItem(ref);
@@ -112,11 +120,11 @@ export function startPhotoUploader(
         return outbox.updateItem(ref, { failure });
       }
       // Going offline is not a failure, so the message keeps its position in the queue.
-      if (
-        canUpload(ref.conversationId) &&
-        !outbox.getItem(ref)?.hasUploadFailed
-      ) {
-        outbox.updateItem(ref, { hasUploadFailed: true });
+      if (canUpload(ref.conversationId)) {
+        scheduler.startTimer(
+          () => unblockLaterItems(ref),
+          MIN_RETRY_DURATION_MS,
+        );
       }
       throw error;
     } finally {

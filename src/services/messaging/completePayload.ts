@@ -46,7 +46,7 @@ export function completePayload(
     return payload;
   }
 
-  // A change of period that has failed no longer holds up later messages, and they must still carry it.
+  // A failed `set_expiry` item does not block the queue; later payloads still use its `expiryDays`.
   const messageExpiryDays = outbox
     .listItems(conversationId)
     .reduce(
@@ -57,10 +57,6 @@ export function completePayload(
       expiryDays,
     );
   const { quote, thread } = payload;
-  // A reply overtakes a queued card whose photo upload has failed.
-  const queuedCard =
-    thread &&
-    outbox.getItem({ conversationId, messageId: thread.caseId })?.payload;
   const original =
     quote && timelines.findMessage(conversationId, quote.messageId);
   return {
@@ -77,8 +73,7 @@ export function completePayload(
       thread: {
         ...thread,
         title:
-          cases.getCaseTitle({ conversationId, caseId: thread.caseId }) ??
-          (queuedCard?.kind === 'case' ? queuedCard.details.title : ''),
+          cases.getCaseTitle({ conversationId, caseId: thread.caseId }) ?? '',
       },
     }),
   };

@@ -3,8 +3,9 @@ import type { MessagingServices } from '../session';
 import { createTombstone } from '../timeline/applyMessageAction';
 import { isLocallyDeleted } from '../timeline/messageContent';
 import type { MessageEntry, MessageRef } from '../timeline/types';
-import { isShownOnBubble } from './outbox';
-import { getReadOnlyReason } from './sendRestriction';
+import { reportDroppedAction } from './actionOutcome';
+import { isAwaitingUpload, isShownOnBubble } from './outbox';
+import { canWriteInChat, getReadOnlyReason } from './sendRestriction';
 
 export type DeletionScope = 'everyone' | 'device';
 
@@ -66,4 +67,32 @@ export function deleteForEveryone(
     });
     requestCompaction();
   });
+}
+
+/** Deletes a message that was unsent when the user chose to. Returns false if it has been sent since. */
+export function withdrawMessage(
+  services: MessagingServices,
+  ref: MessageRef,
+): boolean {
+  const { store, outbox, composer } = services;
+  const item = outbox.getItem(ref);
+  store.runTransaction(() => {
+    if (
+      item &&
+      (isAwaitingUpload(item) || !canWriteInChat(services, ref.conversationId))
+    ) {
+      return composer.deleteForMe(ref);
+    }
+    deleteForEveryone(services, ref);
+    if (!item) {
+      reportDroppedAction(
+        services,
+        services,
+        ref,
+        'cancel_send',
+        'already_sent',
+      );
+    }
+  });
+  return !!item;
 }

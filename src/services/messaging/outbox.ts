@@ -4,6 +4,7 @@ import {
   MINUTE_MS,
   type Payload,
   type PhotoAttachment,
+  SECOND_MS,
 } from '@wardline/protocol';
 import { createEventChannel } from '../runtime/eventChannel';
 import { setListMembership } from '../runtime/lists';
@@ -19,7 +20,11 @@ export type SendFailure =
   | 'conversation_closed'
   | 'payload_too_large'
   | 'quota_exceeded'
-  | 'photo_missing';
+  | 'photo_missing'
+  | 'case_not_sent';
+
+/** An item that keeps failing blocks later ones for this long, so that a short outage does not change their order. */
+export const MIN_RETRY_DURATION_MS = 30 * SECOND_MS;
 
 export interface OutboxItem extends MessageRef {
   /** Holds no text copied from other messages. That is added at send time, so a deletion leaves none here. */
@@ -32,6 +37,8 @@ export interface OutboxItem extends MessageRef {
   /** A message or correction that the user wrote later was sent first. */
   readonly isOvertaken?: boolean;
   readonly attemptCount: number;
+  /** The timeouts and delays of those attempts. Ignored while `attemptCount` is 0. */
+  readonly retryDurationMs?: number;
   /** Null while the item is queued. */
   readonly failure: SendFailure | null;
   /** An item whose photos have no `objectKey` holds up later items until this is set. */
@@ -65,13 +72,36 @@ export function isAwaitingUpload(item: OutboxItem): boolean {
   return getItemPhotos(item).some(photo => photo.objectKey === null);
 }
 
-/** Names the setting that `payload` overwrites. Receivers apply settings in log order, not by the sender's counter. */
-function getSettingKey(payload: Payload): string | null {
-  if (payload.kind === 'pin') {
-    return `pin/${payload.messageId}`;
+/** The message that `item` acts on, or its own id. */
+export function getSubjectMessageId({
+  payload,
+  messageId,
+}: OutboxItem): string {
+  if (isMessageAction(payload)) {
+    return payload.targetMessageId;
   }
-  return payload.kind === 'set_expiry' || payload.kind === 'restrict_urgency'
-    ? payload.kind
+  if (payload.kind === 'pin') {
+    return payload.messageId;
+  }
+  return payload.kind === 'reopen_case' ? payload.caseId : messageId;
+}
+
+const OVERWRITING_KINDS: readonly Payload['kind'][] = [
+  'edit',
+  'reaction',
+  'vote',
+  'acknowledge',
+  'pin',
+  'set_expiry',
+  'restrict_urgency',
+];
+
+/** Names the value that `item` overwrites. */
+function getValueKey(item: OutboxItem): string | null {
+  const { kind } = item.payload;
+  const subjectId = getSubjectMessageId(item);
+  return OVERWRITING_KINDS.includes(kind)
+    ? `${kind}/${subjectId === item.messageId ? '' : subjectId}`
     : null;
 }
 
@@ -102,6 +132,29 @@ export function createOutbox(context: SessionContext) {
     return messageIds
       .get(conversationId)
       .flatMap(messageId => getItem({ conversationId, messageId }) ?? []);
+  }
+
+  /** The message itself while it is unsent, and the unsent actions on it. */
+  function listItemsOfMessage({
+    conversationId,
+    messageId,
+  }: MessageRef): OutboxItem[] {
+    return listItems(conversationId).filter(
+      item =>
+        (isMessageAction(item.payload)
+          ? item.payload.targetMessageId
+          : item.messageId) === messageId,
+    );
+  }
+
+  /** `item` and the others that overwrite the same value. */
+  function listItemsOfValue(item: OutboxItem): OutboxItem[] {
+    const valueKey = getValueKey(item);
+    return valueKey
+      ? listItems(item.conversationId).filter(
+          other => getValueKey(other) === valueKey,
+        )
+      : [item];
   }
 
   function saveItem(
@@ -138,17 +191,36 @@ export function createOutbox(context: SessionContext) {
     getItem,
     listConversationIds: conversationIds.get,
     listItems,
-    /** The message itself while it is unsent, and the unsent actions on it. */
-    listItemsOfMessage: ({ conversationId, messageId }: MessageRef) =>
-      listItems(conversationId).filter(
-        item =>
-          (isMessageAction(item.payload)
-            ? item.payload.targetMessageId
-            : item.messageId) === messageId,
-      ),
+    listItemsOfMessage,
+    isSuperseded: (item: OutboxItem) =>
+      listItemsOfValue(item).some(other => other.counter > item.counter),
     hasEverSent: (conversationId: string) => counters.get(conversationId) > 0,
     /** Listeners run inside the transaction. */
     onItemChange: changes.addListener,
+
+    /** The change to a sent message that this device shows and others do not have. */
+    findUnsentChange(ref: MessageRef): 'edit' | 'delete' | null {
+      const kinds = getItem(ref)
+        ? []
+        : listItemsOfMessage(ref).map(({ payload }) => payload.kind);
+      return (
+        (['delete', 'edit'] as const).find(kind => kinds.includes(kind)) ?? null
+      );
+    },
+
+    /** The unsent message without which receivers would ignore or misread `item`: its target, case card or quote. */
+    findPrerequisite(item: OutboxItem): OutboxItem | undefined {
+      const { conversationId, payload } = item;
+      const requiredIds = isContentPayload(payload)
+        ? [payload.thread?.caseId, payload.quote?.messageId]
+        : [getSubjectMessageId(item)];
+      return requiredIds
+        .flatMap(
+          messageId =>
+            (messageId && getItem({ conversationId, messageId })) || [],
+        )
+        .find(other => other.messageId !== item.messageId);
+    },
 
     /** The failure that the user sees for `unsentItems`. A replaced device can never send a queued one. */
     findDisplayedFailure(
@@ -189,19 +261,15 @@ export function createOutbox(context: SessionContext) {
       }
     },
 
-    /** Also removes earlier values of the same setting that the item has overtaken, because their retry would undo it. */
+    /** Also removes earlier writes of the same value that the item has overtaken, because their retry would undo it. */
     removeItem(ref: MessageRef): void {
       const item = getItem(ref);
       if (!item) {
         return;
       }
-      const settingKey = getSettingKey(item.payload);
-      const removedItems = settingKey
-        ? listItems(item.conversationId).filter(
-            ({ payload, counter }) =>
-              counter <= item.counter && getSettingKey(payload) === settingKey,
-          )
-        : [item];
+      const removedItems = listItemsOfValue(item).filter(
+        ({ counter }) => counter <= item.counter,
+      );
       store.runTransaction(() =>
         removedItems.forEach(removed => saveItem(removed, 'removed')),
       );

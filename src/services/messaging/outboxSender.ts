@@ -3,9 +3,10 @@ import {
   findMember,
   hasErrorCode,
   isContentPayload,
-  isMessageAction,
   MINUTE_MS,
   ProtocolError,
+  REQUEST_TIMEOUT_MS,
+  SECOND_MS,
 } from '@wardline/protocol';
 import type { ConversationServices } from '../conversations/conversationLog';
 import { computeSenderOrder } from '../conversations/messageApplier';
@@ -14,22 +15,26 @@ import { NetworkError } from '../runtime/errors';
 import { createKeyedRetryingTask } from '../runtime/retryingTask';
 import { getRetryDelayMs } from '../runtime/scheduler';
 import type { SessionContext } from '../sessionContext';
+import { isLocallyDeleted } from '../timeline/messageContent';
+import { settleItem } from './actionOutcome';
 import { completePayload } from './completePayload';
 import {
+  getSubjectMessageId,
   isAwaitingUpload,
   isShownOnBubble,
+  MIN_RETRY_DURATION_MS,
   type OutboxItem,
-  type SendFailure,
 } from './outbox';
 import { getSendRestriction } from './sendRestriction';
 
 const MAX_SEND_ATTEMPT_COUNT = 3;
+const FIRST_RETRY_DELAY_MS = 5 * SECOND_MS;
 const ACTION_RETRY_DELAY_MS = MINUTE_MS;
 
 /**
  * Sends each conversation's outbox in order, one item at a time, encrypting at send time.
  * An attempt is a timeout or a server error for a `send`. Being offline, `stale_epoch` and `rate_limited` are not.
- * After three attempts an item fails and no longer holds up later ones.
+ * After three attempts that span `MIN_RETRY_DURATION_MS`, an item fails and stops blocking later ones.
  */
 export function startOutboxSender(
   context: SessionContext,
@@ -43,18 +48,55 @@ export function startOutboxSender(
     keyRotation,
     payloadApplier,
     contacts,
+    timelines,
+    cases,
   } = services;
 
-  /** Actions retry by themselves. One that no bubble shows is dropped when it is refused permanently. */
-  function failItem(item: OutboxItem, failure: SendFailure): void {
-    if (!isShownOnBubble(item) && failure !== 'no_response') {
-      return outbox.removeItem(item);
+  /** The item's bubble shows the failure. Without a bubble, a notice does. */
+  function rejectItem(
+    item: OutboxItem,
+    failure: 'not_member' | 'conversation_closed',
+  ): void {
+    const { conversationId } = item;
+    const messageId = getSubjectMessageId(item);
+    const message = timelines.findMessage(conversationId, messageId);
+    const hasBubble = message
+      ? !isLocallyDeleted(message.content)
+      : !!outbox.getItem({ conversationId, messageId });
+    if (isShownOnBubble(item) && hasBubble) {
+      outbox.updateItem(item, { failure });
+    } else {
+      settleItem(context, services, item, failure);
     }
-    outbox.updateItem(item, { failure });
-    scheduler.startTimer(
-      () => requeueFailedActions(item.conversationId),
-      ACTION_RETRY_DELAY_MS,
-    );
+  }
+
+  /** Resolves when the next attempt is due. A failed action is queued again later, and a failed message by the user. */
+  async function recordFailedAttempt(
+    item: OutboxItem,
+    hasTimedOut: boolean,
+  ): Promise<void> {
+    const attemptCount = item.attemptCount + 1;
+    const elapsedMs =
+      (attemptCount > 1 ? (item.retryDurationMs ?? 0) : 0) +
+      (hasTimedOut ? REQUEST_TIMEOUT_MS : 0);
+    const remainingMs = Math.max(0, MIN_RETRY_DURATION_MS - elapsedMs);
+    if (attemptCount >= MAX_SEND_ATTEMPT_COUNT && remainingMs === 0) {
+      outbox.updateItem(item, { failure: 'no_response' });
+      scheduler.startTimer(
+        () => requeueFailedActions(item.conversationId),
+        ACTION_RETRY_DELAY_MS,
+      );
+    } else if (hasTimedOut) {
+      outbox.updateItem(item, { attemptCount, retryDurationMs: elapsedMs });
+      socket.checkConnection();
+    } else {
+      const delayMs = attemptCount === 1 ? FIRST_RETRY_DELAY_MS : remainingMs;
+      outbox.updateItem(item, {
+        attemptCount,
+        retryDurationMs: elapsedMs + delayMs,
+      });
+      await scheduler.waitForDelay(delayMs);
+    }
   }
 
   function requeueFailedActions(conversationId: string): void {
@@ -91,7 +133,7 @@ export function startOutboxSender(
         { ...outbox.getPendingOrigin(item), position, order },
         completePayload(services, conversationId, outbox.getTimedPayload(item)),
       );
-      outbox.removeItem(item);
+      settleItem(context, services, item);
     });
   }
 
@@ -164,16 +206,7 @@ export function startOutboxSender(
         return;
       }
     }
-    const attemptCount = item.attemptCount + 1;
-    if (attemptCount >= MAX_SEND_ATTEMPT_COUNT) {
-      return failItem(item, 'no_response');
-    }
-    outbox.updateItem(item, { attemptCount });
-    if (error instanceof NetworkError) {
-      socket.checkConnection();
-    } else {
-      await scheduler.waitForDelay(getRetryDelayMs(attemptCount));
-    }
+    await recordFailedAttempt(item, error instanceof NetworkError);
   }
 
   async function sendItem(item: OutboxItem): Promise<void> {
@@ -209,16 +242,21 @@ export function startOutboxSender(
     );
   }
 
-  /** An action waits for its message, because receivers ignore an action on a message that they do not have. */
   function isDeferred(item: OutboxItem): boolean {
-    const { conversationId, payload } = item;
-    const targetId =
-      payload.kind === 'pin'
-        ? payload.messageId
-        : isMessageAction(payload) && payload.targetMessageId;
-    return targetId
-      ? !!outbox.getItem({ conversationId, messageId: targetId })
-      : isAwaitingUpload(item) && item.hasUploadFailed;
+    return (
+      !!outbox.findPrerequisite(item) ||
+      (isAwaitingUpload(item) && item.hasUploadFailed)
+    );
+  }
+
+  /** The user deleted the case's card before it was sent, so the reply would name no patient. */
+  function isOrphanedReply({ conversationId, payload }: OutboxItem): boolean {
+    const caseId = isContentPayload(payload) && payload.thread?.caseId;
+    return (
+      !!caseId &&
+      !cases.getCase({ conversationId, caseId }) &&
+      !outbox.getItem({ conversationId, messageId: caseId })
+    );
   }
 
   /** Fails the items that can never be sent, and returns the next one that can be sent now. */
@@ -231,11 +269,16 @@ export function startOutboxSender(
         ? getSendRestriction(context, services, conversationId)
         : null;
     if (restriction === 'not_member' || restriction === 'conversation_closed') {
-      queuedItems.forEach(item => failItem(item, restriction));
+      queuedItems.forEach(item => rejectItem(item, restriction));
     }
-    const item = restriction
-      ? undefined
-      : queuedItems.find(queued => !isDeferred(queued));
+    if (restriction) {
+      return undefined;
+    }
+    const item = queuedItems.find(queued => !isDeferred(queued));
+    if (item && isOrphanedReply(item)) {
+      outbox.updateItem(item, { failure: 'case_not_sent' });
+      return takeNextItem(conversationId);
+    }
     return item && !isAwaitingUpload(item) ? item : undefined;
   }
 

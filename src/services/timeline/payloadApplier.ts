@@ -8,6 +8,7 @@ import {
   type UnsupportedPayload,
 } from '@wardline/protocol';
 import type { LocalStores } from '../localStores';
+import { settleItem } from '../messaging/actionOutcome';
 import { hasFailedPermanently } from '../messaging/outbox';
 import type { SessionContext } from '../sessionContext';
 import {
@@ -211,15 +212,16 @@ export function createPayloadApplier(
 
   /** After a deletion on this device only, a correction that can still be sent stays queued, because others have the original. */
   function discardObsoleteActions(tombstone: MessageEntry): void {
-    outbox
-      .listItemsOfMessage(tombstone)
-      .filter(
-        item =>
-          hasFailedPermanently(item) ||
-          (item.payload.kind === 'edit' &&
-            !isLocallyDeleted(tombstone.content)),
-      )
-      .forEach(outbox.removeItem);
+    for (const item of outbox.listItemsOfMessage(tombstone)) {
+      if (hasFailedPermanently(item)) {
+        outbox.removeItem(item);
+      } else if (
+        item.payload.kind === 'edit' &&
+        !isLocallyDeleted(tombstone.content)
+      ) {
+        settleItem(context, stores, item);
+      }
+    }
   }
 
   timelines.onMessageChange(({ message }) => {

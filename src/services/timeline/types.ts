@@ -1,6 +1,8 @@
 import type {
   CaseDetails,
+  ChatAction,
   ExpiryDays,
+  MessageAction,
   PhotoAttachment,
   Poll,
   Profession,
@@ -120,7 +122,32 @@ export interface MessageEntry extends TimelineRef, MessageRef, RevisionTimes {
   };
 }
 
+export type DroppedAction =
+  | Exclude<(MessageAction | ChatAction)['kind'], 'shared_state'>
+  | 'unpin'
+  | 'mark_urgent'
+  | 'cancel_send';
+
+export type DropReason =
+  | 'poll_closed'
+  | 'message_corrected'
+  | 'message_deleted'
+  | 'urgency_withdrawn'
+  | 'already_sent'
+  | 'not_allowed'
+  | 'not_member'
+  | 'conversation_closed';
+
+/** The user's own action had no effect. `targetMessageId` names no message when the action was a setting. */
+export interface DroppedActionNotice {
+  readonly kind: 'action_dropped';
+  readonly action: DroppedAction;
+  readonly reason: DropReason;
+  readonly targetMessageId: string;
+}
+
 export type Notice = Readonly<
+  | DroppedActionNotice
   | {
       kind: 'group_created' | 'group_closed' | 'member_left' | 'case_reopened';
       actorId: string;

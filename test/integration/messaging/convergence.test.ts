@@ -124,14 +124,14 @@ function observeChat({ session }: HeadlessDevice, conversationId: string) {
     session.timelineReader.listItems(timeline, 0).map(item => item.entry),
   );
   const unreadCounts = timelines.map(session.unread.getUnreadCount);
-  const isMembershipNotice = entry =>
-    /^(group|member)/.test(entry.notice?.kind ?? '');
+  const isDeviceSpecificNotice = entry =>
+    /^(group|member|action_dropped)/.test(entry.notice?.kind ?? '');
   return {
     shared: {
       settings: session.chatSettings.getSettings(conversationId),
       entries: entries
         .flat()
-        .filter(entry => !isMembershipNotice(entry))
+        .filter(entry => !isDeviceSpecificNotice(entry))
         .map(entry => ({ ...entry, isUnread: undefined })),
     },
     unreadCounts,

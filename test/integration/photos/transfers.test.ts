@@ -91,12 +91,14 @@ test('going offline during an upload keeps the order of the queue', async () => 
   expect(alice.listTexts(conversationId)).toEqual(['first', 'second']);
 });
 
-test('a failing upload stays queued beyond three attempts and does not hold up later messages', async () => {
+test('a failing upload stays queued beyond three attempts and stops blocking later messages', async () => {
   const { alice, bob, conversationId, uploads } = await createInterceptedPair();
   uploads.handleRequest = respondWithStatus(503);
   const ref = await queuePhotos(alice, conversationId, { caption: 'photo' });
-  await alice.sendText(conversationId, 'text');
+  const messageId = alice.queueText(conversationId, 'text');
   await waitUntil(() => uploads.requestCount > 3);
+  alice.platform.clock.advanceTime(30_000);
+  await alice.waitForMessage(conversationId, messageId);
   expect(alice.session.outbox.getItem(ref)).toMatchObject({
     failure: null,
     attemptCount: 0,
