@@ -1,4 +1,5 @@
 import type { ContentPayload } from '@wardline/protocol';
+import type { Contacts } from '../contacts/contacts';
 import type { ConversationStore } from '../conversations/conversationStore';
 import { createEventChannel } from '../runtime/eventChannel';
 import { setListMembership } from '../runtime/lists';
@@ -31,6 +32,8 @@ export interface CaseRecord extends CaseRef {
   readonly cardMessageIds: readonly string[];
   /** The title that replies carry. Set only while this device has never had a card. */
   readonly claimedTitle: string | null;
+  /** The sender of `claimedTitle`, if blocked when it arrived. */
+  readonly blockedClaimantId?: string;
   readonly isResolved: boolean;
   readonly conclusionMessageId: string | null;
   /** From then on, this device knows `isResolved` from the log. */
@@ -48,7 +51,12 @@ export function createCaseStore(
   {
     timelines,
     conversations,
-  }: { timelines: TimelineStore; conversations: ConversationStore },
+    contacts,
+  }: {
+    timelines: TimelineStore;
+    conversations: ConversationStore;
+    contacts: Contacts;
+  },
 ) {
   const records = store.openTable<CaseRecord>('case');
   const caseIds = store.openTable<readonly string[]>('caseIds', []);
@@ -63,6 +71,14 @@ export function createCaseStore(
   const closures = createEventChannel<CaseRef>();
 
   const getCase = (ref: CaseRef) => records.get(getTimelineId(ref));
+
+  function isClaimantBlocked(ref: CaseRef): boolean {
+    const claimantId = getCase(ref)?.blockedClaimantId;
+    return !!claimantId && contacts.isBlocked(claimantId);
+  }
+
+  const getClaimedTitle = (ref: CaseRef) =>
+    isClaimantBlocked(ref) ? null : (getCase(ref)?.claimedTitle ?? null);
 
   /** A case whose card was deleted is not open. */
   function isCaseOpen(ref: CaseRef): boolean {
@@ -179,6 +195,7 @@ export function createCaseStore(
         caseId: thread.caseId,
         authorId: thread.authorId,
         claimedTitle: thread.title || null,
+        ...(contacts.isBlocked(senderId) && { blockedClaimantId: senderId }),
       });
       timelines.appendNotice(getMainTimeline(conversationId), origin.sentAt, {
         kind: 'earlier_case',
@@ -186,6 +203,18 @@ export function createCaseStore(
       });
     }
     const record = thread && getCase({ conversationId, ...thread });
+    if (
+      thread &&
+      record?.blockedClaimantId &&
+      record.cardMessageIds.length === 0 &&
+      !contacts.isBlocked(senderId)
+    ) {
+      updateCase(record, {
+        authorId: thread.authorId,
+        claimedTitle: thread.title || null,
+        blockedClaimantId: undefined,
+      });
+    }
     return payload.kind === 'conclusion' &&
       !(record && canManageCase(record, senderId))
       ? { ...payload, kind: 'text' }
@@ -235,14 +264,14 @@ export function createCaseStore(
     getCase,
     findCard,
     isCaseOpen,
+    isClaimantBlocked,
+    getClaimedTitle,
     canManageCase,
     admitPayload,
     updateCase,
     /** Null when the case was deleted. */
     getCaseTitle: (ref: CaseRef) =>
-      findCard(ref)?.content.details.title ??
-      getCase(ref)?.claimedTitle ??
-      null,
+      findCard(ref)?.content.details.title ?? getClaimedTitle(ref),
     listCaseConversationIds: caseConversationIds.get,
     /** The `RECENT_CASE_COUNT` cases with the latest activity, across chats. */
     listRecentCases: (): readonly CaseRef[] => recentCases.get(),

@@ -60,7 +60,7 @@ export function getCaseView(
   const cardMessage = getMessage(record?.cardMessageIds[0] ?? caseId);
   const card =
     cardMessage?.content.kind === 'case' ? (cardMessage as CaseCard) : null;
-  const title = card?.content.details.title ?? record?.claimedTitle ?? null;
+  const title = card?.content.details.title ?? cases.getClaimedTitle(ref);
   const isResolved = applyQueuedResolution(services, ref, !!record?.isResolved);
   const conclusion =
     isResolved && record?.conclusionMessageId

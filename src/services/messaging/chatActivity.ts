@@ -1,9 +1,10 @@
 import type { Contacts } from '../contacts/contacts';
+import type { ConversationStore } from '../conversations/conversationStore';
 import { setListMembership } from '../runtime/lists';
 import type { SessionContext } from '../sessionContext';
-import { getEntryAuthorId } from '../timeline/messageContent';
-import type { TimelineStore } from '../timeline/timelineStore';
-import type { TimelineRef } from '../timeline/types';
+import { isFromBlockedUser } from '../timeline/blockedEntries';
+import { getMainTimeline, type TimelineStore } from '../timeline/timelineStore';
+import type { TimelineEntry, TimelineRef } from '../timeline/types';
 
 interface Activity {
   readonly lastActivityAt: number;
@@ -14,7 +15,15 @@ interface Activity {
 /** The order of the chat list. A chat enters it with its first entry. */
 export function createChatActivity(
   { store }: SessionContext,
-  { timelines, contacts }: { timelines: TimelineStore; contacts: Contacts },
+  {
+    timelines,
+    contacts,
+    conversations,
+  }: {
+    timelines: TimelineStore;
+    contacts: Contacts;
+    conversations: ConversationStore;
+  },
 ) {
   const activities = store.openTable<Activity>('chatActivity', {
     lastActivityAt: 0,
@@ -47,11 +56,40 @@ export function createChatActivity(
     }
   }
 
+  function isActivity(entry: TimelineEntry): boolean {
+    const { conversationId } = entry;
+    // The reply that follows an `earlier_case` notice decides.
+    if (entry.type === 'notice' && entry.notice.kind === 'earlier_case') {
+      return false;
+    }
+    // An accepted admission lists its group, whoever signed it.
+    return (
+      !isFromBlockedUser(contacts, entry) ||
+      (activities.get(conversationId).lastActivityAt === 0 &&
+        conversations.getConversation(conversationId).kind === 'group')
+    );
+  }
+
   timelines.onEntryAppended(entry => {
-    const authorId = getEntryAuthorId(entry);
-    const isListed = activities.get(entry.conversationId).lastActivityAt > 0;
-    if (!(isListed && authorId && contacts.isBlocked(authorId))) {
+    if (isActivity(entry)) {
       recordActivity(entry, entry.sentAt);
+    }
+  });
+
+  contacts.onBlockChange(({ userId, isBlocked }) => {
+    const conversationId = conversations.directConversationIds.get(userId);
+    if (conversationId && !isBlocked) {
+      const timeline = getMainTimeline(conversationId);
+      const entry = timelines.getEntry(
+        timeline,
+        timelines.getLength(timeline) - 1,
+      );
+      if (
+        entry &&
+        entry.sentAt > activities.get(conversationId).lastActivityAt
+      ) {
+        recordActivity(timeline, entry.sentAt);
+      }
     }
   });
 

@@ -175,8 +175,8 @@ export function createChatList(
         chatActivity.getActivity(conversationId);
       const unreadTimelines = unread.listUnreadTimelines(conversationId);
       const lastItem =
-        timelineReader.getLastItem({ conversationId, caseId }) ??
-        timelineReader.getLastItem(getMainTimeline(conversationId));
+        timelineReader.getLastPreviewItem({ conversationId, caseId }) ??
+        timelineReader.getLastPreviewItem(getMainTimeline(conversationId));
       return {
         ...conversations.getConversation(conversationId),
         conversationId,

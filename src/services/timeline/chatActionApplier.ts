@@ -1,6 +1,7 @@
 import type { ChatAction } from '@wardline/protocol';
 import type { LocalStores } from '../localStores';
 import type { SessionContext } from '../sessionContext';
+import { createBlockedPeerFilter } from './blockedPeerFilter';
 import { applyPin } from './chatSettings';
 import { createSharedStateApplier } from './sharedStateApplier';
 import { getMainTimeline } from './timelineStore';
@@ -14,6 +15,7 @@ export function createChatActionApplier(
   const { userId } = context;
   const { conversations, timelines, chatSettings, cases, unread, contacts } =
     stores;
+  const discardBlockedPeerAction = createBlockedPeerFilter(context, stores);
   const applySharedState = createSharedStateApplier(context, stores);
 
   function appendNotice(origin: PayloadOrigin, notice: Notice): void {
@@ -76,7 +78,10 @@ export function createChatActionApplier(
     if (action.kind === 'reopen_case') {
       return reopenCase(origin, action.caseId);
     }
-    if (!conversations.canManageChat(conversationId, actorId)) {
+    if (
+      !conversations.canManageChat(conversationId, actorId) ||
+      discardBlockedPeerAction(origin, action)
+    ) {
       return;
     }
     switch (action.kind) {
@@ -101,7 +106,13 @@ export function createChatActionApplier(
           isUrgencyRestricted: action.isUrgencyRestricted,
         });
       case 'shared_state':
-        return applySharedState(origin, action);
+        // A shared copy is its sender's text under another author's name.
+        return applySharedState(
+          origin,
+          contacts.isBlocked(actorId)
+            ? { ...action, pinnedMessages: [] }
+            : action,
+        );
     }
   };
 }

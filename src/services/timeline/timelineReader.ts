@@ -8,9 +8,9 @@ import type { LocalStores } from '../localStores';
 import type { OutboxItem } from '../messaging/outbox';
 import type { SessionContext } from '../sessionContext';
 import { applyMessageAction } from './applyMessageAction';
+import { isFromBlockedUser, isHiddenByBlock } from './blockedEntries';
 import {
   convertPayloadToEntry,
-  getEntryAuthorId,
   getLatestRevision,
   getRevisionText,
   isLocallyDeleted,
@@ -87,8 +87,7 @@ export function createTimelineReader(
   }
 
   function isEntryVisible(entry: TimelineEntry): boolean {
-    const authorId = getEntryAuthorId(entry);
-    if (authorId && contacts.isBlocked(authorId)) {
+    if (isHiddenByBlock(contacts, entry)) {
       return false;
     }
     if (entry.type === 'message') {
@@ -100,7 +99,11 @@ export function createTimelineReader(
     }
     const { conversationId, notice } = entry;
     if (notice.kind === 'earlier_case') {
-      return hasReplies(conversationId, notice.caseId);
+      const { caseId } = notice;
+      return (
+        hasReplies(conversationId, caseId) &&
+        !cases.isClaimantBlocked({ conversationId, caseId })
+      );
     }
     return (
       !('messageId' in notice) ||
@@ -220,6 +223,32 @@ export function createTimelineReader(
       : undefined;
   }
 
+  /** The last queued message, or else the last visible entry for which `shouldSkip` is false. */
+  function findLastItem(
+    timeline: TimelineRef,
+    shouldSkip?: (entry: TimelineEntry) => boolean,
+  ): TimelineItem | undefined {
+    const endIndex = timelines.getLength(timeline);
+    const queuedItem = listItems(timeline, endIndex).at(-1);
+    if (queuedItem) {
+      return queuedItem;
+    }
+    for (const { index, entry } of iterateVisibleEntries(
+      timeline,
+      endIndex - 1,
+      -1,
+    )) {
+      if (!shouldSkip?.(entry)) {
+        return createItem(
+          index,
+          entry,
+          outbox.listItems(timeline.conversationId),
+        );
+      }
+    }
+    return undefined;
+  }
+
   return {
     isEntryVisible,
     listItems,
@@ -227,11 +256,10 @@ export function createTimelineReader(
     findPageEnd,
     findPreviousEntry,
     getMessage,
-    getLastItem: (timeline: TimelineRef) =>
-      listItems(
-        timeline,
-        findPageStart(timeline, timelines.getLength(timeline), 1),
-      ).at(-1),
+    getLastItem: (timeline: TimelineRef) => findLastItem(timeline),
+    /** Also skips the membership notices of blocked people, which the timeline shows. */
+    getLastPreviewItem: (timeline: TimelineRef) =>
+      findLastItem(timeline, entry => isFromBlockedUser(contacts, entry)),
 
     /** The timeline's length when no visible entry is at or after `index`. */
     findNextVisibleIndex(timeline: TimelineRef, index: number): number {
