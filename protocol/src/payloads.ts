@@ -20,7 +20,9 @@ export const EXPIRY_DAY_OPTIONS = [0, 1, 7, 30, 90] as const;
 export type ExpiryDays = (typeof EXPIRY_DAY_OPTIONS)[number];
 const expiryDaysSchema = z.literal(EXPIRY_DAY_OPTIONS);
 
-export const messageTextSchema = createTextSchema(1, limits.MAX_TEXT_LENGTH);
+export const messageTextSchema = createTextSchema(1, limits.MAX_TEXT_LENGTH, {
+  isMultiline: true,
+});
 const userIdsSchema = z
   .array(idSchema)
   .max(limits.MAX_GROUP_MEMBER_COUNT)
@@ -39,7 +41,9 @@ const photoAttachmentSchema = z.object({
 export type PhotoAttachment = z.infer<typeof photoAttachmentSchema>;
 const photosSchema = z.array(photoAttachmentSchema).max(limits.MAX_PHOTO_COUNT);
 
-const caseFieldSchema = createTextSchema(0, limits.MAX_CASE_FIELD_LENGTH);
+const caseFieldSchema = createTextSchema(0, limits.MAX_CASE_FIELD_LENGTH, {
+  isMultiline: true,
+});
 export const caseDetailsSchema = z.object({
   title: createTextSchema(1, limits.MAX_CASE_TITLE_LENGTH),
   question: caseFieldSchema,
@@ -101,7 +105,7 @@ const contentPayloadSchemas = [
   envelopeSchema.extend({ kind: z.literal('text'), text: messageTextSchema }),
   envelopeSchema.extend({
     kind: z.literal('photo'),
-    text: createTextSchema(0, limits.MAX_TEXT_LENGTH),
+    text: createTextSchema(0, limits.MAX_TEXT_LENGTH, { isMultiline: true }),
     photos: photosSchema.min(1).readonly(),
   }),
   envelopeSchema.extend({

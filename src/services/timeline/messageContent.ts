@@ -147,14 +147,14 @@ export function getRevisionText(
     : (message.edit?.earlierRevisions[revision]?.text ?? null);
 }
 
-/** Snippets are derived from the stored original, so deleting it erases every quote of it. */
+/** The payload's `quote.snippet`, as 1.0.0 computes it. It can end inside a number, so it is verified and never shown. */
 export function getQuoteSnippet(
   original: MessageEntry,
   revision: number,
 ): string | null {
   const text = getRevisionText(original, revision);
   return text !== null
-    ? truncateCodePoints(text, MAX_QUOTE_SNIPPET_LENGTH).trim()
+    ? truncateCodePoints(text.trim(), MAX_QUOTE_SNIPPET_LENGTH).trim()
     : null;
 }
 

@@ -84,7 +84,9 @@ export function createSharedStateApplier(
     // A returning member may hold a revision that was corrected in its absence. That text must not be pinned.
     const pinnedMessageIds = pinnedMessages.flatMap(({ messageId, text }) => {
       const stored = timelines.findMessage(conversationId, messageId);
-      return stored && getPrimaryText(stored.content) === text ? messageId : [];
+      const storedText = stored && getPrimaryText(stored.content);
+      // A 1.0.0 manager shares the text without its indentation.
+      return [storedText, storedText?.trim()].includes(text) ? messageId : [];
     });
     chatSettings.updateSettings(conversationId, {
       expiryDays,

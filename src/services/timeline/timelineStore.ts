@@ -148,12 +148,15 @@ export function createTimelineStore({ store, crypto }: SessionContext) {
       return message?.messageId === messageId ? message : undefined;
     },
 
-    /** Identifies a revision to devices that number it differently. Undefined when this device lacks its text. */
+    /**
+     * Identifies a revision to devices that number it differently. Undefined when this device lacks its text.
+     * Excludes the first line's indentation, which a 1.0.0 device does not store.
+     */
     hashRevision(message: MessageEntry, revision: number): string | undefined {
       const text = getRevisionText(message, revision);
       return text === null
         ? undefined
-        : encodeBase64(crypto.computeSha256(encodeUtf8(text)));
+        : encodeBase64(crypto.computeSha256(encodeUtf8(text.trim())));
     },
 
     /** The first index from `index` in the direction `step` that is not in an erased run. */
