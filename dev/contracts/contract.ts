@@ -1,4 +1,4 @@
-import type { HapticKind, Platform } from '../../src/platform';
+import type { HapticKind, Platform, TimeSettings } from '../../src/platform';
 
 /** Performs and observes what happens outside the app: a person on a phone, the stand-ins' controls in Jest. */
 export interface ContractDriver {
@@ -15,6 +15,8 @@ export interface ContractDriver {
   cycleAppState(): Promise<void>;
   /** Disconnects the network and reconnects it. */
   cycleNetwork(): Promise<void>;
+  /** Changes the system's settings while the app is in the background. */
+  changeTimeSettings(settings: TimeSettings): Promise<void>;
   fireWake(conversationId: string): void;
 }
 

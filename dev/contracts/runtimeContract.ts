@@ -1,4 +1,6 @@
 import { decodeUtf8, encodeUtf8 } from '@wardline/protocol';
+import { createDateFormatter } from '../../src/i18n/dateFormat';
+import { createLocalCalendar } from '../../src/services/time/localCalendar';
 import { assertEqual } from './assertions';
 import type { Contract } from './contract';
 
@@ -24,24 +26,32 @@ export const runtimeContract: Contract = [
   {
     title: 'formats dates and numbers, and sorts text, by locale',
     run() {
-      const dateFormat = new Intl.DateTimeFormat('en-GB', {
-        month: 'long',
-        day: 'numeric',
-        timeZone: 'UTC',
-      });
-      assertEqual(dateFormat.format(Date.UTC(2026, 2, 4)), '4 March');
-      const formatStyle = (style: Intl.DateTimeFormatOptions) =>
-        new Intl.DateTimeFormat('en-GB', { ...style, timeZone: 'UTC' }).format(
-          Date.UTC(2026, 2, 4, 14, 5),
-        );
-      assertEqual(formatStyle({ timeStyle: 'short' }), '14:05');
-      assertEqual(formatStyle({ dateStyle: 'long' }), '4 March 2026');
+      const formatDate = (options: Intl.DateTimeFormatOptions) =>
+        new Intl.DateTimeFormat('en-GB', {
+          ...options,
+          timeZone: 'UTC',
+        }).format(Date.UTC(2026, 2, 4));
+      assertEqual(formatDate({ month: 'long', day: 'numeric' }), '4 March');
+      assertEqual(formatDate({ dateStyle: 'long' }), '4 March 2026');
       assertEqual(new Intl.NumberFormat('de-DE').format(4000), '4.000');
       assertEqual(['z', 'é', 'A'].sort(new Intl.Collator('en').compare), [
         'A',
         'é',
         'z',
       ]);
+    },
+  },
+  {
+    title: 'applies a given time zone and hour cycle',
+    run() {
+      const calendar = createLocalCalendar('Asia/Tokyo');
+      const timeMs = Date.UTC(2026, 2, 4, 15, 5);
+      const formatTime = (is24HourClock: boolean) =>
+        createDateFormatter({ locale: 'en-US', is24HourClock, calendar })
+          .formatTime(timeMs)
+          .replace(/\s/, ' ');
+      assertEqual([formatTime(true), formatTime(false)], ['00:05', '12:05 AM']);
+      assertEqual(calendar.getNextHourMs(timeMs, 20), Date.UTC(2026, 2, 5, 11));
     },
   },
 ];

@@ -154,6 +154,19 @@ export const deviceInfoContract: Contract = [
       );
     },
   },
+  {
+    title: 'follows changes of the time zone and the 24-hour setting',
+    isInteractive: true,
+    async run({ deviceInfo, driver }) {
+      for (const settings of [
+        { timeZone: 'Asia/Tokyo', is24HourClock: false },
+        { timeZone: 'Europe/London', is24HourClock: true },
+      ]) {
+        await driver.changeTimeSettings(settings);
+        assertEqual(deviceInfo.getTimeSettings(), settings);
+      }
+    },
+  },
 ];
 
 export const crashReporterContract: Contract = [

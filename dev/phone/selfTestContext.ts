@@ -57,6 +57,10 @@ const driver: ContractDriver = {
     showInstruction(
       'Turn off Wi-Fi and mobile data, turn them on again, and continue once connected.',
     ),
+  changeTimeSettings: ({ timeZone, is24HourClock }) =>
+    showInstruction(
+      `In the phone's settings, choose the time zone ${timeZone} and turn 24-hour time ${is24HourClock ? 'on' : 'off'}. Come back, then continue.`,
+    ),
   fireWake: pushChannel.fireWake,
 };
 

@@ -4,7 +4,7 @@ import { createMemoryAppLifecycle } from './appLifecycle';
 import { createMemoryBiometricStorage } from './biometricStorage';
 import { createMemoryCamera } from './camera';
 import { createAdjustableClock } from './clock';
-import { createStaticDeviceInfo } from './deviceInfo';
+import { createMemoryDeviceInfo } from './deviceInfo';
 import { createMemoryFileStorage } from './fileStorage';
 import { createMemoryKeyValueStorage } from './keyValueStorage';
 import type { MemoryDisk } from './memoryDisk';
@@ -42,7 +42,7 @@ export function createStandIns(disk: MemoryDisk, transport: Transport) {
     clipboard: createRecordingClipboard(),
     haptics: createRecordingHaptics(),
     links: createRecordingLinks(),
-    deviceInfo: createStaticDeviceInfo(),
+    deviceInfo: createMemoryDeviceInfo(),
     crashReporter: createRecordingCrashReporter(),
   } satisfies Omit<Platform, 'crypto' | 'imageCodec'>;
 }

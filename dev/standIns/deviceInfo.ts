@@ -1,12 +1,25 @@
-import type { DeviceInfo } from '../../src/platform';
+import type { DeviceInfo, TimeSettings } from '../../src/platform';
 
-export function createStaticDeviceInfo(
+export interface MemoryDeviceInfo extends DeviceInfo {
+  /** Like Hermes, `Date` keeps the time zone that the process started in. */
+  setTimeSettings(settings: TimeSettings): void;
+}
+
+export function createMemoryDeviceInfo(
   deviceName = 'Test phone',
   locale = 'en-GB',
-): DeviceInfo {
+): MemoryDeviceInfo {
+  const { timeZone, hour12 } = new Intl.DateTimeFormat(locale, {
+    hour: 'numeric',
+  }).resolvedOptions();
+  let timeSettings: TimeSettings = { timeZone, is24HourClock: !hour12 };
   return {
     getDeviceName: async () => deviceName,
     getAppVersion: () => '1.0.0',
     getLocale: () => locale,
+    getTimeSettings: () => timeSettings,
+    setTimeSettings(settings) {
+      timeSettings = settings;
+    },
   };
 }

@@ -1,12 +1,13 @@
-import { createDateFormatter } from '../i18n/dateFormat';
-import { useServices } from './useServices';
+import { createDateFormatter, type DateFormatter } from '../i18n/dateFormat';
+import type { LocalTime } from '../services/time/trackLocalTime';
+import { useLocalTime } from './useLocalTime';
 
-/** Building an `Intl.DateTimeFormat` is slow, so all rows share one formatter per locale. */
-const formatters = new Map<string, ReturnType<typeof createDateFormatter>>();
+/** Building an `Intl.DateTimeFormat` is slow, so all rows share one formatter. */
+const formatters = new WeakMap<LocalTime, DateFormatter>();
 
-export function useDateFormatter() {
-  const locale = useServices().platform.deviceInfo.getLocale();
-  const formatter = formatters.get(locale) ?? createDateFormatter(locale);
-  formatters.set(locale, formatter);
+export function useDateFormatter(): DateFormatter {
+  const localTime = useLocalTime();
+  const formatter = formatters.get(localTime) ?? createDateFormatter(localTime);
+  formatters.set(localTime, formatter);
   return formatter;
 }

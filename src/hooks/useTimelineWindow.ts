@@ -12,6 +12,7 @@ import {
 } from '../services/timeline/timelineWindow';
 import type { TimelineRef } from '../services/timeline/types';
 import { useLiveQuery } from './useLiveQuery';
+import { useLocalTime } from './useLocalTime';
 import { useSession } from './useServices';
 
 interface TimelineWindowOptions {
@@ -37,9 +38,10 @@ export function useTimelineWindow({
     services => readWindow(services, timeline, window),
     [timeline, window],
   );
+  const { calendar } = useLocalTime();
   const rows = useMemo(
-    () => buildTimelineRows(content, unreadBoundary),
-    [content, unreadBoundary],
+    () => buildTimelineRows(content, unreadBoundary, calendar),
+    [calendar, content, unreadBoundary],
   );
 
   const fitToKeys = useEffectEvent((keys: ReadonlySet<string>) =>

@@ -1,6 +1,6 @@
+import type { LocalTime } from '../services/time/trackLocalTime';
 import { commonText } from './common';
 
-const DAY_MS = 86_400_000;
 const DAYS_PER_WEEK = 7;
 
 /** Arguments are milliseconds since the Unix epoch. Results are in the device's time zone. */
@@ -17,33 +17,36 @@ export interface DateFormatter {
   formatUntil(timeMs: number, nowMs: number): string;
 }
 
-/** Counts local calendar days, so a 23-hour or 25-hour day is still one day. */
-function getDayIndex(timeMs: number): number {
-  const date = new Date(timeMs);
-  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS;
-}
-
-function countDaysBetween(startMs: number, endMs: number): number {
-  return getDayIndex(endMs) - getDayIndex(startMs);
-}
-
-function isSameYear(timeMs: number, nowMs: number): boolean {
-  return new Date(timeMs).getFullYear() === new Date(nowMs).getFullYear();
-}
-
 function isWithinWeek(dayCount: number): boolean {
   return dayCount > 0 && dayCount < DAYS_PER_WEEK;
 }
 
-export function createDateFormatter(locale: string): DateFormatter {
+export function createDateFormatter({
+  locale,
+  is24HourClock,
+  calendar: { timeZone, getDayIndex, getYear },
+}: LocalTime): DateFormatter {
+  const countDaysBetween = (startMs: number, endMs: number) =>
+    getDayIndex(endMs) - getDayIndex(startMs);
+  const isSameYear = (timeMs: number, nowMs: number) =>
+    getYear(timeMs) === getYear(nowMs);
+
   /** Constructing an Intl.DateTimeFormat is slow, so each is built on first use and kept. */
   function createFormat(options: Intl.DateTimeFormatOptions) {
     let format: Intl.DateTimeFormat | undefined;
     return (timeMs: number) =>
-      (format ??= new Intl.DateTimeFormat(locale, options)).format(timeMs);
+      (format ??= new Intl.DateTimeFormat(locale, {
+        ...options,
+        timeZone,
+      })).format(timeMs);
   }
 
-  const formatTime = createFormat({ timeStyle: 'short' });
+  // With `timeStyle`, Hermes ignores `hourCycle` on iOS and writes 00:05 as 24:05 on Android.
+  const formatTime = createFormat({
+    hourCycle: is24HourClock ? 'h23' : 'h12',
+    hour: is24HourClock ? '2-digit' : 'numeric',
+    minute: '2-digit',
+  });
   const formatWeekday = createFormat({ weekday: 'long' });
   const formatShortWeekday = createFormat({ weekday: 'short' });
   const formatMonthDay = createFormat({ day: 'numeric', month: 'long' });

@@ -45,12 +45,20 @@ export interface Links {
   openAppSettings(): Promise<void>;
 }
 
+export interface TimeSettings {
+  /** An IANA name, such as `Europe/London`. */
+  readonly timeZone: string;
+  readonly is24HourClock: boolean;
+}
+
 export interface DeviceInfo {
   /** The name that its user gave the device, or its model where the system hides that name. */
   getDeviceName(): Promise<string>;
   getAppVersion(): string;
   /** A BCP 47 tag, such as `en-GB`. */
   getLocale(): string;
+  /** The system's current values, which can change while the app runs. */
+  getTimeSettings(): TimeSettings;
 }
 
 export interface CrashReporter {

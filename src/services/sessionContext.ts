@@ -14,6 +14,7 @@ import { createCompactionScheduler } from './storage/compaction';
 import type { DeviceSecrets, SecretItems } from './storage/deviceSecrets';
 import { openEncryptedStore } from './storage/encryptedStore';
 import { openRecordStore } from './storage/recordStore';
+import { trackLocalTime } from './time/trackLocalTime';
 
 /** The infrastructure that exists before registration. */
 export interface AppContext {
@@ -55,6 +56,7 @@ export function createSessionContext(
     store,
     socket,
     getSessionPhase: trackSessionPhase(appStore, changeTracker, scheduler),
+    getLocalTime: trackLocalTime(platform, changeTracker, scheduler),
     identity: deriveIdentity(
       crypto,
       userId,

@@ -4,7 +4,7 @@ import { createMemoryCamera } from '../../standIns/camera';
 import { createNobleCryptoProvider } from '../../standIns/createNobleCryptoProvider';
 import type { MemoryPlatform } from '../../standIns/createMemoryPlatform';
 import { createStandIns } from '../../standIns/createStandIns';
-import { createStaticDeviceInfo } from '../../standIns/deviceInfo';
+import { createMemoryDeviceInfo } from '../../standIns/deviceInfo';
 import type { MemoryDisk } from '../../standIns/memoryDisk';
 import { createMemoryPhotoPicker } from '../../standIns/photoPicker';
 import { CameraPreview } from './CameraPreview';
@@ -31,7 +31,7 @@ export function createBrowserPlatform(
     imageCodec: canvasImageCodec,
     camera: createMemoryCamera(CameraPreview),
     photoPicker: createMemoryPhotoPicker(promptForGalleryFiles),
-    deviceInfo: createStaticDeviceInfo(
+    deviceInfo: createMemoryDeviceInfo(
       'Browser',
       new Intl.DateTimeFormat().resolvedOptions().locale,
     ),

@@ -41,6 +41,8 @@ function createStandInDriver(platform: MemoryPlatform): ContractDriver {
       ),
     cycleNetwork: async () =>
       [false, true].forEach(platform.networkMonitor.setOnline),
+    changeTimeSettings: async settings =>
+      platform.deviceInfo.setTimeSettings(settings),
     fireWake: platform.pushChannel.fireWake,
   };
 }

@@ -3,12 +3,9 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useLocalTime } from '../../hooks/useLocalTime';
 import { useSession } from '../../hooks/useServices';
 import { availabilityText } from '../../i18n/availability';
-import {
-  addCalendarDays,
-  getNextLocalHour,
-} from '../../services/availability/availability';
 import { spacing } from '../../theme';
 import {
   AppText,
@@ -36,13 +33,14 @@ interface EndTimeFieldProps {
 export function EndTimeField({ endsAt, onChange }: EndTimeFieldProps) {
   const { getEstimateMs } = useSession().serverClock;
   const dateFormatter = useDateFormatter();
+  const { calendar } = useLocalTime();
   const nowMs = getEstimateMs();
   const summary = `${availabilityText.until} ${dateFormatter.formatUntil(endsAt, nowMs)}`;
   const steppers = [
     {
       ...availabilityText.dayStepper,
-      earlierMs: addCalendarDays(endsAt, -1),
-      laterMs: addCalendarDays(endsAt, 1),
+      earlierMs: calendar.addDays(endsAt, -1),
+      laterMs: calendar.addDays(endsAt, 1),
     },
     {
       ...availabilityText.timeStepper,
@@ -66,8 +64,12 @@ export function EndTimeField({ endsAt, onChange }: EndTimeFieldProps) {
         {PRESET_LOCAL_HOURS.map(hour => (
           <Chip
             key={hour}
-            label={dateFormatter.formatTime(getNextLocalHour(nowMs, hour))}
-            onPress={() => onChange(getNextLocalHour(getEstimateMs(), hour))}
+            label={dateFormatter.formatTime(
+              calendar.getNextHourMs(nowMs, hour),
+            )}
+            onPress={() =>
+              onChange(calendar.getNextHourMs(getEstimateMs(), hour))
+            }
           />
         ))}
       </ChipRow>

@@ -1,8 +1,20 @@
+import { createLocalCalendar } from '../../services/time/localCalendar';
 import { createDateFormatter } from '../dateFormat';
+
+const createFormatter = ({
+  locale = 'en-GB',
+  is24HourClock = true,
+  timeZone,
+} = {}) =>
+  createDateFormatter({
+    locale,
+    is24HourClock,
+    calendar: createLocalCalendar(timeZone),
+  });
 
 // Date.parse reads a date-time without an offset as local time. The date is a Wednesday.
 const nowMs = Date.parse('2027-03-31T00:10');
-const formatter = createDateFormatter('en-GB');
+const formatter = createFormatter();
 
 test.each([
   ['2027-03-31T00:05', 'Today', '00:05'],
@@ -30,10 +42,31 @@ test.each([
   expect(formatter.formatUntil(Date.parse(time), nowMs)).toBe(expectedText);
 });
 
-test('the locale selects the date order and the hour cycle', () => {
-  const timeMs = Date.parse('2027-03-03T14:05');
-  expect(formatter.formatDateTime(timeMs, nowMs)).toBe('3 March at 14:05');
-  expect(createDateFormatter('en-US').formatDateTime(timeMs, nowMs)).toMatch(
-    /^March 3 at 2:05\sPM$/,
-  );
+test.each([
+  ['en-GB', true, /^3 March at 00:05$/],
+  ['en-GB', false, /^3 March at 12:05\sam$/],
+  ['en-US', true, /^March 3 at 00:05$/],
+  ['en-US', false, /^March 3 at 12:05\sAM$/],
+])(
+  'locale=%s is24HourClock=%s gives %s',
+  (locale, is24HourClock, expectedPattern) => {
+    expect(
+      createFormatter({ locale, is24HourClock }).formatDateTime(
+        Date.parse('2027-03-03T00:05'),
+        nowMs,
+      ),
+    ).toMatch(expectedPattern);
+  },
+);
+
+test.each([
+  ['Europe/London', 'Today at 14:30'],
+  ['Asia/Tokyo', 'Yesterday at 23:30'],
+])('the time and the day follow the time zone %s', (timeZone, expectedText) => {
+  expect(
+    createFormatter({ timeZone }).formatDateTime(
+      Date.parse('2027-01-08T14:30Z'),
+      Date.parse('2027-01-08T15:30Z'),
+    ),
+  ).toBe(expectedText);
 });

@@ -23,7 +23,7 @@ import { systemClock } from './systemClock';
 import {
   appLifecycle,
   clipboard,
-  createDeviceInfo,
+  deviceInfo,
   haptics,
   links,
   shareSheet,
@@ -76,7 +76,7 @@ export function createNativePlatform({
     clipboard,
     haptics,
     links,
-    deviceInfo: createDeviceInfo(),
+    deviceInfo,
     crashReporter,
   };
 }

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { getDeviceName, getModel, getVersion } from 'react-native-device-info';
 import { trigger } from 'react-native-haptic-feedback';
+import { getTimeZone, uses24HourClock } from 'react-native-localize';
 import Share from 'react-native-share';
 import type {
   AppLifecycle,
@@ -85,18 +86,14 @@ export async function requestLocalNetworkAccess(
   }
 }
 
-export function createDeviceInfo(): DeviceInfo {
-  // Every row reads the locale, and building a formatter is slow. The user must leave the app to change it.
-  let locale: string | null = null;
-  appLifecycle.addListener(() => {
-    locale = null;
-  });
-  return {
-    // From iOS 16, every name is "iPhone" to an app without a restricted entitlement.
-    getDeviceName: async () =>
-      Platform.OS === 'ios' ? getModel() : getDeviceName(),
-    getAppVersion: getVersion,
-    getLocale: () =>
-      (locale ??= new Intl.DateTimeFormat().resolvedOptions().locale),
-  };
-}
+export const deviceInfo: DeviceInfo = {
+  // From iOS 16, every name is "iPhone" to an app without a restricted entitlement.
+  getDeviceName: async () =>
+    Platform.OS === 'ios' ? getModel() : getDeviceName(),
+  getAppVersion: getVersion,
+  getLocale: () => new Intl.DateTimeFormat().resolvedOptions().locale,
+  getTimeSettings: () => ({
+    timeZone: getTimeZone(),
+    is24HourClock: uses24HourClock(),
+  }),
+};

@@ -6,18 +6,6 @@ export function isAway({ status }: Pick<Availability, 'status'>): boolean {
   return status === 'busy' || status === 'off_duty';
 }
 
-/** Keeps the local time of day across a daylight-saving change. */
-export function addCalendarDays(timeMs: number, dayCount: number): number {
-  const date = new Date(timeMs);
-  return date.setDate(date.getDate() + dayCount);
-}
-
-/** The first time after `nowMs` at which the local clock shows `hour` o'clock. */
-export function getNextLocalHour(nowMs: number, hour: number): number {
-  const timeMs = new Date(nowMs).setHours(hour, 0, 0, 0);
-  return timeMs > nowMs ? timeMs : addCalendarDays(timeMs, 1);
-}
-
 export function createAvailability(context: SessionContext) {
   const deadlines = createDeadlineTracker(context);
   return {
@@ -28,7 +16,9 @@ export function createAvailability(context: SessionContext) {
       }
       // The query also runs at midnight, when "tomorrow at 08:00" becomes "08:00".
       deadlines.hasPassed(
-        getNextLocalHour(context.serverClock.getEstimateMs(), 0),
+        context
+          .getLocalTime()
+          .calendar.getNextHourMs(context.serverClock.getEstimateMs(), 0),
       );
       return availability;
     },

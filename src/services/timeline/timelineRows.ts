@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@wardline/protocol';
 import isEqual from 'fast-deep-equal';
+import type { LocalCalendar } from '../time/localCalendar';
 import type { WindowContent } from './timelineWindow';
 import type { MessageEntry, NoticeEntry, TimelineEntry } from './types';
 
@@ -34,37 +35,40 @@ export type TimelineRow = Readonly<
   )
 >;
 
-function isSameDay(first: TimelineEntry, second: TimelineEntry): boolean {
-  return (
-    new Date(first.sentAt).setHours(0, 0, 0, 0) ===
-    new Date(second.sentAt).setHours(0, 0, 0, 0)
-  );
+function isSameDay(
+  { getDayIndex }: LocalCalendar,
+  first: TimelineEntry,
+  second: TimelineEntry,
+): boolean {
+  return getDayIndex(first.sentAt) === getDayIndex(second.sentAt);
 }
 
 function isSameSequence(
+  calendar: LocalCalendar,
   message: MessageEntry,
   neighbour: TimelineEntry | undefined,
 ): boolean {
   return (
     neighbour?.type === 'message' &&
     neighbour.senderId === message.senderId &&
-    isSameDay(message, neighbour)
+    isSameDay(calendar, message, neighbour)
   );
 }
 
 function getMessageRowData(
+  calendar: LocalCalendar,
   message: MessageEntry,
   previous: TimelineEntry | undefined,
   next: TimelineEntry | undefined,
 ): MessageRowData {
-  const isLastInSequence = !isSameSequence(message, next);
+  const isLastInSequence = !isSameSequence(calendar, message, next);
   const canShareFooter =
     !isLastInSequence &&
     next?.type === 'message' &&
     Math.abs(next.sentAt - message.sentAt) <= MAX_SHARED_FOOTER_INTERVAL_MS;
   return {
     message,
-    isFirstInSequence: !isSameSequence(message, previous),
+    isFirstInSequence: !isSameSequence(calendar, message, previous),
     isLastInSequence,
     followingMessageId: canShareFooter ? next.messageId : null,
   };
@@ -86,6 +90,7 @@ function reuseEqualRow(entry: TimelineEntry, row: TimelineRow): TimelineRow {
 export function buildTimelineRows(
   { items, previousEntry, nextEntry }: WindowContent,
   unreadBoundary: UnreadBoundary | null,
+  calendar: LocalCalendar,
 ): TimelineRow[] {
   const rows: TimelineRow[] = previousEntry
     ? []
@@ -93,7 +98,7 @@ export function buildTimelineRows(
   items.forEach(({ key, index, entry }, itemIndex) => {
     const previous = items[itemIndex - 1]?.entry ?? previousEntry;
     const next = items[itemIndex + 1]?.entry ?? nextEntry;
-    if (!previous || !isSameDay(previous, entry)) {
+    if (!previous || !isSameDay(calendar, previous, entry)) {
       rows.push({
         type: 'date',
         key: `date/${key}`,
@@ -118,7 +123,7 @@ export function buildTimelineRows(
               type: 'message',
               key,
               index,
-              ...getMessageRowData(entry, previous, next),
+              ...getMessageRowData(calendar, entry, previous, next),
             },
       ),
     );

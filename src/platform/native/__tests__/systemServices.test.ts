@@ -4,12 +4,11 @@ import { getDeviceName } from 'react-native-device-info';
 import SensitiveClipboard from '../specs/NativeSensitiveClipboard';
 import {
   clipboard,
-  createDeviceInfo,
+  deviceInfo,
   requestLocalNetworkAccess,
 } from '../systemServices';
 
 jest.mock('react-native', () => ({
-  AppState: { addEventListener() {} },
   PermissionsAndroid: {
     PERMISSIONS: { ACCESS_LOCAL_NETWORK: 'ACCESS_LOCAL_NETWORK' },
     request: jest.fn(),
@@ -22,6 +21,7 @@ jest.mock('react-native-device-info', () => ({
   getModel: () => 'iPhone 16 Pro',
 }));
 jest.mock('react-native-haptic-feedback', () => ({}));
+jest.mock('react-native-localize', () => ({}));
 jest.mock('react-native-share', () => ({}));
 
 afterEach(() => jest.clearAllMocks());
@@ -32,7 +32,7 @@ test.each([
 ])('on %s, a device named %j is %j', async (os, systemName, expectedName) => {
   Platform.OS = os;
   getDeviceName.mockResolvedValue(systemName);
-  expect(await createDeviceInfo().getDeviceName()).toBe(expectedName);
+  expect(await deviceInfo.getDeviceName()).toBe(expectedName);
 });
 
 test('text is copied as sensitive, with a lifetime', () => {

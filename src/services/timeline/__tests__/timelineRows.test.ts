@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@wardline/protocol';
 import fc from 'fast-check';
 import { createMessageEntry } from '../messageContent';
+import { createLocalCalendar } from '../../time/localCalendar';
 import { buildTimelineRows } from '../timelineRows';
 
 const NOON_MS = new Date(2026, 2, 3, 12).getTime();
@@ -36,6 +37,7 @@ function buildSlice(
       nextEntry: items[endIndex]?.entry,
     },
     { firstIndex: 3, unreadCount: 2 },
+    createLocalCalendar(),
   );
 }
 
