@@ -53,6 +53,7 @@ export function CaseIntro(caseRef: CaseRef) {
           key={field}
           label={caseFieldLabels[field]}
           text={card?.content.details[field]}
+          mentionedUserIds={card?.mentionedUserIds}
         />
       ))}
       {card && card.content.photos.length > 0 && (

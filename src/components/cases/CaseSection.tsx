@@ -6,6 +6,7 @@ interface CaseSectionProps {
   label: string;
   /** Nothing is rendered without it. */
   text: string | undefined;
+  mentionedUserIds?: readonly string[];
   tone?: 'secondary' | 'success';
   numberOfLines?: number;
 }
@@ -13,6 +14,7 @@ interface CaseSectionProps {
 export function CaseSection({
   label,
   text,
+  mentionedUserIds,
   tone = 'secondary',
   numberOfLines,
 }: CaseSectionProps) {
@@ -21,7 +23,11 @@ export function CaseSection({
       <AppText variant="sectionLabel" tone={tone}>
         {label}
       </AppText>
-      <LinkedText text={text} numberOfLines={numberOfLines} />
+      <LinkedText
+        mentionedUserIds={mentionedUserIds}
+        text={text}
+        numberOfLines={numberOfLines}
+      />
     </View>
   ) : null;
 }

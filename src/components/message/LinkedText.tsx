@@ -54,9 +54,12 @@ export function SpanText({
 
 export function LinkedText({
   text,
+  mentionedUserIds,
   ...textProps
-}: TextProps & { text: string }) {
-  return <SpanText {...textProps} spans={useTextSpans(text)} />;
+}: TextProps & { text: string; mentionedUserIds?: readonly string[] }) {
+  return (
+    <SpanText {...textProps} spans={useTextSpans(text, mentionedUserIds)} />
+  );
 }
 
 const styles = StyleSheet.create({
