@@ -7,6 +7,7 @@ import type { DeliveryState } from '../../services/messaging/delivery';
 import type { Session } from '../../services/session';
 import { getMainTimeline } from '../../services/timeline/timelineStore';
 import type { MessageEntry } from '../../services/timeline/types';
+import { listDraftSummaries } from '../composer/listDraftSummaries';
 
 /** One message and the notices of a sign-out, a new phone and its confirmation. */
 const RECENT_ENTRY_COUNT = 4;
@@ -80,6 +81,25 @@ function findUndeliveredMessage(
     : undefined;
 }
 
+/** The composer's draft, or else the newest other one. */
+function findDraftPreview(
+  session: Session,
+  conversationId: string,
+): ChatPreview | undefined {
+  const text = formatPreviewLine(
+    session.drafts.getDraft(getMainTimeline(conversationId)).text,
+  );
+  const draft = text
+    ? { label: chatsText.draft, text }
+    : listDraftSummaries(session, conversationId)[0];
+  return (
+    draft && {
+      prefix: { label: draft.label, tone: 'primary' },
+      text: draft.text,
+    }
+  );
+}
+
 /** A failure takes precedence over a draft and over later messages, so that neither hides it. */
 function getChatPreview(session: Session, summary: ChatSummary): ChatPreview {
   const preview = getEntryPreview(session, summary);
@@ -102,13 +122,12 @@ function getChatPreview(session: Session, summary: ChatSummary): ChatPreview {
   if (summary.hasFailedMessage) {
     return createFailurePreview(chatsText.earlierNotSent);
   }
-  const draftText = formatPreviewLine(
-    session.drafts.getDraft(getMainTimeline(summary.conversationId)).text,
-  );
   // An unread message matters more than the user's own draft.
-  return draftText && summary.unreadCount === 0
-    ? { prefix: { label: chatsText.draft, tone: 'primary' }, text: draftText }
-    : preview;
+  return (
+    (summary.unreadCount === 0 &&
+      findDraftPreview(session, summary.conversationId)) ||
+    preview
+  );
 }
 
 export function getChatRowContent(session: Session, conversationId: string) {
