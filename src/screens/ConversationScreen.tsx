@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { AvailabilityNotice } from '../components/availability/AvailabilityNotice';
 import { ConnectionStatus } from '../components/chats/ConnectionStatus';
 import { Composer } from '../components/composer/Composer';
+import { DraftsBar } from '../components/composer/DraftsBar';
 import { ReadOnlyBar } from '../components/composer/ReadOnlyBar';
 import { ConversationHeader } from '../components/conversation/ConversationHeader';
 import { MessageList } from '../components/conversation/MessageList';
@@ -166,6 +167,10 @@ function TimelineScreen({
             {restriction === 'recipient_unconfirmed' && peerId !== null && (
               <RecipientNotice peerId={peerId} />
             )}
+            <DraftsBar
+              timeline={timeline}
+              onOpenCorrection={ref => handlers.openSheet('correction', ref)}
+            />
 
             {readOnlyReason ? (
               <ReadOnlyBar

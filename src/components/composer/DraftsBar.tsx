@@ -1,0 +1,62 @@
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { StyleSheet, View } from 'react-native';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { draftText } from '../../i18n/drafts';
+import { getDraftId } from '../../services/messaging/draftIndex';
+import type { MessageRef, TimelineRef } from '../../services/timeline/types';
+import { Chip, ChipRow } from '../../ui';
+import { type DraftSummary, listDraftSummaries } from './listDraftSummaries';
+
+interface DraftsBarProps {
+  timeline: TimelineRef;
+  onOpenCorrection: (messageRef: MessageRef) => void;
+}
+
+/** Leads to the drafts that the composer does not show. A thread lists only its own. */
+export function DraftsBar({ timeline, onOpenCorrection }: DraftsBarProps) {
+  const { conversationId } = timeline;
+  const navigation = useMainNavigation();
+  const summaries = useLiveQuery(
+    session =>
+      listDraftSummaries(session, timeline.conversationId).filter(
+        ({ kind, draftRef }) =>
+          timeline.caseId === null ||
+          (draftRef.caseId === timeline.caseId && kind !== 'reply'),
+      ),
+    [timeline],
+  );
+
+  function openDraft({ kind, draftRef }: DraftSummary): void {
+    const { caseId, sourceMessageId } = draftRef;
+    if (kind === 'case') {
+      navigation.navigate('NewCase', { conversationId });
+    } else if (kind === 'poll') {
+      navigation.navigate('NewPoll', { conversationId, caseId });
+    } else if (kind === 'conclusion' && caseId) {
+      navigation.navigate('ResolveCase', { conversationId, caseId });
+    } else if (sourceMessageId && caseId === timeline.caseId) {
+      onOpenCorrection({ conversationId, messageId: sourceMessageId });
+    } else {
+      navigation.push('Conversation', { conversationId, caseId });
+    }
+  }
+
+  return (
+    summaries.length > 0 && (
+      <ChipRow label={draftText.listLabel} role="group">
+        {summaries.map(summary => (
+          <View key={getDraftId(summary.draftRef)} style={styles.chip}>
+            <Chip
+              icon={PenLine}
+              label={`${summary.label} ${summary.text}`}
+              onPress={() => openDraft(summary)}
+            />
+          </View>
+        ))}
+      </ChipRow>
+    )
+  );
+}
+
+const styles = StyleSheet.create({ chip: { maxWidth: 320 } });
