@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useCaseUnreadCounts, useCaseView } from '../../hooks/useCaseView';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
@@ -8,7 +8,7 @@ import { caseText } from '../../i18n/cases';
 import { formatPreviewLine } from '../../i18n/previews';
 import type { CaseRef } from '../../services/cases/caseStore';
 import { createThemedStyles } from '../../theme';
-import { AppText } from '../../ui';
+import { AppText, Pressable } from '../../ui';
 import { CaseStatusPill } from './CaseStatusPill';
 import { CaseTags } from './CaseTags';
 import { ThreadBadges } from './ThreadBadges';

@@ -2,7 +2,7 @@ import AtSign from 'lucide-react-native/icons/at-sign';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Pin from 'lucide-react-native/icons/pin';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { chatListText } from '../../i18n/chatList';
@@ -12,7 +12,13 @@ import {
   createThemedStyles,
   useTheme,
 } from '../../theme';
-import { AppText, CountBadge, IconCircle, LabelledMark } from '../../ui';
+import {
+  AppText,
+  CountBadge,
+  IconCircle,
+  LabelledMark,
+  Pressable,
+} from '../../ui';
 import { ChatAvatar } from './ChatAvatar';
 import { ChatPreviewLine } from './ChatPreviewLine';
 import { getChatRowContent } from './getChatRowContent';

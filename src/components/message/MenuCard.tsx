@@ -1,10 +1,10 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   COMPACT_MAX_FONT_SCALE,
   createThemedStyles,
   useTheme,
 } from '../../theme';
-import { AppText } from '../../ui';
+import { AppText, Pressable } from '../../ui';
 import type { MenuAction } from './menuActions';
 
 interface MenuCardProps {

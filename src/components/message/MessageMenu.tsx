@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -12,7 +12,7 @@ import { useSession } from '../../hooks/useServices';
 import { commonText } from '../../i18n/common';
 import { messageText } from '../../i18n/conversation';
 import { createThemedStyles, durationsMs, spacing, springs } from '../../theme';
-import { CompactTextScope, InertView, Overlay } from '../../ui';
+import { CompactTextScope, InertView, Overlay, Pressable } from '../../ui';
 import { MenuCard } from './MenuCard';
 import { MessageBubble } from './MessageBubble';
 import type { MenuTarget, MessageHandlers } from './messageHandlers';

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { nameText } from '../../i18n/names';
@@ -9,7 +9,7 @@ import { getSearchableText } from '../../services/search/textMatching';
 import type { Session } from '../../services/session';
 import type { MessageEntry } from '../../services/timeline/types';
 import { createThemedStyles } from '../../theme';
-import { AppText, Avatar } from '../../ui';
+import { AppText, Avatar, Pressable } from '../../ui';
 import { ChatAvatar } from '../chats/ChatAvatar';
 import { HighlightedText } from './HighlightedText';
 
