@@ -1,6 +1,9 @@
 import isEqual from 'fast-deep-equal';
+import { deliveryText, describeUnsentChange } from '../i18n/delivery';
 import type { DeliveryStatus } from '../services/messaging/delivery';
+import type { Session } from '../services/session';
 import type { MessageRowData } from '../services/timeline/timelineRows';
+import type { MessageEntry } from '../services/timeline/types';
 import { useLiveQuery } from './useLiveQuery';
 
 const MAX_READER_COUNT = 5;
@@ -12,6 +15,29 @@ function needsOwnMark(status: DeliveryStatus | null): boolean {
       status.state === 'failed' ||
       status.notDeliveredCount > 0)
   );
+}
+
+/** What colleagues have instead of the bubble's content, or why a queued reply waits. */
+export function getUnsentNote(
+  { outbox, conversations, names }: Session,
+  message: MessageEntry,
+): string | null {
+  const change = outbox.findUnsentChange(message);
+  if (change) {
+    const { peerId } = conversations.getConversation(message.conversationId);
+    return describeUnsentChange(change, peerId && names.getPersonName(peerId));
+  }
+  const item = outbox.getItem(message);
+  const prerequisite = item && !item.failure && outbox.findPrerequisite(item);
+  if (!prerequisite) {
+    return null;
+  }
+  if (prerequisite.payload.kind !== 'case') {
+    return deliveryText.waitsForQuote;
+  }
+  return prerequisite.failure
+    ? deliveryText.waitsForFailedCase
+    : deliveryText.waitsForCase;
 }
 
 /**
@@ -35,6 +61,7 @@ export function useMessageFooter({
       if (
         followingMessage &&
         !needsOwnMark(status) &&
+        (message.writtenAt ?? message.edit?.writtenAt) === undefined &&
         followingMessage.expiryDays === message.expiryDays &&
         isEqual(status, delivery.getDeliveryStatus(followingMessage))
       ) {
@@ -49,7 +76,7 @@ export function useMessageFooter({
           userId,
           name: session.names.getPersonName(userId),
         }));
-      return { status, readers };
+      return { status, readers, unsentNote: getUnsentNote(session, message) };
     },
     [followingMessageId, message],
   );

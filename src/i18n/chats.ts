@@ -25,8 +25,10 @@ export const chatsText = {
 };
 
 export const connectionStatusText: Readonly<
-  Record<Exclude<SocketStatus, 'connected'>, string>
+  Record<Exclude<SocketStatus, 'connected'> | 'storage_full', string>
 > = {
+  storage_full:
+    'New messages can’t be saved, and some may be urgent. Free up storage on this phone to see them.',
   offline: 'You’re offline. Messages will send later.',
   connecting: 'Connecting…',
   unauthenticated:

@@ -3,6 +3,7 @@ import type {
   DeliveryStatus,
 } from '../services/messaging/delivery';
 import type { SendFailure } from '../services/messaging/outbox';
+import { isolateName } from './common';
 
 export const deliveryText = {
   states: {
@@ -38,7 +39,19 @@ export const deliveryText = {
     case_not_sent:
       'The case was deleted before it was sent, so nobody would know which patient this is about. Post the case again and reply there.',
   } satisfies Record<SendFailure, string>,
-  failedTitle: 'Message not sent',
+  failedTitles: {
+    message: 'Message not sent',
+    edit: 'Correction not sent',
+    delete: 'Deletion not sent',
+  },
+  failedChangePrefixes: {
+    edit: 'Correction not sent:',
+    delete: 'Deletion not sent:',
+  },
+  waitsForCase: 'Waits until the case is sent',
+  waitsForFailedCase:
+    'Waits for the case, which failed to send. Retry the case in the chat.',
+  waitsForQuote: 'Waits until the quoted message is sent',
   notDeliveredTitle: 'Message not delivered',
   notDeliveredReason:
     'This message can no longer arrive, for example because of a change of phone. Send it again as a new message.',
@@ -75,4 +88,19 @@ export function describeDeliveryFailure({
   return notDeliveredCount < recipientCount
     ? `Not delivered to ${notDeliveredCount} of ${recipientCount}`
     : deliveryText.states.not_delivered;
+}
+
+/** `peerName` is null in a group. */
+export function describeUnsentChange(
+  change: 'edit' | 'delete',
+  peerName: string | null,
+): string {
+  if (change === 'edit') {
+    return peerName
+      ? `${isolateName(peerName)} still has the earlier text`
+      : 'The group still has the earlier text';
+  }
+  return peerName
+    ? `${isolateName(peerName)} still has this message`
+    : 'The group still has this message';
 }

@@ -4,6 +4,7 @@ import { getCaseLabel } from './caseLabel';
 import { chatsText } from './chats';
 import { commonText } from './common';
 import { getMessagePreview } from './previews';
+import { getWriteTimePrefix } from './writeTime';
 
 function describeCounts({ messageCount, chatCount, isUrgent }: Banner): string {
   if (messageCount === 1) {
@@ -27,7 +28,9 @@ export function describeBanner(
   const chatTitle = session.names.getChatTitle(conversationId);
   const isGroup =
     session.conversations.getConversation(conversationId).kind === 'group';
-  const preview = getMessagePreview(message);
+  const preview = [getWriteTimePrefix(message), getMessagePreview(message)]
+    .filter(Boolean)
+    .join(' ');
   return {
     title:
       messageCount > 1 ? `${chatTitle} (+${messageCount - 1} more)` : chatTitle,

@@ -1,11 +1,13 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@wardline/protocol';
-import type { RevisionTimes } from '../services/timeline/types';
+import { getLatestRevisionTimes } from '../services/timeline/messageContent';
+import type { MessageEntry, RevisionTimes } from '../services/timeline/types';
 
 export const writeTimeText = {
   formatMessage: (time: string, delay: string) =>
     `Written ${time}, ${delay} earlier`,
   formatCorrection: (time: string, delay: string) =>
     `Correction written ${time}, ${delay} before it was sent`,
+  formatPrefix: (delay: string) => `Sent ${delay} late:`,
 };
 
 function formatDelay(delayMs: number): string {
@@ -31,4 +33,28 @@ export function describeWriteTime(
   return writtenAt === undefined
     ? null
     : formatSentence(formatTime(writtenAt), formatDelay(sentAt - writtenAt));
+}
+
+/** The notes for a late original and for a late correction. */
+export function listWriteTimeNotes(
+  message: MessageEntry,
+  formatTime: (timeMs: number) => string,
+): string[] {
+  return [
+    describeWriteTime(message, formatTime),
+    message.edit &&
+      describeWriteTime(
+        getLatestRevisionTimes(message),
+        formatTime,
+        writeTimeText.formatCorrection,
+      ),
+  ].flatMap(note => note ?? []);
+}
+
+/** "Sent 6 h late:", before a preview of the latest revision. */
+export function getWriteTimePrefix(message: MessageEntry): string | null {
+  const { writtenAt, sentAt } = getLatestRevisionTimes(message);
+  return writtenAt === undefined
+    ? null
+    : writeTimeText.formatPrefix(formatDelay(sentAt - writtenAt));
 }

@@ -17,10 +17,12 @@ import { showErrorToast } from '../hooks/errorToasts';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { usePhotoDetails } from '../hooks/usePhotoDetails';
 import { useSession } from '../hooks/useServices';
+import { droppedActionText } from '../i18n/droppedActions';
 import { photoText, viewerText } from '../i18n/photos';
 import type { MainScreenProps } from '../navigation/types';
+import { withdrawMessage } from '../services/messaging/messageDeletion';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '../theme';
-import { AppText, IconButton, useConfirmation } from '../ui';
+import { AppText, IconButton, showToast, useConfirmation } from '../ui';
 
 const DELETED_PHOTO_SIZE = { width: 1, height: 1 };
 
@@ -35,7 +37,8 @@ export function PhotoViewerScreen({
     pageIndex: 0,
   });
   const { conversationId, messageId } = photoRef;
-  const { media, outbox, scheduler } = useSession();
+  const session = useSession();
+  const { media, outbox, scheduler } = session;
   const requestConfirmation = useConfirmation();
   const details = usePhotoDetails(photoRef);
   const { attachment, isStored, olderRef, newerRef } = useLiveQuery(
@@ -62,7 +65,8 @@ export function PhotoViewerScreen({
   }
 
   async function deletePhoto(): Promise<void> {
-    const confirmation = outbox.getItem(photoRef)
+    const isUnsent = !!outbox.getItem(photoRef);
+    const confirmation = isUnsent
       ? viewerText.deleteUnsentConfirmation
       : viewerText.deleteConfirmation;
     if (
@@ -71,7 +75,14 @@ export function PhotoViewerScreen({
       return;
     }
     try {
-      media.deletePhoto(photoRef);
+      if (!isUnsent) {
+        media.deletePhoto(photoRef);
+      } else if (!withdrawMessage(session, photoRef)) {
+        showToast({
+          tone: 'error',
+          text: droppedActionText.titles.cancel_send,
+        });
+      }
     } catch (error) {
       scheduler.reportUnexpectedError(error);
       return showErrorToast(error);

@@ -1,3 +1,4 @@
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -7,13 +8,14 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { connectionStatusText } from '../../i18n/chats';
 import { COMPACT_MAX_FONT_SCALE, spacing, useTheme } from '../../theme';
-import { AppText } from '../../ui';
+import { AppText, useAnnouncement } from '../../ui';
 
 /** Most connections complete sooner than this, and a bar for each would only flicker. */
 const CONNECTING_DELAY_MS = 2000;
 
 const REFUSAL_APPEARANCE = { Icon: TriangleAlert, tone: 'warning' } as const;
 const STATUS_APPEARANCES = {
+  storage_full: { Icon: HardDrive, tone: 'danger' },
   offline: { Icon: WifiOff, tone: 'neutral' },
   connecting: { Icon: RefreshCw, tone: 'neutral' },
   unauthenticated: REFUSAL_APPEARANCE,
@@ -23,7 +25,13 @@ const STATUS_APPEARANCES = {
 
 export function ConnectionStatus() {
   const { tones } = useTheme();
-  const status = useLiveQuery(({ socket }) => socket.getStatus(), []);
+  const status = useLiveQuery(
+    ({ socket, logSync }) =>
+      logSync.hasUnsavedEvents() ? 'storage_full' : socket.getStatus(),
+    [],
+  );
+  const isAlert = status === 'storage_full';
+  useAnnouncement(isAlert ? connectionStatusText[status] : undefined);
   const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
   // A replaced phone never reconnects, and the app shell explains why.
   const isReplaced = useAppSelector(
@@ -56,8 +64,8 @@ export function ConnectionStatus() {
   const { text: color, tint } = tones[tone];
   return (
     <View
-      role="status"
-      aria-live="polite"
+      role={isAlert ? 'alert' : 'status'}
+      aria-live={isAlert ? undefined : 'polite'}
       style={[styles.bar, { backgroundColor: tint }]}
     >
       <View>

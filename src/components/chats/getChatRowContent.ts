@@ -1,7 +1,9 @@
 import { chatsText } from '../../i18n/chats';
+import { deliveryText } from '../../i18n/delivery';
 import { correctionText } from '../../i18n/messageActions';
 import { describeNotice } from '../../i18n/notices';
 import { formatPreviewLine, getMessagePreview } from '../../i18n/previews';
+import { getWriteTimePrefix } from '../../i18n/writeTime';
 import type { ChatSummary } from '../../services/messaging/chatList';
 import type { DeliveryState } from '../../services/messaging/delivery';
 import type { Session } from '../../services/session';
@@ -39,6 +41,17 @@ function getEntryPreview(
   }
   const { senderId, content } = entry;
   const preview = getMessagePreview(entry);
+  const deliveryState = session.delivery.getDeliveryStatus(entry)?.state;
+  const unsentChange = session.outbox.findUnsentChange(entry);
+  if (deliveryState === 'failed') {
+    return createFailurePreview(
+      unsentChange
+        ? deliveryText.failedChangePrefixes[unsentChange]
+        : chatsText.notSent,
+      preview,
+    );
+  }
+  const writeTimePrefix = getWriteTimePrefix(entry);
   const text = corrected ? correctionText.formatPreview(preview) : preview;
   // The delivery mark identifies the user's own message.
   const hasSenderName = kind === 'group' && senderId !== session.userId;
@@ -49,7 +62,10 @@ function getEntryPreview(
           text,
         )
       : text,
-    deliveryState: session.delivery.getDeliveryStatus(entry)?.state,
+    ...(writeTimePrefix && {
+      prefix: { label: writeTimePrefix, tone: 'primary' },
+    }),
+    deliveryState,
     isPhoto: content.kind === 'photo',
   };
 }
@@ -106,8 +122,8 @@ function getChatPreview(session: Session, summary: ChatSummary): ChatPreview {
   if (summary.fault) {
     return createFailurePreview(chatsText.chainFault);
   }
-  if (preview.deliveryState === 'failed') {
-    return createFailurePreview(chatsText.notSent, preview.text);
+  if (preview.prefix?.tone === 'danger') {
+    return preview;
   }
   if (preview.deliveryState === 'not_delivered') {
     return createFailurePreview(chatsText.notDelivered, preview.text);

@@ -1,9 +1,14 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { View } from 'react-native';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { correctionText } from '../../i18n/messageActions';
 import { describeNotice } from '../../i18n/notices';
-import { getPrimaryText } from '../../services/timeline/messageContent';
+import { describeWriteTime } from '../../i18n/writeTime';
+import {
+  getLatestRevisionTimes,
+  getPrimaryText,
+} from '../../services/timeline/messageContent';
 import type { NoticeEntry } from '../../services/timeline/types';
 import {
   COMPACT_MAX_FONT_SCALE,
@@ -12,6 +17,7 @@ import {
   useTheme,
 } from '../../theme';
 import { AppText, PressableScale } from '../../ui';
+import { WarningNote } from '../message/WarningNote';
 import { SystemLine } from './SystemLine';
 
 interface CorrectionNoticeProps {
@@ -26,6 +32,7 @@ export function CorrectionNotice({
 }: CorrectionNoticeProps) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const { formatTime } = useDateFormatter();
   const { title, message } = useLiveQuery(
     session => ({
       title: describeNotice(entry.notice, session),
@@ -56,6 +63,9 @@ export function CorrectionNotice({
         <AppText maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {getPrimaryText(message.content)}
         </AppText>
+        <WarningNote
+          text={describeWriteTime(getLatestRevisionTimes(message), formatTime)}
+        />
       </PressableScale>
     </View>
   );

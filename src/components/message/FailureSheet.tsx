@@ -1,8 +1,9 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { getUnsentNote } from '../../hooks/useMessageFooter';
 import { useSession } from '../../hooks/useServices';
 import { commonText } from '../../i18n/common';
 import { messageText } from '../../i18n/conversation';
@@ -11,7 +12,13 @@ import { resendMessage } from '../../services/messaging/resendMessage';
 import type { Session } from '../../services/session';
 import type { MessageRef } from '../../services/timeline/types';
 import { spacing } from '../../theme';
-import { ActionSheet, AppText, type SheetAction, showToast } from '../../ui';
+import {
+  ActionSheet,
+  AppText,
+  Notice,
+  type SheetAction,
+  showToast,
+} from '../../ui';
 
 interface FailureSheetProps {
   /** Null while the sheet is closed. */
@@ -20,17 +27,16 @@ interface FailureSheetProps {
   onClose: () => void;
 }
 
-function findFailedMessage(
-  { timelineReader, delivery, outbox }: Session,
-  messageRef: MessageRef,
-) {
+function findFailedMessage(session: Session, messageRef: MessageRef) {
+  const { timelineReader, delivery, outbox } = session;
   const message = timelineReader.getMessage(messageRef);
   const status = message && delivery.getDeliveryStatus(message);
   return status && (status.failure || status.notDeliveredCount > 0)
     ? {
         message,
         failure: status.failure,
-        isInOutbox: !!outbox.getItem(message),
+        unsentChange: outbox.findUnsentChange(message),
+        unsentNote: getUnsentNote(session, message),
       }
     : null;
 }
@@ -64,7 +70,7 @@ export function FailureSheet({
   }
 
   const actions: SheetAction[] = [];
-  if (target && canSend) {
+  if (target && canSend && target.failure !== 'case_not_sent') {
     actions.push({
       label: target.failure ? commonText.retry : deliveryText.sendAgain,
       icon: RotateCw,
@@ -79,9 +85,9 @@ export function FailureSheet({
   }
   if (target?.failure) {
     actions.push({
-      label: target.isInOutbox
-        ? deliveryText.deleteMessage
-        : deliveryText.discardChange,
+      label: target.unsentChange
+        ? deliveryText.discardChange
+        : deliveryText.deleteMessage,
       icon: Trash,
       isDestructive: true,
       onPress: () =>
@@ -90,7 +96,7 @@ export function FailureSheet({
   }
 
   const title = target?.failure
-    ? deliveryText.failedTitle
+    ? deliveryText.failedTitles[target.unsentChange ?? 'message']
     : deliveryText.notDeliveredTitle;
   return (
     <ActionSheet
@@ -99,16 +105,16 @@ export function FailureSheet({
       label={title}
       title={title}
       header={
-        <AppText
-          variant="secondary"
-          tone="secondary"
-          align="center"
-          style={styles.reason}
-        >
-          {target?.failure
-            ? deliveryText.failureReasons[target.failure]
-            : deliveryText.notDeliveredReason}
-        </AppText>
+        <View style={styles.header}>
+          <AppText variant="secondary" tone="secondary" align="center">
+            {target?.failure
+              ? deliveryText.failureReasons[target.failure]
+              : deliveryText.notDeliveredReason}
+          </AppText>
+          {target?.unsentNote ? (
+            <Notice tone="warning" text={target.unsentNote} />
+          ) : null}
+        </View>
       }
       actions={actions}
     />
@@ -116,5 +122,5 @@ export function FailureSheet({
 }
 
 const styles = StyleSheet.create({
-  reason: { paddingHorizontal: spacing.xxl },
+  header: { gap: spacing.md, paddingHorizontal: spacing.xxl },
 });

@@ -4,12 +4,14 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useMessageFooter } from '../../hooks/useMessageFooter';
 import { describeReceiptCounts } from '../../i18n/delivery';
 import { expiryText } from '../../i18n/messageActions';
+import { listWriteTimeNotes } from '../../i18n/writeTime';
 import type { MessageRowData } from '../../services/timeline/timelineRows';
 import { COMPACT_MAX_FONT_SCALE, spacing, useTheme } from '../../theme';
 import { AppText, Avatar } from '../../ui';
 import { DeliveryMark } from './DeliveryMark';
 import { FailurePrompt } from './FailurePrompt';
 import type { MessageHandlers } from './messageHandlers';
+import { WarningNote } from './WarningNote';
 
 const TEXT_PROPS = {
   variant: 'timestamp',
@@ -32,7 +34,7 @@ export function MessageFooter({ row, handlers, isGroup }: MessageFooterProps) {
   if (!footer) {
     return null;
   }
-  const { status, readers } = footer;
+  const { status, readers, unsentNote } = footer;
   const receiptCounts =
     isGroup && status ? describeReceiptCounts(status) : null;
 
@@ -59,6 +61,12 @@ export function MessageFooter({ row, handlers, isGroup }: MessageFooterProps) {
 
   return (
     <>
+      {[
+        ...listWriteTimeNotes(message, dateFormatter.formatTime),
+        unsentNote,
+      ].map((note, index) => (
+        <WarningNote key={index} text={note} style={styles.note} />
+      ))}
       {!status?.failure && (
         <View style={styles.footer}>
           {message.expiryDays ? (
@@ -91,6 +99,7 @@ export function MessageFooter({ row, handlers, isGroup }: MessageFooterProps) {
 }
 
 const styles = StyleSheet.create({
+  note: { maxWidth: '100%', marginTop: 3, paddingHorizontal: spacing.xs },
   footer: {
     minHeight: 15,
     flexDirection: 'row',

@@ -6,6 +6,7 @@ import { messageText } from '../../i18n/conversation';
 import { reactionText } from '../../i18n/messageActions';
 import { nameText } from '../../i18n/names';
 import { getMessagePreview } from '../../i18n/previews';
+import { listWriteTimeNotes } from '../../i18n/writeTime';
 import { getPrimaryText } from '../../services/timeline/messageContent';
 import type { MessageRowData } from '../../services/timeline/timelineRows';
 import { COMPACT_MAX_FONT_SCALE, createThemedStyles } from '../../theme';
@@ -52,10 +53,14 @@ export function MessageRow({
     [conversationId, senderId],
   );
   const showsSender = isGroup && !isOutgoing;
+  const { formatTime } = useDateFormatter();
   const label = messageText.formatMessageLabel(
     isOutgoing ? nameText.you : senderName,
     getPrimaryText(message.content) || getMessagePreview(message),
-    useDateFormatter().formatTime(message.sentAt),
+    [
+      formatTime(message.sentAt),
+      ...listWriteTimeNotes(message, formatTime),
+    ].join('. '),
   );
 
   function openMenu(): void {

@@ -4,19 +4,21 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { formatNameList } from '../../i18n/common';
 import { correctionText } from '../../i18n/messageActions';
+import { describeWriteTime } from '../../i18n/writeTime';
 import {
   getLatestRevision,
-  getLatestRevisionTime,
+  getLatestRevisionTimes,
   getPrimaryText,
 } from '../../services/timeline/messageContent';
 import { groupReactions } from '../../services/timeline/reactions';
 import type { MessageEntry } from '../../services/timeline/types';
 import { AppText, Card, SectionLabel } from '../../ui';
+import { WarningNote } from './WarningNote';
 
 /** Every version of a corrected message with its reactions, newest first. */
 export function RevisionList({ message }: { message: MessageEntry }) {
   const { content, edit } = message;
-  const { formatDateTime } = useDateFormatter();
+  const { formatDateTime, formatTime } = useDateFormatter();
   const startOfTodayMs = useStartOfToday();
   const revisions = [
     ...(edit?.earlierRevisions ?? []).map((revision, index) => ({
@@ -28,7 +30,7 @@ export function RevisionList({ message }: { message: MessageEntry }) {
     })),
     {
       text: getPrimaryText(content),
-      sentAt: getLatestRevisionTime(message),
+      ...getLatestRevisionTimes(message),
       label: correctionText.currentVersion,
     },
   ].reverse();
@@ -63,6 +65,7 @@ export function RevisionList({ message }: { message: MessageEntry }) {
             ? correctionText.deletedVersion
             : revision.text || correctionText.noCaption}
         </AppText>
+        <WarningNote text={describeWriteTime(revision, formatTime)} />
         {reactionLines[index] ? (
           <AppText variant="secondary" tone="secondary">
             {reactionLines[index]}

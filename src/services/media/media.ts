@@ -114,16 +114,13 @@ export function createMedia(services: MessagingServices) {
       return { jpeg: stripJpegMetadata(jpeg), width, height };
     },
 
-    /** Deletes from this device only. An unsent message is deleted whole, and so is a note that has nothing left. */
+    /** Deletes from this device only. A note that has nothing left is deleted whole. */
     deletePhoto(ref: PhotoRef): void {
       const message = timelines.findMessage(ref.conversationId, ref.messageId);
-      if (!message) {
-        return composer.deleteForMe(ref);
-      }
-      const { content } = message;
-      if (!('photos' in content)) {
+      if (!message || !('photos' in message.content)) {
         return;
       }
+      const { content } = message;
       const photos = content.photos.map((photo, index) =>
         index === ref.photoIndex ? null : photo,
       );

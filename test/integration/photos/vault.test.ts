@@ -12,6 +12,7 @@ import { NOTES_CONVERSATION_ID } from '../../../src/services/conversations/conve
 import { CACHED_THUMBNAIL_COUNT } from '../../../src/services/media/photoLoader';
 import { getMainTimeline } from '../../../src/services/timeline/timelineStore';
 import { dumpDecryptedRecords } from '../../support/storageDumps';
+import { withdrawMessage } from '../../../src/services/messaging/messageDeletion';
 import { setUpTestDevices } from '../../support/testDevices';
 import { waitUntil } from '../../support/waitUntil';
 import {
@@ -103,7 +104,7 @@ test('the files of a discarded message are deleted, also when termination interr
   const { alice, conversationId } = await createPair();
   const keptRef = await sendPhotos(alice, conversationId);
   alice.setOnline(false);
-  alice.session.media.deletePhoto(await queuePhotos(alice, conversationId));
+  withdrawMessage(alice.session, await queuePhotos(alice, conversationId));
   alice.stopApp();
   expect(listFileNames(alice)).toHaveLength(4);
 
