@@ -50,6 +50,21 @@ export const imageCodecContract: Contract = [
     },
   },
   {
+    title: 'crops the upright image before it scales',
+    async run({ imageCodec }) {
+      // Upright, this is 200x400 BRWG.
+      const jpeg = setOrientationTag(
+        await imageCodec.encodeJpeg(createQuadrantImage(400, 200), 90),
+        6,
+      );
+      const region = { x: 0.6, y: 0.4, width: 0.2, height: 0.2 };
+      const describeCrop = async (maxEdge: number) =>
+        describeQuadrants(await imageCodec.decodeImage(jpeg, maxEdge, region));
+      assertEqual(await describeCrop(100), '40x80 RRGG');
+      assertEqual(await describeCrop(40), '20x40 RRGG');
+    },
+  },
+  {
     title: 'rejects bytes that are not an image',
     run: ({ imageCodec }) =>
       assertFailure(

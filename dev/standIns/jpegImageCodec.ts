@@ -1,6 +1,6 @@
 import jpeg from 'jpeg-js';
-import type { ImageCodec, PixelBuffer } from '../../src/platform';
-import { getScaledSize } from './getScaledSize';
+import type { ImageCodec, ImageRegion, PixelBuffer } from '../../src/platform';
+import { getDecodeLayout } from '../../src/platform/native/getDecodeLayout';
 
 const ORIENTATION_TAG = 0x0112;
 const TIFF_ENTRY_BYTES = 12;
@@ -25,23 +25,26 @@ function readOrientation(exifBuffer: Uint8Array): number {
   return 1;
 }
 
-/** Applies an EXIF `orientation` (1 to 8) and scales down by nearest-neighbour sampling. */
+/** Applies an EXIF `orientation` (1 to 8), crops, and scales down by nearest-neighbour sampling. */
 function resamplePixels(
   source: PixelBuffer,
   orientation: number,
   maxEdge: number,
+  region: ImageRegion | undefined,
 ): PixelBuffer {
   const isTransposed = orientation >= 5;
   const isSourceXReversed = [2, 3, 7, 8].includes(orientation);
   const isSourceYReversed = [3, 4, 6, 7].includes(orientation);
-  const { width, height } = getScaledSize(
-    isTransposed ? { width: source.height, height: source.width } : source,
-    maxEdge,
-  );
+  const { scaledWidth, scaledHeight, left, top, width, height } =
+    getDecodeLayout(
+      isTransposed ? { width: source.height, height: source.width } : source,
+      maxEdge,
+      region,
+    );
   const sourcePixels = new Uint32Array(source.data.buffer);
   const pixels = new Uint32Array(width * height).map((_, index) => {
-    const xFraction = ((index % width) + 0.5) / width;
-    const yFraction = (Math.floor(index / width) + 0.5) / height;
+    const xFraction = (left + (index % width) + 0.5) / scaledWidth;
+    const yFraction = (top + Math.floor(index / width) + 0.5) / scaledHeight;
     const x = Math.floor((isTransposed ? yFraction : xFraction) * source.width);
     const y = Math.floor(
       (isTransposed ? xFraction : yFraction) * source.height,
@@ -55,7 +58,7 @@ function resamplePixels(
 
 /** The codec for Node, which decodes only JPEG and draws nothing. */
 export const jpegImageCodec: ImageCodec = {
-  async decodeImage(encoded, maxEdge) {
+  async decodeImage(encoded, maxEdge, region) {
     const image: PixelBuffer & { exifBuffer?: Uint8Array } = jpeg.decode(
       encoded,
       { useTArray: true, tolerantDecoding: false },
@@ -64,6 +67,7 @@ export const jpegImageCodec: ImageCodec = {
       image,
       image.exifBuffer ? readOrientation(image.exifBuffer) : 1,
       maxEdge,
+      region,
     );
   },
   encodeJpeg: async ({ width, height, data }, quality) =>

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { reviewText } from '../i18n/photos';
+import type { PhotoEdit } from '../services/media/photoEdits';
 import type { PhotoRef } from '../services/media/photoRef';
 import {
   ImageDecodeError,
@@ -110,6 +111,19 @@ export function usePhotoDrafts(input: PhotoFlowInput, maxCount: number) {
       );
       setStep('review');
     },
+
+    /** Replaces `draft` with one part for each of `crops`. Every part keeps the draft's edits. */
+    splitDraft: (draft: PhotoDraft, crops: readonly PhotoEdit[]) =>
+      runLoadingStep(async () => {
+        const parts: PhotoDraft[] = [];
+        for (const crop of crops) {
+          parts.push(
+            await media.renderDraft(draft.source, [...draft.edits, crop]),
+          );
+        }
+        setDrafts(drafts.flatMap(other => (other === draft ? parts : other)));
+        return 'review';
+      }),
 
     removeSelectedDraft(): void {
       setDrafts(drafts.filter((_draft, index) => index !== selectedIndex));

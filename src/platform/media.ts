@@ -39,6 +39,14 @@ export interface PixelBuffer {
   readonly data: Uint8Array;
 }
 
+/** A rectangle within an upright image, in fractions of its width and height. */
+export interface ImageRegion {
+  readonly x: number;
+  readonly y: number;
+  readonly width: number;
+  readonly height: number;
+}
+
 export interface ImageViewProps {
   readonly jpeg: Uint8Array;
   readonly resizeMode: 'cover' | 'contain';
@@ -48,10 +56,14 @@ export interface ImageViewProps {
 
 export interface ImageCodec {
   /**
-   * Applies the orientation tag and scales down, never up, so that the long edge is at most `maxEdge`.
-   * Rejects when `encoded` is not an image.
+   * Applies the orientation tag, crops to `region` and scales the result down, never up, so that its long edge is at
+   * most `maxEdge`. Rejects when `encoded` is not an image.
    */
-  decodeImage(encoded: Uint8Array, maxEdge: number): Promise<PixelBuffer>;
+  decodeImage(
+    encoded: Uint8Array,
+    maxEdge: number,
+    region?: ImageRegion,
+  ): Promise<PixelBuffer>;
   /** `quality` is 0 to 100. */
   encodeJpeg(pixels: PixelBuffer, quality: number): Promise<Uint8Array>;
   /** Fills its parent view and draws from memory, with no disk cache. The parent supplies the accessible label. */

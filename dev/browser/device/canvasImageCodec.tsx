@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import type { ImageCodec, ImageViewProps } from '../../../src/platform';
-import { getScaledSize } from '../../standIns/getScaledSize';
+import { getDecodeLayout } from '../../../src/platform/native/getDecodeLayout';
 import { createCanvasContext, encodeCanvasAsJpeg } from '../canvas';
 
 function ImageView({ jpeg, resizeMode }: ImageViewProps) {
@@ -32,13 +32,14 @@ function ImageView({ jpeg, resizeMode }: ImageViewProps) {
 
 export const canvasImageCodec: ImageCodec = {
   ImageView,
-  async decodeImage(encoded, maxEdge) {
+  async decodeImage(encoded, maxEdge, region) {
     // createImageBitmap applies the orientation tag.
     const bitmap = await createImageBitmap(new Blob([encoded.slice()]));
-    const { width, height } = getScaledSize(bitmap, maxEdge);
+    const { scaledWidth, scaledHeight, left, top, width, height } =
+      getDecodeLayout(bitmap, maxEdge, region);
     const context = createCanvasContext(width, height);
     context.imageSmoothingQuality = 'medium';
-    context.drawImage(bitmap, 0, 0, width, height);
+    context.drawImage(bitmap, -left, -top, scaledWidth, scaledHeight);
     bitmap.close();
     return {
       width,

@@ -18,8 +18,9 @@ import {
   DEFAULT_SELECTION,
   EDITOR_TOOLS,
   type EditorTool,
+  enlargeToMinimumCrop,
 } from '../../services/media/editorTools';
-import type { PhotoEdit, Span } from '../../services/media/photoEdits';
+import type { PhotoEdit, Point, Span } from '../../services/media/photoEdits';
 import type { PhotoDraft } from '../../services/media/photoRenderer';
 import { annotationColors, COMPACT_MAX_FONT_SCALE, spacing } from '../../theme';
 import {
@@ -61,7 +62,14 @@ export function PhotoEditor({
   const [colorName, setColorName] = useState<ColorName>('yellow');
   const [selection, setSelection] = useState<Span | null>(null);
   const color = annotationColors[colorName];
-  const selectionEdit = selection && createEdit(tool, color, selection);
+  const createToolEdit = (span: Span, points?: readonly Point[]) =>
+    createEdit(
+      tool,
+      color,
+      tool === 'crop' ? enlargeToMinimumCrop(span, editor.draft.photo) : span,
+      points,
+    );
+  const selectionEdit = selection && createToolEdit(selection);
   const zoom = usePhotoZoom(editor.draft.photo, CANVAS_MARGIN);
 
   const resetZoom = useEffectEvent(() =>
@@ -112,7 +120,7 @@ export function PhotoEditor({
         zoom={zoom}
         outlinedEdits={editor.pendingEdits.concat(selectionEdit ?? [])}
         isEnabled={!editor.isGeometryPending}
-        createDragEdit={(span, points) => createEdit(tool, color, span, points)}
+        createDragEdit={createToolEdit}
         onDragEnd={edit =>
           edit.kind === 'crop'
             ? setSelection({ start: edit.start, end: edit.end })

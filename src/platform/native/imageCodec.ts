@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import { Images, type Image } from 'react-native-nitro-image';
 import type { ImageCodec } from '../media';
 import { convertToRgba } from './convertToRgba';
+import { getDecodeLayout } from './getDecodeLayout';
 import { ImageView } from './ImageView';
 import { loadEncodedImage } from './loadEncodedImage';
 import { readExifOrientation, UPRIGHT } from './readExifOrientation';
@@ -30,27 +31,36 @@ async function runWithImages<Result>(
 export const imageCodec: ImageCodec = {
   ImageView,
 
-  decodeImage: (encoded, maxEdge) =>
+  decodeImage: (encoded, maxEdge, region) =>
     runWithImages(async trackImage => {
-      let image = await trackImage(loadEncodedImage(encoded));
-      const scale = Math.min(1, maxEdge / Math.max(image.width, image.height));
-      const scaleEdge = (edge: number) => Math.max(1, Math.round(edge * scale));
-      image = await trackImage(
-        image.resizeAsync(scaleEdge(image.width), scaleEdge(image.height)),
-      );
-
-      // iOS applied the orientation tag while resizing. Android's decoder ignores it; its picker converts HEIC to JPEG.
+      // iOS applies the orientation tag while resizing. Android's decoder ignores it; its picker converts HEIC to JPEG.
       const { rotationDegrees, isMirrored } =
         Platform.OS === 'android' ? readExifOrientation(encoded) : UPRIGHT;
+      const isTransposed = rotationDegrees % 180 !== 0;
+      let image = await trackImage(loadEncodedImage(encoded));
+      const { scaledWidth, scaledHeight, left, top, width, height } =
+        getDecodeLayout(
+          isTransposed ? { width: image.height, height: image.width } : image,
+          maxEdge,
+          region,
+        );
+      image = await trackImage(
+        isTransposed
+          ? image.resizeAsync(scaledHeight, scaledWidth)
+          : image.resizeAsync(scaledWidth, scaledHeight),
+      );
       if (rotationDegrees !== 0) {
         image = await trackImage(image.rotateAsync(rotationDegrees));
       }
       if (isMirrored) {
         image = await trackImage(image.mirrorHorizontallyAsync());
       }
+      // `cropAsync` ignores the orientation tag on both systems, so it runs on the upright image.
+      image = await trackImage(
+        image.cropAsync(left, top, left + width, top + height),
+      );
 
       // Transparent pixels would become black in a JPEG, and hide black text or traces.
-      const { width, height } = image;
       const background = await trackImage(
         Images.createBlankImageAsync(width, height, true, WHITE),
       );

@@ -1,3 +1,4 @@
+import type { ImageSize } from './jpegSegments';
 import { clamp, type PhotoEdit, type Point, type Span } from './photoEdits';
 
 export const EDITOR_TOOLS = [
@@ -15,6 +16,8 @@ export const DEFAULT_SELECTION: Span = {
   end: { x: 0.7, y: 0.6 },
 };
 const SELECTION_STEP = 0.05;
+/** In pixels. */
+const MIN_CROP_EDGE = 64;
 const ELLIPSE_SEGMENT_COUNT = 48;
 
 /** `move` shifts both points and stops at the image's edges. `resize` shifts only the end point. */
@@ -40,6 +43,25 @@ export function adjustSelection(
     start: adjustment === 'move' ? shiftPoint(start) : start,
     end: shiftPoint(end),
   };
+}
+
+/** Enlarges `span` around its centre, within the photo, until both edges have `MIN_CROP_EDGE` pixels. */
+export function enlargeToMinimumCrop(
+  { start, end }: Span,
+  { width, height }: ImageSize,
+): Span {
+  function getRange(first: number, second: number, pixelCount: number) {
+    const length = clamp(
+      Math.abs(second - first),
+      MIN_CROP_EDGE / pixelCount,
+      1,
+    );
+    const min = clamp((first + second - length) / 2, 0, 1 - length);
+    return [min, min + length] as const;
+  }
+  const [left, right] = getRange(start.x, end.x, width);
+  const [top, bottom] = getRange(start.y, end.y, height);
+  return { start: { x: left, y: top }, end: { x: right, y: bottom } };
 }
 
 function getEllipsePoints({ start, end }: Span): Point[] {

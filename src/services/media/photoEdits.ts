@@ -1,3 +1,4 @@
+import type { ImageRegion } from '../../platform';
 import type { ImageSize } from './jpegSegments';
 
 /** In an edit, `x` and `y` are fractions, from 0 to 1, of the image that the preceding edits produce. */
@@ -35,6 +36,8 @@ export interface Bounds {
   readonly bottom: number;
 }
 
+/** One pixel of the largest JPEG. */
+const MIN_REGION_EDGE = 1 / 65_535;
 const STROKE_WIDTH_RATIO = 0.009;
 const ARROWHEAD_STROKE_WIDTHS = 5;
 const ARROWHEAD_ANGLE = Math.PI / 6;
@@ -59,31 +62,48 @@ function mapPointToInput(edit: PhotoEdit, { x, y }: Point): Point {
   return edit.kind === 'rotate' ? { x: y, y: 1 - x } : { x, y };
 }
 
+function mapSpanToInput({ start, end }: Span, edit: PhotoEdit): Span {
+  return {
+    start: mapPointToInput(edit, start),
+    end: mapPointToInput(edit, end),
+  };
+}
+
 /** The rectangle of every cover in `edits`, in the coordinates of the image that the first edit receives. */
 export function listCoverSpans(edits: readonly PhotoEdit[]): Span[] {
   return edits.reduceRight<Span[]>(
     (laterSpans, edit) =>
       edit.kind === 'cover'
         ? [edit, ...laterSpans]
-        : laterSpans.map(({ start, end }) => ({
-            start: mapPointToInput(edit, start),
-            end: mapPointToInput(edit, end),
-          })),
+        : laterSpans.map(span => mapSpanToInput(span, edit)),
     [],
   );
 }
 
-/** Rounds outward, adds `margin` pixels on each side and clips to the image. The result has at least one pixel. */
+/** What the crops in `edits` retain of the image that the first edit receives. The region is never empty. */
+export function getRetainedRegion(edits: readonly PhotoEdit[]): ImageRegion {
+  const { start, end } = edits.reduceRight(mapSpanToInput, {
+    start: { x: 0, y: 0 },
+    end: { x: 1, y: 1 },
+  });
+  return {
+    x: Math.min(start.x, end.x),
+    y: Math.min(start.y, end.y),
+    width: Math.max(MIN_REGION_EDGE, Math.abs(end.x - start.x)),
+    height: Math.max(MIN_REGION_EDGE, Math.abs(end.y - start.y)),
+  };
+}
+
+/** Rounds outward and adds `margin` pixels on each side. The result has at least one pixel, and is not clipped. */
 export function getPixelBounds(
   { start, end }: Span,
   { width, height }: ImageSize,
   margin = 0,
 ): Bounds {
   function getRange(first: number, second: number, length: number) {
-    const min = Math.floor(Math.min(first, second) * length) - margin;
-    const max = Math.ceil(Math.max(first, second) * length) + margin;
-    const lower = clamp(min, 0, length - 1);
-    return [lower, clamp(max, lower + 1, length)] as const;
+    const min = Math.floor(Math.min(first, second) * length - margin);
+    const max = Math.ceil(Math.max(first, second) * length + margin);
+    return [min, Math.max(max, min + 1)] as const;
   }
   const [left, right] = getRange(start.x, end.x, width);
   const [top, bottom] = getRange(start.y, end.y, height);

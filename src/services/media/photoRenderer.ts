@@ -1,12 +1,12 @@
 import { MAX_MEDIA_BYTES, MAX_PHOTO_EDGE } from '@wardline/protocol';
-import type { PixelBuffer } from '../../platform';
+import type { ImageRegion, PixelBuffer } from '../../platform';
 import type { SessionContext } from '../sessionContext';
 import {
   hasJpegSignature,
   type ImageSize,
   stripJpegMetadata,
 } from './jpegSegments';
-import type { PhotoEdit } from './photoEdits';
+import { getRetainedRegion, type PhotoEdit } from './photoEdits';
 import { applyEdits, flattenAlpha, type PixelTask } from './pixelOperations';
 
 const PHOTO_QUALITY = 88;
@@ -54,8 +54,12 @@ export function createPhotoRenderer({
     return step.value;
   }
 
-  const decodeImage = (encoded: Uint8Array, maxEdge: number) =>
-    imageCodec.decodeImage(encoded, maxEdge).catch(() => {
+  const decodeImage = (
+    encoded: Uint8Array,
+    maxEdge: number,
+    region?: ImageRegion,
+  ) =>
+    imageCodec.decodeImage(encoded, maxEdge, region).catch(() => {
       throw new ImageDecodeError(encoded.length);
     });
 
@@ -71,7 +75,11 @@ export function createPhotoRenderer({
       source: Uint8Array,
       edits: readonly PhotoEdit[] = [],
     ): Promise<PhotoDraft> {
-      const original = await decodeImage(source, MAX_PHOTO_EDGE);
+      const original = await decodeImage(
+        source,
+        MAX_PHOTO_EDGE,
+        getRetainedRegion(edits),
+      );
       if (!hasJpegSignature(source)) {
         await runPixelTask(flattenAlpha(original));
       }

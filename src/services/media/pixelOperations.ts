@@ -1,14 +1,17 @@
-import type { PixelBuffer } from '../../platform';
+import { MAX_PHOTO_EDGE } from '@wardline/protocol';
+import type { ImageRegion, PixelBuffer } from '../../platform';
 import type { ImageSize } from './jpegSegments';
 import {
   type Bounds,
   clamp,
   getMarkPolyline,
   getPixelBounds,
+  getRetainedRegion,
   listCoverSpans,
   type MarkEdit,
   type PhotoEdit,
   type Point,
+  type Span,
 } from './photoEdits';
 
 /**
@@ -27,6 +30,19 @@ interface Raster extends ImageSize {
   readonly pixels: Uint32Array;
 }
 
+/** The image that an edit was drawn on, in the raster's pixels. It extends past the raster when a crop follows. */
+interface Frame extends ImageSize {
+  readonly left: number;
+  readonly top: number;
+}
+
+/** `region` is the part of the frame that `raster` holds. */
+function getFrame(raster: Raster, region: ImageRegion): Frame {
+  const width = raster.width / region.width;
+  const height = raster.height / region.height;
+  return { width, height, left: -region.x * width, top: -region.y * height };
+}
+
 function packColor(red: number, green: number, blue: number): number {
   return new Uint32Array(Uint8Array.of(red, green, blue, 255).buffer)[0] ?? 0;
 }
@@ -35,30 +51,35 @@ function createRaster(width: number, height: number): Raster {
   return { width, height, pixels: new Uint32Array(width * height) };
 }
 
-function* fillBounds(
-  { width, pixels }: Raster,
-  { left, top, right, bottom }: Bounds,
-  color: number,
-): PixelTask {
+function clipBounds({ width, height }: Raster, bounds: Bounds): Bounds {
+  return {
+    left: clamp(bounds.left, 0, width),
+    top: clamp(bounds.top, 0, height),
+    right: clamp(bounds.right, 0, width),
+    bottom: clamp(bounds.bottom, 0, height),
+  };
+}
+
+/** In the raster's coordinates, and not clipped. */
+function getRasterBounds(span: Span, frame: Frame, margin = 0): Bounds {
+  const shiftPoint = ({ x, y }: Point) => ({
+    x: x + frame.left / frame.width,
+    y: y + frame.top / frame.height,
+  });
+  return getPixelBounds(
+    { start: shiftPoint(span.start), end: shiftPoint(span.end) },
+    frame,
+    margin,
+  );
+}
+
+function* fillBounds(raster: Raster, bounds: Bounds, color: number): PixelTask {
+  const { width, pixels } = raster;
+  const { left, top, right, bottom } = clipBounds(raster, bounds);
   for (let y = top; y < bottom; y++) {
     pixels.fill(color, y * width + left, y * width + right);
   }
   yield;
-}
-
-function* cropRaster(
-  { width, pixels }: Raster,
-  { left, top, right, bottom }: Bounds,
-): PixelTask<Raster> {
-  const result = createRaster(right - left, bottom - top);
-  for (let y = top; y < bottom; y++) {
-    result.pixels.set(
-      pixels.subarray(y * width + left, y * width + right),
-      (y - top) * result.width,
-    );
-    yield;
-  }
-  return result;
 }
 
 function* rotateRaster({ width, height, pixels }: Raster): PixelTask<Raster> {
@@ -73,10 +94,9 @@ function* rotateRaster({ width, height, pixels }: Raster): PixelTask<Raster> {
   return result;
 }
 
-function computeMeanColor(
-  { width, pixels }: Raster,
-  { left, top, right, bottom }: Bounds,
-): number {
+function computeMeanColor(raster: Raster, bounds: Bounds): number {
+  const { width, pixels } = raster;
+  const { left, top, right, bottom } = clipBounds(raster, bounds);
   const bytes = new Uint8Array(pixels.buffer);
   let [red, green, blue] = [0, 0, 0];
   for (let y = top; y < bottom; y++) {
@@ -92,10 +112,11 @@ function computeMeanColor(
 }
 
 /** Cells grow with the region, so that a face that fills the photo is as coarse as a small one. */
-function* pixelateBounds(raster: Raster, bounds: Bounds): PixelTask {
+function* pixelateSpan(raster: Raster, frame: Frame, span: Span): PixelTask {
+  const bounds = getRasterBounds(span, frame);
   const cellSize = Math.ceil(
     Math.max(
-      Math.max(raster.width, raster.height) / MAX_CELLS_PER_IMAGE_EDGE,
+      Math.max(frame.width, frame.height) / MAX_CELLS_PER_IMAGE_EDGE,
       Math.min(bounds.right - bounds.left, bounds.bottom - bounds.top) /
         MAX_CELLS_PER_SHORT_EDGE,
     ),
@@ -127,8 +148,8 @@ function fillCircle(
   }
 }
 
-function* drawMark(raster: Raster, edit: MarkEdit): PixelTask {
-  const { points, strokeWidth } = getMarkPolyline(edit, raster);
+function* drawMark(raster: Raster, frame: Frame, edit: MarkEdit): PixelTask {
+  const { points, strokeWidth } = getMarkPolyline(edit, frame);
   const rgb = parseInt(edit.color.slice(1), 16);
   const color = packColor(rgb >> 16, (rgb >> 8) & 0xff, rgb & 0xff);
   for (const [index, start] of points.entries()) {
@@ -136,39 +157,52 @@ function* drawMark(raster: Raster, edit: MarkEdit): PixelTask {
     const [deltaX, deltaY] = [end.x - start.x, end.y - start.y];
     const stepCount = Math.max(1, Math.ceil(Math.hypot(deltaX, deltaY)));
     for (let step = 0; step < stepCount; step++) {
-      const x = start.x + (deltaX * step) / stepCount;
-      const y = start.y + (deltaY * step) / stepCount;
+      const x = frame.left + start.x + (deltaX * step) / stepCount;
+      const y = frame.top + start.y + (deltaY * step) / stepCount;
       fillCircle(raster, { x, y }, strokeWidth / 2, color);
       yield;
     }
   }
 }
 
+function coverSpan(
+  raster: Raster,
+  frame: Frame,
+  span: Span,
+  marginScale = 1,
+): PixelTask {
+  const bounds = getRasterBounds(span, frame, COVER_MARGIN * marginScale);
+  return fillBounds(raster, bounds, packColor(0, 0, 0));
+}
+
 /** May modify `raster`. */
-function* applyEdit(raster: Raster, edit: PhotoEdit): PixelTask<Raster> {
+function* applyEdit(
+  raster: Raster,
+  frame: Frame,
+  edit: PhotoEdit,
+): PixelTask<Raster> {
   switch (edit.kind) {
     case 'rotate':
       return yield* rotateRaster(raster);
     case 'crop':
-      return yield* cropRaster(raster, getPixelBounds(edit, raster));
-    case 'cover':
-      yield* fillBounds(
-        raster,
-        getPixelBounds(edit, raster, COVER_MARGIN),
-        packColor(0, 0, 0),
-      );
       return raster;
+    case 'cover': {
+      // A later crop raises the resolution. The margin grows with it, so that everything that was black stays black.
+      const scale = Math.max(frame.width, frame.height) / MAX_PHOTO_EDGE;
+      yield* coverSpan(raster, frame, edit, Math.max(1, scale));
+      return raster;
+    }
     case 'pixelate':
-      yield* pixelateBounds(raster, getPixelBounds(edit, raster));
+      yield* pixelateSpan(raster, frame, edit);
       return raster;
     case 'arrow':
     case 'freehand':
-      yield* drawMark(raster, edit);
+      yield* drawMark(raster, frame, edit);
       return raster;
   }
 }
 
-/** Applies `edits` in order to a copy of the image. */
+/** Applies `edits` in order to a copy of the pixels, which are already cropped to `getRetainedRegion(edits)`. */
 export function* applyEdits(
   { width, height, data }: PixelBuffer,
   edits: readonly PhotoEdit[],
@@ -176,13 +210,15 @@ export function* applyEdits(
   let raster = createRaster(width, height);
   new Uint8Array(raster.pixels.buffer).set(data);
   for (const [index, edit] of edits.entries()) {
+    const remainingEdits = edits.slice(index);
+    const frame = getFrame(raster, getRetainedRegion(remainingEdits));
     if (edit.kind === 'pixelate') {
       // A cell's mean would carry pixels out from under a later cover, so those covers apply first too.
-      for (const span of listCoverSpans(edits.slice(index))) {
-        yield* applyEdit(raster, { ...span, kind: 'cover' });
+      for (const span of listCoverSpans(remainingEdits)) {
+        yield* coverSpan(raster, frame, span);
       }
     }
-    raster = yield* applyEdit(raster, edit);
+    raster = yield* applyEdit(raster, frame, edit);
   }
   return {
     width: raster.width,

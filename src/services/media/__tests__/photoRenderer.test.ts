@@ -92,6 +92,32 @@ test.each([0, 5, 15])(
   },
 );
 
+test('a crop that raises the resolution uncovers nothing that a cover hid', async () => {
+  const source = await createQuadrantImage({ width: 200, height: 8192 });
+  const cover = {
+    kind: 'cover',
+    start: { x: 0, y: 0.25 },
+    end: { x: 1, y: 0.25 },
+  };
+  const crop = {
+    kind: 'crop',
+    start: { x: 0, y: 0.242 },
+    end: { x: 1, y: 0.258 },
+  };
+  const renderPhoto = async (...edits) =>
+    inspectImage(
+      (await createRenderer().renderDraft(source, edits)).photo.jpeg,
+    );
+  const covered = await renderPhoto(cover);
+  expect([0.242, 0.258].map(y => covered.getColorName(0.25, y))).toEqual([
+    'black',
+    'black',
+  ]);
+  const cropped = await renderPhoto(cover, crop);
+  expect([cropped.width, cropped.height]).toEqual([200, 131]);
+  expect(cropped.getMaxValue(0, 0, 1, 1)).toBe(0);
+});
+
 test('the least compressible photo and its preview fit their limits', async () => {
   const renderer = createRenderer({
     imageCodec: {

@@ -1,5 +1,11 @@
 import fc from 'fast-check';
-import { adjustSelection, DEFAULT_SELECTION } from '../editorTools';
+import { getDecodeLayout } from '../../../platform/native/getDecodeLayout';
+import {
+  adjustSelection,
+  DEFAULT_SELECTION,
+  enlargeToMinimumCrop,
+} from '../editorTools';
+import { getRetainedRegion } from '../photoEdits';
 import { applyEdits, flattenAlpha } from '../pixelOperations';
 
 function runTask(task) {
@@ -19,7 +25,18 @@ function createImage(width, height, getColor = (x, y) => [x, y, 7]) {
   return { width, height, data };
 }
 
-const editImage = (image, ...edits) => runTask(applyEdits(image, edits));
+function editImage(image, ...edits) {
+  const { left, top, width, height } = getDecodeLayout(
+    image,
+    Infinity,
+    getRetainedRegion(edits),
+  );
+  const cropped = createImage(width, height, (x, y) =>
+    getPixel(image, left + x, top + y),
+  );
+  return runTask(applyEdits(cropped, edits));
+}
+
 const getPixel = ({ width, data }, x, y) => [
   ...data.subarray((y * width + x) * 4, (y * width + x) * 4 + 3),
 ];
@@ -75,6 +92,41 @@ test('an earlier pixelation carries nothing out from under a cover', () => {
   expect(getPixel(first, 50, 50)).toEqual([90, 90, 90]);
 });
 
+test.each([
+  { kind: 'cover', ...createSpan(0.1, 0.1, 0.2, 0.2) },
+  { kind: 'cover', ...createSpan(0.4, 0.4, 0.6, 0.6) },
+  { kind: 'pixelate', ...createSpan(0, 0, 0.75, 0.75) },
+  { kind: 'arrow', color: '#FFD60A', ...createSpan(0.11, 0.21, 0.61, 0.61) },
+])('a later crop shows the pixels that this edit produced: %j', edit => {
+  const image = createImage(192, 256);
+  const laterEdits = [
+    ROTATE,
+    { kind: 'crop', ...createSpan(0.25, 0.5, 0.625, 1) },
+  ];
+  expect(
+    Buffer.compare(
+      editImage(image, edit, ...laterEdits).data,
+      editImage(editImage(image, edit), ...laterEdits).data,
+    ),
+  ).toBe(0);
+});
+
+test.each([
+  [[0.75, 0.5, 0.25, 0.5], 256, [0.25, 0.375, 0.75, 0.625]],
+  [[1, 0, 1, 0], 256, [0.75, 0, 1, 0.25]],
+  [[0.5, 0.5, 0.6, 0.6], 32, [0, 0, 1, 1]],
+])(
+  'the crop %j of %d pixels is enlarged to %j',
+  (corners, edge, expectedCorners) => {
+    expect(
+      enlargeToMinimumCrop(createSpan(...corners), {
+        width: edge,
+        height: edge,
+      }),
+    ).toEqual(createSpan(...expectedCorners));
+  },
+);
+
 test('an arrow has its head at the end of the drag', () => {
   const result = editImage(
     createImage(400, 400, () => [0, 0, 0]),
@@ -124,6 +176,7 @@ test('any sequence of edits gives an opaque image and leaves the source unchange
     }),
     { seed: 5 },
   );
+  runTask(applyEdits(image, [{ kind: 'cover', ...createSpan(0, 0, 1, 1) }]));
   expect(image).toEqual(createImage(31, 17));
 });
 
