@@ -5,11 +5,13 @@ import { type ConfirmationOptions, useConfirmation } from '../ui';
 export function useDiscardGuard(
   hasUnsavedInput: boolean,
   confirmation: ConfirmationOptions,
+  onDiscard?: () => void,
 ): void {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
     if (await requestConfirmation({ ...confirmation, isDestructive: true })) {
+      onDiscard?.();
       navigation.dispatch(data.action);
     }
   });

@@ -1,6 +1,7 @@
 import type { PhotoRef } from '../services/media/photoRef';
 import type { PhotoDraft } from '../services/media/photoRenderer';
 import { assertDefined } from '../services/runtime/errors';
+import type { TimelineRef } from '../services/timeline/types';
 import { useMainNavigation } from './useMainNavigation';
 
 export type PhotoSource = 'camera' | 'vault' | 'gallery';
@@ -19,6 +20,9 @@ export interface PhotoFlowRequest {
   readonly maxCount?: number;
   /** When undefined, the review has no caption field. */
   readonly initialCaption?: string;
+  /** The timeline whose draft the caption is. The review shows that draft's notices. */
+  readonly draftTimeline?: TimelineRef;
+  onCaptionChange?(caption: string): void;
   /** When this throws or rejects, the review stays open and shows the error. */
   onSubmit(drafts: readonly PhotoDraft[], caption: string): unknown;
   /** Called after the flow's screen has closed. */

@@ -1,13 +1,14 @@
 import { getCaseLabel } from '../i18n/caseLabel';
 import { reviewText } from '../i18n/photos';
 import { NOTES_CONVERSATION_ID } from '../services/conversations/conversationStore';
+import { resolveMemberMentions } from '../services/mentions/mentions';
 import { type Draft, EMPTY_DRAFT } from '../services/messaging/drafts';
 import type { TimelineRef } from '../services/timeline/types';
 import { type PhotoFlowInput, usePhotoFlow } from './usePhotoFlow';
 import { useSession } from './useServices';
 
 interface PhotoMessageOptions {
-  /** The composer's draft. Its text is the initial caption, and it is cleared only when the message is queued. */
+  /** The composer's draft. Its text is the caption, and it is cleared only when the message is queued. */
   readonly draft?: Draft;
   readonly onDidSubmit?: () => void;
 }
@@ -21,9 +22,11 @@ export function usePhotoMessageFlow() {
     input: PhotoFlowInput,
     { draft, onDidSubmit }: PhotoMessageOptions = {},
   ) => {
-    const { text, ...sendOptions } = draft ?? EMPTY_DRAFT;
+    const { text, quote, mentionedUserIds } = draft ?? EMPTY_DRAFT;
     const isNotes = timeline.conversationId === NOTES_CONVERSATION_ID;
     const { conversationId, caseId } = timeline;
+    const resolveMentions = (caption: string) =>
+      resolveMemberMentions(session, conversationId, caption, mentionedUserIds);
     openPhotoFlow({
       input,
       title: reviewText.formatRecipient(
@@ -32,13 +35,25 @@ export function usePhotoMessageFlow() {
       ),
       submitLabel: isNotes ? reviewText.saveToVault : reviewText.send,
       initialCaption: text,
+      ...(draft && {
+        draftTimeline: timeline,
+        onCaptionChange: caption =>
+          session.scheduler.runInBackground(() =>
+            session.drafts.updateDraft(timeline, {
+              text: caption,
+              mentionedUserIds: resolveMentions(caption),
+            }),
+          ),
+      }),
       onSubmit: (photoDrafts, caption) =>
         session.media.sendContentWithPhotos(
           timeline,
           { kind: 'photo', text: caption },
           photoDrafts.map(({ photo }) => photo),
           {
-            ...sendOptions,
+            quote,
+            isUrgent: draft && session.drafts.getDraft(timeline).isUrgent,
+            mentionedUserIds: resolveMentions(caption),
             onQueue: () =>
               draft && session.drafts.updateDraft(timeline, EMPTY_DRAFT),
           },

@@ -2,39 +2,76 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { composerText } from '../i18n/conversation';
 import { getErrorText } from '../i18n/errors';
+import { resolveMemberMentions } from '../services/mentions/mentions';
+import type { SendOptions } from '../services/messaging/composer';
+import type { FormValues } from '../services/messaging/formDrafts';
 import { getReadOnlyReason } from '../services/messaging/sendRestriction';
 import type { TimelineRef } from '../services/timeline/types';
-import type { ConfirmationOptions } from '../ui';
-import { showErrorIfClosed } from './errorToasts';
+import { type ConfirmationOptions, useConfirmation } from '../ui';
+import { saveOrShowError, showErrorIfClosed } from './errorToasts';
 import { useDiscardGuard } from './useDiscardGuard';
+import { useFormDraft } from './useFormDraft';
 import { useMainNavigation } from './useMainNavigation';
 import { useSession } from './useServices';
 
-interface SendFormOptions {
+interface SendFormOptions<Values> {
   readonly timeline: TimelineRef;
-  readonly hasInput: boolean;
+  /** Names the stored draft. Null keeps the input in memory only. */
+  readonly formName: 'case' | 'poll' | 'conclusion' | null;
+  readonly initialValues: Values;
+  /** What the user has written, the most descriptive text first. */
+  readonly listTexts: (values: Values) => readonly string[];
   readonly discardConfirmation: ConfirmationOptions;
   /** By default the screen returns to `timeline`, which shows the message. */
   readonly onDidSend?: () => void;
 }
 
-/** For a screen whose form becomes one message. The screen stays, with its input, until that message is queued. */
-export function useSendForm({
+/** For a screen whose form becomes one message. It owns the form's draft, urgency and mentions. */
+export function useSendForm<Values extends FormValues>({
   timeline: { conversationId, caseId },
-  hasInput,
+  formName,
+  initialValues,
+  listTexts,
   discardConfirmation,
   onDidSend,
-}: SendFormOptions) {
-  const { composer, scheduler } = useSession();
+}: SendFormOptions<Values>) {
+  const session = useSession();
+  const { composer, drafts, formDrafts, scheduler } = session;
   const navigation = useMainNavigation();
   const isFocused = useIsFocused();
+  const requestConfirmation = useConfirmation();
+  const timeline = { conversationId, caseId };
+  const draftRef = formName && { ...timeline, formName };
+  const { values, updateValues, hasInput, isRestored, hasSaveFailed } =
+    useFormDraft<Values & { isUrgent: boolean }>({
+      draftRef,
+      listTexts,
+      getInitialValues: storedValues => ({
+        ...initialValues,
+        ...storedValues,
+        isUrgent: storedValues?.isUrgent || drafts.getDraft(timeline).isUrgent,
+      }),
+    });
+  const { isUrgent } = values;
+  const mentionedUserIds = resolveMemberMentions(
+    session,
+    conversationId,
+    listTexts(values).join('\n'),
+  );
   const [isSending, setIsSending] = useState(false);
   const [sentMessageId, setSentMessageId] = useState<string | null>(null);
   const [errorText, setErrorText] = useState<string | null>(null);
-  // State would not stop the second press of a double tap.
+  // State would not stop a second call before the next render.
   const hasStarted = useRef(false);
 
-  useDiscardGuard(hasInput && sentMessageId === null, discardConfirmation);
+  const removeDraft = () => draftRef && formDrafts.setFormDraft(draftRef, null);
+
+  // A restored draft stays stored when the user leaves, until `discardDraft`.
+  useDiscardGuard(
+    hasInput && (!isRestored || hasSaveFailed) && sentMessageId === null,
+    discardConfirmation,
+    () => saveOrShowError(removeDraft),
+  );
 
   // An effect, so that the guard is off when the screen closes.
   const closeScreen = useEffectEvent((messageId: string) =>
@@ -48,9 +85,17 @@ export function useSendForm({
     }
   }, [isFocused, sentMessageId]);
 
+  function handleQueue(): void {
+    removeDraft();
+    // The composer's urgency is spent on this message, unless it also marks a text that is waiting there.
+    if (drafts.getDraft(timeline).text === '') {
+      drafts.updateDraft(timeline, { isUrgent: false });
+    }
+  }
+
   /** `queueMessage` gives the message id. */
   async function submitForm(
-    queueMessage: () => string | Promise<string>,
+    queueMessage: (options: SendOptions) => string | Promise<string>,
   ): Promise<void> {
     const readOnlyReason = getReadOnlyReason(
       composer.getSendRestriction(conversationId),
@@ -65,7 +110,13 @@ export function useSendForm({
     setErrorText(null);
     setIsSending(true);
     try {
-      setSentMessageId(await queueMessage());
+      setSentMessageId(
+        await queueMessage({
+          isUrgent,
+          mentionedUserIds,
+          onQueue: handleQueue,
+        }),
+      );
     } catch (error) {
       scheduler.reportUnexpectedError(error);
       showErrorIfClosed(navigation, error);
@@ -75,5 +126,35 @@ export function useSendForm({
     }
   }
 
-  return { isSending, errorText, submitForm };
+  async function discardDraft(): Promise<void> {
+    if (
+      await requestConfirmation({ ...discardConfirmation, isDestructive: true })
+    ) {
+      saveOrShowError(() => {
+        removeDraft();
+        navigation.goBack();
+      });
+    }
+  }
+
+  return {
+    values,
+    updateValues,
+    submitForm,
+    /** For `SendFormPage`. */
+    form: {
+      conversationId,
+      isUrgent,
+      mentionedUserIds,
+      isRestored,
+      isSending,
+      errorText:
+        errorText ?? (hasSaveFailed ? composerText.draftNotSaved : null),
+      discardDraft,
+      setIsUrgent: (isMarked: boolean) =>
+        updateValues({ ...values, isUrgent: isMarked }),
+    },
+  };
 }
+
+export type SendFormState = ReturnType<typeof useSendForm>['form'];

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { ThreadLabel } from '../components/cases/ThreadLabel';
+import { SendFormPage } from '../components/composer/SendFormPage';
 import { useSendForm } from '../hooks/useSendForm';
 import { useSession } from '../hooks/useServices';
 import { caseFormText } from '../i18n/cases';
@@ -14,16 +15,7 @@ import {
   type PollFieldError,
 } from '../services/polls/pollForm';
 import { createThemedStyles } from '../theme';
-import {
-  AppText,
-  Button,
-  Card,
-  FormPage,
-  IconButton,
-  InlineError,
-  Row,
-  TextField,
-} from '../ui';
+import { AppText, Button, Card, IconButton, Row, TextField } from '../ui';
 
 export function NewPollScreen({
   navigation,
@@ -31,20 +23,18 @@ export function NewPollScreen({
 }: MainScreenProps<'NewPoll'>) {
   const { composer } = useSession();
   const styles = useStyles();
-  const [question, setQuestion] = useState('');
-  const [options, setOptions] = useState(['', '']);
-  const [isMultipleChoice, setIsMultipleChoice] = useState(false);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const { poll, questionError, optionErrors } = parsePollForm({
-    question,
-    options,
-    isMultipleChoice,
-  });
-  const { isSending, errorText, submitForm } = useSendForm({
+  const { form, values, updateValues, submitForm } = useSendForm({
     timeline,
-    hasInput: [question, ...options].some(text => text.trim()),
+    formName: 'poll',
+    initialValues: { question: '', options: ['', ''], isMultipleChoice: false },
+    listTexts: ({ question, options }) => [question, ...options],
     discardConfirmation: pollFormText.discardConfirmation,
   });
+  const { question, options, isMultipleChoice } = values;
+  const { poll, questionError, optionErrors } = parsePollForm(values);
+  const setOptions = (newOptions: string[]) =>
+    updateValues({ options: newOptions });
 
   function getFieldErrorText<Code extends PollFieldError>(
     texts: Record<Code, string>,
@@ -56,28 +46,19 @@ export function NewPollScreen({
   function submitPoll(): void {
     setHasSubmitted(true);
     if (poll) {
-      submitForm(() =>
-        composer.sendContent(timeline, { kind: 'poll', ...poll }),
+      submitForm(sendOptions =>
+        composer.sendContent(timeline, { kind: 'poll', ...poll }, sendOptions),
       );
     }
   }
 
   return (
-    <FormPage
+    <SendFormPage
       headerTitle={pollFormText.title}
       onBack={navigation.goBack}
-      footer={
-        <>
-          <InlineError
-            text={hasSubmitted && !poll ? caseFormText.checkFields : errorText}
-          />
-          <Button
-            label={pollFormText.submit}
-            isLoading={isSending}
-            onPress={submitPoll}
-          />
-        </>
-      }
+      form={form}
+      validationError={hasSubmitted && !poll && caseFormText.checkFields}
+      submitAction={{ label: pollFormText.submit, onPress: submitPoll }}
     >
       {timeline.caseId !== null && (
         <ThreadLabel
@@ -90,7 +71,7 @@ export function NewPollScreen({
         error={getFieldErrorText(pollFormText.questionErrors, questionError)}
         multiline
         value={question}
-        onChangeText={setQuestion}
+        onChangeText={text => updateValues({ question: text })}
         inputStyle={styles.questionInput}
       />
       {options.map((option, index) => (
@@ -143,13 +124,13 @@ export function NewPollScreen({
           title={pollFormText.multipleChoice}
           control="switch"
           isChecked={isMultipleChoice}
-          onPress={() => setIsMultipleChoice(!isMultipleChoice)}
+          onPress={() => updateValues({ isMultipleChoice: !isMultipleChoice })}
         />
       </Card>
       <AppText variant="subtitle" tone="secondary">
         {pollFormText.explanation}
       </AppText>
-    </FormPage>
+    </SendFormPage>
   );
 }
 

@@ -2,6 +2,7 @@ import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { MAX_PHOTO_COUNT } from '@wardline/protocol';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState } from 'react';
+import { CaptionNotices } from '../components/composer/CaptionNotices';
 import { CameraCapture } from '../components/photos/CameraCapture';
 import { PermissionDenied } from '../components/photos/PermissionDenied';
 import { PhotoEditor } from '../components/photos/PhotoEditor';
@@ -123,7 +124,15 @@ export function PhotoFlowScreen({
           isLoading: status !== 'idle',
           onPress: submitPhotos,
         }}
-        onChangeCaption={setCaption}
+        notices={
+          request.draftTimeline && (
+            <CaptionNotices timeline={request.draftTimeline} />
+          )
+        }
+        onChangeCaption={text => {
+          setCaption(text);
+          request.onCaptionChange?.(text);
+        }}
         onClose={navigation.goBack}
       />
     );

@@ -5,20 +5,32 @@ import {
 } from '@wardline/protocol';
 import { useState } from 'react';
 import { ThreadLabel } from '../components/cases/ThreadLabel';
+import { SendFormPage } from '../components/composer/SendFormPage';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSendForm } from '../hooks/useSendForm';
 import { useSession } from '../hooks/useServices';
 import { caseFormText, caseText, resolveCaseText } from '../i18n/cases';
 import type { MainScreenProps } from '../navigation/types';
 import { listCaseActions } from '../services/cases/caseView';
-import { Button, FormPage, InlineError, TextField } from '../ui';
+import { TextField } from '../ui';
 
 export function ResolveCaseScreen({
   navigation,
   route: { params: caseRef },
 }: MainScreenProps<'ResolveCase'>) {
   const { composer } = useSession();
-  const [text, setText] = useState('');
+  const {
+    form,
+    values: { text },
+    updateValues,
+    submitForm,
+  } = useSendForm({
+    timeline: caseRef,
+    formName: 'conclusion',
+    initialValues: { text: '' },
+    listTexts: values => [values.text],
+    discardConfirmation: resolveCaseText.discardConfirmation,
+  });
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const canResolve = useLiveQuery(
     session => listCaseActions(session, caseRef).includes('resolve'),
@@ -29,40 +41,33 @@ export function ResolveCaseScreen({
   const fieldError = hasInput
     ? caseFormText.formatTooLong(MAX_TEXT_LENGTH)
     : resolveCaseText.required;
-  const { isSending, errorText, submitForm } = useSendForm({
-    timeline: caseRef,
-    hasInput,
-    discardConfirmation: resolveCaseText.discardConfirmation,
-  });
 
   function submitConclusion(): void {
     setHasSubmitted(true);
     if (isValid) {
-      submitForm(() =>
-        composer.sendContent(caseRef, { kind: 'conclusion', text }),
+      submitForm(sendOptions =>
+        composer.sendContent(
+          caseRef,
+          { kind: 'conclusion', text },
+          sendOptions,
+        ),
       );
     }
   }
 
   return (
-    <FormPage
+    <SendFormPage
       headerTitle={caseText.actions.resolve}
       onBack={navigation.goBack}
-      footer={
-        <>
-          <InlineError
-            text={
-              canResolve || isSending ? errorText : resolveCaseText.notAllowed
-            }
-          />
-          <Button
-            label={caseText.actions.resolve}
-            isDisabled={!canResolve}
-            isLoading={isSending}
-            onPress={submitConclusion}
-          />
-        </>
+      form={form}
+      validationError={
+        !canResolve && !form.isSending && resolveCaseText.notAllowed
       }
+      submitAction={{
+        label: caseText.actions.resolve,
+        isDisabled: !canResolve,
+        onPress: submitConclusion,
+      }}
     >
       <ThreadLabel {...caseRef} />
       <TextField
@@ -72,8 +77,8 @@ export function ResolveCaseScreen({
         multiline
         autoFocus
         value={text}
-        onChangeText={setText}
+        onChangeText={newText => updateValues({ text: newText })}
       />
-    </FormPage>
+    </SendFormPage>
   );
 }

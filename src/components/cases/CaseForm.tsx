@@ -1,12 +1,11 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import Siren from 'lucide-react-native/icons/siren';
 import { Fragment, type ReactNode, useRef, useState } from 'react';
 import type { TextInputInstance } from 'react-native';
+import { useDraftPhotos } from '../../hooks/useDraftPhotos';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSendForm } from '../../hooks/useSendForm';
 import { useSession } from '../../hooks/useServices';
 import { caseFormText, caseText, secondOpinionText } from '../../i18n/cases';
-import { urgencyText } from '../../i18n/urgency';
 import {
   type CaseField,
   type CaseFormValues,
@@ -16,16 +15,10 @@ import {
 } from '../../services/cases/caseForm';
 import { containsPatientReference } from '../../services/cases/patientReference';
 import type { PhotoDraft } from '../../services/media/photoRenderer';
+import type { DraftFile } from '../../services/messaging/draftFiles';
 import { getMainTimeline } from '../../services/timeline/timelineStore';
-import {
-  Button,
-  Card,
-  FormPage,
-  InlineError,
-  Notice,
-  Row,
-  useConfirmation,
-} from '../../ui';
+import { Button, Notice, Spinner, useConfirmation } from '../../ui';
+import { SendFormPage } from '../composer/SendFormPage';
 import { CasePhotosField } from './CasePhotosField';
 import { CaseTextField } from './CaseTextField';
 
@@ -55,32 +48,37 @@ export function CaseForm({
   const inputs = useRef<Partial<Record<CaseField, TextInputInstance | null>>>(
     {},
   );
-  const [values, setValues] = useState(
-    secondOpinion?.values ?? EMPTY_CASE_FORM,
-  );
-  const [photoDrafts, setPhotoDrafts] = useState(
-    secondOpinion?.photoDrafts ?? [],
-  );
-  const [isSbarShown, setIsSbarShown] = useState(
-    SBAR_FIELDS.some(field => values[field]),
-  );
-  const [isUrgent, setIsUrgent] = useState(false);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const { chatTitle, canSendUrgent } = useLiveQuery(
-    session => ({
-      chatTitle: session.names.getChatTitle(conversationId),
-      canSendUrgent: session.composer.canSendUrgent(conversationId),
-    }),
-    [conversationId],
-  );
   const timeline = getMainTimeline(conversationId);
-  const { isSending, errorText, submitForm } = useSendForm({
+  const {
+    form,
+    values: { fields: values, files },
+    updateValues,
+    submitForm,
+  } = useSendForm({
     timeline,
-    hasInput:
-      photoDrafts.length > 0 || Object.values(values).some(text => text.trim()),
+    // A second opinion is a copy of another case, which must not outlive that case's deletion.
+    formName: secondOpinion ? null : 'case',
+    initialValues: {
+      fields: secondOpinion?.values ?? EMPTY_CASE_FORM,
+      files: [] as readonly DraftFile[],
+    },
+    listTexts: ({ fields }) => Object.values(fields),
     discardConfirmation: caseFormText.discardConfirmation,
     onDidSend,
   });
+  const draftPhotos = useDraftPhotos(files, newFiles =>
+    updateValues({ files: newFiles }),
+  );
+  const [copiedPhotos, setCopiedPhotos] = useState(secondOpinion?.photoDrafts);
+  const photoDrafts = copiedPhotos ?? draftPhotos.photoDrafts;
+  const [isSbarShown, setIsSbarShown] = useState(
+    SBAR_FIELDS.some(field => values[field]),
+  );
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const chatTitle = useLiveQuery(
+    ({ names }) => names.getChatTitle(conversationId),
+    [conversationId],
+  );
   const { details, errors } = parseCaseForm(values);
   const hasReference = (text: string) =>
     !!secondOpinion &&
@@ -97,7 +95,7 @@ export function CaseForm({
     ) {
       return;
     }
-    await submitForm(() =>
+    await submitForm(sendOptions =>
       media.sendContentWithPhotos(
         timeline,
         {
@@ -105,8 +103,8 @@ export function CaseForm({
           details,
           ...(secondOpinion && { isSecondOpinion: true }),
         },
-        photoDrafts.map(draft => draft.photo),
-        { isUrgent },
+        photoDrafts?.map(draft => draft.photo) ?? [],
+        sendOptions,
       ),
     );
   }
@@ -125,7 +123,7 @@ export function CaseForm({
             : undefined
         }
         onChangeText={text =>
-          setValues(previous => ({ ...previous, [field]: text }))
+          updateValues({ fields: { ...values, [field]: text } })
         }
       />
       {hasReference(values[field]) && (
@@ -135,26 +133,17 @@ export function CaseForm({
   );
 
   return (
-    <FormPage
+    <SendFormPage
       headerTitle={secondOpinion ? caseText.secondOpinion : caseFormText.title}
       description={caseFormText.formatRecipient(chatTitle)}
       onBack={onBack}
-      footer={
-        <>
-          <InlineError
-            text={
-              hasSubmitted && !details ? caseFormText.checkFields : errorText
-            }
-          />
-          <Button
-            label={
-              secondOpinion ? secondOpinionText.submit : caseFormText.submit
-            }
-            isLoading={isSending}
-            onPress={submitCase}
-          />
-        </>
-      }
+      form={form}
+      validationError={hasSubmitted && !details && caseFormText.checkFields}
+      submitAction={{
+        label: secondOpinion ? secondOpinionText.submit : caseFormText.submit,
+        isDisabled: !photoDrafts,
+        onPress: submitCase,
+      }}
       testID="case-form"
     >
       {children}
@@ -172,25 +161,17 @@ export function CaseForm({
           onPress={() => setIsSbarShown(true)}
         />
       )}
-      <CasePhotosField drafts={photoDrafts} onChange={setPhotoDrafts} />
-      {renderField('tags')}
-      {(canSendUrgent || isUrgent) && (
-        <Card hasMargin={false}>
-          <Row
-            icon={Siren}
-            iconColor="amber"
-            title={urgencyText.markUrgent}
-            subtitle={
-              canSendUrgent
-                ? urgencyText.explanation
-                : urgencyText.restrictedDraft
-            }
-            control="switch"
-            isChecked={isUrgent}
-            onPress={() => setIsUrgent(!isUrgent)}
-          />
-        </Card>
+      {photoDrafts ? (
+        <CasePhotosField
+          drafts={photoDrafts}
+          onChange={
+            copiedPhotos ? setCopiedPhotos : draftPhotos.savePhotoDrafts
+          }
+        />
+      ) : (
+        <Spinner />
       )}
-    </FormPage>
+      {renderField('tags')}
+    </SendFormPage>
   );
 }

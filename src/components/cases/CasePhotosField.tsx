@@ -14,7 +14,8 @@ import { createPhotoSourceTiles } from '../photos/photoSourceTiles';
 
 interface CasePhotosFieldProps {
   drafts: readonly PhotoDraft[];
-  onChange: (drafts: readonly PhotoDraft[]) => void;
+  /** When this rejects, the photo review stays open and shows the error. */
+  onChange: (drafts: readonly PhotoDraft[]) => unknown;
 }
 
 export function CasePhotosField({ drafts, onChange }: CasePhotosFieldProps) {

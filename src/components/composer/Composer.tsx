@@ -8,8 +8,8 @@ import {
   useRef,
 } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useCanSendUrgent } from '../../hooks/useCanSendUrgent';
 import { useDraft } from '../../hooks/useDraft';
-import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMentionInput } from '../../hooks/useMentionInput';
 import type { PhotoSource } from '../../hooks/usePhotoFlow';
 import { usePhotoMessageFlow } from '../../hooks/usePhotoMessageFlow';
@@ -29,13 +29,12 @@ import {
   useHaptics,
   useInputColorProps,
 } from '../../ui';
-import { AvailabilityNotice } from '../availability/AvailabilityNotice';
 import { ThreadLabel } from '../cases/ThreadLabel';
 import { useClinicalTiles } from '../cases/useClinicalTiles';
 import { MentionSuggestions } from '../mentions/MentionSuggestions';
 import { createPhotoSourceTiles } from '../photos/photoSourceTiles';
-import { UrgentDraftBar } from '../urgency/UrgentDraftBar';
 import { AttachButton } from './AttachButton';
+import { DraftNotices } from './DraftNotices';
 import { ReplyBar } from './ReplyBar';
 import { ScaleInView } from './ScaleInView';
 
@@ -74,13 +73,9 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
     draft,
     updateDraft,
   );
-  const lastMentionedUserId = draft.mentionedUserIds.at(-1);
   const markUrgent = () => updateDraft({ isUrgent: true });
   const clinicalTiles = useClinicalTiles(timeline, markUrgent);
-  const canSendUrgent = useLiveQuery(
-    ({ composer }) => composer.canSendUrgent(conversationId),
-    [conversationId],
-  );
+  const canSendUrgent = useCanSendUrgent(conversationId);
 
   useImperativeHandle(ref, () => ({
     startReply(message) {
@@ -128,17 +123,13 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
           }}
         />
       )}
-      {lastMentionedUserId && (
-        <AvailabilityNotice userId={lastMentionedUserId} />
-      )}
+      <DraftNotices
+        conversationId={conversationId}
+        draft={draft}
+        onCancelUrgency={() => updateDraft({ isUrgent: false })}
+      />
       {caseId !== null && (
         <ThreadLabel conversationId={conversationId} caseId={caseId} />
-      )}
-      {draft.isUrgent && (
-        <UrgentDraftBar
-          canSendUrgent={canSendUrgent}
-          onCancel={() => updateDraft({ isUrgent: false })}
-        />
       )}
       {draft.quote && (
         <ReplyBar

@@ -6,7 +6,7 @@ import {
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -39,6 +39,8 @@ interface PhotoReviewProps {
   /** When undefined, there is no caption field. */
   caption: string | undefined;
   submitAction: ButtonProps;
+  /** Shown above the submit button. */
+  notices: ReactNode;
   onChangeCaption: (caption: string) => void;
   onClose: () => void;
 }
@@ -48,6 +50,7 @@ export function PhotoReview({
   title,
   caption,
   submitAction,
+  notices,
   onChangeCaption,
   onClose,
 }: PhotoReviewProps) {
@@ -132,6 +135,7 @@ export function PhotoReview({
               inputStyle={styles.captionInput}
             />
           )}
+          {notices}
           <InlineError text={errorText} />
           <Button
             {...submitAction}

@@ -1,6 +1,7 @@
 import Siren from 'lucide-react-native/icons/siren';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
+import { useCanSendUrgent } from '../../hooks/useCanSendUrgent';
 import { urgencyText } from '../../i18n/urgency';
 import {
   COMPACT_MAX_FONT_SCALE,
@@ -10,18 +11,18 @@ import {
 import { AppText, IconButton, useAnnouncement } from '../../ui';
 
 interface UrgentDraftBarProps {
-  /** False when an admin has limited urgent messages since the draft was marked. */
-  canSendUrgent: boolean;
+  conversationId: string;
   onCancel: () => void;
 }
 
 export function UrgentDraftBar({
-  canSendUrgent,
+  conversationId,
   onCancel,
 }: UrgentDraftBarProps) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const text = canSendUrgent
+  // An admin may have limited urgent messages since the draft was marked.
+  const text = useCanSendUrgent(conversationId)
     ? `${urgencyText.urgent}. ${urgencyText.explanation}`
     : urgencyText.restrictedDraft;
   useAnnouncement(text);

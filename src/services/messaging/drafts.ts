@@ -1,3 +1,4 @@
+import { trimInput } from '@wardline/protocol';
 import type { SessionContext } from '../sessionContext';
 import { getTimelineId } from '../timeline/timelineStore';
 import type { TimelineRef } from '../timeline/types';
@@ -33,7 +34,7 @@ export function createDrafts(
   const updateIndex = ({ conversationId, caseId }: TimelineRef) =>
     draftIndex.setHasContent(
       { conversationId, caseId },
-      getDraft({ conversationId, caseId }).text.trim() !== '',
+      trimInput(getDraft({ conversationId, caseId }).text) !== '',
     );
   return {
     getDraft,

@@ -1,0 +1,60 @@
+import { useEffect, useState } from 'react';
+import type { PhotoDraft } from '../services/media/photoRenderer';
+import type { DraftFile } from '../services/messaging/draftFiles';
+import { assertDefined } from '../services/runtime/errors';
+import { showErrorToast } from './errorToasts';
+import { useSession } from './useServices';
+
+const storedFiles = new WeakMap<PhotoDraft, DraftFile | undefined>();
+
+/** The photos of a form's draft. Only the edited photo is stored, so a restored one cannot be uncovered. */
+export function useDraftPhotos(
+  files: readonly DraftFile[],
+  onFilesChange: (files: DraftFile[]) => void,
+) {
+  const { formDrafts, media } = useSession();
+  const [initialFiles] = useState(files);
+  const [photoDrafts, setPhotoDrafts] = useState<readonly PhotoDraft[] | null>(
+    files.length > 0 ? null : [],
+  );
+
+  useEffect(() => {
+    // One at a time, because each takes up to 16 MB as pixels.
+    async function restorePhotos(): Promise<void> {
+      const restoredDrafts: PhotoDraft[] = [];
+      for (const file of initialFiles) {
+        try {
+          const photoDraft = await media.renderDraft(
+            assertDefined(
+              await formDrafts.readDraftFile(file),
+              `content of fileName=${file.fileName}`,
+            ),
+          );
+          storedFiles.set(photoDraft, file);
+          restoredDrafts.push(photoDraft);
+        } catch (error) {
+          showErrorToast(error);
+        }
+      }
+      setPhotoDrafts(restoredDrafts);
+    }
+    void restorePhotos();
+  }, [formDrafts, initialFiles, media]);
+
+  function savePhotoDrafts(drafts: readonly PhotoDraft[]): Promise<void> {
+    const newDrafts = drafts.filter(draft => !storedFiles.has(draft));
+    return formDrafts.writeDraftFiles(
+      newDrafts.map(draft => draft.photo.jpeg),
+      newFiles => {
+        newDrafts.forEach((draft, index) =>
+          storedFiles.set(draft, newFiles[index]),
+        );
+        setPhotoDrafts(drafts);
+        onFilesChange(drafts.flatMap(draft => storedFiles.get(draft) ?? []));
+      },
+    );
+  }
+
+  /** `photoDrafts` is null while the stored photos are loading. */
+  return { photoDrafts, savePhotoDrafts };
+}
