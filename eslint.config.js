@@ -20,6 +20,11 @@ const lucideRoot = {
   message:
     'Import lucide-react-native/icons/<name>; the root module bundles every icon.',
 };
+const unguardedPressable = {
+  regex: '^react-native$',
+  importNames: ['Pressable'],
+  message: 'Import Pressable from src/ui, which makes a double tap act once.',
+};
 
 function forbidDirectories(...directories) {
   return {
@@ -46,6 +51,7 @@ function restrictAppImports(files, ...patterns) {
     files,
     deviceLibraries,
     lucideRoot,
+    unguardedPressable,
     forbidDirectories('server', 'platform/native'),
     ...patterns,
   );

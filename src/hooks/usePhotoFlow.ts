@@ -40,11 +40,8 @@ export function getPhotoFlowRequest(requestKey: object): PhotoFlowRequest {
 export function usePhotoFlow(): (request: PhotoFlowRequest) => void {
   const navigation = useMainNavigation();
   return request => {
-    // Ignores the second press of a double tap.
-    if (navigation.isFocused()) {
-      const requestKey = {};
-      requests.set(requestKey, request);
-      navigation.push('PhotoFlow', { requestKey });
-    }
+    const requestKey = {};
+    requests.set(requestKey, request);
+    navigation.push('PhotoFlow', { requestKey });
   };
 }

@@ -117,6 +117,7 @@ export function PhotoViewerScreen({
           variant="viewer"
           icon={ChevronLeft}
           label={viewerText.previous}
+          isRepeatable
           isDisabled={!previousRef}
           onPress={() => showAdjacentPhoto(-1)}
         />
@@ -133,6 +134,7 @@ export function PhotoViewerScreen({
           variant="viewer"
           icon={ChevronRight}
           label={viewerText.next}
+          isRepeatable
           isDisabled={!nextRef}
           onPress={() => showAdjacentPhoto(1)}
         />

@@ -1,6 +1,7 @@
 import { type ComponentProps, use } from 'react';
 import {
   type GestureResponderEvent,
+  // eslint-disable-next-line no-restricted-imports -- This module adds the guard.
   Pressable as UnguardedPressable,
 } from 'react-native';
 import { TapGuardContext } from './DoubleTapGuard';

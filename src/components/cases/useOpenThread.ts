@@ -1,10 +1,8 @@
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import type { CaseRef } from '../../services/cases/caseStore';
 
-/** Returns the function that opens a thread above its chat. It ignores the second press of a double tap. */
+/** Returns the function that opens a thread above its chat. */
 export function useOpenThread({ conversationId, caseId }: CaseRef): () => void {
   const navigation = useMainNavigation();
-  return () =>
-    navigation.isFocused() &&
-    navigation.push('Conversation', { conversationId, caseId });
+  return () => navigation.push('Conversation', { conversationId, caseId });
 }

@@ -1,6 +1,6 @@
 import Pin from 'lucide-react-native/icons/pin';
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { correctionText, pinText } from '../../i18n/messageActions';
 import { getMessagePreview } from '../../i18n/previews';
@@ -10,7 +10,7 @@ import {
   createThemedStyles,
   useTheme,
 } from '../../theme';
-import { AppText } from '../../ui';
+import { AppText, Pressable } from '../../ui';
 
 const TEXT_PROPS = {
   align: 'left',

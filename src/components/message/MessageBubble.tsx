@@ -1,13 +1,9 @@
-import {
-  Keyboard,
-  Pressable,
-  useWindowDimensions,
-  type ViewProps,
-} from 'react-native';
+import { Keyboard, useWindowDimensions, type ViewProps } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import type { MessageRowData } from '../../services/timeline/timelineRows';
 import { createThemedStyles } from '../../theme';
+import { Pressable } from '../../ui';
 import { isCardContent } from '../cases/isCardContent';
 import { MessageBody } from './MessageBody';
 import type { MessageHandlers } from './messageHandlers';

@@ -158,6 +158,7 @@ export function PhotoEditor({
                 variant="viewer"
                 icon={Undo2}
                 label={editorText.undo}
+                isRepeatable
                 isDisabled={!editor.canUndo}
                 onPress={editor.undoEdit}
               />
@@ -179,6 +180,7 @@ export function PhotoEditor({
                 variant="viewer"
                 icon={RotateCwSquare}
                 label={editorText.rotate}
+                isRepeatable
                 onPress={() => applyEdit({ kind: 'rotate' })}
               />
             </View>

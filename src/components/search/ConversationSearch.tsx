@@ -131,12 +131,14 @@ export function ConversationSearch({
             <IconButton
               icon={ChevronUp}
               label={searchText.olderResult}
+              isRepeatable
               isDisabled={!olderResult}
               onPress={() => showResult(olderResult)}
             />
             <IconButton
               icon={ChevronDown}
               label={searchText.newerResult}
+              isRepeatable
               isDisabled={!newerResult}
               onPress={() => showResult(newerResult)}
             />
