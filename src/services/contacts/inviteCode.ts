@@ -7,11 +7,17 @@ import {
 const GROUP_LENGTH = INVITE_CODE_LENGTH / 2;
 const GROUP = `[${INVITE_CODE_ALPHABET}]{${GROUP_LENGTH}}`;
 const EXACT_CODE = new RegExp(`^${GROUP}${GROUP}$`);
-/** Most specific first. Without a label only upper case counts, because words such as "messages" fit the alphabet. */
+const SPACED_CODE = `${GROUP}[\\s\\p{Pd}]?${GROUP}`;
+const NOT_A_NUMBER = `(?!\\d{${GROUP_LENGTH}}\\W?\\d{${GROUP_LENGTH}})`;
+/**
+ * Most specific first. Digits alone count only after the invitation's own label, because record and phone numbers
+ * fit the alphabet. Without a label only upper case counts, because words such as "messages" fit it too.
+ */
 const EMBEDDED_CODES = [
-  new RegExp(`\\b(${GROUP}\\p{Pd}${GROUP})\\b`, 'u'),
-  new RegExp(`code(?: is|:)\\s*(${GROUP}[\\s\\p{Pd}]?${GROUP})\\b`, 'iu'),
-  new RegExp(`\\b(${GROUP}${GROUP})\\b`),
+  new RegExp(`invite code(?: is|:)\\s*(${SPACED_CODE})\\b`, 'iu'),
+  new RegExp(`\\b${NOT_A_NUMBER}(${GROUP}\\p{Pd}${GROUP})\\b`, 'u'),
+  new RegExp(`code(?: is|:)\\s*${NOT_A_NUMBER}(${SPACED_CODE})\\b`, 'iu'),
+  new RegExp(`\\b${NOT_A_NUMBER}(${GROUP}${GROUP})\\b`),
 ];
 
 /** "ABCD-2345" */
