@@ -7,13 +7,26 @@ import {
   getCountryCallingCode,
   isSupportedCountry,
 } from 'libphonenumber-js';
+import metadata from 'libphonenumber-js/min/metadata';
 import { normalizeDigits } from '../../i18n/normalizeDigits';
 
 const FALLBACK_COUNTRY_CODE = 'US';
-const ABBREVIATIONS: Partial<Record<CountryCode, string>> = {
-  AE: 'uae',
-  GB: 'uk',
-  US: 'usa',
+/** Folded abbreviations, common names and constituent countries. */
+const ALIASES: Partial<Record<CountryCode, readonly string[]>> = {
+  AE: ['uae'],
+  CZ: ['czech republic'],
+  GB: [
+    'uk',
+    'britain',
+    'great britain',
+    'england',
+    'scotland',
+    'wales',
+    'northern ireland',
+  ],
+  NL: ['holland'],
+  TR: ['turkey'],
+  US: ['usa', 'america'],
 };
 
 export interface Country {
@@ -39,23 +52,25 @@ export function getLocaleCountryCode(locale: string): CountryCode {
   );
 }
 
-/** Matches English and native names, ISO codes and calling codes. Exact codes come first, then name prefixes. */
+/** Matches names, aliases, ISO codes and calling codes. A calling code's main country comes first, then exact matches, then prefixes. */
 export function searchCountries(query: string): Country[] {
   const term = normalizeDigits(foldSearchText(query))
     .trim()
     .replace(/^(00)?(?=\d)/, '+');
+  const [mainCountryCode] = metadata.country_calling_codes[Number(term)] ?? [];
   return getCountries()
     .map(countryCode => {
       const country = getCountry(countryCode);
       const name = foldSearchText(country.name);
-      const codes = [
-        countryCode.toLowerCase(),
-        ABBREVIATIONS[countryCode],
+      const terms = [
+        name,
         country.callingCode,
+        ...(ALIASES[countryCode] ?? []),
       ];
       const rank = [
-        codes.includes(term),
-        name.startsWith(term) || country.callingCode.startsWith(term),
+        countryCode === mainCountryCode,
+        [countryCode.toLowerCase(), ...terms].includes(term),
+        terms.some(countryTerm => countryTerm.startsWith(term)),
         name.includes(term) ||
           foldSearchText(nativeNames[countryCode]).includes(term),
       ].indexOf(true);

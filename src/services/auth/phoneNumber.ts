@@ -1,10 +1,14 @@
 import { phoneSchema } from '@wardline/protocol';
 import {
   type CountryCode,
+  getCountryCallingCode,
+  isValidPhoneNumber,
   parsePhoneNumberFromString,
   type PhoneNumber,
   validatePhoneNumberLength,
-} from 'libphonenumber-js';
+} from 'libphonenumber-js/max';
+import metadata from 'libphonenumber-js/max/metadata';
+import mobileExamples from 'libphonenumber-js/mobile/examples';
 import { normalizeDigits } from '../../i18n/normalizeDigits';
 
 export type PhoneInputError =
@@ -22,15 +26,44 @@ function getLengthError(text: string, country: CountryCode): PhoneInputError {
       return 'too_long';
     case 'INVALID_COUNTRY':
       return 'unknown_calling_code';
-    default:
-      return 'invalid';
+    default: {
+      const phoneNumber = parsePhoneNumberFromString(text, country);
+      return (phoneNumber && findDigitCountError(phoneNumber)) ?? 'invalid';
+    }
   }
 }
 
 /**
- * `country` applies only to a number without its own calling code. Only the length is validated,
- * because bundled metadata would refuse number ranges that are allocated after a release.
+ * Finds a missing or extra digit in a number whose length only another kind of number in its country has.
+ * An unknown number of a mobile's length passes, because its range may have been allocated after this release.
  */
+function findDigitCountError(
+  phoneNumber: PhoneNumber,
+): PhoneInputError | undefined {
+  const { number, nationalNumber, countryCallingCode } = phoneNumber;
+  const [mainCountry] =
+    metadata.country_calling_codes[countryCallingCode] ?? [];
+  if (phoneNumber.isValid() || !mainCountry) {
+    return undefined;
+  }
+  if (nationalNumber.length < mobileExamples[mainCountry].length) {
+    return 'too_short';
+  }
+  return parsePhoneNumberFromString(number.slice(0, -1))?.getType() === 'MOBILE'
+    ? 'too_long'
+    : undefined;
+}
+
+/** Whether `digits` begin with the calling code of `country`, rather than being a national number that starts alike. */
+function hasCallingCode(digits: string, country: CountryCode): boolean {
+  return (
+    digits.startsWith(getCountryCallingCode(country)) &&
+    isValidPhoneNumber(`+${digits}`) &&
+    parsePhoneNumberFromString(digits, country)?.getType() !== 'MOBILE'
+  );
+}
+
+/** `country` applies only to a number without its own calling code. */
 export function parsePhoneInput(
   input: string,
   country: CountryCode,
@@ -45,7 +78,9 @@ export function parsePhoneInput(
     return { error: 'invalid' };
   }
   // 00 is tried as `+` first: a country's own international prefix may differ, or be longer, such as 0011.
-  const internationalText = text.replace(/^\+?00/, '+');
+  const internationalText = hasCallingCode(text, country)
+    ? `+${text}`
+    : text.replace(/^\+?00/, '+');
   const phoneNumber = [internationalText, text]
     .map(candidate => parsePhoneNumberFromString(candidate, country))
     .find(
@@ -53,9 +88,11 @@ export function parsePhoneInput(
         candidate?.isPossible() &&
         phoneSchema.safeParse(candidate.number).success,
     );
-  return phoneNumber
-    ? { phoneNumber }
-    : { error: getLengthError(internationalText, country) };
+  if (!phoneNumber) {
+    return { error: getLengthError(internationalText, country) };
+  }
+  const error = findDigitCountError(phoneNumber);
+  return error ? { error } : { phoneNumber };
 }
 
 /** Groups an E.164 number with no-break spaces. */
