@@ -6,6 +6,7 @@ export * from './encoding';
 export * from './errors';
 export * from './frames';
 export * from './limits';
+export * from './nameSearch';
 export * from './payloads';
 export * from './primitives';
 export * from './routes';

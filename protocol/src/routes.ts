@@ -79,7 +79,15 @@ export const routes = {
     '/auth/code',
     'Send a registration code',
     z.object({ phone: phoneSchema, channel: z.enum(['sms', 'voice']) }),
-    emptySchema,
+    z.object({ requestId: idSchema.optional() }),
+    'public',
+  ),
+  getCodeRequest: defineRoute(
+    'GET',
+    '/auth/code/:requestId',
+    'Read whether the gateway has accepted a registration code',
+    z.object({ requestId: idSchema }),
+    z.object({ state: z.enum(['pending', 'sent', 'failed']) }),
     'public',
   ),
   verifyCode: defineRoute(
@@ -92,6 +100,8 @@ export const routes = {
         .string()
         .length(REGISTRATION_CODE_LENGTH)
         .regex(/^\d*$/, 'expected digits'),
+      /** Random and secret. A repeated request with the same key gets the same session. */
+      idempotencyKey: idSchema.optional(),
     }),
     z.object({ sessionToken: z.string(), account: accountSchema }),
     'public',

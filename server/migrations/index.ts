@@ -2,10 +2,16 @@ import type { Migration } from 'kysely/migration';
 import * as accounts from './0001_accounts';
 import * as conversations from './0002_conversations';
 import * as media from './0003_media';
+import * as codeRequests from './0004_code_requests';
+import * as canonicalPhones from './0005_canonical_phones';
+import * as directorySuffixes from './0006_directory_suffixes';
 
 /** Imported statically, so that the production bundle contains them. They run in the order of their names. */
 export const migrations: Record<string, Migration> = {
   '0001_accounts': accounts,
   '0002_conversations': conversations,
   '0003_media': media,
+  '0004_code_requests': codeRequests,
+  '0005_canonical_phones': canonicalPhones,
+  '0006_directory_suffixes': directorySuffixes,
 };

@@ -17,7 +17,7 @@ export const nodeVerificationCrypto: VerificationCrypto = {
 /** HMAC-SHA-256, for values too short to be protected by a plain hash. */
 export function computeKeyedHash(
   serverSecret: string,
-  label: 'phone' | 'rate-limit' | 'registration-code',
+  label: 'phone' | 'rate-limit' | 'registration-code' | 'session-token',
   ...fields: readonly string[]
 ): Buffer {
   return createHmac('sha256', serverSecret)

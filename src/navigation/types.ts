@@ -60,7 +60,7 @@ export type OnboardingStackParamList = {
   PhoneEntry: { countryCode: CountryCode };
   CountryPicker: { countryCode: CountryCode };
   /** `requestedAt` is the wall time of the last code request. */
-  CodeEntry: { phone: string; requestedAt: number };
+  CodeEntry: { phone: string; requestedAt: number; requestId?: string };
   ProfileSetup: undefined;
   PinSetup: undefined;
 };

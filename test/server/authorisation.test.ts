@@ -146,6 +146,10 @@ const ROUTE_ROWS = {
     EVERYONE,
     callWithInput(() => ({ phone: generatePhone(), channel: 'sms' })),
   ],
+  getCodeRequest: [
+    ROLES.map(() => 'not_found'),
+    callWithInput(() => ({ requestId: randomUUID() })),
+  ],
   verifyCode: [
     ROLES.map(() => 'invalid_code'),
     callWithInput(({ subject }) => ({ phone: subject.phone, code: '000000' })),

@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import type { AccountContext } from '../accounts/accountContext';
 import { signOut } from '../accounts/accountLifecycle';
 import type { CodeDelivery } from '../codeDelivery/codeDelivery';
+import { getCodeRequest } from '../codeDelivery/codeRequests';
 import { registerRoute } from '../http/registerRoute';
 import { getNetworkKey } from '../rateLimits/getNetworkKey';
 import { consumeRateLimit } from '../rateLimits/rateLimits';
@@ -26,9 +27,11 @@ export function registerAuthRoutes(
       'codeRequestsPerAddressPerHour',
       getNetworkKey(request.ip),
     );
-    await requestCode(context, input);
-    return {};
+    return requestCode(context, input);
   });
+  registerRoute(app, context, 'getCodeRequest', ({ input }) =>
+    getCodeRequest(context.database, input.requestId),
+  );
   registerRoute(app, context, 'verifyCode', async ({ input, request }) => {
     await consumeRateLimit(
       context,

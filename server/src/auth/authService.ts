@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import {
   CODE_LOCK_DURATION_MS,
   HOUR_MS,
   MAX_CODE_ATTEMPT_COUNT,
   MAX_CODE_REQUESTS_PER_HOUR,
   ProtocolError,
+  REGISTRATION_CODE_LIFETIME_MS,
   type RouteInput,
   type RouteOutput,
 } from '@wardline/protocol';
@@ -14,15 +16,18 @@ import { isPhoneBlocked, toPhoneBlock } from '../accounts/phoneBlocks';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
 import { enqueueCodeDelivery } from '../codeDelivery/codeDeliveryJob';
 import { getDate, type ServerContext } from '../context';
+import { computeKeyedHash } from '../crypto';
 import type { DatabaseTransaction } from '../database/types';
 import { createRateLimitError } from '../rateLimits/rateLimits';
-import { createSession } from './sessions';
+import { toCanonicalPhone } from './canonicalPhone';
+import { createSession, hashToken, selectSessions } from './sessions';
 import { createVerificationRepository } from './verificationRepository';
 
 export function requestCode(
   context: ServerContext,
-  { phone, channel }: RouteInput<'requestCode'>,
-): Promise<void> {
+  input: RouteInput<'requestCode'>,
+): Promise<RouteOutput<'requestCode'>> {
+  const phone = toCanonicalPhone(input.phone);
   return context.database.transaction().execute(async transaction => {
     const verification = createVerificationRepository(
       context,
@@ -45,20 +50,42 @@ export function requestCode(
     await verification.updateCounters({
       request_times: [...requestTimes, new Date(nowMs)],
     });
+    const requestId = await verification.insertRequest(new Date(nowMs));
     await enqueueCodeDelivery(transaction, {
+      requestId,
       phone,
-      channel,
+      channel: input.channel,
       requestedAt: nowMs,
     });
+    return { requestId };
   });
 }
 
-/** Returns the refusal instead of throwing it, because a failed attempt must commit. */
-async function consumeCode(
-  context: ServerContext,
+/** The user whose active session `sessionToken` opened less than a code lifetime ago. */
+async function findRecentSessionUserId(
+  { clock }: ServerContext,
   transaction: DatabaseTransaction,
-  { phone, code }: RouteInput<'verifyCode'>,
-): Promise<ProtocolError | null> {
+  sessionToken: string,
+): Promise<string | undefined> {
+  const session = await selectSessions(transaction)
+    .where('token_hash', '=', hashToken(sessionToken))
+    .where('state', '=', 'active')
+    .where(
+      'sessions.created_at',
+      '>',
+      getDate(clock, -REGISTRATION_CODE_LIFETIME_MS),
+    )
+    .executeTakeFirst();
+  return session?.user_id;
+}
+
+/** Returns the session's user id, or the refusal. Throwing it would roll back the failed attempt. */
+async function exchangeCodeForSession(
+  context: AccountContext,
+  transaction: DatabaseTransaction,
+  { phone: enteredPhone, code }: RouteInput<'verifyCode'>,
+  sessionToken: string,
+): Promise<string | ProtocolError> {
   const createLockError = (retryAfterMs: number) =>
     new ProtocolError(
       'code_locked',
@@ -68,7 +95,7 @@ async function consumeCode(
   const verification = createVerificationRepository(
     context,
     transaction,
-    phone,
+    toCanonicalPhone(enteredPhone),
   );
   const counters = await verification.lockCounters();
   const remainingLockMs =
@@ -76,10 +103,20 @@ async function consumeCode(
   if (remainingLockMs > 0) {
     return createLockError(remainingLockMs);
   }
+  const retryingUserId = await findRecentSessionUserId(
+    context,
+    transaction,
+    sessionToken,
+  );
+  if (retryingUserId) {
+    return retryingUserId;
+  }
   if (await verification.isCodeValid(code)) {
     await verification.deleteAllCodes();
     await verification.updateCounters({ failed_attempt_count: 0 });
-    return null;
+    const userId = await prepareAccount(context, transaction, enteredPhone);
+    await createSession(transaction, context.clock, userId, sessionToken);
+    return userId;
   }
   const failedAttemptCount = counters.failed_attempt_count + 1;
   if (failedAttemptCount >= MAX_CODE_ATTEMPT_COUNT) {
@@ -101,19 +138,25 @@ async function consumeCode(
 async function prepareAccount(
   context: AccountContext,
   transaction: DatabaseTransaction,
-  phone: string,
+  enteredPhone: string,
 ): Promise<string> {
+  const phone = toCanonicalPhone(enteredPhone);
+  // Release 1.0.0 may have stored a second account, or a block, under a non-canonical spelling.
+  const spellings = [...new Set([enteredPhone, phone])];
   const user = await transaction
     .selectFrom('users')
     .selectAll()
-    .where('phone', '=', phone)
+    .where('phone', 'in', spellings)
+    .orderBy(where => where('phone', '=', enteredPhone), 'desc')
     .forNoKeyUpdate()
     .executeTakeFirst();
-  if (await isPhoneBlocked(transaction, toPhoneBlock(context, phone))) {
-    throw new ProtocolError(
-      'registration_blocked',
-      'registration of this number is blocked by the operator',
-    );
+  for (const spelling of spellings) {
+    if (await isPhoneBlocked(transaction, toPhoneBlock(context, spelling))) {
+      throw new ProtocolError(
+        'registration_blocked',
+        'registration of this number is blocked by the operator',
+      );
+    }
   }
   if (user?.suspended_at) {
     throw new ProtocolError(
@@ -149,24 +192,21 @@ export async function verifyCode(
   context: AccountContext,
   input: RouteInput<'verifyCode'>,
 ): Promise<RouteOutput<'verifyCode'>> {
+  // Only the token's hash is stored, so a repeated request has to derive the same token.
+  const sessionToken = computeKeyedHash(
+    context.config.serverSecret,
+    'session-token',
+    input.phone,
+    input.code,
+    input.idempotencyKey ?? randomUUID(),
+  ).toString('base64url');
   const result = await context.database
     .transaction()
-    .execute(async transaction => {
-      const refusal = await consumeCode(context, transaction, input);
-      if (refusal) {
-        return refusal;
-      }
-      const userId = await prepareAccount(context, transaction, input.phone);
-      return {
-        userId,
-        sessionToken: await createSession(transaction, context.clock, userId),
-      };
-    });
+    .execute(transaction =>
+      exchangeCodeForSession(context, transaction, input, sessionToken),
+    );
   if (result instanceof ProtocolError) {
     throw result;
   }
-  return {
-    sessionToken: result.sessionToken,
-    account: await getAccount(context, result.userId),
-  };
+  return { sessionToken, account: await getAccount(context, result) };
 }

@@ -109,8 +109,8 @@ export async function createSession(
   transaction: DatabaseTransaction,
   clock: ServerClock,
   userId: string,
+  token = randomBytes(32).toString('base64url'),
 ): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
   await transaction
     .insertInto('sessions')
     .values({

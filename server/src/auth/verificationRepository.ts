@@ -44,6 +44,20 @@ export function createVerificationRepository(
         .execute();
     },
 
+    /** Returns the request's id. */
+    async insertRequest(requestedAt: Date): Promise<string> {
+      const { id } = await database
+        .insertInto('code_requests')
+        .values({
+          phone_hash: phoneHash,
+          requested_at: requestedAt,
+          expires_at: getDate(clock, HOUR_MS),
+        })
+        .returning('id')
+        .executeTakeFirstOrThrow();
+      return id;
+    },
+
     async insertCode(code: string): Promise<void> {
       await database
         .insertInto('registration_codes')

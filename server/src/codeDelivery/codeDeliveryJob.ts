@@ -1,4 +1,5 @@
 import {
+  idSchema,
   REGISTRATION_CODE_LENGTH,
   REGISTRATION_CODE_LIFETIME_MS,
   routes,
@@ -12,6 +13,7 @@ import type { ServerContext } from '../context';
 import { generateRandomCode } from '../crypto';
 import type { DatabaseTransaction } from '../database/types';
 import type { CodeDelivery } from './codeDelivery';
+import { settleCodeRequest } from './codeRequests';
 
 export const CODE_DELIVERY_TASK = 'deliver_code';
 /** Operators alert on this text. */
@@ -21,6 +23,8 @@ export const DELIVERY_FAILURE_MESSAGE =
 const MAX_DELIVERY_ATTEMPT_COUNT = 4;
 
 const payloadSchema = routes.requestCode.input.extend({
+  /** Null in a job that release 1.0.0 queued. */
+  requestId: idSchema.nullable().default(null),
   requestedAt: timestampSchema,
 });
 
@@ -41,13 +45,14 @@ export function createCodeDeliveryTask(
   codeDelivery: CodeDelivery,
 ): Task {
   return async (payload, { job }) => {
-    const { phone, channel, requestedAt } = payloadSchema.parse(payload);
+    const { requestId, phone, channel, requestedAt } =
+      payloadSchema.parse(payload);
     if (
       context.clock.getWallTimeMs() - requestedAt >=
       REGISTRATION_CODE_LIFETIME_MS
     ) {
       context.logger.warn({ channel }, 'code request expired before delivery');
-      return;
+      return settleCodeRequest(context.database, requestId, 'failed');
     }
     const verification = createVerificationRepository(
       context,
@@ -66,6 +71,8 @@ export function createCodeDeliveryTask(
       }
       // Completing the job removes the phone number from the queue; a failed job would be kept.
       context.logger.error({ err: error, channel }, DELIVERY_FAILURE_MESSAGE);
+      return settleCodeRequest(context.database, requestId, 'failed');
     }
+    return settleCodeRequest(context.database, requestId, 'sent');
   };
 }

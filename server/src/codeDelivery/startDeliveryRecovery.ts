@@ -5,6 +5,7 @@ import {
   CODE_DELIVERY_TASK,
   DELIVERY_FAILURE_MESSAGE,
 } from './codeDeliveryJob';
+import { settleCodeRequest } from './codeRequests';
 
 /** Longer than a delivery's timeout, and short enough that the code arrives within the app's resend timer. */
 const LOCK_TIMEOUT_SECONDS = 30;
@@ -20,14 +21,17 @@ async function recoverDeliveries({
     where task_identifier = ${CODE_DELIVERY_TASK} and locked_at < now() - make_interval(secs => ${LOCK_TIMEOUT_SECONDS})
   `.execute(database);
   // The queue would keep a job without attempts, and so its phone number, forever.
-  const { rows } = await sql`
-    select id from graphile_worker.complete_jobs(array(
+  const { rows } = await sql<{ request_id: string | null }>`
+    select payload ->> 'requestId' as request_id from graphile_worker.complete_jobs(array(
       select id from graphile_worker.jobs
       where task_identifier = ${CODE_DELIVERY_TASK} and locked_at is null and attempts >= max_attempts
     ))
   `.execute(database);
   if (rows.length > 0) {
     logger.error({ jobCount: rows.length }, DELIVERY_FAILURE_MESSAGE);
+  }
+  for (const row of rows) {
+    await settleCodeRequest(database, row.request_id, 'failed');
   }
 }
 

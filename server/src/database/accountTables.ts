@@ -3,6 +3,7 @@ import type {
   Prekey,
   Profession,
   Profile,
+  RouteOutput,
 } from '@wardline/protocol';
 import type { Generated, Selectable } from 'kysely';
 import type { AuditDetails, AuditEventType } from '../audit/auditRecord';
@@ -42,6 +43,14 @@ interface PhoneVerificationsTable {
   request_times: Generated<Date[]>;
   failed_attempt_count: Generated<number>;
   locked_until: Date | null;
+  expires_at: Date;
+}
+
+interface CodeRequestsTable {
+  id: Generated<string>;
+  phone_hash: Buffer;
+  state: Generated<RouteOutput<'getCodeRequest'>['state']>;
+  requested_at: Date;
   expires_at: Date;
 }
 
@@ -122,6 +131,7 @@ export interface AccountTables {
   users: UsersTable;
   sessions: SessionsTable;
   phone_verifications: PhoneVerificationsTable;
+  code_requests: CodeRequestsTable;
   registration_codes: RegistrationCodesTable;
   blocked_phones: BlockedPhonesTable;
   connections: ConnectionsTable;

@@ -1,9 +1,12 @@
-import type { Profile } from '@wardline/protocol';
 import { sql, type RawBuilder } from 'kysely';
 import type { UserRow } from '../database/accountTables';
 import type { Database, DatabaseTransaction } from '../database/types';
 import { toDeclaredProfile } from '../profiles/userViews';
-import { extractProfileTerms, getSortName } from './searchTerms';
+import {
+  extractProfileTerms,
+  getSortName,
+  type IndexedProfile,
+} from './searchTerms';
 
 const MAX_CODE_POINT = '\u{10ffff}';
 /** Enough rows for a page when the words of a query often occur together. */
@@ -17,7 +20,7 @@ export type DirectoryCursor = readonly [
   userId: string,
 ];
 
-export function toTermRows(profile: Profile) {
+export function toTermRows(profile: IndexedProfile) {
   const terms = extractProfileTerms(profile);
   const sortName = getSortName(profile.fullName);
   const allTerms = ` ${terms.join(' ')}`;

@@ -1,13 +1,13 @@
 import {
   idSchema,
   parseJson,
-  phoneSchema,
   ProtocolError,
   type Profile,
   type RouteInput,
   type RouteOutput,
 } from '@wardline/protocol';
 import { z } from 'zod';
+import { findCanonicalPhone } from '../auth/canonicalPhone';
 import type { ServerContext } from '../context';
 import { loadUserViews, toProfile } from '../profiles/userViews';
 import { consumeRateLimit } from '../rateLimits/rateLimits';
@@ -16,7 +16,7 @@ import {
   findListedUserIdByPhone,
   type DirectoryCursor,
 } from './directoryRepository';
-import { extractWords, getProfessionTerm } from './searchTerms';
+import { extractQueryWords, getProfessionTerm } from './searchTerms';
 
 const termSchema = z.string().regex(/^[\p{L}\p{M}\p{N} :]*$/u);
 const cursorSchema = z.tuple([termSchema, termSchema, idSchema]);
@@ -38,15 +38,6 @@ function decodePageToken(
   return data;
 }
 
-function parsePhone(query: string): string | undefined {
-  return phoneSchema.safeParse(
-    query
-      .normalize('NFKC')
-      .replace(/\(0\)|[\s().\p{Pd}\p{Cf}]/gu, '')
-      .replace(/^00/, '+'),
-  ).data;
-}
-
 async function loadProfilesInOrder(
   { database, clock }: ServerContext,
   viewerId: string,
@@ -64,7 +55,7 @@ export async function searchDirectory(
   { query, profession, pageToken }: RouteInput<'searchDirectory'>,
 ): Promise<RouteOutput<'searchDirectory'>> {
   await consumeRateLimit(context, 'directoryQueriesPerMinute', viewerId);
-  const phone = parsePhone(query);
+  const phone = findCanonicalPhone(query);
   if (phone) {
     const userId = await findListedUserIdByPhone(context.database, phone);
     return {
@@ -75,7 +66,7 @@ export async function searchDirectory(
       nextPageToken: null,
     };
   }
-  const prefixes = [...new Set(extractWords(query))];
+  const prefixes = [...new Set(extractQueryWords(query))];
   if (prefixes.length === 0 && query.trim() !== '') {
     return { profiles: [], nextPageToken: null };
   }

@@ -1,6 +1,7 @@
 import { getDate, type ServerContext } from '../context';
 
 const EXPIRING_TABLES = [
+  'code_requests',
   'registration_codes',
   'phone_verifications',
   'invites',

@@ -1,4 +1,9 @@
-import { type Contact, foldSearchText } from '@wardline/protocol';
+import {
+  type Contact,
+  foldSearchText,
+  joinUnspacedWords,
+  removeTitles,
+} from '@wardline/protocol';
 import {
   parseIncompletePhoneNumber,
   parsePhoneNumberFromString,
@@ -34,7 +39,7 @@ export function filterContacts<Item extends Person>(
   query: string,
   ownPhone?: string,
 ): readonly Item[] {
-  const words = foldName(query)
+  const words = removeTitles(foldName(query))
     .split(/[\s,.\p{Pd}\p{Cf}]+/u)
     .filter(Boolean);
   if (words.length === 0) {
@@ -52,8 +57,8 @@ export function filterContacts<Item extends Person>(
       return true;
     }
     const { fullName, profession, specialisation, organisation } = profile;
-    const profileText = foldName(
-      [fullName, profession, specialisation, organisation].join(' '),
+    const profileText = joinUnspacedWords(
+      foldName([fullName, profession, specialisation, organisation].join(', ')),
     );
     return words.every(word => profileText.includes(word));
   });

@@ -1,6 +1,7 @@
 import { REGISTRATION_CODE_LIFETIME_MS } from '@wardline/protocol';
 import { createGatewayCodeDelivery } from '../../../server/src/codeDelivery/gatewayCodeDelivery';
 import { createRouteCaller, generatePhone } from '../../support/apiAccount';
+import { drainJobQueue } from '../../support/drainJobQueue';
 import {
   startLocalGateways,
   type LocalGateways,
@@ -24,17 +25,6 @@ afterAll(async () => {
 });
 beforeEach(() => gateways.refuseNextRequests(0));
 
-/** Skips the retry delays, which the worker measures on the database's clock. */
-function drainJobQueue() {
-  return waitUntil(async () => {
-    const { rowCount } = await server.context.pool.query(`
-      select (select count(*) from graphile_worker.reschedule_jobs(array[jobs.id], run_at => now()))
-      from graphile_worker.jobs
-    `);
-    return rowCount === 0;
-  });
-}
-
 async function requestCode(channel: 'sms' | 'voice') {
   const phone = generatePhone();
   await createRouteCaller(server.url)('requestCode', { phone, channel });
@@ -44,7 +34,7 @@ async function requestCode(channel: 'sms' | 'voice') {
 test('a refused call is retried, and the spoken code signs in', async () => {
   gateways.refuseNextRequests(1);
   const phone = await requestCode('voice');
-  await drainJobQueue();
+  await drainJobQueue(server);
 
   expect(gateways.calls).toEqual([
     { phone, code: expect.stringMatching(/^\d{6}$/) },
@@ -59,7 +49,7 @@ test('a refused call is retried, and the spoken code signs in', async () => {
 test('an SMS that is always refused leaves the number in neither the log nor the database', async () => {
   gateways.refuseNextRequests(Infinity);
   const phone = await requestCode('sms');
-  await drainJobQueue();
+  await drainJobQueue(server);
 
   expect(server.getLogText()).toMatch(
     /channel=sms code=EENVELOPE status=550.*after the last attempt/,
@@ -67,6 +57,29 @@ test('an SMS that is always refused leaves the number in neither the log nor the
   expect(server.getLogText() + (await server.dumpDatabase())).not.toContain(
     phone.slice(1),
   );
+});
+
+test('a request that the gateway always refuses is reported as failed and does not count towards the hourly limit', async () => {
+  const callRoute = createRouteCaller(server.url);
+  const request = { phone: generatePhone(), channel: 'sms' } as const;
+  const states = [];
+  for (const refusalCount of [0, Infinity, Infinity, Infinity, 1, 0]) {
+    gateways.refuseNextRequests(refusalCount);
+    const { requestId } = await callRoute('requestCode', request);
+    await drainJobQueue(server);
+    states.push(
+      requestId && (await callRoute('getCodeRequest', { requestId })).state,
+    );
+  }
+  expect(states).toEqual([
+    'sent',
+    'failed',
+    'failed',
+    'failed',
+    'sent',
+    'sent',
+  ]);
+  await expectRefusal(callRoute('requestCode', request), 'rate_limited');
 });
 
 test('a request older than a code lifetime is not delivered', async () => {
@@ -81,7 +94,7 @@ test('a request older than a code lifetime is not delivered', async () => {
       },
     ],
   );
-  await drainJobQueue();
+  await drainJobQueue(server);
   expect(gateways.calls.map(call => call.phone)).not.toContain(phone);
 });
 

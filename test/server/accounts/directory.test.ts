@@ -13,6 +13,10 @@ const server = setUpFixedClockServer({
 const JOSE = 'José Müller-Ødegård';
 const NIAMH = 'Niamh O’Brien';
 const AHMAD = 'أَحْمَد حسن';
+const TARO = '山田太郎';
+const MEGUMI = '佐藤 めぐみ';
+const MINJUN = '김민준';
+const DRAKE = 'Dr Ida Drake';
 let viewer: ApiAccount;
 
 beforeAll(async () => {
@@ -30,6 +34,13 @@ beforeAll(async () => {
       specialisation: 'Cardiac care',
       organisation: 'N.H.S. Lothian',
     }),
+    registerApiAccount(server, {
+      fullName: TARO,
+      organisation: '港南大学病院',
+    }),
+    ...[MEGUMI, MINJUN, DRAKE].map(fullName =>
+      registerApiAccount(server, { fullName }),
+    ),
     registerApiAccount(server, { fullName: AHMAD, profession: 'pharmacist' }),
     registerApiAccount(server, {
       fullName: 'José Unlisted',
@@ -51,6 +62,17 @@ test.each([
   ["o'brien", [NIAMH]],
   ['obrien', [NIAMH]],
   ['nhs', [NIAMH]],
+  ['Dr Müller', [JOSE]],
+  ['Prof. Dr.Muller', [JOSE]],
+  ['Dr Drake', [DRAKE]],
+  ['dr ', [DRAKE]],
+  ['ida dr', [DRAKE]],
+  ['太郎', [TARO]],
+  ['山田 太郎', [TARO]],
+  ['山田先生', [TARO]],
+  ['大学病院', [TARO]],
+  ['佐藤めぐみ', [MEGUMI]],
+  ['민준', [MINJUN]],
   ['احمد', [AHMAD]],
   ['+447700900123', [JOSE]],
   ['0044 (0) 7700-900123', [JOSE]],

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   CODE_LOCK_DURATION_MS,
   HOUR_MS,
@@ -61,6 +62,49 @@ test('all unexpired codes work and are consumed together', async () => {
   await verifyCode(smsCode);
   await expectRefusal(verifyCode(smsCode), 'invalid_code');
   await expectRefusal(verifyCode(voiceCode), 'invalid_code');
+});
+
+describe('a verification with an idempotencyKey', () => {
+  let request;
+  let sessionToken: string;
+
+  beforeEach(async () => {
+    request = {
+      phone,
+      code: await receiveCode(),
+      idempotencyKey: randomUUID(),
+    };
+    ({ sessionToken } = await getCaller()('verifyCode', request));
+  });
+
+  test('returns the same session when repeated, on any server, for one code lifetime', async () => {
+    server.clock.advanceTime(REGISTRATION_CODE_LIFETIME_MS - 1);
+    expect(await getCaller(1)('verifyCode', request)).toMatchObject({
+      sessionToken,
+    });
+    await createRouteCaller(server.url, sessionToken)('getAccount');
+    server.clock.advanceTime(1);
+    await expectRefusal(getCaller()('verifyCode', request), 'invalid_code');
+  });
+
+  test('cannot be repeated with another key, code or number', async () => {
+    for (const change of [
+      { idempotencyKey: randomUUID() },
+      { idempotencyKey: undefined },
+      { code: getWrongCode(request.code) },
+      { phone: generatePhone() },
+    ]) {
+      await expectRefusal(
+        getCaller()('verifyCode', { ...request, ...change }),
+        'invalid_code',
+      );
+    }
+  });
+
+  test('cannot be repeated after its session was replaced', async () => {
+    await verifyCode(await receiveCode());
+    await expectRefusal(getCaller()('verifyCode', request), 'invalid_code');
+  });
 });
 
 test('a code does not work for another number', async () => {

@@ -26,13 +26,21 @@ const ivan = createPerson('Иван Петров', '+79123456789', {
   organisation: 'Clinic 55',
 });
 const anna = createPerson('Anna-Lena Weiß', null, { profession: 'nurse' });
-const people = [siobhan, ivan, anna];
+const taro = createPerson('山田太郎');
+const hanako = createPerson('佐藤 花子');
+const people = [siobhan, ivan, anna, taro, hanako];
 
 test.each([
   ['  ', people],
   ['SIOBHAN', [siobhan]],
   ["o'brien sio", [siobhan]],
   ['obrien', [siobhan]],
+  ['Dr O’Brien', [siobhan]],
+  ['Prof. Dr. med. Weiß', [anna]],
+  ['太郎', [taro]],
+  ['山田先生', [taro]],
+  ['佐藤花子', [hanako]],
+  ['花子 佐藤', [hanako]],
   ['cardio', [siobhan]],
   ['петров', [ivan]],
   ['55', [ivan]],

@@ -1,0 +1,26 @@
+const LEADING_TITLES =
+  /^\s*(?:(?:dr[.\s]+med|dra?|prof|professor|mrs?|ms|miss|mx|sister)[.\s]+)+(?=[\p{L}\p{N}])/u;
+const TRAILING_TITLE = /(\S)\s*(?:先生|さん)\s*$/;
+
+/** The start of a syllable in a script whose names need no spaces. Folding decomposes Hangul, so it is the leading consonant there. */
+const UNSPACED_SYLLABLE =
+  /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\u1100-\u1112]/gu;
+
+/** Removes a title such as "Dr", which profiles rarely hold, unless `foldedQuery` has no other word. */
+export function removeTitles(foldedQuery: string): string {
+  return foldedQuery.replace(LEADING_TITLES, '').replace(TRAILING_TITLE, '$1');
+}
+
+/** Writes a Chinese, Japanese or Korean name as one word: "山田 太郎" becomes "山田太郎". */
+export function joinUnspacedWords(foldedText: string): string {
+  return foldedText.replace(/\s+(\S)/gu, (match, character: string) =>
+    character.match(UNSPACED_SYLLABLE) ? character : match,
+  );
+}
+
+/** In Chinese, Japanese and Korean any syllable may begin a name: "山田太郎" yields "太郎" among others. */
+export function listUnspacedSuffixes(foldedWord: string): string[] {
+  return Array.from(foldedWord.matchAll(UNSPACED_SYLLABLE), ({ index }) =>
+    foldedWord.slice(index),
+  );
+}

@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { Migrator } from 'kysely/migration';
+import { Pool } from 'pg';
+import { migrations } from '../../../server/migrations';
+import { createDatabase } from '../../../server/src/database/connection';
+import { createApiSession, registerApiAccount } from '../../support/apiAccount';
+import {
+  createTestDatabase,
+  startTestServer,
+  type TestServer,
+} from '../../support/testServer';
+import { expectRefusal, searchNames } from './support';
+
+const resources = new AsyncDisposableStack();
+const userIdByPhone = {
+  '+4407700900001': randomUUID(),
+  '+4407700900002': randomUUID(),
+  '+447700900002': randomUUID(),
+  '+447700900003': randomUUID(),
+};
+let server: TestServer;
+
+beforeAll(async () => {
+  const { url: databaseUrl } = resources.use(await createTestDatabase());
+  const pool = resources.adopt(
+    new Pool({ connectionString: databaseUrl }),
+    pool => pool.end(),
+  );
+  await new Migrator({
+    db: createDatabase(pool),
+    provider: { getMigrations: async () => migrations },
+  }).migrateTo('0003_media');
+  await pool.query(
+    `insert into users (phone, id, full_name, profession, is_listed, created_at)
+    select key, value::uuid, '山田太郎', 'nurse', true, now() from json_each_text($1)`,
+    [userIdByPhone],
+  );
+  await pool.query(
+    `insert into directory_terms
+    select term, '山田太郎', $1, previous_term, ' :nurse nurse 山田太郎'
+    from (values (':nurse', ''), ('nurse', ':nurse'), ('山田太郎', 'nurse')) as terms (term, previous_term)`,
+    [userIdByPhone['+447700900003']],
+  );
+  await pool.query(
+    `insert into blocked_phones values ('hash', '+4407700900004')`,
+  );
+  server = await startTestServer({ databaseUrl });
+  resources.defer(server.close);
+});
+afterAll(() => resources.disposeAsync());
+
+describe('in a database of release 1.0.0', () => {
+  test.each([
+    ['+4407700900001', '+4407700900001'],
+    ['+447700900001', '+4407700900001'],
+    ['+4407700900002', '+4407700900002'],
+    ['+447700900002', '+447700900002'],
+  ])(
+    '%s opens the account that was stored as %s',
+    async (phone, storedPhone) => {
+      const { userId } = await createApiSession(
+        {
+          url: server.url,
+          waitForCode: () => server.waitForCode(phone.replace('+440', '+44')),
+        },
+        phone,
+      );
+      expect(userId).toBe(userIdByPhone[storedPhone]);
+    },
+  );
+
+  test('a block on a non-canonical spelling applies to the canonical one', () =>
+    expectRefusal(
+      createApiSession(server, '+447700900004'),
+      'registration_blocked',
+    ));
+
+  test('the directory finds a given name inside an unspaced name', async () => {
+    const viewer = await registerApiAccount(server);
+    expect(await searchNames(viewer, '太郎')).toEqual(['山田太郎']);
+  });
+});
