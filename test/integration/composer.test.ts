@@ -24,15 +24,13 @@ test.each([
   '4,000 %s are delivered whole and 4,001 are refused',
   async (_description, character) => {
     const { alice, bob, conversationId } = await createPair();
-    const { messageId } = await alice.sendText(
-      conversationId,
-      character.repeat(4000),
-    );
+    const text = `🩺${character.repeat(3999)}`;
+    const { messageId } = await alice.sendText(conversationId, text);
     await bob.waitForMessage(conversationId, messageId);
-    expect(bob.listTexts(conversationId)).toEqual([character.repeat(4000)]);
-    expect(() =>
-      alice.sendText(conversationId, character.repeat(4001)),
-    ).toThrow('text: expected at most 4000 code points');
+    expect(bob.listTexts(conversationId)).toEqual([text]);
+    expect(() => alice.sendText(conversationId, text + character)).toThrow(
+      'text: expected at most 4000 code points',
+    );
     expect(alice.listMessages(conversationId)).toHaveLength(1);
   },
 );
@@ -51,7 +49,7 @@ test('a quote shows the first 140 code points of the original on both devices', 
     );
     expect(
       device.session.timelineReader.resolveQuote(conversationId, quote).snippet,
-    ).toBe('🩺'.repeat(140));
+    ).toBe(`${'🩺'.repeat(140)}…`);
   }
 });
 

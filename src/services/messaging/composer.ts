@@ -7,6 +7,7 @@ import {
   parseInput,
   type Payload,
   payloadSchema,
+  trimInput,
 } from '@wardline/protocol';
 import type { ConversationServices } from '../conversations/conversationLog';
 import { NOTES_CONVERSATION_ID } from '../conversations/conversationStore';
@@ -60,7 +61,10 @@ export function createComposer(
     input: Payload,
     messageId = createId(crypto),
   ): string {
-    const payload = parseInput(payloadSchema, input);
+    const payload = parseInput(
+      payloadSchema,
+      'text' in input ? { ...input, text: trimInput(input.text) } : input,
+    );
     store.runTransaction(() => {
       const item = outbox.createItem({ conversationId, messageId }, payload);
       if (conversationId === NOTES_CONVERSATION_ID) {
