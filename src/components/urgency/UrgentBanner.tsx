@@ -2,12 +2,16 @@ import PhoneMissed from 'lucide-react-native/icons/phone-missed';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { getCaseLabel } from '../../i18n/caseLabel';
+import { describeWriteTime } from '../../i18n/writeTime';
 import { getOwningCaseId } from '../../services/cases/caseStore';
+import { getLatestRevisionTimes } from '../../services/timeline/messageContent';
 import type { MessageEntry } from '../../services/timeline/types';
 import { pressScales, radii, sizes, spacing, useTheme } from '../../theme';
 import { AppText, CompactTextScope, PressableScale } from '../../ui';
+import { WarningNote } from '../message/WarningNote';
 
 const TONE_ICONS = { warning: Siren, danger: PhoneMissed };
 
@@ -35,6 +39,7 @@ export function UrgentBanner({
   testID,
 }: UrgentBannerProps) {
   const { text: color, tint } = useTheme().tones[tone];
+  const { formatTime } = useDateFormatter();
   const Icon = TONE_ICONS[tone];
   const { conversationId } = message;
   const caseId = getOwningCaseId(message);
@@ -74,6 +79,12 @@ export function UrgentBanner({
           <AppText variant="secondary" weight="500" numberOfLines={4}>
             {text}
           </AppText>
+          <WarningNote
+            text={describeWriteTime(
+              getLatestRevisionTimes(message),
+              formatTime,
+            )}
+          />
         </PressableScale>
         <View style={styles.footer}>
           <AppText

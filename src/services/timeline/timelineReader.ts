@@ -49,9 +49,14 @@ export function createTimelineReader(
     item: OutboxItem | undefined,
   ): MessageEntry | undefined {
     if (item && isContentPayload(item.payload) && !pendingEntries.has(item)) {
+      const entry = convertPayloadToEntry(
+        outbox.getPendingOrigin(item),
+        item.payload,
+      );
+      // Nothing leads to the thread of a case that was never sent.
       pendingEntries.set(
         item,
-        convertPayloadToEntry(outbox.getPendingOrigin(item), item.payload),
+        item.failure === 'case_not_sent' ? { ...entry, caseId: null } : entry,
       );
     }
     return item && pendingEntries.get(item);

@@ -131,5 +131,6 @@ describe('after the upload for a case card has failed', () => {
     expect(outbox.getItem({ conversationId, messageId }).failure).toBe(
       'case_not_sent',
     );
+    expect(alice.listTexts(conversationId)).toEqual([ORDER]);
   });
 });
