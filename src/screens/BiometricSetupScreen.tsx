@@ -1,7 +1,7 @@
-import { PinPrompt } from '../components/lock/PinPrompt';
+import { CurrentPinPrompt } from '../components/lock/CurrentPinPrompt';
 import { useLockStatusQuery } from '../hooks/useLockStatusQuery';
 import { useServices } from '../hooks/useServices';
-import { getPinErrorText, lockText } from '../i18n/lock';
+import { lockText } from '../i18n/lock';
 import { biometricSetupText } from '../i18n/settings';
 import { closeSavedScreen } from '../navigation/closeSavedScreen';
 import type { MainScreenProps } from '../navigation/types';
@@ -21,7 +21,7 @@ export function BiometricSetupScreen({
       await refetch();
       closeSavedScreen(navigation, biometricSetupText.enabled);
     }
-    return getPinErrorText(result);
+    return result;
   }
 
   return (
@@ -30,7 +30,7 @@ export function BiometricSetupScreen({
         title={biometryKind && lockText.biometricUnlockLabels[biometryKind]}
         onBack={navigation.goBack}
       />
-      <PinPrompt
+      <CurrentPinPrompt
         title={lockText.title}
         hint={biometricSetupText.hint}
         onSubmit={enableBiometricUnlock}

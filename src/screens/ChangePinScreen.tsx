@@ -1,9 +1,8 @@
 import { useState } from 'react';
+import { CurrentPinPrompt } from '../components/lock/CurrentPinPrompt';
 import { NewPinForm } from '../components/lock/NewPinForm';
-import { PinPrompt } from '../components/lock/PinPrompt';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useServices } from '../hooks/useServices';
-import { getPinErrorText } from '../i18n/lock';
 import { changePinText, settingsText } from '../i18n/settings';
 import { closeSavedScreen } from '../navigation/closeSavedScreen';
 import type { MainScreenProps } from '../navigation/types';
@@ -21,7 +20,7 @@ export function ChangePinScreen({ navigation }: MainScreenProps<'ChangePin'>) {
   async function checkCurrentPin(pin: string) {
     const result = await appLock.checkPin(pin);
     setIsAuthenticated(result.isCorrect);
-    return getPinErrorText(result);
+    return result;
   }
 
   async function savePin(pin: string) {
@@ -40,7 +39,7 @@ export function ChangePinScreen({ navigation }: MainScreenProps<'ChangePin'>) {
           onSave={savePin}
         />
       ) : (
-        <PinPrompt
+        <CurrentPinPrompt
           title={changePinText.currentPinTitle}
           onSubmit={checkCurrentPin}
         />
