@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import type { RouteRequest } from '@wardline/protocol';
+import type { RouteOutput, RouteRequest } from '@wardline/protocol';
 import { useServices } from './useServices';
 
-export type CodeRequest = RouteRequest<'requestCode'> & {
-  readonly requestedAt: number;
-};
+export type CodeRequest = RouteRequest<'requestCode'> &
+  RouteOutput<'requestCode'> & {
+    readonly requestedAt: number;
+  };
 
 export function useCodeRequestMutation(
   onSuccess: (request: CodeRequest) => void,
@@ -12,7 +13,11 @@ export function useCodeRequestMutation(
   const { registration, platform } = useServices();
   return useMutation({
     mutationFn: registration.requestCode,
-    onSuccess: (_output, input) =>
-      onSuccess({ ...input, requestedAt: platform.clock.getWallTimeMs() }),
+    onSuccess: (output, input) =>
+      onSuccess({
+        ...input,
+        ...output,
+        requestedAt: platform.clock.getWallTimeMs(),
+      }),
   });
 }

@@ -63,10 +63,22 @@ export const codeEntryText = {
   verify: 'Verify',
   resend: 'Resend code',
   call: 'Call me instead',
-  newCodeSent: 'A new code is on its way.',
-  callRequested: 'Answer the call to hear your code.',
-  formatSmsDescription: (phone: string) => `We’ve texted a code to ${phone}.`,
-  formatCallDescription: (phone: string) => `We’re calling ${phone}.`,
+  sentNotices: {
+    sms: 'A new code is on its way.',
+    voice: 'Answer the call to hear your code.',
+  },
+  failureTitles: {
+    sms: 'The text couldn’t be sent',
+    voice: 'The call couldn’t be made',
+  },
+  failureAdvice: `This doesn’t count towards your ${MAX_CODE_REQUESTS_PER_HOUR} codes an hour. Check the number and try again. If it keeps happening, tell your administrator.`,
+  descriptions: {
+    pending: (phone: string) => `We’re sending a code to ${phone}.`,
+    sms: (phone: string) => `We’ve texted a code to ${phone}.`,
+    voice: (phone: string) => `We’re calling ${phone}.`,
+    failed: (phone: string) => `We couldn’t reach ${phone}.`,
+    unknown: (phone: string) => `Use the code you received on ${phone}.`,
+  },
   formatResendDelay: (secondCount: number) =>
     `No code? Ask for a new text or a call in ${formatCountdown(secondCount)}`,
   formatLockout: (minuteCount: number) =>

@@ -9,6 +9,7 @@ import { useEffect, useRef, useState } from 'react';
 import { View, type TextInputInstance } from 'react-native';
 import { CodeRequestError } from '../components/onboarding/CodeRequestError';
 import { RegistrationProgress } from '../components/onboarding/RegistrationProgress';
+import { useCodeDeliveryState } from '../hooks/useCodeDeliveryState';
 import {
   useCodeRequestMutation,
   type CodeRequest,
@@ -33,17 +34,19 @@ export function CodeEntryScreen({
     channel: 'sms',
   });
   const codeRequest = useCodeRequestMutation(setLastRequest);
+  const deliveryState = useCodeDeliveryState(lastRequest.requestId);
+  const hasDeliveryFailed = deliveryState === 'failed';
   const resendSecondCount = useCountdown(
-    lastRequest.requestedAt + CODE_RESEND_DELAY_MS,
+    hasDeliveryFailed ? 0 : lastRequest.requestedAt + CODE_RESEND_DELAY_MS,
   );
   const { code, error, isPending, lockSecondCount, changeCode, submitCode } =
     useCodeVerification(phone);
-  const isCall = lastRequest.channel === 'voice';
   const isComplete = code.length === REGISTRATION_CODE_LENGTH;
   const isLocked = lockSecondCount > 0;
-  const formatDescription = isCall
-    ? codeEntryText.formatCallDescription
-    : codeEntryText.formatSmsDescription;
+  const formatDescription =
+    codeEntryText.descriptions[
+      deliveryState === 'sent' ? lastRequest.channel : deliveryState
+    ];
 
   // On a phone, the input loses focus while it is read-only.
   useEffect(() => {
@@ -94,12 +97,19 @@ export function CodeEntryScreen({
             isLoading={isPending}
             onPress={() => submitCode(code)}
           />
-          {codeRequest.isSuccess && resendSecondCount > 0 && (
+          {codeRequest.isSuccess &&
+            deliveryState === 'sent' &&
+            resendSecondCount > 0 && (
+              <Notice
+                tone="success"
+                text={codeEntryText.sentNotices[lastRequest.channel]}
+              />
+            )}
+          {hasDeliveryFailed && !codeRequest.isError && (
             <Notice
-              tone="success"
-              text={
-                isCall ? codeEntryText.callRequested : codeEntryText.newCodeSent
-              }
+              tone="danger"
+              title={codeEntryText.failureTitles[lastRequest.channel]}
+              text={codeEntryText.failureAdvice}
             />
           )}
           <CodeRequestError error={codeRequest.error} />

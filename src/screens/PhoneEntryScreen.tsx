@@ -3,6 +3,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
 import { CodeRequestError } from '../components/onboarding/CodeRequestError';
 import { RegistrationProgress } from '../components/onboarding/RegistrationProgress';
+import { useCodeDeliveryState } from '../hooks/useCodeDeliveryState';
 import {
   useCodeRequestMutation,
   type CodeRequest,
@@ -25,8 +26,9 @@ export function PhoneEntryScreen({
   const [lastRequest, setLastRequest] = useState<CodeRequest | null>(null);
   const codeRequest = useCodeRequestMutation(request => {
     setLastRequest(request);
-    openCodeEntry(request.phone, request.requestedAt);
+    openCodeEntry(request);
   });
+  const deliveryState = useCodeDeliveryState(lastRequest?.requestId);
   const { phoneNumber, error } = parsePhoneInput(
     text,
     route.params.countryCode,
@@ -35,9 +37,13 @@ export function PhoneEntryScreen({
     phoneNumber?.getPossibleCountries()[0] ?? route.params.countryCode,
   );
 
-  function openCodeEntry(phone: string, requestedAt: number) {
+  function openCodeEntry({
+    phone,
+    requestedAt,
+    requestId,
+  }: Omit<CodeRequest, 'channel'>) {
     if (navigation.isFocused()) {
-      navigation.navigate('CodeEntry', { phone, requestedAt });
+      navigation.navigate('CodeEntry', { phone, requestedAt, requestId });
     }
   }
 
@@ -57,9 +63,10 @@ export function PhoneEntryScreen({
     // Going back to check the number must not use up one of the hour's requests.
     if (
       lastRequest?.phone === phoneNumber.number &&
+      deliveryState !== 'failed' &&
       clock.getWallTimeMs() - lastRequest.requestedAt < CODE_RESEND_DELAY_MS
     ) {
-      openCodeEntry(lastRequest.phone, lastRequest.requestedAt);
+      openCodeEntry(lastRequest);
     } else {
       codeRequest.mutate({ phone: phoneNumber.number, channel: 'sms' });
     }
@@ -85,7 +92,9 @@ export function PhoneEntryScreen({
             <Button
               variant="text"
               label={phoneEntryText.enterExistingCode}
-              onPress={() => openCodeEntry(phoneNumber.number, 0)}
+              onPress={() =>
+                openCodeEntry({ phone: phoneNumber.number, requestedAt: 0 })
+              }
             />
           )}
         </>

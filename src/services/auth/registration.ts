@@ -8,6 +8,7 @@ import { KEY_BYTES } from '../e2ee/aead';
 import { deriveIdentity } from '../e2ee/identity';
 import { generatePrekey } from '../e2ee/prekeys';
 import type { PinVerifier } from '../lock/pinVerifier';
+import { createId } from '../runtime/createId';
 import { assertDefined } from '../runtime/errors';
 import type { AppContext } from '../sessionContext';
 import type { SessionManager } from './sessionManager';
@@ -24,17 +25,24 @@ export function createRegistration(
   const readStoredSession = async () =>
     assertDefined(await secrets.readSecret('session'), 'session keychain item');
   const generateKey = () => encodeBase64(crypto.getRandomBytes(KEY_BYTES));
+  /** Kept until the session is stored, so that a retry after a lost response can use the same code. */
+  let idempotencyKey: string | undefined;
 
   return {
     requestCode: (input: RouteRequest<'requestCode'>) =>
       api.callRoute('requestCode', input),
 
+    getCodeRequest: (input: RouteRequest<'getCodeRequest'>) =>
+      api.callRoute('getCodeRequest', input),
+
     async verifyCode(input: RouteRequest<'verifyCode'>): Promise<void> {
-      const { sessionToken, account } = await api.callRoute(
-        'verifyCode',
-        input,
-      );
+      idempotencyKey ??= createId(crypto);
+      const { sessionToken, account } = await api.callRoute('verifyCode', {
+        ...input,
+        idempotencyKey,
+      });
       await sessionManager.beginRegistration(account.userId, sessionToken);
+      idempotencyKey = undefined;
     },
 
     async submitProfile(input: RouteRequest<'updateProfile'>): Promise<void> {
