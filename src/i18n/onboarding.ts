@@ -71,7 +71,7 @@ export const codeEntryText = {
     sms: 'The text couldn’t be sent',
     voice: 'The call couldn’t be made',
   },
-  failureAdvice: `This doesn’t count towards your ${MAX_CODE_REQUESTS_PER_HOUR} codes an hour. Check the number and try again. If it keeps happening, tell your administrator.`,
+  failureAdvice: `A failed attempt doesn’t count towards your ${MAX_CODE_REQUESTS_PER_HOUR} codes an hour. Check the number and try again. If it keeps happening, tell your administrator.`,
   descriptions: {
     pending: (phone: string) => `We’re sending a code to ${phone}.`,
     sms: (phone: string) => `We’ve texted a code to ${phone}.`,
