@@ -13,17 +13,17 @@ const CHARACTER_EXTENSION = /(?:[\p{M}\p{Emoji_Modifier}]|\u200d\S)*/u.source;
 const DIGITS = /\p{N}+/u.source;
 const COMPARATOR = /(?:[<>≤≥~≈±]=?\s*)?/u.source;
 /** Joins two numbers: "5 - 10", "2 x 500", "1 in 1000". */
-const CONNECTOR = /\s*(?:[\p{Pd}x×/±:]|to|or|in)\s*(?=\p{N})/u.source;
+const CONNECTOR = /\s*(?:[\p{Pd}xX×/±:]|to|or|in|TO|OR|IN)\s*(?=\p{N})/u.source;
 /** No list has the units of every language, so any word after a number counts as one, with its divisors. */
 const UNIT =
-  /\s*(?:(?:thousand|million|international)\s+)*[^\s\p{N}/、。，]{0,20}(?:(?:\s*\/\s*|\s+per\s+)[^\s\p{N}/、。，]{0,20})*/u
+  /\s*(?:(?:[Mm]illion|MILLION|[Ii]nternational|INTERNATIONAL)\s+)*[^\s\p{N}/、。，]{0,20}(?:(?:\s*\/\s*|\s+(?:per|PER)\s+)[^\s\p{N}/、。，]{0,20})*/u
     .source;
 const QUANTITY = `${COMPARATOR}${WORD_CHARACTER}{0,24}(?:${DIGITS}(?:${CONNECTOR}|${UNIT}))+`;
 
 /** Text is cut only between tokens. A token is a quantity with its unit, a word, or else one character. */
 const TOKEN_PATTERN = new RegExp(
   `(?:${QUANTITY}|${WORD_CHARACTER}{1,24}|${CHARACTER})${CHARACTER_EXTENSION}`,
-  'giu',
+  'gu',
 );
 
 /** The offsets of the token that contains or follows `offset`. */

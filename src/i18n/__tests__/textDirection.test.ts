@@ -1,4 +1,4 @@
-import { findQuantityMarks } from '../textDirection';
+import { findDirectionMarks } from '../textDirection';
 
 test.each([
   'Hi @ليلى \u200e2.5 mg',
@@ -7,10 +7,13 @@ test.each([
   'مرحبا Bob \u200f2.5 ملغ',
   'أعط 5 ملغ',
   'Bed 4 ليلى',
-  'Case: سرير 12 · Ward A',
-])('%j has a mark wherever a number needs one', markedText => {
+  'Case: سرير 12',
+  'Hi @ليلى \u200e88%',
+  'Ring @ليلى \u200e020 7946 0958',
+  'Bed 4 ليلى · \u200e14:30',
+])('%j has a mark wherever its order needs one', markedText => {
   const markIndex = markedText.search(/\p{Cf}/u);
-  expect([...findQuantityMarks(markedText.replace(/\p{Cf}/u, ''))]).toEqual(
+  expect([...findDirectionMarks(markedText.replace(/\p{Cf}/u, ''))]).toEqual(
     markIndex === -1 ? [] : [[markIndex, markedText[markIndex]]],
   );
 });

@@ -9,6 +9,7 @@ test.each([
   '2.4 million units',
   '5-10 mg/kg/day',
   '5 – 10 mg per kg',
+  '5 TO 10 MG PER KG',
   '2 x 500 mg',
   '1 in 1000 adrenaline',
   '1½ tablets',
