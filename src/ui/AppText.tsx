@@ -1,5 +1,6 @@
-import { useContext } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { findDirectionMarks, hasRightToLeftText } from '../i18n/textDirection';
 import {
   COMPACT_MAX_FONT_SCALE,
   typography,
@@ -8,6 +9,8 @@ import {
   type ThemeColors,
 } from '../theme';
 import { MaxFontScaleContext } from './CompactTextScope';
+import { getTextContent, mapTextChildren } from './textChildren';
+import { TruncatedText } from './TruncatedText';
 
 /** Text of this size is large already, and doubling it would break words. */
 const MIN_TITLE_FONT_SIZE = typography.title.fontSize;
@@ -35,6 +38,17 @@ export interface AppTextProps extends TextProps {
   hasTabularNumerals?: boolean;
 }
 
+function insertDirectionMarks(children: ReactNode): ReactNode {
+  const marks = findDirectionMarks(getTextContent(children));
+  return mapTextChildren(children, (text, offset) =>
+    text
+      .split('')
+      .map((codeUnit, index) => (marks.get(offset + index) ?? '') + codeUnit)
+      .join(''),
+  );
+}
+
+/** Keeps a number whole and beside its unit, both where `numberOfLines` cuts the text and in mixed-direction text. */
 export function AppText({
   variant = 'body',
   tone = 'primary',
@@ -42,25 +56,37 @@ export function AppText({
   align,
   hasTabularNumerals = false,
   style,
+  children,
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
   const maxFontScale = useContext(MaxFontScaleContext);
   const isTitle = typography[variant].fontSize >= MIN_TITLE_FONT_SIZE;
-  return (
-    <Text
-      maxFontSizeMultiplier={isTitle ? COMPACT_MAX_FONT_SCALE : maxFontScale}
-      {...textProps}
-      style={[
-        styles.base,
-        styles[variant],
-        { color: colors[TEXT_TONE_COLORS[tone]] },
-        weight !== undefined && { fontWeight: weight },
-        align !== undefined && { textAlign: align },
-        hasTabularNumerals && styles.tabularNumerals,
-        style,
-      ]}
-    />
+  const text = getTextContent(children);
+  const { numberOfLines, adjustsFontSizeToFit } = textProps;
+  const props = {
+    ...textProps,
+    maxFontSizeMultiplier:
+      textProps.maxFontSizeMultiplier ??
+      (isTitle ? COMPACT_MAX_FONT_SCALE : maxFontScale),
+    style: [
+      styles.base,
+      styles[variant],
+      { color: colors[TEXT_TONE_COLORS[tone]] },
+      weight !== undefined && { fontWeight: weight },
+      align !== undefined && { textAlign: align },
+      hasTabularNumerals && styles.tabularNumerals,
+      style,
+    ],
+    children: hasRightToLeftText(text)
+      ? insertDirectionMarks(children)
+      : children,
+  };
+  // Text without a number takes the platform's ellipsis, which needs no measurement.
+  return numberOfLines && !adjustsFontSizeToFit && /\p{N}/u.test(text) ? (
+    <TruncatedText key={text} {...props} numberOfLines={numberOfLines} />
+  ) : (
+    <Text {...props} />
   );
 }
 

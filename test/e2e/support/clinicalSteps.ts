@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import {
   confirmInSheet,
+  createTruncatablePattern,
   getField,
   getVisibleElement,
   openTab,
@@ -30,10 +31,10 @@ export async function chooseCaseAction(phone: Phone, name: string) {
 export async function openThread(phone: Phone, title: string) {
   await phone.getButton(new RegExp(`^Open thread: ${title}`)).click();
   await expect(getVisibleElement(phone, 'conversation-heading')).toContainText(
-    title,
+    createTruncatablePattern(title),
   );
   await expect(getVisibleElement(phone, 'composer')).toContainText(
-    `Case: ${title}`,
+    createTruncatablePattern(`Case: ${title}`),
   );
 }
 

@@ -31,3 +31,8 @@ export function openTab(phone: Phone, name: string) {
 export function getListRow(phone: Phone, title: string) {
   return phone.getButton(new RegExp(`^${title}`));
 }
+
+/** Matches `text` in an element that may be truncated, where the transparent remainder follows the ellipsis. */
+export function createTruncatablePattern(text: string) {
+  return new RegExp(text.split(' ').map(RegExp.escape).join('…? '));
+}
