@@ -2,7 +2,7 @@ import type { Banner } from '../services/notifications/notifications';
 import type { Session } from '../services/session';
 import { getCaseLabel } from './caseLabel';
 import { chatsText } from './chats';
-import { commonText } from './common';
+import { commonText, isolateName } from './common';
 import { getMessagePreview } from './previews';
 import { getWriteTimePrefix } from './writeTime';
 
@@ -33,7 +33,9 @@ export function describeBanner(
     .join(' ');
   return {
     title:
-      messageCount > 1 ? `${chatTitle} (+${messageCount - 1} more)` : chatTitle,
+      messageCount > 1
+        ? `${isolateName(chatTitle)} (+${messageCount - 1} more)`
+        : chatTitle,
     text: [
       isUrgent && 'Urgent',
       edit && 'Corrected',
