@@ -18,10 +18,10 @@ import {
 } from './support/commonSteps';
 import { startChat } from './support/conversationSteps';
 import {
-  getMemberRow,
   GROUP_TITLE,
   openChatInfo,
   openListedChat,
+  openMemberProfile,
   test,
 } from './support/groupSteps';
 
@@ -229,10 +229,7 @@ test('clinical: the profile of a fellow member shows shared groups and sends a r
   openPhone,
 }) => {
   const phone = await openPhone(bob);
-  await openListedChat(phone);
-  await openChatInfo(phone);
-  await getMemberRow(phone, 'Carol Núñez').click();
-  await confirmInSheet(phone, 'View profile');
+  await openMemberProfile(phone, 'Carol Núñez');
   const profile = getVisibleElement(phone, 'colleague-profile-screen');
   await expect(profile).toContainText(
     new RegExp(`Groups in common.*${GROUP_TITLE}`),

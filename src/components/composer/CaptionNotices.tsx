@@ -15,6 +15,7 @@ export function CaptionNotices({ timeline }: { timeline: TimelineRef }) {
     <DraftNotices
       conversationId={timeline.conversationId}
       draft={draft}
+      isCompact
       onCancelUrgency={() =>
         saveOrShowError(() => drafts.updateDraft(timeline, { isUrgent: false }))
       }

@@ -5,6 +5,8 @@ import { UrgentDraftBar } from '../urgency/UrgentDraftBar';
 interface DraftNoticesProps {
   conversationId: string;
   draft: Pick<Draft, 'isUrgent' | 'mentionedUserIds'>;
+  /** For a screen whose fields or photo need the height. */
+  isCompact?: boolean;
   onCancelUrgency: () => void;
 }
 
@@ -12,17 +14,22 @@ interface DraftNoticesProps {
 export function DraftNotices({
   conversationId,
   draft,
+  isCompact,
   onCancelUrgency,
 }: DraftNoticesProps) {
   return (
     <>
-      <MentionNotices
-        conversationId={conversationId}
-        userIds={draft.mentionedUserIds}
-      />
+      {draft.mentionedUserIds.length > 0 && (
+        <MentionNotices
+          conversationId={conversationId}
+          userIds={draft.mentionedUserIds}
+          isCompact={isCompact}
+        />
+      )}
       {draft.isUrgent && (
         <UrgentDraftBar
           conversationId={conversationId}
+          isCompact={isCompact}
           onCancel={onCancelUrgency}
         />
       )}

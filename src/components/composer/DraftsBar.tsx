@@ -59,4 +59,4 @@ export function DraftsBar({ timeline, onOpenCorrection }: DraftsBarProps) {
   );
 }
 
-const styles = StyleSheet.create({ chip: { maxWidth: 320 } });
+const styles = StyleSheet.create({ chip: { maxWidth: 280 } });

@@ -43,6 +43,7 @@ export function SendFormPage({
           <DraftNotices
             conversationId={form.conversationId}
             draft={form}
+            isCompact
             onCancelUrgency={() => form.setIsUrgent(false)}
           />
           <InlineError text={validationError || form.errorText} />

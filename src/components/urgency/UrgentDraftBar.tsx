@@ -12,18 +12,24 @@ import { AppText, IconButton, useAnnouncement } from '../../ui';
 
 interface UrgentDraftBarProps {
   conversationId: string;
+  /** Omits the explanation. */
+  isCompact?: boolean;
   onCancel: () => void;
 }
 
 export function UrgentDraftBar({
   conversationId,
+  isCompact,
   onCancel,
 }: UrgentDraftBarProps) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const urgentText = isCompact
+    ? urgencyText.urgent
+    : `${urgencyText.urgent}. ${urgencyText.explanation}`;
   // An admin may have limited urgent messages since the draft was marked.
   const text = useCanSendUrgent(conversationId)
-    ? `${urgencyText.urgent}. ${urgencyText.explanation}`
+    ? urgentText
     : urgencyText.restrictedDraft;
   useAnnouncement(text);
   return (

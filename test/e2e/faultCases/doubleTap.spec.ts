@@ -1,19 +1,9 @@
 import type { Locator } from '@playwright/test';
 import { getMainTimeline } from '../../../src/services/timeline/timelineStore';
 import { createGroup, expect, waitForStableScreen } from '../support';
-import {
-  confirmInSheet,
-  getField,
-  getVisibleElement,
-} from '../support/commonSteps';
+import { getField, getVisibleElement } from '../support/commonSteps';
 import { openChat } from '../support/conversationSteps';
-import {
-  getMemberRow,
-  GROUP_TITLE,
-  openChatInfo,
-  openListedChat,
-  test,
-} from '../support/groupSteps';
+import { GROUP_TITLE, openMemberProfile, test } from '../support/groupSteps';
 
 const TAP_INTERVAL_MS = 300;
 
@@ -48,10 +38,7 @@ test('fault cases: a double tap on Connect leaves the request open', async ({
   openPhone,
 }) => {
   const phone = await openPhone(bob);
-  await openListedChat(phone);
-  await openChatInfo(phone);
-  await getMemberRow(phone, 'Carol Núñez').click();
-  await confirmInSheet(phone, 'View profile');
+  await openMemberProfile(phone, 'Carol Núñez');
   await tapTwice(phone.getButton('Connect with Carol Núñez'));
   await phone
     .getButton('Withdraw request to Carol Núñez')

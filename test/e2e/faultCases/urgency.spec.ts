@@ -127,9 +127,7 @@ test('fault cases: a name after @ is a mention on every form', async ({
   await openListedChat(phone);
   await submitEveryForm(phone, '@Carol Núñez or @Alice, thrombolyse?', {
     beforeSubmit: () =>
-      expect(getVisibleElement(phone, 'availability-card')).toContainText(
-        'Carol Núñez is off duty',
-      ),
+      expect(phone.getVisibleText('Carol Núñez is off duty')).toBeInViewport(),
   });
   await expect
     .poll(() =>

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import type { HeadlessDevice } from '../../../dev/headless/headlessDevice';
 import { createGroup } from '../../../dev/headless/scenarios';
-import { getListRow } from './commonSteps';
+import { confirmInSheet, getListRow } from './commonSteps';
 import { test as baseTest } from './fixtures';
 import type { Phone } from './phone';
 
@@ -47,6 +47,14 @@ export function getMemberRow({ page }: Phone, name: string) {
   return page
     .getByTestId('member-row')
     .filter({ visible: true, hasText: name });
+}
+
+/** Goes from Chats to the profile of a member of the group. */
+export async function openMemberProfile(phone: Phone, name: string) {
+  await openListedChat(phone);
+  await openChatInfo(phone);
+  await getMemberRow(phone, name).click();
+  await confirmInSheet(phone, 'View profile');
 }
 
 export async function togglePeople({ page }: Phone, ...names: string[]) {
