@@ -54,6 +54,16 @@ export function decodeIdentityPublicKey(
   return { agreementKey: bytes.slice(1, 33), signingKey: bytes.slice(33) };
 }
 
+/** Six hexadecimal digits by which an operator tells one user's devices apart. Too short to authenticate a key. */
+export function formatDeviceCode(identityPublicKey: string): string {
+  const { signingKey } = decodeIdentityPublicKey(identityPublicKey);
+  return Array.from(signingKey.subarray(0, 3), byte =>
+    byte.toString(16).padStart(2, '0'),
+  )
+    .join('')
+    .toUpperCase();
+}
+
 export function verifyIdentitySignature(
   crypto: VerificationCrypto,
   identityPublicKey: string,
