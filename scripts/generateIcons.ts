@@ -16,7 +16,6 @@ const IOS_CATALOG = 'ios/Wardline/Images.xcassets';
 const ANDROID_SCALES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };
 const LAUNCH_LOGO_DP = 84;
 const ANDROID_SPLASH_CANVAS_DP = 288;
-const LEGACY_ICON_DP = 48;
 const ADAPTIVE_CANVAS_DP = 108;
 const ADAPTIVE_VISIBLE_DP = 72;
 const IOS_ICON_PIXELS = 1024;
@@ -63,7 +62,7 @@ function writeAndroidColors(directory: string, colors: Record<string, string>) {
   );
 }
 
-async function writeAndroidAssets(logoSvg: string) {
+async function writeAndroidAssets() {
   const foregroundSvg = createLogoSvg(
     null,
     ADAPTIVE_CANVAS_DP / ADAPTIVE_VISIBLE_DP,
@@ -74,7 +73,6 @@ async function writeAndroidAssets(logoSvg: string) {
   );
   for (const [density, scale] of Object.entries(ANDROID_SCALES)) {
     for (const [name, svg, sizeDp] of [
-      [`mipmap-${density}/ic_launcher`, logoSvg, LEGACY_ICON_DP],
       [
         `mipmap-${density}/ic_launcher_foreground`,
         foregroundSvg,
@@ -160,7 +158,7 @@ async function writeIosAssets(logoSvg: string) {
 async function generateIcons() {
   const logoSvg = createLogoSvg(LOGO_TILE_RADIUS);
   writeOutput('assets/logo.svg', logoSvg);
-  await writeAndroidAssets(logoSvg);
+  await writeAndroidAssets();
   await writeIosAssets(logoSvg);
 }
 
