@@ -12,6 +12,9 @@ import { isLocallyDeleted } from '../timeline/messageContent';
 import type { TimelineStore } from '../timeline/timelineStore';
 import type { MessageEntry } from '../timeline/types';
 
+/** Beyond it the oldest ranges are joined, so their senders see Delivered for the read messages in between. */
+const MAX_UNREAD_RANGE_COUNT = 2 * MAX_RECEIPT_RANGE_COUNT;
+
 interface ReceiptState {
   readonly readSequence: number;
   /** Messages that this device never decrypted. */
@@ -87,9 +90,10 @@ export function createOwnWatermarks(
       readSequence: isUnread
         ? state.readSequence
         : Math.max(state.readSequence, sequence),
-      unreadRanges: isUnread
-        ? addRange(unreadRanges, [sequence, sequence])
-        : unreadRanges,
+      unreadRanges: limitRangeCount(
+        isUnread ? addRange(unreadRanges, [sequence, sequence]) : unreadRanges,
+        MAX_UNREAD_RANGE_COUNT,
+      ),
     });
   });
 

@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
+import { containsSequence } from '@wardline/protocol';
 import { sendPhotos, waitForPhoto } from '../../../dev/headless/photos';
 import { getChatRowContent } from '../../../src/components/chats/getChatRowContent';
+import { createMessageEntry } from '../../../src/services/timeline/messageContent';
 import { getMainTimeline } from '../../../src/services/timeline/timelineStore';
 import { setUpTestDevices } from '../../support/testDevices';
 import { createMediaInterceptor, respondWithStatus } from '../photos/support';
@@ -139,4 +142,38 @@ test('the notice of a corrected caption does not mark an unseen photo as read', 
   expect(chat.getRow().unreadCount).toBe(1);
   chat.displayEntries(0);
   expect(chat.getRow().unreadCount).toBe(0);
+});
+
+test('the stored receipt state stays bounded and excludes every message that was never displayed', async () => {
+  const { alice, bob, conversationId, ...chat } = await createChat();
+  const { store, timelines } = bob.session;
+  bob.setOnline(false);
+  const sequences = Array.from(
+    { length: 700 },
+    (_value, index) => 2 * index + 10,
+  );
+  store.runTransaction(() => {
+    for (const sequence of sequences) {
+      const origin = {
+        conversationId,
+        messageId: randomUUID(),
+        senderId: alice.userId,
+        sentAt: Date.now(),
+        position: { generation: 0, sequence, epoch: 1 },
+      };
+      timelines.appendMessage({
+        ...createMessageEntry(origin, { kind: 'text', text: 'Update' }),
+        isUnread: true,
+      });
+    }
+  });
+  chat.displayEntries(sequences.length - 1);
+
+  const { excludedRanges } = chat.getReadWatermark();
+  expect(
+    sequences.filter(sequence => !containsSequence(excludedRanges, sequence)),
+  ).toEqual(sequences.slice(-1));
+  expect(
+    store.openTable('ownReceiptState').get(conversationId).unreadRanges.length,
+  ).toBeLessThanOrEqual(512);
 });
