@@ -14,11 +14,12 @@ export type TabParamList = {
 
 export type MainStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  /** `caseId` opens a case thread. `messageId` is the message to scroll to. */
+  /** `caseId` opens a case thread. `messageId` is the message to scroll to, and `searchTerms` are highlighted in it. */
   Conversation: {
     conversationId: string;
     caseId?: string | null;
     messageId?: string;
+    searchTerms?: readonly string[];
   };
   ChatInfo: { conversationId: string };
   MessageInfo: { conversationId: string; messageId: string };

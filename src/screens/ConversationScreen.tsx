@@ -96,6 +96,21 @@ function TimelineScreen({
     }
   }, [params, showMessage]);
 
+  const searchTarget = useMemo(
+    () =>
+      params.messageId && params.searchTerms
+        ? { messageId: params.messageId, terms: params.searchTerms }
+        : undefined,
+    [params],
+  );
+
+  function changeSearchMode(mode: SearchMode): void {
+    setSearchMode(mode);
+    if (mode === 'closed') {
+      navigation.setParams({ messageId: undefined, searchTerms: undefined });
+    }
+  }
+
   return (
     <Screen testID="conversation-screen">
       {/* No other banner announces this chat's urgent messages, and the keyboard would hide them below the results. */}
@@ -121,12 +136,10 @@ function TimelineScreen({
         <ConversationSearch
           conversationId={conversationId}
           mode={searchMode}
-          onModeChange={setSearchMode}
-          onShowMessage={messageId => navigation.setParams({ messageId })}
-          onShowUnread={() => {
-            navigation.setParams({ messageId: undefined });
-            setSearchMode('closed');
-          }}
+          onModeChange={changeSearchMode}
+          onShowMessage={(messageId, searchTerms) =>
+            navigation.setParams({ messageId, searchTerms })
+          }
         />
       )}
       {/* The list is unmounted under search results, so that nothing is marked as read unseen. */}
@@ -155,6 +168,7 @@ function TimelineScreen({
               ref={listRef}
               timeline={timeline}
               initialMessageId={params.messageId}
+              searchTarget={searchTarget}
               menuMessageId={menuTarget?.row.message.messageId}
               handlers={handlers}
             />

@@ -11,10 +11,15 @@ import {
 } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSession } from '../../hooks/useServices';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useUnreadBoundary } from '../../hooks/useUnreadBoundary';
 import type { TimelineRow } from '../../services/timeline/timelineRows';
 import type { TimelineRef } from '../../services/timeline/types';
 import type { MessageHandlers } from '../message/messageHandlers';
+import {
+  SearchMatchScope,
+  type SearchTarget,
+} from '../search/SearchMatchScope';
 import {
   getDefaultAnchor,
   getLatestAnchor,
@@ -39,6 +44,8 @@ interface MessageListProps {
   timeline: TimelineRef;
   /** Without it, the list opens at the first unread message or at the end. */
   initialMessageId: string | undefined;
+  /** Each new object scrolls to its first match. */
+  searchTarget: SearchTarget | undefined;
   /** The message whose bubble the menu is drawing. */
   menuMessageId: string | undefined;
   handlers: MessageHandlers;
@@ -49,6 +56,7 @@ export const MessageList = memo(function MessageList({
   ref,
   timeline,
   initialMessageId,
+  searchTarget,
   menuMessageId,
   handlers,
 }: MessageListProps) {
@@ -63,6 +71,8 @@ export const MessageList = memo(function MessageList({
   const [highlight, setHighlight] = useState<{ messageId: string } | null>(
     null,
   );
+  const listHeightRef = useRef(0);
+  const [measuredTarget, setMeasuredTarget] = useState<SearchTarget>();
   const [windowKey, setWindowKey] = useState(0);
   const [anchor, setAnchor] = useState(() =>
     initialMessageId
@@ -81,6 +91,7 @@ export const MessageList = memo(function MessageList({
 
   /** Under `display: none` FlashList measures every row as 0 and loses its offset, so the window is reopened afterwards. */
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    listHeightRef.current = nativeEvent.layout.height;
     const isHidden = nativeEvent.layout.width === 0;
     if (isHidden && windowRef.current) {
       setHiddenState({ anchor: windowRef.current.getCurrentAnchor() });
@@ -135,17 +146,49 @@ export const MessageList = memo(function MessageList({
     return () => clearTimeout(timer);
   }, [highlight]);
 
+  /** Centres a match that lies far below the top of its message. */
+  const showMatch = useStableCallback((matchOffset: number) => {
+    setMeasuredTarget(searchTarget);
+    const rowOffset = matchOffset - listHeightRef.current / 2;
+    if (searchTarget && rowOffset > 0) {
+      const { messageId } = searchTarget;
+      const { index } = getMessageAnchor(session, timeline, messageId);
+      openWindow({ kind: 'position', index, rowKey: messageId, rowOffset });
+    }
+  });
+  const onMatchMeasured =
+    measuredTarget === searchTarget ? undefined : showMatch;
+
   const renderRow = useCallback<ListRenderItem<TimelineRow>>(
-    ({ item }) => (
-      <TimelineRowView
-        row={item}
-        timeline={timeline}
-        handlers={handlers}
-        isHighlighted={item.key === highlight?.messageId}
-        isBubbleHidden={item.key === menuMessageId}
-      />
-    ),
-    [handlers, highlight, menuMessageId, timeline],
+    ({ item }) => {
+      const rowView = (
+        <TimelineRowView
+          row={item}
+          timeline={timeline}
+          handlers={handlers}
+          isHighlighted={item.key === highlight?.messageId}
+          isBubbleHidden={item.key === menuMessageId}
+        />
+      );
+      return item.key === searchTarget?.messageId ? (
+        <SearchMatchScope
+          terms={searchTarget.terms}
+          onMatchMeasured={onMatchMeasured}
+        >
+          {rowView}
+        </SearchMatchScope>
+      ) : (
+        rowView
+      );
+    },
+    [
+      handlers,
+      highlight,
+      menuMessageId,
+      onMatchMeasured,
+      searchTarget,
+      timeline,
+    ],
   );
 
   return (

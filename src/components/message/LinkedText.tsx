@@ -5,6 +5,7 @@ import { isolateSpans } from '../../services/timeline/isolateSpans';
 import type { TextSpan } from '../../services/timeline/textSpans';
 import { useTheme } from '../../theme';
 import { AppText, type AppTextProps } from '../../ui';
+import { SearchableText } from '../search/HighlightedText';
 
 type TextProps = Omit<AppTextProps, 'children'>;
 
@@ -23,7 +24,7 @@ export function SpanText({
       {isolateSpans(spans).map((span, index) => {
         switch (span.kind) {
           case 'plain':
-            return span.text;
+            return <SearchableText key={index} text={span.text} />;
           case 'mention':
             return (
               <Text
@@ -31,7 +32,7 @@ export function SpanText({
                 style={[styles.mention, emphasis]}
                 testID="mention"
               >
-                {span.text}
+                <SearchableText text={span.text} />
               </Text>
             );
           case 'link':
@@ -43,7 +44,7 @@ export function SpanText({
                 style={[styles.link, emphasis]}
               >
                 {/* No-break spaces keep a phone number on one line. */}
-                {span.text.replace(/ /g, '\u00a0')}
+                <SearchableText text={span.text.replace(/ /g, '\u00a0')} />
               </Text>
             );
         }

@@ -3,8 +3,14 @@ import { useOpenLink } from '../../hooks/useOpenLink';
 import { useTextSpans } from '../../hooks/useTextSpans';
 import { linkText } from '../../i18n/messageActions';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme';
+import { MatchProbe } from '../search/MatchProbe';
 import { SpanText } from './LinkedText';
 import type { BodyProps } from './MessageBody';
+
+const TEXT_PROPS = {
+  variant: 'bubble',
+  maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE,
+} as const;
 
 interface TextBodyProps extends BodyProps {
   text: string;
@@ -41,11 +47,11 @@ export function TextBody({
   return (
     <View {...accessibilityProps} {...linkProps}>
       <SpanText
+        {...TEXT_PROPS}
         spans={spans}
-        variant="bubble"
         tone={isOnAccent ? 'onAccent' : 'primary'}
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       />
+      <MatchProbe {...TEXT_PROPS} text={text} />
     </View>
   );
 }

@@ -24,10 +24,11 @@ export const ChatsSearchResults = memo(function ChatsSearchResults({
         ...(result.type === 'message' && {
           caseId: result.caseId,
           messageId: result.messageId,
+          searchTerms: search.terms,
         }),
       });
     },
-    [navigation],
+    [navigation, search.terms],
   );
   return (
     <SearchResults

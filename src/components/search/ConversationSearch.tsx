@@ -29,8 +29,7 @@ interface ConversationSearchProps {
   conversationId: string;
   mode: SearchMode;
   onModeChange: (mode: SearchMode) => void;
-  onShowMessage: (messageId: string) => void;
-  onShowUnread: () => void;
+  onShowMessage: (messageId: string, searchTerms: readonly string[]) => void;
 }
 
 /** Replaces the conversation's header while the user searches the chat and its case threads. */
@@ -39,7 +38,6 @@ export function ConversationSearch({
   mode,
   onModeChange,
   onShowMessage,
-  onShowUnread,
 }: ConversationSearchProps) {
   const styles = useStyles();
   const [query, setQuery] = useState('');
@@ -69,7 +67,7 @@ export function ConversationSearch({
     Keyboard.dismiss();
     setShownMessageId(result.messageId);
     onModeChange('message');
-    onShowMessage(result.messageId);
+    onShowMessage(result.messageId, search.terms);
   }
 
   return (
@@ -99,7 +97,7 @@ export function ConversationSearch({
               isSelected
               icon={MessageCircle}
               label={conversationText.formatUnreadCount(unreadCount)}
-              onPress={onShowUnread}
+              onPress={closeSearch}
             />
           </View>
         )}

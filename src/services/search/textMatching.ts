@@ -82,7 +82,7 @@ export function getSearchableText(content: MessageContent): string {
 }
 
 /** Inclusive ranges of offsets in `text`. Folding changes lengths, so each folded offset is mapped to its character. */
-function findMatchRanges(
+export function findMatchRanges(
   text: string,
   terms: readonly string[],
 ): readonly SequenceRange[] {
@@ -114,6 +114,26 @@ function findMatchRanges(
     );
 }
 
+/** The part of `text` from `startOffset` to `endOffset`, split at the edges of `matchRanges`. */
+export function splitAtMatches(
+  text: string,
+  matchRanges: readonly SequenceRange[],
+  startOffset = 0,
+  endOffset = text.length,
+): ExcerptSegment[] {
+  const offsets = [
+    startOffset,
+    ...matchRanges.flatMap(([first, last]) => [first, last + 1]),
+  ];
+  return offsets.map((offset, index) => ({
+    text: text.slice(
+      offset,
+      Math.min(offsets[index + 1] ?? endOffset, endOffset),
+    ),
+    isMatch: index % 2 === 1,
+  }));
+}
+
 /** The start of the first token in the `EXCERPT_LEAD_LENGTH` characters before `tokenStart`. */
 function findExcerptStart(line: string, tokenStart: number): number {
   const minOffset = tokenStart - EXCERPT_LEAD_LENGTH;
@@ -129,26 +149,14 @@ export function createExcerpt(
   const line = text.replace(/\s+/g, ' ').trim();
   const ranges = findMatchRanges(line, terms);
   const matchToken = findTokenRange(line, ranges[0]?.[0] ?? 0);
-  let offset = findExcerptStart(line, matchToken.start);
+  const startOffset = findExcerptStart(line, matchToken.start);
   const endOffset = findCutOffset(
     line,
-    Math.max(offset + MAX_EXCERPT_LENGTH, matchToken.end),
+    Math.max(startOffset + MAX_EXCERPT_LENGTH, matchToken.end),
   );
-  const segments = [{ text: offset > 0 ? ELLIPSIS : '', isMatch: false }];
-
-  function appendSegment(segmentEnd: number, isMatch: boolean): void {
-    const segment = line.slice(offset, Math.min(segmentEnd, endOffset));
-    segments.push({ text: segment, isMatch });
-    offset = segmentEnd;
-  }
-
-  for (const [first, last] of ranges) {
-    appendSegment(first, false);
-    appendSegment(last + 1, true);
-  }
-  appendSegment(endOffset, false);
-  if (endOffset < line.length) {
-    segments.push({ text: ELLIPSIS, isMatch: false });
-  }
-  return segments.filter(segment => segment.text !== '');
+  return [
+    { text: startOffset > 0 ? ELLIPSIS : '', isMatch: false },
+    ...splitAtMatches(line, ranges, startOffset, endOffset),
+    { text: endOffset < line.length ? ELLIPSIS : '', isMatch: false },
+  ].filter(segment => segment.text !== '');
 }
