@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { sendPhotos } from '../../../dev/headless/photos';
-import { syncDevices } from '../../../dev/headless/scenarios';
+import { createGroup, syncDevices } from '../../../dev/headless/scenarios';
 import {
   createProfileDraft,
   parseProfileDraft,
@@ -94,6 +94,27 @@ test('the indentation of the first line arrives in a text, correction, caption, 
   expect(
     bob.session.timelines.getEntry({ conversationId, caseId }, 0),
   ).toMatchObject({ content: { text: TABLE } });
+});
+
+test('a returning member accepts the pin of an indented message from a 1.0.0 admin', async () => {
+  const { alice, bob } = await createPair();
+  const { composer, groups, timelines } = alice.session;
+  const groupId = await createGroup(alice, 'Ward 7', [bob]);
+  const { messageId } = await bob.sendText(groupId, TABLE);
+  timelines.replaceMessage({
+    ...(await alice.waitForMessage(groupId, messageId)),
+    content: { kind: 'text', text: TABLE.trim() },
+  });
+  await groups.removeMembers(groupId, [bob.userId]);
+  composer.sendAction(groupId, { kind: 'pin', messageId, isPinned: true });
+  await alice.syncConversation(groupId);
+  await groups.addMembers(groupId, [bob.userId]);
+  await syncDevices(groupId, [alice, bob]);
+
+  expect(bob.listTexts(groupId)).toEqual([TABLE]);
+  expect(
+    bob.session.chatSettings.getSettings(groupId).pinnedMessageIds,
+  ).toEqual([messageId]);
 });
 
 test('the composer rejects invisible text, and drops an invisible caption', async () => {
