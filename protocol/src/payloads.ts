@@ -97,9 +97,19 @@ const envelopeSchema = z.object({
   isUrgent: z.boolean().optional(),
   mentionedUserIds: userIdsSchema.optional(),
   expiryDays: expiryDaysSchema.optional(),
+  /** The sender's, on a case's card or reply, so that its summary is the same on every device. */
+  profession: professionSchema.optional(),
   writtenAt: writtenAtSchema,
 });
 export type Envelope = z.infer<typeof envelopeSchema>;
+
+/** What the sender of a conclusion or a reopening knew, so that every device finds the same conflicts. */
+const statusChangeFields = {
+  /** The sender's cursor when it encrypted the payload. */
+  syncedSequence: countSchema.optional(),
+  /** The sender applied another change of the case's status while this one was in its outbox. */
+  isStale: z.boolean().optional(),
+};
 
 const contentPayloadSchemas = [
   envelopeSchema.extend({ kind: z.literal('text'), text: messageTextSchema }),
@@ -121,6 +131,7 @@ const contentPayloadSchemas = [
   // Resolves the case in `thread`.
   envelopeSchema.extend({
     kind: z.literal('conclusion'),
+    ...statusChangeFields,
     text: messageTextSchema,
   }),
   envelopeSchema.extend({ kind: z.literal('poll'), ...pollSchema.shape }),
@@ -167,7 +178,11 @@ const chatActionSchemas = [
     messageId: idSchema,
     isPinned: z.boolean(),
   }),
-  z.object({ kind: z.literal('reopen_case'), caseId: idSchema }),
+  z.object({
+    kind: z.literal('reopen_case'),
+    caseId: idSchema,
+    ...statusChangeFields,
+  }),
   z.object({ kind: z.literal('set_expiry'), expiryDays: expiryDaysSchema }),
   z.object({
     kind: z.literal('restrict_urgency'),
@@ -202,6 +217,10 @@ export const payloadSchema = z.discriminatedUnion('kind', [
   ...chatActionSchemas,
 ]);
 export type Payload = z.infer<typeof payloadSchema>;
+export type CaseStatusChange = Extract<
+  Payload,
+  { kind: 'conclusion' | 'reopen_case' }
+>;
 
 const contentKinds = new Set<string>(
   contentPayloadSchemas.map(schema => schema.shape.kind.value),

@@ -1,18 +1,34 @@
 import { SBAR_FIELDS } from '../services/cases/caseForm';
-import type { CaseCard, CaseRef } from '../services/cases/caseStore';
-import { getCaseView } from '../services/cases/caseView';
-import { tallyPoll } from '../services/polls/polls';
-import type { Session } from '../services/session';
-import type { MessageEntry, TimelineEntry } from '../services/timeline/types';
+import type { CaseSummary } from '../services/cases/caseSummary';
+import type {
+  SummaryContent,
+  SummaryEntry,
+  SummaryMessage,
+  SummaryPerson,
+  SummaryRevision,
+} from '../services/cases/summaryEntries';
 import { caseFieldLabels, caseText } from './cases';
-import { formatCount } from './common';
+import { formatCount, formatNameList, isolateName } from './common';
+import { reactionText } from './messageActions';
 import { professionLabels } from './names';
 import { describeOptionTally } from './polls';
 import { getMessagePreview } from './previews';
+import { describeWriteTime } from './writeTime';
+
+/** A false or missing line is omitted. */
+type Lines = readonly (string | false | null | undefined)[];
 
 const INDENT = '  ';
+const SYNC_CAVEATS = {
+  synced: null,
+  unsynced:
+    'May be out of date: this phone isn’t in sync. Any later reply, correction or conclusion is missing.',
+  not_member:
+    'May be out of date: this phone is no longer in the chat. Any later reply, correction or conclusion is missing.',
+};
 
 const padNumber = (value: number) => String(value).padStart(2, '0');
+const joinLines = (lines: Lines) => lines.filter(Boolean).join('\n');
 
 /** "2027-01-08 14:05 +01:00". A record is read on other days and in other time zones. */
 function formatTimestamp(timeMs: number): string {
@@ -26,27 +42,49 @@ function formatTimestamp(timeMs: number): string {
 }
 
 /** Indents each line after the first, so that user text cannot imitate another person's entry. */
-function formatBlock(
-  heading: string,
-  lines: readonly (string | false | null | undefined)[] = [],
-): string {
-  return [heading, ...lines]
-    .filter(Boolean)
-    .join('\n')
+function formatBlock(heading: string, lines: Lines = []): string {
+  return joinLines([heading, ...lines])
     .split(/\r\n|[\n\v\f\r\u0085\u2028\u2029]/)
     .join(`\n${INDENT}`);
 }
 
-function describeAuthor(session: Session, userId: string): string {
-  const profession = session.profiles.getProfile(userId)?.profession ?? 'other';
-  const name = session.names.getPersonName(userId);
+function formatPerson({ name, profession = 'other' }: SummaryPerson): string {
   return profession === 'other'
-    ? name
-    : `${name} (${professionLabels[profession]})`;
+    ? isolateName(name)
+    : `${isolateName(name)} (${professionLabels[profession]})`;
 }
 
-function listContentLines(message: MessageEntry): string[] {
-  const { content } = message;
+function formatWriteTime(revision: SummaryRevision): string | null {
+  const sentence = describeWriteTime(revision, formatTimestamp);
+  return sentence && `[${sentence}]`;
+}
+
+function formatQuote(quote: NonNullable<SummaryMessage['quote']>): string {
+  if (quote === 'unavailable') {
+    return 'In reply to a message that is not available';
+  }
+  const authorName = isolateName(quote.authorName);
+  return quote.isEditedSince
+    ? `In reply to ${authorName}: “${quote.snippet}” (corrected since)`
+    : `In reply to ${authorName}: “${quote.snippet}”`;
+}
+
+function appendMarks(heading: string, message: SummaryMessage): string {
+  const { content, urgency, earlierRevisions, latestRevision } = message;
+  return [
+    heading,
+    content.kind === 'conclusion' &&
+      (content.isStale ? 'conflicting conclusion, not applied' : 'conclusion'),
+    urgency && (urgency.isWithdrawn ? 'urgency withdrawn' : 'urgent'),
+    earlierRevisions.length > 0 &&
+      `corrected ${formatTimestamp(latestRevision.sentAt)}`,
+    message.isUnsent && 'not sent',
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+function listContentLines(content: SummaryContent): Lines {
   switch (content.kind) {
     case 'text':
     case 'conclusion':
@@ -58,150 +96,145 @@ function listContentLines(message: MessageEntry): string[] {
       ];
     case 'poll':
       return [
-        `Poll (${message.isPollClosed ? 'closed' : 'open'}): ${content.question}`,
-        ...tallyPoll(content, message.votes).options.map(
-          option => `- ${describeOptionTally(option)}`,
-        ),
+        content.isClosed
+          ? `Poll (closed): ${content.question}`
+          : `Poll (open): ${content.question}`,
+        ...content.options.map(option => `- ${describeOptionTally(option)}`),
       ];
     default:
-      return [`[${getMessagePreview(message)}]`];
+      return [`[${getMessagePreview({ content })}]`];
   }
 }
 
-function listUnsentChanges(
-  { outbox }: Session,
-  message: MessageEntry,
-): string[] {
-  return outbox.listItemsOfMessage(message).flatMap(({ payload }) => {
-    if (payload.kind === 'edit') {
-      return `[Correction not sent: ${payload.text}]`;
-    }
-    return payload.kind === 'delete' ? '[Deletion not sent]' : [];
-  });
+/** Each emoji is also named, because a record system may drop it. */
+function listReactions({ reactions }: SummaryRevision) {
+  return reactions.map(({ emoji, names }) => ({
+    reaction: `${emoji} (${reactionText.names[emoji].toLowerCase()})`,
+    people: formatNameList(names, Infinity),
+  }));
 }
 
-function describeEntry(session: Session, entry: TimelineEntry): string[] {
-  const formatHeading = (timeMs: number, userId: string) =>
-    `${formatTimestamp(timeMs)} ${describeAuthor(session, userId)}`;
-  if (entry.type === 'notice') {
-    const { notice, sentAt } = entry;
-    return notice.kind === 'case_reopened'
-      ? [`${formatHeading(sentAt, notice.actorId)} reopened the case`]
-      : [];
-  }
-  const { conversationId, content, quote, edit, urgency } = entry;
-  const resolvedQuote =
-    quote && session.timelineReader.resolveQuote(conversationId, quote);
-  const marks = [
-    content.kind === 'conclusion' && 'conclusion',
-    urgency && (urgency.isWithdrawn ? 'urgency withdrawn' : 'urgent'),
-    edit && `corrected ${formatTimestamp(edit.editedAt)}`,
-    session.outbox.getItem(entry) && 'not sent',
-  ].filter(Boolean);
+/** Not indented, so that the message's text cannot imitate them. */
+function listResponseLines({
+  urgency,
+  latestRevision,
+  earlierRevisions,
+}: SummaryMessage): Lines {
   return [
-    formatBlock(
-      `${[formatHeading(entry.sentAt, entry.senderId), ...marks].join(', ')}:`,
-      [
-        resolvedQuote &&
-          `In reply to ${session.names.getPersonName(resolvedQuote.original.senderId)}: “${resolvedQuote.snippet}”${resolvedQuote.isEditedSince ? ' (corrected since)' : ''}`,
-        ...listContentLines(entry),
-        ...(edit?.earlierRevisions.map(
-          ({ text }) =>
-            `[Before correction: ${text ?? 'deleted from this phone'}]`,
-        ) ?? []),
-        ...listUnsentChanges(session, entry),
-      ],
+    urgency?.acknowledgements.length === 0 && 'Not acknowledged by anyone',
+    ...(urgency?.acknowledgements ?? []).map(
+      ({ name, acknowledgedAt }) =>
+        `Acknowledged ${formatTimestamp(acknowledgedAt)} ${isolateName(name)}`,
     ),
-    ...Object.entries(urgency?.acknowledgedAt ?? {}).map(
-      ([userId, timeMs]) => `Acknowledged ${formatHeading(timeMs, userId)}`,
+    ...listReactions(latestRevision).map(
+      ({ reaction, people }) => `Reacted ${reaction}: ${people}`,
+    ),
+    ...earlierRevisions.flatMap(revision =>
+      listReactions(revision).map(({ reaction, people }) =>
+        revision.text === null
+          ? `Reacted ${reaction} before correction: ${people}`
+          : formatBlock(
+              `Reacted ${reaction} before correction, to “${revision.text}”: ${people}`,
+            ),
+      ),
     ),
   ];
 }
 
-function describeCard(
-  session: Session,
-  card: CaseCard,
-  authorId: string,
-): string[] {
-  const { caseId, details, photos } = card.content;
-  const byline = `${describeAuthor(session, card.senderId)}, ${formatTimestamp(card.sentAt)}`;
-  const values = { ...details, tags: details.tags.join(', ') };
+function listEntryLines(entry: SummaryEntry): Lines {
+  const time = formatTimestamp(entry.sentAt);
+  if (entry.type === 'reopening') {
+    const actorName = isolateName(entry.actorName);
+    return [
+      entry.isStale
+        ? `${time} ${actorName} tried to reopen the case without having seen its latest conclusion. It stayed resolved`
+        : `${time} ${actorName} reopened the case`,
+    ];
+  }
   return [
-    card.messageId === caseId
-      ? `Posted by ${byline}`
-      : `Posted by ${describeAuthor(session, authorId)}. Shared again by ${byline}. Earlier replies may be missing.`,
+    formatBlock(
+      `${appendMarks(`${time} ${formatPerson(entry.author)}`, entry)}:`,
+      [
+        entry.quote && formatQuote(entry.quote),
+        ...listContentLines(entry.content),
+        formatWriteTime(entry.latestRevision),
+        ...entry.earlierRevisions.flatMap(revision => [
+          `[Before correction: ${revision.text ?? 'deleted from this phone'}]`,
+          formatWriteTime(revision),
+        ]),
+        ...entry.unsentCorrections.map(
+          text => `[Correction not sent: ${text}]`,
+        ),
+        entry.hasUnsentDeletion && '[Deletion not sent]',
+      ],
+    ),
+    ...listResponseLines(entry),
+  ];
+}
+
+function listStatusLines({ status, syncStatus }: CaseSummary): Lines {
+  const label = status === 'earlier' ? 'Unknown' : caseText.statuses[status];
+  const caveat = syncStatus && SYNC_CAVEATS[syncStatus.state];
+  return [
+    caveat ? `Status at last sync: ${label}` : `Status: ${label}`,
+    !!syncStatus?.syncedAt &&
+      `Last complete sync: ${formatTimestamp(syncStatus.syncedAt)}`,
+    caveat,
+  ];
+}
+
+function listCardLines({
+  caseId,
+  authorName,
+  card,
+  cardMessages,
+}: CaseSummary): Lines {
+  if (!card) {
+    return ['The card is not available. Earlier replies may be missing.'];
+  }
+  const values = { ...card.details, tags: card.details.tags.join(', ') };
+  return [
+    cardMessages[0]?.messageId !== caseId &&
+      `Posted by ${isolateName(authorName)}. Earlier replies may be missing.`,
+    ...cardMessages.flatMap(message => {
+      const author = formatPerson(message.author);
+      const time = formatTimestamp(message.sentAt);
+      return [
+        appendMarks(
+          message.messageId === caseId
+            ? `Posted by ${author}, ${time}`
+            : `Shared again by ${author}, ${time}`,
+          message,
+        ),
+        formatWriteTime(message.latestRevision),
+        ...listResponseLines(message),
+      ];
+    }),
     ...(['patientReference', 'question', ...SBAR_FIELDS, 'tags'] as const)
       .filter(field => values[field])
       .map(field => formatBlock(`${caseFieldLabels[field]}: ${values[field]}`)),
-    ...(photos.length > 0 ? [`Photos: ${photos.length}, not included`] : []),
+    card.photoCount > 0 && `Photos: ${card.photoCount}, not included`,
   ];
 }
 
-/** A message that was never decrypted has no known thread, so any that follows `firstMessage` may be a reply. */
-function mayLackReplies(
-  { ownWatermarks, conversations }: Session,
-  { conversationId, position }: MessageEntry,
-): boolean {
-  const generation = conversations.getGeneration(conversationId);
-  const sequence = position?.generation === generation ? position.sequence : 0;
-  return ownWatermarks
-    .getWatermarks(conversationId)
-    .delivered.excludedRanges.some(([, last]) => last > sequence);
-}
-
-/**
- * The card and the whole thread as plain text for the patient record. Nobody is called "You".
- * Unlike the screens, it applies no queued action, because colleagues do not have those.
- */
-export function formatCaseSummary(session: Session, ref: CaseRef): string {
-  const { cases, timelines, timelineReader } = session;
-  const { title, status, card, authorId } = getCaseView(session, ref);
-  const loggedStatus = cases.getCase(ref)?.isResolved
-    ? caseText.statuses.resolved
-    : card
-      ? caseText.statuses.open
-      : 'Unknown';
-  const storedEntries = Array.from(
-    { length: timelines.getLength(ref) },
-    (_value, index) => timelines.getEntryUncached(ref, index) ?? [],
-  ).flat();
-  const storedMessages = storedEntries.filter(
-    entry => entry.type === 'message',
-  );
-  const hiddenCount = storedMessages.filter(
-    message => !timelineReader.isEntryVisible(message),
-  ).length;
-  const unsentMessages = timelineReader
-    .listItems(ref, timelines.getLength(ref))
-    .map(item => item.entry);
-  const firstMessage = card ?? storedMessages[0];
-  const sections = [
+/** Plain text for the patient record. Nobody is called "You". */
+export function formatCaseSummary(summary: CaseSummary): string {
+  const { title, hiddenMessageCount, createdBy, createdAt } = summary;
+  const sections: Lines[] = [
     [
       formatBlock(caseText.formatThreadName(title ?? caseText.deletedTitle)),
-      formatBlock(`Chat: ${session.names.getChatTitle(ref.conversationId)}`),
-      `Status: ${status === 'unsent' || status === 'deleted' ? caseText.statuses[status] : loggedStatus}`,
-      ...(card
-        ? describeCard(session, card, authorId)
-        : ['The card is not available. Earlier replies may be missing.']),
-      ...(hiddenCount > 0
-        ? [
-            `Incomplete: ${formatCount(hiddenCount, 'message')} left out (expired, deleted from this phone, or from a blocked person).`,
-          ]
-        : []),
-      ...(firstMessage && mayLackReplies(session, firstMessage)
-        ? ['May be incomplete: this phone missed some messages in this chat.']
-        : []),
+      formatBlock(`Chat: ${summary.conversationTitle}`),
+      ...listStatusLines(summary),
+      ...listCardLines(summary),
+      hiddenMessageCount > 0 &&
+        `Incomplete: ${formatCount(hiddenMessageCount, 'message')} left out (expired, deleted from this phone, or from a blocked person).`,
+      summary.hasLogGap &&
+        'May be incomplete: this phone missed some messages in this chat.',
     ],
-    ...[
-      ...storedEntries.filter(timelineReader.isEntryVisible),
-      ...unsentMessages,
-    ].map(entry => describeEntry(session, entry)),
+    ...summary.entries.map(listEntryLines),
     [
-      `Copied from Wardline by ${describeAuthor(session, session.userId)}, ${formatTimestamp(session.serverClock.getEstimateMs())}`,
+      `Copied from Wardline by ${formatPerson(createdBy)}, ${formatTimestamp(createdAt)}`,
     ],
   ];
-  return sections
-    .filter(lines => lines.length > 0)
-    .map(lines => lines.join('\n'))
-    .join('\n\n');
+  return sections.map(joinLines).join('\n\n');
 }

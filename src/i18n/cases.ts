@@ -18,12 +18,19 @@ export const caseText = {
   case: 'Case',
   secondOpinion: 'Second opinion',
   conclusion: 'Conclusion',
+  staleConclusion: 'Conclusion not applied',
+  staleConclusionNote: 'The case was resolved or reopened before this arrived.',
+  conflictingConclusion: 'Conflicting conclusion, not applied',
   deletedTitle: 'Deleted case',
   openThread: 'Open thread',
   unreadThreads: 'Cases with unread replies',
   actionsLabel: 'Case actions',
   summaryCopied: 'Summary copied. Paste it only into the patient record.',
+  outdatedSummaryCopied:
+    'Summary copied, but it may be out of date. It ends at this phone’s last sync.',
   reopened: 'Case reopened',
+  reopeningQueued:
+    'You’re offline. Colleagues see the case as resolved until you reconnect.',
   statuses: {
     unsent: 'Not sent yet',
     open: 'Open',

@@ -64,6 +64,12 @@ export function describeNotice(notice: Notice, session: Session): string {
       return `${actor} pinned a message`;
     case 'case_reopened':
       return `${actor} reopened the case`;
+    case 'stale_reopening':
+      return notice.actorId === session.userId
+        ? 'Your reopening wasn’t applied, because the case has a newer conclusion. Read it, and reopen the case if you still need to'
+        : `${actor} tried to reopen the case without having seen its latest conclusion. It stays resolved`;
+    case 'own_stale_conclusion':
+      return 'Your conclusion wasn’t applied, because the case was resolved or reopened before it arrived. Check the case with your colleagues';
     case 'earlier_case':
       return 'Replies to a case posted before you joined';
     case 'expiry_changed':

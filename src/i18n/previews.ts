@@ -9,6 +9,9 @@ function describeContent(content: MessageContent): string {
     case 'text':
       return content.text;
     case 'conclusion':
+      if (content.isStale) {
+        return `Conclusion not applied: ${content.text}`;
+      }
       return content.text ? `Conclusion: ${content.text}` : 'Case resolved';
     case 'photo': {
       const photoCount = content.photos.length;

@@ -1,6 +1,8 @@
 import { createAvailability } from './availability/availability';
+import { startStatusChangeTracking } from './cases/statusChanges';
 import { createConversationLog } from './conversations/conversationLog';
 import { createDirectChats } from './conversations/directChats';
+import { createSyncStatusReader } from './conversations/syncStatus';
 import { createApprovals } from './groups/approvals';
 import { createGroups } from './groups/groups';
 import { createLocalStores } from './localStores';
@@ -50,12 +52,14 @@ export type MessagingServices = ReturnType<typeof createMessagingServices>;
 /** Every service of a registered account. */
 export function createSession(context: SessionContext) {
   const messaging = createMessagingServices(context);
+  startStatusChangeTracking(messaging);
   const media = createMedia(messaging);
   startMessageExpiry(messaging);
   return {
     ...messaging,
     media,
     receipts: createReadReceipts(messaging, media),
+    getSyncStatus: createSyncStatusReader(messaging),
     urgency: createUrgency(messaging),
     availability: createAvailability(messaging),
     notifications: createNotifications(messaging),

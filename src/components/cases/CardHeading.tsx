@@ -6,7 +6,7 @@ import { AppText, type IconComponent } from '../../ui';
 interface CardHeadingProps {
   icon: IconComponent;
   label: string;
-  tone?: 'accent' | 'success';
+  tone?: 'accent' | 'success' | 'warning';
   /** Shown at the end of the line. */
   children?: ReactNode;
 }

@@ -14,6 +14,7 @@ import { caseText } from '../../i18n/cases';
 import { formatCaseSummary } from '../../i18n/caseSummary';
 import { shareCaseAgain } from '../../services/cases/caseSharing';
 import type { CaseRef } from '../../services/cases/caseStore';
+import { buildCaseSummary } from '../../services/cases/caseSummary';
 import {
   type CaseAction,
   listCaseActions,
@@ -57,15 +58,27 @@ export function CaseActionsButton({ conversationId, caseId }: CaseRef) {
         return navigation.navigate('NewPoll', ref);
       case 'secondOpinion':
         return navigation.navigate('SecondOpinionRecipient', ref);
-      case 'reopen':
-        session.composer.sendAction(conversationId, {
+      case 'reopen': {
+        const messageId = session.composer.sendAction(conversationId, {
           kind: 'reopen_case',
           caseId,
         });
-        return showToast({ tone: 'success', text: caseText.reopened });
-      case 'copySummary':
-        session.platform.clipboard.copyText(formatCaseSummary(session, ref));
-        return showToast({ tone: 'success', text: caseText.summaryCopied });
+        return showToast(
+          session.outbox.getItem({ conversationId, messageId }) &&
+            !session.socket.isConnected()
+            ? { tone: 'warning', text: caseText.reopeningQueued }
+            : { tone: 'success', text: caseText.reopened },
+        );
+      }
+      case 'copySummary': {
+        const summary = buildCaseSummary(session, ref);
+        session.platform.clipboard.copyText(formatCaseSummary(summary));
+        return showToast(
+          summary.syncStatus && summary.syncStatus.state !== 'synced'
+            ? { tone: 'warning', text: caseText.outdatedSummaryCopied }
+            : { tone: 'success', text: caseText.summaryCopied },
+        );
+      }
       case 'shareAgain':
         if (await requestConfirmation(caseText.shareAgainConfirmation)) {
           const { missingCount } = await shareCaseAgain(session, ref);

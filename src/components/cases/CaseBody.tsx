@@ -9,8 +9,8 @@ import type { MessageEntry } from '../../services/timeline/types';
 import { spacing } from '../../theme';
 import { AppText } from '../../ui';
 import { MessagePhotos } from '../photos/MessagePhotos';
+import { CaseConclusions } from './CaseConclusions';
 import { CaseIdentity } from './CaseIdentity';
-import { CaseSection } from './CaseSection';
 import { CaseTags } from './CaseTags';
 import { ThreadLink } from './ThreadLink';
 
@@ -36,9 +36,10 @@ export function CaseBody({
           title: null,
           card: null,
           conclusion: null,
+          staleConclusion: null,
         }
       : currentView;
-  const { authorId, card, conclusion, status } = view;
+  const { authorId, card, status } = view;
   const authorName = useLiveQuery(
     session => session.names.getPersonName(authorId),
     [authorId],
@@ -55,6 +56,7 @@ export function CaseBody({
     details?.patientReference &&
       caseText.formatPatient(details.patientReference),
     summary,
+    view.staleConclusion && caseText.conflictingConclusion,
   ]
     .filter(Boolean)
     .join(', ');
@@ -70,12 +72,7 @@ export function CaseBody({
         <CaseIdentity view={view} />
         {summary ? <AppText numberOfLines={4}>{summary}</AppText> : null}
         <CaseTags tags={details?.tags} numberOfLines={2} />
-        <CaseSection
-          label={caseText.conclusion}
-          text={conclusion?.text}
-          tone="success"
-          numberOfLines={4}
-        />
+        <CaseConclusions view={view} numberOfLines={4} />
         {isSharedCopy && (
           <AppText variant="caption" tone="secondary">
             {caseText.formatSharedCopy(authorName)}

@@ -9,6 +9,7 @@ import type { CaseRef } from '../../services/cases/caseStore';
 import { spacing } from '../../theme';
 import { AppText, Card, Notice } from '../../ui';
 import { MessagePhotos } from '../photos/MessagePhotos';
+import { CaseConclusions } from './CaseConclusions';
 import { CaseIdentity } from './CaseIdentity';
 import { CaseSection } from './CaseSection';
 import { CaseTags } from './CaseTags';
@@ -16,7 +17,7 @@ import { CaseTags } from './CaseTags';
 /** The full card, at the start of its thread. */
 export function CaseIntro(caseRef: CaseRef) {
   const view = useCaseView(caseRef);
-  const { status, card, conclusion, authorId } = view;
+  const { status, card, authorId } = view;
   const dateFormatter = useDateFormatter();
   const startOfTodayMs = useStartOfToday();
   const authorName = useLiveQuery(
@@ -62,11 +63,7 @@ export function CaseIntro(caseRef: CaseRef) {
         </View>
       )}
       <CaseTags tags={card?.content.details.tags} />
-      <CaseSection
-        label={caseText.conclusion}
-        text={conclusion?.text}
-        tone="success"
-      />
+      <CaseConclusions view={view} />
     </Card>
   );
 }

@@ -7,7 +7,7 @@ interface CaseSectionProps {
   /** Nothing is rendered without it. */
   text: string | undefined;
   mentionedUserIds?: readonly string[];
-  tone?: 'secondary' | 'success';
+  tone?: 'secondary' | 'success' | 'warning';
   numberOfLines?: number;
 }
 

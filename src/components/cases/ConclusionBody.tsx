@@ -1,17 +1,29 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { caseText } from '../../i18n/cases';
+import { AppText } from '../../ui';
 import { CardHeading } from './CardHeading';
 
-export function ConclusionBody({ children }: { children: ReactNode }) {
+interface ConclusionBodyProps {
+  isStale?: boolean;
+  children: ReactNode;
+}
+
+export function ConclusionBody({ isStale, children }: ConclusionBodyProps) {
   return (
     <>
       <CardHeading
-        icon={CircleCheck}
-        label={caseText.conclusion}
-        tone="success"
+        icon={isStale ? TriangleAlert : CircleCheck}
+        label={isStale ? caseText.staleConclusion : caseText.conclusion}
+        tone={isStale ? 'warning' : 'success'}
       />
       {children}
+      {isStale && (
+        <AppText variant="caption" tone="secondary">
+          {caseText.staleConclusionNote}
+        </AppText>
+      )}
     </>
   );
 }

@@ -5,11 +5,13 @@ import type { NoticeEntry } from '../../services/timeline/types';
 import { spacing } from '../../theme';
 import { AppText, Notice } from '../../ui';
 
-/** These mean that a message may be missing or a key wrong, which must not pass as a grey line. */
+/** These mean that a message may be missing, an action without effect or a key wrong, which must not pass as a grey line. */
 const WARNING_KINDS: readonly NoticeEntry['notice']['kind'][] = [
   'key_mismatch',
   'messages_missed',
   'log_restored',
+  'stale_reopening',
+  'own_stale_conclusion',
 ];
 
 export function SystemLine({ entry: { notice } }: { entry: NoticeEntry }) {

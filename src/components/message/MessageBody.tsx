@@ -62,7 +62,11 @@ export function MessageBody({
         />
       );
     case 'conclusion':
-      return <ConclusionBody>{renderText(content.text)}</ConclusionBody>;
+      return (
+        <ConclusionBody isStale={content.isStale}>
+          {renderText(content.text)}
+        </ConclusionBody>
+      );
     case 'deleted':
     case 'undecryptable':
     case 'unsupported':

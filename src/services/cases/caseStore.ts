@@ -1,4 +1,8 @@
-import type { ContentPayload } from '@wardline/protocol';
+import type {
+  CaseStatusChange,
+  ContentPayload,
+  Payload,
+} from '@wardline/protocol';
 import type { Contacts } from '../contacts/contacts';
 import type { ConversationStore } from '../conversations/conversationStore';
 import { createEventChannel } from '../runtime/eventChannel';
@@ -14,6 +18,7 @@ import type {
   MessageEntry,
   PayloadOrigin,
 } from '../timeline/types';
+import { type ChangeOrigin, isChangeStale } from './statusChanges';
 
 /** Also the `TimelineRef` of the case's thread. */
 export interface CaseRef {
@@ -38,8 +43,20 @@ export interface CaseRecord extends CaseRef {
   readonly conclusionMessageId: string | null;
   /** From then on, this device knows `isResolved` from the log. */
   readonly hasAppliedConclusion?: boolean;
+  /** The last conclusion or reopening that took effect. */
+  readonly lastChange?: ChangeOrigin;
+  /** The latest conclusion after `lastChange` that was not applied. */
+  readonly staleConclusionMessageId?: string | null;
   readonly replyCount: number;
   readonly lastActivityAt: number;
+}
+
+export interface StatusChangeEvent {
+  readonly origin: Omit<PayloadOrigin, 'order'>;
+  readonly caseId: string;
+  readonly kind: CaseStatusChange['kind'];
+  /** A stale change leaves the status and the conclusion as they are. */
+  readonly isStale: boolean;
 }
 
 export const RECENT_CASE_COUNT = 100;
@@ -69,6 +86,7 @@ export function createCaseStore(
     [],
   );
   const closures = createEventChannel<CaseRef>();
+  const statusChanges = createEventChannel<StatusChangeEvent>();
 
   const getCase = (ref: CaseRef) => records.get(getTimelineId(ref));
 
@@ -105,12 +123,17 @@ export function createCaseStore(
     records.set(getTimelineId(record), record);
   }
 
-  function updateCase(record: CaseRecord, changes: Partial<CaseRecord>): void {
+  function updateCase(
+    record: CaseRecord,
+    changes: Partial<CaseRecord>,
+  ): CaseRecord {
     const wasOpen = isCaseOpen(record);
-    saveCase({ ...record, ...changes });
+    const updatedRecord = { ...record, ...changes };
+    saveCase(updatedRecord);
     if (wasOpen && !isCaseOpen(record)) {
       closures.emitEvent(record);
     }
+    return updatedRecord;
   }
 
   function insertCase(
@@ -215,10 +238,50 @@ export function createCaseStore(
         blockedClaimantId: undefined,
       });
     }
-    return payload.kind === 'conclusion' &&
-      !(record && canManageCase(record, senderId))
-      ? { ...payload, kind: 'text' }
-      : payload;
+    if (payload.kind !== 'conclusion') {
+      return payload;
+    }
+    return record && canManageCase(record, senderId)
+      ? {
+          ...payload,
+          isStale: isChangeStale(payload, origin, record.lastChange),
+        }
+      : { ...payload, kind: 'text' };
+  }
+
+  function applyStatusChange(
+    record: CaseRecord,
+    change: Omit<StatusChangeEvent, 'caseId'>,
+  ): void {
+    const { messageId, senderId, position, sentAt } = change.origin;
+    const isConclusion = change.kind === 'conclusion';
+    updateCase(record, {
+      lastActivityAt: Math.max(record.lastActivityAt, sentAt),
+      ...(change.isStale
+        ? isConclusion && { staleConclusionMessageId: messageId }
+        : {
+            isResolved: isConclusion,
+            conclusionMessageId: isConclusion ? messageId : null,
+            staleConclusionMessageId: null,
+            hasAppliedConclusion: isConclusion || record.hasAppliedConclusion,
+            lastChange: { senderId, position },
+          }),
+    });
+    statusChanges.emitEvent({ ...change, caseId: record.caseId });
+  }
+
+  function applyReopening(
+    origin: PayloadOrigin,
+    payload: Extract<Payload, { kind: 'reopen_case' }>,
+  ): void {
+    const record = getCase({ ...origin, caseId: payload.caseId });
+    if (record?.isResolved && canManageCase(record, origin.senderId)) {
+      applyStatusChange(record, {
+        origin,
+        kind: payload.kind,
+        isStale: isChangeStale(payload, origin, record.lastChange),
+      });
+    }
   }
 
   timelines.onMessageChange(({ previous, message }) => {
@@ -248,16 +311,18 @@ export function createCaseStore(
       return;
     }
     const replyCount = record.replyCount + (isAdded ? 1 : -1);
-    updateCase(record, {
+    const updatedRecord = updateCase(record, {
       lastActivityAt,
       replyCount,
       ...(replyCount === 0 && { claimedTitle: null }),
-      ...(content.kind === 'conclusion' && {
-        isResolved: true,
-        conclusionMessageId: messageId,
-        hasAppliedConclusion: true,
-      }),
     });
+    if (content.kind === 'conclusion') {
+      applyStatusChange(updatedRecord, {
+        origin: message,
+        kind: content.kind,
+        isStale: !!content.isStale,
+      });
+    }
   });
 
   return {
@@ -268,6 +333,7 @@ export function createCaseStore(
     getClaimedTitle,
     canManageCase,
     admitPayload,
+    applyReopening,
     updateCase,
     /** Null when the case was deleted. */
     getCaseTitle: (ref: CaseRef) =>
@@ -280,6 +346,8 @@ export function createCaseStore(
       caseIds.get(conversationId).map(caseId => ({ conversationId, caseId })),
     /** Fires inside the transaction that resolves or deletes an open case. */
     onCaseClosed: closures.addListener,
+    /** Fires inside the transaction of each conclusion or reopening from someone with the right. */
+    onStatusChange: statusChanges.addListener,
   };
 }
 

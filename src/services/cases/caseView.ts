@@ -2,9 +2,14 @@ import { canWriteInChat } from '../messaging/sendRestriction';
 import type { MessagingServices } from '../session';
 import type { MessageEntry } from '../timeline/types';
 import type { CaseCard, CaseRef } from './caseStore';
+import { isStatusChangeOf } from './statusChanges';
 
 /** `unsent`: the card is in the outbox. `earlier`: it was posted before this device joined, so its state is unknown. */
 export type CaseStatus = 'unsent' | 'open' | 'resolved' | 'earlier' | 'deleted';
+
+interface Conclusion extends Pick<MessageEntry, 'senderId' | 'sentAt'> {
+  readonly text: string;
+}
 
 /** A case as the screens show it, with the user's queued actions applied. */
 export interface CaseView extends CaseRef {
@@ -13,9 +18,9 @@ export interface CaseView extends CaseRef {
   readonly title: string | null;
   readonly authorId: string;
   readonly card: CaseCard | null;
-  readonly conclusion:
-    | (Pick<MessageEntry, 'senderId' | 'sentAt'> & { readonly text: string })
-    | null;
+  readonly conclusion: Conclusion | null;
+  /** Written without knowledge of the latest conclusion or reopening, and therefore not applied. */
+  readonly staleConclusion: Conclusion | null;
   readonly replyCount: number;
   readonly lastActivityAt: number;
 }
@@ -36,15 +41,13 @@ function applyQueuedResolution(
   return outbox
     .listItems(conversationId)
     .filter(item => !item.failure)
-    .reduce((isResolved, { payload }) => {
-      if (payload.kind === 'reopen_case' && payload.caseId === caseId) {
-        return false;
-      }
-      return (
-        isResolved ||
-        (payload.kind === 'conclusion' && payload.thread?.caseId === caseId)
-      );
-    }, isResolvedInLog);
+    .reduce(
+      (isResolved, { payload }) =>
+        isStatusChangeOf(payload, caseId) && !payload.isStale
+          ? payload.kind === 'conclusion'
+          : isResolved,
+      isResolvedInLog,
+    );
 }
 
 /** A card that blocking hides counts as deleted. */
@@ -62,10 +65,17 @@ export function getCaseView(
     cardMessage?.content.kind === 'case' ? (cardMessage as CaseCard) : null;
   const title = card?.content.details.title ?? cases.getClaimedTitle(ref);
   const isResolved = applyQueuedResolution(services, ref, !!record?.isResolved);
-  const conclusion =
-    isResolved && record?.conclusionMessageId
-      ? getMessage(record.conclusionMessageId)
-      : undefined;
+
+  function findConclusion(messageId?: string | null): Conclusion | null {
+    const message = messageId ? getMessage(messageId) : undefined;
+    return message?.content.kind === 'conclusion'
+      ? {
+          senderId: message.senderId,
+          sentAt: message.sentAt,
+          text: message.content.text,
+        }
+      : null;
+  }
 
   function getStatus(): CaseStatus {
     if (title === null) {
@@ -86,14 +96,8 @@ export function getCaseView(
     title,
     authorId: record?.authorId ?? userId,
     card,
-    conclusion:
-      conclusion?.content.kind === 'conclusion'
-        ? {
-            senderId: conclusion.senderId,
-            sentAt: conclusion.sentAt,
-            text: conclusion.content.text,
-          }
-        : null,
+    conclusion: isResolved ? findConclusion(record?.conclusionMessageId) : null,
+    staleConclusion: findConclusion(record?.staleConclusionMessageId),
     replyCount: record?.replyCount ?? 0,
     lastActivityAt: record?.lastActivityAt ?? card?.sentAt ?? 0,
   };

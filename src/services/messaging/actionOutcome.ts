@@ -73,10 +73,13 @@ function findDropReason(
       return checkEffect(
         settings.isUrgencyRestricted === payload.isUrgencyRestricted,
       );
-    case 'reopen_case':
+    case 'reopen_case': {
+      // A stale reopening has its own notice, which every member sees.
+      const record = cases.getCase({ conversationId, ...payload });
       return checkEffect(
-        !cases.getCase({ conversationId, ...payload })?.isResolved,
+        !record?.isResolved || cases.canManageCase(record, userId),
       );
+    }
     case 'delete':
       // The local copy is a tombstone from the moment of queueing, so only the user's role shows the outcome.
       return checkEffect(

@@ -1,13 +1,16 @@
 import { isContentPayload, type Payload } from '@wardline/protocol';
+import { completeCasePayload } from '../cases/completeCasePayload';
 import type { LocalStores } from '../localStores';
 import { getPrimaryText, getQuoteSnippet } from '../timeline/messageContent';
 
 /** Adds what a payload copies from the chat's current state: quote snippet, text hash, case title, settings and pinned messages. */
 export function completePayload(
-  { timelines, cases, chatSettings, outbox }: LocalStores,
+  stores: LocalStores,
   conversationId: string,
-  payload: Payload,
+  queuedPayload: Payload,
 ): Payload {
+  const { timelines, cases, chatSettings, outbox } = stores;
+  const payload = completeCasePayload(stores, conversationId, queuedPayload);
   const settings = chatSettings.getSettings(conversationId);
   const expiryDays = settings.expiryDays ?? 0;
 

@@ -19,17 +19,16 @@ function openResentFlags({ store }: ResendServices) {
 /** The content of a copy, without its photos. Null when there is nothing to send. */
 function getCopyContent(
   { cases }: ResendServices,
-  { conversationId, caseId, content, isPollClosed }: MessageEntry,
+  { conversationId, caseId, messageId, content, isPollClosed }: MessageEntry,
 ) {
   switch (content.kind) {
     case 'text':
       return { kind: 'text' as const, text: content.text };
     case 'conclusion': {
-      // A copy must not resolve a case that has been reopened.
-      const isResolved =
-        caseId && cases.getCase({ conversationId, caseId })?.isResolved;
-      return isResolved
-        ? { kind: 'conclusion' as const, text: content.text }
+      // A copy must not undo a reopening or replace a later conclusion.
+      const record = caseId ? cases.getCase({ conversationId, caseId }) : null;
+      return content.isStale || record?.conclusionMessageId === messageId
+        ? content
         : { kind: 'text' as const, text: content.text };
     }
     case 'poll':

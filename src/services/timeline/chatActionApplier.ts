@@ -12,9 +12,7 @@ export function createChatActionApplier(
   context: SessionContext,
   stores: LocalStores,
 ) {
-  const { userId } = context;
-  const { conversations, timelines, chatSettings, cases, unread, contacts } =
-    stores;
+  const { conversations, timelines, chatSettings, cases, contacts } = stores;
   const discardBlockedPeerAction = createBlockedPeerFilter(context, stores);
   const applySharedState = createSharedStateApplier(context, stores);
 
@@ -24,27 +22,6 @@ export function createChatActionApplier(
       origin.sentAt,
       notice,
     );
-  }
-
-  function reopenCase(
-    { conversationId, senderId, sentAt }: PayloadOrigin,
-    caseId: string,
-  ): void {
-    const record = cases.getCase({ conversationId, caseId });
-    if (record?.isResolved && cases.canManageCase(record, senderId)) {
-      cases.updateCase(record, {
-        isResolved: false,
-        conclusionMessageId: null,
-        lastActivityAt: sentAt,
-      });
-      const index = timelines.appendNotice(record, sentAt, {
-        kind: 'case_reopened',
-        actorId: senderId,
-      });
-      if (senderId !== userId && !contacts.isBlocked(senderId)) {
-        unread.addUnreadEntry(record, index);
-      }
-    }
   }
 
   function pinMessage(
@@ -76,7 +53,7 @@ export function createChatActionApplier(
   return (origin: PayloadOrigin, action: ChatAction): void => {
     const { conversationId, senderId: actorId } = origin;
     if (action.kind === 'reopen_case') {
-      return reopenCase(origin, action.caseId);
+      return cases.applyReopening(origin, action);
     }
     if (
       !conversations.canManageChat(conversationId, actorId) ||

@@ -20,8 +20,11 @@ function getPayloadContent(
 ): MessageContent {
   switch (payload.kind) {
     case 'text':
-    case 'conclusion':
-      return { kind: payload.kind, text: payload.text };
+      return { kind: 'text', text: payload.text };
+    case 'conclusion': {
+      const { kind, text, isStale } = payload;
+      return { kind, text, ...(isStale && { isStale }) };
+    }
     case 'photo':
       return { kind: 'photo', text: payload.text, photos: payload.photos };
     case 'case': {
@@ -98,6 +101,7 @@ export function convertPayloadToEntry(
     ...createMessageEntry(origin, getPayloadContent(payload, origin.messageId)),
     caseId: payload.kind === 'case' ? null : (thread?.caseId ?? null),
     ...createWriteTimeField(payload, origin.sentAt),
+    ...(payload.profession && { senderProfession: payload.profession }),
     ...(quote && {
       quote: { messageId: quote.messageId, revision: quote.revision },
     }),
@@ -168,7 +172,9 @@ export function getEntryAuthorId(entry: TimelineEntry): string | null {
     return entry.senderId;
   }
   const { notice } = entry;
-  return notice.kind === 'message_corrected' || notice.kind === 'case_reopened'
+  return notice.kind === 'message_corrected' ||
+    notice.kind === 'case_reopened' ||
+    notice.kind === 'stale_reopening'
     ? notice.actorId
     : null;
 }

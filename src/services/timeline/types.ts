@@ -44,7 +44,13 @@ type Photos = readonly (PhotoAttachment | null)[];
 export type DeletionReason = 'author' | 'admin' | 'local' | 'expired';
 
 export type MessageContent =
-  | { readonly kind: 'text' | 'conclusion'; readonly text: string }
+  | { readonly kind: 'text'; readonly text: string }
+  // A stale conclusion has not resolved its case.
+  | {
+      readonly kind: 'conclusion';
+      readonly text: string;
+      readonly isStale?: boolean;
+    }
   | { readonly kind: 'photo'; readonly text: string; readonly photos: Photos }
   | {
       readonly kind: 'case';
@@ -74,6 +80,8 @@ export interface RevisionTimes {
 export interface MessageEntry extends TimelineRef, MessageRef, RevisionTimes {
   readonly type: 'message';
   readonly senderId: string;
+  /** The sender's claim at the time. Only a case's card or reply has it. */
+  readonly senderProfession?: Profession;
   /** Position of the latest revision, so that receipts follow a correction. */
   readonly position: LogPosition | null;
   readonly content: MessageContent;
@@ -174,6 +182,7 @@ export type Notice = Readonly<
       messageId: string;
       revision: number;
     }
+  | { kind: 'stale_reopening' | 'own_stale_conclusion'; actorId: string }
   // Stands for the card of a case that was posted before this device joined.
   | { kind: 'earlier_case'; caseId: string }
   | {

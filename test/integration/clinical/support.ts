@@ -4,6 +4,8 @@ import {
   syncDevices,
   waitForEpochKey,
 } from '../../../dev/headless/scenarios';
+import { formatCaseSummary } from '../../../src/i18n/caseSummary';
+import { buildCaseSummary } from '../../../src/services/cases/caseSummary';
 import { getCaseView } from '../../../src/services/cases/caseView';
 import { getMainTimeline } from '../../../src/services/timeline/timelineStore';
 import { setUpTestDevices } from '../../support/testDevices';
@@ -16,6 +18,9 @@ export const reopenCase = (device, { conversationId, caseId }) =>
     kind: 'reopen_case',
     caseId,
   });
+
+export const copySummary = (device, ref) =>
+  formatCaseSummary(buildCaseSummary(device.session, ref));
 
 export function expectCaseViews(devices, ref, expectedView) {
   expect(devices.map(device => getCaseView(device.session, ref))).toMatchObject(
