@@ -27,6 +27,7 @@ import {
 import { AttachmentSheet } from '../composer/AttachmentSheet';
 import { DraftStrip } from './DraftStrip';
 import { JpegImage } from './JpegImage';
+import { LongPhotoNotice } from './LongPhotoNotice';
 import { PhotoHeader } from './PhotoHeader';
 import { createPhotoSourceTiles } from './photoSourceTiles';
 
@@ -87,6 +88,7 @@ export function PhotoReview({
           />
         </View>
         <View style={styles.footer}>
+          {!isKeyboardVisible && <LongPhotoNotice flow={flow} />}
           {!isKeyboardVisible && drafts.length > 1 && (
             <DraftStrip
               drafts={drafts}
