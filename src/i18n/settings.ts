@@ -48,7 +48,8 @@ export const settingsText = {
     `${formatCount(messageCount, 'unsent message')} will be lost.`,
   formatExpiry: (expiryDays: ExpiryDays) =>
     expiryDays === 0 ? 'Off' : formatCount(expiryDays, 'day'),
-  formatVersion: (version: string) => `Wardline ${version}`,
+  formatFooter: (version: string, deviceCode: string) =>
+    `Wardline ${version} · Phone ID ${deviceCode}`,
 };
 
 export const editProfileText = {

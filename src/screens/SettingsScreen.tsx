@@ -1,3 +1,4 @@
+import { formatDeviceCode } from '@wardline/protocol';
 import { ScrollView, StyleSheet } from 'react-native';
 import { OwnAvailabilityCard } from '../components/availability/OwnAvailabilityCard';
 import { AccountSection } from '../components/settings/AccountSection';
@@ -6,14 +7,14 @@ import { NotificationsSection } from '../components/settings/NotificationsSectio
 import { OwnProfileCard } from '../components/settings/OwnProfileCard';
 import { PrivacySection } from '../components/settings/PrivacySection';
 import { SecuritySection } from '../components/settings/SecuritySection';
-import { useServices } from '../hooks/useServices';
+import { useSession } from '../hooks/useServices';
 import { appText } from '../i18n/app';
 import { settingsText } from '../i18n/settings';
 import { spacing } from '../theme';
 import { AppText, Screen, TabHeader, useTabBarInset } from '../ui';
 
 export function SettingsScreen() {
-  const { deviceInfo } = useServices().platform;
+  const { platform, identity } = useSession();
   const paddingBottom = useTabBarInset();
 
   return (
@@ -33,7 +34,10 @@ export function SettingsScreen() {
           align="center"
           style={styles.version}
         >
-          {settingsText.formatVersion(deviceInfo.getAppVersion())}
+          {settingsText.formatFooter(
+            platform.deviceInfo.getAppVersion(),
+            formatDeviceCode(identity.identityPublicKey),
+          )}
         </AppText>
       </ScrollView>
     </Screen>

@@ -161,6 +161,17 @@ test('revoke-replaced revokes every earlier phone, and neither the current one n
   });
 });
 
+test('show tells apart two devices that have the same name', async () => {
+  const phone = generatePhone();
+  const deviceCodes = [];
+  for (let index = 0; index < 2; index++) {
+    await registerApiAccount(server, { phone });
+    deviceCodes.push(JSON.parse(await runAdmin('show', phone)).deviceCode);
+  }
+  expect(deviceCodes.join(' ')).toMatch(/^[\dA-F]{6} [\dA-F]{6}$/);
+  expect(deviceCodes[0]).not.toBe(deviceCodes[1]);
+});
+
 test('the exported audit log is content-free, and never replaces a file', async () => {
   const alice = await registerApiAccount(server, { fullName: 'Alice Okafor' });
   const bob = await registerApiAccount(server);

@@ -1,3 +1,4 @@
+import { formatDeviceCode } from '@wardline/protocol';
 import { isPhoneBlocked, toPhoneBlock } from '../accounts/phoneBlocks';
 import type { ServerContext } from '../context';
 import type { UserRow } from '../database/accountTables';
@@ -21,6 +22,8 @@ export async function describeAccount(
     profession: user.profession,
     organisation: user.organisation,
     deviceName: user.device_name,
+    deviceCode:
+      user.identity_public_key && formatDeviceCode(user.identity_public_key),
     deviceRegisteredAt: active?.[0]?.created_at ?? null,
     replacedDeviceCount: replaced?.length ?? 0,
     createdAt: user.created_at,
