@@ -58,10 +58,9 @@ export const reviewText = {
   addPhoto: 'Add another photo',
   removePhoto: 'Remove this photo',
   selectedPhotos: 'Selected photos',
-  tooLong:
-    'This image is very long. Sent as one photo, it may be too small to read.',
+  tooLong: 'This image may be too long to read as one photo.',
   tooLongToSplit:
-    'This image is very long and may be too small to read. Crop it, or remove other photos to make room to split it.',
+    'This image may be too long to read. Crop it, or remove other photos so you can split it.',
   formatSplit: (partCount: number) => `Split into ${partCount} photos`,
   importFailedTitle: 'That didn’t open',
   chooseAgain: 'Choose another',
