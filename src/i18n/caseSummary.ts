@@ -7,6 +7,7 @@ import type {
   SummaryPerson,
   SummaryRevision,
 } from '../services/cases/summaryEntries';
+import type { LocalCalendar } from '../services/time/localCalendar';
 import { caseFieldLabels, caseText } from './cases';
 import { formatCount, formatNameList, isolateName } from './common';
 import { reactionText } from './messageActions';
@@ -31,8 +32,8 @@ const padNumber = (value: number) => String(value).padStart(2, '0');
 const joinLines = (lines: Lines) => lines.filter(Boolean).join('\n');
 
 /** "2027-01-08 14:05 +01:00". A record is read on other days and in other time zones. */
-function formatTimestamp(timeMs: number): string {
-  const offsetMinutes = -new Date(timeMs).getTimezoneOffset();
+function formatTimestamp(calendar: LocalCalendar, timeMs: number): string {
+  const offsetMinutes = calendar.getOffsetMs(timeMs) / 60_000;
   const localTime = new Date(timeMs + offsetMinutes * 60_000)
     .toISOString()
     .slice(0, 16)
@@ -54,8 +55,13 @@ function formatPerson({ name, profession = 'other' }: SummaryPerson): string {
     : `${isolateName(name)} (${professionLabels[profession]})`;
 }
 
-function formatWriteTime(revision: SummaryRevision): string | null {
-  const sentence = describeWriteTime(revision, formatTimestamp);
+function formatWriteTime(
+  calendar: LocalCalendar,
+  revision: SummaryRevision,
+): string | null {
+  const sentence = describeWriteTime(revision, timeMs =>
+    formatTimestamp(calendar, timeMs),
+  );
   return sentence && `[${sentence}]`;
 }
 
@@ -69,7 +75,11 @@ function formatQuote(quote: NonNullable<SummaryMessage['quote']>): string {
     : `In reply to ${authorName}: “${quote.snippet}”`;
 }
 
-function appendMarks(heading: string, message: SummaryMessage): string {
+function appendMarks(
+  calendar: LocalCalendar,
+  heading: string,
+  message: SummaryMessage,
+): string {
   const { content, urgency, earlierRevisions, latestRevision } = message;
   return [
     heading,
@@ -77,7 +87,7 @@ function appendMarks(heading: string, message: SummaryMessage): string {
       (content.isStale ? 'conflicting conclusion, not applied' : 'conclusion'),
     urgency && (urgency.isWithdrawn ? 'urgency withdrawn' : 'urgent'),
     earlierRevisions.length > 0 &&
-      `corrected ${formatTimestamp(latestRevision.sentAt)}`,
+      `corrected ${formatTimestamp(calendar, latestRevision.sentAt)}`,
     message.isUnsent && 'not sent',
   ]
     .filter(Boolean)
@@ -115,16 +125,15 @@ function listReactions({ reactions }: SummaryRevision) {
 }
 
 /** Not indented, so that the message's text cannot imitate them. */
-function listResponseLines({
-  urgency,
-  latestRevision,
-  earlierRevisions,
-}: SummaryMessage): Lines {
+function listResponseLines(
+  calendar: LocalCalendar,
+  { urgency, latestRevision, earlierRevisions }: SummaryMessage,
+): Lines {
   return [
     urgency?.acknowledgements.length === 0 && 'Not acknowledged by anyone',
     ...(urgency?.acknowledgements ?? []).map(
       ({ name, acknowledgedAt }) =>
-        `Acknowledged ${formatTimestamp(acknowledgedAt)} ${isolateName(name)}`,
+        `Acknowledged ${formatTimestamp(calendar, acknowledgedAt)} ${isolateName(name)}`,
     ),
     ...listReactions(latestRevision).map(
       ({ reaction, people }) => `Reacted ${reaction}: ${people}`,
@@ -141,8 +150,8 @@ function listResponseLines({
   ];
 }
 
-function listEntryLines(entry: SummaryEntry): Lines {
-  const time = formatTimestamp(entry.sentAt);
+function listEntryLines(calendar: LocalCalendar, entry: SummaryEntry): Lines {
+  const time = formatTimestamp(calendar, entry.sentAt);
   if (entry.type === 'reopening') {
     const actorName = isolateName(entry.actorName);
     return [
@@ -153,14 +162,14 @@ function listEntryLines(entry: SummaryEntry): Lines {
   }
   return [
     formatBlock(
-      `${appendMarks(`${time} ${formatPerson(entry.author)}`, entry)}:`,
+      `${appendMarks(calendar, `${time} ${formatPerson(entry.author)}`, entry)}:`,
       [
         entry.quote && formatQuote(entry.quote),
         ...listContentLines(entry.content),
-        formatWriteTime(entry.latestRevision),
+        formatWriteTime(calendar, entry.latestRevision),
         ...entry.earlierRevisions.flatMap(revision => [
           `[Before correction: ${revision.text ?? 'deleted from this phone'}]`,
-          formatWriteTime(revision),
+          formatWriteTime(calendar, revision),
         ]),
         ...entry.unsentCorrections.map(
           text => `[Correction not sent: ${text}]`,
@@ -168,27 +177,28 @@ function listEntryLines(entry: SummaryEntry): Lines {
         entry.hasUnsentDeletion && '[Deletion not sent]',
       ],
     ),
-    ...listResponseLines(entry),
+    ...listResponseLines(calendar, entry),
   ];
 }
 
-function listStatusLines({ status, syncStatus }: CaseSummary): Lines {
+function listStatusLines(
+  calendar: LocalCalendar,
+  { status, syncStatus }: CaseSummary,
+): Lines {
   const label = status === 'earlier' ? 'Unknown' : caseText.statuses[status];
   const caveat = syncStatus && SYNC_CAVEATS[syncStatus.state];
   return [
     caveat ? `Status at last sync: ${label}` : `Status: ${label}`,
     !!syncStatus?.syncedAt &&
-      `Last complete sync: ${formatTimestamp(syncStatus.syncedAt)}`,
+      `Last complete sync: ${formatTimestamp(calendar, syncStatus.syncedAt)}`,
     caveat,
   ];
 }
 
-function listCardLines({
-  caseId,
-  authorName,
-  card,
-  cardMessages,
-}: CaseSummary): Lines {
+function listCardLines(
+  calendar: LocalCalendar,
+  { caseId, authorName, card, cardMessages }: CaseSummary,
+): Lines {
   if (!card) {
     return ['The card is not available. Earlier replies may be missing.'];
   }
@@ -198,16 +208,17 @@ function listCardLines({
       `Posted by ${isolateName(authorName)}. Earlier replies may be missing.`,
     ...cardMessages.flatMap(message => {
       const author = formatPerson(message.author);
-      const time = formatTimestamp(message.sentAt);
+      const time = formatTimestamp(calendar, message.sentAt);
       return [
         appendMarks(
+          calendar,
           message.messageId === caseId
             ? `Posted by ${author}, ${time}`
             : `Shared again by ${author}, ${time}`,
           message,
         ),
-        formatWriteTime(message.latestRevision),
-        ...listResponseLines(message),
+        formatWriteTime(calendar, message.latestRevision),
+        ...listResponseLines(calendar, message),
       ];
     }),
     ...(['patientReference', 'question', ...SBAR_FIELDS, 'tags'] as const)
@@ -218,22 +229,25 @@ function listCardLines({
 }
 
 /** Plain text for the patient record. Nobody is called "You". */
-export function formatCaseSummary(summary: CaseSummary): string {
+export function formatCaseSummary(
+  summary: CaseSummary,
+  calendar: LocalCalendar,
+): string {
   const { title, hiddenMessageCount, createdBy, createdAt } = summary;
   const sections: Lines[] = [
     [
       formatBlock(caseText.formatThreadName(title ?? caseText.deletedTitle)),
       formatBlock(`Chat: ${summary.conversationTitle}`),
-      ...listStatusLines(summary),
-      ...listCardLines(summary),
+      ...listStatusLines(calendar, summary),
+      ...listCardLines(calendar, summary),
       hiddenMessageCount > 0 &&
         `Incomplete: ${formatCount(hiddenMessageCount, 'message')} left out (expired, deleted from this phone, or from a blocked person).`,
       summary.hasLogGap &&
         'May be incomplete: this phone missed some messages in this chat.',
     ],
-    ...summary.entries.map(listEntryLines),
+    ...summary.entries.map(entry => listEntryLines(calendar, entry)),
     [
-      `Copied from Wardline by ${formatPerson(createdBy)}, ${formatTimestamp(createdAt)}`,
+      `Copied from Wardline by ${formatPerson(createdBy)}, ${formatTimestamp(calendar, createdAt)}`,
     ],
   ];
   return sections.map(joinLines).join('\n\n');

@@ -98,16 +98,18 @@ test('a module spec without a registered implementation is reported', () => {
   ]);
 });
 
-test('development modules and APIs that Hermes lacks are reported', () => {
+test('development modules, local Date methods and APIs that Hermes lacks are reported', () => {
   expect(
     findBundleViolations([
       { path: 'dev/standIns/clock.ts', source: '' },
       { path: 'src/names.ts', source: 'new Intl.ListFormat(locale)' },
       { path: 'src/dates.ts', source: 'new Intl.DateTimeFormat(locale)' },
+      { path: 'src/days.ts', source: 'new Date().setHours(0)' },
       { path: 'node_modules/library/dev/index.js', source: '' },
     ]),
   ).toEqual([
     expect.stringContaining('dev/standIns/clock.ts'),
     'Hermes lacks Intl.ListFormat(): path=src/names.ts',
+    'use LocalCalendar instead of Date.setHours(): path=src/days.ts',
   ]);
 });

@@ -72,7 +72,9 @@ export function CaseActionsButton({ conversationId, caseId }: CaseRef) {
       }
       case 'copySummary': {
         const summary = buildCaseSummary(session, ref);
-        session.platform.clipboard.copyText(formatCaseSummary(summary));
+        session.platform.clipboard.copyText(
+          formatCaseSummary(summary, session.getLocalTime().calendar),
+        );
         return showToast(
           summary.syncStatus && summary.syncStatus.state !== 'synced'
             ? { tone: 'warning', text: caseText.outdatedSummaryCopied }

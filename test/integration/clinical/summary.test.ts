@@ -127,15 +127,15 @@ test('a timestamp names the same minute in every time zone', async () => {
   const { alice, conversationId } = await createWard();
   const ref = await queueCase(alice, conversationId, { title: 'Rash' });
   const { sentAt } = await alice.waitForMessage(conversationId, ref.caseId);
-  for (const [offsetMinutes, expectedOffset] of [
-    [210, '-03:30'],
-    [-345, '+05:45'],
+  for (const [timeZone, expectedOffset] of [
+    ['Pacific/Marquesas', '-09:30'],
+    ['Asia/Kathmandu', '+05:45'],
   ]) {
-    const spy = jest
-      .spyOn(Date.prototype, 'getTimezoneOffset')
-      .mockReturnValue(offsetMinutes);
+    const { appLifecycle, deviceInfo } = alice.platform;
+    appLifecycle.setState('background');
+    deviceInfo.setTimeSettings({ timeZone, is24HourClock: false });
+    appLifecycle.setState('active');
     const summary = copySummary(alice, ref);
-    spy.mockRestore();
     const timestamp = summary.match(/Posted by .*, (.*)/)[1];
     expect([timestamp.slice(-6), Date.parse(timestamp)]).toEqual([
       expectedOffset,

@@ -20,7 +20,10 @@ export const reopenCase = (device, { conversationId, caseId }) =>
   });
 
 export const copySummary = (device, ref) =>
-  formatCaseSummary(buildCaseSummary(device.session, ref));
+  formatCaseSummary(
+    buildCaseSummary(device.session, ref),
+    device.session.getLocalTime().calendar,
+  );
 
 export function expectCaseViews(devices, ref, expectedView) {
   expect(devices.map(device => getCaseView(device.session, ref))).toMatchObject(
