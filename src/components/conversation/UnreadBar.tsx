@@ -59,7 +59,7 @@ export function UnreadBar({
   return (
     <View style={styles.bar}>
       <View style={styles.chips}>
-        <ChipRow label={unreadBarText.label} role="group">
+        <ChipRow label={unreadBarText.label} role="group" isWrapping>
           {marks.map(({ key, icon, formatLabel, indexes }) => (
             <Chip
               key={key}
@@ -93,10 +93,11 @@ export function UnreadBar({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   bar: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-end',
+    paddingStart: spacing.listMargin,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.separator,
   },

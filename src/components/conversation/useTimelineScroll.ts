@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import type {
   LayoutChangeEvent,
   NativeScrollEvent,
@@ -46,14 +46,20 @@ export function useTimelineScroll({
     isFollowing,
     isPositioning: true,
     currentAnchor: anchor,
-    /** True from a programmatic scroll until the list is at its end. */
+    /** True from a programmatic scroll or a new last row until the list is at its end. */
     isScrollingToEnd: false,
-    lastScroll: { offset: 0, endOffset: 0 },
+    lastScroll: { offset: 0, endOffset: 0, contentHeight: 0 },
     contentHeight: 0,
     viewportHeight: 0,
     /** The user has moved past the unread entries before this index, so they do not stop the scrolling. */
     minUnreadIndex: anchor.index,
   }).current;
+
+  // A scroll event can report the new row's height before `onContentSizeChange` does.
+  const lastRowKey = rows.at(-1)?.key;
+  useLayoutEffect(() => {
+    state.isScrollingToEnd = state.isFollowing;
+  }, [lastRowKey, state]);
 
   function updateFollowing(value: boolean): void {
     state.isFollowing = value;
@@ -132,14 +138,15 @@ export function useTimelineScroll({
     }
     const offset = nativeEvent.contentOffset.y;
     recordPosition(offset);
-    const endOffset =
-      nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
+    const contentHeight = nativeEvent.contentSize.height;
+    const endOffset = contentHeight - nativeEvent.layoutMeasurement.height;
     const offsetChange = offset - state.lastScroll.offset;
     const endOffsetChange = endOffset - state.lastScroll.endOffset;
-    state.lastScroll = { offset, endOffset };
+    const contentHeightChange = contentHeight - state.lastScroll.contentHeight;
+    state.lastScroll = { offset, endOffset, contentHeight };
     // A change of size can lower the offset too, as when the composer shrinks after a send.
     const isUserScrollingUp =
-      offsetChange < Math.min(0, endOffsetChange) &&
+      offsetChange < Math.min(0, endOffsetChange, contentHeightChange) &&
       (endOffsetChange === 0 || !state.isScrollingToEnd);
     if (endOffset - offset > END_TOLERANCE) {
       updateFollowing(state.isFollowing && !isUserScrollingUp);
