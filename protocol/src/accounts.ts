@@ -51,6 +51,7 @@ export type AvailabilityStatus = z.infer<typeof availabilityStatusSchema>;
 const availabilitySchema = z.object({
   status: availabilityStatusSchema,
   endsAt: timestampSchema,
+  /** Null also while the cover is signed out, suspended or off duty, or either of the two has blocked the other. */
   cover: z.object({ userId: idSchema, fullName: z.string() }).nullable(),
 });
 export type Availability = z.infer<typeof availabilitySchema>;
@@ -66,6 +67,8 @@ export const profileSchema = z.object({
   isVerified: z.boolean(),
   /** Null when unset, ended, or the viewer is not a connection and the profile is not listed. */
   availability: availabilitySchema.nullable(),
+  /** `signed_out` includes revocation and suspension. A device sets `left` on its copy of a deleted account's profile. */
+  departure: z.enum(['signed_out', 'left']).optional(),
 });
 export type Profile = z.infer<typeof profileSchema>;
 
@@ -81,6 +84,8 @@ export const accountSchema = z.object({
     colleagueCount: countSchema,
     groupCount: countSchema,
   }),
+  /** Blocks of an earlier device that apply but are not in the contact list. Absent when 0. */
+  concealedBlockCount: countSchema.optional(),
 });
 export type Account = z.infer<typeof accountSchema>;
 

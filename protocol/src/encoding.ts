@@ -40,6 +40,7 @@ export type DomainLabel =
   | 'prekey'
   | 'safety-code'
   | 'sealed-epoch-secret'
+  | 'sign-out'
   | 'store-key'
   | 'title'
   | 'title-commitment';

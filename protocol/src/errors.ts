@@ -51,6 +51,8 @@ export const errorDetailsSchema = z.object({
   retryAfterMs: z.number().optional(),
   /** Set for `conversation_exists`. */
   conversationId: idSchema.optional(),
+  /** Set when an admission is rejected: the members that `code` applies to. */
+  userIds: z.array(idSchema).optional(),
 });
 export type ErrorDetails = z.infer<typeof errorDetailsSchema>;
 

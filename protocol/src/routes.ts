@@ -12,8 +12,10 @@ import { sealedKeySchema, signedControlEventSchema } from './controlEvents';
 import { MAX_GROUP_MEMBER_COUNT, REGISTRATION_CODE_LENGTH } from './limits';
 import {
   countSchema,
+  hashSchema,
   idSchema,
   phoneSchema,
+  signatureSchema,
   timestampSchema,
 } from './primitives';
 import { identityPublicKeySchema, prekeySchema } from './signedEncodings';
@@ -113,6 +115,14 @@ export const routes = {
     emptySchema,
     emptySchema,
     'session',
+  ),
+  submitSignedSignOut: defineRoute(
+    'POST',
+    '/auth/signed-sign-out',
+    'End a session whose device has deleted its token',
+    z.object({ tokenHash: hashSchema, signature: signatureSchema }),
+    emptySchema,
+    'public',
   ),
 
   getAccount: defineRoute(
@@ -268,7 +278,10 @@ export const routes = {
     '/profiles/query',
     'Read the profiles that the caller may see',
     userIdsSchema,
-    z.object({ profiles: z.array(profileSchema) }),
+    z.object({
+      profiles: z.array(profileSchema),
+      deletedUserIds: z.array(idSchema).optional(),
+    }),
   ),
   queryKeys: defineRoute(
     'POST',

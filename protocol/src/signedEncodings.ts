@@ -112,6 +112,11 @@ export function verifyPrekey(
   );
 }
 
+/** `tokenHash` is the base64 SHA-256 of the session token. */
+export function encodeSignOutForSigning(tokenHash: string): Uint8Array {
+  return encodeFields('sign-out', decodeBase64(tokenHash));
+}
+
 export function encodeControlEventForSigning(body: string): Uint8Array {
   return encodeFields('control-event', body);
 }

@@ -19,6 +19,7 @@ import {
   insertAccounts,
   uploadMedia,
 } from './relay/support';
+import { signSignOut } from '../support/signSignOut';
 
 const ROLES = [
   'anonymous',
@@ -155,6 +156,12 @@ const ROUTE_ROWS = {
     callWithInput(({ subject }) => ({ phone: subject.phone, code: '000000' })),
   ],
   signOut: [SIGNED_IN, callWithInput()],
+  submitSignedSignOut: [
+    ROLES.map(() => 'invalid_signature'),
+    callWithInput(({ caller, subject }) =>
+      signSignOut(caller, subject.sessionToken),
+    ),
+  ],
   getAccount: [SIGNED_IN, callWithInput()],
   updateProfile: [
     SIGNED_IN,
@@ -170,7 +177,7 @@ const ROUTE_ROWS = {
   setAvailability: [
     expectSignedIn(
       'not_connected',
-      'ok',
+      'recipient_unavailable',
       'not_connected',
       'not_connected',
       'ok',

@@ -1,9 +1,16 @@
-import { listRevokedTokenHashes, type Session } from '../auth/sessions';
 import {
-  matchConnectionsOf,
-  selectBlockedUserIds,
-  selectOtherUserId,
-} from '../contacts/connectionRepository';
+  decodeBase64,
+  encodeSignOutForSigning,
+  ProtocolError,
+  verifyIdentitySignature,
+  type RouteInput,
+} from '@wardline/protocol';
+import {
+  listRevokedTokenHashes,
+  selectSessions,
+  type Session,
+} from '../auth/sessions';
+import { matchConnectionsOf } from '../contacts/connectionRepository';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
 import { getDate } from '../context';
 import type { UserRow } from '../database/accountTables';
@@ -15,6 +22,7 @@ import { publishUserUpdate } from './accountService';
 import {
   CLEARED_REACHABILITY,
   getUser,
+  lockUsers,
   runSessionTransaction,
   updateUser,
 } from './userRepository';
@@ -88,19 +96,13 @@ async function markConnectionsUnconfirmed(
         'previous_profile',
         expression.val(previousProfile),
       ),
-      was_blocked: expression(
-        selectOtherUserId(user.id),
-        'in',
-        selectBlockedUserIds(transaction, user.id),
-      )
-        .or('was_blocked', '=', true)
-        .$castTo<boolean>(),
       is_requested_again: false,
     }))
     .where(matchConnectionsOf(user.id))
     .execute();
   await transaction
-    .deleteFrom('blocks')
+    .updateTable('blocks')
+    .set({ is_concealed: true })
     .where('blocker_id', '=', user.id)
     .execute();
   await transaction
@@ -194,21 +196,59 @@ export async function applySignOut(
   }
 }
 
+async function recordSignOut(
+  context: AccountContext,
+  transaction: DatabaseTransaction,
+  userId: string,
+): Promise<void> {
+  await applySignOut(context, transaction, await getUser(transaction, userId));
+  await recordAuditEvent(transaction, context.clock, {
+    type: 'sign_out',
+    actorId: userId,
+    userIds: [userId],
+  });
+}
+
 export function signOut(
   context: AccountContext,
   session: Session,
 ): Promise<void> {
-  const { userId } = session;
-  return runSessionTransaction(context, session, [], async transaction => {
-    await applySignOut(
-      context,
-      transaction,
-      await getUser(transaction, userId),
-    );
-    await recordAuditEvent(transaction, context.clock, {
-      type: 'sign_out',
-      actorId: userId,
-      userIds: [userId],
-    });
+  return runSessionTransaction(context, session, [], transaction =>
+    recordSignOut(context, transaction, session.userId),
+  );
+}
+
+/** For a device that has deleted its token. Does nothing when the session has ended, so a repetition is safe. */
+export function submitSignedSignOut(
+  context: AccountContext,
+  { tokenHash, signature }: RouteInput<'submitSignedSignOut'>,
+): Promise<void> {
+  return context.database.transaction().execute(async transaction => {
+    const activeSessionQuery = selectSessions(transaction)
+      .where('token_hash', '=', Buffer.from(tokenHash, 'base64'))
+      .where('state', '=', 'active');
+    const session = await activeSessionQuery.executeTakeFirst();
+    if (!session?.identity_public_key) {
+      return;
+    }
+    if (
+      !verifyIdentitySignature(
+        context.crypto,
+        session.identity_public_key,
+        encodeSignOutForSigning(tokenHash),
+        decodeBase64(signature),
+      )
+    ) {
+      throw new ProtocolError(
+        'invalid_signature',
+        'signature: does not match the identity key',
+        { field: 'signature' },
+      );
+    }
+    await lockUsers(transaction, [session.user_id]);
+    // The session can end while this transaction waits for the lock.
+    if (await activeSessionQuery.executeTakeFirst()) {
+      await recordSignOut(context, transaction, session.user_id);
+    }
   });
 }

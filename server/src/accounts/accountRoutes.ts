@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { registerRoute } from '../http/registerRoute';
 import type { AccountContext } from './accountContext';
-import { deleteOwnAccount } from './accountLifecycle';
+import { deleteOwnAccount, submitSignedSignOut } from './accountLifecycle';
 import {
   clearAvailability,
   getAccount,
@@ -44,6 +44,10 @@ export function registerAccountRoutes(
       return {};
     },
   );
+  registerRoute(app, context, 'submitSignedSignOut', async ({ input }) => {
+    await submitSignedSignOut(context, input);
+    return {};
+  });
   registerRoute(app, context, 'deleteAccount', async ({ session }) => {
     await deleteOwnAccount(context, session);
     return {};

@@ -7,6 +7,7 @@ import {
   type RouteInput,
 } from '@wardline/protocol';
 import type { Session } from '../auth/sessions';
+import { countConcealedBlocks } from '../contacts/concealedBlocks';
 import {
   countUnconfirmedConnections,
   listConnectedUserIds,
@@ -15,8 +16,13 @@ import { getContactState } from '../contacts/toContact';
 import type { UserRow } from '../database/accountTables';
 import type { DatabaseTransaction } from '../database/types';
 import { updateDirectoryEntry } from '../directory/directoryRepository';
-import { loadUserViews, toProfile } from '../profiles/userViews';
+import {
+  hasEffectiveCover,
+  loadUserViews,
+  toProfile,
+} from '../profiles/userViews';
 import type { AccountContext } from './accountContext';
+import { notifyCoverViewers } from './notifyCoverViewers';
 import {
   CLEARED_AVAILABILITY,
   getUser,
@@ -40,6 +46,7 @@ export async function publishUserUpdate(
     userId,
     ...(await listConnectedUserIds(transaction, userId)),
   ]);
+  await notifyCoverViewers(context, transaction, [userId]);
 }
 
 export async function getAccount(
@@ -50,6 +57,10 @@ export async function getAccount(
   if (!view?.phone) {
     throw new ProtocolError('session_revoked', 'account was deleted');
   }
+  const concealedBlockCount = await countConcealedBlocks(
+    context.database,
+    userId,
+  );
   return {
     userId,
     phone: view.phone,
@@ -63,6 +74,7 @@ export async function getAccount(
       ),
       groupCount: await context.relay.countSuspendedGroups(userId),
     },
+    ...(concealedBlockCount > 0 && { concealedBlockCount }),
   };
 }
 
@@ -204,11 +216,23 @@ export async function setAvailability(
       );
     }
   }
-  return changeAccount(context, session, () => ({
-    availability_status: status,
-    availability_ends_at: new Date(endsAt),
-    cover_user_id: coverUserId,
-  }));
+  const { userId } = session;
+  await runSessionTransaction(context, session, [], async transaction => {
+    await publishUserUpdate(context, transaction, userId, {
+      availability_status: status,
+      availability_ends_at: new Date(endsAt),
+      cover_user_id: coverUserId,
+    });
+    const [view] = await loadUserViews(transaction, userId, [userId]);
+    if (view?.cover_user_id && !hasEffectiveCover(view, context.clock)) {
+      throw new ProtocolError(
+        'recipient_unavailable',
+        'coverUserId: expected an available user',
+        { field: 'coverUserId' },
+      );
+    }
+  });
+  return getAccount(context, userId);
 }
 
 export function clearAvailability(

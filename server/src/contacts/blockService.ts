@@ -1,4 +1,5 @@
 import type { AccountContext } from '../accounts/accountContext';
+import { notifyCoverViewers } from '../accounts/notifyCoverViewers';
 import { runSessionTransaction } from '../accounts/userRepository';
 import type { Session } from '../auth/sessions';
 import type { DatabaseTransaction } from '../database/types';
@@ -21,6 +22,20 @@ async function declinePendingRequest(
   return numUpdatedRows > 0;
 }
 
+/** The other user is signalled only about a declined request or a changed cover. */
+async function notifyBlockChange(
+  context: AccountContext,
+  transaction: DatabaseTransaction,
+  pairIds: readonly [blockerId: string, blockedId: string],
+  wasRequestDeclined: boolean,
+): Promise<void> {
+  await context.relay.notifyContactsChanged(
+    transaction,
+    wasRequestDeclined ? pairIds : [pairIds[0]],
+  );
+  await notifyCoverViewers(context, transaction, pairIds, pairIds);
+}
+
 export async function blockUser(
   context: AccountContext,
   session: Session,
@@ -40,9 +55,11 @@ export async function blockUser(
         userId,
         otherId,
       );
-      await context.relay.notifyContactsChanged(
+      await notifyBlockChange(
+        context,
         transaction,
-        wasWithdrawn ? [userId, otherId] : [userId],
+        [userId, otherId],
+        wasWithdrawn,
       );
     },
   );
@@ -71,9 +88,11 @@ export function unblockUser(
           otherId,
           userId,
         );
-        await context.relay.notifyContactsChanged(
+        await notifyBlockChange(
+          context,
           transaction,
-          wasDeclined ? [userId, otherId] : [userId],
+          [userId, otherId],
+          wasDeclined,
         );
       }
     },

@@ -6,7 +6,6 @@ import type { Database, DatabaseTransaction, Tables } from '../database/types';
 const CLEARED_CONFIRMATION = {
   unconfirmed_user_id: null,
   previous_profile: null,
-  was_blocked: false,
   is_requested_again: false,
 };
 
@@ -14,7 +13,7 @@ export function matchConnectionsOf(userId: string): RawBuilder<boolean> {
   return sql`(requester_id = ${userId} or addressee_id = ${userId})`;
 }
 
-export function selectOtherUserId(userId: string): RawBuilder<string> {
+function selectOtherUserId(userId: string): RawBuilder<string> {
   return sql`case requester_id when ${userId} then addressee_id else requester_id end`;
 }
 
@@ -49,7 +48,11 @@ export async function listUnconfirmedColleagueIds(
 ): Promise<string[]> {
   const rows = await selectConnectionPeers(database, userId)
     .where('unconfirmed_user_id', '<>', userId)
-    .where('was_blocked', '=', false)
+    .where(
+      selectOtherUserId(userId),
+      'not in',
+      selectBlockerIds(database, userId),
+    )
     .execute();
   return rows.map(row => row.other_id);
 }
@@ -140,7 +143,11 @@ export async function insertBlock(
   await transaction
     .insertInto('blocks')
     .values({ blocker_id: blockerId, blocked_id: blockedId })
-    .onConflict(conflict => conflict.doNothing())
+    .onConflict(conflict =>
+      conflict
+        .columns(['blocker_id', 'blocked_id'])
+        .doUpdateSet({ is_concealed: false }),
+    )
     .execute();
 }
 
@@ -149,4 +156,11 @@ export function selectBlockedUserIds(database: Database, blockerId: string) {
     .selectFrom('blocks')
     .select('blocked_id')
     .where('blocker_id', '=', blockerId);
+}
+
+export function selectBlockerIds(database: Database, blockedId: string) {
+  return database
+    .selectFrom('blocks')
+    .select('blocker_id')
+    .where('blocked_id', '=', blockedId);
 }

@@ -9,9 +9,9 @@ import type { Session } from '../auth/sessions';
 import type { DatabaseTransaction } from '../database/types';
 import { isConfirmedConnection, type UserView } from '../profiles/userViews';
 import { consumeRateLimit } from '../rateLimits/rateLimits';
+import { deleteConcealedBlock, revealBlocks } from './concealedBlocks';
 import {
   findOtherUserId,
-  insertBlock,
   saveConnection,
   updateConnection,
 } from './connectionRepository';
@@ -73,12 +73,11 @@ async function changeConnection<Result>(
 async function restoreConnection(
   transaction: DatabaseTransaction,
   connectionId: string,
-  viewerId: string,
   other: UserView,
 ): Promise<void> {
   await updateConnection(transaction, connectionId, { state: 'accepted' });
-  if (other.was_blocked && !other.is_requested_again) {
-    await insertBlock(transaction, other.id, viewerId);
+  if (other.unconfirmed_user_id === other.id) {
+    await revealBlocks(transaction, [other.id]);
   }
 }
 
@@ -95,6 +94,7 @@ export async function requestConnection(
     session,
     [otherId],
     async transaction => {
+      await deleteConcealedBlock(transaction, userId, otherId);
       const other = await getUserView(transaction, userId, otherId);
       assertNotBlockedByViewer(other);
       if (!other.connection_id || other.connection_state === 'declined') {
@@ -135,12 +135,7 @@ export function acceptConnection(
           state: 'accepted',
         });
       } else if (state === 'unconfirmed' && other.is_requested_again) {
-        await restoreConnection(
-          transaction,
-          connectionId,
-          session.userId,
-          other,
-        );
+        await restoreConnection(transaction, connectionId, other);
       } else if (state !== 'accepted') {
         throw createStateError(other, 'incoming');
       }
@@ -194,7 +189,7 @@ export function confirmConnection(
           { field: 'identityPublicKey' },
         );
       }
-      await restoreConnection(transaction, connectionId, session.userId, other);
+      await restoreConnection(transaction, connectionId, other);
       return getContact(transaction, context.clock, session.userId, other.id);
     },
   );

@@ -8,7 +8,7 @@ import {
   listConnectedUserIds,
   selectBlockedUserIds,
 } from './connectionRepository';
-import { toContact } from './toContact';
+import { getContactState, toContact } from './toContact';
 
 export function createNotFoundError(
   field: 'userId' | 'connectionId',
@@ -78,7 +78,7 @@ export async function assertVisibleOtherUser(
 }
 
 export function assertNotBlockedByViewer(view: UserView): void {
-  if (view.block_id) {
+  if (getContactState(view) === 'blocked') {
     throw new ProtocolError(
       'invalid_state',
       `caller has blocked this user: userId=${view.id}`,

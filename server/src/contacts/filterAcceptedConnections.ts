@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/types';
 import {
   selectBlockedUserIds,
+  selectBlockerIds,
   selectConfirmedConnections,
 } from './connectionRepository';
 
@@ -11,14 +12,7 @@ function selectAcceptedConnections(database: Database, userId: string) {
     .selectFrom(selectConfirmedConnections(database, userId).as('confirmed'))
     .select('other_id')
     .where('other_id', 'not in', selectBlockedUserIds(database, userId))
-    .where(
-      'other_id',
-      'not in',
-      database
-        .selectFrom('blocks')
-        .select('blocker_id')
-        .where('blocked_id', '=', userId),
-    );
+    .where('other_id', 'not in', selectBlockerIds(database, userId));
 }
 
 export async function filterAcceptedConnections(

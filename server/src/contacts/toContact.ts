@@ -5,7 +5,7 @@ import { toProfile, type UserView } from '../profiles/userViews';
 /** Null when the viewer sees no contact. A block by the other side is never an input. */
 export function getContactState(view: UserView): Contact['state'] | null {
   if (view.block_id) {
-    return 'blocked';
+    return view.is_block_concealed ? null : 'blocked';
   }
   if (view.connection_state === 'pending') {
     return view.requester_id === view.id ? 'incoming' : 'outgoing';

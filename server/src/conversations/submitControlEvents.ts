@@ -6,8 +6,10 @@ import {
   type ControlEvent,
   type ControlSubmission,
   type ConversationKind,
+  type ErrorCode,
   type MemberIdentity,
 } from '@wardline/protocol';
+import { revealBlocks } from '../contacts/concealedBlocks';
 import { filterAcceptedConnections } from '../contacts/filterAcceptedConnections';
 import type { ServerContext } from '../context';
 import type { DatabaseTransaction } from '../database/types';
@@ -87,6 +89,18 @@ export async function lockIdentityKeys(
   return new Map(users.map(user => [user.id, user.identity_public_key]));
 }
 
+function assertNoneRejected(
+  code: ErrorCode,
+  reason: string,
+  userIds: string[],
+): void {
+  if (userIds.length > 0) {
+    throw new ProtocolError(code, `${reason}: userId=${userIds[0]}`, {
+      userIds,
+    });
+  }
+}
+
 async function assertConnected(
   transaction: DatabaseTransaction,
   authorId: string,
@@ -96,15 +110,11 @@ async function assertConnected(
   const connectedIds = new Set(
     await filterAcceptedConnections(transaction, authorId, userIds),
   );
-  const strangerId = userIds.find(
-    userId => userId !== authorId && !connectedIds.has(userId),
+  assertNoneRejected(
+    'not_connected',
+    'member is not an accepted connection',
+    userIds.filter(userId => userId !== authorId && !connectedIds.has(userId)),
   );
-  if (strangerId) {
-    throw new ProtocolError(
-      'not_connected',
-      `member is not an accepted connection: userId=${strangerId}`,
-    );
-  }
 }
 
 /** A device that has signed out or been revoked leaves its identity key but no prekey. */
@@ -113,18 +123,17 @@ async function assertHaveDevices(
   members: readonly MemberIdentity[],
 ): Promise<void> {
   const userIds = members.map(member => member.userId);
-  const user = await transaction
+  const users = await transaction
     .selectFrom('users')
     .select('id')
     .where('id', 'in', userIds)
     .where('prekey', 'is', null)
-    .executeTakeFirst();
-  if (user) {
-    throw new ProtocolError(
-      'recipient_unavailable',
-      `account has no device: userId=${user.id}`,
-    );
-  }
+    .execute();
+  assertNoneRejected(
+    'recipient_unavailable',
+    'account has no device',
+    users.map(user => user.id),
+  );
 }
 
 function assertSealedKeys(
@@ -180,16 +189,21 @@ export function submitControlEvents(
         conversation.setPendingInviter(userId, null),
       );
     }
-    for (const { userId, identityPublicKey } of admittedMembers) {
-      if (identityKeys.get(userId) !== identityPublicKey) {
-        throw new ProtocolError(
-          'identity_mismatch',
-          `identityPublicKey is not the current key: userId=${userId}`,
-        );
-      }
-    }
+    assertNoneRejected(
+      'identity_mismatch',
+      'identityPublicKey is not the current key',
+      admittedMembers.flatMap(({ userId, identityPublicKey }) =>
+        identityKeys.get(userId) === identityPublicKey ? [] : userId,
+      ),
+    );
     if (admittedMembers.length > 0) {
       await assertHaveDevices(transaction, admittedMembers);
+      // A device can hide a member's messages only if it knows of the block.
+      const memberIds = result.chain.members.map(member => member.userId);
+      await revealBlocks(transaction, memberIds, memberIds);
+    }
+    if (action.type === 'approve_member') {
+      await revealBlocks(transaction, [action.userId]);
     }
     assertField(
       result.chain.rotationHash || !ACTIONS_REQUIRING_KEY.includes(action.type),

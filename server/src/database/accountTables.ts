@@ -66,11 +66,9 @@ interface ConnectionsTable {
   requester_id: string;
   addressee_id: string;
   state: 'pending' | 'accepted' | 'declined';
-  /** The side that registered again and awaits confirmation. The next three columns apply only while it is set. */
+  /** The side that registered again and awaits confirmation. The next two columns apply only while it is set. */
   unconfirmed_user_id: string | null;
   previous_profile: Profile | null;
-  /** The previous device had blocked the other side, so confirmation restores the block. */
-  was_blocked: Generated<boolean>;
   /** The new device has sent a request, so it sees the connection as outgoing. */
   is_requested_again: Generated<boolean>;
   created_at: Date;
@@ -81,6 +79,8 @@ interface BlocksTable {
   id: Generated<string>;
   blocker_id: string;
   blocked_id: string;
+  /** Made by an earlier device of the blocker. It applies but is not listed, because the number may have a new holder. */
+  is_concealed: Generated<boolean>;
   /** Set when the blocked user registers again, so that the blocker still recognises the entry. */
   previous_profile: Profile | null;
 }

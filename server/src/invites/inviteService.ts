@@ -10,6 +10,7 @@ import {
 import type { AccountContext } from '../accounts/accountContext';
 import { runSessionTransaction } from '../accounts/userRepository';
 import type { Session } from '../auth/sessions';
+import { deleteConcealedBlock } from '../contacts/concealedBlocks';
 import { saveConnection } from '../contacts/connectionRepository';
 import {
   assertNotBlockedByViewer,
@@ -92,6 +93,7 @@ async function applyInvite(
     return null;
   }
   assertNotBlockedByViewer(owner);
+  await deleteConcealedBlock(transaction, userId, owner.id);
   await transaction
     .updateTable('invites')
     .set({ used_by: userId })

@@ -52,6 +52,20 @@ export async function queryProfiles(
   );
 }
 
+/** Tells a deleted account from one that the viewer may not see. */
+export async function filterDeletedUserIds(
+  { database }: AccountContext,
+  userIds: readonly string[],
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', sql<string>`any(${userIds}::uuid[])`)
+    .where('deleted_at', 'is not', null)
+    .execute();
+  return rows.map(row => row.id);
+}
+
 export async function queryKeys(
   context: AccountContext,
   viewerId: string,

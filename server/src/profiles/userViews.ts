@@ -45,14 +45,20 @@ export function loadUserViews(
       'users.suspended_at',
       'cover.full_name as cover_full_name',
       'cover.is_listed as is_cover_listed',
+      'cover.availability_status as cover_status',
+      'cover.availability_ends_at as cover_status_ends_at',
+      sql<boolean>`cover.prekey is not null and cover.suspended_at is null and not exists (
+        select from blocks as cover_blocks
+        where (cover_blocks.blocker_id, cover_blocks.blocked_id) in ((users.id, cover.id), (cover.id, users.id))
+      )`.as('is_cover_reachable'),
       'connections.id as connection_id',
       'connections.state as connection_state',
       'connections.requester_id',
       'connections.unconfirmed_user_id',
       'connections.previous_profile',
-      'connections.was_blocked',
       'connections.is_requested_again',
       'blocks.id as block_id',
+      'blocks.is_concealed as is_block_concealed',
       'blocks.previous_profile as blocked_profile',
       sql<boolean>`users.id = ${viewerId}`.as('is_viewer'),
       sql<boolean>`users.prekey is not null`.as('has_device'),
@@ -67,6 +73,14 @@ export function isConfirmedConnection(view: UserView): boolean {
   return (
     view.connection_state === 'accepted' && view.unconfirmed_user_id === null
   );
+}
+
+/** The stored cover is kept while this is false, so it applies again once the cause has ended. */
+export function hasEffectiveCover(view: UserView, clock: ServerClock): boolean {
+  const isCoverOffDuty =
+    view.cover_status === 'off_duty' &&
+    (view.cover_status_ends_at?.getTime() ?? 0) > clock.getWallTimeMs();
+  return view.is_cover_reachable && !isCoverOffDuty;
 }
 
 function toAvailability(
@@ -89,6 +103,7 @@ function toAvailability(
     cover:
       view.cover_user_id &&
       view.cover_full_name &&
+      hasEffectiveCover(view, clock) &&
       (isTrusted || view.is_cover_listed)
         ? { userId: view.cover_user_id, fullName: view.cover_full_name }
         : null,
@@ -118,11 +133,16 @@ export function toDeclaredProfile(
 
 export function toProfile(view: UserView, clock: ServerClock): Profile | null {
   const profile = toDeclaredProfile(view);
+  const isSignedOut =
+    view.suspended_at !== null ||
+    (view.identity_public_key !== null && !view.has_device);
   return (
     profile && {
       ...profile,
       isVerified: view.is_verified,
-      availability: toAvailability(view, clock),
+      ...(isSignedOut
+        ? { departure: 'signed_out' }
+        : { availability: toAvailability(view, clock) }),
     }
   );
 }

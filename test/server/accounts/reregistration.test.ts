@@ -44,7 +44,7 @@ async function confirmDevice(
   });
 }
 
-test('the new device sees a count and nothing else of the old one', async () => {
+test('the new device sees counts and nothing else of the old one', async () => {
   const [alice, bob] = await registerConnectedPair(server, {
     fullName: 'Original Holder',
   });
@@ -78,6 +78,7 @@ test('the new device sees a count and nothing else of the old one', async () => 
     isListed: false,
     identityPublicKey: null,
     pendingConfirmations: { colleagueCount: 1, groupCount: 0 },
+    concealedBlockCount: 1,
   });
   expect(await getOnlyContact(bob)).toMatchObject({
     state: 'unconfirmed',
