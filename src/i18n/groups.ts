@@ -68,6 +68,8 @@ export const memberText = {
   formatAdd: (count: number) =>
     count > 0 ? `Add ${formatCount(count, 'member')}` : 'Add',
   formatAddSuccess: (count: number) => `${formatCount(count, 'member')} added`,
+  formatNotAdded: (names: readonly string[]) =>
+    `${formatNameList(names, names.length)} couldn’t be added and won’t get this group’s messages`,
   nobodyToAddTitle: 'No colleagues to add',
   nobodyToAddBody:
     'You can add people you’re connected to. Find others in Contacts.',

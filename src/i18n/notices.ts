@@ -2,6 +2,7 @@ import type { ExpiryDays, SuspensionReason } from '@wardline/protocol';
 import type { Session } from '../services/session';
 import type { Notice } from '../services/timeline/types';
 import { formatCount, formatNameList, isolateName } from './common';
+import { memberText } from './groups';
 import { droppedActionText } from './droppedActions';
 
 const SUSPENSION_TEXT: Record<SuspensionReason, string> = {
@@ -40,6 +41,10 @@ export function describeNotice(notice: Notice, session: Session): string {
       return `${actor} left`;
     case 'members_added':
       return `${actor} added ${people}`;
+    case 'members_not_added':
+      return memberText.formatNotAdded(
+        notice.userIds.map(userId => getName(userId)),
+      );
     case 'members_removed':
       return `${actor} removed ${people}`;
     case 'member_approved':

@@ -11,14 +11,14 @@ import { memberText } from '../i18n/groups';
 import { closeSavedScreen } from '../navigation/closeSavedScreen';
 import type { MainScreenProps } from '../navigation/types';
 import { listAddablePeople } from '../services/groups/groupMembers';
-import { Screen, StackHeader } from '../ui';
+import { Screen, showToast, StackHeader } from '../ui';
 
 export function AddMembersScreen({
   navigation,
   route,
 }: MainScreenProps<'AddMembers'>) {
   const { conversationId } = route.params;
-  const { groups } = useSession();
+  const { groups, names } = useSession();
   const { remainingCapacity } = useGroupStatus(conversationId);
   const selection = usePeopleSelection(
     useLiveQuery(
@@ -29,8 +29,19 @@ export function AddMembersScreen({
   const { mutate, isPending, isSuccess, error } = useMutation({
     mutationFn: (userIds: readonly string[]) =>
       groups.addMembers(conversationId, userIds),
-    onSuccess: (_result, userIds) =>
-      closeSavedScreen(navigation, memberText.formatAddSuccess(userIds.length)),
+    onSuccess(rejectedIds, userIds) {
+      const successText = memberText.formatAddSuccess(
+        userIds.length - rejectedIds.length,
+      );
+      closeSavedScreen(navigation, successText);
+      if (rejectedIds.length > 0) {
+        showToast({
+          tone: 'warning',
+          title: successText,
+          text: memberText.formatNotAdded(rejectedIds.map(names.getPersonName)),
+        });
+      }
+    },
     onError: failure => showErrorIfClosed(navigation, failure),
   });
 

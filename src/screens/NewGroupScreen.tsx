@@ -8,6 +8,7 @@ import { GroupNameField } from '../components/groups/GroupNameField';
 import { NobodyToAdd } from '../components/groups/NobodyToAdd';
 import { PeoplePicker } from '../components/people/PeoplePicker';
 import { getPersonRowProps } from '../components/people/getPersonRowProps';
+import { useAdmissionErrorText } from '../hooks/useAdmissionErrorText';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { usePeopleSelection } from '../hooks/usePeopleSelection';
@@ -15,7 +16,6 @@ import { useSession } from '../hooks/useServices';
 import { chatsText } from '../i18n/chats';
 import { formatNameList } from '../i18n/common';
 import { conversationText } from '../i18n/conversation';
-import { getErrorText } from '../i18n/errors';
 import { groupText } from '../i18n/groups';
 import { nameText } from '../i18n/names';
 import type { MainScreenProps } from '../navigation/types';
@@ -49,6 +49,7 @@ export function NewGroupScreen({ navigation }: MainScreenProps<'NewGroup'>) {
   const { mutate, isPending, isSuccess, error } = useMutation({
     mutationFn: () => groups.createGroup(conversationId, title, selectedIds),
   });
+  const errorText = useAdmissionErrorText(error);
 
   useDiscardGuard(
     !isSuccess && (selectedIds.length > 0 || title !== ''),
@@ -111,7 +112,7 @@ export function NewGroupScreen({ navigation }: MainScreenProps<'NewGroup'>) {
       }
       footer={
         <>
-          {error && <Notice tone="danger" text={getErrorText(error)} />}
+          {errorText !== null && <Notice tone="danger" text={errorText} />}
           <Button
             label={groupText.create}
             isLoading={isPending}

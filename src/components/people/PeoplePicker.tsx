@@ -4,8 +4,9 @@ import {
   KeyboardAvoidingView,
   useKeyboardState,
 } from 'react-native-keyboard-controller';
+import { useAdmissionErrorText } from '../../hooks/useAdmissionErrorText';
 import type { PeopleSelection } from '../../hooks/usePeopleSelection';
-import { errorTextByCode, getErrorText } from '../../i18n/errors';
+import { errorTextByCode } from '../../i18n/errors';
 import { groupText, memberText } from '../../i18n/groups';
 import { filterPeople } from '../../services/groups/groupMembers';
 import { spacing } from '../../theme';
@@ -38,6 +39,7 @@ export function PeoplePicker({
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const { people, selectedIds, isSelected } = selection;
   const matches = useMemo(() => filterPeople(people, query), [people, query]);
+  const errorText = useAdmissionErrorText(error);
   const isOverCapacity = selectedIds.length > maxCount;
 
   return (
@@ -89,7 +91,7 @@ export function PeoplePicker({
             text={groupText.capacityExplanation}
           />
         ) : (
-          error && <Notice tone="danger" text={getErrorText(error)} />
+          errorText !== null && <Notice tone="danger" text={errorText} />
         )}
         <Button
           {...submitButton}

@@ -19,6 +19,8 @@ import type { Composer } from '../messaging/composer';
 import { createId } from '../runtime/createId';
 import { assertDefined } from '../runtime/errors';
 import type { SessionContext } from '../sessionContext';
+import { getMainTimeline } from '../timeline/timelineStore';
+import { admitEligibleUsers } from './admitEligibleUsers';
 import { groupTitleSchema, normalizeGroupTitle } from './groupTitle';
 
 /**
@@ -26,10 +28,11 @@ import { groupTitleSchema, normalizeGroupTitle } from './groupTitle';
  * and is safe to repeat after a timeout: it skips whatever the chain already shows.
  */
 export function createGroups(
-  { crypto, identity, userId }: SessionContext,
+  { crypto, identity, serverClock, userId }: SessionContext,
   {
     conversations,
     contacts,
+    timelines,
     keyRotation,
     submitControlChange,
   }: ConversationServices,
@@ -74,54 +77,88 @@ export function createGroups(
     await groups.addMembers(conversationId, memberIds);
   }
 
+  async function submitCreation(
+    conversationId: string,
+    title: SaltedTitle,
+    memberIds: readonly string[],
+  ): Promise<void> {
+    const members = [
+      { userId, identityPublicKey: identity.identityPublicKey },
+      ...memberIds.map(contacts.getTrustedIdentity),
+    ];
+    const titleCommitment = computeTitleCommitment(
+      crypto,
+      conversationId,
+      title,
+    );
+    await submitControlChange(conversationId, chain =>
+      chain
+        ? null
+        : {
+            action: {
+              type: 'create_conversation',
+              kind: 'group',
+              members,
+              titleCommitment,
+            },
+            title,
+          },
+    );
+    if (
+      conversations.chains.get(conversationId)?.titleCommitment !==
+      titleCommitment
+    ) {
+      await reconcileGroup(conversationId, title.text, memberIds);
+    }
+  }
+
+  /** The notice exists only on this device and gives no reason, so that it does not disclose a block. */
+  async function admitMembers(
+    conversationId: string,
+    userIds: readonly string[],
+    admitUsers: (eligibleIds: readonly string[]) => Promise<void>,
+  ): Promise<string[]> {
+    const rejectedIds = await admitEligibleUsers(userIds, admitUsers);
+    if (rejectedIds.length > 0) {
+      timelines.appendNotice(
+        getMainTimeline(conversationId),
+        serverClock.getEstimateMs(),
+        { kind: 'members_not_added', userIds: rejectedIds },
+      );
+    }
+    return rejectedIds;
+  }
+
   const groups = {
     /** A form takes one id and passes it to every attempt of `createGroup`. */
     createGroupId: () => createId(crypto),
 
+    /** Resolves to those of `memberIds` who could not be added. */
     async createGroup(
       conversationId: string,
       titleText: string,
       memberIds: readonly string[],
-    ): Promise<void> {
+    ): Promise<string[]> {
       const title = parseTitle(titleText);
-      const members = [
-        { userId, identityPublicKey: identity.identityPublicKey },
-        ...memberIds.map(contacts.getTrustedIdentity),
-      ];
-      const titleCommitment = computeTitleCommitment(
-        crypto,
+      const rejectedIds = await admitMembers(
         conversationId,
-        title,
+        memberIds,
+        eligibleIds => submitCreation(conversationId, title, eligibleIds),
       );
-      await submitControlChange(conversationId, chain =>
-        chain
-          ? null
-          : {
-              action: {
-                type: 'create_conversation',
-                kind: 'group',
-                members,
-                titleCommitment,
-              },
-              title,
-            },
-      );
-      if (
-        conversations.chains.get(conversationId)?.titleCommitment !==
-        titleCommitment
-      ) {
-        await reconcileGroup(conversationId, title.text, memberIds);
-      }
       composer.applyDefaultExpiry(conversationId);
+      return rejectedIds;
     },
 
+    /** Resolves to those of `userIds` who could not be added. */
     addMembers: (conversationId: string, userIds: readonly string[]) =>
-      changeGroup(conversationId, chain => {
-        const members = userIds
-          .filter(memberId => !findMember(chain, memberId))
-          .map(contacts.getTrustedIdentity);
-        return members.length > 0 && { type: 'add_members', members };
-      }),
+      admitMembers(conversationId, userIds, eligibleIds =>
+        changeGroup(conversationId, chain => {
+          const members = eligibleIds
+            .filter(memberId => !findMember(chain, memberId))
+            .map(contacts.getTrustedIdentity);
+          return members.length > 0 && { type: 'add_members', members };
+        }),
+      ),
 
     /** Also rejects the return of suspended members. */
     removeMembers: (conversationId: string, memberIds: readonly string[]) =>

@@ -171,6 +171,8 @@ export type Notice = Readonly<
     }
   // `admin_succeeded`: promoted because the last admin left. `key_mismatch`: admitted with a key that is not the pinned one.
   | { kind: 'admin_succeeded' | 'key_mismatch'; userIds: readonly string[] }
+  // Only on the device of the admin who chose them.
+  | { kind: 'members_not_added'; userIds: readonly string[] }
   | { kind: 'member_suspended'; userId: string; reason: SuspensionReason }
   | { kind: 'group_renamed'; actorId: string; title: string | null }
   | { kind: 'messages_missed'; messageCount: number }
