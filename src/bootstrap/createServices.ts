@@ -5,6 +5,7 @@ import { createAppStore } from '../redux/store';
 import { createApiClient } from '../services/api/apiClient';
 import { createRegistration } from '../services/auth/registration';
 import { createSessionManager } from '../services/auth/sessionManager';
+import { createSignOutQueue } from '../services/auth/signOutQueue';
 import { createAppLock } from '../services/lock/appLock';
 import { createPinVerifier } from '../services/lock/pinVerifier';
 import { createDeviceSecrets } from '../services/storage/deviceSecrets';
@@ -25,10 +26,15 @@ export function createServices(devicePlatform: Platform, config: AppConfig) {
     api: createApiClient(platform, config.serverUrl),
   };
   const pinVerifier = createPinVerifier(platform, secrets);
+  const signOutQueue = createSignOutQueue(
+    appContext,
+    devicePlatform.secureStorage,
+  );
   const sessionManager = createSessionManager(
     appContext,
     installation,
     pinVerifier,
+    signOutQueue,
   );
   const appLock = createAppLock(
     platform,
@@ -67,6 +73,7 @@ export function createServices(devicePlatform: Platform, config: AppConfig) {
     startServices(): Promise<void> {
       subscriptions = [
         appLock.watchLifecycle(),
+        signOutQueue.startRetrying(),
         platform.appLifecycle.addListener(retryFailedStart),
       ];
       return restoreSession();

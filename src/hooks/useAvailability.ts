@@ -1,7 +1,22 @@
-import type { Profile } from '@wardline/protocol';
+import type { Availability, Profile } from '@wardline/protocol';
 import { availabilityText } from '../i18n/availability';
+import type { Session } from '../services/session';
 import { useDateFormatter } from './useDateFormatter';
 import { useLiveQuery } from './useLiveQuery';
+
+function describeCover(
+  { userId, contacts, names, profiles }: Session,
+  cover: NonNullable<Availability['cover']>,
+): string {
+  if (cover.userId === userId) {
+    return availabilityText.youAreCovering;
+  }
+  const profile = profiles.getProfile(cover.userId);
+  const name = profile ? names.getProfileName(profile) : cover.fullName;
+  return contacts.isBlocked(cover.userId)
+    ? availabilityText.formatBlockedCover(name)
+    : availabilityText.formatCover(name);
+}
 
 /** Null when unset or ended. `person` is a user id, or a profile that is not stored, such as a directory result. */
 export function useAvailability(person: Profile | string | null) {
@@ -23,12 +38,14 @@ export function useAvailability(person: Profile | string | null) {
       );
       return {
         ...availability,
+        coverText:
+          availability.cover && describeCover(session, availability.cover),
         statusText: availabilityText.formatStatus(
           availability.status,
           untilText,
         ),
         namedStatusText: availabilityText.formatAway(
-          profile.fullName,
+          session.names.getProfileName(profile),
           availability.status,
           untilText,
         ),

@@ -17,6 +17,7 @@ export type ContactAction = keyof typeof contactActionText;
 interface ActionRequest {
   readonly action: ContactAction;
   readonly profile: Profile;
+  readonly name: string;
   /** As it was when the user chose the action, so a key that changes during the confirmation is not confirmed. */
   readonly contact: Contact | undefined;
 }
@@ -53,11 +54,11 @@ async function applyAction(
 
 export function createActionConfirmation(
   action: ContactAction,
-  fullName: string,
+  name: string,
 ): ConfirmationOptions {
   const text: ContactActionText = contactActionText[action];
   return {
-    title: `${text.formatLabel(fullName)}?`,
+    title: `${text.formatLabel(name)}?`,
     body: text.warning,
     confirmLabel: text.label,
     isDestructive: action !== 'confirm',
@@ -65,7 +66,7 @@ export function createActionConfirmation(
 }
 
 /** Changes the connection with one person, one action at a time. */
-export function useContactActions(profile: Profile) {
+export function useContactActions(profile: Profile, name: string) {
   const session = useSession();
   const requestConfirmation = useConfirmation();
   const hasStateChanged = (request: ActionRequest) =>
@@ -77,9 +78,7 @@ export function useContactActions(profile: Profile) {
     onSuccess: (_result, request) =>
       showToast({
         tone: 'success',
-        text: contactActionText[request.action].formatSuccess(
-          request.profile.fullName,
-        ),
+        text: contactActionText[request.action].formatSuccess(request.name),
       }),
     onError(failure, request) {
       // The inline error disappears with the state that it belongs to.
@@ -100,11 +99,9 @@ export function useContactActions(profile: Profile) {
     const text: ContactActionText = contactActionText[action];
     const isConfirmed =
       !text.warning ||
-      (await requestConfirmation(
-        createActionConfirmation(action, profile.fullName),
-      ));
+      (await requestConfirmation(createActionConfirmation(action, name)));
     if (isConfirmed) {
-      mutate({ action, profile, contact });
+      mutate({ action, profile, name, contact });
     }
   }
 
@@ -113,7 +110,7 @@ export function useContactActions(profile: Profile) {
     retryAction: () => currentRequest && mutate(currentRequest),
     getButtonProps: (action: ContactAction): ButtonProps => ({
       label: contactActionText[action].label,
-      'aria-label': contactActionText[action].formatLabel(profile.fullName),
+      'aria-label': contactActionText[action].formatLabel(name),
       isLoading: pendingAction === action,
       isDisabled: !!pendingAction && pendingAction !== action,
       onPress: () => runAction(action),

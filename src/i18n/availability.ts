@@ -1,5 +1,5 @@
 import type { AvailabilityStatus } from '@wardline/protocol';
-import { formatCount, isolateName } from './common';
+import { formatCount, formatNameList, isolateName } from './common';
 
 const statuses: Readonly<Record<AvailabilityStatus, string>> = {
   available: 'Available',
@@ -50,4 +50,30 @@ export const availabilityText = {
   formatAway: (name: string, status: AvailabilityStatus, until: string) =>
     `${isolateName(name)} is ${statuses[status].toLowerCase()} until ${until}`,
   formatCover: (name: string) => `${isolateName(name)} is covering.`,
+  formatBlockedCover: (name: string) =>
+    `You’ve blocked their cover, ${isolateName(name)}.`,
+  formatCoverDuty: (name: string, until: string) =>
+    `You’re covering for ${isolateName(name)} until ${until}.`,
+  formatCoverDuties: (names: readonly string[]) =>
+    `You’re covering for ${formatNameList(names, names.length)}.`,
+  formatUnavailableCover: (name: string) =>
+    `${isolateName(name)} can’t cover for you at the moment.`,
+  chooseCover: 'Choose a cover',
+};
+
+export const presenceText = {
+  departures: {
+    signed_out: {
+      title: 'Signed out',
+      text: 'They don’t get your messages at the moment. Reach them another way.',
+    },
+    left: {
+      title: 'Left Wardline',
+      text: 'This account was deleted. Reach them another way.',
+    },
+  },
+  pendingSignOut: {
+    title: 'Your colleagues don’t know yet',
+    text: 'You may still appear available or on call, and their messages won’t reach you. Go online with Wardline open, and it will tell them.',
+  },
 };

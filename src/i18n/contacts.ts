@@ -24,6 +24,10 @@ export const contactsText = {
     'You don’t see messages or requests from these people. They aren’t told.',
   noBlockedTitle: 'Nobody is blocked',
   noBlockedBody: 'To block someone, open their profile from Contacts.',
+  formatConcealedBlocks: (count: number) =>
+    count === 1
+      ? '1 person is still blocked from your earlier phone. Their name appears once a colleague has confirmed this phone.'
+      : `${count} people are still blocked from your earlier phone. Their names appear once a colleague has confirmed this phone.`,
   formatMessageLabel: (name: string) => `Message ${name}`,
 };
 

@@ -1,5 +1,7 @@
 import type { Profession, Profile } from '@wardline/protocol';
-import type { NameDetail, NameFormatter } from '../services/contacts/names';
+import type { NameDetail } from '../services/contacts/nameDetail';
+import type { NameFormatter } from '../services/contacts/names';
+import { presenceText } from './availability';
 
 export const professionLabels: Readonly<Record<Profession, string>> = {
   doctor: 'Doctor',
@@ -18,6 +20,9 @@ export const nameText = {
   unverifiedChat: 'Unverified chat',
   formerAccount: 'left Wardline',
   otherProfession: 'Health professional',
+  accountCode: 'Wardline ID',
+  formatAccountCode: (code: string) => `#${code}`,
+  formatOwnAccountCode: (code: string) => `Wardline ID #${code}`,
 };
 
 function formatNameDetail(detail: NameDetail): string {
@@ -30,7 +35,7 @@ function formatNameDetail(detail: NameDetail): string {
     case 'organisation':
       return detail.value;
     case 'accountCode':
-      return `#${detail.value}`;
+      return nameText.formatAccountCode(detail.value);
     case 'formerAccount':
       return nameText.formerAccount;
   }
@@ -48,17 +53,29 @@ export const nameFormatter: NameFormatter = {
         (fault ? nameText.unverifiedChat : nameText.untitledGroup)),
 };
 
-/** "Doctor · Cardiology · St Anne’s Hospital" */
-export function describeProfile({
-  profession,
-  specialisation,
-  organisation,
-}: Pick<Profile, 'profession' | 'specialisation' | 'organisation'>): string {
+/** "Doctor · Cardiology · St Anne’s Hospital", after "Signed out", "Left Wardline" or `statusText`. */
+export function describeProfile(
+  {
+    profession,
+    specialisation,
+    organisation,
+    departure,
+  }: Pick<
+    Profile,
+    'departure' | 'profession' | 'specialisation' | 'organisation'
+  >,
+  statusText?: string,
+): string {
   const professionLabel =
     profession === 'other'
       ? !specialisation && nameText.otherProfession
       : professionLabels[profession];
-  return [professionLabel, specialisation, organisation]
+  return [
+    departure ? presenceText.departures[departure].title : statusText,
+    professionLabel,
+    specialisation,
+    organisation,
+  ]
     .filter(Boolean)
     .join(' · ');
 }

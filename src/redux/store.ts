@@ -2,8 +2,14 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { lockSlice } from './features/lockSlice';
 import { preferencesSlice } from './features/preferencesSlice';
 import { sessionSlice } from './features/sessionSlice';
+import { signOutSlice } from './features/signOutSlice';
 
-const rootReducer = combineSlices(sessionSlice, lockSlice, preferencesSlice);
+const rootReducer = combineSlices(
+  sessionSlice,
+  signOutSlice,
+  lockSlice,
+  preferencesSlice,
+);
 
 /** Services dispatch to this store, and screens select from it. */
 export function createAppStore() {

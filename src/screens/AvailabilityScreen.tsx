@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import {
   type Availability,
   AVAILABILITY_STATUSES,
+  hasErrorCode,
   HOUR_MS,
   type RouteRequest,
 } from '@wardline/protocol';
@@ -17,6 +18,7 @@ import {
 import { showErrorIfClosed } from '../hooks/errorToasts';
 import { useAvailability } from '../hooks/useAvailability';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
 import { availabilityText } from '../i18n/availability';
 import { commonText } from '../i18n/common';
@@ -46,11 +48,17 @@ export function AvailabilityScreen({
   const [isEndInPast, setIsEndInPast] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { status, endsAt, cover } = values;
-  const { mutate, variables, isPending, isSuccess, error } = useMutation({
-    mutationFn: (input: RouteRequest<'setAvailability'> | null) =>
-      input ? profiles.setAvailability(input) : profiles.clearAvailability(),
-    onError: failure => showErrorIfClosed(navigation, failure),
-  });
+  const coverName = useLiveQuery(
+    ({ names }) => cover && names.getPersonName(cover.userId),
+    [cover],
+  );
+  const { mutate, reset, variables, isPending, isSuccess, error } = useMutation(
+    {
+      mutationFn: (input: RouteRequest<'setAvailability'> | null) =>
+        input ? profiles.setAvailability(input) : profiles.clearAvailability(),
+      onError: failure => showErrorIfClosed(navigation, failure),
+    },
+  );
 
   useDiscardGuard(
     !isSuccess && !isEqual(values, initialValues),
@@ -68,8 +76,17 @@ export function AvailabilityScreen({
 
   function updateValues(changes: Partial<Availability>): void {
     setValues({ ...values, ...changes });
+    if (error) {
+      reset();
+    }
     setIsEndInPast(false);
     setIsPickerOpen(false);
+  }
+
+  function describeError(failure: Error): string {
+    return coverName && hasErrorCode(failure, 'recipient_unavailable')
+      ? availabilityText.formatUnavailableCover(coverName)
+      : getErrorText(failure);
   }
 
   function saveAvailability(): void {
@@ -92,7 +109,7 @@ export function AvailabilityScreen({
             text={
               isEndInPast
                 ? availabilityText.endInPast
-                : error && getErrorText(error)
+                : error && describeError(error)
             }
           />
           <Button
@@ -130,7 +147,7 @@ export function AvailabilityScreen({
           icon={UserRoundCheck}
           iconColor="blue"
           title={availabilityText.cover}
-          subtitle={cover?.fullName ?? availabilityText.noCover}
+          subtitle={coverName ?? availabilityText.noCover}
           onPress={() => setIsPickerOpen(true)}
         />
       </Card>

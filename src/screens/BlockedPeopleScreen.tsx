@@ -15,13 +15,25 @@ export function BlockedPeopleScreen({
     ({ contacts }) => contacts.searchContacts(['blocked']),
     [],
   );
+  const concealedCount = useLiveQuery(
+    ({ profiles }) => profiles.getAccount()?.concealedBlockCount ?? 0,
+    [],
+  );
   return (
     <Screen>
       <StackHeader
         title={contactsText.blockedPeople}
         onBack={navigation.goBack}
       />
-      {blockedContacts.length > 0 ? (
+      {concealedCount > 0 && (
+        <Notice
+          tone="accent"
+          icon={Ban}
+          text={contactsText.formatConcealedBlocks(concealedCount)}
+          style={styles.notice}
+        />
+      )}
+      {blockedContacts.length + concealedCount > 0 ? (
         <FlashList
           data={blockedContacts}
           keyExtractor={contact => contact.profile.userId}

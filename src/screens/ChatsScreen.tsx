@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useRef, useState } from 'react';
 import { type TextInputInstance, View } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { CoverNotices } from '../components/availability/CoverNotices';
 import { CaseLibrary } from '../components/cases/CaseLibrary';
 import {
   ChatFilterChips,
@@ -109,6 +110,7 @@ export function ChatsScreen() {
       />
       <ConnectionStatus />
       <UrgentBanners />
+      <CoverNotices />
       {hasChats ? (
         <View style={styles.content}>
           <Animated.View

@@ -4,6 +4,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AvailabilityCard } from '../components/availability/AvailabilityCard';
+import { DepartureNotice } from '../components/contacts/DepartureNotice';
 import { ProfileActions } from '../components/contacts/ProfileActions';
 import { ProfileDetails } from '../components/contacts/ProfileDetails';
 import { RetryNotice } from '../components/contacts/RetryNotice';
@@ -12,6 +13,7 @@ import { SharedGroupsCard } from '../components/groups/SharedGroupsCard';
 import { SafetyCodeCard } from '../components/safetyCode/SafetyCodeCard';
 import { useContactActions } from '../hooks/useContactActions';
 import { useLiveQuery } from '../hooks/useLiveQuery';
+import { useProfileName } from '../hooks/useProfileName';
 import { useSession } from '../hooks/useServices';
 import { profileText } from '../i18n/contacts';
 import { getErrorText } from '../i18n/errors';
@@ -30,19 +32,20 @@ import {
 } from '../ui';
 
 function ProfileContent({ profile }: { profile: Profile }) {
-  const { userId, fullName, isVerified } = profile;
-  const isOwnProfile = useSession().userId === userId;
+  const { userId, isVerified, departure } = profile;
+  const name = useProfileName(profile);
+  const hasActions = useSession().userId !== userId && departure !== 'left';
   const contact = useLiveQuery(
     ({ contacts }) => contacts.getContact(userId),
     [userId],
   );
-  const actions = useContactActions(profile);
+  const actions = useContactActions(profile, name);
   const { label: blockLabel, ...blockProps } = actions.getButtonProps('block');
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <View style={styles.identity}>
-        <Avatar id={userId} name={fullName} size={108} />
+        <Avatar id={userId} name={name} size={108} />
         <AppText
           role="heading"
           aria-level={2}
@@ -50,23 +53,24 @@ function ProfileContent({ profile }: { profile: Profile }) {
           align="center"
           style={styles.name}
         >
-          {fullName}
+          {name}
         </AppText>
         <VerificationPill
           isVerified={isVerified && contact?.state !== 'unconfirmed'}
         />
       </View>
-      {!isOwnProfile && <ProfileActions contact={contact} actions={actions} />}
+      <DepartureNotice departure={departure} />
+      {hasActions && <ProfileActions contact={contact} actions={actions} />}
       <RetryNotice error={actions.error} onRetry={actions.retryAction} />
       <AvailabilityCard userId={userId} />
       <ProfileDetails profile={profile} phone={contact?.phone ?? null} />
-      {!isOwnProfile && (
+      {hasActions && (
         <>
           <SafetyCodeCard userId={userId} />
           <SharedGroupsCard userId={userId} />
         </>
       )}
-      {!isOwnProfile && contact?.state !== 'blocked' && (
+      {hasActions && contact?.state !== 'blocked' && (
         <Card>
           <Row {...blockProps} title={blockLabel} icon={Ban} isDestructive />
         </Card>

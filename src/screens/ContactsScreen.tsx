@@ -90,7 +90,13 @@ export function ContactsScreen() {
       case 'label':
         return <SectionLabel inset="list">{item.text}</SectionLabel>;
       case 'person':
-        return <ContactRow profile={item.profile} state={item.state} />;
+        return (
+          <ContactRow
+            profile={item.profile}
+            state={item.state}
+            directoryProfiles={directory.profiles}
+          />
+        );
       case 'directoryHeader':
         return (
           <DirectoryHeader

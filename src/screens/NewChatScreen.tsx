@@ -41,8 +41,13 @@ export function NewChatScreen({ navigation }: MainScreenProps<'NewChat'>) {
     error,
   } = useOpenDirectChatMutation('replace');
   const colleagues = useLiveQuery(
-    ({ contacts }) =>
-      contacts.searchContacts(['accepted', 'unconfirmed'], query),
+    ({ contacts, names }) =>
+      contacts
+        .searchContacts(['accepted', 'unconfirmed'], query)
+        .map(contact => ({
+          ...contact,
+          name: names.getProfileName(contact.profile),
+        })),
     [query],
   );
   const isSearching = query.trim() !== '';
@@ -62,10 +67,10 @@ export function NewChatScreen({ navigation }: MainScreenProps<'NewChat'>) {
       <FlashList
         data={colleagues}
         keyExtractor={contact => contact.profile.userId}
-        renderItem={({ item: { profile, state } }) => (
+        renderItem={({ item: { profile, name, state } }) => (
           <PersonRow
             id={profile.userId}
-            name={profile.fullName}
+            name={name}
             subtitle={
               state === 'accepted'
                 ? describeProfile(profile)

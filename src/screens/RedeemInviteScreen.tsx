@@ -24,7 +24,7 @@ function describeFailure(error: Error): string {
 export function RedeemInviteScreen({
   navigation,
 }: MainScreenProps<'RedeemInvite'>) {
-  const { contacts } = useSession();
+  const { contacts, names } = useSession();
   const [text, setText] = useState('');
   const [isMalformed, setIsMalformed] = useState(false);
   const { mutate, reset, isPending, error } = useMutation({
@@ -34,7 +34,9 @@ export function RedeemInviteScreen({
       if (contacts.getContact(profile.userId)?.state === 'accepted') {
         showToast({
           tone: 'success',
-          text: contactActionText.accept.formatSuccess(profile.fullName),
+          text: contactActionText.accept.formatSuccess(
+            names.getProfileName(profile),
+          ),
         });
       }
       if (navigation.isFocused()) {

@@ -2,6 +2,7 @@ import Images from 'lucide-react-native/icons/images';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { PendingSignOutNotice } from '../components/onboarding/PendingSignOutNotice';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useServices } from '../hooks/useServices';
 import { commonText } from '../i18n/common';
@@ -37,6 +38,7 @@ export function WelcomeScreen({
             {welcomeText.tagline}
           </AppText>
         </View>
+        <PendingSignOutNotice />
         {wipeExplanation ? (
           <Notice title={welcomeText.wipeTitle} text={wipeExplanation} />
         ) : (

@@ -146,7 +146,7 @@ test('signing out warns that history is lost, and works offline', async ({
   await expect(phone.getVisibleText('history can’t be restored')).toBeVisible();
   await phone.getButton('Sign out and erase').click();
   await expect(phone.getVisibleText('You’ve signed out')).toBeVisible();
-  expect(await phone.dumpStorage()).toEqual([]);
+  expect(await phone.dumpStorage()).toMatchObject([{ key: 'pendingSignOuts' }]);
 });
 
 test('signing out and deleting the account say which messages will never arrive', async ({

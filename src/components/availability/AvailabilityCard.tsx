@@ -38,11 +38,7 @@ export function AvailabilityCard({
           {hasName ? availability.namedStatusText : availability.statusText}
         </AppText>
         {cover && (
-          <AppText variant="secondary">
-            {isOwnCover
-              ? availabilityText.youAreCovering
-              : availabilityText.formatCover(cover.fullName)}
-          </AppText>
+          <AppText variant="secondary">{availability.coverText}</AppText>
         )}
         {cover && !isOwnCover && <CoverAction userId={cover.userId} />}
       </View>

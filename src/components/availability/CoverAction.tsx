@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useContactActions } from '../../hooks/useContactActions';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useOpenDirectChatMutation } from '../../hooks/useOpenDirectChatMutation';
+import { useProfileName } from '../../hooks/useProfileName';
 import { useSession } from '../../hooks/useServices';
 import { availabilityText } from '../../i18n/availability';
 import { contactActionText, contactsText } from '../../i18n/contacts';
@@ -11,8 +12,9 @@ import { getErrorText } from '../../i18n/errors';
 import { AppText, Button, type ButtonProps, InlineError } from '../../ui';
 
 function CoverButton({ profile }: { profile: Profile }) {
-  const { userId, fullName } = profile;
-  const actions = useContactActions(profile);
+  const { userId } = profile;
+  const name = useProfileName(profile);
+  const actions = useContactActions(profile, name);
   const chatMutation = useOpenDirectChatMutation();
   const state = useLiveQuery(
     ({ contacts }) => contacts.getContact(userId)?.state,
@@ -33,13 +35,13 @@ function CoverButton({ profile }: { profile: Profile }) {
   const buttonProps: ButtonProps =
     state === 'accepted' || state === 'unconfirmed'
       ? {
-          label: contactsText.formatMessageLabel(fullName),
+          label: contactsText.formatMessageLabel(name),
           isLoading: chatMutation.isPending,
           onPress: () => chatMutation.mutate(userId),
         }
       : {
           ...actions.getButtonProps(action),
-          label: contactActionText[action].formatLabel(fullName),
+          label: contactActionText[action].formatLabel(name),
         };
   return (
     <>

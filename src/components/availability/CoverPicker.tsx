@@ -1,7 +1,9 @@
-import type { Availability } from '@wardline/protocol';
+import type { Availability, Profile } from '@wardline/protocol';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAvailability } from '../../hooks/useAvailability';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useProfileName } from '../../hooks/useProfileName';
 import { availabilityText } from '../../i18n/availability';
 import { describeProfile } from '../../i18n/names';
 import { spacing } from '../../theme';
@@ -12,6 +14,26 @@ const MAX_ROW_COUNT = 30;
 interface CoverPickerProps {
   cover: Availability['cover'];
   onSelect: (cover: Availability['cover']) => void;
+}
+
+interface CoverRowProps {
+  profile: Profile;
+  isChecked: boolean;
+  onPress: () => void;
+}
+
+function CoverRow({ profile, ...rowProps }: CoverRowProps) {
+  const name = useProfileName(profile);
+  const availability = useAvailability(profile);
+  return (
+    <Row
+      {...rowProps}
+      title={name}
+      subtitle={describeProfile(profile, availability?.statusText)}
+      control="radio"
+      isDisabled={!!profile.departure || availability?.status === 'off_duty'}
+    />
+  );
 }
 
 export function CoverPicker({ cover, onSelect }: CoverPickerProps) {
@@ -39,11 +61,9 @@ export function CoverPicker({ cover, onSelect }: CoverPickerProps) {
           onPress={() => onSelect(null)}
         />
         {colleagues.slice(0, MAX_ROW_COUNT).map(({ profile }) => (
-          <Row
+          <CoverRow
             key={profile.userId}
-            title={profile.fullName}
-            subtitle={describeProfile(profile)}
-            control="radio"
+            profile={profile}
             isChecked={profile.userId === cover?.userId}
             onPress={() =>
               onSelect({ userId: profile.userId, fullName: profile.fullName })

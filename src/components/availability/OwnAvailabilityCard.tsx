@@ -13,8 +13,7 @@ export function OwnAvailabilityCard() {
   const availability = useAvailability(useSession().userId);
   const lines = [
     availability?.statusText ?? availabilityText.notSet,
-    availability?.cover &&
-      availabilityText.formatCover(availability.cover.fullName),
+    availability?.coverText,
   ];
   return (
     <Card style={styles.card}>

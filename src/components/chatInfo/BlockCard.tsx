@@ -2,11 +2,12 @@ import type { Profile } from '@wardline/protocol';
 import Ban from 'lucide-react-native/icons/ban';
 import { useContactActions } from '../../hooks/useContactActions';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useProfileName } from '../../hooks/useProfileName';
 import { Card, Row } from '../../ui';
 import { RetryNotice } from '../contacts/RetryNotice';
 
 function BlockRow({ profile }: { profile: Profile }) {
-  const actions = useContactActions(profile);
+  const actions = useContactActions(profile, useProfileName(profile));
   const isBlocked = useLiveQuery(
     ({ contacts }) => contacts.isBlocked(profile.userId),
     [profile.userId],

@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAvailability } from '../../hooks/useAvailability';
 import { useContactActions } from '../../hooks/useContactActions';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useOpenDirectChatMutation } from '../../hooks/useOpenDirectChatMutation';
 import { useSession } from '../../hooks/useServices';
@@ -20,6 +21,8 @@ export interface ContactRowProps {
   profile: Profile;
   /** `none` is a person from the directory who is not a contact. */
   state: Contact['state'] | 'none';
+  /** The directory results in the same list, which may hold namesakes. */
+  directoryProfiles?: readonly Profile[];
 }
 
 const INLINE_ACTIONS = {
@@ -33,9 +36,7 @@ function getSubtitle(
   { profile, state }: ContactRowProps,
   availabilityStatus: string | undefined,
 ): string {
-  const description = [availabilityStatus, describeProfile(profile)]
-    .filter(Boolean)
-    .join(' · ');
+  const description = describeProfile(profile, availabilityStatus);
   if (state === 'none' || state === 'incoming') {
     return `${profile.isVerified ? contactsText.verified : contactsText.selfDeclared} · ${description}`;
   }
@@ -48,11 +49,16 @@ function getSubtitle(
 export const ContactRow = memo(function ContactRow({
   profile,
   state,
+  directoryProfiles,
 }: ContactRowProps) {
-  const { userId, fullName } = profile;
+  const { userId } = profile;
+  const name = useLiveQuery(
+    ({ names }) => names.getProfileName(profile, directoryProfiles),
+    [profile, directoryProfiles],
+  );
   const { profiles } = useSession();
   const navigation = useMainNavigation();
-  const actions = useContactActions(profile);
+  const actions = useContactActions(profile, name);
   const availability = useAvailability(profile);
   const chatMutation = useOpenDirectChatMutation();
   const isChatMutationCurrent = chatMutation.variables === userId;
@@ -78,7 +84,7 @@ export const ContactRow = memo(function ContactRow({
             icon={MessageCircle}
             iconSize={19}
             variant="filled"
-            label={contactsText.formatMessageLabel(fullName)}
+            label={contactsText.formatMessageLabel(name)}
             onPress={openChat}
           />
         );
@@ -100,7 +106,7 @@ export const ContactRow = memo(function ContactRow({
     <View testID={`contact-${state}`}>
       <PersonRow
         id={userId}
-        name={fullName}
+        name={name}
         subtitle={getSubtitle({ profile, state }, availability?.statusText)}
         action={renderAction()}
         onPress={openProfile}

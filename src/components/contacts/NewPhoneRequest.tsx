@@ -1,6 +1,7 @@
 import type { Contact } from '@wardline/protocol';
 import { useContactActions } from '../../hooks/useContactActions';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useProfileName } from '../../hooks/useProfileName';
 import { reregistrationText } from '../../i18n/contacts';
 import { AppText } from '../../ui';
 import { CompareCodeButton } from '../safetyCode/CompareCodeButton';
@@ -10,10 +11,11 @@ import { RetryNotice } from './RetryNotice';
 
 function RequestCard({ contact }: { contact: Contact }) {
   const { profile, claimedFullName, identityPublicKey } = contact;
-  const actions = useContactActions(profile);
+  const name = useProfileName(profile);
+  const actions = useContactActions(profile, name);
   return (
     <NewPhoneCard
-      name={profile.fullName}
+      name={name}
       advice={reregistrationText.advice}
       claimedFullName={claimedFullName}
     >

@@ -1,8 +1,9 @@
 import type { Contact } from '@wardline/protocol';
 import { StyleSheet, View } from 'react-native';
 import { profileText } from '../../i18n/contacts';
-import { professionLabels } from '../../i18n/names';
+import { nameText, professionLabels } from '../../i18n/names';
 import { formatPhone } from '../../services/auth/phoneNumber';
+import { getAccountCode } from '../../services/contacts/nameDetail';
 import { spacing } from '../../theme';
 import { AppText, Card, Row } from '../../ui';
 
@@ -20,6 +21,10 @@ export function ProfileDetails({
     {
       title: profileText.phone,
       value: phone && formatPhone(phone),
+    },
+    {
+      title: nameText.accountCode,
+      value: nameText.formatAccountCode(getAccountCode(profile.userId)),
     },
   ];
   return (

@@ -4,6 +4,7 @@ import { useAvailability } from '../../hooks/useAvailability';
 import { useGroupMembers } from '../../hooks/useGroupMembers';
 import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useProfileName } from '../../hooks/useProfileName';
 import { mentionText } from '../../i18n/mentions';
 import { describeProfile } from '../../i18n/names';
 import {
@@ -29,14 +30,13 @@ function SuggestionRow({
   profile: Profile;
   onPress: () => void;
 }) {
+  const name = useProfileName(profile);
   const availability = useAvailability(profile);
   return (
     <PersonRow
       id={profile.userId}
-      name={profile.fullName}
-      subtitle={[availability?.statusText, describeProfile(profile)]
-        .filter(Boolean)
-        .join(' · ')}
+      name={name}
+      subtitle={describeProfile(profile, availability?.statusText)}
       avatarSize={32}
       onPress={onPress}
     />

@@ -30,7 +30,8 @@ export function SelectedPeople({ selection }: { selection: PeopleSelection }) {
             <AppText
               aria-hidden
               variant="timestamp"
-              numberOfLines={1}
+              align="center"
+              numberOfLines={2}
               maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             >
               {name}

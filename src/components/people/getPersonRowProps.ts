@@ -1,10 +1,10 @@
-import { describeProfile, nameText } from '../../i18n/names';
+import { describeProfile } from '../../i18n/names';
 import type { Person } from '../../services/groups/groupMembers';
 
-export function getPersonRowProps({ userId, profile }: Person) {
+export function getPersonRowProps({ userId, name, profile }: Person) {
   return {
     id: userId,
-    name: profile?.fullName ?? nameText.unknownPerson,
+    name,
     subtitle: profile && describeProfile(profile),
   };
 }

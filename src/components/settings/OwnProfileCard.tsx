@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { describeProfile } from '../../i18n/names';
+import { describeProfile, nameText } from '../../i18n/names';
 import { settingsText } from '../../i18n/settings';
 import { formatPhone } from '../../services/auth/phoneNumber';
+import { getAccountCode } from '../../services/contacts/nameDetail';
 import { spacing } from '../../theme';
 import { AppText, Avatar, Card, Row } from '../../ui';
 import { VerificationPill } from '../contacts/VerificationPill';
@@ -30,6 +31,9 @@ export function OwnProfileCard() {
           </AppText>
           <AppText variant="subtitle" tone="secondary">
             {formatPhone(phone)}
+          </AppText>
+          <AppText variant="subtitle" tone="secondary">
+            {nameText.formatOwnAccountCode(getAccountCode(profile.userId))}
           </AppText>
           <View style={styles.pill}>
             <VerificationPill isVerified={profile.isVerified} />

@@ -8,8 +8,11 @@ import { Button } from '../../ui';
 /** Only an accepted connection has a number that is known and not in doubt. */
 export function CallButton({ userId }: { userId: string }) {
   const startCall = usePhoneCall();
-  const contact = useLiveQuery(
-    ({ contacts }) => contacts.getContact(userId),
+  const { contact, name } = useLiveQuery(
+    ({ contacts, names }) => ({
+      contact: contacts.getContact(userId),
+      name: names.getPersonName(userId),
+    }),
     [userId],
   );
   const phone = contact?.state === 'accepted' && contact.phone;
@@ -19,7 +22,7 @@ export function CallButton({ userId }: { userId: string }) {
       size="small"
       icon={Phone}
       label={contactsText.call}
-      aria-label={urgencyText.formatCall(contact.profile.fullName)}
+      aria-label={urgencyText.formatCall(name)}
       onPress={() => startCall(phone)}
     />
   ) : null;

@@ -11,15 +11,24 @@ import { createSession, type Session } from '../session';
 import { type AppContext, createSessionContext } from '../sessionContext';
 import type { SecretItems } from '../storage/deviceSecrets';
 import type { Installation } from '../storage/installation';
+import type { SignOutQueue } from './signOutQueue';
 import { watchForRevocation } from './watchForRevocation';
 
 type StoredSession = SecretItems['session'];
+
+/** The wipes that the server learns of only from this device. */
+const SIGN_OUT_REASONS: readonly WipeReason[] = [
+  'signed_out',
+  'forgot_pin',
+  'pin_attempts',
+];
 
 /** Opens and closes the session, and owns the session phase. Phase changes run one at a time. */
 export function createSessionManager(
   appContext: AppContext,
   installation: Installation,
   pinVerifier: PinVerifier,
+  signOutQueue: SignOutQueue,
 ) {
   const { platform, appStore, api, secrets } = appContext;
   const runExclusively = pLimit(1);
@@ -27,6 +36,7 @@ export function createSessionManager(
   /** Stays set after a failed wipe, so that the retry completes it. */
   let pendingWipeReason: WipeReason | undefined;
   let isDeletingAccount = false;
+  let signOutAttempt = Promise.resolve();
 
   async function enterPhase(
     storedSession: StoredSession,
@@ -76,18 +86,25 @@ export function createSessionManager(
   async function deleteData(wipeReason?: WipeReason): Promise<void> {
     pendingWipeReason = wipeReason;
     closeSession();
-    await installation.deleteLocalData();
+    if (wipeReason && SIGN_OUT_REASONS.includes(wipeReason)) {
+      await signOutQueue.enqueueAndWipe(installation.deleteLocalData);
+    } else {
+      await installation.deleteLocalData();
+    }
     pendingWipeReason = undefined;
     appStore.dispatch(updateLockState({ isLocked: false }));
     appStore.dispatch(setSessionState({ phase: 'signedOut', wipeReason }));
   }
 
   /** A storage or keychain error leaves the data alone and offers to start again. */
-  function runPhaseChange(changePhase: () => Promise<void>): Promise<void> {
-    return runExclusively(changePhase).catch((error: unknown) => {
+  async function runPhaseChange(
+    changePhase: () => Promise<void>,
+  ): Promise<void> {
+    await runExclusively(changePhase).catch((error: unknown) => {
       platform.crashReporter.reportError(error);
       closeSession('startFailed');
     });
+    signOutAttempt = signOutQueue.sendQueue();
   }
 
   function wipeDevice(wipeReason: WipeReason): Promise<void> {
@@ -161,6 +178,7 @@ export function createSessionManager(
         }
         // Read before the marker: until the first unlock after a reboot this rejects, whereas a store can appear empty.
         const storedSession = await secrets.readSecret('session');
+        await signOutQueue.loadQueue();
         if (!installation.hasMarker()) {
           return deleteData();
         }
@@ -171,6 +189,10 @@ export function createSessionManager(
         if (!storedSession) {
           appStore.dispatch(setSessionState({ phase: 'signedOut' }));
           return;
+        }
+        // The process ended between the sign-out and the first step of its wipe.
+        if (signOutQueue.hasSignedOut(storedSession.sessionToken)) {
+          return deleteData('signed_out');
         }
         if (
           storedSession.phase === 'active' ||
@@ -184,12 +206,13 @@ export function createSessionManager(
         await enterPhase(storedSession);
       }),
 
-    /** Wipes the phone at once, offline too. The server is told if it can be reached. */
+    /** Wipes the device at once, offline too. An unfinished registration has no key for `signOutQueue`, so it uses its token. */
     async signOut(wipeReason: WipeReason): Promise<void> {
       await Promise.allSettled([
-        api.callRoute('signOut', {}),
+        !session && api.callRoute('signOut', {}),
         wipeDevice(wipeReason),
       ]);
+      await signOutAttempt;
     },
 
     /** Rejects, and wipes nothing, unless the server has deleted the account. */

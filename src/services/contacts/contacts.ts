@@ -63,6 +63,7 @@ export function createContacts(
     const wasBlocked = isBlocked(userId);
     if (!connection) {
       connections.remove(userId);
+      profiles.invalidatePresence(userId);
     } else {
       connections.setIfChanged(userId, connection);
       if (
@@ -180,6 +181,7 @@ export function createContacts(
             ? 'recipient_unconfirmed'
             : 'not_connected',
           `expected an accepted connection: userId=${userId} state=${contact?.state}`,
+          { userIds: [userId] },
         );
       }
       return { userId, identityPublicKey: contact.identityPublicKey };

@@ -1,17 +1,12 @@
-import type { Profession } from '@wardline/protocol';
+import type { Profile } from '@wardline/protocol';
 import type {
   Conversation,
   ConversationStore,
 } from '../conversations/conversationStore';
 import type { SessionContext } from '../sessionContext';
+import { getNameDetail, type NameDetail } from './nameDetail';
+import { getNameKey } from './namesakeIndex';
 import type { Profiles } from './profiles';
-
-/** What distinguishes a person from their namesakes. */
-export type NameDetail = Readonly<
-  | { kind: 'profession'; value: Profession }
-  | { kind: 'specialisation' | 'organisation' | 'accountCode'; value: string }
-  | { kind: 'formerAccount' }
->;
 
 export interface NameFormatter {
   /** `fullName` is undefined for a profile that has not loaded. */
@@ -20,21 +15,60 @@ export interface NameFormatter {
   formatChatTitle(conversation: Conversation): string;
 }
 
-/** The only source of the displayed names of people and conversations. */
+/** The only source of the displayed names of people and conversations. Namesakes get distinct names. */
 export function createNames(
-  { nameFormatter }: SessionContext,
+  { nameFormatter, store, scheduler }: SessionContext,
   {
     profiles,
     conversations,
   }: { profiles: Profiles; conversations: ConversationStore },
 ) {
-  function getPersonName(userId: string): string {
+  const hasIndexedMembers = store.openRecord('hasIndexedMemberNames', false);
+
+  /** `unstoredProfiles` are displayed beside `profile`, as directory results are. */
+  function getProfileName(
+    profile: Profile,
+    unstoredProfiles: readonly Profile[] = [],
+  ): string {
+    const { userId, fullName } = profile;
+    const namesakes = new Map(
+      [
+        ...profiles.listProfilesByName(fullName),
+        ...unstoredProfiles.filter(
+          other => getNameKey(other.fullName) === getNameKey(fullName),
+        ),
+      ].map(other => [other.userId, other]),
+    );
+    namesakes.delete(userId);
     return nameFormatter.formatPersonName(
-      profiles.getProfile(userId)?.fullName,
+      fullName,
+      getNameDetail(profile, [...namesakes.values()]),
     );
   }
 
+  function getPersonName(userId: string): string {
+    const profile = profiles.getProfile(userId);
+    return profile ? getProfileName(profile) : nameFormatter.formatPersonName();
+  }
+
+  // Release 1.0.0 stored profiles without the index. Contacts are indexed when they are next fetched.
+  if (!hasIndexedMembers.get()) {
+    scheduler.runInBackground(async () => {
+      await scheduler.forEachInTimeSlices(
+        conversations.conversationIds.get(),
+        conversationId =>
+          profiles.saveProfiles(
+            Object.keys(conversations.memberEpochs.get(conversationId)).flatMap(
+              userId => profiles.getProfile(userId) ?? [],
+            ),
+          ),
+      );
+      hasIndexedMembers.set(true);
+    });
+  }
+
   return {
+    getProfileName,
     getPersonName,
 
     getChatTitle(conversationId: string): string {

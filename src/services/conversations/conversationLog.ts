@@ -32,15 +32,20 @@ export function createConversationLog(
   });
 
   logApplier.onControlEventApplied(({ chain, event: { action } }) => {
-    if (action.type === 'approve_member') {
-      context.store.runAfterCommit(() =>
-        context.scheduler.runInBackground(() =>
-          stores.profiles.refreshProfiles([action.userId]),
+    const { profiles } = stores;
+    if (action.type === 'suspend_membership') {
+      profiles.invalidatePresence(action.userId);
+    } else if (action.type === 'approve_member') {
+      profiles.enqueueProfileRequests([action.userId]);
+    } else if ('members' in action) {
+      profiles.enqueueProfileRequests(
+        action.members.flatMap(({ userId }) =>
+          profiles.getProfile(userId)?.departure ? userId : [],
         ),
       );
     }
     if (!chain.rotationHash) {
-      stores.profiles.requestProfiles(
+      profiles.requestProfiles(
         listAllMembers(chain).map(member => member.userId),
       );
     }

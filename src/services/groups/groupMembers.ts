@@ -12,6 +12,7 @@ import type { MessagingServices } from '../session';
 /** `profile` is undefined for a deleted account and until it has loaded. */
 export interface Person {
   readonly userId: string;
+  readonly name: string;
   readonly profile: Profile | undefined;
   /** Known only for connections. */
   readonly phone: string | null;
@@ -32,11 +33,12 @@ function hasProfile<Item extends Person>(
 }
 
 export function getPerson(
-  { profiles, contacts }: MessagingServices,
+  { profiles, contacts, names }: MessagingServices,
   userId: string,
 ): Person {
   return {
     userId,
+    name: names.getPersonName(userId),
     profile: profiles.getProfile(userId),
     phone: contacts.getContact(userId)?.phone ?? null,
   };
@@ -83,14 +85,19 @@ export function listGroupMembers(
 
 /** The accepted connections that have a device and are not in the group. A new group has no `conversationId`. */
 export function listAddablePeople(
-  { conversations, contacts }: MessagingServices,
+  { conversations, contacts, names }: MessagingServices,
   conversationId?: string,
 ): Person[] {
   const chain = conversationId && conversations.chains.get(conversationId);
   return contacts
     .searchContacts(['accepted'])
     .filter(contact => contact.hasDevice)
-    .map(({ profile, phone }) => ({ userId: profile.userId, profile, phone }))
+    .map(({ profile, phone }) => ({
+      userId: profile.userId,
+      name: names.getProfileName(profile),
+      profile,
+      phone,
+    }))
     .filter(({ userId }) => !(chain && findMember(chain, userId)));
 }
 

@@ -31,6 +31,8 @@ export interface SecretItems {
   };
   /** Oldest first. The last one is current. */
   readonly prekeys: readonly StoredPrekey[];
+  /** The only item that a wipe keeps. */
+  readonly pendingSignOuts: readonly [tokenHash: string, signature: string][];
 }
 
 export function createDeviceSecrets(secureStorage: SecureStorage) {

@@ -50,7 +50,9 @@ export function createInstallation(platform: Platform) {
     () => Promise.allSettled(pendingWrites),
     async () => {
       for (const name of await secureStorage.listItemNames()) {
-        await secureStorage.removeItem(name);
+        if (name !== 'pendingSignOuts') {
+          await secureStorage.removeItem(name);
+        }
       }
     },
     () => platform.biometricStorage.removeSecret(),

@@ -1,0 +1,120 @@
+import { connectDevices, createGroup } from '../../../dev/headless/scenarios';
+import { describeNotice } from '../../../src/i18n/notices';
+import { setUpTestDevices } from '../../support/testDevices';
+import { deleteAccount } from './support';
+
+const { createDevice } = setUpTestDevices();
+
+async function createNamesakes(firstProfile = {}, secondProfile = {}) {
+  const [viewer, ...namesakes] = await Promise.all([
+    createDevice('Alice Hart'),
+    createDevice('Sam Lee', firstProfile),
+    createDevice('Sam Lee', secondProfile),
+  ]);
+  for (const namesake of namesakes) {
+    await connectDevices(namesake, viewer);
+  }
+  const listNames = (device = viewer) =>
+    namesakes.map(({ userId }) => device.session.names.getPersonName(userId));
+  return { viewer, namesakes, listNames };
+}
+
+const getCodeName = ({ userId }) =>
+  `Sam Lee (#${userId.slice(0, 4).toUpperCase()})`;
+
+test.each([
+  [{}, { profession: 'nurse' }, ['Sam Lee (Doctor)', 'Sam Lee (Nurse)']],
+  [
+    { specialisation: 'Renal' },
+    { specialisation: 'ICU' },
+    ['Sam Lee (Renal)', 'Sam Lee (ICU)'],
+  ],
+  [
+    { specialisation: 'Renal', organisation: 'St Anne’s' },
+    { specialisation: 'renal', organisation: 'Royal Free' },
+    ['Sam Lee (St Anne’s)', 'Sam Lee (Royal Free)'],
+  ],
+  [
+    {},
+    { fullName: 'sam  Lée\u200d', profession: 'nurse' },
+    ['Sam Lee (Doctor)', 'sam  Lée\u200d (Nurse)'],
+  ],
+  [
+    {},
+    { fullName: 'Sam Lee (Doctor)', profession: 'student' },
+    ['Sam Lee (Doctor)', 'Sam Lee (Doctor) (Student)'],
+  ],
+])('profiles %j and %j are named %j', async (first, second, expectedNames) => {
+  const { listNames } = await createNamesakes(first, second);
+  expect(listNames()).toEqual(expectedNames);
+});
+
+test('equal profiles get the same account codes on every device, in titles and in notices', async () => {
+  const { viewer, namesakes, listNames } = await createNamesakes();
+  const expectedNames = namesakes.map(getCodeName);
+  expect(listNames()).toEqual(expectedNames);
+
+  const { names, directChats } = viewer.session;
+  const [actorId, userId] = namesakes.map(device => device.userId);
+  expect(names.getChatTitle(directChats.findDirectChat(actorId))).toBe(
+    expectedNames[0],
+  );
+  expect(
+    describeNotice(
+      { kind: 'members_removed', actorId, userIds: [userId] },
+      viewer.session,
+    ),
+  ).toBe(expectedNames.join(' removed '));
+
+  await createGroup(viewer, 'Ward', namesakes);
+  await namesakes[0].waitUntil(({ profiles }) => profiles.getProfile(userId));
+  expect(listNames(namesakes[0])).toEqual(expectedNames);
+});
+
+test('a rename removes both details', async () => {
+  const { viewer, namesakes, listNames } = await createNamesakes();
+  await namesakes[1].session.profiles.updateProfile({
+    fullName: 'Samira Lee',
+    profession: 'doctor',
+  });
+  await viewer.session.contacts.refreshContacts();
+  expect(listNames()).toEqual(['Sam Lee', 'Samira Lee']);
+});
+
+test('a deleted account is marked, and its namesake is not', async () => {
+  const { viewer, namesakes, listNames } = await createNamesakes();
+  await deleteAccount(namesakes[0]);
+  await viewer.session.profiles.refreshProfiles([namesakes[0].userId]);
+  expect(listNames()).toEqual(['Sam Lee (left Wardline)', 'Sam Lee']);
+});
+
+test('an account code grows until it is unique among profiles that are not stored', async () => {
+  const { names, profiles } = (await createDevice('Alice')).session;
+  const results = ['abcd1234-0', 'abcd1299-0'].map(userId => ({
+    ...profiles.getAccount().profile,
+    userId,
+    fullName: 'Sam Lee',
+  }));
+  expect(results.map(result => names.getProfileName(result, results))).toEqual([
+    'Sam Lee (#ABCD123)',
+    'Sam Lee (#ABCD129)',
+  ]);
+});
+
+test('profiles that were stored without the index are distinguished after an offline start', async () => {
+  const { viewer, namesakes, listNames } = await createNamesakes(
+    { fullName: 'Ann' },
+    { fullName: 'Ben' },
+  );
+  const { store, profiles } = viewer.session;
+  viewer.setOnline(false);
+  for (const { userId } of namesakes) {
+    store
+      .openTable('profile')
+      .set(userId, { ...profiles.getProfile(userId), fullName: 'Sam Lee' });
+  }
+  store.openRecord('hasIndexedMemberNames', false).set(false);
+  await viewer.restartApp();
+  await viewer.waitUntil(() => !listNames().includes('Sam Lee'));
+  expect(listNames()).toEqual(namesakes.map(getCodeName));
+});
