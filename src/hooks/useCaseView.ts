@@ -1,3 +1,4 @@
+import { type CaseName, getCaseName } from '../services/cases/caseName';
 import type { CaseRef } from '../services/cases/caseStore';
 import { type CaseView, getCaseView } from '../services/cases/caseView';
 import { useLiveQuery } from './useLiveQuery';
@@ -5,6 +6,13 @@ import { useLiveQuery } from './useLiveQuery';
 export function useCaseView({ conversationId, caseId }: CaseRef): CaseView {
   return useLiveQuery(
     session => getCaseView(session, { conversationId, caseId }),
+    [caseId, conversationId],
+  );
+}
+
+export function useCaseName({ conversationId, caseId }: CaseRef): CaseName {
+  return useLiveQuery(
+    session => getCaseName(session, { conversationId, caseId }),
     [caseId, conversationId],
   );
 }

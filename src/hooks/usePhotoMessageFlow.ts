@@ -1,5 +1,6 @@
-import { getCaseLabel } from '../i18n/caseLabel';
+import { formatCaseLabel } from '../i18n/caseLabel';
 import { reviewText } from '../i18n/photos';
+import { getCaseName } from '../services/cases/caseName';
 import { NOTES_CONVERSATION_ID } from '../services/conversations/conversationStore';
 import { resolveMemberMentions } from '../services/mentions/mentions';
 import { type Draft, EMPTY_DRAFT } from '../services/messaging/drafts';
@@ -31,7 +32,8 @@ export function usePhotoMessageFlow() {
       input,
       title: reviewText.formatRecipient(
         session.names.getChatTitle(conversationId),
-        caseId && getCaseLabel(session, { conversationId, caseId }),
+        caseId &&
+          formatCaseLabel(getCaseName(session, { conversationId, caseId })),
       ),
       submitLabel: isNotes ? reviewText.saveToVault : reviewText.send,
       initialCaption: text,

@@ -1,3 +1,4 @@
+import { prependCardPatient } from '../i18n/caseLabel';
 import { getMessagePreview } from '../i18n/previews';
 import { listPhotoRefs } from '../services/media/photoRef';
 import { getPhotos } from '../services/timeline/messageContent';
@@ -20,9 +21,11 @@ export function useQuotePreview(
           isOwnMessage: quote.original.senderId === session.userId,
           authorName: session.names.getPersonName(quote.original.senderId),
           // The preview of a corrected original would show text that was not quoted.
-          snippet:
+          snippet: prependCardPatient(
+            quote.original.content,
             quote.snippet ||
-            (quote.isEditedSince ? '' : getMessagePreview(quote.original)),
+              (quote.isEditedSince ? '' : getMessagePreview(quote.original)),
+          ),
           isEditedSince: quote.isEditedSince,
           photoRef: listPhotoRefs(
             quote.original,

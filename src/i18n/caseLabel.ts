@@ -1,11 +1,10 @@
-import { type CaseName, getCaseName } from '../services/cases/caseName';
-import type { CaseRef } from '../services/cases/caseStore';
-import type { MessagingServices } from '../services/session';
+import type { CaseName } from '../services/cases/caseName';
+import type { MessageContent } from '../services/timeline/types';
 import { caseText } from './cases';
 import { isolateName } from './common';
 
 /** The patient reference is first, so that truncation keeps it. */
-export function prependPatient(patientReference: string, text: string): string {
+function prependPatient(patientReference: string, text: string): string {
   return patientReference ? `${isolateName(patientReference)} · ${text}` : text;
 }
 
@@ -25,8 +24,8 @@ export function formatShortCaseLabel({
   return prependPatient(patientReference, title ?? caseText.deletedTitle);
 }
 
-/** "Bed 2 · Give 2 g". The line has space for one name, so the title only stands in for a missing reference. */
-export function formatThreadPreview(
+/** "Bed 2 · Give 2 g". One line has space for one name, so the title only replaces a missing reference. */
+export function formatReplyPreview(
   { title, patientReference }: CaseName,
   preview: string,
 ): string {
@@ -36,9 +35,12 @@ export function formatThreadPreview(
   );
 }
 
-export function getCaseLabel(
-  services: MessagingServices,
-  ref: CaseRef,
+/** For `text` that stands for `content`. A card's title names its case, but two patients can share one. */
+export function prependCardPatient(
+  content: MessageContent,
+  text: string,
 ): string {
-  return formatCaseLabel(getCaseName(services, ref));
+  return content.kind === 'case'
+    ? prependPatient(content.details.patientReference, text)
+    : text;
 }

@@ -1,6 +1,7 @@
+import { getCaseName } from '../services/cases/caseName';
 import type { Banner } from '../services/notifications/notifications';
 import type { Session } from '../services/session';
-import { getCaseLabel } from './caseLabel';
+import { formatCaseLabel, prependCardPatient } from './caseLabel';
 import { chatsText } from './chats';
 import { commonText, isolateName } from './common';
 import { getMessagePreview } from './previews';
@@ -28,7 +29,10 @@ export function describeBanner(
   const chatTitle = session.names.getChatTitle(conversationId);
   const isGroup =
     session.conversations.getConversation(conversationId).kind === 'group';
-  const preview = [getWriteTimePrefix(message), getMessagePreview(message)]
+  const preview = [
+    getWriteTimePrefix(message),
+    prependCardPatient(message.content, getMessagePreview(message)),
+  ]
     .filter(Boolean)
     .join(' ');
   return {
@@ -39,7 +43,8 @@ export function describeBanner(
     text: [
       isUrgent && 'Urgent',
       edit && 'Corrected',
-      caseId && getCaseLabel(session, { conversationId, caseId }),
+      caseId &&
+        formatCaseLabel(getCaseName(session, { conversationId, caseId })),
       isGroup
         ? chatsText.formatPreviewWithSender(
             session.names.getPersonName(senderId),

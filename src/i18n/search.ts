@@ -19,5 +19,4 @@ export const searchText = {
     isComplete ? formatCount(count, 'message') : `${count}+ messages`,
   formatPosition: (position: number, count: number, isComplete: boolean) =>
     `${position} of ${count}${isComplete ? '' : '+'}`,
-  formatCaseContext: (title: string) => `In case: ${title}`,
 };

@@ -1,6 +1,6 @@
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { StyleSheet } from 'react-native';
-import { ThreadLabel } from '../components/cases/ThreadLabel';
+import { MessageCaseLabel } from '../components/cases/MessageCaseLabel';
 import { AcknowledgementList } from '../components/urgency/AcknowledgementList';
 import { saveOrShowError } from '../hooks/errorToasts';
 import { useCanWrite } from '../hooks/useCanWrite';
@@ -60,12 +60,7 @@ export function AcknowledgementsScreen({
                 ? urgencyText.withdrawn
                 : urgencyText.urgent}
             </AppText>
-            {message.caseId !== null && (
-              <ThreadLabel
-                conversationId={message.conversationId}
-                caseId={message.caseId}
-              />
-            )}
+            <MessageCaseLabel messageRef={message} />
             <AppText numberOfLines={3}>{getMessagePreview(message)}</AppText>
           </Card>
           <AcknowledgementList message={message} />

@@ -1,5 +1,6 @@
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { StyleSheet } from 'react-native';
+import { MessageCaseLabel } from '../components/cases/MessageCaseLabel';
 import { RecipientList } from '../components/message/RecipientList';
 import { useDateFormatter } from '../hooks/useDateFormatter';
 import { useLiveQuery } from '../hooks/useLiveQuery';
@@ -30,6 +31,7 @@ export function MessageInfoScreen({
       {message && delivery.hasReceipts(message) ? (
         <>
           <Card isPadded style={styles.summary}>
+            <MessageCaseLabel messageRef={message} />
             <AppText numberOfLines={3}>{getMessagePreview(message)}</AppText>
             <AppText variant="caption" tone="secondary">
               {messageInfoText.formatSentAt(formatTime(message.sentAt))}

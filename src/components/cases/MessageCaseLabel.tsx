@@ -1,19 +1,17 @@
-import type { StyleProp, TextStyle } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { formatCaseLabel } from '../../i18n/caseLabel';
 import { findCaseName } from '../../services/cases/caseName';
 import type { MessageRef } from '../../services/timeline/types';
-import { AppText } from '../../ui';
+import { AppText, type AppTextProps } from '../../ui';
 
-interface MessageCaseLabelProps {
+interface MessageCaseLabelProps extends AppTextProps {
   messageRef: MessageRef;
-  style?: StyleProp<TextStyle>;
 }
 
 /** Names the case of a message that is shown outside its thread. Renders nothing for a message without a case. */
 export function MessageCaseLabel({
   messageRef: { conversationId, messageId },
-  style,
+  ...textProps
 }: MessageCaseLabelProps) {
   const caseName = useLiveQuery(
     session => {
@@ -26,7 +24,7 @@ export function MessageCaseLabel({
     [conversationId, messageId],
   );
   return caseName ? (
-    <AppText variant="secondary" weight="700" style={style}>
+    <AppText variant="secondary" weight="700" {...textProps}>
       {formatCaseLabel(caseName)}
     </AppText>
   ) : null;

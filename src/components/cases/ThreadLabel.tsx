@@ -1,17 +1,14 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { StyleSheet } from 'react-native';
-import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { getCaseLabel } from '../../i18n/caseLabel';
+import { useCaseName } from '../../hooks/useCaseView';
+import { formatCaseLabel } from '../../i18n/caseLabel';
 import type { CaseRef } from '../../services/cases/caseStore';
 import { spacing } from '../../theme';
 import { StatusPill } from '../../ui';
 
 /** Names the case beside a field, so that nobody writes about one patient in another's thread. */
-export function ThreadLabel({ conversationId, caseId }: CaseRef) {
-  const label = useLiveQuery(
-    session => getCaseLabel(session, { conversationId, caseId }),
-    [caseId, conversationId],
-  );
+export function ThreadLabel(caseRef: CaseRef) {
+  const label = formatCaseLabel(useCaseName(caseRef));
   return (
     <StatusPill
       tone="accent"

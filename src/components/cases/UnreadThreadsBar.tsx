@@ -1,8 +1,9 @@
 import AtSign from 'lucide-react-native/icons/at-sign';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { StyleSheet, View } from 'react-native';
-import { useCaseUnreadCounts, useCaseView } from '../../hooks/useCaseView';
+import { useCaseName, useCaseUnreadCounts } from '../../hooks/useCaseView';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { formatShortCaseLabel } from '../../i18n/caseLabel';
 import { caseText } from '../../i18n/cases';
 import type { CaseRef } from '../../services/cases/caseStore';
 import { createThemedStyles } from '../../theme';
@@ -14,14 +15,14 @@ const MAX_CHIP_COUNT = 20;
 
 function ThreadChip(caseRef: CaseRef) {
   const styles = useStyles();
-  const { title } = useCaseView(caseRef);
+  const caseName = useCaseName(caseRef);
   const { unreadCount, mentionCount } = useCaseUnreadCounts(caseRef);
   const openThread = useOpenThread(caseRef);
   return (
     <View style={styles.chip}>
       <Chip
         icon={mentionCount > 0 ? AtSign : ClipboardList}
-        label={title ?? caseText.deletedTitle}
+        label={formatShortCaseLabel(caseName)}
         count={unreadCount}
         onPress={openThread}
       />

@@ -1,14 +1,19 @@
+import { formatReplyPreview, prependCardPatient } from '../../i18n/caseLabel';
 import { chatsText } from '../../i18n/chats';
 import { deliveryText } from '../../i18n/delivery';
 import { correctionText } from '../../i18n/messageActions';
 import { describeNotice } from '../../i18n/notices';
 import { formatPreviewLine, getMessagePreview } from '../../i18n/previews';
 import { getWriteTimePrefix } from '../../i18n/writeTime';
+import { findCaseName } from '../../services/cases/caseName';
 import type { ChatSummary } from '../../services/messaging/chatList';
 import type { DeliveryState } from '../../services/messaging/delivery';
 import type { Session } from '../../services/session';
 import { getMainTimeline } from '../../services/timeline/timelineStore';
-import type { MessageEntry } from '../../services/timeline/types';
+import type {
+  MessageEntry,
+  TimelineEntry,
+} from '../../services/timeline/types';
 import { listDraftSummaries } from '../composer/listDraftSummaries';
 
 /** One message and the notices of a sign-out, a new phone and its confirmation. */
@@ -25,6 +30,18 @@ export interface ChatPreview {
   readonly isPhoto?: boolean;
 }
 
+function prependCaseName(
+  session: Session,
+  entry: TimelineEntry,
+  text: string,
+): string {
+  if (entry.type === 'message' && !entry.caseId) {
+    return prependCardPatient(entry.content, text);
+  }
+  const caseName = findCaseName(session, entry);
+  return caseName ? formatReplyPreview(caseName, text) : text;
+}
+
 function getEntryPreview(
   session: Session,
   { previewEntry, kind }: ChatSummary,
@@ -35,7 +52,7 @@ function getEntryPreview(
   if (entry?.type !== 'message') {
     return {
       text: entry
-        ? describeNotice(entry.notice, session)
+        ? prependCaseName(session, entry, describeNotice(entry.notice, session))
         : chatsText.noMessages,
     };
   }
@@ -48,7 +65,7 @@ function getEntryPreview(
       unsentChange
         ? deliveryText.failedChangePrefixes[unsentChange]
         : chatsText.notSent,
-      preview,
+      prependCaseName(session, entry, preview),
     );
   }
   const writeTimePrefix = getWriteTimePrefix(entry);
@@ -56,12 +73,16 @@ function getEntryPreview(
   // The delivery mark identifies the user's own message.
   const hasSenderName = kind === 'group' && senderId !== session.userId;
   return {
-    text: hasSenderName
-      ? chatsText.formatPreviewWithSender(
-          session.names.getPersonName(senderId),
-          text,
-        )
-      : text,
+    text: prependCaseName(
+      session,
+      entry,
+      hasSenderName
+        ? chatsText.formatPreviewWithSender(
+            session.names.getPersonName(senderId),
+            text,
+          )
+        : text,
+    ),
     ...(writeTimePrefix && {
       prefix: { label: writeTimePrefix, tone: 'primary' },
     }),
@@ -132,7 +153,11 @@ function getChatPreview(session: Session, summary: ChatSummary): ChatPreview {
   if (undeliveredMessage) {
     return createFailurePreview(
       chatsText.notDelivered,
-      getMessagePreview(undeliveredMessage),
+      prependCaseName(
+        session,
+        undeliveredMessage,
+        getMessagePreview(undeliveredMessage),
+      ),
     );
   }
   if (summary.hasFailedMessage) {

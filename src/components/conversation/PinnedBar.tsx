@@ -2,6 +2,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { prependCardPatient } from '../../i18n/caseLabel';
 import { correctionText, pinText } from '../../i18n/messageActions';
 import { getMessagePreview } from '../../i18n/previews';
 import { listPinnedMessages } from '../../services/timeline/displayedSettings';
@@ -32,7 +33,10 @@ export function PinnedBar({ conversationId, onShowMessage }: PinnedBarProps) {
     session =>
       listPinnedMessages(session, conversationId).map(message => ({
         messageId: message.messageId,
-        preview: getMessagePreview(message),
+        preview: prependCardPatient(
+          message.content,
+          getMessagePreview(message),
+        ),
         labels: [
           message.edit && correctionText.edited,
           message.sharedBy &&

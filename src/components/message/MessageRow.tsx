@@ -2,6 +2,7 @@ import { type ComponentRef, useRef } from 'react';
 import { View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { caseText } from '../../i18n/cases';
 import { messageText } from '../../i18n/conversation';
 import { reactionText } from '../../i18n/messageActions';
 import { nameText } from '../../i18n/names';
@@ -58,6 +59,7 @@ export function MessageRow({
     isOutgoing ? nameText.you : senderName,
     getPrimaryText(message.content) || getMessagePreview(message),
     [
+      ...('isStale' in message.content ? [caseText.staleConclusion] : []),
       formatTime(message.sentAt),
       ...listWriteTimeNotes(message, formatTime),
     ].join('. '),

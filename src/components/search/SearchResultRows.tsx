@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { formatCaseLabel } from '../../i18n/caseLabel';
 import { nameText } from '../../i18n/names';
-import { searchText } from '../../i18n/search';
-import { getOwningCaseId } from '../../services/cases/caseStore';
+import { findCaseName } from '../../services/cases/caseName';
 import { getSearchableText } from '../../services/search/textMatching';
 import type { Session } from '../../services/session';
 import type { MessageEntry } from '../../services/timeline/types';
@@ -58,17 +58,15 @@ function describeSource(
   showsChat: boolean,
 ) {
   const { conversationId, senderId } = message;
-  const caseId = getOwningCaseId(message);
   const senderName = session.names.getPersonName(senderId);
   const senderLabel = senderId === session.userId ? nameText.you : senderName;
   const title = showsChat
     ? session.names.getChatTitle(conversationId)
     : senderLabel;
-  const caseTitle =
-    caseId && session.cases.getCaseTitle({ conversationId, caseId });
+  const caseName = findCaseName(session, message);
   const context = [
+    caseName && formatCaseLabel(caseName),
     senderLabel !== title && senderLabel,
-    caseTitle && searchText.formatCaseContext(caseTitle),
   ];
   return { senderName, title, context: context.filter(Boolean).join(' · ') };
 }
@@ -121,7 +119,7 @@ export const MessageResultRow = memo(function MessageResultRow({
             weight="600"
             tone="secondary"
             align="left"
-            numberOfLines={1}
+            numberOfLines={2}
           >
             {context}
           </AppText>

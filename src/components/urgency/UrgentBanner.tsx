@@ -3,14 +3,12 @@ import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { getCaseLabel } from '../../i18n/caseLabel';
 import { describeWriteTime } from '../../i18n/writeTime';
-import { getOwningCaseId } from '../../services/cases/caseStore';
 import { getLatestRevisionTimes } from '../../services/timeline/messageContent';
 import type { MessageEntry } from '../../services/timeline/types';
 import { pressScales, radii, sizes, spacing, useTheme } from '../../theme';
 import { AppText, CompactTextScope, PressableScale } from '../../ui';
+import { MessageCaseLabel } from '../cases/MessageCaseLabel';
 import { WarningNote } from '../message/WarningNote';
 
 const TONE_ICONS = { warning: Siren, danger: PhoneMissed };
@@ -41,12 +39,6 @@ export function UrgentBanner({
   const { text: color, tint } = useTheme().tones[tone];
   const { formatTime } = useDateFormatter();
   const Icon = TONE_ICONS[tone];
-  const { conversationId } = message;
-  const caseId = getOwningCaseId(message);
-  const caseLabel = useLiveQuery(
-    session => caseId && getCaseLabel(session, { conversationId, caseId }),
-    [caseId, conversationId],
-  );
   return (
     <CompactTextScope>
       <View
@@ -71,11 +63,11 @@ export function UrgentBanner({
               {title}
             </AppText>
           </View>
-          {caseLabel ? (
-            <AppText variant="subtitle" weight="700" numberOfLines={2}>
-              {caseLabel}
-            </AppText>
-          ) : null}
+          <MessageCaseLabel
+            messageRef={message}
+            variant="subtitle"
+            numberOfLines={2}
+          />
           <AppText variant="secondary" weight="500" numberOfLines={4}>
             {text}
           </AppText>
