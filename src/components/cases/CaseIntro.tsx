@@ -4,10 +4,12 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { caseFieldLabels, caseText } from '../../i18n/cases';
+import { describeWriteTime } from '../../i18n/writeTime';
 import { SBAR_FIELDS } from '../../services/cases/caseForm';
 import type { CaseRef } from '../../services/cases/caseStore';
 import { spacing } from '../../theme';
 import { AppText, Card, Notice } from '../../ui';
+import { WarningNote } from '../message/WarningNote';
 import { MessagePhotos } from '../photos/MessagePhotos';
 import { CaseConclusions } from './CaseConclusions';
 import { CaseIdentity } from './CaseIdentity';
@@ -37,6 +39,11 @@ export function CaseIntro(caseRef: CaseRef) {
                 )
               : caseText.formatSharedCopy(authorName)}
           </AppText>
+        )}
+        {card && (
+          <WarningNote
+            text={describeWriteTime(card, dateFormatter.formatTime)}
+          />
         )}
       </View>
       {status === 'unsent' && (

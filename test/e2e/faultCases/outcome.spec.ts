@@ -183,7 +183,7 @@ test('fault cases: a vote that arrives after the poll closed tells the voter', a
   await expect(chat.highlightedRow).toContainText('Thrombolyse bed 4?');
 });
 
-test('fault cases: a reply to an unsent case says that it waits for the case', async ({
+test('fault cases: a reply waits for its failed case and follows the retry', async ({
   pair: { alice, bob, conversationId },
   openPhone,
 }) => {
@@ -203,4 +203,16 @@ test('fault cases: a reply to an unsent case says that it waits for the case', a
     'Waits for the case, which failed to send',
   );
   expect(bob.listTexts(conversationId, caseId)).toEqual([]);
+
+  await chat.phone.advanceTime(6 * HOUR_MS);
+  await chat.phone.getButton('Back').click();
+  await chat.phone.getButton(/photo storage is full/).click();
+  await chat.phone.getButton('Try again').click();
+  await expect
+    .poll(() => bob.listTexts(conversationId, caseId))
+    .toEqual(['Give ceftriaxone 2 g']);
+  await openThread(chat.phone, 'Bed 2 rash');
+  await expect(chat.page.getByTestId('case-intro')).toContainText(
+    WRITTEN_EARLIER,
+  );
 });
