@@ -48,7 +48,10 @@ function insertDirectionMarks(children: ReactNode): ReactNode {
   );
 }
 
-/** Keeps a number whole and beside its unit, both where `numberOfLines` cuts the text and in mixed-direction text. */
+/**
+ * Keeps a number whole and beside its unit, both where `numberOfLines` cuts the text and in mixed-direction text.
+ * All text must be in `children`, at any depth: text that a nested component renders itself cannot be read.
+ */
 export function AppText({
   variant = 'body',
   tone = 'primary',

@@ -5,7 +5,7 @@ import { isolateSpans } from '../../services/timeline/isolateSpans';
 import type { TextSpan } from '../../services/timeline/textSpans';
 import { useTheme } from '../../theme';
 import { AppText, type AppTextProps } from '../../ui';
-import { SearchableText } from '../search/HighlightedText';
+import { useMatchHighlighter } from '../search/HighlightedText';
 
 type TextProps = Omit<AppTextProps, 'children'>;
 
@@ -16,6 +16,7 @@ export function SpanText({
 }: TextProps & { spans: readonly TextSpan[] }) {
   const { colors } = useTheme();
   const openLink = useOpenLink();
+  const highlightMatches = useMatchHighlighter();
   const emphasis = textProps.tone !== 'onAccent' && {
     color: colors.accentText,
   };
@@ -24,7 +25,7 @@ export function SpanText({
       {isolateSpans(spans).map((span, index) => {
         switch (span.kind) {
           case 'plain':
-            return <SearchableText key={index} text={span.text} />;
+            return highlightMatches(span.text);
           case 'mention':
             return (
               <Text
@@ -32,7 +33,7 @@ export function SpanText({
                 style={[styles.mention, emphasis]}
                 testID="mention"
               >
-                <SearchableText text={span.text} />
+                {highlightMatches(span.text)}
               </Text>
             );
           case 'link':
@@ -44,7 +45,7 @@ export function SpanText({
                 style={[styles.link, emphasis]}
               >
                 {/* No-break spaces keep a phone number on one line. */}
-                <SearchableText text={span.text.replace(/ /g, '\u00a0')} />
+                {highlightMatches(span.text.replace(/ /g, '\u00a0'))}
               </Text>
             );
         }

@@ -1,5 +1,5 @@
 import { useContext } from 'react';
-import { Text } from 'react-native';
+import { Text, type TextStyle } from 'react-native';
 import {
   createExcerpt,
   type ExcerptSegment,
@@ -15,11 +15,14 @@ interface HighlightedTextProps extends Omit<AppTextProps, 'children'> {
   terms: readonly string[];
 }
 
-function Segments({ segments }: { segments: readonly ExcerptSegment[] }) {
-  const styles = useStyles();
+/** Not a component, because `AppText` reads the text from its children. */
+function renderSegments(
+  segments: readonly ExcerptSegment[],
+  matchStyle: TextStyle,
+) {
   return segments.map((segment, index) =>
     segment.isMatch ? (
-      <Text key={index} style={styles.match} testID="search-highlight">
+      <Text key={index} style={matchStyle} testID="search-highlight">
         {segment.text}
       </Text>
     ) : (
@@ -34,21 +37,25 @@ export function HighlightedText({
   terms,
   ...textProps
 }: HighlightedTextProps) {
+  const styles = useStyles();
   return (
     <AppText align="left" {...textProps}>
-      <Segments segments={createExcerpt(text, terms)} />
+      {renderSegments(createExcerpt(text, terms), styles.match)}
     </AppText>
   );
 }
 
-/** The whole `text`, with the matches of the enclosing `SearchMatchScope` highlighted. Render it inside a text. */
-export function SearchableText({ text }: { text: string }) {
+/** Returns a function that highlights the matches of the enclosing `SearchMatchScope`, as children for a text. */
+export function useMatchHighlighter() {
   const { terms } = useContext(SearchMatchContext);
-  return terms.length === 0 ? (
-    text
-  ) : (
-    <Segments segments={splitAtMatches(text, findMatchRanges(text, terms))} />
-  );
+  const styles = useStyles();
+  return (text: string) =>
+    terms.length === 0
+      ? text
+      : renderSegments(
+          splitAtMatches(text, findMatchRanges(text, terms)),
+          styles.match,
+        );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

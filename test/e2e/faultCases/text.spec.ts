@@ -131,6 +131,9 @@ test('fault cases: a right-to-left name does not separate a dose from its unit',
     mentionedUserIds: [layla.userId],
   });
   expect(await getBubbleText('88%')).toMatch(/ 88%, please review$/);
+
+  await bob.sendText(conversationId, `Give ${ARABIC_NAME} 10 units`);
+  expect(await getBubbleText('10 units')).toMatch(/ 10 units$/);
 });
 
 test('fault cases: a pasted table arrives unchanged, and invisible text is not sent', async ({
