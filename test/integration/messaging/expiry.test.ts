@@ -254,6 +254,10 @@ test('an open or reopened case is kept, and expires a full period after it is re
     await syncDevices(conversationId, [alice, bob]);
     bob.readTimeline(conversationId);
     bob.readTimeline(conversationId, caseId);
+    await alice.waitForDeliveryState(
+      alice.listMessages(conversationId, caseId).at(-1)!,
+      'read',
+    );
   }
   await sendAndRead('text');
   await advanceTime(2 * DAY_MS);
