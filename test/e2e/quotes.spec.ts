@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { queueCase } from '../../dev/headless/clinical';
 import { expect, waitForStableScreen } from './support';
 import {
   appendNumberedHistory,
@@ -134,7 +134,9 @@ test('quotes: an original in another timeline opens that timeline at the message
   openPhone,
 }) => {
   const { composer } = alice.session;
-  const thread = { conversationId, caseId: randomUUID() };
+  const thread = await queueCase(alice, conversationId, {
+    title: 'Chest pain',
+  });
   const messageIds = Array.from({ length: 45 }, (_value, index) =>
     composer.sendText(thread, `Reply ${index}`),
   );
