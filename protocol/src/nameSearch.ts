@@ -1,14 +1,14 @@
 const LEADING_TITLES =
-  /^\s*(?:(?:dr[.\s]+med|dra?|prof|professor|mrs?|ms|miss|mx|sister)[.\s]+)+(?=[\p{L}\p{N}])/u;
+  /^\s*(?:(?:dr[.\s]+med|dra?|prof|professor|mrs?|ms|miss|mx|sister)[.\s]+)+(?=[\p{L}\p{N}])/iu;
 const TRAILING_TITLE = /(\S)\s*(?:先生|さん)\s*$/;
 
 /** The start of a syllable in a script whose names need no spaces. Folding decomposes Hangul, so it is the leading consonant there. */
 const UNSPACED_SYLLABLE =
   /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\u1100-\u1112]/gu;
 
-/** Removes a title such as "Dr", which profiles rarely hold, unless `foldedQuery` has no other word. */
-export function removeTitles(foldedQuery: string): string {
-  return foldedQuery.replace(LEADING_TITLES, '').replace(TRAILING_TITLE, '$1');
+/** Removes a title such as "Dr", which profiles rarely hold, unless `name` has no other word. */
+export function removeTitles(name: string): string {
+  return name.replace(LEADING_TITLES, '').replace(TRAILING_TITLE, '$1');
 }
 
 /** Writes a Chinese, Japanese or Korean name as one word: "山田 太郎" becomes "山田太郎". */

@@ -1,4 +1,4 @@
-import { foldSearchText, type Profile } from '@wardline/protocol';
+import { foldSearchText, type Profile, removeTitles } from '@wardline/protocol';
 import { compareByName, foldName } from '../contacts/contactSearch';
 import type { MessagingServices } from '../session';
 import type { MessageEntry } from '../timeline/types';
@@ -23,7 +23,6 @@ const HYPHENATED_SUFFIX = /^[-\u2010\u2011]\p{L}/u;
 /** A capitalised word, such as Smith or O’Neill, unless a number follows it, as in "Bed 4". */
 const FOLLOWING_SURNAME =
   /^ (?:\p{Lu}['’])?\p{Lu}\p{Ll}[\p{L}\p{M}]*(?![\p{L}\p{M}]| \p{N})/u;
-const NAME_TITLES = /^(?:(?:dr|prof|mrs?|ms|miss|mx|sister)\.? +)+/i;
 
 /** Omits the `@` of an email address. */
 function listMarkerIndexes(text: string): number[] {
@@ -41,11 +40,7 @@ function listMentionNames(people: readonly NamedPerson[]) {
     foldedName: foldSearchText(name),
   });
   const firstNames = people.map(({ userId, fullName }) =>
-    createName(
-      userId,
-      fullName.replace(NAME_TITLES, '').replace(/\s.*/, ''),
-      false,
-    ),
+    createName(userId, removeTitles(fullName).replace(/\s.*/, ''), false),
   );
   const nameCounts = new Map<string, number>();
   for (const { foldedName } of firstNames) {
