@@ -50,9 +50,11 @@ function formatBlock(heading: string, lines: Lines = []): string {
 }
 
 function formatPerson({ name, profession = 'other' }: SummaryPerson): string {
-  return profession === 'other'
+  const suffix = ` (${professionLabels[profession]})`;
+  // A namesake's name may end with the profession already.
+  return profession === 'other' || name.endsWith(suffix)
     ? isolateName(name)
-    : `${isolateName(name)} (${professionLabels[profession]})`;
+    : `${isolateName(name)}${suffix}`;
 }
 
 function formatWriteTime(

@@ -1,7 +1,6 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useAvailability } from '../../hooks/useAvailability';
 import { useSession } from '../../hooks/useServices';
-import { availabilityText } from '../../i18n/availability';
 import { spacing } from '../../theme';
 import { AppText, Card, IconTile } from '../../ui';
 import { AVAILABILITY_ICONS } from './availabilityIcons';

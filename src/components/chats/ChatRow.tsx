@@ -44,6 +44,7 @@ export const ChatRow = memo(function ChatRow({
   const styles = useStyles();
   const {
     title,
+    hasNameDetail,
     preview,
     lastActivityAt,
     unreadCount,
@@ -77,7 +78,7 @@ export const ChatRow = memo(function ChatRow({
             variant="chatTitle"
             weight={isUnread ? '800' : undefined}
             align="left"
-            numberOfLines={1}
+            numberOfLines={hasNameDetail ? undefined : 1}
             style={styles.title}
           >
             {title}

@@ -176,6 +176,7 @@ export function getChatRowContent(session: Session, conversationId: string) {
   const { lastActivityAt, unreadCount, mentionCount, isMuted, flags } = summary;
   return {
     title: session.names.getChatTitle(conversationId),
+    hasNameDetail: session.names.hasNameDetail(summary.peerId),
     preview: getChatPreview(session, summary),
     lastActivityAt,
     unreadCount,

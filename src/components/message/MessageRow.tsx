@@ -44,12 +44,13 @@ export function MessageRow({
   const bubbleRef = useRef<ComponentRef<typeof View>>(null);
   const entranceProgress = useEntranceProgress(message);
   const { actions, canReact, runAction } = useMenuActions(message, handlers);
-  const { isOutgoing, isGroup, senderName } = useLiveQuery(
+  const { isOutgoing, isGroup, senderName, hasNameDetail } = useLiveQuery(
     session => ({
       isOutgoing: senderId === session.userId,
       isGroup:
         session.conversations.getConversation(conversationId).kind === 'group',
       senderName: session.names.getPersonName(senderId),
+      hasNameDetail: session.names.hasNameDetail(senderId),
     }),
     [conversationId, senderId],
   );
@@ -102,7 +103,7 @@ export function MessageRow({
                 variant="badge"
                 weight="600"
                 tone="secondary"
-                numberOfLines={1}
+                numberOfLines={hasNameDetail ? undefined : 1}
                 maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
                 style={styles.senderName}
               >

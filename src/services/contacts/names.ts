@@ -70,6 +70,11 @@ export function createNames(
   return {
     getProfileName,
     getPersonName,
+    /** The detail ends the name, so a label must not truncate such a name to one line. */
+    hasNameDetail(userId: string | null): boolean {
+      const profile = userId && profiles.getProfile(userId);
+      return !!profile && getProfileName(profile) !== profile.fullName;
+    },
 
     getChatTitle(conversationId: string): string {
       const conversation = conversations.getConversation(conversationId);

@@ -1,6 +1,12 @@
-import { connectDevices, createGroup } from '../../../dev/headless/scenarios';
+import { queueCase } from '../../../dev/headless/clinical';
+import {
+  connectDevices,
+  createGroup,
+  syncDevices,
+} from '../../../dev/headless/scenarios';
 import { describeNotice } from '../../../src/i18n/notices';
 import { setUpTestDevices } from '../../support/testDevices';
+import { copySummary } from '../clinical/support';
 import { deleteAccount } from './support';
 
 const { createDevice } = setUpTestDevices();
@@ -69,6 +75,32 @@ test('equal profiles get the same account codes on every device, in titles and i
   await createGroup(viewer, 'Ward', namesakes);
   await namesakes[0].waitUntil(({ profiles }) => profiles.getProfile(userId));
   expect(listNames(namesakes[0])).toEqual(expectedNames);
+});
+
+test('a case summary gives each namesake its detail once', async () => {
+  const { viewer, namesakes } = await createNamesakes(
+    {},
+    { profession: 'nurse' },
+  );
+  const conversationId = await createGroup(viewer, 'Ward', namesakes);
+  const ref = await queueCase(viewer, conversationId, { title: 'Fall' });
+  await syncDevices(conversationId, [viewer, ...namesakes]);
+  namesakes.forEach(({ session }) => session.composer.sendText(ref, 'Seen'));
+  await syncDevices(conversationId, [viewer, ...namesakes]);
+  expect(
+    copySummary(viewer, ref)
+      .match(/Sam Lee( \(\w+\))*/g)
+      .sort(),
+  ).toEqual(['Sam Lee (Doctor)', 'Sam Lee (Nurse)']);
+
+  await namesakes[1].session.profiles.updateProfile({
+    fullName: 'Sam Lee',
+    profession: 'doctor',
+  });
+  await viewer.session.contacts.refreshContacts();
+  for (const namesake of namesakes) {
+    expect(copySummary(viewer, ref)).toContain(getCodeName(namesake));
+  }
 });
 
 test('a rename removes both details', async () => {
