@@ -1,7 +1,7 @@
-import { caseText } from '../../i18n/cases';
+import { formatShortCaseLabel } from '../../i18n/caseLabel';
 import { draftText } from '../../i18n/drafts';
 import { formatPreviewLine } from '../../i18n/previews';
-import { getCaseView } from '../../services/cases/caseView';
+import { getCaseName } from '../../services/cases/caseName';
 import type { Session } from '../../services/session';
 
 type DraftKind = keyof typeof draftText.labels;
@@ -16,8 +16,7 @@ export function listDraftSummaries(session: Session, conversationId: string) {
       const kind = (draftRef.formName ?? 'reply') as DraftKind;
       // A thread's text would not say which patient it is about.
       const text = caseId
-        ? (getCaseView(session, { conversationId, caseId }).title ??
-          caseText.deletedTitle)
+        ? formatShortCaseLabel(getCaseName(session, { conversationId, caseId }))
         : session.formDrafts.getFormDraft(draftRef)?.previewText;
       return {
         draftRef,
