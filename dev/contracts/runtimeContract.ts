@@ -1,6 +1,6 @@
 import { decodeUtf8, encodeUtf8 } from '@wardline/protocol';
 import { createDateFormatter } from '../../src/i18n/dateFormat';
-import { createLocalCalendar } from '../../src/services/time/localCalendar';
+import { createLocalCalendar } from '../../src/services/infrastructure/time/localCalendar';
 import { assertEqual } from './assertions';
 import type { Contract } from './contract';
 

@@ -1,4 +1,4 @@
-import { NOTES_CONVERSATION_ID } from '../../src/services/conversations/conversationStore';
+import { NOTES_CONVERSATION_ID } from '../../src/services/messaging/conversations/conversationStore';
 import type { HeadlessDevice } from '../headless/headlessDevice';
 import { registerDevice, type RegistrationServer } from '../headless/scenarios';
 import {

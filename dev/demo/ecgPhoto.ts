@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import type { PhotoEdit } from '../../src/services/media/photoEdits';
+import type { PhotoEdit } from '../../src/services/features/photos/photoEdits';
 
 // Lengths are millimetres of ECG paper, which runs at 25 mm/s and 10 mm/mV.
 const SCENE_SIZE = 190;

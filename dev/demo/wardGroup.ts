@@ -1,7 +1,7 @@
 import type { ReactionEmoji } from '@wardline/protocol';
-import { toggleVote } from '../../src/services/polls/polls';
-import { getMainTimeline } from '../../src/services/timeline/timelineStore';
-import type { MessageRef } from '../../src/services/timeline/types';
+import { toggleVote } from '../../src/services/features/polls/polls';
+import type { MessageRef } from '../../src/services/messaging/model/types';
+import { getMainTimeline } from '../../src/services/messaging/timeline/timelineStore';
 import { queueCase } from '../headless/clinical';
 import type { HeadlessDevice } from '../headless/headlessDevice';
 import { waitForPhoto } from '../headless/photos';

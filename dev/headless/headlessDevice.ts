@@ -2,14 +2,14 @@ import {
   createServices,
   type Services,
 } from '../../src/bootstrap/createServices';
+import type { Session } from '../../src/bootstrap/createSession';
 import type { Platform } from '../../src/platform';
-import type { DeliveryState } from '../../src/services/messaging/delivery';
-import { assertDefined } from '../../src/services/runtime/errors';
-import type { Session } from '../../src/services/session';
-import { getPrimaryText } from '../../src/services/timeline/messageContent';
-import { getMainTimeline } from '../../src/services/timeline/timelineStore';
-import type { MessageEntry } from '../../src/services/timeline/types';
-import type { SendOptions } from '../../src/services/messaging/composer';
+import { assertDefined } from '../../src/services/infrastructure/runtime/errors';
+import { getPrimaryText } from '../../src/services/messaging/model/messageContent';
+import type { MessageEntry } from '../../src/services/messaging/model/types';
+import type { DeliveryState } from '../../src/services/messaging/receipts/delivery';
+import type { SendOptions } from '../../src/services/messaging/sending/composer';
+import { getMainTimeline } from '../../src/services/messaging/timeline/timelineStore';
 import {
   createMemoryPlatform,
   type MemoryPlatform,

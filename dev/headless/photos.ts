@@ -1,7 +1,7 @@
 import type { PixelBuffer } from '../../src/platform';
-import type { PhotoEdit } from '../../src/services/media/photoEdits';
-import type { PhotoRef } from '../../src/services/media/photoRef';
-import { getMainTimeline } from '../../src/services/timeline/timelineStore';
+import type { PhotoEdit } from '../../src/services/features/photos/photoEdits';
+import type { PhotoRef } from '../../src/services/messaging/attachments/attachmentRef';
+import { getMainTimeline } from '../../src/services/messaging/timeline/timelineStore';
 import { jpegImageCodec } from '../standIns/jpegImageCodec';
 import type { HeadlessDevice } from './headlessDevice';
 

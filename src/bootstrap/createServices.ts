@@ -2,14 +2,14 @@ import type { AppConfig } from '../config/appConfig';
 import { nameFormatter } from '../i18n/names';
 import type { AppLifecycleState, Platform, Unsubscribe } from '../platform';
 import { createAppStore } from '../redux/store';
-import { createApiClient } from '../services/api/apiClient';
-import { createRegistration } from '../services/auth/registration';
-import { createSessionManager } from '../services/auth/sessionManager';
-import { createSignOutQueue } from '../services/auth/signOutQueue';
-import { createAppLock } from '../services/lock/appLock';
-import { createPinVerifier } from '../services/lock/pinVerifier';
-import { createDeviceSecrets } from '../services/storage/deviceSecrets';
-import { createInstallation } from '../services/storage/installation';
+import { createRegistration } from '../services/account/auth/registration';
+import { createSessionManager } from '../services/account/auth/sessionManager';
+import { createSignOutQueue } from '../services/account/auth/signOutQueue';
+import { createAppLock } from '../services/account/lock/appLock';
+import { createPinVerifier } from '../services/account/lock/pinVerifier';
+import { createApiClient } from '../services/infrastructure/api/apiClient';
+import { createDeviceSecrets } from '../services/infrastructure/storage/deviceSecrets';
+import { createInstallation } from '../services/infrastructure/storage/installation';
 
 /** The composition root. Nothing touches the device or the network until `startServices`. */
 export function createServices(devicePlatform: Platform, config: AppConfig) {

@@ -1,6 +1,6 @@
 import { getErrorText } from '../i18n/errors';
 import { memberText } from '../i18n/groups';
-import { getRejectedUserIds } from '../services/groups/admitEligibleUsers';
+import { getRejectedUserIds } from '../services/features/groups/admitEligibleUsers';
 import { useLiveQuery } from './useLiveQuery';
 
 /** Names the people whom `error` kept out of a group. Any other error has its usual text. */

@@ -1,6 +1,6 @@
 import type { Availability, Profile } from '@wardline/protocol';
+import type { Session } from '../bootstrap/createSession';
 import { availabilityText } from '../i18n/availability';
-import type { Session } from '../services/session';
 import { useDateFormatter } from './useDateFormatter';
 import { useLiveQuery } from './useLiveQuery';
 

@@ -1,4 +1,4 @@
-import { canWriteInChat } from '../services/messaging/sendRestriction';
+import { canWriteInChat } from '../services/messaging/conversations/sendRestriction';
 import { useLiveQuery } from './useLiveQuery';
 
 export function useCanWrite(conversationId: string): boolean {

@@ -1,6 +1,12 @@
-import { type CaseName, getCaseName } from '../services/cases/caseName';
-import type { CaseRef } from '../services/cases/caseStore';
-import { type CaseView, getCaseView } from '../services/cases/caseView';
+import {
+  type CaseName,
+  getCaseName,
+} from '../services/features/cases/caseName';
+import type { CaseRef } from '../services/features/cases/caseStore';
+import {
+  type CaseView,
+  getCaseView,
+} from '../services/features/cases/caseView';
 import { useLiveQuery } from './useLiveQuery';
 
 export function useCaseView({ conversationId, caseId }: CaseRef): CaseView {

@@ -1,7 +1,7 @@
+import type { Session } from '../bootstrap/createSession';
 import { conversationText } from '../i18n/conversation';
 import { describeProfile } from '../i18n/names';
-import type { Session } from '../services/session';
-import type { TimelineRef } from '../services/timeline/types';
+import type { TimelineRef } from '../services/messaging/model/types';
 import { useLiveQuery } from './useLiveQuery';
 
 function getSubtitle(

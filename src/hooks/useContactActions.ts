@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Contact, Profile } from '@wardline/protocol';
+import type { Session } from '../bootstrap/createSession';
 import { type ContactActionText, contactActionText } from '../i18n/contacts';
-import { assertDefined } from '../services/runtime/errors';
-import type { Session } from '../services/session';
+import { assertDefined } from '../services/infrastructure/runtime/errors';
 import {
   type ButtonProps,
   type ConfirmationOptions,

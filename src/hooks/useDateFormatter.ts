@@ -1,5 +1,5 @@
 import { createDateFormatter, type DateFormatter } from '../i18n/dateFormat';
-import type { LocalTime } from '../services/time/trackLocalTime';
+import type { LocalTime } from '../services/infrastructure/time/trackLocalTime';
 import { useLocalTime } from './useLocalTime';
 
 /** Building an `Intl.DateTimeFormat` is slow, so all rows share one formatter. */

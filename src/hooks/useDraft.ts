@@ -5,8 +5,8 @@ import {
 } from '@wardline/protocol';
 import { useState } from 'react';
 import { composerText } from '../i18n/conversation';
-import type { Draft } from '../services/messaging/drafts';
-import type { TimelineRef } from '../services/timeline/types';
+import type { Draft } from '../services/messaging/drafts/drafts';
+import type { TimelineRef } from '../services/messaging/model/types';
 import { useLiveQuery } from './useLiveQuery';
 import { useSession } from './useServices';
 

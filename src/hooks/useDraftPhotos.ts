@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import type { PhotoDraft } from '../services/media/photoRenderer';
-import type { DraftFile } from '../services/messaging/draftFiles';
-import { assertDefined } from '../services/runtime/errors';
+import type { PhotoDraft } from '../services/features/photos/photoRenderer';
+import { assertDefined } from '../services/infrastructure/runtime/errors';
+import type { DraftFile } from '../services/messaging/drafts/draftFiles';
 import { showErrorToast } from './errorToasts';
 import { useSession } from './useServices';
 

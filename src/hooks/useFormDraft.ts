@@ -1,7 +1,7 @@
 import { trimInput } from '@wardline/protocol';
 import { useRef, useState } from 'react';
-import type { DraftRef } from '../services/messaging/draftIndex';
-import type { FormValues } from '../services/messaging/formDrafts';
+import type { DraftRef } from '../services/messaging/drafts/draftIndex';
+import type { FormValues } from '../services/messaging/drafts/formDrafts';
 import { useSession } from './useServices';
 
 interface FormDraftOptions<Values> {

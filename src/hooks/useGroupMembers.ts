@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { MINUTE_MS } from '@wardline/protocol';
-import { listGroupMembers } from '../services/groups/groupMembers';
+import { listGroupMembers } from '../services/features/groups/groupMembers';
 import { useLiveQuery } from './useLiveQuery';
 import { useSession } from './useServices';
 

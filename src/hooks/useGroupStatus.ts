@@ -1,4 +1,4 @@
-import { getGroupStatus } from '../services/groups/groupMembers';
+import { getGroupStatus } from '../services/features/groups/groupMembers';
 import { useLiveQuery } from './useLiveQuery';
 
 export function useGroupStatus(conversationId: string) {

@@ -1,5 +1,5 @@
 import type { MessageAction } from '@wardline/protocol';
-import type { MessageRef } from '../services/timeline/types';
+import type { MessageRef } from '../services/messaging/model/types';
 import { useLiveQuery } from './useLiveQuery';
 
 /** A queued action is already applied on screen, although no colleague has received it. */

@@ -5,7 +5,7 @@ import {
   listLibraryEntries,
   listRecentLibraryEntries,
   prefetchCases,
-} from '../services/cases/caseLibrary';
+} from '../services/features/cases/caseLibrary';
 import { useLiveQuery } from './useLiveQuery';
 import { useSession } from './useServices';
 

@@ -1,5 +1,5 @@
 import { type DependencyList, useMemo, useSyncExternalStore } from 'react';
-import type { Session } from '../services/session';
+import type { Session } from '../bootstrap/createSession';
 import { useSession } from './useServices';
 
 /**

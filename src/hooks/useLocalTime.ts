@@ -1,4 +1,4 @@
-import type { LocalTime } from '../services/time/trackLocalTime';
+import type { LocalTime } from '../services/infrastructure/time/trackLocalTime';
 import { useLiveQuery } from './useLiveQuery';
 
 export function useLocalTime(): LocalTime {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { memberText } from '../i18n/groups';
-import type { GroupMember } from '../services/groups/groupMembers';
+import type { GroupMember } from '../services/features/groups/groupMembers';
 import { useConfirmedMutation } from './useConfirmedMutation';
 import { useSession } from './useServices';
 

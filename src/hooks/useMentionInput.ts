@@ -5,8 +5,8 @@ import {
   insertMention,
   resolveMemberMentions,
   type TextRange,
-} from '../services/mentions/mentions';
-import type { Draft } from '../services/messaging/drafts';
+} from '../services/features/mentions/mentions';
+import type { Draft } from '../services/messaging/drafts/drafts';
 import { useSession } from './useServices';
 
 /** Keeps a draft's mentions consistent with its text, and tracks the name being typed after an `@`. */

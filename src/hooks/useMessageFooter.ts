@@ -1,9 +1,9 @@
 import isEqual from 'fast-deep-equal';
+import type { Session } from '../bootstrap/createSession';
 import { deliveryText, describeUnsentChange } from '../i18n/delivery';
-import type { DeliveryStatus } from '../services/messaging/delivery';
-import type { Session } from '../services/session';
-import type { MessageRowData } from '../services/timeline/timelineRows';
-import type { MessageEntry } from '../services/timeline/types';
+import type { MessageEntry } from '../services/messaging/model/types';
+import type { DeliveryStatus } from '../services/messaging/receipts/delivery';
+import type { MessageRowData } from '../services/messaging/timelineView/timelineRows';
 import { useLiveQuery } from './useLiveQuery';
 
 const MAX_READER_COUNT = 5;

@@ -4,8 +4,8 @@ import {
   type MessageSearch,
   type SearchProgress,
   startMessageSearch,
-} from '../services/search/messageSearch';
-import { parseSearchTerms } from '../services/search/textMatching';
+} from '../services/features/search/messageSearch';
+import { parseSearchTerms } from '../services/features/search/textMatching';
 import { useLiveQuery } from './useLiveQuery';
 import { useSession } from './useServices';
 

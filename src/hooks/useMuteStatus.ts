@@ -1,5 +1,5 @@
 import { muteText } from '../i18n/chatInfo';
-import { MUTED_INDEFINITELY } from '../services/messaging/chatList';
+import { MUTED_INDEFINITELY } from '../services/messaging/conversationList/chatList';
 import { useDateFormatter } from './useDateFormatter';
 import { useLiveQuery } from './useLiveQuery';
 

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import type { Person } from '../services/groups/groupMembers';
-import { setListMembership } from '../services/runtime/lists';
+import type { Person } from '../services/features/groups/groupMembers';
+import { setListMembership } from '../services/infrastructure/runtime/lists';
 
 /** A selection among `people`, in the order chosen. A person who leaves `people` leaves the selection too. */
 export function usePeopleSelection(people: readonly Person[]) {

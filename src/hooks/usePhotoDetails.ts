@@ -2,9 +2,9 @@ import { formatCaseLabel } from '../i18n/caseLabel';
 import { nameText } from '../i18n/names';
 import { photoText } from '../i18n/photos';
 import { formatPreviewLine } from '../i18n/previews';
-import { findCaseName } from '../services/cases/caseName';
-import type { PhotoRef } from '../services/media/photoRef';
-import { getPrimaryText } from '../services/timeline/messageContent';
+import { findCaseName } from '../services/features/cases/caseName';
+import type { PhotoRef } from '../services/messaging/attachments/attachmentRef';
+import { getPrimaryText } from '../services/messaging/model/messageContent';
 import { useDateFormatter } from './useDateFormatter';
 import { useLiveQuery } from './useLiveQuery';
 

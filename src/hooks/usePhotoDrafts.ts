@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { reviewText } from '../i18n/photos';
-import type { PhotoEdit } from '../services/media/photoEdits';
-import type { PhotoRef } from '../services/media/photoRef';
+import type { PhotoEdit } from '../services/features/photos/photoEdits';
 import {
   ImageDecodeError,
   type PhotoDraft,
-} from '../services/media/photoRenderer';
+} from '../services/features/photos/photoRenderer';
+import type { PhotoRef } from '../services/messaging/attachments/attachmentRef';
 import type { PhotoFlowInput, PhotoSource } from './usePhotoFlow';
 import { useSession } from './useServices';
 

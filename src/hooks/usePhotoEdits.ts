@@ -1,7 +1,10 @@
 import pLimit from 'p-limit';
 import { useEffect, useState } from 'react';
-import { isGeometryEdit, type PhotoEdit } from '../services/media/photoEdits';
-import type { PhotoDraft } from '../services/media/photoRenderer';
+import {
+  isGeometryEdit,
+  type PhotoEdit,
+} from '../services/features/photos/photoEdits';
+import type { PhotoDraft } from '../services/features/photos/photoRenderer';
 import { useSession } from './useServices';
 
 /** Edits are accepted at once and rendered in the background. `draft` is the latest result: exactly what would be sent. */

@@ -1,7 +1,7 @@
-import type { PhotoRef } from '../services/media/photoRef';
-import type { PhotoDraft } from '../services/media/photoRenderer';
-import { assertDefined } from '../services/runtime/errors';
-import type { TimelineRef } from '../services/timeline/types';
+import type { PhotoDraft } from '../services/features/photos/photoRenderer';
+import { assertDefined } from '../services/infrastructure/runtime/errors';
+import type { PhotoRef } from '../services/messaging/attachments/attachmentRef';
+import type { TimelineRef } from '../services/messaging/model/types';
 import { useMainNavigation } from './useMainNavigation';
 
 export type PhotoSource = 'camera' | 'vault' | 'gallery';

@@ -1,12 +1,12 @@
 import { useEffect, useMemo, useState } from 'react';
-import { decodePreview } from '../services/media/media';
-import type { DownloadStatus } from '../services/media/photoDownloader';
-import type { PhotoVariant } from '../services/media/photoFiles';
+import { decodePreview } from '../services/features/photos/media';
+import type { DownloadStatus } from '../services/messaging/attachments/attachmentDownloader';
+import type { PhotoVariant } from '../services/messaging/attachments/attachmentFiles';
 import {
   getPhotoKey,
   parsePhotoKey,
   type PhotoRef,
-} from '../services/media/photoRef';
+} from '../services/messaging/attachments/attachmentRef';
 import { useAppSelector } from './useAppSelector';
 import { useLiveQuery } from './useLiveQuery';
 import { useSession } from './useServices';

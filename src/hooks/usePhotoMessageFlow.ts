@@ -1,10 +1,10 @@
 import { formatCaseLabel } from '../i18n/caseLabel';
 import { reviewText } from '../i18n/photos';
-import { getCaseName } from '../services/cases/caseName';
-import { NOTES_CONVERSATION_ID } from '../services/conversations/conversationStore';
-import { resolveMemberMentions } from '../services/mentions/mentions';
-import { type Draft, EMPTY_DRAFT } from '../services/messaging/drafts';
-import type { TimelineRef } from '../services/timeline/types';
+import { getCaseName } from '../services/features/cases/caseName';
+import { resolveMemberMentions } from '../services/features/mentions/mentions';
+import { NOTES_CONVERSATION_ID } from '../services/messaging/conversations/conversationStore';
+import { type Draft, EMPTY_DRAFT } from '../services/messaging/drafts/drafts';
+import type { TimelineRef } from '../services/messaging/model/types';
 import { type PhotoFlowInput, usePhotoFlow } from './usePhotoFlow';
 import { useSession } from './useServices';
 

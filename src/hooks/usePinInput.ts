@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { getErrorText } from '../i18n/errors';
-import { PIN_LENGTH } from '../services/lock/pinVerifier';
+import { PIN_LENGTH } from '../services/account/lock/pinVerifier';
 import type { PinStatus } from '../ui';
 import { useServices } from './useServices';
 

@@ -6,7 +6,7 @@ import {
   createProfileDraft,
   parseProfileDraft,
   type ProfileDraft,
-} from '../services/auth/profileDraft';
+} from '../services/account/auth/profileDraft';
 
 /** Field errors appear after the first submission, and then follow each edit. */
 export function useProfileForm(

@@ -1,8 +1,8 @@
 import { prependCardPatient } from '../i18n/caseLabel';
 import { getMessagePreview } from '../i18n/previews';
-import { listPhotoRefs } from '../services/media/photoRef';
-import { getPhotos } from '../services/timeline/messageContent';
-import type { MessageEntry } from '../services/timeline/types';
+import { listPhotoRefs } from '../services/messaging/attachments/attachmentRef';
+import { getPhotos } from '../services/messaging/model/messageContent';
+import type { MessageEntry } from '../services/messaging/model/types';
 import { useLiveQuery } from './useLiveQuery';
 
 /** What a quote shows in a bubble and in the reply bar. Null when the original is unavailable. */

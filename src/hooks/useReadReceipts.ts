@@ -1,6 +1,6 @@
 import { useContext, useEffect } from 'react';
-import type { TimelineItem } from '../services/timeline/timelineReader';
-import type { TimelineRef } from '../services/timeline/types';
+import type { TimelineRef } from '../services/messaging/model/types';
+import type { TimelineItem } from '../services/messaging/timelineView/timelineReader';
 import { BeneathOverlayContext } from '../ui';
 import { useIsScreenActive } from './useIsScreenActive';
 import { useLiveQuery } from './useLiveQuery';

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import type { Services } from '../bootstrap/createServices';
-import { assertDefined } from '../services/runtime/errors';
-import type { Session } from '../services/session';
+import type { Session } from '../bootstrap/createSession';
+import { assertDefined } from '../services/infrastructure/runtime/errors';
 
 export const ServicesContext = createContext<Services | null>(null);
 export const ActiveSessionContext = createContext<Session | null>(null);

@@ -1,5 +1,5 @@
-import { findMentions } from '../services/mentions/mentions';
-import { splitTextSpans } from '../services/timeline/textSpans';
+import { findMentions } from '../services/features/mentions/mentions';
+import { splitTextSpans } from '../services/features/text/textSpans';
 import { useLiveQuery } from './useLiveQuery';
 
 /** The links, phone numbers and mentions in `text`. */

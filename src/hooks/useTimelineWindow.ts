@@ -1,16 +1,16 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import type { TimelineRef } from '../services/messaging/model/types';
 import {
   buildTimelineRows,
   type UnreadBoundary,
-} from '../services/timeline/timelineRows';
+} from '../services/messaging/timelineView/timelineRows';
 import {
   addNewerPage,
   addOlderPage,
   createWindowAround,
   fitWindow,
   readWindow,
-} from '../services/timeline/timelineWindow';
-import type { TimelineRef } from '../services/timeline/types';
+} from '../services/messaging/timelineView/timelineWindow';
 import { useLiveQuery } from './useLiveQuery';
 import { useLocalTime } from './useLocalTime';
 import { useSession } from './useServices';

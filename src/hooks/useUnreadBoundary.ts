@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
-import type { Session } from '../services/session';
-import type { UnreadBoundary } from '../services/timeline/timelineRows';
-import type { TimelineRef } from '../services/timeline/types';
+import type { Session } from '../bootstrap/createSession';
+import type { TimelineRef } from '../services/messaging/model/types';
+import type { UnreadBoundary } from '../services/messaging/timelineView/timelineRows';
 import { useIsScreenActive } from './useIsScreenActive';
 import { useLiveQuery } from './useLiveQuery';
 import { useSession } from './useServices';

@@ -1,5 +1,5 @@
-import type { CaseName } from '../services/cases/caseName';
-import type { MessageContent } from '../services/timeline/types';
+import type { CaseName } from '../services/features/cases/caseName';
+import type { MessageContent } from '../services/messaging/model/types';
 import { caseText } from './cases';
 import { isolateName } from './common';
 

@@ -1,13 +1,13 @@
-import { SBAR_FIELDS } from '../services/cases/caseForm';
-import type { CaseSummary } from '../services/cases/caseSummary';
+import { SBAR_FIELDS } from '../services/features/cases/caseForm';
+import type { CaseSummary } from '../services/features/cases/caseSummary';
 import type {
   SummaryContent,
   SummaryEntry,
   SummaryMessage,
   SummaryPerson,
   SummaryRevision,
-} from '../services/cases/summaryEntries';
-import type { LocalCalendar } from '../services/time/localCalendar';
+} from '../services/features/cases/summaryEntries';
+import type { LocalCalendar } from '../services/infrastructure/time/localCalendar';
 import { caseFieldLabels, caseText } from './cases';
 import { formatCount, formatNameList, isolateName } from './common';
 import { reactionText } from './messageActions';

@@ -1,6 +1,9 @@
 import { MAX_TAG_COUNT, MAX_TAG_LENGTH } from '@wardline/protocol';
-import type { CaseField } from '../services/cases/caseForm';
-import type { CaseAction, CaseStatus } from '../services/cases/caseView';
+import type { CaseField } from '../services/features/cases/caseForm';
+import type {
+  CaseAction,
+  CaseStatus,
+} from '../services/features/cases/caseView';
 import { formatCount, isolateName } from './common';
 
 export const caseFieldLabels: Readonly<Record<CaseField, string>> = {

@@ -1,4 +1,4 @@
-import type { ChatDeletionRefusal } from '../services/messaging/chatDeletion';
+import type { ChatDeletionRefusal } from '../services/features/chatDeletion/chatDeletion';
 import { formatCount } from './common';
 
 export const chatListText = {

@@ -1,6 +1,6 @@
-import type { SocketStatus } from '../services/socket/socketClient';
+import type { SocketStatus } from '../services/infrastructure/socket/socketClient';
+import { hasRightToLeftText } from '../text/textDirection';
 import { formatCount, isolateName } from './common';
-import { hasRightToLeftText } from './textDirection';
 
 export const chatsText = {
   heading: 'Wardline chats',

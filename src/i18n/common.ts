@@ -1,4 +1,4 @@
-import { hasRightToLeftText, LEFT_TO_RIGHT_MARK } from './textDirection';
+import { hasRightToLeftText, LEFT_TO_RIGHT_MARK } from '../text/textDirection';
 
 /** `formatCount(2, 'member')` is "2 members". */
 export function formatCount(

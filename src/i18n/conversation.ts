@@ -1,5 +1,5 @@
 import { MAX_TEXT_LENGTH } from '@wardline/protocol';
-import type { SendRestriction } from '../services/messaging/sendRestriction';
+import type { SendRestriction } from '../services/messaging/conversations/sendRestriction';
 import { formatCount, isolateName } from './common';
 
 const formatUnreadCount = (count: number) =>

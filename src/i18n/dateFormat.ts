@@ -1,4 +1,4 @@
-import type { LocalTime } from '../services/time/trackLocalTime';
+import type { LocalTime } from '../services/infrastructure/time/trackLocalTime';
 import { commonText } from './common';
 
 const DAYS_PER_WEEK = 7;

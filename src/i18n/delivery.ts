@@ -1,8 +1,8 @@
+import type { SendFailure } from '../services/messaging/outbox/outbox';
 import type {
   DeliveryState,
   DeliveryStatus,
-} from '../services/messaging/delivery';
-import type { SendFailure } from '../services/messaging/outbox';
+} from '../services/messaging/receipts/delivery';
 import { isolateName } from './common';
 
 export const deliveryText = {

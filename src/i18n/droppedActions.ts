@@ -1,4 +1,7 @@
-import type { DroppedAction, DropReason } from '../services/timeline/types';
+import type {
+  DroppedAction,
+  DropReason,
+} from '../services/messaging/model/types';
 
 export const droppedActionText = {
   titles: {

@@ -1,5 +1,5 @@
 import { type ErrorCode, ProtocolError } from '@wardline/protocol';
-import { NetworkError } from '../services/runtime/errors';
+import { NetworkError } from '../services/infrastructure/runtime/errors';
 
 const UNVERIFIED_CHANGE_TEXT =
   'That change couldn’t be verified, so it wasn’t made. Try again.';

@@ -1,5 +1,5 @@
 import type { BiometryKind } from '../platform';
-import type { PinResult } from '../services/lock/pinVerifier';
+import type { PinResult } from '../services/account/lock/pinVerifier';
 import { formatCount } from './common';
 
 export const lockText = {

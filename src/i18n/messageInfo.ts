@@ -1,4 +1,4 @@
-import type { RecipientState } from '../services/messaging/delivery';
+import type { RecipientState } from '../services/messaging/receipts/delivery';
 
 const SECTION_TITLES: Record<RecipientState, string> = {
   not_delivered: 'Not delivered',

@@ -1,6 +1,6 @@
 import type { Profession, Profile } from '@wardline/protocol';
-import type { NameDetail } from '../services/contacts/nameDetail';
-import type { NameFormatter } from '../services/contacts/names';
+import type { NameDetail } from '../services/account/contacts/nameDetail';
+import type { NameFormatter } from '../services/messaging/conversations/names';
 import { presenceText } from './availability';
 
 export const professionLabels: Readonly<Record<Profession, string>> = {

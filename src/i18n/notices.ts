@@ -1,9 +1,9 @@
 import type { ExpiryDays, SuspensionReason } from '@wardline/protocol';
-import type { Session } from '../services/session';
-import type { Notice } from '../services/timeline/types';
+import type { Session } from '../bootstrap/createSession';
+import type { Notice } from '../services/messaging/model/types';
 import { formatCount, formatNameList, isolateName } from './common';
-import { memberText } from './groups';
 import { droppedActionText } from './droppedActions';
+import { memberText } from './groups';
 
 const SUSPENSION_TEXT: Record<SuspensionReason, string> = {
   reregistered: 'registered on a new phone',

@@ -1,6 +1,6 @@
-import { getCaseName } from '../services/cases/caseName';
-import type { Banner } from '../services/notifications/notifications';
-import type { Session } from '../services/session';
+import type { Session } from '../bootstrap/createSession';
+import { getCaseName } from '../services/features/cases/caseName';
+import type { Banner } from '../services/features/notifications/notifications';
 import { formatCaseLabel, prependCardPatient } from './caseLabel';
 import { chatsText } from './chats';
 import { commonText, isolateName } from './common';

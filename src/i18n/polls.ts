@@ -2,7 +2,7 @@ import {
   MAX_POLL_OPTION_LENGTH,
   MAX_POLL_QUESTION_LENGTH,
 } from '@wardline/protocol';
-import type { OptionTally } from '../services/polls/polls';
+import type { OptionTally } from '../services/features/polls/polls';
 import { caseFormText } from './cases';
 import { formatCount } from './common';
 import { professionLabels } from './names';

@@ -1,6 +1,9 @@
-import type { MessageContent, MessageEntry } from '../services/timeline/types';
+import type {
+  MessageContent,
+  MessageEntry,
+} from '../services/messaging/model/types';
+import { truncateText } from '../text/truncation';
 import { formatCount } from './common';
-import { truncateText } from './truncation';
 
 const MAX_PREVIEW_LENGTH = 160;
 

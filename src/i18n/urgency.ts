@@ -1,5 +1,5 @@
-import type { AcknowledgementState } from '../services/urgency/acknowledgements';
-import type { SenderAlertKind } from '../services/urgency/senderAlerts';
+import type { AcknowledgementState } from '../services/features/urgency/acknowledgements';
+import type { SenderAlertKind } from '../services/features/urgency/senderAlerts';
 
 const NOT_ALERTED_ADVICE = 'They have not been alerted. Phone them.';
 

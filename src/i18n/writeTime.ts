@@ -1,6 +1,9 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@wardline/protocol';
-import { getLatestRevisionTimes } from '../services/timeline/messageContent';
-import type { MessageEntry, RevisionTimes } from '../services/timeline/types';
+import { getLatestRevisionTimes } from '../services/messaging/model/messageContent';
+import type {
+  MessageEntry,
+  RevisionTimes,
+} from '../services/messaging/model/types';
 
 export const writeTimeText = {
   formatMessage: (time: string, delay: string) =>

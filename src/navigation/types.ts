@@ -1,9 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CountryCode } from 'libphonenumber-js';
-import type { CaseRef } from '../services/cases/caseStore';
-import type { PhotoRef } from '../services/media/photoRef';
-import type { MessageRef, TimelineRef } from '../services/timeline/types';
+import type { CaseRef } from '../services/features/cases/caseStore';
+import type { PhotoRef } from '../services/messaging/attachments/attachmentRef';
+import type {
+  MessageRef,
+  TimelineRef,
+} from '../services/messaging/model/types';
 
 export type TabParamList = {
   Chats: undefined;

@@ -6,8 +6,8 @@ import {
 import isEqual from 'fast-deep-equal';
 import { useEffect, useState } from 'react';
 import { useAppSelector } from '../hooks/useAppSelector';
-import type { Banner } from '../services/notifications/notifications';
-import type { TimelineRef } from '../services/timeline/types';
+import type { Banner } from '../services/features/notifications/notifications';
+import type { TimelineRef } from '../services/messaging/model/types';
 import type { MainStackParamList } from './types';
 
 export type MainNavigationRef = NavigationContainerRef<MainStackParamList>;

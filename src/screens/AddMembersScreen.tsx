@@ -10,7 +10,7 @@ import { chatsText } from '../i18n/chats';
 import { memberText } from '../i18n/groups';
 import { closeSavedScreen } from '../navigation/closeSavedScreen';
 import type { MainScreenProps } from '../navigation/types';
-import { listAddablePeople } from '../services/groups/groupMembers';
+import { listAddablePeople } from '../services/features/groups/groupMembers';
 import { Screen, showToast, StackHeader } from '../ui';
 
 export function AddMembersScreen({

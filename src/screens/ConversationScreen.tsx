@@ -23,9 +23,9 @@ import { UrgentBanners } from '../components/urgency/UrgentBanners';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
 import type { MainScreenProps } from '../navigation/types';
-import { getReadOnlyReason } from '../services/messaging/sendRestriction';
-import { getTimelineId } from '../services/timeline/timelineStore';
-import type { TimelineRef } from '../services/timeline/types';
+import { getReadOnlyReason } from '../services/messaging/conversations/sendRestriction';
+import type { TimelineRef } from '../services/messaging/model/types';
+import { getTimelineId } from '../services/messaging/timeline/timelineStore';
 import { CompactTextScope, Screen } from '../ui';
 
 type ConversationScreenProps = MainScreenProps<'Conversation'>;

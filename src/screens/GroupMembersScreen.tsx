@@ -9,7 +9,7 @@ import { chatInfoText } from '../i18n/chatInfo';
 import { conversationText } from '../i18n/conversation';
 import { memberText } from '../i18n/groups';
 import type { MainScreenProps } from '../navigation/types';
-import { filterPeople } from '../services/groups/groupMembers';
+import { filterPeople } from '../services/features/groups/groupMembers';
 import { Screen, StackHeader } from '../ui';
 
 export function GroupMembersScreen({

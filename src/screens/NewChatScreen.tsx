@@ -18,7 +18,7 @@ import { groupText } from '../i18n/groups';
 import { inviteText } from '../i18n/invites';
 import { describeProfile, nameText } from '../i18n/names';
 import type { MainScreenProps } from '../navigation/types';
-import { NOTES_CONVERSATION_ID } from '../services/conversations/conversationStore';
+import { NOTES_CONVERSATION_ID } from '../services/messaging/conversations/conversationStore';
 import { spacing } from '../theme';
 import {
   Card,

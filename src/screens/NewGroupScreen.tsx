@@ -6,8 +6,8 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GroupNameField } from '../components/groups/GroupNameField';
 import { NobodyToAdd } from '../components/groups/NobodyToAdd';
-import { PeoplePicker } from '../components/people/PeoplePicker';
 import { getPersonRowProps } from '../components/people/getPersonRowProps';
+import { PeoplePicker } from '../components/people/PeoplePicker';
 import { useAdmissionErrorText } from '../hooks/useAdmissionErrorText';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useLiveQuery } from '../hooks/useLiveQuery';
@@ -19,8 +19,8 @@ import { conversationText } from '../i18n/conversation';
 import { groupText } from '../i18n/groups';
 import { nameText } from '../i18n/names';
 import type { MainScreenProps } from '../navigation/types';
-import { listAddablePeople } from '../services/groups/groupMembers';
-import { getGroupTitleError } from '../services/groups/groupTitle';
+import { listAddablePeople } from '../services/features/groups/groupMembers';
+import { getGroupTitleError } from '../services/features/groups/groupTitle';
 import { spacing } from '../theme';
 import {
   Avatar,

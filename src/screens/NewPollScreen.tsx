@@ -13,7 +13,7 @@ import {
   MIN_POLL_OPTION_COUNT,
   parsePollForm,
   type PollFieldError,
-} from '../services/polls/pollForm';
+} from '../services/features/polls/pollForm';
 import { createThemedStyles } from '../theme';
 import { AppText, Button, Card, IconButton, Row, TextField } from '../ui';
 

@@ -20,7 +20,7 @@ import { useSession } from '../hooks/useServices';
 import { droppedActionText } from '../i18n/droppedActions';
 import { photoText, viewerText } from '../i18n/photos';
 import type { MainScreenProps } from '../navigation/types';
-import { withdrawMessage } from '../services/messaging/messageDeletion';
+import { withdrawMessage } from '../services/messaging/sending/messageDeletion';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '../theme';
 import { AppText, IconButton, showToast, useConfirmation } from '../ui';
 

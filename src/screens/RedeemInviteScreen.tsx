@@ -11,8 +11,8 @@ import type { MainScreenProps } from '../navigation/types';
 import {
   extractInviteCode,
   formatInviteCode,
-} from '../services/contacts/inviteCode';
-import { NetworkError } from '../services/runtime/errors';
+} from '../services/account/contacts/inviteCode';
+import { NetworkError } from '../services/infrastructure/runtime/errors';
 import { Button, FormPage, showToast, TextField } from '../ui';
 
 function describeFailure(error: Error): string {

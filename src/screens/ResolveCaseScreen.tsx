@@ -11,7 +11,7 @@ import { useSendForm } from '../hooks/useSendForm';
 import { useSession } from '../hooks/useServices';
 import { caseFormText, caseText, resolveCaseText } from '../i18n/cases';
 import type { MainScreenProps } from '../navigation/types';
-import { listCaseActions } from '../services/cases/caseView';
+import { listCaseActions } from '../services/features/cases/caseView';
 import { TextField } from '../ui';
 
 export function ResolveCaseScreen({

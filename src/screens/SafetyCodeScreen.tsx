@@ -6,7 +6,7 @@ import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
 import { safetyCodeText } from '../i18n/chatInfo';
 import type { MainScreenProps } from '../navigation/types';
-import { computeSafetyCode } from '../services/e2ee/safetyCode';
+import { computeSafetyCode } from '../services/infrastructure/e2ee/safetyCode';
 import { AppText, Avatar, Card, FormPage, Notice, Row } from '../ui';
 
 /** A new phone knows no colleague's key until it is confirmed, so until then both phones show only its half. */

@@ -1,7 +1,7 @@
 import { ChatPicker } from '../components/chats/ChatPicker';
 import { secondOpinionText } from '../i18n/cases';
 import type { MainScreenProps } from '../navigation/types';
-import { NOTES_CONVERSATION_ID } from '../services/conversations/conversationStore';
+import { NOTES_CONVERSATION_ID } from '../services/messaging/conversations/conversationStore';
 import { Screen, StackHeader } from '../ui';
 
 export function SecondOpinionRecipientScreen({

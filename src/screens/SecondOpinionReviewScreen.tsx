@@ -6,7 +6,7 @@ import { useSession } from '../hooks/useServices';
 import { caseText, secondOpinionText } from '../i18n/cases';
 import { getErrorText } from '../i18n/errors';
 import type { MainScreenProps } from '../navigation/types';
-import { prepareSecondOpinion } from '../services/cases/caseSharing';
+import { prepareSecondOpinion } from '../services/features/cases/caseSharing';
 import {
   EmptyState,
   ErrorState,

@@ -6,8 +6,8 @@ import { usePhotoMessageFlow } from '../hooks/usePhotoMessageFlow';
 import { useScreenCaptureBlock } from '../hooks/useScreenCaptureBlock';
 import { appText } from '../i18n/app';
 import { attachmentText, vaultText } from '../i18n/photos';
-import { NOTES_CONVERSATION_ID } from '../services/conversations/conversationStore';
-import { getMainTimeline } from '../services/timeline/timelineStore';
+import { NOTES_CONVERSATION_ID } from '../services/messaging/conversations/conversationStore';
+import { getMainTimeline } from '../services/messaging/timeline/timelineStore';
 import { IconButton, Screen, TabHeader, useTabBarInset } from '../ui';
 
 export function VaultScreen() {

@@ -1,6 +1,6 @@
 import { type ReactNode, useContext } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
-import { findDirectionMarks, hasRightToLeftText } from '../i18n/textDirection';
+import { findDirectionMarks, hasRightToLeftText } from '../text/textDirection';
 import {
   COMPACT_MAX_FONT_SCALE,
   typography,

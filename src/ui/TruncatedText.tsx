@@ -8,7 +8,7 @@ import {
   type TextProps,
   View,
 } from 'react-native';
-import { ELLIPSIS, findCutOffset } from '../i18n/truncation';
+import { ELLIPSIS, findCutOffset } from '../text/truncation';
 import { typography } from '../theme';
 import { getTextContent, mapTextChildren } from './textChildren';
 

@@ -1,4 +1,4 @@
-import { normalizeDigits } from '../i18n/normalizeDigits';
+import { normalizeDigits } from '../text/normalizeDigits';
 
 function extractDigits(text: string, maxDigitCount: number): string {
   return normalizeDigits(text).replace(/\D/g, '').slice(0, maxDigitCount);

@@ -4,9 +4,9 @@
 //
 // Run it last before each release. Never regenerate or edit the fixture of a version that has been released.
 import { relative } from 'node:path';
-import { queueCase } from '../../dev/headless/clinical';
 import { getFictionalPhone } from '../../dev/demo/fictionalPhone';
 import { sendReply } from '../../dev/demo/sendReply';
+import { queueCase } from '../../dev/headless/clinical';
 import {
   DEV_PIN,
   type HeadlessDevice,
@@ -24,10 +24,10 @@ import {
   syncDevices,
 } from '../../dev/headless/scenarios';
 import { version } from '../../package.json';
-import { NOTES_CONVERSATION_ID } from '../../src/services/conversations/conversationStore';
-import { MUTED_INDEFINITELY } from '../../src/services/messaging/chatList';
-import { toggleVote } from '../../src/services/polls/polls';
-import { getMainTimeline } from '../../src/services/timeline/timelineStore';
+import { toggleVote } from '../../src/services/features/polls/polls';
+import { MUTED_INDEFINITELY } from '../../src/services/messaging/conversationList/chatList';
+import { NOTES_CONVERSATION_ID } from '../../src/services/messaging/conversations/conversationStore';
+import { getMainTimeline } from '../../src/services/messaging/timeline/timelineStore';
 import {
   runWithCleanup,
   startTemporaryServer,

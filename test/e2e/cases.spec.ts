@@ -1,7 +1,7 @@
 import { queueCase } from '../../dev/headless/clinical';
 import { syncDevices } from '../../dev/headless/scenarios';
-import { RECENT_CASE_COUNT } from '../../src/services/cases/caseStore';
-import { NOTES_CONVERSATION_ID } from '../../src/services/conversations/conversationStore';
+import { RECENT_CASE_COUNT } from '../../src/services/features/cases/caseStore';
+import { NOTES_CONVERSATION_ID } from '../../src/services/messaging/conversations/conversationStore';
 import { connectDevices, expect } from './support';
 import {
   chooseAttachment,

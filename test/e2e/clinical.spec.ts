@@ -1,4 +1,4 @@
-import { getCaseView } from '../../src/services/cases/caseView';
+import { getCaseView } from '../../src/services/features/cases/caseView';
 import {
   createQuadrantImage,
   findDecodableImages,

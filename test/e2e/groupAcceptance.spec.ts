@@ -1,9 +1,9 @@
 import { MAX_GROUP_MEMBER_COUNT } from '@wardline/protocol';
 import pLimit from 'p-limit';
+import { openEpochSecret } from '../../src/services/infrastructure/e2ee/epochSecret';
 import { createRouteCaller, registerApiAccount } from '../support/apiAccount';
 import { canDecryptMessage, recordEpochKeys } from '../support/epochKeys';
 import { createFrameInterceptor } from '../support/frameInterceptor';
-import { openEpochSecret } from '../../src/services/e2ee/epochSecret';
 import { createGroup, expect } from './support';
 import { confirmInSheet } from './support/commonSteps';
 import { getChat } from './support/conversationSteps';

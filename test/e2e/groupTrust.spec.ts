@@ -1,4 +1,4 @@
-import { computeSafetyCode } from '../../src/services/e2ee/safetyCode';
+import { computeSafetyCode } from '../../src/services/infrastructure/e2ee/safetyCode';
 import { expect, expectAccessible, type HeadlessDevice } from './support';
 import {
   confirmInSheet,

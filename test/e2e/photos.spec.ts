@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { sendPhotos } from '../../dev/headless/photos';
-import { NOTES_CONVERSATION_ID } from '../../src/services/conversations/conversationStore';
+import { NOTES_CONVERSATION_ID } from '../../src/services/messaging/conversations/conversationStore';
 import {
   createQuadrantImage,
   findDecodableImages,

@@ -1,9 +1,9 @@
 import { HOUR_MS, MINUTE_MS } from '@wardline/protocol';
 import { queueCase } from '../../dev/headless/clinical';
 import { searchText } from '../../src/i18n/search';
-import { MUTED_INDEFINITELY } from '../../src/services/messaging/chatList';
-import { BANNER_DURATION_MS } from '../../src/services/notifications/notifications';
-import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '../../src/services/urgency/senderAlerts';
+import { BANNER_DURATION_MS } from '../../src/services/features/notifications/notifications';
+import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '../../src/services/features/urgency/senderAlerts';
+import { MUTED_INDEFINITELY } from '../../src/services/messaging/conversationList/chatList';
 import { expect } from './support';
 import {
   chooseAttachment,

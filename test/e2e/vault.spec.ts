@@ -3,7 +3,7 @@ import {
   sendPhotos,
   waitForPhoto,
 } from '../../dev/headless/photos';
-import { NOTES_CONVERSATION_ID } from '../../src/services/conversations/conversationStore';
+import { NOTES_CONVERSATION_ID } from '../../src/services/messaging/conversations/conversationStore';
 import { expect, expectAccessible } from './support';
 import { openTab } from './support/commonSteps';
 import { getChat, openChat, test } from './support/conversationSteps';

@@ -4,11 +4,11 @@ import {
   type HeadlessDevice,
 } from '../../dev/headless/headlessDevice';
 import { connectDevices, createGroup } from '../../dev/headless/scenarios';
-import { MUTED_INDEFINITELY } from '../../src/services/messaging/chatList';
 import {
   BANNER_BATCH_DELAY_MS,
   BANNER_DURATION_MS,
-} from '../../src/services/notifications/notifications';
+} from '../../src/services/features/notifications/notifications';
+import { MUTED_INDEFINITELY } from '../../src/services/messaging/conversationList/chatList';
 import { setUpTestDevices } from '../support/testDevices';
 import { waitUntil } from '../support/waitUntil';
 

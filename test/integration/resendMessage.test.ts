@@ -1,6 +1,6 @@
 import { createEcgJpeg, waitForPhoto } from '../../dev/headless/photos';
-import { resendMessage } from '../../src/services/messaging/resendMessage';
-import { getMainTimeline } from '../../src/services/timeline/timelineStore';
+import { resendMessage } from '../../src/services/messaging/sending/resendMessage';
+import { getMainTimeline } from '../../src/services/messaging/timeline/timelineStore';
 import { setUpTestDevices } from '../support/testDevices';
 import { CASE_CONTENT } from './photos/support';
 

@@ -1,7 +1,7 @@
 import { DEV_PIN, HeadlessDevice } from '../../dev/headless/headlessDevice';
 import { revokeDevice } from '../../server/src/accounts/operatorService';
 import { revokeReplacedDevices } from '../../server/src/operator/revokeReplacedDevices';
-import { getSendRestriction } from '../../src/services/messaging/sendRestriction';
+import { getSendRestriction } from '../../src/services/messaging/conversations/sendRestriction';
 import { generatePhone } from '../support/apiAccount';
 import { setUpTestDevices } from '../support/testDevices';
 import { waitUntil } from '../support/waitUntil';

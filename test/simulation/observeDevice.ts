@@ -1,5 +1,5 @@
-import type { Session } from '../../src/services/session';
-import type { MessageEntry } from '../../src/services/timeline/types';
+import type { Session } from '../../src/bootstrap/createSession';
+import type { MessageEntry } from '../../src/services/messaging/model/types';
 import type { SimulatedDevice } from './environment/simulatedDevice';
 import type { DeviceObservation, DisplayedMessage } from './model/observation';
 

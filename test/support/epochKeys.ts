@@ -3,7 +3,7 @@ import type { HeadlessDevice } from '../../dev/headless/headlessDevice';
 import {
   decryptMessage,
   type EpochKey,
-} from '../../src/services/e2ee/messageCipher';
+} from '../../src/services/infrastructure/e2ee/messageCipher';
 
 /** Collects every epoch key that `device` holds from now on, as a member who never deletes one would. */
 export function recordEpochKeys(

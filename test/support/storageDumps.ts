@@ -1,8 +1,8 @@
 import { decodeBase64 } from '@wardline/protocol';
 import { createMemoryPlatform } from '../../dev/standIns/createMemoryPlatform';
 import type { StorageSnapshot } from '../../dev/standIns/memoryDisk';
-import { createDeviceSecrets } from '../../src/services/storage/deviceSecrets';
-import { openEncryptedStore } from '../../src/services/storage/encryptedStore';
+import { createDeviceSecrets } from '../../src/services/infrastructure/storage/deviceSecrets';
+import { openEncryptedStore } from '../../src/services/infrastructure/storage/encryptedStores';
 
 /** Every local record, decrypted with the device's own `dbKey`, as JSON. */
 export async function dumpDecryptedRecords(

@@ -10,7 +10,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServices } from '../../hooks/useServices';
 import { appText } from '../../i18n/app';
-import { countUnsentMessages } from '../../services/auth/countUnsentMessages';
+import { countUnsentMessages } from '../../services/messaging/outbox/countUnsentMessages';
 import { createThemedStyles, pressScales, useTheme } from '../../theme';
 import {
   AppText,

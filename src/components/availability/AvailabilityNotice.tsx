@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useAvailability } from '../../hooks/useAvailability';
-import { isAway } from '../../services/availability/availability';
+import { isAway } from '../../services/account/availability/availability';
 import { radii, spacing } from '../../theme';
 import { AvailabilityCard } from './AvailabilityCard';
 

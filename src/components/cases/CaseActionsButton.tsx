@@ -12,13 +12,13 @@ import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
 import { caseText } from '../../i18n/cases';
 import { formatCaseSummary } from '../../i18n/caseSummary';
-import { shareCaseAgain } from '../../services/cases/caseSharing';
-import type { CaseRef } from '../../services/cases/caseStore';
-import { buildCaseSummary } from '../../services/cases/caseSummary';
+import { shareCaseAgain } from '../../services/features/cases/caseSharing';
+import type { CaseRef } from '../../services/features/cases/caseStore';
+import { buildCaseSummary } from '../../services/features/cases/caseSummary';
 import {
   type CaseAction,
   listCaseActions,
-} from '../../services/cases/caseView';
+} from '../../services/features/cases/caseView';
 import {
   ActionSheet,
   IconButton,

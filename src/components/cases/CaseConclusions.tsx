@@ -1,5 +1,5 @@
 import { caseText } from '../../i18n/cases';
-import type { CaseView } from '../../services/cases/caseView';
+import type { CaseView } from '../../services/features/cases/caseView';
 import { CaseSection } from './CaseSection';
 
 interface CaseConclusionsProps {

@@ -12,11 +12,11 @@ import {
   EMPTY_CASE_FORM,
   parseCaseForm,
   SBAR_FIELDS,
-} from '../../services/cases/caseForm';
-import { containsPatientReference } from '../../services/cases/patientReference';
-import type { PhotoDraft } from '../../services/media/photoRenderer';
-import type { DraftFile } from '../../services/messaging/draftFiles';
-import { getMainTimeline } from '../../services/timeline/timelineStore';
+} from '../../services/features/cases/caseForm';
+import { containsPatientReference } from '../../services/features/cases/patientReference';
+import type { PhotoDraft } from '../../services/features/photos/photoRenderer';
+import type { DraftFile } from '../../services/messaging/drafts/draftFiles';
+import { getMainTimeline } from '../../services/messaging/timeline/timelineStore';
 import { Button, Notice, Spinner, useConfirmation } from '../../ui';
 import { SendFormPage } from '../composer/SendFormPage';
 import { CasePhotosField } from './CasePhotosField';

@@ -1,6 +1,6 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { caseText } from '../../i18n/cases';
-import type { CaseView } from '../../services/cases/caseView';
+import type { CaseView } from '../../services/features/cases/caseView';
 import { AppText } from '../../ui';
 import { CardHeading } from './CardHeading';
 import { CaseStatusPill } from './CaseStatusPill';

@@ -9,9 +9,9 @@ import {
   filterLibraryEntries,
   type LibraryFilter,
   listLibraryTags,
-} from '../../services/cases/caseLibrary';
-import { RECENT_CASE_COUNT } from '../../services/cases/caseStore';
-import { getTimelineId } from '../../services/timeline/timelineStore';
+} from '../../services/features/cases/caseLibrary';
+import { RECENT_CASE_COUNT } from '../../services/features/cases/caseStore';
+import { getTimelineId } from '../../services/messaging/timeline/timelineStore';
 import {
   Chip,
   ChipRow,

@@ -6,7 +6,7 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { caseText } from '../../i18n/cases';
 import { formatPreviewLine } from '../../i18n/previews';
-import type { CaseRef } from '../../services/cases/caseStore';
+import type { CaseRef } from '../../services/features/cases/caseStore';
 import { createThemedStyles } from '../../theme';
 import { AppText, Pressable } from '../../ui';
 import { CaseStatusPill } from './CaseStatusPill';

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { type PhotoFlowRequest, usePhotoFlow } from '../../hooks/usePhotoFlow';
 import { caseFormText } from '../../i18n/cases';
-import type { PhotoDraft } from '../../services/media/photoRenderer';
+import type { PhotoDraft } from '../../services/features/photos/photoRenderer';
 import { createThemedStyles } from '../../theme';
 import { Button, IconButton, PressableScale } from '../../ui';
 import { AttachmentSheet } from '../composer/AttachmentSheet';

@@ -1,5 +1,5 @@
 import { caseText } from '../../i18n/cases';
-import type { CaseStatus } from '../../services/cases/caseView';
+import type { CaseStatus } from '../../services/features/cases/caseView';
 import type { StatusTone } from '../../theme';
 import { StatusPill } from '../../ui';
 

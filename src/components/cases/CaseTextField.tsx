@@ -4,7 +4,10 @@ import {
   MAX_PATIENT_REFERENCE_LENGTH,
 } from '@wardline/protocol';
 import { caseFieldLabels, caseFormText } from '../../i18n/cases';
-import type { CaseField, CaseFieldError } from '../../services/cases/caseForm';
+import type {
+  CaseField,
+  CaseFieldError,
+} from '../../services/features/cases/caseForm';
 import { createThemedStyles } from '../../theme';
 import { TextField, type TextFieldProps } from '../../ui';
 

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import type { CaseRef } from '../../services/cases/caseStore';
+import type { CaseRef } from '../../services/features/cases/caseStore';
 import { spacing } from '../../theme';
 import { Card } from '../../ui';
 import { CaseBody } from './CaseBody';

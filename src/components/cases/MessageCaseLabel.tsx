@@ -1,7 +1,7 @@
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { formatCaseLabel } from '../../i18n/caseLabel';
-import { findCaseName } from '../../services/cases/caseName';
-import type { MessageRef } from '../../services/timeline/types';
+import { findCaseName } from '../../services/features/cases/caseName';
+import type { MessageRef } from '../../services/messaging/model/types';
 import { AppText, type AppTextProps } from '../../ui';
 
 interface MessageCaseLabelProps extends AppTextProps {

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 import { useCaseUnreadCounts } from '../../hooks/useCaseView';
 import { caseText } from '../../i18n/cases';
-import type { CaseView } from '../../services/cases/caseView';
+import type { CaseView } from '../../services/features/cases/caseView';
 import { createThemedStyles, pressScales, useTheme } from '../../theme';
 import { AppText, PressableScale } from '../../ui';
 import { ThreadBadges } from './ThreadBadges';

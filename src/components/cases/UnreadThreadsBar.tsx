@@ -5,7 +5,7 @@ import { useCaseName, useCaseUnreadCounts } from '../../hooks/useCaseView';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { formatShortCaseLabel } from '../../i18n/caseLabel';
 import { caseText } from '../../i18n/cases';
-import type { CaseRef } from '../../services/cases/caseStore';
+import type { CaseRef } from '../../services/features/cases/caseStore';
 import { createThemedStyles } from '../../theme';
 import { Chip, ChipRow } from '../../ui';
 import { useOpenThread } from './useOpenThread';

@@ -1,4 +1,4 @@
-import type { MessageContent } from '../../services/timeline/types';
+import type { MessageContent } from '../../services/messaging/model/types';
 
 /** A card holds controls and status colours, so its bubble is full width and never has the accent fill. */
 export function isCardContent(content: MessageContent): boolean {

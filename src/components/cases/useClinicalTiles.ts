@@ -6,8 +6,8 @@ import { useSession } from '../../hooks/useServices';
 import { caseText } from '../../i18n/cases';
 import { pollText } from '../../i18n/polls';
 import { urgencyText } from '../../i18n/urgency';
-import { NOTES_CONVERSATION_ID } from '../../services/conversations/conversationStore';
-import type { TimelineRef } from '../../services/timeline/types';
+import { NOTES_CONVERSATION_ID } from '../../services/messaging/conversations/conversationStore';
+import type { TimelineRef } from '../../services/messaging/model/types';
 import { showToast } from '../../ui';
 import type { AttachmentTile } from '../composer/AttachmentSheet';
 

@@ -1,5 +1,5 @@
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import type { CaseRef } from '../../services/cases/caseStore';
+import type { CaseRef } from '../../services/features/cases/caseStore';
 
 /** Returns the function that opens a thread above its chat. */
 export function useOpenThread({ conversationId, caseId }: CaseRef): () => void {

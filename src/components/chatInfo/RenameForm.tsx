@@ -9,7 +9,7 @@ import { groupText } from '../../i18n/groups';
 import {
   getGroupTitleError,
   normalizeGroupTitle,
-} from '../../services/groups/groupTitle';
+} from '../../services/features/groups/groupTitle';
 import { spacing } from '../../theme';
 import { Button, InlineError } from '../../ui';
 import { GroupNameField } from '../groups/GroupNameField';

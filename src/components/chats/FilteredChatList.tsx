@@ -4,7 +4,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { memo } from 'react';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { chatListText } from '../../i18n/chatList';
-import type { ChatFilter } from '../../services/messaging/chatList';
+import type { ChatFilter } from '../../services/messaging/conversationList/chatList';
 import { EmptyState, useTabBarInset } from '../../ui';
 import { ArchiveRow } from './ArchiveRow';
 import { ChatList, type ChatListProps } from './ChatList';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { saveOrShowError } from '../../hooks/errorToasts';
 import { useSession } from '../../hooks/useServices';
 import { muteText } from '../../i18n/chatInfo';
-import { MUTED_INDEFINITELY } from '../../services/messaging/chatList';
+import { MUTED_INDEFINITELY } from '../../services/messaging/conversationList/chatList';
 import { spacing } from '../../theme';
 import { ActionSheet, AppText } from '../../ui';
 

@@ -1,3 +1,4 @@
+import type { Session } from '../../bootstrap/createSession';
 import { formatReplyPreview, prependCardPatient } from '../../i18n/caseLabel';
 import { chatsText } from '../../i18n/chats';
 import { deliveryText } from '../../i18n/delivery';
@@ -5,15 +6,14 @@ import { correctionText } from '../../i18n/messageActions';
 import { describeNotice } from '../../i18n/notices';
 import { formatPreviewLine, getMessagePreview } from '../../i18n/previews';
 import { getWriteTimePrefix } from '../../i18n/writeTime';
-import { findCaseName } from '../../services/cases/caseName';
-import type { ChatSummary } from '../../services/messaging/chatList';
-import type { DeliveryState } from '../../services/messaging/delivery';
-import type { Session } from '../../services/session';
-import { getMainTimeline } from '../../services/timeline/timelineStore';
+import { findCaseName } from '../../services/features/cases/caseName';
+import type { ChatSummary } from '../../services/messaging/conversationList/chatList';
 import type {
   MessageEntry,
   TimelineEntry,
-} from '../../services/timeline/types';
+} from '../../services/messaging/model/types';
+import type { DeliveryState } from '../../services/messaging/receipts/delivery';
+import { getMainTimeline } from '../../services/messaging/timeline/timelineStore';
 import { listDraftSummaries } from '../composer/listDraftSummaries';
 
 /** One message and the notices of a sign-out, a new phone and its confirmation. */

@@ -8,7 +8,7 @@ import { saveOrShowError } from '../../hooks/errorToasts';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { chatListText } from '../../i18n/chatList';
-import type { ChatFlag } from '../../services/messaging/chatList';
+import type { ChatFlag } from '../../services/messaging/conversationList/chatList';
 import type { IconComponent, SheetAction } from '../../ui';
 
 export type ChatRowAction = SheetAction & { icon: IconComponent };

@@ -9,7 +9,7 @@ import {
   deleteChat,
   getChatDeletionRefusal,
   isChatDeletable,
-} from '../../services/messaging/chatDeletion';
+} from '../../services/features/chatDeletion/chatDeletion';
 import { showToast, useConfirmation } from '../../ui';
 
 const showRefusal = (refusal: ChatDeletionRefusal) =>

@@ -16,8 +16,11 @@ import { usePhotoMessageFlow } from '../../hooks/usePhotoMessageFlow';
 import { composerText } from '../../i18n/conversation';
 import { attachmentText } from '../../i18n/photos';
 import { urgencyText } from '../../i18n/urgency';
-import { getLatestRevision } from '../../services/timeline/messageContent';
-import type { MessageEntry, TimelineRef } from '../../services/timeline/types';
+import { getLatestRevision } from '../../services/messaging/model/messageContent';
+import type {
+  MessageEntry,
+  TimelineRef,
+} from '../../services/messaging/model/types';
 import {
   COMPACT_MAX_FONT_SCALE,
   createThemedStyles,

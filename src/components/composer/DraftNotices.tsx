@@ -1,4 +1,4 @@
-import type { Draft } from '../../services/messaging/drafts';
+import type { Draft } from '../../services/messaging/drafts/drafts';
 import { MentionNotices } from '../mentions/MentionNotices';
 import { UrgentDraftBar } from '../urgency/UrgentDraftBar';
 

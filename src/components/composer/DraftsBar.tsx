@@ -3,8 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { draftText } from '../../i18n/drafts';
-import { getDraftId } from '../../services/messaging/draftIndex';
-import type { MessageRef, TimelineRef } from '../../services/timeline/types';
+import { getDraftId } from '../../services/messaging/drafts/draftIndex';
+import type {
+  MessageRef,
+  TimelineRef,
+} from '../../services/messaging/model/types';
 import { Chip, ChipRow } from '../../ui';
 import { type DraftSummary, listDraftSummaries } from './listDraftSummaries';
 

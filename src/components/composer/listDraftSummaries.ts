@@ -1,8 +1,8 @@
+import type { Session } from '../../bootstrap/createSession';
 import { formatShortCaseLabel } from '../../i18n/caseLabel';
 import { draftText } from '../../i18n/drafts';
 import { formatPreviewLine } from '../../i18n/previews';
 import { getCaseName } from '../../services/cases/caseName';
-import type { Session } from '../../services/session';
 
 type DraftKind = keyof typeof draftText.labels;
 

@@ -7,7 +7,7 @@ import type { InviteMutation } from '../../hooks/useInviteMutation';
 import { useSession } from '../../hooks/useServices';
 import { getErrorText } from '../../i18n/errors';
 import { inviteText } from '../../i18n/invites';
-import { formatInviteCode } from '../../services/contacts/inviteCode';
+import { formatInviteCode } from '../../services/account/contacts/inviteCode';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme';
 import {
   AppText,

@@ -7,7 +7,7 @@ import { useChatHeading } from '../../hooks/useChatHeading';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { caseText } from '../../i18n/cases';
 import { searchText } from '../../i18n/search';
-import type { TimelineRef } from '../../services/timeline/types';
+import type { TimelineRef } from '../../services/messaging/model/types';
 import { IconButton, IconTile, Sheet } from '../../ui';
 import { CaseActionsButton } from '../cases/CaseActionsButton';
 import { CaseIntro } from '../cases/CaseIntro';

@@ -8,8 +8,8 @@ import { describeWriteTime } from '../../i18n/writeTime';
 import {
   getLatestRevisionTimes,
   getPrimaryText,
-} from '../../services/timeline/messageContent';
-import type { NoticeEntry } from '../../services/timeline/types';
+} from '../../services/messaging/model/messageContent';
+import type { NoticeEntry } from '../../services/messaging/model/types';
 import {
   COMPACT_MAX_FONT_SCALE,
   createThemedStyles,

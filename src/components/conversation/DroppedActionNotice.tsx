@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { droppedActionText } from '../../i18n/droppedActions';
-import type { DroppedActionNotice as NoticeData } from '../../services/timeline/types';
+import type { DroppedActionNotice as NoticeData } from '../../services/messaging/model/types';
 import { spacing } from '../../theme';
 import { Notice } from '../../ui';
 

@@ -13,8 +13,8 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSession } from '../../hooks/useServices';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { useUnreadBoundary } from '../../hooks/useUnreadBoundary';
-import type { TimelineRow } from '../../services/timeline/timelineRows';
-import type { TimelineRef } from '../../services/timeline/types';
+import type { TimelineRef } from '../../services/messaging/model/types';
+import type { TimelineRow } from '../../services/messaging/timelineView/timelineRows';
 import type { MessageHandlers } from '../message/messageHandlers';
 import {
   SearchMatchScope,

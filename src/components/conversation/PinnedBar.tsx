@@ -5,7 +5,7 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { prependCardPatient } from '../../i18n/caseLabel';
 import { correctionText, pinText } from '../../i18n/messageActions';
 import { getMessagePreview } from '../../i18n/previews';
-import { listPinnedMessages } from '../../services/timeline/displayedSettings';
+import { listPinnedMessages } from '../../services/features/pinnedMessages/pinnedMessages';
 import {
   COMPACT_MAX_FONT_SCALE,
   createThemedStyles,

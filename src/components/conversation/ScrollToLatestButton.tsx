@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { conversationText } from '../../i18n/conversation';
-import type { TimelineRef } from '../../services/timeline/types';
+import type { TimelineRef } from '../../services/messaging/model/types';
 import { createThemedStyles, pressScales, useTheme } from '../../theme';
 import { CountBadge, PressableScale } from '../../ui';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { describeNotice } from '../../i18n/notices';
-import type { NoticeEntry } from '../../services/timeline/types';
+import type { NoticeEntry } from '../../services/messaging/model/types';
 import { spacing } from '../../theme';
 import { AppText, Notice } from '../../ui';
 

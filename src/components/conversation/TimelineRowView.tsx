@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
-import type { TimelineRow } from '../../services/timeline/timelineRows';
-import type { TimelineRef } from '../../services/timeline/types';
+import type { TimelineRef } from '../../services/messaging/model/types';
+import type { TimelineRow } from '../../services/messaging/timelineView/timelineRows';
 import { CaseIntro } from '../cases/CaseIntro';
 import { EarlierCaseRow } from '../cases/EarlierCaseRow';
 import { MessageRow, type MessageRowProps } from '../message/MessageRow';

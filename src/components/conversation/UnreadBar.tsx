@@ -7,7 +7,7 @@ import { saveOrShowError } from '../../hooks/errorToasts';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { unreadBarText } from '../../i18n/conversation';
-import type { TimelineRef } from '../../services/timeline/types';
+import type { TimelineRef } from '../../services/messaging/model/types';
 import { createThemedStyles } from '../../theme';
 import { Button, Chip, ChipRow } from '../../ui';
 

@@ -11,11 +11,11 @@ import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { useReadReceipts } from '../../hooks/useReadReceipts';
 import { useSession } from '../../hooks/useServices';
 import { useTimelineWindow } from '../../hooks/useTimelineWindow';
+import type { TimelineRef } from '../../services/messaging/model/types';
 import type {
   TimelineRow,
   UnreadBoundary,
-} from '../../services/timeline/timelineRows';
-import type { TimelineRef } from '../../services/timeline/types';
+} from '../../services/messaging/timelineView/timelineRows';
 import { spacing } from '../../theme';
 import type { ListAnchor } from './listAnchor';
 import { ScrollToLatestButton } from './ScrollToLatestButton';

@@ -1,5 +1,5 @@
-import type { Session } from '../../services/session';
-import type { TimelineRef } from '../../services/timeline/types';
+import type { Session } from '../../bootstrap/createSession';
+import type { TimelineRef } from '../../services/messaging/model/types';
 
 /** Where a list opens. `index` is an entry's index or, for `latest`, the timeline's length. */
 export type ListAnchor = Readonly<

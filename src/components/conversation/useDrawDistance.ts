@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useEffect, useMemo, useState } from 'react';
-import type { TimelineRow } from '../../services/timeline/timelineRows';
+import type { TimelineRow } from '../../services/messaging/timelineView/timelineRows';
 
 const DEFAULT_DRAW_DISTANCE = 400;
 /** Against the scroll direction, FlashList renders little more than half of `drawDistance`. */

@@ -2,7 +2,10 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
 import { messageText } from '../../i18n/conversation';
-import type { MessageRef, TimelineRef } from '../../services/timeline/types';
+import type {
+  MessageRef,
+  TimelineRef,
+} from '../../services/messaging/model/types';
 import { showToast } from '../../ui';
 import type { ComposerHandle } from '../composer/Composer';
 import type {

@@ -7,8 +7,8 @@ import type {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSession } from '../../hooks/useServices';
-import type { TimelineRow } from '../../services/timeline/timelineRows';
-import type { TimelineRef } from '../../services/timeline/types';
+import type { TimelineRef } from '../../services/messaging/model/types';
+import type { TimelineRow } from '../../services/messaging/timelineView/timelineRows';
 import type { ListAnchor } from './listAnchor';
 
 /** Within this distance of its end, the list counts as scrolled to the end. */

@@ -7,7 +7,7 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { contactActionText } from '../../i18n/contacts';
 import { approvalText } from '../../i18n/groups';
-import type { ApprovalRequest } from '../../services/groups/approvalRequests';
+import type { ApprovalRequest } from '../../services/features/groups/approvalRequests';
 import type { ButtonProps } from '../../ui';
 import { NewPhoneCard } from '../contacts/NewPhoneCard';
 import { RequestButtons } from '../contacts/RequestButtons';

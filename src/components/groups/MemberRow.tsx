@@ -1,7 +1,7 @@
 import type { MemberActions } from '../../hooks/useMemberActions';
 import { useSession } from '../../hooks/useServices';
 import { memberText } from '../../i18n/groups';
-import type { GroupMember } from '../../services/groups/groupMembers';
+import type { GroupMember } from '../../services/features/groups/groupMembers';
 import { PersonRow } from '../../ui';
 import { RowSpinner } from '../contacts/RowSpinner';
 import { getPersonRowProps } from '../people/getPersonRowProps';

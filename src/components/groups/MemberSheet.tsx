@@ -8,7 +8,7 @@ import { useMainNavigation } from '../../hooks/useMainNavigation';
 import type { MemberActions } from '../../hooks/useMemberActions';
 import { safetyCodeText } from '../../i18n/chatInfo';
 import { memberText } from '../../i18n/groups';
-import type { GroupMember } from '../../services/groups/groupMembers';
+import type { GroupMember } from '../../services/features/groups/groupMembers';
 import { spacing } from '../../theme';
 import { ActionSheet, AppText, Avatar, type SheetAction } from '../../ui';
 import { getPersonRowProps } from '../people/getPersonRowProps';

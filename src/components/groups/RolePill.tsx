@@ -1,5 +1,5 @@
 import { memberText } from '../../i18n/groups';
-import type { GroupMember } from '../../services/groups/groupMembers';
+import type { GroupMember } from '../../services/features/groups/groupMembers';
 import { StatusPill } from '../../ui';
 
 export function RolePill({ status }: Pick<GroupMember, 'status'>) {

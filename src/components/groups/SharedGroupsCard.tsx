@@ -5,7 +5,7 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { groupText } from '../../i18n/groups';
 import { showChat } from '../../navigation/showChat';
-import { listSharedGroupIds } from '../../services/groups/groupMembers';
+import { listSharedGroupIds } from '../../services/features/groups/groupMembers';
 import { Card, PersonRow, SectionLabel } from '../../ui';
 
 function GroupRow({ conversationId }: { conversationId: string }) {

@@ -4,7 +4,7 @@ import { getPinErrorText, lockText } from '../../i18n/lock';
 import {
   MAX_PIN_ATTEMPT_COUNT,
   type PinResult,
-} from '../../services/lock/pinVerifier';
+} from '../../services/account/lock/pinVerifier';
 import { BeneathLockContext } from '../../ui';
 import { PinPrompt, type PinPromptProps } from './PinPrompt';
 

@@ -3,7 +3,7 @@ import { useAvailability } from '../../hooks/useAvailability';
 import { useGroupMembers } from '../../hooks/useGroupMembers';
 import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { isAway } from '../../services/availability/availability';
+import { isAway } from '../../services/account/availability/availability';
 import { AppText } from '../../ui';
 import { AvailabilityNotice } from '../availability/AvailabilityNotice';
 

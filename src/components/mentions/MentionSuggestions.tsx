@@ -10,7 +10,7 @@ import { describeProfile } from '../../i18n/names';
 import {
   listMentionableProfiles,
   suggestMentions,
-} from '../../services/mentions/mentions';
+} from '../../services/features/mentions/mentions';
 import { sizes } from '../../theme';
 import { PersonRow } from '../../ui';
 

@@ -9,10 +9,10 @@ import { useFormDraft } from '../../hooks/useFormDraft';
 import { useSession } from '../../hooks/useServices';
 import { composerText } from '../../i18n/conversation';
 import { correctionText } from '../../i18n/messageActions';
-import { resolveCorrectionMentions } from '../../services/mentions/mentions';
-import type { DraftRef } from '../../services/messaging/draftIndex';
-import { getPrimaryText } from '../../services/timeline/messageContent';
-import type { MessageEntry } from '../../services/timeline/types';
+import { resolveCorrectionMentions } from '../../services/features/mentions/mentions';
+import type { DraftRef } from '../../services/messaging/drafts/draftIndex';
+import { getPrimaryText } from '../../services/messaging/model/messageContent';
+import type { MessageEntry } from '../../services/messaging/model/types';
 import { Button, Sheet, TextField, useConfirmation } from '../../ui';
 
 function getDraftRef({

@@ -5,11 +5,11 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { commonText } from '../../i18n/common';
 import { deletionText } from '../../i18n/messageActions';
+import type { MessageEntry } from '../../services/messaging/model/types';
 import {
   deleteForEveryone,
   listDeletionScopes,
-} from '../../services/messaging/messageDeletion';
-import type { MessageEntry } from '../../services/timeline/types';
+} from '../../services/messaging/sending/messageDeletion';
 import { AppText, Button, Card, Row, Sheet } from '../../ui';
 
 const SCOPE_ROWS = {

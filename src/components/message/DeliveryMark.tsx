@@ -4,7 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import { View } from 'react-native';
 import { deliveryText } from '../../i18n/delivery';
-import type { DeliveryState } from '../../services/messaging/delivery';
+import type { DeliveryState } from '../../services/messaging/receipts/delivery';
 import { createThemedStyles, useTheme } from '../../theme';
 import { Avatar } from '../../ui';
 

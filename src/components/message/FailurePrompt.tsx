@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { deliveryText, describeDeliveryFailure } from '../../i18n/delivery';
-import type { DeliveryStatus } from '../../services/messaging/delivery';
-import { canResendMessage } from '../../services/messaging/resendMessage';
-import type { MessageEntry } from '../../services/timeline/types';
+import type { MessageEntry } from '../../services/messaging/model/types';
+import type { DeliveryStatus } from '../../services/messaging/receipts/delivery';
+import { canResendMessage } from '../../services/messaging/sending/resendMessage';
 import { spacing } from '../../theme';
 import { AppText, PressableScale } from '../../ui';
 import { DeliveryMark } from './DeliveryMark';

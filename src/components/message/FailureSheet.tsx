@@ -2,15 +2,15 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Session } from '../../bootstrap/createSession';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { getUnsentNote } from '../../hooks/useMessageFooter';
 import { useSession } from '../../hooks/useServices';
 import { commonText } from '../../i18n/common';
 import { messageText } from '../../i18n/conversation';
 import { deliveryText } from '../../i18n/delivery';
-import { resendMessage } from '../../services/messaging/resendMessage';
-import type { Session } from '../../services/session';
-import type { MessageRef } from '../../services/timeline/types';
+import type { MessageRef } from '../../services/messaging/model/types';
+import { resendMessage } from '../../services/messaging/sending/resendMessage';
 import { spacing } from '../../theme';
 import {
   ActionSheet,

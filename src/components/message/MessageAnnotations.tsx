@@ -6,8 +6,8 @@ import {
   pinText,
   reactionText,
 } from '../../i18n/messageActions';
-import { groupReactions } from '../../services/timeline/reactions';
-import type { MessageEntry } from '../../services/timeline/types';
+import { groupReactions } from '../../services/features/reactions/reactions';
+import type { MessageEntry } from '../../services/messaging/model/types';
 import {
   COMPACT_MAX_FONT_SCALE,
   createThemedStyles,

@@ -3,7 +3,7 @@ import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ViewProps } from 'react-native';
 import { getMessagePreview } from '../../i18n/previews';
-import type { MessageEntry } from '../../services/timeline/types';
+import type { MessageEntry } from '../../services/messaging/model/types';
 import { CaseBody } from '../cases/CaseBody';
 import { ConclusionBody } from '../cases/ConclusionBody';
 import { PollBody } from '../polls/PollBody';

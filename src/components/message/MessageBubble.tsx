@@ -1,7 +1,7 @@
 import { Keyboard, useWindowDimensions, type ViewProps } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
-import type { MessageRowData } from '../../services/timeline/timelineRows';
+import type { MessageRowData } from '../../services/messaging/timelineView/timelineRows';
 import { createThemedStyles } from '../../theme';
 import { Pressable } from '../../ui';
 import { isCardContent } from '../cases/isCardContent';

@@ -5,7 +5,7 @@ import { useMessageFooter } from '../../hooks/useMessageFooter';
 import { describeReceiptCounts } from '../../i18n/delivery';
 import { expiryText } from '../../i18n/messageActions';
 import { listWriteTimeNotes } from '../../i18n/writeTime';
-import type { MessageRowData } from '../../services/timeline/timelineRows';
+import type { MessageRowData } from '../../services/messaging/timelineView/timelineRows';
 import { COMPACT_MAX_FONT_SCALE, spacing, useTheme } from '../../theme';
 import { AppText, Avatar } from '../../ui';
 import { DeliveryMark } from './DeliveryMark';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useQuotePreview } from '../../hooks/useQuotePreview';
 import { messageText } from '../../i18n/conversation';
 import { nameText } from '../../i18n/names';
-import type { MessageEntry } from '../../services/timeline/types';
+import type { MessageEntry } from '../../services/messaging/model/types';
 import {
   COMPACT_MAX_FONT_SCALE,
   pressScales,

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import type { MessageEntry } from '../../services/timeline/types';
+import type { MessageEntry } from '../../services/messaging/model/types';
 import { MessagePhotos } from '../photos/MessagePhotos';
 import type { BodyProps } from './MessageBody';
 import { TextBody } from './TextBody';

@@ -7,8 +7,8 @@ import { nameText } from '../../i18n/names';
 import {
   groupReactions,
   toggleReaction,
-} from '../../services/timeline/reactions';
-import type { MessageEntry } from '../../services/timeline/types';
+} from '../../services/features/reactions/reactions';
+import type { MessageEntry } from '../../services/messaging/model/types';
 import { AppText, Button, PersonRow } from '../../ui';
 
 const PAGE_SIZE = 30;

@@ -3,8 +3,11 @@ import { Text, View } from 'react-native';
 import { saveOrShowError } from '../../hooks/errorToasts';
 import { useSession } from '../../hooks/useServices';
 import { reactionText } from '../../i18n/messageActions';
-import { getReaction, toggleReaction } from '../../services/timeline/reactions';
-import type { MessageEntry } from '../../services/timeline/types';
+import {
+  getReaction,
+  toggleReaction,
+} from '../../services/features/reactions/reactions';
+import type { MessageEntry } from '../../services/messaging/model/types';
 import { createThemedStyles, pressScales, sizes, spacing } from '../../theme';
 import { PressableScale, useHaptics } from '../../ui';
 

@@ -2,9 +2,12 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { deliveryText } from '../../i18n/delivery';
 import { messageInfoText } from '../../i18n/messageInfo';
-import { comparePeople, getPerson } from '../../services/groups/groupMembers';
-import type { RecipientState } from '../../services/messaging/delivery';
-import type { MessageEntry } from '../../services/timeline/types';
+import {
+  comparePeople,
+  getPerson,
+} from '../../services/features/groups/groupMembers';
+import type { MessageEntry } from '../../services/messaging/model/types';
+import type { RecipientState } from '../../services/messaging/receipts/delivery';
 import type { StatusTone } from '../../theme';
 import { EmptyState, StatusPill } from '../../ui';
 import { RecipientSections } from '../people/RecipientSections';

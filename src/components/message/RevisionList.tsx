@@ -5,13 +5,13 @@ import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { formatNameList } from '../../i18n/common';
 import { correctionText } from '../../i18n/messageActions';
 import { describeWriteTime } from '../../i18n/writeTime';
+import { groupReactions } from '../../services/features/reactions/reactions';
 import {
   getLatestRevision,
   getLatestRevisionTimes,
   getPrimaryText,
-} from '../../services/timeline/messageContent';
-import { groupReactions } from '../../services/timeline/reactions';
-import type { MessageEntry } from '../../services/timeline/types';
+} from '../../services/messaging/model/messageContent';
+import type { MessageEntry } from '../../services/messaging/model/types';
 import { AppText, Card, SectionLabel } from '../../ui';
 import { WarningNote } from './WarningNote';
 

@@ -6,6 +6,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
+import type { Session } from '../../bootstrap/createSession';
 import { saveOrShowError } from '../../hooks/errorToasts';
 import { messageText } from '../../i18n/conversation';
 import {
@@ -14,11 +15,10 @@ import {
   pinText,
 } from '../../i18n/messageActions';
 import { messageInfoText } from '../../i18n/messageInfo';
-import { listDeletionScopes } from '../../services/messaging/messageDeletion';
-import type { Session } from '../../services/session';
-import { listPinnedMessages } from '../../services/timeline/displayedSettings';
-import { getPrimaryText } from '../../services/timeline/messageContent';
-import type { MessageEntry } from '../../services/timeline/types';
+import { listPinnedMessages } from '../../services/features/pinnedMessages/pinnedMessages';
+import { getPrimaryText } from '../../services/messaging/model/messageContent';
+import type { MessageEntry } from '../../services/messaging/model/types';
+import { listDeletionScopes } from '../../services/messaging/sending/messageDeletion';
 import { type IconComponent, showToast } from '../../ui';
 import type { MessageHandlers } from './messageHandlers';
 

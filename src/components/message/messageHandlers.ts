@@ -1,6 +1,9 @@
 import type { LayoutRectangle } from 'react-native';
-import type { MessageRowData } from '../../services/timeline/timelineRows';
-import type { MessageEntry, MessageRef } from '../../services/timeline/types';
+import type {
+  MessageEntry,
+  MessageRef,
+} from '../../services/messaging/model/types';
+import type { MessageRowData } from '../../services/messaging/timelineView/timelineRows';
 
 export interface MenuTarget {
   readonly row: MessageRowData;

@@ -1,7 +1,7 @@
 import { useEffectEvent, useLayoutEffect } from 'react';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSession } from '../../hooks/useServices';
-import type { MessageEntry } from '../../services/timeline/types';
+import type { MessageEntry } from '../../services/messaging/model/types';
 import { durationsMs } from '../../theme';
 
 /** Runs from 0 to 1 for a message that the user has just sent. A recycled row shows any other message at once. */

@@ -1,6 +1,6 @@
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
-import type { MessageEntry } from '../../services/timeline/types';
+import type { MessageEntry } from '../../services/messaging/model/types';
 import { canActOnMessage, MENU_ACTIONS } from './menuActions';
 import type { MessageHandlers } from './messageHandlers';
 

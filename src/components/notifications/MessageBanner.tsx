@@ -5,7 +5,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { describeBanner } from '../../i18n/notifications';
-import type { Banner } from '../../services/notifications/notifications';
+import type { Banner } from '../../services/features/notifications/notifications';
 import { useHaptics } from '../../ui';
 import { ToastPill } from '../../ui/ToastPill';
 

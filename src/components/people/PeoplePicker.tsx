@@ -8,7 +8,7 @@ import { useAdmissionErrorText } from '../../hooks/useAdmissionErrorText';
 import type { PeopleSelection } from '../../hooks/usePeopleSelection';
 import { errorTextByCode } from '../../i18n/errors';
 import { groupText, memberText } from '../../i18n/groups';
-import { filterPeople } from '../../services/groups/groupMembers';
+import { filterPeople } from '../../services/features/groups/groupMembers';
 import { spacing } from '../../theme';
 import { Button, type ButtonProps, Notice, PersonRow } from '../../ui';
 import { getPersonRowProps } from './getPersonRowProps';

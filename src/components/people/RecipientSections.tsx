@@ -1,6 +1,9 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { filterPeople, type Person } from '../../services/groups/groupMembers';
+import {
+  filterPeople,
+  type Person,
+} from '../../services/features/groups/groupMembers';
 import { PersonRow, type PersonRowProps, SectionLabel } from '../../ui';
 import { getPersonRowProps } from './getPersonRowProps';
 import { SearchableList } from './SearchableList';

@@ -1,5 +1,5 @@
 import { describeProfile } from '../../i18n/names';
-import type { Person } from '../../services/groups/groupMembers';
+import type { Person } from '../../services/features/groups/groupMembers';
 
 export function getPersonRowProps({ userId, name, profile }: Person) {
   return {

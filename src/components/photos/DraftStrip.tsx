@@ -1,6 +1,6 @@
 import { ScrollView, View } from 'react-native';
 import { photoText, reviewText } from '../../i18n/photos';
-import type { PhotoDraft } from '../../services/media/photoRenderer';
+import type { PhotoDraft } from '../../services/features/photos/photoRenderer';
 import { createThemedStyles } from '../../theme';
 import { PressableScale } from '../../ui';
 import { JpegImage } from './JpegImage';

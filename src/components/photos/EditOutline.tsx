@@ -1,10 +1,10 @@
 import { Polyline, Rect } from 'react-native-svg';
-import type { ImageSize } from '../../services/media/jpegSegments';
+import type { ImageSize } from '../../services/features/photos/jpegSegments';
 import {
   getMarkPolyline,
   getPixelBounds,
   type PhotoEdit,
-} from '../../services/media/photoEdits';
+} from '../../services/features/photos/photoEdits';
 import { useTheme } from '../../theme';
 
 interface EditOutlineProps {

@@ -14,8 +14,8 @@ import {
   type PhotoEdit,
   type Point,
   type Span,
-} from '../../services/media/photoEdits';
-import type { EncodedPhoto } from '../../services/media/photoRenderer';
+} from '../../services/features/photos/photoEdits';
+import type { EncodedPhoto } from '../../services/features/photos/photoRenderer';
 import { EditOutline } from './EditOutline';
 import { JpegImage } from './JpegImage';
 import type { PhotoZoom } from './usePhotoZoom';

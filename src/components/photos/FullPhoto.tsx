@@ -4,7 +4,7 @@ import { usePhotoJpeg } from '../../hooks/usePhotoJpeg';
 import { useSession } from '../../hooks/useServices';
 import { commonText } from '../../i18n/common';
 import { photoText, viewerText } from '../../i18n/photos';
-import type { PhotoRef } from '../../services/media/photoRef';
+import type { PhotoRef } from '../../services/messaging/attachments/attachmentRef';
 import { EmptyState } from '../../ui';
 import { JpegImage } from './JpegImage';
 import { ProgressOverlay } from './ProgressOverlay';

@@ -3,7 +3,7 @@ import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { usePhotoDetails } from '../../hooks/usePhotoDetails';
 import { formatShortCaseLabel } from '../../i18n/caseLabel';
 import { photoText } from '../../i18n/photos';
-import type { PhotoRef } from '../../services/media/photoRef';
+import type { PhotoRef } from '../../services/messaging/attachments/attachmentRef';
 import { COMPACT_MAX_FONT_SCALE, createThemedStyles } from '../../theme';
 import { AppText } from '../../ui';
 import { PhotoTile } from './PhotoTile';

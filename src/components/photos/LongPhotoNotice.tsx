@@ -3,7 +3,7 @@ import { reviewText } from '../../i18n/photos';
 import {
   isPhotoTooLong,
   listSplitCrops,
-} from '../../services/media/photoSplitting';
+} from '../../services/features/photos/photoSplitting';
 import { Notice } from '../../ui';
 
 export function LongPhotoNotice({ flow }: { flow: PhotoDrafts }) {

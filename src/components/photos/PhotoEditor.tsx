@@ -19,9 +19,13 @@ import {
   EDITOR_TOOLS,
   type EditorTool,
   enlargeToMinimumCrop,
-} from '../../services/media/editorTools';
-import type { PhotoEdit, Point, Span } from '../../services/media/photoEdits';
-import type { PhotoDraft } from '../../services/media/photoRenderer';
+} from '../../services/features/photos/editorTools';
+import type {
+  PhotoEdit,
+  Point,
+  Span,
+} from '../../services/features/photos/photoEdits';
+import type { PhotoDraft } from '../../services/features/photos/photoRenderer';
 import { annotationColors, COMPACT_MAX_FONT_SCALE, spacing } from '../../theme';
 import {
   AppText,

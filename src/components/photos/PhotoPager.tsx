@@ -14,7 +14,10 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { getPhotoKey, type PhotoRef } from '../../services/media/photoRef';
+import {
+  getPhotoKey,
+  type PhotoRef,
+} from '../../services/messaging/attachments/attachmentRef';
 import { durationsMs, spacing } from '../../theme';
 import { InertView } from '../../ui';
 import { FullPhoto } from './FullPhoto';

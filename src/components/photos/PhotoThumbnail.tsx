@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { usePhotoJpeg } from '../../hooks/usePhotoJpeg';
-import type { PhotoRef } from '../../services/media/photoRef';
+import type { PhotoRef } from '../../services/messaging/attachments/attachmentRef';
 import { createThemedStyles } from '../../theme';
 import { JpegImage } from './JpegImage';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { usePhotoJpeg } from '../../hooks/usePhotoJpeg';
 import { useSession } from '../../hooks/useServices';
 import { photoText } from '../../i18n/photos';
-import type { PhotoRef } from '../../services/media/photoRef';
+import type { PhotoRef } from '../../services/messaging/attachments/attachmentRef';
 import { createThemedStyles, pressScales } from '../../theme';
 import { PressableScale, SelectionMark } from '../../ui';
 import { JpegImage } from './JpegImage';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { getPhotoKey } from '../../services/media/photoRef';
+import { getPhotoKey } from '../../services/messaging/attachments/attachmentRef';
 import { GRID_COLUMN_COUNT, GridCell, type PhotoSelection } from './GridCell';
 
 interface RecentPhotosProps {

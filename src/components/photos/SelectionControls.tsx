@@ -6,8 +6,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonText } from '../../i18n/common';
 import { editorText } from '../../i18n/photos';
-import { adjustSelection } from '../../services/media/editorTools';
-import type { Span } from '../../services/media/photoEdits';
+import { adjustSelection } from '../../services/features/photos/editorTools';
+import type { Span } from '../../services/features/photos/photoEdits';
 import { spacing } from '../../theme';
 import { Button, Chip, ChipRow, IconButton, useAnnouncement } from '../../ui';
 

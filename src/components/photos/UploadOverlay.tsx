@@ -2,8 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { photoText } from '../../i18n/photos';
-import { isAwaitingUpload } from '../../services/messaging/outbox';
-import type { MessageRef } from '../../services/timeline/types';
+import type { MessageRef } from '../../services/messaging/model/types';
+import { isAwaitingUpload } from '../../services/messaging/outbox/outbox';
 import { PhotoOverlay } from './PhotoOverlay';
 import { ProgressOverlay } from './ProgressOverlay';
 

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { vaultText } from '../../i18n/photos';
+import { setListMembership } from '../../services/infrastructure/runtime/lists';
 import {
   getPhotoKey,
   parsePhotoKey,
   type PhotoRef,
-} from '../../services/media/photoRef';
-import { setListMembership } from '../../services/runtime/lists';
+} from '../../services/messaging/attachments/attachmentRef';
 import { spacing } from '../../theme';
 import { Button, showToast } from '../../ui';
 import { ChatPhotoGrid } from './ChatPhotoGrid';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import type { ImageSize } from '../../services/media/jpegSegments';
+import type { ImageSize } from '../../services/features/photos/jpegSegments';
 
 /** The largest centred frame with the proportions of `image` in the view that receives `handleLayout`. */
 export function useContainedFrame(image: ImageSize, margin = 0) {

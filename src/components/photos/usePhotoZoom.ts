@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { usePinchGesture, useTapGesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { ImageSize } from '../../services/media/jpegSegments';
+import type { ImageSize } from '../../services/features/photos/jpegSegments';
 import { useContainedFrame } from './useContainedFrame';
 
 const MAX_SCALE = 5;

@@ -6,8 +6,8 @@ import { useCanWrite } from '../../hooks/useCanWrite';
 import { useIsActionQueued } from '../../hooks/useIsActionQueued';
 import { useSession } from '../../hooks/useServices';
 import { pollText } from '../../i18n/polls';
-import { tallyPoll, toggleVote } from '../../services/polls/polls';
-import type { MessageEntry } from '../../services/timeline/types';
+import { tallyPoll, toggleVote } from '../../services/features/polls/polls';
+import type { MessageEntry } from '../../services/messaging/model/types';
 import { spacing } from '../../theme';
 import {
   AppText,

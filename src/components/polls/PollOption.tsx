@@ -3,7 +3,7 @@ import {
   describeOptionTally,
   describeProfessionCounts,
 } from '../../i18n/polls';
-import type { OptionTally } from '../../services/polls/polls';
+import type { OptionTally } from '../../services/features/polls/polls';
 import { createThemedStyles, pressScales } from '../../theme';
 import { AppText, PressableScale, SelectionMark } from '../../ui';
 

@@ -5,7 +5,7 @@ import {
   type ExcerptSegment,
   findMatchRanges,
   splitAtMatches,
-} from '../../services/search/textMatching';
+} from '../../services/features/search/textMatching';
 import { createThemedStyles } from '../../theme';
 import { AppText, type AppTextProps } from '../../ui';
 import { SearchMatchContext } from './SearchMatchScope';

@@ -1,6 +1,6 @@
 import { type ComponentRef, useContext, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { findMatchRanges } from '../../services/search/textMatching';
+import { findMatchRanges } from '../../services/features/search/textMatching';
 import { AppText, type AppTextProps } from '../../ui';
 import { SearchMatchContext } from './SearchMatchScope';
 

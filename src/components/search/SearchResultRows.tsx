@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import type { Session } from '../../bootstrap/createSession';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { formatCaseLabel } from '../../i18n/caseLabel';
 import { nameText } from '../../i18n/names';
-import { findCaseName } from '../../services/cases/caseName';
-import { getSearchableText } from '../../services/search/textMatching';
-import type { Session } from '../../services/session';
-import type { MessageEntry } from '../../services/timeline/types';
+import { findCaseName } from '../../services/features/cases/caseName';
+import { getSearchableText } from '../../services/features/search/textMatching';
+import type { MessageEntry } from '../../services/messaging/model/types';
 import { createThemedStyles } from '../../theme';
 import { AppText, Avatar, Pressable } from '../../ui';
 import { ChatAvatar } from '../chats/ChatAvatar';

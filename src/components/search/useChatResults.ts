@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
-import { matchesTerms } from '../../services/search/textMatching';
+import { matchesTerms } from '../../services/features/search/textMatching';
 import type { ChatResult } from './SearchResultRows';
 
 /** The chats whose title matches `terms`. Undefined until every title has been read, in time slices, into the record cache. */

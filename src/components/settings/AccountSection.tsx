@@ -5,7 +5,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices, useSession } from '../../hooks/useServices';
 import { getErrorText } from '../../i18n/errors';
 import { settingsText } from '../../i18n/settings';
-import { countUnsentMessages } from '../../services/auth/countUnsentMessages';
+import { countUnsentMessages } from '../../services/messaging/outbox/countUnsentMessages';
 import { Card, Row, SectionLabel, showToast, useConfirmation } from '../../ui';
 
 export function AccountSection() {

@@ -4,7 +4,7 @@ import { useCanWrite } from '../../hooks/useCanWrite';
 import { useSession } from '../../hooks/useServices';
 import { commonText } from '../../i18n/common';
 import { urgencyText } from '../../i18n/urgency';
-import type { MessageEntry } from '../../services/timeline/types';
+import type { MessageEntry } from '../../services/messaging/model/types';
 import { Button, showToast, useHaptics } from '../../ui';
 
 export function AcknowledgeButton({ message }: { message: MessageEntry }) {

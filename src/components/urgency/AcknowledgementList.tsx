@@ -2,9 +2,12 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { acknowledgementsText } from '../../i18n/urgency';
-import { comparePeople, getPerson } from '../../services/groups/groupMembers';
-import type { MessageEntry } from '../../services/timeline/types';
-import { listAcknowledgements } from '../../services/urgency/acknowledgements';
+import {
+  comparePeople,
+  getPerson,
+} from '../../services/features/groups/groupMembers';
+import { listAcknowledgements } from '../../services/features/urgency/acknowledgements';
+import type { MessageEntry } from '../../services/messaging/model/types';
 import { RecipientSections } from '../people/RecipientSections';
 import { CallButton } from './CallButton';
 

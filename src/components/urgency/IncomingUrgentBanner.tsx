@@ -3,8 +3,8 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { getMessagePreview } from '../../i18n/previews';
 import { urgencyText } from '../../i18n/urgency';
-import { getLatestRevisionTime } from '../../services/timeline/messageContent';
-import type { MessageEntry } from '../../services/timeline/types';
+import { getLatestRevisionTime } from '../../services/messaging/model/messageContent';
+import type { MessageEntry } from '../../services/messaging/model/types';
 import { AcknowledgeButton } from './AcknowledgeButton';
 import { UrgentBanner } from './UrgentBanner';
 

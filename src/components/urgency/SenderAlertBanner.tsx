@@ -6,7 +6,7 @@ import { useSession } from '../../hooks/useServices';
 import { commonText, formatNameList } from '../../i18n/common';
 import { getMessagePreview } from '../../i18n/previews';
 import { senderAlertText, urgencyText } from '../../i18n/urgency';
-import type { SenderAlert } from '../../services/urgency/senderAlerts';
+import type { SenderAlert } from '../../services/features/urgency/senderAlerts';
 import { Button, IconButton } from '../../ui';
 import { CallButton } from './CallButton';
 import { UrgentBanner } from './UrgentBanner';

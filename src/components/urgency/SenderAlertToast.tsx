@@ -2,9 +2,9 @@ import { useEffect, useRef, useState } from 'react';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { senderAlertText } from '../../i18n/urgency';
-import { getLatestRevision } from '../../services/timeline/messageContent';
-import { getMessageKey } from '../../services/timeline/timelineStore';
-import type { TimelineRef } from '../../services/timeline/types';
+import { getLatestRevision } from '../../services/messaging/model/messageContent';
+import type { TimelineRef } from '../../services/messaging/model/types';
+import { getMessageKey } from '../../services/messaging/timeline/timelineStore';
 import { useHaptics } from '../../ui';
 import { ToastPill } from '../../ui/ToastPill';
 

@@ -1,4 +1,4 @@
-import { createLocalCalendar } from '../../services/time/localCalendar';
+import { createLocalCalendar } from '../../services/infrastructure/time/localCalendar';
 import { createDateFormatter } from '../dateFormat';
 
 const createFormatter = ({

@@ -1,11 +1,11 @@
 import type { ChatAction } from '@wardline/protocol';
-import type { LocalStores } from '../localStores';
-import type { SessionContext } from '../sessionContext';
-import { createBlockedPeerFilter } from './blockedPeerFilter';
-import { applyPin } from './chatSettings';
-import { createSharedStateApplier } from './sharedStateApplier';
-import { getMainTimeline } from './timelineStore';
-import type { Notice, PayloadOrigin } from './types';
+import { createSharedStateApplier } from '../features/sharedState/adoptSharedState';
+import type { SessionContext } from '../infrastructure/context/sessionContext';
+import { applyPin } from '../messaging/conversations/chatSettings';
+import type { Notice, PayloadOrigin } from '../messaging/model/types';
+import { createBlockedPeerFilter } from '../messaging/retention/expirySetting';
+import type { LocalStores } from '../messaging/stores/messageStores';
+import { getMainTimeline } from '../messaging/timeline/timelineStore';
 
 /** Returns the function that applies a chat action, or ignores it when its sender lacks the right. */
 export function createChatActionApplier(

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sendPhotos, waitForPhoto } from '../../../dev/headless/photos';
-import { createMessageEntry } from '../../../src/services/timeline/messageContent';
+import { createMessageEntry } from '../../../src/services/messaging/model/messageContent';
 import { expect, expectAccessible, waitForStableScreen } from '../support';
 import {
   appendNumberedHistory,

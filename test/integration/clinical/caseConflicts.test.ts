@@ -1,7 +1,7 @@
 import { queueCase } from '../../../dev/headless/clinical';
 import { getChatRowContent } from '../../../src/components/chats/getChatRowContent';
-import { getCaseView } from '../../../src/services/cases/caseView';
-import { resendMessage } from '../../../src/services/messaging/resendMessage';
+import { getCaseView } from '../../../src/services/features/cases/caseView';
+import { resendMessage } from '../../../src/services/messaging/sending/resendMessage';
 import {
   expectCaseViews,
   reopenCase,

@@ -4,9 +4,9 @@ import {
   listLibraryEntries,
   listLibraryTags,
   listRecentLibraryEntries,
-} from '../../../src/services/cases/caseLibrary';
-import { RECENT_CASE_COUNT } from '../../../src/services/cases/caseStore';
-import { NOTES_CONVERSATION_ID } from '../../../src/services/conversations/conversationStore';
+} from '../../../src/services/features/cases/caseLibrary';
+import { RECENT_CASE_COUNT } from '../../../src/services/features/cases/caseStore';
+import { NOTES_CONVERSATION_ID } from '../../../src/services/messaging/conversations/conversationStore';
 import { setUpClinicalTests } from './support';
 
 const { createWard, createDevice } = setUpClinicalTests();

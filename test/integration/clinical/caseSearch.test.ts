@@ -2,8 +2,8 @@ import { queueCase } from '../../../dev/headless/clinical';
 import {
   filterLibraryEntries,
   listLibraryEntries,
-} from '../../../src/services/cases/caseLibrary';
-import { NOTES_CONVERSATION_ID } from '../../../src/services/conversations/conversationStore';
+} from '../../../src/services/features/cases/caseLibrary';
+import { NOTES_CONVERSATION_ID } from '../../../src/services/messaging/conversations/conversationStore';
 import { setUpTestDevices } from '../../support/testDevices';
 
 const { createPair } = setUpTestDevices();

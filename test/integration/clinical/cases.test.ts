@@ -1,15 +1,15 @@
 import { queueCase } from '../../../dev/headless/clinical';
 import { createEcgJpeg, waitForPhoto } from '../../../dev/headless/photos';
-import { listLibraryEntries } from '../../../src/services/cases/caseLibrary';
+import { listLibraryEntries } from '../../../src/services/features/cases/caseLibrary';
 import {
   prepareSecondOpinion,
   shareCaseAgain,
-} from '../../../src/services/cases/caseSharing';
+} from '../../../src/services/features/cases/caseSharing';
 import {
   getCaseView,
   listCaseActions,
-} from '../../../src/services/cases/caseView';
-import { toggleVote } from '../../../src/services/polls/polls';
+} from '../../../src/services/features/cases/caseView';
+import { toggleVote } from '../../../src/services/features/polls/polls';
 import { dumpDecryptedRecords } from '../../support/storageDumps';
 import {
   copySummary,

@@ -1,5 +1,5 @@
-import { resolveCorrectionMentions } from '../../../src/services/mentions/mentions';
-import { MUTED_INDEFINITELY } from '../../../src/services/messaging/chatList';
+import { resolveCorrectionMentions } from '../../../src/services/features/mentions/mentions';
+import { MUTED_INDEFINITELY } from '../../../src/services/messaging/conversationList/chatList';
 import { setUpClinicalTests } from './support';
 
 const { createWard } = setUpClinicalTests();

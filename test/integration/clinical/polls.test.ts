@@ -1,5 +1,8 @@
 import { describeOptionTally } from '../../../src/i18n/polls';
-import { tallyPoll, toggleVote } from '../../../src/services/polls/polls';
+import {
+  tallyPoll,
+  toggleVote,
+} from '../../../src/services/features/polls/polls';
 import { setUpClinicalTests } from './support';
 
 const { createWard } = setUpClinicalTests();

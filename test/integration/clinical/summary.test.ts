@@ -1,9 +1,9 @@
 import { HOUR_MS } from '@wardline/protocol';
 import { queueCase } from '../../../dev/headless/clinical';
 import { syncDevices, waitForEpochKey } from '../../../dev/headless/scenarios';
-import { EMPTY_CASE_FORM } from '../../../src/services/cases/caseForm';
-import { toggleVote } from '../../../src/services/polls/polls';
-import { toggleReaction } from '../../../src/services/timeline/reactions';
+import { EMPTY_CASE_FORM } from '../../../src/services/features/cases/caseForm';
+import { toggleVote } from '../../../src/services/features/polls/polls';
+import { toggleReaction } from '../../../src/services/features/reactions/reactions';
 import { copySummary, resolveCase, setUpClinicalTests } from './support';
 
 const { createWard, advanceTime } = setUpClinicalTests();

@@ -5,9 +5,9 @@ import {
   waitForEpochKey,
 } from '../../../dev/headless/scenarios';
 import { formatCaseSummary } from '../../../src/i18n/caseSummary';
-import { buildCaseSummary } from '../../../src/services/cases/caseSummary';
-import { getCaseView } from '../../../src/services/cases/caseView';
-import { getMainTimeline } from '../../../src/services/timeline/timelineStore';
+import { buildCaseSummary } from '../../../src/services/features/cases/caseSummary';
+import { getCaseView } from '../../../src/services/features/cases/caseView';
+import { getMainTimeline } from '../../../src/services/messaging/timeline/timelineStore';
 import { setUpTestDevices } from '../../support/testDevices';
 
 export const resolveCase = (device, ref, text = 'DVT confirmed') =>

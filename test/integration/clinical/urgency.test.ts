@@ -1,11 +1,11 @@
 import { DAY_MS, HOUR_MS } from '@wardline/protocol';
 import { createGroup, syncDevices } from '../../../dev/headless/scenarios';
-import { MUTED_INDEFINITELY } from '../../../src/services/messaging/chatList';
-import { listAcknowledgements } from '../../../src/services/urgency/acknowledgements';
+import { listAcknowledgements } from '../../../src/services/features/urgency/acknowledgements';
 import {
   ACKNOWLEDGEMENT_TIMEOUT_MS,
   DELIVERY_TIMEOUT_MS,
-} from '../../../src/services/urgency/senderAlerts';
+} from '../../../src/services/features/urgency/senderAlerts';
+import { MUTED_INDEFINITELY } from '../../../src/services/messaging/conversationList/chatList';
 import { dumpDecryptedRecords } from '../../support/storageDumps';
 import { setUpClinicalTests } from './support';
 

@@ -3,8 +3,8 @@ import {
   connectDevices,
   syncEachDevice,
 } from '../../../dev/headless/scenarios';
-import { sealEpochSecret } from '../../../src/services/e2ee/epochSecret';
-import { computeSafetyCode } from '../../../src/services/e2ee/safetyCode';
+import { sealEpochSecret } from '../../../src/services/infrastructure/e2ee/epochSecret';
+import { computeSafetyCode } from '../../../src/services/infrastructure/e2ee/safetyCode';
 import { generateIdentity } from '../../support/apiAccount';
 import { generateBase64 } from '../../support/rawConversation';
 import {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { encodePayload } from '@wardline/protocol';
 import { createGroup, syncEachDevice } from '../../../dev/headless/scenarios';
-import { encryptMessage } from '../../../src/services/e2ee/messageCipher';
+import { encryptMessage } from '../../../src/services/infrastructure/e2ee/messageCipher';
 import {
   findMessageEvent,
   injectEvent,

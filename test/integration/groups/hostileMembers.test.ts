@@ -9,12 +9,12 @@ import {
 import {
   computeEpochCommitment,
   sealEpochSecret,
-} from '../../../src/services/e2ee/epochSecret';
+} from '../../../src/services/infrastructure/e2ee/epochSecret';
 import {
   computeTitleCommitment,
   createSaltedTitle,
   encryptTitle,
-} from '../../../src/services/e2ee/titleCipher';
+} from '../../../src/services/infrastructure/e2ee/titleCipher';
 import {
   createApiSession,
   generateIdentity,

@@ -1,5 +1,5 @@
 import { connectDevices } from '../../../dev/headless/scenarios';
-import { listAddablePeople } from '../../../src/services/groups/groupMembers';
+import { listAddablePeople } from '../../../src/services/features/groups/groupMembers';
 import {
   getChain,
   listNotices,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { decodeUtf8, encodeUtf8 } from '@wardline/protocol';
 import { createGroup } from '../../../dev/headless/scenarios';
-import { getMainTimeline } from '../../../src/services/timeline/timelineStore';
+import { getMainTimeline } from '../../../src/services/messaging/timeline/timelineStore';
 import { generatePhone } from '../../support/apiAccount';
 import { createFrameInterceptor } from '../../support/frameInterceptor';
 import { setUpTestDevices } from '../../support/testDevices';

@@ -8,7 +8,7 @@ import {
   hkdfSync,
   verify,
 } from 'node:crypto';
-import { computeSafetyCode } from '../../../src/services/e2ee/safetyCode';
+import { computeSafetyCode } from '../../../src/services/infrastructure/e2ee/safetyCode';
 import { findMessageEvent, GROUP_TITLE, setUpGroupTests } from './support';
 
 const { createTrio } = setUpGroupTests();

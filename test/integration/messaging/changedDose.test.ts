@@ -7,8 +7,8 @@ import {
 import {
   groupReactions,
   toggleReaction,
-} from '../../../src/services/timeline/reactions';
-import { getMainTimeline } from '../../../src/services/timeline/timelineStore';
+} from '../../../src/services/features/reactions/reactions';
+import { getMainTimeline } from '../../../src/services/messaging/timeline/timelineStore';
 import { setUpTestDevices } from '../../support/testDevices';
 import { createActionSender, dumpRecords, getUnreadCount } from './support';
 

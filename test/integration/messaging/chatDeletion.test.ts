@@ -3,8 +3,8 @@ import { createGroup, syncDevices } from '../../../dev/headless/scenarios';
 import {
   deleteChat,
   isChatDeletable,
-} from '../../../src/services/messaging/chatDeletion';
-import { getMainTimeline } from '../../../src/services/timeline/timelineStore';
+} from '../../../src/services/features/chatDeletion/chatDeletion';
+import { getMainTimeline } from '../../../src/services/messaging/timeline/timelineStore';
 import { setUpTestDevices } from '../../support/testDevices';
 import { waitForFileCount } from '../photos/support';
 import {

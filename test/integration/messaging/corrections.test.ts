@@ -1,6 +1,6 @@
 import { createGroup, syncDevices } from '../../../dev/headless/scenarios';
-import { listPinnedMessages } from '../../../src/services/timeline/displayedSettings';
-import { groupReactions } from '../../../src/services/timeline/reactions';
+import { listPinnedMessages } from '../../../src/services/features/pinnedMessages/pinnedMessages';
+import { groupReactions } from '../../../src/services/features/reactions/reactions';
 import { setUpTestDevices } from '../../support/testDevices';
 import { createActionSender, getUnreadCount } from './support';
 

@@ -3,14 +3,14 @@ import {
   sendPhotos,
   waitForPhoto,
 } from '../../../dev/headless/photos';
-import { NOTES_CONVERSATION_ID } from '../../../src/services/conversations/conversationStore';
+import { createGroup, syncDevices } from '../../../dev/headless/scenarios';
+import { NOTES_CONVERSATION_ID } from '../../../src/services/messaging/conversations/conversationStore';
 import {
   deleteForEveryone,
   listDeletionScopes,
-} from '../../../src/services/messaging/messageDeletion';
+} from '../../../src/services/messaging/sending/messageDeletion';
 import { createFrameInterceptor } from '../../support/frameInterceptor';
 import { setUpTestDevices } from '../../support/testDevices';
-import { createGroup, syncDevices } from '../../../dev/headless/scenarios';
 import { CASE_CONTENT, waitForFileCount } from '../photos/support';
 import {
   createActionSender,

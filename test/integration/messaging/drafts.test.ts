@@ -1,6 +1,6 @@
 import { syncDevices } from '../../../dev/headless/scenarios';
-import { deleteChat } from '../../../src/services/messaging/chatDeletion';
-import { getMainTimeline } from '../../../src/services/timeline/timelineStore';
+import { deleteChat } from '../../../src/services/features/chatDeletion/chatDeletion';
+import { getMainTimeline } from '../../../src/services/messaging/timeline/timelineStore';
 import { dumpDecryptedRecords } from '../../support/storageDumps';
 import { setUpTestDevices } from '../../support/testDevices';
 import { waitUntil } from '../../support/waitUntil';

@@ -1,4 +1,4 @@
-import { deleteForEveryone } from '../../../src/services/messaging/messageDeletion';
+import { deleteForEveryone } from '../../../src/services/messaging/sending/messageDeletion';
 import { setUpClinicalTests } from '../clinical/support';
 import { getUnreadCount } from './support';
 

@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wardline/protocol';
 import type { HeadlessDevice } from '../../../dev/headless/headlessDevice';
 import { sendPhotos, waitForPhoto } from '../../../dev/headless/photos';
 import { createGroup, syncDevices } from '../../../dev/headless/scenarios';
-import { COMPACTION_DELAY_MS } from '../../../src/services/storage/compaction';
+import { COMPACTION_DELAY_MS } from '../../../src/services/infrastructure/storage/compaction';
 import { setUpTestDevices } from '../../support/testDevices';
 import { waitForFileCount } from '../photos/support';
 import {

@@ -2,15 +2,15 @@ import { randomUUID } from 'node:crypto';
 import type { HeadlessDevice } from '../../../dev/headless/headlessDevice';
 import { sendPhotos } from '../../../dev/headless/photos';
 import { syncDevices } from '../../../dev/headless/scenarios';
-import { NOTES_CONVERSATION_ID } from '../../../src/services/conversations/conversationStore';
-import { deleteForEveryone } from '../../../src/services/messaging/messageDeletion';
 import {
   SEARCH_PAGE_SIZE,
   type SearchProgress,
   startMessageSearch,
-} from '../../../src/services/search/messageSearch';
-import { parseSearchTerms } from '../../../src/services/search/textMatching';
-import { createMessageEntry } from '../../../src/services/timeline/messageContent';
+} from '../../../src/services/features/search/messageSearch';
+import { parseSearchTerms } from '../../../src/services/features/search/textMatching';
+import { NOTES_CONVERSATION_ID } from '../../../src/services/messaging/conversations/conversationStore';
+import { createMessageEntry } from '../../../src/services/messaging/model/messageContent';
+import { deleteForEveryone } from '../../../src/services/messaging/sending/messageDeletion';
 import { dumpDecryptedRecords } from '../../support/storageDumps';
 import { setUpTestDevices } from '../../support/testDevices';
 import { waitUntil } from '../../support/waitUntil';

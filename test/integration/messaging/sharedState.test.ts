@@ -3,7 +3,7 @@ import {
   createGroup,
   syncDevices,
 } from '../../../dev/headless/scenarios';
-import { listPinnedMessages } from '../../../src/services/timeline/displayedSettings';
+import { listPinnedMessages } from '../../../src/services/features/pinnedMessages/pinnedMessages';
 import { setUpTestDevices } from '../../support/testDevices';
 import { waitUntil } from '../../support/waitUntil';
 import { createActionSender, dumpRecords } from './support';

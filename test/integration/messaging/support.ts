@@ -1,8 +1,8 @@
 import { decodeBase64, decodeUtf8, encodeUtf8 } from '@wardline/protocol';
 import type { HeadlessDevice } from '../../../dev/headless/headlessDevice';
 import { syncDevices } from '../../../dev/headless/scenarios';
-import { decryptBytes } from '../../../src/services/e2ee/aead';
-import type { Composer } from '../../../src/services/messaging/composer';
+import { decryptBytes } from '../../../src/services/infrastructure/e2ee/aead';
+import type { Composer } from '../../../src/services/messaging/sending/composer';
 import { dumpDecryptedRecords } from '../../support/storageDumps';
 import { waitUntil } from '../../support/waitUntil';
 import { CASE_CONTENT } from '../photos/support';

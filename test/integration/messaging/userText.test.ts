@@ -4,14 +4,14 @@ import { createGroup, syncDevices } from '../../../dev/headless/scenarios';
 import {
   createProfileDraft,
   parseProfileDraft,
-} from '../../../src/services/auth/profileDraft';
+} from '../../../src/services/account/auth/profileDraft';
 import {
   EMPTY_CASE_FORM,
   parseCaseForm,
-} from '../../../src/services/cases/caseForm';
-import { getGroupTitleError } from '../../../src/services/groups/groupTitle';
-import { completePayload } from '../../../src/services/messaging/completePayload';
-import { parsePollForm } from '../../../src/services/polls/pollForm';
+} from '../../../src/services/features/cases/caseForm';
+import { getGroupTitleError } from '../../../src/services/features/groups/groupTitle';
+import { parsePollForm } from '../../../src/services/features/polls/pollForm';
+import { completePayload } from '../../../src/services/messaging/outbox/completePayload';
 import { setUpTestDevices } from '../../support/testDevices';
 import { queueCase } from './support';
 

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wardline/protocol';
 import { syncDevices } from '../../../dev/headless/scenarios';
-import { resendMessage } from '../../../src/services/messaging/resendMessage';
+import { resendMessage } from '../../../src/services/messaging/sending/resendMessage';
 import { setUpTestDevices } from '../../support/testDevices';
 
 const { createPair, getServer } = setUpTestDevices();

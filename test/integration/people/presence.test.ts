@@ -3,7 +3,7 @@ import {
   revokeDevice,
   setAccountSuspended,
 } from '../../../server/src/accounts/operatorService';
-import { createDeviceSecrets } from '../../../src/services/storage/deviceSecrets';
+import { createDeviceSecrets } from '../../../src/services/infrastructure/storage/deviceSecrets';
 import { dumpRawStorage, findEncodedText } from '../../support/storageDumps';
 import { waitUntil } from '../../support/waitUntil';
 import { listNotices, setUpGroupTests } from '../groups/support';

@@ -1,9 +1,9 @@
 import { queueCase } from '../../../dev/headless/clinical';
 import { createEcgJpeg } from '../../../dev/headless/photos';
 import { createGroup } from '../../../dev/headless/scenarios';
-import { NOTES_CONVERSATION_ID } from '../../../src/services/conversations/conversationStore';
-import { listPhotoRefs } from '../../../src/services/media/photoRef';
-import { getMainTimeline } from '../../../src/services/timeline/timelineStore';
+import { listPhotoRefs } from '../../../src/services/messaging/attachments/attachmentRef';
+import { NOTES_CONVERSATION_ID } from '../../../src/services/messaging/conversations/conversationStore';
+import { getMainTimeline } from '../../../src/services/messaging/timeline/timelineStore';
 import { setUpTestDevices } from '../../support/testDevices';
 
 const { createDevice } = setUpTestDevices();

@@ -1,12 +1,12 @@
 import { decodeBase64 } from '@wardline/protocol';
 import { sendPhotos, waitForPhoto } from '../../../dev/headless/photos';
 import { connectDevices } from '../../../dev/headless/scenarios';
-import { NOTES_CONVERSATION_ID } from '../../../src/services/conversations/conversationStore';
+import { NOTES_CONVERSATION_ID } from '../../../src/services/messaging/conversations/conversationStore';
 import {
   canResendMessage,
   resendMessage,
-} from '../../../src/services/messaging/resendMessage';
-import { getMainTimeline } from '../../../src/services/timeline/timelineStore';
+} from '../../../src/services/messaging/sending/resendMessage';
+import { getMainTimeline } from '../../../src/services/messaging/timeline/timelineStore';
 import {
   createQuadrantImage,
   findDecodableImages,

@@ -4,7 +4,7 @@ import type {
   HttpResponse,
   Platform,
 } from '../../../src/platform';
-import { EMPTY_CASE_FORM } from '../../../src/services/cases/caseForm';
+import { EMPTY_CASE_FORM } from '../../../src/services/features/cases/caseForm';
 import { waitUntil } from '../../support/waitUntil';
 
 type SendRequest = (request: HttpRequest) => Promise<HttpResponse>;

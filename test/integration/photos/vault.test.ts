@@ -8,11 +8,11 @@ import {
   waitForPhoto,
 } from '../../../dev/headless/photos';
 import { createGroup } from '../../../dev/headless/scenarios';
-import { NOTES_CONVERSATION_ID } from '../../../src/services/conversations/conversationStore';
-import { CACHED_THUMBNAIL_COUNT } from '../../../src/services/media/photoLoader';
-import { getMainTimeline } from '../../../src/services/timeline/timelineStore';
+import { CACHED_THUMBNAIL_COUNT } from '../../../src/services/features/photos/photoLoader';
+import { NOTES_CONVERSATION_ID } from '../../../src/services/messaging/conversations/conversationStore';
+import { withdrawMessage } from '../../../src/services/messaging/sending/messageDeletion';
+import { getMainTimeline } from '../../../src/services/messaging/timeline/timelineStore';
 import { dumpDecryptedRecords } from '../../support/storageDumps';
-import { withdrawMessage } from '../../../src/services/messaging/messageDeletion';
 import { setUpTestDevices } from '../../support/testDevices';
 import { waitUntil } from '../../support/waitUntil';
 import {

@@ -3,7 +3,7 @@ import { concatBytes } from '@wardline/protocol';
 import jpeg from 'jpeg-js';
 import { jpegImageCodec } from '../../../dev/standIns/jpegImageCodec';
 import type { ImageCodec } from '../../../src/platform';
-import type { EncodedPhoto } from '../../../src/services/media/photoRenderer';
+import type { EncodedPhoto } from '../../../src/services/features/photos/photoRenderer';
 
 const PHOTO_SIZE = { width: 8, height: 8 };
 const BLANK_JPEG = new Uint8Array(

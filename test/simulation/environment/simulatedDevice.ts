@@ -3,8 +3,8 @@ import {
   createMemoryDisk,
   type StorageWrite,
 } from '../../../dev/standIns/memoryDisk';
+import type { Session } from '../../../src/bootstrap/createSession';
 import { updateLockState } from '../../../src/redux/features/lockSlice';
-import type { Session } from '../../../src/services/session';
 import { createRandom, type Random } from '../random';
 import { type AppProcess, createAppProcess } from './appProcess';
 import { type Environment, InjectedStorageError } from './environment';

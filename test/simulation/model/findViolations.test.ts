@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { createNodeCryptoProvider } from '../../../dev/standIns/createNodeCryptoProvider';
-import { deriveIdentity } from '../../../src/services/e2ee/identity';
-import { encryptMessage } from '../../../src/services/e2ee/messageCipher';
+import { deriveIdentity } from '../../../src/services/infrastructure/e2ee/identity';
+import { encryptMessage } from '../../../src/services/infrastructure/e2ee/messageCipher';
 import { findViolations } from './findViolations';
 
 const crypto = createNodeCryptoProvider();

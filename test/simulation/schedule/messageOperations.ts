@@ -1,5 +1,5 @@
-import type { OutboxItem } from '../../../src/services/messaging/outbox';
-import { getMainTimeline } from '../../../src/services/timeline/timelineStore';
+import type { OutboxItem } from '../../../src/services/messaging/outbox/outbox';
+import { getMainTimeline } from '../../../src/services/messaging/timeline/timelineStore';
 import { createUniquePhoto } from '../environment/photos';
 import type { ComposedMessage } from '../model/history';
 import { type Actor, defineUserOperation, type Simulation } from './simulation';

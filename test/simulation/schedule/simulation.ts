@@ -1,6 +1,6 @@
 import { ProtocolError } from '@wardline/protocol';
-import { NetworkError } from '../../../src/services/runtime/errors';
-import type { Session } from '../../../src/services/session';
+import type { Session } from '../../../src/bootstrap/createSession';
+import { NetworkError } from '../../../src/services/infrastructure/runtime/errors';
 import {
   type Environment,
   InjectedStorageError,

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS, SECOND_MS } from '@wardline/protocol';
-import type { Session } from '../../../src/services/session';
+import type { Session } from '../../../src/bootstrap/createSession';
 import { type ConversationModel, replayLog } from '../model/replayLog';
 import { readLog } from '../model/serverLog';
 import { confirmRequest, listConfirmationRequests } from './accountOperations';

@@ -1,0 +1,88 @@
+import {
+  decodeBase64,
+  encodeBase64,
+  profileTextSchema,
+  type RouteRequest,
+} from '@wardline/protocol';
+import type { AppContext } from '../../infrastructure/context/sessionContext';
+import { KEY_BYTES } from '../../infrastructure/e2ee/aead';
+import { deriveIdentity } from '../../infrastructure/e2ee/identity';
+import { createId } from '../../infrastructure/runtime/createId';
+import { assertDefined } from '../../infrastructure/runtime/errors';
+import type { PinVerifier } from '../lock/pinVerifier';
+import { generatePrekey } from '../prekeys/prekeys';
+import type { SessionManager } from './sessionManager';
+
+const FALLBACK_DEVICE_NAME = 'Phone';
+
+/** The steps from Phone entry to Chats. Each is safe to repeat, and a restart resumes after the last completed one. */
+export function createRegistration(
+  { platform, api, secrets }: AppContext,
+  pinVerifier: PinVerifier,
+  sessionManager: SessionManager,
+) {
+  const { crypto, clock, deviceInfo } = platform;
+  const readStoredSession = async () =>
+    assertDefined(await secrets.readSecret('session'), 'session keychain item');
+  const generateKey = () => encodeBase64(crypto.getRandomBytes(KEY_BYTES));
+  /** Kept until the session is stored, so that a retry after a lost response can use the same code. */
+  let idempotencyKey: string | undefined;
+
+  return {
+    requestCode: (input: RouteRequest<'requestCode'>) =>
+      api.callRoute('requestCode', input),
+
+    getCodeRequest: (input: RouteRequest<'getCodeRequest'>) =>
+      api.callRoute('getCodeRequest', input),
+
+    async verifyCode(input: RouteRequest<'verifyCode'>): Promise<void> {
+      idempotencyKey ??= createId(crypto);
+      const { sessionToken, account } = await api.callRoute('verifyCode', {
+        ...input,
+        idempotencyKey,
+      });
+      await sessionManager.beginRegistration(account.userId, sessionToken);
+      idempotencyKey = undefined;
+    },
+
+    async submitProfile(input: RouteRequest<'updateProfile'>): Promise<void> {
+      const storedSession = await readStoredSession();
+      await api.callRoute('updateProfile', input);
+      await sessionManager.advanceRegistration({
+        ...storedSession,
+        phase: 'pinSetup',
+      });
+    },
+
+    /** Keys are stored before they are published, and a repeated call publishes the same ones. */
+    async completeRegistration(pin: string): Promise<void> {
+      const storedSession = await readStoredSession();
+      const keys = (await secrets.readSecret('keys')) ?? {
+        identityPrivateKey: generateKey(),
+        dbKey: generateKey(),
+      };
+      const identity = deriveIdentity(
+        crypto,
+        storedSession.userId,
+        decodeBase64(keys.identityPrivateKey),
+      );
+      const storedPrekey =
+        (await secrets.readSecret('prekeys'))?.[0] ??
+        (await generatePrekey(crypto, identity, clock.getWallTimeMs()));
+      await secrets.writeSecret('keys', keys);
+      await secrets.writeSecret('prekeys', [storedPrekey]);
+      await pinVerifier.setPin(pin);
+      const account = await api.callRoute('publishIdentity', {
+        identityPublicKey: identity.identityPublicKey,
+        prekey: storedPrekey.prekey,
+        deviceName: profileTextSchema
+          .catch(FALLBACK_DEVICE_NAME)
+          .parse(await deviceInfo.getDeviceName()),
+      });
+      await sessionManager.advanceRegistration(
+        { ...storedSession, phase: 'active' },
+        account,
+      );
+    },
+  };
+}

@@ -1,0 +1,238 @@
+import { type Account, type ErrorCode, hasErrorCode } from '@wardline/protocol';
+import pLimit from 'p-limit';
+import { createSession, type Session } from '../../../bootstrap/createSession';
+import { updateLockState } from '../../../redux/features/lockSlice';
+import {
+  setSessionState,
+  type WipeReason,
+} from '../../../redux/features/sessionSlice';
+import {
+  type AppContext,
+  createSessionContext,
+} from '../../infrastructure/context/sessionContext';
+import { assertDefined } from '../../infrastructure/runtime/errors';
+import type { SecretItems } from '../../infrastructure/storage/deviceSecrets';
+import type { Installation } from '../../infrastructure/storage/installation';
+import type { PinVerifier } from '../lock/pinVerifier';
+import type { SignOutQueue } from './signOutQueue';
+import { watchForRevocation } from './watchForRevocation';
+
+type StoredSession = SecretItems['session'];
+
+/** The wipes that the server learns of only from this device. */
+const SIGN_OUT_REASONS: readonly WipeReason[] = [
+  'signed_out',
+  'forgot_pin',
+  'pin_attempts',
+];
+
+/** Opens and closes the session, and owns the session phase. Phase changes run one at a time. */
+export function createSessionManager(
+  appContext: AppContext,
+  installation: Installation,
+  pinVerifier: PinVerifier,
+  signOutQueue: SignOutQueue,
+) {
+  const { platform, appStore, api, secrets } = appContext;
+  const runExclusively = pLimit(1);
+  let session: Session | null = null;
+  /** Stays set after a failed wipe, so that the retry completes it. */
+  let pendingWipeReason: WipeReason | undefined;
+  let isDeletingAccount = false;
+  let signOutAttempt = Promise.resolve();
+
+  async function enterPhase(
+    storedSession: StoredSession,
+    account?: Account,
+  ): Promise<void> {
+    const { phase, sessionToken } = storedSession;
+    api.setSessionToken(sessionToken);
+    if (!session && (phase === 'active' || phase === 'replaced')) {
+      const keys = assertDefined(
+        await secrets.readSecret('keys'),
+        'keys keychain item',
+      );
+      session = createSession(
+        createSessionContext(appContext, storedSession, keys),
+      );
+      session.socket.onFrame(['error'], handleRefusal);
+      if (account) {
+        session.profiles.saveAccount(account);
+      }
+    }
+    if (phase === 'active') {
+      session?.socket.startConnecting();
+    } else {
+      session?.socket.stopConnecting();
+    }
+    appStore.dispatch(setSessionState({ phase }));
+    if (session && phase === 'replaced') {
+      watchForRevocation(session);
+    }
+  }
+
+  async function savePhase(
+    storedSession: StoredSession,
+    account?: Account,
+  ): Promise<void> {
+    await secrets.writeSecret('session', storedSession);
+    await enterPhase(storedSession, account);
+  }
+
+  function closeSession(phase: 'starting' | 'startFailed' = 'starting'): void {
+    appStore.dispatch(setSessionState({ phase }));
+    session?.closeSession();
+    session = null;
+    api.setSessionToken(null);
+  }
+
+  async function deleteData(wipeReason?: WipeReason): Promise<void> {
+    pendingWipeReason = wipeReason;
+    closeSession();
+    if (wipeReason && SIGN_OUT_REASONS.includes(wipeReason)) {
+      await signOutQueue.enqueueAndWipe(installation.deleteLocalData);
+    } else {
+      await installation.deleteLocalData();
+    }
+    pendingWipeReason = undefined;
+    appStore.dispatch(updateLockState({ isLocked: false }));
+    appStore.dispatch(setSessionState({ phase: 'signedOut', wipeReason }));
+  }
+
+  /** A storage or keychain error leaves the data alone and offers to start again. */
+  async function runPhaseChange(
+    changePhase: () => Promise<void>,
+  ): Promise<void> {
+    await runExclusively(changePhase).catch((error: unknown) => {
+      platform.crashReporter.reportError(error);
+      closeSession('startFailed');
+    });
+    signOutAttempt = signOutQueue.sendQueue();
+  }
+
+  function wipeDevice(wipeReason: WipeReason): Promise<void> {
+    return runPhaseChange(async () => {
+      if (appStore.getState().session.phase !== 'signedOut') {
+        await deleteData(wipeReason);
+      }
+    });
+  }
+
+  /** A plain `unauthenticated` changes nothing: a server fault must never cost the user's history. */
+  async function handleRefusal({ code }: { code: ErrorCode }): Promise<void> {
+    if (code === 'session_revoked') {
+      await wipeDevice(isDeletingAccount ? 'account_deleted' : 'revoked');
+    } else if (
+      code === 'session_replaced' &&
+      appStore.getState().session.phase !== 'replaced'
+    ) {
+      await runPhaseChange(async () => {
+        const storedSession = await secrets.readSecret('session');
+        if (storedSession && session) {
+          await savePhase({ ...storedSession, phase: 'replaced' });
+        } else if (
+          storedSession?.phase === 'profileSetup' ||
+          storedSession?.phase === 'pinSetup'
+        ) {
+          await deleteData('registration_replaced');
+        }
+      });
+    }
+  }
+
+  api.onRefusal(handleRefusal);
+
+  return {
+    getSession: () => session,
+    closeSession,
+    wipeDevice,
+
+    beginRegistration: (userId: string, sessionToken: string) =>
+      runExclusively(async () => {
+        const { phase } = appStore.getState().session;
+        if (phase !== 'signedOut') {
+          throw new Error(`cannot begin a registration: phase=${phase}`);
+        }
+        await installation.deleteLocalData();
+        installation.writeMarker();
+        await savePhase({ userId, sessionToken, phase: 'profileSetup' });
+      }),
+
+    /** Rejects when the registration that `storedSession` belongs to has been abandoned. */
+    advanceRegistration: (storedSession: StoredSession, account?: Account) =>
+      runExclusively(async () => {
+        const currentSession = await secrets.readSecret('session');
+        if (currentSession?.sessionToken !== storedSession.sessionToken) {
+          throw new Error(
+            `registration was abandoned before phase=${storedSession.phase}`,
+          );
+        }
+        await savePhase(storedSession, account);
+      }),
+
+    /** Runs at cold start, and again from the `startFailed` phase. */
+    restoreSession: () =>
+      runPhaseChange(async () => {
+        if (session) {
+          return;
+        }
+        if (pendingWipeReason) {
+          return deleteData(pendingWipeReason);
+        }
+        // Read before the marker: until the first unlock after a reboot this rejects, whereas a store can appear empty.
+        const storedSession = await secrets.readSecret('session');
+        await signOutQueue.loadQueue();
+        if (!installation.hasMarker()) {
+          return deleteData();
+        }
+        // Without keys nothing is readable: a wipe failed to remove the marker, or a registration never began.
+        if (!storedSession && !(await secrets.readSecret('keys'))) {
+          return deleteData();
+        }
+        if (!storedSession) {
+          appStore.dispatch(setSessionState({ phase: 'signedOut' }));
+          return;
+        }
+        // The process ended between the sign-out and the first step of its wipe.
+        if (signOutQueue.hasSignedOut(storedSession.sessionToken)) {
+          return deleteData('signed_out');
+        }
+        if (
+          storedSession.phase === 'active' ||
+          storedSession.phase === 'replaced'
+        ) {
+          if ((await pinVerifier.getRemainingAttemptCount()) === 0) {
+            return deleteData('pin_attempts');
+          }
+          appStore.dispatch(updateLockState({ isLocked: true }));
+        }
+        await enterPhase(storedSession);
+      }),
+
+    /** Wipes the device at once, offline too. An unfinished registration has no key for `signOutQueue`, so it uses its token. */
+    async signOut(wipeReason: WipeReason): Promise<void> {
+      await Promise.allSettled([
+        !session && api.callRoute('signOut', {}),
+        wipeDevice(wipeReason),
+      ]);
+      await signOutAttempt;
+    },
+
+    /** Rejects, and wipes nothing, unless the server has deleted the account. */
+    async deleteAccount(): Promise<void> {
+      isDeletingAccount = true;
+      try {
+        await api.callRoute('deleteAccount', {});
+      } catch (error) {
+        if (!hasErrorCode(error, 'session_revoked')) {
+          throw error;
+        }
+      } finally {
+        isDeletingAccount = false;
+      }
+      await wipeDevice('account_deleted');
+    },
+  };
+}
+
+export type SessionManager = ReturnType<typeof createSessionManager>;

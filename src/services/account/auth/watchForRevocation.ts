@@ -1,0 +1,20 @@
+import type { SessionContext } from '../../infrastructure/context/sessionContext';
+
+/** A replaced session has no socket, so it learns of its revocation only from the refusal of a request. */
+export function watchForRevocation({
+  platform: { appLifecycle, networkMonitor },
+  api,
+  scheduler,
+}: SessionContext): void {
+  function checkSession(): void {
+    scheduler.runInBackground(() => api.callRoute('getAccount', {}));
+  }
+
+  scheduler.addCleanup(
+    networkMonitor.addListener(isOnline => isOnline && checkSession()),
+  );
+  scheduler.addCleanup(
+    appLifecycle.addListener(state => state === 'active' && checkSession()),
+  );
+  checkSession();
+}

@@ -1,9 +1,0 @@
-import { isShownOnBubble, type Outbox } from '../messaging/outbox';
-
-/** The queued and failed messages, corrections and deletions that a wipe would discard. */
-export function countUnsentMessages(outbox: Outbox): number {
-  return outbox
-    .listConversationIds()
-    .flatMap(conversationId => outbox.listItems(conversationId))
-    .filter(isShownOnBubble).length;
-}

@@ -1,0 +1,360 @@
+import type {
+  CaseStatusChange,
+  ContentPayload,
+  Payload,
+} from '@wardline/protocol';
+import type { Contacts } from '../../account/contacts/contacts';
+import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
+import { setListMembership } from '../../infrastructure/runtime/lists';
+import type { ConversationStore } from '../../messaging/conversations/conversationStore';
+import type {
+  MessageContent,
+  MessageEntry,
+  PayloadOrigin,
+} from '../../messaging/model/types';
+import {
+  getMainTimeline,
+  getTimelineId,
+  type TimelineStore,
+} from '../../messaging/timeline/timelineStore';
+import { type ChangeOrigin, isChangeStale } from './statusChanges';
+
+/** Also the `TimelineRef` of the case's thread. */
+export interface CaseRef {
+  readonly conversationId: string;
+  readonly caseId: string;
+}
+
+export type CaseCard = MessageEntry & {
+  readonly content: Extract<MessageContent, { kind: 'case' }>;
+};
+
+/** The text of a case is in its card and conclusion messages, so deleting those leaves none here. */
+export interface CaseRecord extends CaseRef {
+  readonly authorId: string;
+  /** The original card and each time it was shared again, oldest first, without deleted ones. */
+  readonly cardMessageIds: readonly string[];
+  /** The title that replies carry. Set only while this device has never had a card. */
+  readonly claimedTitle: string | null;
+  /** The sender of `claimedTitle`, if blocked when it arrived. */
+  readonly blockedClaimantId?: string;
+  readonly isResolved: boolean;
+  readonly conclusionMessageId: string | null;
+  /** From then on, this device knows `isResolved` from the log. */
+  readonly hasAppliedConclusion?: boolean;
+  /** The last conclusion or reopening that took effect. */
+  readonly lastChange?: ChangeOrigin;
+  /** The latest conclusion after `lastChange` that was not applied. */
+  readonly staleConclusionMessageId?: string | null;
+  readonly replyCount: number;
+  readonly lastActivityAt: number;
+}
+
+export interface StatusChangeEvent {
+  readonly origin: Omit<PayloadOrigin, 'order'>;
+  readonly caseId: string;
+  readonly kind: CaseStatusChange['kind'];
+  /** A stale change leaves the status and the conclusion as they are. */
+  readonly isStale: boolean;
+}
+
+export const RECENT_CASE_COUNT = 100;
+
+type CaseActivity = CaseRef & Pick<CaseRecord, 'lastActivityAt'>;
+
+export function createCaseStore(
+  { store }: SessionContext,
+  {
+    timelines,
+    conversations,
+    contacts,
+  }: {
+    timelines: TimelineStore;
+    conversations: ConversationStore;
+    contacts: Contacts;
+  },
+) {
+  const records = store.openTable<CaseRecord>('case');
+  const caseIds = store.openTable<readonly string[]>('caseIds', []);
+  const caseConversationIds = store.openRecord<readonly string[]>(
+    'caseConversationIds',
+    [],
+  );
+  const recentCases = store.openRecord<readonly CaseActivity[]>(
+    'recentCases',
+    [],
+  );
+  const closures = createEventChannel<CaseRef>();
+  const statusChanges = createEventChannel<StatusChangeEvent>();
+
+  const getCase = (ref: CaseRef) => records.get(getTimelineId(ref));
+
+  function isClaimantBlocked(ref: CaseRef): boolean {
+    const claimantId = getCase(ref)?.blockedClaimantId;
+    return !!claimantId && contacts.isBlocked(claimantId);
+  }
+
+  const getClaimedTitle = (ref: CaseRef) =>
+    isClaimantBlocked(ref) ? null : (getCase(ref)?.claimedTitle ?? null);
+
+  /** A case whose card was deleted is not open. */
+  function isCaseOpen(ref: CaseRef): boolean {
+    const record = getCase(ref);
+    return (
+      !!record &&
+      !record.isResolved &&
+      (record.cardMessageIds.length > 0 || record.claimedTitle !== null)
+    );
+  }
+
+  function saveCase(record: CaseRecord): void {
+    const { conversationId, caseId, lastActivityAt } = record;
+    if (lastActivityAt !== getCase(record)?.lastActivityAt) {
+      const otherCases = recentCases
+        .get()
+        .filter(other => getTimelineId(other) !== getTimelineId(record));
+      recentCases.set(
+        [{ conversationId, caseId, lastActivityAt }, ...otherCases]
+          .sort((left, right) => right.lastActivityAt - left.lastActivityAt)
+          .slice(0, RECENT_CASE_COUNT),
+      );
+    }
+    records.set(getTimelineId(record), record);
+  }
+
+  function updateCase(
+    record: CaseRecord,
+    changes: Partial<CaseRecord>,
+  ): CaseRecord {
+    const wasOpen = isCaseOpen(record);
+    const updatedRecord = { ...record, ...changes };
+    saveCase(updatedRecord);
+    if (wasOpen && !isCaseOpen(record)) {
+      closures.emitEvent(record);
+    }
+    return updatedRecord;
+  }
+
+  function insertCase(
+    { conversationId, sentAt }: PayloadOrigin,
+    fields: Pick<CaseRecord, 'caseId' | 'authorId'> & Partial<CaseRecord>,
+  ): void {
+    const record = {
+      conversationId,
+      cardMessageIds: [],
+      claimedTitle: null,
+      isResolved: false,
+      conclusionMessageId: null,
+      replyCount: 0,
+      lastActivityAt: sentAt,
+      ...fields,
+    };
+    saveCase(record);
+    caseIds.set(
+      conversationId,
+      setListMembership(caseIds.get(conversationId), record.caseId, true),
+    );
+    caseConversationIds.set(
+      setListMembership(caseConversationIds.get(), conversationId, true),
+    );
+  }
+
+  /** Who may resolve, reopen and share again. */
+  function canManageCase(
+    {
+      conversationId,
+      authorId,
+    }: Pick<CaseRecord, 'conversationId' | 'authorId'>,
+    userId: string,
+  ): boolean {
+    return (
+      authorId === userId || conversations.isGroupAdmin(conversationId, userId)
+    );
+  }
+
+  /** The oldest card, so that sharing a case again cannot replace its author's text. */
+  function findCard(ref: CaseRef): CaseCard | undefined {
+    const messageId = getCase(ref)?.cardMessageIds[0];
+    return messageId
+      ? (timelines.findMessage(ref.conversationId, messageId) as CaseCard)
+      : undefined;
+  }
+
+  /**
+   * Creates the case that `payload` refers to, if it is new. Returns the payload to store: a conclusion from
+   * someone who may not resolve becomes a plain reply, and a card from someone who may not share it a new case.
+   */
+  function admitPayload(
+    origin: PayloadOrigin,
+    payload: ContentPayload,
+  ): ContentPayload {
+    const { conversationId, messageId, senderId } = origin;
+    if (payload.kind === 'case') {
+      const { sharedCase, ...newCasePayload } = payload;
+      const fields = sharedCase ?? { caseId: messageId, authorId: senderId };
+      const record = getCase({ conversationId, caseId: fields.caseId });
+      if (
+        sharedCase &&
+        !canManageCase(record ?? { conversationId, ...sharedCase }, senderId)
+      ) {
+        return admitPayload(origin, newCasePayload);
+      }
+      if (!record) {
+        insertCase(origin, fields);
+      } else if (record.cardMessageIds.length === 0) {
+        // A card that waited in an outbox can be older than a conclusion or reopening that this device has applied.
+        updateCase(record, {
+          ...fields,
+          ...(record.hasAppliedConclusion && { isResolved: record.isResolved }),
+        });
+      }
+      return payload;
+    }
+
+    const { thread } = payload;
+    if (thread && !getCase({ conversationId, ...thread })) {
+      insertCase(origin, {
+        caseId: thread.caseId,
+        authorId: thread.authorId,
+        claimedTitle: thread.title || null,
+        ...(contacts.isBlocked(senderId) && { blockedClaimantId: senderId }),
+      });
+      timelines.appendNotice(getMainTimeline(conversationId), origin.sentAt, {
+        kind: 'earlier_case',
+        caseId: thread.caseId,
+      });
+    }
+    const record = thread && getCase({ conversationId, ...thread });
+    if (
+      thread &&
+      record?.blockedClaimantId &&
+      record.cardMessageIds.length === 0 &&
+      !contacts.isBlocked(senderId)
+    ) {
+      updateCase(record, {
+        authorId: thread.authorId,
+        claimedTitle: thread.title || null,
+        blockedClaimantId: undefined,
+      });
+    }
+    if (payload.kind !== 'conclusion') {
+      return payload;
+    }
+    return record && canManageCase(record, senderId)
+      ? {
+          ...payload,
+          isStale: isChangeStale(payload, origin, record.lastChange),
+        }
+      : { ...payload, kind: 'text' };
+  }
+
+  function applyStatusChange(
+    record: CaseRecord,
+    change: Omit<StatusChangeEvent, 'caseId'>,
+  ): void {
+    const { messageId, senderId, position, sentAt } = change.origin;
+    const isConclusion = change.kind === 'conclusion';
+    updateCase(record, {
+      lastActivityAt: Math.max(record.lastActivityAt, sentAt),
+      ...(change.isStale
+        ? isConclusion && { staleConclusionMessageId: messageId }
+        : {
+            isResolved: isConclusion,
+            conclusionMessageId: isConclusion ? messageId : null,
+            staleConclusionMessageId: null,
+            hasAppliedConclusion: isConclusion || record.hasAppliedConclusion,
+            lastChange: { senderId, position },
+          }),
+    });
+    statusChanges.emitEvent({ ...change, caseId: record.caseId });
+  }
+
+  function applyReopening(
+    origin: PayloadOrigin,
+    payload: Extract<Payload, { kind: 'reopen_case' }>,
+  ): void {
+    const record = getCase({ ...origin, caseId: payload.caseId });
+    if (record?.isResolved && canManageCase(record, origin.senderId)) {
+      applyStatusChange(record, {
+        origin,
+        kind: payload.kind,
+        isStale: isChangeStale(payload, origin, record.lastChange),
+      });
+    }
+  }
+
+  timelines.onMessageChange(({ previous, message }) => {
+    const { conversationId, messageId, content, sentAt } = message;
+    const isAdded = !previous;
+    const isDeleted =
+      content.kind === 'deleted' && previous?.content.kind !== 'deleted';
+    const caseId = getOwningCaseId(message);
+    const record =
+      caseId && (isAdded || isDeleted)
+        ? getCase({ conversationId, caseId })
+        : undefined;
+    if (!record) {
+      return;
+    }
+    const lastActivityAt = Math.max(record.lastActivityAt, sentAt);
+    if (!message.caseId) {
+      updateCase(record, {
+        lastActivityAt,
+        claimedTitle: null,
+        cardMessageIds: setListMembership(
+          record.cardMessageIds,
+          messageId,
+          isAdded,
+        ),
+      });
+      return;
+    }
+    const replyCount = record.replyCount + (isAdded ? 1 : -1);
+    const updatedRecord = updateCase(record, {
+      lastActivityAt,
+      replyCount,
+      ...(replyCount === 0 && { claimedTitle: null }),
+    });
+    if (content.kind === 'conclusion') {
+      applyStatusChange(updatedRecord, {
+        origin: message,
+        kind: content.kind,
+        isStale: !!content.isStale,
+      });
+    }
+  });
+
+  return {
+    getCase,
+    findCard,
+    isCaseOpen,
+    isClaimantBlocked,
+    getClaimedTitle,
+    canManageCase,
+    admitPayload,
+    applyReopening,
+    updateCase,
+    /** Null when the case was deleted. */
+    getCaseTitle: (ref: CaseRef) =>
+      findCard(ref)?.content.details.title ?? getClaimedTitle(ref),
+    listCaseConversationIds: caseConversationIds.get,
+    /** The `RECENT_CASE_COUNT` cases with the latest activity, across chats. */
+    listRecentCases: (): readonly CaseRef[] => recentCases.get(),
+    /** Oldest first. */
+    listCases: (conversationId: string): CaseRef[] =>
+      caseIds.get(conversationId).map(caseId => ({ conversationId, caseId })),
+    /** Fires inside the transaction that resolves or deletes an open case. */
+    onCaseClosed: closures.addListener,
+    /** Fires inside the transaction of each conclusion or reopening from someone with the right. */
+    onStatusChange: statusChanges.addListener,
+  };
+}
+
+/** The case that `message` is a card of or a reply to. */
+export function getOwningCaseId({
+  caseId,
+  content,
+}: MessageEntry): string | null {
+  return caseId ?? ('caseId' in content ? (content.caseId ?? null) : null);
+}

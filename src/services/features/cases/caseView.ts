@@ -1,0 +1,132 @@
+import type { MessagingServices } from '../../../bootstrap/createSession';
+import { canWriteInChat } from '../../messaging/conversations/sendRestriction';
+import type { MessageEntry } from '../../messaging/model/types';
+import type { CaseCard, CaseRef } from './caseStore';
+import { isStatusChangeOf } from './statusChanges';
+
+/** `unsent`: the card is in the outbox. `earlier`: it was posted before this device joined, so its state is unknown. */
+export type CaseStatus = 'unsent' | 'open' | 'resolved' | 'earlier' | 'deleted';
+
+interface Conclusion extends Pick<MessageEntry, 'senderId' | 'sentAt'> {
+  readonly text: string;
+}
+
+/** A case as the screens show it, with the user's queued actions applied. */
+export interface CaseView extends CaseRef {
+  readonly status: CaseStatus;
+  /** Null when `status` is `deleted`. */
+  readonly title: string | null;
+  readonly authorId: string;
+  readonly card: CaseCard | null;
+  readonly conclusion: Conclusion | null;
+  /** Written without knowledge of the latest conclusion or reopening, and therefore not applied. */
+  readonly staleConclusion: Conclusion | null;
+  readonly replyCount: number;
+  readonly lastActivityAt: number;
+}
+
+export type CaseAction =
+  | 'resolve'
+  | 'reopen'
+  | 'addPoll'
+  | 'copySummary'
+  | 'secondOpinion'
+  | 'shareAgain';
+
+function applyQueuedResolution(
+  { outbox }: MessagingServices,
+  { conversationId, caseId }: CaseRef,
+  isResolvedInLog: boolean,
+): boolean {
+  return outbox
+    .listItems(conversationId)
+    .filter(item => !item.failure)
+    .reduce(
+      (isResolved, { payload }) =>
+        isStatusChangeOf(payload, caseId) && !payload.isStale
+          ? payload.kind === 'conclusion'
+          : isResolved,
+      isResolvedInLog,
+    );
+}
+
+/** A card that blocking hides counts as deleted. */
+export function getCaseView(
+  services: MessagingServices,
+  { conversationId, caseId }: CaseRef,
+): CaseView {
+  const { cases, outbox, timelineReader, userId } = services;
+  const ref = { conversationId, caseId };
+  const record = cases.getCase(ref);
+  const getMessage = (messageId: string) =>
+    timelineReader.getMessage({ conversationId, messageId });
+  const cardMessage = getMessage(record?.cardMessageIds[0] ?? caseId);
+  const card =
+    cardMessage?.content.kind === 'case' ? (cardMessage as CaseCard) : null;
+  const title = card?.content.details.title ?? cases.getClaimedTitle(ref);
+  const isResolved = applyQueuedResolution(services, ref, !!record?.isResolved);
+
+  function findConclusion(messageId?: string | null): Conclusion | null {
+    const message = messageId ? getMessage(messageId) : undefined;
+    return message?.content.kind === 'conclusion'
+      ? {
+          senderId: message.senderId,
+          sentAt: message.sentAt,
+          text: message.content.text,
+        }
+      : null;
+  }
+
+  function getStatus(): CaseStatus {
+    if (title === null) {
+      return 'deleted';
+    }
+    if (card && outbox.getItem(card)) {
+      return 'unsent';
+    }
+    if (isResolved) {
+      return 'resolved';
+    }
+    return card ? 'open' : 'earlier';
+  }
+
+  return {
+    ...ref,
+    status: getStatus(),
+    title,
+    authorId: record?.authorId ?? userId,
+    card,
+    conclusion: isResolved ? findConclusion(record?.conclusionMessageId) : null,
+    staleConclusion: findConclusion(record?.staleConclusionMessageId),
+    replyCount: record?.replyCount ?? 0,
+    lastActivityAt: record?.lastActivityAt ?? card?.sentAt ?? 0,
+  };
+}
+
+/** What this user may do with the case, in menu order. */
+export function listCaseActions(
+  services: MessagingServices,
+  ref: CaseRef,
+): CaseAction[] {
+  const view = getCaseView(services, ref);
+  const { status, card } = view;
+  const canWrite = canWriteInChat(services, ref.conversationId);
+  const canManage =
+    canWrite && services.cases.canManageCase(view, services.userId);
+  const isAllowed: Record<CaseAction, boolean> = {
+    resolve: canManage && (status === 'open' || status === 'earlier'),
+    reopen: canManage && status === 'resolved',
+    addPoll: canWrite && status !== 'deleted',
+    copySummary: status !== 'deleted' || view.replyCount > 0,
+    secondOpinion: !!card,
+    shareAgain:
+      canManage &&
+      !!card &&
+      status !== 'unsent' &&
+      services.conversations.getConversation(ref.conversationId).kind ===
+        'group',
+  };
+  return (Object.keys(isAllowed) as CaseAction[]).filter(
+    action => isAllowed[action],
+  );
+}

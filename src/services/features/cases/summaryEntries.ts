@@ -1,0 +1,171 @@
+import type { Profession, ReactionEmoji } from '@wardline/protocol';
+import type { MessagingServices } from '../../../bootstrap/createSession';
+import {
+  getLatestRevision,
+  getLatestRevisionTimes,
+} from '../../messaging/model/messageContent';
+import type {
+  MessageContent,
+  MessageEntry,
+  RevisionTimes,
+  TimelineEntry,
+} from '../../messaging/model/types';
+import { type OptionTally, tallyPoll } from '../polls/polls';
+import { groupReactions } from '../reactions/reactions';
+
+export interface SummaryPerson {
+  readonly name: string;
+  readonly profession?: Profession;
+}
+
+export interface SummaryRevision extends RevisionTimes {
+  readonly reactions: readonly {
+    readonly emoji: ReactionEmoji;
+    readonly names: readonly string[];
+  }[];
+}
+
+export type SummaryContent =
+  | Exclude<MessageContent, { kind: 'poll' }>
+  | {
+      readonly kind: 'poll';
+      readonly question: string;
+      readonly isClosed: boolean;
+      readonly options: readonly OptionTally[];
+    };
+
+export interface SummaryMessage {
+  readonly type: 'message';
+  readonly messageId: string;
+  /** The profession is the one that the message carries, because devices hold different copies of profiles. */
+  readonly author: SummaryPerson;
+  readonly sentAt: number;
+  readonly isUnsent: boolean;
+  readonly content: SummaryContent;
+  readonly latestRevision: SummaryRevision;
+  /** Oldest first. A null `text` was deleted from this device. */
+  readonly earlierRevisions: readonly (SummaryRevision & {
+    readonly text: string | null;
+  })[];
+  readonly quote?:
+    | {
+        readonly authorName: string;
+        readonly snippet: string;
+        readonly isEditedSince: boolean;
+      }
+    | 'unavailable';
+  readonly urgency?: {
+    readonly isWithdrawn: boolean;
+    readonly acknowledgements: readonly {
+      readonly name: string;
+      readonly acknowledgedAt: number;
+    }[];
+  };
+  readonly unsentCorrections: readonly string[];
+  readonly hasUnsentDeletion: boolean;
+}
+
+export type SummaryEntry =
+  | SummaryMessage
+  | {
+      readonly type: 'reopening';
+      readonly actorName: string;
+      readonly sentAt: number;
+      readonly isStale: boolean;
+    };
+
+function summarizeQuote(
+  { timelineReader, names }: MessagingServices,
+  { conversationId, quote }: MessageEntry,
+): SummaryMessage['quote'] {
+  if (!quote) {
+    return undefined;
+  }
+  const resolvedQuote = timelineReader.resolveQuote(conversationId, quote);
+  return resolvedQuote
+    ? {
+        authorName: names.getPersonName(resolvedQuote.original.senderId),
+        snippet: resolvedQuote.snippet,
+        isEditedSince: resolvedQuote.isEditedSince,
+      }
+    : 'unavailable';
+}
+
+export function summarizeMessage(
+  services: MessagingServices,
+  message: MessageEntry,
+): SummaryMessage {
+  const { names, outbox, profiles } = services;
+  const { messageId, senderId, sentAt, content, edit, urgency } = message;
+  const isUnsent = !!outbox.getItem(message);
+  const unsentPayloads = outbox
+    .listItemsOfMessage(message)
+    .map(item => item.payload);
+  const listReactions = (revision: number) =>
+    groupReactions(services, message, revision).map(({ emoji, userIds }) => ({
+      emoji,
+      names: userIds.map(userId => names.getPersonName(userId)),
+    }));
+  return {
+    type: 'message',
+    messageId,
+    author: {
+      name: names.getPersonName(senderId),
+      profession: isUnsent
+        ? profiles.getProfile(senderId)?.profession
+        : message.senderProfession,
+    },
+    sentAt,
+    isUnsent,
+    content:
+      content.kind === 'poll'
+        ? {
+            kind: 'poll',
+            question: content.question,
+            isClosed: !!message.isPollClosed,
+            options: tallyPoll(content, message.votes).options,
+          }
+        : content,
+    latestRevision: {
+      ...getLatestRevisionTimes(message),
+      reactions: listReactions(getLatestRevision(message)),
+    },
+    earlierRevisions: (edit?.earlierRevisions ?? []).map((revision, index) => ({
+      ...revision,
+      reactions: listReactions(index),
+    })),
+    quote: summarizeQuote(services, message),
+    urgency: urgency && {
+      isWithdrawn: urgency.isWithdrawn,
+      acknowledgements: Object.entries(urgency.acknowledgedAt).map(
+        ([userId, acknowledgedAt]) => ({
+          name: names.getPersonName(userId),
+          acknowledgedAt,
+        }),
+      ),
+    },
+    unsentCorrections: unsentPayloads.flatMap(payload =>
+      payload.kind === 'edit' ? payload.text : [],
+    ),
+    hasUnsentDeletion: unsentPayloads.some(({ kind }) => kind === 'delete'),
+  };
+}
+
+/** Null for a notice that only repeats what a message says. */
+export function summarizeEntry(
+  services: MessagingServices,
+  entry: TimelineEntry,
+): SummaryEntry | null {
+  if (entry.type === 'message') {
+    return summarizeMessage(services, entry);
+  }
+  const { notice, sentAt } = entry;
+  return notice.kind === 'case_reopened' || notice.kind === 'stale_reopening'
+    ? {
+        type: 'reopening',
+        actorName: services.names.getPersonName(notice.actorId),
+        sentAt,
+        isStale: notice.kind === 'stale_reopening',
+      }
+    : null;
+}

@@ -1,0 +1,98 @@
+import { type MemberIdentity, ProtocolError } from '@wardline/protocol';
+import pLimit from 'p-limit';
+import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import { createId } from '../../infrastructure/runtime/createId';
+import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTask';
+import type { ConversationServices } from '../../messaging/log/conversationLog';
+
+export function createDirectChats(
+  context: SessionContext,
+  {
+    conversations,
+    contacts,
+    logSync,
+    submitControlChange,
+  }: ConversationServices,
+) {
+  const { crypto, identity, scheduler } = context;
+  const runExclusively = pLimit(1);
+
+  function findDirectChat(peerId: string): string | null {
+    return conversations.directConversationIds.get(peerId) ?? null;
+  }
+
+  async function createDirectChat(peer: MemberIdentity): Promise<string> {
+    const conversationId = createId(crypto);
+    const members = [
+      {
+        userId: identity.userId,
+        identityPublicKey: identity.identityPublicKey,
+      },
+      peer,
+    ];
+    try {
+      await submitControlChange(conversationId, () => ({
+        action: {
+          type: 'create_conversation',
+          kind: 'direct',
+          members,
+          titleCommitment: null,
+        },
+      }));
+      return conversationId;
+    } catch (error) {
+      // The peer created the chat first, or an earlier attempt was committed without an answer.
+      if (error instanceof ProtocolError && error.details.conversationId) {
+        await logSync.syncConversation(error.details.conversationId);
+      }
+      return findDirectChat(peer.userId) ?? Promise.reject(error);
+    }
+  }
+
+  /**
+   * Signs `approve_member` when the user has confirmed the new key of a suspended peer.
+   * It retries by itself, because the request is no longer shown once the connection is confirmed.
+   */
+  const restorePeer = createKeyedRetryingTask(context, async conversationId => {
+    const getApproval = () => {
+      const [suspendedPeer] =
+        conversations.chains.get(conversationId)?.suspendedMembers ?? [];
+      if (
+        !suspendedPeer ||
+        contacts.getContact(suspendedPeer.userId)?.state !== 'accepted'
+      ) {
+        return null;
+      }
+      const peer = contacts.getTrustedIdentity(suspendedPeer.userId);
+      return peer.identityPublicKey === suspendedPeer.identityPublicKey
+        ? null
+        : { action: { type: 'approve_member', ...peer } as const };
+    };
+    if (getApproval()) {
+      await submitControlChange(conversationId, getApproval);
+    }
+  });
+
+  /** Resolves to the conversation id. Needs the network only when the chat does not exist yet. */
+  async function openDirectChat(peerId: string): Promise<string> {
+    return (
+      findDirectChat(peerId) ??
+      runExclusively(
+        () =>
+          findDirectChat(peerId) ??
+          createDirectChat(contacts.getTrustedIdentity(peerId)),
+      )
+    );
+  }
+
+  // The chat is created with the connection, so that the first message can be written offline.
+  contacts.onConnectionAccepted(({ userId }) =>
+    scheduler.runInBackground(async () =>
+      restorePeer(await openDirectChat(userId)),
+    ),
+  );
+
+  return { findDirectChat, openDirectChat, restorePeer };
+}
+
+export type DirectChats = ReturnType<typeof createDirectChats>;

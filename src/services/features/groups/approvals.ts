@@ -1,0 +1,168 @@
+import { findMember, type MemberIdentity } from '@wardline/protocol';
+import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import {
+  ignoreErrorCode,
+  runAllSteps,
+} from '../../infrastructure/runtime/errors';
+import type { ControlChangeBuilder } from '../../messaging/log/controlSubmitter';
+import type { ConversationServices } from '../../messaging/log/conversationLog';
+import type { DirectChats } from '../directChats/directChats';
+import { createApprovalRequests } from './approvalRequests';
+
+/** Lets a re-registered colleague back into chats and groups, once the user has confirmed the new key. */
+export function createApprovals(
+  context: SessionContext,
+  services: ConversationServices,
+  directChats: DirectChats,
+) {
+  const { scheduler, socket } = context;
+  const {
+    conversations,
+    contacts,
+    pinnedKeys,
+    profiles,
+    logApplier,
+    logSync,
+    submitControlChange,
+  } = services;
+  const requests = createApprovalRequests(context, services);
+
+  /** The changed connection and each suspension arrive separately, and a decision must cover all of them. */
+  async function syncColleague(userId: string): Promise<void> {
+    await socket.waitUntilConnected();
+    const conversationIds = conversations.conversationIds
+      .get()
+      .filter(conversationId => {
+        const chain = conversations.chains.get(conversationId);
+        return (
+          chain &&
+          findMember(chain, userId) &&
+          conversations.canManageChat(conversationId, context.userId)
+        );
+      });
+    await Promise.all([
+      contacts.refreshContacts(),
+      ...conversationIds.map(logSync.syncConversation),
+      // An admission signed with a key that was never pinned is rejected once the new key is.
+      ...logSync
+        .listUnsyncedIds()
+        .filter(conversationId => !conversations.isMember(conversationId))
+        .map(logSync.waitUntilSynced),
+    ]);
+  }
+
+  /** A group that refuses the change, such as a full one, does not prevent it in the others. */
+  async function changeGroups(
+    conversationIds: readonly string[],
+    buildChange: ControlChangeBuilder,
+  ): Promise<void> {
+    try {
+      await runAllSteps(
+        conversationIds.map(
+          conversationId => () =>
+            submitControlChange(conversationId, buildChange),
+        ),
+      );
+    } catch (error) {
+      requests.refreshRequests();
+      throw error;
+    }
+  }
+
+  /** Completes a confirmation that was interrupted between the connection and the direct chat. */
+  function restoreDirectChats(): void {
+    requests
+      .listConversationIds()
+      .filter(
+        conversationId =>
+          conversations.getConversation(conversationId).kind === 'direct',
+      )
+      .forEach(conversationId =>
+        scheduler.runInBackground(() =>
+          directChats.restorePeer(conversationId),
+        ),
+      );
+  }
+
+  // A peer that was replaced before its key was pinned would otherwise have its next key pinned, and approved, unasked.
+  logApplier.onControlEventApplied(({ chain: { kind, suspendedMembers } }) => {
+    const [peer] = kind === 'direct' ? suspendedMembers : [];
+    if (peer && !pinnedKeys.getPinnedKey(peer.userId)) {
+      pinnedKeys.pinKey(peer.userId, peer.identityPublicKey);
+    }
+  });
+  logApplier.onControlEventApplied(({ event: { conversationId, action } }) => {
+    if (action.type === 'suspend_membership') {
+      profiles.recordSuspension(action.userId, conversationId);
+    } else if (action.type === 'approve_member') {
+      profiles.recordAdmission(action.userId, conversationId);
+    } else if ('members' in action) {
+      action.members.forEach(({ userId }) =>
+        profiles.recordAdmission(userId, conversationId),
+      );
+    }
+  });
+  logSync.onCompleteSync(restoreDirectChats);
+  contacts.onContactsChange(restoreDirectChats);
+
+  return {
+    listRequests: requests.listRequests,
+    isAwaitingConfirmation: (userId: string) =>
+      contacts.getContact(userId)?.state === 'unconfirmed' ||
+      requests.listRequests().some(request => request.userId === userId),
+
+    /** Omits the people whose connection awaits confirmation, because that request covers their groups. */
+    listGroupOnlyRequests: () =>
+      requests
+        .listRequests()
+        .filter(
+          ({ userId }) => contacts.getContact(userId)?.state !== 'unconfirmed',
+        ),
+
+    /** Restores the connection, the direct chat, and the role in each group that this user administers. */
+    async confirmColleague({
+      userId,
+      identityPublicKey,
+    }: MemberIdentity): Promise<void> {
+      await syncColleague(userId);
+      if (
+        contacts.getContact(userId)?.state === 'unconfirmed' ||
+        pinnedKeys.getPinnedKey(userId)
+      ) {
+        await contacts.confirmIdentityKey(userId, identityPublicKey);
+      }
+      const directChatId = directChats.findDirectChat(userId);
+      if (directChatId) {
+        // `not_connected` means that the colleague has blocked this user, who is not told.
+        await directChats
+          .restorePeer(directChatId)
+          .catch(ignoreErrorCode('not_connected'));
+      }
+      const member = { userId, identityPublicKey };
+      await changeGroups(requests.listApprovableGroupIds(member), chain =>
+        chain &&
+        requests.listApprovableGroupIds(member).includes(chain.conversationId)
+          ? { action: { type: 'approve_member', ...member } }
+          : null,
+      );
+    },
+
+    /** Ends the connection, and the suspended membership in each group that this user administers. */
+    async rejectColleague(userId: string): Promise<void> {
+      await syncColleague(userId);
+      await changeGroups(
+        requests
+          .listSuspensions()
+          .filter(member => member.userId === userId)
+          .map(member => member.conversationId),
+        chain =>
+          chain?.suspendedMembers.some(member => member.userId === userId)
+            ? { action: { type: 'remove_members', userIds: [userId] } }
+            : null,
+      );
+      if (contacts.getContact(userId)?.state === 'unconfirmed') {
+        await contacts.rejectIdentityKey(userId);
+      }
+    },
+  };
+}

@@ -1,0 +1,227 @@
+import {
+  type ChainState,
+  type ControlAction,
+  decodeBase64,
+  findMember,
+  getSendRefusal,
+  listAllMembers,
+  parseInput,
+  ProtocolError,
+} from '@wardline/protocol';
+import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import {
+  computeTitleCommitment,
+  createSaltedTitle,
+  encryptTitle,
+  type SaltedTitle,
+} from '../../infrastructure/e2ee/titleCipher';
+import { createId } from '../../infrastructure/runtime/createId';
+import { assertDefined } from '../../infrastructure/runtime/errors';
+import type { ConversationServices } from '../../messaging/log/conversationLog';
+import type { Composer } from '../../messaging/sending/composer';
+import { getMainTimeline } from '../../messaging/timeline/timelineStore';
+import { admitEligibleUsers } from './admitEligibleUsers';
+import { groupTitleSchema, normalizeGroupTitle } from './groupTitle';
+
+/**
+ * Group management. Each call needs the network, rejects with a `ProtocolError` when a rule refuses it,
+ * and is safe to repeat after a timeout: it skips whatever the chain already shows.
+ */
+export function createGroups(
+  { crypto, identity, serverClock, userId }: SessionContext,
+  {
+    conversations,
+    contacts,
+    timelines,
+    keyRotation,
+    submitControlChange,
+  }: ConversationServices,
+  composer: Composer,
+) {
+  function changeGroup(
+    conversationId: string,
+    buildAction: (chain: ChainState) => ControlAction | false,
+  ): Promise<void> {
+    return submitControlChange(conversationId, chain => {
+      const action = buildAction(
+        assertDefined(chain, `chain of conversationId=${conversationId}`),
+      );
+      return action ? { action } : null;
+    });
+  }
+
+  function parseTitle(text: string): SaltedTitle {
+    return createSaltedTitle(
+      crypto,
+      parseInput(groupTitleSchema, normalizeGroupTitle(text)),
+    );
+  }
+
+  /** An attempt that timed out may have been committed, and the user may have changed the form before the retry. */
+  async function reconcileGroup(
+    conversationId: string,
+    titleText: string,
+    memberIds: readonly string[],
+  ): Promise<void> {
+    const deselectedIds = (
+      conversations.chains.get(conversationId)?.members ?? []
+    )
+      .map(member => member.userId)
+      .filter(memberId => memberId !== userId && !memberIds.includes(memberId));
+    await groups.removeMembers(conversationId, deselectedIds);
+    if (
+      conversations.getConversation(conversationId).title?.text !== titleText
+    ) {
+      await groups.renameGroup(conversationId, titleText);
+    }
+    await groups.addMembers(conversationId, memberIds);
+  }
+
+  async function submitCreation(
+    conversationId: string,
+    title: SaltedTitle,
+    memberIds: readonly string[],
+  ): Promise<void> {
+    const members = [
+      { userId, identityPublicKey: identity.identityPublicKey },
+      ...memberIds.map(contacts.getTrustedIdentity),
+    ];
+    const titleCommitment = computeTitleCommitment(
+      crypto,
+      conversationId,
+      title,
+    );
+    await submitControlChange(conversationId, chain =>
+      chain
+        ? null
+        : {
+            action: {
+              type: 'create_conversation',
+              kind: 'group',
+              members,
+              titleCommitment,
+            },
+            title,
+          },
+    );
+    if (
+      conversations.chains.get(conversationId)?.titleCommitment !==
+      titleCommitment
+    ) {
+      await reconcileGroup(conversationId, title.text, memberIds);
+    }
+  }
+
+  /** The notice exists only on this device and gives no reason, so that it does not disclose a block. */
+  async function admitMembers(
+    conversationId: string,
+    userIds: readonly string[],
+    admitUsers: (eligibleIds: readonly string[]) => Promise<void>,
+  ): Promise<string[]> {
+    const rejectedIds = await admitEligibleUsers(userIds, admitUsers);
+    if (rejectedIds.length > 0) {
+      timelines.appendNotice(
+        getMainTimeline(conversationId),
+        serverClock.getEstimateMs(),
+        { kind: 'members_not_added', userIds: rejectedIds },
+      );
+    }
+    return rejectedIds;
+  }
+
+  const groups = {
+    /** A form takes one id and passes it to every attempt of `createGroup`. */
+    createGroupId: () => createId(crypto),
+
+    /** Resolves to those of `memberIds` who could not be added. */
+    async createGroup(
+      conversationId: string,
+      titleText: string,
+      memberIds: readonly string[],
+    ): Promise<string[]> {
+      const title = parseTitle(titleText);
+      const rejectedIds = await admitMembers(
+        conversationId,
+        memberIds,
+        eligibleIds => submitCreation(conversationId, title, eligibleIds),
+      );
+      composer.applyDefaultExpiry(conversationId);
+      return rejectedIds;
+    },
+
+    /** Resolves to those of `userIds` who could not be added. */
+    addMembers: (conversationId: string, userIds: readonly string[]) =>
+      admitMembers(conversationId, userIds, eligibleIds =>
+        changeGroup(conversationId, chain => {
+          const members = eligibleIds
+            .filter(memberId => !findMember(chain, memberId))
+            .map(contacts.getTrustedIdentity);
+          return members.length > 0 && { type: 'add_members', members };
+        }),
+      ),
+
+    /** Also rejects the return of suspended members. */
+    removeMembers: (conversationId: string, memberIds: readonly string[]) =>
+      changeGroup(conversationId, chain => {
+        const userIds = listAllMembers(chain)
+          .map(member => member.userId)
+          .filter(memberId => memberIds.includes(memberId));
+        return userIds.length > 0 && { type: 'remove_members', userIds };
+      }),
+
+    promoteMember: (conversationId: string, memberId: string) =>
+      changeGroup(
+        conversationId,
+        chain =>
+          findMember(chain, memberId)?.role !== 'admin' && {
+            type: 'promote_member',
+            userId: memberId,
+          },
+      ),
+
+    leaveGroup: (conversationId: string) =>
+      changeGroup(
+        conversationId,
+        chain =>
+          conversations.includesThisDevice(chain) && { type: 'leave_group' },
+      ),
+
+    closeGroup: (conversationId: string) =>
+      changeGroup(
+        conversationId,
+        chain => !chain.isClosed && { type: 'close_group' },
+      ),
+
+    async renameGroup(
+      conversationId: string,
+      titleText: string,
+    ): Promise<void> {
+      const title = parseTitle(titleText);
+      await keyRotation.supplyEpochKey(conversationId);
+      await changeGroup(conversationId, chain => {
+        const epochKey = conversations.epochKeys.get(conversationId);
+        if (!epochKey) {
+          throw new ProtocolError(
+            getSendRefusal(chain, userId) ?? 'stale_epoch',
+            `no epoch key: conversationId=${conversationId} epoch=${chain.epoch}`,
+          );
+        }
+        return {
+          type: 'rename_group',
+          titleCommitment: computeTitleCommitment(
+            crypto,
+            conversationId,
+            title,
+          ),
+          encryptedTitle: encryptTitle(
+            crypto,
+            conversationId,
+            decodeBase64(epochKey.key),
+            title,
+          ),
+        };
+      });
+    },
+  };
+  return groups;
+}

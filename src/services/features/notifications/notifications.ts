@@ -1,0 +1,205 @@
+import { SECOND_MS } from '@wardline/protocol';
+import type { MessagingServices } from '../../../bootstrap/createSession';
+import type { CancelTimer } from '../../../platform';
+import {
+  getEntryAuthorId,
+  isUrgent,
+} from '../../messaging/model/messageContent';
+import type { MessageEntry, TimelineRef } from '../../messaging/model/types';
+import { getMainTimeline } from '../../messaging/timeline/timelineStore';
+import { startPushWakes } from './pushWakes';
+
+export const BANNER_BATCH_DELAY_MS = 400;
+export const BANNER_DURATION_MS = 6 * SECOND_MS;
+
+/** `messageId` is null for a wake whose message has not been fetched. */
+interface Alert extends TimelineRef {
+  readonly messageId: string | null;
+}
+
+export interface Banner {
+  /** What a tap opens. Null stands for the chat list. */
+  readonly target: TimelineRef | null;
+  readonly messageCount: number;
+  readonly chatCount: number;
+  /** Also true while locked: it reveals no content, and tells the user to unlock now. */
+  readonly isUrgent: boolean;
+  /** Null while locked, or unless the user has enabled previews. */
+  readonly previewMessage: MessageEntry | null;
+}
+
+/** Merges arriving messages and wakes into at most one banner. */
+export function createNotifications(services: MessagingServices) {
+  const { store, scheduler, changeTracker, appStore } = services;
+  const { unread, chatList, contacts, timelines, timelineReader, composer } =
+    services;
+  const shownAlerts = changeTracker.createSignal<readonly Alert[]>([]);
+  const visibleTimeline = changeTracker.createSignal<TimelineRef | null>(null);
+  const isChatListVisible = changeTracker.createSignal(false);
+  const pendingAlerts: Alert[] = [];
+  let isFlushScheduled = false;
+  let cancelDismissal: CancelTimer | null = null;
+
+  /** A chat's main timeline also shows the activity of its case threads. */
+  function isOnScreen(alert: Alert, isLocked: boolean): boolean {
+    const timeline = visibleTimeline.get();
+    return (
+      !isLocked &&
+      timeline?.conversationId === alert.conversationId &&
+      (timeline.caseId === null || timeline.caseId === alert.caseId)
+    );
+  }
+
+  /** Whether the current route lists the urgent messages of `conversationId`. */
+  const hasUrgentBanners = (conversationId: string): boolean =>
+    isChatListVisible.get() ||
+    visibleTimeline.get()?.conversationId === conversationId;
+
+  function isUnseenUrgentAlert({ conversationId, messageId }: Alert): boolean {
+    const { isCovered, isLocked } = appStore.getState().lock;
+    const message =
+      messageId && timelineReader.getMessage({ conversationId, messageId });
+    return (
+      !!message &&
+      message.isUnread &&
+      composer.canApplyAction(message, 'acknowledge') &&
+      (isCovered || isLocked || !hasUrgentBanners(conversationId))
+    );
+  }
+
+  function showAlerts(alerts: readonly Alert[]): void {
+    shownAlerts.set(alerts);
+    cancelDismissal?.();
+    if (alerts.length > 0) {
+      cancelDismissal = scheduler.startTimer(dismissBanner, BANNER_DURATION_MS);
+    }
+  }
+
+  /** An urgent alert stays until a screen lists its message, because nobody may be looking at the phone. */
+  function dismissBanner(): void {
+    showAlerts(shownAlerts.get().filter(isUnseenUrgentAlert));
+  }
+
+  /** Alerts wait while the app is in the background, where a banner would expire unseen. */
+  function flushAlerts(): void {
+    isFlushScheduled = false;
+    const { isCovered, isLocked } = appStore.getState().lock;
+    const alerts = isCovered
+      ? []
+      : pendingAlerts.splice(0).filter(alert => !isOnScreen(alert, isLocked));
+    if (alerts.length > 0) {
+      showAlerts([...shownAlerts.get(), ...alerts]);
+    }
+  }
+
+  function scheduleFlush(): void {
+    if (!isFlushScheduled && pendingAlerts.length > 0) {
+      isFlushScheduled = true;
+      scheduler.startTimer(flushAlerts, BANNER_BATCH_DELAY_MS);
+    }
+  }
+
+  function enqueueAlert({ conversationId, caseId, messageId }: Alert): void {
+    pendingAlerts.push({ conversationId, caseId, messageId });
+    scheduleFlush();
+  }
+
+  /** The server also wakes for reactions and votes, so a wake with nothing unread alerts only if its sync failed. */
+  function handleWake(conversationId: string, hasSyncFailed: boolean): void {
+    const { lastEntry, isMuted, peerId, unreadCount } =
+      chatList.getChatSummary(conversationId);
+    if (unreadCount === 0 && !hasSyncFailed) {
+      return;
+    }
+    if (lastEntry?.type === 'message' && lastEntry.isUnread) {
+      if (chatList.shouldAlert(lastEntry)) {
+        enqueueAlert(lastEntry);
+      }
+      return;
+    }
+    const timeline = getMainTimeline(conversationId);
+    const storedEntry = timelines.getEntry(
+      timeline,
+      timelines.getLength(timeline) - 1,
+    );
+    const senderId = peerId ?? (storedEntry && getEntryAuthorId(storedEntry));
+    if (!isMuted && !(senderId && contacts.isBlocked(senderId))) {
+      enqueueAlert({ ...timeline, messageId: null });
+    }
+  }
+
+  /** For each alerting chat, its messages that are still unread. The list is empty for a wake without a message. */
+  function groupAlerts(isLocked: boolean): Map<string, MessageEntry[]> {
+    const messageIdsByChat = new Map<string, Set<string>>();
+    for (const alert of shownAlerts.get()) {
+      if (!isOnScreen(alert, isLocked)) {
+        const messageIds =
+          messageIdsByChat.get(alert.conversationId) ?? new Set();
+        messageIdsByChat.set(
+          alert.conversationId,
+          alert.messageId ? messageIds.add(alert.messageId) : messageIds,
+        );
+      }
+    }
+    const messagesByChat = new Map<string, MessageEntry[]>();
+    for (const [conversationId, messageIds] of messageIdsByChat) {
+      const messages = [...messageIds]
+        .flatMap(id => timelines.findMessage(conversationId, id) ?? [])
+        .filter(
+          ({ isUnread, content, senderId }) =>
+            isUnread &&
+            content.kind !== 'deleted' &&
+            !contacts.isBlocked(senderId),
+        );
+      if (messages.length > 0 || messageIds.size === 0) {
+        messagesByChat.set(conversationId, messages);
+      }
+    }
+    return messagesByChat;
+  }
+
+  unread.onMessageArrival(
+    message =>
+      chatList.shouldAlert(message) &&
+      store.runAfterCommit(() => enqueueAlert(message)),
+  );
+  scheduler.addCleanup(appStore.subscribe(scheduleFlush));
+  startPushWakes(services, handleWake);
+
+  return {
+    dismissBanner,
+    hasUrgentBanners,
+    setVisibleTimeline: visibleTimeline.set,
+    setChatListVisible: isChatListVisible.set,
+
+    /** The caller passes the state that it renders, so a preview is gone in the frame that shows the lock. */
+    getBanner(isLocked: boolean, arePreviewsEnabled: boolean): Banner | null {
+      const messagesByChat = groupAlerts(isLocked);
+      const [firstChatId] = messagesByChat.keys();
+      if (!firstChatId) {
+        return null;
+      }
+      const messageLists = [...messagesByChat.values()];
+      const messages = messageLists.flat();
+      const urgentMessage = messages.filter(isUrgent).at(-1);
+      const isSingleChat = messagesByChat.size === 1;
+      const message =
+        urgentMessage ?? (isSingleChat ? messages.at(-1) : undefined);
+      const timeline =
+        message ?? (isSingleChat ? getMainTimeline(firstChatId) : null);
+      return {
+        target: timeline && {
+          conversationId: timeline.conversationId,
+          caseId: timeline.caseId,
+        },
+        messageCount: messageLists.reduce(
+          (sum, list) => sum + Math.max(1, list.length),
+          0,
+        ),
+        chatCount: messagesByChat.size,
+        isUrgent: urgentMessage !== undefined,
+        previewMessage: (arePreviewsEnabled && !isLocked && message) || null,
+      };
+    },
+  };
+}

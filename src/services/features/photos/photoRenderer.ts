@@ -1,0 +1,101 @@
+import { MAX_MEDIA_BYTES, MAX_PHOTO_EDGE } from '@wardline/protocol';
+import type { ImageRegion, PixelBuffer } from '../../../platform';
+import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import {
+  hasJpegSignature,
+  type ImageSize,
+  stripJpegMetadata,
+} from './jpegSegments';
+import { getRetainedRegion, type PhotoEdit } from './photoEdits';
+import { applyEdits, flattenAlpha, type PixelTask } from './pixelOperations';
+
+const PHOTO_QUALITY = 88;
+/** For scaled copies, and for a photo that would exceed `MAX_JPEG_BYTES`. Even noise fits at this quality. */
+const REDUCED_QUALITY = 70;
+/** Leaves room for the encryption's header and tag. */
+const MAX_JPEG_BYTES = MAX_MEDIA_BYTES - 1024;
+const THUMBNAIL_EDGE = 512;
+const PREVIEW_EDGE = 24;
+
+/** An upright JPEG without metadata, within `MAX_PHOTO_EDGE`. */
+export interface EncodedPhoto extends ImageSize {
+  readonly jpeg: Uint8Array;
+}
+
+/** Exists only in memory. Only `photo`, the result of the edits, is ever stored or sent. */
+export interface PhotoDraft {
+  readonly source: Uint8Array;
+  readonly edits: readonly PhotoEdit[];
+  readonly photo: EncodedPhoto;
+  readonly thumbnail: Uint8Array;
+}
+
+export class ImageDecodeError extends Error {
+  override readonly name = 'ImageDecodeError';
+
+  constructor(byteCount: number) {
+    super(`data is not a decodable image: byteCount=${byteCount}`);
+  }
+}
+
+export function createPhotoRenderer({
+  platform: { imageCodec },
+  scheduler,
+}: Pick<SessionContext, 'platform' | 'scheduler'>) {
+  async function runPixelTask<Result>(task: PixelTask<Result>) {
+    let hasTimeLeft = scheduler.startTimeSlice();
+    let step = task.next();
+    for (; !step.done; step = task.next()) {
+      if (!hasTimeLeft()) {
+        await scheduler.yieldToEventLoop();
+        hasTimeLeft = scheduler.startTimeSlice();
+      }
+    }
+    return step.value;
+  }
+
+  const decodeImage = (
+    encoded: Uint8Array,
+    maxEdge: number,
+    region?: ImageRegion,
+  ) =>
+    imageCodec.decodeImage(encoded, maxEdge, region).catch(() => {
+      throw new ImageDecodeError(encoded.length);
+    });
+
+  const encodeJpeg = async (pixels: PixelBuffer, quality: number) =>
+    stripJpegMetadata(await imageCodec.encodeJpeg(pixels, quality));
+
+  const scaleJpeg = async (jpeg: Uint8Array, maxEdge: number) =>
+    encodeJpeg(await decodeImage(jpeg, maxEdge), REDUCED_QUALITY);
+
+  return {
+    /** Always starts from `source`, so edits and undo add no generation loss. Rejects with an `ImageDecodeError`. */
+    async renderDraft(
+      source: Uint8Array,
+      edits: readonly PhotoEdit[] = [],
+    ): Promise<PhotoDraft> {
+      const original = await decodeImage(
+        source,
+        MAX_PHOTO_EDGE,
+        getRetainedRegion(edits),
+      );
+      if (!hasJpegSignature(source)) {
+        await runPixelTask(flattenAlpha(original));
+      }
+      const pixels = await runPixelTask(applyEdits(original, edits));
+      const { width, height } = pixels;
+      let jpeg = await encodeJpeg(pixels, PHOTO_QUALITY);
+      if (jpeg.length > MAX_JPEG_BYTES) {
+        jpeg = await encodeJpeg(pixels, REDUCED_QUALITY);
+      }
+      const thumbnail = await scaleJpeg(jpeg, THUMBNAIL_EDGE);
+      return { source, edits, thumbnail, photo: { jpeg, width, height } };
+    },
+
+    renderThumbnail: (jpeg: Uint8Array) => scaleJpeg(jpeg, THUMBNAIL_EDGE),
+    renderPreview: (jpeg: Uint8Array) => scaleJpeg(jpeg, PREVIEW_EDGE),
+  };
+}
+
+export type PhotoRenderer = ReturnType<typeof createPhotoRenderer>;

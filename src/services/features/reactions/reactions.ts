@@ -1,0 +1,43 @@
+import { REACTION_EMOJIS, type ReactionEmoji } from '@wardline/protocol';
+import type { MessagingServices } from '../../../bootstrap/createSession';
+import { getLatestRevision } from '../../messaging/model/messageContent';
+import type { MessageEntry } from '../../messaging/model/types';
+
+export function getReaction(
+  message: MessageEntry,
+  userId: string,
+  revision = getLatestRevision(message),
+): ReactionEmoji | null {
+  const reaction = message.reactions?.[userId];
+  return reaction?.revision === revision ? reaction.emoji : null;
+}
+
+/** Who chose each emoji for `revision`, without blocked people and withdrawn reactions. */
+export function groupReactions(
+  { contacts }: MessagingServices,
+  message: MessageEntry,
+  revision = getLatestRevision(message),
+) {
+  return REACTION_EMOJIS.map(emoji => ({
+    emoji,
+    userIds: Object.keys(message.reactions ?? {}).filter(
+      userId =>
+        getReaction(message, userId, revision) === emoji &&
+        !contacts.isBlocked(userId),
+    ),
+  })).filter(({ userIds }) => userIds.length > 0);
+}
+
+/** Sets the user's reaction, or withdraws it when it is `emoji` already. */
+export function toggleReaction(
+  { composer, userId }: MessagingServices,
+  message: MessageEntry,
+  emoji: ReactionEmoji,
+): void {
+  composer.sendAction(message.conversationId, {
+    kind: 'reaction',
+    targetMessageId: message.messageId,
+    revision: getLatestRevision(message),
+    emoji: getReaction(message, userId) === emoji ? null : emoji,
+  });
+}

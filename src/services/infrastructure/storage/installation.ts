@@ -1,0 +1,86 @@
+import type { Platform } from '../../../platform';
+import { runAllSteps } from '../runtime/errors';
+import { RECORD_STORE_ID } from './encryptedStores';
+
+const INSTALLATION_STORE_ID = 'installation';
+const MARKER_KEY = 'marker';
+
+/**
+ * Owns the wipe. A marker is written before the first secret and removed as the first step of a wipe. Without it,
+ * any stored data is stale: a wipe was interrupted, or the keychain outlived an iOS reinstall.
+ */
+export function createInstallation(platform: Platform) {
+  const { secureStorage, keyValueStorage, fileStorage } = platform;
+  const pendingWrites = new Set<Promise<void>>();
+  let isWiped = false;
+
+  async function runGuardedWrite(write: () => Promise<void>): Promise<void> {
+    if (isWiped) {
+      throw new Error('write refused: local data has been wiped');
+    }
+    const pendingWrite = write();
+    pendingWrites.add(pendingWrite);
+    await pendingWrite.finally(() => pendingWrites.delete(pendingWrite));
+  }
+
+  /** A task that outlives a wipe cannot recreate a keychain item or a file through this platform. */
+  const guardedPlatform: Platform = {
+    ...platform,
+    secureStorage: {
+      getItem: name => secureStorage.getItem(name),
+      removeItem: name => secureStorage.removeItem(name),
+      listItemNames: () => secureStorage.listItemNames(),
+      setItem: (name, value) =>
+        runGuardedWrite(() => secureStorage.setItem(name, value)),
+    },
+    fileStorage: {
+      readFile: fileName => fileStorage.readFile(fileName),
+      deleteFile: fileName => fileStorage.deleteFile(fileName),
+      listFileNames: () => fileStorage.listFileNames(),
+      deleteAllFiles: () => fileStorage.deleteAllFiles(),
+      writeFile: (fileName, data) =>
+        runGuardedWrite(() => fileStorage.writeFile(fileName, data)),
+    },
+  };
+
+  /** Keys go before data, so whatever an interruption leaves is unreadable. */
+  const wipeSteps: readonly (() => unknown)[] = [
+    () => keyValueStorage.deleteStore(INSTALLATION_STORE_ID),
+    () => secureStorage.removeItem('keys'),
+    () => Promise.allSettled(pendingWrites),
+    async () => {
+      for (const name of await secureStorage.listItemNames()) {
+        if (name !== 'pendingSignOuts') {
+          await secureStorage.removeItem(name);
+        }
+      }
+    },
+    () => platform.biometricStorage.removeSecret(),
+    () => keyValueStorage.deleteStore(RECORD_STORE_ID),
+    () => fileStorage.deleteAllFiles(),
+    () => platform.photoPicker.deleteTemporaryFiles(),
+  ];
+
+  return {
+    guardedPlatform,
+
+    hasMarker: () =>
+      keyValueStorage.openStore(INSTALLATION_STORE_ID).get(MARKER_KEY) !==
+      undefined,
+
+    writeMarker(): void {
+      keyValueStorage
+        .openStore(INSTALLATION_STORE_ID)
+        .set(MARKER_KEY, Uint8Array.of(1));
+      isWiped = false;
+    },
+
+    /** A failed step does not prevent the later ones. Rejects with the first failure. */
+    async deleteLocalData(): Promise<void> {
+      isWiped = true;
+      await runAllSteps(wipeSteps);
+    },
+  };
+}
+
+export type Installation = ReturnType<typeof createInstallation>;

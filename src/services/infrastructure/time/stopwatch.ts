@@ -1,0 +1,84 @@
+import { MINUTE_MS } from '@wardline/protocol';
+import type { SessionContext } from '../context/sessionContext';
+import { createId } from '../runtime/createId';
+
+/** Above network latency and clock drift, and below the uptime by which a reboot moves the monotonic clock's origin. */
+const ORIGIN_TOLERANCE_MS = MINUTE_MS;
+
+/** The clocks at one moment. Can be stored. */
+export interface ClockReading {
+  readonly processId: string;
+  readonly wallTimeMs: number;
+  readonly monotonicTimeMs: number;
+  /** The server time at which the monotonic clock was 0, as of the last connection. */
+  readonly monotonicOriginMs: number;
+  /** A lower bound unless `isServerTimeExact`. */
+  readonly serverTimeMs: number;
+  readonly isServerTimeExact: boolean;
+}
+
+/** Measures durations that can span time offline, restarts, reboots and changes of the wall clock. */
+export function createStopwatch({
+  platform: { clock },
+  crypto,
+  socket,
+  store,
+  serverClock,
+}: SessionContext) {
+  const processId = createId(crypto);
+  const storedOrigin = store.openRecord('monotonicOrigin', 0);
+  /** Null until this process has connected. */
+  let originMs: number | null = null;
+
+  const isCurrentOrigin = (otherOriginMs: number) =>
+    originMs !== null &&
+    Math.abs(originMs - otherOriginMs) < ORIGIN_TOLERANCE_MS;
+
+  socket.onFrame(['ready', 'pong'], ({ serverTime }) => {
+    originMs = serverTime - clock.getMonotonicTimeMs();
+    if (!isCurrentOrigin(storedOrigin.get())) {
+      storedOrigin.set(originMs);
+    }
+  });
+
+  function readClocks(): ClockReading {
+    const monotonicTimeMs = clock.getMonotonicTimeMs();
+    return {
+      processId,
+      wallTimeMs: clock.getWallTimeMs(),
+      monotonicTimeMs,
+      monotonicOriginMs: storedOrigin.get(),
+      serverTimeMs:
+        originMs === null
+          ? serverClock.getLowerBoundMs()
+          : originMs + monotonicTimeMs,
+      isServerTimeExact: originMs !== null,
+    };
+  }
+
+  /**
+   * Call while connected. The wall clock is used only if the process that took `start` never connected and the
+   * device has rebooted since its previous connection, and then only within the bounds that the other clocks give.
+   */
+  function getElapsedMs(start: ClockReading): number {
+    const end = readClocks();
+    const monotonicMs = Math.max(
+      0,
+      end.monotonicTimeMs - start.monotonicTimeMs,
+    );
+    const serverMs = end.serverTimeMs - start.serverTimeMs;
+    if (start.isServerTimeExact) {
+      return Math.max(monotonicMs, serverMs);
+    }
+    if (
+      start.processId === processId ||
+      isCurrentOrigin(start.monotonicOriginMs)
+    ) {
+      return monotonicMs;
+    }
+    const wallMs = end.wallTimeMs - start.wallTimeMs;
+    return Math.max(monotonicMs, Math.min(wallMs, serverMs));
+  }
+
+  return { readClocks, getElapsedMs };
+}

@@ -1,0 +1,158 @@
+import {
+  type ChainState,
+  type ConversationKind,
+  type Cursor,
+  findMember,
+  isAdmin,
+  type SequenceRange,
+  type SignedControlEvent,
+} from '@wardline/protocol';
+import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import type { EpochKey } from '../../infrastructure/e2ee/messageCipher';
+import {
+  computeTitleCommitment,
+  type SaltedTitle,
+} from '../../infrastructure/e2ee/titleCipher';
+
+/** "My notes" exists only on this device and has no log. */
+export const NOTES_CONVERSATION_ID = 'notes';
+
+/** Why this device has stopped applying a conversation's log and sending in it. */
+export type ChainFault =
+  'invalid_chain' | 'conflicting_chain' | 'untrusted_inviter';
+
+export class ChainFaultError extends Error {
+  override readonly name = 'ChainFaultError';
+  readonly fault: ChainFault;
+
+  constructor(fault: ChainFault, conversationId: string) {
+    super(
+      `control chain rejected: conversationId=${conversationId} fault=${fault}`,
+    );
+    this.fault = fault;
+  }
+}
+
+/** What a chat row needs, so that the list never loads a member list. */
+export interface Conversation {
+  readonly kind: ConversationKind | 'notes';
+  readonly peerId: string | null;
+  readonly title: SaltedTitle | null;
+  readonly fault: ChainFault | null;
+}
+
+export interface LogState {
+  /** The last applied position. It is committed in one transaction with that event's effects. */
+  readonly cursor: Cursor | null;
+  /** Counts restores of the server's database. Sequences are comparable only within one generation. */
+  readonly generation: number;
+  /** True while the log is being fetched again after a restore. */
+  readonly isReplaying: boolean;
+}
+
+const UNKNOWN_CONVERSATION: Conversation = {
+  kind: 'group',
+  peerId: null,
+  title: null,
+  fault: null,
+};
+const NOTES_CONVERSATION: Conversation = {
+  ...UNKNOWN_CONVERSATION,
+  kind: 'notes',
+};
+
+export function createConversationStore({
+  store,
+  identity,
+  crypto,
+}: SessionContext) {
+  const conversations = store.openTable<Conversation>(
+    'conversation',
+    UNKNOWN_CONVERSATION,
+  );
+  const chains = store.openTable<ChainState | null>('chain', null);
+  const logStates = store.openTable<LogState>('logState', {
+    cursor: null,
+    generation: 0,
+    isReplaying: false,
+  });
+
+  function getConversation(conversationId: string): Conversation {
+    return conversationId === NOTES_CONVERSATION_ID
+      ? NOTES_CONVERSATION
+      : conversations.get(conversationId);
+  }
+
+  /** After re-registration the chain lists this user under an earlier key, which is not this device. */
+  function includesThisDevice(chain: ChainState | null): boolean {
+    return (
+      !!chain &&
+      findMember(chain, identity.userId)?.identityPublicKey ===
+        identity.identityPublicKey
+    );
+  }
+
+  function isGroupAdmin(conversationId: string, userId: string): boolean {
+    const chain = chains.get(conversationId);
+    return !!chain && isAdmin(chain, userId);
+  }
+
+  return {
+    /** Every conversation that has ever admitted this device. */
+    conversationIds: store.openRecord<readonly string[]>('conversationIds', []),
+    /** Keyed by the peer's user id. */
+    directConversationIds: store.openTable<string>('directConversationId'),
+    chains,
+    /** Keyed by `<conversationId>/<index>`. */
+    controlEvents: store.openTable<SignedControlEvent>('controlEvent'),
+    /** The hash of an admission whose author is not trusted, but after which a connection has signed the chain. */
+    endorsedAdmissionHashes: store.openTable<string>('endorsedAdmissionHash'),
+    /** The current epoch's key only. */
+    epochKeys: store.openTable<EpochKey>('epochKey'),
+    /** For each user, the epochs in which it was an active member. */
+    memberEpochs: store.openTable<
+      Readonly<Record<string, readonly SequenceRange[]>>
+    >('memberEpochs', {}),
+    logStates,
+
+    getConversation,
+    includesThisDevice,
+    isGroupAdmin,
+    isMember: (conversationId: string) =>
+      includesThisDevice(chains.get(conversationId)),
+    getGeneration: (conversationId: string) =>
+      logStates.get(conversationId).generation,
+    getCursorSequence: (conversationId: string) =>
+      logStates.get(conversationId).cursor?.sequence ?? 0,
+
+    /** Null when this device has missed the latest title. */
+    getVerifiedTitle({
+      conversationId,
+      titleCommitment,
+    }: ChainState): SaltedTitle | null {
+      const { title } = conversations.get(conversationId);
+      return title &&
+        computeTitleCommitment(crypto, conversationId, title) ===
+          titleCommitment
+        ? title
+        : null;
+    },
+
+    /** Who may pin messages and change chat settings: either person in a direct chat, an admin in a group. */
+    canManageChat: (conversationId: string, userId: string) =>
+      getConversation(conversationId).kind !== 'group' ||
+      isGroupAdmin(conversationId, userId),
+
+    updateConversation(
+      conversationId: string,
+      changes: Partial<Conversation>,
+    ): void {
+      conversations.setIfChanged(conversationId, {
+        ...conversations.get(conversationId),
+        ...changes,
+      });
+    },
+  };
+}
+
+export type ConversationStore = ReturnType<typeof createConversationStore>;

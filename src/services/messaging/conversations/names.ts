@@ -1,0 +1,86 @@
+import type { Profile } from '@wardline/protocol';
+import {
+  getNameDetail,
+  type NameDetail,
+} from '../../account/contacts/nameDetail';
+import { getNameKey } from '../../account/contacts/namesakeIndex';
+import type { Profiles } from '../../account/contacts/profiles';
+import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import type { Conversation, ConversationStore } from './conversationStore';
+
+export interface NameFormatter {
+  /** `fullName` is undefined for a profile that has not loaded. */
+  formatPersonName(fullName?: string, detail?: NameDetail): string;
+  /** For a conversation without a peer. */
+  formatChatTitle(conversation: Conversation): string;
+}
+
+/** The only source of the displayed names of people and conversations. Namesakes get distinct names. */
+export function createNames(
+  { nameFormatter, store, scheduler }: SessionContext,
+  {
+    profiles,
+    conversations,
+  }: { profiles: Profiles; conversations: ConversationStore },
+) {
+  const hasIndexedMembers = store.openRecord('hasIndexedMemberNames', false);
+
+  /** `unstoredProfiles` are displayed beside `profile`, as directory results are. */
+  function getProfileName(
+    profile: Profile,
+    unstoredProfiles: readonly Profile[] = [],
+  ): string {
+    const { userId, fullName } = profile;
+    const namesakes = new Map(
+      [
+        ...profiles.listProfilesByName(fullName),
+        ...unstoredProfiles.filter(
+          other => getNameKey(other.fullName) === getNameKey(fullName),
+        ),
+      ].map(other => [other.userId, other]),
+    );
+    namesakes.delete(userId);
+    return nameFormatter.formatPersonName(
+      fullName,
+      getNameDetail(profile, [...namesakes.values()]),
+    );
+  }
+
+  function getPersonName(userId: string): string {
+    const profile = profiles.getProfile(userId);
+    return profile ? getProfileName(profile) : nameFormatter.formatPersonName();
+  }
+
+  // Release 1.0.0 stored profiles without the index. Contacts are indexed when they are next fetched.
+  if (!hasIndexedMembers.get()) {
+    scheduler.runInBackground(async () => {
+      await scheduler.forEachInTimeSlices(
+        conversations.conversationIds.get(),
+        conversationId =>
+          profiles.saveProfiles(
+            Object.keys(conversations.memberEpochs.get(conversationId)).flatMap(
+              userId => profiles.getProfile(userId) ?? [],
+            ),
+          ),
+      );
+      hasIndexedMembers.set(true);
+    });
+  }
+
+  return {
+    getProfileName,
+    getPersonName,
+    /** The detail ends the name, so a label must not truncate such a name to one line. */
+    hasNameDetail(userId: string | null): boolean {
+      const profile = userId && profiles.getProfile(userId);
+      return !!profile && getProfileName(profile) !== profile.fullName;
+    },
+
+    getChatTitle(conversationId: string): string {
+      const conversation = conversations.getConversation(conversationId);
+      return conversation.peerId
+        ? getPersonName(conversation.peerId)
+        : nameFormatter.formatChatTitle(conversation);
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import {
+  findMember,
+  getSendRefusal,
+  type SendRefusal,
+} from '@wardline/protocol';
+import type { MessagingServices } from '../../../bootstrap/createSession';
+import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import type { LocalStores } from '../stores/messageStores';
+import type { ChainFault } from './conversationStore';
+
+/** Under `recipient_unconfirmed` the user can still write, and messages wait. The others make the chat read-only. */
+export type SendRestriction =
+  SendRefusal | ChainFault | 'peer_blocked' | 'session_replaced';
+
+export function getSendRestriction(
+  { userId, getSessionPhase }: SessionContext,
+  { conversations, contacts, pinnedKeys }: LocalStores,
+  conversationId: string,
+): SendRestriction | null {
+  const { kind, peerId, fault } = conversations.getConversation(conversationId);
+  const chain = conversations.chains.get(conversationId);
+  if (getSessionPhase() === 'replaced') {
+    return 'session_replaced';
+  }
+  if (kind === 'notes' || fault) {
+    return fault;
+  }
+  if (!chain || !conversations.includesThisDevice(chain)) {
+    return 'not_member';
+  }
+  if (peerId && contacts.isBlocked(peerId)) {
+    return 'peer_blocked';
+  }
+  const peer = peerId ? findMember(chain, peerId) : undefined;
+  const hasUnpinnedPeer =
+    peer && peer.identityPublicKey !== pinnedKeys.getPinnedKey(peer.userId);
+  return (
+    getSendRefusal(chain, userId) ??
+    (hasUnpinnedPeer ? 'recipient_unconfirmed' : null)
+  );
+}
+
+export function getReadOnlyReason(restriction: SendRestriction | null) {
+  return restriction === 'recipient_unconfirmed' ? null : restriction;
+}
+
+export function canWriteInChat(
+  { composer }: MessagingServices,
+  conversationId: string,
+): boolean {
+  return !getReadOnlyReason(composer.getSendRestriction(conversationId));
+}

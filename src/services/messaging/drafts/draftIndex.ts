@@ -1,0 +1,69 @@
+import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import type { TimelineRef } from '../model/types';
+import type { LocalStores } from '../stores/messageStores';
+import { getMainTimeline, getTimelineId } from '../timeline/timelineStore';
+import type { TimelineReader } from '../timelineView/timelineReader';
+
+export interface DraftRef extends TimelineRef {
+  /** Absent for the composer's draft. */
+  readonly formName?: string;
+  /** The message whose text the draft started from. The draft is deleted with it. */
+  readonly sourceMessageId?: string;
+}
+
+export function getDraftId(ref: DraftRef): string {
+  return [getTimelineId(ref), ref.formName, ref.sourceMessageId].join('/');
+}
+
+/** Lists the drafts that have content, and keeps a conversation without entries in the list while it has one. */
+export function createDraftIndex(
+  { store, serverClock }: SessionContext,
+  { chatActivity }: LocalStores,
+  timelineReader: TimelineReader,
+) {
+  const draftRefs = store.openRecord<readonly DraftRef[]>('draftRefs', []);
+  const isListedForDraft = store.openTable('isListedForDraft', false);
+
+  const listDrafts = (conversationId: string) =>
+    draftRefs.get().filter(ref => ref.conversationId === conversationId);
+
+  function updateListing(conversationId: string): void {
+    const mainTimeline = getMainTimeline(conversationId);
+    if (listDrafts(conversationId).length > 0) {
+      if (!chatActivity.listConversationIds().includes(conversationId)) {
+        isListedForDraft.set(conversationId, true);
+        chatActivity.recordActivity(mainTimeline, serverClock.getEstimateMs());
+      }
+    } else if (isListedForDraft.get(conversationId)) {
+      isListedForDraft.remove(conversationId);
+      const { caseId } = chatActivity.getActivity(conversationId);
+      if (
+        ![mainTimeline, { conversationId, caseId }].some(
+          timelineReader.getLastItem,
+        )
+      ) {
+        chatActivity.unlistChat(conversationId);
+      }
+    }
+  }
+
+  return {
+    /** The most recently started draft is first. */
+    listDrafts,
+    listAllDrafts: draftRefs.get,
+
+    /** Call in the transaction that writes the draft. */
+    setHasContent(ref: DraftRef, hasContent: boolean): void {
+      const otherRefs = draftRefs
+        .get()
+        .filter(other => getDraftId(other) !== getDraftId(ref));
+      const isIndexed = otherRefs.length < draftRefs.get().length;
+      if (hasContent !== isIndexed) {
+        draftRefs.set(hasContent ? [ref, ...otherRefs] : otherRefs);
+        updateListing(ref.conversationId);
+      }
+    },
+  };
+}
+
+export type DraftIndex = ReturnType<typeof createDraftIndex>;

@@ -1,0 +1,37 @@
+import type { MessageAction } from '@wardline/protocol';
+import type { MessageEntry } from '../model/types';
+import { type Actor, applyMessageAction } from '../payloads/coreDefinitions';
+
+/**
+ * The result of `action` on a message that only this device has deleted. Its earlier revisions have no text.
+ * Null when the action has no effect.
+ */
+export function applyActionToErasedText(
+  { erasedText, ...tombstone }: MessageEntry,
+  action: MessageAction,
+  actor: Actor,
+): MessageEntry | null {
+  if (!erasedText) {
+    return null;
+  }
+  const { sentAt } = tombstone;
+  const { revisionCount, order, expiryDays } = erasedText;
+  const edit = { editedAt: sentAt, order, earlierRevisions: [] };
+  const placeholder: MessageEntry = {
+    ...tombstone,
+    content: { kind: 'text', text: '' },
+    edit,
+    ...(expiryDays > 0 && { expiryDays }),
+  };
+  const result = applyMessageAction(placeholder, action, actor);
+  if (result === placeholder) {
+    return null;
+  }
+  const earlierRevisions = Array.from({ length: revisionCount }, () => ({
+    text: null,
+    sentAt,
+  }));
+  return result.edit
+    ? { ...result, edit: { ...result.edit, earlierRevisions } }
+    : result;
+}

@@ -1,0 +1,56 @@
+import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import type { ChainFaultError } from '../conversations/conversationStore';
+import type { LocalStores } from '../stores/messageStores';
+import { getMainTimeline } from '../timeline/timelineStore';
+import {
+  getInviterTrust,
+  type Inviter,
+  UntrustedInviterError,
+} from './inviterTrust';
+
+/** Stores why a chain was rejected, and decides whether the user sees it. */
+export function createChainFaults(
+  { store, serverClock }: SessionContext,
+  stores: LocalStores,
+) {
+  const { conversations, chatActivity, timelines } = stores;
+  /** Keyed by conversation id. A restart fills it again, because a rejected event is fetched at each connection. */
+  const untrustedInviters = new Map<string, Inviter>();
+
+  return {
+    /** Anyone can upload a chain that names this user, so one from a person who is not a connection stays unlisted. */
+    recordFault(conversationId: string, error: ChainFaultError): void {
+      const { fault } = error;
+      const inviter = error instanceof UntrustedInviterError && error.inviter;
+      if (inviter) {
+        untrustedInviters.set(conversationId, inviter);
+      }
+      if (conversations.getConversation(conversationId).fault === fault) {
+        return;
+      }
+      store.runTransaction(() => {
+        const timeline = getMainTimeline(conversationId);
+        conversations.updateConversation(conversationId, { fault });
+        if (!inviter) {
+          chatActivity.recordActivity(timeline, serverClock.getEstimateMs());
+        } else if (getInviterTrust(stores, inviter) === 'key_mismatch') {
+          timelines.appendNotice(timeline, serverClock.getEstimateMs(), {
+            kind: 'key_mismatch',
+            userIds: [inviter.userId],
+          });
+        }
+      });
+    },
+
+    /** Returns each conversation once, after its inviter has become trusted. */
+    takeRetryableConversationIds(): string[] {
+      const conversationIds = [...untrustedInviters]
+        .filter(([, inviter]) => getInviterTrust(stores, inviter) === 'trusted')
+        .map(([conversationId]) => conversationId);
+      conversationIds.forEach(conversationId =>
+        untrustedInviters.delete(conversationId),
+      );
+      return conversationIds;
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import type { MemberIdentity } from '@wardline/protocol';
+import { ChainFaultError } from '../conversations/conversationStore';
+import type { LocalStores } from '../stores/messageStores';
+
+/** The author of the control event that admits this device. */
+export interface Inviter extends MemberIdentity {
+  /** An admin who approves a replacement device's return to a group need not be a connection. */
+  readonly isGroupApproval: boolean;
+}
+
+export type InviterTrust = 'trusted' | 'not_connected' | 'key_mismatch';
+
+export class UntrustedInviterError extends ChainFaultError {
+  readonly inviter: Inviter;
+
+  constructor(inviter: Inviter, conversationId: string) {
+    super('untrusted_inviter', conversationId);
+    this.inviter = inviter;
+  }
+}
+
+export function getInviterTrust(
+  { contacts, pinnedKeys, profiles }: LocalStores,
+  { userId, identityPublicKey, isGroupApproval }: Inviter,
+): InviterTrust {
+  const state = contacts.getContact(userId)?.state;
+  // A pinned key outlives its connection, so a group that a since deleted account created still opens.
+  const isConnected =
+    state === 'unconfirmed' ||
+    (state !== 'blocked' && pinnedKeys.getPinnedKey(userId) !== null);
+  if (!isConnected && !(isGroupApproval && profiles.isReplacementDevice())) {
+    return 'not_connected';
+  }
+  return pinnedKeys.conflictsWithPin(userId, identityPublicKey)
+    ? 'key_mismatch'
+    : 'trusted';
+}

@@ -1,0 +1,147 @@
+import {
+  type ChainState,
+  getSendRefusal,
+  HOUR_MS,
+  MINUTE_MS,
+} from '@wardline/protocol';
+import type { Prekeys } from '../../account/prekeys/prekeys';
+import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import { setListMembership } from '../../infrastructure/runtime/lists';
+import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTask';
+import type { LocalStores } from '../stores/messageStores';
+import type { ControlSubmitter } from './controlSubmitter';
+import type { LogApplier } from './logApplier';
+import type { LogSync } from './logSync';
+
+interface KeyRotationDependencies {
+  readonly logApplier: LogApplier;
+  readonly logSync: LogSync;
+  readonly prekeys: Prekeys;
+  readonly submitControlChange: ControlSubmitter;
+}
+
+/**
+ * Two devices that cannot seal to each other would answer each other's repairs forever,
+ * so repairs back off until a rotation by another member is readable again.
+ */
+function getRepairDelayMs(repairCount: number): number {
+  return repairCount === 0
+    ? 0
+    : Math.min(HOUR_MS, MINUTE_MS * 2 ** (repairCount - 1));
+}
+
+/** Decides when epoch keys and prekeys are replaced. */
+export function createKeyRotation(
+  context: SessionContext,
+  { conversations }: LocalStores,
+  {
+    logApplier,
+    logSync,
+    prekeys,
+    submitControlChange,
+  }: KeyRotationDependencies,
+) {
+  const { store, scheduler, serverClock, userId } = context;
+  const { epochKeys } = conversations;
+  /** Conversations whose latest rotation, by another member, gave this device no usable copy. */
+  const unreadableConversationIds = store.openRecord<readonly string[]>(
+    'unreadableConversationIds',
+    [],
+  );
+
+  function rotateKeyIf(
+    conversationId: string,
+    isRotationDue: (chain: ChainState) => boolean,
+  ): Promise<void> {
+    return submitControlChange(conversationId, chain =>
+      chain && !getSendRefusal(chain, userId) && isRotationDue(chain)
+        ? {}
+        : null,
+    );
+  }
+
+  /** Rotates when the current epoch has no key yet, or this device lacks it. */
+  function supplyEpochKey(conversationId: string): Promise<void> {
+    return rotateKeyIf(conversationId, () => !epochKeys.get(conversationId));
+  }
+
+  const repairedEpochs = new Map<string, number | undefined>();
+  const repairCounts = new Map<string, number>();
+  const repairEpochKey = createKeyedRetryingTask(
+    context,
+    async conversationId => {
+      const epoch = conversations.chains.get(conversationId)?.epoch;
+      if (
+        !unreadableConversationIds.get().includes(conversationId) ||
+        conversations.getConversation(conversationId).fault
+      ) {
+        return;
+      }
+      if (repairedEpochs.get(conversationId) !== epoch) {
+        await prekeys.replacePrekey();
+        repairedEpochs.set(conversationId, epoch);
+        repairCounts.set(
+          conversationId,
+          (repairCounts.get(conversationId) ?? 0) + 1,
+        );
+      }
+      await supplyEpochKey(conversationId);
+    },
+  );
+
+  // A rotation of this device's own is never repaired, so a server that withholds copies cannot cause a loop.
+  logApplier.onControlEventApplied(
+    ({ chain: { conversationId, rotationHash }, event }) => {
+      if (event.action.type === 'rotate_key' || !rotationHash) {
+        const isUnreadable =
+          !!rotationHash &&
+          event.authorId !== userId &&
+          !epochKeys.get(conversationId);
+        unreadableConversationIds.set(
+          setListMembership(
+            unreadableConversationIds.get(),
+            conversationId,
+            isUnreadable,
+          ),
+        );
+        if (isUnreadable) {
+          store.runAfterCommit(() =>
+            scheduler.startTimer(
+              () =>
+                logSync
+                  .waitUntilSynced(conversationId)
+                  .then(() => repairEpochKey(conversationId)),
+              getRepairDelayMs(repairCounts.get(conversationId) ?? 0),
+            ),
+          );
+        } else if (rotationHash && event.authorId !== userId) {
+          repairCounts.delete(conversationId);
+        }
+      }
+    },
+  );
+
+  logSync.onCompleteSync(({ prekeyId, serverTime }) => {
+    scheduler.runInBackground(() =>
+      prekeys.maintainPrekeys(prekeyId, serverTime),
+    );
+    unreadableConversationIds
+      .get()
+      .forEach(conversationId =>
+        scheduler.runInBackground(() => repairEpochKey(conversationId)),
+      );
+  });
+
+  return {
+    supplyEpochKey,
+
+    async rotateExpiredKey(conversationId: string): Promise<void> {
+      const isExpired = () =>
+        (epochKeys.get(conversationId)?.expiresAt ?? Infinity) <=
+        serverClock.getLowerBoundMs();
+      if (isExpired()) {
+        await rotateKeyIf(conversationId, isExpired);
+      }
+    },
+  };
+}

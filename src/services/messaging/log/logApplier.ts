@@ -1,0 +1,183 @@
+import {
+  controlEventSchema,
+  type ControlLogEvent,
+  type Cursor,
+  type LogEvent,
+  parseJson,
+} from '@wardline/protocol';
+import type { Prekeys } from '../../account/prekeys/prekeys';
+import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import { openEpochSecret } from '../../infrastructure/e2ee/epochSecret';
+import { createMessageApplier } from '../inbox/messageApplier';
+import type { PayloadApplier } from '../inbox/payloadApplier';
+import type { LocalStores } from '../stores/messageStores';
+import { getMainTimeline } from '../timeline/timelineStore';
+import { createControlApplier } from './controlApplier';
+
+/**
+ * Applies log events in sequence order. An event's effects and the cursor commit in one transaction,
+ * so a crash or a storage error never skips an event or applies it twice.
+ */
+export function createLogApplier(
+  context: SessionContext,
+  stores: LocalStores,
+  {
+    payloadApplier,
+    prekeys,
+  }: { payloadApplier: PayloadApplier; prekeys: Prekeys },
+) {
+  const { store, scheduler, crypto, userId, serverClock } = context;
+  const { conversations, timelines, ownWatermarks, contacts, pinnedKeys } =
+    stores;
+  const { applyControlLogEvent, onControlEventApplied } = createControlApplier(
+    context,
+    stores,
+  );
+  const applyMessageEvent = createMessageApplier(
+    context,
+    stores,
+    payloadApplier,
+  );
+
+  /** While this device is a member, a sequence that the server skips is a message that retention has deleted. */
+  function recordMissedMessages(
+    conversationId: string,
+    lastSequence: number,
+    sentAt: number,
+  ): void {
+    const firstSequence = conversations.getCursorSequence(conversationId) + 1;
+    if (
+      firstSequence <= lastSequence &&
+      conversations.isMember(conversationId) &&
+      !conversations.logStates.get(conversationId).isReplaying
+    ) {
+      ownWatermarks.addMissedRange(conversationId, [
+        firstSequence,
+        lastSequence,
+      ]);
+      timelines.appendNotice(getMainTimeline(conversationId), sentAt, {
+        kind: 'messages_missed',
+        messageCount: lastSequence - firstSequence + 1,
+      });
+    }
+  }
+
+  function advanceCursor(
+    conversationId: string,
+    { sequence, eventId }: Cursor,
+  ): void {
+    conversations.logStates.set(conversationId, {
+      ...conversations.logStates.get(conversationId),
+      cursor: { sequence, eventId },
+    });
+  }
+
+  function applyOnce(event: LogEvent, applyEffects: () => void): void {
+    if (
+      event.sequence > conversations.getCursorSequence(event.conversationId)
+    ) {
+      recordMissedMessages(
+        event.conversationId,
+        event.sequence - 1,
+        event.sentAt,
+      );
+      applyEffects();
+      advanceCursor(event.conversationId, event);
+    }
+  }
+
+  async function applyControl(logEvent: ControlLogEvent): Promise<void> {
+    const { conversationId, control } = logEvent;
+    const event = controlEventSchema.safeParse(parseJson(control.body)).data;
+    const authorId = event?.authorId ?? userId;
+    // An admission can arrive before the connection that permits it has been fetched and its key pinned.
+    if (
+      authorId !== userId &&
+      !conversations.isMember(conversationId) &&
+      control.body.includes(userId) &&
+      !pinnedKeys.getPinnedKey(authorId)
+    ) {
+      await contacts.refreshContacts();
+    }
+    let secret: Uint8Array | null = null;
+    if (
+      logEvent.type === 'group_key' &&
+      logEvent.sealedKey &&
+      event?.action.type === 'rotate_key'
+    ) {
+      const privateKey = await prekeys.findPrivateKey(
+        logEvent.sealedKey.prekeyId,
+      );
+      secret =
+        privateKey &&
+        (await openEpochSecret(
+          crypto,
+          { conversationId, epoch: event.action.epoch, userId },
+          privateKey,
+          logEvent.sealedKey,
+        ));
+    }
+    store.runTransaction(() =>
+      applyOnce(logEvent, () =>
+        applyControlLogEvent(logEvent, event?.index ?? null, secret),
+      ),
+    );
+  }
+
+  /** Applies consecutive messages from `firstIndex` in one transaction, and returns the index that follows them. */
+  function applyMessages(
+    events: readonly LogEvent[],
+    firstIndex: number,
+    hasTimeLeft: () => boolean,
+  ): number {
+    return store.runTransaction(() => {
+      let index = firstIndex;
+      do {
+        const event = events[index];
+        if (event?.type !== 'message') {
+          break;
+        }
+        applyOnce(event, () => applyMessageEvent(event));
+        index += 1;
+      } while (hasTimeLeft());
+      return index;
+    });
+  }
+
+  return {
+    onControlEventApplied,
+
+    async applyEvents(events: readonly LogEvent[]): Promise<void> {
+      let hasTimeLeft = scheduler.startTimeSlice();
+      let index = 0;
+      for (let event = events[0]; event; event = events[index]) {
+        if (!hasTimeLeft()) {
+          await scheduler.yieldToEventLoop();
+          hasTimeLeft = scheduler.startTimeSlice();
+        }
+        if (event.type === 'message') {
+          index = applyMessages(events, index, hasTimeLeft);
+        } else {
+          await applyControl(event);
+          index += 1;
+        }
+      }
+    },
+
+    /** Moves the cursor over deleted messages at the end of a page. */
+    skipToCursor(conversationId: string, cursor: Cursor): void {
+      if (cursor.sequence > conversations.getCursorSequence(conversationId)) {
+        store.runTransaction(() => {
+          recordMissedMessages(
+            conversationId,
+            cursor.sequence,
+            serverClock.getEstimateMs(),
+          );
+          advanceCursor(conversationId, cursor);
+        });
+      }
+    },
+  };
+}
+
+export type LogApplier = ReturnType<typeof createLogApplier>;

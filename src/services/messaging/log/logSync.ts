@@ -1,0 +1,296 @@
+import {
+  type ConversationHead,
+  hasErrorCode,
+  type LogEvent,
+  ProtocolError,
+  type ServerFrameOf,
+} from '@wardline/protocol';
+import pLimit from 'p-limit';
+import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import { createId } from '../../infrastructure/runtime/createId';
+import { NetworkError } from '../../infrastructure/runtime/errors';
+import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
+import { setListMembership } from '../../infrastructure/runtime/lists';
+import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTask';
+import { ChainFaultError } from '../conversations/conversationStore';
+import type { LocalStores } from '../stores/messageStores';
+import { createEndorsementSearch } from './admissionEndorsement';
+import { createChainFaults } from './chainFaults';
+import { UntrustedInviterError } from './inviterTrust';
+import type { LogApplier } from './logApplier';
+import { recoverFromRestore, uploadChain } from './logRecovery';
+
+const MAX_CONCURRENT_FETCH_COUNT = 4;
+
+/** The conversations that have yet to catch up with a connection's `ready` frame. */
+interface InitialSync {
+  readonly frame: ServerFrameOf<'ready'>;
+  readonly pendingIds: Set<string>;
+}
+
+/** Keeps each local log synchronised with the server's: pushed events while they are contiguous, pages after a gap. */
+export function createLogSync(
+  context: SessionContext,
+  stores: LocalStores,
+  logApplier: LogApplier,
+) {
+  const { socket, scheduler, store, crypto } = context;
+  const { conversations, contacts } = stores;
+  const chainFaults = createChainFaults(context, stores);
+  const searchForEndorsement = createEndorsementSearch(context, stores);
+  const { logStates, getCursorSequence } = conversations;
+  const staleConversationIds = new Set<string>();
+  const fetchingConversationIds = new Set<string>();
+  const pushedEvents = new Map<string, LogEvent[]>();
+  const limitFetches = pLimit(MAX_CONCURRENT_FETCH_COUNT);
+  const syncedConversations = createEventChannel<string>();
+  const lastPages = createEventChannel<{
+    readonly conversationId: string;
+    readonly page: ServerFrameOf<'sync_page'>;
+  }>();
+  const completeSyncs = createEventChannel<ServerFrameOf<'ready'>>();
+  /** In memory, because it records that the store rejects writes. */
+  const unsavedConversationIds = context.changeTracker.createSignal<
+    readonly string[]
+  >([]);
+  let initialSync: InitialSync | null = null;
+
+  function setUnsaved(conversationId: string, isUnsaved: boolean): void {
+    unsavedConversationIds.set(
+      setListMembership(
+        unsavedConversationIds.get(),
+        conversationId,
+        isUnsaved,
+      ),
+    );
+  }
+
+  async function requestPage(
+    conversationId: string,
+    cursor = logStates.get(conversationId).cursor,
+  ) {
+    try {
+      return await socket.sendRequest({
+        type: 'sync',
+        requestId: createId(crypto),
+        conversationId,
+        cursor,
+      });
+    } catch (error) {
+      // The server lets former members sync, so this refusal means that it has lost this device's admission.
+      if (hasErrorCode(error, 'not_member')) {
+        return {
+          type: 'log_reset',
+          chainLength: 0,
+          chainHeadHash: null,
+        } as const;
+      }
+      throw error;
+    }
+  }
+
+  async function fetchPages(conversationId: string): Promise<void> {
+    // The cursor of an interrupted replay can be valid in a log that has been restored again.
+    if (logStates.get(conversationId).isReplaying) {
+      await uploadChain(context, stores, conversationId, 0);
+    }
+    let canRecover = true;
+    let prefetchedAnswer: ReturnType<typeof requestPage> | null = null;
+    for (;;) {
+      const answer: Awaited<ReturnType<typeof requestPage>> =
+        await (prefetchedAnswer ?? requestPage(conversationId));
+      prefetchedAnswer = null;
+      if (answer.type === 'log_reset' && canRecover) {
+        // Without a local chain there is nothing to restore: this device has not been admitted.
+        if (!conversations.chains.get(conversationId)) {
+          return;
+        }
+        canRecover = false;
+        await recoverFromRestore(context, stores, conversationId, answer);
+        continue;
+      }
+      if (answer.type !== 'sync_page') {
+        throw new ProtocolError(
+          'unavailable',
+          `unexpected answer to sync: conversationId=${conversationId} type=${answer.type}`,
+        );
+      }
+      // The next page arrives while this one is applied. It is discarded if applying fails.
+      if (answer.hasMore) {
+        prefetchedAnswer = requestPage(conversationId, answer.cursor);
+        prefetchedAnswer.catch(() => {});
+      }
+      await logApplier.applyEvents(
+        answer.events.filter(event => event.conversationId === conversationId),
+      );
+      logApplier.skipToCursor(conversationId, answer.cursor);
+      if (!answer.hasMore) {
+        return store.runTransaction(() => {
+          logStates.setIfChanged(conversationId, {
+            ...logStates.get(conversationId),
+            isReplaying: false,
+          });
+          conversations.updateConversation(conversationId, { fault: null });
+          lastPages.emitEvent({ conversationId, page: answer });
+        });
+      }
+    }
+  }
+
+  async function applyPendingEvents(conversationId: string): Promise<void> {
+    const cursorSequence = getCursorSequence(conversationId);
+    const events = (pushedEvents.get(conversationId) ?? []).filter(
+      event => event.sequence > cursorSequence,
+    );
+    pushedEvents.delete(conversationId);
+    try {
+      if (
+        staleConversationIds.delete(conversationId) ||
+        events.some(
+          (event, index) => event.sequence !== cursorSequence + index + 1,
+        )
+      ) {
+        fetchingConversationIds.add(conversationId);
+        await limitFetches(() => fetchPages(conversationId));
+      } else {
+        await logApplier.applyEvents(events);
+      }
+      setUnsaved(conversationId, false);
+    } catch (error) {
+      staleConversationIds.add(conversationId);
+      if (error instanceof NetworkError || error instanceof ProtocolError) {
+        throw error;
+      }
+      const isChainFault = error instanceof ChainFaultError;
+      setUnsaved(conversationId, !isChainFault);
+      if (!isChainFault) {
+        throw error;
+      }
+      if (
+        error instanceof UntrustedInviterError &&
+        (await searchForEndorsement(conversationId))
+      ) {
+        return await applyPendingEvents(conversationId);
+      }
+      chainFaults.recordFault(conversationId, error);
+    } finally {
+      fetchingConversationIds.delete(conversationId);
+    }
+  }
+
+  function reportIfComplete(sync: InitialSync): void {
+    if (sync === initialSync && sync.pendingIds.size === 0) {
+      scheduler.runInBackground(() => completeSyncs.emitEvent(sync.frame));
+    }
+  }
+
+  /** Resolves when every event known at the time of the call has been applied, or a chain fault is recorded. */
+  const waitUntilSynced = createKeyedRetryingTask(
+    context,
+    async conversationId => {
+      // Any run that starts after the `ready` frame counts, so a retry completes a sync that failed at first.
+      const sync = initialSync;
+      await applyPendingEvents(conversationId);
+      syncedConversations.emitEvent(conversationId);
+      if (sync?.pendingIds.delete(conversationId)) {
+        reportIfComplete(sync);
+      }
+    },
+  );
+
+  /** Asks the server for new events and the members' watermarks. */
+  function syncConversation(conversationId: string): Promise<void> {
+    staleConversationIds.add(conversationId);
+    return waitUntilSynced(conversationId);
+  }
+
+  function isAtHead({ conversationId, cursor }: ConversationHead): boolean {
+    const logState = logStates.get(conversationId);
+    return logState.cursor?.eventId === cursor.eventId && !logState.isReplaying;
+  }
+
+  socket.onFrame(['message', 'member_changed', 'group_key'], event => {
+    const events = pushedEvents.get(event.conversationId) ?? [];
+    pushedEvents.set(event.conversationId, events);
+    events.push(event);
+    return waitUntilSynced(event.conversationId);
+  });
+
+  contacts.onContactsChange(() =>
+    chainFaults
+      .takeRetryableConversationIds()
+      .forEach(conversationId =>
+        scheduler.runInBackground(() => syncConversation(conversationId)),
+      ),
+  );
+
+  // Conversations are marked stale before any pushed event is handled. Otherwise an event of a restored log
+  // could be dropped because its sequence is below the local cursor.
+  socket.onFrame(['ready'], async frame => {
+    const listedIds = new Set(
+      frame.conversations.map(head => head.conversationId),
+    );
+    const unlistedIds = conversations.conversationIds
+      .get()
+      .filter(
+        conversationId =>
+          !listedIds.has(conversationId) &&
+          conversations.isMember(conversationId),
+      );
+    initialSync = {
+      frame,
+      pendingIds: new Set([...listedIds, ...unlistedIds]),
+    };
+    reportIfComplete(initialSync);
+    frame.conversations
+      .filter(head => !isAtHead(head))
+      .map(head => head.conversationId)
+      .concat(unlistedIds)
+      .forEach(conversationId => staleConversationIds.add(conversationId));
+    await scheduler.forEachInTimeSlices(
+      [...initialSync.pendingIds],
+      conversationId =>
+        scheduler.runInBackground(() => waitUntilSynced(conversationId)),
+    );
+  });
+
+  return {
+    waitUntilSynced,
+    syncConversation,
+    /** False while the local log may be behind or ahead of the server's. */
+    isSynced: (conversationId: string) =>
+      socket.isConnected() &&
+      !staleConversationIds.has(conversationId) &&
+      !fetchingConversationIds.has(conversationId),
+
+    /** True from a failure to store received events until their conversation has caught up. */
+    hasUnsavedEvents: () => unsavedConversationIds.get().length > 0,
+
+    /** Includes the conversations whose admission of this device has yet to be fetched. */
+    listUnsyncedIds: () => [
+      ...staleConversationIds,
+      ...fetchingConversationIds,
+    ],
+
+    async waitForSequence(
+      conversationId: string,
+      sequence: number,
+    ): Promise<void> {
+      await waitUntilSynced(conversationId);
+      if (getCursorSequence(conversationId) < sequence) {
+        await syncConversation(conversationId);
+      }
+    },
+
+    /** A listener's failure is reported and does not affect the sync. */
+    onConversationSynced: (listener: (conversationId: string) => unknown) =>
+      syncedConversations.addListener(conversationId =>
+        scheduler.runInBackground(() => listener(conversationId)),
+      ),
+    /** Fires with the `ready` frame once every conversation has caught up with it. */
+    onCompleteSync: completeSyncs.addListener,
+    onLastPage: lastPages.addListener,
+  };
+}
+
+export type LogSync = ReturnType<typeof createLogSync>;

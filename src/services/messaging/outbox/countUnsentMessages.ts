@@ -1,0 +1,9 @@
+import { isShownOnBubble, type Outbox } from './outbox';
+
+/** The queued and failed messages, corrections and deletions that a wipe would discard. */
+export function countUnsentMessages(outbox: Outbox): number {
+  return outbox
+    .listConversationIds()
+    .flatMap(conversationId => outbox.listItems(conversationId))
+    .filter(isShownOnBubble).length;
+}

@@ -1,0 +1,225 @@
+import {
+  containsSequence,
+  DAY_MS,
+  type MemberWatermark,
+  type Watermark,
+} from '@wardline/protocol';
+import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import type { ConversationServices } from '../log/conversationLog';
+import type { MessageEntry } from '../model/types';
+import { isShownOnBubble, type SendFailure } from '../outbox/outbox';
+
+/** Receipts for older messages are fetched when their chat is opened, not at each reconnection. */
+const RECEIPT_POLLING_PERIOD_MS = 3 * DAY_MS;
+
+/** `not_delivered` is final: the message can no longer reach that recipient. */
+export type RecipientState = 'sent' | 'delivered' | 'read' | 'not_delivered';
+export type DeliveryState = RecipientState | 'queued' | 'failed';
+
+export interface DeliveryStatus {
+  /** In a group, the lowest state among the recipients that the message can reach. */
+  readonly state: DeliveryState;
+  readonly failure: SendFailure | null;
+  readonly recipientCount: number;
+  /** Includes those who have read it. */
+  readonly deliveredCount: number;
+  readonly readCount: number;
+  readonly notDeliveredCount: number;
+}
+
+type WatermarkKind = 'delivered' | 'read';
+const NO_RECIPIENTS = {
+  recipientCount: 0,
+  deliveredCount: 0,
+  readCount: 0,
+  notDeliveredCount: 0,
+};
+
+function coversSequence(
+  watermark: Watermark | undefined,
+  sequence: number,
+): boolean {
+  return (
+    !!watermark &&
+    sequence <= watermark.sequence &&
+    !containsSequence(watermark.excludedRanges, sequence)
+  );
+}
+
+/** Derives the delivery state of the user's messages from the other members' watermarks. */
+export function createDelivery(
+  { store, socket, scheduler, userId, serverClock }: SessionContext,
+  { conversations, timelines, outbox, logSync }: ConversationServices,
+) {
+  /** Keyed by `<conversationId>/<generation>/<kind>`. */
+  const watermarkTable = store.openTable<Readonly<Record<string, Watermark>>>(
+    'memberWatermarks',
+    {},
+  );
+  const lastSentMessageIds = store.openTable<string>('lastSentMessageId');
+
+  function saveWatermarks(
+    conversationId: string,
+    kind: WatermarkKind,
+    updates: readonly MemberWatermark[],
+  ): void {
+    const tableId = `${conversationId}/${conversations.getGeneration(conversationId)}/${kind}`;
+    const watermarks = { ...watermarkTable.get(tableId) };
+    for (const { userId: memberId, ...watermark } of updates) {
+      if (watermark.sequence >= (watermarks[memberId]?.sequence ?? 1)) {
+        watermarks[memberId] = watermark;
+      }
+    }
+    watermarkTable.setIfChanged(tableId, watermarks);
+  }
+
+  /** One element for each other member of the epoch in which the latest revision was sent. */
+  function listRecipients({
+    conversationId,
+    position,
+  }: MessageEntry): { userId: string; state: RecipientState }[] {
+    if (!position) {
+      return [];
+    }
+    const { generation, sequence, epoch } = position;
+    const delivered = watermarkTable.get(
+      `${conversationId}/${generation}/delivered`,
+    );
+    const read = watermarkTable.get(`${conversationId}/${generation}/read`);
+    const logState = conversations.logStates.get(conversationId);
+    const isLostInRestore =
+      generation < logState.generation && !logState.isReplaying;
+
+    function getRecipientState(recipientId: string): RecipientState {
+      if (coversSequence(delivered[recipientId], sequence)) {
+        return coversSequence(read[recipientId], sequence)
+          ? 'read'
+          : 'delivered';
+      }
+      return isLostInRestore ||
+        sequence <= (delivered[recipientId]?.sequence ?? 0)
+        ? 'not_delivered'
+        : 'sent';
+    }
+
+    return Object.entries(conversations.memberEpochs.get(conversationId))
+      .filter(
+        ([memberId, epochs]) =>
+          memberId !== userId && containsSequence(epochs, epoch),
+      )
+      .map(([memberId]) => ({
+        userId: memberId,
+        state: getRecipientState(memberId),
+      }));
+  }
+
+  /** Null for a message that has no delivery mark: another person's, a note or a deleted one. */
+  function getDeliveryStatus(message: MessageEntry): DeliveryStatus | null {
+    const pendingItems = outbox
+      .listItemsOfMessage(message)
+      .filter(isShownOnBubble);
+    if (pendingItems.length > 0) {
+      const failure = outbox.findDisplayedFailure(pendingItems);
+      return {
+        state: failure ? 'failed' : 'queued',
+        failure,
+        ...NO_RECIPIENTS,
+      };
+    }
+    const stored =
+      message.senderId === userId
+        ? timelines.findMessage(message.conversationId, message.messageId)
+        : undefined;
+    if (!stored?.position || stored.content.kind === 'deleted') {
+      return null;
+    }
+    const recipients = listRecipients(stored);
+    const counts = { sent: 0, delivered: 0, read: 0, not_delivered: 0 };
+    recipients.forEach(recipient => counts[recipient.state]++);
+    return {
+      state:
+        (['sent', 'delivered', 'read', 'not_delivered'] as const).find(
+          state => counts[state] > 0,
+        ) ?? 'sent',
+      failure: null,
+      recipientCount: recipients.length,
+      deliveredCount: counts.delivered + counts.read,
+      readCount: counts.read,
+      notDeliveredCount: counts.not_delivered,
+    };
+  }
+
+  function isAwaitingReceipts(conversationId: string): boolean {
+    const messageId = lastSentMessageIds.get(conversationId);
+    const message = messageId
+      ? timelines.findMessage(conversationId, messageId)
+      : undefined;
+    if (!message) {
+      return false;
+    }
+    const isRecent =
+      serverClock.getEstimateMs() - (message.edit?.editedAt ?? message.sentAt) <
+      RECEIPT_POLLING_PERIOD_MS;
+    const isAwaiting =
+      isRecent &&
+      listRecipients(message).some(
+        ({ state }) => state === 'sent' || state === 'delivered',
+      );
+    if (!isAwaiting) {
+      lastSentMessageIds.remove(conversationId);
+    }
+    return isAwaiting;
+  }
+
+  timelines.onMessageChange(({ previous, message }) => {
+    if (
+      message.senderId === userId &&
+      message.position &&
+      message.position !== previous?.position
+    ) {
+      lastSentMessageIds.set(message.conversationId, message.messageId);
+    }
+  });
+  logSync.onLastPage(({ conversationId, page }) => {
+    saveWatermarks(conversationId, 'delivered', page.delivered);
+    saveWatermarks(conversationId, 'read', page.read);
+  });
+  // Waiting for the sync keeps the watermarks of a restored log out of the previous generation.
+  socket.onFrame(
+    ['delivered', 'read'],
+    async ({ type, conversationId, watermarks }) => {
+      await logSync.waitUntilSynced(conversationId);
+      if (!conversations.getConversation(conversationId).fault) {
+        saveWatermarks(conversationId, type, watermarks);
+      }
+    },
+  );
+  socket.onFrame(['ready'], frame =>
+    scheduler.forEachInTimeSlices(frame.conversations, ({ conversationId }) =>
+      scheduler.runInBackground(
+        () =>
+          isAwaitingReceipts(conversationId) &&
+          logSync.syncConversation(conversationId),
+      ),
+    ),
+  );
+
+  return {
+    listRecipients,
+    getDeliveryStatus,
+    /** True for the user's own message once it is in the log. */
+    hasReceipts: ({ senderId, position, content }: MessageEntry) =>
+      senderId === userId && position !== null && content.kind !== 'deleted',
+
+    /** Call when a chat is opened. Fetches the receipts that arrived while this device was offline. */
+    async refreshReceipts(conversationId: string): Promise<void> {
+      if (
+        socket.isConnected() &&
+        outbox.hasEverSent(conversationId) &&
+        conversations.isMember(conversationId)
+      ) {
+        await logSync.syncConversation(conversationId);
+      }
+    },
+  };
+}

@@ -1,0 +1,257 @@
+import { DAY_MS, EXPIRY_DAY_OPTIONS, MINUTE_MS } from '@wardline/protocol';
+import type { MessagingServices } from '../../../bootstrap/createSession';
+import { type CaseRef, getOwningCaseId } from '../../features/cases/caseStore';
+import { setListMembership } from '../../infrastructure/runtime/lists';
+import { getLatestRevision } from '../model/messageContent';
+import type { MessageEntry } from '../model/types';
+import { createTombstone } from '../payloads/coreDefinitions';
+import { getTimelineId } from '../timeline/timelineStore';
+import { createExpiryHolds, MAX_WAITING_DAYS } from './expiryHolds';
+import { createExpiryQueues, type ExpiryItem } from './expiryQueues';
+import { createExpiryWaitList } from './expiryWaitList';
+
+const EXPIRY_CHECK_INTERVAL_MS = MINUTE_MS;
+const UNREAD_QUEUE_ID = 'unread';
+/** One queue for each deletion period, and one for the time that an unread message waits before its period starts. */
+const TIMED_QUEUES = [
+  ...EXPIRY_DAY_OPTIONS.filter(dayCount => dayCount > 0).map(dayCount => ({
+    queueId: `${dayCount}`,
+    dayCount,
+  })),
+  { queueId: UNREAD_QUEUE_ID, dayCount: MAX_WAITING_DAYS },
+];
+
+/** Holds the user's messages that are due and undelivered. Delivery follows the log, so only the oldest is checked. */
+const getUndeliveredQueueId = (conversationId: string) =>
+  `undelivered/${conversationId}`;
+
+/**
+ * Deletes messages whose period has passed since they were read here.
+ * The period of a message that is never displayed starts when no badge counts it, or after `MAX_WAITING_DAYS`.
+ * It stays unread, so its sender gets no read receipt.
+ *
+ * Only proven time counts: the server's clock, and the time for which the app has run since.
+ * So no setting of the device clock deletes early.
+ */
+export function startMessageExpiry(services: MessagingServices): void {
+  const { store, scheduler, serverClock, socket, platform } = services;
+  const { timelines, cases, delivery } = services;
+  const waitList = createExpiryWaitList(services);
+  const queues = createExpiryQueues(services);
+  const holds = createExpiryHolds(services, waitList);
+  const closureCounts = store.openTable('caseClosureCount', 0);
+  const undeliveredConversationIds = store.openRecord<readonly string[]>(
+    'expiryUndeliveredConversationIds',
+    [],
+  );
+
+  /** How often the case of `message` has been closed. Null while it is open, and 0 outside a case. */
+  function getClosureCount(message: MessageEntry): number | null {
+    const caseId = getOwningCaseId(message);
+    if (!caseId) {
+      return 0;
+    }
+    const caseRef = { conversationId: message.conversationId, caseId };
+    return cases.isCaseOpen(caseRef)
+      ? null
+      : closureCounts.get(getTimelineId(caseRef));
+  }
+
+  function listCaseEntries(caseRef: CaseRef) {
+    return [
+      ...(cases.getCase(caseRef)?.cardMessageIds ?? []).map(messageId =>
+        timelines.findMessage(caseRef.conversationId, messageId),
+      ),
+      ...Array.from({ length: timelines.getLength(caseRef) }, (_value, index) =>
+        timelines.getEntryUncached(caseRef, index),
+      ),
+    ];
+  }
+
+  function enqueueMessage(queueId: string, message: MessageEntry): void {
+    const { conversationId, messageId, isUnread } = message;
+    queues.enqueueItem(queueId, {
+      conversationId,
+      messageId,
+      revision: getLatestRevision(message),
+      closureCount: getClosureCount(message),
+      isUnread,
+    });
+  }
+
+  function startPeriod(message: MessageEntry): void {
+    waitList.setWaiting(message, false);
+    if (message.expiryDays && getClosureCount(message) !== null) {
+      enqueueMessage(`${message.expiryDays}`, message);
+    }
+  }
+
+  /** Decides from `message` alone, so the order in which a conclusion's arrival and its case's closure are reported has no effect. */
+  function scheduleExpiry(message: MessageEntry): void {
+    if (message.isUnread) {
+      waitList.setWaiting(message, true);
+      enqueueMessage(UNREAD_QUEUE_ID, message);
+    } else {
+      startPeriod(message);
+    }
+  }
+
+  /** Returns false when there is no such message. */
+  function startPeriodOfDismissedMessage(): boolean {
+    const message = waitList.findDismissedMessage();
+    if (message) {
+      startPeriod(message);
+    }
+    return !!message;
+  }
+
+  /** Undefined when `item` is obsolete. A closure does not extend the wait of an unread message. */
+  function findCurrentMessage(
+    queueId: string,
+    item: ExpiryItem,
+  ): MessageEntry | undefined {
+    const message = timelines.findMessage(item.conversationId, item.messageId);
+    return message?.expiryDays &&
+      getLatestRevision(message) === item.revision &&
+      message.isUnread === item.isUnread &&
+      (queueId === UNREAD_QUEUE_ID ||
+        getClosureCount(message) === item.closureCount)
+      ? message
+      : undefined;
+  }
+
+  /** Receipts that were sent while this device was offline arrive only on request. */
+  function fetchReceipts(conversationId: string): void {
+    scheduler.runInBackground(async () => {
+      await delivery.refreshReceipts(conversationId);
+      await expireDueMessages();
+    });
+  }
+
+  function expireMessage(message: MessageEntry): void {
+    const { conversationId } = message;
+    if (holds.needsAnotherPeriod(message)) {
+      startPeriod(message);
+    } else if (holds.getDeliveryOutcome(message) !== 'pending') {
+      timelines.replaceMessage(createTombstone(message, 'expired'));
+    } else {
+      enqueueMessage(getUndeliveredQueueId(conversationId), message);
+      if (!undeliveredConversationIds.get().includes(conversationId)) {
+        undeliveredConversationIds.set([
+          ...undeliveredConversationIds.get(),
+          conversationId,
+        ]);
+        store.runAfterCommit(() => fetchReceipts(conversationId));
+      }
+    }
+  }
+
+  /** Returns false when the queue has no item that is due. */
+  function processTimedQueue({
+    queueId,
+    dayCount,
+  }: (typeof TIMED_QUEUES)[number]): boolean {
+    const item = queues.getOldestItem(queueId);
+    if (
+      !item ||
+      serverClock.getLowerBoundMs() < item.startedAt + dayCount * DAY_MS
+    ) {
+      return false;
+    }
+    queues.removeOldestItem(queueId);
+    const message = findCurrentMessage(queueId, item);
+    if (message && queueId === UNREAD_QUEUE_ID) {
+      startPeriod(message);
+    } else if (message && !waitList.isWaiting(message)) {
+      expireMessage(message);
+    }
+    return true;
+  }
+
+  /** Returns false while the oldest message can still be delivered. A failure stays on screen for a full period. */
+  function processUndeliveredQueue(conversationId: string): boolean {
+    const queueId = getUndeliveredQueueId(conversationId);
+    const item = queues.getOldestItem(queueId);
+    if (!item) {
+      undeliveredConversationIds.set(
+        setListMembership(
+          undeliveredConversationIds.get(),
+          conversationId,
+          false,
+        ),
+      );
+      return false;
+    }
+    const message = findCurrentMessage(queueId, item);
+    if (message) {
+      const outcome = holds.getDeliveryOutcome(message);
+      if (outcome === 'pending') {
+        return false;
+      }
+      (outcome === 'failed' ? startPeriod : expireMessage)(message);
+    }
+    queues.removeOldestItem(queueId);
+    return true;
+  }
+
+  async function expireDueMessages(): Promise<void> {
+    const expireWithinTimeSlice = () => {
+      const hasTimeLeft = scheduler.startTimeSlice();
+      while (
+        TIMED_QUEUES.some(processTimedQueue) ||
+        undeliveredConversationIds.get().some(processUndeliveredQueue) ||
+        startPeriodOfDismissedMessage()
+      ) {
+        if (!hasTimeLeft()) {
+          return false;
+        }
+      }
+      return true;
+    };
+    while (!store.runTransaction(expireWithinTimeSlice)) {
+      await scheduler.yieldToEventLoop();
+    }
+  }
+
+  async function runPeriodicCheck(): Promise<void> {
+    scheduler.startTimer(runPeriodicCheck, EXPIRY_CHECK_INTERVAL_MS);
+    await expireDueMessages();
+    serverClock.persistLowerBound();
+  }
+
+  timelines.onMessageChange(({ previous, message }) => {
+    const hasSamePeriod =
+      previous?.isUnread === message.isUnread && previous.edit === message.edit;
+    if (!hasSamePeriod && (previous ?? message).expiryDays) {
+      scheduleExpiry(message);
+    }
+  });
+
+  cases.onCaseClosed(caseRef => {
+    const timelineId = getTimelineId(caseRef);
+    closureCounts.set(timelineId, closureCounts.get(timelineId) + 1);
+    listCaseEntries(caseRef)
+      .filter(entry => entry?.type === 'message')
+      .filter(message => message.expiryDays)
+      .forEach(scheduleExpiry);
+  });
+
+  serverClock.onCorrection(({ correctionMs }) => {
+    TIMED_QUEUES.forEach(({ queueId }) =>
+      queues.confirmItems(queueId, correctionMs),
+    );
+    store.runAfterCommit(() => scheduler.startTimer(expireDueMessages, 0));
+  });
+
+  socket.onFrame(['ready'], () =>
+    undeliveredConversationIds.get().forEach(fetchReceipts),
+  );
+
+  // Timers stop in the background, so the check also runs on leaving the app and on returning.
+  scheduler.addCleanup(
+    platform.appLifecycle.addListener(() =>
+      scheduler.runInBackground(expireDueMessages),
+    ),
+  );
+  scheduler.startTimer(runPeriodicCheck, 0);
+}

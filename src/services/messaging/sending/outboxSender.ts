@@ -1,0 +1,323 @@
+import {
+  encodePayload,
+  findMember,
+  hasErrorCode,
+  isContentPayload,
+  MINUTE_MS,
+  ProtocolError,
+  REQUEST_TIMEOUT_MS,
+  SECOND_MS,
+} from '@wardline/protocol';
+import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import {
+  encryptMessage,
+  type EpochKey,
+} from '../../infrastructure/e2ee/messageCipher';
+import { NetworkError } from '../../infrastructure/runtime/errors';
+import { getRetryDelayMs } from '../../infrastructure/runtime/scheduler';
+import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTask';
+import { getSendRestriction } from '../conversations/sendRestriction';
+import { settleItem } from '../inbox/actionOutcome';
+import { computeSenderOrder } from '../inbox/messageApplier';
+import type { ConversationServices } from '../log/conversationLog';
+import { isLocallyDeleted } from '../model/messageContent';
+import { completePayload } from '../outbox/completePayload';
+import {
+  getSubjectMessageId,
+  isAwaitingUpload,
+  isShownOnBubble,
+  MIN_RETRY_DURATION_MS,
+  type OutboxItem,
+} from '../outbox/outbox';
+
+const MAX_SEND_ATTEMPT_COUNT = 3;
+const FIRST_RETRY_DELAY_MS = 5 * SECOND_MS;
+const ACTION_RETRY_DELAY_MS = MINUTE_MS;
+
+/**
+ * Sends each conversation's outbox in order, one item at a time, encrypting at send time.
+ * An attempt is a timeout or a server error for a `send`. Being offline, `stale_epoch` and `rate_limited` are not.
+ * After three attempts that span `MIN_RETRY_DURATION_MS`, an item fails and stops blocking later ones.
+ */
+export function startOutboxSender(
+  context: SessionContext,
+  services: ConversationServices,
+): void {
+  const { crypto, identity, userId, socket, scheduler, store } = context;
+  const {
+    outbox,
+    conversations,
+    logSync,
+    keyRotation,
+    payloadApplier,
+    contacts,
+    timelines,
+    cases,
+  } = services;
+
+  /** The item's bubble shows the failure. Without a bubble, a notice does. */
+  function rejectItem(
+    item: OutboxItem,
+    failure: 'not_member' | 'conversation_closed',
+  ): void {
+    const { conversationId } = item;
+    const messageId = getSubjectMessageId(item);
+    const message = timelines.findMessage(conversationId, messageId);
+    const hasBubble = message
+      ? !isLocallyDeleted(message.content)
+      : !!outbox.getItem({ conversationId, messageId });
+    if (isShownOnBubble(item) && hasBubble) {
+      outbox.updateItem(item, { failure });
+    } else {
+      settleItem(context, services, item, failure);
+    }
+  }
+
+  /** Resolves when the next attempt is due. A failed action is queued again later, and a failed message by the user. */
+  async function recordFailedAttempt(
+    item: OutboxItem,
+    hasTimedOut: boolean,
+  ): Promise<void> {
+    const attemptCount = item.attemptCount + 1;
+    const elapsedMs =
+      (attemptCount > 1 ? (item.retryDurationMs ?? 0) : 0) +
+      (hasTimedOut ? REQUEST_TIMEOUT_MS : 0);
+    const remainingMs = Math.max(0, MIN_RETRY_DURATION_MS - elapsedMs);
+    if (attemptCount >= MAX_SEND_ATTEMPT_COUNT && remainingMs === 0) {
+      outbox.updateItem(item, { failure: 'no_response' });
+      scheduler.startTimer(
+        () => requeueFailedActions(item.conversationId),
+        ACTION_RETRY_DELAY_MS,
+      );
+    } else if (hasTimedOut) {
+      outbox.updateItem(item, { attemptCount, retryDurationMs: elapsedMs });
+      socket.checkConnection();
+    } else {
+      const delayMs = attemptCount === 1 ? FIRST_RETRY_DELAY_MS : remainingMs;
+      outbox.updateItem(item, {
+        attemptCount,
+        retryDurationMs: elapsedMs + delayMs,
+      });
+      await scheduler.waitForDelay(delayMs);
+    }
+  }
+
+  function requeueFailedActions(conversationId: string): void {
+    outbox
+      .listItems(conversationId)
+      .filter(
+        item =>
+          item.failure === 'no_response' && !isContentPayload(item.payload),
+      )
+      .forEach(item =>
+        outbox.updateItem(item, { failure: null, attemptCount: 0 }),
+      );
+  }
+
+  /** For a message that was stored but whose event retention deleted before this device could fetch it. */
+  function applyFromOutbox(
+    item: OutboxItem,
+    sequence: number,
+    epoch: number,
+  ): void {
+    const { conversationId, counter } = item;
+    const chain = conversations.chains.get(conversationId);
+    const position = {
+      generation: conversations.getGeneration(conversationId),
+      sequence,
+      epoch,
+    };
+    const order = computeSenderOrder(
+      (chain && findMember(chain, userId))?.admittedEpoch ?? 0,
+      counter,
+    );
+    store.runTransaction(() => {
+      payloadApplier.applyPayload(
+        { ...outbox.getPendingOrigin(item), position, order },
+        completePayload(services, conversationId, outbox.getTimedPayload(item)),
+      );
+      settleItem(context, services, item);
+    });
+  }
+
+  /** Resolves to the sequence at which the server has committed the message. */
+  async function sendFrame(
+    item: OutboxItem,
+    epochKey: EpochKey,
+  ): Promise<number> {
+    const { conversationId, messageId, counter } = item;
+    const payload = outbox.getTimedPayload(item);
+    const quotedMessageId =
+      ('quote' in payload && payload.quote?.messageId) || null;
+    const routing = {
+      conversationId,
+      messageId,
+      epoch: epochKey.epoch,
+      quotedMessageId,
+    };
+    const payloadJson = encodePayload(
+      completePayload(services, conversationId, payload),
+    );
+    const ciphertext = encryptMessage(
+      crypto,
+      identity,
+      epochKey,
+      { ...routing, senderId: userId },
+      { counter, payloadJson },
+    );
+    const answer = await socket.sendRequest({
+      type: 'send',
+      ...routing,
+      ciphertext,
+    });
+    if (
+      answer.type === 'already_sent' ||
+      (answer.type === 'message' && answer.senderId === userId)
+    ) {
+      return answer.sequence;
+    }
+    throw new ProtocolError(
+      'unavailable',
+      `unexpected answer to send: messageId=${messageId} type=${answer.type}`,
+    );
+  }
+
+  async function handleRefusal(
+    item: OutboxItem,
+    error: unknown,
+    headHash: string | undefined,
+  ): Promise<void> {
+    const { conversationId } = item;
+    if (error instanceof NetworkError && error.reason === 'unreachable') {
+      return;
+    }
+    if (hasErrorCode(error, 'rate_limited')) {
+      return scheduler.waitForDelay(getRetryDelayMs(1, error));
+    }
+    if (
+      hasErrorCode(
+        error,
+        'stale_epoch',
+        'not_member',
+        'conversation_closed',
+        'recipient_unconfirmed',
+      )
+    ) {
+      await logSync.syncConversation(conversationId);
+      // A refusal that the chain does not explain is a server error.
+      if (conversations.chains.get(conversationId)?.headHash !== headHash) {
+        return;
+      }
+    }
+    await recordFailedAttempt(item, error instanceof NetworkError);
+  }
+
+  async function sendItem(item: OutboxItem): Promise<void> {
+    const { conversationId } = item;
+    const headHash = conversations.chains.get(conversationId)?.headHash;
+    const epochKey = conversations.epochKeys.get(conversationId);
+    if (!epochKey) {
+      await keyRotation.supplyEpochKey(conversationId);
+      if (!conversations.epochKeys.get(conversationId)) {
+        await scheduler.waitForDelay(getRetryDelayMs(2));
+      }
+      return;
+    }
+    outbox.markEarlierItemsOvertaken(item);
+    let sequence: number;
+    try {
+      sequence = await sendFrame(item, epochKey);
+    } catch (error) {
+      return handleRefusal(item, error, headHash);
+    }
+    const generation = conversations.getGeneration(conversationId);
+    await logSync.waitForSequence(conversationId, sequence);
+    const logState = conversations.logStates.get(conversationId);
+    if (
+      outbox.getItem(item) &&
+      logState.generation === generation &&
+      sequence <= (logState.cursor?.sequence ?? 0)
+    ) {
+      applyFromOutbox(item, sequence, epochKey.epoch);
+    }
+    scheduler.runInBackground(() =>
+      keyRotation.rotateExpiredKey(conversationId),
+    );
+  }
+
+  function isDeferred(item: OutboxItem): boolean {
+    return (
+      !!outbox.findPrerequisite(item) ||
+      (isAwaitingUpload(item) && item.hasUploadFailed)
+    );
+  }
+
+  /** The user deleted the case's card before it was sent, so the reply would name no patient. */
+  function isOrphanedReply({ conversationId, payload }: OutboxItem): boolean {
+    const caseId = isContentPayload(payload) && payload.thread?.caseId;
+    return (
+      !!caseId &&
+      !cases.getCase({ conversationId, caseId }) &&
+      !outbox.getItem({ conversationId, messageId: caseId })
+    );
+  }
+
+  /** Fails the items that can never be sent, and returns the next one that can be sent now. */
+  function takeNextItem(conversationId: string): OutboxItem | undefined {
+    const queuedItems = outbox
+      .listItems(conversationId)
+      .filter(item => !item.failure);
+    const restriction =
+      queuedItems.length > 0
+        ? getSendRestriction(context, services, conversationId)
+        : null;
+    if (restriction === 'not_member' || restriction === 'conversation_closed') {
+      queuedItems.forEach(item => rejectItem(item, restriction));
+    }
+    if (restriction) {
+      return undefined;
+    }
+    const item = queuedItems.find(queued => !isDeferred(queued));
+    if (item && isOrphanedReply(item)) {
+      outbox.updateItem(item, { failure: 'case_not_sent' });
+      return takeNextItem(conversationId);
+    }
+    return item && !isAwaitingUpload(item) ? item : undefined;
+  }
+
+  const drainOutbox = createKeyedRetryingTask(context, async conversationId => {
+    for (let failureCount = 0; logSync.isSynced(conversationId);) {
+      const item = takeNextItem(conversationId);
+      if (!item) {
+        return;
+      }
+      try {
+        await sendItem(item);
+        failureCount = 0;
+      } catch (error) {
+        // Waiting here, rather than rejecting, keeps the syncs that a failed rotation causes from restarting it at once.
+        scheduler.reportUnexpectedError(error);
+        await scheduler.waitForDelay(
+          socket.isConnected() ? getRetryDelayMs(++failureCount, error) : 0,
+        );
+      }
+    }
+  });
+
+  function startDraining(conversationId: string): void {
+    if (outbox.listConversationIds().includes(conversationId)) {
+      scheduler.runInBackground(() => drainOutbox(conversationId));
+    }
+  }
+
+  outbox.onItemChange(({ item }) =>
+    store.runAfterCommit(() => startDraining(item.conversationId)),
+  );
+  contacts.onContactsChange(() =>
+    outbox.listConversationIds().forEach(startDraining),
+  );
+  logSync.onConversationSynced(startDraining);
+  socket.onFrame(['ready'], () =>
+    outbox.listConversationIds().forEach(requeueFailedActions),
+  );
+}

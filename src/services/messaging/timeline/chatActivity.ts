@@ -1,0 +1,105 @@
+import type { Contacts } from '../../account/contacts/contacts';
+import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import { setListMembership } from '../../infrastructure/runtime/lists';
+import type { ConversationStore } from '../conversations/conversationStore';
+import { isFromBlockedUser } from '../model/blockedEntries';
+import type { TimelineEntry, TimelineRef } from '../model/types';
+import { getMainTimeline, type TimelineStore } from './timelineStore';
+
+interface Activity {
+  readonly lastActivityAt: number;
+  /** The timeline with the latest entry. */
+  readonly caseId: string | null;
+}
+
+/** The order of the chat list. A chat enters it with its first entry. */
+export function createChatActivity(
+  { store }: SessionContext,
+  {
+    timelines,
+    contacts,
+    conversations,
+  }: {
+    timelines: TimelineStore;
+    contacts: Contacts;
+    conversations: ConversationStore;
+  },
+) {
+  const activities = store.openTable<Activity>('chatActivity', {
+    lastActivityAt: 0,
+    caseId: null,
+  });
+  const chatOrder = store.openRecord<readonly string[]>('chatOrder', []);
+
+  function recordActivity(
+    { conversationId, caseId }: TimelineRef,
+    activityAt: number,
+  ): void {
+    const lastActivityAt = Math.max(
+      activityAt,
+      activities.get(conversationId).lastActivityAt,
+    );
+    activities.set(conversationId, { lastActivityAt, caseId });
+    if (chatOrder.get()[0] !== conversationId) {
+      const conversationIds = chatOrder
+        .get()
+        .filter(otherId => otherId !== conversationId);
+      const olderIndex = conversationIds.findIndex(
+        otherId => activities.get(otherId).lastActivityAt <= lastActivityAt,
+      );
+      conversationIds.splice(
+        olderIndex === -1 ? conversationIds.length : olderIndex,
+        0,
+        conversationId,
+      );
+      chatOrder.set(conversationIds);
+    }
+  }
+
+  function isActivity(entry: TimelineEntry): boolean {
+    const { conversationId } = entry;
+    // The reply that follows an `earlier_case` notice decides.
+    if (entry.type === 'notice' && entry.notice.kind === 'earlier_case') {
+      return false;
+    }
+    // An accepted admission lists its group, whoever signed it.
+    return (
+      !isFromBlockedUser(contacts, entry) ||
+      (activities.get(conversationId).lastActivityAt === 0 &&
+        conversations.getConversation(conversationId).kind === 'group')
+    );
+  }
+
+  timelines.onEntryAppended(entry => {
+    if (isActivity(entry)) {
+      recordActivity(entry, entry.sentAt);
+    }
+  });
+
+  contacts.onBlockChange(({ userId, isBlocked }) => {
+    const conversationId = conversations.directConversationIds.get(userId);
+    if (conversationId && !isBlocked) {
+      const timeline = getMainTimeline(conversationId);
+      const entry = timelines.getEntry(
+        timeline,
+        timelines.getLength(timeline) - 1,
+      );
+      if (
+        entry &&
+        entry.sentAt > activities.get(conversationId).lastActivityAt
+      ) {
+        recordActivity(timeline, entry.sentAt);
+      }
+    }
+  });
+
+  return {
+    recordActivity,
+    /** Keeps the chat's activity, so that only an entry from someone who is not blocked lists it again. */
+    unlistChat: (conversationId: string) =>
+      chatOrder.set(setListMembership(chatOrder.get(), conversationId, false)),
+    getActivity: activities.get,
+    /** Most recently active first. */
+    listConversationIds: chatOrder.get,
+  };
+}

@@ -1,0 +1,314 @@
+import {
+  isContentPayload,
+  isMessageAction,
+  MAX_QUOTE_SNIPPET_LENGTH,
+} from '@wardline/protocol';
+import { truncateText } from '../../../text/truncation';
+import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import { isFromBlockedUser, isHiddenByBlock } from '../model/blockedEntries';
+import {
+  convertPayloadToEntry,
+  getLatestRevision,
+  getRevisionText,
+  isLocallyDeleted,
+} from '../model/messageContent';
+import type {
+  MessageEntry,
+  MessageRef,
+  TimelineEntry,
+  TimelineRef,
+} from '../model/types';
+import type { OutboxItem } from '../outbox/outbox';
+import { applyMessageAction } from '../payloads/coreDefinitions';
+import type { LocalStores } from '../stores/messageStores';
+
+export interface TimelineItem {
+  /** Stays the same when a message moves from the outbox to the timeline. */
+  readonly key: string;
+  /** Null for a message in the outbox. */
+  readonly index: number | null;
+  readonly entry: TimelineEntry;
+}
+
+export interface ResolvedQuote {
+  readonly original: MessageEntry;
+  /** The quoted revision's text, which a later correction does not change. */
+  readonly snippet: string;
+  readonly isEditedSince: boolean;
+}
+
+/** What the screens show: stored entries and the outbox, with queued actions applied and hidden entries left out. */
+export function createTimelineReader(
+  { userId }: SessionContext,
+  { timelines, outbox, contacts, conversations, cases }: LocalStores,
+) {
+  /** Keeps the identity of a queued message's entry, so that its row is not rendered again. */
+  const pendingEntries = new WeakMap<OutboxItem, MessageEntry>();
+
+  function getPendingEntry(
+    item: OutboxItem | undefined,
+  ): MessageEntry | undefined {
+    if (item && isContentPayload(item.payload) && !pendingEntries.has(item)) {
+      const entry = convertPayloadToEntry(
+        outbox.getPendingOrigin(item),
+        item.payload,
+      );
+      // Nothing leads to the thread of a case that was never sent.
+      pendingEntries.set(
+        item,
+        item.failure === 'case_not_sent' ? { ...entry, caseId: null } : entry,
+      );
+    }
+    return item && pendingEntries.get(item);
+  }
+
+  function applyPendingActions(
+    message: MessageEntry,
+    items: readonly OutboxItem[],
+  ): MessageEntry {
+    return items.reduce((result, item) => {
+      if (
+        !isMessageAction(item.payload) ||
+        item.payload.targetMessageId !== message.messageId
+      ) {
+        return result;
+      }
+      const isGroupAdmin = conversations.isGroupAdmin(
+        message.conversationId,
+        userId,
+      );
+      return applyMessageAction(result, item.payload, {
+        ...outbox.getPendingOrigin(item),
+        isGroupAdmin,
+      });
+    }, message);
+  }
+
+  function hasReplies(
+    conversationId: string,
+    caseId: string | undefined,
+  ): boolean {
+    return !!caseId && !!cases.getCase({ conversationId, caseId })?.replyCount;
+  }
+
+  function isEntryVisible(entry: TimelineEntry): boolean {
+    if (isHiddenByBlock(contacts, entry)) {
+      return false;
+    }
+    if (entry.type === 'message') {
+      const { content } = entry;
+      return (
+        !isLocallyDeleted(content) ||
+        hasReplies(entry.conversationId, content.caseId)
+      );
+    }
+    const { conversationId, notice } = entry;
+    if (notice.kind === 'earlier_case') {
+      const { caseId } = notice;
+      return (
+        hasReplies(conversationId, caseId) &&
+        !cases.isClaimantBlocked({ conversationId, caseId })
+      );
+    }
+    return (
+      !('messageId' in notice) ||
+      timelines.findMessage(conversationId, notice.messageId)?.content.kind !==
+        'deleted'
+    );
+  }
+
+  /** Yields visible entries from `startIndex` in the direction `step`, without reading erased runs. */
+  function* iterateVisibleEntries(
+    timeline: TimelineRef,
+    startIndex: number,
+    step: 1 | -1,
+  ): Generator<{ index: number; entry: TimelineEntry }> {
+    for (let index = startIndex; ; index += step) {
+      index = timelines.skipErasedEntries(timeline, index, step);
+      const entry =
+        index >= 0 ? timelines.getEntry(timeline, index) : undefined;
+      if (!entry) {
+        return;
+      }
+      if (isEntryVisible(entry)) {
+        yield { index, entry };
+      }
+    }
+  }
+
+  function createItem(
+    index: number | null,
+    entry: TimelineEntry,
+    outboxItems: readonly OutboxItem[],
+  ): TimelineItem {
+    return entry.type === 'message'
+      ? {
+          key: entry.messageId,
+          index,
+          entry: applyPendingActions(entry, outboxItems),
+        }
+      : { key: `notice/${index}`, index, entry };
+  }
+
+  /** The visible entries from `firstIndex` up to `endIndex`. Without `endIndex`, up to the end and then the outbox. */
+  function listItems(
+    timeline: TimelineRef,
+    firstIndex: number,
+    endIndex = Infinity,
+  ): TimelineItem[] {
+    const outboxItems = outbox.listItems(timeline.conversationId);
+    const items: TimelineItem[] = [];
+    for (const { index, entry } of iterateVisibleEntries(
+      timeline,
+      firstIndex,
+      1,
+    )) {
+      if (index >= endIndex) {
+        break;
+      }
+      items.push(createItem(index, entry, outboxItems));
+    }
+    const pendingMessages =
+      endIndex === Infinity
+        ? outboxItems.flatMap(item => getPendingEntry(item) ?? [])
+        : [];
+    return items.concat(
+      pendingMessages
+        .filter(message => message.caseId === timeline.caseId)
+        .map(message => createItem(null, message, outboxItems)),
+    );
+  }
+
+  /** The index at which a page of `entryCount` visible entries that ends before `endIndex` starts. 0 for the first page. */
+  function findPageStart(
+    timeline: TimelineRef,
+    endIndex: number,
+    entryCount: number,
+  ): number {
+    let visibleCount = 0;
+    for (const { index } of iterateVisibleEntries(timeline, endIndex - 1, -1)) {
+      if (++visibleCount === entryCount) {
+        return index;
+      }
+    }
+    return 0;
+  }
+
+  /** The `endIndex` of a page of `entryCount` visible entries from `firstIndex`. Infinity for the last page. */
+  function findPageEnd(
+    timeline: TimelineRef,
+    firstIndex: number,
+    entryCount: number,
+  ): number {
+    let visibleCount = 0;
+    for (const { index } of iterateVisibleEntries(timeline, firstIndex, 1)) {
+      if (visibleCount++ === entryCount) {
+        return index;
+      }
+    }
+    return Infinity;
+  }
+
+  /** The last visible entry before `index`. */
+  function findPreviousEntry(
+    timeline: TimelineRef,
+    index: number,
+  ): TimelineEntry | undefined {
+    const [previous] = iterateVisibleEntries(timeline, index - 1, -1);
+    return previous?.entry;
+  }
+
+  /** A stored or queued message, or undefined when it is missing or hidden. */
+  function getMessage(ref: MessageRef): MessageEntry | undefined {
+    const message =
+      timelines.findMessage(ref.conversationId, ref.messageId) ??
+      getPendingEntry(outbox.getItem(ref));
+    return message && isEntryVisible(message)
+      ? applyPendingActions(message, outbox.listItems(ref.conversationId))
+      : undefined;
+  }
+
+  /** The last queued message, or else the last visible entry for which `shouldSkip` is false. */
+  function findLastItem(
+    timeline: TimelineRef,
+    shouldSkip?: (entry: TimelineEntry) => boolean,
+  ): TimelineItem | undefined {
+    const endIndex = timelines.getLength(timeline);
+    const queuedItem = listItems(timeline, endIndex).at(-1);
+    if (queuedItem) {
+      return queuedItem;
+    }
+    for (const { index, entry } of iterateVisibleEntries(
+      timeline,
+      endIndex - 1,
+      -1,
+    )) {
+      if (!shouldSkip?.(entry)) {
+        return createItem(
+          index,
+          entry,
+          outbox.listItems(timeline.conversationId),
+        );
+      }
+    }
+    return undefined;
+  }
+
+  return {
+    isEntryVisible,
+    listItems,
+    findPageStart,
+    findPageEnd,
+    findPreviousEntry,
+    getMessage,
+    getLastItem: (timeline: TimelineRef) => findLastItem(timeline),
+    /** Also skips the membership notices of blocked people, which the timeline shows. */
+    getLastPreviewItem: (timeline: TimelineRef) =>
+      findLastItem(timeline, entry => isFromBlockedUser(contacts, entry)),
+
+    /** The timeline's length when no visible entry is at or after `index`. */
+    findNextVisibleIndex(timeline: TimelineRef, index: number): number {
+      const [next] = iterateVisibleEntries(timeline, index, 1);
+      return next?.index ?? timelines.getLength(timeline);
+    },
+
+    /** The message whose current text `entry` announces. Undefined for other entries and for a superseded correction. */
+    findCorrectedMessage(entry: TimelineEntry): MessageEntry | undefined {
+      if (
+        entry.type !== 'notice' ||
+        entry.notice.kind !== 'message_corrected'
+      ) {
+        return undefined;
+      }
+      const { messageId, revision } = entry.notice;
+      const message = getMessage({
+        conversationId: entry.conversationId,
+        messageId,
+      });
+      return message && getLatestRevision(message) === revision
+        ? message
+        : undefined;
+    },
+
+    /** Null means "Original message unavailable". */
+    resolveQuote(
+      conversationId: string,
+      { messageId, revision }: NonNullable<MessageEntry['quote']>,
+    ): ResolvedQuote | null {
+      const original = getMessage({ conversationId, messageId });
+      if (!original || revision === null) {
+        return null;
+      }
+      const text = getRevisionText(original, revision);
+      return text === null
+        ? null
+        : {
+            original,
+            snippet: truncateText(text, MAX_QUOTE_SNIPPET_LENGTH),
+            isEditedSince: revision < getLatestRevision(original),
+          };
+    },
+  };
+}
+
+export type TimelineReader = ReturnType<typeof createTimelineReader>;
