@@ -10,11 +10,26 @@ interface AppProps {
   config: AppConfig;
   /** Called once the first screen is known. */
   onReady?: (services: Services) => void;
+  /** Called before `onReady`, if a migration takes long enough to show its progress. */
+  onMigrationStart?: () => void;
 }
 
-export function App({ platform, config, onReady }: AppProps) {
+export function App({ platform, config, onReady, onMigrationStart }: AppProps) {
   const [services] = useState(() => createServices(platform, config));
   const handleReady = useEffectEvent(() => onReady?.(services));
+
+  const handleMigrationStart = useEffectEvent(() => onMigrationStart?.());
+
+  useEffect(() => {
+    const { appStore } = services;
+    const unsubscribe = appStore.subscribe(() => {
+      if (appStore.getState().session.phase === 'migrating') {
+        unsubscribe();
+        handleMigrationStart();
+      }
+    });
+    return unsubscribe;
+  }, [services]);
 
   useEffect(() => {
     void services.startServices().then(() => handleReady());

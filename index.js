@@ -20,7 +20,14 @@ function handleReady() {
 }
 
 function Root() {
-  return <App platform={platform} config={config} onReady={handleReady} />;
+  return (
+    <App
+      platform={platform}
+      config={config}
+      onReady={handleReady}
+      onMigrationStart={hideBootSplash}
+    />
+  );
 }
 
 AppRegistry.registerComponent(appName, () => Root);

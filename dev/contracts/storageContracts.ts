@@ -90,6 +90,17 @@ export const keyValueStorageContract: Contract = [
     },
   })),
   {
+    title: 'tells whether a store exists without creating it',
+    run({ keyValueStorage }) {
+      keyValueStorage.openStore(STORE_ID, STORE_KEY);
+      assertEqual(keyValueStorage.hasStore(STORE_ID), true);
+      assertEqual(
+        ['unused', 'unused'].map(id => keyValueStorage.hasStore(id)),
+        [false, false],
+      );
+    },
+  },
+  {
     title: 'opens a deleted store as empty and usable under another key',
     run({ keyValueStorage }) {
       keyValueStorage.openStore(STORE_ID, STORE_KEY).set('old', BYTES);

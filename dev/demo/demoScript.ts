@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@wardline/protocol';
-import { getMainTimeline } from '../../src/services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../../src/services/messaging/model/refs';
 import type { HeadlessDevice } from '../headless/headlessDevice';
 import { connectDevices } from '../headless/scenarios';
 import type { DemoDevices } from './clinicians';

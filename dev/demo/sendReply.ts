@@ -1,8 +1,6 @@
 import type { TimelineRef } from '../../src/services/messaging/model/types';
-import type {
-  OutgoingContent,
-  SendOptions,
-} from '../../src/services/messaging/sending/composer';
+import type { OutgoingContent } from '../../src/services/messaging/payloads/payloadDefinition';
+import type { SendOptions } from '../../src/services/messaging/sending/composer';
 import type { HeadlessDevice } from '../headless/headlessDevice';
 
 /** Reads `timeline` and then sends, as a person does. Resolves when the message is in the log. */

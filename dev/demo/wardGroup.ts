@@ -1,7 +1,7 @@
 import type { ReactionEmoji } from '@wardline/protocol';
 import { toggleVote } from '../../src/services/features/polls/polls';
+import { getMainTimeline } from '../../src/services/messaging/model/refs';
 import type { MessageRef } from '../../src/services/messaging/model/types';
-import { getMainTimeline } from '../../src/services/messaging/timeline/timelineStore';
 import { queueCase } from '../headless/clinical';
 import type { HeadlessDevice } from '../headless/headlessDevice';
 import { waitForPhoto } from '../headless/photos';
@@ -94,7 +94,7 @@ async function postOpenCase(
     await waitForPhoto(device, {
       conversationId: groupId,
       messageId: thread.caseId,
-      photoIndex: 0,
+      attachmentIndex: 0,
     });
   }
   await sendReply(

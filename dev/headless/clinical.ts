@@ -2,7 +2,7 @@ import type { CaseDetails } from '@wardline/protocol';
 import { EMPTY_CASE_FORM } from '../../src/services/features/cases/caseForm';
 import type { CaseRef } from '../../src/services/features/cases/caseStore';
 import type { EncodedPhoto } from '../../src/services/features/photos/photoRenderer';
-import { getMainTimeline } from '../../src/services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../../src/services/messaging/model/refs';
 import type { HeadlessDevice } from './headlessDevice';
 
 /** Works offline. Resolves once the card is in the outbox. */

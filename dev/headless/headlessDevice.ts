@@ -2,14 +2,13 @@ import {
   createServices,
   type Services,
 } from '../../src/bootstrap/createServices';
-import type { Session } from '../../src/bootstrap/createSession';
+import type { Session } from '../../src/bootstrap/session';
 import type { Platform } from '../../src/platform';
 import { assertDefined } from '../../src/services/infrastructure/runtime/errors';
-import { getPrimaryText } from '../../src/services/messaging/model/messageContent';
+import { getMainTimeline } from '../../src/services/messaging/model/refs';
 import type { MessageEntry } from '../../src/services/messaging/model/types';
 import type { DeliveryState } from '../../src/services/messaging/receipts/delivery';
 import type { SendOptions } from '../../src/services/messaging/sending/composer';
-import { getMainTimeline } from '../../src/services/messaging/timeline/timelineStore';
 import {
   createMemoryPlatform,
   type MemoryPlatform,
@@ -193,7 +192,8 @@ export class HeadlessDevice {
   /** A placeholder or tombstone is listed as its kind in brackets. */
   listTexts(conversationId: string, caseId: string | null = null): string[] {
     return this.listMessages(conversationId, caseId).map(
-      ({ content }) => getPrimaryText(content) ?? `[${content.kind}]`,
+      ({ content }) =>
+        this.session.payloads.getPrimaryText(content) ?? `[${content.kind}]`,
     );
   }
 

@@ -1,7 +1,7 @@
 import type { PixelBuffer } from '../../src/platform';
 import type { PhotoEdit } from '../../src/services/features/photos/photoEdits';
-import type { PhotoRef } from '../../src/services/messaging/attachments/attachmentRef';
-import { getMainTimeline } from '../../src/services/messaging/timeline/timelineStore';
+import type { AttachmentRef } from '../../src/services/messaging/attachments/attachmentRef';
+import { getMainTimeline } from '../../src/services/messaging/model/refs';
 import { jpegImageCodec } from '../standIns/jpegImageCodec';
 import type { HeadlessDevice } from './headlessDevice';
 
@@ -76,7 +76,7 @@ export async function queuePhotos(
   { session: { media } }: HeadlessDevice,
   conversationId: string,
   { caption = '', sources, edits }: PhotoMessageOptions = {},
-): Promise<PhotoRef> {
+): Promise<AttachmentRef> {
   const drafts = await Promise.all(
     (sources ?? [await createEcgJpeg()]).map(source =>
       media.renderDraft(source, edits),
@@ -87,7 +87,7 @@ export async function queuePhotos(
     { kind: 'photo', text: caption },
     drafts.map(draft => draft.photo),
   );
-  return { conversationId, messageId, photoIndex: 0 };
+  return { conversationId, messageId, attachmentIndex: 0 };
 }
 
 /** Resolves to the message's first photo once the message is in the log. */
@@ -95,7 +95,7 @@ export async function sendPhotos(
   device: HeadlessDevice,
   conversationId: string,
   options?: PhotoMessageOptions,
-): Promise<PhotoRef> {
+): Promise<AttachmentRef> {
   const ref = await queuePhotos(device, conversationId, options);
   await device.waitForMessage(conversationId, ref.messageId);
   return ref;
@@ -104,11 +104,11 @@ export async function sendPhotos(
 /** Resolves to the decrypted JPEG once `device` has it in its vault. */
 export async function waitForPhoto(
   device: HeadlessDevice,
-  ref: PhotoRef,
+  ref: AttachmentRef,
 ): Promise<Uint8Array | null> {
   await device.waitUntil(
-    ({ media }) =>
-      media.getAttachment(ref) && media.getDownloadStatus(ref) === 'stored',
+    ({ media, attachments }) =>
+      media.getPhoto(ref) && attachments.getDownloadStatus(ref) === 'stored',
   );
   return device.session.media.loadJpeg(ref, 'full');
 }

@@ -108,9 +108,7 @@ export async function waitForEpochKey(
 ): Promise<void> {
   await Promise.all(
     devices.map(device =>
-      device.waitUntil(({ conversations }) =>
-        conversations.epochKeys.get(conversationId),
-      ),
+      device.waitUntil(({ epochKeys }) => epochKeys.get(conversationId)),
     ),
   );
 }

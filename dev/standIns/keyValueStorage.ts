@@ -7,7 +7,9 @@ import type { MemoryDisk, StorageEntry } from './memoryDisk';
 const ENCRYPTION_KEY_BYTES = 32;
 
 export interface MemoryKeyValueStorage extends KeyValueStorage {
-  getCompactionCount(): number;
+  /** In order, with repetitions. */
+  readonly compactedStoreIds: readonly string[];
+  readonly openedStoreIds: ReadonlySet<string>;
   /** From now on, keeps overwritten and removed values until `compactFile`, as MMKV's append-only file does. */
   retainStaleEntries(): void;
   listStaleEntries(): readonly StorageEntry[];
@@ -17,8 +19,11 @@ export interface MemoryKeyValueStorage extends KeyValueStorage {
 export function createMemoryKeyValueStorage(
   disk: MemoryDisk,
 ): MemoryKeyValueStorage {
-  let compactionCount = 0;
+  const compactedStoreIds: string[] = [];
+  const openedStoreIds = new Set<string>();
   let staleEntries: StorageEntry[] | undefined;
+
+  const hasStore = (storeId: string) => !!disk.readValue('storeIndex', storeId);
 
   function discardStaleEntries(storeId: string) {
     staleEntries = staleEntries?.filter(
@@ -36,6 +41,7 @@ export function createMemoryKeyValueStorage(
     openStore(storeId, encryptionKey) {
       const area = `store:${storeId}` as const;
       const keyHash = hashEncryptionKey(encryptionKey);
+      openedStoreIds.add(storeId);
       const storedKeyHash = disk.readValue('storeIndex', storeId);
       // Like MMKV, a store that is opened with another key loses its content.
       if (!storedKeyHash || !equalBytes(storedKeyHash, keyHash)) {
@@ -56,13 +62,19 @@ export function createMemoryKeyValueStorage(
         remove: key => writeValue(key, null),
         getAllKeys: () => disk.listKeys(area),
         compactFile() {
-          compactionCount += 1;
+          compactedStoreIds.push(storeId);
           discardStaleEntries(storeId);
         },
       };
     },
-    deleteStore: storeId => resetStore(storeId, null),
-    getCompactionCount: () => compactionCount,
+    hasStore,
+    deleteStore(storeId) {
+      if (hasStore(storeId)) {
+        resetStore(storeId, null);
+      }
+    },
+    compactedStoreIds,
+    openedStoreIds,
     retainStaleEntries() {
       staleEntries ??= [];
     },

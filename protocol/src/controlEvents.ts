@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { encodeBase64 } from './encoding';
+import { encodeBase64, parseJson } from './encoding';
 import { MAX_CONTROL_BODY_LENGTH, MAX_GROUP_MEMBER_COUNT } from './limits';
 import {
   countSchema,
@@ -95,6 +95,17 @@ export const signedControlEventSchema = z.object({
   signature: signatureSchema,
 });
 export type SignedControlEvent = z.infer<typeof signedControlEventSchema>;
+
+/** Whether the body has an unknown version, action type or enum value, as an event of a later release would. */
+export function isUnsupportedControlEvent({
+  body,
+}: SignedControlEvent): boolean {
+  return !!controlEventSchema
+    .safeParse(parseJson(body))
+    .error?.issues.some(
+      ({ code }) => code === 'invalid_value' || code === 'invalid_union',
+    );
+}
 
 export const sealedKeySchema = z.object({
   prekeyId: idSchema,

@@ -7,7 +7,19 @@ export * from './errors';
 export * from './frames';
 export * from './limits';
 export * from './nameSearch';
-export * from './payloads';
+export type { Attachment } from './payloads/attachments';
+export { type CaseDetails, caseDetailsSchema } from './payloads/cases';
+export {
+  type DraftEnvelope,
+  type Envelope,
+  EXPIRY_DAY_OPTIONS,
+  type ExpiryDays,
+} from './payloads/envelope';
+export * from './payloads/payloadEncoding';
+export * from './payloads/payloadTypes';
+export type { PhotoAttachment } from './payloads/photos';
+export { REACTION_EMOJIS, type ReactionEmoji } from './payloads/reactions';
+export { messageTextSchema } from './payloads/text';
 export * from './primitives';
 export * from './routes';
 export * from './searchText';

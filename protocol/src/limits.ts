@@ -12,12 +12,9 @@ export const MAX_CASE_TITLE_LENGTH = 120;
 export const MAX_CASE_FIELD_LENGTH = 1500;
 export const MAX_PATIENT_REFERENCE_LENGTH = 80;
 export const MAX_TAG_LENGTH = 30;
-export const MAX_POLL_QUESTION_LENGTH = 300;
-export const MAX_POLL_OPTION_LENGTH = 120;
 
 export const MAX_GROUP_MEMBER_COUNT = 500;
 export const MAX_TAG_COUNT = 10;
-export const MAX_POLL_OPTION_COUNT = 10;
 export const MAX_PINNED_MESSAGE_COUNT = 5;
 export const MAX_RECEIPT_RANGE_COUNT = 256;
 

@@ -1,5 +1,4 @@
 import type { AppConfig } from '../config/appConfig';
-import { nameFormatter } from '../i18n/names';
 import type { AppLifecycleState, Platform, Unsubscribe } from '../platform';
 import { createAppStore } from '../redux/store';
 import { createRegistration } from '../services/account/auth/registration';
@@ -10,6 +9,7 @@ import { createPinVerifier } from '../services/account/lock/pinVerifier';
 import { createApiClient } from '../services/infrastructure/api/apiClient';
 import { createDeviceSecrets } from '../services/infrastructure/storage/deviceSecrets';
 import { createInstallation } from '../services/infrastructure/storage/installation';
+import { openSession } from './openSession';
 
 /** The composition root. Nothing touches the device or the network until `startServices`. */
 export function createServices(devicePlatform: Platform, config: AppConfig) {
@@ -22,7 +22,6 @@ export function createServices(devicePlatform: Platform, config: AppConfig) {
     config,
     appStore,
     secrets,
-    nameFormatter,
     api: createApiClient(platform, config.serverUrl),
   };
   const pinVerifier = createPinVerifier(platform, secrets);
@@ -35,6 +34,7 @@ export function createServices(devicePlatform: Platform, config: AppConfig) {
     installation,
     pinVerifier,
     signOutQueue,
+    openSession,
   );
   const appLock = createAppLock(
     platform,

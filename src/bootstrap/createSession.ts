@@ -1,69 +1,152 @@
+import { nameFormatter } from '../i18n/names';
 import { createAvailability } from '../services/account/availability/availability';
+import { createContacts } from '../services/account/contacts/contacts';
+import { createPinnedKeys } from '../services/account/contacts/pinnedKeys';
+import { createProfiles } from '../services/account/contacts/profiles';
 import { createPreferences } from '../services/account/preferences/preferences';
-import { startStatusChangeTracking } from '../services/features/cases/statusChanges';
+import { createPrekeys } from '../services/account/prekeys/prekeys';
+import type { AccountServices } from '../services/account/services/accountServices';
+import { caseEnvelopeRule } from '../services/features/cases/caseEnvelopeRule';
+import { getCaseName } from '../services/features/cases/caseName';
+import { createCaseStore } from '../services/features/cases/caseStore';
+import { createThreadDirectory } from '../services/features/cases/caseThreads';
+import { startCaseDeletion } from '../services/features/cases/startCaseDeletion';
+import { startStatusChangeTracking } from '../services/features/cases/startStatusChangeTracking';
+import { createChatDeletion } from '../services/features/chatDeletion/chatDeletion';
 import { createDirectChats } from '../services/features/directChats/directChats';
 import { createApprovals } from '../services/features/groups/approvals';
 import { createGroups } from '../services/features/groups/groups';
 import { createNotifications } from '../services/features/notifications/notifications';
 import { createMedia } from '../services/features/photos/media';
+import { createTextPages } from '../services/features/search/textPages';
+import { startStateSharing } from '../services/features/sharedState/startStateSharing';
 import { createUrgency } from '../services/features/urgency/urgency';
+import { urgencyEnvelopeRule } from '../services/features/urgency/urgencyDefinitions';
 import type { SessionContext } from '../services/infrastructure/context/sessionContext';
-import { createChatList } from '../services/messaging/conversationList/chatList';
-import { createDraftIndex } from '../services/messaging/drafts/draftIndex';
-import { createDrafts } from '../services/messaging/drafts/drafts';
-import { createFormDrafts } from '../services/messaging/drafts/formDrafts';
-import { createConversationLog } from '../services/messaging/log/conversationLog';
-import { createSyncStatusReader } from '../services/messaging/log/syncStatus';
-import { createDelivery } from '../services/messaging/receipts/delivery';
-import { createReadReceipts } from '../services/messaging/receipts/readReceipts';
+import {
+  createChatSettings,
+  type SharedChatSettings,
+} from '../services/messaging/conversations/chatSettings';
+import { createConversationStore } from '../services/messaging/conversations/conversationStore';
+import { createEpochKeys } from '../services/messaging/conversations/epochKeys';
+import { createNames } from '../services/messaging/conversations/names';
+import { createOutbox } from '../services/messaging/outbox/outbox';
+import type {
+  EnvelopeRule,
+  PayloadDefinitions,
+} from '../services/messaging/payloads/payloadDefinition';
+import { createPayloadRegistry } from '../services/messaging/payloads/payloadRegistry';
 import { startMessageExpiry } from '../services/messaging/retention/messageExpiry';
-import { createComposer } from '../services/messaging/sending/composer';
-import { startOutboxSender } from '../services/messaging/sending/outboxSender';
-import { createLocalStores } from '../services/messaging/stores/messageStores';
+import { createChatActivity } from '../services/messaging/timeline/chatActivity';
+import { createTimelineStore } from '../services/messaging/timeline/timelineStore';
 import { createTimelineReader } from '../services/messaging/timelineView/timelineReader';
+import { createOwnWatermarks } from '../services/messaging/unread/ownWatermarks';
+import { createUnreadIndex } from '../services/messaging/unread/unreadIndex';
+import { createMessagingServices } from './createMessagingServices';
+import { mergeRegistry } from './registries/mergeRegistry';
+import { listProjections } from './registries/projections';
+import type { Session } from './session';
 
-function createMessagingServices(context: SessionContext) {
-  const stores = createLocalStores(context);
-  const services = { ...stores, ...createConversationLog(context, stores) };
-  const timelineReader = createTimelineReader(context, stores);
-  const draftIndex = createDraftIndex(context, stores, timelineReader);
-  const composer = createComposer(context, services);
-  const directChats = createDirectChats(context, services);
-  startOutboxSender(context, services);
+import * as payloadDefinitions from './registries/payloadDefinitions';
+
+const PAYLOAD_DEFINITIONS: PayloadDefinitions<Session> =
+  mergeRegistry(payloadDefinitions);
+const ENVELOPE_RULES: readonly EnvelopeRule<Session>[] = [
+  caseEnvelopeRule,
+  urgencyEnvelopeRule,
+];
+const DEFAULT_CHAT_SETTINGS: SharedChatSettings = {
+  expiryDays: null,
+  isUrgencyRestricted: false,
+  pinnedMessageIds: [],
+};
+
+function createAccountServices(context: SessionContext): AccountServices {
+  const profiles = createProfiles(context);
+  const pinnedKeys = createPinnedKeys(context);
   return {
     ...context,
-    ...services,
-    timelineReader,
-    composer,
-    directChats,
-    drafts: createDrafts(context, draftIndex),
-    formDrafts: createFormDrafts(context, draftIndex, timelineReader),
-    preferences: createPreferences(context),
-    groups: createGroups(context, services, composer),
-    approvals: createApprovals(context, services, directChats),
-    chatList: createChatList(context, stores, timelineReader),
-    delivery: createDelivery(context, services),
+    profiles,
+    pinnedKeys,
+    contacts: createContacts(context, { profiles, pinnedKeys }),
+    prekeys: createPrekeys(context),
   };
 }
 
-/** What features such as photos, search and notifications are built on. */
-export type MessagingServices = ReturnType<typeof createMessagingServices>;
-
-/** Every service of a registered account. */
-export function createSession(context: SessionContext) {
-  const messaging = createMessagingServices(context);
-  startStatusChangeTracking(messaging);
-  const media = createMedia(messaging);
-  startMessageExpiry(messaging);
+/** The core reaches features only through the registries, which resolve `getSession` when they are first used. */
+function createMessageStores(
+  account: AccountServices,
+  getSession: () => Session,
+) {
+  const payloads = createPayloadRegistry(
+    PAYLOAD_DEFINITIONS,
+    ENVELOPE_RULES,
+    getSession,
+  );
+  const conversations = createConversationStore(account);
+  const timelines = createTimelineStore(account, () =>
+    listProjections(getSession()),
+  );
+  const cases = createCaseStore(account, {
+    ...account,
+    conversations,
+    timelines,
+  });
+  const stores = {
+    ...account,
+    payloads,
+    conversations,
+    timelines,
+    threads: createThreadDirectory(cases, ref =>
+      getCaseName(getSession(), ref),
+    ),
+    outbox: createOutbox(account, payloads),
+  };
   return {
-    ...messaging,
-    media,
-    receipts: createReadReceipts(messaging, media),
-    getSyncStatus: createSyncStatusReader(messaging),
-    urgency: createUrgency(messaging),
-    availability: createAvailability(messaging),
-    notifications: createNotifications(messaging),
+    ...stores,
+    cases,
+    epochKeys: createEpochKeys(account),
+    chatSettings: createChatSettings(account, DEFAULT_CHAT_SETTINGS),
+    names: createNames(nameFormatter, stores),
+    chatActivity: createChatActivity(account, stores),
+    unread: createUnreadIndex(account, stores),
+    ownWatermarks: createOwnWatermarks(account, conversations),
+    timelineReader: createTimelineReader(stores),
   };
 }
 
-export type Session = ReturnType<typeof createSession>;
+/** Only wires. Nothing runs until `scheduler.runStartTasks`. */
+export function createSession(context: SessionContext): Session {
+  const stores = createMessageStores(
+    createAccountServices(context),
+    () => session,
+  );
+  const services = { ...createMessagingServices(stores), cases: stores.cases };
+  const directChats = createDirectChats(services, services);
+  const urgency = createUrgency(services);
+  startStateSharing(services);
+  startStatusChangeTracking(services);
+  startCaseDeletion(services);
+  const session: Session = {
+    ...services,
+    directChats,
+    urgency,
+    connection: context.socket,
+    preferences: createPreferences(services),
+    availability: createAvailability(services),
+    expiryProjection: startMessageExpiry(services, services.delivery),
+    groups: createGroups(services, services, services.composer),
+    approvals: createApprovals(services, services, directChats),
+    media: createMedia(services),
+    textPages: createTextPages(services),
+    notifications: createNotifications(services),
+    chatDeletion: createChatDeletion(services, urgency),
+
+    closeSession(): void {
+      context.scheduler.stopScheduler();
+      context.socket.stopConnecting();
+      context.store.closeStore();
+    },
+  };
+  return session;
+}

@@ -1,11 +1,11 @@
 import type { Availability, Profile } from '@wardline/protocol';
-import type { Session } from '../bootstrap/createSession';
+import type { ScreenSession } from '../bootstrap/screenServices';
 import { availabilityText } from '../i18n/availability';
 import { useDateFormatter } from './useDateFormatter';
 import { useLiveQuery } from './useLiveQuery';
 
 function describeCover(
-  { userId, contacts, names, profiles }: Session,
+  { userId, contacts, names, profiles }: ScreenSession,
   cover: NonNullable<Availability['cover']>,
 ): string {
   if (cover.userId === userId) {

@@ -2,7 +2,7 @@ import { useLiveQuery } from './useLiveQuery';
 
 export function useCanSendUrgent(conversationId: string): boolean {
   return useLiveQuery(
-    ({ composer }) => composer.canSendUrgent(conversationId),
+    ({ urgency }) => urgency.canSendUrgent(conversationId),
     [conversationId],
   );
 }

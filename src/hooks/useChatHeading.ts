@@ -1,11 +1,11 @@
-import type { Session } from '../bootstrap/createSession';
+import type { ScreenSession } from '../bootstrap/screenServices';
 import { conversationText } from '../i18n/conversation';
 import { describeProfile } from '../i18n/names';
 import type { TimelineRef } from '../services/messaging/model/types';
 import { useLiveQuery } from './useLiveQuery';
 
 function getSubtitle(
-  { conversations, profiles }: Session,
+  { conversations, profiles }: ScreenSession,
   conversationId: string,
 ): string | null {
   const { kind, peerId } = conversations.getConversation(conversationId);

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Contact, Profile } from '@wardline/protocol';
-import type { Session } from '../bootstrap/createSession';
+import type { ScreenSession } from '../bootstrap/screenServices';
 import { type ContactActionText, contactActionText } from '../i18n/contacts';
 import { assertDefined } from '../services/infrastructure/runtime/errors';
 import {
@@ -23,7 +23,7 @@ interface ActionRequest {
 }
 
 async function applyAction(
-  { contacts, approvals }: Session,
+  { contacts, approvals }: ScreenSession,
   { action, profile: { userId }, contact }: ActionRequest,
 ): Promise<unknown> {
   const getConnectionId = () =>

@@ -1,5 +1,5 @@
 import { type DependencyList, useMemo, useSyncExternalStore } from 'react';
-import type { Session } from '../bootstrap/createSession';
+import type { ScreenSession } from '../bootstrap/screenServices';
 import { useSession } from './useServices';
 
 /**
@@ -7,7 +7,7 @@ import { useSession } from './useServices';
  * `runQuery` must be synchronous and return plain data: objects, arrays and primitives.
  */
 export function useLiveQuery<Value>(
-  runQuery: (session: Session) => Value,
+  runQuery: (session: ScreenSession) => Value,
   dependencies: DependencyList,
 ): Value {
   const session = useSession();

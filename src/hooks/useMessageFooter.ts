@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import type { Session } from '../bootstrap/createSession';
+import type { ScreenSession } from '../bootstrap/screenServices';
 import { deliveryText, describeUnsentChange } from '../i18n/delivery';
 import type { MessageEntry } from '../services/messaging/model/types';
 import type { DeliveryStatus } from '../services/messaging/receipts/delivery';
@@ -19,7 +19,7 @@ function needsOwnMark(status: DeliveryStatus | null): boolean {
 
 /** What colleagues have instead of the bubble's content, or why a queued reply waits. */
 export function getUnsentNote(
-  { outbox, conversations, names }: Session,
+  { outbox, conversations, names }: ScreenSession,
   message: MessageEntry,
 ): string | null {
   const change = outbox.findUnsentChange(message);

@@ -3,13 +3,12 @@ import { nameText } from '../i18n/names';
 import { photoText } from '../i18n/photos';
 import { formatPreviewLine } from '../i18n/previews';
 import { findCaseName } from '../services/features/cases/caseName';
-import type { PhotoRef } from '../services/messaging/attachments/attachmentRef';
-import { getPrimaryText } from '../services/messaging/model/messageContent';
+import type { AttachmentRef } from '../services/messaging/attachments/attachmentRef';
 import { useDateFormatter } from './useDateFormatter';
 import { useLiveQuery } from './useLiveQuery';
 
 /** Who sent a photo, when, in which case and with which text. Null when its message is deleted or hidden. */
-export function usePhotoDetails({ conversationId, messageId }: PhotoRef) {
+export function usePhotoDetails({ conversationId, messageId }: AttachmentRef) {
   const dateFormatter = useDateFormatter();
   return useLiveQuery(
     session => {
@@ -26,7 +25,9 @@ export function usePhotoDetails({ conversationId, messageId }: PhotoRef) {
         message.sentAt,
         session.serverClock.getEstimateMs(),
       );
-      const caption = formatPreviewLine(getPrimaryText(message.content) ?? '');
+      const caption = formatPreviewLine(
+        session.payloads.getPrimaryText(message.content) ?? '',
+      );
       const caseName = findCaseName(session, message);
       const label = [
         photoText.formatVaultLabel(senderName, time),

@@ -5,7 +5,7 @@ import {
   ImageDecodeError,
   type PhotoDraft,
 } from '../services/features/photos/photoRenderer';
-import type { PhotoRef } from '../services/messaging/attachments/attachmentRef';
+import type { AttachmentRef } from '../services/messaging/attachments/attachmentRef';
 import type { PhotoFlowInput, PhotoSource } from './usePhotoFlow';
 import { useSession } from './useServices';
 
@@ -75,7 +75,7 @@ export function usePhotoDrafts(input: PhotoFlowInput, maxCount: number) {
         : importFiles(result.status === 'picked' ? result.files : []);
     });
 
-  const addVaultPhotos = (refs: readonly PhotoRef[]) =>
+  const addVaultPhotos = (refs: readonly AttachmentRef[]) =>
     runLoadingStep(async () => {
       const photos = await Promise.all(refs.map(media.readPhoto));
       return importFiles(photos.map(({ jpeg }) => jpeg));

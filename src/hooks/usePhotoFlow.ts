@@ -1,6 +1,6 @@
 import type { PhotoDraft } from '../services/features/photos/photoRenderer';
 import { assertDefined } from '../services/infrastructure/runtime/errors';
-import type { PhotoRef } from '../services/messaging/attachments/attachmentRef';
+import type { AttachmentRef } from '../services/messaging/attachments/attachmentRef';
 import type { TimelineRef } from '../services/messaging/model/types';
 import { useMainNavigation } from './useMainNavigation';
 
@@ -9,7 +9,7 @@ export type PhotoSource = 'camera' | 'vault' | 'gallery';
 /** A source to open, vault photos to start from, or the drafts of an earlier flow. */
 export type PhotoFlowInput =
   | { readonly source: PhotoSource }
-  | { readonly vaultRefs: readonly PhotoRef[] }
+  | { readonly vaultRefs: readonly AttachmentRef[] }
   | { readonly drafts: readonly PhotoDraft[] };
 
 export interface PhotoFlowRequest {

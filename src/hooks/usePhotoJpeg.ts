@@ -1,11 +1,11 @@
 import { useEffect, useMemo, useState } from 'react';
 import { decodePreview } from '../services/features/photos/media';
 import type { DownloadStatus } from '../services/messaging/attachments/attachmentDownloader';
-import type { PhotoVariant } from '../services/messaging/attachments/attachmentFiles';
+import type { FileVariant } from '../services/messaging/attachments/attachmentFiles';
 import {
-  getPhotoKey,
-  parsePhotoKey,
-  type PhotoRef,
+  getAttachmentKey,
+  parseAttachmentKey,
+  type AttachmentRef,
 } from '../services/messaging/attachments/attachmentRef';
 import { useAppSelector } from './useAppSelector';
 import { useLiveQuery } from './useLiveQuery';
@@ -20,23 +20,23 @@ interface PhotoJpeg {
 
 /** Decrypts a vault photo in memory. A stored file that cannot be read has the status `failed`. */
 export function usePhotoJpeg(
-  photoRef: PhotoRef,
-  variant: PhotoVariant,
+  photoRef: AttachmentRef,
+  variant: FileVariant,
 ): PhotoJpeg {
-  const { media, scheduler } = useSession();
+  const { media, attachments, scheduler } = useSession();
   const isLocked = useAppSelector(state => state.lock.isLocked);
-  const photoKey = getPhotoKey(photoRef);
-  const ref = useMemo(() => parsePhotoKey(photoKey), [photoKey]);
+  const photoKey = getAttachmentKey(photoRef);
+  const ref = useMemo(() => parseAttachmentKey(photoKey), [photoKey]);
   const { preview, status, downloadProgress } = useLiveQuery(
     () => ({
-      preview: media.getAttachment(ref)?.preview,
-      status: media.getDownloadStatus(ref),
-      downloadProgress: media.getDownloadProgress(ref),
+      preview: media.getPhoto(ref)?.preview,
+      status: attachments.getDownloadStatus(ref),
+      downloadProgress: attachments.getDownloadProgress(ref),
     }),
     [media, ref],
   );
   const [result, setResult] = useState<{
-    ref: PhotoRef;
+    ref: AttachmentRef;
     jpeg: Uint8Array | null;
   }>();
   const previewJpeg = useMemo(

@@ -1,7 +1,7 @@
 import { prependCardPatient } from '../i18n/caseLabel';
 import { getMessagePreview } from '../i18n/previews';
-import { listPhotoRefs } from '../services/messaging/attachments/attachmentRef';
-import { getPhotos } from '../services/messaging/model/messageContent';
+import { listPhotos } from '../services/features/photos/photoDefinitions';
+import { listAttachmentRefs } from '../services/messaging/attachments/attachmentRef';
 import type { MessageEntry } from '../services/messaging/model/types';
 import { useLiveQuery } from './useLiveQuery';
 
@@ -27,9 +27,9 @@ export function useQuotePreview(
               (quote.isEditedSince ? '' : getMessagePreview(quote.original)),
           ),
           isEditedSince: quote.isEditedSince,
-          photoRef: listPhotoRefs(
+          photoRef: listAttachmentRefs(
             quote.original,
-            getPhotos(quote.original.content),
+            listPhotos(session, quote.original.content),
           )[0],
         }
       );

@@ -19,7 +19,7 @@ export function useReadReceipts(
       displayedItems.flatMap(({ index }) =>
         index === null
           ? []
-          : { index, photos: receipts.listUnreadPhotos(timeline, index) },
+          : { index, photos: receipts.listUnreadAttachments(timeline, index) },
       ),
     [displayedItems, receipts, timeline],
   );

@@ -1,17 +1,19 @@
 import { createContext, useContext } from 'react';
-import type { Services } from '../bootstrap/createServices';
-import type { Session } from '../bootstrap/createSession';
+import type {
+  ScreenServices,
+  ScreenSession,
+} from '../bootstrap/screenServices';
 import { assertDefined } from '../services/infrastructure/runtime/errors';
 
-export const ServicesContext = createContext<Services | null>(null);
-export const ActiveSessionContext = createContext<Session | null>(null);
+export const ServicesContext = createContext<ScreenServices | null>(null);
+export const ActiveSessionContext = createContext<ScreenSession | null>(null);
 
-export function useServices(): Services {
+export function useServices(): ScreenServices {
   return assertDefined(useContext(ServicesContext), 'ServicesContext');
 }
 
 /** For screens that exist only after registration. */
-export function useSession(): Session {
+export function useSession(): ScreenSession {
   return assertDefined(
     useContext(ActiveSessionContext),
     'ActiveSessionContext',

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import type { Session } from '../bootstrap/createSession';
+import type { ScreenSession } from '../bootstrap/screenServices';
 import type { TimelineRef } from '../services/messaging/model/types';
 import type { UnreadBoundary } from '../services/messaging/timelineView/timelineRows';
 import { useIsScreenActive } from './useIsScreenActive';
@@ -7,7 +7,7 @@ import { useLiveQuery } from './useLiveQuery';
 import { useSession } from './useServices';
 
 function readBoundary(
-  { unread }: Session,
+  { unread }: ScreenSession,
   timeline: TimelineRef,
   minIndex: number,
 ): UnreadBoundary | null {

@@ -9,6 +9,9 @@ export const appText = {
   crashBody:
     'Wardline couldn’t show this screen. Your messages and photos are safe, and anything waiting to send will still be sent.',
   crashAction: 'Reopen Wardline',
+  migrationTitle: 'Updating Wardline',
+  formatMigrationBody: (percentage: number) =>
+    `Getting your messages ready: ${percentage}% done. If you close Wardline, it continues next time.`,
   startFailedTitle: 'Wardline couldn’t start',
   startFailedBody:
     'This phone’s secure storage didn’t respond. Check that the phone has free storage, or restart it, then try again.',

@@ -1,13 +1,13 @@
 import { SBAR_FIELDS } from '../services/features/cases/caseForm';
 import type { CaseSummary } from '../services/features/cases/caseSummary';
 import type {
-  SummaryContent,
   SummaryEntry,
   SummaryMessage,
   SummaryPerson,
   SummaryRevision,
 } from '../services/features/cases/summaryEntries';
 import type { LocalCalendar } from '../services/infrastructure/time/localCalendar';
+import type { SummaryContent } from '../services/messaging/model/types';
 import { caseFieldLabels, caseText } from './cases';
 import { formatCount, formatNameList, isolateName } from './common';
 import { reactionText } from './messageActions';

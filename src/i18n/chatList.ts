@@ -1,4 +1,4 @@
-import type { ChatDeletionRefusal } from '../services/features/chatDeletion/chatDeletion';
+import type { ChatDeletionRejection } from '../services/features/chatDeletion/chatDeletion';
 import { formatCount } from './common';
 
 export const chatListText = {
@@ -51,5 +51,5 @@ export const chatDeletionText = {
     unread: 'This chat has unread messages. Read them before you delete it.',
     unacknowledged: 'This chat has an urgent message. Acknowledge it first.',
     unsent: 'This chat has unsent messages. Send or delete them first.',
-  } satisfies Record<ChatDeletionRefusal, string>,
+  } satisfies Record<ChatDeletionRejection, string>,
 };

@@ -16,6 +16,7 @@ export const chatsText = {
   notDelivered: 'Not delivered:',
   earlierNotSent: 'An earlier message wasn’t sent',
   noMessages: 'No messages yet',
+  updateRequired: 'Update Wardline to get new messages',
   chainFault: 'Couldn’t be verified',
   muted: 'Muted',
   searchColleagues: 'Search colleagues',

@@ -29,6 +29,8 @@ export const unreadBarText = {
 };
 
 export const messageText = {
+  unsupportedAction:
+    'Update Wardline to see a change or response to this message',
   menu: 'Message actions',
   reply: 'Reply',
   copy: 'Copy',
@@ -68,6 +70,8 @@ export const composerText = {
       'Sending is off: a change to this chat couldn’t be verified. Update Wardline or ask your administrator.',
     conflicting_chain:
       'Sending is off: this phone and the server disagree about who is in this chat. Ask your administrator.',
+    unsupported_event:
+      'Update Wardline to send and receive new messages in this chat.',
     untrusted_inviter:
       'Sending is off: you were added by someone who isn’t a confirmed colleague.',
   } satisfies Record<Exclude<SendRestriction, 'recipient_unconfirmed'>, string>,

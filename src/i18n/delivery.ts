@@ -1,4 +1,4 @@
-import type { SendFailure } from '../services/messaging/outbox/outbox';
+import type { SendFailure } from '../services/messaging/outbox/outboxItem';
 import type {
   DeliveryState,
   DeliveryStatus,

@@ -1,5 +1,5 @@
 import type { ExpiryDays, SuspensionReason } from '@wardline/protocol';
-import type { Session } from '../bootstrap/createSession';
+import type { ScreenSession } from '../bootstrap/screenServices';
 import type { Notice } from '../services/messaging/model/types';
 import { formatCount, formatNameList, isolateName } from './common';
 import { droppedActionText } from './droppedActions';
@@ -19,7 +19,7 @@ function describeExpiry(expiryDays: ExpiryDays): string {
 }
 
 /** The text of a system line in a chat. */
-export function describeNotice(notice: Notice, session: Session): string {
+export function describeNotice(notice: Notice, session: ScreenSession): string {
   const getName = (userId: string, ownName = 'You') =>
     userId === session.userId ? ownName : session.names.getPersonName(userId);
   const actor = 'actorId' in notice ? isolateName(getName(notice.actorId)) : '';
@@ -63,6 +63,8 @@ export function describeNotice(notice: Notice, session: Session): string {
       return droppedActionText.titles[notice.action];
     case 'log_restored':
       return 'The server was restored from a backup. Some recent messages may not have arrived';
+    case 'entries_lost':
+      return 'This phone lost power before it had saved some recent messages. Ask your colleagues to send them again';
     case 'message_corrected':
       return `${actor} corrected a message`;
     case 'message_pinned':

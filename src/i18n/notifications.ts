@@ -1,4 +1,4 @@
-import type { Session } from '../bootstrap/createSession';
+import type { ScreenSession } from '../bootstrap/screenServices';
 import { getCaseName } from '../services/features/cases/caseName';
 import type { Banner } from '../services/features/notifications/notifications';
 import { formatCaseLabel, prependCardPatient } from './caseLabel';
@@ -19,7 +19,7 @@ function describeCounts({ messageCount, chatCount, isUrgent }: Banner): string {
 
 export function describeBanner(
   banner: Banner,
-  session: Session,
+  session: ScreenSession,
 ): { title: string; text: string } {
   const { previewMessage: message, messageCount, isUrgent } = banner;
   if (!message) {

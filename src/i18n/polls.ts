@@ -1,7 +1,7 @@
 import {
   MAX_POLL_OPTION_LENGTH,
   MAX_POLL_QUESTION_LENGTH,
-} from '@wardline/protocol';
+} from '@wardline/protocol/payloads/polls';
 import type { OptionTally } from '../services/features/polls/polls';
 import { caseFormText } from './cases';
 import { formatCount } from './common';

@@ -3,6 +3,7 @@ import { PrivacyCover } from '../components/app/PrivacyCover';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { ActiveSessionContext, useServices } from '../hooks/useServices';
 import { CrashScreen } from '../screens/CrashScreen';
+import { MigrationScreen } from '../screens/MigrationScreen';
 import { StartFailedScreen } from '../screens/StartFailedScreen';
 import { OverlayProvider } from '../ui';
 import { OnboardingNavigator } from './OnboardingNavigator';
@@ -30,6 +31,8 @@ function PhaseNavigator() {
   switch (phase) {
     case 'starting':
       return null;
+    case 'migrating':
+      return <MigrationScreen />;
     case 'startFailed':
       return (
         <OverlayProvider>

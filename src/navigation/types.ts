@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CountryCode } from 'libphonenumber-js';
 import type { CaseRef } from '../services/features/cases/caseStore';
-import type { PhotoRef } from '../services/messaging/attachments/attachmentRef';
+import type { AttachmentRef } from '../services/messaging/attachments/attachmentRef';
 import type {
   MessageRef,
   TimelineRef,
@@ -51,8 +51,8 @@ export type MainStackParamList = {
   /** Open it with `usePhotoFlow`. */
   PhotoFlow: { requestKey: object };
   /** Pages through the photo's case, oldest first, or with `isFromGrid` through its conversation, newest first. */
-  PhotoViewer: { photoRef: PhotoRef; isFromGrid?: boolean };
-  PhotoRecipient: { photoRef: PhotoRef };
+  PhotoViewer: { photoRef: AttachmentRef; isFromGrid?: boolean };
+  PhotoRecipient: { photoRef: AttachmentRef };
   ChatPhotos: { conversationId: string };
 };
 

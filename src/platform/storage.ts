@@ -24,13 +24,14 @@ export interface KeyValueStore {
   set(key: string, value: Uint8Array): void;
   remove(key: string): void;
   getAllKeys(): readonly string[];
-  /** Rewrites the backing file without removed and overwritten values. */
+  /** Rewrites the backing file without removed and overwritten values, and flushes it to the disk. */
   compactFile(): void;
 }
 
 export interface KeyValueStorage {
   /** Creates the store if it is missing. `encryptionKey` has exactly 32 ASCII characters. */
   openStore(storeId: string, encryptionKey?: string): KeyValueStore;
+  hasStore(storeId: string): boolean;
   /** Does nothing when the store is missing. */
   deleteStore(storeId: string): void;
 }

@@ -24,8 +24,8 @@ import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
 import type { MainScreenProps } from '../navigation/types';
 import { getReadOnlyReason } from '../services/messaging/conversations/sendRestriction';
+import { getTimelineId } from '../services/messaging/model/refs';
 import type { TimelineRef } from '../services/messaging/model/types';
-import { getTimelineId } from '../services/messaging/timeline/timelineStore';
 import { CompactTextScope, Screen } from '../ui';
 
 type ConversationScreenProps = MainScreenProps<'Conversation'>;
@@ -56,10 +56,10 @@ function TimelineScreen({
   const { delivery, scheduler, chatList } = useSession();
   const [searchMode, setSearchMode] = useState<SearchMode>('closed');
   const { peerId, restriction, isConnected } = useLiveQuery(
-    ({ conversations, composer, socket }) => ({
+    ({ conversations, composer, connection }) => ({
       peerId: conversations.getConversation(conversationId).peerId,
       restriction: composer.getSendRestriction(conversationId),
-      isConnected: socket.isConnected(),
+      isConnected: connection.isConnected(),
     }),
     [conversationId],
   );

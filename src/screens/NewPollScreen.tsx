@@ -1,4 +1,4 @@
-import { MAX_POLL_OPTION_COUNT } from '@wardline/protocol';
+import { MAX_POLL_OPTION_COUNT } from '@wardline/protocol/payloads/polls';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';

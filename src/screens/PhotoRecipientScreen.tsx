@@ -4,7 +4,7 @@ import { ChatPicker } from '../components/chats/ChatPicker';
 import { usePhotoMessageFlow } from '../hooks/usePhotoMessageFlow';
 import { viewerText } from '../i18n/photos';
 import type { MainScreenProps } from '../navigation/types';
-import { getMainTimeline } from '../services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../services/messaging/model/refs';
 import { spacing } from '../theme';
 import { Screen, StackHeader } from '../ui';
 

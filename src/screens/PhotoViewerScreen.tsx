@@ -20,7 +20,6 @@ import { useSession } from '../hooks/useServices';
 import { droppedActionText } from '../i18n/droppedActions';
 import { photoText, viewerText } from '../i18n/photos';
 import type { MainScreenProps } from '../navigation/types';
-import { withdrawMessage } from '../services/messaging/sending/messageDeletion';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '../theme';
 import { AppText, IconButton, showToast, useConfirmation } from '../ui';
 
@@ -38,13 +37,13 @@ export function PhotoViewerScreen({
   });
   const { conversationId, messageId } = photoRef;
   const session = useSession();
-  const { media, outbox, scheduler } = session;
+  const { media, attachments, outbox, scheduler } = session;
   const requestConfirmation = useConfirmation();
   const details = usePhotoDetails(photoRef);
   const { attachment, isStored, olderRef, newerRef } = useLiveQuery(
     () => ({
-      attachment: media.getAttachment(photoRef),
-      isStored: media.getDownloadStatus(photoRef) === 'stored',
+      attachment: media.getPhoto(photoRef),
+      isStored: attachments.getDownloadStatus(photoRef) === 'stored',
       olderRef: media.vault.findAdjacentPhoto(photoRef, -1, scope),
       newerRef: media.vault.findAdjacentPhoto(photoRef, 1, scope),
     }),
@@ -77,7 +76,7 @@ export function PhotoViewerScreen({
     try {
       if (!isUnsent) {
         media.deletePhoto(photoRef);
-      } else if (!withdrawMessage(session, photoRef)) {
+      } else if (!session.messageDeletion.withdrawMessage(photoRef)) {
         showToast({
           tone: 'error',
           text: droppedActionText.titles.cancel_send,
@@ -89,7 +88,7 @@ export function PhotoViewerScreen({
     }
     const remainingStep = ([1, -1] as const).find(step => {
       const ref = getAdjacentRef(step);
-      return ref && media.getAttachment(ref);
+      return ref && media.getPhoto(ref);
     });
     return remainingStep
       ? showAdjacentPhoto(remainingStep)

@@ -15,7 +15,8 @@ export function SafetyCodeScreen({
   route,
 }: MainScreenProps<'SafetyCode'>) {
   const { userId, identityPublicKey } = route.params;
-  const { crypto, identity, pinnedKeys } = useSession();
+  const { platform, identity, pinnedKeys } = useSession();
+  const { crypto } = platform;
   const { name, isChecked, isNewPhone } = useLiveQuery(
     session => ({
       name: session.names.getPersonName(userId),

@@ -7,7 +7,7 @@ import { useScreenCaptureBlock } from '../hooks/useScreenCaptureBlock';
 import { appText } from '../i18n/app';
 import { attachmentText, vaultText } from '../i18n/photos';
 import { NOTES_CONVERSATION_ID } from '../services/messaging/conversations/conversationStore';
-import { getMainTimeline } from '../services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../services/messaging/model/refs';
 import { IconButton, Screen, TabHeader, useTabBarInset } from '../ui';
 
 export function VaultScreen() {

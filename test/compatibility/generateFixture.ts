@@ -27,7 +27,7 @@ import { version } from '../../package.json';
 import { toggleVote } from '../../src/services/features/polls/polls';
 import { MUTED_INDEFINITELY } from '../../src/services/messaging/conversationList/chatList';
 import { NOTES_CONVERSATION_ID } from '../../src/services/messaging/conversations/conversationStore';
-import { getMainTimeline } from '../../src/services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../../src/services/messaging/model/refs';
 import {
   runWithCleanup,
   startTemporaryServer,
@@ -120,7 +120,7 @@ async function postResolvedCase({ alice, bob }: Devices, groupId: string) {
 async function writeNotes(alice: HeadlessDevice) {
   const writeNote = (text: string) =>
     alice.sendText(NOTES_CONVERSATION_ID, text);
-  alice.session.composer.deleteForMe(await writeNote('Old cultures'));
+  alice.session.messageDeletion.deleteForMe(await writeNote('Old cultures'));
   await writeNote('Chase the cultures');
   for (let bedNumber = 1; bedNumber <= 30; bedNumber++) {
     await writeNote(`Bed ${bedNumber}`);

@@ -8,8 +8,7 @@ import { listLibraryEntries } from '../../src/services/features/cases/caseLibrar
 import { getCaseView } from '../../src/services/features/cases/caseView';
 import { startMessageSearch } from '../../src/services/features/search/messageSearch';
 import { NOTES_CONVERSATION_ID } from '../../src/services/messaging/conversations/conversationStore';
-import { getPrimaryText } from '../../src/services/messaging/model/messageContent';
-import { getMainTimeline } from '../../src/services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../../src/services/messaging/model/refs';
 import { inspectImage } from '../support/photoFixtures';
 import { createTestDatabase, startTestServer } from '../support/testServer';
 import { listFixtureVersions, restoreFixture } from './fixtureFiles';
@@ -17,7 +16,9 @@ import { listFixtureVersions, restoreFixture } from './fixtureFiles';
 function findMessage(device, conversationId, text) {
   return device
     .listMessages(conversationId)
-    .find(({ content }) => getPrimaryText(content) === text);
+    .find(
+      ({ content }) => device.session.payloads.getPrimaryText(content) === text,
+    );
 }
 
 async function getPhotoWidth(device, conversationId, caption) {
@@ -27,7 +28,7 @@ async function getPhotoWidth(device, conversationId, caption) {
   const jpeg = await waitForPhoto(device, {
     conversationId,
     messageId,
-    photoIndex: 0,
+    attachmentIndex: 0,
   });
   return (await inspectImage(jpeg)).width;
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getMainTimeline } from '../../src/services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../../src/services/messaging/model/refs';
 import {
   connectDevices,
   createGroup,

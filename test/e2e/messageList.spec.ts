@@ -249,7 +249,10 @@ test('accessibility: the conversation with placeholders, a quote, the reply bar 
 }) => {
   appendHistory(alice, conversationId, [
     { senderId: bob.userId, content: { kind: 'undecryptable' } },
-    { senderId: bob.userId, content: { kind: 'unsupported', json: '{}' } },
+    {
+      senderId: bob.userId,
+      content: { kind: 'unsupported', json: '{"kind":"audio"}' },
+    },
     { senderId: alice.userId, content: { kind: 'deleted', reason: 'author' } },
   ]);
   const question = await alice.sendText(conversationId, 'Any allergies?');

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@wardline/protocol';
 import { setAccountVerified } from '../../server/src/accounts/operatorService';
-import { getMainTimeline } from '../../src/services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../../src/services/messaging/model/refs';
 import { expect, expectAccessible, type Phone } from './support';
 import { openTab } from './support/commonSteps';
 import { test as baseTest } from './support/conversationSteps';

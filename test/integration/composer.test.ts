@@ -1,4 +1,4 @@
-import { getMainTimeline } from '../../src/services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../../src/services/messaging/model/refs';
 import { setUpTestDevices } from '../support/testDevices';
 
 const { createPair, createDevice } = setUpTestDevices();

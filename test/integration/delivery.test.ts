@@ -1,6 +1,6 @@
 import { DAY_MS, REQUEST_TIMEOUT_MS } from '@wardline/protocol';
 import { HEARTBEAT_INTERVAL_MS } from '../../src/services/infrastructure/socket/socketClient';
-import { getMainTimeline } from '../../src/services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../../src/services/messaging/model/refs';
 import { createFrameInterceptor } from '../support/frameInterceptor';
 import {
   dumpDecryptedRecords,

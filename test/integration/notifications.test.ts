@@ -169,7 +169,7 @@ test('a deleted message leaves the banner', async () => {
   const { alice, receiveText, getBanner } = await createScenario();
   const message = await receiveText('Wrong patient');
   expect(getBanner()).not.toBeNull();
-  alice.session.composer.deleteForMe(message);
+  alice.session.messageDeletion.deleteForMe(message);
   expect(getBanner()).toBeNull();
 });
 

@@ -76,7 +76,7 @@ describe.each(['upload', 'download'])('a photo %s', direction => {
       sources: [await createEcgJpeg({ width: 1024, height: 768 })],
     });
     const signal = await started.promise;
-    const { byteCount } = alice.session.media.getAttachment(ref);
+    const { byteCount } = alice.session.media.getPhoto(ref);
     return {
       signal,
       clock: (direction === 'upload' ? alice : bob).platform.clock,

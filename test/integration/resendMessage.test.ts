@@ -1,6 +1,5 @@
 import { createEcgJpeg, waitForPhoto } from '../../dev/headless/photos';
-import { resendMessage } from '../../src/services/messaging/sending/resendMessage';
-import { getMainTimeline } from '../../src/services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../../src/services/messaging/model/refs';
 import { setUpTestDevices } from '../support/testDevices';
 import { CASE_CONTENT } from './photos/support';
 
@@ -11,8 +10,7 @@ async function resendLastMessage(
   caseId = null,
 ) {
   await alice.syncConversation(conversationId);
-  await resendMessage(
-    alice.session,
+  await alice.session.resender.resendMessage(
     alice.listMessages(conversationId, caseId).at(-1),
   );
   return bob.waitForMessage(
@@ -51,7 +49,7 @@ test('a case keeps its thread and photos, and a conclusion does not resolve a re
   const { messageId, content } = await resendLastMessage(pair);
   expect(content).toMatchObject({ ...CASE_CONTENT, caseId });
   expect(
-    await waitForPhoto(bob, { conversationId, messageId, photoIndex: 0 }),
+    await waitForPhoto(bob, { conversationId, messageId, attachmentIndex: 0 }),
   ).toEqual(photo.jpeg);
   expect(bob.session.cases.listCases(conversationId)).toHaveLength(1);
 

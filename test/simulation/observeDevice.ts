@@ -1,4 +1,4 @@
-import type { Session } from '../../src/bootstrap/createSession';
+import type { Session } from '../../src/bootstrap/session';
 import type { MessageEntry } from '../../src/services/messaging/model/types';
 import type { SimulatedDevice } from './environment/simulatedDevice';
 import type { DeviceObservation, DisplayedMessage } from './model/observation';
@@ -16,8 +16,12 @@ async function observeMessage(
     senderId,
     text: 'text' in content ? content.text : null,
     photos: await Promise.all(
-      ('photos' in content ? content.photos : []).map((_photo, photoIndex) =>
-        media.loadJpeg({ conversationId, messageId, photoIndex }, 'full'),
+      ('photos' in content ? content.photos : []).map(
+        (_photo, attachmentIndex) =>
+          media.loadJpeg(
+            { conversationId, messageId, attachmentIndex },
+            'full',
+          ),
       ),
     ),
     isUnsent: status?.state === 'queued' || status?.state === 'failed',

@@ -12,7 +12,7 @@ export function recordEpochKeys(
 ): EpochKey[] {
   const epochKeys: EpochKey[] = [];
   function recordCurrentKey() {
-    const epochKey = session.conversations.epochKeys.get(conversationId);
+    const epochKey = session.epochKeys.get(conversationId);
     if (epochKey) {
       epochKeys.push(epochKey);
     }

@@ -2,7 +2,8 @@ import { decodeBase64 } from '@wardline/protocol';
 import { createMemoryPlatform } from '../../dev/standIns/createMemoryPlatform';
 import type { StorageSnapshot } from '../../dev/standIns/memoryDisk';
 import { createDeviceSecrets } from '../../src/services/infrastructure/storage/deviceSecrets';
-import { openEncryptedStore } from '../../src/services/infrastructure/storage/encryptedStores';
+import { createEncryptedStores } from '../../src/services/infrastructure/storage/encryptedStores';
+import { ALL_STORE_IDS } from '../../src/services/infrastructure/storage/storeLayout';
 
 /** Every local record, decrypted with the device's own `dbKey`, as JSON. */
 export async function dumpDecryptedRecords(
@@ -13,10 +14,14 @@ export async function dumpDecryptedRecords(
   const keys = await createDeviceSecrets(platform.secureStorage).readSecret(
     'keys',
   );
-  const store = openEncryptedStore(platform, decodeBase64(keys!.dbKey));
-  return JSON.stringify(
-    store.getAllKeys().map(key => [key, store.readValue(key)]),
-  );
+  const stores = createEncryptedStores(platform, decodeBase64(keys!.dbKey));
+  const records = snapshot
+    .map(({ area, key }) => ({ storeId: area.replace('store:', ''), key }))
+    .filter(({ storeId }) => ALL_STORE_IDS.includes(storeId))
+    .map(
+      address => `[${JSON.stringify(address.key)},${stores.readJson(address)}]`,
+    );
+  return `[${records.join()}]`;
 }
 
 /** Every stored key and value, without decryption. */

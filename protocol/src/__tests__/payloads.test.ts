@@ -4,15 +4,72 @@ import {
   encodeFields,
   encodePayload,
   foldSearchText,
-  payloadSchema,
+  PAYLOAD_KINDS,
 } from '..';
 import * as limits from '../limits';
 
 test.each([
   '{"version":1,"kind":"voice_note"}',
   '{"version":2,"kind":"text","text":"hello"}',
+  '{"version":1,"kind":"text","text":"hello","profession":"midwife"}',
+  '{"version":1,"kind":"text","text":"hello","requiredFields":["isViewOnce"]}',
 ])('a payload from a later release is kept: %s', json => {
-  expect(decodePayload(json)).toEqual({ kind: 'unsupported', json });
+  expect(decodePayload(json)).toEqual({
+    kind: 'unsupported',
+    json,
+    isAction: false,
+    envelope: {},
+  });
+});
+
+const decodeFields = fields =>
+  decodePayload(JSON.stringify({ version: 1, ...fields }));
+
+test('an unsupported payload keeps each valid envelope field, and rounds expiryDays up', () => {
+  const envelope = {
+    isUrgent: true,
+    mentionedUserIds: [randomUUID()],
+    thread: { caseId: randomUUID(), authorId: randomUUID(), title: 'Syncope' },
+    writtenAt: 1000,
+  };
+  expect(
+    decodeFields({ kind: 'text', text: 'hello', ...envelope, expiryDays: 14 })
+      .envelope,
+  ).toEqual({
+    ...envelope,
+    expiryDays: 30,
+  });
+  expect(
+    decodeFields({ kind: 'voice_note', ...envelope, quote: 'invalid' })
+      .envelope,
+  ).toEqual(envelope);
+});
+
+test.each([
+  { kind: 'take_task', targetMessageId: randomUUID() },
+  { kind: 'set_topic', isAction: true },
+  { kind: 'set_expiry', expiryDays: 14 },
+  { kind: 'reaction', targetMessageId: randomUUID(), emoji: '🎉' },
+])('an unsupported $kind is an action', fields => {
+  expect(decodeFields(fields)).toMatchObject({
+    kind: 'unsupported',
+    isAction: true,
+    targetMessageId: fields.targetMessageId,
+  });
+});
+
+test('unknown fields are ignored, and a known required field is supported', () => {
+  expect(
+    decodeFields({
+      kind: 'text',
+      text: 'hello',
+      colour: 1,
+      requiredFields: ['isUrgent'],
+    }),
+  ).toEqual({
+    kind: 'text',
+    text: 'hello',
+  });
 });
 
 test.each([
@@ -80,7 +137,11 @@ test('the largest valid payloads fit the ciphertext limit', () => {
   const maxOverheadBytes = 17 * 1024;
   for (const payload of payloads) {
     expect(
-      Buffer.byteLength(encodePayload(payloadSchema.parse(payload))),
+      Buffer.byteLength(
+        encodePayload(
+          PAYLOAD_KINDS.get(payload.kind).wireSchema.parse(payload),
+        ),
+      ),
     ).toBeLessThan(limits.MAX_CIPHERTEXT_BYTES - maxOverheadBytes);
   }
 });

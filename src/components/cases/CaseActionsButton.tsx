@@ -65,7 +65,7 @@ export function CaseActionsButton({ conversationId, caseId }: CaseRef) {
         });
         return showToast(
           session.outbox.getItem({ conversationId, messageId }) &&
-            !session.socket.isConnected()
+            !session.connection.isConnected()
             ? { tone: 'warning', text: caseText.reopeningQueued }
             : { tone: 'success', text: caseText.reopened },
         );

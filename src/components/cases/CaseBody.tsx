@@ -1,10 +1,11 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useCaseView } from '../../hooks/useCaseView';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useSession } from '../../hooks/useServices';
 import { caseText } from '../../i18n/cases';
 import type { CaseRef } from '../../services/features/cases/caseStore';
 import type { CaseView } from '../../services/features/cases/caseView';
-import { getPhotos } from '../../services/messaging/model/messageContent';
+import { listPhotos } from '../../services/features/photos/photoDefinitions';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { spacing } from '../../theme';
 import { AppText } from '../../ui';
@@ -26,6 +27,7 @@ export function CaseBody({
   accessibilityProps,
   ...caseRef
 }: CaseBodyProps) {
+  const session = useSession();
   const currentView = useCaseView(caseRef);
   // Another card of the same case can outlive this one.
   const view: CaseView =
@@ -79,7 +81,7 @@ export function CaseBody({
           </AppText>
         )}
       </View>
-      {message && getPhotos(message.content).length > 0 && (
+      {message && listPhotos(session, message.content).length > 0 && (
         <MessagePhotos message={message} />
       )}
       {(status !== 'deleted' || view.replyCount > 0) && (

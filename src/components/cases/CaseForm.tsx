@@ -16,7 +16,7 @@ import {
 import { containsPatientReference } from '../../services/features/cases/patientReference';
 import type { PhotoDraft } from '../../services/features/photos/photoRenderer';
 import type { DraftFile } from '../../services/messaging/drafts/draftFiles';
-import { getMainTimeline } from '../../services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../../services/messaging/model/refs';
 import { Button, Notice, Spinner, useConfirmation } from '../../ui';
 import { SendFormPage } from '../composer/SendFormPage';
 import { CasePhotosField } from './CasePhotosField';

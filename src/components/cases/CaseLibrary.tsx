@@ -11,7 +11,7 @@ import {
   listLibraryTags,
 } from '../../services/features/cases/caseLibrary';
 import { RECENT_CASE_COUNT } from '../../services/features/cases/caseStore';
-import { getTimelineId } from '../../services/messaging/timeline/timelineStore';
+import { getTimelineId } from '../../services/messaging/model/refs';
 import {
   Chip,
   ChipRow,

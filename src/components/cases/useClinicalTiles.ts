@@ -16,7 +16,7 @@ export function useClinicalTiles(
   { conversationId, caseId }: TimelineRef,
   markUrgent: () => void,
 ): AttachmentTile[] {
-  const { composer } = useSession();
+  const { urgency } = useSession();
   const navigation = useMainNavigation();
   const hasRecipients = conversationId !== NOTES_CONVERSATION_ID;
   const tiles: (AttachmentTile | false)[] = [
@@ -37,7 +37,7 @@ export function useClinicalTiles(
       icon: Siren,
       color: 'amber',
       onPress: () =>
-        composer.canSendUrgent(conversationId)
+        urgency.canSendUrgent(conversationId)
           ? markUrgent()
           : showToast({ tone: 'warning', text: urgencyText.restricted }),
     },

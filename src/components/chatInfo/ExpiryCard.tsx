@@ -5,7 +5,7 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { expiryText } from '../../i18n/messageActions';
 import { settingsText } from '../../i18n/settings';
-import { getNextExpiryDays } from '../../services/features/pinnedMessages/pinnedMessages';
+import { getNextExpiryDays } from '../../services/messaging/retention/expirySetting';
 import { Card, Row } from '../../ui';
 import { ChoiceRow } from '../settings/ChoiceRow';
 

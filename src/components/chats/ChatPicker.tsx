@@ -7,7 +7,7 @@ import { useChatHeading } from '../../hooks/useChatHeading';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { viewerText } from '../../i18n/photos';
 import { NOTES_CONVERSATION_ID } from '../../services/messaging/conversations/conversationStore';
-import { getMainTimeline } from '../../services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../../services/messaging/model/refs';
 import { pressScales, sizes, spacing } from '../../theme';
 import { AppText, EmptyState, PressableScale, SearchField } from '../../ui';
 import { ChatAvatar } from './ChatAvatar';

@@ -26,8 +26,8 @@ const STATUS_APPEARANCES = {
 export function ConnectionStatus() {
   const { tones } = useTheme();
   const status = useLiveQuery(
-    ({ socket, logSync }) =>
-      logSync.hasUnsavedEvents() ? 'storage_full' : socket.getStatus(),
+    ({ connection, logSync }) =>
+      logSync.hasUnsavedEvents() ? 'storage_full' : connection.getStatus(),
     [],
   );
   const isAlert = status === 'storage_full';

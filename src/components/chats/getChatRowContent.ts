@@ -1,4 +1,4 @@
-import type { Session } from '../../bootstrap/createSession';
+import type { ScreenSession } from '../../bootstrap/screenServices';
 import { formatReplyPreview, prependCardPatient } from '../../i18n/caseLabel';
 import { chatsText } from '../../i18n/chats';
 import { deliveryText } from '../../i18n/delivery';
@@ -6,18 +6,11 @@ import { correctionText } from '../../i18n/messageActions';
 import { describeNotice } from '../../i18n/notices';
 import { formatPreviewLine, getMessagePreview } from '../../i18n/previews';
 import { getWriteTimePrefix } from '../../i18n/writeTime';
-import { findCaseName } from '../../services/features/cases/caseName';
 import type { ChatSummary } from '../../services/messaging/conversationList/chatList';
-import type {
-  MessageEntry,
-  TimelineEntry,
-} from '../../services/messaging/model/types';
+import type { PreviewedEntry } from '../../services/messaging/conversationList/conversationPreviews';
+import { getMainTimeline } from '../../services/messaging/model/refs';
 import type { DeliveryState } from '../../services/messaging/receipts/delivery';
-import { getMainTimeline } from '../../services/messaging/timeline/timelineStore';
 import { listDraftSummaries } from '../composer/listDraftSummaries';
-
-/** One message and the notices of a sign-out, a new phone and its confirmation. */
-const RECENT_ENTRY_COUNT = 4;
 
 export interface ChatPreview {
   readonly text: string;
@@ -31,51 +24,51 @@ export interface ChatPreview {
 }
 
 function prependCaseName(
-  session: Session,
-  entry: TimelineEntry,
+  { entry, threadLabel }: PreviewedEntry,
   text: string,
 ): string {
-  if (entry.type === 'message' && !entry.caseId) {
-    return prependCardPatient(entry.content, text);
+  if (threadLabel) {
+    return formatReplyPreview(threadLabel, text);
   }
-  const caseName = findCaseName(session, entry);
-  return caseName ? formatReplyPreview(caseName, text) : text;
+  return entry.type === 'message'
+    ? prependCardPatient(entry.content, text)
+    : text;
 }
 
 function getEntryPreview(
-  session: Session,
-  { previewEntry, kind }: ChatSummary,
+  session: ScreenSession,
+  { preview, deliveryState, kind }: ChatSummary,
 ): ChatPreview {
-  const corrected =
-    previewEntry && session.timelineReader.findCorrectedMessage(previewEntry);
-  const entry = corrected ?? previewEntry;
-  if (entry?.type !== 'message') {
+  if (!preview) {
+    return { text: chatsText.noMessages };
+  }
+  const { correctedMessage } = preview;
+  const entry = correctedMessage ?? preview.entry;
+  if (entry.type === 'notice') {
     return {
-      text: entry
-        ? prependCaseName(session, entry, describeNotice(entry.notice, session))
-        : chatsText.noMessages,
+      text: prependCaseName(preview, describeNotice(entry.notice, session)),
     };
   }
   const { senderId, content } = entry;
-  const preview = getMessagePreview(entry);
-  const deliveryState = session.delivery.getDeliveryStatus(entry)?.state;
+  const messagePreview = getMessagePreview(entry);
   const unsentChange = session.outbox.findUnsentChange(entry);
   if (deliveryState === 'failed') {
     return createFailurePreview(
       unsentChange
         ? deliveryText.failedChangePrefixes[unsentChange]
         : chatsText.notSent,
-      prependCaseName(session, entry, preview),
+      prependCaseName(preview, messagePreview),
     );
   }
   const writeTimePrefix = getWriteTimePrefix(entry);
-  const text = corrected ? correctionText.formatPreview(preview) : preview;
+  const text = correctedMessage
+    ? correctionText.formatPreview(messagePreview)
+    : messagePreview;
   // The delivery mark identifies the user's own message.
   const hasSenderName = kind === 'group' && senderId !== session.userId;
   return {
     text: prependCaseName(
-      session,
-      entry,
+      preview,
       hasSenderName
         ? chatsText.formatPreviewWithSender(
             session.names.getPersonName(senderId),
@@ -95,32 +88,9 @@ function createFailurePreview(label: string, text = ''): ChatPreview {
   return { prefix: { label, tone: 'danger' }, text };
 }
 
-/** A change of phone makes a message undeliverable and then appends notices, which would hide it. */
-function findUndeliveredMessage(
-  { timelines, timelineReader, delivery }: Session,
-  { lastEntry, kind }: ChatSummary,
-): MessageEntry | undefined {
-  if (kind !== 'direct' || lastEntry?.type !== 'notice') {
-    return undefined;
-  }
-  const firstIndex = timelineReader.findPageStart(
-    lastEntry,
-    timelines.getLength(lastEntry),
-    RECENT_ENTRY_COUNT,
-  );
-  const message = timelineReader
-    .listItems(lastEntry, firstIndex)
-    .flatMap(({ entry }) => (entry.type === 'message' ? entry : []))
-    .at(-1);
-  return message &&
-    delivery.getDeliveryStatus(message)?.state === 'not_delivered'
-    ? message
-    : undefined;
-}
-
 /** The composer's draft, or else the newest other one. */
 function findDraftPreview(
-  session: Session,
+  session: ScreenSession,
   conversationId: string,
 ): ChatPreview | undefined {
   const text = formatPreviewLine(
@@ -138,10 +108,17 @@ function findDraftPreview(
 }
 
 /** A failure takes precedence over a draft and over later messages, so that neither hides it. */
-function getChatPreview(session: Session, summary: ChatSummary): ChatPreview {
+function getChatPreview(
+  session: ScreenSession,
+  summary: ChatSummary,
+): ChatPreview {
   const preview = getEntryPreview(session, summary);
   if (summary.fault) {
-    return createFailurePreview(chatsText.chainFault);
+    return createFailurePreview(
+      summary.fault === 'unsupported_event'
+        ? chatsText.updateRequired
+        : chatsText.chainFault,
+    );
   }
   if (preview.prefix?.tone === 'danger') {
     return preview;
@@ -149,14 +126,13 @@ function getChatPreview(session: Session, summary: ChatSummary): ChatPreview {
   if (preview.deliveryState === 'not_delivered') {
     return createFailurePreview(chatsText.notDelivered, preview.text);
   }
-  const undeliveredMessage = findUndeliveredMessage(session, summary);
-  if (undeliveredMessage) {
+  const { undeliveredPreview } = summary;
+  if (undeliveredPreview?.entry.type === 'message') {
     return createFailurePreview(
       chatsText.notDelivered,
       prependCaseName(
-        session,
-        undeliveredMessage,
-        getMessagePreview(undeliveredMessage),
+        undeliveredPreview,
+        getMessagePreview(undeliveredPreview.entry),
       ),
     );
   }
@@ -171,7 +147,10 @@ function getChatPreview(session: Session, summary: ChatSummary): ChatPreview {
   );
 }
 
-export function getChatRowContent(session: Session, conversationId: string) {
+export function getChatRowContent(
+  session: ScreenSession,
+  conversationId: string,
+) {
   const summary = session.chatList.getChatSummary(conversationId);
   const { lastActivityAt, unreadCount, mentionCount, isMuted, flags } = summary;
   return {

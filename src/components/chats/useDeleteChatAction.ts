@@ -4,15 +4,10 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { chatDeletionText } from '../../i18n/chatList';
 import { getErrorText } from '../../i18n/errors';
-import {
-  type ChatDeletionRefusal,
-  deleteChat,
-  getChatDeletionRefusal,
-  isChatDeletable,
-} from '../../services/features/chatDeletion/chatDeletion';
+import type { ChatDeletionRejection } from '../../services/features/chatDeletion/chatDeletion';
 import { showToast, useConfirmation } from '../../ui';
 
-const showRefusal = (refusal: ChatDeletionRefusal) =>
+const showRefusal = (refusal: ChatDeletionRejection) =>
   showToast({ tone: 'warning', text: chatDeletionText.refusals[refusal] });
 
 /** Returns null for a chat that cannot be deleted. */
@@ -23,11 +18,12 @@ export function useDeleteChatAction(
   const session = useSession();
   const requestConfirmation = useConfirmation();
   const isDeletable = useLiveQuery(
-    () => isChatDeletable(session, conversationId),
+    () => session.chatDeletion.isChatDeletable(conversationId),
     [session, conversationId],
   );
   const { mutate, isPending } = useMutation({
-    mutationFn: (confirmedId: string) => deleteChat(session, confirmedId),
+    mutationFn: (confirmedId: string) =>
+      session.chatDeletion.deleteChat(confirmedId),
     onSuccess(refusal) {
       if (refusal) {
         showRefusal(refusal);
@@ -41,7 +37,7 @@ export function useDeleteChatAction(
   const appearance = { icon: Trash, isDestructive: true };
 
   async function requestDeletion(): Promise<void> {
-    const refusal = getChatDeletionRefusal(session, conversationId);
+    const refusal = session.chatDeletion.getDeletionRejection(conversationId);
     if (refusal) {
       showRefusal(refusal);
     } else if (

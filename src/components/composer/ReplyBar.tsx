@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useQuotePreview } from '../../hooks/useQuotePreview';
 import { composerText, messageText } from '../../i18n/conversation';
 import { formatPreviewLine } from '../../i18n/previews';
-import type { QuoteRef } from '../../services/messaging/drafts/drafts';
+import type { QuoteRef } from '../../services/messaging/sending/composer';
 import {
   COMPACT_MAX_FONT_SCALE,
   createThemedStyles,

@@ -1,13 +1,16 @@
-import type { Session } from '../../bootstrap/createSession';
+import type { ScreenSession } from '../../bootstrap/screenServices';
 import { formatShortCaseLabel } from '../../i18n/caseLabel';
 import { draftText } from '../../i18n/drafts';
 import { formatPreviewLine } from '../../i18n/previews';
-import { getCaseName } from '../../services/cases/caseName';
+import { getCaseName } from '../../services/features/cases/caseName';
 
 type DraftKind = keyof typeof draftText.labels;
 
 /** A conversation's drafts, newest first, except the one in the composer of its main timeline. */
-export function listDraftSummaries(session: Session, conversationId: string) {
+export function listDraftSummaries(
+  session: ScreenSession,
+  conversationId: string,
+) {
   return session.drafts
     .listDrafts(conversationId)
     .filter(({ formName, caseId }) => formName || caseId)

@@ -2,13 +2,11 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useSession } from '../../hooks/useServices';
 import { correctionText } from '../../i18n/messageActions';
 import { describeNotice } from '../../i18n/notices';
 import { describeWriteTime } from '../../i18n/writeTime';
-import {
-  getLatestRevisionTimes,
-  getPrimaryText,
-} from '../../services/messaging/model/messageContent';
+import { getLatestRevisionTimes } from '../../services/messaging/model/messageContent';
 import type { NoticeEntry } from '../../services/messaging/model/types';
 import {
   COMPACT_MAX_FONT_SCALE,
@@ -32,6 +30,7 @@ export function CorrectionNotice({
 }: CorrectionNoticeProps) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const { payloads } = useSession();
   const { formatTime } = useDateFormatter();
   const { title, message } = useLiveQuery(
     session => ({
@@ -61,7 +60,7 @@ export function CorrectionNotice({
           </AppText>
         </View>
         <AppText maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-          {getPrimaryText(message.content)}
+          {payloads.getPrimaryText(message.content)}
         </AppText>
         <WarningNote
           text={describeWriteTime(getLatestRevisionTimes(message), formatTime)}

@@ -1,4 +1,4 @@
-import type { Session } from '../../bootstrap/createSession';
+import type { ScreenSession } from '../../bootstrap/screenServices';
 import type { TimelineRef } from '../../services/messaging/model/types';
 
 /** Where a list opens. `index` is an entry's index or, for `latest`, the timeline's length. */
@@ -9,7 +9,7 @@ export type ListAnchor = Readonly<
 >;
 
 export function getLatestAnchor(
-  { timelines }: Session,
+  { timelines }: ScreenSession,
   timeline: TimelineRef,
 ): ListAnchor {
   return { kind: 'latest', index: timelines.getLength(timeline) };
@@ -17,7 +17,7 @@ export function getLatestAnchor(
 
 /** The first unread entry from `minIndex` on, or the end. */
 export function getDefaultAnchor(
-  session: Session,
+  session: ScreenSession,
   timeline: TimelineRef,
   minIndex = 0,
 ): ListAnchor {
@@ -29,7 +29,7 @@ export function getDefaultAnchor(
 
 /** A message that is not stored is in the outbox, at the end of the list. */
 export function getMessageAnchor(
-  session: Session,
+  session: ScreenSession,
   timeline: TimelineRef,
   messageId: string,
 ): ListAnchor {

@@ -6,10 +6,6 @@ import { useSession } from '../../hooks/useServices';
 import { commonText } from '../../i18n/common';
 import { deletionText } from '../../i18n/messageActions';
 import type { MessageEntry } from '../../services/messaging/model/types';
-import {
-  deleteForEveryone,
-  listDeletionScopes,
-} from '../../services/messaging/sending/messageDeletion';
 import { AppText, Button, Card, Row, Sheet } from '../../ui';
 
 const SCOPE_ROWS = {
@@ -34,7 +30,8 @@ interface DeletionSheetProps {
 export function DeletionSheet({ message, onClose }: DeletionSheetProps) {
   const session = useSession();
   const scopes = useLiveQuery(
-    services => (message ? listDeletionScopes(services, message) : []),
+    services =>
+      message ? services.messageDeletion.listDeletionScopes(message) : [],
     [message],
   );
   return (
@@ -61,8 +58,8 @@ export function DeletionSheet({ message, onClose }: DeletionSheetProps) {
                 onClose();
                 saveOrShowError(() =>
                   scope === 'everyone'
-                    ? deleteForEveryone(session, message)
-                    : session.composer.deleteForMe(message),
+                    ? session.messageDeletion.deleteForEveryone(message)
+                    : session.messageDeletion.deleteForMe(message),
                 );
               }}
             />

@@ -3,7 +3,6 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { deliveryText, describeDeliveryFailure } from '../../i18n/delivery';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import type { DeliveryStatus } from '../../services/messaging/receipts/delivery';
-import { canResendMessage } from '../../services/messaging/sending/resendMessage';
 import { spacing } from '../../theme';
 import { AppText, PressableScale } from '../../ui';
 import { DeliveryMark } from './DeliveryMark';
@@ -22,7 +21,7 @@ export function FailurePrompt({
   handlers,
 }: FailurePromptProps) {
   const isResendable = useLiveQuery(
-    session => canResendMessage(session, message),
+    session => session.resender.canResendMessage(message),
     [message],
   );
   const canResend = !status.failure && isResendable && handlers.canSend;

@@ -2,7 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Session } from '../../bootstrap/createSession';
+import type { ScreenSession } from '../../bootstrap/screenServices';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { getUnsentNote } from '../../hooks/useMessageFooter';
 import { useSession } from '../../hooks/useServices';
@@ -10,7 +10,6 @@ import { commonText } from '../../i18n/common';
 import { messageText } from '../../i18n/conversation';
 import { deliveryText } from '../../i18n/delivery';
 import type { MessageRef } from '../../services/messaging/model/types';
-import { resendMessage } from '../../services/messaging/sending/resendMessage';
 import { spacing } from '../../theme';
 import {
   ActionSheet,
@@ -27,7 +26,7 @@ interface FailureSheetProps {
   onClose: () => void;
 }
 
-function findFailedMessage(session: Session, messageRef: MessageRef) {
+function findFailedMessage(session: ScreenSession, messageRef: MessageRef) {
   const { timelineReader, delivery, outbox } = session;
   const message = timelineReader.getMessage(messageRef);
   const status = message && delivery.getDeliveryStatus(message);
@@ -79,7 +78,7 @@ export function FailureSheet({
         runWrite(() =>
           target.failure
             ? session.composer.retryMessage(target.message)
-            : resendMessage(session, target.message),
+            : session.resender.resendMessage(target.message),
         ),
     });
   }
@@ -91,7 +90,9 @@ export function FailureSheet({
       icon: Trash,
       isDestructive: true,
       onPress: () =>
-        runWrite(() => session.composer.discardFailedItems(target.message)),
+        runWrite(() =>
+          session.messageDeletion.discardFailedItems(target.message),
+        ),
     });
   }
 

@@ -2,13 +2,13 @@ import { type ComponentRef, useRef } from 'react';
 import { View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useSession } from '../../hooks/useServices';
 import { caseText } from '../../i18n/cases';
 import { messageText } from '../../i18n/conversation';
 import { reactionText } from '../../i18n/messageActions';
 import { nameText } from '../../i18n/names';
 import { getMessagePreview } from '../../i18n/previews';
 import { listWriteTimeNotes } from '../../i18n/writeTime';
-import { getPrimaryText } from '../../services/messaging/model/messageContent';
 import type { MessageRowData } from '../../services/messaging/timelineView/timelineRows';
 import { COMPACT_MAX_FONT_SCALE, createThemedStyles } from '../../theme';
 import { AppText, Avatar, useHaptics } from '../../ui';
@@ -20,6 +20,7 @@ import { MessageGestures } from './MessageGestures';
 import type { MessageHandlers } from './messageHandlers';
 import { useEntranceProgress } from './useEntranceProgress';
 import { useMenuActions } from './useMenuActions';
+import { WarningNote } from './WarningNote';
 
 const SENDER_INDENT = 34;
 const REACT_ACTION = { name: 'react', label: reactionText.react };
@@ -55,10 +56,11 @@ export function MessageRow({
     [conversationId, senderId],
   );
   const showsSender = isGroup && !isOutgoing;
+  const { payloads } = useSession();
   const { formatTime } = useDateFormatter();
   const label = messageText.formatMessageLabel(
     isOutgoing ? nameText.you : senderName,
-    getPrimaryText(message.content) || getMessagePreview(message),
+    payloads.getPrimaryText(message.content) || getMessagePreview(message),
     [
       ...('isStale' in message.content ? [caseText.staleConclusion] : []),
       formatTime(message.sentAt),
@@ -142,6 +144,9 @@ export function MessageRow({
               />
             </View>
             {message.urgency && <UrgencyStrip message={message} />}
+            {message.hasUnsupportedAction && (
+              <WarningNote text={messageText.unsupportedAction} />
+            )}
             {hasAnnotations(message) && (
               <MessageAnnotations message={message} handlers={handlers} />
             )}

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useSession } from '../../hooks/useServices';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { formatNameList } from '../../i18n/common';
 import { correctionText } from '../../i18n/messageActions';
@@ -9,7 +10,6 @@ import { groupReactions } from '../../services/features/reactions/reactions';
 import {
   getLatestRevision,
   getLatestRevisionTimes,
-  getPrimaryText,
 } from '../../services/messaging/model/messageContent';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { AppText, Card, SectionLabel } from '../../ui';
@@ -18,6 +18,7 @@ import { WarningNote } from './WarningNote';
 /** Every version of a corrected message with its reactions, newest first. */
 export function RevisionList({ message }: { message: MessageEntry }) {
   const { content, edit } = message;
+  const { payloads } = useSession();
   const { formatDateTime, formatTime } = useDateFormatter();
   const startOfTodayMs = useStartOfToday();
   const revisions = [
@@ -29,7 +30,7 @@ export function RevisionList({ message }: { message: MessageEntry }) {
           : correctionText.earlierVersion,
     })),
     {
-      text: getPrimaryText(content),
+      text: payloads.getPrimaryText(content),
       ...getLatestRevisionTimes(message),
       label: correctionText.currentVersion,
     },

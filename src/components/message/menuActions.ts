@@ -6,7 +6,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
-import type { Session } from '../../bootstrap/createSession';
+import type { ScreenSession } from '../../bootstrap/screenServices';
 import { saveOrShowError } from '../../hooks/errorToasts';
 import { messageText } from '../../i18n/conversation';
 import {
@@ -16,15 +16,13 @@ import {
 } from '../../i18n/messageActions';
 import { messageInfoText } from '../../i18n/messageInfo';
 import { listPinnedMessages } from '../../services/features/pinnedMessages/pinnedMessages';
-import { getPrimaryText } from '../../services/messaging/model/messageContent';
 import type { MessageEntry } from '../../services/messaging/model/types';
-import { listDeletionScopes } from '../../services/messaging/sending/messageDeletion';
 import { type IconComponent, showToast } from '../../ui';
 import type { MessageHandlers } from './messageHandlers';
 
 export interface MenuActionContext {
   readonly message: MessageEntry;
-  readonly session: Session;
+  readonly session: ScreenSession;
   readonly handlers: MessageHandlers;
 }
 
@@ -46,7 +44,7 @@ export function canActOnMessage({
 }: MenuActionContext): boolean {
   return (
     handlers.canSend &&
-    getPrimaryText(message.content) !== null &&
+    session.payloads.getPrimaryText(message.content) !== null &&
     !session.outbox.getItem(message)?.failure
   );
 }
@@ -103,10 +101,11 @@ export const MENU_ACTIONS: readonly MenuAction[] = [
     name: 'copy',
     label: messageText.copy,
     icon: Copy,
-    isAvailable: ({ message }) => !!getPrimaryText(message.content),
+    isAvailable: ({ message, session }) =>
+      !!session.payloads.getPrimaryText(message.content),
     runAction({ message, session }) {
       session.platform.clipboard.copyText(
-        getPrimaryText(message.content) ?? '',
+        session.payloads.getPrimaryText(message.content) ?? '',
       );
       showToast({ tone: 'success', text: messageText.copied });
     },
@@ -137,7 +136,7 @@ export const MENU_ACTIONS: readonly MenuAction[] = [
     icon: Trash,
     isDestructive: true,
     isAvailable: ({ message, session }) =>
-      listDeletionScopes(session, message).length > 0,
+      session.messageDeletion.listDeletionScopes(message).length > 0,
     runAction: ({ message, handlers }) =>
       handlers.openSheet('deletion', message),
   },

@@ -3,7 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { vaultText } from '../../i18n/photos';
-import { getPhotoKey } from '../../services/messaging/attachments/attachmentRef';
+import { getAttachmentKey } from '../../services/messaging/attachments/attachmentRef';
 import { EmptyState } from '../../ui';
 import { GRID_COLUMN_COUNT, GridCell, type PhotoSelection } from './GridCell';
 
@@ -28,7 +28,7 @@ export function ChatPhotoGrid({
     <FlashList
       data={photoRefs}
       numColumns={GRID_COLUMN_COUNT}
-      keyExtractor={getPhotoKey}
+      keyExtractor={getAttachmentKey}
       renderItem={({ item }) => (
         <GridCell photoRef={item} selection={selection} />
       )}

@@ -4,14 +4,14 @@ import { usePhotoJpeg } from '../../hooks/usePhotoJpeg';
 import { useSession } from '../../hooks/useServices';
 import { commonText } from '../../i18n/common';
 import { photoText, viewerText } from '../../i18n/photos';
-import type { PhotoRef } from '../../services/messaging/attachments/attachmentRef';
+import type { AttachmentRef } from '../../services/messaging/attachments/attachmentRef';
 import { EmptyState } from '../../ui';
 import { JpegImage } from './JpegImage';
 import { ProgressOverlay } from './ProgressOverlay';
 
 /** The decrypted photo, or the reason why it cannot be shown. Each photo needs its own `key`. */
-export function FullPhoto({ photoRef }: { photoRef: PhotoRef }) {
-  const { media } = useSession();
+export function FullPhoto({ photoRef }: { photoRef: AttachmentRef }) {
+  const { attachments } = useSession();
   const details = usePhotoDetails(photoRef);
   const { jpeg, status, downloadProgress } = usePhotoJpeg(photoRef, 'full');
   if (!details) {
@@ -24,7 +24,7 @@ export function FullPhoto({ photoRef }: { photoRef: PhotoRef }) {
         {...viewerText.errors[status]}
         action={{
           label: commonText.retry,
-          onPress: () => media.retryDownload(photoRef),
+          onPress: () => attachments.retryDownload(photoRef),
         }}
       />
     );

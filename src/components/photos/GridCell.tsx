@@ -3,7 +3,7 @@ import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { usePhotoDetails } from '../../hooks/usePhotoDetails';
 import { formatShortCaseLabel } from '../../i18n/caseLabel';
 import { photoText } from '../../i18n/photos';
-import type { PhotoRef } from '../../services/messaging/attachments/attachmentRef';
+import type { AttachmentRef } from '../../services/messaging/attachments/attachmentRef';
 import { COMPACT_MAX_FONT_SCALE, createThemedStyles } from '../../theme';
 import { AppText } from '../../ui';
 import { PhotoTile } from './PhotoTile';
@@ -11,12 +11,12 @@ import { PhotoTile } from './PhotoTile';
 export const GRID_COLUMN_COUNT = 3;
 
 export interface PhotoSelection {
-  isSelected(photoRef: PhotoRef): boolean;
-  togglePhoto(photoRef: PhotoRef): void;
+  isSelected(photoRef: AttachmentRef): boolean;
+  togglePhoto(photoRef: AttachmentRef): void;
 }
 
 interface GridCellProps {
-  photoRef: PhotoRef;
+  photoRef: AttachmentRef;
   /** Without it, a press opens the viewer. */
   selection?: PhotoSelection;
 }

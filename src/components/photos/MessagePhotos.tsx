@@ -1,9 +1,10 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { StyleSheet, View } from 'react-native';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { useSession } from '../../hooks/useServices';
 import { photoText } from '../../i18n/photos';
-import { listPhotoRefs } from '../../services/messaging/attachments/attachmentRef';
-import { getPhotos } from '../../services/messaging/model/messageContent';
+import { listPhotos } from '../../services/features/photos/photoDefinitions';
+import { listAttachmentRefs } from '../../services/messaging/attachments/attachmentRef';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { radii } from '../../theme';
 import { PhotoOverlay } from './PhotoOverlay';
@@ -14,8 +15,12 @@ const MAX_TILE_COUNT = 4;
 
 /** A square of up to four of a message's photos, as wide as its parent. It serves photo messages and case cards. */
 export function MessagePhotos({ message }: { message: MessageEntry }) {
+  const session = useSession();
   const navigation = useMainNavigation();
-  const photoRefs = listPhotoRefs(message, getPhotos(message.content));
+  const photoRefs = listAttachmentRefs(
+    message,
+    listPhotos(session, message.content),
+  );
   const tileCount = Math.min(photoRefs.length, MAX_TILE_COUNT);
   const hiddenCount = photoRefs.length - tileCount;
   if (tileCount === 0) {
@@ -30,7 +35,7 @@ export function MessagePhotos({ message }: { message: MessageEntry }) {
       <View style={styles.grid}>
         {photoRefs.slice(0, tileCount).map((photoRef, index) => (
           <View
-            key={photoRef.photoIndex}
+            key={photoRef.attachmentIndex}
             style={[
               styles.cell,
               tileCount === 1 && styles.fullCell,

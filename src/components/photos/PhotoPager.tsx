@@ -15,8 +15,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import {
-  getPhotoKey,
-  type PhotoRef,
+  getAttachmentKey,
+  type AttachmentRef,
 } from '../../services/messaging/attachments/attachmentRef';
 import { durationsMs, spacing } from '../../theme';
 import { InertView } from '../../ui';
@@ -35,9 +35,9 @@ const TIMING = {
 interface PhotoPagerProps {
   /** Changes by `step` after `onPage`. */
   pageIndex: number;
-  previousRef: PhotoRef | null;
-  photoRef: PhotoRef;
-  nextRef: PhotoRef | null;
+  previousRef: AttachmentRef | null;
+  photoRef: AttachmentRef;
+  nextRef: AttachmentRef | null;
   zoom: PhotoZoom;
   onPage: (step: 1 | -1) => void;
 }
@@ -111,7 +111,7 @@ export function PhotoPager({
             ref &&
             (ref === photoRef || zoom.viewSize.width > 0) && (
               <Page
-                key={getPhotoKey(ref)}
+                key={getAttachmentKey(ref)}
                 index={pageIndex + index - 1}
                 width={pageWidth}
                 scrollPosition={scrollPosition}

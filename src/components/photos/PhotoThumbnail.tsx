@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { usePhotoJpeg } from '../../hooks/usePhotoJpeg';
-import type { PhotoRef } from '../../services/messaging/attachments/attachmentRef';
+import type { AttachmentRef } from '../../services/messaging/attachments/attachmentRef';
 import { createThemedStyles } from '../../theme';
 import { JpegImage } from './JpegImage';
 
 interface PhotoThumbnailProps {
-  photoRef: PhotoRef;
+  photoRef: AttachmentRef;
   size: number;
 }
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { usePhotoJpeg } from '../../hooks/usePhotoJpeg';
 import { useSession } from '../../hooks/useServices';
 import { photoText } from '../../i18n/photos';
-import type { PhotoRef } from '../../services/messaging/attachments/attachmentRef';
+import type { AttachmentRef } from '../../services/messaging/attachments/attachmentRef';
 import { createThemedStyles, pressScales } from '../../theme';
 import { PressableScale, SelectionMark } from '../../ui';
 import { JpegImage } from './JpegImage';
@@ -12,7 +12,7 @@ import { PhotoOverlay } from './PhotoOverlay';
 import { ProgressOverlay } from './ProgressOverlay';
 
 interface PhotoTileProps {
-  photoRef: PhotoRef;
+  photoRef: AttachmentRef;
   label: string;
   /** When defined, the tile is a checkbox, which only a stored photo can check. */
   isSelected?: boolean;
@@ -27,7 +27,7 @@ export function PhotoTile({
   onPress,
 }: PhotoTileProps) {
   const styles = useStyles();
-  const { media } = useSession();
+  const { attachments } = useSession();
   const { jpeg, status, downloadProgress } = usePhotoJpeg(
     photoRef,
     'thumbnail',
@@ -43,7 +43,9 @@ export function PhotoTile({
       aria-busy={status === 'pending'}
       disabled={isSelected === false && status !== 'stored' && !hasFailed}
       pressedScale={pressScales.card}
-      onPress={() => (hasFailed ? media.retryDownload(photoRef) : onPress())}
+      onPress={() =>
+        hasFailed ? attachments.retryDownload(photoRef) : onPress()
+      }
       style={styles.tile}
     >
       <JpegImage jpeg={errorText ? null : jpeg} />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { getPhotoKey } from '../../services/messaging/attachments/attachmentRef';
+import { getAttachmentKey } from '../../services/messaging/attachments/attachmentRef';
 import { GRID_COLUMN_COUNT, GridCell, type PhotoSelection } from './GridCell';
 
 interface RecentPhotosProps {
@@ -22,7 +22,7 @@ export function RecentPhotos({
   return (
     <View style={styles.grid}>
       {photoRefs.map(photoRef => (
-        <View key={getPhotoKey(photoRef)} style={styles.column}>
+        <View key={getAttachmentKey(photoRef)} style={styles.column}>
           <GridCell photoRef={photoRef} selection={selection} />
         </View>
       ))}

@@ -1,18 +1,19 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useSession } from '../../hooks/useServices';
 import { photoText } from '../../i18n/photos';
 import type { MessageRef } from '../../services/messaging/model/types';
-import { isAwaitingUpload } from '../../services/messaging/outbox/outbox';
 import { PhotoOverlay } from './PhotoOverlay';
 import { ProgressOverlay } from './ProgressOverlay';
 
 /** The state of a photo message that is still in the outbox. */
 export function UploadOverlay({ messageRef }: { messageRef: MessageRef }) {
+  const { isAwaitingUpload } = useSession().outbox;
   const { item, progress } = useLiveQuery(
-    ({ outbox, media }) => ({
+    ({ outbox, attachments }) => ({
       item: outbox.getItem(messageRef),
-      progress: media.getUploadProgress(messageRef),
+      progress: attachments.getUploadProgress(messageRef),
     }),
     [messageRef],
   );

@@ -4,9 +4,9 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { vaultText } from '../../i18n/photos';
 import { setListMembership } from '../../services/infrastructure/runtime/lists';
 import {
-  getPhotoKey,
-  parsePhotoKey,
-  type PhotoRef,
+  getAttachmentKey,
+  parseAttachmentKey,
+  type AttachmentRef,
 } from '../../services/messaging/attachments/attachmentRef';
 import { spacing } from '../../theme';
 import { Button, showToast } from '../../ui';
@@ -17,7 +17,7 @@ import { VaultList } from './VaultList';
 
 interface VaultPickerProps {
   maxCount: number;
-  onSelect: (photoRefs: readonly PhotoRef[]) => void;
+  onSelect: (photoRefs: readonly AttachmentRef[]) => void;
   onClose: () => void;
 }
 
@@ -30,11 +30,11 @@ export function VaultPicker({ maxCount, onSelect, onClose }: VaultPickerProps) {
   );
 
   const selection: PhotoSelection = {
-    isSelected: photoRef => selectedKeys.includes(getPhotoKey(photoRef)),
+    isSelected: photoRef => selectedKeys.includes(getAttachmentKey(photoRef)),
     togglePhoto(photoRef) {
       const photoKeys = setListMembership(
         selectedKeys,
-        getPhotoKey(photoRef),
+        getAttachmentKey(photoRef),
         !selection.isSelected(photoRef),
       );
       if (photoKeys.length > maxCount) {
@@ -62,7 +62,7 @@ export function VaultPicker({ maxCount, onSelect, onClose }: VaultPickerProps) {
       <Button
         label={vaultText.formatAddSelection(selectedKeys.length)}
         isDisabled={selectedKeys.length === 0}
-        onPress={() => onSelect(selectedKeys.map(parsePhotoKey))}
+        onPress={() => onSelect(selectedKeys.map(parseAttachmentKey))}
         style={styles.submit}
       />
     </>

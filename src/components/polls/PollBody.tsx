@@ -1,4 +1,4 @@
-import type { Poll } from '@wardline/protocol';
+import type { Poll } from '@wardline/protocol/payloads/polls';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { saveOrShowError } from '../../hooks/errorToasts';

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import type { Session } from '../../bootstrap/createSession';
+import type { ScreenSession } from '../../bootstrap/screenServices';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useSession } from '../../hooks/useServices';
 import { formatCaseLabel } from '../../i18n/caseLabel';
 import { nameText } from '../../i18n/names';
 import { findCaseName } from '../../services/features/cases/caseName';
-import { getSearchableText } from '../../services/features/search/textMatching';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { createThemedStyles } from '../../theme';
 import { AppText, Avatar, Pressable } from '../../ui';
@@ -53,7 +53,7 @@ export const ChatResultRow = memo(function ChatResultRow({
 });
 
 function describeSource(
-  session: Session,
+  session: ScreenSession,
   message: MessageEntry,
   showsChat: boolean,
 ) {
@@ -87,6 +87,7 @@ export const MessageResultRow = memo(function MessageResultRow({
     session => describeSource(session, result, showsChat),
     [result, showsChat],
   );
+  const { payloads } = useSession();
   return (
     <Pressable
       role="button"
@@ -125,7 +126,7 @@ export const MessageResultRow = memo(function MessageResultRow({
           </AppText>
         )}
         <HighlightedText
-          text={getSearchableText(result.content)}
+          text={payloads.getSearchText(result.content)}
           terms={terms}
           variant="secondary"
           tone="secondary"

@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native';
 import type { MessageSearchState } from '../../hooks/useMessageSearch';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { searchText } from '../../i18n/search';
+import { getMessageKey } from '../../services/messaging/model/refs';
 import type { MessageEntry } from '../../services/messaging/model/types';
-import { getMessageKey } from '../../services/messaging/timeline/timelineStore';
 import { spacing } from '../../theme';
 import {
   AppText,

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { saveOrShowError } from '../../hooks/errorToasts';
-import { useCanWrite } from '../../hooks/useCanWrite';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { commonText } from '../../i18n/common';
 import { urgencyText } from '../../i18n/urgency';
@@ -8,14 +8,17 @@ import type { MessageEntry } from '../../services/messaging/model/types';
 import { Button, showToast, useHaptics } from '../../ui';
 
 export function AcknowledgeButton({ message }: { message: MessageEntry }) {
-  const { urgency, socket } = useSession();
+  const { urgency, connection } = useSession();
   const haptics = useHaptics();
-  const canWrite = useCanWrite(message.conversationId);
+  const canSend = useLiveQuery(
+    () => urgency.canSendAcknowledgement(message),
+    [urgency, message],
+  );
 
   function acknowledgeMessage(): void {
     urgency.acknowledgeMessage(message);
     haptics.triggerFeedback('success');
-    if (canWrite && !socket.isConnected()) {
+    if (canSend && !connection.isConnected()) {
       showToast({ tone: 'warning', text: urgencyText.acknowledgedOffline });
     }
   }
@@ -25,7 +28,7 @@ export function AcknowledgeButton({ message }: { message: MessageEntry }) {
       variant="inverted"
       size="small"
       icon={Check}
-      label={canWrite ? urgencyText.acknowledge : commonText.dismiss}
+      label={canSend ? urgencyText.acknowledge : commonText.dismiss}
       onPress={() => saveOrShowError(acknowledgeMessage)}
     />
   );

@@ -6,7 +6,6 @@ import {
   comparePeople,
   getPerson,
 } from '../../services/features/groups/groupMembers';
-import { listAcknowledgements } from '../../services/features/urgency/acknowledgements';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { RecipientSections } from '../people/RecipientSections';
 import { CallButton } from './CallButton';
@@ -19,7 +18,8 @@ export function AcknowledgementList({ message }: { message: MessageEntry }) {
   const startOfTodayMs = useStartOfToday();
   const recipients = useLiveQuery(
     session =>
-      listAcknowledgements(session, message)
+      session.urgency
+        .listAcknowledgements(message)
         .map(recipient => ({
           ...getPerson(session, recipient.userId),
           ...recipient,

@@ -3,8 +3,8 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { senderAlertText } from '../../i18n/urgency';
 import { getLatestRevision } from '../../services/messaging/model/messageContent';
+import { getMessageKey } from '../../services/messaging/model/refs';
 import type { TimelineRef } from '../../services/messaging/model/types';
-import { getMessageKey } from '../../services/messaging/timeline/timelineStore';
 import { useHaptics } from '../../ui';
 import { ToastPill } from '../../ui/ToastPill';
 

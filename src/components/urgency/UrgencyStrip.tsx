@@ -9,7 +9,6 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
 import { urgencyText } from '../../i18n/urgency';
-import { listAcknowledgements } from '../../services/features/urgency/acknowledgements';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { sizes, spacing, useTheme } from '../../theme';
 import { PressableScale, StatusPill } from '../../ui';
@@ -24,7 +23,7 @@ function SenderStatus({ message }: UrgencyStripProps) {
   const { colors } = useTheme();
   const navigation = useMainNavigation();
   const recipientCount = useLiveQuery(
-    session => listAcknowledgements(session, message).length,
+    session => session.urgency.listAcknowledgements(message).length,
     [message],
   );
   const acknowledgedCount = Object.keys(

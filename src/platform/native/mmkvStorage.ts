@@ -1,4 +1,9 @@
-import { createMMKV, deleteMMKV, type MMKV } from 'react-native-mmkv';
+import {
+  createMMKV,
+  deleteMMKV,
+  existsMMKV,
+  type MMKV,
+} from 'react-native-mmkv';
 import type { KeyValueStorage } from '../storage';
 import { toArrayBuffer } from './toArrayBuffer';
 
@@ -76,6 +81,8 @@ export const mmkvStorage: KeyValueStorage = {
       compactFile: () => compactInstance(instance),
     };
   },
+
+  hasStore: storeId => existsMMKV(storeId),
 
   deleteStore(storeId) {
     const instance = instances.get(storeId);

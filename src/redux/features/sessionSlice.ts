@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 /** `replaced`: the number has registered on another phone, so this one is read-only. */
 export type SessionPhase =
   | 'starting'
+  | 'migrating'
   | 'startFailed'
   | 'signedOut'
   | 'profileSetup'
@@ -23,6 +24,8 @@ export interface SessionState {
   readonly phase: SessionPhase;
   /** Why this process has just deleted the local data. */
   readonly wipeReason?: WipeReason;
+  /** From 0 to 1, in the `migrating` phase. */
+  readonly migrationProgress?: number;
 }
 
 export const sessionSlice = createSlice({

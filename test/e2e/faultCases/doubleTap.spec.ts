@@ -1,5 +1,5 @@
 import type { Locator } from '@playwright/test';
-import { getMainTimeline } from '../../../src/services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../../../src/services/messaging/model/refs';
 import { createGroup, expect, waitForStableScreen } from '../support';
 import { getField, getVisibleElement } from '../support/commonSteps';
 import { openChat } from '../support/conversationSteps';

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@wardline/protocol';
 import { queueCase } from '../../../dev/headless/clinical';
 import { createEcgJpeg } from '../../../dev/headless/photos';
-import { getMainTimeline } from '../../../src/services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../../../src/services/messaging/model/refs';
 import { createGroup, expect, expectAccessible } from '../support';
 import { openThread, sendUrgentText } from '../support/clinicalSteps';
 import {

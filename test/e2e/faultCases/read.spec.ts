@@ -23,7 +23,7 @@ function appendUnreadMessages({ alice, bob, conversationId }, messageCount) {
         sentAt: Date.now(),
         position: null,
       };
-      timelines.appendMessage({
+      timelines.addMessage({
         ...createMessageEntry(origin, {
           kind: 'text',
           text: `Update ${index}`,

@@ -121,7 +121,7 @@ export function appendHistory(
     messages.map(({ senderId, content }, index) => {
       const messageId = randomUUID();
       const sentAt = Date.now() - (messages.length - index) * MINUTE_MS;
-      timelines.appendMessage(
+      timelines.addMessage(
         createMessageEntry(
           { conversationId, messageId, senderId, sentAt, position: null },
           content,

@@ -1,7 +1,6 @@
 import { queueCase } from '../../../dev/headless/clinical';
 import { getChatRowContent } from '../../../src/components/chats/getChatRowContent';
 import { getCaseView } from '../../../src/services/features/cases/caseView';
-import { resendMessage } from '../../../src/services/messaging/sending/resendMessage';
 import {
   expectCaseViews,
   reopenCase,
@@ -171,7 +170,7 @@ test('a copy of a stale or replaced conclusion does not become the conclusion', 
   await ward.reconnectBob();
   for (const message of bob.listMessages(conversationId, ref.caseId)) {
     if (message.senderId === bob.userId) {
-      await resendMessage(bob.session, message);
+      await bob.session.resender.resendMessage(message);
     }
   }
   expect(getCaseView(bob.session, ref).conclusion.text).toBe('Admit');

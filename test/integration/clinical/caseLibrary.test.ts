@@ -68,7 +68,10 @@ test('the library opens on a bounded number of cases, which an old case rejoins 
   );
 
   for (const { conversationId, caseId } of recentEntries) {
-    device.session.composer.deleteForMe({ conversationId, messageId: caseId });
+    device.session.messageDeletion.deleteForMe({
+      conversationId,
+      messageId: caseId,
+    });
   }
   expect(listRecentLibraryEntries(device.session)).toHaveLength(5);
 });

@@ -231,7 +231,7 @@ test('a later member sees which case a reply belongs to, and gets the card when 
   });
   const { messageId } = getCaseView(dana.session, ref).card;
   expect(
-    await waitForPhoto(dana, { conversationId, messageId, photoIndex: 0 }),
+    await waitForPhoto(dana, { conversationId, messageId, attachmentIndex: 0 }),
   ).not.toBeNull();
   expect(
     members.map(device => listLibraryEntries(device.session).length),
@@ -329,7 +329,7 @@ test('a second opinion starts without the patient reference, and counts missing 
   bob.session.media.deletePhoto({
     conversationId,
     messageId: ref.caseId,
-    photoIndex: 0,
+    attachmentIndex: 0,
   });
   expect(await prepareSecondOpinion(bob.session, ref)).toMatchObject({
     photoDrafts: [],

@@ -101,7 +101,7 @@ test('replies that this device hides are counted, and a quote of corrected text 
   await syncOnlineMembers();
   expect(getSummary(alice, ref)).not.toContain('Incomplete');
 
-  alice.session.composer.deleteForMe({ conversationId, messageId });
+  alice.session.messageDeletion.deleteForMe({ conversationId, messageId });
   await alice.session.contacts.setBlocked(carol.userId, true);
   const summary = getSummary(alice, ref);
   expect(summary).toContain('Incomplete: 2 messages left out');

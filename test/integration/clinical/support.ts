@@ -7,7 +7,7 @@ import {
 import { formatCaseSummary } from '../../../src/i18n/caseSummary';
 import { buildCaseSummary } from '../../../src/services/features/cases/caseSummary';
 import { getCaseView } from '../../../src/services/features/cases/caseView';
-import { getMainTimeline } from '../../../src/services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../../../src/services/messaging/model/refs';
 import { setUpTestDevices } from '../../support/testDevices';
 
 export const resolveCase = (device, ref, text = 'DVT confirmed') =>

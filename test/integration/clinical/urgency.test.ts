@@ -134,7 +134,7 @@ test('only an admin limits urgent messages, and a sender whose message lost its 
   const restriction = { kind: 'restrict_urgency', isUrgencyRestricted: true };
   carol.session.composer.sendAction(conversationId, restriction);
   await syncOnlineMembers();
-  expect(bob.session.composer.canSendUrgent(conversationId)).toBe(true);
+  expect(bob.session.urgency.canSendUrgent(conversationId)).toBe(true);
 
   bob.setOnline(false);
   queueUrgent(bob, conversationId, 'From a member');
@@ -204,7 +204,7 @@ test('a discarded or deleted urgent message leaves no alert or banner', async ()
   const { alice, bob, conversationId } = await createPair();
   alice.setOnline(false);
   const discardedRef = queueUrgent(alice, conversationId);
-  alice.session.composer.deleteForMe(discardedRef);
+  alice.session.messageDeletion.deleteForMe(discardedRef);
   expect(await dumpDecryptedRecords(alice.disk.exportSnapshot())).not.toContain(
     discardedRef.messageId,
   );

@@ -71,7 +71,13 @@ test.each([
     ({ chain }) => ({ position: { ...chain, length: chain.length + 1 } }),
   ],
   ['an event of another conversation', () => ({ signedId: randomUUID() })],
-  ['an unknown action', () => ({ action: { type: 'merge_groups' } })],
+  [
+    'an unknown action',
+    () => ({
+      action: { type: 'merge_groups' },
+      expectedFault: 'unsupported_event',
+    }),
+  ],
 ])('a device stops sending after %s', async (_name, getOverrides) => {
   const trio = await createTrio();
   const { alice, bob, conversationId } = trio;
@@ -81,6 +87,7 @@ test.each([
     position = chain,
     author = alice.session.identity,
     action = buildInsertion(),
+    expectedFault = 'invalid_chain',
   } = getOverrides({ ...trio, chain });
   await injectEvent(bob, conversationId, {
     type: 'member_changed',
@@ -88,7 +95,7 @@ test.each([
   });
   expect(getChain(bob, conversationId)).toEqual(chain);
   expect(bob.session.composer.getSendRestriction(conversationId)).toBe(
-    'invalid_chain',
+    expectedFault,
   );
 
   const messageId = bob.queueText(conversationId, 'held');

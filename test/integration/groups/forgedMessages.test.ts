@@ -13,8 +13,8 @@ const { createTrio } = setUpGroupTests();
 
 /** Encrypts with the current key of `author`, who signs it, and names `senderId` as the sender. */
 function buildMessageEvent(author, conversationId, senderId = author.userId) {
-  const { crypto, identity, conversations } = author.session;
-  const epochKey = conversations.epochKeys.get(conversationId);
+  const { crypto, identity, epochKeys } = author.session;
+  const epochKey = epochKeys.get(conversationId);
   const header = {
     conversationId,
     epoch: epochKey.epoch,
@@ -74,7 +74,7 @@ test('a replayed message shows once, and does not return after its deletion', as
   await injectEvent(bob, conversationId, event);
   await injectEvent(bob, conversationId, event);
   expect(bob.listTexts(conversationId)).toEqual(['Give 10 units']);
-  bob.session.composer.deleteForMe(event);
+  bob.session.messageDeletion.deleteForMe(event);
   await injectEvent(bob, conversationId, event);
   expect(bob.listTexts(conversationId)).not.toContain('Give 10 units');
 });

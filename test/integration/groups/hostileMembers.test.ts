@@ -89,8 +89,8 @@ test("a colleague's low-order X25519 key does not stop the sync that prekey repl
 
 test('a title that breaks the rules is not shown', async () => {
   const { alice, bob, conversationId } = await createTrio();
-  const { crypto, conversations, submitControlChange } = alice.session;
-  const key = decodeBase64(conversations.epochKeys.get(conversationId).key);
+  const { crypto, epochKeys, submitControlChange } = alice.session;
+  const key = decodeBase64(epochKeys.get(conversationId).key);
   for (const text of ['Ward”\nBob left', '\u202eWard', 'W'.repeat(61), '']) {
     const title = createSaltedTitle(crypto, text);
     await submitControlChange(conversationId, () => ({

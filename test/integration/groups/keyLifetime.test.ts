@@ -73,7 +73,7 @@ test("the prekey is published again when the server's copy differs", async () =>
 
 test('a send rotates an epoch older than 7 days, and every device deletes the old key', async () => {
   const { alice, bob, conversationId } = await createTrio();
-  const oldKey = alice.session.conversations.epochKeys.get(conversationId).key;
+  const oldKey = alice.session.epochKeys.get(conversationId).key;
   expect(await dumpDecryptedRecords(alice.disk.exportSnapshot())).toContain(
     oldKey,
   );

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { decodeUtf8, encodeUtf8 } from '@wardline/protocol';
 import { createGroup } from '../../../dev/headless/scenarios';
-import { getMainTimeline } from '../../../src/services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../../../src/services/messaging/model/refs';
 import { generatePhone } from '../../support/apiAccount';
 import { createFrameInterceptor } from '../../support/frameInterceptor';
 import { setUpTestDevices } from '../../support/testDevices';
@@ -62,8 +62,7 @@ export function listChatIds(device) {
 
 export function waitForEpoch(device, conversationId, epoch) {
   return device.waitUntil(
-    ({ conversations }) =>
-      conversations.epochKeys.get(conversationId)?.epoch >= epoch,
+    ({ epochKeys }) => epochKeys.get(conversationId)?.epoch >= epoch,
   );
 }
 

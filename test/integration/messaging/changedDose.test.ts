@@ -8,7 +8,7 @@ import {
   groupReactions,
   toggleReaction,
 } from '../../../src/services/features/reactions/reactions';
-import { getMainTimeline } from '../../../src/services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../../../src/services/messaging/model/refs';
 import { setUpTestDevices } from '../../support/testDevices';
 import { createActionSender, dumpRecords, getUnreadCount } from './support';
 
@@ -60,7 +60,7 @@ test('a correction reaches a reader who deleted the original, and restores neith
   const reply = await bob.sendText(groupId, 'Agreed', {
     quote: { messageId, revision: 0 },
   });
-  bob.session.composer.deleteForMe(getMessage(bob));
+  bob.session.messageDeletion.deleteForMe(getMessage(bob));
   await sendCorrection('Give 5 mg');
   await syncDevices(groupId, [bob]);
   expect(bob.listTexts(groupId)).toEqual(['Agreed', 'Give 5 mg']);
@@ -75,7 +75,7 @@ test('a correction reaches a reader who deleted the original, and restores neith
 test('a correction does not restore a message that was also deleted for everyone', async () => {
   const { alice, bob, groupId, messageId, ...chat } =
     await createPrescription();
-  bob.session.composer.deleteForMe(chat.getMessage(bob));
+  bob.session.messageDeletion.deleteForMe(chat.getMessage(bob));
   await chat.sendAction(alice, { kind: 'delete', targetMessageId: messageId });
   await chat.sendCorrection('Give 5 mg');
   await syncDevices(groupId, [bob]);

@@ -1,10 +1,6 @@
 import { sendPhotos, waitForPhoto } from '../../../dev/headless/photos';
 import { createGroup, syncDevices } from '../../../dev/headless/scenarios';
-import {
-  deleteChat,
-  isChatDeletable,
-} from '../../../src/services/features/chatDeletion/chatDeletion';
-import { getMainTimeline } from '../../../src/services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../../../src/services/messaging/model/refs';
 import { setUpTestDevices } from '../../support/testDevices';
 import { waitForFileCount } from '../photos/support';
 import {
@@ -31,7 +27,7 @@ test('deleting a chat erases its text, cases, draft and photos from this device 
   drafts.updateDraft(timeline, { text: 'Okafor: draft' });
   chatList.clearUnreadBadge(conversationId);
 
-  expect(await deleteChat(bob.session, conversationId)).toBeNull();
+  expect(await bob.session.chatDeletion.deleteChat(conversationId)).toBeNull();
   expect(listChatIds(bob)).toEqual([]);
   expect(await dumpRecords(bob)).not.toContain('Okafor:');
   await waitForFileCount(bob, 0);
@@ -54,6 +50,37 @@ test('deleting a chat erases its text, cases, draft and photos from this device 
   ).toMatchObject([{ kind: 'deleted', caseId }, { text: '5 mg' }]);
 });
 
+test('deleting a chat frees most of its bytes, and keeps no sender or time of a message', async () => {
+  const { alice, bob, conversationId } = await createPair();
+  const countStoredBytes = () =>
+    bob.disk
+      .listEntries()
+      .reduce((sum, { key, value }) => sum + key.length + value.length, 0);
+
+  const initialByteCount = countStoredBytes();
+
+  const { sentAt } = await alice.sendText(
+    conversationId,
+    'Bed 0: cultures are back, please review the antibiotics',
+  );
+  for (let index = 1; index < 100; index++) {
+    alice.queueText(
+      conversationId,
+      `Bed ${index}: cultures are back, please review the antibiotics`,
+    );
+  }
+  await syncDevices(conversationId, [alice, bob]);
+  bob.readTimeline(conversationId);
+  const historyByteCount = countStoredBytes() - initialByteCount;
+
+  await bob.session.chatDeletion.deleteChat(conversationId);
+  expect(
+    (countStoredBytes() - initialByteCount) / historyByteCount,
+  ).toBeLessThan(0.25);
+  expect(await dumpRecords(bob)).not.toContain('senderId');
+  expect(await dumpRecords(bob)).not.toContain(`"sentAt":${sentAt}`);
+});
+
 test('a chat with an unread, unacknowledged or unsent message is not deleted', async () => {
   const { alice, bob, conversationId } = await createPair();
   const { session } = bob;
@@ -61,13 +88,15 @@ test('a chat with an unread, unacknowledged or unsent message is not deleted', a
     isUrgent: true,
   });
   const message = await bob.waitForMessage(conversationId, messageId);
-  expect(await deleteChat(session, conversationId)).toBe('unread');
+  expect(await session.chatDeletion.deleteChat(conversationId)).toBe('unread');
   session.chatList.clearUnreadBadge(conversationId);
-  expect(await deleteChat(session, conversationId)).toBe('unacknowledged');
+  expect(await session.chatDeletion.deleteChat(conversationId)).toBe(
+    'unacknowledged',
+  );
   bob.setOnline(false);
   session.urgency.acknowledgeMessage(message);
   session.composer.sendText(getMainTimeline(conversationId), 'On my way');
-  expect(await deleteChat(session, conversationId)).toBe('unsent');
+  expect(await session.chatDeletion.deleteChat(conversationId)).toBe('unsent');
   expect(bob.listTexts(conversationId)).toEqual(['Come now', 'On my way']);
 });
 
@@ -75,10 +104,10 @@ test('a group is deletable only after leaving it, and its notices do not keep it
   const { alice, bob } = await createPair();
   const groupId = await createGroup(alice, 'Ward 7', [bob]);
   await bob.sendText(groupId, 'Last shift');
-  expect(isChatDeletable(bob.session, groupId)).toBe(false);
+  expect(bob.session.chatDeletion.isChatDeletable(groupId)).toBe(false);
   await bob.session.groups.leaveGroup(groupId);
-  await bob.waitUntil(session => isChatDeletable(session, groupId));
+  await bob.waitUntil(session => session.chatDeletion.isChatDeletable(groupId));
 
-  expect(await deleteChat(bob.session, groupId)).toBeNull();
+  expect(await bob.session.chatDeletion.deleteChat(groupId)).toBeNull();
   expect(listChatIds(bob)).toEqual([]);
 });

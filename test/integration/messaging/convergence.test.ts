@@ -10,7 +10,7 @@ import {
   createMemoryDisk,
   type StorageSnapshot,
 } from '../../../dev/standIns/memoryDisk';
-import { getMainTimeline } from '../../../src/services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../../../src/services/messaging/model/refs';
 import { createFrameInterceptor } from '../../support/frameInterceptor';
 import { setUpTestDevices } from '../../support/testDevices';
 import { queueCase } from './support';

@@ -5,10 +5,6 @@ import {
 } from '../../../dev/headless/photos';
 import { createGroup, syncDevices } from '../../../dev/headless/scenarios';
 import { NOTES_CONVERSATION_ID } from '../../../src/services/messaging/conversations/conversationStore';
-import {
-  deleteForEveryone,
-  listDeletionScopes,
-} from '../../../src/services/messaging/sending/messageDeletion';
 import { createFrameInterceptor } from '../../support/frameInterceptor';
 import { setUpTestDevices } from '../../support/testDevices';
 import { CASE_CONTENT, waitForFileCount } from '../photos/support';
@@ -47,7 +43,7 @@ test.each(['everyone', 'device'])(
     const photoRef = await sendPhotos(alice, conversationId, {
       caption: 'Okafor: caption',
     });
-    const { contentKey, preview } = media.getAttachment(photoRef)!;
+    const { contentKey, preview } = media.getPhoto(photoRef)!;
     const pollId = composer.sendContent(timeline, {
       kind: 'poll',
       question: 'Okafor: poll',
@@ -72,7 +68,7 @@ test.each(['everyone', 'device'])(
     await waitForPhoto(bob, {
       conversationId,
       messageId: caseId,
-      photoIndex: 0,
+      attachmentIndex: 0,
     });
     bob.session.composer.sendText({ conversationId, caseId }, 'Thread reply');
     await syncDevices(conversationId, devices);
@@ -80,9 +76,9 @@ test.each(['everyone', 'device'])(
     for (const targetId of [messageId, photoRef.messageId, pollId, caseId]) {
       const ref = { conversationId, messageId: targetId };
       if (scope === 'everyone') {
-        deleteForEveryone(alice.session, ref);
+        alice.session.messageDeletion.deleteForEveryone(ref);
       } else {
-        bob.session.composer.deleteForMe(ref);
+        bob.session.messageDeletion.deleteForMe(ref);
       }
     }
     await syncDevices(conversationId, devices);
@@ -122,17 +118,17 @@ test('a deletion for everyone erases this device’s copy while it is still queu
   await waitForPhoto(bob, photoRef);
   await syncDevices(conversationId, [alice]);
   alice.setOnline(false);
-  deleteForEveryone(alice.session, photoRef);
+  alice.session.messageDeletion.deleteForEveryone(photoRef);
   expect(await dumpRecords(alice)).not.toContain('Okafor:');
   await waitForFileCount(alice, 0);
 
   // Others still have the message, so a discarded deletion must not leave "Message deleted".
-  const { outbox, composer } = alice.session;
+  const { outbox, messageDeletion } = alice.session;
   outbox.updateItem(outbox.listItems(conversationId)[0]!, {
     failure: 'not_member',
   });
   expect(alice.listTexts(conversationId)).toEqual(['[deleted]']);
-  composer.discardFailedItems(photoRef);
+  messageDeletion.discardFailedItems(photoRef);
   expect(alice.listTexts(conversationId)).toEqual([]);
 });
 
@@ -141,7 +137,10 @@ test('a message that is deleted before it is sent never reaches the recipient', 
   bob.platform.keyValueStorage.retainStaleEntries();
   alice.setOnline(false);
   const messageId = alice.queueText(conversationId, 'Wrong chat');
-  deleteForEveryone(alice.session, { conversationId, messageId });
+  alice.session.messageDeletion.deleteForEveryone({
+    conversationId,
+    messageId,
+  });
   alice.setOnline(true);
   await syncDevices(conversationId, [alice, bob]);
   expect(bob.listTexts(conversationId)).toEqual([]);
@@ -160,7 +159,10 @@ test('a queued message that the server has stored without confirming is deleted 
   const messageId = alice.queueText(conversationId, 'Wrong chat');
   await bob.waitForMessage(conversationId, messageId);
   alice.setOnline(false);
-  deleteForEveryone(alice.session, { conversationId, messageId });
+  alice.session.messageDeletion.deleteForEveryone({
+    conversationId,
+    messageId,
+  });
   interceptor.mapServerFrame = frame => frame;
   alice.setOnline(true);
   await syncDevices(conversationId, [alice, bob]);
@@ -183,7 +185,9 @@ test('a failed correction goes with its message, and so does the chat’s failur
     text: 'Okafor: second',
   });
   expect(
-    listDeletionScopes(bob.session, bob.listMessages(groupId)[0]!),
+    bob.session.messageDeletion.listDeletionScopes(
+      bob.listMessages(groupId)[0]!,
+    ),
   ).toEqual(['everyone']);
   await createActionSender(groupId, [alice])(alice, {
     kind: 'delete',
@@ -200,12 +204,15 @@ test('a failed correction goes with its message, and so does the chat’s failur
 
 test('a compaction that is due survives a restart', async () => {
   const { alice, conversationId } = await createPair();
-  alice.session.composer.deleteForMe(
+  alice.session.messageDeletion.deleteForMe(
     await alice.sendText(conversationId, 'Note'),
   );
   await alice.restartApp();
   await waitForCompaction(alice);
-  expect(alice.platform.keyValueStorage.getCompactionCount()).toBe(1);
+  expect(alice.platform.keyValueStorage.compactedStoreIds).toEqual([
+    expect.stringMatching(/^content-/),
+    'main',
+  ]);
 });
 
 test('notes are written, corrected and deleted without any frame', async () => {
@@ -213,7 +220,7 @@ test('notes are written, corrected and deleted without any frame', async () => {
   const { alice } = await createPair({
     overridePlatform: interceptor.overridePlatform,
   });
-  const { composer } = alice.session;
+  const { composer, messageDeletion } = alice.session;
   const note = await alice.sendText(NOTES_CONVERSATION_ID, 'Okafor: first');
   composer.sendAction(NOTES_CONVERSATION_ID, {
     kind: 'edit',
@@ -221,8 +228,10 @@ test('notes are written, corrected and deleted without any frame', async () => {
     text: 'Okafor: second',
   });
   expect(alice.listTexts(NOTES_CONVERSATION_ID)).toEqual(['Okafor: second']);
-  expect(listDeletionScopes(alice.session, note)).toEqual(['device']);
-  composer.deleteForMe(note);
+  expect(alice.session.messageDeletion.listDeletionScopes(note)).toEqual([
+    'device',
+  ]);
+  messageDeletion.deleteForMe(note);
   expect(await dumpRecords(alice)).not.toContain('Okafor:');
   expect(
     interceptor.clientFrames.filter(frame => frame.type === 'send'),

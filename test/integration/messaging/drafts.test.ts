@@ -1,6 +1,5 @@
 import { syncDevices } from '../../../dev/headless/scenarios';
-import { deleteChat } from '../../../src/services/features/chatDeletion/chatDeletion';
-import { getMainTimeline } from '../../../src/services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../../../src/services/messaging/model/refs';
 import { dumpDecryptedRecords } from '../../support/storageDumps';
 import { setUpTestDevices } from '../../support/testDevices';
 import { waitUntil } from '../../support/waitUntil';
@@ -48,7 +47,7 @@ test('a draft is erased with its source message, also after a restart', async ()
   alice.session.formDrafts.setFormDraft(ref, draft);
   await alice.restartApp();
   expect(alice.session.formDrafts.getFormDraft(ref)).toEqual(draft);
-  alice.session.composer.deleteForMe(message);
+  alice.session.messageDeletion.deleteForMe(message);
   expect(await dumpRecords(alice)).not.toContain('Okafor');
 });
 
@@ -65,7 +64,7 @@ test('deleting a conversation erases its form drafts and their files', async () 
   expect(listChatIds(alice)).toEqual([conversationId]);
   expect(await alice.platform.fileStorage.listFileNames()).toHaveLength(1);
 
-  await deleteChat(alice.session, conversationId);
+  await alice.session.chatDeletion.deleteChat(conversationId);
   expect(listChatIds(alice)).toEqual([]);
   expect(await dumpRecords(alice)).not.toContain('Okafor');
   await waitForNoFiles(alice);

@@ -1,4 +1,3 @@
-import { deleteForEveryone } from '../../../src/services/messaging/sending/messageDeletion';
 import { setUpClinicalTests } from '../clinical/support';
 import { getUnreadCount } from './support';
 
@@ -151,7 +150,7 @@ test('the refused deletion of a message that was never sent leaves no failure', 
   const { alice, bob, conversationId, timeline } = await createWard();
   bob.setOnline(false);
   const messageId = bob.queueText(conversationId, 'wrong chat');
-  deleteForEveryone(bob.session, { conversationId, messageId });
+  bob.session.messageDeletion.deleteForEveryone({ conversationId, messageId });
   await alice.session.groups.closeGroup(conversationId);
   bob.setOnline(true);
   await bob.syncConversation(conversationId);
@@ -166,7 +165,7 @@ test('deleting a message whose frame is in flight reports that it was sent', asy
   // Runs before the event is applied, so the message is still in the outbox.
   const removeListener = bob.session.socket.onFrame(['message'], event => {
     removeListener();
-    deleteForEveryone(bob.session, event);
+    bob.session.messageDeletion.deleteForEveryone(event);
   });
   bob.queueText(conversationId, 'wrong chat');
   await syncOnlineMembers();

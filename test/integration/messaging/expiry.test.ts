@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wardline/protocol';
+import { DAY_MS, decodePayload, HOUR_MS, MINUTE_MS } from '@wardline/protocol';
 import type { HeadlessDevice } from '../../../dev/headless/headlessDevice';
 import { sendPhotos, waitForPhoto } from '../../../dev/headless/photos';
 import { createGroup, syncDevices } from '../../../dev/headless/scenarios';
@@ -200,7 +200,7 @@ test('a message of a kind from a later release expires too', async () => {
         position: null,
         order: 0,
       },
-      { kind: 'unsupported', json },
+      decodePayload(json),
     ),
   );
   bob.readTimeline(conversationId);

@@ -10,7 +10,6 @@ import {
 import { parseSearchTerms } from '../../../src/services/features/search/textMatching';
 import { NOTES_CONVERSATION_ID } from '../../../src/services/messaging/conversations/conversationStore';
 import { createMessageEntry } from '../../../src/services/messaging/model/messageContent';
-import { deleteForEveryone } from '../../../src/services/messaging/sending/messageDeletion';
 import { dumpDecryptedRecords } from '../../support/storageDumps';
 import { setUpTestDevices } from '../../support/testDevices';
 import { waitUntil } from '../../support/waitUntil';
@@ -51,7 +50,7 @@ function appendTexts({ session }: HeadlessDevice, texts: readonly string[]) {
         sentAt: index + 1,
         position: null,
       };
-      session.timelines.appendMessage(
+      session.timelines.addMessage(
         createMessageEntry(origin, { kind: 'text', text }),
       );
       return origin.messageId;
@@ -96,7 +95,7 @@ test('search finds text, captions, cases, threads, polls and notes, and writes n
 
 test('search follows what the chat shows: queued changes, deletions and blocking', async () => {
   const { alice, bob, conversationId } = await createPair();
-  const { composer, contacts } = alice.session;
+  const { composer, messageDeletion, contacts } = alice.session;
   const kept = await alice.sendText(conversationId, 'Warfarin kept');
   const corrected = await alice.sendText(conversationId, 'Warfarin corrected');
   const erased = await alice.sendText(conversationId, 'Warfarin erased');
@@ -110,8 +109,8 @@ test('search follows what the chat shows: queued changes, deletions and blocking
     targetMessageId: corrected.messageId,
     text: 'Apixaban',
   });
-  composer.deleteForMe(erased);
-  deleteForEveryone(alice.session, deleted);
+  messageDeletion.deleteForMe(erased);
+  alice.session.messageDeletion.deleteForEveryone(deleted);
   const queuedId = composer.sendText(
     { conversationId, caseId: null },
     'Warfarin queued',
@@ -166,7 +165,7 @@ test('a recent match is reported before older messages are read, and cancelling 
 
 test('a match is found at every index of a long chat, and a deletion leaves no copy of its text', async () => {
   const device = await createDevice('Alice');
-  const { composer, timelines } = device.session;
+  const { composer, messageDeletion, timelines } = device.session;
   const timeline = { conversationId: NOTES_CONVERSATION_ID, caseId: null };
   const messageIds = Array.from({ length: 70 }, (_value, index) =>
     composer.sendText(timeline, `Heparin <${index}>`),
@@ -181,7 +180,7 @@ test('a match is found at every index of a long chat, and a deletion leaves no c
     ...getMessage(5),
     content: { kind: 'text', text: 'Apixaban' },
   });
-  composer.deleteForMe(getMessage(40));
+  messageDeletion.deleteForMe(getMessage(40));
   expect(await searchIds(device, 'apixaban')).toEqual([messageIds[5]]);
   const records = await dumpDecryptedRecords(device.disk.exportSnapshot());
   expect(records).toContain('<41>');

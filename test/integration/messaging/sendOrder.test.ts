@@ -122,9 +122,9 @@ describe('after the upload for a case card has failed', () => {
   test('a reply fails when the card is deleted', async () => {
     const { alice, bob, conversationId, caseRef, cardRef } =
       await createScenario();
-    const { composer, outbox } = alice.session;
+    const { composer, messageDeletion, outbox } = alice.session;
     const messageId = composer.sendText(caseRef, ORDER);
-    composer.deleteForMe(cardRef);
+    messageDeletion.deleteForMe(cardRef);
     await syncDevices(conversationId, [alice, bob]);
 
     expect(bob.listTexts(conversationId, caseRef.caseId)).toEqual([]);

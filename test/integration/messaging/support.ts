@@ -48,7 +48,7 @@ export async function dumpStaleEntries({ session, platform }: HeadlessDevice) {
   const dbKey = decodeBase64((await session.secrets.readSecret('keys'))!.dbKey);
   return platform.keyValueStorage
     .listStaleEntries()
-    .filter(({ area }) => area === 'store:records')
+    .filter(({ area }) => area !== 'store:installation')
     .map(({ key, value }) =>
       decodeUtf8(decryptBytes(platform.crypto, dbKey, value, encodeUtf8(key))!),
     )
@@ -57,10 +57,10 @@ export async function dumpStaleEntries({ session, platform }: HeadlessDevice) {
 
 /** Leaving the app runs a compaction that is due. */
 export async function waitForCompaction({ platform }: HeadlessDevice) {
-  const compactionCount = platform.keyValueStorage.getCompactionCount();
+  const compactionCount = platform.keyValueStorage.compactedStoreIds.length;
   platform.appLifecycle.setState('background');
   await waitUntil(
-    () => platform.keyValueStorage.getCompactionCount() > compactionCount,
+    () => platform.keyValueStorage.compactedStoreIds.length > compactionCount,
   );
   platform.appLifecycle.setState('active');
 }

@@ -3,7 +3,8 @@ import { containsSequence } from '@wardline/protocol';
 import { sendPhotos, waitForPhoto } from '../../../dev/headless/photos';
 import { getChatRowContent } from '../../../src/components/chats/getChatRowContent';
 import { createMessageEntry } from '../../../src/services/messaging/model/messageContent';
-import { getMainTimeline } from '../../../src/services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../../../src/services/messaging/model/refs';
+import { ownWatermarksTables } from '../../../src/services/messaging/unread/ownWatermarks';
 import { setUpTestDevices } from '../../support/testDevices';
 import { createMediaInterceptor, respondWithStatus } from '../photos/support';
 import { createActionSender } from './support';
@@ -115,13 +116,15 @@ test('a photo is read only once it has loaded', async () => {
   const { alice, bob, conversationId, downloads, ...chat } = await createChat();
   downloads.handleRequest = respondWithStatus(503);
   const ref = await sendPhotos(alice, conversationId);
-  await bob.waitUntil(({ media }) => media.getDownloadStatus(ref) === 'failed');
+  await bob.waitUntil(
+    ({ attachments }) => attachments.getDownloadStatus(ref) === 'failed',
+  );
   chat.displayEntries(0);
   expect(chat.getReadWatermark().sequence).toBe(0);
   expect(chat.getRow().unreadCount).toBe(1);
 
   downloads.handleRequest = null;
-  bob.session.media.retryDownload(ref);
+  bob.session.attachments.retryDownload(ref);
   await waitForPhoto(bob, ref);
   chat.displayEntries(0);
   await alice.waitForDeliveryState(
@@ -161,7 +164,7 @@ test('the stored receipt state stays bounded and excludes every message that was
         sentAt: Date.now(),
         position: { generation: 0, sequence, epoch: 1 },
       };
-      timelines.appendMessage({
+      timelines.addMessage({
         ...createMessageEntry(origin, { kind: 'text', text: 'Update' }),
         isUnread: true,
       });
@@ -174,6 +177,7 @@ test('the stored receipt state stays bounded and excludes every message that was
     sequences.filter(sequence => !containsSequence(excludedRanges, sequence)),
   ).toEqual(sequences.slice(-1));
   expect(
-    store.openTable('ownReceiptState').get(conversationId).unreadRanges.length,
+    store.openTable(ownWatermarksTables.ownReceiptState).get(conversationId)
+      .unreadRanges.length,
   ).toBeLessThanOrEqual(512);
 });

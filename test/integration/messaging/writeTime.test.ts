@@ -1,6 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wardline/protocol';
 import { syncDevices } from '../../../dev/headless/scenarios';
-import { resendMessage } from '../../../src/services/messaging/sending/resendMessage';
 import { setUpTestDevices } from '../../support/testDevices';
 
 const { createPair, getServer } = setUpTestDevices();
@@ -95,7 +94,7 @@ test('an overtaken message has writtenAt however short its delay', async () => {
 test('a resent message keeps the time of its original', async () => {
   const { alice, conversationId, listSyncedMessages } = await createScenario();
   const original = await alice.sendText(conversationId, 'give 10 units now');
-  await resendMessage(alice.session, original);
+  await alice.session.resender.resendMessage(original);
 
   for (const [, copy] of await listSyncedMessages()) {
     expect(copy.writtenAt).toBe(original.sentAt);

@@ -27,9 +27,9 @@ const waitForBlock = (blocker, { userId }) =>
 
 function listRows(device) {
   return listChatIds(device).map(conversationId => {
-    const { previewEntry, lastActivityAt, unreadCount } =
+    const { preview, lastActivityAt, unreadCount } =
       device.session.chatList.getChatSummary(conversationId);
-    return { conversationId, previewEntry, lastActivityAt, unreadCount };
+    return { conversationId, preview, lastActivityAt, unreadCount };
   });
 }
 

@@ -1,9 +1,9 @@
 import { queueCase } from '../../../dev/headless/clinical';
 import { createEcgJpeg } from '../../../dev/headless/photos';
 import { createGroup } from '../../../dev/headless/scenarios';
-import { listPhotoRefs } from '../../../src/services/messaging/attachments/attachmentRef';
+import { listAttachmentRefs } from '../../../src/services/messaging/attachments/attachmentRef';
 import { NOTES_CONVERSATION_ID } from '../../../src/services/messaging/conversations/conversationStore';
-import { getMainTimeline } from '../../../src/services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../../../src/services/messaging/model/refs';
 import { setUpTestDevices } from '../../support/testDevices';
 
 const { createDevice } = setUpTestDevices();
@@ -20,7 +20,7 @@ async function queueTimelinePhotos(device, timeline, photoCount = 1) {
     { kind: 'photo', text: '' },
     photos,
   );
-  return listPhotoRefs({ ...timeline, messageId }, photos);
+  return listAttachmentRefs({ ...timeline, messageId }, photos);
 }
 
 function expectPagingOrder({ session }, refs) {
@@ -45,7 +45,7 @@ test('paging covers a case’s card, replies and unsent photos, and no other pho
   );
   const otherThread = await queueCase(alice, conversationId, { title: 'Rash' });
   const refLists = [
-    [{ conversationId, messageId: thread.caseId, photoIndex: 0 }],
+    [{ conversationId, messageId: thread.caseId, attachmentIndex: 0 }],
     [],
     [],
   ];

@@ -2,11 +2,7 @@ import { decodeBase64 } from '@wardline/protocol';
 import { sendPhotos, waitForPhoto } from '../../../dev/headless/photos';
 import { connectDevices } from '../../../dev/headless/scenarios';
 import { NOTES_CONVERSATION_ID } from '../../../src/services/messaging/conversations/conversationStore';
-import {
-  canResendMessage,
-  resendMessage,
-} from '../../../src/services/messaging/sending/resendMessage';
-import { getMainTimeline } from '../../../src/services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../../../src/services/messaging/model/refs';
 import {
   createQuadrantImage,
   findDecodableImages,
@@ -38,7 +34,7 @@ test.each([
       hasMetadata: false,
       quadrants: ['red', 'green', 'blue', 'white'],
     });
-    expect(bob.session.media.getAttachment(ref)).toMatchObject(expectedSize);
+    expect(bob.session.media.getPhoto(ref)).toMatchObject(expectedSize);
   },
 );
 
@@ -54,7 +50,7 @@ test('the recipient has nothing of the original under a cover, in the photo, its
   const { media } = bob.session;
   for (const jpeg of [
     await media.loadJpeg(ref, 'thumbnail'),
-    decodeBase64(media.getAttachment(ref).preview),
+    decodeBase64(media.getPhoto(ref).preview),
   ]) {
     const image = await inspectImage(jpeg);
     expect(image.quadrants).toEqual(['black', 'green', 'blue', 'white']);
@@ -77,7 +73,7 @@ test('no stored value on either phone or the server decodes as an image', async 
     await findDecodableImages([control, ...serverFiles, ...deviceValues]),
   ).toEqual([0]);
 
-  const { contentKey, preview } = bob.session.media.getAttachment(ref);
+  const { contentKey, preview } = bob.session.media.getPhoto(ref);
   for (const dump of [
     await getServer().dumpDatabase(),
     getServer().getLogText(),
@@ -105,12 +101,12 @@ test('a vault photo sent to another chat, as a case, has a new key and object', 
   const copyRef = {
     conversationId: otherConversationId,
     messageId,
-    photoIndex: 0,
+    attachmentIndex: 0,
   };
   expect(await waitForPhoto(carol, copyRef)).toEqual(jpeg);
-  const copy = carol.session.media.getAttachment(copyRef);
-  expect(copy.contentKey).not.toBe(media.getAttachment(ref).contentKey);
-  expect(copy.objectKey).not.toBe(media.getAttachment(ref).objectKey);
+  const copy = carol.session.media.getPhoto(copyRef);
+  expect(copy.contentKey).not.toBe(media.getPhoto(ref).contentKey);
+  expect(copy.objectKey).not.toBe(media.getPhoto(ref).objectKey);
 
   media.deletePhoto(ref);
   expect(await waitForPhoto(bob, copyRef)).toEqual(jpeg);
@@ -120,9 +116,9 @@ test('sending a photo message again copies its caption under a new key and objec
   const { alice, bob, conversationId } = await createPair();
   const ref = await sendPhotos(alice, conversationId, { caption: 'Lead II' });
   const [message] = alice.listMessages(conversationId);
-  expect(canResendMessage(alice.session, message)).toBe(true);
-  await resendMessage(alice.session, message);
-  expect(canResendMessage(alice.session, message)).toBe(false);
+  expect(alice.session.resender.canResendMessage(message)).toBe(true);
+  await alice.session.resender.resendMessage(message);
+  expect(alice.session.resender.canResendMessage(message)).toBe(false);
 
   const { messageId } = alice.listMessages(conversationId)[1];
   expect(await waitForPhoto(bob, { ...ref, messageId })).toEqual(

@@ -29,7 +29,7 @@ test('a photo that waits for the confirmation of a new phone is sent after it', 
   const ref = await queuePhotos(alice, conversationId);
   await alice.restartApp();
   await alice.waitUntil(({ logSync }) => logSync.isSynced(conversationId));
-  expect(alice.session.media.getAttachment(ref).objectKey).toBeNull();
+  expect(alice.session.outbox.getItem(ref).uploads).toBeUndefined();
 
   await alice.session.approvals.confirmColleague(newBob.session.identity);
   expect(await waitForPhoto(newBob, ref)).toEqual(
@@ -49,7 +49,7 @@ test('the server keeps a photo whose response was lost, until the phone reports 
     return new Promise(() => {});
   };
   const ref = await sendPhotos(alice, conversationId);
-  const { objectKey } = alice.session.media.getAttachment(ref);
+  const { objectKey } = alice.session.media.getPhoto(ref);
   await responseLost;
   bob.stopApp();
   await runRetentionAfter(4 * DAY_MS);

@@ -35,7 +35,7 @@ const deleteServerObject = objectKey =>
   rm(join(getServer().mediaDirectory, objectKey));
 const waitForStatus = (device, ref, expectedStatus) =>
   device.waitUntil(
-    ({ media }) => media.getDownloadStatus(ref) === expectedStatus,
+    ({ attachments }) => attachments.getDownloadStatus(ref) === expectedStatus,
   );
 const forwardWithSize = byteCount => (request, forward) =>
   forward({ ...request, body: new Uint8Array(byteCount) });
@@ -51,7 +51,7 @@ test('photos queued offline are in the vault, survive a restart and are sent in 
     sources,
     caption: 'first',
   });
-  const secondRef = { ...firstRef, photoIndex: 1 };
+  const secondRef = { ...firstRef, attachmentIndex: 1 };
   alice.queueText(conversationId, 'second');
   await alice.restartApp();
   expect(alice.session.media.vault.listPhotos(conversationId, 9)).toEqual([
@@ -83,7 +83,7 @@ test('going offline during an upload keeps the order of the queue', async () => 
   await waitUntil(
     () =>
       uploads.requestCount === 1 &&
-      alice.session.media.getUploadProgress(ref) === null,
+      alice.session.attachments.getUploadProgress(ref) === null,
   );
 
   alice.setOnline(true);
@@ -167,7 +167,7 @@ test.each([
     expect(await bob.session.media.loadJpeg(ref, 'full')).toBeNull();
 
     downloads.handleRequest = null;
-    bob.session.media.retryDownload(ref);
+    bob.session.attachments.retryDownload(ref);
     expect(await waitForPhoto(bob, ref)).toEqual(
       (await alice.session.media.readPhoto(ref)).jpeg,
     );
@@ -190,7 +190,7 @@ test('a photo that the server no longer has is unavailable', async () => {
   const { alice, bob, conversationId } = await createPair();
   bob.setOnline(false);
   const ref = await sendPhotos(alice, conversationId);
-  await deleteServerObject(alice.session.media.getAttachment(ref).objectKey);
+  await deleteServerObject(alice.session.media.getPhoto(ref).objectKey);
   bob.setOnline(true);
   await waitForStatus(bob, ref, 'unavailable');
   expect(listFileNames(bob)).toEqual([]);
@@ -205,7 +205,7 @@ test('a damaged local file is downloaded again on request', async () => {
     bob.disk.writeValue('files', name, Uint8Array.of(1, 2)),
   );
   expect(await bob.session.media.loadJpeg(ref, 'full')).toBeNull();
-  bob.session.media.retryDownload(ref);
+  bob.session.attachments.retryDownload(ref);
   expect(await waitForPhoto(bob, ref)).toEqual(jpeg);
 });
 
@@ -217,7 +217,9 @@ test('an upload whose message waited 8 days is repeated, whatever the device clo
     forward(request).finally(() => alice.setOnline(false));
   const ref = await queuePhotos(alice, conversationId);
   await deleteServerObject(
-    await alice.waitUntil(({ media }) => media.getAttachment(ref).objectKey),
+    await alice.waitUntil(
+      ({ outbox }) => outbox.getItem(ref).uploads?.objectKeys[0],
+    ),
   );
   getServer().clock.advanceTime(8 * DAY_MS);
 

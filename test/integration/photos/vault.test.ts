@@ -10,8 +10,7 @@ import {
 import { createGroup } from '../../../dev/headless/scenarios';
 import { CACHED_THUMBNAIL_COUNT } from '../../../src/services/features/photos/photoLoader';
 import { NOTES_CONVERSATION_ID } from '../../../src/services/messaging/conversations/conversationStore';
-import { withdrawMessage } from '../../../src/services/messaging/sending/messageDeletion';
-import { getMainTimeline } from '../../../src/services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../../../src/services/messaging/model/refs';
 import { dumpDecryptedRecords } from '../../support/storageDumps';
 import { setUpTestDevices } from '../../support/testDevices';
 import { waitUntil } from '../../support/waitUntil';
@@ -46,10 +45,10 @@ test('deleting one photo removes its files and key from this phone only', async 
     sources: [source, source],
     caption: 'Two strips',
   });
-  const keptRef = { ...ref, photoIndex: 1 };
+  const keptRef = { ...ref, attachmentIndex: 1 };
   await Promise.all([waitForPhoto(bob, ref), waitForPhoto(bob, keptRef)]);
   const { media } = bob.session;
-  const { contentKey } = media.getAttachment(ref);
+  const { contentKey } = media.getPhoto(ref);
   await media.loadJpeg(ref, 'thumbnail');
 
   media.deletePhoto(ref);
@@ -94,9 +93,11 @@ test('a photo that is deleted during its download leaves no file', async () => {
     promise.then(() => forward(request));
   const ref = await sendPhotos(alice, conversationId);
   await waitUntil(() => downloads.requestCount === 1);
-  bob.session.composer.deleteForMe(ref);
+  bob.session.messageDeletion.deleteForMe(ref);
   resolve();
-  await bob.waitUntil(({ media }) => media.getDownloadProgress(ref) === null);
+  await bob.waitUntil(
+    ({ attachments }) => attachments.getDownloadProgress(ref) === null,
+  );
   expect(listFileNames(bob)).toEqual([]);
 });
 
@@ -104,7 +105,9 @@ test('the files of a discarded message are deleted, also when termination interr
   const { alice, conversationId } = await createPair();
   const keptRef = await sendPhotos(alice, conversationId);
   alice.setOnline(false);
-  withdrawMessage(alice.session, await queuePhotos(alice, conversationId));
+  alice.session.messageDeletion.withdrawMessage(
+    await queuePhotos(alice, conversationId),
+  );
   alice.stopApp();
   expect(listFileNames(alice)).toHaveLength(4);
 
@@ -127,7 +130,7 @@ test('a wipe during a send leaves no file', async () => {
   const { device, releaseWrites } = await createDeviceWithHeldWrites();
   const rejection = expect(
     queuePhotos(device, NOTES_CONVERSATION_ID),
-  ).rejects.toThrow('write refused');
+  ).rejects.toThrow('write rejected');
   await waitForFileCount(device, 1);
   const wipe = device.services.sessionManager.wipeDevice('pin_attempts');
   await waitUntil(() => !device.services.sessionManager.getSession());
@@ -207,10 +210,10 @@ describe('the vault index', () => {
             { kind: 'photo', text: '', photos },
             { messageId },
           );
-          return photos.map((_photo, photoIndex) => ({
+          return photos.map((_photo, attachmentIndex) => ({
             conversationId: NOTES_CONVERSATION_ID,
             messageId,
-            photoIndex,
+            attachmentIndex,
           }));
         },
       ),

@@ -3,7 +3,7 @@ import {
   encodePayload,
   errorResponseSchema,
   parseJson,
-  payloadSchema,
+  PAYLOAD_KINDS,
   routes,
   serverFrameSchema,
 } from '@wardline/protocol';
@@ -24,7 +24,7 @@ async function sampleTexts(values) {
 }
 
 test.each(
-  payloadSchema.options.map(schema => [schema.shape.kind.value, schema]),
+  Array.from(PAYLOAD_KINDS, ([kind, { wireSchema }]) => [kind, wireSchema]),
 )(
   'a damaged %s payload is refused, kept as unsupported, or decoded to a stable value',
   async (kind, schema) => {

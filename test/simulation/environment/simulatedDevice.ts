@@ -3,7 +3,7 @@ import {
   createMemoryDisk,
   type StorageWrite,
 } from '../../../dev/standIns/memoryDisk';
-import type { Session } from '../../../src/bootstrap/createSession';
+import type { Session } from '../../../src/bootstrap/session';
 import { updateLockState } from '../../../src/redux/features/lockSlice';
 import { createRandom, type Random } from '../random';
 import { type AppProcess, createAppProcess } from './appProcess';
@@ -113,14 +113,14 @@ export class SimulatedDevice {
   private observeSession({
     identity,
     logApplier,
-    conversations,
+    epochKeys,
     outbox,
     store,
   }: Session): void {
     const { userId, identityPublicKey } = identity;
     this.identity = { userId, identityPublicKey };
     logApplier.onControlEventApplied(({ chain }) => {
-      const epochKey = conversations.epochKeys.get(chain.conversationId);
+      const epochKey = epochKeys.get(chain.conversationId);
       if (epochKey) {
         this.environment.keyRecorder.recordKey(this.name, epochKey.key);
       }

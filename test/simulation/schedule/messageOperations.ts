@@ -1,5 +1,5 @@
-import type { OutboxItem } from '../../../src/services/messaging/outbox/outbox';
-import { getMainTimeline } from '../../../src/services/messaging/timeline/timelineStore';
+import { getMainTimeline } from '../../../src/services/messaging/model/refs';
+import type { OutboxItem } from '../../../src/services/messaging/outbox/outboxItem';
 import { createUniquePhoto } from '../environment/photos';
 import type { ComposedMessage } from '../model/history';
 import { type Actor, defineUserOperation, type Simulation } from './simulation';

@@ -1,5 +1,5 @@
 import { ProtocolError } from '@wardline/protocol';
-import type { Session } from '../../../src/bootstrap/createSession';
+import type { Session } from '../../../src/bootstrap/session';
 import { NetworkError } from '../../../src/services/infrastructure/runtime/errors';
 import {
   type Environment,

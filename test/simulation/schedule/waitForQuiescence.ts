@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS, SECOND_MS } from '@wardline/protocol';
-import type { Session } from '../../../src/bootstrap/createSession';
+import type { Session } from '../../../src/bootstrap/session';
 import { type ConversationModel, replayLog } from '../model/replayLog';
 import { readLog } from '../model/serverLog';
 import { confirmRequest, listConfirmationRequests } from './accountOperations';
@@ -69,7 +69,7 @@ function findPendingDelivery(
   }: ConversationModel,
   photosByMessageId: ReadonlyMap<string | null, readonly Uint8Array[]>,
 ): string | null {
-  const { conversations, identity, media } = session;
+  const { conversations, identity, attachments } = session;
   const isMember = memberKeys.has(identity.identityPublicKey);
   const expectedMessages = messages.filter(message =>
     message.memberKeys.has(identity.identityPublicKey),
@@ -93,9 +93,13 @@ function findPendingDelivery(
   const incompleteMessage = expectedMessages.find(({ messageId }) =>
     photosByMessageId
       .get(messageId)
-      ?.some((_photo, photoIndex) =>
+      ?.some((_photo, attachmentIndex) =>
         ['pending', 'failed'].includes(
-          media.getDownloadStatus({ conversationId, messageId, photoIndex }),
+          attachments.getDownloadStatus({
+            conversationId,
+            messageId,
+            attachmentIndex,
+          }),
         ),
       ),
   );

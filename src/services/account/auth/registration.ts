@@ -17,7 +17,7 @@ const FALLBACK_DEVICE_NAME = 'Phone';
 
 /** The steps from Phone entry to Chats. Each is safe to repeat, and a restart resumes after the last completed one. */
 export function createRegistration(
-  { platform, api, secrets }: AppContext,
+  { platform, api, secrets }: Pick<AppContext, 'api' | 'platform' | 'secrets'>,
   pinVerifier: PinVerifier,
   sessionManager: SessionManager,
 ) {

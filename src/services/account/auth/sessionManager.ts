@@ -1,19 +1,16 @@
 import { type Account, type ErrorCode, hasErrorCode } from '@wardline/protocol';
 import pLimit from 'p-limit';
-import { createSession, type Session } from '../../../bootstrap/createSession';
+import type { Session } from '../../../bootstrap/session';
 import { updateLockState } from '../../../redux/features/lockSlice';
 import {
   setSessionState,
   type WipeReason,
 } from '../../../redux/features/sessionSlice';
-import {
-  type AppContext,
-  createSessionContext,
-} from '../../infrastructure/context/sessionContext';
-import { assertDefined } from '../../infrastructure/runtime/errors';
+import type { AppContext } from '../../infrastructure/context/sessionContext';
 import type { SecretItems } from '../../infrastructure/storage/deviceSecrets';
 import type { Installation } from '../../infrastructure/storage/installation';
 import type { PinVerifier } from '../lock/pinVerifier';
+import type { AccountServices } from '../services/accountServices';
 import type { SignOutQueue } from './signOutQueue';
 import { watchForRevocation } from './watchForRevocation';
 
@@ -26,12 +23,29 @@ const SIGN_OUT_REASONS: readonly WipeReason[] = [
   'pin_attempts',
 ];
 
+export interface ManagedSession extends Pick<
+  AccountServices,
+  'platform' | 'api' | 'scheduler' | 'socket' | 'profiles'
+> {
+  closeSession(): void;
+}
+
+type SessionManagerDependencies = Pick<
+  AppContext,
+  'api' | 'appStore' | 'config' | 'platform' | 'secrets'
+>;
+
 /** Opens and closes the session, and owns the session phase. Phase changes run one at a time. */
-export function createSessionManager(
-  appContext: AppContext,
+export function createSessionManager<Session extends ManagedSession>(
+  appContext: SessionManagerDependencies,
   installation: Installation,
   pinVerifier: PinVerifier,
   signOutQueue: SignOutQueue,
+  openSession: (
+    appContext: AppContext,
+    storedSession: StoredSession,
+    reportProgress: (fraction: number) => void,
+  ) => Promise<Session>,
 ) {
   const { platform, appStore, api, secrets } = appContext;
   const runExclusively = pLimit(1);
@@ -41,6 +55,25 @@ export function createSessionManager(
   let isDeletingAccount = false;
   let signOutAttempt = Promise.resolve();
 
+  let closeCount = 0;
+
+  /** A migration ends when the session is closed, so that it never runs beside a successor's. */
+  function createProgressReporter(): (fraction: number) => void {
+    const expectedCloseCount = closeCount;
+    return migrationProgress => {
+      if (closeCount !== expectedCloseCount) {
+        throw new Error(
+          `session closed during a migration: progress=${migrationProgress}`,
+        );
+      }
+      if (appStore.getState().session.phase !== 'pinSetup') {
+        appStore.dispatch(
+          setSessionState({ phase: 'migrating', migrationProgress }),
+        );
+      }
+    };
+  }
+
   async function enterPhase(
     storedSession: StoredSession,
     account?: Account,
@@ -48,12 +81,10 @@ export function createSessionManager(
     const { phase, sessionToken } = storedSession;
     api.setSessionToken(sessionToken);
     if (!session && (phase === 'active' || phase === 'replaced')) {
-      const keys = assertDefined(
-        await secrets.readSecret('keys'),
-        'keys keychain item',
-      );
-      session = createSession(
-        createSessionContext(appContext, storedSession, keys),
+      session = await openSession(
+        appContext,
+        storedSession,
+        createProgressReporter(),
       );
       session.socket.onFrame(['error'], handleRefusal);
       if (account) {
@@ -81,6 +112,7 @@ export function createSessionManager(
 
   function closeSession(phase: 'starting' | 'startFailed' = 'starting'): void {
     appStore.dispatch(setSessionState({ phase }));
+    closeCount += 1;
     session?.closeSession();
     session = null;
     api.setSessionToken(null);

@@ -25,7 +25,11 @@ import { createDeviceSecrets } from '../../infrastructure/storage/deviceSecrets'
  * writes after one. Each is a session token's hash and its signature, which authorise only the end of that session.
  */
 export function createSignOutQueue(
-  { platform, appStore, api }: AppContext,
+  {
+    platform,
+    appStore,
+    api,
+  }: Pick<AppContext, 'api' | 'appStore' | 'platform'>,
   secureStorage: SecureStorage,
 ) {
   const { crypto, crashReporter, networkMonitor, appLifecycle } = platform;

@@ -5,7 +5,7 @@ export function watchForRevocation({
   platform: { appLifecycle, networkMonitor },
   api,
   scheduler,
-}: SessionContext): void {
+}: Pick<SessionContext, 'api' | 'platform' | 'scheduler'>): void {
   function checkSession(): void {
     scheduler.runInBackground(() => api.callRoute('getAccount', {}));
   }

@@ -10,6 +10,7 @@ import type { SessionContext } from '../../infrastructure/context/sessionContext
 import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
 import { setListMembership } from '../../infrastructure/runtime/lists';
 import { createRetryingTask } from '../../infrastructure/socket/retryingTask';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import {
   compareByName,
   filterContacts,
@@ -20,22 +21,36 @@ import type { Profiles } from './profiles';
 
 type Connection = Omit<Contact, 'profile'>;
 
+export const contactsTables = {
+  contactUserIds: defineTable<readonly string[]>({
+    name: 'contactUserIds',
+    version: 1,
+    scope: 'history',
+    defaultValue: [],
+  }),
+  /** Requests, blocks and unconfirmed keys, so that badges do not read every contact. */
+  unacceptedUserIds: defineTable<readonly string[]>({
+    name: 'unacceptedUserIds',
+    version: 1,
+    scope: 'history',
+    defaultValue: [],
+  }),
+  connection: defineTable<Connection>({
+    name: 'connection',
+    version: 1,
+    scope: 'history',
+  }),
+};
+
 /** Connections, requests and blocks. The server owns them; this copy serves offline use and incoming messages. */
 export function createContacts(
-  context: SessionContext,
+  context: Pick<SessionContext, 'api' | 'scheduler' | 'socket' | 'store'>,
   { profiles, pinnedKeys }: { profiles: Profiles; pinnedKeys: PinnedKeys },
 ) {
   const { store, api, socket, scheduler } = context;
-  const contactUserIds = store.openRecord<readonly string[]>(
-    'contactUserIds',
-    [],
-  );
-  /** Requests, blocks and unconfirmed keys, so that badges do not read every contact. */
-  const unacceptedUserIds = store.openRecord<readonly string[]>(
-    'unacceptedUserIds',
-    [],
-  );
-  const connections = store.openTable<Connection>('connection');
+  const contactUserIds = store.openRecord(contactsTables.contactUserIds);
+  const unacceptedUserIds = store.openRecord(contactsTables.unacceptedUserIds);
+  const connections = store.openTable(contactsTables.connection);
   const blockChanges = createEventChannel<{
     readonly userId: string;
     readonly isBlocked: boolean;

@@ -1,5 +1,6 @@
 import type { Profile } from '@wardline/protocol';
 import type { RecordStore } from '../../infrastructure/storage/recordStore';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import { foldName } from './contactSearch';
 
 /** Small enough that a bucket's storage key reveals no name. */
@@ -20,11 +21,20 @@ function getBucketId(nameKey: string): string {
   return String(codeSum % BUCKET_COUNT);
 }
 
+export const namesakeIndexTables = {
+  namesakeBucket: defineTable<
+    readonly { readonly userId: string; readonly nameKey: string }[]
+  >({
+    name: 'namesakeBucket',
+    version: 1,
+    scope: 'derived',
+    defaultValue: [],
+  }),
+};
+
 /** The ids of stored profiles by name. A lookup reads one record. */
 export function createNamesakeIndex(store: RecordStore) {
-  const buckets = store.openTable<
-    readonly { readonly userId: string; readonly nameKey: string }[]
-  >('namesakeBucket', []);
+  const buckets = store.openTable(namesakeIndexTables.namesakeBucket);
 
   function listUserIds(fullName: string): string[] {
     const nameKey = getNameKey(fullName);

@@ -1,5 +1,6 @@
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
 
 interface PinRecord {
   /** Every key that this device has accepted for the person, oldest first. */
@@ -8,12 +9,21 @@ interface PinRecord {
   readonly checkedKey: string | null;
 }
 
+export const pinnedKeysTables = {
+  pinnedKey: defineTable<PinRecord>({
+    name: 'pinnedKey',
+    version: 1,
+    scope: 'history',
+    defaultValue: {
+      identityPublicKeys: [],
+      checkedKey: null,
+    },
+  }),
+};
+
 /** A colleague's key is pinned on first use. Only the user's confirmation pins another. */
-export function createPinnedKeys({ store }: SessionContext) {
-  const pins = store.openTable<PinRecord>('pinnedKey', {
-    identityPublicKeys: [],
-    checkedKey: null,
-  });
+export function createPinnedKeys({ store }: Pick<SessionContext, 'store'>) {
+  const pins = store.openTable(pinnedKeysTables.pinnedKey);
   const pinChanges = createEventChannel<string>();
   const getPinnedKey = (userId: string) =>
     pins.get(userId).identityPublicKeys.at(-1) ?? null;

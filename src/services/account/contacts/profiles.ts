@@ -9,31 +9,79 @@ import pLimit from 'p-limit';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { setListMembership } from '../../infrastructure/runtime/lists';
 import { createRetryingTask } from '../../infrastructure/socket/retryingTask';
-import { createNamesakeIndex } from './namesakeIndex';
+import type { IndexRebuild } from '../../infrastructure/storage/migrationRunner';
+import {
+  defineTable,
+  type TableDefinition,
+} from '../../infrastructure/storage/tableDefinition';
+import { createNamesakeIndex, namesakeIndexTables } from './namesakeIndex';
+
+export const profilesTables = {
+  account: defineTable<Account | null>({
+    name: 'account',
+    version: 1,
+    scope: 'history',
+    defaultValue: null,
+  }),
+  isReplacementDevice: defineTable<boolean>({
+    name: 'isReplacementDevice',
+    version: 1,
+    scope: 'device',
+    defaultValue: false,
+  }),
+  profile: defineTable<Profile>({
+    name: 'profile',
+    version: 1,
+    scope: 'history',
+  }),
+  /** For each person who has been suspended, by conversation id: whether an admission has followed there. */
+  readmissions: defineTable<Readonly<Record<string, boolean>>>({
+    name: 'readmissions',
+    version: 1,
+    scope: 'history',
+    defaultValue: {},
+  }),
+  requestedProfileIds: defineTable<readonly string[]>({
+    name: 'requestedProfileIds',
+    version: 1,
+    scope: 'device',
+    isIncremental: true,
+    defaultValue: [],
+  }),
+  /** The people whose stored availability names this user as the cover. */
+  coveredUserIds: defineTable<readonly string[]>({
+    name: 'coveredUserIds',
+    version: 1,
+    scope: 'history',
+    defaultValue: [],
+  }),
+  /** The cover that this user last named. The account omits a cover who is unavailable. */
+  namedCoverId: defineTable<string | null>({
+    name: 'namedCoverId',
+    version: 1,
+    scope: 'history',
+    defaultValue: null,
+  }),
+};
+
+type ProfilesDependencies = Pick<
+  SessionContext,
+  'api' | 'scheduler' | 'socket' | 'store' | 'userId'
+>;
 
 /** The user's own account and everyone's profile, stored so that names show offline. */
-export function createProfiles(context: SessionContext) {
+export function createProfiles(context: ProfilesDependencies) {
   const { store, api, socket, scheduler } = context;
-  const account = store.openRecord<Account | null>('account', null);
-  const isReplacementDevice = store.openRecord('isReplacementDevice', false);
-  const profiles = store.openTable<Profile>('profile');
-  /** For each person who has been suspended, by conversation id: whether an admission has followed there. */
-  const readmissions = store.openTable<Readonly<Record<string, boolean>>>(
-    'readmissions',
-    {},
+  const account = store.openRecord(profilesTables.account);
+  const isReplacementDevice = store.openRecord(
+    profilesTables.isReplacementDevice,
   );
-  const requestedUserIds = store.openRecord<readonly string[]>(
-    'requestedProfileIds',
-    [],
-  );
+  const profiles = store.openTable(profilesTables.profile);
+  const readmissions = store.openTable(profilesTables.readmissions);
+  const requestedUserIds = store.openRecord(profilesTables.requestedProfileIds);
   const namesakeIndex = createNamesakeIndex(store);
-  /** The people whose stored availability names this user as the cover. */
-  const coveredUserIds = store.openRecord<readonly string[]>(
-    'coveredUserIds',
-    [],
-  );
-  /** The cover that this user last named. The account omits a cover who is unavailable. */
-  const namedCoverId = store.openRecord<string | null>('namedCoverId', null);
+  const coveredUserIds = store.openRecord(profilesTables.coveredUserIds);
+  const namedCoverId = store.openRecord(profilesTables.namedCoverId);
   // Account requests run in order, so that an older response never overwrites a newer one.
   const runInOrder = pLimit(1);
 
@@ -171,6 +219,19 @@ export function createProfiles(context: SessionContext) {
       namesakeIndex
         .listUserIds(fullName)
         .flatMap(userId => profiles.get(userId) ?? []),
+    planNameIndexRebuild(
+      outdatedTables: readonly TableDefinition[],
+    ): IndexRebuild {
+      const tables = outdatedTables.filter(
+        table => table === namesakeIndexTables.namesakeBucket,
+      );
+      const steps = (
+        tables.length > 0 ? store.listRecordIds(profilesTables.profile) : []
+      )
+        .flatMap(userId => profiles.getUncached(userId) ?? [])
+        .map(profile => () => namesakeIndex.addProfile(profile));
+      return { tables, steps, stepCount: steps.length };
+    },
     listCoveredUserIds: coveredUserIds.get,
     getNamedCoverId: namedCoverId.get,
     saveAccount,

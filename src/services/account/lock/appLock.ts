@@ -5,8 +5,8 @@ import type {
   Unsubscribe,
 } from '../../../platform';
 import { updateLockState } from '../../../redux/features/lockSlice';
+import type { WipeReason } from '../../../redux/features/sessionSlice';
 import type { AppStore } from '../../../redux/store';
-import type { SessionManager } from '../auth/sessionManager';
 import type { BiometricPrompt, PinResult, PinVerifier } from './pinVerifier';
 
 const LOCK_DELAY_MS = 2 * MINUTE_MS;
@@ -16,7 +16,10 @@ export function createAppLock(
   { clock, appLifecycle }: Platform,
   appStore: AppStore,
   pinVerifier: PinVerifier,
-  sessionManager: SessionManager,
+  sessionManager: {
+    getSession(): object | null;
+    signOut(wipeReason: WipeReason): Promise<void>;
+  },
 ) {
   let leftForegroundAt: { wallTimeMs: number; monotonicTimeMs: number } | null =
     null;

@@ -3,6 +3,16 @@ import {
   replacePreferences,
 } from '../../../redux/features/preferencesSlice';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
+
+export const preferencesTables = {
+  preferences: defineTable<Partial<Preferences>>({
+    name: 'preferences',
+    version: 1,
+    scope: 'device',
+    defaultValue: {},
+  }),
+};
 
 /** Persists the preferences that the user has changed, and applies them. */
 export function createPreferences({
@@ -10,11 +20,8 @@ export function createPreferences({
   appStore,
   platform,
   scheduler,
-}: SessionContext) {
-  const storedPreferences = store.openRecord<Partial<Preferences>>(
-    'preferences',
-    {},
-  );
+}: Pick<SessionContext, 'appStore' | 'platform' | 'scheduler' | 'store'>) {
+  const storedPreferences = store.openRecord(preferencesTables.preferences);
 
   function applyPreferences(preferences: Partial<Preferences>): void {
     appStore.dispatch(replacePreferences(preferences));

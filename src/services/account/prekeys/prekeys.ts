@@ -39,6 +39,11 @@ export async function generatePrekey(
   };
 }
 
+type PrekeysDependencies = Pick<
+  SessionContext,
+  'api' | 'crypto' | 'identity' | 'secrets' | 'serverClock'
+>;
+
 /** Invariant: a private key is in the keychain before its public key is published. */
 export function createPrekeys({
   crypto,
@@ -46,7 +51,7 @@ export function createPrekeys({
   api,
   serverClock,
   secrets,
-}: SessionContext) {
+}: PrekeysDependencies) {
   const runExclusively = pLimit(1);
 
   async function readPrekeys(): Promise<readonly StoredPrekey[]> {

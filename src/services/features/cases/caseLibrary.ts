@@ -1,11 +1,7 @@
 import { foldSearchText } from '@wardline/protocol';
-import type { MessagingServices } from '../../../bootstrap/createSession';
-import { getTimelineId } from '../../messaging/timeline/timelineStore';
-import {
-  getSearchableText,
-  matchesTerms,
-  parseSearchTerms,
-} from '../search/textMatching';
+import { getTimelineId } from '../../messaging/model/refs';
+import { matchesTerms, parseSearchTerms } from '../search/textMatching';
+import type { CaseServices } from './caseServices';
 import { type CaseRef, RECENT_CASE_COUNT } from './caseStore';
 import { getCaseView } from './caseView';
 
@@ -26,7 +22,7 @@ export interface LibraryFilter {
 }
 
 function addQueuedRefs(
-  { outbox }: MessagingServices,
+  { outbox }: Pick<CaseServices, 'outbox'>,
   storedRefs: readonly CaseRef[],
 ): CaseRef[] {
   const queuedRefs = outbox
@@ -43,7 +39,10 @@ function addQueuedRefs(
 
 /** Without deleted cases, by latest activity. No thread is read. */
 function readEntries(
-  services: MessagingServices,
+  services: Pick<
+    CaseServices,
+    'cases' | 'names' | 'outbox' | 'payloads' | 'timelineReader' | 'userId'
+  >,
   storedRefs: readonly CaseRef[],
 ): LibraryEntry[] {
   return addQueuedRefs(services, storedRefs)
@@ -52,7 +51,9 @@ function readEntries(
         services,
         ref,
       );
-      const cardText = card ? getSearchableText(card.content) : title;
+      const cardText = card
+        ? services.payloads.getSearchText(card.content)
+        : title;
       return status === 'deleted'
         ? []
         : {
@@ -70,7 +71,9 @@ function readEntries(
     .sort((left, right) => right.lastActivityAt - left.lastActivityAt);
 }
 
-function* iterateAllCases({ cases }: MessagingServices): Generator<CaseRef> {
+function* iterateAllCases({
+  cases,
+}: Pick<CaseServices, 'cases'>): Generator<CaseRef> {
   for (const conversationId of cases.listCaseConversationIds()) {
     yield* cases.listCases(conversationId);
   }
@@ -78,7 +81,10 @@ function* iterateAllCases({ cases }: MessagingServices): Generator<CaseRef> {
 
 /** Fills the record cache in time slices, so that listing the cases of `scope` is not one long task. */
 export async function prefetchCases(
-  services: MessagingServices,
+  services: Pick<
+    CaseServices,
+    'cases' | 'outbox' | 'scheduler' | 'timelineReader' | 'userId'
+  >,
   scope: 'recent' | 'all',
 ): Promise<void> {
   const { cases, scheduler } = services;
@@ -90,7 +96,10 @@ export async function prefetchCases(
 }
 
 export function listFirstLibraryEntries(
-  services: MessagingServices,
+  services: Pick<
+    CaseServices,
+    'cases' | 'names' | 'outbox' | 'payloads' | 'timelineReader' | 'userId'
+  >,
 ): LibraryEntry[] {
   return readEntries(
     services,
@@ -100,14 +109,20 @@ export function listFirstLibraryEntries(
 
 /** Reads every case of every chat. */
 export function listLibraryEntries(
-  services: MessagingServices,
+  services: Pick<
+    CaseServices,
+    'cases' | 'names' | 'outbox' | 'payloads' | 'timelineReader' | 'userId'
+  >,
 ): LibraryEntry[] {
   return readEntries(services, [...iterateAllCases(services)]);
 }
 
 /** The start of `listLibraryEntries`. It reads older cases only when most recent ones have been deleted. */
 export function listRecentLibraryEntries(
-  services: MessagingServices,
+  services: Pick<
+    CaseServices,
+    'cases' | 'names' | 'outbox' | 'payloads' | 'timelineReader' | 'userId'
+  >,
 ): LibraryEntry[] {
   const refs = services.cases.listRecentCases();
   const entries = readEntries(services, refs);

@@ -1,18 +1,26 @@
-import type { MessagingServices } from '../../../bootstrap/createSession';
 import type { TimelineEntry } from '../../messaging/model/types';
+import type { ThreadLabel } from '../../messaging/timeline/threadDirectory';
+import type { CaseServices } from './caseServices';
 import { type CaseRef, getOwningCaseId } from './caseStore';
 import { getCaseView } from './caseView';
 
-/** What tells one case from another outside its thread. Two patients can share a title. */
-export interface CaseName {
-  /** Null when the case was deleted. */
-  readonly title: string | null;
-  /** Empty when the card has none, or this device has no card. */
-  readonly patientReference: string;
+declare module '../../messaging/timeline/threadDirectory' {
+  interface ThreadLabel {
+    /** Empty when the card has none, or this device has no card. */
+    readonly patientReference: string;
+  }
 }
 
+/** What tells one case from another outside its thread. Two patients can share a title. */
+export type CaseName = ThreadLabel;
+
+type CaseNameDependencies = Pick<
+  CaseServices,
+  'cases' | 'outbox' | 'timelineReader' | 'userId'
+>;
+
 export function getCaseName(
-  services: MessagingServices,
+  services: CaseNameDependencies,
   ref: CaseRef,
 ): CaseName {
   const { title, card } = getCaseView(services, ref);
@@ -24,7 +32,7 @@ export function getCaseName(
 
 /** Null unless `entry` is a case's card or in its thread. */
 export function findCaseName(
-  services: MessagingServices,
+  services: CaseNameDependencies,
   entry: TimelineEntry,
 ): CaseName | null {
   const { conversationId } = entry;

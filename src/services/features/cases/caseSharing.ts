@@ -1,19 +1,26 @@
-import type { Session } from '../../../bootstrap/createSession';
 import { assertDefined } from '../../infrastructure/runtime/errors';
-import { listPhotoRefs } from '../../messaging/attachments/attachmentRef';
-import { getMainTimeline } from '../../messaging/timeline/timelineStore';
+import { listAttachmentRefs } from '../../messaging/attachments/attachmentRef';
+import { getMainTimeline } from '../../messaging/model/refs';
+import { createMedia } from '../photos/media';
 import type { EncodedPhoto, PhotoDraft } from '../photos/photoRenderer';
 import type { CaseFormValues } from './caseForm';
 import type { CaseCard, CaseRef } from './caseStore';
 import { getCaseView } from './caseView';
 
+type SharingServices = Parameters<typeof getCaseView>[0] & {
+  readonly media: Pick<
+    ReturnType<typeof createMedia>,
+    'readPhoto' | 'renderDraft' | 'sendContentWithPhotos'
+  >;
+};
+
 /** `missingCount` counts photos that are not on this device: not downloaded, or deleted from the vault. */
 async function readCasePhotos(
-  { media }: Session,
+  { media }: SharingServices,
   card: CaseCard,
 ): Promise<{ photos: EncodedPhoto[]; missingCount: number }> {
   const results = await Promise.allSettled(
-    listPhotoRefs(card, card.content.photos).map(media.readPhoto),
+    listAttachmentRefs(card, card.content.photos).map(media.readPhoto),
   );
   const photos = results.flatMap(result =>
     result.status === 'fulfilled' ? result.value : [],
@@ -23,14 +30,14 @@ async function readCasePhotos(
 
 /** Queues a copy of the card, which joins the existing thread, for members who joined later. */
 export async function shareCaseAgain(
-  session: Session,
+  services: SharingServices,
   ref: CaseRef,
 ): Promise<{ missingCount: number }> {
-  const { caseId, authorId, status, card } = getCaseView(session, ref);
+  const { caseId, authorId, status, card } = getCaseView(services, ref);
   const sourceCard = assertDefined(card, `card of caseId=${caseId}`);
   const { details, isSecondOpinion } = sourceCard.content;
-  const { photos, missingCount } = await readCasePhotos(session, sourceCard);
-  await session.media.sendContentWithPhotos(
+  const { photos, missingCount } = await readCasePhotos(services, sourceCard);
+  await services.media.sendContentWithPhotos(
     getMainTimeline(ref.conversationId),
     {
       kind: 'case',
@@ -44,17 +51,20 @@ export async function shareCaseAgain(
 }
 
 /** The editable copy of a case, without its patient reference and replies. Null when there is no card. */
-export async function prepareSecondOpinion(session: Session, ref: CaseRef) {
-  const { card } = getCaseView(session, ref);
+export async function prepareSecondOpinion(
+  services: SharingServices,
+  ref: CaseRef,
+) {
+  const { card } = getCaseView(services, ref);
   if (!card) {
     return null;
   }
   const { details } = card.content;
-  const { photos, missingCount } = await readCasePhotos(session, card);
+  const { photos, missingCount } = await readCasePhotos(services, card);
   const photoDrafts: PhotoDraft[] = [];
   // One at a time, because each takes up to 16 MB as pixels.
   for (const { jpeg } of photos) {
-    photoDrafts.push(await session.media.renderDraft(jpeg));
+    photoDrafts.push(await services.media.renderDraft(jpeg));
   }
   const values: CaseFormValues = {
     ...details,

@@ -1,24 +1,31 @@
-import type {
-  CaseStatusChange,
-  ContentPayload,
-  Payload,
-} from '@wardline/protocol';
+import type { PayloadOf } from '@wardline/protocol';
 import type { Contacts } from '../../account/contacts/contacts';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
 import { setListMembership } from '../../infrastructure/runtime/lists';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import type { ConversationStore } from '../../messaging/conversations/conversationStore';
+import {
+  CONTENT_BY_ID,
+  INDEX_BY_CONVERSATION,
+} from '../../messaging/model/partitioning';
+import { getTimelineId } from '../../messaging/model/refs';
 import type {
+  AuthorizedOrigin,
   MessageContent,
   MessageEntry,
   PayloadOrigin,
 } from '../../messaging/model/types';
+import type {
+  MessageChange,
+  Projection,
+} from '../../messaging/timeline/projections';
+import type { TimelineStore } from '../../messaging/timeline/timelineStore';
 import {
-  getMainTimeline,
-  getTimelineId,
-  type TimelineStore,
-} from '../../messaging/timeline/timelineStore';
-import { type ChangeOrigin, isChangeStale } from './statusChanges';
+  type ChangeOrigin,
+  isChangeStale,
+  type StatusChange,
+} from './statusChanges';
 
 /** Also the `TimelineRef` of the case's thread. */
 export interface CaseRef {
@@ -54,7 +61,7 @@ export interface CaseRecord extends CaseRef {
 export interface StatusChangeEvent {
   readonly origin: Omit<PayloadOrigin, 'order'>;
   readonly caseId: string;
-  readonly kind: CaseStatusChange['kind'];
+  readonly kind: StatusChange['kind'];
   /** A stale change leaves the status and the conclusion as they are. */
   readonly isStale: boolean;
 }
@@ -63,8 +70,50 @@ export const RECENT_CASE_COUNT = 100;
 
 type CaseActivity = CaseRef & Pick<CaseRecord, 'lastActivityAt'>;
 
+/** Who may resolve, reopen, delete and share again. */
+export function canSenderManageCase(
+  { authorId }: Pick<CaseRecord, 'authorId'>,
+  {
+    senderId,
+    isGroupAdmin,
+  }: Pick<AuthorizedOrigin, 'senderId' | 'isGroupAdmin'>,
+): boolean {
+  return authorId === senderId || isGroupAdmin;
+}
+
+export const caseTables = {
+  case: defineTable<CaseRecord>({
+    name: 'case',
+    version: 1,
+    scope: 'history',
+    partitioning: CONTENT_BY_ID,
+  }),
+  caseIds: defineTable<readonly string[]>({
+    name: 'caseIds',
+    version: 1,
+    scope: 'history',
+    partitioning: INDEX_BY_CONVERSATION,
+    isIncremental: true,
+    defaultValue: [],
+  }),
+  caseConversationIds: defineTable<readonly string[]>({
+    name: 'caseConversationIds',
+    version: 1,
+    scope: 'history',
+    isIncremental: true,
+    defaultValue: [],
+  }),
+  recentCases: defineTable<readonly CaseActivity[]>({
+    name: 'recentCases',
+    version: 1,
+    scope: 'history',
+    isIncremental: true,
+    defaultValue: [],
+  }),
+};
+
 export function createCaseStore(
-  { store }: SessionContext,
+  { store }: Pick<SessionContext, 'store'>,
   {
     timelines,
     conversations,
@@ -75,16 +124,10 @@ export function createCaseStore(
     contacts: Contacts;
   },
 ) {
-  const records = store.openTable<CaseRecord>('case');
-  const caseIds = store.openTable<readonly string[]>('caseIds', []);
-  const caseConversationIds = store.openRecord<readonly string[]>(
-    'caseConversationIds',
-    [],
-  );
-  const recentCases = store.openRecord<readonly CaseActivity[]>(
-    'recentCases',
-    [],
-  );
+  const records = store.openTable(caseTables.case);
+  const caseIds = store.openTable(caseTables.caseIds);
+  const caseConversationIds = store.openRecord(caseTables.caseConversationIds);
+  const recentCases = store.openRecord(caseTables.recentCases);
   const closures = createEventChannel<CaseRef>();
   const statusChanges = createEventChannel<StatusChangeEvent>();
 
@@ -131,7 +174,7 @@ export function createCaseStore(
     const updatedRecord = { ...record, ...changes };
     saveCase(updatedRecord);
     if (wasOpen && !isCaseOpen(record)) {
-      closures.emitEvent(record);
+      timelines.runAfterProjections(() => closures.emitEvent(record));
     }
     return updatedRecord;
   }
@@ -160,17 +203,14 @@ export function createCaseStore(
     );
   }
 
-  /** Who may resolve, reopen and share again. */
   function canManageCase(
-    {
-      conversationId,
-      authorId,
-    }: Pick<CaseRecord, 'conversationId' | 'authorId'>,
+    record: Pick<CaseRecord, 'conversationId' | 'authorId'>,
     userId: string,
   ): boolean {
-    return (
-      authorId === userId || conversations.isGroupAdmin(conversationId, userId)
-    );
+    return canSenderManageCase(record, {
+      senderId: userId,
+      isGroupAdmin: conversations.isGroupAdmin(record.conversationId, userId),
+    });
   }
 
   /** The oldest card, so that sharing a case again cannot replace its author's text. */
@@ -179,74 +219,6 @@ export function createCaseStore(
     return messageId
       ? (timelines.findMessage(ref.conversationId, messageId) as CaseCard)
       : undefined;
-  }
-
-  /**
-   * Creates the case that `payload` refers to, if it is new. Returns the payload to store: a conclusion from
-   * someone who may not resolve becomes a plain reply, and a card from someone who may not share it a new case.
-   */
-  function admitPayload(
-    origin: PayloadOrigin,
-    payload: ContentPayload,
-  ): ContentPayload {
-    const { conversationId, messageId, senderId } = origin;
-    if (payload.kind === 'case') {
-      const { sharedCase, ...newCasePayload } = payload;
-      const fields = sharedCase ?? { caseId: messageId, authorId: senderId };
-      const record = getCase({ conversationId, caseId: fields.caseId });
-      if (
-        sharedCase &&
-        !canManageCase(record ?? { conversationId, ...sharedCase }, senderId)
-      ) {
-        return admitPayload(origin, newCasePayload);
-      }
-      if (!record) {
-        insertCase(origin, fields);
-      } else if (record.cardMessageIds.length === 0) {
-        // A card that waited in an outbox can be older than a conclusion or reopening that this device has applied.
-        updateCase(record, {
-          ...fields,
-          ...(record.hasAppliedConclusion && { isResolved: record.isResolved }),
-        });
-      }
-      return payload;
-    }
-
-    const { thread } = payload;
-    if (thread && !getCase({ conversationId, ...thread })) {
-      insertCase(origin, {
-        caseId: thread.caseId,
-        authorId: thread.authorId,
-        claimedTitle: thread.title || null,
-        ...(contacts.isBlocked(senderId) && { blockedClaimantId: senderId }),
-      });
-      timelines.appendNotice(getMainTimeline(conversationId), origin.sentAt, {
-        kind: 'earlier_case',
-        caseId: thread.caseId,
-      });
-    }
-    const record = thread && getCase({ conversationId, ...thread });
-    if (
-      thread &&
-      record?.blockedClaimantId &&
-      record.cardMessageIds.length === 0 &&
-      !contacts.isBlocked(senderId)
-    ) {
-      updateCase(record, {
-        authorId: thread.authorId,
-        claimedTitle: thread.title || null,
-        blockedClaimantId: undefined,
-      });
-    }
-    if (payload.kind !== 'conclusion') {
-      return payload;
-    }
-    return record && canManageCase(record, senderId)
-      ? {
-          ...payload,
-          isStale: isChangeStale(payload, origin, record.lastChange),
-        }
-      : { ...payload, kind: 'text' };
   }
 
   function applyStatusChange(
@@ -267,15 +239,17 @@ export function createCaseStore(
             lastChange: { senderId, position },
           }),
     });
-    statusChanges.emitEvent({ ...change, caseId: record.caseId });
+    timelines.runAfterProjections(() =>
+      statusChanges.emitEvent({ ...change, caseId: record.caseId }),
+    );
   }
 
   function applyReopening(
-    origin: PayloadOrigin,
-    payload: Extract<Payload, { kind: 'reopen_case' }>,
+    origin: AuthorizedOrigin,
+    payload: PayloadOf<'reopen_case'>,
   ): void {
     const record = getCase({ ...origin, caseId: payload.caseId });
-    if (record?.isResolved && canManageCase(record, origin.senderId)) {
+    if (record?.isResolved && canSenderManageCase(record, origin)) {
       applyStatusChange(record, {
         origin,
         kind: payload.kind,
@@ -284,14 +258,17 @@ export function createCaseStore(
     }
   }
 
-  timelines.onMessageChange(({ previous, message }) => {
+  function applyMessageChange({
+    previous,
+    message,
+    isNewContent,
+  }: MessageChange): void {
     const { conversationId, messageId, content, sentAt } = message;
-    const isAdded = !previous;
     const isDeleted =
       content.kind === 'deleted' && previous?.content.kind !== 'deleted';
     const caseId = getOwningCaseId(message);
     const record =
-      caseId && (isAdded || isDeleted)
+      caseId && (isNewContent || isDeleted)
         ? getCase({ conversationId, caseId })
         : undefined;
     if (!record) {
@@ -305,12 +282,13 @@ export function createCaseStore(
         cardMessageIds: setListMembership(
           record.cardMessageIds,
           messageId,
-          isAdded,
+          isNewContent,
         ),
       });
       return;
     }
-    const replyCount = record.replyCount + (isAdded ? 1 : -1);
+    const replyCount =
+      record.replyCount + Number(!previous) - Number(isDeleted);
     const updatedRecord = updateCase(record, {
       lastActivityAt,
       replyCount,
@@ -323,16 +301,17 @@ export function createCaseStore(
         isStale: !!content.isStale,
       });
     }
-  });
+  }
 
   return {
+    projection: { applyMessageChange } satisfies Projection,
     getCase,
     findCard,
     isCaseOpen,
     isClaimantBlocked,
     getClaimedTitle,
     canManageCase,
-    admitPayload,
+    insertCase,
     applyReopening,
     updateCase,
     /** Null when the case was deleted. */
@@ -351,10 +330,17 @@ export function createCaseStore(
   };
 }
 
+export type CaseStore = ReturnType<typeof createCaseStore>;
+
 /** The case that `message` is a card of or a reply to. */
 export function getOwningCaseId({
   caseId,
   content,
 }: MessageEntry): string | null {
-  return caseId ?? ('caseId' in content ? (content.caseId ?? null) : null);
+  return (
+    caseId ??
+    (content.kind === 'case' || content.kind === 'deleted'
+      ? (content.caseId ?? null)
+      : null)
+  );
 }

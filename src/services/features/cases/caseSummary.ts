@@ -1,8 +1,8 @@
 import type { CaseDetails } from '@wardline/protocol';
-import type { Session } from '../../../bootstrap/createSession';
 import { NOTES_CONVERSATION_ID } from '../../messaging/conversations/conversationStore';
 import type { SyncStatus } from '../../messaging/log/syncStatus';
 import type { MessageEntry } from '../../messaging/model/types';
+import type { CaseServices } from './caseServices';
 import type { CaseRef } from './caseStore';
 import { type CaseStatus, type CaseView, getCaseView } from './caseView';
 import {
@@ -39,7 +39,27 @@ export interface CaseSummary {
   readonly createdAt: number;
 }
 
-function getLoggedStatus({ cases }: Session, view: CaseView): CaseStatus {
+type CaseSummaryDependencies = Pick<
+  CaseServices,
+  | 'cases'
+  | 'contacts'
+  | 'conversations'
+  | 'getSyncStatus'
+  | 'names'
+  | 'outbox'
+  | 'ownWatermarks'
+  | 'payloads'
+  | 'profiles'
+  | 'serverClock'
+  | 'timelineReader'
+  | 'timelines'
+  | 'userId'
+>;
+
+function getLoggedStatus(
+  { cases }: CaseSummaryDependencies,
+  view: CaseView,
+): CaseStatus {
   if (view.status === 'unsent' || view.status === 'deleted') {
     return view.status;
   }
@@ -51,7 +71,7 @@ function getLoggedStatus({ cases }: Session, view: CaseView): CaseStatus {
 
 /** A message that was never decrypted, or was sent while this user was not a member, may have been a reply. */
 function hasLogGapAfter(
-  { ownWatermarks, conversations, userId }: Session,
+  { ownWatermarks, conversations, userId }: CaseSummaryDependencies,
   { conversationId, position }: MessageEntry,
 ): boolean {
   const generation = conversations.getGeneration(conversationId);
@@ -68,7 +88,7 @@ function hasLogGapAfter(
 
 /** The thread's latest event can be newer than the server's last confirmation. */
 function getCaseSyncStatus(
-  { cases, getSyncStatus }: Session,
+  { cases, getSyncStatus }: CaseSummaryDependencies,
   ref: CaseRef,
 ): SyncStatus {
   const { state, syncedAt } = getSyncStatus(ref.conversationId);
@@ -79,11 +99,14 @@ function getCaseSyncStatus(
 }
 
 /** Unlike the screens, it applies no queued action, because colleagues do not have those. */
-export function buildCaseSummary(session: Session, ref: CaseRef): CaseSummary {
-  const { cases, timelines, timelineReader, serverClock } = session;
-  const { names, profiles, userId } = session;
+export function buildCaseSummary(
+  services: CaseSummaryDependencies,
+  ref: CaseRef,
+): CaseSummary {
+  const { cases, timelines, timelineReader, serverClock } = services;
+  const { names, profiles, userId } = services;
   const { conversationId, caseId } = ref;
-  const view = getCaseView(session, ref);
+  const view = getCaseView(services, ref);
   const { card } = view;
   const storedCards = (cases.getCase(ref)?.cardMessageIds ?? [])
     .flatMap(
@@ -107,26 +130,26 @@ export function buildCaseSummary(session: Session, ref: CaseRef): CaseSummary {
     title: view.title,
     conversationTitle: names.getChatTitle(conversationId),
     authorName: names.getPersonName(view.authorId),
-    status: getLoggedStatus(session, view),
+    status: getLoggedStatus(services, view),
     syncStatus:
       conversationId === NOTES_CONVERSATION_ID
         ? null
-        : getCaseSyncStatus(session, ref),
+        : getCaseSyncStatus(services, ref),
     card: card && {
       details: card.content.details,
       photoCount: card.content.photos.length,
     },
     cardMessages: (card && view.status === 'unsent' ? [card] : storedCards).map(
-      message => summarizeMessage(session, message),
+      message => summarizeMessage(services, message),
     ),
     entries: [
       ...storedEntries.filter(timelineReader.isEntryVisible),
       ...unsentEntries,
-    ].flatMap(entry => summarizeEntry(session, entry) ?? []),
+    ].flatMap(entry => summarizeEntry(services, entry) ?? []),
     hiddenMessageCount: storedMessages.filter(
       message => !timelineReader.isEntryVisible(message),
     ).length,
-    hasLogGap: !!firstMessage && hasLogGapAfter(session, firstMessage),
+    hasLogGap: !!firstMessage && hasLogGapAfter(services, firstMessage),
     createdBy: {
       name: names.getPersonName(userId),
       profession: profiles.getProfile(userId)?.profession,

@@ -1,6 +1,6 @@
-import type { MessagingServices } from '../../../bootstrap/createSession';
 import { canWriteInChat } from '../../messaging/conversations/sendRestriction';
 import type { MessageEntry } from '../../messaging/model/types';
+import type { CaseServices } from './caseServices';
 import type { CaseCard, CaseRef } from './caseStore';
 import { isStatusChangeOf } from './statusChanges';
 
@@ -34,7 +34,7 @@ export type CaseAction =
   | 'shareAgain';
 
 function applyQueuedResolution(
-  { outbox }: MessagingServices,
+  { outbox }: Pick<CaseServices, 'outbox'>,
   { conversationId, caseId }: CaseRef,
   isResolvedInLog: boolean,
 ): boolean {
@@ -52,7 +52,10 @@ function applyQueuedResolution(
 
 /** A card that blocking hides counts as deleted. */
 export function getCaseView(
-  services: MessagingServices,
+  services: Pick<
+    CaseServices,
+    'cases' | 'outbox' | 'timelineReader' | 'userId'
+  >,
   { conversationId, caseId }: CaseRef,
 ): CaseView {
   const { cases, outbox, timelineReader, userId } = services;
@@ -103,9 +106,21 @@ export function getCaseView(
   };
 }
 
+type CaseViewDependencies = Pick<
+  CaseServices,
+  | 'cases'
+  | 'contacts'
+  | 'conversations'
+  | 'getSessionPhase'
+  | 'outbox'
+  | 'pinnedKeys'
+  | 'timelineReader'
+  | 'userId'
+>;
+
 /** What this user may do with the case, in menu order. */
 export function listCaseActions(
-  services: MessagingServices,
+  services: CaseViewDependencies,
   ref: CaseRef,
 ): CaseAction[] {
   const view = getCaseView(services, ref);

@@ -1,9 +1,12 @@
 import type { Payload } from '@wardline/protocol';
-import type { LocalStores } from '../../messaging/stores/messageStores';
+import type { MessageStores } from '../../messaging/stores/messageStores';
 
 /** Adds what a case's payloads take from the sender's state at send time: `profession` and `syncedSequence`. */
 export function completeCasePayload(
-  { conversations, profiles }: LocalStores,
+  {
+    conversations,
+    profiles,
+  }: Pick<MessageStores, 'conversations' | 'profiles'>,
   conversationId: string,
   payload: Payload,
 ): Payload {

@@ -1,16 +1,15 @@
 import type { Profession, ReactionEmoji } from '@wardline/protocol';
-import type { MessagingServices } from '../../../bootstrap/createSession';
 import {
   getLatestRevision,
   getLatestRevisionTimes,
 } from '../../messaging/model/messageContent';
 import type {
-  MessageContent,
   MessageEntry,
   RevisionTimes,
+  SummaryContent,
   TimelineEntry,
 } from '../../messaging/model/types';
-import { type OptionTally, tallyPoll } from '../polls/polls';
+import type { MessagingServices } from '../../messaging/services/messagingServices';
 import { groupReactions } from '../reactions/reactions';
 
 export interface SummaryPerson {
@@ -24,15 +23,6 @@ export interface SummaryRevision extends RevisionTimes {
     readonly names: readonly string[];
   }[];
 }
-
-export type SummaryContent =
-  | Exclude<MessageContent, { kind: 'poll' }>
-  | {
-      readonly kind: 'poll';
-      readonly question: string;
-      readonly isClosed: boolean;
-      readonly options: readonly OptionTally[];
-    };
 
 export interface SummaryMessage {
   readonly type: 'message';
@@ -74,8 +64,13 @@ export type SummaryEntry =
       readonly isStale: boolean;
     };
 
+type SummaryEntriesDependencies = Pick<
+  MessagingServices,
+  'contacts' | 'names' | 'outbox' | 'payloads' | 'profiles' | 'timelineReader'
+>;
+
 function summarizeQuote(
-  { timelineReader, names }: MessagingServices,
+  { timelineReader, names }: SummaryEntriesDependencies,
   { conversationId, quote }: MessageEntry,
 ): SummaryMessage['quote'] {
   if (!quote) {
@@ -92,11 +87,11 @@ function summarizeQuote(
 }
 
 export function summarizeMessage(
-  services: MessagingServices,
+  services: SummaryEntriesDependencies,
   message: MessageEntry,
 ): SummaryMessage {
   const { names, outbox, profiles } = services;
-  const { messageId, senderId, sentAt, content, edit, urgency } = message;
+  const { messageId, senderId, sentAt, edit, urgency } = message;
   const isUnsent = !!outbox.getItem(message);
   const unsentPayloads = outbox
     .listItemsOfMessage(message)
@@ -117,15 +112,7 @@ export function summarizeMessage(
     },
     sentAt,
     isUnsent,
-    content:
-      content.kind === 'poll'
-        ? {
-            kind: 'poll',
-            question: content.question,
-            isClosed: !!message.isPollClosed,
-            options: tallyPoll(content, message.votes).options,
-          }
-        : content,
+    content: services.payloads.summarizeContent(message),
     latestRevision: {
       ...getLatestRevisionTimes(message),
       reactions: listReactions(getLatestRevision(message)),
@@ -153,7 +140,7 @@ export function summarizeMessage(
 
 /** Null for a notice that only repeats what a message says. */
 export function summarizeEntry(
-  services: MessagingServices,
+  services: SummaryEntriesDependencies,
   entry: TimelineEntry,
 ): SummaryEntry | null {
   if (entry.type === 'message') {

@@ -1,108 +1,145 @@
-import type { Session } from '../../../bootstrap/createSession';
 import { EMPTY_DRAFT } from '../../messaging/drafts/drafts';
 import { isLocallyDeleted } from '../../messaging/model/messageContent';
-import type { TimelineRef } from '../../messaging/model/types';
-import { isShownOnBubble } from '../../messaging/outbox/outbox';
-import { getMainTimeline } from '../../messaging/timeline/timelineStore';
+import { getMainTimeline } from '../../messaging/model/refs';
+import type { TimelineEntry, TimelineRef } from '../../messaging/model/types';
+import { isShownOnBubble } from '../../messaging/outbox/outboxItem';
+import type { MessagingServices } from '../../messaging/services/messagingServices';
+import { createUrgency } from '../urgency/urgency';
 
-/** What the user must deal with first, so that deleting a chat cannot lose a message unnoticed. */
-export type ChatDeletionRefusal = 'unread' | 'unacknowledged' | 'unsent';
+/** What the user must deal with first, so that deleting a conversation cannot lose a message unnoticed. */
+export type ChatDeletionRejection = 'unread' | 'unacknowledged' | 'unsent';
 
-/** A current member's group has no entry point other than the chat list, so it must be left first. */
-export function isChatDeletable(
-  { conversations, chatActivity }: Session,
-  conversationId: string,
-): boolean {
-  return (
-    chatActivity.listConversationIds().includes(conversationId) &&
-    (conversations.getConversation(conversationId).kind !== 'group' ||
-      !conversations.isMember(conversationId))
-  );
-}
+type ChatDeletionDependencies = Pick<
+  MessagingServices,
+  | 'chatActivity'
+  | 'chatList'
+  | 'conversationPreviews'
+  | 'conversations'
+  | 'deferredPayloads'
+  | 'drafts'
+  | 'formDrafts'
+  | 'messageDeletion'
+  | 'outbox'
+  | 'scheduler'
+  | 'store'
+  | 'threads'
+  | 'timelineReader'
+  | 'timelines'
+  | 'unread'
+>;
 
-export function getChatDeletionRefusal(
-  { unread, urgency, outbox }: Session,
-  conversationId: string,
-): ChatDeletionRefusal | null {
-  if (unread.listUnreadTimelines(conversationId).length > 0) {
-    return 'unread';
+export function createChatDeletion(
+  services: ChatDeletionDependencies,
+  urgency: Pick<ReturnType<typeof createUrgency>, 'listUnacknowledged'>,
+) {
+  const {
+    store,
+    scheduler,
+    conversations,
+    timelines,
+    threads,
+    timelineReader,
+  } = services;
+  const { chatActivity, chatList, conversationPreviews, unread, outbox } =
+    services;
+  const { drafts, formDrafts, deferredPayloads, messageDeletion } = services;
+
+  function getDeletionRejection(
+    conversationId: string,
+  ): ChatDeletionRejection | null {
+    if (unread.listUnreadTimelines(conversationId).length > 0) {
+      return 'unread';
+    }
+    if (
+      urgency
+        .listUnacknowledged()
+        .some(message => message.conversationId === conversationId)
+    ) {
+      return 'unacknowledged';
+    }
+    return outbox.listItems(conversationId).some(isShownOnBubble)
+      ? 'unsent'
+      : null;
   }
-  if (
-    urgency
-      .listUnacknowledged()
-      .some(message => message.conversationId === conversationId)
-  ) {
-    return 'unacknowledged';
-  }
-  return outbox.listItems(conversationId).some(isShownOnBubble)
-    ? 'unsent'
-    : null;
-}
 
-/** An `earlier_case` notice is hidden while its thread is empty, and must lead to any later reply. */
-function eraseEntry(
-  { timelines, composer }: Session,
-  timeline: TimelineRef,
-  index: number,
-): void {
-  const entry = timelines.getEntryUncached(timeline, index);
-  if (entry?.type === 'message' && !isLocallyDeleted(entry.content)) {
-    composer.deleteForMe(entry);
-  } else if (entry?.type === 'notice' && entry.notice.kind !== 'earlier_case') {
-    timelines.markErased(timeline, index);
-  }
-}
+  /** A thread's root is hidden while the thread is empty, and must lead to any later reply. */
+  const isThreadRoot = (entry: TimelineEntry) =>
+    entry.type === 'notice'
+      ? !!threads.findRootNotice(entry)
+      : entry.content.kind === 'deleted' && !!entry.content.caseId;
 
-/**
- * Erases the chat's current entries from this device, in time slices, and then removes it from the chat list.
- * A message that arrives in between stops the deletion with a refusal. A later one lists the chat again.
- */
-export async function deleteChat(
-  session: Session,
-  conversationId: string,
-): Promise<ChatDeletionRefusal | null> {
-  const { store, scheduler, timelines, chatActivity, chatList } = session;
-  const mainTimeline = getMainTimeline(conversationId);
-  const listTimelines = () => [
-    ...session.cases.listCases(conversationId),
-    mainTimeline,
+  function eraseEntry(timeline: TimelineRef, index: number): void {
+    const entry = timelines.getEntryUncached(timeline, index);
+    if (entry?.type === 'message' && !isLocallyDeleted(entry.content)) {
+      messageDeletion.deleteForMe(entry);
+    }
+    const erasedEntry = timelines.getEntryUncached(timeline, index);
+    if (erasedEntry && !isThreadRoot(erasedEntry)) {
+      timelines.purgeEntry(erasedEntry, index);
+    }
+  }
+
+  const listTimelines = (conversationId: string) => [
+    ...threads.listThreads(conversationId),
+    getMainTimeline(conversationId),
   ];
-  const snapshots = listTimelines().map(timeline => ({
-    timeline,
-    entryCount: timelines.getLength(timeline),
-  }));
 
-  for (const { timeline, entryCount } of snapshots) {
-    let index = 0;
-    do {
-      await scheduler.yieldToEventLoop();
-      const refusal = getChatDeletionRefusal(session, conversationId);
-      if (refusal) {
-        return refusal;
-      }
-      const hasTimeLeft = scheduler.startTimeSlice();
-      store.runTransaction(() => {
-        while (index < entryCount && hasTimeLeft()) {
-          eraseEntry(session, timeline, index++);
-        }
-      });
-    } while (index < entryCount);
-  }
-
-  store.runTransaction(() => {
-    listTimelines().forEach(timeline =>
-      session.drafts.updateDraft(timeline, EMPTY_DRAFT),
+  function eraseLocalState(conversationId: string): void {
+    listTimelines(conversationId).forEach(timeline =>
+      drafts.updateDraft(timeline, EMPTY_DRAFT),
     );
-    session.drafts
+    drafts
       .listDrafts(conversationId)
-      .forEach(ref => session.formDrafts.setFormDraft(ref, null));
+      .forEach(ref => formDrafts.setFormDraft(ref, null));
+    deferredPayloads.discardPayloads(conversationId);
     for (const flag of ['pinned', 'archived', 'markedUnread'] as const) {
       chatList.setFlag(conversationId, flag, false);
     }
-    if (!listTimelines().some(session.timelineReader.getLastItem)) {
+    if (!listTimelines(conversationId).some(timelineReader.getLastItem)) {
       chatActivity.unlistChat(conversationId);
     }
-    session.requestCompaction();
-  });
-  return null;
+    store.requestCompaction();
+  }
+
+  return {
+    getDeletionRejection,
+
+    /** A current member's group has no entry point other than the conversation list, so it must be left first. */
+    isChatDeletable: (conversationId: string): boolean =>
+      chatActivity.listConversationIds().includes(conversationId) &&
+      (conversations.getConversation(conversationId).kind !== 'group' ||
+        !conversations.isMember(conversationId)),
+
+    /**
+     * Erases the conversation's current entries from this device, in time slices, and then removes it from the list.
+     * A message that arrives in between stops the deletion with a rejection. A later one lists it again.
+     */
+    async deleteChat(
+      conversationId: string,
+    ): Promise<ChatDeletionRejection | null> {
+      const snapshots = listTimelines(conversationId).map(timeline => ({
+        timeline,
+        entryCount: timelines.getLength(timeline),
+      }));
+      for (const { timeline, entryCount } of snapshots) {
+        let index = 0;
+        do {
+          await scheduler.yieldToEventLoop();
+          const rejection = getDeletionRejection(conversationId);
+          if (rejection) {
+            return rejection;
+          }
+          const hasTimeLeft = scheduler.startTimeSlice();
+          store.runTransaction(() => {
+            while (index < entryCount && hasTimeLeft()) {
+              eraseEntry(timeline, index++);
+            }
+            conversationPreviews.scheduleRefresh(timeline);
+          });
+        } while (index < entryCount);
+      }
+      store.runTransaction(() => eraseLocalState(conversationId));
+      return null;
+    },
+  };
 }

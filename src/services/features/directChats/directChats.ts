@@ -3,16 +3,19 @@ import pLimit from 'p-limit';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { createId } from '../../infrastructure/runtime/createId';
 import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTask';
-import type { ConversationServices } from '../../messaging/log/conversationLog';
+import type { LogServices } from '../../messaging/log/logServices';
 
 export function createDirectChats(
-  context: SessionContext,
+  context: Pick<SessionContext, 'crypto' | 'identity' | 'scheduler' | 'socket'>,
   {
     conversations,
     contacts,
     logSync,
     submitControlChange,
-  }: ConversationServices,
+  }: Pick<
+    LogServices,
+    'contacts' | 'conversations' | 'logSync' | 'submitControlChange'
+  >,
 ) {
   const { crypto, identity, scheduler } = context;
   const runExclusively = pLimit(1);

@@ -9,7 +9,8 @@ import type { CancelTimer } from '../../../platform';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { setListMembership } from '../../infrastructure/runtime/lists';
 import { createRetryingTask } from '../../infrastructure/socket/retryingTask';
-import type { ConversationServices } from '../../messaging/log/conversationLog';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import type { LogServices } from '../../messaging/log/logServices';
 
 const INITIAL_POLL_DELAY_MS = 2 * SECOND_MS;
 const MAX_POLL_DELAY_MS = 10 * MINUTE_MS;
@@ -25,19 +26,42 @@ export interface ApprovalRequest extends ReplacementDevice {
   readonly conversationIds: readonly string[];
 }
 
+export const approvalRequestsTables = {
+  approvalConversationIds: defineTable<readonly string[]>({
+    name: 'approvalConversationIds',
+    version: 1,
+    scope: 'history',
+    defaultValue: [],
+  }),
+  replacementDevices: defineTable<readonly ReplacementDevice[]>({
+    name: 'replacementDevices',
+    version: 1,
+    scope: 'history',
+    defaultValue: [],
+  }),
+};
+
+type ApprovalRequestsContext = Pick<
+  SessionContext,
+  'api' | 'scheduler' | 'socket' | 'store' | 'userId'
+>;
+
 /** Tracks the suspended members whom this user can approve, and the keys of their new devices. */
 export function createApprovalRequests(
-  context: SessionContext,
-  { conversations, contacts, logApplier, logSync }: ConversationServices,
+  context: ApprovalRequestsContext,
+  {
+    conversations,
+    contacts,
+    logApplier,
+    logSync,
+  }: Pick<LogServices, 'contacts' | 'conversations' | 'logApplier' | 'logSync'>,
 ) {
   const { api, store, socket, scheduler, userId } = context;
-  const conversationIds = store.openRecord<readonly string[]>(
-    'approvalConversationIds',
-    [],
+  const conversationIds = store.openRecord(
+    approvalRequestsTables.approvalConversationIds,
   );
-  const replacementDevices = store.openRecord<readonly ReplacementDevice[]>(
-    'replacementDevices',
-    [],
+  const replacementDevices = store.openRecord(
+    approvalRequestsTables.replacementDevices,
   );
   let pollDelayMs = INITIAL_POLL_DELAY_MS;
   let cancelPoll: CancelTimer | null = null;

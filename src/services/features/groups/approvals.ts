@@ -5,14 +5,30 @@ import {
   runAllSteps,
 } from '../../infrastructure/runtime/errors';
 import type { ControlChangeBuilder } from '../../messaging/log/controlSubmitter';
-import type { ConversationServices } from '../../messaging/log/conversationLog';
+import type { LogServices } from '../../messaging/log/logServices';
 import type { DirectChats } from '../directChats/directChats';
 import { createApprovalRequests } from './approvalRequests';
 
+type ApprovalsDependencies = Pick<
+  LogServices,
+  | 'contacts'
+  | 'conversations'
+  | 'logApplier'
+  | 'logSync'
+  | 'pinnedKeys'
+  | 'profiles'
+  | 'submitControlChange'
+>;
+
+type ApprovalsContext = Pick<
+  SessionContext,
+  'api' | 'scheduler' | 'socket' | 'store' | 'userId'
+>;
+
 /** Lets a re-registered colleague back into chats and groups, once the user has confirmed the new key. */
 export function createApprovals(
-  context: SessionContext,
-  services: ConversationServices,
+  context: ApprovalsContext,
+  services: ApprovalsDependencies,
   directChats: DirectChats,
 ) {
   const { scheduler, socket } = context;

@@ -6,11 +6,11 @@ import {
   type MemberRole,
   type Profile,
 } from '@wardline/protocol';
-import type { MessagingServices } from '../../../bootstrap/createSession';
 import {
   compareByName,
   filterContacts,
 } from '../../account/contacts/contactSearch';
+import type { MessagingServices } from '../../messaging/services/messagingServices';
 
 /** `profile` is undefined for a deleted account and until it has loaded. */
 export interface Person {
@@ -36,7 +36,11 @@ function hasProfile<Item extends Person>(
 }
 
 export function getPerson(
-  { profiles, contacts, names }: MessagingServices,
+  {
+    profiles,
+    contacts,
+    names,
+  }: Pick<MessagingServices, 'contacts' | 'names' | 'profiles'>,
   userId: string,
 ): Person {
   return {
@@ -65,7 +69,10 @@ export function filterPeople<Item extends Person>(
 
 /** The user first, then admins, members and suspended members, each in name order. Empty for a former member. */
 export function listGroupMembers(
-  session: MessagingServices,
+  session: Pick<
+    MessagingServices,
+    'contacts' | 'conversations' | 'names' | 'profiles' | 'userId'
+  >,
   conversationId: string,
 ): GroupMember[] {
   const chain = session.conversations.chains.get(conversationId);
@@ -88,7 +95,11 @@ export function listGroupMembers(
 
 /** The accepted connections that have a device and are not in the group. A new group has no `conversationId`. */
 export function listAddablePeople(
-  { conversations, contacts, names }: MessagingServices,
+  {
+    conversations,
+    contacts,
+    names,
+  }: Pick<MessagingServices, 'contacts' | 'conversations' | 'names'>,
   conversationId?: string,
 ): Person[] {
   const chain = conversationId && conversations.chains.get(conversationId);
@@ -105,7 +116,10 @@ export function listAddablePeople(
 }
 
 export function getGroupStatus(
-  { conversations, userId }: MessagingServices,
+  {
+    conversations,
+    userId,
+  }: Pick<MessagingServices, 'conversations' | 'userId'>,
   conversationId: string,
 ) {
   const chain = conversations.chains.get(conversationId);
@@ -135,7 +149,10 @@ export function getGroupStatus(
 
 /** The groups that have both the user and `colleagueId`, most recently active first. */
 export function listSharedGroupIds(
-  { conversations, chatActivity }: MessagingServices,
+  {
+    conversations,
+    chatActivity,
+  }: Pick<MessagingServices, 'chatActivity' | 'conversations'>,
   colleagueId: string,
 ): string[] {
   return chatActivity.listConversationIds().filter(conversationId => {

@@ -17,25 +17,41 @@ import {
 } from '../../infrastructure/e2ee/titleCipher';
 import { createId } from '../../infrastructure/runtime/createId';
 import { assertDefined } from '../../infrastructure/runtime/errors';
-import type { ConversationServices } from '../../messaging/log/conversationLog';
+import type { LogServices } from '../../messaging/log/logServices';
+import { getMainTimeline } from '../../messaging/model/refs';
 import type { Composer } from '../../messaging/sending/composer';
-import { getMainTimeline } from '../../messaging/timeline/timelineStore';
 import { admitEligibleUsers } from './admitEligibleUsers';
 import { groupTitleSchema, normalizeGroupTitle } from './groupTitle';
+
+type GroupsDependencies = Pick<
+  LogServices,
+  | 'contacts'
+  | 'conversations'
+  | 'epochKeys'
+  | 'keyRotation'
+  | 'submitControlChange'
+  | 'timelines'
+>;
 
 /**
  * Group management. Each call needs the network, rejects with a `ProtocolError` when a rule refuses it,
  * and is safe to repeat after a timeout: it skips whatever the chain already shows.
  */
 export function createGroups(
-  { crypto, identity, serverClock, userId }: SessionContext,
+  {
+    crypto,
+    identity,
+    serverClock,
+    userId,
+  }: Pick<SessionContext, 'crypto' | 'identity' | 'serverClock' | 'userId'>,
   {
     conversations,
+    epochKeys,
     contacts,
     timelines,
     keyRotation,
     submitControlChange,
-  }: ConversationServices,
+  }: GroupsDependencies,
   composer: Composer,
 ) {
   function changeGroup(
@@ -199,7 +215,7 @@ export function createGroups(
       const title = parseTitle(titleText);
       await keyRotation.supplyEpochKey(conversationId);
       await changeGroup(conversationId, chain => {
-        const epochKey = conversations.epochKeys.get(conversationId);
+        const epochKey = epochKeys.get(conversationId);
         if (!epochKey) {
           throw new ProtocolError(
             getSendRefusal(chain, userId) ?? 'stale_epoch',

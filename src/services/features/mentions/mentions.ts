@@ -1,7 +1,7 @@
 import { foldSearchText, type Profile, removeTitles } from '@wardline/protocol';
-import type { MessagingServices } from '../../../bootstrap/createSession';
 import { compareByName, foldName } from '../../account/contacts/contactSearch';
 import type { MessageEntry } from '../../messaging/model/types';
+import type { MessagingServices } from '../../messaging/services/messagingServices';
 
 type NamedPerson = Pick<Profile, 'userId' | 'fullName'>;
 
@@ -140,9 +140,14 @@ export function insertMention(
   return `${text.slice(0, start)}@${fullName} ${text.slice(end).replace(/^ /, '')}`;
 }
 
+type MentionsDependencies = Pick<
+  MessagingServices,
+  'conversations' | 'profiles' | 'userId'
+>;
+
 /** The other active members of a group. Empty for any other chat. */
 export function listMentionableProfiles(
-  { conversations, profiles, userId }: MessagingServices,
+  { conversations, profiles, userId }: MentionsDependencies,
   conversationId: string,
 ): Profile[] {
   const isGroup =
@@ -157,7 +162,7 @@ export function listMentionableProfiles(
 
 /** The members of `conversationId` that `text` mentions. */
 export function resolveMemberMentions(
-  services: MessagingServices,
+  services: MentionsDependencies,
   conversationId: string,
   text: string,
   selectedUserIds: readonly string[] = [],
@@ -171,7 +176,7 @@ export function resolveMemberMentions(
 
 /** The members that a correction of `message` to `text` mentions. Among namesakes, the earlier choice holds. */
 export function resolveCorrectionMentions(
-  services: MessagingServices,
+  services: MentionsDependencies,
   { conversationId, mentionedUserIds }: MessageEntry,
   text: string,
 ): string[] {

@@ -1,12 +1,14 @@
 import { SECOND_MS } from '@wardline/protocol';
-import type { MessagingServices } from '../../../bootstrap/createSession';
 import type { CancelTimer } from '../../../platform';
-import {
-  getEntryAuthorId,
-  isUrgent,
-} from '../../messaging/model/messageContent';
+import { getActorId } from '../../messaging/model/blockedEntries';
+import { isUrgent } from '../../messaging/model/messageContent';
+import { getMainTimeline } from '../../messaging/model/refs';
 import type { MessageEntry, TimelineRef } from '../../messaging/model/types';
-import { getMainTimeline } from '../../messaging/timeline/timelineStore';
+import type { MessagingServices } from '../../messaging/services/messagingServices';
+import {
+  isArrival,
+  type Projection,
+} from '../../messaging/timeline/projections';
 import { startPushWakes } from './pushWakes';
 
 export const BANNER_BATCH_DELAY_MS = 400;
@@ -28,11 +30,29 @@ export interface Banner {
   readonly previewMessage: MessageEntry | null;
 }
 
+type NotificationsDependencies = Pick<
+  MessagingServices,
+  | 'api'
+  | 'appStore'
+  | 'changeTracker'
+  | 'chatList'
+  | 'composer'
+  | 'contacts'
+  | 'conversations'
+  | 'crypto'
+  | 'logSync'
+  | 'platform'
+  | 'scheduler'
+  | 'socket'
+  | 'store'
+  | 'timelineReader'
+  | 'timelines'
+>;
+
 /** Merges arriving messages and wakes into at most one banner. */
-export function createNotifications(services: MessagingServices) {
+export function createNotifications(services: NotificationsDependencies) {
   const { store, scheduler, changeTracker, appStore } = services;
-  const { unread, chatList, contacts, timelines, timelineReader, composer } =
-    services;
+  const { chatList, contacts, timelines, timelineReader, composer } = services;
   const shownAlerts = changeTracker.createSignal<readonly Alert[]>([]);
   const visibleTimeline = changeTracker.createSignal<TimelineRef | null>(null);
   const isChatListVisible = changeTracker.createSignal(false);
@@ -106,7 +126,8 @@ export function createNotifications(services: MessagingServices) {
 
   /** The server also wakes for reactions and votes, so a wake with nothing unread alerts only if its sync failed. */
   function handleWake(conversationId: string, hasSyncFailed: boolean): void {
-    const { lastEntry, isMuted, peerId, unreadCount } =
+    const lastEntry = chatList.findLastEntry(conversationId);
+    const { isMuted, peerId, unreadCount } =
       chatList.getChatSummary(conversationId);
     if (unreadCount === 0 && !hasSyncFailed) {
       return;
@@ -122,7 +143,7 @@ export function createNotifications(services: MessagingServices) {
       timeline,
       timelines.getLength(timeline) - 1,
     );
-    const senderId = peerId ?? (storedEntry && getEntryAuthorId(storedEntry));
+    const senderId = peerId ?? (storedEntry && getActorId(storedEntry));
     if (!isMuted && !(senderId && contacts.isBlocked(senderId))) {
       enqueueAlert({ ...timeline, messageId: null });
     }
@@ -158,15 +179,19 @@ export function createNotifications(services: MessagingServices) {
     return messagesByChat;
   }
 
-  unread.onMessageArrival(
-    message =>
-      chatList.shouldAlert(message) &&
-      store.runAfterCommit(() => enqueueAlert(message)),
-  );
+  const projection: Projection = {
+    applyMessageChange(change) {
+      if (isArrival(contacts, change) && chatList.shouldAlert(change.message)) {
+        store.runAfterCommit(() => enqueueAlert(change.message));
+      }
+    },
+  };
+
   scheduler.addCleanup(appStore.subscribe(scheduleFlush));
   startPushWakes(services, handleWake);
 
   return {
+    projection,
     dismissBanner,
     hasUrgentBanners,
     setVisibleTimeline: visibleTimeline.set,

@@ -1,10 +1,32 @@
-import type { MessagingServices } from '../../../bootstrap/createSession';
 import { createId } from '../../infrastructure/runtime/createId';
 import { createRetryingTask } from '../../infrastructure/socket/retryingTask';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import type { MessagingServices } from '../../messaging/services/messagingServices';
+
+export const pushWakesTables = {
+  pushToken: defineTable<string | null>({
+    name: 'pushToken',
+    version: 1,
+    scope: 'device',
+    defaultValue: null,
+  }),
+};
+
+type PushWakesDependencies = Pick<
+  MessagingServices,
+  | 'api'
+  | 'conversations'
+  | 'crypto'
+  | 'logSync'
+  | 'platform'
+  | 'scheduler'
+  | 'socket'
+  | 'store'
+>;
 
 /** Registers for wakes, where the platform has a channel, and calls `onWake` after trying to sync each one's conversation. */
 export function startPushWakes(
-  services: MessagingServices,
+  services: PushWakesDependencies,
   onWake: (conversationId: string, hasSyncFailed: boolean) => void,
 ): void {
   const { store, socket, api, scheduler, crypto, conversations, logSync } =
@@ -13,7 +35,7 @@ export function startPushWakes(
   if (!pushChannel) {
     return;
   }
-  const pushToken = store.openRecord<string | null>('pushToken', null);
+  const pushToken = store.openRecord(pushWakesTables.pushToken);
   let isRegistered = false;
 
   // Runs once in each process, so a restored server database regains the token.

@@ -1,19 +1,16 @@
-import { decodeBase64 } from '@wardline/protocol';
-import type { MessagingServices } from '../../../bootstrap/createSession';
-import { assertDefined } from '../../infrastructure/runtime/errors';
-import { startPhotoDownloader } from '../../messaging/attachments/attachmentDownloader';
-import { createPhotoFiles } from '../../messaging/attachments/attachmentFiles';
 import {
-  findAttachment,
-  listPhotoRefs,
-  type PhotoRef,
-} from '../../messaging/attachments/attachmentRef';
-import { startPhotoUploader } from '../../messaging/attachments/attachmentUploader';
+  decodeBase64,
+  encodeBase64,
+  type PhotoAttachment,
+} from '@wardline/protocol';
+import { assertDefined } from '../../infrastructure/runtime/errors';
+import type { AttachmentRef } from '../../messaging/attachments/attachmentRef';
 import { NOTES_CONVERSATION_ID } from '../../messaging/conversations/conversationStore';
-import { getPhotos } from '../../messaging/model/messageContent';
-import type { MessageEntry } from '../../messaging/model/types';
-import { getItemPhotos } from '../../messaging/outbox/outbox';
-import { createPhotoSender } from '../../messaging/sending/attachmentSender';
+import type { TimelineRef } from '../../messaging/model/types';
+import type { ContentWithoutAttachments } from '../../messaging/payloads/payloadDefinition';
+import type { OutgoingFile } from '../../messaging/sending/attachmentSender';
+import type { SendOptions } from '../../messaging/sending/composer';
+import type { MessagingServices } from '../../messaging/services/messagingServices';
 import { isJpegWithinEdge, stripJpegMetadata } from './jpegSegments';
 import { createPhotoLoader } from './photoLoader';
 import { createPhotoRenderer, type EncodedPhoto } from './photoRenderer';
@@ -27,119 +24,94 @@ export function decodePreview(preview: string): Uint8Array | null {
   return isJpegWithinEdge(jpeg, MAX_RECEIVED_PREVIEW_EDGE) ? jpeg : null;
 }
 
-/** Photos and the vault. Files, downloads and the index follow the timelines and the outbox, in their transactions. */
-export function createMedia(services: MessagingServices) {
-  const { store, timelines, outbox, composer, contacts, platform } = services;
+type MediaDependencies = Pick<
+  MessagingServices,
+  | 'appStore'
+  | 'attachmentFiles'
+  | 'attachments'
+  | 'contacts'
+  | 'messageDeletion'
+  | 'outbox'
+  | 'payloads'
+  | 'platform'
+  | 'scheduler'
+  | 'sendWithAttachments'
+  | 'store'
+  | 'timelineReader'
+  | 'timelines'
+>;
+
+/** Photos and the vault, on top of the attachment pipeline. */
+export function createMedia(services: MediaDependencies) {
+  const { platform, scheduler, contacts, timelines } = services;
+  const { attachments, attachmentFiles, sendWithAttachments, messageDeletion } =
+    services;
   const renderer = createPhotoRenderer(services);
-  const files = createPhotoFiles(services);
-  const { evictThumbnail, ...loader } = createPhotoLoader(services, files);
-  const downloader = startPhotoDownloader(services, files, renderer);
-  const { addPhotos, removeDeletedPhotos, listSenderPhotos, ...vault } =
-    createVaultIndex(services);
-
-  function registerPhotos(message: MessageEntry, refs: PhotoRef[]): void {
-    addPhotos(message, refs);
-    const isStored =
-      message.conversationId === NOTES_CONVERSATION_ID ||
-      outbox.getItem(message);
-    if (contacts.isBlocked(message.senderId)) {
-      // A blocked sender must not fill the phone's storage. Unblocking starts the download.
-      refs.forEach(ref => downloader.setStatus(ref, 'failed'));
-    } else if (!isStored) {
-      refs.forEach(downloader.queueDownload);
-    }
-  }
-
-  function releasePhotos(refs: PhotoRef[]): void {
-    files.scheduleDeletion(refs);
-    for (const ref of refs) {
-      downloader.setStatus(ref, 'unavailable');
-      evictThumbnail(ref);
-    }
-  }
-
-  timelines.onMessageChange(({ previous, message }) => {
-    const photos = getPhotos(message.content);
-    const deletedRefs = listPhotoRefs(
-      message,
-      previous ? getPhotos(previous.content) : [],
-    ).filter(({ photoIndex }) => !photos[photoIndex]);
-    if (!previous && photos.length > 0) {
-      registerPhotos(message, listPhotoRefs(message, photos));
-    } else if (deletedRefs.length > 0) {
-      removeDeletedPhotos(message);
-      releasePhotos(deletedRefs);
-    }
-  });
+  const { projection, listSenderPhotos, ...vault } = createVaultIndex(services);
+  const getPhoto = (ref: AttachmentRef) =>
+    attachments.getAttachment(ref) as PhotoAttachment | null;
 
   contacts.onBlockChange(({ userId, isBlocked }) => {
     if (!isBlocked) {
       listSenderPhotos(userId)
-        .filter(ref => downloader.getStatus(ref) === 'failed')
-        .forEach(downloader.queueDownload);
+        .filter(ref => attachments.getDownloadStatus(ref) === 'failed')
+        .forEach(attachments.retryDownload);
     }
   });
 
-  outbox.onItemChange(({ item }) => {
-    const discardedRefs = listPhotoRefs(item, getItemPhotos(item)).filter(
-      ref => !findAttachment(services, ref),
-    );
-    if (discardedRefs.length > 0) {
-      releasePhotos(discardedRefs);
-    }
-  });
-
-  services.scheduler.runInBackground(() =>
-    platform.photoPicker.deleteTemporaryFiles(),
-  );
+  scheduler.runAtStart(() => platform.photoPicker.deleteTemporaryFiles());
 
   return {
-    ...loader,
-    ...startPhotoUploader(services, files),
+    ...createPhotoLoader(services, attachmentFiles),
+    projection,
     vault,
+    getPhoto,
     renderDraft: renderer.renderDraft,
-    sendContentWithPhotos: createPhotoSender(services, files, renderer),
-    getAttachment: (ref: PhotoRef) => findAttachment(services, ref),
-    getDownloadStatus: downloader.getStatus,
-    getDownloadProgress: downloader.getProgress,
-    retryDownload: downloader.queueDownload,
+
+    /** Works offline and resolves to the message id. When it rejects, nothing is queued and no file remains. */
+    async sendContentWithPhotos(
+      timeline: TimelineRef,
+      content: ContentWithoutAttachments,
+      photos: readonly EncodedPhoto[],
+      options?: Omit<SendOptions, 'messageId'>,
+    ): Promise<string> {
+      const files: OutgoingFile[] = [];
+      for (const { jpeg, width, height } of photos) {
+        const thumbnail = await renderer.renderThumbnail(jpeg);
+        const preview = encodeBase64(await renderer.renderPreview(thumbnail));
+        files.push({
+          plaintext: jpeg,
+          thumbnail,
+          metadata: { width, height, preview },
+        });
+      }
+      return sendWithAttachments(timeline, content, files, options);
+    },
 
     /** A vault photo, ready to be edited or sent again. Rejects when it is not on this device. */
-    async readPhoto(ref: PhotoRef): Promise<EncodedPhoto> {
-      const description = `photoIndex=${ref.photoIndex} of messageId=${ref.messageId}`;
+    async readPhoto(ref: AttachmentRef): Promise<EncodedPhoto> {
+      const description = `attachmentIndex=${ref.attachmentIndex} of messageId=${ref.messageId}`;
       const jpeg = assertDefined(
-        await files.readJpeg(ref, 'full'),
+        await attachmentFiles.readPlaintext(ref, 'full'),
         description,
       );
-      const { width, height } = assertDefined(
-        findAttachment(services, ref),
-        description,
-      );
+      const { width, height } = assertDefined(getPhoto(ref), description);
       return { jpeg: stripJpegMetadata(jpeg), width, height };
     },
 
     /** Deletes from this device only. A note that has nothing left is deleted whole. */
-    deletePhoto(ref: PhotoRef): void {
+    deletePhoto(ref: AttachmentRef): void {
       const message = timelines.findMessage(ref.conversationId, ref.messageId);
-      if (!message || !('photos' in message.content)) {
-        return;
-      }
-      const { content } = message;
-      const photos = content.photos.map((photo, index) =>
-        index === ref.photoIndex ? null : photo,
-      );
-      const isEmpty =
-        content.kind === 'photo' && !content.text && !photos.some(Boolean);
-      if (isEmpty && ref.conversationId === NOTES_CONVERSATION_ID) {
-        return composer.deleteForMe(ref);
-      }
-      store.runTransaction(() => {
-        timelines.replaceMessage({
-          ...message,
-          content: { ...content, photos },
-        });
-        services.requestCompaction();
-      });
+      const isLastOfNote =
+        ref.conversationId === NOTES_CONVERSATION_ID &&
+        message?.content.kind === 'photo' &&
+        !message.content.text &&
+        message.content.photos.every(
+          (photo, index) => !photo || index === ref.attachmentIndex,
+        );
+      (isLastOfNote
+        ? messageDeletion.deleteForMe
+        : attachments.deleteAttachment)(ref);
     },
   };
 }

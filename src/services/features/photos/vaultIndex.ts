@@ -1,25 +1,26 @@
-import type { MessagingServices } from '../../../bootstrap/createSession';
-import { setListMembership } from '../../infrastructure/runtime/lists';
 import {
-  getPhotoKey,
-  listPhotoRefs,
-  type PhotoRef,
+  insertSorted,
+  setListMembership,
+} from '../../infrastructure/runtime/lists';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import {
+  type AttachmentRef,
+  getAttachmentKey,
+  listAttachmentRefs,
 } from '../../messaging/attachments/attachmentRef';
-import { getPhotos } from '../../messaging/model/messageContent';
+import { INDEX_BY_CONVERSATION } from '../../messaging/model/partitioning';
+import { getMessageKey, getTimelineId } from '../../messaging/model/refs';
 import type { MessageEntry, MessageRef } from '../../messaging/model/types';
-import { getItemPhotos } from '../../messaging/outbox/outbox';
-import {
-  getMessageKey,
-  getTimelineId,
-} from '../../messaging/timeline/timelineStore';
-import { getOwningCaseId } from '../cases/caseStore';
+import type { MessagingServices } from '../../messaging/services/messagingServices';
+import type { Projection } from '../../messaging/timeline/projections';
+import { listPhotos } from './photoDefinitions';
 
 /** A message's photos stay together, so a page can exceed this by one message. */
 const PAGE_PHOTO_COUNT = 40;
 /** Stands for the outbox, whose photos are newer than every stored one. */
 const OUTBOX_PAGE_ID = -1;
 
-interface PageEntry extends Omit<PhotoRef, 'conversationId'> {
+interface PageEntry extends Omit<AttachmentRef, 'conversationId'> {
   readonly senderId: string;
 }
 
@@ -29,63 +30,73 @@ export type PhotoScope = 'conversation' | 'case';
 interface ChatIndex {
   /** The pages that are not empty, oldest first. */
   readonly pageIds: readonly number[];
+  /** Of the newest photo that the conversation has had. */
+  readonly lastSentAt: number;
   readonly photoCountBySenderId: Readonly<Record<string, number>>;
 }
 
-/** One key for each case, and one for the rest of the conversation. */
-function getCaseKey(message: MessageEntry): string {
-  return getTimelineId({ ...message, caseId: getOwningCaseId(message) });
-}
+export const vaultIndexTables = {
+  vaultPage: defineTable<readonly PageEntry[]>({
+    name: 'vaultPage',
+    version: 2,
+    scope: 'derived',
+    partitioning: INDEX_BY_CONVERSATION,
+    defaultValue: [],
+  }),
+  vaultMessagePageId: defineTable<number>({
+    name: 'vaultMessagePageId',
+    version: 1,
+    scope: 'derived',
+    partitioning: INDEX_BY_CONVERSATION,
+  }),
+  vaultChat: defineTable<ChatIndex>({
+    name: 'vaultChat',
+    version: 2,
+    scope: 'derived',
+    isIncremental: true,
+    defaultValue: {
+      pageIds: [],
+      lastSentAt: 0,
+      photoCountBySenderId: {},
+    },
+  }),
+  vaultChatOrder: defineTable<readonly string[]>({
+    name: 'vaultChatOrder',
+    version: 1,
+    scope: 'derived',
+    isIncremental: true,
+    defaultValue: [],
+  }),
+  /** By `getCaseKey`: the pages that have had a photo of the case. */
+  vaultCasePageIds: defineTable<readonly number[]>({
+    name: 'vaultCasePageIds',
+    version: 1,
+    scope: 'derived',
+    partitioning: INDEX_BY_CONVERSATION,
+    defaultValue: [],
+  }),
+};
+
+type VaultIndexDependencies = Pick<
+  MessagingServices,
+  'contacts' | 'outbox' | 'payloads' | 'store' | 'timelineReader' | 'timelines'
+>;
 
 /** Each chat's photos, in pages, so that a query reads only what it returns. Blocked senders' photos are left out. */
-export function createVaultIndex({
-  store,
-  outbox,
-  contacts,
-  timelines,
-  timelineReader,
-  scheduler,
-}: MessagingServices) {
-  const pages = store.openTable<readonly PageEntry[]>('vaultPage', []);
-  const messagePageIds = store.openTable<number>('vaultMessagePageId');
-  const chatIndexes = store.openTable<ChatIndex>('vaultChat', {
-    pageIds: [],
-    photoCountBySenderId: {},
-  });
-  const chatOrder = store.openRecord<readonly string[]>('vaultChatOrder', []);
-  /** By `getCaseKey`: the pages that have had a photo of the case. */
-  const casePageIds = store.openTable<readonly number[]>(
-    'vaultCasePageIds',
-    [],
-  );
-  const hasCasePageIds = store.openRecord('hasVaultCasePageIds', false);
-
-  function addCasePage(message: MessageEntry, pageId: number): void {
-    const caseKey = getCaseKey(message);
-    casePageIds.setIfChanged(
-      caseKey,
-      setListMembership(casePageIds.get(caseKey), pageId, true),
-    );
-  }
-
-  /** Release 1.0.0 stored no `casePageIds`. */
-  async function backfillCasePages(): Promise<void> {
-    for (const conversationId of chatOrder.get()) {
-      for (const pageId of chatIndexes.get(conversationId).pageIds) {
-        await scheduler.yieldToEventLoop();
-        for (const { messageId } of pages.get(`${conversationId}/${pageId}`)) {
-          const message = timelines.findMessage(conversationId, messageId);
-          if (message) {
-            addCasePage(message, pageId);
-          }
-        }
-      }
-    }
-    hasCasePageIds.set(true);
-  }
+export function createVaultIndex(services: VaultIndexDependencies) {
+  const { store, payloads, outbox, contacts, timelines, timelineReader } =
+    services;
+  const pages = store.openTable(vaultIndexTables.vaultPage);
+  const messagePageIds = store.openTable(vaultIndexTables.vaultMessagePageId);
+  const chatIndexes = store.openTable(vaultIndexTables.vaultChat);
+  const chatOrder = store.openRecord(vaultIndexTables.vaultChatOrder);
+  const casePageIds = store.openTable(vaultIndexTables.vaultCasePageIds);
+  /** One key for each case, and one for the rest of the conversation. */
+  const getCaseKey = (message: MessageEntry) =>
+    getTimelineId({ ...message, caseId: payloads.getOwningThreadId(message) });
 
   function updatePage(
-    { conversationId, senderId }: MessageEntry,
+    { conversationId, senderId, sentAt }: MessageEntry,
     pageId: number,
     changeEntries: (entries: readonly PageEntry[]) => readonly PageEntry[],
   ): void {
@@ -97,9 +108,13 @@ export function createVaultIndex({
     } else {
       pages.remove(pageKey);
     }
-    const { pageIds, photoCountBySenderId: counts } =
-      chatIndexes.get(conversationId);
+    const {
+      pageIds,
+      lastSentAt,
+      photoCountBySenderId: counts,
+    } = chatIndexes.get(conversationId);
     chatIndexes.set(conversationId, {
+      lastSentAt: Math.max(lastSentAt, sentAt),
       pageIds: setListMembership(pageIds, pageId, entries.length > 0),
       photoCountBySenderId: {
         ...counts,
@@ -113,10 +128,8 @@ export function createVaultIndex({
   function listPendingDeletionIds(conversationId: string): Set<string> {
     return new Set(
       outbox
-        .listItems(conversationId)
-        .flatMap(({ payload }) =>
-          payload.kind === 'delete' ? payload.targetMessageId : [],
-        ),
+        .listPayloads(conversationId, 'delete')
+        .map(payload => payload.targetMessageId),
     );
   }
 
@@ -126,13 +139,15 @@ export function createVaultIndex({
   ];
 
   /** The visible photos, oldest first. */
-  function readPage(conversationId: string, pageId: number): PhotoRef[] {
+  function readPage(conversationId: string, pageId: number): AttachmentRef[] {
     const deletedIds = listPendingDeletionIds(conversationId);
     const refs =
       pageId === OUTBOX_PAGE_ID
         ? outbox
             .listItems(conversationId)
-            .flatMap(item => listPhotoRefs(item, getItemPhotos(item)))
+            .flatMap(item =>
+              listAttachmentRefs(item, listPhotos(services, item.payload)),
+            )
         : pages
             .get(`${conversationId}/${pageId}`)
             .filter(({ senderId }) => !contacts.isBlocked(senderId))
@@ -149,7 +164,9 @@ export function createVaultIndex({
     for (const messageId of listPendingDeletionIds(conversationId)) {
       const message = timelines.findMessage(conversationId, messageId);
       if (message && !contacts.isBlocked(message.senderId)) {
-        photoCount -= getPhotos(message.content).filter(Boolean).length;
+        photoCount -= listPhotos(services, message.content).filter(
+          Boolean,
+        ).length;
       }
     }
     return photoCount;
@@ -160,47 +177,83 @@ export function createVaultIndex({
     return message && getCaseKey(message);
   }
 
-  if (!hasCasePageIds.get()) {
-    scheduler.runInBackground(backfillCasePages);
+  function addPhotos(
+    message: MessageEntry,
+    refs: readonly AttachmentRef[],
+  ): void {
+    const { conversationId, messageId, senderId } = message;
+    const caseKey = getCaseKey(message);
+    const lastPageId = chatIndexes.get(conversationId).pageIds.at(-1) ?? 0;
+    const isFull =
+      pages.get(`${conversationId}/${lastPageId}`).length >= PAGE_PHOTO_COUNT;
+    const pageId = isFull ? lastPageId + 1 : lastPageId;
+    messagePageIds.set(getMessageKey(message), pageId);
+    casePageIds.setIfChanged(
+      caseKey,
+      setListMembership(casePageIds.get(caseKey), pageId, true),
+    );
+    updatePage(message, pageId, entries => [
+      ...entries,
+      ...refs.map(({ attachmentIndex }) => ({
+        messageId,
+        attachmentIndex,
+        senderId,
+      })),
+    ]);
+    const conversationIds = chatOrder
+      .get()
+      .filter(otherId => otherId !== conversationId)
+      .reverse();
+    insertSorted(
+      conversationIds,
+      conversationId,
+      id => chatIndexes.get(id).lastSentAt,
+    );
+    chatOrder.set(conversationIds.reverse());
   }
 
-  return {
-    getPhotoCount,
+  /** Removes the photos that `message` no longer has. */
+  function removeDeletedPhotos(message: MessageEntry): void {
+    const { conversationId, messageId } = message;
+    const photos = listPhotos(services, message.content);
+    const pageId = messagePageIds.get(getMessageKey(message)) ?? 0;
+    updatePage(message, pageId, entries =>
+      entries.filter(
+        entry => entry.messageId !== messageId || photos[entry.attachmentIndex],
+      ),
+    );
+    if (!photos.some(Boolean)) {
+      messagePageIds.remove(getMessageKey(message));
+    }
+    if (chatIndexes.get(conversationId).pageIds.length === 0) {
+      chatOrder.set(setListMembership(chatOrder.get(), conversationId, false));
+    }
+  }
 
-    addPhotos(message: MessageEntry, refs: readonly PhotoRef[]): void {
-      const { conversationId, messageId, senderId } = message;
-      const lastPageId = chatIndexes.get(conversationId).pageIds.at(-1) ?? 0;
-      const isFull =
-        pages.get(`${conversationId}/${lastPageId}`).length >= PAGE_PHOTO_COUNT;
-      const pageId = isFull ? lastPageId + 1 : lastPageId;
-      messagePageIds.set(getMessageKey(message), pageId);
-      addCasePage(message, pageId);
-      updatePage(message, pageId, entries => [
-        ...entries,
-        ...refs.map(({ photoIndex }) => ({ messageId, photoIndex, senderId })),
-      ]);
-      chatOrder.set([...new Set([conversationId, ...chatOrder.get()])]);
-    },
-
-    /** Removes the photos that `message` no longer has. */
-    removeDeletedPhotos(message: MessageEntry): void {
-      const { conversationId, messageId } = message;
-      const photos = getPhotos(message.content);
-      const pageId = messagePageIds.get(getMessageKey(message)) ?? 0;
-      updatePage(message, pageId, entries =>
-        entries.filter(
-          entry => entry.messageId !== messageId || photos[entry.photoIndex],
-        ),
+  const projection: Projection = {
+    rebuiltTables: Object.values(vaultIndexTables),
+    applyMessageChange({ previous, message }) {
+      const refs = listAttachmentRefs(
+        message,
+        listPhotos(services, message.content),
       );
-      if (!photos.some(Boolean)) {
-        messagePageIds.remove(getMessageKey(message));
-      }
-      if (chatIndexes.get(conversationId).pageIds.length === 0) {
-        chatOrder.set(
-          setListMembership(chatOrder.get(), conversationId, false),
-        );
+      const previousCount = previous
+        ? listPhotos(services, previous.content).filter(Boolean).length
+        : 0;
+      if (refs.length < previousCount) {
+        removeDeletedPhotos(message);
+      } else if (
+        refs.length > previousCount &&
+        messagePageIds.get(getMessageKey(message)) === undefined
+      ) {
+        addPhotos(message, refs);
       }
     },
+  };
+
+  return {
+    projection,
+    getPhotoCount,
 
     /** The chat with the newest photo first. A chat whose photos are all hidden is listed, with a count of 0. */
     listConversationIds: () => [
@@ -213,8 +266,8 @@ export function createVaultIndex({
     ],
 
     /** Newest first. */
-    listPhotos(conversationId: string, maxCount: number): PhotoRef[] {
-      const refs: PhotoRef[] = [];
+    listPhotos(conversationId: string, maxCount: number): AttachmentRef[] {
+      const refs: AttachmentRef[] = [];
       for (const pageId of listPageIds(conversationId).reverse()) {
         if (refs.length >= maxCount) {
           break;
@@ -224,26 +277,26 @@ export function createVaultIndex({
       return refs.slice(0, maxCount);
     },
 
-    listSenderPhotos: (senderId: string): PhotoRef[] =>
+    listSenderPhotos: (senderId: string): AttachmentRef[] =>
       chatOrder.get().flatMap(conversationId => {
         const { pageIds, photoCountBySenderId } =
           chatIndexes.get(conversationId);
         return (photoCountBySenderId[senderId] ? pageIds : [])
           .flatMap(pageId => pages.get(`${conversationId}/${pageId}`))
           .filter(entry => entry.senderId === senderId)
-          .map(({ messageId, photoIndex }) => ({
+          .map(({ messageId, attachmentIndex }) => ({
             conversationId,
             messageId,
-            photoIndex,
+            attachmentIndex,
           }));
       }),
 
     /** The next newer photo in `scope` for `step` 1, and the next older one for -1. A hidden photo has none. */
     findAdjacentPhoto(
-      ref: PhotoRef,
+      ref: AttachmentRef,
       step: 1 | -1,
       scope: PhotoScope,
-    ): PhotoRef | null {
+    ): AttachmentRef | null {
       const orderByStep = <Value>(values: Value[]) =>
         step === 1 ? values : values.reverse();
       const ownPageId =
@@ -257,7 +310,9 @@ export function createVaultIndex({
       );
       for (const pageId of pageIds.slice(pageIds.indexOf(ownPageId))) {
         const refs = orderByStep(readPage(ref.conversationId, pageId));
-        const ownIndex = refs.map(getPhotoKey).indexOf(getPhotoKey(ref));
+        const ownIndex = refs
+          .map(getAttachmentKey)
+          .indexOf(getAttachmentKey(ref));
         if (pageId === ownPageId && ownIndex === -1) {
           return null;
         }

@@ -1,16 +1,31 @@
-import type { ExpiryDays } from '@wardline/protocol';
-import type { MessagingServices } from '../../../bootstrap/createSession';
-import { applyPin } from '../../messaging/conversations/chatSettings';
+import { MAX_PINNED_MESSAGE_COUNT, type PayloadOf } from '@wardline/protocol';
+import { setListMembership } from '../../infrastructure/runtime/lists';
 import type { MessageEntry } from '../../messaging/model/types';
+import type { MessagingServices } from '../../messaging/services/messagingServices';
+import type { Projection } from '../../messaging/timeline/projections';
 
-/** Newest pin first, with the user's queued pins applied. */
+/** Concurrent pins can exceed the limit, and then the oldest is dropped. An unchanged list keeps its identity. */
+export function applyPin(
+  pinnedMessageIds: readonly string[],
+  { messageId, isPinned }: Pick<PayloadOf<'pin'>, 'messageId' | 'isPinned'>,
+): readonly string[] {
+  const messageIds = setListMembership(pinnedMessageIds, messageId, isPinned);
+  return messageIds.length > MAX_PINNED_MESSAGE_COUNT
+    ? messageIds.slice(1)
+    : messageIds;
+}
+
+/** Newest first, with the user's queued `pin` actions applied. */
 export function listPinnedMessages(
-  { chatSettings, outbox, timelineReader }: MessagingServices,
+  {
+    chatSettings,
+    outbox,
+    timelineReader,
+  }: Pick<MessagingServices, 'chatSettings' | 'outbox' | 'timelineReader'>,
   conversationId: string,
 ): MessageEntry[] {
   return outbox
-    .listItems(conversationId)
-    .flatMap(({ payload }) => (payload.kind === 'pin' ? payload : []))
+    .listPayloads(conversationId, 'pin')
     .reduce(applyPin, chatSettings.getSettings(conversationId).pinnedMessageIds)
     .flatMap(
       messageId =>
@@ -20,16 +35,24 @@ export function listPinnedMessages(
     .reverse();
 }
 
-/** The period that the user's next message will carry, which includes a queued change. */
-export function getNextExpiryDays(
-  { chatSettings, outbox }: MessagingServices,
-  conversationId: string,
-): ExpiryDays {
-  return outbox
-    .listItems(conversationId)
-    .reduce(
-      (expiryDays, { payload }) =>
-        payload.kind === 'set_expiry' ? payload.expiryDays : expiryDays,
-      chatSettings.getSettings(conversationId).expiryDays ?? 0,
-    );
+/** Unpins a message when it is deleted. */
+export function createPinnedMessageProjection({
+  chatSettings,
+}: Pick<MessagingServices, 'chatSettings'>): Projection {
+  return {
+    applyMessageChange({ message: { conversationId, messageId, content } }) {
+      if (content.kind !== 'deleted') {
+        return;
+      }
+      const { pinnedMessageIds } = chatSettings.getSettings(conversationId);
+      if (pinnedMessageIds.includes(messageId)) {
+        chatSettings.updateSettings(conversationId, {
+          pinnedMessageIds: applyPin(pinnedMessageIds, {
+            messageId,
+            isPinned: false,
+          }),
+        });
+      }
+    },
+  };
 }

@@ -1,4 +1,5 @@
-import { type Poll, pollSchema, trimInput } from '@wardline/protocol';
+import { trimInput } from '@wardline/protocol';
+import { type Poll, pollSchema } from '@wardline/protocol/payloads/polls';
 
 export const MIN_POLL_OPTION_COUNT = 2;
 

@@ -1,7 +1,8 @@
-import { type Poll, type Profession, PROFESSIONS } from '@wardline/protocol';
-import type { MessagingServices } from '../../../bootstrap/createSession';
+import { type Profession, PROFESSIONS } from '@wardline/protocol';
+import { type Poll } from '@wardline/protocol/payloads/polls';
 import { setListMembership } from '../../infrastructure/runtime/lists';
 import type { MessageEntry, MessageRef } from '../../messaging/model/types';
+import type { MessagingServices } from '../../messaging/services/messagingServices';
 
 export interface OptionTally {
   readonly text: string;
@@ -41,7 +42,15 @@ export function tallyPoll(
 
 /** Selects the option, or retracts it when it is selected. */
 export function toggleVote(
-  { composer, profiles, timelineReader, userId }: MessagingServices,
+  {
+    composer,
+    profiles,
+    timelineReader,
+    userId,
+  }: Pick<
+    MessagingServices,
+    'composer' | 'profiles' | 'timelineReader' | 'userId'
+  >,
   ref: MessageRef,
   optionIndex: number,
 ): void {

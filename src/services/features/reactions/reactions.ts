@@ -1,7 +1,7 @@
 import { REACTION_EMOJIS, type ReactionEmoji } from '@wardline/protocol';
-import type { MessagingServices } from '../../../bootstrap/createSession';
 import { getLatestRevision } from '../../messaging/model/messageContent';
 import type { MessageEntry } from '../../messaging/model/types';
+import type { MessagingServices } from '../../messaging/services/messagingServices';
 
 export function getReaction(
   message: MessageEntry,
@@ -14,7 +14,7 @@ export function getReaction(
 
 /** Who chose each emoji for `revision`, without blocked people and withdrawn reactions. */
 export function groupReactions(
-  { contacts }: MessagingServices,
+  { contacts }: Pick<MessagingServices, 'contacts'>,
   message: MessageEntry,
   revision = getLatestRevision(message),
 ) {
@@ -30,7 +30,7 @@ export function groupReactions(
 
 /** Sets the user's reaction, or withdraws it when it is `emoji` already. */
 export function toggleReaction(
-  { composer, userId }: MessagingServices,
+  { composer, userId }: Pick<MessagingServices, 'composer' | 'userId'>,
   message: MessageEntry,
   emoji: ReactionEmoji,
 ): void {

@@ -1,13 +1,12 @@
 import { isMessageAction } from '@wardline/protocol';
-import type { MessagingServices } from '../../../bootstrap/createSession';
+import { getMessageKey } from '../../messaging/model/refs';
 import type {
   MessageEntry,
   MessageRef,
   TimelineEntry,
 } from '../../messaging/model/types';
-import { getMessageKey } from '../../messaging/timeline/timelineStore';
-import { scanTimelines } from './scanTimelines';
-import { getSearchableText, matchesTerms } from './textMatching';
+import { scanTimelines, type SearchServices } from './scanTimelines';
+import { matchesTerms } from './textMatching';
 
 export const SEARCH_PAGE_SIZE = 50;
 
@@ -27,19 +26,30 @@ export interface SearchProgress {
 
 /** The message as the chat shows it now, if it still matches. */
 export function findMatchingMessage(
-  { timelineReader }: MessagingServices,
+  {
+    payloads,
+    timelineReader,
+  }: Pick<SearchServices, 'payloads' | 'timelineReader'>,
   ref: MessageRef,
   terms: readonly string[],
 ): MessageEntry | undefined {
   const message = timelineReader.getMessage(ref);
-  return message && matchesTerms(getSearchableText(message.content), terms)
+  return message && matchesTerms(payloads.getSearchText(message.content), terms)
     ? message
     : undefined;
 }
 
 /** Unsent messages and corrections, and then the stored entries. */
 function* iterateCandidates(
-  services: MessagingServices,
+  services: Pick<
+    SearchServices,
+    | 'chatActivity'
+    | 'outbox'
+    | 'textPages'
+    | 'threads'
+    | 'timelineReader'
+    | 'timelines'
+  >,
   conversationIds: readonly string[],
   terms: readonly string[],
 ): Generator<TimelineEntry | null> {
@@ -61,12 +71,24 @@ function* iterateCandidates(
   yield* scanTimelines(services, conversationIds, terms);
 }
 
+type MessageSearchDependencies = Pick<
+  SearchServices,
+  | 'chatActivity'
+  | 'outbox'
+  | 'payloads'
+  | 'scheduler'
+  | 'textPages'
+  | 'threads'
+  | 'timelineReader'
+  | 'timelines'
+>;
+
 /**
  * Decrypts and matches messages in time slices. Nothing about a query is stored.
  * `onProgress` is called asynchronously when the results or the status change, and never after `cancelSearch`.
  */
 export function startMessageSearch(
-  services: MessagingServices,
+  services: MessageSearchDependencies,
   { terms, conversationId }: SearchRequest,
   onProgress: (progress: SearchProgress) => void,
 ) {
@@ -90,7 +112,7 @@ export function startMessageSearch(
       const entry = step.value;
       if (
         entry?.type === 'message' &&
-        matchesTerms(getSearchableText(entry.content), terms) &&
+        matchesTerms(services.payloads.getSearchText(entry.content), terms) &&
         findMatchingMessage(services, entry, terms)
       ) {
         results.set(getMessageKey(entry), {

@@ -1,28 +1,13 @@
-import { isLocallyDeleted } from '../../messaging/model/messageContent';
+import { insertSorted } from '../../infrastructure/runtime/lists';
+import { getMainTimeline } from '../../messaging/model/refs';
 import type { TimelineEntry, TimelineRef } from '../../messaging/model/types';
-import type { LocalStores } from '../../messaging/stores/messageStores';
-import { getMainTimeline } from '../../messaging/timeline/timelineStore';
+import type { MessagingServices } from '../../messaging/services/messagingServices';
+import type { IndexedEntry } from '../../messaging/timeline/timelineStore';
+import { createTextPages } from './textPages';
 
-interface TimelineCursor {
-  readonly index: number;
-  readonly entry: TimelineEntry;
-}
-
-function findInsertionIndex(
-  cursors: readonly TimelineCursor[],
-  sentAt: number,
-): number {
-  let lowIndex = 0;
-  let highIndex = cursors.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if ((cursors[middleIndex]?.entry.sentAt ?? 0) <= sentAt) {
-      lowIndex = middleIndex + 1;
-    } else {
-      highIndex = middleIndex;
-    }
-  }
-  return lowIndex;
+/** A function picks the members that it needs. */
+export interface SearchServices extends MessagingServices {
+  readonly textPages: ReturnType<typeof createTextPages>;
 }
 
 /**
@@ -33,23 +18,25 @@ function findInsertionIndex(
 export function* scanTimelines(
   {
     timelines,
-    cases,
+    threads,
     chatActivity,
     textPages,
-  }: Pick<LocalStores, 'timelines' | 'textPages' | 'cases' | 'chatActivity'>,
+  }: Pick<
+    SearchServices,
+    'chatActivity' | 'textPages' | 'threads' | 'timelines'
+  >,
   conversationIds: readonly string[],
   terms: readonly string[],
 ): Generator<TimelineEntry | null> {
   /** Ascending by `sentAt`. */
-  const cursors: TimelineCursor[] = [];
+  const cursors: IndexedEntry[] = [];
 
   function insertCursor(timeline: TimelineRef, index: number): void {
-    const entry = index >= 0 && timelines.getEntryUncached(timeline, index);
-    if (entry) {
-      cursors.splice(findInsertionIndex(cursors, entry.sentAt), 0, {
-        index,
-        entry,
-      });
+    const [cursor] = timelines.iterateEntries(timeline, index, -1, {
+      isCached: false,
+    });
+    if (cursor) {
+      insertSorted(cursors, cursor, ({ entry }) => entry.sentAt);
     }
   }
 
@@ -62,12 +49,8 @@ export function* scanTimelines(
       const { entry, index } = cursor;
       cursors.pop();
       yield entry;
-      const olderIndex =
-        entry.type === 'message' && isLocallyDeleted(entry.content)
-          ? timelines.skipErasedEntries(entry, index - 1, -1)
-          : index - 1;
-      if (olderIndex >= 0) {
-        insertCursor(entry, textPages.skipMismatches(entry, olderIndex, terms));
+      if (index > 0) {
+        insertCursor(entry, textPages.skipMismatches(entry, index - 1, terms));
       }
     }
   }
@@ -78,7 +61,7 @@ export function* scanTimelines(
     );
     for (const timeline of [
       getMainTimeline(conversationId),
-      ...cases.listCases(conversationId),
+      ...threads.listThreads(conversationId),
     ]) {
       insertCursor(timeline, timelines.getLength(timeline) - 1);
       yield null;

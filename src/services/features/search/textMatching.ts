@@ -8,12 +8,8 @@ import {
   findCutOffset,
   findTokenRange,
 } from '../../../text/truncation';
-import { getPrimaryText } from '../../messaging/model/messageContent';
-import type { MessageContent } from '../../messaging/model/types';
 import { getTermPatterns } from './termPatterns';
 
-/** Folded texts are stored, so any change to the result of `foldText` or `foldSearchText` needs a new version. */
-export const FOLDING_VERSION = 1;
 /** A code point with its combining marks, which a highlight must not separate. */
 const CHARACTER_PATTERN = /\P{M}\p{M}*|\p{M}+/gu;
 /** Invisible characters, and the apostrophes and quotation marks that keyboards substitute or people omit. */
@@ -51,7 +47,7 @@ export function parseSearchTerms(query: string): string[] {
     .filter(Boolean);
 }
 
-/** The form of `text` that is stored for `mayMatchTerms`. */
+/** The form of `text` that is stored for `mayMatchTerms`. A change of the result needs a new version of `textPage`. */
 export function foldText(text: string): string {
   return foldCharacters(text).replace(/(\d)\s+/g, '$1');
 }
@@ -70,19 +66,6 @@ export function matchesTerms(text: string, terms: readonly string[]): boolean {
   return terms.every(
     term => foldedText.search(getTermPatterns(term).exact) !== -1,
   );
-}
-
-/** Excludes earlier revisions, so that a result never shows text that has been corrected. */
-export function getSearchableText(content: MessageContent): string {
-  if (content.kind === 'case') {
-    const { title, tags, ...fields } = content.details;
-    return [title, ...Object.values(fields), ...tags]
-      .filter(Boolean)
-      .join(' · ');
-  }
-  return content.kind === 'poll'
-    ? [content.question, ...content.options].join(' · ')
-    : (getPrimaryText(content) ?? '');
 }
 
 /** Inclusive ranges of offsets in `text`. Folding changes lengths, so each folded offset is mapped to its character. */

@@ -1,7 +1,7 @@
 import { listAllMembers } from '@wardline/protocol';
-import type { MessagingServices } from '../../../bootstrap/createSession';
 import type { MessageEntry } from '../../messaging/model/types';
-import { isShownOnBubble } from '../../messaging/outbox/outbox';
+import { isShownOnBubble } from '../../messaging/outbox/outboxItem';
+import type { MessagingServices } from '../../messaging/services/messagingServices';
 import { listMissedUserIds } from './missedMembers';
 
 export type AcknowledgementState = 'not_alerted' | 'waiting' | 'acknowledged';
@@ -17,7 +17,10 @@ export interface Acknowledgement {
  * without acknowledging is omitted, unless the message mentions them or nobody else remains.
  */
 export function listAcknowledgements(
-  services: MessagingServices,
+  services: Pick<
+    MessagingServices,
+    'conversations' | 'delivery' | 'outbox' | 'store'
+  >,
   message: MessageEntry,
 ): Acknowledgement[] {
   const { delivery, conversations, outbox } = services;

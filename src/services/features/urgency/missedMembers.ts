@@ -1,15 +1,30 @@
-import type { MessagingServices } from '../../../bootstrap/createSession';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import { INDEX_BY_CONVERSATION } from '../../messaging/model/partitioning';
+import { getMessageKey } from '../../messaging/model/refs';
 import type { MessageEntry } from '../../messaging/model/types';
-import { getMessageKey } from '../../messaging/timeline/timelineStore';
+import type { MessagingServices } from '../../messaging/services/messagingServices';
+
+export const missedMembersTables = {
+  missedUserIds: defineTable<readonly string[]>({
+    name: 'missedUserIds',
+    version: 1,
+    scope: 'history',
+    partitioning: INDEX_BY_CONVERSATION,
+    defaultValue: [],
+  }),
+};
 
 /** Stored, because the chain loses the information when a suspended member is approved. */
-function openMissedUserIds({ store }: MessagingServices) {
-  return store.openTable<readonly string[]>('missedUserIds', []);
+function openMissedUserIds({ store }: Pick<MessagingServices, 'store'>) {
+  return store.openTable(missedMembersTables.missedUserIds);
 }
 
 /** The suspended members or, if the user is the only member, those who left last. */
 function listUnreachableUserIds(
-  { conversations, userId }: MessagingServices,
+  {
+    conversations,
+    userId,
+  }: Pick<MessagingServices, 'conversations' | 'userId'>,
   conversationId: string,
 ): string[] {
   const { members = [], suspendedMembers = [] } =
@@ -35,7 +50,7 @@ function listUnreachableUserIds(
 
 /** Call in the transaction that changes one of the user's own messages, when the chain is at that log position. */
 export function updateMissedUserIds(
-  services: MessagingServices,
+  services: Pick<MessagingServices, 'conversations' | 'store' | 'userId'>,
   previous: MessageEntry | null,
   message: MessageEntry,
 ): void {
@@ -54,7 +69,7 @@ export function updateMissedUserIds(
 
 /** The people for whom the latest revision of the user's own urgent `message` was not encrypted. */
 export function listMissedUserIds(
-  services: MessagingServices,
+  services: Pick<MessagingServices, 'store'>,
   message: MessageEntry,
 ): readonly string[] {
   return openMissedUserIds(services).get(getMessageKey(message));

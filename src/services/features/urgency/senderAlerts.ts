@@ -1,14 +1,16 @@
 import { isContentPayload, MINUTE_MS, SECOND_MS } from '@wardline/protocol';
-import type { MessagingServices } from '../../../bootstrap/createSession';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import { createDeadlineTracker } from '../../infrastructure/time/deadlineTracker';
 import {
   getLatestRevision,
   getLatestRevisionTime,
   isUrgent,
 } from '../../messaging/model/messageContent';
+import { getMessageKey } from '../../messaging/model/refs';
 import type { MessageEntry, MessageRef } from '../../messaging/model/types';
-import { isShownOnBubble } from '../../messaging/outbox/outbox';
-import { getMessageKey } from '../../messaging/timeline/timelineStore';
+import { isShownOnBubble } from '../../messaging/outbox/outboxItem';
+import type { MessagingServices } from '../../messaging/services/messagingServices';
+import type { MessageChange } from '../../messaging/timeline/projections';
 import { listAcknowledgements } from './acknowledgements';
 import { updateMissedUserIds } from './missedMembers';
 
@@ -30,13 +32,38 @@ interface TrackedMessage extends MessageRef {
   readonly dismissedKinds: readonly SenderAlertKind[];
 }
 
+export const senderAlertsTables = {
+  sentUrgentMessages: defineTable<readonly TrackedMessage[]>({
+    name: 'sentUrgentMessages',
+    version: 1,
+    scope: 'history',
+    isIncremental: true,
+    defaultValue: [],
+  }),
+};
+
+type SenderAlertsDependencies = Pick<
+  MessagingServices,
+  | 'changeTracker'
+  | 'conversations'
+  | 'delivery'
+  | 'outbox'
+  | 'platform'
+  | 'scheduler'
+  | 'serverClock'
+  | 'socket'
+  | 'store'
+  | 'timelineReader'
+  | 'timelines'
+  | 'userId'
+>;
+
 /** Stores only which urgent messages are unsettled. Alerts are derived from their state, so they survive a restart. */
-export function createSenderAlerts(services: MessagingServices) {
+export function createSenderAlerts(services: SenderAlertsDependencies) {
   const { store, socket, outbox, timelines, timelineReader, userId } = services;
   const deadlines = createDeadlineTracker(services);
-  const trackedMessages = store.openRecord<readonly TrackedMessage[]>(
-    'sentUrgentMessages',
-    [],
+  const trackedMessages = store.openRecord(
+    senderAlertsTables.sentUrgentMessages,
   );
 
   const findTracked = (ref: MessageRef) =>
@@ -143,7 +170,7 @@ export function createSenderAlerts(services: MessagingServices) {
     }
   });
 
-  timelines.onMessageChange(({ previous, message }) => {
+  function applyMessageChange({ previous, message }: MessageChange): void {
     if (message.senderId !== userId) {
       return;
     }
@@ -164,9 +191,11 @@ export function createSenderAlerts(services: MessagingServices) {
     ) {
       stopTracking(message);
     }
-  });
+  }
 
   return {
+    applyMessageChange,
+
     /** At most one alert for each message, newest first. */
     listSenderAlerts: (): SenderAlert[] =>
       trackedMessages.get().flatMap(tracked => {

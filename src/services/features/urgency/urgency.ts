@@ -1,18 +1,56 @@
-import type { MessagingServices } from '../../../bootstrap/createSession';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import { NOTES_CONVERSATION_ID } from '../../messaging/conversations/conversationStore';
 import { canWriteInChat } from '../../messaging/conversations/sendRestriction';
 import { getLatestRevision } from '../../messaging/model/messageContent';
+import { getMessageKey } from '../../messaging/model/refs';
 import type { MessageEntry, MessageRef } from '../../messaging/model/types';
-import { getMessageKey } from '../../messaging/timeline/timelineStore';
+import type { MessagingServices } from '../../messaging/services/messagingServices';
+import type {
+  MessageChange,
+  Projection,
+} from '../../messaging/timeline/projections';
+import { listAcknowledgements } from './acknowledgements';
 import { createSenderAlerts } from './senderAlerts';
+import { isUrgencyAllowed } from './urgencyDefinitions';
+
+export const urgencyTables = {
+  unacknowledgedMessages: defineTable<readonly MessageRef[]>({
+    name: 'unacknowledgedMessages',
+    version: 1,
+    scope: 'history',
+    isIncremental: true,
+    defaultValue: [],
+  }),
+};
+
+type UrgencyDependencies = Pick<
+  MessagingServices,
+  | 'changeTracker'
+  | 'chatSettings'
+  | 'composer'
+  | 'contacts'
+  | 'conversations'
+  | 'delivery'
+  | 'getSessionPhase'
+  | 'outbox'
+  | 'pinnedKeys'
+  | 'platform'
+  | 'scheduler'
+  | 'serverClock'
+  | 'socket'
+  | 'store'
+  | 'timelineReader'
+  | 'timelines'
+  | 'userId'
+>;
 
 /** Indexes the urgent messages that this user has yet to acknowledge, and alerts the user about their own. */
-export function createUrgency(services: MessagingServices) {
-  const { store, timelines, timelineReader, composer, outbox, chatSettings } =
-    services;
-  const pendingRefs = store.openRecord<readonly MessageRef[]>(
-    'unacknowledgedMessages',
-    [],
-  );
+export function createUrgency(services: UrgencyDependencies) {
+  const { userId, conversations } = services;
+  const { applyMessageChange: updateSenderAlerts, ...senderAlerts } =
+    createSenderAlerts(services);
+  const { store, timelineReader, composer, outbox, chatSettings } = services;
+  const pendingRefs = store.openRecord(urgencyTables.unacknowledgedMessages);
 
   const needsAcknowledgement = (message: MessageEntry) =>
     composer.canApplyAction(message, 'acknowledge');
@@ -28,7 +66,11 @@ export function createUrgency(services: MessagingServices) {
     pendingRefs.set(isPending ? [ref, ...otherRefs] : otherRefs);
   }
 
-  timelines.onMessageChange(({ previous, message }) => {
+  function updatePendingIndex({
+    previous,
+    message,
+    isNewContent,
+  }: MessageChange): void {
     if (!message.urgency && !previous?.urgency) {
       return;
     }
@@ -36,26 +78,44 @@ export function createUrgency(services: MessagingServices) {
       setPending(message, false);
     } else if (
       !previous ||
+      isNewContent ||
       getLatestRevision(previous) !== getLatestRevision(message)
     ) {
       setPending(message, true);
     }
-  });
+  }
+
+  /** The sender must not be told that a message was taken in when this device cannot show it. */
+  const canSendAcknowledgement = ({ conversationId, content }: MessageEntry) =>
+    content.kind !== 'unsupported' && canWriteInChat(services, conversationId);
+
+  const projection: Projection = {
+    applyMessageChange(change) {
+      updatePendingIndex(change);
+      updateSenderAlerts(change);
+    },
+  };
 
   return {
-    ...createSenderAlerts(services),
+    ...senderAlerts,
+    projection,
+    canSendAcknowledgement,
+    listAcknowledgements: (message: MessageEntry) =>
+      listAcknowledgements(services, message),
+
+    canSendUrgent: (conversationId: string) =>
+      conversationId !== NOTES_CONVERSATION_ID &&
+      isUrgencyAllowed(services, {
+        conversationId,
+        isManager: conversations.canManageChat(conversationId, userId),
+      }),
 
     /** Whether only admins may send urgent messages, with the user's queued change applied. */
     isRestricted: (conversationId: string): boolean =>
-      outbox
-        .listItems(conversationId)
-        .reduce(
-          (isRestricted, { payload }) =>
-            payload.kind === 'restrict_urgency'
-              ? payload.isUrgencyRestricted
-              : isRestricted,
-          chatSettings.getSettings(conversationId).isUrgencyRestricted,
-        ),
+      (
+        outbox.listPayloads(conversationId, 'restrict_urgency').at(-1) ??
+        chatSettings.getSettings(conversationId)
+      ).isUrgencyRestricted,
 
     /** Newest first, without blocked senders' messages and those whose acknowledgement is queued. */
     listUnacknowledged: (): MessageEntry[] =>
@@ -64,9 +124,9 @@ export function createUrgency(services: MessagingServices) {
         .flatMap(ref => timelineReader.getMessage(ref) ?? [])
         .filter(needsAcknowledgement),
 
-    /** Acknowledges the revision that `message` shows. In a read-only chat, only removes it from the index. */
+    /** Acknowledges the revision that `message` shows. When that cannot be sent, only removes it from the index. */
     acknowledgeMessage(message: MessageEntry): void {
-      if (canWriteInChat(services, message.conversationId)) {
+      if (canSendAcknowledgement(message)) {
         composer.sendAction(message.conversationId, {
           kind: 'acknowledge',
           targetMessageId: message.messageId,

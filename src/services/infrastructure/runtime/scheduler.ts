@@ -24,6 +24,7 @@ export function createScheduler({
   crashReporter,
 }: Pick<Platform, 'clock' | 'crashReporter'>) {
   const cleanups = new Set<() => void>();
+  const startTasks: (() => unknown)[] = [];
   let isStopped = false;
 
   /** Ignores network errors and server refusals, which their owners retry. */
@@ -89,6 +90,15 @@ export function createScheduler({
     },
 
     yieldToEventLoop: () => clock.yieldToEventLoop(),
+
+    /** For a factory's first task, which must wait until stored data has been migrated. */
+    runAtStart(task: () => unknown): void {
+      startTasks.push(task);
+    },
+
+    runStartTasks(): void {
+      startTasks.splice(0).forEach(runInBackground);
+    },
 
     addCleanup(runCleanup: () => void): void {
       cleanups.add(runCleanup);

@@ -4,26 +4,45 @@ import {
   encodeFields,
   encodeUtf8,
 } from '@wardline/protocol';
-import type { Platform } from '../../../platform';
+import type { KeyValueStore, Platform } from '../../../platform';
 import { decryptBytes, deriveKey, encryptBytes } from '../e2ee/aead';
-
-export const RECORD_STORE_ID = 'records';
+import type { RecordAddress, RecordWrite } from './recordAddress';
 
 /** 24 bytes give the 32 base64 characters that MMKV takes as an AES-256 key. */
 const STORE_KEY_BYTES = 24;
 
-/** JSON values under AES-256-GCM with `dbKey`. The storage key is associated data, so records cannot be swapped. */
-export function openEncryptedStore(
+/**
+ * JSON under AES-256-GCM with `dbKey`. The storage key is associated data, so records cannot be swapped.
+ * A store is opened by its first use.
+ */
+export function createEncryptedStores(
   { crypto, keyValueStorage }: Pick<Platform, 'crypto' | 'keyValueStorage'>,
   dbKey: Uint8Array,
 ) {
   const storeKey = encodeBase64(
     deriveKey(crypto, dbKey, encodeFields('store-key'), STORE_KEY_BYTES),
   );
-  const keyValueStore = keyValueStorage.openStore(RECORD_STORE_ID, storeKey);
+  const openStores = new Map<string, KeyValueStore>();
+
+  /** Its values are ciphertext, which is valid under the same key in any store. */
+  function getRawStore(storeId: string): KeyValueStore {
+    const store =
+      openStores.get(storeId) ?? keyValueStorage.openStore(storeId, storeKey);
+    openStores.set(storeId, store);
+    return store;
+  }
+
+  /** Creating a store takes disk space, and a read must work on a full disk. */
+  const hasStore = (storeId: string) =>
+    openStores.has(storeId) || keyValueStorage.hasStore(storeId);
+
   return {
-    readValue(key: string): unknown {
-      const encrypted = keyValueStore.get(key);
+    getRawStore,
+    listKeys: (storeId: string) =>
+      hasStore(storeId) ? getRawStore(storeId).getAllKeys() : [],
+
+    readJson({ storeId, key }: RecordAddress): string | undefined {
+      const encrypted = hasStore(storeId) && getRawStore(storeId).get(key);
       if (!encrypted) {
         return undefined;
       }
@@ -31,29 +50,25 @@ export function openEncryptedStore(
       if (!plaintext) {
         throw new Error(`record failed authentication: key=${key}`);
       }
-      return JSON.parse(decodeUtf8(plaintext));
+      return decodeUtf8(plaintext);
     },
 
-    /** An undefined `value` removes the record. */
-    writeValue(key: string, value: unknown): void {
-      if (value === undefined) {
-        keyValueStore.remove(key);
+    writeJson({ storeId, key, json }: RecordWrite): void {
+      if (json === undefined) {
+        getRawStore(storeId).remove(key);
       } else {
-        keyValueStore.set(
+        getRawStore(storeId).set(
           key,
-          encryptBytes(
-            crypto,
-            dbKey,
-            encodeUtf8(JSON.stringify(value)),
-            encodeUtf8(key),
-          ),
+          encryptBytes(crypto, dbKey, encodeUtf8(json), encodeUtf8(key)),
         );
       }
     },
 
-    getAllKeys: () => keyValueStore.getAllKeys(),
-    compactFile: () => keyValueStore.compactFile(),
+    deleteStore(storeId: string): void {
+      openStores.delete(storeId);
+      keyValueStorage.deleteStore(storeId);
+    },
   };
 }
 
-export type EncryptedStore = ReturnType<typeof openEncryptedStore>;
+export type EncryptedStores = ReturnType<typeof createEncryptedStores>;

@@ -1,6 +1,6 @@
 import type { Platform } from '../../../platform';
 import { runAllSteps } from '../runtime/errors';
-import { RECORD_STORE_ID } from './encryptedStores';
+import { ALL_STORE_IDS } from './storeLayout';
 
 const INSTALLATION_STORE_ID = 'installation';
 const MARKER_KEY = 'marker';
@@ -16,7 +16,7 @@ export function createInstallation(platform: Platform) {
 
   async function runGuardedWrite(write: () => Promise<void>): Promise<void> {
     if (isWiped) {
-      throw new Error('write refused: local data has been wiped');
+      throw new Error('write rejected: local data has been wiped');
     }
     const pendingWrite = write();
     pendingWrites.add(pendingWrite);
@@ -56,7 +56,7 @@ export function createInstallation(platform: Platform) {
       }
     },
     () => platform.biometricStorage.removeSecret(),
-    () => keyValueStorage.deleteStore(RECORD_STORE_ID),
+    ...ALL_STORE_IDS.map(storeId => () => keyValueStorage.deleteStore(storeId)),
     () => fileStorage.deleteAllFiles(),
     () => platform.photoPicker.deleteTemporaryFiles(),
   ];

@@ -1,62 +1,156 @@
-import type { EncryptedStore } from './encryptedStores';
+import { createEventChannel } from '../runtime/eventChannel';
+import type { EncryptedStores } from './encryptedStores';
+import type { RecordAddress, RecordWrite } from './recordAddress';
+import { MAIN_STORE_ID } from './storeLayout';
 
-const JOURNAL_KEY = 'journal';
+const JOURNAL_ADDRESS = { storeId: MAIN_STORE_ID, key: 'journal' };
+const DATA_LOSS_ADDRESS = { storeId: MAIN_STORE_ID, key: 'dataLossCount' };
 
-/** A write without `value` is a removal. */
-type Journal = readonly { readonly key: string; readonly value?: unknown }[];
+/** The number of the last transaction that wrote to `storeId`, in that store and in the main store. */
+function getTransactionNumberAddresses(storeId: string) {
+  return {
+    actual: { storeId, key: `transactionNumber/${storeId}` },
+    expected: { storeId: MAIN_STORE_ID, key: `expectedNumber/${storeId}` },
+  };
+}
+
+/** One line with the addresses, and then one line of JSON for each, which is empty for a removal. */
+function encodeJournal(writes: readonly RecordWrite[]): string {
+  return [
+    JSON.stringify(writes.map(({ storeId, key }) => [storeId, key])),
+    ...writes.map(({ json }) => json ?? ''),
+  ].join('\n');
+}
+
+function decodeJournal(journal = '[]'): RecordWrite[] {
+  const [header = '', ...lines] = journal.split('\n');
+  return (JSON.parse(header) as [string, string][]).map(
+    ([storeId, key], index) => ({
+      storeId,
+      key,
+      json: lines[index] || undefined,
+    }),
+  );
+}
+
+function indexByKey(writes: readonly RecordWrite[]) {
+  return new Map(writes.map(write => [write.key, write]));
+}
 
 /**
- * Adds atomic batches to a store that has no transactions, with a redo journal.
+ * Adds atomic batches to stores that have no transactions, with a redo journal.
  * A batch is committed once its journal record is written. If applying it then fails, reads are served
  * from the journal, which is applied again before the next batch, in this process or a later one.
+ *
+ * The operating system flushes each store separately, so a power failure can drop the last batches from only some.
+ * Their transaction numbers then differ from the main store's, which the first use of such a store detects.
  */
-export function openJournaledStore(encryptedStore: EncryptedStore) {
-  const storedJournal = (encryptedStore.readValue(JOURNAL_KEY) ??
-    []) as Journal;
-  let unappliedWrites: ReadonlyMap<string, unknown> = new Map(
-    storedJournal.map(({ key, value }) => [key, value]),
+export function openJournaledStores(stores: EncryptedStores) {
+  let unappliedWrites = indexByKey(
+    decodeJournal(stores.readJson(JOURNAL_ADDRESS)),
   );
+  const transactionNumbers = new Map<string, number>();
+  /** The stores whose mismatch has yet to be recorded. */
+  const mismatchedStoreIds = new Set<string>();
+  const dataLosses = createEventChannel();
+  let dataLossCount = Number(readJson(DATA_LOSS_ADDRESS) ?? 0);
+
+  function readJson(address: RecordAddress): string | undefined {
+    if (address.storeId !== MAIN_STORE_ID) {
+      loadTransactionNumber(address.storeId);
+    }
+    const write = unappliedWrites.get(address.key);
+    return write ? write.json : stores.readJson(address);
+  }
+
+  function loadTransactionNumber(storeId: string): number {
+    const loadedNumber = transactionNumbers.get(storeId);
+    if (loadedNumber !== undefined) {
+      return loadedNumber;
+    }
+    const { actual, expected } = getTransactionNumberAddresses(storeId);
+    const expectedNumber = Number(readJson(expected) ?? 0);
+    const lag = expectedNumber - Number(stores.readJson(actual) ?? 0);
+    transactionNumbers.set(storeId, expectedNumber);
+    if (lag !== 0 && !(lag === 1 && unappliedWrites.has(actual.key))) {
+      mismatchedStoreIds.add(storeId);
+      dataLossCount += 1;
+      dataLosses.emitEvent();
+    }
+    return expectedNumber;
+  }
 
   function applyJournal(): void {
-    if (unappliedWrites.size > 0) {
-      unappliedWrites.forEach((value, key) =>
-        encryptedStore.writeValue(key, value),
-      );
-      encryptedStore.writeValue(JOURNAL_KEY, undefined);
-      unappliedWrites = new Map();
+    if (unappliedWrites.size === 0) {
+      return;
+    }
+    for (const write of unappliedWrites.values()) {
+      if (write.storeId !== MAIN_STORE_ID) {
+        loadTransactionNumber(write.storeId);
+      }
+    }
+    // The journal overwrites the transaction numbers, and with them the evidence of a mismatch.
+    if (mismatchedStoreIds.size > 0) {
+      unappliedWrites.delete(DATA_LOSS_ADDRESS.key);
+      stores.writeJson({ ...DATA_LOSS_ADDRESS, json: `${dataLossCount}` });
+    }
+    unappliedWrites.forEach(stores.writeJson);
+    stores.writeJson({ ...JOURNAL_ADDRESS, json: undefined });
+    unappliedWrites = new Map();
+  }
+
+  /** Throws only when none of `recordWrites` has been committed. */
+  function writeBatch(recordWrites: readonly RecordWrite[]): void {
+    applyJournal();
+    const nextNumbers = new Map(
+      [...recordWrites.map(write => write.storeId), ...mismatchedStoreIds]
+        .filter(storeId => storeId !== MAIN_STORE_ID)
+        .map(storeId => [storeId, loadTransactionNumber(storeId) + 1]),
+    );
+    const writes = [...recordWrites];
+    if (mismatchedStoreIds.size > 0) {
+      writes.push({ ...DATA_LOSS_ADDRESS, json: `${dataLossCount}` });
+    }
+    nextNumbers.forEach((transactionNumber, storeId) => {
+      const { actual, expected } = getTransactionNumberAddresses(storeId);
+      const json = `${transactionNumber}`;
+      writes.push({ ...actual, json }, { ...expected, json });
+    });
+    if (writes.length <= 1) {
+      return writes.forEach(stores.writeJson);
+    }
+
+    stores.writeJson({ ...JOURNAL_ADDRESS, json: encodeJournal(writes) });
+    unappliedWrites = indexByKey(writes);
+    mismatchedStoreIds.clear();
+    nextNumbers.forEach((transactionNumber, storeId) =>
+      transactionNumbers.set(storeId, transactionNumber),
+    );
+    try {
+      applyJournal();
+    } catch {
+      // The batch is committed. The next call repeats the failed write and reports its error.
     }
   }
 
   return {
-    readValue(key: string): unknown {
-      return unappliedWrites.has(key)
-        ? unappliedWrites.get(key)
-        : encryptedStore.readValue(key);
+    readJson,
+    writeBatch,
+    /** How often a store has been found to have lost transactions, or to have some that the main store has lost. */
+    getDataLossCount: () => dataLossCount,
+    /** Fires during the read or write that detects a loss, so a listener must defer its work. */
+    onDataLoss: dataLosses.addListener,
+
+    listKeys(storeId: string): readonly string[] {
+      applyJournal();
+      return stores.listKeys(storeId);
     },
 
-    /** Throws only when none of `writes` has been committed. */
-    writeBatch(writes: ReadonlyMap<string, unknown>): void {
+    compactStore(storeId: string): void {
       applyJournal();
-      if (writes.size === 1) {
-        writes.forEach((value, key) => encryptedStore.writeValue(key, value));
-        return;
-      }
-      const journal: Journal = Array.from(writes, ([key, value]) => ({
-        key,
-        value,
-      }));
-      encryptedStore.writeValue(JOURNAL_KEY, journal);
-      unappliedWrites = writes;
-      try {
-        applyJournal();
-      } catch {
-        // The batch is committed. The next call repeats the failed write and reports its error.
-      }
-    },
-
-    compactFile(): void {
-      applyJournal();
-      encryptedStore.compactFile();
+      stores.getRawStore(storeId).compactFile();
     },
   };
 }
+
+export type JournaledStores = ReturnType<typeof openJournaledStores>;

@@ -1,10 +1,24 @@
 import isEqual from 'fast-deep-equal';
 import QuickLRU from 'quick-lru';
 import type { ChangeTracker } from '../runtime/changeTracker';
-import type { EncryptedStore } from './encryptedStores';
-import { openJournaledStore } from './journaledStores';
+import { createEventChannel } from '../runtime/eventChannel';
+import type { JournaledStores } from './journaledStores';
+import {
+  getRecordAddress,
+  getRecordKey,
+  parseRecordKey,
+} from './recordAddress';
+import {
+  encodeIncrement,
+  encodeSnapshot,
+  PATCH_KEY_SEPARATOR,
+  readRecord,
+  type StoredRecord,
+} from './recordEncoding';
+import { storageTables } from './storageTables';
+import { listStoreIds, MAIN_STORE_ID, type StoreFamily } from './storeLayout';
+import type { TableCatalogue, TableDefinition } from './tableDefinition';
 
-export const RECORD_FORMAT_VERSION = 1;
 const CACHED_RECORD_COUNT = 4000;
 
 /** Values are immutable JSON. An `id` becomes part of the storage key, so it must hold no user text. */
@@ -23,120 +37,228 @@ export interface SingleRecord<Value> {
   set(value: Value): void;
 }
 
+interface PendingWrite {
+  readonly table: TableDefinition;
+  readonly id: string;
+  readonly value: unknown;
+}
+
 interface Transaction {
-  readonly writes: Map<string, unknown>;
+  readonly writes: Map<string, PendingWrite>;
+  readonly followUps: Map<unknown, () => void>;
   readonly commitCallbacks: (() => void)[];
+  readonly compactedFamilies: Set<StoreFamily>;
 }
 
 /** The only owner of a session's persistent state: typed tables, transactions, a read cache and change tracking. */
 export function openRecordStore(
-  encryptedStore: EncryptedStore,
+  stores: JournaledStores,
+  catalogue: TableCatalogue,
   changeTracker: ChangeTracker,
 ) {
-  const journaledStore = openJournaledStore(encryptedStore);
-  const cache = new QuickLRU<string, unknown>({ maxSize: CACHED_RECORD_COUNT });
+  const cache = new QuickLRU<string, StoredRecord>({
+    maxSize: CACHED_RECORD_COUNT,
+  });
+  const compactionRequests = createEventChannel();
+  const uncompactedStoreIds = openRecord(storageTables.uncompactedStoreIds);
   let transaction: Transaction | null = null;
   let isClosed = false;
 
-  function readUncached(key: string): unknown {
-    if (transaction?.writes.has(key)) {
-      return transaction.writes.get(key);
-    }
-    return isClosed ? undefined : journaledStore.readValue(key);
+  function readStoredRecord(table: TableDefinition, id: string): StoredRecord {
+    return readRecord(
+      isClosed ? () => undefined : stores.readJson,
+      getRecordAddress(table, id),
+      table.isIncremental,
+    );
   }
 
-  function readValue(key: string): unknown {
-    changeTracker.recordRead(key);
-    if (transaction?.writes.has(key)) {
-      return transaction.writes.get(key);
+  function getCommittedRecord(
+    table: TableDefinition,
+    id: string,
+    key = getRecordKey(table.name, id),
+  ): StoredRecord {
+    let record = cache.get(key);
+    if (!record) {
+      record = readStoredRecord(table, id);
+      cache.set(key, record);
     }
-    if (!cache.has(key)) {
-      cache.set(key, readUncached(key));
-    }
-    return cache.get(key);
+    return record;
   }
 
-  function writeValue(key: string, value: unknown): void {
-    runTransaction(() => transaction?.writes.set(key, value));
+  /** Whether the previous value of `write` must leave its store's file. */
+  function isErasure(
+    { compactedFamilies }: Transaction,
+    { table, id }: PendingWrite,
+  ): boolean {
+    return (
+      !!table.partitioning &&
+      compactedFamilies.has(table.partitioning.family) &&
+      getCommittedRecord(table, id).value !== undefined
+    );
   }
 
-  /** Commits every write of the synchronous `task`, or none. A nested call joins the outer transaction. */
-  function runTransaction<Result>(task: () => Result): Result {
+  /** The main store is always included, because its journal has held every value. */
+  function recordUncompactedStores(current: Transaction): void {
+    const storeIds = [...current.writes.values()]
+      .filter(write => isErasure(current, write))
+      .map(({ table, id }) => getRecordAddress(table, id).storeId);
+    uncompactedStoreIds.set([
+      ...new Set([...uncompactedStoreIds.get(), ...storeIds, MAIN_STORE_ID]),
+    ]);
+    current.commitCallbacks.push(compactionRequests.emitEvent);
+  }
+
+  function encodeWrite(current: Transaction, write: PendingWrite) {
+    const { table, id, value } = write;
+    const address = getRecordAddress(table, id);
+    if (!table.isIncremental) {
+      return encodeSnapshot(address, value);
+    }
+    const previous = getCommittedRecord(table, id, address.key);
+    return isErasure(current, write)
+      ? encodeSnapshot(address, value, previous.patchCount)
+      : encodeIncrement(address, value, previous);
+  }
+
+  function commitWrites(current: Transaction): void {
+    const encodedRecords = Array.from(current.writes, ([key, write]) => ({
+      key,
+      ...encodeWrite(current, write),
+    }));
+    stores.writeBatch(encodedRecords.flatMap(({ writes }) => writes));
+    encodedRecords.forEach(({ key, record }) => cache.set(key, record));
+    changeTracker.notifyChanges([...current.writes.keys()]);
+  }
+
+  function runInTransaction<Result>(
+    task: (current: Transaction) => Result,
+  ): Result {
     if (transaction) {
-      return task();
+      return task(transaction);
     }
-    if (isClosed) {
-      throw new Error('record store is closed');
-    }
-    const { writes, commitCallbacks }: Transaction = (transaction = {
+    const current: Transaction = (transaction = {
       writes: new Map(),
+      followUps: new Map(),
       commitCallbacks: [],
+      compactedFamilies: new Set(),
     });
     let result: Result;
     try {
-      result = task();
+      result = task(current);
+      for (const [key, runFollowUp] of current.followUps) {
+        current.followUps.delete(key);
+        runFollowUp();
+      }
+      if (current.compactedFamilies.size > 0) {
+        recordUncompactedStores(current);
+      }
     } finally {
       transaction = null;
     }
-    if (writes.size > 0) {
-      journaledStore.writeBatch(writes);
-      writes.forEach((value, key) => cache.set(key, value));
-      changeTracker.notifyChanges([...writes.keys()]);
+    if (isClosed) {
+      const [write] = current.writes.values();
+      throw new Error(
+        `write rejected: store is closed, table=${write?.table.name}`,
+      );
     }
-    commitCallbacks.forEach(callback => callback());
+    if (current.writes.size > 0) {
+      commitWrites(current);
+    }
+    current.commitCallbacks.forEach(callback => callback());
     return result;
   }
 
-  function openTable<Value>(name: string): Table<Value>;
-  function openTable<Value>(
-    name: string,
-    defaultValue: Value,
-  ): Table<Value, Value>;
-  function openTable<Value>(name: string, defaultValue?: Value): Table<Value> {
-    const getValue = (id: string) =>
-      (readValue(`${name}:${id}`) as Value | undefined) ?? defaultValue;
+  function openTable<Value, Default>(
+    table: TableDefinition<Value, Default>,
+  ): Table<Value, Default> {
+    if (catalogue.get(table.name) !== table) {
+      throw new Error(`table is not in the catalogue: name=${table.name}`);
+    }
+
+    function readValue(id: string, readCommitted: typeof getCommittedRecord) {
+      const key = getRecordKey(table.name, id);
+      const { value } =
+        transaction?.writes.get(key) ?? readCommitted(table, id, key);
+      return (value as Value | undefined) ?? table.defaultValue;
+    }
+
+    function readTrackedValue(id: string) {
+      changeTracker.recordRead(getRecordKey(table.name, id));
+      return readValue(id, getCommittedRecord);
+    }
+
+    function writeValue(id: string, value: unknown): void {
+      runInTransaction(({ writes }) =>
+        writes.set(getRecordKey(table.name, id), { table, id, value }),
+      );
+    }
+
     return {
-      get: getValue,
-      getUncached: id =>
-        (readUncached(`${name}:${id}`) as Value | undefined) ?? defaultValue,
-      set: (id, value) => writeValue(`${name}:${id}`, value),
+      get: readTrackedValue,
+      getUncached: id => readValue(id, readStoredRecord),
+      set: writeValue,
       setIfChanged(id, value) {
-        if (!isEqual(getValue(id), value)) {
-          writeValue(`${name}:${id}`, value);
+        if (!isEqual(readTrackedValue(id), value)) {
+          writeValue(id, value);
         }
       },
-      remove: id => writeValue(`${name}:${id}`, undefined),
+      remove: id => writeValue(id, undefined),
     };
   }
 
   function openRecord<Value>(
-    name: string,
-    defaultValue: Value,
+    definition: TableDefinition<Value, Value>,
   ): SingleRecord<Value> {
-    const table = openTable(name, defaultValue);
+    const table = openTable(definition);
     return {
       get: () => table.get(''),
       set: value => table.setIfChanged('', value),
     };
   }
 
-  const formatVersion = openRecord('formatVersion', 0);
-  if (formatVersion.get() > RECORD_FORMAT_VERSION) {
-    throw new Error(
-      `record format is from a later release: stored=${formatVersion.get()} supported=${RECORD_FORMAT_VERSION}`,
-    );
-  }
-  formatVersion.set(RECORD_FORMAT_VERSION);
-
   return {
     openTable,
     openRecord,
-    runTransaction,
-    compactFile: journaledStore.compactFile,
+    compactStore: stores.compactStore,
+    onCompactionRequest: compactionRequests.addListener,
+    getDataLossCount: stores.getDataLossCount,
+    onDataLoss: stores.onDataLoss,
+
+    /** Commits every write of the synchronous `task`, or none. A nested call joins the outer transaction. */
+    runTransaction: <Result>(task: () => Result) =>
+      runInTransaction(() => task()),
+
+    /** Runs `followUp` inside the current transaction, after its task. Pending calls with equal `key` run once. */
+    runBeforeCommit(followUp: () => void, key: unknown = followUp): void {
+      runInTransaction(({ followUps }) => followUps.set(key, followUp));
+    },
 
     /** Runs `callback` once the current transaction has committed, or at once outside a transaction. */
     runAfterCommit(callback: () => void): void {
-      runTransaction(() => transaction?.commitCallbacks.push(callback));
+      runInTransaction(({ commitCallbacks }) => commitCallbacks.push(callback));
+    },
+
+    /**
+     * Call in each transaction that deletes message content or a key. It schedules a rewrite of the main store, and
+     * of the stores of `family` in which the transaction replaces or removes a record.
+     */
+    requestCompaction(family: StoreFamily = 'content'): void {
+      runInTransaction(current => current.compactedFamilies.add(family));
+    },
+
+    /** Sorted. It opens every store of the table, so it is only for migrations. */
+    listRecordIds({ name, partitioning }: TableDefinition): string[] {
+      return (
+        partitioning ? listStoreIds(partitioning.family) : [MAIN_STORE_ID]
+      )
+        .flatMap(stores.listKeys)
+        .filter(
+          key =>
+            key.startsWith(getRecordKey(name, '')) &&
+            !key.includes(PATCH_KEY_SEPARATOR),
+        )
+        .map(key => parseRecordKey(key).id)
+        .sort();
     },
 
     /** Afterwards reads find nothing and writes throw, so late tasks cannot recreate wiped data. */

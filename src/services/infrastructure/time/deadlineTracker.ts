@@ -11,7 +11,10 @@ export function createDeadlineTracker({
   scheduler,
   serverClock,
   platform,
-}: SessionContext) {
+}: Pick<
+  SessionContext,
+  'changeTracker' | 'platform' | 'scheduler' | 'serverClock'
+>) {
   const revision = changeTracker.createSignal({});
   let timer: {
     readonly deadlineMs: number;

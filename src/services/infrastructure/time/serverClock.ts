@@ -2,6 +2,16 @@ import type { Clock } from '../../../platform';
 import { createEventChannel } from '../runtime/eventChannel';
 import type { SocketClient } from '../socket/socketClient';
 import type { RecordStore } from '../storage/recordStore';
+import { defineTable } from '../storage/tableDefinition';
+
+export const serverClockTables = {
+  serverTimeLowerBound: defineTable<number>({
+    name: 'serverTimeLowerBound',
+    version: 1,
+    scope: 'device',
+    defaultValue: 0,
+  }),
+};
 
 /** The server's time as seen from this device, whose own clock may be wrong. */
 export function createServerClock(
@@ -9,7 +19,9 @@ export function createServerClock(
   socket: SocketClient,
   store: RecordStore,
 ) {
-  const storedLowerBound = store.openRecord('serverTimeLowerBound', 0);
+  const storedLowerBound = store.openRecord(
+    serverClockTables.serverTimeLowerBound,
+  );
   const corrections = createEventChannel<{ readonly correctionMs: number }>();
   let hasServerTime = false;
   let wallOffsetMs = 0;
@@ -40,3 +52,5 @@ export function createServerClock(
     onCorrection: corrections.addListener,
   };
 }
+
+export type ServerClock = ReturnType<typeof createServerClock>;

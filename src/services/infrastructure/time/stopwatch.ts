@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@wardline/protocol';
 import type { SessionContext } from '../context/sessionContext';
 import { createId } from '../runtime/createId';
+import { defineTable } from '../storage/tableDefinition';
 
 /** Above network latency and clock drift, and below the uptime by which a reboot moves the monotonic clock's origin. */
 const ORIGIN_TOLERANCE_MS = MINUTE_MS;
@@ -17,6 +18,20 @@ export interface ClockReading {
   readonly isServerTimeExact: boolean;
 }
 
+export const stopwatchTables = {
+  monotonicOrigin: defineTable<number>({
+    name: 'monotonicOrigin',
+    version: 1,
+    scope: 'device',
+    defaultValue: 0,
+  }),
+};
+
+type StopwatchDependencies = Pick<
+  SessionContext,
+  'crypto' | 'platform' | 'serverClock' | 'socket' | 'store'
+>;
+
 /** Measures durations that can span time offline, restarts, reboots and changes of the wall clock. */
 export function createStopwatch({
   platform: { clock },
@@ -24,9 +39,9 @@ export function createStopwatch({
   socket,
   store,
   serverClock,
-}: SessionContext) {
+}: StopwatchDependencies) {
   const processId = createId(crypto);
-  const storedOrigin = store.openRecord('monotonicOrigin', 0);
+  const storedOrigin = store.openRecord(stopwatchTables.monotonicOrigin);
   /** Null until this process has connected. */
   let originMs: number | null = null;
 

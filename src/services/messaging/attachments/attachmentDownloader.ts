@@ -1,53 +1,78 @@
-import {
-  hasErrorCode,
-  MAX_PHOTO_EDGE,
-  ProtocolError,
-} from '@wardline/protocol';
+import { hasErrorCode, ProtocolError } from '@wardline/protocol';
 import pLimit from 'p-limit';
-import type { MessagingServices } from '../../../bootstrap/createSession';
-import { isJpegWithinEdge } from '../../features/photos/jpegSegments';
-import {
-  ImageDecodeError,
-  type PhotoRenderer,
-} from '../../features/photos/photoRenderer';
 import { ignoreErrorCode } from '../../infrastructure/runtime/errors';
 import { setListMembership } from '../../infrastructure/runtime/lists';
 import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTask';
-import type { PhotoFiles } from './attachmentFiles';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import { INDEX_BY_CONVERSATION } from '../model/partitioning';
+import type { MessageStores } from '../stores/messageStores';
+import type { AttachmentFiles } from './attachmentFiles';
 import {
+  type AttachmentRef,
   findAttachment,
-  getPhotoKey,
-  parsePhotoKey,
-  type PhotoRef,
+  getAttachmentKey,
+  parseAttachmentKey,
 } from './attachmentRef';
 import { createTransferProgress } from './transferProgress';
 
 const MAX_CONCURRENT_DOWNLOAD_COUNT = 3;
-/** After this many damaged responses, only the user starts another attempt. */
-const MAX_DAMAGED_RESPONSE_COUNT = 3;
+/** After this many corrupted responses, only the user starts another attempt. */
+const MAX_CORRUPTED_RESPONSE_COUNT = 3;
 
 /** `unavailable`: the server no longer has the object, or does not serve it to this device. */
 export type DownloadStatus = 'stored' | 'pending' | 'failed' | 'unavailable';
 
-/** Downloads received photos from a persistent queue. Nothing is stored unless the whole photo is authentic. */
-export function startPhotoDownloader(
-  services: MessagingServices,
-  files: PhotoFiles,
-  renderer: PhotoRenderer,
+class CorruptedFileError extends Error {
+  override readonly name = 'CorruptedFileError';
+}
+
+export const attachmentDownloaderTables = {
+  downloadStatus: defineTable<DownloadStatus>({
+    name: 'downloadStatus',
+    version: 1,
+    scope: 'device',
+    partitioning: INDEX_BY_CONVERSATION,
+    defaultValue: 'stored',
+  }),
+  downloadQueue: defineTable<readonly string[]>({
+    name: 'downloadQueue',
+    version: 1,
+    scope: 'device',
+    isIncremental: true,
+    defaultValue: [],
+  }),
+};
+
+type AttachmentDownloaderDependencies = Pick<
+  MessageStores,
+  | 'api'
+  | 'changeTracker'
+  | 'outbox'
+  | 'payloads'
+  | 'scheduler'
+  | 'socket'
+  | 'store'
+  | 'timelines'
+>;
+
+/** Downloads received attachments from a persistent queue. Nothing is stored unless the whole file is authentic. */
+export function startAttachmentDownloader(
+  services: AttachmentDownloaderDependencies,
+  files: AttachmentFiles,
 ) {
-  const { store, api, socket, scheduler } = services;
-  const statuses = store.openTable<DownloadStatus>('downloadStatus', 'stored');
-  const queuedKeys = store.openRecord<readonly string[]>('downloadQueue', []);
-  const damagedResponseCounts = new Map<string, number>();
+  const { store, api, socket, scheduler, payloads, timelines } = services;
+  const statuses = store.openTable(attachmentDownloaderTables.downloadStatus);
+  const queuedKeys = store.openRecord(attachmentDownloaderTables.downloadQueue);
+  const corruptedResponseCounts = new Map<string, number>();
   const progress = createTransferProgress(services.changeTracker);
   const runLimited = pLimit(MAX_CONCURRENT_DOWNLOAD_COUNT);
 
   function setStatus(
-    ref: PhotoRef,
+    ref: AttachmentRef,
     status: DownloadStatus,
     { isQueued = false } = {},
   ): void {
-    const key = getPhotoKey(ref);
+    const key = getAttachmentKey(ref);
     const isDeleted = !findAttachment(services, ref);
     store.runTransaction(() => {
       if (isDeleted || status === 'stored') {
@@ -62,24 +87,33 @@ export function startPhotoDownloader(
   }
 
   async function storeDownload(
-    ref: PhotoRef,
+    ref: AttachmentRef,
     contentKey: string,
     encrypted: Uint8Array,
   ): Promise<void> {
-    const jpeg = files.decryptJpeg(ref, 'full', encrypted);
-    if (!jpeg || !isJpegWithinEdge(jpeg, MAX_PHOTO_EDGE)) {
-      throw new ImageDecodeError(encrypted.length);
+    const content = timelines.findMessage(
+      ref.conversationId,
+      ref.messageId,
+    )?.content;
+    const plaintext = files.decryptFile(ref, 'full', encrypted);
+    const thumbnail =
+      content &&
+      plaintext &&
+      (await payloads.renderThumbnail(content, plaintext));
+    if (!thumbnail) {
+      throw new CorruptedFileError(
+        `download is not a valid file: byteCount=${encrypted.length}`,
+      );
     }
-    await files.runWriteTask([ref], async () => {
-      const thumbnail = await renderer.renderThumbnail(jpeg);
-      await files.writeFiles(ref, { contentKey, encrypted, thumbnail });
-    });
+    await files.runWriteTask([ref], () =>
+      files.writeFiles(ref, { contentKey, encrypted, thumbnail }),
+    );
   }
 
-  async function downloadPhoto(ref: PhotoRef): Promise<void> {
+  async function downloadAttachment(ref: AttachmentRef): Promise<void> {
     const isStored =
-      (await files.readJpeg(ref, 'thumbnail')) &&
-      (await files.readJpeg(ref, 'full'));
+      (await files.readPlaintext(ref, 'thumbnail')) &&
+      (await files.readPlaintext(ref, 'full'));
     const attachment = findAttachment(services, ref);
     if (isStored || !attachment?.objectKey) {
       return setStatus(ref, isStored ? 'stored' : 'unavailable', {
@@ -90,7 +124,10 @@ export function startPhotoDownloader(
       return;
     }
     const reportProgress = (byteCount: number) =>
-      progress.setProgress(getPhotoKey(ref), byteCount / attachment.byteCount);
+      progress.setProgress(
+        getAttachmentKey(ref),
+        byteCount / attachment.byteCount,
+      );
     reportProgress(0);
     const encrypted = await api.sendRequest({
       method: 'GET',
@@ -102,9 +139,9 @@ export function startPhotoDownloader(
     setStatus(ref, 'stored', { isQueued: true });
   }
 
-  /** The server keeps a photo until every recipient has sent this receipt, so a stored photo stays queued until then. */
+  /** The server keeps an attachment until every recipient has sent this receipt, so a stored attachment stays queued until then. */
   async function sendReceipt(key: string): Promise<void> {
-    const ref = parsePhotoKey(key);
+    const ref = parseAttachmentKey(key);
     const objectKey = findAttachment(services, ref)?.objectKey;
     if (objectKey) {
       await api
@@ -117,24 +154,24 @@ export function startPhotoDownloader(
   }
 
   async function attemptDownload(key: string): Promise<void> {
-    const ref = parsePhotoKey(key);
+    const ref = parseAttachmentKey(key);
     try {
-      await downloadPhoto(ref);
+      await downloadAttachment(ref);
     } catch (error) {
       if (hasErrorCode(error, 'not_found', 'not_member')) {
         return setStatus(ref, 'unavailable');
       }
-      if (error instanceof ImageDecodeError) {
-        const responseCount = (damagedResponseCounts.get(key) ?? 0) + 1;
-        damagedResponseCounts.set(key, responseCount);
-        if (responseCount >= MAX_DAMAGED_RESPONSE_COUNT) {
+      if (error instanceof CorruptedFileError) {
+        const responseCount = (corruptedResponseCounts.get(key) ?? 0) + 1;
+        corruptedResponseCounts.set(key, responseCount);
+        if (responseCount >= MAX_CORRUPTED_RESPONSE_COUNT) {
           return setStatus(ref, 'failed');
         }
       }
       const status = socket.isConnected() ? 'failed' : 'pending';
       setStatus(ref, status, { isQueued: true });
-      // A damaged response is no fault of this app, so it is retried like a server error and not reported as a crash.
-      throw error instanceof ImageDecodeError
+      // A corrupted response is no fault of this app, so it is retried like a server error and not reported as a crash.
+      throw error instanceof CorruptedFileError
         ? new ProtocolError('unavailable', error.message)
         : error;
     } finally {
@@ -142,7 +179,7 @@ export function startPhotoDownloader(
     }
   }
 
-  async function processQueuedPhoto(key: string): Promise<void> {
+  async function processQueuedAttachment(key: string): Promise<void> {
     const isQueued = () => queuedKeys.get().includes(key);
     if (isQueued() && statuses.get(key) !== 'stored') {
       await attemptDownload(key);
@@ -153,7 +190,7 @@ export function startPhotoDownloader(
   }
 
   const runDownload = createKeyedRetryingTask(services, key =>
-    runLimited(processQueuedPhoto, key),
+    runLimited(processQueuedAttachment, key),
   );
   const startDownload = (key: string) =>
     scheduler.runInBackground(() => runDownload(key));
@@ -164,13 +201,14 @@ export function startPhotoDownloader(
 
   return {
     setStatus,
-    getStatus: (ref: PhotoRef) => statuses.get(getPhotoKey(ref)),
+    getStatus: (ref: AttachmentRef) => statuses.get(getAttachmentKey(ref)),
     /** Null while no download is in flight. */
-    getProgress: (ref: PhotoRef) => progress.getProgress(getPhotoKey(ref)),
+    getProgress: (ref: AttachmentRef) =>
+      progress.getProgress(getAttachmentKey(ref)),
 
-    queueDownload(ref: PhotoRef): void {
+    queueDownload(ref: AttachmentRef): void {
       setStatus(ref, 'pending', { isQueued: true });
-      store.runAfterCommit(() => startDownload(getPhotoKey(ref)));
+      store.runAfterCommit(() => startDownload(getAttachmentKey(ref)));
     },
   };
 }

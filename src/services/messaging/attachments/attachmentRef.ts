@@ -1,42 +1,50 @@
-import type { PhotoAttachment } from '@wardline/protocol';
-import { getPhotos } from '../model/messageContent';
+import type { Attachment } from '@wardline/protocol';
 import type { MessageRef } from '../model/types';
-import { getItemPhotos } from '../outbox/outbox';
-import type { LocalStores } from '../stores/messageStores';
+import type { MessageStores } from '../stores/messageStores';
 
-/** Identifies a photo by its position. No field of the attachment is used, because the sender chooses those. */
-export interface PhotoRef extends MessageRef {
-  readonly photoIndex: number;
+/** Identifies an attachment by its position. None of its fields is used, because the sender chooses those. */
+export interface AttachmentRef extends MessageRef {
+  readonly attachmentIndex: number;
 }
 
 /** Valid as a record id and as a file name. */
-export function getPhotoKey(ref: PhotoRef): string {
-  return `${ref.conversationId}_${ref.messageId}_${ref.photoIndex}`;
+export function getAttachmentKey(ref: AttachmentRef): string {
+  return `${ref.conversationId}_${ref.messageId}_${ref.attachmentIndex}`;
 }
 
-export function parsePhotoKey(photoKey: string): PhotoRef {
-  const [conversationId = '', messageId = '', photoIndex] = photoKey.split('_');
-  return { conversationId, messageId, photoIndex: Number(photoIndex) };
+export function parseAttachmentKey(attachmentKey: string): AttachmentRef {
+  const [conversationId = '', messageId = '', attachmentIndex] =
+    attachmentKey.split('_');
+  return {
+    conversationId,
+    messageId,
+    attachmentIndex: Number(attachmentIndex),
+  };
 }
 
-/** Omits the null elements of `photos`. */
-export function listPhotoRefs(
+/** Omits the null elements of `attachments`. */
+export function listAttachmentRefs(
   { conversationId, messageId }: MessageRef,
-  photos: readonly (object | null)[],
-): PhotoRef[] {
-  return photos.flatMap((photo, photoIndex) =>
-    photo ? { conversationId, messageId, photoIndex } : [],
+  attachments: readonly (object | null)[],
+): AttachmentRef[] {
+  return attachments.flatMap((attachment, attachmentIndex) =>
+    attachment ? { conversationId, messageId, attachmentIndex } : [],
   );
 }
 
-/** Searches the timeline and the outbox, hidden messages included. Null when the photo has been deleted. */
+/** Searches the timeline and the outbox, hidden messages included. Null when the attachment has been deleted. */
 export function findAttachment(
-  { timelines, outbox }: Pick<LocalStores, 'timelines' | 'outbox'>,
-  ref: PhotoRef,
-): PhotoAttachment | null {
-  const message = timelines.findMessage(ref.conversationId, ref.messageId);
-  const photos = message
-    ? getPhotos(message.content)
-    : getItemPhotos(outbox.getItem(ref));
-  return photos[ref.photoIndex] ?? null;
+  {
+    payloads,
+    timelines,
+    outbox,
+  }: Pick<MessageStores, 'outbox' | 'payloads' | 'timelines'>,
+  ref: AttachmentRef,
+): Attachment | null {
+  const content =
+    timelines.findMessage(ref.conversationId, ref.messageId)?.content ??
+    outbox.getItem(ref)?.payload;
+  return (
+    (content && payloads.listAttachments(content)[ref.attachmentIndex]) ?? null
+  );
 }

@@ -5,20 +5,15 @@ import {
   mediaObjectSchema,
   parseInput,
   parseJson,
-  type PhotoAttachment,
 } from '@wardline/protocol';
 import pLimit from 'p-limit';
-import type { MessagingServices } from '../../../bootstrap/createSession';
 import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTask';
+import { getSendRestriction } from '../conversations/sendRestriction';
+import type { LogServices } from '../log/logServices';
+import { getMessageKey, parseMessageKey } from '../model/refs';
 import type { MessageRef } from '../model/types';
-import {
-  getItemPhotos,
-  isAwaitingUpload,
-  MIN_RETRY_DURATION_MS,
-  type OutboxItem,
-} from '../outbox/outbox';
-import { getMessageKey, parseMessageKey } from '../timeline/timelineStore';
-import type { PhotoFiles } from './attachmentFiles';
+import { MIN_RETRY_DURATION_MS, type OutboxItem } from '../outbox/outboxItem';
+import type { AttachmentFiles } from './attachmentFiles';
 import { createTransferProgress } from './transferProgress';
 
 /** The server removes an upload whose message is not sent within 7 days. */
@@ -27,51 +22,58 @@ const MAX_CONCURRENT_UPLOAD_COUNT = 2;
 /** The two reasons for status 413. */
 const PERMANENT_FAILURES = ['payload_too_large', 'quota_exceeded'] as const;
 
-/** Gives each queued photo an `objectKey`. A 413 fails the message; any other failure leaves it queued and is retried. */
-export function startPhotoUploader(
-  services: MessagingServices,
-  files: PhotoFiles,
+type AttachmentUploaderDependencies = Pick<
+  LogServices,
+  | 'api'
+  | 'changeTracker'
+  | 'contacts'
+  | 'conversations'
+  | 'getSessionPhase'
+  | 'logSync'
+  | 'outbox'
+  | 'payloads'
+  | 'pinnedKeys'
+  | 'scheduler'
+  | 'serverClock'
+  | 'socket'
+  | 'store'
+  | 'userId'
+>;
+
+/** Gives each queued attachment an `objectKey`. A 413 fails the message; any other failure leaves it queued and is retried. */
+export function startAttachmentUploader(
+  services: AttachmentUploaderDependencies,
+  files: AttachmentFiles,
 ) {
   const { store, api, scheduler, serverClock, outbox, logSync } = services;
+  const { isAwaitingUpload } = outbox;
   const progress = createTransferProgress(services.changeTracker);
   const runLimited = pLimit(MAX_CONCURRENT_UPLOAD_COUNT);
 
   const canUpload = (conversationId: string) =>
     logSync.isSynced(conversationId) &&
-    !services.composer.getSendRestriction(conversationId);
+    !getSendRestriction(services, conversationId);
   const { getGeneration } = services.conversations;
 
-  function updateObjectKeys(
-    ref: MessageRef,
-    firstUpload: OutboxItem['firstUpload'],
-    getObjectKey: (photo: PhotoAttachment, index: number) => string | null,
-  ): void {
-    const payload = outbox.getItem(ref)?.payload;
-    if (payload && 'photos' in payload) {
-      const photos = payload.photos.map((photo, index) => ({
-        ...photo,
-        objectKey: getObjectKey(photo, index),
-      }));
-      outbox.updateItem(ref, { payload: { ...payload, photos }, firstUpload });
-    }
-  }
-
-  async function uploadNextPhoto(item: OutboxItem): Promise<void> {
+  async function uploadNextAttachment(item: OutboxItem): Promise<void> {
     const { conversationId, messageId } = item;
-    const photos = getItemPhotos(item);
-    const photoIndex = photos.findIndex(photo => photo.objectKey === null);
-    const reportProgress = (fraction: number) =>
-      progress.setProgress(
-        getMessageKey(item),
-        (photoIndex + fraction) / photos.length,
-      );
-    const firstUpload = item.firstUpload ?? {
+    const uploads = item.uploads ?? {
+      objectKeys: [],
       startedAt: serverClock.getLowerBoundMs(),
       generation: getGeneration(conversationId),
     };
+    const attachmentIndex = uploads.objectKeys.length;
+    const attachmentCount = services.payloads.listAttachments(
+      item.payload,
+    ).length;
+    const reportProgress = (fraction: number) =>
+      progress.setProgress(
+        getMessageKey(item),
+        (attachmentIndex + fraction) / attachmentCount,
+      );
     reportProgress(0);
     const body = await files.readFile(
-      { conversationId, messageId, photoIndex },
+      { conversationId, messageId, attachmentIndex },
       'full',
     );
     if (!body) {
@@ -89,9 +91,9 @@ export function startPhotoUploader(
       parseJson(decodeUtf8(response)),
       'unavailable',
     );
-    updateObjectKeys(item, firstUpload, (photo, index) =>
-      index === photoIndex ? objectKey : photo.objectKey,
-    );
+    outbox.updateItem(item, {
+      uploads: { ...uploads, objectKeys: [...uploads.objectKeys, objectKey] },
+    });
   }
 
   function unblockLaterItems(ref: MessageRef): void {
@@ -101,7 +103,7 @@ export function startPhotoUploader(
     }
   }
 
-  async function uploadPhotos(ref: MessageRef): Promise<void> {
+  async function uploadAttachments(ref: MessageRef): Promise<void> {
     try {
       let item = outbox.getItem(ref);
       while (
@@ -109,7 +111,7 @@ export function startPhotoUploader(
         isAwaitingUpload(item) &&
         canUpload(ref.conversationId)
       ) {
-        await uploadNextPhoto(item);
+        await uploadNextAttachment(item);
         item = outbox.getItem(ref);
       }
     } catch (error) {
@@ -133,16 +135,15 @@ export function startPhotoUploader(
   }
 
   const runUpload = createKeyedRetryingTask(services, messageKey =>
-    runLimited(uploadPhotos, parseMessageKey(messageKey)),
+    runLimited(uploadAttachments, parseMessageKey(messageKey)),
   );
 
   /** The server may have removed the object, or lost it when its database was restored. */
-  function hasStaleUpload({ conversationId, firstUpload }: OutboxItem) {
+  function hasStaleUpload({ conversationId, uploads }: OutboxItem) {
     return (
-      !!firstUpload &&
-      (firstUpload.generation !== getGeneration(conversationId) ||
-        serverClock.getLowerBoundMs() - firstUpload.startedAt >
-          MAX_UPLOAD_AGE_MS)
+      !!uploads &&
+      (uploads.generation !== getGeneration(conversationId) ||
+        serverClock.getLowerBoundMs() - uploads.startedAt > MAX_UPLOAD_AGE_MS)
     );
   }
 
@@ -151,7 +152,7 @@ export function startPhotoUploader(
     for (const item of outbox.listItems(conversationId)) {
       if (hasStaleUpload(item)) {
         scheduler.runInBackground(() =>
-          updateObjectKeys(item, undefined, () => null),
+          outbox.updateItem(item, { uploads: undefined }),
         );
       } else if (!item.failure && isAwaitingUpload(item)) {
         scheduler.runInBackground(() => runUpload(getMessageKey(item)));
@@ -168,7 +169,7 @@ export function startPhotoUploader(
   );
 
   return {
-    /** Covers all photos of the message. Null while no upload is in flight. */
+    /** Covers all attachments of the message. Null while no upload is in flight. */
     getUploadProgress: (ref: MessageRef) =>
       progress.getProgress(getMessageKey(ref)),
   };

@@ -1,12 +1,13 @@
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { setListMembership } from '../../infrastructure/runtime/lists';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import { createDeadlineTracker } from '../../infrastructure/time/deadlineTracker';
 import type { Conversation } from '../conversations/conversationStore';
-import { getEntryAuthorId, isUrgent } from '../model/messageContent';
-import type { MessageEntry, TimelineEntry } from '../model/types';
-import type { LocalStores } from '../stores/messageStores';
-import { getMainTimeline } from '../timeline/timelineStore';
-import type { TimelineReader } from '../timelineView/timelineReader';
+import { isUrgent } from '../model/messageContent';
+import type { MessageEntry } from '../model/types';
+import type { MessageStores } from '../stores/messageStores';
+import { isArrival, type Projection } from '../timeline/projections';
+import type { ConversationPreviews } from './conversationPreviews';
 
 /** The `mutedUntil` of a chat that stays muted until the user unmutes it. */
 export const MUTED_INDEFINITELY = Number.MAX_SAFE_INTEGER;
@@ -15,14 +16,10 @@ export type ChatFlag = 'pinned' | 'archived' | 'markedUnread';
 
 export type ChatFilter = 'all' | 'unread' | 'groups';
 
-export interface ChatSummary extends Conversation {
+export interface ChatSummary
+  extends Conversation, ReturnType<ConversationPreviews['getPreview']> {
   readonly conversationId: string;
-  readonly lastEntry: TimelineEntry | null;
-  /** What the chat's row shows. */
-  readonly previewEntry: TimelineEntry | null;
   readonly lastActivityAt: number;
-  /** Includes the chat's case threads. */
-  readonly unreadCount: number;
   readonly mentionCount: number;
   /** True for any failed message in the chat, also when later ones were sent. */
   readonly hasFailedMessage: boolean;
@@ -30,23 +27,53 @@ export interface ChatSummary extends Conversation {
   readonly flags: Readonly<Record<ChatFlag, boolean>>;
 }
 
-const isCorrectionNotice = (entry: TimelineEntry) =>
-  entry.type === 'notice' && entry.notice.kind === 'message_corrected';
+export const chatListTables = {
+  /** Keyed by flag. */
+  flaggedConversationIds: defineTable<readonly string[]>({
+    name: 'flaggedConversationIds',
+    version: 1,
+    scope: 'device',
+    defaultValue: [],
+  }),
+  mutedUntil: defineTable<number>({
+    name: 'mutedUntil',
+    version: 1,
+    scope: 'device',
+    defaultValue: 0,
+  }),
+};
+
+type ChatListDependencies = Pick<
+  MessageStores,
+  'chatActivity' | 'contacts' | 'conversations' | 'outbox' | 'unread'
+>;
+
+type ChatListContext = Pick<
+  SessionContext,
+  | 'changeTracker'
+  | 'platform'
+  | 'scheduler'
+  | 'serverClock'
+  | 'store'
+  | 'userId'
+>;
 
 /** The chat list and each chat's private settings. A row's cost does not depend on the number or length of chats. */
 export function createChatList(
-  context: SessionContext,
-  { conversations, chatActivity, unread, outbox }: LocalStores,
-  timelineReader: TimelineReader,
+  context: ChatListContext,
+  {
+    contacts,
+    conversations,
+    chatActivity,
+    unread,
+    outbox,
+  }: ChatListDependencies,
+  previews: ConversationPreviews,
 ) {
   const { store, userId } = context;
   const deadlines = createDeadlineTracker(context);
-  /** Keyed by flag. */
-  const flaggedIds = store.openTable<readonly string[]>(
-    'flaggedConversationIds',
-    [],
-  );
-  const mutedUntil = store.openTable('mutedUntil', 0);
+  const flaggedIds = store.openTable(chatListTables.flaggedConversationIds);
+  const mutedUntil = store.openTable(chatListTables.mutedUntil);
 
   const hasFlag = (conversationId: string, flag: ChatFlag) =>
     flaggedIds.get(flag).includes(conversationId);
@@ -101,34 +128,17 @@ export function createChatList(
     );
   }
 
-  /** Only the user's own or an unread urgent message replaces an unread correction, and no notice replaces an unread message. */
-  function choosePreviewEntry(lastEntry: TimelineEntry): TimelineEntry {
-    if (
-      getEntryAuthorId(lastEntry) === userId ||
-      (lastEntry.type === 'message' &&
-        lastEntry.isUnread &&
-        isUrgent(lastEntry))
-    ) {
-      return lastEntry;
-    }
-    const unreadEntries = unread
-      .listUnreadTimelines(lastEntry.conversationId)
-      .flatMap(timeline => unread.findPreviewEntry(timeline) ?? [])
-      .sort((left, right) => right.sentAt - left.sentAt);
-    return (
-      unreadEntries.find(isCorrectionNotice) ??
-      (lastEntry.type === 'notice' ? unreadEntries[0] : undefined) ??
-      lastEntry
-    );
-  }
-
-  unread.onMessageArrival(
-    message =>
-      shouldAlert(message) &&
-      setFlag(message.conversationId, 'archived', false),
-  );
+  const projection: Projection = {
+    applyMessageChange(change) {
+      if (isArrival(contacts, change) && shouldAlert(change.message)) {
+        setFlag(change.message.conversationId, 'archived', false);
+      }
+    },
+  };
 
   return {
+    projection,
+    findLastEntry: previews.findLastEntry,
     hasFlag,
     setFlag,
     isMuted,
@@ -171,26 +181,14 @@ export function createChatList(
     },
 
     getChatSummary(conversationId: string): ChatSummary {
-      const { lastActivityAt, caseId } =
-        chatActivity.getActivity(conversationId);
-      const unreadTimelines = unread.listUnreadTimelines(conversationId);
-      const lastItem =
-        timelineReader.getLastPreviewItem({ conversationId, caseId }) ??
-        timelineReader.getLastPreviewItem(getMainTimeline(conversationId));
       return {
         ...conversations.getConversation(conversationId),
+        ...previews.getPreview(conversationId),
         conversationId,
-        lastEntry: lastItem?.entry ?? null,
-        previewEntry: lastItem ? choosePreviewEntry(lastItem.entry) : null,
-        lastActivityAt,
-        unreadCount: unreadTimelines.reduce(
-          (sum, timeline) => sum + unread.getUnreadCount(timeline),
-          0,
-        ),
-        mentionCount: unreadTimelines.reduce(
-          (sum, timeline) => sum + unread.getMentionCount(timeline),
-          0,
-        ),
+        lastActivityAt: chatActivity.getActivity(conversationId).lastActivityAt,
+        mentionCount: unread
+          .listUnreadTimelines(conversationId)
+          .reduce((sum, timeline) => sum + unread.getMentionCount(timeline), 0),
         hasFailedMessage:
           outbox.findDisplayedFailure(outbox.listItems(conversationId)) !==
           null,

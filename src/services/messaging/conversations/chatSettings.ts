@@ -1,61 +1,43 @@
-import { type ExpiryDays, MAX_PINNED_MESSAGE_COUNT } from '@wardline/protocol';
+import type { ExpiryDays } from '@wardline/protocol';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
-import { setListMembership } from '../../infrastructure/runtime/lists';
-import type { TimelineStore } from '../timeline/timelineStore';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
 
-/** Settings that all members share. */
+/** Settings that all members share. A feature adds its own by declaration merging. */
 export interface SharedChatSettings {
   /** Null until a member has chosen. */
   readonly expiryDays: ExpiryDays | null;
-  readonly isUrgencyRestricted: boolean;
-  /** Oldest first. */
-  readonly pinnedMessageIds: readonly string[];
 }
 
-/** Concurrent pins can exceed the limit, and then the oldest is dropped. An unchanged list keeps its identity. */
-export function applyPin(
-  pinnedMessageIds: readonly string[],
-  { messageId, isPinned }: { messageId: string; isPinned: boolean },
-): readonly string[] {
-  const messageIds = setListMembership(pinnedMessageIds, messageId, isPinned);
-  return messageIds.length > MAX_PINNED_MESSAGE_COUNT
-    ? messageIds.slice(1)
-    : messageIds;
-}
+export const chatSettingsTables = {
+  chatSettings: defineTable<Partial<SharedChatSettings>>({
+    name: 'chatSettings',
+    version: 1,
+    scope: 'history',
+  }),
+};
 
 export function createChatSettings(
-  { store }: SessionContext,
-  { timelines }: { timelines: TimelineStore },
+  { store }: Pick<SessionContext, 'store'>,
+  defaultSettings: SharedChatSettings,
 ) {
-  const settings = store.openTable<SharedChatSettings>('chatSettings', {
-    expiryDays: null,
-    isUrgencyRestricted: false,
-    pinnedMessageIds: [],
-  });
+  const settings = store.openTable(chatSettingsTables.chatSettings);
 
-  function updateSettings(
-    conversationId: string,
-    changes: Partial<SharedChatSettings>,
-  ): void {
-    settings.setIfChanged(conversationId, {
+  return {
+    getSettings: (conversationId: string): SharedChatSettings => ({
+      ...defaultSettings,
       ...settings.get(conversationId),
-      ...changes,
-    });
-  }
+    }),
 
-  timelines.onMessageChange(
-    ({ message: { conversationId, messageId, content } }) => {
-      if (content.kind === 'deleted') {
-        updateSettings(conversationId, {
-          pinnedMessageIds: setListMembership(
-            settings.get(conversationId).pinnedMessageIds,
-            messageId,
-            false,
-          ),
-        });
-      }
+    updateSettings(
+      conversationId: string,
+      changes: Partial<SharedChatSettings>,
+    ): void {
+      settings.setIfChanged(conversationId, {
+        ...settings.get(conversationId),
+        ...changes,
+      });
     },
-  );
-
-  return { getSettings: settings.get, updateSettings };
+  };
 }
+
+export type ChatSettings = ReturnType<typeof createChatSettings>;

@@ -8,18 +8,24 @@ import {
   type SignedControlEvent,
 } from '@wardline/protocol';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
-import type { EpochKey } from '../../infrastructure/e2ee/messageCipher';
 import {
   computeTitleCommitment,
   type SaltedTitle,
 } from '../../infrastructure/e2ee/titleCipher';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import { INDEX_BY_CONVERSATION } from '../model/partitioning';
+import type { SenderRights } from '../model/types';
 
 /** "My notes" exists only on this device and has no log. */
 export const NOTES_CONVERSATION_ID = 'notes';
 
 /** Why this device has stopped applying a conversation's log and sending in it. */
 export type ChainFault =
-  'invalid_chain' | 'conflicting_chain' | 'untrusted_inviter';
+  | 'invalid_chain'
+  | 'conflicting_chain'
+  | 'untrusted_inviter'
+  // A control event of a later release. It is fetched again at each connection, so an update resumes the log.
+  | 'unsupported_event';
 
 export class ChainFaultError extends Error {
   override readonly name = 'ChainFaultError';
@@ -61,21 +67,72 @@ const NOTES_CONVERSATION: Conversation = {
   kind: 'notes',
 };
 
+export const conversationTables = {
+  conversation: defineTable<Conversation>({
+    name: 'conversation',
+    version: 1,
+    scope: 'history',
+    defaultValue: UNKNOWN_CONVERSATION,
+  }),
+  chain: defineTable<ChainState | null>({
+    name: 'chain',
+    version: 1,
+    scope: 'history',
+    isIncremental: true,
+    defaultValue: null,
+  }),
+  logState: defineTable<LogState>({
+    name: 'logState',
+    version: 1,
+    scope: 'device',
+    defaultValue: {
+      cursor: null,
+      generation: 0,
+      isReplaying: false,
+    },
+  }),
+  conversationIds: defineTable<readonly string[]>({
+    name: 'conversationIds',
+    version: 1,
+    scope: 'history',
+    isIncremental: true,
+    defaultValue: [],
+  }),
+  directConversationId: defineTable<string>({
+    name: 'directConversationId',
+    version: 1,
+    scope: 'history',
+  }),
+  controlEvent: defineTable<SignedControlEvent>({
+    name: 'controlEvent',
+    version: 1,
+    scope: 'history',
+    partitioning: INDEX_BY_CONVERSATION,
+  }),
+  endorsedAdmissionHash: defineTable<string>({
+    name: 'endorsedAdmissionHash',
+    version: 1,
+    scope: 'history',
+  }),
+  memberEpochs: defineTable<Readonly<Record<string, readonly SequenceRange[]>>>(
+    {
+      name: 'memberEpochs',
+      version: 1,
+      scope: 'history',
+      isIncremental: true,
+      defaultValue: {},
+    },
+  ),
+};
+
 export function createConversationStore({
   store,
   identity,
   crypto,
-}: SessionContext) {
-  const conversations = store.openTable<Conversation>(
-    'conversation',
-    UNKNOWN_CONVERSATION,
-  );
-  const chains = store.openTable<ChainState | null>('chain', null);
-  const logStates = store.openTable<LogState>('logState', {
-    cursor: null,
-    generation: 0,
-    isReplaying: false,
-  });
+}: Pick<SessionContext, 'crypto' | 'identity' | 'store'>) {
+  const conversations = store.openTable(conversationTables.conversation);
+  const chains = store.openTable(conversationTables.chain);
+  const logStates = store.openTable(conversationTables.logState);
 
   function getConversation(conversationId: string): Conversation {
     return conversationId === NOTES_CONVERSATION_ID
@@ -97,27 +154,33 @@ export function createConversationStore({
     return !!chain && isAdmin(chain, userId);
   }
 
+  /** Who may change what all members share: either person in a direct conversation, an admin in a group. */
+  const canManageChat = (conversationId: string, userId: string) =>
+    getConversation(conversationId).kind !== 'group' ||
+    isGroupAdmin(conversationId, userId);
+
   return {
     /** Every conversation that has ever admitted this device. */
-    conversationIds: store.openRecord<readonly string[]>('conversationIds', []),
+    conversationIds: store.openRecord(conversationTables.conversationIds),
     /** Keyed by the peer's user id. */
-    directConversationIds: store.openTable<string>('directConversationId'),
+    directConversationIds: store.openTable(
+      conversationTables.directConversationId,
+    ),
     chains,
     /** Keyed by `<conversationId>/<index>`. */
-    controlEvents: store.openTable<SignedControlEvent>('controlEvent'),
+    controlEvents: store.openTable(conversationTables.controlEvent),
     /** The hash of an admission whose author is not trusted, but after which a connection has signed the chain. */
-    endorsedAdmissionHashes: store.openTable<string>('endorsedAdmissionHash'),
-    /** The current epoch's key only. */
-    epochKeys: store.openTable<EpochKey>('epochKey'),
+    endorsedAdmissionHashes: store.openTable(
+      conversationTables.endorsedAdmissionHash,
+    ),
     /** For each user, the epochs in which it was an active member. */
-    memberEpochs: store.openTable<
-      Readonly<Record<string, readonly SequenceRange[]>>
-    >('memberEpochs', {}),
+    memberEpochs: store.openTable(conversationTables.memberEpochs),
     logStates,
 
     getConversation,
     includesThisDevice,
     isGroupAdmin,
+    canManageChat,
     isMember: (conversationId: string) =>
       includesThisDevice(chains.get(conversationId)),
     getGeneration: (conversationId: string) =>
@@ -138,10 +201,13 @@ export function createConversationStore({
         : null;
     },
 
-    /** Who may pin messages and change chat settings: either person in a direct chat, an admin in a group. */
-    canManageChat: (conversationId: string, userId: string) =>
-      getConversation(conversationId).kind !== 'group' ||
-      isGroupAdmin(conversationId, userId),
+    getSenderRights: (
+      conversationId: string,
+      userId: string,
+    ): SenderRights => ({
+      isGroupAdmin: isGroupAdmin(conversationId, userId),
+      isManager: canManageChat(conversationId, userId),
+    }),
 
     updateConversation(
       conversationId: string,

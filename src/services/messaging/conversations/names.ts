@@ -5,7 +5,6 @@ import {
 } from '../../account/contacts/nameDetail';
 import { getNameKey } from '../../account/contacts/namesakeIndex';
 import type { Profiles } from '../../account/contacts/profiles';
-import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import type { Conversation, ConversationStore } from './conversationStore';
 
 export interface NameFormatter {
@@ -17,14 +16,12 @@ export interface NameFormatter {
 
 /** The only source of the displayed names of people and conversations. Namesakes get distinct names. */
 export function createNames(
-  { nameFormatter, store, scheduler }: SessionContext,
+  nameFormatter: NameFormatter,
   {
     profiles,
     conversations,
   }: { profiles: Profiles; conversations: ConversationStore },
 ) {
-  const hasIndexedMembers = store.openRecord('hasIndexedMemberNames', false);
-
   /** `unstoredProfiles` are displayed beside `profile`, as directory results are. */
   function getProfileName(
     profile: Profile,
@@ -49,22 +46,6 @@ export function createNames(
   function getPersonName(userId: string): string {
     const profile = profiles.getProfile(userId);
     return profile ? getProfileName(profile) : nameFormatter.formatPersonName();
-  }
-
-  // Release 1.0.0 stored profiles without the index. Contacts are indexed when they are next fetched.
-  if (!hasIndexedMembers.get()) {
-    scheduler.runInBackground(async () => {
-      await scheduler.forEachInTimeSlices(
-        conversations.conversationIds.get(),
-        conversationId =>
-          profiles.saveProfiles(
-            Object.keys(conversations.memberEpochs.get(conversationId)).flatMap(
-              userId => profiles.getProfile(userId) ?? [],
-            ),
-          ),
-      );
-      hasIndexedMembers.set(true);
-    });
   }
 
   return {

@@ -3,18 +3,28 @@ import {
   getSendRefusal,
   type SendRefusal,
 } from '@wardline/protocol';
-import type { MessagingServices } from '../../../bootstrap/createSession';
-import type { SessionContext } from '../../infrastructure/context/sessionContext';
-import type { LocalStores } from '../stores/messageStores';
-import type { ChainFault } from './conversationStore';
+import type { AccountServices } from '../../account/services/accountServices';
+import type { ChainFault, ConversationStore } from './conversationStore';
 
 /** Under `recipient_unconfirmed` the user can still write, and messages wait. The others make the chat read-only. */
 export type SendRestriction =
   SendRefusal | ChainFault | 'peer_blocked' | 'session_replaced';
 
+export interface RestrictionServices extends Pick<
+  AccountServices,
+  'userId' | 'getSessionPhase' | 'contacts' | 'pinnedKeys'
+> {
+  readonly conversations: ConversationStore;
+}
+
 export function getSendRestriction(
-  { userId, getSessionPhase }: SessionContext,
-  { conversations, contacts, pinnedKeys }: LocalStores,
+  {
+    userId,
+    getSessionPhase,
+    conversations,
+    contacts,
+    pinnedKeys,
+  }: RestrictionServices,
   conversationId: string,
 ): SendRestriction | null {
   const { kind, peerId, fault } = conversations.getConversation(conversationId);
@@ -45,8 +55,8 @@ export function getReadOnlyReason(restriction: SendRestriction | null) {
 }
 
 export function canWriteInChat(
-  { composer }: MessagingServices,
+  services: RestrictionServices,
   conversationId: string,
 ): boolean {
-  return !getReadOnlyReason(composer.getSendRestriction(conversationId));
+  return !getReadOnlyReason(getSendRestriction(services, conversationId));
 }

@@ -8,6 +8,7 @@ import {
 import { createId } from '../../infrastructure/runtime/createId';
 import { setListMembership } from '../../infrastructure/runtime/lists';
 import { createRetryingTask } from '../../infrastructure/socket/retryingTask';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
 
 /** Only the draft's record holds `contentKey`, so removing the draft makes the file unreadable at once. */
 export interface DraftFile {
@@ -15,14 +16,28 @@ export interface DraftFile {
   readonly contentKey: string;
 }
 
+export const draftFilesTables = {
+  draftFileNames: defineTable<readonly string[]>({
+    name: 'draftFileNames',
+    version: 1,
+    scope: 'device',
+    defaultValue: [],
+  }),
+};
+
+type DraftFilesDependencies = Pick<
+  SessionContext,
+  'crypto' | 'platform' | 'scheduler' | 'socket' | 'store'
+>;
+
 /** Encrypted attachments of drafts. Invariant: a file is in `storedNames` from before it is written until it is deleted. */
 export function createDraftFiles(
-  context: SessionContext,
+  context: DraftFilesDependencies,
   listReferencedFiles: () => readonly DraftFile[],
 ) {
   const { store, crypto, scheduler } = context;
   const { fileStorage } = context.platform;
-  const storedNames = store.openRecord<readonly string[]>('draftFileNames', []);
+  const storedNames = store.openRecord(draftFilesTables.draftFileNames);
   const reservedNames = new Set<string>();
 
   function listOrphanedNames(): string[] {
@@ -48,7 +63,7 @@ export function createDraftFiles(
     }
   }
 
-  scheduleFileCleanup();
+  scheduler.runAtStart(scheduleFileCleanup);
 
   return {
     scheduleFileCleanup,

@@ -1,7 +1,8 @@
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import { getMainTimeline, getTimelineId } from '../model/refs';
 import type { TimelineRef } from '../model/types';
-import type { LocalStores } from '../stores/messageStores';
-import { getMainTimeline, getTimelineId } from '../timeline/timelineStore';
+import type { MessageStores } from '../stores/messageStores';
 import type { TimelineReader } from '../timelineView/timelineReader';
 
 export interface DraftRef extends TimelineRef {
@@ -15,14 +16,29 @@ export function getDraftId(ref: DraftRef): string {
   return [getTimelineId(ref), ref.formName, ref.sourceMessageId].join('/');
 }
 
+export const draftIndexTables = {
+  draftRefs: defineTable<readonly DraftRef[]>({
+    name: 'draftRefs',
+    version: 1,
+    scope: 'device',
+    defaultValue: [],
+  }),
+  isListedForDraft: defineTable<boolean>({
+    name: 'isListedForDraft',
+    version: 1,
+    scope: 'device',
+    defaultValue: false,
+  }),
+};
+
 /** Lists the drafts that have content, and keeps a conversation without entries in the list while it has one. */
 export function createDraftIndex(
-  { store, serverClock }: SessionContext,
-  { chatActivity }: LocalStores,
+  { store, serverClock }: Pick<SessionContext, 'serverClock' | 'store'>,
+  { chatActivity }: Pick<MessageStores, 'chatActivity'>,
   timelineReader: TimelineReader,
 ) {
-  const draftRefs = store.openRecord<readonly DraftRef[]>('draftRefs', []);
-  const isListedForDraft = store.openTable('isListedForDraft', false);
+  const draftRefs = store.openRecord(draftIndexTables.draftRefs);
+  const isListedForDraft = store.openTable(draftIndexTables.isListedForDraft);
 
   const listDrafts = (conversationId: string) =>
     draftRefs.get().filter(ref => ref.conversationId === conversationId);

@@ -1,14 +1,10 @@
 import { trimInput } from '@wardline/protocol';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import { getTimelineId } from '../model/refs';
 import type { TimelineRef } from '../model/types';
-import { getTimelineId } from '../timeline/timelineStore';
+import type { QuoteRef } from '../sending/composer';
 import type { DraftIndex } from './draftIndex';
-
-/** The revision is the one that was on screen when the user chose Reply. */
-export interface QuoteRef {
-  readonly messageId: string;
-  readonly revision: number;
-}
 
 export interface Draft {
   readonly text: string;
@@ -24,11 +20,20 @@ export const EMPTY_DRAFT: Draft = {
   mentionedUserIds: [],
 };
 
+export const draftsTables = {
+  draft: defineTable<Draft>({
+    name: 'draft',
+    version: 1,
+    scope: 'device',
+    defaultValue: EMPTY_DRAFT,
+  }),
+};
+
 export function createDrafts(
-  { store }: SessionContext,
+  { store }: Pick<SessionContext, 'store'>,
   draftIndex: DraftIndex,
 ) {
-  const drafts = store.openTable('draft', EMPTY_DRAFT);
+  const drafts = store.openTable(draftsTables.draft);
   const getDraft = (timeline: TimelineRef) =>
     drafts.get(getTimelineId(timeline));
   const updateIndex = ({ conversationId, caseId }: TimelineRef) =>

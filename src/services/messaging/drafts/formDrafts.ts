@@ -1,4 +1,5 @@
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import type { TimelineReader } from '../timelineView/timelineReader';
 import { createDraftFiles, type DraftFile } from './draftFiles';
 import { type DraftIndex, type DraftRef, getDraftId } from './draftIndex';
@@ -14,14 +15,27 @@ interface FormDraft {
   readonly values: FormValues;
 }
 
+export const formDraftsTables = {
+  formDraft: defineTable<FormDraft>({
+    name: 'formDraft',
+    version: 1,
+    scope: 'device',
+  }),
+};
+
+type FormDraftsDependencies = Pick<
+  SessionContext,
+  'changeTracker' | 'crypto' | 'platform' | 'scheduler' | 'socket' | 'store'
+>;
+
 /** The unsent input of forms, which survives termination. */
 export function createFormDrafts(
-  context: SessionContext,
+  context: FormDraftsDependencies,
   draftIndex: DraftIndex,
   timelineReader: TimelineReader,
 ) {
   const { store, changeTracker, scheduler } = context;
-  const formDrafts = store.openTable<FormDraft>('formDraft');
+  const formDrafts = store.openTable(formDraftsTables.formDraft);
   const getFormDraft = (ref: DraftRef) => formDrafts.get(getDraftId(ref));
   const { scheduleFileCleanup, ...draftFiles } = createDraftFiles(context, () =>
     draftIndex
@@ -66,5 +80,17 @@ export function createFormDrafts(
     ),
   );
 
-  return { ...draftFiles, getFormDraft, setFormDraft };
+  return {
+    ...draftFiles,
+    getFormDraft,
+    setFormDraft,
+
+    /** Runs `sendDraft` and removes the draft in one transaction. */
+    submitFormDraft(ref: DraftRef, sendDraft: () => void): void {
+      store.runTransaction(() => {
+        setFormDraft(ref, null);
+        sendDraft();
+      });
+    },
+  };
 }

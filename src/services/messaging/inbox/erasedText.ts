@@ -1,12 +1,14 @@
 import type { MessageAction } from '@wardline/protocol';
 import type { MessageEntry } from '../model/types';
-import { type Actor, applyMessageAction } from '../payloads/coreDefinitions';
+import type { Actor } from '../payloads/payloadDefinition';
+import type { PayloadRegistry } from '../payloads/payloadRegistry';
 
 /**
  * The result of `action` on a message that only this device has deleted. Its earlier revisions have no text.
  * Null when the action has no effect.
  */
 export function applyActionToErasedText(
+  payloads: PayloadRegistry,
   { erasedText, ...tombstone }: MessageEntry,
   action: MessageAction,
   actor: Actor,
@@ -23,7 +25,7 @@ export function applyActionToErasedText(
     edit,
     ...(expiryDays > 0 && { expiryDays }),
   };
-  const result = applyMessageAction(placeholder, action, actor);
+  const result = payloads.applyMessageAction(placeholder, action, actor);
   if (result === placeholder) {
     return null;
   }

@@ -1,11 +1,15 @@
 import {
   decodePayload,
   findMember,
+  isContentPayload,
+  isMessageAction,
+  type MessageAction,
   type MessageLogEvent,
 } from '@wardline/protocol';
-import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { decryptMessage } from '../../infrastructure/e2ee/messageCipher';
-import type { LocalStores } from '../stores/messageStores';
+import type { LogPosition } from '../model/types';
+import { completePayload } from '../outbox/completePayload';
+import type { MessageStores } from '../stores/messageStores';
 import { settleOwnEvent } from './actionOutcome';
 import type { PayloadApplier } from './payloadApplier';
 
@@ -17,47 +21,47 @@ export function computeSenderOrder(
   return admittedEpoch * 2 ** 32 + counter;
 }
 
-/** Returns the function that deduplicates, decrypts and verifies a message event, and applies its payload. */
+type MessageApplierDependencies = Pick<
+  MessageStores,
+  | 'chatSettings'
+  | 'conversations'
+  | 'crypto'
+  | 'epochKeys'
+  | 'outbox'
+  | 'payloads'
+  | 'serverClock'
+  | 'store'
+  | 'timelines'
+  | 'unread'
+  | 'userId'
+>;
+
+/** Deduplicates, decrypts and verifies message events, and applies their payloads. Call inside a transaction. */
 export function createMessageApplier(
-  context: SessionContext,
-  stores: LocalStores,
+  services: MessageApplierDependencies,
   payloadApplier: PayloadApplier,
 ) {
-  const { crypto, userId } = context;
-  const { conversations, timelines, outbox } = stores;
-  return (event: MessageLogEvent): void => {
-    const { conversationId, messageId, senderId, sentAt, sequence, epoch } =
-      event;
-    const generation = conversations.getGeneration(conversationId);
-    const origin = {
-      conversationId,
-      messageId,
-      senderId,
-      sentAt,
-      position: { generation, sequence, epoch },
-    };
+  const { crypto, userId, conversations, epochKeys, timelines, outbox } =
+    services;
 
-    const appliedMessage = timelines.getAppliedMessage(event);
-    if (appliedMessage) {
-      if (appliedMessage.generation < generation) {
-        const message = timelines.findAffectedMessage(event);
-        timelines.markApplied(origin, appliedMessage.location);
-        // A correction that the restored log lacks keeps its old position, and so shows as not delivered.
-        if (message?.position && message.position.sequence <= sequence) {
-          timelines.replaceMessage({ ...message, position: origin.position });
-        }
-      }
-      return;
-    }
+  const getPosition = ({
+    conversationId,
+    sequence,
+    epoch,
+  }: MessageLogEvent): LogPosition => ({
+    generation: conversations.getGeneration(conversationId),
+    sequence,
+    epoch,
+  });
 
+  /** `payload` is null when the event fails decryption or validation. */
+  function openEvent(event: MessageLogEvent) {
+    const { conversationId, messageId, senderId, sentAt } = event;
     const chain = conversations.chains.get(conversationId);
-    if (!chain || !conversations.includesThisDevice(chain)) {
-      return;
-    }
-    const sender = findMember(chain, senderId);
-    const epochKey = conversations.epochKeys.get(conversationId);
+    const sender = chain && findMember(chain, senderId);
+    const epochKey = epochKeys.get(conversationId);
     const plaintext =
-      sender && epochKey?.epoch === epoch
+      sender && epochKey?.epoch === event.epoch
         ? decryptMessage(crypto, sender.identityPublicKey, epochKey, event)
         : null;
     const outboxItem = senderId === userId ? outbox.getItem(event) : undefined;
@@ -65,14 +69,100 @@ export function createMessageApplier(
       sender?.admittedEpoch ?? 0,
       (plaintext ?? outboxItem)?.counter ?? 0,
     );
-    payloadApplier.applyPayload(
-      { ...origin, order },
-      plaintext
+    return {
+      origin: {
+        conversationId,
+        messageId,
+        senderId,
+        sentAt,
+        position: getPosition(event),
+        order,
+      },
+      payload: plaintext
         ? decodePayload(plaintext.payloadJson)
-        : (outboxItem?.payload ?? null),
-    );
-    if (senderId === userId) {
-      settleOwnEvent(context, stores, event);
+        : ((outboxItem && completePayload(services, outboxItem)) ?? null),
+    };
+  }
+
+  /** A correction that the restored log lacks keeps its old position, and so shows as not delivered. */
+  function moveToRestoredLog(event: MessageLogEvent): void {
+    const position = getPosition(event);
+    const message = timelines.findAffectedMessage(event);
+    timelines.updatePosition(event, position);
+    if (message?.position && message.position.sequence <= event.sequence) {
+      timelines.replaceMessage({ ...message, position });
     }
+  }
+
+  function isKnownCorrection(
+    { conversationId, sequence }: MessageLogEvent,
+    action: MessageAction,
+  ): boolean {
+    const target = timelines.findMessage(
+      conversationId,
+      action.targetMessageId,
+    );
+    return (
+      action.kind === 'edit' &&
+      (target?.position?.sequence ?? Infinity) >= sequence
+    );
+  }
+
+  return {
+    /** For an event after the cursor. */
+    applyMessageEvent(event: MessageLogEvent): void {
+      const { conversationId, senderId, sequence } = event;
+      const applied = timelines.getAppliedMessage(event);
+      if (
+        applied &&
+        applied.generation < conversations.getGeneration(conversationId)
+      ) {
+        return moveToRestoredLog(event);
+      }
+      // A record of this very event means that a power failure dropped its transaction from the main store.
+      if (
+        (applied && applied.sequence !== sequence) ||
+        !conversations.isMember(conversationId)
+      ) {
+        return;
+      }
+      const { origin, payload } = openEvent(event);
+      payloadApplier.applyPayload(origin, payload);
+      if (senderId === userId) {
+        settleOwnEvent(services, event);
+      }
+    },
+
+    /** For an event up to the cursor, whose effect on history a power failure may have dropped. */
+    restoreMessageEvent(event: MessageLogEvent): void {
+      const applied = timelines.getAppliedMessage(event);
+      if (applied && applied.sequence !== event.sequence) {
+        return;
+      }
+      const { origin, payload } = openEvent(event);
+      const isEntryLost =
+        !applied ||
+        (!!applied.location && !timelines.findAffectedMessage(event));
+      if (!payload || payload.kind === 'unsupported') {
+        return;
+      }
+      if (isContentPayload(payload)) {
+        if (isEntryLost) {
+          payloadApplier.applyPayload(origin, payload);
+        }
+        return;
+      }
+      // Other message actions are idempotent. A chat action changes the main store, which has the cursor too.
+      timelines.markApplied(origin, applied?.location);
+      if (isMessageAction(payload) && !isKnownCorrection(event, payload)) {
+        const rights = conversations.getSenderRights(
+          origin.conversationId,
+          origin.senderId,
+        );
+        payloadApplier.applySupportedPayload({ ...origin, ...rights }, payload);
+      }
+    },
   };
 }
+
+export type MessageApplier = ReturnType<typeof createMessageApplier>;

@@ -1,12 +1,21 @@
-import type { SessionContext } from '../../infrastructure/context/sessionContext';
-import { getLatestRevision, getPhotos } from '../model/messageContent';
+import { getLatestRevision } from '../model/messageContent';
 import type { MessageEntry } from '../model/types';
-import type { LocalStores } from '../stores/messageStores';
+import type { MessageStores } from '../stores/messageStores';
+
+type StoreCorrectionDependencies = Pick<
+  MessageStores,
+  'contacts' | 'payloads' | 'timelines' | 'unread' | 'userId'
+>;
 
 /** Stores a new revision and announces it at the end of its timeline, as unread unless the message itself still is. */
 export function storeCorrection(
-  { userId }: SessionContext,
-  { timelines, unread, contacts }: LocalStores,
+  {
+    userId,
+    payloads,
+    timelines,
+    unread,
+    contacts,
+  }: StoreCorrectionDependencies,
   corrected: MessageEntry,
   correctedAt: number,
 ): void {
@@ -22,8 +31,11 @@ export function storeCorrection(
   if (!isUnread || contacts.isBlocked(senderId)) {
     return;
   }
-  // The notice has no photos, so it cannot stand for a message that was skipped.
-  if (corrected.isUnread && getPhotos(corrected.content).length > 0) {
+  // The notice has no attachments, so it cannot stand for a message that was skipped.
+  if (
+    corrected.isUnread &&
+    payloads.listAttachments(corrected.content).length > 0
+  ) {
     unread.addUnreadEntry(corrected, timelines.getMessageIndex(corrected));
   }
   unread.addUnreadCorrection(corrected, noticeIndex);

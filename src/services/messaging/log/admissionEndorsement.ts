@@ -10,7 +10,7 @@ import {
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { createId } from '../../infrastructure/runtime/createId';
 import { ignoreErrorCode } from '../../infrastructure/runtime/errors';
-import type { LocalStores } from '../stores/messageStores';
+import type { MessageStores } from '../stores/messageStores';
 import { getInviterTrust } from './inviterTrust';
 
 /** The part of a log that has been verified but not applied. Kept so that each search fetches only new events. */
@@ -29,8 +29,11 @@ interface Lookahead {
  * Returns the function that searches for one, and resolves to whether it has stored a new endorsement.
  */
 export function createEndorsementSearch(
-  { socket, crypto }: SessionContext,
-  stores: LocalStores,
+  { socket, crypto }: Pick<SessionContext, 'crypto' | 'socket'>,
+  stores: Pick<
+    MessageStores,
+    'contacts' | 'conversations' | 'pinnedKeys' | 'profiles'
+  >,
 ) {
   const { chains, logStates, endorsedAdmissionHashes, includesThisDevice } =
     stores.conversations;

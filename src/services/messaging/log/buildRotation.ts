@@ -29,7 +29,12 @@ const SEAL_CONCURRENCY = 3;
  * A prekey counts only if the member's key in the chain signed it, so the server cannot insert a reader.
  */
 export async function buildRotation(
-  { api, crypto, identity, scheduler }: SessionContext,
+  {
+    api,
+    crypto,
+    identity,
+    scheduler,
+  }: Pick<SessionContext, 'api' | 'crypto' | 'identity' | 'scheduler'>,
   chain: ChainState,
   ownPrekey: Prekey,
   title: SaltedTitle | null,

@@ -1,17 +1,27 @@
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import type { ChainFaultError } from '../conversations/conversationStore';
-import type { LocalStores } from '../stores/messageStores';
-import { getMainTimeline } from '../timeline/timelineStore';
+import { getMainTimeline } from '../model/refs';
+import type { MessageStores } from '../stores/messageStores';
 import {
   getInviterTrust,
   type Inviter,
   UntrustedInviterError,
 } from './inviterTrust';
 
+type ChainFaultsDependencies = Pick<
+  MessageStores,
+  | 'chatActivity'
+  | 'contacts'
+  | 'conversations'
+  | 'pinnedKeys'
+  | 'profiles'
+  | 'timelines'
+>;
+
 /** Stores why a chain was rejected, and decides whether the user sees it. */
 export function createChainFaults(
-  { store, serverClock }: SessionContext,
-  stores: LocalStores,
+  { store, serverClock }: Pick<SessionContext, 'serverClock' | 'store'>,
+  stores: ChainFaultsDependencies,
 ) {
   const { conversations, chatActivity, timelines } = stores;
   /** Keyed by conversation id. A restart fills it again, because a rejected event is fetched at each connection. */

@@ -8,6 +8,7 @@ import {
   decodeBase64,
   encodeBase64,
   findMember,
+  isUnsupportedControlEvent,
   MAX_EPOCH_AGE_MS,
   ProtocolError,
   removeRange,
@@ -25,18 +26,33 @@ import {
 import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
 import { setListMembership } from '../../infrastructure/runtime/lists';
 import { ChainFaultError } from '../conversations/conversationStore';
-import type { LocalStores } from '../stores/messageStores';
-import { getMainTimeline } from '../timeline/timelineStore';
+import { getMainTimeline } from '../model/refs';
+import type { MessageStores } from '../stores/messageStores';
 import { getControlNotices } from './controlNotices';
 import { getInviterTrust, UntrustedInviterError } from './inviterTrust';
 
+type ControlApplierDependencies = Pick<
+  MessageStores,
+  | 'contacts'
+  | 'conversations'
+  | 'epochKeys'
+  | 'pinnedKeys'
+  | 'profiles'
+  | 'timelines'
+>;
+
 /** Verifies control events and stores their effects. Throws a `ChainFaultError` for one that it rejects. */
 export function createControlApplier(
-  { crypto, identity, userId, requestCompaction }: SessionContext,
-  stores: LocalStores,
+  {
+    crypto,
+    identity,
+    userId,
+    store,
+  }: Pick<SessionContext, 'crypto' | 'identity' | 'store' | 'userId'>,
+  stores: ControlApplierDependencies,
 ) {
-  const { conversations, timelines, pinnedKeys } = stores;
-  const { chains, controlEvents, epochKeys, memberEpochs, includesThisDevice } =
+  const { conversations, epochKeys, timelines, pinnedKeys } = stores;
+  const { chains, controlEvents, memberEpochs, includesThisDevice } =
     conversations;
   const appliedEvents = createEventChannel<AppliedControlEvent>();
 
@@ -68,7 +84,12 @@ export function createControlApplier(
         throw error;
       }
     }
-    throw new ChainFaultError('invalid_chain', conversationId);
+    throw new ChainFaultError(
+      isUnsupportedControlEvent(control)
+        ? 'unsupported_event'
+        : 'invalid_chain',
+      conversationId,
+    );
   }
 
   function joinConversation({ chain, event }: AppliedControlEvent): void {
@@ -204,7 +225,7 @@ export function createControlApplier(
       (chain.epoch !== previousChain?.epoch || chain.isClosed)
     ) {
       epochKeys.remove(conversationId);
-      requestCompaction();
+      store.requestCompaction();
     }
     if (action.type !== 'rotate_key') {
       updateMemberEpochs(chain);

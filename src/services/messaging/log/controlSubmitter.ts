@@ -12,7 +12,7 @@ import type { Prekeys } from '../../account/prekeys/prekeys';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import type { SaltedTitle } from '../../infrastructure/e2ee/titleCipher';
 import { assertDefined } from '../../infrastructure/runtime/errors';
-import type { LocalStores } from '../stores/messageStores';
+import type { MessageStores } from '../stores/messageStores';
 import { buildRotation } from './buildRotation';
 import type { LogSync } from './logSync';
 
@@ -42,13 +42,18 @@ function getRouteName({ kind }: ChainState, action: ControlAction | undefined) {
   return isMemberChange ? 'changeGroupMembers' : 'appendControlEvents';
 }
 
+type ControlSubmitterContext = Pick<
+  SessionContext,
+  'api' | 'crypto' | 'identity' | 'scheduler' | 'socket'
+>;
+
 /**
  * Returns the function that appends a change to a chain, together with the new epoch's key when it needs one.
  * It resolves once the change has come back through the log. A lost race syncs and builds the change again.
  */
 export function createControlSubmitter(
-  context: SessionContext,
-  { conversations }: LocalStores,
+  context: ControlSubmitterContext,
+  { conversations }: Pick<MessageStores, 'conversations'>,
   { logSync, prekeys }: { logSync: LogSync; prekeys: Prekeys },
 ) {
   const { api, crypto, identity, socket } = context;

@@ -1,6 +1,6 @@
 import type { MemberIdentity } from '@wardline/protocol';
 import { ChainFaultError } from '../conversations/conversationStore';
-import type { LocalStores } from '../stores/messageStores';
+import type { MessageStores } from '../stores/messageStores';
 
 /** The author of the control event that admits this device. */
 export interface Inviter extends MemberIdentity {
@@ -20,7 +20,11 @@ export class UntrustedInviterError extends ChainFaultError {
 }
 
 export function getInviterTrust(
-  { contacts, pinnedKeys, profiles }: LocalStores,
+  {
+    contacts,
+    pinnedKeys,
+    profiles,
+  }: Pick<MessageStores, 'contacts' | 'pinnedKeys' | 'profiles'>,
   { userId, identityPublicKey, isGroupApproval }: Inviter,
 ): InviterTrust {
   const state = contacts.getContact(userId)?.state;

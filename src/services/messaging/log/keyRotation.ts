@@ -8,7 +8,8 @@ import type { Prekeys } from '../../account/prekeys/prekeys';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { setListMembership } from '../../infrastructure/runtime/lists';
 import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTask';
-import type { LocalStores } from '../stores/messageStores';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import type { MessageStores } from '../stores/messageStores';
 import type { ControlSubmitter } from './controlSubmitter';
 import type { LogApplier } from './logApplier';
 import type { LogSync } from './logSync';
@@ -30,10 +31,28 @@ function getRepairDelayMs(repairCount: number): number {
     : Math.min(HOUR_MS, MINUTE_MS * 2 ** (repairCount - 1));
 }
 
+export const keyRotationTables = {
+  /** Conversations whose latest rotation, by another member, gave this device no usable copy. */
+  unreadableConversationIds: defineTable<readonly string[]>({
+    name: 'unreadableConversationIds',
+    version: 1,
+    scope: 'device',
+    defaultValue: [],
+  }),
+};
+
+type KeyRotationContext = Pick<
+  SessionContext,
+  'scheduler' | 'serverClock' | 'socket' | 'store' | 'userId'
+>;
+
 /** Decides when epoch keys and prekeys are replaced. */
 export function createKeyRotation(
-  context: SessionContext,
-  { conversations }: LocalStores,
+  context: KeyRotationContext,
+  {
+    conversations,
+    epochKeys,
+  }: Pick<MessageStores, 'conversations' | 'epochKeys'>,
   {
     logApplier,
     logSync,
@@ -42,11 +61,9 @@ export function createKeyRotation(
   }: KeyRotationDependencies,
 ) {
   const { store, scheduler, serverClock, userId } = context;
-  const { epochKeys } = conversations;
-  /** Conversations whose latest rotation, by another member, gave this device no usable copy. */
-  const unreadableConversationIds = store.openRecord<readonly string[]>(
-    'unreadableConversationIds',
-    [],
+
+  const unreadableConversationIds = store.openRecord(
+    keyRotationTables.unreadableConversationIds,
   );
 
   function rotateKeyIf(

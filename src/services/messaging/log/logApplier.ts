@@ -5,38 +5,51 @@ import {
   type LogEvent,
   parseJson,
 } from '@wardline/protocol';
-import type { Prekeys } from '../../account/prekeys/prekeys';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { openEpochSecret } from '../../infrastructure/e2ee/epochSecret';
-import { createMessageApplier } from '../inbox/messageApplier';
-import type { PayloadApplier } from '../inbox/payloadApplier';
-import type { LocalStores } from '../stores/messageStores';
-import { getMainTimeline } from '../timeline/timelineStore';
+import type { MessageApplier } from '../inbox/messageApplier';
+import { getMainTimeline } from '../model/refs';
+import type { MessageStores } from '../stores/messageStores';
 import { createControlApplier } from './controlApplier';
+
+type LogApplierDependencies = Pick<
+  MessageStores,
+  | 'contacts'
+  | 'conversations'
+  | 'epochKeys'
+  | 'ownWatermarks'
+  | 'pinnedKeys'
+  | 'prekeys'
+  | 'profiles'
+  | 'timelines'
+>;
+
+type LogApplierContext = Pick<
+  SessionContext,
+  'crypto' | 'identity' | 'scheduler' | 'serverClock' | 'store' | 'userId'
+>;
 
 /**
  * Applies log events in sequence order. An event's effects and the cursor commit in one transaction,
  * so a crash or a storage error never skips an event or applies it twice.
  */
 export function createLogApplier(
-  context: SessionContext,
-  stores: LocalStores,
-  {
-    payloadApplier,
-    prekeys,
-  }: { payloadApplier: PayloadApplier; prekeys: Prekeys },
+  context: LogApplierContext,
+  stores: LogApplierDependencies,
+  { applyMessageEvent }: MessageApplier,
 ) {
   const { store, scheduler, crypto, userId, serverClock } = context;
-  const { conversations, timelines, ownWatermarks, contacts, pinnedKeys } =
-    stores;
+  const {
+    conversations,
+    timelines,
+    ownWatermarks,
+    contacts,
+    pinnedKeys,
+    prekeys,
+  } = stores;
   const { applyControlLogEvent, onControlEventApplied } = createControlApplier(
     context,
     stores,
-  );
-  const applyMessageEvent = createMessageApplier(
-    context,
-    stores,
-    payloadApplier,
   );
 
   /** While this device is a member, a sequence that the server skips is a message that retention has deleted. */

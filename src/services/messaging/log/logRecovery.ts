@@ -6,13 +6,13 @@ import {
 } from '@wardline/protocol';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { ChainFaultError } from '../conversations/conversationStore';
-import type { LocalStores } from '../stores/messageStores';
-import { getMainTimeline } from '../timeline/timelineStore';
+import { getMainTimeline } from '../model/refs';
+import type { MessageStores } from '../stores/messageStores';
 
 /** The server skips the events that it has, so a refusal of the position means that its chain differs. */
 export async function uploadChain(
-  { api }: SessionContext,
-  { conversations }: LocalStores,
+  { api }: Pick<SessionContext, 'api'>,
+  { conversations }: Pick<MessageStores, 'conversations'>,
   conversationId: string,
   firstIndex: number,
 ): Promise<void> {
@@ -42,8 +42,8 @@ export async function uploadChain(
  * uploads the control events that the server lacks, and starts a new generation with no cursor.
  */
 export async function recoverFromRestore(
-  context: SessionContext,
-  stores: LocalStores,
+  context: Pick<SessionContext, 'api' | 'crypto' | 'serverClock' | 'store'>,
+  stores: Pick<MessageStores, 'conversations' | 'ownWatermarks' | 'timelines'>,
   conversationId: string,
   {
     chainLength,

@@ -12,10 +12,14 @@ import { NetworkError } from '../../infrastructure/runtime/errors';
 import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
 import { setListMembership } from '../../infrastructure/runtime/lists';
 import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTask';
-import { ChainFaultError } from '../conversations/conversationStore';
-import type { LocalStores } from '../stores/messageStores';
+import {
+  ChainFaultError,
+  NOTES_CONVERSATION_ID,
+} from '../conversations/conversationStore';
+import type { MessageStores } from '../stores/messageStores';
 import { createEndorsementSearch } from './admissionEndorsement';
 import { createChainFaults } from './chainFaults';
+import type { HistoryRepair } from './historyRepair';
 import { UntrustedInviterError } from './inviterTrust';
 import type { LogApplier } from './logApplier';
 import { recoverFromRestore, uploadChain } from './logRecovery';
@@ -28,11 +32,34 @@ interface InitialSync {
   readonly pendingIds: Set<string>;
 }
 
+type LogSyncDependencies = Pick<
+  MessageStores,
+  | 'chatActivity'
+  | 'contacts'
+  | 'conversations'
+  | 'ownWatermarks'
+  | 'pinnedKeys'
+  | 'profiles'
+  | 'timelines'
+>;
+
+type LogSyncContext = Pick<
+  SessionContext,
+  | 'api'
+  | 'changeTracker'
+  | 'crypto'
+  | 'scheduler'
+  | 'serverClock'
+  | 'socket'
+  | 'store'
+>;
+
 /** Keeps each local log synchronised with the server's: pushed events while they are contiguous, pages after a gap. */
 export function createLogSync(
-  context: SessionContext,
-  stores: LocalStores,
+  context: LogSyncContext,
+  stores: LogSyncDependencies,
   logApplier: LogApplier,
+  historyRepair: HistoryRepair,
 ) {
   const { socket, scheduler, store, crypto } = context;
   const { conversations, contacts } = stores;
@@ -90,6 +117,7 @@ export function createLogSync(
   }
 
   async function fetchPages(conversationId: string): Promise<void> {
+    await historyRepair.repairIfNeeded(conversationId);
     // The cursor of an interrupted replay can be valid in a log that has been restored again.
     if (logStates.get(conversationId).isReplaying) {
       await uploadChain(context, stores, conversationId, 0);
@@ -206,7 +234,11 @@ export function createLogSync(
 
   function isAtHead({ conversationId, cursor }: ConversationHead): boolean {
     const logState = logStates.get(conversationId);
-    return logState.cursor?.eventId === cursor.eventId && !logState.isReplaying;
+    return (
+      logState.cursor?.eventId === cursor.eventId &&
+      !logState.isReplaying &&
+      !historyRepair.needsRepair(conversationId)
+    );
   }
 
   socket.onFrame(['message', 'member_changed', 'group_key'], event => {
@@ -215,6 +247,20 @@ export function createLogSync(
     events.push(event);
     return waitUntilSynced(event.conversationId);
   });
+
+  // While offline, the next `ready` frame starts the repair.
+  store.onDataLoss(() =>
+    scheduler.startTimer(() => {
+      scheduler.runInBackground(() =>
+        historyRepair.repairIfNeeded(NOTES_CONVERSATION_ID),
+      );
+      for (const conversationId of socket.isConnected()
+        ? conversations.conversationIds.get()
+        : []) {
+        scheduler.runInBackground(() => syncConversation(conversationId));
+      }
+    }, 0),
+  );
 
   contacts.onContactsChange(() =>
     chainFaults

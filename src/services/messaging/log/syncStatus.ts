@@ -1,6 +1,7 @@
-import type { MessagingServices } from '../../../bootstrap/createSession';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import { getMainTimeline } from '../model/refs';
 import type { Notice } from '../model/types';
-import { getMainTimeline } from '../timeline/timelineStore';
+import type { LogServices } from './logServices';
 
 const DEPARTURE_KINDS: readonly Notice['kind'][] = [
   'members_removed',
@@ -14,6 +15,21 @@ export interface SyncStatus {
   readonly syncedAt: number;
 }
 
+export const syncStatusTables = {
+  /** Holds for every conversation that has this device as a member and no chain fault. */
+  lastCompleteSyncAt: defineTable<number>({
+    name: 'lastCompleteSyncAt',
+    version: 1,
+    scope: 'device',
+    defaultValue: 0,
+  }),
+};
+
+type SyncStatusDependencies = Pick<
+  LogServices,
+  'conversations' | 'logSync' | 'socket' | 'store' | 'timelines'
+>;
+
 /** Returns the function that reports how current this device's copy of a conversation is. */
 export function createSyncStatusReader({
   store,
@@ -21,9 +37,10 @@ export function createSyncStatusReader({
   logSync,
   conversations,
   timelines,
-}: MessagingServices) {
-  /** Holds for every conversation that has this device as a member and no chain fault. */
-  const lastCompleteSyncAt = store.openRecord('lastCompleteSyncAt', 0);
+}: SyncStatusDependencies) {
+  const lastCompleteSyncAt = store.openRecord(
+    syncStatusTables.lastCompleteSyncAt,
+  );
 
   const hasFault = (conversationId: string) =>
     conversations.getConversation(conversationId).fault !== null;

@@ -13,7 +13,7 @@ const MEMBERSHIP_NOTICE_KINDS: readonly Notice['kind'][] = [
   'member_suspended',
 ];
 
-function getActorId(entry: TimelineEntry): string | null {
+export function getActorId(entry: TimelineEntry): string | null {
   if (entry.type === 'message') {
     return entry.senderId;
   }

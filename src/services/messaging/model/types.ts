@@ -1,14 +1,7 @@
 import type {
-  CaseDetails,
-  ChatAction,
   ExpiryDays,
-  MessageAction,
-  PhotoAttachment,
-  Poll,
   Profession,
-  ReactionEmoji,
   SuspensionReason,
-  UnsupportedPayload,
 } from '@wardline/protocol';
 
 /** A chat's main timeline, or the thread of one of its cases. */
@@ -38,38 +31,50 @@ export interface PayloadOrigin extends MessageRef {
   readonly order: number;
 }
 
-/** A null photo was deleted from this device's vault. */
-type Photos = readonly (PhotoAttachment | null)[];
+/** The sender's rights at the payload's position in the log. */
+export interface SenderRights {
+  readonly isGroupAdmin: boolean;
+  /** A group admin, or either member of a direct conversation. */
+  readonly isManager: boolean;
+}
+
+export interface AuthorizedOrigin extends PayloadOrigin, SenderRights {}
 
 export type DeletionReason = 'author' | 'admin' | 'local' | 'expired';
 
-export type MessageContent =
-  | { readonly kind: 'text'; readonly text: string }
-  // A stale conclusion has not resolved its case.
-  | {
-      readonly kind: 'conclusion';
-      readonly text: string;
-      readonly isStale?: boolean;
-    }
-  | { readonly kind: 'photo'; readonly text: string; readonly photos: Photos }
-  | {
-      readonly kind: 'case';
-      readonly caseId: string;
-      readonly details: CaseDetails;
-      readonly photos: Photos;
-      readonly isSecondOpinion?: boolean;
-    }
-  | ({ readonly kind: 'poll' } & Poll)
-  | UnsupportedPayload
-  | { readonly kind: 'undecryptable' }
-  // `caseId` is set for a deleted case card, whose thread stays reachable.
-  | {
-      readonly kind: 'deleted';
-      readonly reason: DeletionReason;
-      readonly caseId?: string;
-    };
+/** The stored content of each kind. A feature adds its kinds by declaration merging. */
+export interface ContentTypes {
+  unsupported: { readonly kind: 'unsupported'; readonly json: string };
+  undecryptable: { readonly kind: 'undecryptable' };
+  deleted: {
+    readonly kind: 'deleted';
+    readonly reason: DeletionReason;
+    /** The thread that the message started, which stays reachable. */
+    readonly caseId?: string;
+  };
+}
 
-type ByUserId<Value> = Readonly<Record<string, Readonly<Value>>>;
+export type MessageContent = ContentTypes[keyof ContentTypes];
+
+/** What each content kind contributes to a summary. Extended by declaration merging. */
+export interface SummaryTypes {
+  placeholder: ContentTypes['deleted' | 'undecryptable' | 'unsupported'];
+}
+export type SummaryContent = SummaryTypes[keyof SummaryTypes];
+
+export type MessageOf<Kind extends keyof ContentTypes> = MessageEntry & {
+  readonly content: ContentTypes[Kind];
+};
+
+export type ByUserId<Value> = Readonly<Record<string, Readonly<Value>>>;
+
+/** Remains of a correctable message that only this device has deleted, so that a later correction can be shown. */
+export interface ErasedText {
+  readonly revisionCount: number;
+  /** Of the latest correction, or -1. */
+  readonly order: number;
+  readonly expiryDays: ExpiryDays;
+}
 
 export interface RevisionTimes {
   readonly sentAt: number;
@@ -77,6 +82,7 @@ export interface RevisionTimes {
   readonly writtenAt?: number;
 }
 
+/** A feature adds the state of its actions by declaration merging. */
 export interface MessageEntry extends TimelineRef, MessageRef, RevisionTimes {
   readonly type: 'message';
   readonly senderId: string;
@@ -94,8 +100,8 @@ export interface MessageEntry extends TimelineRef, MessageRef, RevisionTimes {
   };
   readonly mentionedUserIds?: readonly string[];
   readonly expiryDays?: ExpiryDays;
-  /** The admin who passed on this pinned message from before the join. Its author is that admin's claim. */
-  readonly sharedBy?: string;
+  /** An action of a later release targets this message, and may have changed it. */
+  readonly hasUnsupportedAction?: boolean;
   readonly edit?: {
     readonly editedAt: number;
     readonly writtenAt?: number;
@@ -105,46 +111,30 @@ export interface MessageEntry extends TimelineRef, MessageRef, RevisionTimes {
       readonly text: string | null;
     })[];
   };
-  /** On the tombstone of a text that only this device has deleted, so that a later correction can be shown. */
-  readonly erasedText?: {
-    readonly revisionCount: number;
-    /** Of the latest correction, or -1. */
-    readonly order: number;
-    readonly expiryDays: ExpiryDays;
-  };
-  /** A reaction applies to the revision that its sender saw. */
-  readonly reactions?: ByUserId<{
-    emoji: ReactionEmoji | null;
-    revision: number;
-    order: number;
-  }>;
-  readonly votes?: ByUserId<{
-    optionIndexes: readonly number[];
-    profession: Profession;
-    order: number;
-  }>;
-  readonly isPollClosed?: boolean;
+  readonly erasedText?: ErasedText;
   readonly urgency?: {
     readonly acknowledgedAt: ByUserId<number>;
     readonly isWithdrawn: boolean;
   };
 }
 
-export type DroppedAction =
-  | Exclude<(MessageAction | ChatAction)['kind'], 'shared_state'>
-  | 'unpin'
-  | 'mark_urgent'
-  | 'cancel_send';
+/** The names of the user's actions that can be dropped, by feature. Extended by declaration merging. */
+export interface DroppedActions {
+  core: 'edit' | 'delete' | 'mark_urgent' | 'cancel_send';
+}
+export type DroppedAction = DroppedActions[keyof DroppedActions];
 
-export type DropReason =
-  | 'poll_closed'
-  | 'message_corrected'
-  | 'message_deleted'
-  | 'urgency_withdrawn'
-  | 'already_sent'
-  | 'not_allowed'
-  | 'not_member'
-  | 'conversation_closed';
+/** By feature. Extended by declaration merging. */
+export interface DropReasons {
+  core:
+    | 'message_corrected'
+    | 'message_deleted'
+    | 'already_sent'
+    | 'not_allowed'
+    | 'not_member'
+    | 'conversation_closed';
+}
+export type DropReason = DropReasons[keyof DropReasons];
 
 /** The user's own action had no effect. `targetMessageId` names no message when the action was a setting. */
 export interface DroppedActionNotice {
@@ -154,10 +144,10 @@ export interface DroppedActionNotice {
   readonly targetMessageId: string;
 }
 
-export type Notice = Readonly<
+type CoreNotice = Readonly<
   | DroppedActionNotice
   | {
-      kind: 'group_created' | 'group_closed' | 'member_left' | 'case_reopened';
+      kind: 'group_created' | 'group_closed' | 'member_left';
       actorId: string;
     }
   | {
@@ -176,28 +166,21 @@ export type Notice = Readonly<
   | { kind: 'member_suspended'; userId: string; reason: SuspensionReason }
   | { kind: 'group_renamed'; actorId: string; title: string | null }
   | { kind: 'messages_missed'; messageCount: number }
-  | { kind: 'log_restored' }
-  | { kind: 'message_pinned'; actorId: string; messageId: string }
+  // `entries_lost`: a power failure dropped entries that the log could not supply again.
+  | { kind: 'log_restored' | 'entries_lost' }
   | {
       kind: 'message_corrected';
       actorId: string;
       messageId: string;
       revision: number;
     }
-  | { kind: 'stale_reopening' | 'own_stale_conclusion'; actorId: string }
-  // Stands for the card of a case that was posted before this device joined.
-  | { kind: 'earlier_case'; caseId: string }
-  | {
-      kind: 'expiry_changed' | 'state_shared';
-      actorId: string;
-      expiryDays: ExpiryDays;
-    }
-  | {
-      kind: 'urgency_restriction_changed';
-      actorId: string;
-      isUrgencyRestricted: boolean;
-    }
 >;
+
+/** By feature. Extended by declaration merging. */
+export interface NoticeTypes {
+  core: CoreNotice;
+}
+export type Notice = NoticeTypes[keyof NoticeTypes];
 
 export interface NoticeEntry extends TimelineRef {
   readonly type: 'notice';

@@ -1,83 +1,88 @@
-import { isContentPayload, type Payload } from '@wardline/protocol';
-import { completeCasePayload } from '../../features/cases/completeCasePayload';
-import { getPrimaryText, getQuoteSnippet } from '../model/messageContent';
-import type { LocalStores } from '../stores/messageStores';
+import {
+  type ContentPayload,
+  type DraftEnvelope,
+  type Envelope,
+  type ExpiryDays,
+  isContentPayload,
+  type Payload,
+} from '@wardline/protocol';
+import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import type { ChatSettings } from '../conversations/chatSettings';
+import type { PayloadRegistry } from '../payloads/payloadRegistry';
+import { hashRevision } from '../payloads/revisionHashes';
+import type { TimelineStore } from '../timeline/timelineStore';
+import type { Outbox } from './outbox';
+import type { OutboxItem } from './outboxItem';
 
-/** Adds what a payload copies from the chat's current state: quote snippet, text hash, case title, settings and pinned messages. */
-export function completePayload(
-  stores: LocalStores,
+interface CompletionServices extends Pick<SessionContext, 'crypto'> {
+  readonly payloads: PayloadRegistry;
+  readonly timelines: TimelineStore;
+  readonly chatSettings: ChatSettings;
+  readonly outbox: Outbox;
+}
+
+/** A failed `set_expiry` item does not block the queue; later payloads still use its `expiryDays`. */
+function getExpiryDays(
+  { chatSettings, outbox }: CompletionServices,
   conversationId: string,
-  queuedPayload: Payload,
-): Payload {
-  const { timelines, cases, chatSettings, outbox } = stores;
-  const payload = completeCasePayload(stores, conversationId, queuedPayload);
-  const settings = chatSettings.getSettings(conversationId);
-  const expiryDays = settings.expiryDays ?? 0;
-
-  if (payload.kind === 'shared_state') {
-    const pinnedMessages = settings.pinnedMessageIds.flatMap(messageId => {
-      const message = timelines.findMessage(conversationId, messageId);
-      const text = message && getPrimaryText(message.content);
-      return text
-        ? {
-            messageId,
-            senderId: message.senderId,
-            sentAt: message.sentAt,
-            text,
-            expiryDays: message.expiryDays ?? 0,
-          }
-        : [];
-    });
-    return {
-      ...payload,
-      expiryDays,
-      isUrgencyRestricted: settings.isUrgencyRestricted,
-      pinnedMessages,
-    };
-  }
-  if (payload.kind === 'reaction' && payload.revision !== undefined) {
-    const target = timelines.findMessage(
-      conversationId,
-      payload.targetMessageId,
-    );
-    return {
-      ...payload,
-      textHash: target && timelines.hashRevision(target, payload.revision),
-    };
-  }
-  if (!isContentPayload(payload)) {
-    return payload;
-  }
-
-  // A failed `set_expiry` item does not block the queue; later payloads still use its `expiryDays`.
-  const messageExpiryDays = outbox
+): ExpiryDays {
+  return outbox
     .listItems(conversationId)
     .reduce(
-      (days, item) =>
-        item.failure && item.payload.kind === 'set_expiry'
-          ? item.payload.expiryDays
-          : days,
-      expiryDays,
+      (days, { failure, payload }) =>
+        failure && payload.kind === 'set_expiry' ? payload.expiryDays : days,
+      chatSettings.getSettings(conversationId).expiryDays ?? 0,
     );
-  const { quote, thread } = payload;
-  const original =
-    quote && timelines.findMessage(conversationId, quote.messageId);
+}
+
+function completeQuote(
+  services: CompletionServices,
+  conversationId: string,
+  quote: NonNullable<DraftEnvelope['quote']>,
+): Envelope['quote'] {
+  const original = services.timelines.findMessage(
+    conversationId,
+    quote.messageId,
+  );
   return {
-    ...payload,
-    ...(messageExpiryDays > 0 && { expiryDays: messageExpiryDays }),
-    ...(original && {
-      quote: {
-        ...quote,
-        textHash: timelines.hashRevision(original, quote.revision),
-        snippet: getQuoteSnippet(original, quote.revision) ?? '',
-      },
-    }),
-    ...(thread && {
-      thread: {
-        ...thread,
-        title:
-          cases.getCaseTitle({ conversationId, caseId: thread.caseId }) ?? '',
-      },
-    }),
+    ...quote,
+    textHash: original && hashRevision(services, original, quote.revision),
+    snippet:
+      (original &&
+        services.payloads.getQuoteSnippet(original, quote.revision)) ??
+      '',
   };
+}
+
+/** Turns a draft into its wire payload, with its uploads and what it copies from the conversation's current state. */
+export function completePayload(
+  services: CompletionServices,
+  {
+    conversationId,
+    payload: draft,
+    uploads,
+  }: Pick<OutboxItem, 'conversationId' | 'payload' | 'uploads'>,
+): Payload {
+  const { payloads } = services;
+  if (!isContentPayload(draft)) {
+    return payloads.completeDraft(conversationId, draft);
+  }
+  const attachments = payloads
+    .listAttachments(draft)
+    .map(
+      (attachment, index) =>
+        attachment && {
+          ...attachment,
+          objectKey: uploads?.objectKeys[index] ?? null,
+        },
+    );
+  const expiryDays = getExpiryDays(services, conversationId);
+  return payloads.completeDraft(conversationId, {
+    ...payloads.replaceAttachments(draft, attachments),
+    ...(expiryDays > 0 && { expiryDays }),
+    ...(draft.quote && {
+      quote: completeQuote(services, conversationId, draft.quote),
+    }),
+    ...payloads.completeEnvelope(conversationId, draft),
+  } as ContentPayload);
 }

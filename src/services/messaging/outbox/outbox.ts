@@ -1,128 +1,80 @@
 import {
+  type DraftOf,
   isContentPayload,
   isMessageAction,
   MINUTE_MS,
-  type Payload,
-  type PhotoAttachment,
-  SECOND_MS,
+  type PayloadDraft,
 } from '@wardline/protocol';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
 import { setListMembership } from '../../infrastructure/runtime/lists';
-import {
-  type ClockReading,
-  createStopwatch,
-} from '../../infrastructure/time/stopwatch';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import { createStopwatch } from '../../infrastructure/time/stopwatch';
+import { getMessageKey } from '../model/refs';
 import type { MessageRef, PayloadOrigin } from '../model/types';
-import { getMessageKey } from '../timeline/timelineStore';
-
-export type SendFailure =
-  | 'no_response'
-  | 'not_member'
-  | 'session_replaced'
-  | 'conversation_closed'
-  | 'payload_too_large'
-  | 'quota_exceeded'
-  | 'photo_missing'
-  | 'case_not_sent';
-
-/** An item that keeps failing blocks later ones for this long, so that a short outage does not change their order. */
-export const MIN_RETRY_DURATION_MS = 30 * SECOND_MS;
-
-export interface OutboxItem extends MessageRef {
-  /** Holds no text copied from other messages. That is added at send time, so a deletion leaves none here. */
-  readonly payload: Payload;
-  readonly counter: number;
-  /** An estimate that depends on the wall clock. */
-  readonly createdAt: number;
-  /** Missing in items of release 1.0.0. */
-  readonly creationClocks?: ClockReading;
-  /** A message or correction that the user wrote later was sent first. */
-  readonly isOvertaken?: boolean;
-  readonly attemptCount: number;
-  /** The timeouts and delays of those attempts. Ignored while `attemptCount` is 0. */
-  readonly retryDurationMs?: number;
-  /** Null while the item is queued. */
-  readonly failure: SendFailure | null;
-  /** An item whose photos have no `objectKey` holds up later items until this is set. */
-  readonly hasUploadFailed: boolean;
-  /** The server time and log generation of the oldest upload that the payload refers to. */
-  readonly firstUpload?: {
-    readonly startedAt: number;
-    readonly generation: number;
-  };
-}
-
-const isRevisionPayload = (payload: Payload) =>
-  isContentPayload(payload) || payload.kind === 'edit';
-
-/** Whether a bubble shows this item's queued or failed state. */
-export function isShownOnBubble({ payload }: OutboxItem): boolean {
-  return isRevisionPayload(payload) || payload.kind === 'delete';
-}
-
-export function hasFailedPermanently({ failure }: OutboxItem): boolean {
-  return failure !== null && failure !== 'no_response';
-}
-
-export function getItemPhotos(
-  item: OutboxItem | undefined,
-): readonly PhotoAttachment[] {
-  return item && 'photos' in item.payload ? item.payload.photos : [];
-}
-
-export function isAwaitingUpload(item: OutboxItem): boolean {
-  return getItemPhotos(item).some(photo => photo.objectKey === null);
-}
-
-/** The message that `item` acts on, or its own id. */
-export function getSubjectMessageId({
-  payload,
-  messageId,
-}: OutboxItem): string {
-  if (isMessageAction(payload)) {
-    return payload.targetMessageId;
-  }
-  if (payload.kind === 'pin') {
-    return payload.messageId;
-  }
-  return payload.kind === 'reopen_case' ? payload.caseId : messageId;
-}
-
-const OVERWRITING_KINDS: readonly Payload['kind'][] = [
-  'edit',
-  'reaction',
-  'vote',
-  'acknowledge',
-  'pin',
-  'set_expiry',
-  'restrict_urgency',
-];
-
-/** Names the value that `item` overwrites. */
-function getValueKey(item: OutboxItem): string | null {
-  const { kind } = item.payload;
-  const subjectId = getSubjectMessageId(item);
-  return OVERWRITING_KINDS.includes(kind)
-    ? `${kind}/${subjectId === item.messageId ? '' : subjectId}`
-    : null;
-}
+import type { PayloadRegistry } from '../payloads/payloadRegistry';
+import {
+  isRevisionPayload,
+  isShownOnBubble,
+  migrateOutboxItem,
+  type OutboxItem,
+  type SendFailure,
+} from './outboxItem';
 
 /** Above the order of any applied payload, so that a queued action overrides them on screen. */
 const PENDING_ORDER_OFFSET = 2 ** 52;
 const MIN_REPORTED_DELAY_MS = MINUTE_MS;
 
+export const outboxTables = {
+  outboxItem: defineTable<OutboxItem>({
+    name: 'outboxItem',
+    version: 2,
+    scope: 'device',
+    migrateValue: migrateOutboxItem,
+  }),
+  outboxMessageIds: defineTable<readonly string[]>({
+    name: 'outboxMessageIds',
+    version: 1,
+    scope: 'device',
+    isIncremental: true,
+    defaultValue: [],
+  }),
+  outboxConversationIds: defineTable<readonly string[]>({
+    name: 'outboxConversationIds',
+    version: 1,
+    scope: 'device',
+    defaultValue: [],
+  }),
+  senderCounter: defineTable<number>({
+    name: 'senderCounter',
+    version: 1,
+    scope: 'device',
+    defaultValue: 0,
+  }),
+};
+
+type OutboxDependencies = Pick<
+  SessionContext,
+  | 'crypto'
+  | 'getSessionPhase'
+  | 'platform'
+  | 'serverClock'
+  | 'socket'
+  | 'store'
+  | 'userId'
+>;
+
 /** Payloads that are not in the log yet. An item is removed in the transaction that applies its event. */
-export function createOutbox(context: SessionContext) {
+export function createOutbox(
+  context: OutboxDependencies,
+  payloads: PayloadRegistry,
+) {
   const { store, userId, serverClock, getSessionPhase } = context;
   const stopwatch = createStopwatch(context);
-  const items = store.openTable<OutboxItem>('outboxItem');
-  const messageIds = store.openTable<readonly string[]>('outboxMessageIds', []);
-  const conversationIds = store.openRecord<readonly string[]>(
-    'outboxConversationIds',
-    [],
-  );
-  const counters = store.openTable('senderCounter', 0);
+  const items = store.openTable(outboxTables.outboxItem);
+  const messageIds = store.openTable(outboxTables.outboxMessageIds);
+  const conversationIds = store.openRecord(outboxTables.outboxConversationIds);
+  const counters = store.openTable(outboxTables.senderCounter);
   const changes = createEventChannel<{
     readonly item: OutboxItem;
     readonly change: 'added' | 'updated' | 'removed';
@@ -150,12 +102,16 @@ export function createOutbox(context: SessionContext) {
     );
   }
 
+  /** The message that `item` acts on, or its own id. */
+  const getSubjectMessageId = ({ payload, messageId }: OutboxItem) =>
+    payloads.getSubjectMessageId(payload) ?? messageId;
+
   /** `item` and the others that overwrite the same value. */
   function listItemsOfValue(item: OutboxItem): OutboxItem[] {
-    const valueKey = getValueKey(item);
+    const valueKey = payloads.getValueKey(item.payload);
     return valueKey
       ? listItems(item.conversationId).filter(
-          other => getValueKey(other) === valueKey,
+          other => payloads.getValueKey(other.payload) === valueKey,
         )
       : [item];
   }
@@ -195,6 +151,18 @@ export function createOutbox(context: SessionContext) {
     listConversationIds: conversationIds.get,
     listItems,
     listItemsOfMessage,
+    getSubjectMessageId,
+    isAwaitingUpload: ({ payload, uploads }: OutboxItem) =>
+      payloads.listAttachments(payload).length >
+      (uploads?.objectKeys.length ?? 0),
+    /** The queued and failed actions of `kind`, oldest first. */
+    listPayloads: <Kind extends PayloadDraft['kind']>(
+      conversationId: string,
+      kind: Kind,
+    ) =>
+      listItems(conversationId)
+        .map(item => item.payload)
+        .filter((payload): payload is DraftOf<Kind> => payload.kind === kind),
     isSuperseded: (item: OutboxItem) =>
       listItemsOfValue(item).some(other => other.counter > item.counter),
     hasEverSent: (conversationId: string) => counters.get(conversationId) > 0,
@@ -211,7 +179,7 @@ export function createOutbox(context: SessionContext) {
       );
     },
 
-    /** The unsent message without which receivers would ignore or misread `item`: its target, case card or quote. */
+    /** The unsent message without which receivers would ignore or misread `item`: its target, its thread's root or its quote. */
     findPrerequisite(item: OutboxItem): OutboxItem | undefined {
       const { conversationId, payload } = item;
       const requiredIds = isContentPayload(payload)
@@ -239,7 +207,7 @@ export function createOutbox(context: SessionContext) {
     },
 
     /** Takes the conversation's next sender counter. */
-    createItem(ref: MessageRef, payload: Payload): OutboxItem {
+    createItem(ref: MessageRef, payload: PayloadDraft): OutboxItem {
       const counter = counters.get(ref.conversationId) + 1;
       counters.set(ref.conversationId, counter);
       return {
@@ -290,7 +258,7 @@ export function createOutbox(context: SessionContext) {
     },
 
     /** The item's payload, with `writtenAt` if it is late or overtaken. Call while connected. */
-    getTimedPayload(item: OutboxItem): Payload {
+    getTimedPayload(item: OutboxItem): PayloadDraft {
       const { payload, creationClocks, createdAt, isOvertaken } = item;
       const { serverTimeMs } = stopwatch.readClocks();
       const delayMs = creationClocks

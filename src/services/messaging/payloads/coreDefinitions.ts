@@ -1,176 +1,65 @@
-import type { MessageAction } from '@wardline/protocol';
 import {
-  createMessageEntry,
   createWriteTimeField,
-  getLatestRevision,
   getLatestRevisionTimes,
-  isLocallyDeleted,
-  isUrgent,
 } from '../model/messageContent';
-import type {
-  DeletionReason,
-  MessageEntry,
-  PayloadOrigin,
-} from '../model/types';
+import { findTargetDropReason, isNewerAction } from './actionRules';
+import type { DefinitionsOf } from './payloadDefinition';
 
-export interface Actor extends Pick<
-  PayloadOrigin,
-  'senderId' | 'sentAt' | 'order'
-> {
-  readonly isGroupAdmin: boolean;
-}
-
-/** Keeps no text or photo. */
-export function createTombstone(
-  message: MessageEntry,
-  reason: DeletionReason,
-): MessageEntry {
-  const { content, edit, expiryDays = 0 } = message;
-  const tombstone = createMessageEntry(message, {
-    kind: 'deleted',
-    reason,
-    ...('caseId' in content && { caseId: content.caseId }),
-  });
-  return {
-    ...tombstone,
-    caseId: message.caseId,
-    ...(isLocallyDeleted(tombstone.content) &&
-      'text' in content && {
-        erasedText: {
-          revisionCount: getLatestRevision(message) + 1,
-          order: edit?.order ?? -1,
-          expiryDays,
-        },
-      }),
-  };
-}
-
-/** Who may do what. Every receiving device checks it, and the menus offer nothing else. */
-export function canApplyAction(
-  message: MessageEntry,
-  kind: MessageAction['kind'],
-  actor: Pick<Actor, 'senderId' | 'isGroupAdmin'>,
-): boolean {
-  const { content } = message;
-  const isAuthor = message.senderId === actor.senderId;
-  const isOpenPoll = content.kind === 'poll' && !message.isPollClosed;
-  switch (kind) {
-    case 'edit':
-      return isAuthor && 'text' in content;
-    case 'delete':
-      return (isAuthor || actor.isGroupAdmin) && content.kind !== 'deleted';
-    case 'reaction':
-      return content.kind !== 'deleted';
-    case 'vote':
-      return isOpenPoll;
-    case 'close_poll':
-      return isAuthor && isOpenPoll;
-    case 'acknowledge':
-      return (
-        !isAuthor &&
-        isUrgent(message) &&
-        message.urgency?.acknowledgedAt[actor.senderId] === undefined
-      );
-    case 'withdraw_urgency':
-      return isAuthor && isUrgent(message);
-  }
-}
-
-/** A pure reducer. Returns `message` itself when the action is not allowed, invalid or superseded. */
-export function applyMessageAction(
-  message: MessageEntry,
-  action: MessageAction,
-  actor: Actor,
-): MessageEntry {
-  if (!canApplyAction(message, action.kind, actor)) {
-    return message;
-  }
-  const { senderId, sentAt, order } = actor;
-  const { content, urgency, edit } = message;
-  const isNewerThan = (previous?: { readonly order: number }) =>
-    !previous || order > previous.order;
-
-  switch (action.kind) {
-    case 'edit':
-      if (!('text' in content) || !isNewerThan(edit)) {
+/** Corrections and deletions apply to content of any kind, and change its receipts, so they belong to the core. */
+export const coreDefinitions: DefinitionsOf<'edit' | 'delete'> = {
+  edit: {
+    isOverwriting: true,
+    getUserAction: () => 'edit',
+    canApply: (message, { senderId }, contentRules) =>
+      message.senderId === senderId &&
+      contentRules.getCorrectableText(message.content) !== null,
+    findDropReason: target => findTargetDropReason(target, () => null),
+    reduceMessage(message, action, actor, contentRules) {
+      const { content, edit, urgency, mentionedUserIds = [] } = message;
+      if (!isNewerAction(actor, edit)) {
         return message;
       }
       return {
         ...message,
-        content: { ...content, text: action.text },
+        content: contentRules.replaceCorrectableText(content, action.text),
         edit: {
-          editedAt: sentAt,
-          ...createWriteTimeField(action, sentAt),
-          order,
+          editedAt: actor.sentAt,
+          ...createWriteTimeField(action, actor.sentAt),
+          order: actor.order,
           earlierRevisions: [
             ...(edit?.earlierRevisions ?? []),
-            { text: content.text, ...getLatestRevisionTimes(message) },
+            {
+              text: contentRules.getCorrectableText(content),
+              ...getLatestRevisionTimes(message),
+            },
           ],
         },
         ...(!!action.mentionedUserIds?.length && {
           mentionedUserIds: [
-            ...new Set(
-              action.mentionedUserIds.concat(message.mentionedUserIds ?? []),
-            ),
+            ...new Set(action.mentionedUserIds.concat(mentionedUserIds)),
           ],
         }),
         // An acknowledgement applies to the text that was acknowledged.
         ...(urgency && { urgency: { ...urgency, acknowledgedAt: {} } }),
       };
-    case 'delete':
-      return createTombstone(
+    },
+  },
+
+  delete: {
+    isOverwriting: false,
+    getUserAction: () => 'delete',
+    canApply: (message, { senderId, isGroupAdmin }) =>
+      (message.senderId === senderId || isGroupAdmin) &&
+      message.content.kind !== 'deleted',
+    // The local copy is a tombstone from the moment of queueing, so only the user's role shows the outcome.
+    findDropReason: (target, _action, { senderId, isGroupAdmin }) =>
+      !target || target.senderId === senderId || isGroupAdmin
+        ? null
+        : 'not_allowed',
+    reduceMessage: (message, _action, { senderId }, contentRules) =>
+      contentRules.createTombstone(
         message,
         senderId === message.senderId ? 'author' : 'admin',
-      );
-    case 'reaction':
-      return isNewerThan(message.reactions?.[senderId])
-        ? {
-            ...message,
-            reactions: {
-              ...message.reactions,
-              [senderId]: {
-                emoji: action.emoji,
-                revision: action.revision ?? getLatestRevision(message),
-                order,
-              },
-            },
-          }
-        : message;
-    case 'vote': {
-      const optionIndexes = [...new Set(action.optionIndexes)];
-      const isValid =
-        content.kind === 'poll' &&
-        (content.isMultipleChoice || optionIndexes.length <= 1) &&
-        optionIndexes.every(index => index < content.options.length);
-      return isValid && isNewerThan(message.votes?.[senderId])
-        ? {
-            ...message,
-            votes: {
-              ...message.votes,
-              [senderId]: {
-                optionIndexes,
-                profession: action.profession,
-                order,
-              },
-            },
-          }
-        : message;
-    }
-    case 'close_poll':
-      return { ...message, isPollClosed: true };
-    case 'acknowledge':
-      return urgency && action.revision === getLatestRevision(message)
-        ? {
-            ...message,
-            urgency: {
-              ...urgency,
-              acknowledgedAt: { ...urgency.acknowledgedAt, [senderId]: sentAt },
-            },
-          }
-        : message;
-    case 'withdraw_urgency':
-      return urgency
-        ? { ...message, urgency: { ...urgency, isWithdrawn: true } }
-        : message;
-  }
-}
+      ),
+  },
+};

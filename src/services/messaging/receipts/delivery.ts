@@ -5,9 +5,12 @@ import {
   type Watermark,
 } from '@wardline/protocol';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
-import type { ConversationServices } from '../log/conversationLog';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import type { LogServices } from '../log/logServices';
+import { getLatestRevisionTime } from '../model/messageContent';
 import type { MessageEntry } from '../model/types';
-import { isShownOnBubble, type SendFailure } from '../outbox/outbox';
+import { isShownOnBubble, type SendFailure } from '../outbox/outboxItem';
+import type { Projection } from '../timeline/projections';
 
 /** Receipts for older messages are fetched when their chat is opened, not at each reconnection. */
 const RECEIPT_POLLING_PERIOD_MS = 3 * DAY_MS;
@@ -46,17 +49,40 @@ function coversSequence(
   );
 }
 
+export const deliveryTables = {
+  /** Keyed by `<conversationId>/<generation>/<kind>`. */
+  memberWatermarks: defineTable<Readonly<Record<string, Watermark>>>({
+    name: 'memberWatermarks',
+    version: 1,
+    scope: 'history',
+    isIncremental: true,
+    defaultValue: {},
+  }),
+  /** The user's latest revision in each conversation, while its receipts may still change. */
+  lastSentRevision: defineTable<Pick<MessageEntry, 'position' | 'sentAt'>>({
+    name: 'lastSentRevision',
+    version: 1,
+    scope: 'derived',
+  }),
+};
+
+type DeliveryContext = Pick<
+  SessionContext,
+  'scheduler' | 'serverClock' | 'socket' | 'store' | 'userId'
+>;
+
 /** Derives the delivery state of the user's messages from the other members' watermarks. */
 export function createDelivery(
-  { store, socket, scheduler, userId, serverClock }: SessionContext,
-  { conversations, timelines, outbox, logSync }: ConversationServices,
+  { store, socket, scheduler, userId, serverClock }: DeliveryContext,
+  {
+    conversations,
+    timelines,
+    outbox,
+    logSync,
+  }: Pick<LogServices, 'conversations' | 'logSync' | 'outbox' | 'timelines'>,
 ) {
-  /** Keyed by `<conversationId>/<generation>/<kind>`. */
-  const watermarkTable = store.openTable<Readonly<Record<string, Watermark>>>(
-    'memberWatermarks',
-    {},
-  );
-  const lastSentMessageIds = store.openTable<string>('lastSentMessageId');
+  const watermarkTable = store.openTable(deliveryTables.memberWatermarks);
+  const lastSentRevisions = store.openTable(deliveryTables.lastSentRevision);
 
   function saveWatermarks(
     conversationId: string,
@@ -77,7 +103,10 @@ export function createDelivery(
   function listRecipients({
     conversationId,
     position,
-  }: MessageEntry): { userId: string; state: RecipientState }[] {
+  }: Pick<MessageEntry, 'conversationId' | 'position'>): {
+    userId: string;
+    state: RecipientState;
+  }[] {
     if (!position) {
       return [];
     }
@@ -113,6 +142,10 @@ export function createDelivery(
       }));
   }
 
+  /** True for the user's own message once it is in the log. */
+  const hasReceipts = ({ senderId, position, content }: MessageEntry) =>
+    senderId === userId && position !== null && content.kind !== 'deleted';
+
   /** Null for a message that has no delivery mark: another person's, a note or a deleted one. */
   function getDeliveryStatus(message: MessageEntry): DeliveryStatus | null {
     const pendingItems = outbox
@@ -130,7 +163,12 @@ export function createDelivery(
       message.senderId === userId
         ? timelines.findMessage(message.conversationId, message.messageId)
         : undefined;
-    if (!stored?.position || stored.content.kind === 'deleted') {
+    return stored ? getLoggedStatus(stored) : null;
+  }
+
+  /** `stored` must be current, and have no outbox item. Reads no history. */
+  function getLoggedStatus(stored: MessageEntry): DeliveryStatus | null {
+    if (!hasReceipts(stored)) {
       return null;
     }
     const recipients = listRecipients(stored);
@@ -150,36 +188,35 @@ export function createDelivery(
   }
 
   function isAwaitingReceipts(conversationId: string): boolean {
-    const messageId = lastSentMessageIds.get(conversationId);
-    const message = messageId
-      ? timelines.findMessage(conversationId, messageId)
-      : undefined;
-    if (!message) {
+    const revision = lastSentRevisions.get(conversationId);
+    if (!revision) {
       return false;
     }
-    const isRecent =
-      serverClock.getEstimateMs() - (message.edit?.editedAt ?? message.sentAt) <
-      RECEIPT_POLLING_PERIOD_MS;
     const isAwaiting =
-      isRecent &&
-      listRecipients(message).some(
+      serverClock.getEstimateMs() - revision.sentAt <
+        RECEIPT_POLLING_PERIOD_MS &&
+      listRecipients({ conversationId, ...revision }).some(
         ({ state }) => state === 'sent' || state === 'delivered',
       );
     if (!isAwaiting) {
-      lastSentMessageIds.remove(conversationId);
+      lastSentRevisions.remove(conversationId);
     }
     return isAwaiting;
   }
 
-  timelines.onMessageChange(({ previous, message }) => {
-    if (
-      message.senderId === userId &&
-      message.position &&
-      message.position !== previous?.position
-    ) {
-      lastSentMessageIds.set(message.conversationId, message.messageId);
-    }
-  });
+  const projection: Projection = {
+    rebuiltTables: [deliveryTables.lastSentRevision],
+    applyMessageChange({ previous, message }) {
+      const { conversationId, position } = message;
+      if (hasReceipts(message) && position !== previous?.position) {
+        lastSentRevisions.set(conversationId, {
+          position,
+          sentAt: getLatestRevisionTime(message),
+        });
+      }
+    },
+  };
+
   logSync.onLastPage(({ conversationId, page }) => {
     saveWatermarks(conversationId, 'delivered', page.delivered);
     saveWatermarks(conversationId, 'read', page.read);
@@ -207,9 +244,9 @@ export function createDelivery(
   return {
     listRecipients,
     getDeliveryStatus,
-    /** True for the user's own message once it is in the log. */
-    hasReceipts: ({ senderId, position, content }: MessageEntry) =>
-      senderId === userId && position !== null && content.kind !== 'deleted',
+    getLoggedStatus,
+    hasReceipts,
+    projection,
 
     /** Call when a chat is opened. Fetches the receipts that arrived while this device was offline. */
     async refreshReceipts(conversationId: string): Promise<void> {
@@ -223,3 +260,5 @@ export function createDelivery(
     },
   };
 }
+
+export type Delivery = ReturnType<typeof createDelivery>;

@@ -1,14 +1,29 @@
-import type { MessagingServices } from '../../../bootstrap/createSession';
-import type { createMedia } from '../../features/photos/media';
-import { listPhotoRefs } from '../attachments/attachmentRef';
-import { getPhotos } from '../model/messageContent';
+import { listAttachmentRefs } from '../attachments/attachmentRef';
+import type { Attachments } from '../attachments/attachments';
+import type { LogServices } from '../log/logServices';
 import type { MessageEntry, TimelineRef } from '../model/types';
 import { createReceiptSender } from './receiptSender';
 
+type ReadReceiptsDependencies = Pick<
+  LogServices,
+  | 'appStore'
+  | 'contacts'
+  | 'conversations'
+  | 'logSync'
+  | 'ownWatermarks'
+  | 'payloads'
+  | 'platform'
+  | 'socket'
+  | 'store'
+  | 'timelineReader'
+  | 'timelines'
+  | 'unread'
+>;
+
 /** The only place that marks a message as read. It affects no entry other than those that were displayed. */
 export function createReadReceipts(
-  services: MessagingServices,
-  media: ReturnType<typeof createMedia>,
+  services: ReadReceiptsDependencies,
+  attachments: Attachments,
 ) {
   const { store, appStore, platform, timelines, timelineReader, unread } =
     services;
@@ -27,13 +42,16 @@ export function createReadReceipts(
     return corrected && timelines.findAffectedMessage(corrected);
   }
 
-  /** The photos that must have loaded before displaying the entry at `index` counts as reading it. */
-  function listUnreadPhotos(timeline: TimelineRef, index: number) {
+  /** The attachments that must have loaded before displaying the entry at `index` counts as reading it. */
+  function listUnreadAttachments(timeline: TimelineRef, index: number) {
     const message = findDisplayedMessage(timeline, index);
     return message?.isUnread
-      ? listPhotoRefs(message, getPhotos(message.content)).map(ref => ({
+      ? listAttachmentRefs(
+          message,
+          services.payloads.listAttachments(message.content),
+        ).map(ref => ({
           ref,
-          status: media.getDownloadStatus(ref),
+          status: attachments.getDownloadStatus(ref),
         }))
       : [];
   }
@@ -44,15 +62,15 @@ export function createReadReceipts(
       return unread.removeUnreadEntry(timeline, index);
     }
     const messageIndex = timelines.getMessageIndex(message);
-    const statuses = listUnreadPhotos(timeline, index).map(
-      photo => photo.status,
+    const statuses = listUnreadAttachments(timeline, index).map(
+      attachment => attachment.status,
     );
-    const arePhotosOffScreen =
+    const areAttachmentsOffScreen =
       statuses.length > 0 &&
       index !== messageIndex &&
       unread.isEntryUnread(timeline, messageIndex);
     if (
-      arePhotosOffScreen ||
+      areAttachmentsOffScreen ||
       statuses.includes('pending') ||
       statuses.includes('failed') ||
       !timelineReader.isEntryVisible(message)
@@ -71,7 +89,7 @@ export function createReadReceipts(
   }
 
   return {
-    listUnreadPhotos,
+    listUnreadAttachments,
 
     /** Call with the indexes of the uncovered entries on screen. Does nothing while the app is locked or not in the foreground. */
     markDisplayed(timeline: TimelineRef, indexes: readonly number[]): void {

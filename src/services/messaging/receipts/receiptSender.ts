@@ -1,8 +1,18 @@
 import type { Watermark } from '@wardline/protocol';
 import isEqual from 'fast-deep-equal';
-import type { MessagingServices } from '../../../bootstrap/createSession';
+import type { LogServices } from '../log/logServices';
 
 const EMPTY_WATERMARK: Watermark = { sequence: 0, excludedRanges: [] };
+
+type ReceiptSenderDependencies = Pick<
+  LogServices,
+  | 'contacts'
+  | 'conversations'
+  | 'logSync'
+  | 'ownWatermarks'
+  | 'socket'
+  | 'store'
+>;
 
 /**
  * Sends `ack` and `read` whenever this device's stored watermarks differ from what the server has been told.
@@ -15,7 +25,7 @@ export function createReceiptSender({
   contacts,
   ownWatermarks,
   logSync,
-}: MessagingServices) {
+}: ReceiptSenderDependencies) {
   let serverWatermarks = new Map<
     string,
     { delivered: Watermark; read: Watermark }

@@ -1,30 +1,43 @@
 import { DAY_MS } from '@wardline/protocol';
-import type { MessagingServices } from '../../../bootstrap/createSession';
-import { getOwningCaseId } from '../../features/cases/caseStore';
-import { getLatestRevisionTime } from '../model/messageContent';
+import { getSendRestriction } from '../conversations/sendRestriction';
+import {
+  getLatestRevisionTime,
+  isAwaitingAcknowledgement,
+} from '../model/messageContent';
 import type { MessageEntry } from '../model/types';
-import { hasFailedPermanently } from '../outbox/outbox';
-import { canApplyAction } from '../payloads/coreDefinitions';
+import { hasFailedPermanently } from '../outbox/outboxItem';
+import type { Delivery } from '../receipts/delivery';
+import type { MessageStores } from '../stores/messageStores';
 import type { createExpiryWaitList } from './expiryWaitList';
 
 /** As long as the server keeps a message that is never delivered. */
 export const MAX_WAITING_DAYS = 90;
 
+type ExpiryHoldsDependencies = Pick<
+  MessageStores,
+  | 'contacts'
+  | 'conversations'
+  | 'getSessionPhase'
+  | 'outbox'
+  | 'payloads'
+  | 'pinnedKeys'
+  | 'serverClock'
+  | 'userId'
+>;
+
 /** The reasons to keep a message whose deletion period has passed. */
 export function createExpiryHolds(
-  services: MessagingServices,
+  services: ExpiryHoldsDependencies,
+  delivery: Delivery,
   waitList: ReturnType<typeof createExpiryWaitList>,
 ) {
   const { userId, serverClock, conversations, contacts } = services;
-  const { composer, delivery, outbox } = services;
+  const { payloads, outbox } = services;
 
-  const isAwaitingAcknowledgement = (message: MessageEntry) =>
-    canApplyAction(message, 'acknowledge', {
-      senderId: userId,
-      isGroupAdmin: false,
-    }) &&
+  const canStillAcknowledge = (message: MessageEntry) =>
+    isAwaitingAcknowledgement(message, userId) &&
     !contacts.isBlocked(message.senderId) &&
-    !composer.getSendRestriction(message.conversationId);
+    !getSendRestriction(services, message.conversationId);
 
   /** The bubble is needed to show a failure of the correction. */
   const hasQueuedCorrection = (message: MessageEntry) =>
@@ -34,21 +47,20 @@ export function createExpiryHolds(
         item => item.payload.kind === 'edit' && !hasFailedPermanently(item),
       );
 
-  /** Without the card a reply names no patient, and without the conclusion a withdrawn order looks current. */
   function isContextOfUnreadReply(message: MessageEntry): boolean {
     const { conversationId, content } = message;
     return (
-      (content.kind === 'case' || content.kind === 'conclusion') &&
+      payloads.isThreadContext(content) &&
       waitList.hasWaitingMessages({
         conversationId,
-        caseId: getOwningCaseId(message),
+        caseId: payloads.getOwningThreadId(message),
       })
     );
   }
 
   return {
     needsAnotherPeriod: (message: MessageEntry) =>
-      isAwaitingAcknowledgement(message) ||
+      canStillAcknowledge(message) ||
       hasQueuedCorrection(message) ||
       isContextOfUnreadReply(message),
 

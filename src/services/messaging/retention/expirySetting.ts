@@ -1,54 +1,105 @@
-import type { ChatAction, ExpiryDays } from '@wardline/protocol';
-import type { SessionContext } from '../../infrastructure/context/sessionContext';
-import { createId } from '../../infrastructure/runtime/createId';
-import type { PayloadOrigin } from '../model/types';
-import type { LocalStores } from '../stores/messageStores';
+import type { ExpiryDays } from '@wardline/protocol';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import { getMainTimeline } from '../model/refs';
+import type { DefinitionsOf } from '../payloads/payloadDefinition';
+import type { Composer } from '../sending/composer';
+import type { MessageStores } from '../stores/messageStores';
 
-/**
- * Returns the function that discards a blocked peer's action on a direct conversation, and reports whether it did.
- * The peer's device has applied a discarded `set_expiry`, so unblocking restates this device's `expiryDays`.
- */
-export function createBlockedPeerFilter(
-  { store, crypto }: SessionContext,
-  { contacts, conversations, chatSettings, outbox }: LocalStores,
-) {
-  /** By conversation id. */
-  const discardedExpiryDays = store.openTable<ExpiryDays>(
-    'discardedExpiryDays',
-  );
-
-  function restateExpiry(conversationId: string): void {
-    const peerExpiryDays = discardedExpiryDays.get(conversationId);
-    const expiryDays = chatSettings.getSettings(conversationId).expiryDays ?? 0;
-    discardedExpiryDays.remove(conversationId);
-    if (peerExpiryDays !== undefined && peerExpiryDays !== expiryDays) {
-      outbox.addItem(
-        outbox.createItem(
-          { conversationId, messageId: createId(crypto) },
-          { kind: 'set_expiry', expiryDays },
-        ),
-      );
-    }
+declare module '../model/types' {
+  interface NoticeTypes {
+    retention: {
+      readonly kind: 'expiry_changed';
+      readonly actorId: string;
+      readonly expiryDays: ExpiryDays;
+    };
   }
+  interface DroppedActions {
+    retention: 'set_expiry';
+  }
+}
+
+export const expirySettingTables = {
+  /** The `expiryDays` that a blocked peer has set, and that this device has not applied. */
+  discardedExpiryDays: defineTable<ExpiryDays>({
+    name: 'discardedExpiryDays',
+    version: 1,
+    scope: 'history',
+  }),
+};
+
+export const retentionDefinitions: DefinitionsOf<
+  'set_expiry',
+  Pick<MessageStores, 'store' | 'chatSettings' | 'timelines'>
+> = {
+  set_expiry: {
+    isOverwriting: true,
+    isManagerOnly: true,
+    getUserAction: () => 'set_expiry',
+    getSubjectMessageId: () => null,
+    findDropReason: ({ chatSettings }, conversationId, { expiryDays }) =>
+      chatSettings.getSettings(conversationId).expiryDays === expiryDays
+        ? null
+        : 'not_allowed',
+    applyAction(
+      { chatSettings, timelines },
+      { conversationId, senderId, sentAt },
+      { expiryDays },
+    ) {
+      chatSettings.updateSettings(conversationId, { expiryDays });
+      timelines.appendNotice(getMainTimeline(conversationId), sentAt, {
+        kind: 'expiry_changed',
+        actorId: senderId,
+        expiryDays,
+      });
+    },
+    recordBlockedAction: ({ store }, { conversationId }, { expiryDays }) =>
+      store
+        .openTable(expirySettingTables.discardedExpiryDays)
+        .set(conversationId, expiryDays),
+  },
+};
+
+/** The `expiryDays` that the user's next message will carry, which includes a queued change. */
+export function getNextExpiryDays(
+  { chatSettings, outbox }: Pick<MessageStores, 'chatSettings' | 'outbox'>,
+  conversationId: string,
+): ExpiryDays {
+  return (
+    (
+      outbox.listPayloads(conversationId, 'set_expiry').at(-1) ??
+      chatSettings.getSettings(conversationId)
+    ).expiryDays ?? 0
+  );
+}
+
+/** A blocked peer's device has applied its own `set_expiry`, so unblocking restates this device's `expiryDays`. */
+export function startExpiryRestatement(
+  {
+    store,
+    contacts,
+    conversations,
+    chatSettings,
+  }: Pick<
+    MessageStores,
+    'chatSettings' | 'contacts' | 'conversations' | 'store'
+  >,
+  composer: Composer,
+): void {
+  const discardedExpiryDays = store.openTable(
+    expirySettingTables.discardedExpiryDays,
+  );
 
   contacts.onBlockChange(({ userId, isBlocked }) => {
     const conversationId = conversations.directConversationIds.get(userId);
     // A block also ends with the peer's account, and then no contact remains.
-    if (conversationId && !isBlocked && contacts.getContact(userId)) {
-      restateExpiry(conversationId);
+    if (!conversationId || isBlocked || !contacts.getContact(userId)) {
+      return;
+    }
+    const peerExpiryDays = discardedExpiryDays.get(conversationId);
+    const expiryDays = chatSettings.getSettings(conversationId).expiryDays ?? 0;
+    discardedExpiryDays.remove(conversationId);
+    if (peerExpiryDays !== undefined && peerExpiryDays !== expiryDays) {
+      composer.sendAction(conversationId, { kind: 'set_expiry', expiryDays });
     }
   });
-
-  return (
-    { conversationId, senderId }: PayloadOrigin,
-    action: ChatAction,
-  ): boolean => {
-    const isDiscarded =
-      contacts.isBlocked(senderId) &&
-      conversations.getConversation(conversationId).kind === 'direct';
-    if (isDiscarded && action.kind === 'set_expiry') {
-      discardedExpiryDays.set(conversationId, action.expiryDays);
-    }
-    return isDiscarded;
-  };
 }

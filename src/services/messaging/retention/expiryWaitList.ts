@@ -4,23 +4,35 @@ import {
   removeRange,
   type SequenceRange,
 } from '@wardline/protocol';
-import type { MessagingServices } from '../../../bootstrap/createSession';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import { getTimelineId } from '../model/refs';
 import type { MessageEntry, TimelineRef } from '../model/types';
-import { getTimelineId } from '../timeline/timelineStore';
+import type { MessageStores } from '../stores/messageStores';
+
+export const expiryWaitListTables = {
+  expiryWaitingRanges: defineTable<readonly SequenceRange[]>({
+    name: 'expiryWaitingRanges',
+    version: 1,
+    scope: 'device',
+    defaultValue: [],
+  }),
+  expiryWaitingTimelines: defineTable<readonly TimelineRef[]>({
+    name: 'expiryWaitingTimelines',
+    version: 1,
+    scope: 'device',
+    defaultValue: [],
+  }),
+};
 
 /** The unread messages that have a deletion period which has not started. */
 export function createExpiryWaitList({
   store,
   timelines,
   unread,
-}: MessagingServices) {
-  const indexRanges = store.openTable<readonly SequenceRange[]>(
-    'expiryWaitingRanges',
-    [],
-  );
-  const waitingTimelines = store.openRecord<readonly TimelineRef[]>(
-    'expiryWaitingTimelines',
-    [],
+}: Pick<MessageStores, 'store' | 'timelines' | 'unread'>) {
+  const indexRanges = store.openTable(expiryWaitListTables.expiryWaitingRanges);
+  const waitingTimelines = store.openRecord(
+    expiryWaitListTables.expiryWaitingTimelines,
   );
 
   return {
@@ -41,13 +53,16 @@ export function createExpiryWaitList({
         index,
         index,
       ]);
-      indexRanges.setIfChanged(timelineId, ranges);
+      if (ranges.length > 0) {
+        indexRanges.setIfChanged(timelineId, ranges);
+      }
       if (previousRanges.length === 0 && ranges.length > 0) {
         waitingTimelines.set([
           ...waitingTimelines.get(),
           { conversationId, caseId },
         ]);
       } else if (previousRanges.length > 0 && ranges.length === 0) {
+        indexRanges.remove(timelineId);
         waitingTimelines.set(
           waitingTimelines
             .get()

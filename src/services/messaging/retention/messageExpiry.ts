@@ -1,11 +1,14 @@
 import { DAY_MS, EXPIRY_DAY_OPTIONS, MINUTE_MS } from '@wardline/protocol';
-import type { MessagingServices } from '../../../bootstrap/createSession';
-import { type CaseRef, getOwningCaseId } from '../../features/cases/caseStore';
 import { setListMembership } from '../../infrastructure/runtime/lists';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import { getLatestRevision } from '../model/messageContent';
+import { INDEX_BY_CONVERSATION } from '../model/partitioning';
+import { getTimelineId } from '../model/refs';
 import type { MessageEntry } from '../model/types';
-import { createTombstone } from '../payloads/coreDefinitions';
-import { getTimelineId } from '../timeline/timelineStore';
+import type { Delivery } from '../receipts/delivery';
+import type { MessageStores } from '../stores/messageStores';
+import type { Projection } from '../timeline/projections';
+import type { ThreadRef } from '../timeline/threadDirectory';
 import { createExpiryHolds, MAX_WAITING_DAYS } from './expiryHolds';
 import { createExpiryQueues, type ExpiryItem } from './expiryQueues';
 import { createExpiryWaitList } from './expiryWaitList';
@@ -25,6 +28,41 @@ const TIMED_QUEUES = [
 const getUndeliveredQueueId = (conversationId: string) =>
   `undelivered/${conversationId}`;
 
+export const messageExpiryTables = {
+  caseClosureCount: defineTable<number>({
+    name: 'caseClosureCount',
+    version: 1,
+    scope: 'device',
+    partitioning: INDEX_BY_CONVERSATION,
+    defaultValue: 0,
+  }),
+  expiryUndeliveredConversationIds: defineTable<readonly string[]>({
+    name: 'expiryUndeliveredConversationIds',
+    version: 1,
+    scope: 'device',
+    defaultValue: [],
+  }),
+};
+
+type MessageExpiryDependencies = Pick<
+  MessageStores,
+  | 'contacts'
+  | 'conversations'
+  | 'getSessionPhase'
+  | 'outbox'
+  | 'payloads'
+  | 'pinnedKeys'
+  | 'platform'
+  | 'scheduler'
+  | 'serverClock'
+  | 'socket'
+  | 'store'
+  | 'threads'
+  | 'timelines'
+  | 'unread'
+  | 'userId'
+>;
+
 /**
  * Deletes messages whose period has passed since they were read here.
  * The period of a message that is never displayed starts when no badge counts it, or after `MAX_WAITING_DAYS`.
@@ -33,37 +71,42 @@ const getUndeliveredQueueId = (conversationId: string) =>
  * Only proven time counts: the server's clock, and the time for which the app has run since.
  * So no setting of the device clock deletes early.
  */
-export function startMessageExpiry(services: MessagingServices): void {
+export function startMessageExpiry(
+  services: MessageExpiryDependencies,
+  delivery: Delivery,
+): Projection {
   const { store, scheduler, serverClock, socket, platform } = services;
-  const { timelines, cases, delivery } = services;
+  const { payloads, timelines, threads } = services;
   const waitList = createExpiryWaitList(services);
   const queues = createExpiryQueues(services);
-  const holds = createExpiryHolds(services, waitList);
-  const closureCounts = store.openTable('caseClosureCount', 0);
-  const undeliveredConversationIds = store.openRecord<readonly string[]>(
-    'expiryUndeliveredConversationIds',
-    [],
+  const holds = createExpiryHolds(services, delivery, waitList);
+  const closureCounts = store.openTable(messageExpiryTables.caseClosureCount);
+  const undeliveredConversationIds = store.openRecord(
+    messageExpiryTables.expiryUndeliveredConversationIds,
   );
 
-  /** How often the case of `message` has been closed. Null while it is open, and 0 outside a case. */
+  /** How often the thread of `message` has been closed. Null while it is open, and 0 outside a thread. */
   function getClosureCount(message: MessageEntry): number | null {
-    const caseId = getOwningCaseId(message);
+    const caseId = payloads.getOwningThreadId(message);
     if (!caseId) {
       return 0;
     }
-    const caseRef = { conversationId: message.conversationId, caseId };
-    return cases.isCaseOpen(caseRef)
+    const thread = { conversationId: message.conversationId, caseId };
+    return threads.isThreadOpen(thread)
       ? null
-      : closureCounts.get(getTimelineId(caseRef));
+      : closureCounts.get(getTimelineId(thread));
   }
 
-  function listCaseEntries(caseRef: CaseRef) {
+  function listThreadEntries(thread: ThreadRef) {
     return [
-      ...(cases.getCase(caseRef)?.cardMessageIds ?? []).map(messageId =>
-        timelines.findMessage(caseRef.conversationId, messageId),
-      ),
-      ...Array.from({ length: timelines.getLength(caseRef) }, (_value, index) =>
-        timelines.getEntryUncached(caseRef, index),
+      ...threads
+        .listRootMessageIds(thread)
+        .map(messageId =>
+          timelines.findMessage(thread.conversationId, messageId),
+        ),
+      ...Array.from(
+        timelines.iterateEntries(thread, 0, 1, { isCached: false }),
+        ({ entry }) => entry,
       ),
     ];
   }
@@ -86,7 +129,6 @@ export function startMessageExpiry(services: MessagingServices): void {
     }
   }
 
-  /** Decides from `message` alone, so the order in which a conclusion's arrival and its case's closure are reported has no effect. */
   function scheduleExpiry(message: MessageEntry): void {
     if (message.isUnread) {
       waitList.setWaiting(message, true);
@@ -133,7 +175,7 @@ export function startMessageExpiry(services: MessagingServices): void {
     if (holds.needsAnotherPeriod(message)) {
       startPeriod(message);
     } else if (holds.getDeliveryOutcome(message) !== 'pending') {
-      timelines.replaceMessage(createTombstone(message, 'expired'));
+      timelines.replaceMessage(payloads.createTombstone(message, 'expired'));
     } else {
       enqueueMessage(getUndeliveredQueueId(conversationId), message);
       if (!undeliveredConversationIds.get().includes(conversationId)) {
@@ -151,11 +193,11 @@ export function startMessageExpiry(services: MessagingServices): void {
     queueId,
     dayCount,
   }: (typeof TIMED_QUEUES)[number]): boolean {
-    const item = queues.getOldestItem(queueId);
-    if (
-      !item ||
-      serverClock.getLowerBoundMs() < item.startedAt + dayCount * DAY_MS
-    ) {
+    const item = queues.getOldestItem(
+      queueId,
+      serverClock.getLowerBoundMs() - dayCount * DAY_MS,
+    );
+    if (!item) {
       return false;
     }
     queues.removeOldestItem(queueId);
@@ -219,18 +261,10 @@ export function startMessageExpiry(services: MessagingServices): void {
     serverClock.persistLowerBound();
   }
 
-  timelines.onMessageChange(({ previous, message }) => {
-    const hasSamePeriod =
-      previous?.isUnread === message.isUnread && previous.edit === message.edit;
-    if (!hasSamePeriod && (previous ?? message).expiryDays) {
-      scheduleExpiry(message);
-    }
-  });
-
-  cases.onCaseClosed(caseRef => {
-    const timelineId = getTimelineId(caseRef);
+  threads.onThreadClosed(thread => {
+    const timelineId = getTimelineId(thread);
     closureCounts.set(timelineId, closureCounts.get(timelineId) + 1);
-    listCaseEntries(caseRef)
+    listThreadEntries(thread)
       .filter(entry => entry?.type === 'message')
       .filter(message => message.expiryDays)
       .forEach(scheduleExpiry);
@@ -253,5 +287,17 @@ export function startMessageExpiry(services: MessagingServices): void {
       scheduler.runInBackground(expireDueMessages),
     ),
   );
-  scheduler.startTimer(runPeriodicCheck, 0);
+  scheduler.runAtStart(() => scheduler.startTimer(runPeriodicCheck, 0));
+
+  return {
+    applyMessageChange({ previous, message, isNewContent }) {
+      const hasSamePeriod =
+        !isNewContent &&
+        previous?.isUnread === message.isUnread &&
+        previous.edit === message.edit;
+      if (!hasSamePeriod && (message.expiryDays || previous?.expiryDays)) {
+        scheduleExpiry(message);
+      }
+    },
+  };
 }

@@ -1,62 +1,70 @@
-import { encodeBase64, type PhotoAttachment } from '@wardline/protocol';
-import type { MessagingServices } from '../../../bootstrap/createSession';
-import type {
-  EncodedPhoto,
-  PhotoRenderer,
-} from '../../features/photos/photoRenderer';
+import { type Attachment, encodeBase64 } from '@wardline/protocol';
 import { KEY_BYTES } from '../../infrastructure/e2ee/aead';
 import { createId } from '../../infrastructure/runtime/createId';
-import type { PhotoFiles } from '../attachments/attachmentFiles';
-import { listPhotoRefs, type PhotoRef } from '../attachments/attachmentRef';
+import type { AttachmentFiles } from '../attachments/attachmentFiles';
+import {
+  type AttachmentRef,
+  listAttachmentRefs,
+} from '../attachments/attachmentRef';
 import type { TimelineRef } from '../model/types';
-import type { OutgoingContent, SendOptions } from './composer';
+import type {
+  ContentWithoutAttachments,
+  OutgoingContent,
+} from '../payloads/payloadDefinition';
+import type { MessageStores } from '../stores/messageStores';
+import type { Composer, SendOptions } from './composer';
 
-type WithoutPhotos<Content> = Content extends { photos: unknown }
-  ? Omit<Content, 'photos'>
-  : never;
+export interface OutgoingFile {
+  readonly plaintext: Uint8Array;
+  readonly thumbnail: Uint8Array;
+  /** The attachment's fields that are particular to its media type. */
+  readonly metadata: object;
+}
 
 /**
- * Returns the function that stores `photos` in the vault, each under a new content key, and queues their message.
+ * Returns the function that stores `outgoingFiles`, each under a new content key, and queues their message.
  * It works offline and resolves to the message id. When it rejects, nothing is queued and no file remains.
  */
-export function createPhotoSender(
-  { crypto, composer }: MessagingServices,
-  files: PhotoFiles,
-  renderer: PhotoRenderer,
+export function createAttachmentSender(
+  { crypto, payloads }: Pick<MessageStores, 'crypto' | 'payloads'>,
+  files: AttachmentFiles,
+  composer: Composer,
 ) {
-  async function storePhoto(
-    ref: PhotoRef,
-    { jpeg, width, height }: EncodedPhoto,
-  ): Promise<PhotoAttachment> {
+  async function storeFile(
+    ref: AttachmentRef,
+    { plaintext, thumbnail, metadata }: OutgoingFile,
+  ): Promise<Attachment> {
     const contentKey = encodeBase64(crypto.getRandomBytes(KEY_BYTES));
-    const thumbnail = await renderer.renderThumbnail(jpeg);
-    const preview = encodeBase64(await renderer.renderPreview(thumbnail));
-    const encrypted = files.encryptJpeg(ref, 'full', contentKey, jpeg);
+    const encrypted = files.encryptFile(ref, 'full', contentKey, plaintext);
     await files.writeFiles(ref, { contentKey, encrypted, thumbnail });
-    const byteCount = encrypted.length;
-    return { objectKey: null, contentKey, width, height, byteCount, preview };
+    return { ...metadata, contentKey, byteCount: encrypted.length };
   }
 
   return (
     timeline: TimelineRef,
-    content: WithoutPhotos<OutgoingContent>,
-    photos: readonly EncodedPhoto[],
+    content: ContentWithoutAttachments,
+    outgoingFiles: readonly OutgoingFile[],
     options: Omit<SendOptions, 'messageId'> = {},
   ): Promise<string> => {
     const messageId = createId(crypto);
     const messageRef = { conversationId: timeline.conversationId, messageId };
-    return files.runWriteTask(listPhotoRefs(messageRef, photos), async () => {
-      const attachments: PhotoAttachment[] = [];
-      for (const [photoIndex, photo] of photos.entries()) {
-        attachments.push(
-          await storePhoto({ ...messageRef, photoIndex }, photo),
+    return files.runWriteTask(
+      listAttachmentRefs(messageRef, outgoingFiles),
+      async () => {
+        const attachments: Attachment[] = [];
+        for (const [attachmentIndex, file] of outgoingFiles.entries()) {
+          attachments.push(
+            await storeFile({ ...messageRef, attachmentIndex }, file),
+          );
+        }
+        return composer.sendContent(
+          timeline,
+          payloads.replaceAttachments(content, attachments) as OutgoingContent,
+          { ...options, messageId },
         );
-      }
-      return composer.sendContent(
-        timeline,
-        { ...content, photos: attachments },
-        { ...options, messageId },
-      );
-    });
+      },
+    );
   };
 }
+
+export type AttachmentSender = ReturnType<typeof createAttachmentSender>;

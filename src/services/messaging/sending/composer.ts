@@ -1,73 +1,84 @@
 import {
-  type ChatAction,
-  type ContentPayload,
-  type Envelope,
+  type ChatActionDraft,
+  type DraftEnvelope,
   isContentPayload,
   type MessageAction,
-  parseInput,
-  type Payload,
-  payloadSchema,
+  type MessageActionDraft,
+  parsePayloadDraft,
+  type PayloadDraft,
   trimInput,
 } from '@wardline/protocol';
-import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { createId } from '../../infrastructure/runtime/createId';
 import { NOTES_CONVERSATION_ID } from '../conversations/conversationStore';
 import { getSendRestriction } from '../conversations/sendRestriction';
-import type { Draft } from '../drafts/drafts';
-import type { ConversationServices } from '../log/conversationLog';
+import type { LogServices } from '../log/logServices';
 import type { MessageEntry, MessageRef, TimelineRef } from '../model/types';
 import { completePayload } from '../outbox/completePayload';
-import { canApplyAction, createTombstone } from '../payloads/coreDefinitions';
+import type { OutgoingContent } from '../payloads/payloadDefinition';
 
-type WithoutEnvelope<Variant> = Variant extends unknown
-  ? Omit<Variant, keyof Envelope>
-  : never;
-export type OutgoingContent = WithoutEnvelope<ContentPayload>;
+/** The revision is the one that was on screen when the user chose Reply. */
+export interface QuoteRef {
+  readonly messageId: string;
+  readonly revision: number;
+}
 
-export interface SendOptions extends Partial<Omit<Draft, 'text'>> {
-  /** For a caller that has stored photos under the id before it sends. */
+export interface SendOptions extends Pick<
+  DraftEnvelope,
+  'isUrgent' | 'mentionedUserIds' | 'writtenAt'
+> {
+  readonly quote?: QuoteRef | null;
+  /** For a caller that has stored attachments under the id before it sends. */
   readonly messageId?: string;
-  /** For a copy of an earlier message. */
-  readonly writtenAt?: number;
   /** Runs in the transaction that queues the message, for example to clear the draft. */
   readonly onQueue?: () => void;
 }
+
+type ComposerDependencies = Pick<
+  LogServices,
+  | 'appStore'
+  | 'chatActivity'
+  | 'chatSettings'
+  | 'contacts'
+  | 'conversations'
+  | 'crypto'
+  | 'getSessionPhase'
+  | 'outbox'
+  | 'payloadApplier'
+  | 'payloads'
+  | 'pinnedKeys'
+  | 'store'
+  | 'timelines'
+  | 'userId'
+>;
 
 /**
  * Turns user actions into outbox items. Every call is synchronous and works offline. It throws, and changes
  * nothing, when the payload is invalid (a `ProtocolError` that names the field) or the disk is full.
  */
-export function createComposer(
-  context: SessionContext,
-  services: ConversationServices,
-) {
-  const { store, crypto, userId, appStore, requestCompaction } = context;
-  const {
-    outbox,
-    conversations,
-    timelines,
-    cases,
-    chatSettings,
-    chatActivity,
-    payloadApplier,
-    logApplier,
-  } = services;
+export function createComposer(services: ComposerDependencies) {
+  const { store, crypto, userId, appStore, payloads, outbox } = services;
+  const { conversations, chatSettings, chatActivity, payloadApplier } =
+    services;
 
   function enqueuePayload(
     conversationId: string,
-    input: Payload,
+    input: PayloadDraft,
     messageId = createId(crypto),
   ): string {
-    const payload = parseInput(
-      payloadSchema,
-      'text' in input ? { ...input, text: trimInput(input.text) } : input,
-    );
+    const text =
+      input.kind === 'edit' ? null : payloads.getCorrectableText(input);
+    const payload = parsePayloadDraft({
+      ...(text === null
+        ? input
+        : payloads.replaceCorrectableText(input, trimInput(text))),
+      ...(input.kind === 'edit' && { text: trimInput(input.text) }),
+    });
     store.runTransaction(() => {
       const item = outbox.createItem({ conversationId, messageId }, payload);
       if (conversationId === NOTES_CONVERSATION_ID) {
         return payloadApplier.applyPayload(
           outbox.getPendingOrigin(item),
-          completePayload(services, conversationId, payload),
+          completePayload(services, item),
         );
       }
       outbox.addItem(item);
@@ -81,7 +92,7 @@ export function createComposer(
     return messageId;
   }
 
-  /** Applies the personal default before the user's first message in a chat where nobody has chosen a period. */
+  /** Applies the personal default before the user's first message in a conversation where nobody has set `expiryDays`. */
   function applyDefaultExpiry(conversationId: string): void {
     const { defaultExpiryDays } = appStore.getState().preferences;
     const isNewChat =
@@ -105,17 +116,9 @@ export function createComposer(
     options: SendOptions = {},
   ): string {
     const { quote, isUrgent, mentionedUserIds = [], writtenAt } = options;
-    const envelope: Envelope = {
-      ...(quote && { quote: { ...quote, snippet: '' } }),
-      // A case that is not stored yet is this user's own, still in the outbox.
-      ...(caseId && {
-        thread: {
-          caseId,
-          authorId:
-            cases.getCase({ conversationId, caseId })?.authorId ?? userId,
-          title: '',
-        },
-      }),
+    const envelope: DraftEnvelope = {
+      ...(quote && { quote }),
+      ...(caseId && { thread: { caseId } }),
       ...(isUrgent && { isUrgent }),
       ...(mentionedUserIds.length > 0 && { mentionedUserIds }),
       ...(writtenAt !== undefined && { writtenAt }),
@@ -134,35 +137,6 @@ export function createComposer(
     });
   }
 
-  logApplier.onControlEventApplied(
-    ({ event: { conversationId, authorId, action } }) => {
-      const admittedMembers =
-        action.type === 'add_members'
-          ? action.members
-          : action.type === 'approve_member'
-            ? [action]
-            : [];
-      const { expiryDays, isUrgencyRestricted, pinnedMessageIds } =
-        chatSettings.getSettings(conversationId);
-      if (
-        authorId === userId &&
-        admittedMembers.length > 0 &&
-        (expiryDays !== null ||
-          isUrgencyRestricted ||
-          pinnedMessageIds.length > 0)
-      ) {
-        const recipientIds = admittedMembers.map(member => member.userId);
-        enqueuePayload(conversationId, {
-          kind: 'shared_state',
-          recipientIds,
-          expiryDays: expiryDays ?? 0,
-          isUrgencyRestricted,
-          pinnedMessages: [],
-        });
-      }
-    },
-  );
-
   return {
     /** Returns the message id. */
     sendContent,
@@ -170,16 +144,13 @@ export function createComposer(
       sendContent(timeline, { kind: 'text', text }, options),
     sendAction: (
       conversationId: string,
-      action: MessageAction | Exclude<ChatAction, { kind: 'shared_state' }>,
+      action: MessageActionDraft | ChatActionDraft,
     ) => enqueuePayload(conversationId, action),
     applyDefaultExpiry,
     getSendRestriction: (conversationId: string) =>
-      getSendRestriction(context, services, conversationId),
-    canSendUrgent: (conversationId: string) =>
-      conversationId !== NOTES_CONVERSATION_ID &&
-      payloadApplier.canSendUrgent(conversationId, userId),
+      getSendRestriction(services, conversationId),
     canApplyAction: (message: MessageEntry, kind: MessageAction['kind']) =>
-      canApplyAction(message, kind, {
+      payloads.canApplyAction(message, kind, {
         senderId: userId,
         isGroupAdmin: conversations.isGroupAdmin(
           message.conversationId,
@@ -194,47 +165,6 @@ export function createComposer(
         .forEach(item =>
           outbox.updateItem(item, { failure: null, attemptCount: 0 }),
         );
-    },
-
-    /** Removes a failed message, or a failed correction or deletion of it, from the outbox. */
-    discardFailedItems(ref: MessageRef): void {
-      store.runTransaction(() => {
-        const hasMessageFailed = !!outbox.getItem(ref)?.failure;
-        const message = timelines.findMessage(
-          ref.conversationId,
-          ref.messageId,
-        );
-        const items = outbox
-          .listItemsOfMessage(ref)
-          .filter(item => hasMessageFailed || item.failure);
-        items.forEach(outbox.removeItem);
-        // Others still have the message, so this device must not show "Message deleted".
-        if (message && items.some(({ payload }) => payload.kind === 'delete')) {
-          timelines.replaceMessage(createTombstone(message, 'local'));
-        }
-        requestCompaction();
-      });
-    },
-
-    /** An unsent message is removed from the outbox. A queued deletion for everyone is still sent. */
-    deleteForMe(ref: MessageRef): void {
-      store.runTransaction(() => {
-        const message = timelines.findMessage(
-          ref.conversationId,
-          ref.messageId,
-        );
-        outbox
-          .listItemsOfMessage(ref)
-          .filter(
-            ({ payload }) =>
-              isContentPayload(payload) || payload.kind === 'edit',
-          )
-          .forEach(outbox.removeItem);
-        if (message) {
-          timelines.replaceMessage(createTombstone(message, 'local'));
-        }
-        requestCompaction();
-      });
     },
   };
 }

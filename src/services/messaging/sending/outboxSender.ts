@@ -4,11 +4,11 @@ import {
   hasErrorCode,
   isContentPayload,
   MINUTE_MS,
+  type Payload,
   ProtocolError,
   REQUEST_TIMEOUT_MS,
   SECOND_MS,
 } from '@wardline/protocol';
-import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import {
   encryptMessage,
   type EpochKey,
@@ -19,41 +19,62 @@ import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTas
 import { getSendRestriction } from '../conversations/sendRestriction';
 import { settleItem } from '../inbox/actionOutcome';
 import { computeSenderOrder } from '../inbox/messageApplier';
-import type { ConversationServices } from '../log/conversationLog';
+import type { LogServices } from '../log/logServices';
 import { isLocallyDeleted } from '../model/messageContent';
 import { completePayload } from '../outbox/completePayload';
 import {
-  getSubjectMessageId,
-  isAwaitingUpload,
   isShownOnBubble,
   MIN_RETRY_DURATION_MS,
   type OutboxItem,
-} from '../outbox/outbox';
+} from '../outbox/outboxItem';
 
 const MAX_SEND_ATTEMPT_COUNT = 3;
 const FIRST_RETRY_DELAY_MS = 5 * SECOND_MS;
 const ACTION_RETRY_DELAY_MS = MINUTE_MS;
 
+type OutboxSenderDependencies = Pick<
+  LogServices,
+  | 'chatSettings'
+  | 'contacts'
+  | 'conversations'
+  | 'crypto'
+  | 'epochKeys'
+  | 'getSessionPhase'
+  | 'identity'
+  | 'keyRotation'
+  | 'logSync'
+  | 'outbox'
+  | 'payloadApplier'
+  | 'payloads'
+  | 'pinnedKeys'
+  | 'scheduler'
+  | 'serverClock'
+  | 'socket'
+  | 'store'
+  | 'threads'
+  | 'timelines'
+  | 'unread'
+  | 'userId'
+>;
+
 /**
- * Sends each conversation's outbox in order, one item at a time, encrypting at send time.
+ * Sends each conversation's outbox in order, one item at a time. An item is prepared (the uploader stores its
+ * attachments), completed from the conversation's state, encrypted under the current epoch key, and sent.
  * An attempt is a timeout or a server error for a `send`. Being offline, `stale_epoch` and `rate_limited` are not.
  * After three attempts that span `MIN_RETRY_DURATION_MS`, an item fails and stops blocking later ones.
  */
-export function startOutboxSender(
-  context: SessionContext,
-  services: ConversationServices,
-): void {
-  const { crypto, identity, userId, socket, scheduler, store } = context;
-  const {
-    outbox,
-    conversations,
-    logSync,
-    keyRotation,
-    payloadApplier,
-    contacts,
-    timelines,
-    cases,
-  } = services;
+export function startOutboxSender(services: OutboxSenderDependencies): void {
+  const { crypto, identity, userId, socket, scheduler, store, contacts } =
+    services;
+  const { outbox, conversations, epochKeys, timelines, threads } = services;
+  const { logSync, keyRotation, payloadApplier } = services;
+  const { isAwaitingUpload } = outbox;
+
+  const completeItem = (item: OutboxItem) =>
+    completePayload(services, {
+      ...item,
+      payload: outbox.getTimedPayload(item),
+    });
 
   /** The item's bubble shows the failure. Without a bubble, a notice does. */
   function rejectItem(
@@ -61,7 +82,7 @@ export function startOutboxSender(
     failure: 'not_member' | 'conversation_closed',
   ): void {
     const { conversationId } = item;
-    const messageId = getSubjectMessageId(item);
+    const messageId = outbox.getSubjectMessageId(item);
     const message = timelines.findMessage(conversationId, messageId);
     const hasBubble = message
       ? !isLocallyDeleted(message.content)
@@ -69,7 +90,7 @@ export function startOutboxSender(
     if (isShownOnBubble(item) && hasBubble) {
       outbox.updateItem(item, { failure });
     } else {
-      settleItem(context, services, item, failure);
+      settleItem(services, item, failure);
     }
   }
 
@@ -134,55 +155,52 @@ export function startOutboxSender(
     store.runTransaction(() => {
       payloadApplier.applyPayload(
         { ...outbox.getPendingOrigin(item), position, order },
-        completePayload(services, conversationId, outbox.getTimedPayload(item)),
+        completeItem(item),
       );
-      settleItem(context, services, item);
+      settleItem(services, item);
     });
   }
 
-  /** Resolves to the sequence at which the server has committed the message. */
-  async function sendFrame(
-    item: OutboxItem,
+  function encryptPayload(
+    { conversationId, messageId, counter }: OutboxItem,
+    payload: Payload,
     epochKey: EpochKey,
-  ): Promise<number> {
-    const { conversationId, messageId, counter } = item;
-    const payload = outbox.getTimedPayload(item);
-    const quotedMessageId =
-      ('quote' in payload && payload.quote?.messageId) || null;
+  ) {
     const routing = {
       conversationId,
       messageId,
       epoch: epochKey.epoch,
-      quotedMessageId,
+      quotedMessageId:
+        (isContentPayload(payload) && payload.quote?.messageId) || null,
     };
-    const payloadJson = encodePayload(
-      completePayload(services, conversationId, payload),
-    );
     const ciphertext = encryptMessage(
       crypto,
       identity,
       epochKey,
       { ...routing, senderId: userId },
-      { counter, payloadJson },
+      { counter, payloadJson: encodePayload(payload) },
     );
-    const answer = await socket.sendRequest({
-      type: 'send',
-      ...routing,
-      ciphertext,
-    });
+    return { type: 'send' as const, ...routing, ciphertext };
+  }
+
+  /** Resolves to the sequence at which the server has committed the message. */
+  async function sendFrame(
+    frame: ReturnType<typeof encryptPayload>,
+  ): Promise<number> {
+    const response = await socket.sendRequest(frame);
     if (
-      answer.type === 'already_sent' ||
-      (answer.type === 'message' && answer.senderId === userId)
+      response.type === 'already_sent' ||
+      (response.type === 'message' && response.senderId === userId)
     ) {
-      return answer.sequence;
+      return response.sequence;
     }
     throw new ProtocolError(
       'unavailable',
-      `unexpected answer to send: messageId=${messageId} type=${answer.type}`,
+      `unexpected response to send: messageId=${frame.messageId} type=${response.type}`,
     );
   }
 
-  async function handleRefusal(
+  async function handleRejection(
     item: OutboxItem,
     error: unknown,
     headHash: string | undefined,
@@ -215,10 +233,10 @@ export function startOutboxSender(
   async function sendItem(item: OutboxItem): Promise<void> {
     const { conversationId } = item;
     const headHash = conversations.chains.get(conversationId)?.headHash;
-    const epochKey = conversations.epochKeys.get(conversationId);
+    const epochKey = epochKeys.get(conversationId);
     if (!epochKey) {
       await keyRotation.supplyEpochKey(conversationId);
-      if (!conversations.epochKeys.get(conversationId)) {
+      if (!epochKeys.get(conversationId)) {
         await scheduler.waitForDelay(getRetryDelayMs(2));
       }
       return;
@@ -226,9 +244,11 @@ export function startOutboxSender(
     outbox.markEarlierItemsOvertaken(item);
     let sequence: number;
     try {
-      sequence = await sendFrame(item, epochKey);
+      sequence = await sendFrame(
+        encryptPayload(item, completeItem(item), epochKey),
+      );
     } catch (error) {
-      return handleRefusal(item, error, headHash);
+      return handleRejection(item, error, headHash);
     }
     const generation = conversations.getGeneration(conversationId);
     await logSync.waitForSequence(conversationId, sequence);
@@ -252,12 +272,12 @@ export function startOutboxSender(
     );
   }
 
-  /** The user deleted the case's card before it was sent, so the reply would name no patient. */
+  /** The user deleted the thread's root before it was sent, so the reply would have no context. */
   function isOrphanedReply({ conversationId, payload }: OutboxItem): boolean {
     const caseId = isContentPayload(payload) && payload.thread?.caseId;
     return (
       !!caseId &&
-      !cases.getCase({ conversationId, caseId }) &&
+      !threads.hasThread({ conversationId, caseId }) &&
       !outbox.getItem({ conversationId, messageId: caseId })
     );
   }
@@ -269,7 +289,7 @@ export function startOutboxSender(
       .filter(item => !item.failure);
     const restriction =
       queuedItems.length > 0
-        ? getSendRestriction(context, services, conversationId)
+        ? getSendRestriction(services, conversationId)
         : null;
     if (restriction === 'not_member' || restriction === 'conversation_closed') {
       queuedItems.forEach(item => rejectItem(item, restriction));
@@ -285,24 +305,27 @@ export function startOutboxSender(
     return item && !isAwaitingUpload(item) ? item : undefined;
   }
 
-  const drainOutbox = createKeyedRetryingTask(context, async conversationId => {
-    for (let failureCount = 0; logSync.isSynced(conversationId);) {
-      const item = takeNextItem(conversationId);
-      if (!item) {
-        return;
+  const drainOutbox = createKeyedRetryingTask(
+    services,
+    async conversationId => {
+      for (let failureCount = 0; logSync.isSynced(conversationId);) {
+        const item = takeNextItem(conversationId);
+        if (!item) {
+          return;
+        }
+        try {
+          await sendItem(item);
+          failureCount = 0;
+        } catch (error) {
+          // Waiting here, rather than rejecting, keeps the syncs that a failed rotation causes from restarting it at once.
+          scheduler.reportUnexpectedError(error);
+          await scheduler.waitForDelay(
+            socket.isConnected() ? getRetryDelayMs(++failureCount, error) : 0,
+          );
+        }
       }
-      try {
-        await sendItem(item);
-        failureCount = 0;
-      } catch (error) {
-        // Waiting here, rather than rejecting, keeps the syncs that a failed rotation causes from restarting it at once.
-        scheduler.reportUnexpectedError(error);
-        await scheduler.waitForDelay(
-          socket.isConnected() ? getRetryDelayMs(++failureCount, error) : 0,
-        );
-      }
-    }
-  });
+    },
+  );
 
   function startDraining(conversationId: string): void {
     if (outbox.listConversationIds().includes(conversationId)) {

@@ -1,40 +1,30 @@
-import { createContacts } from '../../account/contacts/contacts';
-import { createPinnedKeys } from '../../account/contacts/pinnedKeys';
-import { createProfiles } from '../../account/contacts/profiles';
-import { createCaseStore } from '../../features/cases/caseStore';
-import { createTextPages } from '../../features/search/textPages';
-import type { SessionContext } from '../../infrastructure/context/sessionContext';
-import { createChatSettings } from '../conversations/chatSettings';
-import { createConversationStore } from '../conversations/conversationStore';
+import type { AccountServices } from '../../account/services/accountServices';
+import type { EpochKey } from '../../infrastructure/e2ee/messageCipher';
+import type { Table } from '../../infrastructure/storage/recordStore';
+import type { ChatSettings } from '../conversations/chatSettings';
+import type { ConversationStore } from '../conversations/conversationStore';
 import { createNames } from '../conversations/names';
-import { createOutbox } from '../outbox/outbox';
-import { createChatActivity } from '../timeline/chatActivity';
-import { createTimelineStore } from '../timeline/timelineStore';
-import { createOwnWatermarks } from '../unread/ownWatermarks';
-import { createUnreadIndex } from '../unread/unreadIndex';
+import type { Outbox } from '../outbox/outbox';
+import type { PayloadRegistry } from '../payloads/payloadRegistry';
+import type { ChatActivity } from '../timeline/chatActivity';
+import type { ThreadDirectory } from '../timeline/threadDirectory';
+import type { TimelineStore } from '../timeline/timelineStore';
+import type { TimelineReader } from '../timelineView/timelineReader';
+import type { OwnWatermarks } from '../unread/ownWatermarks';
+import type { UnreadIndex } from '../unread/unreadIndex';
 
-/** The services that own stored state. Syncing, sending and the screens' queries are built on them. */
-export function createLocalStores(context: SessionContext) {
-  const profiles = createProfiles(context);
-  const pinnedKeys = createPinnedKeys(context);
-  const primaryStores = {
-    contacts: createContacts(context, { profiles, pinnedKeys }),
-    conversations: createConversationStore(context),
-    timelines: createTimelineStore(context),
-  };
-  return {
-    ...primaryStores,
-    profiles,
-    pinnedKeys,
-    names: createNames(context, { ...primaryStores, profiles }),
-    outbox: createOutbox(context),
-    textPages: createTextPages(context, primaryStores),
-    cases: createCaseStore(context, primaryStores),
-    chatActivity: createChatActivity(context, primaryStores),
-    chatSettings: createChatSettings(context, primaryStores),
-    ownWatermarks: createOwnWatermarks(context, primaryStores),
-    unread: createUnreadIndex(context, primaryStores),
-  };
+/** The services that own stored messages and their indexes. A function picks the members that it needs. */
+export interface MessageStores extends AccountServices {
+  readonly payloads: PayloadRegistry;
+  readonly conversations: ConversationStore;
+  readonly epochKeys: Table<EpochKey>;
+  readonly chatSettings: ChatSettings;
+  readonly names: ReturnType<typeof createNames>;
+  readonly timelines: TimelineStore;
+  readonly threads: ThreadDirectory;
+  readonly chatActivity: ChatActivity;
+  readonly unread: UnreadIndex;
+  readonly ownWatermarks: OwnWatermarks;
+  readonly outbox: Outbox;
+  readonly timelineReader: TimelineReader;
 }
-
-export type LocalStores = ReturnType<typeof createLocalStores>;

@@ -1,10 +1,14 @@
 import type { Contacts } from '../../account/contacts/contacts';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { setListMembership } from '../../infrastructure/runtime/lists';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import type { ConversationStore } from '../conversations/conversationStore';
 import { isFromBlockedUser } from '../model/blockedEntries';
+import { getMainTimeline } from '../model/refs';
 import type { TimelineEntry, TimelineRef } from '../model/types';
-import { getMainTimeline, type TimelineStore } from './timelineStore';
+import type { Projection } from './projections';
+import type { ThreadDirectory } from './threadDirectory';
+import type { TimelineStore } from './timelineStore';
 
 interface Activity {
   readonly lastActivityAt: number;
@@ -12,24 +16,42 @@ interface Activity {
   readonly caseId: string | null;
 }
 
+export const chatActivityTables = {
+  chatActivity: defineTable<Activity>({
+    name: 'chatActivity',
+    version: 1,
+    scope: 'history',
+    defaultValue: {
+      lastActivityAt: 0,
+      caseId: null,
+    },
+  }),
+  chatOrder: defineTable<readonly string[]>({
+    name: 'chatOrder',
+    version: 1,
+    scope: 'history',
+    isIncremental: true,
+    defaultValue: [],
+  }),
+};
+
 /** The order of the chat list. A chat enters it with its first entry. */
 export function createChatActivity(
-  { store }: SessionContext,
+  { store }: Pick<SessionContext, 'store'>,
   {
     timelines,
     contacts,
     conversations,
+    threads,
   }: {
+    threads: ThreadDirectory;
     timelines: TimelineStore;
     contacts: Contacts;
     conversations: ConversationStore;
   },
 ) {
-  const activities = store.openTable<Activity>('chatActivity', {
-    lastActivityAt: 0,
-    caseId: null,
-  });
-  const chatOrder = store.openRecord<readonly string[]>('chatOrder', []);
+  const activities = store.openTable(chatActivityTables.chatActivity);
+  const chatOrder = store.openRecord(chatActivityTables.chatOrder);
 
   function recordActivity(
     { conversationId, caseId }: TimelineRef,
@@ -58,8 +80,8 @@ export function createChatActivity(
 
   function isActivity(entry: TimelineEntry): boolean {
     const { conversationId } = entry;
-    // The reply that follows an `earlier_case` notice decides.
-    if (entry.type === 'notice' && entry.notice.kind === 'earlier_case') {
+    // The reply that follows a thread's root notice decides.
+    if (entry.type === 'notice' && threads.findRootNotice(entry)) {
       return false;
     }
     // An accepted admission lists its group, whoever signed it.
@@ -70,11 +92,13 @@ export function createChatActivity(
     );
   }
 
-  timelines.onEntryAppended(entry => {
-    if (isActivity(entry)) {
-      recordActivity(entry, entry.sentAt);
-    }
-  });
+  const projection: Projection = {
+    applyNewEntry(entry) {
+      if (isActivity(entry)) {
+        recordActivity(entry, entry.sentAt);
+      }
+    },
+  };
 
   contacts.onBlockChange(({ userId, isBlocked }) => {
     const conversationId = conversations.directConversationIds.get(userId);
@@ -94,6 +118,7 @@ export function createChatActivity(
   });
 
   return {
+    projection,
     recordActivity,
     /** Keeps the chat's activity, so that only an entry from someone who is not blocked lists it again. */
     unlistChat: (conversationId: string) =>
@@ -103,3 +128,5 @@ export function createChatActivity(
     listConversationIds: chatOrder.get,
   };
 }
+
+export type ChatActivity = ReturnType<typeof createChatActivity>;

@@ -1,120 +1,109 @@
-import {
-  addRange,
-  encodeBase64,
-  encodeUtf8,
-  type SequenceRange,
-} from '@wardline/protocol';
+import { addRange, type SequenceRange } from '@wardline/protocol';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { assertDefined } from '../../infrastructure/runtime/errors';
-import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
-import { getRevisionText, isLocallyDeleted } from '../model/messageContent';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import { isLocallyDeleted } from '../model/messageContent';
+import { CONTENT_BY_SEGMENT } from '../model/partitioning';
+import { getTimelineId } from '../model/refs';
 import type {
   MessageEntry,
   MessageRef,
   Notice,
-  PayloadOrigin,
   TimelineEntry,
   TimelineRef,
 } from '../model/types';
+import { createAppliedMessages } from './appliedMessages';
+import {
+  createProjectionRunner,
+  type Projection,
+  projectNewEntry,
+} from './projections';
 
-/** Kept forever for every applied message id, so that a repeat is rejected also after deletion. */
-interface AppliedMessage {
-  readonly generation: number;
-  /** The message's entry or, for a correction, the entry that it changed. Null for other actions. */
-  readonly location: {
-    readonly caseId: string | null;
-    readonly index: number;
-  } | null;
-}
+/** The index for a new entry that belongs before the end: a vacant one, or its placeholder's. Undefined appends it. */
+export type IndexChooser = (entry: TimelineEntry) => number | undefined;
 
-export interface MessageChange {
-  /** Null for a new message. */
-  readonly previous: MessageEntry | null;
-  readonly message: MessageEntry;
+export interface IndexedEntry {
   readonly index: number;
+  readonly entry: TimelineEntry;
 }
 
-export function getMainTimeline(conversationId: string): TimelineRef {
-  return { conversationId, caseId: null };
-}
-
-export function getTimelineId({ conversationId, caseId }: TimelineRef): string {
-  return caseId ? `${conversationId}/${caseId}` : conversationId;
-}
-
-export function getMessageKey({
-  conversationId,
-  messageId,
-}: MessageRef): string {
-  return `${conversationId}/${messageId}`;
-}
-
-export function parseMessageKey(messageKey: string): MessageRef {
-  const [conversationId = '', messageId = ''] = messageKey.split('/');
-  return { conversationId, messageId };
-}
+export const timelineTables = {
+  timelineLength: defineTable<number>({
+    name: 'timelineLength',
+    version: 1,
+    scope: 'history',
+    defaultValue: 0,
+  }),
+  entry: defineTable<TimelineEntry>({
+    name: 'entry',
+    version: 1,
+    scope: 'history',
+    partitioning: CONTENT_BY_SEGMENT,
+    isIncremental: true,
+  }),
+  /** Indexes of entries that are never shown, so that readers skip months of expired messages at once. */
+  erasedRanges: defineTable<readonly SequenceRange[]>({
+    name: 'erasedRanges',
+    version: 1,
+    scope: 'history',
+    isIncremental: true,
+    defaultValue: [],
+  }),
+};
 
 /**
  * Append-only timelines with one record per entry, so that no read or write grows with history.
  * The index is local: it follows the order in which events were applied and survives a restore of the server.
- * Listeners run inside the transaction that makes the change.
+ * An index below the length has no entry after a purge or a power failure.
  */
-export function createTimelineStore({ store, crypto }: SessionContext) {
-  const lengths = store.openTable('timelineLength', 0);
-  const entries = store.openTable<TimelineEntry>('entry');
-  const appliedMessages = store.openTable<AppliedMessage>('appliedMessage');
-  /** Indexes of entries that are never shown, so that readers skip months of expired messages at once. */
-  const erasedRanges = store.openTable<readonly SequenceRange[]>(
-    'erasedRanges',
-    [],
-  );
-  const appendedEntries = createEventChannel<TimelineEntry>();
-  const messageChanges = createEventChannel<MessageChange>();
+export function createTimelineStore(
+  context: Pick<SessionContext, 'store'>,
+  listProjections: () => readonly Projection[],
+) {
+  const { store } = context;
+  const lengths = store.openTable(timelineTables.timelineLength);
+  const entries = store.openTable(timelineTables.entry);
+  const erasedRanges = store.openTable(timelineTables.erasedRanges);
+  const { markPurged, ...appliedMessages } = createAppliedMessages(context);
+  const { runProjections, runAfterProjections } =
+    createProjectionRunner(listProjections);
 
   const getEntryId = (timeline: TimelineRef, index: number) =>
     `${getTimelineId(timeline)}/${index}`;
   const getLength = (timeline: TimelineRef) =>
     lengths.get(getTimelineId(timeline));
-  const getAppliedMessage = (ref: MessageRef) =>
-    appliedMessages.get(getMessageKey(ref));
+  const getEntry = (timeline: TimelineRef, index: number) =>
+    index >= 0 ? entries.get(getEntryId(timeline, index)) : undefined;
+  const getEntryUncached = (timeline: TimelineRef, index: number) =>
+    index >= 0 ? entries.getUncached(getEntryId(timeline, index)) : undefined;
 
-  function appendEntry(entry: TimelineEntry): number {
-    const index = getLength(entry);
-    entries.set(getEntryId(entry, index), entry);
-    lengths.set(getTimelineId(entry), index + 1);
-    appendedEntries.emitEvent(entry);
-    return index;
-  }
+  let chooseIndex: IndexChooser | undefined;
+  const takeIndex = (entry: TimelineEntry) =>
+    chooseIndex?.(entry) ?? getLength(entry);
 
-  function markApplied(
-    origin: Pick<PayloadOrigin, keyof MessageRef | 'position'>,
-    location: AppliedMessage['location'],
-  ): void {
-    appliedMessages.set(getMessageKey(origin), {
-      generation: origin.position?.generation ?? 0,
-      location,
+  function addEntry(entry: TimelineEntry, index = takeIndex(entry)): number {
+    const timelineId = getTimelineId(entry);
+    store.runTransaction(() => {
+      entries.set(getEntryId(entry, index), entry);
+      lengths.set(timelineId, Math.max(index + 1, getLength(entry)));
+      runProjections(
+        projection => projectNewEntry(projection, entry, index),
+        timelineId,
+      );
     });
+    return index;
   }
 
   /** The entry that the message `ref` created or corrected. */
   function findAffectedMessage(ref: MessageRef): MessageEntry | undefined {
-    const location = getAppliedMessage(ref)?.location;
+    const location = appliedMessages.getAppliedMessage(ref)?.location;
     const entry =
       location &&
-      entries.get(
-        getEntryId(
-          { conversationId: ref.conversationId, caseId: location.caseId },
-          location.index,
-        ),
+      getEntry(
+        { conversationId: ref.conversationId, caseId: location.caseId },
+        location.index,
       );
     return entry?.type === 'message' ? entry : undefined;
-  }
-
-  function getMessageIndex(ref: MessageRef): number {
-    return assertDefined(
-      getAppliedMessage(ref)?.location,
-      `location of messageId=${ref.messageId}`,
-    ).index;
   }
 
   /** Readers skip the entry from then on. */
@@ -126,19 +115,60 @@ export function createTimelineStore({ store, crypto }: SessionContext) {
     );
   }
 
+  /** The first index from `index` in the direction `step` that is not in an erased run. */
+  function skipErasedEntries(
+    timeline: TimelineRef,
+    index: number,
+    step: 1 | -1,
+  ): number {
+    const range = erasedRanges
+      .get(getTimelineId(timeline))
+      .find(([first, last]) => first <= index && index <= last);
+    return range ? range[step === 1 ? 1 : 0] + step : index;
+  }
+
+  function replaceMessage(message: MessageEntry): void {
+    store.runTransaction(() => {
+      const previous = assertDefined(
+        findAffectedMessage(message),
+        `entry of messageId=${message.messageId}`,
+      );
+      const index = appliedMessages.getMessageIndex(message);
+      const { content } = message;
+      entries.set(getEntryId(message, index), message);
+      if (content.kind === 'deleted') {
+        store.requestCompaction();
+      }
+      if (isLocallyDeleted(content) && !content.caseId) {
+        markErased(message, index);
+      }
+      const isNewContent =
+        previous.content.kind === 'unsupported' &&
+        content.kind !== 'unsupported' &&
+        content.kind !== 'deleted';
+      runProjections(
+        projection =>
+          projection.applyMessageChange?.({
+            previous,
+            message,
+            index,
+            isNewContent,
+          }),
+        getTimelineId(message),
+      );
+    });
+  }
+
   return {
+    ...appliedMessages,
     getLength,
-    getEntry: (timeline: TimelineRef, index: number) =>
-      entries.get(getEntryId(timeline, index)),
-    getEntryUncached: (timeline: TimelineRef, index: number) =>
-      entries.getUncached(getEntryId(timeline, index)),
-    getAppliedMessage,
-    getMessageIndex,
+    getEntry,
+    getEntryUncached,
     findAffectedMessage,
-    markApplied,
     markErased,
-    onEntryAppended: appendedEntries.addListener,
-    onMessageChange: messageChanges.addListener,
+    skipErasedEntries,
+    replaceMessage,
+    runAfterProjections,
 
     findMessage(
       conversationId: string,
@@ -148,27 +178,22 @@ export function createTimelineStore({ store, crypto }: SessionContext) {
       return message?.messageId === messageId ? message : undefined;
     },
 
-    /**
-     * Identifies a revision to devices that number it differently. Undefined when this device lacks its text.
-     * Excludes the first line's indentation, which a 1.0.0 device does not store.
-     */
-    hashRevision(message: MessageEntry, revision: number): string | undefined {
-      const text = getRevisionText(message, revision);
-      return text === null
-        ? undefined
-        : encodeBase64(crypto.computeSha256(encodeUtf8(text.trim())));
-    },
-
-    /** The first index from `index` in the direction `step` that is not in an erased run. */
-    skipErasedEntries(
+    /** Yields the entries from `startIndex` in the direction `step`, without reading erased runs. */
+    *iterateEntries(
       timeline: TimelineRef,
-      index: number,
+      startIndex: number,
       step: 1 | -1,
-    ): number {
-      const range = erasedRanges
-        .get(getTimelineId(timeline))
-        .find(([first, last]) => first <= index && index <= last);
-      return range ? range[step === 1 ? 1 : 0] + step : index;
+      { isCached = true } = {},
+    ): Generator<IndexedEntry> {
+      for (let index = startIndex; ; index += step) {
+        index = skipErasedEntries(timeline, index, step);
+        const entry = (isCached ? getEntry : getEntryUncached)(timeline, index);
+        if (entry) {
+          yield { index, entry };
+        } else if (index < 0 || index >= getLength(timeline)) {
+          return;
+        }
+      }
     },
 
     appendNotice(
@@ -176,7 +201,7 @@ export function createTimelineStore({ store, crypto }: SessionContext) {
       sentAt: number,
       notice: Notice,
     ): number {
-      return appendEntry({
+      return addEntry({
         type: 'notice',
         conversationId,
         caseId,
@@ -185,25 +210,38 @@ export function createTimelineStore({ store, crypto }: SessionContext) {
       });
     },
 
-    appendMessage(message: MessageEntry): void {
-      const index = appendEntry(message);
-      markApplied(message, { caseId: message.caseId, index });
-      messageChanges.emitEvent({ previous: null, message, index });
+    runWithIndexChooser(chooser: IndexChooser, task: () => void): void {
+      chooseIndex = chooser;
+      try {
+        task();
+      } finally {
+        chooseIndex = undefined;
+      }
     },
 
-    replaceMessage(message: MessageEntry): void {
-      store.runTransaction(() => {
-        const previous = assertDefined(
-          findAffectedMessage(message),
-          `entry of messageId=${message.messageId}`,
-        );
-        const index = getMessageIndex(message);
-        entries.set(getEntryId(message, index), message);
-        if (isLocallyDeleted(message.content) && !message.content.caseId) {
-          markErased(message, index);
-        }
-        messageChanges.emitEvent({ previous, message, index });
-      });
+    /** Call inside a transaction. */
+    addMessage(message: MessageEntry): void {
+      const index = takeIndex(message);
+      appliedMessages.markApplied(message, { caseId: message.caseId, index });
+      if (index < getLength(message) && getEntry(message, index)) {
+        replaceMessage(message);
+      } else {
+        addEntry(message, index);
+      }
+    },
+
+    /** Call inside a transaction. Removes the record of a notice or a tombstone, of which no index holds anything. */
+    purgeEntry(entry: TimelineEntry, index: number): void {
+      if (
+        entry.type === 'message' &&
+        appliedMessages.getAppliedMessage(entry)?.location?.index === index
+      ) {
+        markPurged(entry);
+      }
+      entries.remove(getEntryId(entry, index));
+      markErased(entry, index);
+      store.requestCompaction();
+      store.requestCompaction('index');
     },
   };
 }

@@ -4,23 +4,21 @@ import {
   MAX_QUOTE_SNIPPET_LENGTH,
 } from '@wardline/protocol';
 import { truncateText } from '../../../text/truncation';
-import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import type { AccountServices } from '../../account/services/accountServices';
+import type { ConversationStore } from '../conversations/conversationStore';
 import { isFromBlockedUser, isHiddenByBlock } from '../model/blockedEntries';
-import {
-  convertPayloadToEntry,
-  getLatestRevision,
-  getRevisionText,
-  isLocallyDeleted,
-} from '../model/messageContent';
+import { getLatestRevision, isLocallyDeleted } from '../model/messageContent';
 import type {
   MessageEntry,
   MessageRef,
   TimelineEntry,
   TimelineRef,
 } from '../model/types';
-import type { OutboxItem } from '../outbox/outbox';
-import { applyMessageAction } from '../payloads/coreDefinitions';
-import type { LocalStores } from '../stores/messageStores';
+import type { Outbox } from '../outbox/outbox';
+import type { OutboxItem } from '../outbox/outboxItem';
+import type { PayloadRegistry } from '../payloads/payloadRegistry';
+import type { ThreadDirectory } from '../timeline/threadDirectory';
+import type { IndexedEntry, TimelineStore } from '../timeline/timelineStore';
 
 export interface TimelineItem {
   /** Stays the same when a message moves from the outbox to the timeline. */
@@ -37,11 +35,24 @@ export interface ResolvedQuote {
   readonly isEditedSince: boolean;
 }
 
+interface ReaderServices extends Pick<AccountServices, 'userId' | 'contacts'> {
+  readonly payloads: PayloadRegistry;
+  readonly conversations: ConversationStore;
+  readonly timelines: TimelineStore;
+  readonly threads: ThreadDirectory;
+  readonly outbox: Outbox;
+}
+
 /** What the screens show: stored entries and the outbox, with queued actions applied and hidden entries left out. */
-export function createTimelineReader(
-  { userId }: SessionContext,
-  { timelines, outbox, contacts, conversations, cases }: LocalStores,
-) {
+export function createTimelineReader({
+  userId,
+  contacts,
+  payloads,
+  conversations,
+  timelines,
+  threads,
+  outbox,
+}: ReaderServices) {
   /** Keeps the identity of a queued message's entry, so that its row is not rendered again. */
   const pendingEntries = new WeakMap<OutboxItem, MessageEntry>();
 
@@ -49,11 +60,11 @@ export function createTimelineReader(
     item: OutboxItem | undefined,
   ): MessageEntry | undefined {
     if (item && isContentPayload(item.payload) && !pendingEntries.has(item)) {
-      const entry = convertPayloadToEntry(
+      const entry = payloads.createEntry(
         outbox.getPendingOrigin(item),
         item.payload,
       );
-      // Nothing leads to the thread of a case that was never sent.
+      // A thread whose root was never sent is unreachable.
       pendingEntries.set(
         item,
         item.failure === 'case_not_sent' ? { ...entry, caseId: null } : entry,
@@ -77,18 +88,11 @@ export function createTimelineReader(
         message.conversationId,
         userId,
       );
-      return applyMessageAction(result, item.payload, {
+      return payloads.applyMessageAction(result, item.payload, {
         ...outbox.getPendingOrigin(item),
         isGroupAdmin,
       });
     }, message);
-  }
-
-  function hasReplies(
-    conversationId: string,
-    caseId: string | undefined,
-  ): boolean {
-    return !!caseId && !!cases.getCase({ conversationId, caseId })?.replyCount;
   }
 
   function isEntryVisible(entry: TimelineEntry): boolean {
@@ -96,19 +100,17 @@ export function createTimelineReader(
       return false;
     }
     if (entry.type === 'message') {
-      const { content } = entry;
+      const { conversationId, content } = entry;
       return (
         !isLocallyDeleted(content) ||
-        hasReplies(entry.conversationId, content.caseId)
+        (!!content.caseId &&
+          threads.hasReplies({ conversationId, caseId: content.caseId }))
       );
     }
     const { conversationId, notice } = entry;
-    if (notice.kind === 'earlier_case') {
-      const { caseId } = notice;
-      return (
-        hasReplies(conversationId, caseId) &&
-        !cases.isClaimantBlocked({ conversationId, caseId })
-      );
+    const rootNotice = threads.findRootNotice(entry);
+    if (rootNotice) {
+      return rootNotice.isVisible;
     }
     return (
       !('messageId' in notice) ||
@@ -122,16 +124,14 @@ export function createTimelineReader(
     timeline: TimelineRef,
     startIndex: number,
     step: 1 | -1,
-  ): Generator<{ index: number; entry: TimelineEntry }> {
-    for (let index = startIndex; ; index += step) {
-      index = timelines.skipErasedEntries(timeline, index, step);
-      const entry =
-        index >= 0 ? timelines.getEntry(timeline, index) : undefined;
-      if (!entry) {
-        return;
-      }
-      if (isEntryVisible(entry)) {
-        yield { index, entry };
+  ): Generator<IndexedEntry> {
+    for (const indexedEntry of timelines.iterateEntries(
+      timeline,
+      startIndex,
+      step,
+    )) {
+      if (isEntryVisible(indexedEntry.entry)) {
+        yield indexedEntry;
       }
     }
   }
@@ -299,7 +299,7 @@ export function createTimelineReader(
       if (!original || revision === null) {
         return null;
       }
-      const text = getRevisionText(original, revision);
+      const text = payloads.getRevisionText(original, revision);
       return text === null
         ? null
         : {

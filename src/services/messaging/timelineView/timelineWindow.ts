@@ -1,5 +1,5 @@
-import type { MessagingServices } from '../../../bootstrap/createSession';
 import type { TimelineEntry, TimelineRef } from '../model/types';
+import type { MessagingServices } from '../services/messagingServices';
 import type { TimelineItem } from './timelineReader';
 
 const PAGE_ENTRY_COUNT = 30;

@@ -7,10 +7,11 @@ import {
   type Watermark,
 } from '@wardline/protocol';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import type { ConversationStore } from '../conversations/conversationStore';
 import { isLocallyDeleted } from '../model/messageContent';
-import type { MessageEntry } from '../model/types';
-import type { TimelineStore } from '../timeline/timelineStore';
+import type { PayloadOrigin } from '../model/types';
+import type { MessageChange, Projection } from '../timeline/projections';
 
 /** Beyond it the oldest ranges are joined, so their senders see Delivered for the read messages in between. */
 const MAX_UNREAD_RANGE_COUNT = 2 * MAX_RECEIPT_RANGE_COUNT;
@@ -36,19 +37,26 @@ function createWatermark(
   };
 }
 
+export const ownWatermarksTables = {
+  ownReceiptState: defineTable<ReceiptState>({
+    name: 'ownReceiptState',
+    version: 1,
+    scope: 'device',
+    isIncremental: true,
+    defaultValue: {
+      readSequence: 0,
+      missedRanges: [],
+      unreadRanges: [],
+    },
+  }),
+};
+
 /** What this device has received and displayed, in the current generation of each log. */
 export function createOwnWatermarks(
-  { store, userId }: SessionContext,
-  {
-    timelines,
-    conversations,
-  }: { timelines: TimelineStore; conversations: ConversationStore },
+  { store, userId }: Pick<SessionContext, 'store' | 'userId'>,
+  conversations: ConversationStore,
 ) {
-  const states = store.openTable<ReceiptState>('ownReceiptState', {
-    readSequence: 0,
-    missedRanges: [],
-    unreadRanges: [],
-  });
+  const states = store.openTable(ownWatermarksTables.ownReceiptState);
 
   function addMissedRange(conversationId: string, range: SequenceRange): void {
     const state = states.get(conversationId);
@@ -61,13 +69,13 @@ export function createOwnWatermarks(
   function getCurrentSequence({
     conversationId,
     position,
-  }: MessageEntry): number | null {
+  }: Pick<PayloadOrigin, 'conversationId' | 'position'>): number | null {
     return position?.generation === conversations.getGeneration(conversationId)
       ? position.sequence
       : null;
   }
 
-  timelines.onMessageChange(({ previous, message }) => {
+  function applyMessageChange({ previous, message }: MessageChange): void {
     const { conversationId, content, isUnread } = message;
     const sequence = message.senderId !== userId && getCurrentSequence(message);
     if (!sequence) {
@@ -95,10 +103,26 @@ export function createOwnWatermarks(
         MAX_UNREAD_RANGE_COUNT,
       ),
     });
-  });
+  }
 
   return {
+    projection: { applyMessageChange } satisfies Projection,
     addMissedRange,
+
+    /** For an action that has no entry, and that this device has kept without applying it. */
+    setActionUnread(origin: PayloadOrigin, isUnread: boolean): void {
+      const sequence = getCurrentSequence(origin);
+      const state = states.get(origin.conversationId);
+      if (sequence) {
+        states.set(origin.conversationId, {
+          ...state,
+          unreadRanges: (isUnread ? addRange : removeRange)(
+            state.unreadRanges,
+            [sequence, sequence],
+          ),
+        });
+      }
+    },
     resetWatermarks: states.remove,
 
     getWatermarks(conversationId: string): {
@@ -117,3 +141,5 @@ export function createOwnWatermarks(
     },
   };
 }
+
+export type OwnWatermarks = ReturnType<typeof createOwnWatermarks>;

@@ -7,11 +7,13 @@ import {
 } from '@wardline/protocol';
 import type { Contacts } from '../../account/contacts/contacts';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
-import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
 import { setListMembership } from '../../infrastructure/runtime/lists';
-import { getEntryAuthorId } from '../model/messageContent';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import { getActorId } from '../model/blockedEntries';
+import { getTimelineId } from '../model/refs';
 import type { MessageEntry, TimelineEntry, TimelineRef } from '../model/types';
-import { getTimelineId, type TimelineStore } from '../timeline/timelineStore';
+import type { Projection } from '../timeline/projections';
+import type { TimelineStore } from '../timeline/timelineStore';
 
 interface UnreadEntries {
   readonly indexRanges: readonly SequenceRange[];
@@ -33,29 +35,47 @@ function removeIndexes(
   );
 }
 
+export const unreadIndexTables = {
+  unreadEntries: defineTable<UnreadEntries>({
+    name: 'unreadEntries',
+    version: 1,
+    scope: 'history',
+    isIncremental: true,
+    defaultValue: {
+      indexRanges: [],
+      mentionIndexes: [],
+      corrections: [],
+    },
+  }),
+  /** For each conversation, the `caseId` of each timeline with unread entries. */
+  unreadCaseIds: defineTable<readonly (string | null)[]>({
+    name: 'unreadCaseIds',
+    version: 1,
+    scope: 'history',
+    defaultValue: [],
+  }),
+  unreadConversationIds: defineTable<readonly string[]>({
+    name: 'unreadConversationIds',
+    version: 1,
+    scope: 'history',
+    isIncremental: true,
+    defaultValue: [],
+  }),
+};
+
 /**
  * The entries that unread badges count. One leaves when it is displayed, skipped, marked as read, deleted or hidden.
  * Receipts follow `MessageEntry.isUnread` instead, which only displaying clears.
  */
 export function createUnreadIndex(
-  { store, userId }: SessionContext,
+  { store, userId }: Pick<SessionContext, 'store' | 'userId'>,
   { timelines, contacts }: { timelines: TimelineStore; contacts: Contacts },
 ) {
-  const unreadEntries = store.openTable<UnreadEntries>('unreadEntries', {
-    indexRanges: [],
-    mentionIndexes: [],
-    corrections: [],
-  });
-  /** For each conversation, the `caseId` of each timeline with unread entries. */
-  const unreadCaseIds = store.openTable<readonly (string | null)[]>(
-    'unreadCaseIds',
-    [],
+  const unreadEntries = store.openTable(unreadIndexTables.unreadEntries);
+  const unreadCaseIds = store.openTable(unreadIndexTables.unreadCaseIds);
+  const unreadConversationIds = store.openRecord(
+    unreadIndexTables.unreadConversationIds,
   );
-  const unreadConversationIds = store.openRecord<readonly string[]>(
-    'unreadConversationIds',
-    [],
-  );
-  const arrivals = createEventChannel<MessageEntry>();
 
   const getUnreadEntries = (timeline: TimelineRef) =>
     unreadEntries.get(getTimelineId(timeline));
@@ -78,7 +98,11 @@ export function createUnreadIndex(
       caseId,
       value.indexRanges.length > 0,
     );
-    unreadEntries.setIfChanged(getTimelineId(timeline), value);
+    if (value.indexRanges.length > 0) {
+      unreadEntries.setIfChanged(getTimelineId(timeline), value);
+    } else if (getUnreadEntries(timeline).indexRanges.length > 0) {
+      unreadEntries.remove(getTimelineId(timeline));
+    }
     if (caseIds !== unreadCaseIds.get(conversationId)) {
       unreadCaseIds.set(conversationId, caseIds);
       unreadConversationIds.set(
@@ -161,7 +185,7 @@ export function createUnreadIndex(
     for (const [first, last] of getUnreadEntries(timeline).indexRanges) {
       for (let index = first; index <= last; index++) {
         const entry = timelines.getEntryUncached(timeline, index);
-        if (entry && getEntryAuthorId(entry) === authorId) {
+        if (entry && getActorId(entry) === authorId) {
           removeUnreadEntry(timeline, index);
         }
       }
@@ -186,14 +210,15 @@ export function createUnreadIndex(
     );
   }
 
-  timelines.onMessageChange(({ previous, message, index }) => {
-    if (message.content.kind === 'deleted') {
-      removeUnreadEntry(message, index);
-    } else if (message.isUnread && !contacts.isBlocked(message.senderId)) {
-      // A correction can add a mention to a message that is still counted.
-      if (
-        !previous ||
-        containsSequence(getUnreadEntries(message).indexRanges, index)
+  const projection: Projection = {
+    applyMessageChange({ message, index, isNewContent }) {
+      if (message.content.kind === 'deleted') {
+        removeUnreadEntry(message, index);
+      } else if (
+        message.isUnread &&
+        !contacts.isBlocked(message.senderId) &&
+        // A correction can add a mention to a message that is still counted.
+        (isNewContent || isEntryUnread(message, index))
       ) {
         addUnreadEntry(
           message,
@@ -201,11 +226,8 @@ export function createUnreadIndex(
           message.mentionedUserIds?.includes(userId),
         );
       }
-      if (!previous || previous.edit !== message.edit) {
-        arrivals.emitEvent(message);
-      }
-    }
-  });
+    },
+  };
 
   contacts.onBlockChange(change => {
     if (change.isBlocked) {
@@ -217,6 +239,7 @@ export function createUnreadIndex(
   });
 
   return {
+    projection,
     addUnreadEntry,
     addUnreadCorrection,
     removeUnreadEntry,
@@ -265,7 +288,7 @@ export function createUnreadIndex(
         : timelines.getEntry(timeline, index);
     },
     isEntryUnread,
-    /** Fires, inside the transaction, for each new or corrected message from someone who is not blocked. */
-    onMessageArrival: arrivals.addListener,
   };
 }
+
+export type UnreadIndex = ReturnType<typeof createUnreadIndex>;

@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import { parseJson } from '../encoding';
+import { parseInput } from '../errors';
+import { idSchema } from '../primitives';
+import { type Envelope, extractEnvelope } from './envelope';
+import { type Payload, PAYLOAD_KINDS, type PayloadDraft } from './payloadTypes';
+
+const PAYLOAD_VERSION = 1;
+
+const headerSchema = z.looseObject({
+  version: z.number(),
+  kind: z.string(),
+  /** Tells a receiver that does not know `kind` to add no bubble. */
+  isAction: z.boolean().catch(false),
+  /** A receiver that would ignore one of these fields must not apply the payload. */
+  requiredFields: z.array(z.string()).catch([]),
+});
+type Header = z.infer<typeof headerSchema>;
+
+/** A payload from a later release, kept verbatim. */
+export type UnsupportedPayload = Readonly<
+  { kind: 'unsupported'; json: string } & (
+    | { isAction: false; envelope: Envelope }
+    | { isAction: true; targetMessageId?: string }
+  )
+>;
+
+function createUnsupportedPayload(
+  json: string,
+  header: Header,
+): UnsupportedPayload {
+  const category = PAYLOAD_KINDS.get(header.kind)?.category;
+  const targetMessageId = idSchema.safeParse(header.targetMessageId).data;
+  const isAction = category
+    ? category !== 'content'
+    : header.isAction || !!targetMessageId;
+  return isAction
+    ? { kind: 'unsupported', json, isAction, targetMessageId }
+    : {
+        kind: 'unsupported',
+        json,
+        isAction,
+        envelope: extractEnvelope(header),
+      };
+}
+
+/** Throws a `ProtocolError` that names the invalid field. */
+export function parsePayloadDraft(input: {
+  readonly kind: string;
+}): PayloadDraft {
+  return parseInput(
+    PAYLOAD_KINDS.get(input.kind)?.draftSchema ?? z.never(),
+    input,
+  );
+}
+
+export function encodePayload(payload: Payload): string {
+  const category = PAYLOAD_KINDS.get(payload.kind)?.category;
+  return JSON.stringify({
+    version: PAYLOAD_VERSION,
+    ...(category === 'chatAction' && { isAction: true }),
+    ...payload,
+  });
+}
+
+/** Returns null for a malformed payload. An unknown version, kind, enum value or required field is unsupported. */
+export function decodePayload(
+  json: string,
+): Payload | UnsupportedPayload | null {
+  const header = headerSchema.safeParse(parseJson(json)).data;
+  if (!header) {
+    return null;
+  }
+  const schema = PAYLOAD_KINDS.get(header.kind)?.wireSchema;
+  if (
+    schema &&
+    header.version === PAYLOAD_VERSION &&
+    header.requiredFields.every(name =>
+      Object.keys(schema.shape).includes(name),
+    )
+  ) {
+    const { data, error } = schema.safeParse(header);
+    if (!error?.issues.every(issue => issue.code === 'invalid_value')) {
+      return data ?? null;
+    }
+  }
+  return createUnsupportedPayload(json, header);
+}

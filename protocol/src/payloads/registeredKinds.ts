@@ -1,0 +1,11 @@
+// The registry of payload schemas: one line for each feature.
+export { caseKinds } from './cases';
+export { photoKinds } from './photos';
+export { pinnedMessageKinds } from './pinnedMessages';
+export { pollKinds } from './polls';
+export { reactionKinds } from './reactions';
+export { retentionKinds } from './retention';
+export { revisionKinds } from './revisions';
+export { sharedStateKinds } from './sharedState';
+export { textKinds } from './text';
+export { urgencyKinds } from './urgency';

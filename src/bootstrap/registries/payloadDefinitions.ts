@@ -1,0 +1,11 @@
+// The registry of payload definitions: one line for each feature.
+export { caseDefinitions } from '../../services/features/cases/caseDefinitions';
+export { photoDefinitions } from '../../services/features/photos/photoDefinitions';
+export { pinnedMessageDefinitions } from '../../services/features/pinnedMessages/pinnedMessageDefinitions';
+export { pollDefinitions } from '../../services/features/polls/pollDefinitions';
+export { reactionDefinitions } from '../../services/features/reactions/reactionDefinitions';
+export { sharedStateDefinitions } from '../../services/features/sharedState/sharedStateDefinitions';
+export { textDefinitions } from '../../services/features/text/textDefinitions';
+export { urgencyDefinitions } from '../../services/features/urgency/urgencyDefinitions';
+export { coreDefinitions } from '../../services/messaging/payloads/coreDefinitions';
+export { retentionDefinitions } from '../../services/messaging/retention/expirySetting';

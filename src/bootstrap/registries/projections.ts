@@ -1,0 +1,27 @@
+import { createPinnedMessageProjection } from '../../services/features/pinnedMessages/pinnedMessages';
+import { createObsoleteItemProjection } from '../../services/messaging/inbox/actionOutcome';
+import type { Projection } from '../../services/messaging/timeline/projections';
+import type { Session } from '../session';
+
+/** Every change to a timeline updates these, in this order, inside its transaction. */
+export function listProjections(session: Session): Projection[] {
+  return [
+    // First, because retention reads whether a thread is open.
+    session.cases.projection,
+    session.unread.projection,
+    session.ownWatermarks.projection,
+    session.deferredPayloads.projection,
+    session.chatActivity.projection,
+    session.chatList.projection,
+    session.conversationPreviews.projection,
+    session.delivery.projection,
+    session.expiryProjection,
+    session.attachments.projection,
+    session.media.projection,
+    session.textPages.projection,
+    session.urgency.projection,
+    session.notifications.projection,
+    createPinnedMessageProjection(session),
+    createObsoleteItemProjection(session),
+  ];
+}

@@ -1,0 +1,81 @@
+import type { MemberIdentity } from '@wardline/protocol';
+import type { BiometricStorage, Platform } from '../platform';
+import type { LogSync } from '../services/messaging/log/logSync';
+import type { Services } from './createServices';
+import type { Session } from './session';
+
+/** The device interfaces that hold no stored data. */
+type ScreenPlatform = Omit<
+  Platform,
+  | 'secureStorage'
+  | 'keyValueStorage'
+  | 'fileStorage'
+  | 'transport'
+  | 'biometricStorage'
+> & {
+  readonly biometricStorage: Pick<BiometricStorage, 'getBiometryKind'>;
+};
+
+/** What screens can reach of a session: no secret, key, store or socket. */
+export interface ScreenSession extends Pick<
+  Session,
+  | 'userId'
+  | 'config'
+  | 'changeTracker'
+  | 'scheduler'
+  | 'serverClock'
+  | 'getLocalTime'
+  | 'getSessionPhase'
+  | 'connection'
+  | 'profiles'
+  | 'contacts'
+  | 'pinnedKeys'
+  | 'availability'
+  | 'preferences'
+  | 'names'
+  | 'payloads'
+  | 'conversations'
+  | 'chatSettings'
+  | 'timelines'
+  | 'threads'
+  | 'timelineReader'
+  | 'unread'
+  | 'ownWatermarks'
+  | 'outbox'
+  | 'composer'
+  | 'messageDeletion'
+  | 'resender'
+  | 'attachments'
+  | 'delivery'
+  | 'receipts'
+  | 'drafts'
+  | 'formDrafts'
+  | 'chatActivity'
+  | 'chatList'
+  | 'getSyncStatus'
+  | 'cases'
+  | 'textPages'
+  | 'directChats'
+  | 'groups'
+  | 'approvals'
+  | 'media'
+  | 'urgency'
+  | 'notifications'
+  | 'chatDeletion'
+> {
+  readonly platform: ScreenPlatform;
+  readonly identity: MemberIdentity;
+  readonly logSync: Pick<LogSync, 'hasUnsavedEvents'>;
+}
+
+/** What screens can reach before, and beside, a session. */
+export interface ScreenServices extends Pick<
+  Services,
+  'config' | 'appStore' | 'appLock' | 'registration'
+> {
+  readonly platform: ScreenPlatform;
+  readonly sessionManager: Pick<
+    Services['sessionManager'],
+    'restoreSession' | 'wipeDevice' | 'signOut' | 'deleteAccount'
+  > & { getSession(): ScreenSession | null };
+}

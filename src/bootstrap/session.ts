@@ -1,0 +1,30 @@
+import { createAvailability } from '../services/account/availability/availability';
+import { createPreferences } from '../services/account/preferences/preferences';
+import type { CaseServices } from '../services/features/cases/caseServices';
+import { createChatDeletion } from '../services/features/chatDeletion/chatDeletion';
+import { createDirectChats } from '../services/features/directChats/directChats';
+import { createApprovals } from '../services/features/groups/approvals';
+import { createGroups } from '../services/features/groups/groups';
+import { createNotifications } from '../services/features/notifications/notifications';
+import { createMedia } from '../services/features/photos/media';
+import type { SearchServices } from '../services/features/search/scanTimelines';
+import { createUrgency } from '../services/features/urgency/urgency';
+import type { SocketClient } from '../services/infrastructure/socket/socketClient';
+import type { Projection } from '../services/messaging/timeline/projections';
+
+/** Every service of a registered account. Only wiring, development tools and tests use this type. */
+export interface Session extends CaseServices, SearchServices {
+  readonly preferences: ReturnType<typeof createPreferences>;
+  readonly availability: ReturnType<typeof createAvailability>;
+  readonly expiryProjection: Projection;
+  readonly directChats: ReturnType<typeof createDirectChats>;
+  readonly groups: ReturnType<typeof createGroups>;
+  readonly approvals: ReturnType<typeof createApprovals>;
+  readonly media: ReturnType<typeof createMedia>;
+  readonly urgency: ReturnType<typeof createUrgency>;
+  readonly notifications: ReturnType<typeof createNotifications>;
+  readonly chatDeletion: ReturnType<typeof createChatDeletion>;
+  /** What screens may know of the socket. */
+  readonly connection: Pick<SocketClient, 'isConnected' | 'getStatus'>;
+  closeSession(): void;
+}

@@ -1,0 +1,116 @@
+import type { Envelope, PayloadOf } from '@wardline/protocol';
+import { getMainTimeline } from '../../messaging/model/refs';
+import type { AuthorizedOrigin } from '../../messaging/model/types';
+import type {
+  EnvelopeRule,
+  IncomingContent,
+} from '../../messaging/payloads/payloadDefinition';
+import type { CaseServices } from './caseServices';
+import { canSenderManageCase } from './caseStore';
+import { isChangeStale } from './statusChanges';
+
+type AdmissionServices = Pick<
+  CaseServices,
+  'userId' | 'profiles' | 'contacts' | 'timelines' | 'cases'
+>;
+
+/** A card from someone who may not share its case becomes a new case. */
+function admitCard(
+  services: AdmissionServices,
+  origin: AuthorizedOrigin,
+  { sharedCase, thread: _thread, ...payload }: PayloadOf<'case'>,
+): PayloadOf<'case'> {
+  const { cases } = services;
+  const { conversationId, messageId, senderId } = origin;
+  const fields = sharedCase ?? { caseId: messageId, authorId: senderId };
+  const record = cases.getCase({ conversationId, caseId: fields.caseId });
+  if (sharedCase && !canSenderManageCase(record ?? sharedCase, origin)) {
+    return admitCard(services, origin, payload);
+  }
+  if (!record) {
+    cases.insertCase(origin, fields);
+  } else if (record.cardMessageIds.length === 0) {
+    // A card that waited in an outbox can be older than a conclusion or reopening that this device has applied.
+    cases.updateCase(record, {
+      ...fields,
+      ...(record.hasAppliedConclusion && { isResolved: record.isResolved }),
+    });
+  }
+  return { ...payload, sharedCase };
+}
+
+/** Creates the case from the claims in `thread`, if this device joined after it was posted. */
+function admitThread(
+  { contacts, timelines, cases }: AdmissionServices,
+  origin: AuthorizedOrigin,
+  { caseId, authorId, title }: NonNullable<Envelope['thread']>,
+): void {
+  const { conversationId, senderId, sentAt } = origin;
+  const record = cases.getCase({ conversationId, caseId });
+  const claims = {
+    authorId,
+    claimedTitle: title || null,
+    blockedClaimantId: contacts.isBlocked(senderId) ? senderId : undefined,
+  };
+  if (!record) {
+    cases.insertCase(origin, { caseId, ...claims });
+    timelines.appendNotice(getMainTimeline(conversationId), sentAt, {
+      kind: 'earlier_case',
+      caseId,
+    });
+  } else if (
+    record.blockedClaimantId &&
+    record.cardMessageIds.length === 0 &&
+    !claims.blockedClaimantId
+  ) {
+    cases.updateCase(record, claims);
+  }
+}
+
+/** A conclusion from someone who may not resolve its case becomes a plain reply. */
+function admitConclusion(
+  { cases }: AdmissionServices,
+  origin: AuthorizedOrigin,
+  payload: PayloadOf<'conclusion'>,
+): IncomingContent {
+  const record =
+    payload.thread &&
+    cases.getCase({ ...origin, caseId: payload.thread.caseId });
+  return record && canSenderManageCase(record, origin)
+    ? { ...payload, isStale: isChangeStale(payload, origin, record.lastChange) }
+    : { ...payload, kind: 'text' };
+}
+
+export const caseEnvelopeRule: EnvelopeRule<AdmissionServices> = {
+  admitContent(services, origin, payload) {
+    if (payload.kind === 'case') {
+      return admitCard(services, origin, payload);
+    }
+    if (payload.thread) {
+      admitThread(services, origin, payload.thread);
+    }
+    return payload.kind === 'conclusion'
+      ? admitConclusion(services, origin, payload)
+      : payload;
+  },
+
+  completeEnvelope(
+    { userId, profiles, cases },
+    conversationId,
+    { kind, thread },
+  ) {
+    const profession = profiles.getAccount()?.profile?.profession;
+    if (!thread) {
+      return kind === 'case' ? { profession } : {};
+    }
+    const ref = { conversationId, ...thread };
+    return {
+      profession,
+      thread: {
+        ...thread,
+        authorId: cases.getCase(ref)?.authorId ?? userId,
+        title: cases.getCaseTitle(ref) ?? '',
+      },
+    };
+  },
+};

@@ -1,0 +1,27 @@
+import type { ThreadDirectory } from '../../messaging/timeline/threadDirectory';
+import type { CaseName } from './caseName';
+import type { CaseRef, CaseStore } from './caseStore';
+
+/** Each case is a thread, which its cards start. */
+export function createThreadDirectory(
+  cases: CaseStore,
+  getThreadLabel: (ref: CaseRef) => CaseName,
+): ThreadDirectory {
+  const hasReplies = (ref: CaseRef) => !!cases.getCase(ref)?.replyCount;
+  return {
+    hasReplies,
+    getThreadLabel,
+    listThreads: cases.listCases,
+    isThreadOpen: cases.isCaseOpen,
+    onThreadClosed: cases.onCaseClosed,
+    hasThread: ref => !!cases.getCase(ref),
+    listRootMessageIds: ref => cases.getCase(ref)?.cardMessageIds ?? [],
+    findRootNotice({ conversationId, notice }) {
+      if (notice.kind !== 'earlier_case') {
+        return null;
+      }
+      const ref = { conversationId, caseId: notice.caseId };
+      return { isVisible: hasReplies(ref) && !cases.isClaimantBlocked(ref) };
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import { getMainTimeline } from '../../messaging/model/refs';
+import { findTargetDropReason } from '../../messaging/payloads/actionRules';
+import type { DefinitionsOf } from '../../messaging/payloads/payloadDefinition';
+import type { MessagingServices } from '../../messaging/services/messagingServices';
+import { applyPin } from './pinnedMessages';
+
+declare module '../../messaging/model/types' {
+  interface NoticeTypes {
+    pinnedMessages: {
+      readonly kind: 'message_pinned';
+      readonly actorId: string;
+      readonly messageId: string;
+    };
+  }
+  interface DroppedActions {
+    pinnedMessages: 'pin' | 'unpin';
+  }
+}
+
+declare module '../../messaging/conversations/chatSettings' {
+  interface SharedChatSettings {
+    /** Oldest first. */
+    readonly pinnedMessageIds: readonly string[];
+  }
+}
+
+export const pinnedMessageDefinitions: DefinitionsOf<
+  'pin',
+  Pick<MessagingServices, 'chatSettings' | 'timelines'>
+> = {
+  pin: {
+    isOverwriting: true,
+    isManagerOnly: true,
+    getUserAction: ({ isPinned }) => (isPinned ? 'pin' : 'unpin'),
+    getSubjectMessageId: action => action.messageId,
+
+    findDropReason: (
+      { chatSettings, timelines },
+      conversationId,
+      { messageId, isPinned },
+    ) =>
+      findTargetDropReason(
+        timelines.findMessage(conversationId, messageId),
+        () =>
+          chatSettings
+            .getSettings(conversationId)
+            .pinnedMessageIds.includes(messageId) === isPinned
+            ? null
+            : 'not_allowed',
+        { isRemoval: !isPinned },
+      ),
+
+    applyAction(
+      { chatSettings, timelines },
+      { conversationId, senderId, sentAt },
+      action,
+    ) {
+      const { messageId, isPinned } = action;
+      const message = timelines.findMessage(conversationId, messageId);
+      const { pinnedMessageIds } = chatSettings.getSettings(conversationId);
+      if (
+        !message ||
+        message.content.kind === 'deleted' ||
+        pinnedMessageIds.includes(messageId) === isPinned
+      ) {
+        return;
+      }
+      chatSettings.updateSettings(conversationId, {
+        pinnedMessageIds: applyPin(pinnedMessageIds, action),
+      });
+      if (isPinned) {
+        timelines.appendNotice(getMainTimeline(conversationId), sentAt, {
+          kind: 'message_pinned',
+          actorId: senderId,
+          messageId,
+        });
+      }
+    },
+  },
+};

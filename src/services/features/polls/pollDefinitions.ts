@@ -1,0 +1,98 @@
+import type { Profession } from '@wardline/protocol';
+import type { Poll } from '@wardline/protocol/payloads/polls';
+import type { ByUserId, MessageEntry } from '../../messaging/model/types';
+import {
+  findTargetDropReason,
+  isNewerAction,
+} from '../../messaging/payloads/actionRules';
+import type { DefinitionsOf } from '../../messaging/payloads/payloadDefinition';
+import { type OptionTally, tallyPoll } from './polls';
+
+declare module '../../messaging/model/types' {
+  interface ContentTypes {
+    poll: { readonly kind: 'poll' } & Poll;
+  }
+  interface SummaryTypes {
+    poll: {
+      readonly kind: 'poll';
+      readonly question: string;
+      readonly isClosed: boolean;
+      readonly options: readonly OptionTally[];
+    };
+  }
+  interface MessageEntry {
+    readonly votes?: ByUserId<{
+      optionIndexes: readonly number[];
+      profession: Profession;
+      order: number;
+    }>;
+    readonly isPollClosed?: boolean;
+  }
+  interface DroppedActions {
+    polls: 'vote' | 'close_poll';
+  }
+  interface DropReasons {
+    polls: 'poll_closed';
+  }
+}
+
+const isOpenPoll = ({ content, isPollClosed }: MessageEntry) =>
+  content.kind === 'poll' && !isPollClosed;
+
+export const pollDefinitions: DefinitionsOf<'poll' | 'vote' | 'close_poll'> = {
+  poll: {
+    createContent: ({ kind, question, options, isMultipleChoice }) => ({
+      kind,
+      question,
+      options,
+      isMultipleChoice,
+    }),
+    getPrimaryText: content => content.question,
+    getSearchText: ({ question, options }) =>
+      [question, ...options].join(' · '),
+    summarizeContent: ({ content, votes, isPollClosed = false }) => ({
+      kind: 'poll',
+      question: content.question,
+      isClosed: isPollClosed,
+      options: tallyPoll(content, votes).options,
+    }),
+    attachments: null,
+    correctableField: null,
+    retention: 'independent',
+    // Votes belong to a message id, so the copy starts without any.
+    getResendContent: (_services, { content, isPollClosed }) =>
+      isPollClosed ? null : content,
+  },
+
+  vote: {
+    isOverwriting: true,
+    getUserAction: () => 'vote',
+    canApply: isOpenPoll,
+    findDropReason: target =>
+      findTargetDropReason(target, ({ isPollClosed }) =>
+        isPollClosed ? 'poll_closed' : null,
+      ),
+    reduceMessage(message, action, actor) {
+      const { content, votes } = message;
+      const { senderId, order } = actor;
+      const optionIndexes = [...new Set(action.optionIndexes)];
+      const isValid =
+        content.kind === 'poll' &&
+        (content.isMultipleChoice || optionIndexes.length <= 1) &&
+        optionIndexes.every(index => index < content.options.length);
+      const vote = { optionIndexes, profession: action.profession, order };
+      return isValid && isNewerAction(actor, votes?.[senderId])
+        ? { ...message, votes: { ...votes, [senderId]: vote } }
+        : message;
+    },
+  },
+
+  close_poll: {
+    isOverwriting: false,
+    getUserAction: () => 'close_poll',
+    canApply: (message, { senderId }) =>
+      message.senderId === senderId && isOpenPoll(message),
+    findDropReason: () => null,
+    reduceMessage: message => ({ ...message, isPollClosed: true }),
+  },
+};

@@ -1,0 +1,127 @@
+import {
+  getLatestRevision,
+  isAwaitingAcknowledgement,
+  isUrgent,
+} from '../../messaging/model/messageContent';
+import { getMainTimeline } from '../../messaging/model/refs';
+import type { AuthorizedOrigin } from '../../messaging/model/types';
+import { findTargetDropReason } from '../../messaging/payloads/actionRules';
+import type {
+  DefinitionsOf,
+  EnvelopeRule,
+} from '../../messaging/payloads/payloadDefinition';
+import type { MessagingServices } from '../../messaging/services/messagingServices';
+
+declare module '../../messaging/model/types' {
+  interface NoticeTypes {
+    urgency: {
+      readonly kind: 'urgency_restriction_changed';
+      readonly actorId: string;
+      readonly isUrgencyRestricted: boolean;
+    };
+  }
+  interface DroppedActions {
+    urgency: 'acknowledge' | 'withdraw_urgency' | 'restrict_urgency';
+  }
+  interface DropReasons {
+    urgency: 'urgency_withdrawn';
+  }
+}
+
+declare module '../../messaging/conversations/chatSettings' {
+  interface SharedChatSettings {
+    readonly isUrgencyRestricted: boolean;
+  }
+}
+
+type UrgencyServices = Pick<MessagingServices, 'chatSettings' | 'timelines'>;
+
+export function isUrgencyAllowed(
+  { chatSettings }: Pick<MessagingServices, 'chatSettings'>,
+  {
+    conversationId,
+    isManager,
+  }: Pick<AuthorizedOrigin, 'conversationId' | 'isManager'>,
+): boolean {
+  return (
+    isManager || !chatSettings.getSettings(conversationId).isUrgencyRestricted
+  );
+}
+
+export const urgencyEnvelopeRule: EnvelopeRule<UrgencyServices> = {
+  admitContent: (services, origin, payload) =>
+    payload.isUrgent && !isUrgencyAllowed(services, origin)
+      ? { ...payload, isUrgent: false }
+      : payload,
+};
+
+export const urgencyDefinitions: DefinitionsOf<
+  'acknowledge' | 'withdraw_urgency' | 'restrict_urgency',
+  UrgencyServices
+> = {
+  acknowledge: {
+    isOverwriting: true,
+    getUserAction: () => 'acknowledge',
+    canApply: (message, { senderId }) =>
+      isAwaitingAcknowledgement(message, senderId),
+    findDropReason: (target, _action, { senderId }) =>
+      findTargetDropReason(target, ({ urgency }) => {
+        if (urgency?.acknowledgedAt[senderId] !== undefined) {
+          return null;
+        }
+        return urgency?.isWithdrawn ? 'urgency_withdrawn' : 'message_corrected';
+      }),
+    reduceMessage(message, { revision }, { senderId, sentAt }) {
+      const { urgency } = message;
+      return urgency && revision === getLatestRevision(message)
+        ? {
+            ...message,
+            urgency: {
+              ...urgency,
+              acknowledgedAt: { ...urgency.acknowledgedAt, [senderId]: sentAt },
+            },
+          }
+        : message;
+    },
+  },
+
+  withdraw_urgency: {
+    isOverwriting: false,
+    getUserAction: () => 'withdraw_urgency',
+    canApply: (message, { senderId }) =>
+      message.senderId === senderId && isUrgent(message),
+    findDropReason: () => null,
+    reduceMessage: message =>
+      message.urgency
+        ? { ...message, urgency: { ...message.urgency, isWithdrawn: true } }
+        : message,
+  },
+
+  restrict_urgency: {
+    isOverwriting: true,
+    isManagerOnly: true,
+    getUserAction: () => 'restrict_urgency',
+    getSubjectMessageId: () => null,
+    findDropReason: (
+      { chatSettings },
+      conversationId,
+      { isUrgencyRestricted },
+    ) =>
+      chatSettings.getSettings(conversationId).isUrgencyRestricted ===
+      isUrgencyRestricted
+        ? null
+        : 'not_allowed',
+    applyAction(
+      { chatSettings, timelines },
+      { conversationId, senderId, sentAt },
+      { isUrgencyRestricted },
+    ) {
+      chatSettings.updateSettings(conversationId, { isUrgencyRestricted });
+      timelines.appendNotice(getMainTimeline(conversationId), sentAt, {
+        kind: 'urgency_restriction_changed',
+        actorId: senderId,
+        isUrgencyRestricted,
+      });
+    },
+  },
+};

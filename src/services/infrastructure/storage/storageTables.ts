@@ -1,0 +1,26 @@
+import { defineTable } from './tableDefinition';
+
+/** The storage layer's own records. */
+export const storageTables = {
+  /** The version at which each table's records were written. A table without an entry is new. */
+  tableVersions: defineTable<Readonly<Record<string, number>>>({
+    name: 'tableVersions',
+    version: 1,
+    scope: 'device',
+    defaultValue: {},
+  }),
+  /** For each migration that has started, the number of its committed steps. */
+  migrationCursors: defineTable<Readonly<Record<string, number>>>({
+    name: 'migrationCursors',
+    version: 1,
+    scope: 'device',
+    defaultValue: {},
+  }),
+  /** The stores whose files still contain deleted values. */
+  uncompactedStoreIds: defineTable<readonly string[]>({
+    name: 'uncompactedStoreIds',
+    version: 1,
+    scope: 'device',
+    defaultValue: [],
+  }),
+};

@@ -1,0 +1,26 @@
+import type { Partitioning } from '../../infrastructure/storage/tableDefinition';
+
+/** Part of the storage format. */
+const SEGMENT_RECORD_COUNT = 256;
+
+/** For records without user text or keys, whose id starts with a conversation id. */
+export const INDEX_BY_CONVERSATION: Partitioning = {
+  family: 'index',
+  getPartitionKey: id => id.split(/[/_]/, 1).join(),
+};
+
+/** For ids that end with `/<index>`. Consecutive records share a store, and a long sequence is spread over all. */
+export const CONTENT_BY_SEGMENT: Partitioning = {
+  family: 'content',
+  getPartitionKey(id) {
+    const indexOffset = id.lastIndexOf('/') + 1;
+    const index = Number(id.slice(indexOffset));
+    return `${id.slice(0, indexOffset)}${Math.floor(index / SEGMENT_RECORD_COUNT)}`;
+  },
+};
+
+/** A record whose id is a timeline id shares the store of that timeline's first entries. */
+export const CONTENT_BY_ID: Partitioning = {
+  family: 'content',
+  getPartitionKey: id => `${id}/0`,
+};

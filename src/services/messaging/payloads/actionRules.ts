@@ -1,0 +1,29 @@
+import { isLocallyDeleted } from '../model/messageContent';
+import type { DropReason, MessageEntry } from '../model/types';
+import type { Actor } from './payloadDefinition';
+
+/** Among one sender's values, the highest `order` wins, whatever their order in the log. */
+export function isNewerAction(
+  { order }: Pick<Actor, 'order'>,
+  previous: { readonly order: number } | undefined,
+): boolean {
+  return !previous || order > previous.order;
+}
+
+/**
+ * The drop reason of an action that needs its `target`, which `findReason` gives while the target exists.
+ * `isRemoval`: the deletion of the target also achieves what the action asks for.
+ */
+export function findTargetDropReason(
+  target: MessageEntry | undefined,
+  findReason: (target: MessageEntry) => DropReason | null,
+  { isRemoval = false } = {},
+): DropReason | null {
+  if (target && target.content.kind !== 'deleted') {
+    return findReason(target);
+  }
+  // Other devices apply an action on a message that only this device has deleted.
+  return isRemoval || (target && isLocallyDeleted(target.content))
+    ? null
+    : 'message_deleted';
+}

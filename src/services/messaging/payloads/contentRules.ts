@@ -1,0 +1,195 @@
+import {
+  type Attachment,
+  type ContentDraft,
+  MAX_QUOTE_SNIPPET_LENGTH,
+  PAYLOAD_KINDS,
+  truncateCodePoints,
+} from '@wardline/protocol';
+import {
+  createEnvelopedEntry,
+  createMessageEntry,
+  getLatestRevision,
+  isLocallyDeleted,
+} from '../model/messageContent';
+import type {
+  DeletionReason,
+  MessageContent,
+  MessageEntry,
+  PayloadOrigin,
+  SummaryContent,
+  SummaryTypes,
+} from '../model/types';
+import type {
+  ContentKind,
+  ContentWithoutAttachments,
+  IncomingContent,
+  MediaType,
+  PayloadDefinitions,
+} from './payloadDefinition';
+
+/** A `ContentDefinition` for a caller that has a value of the same kind, which TypeScript cannot express. */
+interface AnyContentDefinition<Services> {
+  createContent(payload: ContentDraft, messageId: string): MessageContent;
+  getPrimaryText(content: MessageContent): string;
+  getSearchText(content: MessageContent): string;
+  summarizeContent(message: MessageEntry): SummaryContent;
+  readonly attachments: {
+    readonly field: string;
+    readonly mediaType: MediaType<Services>;
+  } | null;
+  readonly correctableField: string | null;
+  readonly retention: 'independent' | 'thread_context';
+  getResendContent(
+    services: Services,
+    message: MessageEntry,
+  ): ContentWithoutAttachments | null;
+  getThreadId?(content: MessageContent): string;
+}
+
+interface Kinded {
+  readonly kind: string;
+}
+
+/** What can be asked about content of any kind. A placeholder or tombstone has no text and no attachments. */
+export function createContentRules<Services>(
+  definitions: PayloadDefinitions<Services>,
+  getServices: () => Services,
+) {
+  const getDefinition = (kind: ContentKind): AnyContentDefinition<Services> =>
+    definitions[kind];
+  const findDefinition = ({ kind }: Kinded) =>
+    PAYLOAD_KINDS.get(kind)?.category === 'content'
+      ? getDefinition(kind as ContentKind)
+      : undefined;
+
+  /** Null when the message has no readable content. */
+  const getPrimaryText = (content: MessageContent): string | null =>
+    findDefinition(content)?.getPrimaryText(content) ?? null;
+
+  function getCorrectableText(content: Kinded): string | null {
+    const field = findDefinition(content)?.correctableField;
+    return field ? (Reflect.get(content, field) as string) : null;
+  }
+
+  /** The thread that `content` starts. */
+  const getThreadId = (content: MessageContent): string | undefined =>
+    content.kind === 'deleted'
+      ? content.caseId
+      : findDefinition(content)?.getThreadId?.(content);
+
+  /** Null when this device does not have the revision. */
+  function getRevisionText(
+    message: MessageEntry,
+    revision: number,
+  ): string | null {
+    return revision === getLatestRevision(message)
+      ? getPrimaryText(message.content)
+      : (message.edit?.earlierRevisions[revision]?.text ?? null);
+  }
+
+  return {
+    getPrimaryText,
+    getCorrectableText,
+    getRevisionText,
+
+    /** Excludes earlier revisions, so that a result never shows text that has been corrected. */
+    getSearchText: (content: MessageContent): string =>
+      findDefinition(content)?.getSearchText(content) ?? '',
+
+    /** The thread that `message` starts or is in. */
+    getOwningThreadId: ({ caseId, content }: MessageEntry): string | null =>
+      caseId ?? getThreadId(content) ?? null,
+
+    isThreadContext: (content: MessageContent) =>
+      findDefinition(content)?.retention === 'thread_context',
+
+    summarizeContent: (message: MessageEntry) =>
+      findDefinition(message.content)?.summarizeContent(message) ??
+      (message.content as SummaryTypes['placeholder']),
+
+    getResendContent: (message: MessageEntry) =>
+      findDefinition(message.content)?.getResendContent(
+        getServices(),
+        message,
+      ) ?? null,
+
+    /** Of a payload or stored content. A null element was deleted from this device. */
+    listAttachments(value: Kinded): readonly (Attachment | null)[] {
+      const field = findDefinition(value)?.attachments?.field;
+      return field ? (Reflect.get(value, field) as (Attachment | null)[]) : [];
+    },
+
+    replaceAttachments<Value extends Kinded>(
+      value: Value,
+      attachments: readonly (Attachment | null)[],
+    ): Value {
+      const field = findDefinition(value)?.attachments?.field;
+      return field ? { ...value, [field]: attachments } : value;
+    },
+
+    hasMediaType: (value: Kinded, mediaType: MediaType<never>) =>
+      findDefinition(value)?.attachments?.mediaType === mediaType,
+
+    /** Resolves to null when `plaintext` is not a valid attachment of `content`. */
+    renderThumbnail: async (content: Kinded, plaintext: Uint8Array) =>
+      findDefinition(content)?.attachments?.mediaType.renderThumbnail(
+        getServices(),
+        plaintext,
+      ) ?? null,
+
+    replaceCorrectableText<Value extends Kinded>(
+      content: Value,
+      text: string,
+    ): Value {
+      const field = findDefinition(content)?.correctableField;
+      return field ? { ...content, [field]: text } : content;
+    },
+
+    createEntry(
+      origin: PayloadOrigin,
+      payload: ContentDraft | IncomingContent,
+    ): MessageEntry {
+      const content =
+        payload.kind === 'unsupported'
+          ? { kind: payload.kind, json: payload.json }
+          : getDefinition(payload.kind).createContent(
+              payload,
+              origin.messageId,
+            );
+      return createEnvelopedEntry(origin, content, payload);
+    },
+
+    createTombstone(
+      message: MessageEntry,
+      reason: DeletionReason,
+    ): MessageEntry {
+      const { content, caseId, edit, expiryDays = 0 } = message;
+      const threadId = getThreadId(content);
+      const tombstone = createMessageEntry(message, {
+        kind: 'deleted',
+        reason,
+        ...(threadId && { caseId: threadId }),
+      });
+      return {
+        ...tombstone,
+        caseId,
+        ...(isLocallyDeleted(tombstone.content) &&
+          getCorrectableText(content) !== null && {
+            erasedText: {
+              revisionCount: getLatestRevision(message) + 1,
+              order: edit?.order ?? -1,
+              expiryDays,
+            },
+          }),
+      };
+    },
+
+    /** The payload's `quote.snippet`, as 1.0.0 computes it. It can end inside a number, so it is verified and never shown. */
+    getQuoteSnippet(original: MessageEntry, revision: number): string | null {
+      const text = getRevisionText(original, revision);
+      return text !== null
+        ? truncateCodePoints(text.trim(), MAX_QUOTE_SNIPPET_LENGTH).trim()
+        : null;
+    },
+  };
+}

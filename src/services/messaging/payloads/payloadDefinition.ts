@@ -1,0 +1,215 @@
+import type {
+  Attachment,
+  ChatAction,
+  ContentDraft,
+  ContentPayload,
+  DraftEnvelope,
+  DraftOf,
+  Envelope,
+  MessageAction,
+  Payload,
+  PayloadOf,
+} from '@wardline/protocol';
+import type {
+  AuthorizedOrigin,
+  ContentTypes,
+  DeletionReason,
+  DroppedAction,
+  DropReason,
+  MessageContent,
+  MessageEntry,
+  MessageOf,
+  SummaryTypes,
+} from '../model/types';
+
+export type ContentKind = ContentPayload['kind'];
+
+type FieldOfType<Value, Field> = {
+  [Name in keyof Value]-?: NonNullable<Value[Name]> extends Field
+    ? Name
+    : never;
+}[keyof Value];
+
+type AttachmentField<Draft> = FieldOfType<
+  Draft,
+  Attachment | readonly Attachment[]
+>;
+
+type WithoutEnvelope<Draft> = Draft extends unknown
+  ? Omit<Draft, keyof DraftEnvelope>
+  : never;
+type WithoutAttachments<Draft> = Draft extends unknown
+  ? Omit<Draft, AttachmentField<Draft>>
+  : never;
+
+export type OutgoingContent = WithoutEnvelope<ContentDraft>;
+export type ContentWithoutAttachments = WithoutAttachments<OutgoingContent>;
+
+/** A media type. Its files take the same path as every other's: storage, upload, download and deletion. */
+export interface MediaType<Services = unknown> {
+  /** Validates a received file. Resolves to null when `plaintext` is not a valid file of this type. */
+  renderThumbnail: (
+    services: Services,
+    plaintext: Uint8Array,
+  ) => Promise<Uint8Array | null>;
+}
+
+/** Adds the fields that a draft lacks, from the conversation's state at send time. */
+type CompleteDraft<Kind, Services, Input> = (
+  services: Services,
+  conversationId: string,
+  draft: Input,
+) => PayloadOf<Kind>;
+
+/** `Services` names what the definition's functions need from the session. */
+export interface ContentDefinition<
+  Kind extends ContentKind,
+  Services = unknown,
+> {
+  createContent(payload: DraftOf<Kind>, messageId: string): ContentTypes[Kind];
+  /** What quotes, pins and Copy use. */
+  getPrimaryText(content: ContentTypes[Kind]): string;
+  getSearchText(content: ContentTypes[Kind]): string;
+  summarizeContent(message: MessageOf<Kind>): SummaryTypes[Kind];
+  /** A kind whose schema has attachments must name their list. */
+  readonly attachments: [AttachmentField<DraftOf<Kind>>] extends [never]
+    ? null
+    : {
+        readonly field: FieldOfType<DraftOf<Kind>, readonly Attachment[]> &
+          keyof ContentTypes[Kind];
+        readonly mediaType: MediaType<Services>;
+      };
+  /** The field that `edit` replaces. Null when the kind cannot be corrected. */
+  readonly correctableField: Exclude<
+    FieldOfType<ContentTypes[Kind], string>,
+    'kind'
+  > | null;
+  /** `thread_context` is kept past its `expiryDays` while its thread has unread messages. */
+  readonly retention: 'independent' | 'thread_context';
+  /** The copy to send when `message` cannot be delivered. Null when it must not be sent again. */
+  getResendContent: (
+    services: Services,
+    message: MessageOf<Kind>,
+  ) => ContentWithoutAttachments | null;
+  /** For a kind that starts a thread. */
+  getThreadId?(content: ContentTypes[Kind]): string;
+  completeDraft?: CompleteDraft<Kind, Services, PayloadOf<Kind>>;
+}
+
+type ActionDefinition<Kind, Services> = {
+  /** Whether a later action of this kind, on the same subject, replaces its effect. */
+  readonly isOverwriting: boolean;
+  /** The name under which the user is told that it was dropped. Null when the user did not ask for it. */
+  getUserAction(action: DraftOf<Kind>): DroppedAction | null;
+} & (DraftOf<Kind> extends PayloadOf<Kind>
+  ? { completeDraft?: CompleteDraft<Kind, Services, DraftOf<Kind>> }
+  : { completeDraft: CompleteDraft<Kind, Services, DraftOf<Kind>> });
+
+export type Actor = Pick<
+  AuthorizedOrigin,
+  'senderId' | 'sentAt' | 'order' | 'isGroupAdmin'
+>;
+
+export type MessageActionDefinition<
+  Kind,
+  Services = unknown,
+> = ActionDefinition<Kind, Services> & {
+  /** Every receiving device checks it, and the menus offer nothing else. */
+  canApply(
+    message: MessageEntry,
+    actor: Pick<Actor, 'senderId' | 'isGroupAdmin'>,
+    contentRules: ContentCapabilities,
+  ): boolean;
+  /** Pure and idempotent. Returns `message` itself when `action` is invalid or superseded. */
+  reduceMessage(
+    message: MessageEntry,
+    action: DraftOf<Kind>,
+    actor: Actor,
+    contentRules: ContentCapabilities,
+  ): MessageEntry;
+  /** Why `target` lacks the effect of the user's applied `action`. Null when it has the effect. */
+  findDropReason(
+    target: MessageEntry | undefined,
+    action: DraftOf<Kind>,
+    actor: Pick<Actor, 'senderId' | 'isGroupAdmin'>,
+  ): DropReason | null;
+  /** Translates what a received action says about `target` to this device's copy of it. */
+  localizeAction?: (
+    services: Services,
+    target: MessageEntry,
+    action: PayloadOf<Kind>,
+  ) => DraftOf<Kind>;
+};
+
+export type ChatActionDefinition<Kind, Services = unknown> = ActionDefinition<
+  Kind,
+  Services
+> & {
+  /** The action is ignored from anyone but a manager, and from the blocked peer of a direct conversation. */
+  readonly isManagerOnly: boolean;
+  /** The message that must be in the log before `action`. */
+  getSubjectMessageId(action: DraftOf<Kind>): string | null;
+  applyAction: (
+    services: Services,
+    origin: AuthorizedOrigin,
+    action: PayloadOf<Kind>,
+  ) => void;
+  /** Called instead of `applyAction` when the sender is a blocked peer. */
+  recordBlockedAction?: (
+    services: Services,
+    origin: AuthorizedOrigin,
+    action: PayloadOf<Kind>,
+  ) => void;
+  /** Why the conversation lacks the effect of the user's applied `action`. Null when it has the effect. */
+  findDropReason: (
+    services: Services,
+    conversationId: string,
+    action: DraftOf<Kind>,
+  ) => DropReason | null;
+};
+
+/** What a reducer can ask about content of any kind. */
+export interface ContentCapabilities {
+  /** Null when the content cannot be corrected. */
+  getCorrectableText(content: MessageContent): string | null;
+  replaceCorrectableText(content: MessageContent, text: string): MessageContent;
+  /** Keeps no text or attachment. */
+  createTombstone(message: MessageEntry, reason: DeletionReason): MessageEntry;
+}
+
+/** A feature's rules for envelope fields. They apply to content of every kind, unsupported kinds included. */
+export interface EnvelopeRule<Services = unknown> {
+  /** Returns `payload` without what its sender may not claim. */
+  admitContent: (
+    services: Services,
+    origin: AuthorizedOrigin,
+    payload: IncomingContent,
+  ) => IncomingContent;
+  /** The envelope fields to add at send time. */
+  completeEnvelope?: (
+    services: Services,
+    conversationId: string,
+    draft: ContentDraft,
+  ) => Envelope;
+}
+
+export type IncomingContent =
+  ContentPayload | (ContentTypes['unsupported'] & Envelope);
+
+/** One definition for each kind in the protocol, so that an omission is a compile error. */
+export type PayloadDefinitions<Services = unknown> = {
+  readonly [Kind in ContentKind]: ContentDefinition<Kind, Services>;
+} & {
+  readonly [Kind in MessageAction['kind']]: MessageActionDefinition<
+    Kind,
+    Services
+  >;
+} & {
+  readonly [Kind in ChatAction['kind']]: ChatActionDefinition<Kind, Services>;
+};
+
+/** The definitions of one feature. */
+export type DefinitionsOf<
+  Kind extends Payload['kind'],
+  Services = unknown,
+> = Pick<PayloadDefinitions<Services>, Kind>;

@@ -1,0 +1,162 @@
+import {
+  type ChatAction,
+  type ChatActionDraft,
+  type ContentDraft,
+  type ContentPayload,
+  type Envelope,
+  isContentPayload,
+  isMessageAction,
+  type MessageAction,
+  type MessageActionDraft,
+  type Payload,
+  type PayloadDraft,
+} from '@wardline/protocol';
+import type { AuthorizedOrigin, MessageEntry } from '../model/types';
+import { createContentRules } from './contentRules';
+import type {
+  Actor,
+  ChatActionDefinition,
+  EnvelopeRule,
+  IncomingContent,
+  MessageActionDefinition,
+  PayloadDefinitions,
+} from './payloadDefinition';
+
+type ActionDraft = MessageActionDraft | ChatActionDraft;
+type ActorRights = Pick<Actor, 'senderId' | 'isGroupAdmin'>;
+
+/**
+ * The message core's only knowledge of payload kinds. `getServices` supplies what the definitions need, which
+ * includes features that the core cannot name.
+ */
+export function createPayloadRegistry<Services>(
+  definitions: PayloadDefinitions<Services>,
+  envelopeRules: readonly EnvelopeRule<Services>[],
+  getServices: () => Services,
+) {
+  const contentRules = createContentRules(definitions, getServices);
+  // Each result is only called with a payload of the same `kind`.
+  const getMessageAction = (kind: MessageAction['kind']) =>
+    definitions[kind] as MessageActionDefinition<
+      MessageAction['kind'],
+      Services
+    >;
+  const getChatAction = (kind: ChatAction['kind']) =>
+    definitions[kind] as ChatActionDefinition<ChatAction['kind'], Services>;
+
+  const canApplyAction = (
+    message: MessageEntry,
+    kind: MessageAction['kind'],
+    actor: ActorRights,
+  ) => getMessageAction(kind).canApply(message, actor, contentRules);
+
+  /** The message that `draft` acts on. */
+  function getSubjectMessageId(draft: PayloadDraft): string | null {
+    if (isContentPayload(draft)) {
+      return null;
+    }
+    return isMessageAction(draft)
+      ? draft.targetMessageId
+      : getChatAction(draft.kind).getSubjectMessageId(draft);
+  }
+
+  return {
+    ...contentRules,
+    canApplyAction,
+
+    /** A pure reducer. Returns `message` itself when the action is not allowed, invalid or superseded. */
+    applyMessageAction: (
+      message: MessageEntry,
+      action: MessageActionDraft,
+      actor: Actor,
+    ): MessageEntry =>
+      canApplyAction(message, action.kind, actor)
+        ? getMessageAction(action.kind).reduceMessage(
+            message,
+            action,
+            actor,
+            contentRules,
+          )
+        : message,
+
+    localizeAction: (
+      target: MessageEntry,
+      action: MessageAction,
+    ): MessageActionDraft =>
+      getMessageAction(action.kind).localizeAction?.(
+        getServices(),
+        target,
+        action,
+      ) ?? action,
+
+    applyChatAction(
+      origin: AuthorizedOrigin,
+      action: ChatAction,
+      isFromBlockedPeer: boolean,
+    ): void {
+      const { isManagerOnly, applyAction, recordBlockedAction } = getChatAction(
+        action.kind,
+      );
+      if (isManagerOnly && isFromBlockedPeer) {
+        recordBlockedAction?.(getServices(), origin, action);
+      } else if (!isManagerOnly || origin.isManager) {
+        applyAction(getServices(), origin, action);
+      }
+    },
+
+    admitContent: (origin: AuthorizedOrigin, payload: IncomingContent) =>
+      envelopeRules.reduce(
+        (admitted, rule) => rule.admitContent(getServices(), origin, admitted),
+        payload,
+      ),
+
+    completeEnvelope: (conversationId: string, draft: ContentDraft): Envelope =>
+      Object.assign(
+        {},
+        ...envelopeRules.map(rule =>
+          rule.completeEnvelope?.(getServices(), conversationId, draft),
+        ),
+      ),
+
+    /** Adds the fields that are particular to the kind. Without `completeDraft`, a draft is a valid payload. */
+    completeDraft(
+      conversationId: string,
+      draft: ContentPayload | ActionDraft,
+    ): Payload {
+      const { completeDraft } = definitions[draft.kind];
+      return (
+        completeDraft?.(getServices(), conversationId, draft as never) ??
+        (draft as Payload)
+      );
+    },
+
+    getSubjectMessageId,
+
+    /** Names the value that `draft` overwrites. Null when it overwrites none. */
+    getValueKey: (draft: PayloadDraft) =>
+      !isContentPayload(draft) && definitions[draft.kind].isOverwriting
+        ? `${draft.kind}/${getSubjectMessageId(draft) ?? ''}`
+        : null,
+
+    getUserAction: (draft: ActionDraft) =>
+      isMessageAction(draft)
+        ? getMessageAction(draft.kind).getUserAction(draft)
+        : getChatAction(draft.kind).getUserAction(draft),
+
+    findDropReason: (
+      conversationId: string,
+      draft: ActionDraft,
+      subject: MessageEntry | undefined,
+      actor: ActorRights,
+    ) =>
+      isMessageAction(draft)
+        ? getMessageAction(draft.kind).findDropReason(subject, draft, actor)
+        : getChatAction(draft.kind).findDropReason(
+            getServices(),
+            conversationId,
+            draft,
+          ),
+  };
+}
+
+export type PayloadRegistry = ReturnType<typeof createPayloadRegistry>;

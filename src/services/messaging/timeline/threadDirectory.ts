@@ -1,0 +1,30 @@
+import type { NoticeEntry, TimelineRef } from '../model/types';
+
+/** A thread's timeline. `caseId` is the stored and wire name of its id. */
+export interface ThreadRef extends TimelineRef {
+  readonly caseId: string;
+}
+
+/** What names a thread outside it. The feature that owns threads adds fields by declaration merging. */
+export interface ThreadLabel {
+  /** Null when the thread's root was deleted. */
+  readonly title: string | null;
+}
+
+/** What the core needs from the feature that owns threads. */
+export interface ThreadDirectory {
+  /** Oldest first. */
+  listThreads(conversationId: string): ThreadRef[];
+  /** False until a message that starts the thread, or is in it, has been applied. */
+  hasThread(thread: ThreadRef): boolean;
+  hasReplies(thread: ThreadRef): boolean;
+  getThreadLabel(thread: ThreadRef): ThreadLabel;
+  /** The messages of an open thread do not expire. */
+  isThreadOpen(thread: ThreadRef): boolean;
+  /** The messages in the main timeline that start the thread. */
+  listRootMessageIds(thread: ThreadRef): readonly string[];
+  /** Null unless the notice stands for a thread's missing first message. */
+  findRootNotice(entry: NoticeEntry): { readonly isVisible: boolean } | null;
+  /** Fires inside the transaction that closes an open thread, after the projections. */
+  onThreadClosed(listener: (thread: ThreadRef) => void): void;
+}

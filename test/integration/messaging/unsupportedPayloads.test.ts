@@ -1,0 +1,250 @@
+import { PAYLOAD_KINDS } from '@wardline/protocol';
+import { sendPhotos, waitForPhoto } from '../../../dev/headless/photos';
+import { createGroup } from '../../../dev/headless/scenarios';
+import { createFrameInterceptor } from '../../support/frameInterceptor';
+import { setUpTestDevices } from '../../support/testDevices';
+import { reconnectDevice } from '../groups/support';
+import { dumpRecords, getUnreadCount, queueCase } from './support';
+
+const { createPair } = setUpTestDevices();
+const POLL = {
+  kind: 'poll',
+  question: 'Anticoagulate?',
+  options: ['Yes', 'No'],
+  isMultipleChoice: false,
+};
+
+/** `device` fetches what `sendPayloads` sends, as a release that does not know `kinds` would. */
+async function receiveAsEarlierRelease(
+  device,
+  conversationId,
+  kinds,
+  sendPayloads,
+) {
+  device.setOnline(false);
+  await sendPayloads();
+  const removedEntries = kinds.map(kind => [kind, PAYLOAD_KINDS.get(kind)]);
+  kinds.forEach(kind => PAYLOAD_KINDS.delete(kind));
+  try {
+    device.setOnline(true);
+    await device.syncConversation(conversationId);
+  } finally {
+    removedEntries.forEach(entry => PAYLOAD_KINDS.set(...entry));
+  }
+}
+
+/** Sends `payload` unchanged, as a later release could. */
+async function sendAsLaterRelease(device, conversationId, payload) {
+  const spy = jest
+    .spyOn(device.session.payloads, 'completeDraft')
+    .mockReturnValue(payload);
+  const messageId = device.queueText(conversationId, 'Replaced');
+  await device.syncConversation(conversationId);
+  spy.mockRestore();
+  return messageId;
+}
+
+const getReadWatermark = (device, conversationId) =>
+  device.session.ownWatermarks.getWatermarks(conversationId).read;
+
+test('an unknown kind keeps its urgency, mention and thread, is never read, and takes its own index after an update', async () => {
+  const { alice, bob, conversationId } = await createPair();
+  const caseId = queueCase(alice, conversationId, { title: 'AF' });
+  const thread = { conversationId, caseId };
+  let pollId;
+  await receiveAsEarlierRelease(
+    bob,
+    conversationId,
+    ['poll', 'vote'],
+    async () => {
+      const { composer } = alice.session;
+      pollId = composer.sendContent(thread, POLL, {
+        isUrgent: true,
+        mentionedUserIds: [bob.userId],
+      });
+      const targetMessageId = pollId;
+      composer.sendAction(conversationId, {
+        kind: 'vote',
+        targetMessageId,
+        optionIndexes: [1],
+        profession: 'doctor',
+      });
+      composer.sendAction(conversationId, {
+        kind: 'reaction',
+        targetMessageId,
+        emoji: '👍',
+        revision: 0,
+      });
+      composer.sendText(thread, 'Later reply');
+      await alice.syncConversation(conversationId);
+    },
+  );
+
+  expect(bob.listTexts(conversationId, caseId)).toEqual([
+    '[unsupported]',
+    'Later reply',
+  ]);
+  expect(bob.session.chatList.getChatSummary(conversationId)).toMatchObject({
+    unreadCount: 3,
+    mentionCount: 1,
+  });
+  const [placeholder] = bob.session.urgency.listUnacknowledged();
+  const { sequence } = placeholder.position;
+  bob.session.urgency.acknowledgeMessage(placeholder);
+  expect(bob.session.outbox.listItems(conversationId)).toEqual([]);
+  bob.readTimeline(conversationId);
+  bob.readTimeline(conversationId, caseId);
+  expect(getReadWatermark(bob, conversationId).excludedRanges).toEqual([
+    [sequence, sequence + 2],
+  ]);
+
+  await bob.restartApp();
+  expect(bob.listMessages(conversationId, caseId)).toMatchObject([
+    {
+      messageId: pollId,
+      content: POLL,
+      votes: { [alice.userId]: { optionIndexes: [1] } },
+      reactions: { [alice.userId]: { emoji: '👍' } },
+    },
+    { content: { text: 'Later reply' } },
+  ]);
+  expect(bob.session.cases.getCase(thread).replyCount).toBe(2);
+  expect(getUnreadCount(bob, conversationId)).toBe(1);
+  expect(bob.session.urgency.listUnacknowledged()).toMatchObject([
+    { messageId: pollId },
+  ]);
+  bob.readTimeline(conversationId, caseId);
+  expect(getReadWatermark(bob, conversationId).excludedRanges).toEqual([]);
+  expect(bob.session.deferredPayloads.listPayloads(conversationId)).toEqual([]);
+});
+
+test('an unknown action adds no bubble, marks its target, and is applied after an update', async () => {
+  const { alice, bob, conversationId } = await createPair();
+  const { messageId } = await alice.sendText(conversationId, '50 mg');
+  await bob.waitForMessage(conversationId, messageId);
+  bob.readTimeline(conversationId);
+  await receiveAsEarlierRelease(bob, conversationId, ['edit', 'pin'], () => {
+    alice.session.composer.sendAction(conversationId, {
+      kind: 'edit',
+      targetMessageId: messageId,
+      text: '5 mg',
+    });
+    alice.session.composer.sendAction(conversationId, {
+      kind: 'pin',
+      messageId,
+      isPinned: true,
+    });
+    return alice.syncConversation(conversationId);
+  });
+  expect(bob.listMessages(conversationId)).toMatchObject([
+    { content: { text: '50 mg' }, hasUnsupportedAction: true },
+  ]);
+  expect(getUnreadCount(bob, conversationId)).toBe(0);
+
+  await bob.restartApp();
+  const [message] = bob.listMessages(conversationId);
+  expect([message.content.text, message.hasUnsupportedAction]).toEqual([
+    '5 mg',
+    undefined,
+  ]);
+  expect(getUnreadCount(bob, conversationId)).toBe(1);
+  expect(
+    bob.session.chatSettings.getSettings(conversationId).pinnedMessageIds,
+  ).toEqual([messageId]);
+});
+
+test('a replay uses the role that the sender had in the log', async () => {
+  const { alice, bob } = await createPair();
+  const groupId = await createGroup(alice, 'Ward 7', [bob]);
+  await receiveAsEarlierRelease(alice, groupId, ['set_expiry'], () => {
+    bob.session.composer.sendAction(groupId, {
+      kind: 'set_expiry',
+      expiryDays: 1,
+    });
+    return bob.syncConversation(groupId);
+  });
+  await alice.session.groups.promoteMember(groupId, bob.userId);
+  await alice.restartApp();
+  expect(alice.session.deferredPayloads.listPayloads(groupId)).toEqual([]);
+  expect(alice.session.chatSettings.getSettings(groupId).expiryDays).toBeNull();
+});
+
+test('a replayed setting does not replace a later one', async () => {
+  const { alice, bob, conversationId } = await createPair();
+  const setExpiry = expiryDays => {
+    alice.session.composer.sendAction(conversationId, {
+      kind: 'set_expiry',
+      expiryDays,
+    });
+    return alice.syncConversation(conversationId);
+  };
+  await receiveAsEarlierRelease(bob, conversationId, ['set_expiry'], () =>
+    setExpiry(1),
+  );
+  await receiveAsEarlierRelease(bob, conversationId, [], () => setExpiry(30));
+  await bob.restartApp();
+  expect(bob.session.chatSettings.getSettings(conversationId).expiryDays).toBe(
+    30,
+  );
+});
+
+test('a replayed photo is downloaded and enters the vault', async () => {
+  const { alice, bob, conversationId } = await createPair();
+  let photoRef;
+  await receiveAsEarlierRelease(bob, conversationId, ['photo'], async () => {
+    photoRef = await sendPhotos(alice, conversationId);
+  });
+  await bob.restartApp();
+  await waitForPhoto(bob, photoRef);
+  expect(bob.session.media.vault.getPhotoCount(conversationId)).toBe(1);
+});
+
+test('an unknown expiryDays is unsupported, stays so across a restart, and is erased with the actions on it', async () => {
+  const { alice, bob, conversationId } = await createPair();
+  const targetMessageId = await sendAsLaterRelease(alice, conversationId, {
+    kind: 'text',
+    text: 'Okafor: 50 mg',
+    expiryDays: 14,
+  });
+  await sendAsLaterRelease(alice, conversationId, {
+    kind: 'annotate',
+    targetMessageId,
+    text: 'Okafor: note',
+  });
+  await bob.syncConversation(conversationId);
+  await bob.restartApp();
+  expect(bob.listMessages(conversationId)).toMatchObject([
+    { content: { kind: 'unsupported' }, expiryDays: 30 },
+  ]);
+
+  await sendAsLaterRelease(alice, conversationId, {
+    kind: 'delete',
+    targetMessageId,
+  });
+  await bob.syncConversation(conversationId);
+  expect(await dumpRecords(bob)).not.toContain('Okafor:');
+});
+
+test('a log that stopped at an unknown control event resumes once the event is known', async () => {
+  const interceptor = createFrameInterceptor();
+  const { alice, bob } = await createPair(
+    {},
+    { overridePlatform: interceptor.overridePlatform },
+  );
+  const groupId = await createGroup(alice, 'Ward 7', [bob]);
+  interceptor.mapServerFrame = frame =>
+    JSON.parse(
+      JSON.stringify(frame).replaceAll('promote_member', 'future_action'),
+    );
+  await alice.session.groups.promoteMember(groupId, bob.userId);
+  await alice.sendText(groupId, 'After the event');
+  await reconnectDevice(bob);
+  expect(bob.session.composer.getSendRestriction(groupId)).toBe(
+    'unsupported_event',
+  );
+
+  interceptor.mapServerFrame = frame => frame;
+  await bob.restartApp();
+  await bob.waitUntil(({ composer }) => !composer.getSendRestriction(groupId));
+  expect(bob.listTexts(groupId)).toEqual(['After the event']);
+});
