@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import type { ServerContext } from '../../server/src/context';
+import type { ServerContext } from '../../server/src/context/serverContext';
 import type { FakePushSender } from './fakePushSender';
 import type { RecordingCodeDelivery } from './recordingCodeDelivery';
 

@@ -3,7 +3,7 @@ import type {
   CodeDelivery,
   CodeMessage,
 } from '../../server/src/codeDelivery/codeDelivery';
-import type { ServerClock } from '../../server/src/context';
+import type { ServerClock } from '../../server/src/runtime/clock';
 
 const WAIT_TIMEOUT_MS = 60_000;
 

@@ -2,12 +2,12 @@ import { resolve } from 'node:path';
 import type { Logger } from 'pino';
 import type { CodeDelivery } from '../../server/src/codeDelivery/codeDelivery';
 import { DEFAULT_LIMITS, type Limits } from '../../server/src/config/limits';
-import { systemClock, type ServerClock } from '../../server/src/context';
-import { createLogger } from '../../server/src/logger';
+import { type ServerClock, systemClock } from '../../server/src/runtime/clock';
+import { createLogger } from '../../server/src/runtime/logger';
 import {
-  startServer,
   type RunningServer,
   type ServerOptions,
+  startServer,
 } from '../../server/src/startServer';
 import { allowLoopbackOrigins, registerDevRoutes } from './devRoutes';
 import { createFakePushSender, type FakePushSender } from './fakePushSender';

@@ -1,5 +1,5 @@
 import { sql, type Kysely } from 'kysely';
-import { toCanonicalPhone } from '../src/auth/canonicalPhone';
+import { toCanonicalPhone } from '../src/users/canonicalPhone';
 
 /** A row keeps its spelling when another row already has the canonical one. */
 export async function up(database: Kysely<unknown>): Promise<void> {

@@ -1,13 +1,14 @@
 import { parseArgs } from 'node:util';
 import { createGatewayCodeDelivery } from './codeDelivery/gatewayCodeDelivery';
 import { parseEnvironment } from './config/parseEnvironment';
-import { createServerContext, systemClock } from './context';
-import { createAccountRelay } from './conversations/accountRelay';
+import { createServerContext } from './context/serverContext';
 import { assertDatabaseUsable } from './database/connection';
-import { migrateDatabase } from './database/migrateDatabase';
-import { createLogger } from './logger';
-import { COMMANDS, type Command } from './operator/commands';
+import { migrateDatabase } from './migrateDatabase';
+import { type Command, COMMANDS } from './operator/commands';
 import { UsageError } from './operator/parseTarget';
+import { createAccountRelay } from './relay/createAccountRelay';
+import { systemClock } from './runtime/clock';
+import { createLogger } from './runtime/logger';
 
 const EXIT_CODES = { failure: 1, usage: 2 };
 const SUMMARY_COLUMN = 25;

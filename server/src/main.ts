@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@wardline/protocol';
 import { createGatewayCodeDelivery } from './codeDelivery/gatewayCodeDelivery';
 import { parseEnvironment } from './config/parseEnvironment';
-import { systemClock } from './context';
-import { createLogger } from './logger';
 import { closeUnresponsiveConnections } from './monitoring/closeUnresponsiveConnections';
+import { systemClock } from './runtime/clock';
+import { createLogger } from './runtime/logger';
 import { startServer } from './startServer';
 
 const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;

@@ -1,16 +1,14 @@
 import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
-import type { AccountContext } from './accounts/accountContext';
 import { registerAccountRoutes } from './accounts/accountRoutes';
 import { registerAuthRoutes } from './auth/authRoutes';
 import type { CodeDelivery } from './codeDelivery/codeDelivery';
 import type { ServerConfig } from './config/serverConfig';
 import { registerContactRoutes } from './contacts/contactRoutes';
-import { createServerContext, type ServerClock } from './context';
-import { createRelay, type Relay } from './conversations/createRelay';
+import type { AccountContext } from './context/accountContext';
+import { createServerContext } from './context/serverContext';
 import { assertNotificationsArrive } from './database/assertNotificationsArrive';
 import { assertDatabaseUsable, closePool } from './database/connection';
-import { migrateDatabase } from './database/migrateDatabase';
 import { registerDirectoryRoutes } from './directory/directoryRoutes';
 import { closeApp } from './http/closeApp';
 import { createApp } from './http/createApp';
@@ -18,10 +16,13 @@ import { listenOnPort } from './http/listenOnPort';
 import { registerInviteRoutes } from './invites/inviteRoutes';
 import { startJobRunner } from './jobs/startJobRunner';
 import { prepareMediaDirectory } from './media/mediaFiles';
+import { migrateDatabase } from './migrateDatabase';
 import { registerProbeRoutes } from './monitoring/probeRoutes';
 import { startMetricsServer } from './monitoring/startMetricsServer';
 import { registerProfileRoutes } from './profiles/profileRoutes';
 import type { PushSender } from './push/pushSender';
+import { createRelay, type Relay } from './relay/createRelay';
+import type { ServerClock } from './runtime/clock';
 
 export interface ServerOptions {
   readonly config: ServerConfig;

@@ -10,7 +10,7 @@ import {
 import { createProductionDeployment } from '../support/productionDeployment';
 import { RawConversation } from '../support/rawConversation';
 import { RawSocket } from '../support/rawSocket';
-import { expectRefusal } from './accounts/support';
+import { expectRejection } from './accounts/support';
 
 let deployment;
 let server;
@@ -68,7 +68,7 @@ test('a test code goes through each gateway and cannot register', async () => {
   const output = await runAdmin('test-sms', phone);
   const code = await deployment.waitForCode(phone);
   expect(output).toContain(code);
-  await expectRefusal(
+  await expectRejection(
     createRouteCaller(server.url)('verifyCode', { phone, code }),
     'invalid_code',
   );
@@ -122,7 +122,7 @@ test('suspend, revoke and delete close a live socket, and the first two can be r
   await runAdmin('unsuspend', phone);
 
   await expectSocketClosed(account, 'session_revoked', 'revoke', phone);
-  await expectRefusal(
+  await expectRejection(
     registerApiAccount(server, { phone }),
     'registration_blocked',
   );
@@ -141,7 +141,7 @@ test('suspend, revoke and delete close a live socket, and the first two can be r
   await expectFailure(['show', userId], 1, 'no account has this user id');
 });
 
-test('revoke-replaced revokes every earlier phone, and neither the current one nor the number', async () => {
+test('revoke-replaced revokes every earlier device, and neither the current one nor the number', async () => {
   const first = await registerApiAccount(server);
   const { phone } = first;
   const showAccount = async () => JSON.parse(await runAdmin('show', phone));
@@ -151,8 +151,8 @@ test('revoke-replaced revokes every earlier phone, and neither the current one n
   expect(await showAccount()).toMatchObject({ replacedDeviceCount: 2 });
 
   await runAdmin('revoke-replaced', phone);
-  await expectRefusal(first.callRoute('getAccount'), 'session_revoked');
-  await expectRefusal(second.callRoute('getAccount'), 'session_revoked');
+  await expectRejection(first.callRoute('getAccount'), 'session_revoked');
+  await expectRejection(second.callRoute('getAccount'), 'session_revoked');
   await current.callRoute('getAccount');
   expect(await showAccount()).toMatchObject({
     deviceRegisteredAt: expect.any(String),
@@ -229,7 +229,7 @@ describe('reapply-audit', () => {
     expect(await runAdmin('reapply-audit', 'lost.jsonl')).toContain(
       'importedCount=1 appliedCount=1',
     );
-    await expectRefusal(account.callRoute('getAccount'), 'account_suspended');
+    await expectRejection(account.callRoute('getAccount'), 'account_suspended');
   });
 
   test('does not repeat an event that the database has', async () => {

@@ -13,13 +13,13 @@ import {
 } from '../support/rawConversation';
 import { RawSocket } from '../support/rawSocket';
 import { setUpTestServer } from '../support/setUpTestServer';
+import { signSignOut } from '../support/signSignOut';
 import {
   connectSocket,
   downloadMedia,
   insertAccounts,
   uploadMedia,
 } from './relay/support';
-import { signSignOut } from '../support/signSignOut';
 
 const ROLES = [
   'anonymous',
@@ -56,20 +56,20 @@ async function createScenario(role) {
     await subject.callRoute('createInvite'),
   );
   await subject.callRoute('blockUser', blocked);
-  const chat = await RawConversation.create('group', admin, [
+  const conversation = await RawConversation.create('group', admin, [
     member,
     formerMember,
     subject,
   ]);
-  await chat.submitAction(admin, {
+  await conversation.submitAction(admin, {
     type: 'remove_members',
     userIds: [formerMember.userId],
   });
 
-  const { conversationId } = chat;
+  const { conversationId } = conversation;
   const subjectSocket = await connectSocket(server, subject);
   sockets.push(subjectSocket);
-  const { messageId } = await subjectSocket.sendMessage(chat.target);
+  const { messageId } = await subjectSocket.sendMessage(conversation.target);
   const upload = await uploadMedia(
     server,
     subject,
@@ -87,7 +87,7 @@ async function createScenario(role) {
     admin,
     subject,
     subjectSocket,
-    chat,
+    conversation,
     conversationId,
     connectionId: contacts.find(({ state }) => state === 'accepted')
       .connectionId,
@@ -112,8 +112,8 @@ const MEMBERS_PAST_AND_PRESENT = expectSignedIn(
 );
 const ADMINS = MEMBERS.with(-2, 'not_admin');
 /** Only the admin is a connection of the subject. */
-const expectConnection = (refusal, outcome = 'ok') =>
-  expectSignedIn(refusal).with(-1, outcome);
+const expectConnection = (rejection, outcome = 'ok') =>
+  expectSignedIn(rejection).with(-1, outcome);
 
 const callWithInput =
   (getInput = _scenario => ({})) =>
@@ -128,9 +128,9 @@ async function querySubject({ caller, subject }, routeName) {
 }
 
 const submitAction = getAction =>
-  callWithInput(({ caller, subject, chat, conversationId }) => ({
+  callWithInput(({ caller, subject, conversation, conversationId }) => ({
     conversationId,
-    events: [chat.signAction(caller, getAction(subject))],
+    events: [conversation.signAction(caller, getAction(subject))],
     sealedKeys: [],
   }));
 
@@ -195,7 +195,7 @@ const ROUTE_ROWS = {
     callWithInput(({ subject }) => subject.callRoute('createInvite')),
   ],
   listContacts: [SIGNED_IN, callWithInput()],
-  // A blocked user gets a connection's answers, so that the block is not revealed.
+  // A blocked user gets a connection's responses, so that the block is not revealed.
   requestConnection: [
     expectSignedIn('not_found', 'ok'),
     callWithInput(({ subject }) => subject),
@@ -289,7 +289,7 @@ const sendOverSocket = sendFrames => async scenario => {
   );
 };
 
-/** An accepted receipt has no answer, so a receipt for an unknown conversation follows it. */
+/** An accepted receipt has no response, so a receipt for an unknown conversation follows it. */
 const sendReceipt = type =>
   sendOverSocket(async (socket, { conversationId }) => {
     const unknownId = randomUUID();
@@ -315,7 +315,9 @@ const FRAME_ROWS = {
   ],
   send: [
     MEMBERS,
-    sendOverSocket((socket, { chat }) => socket.sendMessage(chat.target)),
+    sendOverSocket((socket, { conversation }) =>
+      socket.sendMessage(conversation.target),
+    ),
   ],
   ack: [MEMBERS_PAST_AND_PRESENT, sendReceipt('ack')],
   read: [MEMBERS_PAST_AND_PRESENT, sendReceipt('read')],
@@ -375,8 +377,8 @@ const CONTROL_ACTION_ROWS = {
   leave_group: [MEMBERS, uploadAction(() => ({}))],
   rotate_key: [
     MEMBERS,
-    uploadAction((_, { chat }) => ({
-      epoch: chat.target.epoch + 1,
+    uploadAction((_, { conversation }) => ({
+      epoch: conversation.target.epoch + 1,
       commitment: generateBase64(32),
       encryptedTitle: null,
       omittedUserIds: [],

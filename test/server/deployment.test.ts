@@ -38,7 +38,7 @@ async function getStatus(url) {
   return (await fetch(url)).status;
 }
 
-async function createOnlineChat(...servers) {
+async function createOnlineConversation(...servers) {
   const [alice, bob] = await Promise.all(
     servers.map(async server => {
       const account = await registerApiAccount(server);
@@ -50,7 +50,7 @@ async function createOnlineChat(...servers) {
   return {
     alice,
     bob,
-    chat: await RawConversation.create('direct', alice, [bob]),
+    conversation: await RawConversation.create('direct', alice, [bob]),
   };
 }
 
@@ -79,7 +79,7 @@ test('the build runs alone outside the checkout, registers by SMS and logs no se
   expect(stdout).not.toContain('7700900123');
 });
 
-test('processes that start together on an empty database all serve one chat', async () => {
+test('processes that start together on an empty database all serve one conversation', async () => {
   const { url } = resources.use(await createTestDatabase());
   const servers = await Promise.all(
     Array.from({ length: 4 }, () =>
@@ -89,21 +89,25 @@ test('processes that start together on an empty database all serve one chat', as
   for (const server of servers) {
     expect(await getStatus(`${server.url}/ready`)).toBe(200);
   }
-  const { alice, bob, chat } = await createOnlineChat(...servers.slice(-2));
-  const message = await alice.socket.sendMessage(chat.target);
+  const { alice, bob, conversation } = await createOnlineConversation(
+    ...servers.slice(-2),
+  );
+  const message = await alice.socket.sendMessage(conversation.target);
   expect(await bob.socket.waitForFrame('message')).toEqual(message);
 });
 
-test('SIGTERM under load confirms exactly the stored messages, and a repeated signal does not cut it short', async () => {
+test('SIGTERM under load confirms exactly the stored messages, and a repeated signal does not abort the shutdown', async () => {
   const servers = [await startServer(), await startServer()];
-  const { alice, bob, chat } = await createOnlineChat(...servers);
+  const { alice, bob, conversation } = await createOnlineConversation(
+    ...servers,
+  );
   const sentIds = [];
   const sendNext = () => {
     const messageId = randomUUID();
     sentIds.push(messageId);
     alice.socket.sendFrame({
       type: 'send',
-      ...chat.target,
+      ...conversation.target,
       messageId,
       ciphertext: 'AAAA',
     });
@@ -126,17 +130,20 @@ test('SIGTERM under load confirms exactly the stored messages, and a repeated si
   expect(confirmed.map(message => message.messageId)).toEqual(
     sentIds.slice(0, confirmed.length),
   );
-  expect((await readLog(bob.socket, chat.conversationId)).slice(2)).toEqual(
-    confirmed,
-  );
+  expect(
+    (await readLog(bob.socket, conversation.conversationId)).slice(2),
+  ).toEqual(confirmed);
 });
 
 test('metrics are served on METRICS_PORT only, and hold no id', async () => {
   const server = await startServer();
-  const { alice, bob, chat } = await createOnlineChat(server, server);
-  await alice.socket.sendMessage(chat.target);
+  const { alice, bob, conversation } = await createOnlineConversation(
+    server,
+    server,
+  );
+  await alice.socket.sendMessage(conversation.target);
   await expect(
-    alice.socket.sendMessage({ ...chat.target, epoch: 9 }),
+    alice.socket.sendMessage({ ...conversation.target, epoch: 9 }),
   ).rejects.toThrow();
   await alice.callRoute('blockUser', { userId: bob.userId });
 

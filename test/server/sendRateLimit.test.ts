@@ -12,6 +12,6 @@ test('a rate-limited outbox waits, keeps its order and fails no message', async 
 
   expect(bob.listTexts(conversationId)).toEqual(texts);
   expect(
-    getServer().relay.counters.refusalCounts.get('rate_limited'),
+    getServer().relay.counters.rejectionCounts.get('rate_limited'),
   ).toBeGreaterThan(0);
 });

@@ -6,13 +6,13 @@ import {
   createPool,
   isDatabaseUnavailable,
 } from '../../server/src/database/connection';
-import { createLogger } from '../../server/src/logger';
 import { closeUnresponsiveConnections } from '../../server/src/monitoring/closeUnresponsiveConnections';
+import { createLogger } from '../../server/src/runtime/logger';
 import { createTestDatabase } from '../support/testServer';
 
 const TIMEOUT_MS = 60_000;
 
-test('an idle connection is kept, and one that stops answering inside a transaction is replaced', async () => {
+test('an idle connection is kept, and one that stops responding inside a transaction is replaced', async () => {
   const resources = new AsyncDisposableStack();
   try {
     const databaseUrl = resources.use(await createTestDatabase()).url;

@@ -4,7 +4,7 @@ import type { AddressInfo, Server } from 'node:net';
 import { json, text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { createRecordingCodeDelivery } from '../../dev/server/recordingCodeDelivery';
-import { systemClock } from '../../server/src/context';
+import { systemClock } from '../../server/src/runtime/clock';
 
 async function listenOnLoopback(server: Server): Promise<string> {
   await once(server.listen(0, '127.0.0.1'), 'listening');

@@ -11,7 +11,7 @@ import {
   type LogEvent,
   type MemberIdentity,
 } from '@wardline/protocol';
-import { nodeVerificationCrypto } from '../../server/src/crypto';
+import { nodeVerificationCrypto } from '../../server/src/runtime/crypto';
 import type { ApiAccount } from './apiAccount';
 import type { RawSocket } from './rawSocket';
 

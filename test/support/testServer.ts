@@ -5,12 +5,12 @@ import { join } from 'node:path';
 import type { Pool } from 'pg';
 import { createDatabase, dropDatabase } from '../../dev/server/database';
 import {
-  startDevServer,
   type DevServer,
   type DevServerOptions,
+  startDevServer,
 } from '../../dev/server/startDevServer';
-import type { ServerClock } from '../../server/src/context';
-import { createLogger } from '../../server/src/logger';
+import type { ServerClock } from '../../server/src/runtime/clock';
+import { createLogger } from '../../server/src/runtime/logger';
 
 /** Lets parallel test files fit PostgreSQL's default of 100 connections. */
 const TEST_POOL_SIZE = 6;

@@ -2,34 +2,34 @@ import {
   decodeBase64,
   encodeSignOutForSigning,
   ProtocolError,
-  verifyIdentitySignature,
   type RouteInput,
+  verifyIdentitySignature,
 } from '@wardline/protocol';
+import { recordAuditEvent } from '../audit/recordAuditEvent';
+import { matchConnectionsOf } from '../connections/connectionRepository';
+import type { AccountContext } from '../context/accountContext';
+import type { UserRow } from '../database/accountTables';
+import type { DatabaseTransaction } from '../database/types';
+import { deleteInvites } from '../invites/inviteService';
+import { getDate } from '../runtime/clock';
 import {
   listRevokedTokenHashes,
   selectSessions,
   type Session,
-} from '../auth/sessions';
-import { matchConnectionsOf } from '../contacts/connectionRepository';
-import { recordAuditEvent } from '../audit/recordAuditEvent';
-import { getDate } from '../context';
-import type { UserRow } from '../database/accountTables';
-import type { DatabaseTransaction } from '../database/types';
-import { deleteInvites } from '../invites/inviteService';
-import { toDeclaredProfile } from '../profiles/userViews';
-import type { AccountContext } from './accountContext';
-import { publishUserUpdate } from './accountService';
+} from '../users/sessions';
 import {
   CLEARED_REACHABILITY,
   getUser,
   lockUsers,
   runSessionTransaction,
   updateUser,
-} from './userRepository';
+} from '../users/userRepository';
+import { toDeclaredProfile } from '../users/userViews';
+import { publishUserUpdate } from './accountService';
 
 /** Removes what the current device entered, and signals the contacts while the connections still exist. */
 async function clearDeviceData(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'relay'>,
   transaction: DatabaseTransaction,
   userId: string,
 ): Promise<void> {
@@ -60,7 +60,7 @@ async function clearDeviceData(
 }
 
 async function endActiveSession(
-  context: AccountContext,
+  context: Pick<AccountContext, 'relay'>,
   transaction: DatabaseTransaction,
   userId: string,
   state: 'replaced' | 'revoked',
@@ -79,7 +79,7 @@ async function markConnectionsUnconfirmed(
   user: UserRow,
 ): Promise<void> {
   const previousProfile = toDeclaredProfile(user);
-  // Nobody can confirm a connection whose other side is unconfirmed too.
+  // Neither user can confirm a connection whose other side is unconfirmed too.
   await transaction
     .deleteFrom('connections')
     .where(matchConnectionsOf(user.id))
@@ -115,7 +115,7 @@ async function markConnectionsUnconfirmed(
 
 /** Prepares the locked `user` for a new device, whose holder may be another person with the same number. */
 export async function replaceDevice(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'relay'>,
   transaction: DatabaseTransaction,
   user: UserRow,
 ): Promise<void> {
@@ -131,9 +131,9 @@ export async function replaceDevice(
   }
 }
 
-/** Deletes everything linked to the locked `user`. Its id remains, and so do the hashes that answer old tokens. */
+/** Deletes everything linked to the locked `user`. Its id remains, and so do the hashes that identify old tokens. */
 export async function eraseAccount(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'relay'>,
   transaction: DatabaseTransaction,
   user: UserRow,
 ): Promise<void> {
@@ -154,9 +154,9 @@ export async function eraseAccount(
   });
 }
 
-/** Replaced sessions stay replaced, so that someone who took over the number cannot wipe the owner's phone. */
+/** Replaced sessions stay replaced, so that someone who took over the number cannot wipe the owner's device. */
 export function deleteOwnAccount(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
   session: Session,
 ): Promise<void> {
   const { userId } = session;
@@ -177,9 +177,9 @@ export function deleteOwnAccount(
   });
 }
 
-/** The device of the locked `user` has deleted its keys, so its memberships are suspended and senders are told. */
+/** The device of the locked `user` has deleted its keys, so its memberships are suspended and senders are notified. */
 export async function applySignOut(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'relay'>,
   transaction: DatabaseTransaction,
   user: UserRow,
 ): Promise<void> {
@@ -197,7 +197,7 @@ export async function applySignOut(
 }
 
 async function recordSignOut(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'relay'>,
   transaction: DatabaseTransaction,
   userId: string,
 ): Promise<void> {
@@ -210,7 +210,7 @@ async function recordSignOut(
 }
 
 export function signOut(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
   session: Session,
 ): Promise<void> {
   return runSessionTransaction(context, session, [], transaction =>
@@ -220,7 +220,7 @@ export function signOut(
 
 /** For a device that has deleted its token. Does nothing when the session has ended, so a repetition is safe. */
 export function submitSignedSignOut(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'crypto' | 'database' | 'relay'>,
   { tokenHash, signature }: RouteInput<'submitSignedSignOut'>,
 ): Promise<void> {
   return context.database.transaction().execute(async transaction => {

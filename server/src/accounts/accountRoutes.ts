@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
+import type { AccountContext } from '../context/accountContext';
 import { registerRoute } from '../http/registerRoute';
-import type { AccountContext } from './accountContext';
 import { deleteOwnAccount, submitSignedSignOut } from './accountLifecycle';
 import {
   clearAvailability,

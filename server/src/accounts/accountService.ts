@@ -1,39 +1,40 @@
 import {
-  ProtocolError,
-  verifyPrekey,
   type Account,
   type Prekey,
   type ProfileInput,
+  ProtocolError,
   type RouteInput,
+  verifyPrekey,
 } from '@wardline/protocol';
-import type { Session } from '../auth/sessions';
-import { countConcealedBlocks } from '../contacts/concealedBlocks';
+import { countConcealedBlocks } from '../connections/concealedBlocks';
 import {
   countUnconfirmedConnections,
   listConnectedUserIds,
-} from '../contacts/connectionRepository';
-import { getContactState } from '../contacts/toContact';
+} from '../connections/connectionRepository';
+import { notifyCoverViewers } from '../connections/notifyCoverViewers';
+import { getContactState } from '../connections/toContact';
+import type { AccountContext } from '../context/accountContext';
+import type { ServerContext } from '../context/serverContext';
 import type { UserRow } from '../database/accountTables';
 import type { DatabaseTransaction } from '../database/types';
 import { updateDirectoryEntry } from '../directory/directoryRepository';
-import {
-  hasEffectiveCover,
-  loadUserViews,
-  toProfile,
-} from '../profiles/userViews';
-import type { AccountContext } from './accountContext';
-import { notifyCoverViewers } from './notifyCoverViewers';
+import type { Session } from '../users/sessions';
 import {
   CLEARED_AVAILABILITY,
   getUser,
   runSessionTransaction,
   updateUser,
   type UserUpdate,
-} from './userRepository';
+} from '../users/userRepository';
+import {
+  hasEffectiveCover,
+  loadUserViews,
+  toProfile,
+} from '../users/userViews';
 
 /** Applies a change that others can see: updates the directory and signals the user's contacts. */
 export async function publishUserUpdate(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'relay'>,
   transaction: DatabaseTransaction,
   userId: string,
   update: UserUpdate,
@@ -50,12 +51,15 @@ export async function publishUserUpdate(
 }
 
 export async function getAccount(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
   userId: string,
 ): Promise<Account> {
   const [view] = await loadUserViews(context.database, userId, [userId]);
   if (!view?.phone) {
-    throw new ProtocolError('session_revoked', 'account was deleted');
+    throw new ProtocolError(
+      'session_revoked',
+      `account was deleted: userId=${userId}`,
+    );
   }
   const concealedBlockCount = await countConcealedBlocks(
     context.database,
@@ -79,7 +83,7 @@ export async function getAccount(
 }
 
 async function changeAccount(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
   session: Session,
   createUpdate: (user: UserRow) => UserUpdate,
 ): Promise<Account> {
@@ -96,7 +100,7 @@ async function changeAccount(
 }
 
 export function updateProfile(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
   session: Session,
   profile: ProfileInput,
 ): Promise<Account> {
@@ -114,7 +118,7 @@ export function updateProfile(
 }
 
 function assertValidPrekey(
-  context: AccountContext,
+  context: Pick<ServerContext, 'crypto'>,
   userId: string,
   identityPublicKey: string | null,
   prekey: Prekey,
@@ -133,7 +137,7 @@ function assertValidPrekey(
 }
 
 export function publishIdentity(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'crypto' | 'database' | 'relay'>,
   session: Session,
   { identityPublicKey, prekey, deviceName }: RouteInput<'publishIdentity'>,
 ): Promise<Account> {
@@ -164,7 +168,7 @@ export function publishIdentity(
 }
 
 export async function publishPrekey(
-  context: AccountContext,
+  context: Pick<ServerContext, 'crypto' | 'database'>,
   session: Session,
   prekey: Prekey,
 ): Promise<void> {
@@ -181,7 +185,7 @@ export async function publishPrekey(
 }
 
 export async function registerPushToken(
-  context: AccountContext,
+  context: Pick<ServerContext, 'database'>,
   session: Session,
   token: string,
 ): Promise<void> {
@@ -191,7 +195,7 @@ export async function registerPushToken(
 }
 
 export async function setAvailability(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'config' | 'database' | 'relay'>,
   session: Session,
   { status, endsAt, coverUserId }: RouteInput<'setAvailability'>,
 ): Promise<Account> {
@@ -236,7 +240,7 @@ export async function setAvailability(
 }
 
 export function clearAvailability(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
   session: Session,
 ): Promise<Account> {
   return changeAccount(context, session, () => CLEARED_AVAILABILITY);

@@ -1,13 +1,15 @@
 import { ProtocolError } from '@wardline/protocol';
-import type { AuditDetails, AuditEventType } from '../audit/auditRecord';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
-import { listRevokedTokenHashes } from '../auth/sessions';
 import { createNotFoundError } from '../contacts/contactService';
-import { getDate, type ServerContext } from '../context';
+import type { AccountContext } from '../context/accountContext';
+import type { ServerContext } from '../context/serverContext';
 import type { UserRow } from '../database/accountTables';
+import type { AuditDetails, AuditEventType } from '../database/auditRecord';
 import type { DatabaseTransaction } from '../database/types';
 import { deleteInvites } from '../invites/inviteService';
-import type { AccountContext } from './accountContext';
+import { getDate } from '../runtime/clock';
+import { listRevokedTokenHashes } from '../users/sessions';
+import { CLEARED_REACHABILITY, lockUsers } from '../users/userRepository';
 import { eraseAccount } from './accountLifecycle';
 import { publishUserUpdate } from './accountService';
 import {
@@ -15,10 +17,9 @@ import {
   insertPhoneBlock,
   toPhoneBlock,
 } from './phoneBlocks';
-import { CLEARED_REACHABILITY, lockUsers } from './userRepository';
 
 function runOperatorAction(
-  context: ServerContext,
+  context: Pick<ServerContext, 'clock' | 'database'>,
   type: AuditEventType,
   userId: string,
   applyAction: (
@@ -44,7 +45,7 @@ function runOperatorAction(
   });
 }
 
-/** Includes replaced sessions, because the lost phone may be one that the user has replaced already. */
+/** Includes replaced sessions, because the lost device may be one that the user has replaced already. */
 async function revokeAllSessions(
   transaction: DatabaseTransaction,
   userId: string,
@@ -57,7 +58,7 @@ async function revokeAllSessions(
 }
 
 function findUserByPhone(
-  context: ServerContext,
+  context: Pick<ServerContext, 'database'>,
   phone: string,
 ): Promise<UserRow | undefined> {
   return context.database
@@ -68,7 +69,7 @@ function findUserByPhone(
 }
 
 export function setAccountVerified(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
   userId: string,
   isVerified: boolean,
 ): Promise<void> {
@@ -92,7 +93,7 @@ export function setAccountVerified(
 
 /** The caller holds the lock of `userId`. */
 export async function applySuspension(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'relay'>,
   transaction: DatabaseTransaction,
   userId: string,
   isSuspended: boolean,
@@ -105,9 +106,9 @@ export async function applySuspension(
   }
 }
 
-/** A suspended account keeps its data, session and memberships, but every request is refused. */
+/** A suspended account keeps its data, session and memberships, but every request is rejected. */
 export function setAccountSuspended(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
   userId: string,
   isSuspended: boolean,
 ): Promise<void> {
@@ -119,9 +120,9 @@ export function setAccountSuspended(
   );
 }
 
-/** Revokes the phones of the locked `user`. */
+/** Revokes the devices of the locked `user`. */
 export async function applyRevocation(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'relay'>,
   transaction: DatabaseTransaction,
   { id: userId }: UserRow,
 ): Promise<void> {
@@ -132,9 +133,9 @@ export async function applyRevocation(
   await context.relay.suspendMemberships(transaction, userId, 'revoked');
 }
 
-/** Wipes the account's phones at their next connection, and blocks its number until `unblockRegistration`. */
+/** Wipes the account's devices at their next connection, and blocks its number until `unblockRegistration`. */
 export function revokeDevice(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'config' | 'database' | 'relay'>,
   userId: string,
 ): Promise<void> {
   return runOperatorAction(
@@ -155,7 +156,7 @@ export function revokeDevice(
 
 /** Takes the number, because a block outlives the deletion of its account. Returns whether it was blocked. */
 export async function unblockRegistration(
-  context: ServerContext,
+  context: Pick<ServerContext, 'clock' | 'config' | 'database'>,
   phone: string,
 ): Promise<boolean> {
   const user = await findUserByPhone(context, phone);
@@ -175,7 +176,7 @@ export async function unblockRegistration(
 }
 
 export function deleteAccount(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
   userId: string,
 ): Promise<void> {
   return runOperatorAction(

@@ -1,11 +1,11 @@
-import type { ServerContext } from '../context';
-import { computeKeyedHash } from '../crypto';
+import type { ServerContext } from '../context/serverContext';
 import type { Database, Tables } from '../database/types';
+import { computeKeyedHash } from '../runtime/crypto';
 
 type PhoneBlock = Tables['blocked_phones'];
 
 export function toPhoneBlock(
-  { config }: ServerContext,
+  { config }: Pick<ServerContext, 'config'>,
   phone: string,
 ): PhoneBlock {
   return {

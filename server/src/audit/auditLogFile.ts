@@ -1,11 +1,11 @@
 import { open } from 'node:fs/promises';
 import { parseJson } from '@wardline/protocol';
-import type { Database } from '../database/types';
 import {
   AUDIT_RECORD_VERSION,
-  auditRecordSchema,
   type AuditRecord,
-} from './auditRecord';
+  auditRecordSchema,
+} from '../database/auditRecord';
+import type { Database } from '../database/types';
 
 const RECORDS_PER_PAGE = 1000;
 /** Windows PowerShell redirects output as UTF-16. */
@@ -41,7 +41,7 @@ export async function* exportAuditLog(
   }
 }
 
-/** Rejects at the first damaged line. */
+/** Rejects at the first corrupted line. */
 export async function readAuditLog(filePath: string): Promise<AuditRecord[]> {
   await using file = await open(filePath);
   const { buffer } = await file.read({ buffer: Buffer.alloc(2), position: 0 });

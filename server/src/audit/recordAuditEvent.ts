@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { getDate, type ServerClock } from '../context';
+import type { AuditRecord } from '../database/auditRecord';
 import type { Database } from '../database/types';
-import type { AuditRecord } from './auditRecord';
+import { getDate, type ServerClock } from '../runtime/clock';
 
 type AuditEvent = Pick<AuditRecord, 'type' | 'actorId' | 'userIds'> &
   Partial<Pick<AuditRecord, 'conversationId' | 'details'>>;

@@ -1,9 +1,9 @@
 import { ProtocolError } from '@wardline/protocol';
 import type { FastifyInstance } from 'fastify';
-import type { AccountContext } from '../accounts/accountContext';
 import { signOut } from '../accounts/accountLifecycle';
 import type { CodeDelivery } from '../codeDelivery/codeDelivery';
 import { getCodeRequest } from '../codeDelivery/codeRequests';
+import type { AccountContext } from '../context/accountContext';
 import { registerRoute } from '../http/registerRoute';
 import { getNetworkKey } from '../rateLimits/getNetworkKey';
 import { consumeRateLimit } from '../rateLimits/rateLimits';

@@ -9,22 +9,23 @@ import {
   type RouteInput,
   type RouteOutput,
 } from '@wardline/protocol';
-import type { AccountContext } from '../accounts/accountContext';
 import { replaceDevice } from '../accounts/accountLifecycle';
 import { getAccount } from '../accounts/accountService';
 import { isPhoneBlocked, toPhoneBlock } from '../accounts/phoneBlocks';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
 import { enqueueCodeDelivery } from '../codeDelivery/codeDeliveryJob';
-import { getDate, type ServerContext } from '../context';
-import { computeKeyedHash } from '../crypto';
+import { createVerificationRepository } from '../codeDelivery/verificationRepository';
+import type { AccountContext } from '../context/accountContext';
+import type { ServerContext } from '../context/serverContext';
 import type { DatabaseTransaction } from '../database/types';
 import { createRateLimitError } from '../rateLimits/rateLimits';
-import { toCanonicalPhone } from './canonicalPhone';
-import { createSession, hashToken, selectSessions } from './sessions';
-import { createVerificationRepository } from './verificationRepository';
+import { getDate } from '../runtime/clock';
+import { computeKeyedHash } from '../runtime/crypto';
+import { toCanonicalPhone } from '../users/canonicalPhone';
+import { createSession, hashToken, selectSessions } from '../users/sessions';
 
 export function requestCode(
-  context: ServerContext,
+  context: Pick<ServerContext, 'clock' | 'config' | 'database'>,
   input: RouteInput<'requestCode'>,
 ): Promise<RouteOutput<'requestCode'>> {
   const phone = toCanonicalPhone(input.phone);
@@ -63,7 +64,7 @@ export function requestCode(
 
 /** The user whose active session `sessionToken` opened less than a code lifetime ago. */
 async function findRecentSessionUserId(
-  { clock }: ServerContext,
+  { clock }: Pick<ServerContext, 'clock'>,
   transaction: DatabaseTransaction,
   sessionToken: string,
 ): Promise<string | undefined> {
@@ -79,9 +80,9 @@ async function findRecentSessionUserId(
   return session?.user_id;
 }
 
-/** Returns the session's user id, or the refusal. Throwing it would roll back the failed attempt. */
+/** Returns the session's user id, or the rejection. Throwing it would roll back the failed attempt. */
 async function exchangeCodeForSession(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'config' | 'relay'>,
   transaction: DatabaseTransaction,
   { phone: enteredPhone, code }: RouteInput<'verifyCode'>,
   sessionToken: string,
@@ -136,7 +137,7 @@ async function exchangeCodeForSession(
 
 /** Runs after the code check, so that only the number's holder learns of a block or a suspension. Returns the user id. */
 async function prepareAccount(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'config' | 'relay'>,
   transaction: DatabaseTransaction,
   enteredPhone: string,
 ): Promise<string> {
@@ -154,14 +155,14 @@ async function prepareAccount(
     if (await isPhoneBlocked(transaction, toPhoneBlock(context, spelling))) {
       throw new ProtocolError(
         'registration_blocked',
-        'registration of this number is blocked by the operator',
+        'phone: registration is blocked by the operator',
       );
     }
   }
   if (user?.suspended_at) {
     throw new ProtocolError(
       'account_suspended',
-      'a suspended account cannot register again',
+      'phone: belongs to a suspended account, which cannot register again',
     );
   }
   if (user) {
@@ -189,7 +190,7 @@ async function prepareAccount(
 }
 
 export async function verifyCode(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'config' | 'database' | 'relay'>,
   input: RouteInput<'verifyCode'>,
 ): Promise<RouteOutput<'verifyCode'>> {
   // Only the token's hash is stored, so a repeated request has to derive the same token.

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@wardline/protocol';
 import { Client } from 'pg';
-import type { ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 import { SIGNAL_CHANNEL, type Signal } from './signals';
 
 const HEARTBEAT_INTERVAL_MS = 15 * SECOND_MS;
@@ -22,7 +22,7 @@ export class SignalListener {
   private lastHealthyTimeMs = 0;
 
   constructor(
-    private readonly context: ServerContext,
+    private readonly context: Pick<ServerContext, 'config' | 'logger' | 'pool'>,
     private readonly options: SignalListenerOptions,
   ) {}
 
@@ -68,7 +68,7 @@ export class SignalListener {
     await this.sendHeartbeat(client);
   }
 
-  /** LISTEN is idempotent, so repeating it detects a connection that died silently. */
+  /** LISTEN is idempotent, so repeating it detects a connection that failed silently. */
   private async sendHeartbeat(client: Client): Promise<void> {
     const startTimeMs = performance.now();
     await client.query(`listen ${SIGNAL_CHANNEL}`);

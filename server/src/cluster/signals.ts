@@ -1,7 +1,7 @@
 import type { ErrorCode, SequenceRange } from '@wardline/protocol';
 import { sql } from 'kysely';
+import type { ReceiptKind } from '../database/conversationTables';
 import type { Database } from '../database/types';
-import type { ReceiptKind } from '../receipts/watermarks';
 
 export const SIGNAL_CHANNEL = 'wardline_v1';
 /** Keeps a signal with the largest items under NOTIFY's limit of 8,000 bytes. */

@@ -8,12 +8,12 @@ import {
 import type { Task } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { z } from 'zod';
-import { createVerificationRepository } from '../auth/verificationRepository';
-import type { ServerContext } from '../context';
-import { generateRandomCode } from '../crypto';
+import type { ServerContext } from '../context/serverContext';
 import type { DatabaseTransaction } from '../database/types';
+import { generateRandomCode } from '../runtime/crypto';
 import type { CodeDelivery } from './codeDelivery';
 import { settleCodeRequest } from './codeRequests';
+import { createVerificationRepository } from './verificationRepository';
 
 export const CODE_DELIVERY_TASK = 'deliver_code';
 /** Operators alert on this text. */
@@ -41,7 +41,7 @@ export async function enqueueCodeDelivery(
 
 /** The job generates the code, so the queue never stores one. */
 export function createCodeDeliveryTask(
-  context: ServerContext,
+  context: Pick<ServerContext, 'clock' | 'config' | 'database' | 'logger'>,
   codeDelivery: CodeDelivery,
 ): Task {
   return async (payload, { job }) => {

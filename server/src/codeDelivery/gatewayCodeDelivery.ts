@@ -4,15 +4,8 @@ import {
   REQUEST_TIMEOUT_MS,
 } from '@wardline/protocol';
 import { createTransport } from 'nodemailer';
+import type { GatewayConfig } from '../config/serverConfig';
 import type { CodeDelivery, CodeMessage } from './codeDelivery';
-
-export interface GatewayConfig {
-  readonly smtpUrl: string;
-  readonly smtpFrom: string;
-  /** `{phone}` stands for the digits without `+`. */
-  readonly smsGatewayAddress: string;
-  readonly voiceGatewayUrl: string | null;
-}
 
 /** Keeps only codes, because a gateway's own message can quote the recipient. */
 function createGatewayError(

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@wardline/protocol';
 import { sql } from 'kysely';
-import type { ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 import {
   CODE_DELIVERY_TASK,
   DELIVERY_FAILURE_MESSAGE,
@@ -15,7 +15,7 @@ const CHECK_INTERVAL_MS = 5 * SECOND_MS;
 async function recoverDeliveries({
   database,
   logger,
-}: ServerContext): Promise<void> {
+}: Pick<ServerContext, 'database' | 'logger'>): Promise<void> {
   await sql`
     select graphile_worker.force_unlock_workers(array[locked_by]) from graphile_worker.jobs
     where task_identifier = ${CODE_DELIVERY_TASK} and locked_at < now() - make_interval(secs => ${LOCK_TIMEOUT_SECONDS})
@@ -37,7 +37,7 @@ async function recoverDeliveries({
 
 /** Repeats deliveries that a killed process or a database outage left locked. The queue itself waits four hours. */
 export function startDeliveryRecovery(
-  context: ServerContext,
+  context: Pick<ServerContext, 'database' | 'logger'>,
 ): () => Promise<void> {
   let pendingCheck: Promise<void> | null = null;
   const timer = setInterval(() => {

@@ -1,9 +1,8 @@
 import { resolve } from 'node:path';
 import { Client } from 'pg';
 import { z } from 'zod';
-import type { GatewayConfig } from '../codeDelivery/gatewayCodeDelivery';
 import { DEFAULT_LIMITS } from './limits';
-import type { ServerConfig } from './serverConfig';
+import type { GatewayConfig, ServerConfig } from './serverConfig';
 
 const MIN_SECRET_LENGTH = 32;
 /** The job runner holds one connection and runs several jobs at a time. */

@@ -1,5 +1,13 @@
 import type { Limits } from './limits';
 
+export interface GatewayConfig {
+  readonly smtpUrl: string;
+  readonly smtpFrom: string;
+  /** `{phone}` stands for the digits without `+`. */
+  readonly smsGatewayAddress: string;
+  readonly voiceGatewayUrl: string | null;
+}
+
 export interface ServerConfig {
   readonly databaseUrl: string;
   readonly host: string;

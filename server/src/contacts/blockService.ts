@@ -1,9 +1,9 @@
-import type { AccountContext } from '../accounts/accountContext';
-import { notifyCoverViewers } from '../accounts/notifyCoverViewers';
-import { runSessionTransaction } from '../accounts/userRepository';
-import type { Session } from '../auth/sessions';
+import { insertBlock } from '../connections/connectionRepository';
+import { notifyCoverViewers } from '../connections/notifyCoverViewers';
+import type { AccountContext } from '../context/accountContext';
 import type { DatabaseTransaction } from '../database/types';
-import { insertBlock } from './connectionRepository';
+import type { Session } from '../users/sessions';
+import { runSessionTransaction } from '../users/userRepository';
 import { assertVisibleOtherUser } from './contactService';
 
 /** Returns whether a request was pending. */
@@ -24,7 +24,7 @@ async function declinePendingRequest(
 
 /** The other user is signalled only about a declined request or a changed cover. */
 async function notifyBlockChange(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'relay'>,
   transaction: DatabaseTransaction,
   pairIds: readonly [blockerId: string, blockedId: string],
   wasRequestDeclined: boolean,
@@ -37,7 +37,7 @@ async function notifyBlockChange(
 }
 
 export async function blockUser(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
   session: Session,
   otherId: string,
 ): Promise<void> {
@@ -66,7 +66,7 @@ export async function blockUser(
 }
 
 export function unblockUser(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
   session: Session,
   otherId: string,
 ): Promise<void> {

@@ -1,20 +1,24 @@
 import {
-  ProtocolError,
   type Contact,
+  ProtocolError,
   type RouteInput,
 } from '@wardline/protocol';
-import type { AccountContext } from '../accounts/accountContext';
-import { runSessionTransaction } from '../accounts/userRepository';
-import type { Session } from '../auth/sessions';
-import type { DatabaseTransaction } from '../database/types';
-import { isConfirmedConnection, type UserView } from '../profiles/userViews';
-import { consumeRateLimit } from '../rateLimits/rateLimits';
-import { deleteConcealedBlock, revealBlocks } from './concealedBlocks';
+import {
+  deleteConcealedBlock,
+  revealBlocks,
+} from '../connections/concealedBlocks';
 import {
   findOtherUserId,
   saveConnection,
   updateConnection,
-} from './connectionRepository';
+} from '../connections/connectionRepository';
+import { getContactState } from '../connections/toContact';
+import type { AccountContext } from '../context/accountContext';
+import type { DatabaseTransaction } from '../database/types';
+import { consumeRateLimit } from '../rateLimits/rateLimits';
+import type { Session } from '../users/sessions';
+import { runSessionTransaction } from '../users/userRepository';
+import { isConfirmedConnection, type UserView } from '../users/userViews';
 import {
   assertNotBlockedByViewer,
   assertVisibleOtherUser,
@@ -22,7 +26,6 @@ import {
   getContact,
   getUserView,
 } from './contactService';
-import { getContactState } from './toContact';
 
 function createStateError(
   view: UserView,
@@ -35,7 +38,7 @@ function createStateError(
 }
 
 async function changeConnection<Result>(
-  context: AccountContext,
+  context: Pick<AccountContext, 'database' | 'relay'>,
   session: Session,
   connectionId: string,
   applyChange: (
@@ -82,7 +85,7 @@ async function restoreConnection(
 }
 
 export async function requestConnection(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'config' | 'database' | 'relay'>,
   session: Session,
   otherId: string,
 ): Promise<Contact> {
@@ -120,7 +123,7 @@ export async function requestConnection(
 }
 
 export function acceptConnection(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
   session: Session,
   connectionId: string,
 ): Promise<Contact> {
@@ -145,7 +148,7 @@ export function acceptConnection(
 }
 
 export function declineConnection(
-  context: AccountContext,
+  context: Pick<AccountContext, 'database' | 'relay'>,
   session: Session,
   connectionId: string,
 ): Promise<void> {
@@ -169,7 +172,7 @@ export function declineConnection(
 }
 
 export function confirmConnection(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
   session: Session,
   { connectionId, identityPublicKey }: RouteInput<'confirmConnection'>,
 ): Promise<Contact> {

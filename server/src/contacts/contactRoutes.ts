@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import type { AccountContext } from '../accounts/accountContext';
+import type { AccountContext } from '../context/accountContext';
 import { registerRoute } from '../http/registerRoute';
 import { blockUser, unblockUser } from './blockService';
 import {

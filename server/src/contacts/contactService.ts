@@ -1,14 +1,15 @@
-import { ProtocolError, type Contact } from '@wardline/protocol';
-import type { AccountContext } from '../accounts/accountContext';
-import type { ServerClock, ServerContext } from '../context';
-import type { Database } from '../database/types';
-import { queryProfiles } from '../profiles/profileService';
-import { loadUserViews, type UserView } from '../profiles/userViews';
+import { type Contact, ProtocolError } from '@wardline/protocol';
 import {
   listConnectedUserIds,
   selectBlockedUserIds,
-} from './connectionRepository';
-import { getContactState, toContact } from './toContact';
+} from '../connections/connectionRepository';
+import { getContactState, toContact } from '../connections/toContact';
+import type { AccountContext } from '../context/accountContext';
+import type { ServerContext } from '../context/serverContext';
+import type { Database } from '../database/types';
+import { queryProfiles } from '../profiles/profileService';
+import type { ServerClock } from '../runtime/clock';
+import { loadUserViews, type UserView } from '../users/userViews';
 
 export function createNotFoundError(
   field: 'userId' | 'connectionId',
@@ -17,7 +18,7 @@ export function createNotFoundError(
 }
 
 export async function listContacts(
-  { database, clock }: ServerContext,
+  { database, clock }: Pick<ServerContext, 'clock' | 'database'>,
   userId: string,
 ): Promise<Contact[]> {
   const connectedIds = await listConnectedUserIds(database, userId);
@@ -60,7 +61,7 @@ export async function getContact(
 
 /** A request or a block puts the other profile in the caller's contacts, so it must be visible already. */
 export async function assertVisibleOtherUser(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
   viewerId: string,
   userId: string,
 ): Promise<void> {

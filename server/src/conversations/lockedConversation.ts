@@ -1,30 +1,31 @@
 import { randomUUID } from 'node:crypto';
 import {
-  applyControlEvent,
-  containsSequence,
-  encodeControlEventBody,
   type AppliedControlEvent,
+  applyControlEvent,
   type ChainState,
+  containsSequence,
   type ControlEvent,
+  encodeControlEventBody,
   type SignedControlEvent,
   type SuspensionReason,
 } from '@wardline/protocol';
 import { sql } from 'kysely';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
 import { sendSignal } from '../cluster/signals';
-import { getDate, type ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 import type { DatabaseTransaction } from '../database/types';
-import { diffWatermarks } from '../receipts/watermarks';
+import { getDate } from '../runtime/clock';
 import { getAffectedUserIds } from './controlActions';
 import {
+  type Device,
+  type Membership,
   reconcileMemberships,
   retireDevice,
   withholdMessages,
-  type Device,
-  type Membership,
 } from './memberships';
 import { signServerEvent } from './serverSignature';
 import { storeChain } from './storeChain';
+import { diffWatermarks } from './watermarks';
 
 interface AppendedEvent {
   readonly sequence: number;
@@ -32,6 +33,8 @@ interface AppendedEvent {
   readonly event: ControlEvent;
   readonly signedEvent: SignedControlEvent;
 }
+
+type ConversationContext = Pick<ServerContext, 'clock' | 'config' | 'crypto'>;
 
 /**
  * A conversation's chain and memberships under their row locks. Changes are in memory until `saveChanges`.
@@ -44,7 +47,7 @@ export class LockedConversation {
   private readonly memberships: Map<string, Membership>;
 
   private constructor(
-    private readonly context: ServerContext,
+    private readonly context: ConversationContext,
     private readonly transaction: DatabaseTransaction,
     private readonly conversationId: string,
     private readonly storedMemberships: ReadonlyMap<string, Membership>,
@@ -56,7 +59,7 @@ export class LockedConversation {
   }
 
   static async acquire(
-    context: ServerContext,
+    context: ConversationContext,
     transaction: DatabaseTransaction,
     conversationId: string,
   ): Promise<LockedConversation> {

@@ -15,20 +15,20 @@ export async function countSuspendedGroups(
 }
 
 /** Returns those of `userIds` that appear in a log that the viewer's current device may read. */
-export async function filterFellowMembers(
+export async function filterVisibleMembers(
   database: Database,
   viewerId: string,
   userIds: readonly string[],
 ): Promise<string[]> {
   const { rows } = await sql<{ user_id: string }>`
-    select distinct fellow.user_id
+    select distinct member.user_id
     from users
     join memberships as viewer on viewer.user_id = users.id and viewer.identity_public_key = users.identity_public_key
-    join memberships as fellow using (conversation_id)
+    join memberships as member using (conversation_id)
     where users.id = ${viewerId}
-      and fellow.user_id = any(${userIds}::uuid[])
-      and viewer.pending_inviter_id is null and fellow.pending_inviter_id is null
-      and fellow.joined_sequence <= (viewer.periods -> -1 ->> 1)::integer
+      and member.user_id = any(${userIds}::uuid[])
+      and viewer.pending_inviter_id is null and member.pending_inviter_id is null
+      and member.joined_sequence <= (viewer.periods -> -1 ->> 1)::integer
   `.execute(database);
   return rows.map(row => row.user_id);
 }

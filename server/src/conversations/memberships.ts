@@ -1,15 +1,15 @@
 import {
   addRange,
+  type ChainState,
   findMember,
   getSendRefusal,
   ProtocolError,
   removeRange,
-  type ChainState,
 } from '@wardline/protocol';
 import type { Selectable } from 'kysely';
-import type { Session } from '../auth/sessions';
-import { EMPTY_WATERMARKS, freezeWatermarks } from '../receipts/watermarks';
-import type { MembershipsTable } from './tables';
+import type { MembershipsTable } from '../database/conversationTables';
+import type { Session } from '../users/sessions';
+import { EMPTY_WATERMARKS, freezeWatermarks } from './watermarks';
 
 /** The end of an active member's current period. */
 const OPEN_PERIOD_END = 2 ** 31 - 1;
@@ -45,10 +45,13 @@ export function checkSender(
   if (!chain || !isActiveDevice(chain, device)) {
     return createNotMemberError(conversationId);
   }
-  const refusal = getSendRefusal(chain, device.userId);
+  const rejection = getSendRefusal(chain, device.userId);
   return (
-    refusal &&
-    new ProtocolError(refusal, `cannot send: conversationId=${conversationId}`)
+    rejection &&
+    new ProtocolError(
+      rejection,
+      `cannot send: conversationId=${conversationId}`,
+    )
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ChainState, SequenceRange } from '@wardline/protocol';
 import { sql } from 'kysely';
 import QuickLRU from 'quick-lru';
-import type { ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 import type { Device } from './memberships';
 
 export interface Reader extends Device {
@@ -19,7 +19,9 @@ export interface Roster {
 export class RosterCache {
   private readonly rosters: QuickLRU<string, Roster>;
 
-  constructor(private readonly context: ServerContext) {
+  constructor(
+    private readonly context: Pick<ServerContext, 'config' | 'database'>,
+  ) {
     this.rosters = new QuickLRU({
       maxSize: context.config.limits.cachedConversationCount,
     });

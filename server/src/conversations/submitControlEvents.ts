@@ -9,9 +9,9 @@ import {
   type ErrorCode,
   type MemberIdentity,
 } from '@wardline/protocol';
-import { revealBlocks } from '../contacts/concealedBlocks';
-import { filterAcceptedConnections } from '../contacts/filterAcceptedConnections';
-import type { ServerContext } from '../context';
+import { revealBlocks } from '../connections/concealedBlocks';
+import { filterAcceptedConnections } from '../connections/filterAcceptedConnections';
+import type { ServerContext } from '../context/serverContext';
 import type { DatabaseTransaction } from '../database/types';
 import { getAdmittedMembers, isGroupApproval } from './controlActions';
 import { LockedConversation } from './lockedConversation';
@@ -157,7 +157,7 @@ function assertSealedKeys(
 
 /** Returns the sequence of the last event. */
 export function submitControlEvents(
-  context: ServerContext,
+  context: Pick<ServerContext, 'clock' | 'config' | 'crypto' | 'database'>,
   caller: Device,
   submission: ControlSubmission,
   acceptedActions: AcceptedActions,

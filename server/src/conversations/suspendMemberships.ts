@@ -1,6 +1,6 @@
 import { findMember, type SuspensionReason } from '@wardline/protocol';
 import { sql } from 'kysely';
-import type { ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 import type { DatabaseTransaction } from '../database/types';
 import { LockedConversation } from './lockedConversation';
 
@@ -27,7 +27,7 @@ export async function deleteUserData(
 
 /** Ends the access of the user's current device to every conversation, those that it has left included. */
 export async function suspendMemberships(
-  context: ServerContext,
+  context: Pick<ServerContext, 'clock' | 'config' | 'crypto'>,
   transaction: DatabaseTransaction,
   userId: string,
   reason: SuspensionReason,

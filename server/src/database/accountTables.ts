@@ -6,7 +6,7 @@ import type {
   RouteOutput,
 } from '@wardline/protocol';
 import type { Generated, Selectable } from 'kysely';
-import type { AuditDetails, AuditEventType } from '../audit/auditRecord';
+import type { AuditDetails, AuditEventType } from './auditRecord';
 
 /** A deleted account keeps only `id` and its dates, because signed control events name it. */
 interface UsersTable {

@@ -1,13 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { escapeIdentifier } from 'pg';
-import type { ServerContext } from '../context';
+import { escapeIdentifier, type Pool } from 'pg';
+import type { ServerConfig } from '../config/serverConfig';
 
 /** A pooler in transaction mode accepts LISTEN but drops the notifications, so other processes' messages and revocations would be missed. */
 export async function assertNotificationsArrive({
   pool,
   config,
-}: ServerContext): Promise<void> {
+}: {
+  readonly config: ServerConfig;
+  readonly pool: Pool;
+}): Promise<void> {
   const channel = escapeIdentifier(randomUUID());
   const listener = await pool.connect();
   const signal = AbortSignal.timeout(config.limits.databaseConnectTimeoutMs);

@@ -61,7 +61,7 @@ export function isDatabaseUnavailable(error: unknown): boolean {
   );
 }
 
-/** A refused connection to a name with several addresses has a code but no message. */
+/** A rejected connection to a name with several addresses has a code but no message. */
 export function describeConnectionError(error: NodeJS.ErrnoException): string {
   return error.message || String(error.code);
 }

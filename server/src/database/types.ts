@@ -1,6 +1,6 @@
 import type { Kysely, Transaction } from 'kysely';
-import type { ConversationTables } from '../conversations/tables';
 import type { AccountTables } from './accountTables';
+import type { ConversationTables } from './conversationTables';
 
 export type Tables = AccountTables & ConversationTables;
 /** A `DatabaseTransaction` is also a `Database`. */

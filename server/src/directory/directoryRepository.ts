@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { UserRow } from '../database/accountTables';
 import type { Database, DatabaseTransaction } from '../database/types';
-import { toDeclaredProfile } from '../profiles/userViews';
+import { toDeclaredProfile } from '../users/userViews';
 import {
   extractProfileTerms,
   getSortName,

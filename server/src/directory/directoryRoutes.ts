@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import type { ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 import { registerRoute } from '../http/registerRoute';
 import { searchDirectory } from './directoryService';
 

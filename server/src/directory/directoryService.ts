@@ -1,20 +1,20 @@
 import {
   idSchema,
   parseJson,
-  ProtocolError,
   type Profile,
+  ProtocolError,
   type RouteInput,
   type RouteOutput,
 } from '@wardline/protocol';
 import { z } from 'zod';
-import { findCanonicalPhone } from '../auth/canonicalPhone';
-import type { ServerContext } from '../context';
-import { loadUserViews, toProfile } from '../profiles/userViews';
+import type { ServerContext } from '../context/serverContext';
 import { consumeRateLimit } from '../rateLimits/rateLimits';
+import { findCanonicalPhone } from '../users/canonicalPhone';
+import { loadUserViews, toProfile } from '../users/userViews';
 import {
+  type DirectoryCursor,
   findDirectoryPage,
   findListedUserIdByPhone,
-  type DirectoryCursor,
 } from './directoryRepository';
 import { extractQueryWords, getProfessionTerm } from './searchTerms';
 
@@ -39,7 +39,7 @@ function decodePageToken(
 }
 
 async function loadProfilesInOrder(
-  { database, clock }: ServerContext,
+  { database, clock }: Pick<ServerContext, 'clock' | 'database'>,
   viewerId: string,
   userIds: readonly string[],
 ): Promise<Profile[]> {
@@ -50,7 +50,7 @@ async function loadProfilesInOrder(
 }
 
 export async function searchDirectory(
-  context: ServerContext,
+  context: Pick<ServerContext, 'clock' | 'config' | 'database'>,
   viewerId: string,
   { query, profession, pageToken }: RouteInput<'searchDirectory'>,
 ): Promise<RouteOutput<'searchDirectory'>> {

@@ -14,7 +14,7 @@ import {
   type FastifyReply,
   type FastifyRequest,
 } from 'fastify';
-import type { ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 import { toProtocolError } from './toProtocolError';
 
 /** Allows a 10 MB upload at about 140 kbit/s. */
@@ -58,7 +58,9 @@ function sendConnectionError(error: Error, socket: Socket): void {
   socket.destroy();
 }
 
-export function createApp(context: ServerContext): FastifyInstance {
+export function createApp(
+  context: Pick<ServerContext, 'config' | 'logger'>,
+): FastifyInstance {
   const loggerInstance: FastifyBaseLogger = context.logger;
   const app = fastify({
     loggerInstance,

@@ -120,7 +120,7 @@ export function createOpenApiDocument() {
       securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } },
       responses: {
         Error: {
-          description: 'A refusal with a stable code',
+          description: 'A rejection with a stable code',
           content: toJsonContent(errorResponseSchema),
         },
       },

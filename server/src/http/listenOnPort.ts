@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
-/** Node's default of 511 drops connections when phones reconnect together. The kernel lowers this to its own limit. */
+/** Node's default of 511 drops connections when devices reconnect together. The kernel lowers this to its own limit. */
 const LISTEN_BACKLOG = 65_535;
 
 /** Returns the URL. A failure names the environment variable to correct. */

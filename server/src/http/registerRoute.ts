@@ -1,15 +1,15 @@
 import {
   parseInput,
   ProtocolError,
-  routes,
   type RouteDefinition,
   type RouteInput,
   type RouteName,
   type RouteOutput,
+  routes,
 } from '@wardline/protocol';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { authenticateSession, type Session } from '../auth/sessions';
-import type { ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
+import { authenticateSession, type Session } from '../users/sessions';
 
 export interface RouteCall<Name extends RouteName> {
   readonly input: RouteInput<Name>;
@@ -19,7 +19,7 @@ export interface RouteCall<Name extends RouteName> {
 }
 
 export function authenticateRequest(
-  context: ServerContext,
+  context: Pick<ServerContext, 'database'>,
   request: FastifyRequest,
   access?: 'session' | 'registered',
 ): Promise<Session> {
@@ -49,7 +49,7 @@ function collectInput(request: FastifyRequest): object {
 
 export function registerRoute<Name extends RouteName>(
   app: FastifyInstance,
-  context: ServerContext,
+  context: Pick<ServerContext, 'config' | 'database'>,
   routeName: Name,
   handler: (call: RouteCall<Name>) => Promise<RouteOutput<Name>>,
 ): void {

@@ -1,35 +1,36 @@
 import {
+  type Contact,
   INVITE_CODE_ALPHABET,
   INVITE_CODE_LENGTH,
   INVITE_LIFETIME_MS,
   normalizeInviteCode,
   ProtocolError,
-  type Contact,
   type RouteOutput,
 } from '@wardline/protocol';
-import type { AccountContext } from '../accounts/accountContext';
-import { runSessionTransaction } from '../accounts/userRepository';
-import type { Session } from '../auth/sessions';
-import { deleteConcealedBlock } from '../contacts/concealedBlocks';
-import { saveConnection } from '../contacts/connectionRepository';
+import { deleteConcealedBlock } from '../connections/concealedBlocks';
+import { saveConnection } from '../connections/connectionRepository';
+import { toContact } from '../connections/toContact';
 import {
   assertNotBlockedByViewer,
   getContact,
   getUserView,
 } from '../contacts/contactService';
-import { toContact } from '../contacts/toContact';
-import { getDate } from '../context';
-import { generateRandomCode } from '../crypto';
+import type { AccountContext } from '../context/accountContext';
+import type { ServerContext } from '../context/serverContext';
 import type { Database, DatabaseTransaction } from '../database/types';
-import { isConfirmedConnection } from '../profiles/userViews';
 import { consumeRateLimit, refundRateLimit } from '../rateLimits/rateLimits';
+import { getDate } from '../runtime/clock';
+import { generateRandomCode } from '../runtime/crypto';
+import type { Session } from '../users/sessions';
+import { runSessionTransaction } from '../users/userRepository';
+import { isConfirmedConnection } from '../users/userViews';
 
 const INVITE_CODE_PATTERN = new RegExp(
   `^[${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH}}$`,
 );
 
 export async function createInvite(
-  context: AccountContext,
+  context: Pick<ServerContext, 'clock' | 'config' | 'database'>,
   session: Session,
 ): Promise<RouteOutput<'createInvite'>> {
   await consumeRateLimit(context, 'inviteCreationsPerDay', session.userId);
@@ -64,7 +65,7 @@ async function findInvite(database: Database, code: string) {
 
 /** Returns null when the invite is not valid for `userId`. The caller holds the locks of both users. */
 async function applyInvite(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'relay'>,
   transaction: DatabaseTransaction,
   userId: string,
   code: string,
@@ -109,14 +110,14 @@ async function applyInvite(
 }
 
 export async function redeemInvite(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'config' | 'database' | 'relay'>,
   session: Session,
   enteredCode: string,
 ): Promise<Contact> {
   const { userId } = session;
   const code = normalizeInviteCode(enteredCode);
   const invite = await findInvite(context.database, code);
-  // A wrong guess must commit its hit, so the refusal is thrown after the transaction.
+  // A wrong guess must commit its hit, so the rejection is thrown after the transaction.
   const contact = await runSessionTransaction(
     context,
     session,

@@ -1,5 +1,5 @@
 import { Logger, type RunnerOptions } from 'graphile-worker';
-import type { ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 
 const LOG_LEVELS = {
   error: 'error',
@@ -11,7 +11,7 @@ const LOG_LEVELS = {
 export function createWorkerOptions({
   pool,
   logger,
-}: ServerContext): RunnerOptions {
+}: Pick<ServerContext, 'logger' | 'pool'>): RunnerOptions {
   return {
     pgPool: pool,
     // The worker's log metadata is dropped, because it includes job payloads.

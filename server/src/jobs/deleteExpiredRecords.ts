@@ -1,4 +1,5 @@
-import { getDate, type ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
+import { getDate } from '../runtime/clock';
 
 const EXPIRING_TABLES = [
   'code_requests',
@@ -11,7 +12,7 @@ const EXPIRING_TABLES = [
 export async function deleteExpiredRecords({
   database,
   clock,
-}: ServerContext): Promise<void> {
+}: Pick<ServerContext, 'clock' | 'database'>): Promise<void> {
   for (const table of EXPIRING_TABLES) {
     await database
       .deleteFrom(table)

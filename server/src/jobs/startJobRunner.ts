@@ -5,7 +5,7 @@ import {
   createCodeDeliveryTask,
 } from '../codeDelivery/codeDeliveryJob';
 import { startDeliveryRecovery } from '../codeDelivery/startDeliveryRecovery';
-import type { ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 import { isDatabaseUnavailable } from '../database/connection';
 import { runRetention } from '../retention/runRetention';
 import { createWorkerOptions } from './createWorkerOptions';
@@ -20,7 +20,10 @@ const CRONTAB = `
 `;
 
 function runWorkers(
-  context: ServerContext,
+  context: Pick<
+    ServerContext,
+    'clock' | 'config' | 'database' | 'logger' | 'pool'
+  >,
   codeDelivery: CodeDelivery,
 ): Promise<Runner> {
   return run({
@@ -37,7 +40,10 @@ function runWorkers(
 }
 
 export async function startJobRunner(
-  context: ServerContext,
+  context: Pick<
+    ServerContext,
+    'clock' | 'config' | 'database' | 'logger' | 'pool'
+  >,
   codeDelivery: CodeDelivery,
 ): Promise<Pick<Runner, 'stop'>> {
   // graphile-worker does not await the query that stores a job's result, so a database outage during a job would end the process.

@@ -34,7 +34,7 @@ export async function writeMediaFile(
   let byteCount = 0;
   const file = await open(join(mediaDirectory, objectKey), 'ax', 0o600);
   try {
-    // Destroying the request would close the connection before a refusal is sent.
+    // Destroying the request would close the connection before a rejection is sent.
     for await (const chunk of body.iterator({ destroyOnReturn: false })) {
       byteCount += chunk.length;
       assertMediaSize(byteCount);

@@ -4,7 +4,7 @@ import {
   parseInput,
 } from '@wardline/protocol';
 import type { FastifyInstance } from 'fastify';
-import type { ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 import { authenticateRequest, registerRoute } from '../http/registerRoute';
 import { openDownload, recordDownload, storeUpload } from './mediaService';
 
@@ -14,7 +14,7 @@ export function registerMediaRoutes(
   app: FastifyInstance,
   context: ServerContext,
 ): void {
-  // A finished response does not show that the phone has the photo: a proxy may have buffered it.
+  // A finished response does not show that the device has the photo: a proxy may have buffered it.
   registerRoute(
     app,
     context,
@@ -45,7 +45,7 @@ export function registerMediaRoutes(
           }),
         };
       } finally {
-        // Discards the rest of a refused body, because many clients read the answer only after sending it all.
+        // Discards the rest of a rejected body, because many clients read the response only after sending it all.
         request.raw.resume();
       }
     });

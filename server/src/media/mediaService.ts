@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { Readable } from 'node:stream';
 import { MAX_MEDIA_BYTES, ProtocolError } from '@wardline/protocol';
 import { sql } from 'kysely';
-import { getDate, type ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 import { checkSender, type Device } from '../conversations/memberships';
+import { getDate } from '../runtime/clock';
 import {
   assertMediaSize,
   deleteMediaFile,
@@ -32,7 +33,11 @@ interface Upload {
 
 /** The row precedes the file, so concurrent uploads count against the quota and retention finds a partial file. */
 function reserveObject(
-  { database, clock, config: { limits } }: ServerContext,
+  {
+    database,
+    clock,
+    config: { limits },
+  }: Pick<ServerContext, 'clock' | 'config' | 'database'>,
   uploader: Device,
   { conversationId, messageId, contentLength = MAX_MEDIA_BYTES }: Upload,
 ): Promise<string> {
@@ -43,9 +48,9 @@ function reserveObject(
       .select('state')
       .where('conversation_id', '=', conversationId)
       .executeTakeFirst();
-    const refusal = checkSender(conversationId, chain?.state, uploader);
-    if (refusal) {
-      throw refusal;
+    const rejection = checkSender(conversationId, chain?.state, uploader);
+    if (rejection) {
+      throw rejection;
     }
     await transaction
       .selectFrom('users')
@@ -86,7 +91,7 @@ function reserveObject(
 
 /** Deletes the file first, so that an interruption leaves a row for the next attempt. */
 export async function deleteMediaObject(
-  { database, config }: ServerContext,
+  { database, config }: Pick<ServerContext, 'config' | 'database'>,
   objectKey: string,
 ): Promise<void> {
   await deleteMediaFile(config.mediaDirectory, objectKey);
@@ -98,7 +103,7 @@ export async function deleteMediaObject(
 
 /** Returns the object key. */
 export async function storeUpload(
-  context: ServerContext,
+  context: Pick<ServerContext, 'clock' | 'config' | 'database'>,
   uploader: Device,
   upload: Upload,
 ): Promise<string> {
@@ -134,7 +139,7 @@ export async function storeUpload(
 
 /** Throws unless `device` is the uploader's, or was a member when the object's message was sequenced. */
 async function findReadableObject(
-  { database }: ServerContext,
+  { database }: Pick<ServerContext, 'database'>,
   device: Device,
   objectKey: string,
 ) {
@@ -160,7 +165,7 @@ async function findReadableObject(
 }
 
 export async function openDownload(
-  context: ServerContext,
+  context: Pick<ServerContext, 'config' | 'database'>,
   device: Device,
   objectKey: string,
 ): Promise<{ body: Readable; byteCount: number }> {
@@ -178,7 +183,7 @@ export async function openDownload(
 
 /** Does nothing when the object has been deleted. */
 export async function recordDownload(
-  context: ServerContext,
+  context: Pick<ServerContext, 'clock' | 'database'>,
   device: Device,
   objectKey: string,
 ): Promise<void> {

@@ -2,7 +2,7 @@ import type { Socket } from 'node:net';
 import type { Pool, PoolClient } from 'pg';
 
 /**
- * Closes a database connection whose query gets no bytes for `timeoutMs`. Connections to a host that vanished
+ * Closes a database connection whose query gets no bytes for `timeoutMs`. Connections to an unreachable host
  * would otherwise fill the pool. The driver's `query_timeout` leaves the connection open, inside its transaction.
  */
 export function closeUnresponsiveConnections(
@@ -16,12 +16,12 @@ export function closeUnresponsiveConnections(
     }
     watchedClients.add(client);
     const socket = client.connection.stream as Socket;
-    let answeredByteCount = socket.bytesWritten;
-    client.on('drain', () => (answeredByteCount = socket.bytesWritten));
+    let completedByteCount = socket.bytesWritten;
+    client.on('drain', () => (completedByteCount = socket.bytesWritten));
     socket.setTimeout(timeoutMs).on('timeout', () => {
-      if (socket.bytesWritten > answeredByteCount) {
+      if (socket.bytesWritten > completedByteCount) {
         const error = new Error(
-          `database did not answer: timeoutMs=${timeoutMs}`,
+          `database did not respond: timeoutMs=${timeoutMs}`,
         );
         socket.destroy(Object.assign(error, { code: 'ETIMEDOUT' }));
       }

@@ -1,12 +1,12 @@
 import { ProtocolError } from '@wardline/protocol';
 import type { FastifyInstance } from 'fastify';
-import type { ServerContext } from '../context';
-import type { Relay } from '../conversations/createRelay';
+import type { ServerContext } from '../context/serverContext';
 import { prepareMediaDirectory } from '../media/mediaFiles';
+import type { Relay } from '../relay/createRelay';
 
 export function registerProbeRoutes(
   app: FastifyInstance,
-  { pool, config }: ServerContext,
+  { pool, config }: Pick<ServerContext, 'config' | 'pool'>,
   relay: Relay,
 ): void {
   async function checkHealth() {

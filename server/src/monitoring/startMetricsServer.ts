@@ -7,7 +7,7 @@ import {
   Histogram,
   Registry,
 } from 'prom-client';
-import type { ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 import { listenOnPort } from '../http/listenOnPort';
 import type { RelayCounters } from '../socket/relayCounters';
 
@@ -25,7 +25,7 @@ const RELAY_TOTALS = [
 
 function createRegistry(
   app: FastifyInstance,
-  { pool }: ServerContext,
+  { pool }: Pick<ServerContext, 'pool'>,
   counters: Readonly<RelayCounters>,
 ): Registry {
   const registry = new Registry();
@@ -73,7 +73,7 @@ function createRegistry(
     labelNames: ['code'],
     collect() {
       this.reset();
-      counters.refusalCounts.forEach((count, code) =>
+      counters.rejectionCounts.forEach((count, code) =>
         this.inc({ code }, count),
       );
     },
@@ -96,7 +96,7 @@ function createRegistry(
 /** Serves this process's metrics on a port of their own. Call it before `app` listens. */
 export async function startMetricsServer(
   app: FastifyInstance,
-  context: ServerContext,
+  context: Pick<ServerContext, 'config' | 'pool'>,
   counters: Readonly<RelayCounters>,
   port: number,
 ): Promise<{ readonly url: string } & AsyncDisposable> {

@@ -1,6 +1,5 @@
 import { open, rm, writeFile } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
-import type { AccountContext } from '../accounts/accountContext';
 import {
   deleteAccount,
   revokeDevice,
@@ -10,8 +9,9 @@ import {
 } from '../accounts/operatorService';
 import { exportAuditLog, readAuditLog } from '../audit/auditLogFile';
 import type { CodeDelivery, CodeMessage } from '../codeDelivery/codeDelivery';
+import type { AccountContext } from '../context/accountContext';
 import { reapplyAuditLog } from '../restore/reapplyAuditLog';
-import { describeAccount, type Account } from './describeAccount';
+import { type Account, describeAccount } from './describeAccount';
 import { parseAccountTarget, parsePhone, UsageError } from './parseTarget';
 import { revokeReplacedDevices } from './revokeReplacedDevices';
 import { sendTestCode } from './sendTestCode';

@@ -1,12 +1,12 @@
 import { formatDeviceCode } from '@wardline/protocol';
 import { isPhoneBlocked, toPhoneBlock } from '../accounts/phoneBlocks';
-import type { ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 import type { UserRow } from '../database/accountTables';
 
 export type Account = UserRow & { readonly phone: string };
 
 export async function describeAccount(
-  context: ServerContext,
+  context: Pick<ServerContext, 'config' | 'database'>,
   user: Account,
 ): Promise<string> {
   const sessions = await context.database

@@ -1,13 +1,13 @@
 import { idSchema } from '@wardline/protocol';
-import { findCanonicalPhone } from '../auth/canonicalPhone';
+import { findCanonicalPhone } from '../users/canonicalPhone';
 
-/** A mistake on the command line, as opposed to a command that failed. */
+/** Invalid command-line arguments, as opposed to a command that failed. */
 export class UsageError extends Error {}
 
 export type AccountTarget =
   { readonly phone: string } | { readonly id: string };
 
-/** A national number is refused, because guessing its country could select another person's account. */
+/** A national number is rejected, because guessing its country could select another person's account. */
 export function parsePhone(input: string): string {
   const phone = findCanonicalPhone(input);
   if (!phone) {

@@ -1,9 +1,9 @@
 import { recordAuditEvent } from '../audit/recordAuditEvent';
-import type { ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 
-/** Leaves the active session, the memberships and the number alone. A replaced session has no socket to close. */
+/** Does not change the active session, the memberships or the phone number. A replaced session has no socket to close. */
 export function revokeReplacedDevices(
-  { database, clock }: ServerContext,
+  { database, clock }: Pick<ServerContext, 'clock' | 'database'>,
   userId: string,
 ): Promise<void> {
   return database.transaction().execute(async transaction => {

@@ -1,12 +1,12 @@
 import { REGISTRATION_CODE_LENGTH } from '@wardline/protocol';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
 import type { CodeDelivery, CodeMessage } from '../codeDelivery/codeDelivery';
-import type { ServerContext } from '../context';
-import { generateRandomCode } from '../crypto';
+import type { ServerContext } from '../context/serverContext';
+import { generateRandomCode } from '../runtime/crypto';
 
-/** Returns the code. It is not stored, so it cannot register a phone. */
+/** Returns the code. It is not stored, so it cannot register a device. */
 export async function sendTestCode(
-  { database, clock }: ServerContext,
+  { database, clock }: Pick<ServerContext, 'clock' | 'database'>,
   codeDelivery: CodeDelivery,
   request: Omit<CodeMessage, 'code'>,
 ): Promise<string> {

@@ -1,13 +1,14 @@
 import type { Profile, RouteOutput } from '@wardline/protocol';
 import { sql } from 'kysely';
-import type { AccountContext } from '../accounts/accountContext';
-import { listCoverUserIds } from '../contacts/connectionRepository';
-import { getContactState, toContact } from '../contacts/toContact';
-import { loadUserViews, toProfile, type UserView } from './userViews';
+import { listCoverUserIds } from '../connections/connectionRepository';
+import { getContactState, toContact } from '../connections/toContact';
+import type { AccountContext } from '../context/accountContext';
+import type { ServerContext } from '../context/serverContext';
+import { loadUserViews, toProfile, type UserView } from '../users/userViews';
 
-/** Keeps the viewer, the viewer's fellow members, and the users for whom `isAllowed` holds. */
+/** Keeps the viewer, the members of the viewer's conversations, and the users for whom `isAllowed` holds. */
 async function loadAllowedViews(
-  context: AccountContext,
+  context: Pick<AccountContext, 'database' | 'relay'>,
   viewerId: string,
   userIds: readonly string[],
   isAllowed: (view: UserView) => boolean,
@@ -19,7 +20,7 @@ async function loadAllowedViews(
       .map(view => view.id),
   );
   if (deniedIds.size > 0) {
-    for (const userId of await context.relay.filterFellowMembers(viewerId, [
+    for (const userId of await context.relay.filterVisibleMembers(viewerId, [
       ...deniedIds,
     ])) {
       deniedIds.delete(userId);
@@ -28,9 +29,9 @@ async function loadAllowedViews(
   return views.filter(view => !deniedIds.has(view.id));
 }
 
-/** A profile is visible when it is listed, or belongs to a contact, a connection's cover or a fellow member. */
+/** A profile is visible when it is listed, or belongs to a contact, a connection's cover or a member of a shared conversation. */
 export async function queryProfiles(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
   viewerId: string,
   userIds: readonly string[],
 ): Promise<Profile[]> {
@@ -52,9 +53,9 @@ export async function queryProfiles(
   );
 }
 
-/** Tells a deleted account from one that the viewer may not see. */
+/** Distinguishes a deleted account from one that the viewer may not see. */
 export async function filterDeletedUserIds(
-  { database }: AccountContext,
+  { database }: Pick<ServerContext, 'database'>,
   userIds: readonly string[],
 ): Promise<string[]> {
   const rows = await database
@@ -67,7 +68,7 @@ export async function filterDeletedUserIds(
 }
 
 export async function queryKeys(
-  context: AccountContext,
+  context: Pick<AccountContext, 'database' | 'relay'>,
   viewerId: string,
   userIds: readonly string[],
 ): Promise<RouteOutput<'queryKeys'>['keys']> {

@@ -1,7 +1,7 @@
 import type { MessageLogEvent } from '@wardline/protocol';
 import { sql } from 'kysely';
 import { BatchQueue } from '../cluster/batchQueue';
-import type { ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 import type { ConnectionRegistry } from '../socket/connectionRegistry';
 import type { PushSender } from './pushSender';
 
@@ -18,7 +18,7 @@ export class WakeService {
   private readonly wakeQueue: BatchQueue<SentMessage>;
 
   constructor(
-    private readonly context: ServerContext,
+    private readonly context: Pick<ServerContext, 'database' | 'logger'>,
     private readonly registry: ConnectionRegistry,
     private readonly pushSender: PushSender,
     private readonly processName: string,

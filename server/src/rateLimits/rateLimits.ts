@@ -1,12 +1,13 @@
 import { ProtocolError } from '@wardline/protocol';
 import { sql } from 'kysely';
 import { RATE_LIMIT_WINDOWS_MS, type RateLimitName } from '../config/limits';
-import { getDate, type ServerContext } from '../context';
-import { computeKeyedHash } from '../crypto';
+import type { ServerContext } from '../context/serverContext';
 import type { Database } from '../database/types';
+import { getDate } from '../runtime/clock';
+import { computeKeyedHash } from '../runtime/crypto';
 
 function hashKey(
-  context: ServerContext,
+  context: Pick<ServerContext, 'config'>,
   name: RateLimitName,
   subject: string,
 ): Buffer {
@@ -32,7 +33,7 @@ export function createRateLimitError(
 
 /** Counts one hit in a fixed window that starts at the subject's first hit, and throws past the limit. */
 export async function consumeRateLimit(
-  context: ServerContext,
+  context: Pick<ServerContext, 'clock' | 'config' | 'database'>,
   name: RateLimitName,
   subject: string,
   database: Database = context.database,
@@ -64,7 +65,7 @@ export async function consumeRateLimit(
 }
 
 export async function refundRateLimit(
-  context: ServerContext,
+  context: Pick<ServerContext, 'config'>,
   name: RateLimitName,
   subject: string,
   database: Database,

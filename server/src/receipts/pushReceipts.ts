@@ -2,9 +2,12 @@ import type { MemberWatermark, SequenceRange } from '@wardline/protocol';
 import { sql } from 'kysely';
 import type { ReceiptChange } from '../cluster/signals';
 import type { RosterCache } from '../conversations/rosterCache';
+import {
+  getPublicWatermark,
+  type StoredWatermarks,
+} from '../conversations/watermarks';
 import type { Database } from '../database/types';
 import type { ConnectionRegistry } from '../socket/connectionRegistry';
-import { getPublicWatermark, type StoredWatermarks } from './watermarks';
 
 function getRangeKey(
   conversationId: string,

@@ -1,17 +1,18 @@
 import type { ClientFrameOf } from '@wardline/protocol';
 import { sql } from 'kysely';
 import { sendSignal } from '../cluster/signals';
-import { getDate, type ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 import { lastVisibleSequence } from '../conversations/logQueries';
 import { createNotMemberError } from '../conversations/memberships';
-import type { SocketRequest } from '../socket/connection';
 import {
   clampWatermark,
   createWatermarks,
   diffWatermarks,
-  type Watermarks,
   type StoredWatermarks,
-} from './watermarks';
+} from '../conversations/watermarks';
+import type { Watermarks } from '../database/conversationTables';
+import { getDate } from '../runtime/clock';
+import type { SocketRequest } from '../socket/connection';
 
 export type ReceiptRequest = SocketRequest<ClientFrameOf<'ack' | 'read'>>;
 
@@ -46,7 +47,7 @@ function applyReceipts(
 
 /** Writes each membership at most once, and returns the receipts that came from a member's device. */
 function commitReceipts(
-  { database, clock }: ServerContext,
+  { database, clock }: Pick<ServerContext, 'clock' | 'database'>,
   receipts: readonly ReceiptRequest[],
 ): Promise<ReadonlySet<ReceiptRequest>> {
   const receiptsByMembership = Map.groupBy(
@@ -109,7 +110,7 @@ function commitReceipts(
 }
 
 export async function storeReceipts(
-  context: ServerContext,
+  context: Pick<ServerContext, 'clock' | 'database'>,
   receipts: readonly ReceiptRequest[],
 ): Promise<void> {
   const acceptedReceipts = await commitReceipts(context, receipts);
@@ -117,7 +118,7 @@ export async function storeReceipts(
     if (acceptedReceipts.has(receipt)) {
       receipt.finish();
     } else {
-      receipt.refuse(createNotMemberError(receipt.frame.conversationId));
+      receipt.reject(createNotMemberError(receipt.frame.conversationId));
     }
   }
 }

@@ -1,15 +1,15 @@
 /*
  * After a restore, a chain can list a device that has since been replaced, signed out, revoked or deleted.
- * Suspending it at once would conflict with the events that devices have yet to upload, and a conflict makes a chat
+ * Suspending it at once would conflict with the events that devices have yet to upload, and a conflict makes a conversation
  * read-only. The suspension therefore waits until a member has finished its upload.
  */
 import type { ChainState, SuspensionReason } from '@wardline/protocol';
 import { sql } from 'kysely';
-import type { AuditRecord } from '../audit/auditRecord';
-import type { ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 import { LockedConversation } from '../conversations/lockedConversation';
 import type { Device } from '../conversations/memberships';
 import { deleteUserData } from '../conversations/suspendMemberships';
+import type { AuditRecord } from '../database/auditRecord';
 import type { Database, DatabaseTransaction } from '../database/types';
 
 function requestDeviceChecks(database: Database) {
@@ -29,7 +29,7 @@ export async function requestDeviceCheck(
     .execute();
 }
 
-/** Takes the place of `suspendMemberships` while an audit log is applied again. */
+/** Replaces `suspendMemberships` while an audit log is applied again. */
 export async function deferSuspensions(
   transaction: DatabaseTransaction,
   userId: string,
@@ -86,7 +86,7 @@ async function setDeviceCheckLength(
 
 /** At its original position, a suspension has the same body as the one that devices may hold. */
 export async function replaySuspension(
-  context: ServerContext,
+  context: Pick<ServerContext, 'clock' | 'config' | 'crypto'>,
   transaction: DatabaseTransaction,
   { conversationId, userIds: [userId], details }: AuditRecord,
 ): Promise<void> {
@@ -118,7 +118,7 @@ export async function replaySuspension(
 
 /** Call when `device` syncs from the start of the log, which it does after uploading its whole chain. */
 export async function applyDeferredSuspensions(
-  context: ServerContext,
+  context: Pick<ServerContext, 'clock' | 'config' | 'crypto' | 'database'>,
   device: Device,
   conversationId: string,
 ): Promise<void> {

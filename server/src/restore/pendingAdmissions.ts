@@ -4,8 +4,8 @@
  * A pending member is not visible to the others and is sent nothing, until its own device asks for the conversation.
  */
 import { findMember, type AppliedControlEvent } from '@wardline/protocol';
-import { listUnconfirmedColleagueIds } from '../contacts/connectionRepository';
-import { filterAcceptedConnections } from '../contacts/filterAcceptedConnections';
+import { listUnconfirmedColleagueIds } from '../connections/connectionRepository';
+import { filterAcceptedConnections } from '../connections/filterAcceptedConnections';
 import {
   getAdmittedMembers,
   isGroupApproval,

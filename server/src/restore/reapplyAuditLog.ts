@@ -1,4 +1,3 @@
-import type { AccountContext } from '../accounts/accountContext';
 import {
   applySignOut,
   eraseAccount,
@@ -7,14 +6,15 @@ import {
 import { publishUserUpdate } from '../accounts/accountService';
 import { applyRevocation, applySuspension } from '../accounts/operatorService';
 import { deletePhoneBlock, insertPhoneBlock } from '../accounts/phoneBlocks';
-import { lockUsers } from '../accounts/userRepository';
-import type { AuditEventType, AuditRecord } from '../audit/auditRecord';
 import {
   insertAuditRecords,
   recordAuditEvent,
 } from '../audit/recordAuditEvent';
+import type { AccountContext } from '../context/accountContext';
 import type { UserRow } from '../database/accountTables';
+import type { AuditEventType, AuditRecord } from '../database/auditRecord';
 import type { DatabaseTransaction } from '../database/types';
+import { lockUsers } from '../users/userRepository';
 import { deferSuspensions, replaySuspension } from './deferredSuspensions';
 import { replayRemoval } from './replayRemoval';
 
@@ -48,7 +48,7 @@ export interface ReapplyResult {
   readonly skippedRecords: AuditRecord[];
 }
 
-/** An account that the backup lacks is stored as deleted, so that its phone is still wiped. */
+/** An account that the backup lacks is stored as deleted, so that its device is still wiped. */
 async function revokeTokens(
   transaction: DatabaseTransaction,
   userId: string,
@@ -76,7 +76,7 @@ async function revokeTokens(
   }
 }
 
-/** A session that is newer than the event belongs to a phone that the event did not concern. */
+/** A session that is newer than the event belongs to a device that the event did not concern. */
 async function findAffectedUser(
   transaction: DatabaseTransaction,
   userId: string,

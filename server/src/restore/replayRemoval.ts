@@ -1,6 +1,6 @@
-import type { AuditRecord } from '../audit/auditRecord';
-import type { ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 import { LockedConversation } from '../conversations/lockedConversation';
+import type { AuditRecord } from '../database/auditRecord';
 import type { DatabaseTransaction } from '../database/types';
 
 /**
@@ -8,7 +8,7 @@ import type { DatabaseTransaction } from '../database/types';
  * encrypt under a key that the removed member has, so the server withholds their messages from it.
  */
 export async function replayRemoval(
-  context: ServerContext,
+  context: Pick<ServerContext, 'clock' | 'config' | 'crypto'>,
   transaction: DatabaseTransaction,
   { type, conversationId, userIds, details: { chainIndex = 0 } }: AuditRecord,
 ): Promise<void> {

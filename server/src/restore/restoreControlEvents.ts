@@ -6,7 +6,7 @@ import {
   type RouteInput,
 } from '@wardline/protocol';
 import { sql } from 'kysely';
-import type { ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 import { getAdmittedMembers } from '../conversations/controlActions';
 import { LockedConversation } from '../conversations/lockedConversation';
 import {
@@ -21,7 +21,7 @@ import {
 import { requestDeviceCheck } from './deferredSuspensions';
 import { markPendingAdmissions } from './pendingAdmissions';
 
-/** A direct chat takes its pair's only slot, so nobody else may upload one. */
+/** A direct conversation takes its pair's only slot, so no other user may upload one. */
 function canBeAdmittedLater(
   { kind, members, suspendedMembers }: ChainState,
   userId: string,
@@ -37,7 +37,7 @@ function canBeAdmittedLater(
  * are the authority, because the connections and keys of that time may be lost too.
  */
 export function restoreControlEvents(
-  context: ServerContext,
+  context: Pick<ServerContext, 'clock' | 'config' | 'crypto' | 'database'>,
   caller: Device,
   { conversationId, events }: RouteInput<'restoreControlEvents'>,
 ): Promise<void> {

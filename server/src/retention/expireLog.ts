@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
-import { getDate, type ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
+import { getDate } from '../runtime/clock';
 import { GRACE_PERIOD_MS, MAX_RETENTION_MS } from './retentionPeriods';
 
 /** A message waits for every device that was a member when it was sequenced, a former member's included. */
 export async function expireMessages(
-  { database, clock }: ServerContext,
+  { database, clock }: Pick<ServerContext, 'clock' | 'database'>,
   conversationIds: readonly string[],
 ): Promise<void> {
   await sql`
@@ -42,7 +43,7 @@ export async function expireMessages(
 
 /** An unacknowledged copy is kept for as long as a message of its epoch can be. */
 export async function expireSealedKeys(
-  { database, clock }: ServerContext,
+  { database, clock }: Pick<ServerContext, 'clock' | 'database'>,
   conversationIds: readonly string[],
 ): Promise<void> {
   await sql`
@@ -65,7 +66,7 @@ export async function expireSealedKeys(
 
 /** A conversation without an active member can never change, and is kept only for former members to sync. */
 export async function deleteAbandonedConversations(
-  { database, clock }: ServerContext,
+  { database, clock }: Pick<ServerContext, 'clock' | 'database'>,
   conversationIds: readonly string[],
 ): Promise<void> {
   await sql`

@@ -2,12 +2,13 @@ import { opendir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { idSchema } from '@wardline/protocol';
 import { sql } from 'kysely';
-import { getDate, type ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 import { deleteMediaFile, ignoreMissingFile } from '../media/mediaFiles';
 import {
   deleteMediaObject,
   sequencedMediaObjects,
 } from '../media/mediaService';
+import { getDate } from '../runtime/clock';
 import {
   GRACE_PERIOD_MS,
   MAX_RETENTION_MS,
@@ -17,7 +18,7 @@ import {
 const FILES_PER_QUERY = 1000;
 
 export async function expireMediaObjects(
-  context: ServerContext,
+  context: Pick<ServerContext, 'clock' | 'config' | 'database'>,
 ): Promise<void> {
   const { database, clock } = context;
   const graceStart = getDate(clock, -GRACE_PERIOD_MS);
@@ -42,7 +43,11 @@ export async function expireMediaObjects(
 }
 
 async function deleteFilesWithoutRow(
-  { database, clock, config: { mediaDirectory } }: ServerContext,
+  {
+    database,
+    clock,
+    config: { mediaDirectory },
+  }: Pick<ServerContext, 'clock' | 'config' | 'database'>,
   objectKeys: readonly string[],
 ): Promise<void> {
   const { rows } = await sql<{ file_name: string }>`
@@ -61,7 +66,7 @@ async function deleteFilesWithoutRow(
 
 /** Restoring the database from a backup leaves later uploads without a row. */
 export async function deleteOrphanedFiles(
-  context: ServerContext,
+  context: Pick<ServerContext, 'clock' | 'config' | 'database'>,
 ): Promise<void> {
   const directory = await opendir(context.config.mediaDirectory).catch(
     ignoreMissingFile,

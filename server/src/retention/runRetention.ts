@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 import type { Database } from '../database/types';
 import { isProcessAlive } from '../push/wakeService';
 import {
@@ -28,7 +28,9 @@ async function* listConversationIdPages(
 }
 
 /** Deletes the messages, sealed keys, media and conversations that have expired by `context.clock`. Idempotent. */
-export async function runRetention(context: ServerContext): Promise<void> {
+export async function runRetention(
+  context: Pick<ServerContext, 'clock' | 'config' | 'database'>,
+): Promise<void> {
   for await (const conversationIds of listConversationIdPages(
     context.database,
   )) {

@@ -1,14 +1,14 @@
 import type { Duplex } from 'node:stream';
 import {
-  SECOND_MS,
   type ProtocolError,
+  SECOND_MS,
   type ServerFrame,
   type ServerFrameOf,
 } from '@wardline/protocol';
 import { WebSocket } from 'ws';
-import type { Session } from '../auth/sessions';
 import type { Limits } from '../config/limits';
 import type { Device } from '../conversations/memberships';
+import type { Session } from '../users/sessions';
 import type { RelayCounters } from './relayCounters';
 
 const CLOSE_TIMEOUT_MS = 2 * SECOND_MS;
@@ -20,8 +20,8 @@ const TEXT_FRAME = { binary: false };
 export interface SocketRequest<Frame> {
   readonly frame: Frame;
   readonly device: Device;
-  finish(answer?: ServerFrame): void;
-  refuse(error: ProtocolError): void;
+  finish(response?: ServerFrame): void;
+  reject(error: ProtocolError): void;
 }
 
 export function encodeFrame(frame: ServerFrame): Buffer {
@@ -76,8 +76,8 @@ export class Connection {
   }
 
   sendError({ code, details }: ProtocolError, requestId?: string): void {
-    const { refusalCounts } = this.counters;
-    refusalCounts.set(code, (refusalCounts.get(code) ?? 0) + 1);
+    const { rejectionCounts } = this.counters;
+    rejectionCounts.set(code, (rejectionCounts.get(code) ?? 0) + 1);
     this.writeBytes(encodeFrame({ type: 'error', requestId, ...details }));
   }
 

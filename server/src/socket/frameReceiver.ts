@@ -1,4 +1,6 @@
 import {
+  type ClientFrame,
+  type ClientFrameOf,
   clientFrameSchema,
   idSchema,
   MAX_CLIENT_FRAME_BYTES,
@@ -6,15 +8,13 @@ import {
   parseJson,
   ProtocolError,
   SECOND_MS,
-  type ClientFrame,
-  type ClientFrameOf,
 } from '@wardline/protocol';
 import { z } from 'zod';
 import type { Limits } from '../config/limits';
-import type { ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 import type { Device } from '../conversations/memberships';
-import { syncConversation } from '../conversations/syncConversation';
 import { toProtocolError } from '../http/toProtocolError';
+import { syncConversation } from '../sync/syncConversation';
 import type { Connection, SocketRequest } from './connection';
 
 const compiledFrameSchema = z.compile(clientFrameSchema, { strict: true });
@@ -55,7 +55,10 @@ export class FrameReceiver {
   private lastSync: Promise<void> | undefined;
 
   constructor(
-    private readonly context: ServerContext,
+    private readonly context: Pick<
+      ServerContext,
+      'clock' | 'config' | 'crypto' | 'database' | 'logger'
+    >,
     private readonly connection: Connection,
     private readonly handlers: FrameHandlers,
   ) {}
@@ -101,7 +104,10 @@ export class FrameReceiver {
     }
     switch (frame.type) {
       case 'hello':
-        throw new ProtocolError('invalid_state', 'hello was already received');
+        throw new ProtocolError(
+          'invalid_state',
+          'type: hello is valid only as the first frame',
+        );
       case 'ping':
         return connection.sendFrame({
           type: 'pong',
@@ -118,7 +124,7 @@ export class FrameReceiver {
           this.createRequest(frame, session, byteCount),
         );
       case 'sync':
-        this.lastSync = this.answerSync(
+        this.lastSync = this.respondToSync(
           this.createRequest(frame, session, byteCount),
           this.lastSync,
         );
@@ -126,7 +132,7 @@ export class FrameReceiver {
   }
 
   /** One page at a time, at the pace of the reader, so that many requests cannot fill the pool or the buffer. */
-  private async answerSync(
+  private async respondToSync(
     request: SocketRequest<ClientFrameOf<'sync'>>,
     previousSync: Promise<void> | undefined,
   ): Promise<void> {
@@ -139,7 +145,7 @@ export class FrameReceiver {
           : undefined,
       );
     } catch (error) {
-      request.refuse(this.reportError(error));
+      request.reject(this.reportError(error));
     }
   }
 
@@ -156,13 +162,13 @@ export class FrameReceiver {
     return {
       frame,
       device,
-      finish: answer => {
+      finish: response => {
         this.pendingByteCount -= byteCount;
-        if (answer) {
-          this.connection.sendFrame(answer);
+        if (response) {
+          this.connection.sendFrame(response);
         }
       },
-      refuse: error => {
+      reject: error => {
         this.pendingByteCount -= byteCount;
         this.connection.sendError(error, findRequestId(frame));
       },

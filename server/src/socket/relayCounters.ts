@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@wardline/protocol';
 
-/** This process's figures. The first two are current values; the others are totals since it started. */
+/** This process's metrics. The first two are current values; the others are totals since it started. */
 export function createRelayCounters() {
   return {
     connectionCount: 0,
@@ -16,7 +16,7 @@ export function createRelayCounters() {
     slowReaderCount: 0,
     deadConnectionCount: 0,
     signalReconnectCount: 0,
-    refusalCounts: new Map<ErrorCode, number>(),
+    rejectionCounts: new Map<ErrorCode, number>(),
   };
 }
 

@@ -6,7 +6,7 @@ import {
   SOCKET_PATH,
 } from '@wardline/protocol';
 import { WebSocketServer, type WebSocket } from 'ws';
-import type { ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 import { Connection } from './connection';
 import type { ConnectionRegistry } from './connectionRegistry';
 import {
@@ -25,7 +25,7 @@ export class SocketServer {
     noServer: true,
     path: SOCKET_PATH,
     clientTracking: false,
-    // A frame up to this size is refused with `payload_too_large`; a larger one is not buffered and closes with 1009.
+    // A frame up to this size is rejected with `payload_too_large`; a larger one is not buffered and closes with 1009.
     maxPayload: 2 * MAX_CLIENT_FRAME_BYTES,
   });
   private readonly connections = new Set<Connection>();
@@ -35,7 +35,10 @@ export class SocketServer {
   isReceiving = true;
 
   constructor(
-    private readonly context: ServerContext,
+    private readonly context: Pick<
+      ServerContext,
+      'clock' | 'config' | 'crypto' | 'database' | 'logger'
+    >,
     private readonly registry: ConnectionRegistry,
     private readonly counters: RelayCounters,
     handlers: Omit<FrameHandlers, 'openSession'>,
@@ -64,7 +67,7 @@ export class SocketServer {
     );
   }
 
-  /** Refuses new sockets and ignores further frames, which devices repeat after reconnecting. */
+  /** Rejects new sockets and ignores further frames, which devices repeat after reconnecting. */
   stopReceiving(): void {
     this.isReceiving = false;
     this.webSocketServer.close();

@@ -1,24 +1,24 @@
 import {
-  PROTOCOL_VERSION,
-  ProtocolError,
   type ClientFrameOf,
   type ConversationHead,
   type ErrorCode,
+  PROTOCOL_VERSION,
+  ProtocolError,
 } from '@wardline/protocol';
 import { sql } from 'kysely';
+import { createBatchLoader } from '../cluster/createBatchLoader';
+import { filterAcceptedConnections } from '../connections/filterAcceptedConnections';
+import type { ServerContext } from '../context/serverContext';
+import { loadHeads, type MembershipHead } from '../conversations/logQueries';
+import type { Device } from '../conversations/memberships';
+import type { Database } from '../database/types';
 import {
   assertRegistered,
   hashToken,
   loadSession,
   selectSessions,
   toActiveSession,
-} from '../auth/sessions';
-import { createBatchLoader } from '../cluster/createBatchLoader';
-import { filterAcceptedConnections } from '../contacts/filterAcceptedConnections';
-import type { ServerContext } from '../context';
-import { loadHeads, type MembershipHead } from '../conversations/logQueries';
-import type { Device } from '../conversations/memberships';
-import type { Database } from '../database/types';
+} from '../users/sessions';
 import type { Connection } from './connection';
 import type { ConnectionRegistry } from './connectionRegistry';
 import { createLimitError } from './frameReceiver';
@@ -58,8 +58,11 @@ async function filterVisibleHeads(
     .map(row => row.head);
 }
 
-/** After a restart every phone connects at once. Their reads share queries, and two connections of the pool. */
-export function createHelloLoaders({ database, logger }: ServerContext) {
+/** After a restart every device connects at once. Their reads share queries, and two connections of the pool. */
+export function createHelloLoaders({
+  database,
+  logger,
+}: Pick<ServerContext, 'database' | 'logger'>) {
   return {
     findSessionRow: createBatchLoader(
       'session rows',
@@ -77,7 +80,11 @@ export function createHelloLoaders({ database, logger }: ServerContext) {
 
 /** Authenticates and registers the connection, then sends `ready`. */
 export async function openSession(
-  { database, clock, config }: ServerContext,
+  {
+    database,
+    clock,
+    config,
+  }: Pick<ServerContext, 'clock' | 'config' | 'database'>,
   { findSessionRow, loadDeviceHeads }: ReturnType<typeof createHelloLoaders>,
   registry: ConnectionRegistry,
   connection: Connection,
@@ -100,7 +107,7 @@ export async function openSession(
   connection.session = session;
   registry.addConnection(session.userId, connection);
 
-  // The oldest are closed, because they are usually dead sockets from a phone's earlier networks.
+  // The oldest are closed, because they are usually dead sockets from a device's earlier networks.
   for (const excess of registry
     .getUserConnections(session.userId)
     .slice(0, -config.limits.maxSocketsPerAccount)) {
@@ -129,7 +136,7 @@ export async function openSession(
  * because a signal can arrive after the replacing device has connected.
  */
 export async function closeEndedSessions(
-  { database }: ServerContext,
+  { database }: Pick<ServerContext, 'database'>,
   registry: ConnectionRegistry,
   userId: string,
   errorCode?: ErrorCode,

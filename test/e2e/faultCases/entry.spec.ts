@@ -3,7 +3,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { Client } from 'pg';
 import { createRecordingCodeDelivery } from '../../../dev/server/recordingCodeDelivery';
-import { systemClock } from '../../../server/src/context';
+import { systemClock } from '../../../server/src/runtime/clock';
 import { drainJobQueue } from '../../support/drainJobQueue';
 import { createTestDatabase } from '../../support/testServer';
 import { expect, expectAccessible, test } from '../support';

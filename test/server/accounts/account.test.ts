@@ -8,7 +8,7 @@ import {
 import { RawConversation } from '../../support/rawConversation';
 import { RawSocket } from '../../support/rawSocket';
 import {
-  expectRefusal,
+  expectRejection,
   findKeys,
   findProfile,
   listContacts,
@@ -31,14 +31,14 @@ test('registration needs a profile and an identity key, and the key cannot chang
   };
   const otherPrekey = otherIdentity.createPrekey();
 
-  await expectRefusal(
+  await expectRejection(
     callRoute('publishIdentity', { ...input, prekey: otherPrekey }),
     'invalid_signature',
     { field: 'prekey.signature' },
   );
   const account = await callRoute('publishIdentity', input);
   expect(await callRoute('publishIdentity', input)).toEqual(account);
-  await expectRefusal(
+  await expectRejection(
     callRoute('publishIdentity', {
       ...input,
       identityPublicKey: otherIdentity.identityPublicKey,
@@ -46,7 +46,7 @@ test('registration needs a profile and an identity key, and the key cannot chang
     }),
     'identity_mismatch',
   );
-  await expectRefusal(callRoute('listContacts'), 'registration_incomplete');
+  await expectRejection(callRoute('listContacts'), 'registration_incomplete');
 
   expect(
     await callRoute('updateProfile', {
@@ -69,7 +69,7 @@ test('a prekey is replaced only by one that the identity key signed', async () =
   const [alice, bob] = await registerConnectedPair(server);
   const prekey = alice.createPrekey();
   await alice.callRoute('publishPrekey', prekey);
-  await expectRefusal(
+  await expectRejection(
     alice.callRoute('publishPrekey', { ...prekey, createdAt: 1 }),
     'invalid_signature',
   );
@@ -93,7 +93,7 @@ test('a stranger gets no keys, and only listed profiles', async () => {
   expect(await findKeys(unlisted, listed)).toBeUndefined();
 });
 
-test('a fellow member sees an unlisted profile and its keys, but not from a new device', async () => {
+test('a member of a shared conversation sees an unlisted profile and its keys, but not from a new device', async () => {
   const [unlisted, admin] = await registerConnectedPair(server, {
     isListed: false,
   });
@@ -137,7 +137,7 @@ describe('availability', () => {
     const [colleague, stranger] = await registerPair(server);
     await connectAccounts(alice, colleague);
     const endsAt = server.clock.getWallTimeMs() + HOUR_MS;
-    await expectRefusal(sendRequest(colleague, cover), 'not_found');
+    await expectRejection(sendRequest(colleague, cover), 'not_found');
     await alice.callRoute('setAvailability', {
       status: 'off_duty',
       endsAt,
@@ -160,7 +160,7 @@ describe('availability', () => {
       endsAt,
       cover: null,
     });
-    await expectRefusal(sendRequest(stranger, cover), 'not_found');
+    await expectRejection(sendRequest(stranger, cover), 'not_found');
     expect(await sendRequest(colleague, cover)).toMatchObject({
       state: 'outgoing',
     });
@@ -187,13 +187,13 @@ describe('availability', () => {
   test('needs a future end and a connected cover', async () => {
     const [alice, stranger] = await registerPair(server);
     const nowMs = server.clock.getWallTimeMs();
-    await expectRefusal(
+    await expectRejection(
       alice.callRoute('setAvailability', { status: 'busy', endsAt: nowMs }),
       'invalid_request',
       { field: 'endsAt' },
     );
     for (const { userId } of [alice, stranger]) {
-      await expectRefusal(
+      await expectRejection(
         alice.callRoute('setAvailability', {
           status: 'busy',
           endsAt: nowMs + 1,

@@ -7,7 +7,7 @@ import {
 } from '../../../server/src/accounts/operatorService';
 import { createApiSession, registerApiAccount } from '../../support/apiAccount';
 import {
-  expectRefusal,
+  expectRejection,
   findKeys,
   findProfile,
   listContacts,
@@ -34,7 +34,7 @@ test('signing out ends the session, wakes and listing, and keeps the account', a
   expect(await server.dumpDatabase()).toContain('push-token-of-alice');
   await alice.callRoute('signOut');
 
-  await expectRefusal(alice.callRoute('getAccount'), 'unauthenticated');
+  await expectRejection(alice.callRoute('getAccount'), 'unauthenticated');
   expect(await server.dumpDatabase()).not.toContain('push-token-of-alice');
   expect(await searchNames(bob, alice.phone)).toEqual([]);
   expect((await createApiSession(server, alice.phone)).userId).toBe(
@@ -61,8 +61,8 @@ test('deleting the account leaves no personal data, and frees the number', async
   const { code } = await newAlice.callRoute('createInvite');
   await newAlice.callRoute('deleteAccount');
 
-  await expectRefusal(newAlice.callRoute('getAccount'), 'session_revoked');
-  await expectRefusal(alice.callRoute('getAccount'), 'session_replaced');
+  await expectRejection(newAlice.callRoute('getAccount'), 'session_revoked');
+  await expectRejection(alice.callRoute('getAccount'), 'session_replaced');
   expect(await listContacts(bob)).toEqual([]);
   expect(await server.dumpDatabase()).not.toMatch(
     new RegExp(
@@ -120,7 +120,7 @@ describe('the operator', () => {
     }
   });
 
-  test('revokes every phone of an account and blocks its number until cleared', async () => {
+  test('revokes every device of an account and blocks its number until cleared', async () => {
     const [alice, bob] = await registerConnectedPair(server);
     const secondDevice = await registerApiAccount(server, {
       phone: alice.phone,
@@ -128,12 +128,12 @@ describe('the operator', () => {
     const invite = await secondDevice.callRoute('createInvite');
     await revokeDevice(server.context, alice.userId);
 
-    await expectRefusal(alice.callRoute('getAccount'), 'session_revoked');
-    await expectRefusal(
+    await expectRejection(alice.callRoute('getAccount'), 'session_revoked');
+    await expectRejection(
       secondDevice.callRoute('getAccount'),
       'session_revoked',
     );
-    await expectRefusal(
+    await expectRejection(
       bob.callRoute('redeemInvite', invite),
       'invite_invalid',
     );
@@ -144,14 +144,14 @@ describe('the operator', () => {
       phone: alice.phone,
       code: await server.waitForCode(alice.phone),
     };
-    await expectRefusal(
+    await expectRejection(
       alice.callRoute('verifyCode', verification),
       'registration_blocked',
     );
     expect(await unblockRegistration(server.context, alice.phone)).toBe(true);
     await alice.callRoute('verifyCode', verification);
 
-    await expectRefusal(
+    await expectRejection(
       secondDevice.callRoute('getAccount'),
       'session_revoked',
     );
@@ -167,12 +167,15 @@ describe('the operator', () => {
     const [alice, bob] = await registerPair(server, { fullName: 'Ulric Vane' });
     const invite = await alice.callRoute('createInvite');
     await setAccountSuspended(server.context, alice.userId, true);
-    await expectRefusal(alice.callRoute('deleteAccount'), 'account_suspended');
-    await expectRefusal(
+    await expectRejection(
+      alice.callRoute('deleteAccount'),
+      'account_suspended',
+    );
+    await expectRejection(
       createApiSession(server, alice.phone),
       'account_suspended',
     );
-    await expectRefusal(
+    await expectRejection(
       bob.callRoute('redeemInvite', invite),
       'invite_invalid',
     );
@@ -186,8 +189,8 @@ describe('the operator', () => {
   test('deletes an account', async () => {
     const alice = await registerApiAccount(server);
     await deleteAccount(server.context, alice.userId);
-    await expectRefusal(alice.callRoute('getAccount'), 'session_revoked');
-    await expectRefusal(
+    await expectRejection(alice.callRoute('getAccount'), 'session_revoked');
+    await expectRejection(
       deleteAccount(server.context, alice.userId),
       'not_found',
     );

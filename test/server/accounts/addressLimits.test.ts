@@ -21,7 +21,7 @@ function requestCodeFrom(serverUrl: string, forwardedFor: string) {
 describe('without a trusted proxy', () => {
   const server = setUpFixedClockServer({ limits });
 
-  test('X-Forwarded-For is ignored, and the refusal names the limit', async () => {
+  test('X-Forwarded-For is ignored, and the rejection names the limit', async () => {
     expect((await requestCodeFrom(server.url, '192.0.2.1')).status).toBe(200);
     const response = await requestCodeFrom(server.url, '192.0.2.2');
     expect(response.headers.get('retry-after')).toBe('3600');

@@ -6,7 +6,7 @@ import {
   registerApiAccount,
   type ApiAccount,
 } from '../../support/apiAccount';
-import { expectRefusal, setUpFixedClockServer } from './support';
+import { expectRejection, setUpFixedClockServer } from './support';
 
 const server = setUpFixedClockServer({
   limits: { inviteGuessesPerHour: 1000 },
@@ -57,7 +57,7 @@ async function sendRaw(
   return { status: response.status, ...error };
 }
 
-test('a bad value in any body field is accepted or refused by name, never with a 500', async () => {
+test('a bad value in any body field is accepted or rejected by name, never with a 500', async () => {
   const prekey = account.createPrekey();
   const validInputs: Partial<Record<RouteName, object>> = {
     requestCode: { phone: generatePhone(), channel: 'sms' },
@@ -109,9 +109,9 @@ test('a bad value in any body field is accepted or refused by name, never with a
 });
 
 test.each(['a\u0000b', '\ud800', 'a\nb', '\u202eevil', ' ', 'x'.repeat(101)])(
-  'the name %j is refused',
+  'the name %j is rejected',
   fullName =>
-    expectRefusal(
+    expectRejection(
       account.callRoute('updateProfile', { fullName, profession: 'nurse' }),
       'invalid_request',
       { field: 'fullName' },
@@ -123,8 +123,8 @@ test.each([
   '+44 7700 900123',
   '+447700900123\n',
   '+0447700900123',
-])('the number %j is refused', phone =>
-  expectRefusal(
+])('the number %j is rejected', phone =>
+  expectRejection(
     account.callRoute('requestCode', { phone, channel: 'sms' }),
     'invalid_request',
     { field: 'phone' },
@@ -190,13 +190,13 @@ test('only control routes take a body of 1 MB', async () => {
 });
 
 test.each([undefined, 'unknown-token'])(
-  'every private route refuses the token %j',
+  'every private route rejects the token %j',
   async token => {
     const privateRoutes = Object.entries(routes).filter(
       ([, route]) => route.access !== 'public',
     );
     for (const [routeName] of privateRoutes) {
-      await expectRefusal(
+      await expectRejection(
         createRouteCaller(server.url, token)(routeName as RouteName),
         'unauthenticated',
       );

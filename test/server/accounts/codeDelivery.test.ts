@@ -8,7 +8,7 @@ import {
 } from '../../support/localGateways';
 import { startTestServer, type TestServer } from '../../support/testServer';
 import { waitUntil } from '../../support/waitUntil';
-import { expectRefusal } from './support';
+import { expectRejection } from './support';
 
 let gateways: LocalGateways;
 let server: TestServer;
@@ -31,7 +31,7 @@ async function requestCode(channel: 'sms' | 'voice') {
   return phone;
 }
 
-test('a refused call is retried, and the spoken code signs in', async () => {
+test('a rejected call is retried, and the spoken code signs in', async () => {
   gateways.refuseNextRequests(1);
   const phone = await requestCode('voice');
   await drainJobQueue(server);
@@ -46,7 +46,7 @@ test('a refused call is retried, and the spoken code signs in', async () => {
   await createRouteCaller(server.url)('verifyCode', gateways.calls[0]);
 });
 
-test('an SMS that is always refused leaves the number in neither the log nor the database', async () => {
+test('an SMS that is always rejected leaves the number in neither the log nor the database', async () => {
   gateways.refuseNextRequests(Infinity);
   const phone = await requestCode('sms');
   await drainJobQueue(server);
@@ -59,12 +59,12 @@ test('an SMS that is always refused leaves the number in neither the log nor the
   );
 });
 
-test('a request that the gateway always refuses is reported as failed and does not count towards the hourly limit', async () => {
+test('a request that the gateway always rejects is reported as failed and does not count towards the hourly limit', async () => {
   const callRoute = createRouteCaller(server.url);
   const request = { phone: generatePhone(), channel: 'sms' } as const;
   const states = [];
-  for (const refusalCount of [0, Infinity, Infinity, Infinity, 1, 0]) {
-    gateways.refuseNextRequests(refusalCount);
+  for (const rejectionCount of [0, Infinity, Infinity, Infinity, 1, 0]) {
+    gateways.refuseNextRequests(rejectionCount);
     const { requestId } = await callRoute('requestCode', request);
     await drainJobQueue(server);
     states.push(
@@ -79,7 +79,7 @@ test('a request that the gateway always refuses is reported as failed and does n
     'sent',
     'sent',
   ]);
-  await expectRefusal(callRoute('requestCode', request), 'rate_limited');
+  await expectRejection(callRoute('requestCode', request), 'rate_limited');
 });
 
 test('a request older than a code lifetime is not delivered', async () => {
@@ -116,7 +116,7 @@ test('a delivery that was interrupted in its last attempt is reported, and its n
   expect(await server.dumpDatabase()).not.toContain(phone.slice(1));
 });
 
-test('without a voice gateway, calls are refused and do not count as requests', async () => {
+test('without a voice gateway, calls are rejected and do not count as requests', async () => {
   const smsServer = await startTestServer({
     codeDelivery: createGatewayCodeDelivery({
       ...gateways.config,
@@ -127,7 +127,7 @@ test('without a voice gateway, calls are refused and do not count as requests', 
     const callRoute = createRouteCaller(smsServer.url);
     const phone = generatePhone();
     for (let requestIndex = 0; requestIndex < 3; requestIndex++) {
-      await expectRefusal(
+      await expectRejection(
         callRoute('requestCode', { phone, channel: 'voice' }),
         'voice_unavailable',
       );

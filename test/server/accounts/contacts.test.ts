@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { filterAcceptedConnections } from '../../../server/src/contacts/filterAcceptedConnections';
+import { filterAcceptedConnections } from '../../../server/src/connections/filterAcceptedConnections';
 import {
   connectAccounts,
   registerApiAccount,
@@ -7,7 +7,7 @@ import {
 } from '../../support/apiAccount';
 import {
   countOutcomes,
-  expectRefusal,
+  expectRejection,
   findKeys,
   listContacts,
   listContactStates,
@@ -21,7 +21,7 @@ const server = setUpFixedClockServer({
   limits: { connectionRequestsPerDay: 4 },
 });
 
-async function canStartChat(user: ApiSession, other: ApiSession) {
+async function canStartConversation(user: ApiSession, other: ApiSession) {
   return (
     await filterAcceptedConnections(server.context.database, user.userId, [
       other.userId,
@@ -38,31 +38,31 @@ describe('a request', () => {
     expect(await listContacts(bob)).toMatchObject([
       { state: 'incoming', phone: null },
     ]);
-    await expectRefusal(
+    await expectRejection(
       alice.callRoute('acceptConnection', request),
       'invalid_state',
     );
     const stranger = await registerApiAccount(server);
-    await expectRefusal(
+    await expectRejection(
       stranger.callRoute('acceptConnection', request),
       'not_found',
     );
-    await expectRefusal(
+    await expectRejection(
       stranger.callRoute('declineConnection', request),
       'not_found',
     );
-    expect(await canStartChat(alice, bob)).toBe(false);
+    expect(await canStartConversation(alice, bob)).toBe(false);
 
     const contact = await bob.callRoute('acceptConnection', request);
     expect(contact).toMatchObject({ state: 'accepted', phone: alice.phone });
     expect(await bob.callRoute('acceptConnection', request)).toEqual(contact);
-    await expectRefusal(
+    await expectRejection(
       alice.callRoute('declineConnection', request),
       'invalid_state',
     );
     expect([
-      await canStartChat(alice, bob),
-      await canStartChat(bob, alice),
+      await canStartConversation(alice, bob),
+      await canStartConversation(bob, alice),
     ]).toEqual([true, true]);
   });
 
@@ -73,7 +73,7 @@ describe('a request', () => {
       expect(await listContactStates(bob)).toEqual(['incoming']);
       await decliner.callRoute('declineConnection', request);
       await decliner.callRoute('declineConnection', request);
-      await expectRefusal(
+      await expectRejection(
         bob.callRoute('acceptConnection', request),
         'invalid_state',
       );
@@ -101,19 +101,19 @@ describe('a request', () => {
 });
 
 test.each(['requestConnection', 'blockUser'] as const)(
-  '%s refuses the caller, an unknown id and an unlisted stranger',
+  '%s rejects the caller, an unknown id and an unlisted stranger',
   async routeName => {
     const [unlisted, caller] = await registerPair(server, { isListed: false });
-    await expectRefusal(
+    await expectRejection(
       caller.callRoute(routeName, { userId: caller.userId }),
       'invalid_request',
       { field: 'userId' },
     );
-    await expectRefusal(
+    await expectRejection(
       caller.callRoute(routeName, { userId: randomUUID() }),
       'not_found',
     );
-    await expectRefusal(
+    await expectRejection(
       caller.callRoute(routeName, { userId: unlisted.userId }),
       'not_found',
     );
@@ -134,14 +134,14 @@ describe('a block', () => {
       expectedView,
     );
     expect([
-      await canStartChat(alice, bob),
-      await canStartChat(bob, alice),
+      await canStartConversation(alice, bob),
+      await canStartConversation(bob, alice),
     ]).toEqual([false, false]);
 
     await bob.callRoute('unblockUser', { userId: alice.userId });
     expect(await listContactStates(alice)).toEqual(['blocked']);
     await alice.callRoute('unblockUser', { userId: bob.userId });
-    expect(await canStartChat(alice, bob)).toBe(true);
+    expect(await canStartConversation(alice, bob)).toBe(true);
   });
 
   test('makes a request look pending to its sender, and never delivers it', async () => {
@@ -168,12 +168,12 @@ describe('a block', () => {
     const request = await sendRequest(alice, bob);
     await alice.callRoute('blockUser', { userId: bob.userId });
 
-    await expectRefusal(
+    await expectRejection(
       bob.callRoute('acceptConnection', request),
       'invalid_state',
     );
-    await expectRefusal(connectAccounts(alice, bob), 'invite_invalid');
-    await expectRefusal(connectAccounts(bob, alice), 'invalid_state');
-    await expectRefusal(sendRequest(alice, bob), 'invalid_state');
+    await expectRejection(connectAccounts(alice, bob), 'invite_invalid');
+    await expectRejection(connectAccounts(bob, alice), 'invalid_state');
+    await expectRejection(sendRequest(alice, bob), 'invalid_state');
   });
 });

@@ -3,7 +3,7 @@ import { closePool } from '../../../server/src/database/connection';
 import { registerApiAccount } from '../../support/apiAccount';
 import { setDatabaseAvailable } from '../../support/databaseOutage';
 import { createTestDatabase, startTestServer } from '../../support/testServer';
-import { expectRefusal } from './support';
+import { expectRejection } from './support';
 
 let resources: AsyncDisposableStack;
 
@@ -30,7 +30,7 @@ test('a database outage gives 503, and requests and jobs resume after it', async
   const account = await registerApiAccount(server);
 
   await setDatabaseAvailable(server.databaseUrl, false);
-  await expectRefusal(account.callRoute('createInvite'), 'unavailable');
+  await expectRejection(account.callRoute('createInvite'), 'unavailable');
   expect((await fetch(`${server.url}/health`)).status).toBe(503);
 
   await setDatabaseAvailable(server.databaseUrl, true);

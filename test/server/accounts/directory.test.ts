@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@wardline/protocol';
 import { registerApiAccount, type ApiAccount } from '../../support/apiAccount';
 import {
   countOutcomes,
-  expectRefusal,
+  expectRejection,
   searchNames,
   setUpFixedClockServer,
 } from './support';
@@ -135,7 +135,7 @@ test('pages list each match once, also with equal names and several matching wor
     userIds.push(...page.profiles.map(profile => profile.userId));
     pageToken = page.nextPageToken ?? undefined;
     if (pageToken) {
-      await expectRefusal(
+      await expectRejection(
         viewer.callRoute('searchDirectory', { query: 'jose', pageToken }),
         'invalid_request',
         { field: 'pageToken' },

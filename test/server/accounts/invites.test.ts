@@ -2,7 +2,7 @@ import { HOUR_MS, INVITE_LIFETIME_MS } from '@wardline/protocol';
 import { connectAccounts, registerApiAccount } from '../../support/apiAccount';
 import {
   countOutcomes,
-  expectRefusal,
+  expectRejection,
   listContacts,
   listContactStates,
   registerPair,
@@ -18,7 +18,10 @@ test('redeeming connects at once, however the code is typed, and can be repeated
   const { code, expiresAt } = await owner.callRoute('createInvite');
   expect(code).toMatch(/^[2-9A-HJKMNP-Z]{8}$/);
   expect(expiresAt).toBe(server.clock.getWallTimeMs() + INVITE_LIFETIME_MS);
-  await expectRefusal(owner.callRoute('redeemInvite', { code }), 'own_invite');
+  await expectRejection(
+    owner.callRoute('redeemInvite', { code }),
+    'own_invite',
+  );
 
   const contact = await redeemer.callRoute('redeemInvite', {
     code: ` ${code.slice(0, 4).toLowerCase()} – ${code.slice(4)}\n`,
@@ -62,13 +65,13 @@ test('an invite expires after 7 days', async () => {
   const [owner, redeemer] = await registerPair(server);
   const invite = await owner.callRoute('createInvite');
   server.clock.advanceTime(INVITE_LIFETIME_MS);
-  await expectRefusal(
+  await expectRejection(
     redeemer.callRoute('redeemInvite', invite),
     'invite_invalid',
   );
 });
 
-test('only wrong codes count as guesses, and past the limit a right one is refused too', async () => {
+test('only wrong codes count as guesses, and past the limit a valid one is rejected too', async () => {
   const [owner, redeemer] = await registerPair(server);
   await connectAccounts(owner, redeemer);
   const invite = await owner.callRoute('createInvite');
@@ -79,7 +82,7 @@ test('only wrong codes count as guesses, and past the limit a right one is refus
     invite_invalid: 3,
     rate_limited: 5,
   });
-  await expectRefusal(
+  await expectRejection(
     redeemer.callRoute('redeemInvite', invite),
     'rate_limited',
     { retryAfterMs: HOUR_MS },

@@ -7,7 +7,11 @@ import {
 } from '@wardline/protocol';
 import { deleteExpiredRecords } from '../../../server/src/jobs/deleteExpiredRecords';
 import { createRouteCaller, generatePhone } from '../../support/apiAccount';
-import { countOutcomes, expectRefusal, setUpFixedClockServer } from './support';
+import {
+  countOutcomes,
+  expectRejection,
+  setUpFixedClockServer,
+} from './support';
 
 const server = setUpFixedClockServer();
 let serverUrls: string[];
@@ -60,8 +64,8 @@ test('all unexpired codes work and are consumed together', async () => {
   const smsCode = await receiveCode('sms');
   const voiceCode = await receiveCode('voice');
   await verifyCode(smsCode);
-  await expectRefusal(verifyCode(smsCode), 'invalid_code');
-  await expectRefusal(verifyCode(voiceCode), 'invalid_code');
+  await expectRejection(verifyCode(smsCode), 'invalid_code');
+  await expectRejection(verifyCode(voiceCode), 'invalid_code');
 });
 
 describe('a verification with an idempotencyKey', () => {
@@ -84,7 +88,7 @@ describe('a verification with an idempotencyKey', () => {
     });
     await createRouteCaller(server.url, sessionToken)('getAccount');
     server.clock.advanceTime(1);
-    await expectRefusal(getCaller()('verifyCode', request), 'invalid_code');
+    await expectRejection(getCaller()('verifyCode', request), 'invalid_code');
   });
 
   test('cannot be repeated with another key, code or number', async () => {
@@ -94,7 +98,7 @@ describe('a verification with an idempotencyKey', () => {
       { code: getWrongCode(request.code) },
       { phone: generatePhone() },
     ]) {
-      await expectRefusal(
+      await expectRejection(
         getCaller()('verifyCode', { ...request, ...change }),
         'invalid_code',
       );
@@ -103,14 +107,14 @@ describe('a verification with an idempotencyKey', () => {
 
   test('cannot be repeated after its session was replaced', async () => {
     await verifyCode(await receiveCode());
-    await expectRefusal(getCaller()('verifyCode', request), 'invalid_code');
+    await expectRejection(getCaller()('verifyCode', request), 'invalid_code');
   });
 });
 
 test('a code does not work for another number', async () => {
   const code = await receiveCode();
   phone = generatePhone();
-  await expectRefusal(verifyCode(code), 'invalid_code', { field: 'code' });
+  await expectRejection(verifyCode(code), 'invalid_code', { field: 'code' });
 });
 
 test('a code expires after exactly 15 minutes', async () => {
@@ -118,25 +122,27 @@ test('a code expires after exactly 15 minutes', async () => {
   server.clock.advanceTime(1);
   const validCode = await receiveCode();
   server.clock.advanceTime(REGISTRATION_CODE_LIFETIME_MS - 1);
-  await expectRefusal(verifyCode(expiredCode), 'invalid_code');
+  await expectRejection(verifyCode(expiredCode), 'invalid_code');
   await verifyCode(validCode);
 });
 
 test('the fifth wrong code locks entry for 15 minutes, and a new code neither resets the count nor lifts the lock', async () => {
   const wrongCode = getWrongCode(await receiveCode());
   for (let attemptIndex = 0; attemptIndex < 4; attemptIndex++) {
-    await expectRefusal(verifyCode(wrongCode), 'invalid_code');
+    await expectRejection(verifyCode(wrongCode), 'invalid_code');
   }
   await receiveCode();
-  await expectRefusal(verifyCode(wrongCode), 'code_locked', {
+  await expectRejection(verifyCode(wrongCode), 'code_locked', {
     retryAfterMs: CODE_LOCK_DURATION_MS,
   });
 
   server.clock.advanceTime(CODE_LOCK_DURATION_MS - 1);
   const newCode = await receiveCode();
-  await expectRefusal(verifyCode(newCode), 'code_locked', { retryAfterMs: 1 });
+  await expectRejection(verifyCode(newCode), 'code_locked', {
+    retryAfterMs: 1,
+  });
   server.clock.advanceTime(1);
-  await expectRefusal(verifyCode(wrongCode), 'invalid_code');
+  await expectRejection(verifyCode(wrongCode), 'invalid_code');
   await verifyCode(newCode);
 });
 
@@ -145,13 +151,13 @@ test('SMS and voice share 3 requests in any hour', async () => {
   server.clock.advanceTime(50 * MINUTE_MS);
   await receiveCode('voice');
   await receiveCode('sms');
-  await expectRefusal(receiveCode('voice'), 'rate_limited', {
+  await expectRejection(receiveCode('voice'), 'rate_limited', {
     retryAfterMs: 10 * MINUTE_MS,
     message: expect.stringContaining('codeRequestsPerPhonePerHour=3'),
   });
   server.clock.advanceTime(10 * MINUTE_MS);
   await receiveCode();
-  await expectRefusal(receiveCode(), 'rate_limited', {
+  await expectRejection(receiveCode(), 'rate_limited', {
     retryAfterMs: 50 * MINUTE_MS,
   });
 });

@@ -1,15 +1,15 @@
 import { HOUR_MS } from '@wardline/protocol';
 import { updateProfile } from '../../../server/src/accounts/accountService';
-import { authenticateSession } from '../../../server/src/auth/sessions';
-import { filterAcceptedConnections } from '../../../server/src/contacts/filterAcceptedConnections';
+import { filterAcceptedConnections } from '../../../server/src/connections/filterAcceptedConnections';
+import { authenticateSession } from '../../../server/src/users/sessions';
 import {
+  type ApiAccount,
   connectAccounts,
   createApiSession,
   registerApiAccount,
-  type ApiAccount,
 } from '../../support/apiAccount';
 import {
-  expectRefusal,
+  expectRejection,
   findKeys,
   findProfile,
   listContacts,
@@ -70,7 +70,7 @@ test('the new device sees counts and nothing else of the old one', async () => {
   const invite = await alice.callRoute('createInvite');
 
   const session = await createApiSession(server, alice.phone);
-  await expectRefusal(alice.callRoute('getAccount'), 'session_replaced');
+  await expectRejection(alice.callRoute('getAccount'), 'session_replaced');
   expect(await session.callRoute('getAccount')).toEqual({
     userId: alice.userId,
     phone: alice.phone,
@@ -93,7 +93,7 @@ test('the new device sees counts and nothing else of the old one', async () => {
   expect((await findProfile(newAlice, newAlice))?.availability).toBeNull();
   expect((await findProfile(bob, bob))?.availability?.cover).toBeNull();
   expect(await searchNames(bob, 'original holder')).toEqual([]);
-  await expectRefusal(
+  await expectRejection(
     requester.callRoute('redeemInvite', invite),
     'invite_invalid',
   );
@@ -114,8 +114,8 @@ test('the colleague sees the known profile through repeated registrations, and c
     phone: alice.phone,
     identityPublicKey: thirdDevice.identityPublicKey,
   });
-  await expectRefusal(confirmDevice(bob, secondDevice), 'identity_mismatch');
-  await expectRefusal(
+  await expectRejection(confirmDevice(bob, secondDevice), 'identity_mismatch');
+  await expectRejection(
     bob.callRoute('acceptConnection', contact),
     'invalid_state',
   );
@@ -132,11 +132,11 @@ test('the new device cannot confirm itself or remove the warning', async () => {
   const { connectionId, state } = await sendRequest(newAlice, bob);
 
   expect(state).toBe('outgoing');
-  await expectRefusal(
+  await expectRejection(
     newAlice.callRoute('acceptConnection', { connectionId }),
     'invalid_state',
   );
-  await expectRefusal(confirmDevice(newAlice, bob), 'invalid_state');
+  await expectRejection(confirmDevice(newAlice, bob), 'invalid_state');
   await newAlice.callRoute('declineConnection', { connectionId });
   expect(await listContacts(newAlice)).toEqual([]);
   await sendRequest(newAlice, bob);
@@ -236,7 +236,7 @@ test('a request that was authenticated before the replacement cannot write after
   const alice = await registerApiAccount(server);
   const session = await authenticateSession(server.context, alice.sessionToken);
   await createApiSession(server, alice.phone);
-  await expectRefusal(
+  await expectRejection(
     updateProfile(server.context, session, {
       fullName: 'Late',
       profession: 'nurse',

@@ -27,7 +27,7 @@ async function closeDuringRequest(shutdownGracePeriodMs: number) {
   return { result, closing, finishRequest: () => release.resolve(undefined) };
 }
 
-test('closing answers a request in flight, and does not wait for its connection to time out', async () => {
+test('closing responds to a request in flight, and does not wait for its connection to time out', async () => {
   const { result, closing, finishRequest } = await closeDuringRequest(HOUR_MS);
   finishRequest();
   await closing;

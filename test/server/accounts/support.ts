@@ -21,7 +21,7 @@ export function setUpFixedClockServer(options?: TestServerOptions): TestServer {
   });
 }
 
-export function expectRefusal(
+export function expectRejection(
   call: Promise<unknown>,
   code: ErrorCode,
   details: Partial<Record<keyof ErrorDetails, unknown>> = {},

@@ -9,7 +9,7 @@ import {
   startTestServer,
   type TestServer,
 } from '../../support/testServer';
-import { expectRefusal, searchNames } from './support';
+import { expectRejection, searchNames } from './support';
 
 const resources = new AsyncDisposableStack();
 const userIdByPhone = {
@@ -70,7 +70,7 @@ describe('in a database of release 1.0.0', () => {
   );
 
   test('a block on a non-canonical spelling applies to the canonical one', () =>
-    expectRefusal(
+    expectRejection(
       createApiSession(server, '+447700900004'),
       'registration_blocked',
     ));

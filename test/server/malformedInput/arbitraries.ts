@@ -119,7 +119,7 @@ export function createNearValidValues(
 }
 
 /** JSON of `values`, sometimes truncated or replaced by random bytes. */
-export function encodeWithDamage(values) {
+export function encodeWithCorruption(values) {
   const encodedValues = values.map(value =>
     Buffer.from(JSON.stringify(value) ?? ''),
   );

@@ -10,13 +10,13 @@ import {
 import fc from 'fast-check';
 import {
   createNearValidValues,
-  encodeWithDamage,
+  encodeWithCorruption,
   RUN_COUNT,
   SEED,
 } from './arbitraries';
 
 async function sampleTexts(values) {
-  const samples = await fc.sample(encodeWithDamage(values), {
+  const samples = await fc.sample(encodeWithCorruption(values), {
     seed: SEED,
     numRuns: 5 * RUN_COUNT,
   });
@@ -26,7 +26,7 @@ async function sampleTexts(values) {
 test.each(
   Array.from(PAYLOAD_KINDS, ([kind, { wireSchema }]) => [kind, wireSchema]),
 )(
-  'a damaged %s payload is refused, kept as unsupported, or decoded to a stable value',
+  'a corrupted %s payload is rejected, kept as unsupported, or decoded to a stable value',
   async (kind, schema) => {
     const texts = await sampleTexts(
       createNearValidValues(schema).map(value => ({ version: 1, ...value })),
@@ -52,7 +52,7 @@ test.each([
   ]),
   ['error response', errorResponseSchema],
 ])(
-  'a damaged %s is accepted or refused without an exception',
+  'a corrupted %s is accepted or rejected without an exception',
   async (_, schema) => {
     const texts = await sampleTexts(createNearValidValues(schema));
     const outcomes = texts.map(

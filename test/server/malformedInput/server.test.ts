@@ -12,17 +12,17 @@ import { runRetention } from '../../../server/src/retention/runRetention';
 import { RawConversation, readLog } from '../../support/rawConversation';
 import { RawSocket } from '../../support/rawSocket';
 import { setUpTestServer } from '../../support/setUpTestServer';
-import { createChat, insertAccounts } from '../relay/support';
+import { createConversation, insertAccounts } from '../relay/support';
 import {
   createNearValidValues,
-  encodeWithDamage,
+  encodeWithCorruption,
   RUN_COUNT,
   SEED,
 } from './arbitraries';
 
 const ERROR_LOG_LEVEL = 50;
 const server = setUpTestServer();
-let chat;
+let conversation;
 let members;
 let caller;
 let knownValues;
@@ -30,12 +30,12 @@ let logOffset = 0;
 
 async function createScenario() {
   await Promise.all(members?.map(member => member.socket.close()) ?? []);
-  ({ chat, members } = await createChat(3, server));
+  ({ conversation, members } = await createConversation(3, server));
   [caller] = members;
   const { contacts } = await caller.callRoute('listContacts');
   const userIds = members.map(member => member.userId);
   knownValues = {
-    conversationId: [chat.conversationId],
+    conversationId: [conversation.conversationId],
     epoch: [1, 2],
     connectionId: contacts.map(contact => contact.connectionId),
     userId: userIds,
@@ -51,7 +51,7 @@ async function createScenario() {
 beforeEach(createScenario);
 afterEach(async () => {
   // Whatever was accepted must not break a later reader or job.
-  await readLog(members[2].socket, chat.conversationId);
+  await readLog(members[2].socket, conversation.conversationId);
   await runRetention(server.context);
   const logLines = server.getLogText().slice(logOffset).split('\n');
   logOffset = server.getLogText().length;
@@ -85,12 +85,12 @@ const contentTypes = fc.constantFrom(
 );
 
 test.each(Object.entries(documentedRoutes))(
-  '%s answers malformed input with a documented status below 500',
+  '%s responds to malformed input with a documented status below 500',
   async (name, route) => {
     const inputs = createNearValidValues(route.input, knownValues);
     const requests = fc.record({
       fields: inputs,
-      body: encodeWithDamage(inputs),
+      body: encodeWithCorruption(inputs),
       contentType: fc.oneof(contentTypes, {
         weight: 15,
         arbitrary: fc.constant(
@@ -135,7 +135,7 @@ test.each(
 )('a correctly signed but malformed %s is never a 500', (type, schema) =>
   checkProperty(createNearValidValues(schema, knownValues), async action => {
     const target =
-      type === 'create_conversation' ? new RawConversation() : chat;
+      type === 'create_conversation' ? new RawConversation() : conversation;
     const { conversationId } = target;
     const input = {
       conversationId,
@@ -145,7 +145,7 @@ test.each(
     for (const [routeName, route] of Object.entries(documentedRoutes)) {
       if ('events' in route.input.shape) {
         await caller.callRoute(routeName, input).then(
-          () => chat.syncChain(caller.socket),
+          () => conversation.syncChain(caller.socket),
           error =>
             expect(HTTP_STATUS_BY_ERROR_CODE[error.code]).toBeLessThan(500),
         );
@@ -158,15 +158,15 @@ describe.each(
   clientFrameSchema.options.map(schema => [schema.shape.type.value, schema]),
 )('a malformed %s frame', (_, schema) => {
   const createFrames = () =>
-    encodeWithDamage(createNearValidValues(schema, knownValues));
+    encodeWithCorruption(createNearValidValues(schema, knownValues));
 
   test('leaves an authenticated socket usable', async () => {
     const { socket } = caller;
     await checkProperty(createFrames(), async bytes => {
       socket.webSocket.send(bytes);
-      await socket.requestSync(chat.conversationId);
+      await socket.requestSync(conversation.conversationId);
     });
-    expect(await socket.sendMessage(chat.target)).toMatchObject({
+    expect(await socket.sendMessage(conversation.target)).toMatchObject({
       type: 'message',
     });
     expect(socket.getFrames('error').map(frame => frame.code)).not.toContain(
@@ -174,12 +174,14 @@ describe.each(
     );
   });
 
-  test('is answered as the first frame', () =>
+  test('gets a response as the first frame', () =>
     checkProperty(createFrames(), async bytes => {
       const socket = await RawSocket.open(server.url);
       socket.webSocket.send(bytes);
-      const answer = await socket.waitUntil(() => socket.frames[0]);
-      expect(answer.code).not.toBe('internal_error');
-      await (answer.type === 'ready' ? socket.close() : socket.waitForClose());
+      const response = await socket.waitUntil(() => socket.frames[0]);
+      expect(response.code).not.toBe('internal_error');
+      await (response.type === 'ready'
+        ? socket.close()
+        : socket.waitForClose());
     }));
 });

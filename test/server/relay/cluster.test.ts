@@ -6,8 +6,8 @@ import { setUpTestServer } from '../../support/setUpTestServer';
 import { waitUntil } from '../../support/waitUntil';
 import {
   connectSocket,
-  createChat,
-  expectRefusal,
+  createConversation,
+  expectRejection,
   getSequences,
   listIntegers,
   lockConversation,
@@ -33,20 +33,22 @@ function terminateConnections(condition) {
 test('two processes that write to many conversations in opposite orders push one gapless order', async () => {
   const {
     members: [alice, bob],
-  } = await createChat(2, server, peer);
-  const chats = await Promise.all(
+  } = await createConversation(2, server, peer);
+  const conversations = await Promise.all(
     listIntegers(0, 70).map(() =>
       RawConversation.create('group', alice, [bob]),
     ),
   );
   await Promise.all(
     [
-      [alice, chats],
-      [bob, chats.toReversed()],
-    ].map(async ([{ socket }, orderedChats]) => {
+      [alice, conversations],
+      [bob, conversations.toReversed()],
+    ].map(async ([{ socket }, orderedConversations]) => {
       for (let round = 0; round < 10; round++) {
         await Promise.all(
-          orderedChats.map(chat => socket.sendMessage(chat.target)),
+          orderedConversations.map(conversation =>
+            socket.sendMessage(conversation.target),
+          ),
         );
       }
     }),
@@ -58,20 +60,20 @@ test('two processes that write to many conversations in opposite orders push one
       event => event.conversationId,
     );
     expect([...messages.values()].map(getSequences)).toEqual(
-      chats.map(() => listIntegers(3, 20)),
+      conversations.map(() => listIntegers(3, 20)),
     );
   }
 });
 
 test('a message that reaches two processes at once is stored once', async () => {
   const {
-    chat,
+    conversation,
     conversationId,
     members: [alice],
-  } = await createChat(2, server);
+  } = await createConversation(2, server);
   const sockets = [alice.socket, await connectSocket(peer, alice)];
   const lock = await lockConversation(server, conversationId);
-  const fields = { ...chat.target, messageId: randomUUID() };
+  const fields = { ...conversation.target, messageId: randomUUID() };
   const confirmations = Promise.all(
     sockets.map(socket => socket.sendMessage(fields)),
   );
@@ -82,26 +84,29 @@ test('a message that reaches two processes at once is stored once', async () => 
   await waitUntil(() =>
     sockets.some(socket => socket.getFrames('already_sent').length === 1),
   );
-  expect(await alice.socket.sendMessage(chat.target)).toMatchObject({
+  expect(await alice.socket.sendMessage(conversation.target)).toMatchObject({
     sequence: 4,
   });
 });
 
 test('receipts, removal, contact changes and session ends cross processes', async () => {
   const {
-    chat,
+    conversation,
     conversationId,
     members: [admin, member],
-  } = await createChat(3, server, peer);
-  await admin.socket.sendMessage(chat.target);
+  } = await createConversation(3, server, peer);
+  await admin.socket.sendMessage(conversation.target);
   member.socket.sendFrame({ type: 'read', conversationId, sequence: 3 });
   await waitForWatermark(admin.socket, 'read', member, 3);
 
-  await chat.submitAction(admin, {
+  await conversation.submitAction(admin, {
     type: 'remove_members',
     userIds: [member.userId],
   });
-  await expectRefusal(member.socket.sendMessage(chat.target), 'not_member');
+  await expectRejection(
+    member.socket.sendMessage(conversation.target),
+    'not_member',
+  );
   await member.socket.waitForFrame(
     'member_changed',
     frame => frame.sequence === 4,
@@ -117,11 +122,11 @@ test('receipts, removal, contact changes and session ends cross processes', asyn
 
 test('a process that reconnects its listener recovers the changes whose signals it missed', async () => {
   const {
-    chat,
+    conversation,
     conversationId,
     members: [alice, bob, revoked],
-  } = await createChat(3, peer);
-  await alice.socket.sendMessage(chat.target);
+  } = await createConversation(3, peer);
+  await alice.socket.sendMessage(conversation.target);
   // Direct writes send no signal, exactly as if they had committed during the outage.
   await server.context.pool.query(
     `with inserted as (
@@ -146,21 +151,21 @@ test('a process that reconnects its listener recovers the changes whose signals 
   });
 });
 
-test('a send whose connection is terminated is refused as unavailable, and its retry is delivered', async () => {
+test('a send whose connection is terminated is rejected as unavailable, and its retry is delivered', async () => {
   const {
-    chat,
+    conversation,
     conversationId,
     members: [alice, bob],
-  } = await createChat(2, server, peer);
-  const fields = { ...chat.target, messageId: randomUUID() };
+  } = await createConversation(2, server, peer);
+  const fields = { ...conversation.target, messageId: randomUUID() };
   const lock = await lockConversation(server, conversationId);
-  const refusal = expectRefusal(
+  const rejection = expectRejection(
     alice.socket.sendMessage(fields),
     'unavailable',
   );
   await lock.waitForWaiters(1);
   await terminateConnections(`state <> 'idle in transaction'`);
-  await refusal;
+  await rejection;
   await lock.release();
 
   await waitUntil(() =>
@@ -177,13 +182,13 @@ test('a send whose connection is terminated is refused as unavailable, and its r
 test('a closing process first commits the sends and receipts that it has received', async () => {
   const closingServer = await server.startPeer();
   const {
-    chat,
+    conversation,
     conversationId,
     members: [alice],
-  } = await createChat(2, closingServer);
+  } = await createConversation(2, closingServer);
   const lock = await lockConversation(server, conversationId);
   alice.socket.sendFrame({ type: 'ack', conversationId, sequence: 2 });
-  const confirmation = alice.socket.sendMessage(chat.target);
+  const confirmation = alice.socket.sendMessage(conversation.target);
   await lock.waitForWaiters(1);
   await Promise.all([closingServer.close(), lock.release()]);
 
@@ -196,14 +201,14 @@ test('a closing process first commits the sends and receipts that it has receive
 
 test('a batch that commits after its connection was lost is still pushed', async () => {
   const {
-    chat,
+    conversation,
     conversationId,
     members: [alice, bob],
-  } = await createChat(2, server);
-  const fields = { ...chat.target, messageId: randomUUID() };
+  } = await createConversation(2, server);
+  const fields = { ...conversation.target, messageId: randomUUID() };
   const querySpy = jest.spyOn(Client.prototype, 'query');
   const lock = await lockConversation(server, conversationId);
-  const refusal = expectRefusal(
+  const rejection = expectRejection(
     alice.socket.sendMessage(fields),
     'unavailable',
   );
@@ -214,7 +219,7 @@ test('a batch that commits after its connection was lost is still pushed', async
     calls.findIndex(([query]) => query.name === 'insert_messages')
   ].end();
   querySpy.mockRestore();
-  await refusal;
+  await rejection;
   await lock.release();
 
   expect(await bob.socket.waitForFrame('message')).toMatchObject(fields);

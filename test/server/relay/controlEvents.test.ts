@@ -6,27 +6,27 @@ import {
   toIdentity,
 } from '../../support/rawConversation';
 import { setUpTestServer } from '../../support/setUpTestServer';
-import { createChat, expectRefusal, insertAccounts } from './support';
+import { createConversation, expectRejection, insertAccounts } from './support';
 
 const server = setUpTestServer();
 
 function submitAlone(
-  chat,
+  conversation,
   author,
   action,
   routeName = 'changeGroupMembers',
   caller = author,
 ) {
   return caller.callRoute(routeName, {
-    conversationId: chat.conversationId,
-    events: [chat.signAction(author, action)],
+    conversationId: conversation.conversationId,
+    events: [conversation.signAction(author, action)],
     sealedKeys: [],
   });
 }
 
 /** Retries as a client does, on a chain of its own. */
-async function submitWithRetry(chat, author, action) {
-  const copy = Object.assign(new RawConversation(), chat);
+async function submitWithRetry(conversation, author, action) {
+  const copy = Object.assign(new RawConversation(), conversation);
   for (;;) {
     try {
       return await copy.submitAction(author, action);
@@ -38,8 +38,8 @@ async function submitWithRetry(chat, author, action) {
 }
 
 test('each member is pushed only its own sealed key', async () => {
-  const { chat, members } = await createChat(3, server);
-  const { sealedKeys } = await chat.submitAction(members[1], null);
+  const { conversation, members } = await createConversation(3, server);
+  const { sealedKeys } = await conversation.submitAction(members[1], null);
 
   for (const { socket, userId } of members) {
     const { sealedKey } = await socket.waitForFrame(
@@ -56,30 +56,30 @@ test('admission needs an accepted connection and the current identity key', asyn
   const [creator, colleague, blocker] = await insertAccounts(server, 3);
   const [stranger] = await insertAccounts(server, 1);
   await blocker.callRoute('blockUser', { userId: creator.userId });
-  const chat = await RawConversation.create('group', creator, []);
+  const conversation = await RawConversation.create('group', creator, []);
 
   for (const [member, code] of [
     [stranger, 'not_connected'],
     [blocker, 'not_connected'],
     [generateIdentity(colleague.userId), 'identity_mismatch'],
   ]) {
-    await expectRefusal(
+    await expectRejection(
       RawConversation.create('direct', creator, [member]),
       code,
     );
-    await expectRefusal(
+    await expectRejection(
       RawConversation.create('group', creator, [member]),
       code,
     );
-    await expectRefusal(
-      chat.submitAction(creator, {
+    await expectRejection(
+      conversation.submitAction(creator, {
         type: 'add_members',
         members: [toIdentity(member)],
       }),
       code,
     );
   }
-  await expectRefusal(
+  await expectRejection(
     RawConversation.create(
       'group',
       { ...creator, ...generateIdentity(creator.userId) },
@@ -89,7 +89,7 @@ test('admission needs an accepted connection and the current identity key', asyn
   );
 });
 
-test('a pair that creates direct chats concurrently gets one', async () => {
+test('a pair that creates direct conversations concurrently gets one', async () => {
   const [alice, bob] = await insertAccounts(server, 2);
   const results = await Promise.allSettled([
     RawConversation.create('direct', alice, [bob]),
@@ -129,35 +129,46 @@ test('a repeated creation is a stale chain, also when it is concurrent', async (
   expect(results.flatMap(result => result.reason?.code ?? [])).toEqual([
     'stale_chain',
   ]);
-  await expectRefusal(submitCreation(), 'stale_chain');
+  await expectRejection(submitCreation(), 'stale_chain');
 });
 
-test('an invalid submission is refused by name and stores nothing', async () => {
+test('an invalid submission is rejected by name and stores nothing', async () => {
   const {
-    chat,
+    conversation,
     members: [admin, member, other],
-  } = await createChat(3, server);
+  } = await createConversation(3, server);
   const [stranger] = await insertAccounts(server, 1);
   const removal = { type: 'remove_members', userIds: [other.userId] };
   const promotion = { type: 'promote_member', userId: other.userId };
-  const { submission } = chat.prepareSubmission(admin, removal);
+  const { submission } = conversation.prepareSubmission(admin, removal);
   const [adminKey] = submission.sealedKeys;
 
-  await expectRefusal(submitAlone(chat, stranger, promotion), 'not_member');
-  await expectRefusal(submitAlone(chat, member, promotion), 'not_admin');
-  await expectRefusal(
-    submitAlone(chat, { ...admin, signMessage: member.signMessage }, promotion),
+  await expectRejection(
+    submitAlone(conversation, stranger, promotion),
+    'not_member',
+  );
+  await expectRejection(
+    submitAlone(conversation, member, promotion),
+    'not_admin',
+  );
+  await expectRejection(
+    submitAlone(
+      conversation,
+      { ...admin, signMessage: member.signMessage },
+      promotion,
+    ),
     'invalid_signature',
   );
   for (const submit of [
-    () => submitAlone(chat, admin, promotion, 'changeGroupMembers', member),
-    () => submitAlone(chat, admin, promotion, 'appendControlEvents'),
-    () => submitAlone(chat, admin, promotion, 'createGroup'),
-    () => submitAlone(chat, admin, { type: 'close_group' }),
-    () => submitAlone(chat, admin, removal),
+    () =>
+      submitAlone(conversation, admin, promotion, 'changeGroupMembers', member),
+    () => submitAlone(conversation, admin, promotion, 'appendControlEvents'),
+    () => submitAlone(conversation, admin, promotion, 'createGroup'),
+    () => submitAlone(conversation, admin, { type: 'close_group' }),
+    () => submitAlone(conversation, admin, removal),
     () =>
       submitAlone(
-        chat,
+        conversation,
         { ...admin, userId: null },
         { type: 'suspend_membership', userId: other.userId, reason: 'revoked' },
       ),
@@ -180,40 +191,42 @@ test('an invalid submission is refused by name and stores nothing', async () => 
         admin.callRoute('changeGroupMembers', { ...submission, sealedKeys }),
     ),
   ]) {
-    await expectRefusal(submit(), 'invalid_control_event');
+    await expectRejection(submit(), 'invalid_control_event');
   }
 
   expect(await admin.callRoute('changeGroupMembers', submission)).toEqual({
     sequence: 4,
   });
-  await expectRefusal(
+  await expectRejection(
     admin.callRoute('changeGroupMembers', submission),
     'stale_chain',
   );
 });
 
 test('concurrent removals and leaves all apply, and the group keeps an admin', async () => {
-  const { chat, members } = await createChat(6, server);
+  const { conversation, members } = await createConversation(6, server);
   const admins = members.slice(0, 2);
-  await chat.submitAction(admins[0], {
+  await conversation.submitAction(admins[0], {
     type: 'promote_member',
     userId: admins[1].userId,
   });
   await Promise.all(
     admins.map((admin, index) =>
-      submitWithRetry(chat, admin, {
+      submitWithRetry(conversation, admin, {
         type: 'remove_members',
         userIds: [members[2 + index].userId],
       }),
     ),
   );
-  await chat.syncChain(admins[0].socket);
+  await conversation.syncChain(admins[0].socket);
   await Promise.all(
-    admins.map(admin => submitWithRetry(chat, admin, { type: 'leave_group' })),
+    admins.map(admin =>
+      submitWithRetry(conversation, admin, { type: 'leave_group' }),
+    ),
   );
 
-  await chat.syncChain(members[5].socket);
-  expect(chat.chain).toMatchObject({
+  await conversation.syncChain(members[5].socket);
+  expect(conversation.chain).toMatchObject({
     epoch: 5,
     members: [
       { userId: members[4].userId, role: 'admin' },
@@ -223,9 +236,12 @@ test('concurrent removals and leaves all apply, and the group keeps an admin', a
 });
 
 test('membership changes are audited, and key rotations are not', async () => {
-  const { chat, conversationId, members } = await createChat(3, server);
+  const { conversation, conversationId, members } = await createConversation(
+    3,
+    server,
+  );
   const userIds = members.map(member => member.userId);
-  await chat.submitAction(members[0], {
+  await conversation.submitAction(members[0], {
     type: 'remove_members',
     userIds: [userIds[1]],
   });
@@ -240,23 +256,23 @@ test('membership changes are audited, and key rotations are not', async () => {
   ]);
 });
 
-test('a former member is no fellow of those who joined after its removal', async () => {
-  const [admin, former, newcomer, outsider] = await insertAccounts(server, 4);
-  const chat = await RawConversation.create('group', admin, [former]);
-  await chat.submitAction(former, { type: 'leave_group' });
-  await chat.submitAction(admin, {
+test('a former member cannot see the members who joined after its removal', async () => {
+  const [admin, former, newMember, nonMember] = await insertAccounts(server, 4);
+  const conversation = await RawConversation.create('group', admin, [former]);
+  await conversation.submitAction(former, { type: 'leave_group' });
+  await conversation.submitAction(admin, {
     type: 'add_members',
-    members: [toIdentity(newcomer)],
+    members: [toIdentity(newMember)],
   });
 
-  const { filterFellowMembers } = server.relay;
+  const { filterVisibleMembers } = server.relay;
   expect(
-    await filterFellowMembers(former.userId, [admin.userId, newcomer.userId]),
+    await filterVisibleMembers(former.userId, [admin.userId, newMember.userId]),
   ).toEqual([admin.userId]);
   expect(
-    await filterFellowMembers(newcomer.userId, [
+    await filterVisibleMembers(newMember.userId, [
       former.userId,
-      outsider.userId,
+      nonMember.userId,
     ]),
   ).toEqual([former.userId]);
 });

@@ -8,7 +8,7 @@ import { toIdentity } from '../../support/rawConversation';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { waitUntil } from '../../support/waitUntil';
 import {
-  createChat,
+  createConversation,
   downloadMedia,
   insertAccounts,
   uploadMedia,
@@ -17,11 +17,15 @@ import {
 const server = setUpTestServer({ limits: { mediaQuotaBytes: 12_000_000 } });
 
 async function createUploadTarget(memberCount = 2) {
-  const { chat, conversationId, members } = await createChat(
+  const { conversation, conversationId, members } = await createConversation(
     memberCount,
     server,
   );
-  return { chat, members, query: { conversationId, messageId: randomUUID() } };
+  return {
+    conversation,
+    members,
+    query: { conversationId, messageId: randomUUID() },
+  };
 }
 
 async function expectError(responsePromise, status, code) {
@@ -54,7 +58,7 @@ async function countStoredObjects() {
 
 test('the largest object reaches only the members that could receive its message', async () => {
   const {
-    chat,
+    conversation,
     query,
     members: [sender, recipient, absent],
   } = await createUploadTarget(3);
@@ -68,16 +72,16 @@ test('the largest object reaches only the members that could receive its message
     'not_member',
   );
 
-  await chat.submitAction(sender, {
+  await conversation.submitAction(sender, {
     type: 'remove_members',
     userIds: [absent.userId],
   });
-  await sender.socket.sendMessage({ ...chat.target, ...query });
-  await chat.submitAction(sender, {
+  await sender.socket.sendMessage({ ...conversation.target, ...query });
+  await conversation.submitAction(sender, {
     type: 'add_members',
     members: [toIdentity(absent)],
   });
-  await chat.submitAction(recipient, { type: 'leave_group' });
+  await conversation.submitAction(recipient, { type: 'leave_group' });
 
   const response = await downloadMedia(server, recipient, objectKey);
   expect(bytes.equals(await response.bytes())).toBe(true);
@@ -109,9 +113,9 @@ test('the largest object reaches only the members that could receive its message
   );
 });
 
-test('an invalid upload is refused by name and stores nothing', async () => {
+test('an invalid upload is rejected by name and stores nothing', async () => {
   const {
-    chat,
+    conversation,
     query,
     members: [admin],
   } = await createUploadTarget(3);
@@ -149,7 +153,7 @@ test('an invalid upload is refused by name and stores nothing', async () => {
     413,
     'payload_too_large',
   );
-  await chat.submitAction(admin, { type: 'close_group' });
+  await conversation.submitAction(admin, { type: 'close_group' });
   await expectError(
     uploadMedia(server, admin, query, bytes),
     409,

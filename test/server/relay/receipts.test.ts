@@ -4,8 +4,8 @@ import { toIdentity } from '../../support/rawConversation';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import {
   connectSocket,
-  createChat,
-  expectRefusal,
+  createConversation,
+  expectRejection,
   insertAccounts,
   readHeads,
   syncPage,
@@ -16,12 +16,12 @@ const server = setUpTestServer();
 
 test('a receipt reaches only the senders of the messages that it covers', async () => {
   const {
-    chat,
+    conversation,
     conversationId,
     members: [first, second, reader, bystander],
-  } = await createChat(4, server);
-  await first.socket.sendMessage(chat.target);
-  await second.socket.sendMessage(chat.target);
+  } = await createConversation(4, server);
+  await first.socket.sendMessage(conversation.target);
+  await second.socket.sendMessage(conversation.target);
 
   reader.socket.sendFrame({ type: 'ack', conversationId, sequence: 3 });
   await waitForWatermark(first.socket, 'delivered', reader, 3);
@@ -43,12 +43,12 @@ test('a receipt reaches only the senders of the messages that it covers', async 
 
 test('a watermark is clamped to the log, never moves back, and replaces its excluded ranges', async () => {
   const {
-    chat,
+    conversation,
     conversationId,
     members: [sender, reader],
-  } = await createChat(2, server);
-  await sender.socket.sendMessage(chat.target);
-  await sender.socket.sendMessage(chat.target);
+  } = await createConversation(2, server);
+  await sender.socket.sendMessage(conversation.target);
+  await sender.socket.sendMessage(conversation.target);
 
   reader.socket.sendFrame({
     type: 'read',
@@ -72,8 +72,8 @@ test('a watermark is clamped to the log, never moves back, and replaces its excl
   ]);
 });
 
-test("a stranger's receipt is refused", async () => {
-  const { conversationId } = await createChat(2, server);
+test("a stranger's receipt is rejected", async () => {
+  const { conversationId } = await createConversation(2, server);
   const socket = await connectSocket(
     server,
     (await insertAccounts(server, 1))[0],
@@ -85,19 +85,19 @@ test("a stranger's receipt is refused", async () => {
   });
 });
 
-test('a full group refuses one more member, and a receipt round in it costs O(500) frames and few writes', async () => {
-  const { chat, conversationId, members } = await createChat(
+test('a full group rejects one more member, and a receipt round in it costs O(500) frames and few writes', async () => {
+  const { conversation, conversationId, members } = await createConversation(
     MAX_GROUP_MEMBER_COUNT,
     server,
   );
   const [sender] = members;
   const [extra] = await insertAccounts(server, 1);
   await connectAccounts(sender, extra);
-  const addition = chat.signAction(sender, {
+  const addition = conversation.signAction(sender, {
     type: 'add_members',
     members: [toIdentity(extra)],
   });
-  await expectRefusal(
+  await expectRejection(
     sender.callRoute('changeGroupMembers', {
       conversationId,
       events: [addition],
@@ -108,7 +108,7 @@ test('a full group refuses one more member, and a receipt round in it costs O(50
 
   const { counters } = server.relay;
   const initialCounters = { ...counters };
-  const { sequence } = await sender.socket.sendMessage(chat.target);
+  const { sequence } = await sender.socket.sendMessage(conversation.target);
   for (const { socket } of members) {
     await socket.waitForFrame('message');
     socket.sendFrame({ type: 'ack', conversationId, sequence });

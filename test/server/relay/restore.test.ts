@@ -13,8 +13,8 @@ import {
 import { setUpTestServer } from '../../support/setUpTestServer';
 import {
   connectSocket,
-  createChat,
-  expectRefusal,
+  createConversation,
+  expectRejection,
   insertAccounts,
   readHeads,
 } from './support';
@@ -27,18 +27,20 @@ function uploadEvents(caller, conversationId, events) {
 
 test('members restore a lost chain concurrently, and those removed or suspended stay out', async () => {
   const {
-    chat,
+    conversation,
     conversationId,
     members: [admin, member, removed, suspended],
-  } = await createChat(4, server);
-  const conflictingEvent = chat.signAction(admin, { type: 'close_group' });
-  await chat.submitAction(admin, {
+  } = await createConversation(4, server);
+  const conflictingEvent = conversation.signAction(admin, {
+    type: 'close_group',
+  });
+  await conversation.submitAction(admin, {
     type: 'remove_members',
     userIds: [removed.userId],
   });
   await registerApiAccount(server, { phone: suspended.phone });
-  await chat.syncChain(admin.socket);
-  await chat.submitAction(admin, null);
+  await conversation.syncChain(admin.socket);
+  await conversation.submitAction(admin, null);
   const lostLog = await readLog(member.socket, conversationId);
   const events = lostLog.map(event => event.control);
   await server.context.pool.query('delete from conversations where id = $1', [
@@ -46,11 +48,11 @@ test('members restore a lost chain concurrently, and those removed or suspended 
   ]);
 
   const [stranger] = await insertAccounts(server, 1);
-  await expectRefusal(
+  await expectRejection(
     uploadEvents(stranger, conversationId, events),
     'not_member',
   );
-  await expectRefusal(
+  await expectRejection(
     uploadEvents(member, conversationId, events.slice(1)),
     'stale_chain',
   );
@@ -66,33 +68,36 @@ test('members restore a lost chain concurrently, and those removed or suspended 
   expect(
     await member.socket.requestSync(conversationId, lostLog.at(-1)),
   ).toMatchObject({ type: 'log_reset', chainLength: 6 });
-  await expectRefusal(
+  await expectRejection(
     uploadEvents(admin, conversationId, [conflictingEvent]),
     'stale_chain',
   );
-  await expectRefusal(removed.socket.sendMessage(chat.target), 'not_member');
+  await expectRejection(
+    removed.socket.sendMessage(conversation.target),
+    'not_member',
+  );
   expect(await server.relay.countSuspendedGroups(suspended.userId)).toBe(1);
-  const message = await admin.socket.sendMessage(chat.target);
+  const message = await admin.socket.sendMessage(conversation.target);
   expect(await member.socket.waitForFrame('message')).toEqual(message);
 });
 
 test('a sequence that a restored log reuses is pushed again', async () => {
   const {
-    chat,
+    conversation,
     conversationId,
     members: [alice, bob],
-  } = await createChat(2, server);
+  } = await createConversation(2, server);
   const events = (await readLog(alice.socket, conversationId)).map(
     event => event.control,
   );
-  await alice.socket.sendMessage(chat.target);
+  await alice.socket.sendMessage(conversation.target);
   await server.context.pool.query(
     'with lost as (delete from messages where conversation_id = $1) delete from conversations where id = $1',
     [conversationId],
   );
   await uploadEvents(bob, conversationId, events);
 
-  const { eventId } = await alice.socket.sendMessage(chat.target);
+  const { eventId } = await alice.socket.sendMessage(conversation.target);
   expect(
     await bob.socket.waitForFrame(
       'message',
@@ -101,19 +106,24 @@ test('a sequence that a restored log reuses is pushed again', async () => {
   ).toMatchObject({ sequence: 3 });
 });
 
-test('a suspension that the server did not author is refused', async () => {
+test('a suspension that the server did not author is rejected', async () => {
   const {
-    chat,
+    conversation,
     conversationId,
     members: [admin, member],
-  } = await createChat(3, server);
-  const body = encodeControlEventBody(conversationId, chat.chain, null, {
-    type: 'suspend_membership',
-    userId: admin.userId,
-    reason: 'revoked',
-  });
+  } = await createConversation(3, server);
+  const body = encodeControlEventBody(
+    conversationId,
+    conversation.chain,
+    null,
+    {
+      type: 'suspend_membership',
+      userId: admin.userId,
+      reason: 'revoked',
+    },
+  );
 
-  await expectRefusal(
+  await expectRejection(
     uploadEvents(member, conversationId, [
       { body, signature: generateBase64(64) },
     ]),
@@ -122,13 +132,16 @@ test('a suspension that the server did not author is refused', async () => {
 });
 
 /** Signs a chain that the server has never seen. */
-function signLostChain(author, actions, chat = new RawConversation()) {
+function signLostChain(author, actions, conversation = new RawConversation()) {
   const events = actions.flatMap(action => {
-    const { submission, chain } = chat.prepareSubmission(author, action);
-    chat.chain = chain;
+    const { submission, chain } = conversation.prepareSubmission(
+      author,
+      action,
+    );
+    conversation.chain = chain;
     return submission.events;
   });
-  return { chat, conversationId: chat.conversationId, events };
+  return { conversation, conversationId: conversation.conversationId, events };
 }
 
 function describeGroup(...members) {
@@ -150,17 +163,17 @@ async function countVisibleRecords(viewer, { userId }) {
 test('an uploaded admission of a stranger has no effect until their device claims it', async () => {
   const [uploader] = await insertAccounts(server, 1);
   const {
-    chat: otherChat,
+    conversation: otherConversation,
     members: [stranger],
-  } = await createChat(2, server);
+  } = await createConversation(2, server);
   const socket = await connectSocket(server, uploader);
-  const { chat, conversationId, events } = signLostChain(uploader, [
+  const { conversation, conversationId, events } = signLostChain(uploader, [
     describeGroup(uploader, stranger),
   ]);
   await uploadEvents(uploader, conversationId, events);
-  await socket.sendMessage(chat.target);
-  // Pushes keep their order, so this answer would follow any frame of the uploaded group.
-  await stranger.socket.sendMessage(otherChat.target);
+  await socket.sendMessage(conversation.target);
+  // Pushes keep their order, so this response would follow any frame of the uploaded group.
+  await stranger.socket.sendMessage(otherConversation.target);
 
   expect(await countVisibleRecords(uploader, stranger)).toBe(0);
   expect(
@@ -169,7 +182,7 @@ test('an uploaded admission of a stranger has no effect until their device claim
 
   expect(await readLog(stranger.socket, conversationId)).toHaveLength(3);
   expect(await countVisibleRecords(uploader, stranger)).toBe(2);
-  const { eventId } = await socket.sendMessage(chat.target);
+  const { eventId } = await socket.sendMessage(conversation.target);
   await stranger.socket.waitForFrame(
     'message',
     frame => frame.eventId === eventId,
@@ -180,13 +193,13 @@ test("naming a user's connection as the author, or approving the user, reveals n
   const [uploader] = await insertAccounts(server, 1);
   const [user, colleague] = await insertAccounts(server, 2);
   const author = generateIdentity(colleague.userId);
-  const { chat, conversationId, events } = signLostChain(author, [
+  const { conversation, conversationId, events } = signLostChain(author, [
     describeGroup(author, uploader, generateIdentity(user.userId)),
   ]);
   await uploadEvents(uploader, conversationId, events);
-  await chat.syncChain(await connectSocket(server, uploader));
+  await conversation.syncChain(await connectSocket(server, uploader));
   expect(await server.relay.countSuspendedGroups(user.userId)).toBe(0);
-  await chat.submitAction(uploader, {
+  await conversation.submitAction(uploader, {
     type: 'approve_member',
     ...toIdentity(user),
   });

@@ -3,13 +3,13 @@ import { existsSync } from 'node:fs';
 import { utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAY_MS, HOUR_MS } from '@wardline/protocol';
-import { getDate } from '../../../server/src/context';
 import { runRetention } from '../../../server/src/retention/runRetention';
+import { getDate } from '../../../server/src/runtime/clock';
 import { readLog } from '../../support/rawConversation';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { waitUntil } from '../../support/waitUntil';
 import {
-  createChat,
+  createConversation,
   downloadMedia,
   getSequences,
   syncPage,
@@ -32,8 +32,8 @@ async function acknowledgeSequence(members, conversationId, sequence) {
   await waitUntil(() => server.relay.counters.receiptCount >= expectedCount);
 }
 
-async function uploadPhoto(chat, sender) {
-  const fields = { ...chat.target, messageId: randomUUID() };
+async function uploadPhoto(conversation, sender) {
+  const fields = { ...conversation.target, messageId: randomUUID() };
   const { objectKey } = await (
     await uploadMedia(server, sender, fields, 'ciphertext')
   ).json();
@@ -52,12 +52,15 @@ function hasFile({ objectKey }) {
 }
 
 test('a message is deleted 72 hours after its last acknowledgement, or after 90 days', async () => {
-  const { chat, conversationId, members } = await createChat(3, server);
+  const { conversation, conversationId, members } = await createConversation(
+    3,
+    server,
+  );
   const [{ socket }, reader, lateMember] = members;
   const listSequences = async () =>
     getSequences(await readLog(socket, conversationId));
-  const first = await socket.sendMessage(chat.target);
-  const second = await socket.sendMessage(chat.target);
+  const first = await socket.sendMessage(conversation.target);
+  const second = await socket.sendMessage(conversation.target);
   await acknowledgeSequence(members.slice(0, 2), conversationId, 4);
   await runRetentionAfter(10 * DAY_MS);
   await acknowledgeSequence([lateMember], conversationId, 3);
@@ -85,15 +88,15 @@ test('a message is deleted 72 hours after its last acknowledgement, or after 90 
 
 test('a sealed key is deleted after its acknowledgement, or 90 days after its epoch ended', async () => {
   const {
-    chat,
+    conversation,
     conversationId,
     members: [active, absent],
-  } = await createChat(2, server);
+  } = await createConversation(2, server);
   const listKeySequences = async ({ socket }) =>
     getSequences(
       (await readLog(socket, conversationId)).filter(event => event.sealedKey),
     );
-  await chat.submitAction(active, null);
+  await conversation.submitAction(active, null);
   await acknowledgeSequence([active], conversationId, 2);
 
   await runRetentionAfter(71 * HOUR_MS);
@@ -106,10 +109,13 @@ test('a sealed key is deleted after its acknowledgement, or 90 days after its ep
 });
 
 test('a photo outlives its message until every recipient has downloaded it, for at most 90 days', async () => {
-  const { chat, conversationId, members } = await createChat(3, server);
+  const { conversation, conversationId, members } = await createConversation(
+    3,
+    server,
+  );
   const photos = [
-    await uploadPhoto(chat, members[0]),
-    await uploadPhoto(chat, members[0]),
+    await uploadPhoto(conversation, members[0]),
+    await uploadPhoto(conversation, members[0]),
   ];
   await Promise.all(photos.map(photo => photo.sendMessage()));
   await acknowledgeSequence(members, conversationId, 4);
@@ -128,16 +134,16 @@ test('a photo outlives its message until every recipient has downloaded it, for 
 
 test('unsent uploads and objects without a row are deleted after 7 days, and other files are kept', async () => {
   const {
-    chat,
+    conversation,
     members: [sender],
-  } = await createChat(2, server);
+  } = await createConversation(2, server);
   const files = [{ objectKey: 'notes.txt' }, { objectKey: randomUUID() }];
   for (const { objectKey } of files) {
     const path = join(server.mediaDirectory, objectKey);
     await writeFile(path, 'x');
     await utimes(path, getDate(server.clock), getDate(server.clock));
   }
-  files.push(await uploadPhoto(chat, sender));
+  files.push(await uploadPhoto(conversation, sender));
 
   await runRetentionAfter(6 * DAY_MS);
   expect(files.map(hasFile)).toEqual([true, true, true]);
@@ -145,13 +151,13 @@ test('unsent uploads and objects without a row are deleted after 7 days, and oth
   expect(files.map(hasFile)).toEqual([true, false, false]);
 });
 
-test("a deleted account's messages and photos are removed, and so is a conversation that nobody can read", async () => {
+test("a deleted account's messages and photos are removed, and so is a conversation that no device can read", async () => {
   const {
-    chat,
+    conversation,
     conversationId,
     members: [alice, bob],
-  } = await createChat(2, server);
-  const photo = await uploadPhoto(chat, alice);
+  } = await createConversation(2, server);
+  const photo = await uploadPhoto(conversation, alice);
   await photo.sendMessage();
   const listTablesWith = async id => {
     const lines = (await server.dumpDatabase())

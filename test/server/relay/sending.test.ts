@@ -4,8 +4,8 @@ import { generateBase64, readLog } from '../../support/rawConversation';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import {
   connectSocket,
-  createChat,
-  expectRefusal,
+  createConversation,
+  expectRejection,
   getSequences,
   insertAccounts,
   listIntegers,
@@ -17,12 +17,12 @@ const server = setUpTestServer();
 
 test('sender, recipient and sync get the same event', async () => {
   const {
-    chat,
+    conversation,
     conversationId,
     members: [alice, bob],
-  } = await createChat(2, server);
+  } = await createConversation(2, server);
   const fields = {
-    ...chat.target,
+    ...conversation.target,
     ciphertext: generateBase64(MAX_CIPHERTEXT_BYTES),
     quotedMessageId: randomUUID(),
   };
@@ -39,12 +39,12 @@ test('sender, recipient and sync get the same event', async () => {
 });
 
 test('pipelined sends share batches, keep their order and get gapless sequences', async () => {
-  const { chat, members } = await createChat(3, server);
+  const { conversation, members } = await createConversation(3, server);
   const initialBatchCount = server.relay.counters.messageBatchCount;
   const confirmations = await Promise.all(
     members.map(({ socket }) =>
       Promise.all(
-        listIntegers(0, 100).map(() => socket.sendMessage(chat.target)),
+        listIntegers(0, 100).map(() => socket.sendMessage(conversation.target)),
       ),
     ),
   );
@@ -64,19 +64,19 @@ test('pipelined sends share batches, keep their order and get gapless sequences'
   ).toBeLessThan(30);
 });
 
-test('refused and repeated sends leave the rest of their batch intact', async () => {
+test('rejected and repeated sends leave the rest of their batch intact', async () => {
   const {
-    chat,
+    conversation,
     members: [{ socket }],
-  } = await createChat(2, server);
-  const repeated = { ...chat.target, messageId: randomUUID() };
+  } = await createConversation(2, server);
+  const repeated = { ...conversation.target, messageId: randomUUID() };
   const results = await Promise.all(
     [
       repeated,
-      { ...chat.target, epoch: 7 },
+      { ...conversation.target, epoch: 7 },
       { conversationId: randomUUID(), epoch: 1 },
       repeated,
-      chat.target,
+      conversation.target,
     ].map(fields =>
       socket.sendMessage(fields).then(
         event => event.sequence,
@@ -91,10 +91,10 @@ test('refused and repeated sends leave the rest of their batch intact', async ()
 });
 
 test('two senders may use one messageId', async () => {
-  const { chat, members } = await createChat(2, server);
+  const { conversation, members } = await createConversation(2, server);
   const frame = {
     type: 'send',
-    ...chat.target,
+    ...conversation.target,
     messageId: randomUUID(),
     ciphertext: 'AAAA',
   };
@@ -107,12 +107,12 @@ test('two senders may use one messageId', async () => {
 
 test('already_sent precedes the membership and epoch checks', async () => {
   const {
-    chat,
+    conversation,
     members: [admin, member],
-  } = await createChat(3, server);
-  const fields = { ...chat.target, messageId: randomUUID() };
+  } = await createConversation(3, server);
+  const fields = { ...conversation.target, messageId: randomUUID() };
   await member.socket.sendMessage(fields);
-  await chat.submitAction(admin, {
+  await conversation.submitAction(admin, {
     type: 'remove_members',
     userIds: [member.userId],
   });
@@ -121,21 +121,27 @@ test('already_sent precedes the membership and epoch checks', async () => {
     type: 'already_sent',
     sequence: 3,
   });
-  await expectRefusal(member.socket.sendMessage(chat.target), 'not_member');
+  await expectRejection(
+    member.socket.sendMessage(conversation.target),
+    'not_member',
+  );
 });
 
 test('an epoch accepts messages only once it has its key', async () => {
   const {
-    chat,
+    conversation,
     members: [admin, leaver],
-  } = await createChat(3, server);
-  const oldTarget = chat.target;
-  await chat.submitAction(leaver, { type: 'leave_group' });
-  await expectRefusal(admin.socket.sendMessage(oldTarget), 'stale_epoch');
-  await expectRefusal(admin.socket.sendMessage(chat.target), 'stale_epoch');
+  } = await createConversation(3, server);
+  const oldTarget = conversation.target;
+  await conversation.submitAction(leaver, { type: 'leave_group' });
+  await expectRejection(admin.socket.sendMessage(oldTarget), 'stale_epoch');
+  await expectRejection(
+    admin.socket.sendMessage(conversation.target),
+    'stale_epoch',
+  );
 
-  await chat.submitAction(admin, null);
-  expect(await admin.socket.sendMessage(chat.target)).toMatchObject({
+  await conversation.submitAction(admin, null);
+  expect(await admin.socket.sendMessage(conversation.target)).toMatchObject({
     epoch: 2,
     sequence: 5,
   });
@@ -143,53 +149,53 @@ test('an epoch accepts messages only once it has its key', async () => {
 
 test('a stranger and a member of a closed group cannot send', async () => {
   const {
-    chat,
+    conversation,
     members: [admin],
-  } = await createChat(3, server);
+  } = await createConversation(3, server);
   const [stranger] = await insertAccounts(server, 1);
-  await expectRefusal(
-    (await connectSocket(server, stranger)).sendMessage(chat.target),
+  await expectRejection(
+    (await connectSocket(server, stranger)).sendMessage(conversation.target),
     'not_member',
   );
 
-  await chat.submitAction(admin, { type: 'close_group' });
-  await expectRefusal(
-    admin.socket.sendMessage(chat.target),
+  await conversation.submitAction(admin, { type: 'close_group' });
+  await expectRejection(
+    admin.socket.sendMessage(conversation.target),
     'conversation_closed',
   );
 });
 
 test.each([1, 2])(
-  "a send in epoch %d that waits behind its sender's removal is refused",
+  "a send in epoch %d that waits behind its sender's removal is rejected",
   async epoch => {
     const {
-      chat,
+      conversation,
       conversationId,
       members: [admin, member],
-    } = await createChat(3, server);
+    } = await createConversation(3, server);
     const lock = await lockConversation(server, conversationId);
-    const removal = chat.submitAction(admin, {
+    const removal = conversation.submitAction(admin, {
       type: 'remove_members',
       userIds: [member.userId],
     });
     await lock.waitForWaiters(1);
-    const refusal = expectRefusal(
+    const rejection = expectRejection(
       member.socket.sendMessage({ conversationId, epoch }),
       'not_member',
     );
     await lock.waitForWaiters(2);
     await lock.release();
 
-    await Promise.all([removal, refusal]);
+    await Promise.all([removal, rejection]);
   },
 );
 
 test("every member of a large group gets concurrent senders' messages in one order", async () => {
-  const { chat, members } = await createChat(100, server);
+  const { conversation, members } = await createConversation(100, server);
   await Promise.all(
     members.slice(0, 8).map(async ({ socket }) => {
       for (let round = 0; round < 5; round++) {
-        await socket.sendMessage(chat.target);
+        await socket.sendMessage(conversation.target);
       }
     }),
   );

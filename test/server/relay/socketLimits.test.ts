@@ -10,8 +10,8 @@ import { setUpTestServer } from '../../support/setUpTestServer';
 import { waitUntil } from '../../support/waitUntil';
 import {
   connectSocket,
-  createChat,
-  expectRefusal,
+  createConversation,
+  expectRejection,
   getSequences,
   insertAccounts,
   listIntegers,
@@ -48,7 +48,7 @@ describe('default limits', () => {
       { type: 'hello', protocolVersion: 2, sessionToken: '' },
     ],
     ['invalid_request', { type: 'hello' }],
-  ])('the first frame is refused with %s: %j', async (code, frame) => {
+  ])('the first frame is rejected with %s: %j', async (code, frame) => {
     const socket = await RawSocket.open(server.url);
     socket.sendFrame(frame);
     await expectClosedWith(socket, { code });
@@ -60,23 +60,23 @@ describe('default limits', () => {
     await expectClosedWith(socket, { code: 'payload_too_large' });
   });
 
-  test('a session without an identity key is refused', async () => {
-    await expectRefusal(
+  test('a session without an identity key is rejected', async () => {
+    await expectRejection(
       connectSocket(server, await createApiSession(server)),
       'registration_incomplete',
     );
   });
 
-  test('a malformed frame is refused with its field and requestId, and the socket stays usable', async () => {
+  test('a malformed frame is rejected with its field and requestId, and the socket stays usable', async () => {
     const {
-      chat,
+      conversation,
       conversationId,
       members: [{ socket }],
-    } = await createChat(2, server);
+    } = await createConversation(2, server);
     const requestId = randomUUID();
     const send = {
       type: 'send',
-      ...chat.target,
+      ...conversation.target,
       messageId: requestId,
       ciphertext: 'AAAA',
     };
@@ -127,7 +127,7 @@ describe('default limits', () => {
   test("a socket beyond the account's limit replaces the oldest", async () => {
     const {
       members: [account],
-    } = await createChat(2, server);
+    } = await createConversation(2, server);
     for (
       let index = 0;
       index < server.context.config.limits.maxSocketsPerAccount;
@@ -143,12 +143,12 @@ describe('default limits', () => {
 
   test('a slow reader is disconnected, and many concurrent syncs then catch it up', async () => {
     const {
-      chat,
+      conversation,
       conversationId,
       members: [sender, reader],
-    } = await createChat(2, server);
+    } = await createConversation(2, server);
     const fields = {
-      ...chat.target,
+      ...conversation.target,
       ciphertext: generateBase64(MAX_CIPHERTEXT_BYTES),
     };
     reader.socket.webSocket.pause();
@@ -173,12 +173,12 @@ describe('default limits', () => {
 
   test('sends that wait for the database are limited in size', async () => {
     const {
-      chat,
+      conversation,
       conversationId,
       members: [{ socket }],
-    } = await createChat(2, server);
+    } = await createConversation(2, server);
     const fields = {
-      ...chat.target,
+      ...conversation.target,
       ciphertext: generateBase64(MAX_CIPHERTEXT_BYTES),
     };
     const lock = await lockConversation(server, conversationId);
@@ -200,13 +200,13 @@ describe('rates', () => {
     limits: { sendsPerSecond: 3, framesPerSecond: 100 },
   });
 
-  test('sends beyond the rate are refused, and accepted again later', async () => {
+  test('sends beyond the rate are rejected, and accepted again later', async () => {
     const {
-      chat,
+      conversation,
       members: [{ socket }],
-    } = await createChat(2, server);
+    } = await createConversation(2, server);
     const results = await Promise.allSettled(
-      listIntegers(0, 20).map(() => socket.sendMessage(chat.target)),
+      listIntegers(0, 20).map(() => socket.sendMessage(conversation.target)),
     );
 
     expect(results.slice(0, 3).map(result => result.value.sequence)).toEqual([
@@ -215,13 +215,15 @@ describe('rates', () => {
     expect(socket.getFrames('error')[0]).toMatchObject(
       createLimitMatcher('sendsPerSecond'),
     );
-    await waitUntil(() => socket.sendMessage(chat.target).catch(() => false));
+    await waitUntil(() =>
+      socket.sendMessage(conversation.target).catch(() => false),
+    );
   });
 
-  test('frames beyond the rate are refused', async () => {
+  test('frames beyond the rate are rejected', async () => {
     const {
       members: [{ socket }],
-    } = await createChat(2, server);
+    } = await createConversation(2, server);
     listIntegers(0, 500).forEach(() => socket.sendFrame({ type: 'ping' }));
     expect(await socket.waitForFrame('error')).toMatchObject(
       createLimitMatcher('framesPerSecond'),
@@ -256,7 +258,7 @@ describe('hello timeout', () => {
 describe('heartbeat', () => {
   const server = setUpTestServer({ limits: { socketHeartbeatIntervalMs: 50 } });
 
-  test('drops a socket that stops answering', async () => {
+  test('drops a socket that stops responding', async () => {
     const socket = await RawSocket.open(server.url, { autoPong: false });
 
     expect(await socket.waitForClose()).toBe(1006);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ServerFrameOf } from '@wardline/protocol';
-import { createSession } from '../../../server/src/auth/sessions';
+import { createSession } from '../../../server/src/users/sessions';
 import {
   createRouteCaller,
   generateIdentity,
@@ -68,13 +68,13 @@ export function connectSocket(server: TestServer, account: ApiAccount) {
   return RawSocket.connect(server.url, account.sessionToken);
 }
 
-/** Two members make a direct chat. Member `index` is online on `servers[index % servers.length]`. */
-export async function createChat(
+/** Two members make a direct conversation. Member `index` is online on `servers[index % servers.length]`. */
+export async function createConversation(
   memberCount: number,
   ...servers: TestServer[]
 ) {
   const accounts = await insertAccounts(servers[0], memberCount);
-  const chat = await RawConversation.create(
+  const conversation = await RawConversation.create(
     memberCount === 2 ? 'direct' : 'group',
     accounts[0],
     accounts.slice(1),
@@ -89,7 +89,7 @@ export async function createChat(
       };
     }),
   );
-  return { chat, conversationId: chat.conversationId, members };
+  return { conversation, conversationId: conversation.conversationId, members };
 }
 
 export function getSequences(events: readonly { sequence: number }[]) {
@@ -100,7 +100,7 @@ export function listIntegers(first: number, count: number) {
   return Array.from({ length: count }, (_, index) => first + index);
 }
 
-export function expectRefusal(promise: Promise<unknown>, code: string) {
+export function expectRejection(promise: Promise<unknown>, code: string) {
   return expect(promise).rejects.toMatchObject({ code });
 }
 

@@ -8,8 +8,8 @@ import {
 import { setUpTestServer } from '../../support/setUpTestServer';
 import {
   connectSocket,
-  createChat,
-  expectRefusal,
+  createConversation,
+  expectRejection,
   insertAccounts,
   lockConversation,
   readHeads,
@@ -24,12 +24,12 @@ function registerAgain({ phone }) {
 
 test('a new device sees nothing until approved, and what the old key missed is never delivered or read', async () => {
   const {
-    chat,
+    conversation,
     conversationId,
     members: [alice, oldDevice],
-  } = await createChat(2, server);
-  await alice.socket.sendMessage(chat.target);
-  await alice.socket.sendMessage(chat.target);
+  } = await createConversation(2, server);
+  await alice.socket.sendMessage(conversation.target);
+  await alice.socket.sendMessage(conversation.target);
   oldDevice.socket.sendFrame({ type: 'ack', conversationId, sequence: 3 });
   await waitForWatermark(alice.socket, 'delivered', oldDevice, 3);
 
@@ -41,21 +41,27 @@ test('a new device sees nothing until approved, and what the old key missed is n
   expect(
     await waitForWatermark(alice.socket, 'delivered', bob, 5),
   ).toMatchObject({ excludedRanges: [[4, 5]] });
-  await chat.syncChain(alice.socket);
-  await expectRefusal(
-    alice.socket.sendMessage(chat.target),
+  await conversation.syncChain(alice.socket);
+  await expectRejection(
+    alice.socket.sendMessage(conversation.target),
     'recipient_unconfirmed',
   );
   const bobSocket = await connectSocket(server, bob);
   expect(await readHeads(server, bob)).toEqual([]);
   expect(
-    await server.relay.filterFellowMembers(bob.userId, [alice.userId]),
+    await server.relay.filterVisibleMembers(bob.userId, [alice.userId]),
   ).toEqual([]);
-  await expectRefusal(bobSocket.requestSync(conversationId), 'not_member');
-  await expectRefusal(bobSocket.sendMessage(chat.target), 'not_member');
+  await expectRejection(bobSocket.requestSync(conversationId), 'not_member');
+  await expectRejection(
+    bobSocket.sendMessage(conversation.target),
+    'not_member',
+  );
 
   const approval = { type: 'approve_member', ...toIdentity(bob) };
-  await expectRefusal(chat.submitAction(alice, approval), 'not_connected');
+  await expectRejection(
+    conversation.submitAction(alice, approval),
+    'not_connected',
+  );
   const {
     contacts: [{ connectionId }],
   } = await alice.callRoute('listContacts');
@@ -63,12 +69,12 @@ test('a new device sees nothing until approved, and what the old key missed is n
     connectionId,
     identityPublicKey: bob.identityPublicKey,
   });
-  await expectRefusal(
+  await expectRejection(
     RawConversation.create('direct', bob, [alice]),
     'conversation_exists',
   );
-  await chat.submitAction(alice, approval);
-  const message = await alice.socket.sendMessage(chat.target);
+  await conversation.submitAction(alice, approval);
+  const message = await alice.socket.sendMessage(conversation.target);
 
   const emptyWatermark = { sequence: 0, excludedRanges: [] };
   expect(await readHeads(server, bob)).toMatchObject([
@@ -96,36 +102,36 @@ test('a new device sees nothing until approved, and what the old key missed is n
 
 test('the oldest member succeeds a re-registered admin, and approves it without a connection', async () => {
   const {
-    chat,
+    conversation,
     members: [oldDevice, successor],
-  } = await createChat(3, server);
+  } = await createConversation(3, server);
   await registerAgain(oldDevice);
   const admin = await registerAgain(oldDevice);
   expect(await server.relay.countSuspendedGroups(admin.userId)).toBe(1);
 
-  await chat.syncChain(successor.socket);
-  await chat.submitAction(successor, {
+  await conversation.syncChain(successor.socket);
+  await conversation.submitAction(successor, {
     type: 'approve_member',
     ...toIdentity(admin),
   });
   expect(await server.relay.countSuspendedGroups(admin.userId)).toBe(0);
   expect(
-    await (await connectSocket(server, admin)).sendMessage(chat.target),
+    await (await connectSocket(server, admin)).sendMessage(conversation.target),
   ).toMatchObject({ sequence: 6 });
 });
 
 test('a new device does not inherit a group that the old one left', async () => {
   const {
-    chat,
+    conversation,
     members: [, leaver],
-  } = await createChat(3, server);
-  await chat.submitAction(leaver, { type: 'leave_group' });
+  } = await createConversation(3, server);
+  await conversation.submitAction(leaver, { type: 'leave_group' });
 
   expect(await readHeads(server, await registerAgain(leaver))).toEqual([]);
 });
 
-test('a direct chat without an active member can be replaced', async () => {
-  const { members } = await createChat(2, server);
+test('a direct conversation without an active member can be replaced', async () => {
+  const { members } = await createConversation(2, server);
   const [alice, bob] = await Promise.all(members.map(registerAgain));
   await connectAccounts(alice, bob);
   const { conversationId } = await RawConversation.create('direct', alice, [
@@ -137,9 +143,9 @@ test('a direct chat without an active member can be replaced', async () => {
 
 test('a key that is admitted while its account registers again is suspended', async () => {
   const [admin, member] = await insertAccounts(server, 2);
-  const chat = await RawConversation.create('group', admin, []);
-  const lock = await lockConversation(server, chat.conversationId);
-  const addition = chat.submitAction(admin, {
+  const conversation = await RawConversation.create('group', admin, []);
+  const lock = await lockConversation(server, conversation.conversationId);
+  const addition = conversation.submitAction(admin, {
     type: 'add_members',
     members: [toIdentity(member)],
   });
@@ -149,22 +155,27 @@ test('a key that is admitted while its account registers again is suspended', as
   await lock.release();
   await Promise.all([addition, registration]);
 
-  await chat.syncChain(await connectSocket(server, admin));
-  expect(findMember(chat.chain, member.userId)).toBeUndefined();
-  expect(chat.chain.suspendedMembers).toMatchObject([toIdentity(member)]);
+  await conversation.syncChain(await connectSocket(server, admin));
+  expect(findMember(conversation.chain, member.userId)).toBeUndefined();
+  expect(conversation.chain.suspendedMembers).toMatchObject([
+    toIdentity(member),
+  ]);
 });
 
-test('deleting a suspended account closes its direct chat', async () => {
+test('deleting a suspended account closes its direct conversation', async () => {
   const {
-    chat,
+    conversation,
     members: [alice, bob],
-  } = await createChat(2, server);
+  } = await createConversation(2, server);
   await (await registerAgain(bob)).callRoute('deleteAccount');
 
-  await chat.syncChain(alice.socket);
-  expect(chat.chain).toMatchObject({ isClosed: true, suspendedMembers: [] });
-  await expectRefusal(
-    alice.socket.sendMessage(chat.target),
+  await conversation.syncChain(alice.socket);
+  expect(conversation.chain).toMatchObject({
+    isClosed: true,
+    suspendedMembers: [],
+  });
+  await expectRejection(
+    alice.socket.sendMessage(conversation.target),
     'conversation_closed',
   );
 });

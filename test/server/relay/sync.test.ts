@@ -8,8 +8,8 @@ import {
 import { setUpTestServer } from '../../support/setUpTestServer';
 import {
   connectSocket,
-  createChat,
-  expectRefusal,
+  createConversation,
+  expectRejection,
   getSequences,
   insertAccounts,
   readHeads,
@@ -22,13 +22,13 @@ const server = setUpTestServer({
 
 test('pages are bounded by count and by bytes, and an oversized event gets its own page', async () => {
   const {
-    chat,
+    conversation,
     conversationId,
     members: [{ socket }],
-  } = await createChat(2, server);
+  } = await createConversation(2, server);
   for (const byteCount of [3, 3, 3, 9000, 9000, 30_000, 3]) {
     await socket.sendMessage({
-      ...chat.target,
+      ...conversation.target,
       ciphertext: generateBase64(byteCount),
     });
   }
@@ -54,22 +54,22 @@ test('pages are bounded by count and by bytes, and an oversized event gets its o
 
 test('a member gets every control event, but messages and keys only from its periods of membership', async () => {
   const [admin, member] = await insertAccounts(server, 2);
-  const chat = await RawConversation.create('group', admin, []);
+  const conversation = await RawConversation.create('group', admin, []);
   const adminSocket = await connectSocket(server, admin);
   const memberSocket = await connectSocket(server, member);
   const addition = { type: 'add_members', members: [toIdentity(member)] };
-  const messages = [await adminSocket.sendMessage(chat.target)];
+  const messages = [await adminSocket.sendMessage(conversation.target)];
   for (const action of [
     addition,
     { type: 'remove_members', userIds: [member.userId] },
     addition,
   ]) {
-    await chat.submitAction(admin, action);
-    messages.push(await adminSocket.sendMessage(chat.target));
+    await conversation.submitAction(admin, action);
+    messages.push(await adminSocket.sendMessage(conversation.target));
   }
 
   const log = Object.groupBy(
-    await readLog(memberSocket, chat.conversationId),
+    await readLog(memberSocket, conversation.conversationId),
     event => event.type,
   );
   expect(log.member_changed).toHaveLength(4);
@@ -85,16 +85,16 @@ test('a member gets every control event, but messages and keys only from its per
 
 test("a former member's log, live and synced, ends at its removal", async () => {
   const {
-    chat,
+    conversation,
     conversationId,
     members: [admin, former],
-  } = await createChat(3, server);
-  await admin.socket.sendMessage(chat.target);
-  await chat.submitAction(admin, {
+  } = await createConversation(3, server);
+  await admin.socket.sendMessage(conversation.target);
+  await conversation.submitAction(admin, {
     type: 'remove_members',
     userIds: [former.userId],
   });
-  await admin.socket.sendMessage(chat.target);
+  await admin.socket.sendMessage(conversation.target);
 
   const log = await readLog(former.socket, conversationId);
   expect(getSequences(log)).toEqual([1, 2, 3, 4]);
@@ -106,12 +106,12 @@ test("a former member's log, live and synced, ends at its removal", async () => 
   ]);
 });
 
-test('an unrecognised cursor or conversation resets the log, and a stranger is refused', async () => {
+test('an unrecognised cursor or conversation resets the log, and a stranger is rejected', async () => {
   const {
-    chat,
+    conversation,
     conversationId,
     members: [{ socket }],
-  } = await createChat(2, server);
+  } = await createConversation(2, server);
   for (const sequence of [1, 2, 3, 2 ** 31 - 1]) {
     expect(
       await socket.requestSync(conversationId, {
@@ -121,7 +121,7 @@ test('an unrecognised cursor or conversation resets the log, and a stranger is r
     ).toMatchObject({
       type: 'log_reset',
       chainLength: 2,
-      chainHeadHash: chat.chain.headHash,
+      chainHeadHash: conversation.chain.headHash,
     });
   }
   expect(await socket.requestSync(randomUUID())).toMatchObject({
@@ -131,7 +131,7 @@ test('an unrecognised cursor or conversation resets the log, and a stranger is r
   });
 
   const [stranger] = await insertAccounts(server, 1);
-  await expectRefusal(
+  await expectRejection(
     (await connectSocket(server, stranger)).requestSync(conversationId),
     'not_member',
   );
@@ -139,13 +139,13 @@ test('an unrecognised cursor or conversation resets the log, and a stranger is r
 
 test('ready is the first frame, and every event after its head is pushed', async () => {
   const {
-    chat,
+    conversation,
     members: [sender, recipient],
-  } = await createChat(2, server);
+  } = await createConversation(2, server);
   let isSending = true;
   const sending = (async () => {
     while (isSending) {
-      await sender.socket.sendMessage(chat.target);
+      await sender.socket.sendMessage(conversation.target);
     }
   })();
 

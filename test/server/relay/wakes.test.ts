@@ -1,18 +1,22 @@
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { waitUntil } from '../../support/waitUntil';
-import { createChat } from './support';
+import { createConversation } from './support';
 
 const server = setUpTestServer();
 
 test('only offline members that have not blocked the sender are woken, without content', async () => {
   const peer = await server.startPeer();
-  const { chat, conversationId, members } = await createChat(6, server, peer);
+  const { conversation, conversationId, members } = await createConversation(
+    6,
+    server,
+    peer,
+  );
   const [sender, , , offline, blocker, former] = members;
   for (const member of members) {
     await member.callRoute('registerPushToken', { token: member.userId });
   }
   await blocker.callRoute('blockUser', { userId: sender.userId });
-  await chat.submitAction(sender, {
+  await conversation.submitAction(sender, {
     type: 'remove_members',
     userIds: [former.userId],
   });
@@ -27,7 +31,7 @@ test('only offline members that have not blocked the sender are woken, without c
     offline.userId,
   ]);
 
-  await sender.socket.sendMessage(chat.target);
+  await sender.socket.sendMessage(conversation.target);
   await waitUntil(() => server.pushSender.wakes.length > 0);
   expect(
     server.pushSender.wakes.map(({ pushToken, payload }) => [

@@ -1,12 +1,12 @@
 import { DEFAULT_LIMITS } from '../../../server/src/config/limits';
-import { createWriterPool } from '../../../server/src/conversations/insertMessages';
+import { createWriterPool } from '../../../server/src/relay/insertMessages';
 import { startDatabasePooler } from '../../support/databasePooler';
 import {
   createTestDatabase,
   startTestServer,
   type TestServer,
 } from '../../support/testServer';
-import { createChat } from './support';
+import { createConversation } from './support';
 
 const resources = new AsyncDisposableStack();
 let databaseUrl: string;
@@ -26,10 +26,10 @@ async function getStatus(path: string) {
 
 test('a message is delivered behind a session pooler', async () => {
   const {
-    chat,
+    conversation,
     members: [alice, bob],
-  } = await createChat(2, server);
-  const event = await alice.socket.sendMessage(chat.target);
+  } = await createConversation(2, server);
+  const event = await alice.socket.sendMessage(conversation.target);
   expect(event.type).toBe('message');
   expect(await bob.socket.waitForFrame('message')).toEqual(event);
 });

@@ -1,7 +1,7 @@
 import { startDevServer } from '../../../dev/server/startDevServer';
 import { isDatabaseUnavailable } from '../../../server/src/database/connection';
-import { createLogger } from '../../../server/src/logger';
 import { runRetention } from '../../../server/src/retention/runRetention';
+import { createLogger } from '../../../server/src/runtime/logger';
 
 export interface ServerCommand {
   readonly clockOffsetMs: number;

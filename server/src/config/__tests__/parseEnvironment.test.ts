@@ -47,7 +47,7 @@ test('a byte order mark, spaces and CRLF give the same configuration as clean in
   );
 });
 
-test('a DATABASE_POOL_SIZE that is too small is refused with the minimum', () => {
+test('a DATABASE_POOL_SIZE that is too small is rejected with the minimum', () => {
   expect(() =>
     parseEnvironment({ ...environment, DATABASE_POOL_SIZE: '2' }),
   ).toThrow('at least 4');
@@ -74,7 +74,7 @@ test.each([
   ['VOICE_GATEWAY_URL', 'https://user:password@voice.example.org'],
   ['TRUSTED_PROXIES', 'proxy.example.org'],
   ['TRUSTED_PROXIES', '0.0.0.0/0'],
-])('%s=%s is refused in one line without the value', (name, value) => {
+])('%s=%s is rejected in one line without the value', (name, value) => {
   const parseVariables = () =>
     parseEnvironment({ ...environment, [name]: value });
   expect(parseVariables).toThrow(

@@ -21,6 +21,6 @@ test.each([
   '+44 77OO 900123',
   '+447700900123 +447700900124',
   '+44',
-])('%j is refused', input =>
+])('%j is rejected', input =>
   expect(() => parseAccountTarget(input)).toThrow(UsageError),
 );

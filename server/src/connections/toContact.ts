@@ -1,6 +1,6 @@
 import type { Contact } from '@wardline/protocol';
-import type { ServerClock } from '../context';
-import { toProfile, type UserView } from '../profiles/userViews';
+import type { ServerClock } from '../runtime/clock';
+import { toProfile, type UserView } from '../users/userViews';
 
 /** Null when the viewer sees no contact. A block by the other side is never an input. */
 export function getContactState(view: UserView): Contact['state'] | null {

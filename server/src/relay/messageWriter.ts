@@ -1,21 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import {
-  ProtocolError,
   type ChainState,
   type ClientFrameOf,
   type MessageLogEvent,
+  ProtocolError,
 } from '@wardline/protocol';
 import type { Pool } from 'pg';
 import { BatchQueue } from '../cluster/batchQueue';
 import type { LogAppend } from '../cluster/signals';
-import type { ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
+import { checkSender } from '../conversations/memberships';
+import type { Roster, RosterCache } from '../conversations/rosterCache';
 import { toProtocolError } from '../http/toProtocolError';
 import type { SocketRequest } from '../socket/connection';
 import type { EventPublisher } from './eventPublisher';
 import { createWriterPool, insertMessages } from './insertMessages';
-import { checkSender } from './memberships';
-import type { Roster, RosterCache } from './rosterCache';
 
 type SendRequest = SocketRequest<ClientFrameOf<'send'>>;
 
@@ -73,7 +73,10 @@ export class MessageWriter {
   private pendingProbe: Promise<boolean> | null = null;
 
   constructor(
-    private readonly context: ServerContext,
+    private readonly context: Pick<
+      ServerContext,
+      'clock' | 'config' | 'logger' | 'pool'
+    >,
     private readonly rosterCache: RosterCache,
     private readonly publisher: EventPublisher,
     private readonly onCommit: (events: readonly MessageLogEvent[]) => void,
@@ -143,7 +146,7 @@ export class MessageWriter {
       // The statement may have committed before its connection failed. Its signals then count as another writer's.
       this.writerId = randomUUID();
       this.receiveAppends(this.ownAppends);
-      batch.forEach(request => request.refuse(toProtocolError(error)));
+      batch.forEach(request => request.reject(toProtocolError(error)));
     }
   }
 
@@ -155,17 +158,17 @@ export class MessageWriter {
     const candidates = batch.map(request => {
       const { frame, device } = request;
       const chain = rosters.get(frame.conversationId)?.chain;
-      const refusal =
+      const rejection =
         checkSender(frame.conversationId, chain, device) ??
         checkEpoch(chain, frame.epoch);
       return {
         request,
-        refusal,
+        rejection,
         frame,
         senderId: device.userId,
         eventId: randomUUID(),
         headHash: chain?.headHash ?? null,
-        isAllowed: !refusal,
+        isAllowed: !rejection,
       };
     });
     const sentAt = this.context.clock.getWallTimeMs();
@@ -181,7 +184,7 @@ export class MessageWriter {
     const events: MessageLogEvent[] = [];
     const staleRequests: SendRequest[] = [];
     for (const [index, candidate] of candidates.entries()) {
-      const { request, refusal, frame, senderId, eventId } = candidate;
+      const { request, rejection, frame, senderId, eventId } = candidate;
       const { conversationId, messageId } = frame;
       const { sequence, original, headHash = null } = results[index] ?? {};
       if (original) {
@@ -201,8 +204,8 @@ export class MessageWriter {
           [{ event }],
         );
         request.finish();
-      } else if (refusal && headHash === candidate.headHash) {
-        request.refuse(refusal);
+      } else if (rejection && headHash === candidate.headHash) {
+        request.reject(rejection);
       } else {
         this.rosterCache.evictUnlessCurrent(conversationId, headHash);
         staleRequests.push(request);

@@ -1,8 +1,9 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { ProtocolError } from '@wardline/protocol';
 import type { InferResult } from 'kysely';
-import { getDate, type ServerClock, type ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 import type { Database, DatabaseTransaction } from '../database/types';
+import { getDate, type ServerClock } from '../runtime/clock';
 
 export interface Session {
   readonly userId: string;
@@ -37,7 +38,7 @@ export function toActiveSession(
   if (!row) {
     throw new ProtocolError(
       'unauthenticated',
-      'session token is missing or unknown',
+      'sessionToken: missing or unknown',
     );
   }
   if (row.state !== 'active') {
@@ -46,7 +47,7 @@ export function toActiveSession(
   if (row.suspended_at) {
     throw new ProtocolError(
       'account_suspended',
-      'account is suspended by the operator',
+      `account is suspended by the operator: userId=${row.user_id}`,
     );
   }
   return {
@@ -72,14 +73,14 @@ export function assertRegistered(session: Session): void {
   if (!session.isRegistered) {
     throw new ProtocolError(
       'registration_incomplete',
-      'account needs a profile and an identity key',
+      `account needs a profile and an identity key: userId=${session.userId}`,
     );
   }
 }
 
 /** Throws `unauthenticated`, `session_replaced`, `session_revoked`, `account_suspended` or `registration_incomplete`. */
 export async function authenticateSession(
-  context: ServerContext,
+  context: Pick<ServerContext, 'database'>,
   token: string,
   access: 'session' | 'registered' = 'registered',
 ): Promise<Session> {

@@ -1,7 +1,8 @@
-import { sql, type RawBuilder, type Updateable } from 'kysely';
-import { getDate, type ServerClock, type ServerContext } from '../context';
+import { type RawBuilder, sql, type Updateable } from 'kysely';
+import type { ServerContext } from '../context/serverContext';
 import type { ConnectionRow } from '../database/accountTables';
 import type { Database, DatabaseTransaction, Tables } from '../database/types';
+import { getDate, type ServerClock } from '../runtime/clock';
 
 const CLEARED_CONFIRMATION = {
   unconfirmed_user_id: null,
@@ -59,7 +60,7 @@ export async function listUnconfirmedColleagueIds(
 
 /** The users who currently cover for a connection of `userId`. */
 export async function listCoverUserIds(
-  { database, clock }: ServerContext,
+  { database, clock }: Pick<ServerContext, 'clock' | 'database'>,
   userId: string,
 ): Promise<string[]> {
   const rows = await database

@@ -1,7 +1,7 @@
 import type { ClientFrameOf } from '@wardline/protocol';
 import { DatabaseError, Pool } from 'pg';
 import { MAX_SIGNAL_ITEM_COUNT, SIGNAL_CHANNEL } from '../cluster/signals';
-import type { ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 
 export interface MessageCandidate {
   readonly frame: ClientFrameOf<'send'>;
@@ -100,7 +100,7 @@ export function createWriterPool({
   pool,
   config,
   logger,
-}: ServerContext): Pool {
+}: Pick<ServerContext, 'config' | 'logger' | 'pool'>): Pool {
   return new Pool({
     ...pool.options,
     max: 1,

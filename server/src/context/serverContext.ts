@@ -1,17 +1,11 @@
 import type { VerificationCrypto } from '@wardline/protocol';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
-import type { ServerConfig } from './config/serverConfig';
-import { nodeVerificationCrypto } from './crypto';
-import { createDatabase, createPool } from './database/connection';
-import type { Database } from './database/types';
-
-/** All expiry logic reads this clock, never SQL `now()`. */
-export interface ServerClock {
-  getWallTimeMs(): number;
-}
-
-export const systemClock: ServerClock = { getWallTimeMs: () => Date.now() };
+import type { ServerConfig } from '../config/serverConfig';
+import { createDatabase, createPool } from '../database/connection';
+import type { Database } from '../database/types';
+import type { ServerClock } from '../runtime/clock';
+import { nodeVerificationCrypto } from '../runtime/crypto';
 
 export interface ServerContext {
   readonly config: ServerConfig;
@@ -38,8 +32,4 @@ export function createServerContext(
     clock,
     crypto: nodeVerificationCrypto,
   };
-}
-
-export function getDate(clock: ServerClock, offsetMs = 0): Date {
-  return new Date(clock.getWallTimeMs() + offsetMs);
 }

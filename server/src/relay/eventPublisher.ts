@@ -7,11 +7,15 @@ import {
 import QuickLRU from 'quick-lru';
 import { BatchQueue } from '../cluster/batchQueue';
 import type { LogAppend } from '../cluster/signals';
-import type { ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
+import {
+  getEventForUser,
+  loadEvents,
+  type StoredEvent,
+} from '../conversations/logQueries';
+import type { Roster, RosterCache } from '../conversations/rosterCache';
 import { encodeFrame } from '../socket/connection';
 import type { ConnectionRegistry } from '../socket/connectionRegistry';
-import { getEventForUser, loadEvents, type StoredEvent } from './logQueries';
-import type { Roster, RosterCache } from './rosterCache';
 
 /** A longer gap is left to the devices, which sync it in pages. */
 const MAX_GAP_LENGTH = 200;
@@ -40,7 +44,10 @@ export class EventPublisher {
   };
 
   constructor(
-    private readonly context: ServerContext,
+    private readonly context: Pick<
+      ServerContext,
+      'config' | 'database' | 'logger'
+    >,
     private readonly rosterCache: RosterCache,
     private readonly registry: ConnectionRegistry,
   ) {

@@ -1,12 +1,13 @@
 import { HOUR_MS, REGISTRATION_CODE_LIFETIME_MS } from '@wardline/protocol';
 import { sql, type Updateable } from 'kysely';
-import { getDate, type ServerContext } from '../context';
-import { computeKeyedHash } from '../crypto';
+import type { ServerContext } from '../context/serverContext';
 import type { Database, Tables } from '../database/types';
+import { getDate } from '../runtime/clock';
+import { computeKeyedHash } from '../runtime/crypto';
 
 /** The stored codes and counters of one number. Neither the number nor a code is stored in clear. */
 export function createVerificationRepository(
-  { config, clock }: ServerContext,
+  { config, clock }: Pick<ServerContext, 'clock' | 'config'>,
   database: Database,
   phone: string,
 ) {

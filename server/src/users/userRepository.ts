@@ -1,8 +1,8 @@
 import type { Updateable } from 'kysely';
-import { loadSession, type Session } from '../auth/sessions';
-import type { ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
 import type { UserRow } from '../database/accountTables';
 import type { DatabaseTransaction, Tables } from '../database/types';
+import { loadSession, type Session } from './sessions';
 
 export type UserUpdate = Updateable<Tables['users']>;
 
@@ -52,7 +52,7 @@ export function updateUser(
  * so that a request in flight cannot write after its session was replaced or revoked.
  */
 export function runSessionTransaction<Result>(
-  context: ServerContext,
+  context: Pick<ServerContext, 'database'>,
   session: Session,
   otherUserIds: readonly string[],
   operation: (transaction: DatabaseTransaction) => Promise<Result>,

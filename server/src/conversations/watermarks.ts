@@ -5,10 +5,11 @@ import {
   type SequenceRange,
   type Watermark,
 } from '@wardline/protocol';
-
-export const RECEIPT_KINDS = ['delivered', 'read'] as const;
-export type ReceiptKind = (typeof RECEIPT_KINDS)[number];
-export type Watermarks = Readonly<Record<ReceiptKind, Watermark>>;
+import {
+  RECEIPT_KINDS,
+  type ReceiptKind,
+  type Watermarks,
+} from '../database/conversationTables';
 
 export interface StoredWatermarks {
   readonly watermarks: Watermarks;

@@ -1,8 +1,8 @@
 import type { FastifyInstance } from 'fastify';
-import type { ServerContext } from '../context';
+import type { ServerContext } from '../context/serverContext';
+import { submitControlEvents } from '../conversations/submitControlEvents';
 import { registerRoute } from '../http/registerRoute';
 import { restoreControlEvents } from '../restore/restoreControlEvents';
-import { submitControlEvents } from './submitControlEvents';
 
 const ACCEPTED_ACTIONS_BY_ROUTE = [
   ['createDirectConversation', { direct: ['create_conversation'] }],

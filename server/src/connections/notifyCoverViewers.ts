@@ -1,11 +1,11 @@
-import { listConnectedUserIds } from '../contacts/connectionRepository';
-import { getDate } from '../context';
+import type { AccountContext } from '../context/accountContext';
 import type { DatabaseTransaction } from '../database/types';
-import type { AccountContext } from './accountContext';
+import { getDate } from '../runtime/clock';
+import { listConnectedUserIds } from './connectionRepository';
 
 /** Signals the users who have named one of `coverIds` as their cover, or only those in `ownerIds`, and their contacts. */
 export async function notifyCoverViewers(
-  context: AccountContext,
+  context: Pick<AccountContext, 'clock' | 'relay'>,
   transaction: DatabaseTransaction,
   coverIds: readonly string[],
   ownerIds?: readonly string[],

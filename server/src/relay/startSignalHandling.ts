@@ -1,17 +1,17 @@
 import type { ErrorCode } from '@wardline/protocol';
-import type { ServerContext } from '../context';
-import type { EventPublisher } from '../conversations/eventPublisher';
-import type { MessageWriter } from '../conversations/messageWriter';
+import { BatchQueue } from '../cluster/batchQueue';
+import { SignalListener } from '../cluster/signalListener';
+import type { ReceiptChange } from '../cluster/signals';
+import type { ServerContext } from '../context/serverContext';
 import type { RosterCache } from '../conversations/rosterCache';
 import type { WakeService } from '../push/wakeService';
 import { pushReceipts } from '../receipts/pushReceipts';
 import type { ConnectionRegistry } from '../socket/connectionRegistry';
 import type { RelayCounters } from '../socket/relayCounters';
 import { closeEndedSessions } from '../socket/socketSessions';
-import { BatchQueue } from './batchQueue';
+import type { EventPublisher } from './eventPublisher';
 import { findMissedChanges } from './findMissedChanges';
-import { SignalListener } from './signalListener';
-import type { ReceiptChange } from './signals';
+import type { MessageWriter } from './messageWriter';
 
 interface RelayParts {
   readonly processName: string;
@@ -25,7 +25,7 @@ interface RelayParts {
 
 /** Applies every process's commits to this process's sockets. */
 export async function startSignalHandling(
-  context: ServerContext,
+  context: Pick<ServerContext, 'config' | 'database' | 'logger' | 'pool'>,
   parts: RelayParts,
 ): Promise<{ isListening(): boolean; close(): Promise<void> }> {
   const { database, logger } = context;

@@ -1,23 +1,30 @@
 import {
-  removeRange,
   type ClientFrameOf,
   type Cursor,
   type MemberWatermark,
+  removeRange,
   type SequenceRange,
   type ServerFrameOf,
 } from '@wardline/protocol';
 import { sql } from 'kysely';
-import type { ServerContext } from '../context';
-import type { Database } from '../database/types';
+import type { ServerContext } from '../context/serverContext';
+import {
+  getEventForUser,
+  loadEvents,
+  loadHeads,
+} from '../conversations/logQueries';
+import {
+  createNotMemberError,
+  type Device,
+} from '../conversations/memberships';
 import {
   clampWatermark,
   getPublicWatermark,
-  type ReceiptKind,
-} from '../receipts/watermarks';
+} from '../conversations/watermarks';
+import type { ReceiptKind } from '../database/conversationTables';
+import type { Database } from '../database/types';
 import { applyDeferredSuspensions } from '../restore/deferredSuspensions';
 import { claimAdmission } from '../restore/pendingAdmissions';
-import { getEventForUser, loadEvents, loadHeads } from './logQueries';
-import { createNotMemberError, type Device } from './memberships';
 
 /** Approximate JSON sizes of an event's other fields, with a sealed key for a control event. */
 const MESSAGE_OVERHEAD_BYTES = 350;
@@ -50,7 +57,7 @@ async function isCursorRecognised(
 
 /** Returns the last event that fits a page, or null when all of `range` fits. */
 async function findPageEnd(
-  { database, config: { limits } }: ServerContext,
+  { database, config: { limits } }: Pick<ServerContext, 'config' | 'database'>,
   conversationId: string,
   range: SequenceRange,
   periods: readonly SequenceRange[],
@@ -93,7 +100,7 @@ async function findPageEnd(
 }
 
 async function loadPage(
-  context: ServerContext,
+  context: Pick<ServerContext, 'config' | 'database'>,
   userId: string,
   conversationId: string,
   firstSequence: number,
@@ -131,7 +138,7 @@ async function loadPage(
   };
 }
 
-async function loadFellowWatermarks(
+async function loadMemberWatermarks(
   database: Database,
   userId: string,
   conversationId: string,
@@ -175,7 +182,7 @@ async function loadClaimedHead(
 
 /** Needs no transaction: the head is read first, and the events up to it never change. */
 export async function syncConversation(
-  context: ServerContext,
+  context: Pick<ServerContext, 'clock' | 'config' | 'crypto' | 'database'>,
   device: Device,
   { requestId, conversationId, cursor }: ClientFrameOf<'sync'>,
 ): Promise<ServerFrameOf<'sync_page' | 'log_reset'>> {
@@ -213,7 +220,7 @@ export async function syncConversation(
   );
   const watermarks = page.hasMore
     ? { delivered: [], read: [] }
-    : await loadFellowWatermarks(
+    : await loadMemberWatermarks(
         database,
         device.userId,
         conversationId,

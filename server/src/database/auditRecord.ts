@@ -24,7 +24,7 @@ const detailsSchema = z
     suspensionReason: z.enum(SUSPENSION_REASONS),
     /** Set for a control event that this account uploaded after a restore. `actorId` is then its claim. */
     uploaderId: idSchema,
-    /** SHA-256 of the tokens that no longer authenticate, and whose phones must be wiped. */
+    /** SHA-256 of the tokens that no longer authenticate, and whose devices must be wiped. */
     revokedTokenHashes: z.array(hashSchema),
     /** HMAC under `SERVER_SECRET` of the number that was blocked or unblocked. */
     phoneHash: hashSchema,

@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@wardline/protocol';
 import { sql } from 'kysely';
+import type { LogAppend, ReceiptChange } from '../cluster/signals';
 import { lastVisibleSequence } from '../conversations/logQueries';
+import { RECEIPT_KINDS } from '../database/conversationTables';
 import type { Database } from '../database/types';
-import { RECEIPT_KINDS } from '../receipts/watermarks';
-import type { LogAppend, ReceiptChange } from './signals';
 
 /** `updated_at` is the start of a transaction, which signals only when it commits. */
 const MAX_TRANSACTION_DURATION_MS = MINUTE_MS;

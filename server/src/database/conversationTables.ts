@@ -2,14 +2,18 @@ import type {
   ChainState,
   ControlAction,
   SequenceRange,
+  Watermark,
 } from '@wardline/protocol';
 import type { Generated, JSONColumnType } from 'kysely';
-import type { Watermarks } from '../receipts/watermarks';
+
+export const RECEIPT_KINDS = ['delivered', 'read'] as const;
+export type ReceiptKind = (typeof RECEIPT_KINDS)[number];
+export type Watermarks = Readonly<Record<ReceiptKind, Watermark>>;
 
 /** Its row lock serialises every append to the conversation's log. */
 interface ConversationsTable {
   id: string;
-  /** The sorted user ids of a live direct chat; otherwise null. */
+  /** The sorted user ids of a live direct conversation; otherwise null. */
   direct_pair_key: string | null;
   head_hash: string;
   last_sequence: number;

@@ -2,23 +2,24 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 import { BatchQueue } from '../cluster/batchQueue';
-import { startSignalHandling } from '../cluster/startSignalHandling';
-import type { ServerContext } from '../context';
+import type { AccountRelay } from '../context/accountContext';
+import type { ServerContext } from '../context/serverContext';
+import { RosterCache } from '../conversations/rosterCache';
 import { registerMediaRoutes } from '../media/mediaRoutes';
 import type { PushSender } from '../push/pushSender';
 import { WakeService } from '../push/wakeService';
-import { storeReceipts, type ReceiptRequest } from '../receipts/storeReceipts';
+import { type ReceiptRequest, storeReceipts } from '../receipts/storeReceipts';
 import { ConnectionRegistry } from '../socket/connectionRegistry';
 import {
   createRelayCounters,
   type RelayCounters,
 } from '../socket/relayCounters';
 import { SocketServer } from '../socket/socketServer';
-import { createAccountRelay, type AccountRelay } from './accountRelay';
 import { registerControlRoutes } from './controlRoutes';
+import { createAccountRelay } from './createAccountRelay';
 import { EventPublisher } from './eventPublisher';
 import { MessageWriter } from './messageWriter';
-import { RosterCache } from './rosterCache';
+import { startSignalHandling } from './startSignalHandling';
 
 const RECEIPT_COLLECTION_DELAY_MS = 100;
 
@@ -29,7 +30,7 @@ export interface Relay extends AccountRelay {
   attachTo(app: FastifyInstance): void;
   /** False during shutdown, while signals from other processes cannot arrive, and while messages cannot be stored. */
   isReady(): Promise<boolean>;
-  /** Answers the sends already received, then closes every socket. */
+  /** Responds to the sends already received, then closes every socket. */
   close(): Promise<void>;
 }
 

@@ -1,8 +1,8 @@
 import type { Availability, Profile } from '@wardline/protocol';
 import { sql } from 'kysely';
-import type { ServerClock } from '../context';
 import type { UserRow } from '../database/accountTables';
 import type { Database } from '../database/types';
+import type { ServerClock } from '../runtime/clock';
 
 /** Loads each user together with the viewer's connection to and block of that user. */
 export function loadUserViews(
