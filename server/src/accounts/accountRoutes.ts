@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { AccountContext } from '../context/accountContext';
 import { registerRoute } from '../http/registerRoute';
-import { deleteOwnAccount, submitSignedSignOut } from './accountLifecycle';
+import { deleteOwnAccount } from './accountLifecycle';
 import {
   clearAvailability,
   getAccount,
@@ -44,10 +44,6 @@ export function registerAccountRoutes(
       return {};
     },
   );
-  registerRoute(app, context, 'submitSignedSignOut', async ({ input }) => {
-    await submitSignedSignOut(context, input);
-    return {};
-  });
   registerRoute(app, context, 'deleteAccount', async ({ session }) => {
     await deleteOwnAccount(context, session);
     return {};

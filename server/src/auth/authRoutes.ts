@@ -1,8 +1,9 @@
 import { ProtocolError } from '@wardline/protocol';
-import type { FastifyInstance } from 'fastify';
-import { signOut } from '../accounts/accountLifecycle';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { signOut, submitSignedSignOut } from '../accounts/accountLifecycle';
 import type { CodeDelivery } from '../codeDelivery/codeDelivery';
 import { getCodeRequest } from '../codeDelivery/codeRequests';
+import type { RateLimitName } from '../config/limits';
 import type { AccountContext } from '../context/accountContext';
 import { registerRoute } from '../http/registerRoute';
 import { getNetworkKey } from '../rateLimits/getNetworkKey';
@@ -14,6 +15,9 @@ export function registerAuthRoutes(
   context: AccountContext,
   codeDelivery: CodeDelivery,
 ): void {
+  const consumeAddressLimit = (name: RateLimitName, { ip }: FastifyRequest) =>
+    consumeRateLimit(context, name, getNetworkKey(ip));
+
   registerRoute(app, context, 'requestCode', async ({ input, request }) => {
     if (input.channel === 'voice' && !codeDelivery.isVoiceAvailable) {
       throw new ProtocolError(
@@ -22,26 +26,29 @@ export function registerAuthRoutes(
         { field: 'channel' },
       );
     }
-    await consumeRateLimit(
-      context,
-      'codeRequestsPerAddressPerHour',
-      getNetworkKey(request.ip),
-    );
+    await consumeAddressLimit('codeRequestsPerAddressPerHour', request);
     return requestCode(context, input);
   });
-  registerRoute(app, context, 'getCodeRequest', ({ input }) =>
-    getCodeRequest(context.database, input.requestId),
-  );
+  registerRoute(app, context, 'getCodeRequest', async ({ input, request }) => {
+    await consumeAddressLimit('codeStateQueriesPerAddressPerMinute', request);
+    return getCodeRequest(context.database, input.requestId);
+  });
   registerRoute(app, context, 'verifyCode', async ({ input, request }) => {
-    await consumeRateLimit(
-      context,
-      'codeAttemptsPerAddressPerHour',
-      getNetworkKey(request.ip),
-    );
+    await consumeAddressLimit('codeAttemptsPerAddressPerHour', request);
     return verifyCode(context, input);
   });
   registerRoute(app, context, 'signOut', async ({ session }) => {
     await signOut(context, session);
     return {};
   });
+  registerRoute(
+    app,
+    context,
+    'submitSignedSignOut',
+    async ({ input, request }) => {
+      await consumeAddressLimit('signedSignOutsPerAddressPerMinute', request);
+      await submitSignedSignOut(context, input);
+      return {};
+    },
+  );
 }

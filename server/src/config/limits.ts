@@ -14,6 +14,8 @@ export const DEFAULT_LIMITS = {
   /** Per network address, which a whole hospital may share. */
   codeRequestsPerAddressPerHour: 2000,
   codeAttemptsPerAddressPerHour: 4000,
+  codeStateQueriesPerAddressPerMinute: 6000,
+  signedSignOutsPerAddressPerMinute: 600,
   inviteGuessesPerHour: 20,
   inviteCreationsPerDay: 1000,
   connectionRequestsPerDay: 600,
@@ -44,6 +46,8 @@ export type Limits = Readonly<typeof DEFAULT_LIMITS>;
 export const RATE_LIMIT_WINDOWS_MS = {
   codeRequestsPerAddressPerHour: HOUR_MS,
   codeAttemptsPerAddressPerHour: HOUR_MS,
+  codeStateQueriesPerAddressPerMinute: MINUTE_MS,
+  signedSignOutsPerAddressPerMinute: MINUTE_MS,
   inviteGuessesPerHour: HOUR_MS,
   inviteCreationsPerDay: DAY_MS,
   connectionRequestsPerDay: DAY_MS,

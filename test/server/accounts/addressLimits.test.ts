@@ -1,10 +1,13 @@
-import { HOUR_MS } from '@wardline/protocol';
+import { randomBytes, randomUUID } from 'node:crypto';
+import { HOUR_MS, MINUTE_MS } from '@wardline/protocol';
 import { createRouteCaller, generatePhone } from '../../support/apiAccount';
 import { countOutcomes, setUpFixedClockServer } from './support';
 
 const limits = {
   codeRequestsPerAddressPerHour: 1,
   codeAttemptsPerAddressPerHour: 3,
+  codeStateQueriesPerAddressPerMinute: 2,
+  signedSignOutsPerAddressPerMinute: 2,
 };
 
 function requestCodeFrom(serverUrl: string, forwardedFor: string) {
@@ -34,6 +37,28 @@ describe('without a trusted proxy', () => {
     });
     server.clock.advanceTime(HOUR_MS);
     expect((await requestCodeFrom(server.url, '192.0.2.2')).status).toBe(200);
+  });
+
+  test.each([
+    ['getCodeRequest', { requestId: randomUUID() }, 'not_found'],
+    [
+      'submitSignedSignOut',
+      {
+        tokenHash: randomBytes(32).toString('base64'),
+        signature: randomBytes(64).toString('base64'),
+      },
+      'ok',
+    ],
+  ])('%s is limited for one minute', async (name, input, expectedOutcome) => {
+    const callRoute = () => createRouteCaller(server.url)(name, input);
+    expect(await countOutcomes(Array.from({ length: 3 }, callRoute))).toEqual({
+      [expectedOutcome]: 2,
+      rate_limited: 1,
+    });
+    server.clock.advanceTime(MINUTE_MS);
+    expect(await countOutcomes([callRoute()])).toEqual({
+      [expectedOutcome]: 1,
+    });
   });
 
   test('two servers share one count', async () => {

@@ -18,6 +18,7 @@ const userIdByPhone = {
   '+447700900002': randomUUID(),
   '+447700900003': randomUUID(),
 };
+const [blockerId, ...peerIds] = Object.values(userIdByPhone).reverse();
 let server: TestServer;
 
 beforeAll(async () => {
@@ -43,6 +44,12 @@ beforeAll(async () => {
   );
   await pool.query(
     `insert into blocked_phones values ('hash', '+4407700900004')`,
+  );
+  await pool.query(
+    `insert into connections (requester_id, addressee_id, is_requested_again, state, unconfirmed_user_id, was_blocked, created_at)
+    select *, 'accepted', $1::uuid, true, now()
+    from (values ($1::uuid, $2::uuid, false), ($3, $1, false), ($1, $4, true)) as pairs`,
+    [blockerId, ...peerIds],
   );
   server = await startTestServer({ databaseUrl });
   resources.defer(server.close);
@@ -74,6 +81,20 @@ describe('in a database of release 1.0.0', () => {
       createApiSession(server, '+447700900004'),
       'registration_blocked',
     ));
+
+  test('was_blocked becomes a concealed block, unless the new device has requested the connection', async () => {
+    const blocks = await server.context.database
+      .selectFrom('blocks')
+      .select(['blocker_id', 'blocked_id', 'is_concealed'])
+      .orderBy('blocked_id')
+      .execute();
+    expect(blocks.map(Object.values)).toEqual(
+      peerIds
+        .slice(0, 2)
+        .sort()
+        .map(peerId => [blockerId, peerId, true]),
+    );
+  });
 
   test('the directory finds a given name inside an unspaced name', async () => {
     const viewer = await registerApiAccount(server);
