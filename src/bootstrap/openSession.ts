@@ -93,6 +93,7 @@ export async function openSession(
     await migrations.rebuildIndexes(store, outdatedTables => [
       session.profiles.planNameIndexRebuild(outdatedTables),
       planProjectionRebuild(session, listProjections(session), outdatedTables),
+      session.drafts.planDraftIndexRebuild(outdatedTables),
     ]);
     startCompaction(store, scheduler, platform.appLifecycle);
     scheduler.runStartTasks();

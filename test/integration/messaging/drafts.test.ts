@@ -1,5 +1,14 @@
+import { queueCase } from '../../../dev/headless/clinical';
 import { syncDevices } from '../../../dev/headless/scenarios';
-import { getMainTimeline } from '../../../src/services/messaging/model/refs';
+import {
+  draftsTables,
+  EMPTY_DRAFT,
+} from '../../../src/services/messaging/drafts/drafts';
+import {
+  getMainTimeline,
+  getTimelineId,
+} from '../../../src/services/messaging/model/refs';
+import { markTableUnbuilt } from '../../support/markTableUnbuilt';
 import { dumpDecryptedRecords } from '../../support/storageDumps';
 import { setUpTestDevices } from '../../support/testDevices';
 import { waitUntil } from '../../support/waitUntil';
@@ -31,6 +40,25 @@ test('a conversation that its draft listed stays listed once it has a message', 
   bob.session.drafts.updateDraft(timeline, { text: '' });
   expect(listChatIds(bob)).toEqual([conversationId]);
 });
+
+test.each(['a new conversation', 'a thread'])(
+  'a draft of release 1.0.0 in %s is listed at the first start',
+  async location => {
+    const { alice, conversationId } = await createPair();
+    const timeline =
+      location === 'a thread'
+        ? await queueCase(alice, conversationId, { title: 'Fall' })
+        : getMainTimeline(conversationId);
+    const { store } = alice.session;
+    store
+      .openTable(draftsTables.draft)
+      .set(getTimelineId(timeline), { ...EMPTY_DRAFT, text: 'About bed 4' });
+    markTableUnbuilt(store, 'draftRefs');
+    await alice.restartApp();
+    expect(alice.session.drafts.listDrafts(conversationId)).toEqual([timeline]);
+    expect(listChatIds(alice)).toEqual([conversationId]);
+  },
+);
 
 test('a draft is erased with its source message, also after a restart', async () => {
   const { alice, conversationId } = await createPair();

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
+import { routes } from '@wardline/protocol';
 import {
   connectDevices,
   createGroup,
@@ -168,16 +170,29 @@ describe('registering again', () => {
     await waitForBlock(newBob, stranger);
   });
 
-  test('hides a blocked member of a group that the unconfirmed device joins', async () => {
+  test('hides a blocked member of a group that the unconfirmed device joins, although its contact list loads slowly', async () => {
     const [alice, bob, carol] = await Promise.all(
       ['Alice', 'Bob', 'Carol'].map(name => createMember(name)),
     );
     await blockUser(bob, carol);
     const newBob = await createMember('Bob', bob.phone);
-    const conversationId = await createGroup(alice, 'Ward', [newBob, carol]);
-    await waitForBlock(newBob, carol);
-    await carol.sendText(conversationId, 'Hello');
-    await newBob.syncConversation(conversationId);
+    await connectDevices(newBob, alice);
+    newBob.setOnline(false);
+    const conversationId = await createGroup(alice, 'Ward', [carol]);
+    await alice.session.groups.addMembers(conversationId, [newBob.userId]);
+    await carol.syncConversation(conversationId);
+    const { messageId } = await carol.sendText(conversationId, 'Hello');
+
+    const { transport } = newBob.session.platform;
+    const { sendRequest } = transport;
+    transport.sendRequest = async request => {
+      await setTimeout(
+        request.url.endsWith(routes.listContacts.path) ? 500 : 0,
+      );
+      return sendRequest(request);
+    };
+    newBob.setOnline(true);
+    await newBob.waitForMessage(conversationId, messageId);
     expect(newBob.listTexts(conversationId)).toEqual([]);
   });
 

@@ -59,6 +59,7 @@ export function createContacts(
   const acceptances = createEventChannel<{ readonly userId: string }>();
   // Requests run in order, so that an older list never overwrites the result of a newer change.
   const runInOrder = pLimit(1);
+  let hadConcealedBlocks = false;
 
   const isBlocked = (userId: string) =>
     connections.get(userId)?.state === 'blocked';
@@ -173,7 +174,10 @@ export function createContacts(
     await refreshContacts();
   }
 
-  socket.onFrame(['ready', 'contacts_changed'], refreshContacts);
+  socket.onFrame(['ready', 'contacts_changed'], () => {
+    hadConcealedBlocks ||= !!profiles.getAccount()?.concealedBlockCount;
+    return refreshContacts();
+  });
   pinnedKeys.onKeyPinned(indexContact);
 
   return {
@@ -181,6 +185,8 @@ export function createContacts(
     listContacts,
     isBlocked,
     refreshContacts,
+    /** Stays true, because the account's count can reach 0 before the list that names those blocks has loaded. */
+    mayHaveUnlistedBlocks: () => hadConcealedBlocks,
     /** Listeners run inside the transaction that stores the change. */
     onBlockChange: blockChanges.addListener,
     onContactsChange: contactChanges.addListener,

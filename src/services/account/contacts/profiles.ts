@@ -9,7 +9,10 @@ import pLimit from 'p-limit';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { setListMembership } from '../../infrastructure/runtime/lists';
 import { createRetryingTask } from '../../infrastructure/socket/retryingTask';
-import type { IndexRebuild } from '../../infrastructure/storage/migrationRunner';
+import {
+  planRecordIndexRebuild,
+  type IndexRebuild,
+} from '../../infrastructure/storage/migrationRunner';
 import {
   defineTable,
   type TableDefinition,
@@ -222,15 +225,16 @@ export function createProfiles(context: ProfilesDependencies) {
     planNameIndexRebuild(
       outdatedTables: readonly TableDefinition[],
     ): IndexRebuild {
-      const tables = outdatedTables.filter(
-        table => table === namesakeIndexTables.namesakeBucket,
-      );
-      const steps = (
-        tables.length > 0 ? store.listRecordIds(profilesTables.profile) : []
-      )
-        .flatMap(userId => profiles.getUncached(userId) ?? [])
-        .map(profile => () => namesakeIndex.addProfile(profile));
-      return { tables, steps, stepCount: steps.length };
+      return planRecordIndexRebuild(store, outdatedTables, {
+        indexTable: namesakeIndexTables.namesakeBucket,
+        sourceTable: profilesTables.profile,
+        indexRecord(userId) {
+          const profile = profiles.getUncached(userId);
+          if (profile) {
+            namesakeIndex.addProfile(profile);
+          }
+        },
+      });
     },
     listCoveredUserIds: coveredUserIds.get,
     getNamedCoverId: namedCoverId.get,

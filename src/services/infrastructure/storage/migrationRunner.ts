@@ -14,6 +14,27 @@ export interface IndexRebuild extends MigrationSteps {
   readonly tables: readonly TableDefinition[];
 }
 
+interface RecordIndex {
+  readonly indexTable: TableDefinition;
+  readonly sourceTable: TableDefinition;
+  indexRecord(id: string): void;
+}
+
+/** One step for each record of `sourceTable`, or none unless `indexTable` is outdated. */
+export function planRecordIndexRebuild(
+  store: RecordStore,
+  outdatedTables: readonly TableDefinition[],
+  { indexTable, sourceTable, indexRecord }: RecordIndex,
+): IndexRebuild {
+  const tables = outdatedTables.filter(table => table === indexTable);
+  const ids = tables.length > 0 ? store.listRecordIds(sourceTable) : [];
+  return {
+    tables,
+    steps: ids.map(id => () => indexRecord(id)),
+    stepCount: ids.length,
+  };
+}
+
 /** The part of the whole progress that each stage takes. */
 const STAGE_RANGES = {
   format: [0, 0.5],

@@ -1,5 +1,6 @@
 import type { Profile } from '@wardline/protocol';
 import {
+  getAccountCode,
   getNameDetail,
   type NameDetail,
 } from '../../account/contacts/nameDetail';
@@ -45,17 +46,21 @@ export function createNames(
 
   function getPersonName(userId: string): string {
     const profile = profiles.getProfile(userId);
-    return profile ? getProfileName(profile) : nameFormatter.formatPersonName();
+    return profile
+      ? getProfileName(profile)
+      : nameFormatter.formatPersonName(undefined, {
+          kind: 'accountCode',
+          value: getAccountCode(userId),
+        });
   }
 
   return {
     getProfileName,
     getPersonName,
     /** The detail ends the name, so a label must not truncate such a name to one line. */
-    hasNameDetail(userId: string | null): boolean {
-      const profile = userId && profiles.getProfile(userId);
-      return !!profile && getProfileName(profile) !== profile.fullName;
-    },
+    hasNameDetail: (userId: string | null): boolean =>
+      !!userId &&
+      getPersonName(userId) !== profiles.getProfile(userId)?.fullName,
 
     getChatTitle(conversationId: string): string {
       const conversation = conversations.getConversation(conversationId);

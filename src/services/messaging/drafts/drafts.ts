@@ -1,10 +1,17 @@
 import { trimInput } from '@wardline/protocol';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
-import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import {
+  planRecordIndexRebuild,
+  type IndexRebuild,
+} from '../../infrastructure/storage/migrationRunner';
+import {
+  defineTable,
+  type TableDefinition,
+} from '../../infrastructure/storage/tableDefinition';
 import { getTimelineId } from '../model/refs';
 import type { TimelineRef } from '../model/types';
 import type { QuoteRef } from '../sending/composer';
-import type { DraftIndex } from './draftIndex';
+import { draftIndexTables, type DraftIndex } from './draftIndex';
 
 export interface Draft {
   readonly text: string;
@@ -44,6 +51,20 @@ export function createDrafts(
   return {
     getDraft,
     listDrafts: draftIndex.listDrafts,
+
+    /** Release 1.0.0 stored drafts without an index. */
+    planDraftIndexRebuild(
+      outdatedTables: readonly TableDefinition[],
+    ): IndexRebuild {
+      return planRecordIndexRebuild(store, outdatedTables, {
+        indexTable: draftIndexTables.draftRefs,
+        sourceTable: draftsTables.draft,
+        indexRecord(timelineId) {
+          const [conversationId = '', caseId = null] = timelineId.split('/');
+          updateIndex({ conversationId, caseId });
+        },
+      });
+    },
 
     updateDraft(timeline: TimelineRef, changes: Partial<Draft>): void {
       store.runTransaction(() => {

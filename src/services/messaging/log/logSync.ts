@@ -116,6 +116,17 @@ export function createLogSync(
     }
   }
 
+  /** An admission reveals the blocks of an earlier device, which must be stored before those members' messages. */
+  async function applyEvents(events: LogEvent[]): Promise<void> {
+    if (
+      contacts.mayHaveUnlistedBlocks() &&
+      events.some(event => event.type === 'member_changed')
+    ) {
+      await contacts.refreshContacts();
+    }
+    await logApplier.applyEvents(events);
+  }
+
   async function fetchPages(conversationId: string): Promise<void> {
     await historyRepair.repairIfNeeded(conversationId);
     // The cursor of an interrupted replay can be valid in a log that has been restored again.
@@ -148,7 +159,7 @@ export function createLogSync(
         prefetchedAnswer = requestPage(conversationId, answer.cursor);
         prefetchedAnswer.catch(() => {});
       }
-      await logApplier.applyEvents(
+      await applyEvents(
         answer.events.filter(event => event.conversationId === conversationId),
       );
       logApplier.skipToCursor(conversationId, answer.cursor);
@@ -181,7 +192,7 @@ export function createLogSync(
         fetchingConversationIds.add(conversationId);
         await limitFetches(() => fetchPages(conversationId));
       } else {
-        await logApplier.applyEvents(events);
+        await applyEvents(events);
       }
       setUnsaved(conversationId, false);
     } catch (error) {
