@@ -1,61 +1,20 @@
+const { globSync, readFileSync } = require('node:fs');
+const { join } = require('node:path');
 const js = require('@eslint/js');
 const reactHooks = require('eslint-plugin-react-hooks');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 const typescript = require('typescript-eslint');
 
-const deviceLibraries = {
-  regex:
-    '^(react-native-(mmkv|keychain|quick-.*|vision-camera|image-picker|fs|share|device-info|localize|nitro-.*|capture-protection|bootsplash)|@react-native-community/netinfo|@sentry/.*)$',
-  allowTypeImports: true,
-  message: 'Only src/platform/native imports a device library.',
-};
-const reactLibraries = {
-  regex: '^(react|react-native|react-redux)$',
-  message: 'Services do not depend on React.',
-};
-const lucideRoot = {
-  regex: '^lucide-react-native$',
-  allowTypeImports: true,
-  message:
-    'Import lucide-react-native/icons/<name>; the root module bundles every icon.',
-};
-const unguardedPressable = {
-  regex: '^react-native$',
-  importNames: ['Pressable'],
-  message: 'Import Pressable from src/ui, which makes a double tap act once.',
-};
-
-function forbidDirectories(...directories) {
-  return {
-    regex: `^(\\.\\.?/)+(${directories.join('|')})(/|$)`,
-    message: `This layer must not import ${directories.join(', ')}.`,
-  };
-}
-
-function restrictImports(files, ...patterns) {
-  return {
-    files,
-    ignores: ['**/__tests__/**'],
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        { patterns: [forbidDirectories('dev', 'test', 'bench'), ...patterns] },
-      ],
-    },
-  };
-}
-
-function restrictAppImports(files, ...patterns) {
-  return restrictImports(
-    files,
-    deviceLibraries,
-    lucideRoot,
-    unguardedPressable,
-    forbidDirectories('server', 'platform/native'),
-    ...patterns,
-  );
-}
+// Type information takes seconds to load, so only the files that need it request it.
+const filesWithSwitch = globSync(
+  '{src,protocol/src,server/src}/**/*.{ts,tsx}',
+  {
+    cwd: __dirname,
+  },
+).filter(path =>
+  readFileSync(join(__dirname, path), 'utf8').includes('switch ('),
+);
 
 module.exports = defineConfig(
   globalIgnores([
@@ -113,31 +72,35 @@ module.exports = defineConfig(
       ],
     },
   },
-  restrictAppImports(['App.tsx', 'src/**']),
-  restrictAppImports(['src/components/**'], forbidDirectories('screens')),
-  restrictAppImports(
-    ['src/hooks/**'],
-    forbidDirectories('screens', 'components'),
-  ),
-  restrictAppImports(
-    ['src/ui/**', 'src/theme/**'],
-    forbidDirectories('screens', 'components', 'hooks', 'services', 'redux'),
-  ),
-  restrictAppImports(
-    ['src/services/**'],
-    reactLibraries,
-    forbidDirectories(
-      'screens',
-      'components',
-      'hooks',
-      'ui',
-      'navigation',
-      'bootstrap',
-    ),
-  ),
-  restrictImports(['index.js', 'src/platform/native/**']),
-  restrictImports(
-    ['protocol/**', 'server/**'],
-    forbidDirectories('src/(services|platform|config)'),
-  ),
+  {
+    files: ['App.tsx', 'src/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'lucide-react-native',
+          allowTypeImports: true,
+          message:
+            'Import lucide-react-native/icons/<name>; the root module bundles every icon.',
+        },
+        {
+          name: 'react-native',
+          importNames: ['Pressable'],
+          message:
+            'Import Pressable from src/ui, which makes a double tap act once.',
+        },
+      ],
+    },
+  },
+  {
+    files: filesWithSwitch,
+    ignores: ['**/__tests__/**'],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
 );

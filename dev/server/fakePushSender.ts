@@ -1,7 +1,7 @@
 import type { PushPayload } from '@wardline/protocol';
 import type { PushSender } from '../../server/src/push/pushSender';
 
-export interface RecordedWake {
+interface RecordedWake {
   readonly pushToken: string;
   readonly payload: PushPayload;
 }

@@ -3,9 +3,9 @@ import {
   MAX_PROFILE_FIELD_LENGTH,
 } from '@wardline/protocol';
 import type { WipeReason } from '../redux/features/sessionSlice';
-import type { PhoneInputError } from '../services/account/auth/phoneNumber';
 import type { ProfileFieldError } from '../services/account/auth/profileDraft';
 import { MAX_PIN_ATTEMPT_COUNT } from '../services/account/lock/pinVerifier';
+import type { PhoneInputError } from '../services/account/phoneNumbers/phoneNumber';
 import { formatCount } from './common';
 
 function formatCountdown(secondCount: number): string {

@@ -1,9 +1,9 @@
-export interface KeyPair {
+interface KeyPair {
   readonly publicKey: Uint8Array;
   readonly privateKey: Uint8Array;
 }
 
-export interface Ed25519Signer {
+interface Ed25519Signer {
   readonly publicKey: Uint8Array;
   signMessage(message: Uint8Array): Uint8Array;
 }

@@ -20,7 +20,7 @@ import { commonText } from '../i18n/common';
 import { getErrorText } from '../i18n/errors';
 import { codeEntryText } from '../i18n/onboarding';
 import type { OnboardingScreenProps } from '../navigation/types';
-import { formatPhone } from '../services/account/auth/phoneNumber';
+import { formatPhone } from '../services/account/phoneNumbers/phoneNumber';
 import { AppText, Button, CodeInput, FormPage, Notice } from '../ui';
 
 export function CodeEntryScreen({

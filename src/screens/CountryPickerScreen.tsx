@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { phoneEntryText } from '../i18n/onboarding';
 import type { OnboardingScreenProps } from '../navigation/types';
-import { searchCountries } from '../services/account/auth/countries';
+import { searchCountries } from '../services/account/phoneNumbers/countries';
 import { spacing } from '../theme';
 import { EmptyState, Row, Screen, SearchField, StackHeader } from '../ui';
 

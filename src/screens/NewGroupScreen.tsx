@@ -20,7 +20,7 @@ import { groupText } from '../i18n/groups';
 import { nameText } from '../i18n/names';
 import type { MainScreenProps } from '../navigation/types';
 import { listAddablePeople } from '../services/features/groups/groupMembers';
-import { getGroupTitleError } from '../services/features/groups/groupTitle';
+import { getGroupTitleError } from '../services/infrastructure/e2ee/groupTitle';
 import { spacing } from '../theme';
 import {
   Avatar,

@@ -12,8 +12,8 @@ import { useServices } from '../hooks/useServices';
 import { commonText } from '../i18n/common';
 import { phoneEntryText } from '../i18n/onboarding';
 import type { OnboardingScreenProps } from '../navigation/types';
-import { getCountry } from '../services/account/auth/countries';
-import { parsePhoneInput } from '../services/account/auth/phoneNumber';
+import { getCountry } from '../services/account/phoneNumbers/countries';
+import { parsePhoneInput } from '../services/account/phoneNumbers/phoneNumber';
 import { Button, Card, FormPage, Row, TextField } from '../ui';
 
 export function PhoneEntryScreen({

@@ -8,7 +8,7 @@ import { useServices } from '../hooks/useServices';
 import { commonText } from '../i18n/common';
 import { welcomeText } from '../i18n/onboarding';
 import type { OnboardingScreenProps } from '../navigation/types';
-import { getLocaleCountryCode } from '../services/account/auth/countries';
+import { getLocaleCountryCode } from '../services/account/phoneNumbers/countries';
 import { spacing } from '../theme';
 import { AppText, Button, Card, Logo, Notice, Row, Screen } from '../ui';
 

@@ -11,7 +11,7 @@ import type { IconComponent } from './iconComponent';
 import { PressableScale } from './PressableScale';
 import { useControlColor } from './surface';
 
-export type ButtonVariant =
+type ButtonVariant =
   'primary' | 'secondary' | 'text' | 'danger' | 'dangerSecondary' | 'inverted';
 
 export interface ButtonProps {

@@ -15,7 +15,7 @@ import { createLogger } from '../../server/src/runtime/logger';
 /** Lets parallel test files fit PostgreSQL's default of 100 connections. */
 const TEST_POOL_SIZE = 6;
 
-export interface AdjustableClock extends ServerClock {
+interface AdjustableClock extends ServerClock {
   advanceTime(durationMs: number): void;
 }
 

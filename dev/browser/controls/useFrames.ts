@@ -8,7 +8,7 @@ import { fetchJson } from '../fetchJson';
 export const FRAME_IDS = ['A', 'B'] as const;
 export type FrameId = (typeof FRAME_IDS)[number];
 
-export interface FrameContent {
+interface FrameContent {
   readonly deviceName: string;
   /** Changes whenever the frame must load again. */
   readonly loadId: string;

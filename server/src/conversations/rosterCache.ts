@@ -4,7 +4,7 @@ import QuickLRU from 'quick-lru';
 import type { ServerContext } from '../context/serverContext';
 import type { Device } from './memberships';
 
-export interface Reader extends Device {
+interface Reader extends Device {
   readonly periods: readonly SequenceRange[];
 }
 

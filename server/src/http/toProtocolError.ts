@@ -15,7 +15,7 @@ export function toProtocolError(error: unknown): ProtocolError {
   if (error instanceof ProtocolError) {
     return error;
   }
-  const { code, statusCode = 500 }: Partial<FastifyError> = Object(error);
+  const { code = '', statusCode = 500 }: Partial<FastifyError> = Object(error);
   switch (code) {
     case 'FST_ERR_BAD_URL':
     case 'FST_ERR_MAX_PARAM_LENGTH':

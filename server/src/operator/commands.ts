@@ -16,7 +16,7 @@ import { parseAccountTarget, parsePhone, UsageError } from './parseTarget';
 import { revokeReplacedDevices } from './revokeReplacedDevices';
 import { sendTestCode } from './sendTestCode';
 
-export interface CommandContext extends AccountContext {
+interface CommandContext extends AccountContext {
   readonly codeDelivery: CodeDelivery;
   /** Whether `--yes` was given. */
   readonly isConfirmed: boolean;

@@ -9,7 +9,7 @@ import { groupText } from '../../i18n/groups';
 import {
   getGroupTitleError,
   normalizeGroupTitle,
-} from '../../services/features/groups/groupTitle';
+} from '../../services/infrastructure/e2ee/groupTitle';
 import { spacing } from '../../theme';
 import { Button, InlineError } from '../../ui';
 import { GroupNameField } from '../groups/GroupNameField';

@@ -2,8 +2,8 @@ import type { Contact } from '@wardline/protocol';
 import { StyleSheet, View } from 'react-native';
 import { profileText } from '../../i18n/contacts';
 import { nameText, professionLabels } from '../../i18n/names';
-import { formatPhone } from '../../services/account/auth/phoneNumber';
 import { getAccountCode } from '../../services/account/contacts/nameDetail';
+import { formatPhone } from '../../services/account/phoneNumbers/phoneNumber';
 import { spacing } from '../../theme';
 import { AppText, Card, Row } from '../../ui';
 

@@ -1,6 +1,6 @@
 import { MAX_GROUP_TITLE_LENGTH } from '@wardline/protocol';
 import { groupText } from '../../i18n/groups';
-import { getGroupTitleError } from '../../services/features/groups/groupTitle';
+import { getGroupTitleError } from '../../services/infrastructure/e2ee/groupTitle';
 import { TextField, type TextFieldProps } from '../../ui';
 
 interface GroupNameFieldProps extends Pick<

@@ -25,7 +25,7 @@ import {
 import { collectPageErrors } from './pageErrors';
 import { Phone } from './phone';
 
-export interface PhoneOptions extends Pick<
+interface PhoneOptions extends Pick<
   BrowserContextOptions,
   | 'colorScheme'
   | 'locale'

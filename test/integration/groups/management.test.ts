@@ -2,7 +2,7 @@ import {
   connectDevices,
   syncEachDevice,
 } from '../../../dev/headless/scenarios';
-import { getGroupTitleError } from '../../../src/services/features/groups/groupTitle';
+import { getGroupTitleError } from '../../../src/services/infrastructure/e2ee/groupTitle';
 import { findEncodedText } from '../../support/storageDumps';
 import {
   getChain,

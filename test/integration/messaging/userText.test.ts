@@ -9,8 +9,8 @@ import {
   EMPTY_CASE_FORM,
   parseCaseForm,
 } from '../../../src/services/features/cases/caseForm';
-import { getGroupTitleError } from '../../../src/services/features/groups/groupTitle';
 import { parsePollForm } from '../../../src/services/features/polls/pollForm';
+import { getGroupTitleError } from '../../../src/services/infrastructure/e2ee/groupTitle';
 import { completePayload } from '../../../src/services/messaging/outbox/completePayload';
 import { setUpTestDevices } from '../../support/testDevices';
 import { queueCase } from './support';

@@ -12,7 +12,7 @@ export interface ComposedMessage {
 }
 
 /** A removal or departure that the app reported as done. */
-export interface CompletedRemoval {
+interface CompletedRemoval {
   readonly conversationId: string;
   readonly userId: string;
   /** The last sequence that the author had applied when it asked. */

@@ -1,6 +1,5 @@
 import { type Account, type ErrorCode, hasErrorCode } from '@wardline/protocol';
 import pLimit from 'p-limit';
-import type { Session } from '../../../bootstrap/session';
 import { updateLockState } from '../../../redux/features/lockSlice';
 import {
   setSessionState,

@@ -8,7 +8,7 @@ import {
   parseIncompletePhoneNumber,
   parsePhoneNumberFromString,
 } from 'libphonenumber-js';
-import { parsePhoneInput } from '../auth/phoneNumber';
+import { parsePhoneInput } from '../phoneNumbers/phoneNumber';
 
 type Person = Pick<Contact, 'profile' | 'phone'>;
 

@@ -10,6 +10,10 @@ import {
 } from '@wardline/protocol';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import {
+  groupTitleSchema,
+  normalizeGroupTitle,
+} from '../../infrastructure/e2ee/groupTitle';
+import {
   computeTitleCommitment,
   createSaltedTitle,
   encryptTitle,
@@ -21,7 +25,6 @@ import type { LogServices } from '../../messaging/log/logServices';
 import { getMainTimeline } from '../../messaging/model/refs';
 import type { Composer } from '../../messaging/sending/composer';
 import { admitEligibleUsers } from './admitEligibleUsers';
-import { groupTitleSchema, normalizeGroupTitle } from './groupTitle';
 
 type GroupsDependencies = Pick<
   LogServices,

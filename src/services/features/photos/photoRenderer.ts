@@ -97,5 +97,3 @@ export function createPhotoRenderer({
     renderPreview: (jpeg: Uint8Array) => scaleJpeg(jpeg, PREVIEW_EDGE),
   };
 }
-
-export type PhotoRenderer = ReturnType<typeof createPhotoRenderer>;

@@ -7,11 +7,8 @@ import {
   encodeUtf8,
 } from '@wardline/protocol';
 import type { CryptoProvider } from '../../../platform';
-import {
-  getGroupTitleError,
-  normalizeGroupTitle,
-} from '../../features/groups/groupTitle';
 import { decryptBytes, encryptBytes } from './aead';
+import { getGroupTitleError, normalizeGroupTitle } from './groupTitle';
 import { padBytes, unpadBytes } from './padding';
 
 const SALT_BYTES = 32;

@@ -1,8 +1,11 @@
 import type { CancelTimer } from '../../../platform';
-import type { SessionContext } from '../context/sessionContext';
-import { getRetryDelayMs } from '../runtime/scheduler';
+import { getRetryDelayMs, type Scheduler } from '../runtime/scheduler';
+import type { SocketClient } from './socketClient';
 
-type TaskContext = Pick<SessionContext, 'scheduler' | 'socket'>;
+interface TaskContext {
+  readonly scheduler: Scheduler;
+  readonly socket: SocketClient;
+}
 
 /**
  * Returns a function that runs `task` once at a time. All calls made during a run share one further run, so every

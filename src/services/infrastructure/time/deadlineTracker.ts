@@ -1,9 +1,18 @@
 import { MINUTE_MS } from '@wardline/protocol';
-import type { CancelTimer } from '../../../platform';
-import type { SessionContext } from '../context/sessionContext';
+import type { CancelTimer, Platform } from '../../../platform';
+import type { ChangeTracker } from '../runtime/changeTracker';
+import type { Scheduler } from '../runtime/scheduler';
+import type { ServerClock } from './serverClock';
 
 /** Bounds the error after a clock change, and keeps delays within the range of a timer. */
 const MAX_TIMER_DELAY_MS = MINUTE_MS;
+
+interface DeadlineTrackerDependencies {
+  readonly changeTracker: ChangeTracker;
+  readonly platform: Pick<Platform, 'appLifecycle'>;
+  readonly scheduler: Scheduler;
+  readonly serverClock: ServerClock;
+}
 
 /** Lets live queries depend on the time. One timer serves the earliest deadline that a query has asked about. */
 export function createDeadlineTracker({
@@ -11,10 +20,7 @@ export function createDeadlineTracker({
   scheduler,
   serverClock,
   platform,
-}: Pick<
-  SessionContext,
-  'changeTracker' | 'platform' | 'scheduler' | 'serverClock'
->) {
+}: DeadlineTrackerDependencies) {
   const revision = changeTracker.createSignal({});
   let timer: {
     readonly deadlineMs: number;

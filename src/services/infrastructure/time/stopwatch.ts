@@ -1,7 +1,10 @@
 import { MINUTE_MS } from '@wardline/protocol';
-import type { SessionContext } from '../context/sessionContext';
+import type { CryptoProvider, Platform } from '../../../platform';
 import { createId } from '../runtime/createId';
+import type { SocketClient } from '../socket/socketClient';
+import type { RecordStore } from '../storage/recordStore';
 import { defineTable } from '../storage/tableDefinition';
+import type { ServerClock } from './serverClock';
 
 /** Above network latency and clock drift, and below the uptime by which a reboot moves the monotonic clock's origin. */
 const ORIGIN_TOLERANCE_MS = MINUTE_MS;
@@ -27,10 +30,13 @@ export const stopwatchTables = {
   }),
 };
 
-type StopwatchDependencies = Pick<
-  SessionContext,
-  'crypto' | 'platform' | 'serverClock' | 'socket' | 'store'
->;
+interface StopwatchDependencies {
+  readonly crypto: CryptoProvider;
+  readonly platform: Pick<Platform, 'clock'>;
+  readonly serverClock: ServerClock;
+  readonly socket: SocketClient;
+  readonly store: RecordStore;
+}
 
 /** Measures durations that can span time offline, restarts, reboots and changes of the wall clock. */
 export function createStopwatch({

@@ -62,10 +62,7 @@ type CompleteDraft<Kind, Services, Input> = (
 ) => PayloadOf<Kind>;
 
 /** `Services` names what the definition's functions need from the session. */
-export interface ContentDefinition<
-  Kind extends ContentKind,
-  Services = unknown,
-> {
+interface ContentDefinition<Kind extends ContentKind, Services = unknown> {
   createContent(payload: DraftOf<Kind>, messageId: string): ContentTypes[Kind];
   /** What quotes, pins and Copy use. */
   getPrimaryText(content: ContentTypes[Kind]): string;
@@ -169,7 +166,7 @@ export type ChatActionDefinition<Kind, Services = unknown> = ActionDefinition<
 };
 
 /** What a reducer can ask about content of any kind. */
-export interface ContentCapabilities {
+interface ContentCapabilities {
   /** Null when the content cannot be corrected. */
   getCorrectableText(content: MessageContent): string | null;
   replaceCorrectableText(content: MessageContent, text: string): MessageContent;

@@ -1,12 +1,15 @@
 import type { TimelineEntry, TimelineRef } from '../model/types';
-import type { MessagingServices } from '../services/messagingServices';
-import type { TimelineItem } from './timelineReader';
+import type { TimelineStore } from '../timeline/timelineStore';
+import type { TimelineItem, TimelineReader } from './timelineReader';
 
 const PAGE_ENTRY_COUNT = 30;
 /** How many entries a window keeps on each side of those on screen. */
 const RETAINED_ENTRY_COUNT = 2 * PAGE_ENTRY_COUNT;
 
-type WindowServices = Pick<MessagingServices, 'timelines' | 'timelineReader'>;
+interface WindowServices {
+  readonly timelines: TimelineStore;
+  readonly timelineReader: TimelineReader;
+}
 
 /** The part of a timeline that a list holds. Its size does not depend on the timeline's length. */
 export interface TimelineWindow {
