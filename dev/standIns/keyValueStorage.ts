@@ -9,7 +9,9 @@ const ENCRYPTION_KEY_BYTES = 32;
 export interface MemoryKeyValueStorage extends KeyValueStorage {
   /** In order, with repetitions. */
   readonly compactedStoreIds: readonly string[];
-  readonly openedStoreIds: ReadonlySet<string>;
+  readonly openedStoreIds: Set<string>;
+  /** Of the live keys and values of `storeIds`. */
+  countBytes(storeIds: Iterable<string>): number;
   /** From now on, keeps overwritten and removed values until `compactFile`, as MMKV's append-only file does. */
   retainStaleEntries(): void;
   listStaleEntries(): readonly StorageEntry[];
@@ -75,6 +77,15 @@ export function createMemoryKeyValueStorage(
     },
     compactedStoreIds,
     openedStoreIds,
+    countBytes: storeIds =>
+      [...storeIds]
+        .flatMap(storeId => {
+          const area = `store:${storeId}` as const;
+          return disk
+            .listKeys(area)
+            .map(key => key.length + (disk.readValue(area, key)?.length ?? 0));
+        })
+        .reduce((sum, byteCount) => sum + byteCount, 0),
     retainStaleEntries() {
       staleEntries ??= [];
     },
