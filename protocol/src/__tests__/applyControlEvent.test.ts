@@ -125,8 +125,8 @@ function getRole(members, userId) {
 }
 
 /** Calls `checkStep` for every step of random histories. `next` is null when the step was refused. */
-function checkHistories(checkStep, options = PROPERTY_OPTIONS) {
-  fc.assert(
+async function checkHistories(checkStep, options = PROPERTY_OPTIONS) {
+  await fc.assert(
     fc.property(historyArbitrary, ({ kind, steps }) => {
       let chain = createChain(
         kind,
@@ -198,9 +198,9 @@ function isAllowed({ chain, author, target, action }) {
   );
 }
 
-test('accepts exactly the events that the rules allow', () => {
+test('accepts exactly the events that the rules allow', async () => {
   const acceptedTypes = new Set();
-  checkHistories(step => {
+  await checkHistories(step => {
     expect(step.next !== null).toBe(isAllowed(step));
     if (step.next) {
       acceptedTypes.add(step.action.type);
@@ -211,8 +211,8 @@ test('accepts exactly the events that the rules allow', () => {
   );
 });
 
-test('a change of members raises the epoch by one and leaves it without a key', () => {
-  checkHistories(({ chain, next, action }) => {
+test('a change of members raises the epoch by one and leaves it without a key', async () => {
+  await checkHistories(({ chain, next, action }) => {
     if (!next) {
       return;
     }
@@ -235,8 +235,8 @@ test('a change of members raises the epoch by one and leaves it without a key', 
   });
 });
 
-test('members are unique, and only the oldest is promoted when no admin remains', () => {
-  checkHistories(({ chain, next }) => {
+test('members are unique, and only the oldest is promoted when no admin remains', async () => {
+  await checkHistories(({ chain, next }) => {
     if (!next) {
       return;
     }
@@ -262,8 +262,8 @@ test('members are unique, and only the oldest is promoted when no admin remains'
   });
 });
 
-test('does not mutate its input, and gives the same result from stored JSON', () => {
-  checkHistories(
+test('does not mutate its input, and gives the same result from stored JSON', async () => {
+  await checkHistories(
     ({ chain, serializedChain, signedEvent }) => {
       expect(JSON.stringify(chain)).toBe(serializedChain);
       expect(applyEvent(JSON.parse(serializedChain), signedEvent)).toEqual(
@@ -274,8 +274,8 @@ test('does not mutate its input, and gives the same result from stored JSON', ()
   );
 });
 
-test('refuses an accepted event when it is repeated, altered or signed by another key', () => {
-  checkHistories(
+test('refuses an accepted event when it is repeated, altered or signed by another key', async () => {
+  await checkHistories(
     ({ chain, next, author, action, signedEvent }) => {
       if (!next || author === server) {
         return;
@@ -294,9 +294,9 @@ test('refuses an accepted event when it is repeated, altered or signed by anothe
   );
 });
 
-test('refuses any other body with a protocol error', () => {
+test('refuses any other body with a protocol error', async () => {
   const chain = createChain('group', []);
-  fc.assert(
+  await fc.assert(
     fc.property(fc.oneof(fc.json(), fc.string()), body => {
       expect(applyEvent(chain, { body, signature: HASH })).toBe(
         'invalid_control_event',

@@ -18,8 +18,8 @@ const listSequences = ranges =>
     containsSequence(ranges, sequence),
   );
 
-test('ranges behave like a set of sequences', () => {
-  fc.assert(
+test('ranges behave like a set of sequences', async () => {
+  await fc.assert(
     fc.property(operationsArbitrary, operations => {
       const expectedSequences = new Set<number>();
       let ranges = [];
@@ -37,8 +37,8 @@ test('ranges behave like a set of sequences', () => {
   );
 });
 
-test('limiting the range count never uncovers a sequence', () => {
-  fc.assert(
+test('limiting the range count never uncovers a sequence', async () => {
+  await fc.assert(
     fc.property(
       fc.array(sequenceArbitrary),
       fc.integer({ min: 1, max: 5 }),

@@ -41,9 +41,9 @@ test.each([
   expect(truncateText(text, maxLength)).toBe(expectedText);
 });
 
-test('a cut is a marked prefix within the limit, and splits no run of digits', () => {
+test('a cut is a marked prefix within the limit, and splits no run of digits', async () => {
   const unit = fc.constantFrom(...'0179.,-/ \nmg薬🩺');
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.string({ unit, minLength: 61, maxLength: 120 }),
       fc.nat(60),

@@ -74,7 +74,7 @@ test('treats untagged, truncated and arbitrary bytes as upright', async () => {
   expect(readExifOrientation(setOrientationTag(jpeg, 6).slice(0, 25))).toBe(
     UPRIGHT,
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.uint8Array({ maxLength: 64 }), bytes => {
       expect(readExifOrientation(Uint8Array.of(0xff, 0xd8, ...bytes))).toBe(
         UPRIGHT,

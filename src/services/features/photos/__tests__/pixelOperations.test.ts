@@ -147,7 +147,7 @@ test('a mark on one edge does not wrap to the opposite edge', () => {
   expect(getPixel(result, 399, 25)).toEqual([0, 0, 0]);
 });
 
-test('any sequence of edits gives an opaque image and leaves the source unchanged', () => {
+test('any sequence of edits gives an opaque image and leaves the source unchanged', async () => {
   const fraction = fc.double({ min: 0, max: 1, noNaN: true });
   const point = fc.record({ x: fraction, y: fraction });
   const edit = fc.record({
@@ -165,7 +165,7 @@ test('any sequence of edits gives an opaque image and leaves the source unchange
     color: fc.constant('#0A84FF'),
   });
   const image = createImage(31, 17);
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(edit, { maxLength: 6 }), edits => {
       const { width, height, data } = editImage(image, ...edits);
       expect(data.length).toBe(width * height * 4);

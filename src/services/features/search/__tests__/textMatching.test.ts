@@ -90,9 +90,9 @@ test('the excerpt of a long text starts at a word shortly before the match', () 
   expect(excerpt.length).toBeLessThan(170);
 });
 
-test('any text that matches has a highlight', () => {
+test('any text that matches has a highlight', async () => {
   const textArbitrary = fc.string({ unit: 'grapheme', maxLength: 12 });
-  fc.assert(
+  await fc.assert(
     fc.property(
       textArbitrary,
       textArbitrary,

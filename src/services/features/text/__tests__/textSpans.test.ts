@@ -97,7 +97,7 @@ test('mentions and links are split together', () => {
   ]);
 });
 
-test('spans keep the whole text, and links have a safe scheme', () => {
+test('spans keep the whole text, and links have a safe scheme', async () => {
   const fragment = fc.oneof(
     fc.constantFrom(
       'https://',
@@ -114,7 +114,7 @@ test('spans keep the whole text, and links have a safe scheme', () => {
     ),
     fc.string({ unit: 'binary', maxLength: 3 }),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(fragment), fragments => {
       const text = fragments.join('');
       expect(

@@ -70,12 +70,12 @@ test('groups by sender and day, and shares a footer only within five minutes', (
   ]);
 });
 
-test('rows do not depend on where a window starts or ends', () => {
+test('rows do not depend on where a window starts or ends', async () => {
   const message = fc.tuple(
     fc.constantFrom('alice', 'bob'),
     fc.constantFrom(0, MINUTE_MS, 60 * MINUTE_MS, DAY_MS),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.array(message, { minLength: 1 }),
       fc.array(message),
