@@ -55,14 +55,16 @@ test('messaging: a correction keeps the draft, is unread for a reader who was of
   await expect(chat.field).toHaveValue('Half a sentence');
 
   await bobPhone.setOnline(true);
-  await expect(
-    getChatRow(bobPhone, 'Alice Hart').getByLabel('1 unread message'),
-  ).toBeVisible();
   await expect(chat.getQuote('Agreed')).toContainText('Give 50 mg');
+  const chatRow = getChatRow(bobPhone, 'Alice Hart');
+  // The correction, and the notice that the reaction was not applied.
+  await expect(chatRow.getByLabel('2 unread messages')).toBeVisible();
+  await expect(chatRow).toContainText(/Correct.*Give 5 mg/);
   await expect(chat.getQuote('Agreed')).toContainText('Edited since');
   await expect(chat.page.getByTestId('message-reactions')).toHaveCount(0);
   await openChat(bobPhone, 'Alice Hart');
   await expect(bobChat.getBody('Give 5 mg')).toBeVisible();
+  await expect(bobChat.list).toContainText('Your reaction wasn’t applied');
   await bobPhone.getButton('Edited').click();
   await expect(bobChat.page.getByTestId('message-revision')).toHaveText([
     /^Current.*Give 5 mg$/,

@@ -1,8 +1,29 @@
-import { resolveCorrectionMentions } from '../../../src/services/features/mentions/mentions';
+import { randomUUID } from 'node:crypto';
+import {
+  resolveCorrectionMentions,
+  resolveMemberMentions,
+} from '../../../src/services/features/mentions/mentions';
 import { MUTED_INDEFINITELY } from '../../../src/services/messaging/conversationList/chatList';
 import { setUpClinicalTests } from './support';
 
 const { createWard } = setUpClinicalTests();
+
+test('a first name is a mention, unless the next word completes the name of a known person outside the group', async () => {
+  const { bob, carol, conversationId } = await createWard();
+  const { profiles } = bob.session;
+  profiles.saveProfiles([
+    {
+      ...profiles.getProfile(carol.userId),
+      userId: randomUUID(),
+      fullName: 'Carol Smith',
+    },
+  ]);
+  expect(
+    ['@Carol Please see bed 4', '@Carol Smith please see bed 4'].map(text =>
+      resolveMemberMentions(bob.session, conversationId, text),
+    ),
+  ).toEqual([[carol.userId], []]);
+});
 
 test.each([{ isRead: true }, { isRead: false }])(
   'a mention that a correction adds passes mute and has a badge: isRead=$isRead',

@@ -76,6 +76,61 @@ test('a failing upload blocks later messages for 30 s', async () => {
   ).toBeGreaterThanOrEqual(29 * SECOND_MS);
 });
 
+test.each([
+  { hasProgress: false, isUrgent: false, expectedTexts: ['Come now'] },
+  { hasProgress: true, isUrgent: true, expectedTexts: ['Come now'] },
+  { hasProgress: true, isUrgent: false, expectedTexts: [] },
+])(
+  'after 40 s of an upload with hasProgress=$hasProgress, a later message with isUrgent=$isUrgent gives $expectedTexts',
+  async ({ hasProgress, isUrgent, expectedTexts }) => {
+    const uploads = createMediaInterceptor();
+    const { alice, bob, conversationId } = await createPair(uploads.options);
+    const started = Promise.withResolvers();
+    uploads.handleRequest = request =>
+      new Promise(() => started.resolve(request));
+    await queuePhotos(alice, conversationId);
+    const { onProgress } = await started.promise;
+    alice.queueText(conversationId, 'Come now', { isUrgent });
+    await advanceUntil(alice, elapsedMs => {
+      if (hasProgress) {
+        onProgress('upload', 1);
+      }
+      return elapsedMs >= 40 * SECOND_MS;
+    });
+
+    await waitUntil(
+      () => bob.listTexts(conversationId).length >= expectedTexts.length,
+    );
+    expect(bob.listTexts(conversationId)).toEqual(expectedTexts);
+  },
+);
+
+test.each(['alice', 'bob'])(
+  'a reply that %s has queued fails when its sent case is deleted',
+  async authorName => {
+    const pair = await createPair();
+    const { alice, bob, conversationId } = pair;
+    const caseRef = await queueCase(alice, conversationId, { title: 'Bed 2' });
+    await syncDevices(conversationId, [alice, bob]);
+    const author = pair[authorName];
+    author.setOnline(false);
+    const messageId = author.session.composer.sendText(caseRef, 'Give 2 g');
+    alice.session.messageDeletion.deleteForEveryone({
+      conversationId,
+      messageId: caseRef.caseId,
+    });
+    const receiver = author === alice ? bob : alice;
+    await syncDevices(conversationId, [receiver]);
+    author.setOnline(true);
+    await syncDevices(conversationId, [alice, bob]);
+
+    expect(receiver.listTexts(conversationId, caseRef.caseId)).toEqual([]);
+    expect(
+      author.session.outbox.getItem({ conversationId, messageId }).failure,
+    ).toBe('case_not_sent');
+  },
+);
+
 describe('after the upload for a case card has failed', () => {
   const ORDER = 'Give ceftriaxone 2 g';
 

@@ -83,7 +83,7 @@ test('the notice of a superseded correction does not mark the message as read', 
 });
 
 test.each([true, false])(
-  'the chat row shows an unread correction after a pin and a later message, isOriginalRead=%s',
+  'the chat row shows an unread correction after a pin, a later message and the user’s own reply, isOriginalRead=%s',
   async isOriginalRead => {
     const { alice, bob, conversationId, receiveText, getRow, ...chat } =
       await createChat();
@@ -93,6 +93,8 @@ test.each([true, false])(
     await chat.sendAction(alice, { kind: 'pin', messageId, isPinned: true });
     expect(getRow().preview.text).toMatch(/^Correct.*Give 5 mg/);
     await receiveText('Thanks');
+    expect(getRow().preview.text).toMatch(/^Correct.*Give 5 mg/);
+    await bob.sendText(conversationId, 'Agreed');
     expect(getRow().preview.text).toMatch(/^Correct.*Give 5 mg/);
     await receiveText('Come now', { isUrgent: true });
     expect(getRow().preview.text).toContain('Come now');

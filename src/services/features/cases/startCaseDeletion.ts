@@ -1,9 +1,10 @@
+import { isContentPayload } from '@wardline/protocol';
 import type { CaseServices } from './caseServices';
 import { canSenderManageCase } from './caseStore';
 
 type CaseDeletionDependencies = Pick<
   CaseServices,
-  'cases' | 'payloadApplier' | 'payloads' | 'store' | 'timelines'
+  'cases' | 'outbox' | 'payloadApplier' | 'payloads' | 'store' | 'timelines'
 >;
 
 /** Deleting a case's original card also deletes its shared copies, on devices that never had the original too. */
@@ -13,7 +14,25 @@ export function startCaseDeletion({
   timelines,
   payloadApplier,
   cases,
+  outbox,
 }: CaseDeletionDependencies): void {
+  /** Their receivers could not tell which patient they concern. */
+  function failQueuedReplies(conversationId: string, caseId: string): void {
+    outbox
+      .listItems(conversationId)
+      .filter(
+        ({ payload }) =>
+          isContentPayload(payload) && payload.thread?.caseId === caseId,
+      )
+      .forEach(item => outbox.updateItem(item, { failure: 'case_not_sent' }));
+  }
+
+  outbox.onItemChange(({ item: { conversationId, payload }, change }) => {
+    if (change === 'added' && payload.kind === 'delete') {
+      failQueuedReplies(conversationId, payload.targetMessageId);
+    }
+  });
+
   payloadApplier.onMessageAction(({ origin, action }) => {
     const record =
       action.kind === 'delete' &&
@@ -23,6 +42,7 @@ export function startCaseDeletion({
       });
     if (record && canSenderManageCase(record, origin)) {
       cases.updateCase(record, { claimedTitle: null });
+      failQueuedReplies(record.conversationId, record.caseId);
       store.requestCompaction();
       const reason = origin.senderId === record.authorId ? 'author' : 'admin';
       for (

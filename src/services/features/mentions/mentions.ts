@@ -20,9 +20,10 @@ const MAX_QUERY_LENGTH = 40;
 /** Letters of scripts that separate words with spaces, and digits. */
 const WORD_CHARACTER = /[\p{Lu}\p{Ll}\p{N}]/u;
 const HYPHENATED_SUFFIX = /^[-\u2010\u2011]\p{L}/u;
-/** A capitalised word, such as Smith or O’Neill, unless a number follows it, as in "Bed 4". */
-const FOLLOWING_SURNAME =
-  /^ (?:\p{Lu}['’])?\p{Lu}\p{Ll}[\p{L}\p{M}]*(?![\p{L}\p{M}]| \p{N})/u;
+const FOLLOWING_WORD = /^ \p{L}[\p{L}\p{M}'’-]*/u;
+
+/** Whether someone whom this device knows has `fullName`. */
+type NamePredicate = (fullName: string) => boolean;
 
 /** Omits the `@` of an email address. */
 function listMarkerIndexes(text: string): number[] {
@@ -33,32 +34,32 @@ function listMarkerIndexes(text: string): number[] {
 
 /** Each person's full name, and each first name that only one of them has. */
 function listMentionNames(people: readonly NamedPerson[]) {
-  const createName = (userId: string, name: string, isFullName: boolean) => ({
+  const createName = (userId: string, name: string) => ({
     userId,
-    isFullName,
     length: name.length,
     foldedName: foldSearchText(name),
   });
   const firstNames = people.map(({ userId, fullName }) =>
-    createName(userId, removeTitles(fullName).replace(/\s.*/, ''), false),
+    createName(userId, removeTitles(fullName).replace(/\s.*/, '')),
   );
   const nameCounts = new Map<string, number>();
   for (const { foldedName } of firstNames) {
     nameCounts.set(foldedName, (nameCounts.get(foldedName) ?? 0) + 1);
   }
   return [
-    ...people.map(({ userId, fullName }) => createName(userId, fullName, true)),
+    ...people.map(({ userId, fullName }) => createName(userId, fullName)),
     ...firstNames.filter(name => nameCounts.get(name.foldedName) === 1),
   ];
 }
 
 /**
  * Each "@Full Name" or "@First" in `text`, ignoring case and accents. The longest matching name wins. There is no
- * mention where the text continues as someone else's name: "@First Last-Other" or "@First Other".
+ * mention where the text continues as someone else's name: "@First Last-Other", or "@First Other" if `isKnownName`.
  */
 export function findMentions(
   text: string,
   people: readonly NamedPerson[],
+  isKnownName?: NamePredicate,
 ): Mention[] {
   const markerIndexes = listMarkerIndexes(text);
   if (markerIndexes.length === 0) {
@@ -68,12 +69,16 @@ export function findMentions(
   return markerIndexes.flatMap(start => {
     const rest = text.slice(start + 1);
     const initial = foldSearchText(rest.charAt(0));
+    const hasKnownSurname = (length: number) => {
+      const word = FOLLOWING_WORD.exec(rest.slice(length))?.[0];
+      return word && isKnownName?.(rest.slice(0, length) + word);
+    };
     const matches = names.filter(
-      ({ length, foldedName, isFullName }) =>
+      ({ length, foldedName }) =>
         foldedName.startsWith(initial) &&
         foldSearchText(rest.slice(0, length)) === foldedName &&
         !WORD_CHARACTER.test(rest.charAt(length)) &&
-        (isFullName || !FOLLOWING_SURNAME.test(rest.slice(length))),
+        !hasKnownSurname(length),
     );
     const nameLength = Math.max(0, ...matches.map(match => match.length));
     const userIds = matches
@@ -90,8 +95,10 @@ export function resolveMentionedUserIds(
   text: string,
   people: readonly NamedPerson[],
   selectedUserIds: readonly string[],
+  isKnownName: NamePredicate,
 ): string[] {
-  const mentionedIds = findMentions(text, people).flatMap(({ userIds }) => {
+  const mentions = findMentions(text, people, isKnownName);
+  const mentionedIds = mentions.flatMap(({ userIds }) => {
     const selectedIds = userIds.filter(userId =>
       selectedUserIds.includes(userId),
     );
@@ -171,6 +178,7 @@ export function resolveMemberMentions(
     text,
     listMentionableProfiles(services, conversationId),
     selectedUserIds,
+    fullName => services.profiles.listProfilesByName(fullName).length > 0,
   );
 }
 

@@ -2,6 +2,7 @@ import {
   DAY_MS,
   decodeUtf8,
   hasErrorCode,
+  isContentPayload,
   mediaObjectSchema,
   parseInput,
   parseJson,
@@ -55,7 +56,10 @@ export function startAttachmentUploader(
     !getSendRestriction(services, conversationId);
   const { getGeneration } = services.conversations;
 
-  async function uploadNextAttachment(item: OutboxItem): Promise<void> {
+  async function uploadNextAttachment(
+    item: OutboxItem,
+    onProgress: () => void,
+  ): Promise<void> {
     const { conversationId, messageId } = item;
     const uploads = item.uploads ?? {
       objectKeys: [],
@@ -83,8 +87,12 @@ export function startAttachmentUploader(
       method: 'POST',
       path: `/media?conversationId=${conversationId}&messageId=${messageId}`,
       body,
-      onProgress: (direction, byteCount) =>
-        direction === 'upload' && reportProgress(byteCount / body.length),
+      onProgress(direction, byteCount) {
+        if (direction === 'upload') {
+          reportProgress(byteCount / body.length);
+          onProgress();
+        }
+      },
     });
     const { objectKey } = parseInput(
       mediaObjectSchema,
@@ -103,7 +111,35 @@ export function startAttachmentUploader(
     }
   }
 
+  /**
+   * A request's timeout grows to minutes with its size, so uploads stop blocking after `MIN_RETRY_DURATION_MS` without
+   * progress. Progress does not extend the wait of an urgent message.
+   */
+  function startStallTimer(conversationId: string) {
+    const listItems = () => outbox.listItems(conversationId);
+    const startTimer = () =>
+      scheduler.startTimer(
+        () => listItems().filter(isAwaitingUpload).forEach(unblockLaterItems),
+        MIN_RETRY_DURATION_MS,
+      );
+    let cancelTimer = startTimer();
+    return {
+      cancelTimer: () => cancelTimer(),
+      recordProgress(): void {
+        if (
+          !listItems().some(
+            ({ payload }) => isContentPayload(payload) && payload.isUrgent,
+          )
+        ) {
+          cancelTimer();
+          cancelTimer = startTimer();
+        }
+      },
+    };
+  }
+
   async function uploadAttachments(ref: MessageRef): Promise<void> {
+    const { cancelTimer, recordProgress } = startStallTimer(ref.conversationId);
     try {
       let item = outbox.getItem(ref);
       while (
@@ -111,7 +147,7 @@ export function startAttachmentUploader(
         isAwaitingUpload(item) &&
         canUpload(ref.conversationId)
       ) {
-        await uploadNextAttachment(item);
+        await uploadNextAttachment(item, recordProgress);
         item = outbox.getItem(ref);
       }
     } catch (error) {
@@ -130,6 +166,7 @@ export function startAttachmentUploader(
       }
       throw error;
     } finally {
+      cancelTimer();
       progress.clearProgress(getMessageKey(ref));
     }
   }

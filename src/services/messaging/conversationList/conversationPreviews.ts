@@ -1,5 +1,4 @@
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
-import { getActorId } from '../model/blockedEntries';
 import { createMessageEntry, isUrgent } from '../model/messageContent';
 import { getMainTimeline } from '../model/refs';
 import type { MessageEntry, TimelineEntry, TimelineRef } from '../model/types';
@@ -52,14 +51,12 @@ type ConversationPreviewsDependencies = Pick<
   | 'timelineReader'
   | 'timelines'
   | 'unread'
-  | 'userId'
 >;
 
 /** Copies what each row of the list shows into the main store, so that a start opens no store of history. */
 export function createConversationPreviews(
   {
     store,
-    userId,
     payloads,
     contacts,
     conversations,
@@ -110,15 +107,14 @@ export function createConversationPreviews(
     };
   }
 
-  /** Only the user's own or an unread urgent message replaces an unread correction, and no notice replaces an unread message. */
+  /** Only an unsent or an unread urgent message replaces an unread correction, and no notice replaces an unread message. */
   function findUnreadPreviewEntry(
     lastEntry: TimelineEntry,
   ): TimelineEntry | undefined {
     const isMessage = lastEntry.type === 'message';
     if (
-      ((isMessage || isCorrectionNotice(lastEntry)) &&
-        getActorId(lastEntry) === userId) ||
-      (isMessage && lastEntry.isUnread && isUrgent(lastEntry))
+      isMessage &&
+      (outbox.getItem(lastEntry) || (lastEntry.isUnread && isUrgent(lastEntry)))
     ) {
       return undefined;
     }
@@ -240,6 +236,7 @@ export function createConversationPreviews(
       const preview = getCurrentPreview(conversationId);
       const { last, unreadCount, messageBeforeNotices } = preview;
       const shown = preview.unread ?? last;
+      const lastMessage = messageBeforeNotices ?? last;
       return {
         /** Includes the conversation's threads. */
         unreadCount,
@@ -249,8 +246,8 @@ export function createConversationPreviews(
         deliveryState: getDeliveryState(shown),
         /** The user's message that cannot be delivered, and that only notices follow. */
         undeliveredPreview:
-          getDeliveryState(messageBeforeNotices) === 'not_delivered'
-            ? messageBeforeNotices
+          getDeliveryState(lastMessage) === 'not_delivered'
+            ? lastMessage
             : undefined,
       };
     },

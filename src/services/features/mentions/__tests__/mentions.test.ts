@@ -15,18 +15,23 @@ const PEOPLE = [
   { userId: 'wang', fullName: '王伟' },
 ];
 
+const isKnownName = name => ['Carol Smith', 'Carol O’Neill'].includes(name);
+
 test.each([
   ['@carol nunez, bed 4?', [], ['carol']],
   ['(@Ann Lee-Jones) and @Ann Lee', [], ['annJones', 'ann']],
   ['@Ann Leek', [], []],
   ['mail@Ann Lee', [], []],
-  ['@Carol Núñe', ['carol'], []],
+  ['@Ann Le', ['ann'], []],
+  ['@Carol Núñe', [], ['carol']],
   ['@Sam O’Brien', ['secondSam'], ['secondSam']],
   ["@Sam O'Brien", [], ['firstSam', 'secondSam']],
   ['请@王伟看一下', [], ['wang']],
   ['@Carol', [], ['carol']],
   ['@carol, please', [], ['carol']],
   ['@Carol please review', [], ['carol']],
+  ['@Carol Please review', [], ['carol']],
+  ['@Carol Potassium is 6.8', [], ['carol']],
   ['@Carol BP is 80/40', [], ['carol']],
   ['@Carol I’m on my way', [], ['carol']],
   ['@Carol Bed 4 is worse', [], ['carol']],
@@ -43,9 +48,9 @@ test.each([
   ['@Carol Núñez - bed 4', [], ['carol']],
   ['@Carol Núñez—bed 4', [], ['carol']],
 ])('resolves the mentions in %j', (text, selectedUserIds, expectedUserIds) => {
-  expect(resolveMentionedUserIds(text, PEOPLE, selectedUserIds)).toEqual(
-    expectedUserIds,
-  );
+  expect(
+    resolveMentionedUserIds(text, PEOPLE, selectedUserIds, isKnownName),
+  ).toEqual(expectedUserIds);
 });
 
 test('completes a mention in the middle of the text', () => {
