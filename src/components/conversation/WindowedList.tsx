@@ -4,6 +4,7 @@ import {
   type Ref,
   useEffect,
   useImperativeHandle,
+  useLayoutEffect,
   useMemo,
   useState,
 } from 'react';
@@ -21,6 +22,7 @@ import type { ListAnchor } from './listAnchor';
 import { ScrollToLatestButton } from './ScrollToLatestButton';
 import { useDisplayedKeys } from './useDisplayedKeys';
 import { useDrawDistance } from './useDrawDistance';
+import { useSeenItems } from './useSeenItems';
 import { useTimelineScroll } from './useTimelineScroll';
 
 const CONTENT_POSITION = { startRenderingFromBottom: true };
@@ -115,14 +117,20 @@ export function WindowedList({
     () => items.filter(item => displayedKeys.has(item.key)),
     [displayedKeys, items],
   );
-  useReadReceipts(timeline, displayedItems);
+  const { seenItems, recordVisibleRanges } = useSeenItems(
+    listRef,
+    items,
+    displayedItems,
+  );
+  useReadReceipts(timeline, seenItems);
 
   const displayedIndexes = displayedItems.map(
     item => item.index ?? timelines.getLength(timeline),
   );
-  const firstIndex = displayedIndexes[0];
+  // An entry whose start has not been seen counts as above the screen.
+  const firstIndex = seenItems[0]?.index ?? displayedIndexes[0];
   const lastIndex = isFollowing ? Infinity : Math.max(...displayedIndexes);
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (firstIndex !== undefined) {
       onDisplayedRangeChange([firstIndex, lastIndex]);
     }
@@ -174,6 +182,11 @@ export function WindowedList({
         testID="message-list"
         {...initialScrollProps}
         {...scrollHandlers}
+        onScroll={event => {
+          scrollHandlers.onScroll(event);
+          recordVisibleRanges();
+        }}
+        onCommitLayoutEffect={recordVisibleRanges}
       />
       {!isFollowing && (
         <ScrollToLatestButton timeline={timeline} onPress={onLatestPress} />

@@ -192,6 +192,27 @@ test('fault cases: an unseen correction and mention keep a control that jumps to
   await expect.poll(() => getUnreadCount(chat, conversationId)).toBe(0);
 });
 
+test('fault cases: a long message is read only once its last line has been on screen', async ({
+  pair: { alice, bob, conversationId },
+  openPhone,
+}) => {
+  const { messageId } = await bob.sendText(
+    conversationId,
+    `${'Reviewed on the ward round.\n'.repeat(45)}Stop heparin`,
+  );
+  await alice.waitForMessage(conversationId, messageId);
+  const chat = await openChat(await openPhone(alice), 'Bob Osei');
+  const getStates = () => listDeliveryStates(bob, conversationId);
+  await waitForViewTime(chat);
+  expect(await getUnreadCount(chat, conversationId)).toBe(1);
+  await expect.poll(getStates).toEqual(['delivered']);
+
+  for (let step = 0; step < 3; step++) {
+    await chat.scrollBy(300);
+  }
+  await expect.poll(getStates).toEqual(['read']);
+});
+
 test('fault cases: a photo that did not load is not read', async ({
   pair: { alice, bob, conversationId },
   openPhone,
