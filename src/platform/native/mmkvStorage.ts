@@ -75,7 +75,12 @@ export const mmkvStorage: KeyValueStorage = {
         return buffer && new Uint8Array(buffer);
       },
       set: (key, value) => instance.set(key, toArrayBuffer(value)),
-      remove: key => instance.remove(key),
+      remove(key) {
+        // A removal appends to the file. On a full disk it returns false, as it does for a missing key.
+        if (!instance.remove(key) && instance.contains(key)) {
+          throw new Error(`removal failed: storeId=${storeId} key=${key}`);
+        }
+      },
       getAllKeys: () =>
         instance.getAllKeys().filter(key => key !== PADDING_KEY),
       compactFile: () => compactInstance(instance),

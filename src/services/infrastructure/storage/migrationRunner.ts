@@ -190,19 +190,26 @@ export function createMigrationRunner(
       }
     },
 
-    /** Call after `migrateTables`, and before anything changes history. */
+    /** Call after `migrateTables`, and before anything changes history. A data loss makes every index outdated. */
     async rebuildIndexes(
       store: RecordStore,
       planRebuilds: (
         outdatedTables: readonly TableDefinition[],
       ) => readonly IndexRebuild[],
     ): Promise<void> {
-      const outdatedTables = listOutdatedTables(store);
+      const rebuiltLossCount = store.openRecord(
+        storageTables.rebuiltDataLossCount,
+      );
+      const lossCount = store.getDataLossCount();
+      const outdatedTables =
+        rebuiltLossCount.get() < lossCount
+          ? [...catalogue.values()]
+          : listOutdatedTables(store);
       if (outdatedTables.length === 0) {
         return;
       }
       for (const rebuild of planRebuilds(outdatedTables)) {
-        const migrationId = getMigrationId(rebuild.tables);
+        const migrationId = `${getMigrationId(rebuild.tables)}/${lossCount}`;
         if (
           !store.openRecord(storageTables.migrationCursors).get()[migrationId]
         ) {
@@ -211,6 +218,7 @@ export function createMigrationRunner(
         await runStepsOnce(store, 'indexes', migrationId, rebuild);
       }
       markMigrated(store, outdatedTables);
+      rebuiltLossCount.set(lossCount);
     },
   };
 }

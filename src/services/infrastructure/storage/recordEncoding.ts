@@ -46,7 +46,10 @@ export function readRecord(
   return { value, snapshotLength, patchCount, patchLength };
 }
 
-/** Replaces the snapshot, and removes the `patchCount` patches of the previous one. */
+/**
+ * Removes the `patchCount` patches, newest first, and then replaces the snapshot. A power failure can keep any prefix
+ * of the writes, and must not leave a patch with another snapshot.
+ */
 export function encodeSnapshot(
   address: RecordAddress,
   value: unknown,
@@ -57,11 +60,11 @@ export function encodeSnapshot(
   return {
     record: { value, snapshotLength, patchCount: 0, patchLength: 0 },
     writes: [
-      { ...address, json },
       ...Array.from({ length: patchCount }, (_value, index) => ({
-        ...getPatchAddress(address, index),
+        ...getPatchAddress(address, patchCount - 1 - index),
         json: undefined,
       })),
+      { ...address, json },
     ],
   };
 }

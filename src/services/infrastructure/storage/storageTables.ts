@@ -16,6 +16,13 @@ export const storageTables = {
     scope: 'device',
     defaultValue: {},
   }),
+  /** The data loss count at the last rebuild of every index. */
+  rebuiltDataLossCount: defineTable<number>({
+    name: 'rebuiltDataLossCount',
+    version: 1,
+    scope: 'device',
+    defaultValue: 0,
+  }),
   /** The stores whose files still contain deleted values. */
   uncompactedStoreIds: defineTable<readonly string[]>({
     name: 'uncompactedStoreIds',

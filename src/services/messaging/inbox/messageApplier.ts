@@ -108,6 +108,16 @@ export function createMessageApplier(
     );
   }
 
+  /** A purged entry is missing too, and its index is erased. */
+  function isEntryLost(event: MessageLogEvent): boolean {
+    const location = timelines.getAppliedMessage(event)?.location;
+    return (
+      !!location &&
+      !timelines.findAffectedMessage(event) &&
+      !timelines.isErased({ ...event, caseId: location.caseId }, location.index)
+    );
+  }
+
   return {
     /** For an event after the cursor. */
     applyMessageEvent(event: MessageLogEvent): void {
@@ -140,14 +150,11 @@ export function createMessageApplier(
         return;
       }
       const { origin, payload } = openEvent(event);
-      const isEntryLost =
-        !applied ||
-        (!!applied.location && !timelines.findAffectedMessage(event));
-      if (!payload || payload.kind === 'unsupported') {
+      if (!payload) {
         return;
       }
-      if (isContentPayload(payload)) {
-        if (isEntryLost) {
+      if (payload.kind === 'unsupported' || isContentPayload(payload)) {
+        if (!applied || isEntryLost(event)) {
           payloadApplier.applyPayload(origin, payload);
         }
         return;

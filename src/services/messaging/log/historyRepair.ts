@@ -8,9 +8,11 @@ import {
 import { createId } from '../../infrastructure/runtime/createId';
 import { ignoreErrorCode } from '../../infrastructure/runtime/errors';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import { NOTES_CONVERSATION_ID } from '../conversations/conversationStore';
 import type { MessageApplier } from '../inbox/messageApplier';
+import { getLatestRevision } from '../model/messageContent';
 import { getMainTimeline, getTimelineId } from '../model/refs';
-import type { TimelineRef } from '../model/types';
+import type { MessageEntry, NoticeEntry, TimelineRef } from '../model/types';
 import type { MessageStores } from '../stores/messageStores';
 import type { IndexChooser } from '../timeline/timelineStore';
 
@@ -24,10 +26,18 @@ export const historyRepairTables = {
   }),
 };
 
+interface TimelineLosses {
+  readonly timeline: TimelineRef;
+  readonly missingIndexes: number[];
+  /** The notices of the corrections that their messages lack. */
+  readonly correctionNotices: NoticeEntry[];
+}
+
 type HistoryRepairDependencies = Pick<
   MessageStores,
   | 'conversations'
   | 'crypto'
+  | 'payloads'
   | 'scheduler'
   | 'serverClock'
   | 'socket'
@@ -45,6 +55,7 @@ export function createHistoryRepair(
     scheduler,
     crypto,
     serverClock,
+    payloads,
     conversations,
     timelines,
     threads,
@@ -56,24 +67,68 @@ export function createHistoryRepair(
     historyRepairTables.repairedDataLossCount,
   );
 
-  /** Also restores the location of each entry whose index record was lost. */
-  async function findMissingIndexes(timeline: TimelineRef): Promise<number[]> {
-    const missingIndexes: number[] = [];
+  function isCorrectionLost({ conversationId, notice }: NoticeEntry): boolean {
+    if (notice.kind !== 'message_corrected') {
+      return false;
+    }
+    const message = timelines.findMessage(conversationId, notice.messageId);
+    return (
+      !!message &&
+      message.content.kind !== 'deleted' &&
+      getLatestRevision(message) < notice.revision
+    );
+  }
+
+  /** Restores what the log cannot: the location of `message`, and its deletion on this device. */
+  function repairMessage(message: MessageEntry, index: number): void {
+    if (!timelines.getAppliedMessage(message)?.location) {
+      timelines.markApplied(message, { caseId: message.caseId, index });
+    }
+    if (
+      timelines.isErased(message, index) &&
+      message.content.kind !== 'deleted' &&
+      timelines.getMessageIndex(message) === index
+    ) {
+      timelines.replaceMessage(payloads.createTombstone(message, 'local'));
+    }
+  }
+
+  /** The next sync applies their events again, possibly at other indexes. Notes have no log. */
+  function repairOrphanedEntries(timeline: TimelineRef): void {
+    for (const entry of timelines.removeOrphanedEntries(timeline)) {
+      if (
+        entry.type === 'message' &&
+        entry.conversationId === NOTES_CONVERSATION_ID
+      ) {
+        timelines.addMessage(entry);
+      }
+    }
+  }
+
+  /** Returns the losses that only the log can repair. */
+  async function repairTimeline(
+    timeline: TimelineRef,
+  ): Promise<TimelineLosses> {
+    const losses: TimelineLosses = {
+      timeline,
+      missingIndexes: [],
+      correctionNotices: [],
+    };
+    store.runTransaction(() => repairOrphanedEntries(timeline));
     await scheduler.forEachInTimeSlices(
       Array(timelines.getLength(timeline)).keys(),
       index => {
         const entry = timelines.getEntryUncached(timeline, index);
-        if (entry?.type === 'message' && !timelines.getAppliedMessage(entry)) {
-          timelines.markApplied(entry, { caseId: timeline.caseId, index });
-        } else if (
-          !entry &&
-          timelines.skipErasedEntries(timeline, index, 1) === index
-        ) {
-          missingIndexes.push(index);
+        if (entry?.type === 'message') {
+          repairMessage(entry, index);
+        } else if (entry && isCorrectionLost(entry)) {
+          losses.correctionNotices.push(entry);
+        } else if (!entry && !timelines.isErased(timeline, index)) {
+          losses.missingIndexes.push(index);
         }
       },
     );
-    return missingIndexes;
+    return losses;
   }
 
   /** The server verifies the event again if it is ever uploaded. */
@@ -134,15 +189,16 @@ export function createHistoryRepair(
     }
   }
 
-  function reportLostEntries(
-    timeline: TimelineRef,
-    lostIndexes: readonly number[],
-  ): void {
-    for (const index of lostIndexes) {
+  function reportLostEntries({
+    timeline,
+    missingIndexes,
+    correctionNotices,
+  }: TimelineLosses): void {
+    for (const index of missingIndexes) {
       unread.removeUnreadEntry(timeline, index);
       timelines.markErased(timeline, index);
     }
-    if (lostIndexes.length > 0) {
+    if (missingIndexes.length > 0 || correctionNotices.some(isCorrectionLost)) {
       unread.addUnreadEntry(
         timeline,
         timelines.appendNotice(timeline, serverClock.getEstimateMs(), {
@@ -162,27 +218,24 @@ export function createHistoryRepair(
     async repairIfNeeded(conversationId: string): Promise<void> {
       // The scan opens stores, and so can detect a further loss.
       while (needsRepair(conversationId)) {
-        const missingEntries = new Map<
-          string,
-          { timeline: TimelineRef; indexes: number[] }
-        >();
+        const lossesByTimelineId = new Map<string, TimelineLosses>();
         for (const timeline of [
           getMainTimeline(conversationId),
           ...threads.listThreads(conversationId),
         ]) {
-          missingEntries.set(getTimelineId(timeline), {
-            timeline,
-            indexes: await findMissingIndexes(timeline),
-          });
+          lossesByTimelineId.set(
+            getTimelineId(timeline),
+            await repairTimeline(timeline),
+          );
         }
         const lossCount = store.getDataLossCount();
         await restoreEvents(conversationId, timeline =>
-          missingEntries.get(getTimelineId(timeline))?.indexes.shift(),
+          lossesByTimelineId
+            .get(getTimelineId(timeline))
+            ?.missingIndexes.shift(),
         );
         store.runTransaction(() => {
-          missingEntries.forEach(({ timeline, indexes }) =>
-            reportLostEntries(timeline, indexes),
-          );
+          lossesByTimelineId.forEach(reportLostEntries);
           repairedLossCounts.set(conversationId, lossCount);
         });
       }

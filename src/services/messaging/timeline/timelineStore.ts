@@ -167,6 +167,8 @@ export function createTimelineStore(
     findAffectedMessage,
     markErased,
     skipErasedEntries,
+    isErased: (timeline: TimelineRef, index: number) =>
+      skipErasedEntries(timeline, index, 1) !== index,
     replaceMessage,
     runAfterProjections,
 
@@ -227,6 +229,20 @@ export function createTimelineStore(
         replaceMessage(message);
       } else {
         addEntry(message, index);
+      }
+    },
+
+    /** Call inside a transaction. Removes and returns the entries after the end, whose transactions the main store has lost. */
+    removeOrphanedEntries(timeline: TimelineRef): TimelineEntry[] {
+      const orphanedEntries: TimelineEntry[] = [];
+      for (let index = getLength(timeline); ; index++) {
+        const entry = getEntryUncached(timeline, index);
+        if (!entry) {
+          return orphanedEntries;
+        }
+        orphanedEntries.push(entry);
+        entries.remove(getEntryId(timeline, index));
+        store.requestCompaction();
       }
     },
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { createEncryptedStores } from '../encryptedStores';
+import { encodeIncrement, readRecord } from '../recordEncoding';
 import { getStoreId } from '../storeLayout';
 import { applyPatch, createPatch } from '../valuePatch';
 import {
@@ -84,4 +85,24 @@ test('a deletion leaves the removed part in no snapshot or patch', () => {
   });
   expect(listRecordKeys()).toEqual(['value:a']);
   expect(stores.readJson({ storeId, key: 'value:a' })).not.toContain('Okafor');
+});
+
+test('a store that loses its writes from any point on has a value that was once written', () => {
+  const address = { storeId: 'content-0', key: 'value:a' };
+  const jsonByKey = new Map();
+  const readStoredRecord = () =>
+    readRecord(({ key }) => jsonByKey.get(key), address, true);
+  const writtenValues = [];
+  for (let index = 0; index < 60; index++) {
+    const value = [`${index}`.padStart(100), ...(writtenValues.at(-1) ?? [])];
+    writtenValues.push(value);
+    for (const { key, json } of encodeIncrement(
+      address,
+      value,
+      readStoredRecord(),
+    ).writes) {
+      jsonByKey.set(key, json);
+      expect(writtenValues).toContainEqual(readStoredRecord().value);
+    }
+  }
 });

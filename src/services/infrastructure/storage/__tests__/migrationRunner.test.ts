@@ -1,5 +1,8 @@
 import { createMemoryDisk } from '../../../../../dev/standIns/memoryDisk';
-import { failWritesAfter } from '../../../../../test/support/storageFaults';
+import {
+  captureStores,
+  failWritesAfter,
+} from '../../../../../test/support/storageFaults';
 import { createScheduler } from '../../runtime/scheduler';
 import { createEncryptedStores } from '../encryptedStores';
 import {
@@ -88,6 +91,21 @@ test('progress rises during a migration, and a migrated store is not written', a
 
   failWritesAfter(disk, 0);
   expect((await migrateStore(newTables, disk)).total.get()).toBe(10_000);
+});
+
+test('the start after a data loss rebuilds the indexes, once', async () => {
+  const disk = await createOldDisk();
+  const dropLaterWrites = captureStores(disk, storeId => storeId !== 'main');
+  const before = await migrateStore(oldTables, disk);
+  before.table.set('a', 101);
+  before.total.set(110);
+  dropLaterWrites();
+  const { table } = await migrateStore(oldTables, disk);
+  table.set('a', table.get('a'));
+
+  expect((await migrateStore(oldTables, disk)).total.get()).toBe(10);
+  failWritesAfter(disk, 0);
+  expect((await migrateStore(oldTables, disk)).total.get()).toBe(10);
 });
 
 test('a table from a later release is refused and left unchanged', async () => {
