@@ -3,8 +3,15 @@ import { sendPhotos, waitForPhoto } from '../../../dev/headless/photos';
 import { createGroup } from '../../../dev/headless/scenarios';
 import { createFrameInterceptor } from '../../support/frameInterceptor';
 import { setUpTestDevices } from '../../support/testDevices';
+import { reopenCase, resolveCase } from '../clinical/support';
 import { reconnectDevice } from '../groups/support';
-import { dumpRecords, getUnreadCount, queueCase } from './support';
+import { blockUser } from '../people/support';
+import {
+  dumpRecords,
+  getUnreadCount,
+  queueCase,
+  sendAsLaterRelease,
+} from './support';
 
 const { createPair } = setUpTestDevices();
 const POLL = {
@@ -31,17 +38,6 @@ async function receiveAsEarlierRelease(
   } finally {
     removedEntries.forEach(entry => PAYLOAD_KINDS.set(...entry));
   }
-}
-
-/** Sends `payload` unchanged, as a later release could. */
-async function sendAsLaterRelease(device, conversationId, payload) {
-  const spy = jest
-    .spyOn(device.session.payloads, 'completeDraft')
-    .mockReturnValue(payload);
-  const messageId = device.queueText(conversationId, 'Replaced');
-  await device.syncConversation(conversationId);
-  spy.mockRestore();
-  return messageId;
 }
 
 const getReadWatermark = (device, conversationId) =>
@@ -248,3 +244,82 @@ test('a log that stopped at an unknown control event resumes once the event is k
   await bob.waitUntil(({ composer }) => !composer.getSendRestriction(groupId));
   expect(bob.listTexts(groupId)).toEqual(['After the event']);
 });
+
+test('an unknown action on a deleted message is not stored', async () => {
+  const { alice, bob, conversationId } = await createPair();
+  const { messageId } = await alice.sendText(conversationId, '50 mg');
+  bob.session.messageDeletion.deleteForMe(
+    await bob.waitForMessage(conversationId, messageId),
+  );
+  await sendAsLaterRelease(alice, conversationId, {
+    kind: 'annotate',
+    targetMessageId: messageId,
+    text: 'Okafor: note',
+  });
+  await bob.syncConversation(conversationId);
+  expect(await dumpRecords(bob)).not.toContain('Okafor:');
+});
+
+test('an unknown action of a blocked member marks no message', async () => {
+  const { alice, bob } = await createPair();
+  const groupId = await createGroup(alice, 'Ward 7', [bob]);
+  const { messageId } = await bob.sendText(groupId, '50 mg');
+  await blockUser(bob, alice);
+  await sendAsLaterRelease(alice, groupId, {
+    kind: 'annotate',
+    targetMessageId: messageId,
+  });
+  await bob.syncConversation(groupId);
+  expect(bob.session.deferredPayloads.listPayloads(groupId)).toHaveLength(1);
+  expect(bob.listMessages(groupId)[0].hasUnsupportedAction).toBeUndefined();
+});
+
+test('a payload that stays unsupported is read again only after an update', async () => {
+  const { alice, bob, conversationId } = await createPair();
+  await sendAsLaterRelease(alice, conversationId, {
+    kind: 'text',
+    text: '50 mg',
+    expiryDays: 14,
+  });
+  await bob.syncConversation(conversationId);
+  const listReplayableIds = () =>
+    bob.session.deferredPayloads.listReplayableConversationIds();
+  expect(listReplayableIds()).toEqual([]);
+
+  jest
+    .spyOn(bob.platform.deviceInfo, 'getAppVersion')
+    .mockReturnValue('99.0.0');
+  expect(listReplayableIds()).toEqual([conversationId]);
+  bob.services.stopServices();
+  await bob.services.startServices();
+  await bob.syncConversation(conversationId);
+  expect(listReplayableIds()).toEqual([]);
+  expect(bob.listTexts(conversationId)).toEqual(['[unsupported]']);
+});
+
+test.each([
+  ['a reopening', reopenCase, false],
+  ['another conclusion', resolveCase, true],
+])(
+  'a replayed conclusion does not replace %s that followed it',
+  async (_name, changeStatus, isResolved) => {
+    const { alice, bob, conversationId } = await createPair();
+    const ref = {
+      conversationId,
+      caseId: queueCase(alice, conversationId, { title: 'AF' }),
+    };
+    await receiveAsEarlierRelease(bob, conversationId, ['conclusion'], () => {
+      resolveCase(alice, ref, 'Discharge');
+      return alice.syncConversation(conversationId);
+    });
+    changeStatus(alice, ref);
+    await alice.syncConversation(conversationId);
+    await bob.syncConversation(conversationId);
+    await bob.restartApp();
+    expect(bob.listTexts(conversationId, ref.caseId)).toContain('Discharge');
+    expect(bob.session.cases.getCase(ref)).toMatchObject({
+      isResolved,
+      conclusionMessageId: alice.session.cases.getCase(ref).conclusionMessageId,
+    });
+  },
+);

@@ -7,7 +7,7 @@ import type {
 } from '../../messaging/payloads/payloadDefinition';
 import type { CaseServices } from './caseServices';
 import { canSenderManageCase } from './caseStore';
-import { isChangeStale } from './statusChanges';
+import { isBeforePosition, isChangeStale } from './statusChanges';
 
 type AdmissionServices = Pick<
   CaseServices,
@@ -77,7 +77,13 @@ function admitConclusion(
     payload.thread &&
     cases.getCase({ ...origin, caseId: payload.thread.caseId });
   return record && canSenderManageCase(record, origin)
-    ? { ...payload, isStale: isChangeStale(payload, origin, record.lastChange) }
+    ? {
+        ...payload,
+        isStale:
+          isChangeStale(payload, origin, record.lastChange) ||
+          isBeforePosition(origin, record.lastChange?.position) ||
+          isBeforePosition(origin, record.ignoredReopeningPosition),
+      }
     : { ...payload, kind: 'text' };
 }
 

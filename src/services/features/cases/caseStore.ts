@@ -52,6 +52,8 @@ export interface CaseRecord extends CaseRef {
   readonly hasAppliedConclusion?: boolean;
   /** The last conclusion or reopening that took effect. */
   readonly lastChange?: ChangeOrigin;
+  /** Of the last reopening that found the case open, as it does while the conclusion is unsupported. */
+  readonly ignoredReopeningPosition?: ChangeOrigin['position'];
   /** The latest conclusion after `lastChange` that was not applied. */
   readonly staleConclusionMessageId?: string | null;
   readonly replyCount: number;
@@ -249,12 +251,17 @@ export function createCaseStore(
     payload: PayloadOf<'reopen_case'>,
   ): void {
     const record = getCase({ ...origin, caseId: payload.caseId });
-    if (record?.isResolved && canSenderManageCase(record, origin)) {
+    if (!record || !canSenderManageCase(record, origin)) {
+      return;
+    }
+    if (record.isResolved) {
       applyStatusChange(record, {
         origin,
         kind: payload.kind,
         isStale: isChangeStale(payload, origin, record.lastChange),
       });
+    } else {
+      updateCase(record, { ignoredReopeningPosition: origin.position });
     }
   }
 

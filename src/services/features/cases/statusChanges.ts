@@ -1,5 +1,5 @@
 import type { DraftOf, PayloadDraft, PayloadOf } from '@wardline/protocol';
-import type { PayloadOrigin } from '../../messaging/model/types';
+import type { LogPosition, PayloadOrigin } from '../../messaging/model/types';
 
 export type StatusChange = DraftOf<'conclusion' | 'reopen_case'>;
 
@@ -13,6 +13,19 @@ export function isStatusChangeOf(
   return payload.kind === 'conclusion'
     ? payload.thread?.caseId === caseId
     : payload.kind === 'reopen_case' && payload.caseId === caseId;
+}
+
+/** True for a change that is replayed or restored after the one at `position`, which follows it in the log. */
+export function isBeforePosition(
+  change: ChangeOrigin,
+  position: LogPosition | null | undefined,
+): boolean {
+  return (
+    !!position &&
+    !!change.position &&
+    (change.position.generation - position.generation ||
+      change.position.sequence - position.sequence) < 0
+  );
 }
 
 /**

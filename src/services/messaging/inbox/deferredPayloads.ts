@@ -7,9 +7,6 @@ import type { AuthorizedOrigin, MessageEntry } from '../model/types';
 import type { MessageStores } from '../stores/messageStores';
 import type { Projection } from '../timeline/projections';
 
-/** Longer than any real kind. It bounds what a sender can add to the main store. */
-const MAX_KIND_LENGTH = 40;
-
 /** An unsupported payload, or an action on one. */
 export interface DeferredPayload {
   readonly origin: AuthorizedOrigin;
@@ -35,9 +32,9 @@ export const deferredPayloadsTables = {
     scope: 'history',
     partitioning: CONTENT_BY_ID,
   }),
-  /** For each conversation, the kinds that it has deferred, so that a start reads no history while they are unknown. */
-  deferredKinds: defineTable<Readonly<Record<string, readonly string[]>>>({
-    name: 'deferredKinds',
+  /** For each conversation with deferred payloads, the release that last tried them, so that only an update reads them. */
+  deferringReleaseIds: defineTable<Readonly<Record<string, string>>>({
+    name: 'deferringReleaseIds',
     version: 1,
     scope: 'history',
     defaultValue: {},
@@ -47,12 +44,19 @@ export const deferredPayloadsTables = {
 /** Keeps the payloads that this release cannot apply, in log order, until an update can. */
 export function createDeferredPayloads({
   store,
+  platform,
+  contacts,
   conversations,
   timelines,
   ownWatermarks,
 }: Pick<
   MessageStores,
-  'conversations' | 'ownWatermarks' | 'store' | 'timelines'
+  | 'contacts'
+  | 'conversations'
+  | 'ownWatermarks'
+  | 'platform'
+  | 'store'
+  | 'timelines'
 >) {
   const deferredPayloads = store.openTable(
     deferredPayloadsTables.deferredPayloads,
@@ -60,31 +64,32 @@ export function createDeferredPayloads({
   const actionJsons = store.openTable(
     deferredPayloadsTables.deferredActionJson,
   );
-  const deferredKinds = store.openRecord(deferredPayloadsTables.deferredKinds);
+  const releaseIds = store.openRecord(
+    deferredPayloadsTables.deferringReleaseIds,
+  );
+
+  /** The number of kinds tells apart the builds between two versions. */
+  const getReleaseId = () =>
+    `${platform.deviceInfo.getAppVersion()}/${PAYLOAD_KINDS.size}`;
+  const hasPayloads = (conversationId: string) =>
+    conversationId in releaseIds.get();
 
   const findTarget = ({ origin, targetMessageId }: DeferredPayload) =>
     targetMessageId
       ? timelines.findMessage(origin.conversationId, targetMessageId)
       : undefined;
 
-  function addPayload(deferred: DeferredPayload, json: string): void {
-    const { conversationId } = deferred.origin;
-    const { kind } = JSON.parse(json) as { kind: string };
-    deferredPayloads.set(conversationId, [
-      ...deferredPayloads.get(conversationId),
-      deferred,
-    ]);
-    if (findTarget(deferred)?.content.kind !== 'unsupported') {
-      const kinds = deferredKinds.get()[conversationId] ?? [];
-      deferredKinds.set({
-        ...deferredKinds.get(),
-        [conversationId]: setListMembership(
-          kinds,
-          kind.slice(0, MAX_KIND_LENGTH),
-          true,
-        ),
-      });
+  /** Does nothing for a payload that is already deferred. */
+  function addPayload(
+    deferred: DeferredPayload,
+    releaseId = getReleaseId(),
+  ): void {
+    const { conversationId, messageId } = deferred.origin;
+    const others = deferredPayloads.get(conversationId);
+    if (!others.some(({ origin }) => origin.messageId === messageId)) {
+      deferredPayloads.set(conversationId, [...others, deferred]);
     }
+    releaseIds.set({ [conversationId]: releaseId, ...releaseIds.get() });
   }
 
   function removePayloads(
@@ -106,11 +111,24 @@ export function createDeferredPayloads({
     }
     deferredPayloads.set(conversationId, remaining);
     if (remaining.length === 0) {
-      const { [conversationId]: _removedKinds, ...otherKinds } =
-        deferredKinds.get();
-      deferredKinds.set(otherKinds);
+      const { [conversationId]: _releaseId, ...otherReleaseIds } =
+        releaseIds.get();
+      releaseIds.set(otherReleaseIds);
       deferredPayloads.remove(conversationId);
     }
+  }
+
+  /** No later deletion would erase an action on a deleted message, and only a correction has an effect on one. */
+  function canTakeEffect(deferred: DeferredPayload, json: string): boolean {
+    const { origin, targetMessageId = '' } = deferred;
+    const target =
+      findTarget(deferred) ??
+      timelines.restoreTombstone(origin, targetMessageId);
+    return (
+      target?.content.kind !== 'deleted' ||
+      (!!target.erasedText &&
+        (JSON.parse(json) as { kind: string }).kind === 'edit')
+    );
   }
 
   function updateTargetMark(deferred: DeferredPayload): void {
@@ -122,7 +140,11 @@ export function createDeferredPayloads({
     ) {
       const hasUnsupportedAction = deferredPayloads
         .get(target.conversationId)
-        .some(other => other.targetMessageId === target.messageId);
+        .some(
+          other =>
+            other.targetMessageId === target.messageId &&
+            !contacts.isBlocked(other.origin.senderId),
+        );
       timelines.replaceMessage({
         ...target,
         hasUnsupportedAction: hasUnsupportedAction || undefined,
@@ -153,22 +175,14 @@ export function createDeferredPayloads({
     rebuiltTables: [deferredPayloadsTables.deferredPayloads],
     applyMessageChange({ previous, message }) {
       const { conversationId, messageId, content } = message;
-      const isOwnPayload = ({ origin }: DeferredPayload) =>
-        origin.messageId === messageId;
-      if (content.kind === 'deleted' && deferredKinds.get()[conversationId]) {
-        removePayloads(
-          conversationId,
-          deferred =>
-            isOwnPayload(deferred) || deferred.targetMessageId === messageId,
+      if (content.kind === 'deleted' && hasPayloads(conversationId)) {
+        removePayloads(conversationId, ({ origin, targetMessageId }) =>
+          [origin.messageId, targetMessageId].includes(messageId),
         );
-      } else if (
-        content.kind === 'unsupported' &&
-        !previous &&
-        !deferredPayloads.get(conversationId).some(isOwnPayload)
-      ) {
+      } else if (content.kind === 'unsupported' && !previous) {
         addPayload(
           { origin: recoverOrigin(message), isAction: false },
-          content.json,
+          'unknown',
         );
       }
     },
@@ -178,11 +192,15 @@ export function createDeferredPayloads({
     projection,
     listPayloads: deferredPayloads.get,
 
-    /** The conversations that have deferred a kind that this release knows. */
+    /** The conversations whose deferred payloads this release has yet to try. */
     listReplayableConversationIds: () =>
-      Object.entries(deferredKinds.get())
-        .filter(([, kinds]) => kinds.some(kind => PAYLOAD_KINDS.has(kind)))
+      Object.entries(releaseIds.get())
+        .filter(([, releaseId]) => releaseId !== getReleaseId())
         .map(([conversationId]) => conversationId),
+
+    /** Call in the transaction of the replay, before any payload is released. */
+    markReplayed: (conversationId: string) =>
+      releaseIds.set({ ...releaseIds.get(), [conversationId]: getReleaseId() }),
 
     readJson({ origin, isAction }: DeferredPayload): string | undefined {
       if (isAction) {
@@ -196,8 +214,8 @@ export function createDeferredPayloads({
     },
 
     /** Call before its placeholder is stored. */
-    deferContent: (origin: AuthorizedOrigin, json: string) =>
-      addPayload({ origin, isAction: false }, json),
+    deferContent: (origin: AuthorizedOrigin) =>
+      addPayload({ origin, isAction: false }),
 
     deferAction(
       origin: AuthorizedOrigin,
@@ -205,10 +223,12 @@ export function createDeferredPayloads({
       targetMessageId: string | undefined,
     ): void {
       const deferred = { origin, isAction: true, targetMessageId };
-      actionJsons.set(getMessageKey(origin), json);
-      addPayload(deferred, json);
       ownWatermarks.setActionUnread(origin, true);
-      updateTargetMark(deferred);
+      if (canTakeEffect(deferred, json)) {
+        actionJsons.set(getMessageKey(origin), json);
+        addPayload(deferred);
+        updateTargetMark(deferred);
+      }
     },
 
     /** Call before `deferred` is applied. */
@@ -224,11 +244,11 @@ export function createDeferredPayloads({
 
     /** Call for each chat action from the log that is applied. */
     recordOverwrite(conversationId: string, valueKey: string): void {
-      if (deferredKinds.get()[conversationId]) {
+      if (hasPayloads(conversationId)) {
         deferredPayloads.setIfChanged(
           conversationId,
           deferredPayloads.get(conversationId).map(deferred =>
-            deferred.targetMessageId
+            !deferred.isAction || deferred.targetMessageId
               ? deferred
               : {
                   ...deferred,

@@ -151,7 +151,7 @@ export function createPayloadApplier(
         );
       } else {
         const { kind, json, envelope } = payload;
-        deferredPayloads.deferContent(origin, json);
+        deferredPayloads.deferContent(origin);
         applyContent(origin, { ...envelope, kind, json });
       }
     },

@@ -13,7 +13,7 @@ export function replayDeferredPayloads(
   deferredPayloads: DeferredPayloads,
   payloadApplier: PayloadApplier,
 ): void {
-  function replayPayload(deferred: DeferredPayload, json = ''): void {
+  function replayPayload(deferred: DeferredPayload, json: string): void {
     const { origin, targetMessageId, overwrittenValueKeys = [] } = deferred;
     const findMessage = (messageId = '') =>
       timelines.findMessage(origin.conversationId, messageId);
@@ -57,6 +57,7 @@ export function replayDeferredPayloads(
 
   for (const conversationId of deferredPayloads.listReplayableConversationIds()) {
     store.runTransaction(() => {
+      deferredPayloads.markReplayed(conversationId);
       // Read first, because removing a placeholder also removes the actions on it.
       const replays = deferredPayloads
         .listPayloads(conversationId)
@@ -64,7 +65,10 @@ export function replayDeferredPayloads(
           deferred,
           json: deferredPayloads.readJson(deferred),
         }));
-      replays.forEach(({ deferred, json }) => replayPayload(deferred, json));
+      // A payload whose JSON a power failure has dropped stays deferred, and so unread.
+      replays.forEach(
+        ({ deferred, json }) => json && replayPayload(deferred, json),
+      );
     });
   }
 }
