@@ -1,6 +1,7 @@
 import { queueCase } from '../../../dev/headless/clinical';
 import { getChatRowContent } from '../../../src/components/chats/getChatRowContent';
 import { getCaseView } from '../../../src/services/features/cases/caseView';
+import { dumpRecords } from '../messaging/support';
 import {
   expectCaseViews,
   reopenCase,
@@ -176,4 +177,23 @@ test('a copy of a stale or replaced conclusion does not become the conclusion', 
   expect(getCaseView(bob.session, ref).conclusion.text).toBe('Admit');
   await ward.syncOnlineMembers();
   expectCaseViews(members, ref, ADMITTED_WITH_CONFLICT);
+});
+
+test('a deleted case leaves the chat row of a member who never had its card', async () => {
+  const { bob, ref, conversationId, addMember, syncOnlineMembers } =
+    await createWardWithCase();
+  const dave = await addMember('Dave');
+  bob.session.composer.sendText(ref, 'Troponin sent');
+  await syncOnlineMembers();
+  const getPreviewText = () =>
+    getChatRowContent(dave.session, conversationId).preview.text;
+  expect(getPreviewText()).toContain('Chest pain');
+
+  bob.session.messageDeletion.deleteForEveryone({
+    conversationId,
+    messageId: ref.caseId,
+  });
+  await syncOnlineMembers();
+  expect(getPreviewText()).not.toContain('Chest pain');
+  expect(await dumpRecords(dave)).not.toContain('Chest pain');
 });

@@ -1,9 +1,9 @@
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import type { LogServices } from '../log/logServices';
 import { createMessageEntry, isUrgent } from '../model/messageContent';
 import { getMainTimeline } from '../model/refs';
 import type { MessageEntry, TimelineEntry, TimelineRef } from '../model/types';
 import type { Delivery } from '../receipts/delivery';
-import type { MessageStores } from '../stores/messageStores';
 import type { Projection } from '../timeline/projections';
 import type { ThreadLabel } from '../timeline/threadDirectory';
 
@@ -40,11 +40,12 @@ export const conversationPreviewsTables = {
 };
 
 type ConversationPreviewsDependencies = Pick<
-  MessageStores,
+  LogServices,
   | 'chatActivity'
   | 'contacts'
   | 'conversations'
   | 'outbox'
+  | 'payloadApplier'
   | 'payloads'
   | 'store'
   | 'threads'
@@ -58,6 +59,7 @@ export function createConversationPreviews(
   {
     store,
     payloads,
+    payloadApplier,
     contacts,
     conversations,
     timelines,
@@ -210,6 +212,8 @@ export function createConversationPreviews(
   }
 
   outbox.onItemChange(({ item }) => scheduleRefresh(item));
+  // Deleting a thread's root changes the thread's label, also on a device that has no entry for the root.
+  payloadApplier.onMessageAction(({ origin }) => scheduleRefresh(origin));
   contacts.onBlockChange(change =>
     chatActivity
       .listConversationIds()
