@@ -32,24 +32,19 @@ function createLogServices(stores: MessageStores): LogServices {
   const deferredPayloads = createDeferredPayloads(stores);
   const payloadApplier = createPayloadApplier(stores, deferredPayloads);
   const messageApplier = createMessageApplier(stores, payloadApplier);
-  const logApplier = createLogApplier(stores, stores, messageApplier);
+  const logApplier = createLogApplier(stores, messageApplier);
   const logSync = createLogSync(
-    stores,
     stores,
     logApplier,
     createHistoryRepair(stores, messageApplier),
   );
-  const { prekeys } = stores;
-  const submitControlChange = createControlSubmitter(stores, stores, {
-    logSync,
-    prekeys,
-  });
-  const keyRotation = createKeyRotation(stores, stores, {
+  const submitControlChange = createControlSubmitter(stores, logSync);
+  const keyRotation = createKeyRotation(
+    stores,
     logApplier,
     logSync,
-    prekeys,
     submitControlChange,
-  });
+  );
   startProfileTracking(stores, logApplier);
   stores.scheduler.runAtStart(() =>
     replayDeferredPayloads(stores, deferredPayloads, payloadApplier),
@@ -71,11 +66,7 @@ export function createMessagingServices(
 ): MessagingServices {
   const services = createLogServices(stores);
   const composer = createComposer(services);
-  const draftIndex = createDraftIndex(
-    services,
-    services,
-    services.timelineReader,
-  );
+  const draftIndex = createDraftIndex(services);
   const attachmentFiles = createAttachmentFiles(services);
   const attachments = createAttachments(services, attachmentFiles);
   const sendWithAttachments = createAttachmentSender(
@@ -83,7 +74,7 @@ export function createMessagingServices(
     attachmentFiles,
     composer,
   );
-  const delivery = createDelivery(services, services);
+  const delivery = createDelivery(services);
   const conversationPreviews = createConversationPreviews(services, delivery);
   startOutboxSender(services);
   startExpiryRestatement(services, composer);
@@ -104,7 +95,7 @@ export function createMessagingServices(
     receipts: createReadReceipts(services, attachments),
     drafts: createDrafts(services, draftIndex),
     formDrafts: createFormDrafts(services, draftIndex, services.timelineReader),
-    chatList: createChatList(services, services, conversationPreviews),
+    chatList: createChatList(services, conversationPreviews),
     getSyncStatus: createSyncStatusReader(services),
   };
 }

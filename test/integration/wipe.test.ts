@@ -352,7 +352,7 @@ test('a live query of the send restriction follows a replacement', async () => {
   const { device, conversationId, phone } = await createPopulatedDevice();
   const { session } = device;
   const query = session.changeTracker.createLiveQuery(() =>
-    getSendRestriction(session, session, conversationId),
+    getSendRestriction(session, conversationId),
   );
   let restriction = query.getSnapshot();
   query.subscribe(() => (restriction = query.getSnapshot()));

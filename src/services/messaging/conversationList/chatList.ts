@@ -1,4 +1,3 @@
-import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { setListMembership } from '../../infrastructure/runtime/lists';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import { createDeadlineTracker } from '../../infrastructure/time/deadlineTracker';
@@ -45,33 +44,27 @@ export const chatListTables = {
 
 type ChatListDependencies = Pick<
   MessageStores,
-  'chatActivity' | 'contacts' | 'conversations' | 'outbox' | 'unread'
->;
-
-type ChatListContext = Pick<
-  SessionContext,
   | 'changeTracker'
+  | 'chatActivity'
+  | 'contacts'
+  | 'conversations'
+  | 'outbox'
   | 'platform'
   | 'scheduler'
   | 'serverClock'
   | 'store'
+  | 'unread'
   | 'userId'
 >;
 
 /** The chat list and each chat's private settings. A row's cost does not depend on the number or length of chats. */
 export function createChatList(
-  context: ChatListContext,
-  {
-    contacts,
-    conversations,
-    chatActivity,
-    unread,
-    outbox,
-  }: ChatListDependencies,
+  services: ChatListDependencies,
   previews: ConversationPreviews,
 ) {
-  const { store, userId } = context;
-  const deadlines = createDeadlineTracker(context);
+  const { contacts, conversations, chatActivity, unread, outbox } = services;
+  const { store, userId } = services;
+  const deadlines = createDeadlineTracker(services);
   const flaggedIds = store.openTable(chatListTables.flaggedConversationIds);
   const mutedUntil = store.openTable(chatListTables.mutedUntil);
 

@@ -1,9 +1,7 @@
-import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import { getMainTimeline, getTimelineId } from '../model/refs';
 import type { TimelineRef } from '../model/types';
 import type { MessageStores } from '../stores/messageStores';
-import type { TimelineReader } from '../timelineView/timelineReader';
 
 export interface DraftRef extends TimelineRef {
   /** Absent for the composer's draft. */
@@ -31,12 +29,18 @@ export const draftIndexTables = {
   }),
 };
 
+type DraftIndexDependencies = Pick<
+  MessageStores,
+  'chatActivity' | 'serverClock' | 'store' | 'timelineReader'
+>;
+
 /** Lists the drafts that have content, and keeps a conversation without entries in the list while it has one. */
-export function createDraftIndex(
-  { store, serverClock }: Pick<SessionContext, 'serverClock' | 'store'>,
-  { chatActivity }: Pick<MessageStores, 'chatActivity'>,
-  timelineReader: TimelineReader,
-) {
+export function createDraftIndex({
+  timelineReader,
+  store,
+  serverClock,
+  chatActivity,
+}: DraftIndexDependencies) {
   const draftRefs = store.openRecord(draftIndexTables.draftRefs);
   const isListedForDraft = store.openTable(draftIndexTables.isListedForDraft);
 

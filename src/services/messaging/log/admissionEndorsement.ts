@@ -7,7 +7,6 @@ import {
   ProtocolError,
   type SignedControlEvent,
 } from '@wardline/protocol';
-import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { createId } from '../../infrastructure/runtime/createId';
 import { ignoreErrorCode } from '../../infrastructure/runtime/errors';
 import type { MessageStores } from '../stores/messageStores';
@@ -23,20 +22,22 @@ interface Lookahead {
   readonly authors: Set<MemberIdentity>;
 }
 
+type EndorsementSearchDependencies = Pick<
+  MessageStores,
+  'contacts' | 'conversations' | 'crypto' | 'pinnedKeys' | 'profiles' | 'socket'
+>;
+
 /**
  * An inviter's key may never be pinned, for example after the deletion of its account. A signature covers every
  * earlier event through `previousHash`, so a connection that has signed a later event endorses the admission.
  * Returns the function that searches for one, and resolves to whether it has stored a new endorsement.
  */
 export function createEndorsementSearch(
-  { socket, crypto }: Pick<SessionContext, 'crypto' | 'socket'>,
-  stores: Pick<
-    MessageStores,
-    'contacts' | 'conversations' | 'pinnedKeys' | 'profiles'
-  >,
+  services: EndorsementSearchDependencies,
 ) {
+  const { socket, crypto } = services;
   const { chains, logStates, endorsedAdmissionHashes, includesThisDevice } =
-    stores.conversations;
+    services.conversations;
   const lookaheads = new Map<string, Lookahead>();
 
   function takeLookahead(conversationId: string): Lookahead {
@@ -112,7 +113,7 @@ export function createEndorsementSearch(
     const { admissionHash, authors } = lookahead;
     const isEndorsed = [...authors].some(
       author =>
-        getInviterTrust(stores, { ...author, isGroupApproval: false }) ===
+        getInviterTrust(services, { ...author, isGroupApproval: false }) ===
         'trusted',
     );
     if (

@@ -1,4 +1,3 @@
-import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import type { ChainFaultError } from '../conversations/conversationStore';
 import { getMainTimeline } from '../model/refs';
 import type { MessageStores } from '../stores/messageStores';
@@ -15,15 +14,15 @@ type ChainFaultsDependencies = Pick<
   | 'conversations'
   | 'pinnedKeys'
   | 'profiles'
+  | 'serverClock'
+  | 'store'
   | 'timelines'
 >;
 
 /** Stores why a chain was rejected, and decides whether the user sees it. */
-export function createChainFaults(
-  { store, serverClock }: Pick<SessionContext, 'serverClock' | 'store'>,
-  stores: ChainFaultsDependencies,
-) {
-  const { conversations, chatActivity, timelines } = stores;
+export function createChainFaults(services: ChainFaultsDependencies) {
+  const { store, serverClock } = services;
+  const { conversations, chatActivity, timelines } = services;
   /** Keyed by conversation id. A restart fills it again, because a rejected event is fetched at each connection. */
   const untrustedInviters = new Map<string, Inviter>();
 
@@ -43,7 +42,7 @@ export function createChainFaults(
         conversations.updateConversation(conversationId, { fault });
         if (!inviter) {
           chatActivity.recordActivity(timeline, serverClock.getEstimateMs());
-        } else if (getInviterTrust(stores, inviter) === 'key_mismatch') {
+        } else if (getInviterTrust(services, inviter) === 'key_mismatch') {
           timelines.appendNotice(timeline, serverClock.getEstimateMs(), {
             kind: 'key_mismatch',
             userIds: [inviter.userId],
@@ -55,7 +54,9 @@ export function createChainFaults(
     /** Returns each conversation once, after its inviter has become trusted. */
     takeRetryableConversationIds(): string[] {
       const conversationIds = [...untrustedInviters]
-        .filter(([, inviter]) => getInviterTrust(stores, inviter) === 'trusted')
+        .filter(
+          ([, inviter]) => getInviterTrust(services, inviter) === 'trusted',
+        )
         .map(([conversationId]) => conversationId);
       conversationIds.forEach(conversationId =>
         untrustedInviters.delete(conversationId),

@@ -13,7 +13,6 @@ import {
   ProtocolError,
   removeRange,
 } from '@wardline/protocol';
-import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import {
   computeEpochCommitment,
   deriveEpochKey,
@@ -35,23 +34,20 @@ type ControlApplierDependencies = Pick<
   MessageStores,
   | 'contacts'
   | 'conversations'
+  | 'crypto'
   | 'epochKeys'
+  | 'identity'
   | 'pinnedKeys'
   | 'profiles'
+  | 'store'
   | 'timelines'
+  | 'userId'
 >;
 
 /** Verifies control events and stores their effects. Throws a `ChainFaultError` for one that it rejects. */
-export function createControlApplier(
-  {
-    crypto,
-    identity,
-    userId,
-    store,
-  }: Pick<SessionContext, 'crypto' | 'identity' | 'store' | 'userId'>,
-  stores: ControlApplierDependencies,
-) {
-  const { conversations, epochKeys, timelines, pinnedKeys } = stores;
+export function createControlApplier(services: ControlApplierDependencies) {
+  const { crypto, identity, userId, store } = services;
+  const { conversations, epochKeys, timelines, pinnedKeys } = services;
   const { chains, controlEvents, memberEpochs, includesThisDevice } =
     conversations;
   const appliedEvents = createEventChannel<AppliedControlEvent>();
@@ -104,7 +100,7 @@ export function createControlApplier(
         isGroupApproval:
           kind === 'group' && event.action.type === 'approve_member',
       };
-      if (getInviterTrust(stores, inviter) !== 'trusted') {
+      if (getInviterTrust(services, inviter) !== 'trusted') {
         throw new UntrustedInviterError(inviter, conversationId);
       }
     }

@@ -8,8 +8,6 @@ import {
   signControlEvent,
 } from '@wardline/protocol';
 import pLimit, { type LimitFunction } from 'p-limit';
-import type { Prekeys } from '../../account/prekeys/prekeys';
-import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import type { SaltedTitle } from '../../infrastructure/e2ee/titleCipher';
 import { assertDefined } from '../../infrastructure/runtime/errors';
 import type { MessageStores } from '../stores/messageStores';
@@ -42,9 +40,15 @@ function getRouteName({ kind }: ChainState, action: ControlAction | undefined) {
   return isMemberChange ? 'changeGroupMembers' : 'appendControlEvents';
 }
 
-type ControlSubmitterContext = Pick<
-  SessionContext,
-  'api' | 'crypto' | 'identity' | 'scheduler' | 'socket'
+type ControlSubmitterDependencies = Pick<
+  MessageStores,
+  | 'api'
+  | 'conversations'
+  | 'crypto'
+  | 'identity'
+  | 'prekeys'
+  | 'scheduler'
+  | 'socket'
 >;
 
 /**
@@ -52,11 +56,11 @@ type ControlSubmitterContext = Pick<
  * It resolves once the change has come back through the log. A lost race syncs and builds the change again.
  */
 export function createControlSubmitter(
-  context: ControlSubmitterContext,
-  { conversations }: Pick<MessageStores, 'conversations'>,
-  { logSync, prekeys }: { logSync: LogSync; prekeys: Prekeys },
+  services: ControlSubmitterDependencies,
+  logSync: LogSync,
 ) {
-  const { api, crypto, identity, socket } = context;
+  const { prekeys, conversations } = services;
+  const { api, crypto, identity, socket } = services;
   const mutexes = new Map<string, LimitFunction>();
 
   async function submitOnce(
@@ -89,7 +93,7 @@ export function createControlSubmitter(
       (!chain.rotationHash && !getSendRefusal(chain, identity.userId));
     const rotation = needsRotation
       ? await buildRotation(
-          context,
+          services,
           chain,
           await prekeys.getCurrentPrekey(),
           change.title ?? conversations.getVerifiedTitle(chain),

@@ -4,8 +4,6 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from '@wardline/protocol';
-import type { Prekeys } from '../../account/prekeys/prekeys';
-import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { setListMembership } from '../../infrastructure/runtime/lists';
 import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTask';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
@@ -13,13 +11,6 @@ import type { MessageStores } from '../stores/messageStores';
 import type { ControlSubmitter } from './controlSubmitter';
 import type { LogApplier } from './logApplier';
 import type { LogSync } from './logSync';
-
-interface KeyRotationDependencies {
-  readonly logApplier: LogApplier;
-  readonly logSync: LogSync;
-  readonly prekeys: Prekeys;
-  readonly submitControlChange: ControlSubmitter;
-}
 
 /**
  * Two devices that cannot seal to each other would answer each other's repairs forever,
@@ -41,26 +32,27 @@ export const keyRotationTables = {
   }),
 };
 
-type KeyRotationContext = Pick<
-  SessionContext,
-  'scheduler' | 'serverClock' | 'socket' | 'store' | 'userId'
+type KeyRotationDependencies = Pick<
+  MessageStores,
+  | 'conversations'
+  | 'epochKeys'
+  | 'prekeys'
+  | 'scheduler'
+  | 'serverClock'
+  | 'socket'
+  | 'store'
+  | 'userId'
 >;
 
 /** Decides when epoch keys and prekeys are replaced. */
 export function createKeyRotation(
-  context: KeyRotationContext,
-  {
-    conversations,
-    epochKeys,
-  }: Pick<MessageStores, 'conversations' | 'epochKeys'>,
-  {
-    logApplier,
-    logSync,
-    prekeys,
-    submitControlChange,
-  }: KeyRotationDependencies,
+  services: KeyRotationDependencies,
+  logApplier: LogApplier,
+  logSync: LogSync,
+  submitControlChange: ControlSubmitter,
 ) {
-  const { store, scheduler, serverClock, userId } = context;
+  const { prekeys, conversations, epochKeys } = services;
+  const { store, scheduler, serverClock, userId } = services;
 
   const unreadableConversationIds = store.openRecord(
     keyRotationTables.unreadableConversationIds,
@@ -85,7 +77,7 @@ export function createKeyRotation(
   const repairedEpochs = new Map<string, number | undefined>();
   const repairCounts = new Map<string, number>();
   const repairEpochKey = createKeyedRetryingTask(
-    context,
+    services,
     async conversationId => {
       const epoch = conversations.chains.get(conversationId)?.epoch;
       if (

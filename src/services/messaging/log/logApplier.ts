@@ -5,7 +5,6 @@ import {
   type LogEvent,
   parseJson,
 } from '@wardline/protocol';
-import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { openEpochSecret } from '../../infrastructure/e2ee/epochSecret';
 import type { MessageApplier } from '../inbox/messageApplier';
 import { getMainTimeline } from '../model/refs';
@@ -16,17 +15,18 @@ type LogApplierDependencies = Pick<
   MessageStores,
   | 'contacts'
   | 'conversations'
+  | 'crypto'
   | 'epochKeys'
+  | 'identity'
   | 'ownWatermarks'
   | 'pinnedKeys'
   | 'prekeys'
   | 'profiles'
+  | 'scheduler'
+  | 'serverClock'
+  | 'store'
   | 'timelines'
->;
-
-type LogApplierContext = Pick<
-  SessionContext,
-  'crypto' | 'identity' | 'scheduler' | 'serverClock' | 'store' | 'userId'
+  | 'userId'
 >;
 
 /**
@@ -34,11 +34,10 @@ type LogApplierContext = Pick<
  * so a crash or a storage error never skips an event or applies it twice.
  */
 export function createLogApplier(
-  context: LogApplierContext,
-  stores: LogApplierDependencies,
+  services: LogApplierDependencies,
   { applyMessageEvent }: MessageApplier,
 ) {
-  const { store, scheduler, crypto, userId, serverClock } = context;
+  const { store, scheduler, crypto, userId, serverClock } = services;
   const {
     conversations,
     timelines,
@@ -46,11 +45,9 @@ export function createLogApplier(
     contacts,
     pinnedKeys,
     prekeys,
-  } = stores;
-  const { applyControlLogEvent, onControlEventApplied } = createControlApplier(
-    context,
-    stores,
-  );
+  } = services;
+  const { applyControlLogEvent, onControlEventApplied } =
+    createControlApplier(services);
 
   /** While this device is a member, a sequence that the server skips is a message that retention has deleted. */
   function recordMissedMessages(

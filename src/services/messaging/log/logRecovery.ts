@@ -4,15 +4,13 @@ import {
   MAX_RESTORE_EVENT_COUNT,
   type ServerFrameOf,
 } from '@wardline/protocol';
-import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { ChainFaultError } from '../conversations/conversationStore';
 import { getMainTimeline } from '../model/refs';
 import type { MessageStores } from '../stores/messageStores';
 
 /** The server skips the events that it has, so a refusal of the position means that its chain differs. */
 export async function uploadChain(
-  { api }: Pick<SessionContext, 'api'>,
-  { conversations }: Pick<MessageStores, 'conversations'>,
+  { api, conversations }: Pick<MessageStores, 'api' | 'conversations'>,
   conversationId: string,
   firstIndex: number,
 ): Promise<void> {
@@ -37,21 +35,31 @@ export async function uploadChain(
   }
 }
 
+type RecoverFromRestoreDependencies = Pick<
+  MessageStores,
+  | 'api'
+  | 'conversations'
+  | 'crypto'
+  | 'ownWatermarks'
+  | 'serverClock'
+  | 'store'
+  | 'timelines'
+>;
+
 /**
  * Handles a server whose database was restored from a backup. The device keeps its history and verified chain,
  * uploads the control events that the server lacks, and starts a new generation with no cursor.
  */
 export async function recoverFromRestore(
-  context: Pick<SessionContext, 'api' | 'crypto' | 'serverClock' | 'store'>,
-  stores: Pick<MessageStores, 'conversations' | 'ownWatermarks' | 'timelines'>,
+  services: RecoverFromRestoreDependencies,
   conversationId: string,
   {
     chainLength,
     chainHeadHash,
   }: Pick<ServerFrameOf<'log_reset'>, 'chainLength' | 'chainHeadHash'>,
 ): Promise<void> {
-  const { crypto, store, serverClock } = context;
-  const { conversations, timelines, ownWatermarks } = stores;
+  const { crypto, store, serverClock } = services;
+  const { conversations, timelines, ownWatermarks } = services;
   const eventAtServerHead = conversations.controlEvents.getUncached(
     `${conversationId}/${chainLength - 1}`,
   );
@@ -62,7 +70,7 @@ export async function recoverFromRestore(
     throw new ChainFaultError('conflicting_chain', conversationId);
   }
 
-  await uploadChain(context, stores, conversationId, chainLength);
+  await uploadChain(services, conversationId, chainLength);
 
   store.runTransaction(() => {
     const timeline = getMainTimeline(conversationId);

@@ -6,7 +6,6 @@ import {
   type ServerFrameOf,
 } from '@wardline/protocol';
 import pLimit from 'p-limit';
-import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { createId } from '../../infrastructure/runtime/createId';
 import { NetworkError } from '../../infrastructure/runtime/errors';
 import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
@@ -34,37 +33,32 @@ interface InitialSync {
 
 type LogSyncDependencies = Pick<
   MessageStores,
+  | 'api'
+  | 'changeTracker'
   | 'chatActivity'
   | 'contacts'
   | 'conversations'
+  | 'crypto'
   | 'ownWatermarks'
   | 'pinnedKeys'
   | 'profiles'
-  | 'timelines'
->;
-
-type LogSyncContext = Pick<
-  SessionContext,
-  | 'api'
-  | 'changeTracker'
-  | 'crypto'
   | 'scheduler'
   | 'serverClock'
   | 'socket'
   | 'store'
+  | 'timelines'
 >;
 
 /** Keeps each local log synchronised with the server's: pushed events while they are contiguous, pages after a gap. */
 export function createLogSync(
-  context: LogSyncContext,
-  stores: LogSyncDependencies,
+  services: LogSyncDependencies,
   logApplier: LogApplier,
   historyRepair: HistoryRepair,
 ) {
-  const { socket, scheduler, store, crypto } = context;
-  const { conversations, contacts } = stores;
-  const chainFaults = createChainFaults(context, stores);
-  const searchForEndorsement = createEndorsementSearch(context, stores);
+  const { socket, scheduler, store, crypto } = services;
+  const { conversations, contacts } = services;
+  const chainFaults = createChainFaults(services);
+  const searchForEndorsement = createEndorsementSearch(services);
   const { logStates, getCursorSequence } = conversations;
   const staleConversationIds = new Set<string>();
   const fetchingConversationIds = new Set<string>();
@@ -77,7 +71,7 @@ export function createLogSync(
   }>();
   const completeSyncs = createEventChannel<ServerFrameOf<'ready'>>();
   /** In memory, because it records that the store rejects writes. */
-  const unsavedConversationIds = context.changeTracker.createSignal<
+  const unsavedConversationIds = services.changeTracker.createSignal<
     readonly string[]
   >([]);
   let initialSync: InitialSync | null = null;
@@ -131,7 +125,7 @@ export function createLogSync(
     await historyRepair.repairIfNeeded(conversationId);
     // The cursor of an interrupted replay can be valid in a log that has been restored again.
     if (logStates.get(conversationId).isReplaying) {
-      await uploadChain(context, stores, conversationId, 0);
+      await uploadChain(services, conversationId, 0);
     }
     let canRecover = true;
     let prefetchedAnswer: ReturnType<typeof requestPage> | null = null;
@@ -145,7 +139,7 @@ export function createLogSync(
           return;
         }
         canRecover = false;
-        await recoverFromRestore(context, stores, conversationId, answer);
+        await recoverFromRestore(services, conversationId, answer);
         continue;
       }
       if (answer.type !== 'sync_page') {
@@ -225,7 +219,7 @@ export function createLogSync(
 
   /** Resolves when every event known at the time of the call has been applied, or a chain fault is recorded. */
   const waitUntilSynced = createKeyedRetryingTask(
-    context,
+    services,
     async conversationId => {
       // Any run that starts after the `ready` frame counts, so a retry completes a sync that failed at first.
       const sync = initialSync;

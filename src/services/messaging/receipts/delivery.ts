@@ -4,7 +4,6 @@ import {
   type MemberWatermark,
   type Watermark,
 } from '@wardline/protocol';
-import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import type { LogServices } from '../log/logServices';
 import { getLatestRevisionTime } from '../model/messageContent';
@@ -66,21 +65,31 @@ export const deliveryTables = {
   }),
 };
 
-type DeliveryContext = Pick<
-  SessionContext,
-  'scheduler' | 'serverClock' | 'socket' | 'store' | 'userId'
+type DeliveryDependencies = Pick<
+  LogServices,
+  | 'conversations'
+  | 'logSync'
+  | 'outbox'
+  | 'scheduler'
+  | 'serverClock'
+  | 'socket'
+  | 'store'
+  | 'timelines'
+  | 'userId'
 >;
 
 /** Derives the delivery state of the user's messages from the other members' watermarks. */
-export function createDelivery(
-  { store, socket, scheduler, userId, serverClock }: DeliveryContext,
-  {
-    conversations,
-    timelines,
-    outbox,
-    logSync,
-  }: Pick<LogServices, 'conversations' | 'logSync' | 'outbox' | 'timelines'>,
-) {
+export function createDelivery({
+  store,
+  socket,
+  scheduler,
+  userId,
+  serverClock,
+  conversations,
+  timelines,
+  outbox,
+  logSync,
+}: DeliveryDependencies) {
   const watermarkTable = store.openTable(deliveryTables.memberWatermarks);
   const lastSentRevisions = store.openTable(deliveryTables.lastSentRevision);
 
