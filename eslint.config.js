@@ -69,6 +69,17 @@ module.exports = defineConfig(
           selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
           message: 'Colour literals belong in src/theme.',
         },
+        {
+          selector: [
+            'JSXText[value=/[a-z]/i]',
+            'JSXAttribute[name.name=/(label|title|text|body|hint|description|placeholder)$/i][name.name!="enterKeyHint"] > Literal[value=/[a-z]/i]',
+          ].join(),
+          message: 'User text belongs in src/i18n/en.',
+        },
+        {
+          selector: 'CallExpression[callee.name="t"]:not(:function *)',
+          message: 'A module-level t() result ignores a change of language.',
+        },
       ],
     },
   },

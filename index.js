@@ -4,7 +4,7 @@ import { App } from './App';
 import { name as appName } from './app.json';
 import { buildVariables } from './src/config/buildVariables';
 import { parseBuildConfig } from './src/config/parseBuildConfig';
-import { appText } from './src/i18n/app';
+import { t } from './src/i18n';
 import { createNativePlatform } from './src/platform/native/createNativePlatform';
 import { hideBootSplash } from './src/platform/native/hideBootSplash';
 import { requestLocalNetworkAccess } from './src/platform/native/systemServices';
@@ -14,9 +14,9 @@ const platform = createNativePlatform(config);
 
 function handleReady() {
   hideBootSplash();
-  requestLocalNetworkAccess(appText.localNetworkRationale).catch(
-    platform.crashReporter.reportError,
-  );
+  requestLocalNetworkAccess(
+    t('app.localNetworkRationale', { returnObjects: true }),
+  ).catch(platform.crashReporter.reportError);
 }
 
 function Root() {

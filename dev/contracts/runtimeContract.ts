@@ -42,6 +42,16 @@ export const runtimeContract: Contract = [
     },
   },
   {
+    title: 'selects plural forms',
+    run() {
+      const rules = new Intl.PluralRules('en');
+      assertEqual(
+        [0, 1, 2].map(count => rules.select(count)),
+        ['other', 'one', 'other'],
+      );
+    },
+  },
+  {
     title: 'applies a given time zone and hour cycle',
     run() {
       const calendar = createLocalCalendar('Asia/Tokyo');

@@ -1,4 +1,3 @@
-import { nameFormatter } from '../i18n/names';
 import { createAvailability } from '../services/account/availability/availability';
 import { createContacts } from '../services/account/contacts/contacts';
 import { createPinnedKeys } from '../services/account/contacts/pinnedKeys';
@@ -43,6 +42,7 @@ import { createTimelineReader } from '../services/messaging/timelineView/timelin
 import { createOwnWatermarks } from '../services/messaging/unread/ownWatermarks';
 import { createUnreadIndex } from '../services/messaging/unread/unreadIndex';
 import { createMessagingServices } from './createMessagingServices';
+import { nameFormatter } from './nameFormatter';
 import { mergeRegistry } from './registries/mergeRegistry';
 import { listProjections } from './registries/projections';
 import type { Session } from './session';

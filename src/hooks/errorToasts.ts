@@ -1,4 +1,4 @@
-import { getErrorText } from '../i18n/errors';
+import { getErrorText } from '../i18n/getErrorText';
 import { showToast } from '../ui';
 
 export function showErrorToast(error: unknown): void {

@@ -1,5 +1,6 @@
-import { getErrorText } from '../i18n/errors';
-import { memberText } from '../i18n/groups';
+import { t } from '../i18n';
+import { formatNameList } from '../i18n/formatNameList';
+import { getErrorText } from '../i18n/getErrorText';
 import { getRejectedUserIds } from '../services/features/groups/admitEligibleUsers';
 import { useLiveQuery } from './useLiveQuery';
 
@@ -12,7 +13,10 @@ export function useAdmissionErrorText(
     [error],
   );
   if (rejectedNames.length > 0) {
-    return memberText.formatNotAdded(rejectedNames);
+    return t('members.notAdded', {
+      people: formatNameList(rejectedNames, Infinity),
+      count: rejectedNames.length,
+    });
   }
   return error ? getErrorText(error) : null;
 }

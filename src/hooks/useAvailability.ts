@@ -1,6 +1,6 @@
 import type { Availability, Profile } from '@wardline/protocol';
 import type { ScreenSession } from '../bootstrap/screenServices';
-import { availabilityText } from '../i18n/availability';
+import { t } from '../i18n';
 import { useDateFormatter } from './useDateFormatter';
 import { useLiveQuery } from './useLiveQuery';
 
@@ -9,13 +9,13 @@ function describeCover(
   cover: NonNullable<Availability['cover']>,
 ): string {
   if (cover.userId === userId) {
-    return availabilityText.youAreCovering;
+    return t('availability.youAreCovering');
   }
   const profile = profiles.getProfile(cover.userId);
   const name = profile ? names.getProfileName(profile) : cover.fullName;
   return contacts.isBlocked(cover.userId)
-    ? availabilityText.formatBlockedCover(name)
-    : availabilityText.formatCover(name);
+    ? t('availability.blockedCover', { name })
+    : t('availability.colleagueIsCovering', { name });
 }
 
 /** Null when unset or ended. `person` is a user id, or a profile that is not stored, such as a directory result. */
@@ -40,14 +40,12 @@ export function useAvailability(person: Profile | string | null) {
         ...availability,
         coverText:
           availability.cover && describeCover(session, availability.cover),
-        statusText: availabilityText.formatStatus(
-          availability.status,
-          untilText,
-        ),
-        namedStatusText: availabilityText.formatAway(
-          session.names.getProfileName(profile),
-          availability.status,
-          untilText,
+        statusText: t(`availability.statusUntil.${availability.status}`, {
+          until: untilText,
+        }),
+        namedStatusText: t(
+          `availability.namedStatusUntil.${availability.status}`,
+          { name: session.names.getProfileName(profile), until: untilText },
         ),
       };
     },

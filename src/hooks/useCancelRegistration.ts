@@ -1,4 +1,4 @@
-import { cancelRegistrationText } from '../i18n/onboarding';
+import { t } from '../i18n';
 import { useAndroidBack, useConfirmation } from '../ui';
 import { useServices } from './useServices';
 
@@ -8,7 +8,11 @@ export function useCancelRegistration(): () => Promise<void> {
   const requestConfirmation = useConfirmation();
 
   async function cancelRegistration() {
-    if (await requestConfirmation(cancelRegistrationText)) {
+    if (
+      await requestConfirmation(
+        t('welcome.restartConfirmation', { returnObjects: true }),
+      )
+    ) {
       await sessionManager.signOut('registration_cancelled');
     }
   }

@@ -1,7 +1,7 @@
 import type { ScreenSession } from '../bootstrap/screenServices';
-import { conversationText } from '../i18n/conversation';
-import { describeProfile } from '../i18n/names';
+import { t } from '../i18n';
 import type { TimelineRef } from '../services/messaging/model/types';
+import { describeProfile } from './describeProfile';
 import { useLiveQuery } from './useLiveQuery';
 
 function getSubtitle(
@@ -10,7 +10,7 @@ function getSubtitle(
 ): string | null {
   const { kind, peerId } = conversations.getConversation(conversationId);
   if (kind === 'notes') {
-    return conversationText.notesSubtitle;
+    return t('conversation.notesSubtitle');
   }
   if (peerId) {
     const profile = profiles.getProfile(peerId);
@@ -19,7 +19,7 @@ function getSubtitle(
   const chain = conversations.chains.get(conversationId);
   // A former member's chain is no longer updated.
   return chain && conversations.includesThisDevice(chain)
-    ? conversationText.formatMemberCount(chain.members.length)
+    ? t('conversation.memberCount', { count: chain.members.length })
     : null;
 }
 

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Contact, Profile } from '@wardline/protocol';
 import type { ScreenSession } from '../bootstrap/screenServices';
-import { type ContactActionText, contactActionText } from '../i18n/contacts';
+import { t } from '../i18n';
 import { assertDefined } from '../services/infrastructure/runtime/errors';
 import {
   type ButtonProps,
@@ -12,7 +12,10 @@ import {
 import { showErrorToast } from './errorToasts';
 import { useSession } from './useServices';
 
-export type ContactAction = keyof typeof contactActionText;
+/** The actions that show a confirmation sheet first. */
+type GuardedAction = 'block' | 'confirm' | 'reject';
+export type ContactAction =
+  GuardedAction | 'connect' | 'accept' | 'decline' | 'withdraw' | 'unblock';
 
 interface ActionRequest {
   readonly action: ContactAction;
@@ -52,15 +55,19 @@ async function applyAction(
   }
 }
 
+function isGuardedAction(action: ContactAction): action is GuardedAction {
+  return action === 'block' || action === 'confirm' || action === 'reject';
+}
+
 export function createActionConfirmation(
-  action: ContactAction,
+  action: GuardedAction,
   name: string,
 ): ConfirmationOptions {
-  const text: ContactActionText = contactActionText[action];
   return {
-    title: `${text.formatLabel(name)}?`,
-    body: text.warning,
-    confirmLabel: text.label,
+    ...t(`contacts.actions.${action}.confirmation`, {
+      name,
+      returnObjects: true,
+    }),
     isDestructive: action !== 'confirm',
   };
 }
@@ -78,7 +85,9 @@ export function useContactActions(profile: Profile, name: string) {
     onSuccess: (_result, request) =>
       showToast({
         tone: 'success',
-        text: contactActionText[request.action].formatSuccess(request.name),
+        text: t(`contacts.actions.${request.action}.success`, {
+          name: request.name,
+        }),
       }),
     onError(failure, request) {
       // The inline error disappears with the state that it belongs to.
@@ -96,9 +105,8 @@ export function useContactActions(profile: Profile, name: string) {
 
   async function runAction(action: ContactAction): Promise<void> {
     const contact = session.contacts.getContact(profile.userId);
-    const text: ContactActionText = contactActionText[action];
     const isConfirmed =
-      !text.warning ||
+      !isGuardedAction(action) ||
       (await requestConfirmation(createActionConfirmation(action, name)));
     if (isConfirmed) {
       mutate({ action, profile, name, contact });
@@ -109,8 +117,8 @@ export function useContactActions(profile: Profile, name: string) {
     error: currentRequest && error,
     retryAction: () => currentRequest && mutate(currentRequest),
     getButtonProps: (action: ContactAction): ButtonProps => ({
-      label: contactActionText[action].label,
-      'aria-label': contactActionText[action].formatLabel(name),
+      label: t(`contacts.actions.${action}.label`),
+      'aria-label': t(`contacts.actions.${action}.namedLabel`, { name }),
       isLoading: pendingAction === action,
       isDisabled: !!pendingAction && pendingAction !== action,
       onPress: () => runAction(action),

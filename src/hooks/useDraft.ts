@@ -4,7 +4,7 @@ import {
   trimInput,
 } from '@wardline/protocol';
 import { useState } from 'react';
-import { composerText } from '../i18n/conversation';
+import { t } from '../i18n';
 import type { Draft } from '../services/messaging/drafts/drafts';
 import type { TimelineRef } from '../services/messaging/model/types';
 import { useLiveQuery } from './useLiveQuery';
@@ -48,7 +48,10 @@ export function useDraft(timeline: TimelineRef) {
     hasText: textLength > 0,
     isTooLong,
     errorText: isTooLong
-      ? composerText.formatTooLong(textLength - MAX_TEXT_LENGTH)
+      ? t('composer.tooLong', {
+          count: textLength - MAX_TEXT_LENGTH,
+          limit: MAX_TEXT_LENGTH,
+        })
       : failure?.errorText,
 
     /** Call after the draft has been sent as the caption of another kind of message. */
@@ -57,7 +60,7 @@ export function useDraft(timeline: TimelineRef) {
     updateDraft(changes: Partial<Draft>): void {
       const unsavedChanges = { ...failure?.unsavedChanges, ...changes };
       tryWrite(() => drafts.updateDraft(timeline, unsavedChanges), {
-        errorText: composerText.draftNotSaved,
+        errorText: t('composer.draftNotSaved'),
         unsavedChanges,
       });
     },
@@ -77,7 +80,7 @@ export function useDraft(timeline: TimelineRef) {
             drafts.submitDraft(timeline, () =>
               composer.sendText(timeline, text, options),
             ),
-          { errorText: composerText.sendFailed, unsavedChanges },
+          { errorText: t('composer.sendFailed'), unsavedChanges },
         )
       );
     },

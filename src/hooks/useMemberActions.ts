@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { memberText } from '../i18n/groups';
+import { t } from '../i18n';
+import { formatNameList } from '../i18n/formatNameList';
 import type { GroupMember } from '../services/features/groups/groupMembers';
 import { useConfirmedMutation } from './useConfirmedMutation';
 import { useSession } from './useServices';
@@ -30,10 +31,13 @@ export function useMemberActions(
       const name = session.names.getPersonName(userId);
       return requestChange({
         key: userId,
-        confirmation: memberText.formatPromoteConfirmation(name),
+        confirmation: t('members.promoteConfirmation', {
+          name,
+          returnObjects: true,
+        }),
         submitChange: () =>
           session.groups.promoteMember(conversationId, userId),
-        successText: memberText.formatPromoteSuccess(name),
+        successText: t('members.promoteSuccess', { name }),
       });
     },
 
@@ -41,14 +45,15 @@ export function useMemberActions(
       requestChange({
         key: userId,
         confirmation: {
-          ...memberText.formatRemoveConfirmation([
-            session.names.getPersonName(userId),
-          ]),
+          ...t('members.removeConfirmation', {
+            people: formatNameList([session.names.getPersonName(userId)]),
+            returnObjects: true,
+          }),
           isDestructive: true,
         },
         submitChange: () =>
           session.groups.removeMembers(conversationId, [userId]),
-        successText: memberText.formatRemoveSuccess(1),
+        successText: t('members.removeSuccess', { count: 1 }),
       }),
   };
 }

@@ -1,12 +1,22 @@
 import isEqual from 'fast-deep-equal';
 import type { ScreenSession } from '../bootstrap/screenServices';
-import { deliveryText, describeUnsentChange } from '../i18n/delivery';
+import { t } from '../i18n';
 import type { MessageEntry } from '../services/messaging/model/types';
 import type { DeliveryStatus } from '../services/messaging/receipts/delivery';
 import type { MessageRowData } from '../services/messaging/timelineView/timelineRows';
 import { useLiveQuery } from './useLiveQuery';
 
 const MAX_READER_COUNT = 5;
+
+/** `peerName` is null in a group. */
+function describeUnsentChange(
+  change: 'edit' | 'delete',
+  peerName: string | null,
+): string {
+  return peerName
+    ? t(`delivery.unsentChanges.${change}.direct`, { name: peerName })
+    : t(`delivery.unsentChanges.${change}.group`);
+}
 
 function needsOwnMark(status: DeliveryStatus | null): boolean {
   return (
@@ -33,11 +43,11 @@ export function getUnsentNote(
     return null;
   }
   if (prerequisite.payload.kind !== 'case') {
-    return deliveryText.waitsForQuote;
+    return t('delivery.waitsForQuote');
   }
   return prerequisite.failure
-    ? deliveryText.waitsForFailedCase
-    : deliveryText.waitsForCase;
+    ? t('delivery.waitsForFailedCase')
+    : t('delivery.waitsForCase');
 }
 
 /**

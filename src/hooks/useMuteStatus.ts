@@ -1,4 +1,4 @@
-import { muteText } from '../i18n/chatInfo';
+import { t } from '../i18n';
 import { MUTED_INDEFINITELY } from '../services/messaging/conversationList/chatList';
 import { useDateFormatter } from './useDateFormatter';
 import { useLiveQuery } from './useLiveQuery';
@@ -13,10 +13,13 @@ export function useMuteStatus(conversationId: string): string | null {
       }
       const mutedUntil = chatList.getMutedUntil(conversationId);
       return mutedUntil === MUTED_INDEFINITELY
-        ? muteText.muted
-        : muteText.formatMutedUntil(
-            dateFormatter.formatUntil(mutedUntil, serverClock.getEstimateMs()),
-          );
+        ? t('mute.muted')
+        : t('mute.mutedUntil', {
+            until: dateFormatter.formatUntil(
+              mutedUntil,
+              serverClock.getEstimateMs(),
+            ),
+          });
     },
     [conversationId, dateFormatter],
   );

@@ -1,10 +1,10 @@
-import { linkText } from '../i18n/messageActions';
+import { t } from '../i18n';
 import { showToast } from '../ui';
 import { useServices } from './useServices';
 
 /** Returns a function that opens a URL in another app, and shows `failureText` when none opens it. */
 export function useOpenLink(
-  failureText = linkText.openFailed,
+  failureText: string = t('message.links.openFailed'),
 ): (url: string) => void {
   const { links } = useServices().platform;
   return url =>

@@ -1,9 +1,8 @@
-import { formatCaseLabel } from '../i18n/caseLabel';
-import { nameText } from '../i18n/names';
-import { photoText } from '../i18n/photos';
-import { formatPreviewLine } from '../i18n/previews';
+import { t } from '../i18n';
 import { findCaseName } from '../services/features/cases/caseName';
 import type { AttachmentRef } from '../services/messaging/attachments/attachmentRef';
+import { formatCaseLabel } from './caseLabel';
+import { formatPreviewLine } from './messagePreview';
 import { useDateFormatter } from './useDateFormatter';
 import { useLiveQuery } from './useLiveQuery';
 
@@ -19,7 +18,7 @@ export function usePhotoDetails({ conversationId, messageId }: AttachmentRef) {
       }
       const senderName =
         message.senderId === session.userId
-          ? nameText.you
+          ? t('names.you')
           : session.names.getPersonName(message.senderId);
       const time = dateFormatter.formatDateTime(
         message.sentAt,
@@ -30,7 +29,7 @@ export function usePhotoDetails({ conversationId, messageId }: AttachmentRef) {
       );
       const caseName = findCaseName(session, message);
       const label = [
-        photoText.formatVaultLabel(senderName, time),
+        t('photos.vaultLabel', { senderName, time }),
         caseName && formatCaseLabel(caseName),
         caption,
       ]

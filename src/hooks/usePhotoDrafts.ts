@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { reviewText } from '../i18n/photos';
+import { t } from '../i18n';
 import type { PhotoEdit } from '../services/features/photos/photoEdits';
 import {
   ImageDecodeError,
@@ -37,7 +37,7 @@ export function usePhotoDrafts(input: PhotoFlowInput, maxCount: number) {
       setStep(await getNextStep());
     } catch (error) {
       scheduler.reportUnexpectedError(error);
-      setErrorText(reviewText.importFailed);
+      setErrorText(t('photoReview.importFailed'));
       setStep('review');
     }
   }
@@ -54,7 +54,7 @@ export function usePhotoDrafts(input: PhotoFlowInput, maxCount: number) {
         if (!(error instanceof ImageDecodeError)) {
           throw error;
         }
-        setErrorText(reviewText.formatNotImages(++invalidCount));
+        setErrorText(t('photoReview.notImages', { count: ++invalidCount }));
       }
     }
     return 'review' as const;

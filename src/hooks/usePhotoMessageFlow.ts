@@ -1,10 +1,10 @@
-import { formatCaseLabel } from '../i18n/caseLabel';
-import { reviewText } from '../i18n/photos';
+import { t } from '../i18n';
 import { getCaseName } from '../services/features/cases/caseName';
 import { resolveMemberMentions } from '../services/features/mentions/mentions';
 import { NOTES_CONVERSATION_ID } from '../services/messaging/conversations/conversationStore';
 import { type Draft, EMPTY_DRAFT } from '../services/messaging/drafts/drafts';
 import type { TimelineRef } from '../services/messaging/model/types';
+import { formatCaseLabel } from './caseLabel';
 import { type PhotoFlowInput, usePhotoFlow } from './usePhotoFlow';
 import { useSession } from './useServices';
 
@@ -26,16 +26,22 @@ export function usePhotoMessageFlow() {
     const { text, quote, mentionedUserIds } = draft ?? EMPTY_DRAFT;
     const isNotes = timeline.conversationId === NOTES_CONVERSATION_ID;
     const { conversationId, caseId } = timeline;
+    const chatTitle = session.names.getChatTitle(conversationId);
     const resolveMentions = (caption: string) =>
       resolveMemberMentions(session, conversationId, caption, mentionedUserIds);
     openPhotoFlow({
       input,
-      title: reviewText.formatRecipient(
-        session.names.getChatTitle(conversationId),
-        caseId &&
-          formatCaseLabel(getCaseName(session, { conversationId, caseId })),
-      ),
-      submitLabel: isNotes ? reviewText.saveToVault : reviewText.send,
+      title: caseId
+        ? t('photoReview.caseRecipient', {
+            caseLabel: formatCaseLabel(
+              getCaseName(session, { conversationId, caseId }),
+            ),
+            chatTitle,
+          })
+        : t('photoReview.recipient', { chatTitle }),
+      submitLabel: isNotes
+        ? t('photoReview.saveToVault')
+        : t('photoReview.send'),
       initialCaption: text,
       ...(draft && {
         draftTimeline: timeline,

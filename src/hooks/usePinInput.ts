@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { getErrorText } from '../i18n/errors';
+import { getErrorText } from '../i18n/getErrorText';
 import { PIN_LENGTH } from '../services/account/lock/pinVerifier';
 import type { PinStatus } from '../ui';
 import { useServices } from './useServices';

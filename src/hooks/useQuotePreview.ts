@@ -1,8 +1,8 @@
-import { prependCardPatient } from '../i18n/caseLabel';
-import { getMessagePreview } from '../i18n/previews';
 import { listPhotos } from '../services/features/photos/photoDefinitions';
 import { listAttachmentRefs } from '../services/messaging/attachments/attachmentRef';
 import type { MessageEntry } from '../services/messaging/model/types';
+import { prependCardPatient } from './caseLabel';
+import { getMessagePreview } from './messagePreview';
 import { useLiveQuery } from './useLiveQuery';
 
 /** What a quote shows in a bubble and in the reply bar. Null when the original is unavailable. */

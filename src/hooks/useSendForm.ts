@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { composerText } from '../i18n/conversation';
-import { getErrorText } from '../i18n/errors';
+import { t } from '../i18n';
+import { getErrorText } from '../i18n/getErrorText';
 import { resolveMemberMentions } from '../services/features/mentions/mentions';
 import { getReadOnlyReason } from '../services/messaging/conversations/sendRestriction';
 import type { FormValues } from '../services/messaging/drafts/formDrafts';
@@ -101,7 +101,7 @@ export function useSendForm<Values extends FormValues>({
       composer.getSendRestriction(conversationId),
     );
     if (readOnlyReason) {
-      return setErrorText(composerText.readOnlyReasons[readOnlyReason]);
+      return setErrorText(t(`composer.readOnlyReasons.${readOnlyReason}`));
     }
     if (hasStarted.current) {
       return;
@@ -149,7 +149,7 @@ export function useSendForm<Values extends FormValues>({
       isRestored,
       isSending,
       errorText:
-        errorText ?? (hasSaveFailed ? composerText.draftNotSaved : null),
+        errorText ?? (hasSaveFailed ? t('composer.draftNotSaved') : null),
       discardDraft,
       setIsUrgent: (isMarked: boolean) =>
         updateValues({ ...values, isUrgent: isMarked }),

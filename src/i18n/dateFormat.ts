@@ -1,5 +1,5 @@
 import type { LocalTime } from '../services/infrastructure/time/trackLocalTime';
-import { commonText } from './common';
+import { t } from './index';
 
 const DAYS_PER_WEEK = 7;
 
@@ -63,10 +63,10 @@ export function createDateFormatter({
   function formatDayLabel(timeMs: number, nowMs: number): string {
     const dayCount = countDaysBetween(timeMs, nowMs);
     if (dayCount === 0) {
-      return commonText.today;
+      return t('common.today');
     }
     if (dayCount === 1) {
-      return commonText.yesterday;
+      return t('common.yesterday');
     }
     return isWithinWeek(dayCount)
       ? formatWeekday(timeMs)
@@ -79,7 +79,9 @@ export function createDateFormatter({
       return formatTime(timeMs);
     }
     if (isWithinWeek(dayCount)) {
-      return dayCount === 1 ? commonText.yesterday : formatShortWeekday(timeMs);
+      return dayCount === 1
+        ? t('common.yesterday')
+        : formatShortWeekday(timeMs);
     }
     return isSameYear(timeMs, nowMs)
       ? formatShortMonthDay(timeMs)
@@ -87,10 +89,10 @@ export function createDateFormatter({
   }
 
   function formatDateTime(timeMs: number, nowMs: number): string {
-    return commonText.formatDayAt(
-      formatDayLabel(timeMs, nowMs),
-      formatTime(timeMs),
-    );
+    return t('common.dayAt', {
+      day: formatDayLabel(timeMs, nowMs),
+      time: formatTime(timeMs),
+    });
   }
 
   function formatUntil(timeMs: number, nowMs: number): string {
@@ -100,14 +102,14 @@ export function createDateFormatter({
       return time;
     }
     if (dayCount === 1) {
-      return commonText.formatTomorrowAt(time);
+      return t('common.tomorrowAt', { time });
     }
-    return commonText.formatDayAt(
-      isWithinWeek(dayCount)
+    return t('common.dayAt', {
+      day: isWithinWeek(dayCount)
         ? formatWeekday(timeMs)
         : formatDate(timeMs, nowMs),
       time,
-    );
+    });
   }
 
   return {

@@ -7,7 +7,7 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
-import { commonText } from '../i18n/common';
+import { t } from '../i18n';
 import {
   COMPACT_MAX_FONT_SCALE,
   createThemedStyles,
@@ -98,7 +98,7 @@ function TabItem({
       aria-selected={isSelected}
       aria-label={
         badgeCount > 0
-          ? commonText.formatTabWithBadge(title, badgeCount)
+          ? t('common.tabWithBadge', { title, count: badgeCount })
           : title
       }
       pressedScale={pressScales.chip}

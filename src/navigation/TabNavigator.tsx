@@ -7,7 +7,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import { useTabBadges } from '../hooks/useTabBadges';
-import { appText } from '../i18n/app';
+import { t } from '../i18n';
 import { ChatsScreen } from '../screens/ChatsScreen';
 import { ContactsScreen } from '../screens/ContactsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -43,7 +43,7 @@ export function TabNavigator() {
         name="Chats"
         component={ChatsScreen}
         options={getTabOptions(
-          appText.chatsTab,
+          t('app.chatsTab'),
           MessageCircle,
           badgeCounts.chats,
         )}
@@ -52,7 +52,7 @@ export function TabNavigator() {
         name="Contacts"
         component={ContactsScreen}
         options={getTabOptions(
-          appText.contactsTab,
+          t('app.contactsTab'),
           Users,
           badgeCounts.contacts,
         )}
@@ -60,12 +60,12 @@ export function TabNavigator() {
       <Tab.Screen
         name="Vault"
         component={VaultScreen}
-        options={getTabOptions(appText.vaultTab, Images)}
+        options={getTabOptions(t('app.vaultTab'), Images)}
       />
       <Tab.Screen
         name="Settings"
         component={SettingsScreen}
-        options={getTabOptions(appText.settingsTab, Settings)}
+        options={getTabOptions(t('app.settingsTab'), Settings)}
       />
     </Tab.Navigator>
   );

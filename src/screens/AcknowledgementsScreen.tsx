@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 import { MessageCaseLabel } from '../components/cases/MessageCaseLabel';
 import { AcknowledgementList } from '../components/urgency/AcknowledgementList';
 import { saveOrShowError } from '../hooks/errorToasts';
+import { getMessagePreview } from '../hooks/messagePreview';
 import { useCanWrite } from '../hooks/useCanWrite';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
-import { getMessagePreview } from '../i18n/previews';
-import { acknowledgementsText, urgencyText } from '../i18n/urgency';
+import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/types';
 import { spacing } from '../theme';
 import {
@@ -33,7 +33,11 @@ export function AcknowledgementsScreen({
   );
 
   async function withdrawUrgency(): Promise<void> {
-    if (await requestConfirmation(urgencyText.withdrawConfirmation)) {
+    if (
+      await requestConfirmation(
+        t('urgency.withdrawConfirmation', { returnObjects: true }),
+      )
+    ) {
       saveOrShowError(() =>
         composer.sendAction(params.conversationId, {
           kind: 'withdraw_urgency',
@@ -46,7 +50,7 @@ export function AcknowledgementsScreen({
   return (
     <Screen testID="acknowledgements-screen">
       <StackHeader
-        title={acknowledgementsText.title}
+        title={t('urgency.acknowledgements.title')}
         onBack={navigation.goBack}
       />
       {message?.urgency ? (
@@ -57,8 +61,8 @@ export function AcknowledgementsScreen({
               tone={message.urgency.isWithdrawn ? 'secondary' : 'warning'}
             >
               {message.urgency.isWithdrawn
-                ? urgencyText.withdrawn
-                : urgencyText.urgent}
+                ? t('urgency.withdrawn')
+                : t('urgency.urgent')}
             </AppText>
             <MessageCaseLabel messageRef={message} />
             <AppText numberOfLines={3}>{getMessagePreview(message)}</AppText>
@@ -67,7 +71,7 @@ export function AcknowledgementsScreen({
           {!message.urgency.isWithdrawn && canWrite && (
             <Button
               variant="secondary"
-              label={urgencyText.withdraw}
+              label={t('urgency.withdraw')}
               onPress={withdrawUrgency}
               style={styles.withdrawButton}
             />
@@ -76,8 +80,8 @@ export function AcknowledgementsScreen({
       ) : (
         <EmptyState
           icon={MessageCircleOff}
-          title={acknowledgementsText.unavailableTitle}
-          body={acknowledgementsText.unavailableBody}
+          title={t('urgency.acknowledgements.unavailableTitle')}
+          body={t('urgency.acknowledgements.unavailableBody')}
         />
       )}
     </Screen>

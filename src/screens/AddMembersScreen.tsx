@@ -6,8 +6,8 @@ import { useGroupStatus } from '../hooks/useGroupStatus';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { usePeopleSelection } from '../hooks/usePeopleSelection';
 import { useSession } from '../hooks/useServices';
-import { chatsText } from '../i18n/chats';
-import { memberText } from '../i18n/groups';
+import { t } from '../i18n';
+import { formatNameList } from '../i18n/formatNameList';
 import { closeSavedScreen } from '../navigation/closeSavedScreen';
 import type { MainScreenProps } from '../navigation/types';
 import { listAddablePeople } from '../services/features/groups/groupMembers';
@@ -30,15 +30,21 @@ export function AddMembersScreen({
     mutationFn: (userIds: readonly string[]) =>
       groups.addMembers(conversationId, userIds),
     onSuccess(rejectedIds, userIds) {
-      const successText = memberText.formatAddSuccess(
-        userIds.length - rejectedIds.length,
-      );
+      const successText = t('members.addSuccess', {
+        count: userIds.length - rejectedIds.length,
+      });
       closeSavedScreen(navigation, successText);
       if (rejectedIds.length > 0) {
         showToast({
           tone: 'warning',
           title: successText,
-          text: memberText.formatNotAdded(rejectedIds.map(names.getPersonName)),
+          text: t('members.notAdded', {
+            people: formatNameList(
+              rejectedIds.map(names.getPersonName),
+              Infinity,
+            ),
+            count: rejectedIds.length,
+          }),
         });
       }
     },
@@ -47,16 +53,18 @@ export function AddMembersScreen({
 
   return (
     <Screen testID="add-members-screen">
-      <StackHeader title={memberText.add} onBack={navigation.goBack} />
+      <StackHeader title={t('members.add')} onBack={navigation.goBack} />
       <PeoplePicker
         selection={selection}
         // The addition that fills the group is not an error.
         maxCount={isPending || isSuccess ? Infinity : remainingCapacity}
-        searchLabel={chatsText.searchColleagues}
+        searchLabel={t('chats.searchColleagues')}
         emptyState={<NobodyToAdd />}
         error={error}
         submitButton={{
-          label: memberText.formatAdd(selection.selectedIds.length),
+          label: t('members.addSelected', {
+            count: selection.selectedIds.length,
+          }),
           isLoading: isPending,
           onPress: () => mutate(selection.selectedIds),
         }}

@@ -2,7 +2,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import { StyleSheet } from 'react-native';
 import { ChatList } from '../components/chats/ChatList';
 import { useLiveQuery } from '../hooks/useLiveQuery';
-import { chatListText } from '../i18n/chatList';
+import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/types';
 import { spacing } from '../theme';
 import { AppText, EmptyState, Screen, StackHeader } from '../ui';
@@ -16,7 +16,7 @@ export function ArchivedChatsScreen({
   );
   return (
     <Screen testID="archived-chats-screen">
-      <StackHeader title={chatListText.archived} onBack={navigation.goBack} />
+      <StackHeader title={t('chatList.archived')} onBack={navigation.goBack} />
       <ChatList
         conversationIds={conversationIds}
         ListHeaderComponent={
@@ -26,14 +26,14 @@ export function ArchivedChatsScreen({
             align="center"
             style={styles.explanation}
           >
-            {chatListText.archiveExplanation}
+            {t('chatList.archiveExplanation')}
           </AppText>
         }
         ListEmptyComponent={
           <EmptyState
             icon={Archive}
-            title={chatListText.emptyArchiveTitle}
-            body={chatListText.emptyArchiveBody}
+            title={t('chatList.emptyArchiveTitle')}
+            body={t('chatList.emptyArchiveBody')}
           />
         }
       />

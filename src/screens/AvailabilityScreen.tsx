@@ -20,9 +20,8 @@ import { useAvailability } from '../hooks/useAvailability';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
-import { availabilityText } from '../i18n/availability';
-import { commonText } from '../i18n/common';
-import { getErrorText } from '../i18n/errors';
+import { t } from '../i18n';
+import { getErrorText } from '../i18n/getErrorText';
 import { closeSavedScreen } from '../navigation/closeSavedScreen';
 import type { MainScreenProps } from '../navigation/types';
 import { Button, Card, FormPage, InlineError, Row, Sheet } from '../ui';
@@ -62,14 +61,14 @@ export function AvailabilityScreen({
 
   useDiscardGuard(
     !isSuccess && !isEqual(values, initialValues),
-    availabilityText.discardConfirmation,
+    t('availability.discardConfirmation', { returnObjects: true }),
   );
   // An effect, so that the guard is off when the screen closes.
   useEffect(() => {
     if (isSuccess) {
       closeSavedScreen(
         navigation,
-        variables ? availabilityText.saved : availabilityText.cleared,
+        variables ? t('availability.saved') : t('availability.cleared'),
       );
     }
   }, [isSuccess, navigation, variables]);
@@ -85,7 +84,7 @@ export function AvailabilityScreen({
 
   function describeError(failure: Error): string {
     return coverName && hasErrorCode(failure, 'recipient_unavailable')
-      ? availabilityText.formatUnavailableCover(coverName)
+      ? t('availability.unavailableCover', { name: coverName })
       : getErrorText(failure);
   }
 
@@ -100,20 +99,20 @@ export function AvailabilityScreen({
   return (
     <FormPage
       background="grouped"
-      headerTitle={availabilityText.title}
-      description={availabilityText.explanation}
+      headerTitle={t('availability.title')}
+      description={t('availability.explanation')}
       onBack={navigation.goBack}
       footer={
         <>
           <InlineError
             text={
               isEndInPast
-                ? availabilityText.endInPast
+                ? t('availability.endInPast')
                 : error && describeError(error)
             }
           />
           <Button
-            label={commonText.save}
+            label={t('common.save')}
             isLoading={isPending && !!variables}
             isDisabled={isPending && !variables}
             onPress={saveAvailability}
@@ -125,13 +124,13 @@ export function AvailabilityScreen({
       <Card
         hasMargin={false}
         role="radiogroup"
-        aria-label={availabilityText.status}
+        aria-label={t('availability.status')}
       >
         {AVAILABILITY_STATUSES.map(option => (
           <Row
             key={option}
             {...AVAILABILITY_ICONS[option]}
-            title={availabilityText.statuses[option]}
+            title={t(`availability.statuses.${option}`)}
             control="radio"
             isChecked={option === status}
             onPress={() => updateValues({ status: option })}
@@ -146,15 +145,15 @@ export function AvailabilityScreen({
         <Row
           icon={UserRoundCheck}
           iconColor="blue"
-          title={availabilityText.cover}
-          subtitle={coverName ?? availabilityText.noCover}
+          title={t('availability.cover')}
+          subtitle={coverName ?? t('availability.noCover')}
           onPress={() => setIsPickerOpen(true)}
         />
       </Card>
       {current && (
         <Button
           variant="dangerSecondary"
-          label={availabilityText.clear}
+          label={t('availability.clear')}
           isLoading={isPending && !variables}
           isDisabled={isPending && !!variables}
           onPress={() => mutate(null)}
@@ -163,8 +162,8 @@ export function AvailabilityScreen({
       <Sheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
-        label={availabilityText.cover}
-        title={availabilityText.cover}
+        label={t('availability.cover')}
+        title={t('availability.cover')}
         background="grouped"
       >
         <CoverPicker

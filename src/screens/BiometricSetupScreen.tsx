@@ -1,8 +1,7 @@
 import { CurrentPinPrompt } from '../components/lock/CurrentPinPrompt';
 import { useLockStatusQuery } from '../hooks/useLockStatusQuery';
 import { useServices } from '../hooks/useServices';
-import { lockText } from '../i18n/lock';
-import { biometricSetupText } from '../i18n/settings';
+import { t } from '../i18n';
 import { closeSavedScreen } from '../navigation/closeSavedScreen';
 import type { MainScreenProps } from '../navigation/types';
 import { Screen, StackHeader } from '../ui';
@@ -19,7 +18,7 @@ export function BiometricSetupScreen({
     if (result.isCorrect) {
       await appLock.setBiometricUnlockEnabled(true);
       await refetch();
-      closeSavedScreen(navigation, biometricSetupText.enabled);
+      closeSavedScreen(navigation, t('lock.biometricSetup.enabled'));
     }
     return result;
   }
@@ -27,12 +26,12 @@ export function BiometricSetupScreen({
   return (
     <Screen>
       <StackHeader
-        title={biometryKind && lockText.biometricUnlockLabels[biometryKind]}
+        title={biometryKind && t(`lock.biometricUnlockLabels.${biometryKind}`)}
         onBack={navigation.goBack}
       />
       <CurrentPinPrompt
-        title={lockText.title}
-        hint={biometricSetupText.hint}
+        title={t('lock.title')}
+        hint={t('lock.biometricSetup.hint')}
         onSubmit={enableBiometricUnlock}
       />
     </Screen>

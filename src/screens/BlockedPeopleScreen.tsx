@@ -3,7 +3,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import { StyleSheet } from 'react-native';
 import { ContactRow } from '../components/contacts/ContactRow';
 import { useLiveQuery } from '../hooks/useLiveQuery';
-import { contactsText } from '../i18n/contacts';
+import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/types';
 import { spacing } from '../theme';
 import { EmptyState, Notice, Screen, StackHeader } from '../ui';
@@ -22,14 +22,14 @@ export function BlockedPeopleScreen({
   return (
     <Screen>
       <StackHeader
-        title={contactsText.blockedPeople}
+        title={t('contacts.blockedPeople')}
         onBack={navigation.goBack}
       />
       {concealedCount > 0 && (
         <Notice
           tone="accent"
           icon={Ban}
-          text={contactsText.formatConcealedBlocks(concealedCount)}
+          text={t('contacts.concealedBlocks', { count: concealedCount })}
           style={styles.notice}
         />
       )}
@@ -42,7 +42,7 @@ export function BlockedPeopleScreen({
           )}
           ListHeaderComponent={
             <Notice
-              text={contactsText.blockedExplanation}
+              text={t('contacts.blockedExplanation')}
               style={styles.notice}
             />
           }
@@ -50,8 +50,8 @@ export function BlockedPeopleScreen({
       ) : (
         <EmptyState
           icon={Ban}
-          title={contactsText.noBlockedTitle}
-          body={contactsText.noBlockedBody}
+          title={t('contacts.noBlockedTitle')}
+          body={t('contacts.noBlockedBody')}
         />
       )}
     </Screen>

@@ -3,7 +3,7 @@ import { CurrentPinPrompt } from '../components/lock/CurrentPinPrompt';
 import { NewPinForm } from '../components/lock/NewPinForm';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useServices } from '../hooks/useServices';
-import { changePinText, settingsText } from '../i18n/settings';
+import { t } from '../i18n';
 import { closeSavedScreen } from '../navigation/closeSavedScreen';
 import type { MainScreenProps } from '../navigation/types';
 import { Screen, StackHeader } from '../ui';
@@ -25,22 +25,22 @@ export function ChangePinScreen({ navigation }: MainScreenProps<'ChangePin'>) {
 
   async function savePin(pin: string) {
     await appLock.changePin(pin);
-    closeSavedScreen(navigation, changePinText.saved);
+    closeSavedScreen(navigation, t('pinSetup.change.saved'));
   }
 
   return (
     <Screen>
-      <StackHeader title={settingsText.changePin} onBack={navigation.goBack} />
+      <StackHeader title={t('settings.changePin')} onBack={navigation.goBack} />
       {isAuthenticated ? (
         <NewPinForm
-          title={changePinText.newPinTitle}
-          savingLabel={changePinText.saving}
-          failureTitle={changePinText.failureTitle}
+          title={t('pinSetup.change.newPinTitle')}
+          savingLabel={t('pinSetup.change.saving')}
+          failureTitle={t('pinSetup.change.failureTitle')}
           onSave={savePin}
         />
       ) : (
         <CurrentPinPrompt
-          title={changePinText.currentPinTitle}
+          title={t('pinSetup.change.currentPinTitle')}
           onSubmit={checkCurrentPin}
         />
       )}

@@ -12,7 +12,7 @@ import { MembersCard } from '../components/chatInfo/MembersCard';
 import { ApprovalCards } from '../components/groups/ApprovalCards';
 import { ChatPhotosCard } from '../components/photos/ChatPhotosCard';
 import { UrgencyLimitCard } from '../components/urgency/UrgencyLimitCard';
-import { chatInfoText } from '../i18n/chatInfo';
+import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/types';
 import { spacing } from '../theme';
 import { Screen, StackHeader } from '../ui';
@@ -28,7 +28,7 @@ export function ChatInfoScreen({
   const { conversationId } = route.params;
   return (
     <Screen background="grouped" testID="chat-info-screen">
-      <StackHeader title={chatInfoText.title} onBack={navigation.goBack} />
+      <StackHeader title={t('chatInfo.title')} onBack={navigation.goBack} />
       <KeyboardAwareScrollView
         key={conversationId}
         bottomOffset={CARET_CLEARANCE}

@@ -20,9 +20,7 @@ import { UrgentBanners } from '../components/urgency/UrgentBanners';
 import { useInviteMutation } from '../hooks/useInviteMutation';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useMainNavigation } from '../hooks/useMainNavigation';
-import { chatListText } from '../i18n/chatList';
-import { commonText } from '../i18n/common';
-import { searchText } from '../i18n/search';
+import { t } from '../i18n';
 import { createThemedStyles, sizes } from '../theme';
 import {
   IconButton,
@@ -101,7 +99,7 @@ export function ChatsScreen() {
             <Animated.View style={buttonStyle}>
               <IconButton
                 icon={Search}
-                label={commonText.search}
+                label={t('common.search')}
                 onPress={focusSearch}
               />
             </Animated.View>
@@ -125,8 +123,8 @@ export function ChatsScreen() {
                   ref={searchFieldRef}
                   label={
                     chip === 'cases'
-                      ? chatListText.searchCases
-                      : searchText.searchChats
+                      ? t('chatList.searchCases')
+                      : t('search.searchChats')
                   }
                   value={query}
                   onChangeText={text => {

@@ -1,27 +1,32 @@
 import {
   CODE_RESEND_DELAY_MS,
   hasErrorCode,
+  MAX_CODE_REQUESTS_PER_HOUR,
   REGISTRATION_CODE_LENGTH,
 } from '@wardline/protocol';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import { useEffect, useRef, useState } from 'react';
-import { View, type TextInputInstance } from 'react-native';
+import { type TextInputInstance, View } from 'react-native';
 import { CodeRequestError } from '../components/onboarding/CodeRequestError';
 import { RegistrationProgress } from '../components/onboarding/RegistrationProgress';
 import { useCodeDeliveryState } from '../hooks/useCodeDeliveryState';
 import {
-  useCodeRequestMutation,
   type CodeRequest,
+  useCodeRequestMutation,
 } from '../hooks/useCodeRequestMutation';
 import { useCodeVerification } from '../hooks/useCodeVerification';
 import { useCountdown } from '../hooks/useCountdown';
-import { commonText } from '../i18n/common';
-import { getErrorText } from '../i18n/errors';
-import { codeEntryText } from '../i18n/onboarding';
+import { t } from '../i18n';
+import { getErrorText } from '../i18n/getErrorText';
 import type { OnboardingScreenProps } from '../navigation/types';
 import { formatPhone } from '../services/account/phoneNumbers/phoneNumber';
 import { AppText, Button, CodeInput, FormPage, Notice } from '../ui';
+
+function formatCountdown(secondCount: number): string {
+  const seconds = String(secondCount % 60).padStart(2, '0');
+  return `${Math.floor(secondCount / 60)}:${seconds}`;
+}
 
 export function CodeEntryScreen({
   navigation,
@@ -43,10 +48,8 @@ export function CodeEntryScreen({
     useCodeVerification(phone);
   const isComplete = code.length === REGISTRATION_CODE_LENGTH;
   const isLocked = lockSecondCount > 0;
-  const formatDescription =
-    codeEntryText.descriptions[
-      deliveryState === 'sent' ? lastRequest.channel : deliveryState
-    ];
+  const descriptionKey =
+    deliveryState === 'sent' ? lastRequest.channel : deliveryState;
 
   // On a phone, the input loses focus while it is read-only.
   useEffect(() => {
@@ -67,14 +70,16 @@ export function CodeEntryScreen({
 
   return (
     <FormPage
-      title={codeEntryText.title}
-      description={formatDescription(formatPhone(phone))}
+      title={t('codeEntry.title')}
+      description={t(`codeEntry.descriptions.${descriptionKey}`, {
+        phone: formatPhone(phone),
+      })}
       aboveTitle={<RegistrationProgress step="code" />}
       onBack={navigation.goBack}
     >
       <CodeInput
         ref={inputRef}
-        label={codeEntryText.code}
+        label={t('codeEntry.code')}
         value={code}
         error={error && getErrorText(error)}
         isDisabled={isLocked || isPending}
@@ -85,13 +90,15 @@ export function CodeEntryScreen({
       {isLocked ? (
         <Notice
           tone="danger"
-          text={codeEntryText.formatLockout(Math.ceil(lockSecondCount / 60))}
+          text={t('codeEntry.lockout', {
+            count: Math.ceil(lockSecondCount / 60),
+          })}
         />
       ) : (
         <>
           <Button
             label={
-              error && isComplete ? commonText.retry : codeEntryText.verify
+              error && isComplete ? t('common.retry') : t('codeEntry.verify')
             }
             isDisabled={!isComplete}
             isLoading={isPending}
@@ -102,14 +109,16 @@ export function CodeEntryScreen({
             resendSecondCount > 0 && (
               <Notice
                 tone="success"
-                text={codeEntryText.sentNotices[lastRequest.channel]}
+                text={t(`codeEntry.sentNotices.${lastRequest.channel}`)}
               />
             )}
           {hasDeliveryFailed && !codeRequest.isError && (
             <Notice
               tone="danger"
-              title={codeEntryText.failureTitles[lastRequest.channel]}
-              text={codeEntryText.failureAdvice}
+              title={t(`codeEntry.failureTitles.${lastRequest.channel}`)}
+              text={t('codeEntry.failureAdvice', {
+                limit: MAX_CODE_REQUESTS_PER_HOUR,
+              })}
             />
           )}
           <CodeRequestError error={codeRequest.error} />
@@ -120,20 +129,22 @@ export function CodeEntryScreen({
               align="center"
               hasTabularNumerals
             >
-              {codeEntryText.formatResendDelay(resendSecondCount)}
+              {t('codeEntry.resendDelay', {
+                countdown: formatCountdown(resendSecondCount),
+              })}
             </AppText>
           ) : (
             <View>
               <Button
                 variant="text"
                 icon={MessageSquare}
-                label={codeEntryText.resend}
+                label={t('codeEntry.resend')}
                 {...getRequestButtonProps('sms')}
               />
               <Button
                 variant="text"
                 icon={PhoneCall}
-                label={codeEntryText.call}
+                label={t('codeEntry.call')}
                 {...getRequestButtonProps('voice')}
               />
             </View>

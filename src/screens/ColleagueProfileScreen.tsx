@@ -15,8 +15,8 @@ import { useContactActions } from '../hooks/useContactActions';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useProfileName } from '../hooks/useProfileName';
 import { useSession } from '../hooks/useServices';
-import { profileText } from '../i18n/contacts';
-import { getErrorText } from '../i18n/errors';
+import { t } from '../i18n';
+import { getErrorText } from '../i18n/getErrorText';
 import type { MainScreenProps } from '../navigation/types';
 import { spacing } from '../theme';
 import {
@@ -111,15 +111,15 @@ export function ColleagueProfileScreen({
     ) : (
       <EmptyState
         icon={UserRoundX}
-        title={profileText.unavailableTitle}
-        body={profileText.unavailableBody}
+        title={t('profile.unavailableTitle')}
+        body={t('profile.unavailableBody')}
       />
     );
   }
 
   return (
     <Screen background="grouped" testID="colleague-profile-screen">
-      <StackHeader title={profileText.title} onBack={navigation.goBack} />
+      <StackHeader title={t('profile.title')} onBack={navigation.goBack} />
       {renderContent()}
     </Screen>
   );

@@ -20,8 +20,7 @@ import { ApprovalCards } from '../components/groups/ApprovalCards';
 import { useDirectoryQuery } from '../hooks/useDirectoryQuery';
 import { useInviteMutation } from '../hooks/useInviteMutation';
 import { useLiveQuery } from '../hooks/useLiveQuery';
-import { commonText } from '../i18n/common';
-import { contactsText } from '../i18n/contacts';
+import { t } from '../i18n';
 import { spacing } from '../theme';
 import {
   Button,
@@ -110,11 +109,11 @@ export function ContactsScreen() {
   return (
     <Screen edges={['top']} testID="contacts-screen">
       <TabHeader
-        title={contactsText.title}
+        title={t('contacts.title')}
         actions={
           isDirectoryOpen && (
             <Button
-              label={commonText.done}
+              label={t('common.done')}
               variant="text"
               size="medium"
               onPress={closeDirectory}
@@ -123,7 +122,7 @@ export function ContactsScreen() {
         }
       >
         <SearchField
-          label={contactsText.search}
+          label={t('contacts.search')}
           value={searchText}
           onChangeText={changeSearchText}
         />
@@ -149,8 +148,8 @@ export function ContactsScreen() {
         ListEmptyComponent={
           <EmptyState
             icon={UsersRound}
-            title={contactsText.emptyTitle}
-            body={contactsText.emptyBody}
+            title={t('contacts.emptyTitle')}
+            body={t('contacts.emptyBody')}
             style={styles.emptyState}
           />
         }

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import Globe from 'lucide-react-native/icons/globe';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { phoneEntryText } from '../i18n/onboarding';
+import { t } from '../i18n';
 import type { OnboardingScreenProps } from '../navigation/types';
 import { searchCountries } from '../services/account/phoneNumbers/countries';
 import { spacing } from '../theme';
@@ -17,9 +17,9 @@ export function CountryPickerScreen({
 
   return (
     <Screen>
-      <StackHeader title={phoneEntryText.country} onBack={navigation.goBack} />
+      <StackHeader title={t('phoneEntry.country')} onBack={navigation.goBack} />
       <SearchField
-        label={phoneEntryText.searchCountries}
+        label={t('phoneEntry.searchCountries')}
         value={query}
         onChangeText={setQuery}
         autoFocus
@@ -44,8 +44,8 @@ export function CountryPickerScreen({
         ListEmptyComponent={
           <EmptyState
             icon={Globe}
-            title={phoneEntryText.noCountryTitle}
-            body={phoneEntryText.noCountryBody}
+            title={t('phoneEntry.noCountryTitle')}
+            body={t('phoneEntry.noCountryBody')}
           />
         }
       />

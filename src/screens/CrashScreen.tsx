@@ -1,13 +1,13 @@
 import type { FallbackProps } from 'react-error-boundary';
 import { RecoveryPage } from '../components/app/RecoveryPage';
-import { appText } from '../i18n/app';
+import { t } from '../i18n';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   return (
     <RecoveryPage
-      title={appText.crashTitle}
-      body={appText.crashBody}
-      action={{ label: appText.crashAction, onPress: resetErrorBoundary }}
+      title={t('app.crashTitle')}
+      body={t('app.crashBody')}
+      action={{ label: t('app.crashAction'), onPress: resetErrorBoundary }}
     />
   );
 }

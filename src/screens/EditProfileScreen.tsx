@@ -5,8 +5,7 @@ import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useProfileForm } from '../hooks/useProfileForm';
 import { useSession } from '../hooks/useServices';
-import { commonText } from '../i18n/common';
-import { editProfileText, settingsText } from '../i18n/settings';
+import { t } from '../i18n';
 import { closeSavedScreen } from '../navigation/closeSavedScreen';
 import type { MainScreenProps } from '../navigation/types';
 import { FormPage, Notice } from '../ui';
@@ -21,24 +20,24 @@ export function EditProfileScreen({
 
   useDiscardGuard(
     form.isDirty && !isSaved,
-    editProfileText.discardConfirmation,
+    t('profileForm.editing.discardConfirmation', { returnObjects: true }),
   );
 
   // An effect, so that removal is no longer prevented when the screen closes.
   useEffect(() => {
     if (isSaved) {
-      closeSavedScreen(navigation, editProfileText.saved);
+      closeSavedScreen(navigation, t('profileForm.editing.saved'));
     }
   }, [isSaved, navigation]);
 
   return (
     <FormPage
-      headerTitle={settingsText.editProfile}
+      headerTitle={t('settings.editProfile')}
       onBack={navigation.goBack}
-      footer={<ProfileFormFooter form={form} submitLabel={commonText.save} />}
+      footer={<ProfileFormFooter form={form} submitLabel={t('common.save')} />}
     >
       {account?.profile?.isVerified && (
-        <Notice text={editProfileText.verificationWarning} />
+        <Notice text={t('profileForm.editing.verificationWarning')} />
       )}
       <ProfileFields form={form} />
     </FormPage>

@@ -5,9 +5,7 @@ import { SearchableList } from '../components/people/SearchableList';
 import { useGroupMembers } from '../hooks/useGroupMembers';
 import { useGroupStatus } from '../hooks/useGroupStatus';
 import { useMemberActions } from '../hooks/useMemberActions';
-import { chatInfoText } from '../i18n/chatInfo';
-import { conversationText } from '../i18n/conversation';
-import { memberText } from '../i18n/groups';
+import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/types';
 import { filterPeople } from '../services/features/groups/groupMembers';
 import { Screen, StackHeader } from '../ui';
@@ -28,13 +26,13 @@ export function GroupMembersScreen({
       <StackHeader
         title={
           isMember
-            ? conversationText.formatMemberCount(memberCount)
-            : chatInfoText.formerMember
+            ? t('conversation.memberCount', { count: memberCount })
+            : t('chatInfo.formerMember')
         }
         onBack={navigation.goBack}
       />
       <SearchableList
-        searchLabel={memberText.search}
+        searchLabel={t('members.search')}
         query={query}
         onQueryChange={setQuery}
         data={matches}

@@ -7,7 +7,7 @@ import { ForgotPinPage } from '../components/lock/ForgotPinPage';
 import { useLockStatusQuery } from '../hooks/useLockStatusQuery';
 import { useScreenCaptureBlock } from '../hooks/useScreenCaptureBlock';
 import { useServices } from '../hooks/useServices';
-import { lockText } from '../i18n/lock';
+import { t } from '../i18n';
 import { Button, Logo, Screen, useAndroidBack } from '../ui';
 
 /** Shows nothing about the account, not even its owner's name. */
@@ -19,8 +19,8 @@ export function LockScreen() {
   const biometricUnlock = useMutation({
     mutationFn: () =>
       appLock.unlockWithBiometrics({
-        title: lockText.biometricPromptTitle,
-        cancel: lockText.biometricPromptCancel,
+        title: t('lock.biometricPromptTitle'),
+        cancel: t('lock.biometricPromptCancel'),
       }),
   });
   useScreenCaptureBlock(true);
@@ -33,15 +33,17 @@ export function LockScreen() {
   return (
     <Screen testID="lock-screen">
       <CurrentPinPrompt
-        title={lockText.title}
-        hint={lockText.hint}
+        title={t('lock.title')}
+        hint={t('lock.hint')}
         header={<Logo size={72} hasShadow />}
-        warningText={biometricUnlock.isError ? lockText.biometricsFailed : null}
+        warningText={
+          biometricUnlock.isError ? t('lock.biometricsFailed') : null
+        }
         onSubmit={appLock.unlockWithPin}
         extraKey={
           biometryKind
             ? {
-                label: lockText.biometricUnlockLabels[biometryKind],
+                label: t(`lock.biometricUnlockLabels.${biometryKind}`),
                 icon: biometryIcons[biometryKind],
                 onPress: () => biometricUnlock.mutate(),
               }
@@ -50,7 +52,7 @@ export function LockScreen() {
         footer={
           <Button
             variant="text"
-            label={lockText.forgotPin}
+            label={t('lock.forgotPin')}
             onPress={() => setIsForgotPinOpen(true)}
           />
         }

@@ -2,11 +2,11 @@ import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { StyleSheet } from 'react-native';
 import { MessageCaseLabel } from '../components/cases/MessageCaseLabel';
 import { RecipientList } from '../components/message/RecipientList';
+import { getMessagePreview } from '../hooks/messagePreview';
 import { useDateFormatter } from '../hooks/useDateFormatter';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
-import { messageInfoText } from '../i18n/messageInfo';
-import { getMessagePreview } from '../i18n/previews';
+import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/types';
 import { spacing } from '../theme';
 import { AppText, Card, EmptyState, Screen, StackHeader } from '../ui';
@@ -27,20 +27,20 @@ export function MessageInfoScreen({
 
   return (
     <Screen testID="message-info-screen">
-      <StackHeader title={messageInfoText.title} onBack={navigation.goBack} />
+      <StackHeader title={t('messageInfo.title')} onBack={navigation.goBack} />
       {message && delivery.hasReceipts(message) ? (
         <>
           <Card isPadded style={styles.summary}>
             <MessageCaseLabel messageRef={message} />
             <AppText numberOfLines={3}>{getMessagePreview(message)}</AppText>
             <AppText variant="caption" tone="secondary">
-              {messageInfoText.formatSentAt(formatTime(message.sentAt))}
+              {t('messageInfo.sentAt', { time: formatTime(message.sentAt) })}
             </AppText>
             {message.edit && (
               <AppText variant="caption" tone="secondary">
-                {messageInfoText.formatEditedAt(
-                  formatTime(message.edit.editedAt),
-                )}
+                {t('messageInfo.editedAt', {
+                  time: formatTime(message.edit.editedAt),
+                })}
               </AppText>
             )}
           </Card>
@@ -49,8 +49,8 @@ export function MessageInfoScreen({
       ) : (
         <EmptyState
           icon={MessageCircleOff}
-          title={messageInfoText.unavailableTitle}
-          body={messageInfoText.unavailableBody}
+          title={t('messageInfo.unavailableTitle')}
+          body={t('messageInfo.unavailableBody')}
         />
       )}
     </Screen>

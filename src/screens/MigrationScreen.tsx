@@ -1,6 +1,6 @@
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import { useAppSelector } from '../hooks/useAppSelector';
-import { appText } from '../i18n/app';
+import { t } from '../i18n';
 import { EmptyState, Screen } from '../ui';
 
 /** Shown before Lock while stored data is migrated, so it shows none of that data. */
@@ -12,8 +12,10 @@ export function MigrationScreen() {
     <Screen testID="migration-screen">
       <EmptyState
         icon={DatabaseZap}
-        title={appText.migrationTitle}
-        body={appText.formatMigrationBody(Math.floor(progress * 100))}
+        title={t('app.migrationTitle')}
+        body={t('app.migrationBody', {
+          percentage: Math.floor(progress * 100),
+        })}
       />
     </Screen>
   );

@@ -8,15 +8,11 @@ import { StyleSheet } from 'react-native';
 import { InviteSheet } from '../components/contacts/InviteSheet';
 import { RetryNotice } from '../components/contacts/RetryNotice';
 import { RowSpinner } from '../components/contacts/RowSpinner';
+import { describeProfile } from '../hooks/describeProfile';
 import { useInviteMutation } from '../hooks/useInviteMutation';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useOpenDirectChatMutation } from '../hooks/useOpenDirectChatMutation';
-import { chatsText } from '../i18n/chats';
-import { contactsText, reregistrationText } from '../i18n/contacts';
-import { conversationText } from '../i18n/conversation';
-import { groupText } from '../i18n/groups';
-import { inviteText } from '../i18n/invites';
-import { describeProfile, nameText } from '../i18n/names';
+import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/types';
 import { NOTES_CONVERSATION_ID } from '../services/messaging/conversations/conversationStore';
 import { spacing } from '../theme';
@@ -54,9 +50,9 @@ export function NewChatScreen({ navigation }: MainScreenProps<'NewChat'>) {
 
   return (
     <Screen testID="new-chat-screen">
-      <StackHeader title={chatsText.newChat} onBack={navigation.goBack} />
+      <StackHeader title={t('chats.newChat')} onBack={navigation.goBack} />
       <SearchField
-        label={chatsText.searchColleagues}
+        label={t('chats.searchColleagues')}
         value={query}
         onChangeText={setQuery}
         style={styles.search}
@@ -74,7 +70,7 @@ export function NewChatScreen({ navigation }: MainScreenProps<'NewChat'>) {
             subtitle={
               state === 'accepted'
                 ? describeProfile(profile)
-                : reregistrationText.needsConfirmation
+                : t('reregistration.needsConfirmation')
             }
             trailing={
               isPending && selectedUserId === profile.userId && <RowSpinner />
@@ -93,20 +89,20 @@ export function NewChatScreen({ navigation }: MainScreenProps<'NewChat'>) {
             <>
               <Card>
                 <Row
-                  title={groupText.newGroup}
+                  title={t('groups.newGroup')}
                   icon={UsersRound}
                   iconColor="blue"
                   onPress={() => navigation.navigate('NewGroup')}
                 />
                 <Row
-                  title={inviteText.invite}
+                  title={t('invites.invite')}
                   icon={UserRoundPlus}
                   iconColor="violet"
                   onPress={inviteMutation.mutate}
                 />
                 <Row
-                  title={nameText.notes}
-                  subtitle={conversationText.notesSubtitle}
+                  title={t('names.notes')}
+                  subtitle={t('conversation.notesSubtitle')}
                   icon={NotebookPen}
                   iconColor="teal"
                   onPress={() =>
@@ -118,7 +114,7 @@ export function NewChatScreen({ navigation }: MainScreenProps<'NewChat'>) {
               </Card>
               {colleagues.length > 0 && (
                 <SectionLabel inset="list">
-                  {contactsText.colleagues}
+                  {t('contacts.colleagues')}
                 </SectionLabel>
               )}
             </>
@@ -128,11 +124,13 @@ export function NewChatScreen({ navigation }: MainScreenProps<'NewChat'>) {
           <EmptyState
             icon={UserRoundSearch}
             title={
-              isSearching ? contactsText.noMatchTitle : contactsText.emptyTitle
+              isSearching
+                ? t('contacts.noMatchTitle')
+                : t('contacts.emptyTitle')
             }
-            body={contactsText.noMatchBody}
+            body={t('contacts.noMatchBody')}
             action={{
-              label: contactsText.openContacts,
+              label: t('contacts.openContacts'),
               variant: 'secondary',
               onPress: () => navigation.popTo('Tabs', { screen: 'Contacts' }),
             }}

@@ -13,11 +13,8 @@ import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { usePeopleSelection } from '../hooks/usePeopleSelection';
 import { useSession } from '../hooks/useServices';
-import { chatsText } from '../i18n/chats';
-import { formatNameList } from '../i18n/common';
-import { conversationText } from '../i18n/conversation';
-import { groupText } from '../i18n/groups';
-import { nameText } from '../i18n/names';
+import { t } from '../i18n';
+import { formatNameList } from '../i18n/formatNameList';
 import type { MainScreenProps } from '../navigation/types';
 import { listAddablePeople } from '../services/features/groups/groupMembers';
 import { getGroupTitleError } from '../services/infrastructure/e2ee/groupTitle';
@@ -53,7 +50,7 @@ export function NewGroupScreen({ navigation }: MainScreenProps<'NewGroup'>) {
 
   useDiscardGuard(
     !isSuccess && (selectedIds.length > 0 || title !== ''),
-    groupText.discardConfirmation,
+    t('groups.discardConfirmation', { returnObjects: true }),
   );
   useAndroidBack(isFocused && step === 2, returnToMembers);
 
@@ -81,21 +78,26 @@ export function NewGroupScreen({ navigation }: MainScreenProps<'NewGroup'>) {
   if (step === 1) {
     return (
       <Screen testID="new-group-screen">
-        <StackHeader title={groupText.newGroup} onBack={navigation.goBack} />
+        <StackHeader title={t('groups.newGroup')} onBack={navigation.goBack} />
         <View style={styles.steps}>
           <StepIndicator
             step={1}
             stepCount={2}
-            caption={groupText.chooseMembersStep}
+            caption={t('groups.chooseMembersStep')}
           />
         </View>
         <PeoplePicker
           selection={selection}
           maxCount={MAX_GROUP_MEMBER_COUNT - 1}
-          searchLabel={chatsText.searchColleagues}
+          searchLabel={t('chats.searchColleagues')}
           emptyState={<NobodyToAdd />}
           submitButton={{
-            label: groupText.formatNext(selectedIds.length),
+            label:
+              selectedIds.length > 0
+                ? t('groups.nextWithSelection', {
+                    selectedCount: selectedIds.length,
+                  })
+                : t('groups.next'),
             onPress: () => setStep(2),
           }}
         />
@@ -104,17 +106,17 @@ export function NewGroupScreen({ navigation }: MainScreenProps<'NewGroup'>) {
   }
   return (
     <FormPage
-      headerTitle={groupText.newGroup}
+      headerTitle={t('groups.newGroup')}
       background="grouped"
       onBack={returnToMembers}
       aboveTitle={
-        <StepIndicator step={2} stepCount={2} caption={groupText.nameStep} />
+        <StepIndicator step={2} stepCount={2} caption={t('groups.nameStep')} />
       }
       footer={
         <>
           {errorText !== null && <Notice tone="danger" text={errorText} />}
           <Button
-            label={groupText.create}
+            label={t('groups.create')}
             isLoading={isPending}
             onPress={submitGroup}
           />
@@ -134,10 +136,12 @@ export function NewGroupScreen({ navigation }: MainScreenProps<'NewGroup'>) {
       />
       <Card hasMargin={false}>
         <Row
-          title={conversationText.formatMemberCount(selectedIds.length + 1)}
+          title={t('conversation.memberCount', {
+            count: selectedIds.length + 1,
+          })}
           subtitle={formatNameList(
             [
-              nameText.you,
+              t('names.you'),
               ...selectedPeople.map(person => getPersonRowProps(person).name),
             ],
             4,

@@ -1,4 +1,8 @@
-import { MAX_POLL_OPTION_COUNT } from '@wardline/protocol/payloads/polls';
+import {
+  MAX_POLL_OPTION_COUNT,
+  MAX_POLL_OPTION_LENGTH,
+  MAX_POLL_QUESTION_LENGTH,
+} from '@wardline/protocol/payloads/polls';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -6,8 +10,7 @@ import { ThreadLabel } from '../components/cases/ThreadLabel';
 import { SendFormPage } from '../components/composer/SendFormPage';
 import { useSendForm } from '../hooks/useSendForm';
 import { useSession } from '../hooks/useServices';
-import { caseFormText } from '../i18n/cases';
-import { pollFormText } from '../i18n/polls';
+import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/types';
 import {
   MIN_POLL_OPTION_COUNT,
@@ -29,18 +32,24 @@ export function NewPollScreen({
     formName: 'poll',
     initialValues: { question: '', options: ['', ''], isMultipleChoice: false },
     listTexts: ({ question, options }) => [question, ...options],
-    discardConfirmation: pollFormText.discardConfirmation,
+    discardConfirmation: t('polls.form.discardConfirmation', {
+      returnObjects: true,
+    }),
   });
   const { question, options, isMultipleChoice } = values;
   const { poll, questionError, optionErrors } = parsePollForm(values);
   const setOptions = (newOptions: string[]) =>
     updateValues({ options: newOptions });
 
-  function getFieldErrorText<Code extends PollFieldError>(
-    texts: Record<Code, string>,
-    code: Code | null = null,
-  ) {
-    return code && (hasSubmitted || code !== 'required') ? texts[code] : null;
+  const isErrorVisible = <Code extends PollFieldError>(
+    code: Code | null | undefined,
+  ): code is Code => !!code && (hasSubmitted || code !== 'required');
+
+  function getOptionErrorText(index: number): string | null {
+    const code = optionErrors[index];
+    return isErrorVisible(code)
+      ? t(`polls.form.optionErrors.${code}`, { limit: MAX_POLL_OPTION_LENGTH })
+      : null;
   }
 
   function submitPoll(): void {
@@ -54,11 +63,11 @@ export function NewPollScreen({
 
   return (
     <SendFormPage
-      headerTitle={pollFormText.title}
+      headerTitle={t('polls.form.title')}
       onBack={navigation.goBack}
       form={form}
-      validationError={hasSubmitted && !poll && caseFormText.checkFields}
-      submitAction={{ label: pollFormText.submit, onPress: submitPoll }}
+      validationError={hasSubmitted && !poll && t('caseForm.checkFields')}
+      submitAction={{ label: t('polls.form.submit'), onPress: submitPoll }}
     >
       {timeline.caseId !== null && (
         <ThreadLabel
@@ -67,8 +76,14 @@ export function NewPollScreen({
         />
       )}
       <TextField
-        label={pollFormText.question}
-        error={getFieldErrorText(pollFormText.questionErrors, questionError)}
+        label={t('polls.form.question')}
+        error={
+          isErrorVisible(questionError)
+            ? t(`polls.form.questionErrors.${questionError}`, {
+                limit: MAX_POLL_QUESTION_LENGTH,
+              })
+            : null
+        }
         multiline
         value={question}
         onChangeText={text => updateValues({ question: text })}
@@ -77,11 +92,8 @@ export function NewPollScreen({
       {options.map((option, index) => (
         <TextField
           key={index}
-          label={pollFormText.formatOption(index)}
-          error={getFieldErrorText(
-            pollFormText.optionErrors,
-            optionErrors[index],
-          )}
+          label={t('polls.form.option', { position: index + 1 })}
+          error={getOptionErrorText(index)}
           autoFocus={index >= MIN_POLL_OPTION_COUNT}
           value={option}
           onChangeText={text =>
@@ -96,7 +108,7 @@ export function NewPollScreen({
               <IconButton
                 icon={X}
                 iconSize={18}
-                label={pollFormText.formatRemoveOption(index)}
+                label={t('polls.form.removeOption', { position: index + 1 })}
                 onPress={() =>
                   setOptions(
                     options.filter(
@@ -115,20 +127,20 @@ export function NewPollScreen({
           variant="secondary"
           size="medium"
           icon={Plus}
-          label={pollFormText.addOption}
+          label={t('polls.form.addOption')}
           onPress={() => setOptions([...options, ''])}
         />
       )}
       <Card hasMargin={false}>
         <Row
-          title={pollFormText.multipleChoice}
+          title={t('polls.form.multipleChoice')}
           control="switch"
           isChecked={isMultipleChoice}
           onPress={() => updateValues({ isMultipleChoice: !isMultipleChoice })}
         />
       </Card>
       <AppText variant="subtitle" tone="secondary">
-        {pollFormText.explanation}
+        {t('polls.form.explanation')}
       </AppText>
     </SendFormPage>
   );

@@ -9,8 +9,7 @@ import {
   type CodeRequest,
 } from '../hooks/useCodeRequestMutation';
 import { useServices } from '../hooks/useServices';
-import { commonText } from '../i18n/common';
-import { phoneEntryText } from '../i18n/onboarding';
+import { t } from '../i18n';
 import type { OnboardingScreenProps } from '../navigation/types';
 import { getCountry } from '../services/account/phoneNumbers/countries';
 import { parsePhoneInput } from '../services/account/phoneNumbers/phoneNumber';
@@ -74,8 +73,8 @@ export function PhoneEntryScreen({
 
   return (
     <FormPage
-      title={phoneEntryText.title}
-      description={phoneEntryText.description}
+      title={t('phoneEntry.title')}
+      description={t('phoneEntry.description')}
       aboveTitle={<RegistrationProgress step="phone" />}
       onBack={navigation.goBack}
       footer={
@@ -83,7 +82,7 @@ export function PhoneEntryScreen({
           <CodeRequestError error={codeRequest.error} />
           <Button
             label={
-              codeRequest.isError ? commonText.retry : phoneEntryText.sendCode
+              codeRequest.isError ? t('common.retry') : t('phoneEntry.sendCode')
             }
             isLoading={codeRequest.isPending}
             onPress={submitPhone}
@@ -91,7 +90,7 @@ export function PhoneEntryScreen({
           {phoneNumber && hasErrorCode(codeRequest.error, 'rate_limited') && (
             <Button
               variant="text"
-              label={phoneEntryText.enterExistingCode}
+              label={t('phoneEntry.enterExistingCode')}
               onPress={() =>
                 openCodeEntry({ phone: phoneNumber.number, requestedAt: 0 })
               }
@@ -102,17 +101,17 @@ export function PhoneEntryScreen({
     >
       <Card hasMargin={false}>
         <Row
-          title={phoneEntryText.country}
+          title={t('phoneEntry.country')}
           value={`${name} (${callingCode})`}
           isDisabled={codeRequest.isPending}
           onPress={() => navigation.navigate('CountryPicker', { countryCode })}
         />
       </Card>
       <TextField
-        label={phoneEntryText.phoneNumber}
+        label={t('phoneEntry.phoneNumber')}
         icon={Phone}
         value={text}
-        error={wasSubmitted && error ? phoneEntryText.errors[error] : null}
+        error={wasSubmitted && error ? t(`phoneEntry.errors.${error}`) : null}
         onChangeText={changeText}
         onSubmitEditing={submitPhone}
         inputMode="tel"

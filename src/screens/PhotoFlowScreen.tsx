@@ -14,8 +14,8 @@ import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { usePhotoDrafts } from '../hooks/usePhotoDrafts';
 import { getPhotoFlowRequest } from '../hooks/usePhotoFlow';
 import { useSession } from '../hooks/useServices';
-import { getErrorText } from '../i18n/errors';
-import { editorText, reviewText } from '../i18n/photos';
+import { t } from '../i18n';
+import { getErrorText } from '../i18n/getErrorText';
 import type { MainScreenProps } from '../navigation/types';
 import { EmptyState, LoadingState } from '../ui';
 
@@ -42,7 +42,9 @@ export function PhotoFlowScreen({
   const initialDrafts = 'drafts' in input && input.drafts;
   useDiscardGuard(
     !!selectedDraft && drafts !== initialDrafts && status === 'idle',
-    (initialDrafts ? editorText : reviewText).discardConfirmation,
+    initialDrafts
+      ? t('photoEditor.discardConfirmation', { returnObjects: true })
+      : t('photoReview.discardConfirmation', { returnObjects: true }),
   );
   // Leaving now would hide a failed save.
   usePreventRemove(status === 'submitting', () => {});
@@ -94,10 +96,10 @@ export function PhotoFlowScreen({
           {step === 'review' && errorText ? (
             <EmptyState
               icon={ImageOff}
-              title={reviewText.importFailedTitle}
+              title={t('photoReview.importFailedTitle')}
               body={errorText}
               action={{
-                label: reviewText.chooseAgain,
+                label: t('photoReview.chooseAgain'),
                 onPress: () =>
                   flow.openSource('source' in input ? input.source : 'vault'),
               }}

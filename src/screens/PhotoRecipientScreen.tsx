@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { MessageCaseLabel } from '../components/cases/MessageCaseLabel';
 import { ChatPicker } from '../components/chats/ChatPicker';
 import { usePhotoMessageFlow } from '../hooks/usePhotoMessageFlow';
-import { viewerText } from '../i18n/photos';
+import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/types';
 import { getMainTimeline } from '../services/messaging/model/refs';
 import { spacing } from '../theme';
@@ -27,7 +27,10 @@ export function PhotoRecipientScreen({
     );
   return (
     <Screen testID="photo-recipient-screen">
-      <StackHeader title={viewerText.sendToChat} onBack={navigation.goBack} />
+      <StackHeader
+        title={t('photoViewer.sendToChat')}
+        onBack={navigation.goBack}
+      />
       <MessageCaseLabel
         messageRef={route.params.photoRef}
         style={styles.caseLabel}

@@ -17,8 +17,7 @@ import { showErrorToast } from '../hooks/errorToasts';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { usePhotoDetails } from '../hooks/usePhotoDetails';
 import { useSession } from '../hooks/useServices';
-import { droppedActionText } from '../i18n/droppedActions';
-import { photoText, viewerText } from '../i18n/photos';
+import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/types';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '../theme';
 import { AppText, IconButton, showToast, useConfirmation } from '../ui';
@@ -47,7 +46,7 @@ export function PhotoViewerScreen({
       olderRef: media.vault.findAdjacentPhoto(photoRef, -1, scope),
       newerRef: media.vault.findAdjacentPhoto(photoRef, 1, scope),
     }),
-    [media, photoRef, scope],
+    [attachments, media, photoRef, scope],
   );
   const isAvailable = !!details && !!attachment;
   const previousRef = isFromGrid ? newerRef : olderRef;
@@ -66,8 +65,8 @@ export function PhotoViewerScreen({
   async function deletePhoto(): Promise<void> {
     const isUnsent = !!outbox.getItem(photoRef);
     const confirmation = isUnsent
-      ? viewerText.deleteUnsentConfirmation
-      : viewerText.deleteConfirmation;
+      ? t('photoViewer.deleteUnsentConfirmation', { returnObjects: true })
+      : t('photoViewer.deleteConfirmation', { returnObjects: true });
     if (
       !(await requestConfirmation({ ...confirmation, isDestructive: true }))
     ) {
@@ -79,7 +78,7 @@ export function PhotoViewerScreen({
       } else if (!session.messageDeletion.withdrawMessage(photoRef)) {
         showToast({
           tone: 'error',
-          text: droppedActionText.titles.cancel_send,
+          text: t('droppedActions.titles.cancel_send'),
         });
       }
     } catch (error) {
@@ -98,7 +97,7 @@ export function PhotoViewerScreen({
   return (
     <PhotoPage testID="photo-viewer-screen">
       <PhotoHeader
-        title={details?.senderName ?? photoText.photo}
+        title={details?.senderName ?? t('photos.photo')}
         subtitle={details?.time}
         onClose={navigation.goBack}
       />
@@ -115,7 +114,7 @@ export function PhotoViewerScreen({
         <IconButton
           variant="viewer"
           icon={ChevronLeft}
-          label={viewerText.previous}
+          label={t('photoViewer.previous')}
           isRepeatable
           isDisabled={!previousRef}
           onPress={() => showAdjacentPhoto(-1)}
@@ -132,7 +131,7 @@ export function PhotoViewerScreen({
         <IconButton
           variant="viewer"
           icon={ChevronRight}
-          label={viewerText.next}
+          label={t('photoViewer.next')}
           isRepeatable
           isDisabled={!nextRef}
           onPress={() => showAdjacentPhoto(1)}
@@ -141,7 +140,7 @@ export function PhotoViewerScreen({
       <View style={styles.toolbar}>
         <ToolbarButton
           icon={MessageCircle}
-          label={viewerText.showInChat}
+          label={t('photoViewer.showInChat')}
           isDisabled={!details}
           onPress={() =>
             navigation.popTo('Conversation', {
@@ -153,19 +152,21 @@ export function PhotoViewerScreen({
         />
         <ToolbarButton
           icon={Forward}
-          label={viewerText.sendToChat}
+          label={t('photoViewer.sendToChat')}
           isDisabled={!isAvailable || !isStored}
           onPress={() => navigation.navigate('PhotoRecipient', { photoRef })}
         />
         <ToolbarButton
           icon={zoom.isZoomed ? ZoomOut : ZoomIn}
-          label={zoom.isZoomed ? viewerText.zoomOut : viewerText.zoomIn}
+          label={
+            zoom.isZoomed ? t('photoViewer.zoomOut') : t('photoViewer.zoomIn')
+          }
           isDisabled={!isAvailable}
           onPress={() => zoom.setZoomed(!zoom.isZoomed)}
         />
         <ToolbarButton
           icon={Trash}
-          label={viewerText.delete}
+          label={t('photoViewer.delete')}
           isDisabled={!isAvailable}
           onPress={deletePhoto}
         />

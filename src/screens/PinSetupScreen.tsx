@@ -4,7 +4,7 @@ import { RegistrationProgress } from '../components/onboarding/RegistrationProgr
 import { useCancelRegistration } from '../hooks/useCancelRegistration';
 import { useIsWindowShort } from '../hooks/useIsWindowShort';
 import { useServices } from '../hooks/useServices';
-import { pinSetupText } from '../i18n/onboarding';
+import { t } from '../i18n';
 import { spacing } from '../theme';
 import { Screen, StackHeader } from '../ui';
 
@@ -22,9 +22,9 @@ export function PinSetupScreen() {
         </View>
       )}
       <NewPinForm
-        title={pinSetupText.chooseTitle}
-        savingLabel={pinSetupText.creatingKeys}
-        failureTitle={pinSetupText.failureTitle}
+        title={t('pinSetup.chooseTitle')}
+        savingLabel={t('pinSetup.creatingKeys')}
+        failureTitle={t('pinSetup.failureTitle')}
         onSave={registration.completeRegistration}
       />
     </Screen>

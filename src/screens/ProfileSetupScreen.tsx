@@ -4,8 +4,7 @@ import { RegistrationProgress } from '../components/onboarding/RegistrationProgr
 import { useCancelRegistration } from '../hooks/useCancelRegistration';
 import { useProfileForm } from '../hooks/useProfileForm';
 import { useServices } from '../hooks/useServices';
-import { commonText } from '../i18n/common';
-import { profileFormText } from '../i18n/onboarding';
+import { t } from '../i18n';
 import { FormPage } from '../ui';
 
 export function ProfileSetupScreen() {
@@ -15,12 +14,12 @@ export function ProfileSetupScreen() {
 
   return (
     <FormPage
-      title={profileFormText.title}
-      description={profileFormText.description}
+      title={t('profileForm.title')}
+      description={t('profileForm.description')}
       aboveTitle={<RegistrationProgress step="profile" />}
       onBack={cancelRegistration}
       footer={
-        <ProfileFormFooter form={form} submitLabel={commonText.continue} />
+        <ProfileFormFooter form={form} submitLabel={t('common.continue')} />
       }
     >
       <ProfileFields form={form} />

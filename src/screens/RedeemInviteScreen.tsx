@@ -3,10 +3,8 @@ import { ProtocolError } from '@wardline/protocol';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
 import { useSession } from '../hooks/useServices';
-import { commonText } from '../i18n/common';
-import { contactActionText } from '../i18n/contacts';
-import { getErrorText } from '../i18n/errors';
-import { inviteText } from '../i18n/invites';
+import { t } from '../i18n';
+import { getErrorText } from '../i18n/getErrorText';
 import type { MainScreenProps } from '../navigation/types';
 import {
   extractInviteCode,
@@ -17,7 +15,7 @@ import { Button, FormPage, showToast, TextField } from '../ui';
 
 function describeFailure(error: Error): string {
   return error instanceof ProtocolError && error.code === 'invalid_state'
-    ? inviteText.ownerBlocked
+    ? t('invites.ownerBlocked')
     : getErrorText(error);
 }
 
@@ -34,9 +32,9 @@ export function RedeemInviteScreen({
       if (contacts.getContact(profile.userId)?.state === 'accepted') {
         showToast({
           tone: 'success',
-          text: contactActionText.accept.formatSuccess(
-            names.getProfileName(profile),
-          ),
+          text: t('contacts.actions.accept.success', {
+            name: names.getProfileName(profile),
+          }),
         });
       }
       if (navigation.isFocused()) {
@@ -64,15 +62,15 @@ export function RedeemInviteScreen({
 
   return (
     <FormPage
-      title={inviteText.redeem}
-      description={inviteText.redeemDescription}
+      title={t('invites.redeem')}
+      description={t('invites.redeemDescription')}
       onBack={navigation.goBack}
       footer={
         <Button
           label={
             error instanceof NetworkError
-              ? commonText.retry
-              : inviteText.connect
+              ? t('common.retry')
+              : t('invites.connect')
           }
           isLoading={isPending}
           onPress={submitCode}
@@ -80,13 +78,13 @@ export function RedeemInviteScreen({
       }
     >
       <TextField
-        label={inviteText.codeLabel}
-        placeholder={inviteText.codePlaceholder}
+        label={t('invites.codeLabel')}
+        placeholder={t('invites.codePlaceholder')}
         icon={Ticket}
         value={text}
         error={
           isMalformed
-            ? inviteText.malformedCode
+            ? t('invites.malformedCode')
             : error && describeFailure(error)
         }
         onChangeText={changeText}

@@ -6,7 +6,8 @@ import { showErrorIfClosed } from '../hooks/errorToasts';
 import { useGroupMembers } from '../hooks/useGroupMembers';
 import { usePeopleSelection } from '../hooks/usePeopleSelection';
 import { useSession } from '../hooks/useServices';
-import { memberText } from '../i18n/groups';
+import { t } from '../i18n';
+import { formatNameList } from '../i18n/formatNameList';
 import { closeSavedScreen } from '../navigation/closeSavedScreen';
 import type { MainScreenProps } from '../navigation/types';
 import { EmptyState, Screen, StackHeader, useConfirmation } from '../ui';
@@ -32,7 +33,7 @@ export function RemoveMembersScreen({
     onSuccess: (_result, userIds) =>
       closeSavedScreen(
         navigation,
-        memberText.formatRemoveSuccess(userIds.length),
+        t('members.removeSuccess', { count: userIds.length }),
       ),
     onError: failure => showErrorIfClosed(navigation, failure),
   });
@@ -43,7 +44,10 @@ export function RemoveMembersScreen({
     );
     if (
       await requestConfirmation({
-        ...memberText.formatRemoveConfirmation(names),
+        ...t('members.removeConfirmation', {
+          people: formatNameList(names),
+          returnObjects: true,
+        }),
         isDestructive: true,
       })
     ) {
@@ -53,19 +57,19 @@ export function RemoveMembersScreen({
 
   return (
     <Screen testID="remove-members-screen">
-      <StackHeader title={memberText.remove} onBack={navigation.goBack} />
+      <StackHeader title={t('members.remove')} onBack={navigation.goBack} />
       <PeoplePicker
         selection={selection}
-        searchLabel={memberText.search}
+        searchLabel={t('members.search')}
         emptyState={
           <EmptyState
             icon={UsersRound}
-            title={memberText.nobodyToRemoveTitle}
+            title={t('members.nobodyToRemoveTitle')}
           />
         }
         error={error}
         submitButton={{
-          label: memberText.formatRemove(selectedIds.length),
+          label: t('members.removeSelected', { count: selectedIds.length }),
           variant: 'danger',
           isLoading: isPending,
           onPress: confirmRemoval,

@@ -9,7 +9,7 @@ import { SendFormPage } from '../components/composer/SendFormPage';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSendForm } from '../hooks/useSendForm';
 import { useSession } from '../hooks/useServices';
-import { caseFormText, caseText, resolveCaseText } from '../i18n/cases';
+import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/types';
 import { listCaseActions } from '../services/features/cases/caseView';
 import { TextField } from '../ui';
@@ -29,7 +29,9 @@ export function ResolveCaseScreen({
     formName: 'conclusion',
     initialValues: { text: '' },
     listTexts: values => [values.text],
-    discardConfirmation: resolveCaseText.discardConfirmation,
+    discardConfirmation: t('cases.resolution.discardConfirmation', {
+      returnObjects: true,
+    }),
   });
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const canResolve = useLiveQuery(
@@ -39,8 +41,8 @@ export function ResolveCaseScreen({
   const hasInput = trimInput(text) !== '';
   const isValid = messageTextSchema.safeParse(text).success;
   const fieldError = hasInput
-    ? caseFormText.formatTooLong(MAX_TEXT_LENGTH)
-    : resolveCaseText.required;
+    ? t('common.tooLong', { limit: MAX_TEXT_LENGTH })
+    : t('cases.resolution.required');
 
   function submitConclusion(): void {
     setHasSubmitted(true);
@@ -57,22 +59,22 @@ export function ResolveCaseScreen({
 
   return (
     <SendFormPage
-      headerTitle={caseText.actions.resolve}
+      headerTitle={t('cases.actions.resolve')}
       onBack={navigation.goBack}
       form={form}
       validationError={
-        !canResolve && !form.isSending && resolveCaseText.notAllowed
+        !canResolve && !form.isSending && t('cases.resolution.notAllowed')
       }
       submitAction={{
-        label: caseText.actions.resolve,
+        label: t('cases.actions.resolve'),
         isDisabled: !canResolve,
         onPress: submitConclusion,
       }}
     >
       <ThreadLabel {...caseRef} />
       <TextField
-        label={caseText.conclusion}
-        hint={resolveCaseText.hint}
+        label={t('cases.conclusion')}
+        hint={t('cases.resolution.hint')}
         error={!isValid && (hasInput || hasSubmitted) ? fieldError : null}
         multiline
         autoFocus

@@ -4,7 +4,7 @@ import { FingerprintCard } from '../components/safetyCode/FingerprintCard';
 import { saveOrShowError } from '../hooks/errorToasts';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
-import { safetyCodeText } from '../i18n/chatInfo';
+import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/types';
 import { computeSafetyCode } from '../services/infrastructure/e2ee/safetyCode';
 import { AppText, Avatar, Card, FormPage, Notice, Row } from '../ui';
@@ -30,13 +30,13 @@ export function SafetyCodeScreen({
     isOwnCode || isNewPhone
       ? computeSafetyCode(crypto, route.params)
       : computeSafetyCode(crypto, route.params, identity);
-  const formatInstructions = isNewPhone
-    ? safetyCodeText.formatNewPhoneInstructions
-    : safetyCodeText.formatInstructions;
+  const instructions = isNewPhone
+    ? t('safetyCode.newPhoneInstructions', { name })
+    : t('safetyCode.instructions', { name });
 
   return (
     <FormPage
-      headerTitle={safetyCodeText.title}
+      headerTitle={t('safetyCode.title')}
       background="grouped"
       onBack={navigation.goBack}
       testID="safety-code-screen"
@@ -45,15 +45,15 @@ export function SafetyCodeScreen({
         <Avatar id={userId} name={name} size={84} />
       </View>
       <AppText align="center">
-        {isOwnCode ? safetyCodeText.ownInstructions : formatInstructions(name)}
+        {isOwnCode ? t('safetyCode.ownInstructions') : instructions}
       </AppText>
       {safetyCode.map(part => (
         <FingerprintCard
           key={part.userId}
           label={
             part.userId === identity.userId
-              ? safetyCodeText.ownPhone
-              : safetyCodeText.formatPhoneLabel(name)
+              ? t('safetyCode.ownPhone')
+              : t('safetyCode.phoneLabel', { name })
           }
           digitGroups={part.digitGroups}
         />
@@ -62,8 +62,8 @@ export function SafetyCodeScreen({
         <>
           <Card hasMargin={false}>
             <Row
-              title={safetyCodeText.checked}
-              subtitle={safetyCodeText.checkedHint}
+              title={t('safetyCode.checked')}
+              subtitle={t('safetyCode.checkedHint')}
               icon={ShieldCheck}
               iconColor="green"
               control="switch"
@@ -78,7 +78,7 @@ export function SafetyCodeScreen({
               }
             />
           </Card>
-          <Notice text={safetyCodeText.explanation} />
+          <Notice text={t('safetyCode.explanation')} />
         </>
       )}
     </FormPage>

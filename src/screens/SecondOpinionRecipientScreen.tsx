@@ -1,5 +1,5 @@
 import { ChatPicker } from '../components/chats/ChatPicker';
-import { secondOpinionText } from '../i18n/cases';
+import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/types';
 import { NOTES_CONVERSATION_ID } from '../services/messaging/conversations/conversationStore';
 import { Screen, StackHeader } from '../ui';
@@ -11,7 +11,7 @@ export function SecondOpinionRecipientScreen({
   return (
     <Screen testID="second-opinion-recipient-screen">
       <StackHeader
-        title={secondOpinionText.chooseChat}
+        title={t('secondOpinion.chooseChat')}
         onBack={navigation.goBack}
       />
       <ChatPicker

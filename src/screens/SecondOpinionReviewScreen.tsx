@@ -3,8 +3,8 @@ import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { CaseForm } from '../components/cases/CaseForm';
 import { useSession } from '../hooks/useServices';
-import { caseText, secondOpinionText } from '../i18n/cases';
-import { getErrorText } from '../i18n/errors';
+import { t } from '../i18n';
+import { getErrorText } from '../i18n/getErrorText';
 import type { MainScreenProps } from '../navigation/types';
 import { prepareSecondOpinion } from '../services/features/cases/caseSharing';
 import {
@@ -41,11 +41,13 @@ export function SecondOpinionReviewScreen({
           navigation.push('Conversation', { conversationId });
         }}
       >
-        <Notice icon={ShieldCheck} text={secondOpinionText.explanation} />
+        <Notice icon={ShieldCheck} text={t('secondOpinion.explanation')} />
         {data.missingCount > 0 && (
           <Notice
             tone="warning"
-            text={secondOpinionText.formatMissingPhotos(data.missingCount)}
+            text={t('secondOpinion.missingPhotos', {
+              count: data.missingCount,
+            })}
           />
         )}
       </CaseForm>
@@ -53,14 +55,17 @@ export function SecondOpinionReviewScreen({
   }
   return (
     <Screen>
-      <StackHeader title={caseText.secondOpinion} onBack={navigation.goBack} />
+      <StackHeader
+        title={t('cases.secondOpinion')}
+        onBack={navigation.goBack}
+      />
       {isPending && <LoadingState />}
       {error && <ErrorState body={getErrorText(error)} onRetry={refetch} />}
       {data === null && (
         <EmptyState
           icon={ClipboardX}
-          title={secondOpinionText.unavailableTitle}
-          body={secondOpinionText.unavailableBody}
+          title={t('secondOpinion.unavailableTitle')}
+          body={t('secondOpinion.unavailableBody')}
         />
       )}
     </Screen>

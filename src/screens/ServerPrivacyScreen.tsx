@@ -3,16 +3,15 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Info from 'lucide-react-native/icons/info';
 import { Fragment } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { serverPrivacyText, settingsText } from '../i18n/settings';
+import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/types';
 import { spacing } from '../theme';
 import { AppText, Card, Row, Screen, SectionLabel, StackHeader } from '../ui';
 
-const { hidden, visible, limits } = serverPrivacyText.sections;
 const SECTIONS = [
-  { ...hidden, icon: EyeOff, iconColor: 'green' },
-  { ...visible, icon: Eye, iconColor: 'amber' },
-  { ...limits, icon: Info, iconColor: 'grey' },
+  { name: 'hidden', icon: EyeOff, iconColor: 'green' },
+  { name: 'visible', icon: Eye, iconColor: 'amber' },
+  { name: 'limits', icon: Info, iconColor: 'grey' },
 ] as const;
 
 export function ServerPrivacyScreen({
@@ -21,19 +20,25 @@ export function ServerPrivacyScreen({
   return (
     <Screen background="grouped">
       <StackHeader
-        title={settingsText.serverPrivacy}
+        title={t('settings.serverPrivacy')}
         onBack={navigation.goBack}
       />
       {/* With no focusable content, a keyboard could not otherwise scroll this view. */}
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <AppText tone="secondary" style={styles.introduction}>
-          {serverPrivacyText.introduction}
+          {t('serverPrivacy.introduction')}
         </AppText>
-        {SECTIONS.map(({ title, items, ...iconProps }) => (
-          <Fragment key={title}>
-            <SectionLabel>{title}</SectionLabel>
+        {SECTIONS.map(({ name, ...iconProps }) => (
+          <Fragment key={name}>
+            <SectionLabel>
+              {t(`serverPrivacy.sections.${name}.title`)}
+            </SectionLabel>
             <Card>
-              {items.map(item => (
+              {Object.values(
+                t(`serverPrivacy.sections.${name}.items`, {
+                  returnObjects: true,
+                }),
+              ).map(item => (
                 <Row key={item} title={item} {...iconProps} />
               ))}
             </Card>

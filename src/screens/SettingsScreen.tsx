@@ -8,8 +8,7 @@ import { OwnProfileCard } from '../components/settings/OwnProfileCard';
 import { PrivacySection } from '../components/settings/PrivacySection';
 import { SecuritySection } from '../components/settings/SecuritySection';
 import { useSession } from '../hooks/useServices';
-import { appText } from '../i18n/app';
-import { settingsText } from '../i18n/settings';
+import { t } from '../i18n';
 import { spacing } from '../theme';
 import { AppText, Screen, TabHeader, useTabBarInset } from '../ui';
 
@@ -19,7 +18,7 @@ export function SettingsScreen() {
 
   return (
     <Screen background="grouped" edges={['top']}>
-      <TabHeader title={appText.settingsTab} />
+      <TabHeader title={t('app.settingsTab')} />
       <ScrollView contentContainerStyle={{ paddingBottom }}>
         <OwnProfileCard />
         <OwnAvailabilityCard />
@@ -34,10 +33,10 @@ export function SettingsScreen() {
           align="center"
           style={styles.version}
         >
-          {settingsText.formatFooter(
-            platform.deviceInfo.getAppVersion(),
-            formatDeviceCode(identity.identityPublicKey),
-          )}
+          {t('settings.footer', {
+            version: platform.deviceInfo.getAppVersion(),
+            deviceCode: formatDeviceCode(identity.identityPublicKey),
+          })}
         </AppText>
       </ScrollView>
     </Screen>

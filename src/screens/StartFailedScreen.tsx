@@ -1,8 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { RecoveryPage } from '../components/app/RecoveryPage';
 import { useServices } from '../hooks/useServices';
-import { appText } from '../i18n/app';
-import { commonText } from '../i18n/common';
+import { t } from '../i18n';
 import { useConfirmation } from '../ui';
 
 export function StartFailedScreen() {
@@ -11,9 +10,9 @@ export function StartFailedScreen() {
 
   async function confirmWipe() {
     const isConfirmed = await requestConfirmation({
-      title: appText.startFailedEraseTitle,
-      body: appText.startFailedEraseBody,
-      confirmLabel: appText.eraseData,
+      title: t('app.startFailedEraseTitle'),
+      body: t('app.startFailedEraseBody'),
+      confirmLabel: t('app.eraseData'),
       icon: Trash,
       isDestructive: true,
     });
@@ -24,14 +23,14 @@ export function StartFailedScreen() {
 
   return (
     <RecoveryPage
-      title={appText.startFailedTitle}
-      body={appText.startFailedBody}
+      title={t('app.startFailedTitle')}
+      body={t('app.startFailedBody')}
       action={{
-        label: commonText.retry,
+        label: t('common.retry'),
         onPress: sessionManager.restoreSession,
       }}
       secondaryAction={{
-        label: appText.startFailedErase,
+        label: t('app.startFailedErase'),
         onPress: confirmWipe,
       }}
     />

@@ -4,8 +4,7 @@ import { VaultList } from '../components/photos/VaultList';
 import { useMainNavigation } from '../hooks/useMainNavigation';
 import { usePhotoMessageFlow } from '../hooks/usePhotoMessageFlow';
 import { useScreenCaptureBlock } from '../hooks/useScreenCaptureBlock';
-import { appText } from '../i18n/app';
-import { attachmentText, vaultText } from '../i18n/photos';
+import { t } from '../i18n';
 import { NOTES_CONVERSATION_ID } from '../services/messaging/conversations/conversationStore';
 import { getMainTimeline } from '../services/messaging/model/refs';
 import { IconButton, Screen, TabHeader, useTabBarInset } from '../ui';
@@ -23,17 +22,17 @@ export function VaultScreen() {
   return (
     <Screen edges={['top']} testID="vault-screen">
       <TabHeader
-        title={appText.vaultTab}
+        title={t('app.vaultTab')}
         actions={
           <IconButton
             icon={Camera}
-            label={vaultText.takePhoto}
+            label={t('vault.takePhoto')}
             onPress={openCamera}
           />
         }
       />
       <VaultList
-        emptyAction={{ label: attachmentText.takePhoto, onPress: openCamera }}
+        emptyAction={{ label: t('attachments.takePhoto'), onPress: openCamera }}
         paddingBottom={paddingBottom}
         onSeeAll={conversationId =>
           navigation.navigate('ChatPhotos', { conversationId })

@@ -5,9 +5,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { PendingSignOutNotice } from '../components/onboarding/PendingSignOutNotice';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useServices } from '../hooks/useServices';
-import { commonText } from '../i18n/common';
-import { welcomeText } from '../i18n/onboarding';
+import { t } from '../i18n';
 import type { OnboardingScreenProps } from '../navigation/types';
+import { MAX_PIN_ATTEMPT_COUNT } from '../services/account/lock/pinVerifier';
 import { getLocaleCountryCode } from '../services/account/phoneNumbers/countries';
 import { spacing } from '../theme';
 import { AppText, Button, Card, Logo, Notice, Row, Screen } from '../ui';
@@ -18,7 +18,11 @@ export function WelcomeScreen({
   const { deviceInfo } = useServices().platform;
   const wipeReason = useAppSelector(state => state.session.wipeReason);
   const wipeExplanation =
-    wipeReason && welcomeText.wipeExplanations[wipeReason];
+    wipeReason &&
+    wipeReason !== 'registration_cancelled' &&
+    t(`welcome.wipeExplanations.${wipeReason}`, {
+      limit: MAX_PIN_ATTEMPT_COUNT,
+    });
 
   function openPhoneEntry() {
     navigation.navigate('PhoneEntry', {
@@ -32,35 +36,35 @@ export function WelcomeScreen({
         <View style={styles.introduction}>
           <Logo size={84} hasShadow />
           <AppText role="heading" variant="tabTitle" style={styles.name}>
-            {commonText.appName}
+            {t('common.appName')}
           </AppText>
           <AppText variant="bubble" tone="secondary" align="center">
-            {welcomeText.tagline}
+            {t('welcome.tagline')}
           </AppText>
         </View>
         <PendingSignOutNotice />
         {wipeExplanation ? (
-          <Notice title={welcomeText.wipeTitle} text={wipeExplanation} />
+          <Notice title={t('welcome.wipeTitle')} text={wipeExplanation} />
         ) : (
           <Card hasMargin={false}>
             <Row
               icon={ShieldCheck}
               iconColor="green"
-              title={welcomeText.encryptionFeature}
+              title={t('welcome.encryptionFeature')}
             />
             <Row
               icon={Images}
               iconColor="blue"
-              title={welcomeText.vaultFeature}
+              title={t('welcome.vaultFeature')}
             />
             <Row
               icon={KeyRound}
               iconColor="violet"
-              title={welcomeText.lockFeature}
+              title={t('welcome.lockFeature')}
             />
           </Card>
         )}
-        <Button label={welcomeText.start} onPress={openPhoneEntry} />
+        <Button label={t('welcome.start')} onPress={openPhoneEntry} />
       </ScrollView>
     </Screen>
   );

@@ -1,4 +1,4 @@
-export const LEFT_TO_RIGHT_MARK = '\u200e';
+const LEFT_TO_RIGHT_MARK = '\u200e';
 const RIGHT_TO_LEFT_MARK = '\u200f';
 
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
@@ -11,6 +11,13 @@ const FIELD_START_PATTERN = /(?<= · )/g;
 
 export const hasRightToLeftText = (text: string) =>
   RIGHT_TO_LEFT_PATTERN.test(text);
+
+/** Stops a right-to-left `name` from reversing the sentence that it starts, or a dose that follows it. */
+export function isolateName(name: string): string {
+  return hasRightToLeftText(name)
+    ? `${LEFT_TO_RIGHT_MARK}${name}${LEFT_TO_RIGHT_MARK}`
+    : name;
+}
 
 /** The mark for the direction of a paragraph that starts with `text`. */
 export function getDirectionMark(text: string): string {

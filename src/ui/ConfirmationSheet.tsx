@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { commonText } from '../i18n/common';
+import { t } from '../i18n';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -38,7 +38,7 @@ export const ConfirmationSheet = memo(function ConfirmationSheet({
     body,
     warning,
     confirmLabel,
-    cancelLabel = commonText.cancel,
+    cancelLabel = t('common.cancel'),
     isDestructive,
     icon,
   } = options;

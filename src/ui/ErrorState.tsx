@@ -1,5 +1,5 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import { commonText } from '../i18n/common';
+import { t } from '../i18n';
 import { EmptyState } from './EmptyState';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -11,8 +11,8 @@ interface ErrorStateProps {
 
 export function ErrorState({
   onRetry,
-  title = commonText.loadFailedTitle,
-  body = commonText.loadFailedBody,
+  title = t('common.loadFailedTitle'),
+  body = t('common.loadFailedBody'),
 }: ErrorStateProps) {
   useAnnouncement(title);
   return (
@@ -21,7 +21,7 @@ export function ErrorState({
       title={title}
       body={body}
       action={{
-        label: commonText.retry,
+        label: t('common.retry'),
         variant: 'secondary',
         onPress: onRetry,
       }}

@@ -6,7 +6,7 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import { commonText } from '../i18n/common';
+import { t } from '../i18n';
 import { spacing, useTheme } from '../theme';
 import { useHaptics } from './HapticsProvider';
 import { PinDot } from './PinDot';
@@ -55,7 +55,7 @@ export function PinDots({
       accessible
       role="img"
       aria-live="polite"
-      aria-label={commonText.formatDigitProgress(filledCount, length)}
+      aria-label={t('common.digitProgress', { count: filledCount, length })}
       style={[styles.dots, shakeStyle]}
     >
       {Array.from({ length }, (_, index) => (

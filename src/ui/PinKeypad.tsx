@@ -1,6 +1,6 @@
 import Delete from 'lucide-react-native/icons/delete';
 import { StyleSheet, View } from 'react-native';
-import { commonText } from '../i18n/common';
+import { t } from '../i18n';
 import { spacing } from '../theme';
 import { PIN_KEY_WIDTH, PinKey, type PinKeyProps } from './PinKey';
 
@@ -46,7 +46,7 @@ export function PinKeypad({
         )}
         {renderDigitKey('0')}
         <PinKey
-          label={commonText.deleteDigit}
+          label={t('common.deleteDigit')}
           icon={Delete}
           isDisabled={isDisabled}
           onPress={onDeletePress}

@@ -9,7 +9,7 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
-import { commonText } from '../i18n/common';
+import { t } from '../i18n';
 import { COMPACT_MAX_FONT_SCALE, createThemedStyles, useTheme } from '../theme';
 import { IconButton } from './IconButton';
 import { useControlColor } from './surface';
@@ -26,7 +26,7 @@ export interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
 
 export function SearchField({
   label,
-  placeholder = label ?? commonText.search,
+  placeholder = label ?? t('common.search'),
   style,
   ...inputProps
 }: SearchFieldProps) {
@@ -58,7 +58,7 @@ export function SearchField({
             icon={CircleX}
             iconSize={18}
             color={colors.textSecondary}
-            label={commonText.clearSearch}
+            label={t('common.clearSearch')}
             onPress={() => inputProps.onChangeText('')}
           />
         )}

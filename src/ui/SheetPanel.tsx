@@ -9,7 +9,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { commonText } from '../i18n/common';
+import { t } from '../i18n';
 import { createThemedStyles, durationsMs, spacing } from '../theme';
 import { Pressable } from './Pressable';
 import { SheetBackground } from './SheetBackground';
@@ -67,7 +67,7 @@ export function SheetPanel({
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
         <Pressable
           role="button"
-          aria-label={commonText.dismiss}
+          aria-label={t('common.dismiss')}
           onPress={() => onClose()}
           style={styles.scrim}
         />

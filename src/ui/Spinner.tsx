@@ -3,7 +3,7 @@ import {
   View,
   type ActivityIndicatorProps,
 } from 'react-native';
-import { commonText } from '../i18n/common';
+import { t } from '../i18n';
 
 interface SpinnerProps extends Pick<
   ActivityIndicatorProps,
@@ -14,7 +14,7 @@ interface SpinnerProps extends Pick<
 
 /** The label is on a wrapper because the native ActivityIndicator ignores `aria-label`. */
 export function Spinner({
-  label = commonText.loading,
+  label = t('common.loading'),
   style,
   ...indicatorProps
 }: SpinnerProps) {

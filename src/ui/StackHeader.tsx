@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { StyleSheet, View } from 'react-native';
-import { commonText } from '../i18n/common';
+import { t } from '../i18n';
 import { COMPACT_MAX_FONT_SCALE, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -18,7 +18,7 @@ export function StackHeader({ title, onBack }: StackHeaderProps) {
           <IconButton
             icon={ChevronLeft}
             iconSize={26}
-            label={commonText.back}
+            label={t('common.back')}
             onPress={onBack}
           />
         )}

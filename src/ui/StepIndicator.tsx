@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { commonText } from '../i18n/common';
+import { t } from '../i18n';
 import { COMPACT_MAX_FONT_SCALE, createThemedStyles } from '../theme';
 import { AppText } from './AppText';
 
@@ -14,7 +14,7 @@ interface StepIndicatorProps {
 export function StepIndicator({
   step,
   stepCount,
-  caption = commonText.formatStep(step, stepCount),
+  caption = t('common.step', { step, stepCount }),
 }: StepIndicatorProps) {
   const styles = useStyles();
   return (

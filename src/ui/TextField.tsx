@@ -8,7 +8,7 @@ import {
   type TextStyle,
   type ViewStyle,
 } from 'react-native';
-import { commonText } from '../i18n/common';
+import { t } from '../i18n';
 import { createThemedStyles, MAX_FONT_SCALE, useTheme } from '../theme';
 import { AppText } from './AppText';
 import type { IconComponent } from './iconComponent';
@@ -72,7 +72,10 @@ export function TextField({
             tone={isOverLimit ? 'danger' : 'secondary'}
             hasTabularNumerals
           >
-            {commonText.formatCharacterCount(characterCount, characterLimit)}
+            {t('common.characterCount', {
+              characterCount,
+              limit: characterLimit,
+            })}
           </AppText>
         )}
       </View>

@@ -1,6 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@wardline/protocol';
 import { queueCase } from '../../dev/headless/clinical';
-import { searchText } from '../../src/i18n/search';
 import { BANNER_DURATION_MS } from '../../src/services/features/notifications/notifications';
 import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '../../src/services/features/urgency/senderAlerts';
 import { MUTED_INDEFINITELY } from '../../src/services/messaging/conversationList/chatList';
@@ -159,7 +158,7 @@ test('clinical: an urgent message shows while its chat is being searched', async
 }) => {
   const phone = await openPhone(bob);
   await openListedChat(phone);
-  await phone.getButton(searchText.searchChat).click();
+  await phone.getButton('Search this chat').click();
   await alice.sendText(conversationId, 'Come now', { isUrgent: true });
   await getVisibleElement(phone, 'urgent-banner').getByText('Come now').click();
   await expect(getVisibleElement(phone, 'message-row')).toContainText(

@@ -9,7 +9,7 @@ import {
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServices } from '../../hooks/useServices';
-import { appText } from '../../i18n/app';
+import { t } from '../../i18n';
 import { countUnsentMessages } from '../../services/messaging/outbox/countUnsentMessages';
 import { createThemedStyles, pressScales, useTheme } from '../../theme';
 import {
@@ -59,10 +59,10 @@ function ReadOnlyButton() {
 
   async function showExplanation() {
     const shouldWipe = await requestConfirmation({
-      title: appText.replacedTitle,
-      body: appText.replacedBody,
-      confirmLabel: appText.eraseData,
-      cancelLabel: appText.keepReading,
+      title: t('app.replacedTitle'),
+      body: t('app.replacedBody'),
+      confirmLabel: t('app.eraseData'),
+      cancelLabel: t('app.keepReading'),
       icon: Smartphone,
       isDestructive: true,
     });
@@ -80,12 +80,12 @@ function ReadOnlyButton() {
       <Smartphone size={20} color={colors.warningText} />
       <View style={styles.text}>
         <AppText variant="secondary" weight="700">
-          {appText.replacedTitle}
+          {t('app.replacedTitle')}
         </AppText>
-        <AppText variant="subtitle">{appText.replacedBanner}</AppText>
+        <AppText variant="subtitle">{t('app.replacedBanner')}</AppText>
         {unsentCount > 0 && (
           <AppText variant="subtitle" weight="700">
-            {appText.formatNeverSent(unsentCount)}
+            {t('app.neverSent', { count: unsentCount })}
           </AppText>
         )}
       </View>

@@ -6,9 +6,8 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useOpenDirectChatMutation } from '../../hooks/useOpenDirectChatMutation';
 import { useProfileName } from '../../hooks/useProfileName';
 import { useSession } from '../../hooks/useServices';
-import { availabilityText } from '../../i18n/availability';
-import { contactActionText, contactsText } from '../../i18n/contacts';
-import { getErrorText } from '../../i18n/errors';
+import { t } from '../../i18n';
+import { getErrorText } from '../../i18n/getErrorText';
 import { AppText, Button, type ButtonProps, InlineError } from '../../ui';
 
 function CoverButton({ profile }: { profile: Profile }) {
@@ -27,7 +26,7 @@ function CoverButton({ profile }: { profile: Profile }) {
   if (state === 'outgoing') {
     return (
       <AppText variant="subtitle" tone="secondary">
-        {availabilityText.coverRequestSent}
+        {t('availability.coverRequestSent')}
       </AppText>
     );
   }
@@ -35,13 +34,13 @@ function CoverButton({ profile }: { profile: Profile }) {
   const buttonProps: ButtonProps =
     state === 'accepted' || state === 'unconfirmed'
       ? {
-          label: contactsText.formatMessageLabel(name),
+          label: t('contacts.messageLabel', { name }),
           isLoading: chatMutation.isPending,
           onPress: () => chatMutation.mutate(userId),
         }
       : {
           ...actions.getButtonProps(action),
-          label: contactActionText[action].formatLabel(name),
+          label: t(`contacts.actions.${action}.namedLabel`, { name }),
         };
   return (
     <>

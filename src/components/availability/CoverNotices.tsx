@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { availabilityText } from '../../i18n/availability';
+import { t } from '../../i18n';
+import { formatNameList } from '../../i18n/formatNameList';
 import { spacing } from '../../theme';
 import { Notice } from '../../ui';
 
@@ -19,16 +20,19 @@ export function CoverNotices() {
         return null;
       }
       return duties.length === 1
-        ? availabilityText.formatCoverDuty(
-            names.getPersonName(firstDuty.userId),
-            dateFormatter.formatUntil(
+        ? t('availability.coverDuty', {
+            name: names.getPersonName(firstDuty.userId),
+            until: dateFormatter.formatUntil(
               firstDuty.endsAt,
               serverClock.getEstimateMs(),
             ),
-          )
-        : availabilityText.formatCoverDuties(
-            duties.map(duty => names.getPersonName(duty.userId)),
-          );
+          })
+        : t('availability.coverDuties', {
+            people: formatNameList(
+              duties.map(duty => names.getPersonName(duty.userId)),
+              Infinity,
+            ),
+          });
     },
     [dateFormatter],
   );
@@ -49,9 +53,11 @@ export function CoverNotices() {
       {unavailableCoverName !== null && (
         <Notice
           tone="warning"
-          text={availabilityText.formatUnavailableCover(unavailableCoverName)}
+          text={t('availability.unavailableCover', {
+            name: unavailableCoverName,
+          })}
           action={{
-            label: availabilityText.chooseCover,
+            label: t('availability.chooseCover'),
             onPress: () => navigation.navigate('Availability'),
           }}
           style={styles.notice}

@@ -1,11 +1,11 @@
 import type { Availability, Profile } from '@wardline/protocol';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { describeProfile } from '../../hooks/describeProfile';
 import { useAvailability } from '../../hooks/useAvailability';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useProfileName } from '../../hooks/useProfileName';
-import { availabilityText } from '../../i18n/availability';
-import { describeProfile } from '../../i18n/names';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { AppText, Card, Row, SearchField } from '../../ui';
 
@@ -45,17 +45,17 @@ export function CoverPicker({ cover, onSelect }: CoverPickerProps) {
   return (
     <View style={styles.content}>
       <SearchField
-        label={availabilityText.searchColleagues}
+        label={t('availability.searchColleagues')}
         value={query}
         onChangeText={setQuery}
       />
       <Card
         hasMargin={false}
         role="radiogroup"
-        aria-label={availabilityText.cover}
+        aria-label={t('availability.cover')}
       >
         <Row
-          title={availabilityText.noCover}
+          title={t('availability.noCover')}
           control="radio"
           isChecked={!cover}
           onPress={() => onSelect(null)}
@@ -74,8 +74,8 @@ export function CoverPicker({ cover, onSelect }: CoverPickerProps) {
       {(colleagues.length === 0 || colleagues.length > MAX_ROW_COUNT) && (
         <AppText variant="subtitle" tone="secondary" align="center">
           {colleagues.length === 0
-            ? availabilityText.noColleagues
-            : availabilityText.moreColleagues}
+            ? t('availability.noColleagues')
+            : t('availability.moreColleagues')}
         </AppText>
       )}
     </View>

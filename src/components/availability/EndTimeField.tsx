@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLocalTime } from '../../hooks/useLocalTime';
 import { useSession } from '../../hooks/useServices';
-import { availabilityText } from '../../i18n/availability';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import {
   AppText,
@@ -35,15 +35,17 @@ export function EndTimeField({ endsAt, onChange }: EndTimeFieldProps) {
   const dateFormatter = useDateFormatter();
   const { calendar } = useLocalTime();
   const nowMs = getEstimateMs();
-  const summary = `${availabilityText.until} ${dateFormatter.formatUntil(endsAt, nowMs)}`;
+  const summary = t('availability.untilTime', {
+    until: dateFormatter.formatUntil(endsAt, nowMs),
+  });
   const steppers = [
     {
-      ...availabilityText.dayStepper,
+      ...t('availability.dayStepper', { returnObjects: true }),
       earlierMs: calendar.addDays(endsAt, -1),
       laterMs: calendar.addDays(endsAt, 1),
     },
     {
-      ...availabilityText.timeStepper,
+      ...t('availability.timeStepper', { returnObjects: true }),
       earlierMs: roundUpToTimeStep(endsAt) - TIME_STEP_MS,
       laterMs: roundUpToTimeStep(endsAt + 1),
     },
@@ -53,11 +55,11 @@ export function EndTimeField({ endsAt, onChange }: EndTimeFieldProps) {
   return (
     <Card isPadded hasMargin={false} style={styles.card}>
       <AppText variant="headline">{summary}</AppText>
-      <ChipRow label={availabilityText.until} role="group" isWrapping>
+      <ChipRow label={t('availability.until')} role="group" isWrapping>
         {PRESET_HOUR_COUNTS.map(hourCount => (
           <Chip
             key={hourCount}
-            label={availabilityText.formatHours(hourCount)}
+            label={t('availability.hours', { count: hourCount })}
             onPress={() => onChange(getEstimateMs() + hourCount * HOUR_MS)}
           />
         ))}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useAvailability } from '../../hooks/useAvailability';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
-import { availabilityText } from '../../i18n/availability';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { Card, Row } from '../../ui';
 import { AVAILABILITY_ICONS } from './availabilityIcons';
@@ -12,7 +12,7 @@ export function OwnAvailabilityCard() {
   const navigation = useMainNavigation();
   const availability = useAvailability(useSession().userId);
   const lines = [
-    availability?.statusText ?? availabilityText.notSet,
+    availability?.statusText ?? t('availability.notSet'),
     availability?.coverText,
   ];
   return (
@@ -21,7 +21,7 @@ export function OwnAvailabilityCard() {
         {...(availability
           ? AVAILABILITY_ICONS[availability.status]
           : { icon: CalendarClock, iconColor: 'teal' })}
-        title={availabilityText.title}
+        title={t('availability.title')}
         subtitle={lines.filter(Boolean).join('. ')}
         onPress={() => navigation.navigate('Availability')}
       />

@@ -10,8 +10,7 @@ import { showErrorToast } from '../../hooks/errorToasts';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
-import { caseText } from '../../i18n/cases';
-import { formatCaseSummary } from '../../i18n/caseSummary';
+import { t } from '../../i18n';
 import { shareCaseAgain } from '../../services/features/cases/caseSharing';
 import type { CaseRef } from '../../services/features/cases/caseStore';
 import { buildCaseSummary } from '../../services/features/cases/caseSummary';
@@ -26,6 +25,7 @@ import {
   showToast,
   useConfirmation,
 } from '../../ui';
+import { formatCaseSummary } from './formatCaseSummary';
 
 const ACTION_ICONS: Record<
   CaseAction,
@@ -66,8 +66,8 @@ export function CaseActionsButton({ conversationId, caseId }: CaseRef) {
         return showToast(
           session.outbox.getItem({ conversationId, messageId }) &&
             !session.connection.isConnected()
-            ? { tone: 'warning', text: caseText.reopeningQueued }
-            : { tone: 'success', text: caseText.reopened },
+            ? { tone: 'warning', text: t('cases.reopeningQueued') }
+            : { tone: 'success', text: t('cases.reopened') },
         );
       }
       case 'copySummary': {
@@ -77,16 +77,23 @@ export function CaseActionsButton({ conversationId, caseId }: CaseRef) {
         );
         return showToast(
           summary.syncStatus && summary.syncStatus.state !== 'synced'
-            ? { tone: 'warning', text: caseText.outdatedSummaryCopied }
-            : { tone: 'success', text: caseText.summaryCopied },
+            ? { tone: 'warning', text: t('cases.outdatedSummaryCopied') }
+            : { tone: 'success', text: t('cases.summaryCopied') },
         );
       }
       case 'shareAgain':
-        if (await requestConfirmation(caseText.shareAgainConfirmation)) {
+        if (
+          await requestConfirmation(
+            t('cases.shareAgainConfirmation', { returnObjects: true }),
+          )
+        ) {
           const { missingCount } = await shareCaseAgain(session, ref);
           showToast({
             tone: missingCount > 0 ? 'warning' : 'success',
-            text: caseText.formatSharedAgain(missingCount),
+            text:
+              missingCount > 0
+                ? t('cases.sharedWithoutPhotos', { count: missingCount })
+                : t('cases.sharedAgain'),
           });
         }
     }
@@ -97,17 +104,20 @@ export function CaseActionsButton({ conversationId, caseId }: CaseRef) {
       <IconButton
         icon={Ellipsis}
         variant="filled"
-        label={caseText.actionsLabel}
+        label={t('cases.actionsLabel')}
         isDisabled={actions.length === 0}
         onPress={() => setIsOpen(true)}
       />
       <ActionSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
-        label={caseText.actionsLabel}
+        label={t('cases.actionsLabel')}
         actions={actions.map(action => ({
           ...ACTION_ICONS[action],
-          label: caseText.actions[action],
+          label:
+            action === 'addPoll'
+              ? t('polls.addToCase')
+              : t(`cases.actions.${action}`),
           onPress: () => runAction(action).catch(showErrorToast),
         }))}
       />

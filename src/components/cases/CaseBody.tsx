@@ -2,7 +2,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useCaseView } from '../../hooks/useCaseView';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
-import { caseText } from '../../i18n/cases';
+import { t } from '../../i18n';
 import type { CaseRef } from '../../services/features/cases/caseStore';
 import type { CaseView } from '../../services/features/cases/caseView';
 import { listPhotos } from '../../services/features/photos/photoDefinitions';
@@ -52,13 +52,13 @@ export function CaseBody({
     message?.content.kind === 'case' && message.messageId !== view.caseId;
   // The label replaces the text inside for screen readers.
   const label = [
-    caseText.case,
+    t('cases.case'),
     accessibilityProps?.['aria-label'],
-    caseText.statuses[status],
+    t(`cases.statuses.${status}`),
     details?.patientReference &&
-      caseText.formatPatient(details.patientReference),
+      t('cases.patient', { reference: details.patientReference }),
     summary,
-    view.staleConclusion && caseText.conflictingConclusion,
+    view.staleConclusion && t('cases.conflictingConclusion'),
   ]
     .filter(Boolean)
     .join(', ');
@@ -77,7 +77,7 @@ export function CaseBody({
         <CaseConclusions view={view} numberOfLines={4} />
         {isSharedCopy && (
           <AppText variant="caption" tone="secondary">
-            {caseText.formatSharedCopy(authorName)}
+            {t('cases.sharedCopy', { name: authorName })}
           </AppText>
         )}
       </View>

@@ -1,4 +1,4 @@
-import { caseText } from '../../i18n/cases';
+import { t } from '../../i18n';
 import type { CaseView } from '../../services/features/cases/caseView';
 import { CaseSection } from './CaseSection';
 
@@ -11,13 +11,13 @@ export function CaseConclusions({ view, numberOfLines }: CaseConclusionsProps) {
   return (
     <>
       <CaseSection
-        label={caseText.conclusion}
+        label={t('cases.conclusion')}
         text={view.conclusion?.text}
         tone="success"
         numberOfLines={numberOfLines}
       />
       <CaseSection
-        label={caseText.conflictingConclusion}
+        label={t('cases.conflictingConclusion')}
         text={view.staleConclusion?.text}
         tone="warning"
         numberOfLines={numberOfLines}

@@ -5,7 +5,7 @@ import { useDraftPhotos } from '../../hooks/useDraftPhotos';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSendForm } from '../../hooks/useSendForm';
 import { useSession } from '../../hooks/useServices';
-import { caseFormText, caseText, secondOpinionText } from '../../i18n/cases';
+import { t } from '../../i18n';
 import {
   type CaseField,
   type CaseFormValues,
@@ -63,7 +63,9 @@ export function CaseForm({
       files: [] as readonly DraftFile[],
     },
     listTexts: ({ fields }) => Object.values(fields),
-    discardConfirmation: caseFormText.discardConfirmation,
+    discardConfirmation: t('caseForm.discardConfirmation', {
+      returnObjects: true,
+    }),
     onDidSend,
   });
   const draftPhotos = useDraftPhotos(files, newFiles =>
@@ -91,7 +93,10 @@ export function CaseForm({
     }
     if (
       Object.values(values).some(hasReference) &&
-      !(await requestConfirmation(secondOpinionText.referenceConfirmation))
+      !(await requestConfirmation({
+        ...t('secondOpinion.referenceConfirmation', { returnObjects: true }),
+        isDestructive: true,
+      }))
     ) {
       return;
     }
@@ -127,20 +132,22 @@ export function CaseForm({
         }
       />
       {hasReference(values[field]) && (
-        <Notice tone="warning" text={secondOpinionText.referenceWarning} />
+        <Notice tone="warning" text={t('secondOpinion.referenceWarning')} />
       )}
     </Fragment>
   );
 
   return (
     <SendFormPage
-      headerTitle={secondOpinion ? caseText.secondOpinion : caseFormText.title}
-      description={caseFormText.formatRecipient(chatTitle)}
+      headerTitle={
+        secondOpinion ? t('cases.secondOpinion') : t('caseForm.title')
+      }
+      description={t('caseForm.recipient', { chatTitle })}
       onBack={onBack}
       form={form}
-      validationError={hasSubmitted && !details && caseFormText.checkFields}
+      validationError={hasSubmitted && !details && t('caseForm.checkFields')}
       submitAction={{
-        label: secondOpinion ? secondOpinionText.submit : caseFormText.submit,
+        label: secondOpinion ? t('secondOpinion.submit') : t('caseForm.submit'),
         isDisabled: !photoDrafts,
         onPress: submitCase,
       }}
@@ -157,7 +164,7 @@ export function CaseForm({
           variant="secondary"
           size="medium"
           icon={ListPlus}
-          label={caseFormText.addSbar}
+          label={t('caseForm.addSbar')}
           onPress={() => setIsSbarShown(true)}
         />
       )}

@@ -1,5 +1,5 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { caseText } from '../../i18n/cases';
+import { t } from '../../i18n';
 import type { CaseView } from '../../services/features/cases/caseView';
 import { AppText } from '../../ui';
 import { CardHeading } from './CardHeading';
@@ -17,7 +17,9 @@ export function CaseIdentity({
       <CardHeading
         icon={ClipboardList}
         label={
-          card?.content.isSecondOpinion ? caseText.secondOpinion : caseText.case
+          card?.content.isSecondOpinion
+            ? t('cases.secondOpinion')
+            : t('cases.case')
         }
       >
         <CaseStatusPill status={status} />
@@ -26,11 +28,11 @@ export function CaseIdentity({
         variant="headline"
         tone={title === null ? 'secondary' : 'primary'}
       >
-        {title ?? caseText.deletedTitle}
+        {title ?? t('cases.deletedTitle')}
       </AppText>
       {patientReference ? (
         <AppText variant="subtitle" weight="600" tone="secondary">
-          {caseText.formatPatient(patientReference)}
+          {t('cases.patient', { reference: patientReference })}
         </AppText>
       ) : null}
     </>

@@ -3,13 +3,13 @@ import { useCaseView } from '../../hooks/useCaseView';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
-import { caseFieldLabels, caseText } from '../../i18n/cases';
-import { describeWriteTime } from '../../i18n/writeTime';
+import { t } from '../../i18n';
 import { SBAR_FIELDS } from '../../services/features/cases/caseForm';
 import type { CaseRef } from '../../services/features/cases/caseStore';
 import { spacing } from '../../theme';
 import { AppText, Card, Notice } from '../../ui';
 import { WarningNote } from '../message/WarningNote';
+import { describeWriteTime } from '../message/writeTime';
 import { MessagePhotos } from '../photos/MessagePhotos';
 import { CaseConclusions } from './CaseConclusions';
 import { CaseIdentity } from './CaseIdentity';
@@ -33,11 +33,14 @@ export function CaseIntro(caseRef: CaseRef) {
         {card && (
           <AppText variant="caption" tone="secondary">
             {card.messageId === view.caseId
-              ? caseText.formatByline(
-                  authorName,
-                  dateFormatter.formatDateTime(card.sentAt, startOfTodayMs),
-                )
-              : caseText.formatSharedCopy(authorName)}
+              ? t('cases.byline', {
+                  name: authorName,
+                  time: dateFormatter.formatDateTime(
+                    card.sentAt,
+                    startOfTodayMs,
+                  ),
+                })
+              : t('cases.sharedCopy', { name: authorName })}
           </AppText>
         )}
         {card && (
@@ -47,19 +50,21 @@ export function CaseIntro(caseRef: CaseRef) {
         )}
       </View>
       {status === 'unsent' && (
-        <Notice tone="warning" text={caseText.unsentNote} />
+        <Notice tone="warning" text={t('cases.unsentNote')} />
       )}
       {!card && (
         <Notice
           text={
-            status === 'deleted' ? caseText.deletedNote : caseText.earlierNote
+            status === 'deleted'
+              ? t('cases.deletedNote')
+              : t('cases.earlierNote')
           }
         />
       )}
       {(['question', ...SBAR_FIELDS] as const).map(field => (
         <CaseSection
           key={field}
-          label={caseFieldLabels[field]}
+          label={t(`cases.fields.${field}`)}
           text={card?.content.details[field]}
           mentionedUserIds={card?.mentionedUserIds}
         />

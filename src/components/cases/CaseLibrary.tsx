@@ -4,7 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState } from 'react';
 import { useLibraryEntries } from '../../hooks/useLibraryEntries';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
-import { caseLibraryText, caseText } from '../../i18n/cases';
+import { t } from '../../i18n';
 import {
   filterLibraryEntries,
   type LibraryFilter,
@@ -54,12 +54,12 @@ export function CaseLibrary({ query = '' }: Pick<LibraryFilter, 'query'>) {
   return (
     <>
       {entries.length > 0 && (
-        <ChipRow label={caseLibraryText.filters} role="group">
+        <ChipRow label={t('cases.library.filters')} role="group">
           {(['open', 'resolved'] as const).map(option => (
             <Chip
               key={option}
               role="checkbox"
-              label={caseText.statuses[option]}
+              label={t(`cases.statuses.${option}`)}
               isSelected={option === status}
               onPress={() => setStatus(option === status ? null : option)}
             />
@@ -68,7 +68,7 @@ export function CaseLibrary({ query = '' }: Pick<LibraryFilter, 'query'>) {
             <Chip
               key={option}
               role="checkbox"
-              label={caseLibraryText.formatTag(option)}
+              label={t('cases.library.tag', { tag: option })}
               isSelected={option === tag}
               onPress={() => setSelectedTag(option === tag ? null : option)}
             />
@@ -91,14 +91,14 @@ export function CaseLibrary({ query = '' }: Pick<LibraryFilter, 'query'>) {
           ) : entries.length > 0 ? (
             <EmptyState
               icon={Search}
-              title={caseLibraryText.noMatchTitle}
-              body={caseLibraryText.noMatchBody}
+              title={t('cases.library.noMatchTitle')}
+              body={t('cases.library.noMatchBody')}
             />
           ) : (
             <EmptyState
               icon={ClipboardList}
-              title={caseLibraryText.emptyTitle}
-              body={caseLibraryText.emptyBody}
+              title={t('cases.library.emptyTitle')}
+              body={t('cases.library.emptyBody')}
             />
           )
         }

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { formatPreviewLine } from '../../hooks/messagePreview';
 import { useCaseUnreadCounts, useCaseView } from '../../hooks/useCaseView';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { caseText } from '../../i18n/cases';
-import { formatPreviewLine } from '../../i18n/previews';
+import { t } from '../../i18n';
 import type { CaseRef } from '../../services/features/cases/caseStore';
 import { createThemedStyles } from '../../theme';
 import { AppText, Pressable } from '../../ui';
@@ -50,7 +50,7 @@ export const CaseLibraryRow = memo(function CaseLibraryRow({
         numberOfLines={1}
       >
         {[
-          card?.content.isSecondOpinion && caseText.secondOpinion,
+          card?.content.isSecondOpinion && t('cases.secondOpinion'),
           details?.patientReference,
           chatTitle,
         ]

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { type PhotoFlowRequest, usePhotoFlow } from '../../hooks/usePhotoFlow';
-import { caseFormText } from '../../i18n/cases';
+import { t } from '../../i18n';
 import type { PhotoDraft } from '../../services/features/photos/photoRenderer';
 import { createThemedStyles } from '../../theme';
 import { Button, IconButton, PressableScale } from '../../ui';
@@ -31,8 +31,8 @@ export function CasePhotosField({ drafts, onChange }: CasePhotosFieldProps) {
   ): void {
     openPhotoFlow({
       input,
-      title: caseFormText.photoFlowTitle,
-      submitLabel: caseFormText.keepPhotos,
+      title: t('caseForm.photoFlowTitle'),
+      submitLabel: t('caseForm.keepPhotos'),
       maxCount: remainingCount + Number(index < drafts.length),
       onSubmit: reviewed =>
         onChange([
@@ -46,11 +46,15 @@ export function CasePhotosField({ drafts, onChange }: CasePhotosFieldProps) {
   return (
     <>
       {drafts.length > 0 && (
-        <View role="group" aria-label={caseFormText.photos} style={styles.grid}>
+        <View
+          role="group"
+          aria-label={t('caseForm.photos')}
+          style={styles.grid}
+        >
           {drafts.map((draft, index) => (
             <View key={index}>
               <PressableScale
-                aria-label={caseFormText.formatEditPhoto(index)}
+                aria-label={t('caseForm.editPhoto', { position: index + 1 })}
                 onPress={() => reviewPhotos({ drafts: [draft] }, index)}
                 style={styles.photo}
               >
@@ -61,7 +65,7 @@ export function CasePhotosField({ drafts, onChange }: CasePhotosFieldProps) {
                 variant="viewer"
                 size={28}
                 iconSize={16}
-                label={caseFormText.formatRemovePhoto(index)}
+                label={t('caseForm.removePhoto', { position: index + 1 })}
                 onPress={() =>
                   onChange(drafts.filter(other => other !== draft))
                 }
@@ -75,7 +79,7 @@ export function CasePhotosField({ drafts, onChange }: CasePhotosFieldProps) {
         variant="secondary"
         size="medium"
         icon={ImagePlus}
-        label={caseFormText.addPhotos}
+        label={t('caseForm.addPhotos')}
         isDisabled={remainingCount <= 0}
         onPress={() => setIsSheetOpen(true)}
       />

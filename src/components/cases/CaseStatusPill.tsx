@@ -1,4 +1,4 @@
-import { caseText } from '../../i18n/cases';
+import { t } from '../../i18n';
 import type { CaseStatus } from '../../services/features/cases/caseView';
 import type { StatusTone } from '../../theme';
 import { StatusPill } from '../../ui';
@@ -13,6 +13,9 @@ const STATUS_TONES: Record<CaseStatus, StatusTone> = {
 
 export function CaseStatusPill({ status }: { status: CaseStatus }) {
   return (
-    <StatusPill label={caseText.statuses[status]} tone={STATUS_TONES[status]} />
+    <StatusPill
+      label={t(`cases.statuses.${status}`)}
+      tone={STATUS_TONES[status]}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { caseLibraryText } from '../../i18n/cases';
+import { t } from '../../i18n';
 import { AppText } from '../../ui';
 
 interface CaseTagsProps {
@@ -14,7 +14,7 @@ export function CaseTags({ tags = [], numberOfLines }: CaseTagsProps) {
         tone="secondary"
         numberOfLines={numberOfLines}
       >
-        {tags.map(caseLibraryText.formatTag).join('  ')}
+        {tags.map(tag => t('cases.library.tag', { tag })).join('  ')}
       </AppText>
     )
   );

@@ -2,8 +2,10 @@ import {
   MAX_CASE_FIELD_LENGTH,
   MAX_CASE_TITLE_LENGTH,
   MAX_PATIENT_REFERENCE_LENGTH,
+  MAX_TAG_COUNT,
+  MAX_TAG_LENGTH,
 } from '@wardline/protocol';
-import { caseFieldLabels, caseFormText } from '../../i18n/cases';
+import { t } from '../../i18n';
 import type {
   CaseField,
   CaseFieldError,
@@ -35,18 +37,22 @@ export function CaseTextField({
   const limit = SINGLE_LINE_LIMITS[field] ?? MAX_CASE_FIELD_LENGTH;
   const isMultiline = !(field in SINGLE_LINE_LIMITS);
   const errorTexts = {
-    required: caseFormText.titleRequired,
-    too_many: caseFormText.tooManyTags,
+    required: t('caseForm.titleRequired'),
+    too_many: t('caseForm.tooManyTags', { limit: MAX_TAG_COUNT }),
     too_long:
       field === 'tags'
-        ? caseFormText.tagTooLong
-        : caseFormText.formatTooLong(limit),
+        ? t('caseForm.tagTooLong', { limit: MAX_TAG_LENGTH })
+        : t('common.tooLong', { limit }),
   };
   return (
     <TextField
       {...inputProps}
-      label={caseFieldLabels[field]}
-      hint={caseFormText.hints[field]}
+      label={t(`cases.fields.${field}`)}
+      hint={
+        field === 'title' || field === 'patientReference' || field === 'tags'
+          ? t(`caseForm.hints.${field}`)
+          : undefined
+      }
       error={error && errorTexts[error]}
       characterLimit={
         inputProps.value.length > limit * COUNTER_THRESHOLD_RATIO

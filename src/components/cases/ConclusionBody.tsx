@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { caseText } from '../../i18n/cases';
+import { t } from '../../i18n';
 import { AppText } from '../../ui';
 import { CardHeading } from './CardHeading';
 
@@ -15,13 +15,13 @@ export function ConclusionBody({ isStale, children }: ConclusionBodyProps) {
     <>
       <CardHeading
         icon={isStale ? TriangleAlert : CircleCheck}
-        label={isStale ? caseText.staleConclusion : caseText.conclusion}
+        label={isStale ? t('cases.staleConclusion') : t('cases.conclusion')}
         tone={isStale ? 'warning' : 'success'}
       />
       {children}
       {isStale && (
         <AppText variant="caption" tone="secondary">
-          {caseText.staleConclusionNote}
+          {t('cases.staleConclusionNote')}
         </AppText>
       )}
     </>

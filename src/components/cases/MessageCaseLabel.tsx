@@ -1,5 +1,5 @@
+import { formatCaseLabel } from '../../hooks/caseLabel';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { formatCaseLabel } from '../../i18n/caseLabel';
 import { findCaseName } from '../../services/features/cases/caseName';
 import type { MessageRef } from '../../services/messaging/model/types';
 import { AppText, type AppTextProps } from '../../ui';

@@ -1,7 +1,7 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { StyleSheet } from 'react-native';
+import { formatCaseLabel } from '../../hooks/caseLabel';
 import { useCaseName } from '../../hooks/useCaseView';
-import { formatCaseLabel } from '../../i18n/caseLabel';
 import type { CaseRef } from '../../services/features/cases/caseStore';
 import { spacing } from '../../theme';
 import { StatusPill } from '../../ui';

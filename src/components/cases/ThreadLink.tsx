@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 import { useCaseUnreadCounts } from '../../hooks/useCaseView';
-import { caseText } from '../../i18n/cases';
+import { t } from '../../i18n';
 import type { CaseView } from '../../services/features/cases/caseView';
 import { createThemedStyles, pressScales, useTheme } from '../../theme';
 import { AppText, PressableScale } from '../../ui';
@@ -16,20 +16,24 @@ export function ThreadLink({ view }: { view: CaseView }) {
   const counts = useCaseUnreadCounts(view);
   return (
     <PressableScale
-      aria-label={caseText.formatThreadLabel(
-        title ?? caseText.deletedTitle,
-        replyCount,
-        counts.unreadCount,
-        counts.mentionCount,
-      )}
+      aria-label={[
+        t('cases.openNamedThread', { title: title ?? t('cases.deletedTitle') }),
+        t('cases.replyCount', { count: replyCount }),
+        counts.unreadCount > 0 &&
+          t('cases.unreadReplyCount', { count: counts.unreadCount }),
+        counts.mentionCount > 0 &&
+          t('chatList.mentionCount', { count: counts.mentionCount }),
+      ]
+        .filter(Boolean)
+        .join(t('lists.separator'))}
       pressedScale={pressScales.card}
       onPress={openThread}
       style={styles.link}
     >
       <AppText variant="buttonSmall" tone="accent" style={styles.label}>
         {replyCount > 0
-          ? caseText.formatReplyCount(replyCount)
-          : caseText.openThread}
+          ? t('cases.replyCount', { count: replyCount })
+          : t('cases.openThread')}
       </AppText>
       <ThreadBadges {...counts} />
       <ChevronRight size={18} color={colors.iconMuted} />

@@ -1,10 +1,10 @@
 import AtSign from 'lucide-react-native/icons/at-sign';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { StyleSheet, View } from 'react-native';
+import { formatShortCaseLabel } from '../../hooks/caseLabel';
 import { useCaseName, useCaseUnreadCounts } from '../../hooks/useCaseView';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { formatShortCaseLabel } from '../../i18n/caseLabel';
-import { caseText } from '../../i18n/cases';
+import { t } from '../../i18n';
 import type { CaseRef } from '../../services/features/cases/caseStore';
 import { createThemedStyles } from '../../theme';
 import { Chip, ChipRow } from '../../ui';
@@ -49,7 +49,7 @@ export function UnreadThreadsBar({
   return (
     caseIds.length > 0 && (
       <View style={styles.bar}>
-        <ChipRow label={caseText.unreadThreads} role="group">
+        <ChipRow label={t('cases.unreadThreads')} role="group">
           {caseIds.map(caseId => (
             <ThreadChip
               key={caseId}

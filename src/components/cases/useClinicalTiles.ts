@@ -3,9 +3,7 @@ import ClipboardPlus from 'lucide-react-native/icons/clipboard-plus';
 import Siren from 'lucide-react-native/icons/siren';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
-import { caseText } from '../../i18n/cases';
-import { pollText } from '../../i18n/polls';
-import { urgencyText } from '../../i18n/urgency';
+import { t } from '../../i18n';
 import { NOTES_CONVERSATION_ID } from '../../services/messaging/conversations/conversationStore';
 import type { TimelineRef } from '../../services/messaging/model/types';
 import { showToast } from '../../ui';
@@ -21,25 +19,25 @@ export function useClinicalTiles(
   const hasRecipients = conversationId !== NOTES_CONVERSATION_ID;
   const tiles: (AttachmentTile | false)[] = [
     !caseId && {
-      label: caseText.case,
+      label: t('cases.case'),
       icon: ClipboardPlus,
       color: 'accent',
       onPress: () => navigation.navigate('NewCase', { conversationId }),
     },
     hasRecipients && {
-      label: pollText.poll,
+      label: t('polls.poll'),
       icon: ChartBar,
       color: 'teal',
       onPress: () => navigation.navigate('NewPoll', { conversationId, caseId }),
     },
     hasRecipients && {
-      label: urgencyText.urgent,
+      label: t('urgency.urgent'),
       icon: Siren,
       color: 'amber',
       onPress: () =>
         urgency.canSendUrgent(conversationId)
           ? markUrgent()
-          : showToast({ tone: 'warning', text: urgencyText.restricted }),
+          : showToast({ tone: 'warning', text: t('urgency.restricted') }),
     },
   ];
   return tiles.filter(tile => tile !== false);

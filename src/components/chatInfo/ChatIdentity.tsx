@@ -7,8 +7,7 @@ import { useChatHeading } from '../../hooks/useChatHeading';
 import { useGroupStatus } from '../../hooks/useGroupStatus';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMuteStatus } from '../../hooks/useMuteStatus';
-import { chatInfoText } from '../../i18n/chatInfo';
-import { groupText } from '../../i18n/groups';
+import { t } from '../../i18n';
 import { pressScales, sizes, spacing, useTheme } from '../../theme';
 import { AppText, PressableScale, StatusPill } from '../../ui';
 import { ChatAvatar } from '../chats/ChatAvatar';
@@ -44,7 +43,7 @@ export function ChatIdentity({ conversationId }: { conversationId: string }) {
     }
     return canManage ? (
       <PressableScale
-        aria-label={groupText.formatRename(title)}
+        aria-label={t('groups.rename', { title })}
         pressedScale={pressScales.card}
         onPress={() => setIsRenaming(true)}
         style={styles.titleLine}
@@ -70,8 +69,8 @@ export function ChatIdentity({ conversationId }: { conversationId: string }) {
           {subtitle}
         </AppText>
       ) : null}
-      {isClosed && <StatusPill label={groupText.closed} icon={Lock} />}
-      {isFormerMember && <StatusPill label={chatInfoText.formerMember} />}
+      {isClosed && <StatusPill label={t('groups.closed')} icon={Lock} />}
+      {isFormerMember && <StatusPill label={t('chatInfo.formerMember')} />}
       {muteStatus !== null && <StatusPill label={muteStatus} icon={BellOff} />}
     </View>
   );

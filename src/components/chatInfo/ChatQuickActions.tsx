@@ -11,9 +11,7 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { usePhoneCall } from '../../hooks/usePhoneCall';
 import { useSession } from '../../hooks/useServices';
-import { chatInfoText, muteText } from '../../i18n/chatInfo';
-import { contactsText } from '../../i18n/contacts';
-import { memberText } from '../../i18n/groups';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { MuteSheet } from '../chats/MuteSheet';
 import { QuickAction } from '../chats/QuickAction';
@@ -49,7 +47,7 @@ export function ChatQuickActions({
     <View style={styles.actions}>
       {isMuted ? (
         <QuickAction
-          label={muteText.unmute}
+          label={t('mute.unmute')}
           icon={Bell}
           onPress={() =>
             saveOrShowError(() =>
@@ -60,7 +58,7 @@ export function ChatQuickActions({
       ) : (
         canMute && (
           <QuickAction
-            label={muteText.mute}
+            label={t('mute.mute')}
             icon={BellOff}
             onPress={() => setIsMuteSheetOpen(true)}
           />
@@ -68,7 +66,7 @@ export function ChatQuickActions({
       )}
       {isGroupMember && (
         <QuickAction
-          label={memberText.title}
+          label={t('members.title')}
           icon={UserRoundSearch}
           onPress={() =>
             navigation.navigate('GroupMembers', { conversationId })
@@ -77,14 +75,14 @@ export function ChatQuickActions({
       )}
       {phone !== null && (
         <QuickAction
-          label={contactsText.call}
+          label={t('contacts.call')}
           icon={Phone}
           onPress={() => startCall(phone)}
         />
       )}
       {peerId !== null && (
         <QuickAction
-          label={chatInfoText.profile}
+          label={t('chatInfo.profile')}
           icon={UserRound}
           onPress={() =>
             navigation.navigate('ColleagueProfile', { userId: peerId })

@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { conversationText } from '../../i18n/conversation';
+import { t } from '../../i18n';
 import { Card, Row } from '../../ui';
 import { SafetyCodeCard } from '../safetyCode/SafetyCodeCard';
 
@@ -16,13 +16,13 @@ export function EncryptionCard({ conversationId }: { conversationId: string }) {
         <Row
           title={
             isNotes
-              ? conversationText.notesSubtitle
-              : conversationText.encrypted
+              ? t('conversation.notesSubtitle')
+              : t('conversation.encrypted')
           }
           subtitle={
             isNotes
-              ? conversationText.notesEncryptionNote
-              : conversationText.encryptionNote
+              ? t('conversation.notesEncryptionNote')
+              : t('conversation.encryptionNote')
           }
           icon={Lock}
           iconColor="green"

@@ -3,17 +3,12 @@ import Timer from 'lucide-react-native/icons/timer';
 import { saveOrShowError } from '../../hooks/errorToasts';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
-import { expiryText } from '../../i18n/messageActions';
-import { settingsText } from '../../i18n/settings';
+import { t } from '../../i18n';
 import { getNextExpiryDays } from '../../services/messaging/retention/expirySetting';
 import { Card, Row } from '../../ui';
 import { ChoiceRow } from '../settings/ChoiceRow';
 
-const ROW_PROPS = {
-  title: settingsText.automaticDeletion,
-  icon: Timer,
-  iconColor: 'amber',
-} as const;
+const ICON_PROPS = { icon: Timer, iconColor: 'amber' } as const;
 
 export function ExpiryCard({ conversationId }: { conversationId: string }) {
   const { composer } = useSession();
@@ -44,19 +39,21 @@ export function ExpiryCard({ conversationId }: { conversationId: string }) {
     <Card>
       {canManage && canSend ? (
         <ChoiceRow
-          {...ROW_PROPS}
-          subtitle={expiryText.subtitle}
-          explanation={expiryText.explanation}
+          {...ICON_PROPS}
+          title={t('settings.automaticDeletion')}
+          subtitle={t('expiry.subtitle')}
+          explanation={t('expiry.explanation')}
           options={EXPIRY_DAY_OPTIONS}
           selectedOption={expiryDays}
-          formatOption={settingsText.formatExpiry}
+          formatOption={count => t('expiry.option', { count })}
           onSelect={changeExpiry}
         />
       ) : (
         <Row
-          {...ROW_PROPS}
-          subtitle={canSend ? expiryText.adminsOnly : undefined}
-          value={settingsText.formatExpiry(expiryDays)}
+          {...ICON_PROPS}
+          title={t('settings.automaticDeletion')}
+          subtitle={canSend ? t('expiry.adminsOnly') : undefined}
+          value={t('expiry.option', { count: expiryDays })}
         />
       )}
     </Card>

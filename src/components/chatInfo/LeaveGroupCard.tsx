@@ -3,7 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import { useGroupStatus } from '../../hooks/useGroupStatus';
 import { useSession } from '../../hooks/useServices';
-import { groupText } from '../../i18n/groups';
+import { t } from '../../i18n';
 import { Card, Row } from '../../ui';
 
 export function LeaveGroupCard({ conversationId }: { conversationId: string }) {
@@ -17,7 +17,7 @@ export function LeaveGroupCard({ conversationId }: { conversationId: string }) {
     <Card>
       {canManage && (
         <Row
-          title={groupText.close}
+          title={t('groups.close')}
           icon={Lock}
           isDestructive
           isLoading={pendingKey === 'close'}
@@ -25,18 +25,18 @@ export function LeaveGroupCard({ conversationId }: { conversationId: string }) {
             requestChange({
               key: 'close',
               confirmation: {
-                ...groupText.closeConfirmation,
+                ...t('groups.closeConfirmation', { returnObjects: true }),
                 icon: Lock,
                 isDestructive: true,
               },
               submitChange: () => session.groups.closeGroup(conversationId),
-              successText: groupText.closeSuccess,
+              successText: t('groups.closeSuccess'),
             })
           }
         />
       )}
       <Row
-        title={groupText.leave}
+        title={t('groups.leave')}
         icon={LogOut}
         isDestructive
         isLoading={pendingKey === 'leave'}
@@ -44,14 +44,18 @@ export function LeaveGroupCard({ conversationId }: { conversationId: string }) {
           requestChange({
             key: 'leave',
             confirmation: {
-              ...groupText.formatLeaveConfirmation(
-                successorId && session.names.getPersonName(successorId),
-              ),
+              title: t('groups.leaveTitle'),
+              body: successorId
+                ? t('groups.leaveBodyWithSuccessor', {
+                    name: session.names.getPersonName(successorId),
+                  })
+                : t('groups.leaveBody'),
+              confirmLabel: t('groups.leave'),
               icon: LogOut,
               isDestructive: true,
             },
             submitChange: () => session.groups.leaveGroup(conversationId),
-            successText: groupText.leaveSuccess,
+            successText: t('groups.leaveSuccess'),
           })
         }
       />

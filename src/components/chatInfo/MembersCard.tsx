@@ -5,8 +5,7 @@ import { useGroupMembers } from '../../hooks/useGroupMembers';
 import { useGroupStatus } from '../../hooks/useGroupStatus';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useMemberActions } from '../../hooks/useMemberActions';
-import { errorTextByCode } from '../../i18n/errors';
-import { memberText } from '../../i18n/groups';
+import { t } from '../../i18n';
 import { Card, Row } from '../../ui';
 import { MemberRow } from '../groups/MemberRow';
 import { MemberSheet } from '../groups/MemberSheet';
@@ -23,12 +22,12 @@ export function MembersCard({ conversationId }: { conversationId: string }) {
     return null;
   }
   return (
-    <Card role="group" aria-label={memberText.title}>
+    <Card role="group" aria-label={t('members.title')}>
       {canManage && (
         <Row
-          title={memberText.add}
+          title={t('members.add')}
           subtitle={
-            remainingCapacity === 0 ? errorTextByCode.group_full : undefined
+            remainingCapacity === 0 ? t('errors.codes.group_full') : undefined
           }
           icon={UserRoundPlus}
           iconColor="blue"
@@ -45,7 +44,7 @@ export function MembersCard({ conversationId }: { conversationId: string }) {
       ))}
       {members.length > PREVIEW_MEMBER_COUNT && (
         <Row
-          title={memberText.seeAll}
+          title={t('members.seeAll')}
           value={String(memberCount)}
           icon={UsersRound}
           iconColor="teal"
@@ -56,7 +55,7 @@ export function MembersCard({ conversationId }: { conversationId: string }) {
       )}
       {canManage && members.length > 1 && (
         <Row
-          title={memberText.remove}
+          title={t('members.remove')}
           icon={UserRoundMinus}
           onPress={() =>
             navigation.navigate('RemoveMembers', { conversationId })

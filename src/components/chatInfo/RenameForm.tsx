@@ -3,9 +3,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSession } from '../../hooks/useServices';
-import { commonText } from '../../i18n/common';
-import { getErrorText } from '../../i18n/errors';
-import { groupText } from '../../i18n/groups';
+import { t } from '../../i18n';
+import { getErrorText } from '../../i18n/getErrorText';
 import {
   getGroupTitleError,
   normalizeGroupTitle,
@@ -33,7 +32,10 @@ export function RenameForm({
     onSuccess: onClose,
   });
   const isChanged = normalizeGroupTitle(title) !== currentTitle;
-  useDiscardGuard(isChanged, groupText.discardNameConfirmation);
+  useDiscardGuard(
+    isChanged,
+    t('groups.discardNameConfirmation', { returnObjects: true }),
+  );
 
   function submitTitle(): void {
     setWasSubmitted(true);
@@ -56,14 +58,14 @@ export function RenameForm({
       <InlineError text={error && getErrorText(error)} />
       <View style={styles.buttons}>
         <Button
-          label={commonText.cancel}
+          label={t('common.cancel')}
           variant="secondary"
           size="small"
           isDisabled={isPending}
           onPress={onClose}
         />
         <Button
-          label={commonText.save}
+          label={t('common.save')}
           size="small"
           isLoading={isPending}
           onPress={submitTitle}

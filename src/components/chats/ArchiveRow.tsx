@@ -2,7 +2,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { chatListText } from '../../i18n/chatList';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { Card, Row } from '../../ui';
 
@@ -21,10 +21,14 @@ export function ArchiveRow() {
       <View style={styles.row}>
         <Card>
           <Row
-            title={chatListText.archived}
+            title={t('chatList.archived')}
             icon={Archive}
             iconColor="teal"
-            value={chatListText.formatArchiveCount(chatCount, unreadCount)}
+            value={
+              unreadCount > 0
+                ? t('chatList.archiveUnreadCount', { count: unreadCount })
+                : t('chatList.chatCount', { count: chatCount })
+            }
             onPress={() => navigation.navigate('ArchivedChats')}
           />
         </Card>

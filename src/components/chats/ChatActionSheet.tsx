@@ -8,8 +8,7 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useMuteStatus } from '../../hooks/useMuteStatus';
 import { useSession } from '../../hooks/useServices';
-import { chatInfoText, muteText } from '../../i18n/chatInfo';
-import { chatListText } from '../../i18n/chatList';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { ActionSheet, AppText } from '../../ui';
 import { ChatAvatar } from './ChatAvatar';
@@ -43,13 +42,13 @@ export function ChatActionSheet({
   );
   const muteAction: ChatRowAction = muteStatus
     ? {
-        label: muteText.unmute,
+        label: t('mute.unmute'),
         icon: Bell,
         onPress: () =>
           saveOrShowError(() => chatList.setMutedUntil(conversationId, 0)),
       }
     : {
-        label: muteText.mute,
+        label: t('mute.mute'),
         icon: BellOff,
         onPress: () => setIsMuteSheetOpen(true),
       };
@@ -58,7 +57,7 @@ export function ChatActionSheet({
     <>
       <ActionSheet
         {...sheetProps}
-        label={chatListText.actions}
+        label={t('chatList.actions')}
         header={
           <>
             <View style={styles.header}>
@@ -98,7 +97,7 @@ export function ChatActionSheet({
         }
         actions={[
           {
-            label: chatInfoText.title,
+            label: t('chatInfo.title'),
             icon: Info,
             iconColor: 'blue',
             onPress: () => navigation.navigate('ChatInfo', { conversationId }),

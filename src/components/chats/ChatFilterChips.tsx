@@ -1,5 +1,5 @@
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { chatListText } from '../../i18n/chatList';
+import { t } from '../../i18n';
 import { Chip, ChipRow } from '../../ui';
 
 const FILTER_CHIPS = ['all', 'unread', 'groups', 'cases'] as const;
@@ -20,11 +20,11 @@ export function ChatFilterChips({
     [],
   );
   return (
-    <ChipRow label={chatListText.filterLabel}>
+    <ChipRow label={t('chatList.filterLabel')}>
       {FILTER_CHIPS.map(chip => (
         <Chip
           key={chip}
-          label={chatListText.filters[chip]}
+          label={t(`chatList.filters.${chip}`)}
           count={chip === 'unread' ? unreadCount : 0}
           isSelected={chip === selectedChip}
           onPress={() => onSelect(chip)}

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useChatHeading } from '../../hooks/useChatHeading';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { viewerText } from '../../i18n/photos';
+import { t } from '../../i18n';
 import { NOTES_CONVERSATION_ID } from '../../services/messaging/conversations/conversationStore';
 import { getMainTimeline } from '../../services/messaging/model/refs';
 import { pressScales, sizes, spacing } from '../../theme';
@@ -41,8 +41,8 @@ export function ChatPicker({ excludedIds = [], onSelect }: ChatPickerProps) {
     <>
       <View style={styles.search}>
         <SearchField
-          label={viewerText.searchChats}
-          placeholder={viewerText.searchChats}
+          label={t('photoViewer.searchChats')}
+          placeholder={t('photoViewer.searchChats')}
           value={query}
           onChangeText={setQuery}
         />
@@ -62,8 +62,8 @@ export function ChatPicker({ excludedIds = [], onSelect }: ChatPickerProps) {
         ListEmptyComponent={
           <EmptyState
             icon={Search}
-            title={viewerText.noChatsTitle}
-            body={viewerText.noChatsBody}
+            title={t('photoViewer.noChatsTitle')}
+            body={t('photoViewer.noChatsBody')}
           />
         }
       />

@@ -5,8 +5,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { chatListText } from '../../i18n/chatList';
-import { chatsText } from '../../i18n/chats';
+import { t } from '../../i18n';
 import {
   COMPACT_MAX_FONT_SCALE,
   createThemedStyles,
@@ -22,10 +21,6 @@ import {
 import { ChatAvatar } from './ChatAvatar';
 import { ChatPreviewLine } from './ChatPreviewLine';
 import { getChatRowContent } from './getChatRowContent';
-
-const ACCESSIBILITY_ACTIONS = [
-  { name: 'openActions', label: chatListText.actions },
-];
 
 interface ChatRowProps {
   conversationId: string;
@@ -66,7 +61,9 @@ export const ChatRow = memo(function ChatRow({
       role="button"
       onPress={() => onPress(conversationId)}
       onLongPress={() => onLongPress(conversationId)}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      accessibilityActions={[
+        { name: 'openActions', label: t('chatList.actions') },
+      ]}
       onAccessibilityAction={() => onLongPress(conversationId)}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       testID="chat-row"
@@ -95,17 +92,19 @@ export const ChatRow = memo(function ChatRow({
         <View style={styles.line}>
           <ChatPreviewLine preview={preview} isUnread={isUnread} />
           {isMuted && (
-            <LabelledMark label={chatsText.muted}>
+            <LabelledMark label={t('chats.muted')}>
               <BellOff size={16} color={colors.iconMuted} />
             </LabelledMark>
           )}
           {flags.pinned && (
-            <LabelledMark label={chatListText.pinned}>
+            <LabelledMark label={t('chatList.pinned')}>
               <Pin size={16} color={colors.iconMuted} />
             </LabelledMark>
           )}
           {mentionCount > 0 && (
-            <LabelledMark label={chatListText.formatMentionCount(mentionCount)}>
+            <LabelledMark
+              label={t('chatList.mentionCount', { count: mentionCount })}
+            >
               <IconCircle
                 icon={AtSign}
                 size={22}
@@ -117,13 +116,15 @@ export const ChatRow = memo(function ChatRow({
           )}
           {isUnread && unreadCount === 0 && (
             <LabelledMark
-              label={chatListText.markedUnread}
+              label={t('chatList.markedUnread')}
               style={styles.unreadDot}
             />
           )}
           {/* The key stops a recycled row from animating another chat's count. */}
           {unreadCount > 0 && (
-            <LabelledMark label={chatsText.formatUnreadCount(unreadCount)}>
+            <LabelledMark
+              label={t('chats.unreadCount', { count: unreadCount })}
+            >
               <CountBadge
                 key={conversationId}
                 count={unreadCount}

@@ -2,9 +2,7 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { chatsText } from '../../i18n/chats';
-import { commonText } from '../../i18n/common';
-import { groupText } from '../../i18n/groups';
+import { t } from '../../i18n';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme';
 import { AppText, IconButton, Logo } from '../../ui';
 
@@ -25,23 +23,23 @@ export function ChatsHeader({
         <Logo size={30} />
         <AppText
           role="heading"
-          aria-label={chatsText.heading}
+          aria-label={t('chats.heading')}
           variant="tabTitle"
           numberOfLines={1}
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           style={styles.wordmark}
         >
-          {commonText.appName}
+          {t('common.appName')}
         </AppText>
         {searchButton}
         <IconButton
           icon={UsersRound}
-          label={groupText.newGroup}
+          label={t('groups.newGroup')}
           onPress={onCreateGroup}
         />
         <IconButton
           icon={SquarePen}
-          label={chatsText.newChat}
+          label={t('chats.newChat')}
           onPress={onCompose}
         />
       </View>

@@ -6,7 +6,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { connectionStatusText } from '../../i18n/chats';
+import { t } from '../../i18n';
 import { COMPACT_MAX_FONT_SCALE, spacing, useTheme } from '../../theme';
 import { AppText, useAnnouncement } from '../../ui';
 
@@ -31,7 +31,7 @@ export function ConnectionStatus() {
     [],
   );
   const isAlert = status === 'storage_full';
-  useAnnouncement(isAlert ? connectionStatusText[status] : undefined);
+  useAnnouncement(isAlert ? t(`chats.connectionStatus.${status}`) : undefined);
   const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
   // A replaced phone never reconnects, and the app shell explains why.
   const isReplaced = useAppSelector(
@@ -77,7 +77,7 @@ export function ConnectionStatus() {
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={[styles.text, { color }]}
       >
-        {connectionStatusText[status]}
+        {t(`chats.connectionStatus.${status}`)}
       </AppText>
     </View>
   );

@@ -2,8 +2,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { chatsText } from '../../i18n/chats';
-import { inviteText } from '../../i18n/invites';
+import { t } from '../../i18n';
 import { EmptyState, useTabBarInset } from '../../ui';
 import { PendingConfirmationsNotice } from '../contacts/PendingConfirmationsNotice';
 
@@ -15,21 +14,21 @@ export function EmptyChats({ onInvite }: { onInvite: () => void }) {
       contacts.listContacts().some(({ state }) => state === 'accepted'),
     [],
   );
-  const inviteAction = { label: inviteText.invite, onPress: onInvite };
+  const inviteAction = { label: t('invites.invite'), onPress: onInvite };
   const content = hasColleagues
     ? {
-        body: chatsText.emptyBodyWithColleagues,
+        body: t('chats.emptyBodyWithColleagues'),
         action: {
-          label: chatsText.startChat,
+          label: t('chats.startChat'),
           onPress: () => navigation.navigate('NewChat'),
         },
         secondaryAction: inviteAction,
       }
     : {
-        body: chatsText.emptyBody,
+        body: t('chats.emptyBody'),
         action: inviteAction,
         secondaryAction: {
-          label: inviteText.redeem,
+          label: t('invites.redeem'),
           onPress: () => navigation.navigate('RedeemInvite'),
         },
       };
@@ -39,7 +38,7 @@ export function EmptyChats({ onInvite }: { onInvite: () => void }) {
       <PendingConfirmationsNotice />
       <EmptyState
         icon={MessagesSquare}
-        title={chatsText.emptyTitle}
+        title={t('chats.emptyTitle')}
         {...content}
       />
     </ScrollView>

@@ -3,7 +3,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { memo } from 'react';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { chatListText } from '../../i18n/chatList';
+import { t } from '../../i18n';
 import type { ChatFilter } from '../../services/messaging/conversationList/chatList';
 import { EmptyState, useTabBarInset } from '../../ui';
 import { ArchiveRow } from './ArchiveRow';
@@ -33,7 +33,7 @@ export const FilteredChatList = memo(function FilteredChatList({
       ListEmptyComponent={
         <EmptyState
           icon={EMPTY_ICONS[filter]}
-          {...chatListText.emptyStates[filter]}
+          {...t(`chatList.emptyStates.${filter}`, { returnObjects: true })}
         />
       }
       contentContainerStyle={{ paddingTop, paddingBottom }}

@@ -2,18 +2,18 @@ import { DAY_MS, HOUR_MS } from '@wardline/protocol';
 import { StyleSheet } from 'react-native';
 import { saveOrShowError } from '../../hooks/errorToasts';
 import { useSession } from '../../hooks/useServices';
-import { muteText } from '../../i18n/chatInfo';
+import { t } from '../../i18n';
 import { MUTED_INDEFINITELY } from '../../services/messaging/conversationList/chatList';
 import { spacing } from '../../theme';
 import { ActionSheet, AppText } from '../../ui';
 
 const MUTE_OPTIONS = [
-  { label: muteText.durations.hour, durationMs: HOUR_MS },
-  { label: muteText.durations.shift, durationMs: 8 * HOUR_MS },
-  { label: muteText.durations.day, durationMs: DAY_MS },
-  { label: muteText.durations.week, durationMs: 7 * DAY_MS },
-  { label: muteText.durations.indefinite, durationMs: Infinity },
-];
+  { name: 'hour', durationMs: HOUR_MS },
+  { name: 'shift', durationMs: 8 * HOUR_MS },
+  { name: 'day', durationMs: DAY_MS },
+  { name: 'week', durationMs: 7 * DAY_MS },
+  { name: 'indefinite', durationMs: Infinity },
+] as const;
 
 interface MuteSheetProps {
   conversationId: string;
@@ -26,8 +26,8 @@ export function MuteSheet({ conversationId, ...sheetProps }: MuteSheetProps) {
   return (
     <ActionSheet
       {...sheetProps}
-      label={muteText.sheetTitle}
-      title={muteText.sheetTitle}
+      label={t('mute.sheetTitle')}
+      title={t('mute.sheetTitle')}
       header={
         <AppText
           variant="secondary"
@@ -35,11 +35,11 @@ export function MuteSheet({ conversationId, ...sheetProps }: MuteSheetProps) {
           align="center"
           style={styles.explanation}
         >
-          {muteText.explanation}
+          {t('mute.explanation')}
         </AppText>
       }
-      actions={MUTE_OPTIONS.map(({ label, durationMs }) => ({
-        label,
+      actions={MUTE_OPTIONS.map(({ name, durationMs }) => ({
+        label: t(`mute.durations.${name}`),
         onPress: () =>
           saveOrShowError(() =>
             chatList.setMutedUntil(

@@ -1,16 +1,18 @@
 import type { ScreenSession } from '../../bootstrap/screenServices';
-import { formatReplyPreview, prependCardPatient } from '../../i18n/caseLabel';
-import { chatsText } from '../../i18n/chats';
-import { deliveryText } from '../../i18n/delivery';
-import { correctionText } from '../../i18n/messageActions';
-import { describeNotice } from '../../i18n/notices';
-import { formatPreviewLine, getMessagePreview } from '../../i18n/previews';
-import { getWriteTimePrefix } from '../../i18n/writeTime';
+import { formatReplyPreview, prependCardPatient } from '../../hooks/caseLabel';
+import {
+  formatPreviewLine,
+  formatPreviewWithSender,
+  getMessagePreview,
+} from '../../hooks/messagePreview';
+import { t } from '../../i18n';
 import type { ChatSummary } from '../../services/messaging/conversationList/chatList';
 import type { PreviewedEntry } from '../../services/messaging/conversationList/conversationPreviews';
 import { getMainTimeline } from '../../services/messaging/model/refs';
 import type { DeliveryState } from '../../services/messaging/receipts/delivery';
 import { listDraftSummaries } from '../composer/listDraftSummaries';
+import { describeNotice } from '../conversation/describeNotice';
+import { getWriteTimePrefix } from '../message/writeTime';
 
 export interface ChatPreview {
   readonly text: string;
@@ -40,7 +42,7 @@ function getEntryPreview(
   { preview, deliveryState, kind }: ChatSummary,
 ): ChatPreview {
   if (!preview) {
-    return { text: chatsText.noMessages };
+    return { text: t('chats.noMessages') };
   }
   const { correctedMessage } = preview;
   const entry = correctedMessage ?? preview.entry;
@@ -55,14 +57,14 @@ function getEntryPreview(
   if (deliveryState === 'failed') {
     return createFailurePreview(
       unsentChange
-        ? deliveryText.failedChangePrefixes[unsentChange]
-        : chatsText.notSent,
+        ? t(`delivery.failedChangePrefixes.${unsentChange}`)
+        : t('chats.notSent'),
       prependCaseName(preview, messagePreview),
     );
   }
   const writeTimePrefix = getWriteTimePrefix(entry);
   const text = correctedMessage
-    ? correctionText.formatPreview(messagePreview)
+    ? t('corrections.preview', { preview: messagePreview })
     : messagePreview;
   // The delivery mark identifies the user's own message.
   const hasSenderName = kind === 'group' && senderId !== session.userId;
@@ -70,10 +72,7 @@ function getEntryPreview(
     text: prependCaseName(
       preview,
       hasSenderName
-        ? chatsText.formatPreviewWithSender(
-            session.names.getPersonName(senderId),
-            text,
-          )
+        ? formatPreviewWithSender(session.names.getPersonName(senderId), text)
         : text,
     ),
     ...(writeTimePrefix && {
@@ -97,7 +96,7 @@ function findDraftPreview(
     session.drafts.getDraft(getMainTimeline(conversationId)).text,
   );
   const draft = text
-    ? { label: chatsText.draft, text }
+    ? { label: t('chats.draft'), text }
     : listDraftSummaries(session, conversationId)[0];
   return (
     draft && {
@@ -116,20 +115,20 @@ function getChatPreview(
   if (summary.fault) {
     return createFailurePreview(
       summary.fault === 'unsupported_event'
-        ? chatsText.updateRequired
-        : chatsText.chainFault,
+        ? t('chats.updateRequired')
+        : t('chats.chainFault'),
     );
   }
   if (preview.prefix?.tone === 'danger') {
     return preview;
   }
   if (preview.deliveryState === 'not_delivered') {
-    return createFailurePreview(chatsText.notDelivered, preview.text);
+    return createFailurePreview(t('chats.notDelivered'), preview.text);
   }
   const { undeliveredPreview } = summary;
   if (undeliveredPreview?.entry.type === 'message') {
     return createFailurePreview(
-      chatsText.notDelivered,
+      t('chats.notDelivered'),
       prependCaseName(
         undeliveredPreview,
         getMessagePreview(undeliveredPreview.entry),
@@ -137,7 +136,7 @@ function getChatPreview(
     );
   }
   if (summary.hasFailedMessage) {
-    return createFailurePreview(chatsText.earlierNotSent);
+    return createFailurePreview(t('chats.earlierNotSent'));
   }
   // An unread message matters more than the user's own draft.
   return (

@@ -7,7 +7,7 @@ import PinOff from 'lucide-react-native/icons/pin-off';
 import { saveOrShowError } from '../../hooks/errorToasts';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
-import { chatListText } from '../../i18n/chatList';
+import { t } from '../../i18n';
 import type { ChatFlag } from '../../services/messaging/conversationList/chatList';
 import type { IconComponent, SheetAction } from '../../ui';
 
@@ -29,13 +29,13 @@ export function useChatActions(conversationId: string): ChatRowAction[] {
 
   return [
     {
-      label: isPinned ? chatListText.unpin : chatListText.pin,
+      label: isPinned ? t('chatList.unpin') : t('chatList.pin'),
       icon: isPinned ? PinOff : Pin,
       iconColor: 'violet',
       onPress: () => setFlag('pinned', !isPinned),
     },
     {
-      label: isUnread ? chatListText.markRead : chatListText.markUnread,
+      label: isUnread ? t('chatList.markRead') : t('chatList.markUnread'),
       icon: isUnread ? CheckCheck : MessageSquareDot,
       iconColor: 'blue',
       onPress: () =>
@@ -44,7 +44,7 @@ export function useChatActions(conversationId: string): ChatRowAction[] {
           : setFlag('markedUnread', true),
     },
     {
-      label: isArchived ? chatListText.unarchive : chatListText.archive,
+      label: isArchived ? t('chatList.unarchive') : t('chatList.archive'),
       icon: isArchived ? ArchiveRestore : Archive,
       iconColor: 'teal',
       onPress: () => setFlag('archived', !isArchived),

@@ -2,13 +2,16 @@ import { useMutation } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
-import { chatDeletionText } from '../../i18n/chatList';
-import { getErrorText } from '../../i18n/errors';
+import { t } from '../../i18n';
+import { getErrorText } from '../../i18n/getErrorText';
 import type { ChatDeletionRejection } from '../../services/features/chatDeletion/chatDeletion';
 import { showToast, useConfirmation } from '../../ui';
 
 const showRefusal = (refusal: ChatDeletionRejection) =>
-  showToast({ tone: 'warning', text: chatDeletionText.refusals[refusal] });
+  showToast({
+    tone: 'warning',
+    text: t(`chatList.deletion.refusals.${refusal}`),
+  });
 
 /** Returns null for a chat that cannot be deleted. */
 export function useDeleteChatAction(
@@ -28,7 +31,7 @@ export function useDeleteChatAction(
       if (refusal) {
         showRefusal(refusal);
       } else {
-        showToast({ tone: 'success', text: chatDeletionText.success });
+        showToast({ tone: 'success', text: t('chatList.deletion.success') });
         onDidDelete?.();
       }
     },
@@ -42,7 +45,7 @@ export function useDeleteChatAction(
       showRefusal(refusal);
     } else if (
       await requestConfirmation({
-        ...chatDeletionText.confirmation,
+        ...t('chatList.deletion.confirmation', { returnObjects: true }),
         ...appearance,
       })
     ) {
@@ -53,7 +56,7 @@ export function useDeleteChatAction(
   return isDeletable
     ? {
         ...appearance,
-        label: chatDeletionText.delete,
+        label: t('chatList.deletion.delete'),
         isLoading: isPending,
         onPress: requestDeletion,
       }

@@ -4,7 +4,7 @@ import Animated, {
   useAnimatedStyle,
   withSpring,
 } from 'react-native-reanimated';
-import { attachmentText } from '../../i18n/photos';
+import { t } from '../../i18n';
 import { springs, useTheme } from '../../theme';
 import { IconButton } from '../../ui';
 import { AttachmentSheet, type AttachmentTile } from './AttachmentSheet';
@@ -29,7 +29,7 @@ const PlusButton = memo(function PlusButton({
         icon={Plus}
         iconSize={27}
         color={colors.accent}
-        label={attachmentText.attach}
+        label={t('attachments.attach')}
         onPress={() => onOpenChange(true)}
       />
     </Animated.View>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { attachmentText } from '../../i18n/photos';
+import { t } from '../../i18n';
 import { COMPACT_MAX_FONT_SCALE, spacing, type TileColor } from '../../theme';
 import {
   AppText,
@@ -30,7 +30,7 @@ export function AttachmentSheet({
   onClose,
 }: AttachmentSheetProps) {
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} label={attachmentText.attach}>
+    <Sheet isOpen={isOpen} onClose={onClose} label={t('attachments.attach')}>
       <View style={styles.grid}>
         {tiles.map(({ label, icon, color, onPress }) => (
           <ScaleInView key={label} initialScale={0.6} style={styles.column}>

@@ -13,9 +13,7 @@ import { useDraft } from '../../hooks/useDraft';
 import { useMentionInput } from '../../hooks/useMentionInput';
 import type { PhotoSource } from '../../hooks/usePhotoFlow';
 import { usePhotoMessageFlow } from '../../hooks/usePhotoMessageFlow';
-import { composerText } from '../../i18n/conversation';
-import { attachmentText } from '../../i18n/photos';
-import { urgencyText } from '../../i18n/urgency';
+import { t } from '../../i18n';
 import { getLatestRevision } from '../../services/messaging/model/messageContent';
 import type {
   MessageEntry,
@@ -151,9 +149,9 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
           <TextInput
             ref={inputRef}
             {...colorProps}
-            aria-label={composerText.field}
+            aria-label={t('composer.field')}
             aria-invalid={isTooLong}
-            placeholder={composerText.field}
+            placeholder={t('composer.field')}
             multiline
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             value={draft.text}
@@ -164,7 +162,7 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
             <IconButton
               icon={Camera}
               color={colors.textSecondary}
-              label={attachmentText.takePhoto}
+              label={t('attachments.takePhoto')}
               onPress={() => openPhotoSource('camera')}
               style={styles.fieldButton}
             />
@@ -173,7 +171,7 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
             <IconButton
               icon={Siren}
               color={colors.textSecondary}
-              label={urgencyText.markUrgent}
+              label={t('urgency.markUrgent')}
               onPress={markUrgent}
               style={styles.fieldButton}
             />
@@ -185,7 +183,7 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
               icon={SendHorizontal}
               iconSize={19}
               variant="accent"
-              label={composerText.send}
+              label={t('composer.send')}
               isDisabled={isTooLong}
               onPress={handleSend}
             />

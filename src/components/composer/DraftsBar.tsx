@@ -2,7 +2,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { draftText } from '../../i18n/drafts';
+import { t } from '../../i18n';
 import { getDraftId } from '../../services/messaging/drafts/draftIndex';
 import type {
   MessageRef,
@@ -47,7 +47,7 @@ export function DraftsBar({ timeline, onOpenCorrection }: DraftsBarProps) {
 
   return (
     summaries.length > 0 && (
-      <ChipRow label={draftText.listLabel} role="group">
+      <ChipRow label={t('drafts.listLabel')} role="group">
         {summaries.map(summary => (
           <View key={getDraftId(summary.draftRef)} style={styles.chip}>
             <Chip

@@ -1,11 +1,12 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
-import { composerText } from '../../i18n/conversation';
+import { t } from '../../i18n';
+import type { SendRestriction } from '../../services/messaging/conversations/sendRestriction';
 import { createThemedStyles, useTheme } from '../../theme';
 import { AppText } from '../../ui';
 
 interface ReadOnlyBarProps {
-  reason: keyof typeof composerText.readOnlyReasons;
+  reason: Exclude<SendRestriction, 'recipient_unconfirmed'>;
   /** A direct chat closes only when the peer's account is deleted. */
   isDirectChat: boolean;
 }
@@ -26,8 +27,8 @@ export function ReadOnlyBar({ reason, isDirectChat }: ReadOnlyBarProps) {
         style={styles.text}
       >
         {isDirectChat && reason === 'conversation_closed'
-          ? composerText.peerDeleted
-          : composerText.readOnlyReasons[reason]}
+          ? t('composer.peerDeleted')
+          : t(`composer.readOnlyReasons.${reason}`)}
       </AppText>
     </View>
   );

@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
+import { formatPreviewLine } from '../../hooks/messagePreview';
 import { useQuotePreview } from '../../hooks/useQuotePreview';
-import { composerText, messageText } from '../../i18n/conversation';
-import { formatPreviewLine } from '../../i18n/previews';
+import { t } from '../../i18n';
 import type { QuoteRef } from '../../services/messaging/sending/composer';
 import {
   COMPACT_MAX_FONT_SCALE,
@@ -27,11 +27,11 @@ interface ReplyBarProps {
 
 function getTitle(preview: ReturnType<typeof useQuotePreview>): string {
   if (!preview) {
-    return messageText.originalUnavailable;
+    return t('message.originalUnavailable');
   }
   return preview.isOwnMessage
-    ? composerText.replyingToSelf
-    : composerText.formatReplyingTo(preview.authorName);
+    ? t('composer.replyingToSelf')
+    : t('composer.replyingTo', { name: preview.authorName });
 }
 
 export function ReplyBar({ conversationId, quote, onCancel }: ReplyBarProps) {
@@ -58,7 +58,7 @@ export function ReplyBar({ conversationId, quote, onCancel }: ReplyBarProps) {
         )}
         {preview?.isEditedSince && (
           <AppText {...TEXT_PROPS} weight="600" tone="warning">
-            {messageText.editedSince}
+            {t('message.editedSince')}
           </AppText>
         )}
       </View>
@@ -69,7 +69,7 @@ export function ReplyBar({ conversationId, quote, onCancel }: ReplyBarProps) {
         icon={X}
         iconSize={18}
         color={colors.textSecondary}
-        label={composerText.cancelReply}
+        label={t('composer.cancelReply')}
         onPress={onCancel}
       />
     </ScaleInView>

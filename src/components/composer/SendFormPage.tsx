@@ -3,8 +3,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import type { ComponentProps } from 'react';
 import { useCanSendUrgent } from '../../hooks/useCanSendUrgent';
 import type { SendFormState } from '../../hooks/useSendForm';
-import { draftText } from '../../i18n/drafts';
-import { urgencyText } from '../../i18n/urgency';
+import { t } from '../../i18n';
 import {
   Button,
   type ButtonProps,
@@ -54,8 +53,8 @@ export function SendFormPage({
       {form.isRestored && (
         <Notice
           icon={PenLine}
-          text={draftText.restored}
-          action={{ label: draftText.discard, onPress: form.discardDraft }}
+          text={t('drafts.restored')}
+          action={{ label: t('drafts.discard'), onPress: form.discardDraft }}
         />
       )}
       {children}
@@ -64,8 +63,8 @@ export function SendFormPage({
           <Row
             icon={Siren}
             iconColor="amber"
-            title={urgencyText.markUrgent}
-            subtitle={urgencyText.explanation}
+            title={t('urgency.markUrgent')}
+            subtitle={t('urgency.explanation')}
             control="switch"
             isChecked={form.isUrgent}
             onPress={() => form.setIsUrgent(!form.isUrgent)}

@@ -1,10 +1,10 @@
 import type { ScreenSession } from '../../bootstrap/screenServices';
-import { formatShortCaseLabel } from '../../i18n/caseLabel';
-import { draftText } from '../../i18n/drafts';
-import { formatPreviewLine } from '../../i18n/previews';
+import { formatShortCaseLabel } from '../../hooks/caseLabel';
+import { formatPreviewLine } from '../../hooks/messagePreview';
+import { t } from '../../i18n';
 import { getCaseName } from '../../services/features/cases/caseName';
 
-type DraftKind = keyof typeof draftText.labels;
+type DraftKind = 'reply' | 'case' | 'poll' | 'conclusion' | 'correction';
 
 /** A conversation's drafts, newest first, except the one in the composer of its main timeline. */
 export function listDraftSummaries(
@@ -24,8 +24,9 @@ export function listDraftSummaries(
       return {
         draftRef,
         kind,
-        label: draftText.labels[kind],
-        text: formatPreviewLine(text || draftText.photosOnly),
+        label:
+          kind === 'poll' ? t('polls.draftLabel') : t(`drafts.labels.${kind}`),
+        text: formatPreviewLine(text || t('drafts.photosOnly')),
       };
     });
 }

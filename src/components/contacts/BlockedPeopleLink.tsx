@@ -2,7 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import { StyleSheet } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { contactsText } from '../../i18n/contacts';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { Card, Row } from '../../ui';
 
@@ -18,7 +18,7 @@ export function BlockedPeopleLink() {
   return (
     <Card style={styles.card}>
       <Row
-        title={contactsText.blockedPeople}
+        title={t('contacts.blockedPeople')}
         value={String(blockedCount)}
         icon={Ban}
         onPress={() => navigation.navigate('BlockedPeople')}

@@ -2,14 +2,14 @@ import type { Contact, Profile } from '@wardline/protocol';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { describeProfile } from '../../hooks/describeProfile';
 import { useAvailability } from '../../hooks/useAvailability';
 import { useContactActions } from '../../hooks/useContactActions';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useOpenDirectChatMutation } from '../../hooks/useOpenDirectChatMutation';
 import { useSession } from '../../hooks/useServices';
-import { contactsText } from '../../i18n/contacts';
-import { describeProfile } from '../../i18n/names';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { Button, IconButton, PersonRow } from '../../ui';
 import { NewPhoneRequest } from './NewPhoneRequest';
@@ -38,10 +38,10 @@ function getSubtitle(
 ): string {
   const description = describeProfile(profile, availabilityStatus);
   if (state === 'none' || state === 'incoming') {
-    return `${profile.isVerified ? contactsText.verified : contactsText.selfDeclared} · ${description}`;
+    return `${profile.isVerified ? t('contacts.verified') : t('contacts.selfDeclared')} · ${description}`;
   }
   return state === 'outgoing'
-    ? `${contactsText.requestSent} · ${description}`
+    ? `${t('contacts.requestSent')} · ${description}`
     : description;
 }
 
@@ -84,7 +84,7 @@ export const ContactRow = memo(function ContactRow({
             icon={MessageCircle}
             iconSize={19}
             variant="filled"
-            label={contactsText.formatMessageLabel(name)}
+            label={t('contacts.messageLabel', { name })}
             onPress={openChat}
           />
         );

@@ -3,8 +3,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { StyleSheet } from 'react-native';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { directoryText } from '../../i18n/contacts';
-import { inviteText } from '../../i18n/invites';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { Card, Row } from '../../ui';
 
@@ -21,19 +20,19 @@ export function ContactShortcuts({
   return (
     <Card style={styles.card}>
       <Row
-        title={inviteText.invite}
+        title={t('invites.invite')}
         icon={UserRoundPlus}
         iconColor="violet"
         onPress={onInvite}
       />
       <Row
-        title={inviteText.redeem}
+        title={t('invites.redeem')}
         icon={Ticket}
         iconColor="teal"
         onPress={() => navigation.navigate('RedeemInvite')}
       />
       <Row
-        title={directoryText.browse}
+        title={t('directory.browse')}
         icon={BookUser}
         iconColor="blue"
         onPress={onBrowseDirectory}

@@ -1,14 +1,14 @@
 import type { Profile } from '@wardline/protocol';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { StyleSheet } from 'react-native';
-import { presenceText } from '../../i18n/availability';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { Notice } from '../../ui';
 
 export function DepartureNotice({ departure }: Pick<Profile, 'departure'>) {
   return departure ? (
     <Notice
-      {...presenceText.departures[departure]}
+      {...t(`presence.departures.${departure}`, { returnObjects: true })}
       tone="warning"
       icon={UserRoundX}
       style={styles.notice}

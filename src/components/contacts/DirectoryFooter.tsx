@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 import type { DirectoryQuery } from '../../hooks/useDirectoryQuery';
-import { directoryText } from '../../i18n/contacts';
-import { inviteText } from '../../i18n/invites';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { Button, LoadingState, Notice } from '../../ui';
 import { RetryNotice } from './RetryNotice';
@@ -21,13 +20,13 @@ export function DirectoryFooter({
     return (
       <Notice
         tone="warning"
-        text={directoryText.queryTooLong}
+        text={t('directory.queryTooLong')}
         style={styles.footer}
       />
     );
   }
   if (directory.isLoading) {
-    return <LoadingState label={directoryText.searching} />;
+    return <LoadingState label={t('directory.searching')} />;
   }
   if (directory.error) {
     return (
@@ -37,7 +36,7 @@ export function DirectoryFooter({
   if (directory.hasNextPage) {
     return (
       <Button
-        label={directoryText.showMore}
+        label={t('directory.showMore')}
         variant="text"
         onPress={directory.loadNextPage}
         style={styles.footer}
@@ -46,8 +45,8 @@ export function DirectoryFooter({
   }
   return hasResults ? null : (
     <Notice
-      text={directoryText.noResults}
-      action={{ label: inviteText.invite, onPress: onInvite }}
+      text={t('directory.noResults')}
+      action={{ label: t('invites.invite'), onPress: onInvite }}
       style={styles.footer}
     />
   );

@@ -1,6 +1,5 @@
 import { type Profession, PROFESSIONS } from '@wardline/protocol';
-import { directoryText } from '../../i18n/contacts';
-import { professionLabels } from '../../i18n/names';
+import { t } from '../../i18n';
 import { Chip, ChipRow, SectionLabel } from '../../ui';
 
 interface DirectoryHeaderProps {
@@ -15,13 +14,15 @@ export function DirectoryHeader({
 }: DirectoryHeaderProps) {
   return (
     <>
-      <SectionLabel inset="list">{directoryText.title}</SectionLabel>
-      <ChipRow label={directoryText.professionFilter}>
+      <SectionLabel inset="list">{t('directory.title')}</SectionLabel>
+      <ChipRow label={t('directory.professionFilter')}>
         {[undefined, ...PROFESSIONS].map(option => (
           <Chip
             key={option ?? 'all'}
             label={
-              option ? professionLabels[option] : directoryText.allProfessions
+              option
+                ? t(`names.professions.${option}`)
+                : t('directory.allProfessions')
             }
             isSelected={option === profession}
             onPress={() => onProfessionChange(option)}

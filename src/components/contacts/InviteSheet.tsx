@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { InviteMutation } from '../../hooks/useInviteMutation';
 import { useSession } from '../../hooks/useServices';
-import { getErrorText } from '../../i18n/errors';
-import { inviteText } from '../../i18n/invites';
+import { t } from '../../i18n';
+import { getErrorText } from '../../i18n/getErrorText';
 import { formatInviteCode } from '../../services/account/contacts/inviteCode';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme';
 import {
@@ -29,19 +29,27 @@ function InviteDetails({ invite }: { invite: RouteOutput<'createInvite'> }) {
 
   function shareInvite(): void {
     platform.shareSheet
-      .shareText(inviteText.formatInvitation(code, expiry, config.downloadUrl))
-      .catch(() => showToast({ tone: 'error', text: inviteText.shareFailed }));
+      .shareText(
+        t('invites.invitation', {
+          code,
+          expiry,
+          downloadUrl: config.downloadUrl,
+        }),
+      )
+      .catch(() =>
+        showToast({ tone: 'error', text: t('invites.shareFailed') }),
+      );
   }
 
   function copyCode(): void {
     platform.clipboard.copyText(code);
-    showToast({ tone: 'success', text: inviteText.copied });
+    showToast({ tone: 'success', text: t('invites.copied') });
   }
 
   return (
     <>
       <AppText variant="secondary" tone="secondary" align="center">
-        {inviteText.explanation}
+        {t('invites.explanation')}
       </AppText>
       <Card isPadded hasMargin={false}>
         <AppText
@@ -55,12 +63,12 @@ function InviteDetails({ invite }: { invite: RouteOutput<'createInvite'> }) {
           {code}
         </AppText>
         <AppText variant="subtitle" tone="secondary" align="center">
-          {inviteText.formatExpiry(expiry)}
+          {t('invites.expiry', { expiry })}
         </AppText>
       </Card>
-      <Button label={inviteText.share} icon={Share} onPress={shareInvite} />
+      <Button label={t('invites.share')} icon={Share} onPress={shareInvite} />
       <Button
-        label={inviteText.copy}
+        label={t('invites.copy')}
         icon={Copy}
         variant="secondary"
         onPress={copyCode}
@@ -75,14 +83,14 @@ export function InviteSheet({ mutation }: { mutation: InviteMutation }) {
     <Sheet
       isOpen={!mutation.isIdle}
       onClose={mutation.reset}
-      label={inviteText.invite}
-      title={inviteText.invite}
+      label={t('invites.invite')}
+      title={t('invites.invite')}
       isPadded
     >
-      {mutation.isPending && <LoadingState label={inviteText.creating} />}
+      {mutation.isPending && <LoadingState label={t('invites.creating')} />}
       {mutation.isError && (
         <ErrorState
-          title={inviteText.creationFailed}
+          title={t('invites.creationFailed')}
           body={getErrorText(mutation.error)}
           onRetry={mutation.mutate}
         />

@@ -1,7 +1,7 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { reregistrationText } from '../../i18n/contacts';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { AppText, Card, IconTile } from '../../ui';
 
@@ -19,7 +19,7 @@ export function NewPhoneCard({
   claimedFullName,
   children,
 }: NewPhoneCardProps) {
-  const title = reregistrationText.formatTitle(name);
+  const title = t('reregistration.title', { name });
   return (
     <Card isPadded role="group" aria-label={title} style={styles.card}>
       <View style={styles.titleLine}>
@@ -37,7 +37,7 @@ export function NewPhoneCard({
       {claimedFullName !== null && (
         <View>
           <AppText variant="subtitle" tone="secondary">
-            {reregistrationText.claimedName}
+            {t('reregistration.claimedName')}
           </AppText>
           <AppText variant="listTitle" align="left">
             {claimedFullName}

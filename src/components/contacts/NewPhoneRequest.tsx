@@ -2,7 +2,7 @@ import type { Contact } from '@wardline/protocol';
 import { useContactActions } from '../../hooks/useContactActions';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useProfileName } from '../../hooks/useProfileName';
-import { reregistrationText } from '../../i18n/contacts';
+import { t } from '../../i18n';
 import { AppText } from '../../ui';
 import { CompareCodeButton } from '../safetyCode/CompareCodeButton';
 import { NewPhoneCard } from './NewPhoneCard';
@@ -16,12 +16,12 @@ function RequestCard({ contact }: { contact: Contact }) {
   return (
     <NewPhoneCard
       name={name}
-      advice={reregistrationText.advice}
+      advice={t('reregistration.advice')}
       claimedFullName={claimedFullName}
     >
       {identityPublicKey === null ? (
         <AppText variant="secondary" tone="secondary">
-          {reregistrationText.setupIncomplete}
+          {t('reregistration.setupIncomplete')}
         </AppText>
       ) : (
         <CompareCodeButton

@@ -1,12 +1,31 @@
+import type { Account } from '@wardline/protocol';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { StyleSheet } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
-import { safetyCodeText } from '../../i18n/chatInfo';
-import { reregistrationText } from '../../i18n/contacts';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { Notice } from '../../ui';
+
+function describePending({
+  colleagueCount,
+  groupCount,
+}: Account['pendingConfirmations']): string {
+  if (colleagueCount === 0) {
+    return t('reregistration.pendingGroups', { count: groupCount });
+  }
+  if (groupCount === 0) {
+    return t('reregistration.pendingColleagues', { count: colleagueCount });
+  }
+  // i18next selects a plural form for one number only.
+  return t(
+    groupCount === 1
+      ? 'reregistration.pendingColleaguesAndOneGroup'
+      : 'reregistration.pendingColleaguesAndGroups',
+    { count: colleagueCount, groupCount },
+  );
+}
 
 /** Shows counts and no names, because the number may have a new owner. */
 export function PendingConfirmationsNotice() {
@@ -23,10 +42,10 @@ export function PendingConfirmationsNotice() {
     <Notice
       tone="accent"
       icon={Hourglass}
-      title={reregistrationText.pendingTitle}
-      text={reregistrationText.formatPending(counts)}
+      title={t('reregistration.pendingTitle')}
+      text={describePending(counts)}
       action={{
-        label: safetyCodeText.showOwn,
+        label: t('safetyCode.showOwn'),
         onPress: () =>
           navigation.navigate('SafetyCode', { userId, identityPublicKey }),
       }}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ContactActions } from '../../hooks/useContactActions';
 import { useOpenDirectChatMutation } from '../../hooks/useOpenDirectChatMutation';
 import { usePhoneCall } from '../../hooks/usePhoneCall';
-import { contactsText, profileText } from '../../i18n/contacts';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { AppText, Button, Card } from '../../ui';
 import { NewPhoneRequest } from './NewPhoneRequest';
@@ -31,7 +31,7 @@ function ColleagueButtons({
     <View>
       <View style={styles.buttons}>
         <Button
-          label={contactsText.message}
+          label={t('contacts.message')}
           icon={MessageCircle}
           isLoading={chatMutation.isPending}
           onPress={openChat}
@@ -39,7 +39,7 @@ function ColleagueButtons({
         />
         {phone !== null && (
           <Button
-            label={contactsText.call}
+            label={t('contacts.call')}
             icon={Phone}
             variant="secondary"
             onPress={() => startCall(phone)}
@@ -69,7 +69,7 @@ export function ProfileActions({ contact, actions }: ProfileActionsProps) {
   return (
     <Card isPadded style={styles.card}>
       <AppText variant="secondary" tone="secondary" align="center">
-        {profileText.stateNotes[state]}
+        {t(`profile.stateNotes.${state}`)}
       </AppText>
       <RequestButtons choices={CHOICES[state]} actions={actions} />
     </Card>

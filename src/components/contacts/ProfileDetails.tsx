@@ -1,7 +1,6 @@
 import type { Contact } from '@wardline/protocol';
 import { StyleSheet, View } from 'react-native';
-import { profileText } from '../../i18n/contacts';
-import { nameText, professionLabels } from '../../i18n/names';
+import { t } from '../../i18n';
 import { getAccountCode } from '../../services/account/contacts/nameDetail';
 import { formatPhone } from '../../services/account/phoneNumbers/phoneNumber';
 import { spacing } from '../../theme';
@@ -13,18 +12,20 @@ export function ProfileDetails({
 }: Pick<Contact, 'profile' | 'phone'>) {
   const fields = [
     {
-      title: profileText.profession,
-      value: professionLabels[profile.profession],
+      title: t('profile.profession'),
+      value: t(`names.professions.${profile.profession}`),
     },
-    { title: profileText.specialisation, value: profile.specialisation },
-    { title: profileText.organisation, value: profile.organisation },
+    { title: t('profile.specialisation'), value: profile.specialisation },
+    { title: t('profile.organisation'), value: profile.organisation },
     {
-      title: profileText.phone,
+      title: t('profile.phone'),
       value: phone && formatPhone(phone),
     },
     {
-      title: nameText.accountCode,
-      value: nameText.formatAccountCode(getAccountCode(profile.userId)),
+      title: t('names.accountCode'),
+      value: t('names.accountCodeValue', {
+        code: getAccountCode(profile.userId),
+      }),
     },
   ];
   return (
@@ -36,8 +37,8 @@ export function ProfileDetails({
       </Card>
       <AppText variant="subtitle" tone="secondary" style={styles.explanation}>
         {profile.isVerified
-          ? profileText.verifiedExplanation
-          : profileText.selfDeclaredExplanation}
+          ? t('profile.verifiedExplanation')
+          : t('profile.selfDeclaredExplanation')}
       </AppText>
     </View>
   );

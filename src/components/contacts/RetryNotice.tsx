@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { commonText } from '../../i18n/common';
-import { getErrorText } from '../../i18n/errors';
+import { t } from '../../i18n';
+import { getErrorText } from '../../i18n/getErrorText';
 import { spacing } from '../../theme';
 import { Notice } from '../../ui';
 
@@ -22,7 +22,7 @@ export function RetryNotice({
       <Notice
         tone="danger"
         text={getErrorText(error)}
-        action={{ label: commonText.retry, onPress: onRetry }}
+        action={{ label: t('common.retry'), onPress: onRetry }}
         style={hasMargin && styles.margin}
       />
     )

@@ -1,15 +1,15 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import { contactsText } from '../../i18n/contacts';
+import { t } from '../../i18n';
 import { StatusPill } from '../../ui';
 
 export function VerificationPill({ isVerified }: { isVerified: boolean }) {
   return isVerified ? (
     <StatusPill
-      label={contactsText.verified}
+      label={t('contacts.verified')}
       tone="success"
       icon={BadgeCheck}
     />
   ) : (
-    <StatusPill label={contactsText.selfDeclared} />
+    <StatusPill label={t('contacts.selfDeclared')} />
   );
 }

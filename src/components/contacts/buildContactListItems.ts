@@ -1,5 +1,5 @@
 import type { Contact } from '@wardline/protocol';
-import { contactsText } from '../../i18n/contacts';
+import { t } from '../../i18n';
 import type { ContactRowProps } from './ContactRow';
 
 export type ContactListItem = { readonly key: string } & (
@@ -9,9 +9,9 @@ export type ContactListItem = { readonly key: string } & (
 );
 
 const SECTIONS = [
-  { text: contactsText.requests, states: ['unconfirmed', 'incoming'] },
-  { text: contactsText.colleagues, states: ['accepted'] },
-  { text: contactsText.sentRequests, states: ['outgoing'] },
+  { key: 'requests', states: ['unconfirmed', 'incoming'] },
+  { key: 'colleagues', states: ['accepted'] },
+  { key: 'sentRequests', states: ['outgoing'] },
 ] as const;
 
 export const LISTED_STATES = SECTIONS.flatMap(section => section.states);
@@ -39,12 +39,15 @@ export function buildContactListItems(
     ({ state, profile }) =>
       state !== 'outgoing' || !directoryUserIds.has(profile.userId),
   );
-  const items = SECTIONS.flatMap(({ text, states }): ContactListItem[] => {
+  const items = SECTIONS.flatMap(({ key, states }): ContactListItem[] => {
     const people = states.flatMap(state =>
       sectionContacts.filter(contact => contact.state === state),
     );
     return people.length > 0
-      ? [{ type: 'label', key: text, text }, ...people.map(createPersonItem)]
+      ? [
+          { type: 'label', key, text: t(`contacts.${key}`) },
+          ...people.map(createPersonItem),
+        ]
       : [];
   });
   if (!directoryPeople) {

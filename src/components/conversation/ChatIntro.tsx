@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
 import { useChatHeading } from '../../hooks/useChatHeading';
-import { conversationText } from '../../i18n/conversation';
+import { t } from '../../i18n';
 import { NOTES_CONVERSATION_ID } from '../../services/messaging/conversations/conversationStore';
 import type { TimelineRef } from '../../services/messaging/model/types';
 import { createThemedStyles, useTheme } from '../../theme';
@@ -37,8 +37,8 @@ export function ChatIntro({ timeline }: { timeline: TimelineRef }) {
         </View>
         <AppText variant="caption" tone="secondary" style={styles.noteText}>
           {timeline.conversationId === NOTES_CONVERSATION_ID
-            ? conversationText.notesEncryptionNote
-            : conversationText.encryptionNote}
+            ? t('conversation.notesEncryptionNote')
+            : t('conversation.encryptionNote')}
         </AppText>
       </View>
     </View>

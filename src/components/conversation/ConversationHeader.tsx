@@ -5,8 +5,7 @@ import { useAvailability } from '../../hooks/useAvailability';
 import { useCaseView } from '../../hooks/useCaseView';
 import { useChatHeading } from '../../hooks/useChatHeading';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { caseText } from '../../i18n/cases';
-import { searchText } from '../../i18n/search';
+import { t } from '../../i18n';
 import type { TimelineRef } from '../../services/messaging/model/types';
 import { IconButton, IconTile, Sheet } from '../../ui';
 import { CaseActionsButton } from '../cases/CaseActionsButton';
@@ -46,7 +45,7 @@ function ChatHeader({
       {onSearch && (
         <IconButton
           icon={Search}
-          label={searchText.searchChat}
+          label={t('search.searchChat')}
           onPress={onSearch}
         />
       )}
@@ -72,9 +71,9 @@ function ThreadHeader({
           color={status === 'resolved' ? 'green' : 'accent'}
         />
       }
-      title={title ?? caseText.deletedTitle}
+      title={title ?? t('cases.deletedTitle')}
       subtitle={[
-        caseText.statuses[status],
+        t(`cases.statuses.${status}`),
         card?.content.details.patientReference,
         chatTitle,
       ]
@@ -87,7 +86,7 @@ function ThreadHeader({
       <Sheet
         isOpen={isCardOpen}
         onClose={() => setIsCardOpen(false)}
-        label={caseText.case}
+        label={t('cases.case')}
       >
         <CaseIntro {...caseRef} />
       </Sheet>

@@ -3,9 +3,7 @@ import { View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
-import { correctionText } from '../../i18n/messageActions';
-import { describeNotice } from '../../i18n/notices';
-import { describeWriteTime } from '../../i18n/writeTime';
+import { t } from '../../i18n';
 import { getLatestRevisionTimes } from '../../services/messaging/model/messageContent';
 import type { NoticeEntry } from '../../services/messaging/model/types';
 import {
@@ -16,6 +14,8 @@ import {
 } from '../../theme';
 import { AppText, PressableScale } from '../../ui';
 import { WarningNote } from '../message/WarningNote';
+import { describeWriteTime } from '../message/writeTime';
+import { describeNotice } from './describeNotice';
 import { SystemLine } from './SystemLine';
 
 interface CorrectionNoticeProps {
@@ -45,7 +45,7 @@ export function CorrectionNotice({
   return (
     <View style={styles.row}>
       <PressableScale
-        accessibilityHint={correctionText.showMessageHint}
+        accessibilityHint={t('corrections.showMessageHint')}
         pressedScale={pressScales.card}
         onPress={() => onShowMessage(message.messageId)}
         style={styles.card}

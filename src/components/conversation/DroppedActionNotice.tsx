@@ -1,9 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { droppedActionText } from '../../i18n/droppedActions';
+import { t } from '../../i18n';
 import type { DroppedActionNotice as NoticeData } from '../../services/messaging/model/types';
 import { spacing } from '../../theme';
 import { Notice } from '../../ui';
+import {
+  describeDroppedAction,
+  describeDropReason,
+} from './describeDroppedAction';
 
 interface DroppedActionNoticeProps {
   conversationId: string;
@@ -26,12 +30,12 @@ export function DroppedActionNotice({
   return (
     <Notice
       tone="warning"
-      title={droppedActionText.titles[action]}
-      text={droppedActionText.reasons[reason]}
+      title={describeDroppedAction(action)}
+      text={describeDropReason(reason)}
       action={
         hasMessage
           ? {
-              label: droppedActionText.showMessage,
+              label: t('droppedActions.showMessage'),
               onPress: () => onShowMessage(messageId),
             }
           : undefined

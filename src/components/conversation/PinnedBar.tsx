@@ -1,10 +1,10 @@
 import Pin from 'lucide-react-native/icons/pin';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { prependCardPatient } from '../../hooks/caseLabel';
+import { getMessagePreview } from '../../hooks/messagePreview';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { prependCardPatient } from '../../i18n/caseLabel';
-import { correctionText, pinText } from '../../i18n/messageActions';
-import { getMessagePreview } from '../../i18n/previews';
+import { t } from '../../i18n';
 import { listPinnedMessages } from '../../services/features/pinnedMessages/pinnedMessages';
 import {
   COMPACT_MAX_FONT_SCALE,
@@ -38,11 +38,11 @@ export function PinnedBar({ conversationId, onShowMessage }: PinnedBarProps) {
           getMessagePreview(message),
         ),
         labels: [
-          message.edit && correctionText.edited,
+          message.edit && t('corrections.edited'),
           message.sharedBy &&
-            pinText.formatSharedBy(
-              session.names.getPersonName(message.sharedBy),
-            ),
+            t('pinnedMessages.sharedBy', {
+              name: session.names.getPersonName(message.sharedBy),
+            }),
         ].filter(Boolean),
       })),
     [conversationId],
@@ -58,7 +58,7 @@ export function PinnedBar({ conversationId, onShowMessage }: PinnedBarProps) {
   return (
     <Pressable
       role="button"
-      accessibilityHint={correctionText.showMessageHint}
+      accessibilityHint={t('corrections.showMessageHint')}
       onPress={() => {
         onShowMessage(pin.messageId);
         setShownMessageId(pins[index + 1]?.messageId);
@@ -69,9 +69,15 @@ export function PinnedBar({ conversationId, onShowMessage }: PinnedBarProps) {
       <Pin size={18} color={colors.accent} />
       <View style={styles.lines}>
         <AppText {...TEXT_PROPS} variant="badge" tone="accent">
-          {[pinText.formatTitle(index + 1, pins.length), ...pin.labels].join(
-            ' · ',
-          )}
+          {[
+            pins.length > 1
+              ? t('pinnedMessages.titleWithPosition', {
+                  position: index + 1,
+                  total: pins.length,
+                })
+              : t('pinnedMessages.title'),
+            ...pin.labels,
+          ].join(' · ')}
         </AppText>
         <AppText {...TEXT_PROPS} variant="secondary">
           {pin.preview}

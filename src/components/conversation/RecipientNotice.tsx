@@ -1,6 +1,6 @@
 import { ScrollView } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { composerText } from '../../i18n/conversation';
+import { t } from '../../i18n';
 import { createThemedStyles } from '../../theme';
 import { Notice } from '../../ui';
 import { NewPhoneRequest } from '../contacts/NewPhoneRequest';
@@ -26,7 +26,7 @@ export function RecipientNotice({ peerId }: { peerId: string }) {
   ) : (
     <Notice
       tone="warning"
-      text={composerText.formatRecipientUnavailable(name)}
+      text={t('composer.recipientUnavailable', { name })}
       style={styles.notice}
     />
   );

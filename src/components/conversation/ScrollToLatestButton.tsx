@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { conversationText } from '../../i18n/conversation';
+import { t } from '../../i18n';
 import type { TimelineRef } from '../../services/messaging/model/types';
 import { createThemedStyles, pressScales, useTheme } from '../../theme';
 import { CountBadge, PressableScale } from '../../ui';
@@ -23,7 +23,11 @@ export function ScrollToLatestButton({
   );
   return (
     <PressableScale
-      aria-label={conversationText.formatScrollToLatest(unreadCount)}
+      aria-label={
+        unreadCount > 0
+          ? t('conversation.scrollToLatestUnread', { count: unreadCount })
+          : t('conversation.scrollToLatest')
+      }
       onPress={onPress}
       pressedScale={pressScales.headerIcon}
       style={styles.button}

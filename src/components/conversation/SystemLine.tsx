@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { describeNotice } from '../../i18n/notices';
 import type { NoticeEntry } from '../../services/messaging/model/types';
 import { spacing } from '../../theme';
 import { AppText, Notice } from '../../ui';
+import { describeNotice } from './describeNotice';
 
 /** These mean that a message may be missing, an action without effect or a key wrong, which must not pass as a grey line. */
 const WARNING_KINDS: readonly NoticeEntry['notice']['kind'][] = [

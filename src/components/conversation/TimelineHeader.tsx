@@ -2,8 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { commonText } from '../../i18n/common';
-import { conversationText } from '../../i18n/conversation';
+import { t } from '../../i18n';
 import {
   COMPACT_MAX_FONT_SCALE,
   createThemedStyles,
@@ -47,7 +46,7 @@ export function TimelineHeader({
           >
             {title}
           </AppText>
-          <LabelledMark label={conversationText.encrypted}>
+          <LabelledMark label={t('conversation.encrypted')}>
             <Lock size={11} strokeWidth={2.5} color={colors.textSecondary} />
           </LabelledMark>
         </View>
@@ -71,12 +70,12 @@ export function TimelineHeader({
         icon={ChevronLeft}
         iconSize={26}
         color={colors.accent}
-        label={commonText.back}
+        label={t('common.back')}
         onPress={onBack}
       />
       {onTitlePress ? (
         <PressableScale
-          accessibilityHint={conversationText.openDetailsHint}
+          accessibilityHint={t('conversation.openDetailsHint')}
           onPress={onTitlePress}
           pressedScale={pressScales.card}
           style={styles.heading}

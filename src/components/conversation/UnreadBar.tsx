@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { saveOrShowError } from '../../hooks/errorToasts';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
-import { unreadBarText } from '../../i18n/conversation';
+import { t } from '../../i18n';
 import type { TimelineRef } from '../../services/messaging/model/types';
 import { createThemedStyles } from '../../theme';
 import { Button, Chip, ChipRow } from '../../ui';
@@ -43,13 +43,15 @@ export function UnreadBar({
     {
       key: 'corrections',
       icon: Pencil,
-      formatLabel: unreadBarText.formatCorrectionCount,
+      formatLabel: (count: number) =>
+        t('conversation.unreadBar.corrections', { count }),
       indexes: correctionIndexes.filter(isOffScreen),
     },
     {
       key: 'mentions',
       icon: AtSign,
-      formatLabel: unreadBarText.formatMentionCount,
+      formatLabel: (count: number) =>
+        t('conversation.unreadBar.mentions', { count }),
       indexes: mentionIndexes.filter(isOffScreen),
     },
   ].filter(({ indexes }) => indexes.length > 0);
@@ -59,7 +61,11 @@ export function UnreadBar({
   return (
     <View style={styles.bar}>
       <View style={styles.chips}>
-        <ChipRow label={unreadBarText.label} role="group" isWrapping>
+        <ChipRow
+          label={t('conversation.unreadBar.label')}
+          role="group"
+          isWrapping
+        >
           {marks.map(({ key, icon, formatLabel, indexes }) => (
             <Chip
               key={key}
@@ -71,7 +77,9 @@ export function UnreadBar({
           {skippableCount > 0 && (
             <Chip
               icon={ChevronUp}
-              label={unreadBarText.formatCountAbove(skippableCount)}
+              label={t('conversation.unreadBar.countAbove', {
+                count: skippableCount,
+              })}
               onPress={onShowFirstUnread}
             />
           )}
@@ -81,7 +89,7 @@ export function UnreadBar({
         <Button
           variant="text"
           size="small"
-          label={unreadBarText.skip}
+          label={t('conversation.unreadBar.skip')}
           onPress={() =>
             saveOrShowError(() =>
               unread.skipUnreadEntries(timeline, firstIndex),

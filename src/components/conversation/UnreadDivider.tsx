@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { conversationText } from '../../i18n/conversation';
+import { t } from '../../i18n';
 import { createThemedStyles } from '../../theme';
 import { AppText } from '../../ui';
 
@@ -15,7 +15,7 @@ export function UnreadDivider({ unreadCount }: { unreadCount: number }) {
         align="center"
         style={styles.label}
       >
-        {conversationText.formatUnreadCount(unreadCount)}
+        {t('chats.unreadCount', { count: unreadCount })}
       </AppText>
       <View style={styles.line} />
     </View>

@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
-import { messageText } from '../../i18n/conversation';
+import { t } from '../../i18n';
 import type {
   MessageRef,
   TimelineRef,
@@ -32,7 +32,7 @@ export function useMessageHandlers(timeline: TimelineRef, canSend: boolean) {
       const { conversationId } = timeline;
       const message = timelineReader.getMessage({ conversationId, messageId });
       if (!message) {
-        showToast({ tone: 'info', text: messageText.originalUnavailable });
+        showToast({ tone: 'info', text: t('message.originalUnavailable') });
       } else if (message.caseId === timeline.caseId) {
         listRef.current?.showMessage(messageId);
       } else {

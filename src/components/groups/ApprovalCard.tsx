@@ -5,8 +5,8 @@ import {
 } from '../../hooks/useContactActions';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
-import { contactActionText } from '../../i18n/contacts';
-import { approvalText } from '../../i18n/groups';
+import { t } from '../../i18n';
+import { formatNameList } from '../../i18n/formatNameList';
 import type { ApprovalRequest } from '../../services/features/groups/approvalRequests';
 import type { ButtonProps } from '../../ui';
 import { NewPhoneCard } from '../contacts/NewPhoneCard';
@@ -29,21 +29,21 @@ export function ApprovalCard({ request }: { request: ApprovalRequest }) {
 
   function getButtonProps(action: ContactAction): ButtonProps {
     const isRejection = action === 'reject';
-    const text = contactActionText[isRejection ? 'reject' : 'confirm'];
+    const decision = isRejection ? 'reject' : 'confirm';
     return {
-      label: text.label,
-      'aria-label': text.formatLabel(name),
+      label: t(`contacts.actions.${decision}.label`),
+      'aria-label': t(`contacts.actions.${decision}.namedLabel`, { name }),
       isLoading: pendingKey === action,
       isDisabled: pendingKey !== null && pendingKey !== action,
       onPress: () =>
         requestChange({
           key: action,
-          confirmation: createActionConfirmation(action, name),
+          confirmation: createActionConfirmation(decision, name),
           submitChange: () =>
             isRejection
               ? approvals.rejectColleague(request.userId)
               : approvals.confirmColleague(request),
-          successText: text.formatSuccess(name),
+          successText: t(`contacts.actions.${decision}.success`, { name }),
         }),
     };
   }
@@ -51,7 +51,11 @@ export function ApprovalCard({ request }: { request: ApprovalRequest }) {
   return (
     <NewPhoneCard
       name={name}
-      advice={approvalText.formatAdvice(groupTitles)}
+      advice={t('groups.approval.advice', {
+        groups: formatNameList(
+          groupTitles.map(item => t('lists.quotedItem', { item })),
+        ),
+      })}
       claimedFullName={request.claimedFullName}
     >
       <CompareCodeButton

@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import { useApprovalRequests } from '../../hooks/useApprovalRequests';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { approvalText } from '../../i18n/groups';
+import { t } from '../../i18n';
+import { formatNameList } from '../../i18n/formatNameList';
 import { spacing } from '../../theme';
 import { Notice } from '../../ui';
 
@@ -24,9 +25,12 @@ export function GroupApprovalBar({
     <Notice
       tone="warning"
       icon={ShieldAlert}
-      text={approvalText.formatWaiting(names)}
+      text={t('groups.approval.waiting', {
+        people: formatNameList(names, 2),
+        count: names.length,
+      })}
       action={{
-        label: approvalText.review,
+        label: t('groups.approval.review'),
         onPress: () => navigation.navigate('ChatInfo', { conversationId }),
       }}
       style={styles.notice}

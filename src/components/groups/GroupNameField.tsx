@@ -1,5 +1,5 @@
 import { MAX_GROUP_TITLE_LENGTH } from '@wardline/protocol';
-import { groupText } from '../../i18n/groups';
+import { t } from '../../i18n';
 import { getGroupTitleError } from '../../services/infrastructure/e2ee/groupTitle';
 import { TextField, type TextFieldProps } from '../../ui';
 
@@ -19,12 +19,12 @@ export function GroupNameField({
   return (
     <TextField
       {...fieldProps}
-      label={groupText.name}
-      placeholder={groupText.namePlaceholder}
-      hint={groupText.nameHint}
+      label={t('groups.name')}
+      placeholder={t('groups.namePlaceholder')}
+      hint={t('groups.nameHint')}
       error={
         error && (wasSubmitted || error === 'too_long')
-          ? groupText.nameErrors[error]
+          ? t(`groups.nameErrors.${error}`, { limit: MAX_GROUP_TITLE_LENGTH })
           : null
       }
       characterLimit={MAX_GROUP_TITLE_LENGTH}

@@ -1,6 +1,6 @@
 import type { MemberActions } from '../../hooks/useMemberActions';
 import { useSession } from '../../hooks/useServices';
-import { memberText } from '../../i18n/groups';
+import { t } from '../../i18n';
 import type { GroupMember } from '../../services/features/groups/groupMembers';
 import { PersonRow } from '../../ui';
 import { RowSpinner } from '../contacts/RowSpinner';
@@ -19,7 +19,7 @@ export function MemberRow({ member, actions, avatarSize }: MemberRowProps) {
   return (
     <PersonRow
       id={id}
-      name={isOwnRow ? memberText.formatOwnName(name) : name}
+      name={isOwnRow ? t('members.ownName', { name }) : name}
       subtitle={subtitle}
       avatarSize={avatarSize}
       trailing={

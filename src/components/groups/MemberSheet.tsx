@@ -6,8 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useGroupStatus } from '../../hooks/useGroupStatus';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import type { MemberActions } from '../../hooks/useMemberActions';
-import { safetyCodeText } from '../../i18n/chatInfo';
-import { memberText } from '../../i18n/groups';
+import { t } from '../../i18n';
 import type { GroupMember } from '../../services/features/groups/groupMembers';
 import { spacing } from '../../theme';
 import { ActionSheet, AppText, Avatar, type SheetAction } from '../../ui';
@@ -35,7 +34,7 @@ function MemberHeader({ member }: { member: GroupMember }) {
         style={styles.text}
       >
         {member.status === 'suspended'
-          ? memberText.suspendedExplanation
+          ? t('members.suspendedExplanation')
           : subtitle}
       </AppText>
       <RolePill status={member.status} />
@@ -59,13 +58,13 @@ export function MemberSheet({ actions }: { actions: MemberActions }) {
     const isActive = status !== 'suspended';
     const candidates: (SheetAction | false)[] = [
       isActive && {
-        label: memberText.viewProfile,
+        label: t('members.viewProfile'),
         icon: UserRound,
         iconColor: 'blue',
         onPress: () => navigation.navigate('ColleagueProfile', { userId }),
       },
       isActive && {
-        label: safetyCodeText.title,
+        label: t('safetyCode.title'),
         icon: ShieldCheck,
         iconColor: 'teal',
         onPress: () =>
@@ -73,13 +72,13 @@ export function MemberSheet({ actions }: { actions: MemberActions }) {
       },
       canManage &&
         status === 'member' && {
-          label: memberText.promote,
+          label: t('members.promote'),
           icon: UserRoundCog,
           iconColor: 'violet',
           onPress: () => actions.promoteMember(userId),
         },
       canManage && {
-        label: memberText.removeOne,
+        label: t('members.removeOne'),
         icon: UserRoundMinus,
         isDestructive: true,
         onPress: () => actions.removeMember(userId),
@@ -92,7 +91,7 @@ export function MemberSheet({ actions }: { actions: MemberActions }) {
     <ActionSheet
       isOpen={selectedMember !== undefined}
       onClose={() => actions.selectMember(null)}
-      label={memberText.sheetLabel}
+      label={t('members.sheetLabel')}
       header={selectedMember && <MemberHeader member={selectedMember} />}
       actions={selectedMember ? listActions(selectedMember) : []}
     />

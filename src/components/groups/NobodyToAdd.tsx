@@ -1,7 +1,6 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { contactsText } from '../../i18n/contacts';
-import { memberText } from '../../i18n/groups';
+import { t } from '../../i18n';
 import { EmptyState } from '../../ui';
 
 export function NobodyToAdd() {
@@ -9,10 +8,10 @@ export function NobodyToAdd() {
   return (
     <EmptyState
       icon={UsersRound}
-      title={memberText.nobodyToAddTitle}
-      body={memberText.nobodyToAddBody}
+      title={t('members.nobodyToAddTitle')}
+      body={t('members.nobodyToAddBody')}
       action={{
-        label: contactsText.openContacts,
+        label: t('contacts.openContacts'),
         variant: 'secondary',
         onPress: () => navigation.popTo('Tabs', { screen: 'Contacts' }),
       }}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useChatHeading } from '../../hooks/useChatHeading';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { groupText } from '../../i18n/groups';
+import { t } from '../../i18n';
 import { showChat } from '../../navigation/showChat';
 import { listSharedGroupIds } from '../../services/features/groups/groupMembers';
 import { Card, PersonRow, SectionLabel } from '../../ui';
@@ -30,7 +30,7 @@ export function SharedGroupsCard({ userId }: { userId: string }) {
   );
   return conversationIds.length === 0 ? null : (
     <View>
-      <SectionLabel>{groupText.sharedGroups}</SectionLabel>
+      <SectionLabel>{t('groups.sharedGroups')}</SectionLabel>
       <Card>
         {conversationIds.map(conversationId => (
           <GroupRow key={conversationId} conversationId={conversationId} />

@@ -1,6 +1,6 @@
 import { use } from 'react';
 import { useLockStatusQuery } from '../../hooks/useLockStatusQuery';
-import { getPinErrorText, lockText } from '../../i18n/lock';
+import { t } from '../../i18n';
 import {
   MAX_PIN_ATTEMPT_COUNT,
   type PinResult,
@@ -26,7 +26,9 @@ function AttemptCountPrompt({
   async function submitPin(pin: string) {
     const result = await onSubmit(pin);
     void refetch();
-    return getPinErrorText(result);
+    return result.isCorrect
+      ? null
+      : t('lock.wrongPin', { count: result.remainingAttemptCount });
   }
 
   return (
@@ -34,7 +36,7 @@ function AttemptCountPrompt({
       {...promptProps}
       warningText={
         hasFailedAttempts
-          ? lockText.formatRemainingAttempts(data.remainingAttemptCount)
+          ? t('lock.remainingAttempts', { count: data.remainingAttemptCount })
           : warningText
       }
       onSubmit={submitPin}

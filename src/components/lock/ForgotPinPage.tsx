@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useServices } from '../../hooks/useServices';
-import { lockText } from '../../i18n/lock';
+import { t } from '../../i18n';
 import { Button, Checkbox, FormPage, useAndroidBack } from '../../ui';
 
 export function ForgotPinPage({ onBack }: { onBack: () => void }) {
@@ -10,27 +10,27 @@ export function ForgotPinPage({ onBack }: { onBack: () => void }) {
 
   return (
     <FormPage
-      title={lockText.forgotPinTitle}
-      description={lockText.forgotPinBody}
+      title={t('lock.forgotPinTitle')}
+      description={t('lock.forgotPinBody')}
       onBack={onBack}
       footer={
         <>
           <Button
             variant="danger"
-            label={lockText.eraseAndRestart}
+            label={t('lock.eraseAndRestart')}
             isDisabled={!isAcknowledged}
             onPress={() => sessionManager.signOut('forgot_pin')}
           />
           <Button
             variant="secondary"
-            label={lockText.backToPin}
+            label={t('lock.backToPin')}
             onPress={onBack}
           />
         </>
       }
     >
       <Checkbox
-        label={lockText.understandErasure}
+        label={t('lock.understandErasure')}
         isChecked={isAcknowledged}
         onChange={setIsAcknowledged}
       />

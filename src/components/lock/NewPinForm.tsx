@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { getErrorText } from '../../i18n/errors';
-import { pinSetupText } from '../../i18n/onboarding';
+import { t } from '../../i18n';
+import { getErrorText } from '../../i18n/getErrorText';
+import { MAX_PIN_ATTEMPT_COUNT } from '../../services/account/lock/pinVerifier';
 import { Button, ErrorState, LoadingState } from '../../ui';
 import { PinPrompt } from './PinPrompt';
 
@@ -29,7 +30,7 @@ export function NewPinForm({
       mutation.mutate(pin);
     } else {
       setChosenPin(null);
-      return pinSetupText.mismatch;
+      return t('pinSetup.mismatch');
     }
     return null;
   }
@@ -48,14 +49,18 @@ export function NewPinForm({
   }
   return (
     <PinPrompt
-      title={chosenPin ? pinSetupText.confirmTitle : title}
-      hint={chosenPin ? pinSetupText.confirmHint : pinSetupText.chooseHint}
+      title={chosenPin ? t('pinSetup.confirmTitle') : title}
+      hint={
+        chosenPin
+          ? t('pinSetup.confirmHint')
+          : t('pinSetup.chooseHint', { limit: MAX_PIN_ATTEMPT_COUNT })
+      }
       onSubmit={submitPin}
       footer={
         chosenPin !== null && (
           <Button
             variant="text"
-            label={pinSetupText.chooseAgain}
+            label={t('pinSetup.chooseAgain')}
             onPress={() => setChosenPin(null)}
           />
         )

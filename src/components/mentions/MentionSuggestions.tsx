@@ -1,12 +1,12 @@
 import type { Profile } from '@wardline/protocol';
 import { ScrollView } from 'react-native';
+import { describeProfile } from '../../hooks/describeProfile';
 import { useAvailability } from '../../hooks/useAvailability';
 import { useGroupMembers } from '../../hooks/useGroupMembers';
 import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useProfileName } from '../../hooks/useProfileName';
-import { mentionText } from '../../i18n/mentions';
-import { describeProfile } from '../../i18n/names';
+import { t } from '../../i18n';
 import {
   listMentionableProfiles,
   suggestMentions,
@@ -64,7 +64,7 @@ export function MentionSuggestions({
     profiles.length > 0 && (
       <ScrollView
         role="group"
-        aria-label={mentionText.suggestions}
+        aria-label={t('composer.mentions.suggestions')}
         keyboardShouldPersistTaps="always"
         style={{ maxHeight }}
       >

@@ -7,8 +7,7 @@ import { useEffect, useRef, useState } from 'react';
 import { saveOrShowError } from '../../hooks/errorToasts';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import { useSession } from '../../hooks/useServices';
-import { composerText } from '../../i18n/conversation';
-import { correctionText } from '../../i18n/messageActions';
+import { t } from '../../i18n';
 import { resolveCorrectionMentions } from '../../services/features/mentions/mentions';
 import type { DraftRef } from '../../services/messaging/drafts/draftIndex';
 import type { MessageEntry } from '../../services/messaging/model/types';
@@ -64,7 +63,7 @@ function CorrectionForm({
 
   function sendCorrection(): void {
     if (trimmedText === '') {
-      return setSubmitError(correctionText.empty);
+      return setSubmitError(t('corrections.empty'));
     }
     try {
       session.formDrafts.submitFormDraft(getDraftRef(message), () => {
@@ -77,28 +76,31 @@ function CorrectionForm({
       });
       onDidSend();
     } catch {
-      setSubmitError(composerText.sendFailed);
+      setSubmitError(t('composer.sendFailed'));
     }
   }
 
   return (
     <>
       <TextField
-        label={correctionText.field}
+        label={t('corrections.field')}
         value={text}
         onChangeText={handleChange}
         error={
           excessCount > 0
-            ? composerText.formatTooLong(excessCount)
+            ? t('composer.tooLong', {
+                count: excessCount,
+                limit: MAX_TEXT_LENGTH,
+              })
             : (submitError ??
-              (hasSaveFailed ? composerText.draftNotSaved : null))
+              (hasSaveFailed ? t('composer.draftNotSaved') : null))
         }
-        hint={correctionText.hint}
+        hint={t('corrections.hint')}
         multiline
         autoFocus
       />
       <Button
-        label={correctionText.send}
+        label={t('corrections.send')}
         isDisabled={trimmedText === currentText || excessCount > 0}
         onPress={sendCorrection}
       />
@@ -126,10 +128,10 @@ export function CorrectionSheet({ message, onClose }: CorrectionSheetProps) {
     if (
       !isDirtyRef.current ||
       (await requestConfirmation({
-        title: correctionText.discardTitle,
-        body: correctionText.discardBody,
-        confirmLabel: correctionText.discard,
-        cancelLabel: correctionText.keepEditing,
+        title: t('corrections.discardTitle'),
+        body: t('corrections.discardBody'),
+        confirmLabel: t('corrections.discard'),
+        cancelLabel: t('corrections.keepEditing'),
         isDestructive: true,
       }))
     ) {
@@ -147,8 +149,8 @@ export function CorrectionSheet({ message, onClose }: CorrectionSheetProps) {
       isOpen={!!message}
       onClose={closeIfConfirmed}
       onDidClose={() => setIsDirty(false)}
-      label={correctionText.title}
-      title={correctionText.title}
+      label={t('corrections.title')}
+      title={t('corrections.title')}
       isPadded
     >
       {message && (

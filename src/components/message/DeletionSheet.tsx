@@ -3,23 +3,11 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { saveOrShowError } from '../../hooks/errorToasts';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
-import { commonText } from '../../i18n/common';
-import { deletionText } from '../../i18n/messageActions';
+import { t } from '../../i18n';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { AppText, Button, Card, Row, Sheet } from '../../ui';
 
-const SCOPE_ROWS = {
-  everyone: {
-    title: deletionText.forEveryone,
-    subtitle: deletionText.forEveryoneSubtitle,
-    icon: UsersRound,
-  },
-  device: {
-    title: deletionText.forMe,
-    subtitle: deletionText.forMeSubtitle,
-    icon: Trash,
-  },
-};
+const SCOPE_ICONS = { everyone: UsersRound, device: Trash };
 
 interface DeletionSheetProps {
   /** Undefined closes the sheet. */
@@ -38,20 +26,22 @@ export function DeletionSheet({ message, onClose }: DeletionSheetProps) {
     <Sheet
       isOpen={!!message}
       onClose={onClose}
-      label={deletionText.title}
-      title={deletionText.title}
+      label={t('message.deletion.title')}
+      title={t('message.deletion.title')}
       background="grouped"
       isPadded
     >
       <AppText variant="secondary" tone="secondary" align="center">
-        {deletionText.irreversible}
+        {t('message.deletion.irreversible')}
       </AppText>
       <Card hasMargin={false}>
         {message &&
           scopes.map(scope => (
             <Row
               key={scope}
-              {...SCOPE_ROWS[scope]}
+              title={t(`message.deletion.scopes.${scope}.title`)}
+              subtitle={t(`message.deletion.scopes.${scope}.subtitle`)}
+              icon={SCOPE_ICONS[scope]}
               isDestructive
               hasChevron={false}
               onPress={() => {
@@ -65,7 +55,11 @@ export function DeletionSheet({ message, onClose }: DeletionSheetProps) {
             />
           ))}
       </Card>
-      <Button variant="secondary" label={commonText.cancel} onPress={onClose} />
+      <Button
+        variant="secondary"
+        label={t('common.cancel')}
+        onPress={onClose}
+      />
     </Sheet>
   );
 }

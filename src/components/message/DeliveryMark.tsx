@@ -3,7 +3,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import { View } from 'react-native';
-import { deliveryText } from '../../i18n/delivery';
+import { t } from '../../i18n';
 import type { DeliveryState } from '../../services/messaging/receipts/delivery';
 import { createThemedStyles, useTheme } from '../../theme';
 import { Avatar } from '../../ui';
@@ -58,7 +58,7 @@ export function DeliveryMark({ state, reader }: DeliveryMarkProps) {
     <View
       accessible
       role="img"
-      aria-label={deliveryText.states[state]}
+      aria-label={t(`delivery.states.${state}`)}
       style={styles.mark}
     >
       {renderSymbol()}

@@ -1,12 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { deliveryText, describeDeliveryFailure } from '../../i18n/delivery';
+import { t } from '../../i18n';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import type { DeliveryStatus } from '../../services/messaging/receipts/delivery';
 import { spacing } from '../../theme';
 import { AppText, PressableScale } from '../../ui';
 import { DeliveryMark } from './DeliveryMark';
 import type { MessageHandlers } from './messageHandlers';
+
+function describeDeliveryFailure({
+  failure,
+  notDeliveredCount,
+  recipientCount,
+}: DeliveryStatus): string {
+  if (failure) {
+    return t(`delivery.failurePrompts.${failure}`);
+  }
+  return notDeliveredCount < recipientCount
+    ? t('delivery.notDeliveredTo', { notDeliveredCount, recipientCount })
+    : t('delivery.states.not_delivered');
+}
 
 interface FailurePromptProps {
   message: MessageEntry;
@@ -30,7 +43,7 @@ export function FailurePrompt({
     <View style={styles.line}>
       <DeliveryMark state={status.failure ? 'failed' : 'not_delivered'} />
       <AppText variant="badge" weight="600" tone="danger" style={styles.text}>
-        {canResend ? deliveryText.formatResendPrompt(description) : description}
+        {canResend ? t('delivery.resendPrompt', { description }) : description}
       </AppText>
     </View>
   );

@@ -6,9 +6,7 @@ import type { ScreenSession } from '../../bootstrap/screenServices';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { getUnsentNote } from '../../hooks/useMessageFooter';
 import { useSession } from '../../hooks/useServices';
-import { commonText } from '../../i18n/common';
-import { messageText } from '../../i18n/conversation';
-import { deliveryText } from '../../i18n/delivery';
+import { t } from '../../i18n';
 import type { MessageRef } from '../../services/messaging/model/types';
 import { spacing } from '../../theme';
 import {
@@ -64,14 +62,14 @@ export function FailureSheet({
       await write();
     } catch (error) {
       session.scheduler.reportUnexpectedError(error);
-      showToast({ tone: 'error', text: messageText.saveFailed });
+      showToast({ tone: 'error', text: t('message.saveFailed') });
     }
   }
 
   const actions: SheetAction[] = [];
   if (target && canSend && target.failure !== 'case_not_sent') {
     actions.push({
-      label: target.failure ? commonText.retry : deliveryText.sendAgain,
+      label: target.failure ? t('common.retry') : t('delivery.sendAgain'),
       icon: RotateCw,
       iconColor: 'blue',
       onPress: () =>
@@ -85,8 +83,8 @@ export function FailureSheet({
   if (target?.failure) {
     actions.push({
       label: target.unsentChange
-        ? deliveryText.discardChange
-        : deliveryText.deleteMessage,
+        ? t('delivery.discardChange')
+        : t('delivery.deleteMessage'),
       icon: Trash,
       isDestructive: true,
       onPress: () =>
@@ -97,8 +95,8 @@ export function FailureSheet({
   }
 
   const title = target?.failure
-    ? deliveryText.failedTitles[target.unsentChange ?? 'message']
-    : deliveryText.notDeliveredTitle;
+    ? t(`delivery.failedTitles.${target.unsentChange ?? 'message'}`)
+    : t('delivery.notDeliveredTitle');
   return (
     <ActionSheet
       isOpen={target !== null}
@@ -109,8 +107,8 @@ export function FailureSheet({
         <View style={styles.header}>
           <AppText variant="secondary" tone="secondary" align="center">
             {target?.failure
-              ? deliveryText.failureReasons[target.failure]
-              : deliveryText.notDeliveredReason}
+              ? t(`delivery.failureReasons.${target.failure}`)
+              : t('delivery.notDeliveredReason')}
           </AppText>
           {target?.unsentNote ? (
             <Notice tone="warning" text={target.unsentNote} />

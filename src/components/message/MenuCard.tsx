@@ -17,7 +17,7 @@ export function MenuCard({ actions, onSelect }: MenuCardProps) {
   const styles = useStyles();
   return (
     <View style={styles.card}>
-      {actions.map(({ name, label, icon: Icon, isDestructive }, index) => (
+      {actions.map(({ name, getLabel, icon: Icon, isDestructive }, index) => (
         <Pressable
           key={name}
           role="button"
@@ -34,7 +34,7 @@ export function MenuCard({ actions, onSelect }: MenuCardProps) {
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             style={styles.label}
           >
-            {label}
+            {getLabel()}
           </AppText>
           <Icon
             size={19}

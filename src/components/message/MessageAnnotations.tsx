@@ -1,11 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import {
-  correctionText,
-  pinText,
-  reactionText,
-} from '../../i18n/messageActions';
+import { t } from '../../i18n';
 import { groupReactions } from '../../services/features/reactions/reactions';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import {
@@ -60,25 +56,25 @@ export function MessageAnnotations({
     <View style={styles.line}>
       {sharerName ? (
         <AppText {...TEXT_PROPS} style={styles.sharer}>
-          {pinText.formatSharedBy(sharerName)}
+          {t('pinnedMessages.sharedBy', { name: sharerName })}
         </AppText>
       ) : null}
       {message.edit && (
         <PressableScale
-          accessibilityHint={correctionText.historyHint}
+          accessibilityHint={t('corrections.historyHint')}
           pressedScale={pressScales.chip}
           onPress={() => handlers.openSheet('revisions', message)}
           style={styles.target}
         >
           <View style={styles.pill}>
             <Pencil size={12} color={colors.textSecondary} />
-            <AppText {...TEXT_PROPS}>{correctionText.edited}</AppText>
+            <AppText {...TEXT_PROPS}>{t('corrections.edited')}</AppText>
           </View>
         </PressableScale>
       )}
       {reactions.length > 0 && (
         <PressableScale
-          accessibilityHint={reactionText.listHint}
+          accessibilityHint={t('reactions.listHint')}
           pressedScale={pressScales.chip}
           onPress={() => handlers.openSheet('reactions', message)}
           style={styles.target}

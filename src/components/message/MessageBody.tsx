@@ -2,7 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ViewProps } from 'react-native';
-import { getMessagePreview } from '../../i18n/previews';
+import { getMessagePreview } from '../../hooks/messagePreview';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { CaseBody } from '../cases/CaseBody';
 import { ConclusionBody } from '../cases/ConclusionBody';

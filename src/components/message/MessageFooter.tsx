@@ -2,9 +2,8 @@ import Timer from 'lucide-react-native/icons/timer';
 import { StyleSheet, View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useMessageFooter } from '../../hooks/useMessageFooter';
-import { describeReceiptCounts } from '../../i18n/delivery';
-import { expiryText } from '../../i18n/messageActions';
-import { listWriteTimeNotes } from '../../i18n/writeTime';
+import { t } from '../../i18n';
+import type { DeliveryStatus } from '../../services/messaging/receipts/delivery';
 import type { MessageRowData } from '../../services/messaging/timelineView/timelineRows';
 import { COMPACT_MAX_FONT_SCALE, spacing, useTheme } from '../../theme';
 import { AppText, Avatar } from '../../ui';
@@ -12,12 +11,27 @@ import { DeliveryMark } from './DeliveryMark';
 import { FailurePrompt } from './FailurePrompt';
 import type { MessageHandlers } from './messageHandlers';
 import { WarningNote } from './WarningNote';
+import { listWriteTimeNotes } from './writeTime';
 
 const TEXT_PROPS = {
   variant: 'timestamp',
   tone: 'secondary',
   maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE,
 } as const;
+
+/** "Read by 212 of 299". Null until a recipient has the message. */
+function describeReceiptCounts({
+  readCount,
+  deliveredCount,
+  recipientCount,
+}: DeliveryStatus): string | null {
+  if (readCount > 0) {
+    return t('delivery.readBy', { readCount, recipientCount });
+  }
+  return deliveredCount > 0
+    ? t('delivery.deliveredTo', { deliveredCount, recipientCount })
+    : null;
+}
 
 interface MessageFooterProps {
   row: MessageRowData;
@@ -73,12 +87,12 @@ export function MessageFooter({ row, handlers, isGroup }: MessageFooterProps) {
             <View
               accessible
               role="img"
-              aria-label={expiryText.formatMark(message.expiryDays)}
+              aria-label={t('expiry.mark', { count: message.expiryDays })}
               style={styles.expiryMark}
             >
               <Timer size={12} color={colors.textSecondary} />
               <AppText {...TEXT_PROPS}>
-                {expiryText.formatShortPeriod(message.expiryDays)}
+                {t('expiry.shortDays', { expiryDays: message.expiryDays })}
               </AppText>
             </View>
           ) : null}

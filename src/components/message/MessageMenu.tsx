@@ -9,8 +9,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
-import { commonText } from '../../i18n/common';
-import { messageText } from '../../i18n/conversation';
+import { t } from '../../i18n';
 import { createThemedStyles, durationsMs, spacing, springs } from '../../theme';
 import { CompactTextScope, InertView, Overlay, Pressable } from '../../ui';
 import { MenuCard } from './MenuCard';
@@ -105,7 +104,7 @@ export function MessageMenu({
 
   return (
     <Overlay
-      label={messageText.menu}
+      label={t('message.menu')}
       onClose={dismissMenu}
       isClosing={isClosing}
     >
@@ -114,7 +113,7 @@ export function MessageMenu({
       >
         <Pressable
           role="button"
-          aria-label={commonText.close}
+          aria-label={t('common.close')}
           onPress={dismissMenu}
           style={StyleSheet.absoluteFill}
         />

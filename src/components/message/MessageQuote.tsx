@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useQuotePreview } from '../../hooks/useQuotePreview';
-import { messageText } from '../../i18n/conversation';
-import { nameText } from '../../i18n/names';
+import { t } from '../../i18n';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import {
   COMPACT_MAX_FONT_SCALE,
@@ -52,19 +51,19 @@ export function MessageQuote({
     return (
       <View style={[styles.frame, colorStyles.frame]}>
         <AppText {...TEXT_PROPS} style={[styles.remark, colorStyles.snippet]}>
-          {messageText.originalUnavailable}
+          {t('message.originalUnavailable')}
         </AppText>
       </View>
     );
   }
-  const author = preview.isOwnMessage ? nameText.you : preview.authorName;
-  const label = messageText.formatQuoteLabel(author, preview.snippet);
+  const author = preview.isOwnMessage ? t('names.you') : preview.authorName;
+  const label = t('message.quoteLabel', { author, snippet: preview.snippet });
   return (
     <PressableScale
       aria-label={
-        preview.isEditedSince ? `${label}. ${messageText.editedSince}` : label
+        preview.isEditedSince ? `${label}. ${t('message.editedSince')}` : label
       }
-      accessibilityHint={messageText.showOriginalHint}
+      accessibilityHint={t('message.showOriginalHint')}
       onPress={() => onPress(quote.messageId)}
       pressedScale={pressScales.card}
       style={[
@@ -88,7 +87,7 @@ export function MessageQuote({
             weight="600"
             style={[styles.remark, colorStyles.snippet]}
           >
-            {messageText.editedSince}
+            {t('message.editedSince')}
           </AppText>
         )}
       </View>

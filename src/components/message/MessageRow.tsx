@@ -1,14 +1,10 @@
 import { type ComponentRef, useRef } from 'react';
 import { View } from 'react-native';
+import { getMessagePreview } from '../../hooks/messagePreview';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
-import { caseText } from '../../i18n/cases';
-import { messageText } from '../../i18n/conversation';
-import { reactionText } from '../../i18n/messageActions';
-import { nameText } from '../../i18n/names';
-import { getMessagePreview } from '../../i18n/previews';
-import { listWriteTimeNotes } from '../../i18n/writeTime';
+import { t } from '../../i18n';
 import type { MessageRowData } from '../../services/messaging/timelineView/timelineRows';
 import { COMPACT_MAX_FONT_SCALE, createThemedStyles } from '../../theme';
 import { AppText, Avatar, useHaptics } from '../../ui';
@@ -21,9 +17,10 @@ import type { MessageHandlers } from './messageHandlers';
 import { useEntranceProgress } from './useEntranceProgress';
 import { useMenuActions } from './useMenuActions';
 import { WarningNote } from './WarningNote';
+import { listWriteTimeNotes } from './writeTime';
 
 const SENDER_INDENT = 34;
-const REACT_ACTION = { name: 'react', label: reactionText.react };
+const REACT_ACTION = { name: 'react', getLabel: () => t('reactions.react') };
 
 export interface MessageRowProps {
   row: MessageRowData;
@@ -58,15 +55,16 @@ export function MessageRow({
   const showsSender = isGroup && !isOutgoing;
   const { payloads } = useSession();
   const { formatTime } = useDateFormatter();
-  const label = messageText.formatMessageLabel(
-    isOutgoing ? nameText.you : senderName,
-    payloads.getPrimaryText(message.content) || getMessagePreview(message),
-    [
-      ...('isStale' in message.content ? [caseText.staleConclusion] : []),
+  const label = t('message.label', {
+    sender: isOutgoing ? t('names.you') : senderName,
+    text:
+      payloads.getPrimaryText(message.content) || getMessagePreview(message),
+    time: [
+      ...('isStale' in message.content ? [t('cases.staleConclusion')] : []),
       formatTime(message.sentAt),
       ...listWriteTimeNotes(message, formatTime),
     ].join('. '),
-  );
+  });
 
   function openMenu(): void {
     if (actions.length > 0) {
@@ -134,7 +132,7 @@ export function MessageRow({
                     : actions
                   ).map(action => ({
                     name: action.name,
-                    label: action.label,
+                    label: action.getLabel(),
                   })),
                   onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
                     actionName === REACT_ACTION.name
@@ -145,7 +143,7 @@ export function MessageRow({
             </View>
             {message.urgency && <UrgencyStrip message={message} />}
             {message.hasUnsupportedAction && (
-              <WarningNote text={messageText.unsupportedAction} />
+              <WarningNote text={t('message.unsupportedAction')} />
             )}
             {hasAnnotations(message) && (
               <MessageAnnotations message={message} handlers={handlers} />

@@ -1,5 +1,5 @@
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { correctionText, reactionText } from '../../i18n/messageActions';
+import { t } from '../../i18n';
 import { Sheet } from '../../ui';
 import { CorrectionSheet } from './CorrectionSheet';
 import { DeletionSheet } from './DeletionSheet';
@@ -41,8 +41,8 @@ export function MessageSheets({
       <Sheet
         isOpen={isOpen('revisions')}
         onClose={onClose}
-        label={correctionText.historyTitle}
-        title={correctionText.historyTitle}
+        label={t('corrections.historyTitle')}
+        title={t('corrections.historyTitle')}
         background="grouped"
       >
         {message && <RevisionList message={message} />}
@@ -50,8 +50,8 @@ export function MessageSheets({
       <Sheet
         isOpen={isOpen('reactions')}
         onClose={onClose}
-        label={reactionText.title}
-        title={reactionText.title}
+        label={t('reactions.title')}
+        title={t('reactions.title')}
       >
         {message && (
           <ReactionList

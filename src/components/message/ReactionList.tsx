@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { saveOrShowError } from '../../hooks/errorToasts';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
-import { reactionText } from '../../i18n/messageActions';
-import { nameText } from '../../i18n/names';
+import { t } from '../../i18n';
 import {
   groupReactions,
   toggleReaction,
@@ -48,7 +47,7 @@ export function ReactionList({
           key={userId}
           id={userId}
           name={name}
-          subtitle={isOwn ? nameText.you : undefined}
+          subtitle={isOwn ? t('names.you') : undefined}
           trailing={<AppText variant="title">{emoji}</AppText>}
           action={
             isOwn &&
@@ -56,7 +55,7 @@ export function ReactionList({
               <Button
                 variant="secondary"
                 size="small"
-                label={reactionText.remove}
+                label={t('reactions.remove')}
                 onPress={() => {
                   onDidRemove();
                   saveOrShowError(() =>
@@ -71,7 +70,9 @@ export function ReactionList({
       {rows.length > rowCount && (
         <Button
           variant="text"
-          label={reactionText.formatShowMore(rows.length - rowCount)}
+          label={t('reactions.showMore', {
+            hiddenCount: rows.length - rowCount,
+          })}
           onPress={() => setRowCount(rowCount + PAGE_SIZE)}
         />
       )}

@@ -2,7 +2,7 @@ import { REACTION_EMOJIS } from '@wardline/protocol';
 import { Text, View } from 'react-native';
 import { saveOrShowError } from '../../hooks/errorToasts';
 import { useSession } from '../../hooks/useServices';
-import { reactionText } from '../../i18n/messageActions';
+import { t } from '../../i18n';
 import {
   getReaction,
   toggleReaction,
@@ -26,12 +26,12 @@ export function ReactionPicker({ message, onDidSelect }: ReactionPickerProps) {
   const haptics = useHaptics();
   const ownEmoji = getReaction(message, session.userId);
   return (
-    <View role="group" aria-label={reactionText.react} style={styles.picker}>
+    <View role="group" aria-label={t('reactions.react')} style={styles.picker}>
       {REACTION_EMOJIS.map(emoji => (
         <PressableScale
           key={emoji}
           role="checkbox"
-          aria-label={reactionText.names[emoji]}
+          aria-label={t(`reactions.names.${emoji}`)}
           aria-checked={emoji === ownEmoji}
           pressedScale={pressScales.composerIcon}
           onPress={() => {

@@ -1,7 +1,6 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { deliveryText } from '../../i18n/delivery';
-import { messageInfoText } from '../../i18n/messageInfo';
+import { t } from '../../i18n';
 import {
   comparePeople,
   getPerson,
@@ -36,21 +35,23 @@ export function RecipientList({ message }: { message: MessageEntry }) {
     <RecipientSections
       recipients={recipients}
       sectionOrder={SECTION_ORDER}
-      formatSection={messageInfoText.formatSection}
+      formatSection={(state, recipientCount) =>
+        t(`messageInfo.sections.${state}`, { recipientCount })
+      }
       getRowProps={({ state }) => ({
         trailing: (
           <StatusPill
-            label={deliveryText.states[state]}
+            label={t(`delivery.states.${state}`)}
             tone={STATE_TONES[state]}
           />
         ),
       })}
-      searchLabel={messageInfoText.search}
+      searchLabel={t('messageInfo.search')}
       emptyState={
         <EmptyState
           icon={UsersRound}
-          title={messageInfoText.noRecipientsTitle}
-          body={messageInfoText.noRecipientsBody}
+          title={t('messageInfo.noRecipientsTitle')}
+          body={t('messageInfo.noRecipientsBody')}
         />
       }
     />

@@ -3,9 +3,8 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
-import { formatNameList } from '../../i18n/common';
-import { correctionText } from '../../i18n/messageActions';
-import { describeWriteTime } from '../../i18n/writeTime';
+import { t } from '../../i18n';
+import { formatNameList } from '../../i18n/formatNameList';
 import { groupReactions } from '../../services/features/reactions/reactions';
 import {
   getLatestRevision,
@@ -14,6 +13,7 @@ import {
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { AppText, Card, SectionLabel } from '../../ui';
 import { WarningNote } from './WarningNote';
+import { describeWriteTime } from './writeTime';
 
 /** Every version of a corrected message with its reactions, newest first. */
 export function RevisionList({ message }: { message: MessageEntry }) {
@@ -26,13 +26,13 @@ export function RevisionList({ message }: { message: MessageEntry }) {
       ...revision,
       label:
         index === 0
-          ? correctionText.originalVersion
-          : correctionText.earlierVersion,
+          ? t('corrections.originalVersion')
+          : t('corrections.earlierVersion'),
     })),
     {
       text: payloads.getPrimaryText(content),
       ...getLatestRevisionTimes(message),
-      label: correctionText.currentVersion,
+      label: t('corrections.currentVersion'),
     },
   ].reverse();
   const reactionLines = useLiveQuery(
@@ -52,10 +52,10 @@ export function RevisionList({ message }: { message: MessageEntry }) {
   return revisions.map((revision, index) => (
     <View key={index} testID="message-revision">
       <SectionLabel>
-        {correctionText.formatVersionLabel(
-          revision.label,
-          formatDateTime(revision.sentAt, startOfTodayMs),
-        )}
+        {t('corrections.versionLabel', {
+          version: revision.label,
+          time: formatDateTime(revision.sentAt, startOfTodayMs),
+        })}
       </SectionLabel>
       <Card isPadded>
         <AppText
@@ -63,8 +63,8 @@ export function RevisionList({ message }: { message: MessageEntry }) {
           weight={index === 0 ? '600' : undefined}
         >
           {revision.text === null
-            ? correctionText.deletedVersion
-            : revision.text || correctionText.noCaption}
+            ? t('corrections.deletedVersion')
+            : revision.text || t('corrections.noCaption')}
         </AppText>
         <WarningNote text={describeWriteTime(revision, formatTime)} />
         {reactionLines[index] ? (

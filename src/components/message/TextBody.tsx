@@ -1,7 +1,7 @@
 import { View, type ViewProps } from 'react-native';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useTextSpans } from '../../hooks/useTextSpans';
-import { linkText } from '../../i18n/messageActions';
+import { t } from '../../i18n';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme';
 import { MatchProbe } from '../search/MatchProbe';
 import { SpanText } from './LinkedText';
@@ -32,7 +32,7 @@ export function TextBody({
       ...(accessibilityProps.accessibilityActions ?? []),
       ...links.map(link => ({
         name: link.url,
-        label: linkText.formatOpenAction(link.text),
+        label: t('message.links.openAction', { link: link.text }),
       })),
     ],
     onAccessibilityAction(event) {

@@ -8,13 +8,7 @@ import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ScreenSession } from '../../bootstrap/screenServices';
 import { saveOrShowError } from '../../hooks/errorToasts';
-import { messageText } from '../../i18n/conversation';
-import {
-  correctionText,
-  deletionText,
-  pinText,
-} from '../../i18n/messageActions';
-import { messageInfoText } from '../../i18n/messageInfo';
+import { t } from '../../i18n';
 import { listPinnedMessages } from '../../services/features/pinnedMessages/pinnedMessages';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { type IconComponent, showToast } from '../../ui';
@@ -28,9 +22,9 @@ export interface MenuActionContext {
 
 export interface MenuAction {
   readonly name: string;
-  readonly label: string;
   readonly icon: IconComponent;
   readonly isDestructive?: boolean;
+  getLabel(): string;
   /** Runs in a live query. */
   isAvailable(context: MenuActionContext): boolean;
   runAction(context: MenuActionContext): void;
@@ -52,7 +46,8 @@ export function canActOnMessage({
 function createPinAction(isPinned: boolean): MenuAction {
   return {
     name: isPinned ? 'pin' : 'unpin',
-    label: isPinned ? pinText.pin : pinText.unpin,
+    getLabel: () =>
+      isPinned ? t('pinnedMessages.pin') : t('pinnedMessages.unpin'),
     icon: isPinned ? Pin : PinOff,
     isAvailable(context) {
       const {
@@ -75,7 +70,12 @@ function createPinAction(isPinned: boolean): MenuAction {
         listPinnedMessages(session, conversationId).length >=
           MAX_PINNED_MESSAGE_COUNT
       ) {
-        return showToast({ tone: 'info', text: pinText.limitReached });
+        return showToast({
+          tone: 'info',
+          text: t('pinnedMessages.limitReached', {
+            limit: MAX_PINNED_MESSAGE_COUNT,
+          }),
+        });
       }
       saveOrShowError(() =>
         session.composer.sendAction(conversationId, {
@@ -92,14 +92,14 @@ function createPinAction(isPinned: boolean): MenuAction {
 export const MENU_ACTIONS: readonly MenuAction[] = [
   {
     name: 'reply',
-    label: messageText.reply,
+    getLabel: () => t('message.reply'),
     icon: Reply,
     isAvailable: canActOnMessage,
     runAction: ({ message, handlers }) => handlers.startReply(message),
   },
   {
     name: 'copy',
-    label: messageText.copy,
+    getLabel: () => t('message.copy'),
     icon: Copy,
     isAvailable: ({ message, session }) =>
       !!session.payloads.getPrimaryText(message.content),
@@ -107,12 +107,12 @@ export const MENU_ACTIONS: readonly MenuAction[] = [
       session.platform.clipboard.copyText(
         session.payloads.getPrimaryText(message.content) ?? '',
       );
-      showToast({ tone: 'success', text: messageText.copied });
+      showToast({ tone: 'success', text: t('message.copied') });
     },
   },
   {
     name: 'correct',
-    label: correctionText.correct,
+    getLabel: () => t('corrections.correct'),
     icon: Pencil,
     isAvailable: context =>
       canActOnMessage(context) &&
@@ -124,7 +124,7 @@ export const MENU_ACTIONS: readonly MenuAction[] = [
   createPinAction(false),
   {
     name: 'info',
-    label: messageInfoText.title,
+    getLabel: () => t('messageInfo.title'),
     icon: Info,
     isAvailable: ({ message, session }) =>
       session.delivery.hasReceipts(message),
@@ -132,7 +132,7 @@ export const MENU_ACTIONS: readonly MenuAction[] = [
   },
   {
     name: 'delete',
-    label: deletionText.delete,
+    getLabel: () => t('message.deletion.delete'),
     icon: Trash,
     isDestructive: true,
     isAvailable: ({ message, session }) =>

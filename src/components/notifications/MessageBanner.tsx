@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
-import { describeBanner } from '../../i18n/notifications';
 import type { Banner } from '../../services/features/notifications/notifications';
 import { useHaptics } from '../../ui';
 import { ToastPill } from '../../ui/ToastPill';
+import { describeBanner } from './describeBanner';
 
 interface MessageBannerProps {
   onOpen: (target: Banner['target']) => void;

@@ -1,6 +1,10 @@
-import { MINUTE_MS, ProtocolError } from '@wardline/protocol';
-import { getErrorText } from '../../i18n/errors';
-import { phoneEntryText } from '../../i18n/onboarding';
+import {
+  MAX_CODE_REQUESTS_PER_HOUR,
+  MINUTE_MS,
+  ProtocolError,
+} from '@wardline/protocol';
+import { t } from '../../i18n';
+import { getErrorText } from '../../i18n/getErrorText';
 import { InlineError, Notice } from '../../ui';
 
 export function CodeRequestError({ error }: { error: Error | null }) {
@@ -12,9 +16,10 @@ export function CodeRequestError({ error }: { error: Error | null }) {
     <Notice
       tone="danger"
       title={getErrorText(error)}
-      text={phoneEntryText.formatRequestLimit(
-        Math.ceil(retryAfterMs / MINUTE_MS),
-      )}
+      text={t('phoneEntry.requestLimit', {
+        count: Math.ceil(retryAfterMs / MINUTE_MS),
+        limit: MAX_CODE_REQUESTS_PER_HOUR,
+      })}
     />
   ) : (
     <InlineError text={error && getErrorText(error)} />

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { presenceText } from '../../i18n/availability';
+import { t } from '../../i18n';
 import { Notice } from '../../ui';
 
 /** An online sign-out is usually confirmed sooner, and then the warning does not flash. */
@@ -16,7 +16,10 @@ export function PendingSignOutNotice() {
   return (
     isPending &&
     hasDelayElapsed && (
-      <Notice tone="warning" {...presenceText.pendingSignOut} />
+      <Notice
+        tone="warning"
+        {...t('presence.pendingSignOut', { returnObjects: true })}
+      />
     )
   );
 }

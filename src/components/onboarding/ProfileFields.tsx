@@ -1,11 +1,10 @@
-import { PROFESSIONS } from '@wardline/protocol';
+import { MAX_PROFILE_FIELD_LENGTH, PROFESSIONS } from '@wardline/protocol';
 import Hospital from 'lucide-react-native/icons/hospital';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { StyleSheet, View } from 'react-native';
 import type { ProfileForm } from '../../hooks/useProfileForm';
-import { professionLabels } from '../../i18n/names';
-import { profileFormText } from '../../i18n/onboarding';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import {
   AppText,
@@ -25,9 +24,11 @@ export function ProfileFields({ form }: { form: ProfileForm }) {
   ) {
     const error = errors[field];
     return {
-      label: profileFormText[field],
+      label: t(`profileForm.${field}`),
       value: draft[field],
-      error: error && profileFormText.errors[error],
+      error:
+        error &&
+        t(`profileForm.errors.${error}`, { limit: MAX_PROFILE_FIELD_LENGTH }),
       onChangeText: (text: string) => updateDraft({ [field]: text }),
     };
   }
@@ -48,20 +49,20 @@ export function ProfileFields({ form }: { form: ProfileForm }) {
           tone="secondary"
           style={styles.label}
         >
-          {profileFormText.profession}
+          {t('profileForm.profession')}
         </AppText>
-        <ChipRow label={profileFormText.profession} isWrapping>
+        <ChipRow label={t('profileForm.profession')} isWrapping>
           {PROFESSIONS.map(profession => (
             <Chip
               key={profession}
-              label={professionLabels[profession]}
+              label={t(`names.professions.${profession}`)}
               isSelected={profession === draft.profession}
               onPress={() => updateDraft({ profession })}
             />
           ))}
         </ChipRow>
         <InlineError
-          text={errors.profession && profileFormText.professionRequired}
+          text={errors.profession && t('profileForm.professionRequired')}
         />
       </View>
       <TextField {...getFieldProps('specialisation')} icon={Stethoscope} />
@@ -72,8 +73,8 @@ export function ProfileFields({ form }: { form: ProfileForm }) {
       />
       <Card hasMargin={false}>
         <Row
-          title={profileFormText.isListed}
-          subtitle={profileFormText.listedDescription}
+          title={t('profileForm.isListed')}
+          subtitle={t('profileForm.listedDescription')}
           control="switch"
           isChecked={draft.isListed}
           onPress={() => updateDraft({ isListed: !draft.isListed })}

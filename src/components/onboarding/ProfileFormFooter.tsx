@@ -1,7 +1,6 @@
 import type { ProfileForm } from '../../hooks/useProfileForm';
-import { commonText } from '../../i18n/common';
-import { getErrorText } from '../../i18n/errors';
-import { profileFormText } from '../../i18n/onboarding';
+import { t } from '../../i18n';
+import { getErrorText } from '../../i18n/getErrorText';
 import { Button, InlineError } from '../../ui';
 
 interface ProfileFormFooterProps {
@@ -20,12 +19,12 @@ export function ProfileFormFooter({
       <InlineError
         text={
           form.hasErrors
-            ? profileFormText.checkFields
+            ? t('profileForm.checkFields')
             : error && getErrorText(error)
         }
       />
       <Button
-        label={error ? commonText.retry : submitLabel}
+        label={error ? t('common.retry') : submitLabel}
         isLoading={isPending}
         onPress={form.submitForm}
       />

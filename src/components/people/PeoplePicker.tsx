@@ -1,3 +1,4 @@
+import { MAX_GROUP_MEMBER_COUNT } from '@wardline/protocol';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -6,8 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useAdmissionErrorText } from '../../hooks/useAdmissionErrorText';
 import type { PeopleSelection } from '../../hooks/usePeopleSelection';
-import { errorTextByCode } from '../../i18n/errors';
-import { groupText, memberText } from '../../i18n/groups';
+import { t } from '../../i18n';
 import { filterPeople } from '../../services/features/groups/groupMembers';
 import { spacing } from '../../theme';
 import { Button, type ButtonProps, Notice, PersonRow } from '../../ui';
@@ -69,7 +69,7 @@ export function PeoplePicker({
         ListHeaderComponent={
           matches.length >= MIN_SELECT_ALL_COUNT ? (
             <Button
-              label={memberText.formatSelectAll(matches.length)}
+              label={t('members.selectAll', { count: matches.length })}
               variant="text"
               size="small"
               isDisabled={
@@ -87,8 +87,10 @@ export function PeoplePicker({
         {isOverCapacity || maxCount === 0 ? (
           <Notice
             tone="danger"
-            title={errorTextByCode.group_full}
-            text={groupText.capacityExplanation}
+            title={t('errors.codes.group_full')}
+            text={t('groups.capacityExplanation', {
+              limit: MAX_GROUP_MEMBER_COUNT,
+            })}
           />
         ) : (
           errorText !== null && <Notice tone="danger" text={errorText} />

@@ -6,7 +6,7 @@ import {
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { memberText } from '../../i18n/groups';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { EmptyState, SearchField } from '../../ui';
 
@@ -45,8 +45,8 @@ export function SearchableList<Item>({
           ) : (
             <EmptyState
               icon={UserRoundSearch}
-              title={memberText.noMatchTitle}
-              body={memberText.noMatchBody}
+              title={t('members.noMatchTitle')}
+              body={t('members.noMatchBody')}
             />
           )
         }

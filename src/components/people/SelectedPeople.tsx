@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { PeopleSelection } from '../../hooks/usePeopleSelection';
-import { memberText } from '../../i18n/groups';
+import { t } from '../../i18n';
 import {
   COMPACT_MAX_FONT_SCALE,
   createThemedStyles,
@@ -19,7 +19,7 @@ export function SelectedPeople({ selection }: { selection: PeopleSelection }) {
     <FlatList
       horizontal
       role="group"
-      aria-label={memberText.selectedPeople}
+      aria-label={t('members.selectedPeople')}
       data={[...selection.selectedPeople].reverse()}
       keyExtractor={person => person.userId}
       renderItem={({ item }) => {
@@ -37,7 +37,7 @@ export function SelectedPeople({ selection }: { selection: PeopleSelection }) {
               {name}
             </AppText>
             <PressableScale
-              aria-label={memberText.formatDeselect(name)}
+              aria-label={t('members.deselect', { name })}
               pressedScale={pressScales.chip}
               onPress={() => selection.togglePerson(id)}
               style={StyleSheet.absoluteFill}

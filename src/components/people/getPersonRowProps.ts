@@ -1,4 +1,4 @@
-import { describeProfile } from '../../i18n/names';
+import { describeProfile } from '../../hooks/describeProfile';
 import type { Person } from '../../services/features/groups/groupMembers';
 
 export function getPersonRowProps({ userId, name, profile }: Person) {

@@ -5,7 +5,7 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useSession } from '../../hooks/useServices';
-import { cameraText } from '../../i18n/photos';
+import { t } from '../../i18n';
 import type { CameraHandle } from '../../platform';
 import { createThemedStyles } from '../../theme';
 import { IconButton, InlineError, PressableScale, useHaptics } from '../../ui';
@@ -45,8 +45,8 @@ export function CameraCapture({ onCapture, onClose }: CameraCaptureProps) {
   return (
     <>
       <PhotoHeader
-        title={cameraText.title}
-        subtitle={cameraText.subtitle}
+        title={t('camera.title')}
+        subtitle={t('camera.subtitle')}
         onClose={onClose}
       />
       <View style={styles.viewport} onLayout={handleLayout}>
@@ -61,18 +61,20 @@ export function CameraCapture({ onCapture, onClose }: CameraCaptureProps) {
         </View>
       </View>
       <View style={styles.footer}>
-        <InlineError text={status === 'failed' ? cameraText.failed : null} />
+        <InlineError text={status === 'failed' ? t('camera.failed') : null} />
         <View style={styles.controls}>
           <IconButton
             variant="viewer"
             icon={isFlashEnabled ? Zap : ZapOff}
             label={
-              isFlashEnabled ? cameraText.disableFlash : cameraText.enableFlash
+              isFlashEnabled
+                ? t('camera.disableFlash')
+                : t('camera.enableFlash')
             }
             onPress={() => setIsFlashEnabled(!isFlashEnabled)}
           />
           <PressableScale
-            aria-label={cameraText.shutter}
+            aria-label={t('camera.shutter')}
             disabled={status === 'capturing'}
             onPress={capturePhoto}
             style={[styles.shutter, status === 'capturing' && styles.disabled]}
@@ -82,7 +84,7 @@ export function CameraCapture({ onCapture, onClose }: CameraCaptureProps) {
           <IconButton
             variant="viewer"
             icon={SwitchCamera}
-            label={cameraText.switchCamera}
+            label={t('camera.switchCamera')}
             onPress={() => setIsFrontCamera(!isFrontCamera)}
           />
         </View>

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { vaultText } from '../../i18n/photos';
+import { t } from '../../i18n';
 import { getAttachmentKey } from '../../services/messaging/attachments/attachmentRef';
 import { EmptyState } from '../../ui';
 import { GRID_COLUMN_COUNT, GridCell, type PhotoSelection } from './GridCell';
@@ -38,8 +38,8 @@ export function ChatPhotoGrid({
       ListEmptyComponent={
         <EmptyState
           icon={Images}
-          title={vaultText.emptyTitle}
-          body={vaultText.emptyChatBody}
+          title={t('vault.emptyTitle')}
+          body={t('vault.emptyChatBody')}
         />
       }
       testID="chat-photo-grid"

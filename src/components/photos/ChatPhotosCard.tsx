@@ -3,7 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useScreenCaptureBlock } from '../../hooks/useScreenCaptureBlock';
-import { vaultText } from '../../i18n/photos';
+import { t } from '../../i18n';
 import { Card, Row } from '../../ui';
 import { GRID_COLUMN_COUNT } from './GridCell';
 import { RecentPhotos } from './RecentPhotos';
@@ -18,7 +18,7 @@ export function ChatPhotosCard({ conversationId }: { conversationId: string }) {
   return (
     <Card testID="chat-photos-card">
       <Row
-        title={vaultText.chatPhotos}
+        title={t('vault.chatPhotos')}
         value={String(photoCount)}
         icon={Images}
         iconColor="green"

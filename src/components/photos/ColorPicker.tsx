@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { editorText } from '../../i18n/photos';
+import { t } from '../../i18n';
 import { annotationColors, createThemedStyles } from '../../theme';
 import { PressableScale } from '../../ui';
 
@@ -16,14 +16,14 @@ export function ColorPicker({ selectedName, onSelect }: ColorPickerProps) {
   return (
     <View
       role="radiogroup"
-      aria-label={editorText.colorsLabel}
+      aria-label={t('photoEditor.colorsLabel')}
       style={styles.row}
     >
       {COLOR_NAMES.map(name => (
         <PressableScale
           key={name}
           role="radio"
-          aria-label={editorText.colors[name]}
+          aria-label={t(`photoEditor.colors.${name}`)}
           aria-checked={name === selectedName}
           onPress={() => onSelect(name)}
           style={[styles.target, name === selectedName && styles.selected]}

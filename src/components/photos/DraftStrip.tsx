@@ -1,8 +1,9 @@
 import { ScrollView, View } from 'react-native';
-import { photoText, reviewText } from '../../i18n/photos';
+import { t } from '../../i18n';
 import type { PhotoDraft } from '../../services/features/photos/photoRenderer';
 import { createThemedStyles } from '../../theme';
 import { PressableScale } from '../../ui';
+import { formatPhotoPosition } from './formatPhotoPosition';
 import { JpegImage } from './JpegImage';
 
 interface DraftStripProps {
@@ -21,7 +22,7 @@ export function DraftStrip({
     <ScrollView horizontal keyboardShouldPersistTaps="handled">
       <View
         role="radiogroup"
-        aria-label={reviewText.selectedPhotos}
+        aria-label={t('photoReview.selectedPhotos')}
         style={styles.strip}
       >
         {drafts.map((draft, index) => (
@@ -29,7 +30,7 @@ export function DraftStrip({
             key={index}
             role="radio"
             aria-checked={index === selectedIndex}
-            aria-label={photoText.formatPosition(index, drafts.length)}
+            aria-label={formatPhotoPosition(index, drafts.length)}
             onPress={() => onSelect(index)}
             style={[styles.frame, index === selectedIndex && styles.selected]}
           >

@@ -8,7 +8,7 @@ import {
 import { useSharedValue } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
-import { editorText } from '../../i18n/photos';
+import { t } from '../../i18n';
 import {
   clamp,
   type PhotoEdit,
@@ -129,7 +129,7 @@ export function EditorCanvas({
           <View style={[styles.image, frame]}>
             <JpegImage
               jpeg={photo.jpeg}
-              label={editorText.canvas}
+              label={t('photoEditor.canvas')}
               shouldRetainImage
             />
             <View aria-hidden style={styles.outlines}>

@@ -2,8 +2,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { usePhotoDetails } from '../../hooks/usePhotoDetails';
 import { usePhotoJpeg } from '../../hooks/usePhotoJpeg';
 import { useSession } from '../../hooks/useServices';
-import { commonText } from '../../i18n/common';
-import { photoText, viewerText } from '../../i18n/photos';
+import { t } from '../../i18n';
 import type { AttachmentRef } from '../../services/messaging/attachments/attachmentRef';
 import { EmptyState } from '../../ui';
 import { JpegImage } from './JpegImage';
@@ -15,15 +14,20 @@ export function FullPhoto({ photoRef }: { photoRef: AttachmentRef }) {
   const details = usePhotoDetails(photoRef);
   const { jpeg, status, downloadProgress } = usePhotoJpeg(photoRef, 'full');
   if (!details) {
-    return <EmptyState icon={ImageOff} {...viewerText.errors.unavailable} />;
+    return (
+      <EmptyState
+        icon={ImageOff}
+        {...t('photoViewer.errors.unavailable', { returnObjects: true })}
+      />
+    );
   }
   if (status === 'failed' || status === 'unavailable') {
     return (
       <EmptyState
         icon={ImageOff}
-        {...viewerText.errors[status]}
+        {...t(`photoViewer.errors.${status}`, { returnObjects: true })}
         action={{
-          label: commonText.retry,
+          label: t('common.retry'),
           onPress: () => attachments.retryDownload(photoRef),
         }}
       />
@@ -39,7 +43,7 @@ export function FullPhoto({ photoRef }: { photoRef: AttachmentRef }) {
       />
       {status === 'pending' && (
         <ProgressOverlay
-          label={photoText.downloading}
+          label={t('photos.downloading')}
           progress={downloadProgress}
         />
       )}

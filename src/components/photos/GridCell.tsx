@@ -1,8 +1,8 @@
 import { View } from 'react-native';
+import { formatShortCaseLabel } from '../../hooks/caseLabel';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { usePhotoDetails } from '../../hooks/usePhotoDetails';
-import { formatShortCaseLabel } from '../../i18n/caseLabel';
-import { photoText } from '../../i18n/photos';
+import { t } from '../../i18n';
 import type { AttachmentRef } from '../../services/messaging/attachments/attachmentRef';
 import { COMPACT_MAX_FONT_SCALE, createThemedStyles } from '../../theme';
 import { AppText } from '../../ui';
@@ -29,7 +29,7 @@ export function GridCell({ photoRef, selection }: GridCellProps) {
     <View style={styles.cell}>
       <PhotoTile
         photoRef={photoRef}
-        label={details?.label ?? photoText.photo}
+        label={details?.label ?? t('photos.photo')}
         isSelected={selection?.isSelected(photoRef)}
         onPress={() =>
           selection

@@ -1,5 +1,5 @@
 import type { PhotoDrafts } from '../../hooks/usePhotoDrafts';
-import { reviewText } from '../../i18n/photos';
+import { t } from '../../i18n';
 import {
   isPhotoTooLong,
   listSplitCrops,
@@ -15,13 +15,13 @@ export function LongPhotoNotice({ flow }: { flow: PhotoDrafts }) {
   return crops.length > 1 ? (
     <Notice
       tone="warning"
-      text={reviewText.tooLong}
+      text={t('photoReview.tooLong')}
       action={{
-        label: reviewText.formatSplit(crops.length),
+        label: t('photoReview.split', { count: crops.length }),
         onPress: () => flow.splitDraft(draft, crops),
       }}
     />
   ) : (
-    <Notice tone="warning" text={reviewText.tooLongToSplit} />
+    <Notice tone="warning" text={t('photoReview.tooLongToSplit')} />
   );
 }

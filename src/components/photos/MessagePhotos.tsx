@@ -2,11 +2,12 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { StyleSheet, View } from 'react-native';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
-import { photoText } from '../../i18n/photos';
+import { t } from '../../i18n';
 import { listPhotos } from '../../services/features/photos/photoDefinitions';
 import { listAttachmentRefs } from '../../services/messaging/attachments/attachmentRef';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { radii } from '../../theme';
+import { formatPhotoPosition } from './formatPhotoPosition';
 import { PhotoOverlay } from './PhotoOverlay';
 import { PhotoTile } from './PhotoTile';
 import { UploadOverlay } from './UploadOverlay';
@@ -26,7 +27,7 @@ export function MessagePhotos({ message }: { message: MessageEntry }) {
   if (tileCount === 0) {
     return (
       <View style={[styles.frame, styles.placeholder]}>
-        <PhotoOverlay icon={ImageOff} text={photoText.deleted} />
+        <PhotoOverlay icon={ImageOff} text={t('photos.deleted')} />
       </View>
     );
   }
@@ -44,11 +45,11 @@ export function MessagePhotos({ message }: { message: MessageEntry }) {
           >
             <PhotoTile
               photoRef={photoRef}
-              label={photoText.formatPosition(index, photoRefs.length)}
+              label={formatPhotoPosition(index, photoRefs.length)}
               onPress={() => navigation.navigate('PhotoViewer', { photoRef })}
             />
             {hiddenCount > 0 && index === tileCount - 1 && (
-              <PhotoOverlay text={photoText.formatHiddenCount(hiddenCount)} />
+              <PhotoOverlay text={t('photos.hiddenCount', { hiddenCount })} />
             )}
           </View>
         ))}

@@ -2,7 +2,7 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { ScrollView, View } from 'react-native';
 import { useSession } from '../../hooks/useServices';
-import { permissionText } from '../../i18n/photos';
+import { t } from '../../i18n';
 import { createThemedStyles, useTheme } from '../../theme';
 import { AppText, Button, IconCircle } from '../../ui';
 
@@ -33,14 +33,18 @@ export function PermissionDenied({ source, onClose }: PermissionDeniedProps) {
           backgroundColor={colors.accentTint}
         />
         <AppText role="heading" variant="heroTitle" align="center">
-          {permissionText[source].title}
+          {t(`permissions.${source}.title`)}
         </AppText>
         <AppText tone="secondary" align="center">
-          {permissionText[source].body}
+          {t(`permissions.${source}.body`)}
         </AppText>
       </View>
-      <Button label={permissionText.openSettings} onPress={openSettings} />
-      <Button variant="text" label={permissionText.notNow} onPress={onClose} />
+      <Button label={t('permissions.openSettings')} onPress={openSettings} />
+      <Button
+        variant="text"
+        label={t('permissions.notNow')}
+        onPress={onClose}
+      />
     </ScrollView>
   );
 }

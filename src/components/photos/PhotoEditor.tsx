@@ -11,8 +11,7 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePhotoEdits } from '../../hooks/usePhotoEdits';
-import { commonText } from '../../i18n/common';
-import { editorText, viewerText } from '../../i18n/photos';
+import { t } from '../../i18n';
 import {
   createEdit,
   DEFAULT_SELECTION,
@@ -99,7 +98,7 @@ export function PhotoEditor({
     if (
       !editor.hasChanges ||
       (await requestConfirmation({
-        ...editorText.discardConfirmation,
+        ...t('photoEditor.discardConfirmation', { returnObjects: true }),
         isDestructive: true,
       }))
     ) {
@@ -109,10 +108,10 @@ export function PhotoEditor({
 
   return (
     <>
-      <PhotoHeader title={editorText.title} onClose={closeEditor}>
+      <PhotoHeader title={t('photoEditor.title')} onClose={closeEditor}>
         <Button
           size="medium"
-          label={commonText.done}
+          label={t('common.done')}
           // An outlined cover is not in the pixels, so the user must apply or cancel it first.
           isDisabled={selection !== null}
           isLoading={editor.isRendering}
@@ -132,7 +131,9 @@ export function PhotoEditor({
         }
       />
       <View style={styles.footer}>
-        <InlineError text={editor.hasFailed ? editorText.editFailed : null} />
+        <InlineError
+          text={editor.hasFailed ? t('photoEditor.editFailed') : null}
+        />
         {selection && selectionEdit ? (
           <SelectionControls
             selection={selection}
@@ -152,8 +153,8 @@ export function PhotoEditor({
                   maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
                 >
                   {zoom.isZoomed
-                    ? editorText.zoomedHint
-                    : editorText.hints[tool]}
+                    ? t('photoEditor.zoomedHint')
+                    : t(`photoEditor.hints.${tool}`)}
                 </AppText>
               )}
             </View>
@@ -161,7 +162,7 @@ export function PhotoEditor({
               <IconButton
                 variant="viewer"
                 icon={Undo2}
-                label={editorText.undo}
+                label={t('photoEditor.undo')}
                 isRepeatable
                 isDisabled={!editor.canUndo}
                 onPress={editor.undoEdit}
@@ -170,34 +171,38 @@ export function PhotoEditor({
                 variant="secondary"
                 size="small"
                 icon={Move}
-                label={editorText.useButtons}
+                label={t('photoEditor.useButtons')}
                 onPress={startButtonSelection}
                 style={styles.shrinkable}
               />
               <IconButton
                 variant="viewer"
                 icon={zoom.isZoomed ? ZoomOut : ZoomIn}
-                label={zoom.isZoomed ? viewerText.zoomOut : viewerText.zoomIn}
+                label={
+                  zoom.isZoomed
+                    ? t('photoViewer.zoomOut')
+                    : t('photoViewer.zoomIn')
+                }
                 onPress={() => zoom.setZoomed(!zoom.isZoomed)}
               />
               <IconButton
                 variant="viewer"
                 icon={RotateCwSquare}
-                label={editorText.rotate}
+                label={t('photoEditor.rotate')}
                 isRepeatable
                 onPress={() => applyEdit({ kind: 'rotate' })}
               />
             </View>
             <View
               role="radiogroup"
-              aria-label={editorText.toolsLabel}
+              aria-label={t('photoEditor.toolsLabel')}
               style={styles.row}
             >
               {EDITOR_TOOLS.map(name => (
                 <ToolbarButton
                   key={name}
                   icon={TOOL_ICONS[name]}
-                  label={editorText.tools[name]}
+                  label={t(`photoEditor.tools.${name}`)}
                   isSelected={name === tool}
                   onPress={() => setTool(name)}
                 />

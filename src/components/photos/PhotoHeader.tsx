@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { commonText } from '../../i18n/common';
+import { t } from '../../i18n';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme';
 import { AppText, IconButton, useAndroidBack } from '../../ui';
 
@@ -31,7 +31,7 @@ export function PhotoHeader({
       <IconButton
         icon={isNested ? ChevronLeft : X}
         variant="viewer"
-        label={isNested ? commonText.back : commonText.close}
+        label={isNested ? t('common.back') : t('common.close')}
         onPress={onClose}
       />
       <View style={styles.titles}>

@@ -13,8 +13,7 @@ import {
   useKeyboardState,
 } from 'react-native-keyboard-controller';
 import type { PhotoDrafts } from '../../hooks/usePhotoDrafts';
-import { composerText } from '../../i18n/conversation';
-import { photoText, reviewText } from '../../i18n/photos';
+import { t } from '../../i18n';
 import { createThemedStyles } from '../../theme';
 import {
   Button,
@@ -26,6 +25,7 @@ import {
 } from '../../ui';
 import { AttachmentSheet } from '../composer/AttachmentSheet';
 import { DraftStrip } from './DraftStrip';
+import { formatPhotoPosition } from './formatPhotoPosition';
 import { JpegImage } from './JpegImage';
 import { LongPhotoNotice } from './LongPhotoNotice';
 import { PhotoHeader } from './PhotoHeader';
@@ -72,7 +72,7 @@ export function PhotoReview({
     <InertView isInert={!!submitAction.isLoading} style={styles.fill}>
       <PhotoHeader
         title={title}
-        subtitle={reviewText.reminder}
+        subtitle={t('photoReview.reminder')}
         onClose={onClose}
       />
       <KeyboardAvoidingView
@@ -84,7 +84,7 @@ export function PhotoReview({
           <JpegImage
             jpeg={drafts[selectedIndex]?.photo.jpeg ?? null}
             resizeMode="contain"
-            label={photoText.formatPosition(selectedIndex, drafts.length)}
+            label={formatPhotoPosition(selectedIndex, drafts.length)}
           />
         </View>
         <View style={styles.footer}>
@@ -102,14 +102,14 @@ export function PhotoReview({
                 variant="secondary"
                 size="medium"
                 icon={PenLine}
-                label={reviewText.edit}
+                label={t('photoReview.edit')}
                 onPress={() => flow.setStep('editor')}
                 style={styles.fill}
               />
               <IconButton
                 variant="viewer"
                 icon={ImagePlus}
-                label={reviewText.addPhoto}
+                label={t('photoReview.addPhoto')}
                 isDisabled={flow.remainingCount <= 0}
                 onPress={() => setIsSheetOpen(true)}
               />
@@ -117,7 +117,7 @@ export function PhotoReview({
                 <IconButton
                   variant="viewer"
                   icon={Trash}
-                  label={reviewText.removePhoto}
+                  label={t('photoReview.removePhoto')}
                   onPress={flow.removeSelectedDraft}
                 />
               )}
@@ -125,13 +125,16 @@ export function PhotoReview({
           )}
           {caption !== undefined && (
             <TextField
-              label={reviewText.caption}
+              label={t('photoReview.caption')}
               value={caption}
               onChangeText={onChangeCaption}
               multiline
               error={
                 excessLength > 0
-                  ? composerText.formatTooLong(excessLength)
+                  ? t('composer.tooLong', {
+                      count: excessLength,
+                      limit: MAX_TEXT_LENGTH,
+                    })
                   : null
               }
               inputStyle={styles.captionInput}

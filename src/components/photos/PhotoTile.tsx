@@ -3,7 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { View } from 'react-native';
 import { usePhotoJpeg } from '../../hooks/usePhotoJpeg';
 import { useSession } from '../../hooks/useServices';
-import { photoText } from '../../i18n/photos';
+import { t } from '../../i18n';
 import type { AttachmentRef } from '../../services/messaging/attachments/attachmentRef';
 import { createThemedStyles, pressScales } from '../../theme';
 import { PressableScale, SelectionMark } from '../../ui';
@@ -34,7 +34,8 @@ export function PhotoTile({
   );
   const hasFailed = status === 'failed';
   const errorText =
-    (hasFailed || status === 'unavailable') && photoText.downloadErrors[status];
+    (hasFailed || status === 'unavailable') &&
+    t(`photos.downloadErrors.${status}`);
   return (
     <PressableScale
       role={isSelected === undefined ? 'button' : 'checkbox'}
@@ -51,7 +52,7 @@ export function PhotoTile({
       <JpegImage jpeg={errorText ? null : jpeg} />
       {status === 'pending' && (
         <ProgressOverlay
-          label={photoText.downloading}
+          label={t('photos.downloading')}
           progress={downloadProgress}
         />
       )}

@@ -4,8 +4,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { commonText } from '../../i18n/common';
-import { editorText } from '../../i18n/photos';
+import { t } from '../../i18n';
 import { adjustSelection } from '../../services/features/photos/editorTools';
 import type { Span } from '../../services/features/photos/photoEdits';
 import { spacing } from '../../theme';
@@ -35,19 +34,21 @@ export function SelectionControls({
   const [adjustment, setAdjustment] = useState<'move' | 'resize'>('move');
   const { start, end } = selection;
   useAnnouncement(
-    editorText.formatSelection(
-      editorText.formatPoint(start.x, start.y),
-      editorText.formatPoint(end.x, end.y),
-    ),
+    t('photoEditor.selection', {
+      startX: Math.round(start.x * 100),
+      startY: Math.round(start.y * 100),
+      endX: Math.round(end.x * 100),
+      endY: Math.round(end.y * 100),
+    }),
   );
   return (
     <>
       <View style={styles.row}>
-        <ChipRow label={editorText.adjustmentLabel} isWrapping>
+        <ChipRow label={t('photoEditor.adjustmentLabel')} isWrapping>
           {ADJUSTMENTS.map(name => (
             <Chip
               key={name}
-              label={editorText.adjustments[name]}
+              label={t(`photoEditor.adjustments.${name}`)}
               isSelected={name === adjustment}
               onPress={() => setAdjustment(name)}
             />
@@ -60,7 +61,7 @@ export function SelectionControls({
             key={name}
             variant="viewer"
             icon={icon}
-            label={editorText.directions[name]}
+            label={t(`photoEditor.directions.${name}`)}
             isRepeatable
             onPress={() =>
               onChange(adjustSelection(selection, adjustment, direction))
@@ -72,13 +73,13 @@ export function SelectionControls({
         <Button
           variant="secondary"
           size="medium"
-          label={commonText.cancel}
+          label={t('common.cancel')}
           onPress={() => onChange(null)}
           style={styles.fill}
         />
         <Button
           size="medium"
-          label={editorText.apply}
+          label={t('photoEditor.apply')}
           onPress={onApply}
           style={styles.fill}
         />

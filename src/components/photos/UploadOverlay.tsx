@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
-import { photoText } from '../../i18n/photos';
+import { t } from '../../i18n';
 import type { MessageRef } from '../../services/messaging/model/types';
 import { PhotoOverlay } from './PhotoOverlay';
 import { ProgressOverlay } from './ProgressOverlay';
@@ -19,7 +19,7 @@ export function UploadOverlay({ messageRef }: { messageRef: MessageRef }) {
   );
   if (item?.failure) {
     return (
-      <PhotoOverlay isFailure icon={CircleAlert} text={photoText.notSent} />
+      <PhotoOverlay isFailure icon={CircleAlert} text={t('photos.notSent')} />
     );
   }
   if (!item || !isAwaitingUpload(item)) {
@@ -30,11 +30,11 @@ export function UploadOverlay({ messageRef }: { messageRef: MessageRef }) {
       icon={Clock}
       text={
         item.hasUploadFailed
-          ? photoText.uploadRetrying
-          : photoText.uploadWaiting
+          ? t('photos.uploadRetrying')
+          : t('photos.uploadWaiting')
       }
     />
   ) : (
-    <ProgressOverlay label={photoText.uploading} progress={progress} />
+    <ProgressOverlay label={t('photos.uploading')} progress={progress} />
   );
 }

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import Images from 'lucide-react-native/icons/images';
 import { ScrollView } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { vaultText } from '../../i18n/photos';
+import { t } from '../../i18n';
 import { type ButtonProps, EmptyState } from '../../ui';
 import { VaultSection, type VaultSectionProps } from './VaultSection';
 
@@ -26,8 +26,8 @@ export function VaultList({
       <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom }}>
         <EmptyState
           icon={Images}
-          title={vaultText.emptyTitle}
-          body={vaultText.emptyBody}
+          title={t('vault.emptyTitle')}
+          body={t('vault.emptyBody')}
           action={emptyAction}
         />
       </ScrollView>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { vaultText } from '../../i18n/photos';
+import { t } from '../../i18n';
 import { setListMembership } from '../../services/infrastructure/runtime/lists';
 import {
   getAttachmentKey,
@@ -38,7 +38,7 @@ export function VaultPicker({ maxCount, onSelect, onClose }: VaultPickerProps) {
         !selection.isSelected(photoRef),
       );
       if (photoKeys.length > maxCount) {
-        const text = vaultText.formatSelectionLimit(maxCount);
+        const text = t('vault.selectionLimit', { count: maxCount });
         showToast({ tone: 'info', text });
       } else {
         setSelectedKeys(photoKeys);
@@ -49,7 +49,7 @@ export function VaultPicker({ maxCount, onSelect, onClose }: VaultPickerProps) {
   return (
     <>
       <PhotoHeader
-        title={vaultText.pickerTitle}
+        title={t('vault.pickerTitle')}
         subtitle={chatTitle}
         isNested={!!conversationId}
         onClose={conversationId ? () => setConversationId(undefined) : onClose}
@@ -60,7 +60,7 @@ export function VaultPicker({ maxCount, onSelect, onClose }: VaultPickerProps) {
         <VaultList selection={selection} onSeeAll={setConversationId} />
       )}
       <Button
-        label={vaultText.formatAddSelection(selectedKeys.length)}
+        label={t('vault.addSelected', { count: selectedKeys.length })}
         isDisabled={selectedKeys.length === 0}
         onPress={() => onSelect(selectedKeys.map(parseAttachmentKey))}
         style={styles.submit}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { vaultText } from '../../i18n/photos';
+import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { AppText, Button } from '../../ui';
 import { ChatAvatar } from '../chats/ChatAvatar';
@@ -39,15 +39,18 @@ export function VaultSection({
             {title}
           </AppText>
           <AppText variant="caption" tone="secondary">
-            {vaultText.formatPhotoCount(photoCount)}
+            {t('vault.photoCount', { count: photoCount })}
           </AppText>
         </View>
         {photoCount > SECTION_PHOTO_COUNT && (
           <Button
             variant="text"
             size="small"
-            label={vaultText.seeAll}
-            aria-label={vaultText.formatSeeAllLabel(photoCount, title)}
+            label={t('vault.seeAll')}
+            aria-label={t('vault.seeAllLabel', {
+              count: photoCount,
+              chatTitle: title,
+            })}
             onPress={() => onSeeAll(conversationId)}
           />
         )}

@@ -2,7 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Image from 'lucide-react-native/icons/image';
 import Images from 'lucide-react-native/icons/images';
 import type { PhotoSource } from '../../hooks/usePhotoFlow';
-import { attachmentText } from '../../i18n/photos';
+import { t } from '../../i18n';
 import type { AttachmentTile } from '../composer/AttachmentSheet';
 
 const SOURCE_TILES = [
@@ -16,7 +16,7 @@ export function createPhotoSourceTiles(
 ): AttachmentTile[] {
   return SOURCE_TILES.map(({ source, ...tile }) => ({
     ...tile,
-    label: attachmentText.sources[source],
+    label: t(`attachments.sources.${source}`),
     onPress: () => openSource(source),
   }));
 }

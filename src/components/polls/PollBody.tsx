@@ -5,7 +5,7 @@ import { saveOrShowError } from '../../hooks/errorToasts';
 import { useCanWrite } from '../../hooks/useCanWrite';
 import { useIsActionQueued } from '../../hooks/useIsActionQueued';
 import { useSession } from '../../hooks/useServices';
-import { pollText } from '../../i18n/polls';
+import { t } from '../../i18n';
 import { tallyPoll, toggleVote } from '../../services/features/polls/polls';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { spacing } from '../../theme';
@@ -35,11 +35,15 @@ export function PollBody({ message, poll, accessibilityProps }: PollBodyProps) {
   const isVoteQueued = useIsActionQueued(message, 'vote');
   const { voterCount, options } = tallyPoll(poll, votes);
   const instruction = poll.isMultipleChoice
-    ? pollText.chooseAny
-    : pollText.chooseOne;
+    ? t('polls.chooseAny')
+    : t('polls.chooseOne');
 
   async function closePoll(): Promise<void> {
-    if (await requestConfirmation(pollText.closeConfirmation)) {
+    if (
+      await requestConfirmation(
+        t('polls.closeConfirmation', { returnObjects: true }),
+      )
+    ) {
       saveOrShowError(() =>
         composer.sendAction(conversationId, {
           kind: 'close_poll',
@@ -51,8 +55,8 @@ export function PollBody({ message, poll, accessibilityProps }: PollBodyProps) {
 
   return (
     <View style={styles.card} testID="poll-card">
-      <CardHeading icon={ChartBar} label={pollText.poll}>
-        <StatusPill label={isPollClosed ? pollText.closed : instruction} />
+      <CardHeading icon={ChartBar} label={t('polls.poll')}>
+        <StatusPill label={isPollClosed ? t('polls.closed') : instruction} />
       </CardHeading>
       <View {...accessibilityProps}>
         <AppText variant="headline">{poll.question}</AppText>
@@ -79,14 +83,14 @@ export function PollBody({ message, poll, accessibilityProps }: PollBodyProps) {
       <View style={styles.footer}>
         <AppText variant="caption" tone="secondary">
           {isVoteQueued
-            ? pollText.voteQueued
-            : pollText.formatVoterCount(voterCount)}
+            ? t('polls.voteQueued')
+            : t('polls.voterCount', { count: voterCount })}
         </AppText>
         {canWrite && composer.canApplyAction(message, 'close_poll') && (
           <Button
             variant="text"
             size="small"
-            label={pollText.close}
+            label={t('polls.close')}
             onPress={closePoll}
             style={styles.closeButton}
           />

@@ -1,11 +1,8 @@
 import { View } from 'react-native';
-import {
-  describeOptionTally,
-  describeProfessionCounts,
-} from '../../i18n/polls';
 import type { OptionTally } from '../../services/features/polls/polls';
 import { createThemedStyles, pressScales } from '../../theme';
 import { AppText, PressableScale, SelectionMark } from '../../ui';
+import { describeOptionTally, describeProfessionCounts } from './describeTally';
 
 interface PollOptionProps {
   tally: OptionTally;

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useIsKeyChecked } from '../../hooks/useIsKeyChecked';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { safetyCodeText } from '../../i18n/chatInfo';
+import { t } from '../../i18n';
 import { Button } from '../../ui';
 
 /** Opens the code of a new phone that awaits the user's confirmation. */
@@ -18,7 +18,7 @@ export function CompareCodeButton({
       variant="secondary"
       size="medium"
       icon={isChecked ? Check : ShieldCheck}
-      label={isChecked ? safetyCodeText.checked : safetyCodeText.compare}
+      label={isChecked ? t('safetyCode.checked') : t('safetyCode.compare')}
       onPress={() =>
         navigation.navigate('SafetyCode', { userId, identityPublicKey })
       }

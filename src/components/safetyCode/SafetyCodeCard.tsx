@@ -1,7 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { safetyCodeText } from '../../i18n/chatInfo';
+import { t } from '../../i18n';
 import { Card, Row } from '../../ui';
 import { CodeCheckedPill } from './CodeCheckedPill';
 
@@ -20,7 +20,7 @@ export function SafetyCodeCard({ userId }: { userId: string }) {
   return identityPublicKey === null ? null : (
     <Card>
       <Row
-        title={safetyCodeText.title}
+        title={t('safetyCode.title')}
         icon={ShieldCheck}
         iconColor="teal"
         trailing={

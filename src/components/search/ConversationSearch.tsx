@@ -7,9 +7,7 @@ import { useDeferredValue, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMessageSearch } from '../../hooks/useMessageSearch';
-import { commonText } from '../../i18n/common';
-import { conversationText } from '../../i18n/conversation';
-import { searchText } from '../../i18n/search';
+import { t } from '../../i18n';
 import { createThemedStyles } from '../../theme';
 import {
   AppText,
@@ -75,7 +73,7 @@ export function ConversationSearch({
       <View style={styles.header}>
         <View style={styles.fieldLine}>
           <SearchField
-            label={searchText.searchChat}
+            label={t('search.searchChat')}
             value={query}
             onChangeText={text => {
               setQuery(text);
@@ -86,7 +84,7 @@ export function ConversationSearch({
           />
           <Button
             variant="text"
-            label={commonText.done}
+            label={t('common.done')}
             onPress={closeSearch}
           />
         </View>
@@ -96,7 +94,7 @@ export function ConversationSearch({
               role="button"
               isSelected
               icon={MessageCircle}
-              label={conversationText.formatUnreadCount(unreadCount)}
+              label={t('chats.unreadCount', { count: unreadCount })}
               onPress={closeSearch}
             />
           </View>
@@ -105,7 +103,7 @@ export function ConversationSearch({
           <View style={styles.stepper}>
             <IconButton
               icon={List}
-              label={searchText.showResults}
+              label={t('search.showResults')}
               onPress={showResults}
             />
             <AppText
@@ -116,26 +114,29 @@ export function ConversationSearch({
               style={styles.fill}
             >
               {shownIndex === -1
-                ? searchText.formatMessageCount(
-                    results.length,
-                    status === 'complete',
+                ? t(
+                    status === 'complete'
+                      ? 'search.messageCount'
+                      : 'search.partialMessageCount',
+                    { count: results.length },
                   )
-                : searchText.formatPosition(
-                    shownIndex + 1,
-                    results.length,
-                    status === 'complete',
+                : t(
+                    status === 'complete'
+                      ? 'search.position'
+                      : 'search.partialPosition',
+                    { position: shownIndex + 1, total: results.length },
                   )}
             </AppText>
             <IconButton
               icon={ChevronUp}
-              label={searchText.olderResult}
+              label={t('search.olderResult')}
               isRepeatable
               isDisabled={!olderResult}
               onPress={() => showResult(olderResult)}
             />
             <IconButton
               icon={ChevronDown}
-              label={searchText.newerResult}
+              label={t('search.newerResult')}
               isRepeatable
               isDisabled={!newerResult}
               onPress={() => showResult(newerResult)}

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import type { ScreenSession } from '../../bootstrap/screenServices';
+import { formatCaseLabel } from '../../hooks/caseLabel';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
-import { formatCaseLabel } from '../../i18n/caseLabel';
-import { nameText } from '../../i18n/names';
+import { t } from '../../i18n';
 import { findCaseName } from '../../services/features/cases/caseName';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { createThemedStyles } from '../../theme';
@@ -59,7 +59,7 @@ function describeSource(
 ) {
   const { conversationId, senderId } = message;
   const senderName = session.names.getPersonName(senderId);
-  const senderLabel = senderId === session.userId ? nameText.you : senderName;
+  const senderLabel = senderId === session.userId ? t('names.you') : senderName;
   const title = showsChat
     ? session.names.getChatTitle(conversationId)
     : senderLabel;

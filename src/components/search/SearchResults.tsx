@@ -5,7 +5,7 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import type { MessageSearchState } from '../../hooks/useMessageSearch';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
-import { searchText } from '../../i18n/search';
+import { t } from '../../i18n';
 import { getMessageKey } from '../../services/messaging/model/refs';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { spacing } from '../../theme';
@@ -65,14 +65,14 @@ export function SearchResults({
   const startOfTodayMs = useStartOfToday();
   const hasQuery = terms.length > 0;
   const isComplete = status === 'complete';
-  const messageCountText = searchText.formatMessageCount(
-    results.length,
-    isComplete,
+  const messageCountText = t(
+    isComplete ? 'search.messageCount' : 'search.partialMessageCount',
+    { count: results.length },
   );
   useAnnouncement(hasQuery && isComplete ? messageCountText : undefined);
   const items = hasQuery
     ? [
-        ...createSection(searchText.chats, chatResults ?? []),
+        ...createSection(t('search.chats'), chatResults ?? []),
         ...createSection(messageCountText, results),
       ]
     : [];
@@ -105,14 +105,18 @@ export function SearchResults({
       return (
         <EmptyState
           icon={Search}
-          title={searchText.promptTitle}
-          body={searchText.promptBody}
+          title={t('search.promptTitle')}
+          body={t('search.promptBody')}
         />
       );
     }
     if (status === 'failed') {
       return (
-        <Notice tone="warning" text={searchText.failed} style={styles.footer} />
+        <Notice
+          tone="warning"
+          text={t('search.failed')}
+          style={styles.footer}
+        />
       );
     }
     if (!isComplete) {
@@ -123,15 +127,15 @@ export function SearchResults({
           align="center"
           style={styles.footer}
         >
-          {searchText.searching}
+          {t('search.searching')}
         </AppText>
       );
     }
     return items.length === 0 ? (
       <EmptyState
         icon={SearchX}
-        title={searchText.noMatchTitle}
-        body={searchText.noMatchBody}
+        title={t('search.noMatchTitle')}
+        body={t('search.noMatchBody')}
       />
     ) : null;
   }

@@ -3,8 +3,8 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices, useSession } from '../../hooks/useServices';
-import { getErrorText } from '../../i18n/errors';
-import { settingsText } from '../../i18n/settings';
+import { t } from '../../i18n';
+import { getErrorText } from '../../i18n/getErrorText';
 import { countUnsentMessages } from '../../services/messaging/outbox/countUnsentMessages';
 import { Card, Row, SectionLabel, showToast, useConfirmation } from '../../ui';
 
@@ -18,7 +18,7 @@ export function AccountSection() {
     onError: error =>
       showToast({
         tone: 'error',
-        title: settingsText.wipeLinkedDataFailed,
+        title: t('settings.wipeLinkedDataFailed'),
         text: getErrorText(error),
       }),
   });
@@ -26,16 +26,16 @@ export function AccountSection() {
   function getUnsentWarning(): string | undefined {
     const messageCount = countUnsentMessages(outbox);
     return messageCount > 0
-      ? settingsText.formatUnsentWarning(messageCount)
+      ? t('settings.unsentWarning', { count: messageCount })
       : undefined;
   }
 
   async function confirmSignOut() {
     const isConfirmed = await requestConfirmation({
-      title: settingsText.signOutTitle,
-      body: settingsText.signOutBody,
+      title: t('settings.signOutTitle'),
+      body: t('settings.signOutBody'),
       warning: getUnsentWarning(),
-      confirmLabel: settingsText.signOutConfirm,
+      confirmLabel: t('settings.signOutConfirm'),
       icon: LogOut,
       isDestructive: true,
     });
@@ -46,10 +46,10 @@ export function AccountSection() {
 
   async function confirmAccountDeletion() {
     const isConfirmed = await requestConfirmation({
-      title: settingsText.wipeLinkedDataTitle,
-      body: settingsText.wipeLinkedDataBody,
+      title: t('settings.wipeLinkedDataTitle'),
+      body: t('settings.wipeLinkedDataBody'),
       warning: getUnsentWarning(),
-      confirmLabel: settingsText.wipeLinkedDataConfirm,
+      confirmLabel: t('settings.wipeLinkedDataConfirm'),
       icon: Trash,
       isDestructive: true,
     });
@@ -60,11 +60,11 @@ export function AccountSection() {
 
   return (
     <>
-      <SectionLabel>{settingsText.accountSection}</SectionLabel>
+      <SectionLabel>{t('settings.accountSection')}</SectionLabel>
       <Card>
         <Row
           icon={LogOut}
-          title={settingsText.signOut}
+          title={t('settings.signOut')}
           isDestructive
           isDisabled={accountDeletion.isPending}
           onPress={confirmSignOut}
@@ -72,8 +72,8 @@ export function AccountSection() {
         {isActive && (
           <Row
             icon={Trash}
-            title={settingsText.wipeLinkedData}
-            subtitle={settingsText.wipeLinkedDataSubtitle}
+            title={t('settings.wipeLinkedData')}
+            subtitle={t('settings.wipeLinkedDataSubtitle')}
             isDestructive
             isLoading={accountDeletion.isPending}
             onPress={confirmAccountDeletion}

@@ -1,6 +1,6 @@
 import Moon from 'lucide-react-native/icons/moon';
 import { usePreferences } from '../../hooks/usePreferences';
-import { settingsText } from '../../i18n/settings';
+import { t } from '../../i18n';
 import { Card, SectionLabel } from '../../ui';
 import { ChoiceRow } from './ChoiceRow';
 
@@ -10,15 +10,15 @@ export function DisplaySection() {
   const { appearance, updatePreferences } = usePreferences();
   return (
     <>
-      <SectionLabel>{settingsText.displaySection}</SectionLabel>
+      <SectionLabel>{t('settings.displaySection')}</SectionLabel>
       <Card>
         <ChoiceRow
           icon={Moon}
           iconColor="indigo"
-          title={settingsText.appearance}
+          title={t('settings.appearance')}
           options={APPEARANCES}
           selectedOption={appearance}
-          formatOption={option => settingsText.appearanceLabels[option]}
+          formatOption={option => t(`settings.appearanceLabels.${option}`)}
           onSelect={option => updatePreferences({ appearance: option })}
         />
       </Card>

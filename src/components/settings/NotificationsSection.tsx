@@ -1,20 +1,20 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Info from 'lucide-react-native/icons/info';
 import { usePreferences } from '../../hooks/usePreferences';
-import { settingsText } from '../../i18n/settings';
+import { t } from '../../i18n';
 import { Card, Row, SectionLabel } from '../../ui';
 
 export function NotificationsSection() {
   const { arePreviewsEnabled, updatePreferences } = usePreferences();
   return (
     <>
-      <SectionLabel>{settingsText.notificationsSection}</SectionLabel>
+      <SectionLabel>{t('settings.notificationsSection')}</SectionLabel>
       <Card>
         <Row
           icon={Bell}
           iconColor="red"
-          title={settingsText.previews}
-          subtitle={settingsText.previewsSubtitle}
+          title={t('settings.previews')}
+          subtitle={t('settings.previewsSubtitle')}
           control="switch"
           isChecked={arePreviewsEnabled}
           onPress={() =>
@@ -23,8 +23,8 @@ export function NotificationsSection() {
         />
         <Row
           icon={Info}
-          title={settingsText.alertLimitTitle}
-          subtitle={settingsText.alertLimitBody}
+          title={t('settings.alertLimitTitle')}
+          subtitle={t('settings.alertLimitBody')}
         />
       </Card>
     </>

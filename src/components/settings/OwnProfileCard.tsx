@@ -1,10 +1,10 @@
 import UserPen from 'lucide-react-native/icons/user-pen';
 import { StyleSheet, View } from 'react-native';
+import { describeProfile } from '../../hooks/describeProfile';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { describeProfile, nameText } from '../../i18n/names';
-import { settingsText } from '../../i18n/settings';
+import { t } from '../../i18n';
 import { getAccountCode } from '../../services/account/contacts/nameDetail';
 import { formatPhone } from '../../services/account/phoneNumbers/phoneNumber';
 import { spacing } from '../../theme';
@@ -33,7 +33,9 @@ export function OwnProfileCard() {
             {formatPhone(phone)}
           </AppText>
           <AppText variant="subtitle" tone="secondary">
-            {nameText.formatOwnAccountCode(getAccountCode(profile.userId))}
+            {t('names.ownAccountCode', {
+              code: getAccountCode(profile.userId),
+            })}
           </AppText>
           <View style={styles.pill}>
             <VerificationPill isVerified={profile.isVerified} />
@@ -44,7 +46,7 @@ export function OwnProfileCard() {
         <Row
           icon={UserPen}
           iconColor="blue"
-          title={settingsText.editProfile}
+          title={t('settings.editProfile')}
           onPress={() => navigation.navigate('EditProfile')}
         />
       )}

@@ -5,8 +5,7 @@ import Server from 'lucide-react-native/icons/server';
 import Timer from 'lucide-react-native/icons/timer';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { usePreferences } from '../../hooks/usePreferences';
-import { contactsText } from '../../i18n/contacts';
-import { settingsText } from '../../i18n/settings';
+import { t } from '../../i18n';
 import { Card, Row, SectionLabel } from '../../ui';
 import { ChoiceRow } from './ChoiceRow';
 
@@ -17,35 +16,35 @@ export function PrivacySection() {
 
   return (
     <>
-      <SectionLabel>{settingsText.privacySection}</SectionLabel>
+      <SectionLabel>{t('settings.privacySection')}</SectionLabel>
       <Card>
         <ChoiceRow
           icon={Timer}
           iconColor="amber"
-          title={settingsText.automaticDeletion}
-          subtitle={settingsText.automaticDeletionSubtitle}
-          explanation={settingsText.automaticDeletionExplanation}
+          title={t('settings.automaticDeletion')}
+          subtitle={t('settings.automaticDeletionSubtitle')}
+          explanation={t('settings.automaticDeletionExplanation')}
           options={EXPIRY_DAY_OPTIONS}
           selectedOption={defaultExpiryDays}
-          formatOption={settingsText.formatExpiry}
+          formatOption={count => t('expiry.option', { count })}
           onSelect={option => updatePreferences({ defaultExpiryDays: option })}
         />
         <Row
           icon={Ban}
           iconColor="darkGrey"
-          title={contactsText.blockedPeople}
+          title={t('contacts.blockedPeople')}
           onPress={() => navigation.navigate('BlockedPeople')}
         />
         <Row
           icon={Server}
           iconColor="blue"
-          title={settingsText.serverPrivacy}
+          title={t('settings.serverPrivacy')}
           onPress={() => navigation.navigate('ServerPrivacy')}
         />
         <Row
           icon={Bug}
-          title={settingsText.crashReports}
-          subtitle={settingsText.crashReportsSubtitle}
+          title={t('settings.crashReports')}
+          subtitle={t('settings.crashReportsSubtitle')}
           control="switch"
           isChecked={isCrashReportingEnabled}
           onPress={() =>

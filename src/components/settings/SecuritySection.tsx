@@ -5,8 +5,7 @@ import { showErrorToast } from '../../hooks/errorToasts';
 import { useLockStatusQuery } from '../../hooks/useLockStatusQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useServices } from '../../hooks/useServices';
-import { lockText } from '../../i18n/lock';
-import { settingsText } from '../../i18n/settings';
+import { t } from '../../i18n';
 import { Card, Row, SectionLabel } from '../../ui';
 import { biometryIcons } from '../lock/biometryIcons';
 
@@ -22,19 +21,19 @@ export function SecuritySection() {
 
   return (
     <>
-      <SectionLabel>{settingsText.securitySection}</SectionLabel>
+      <SectionLabel>{t('settings.securitySection')}</SectionLabel>
       <Card>
         <Row
           icon={KeyRound}
           iconColor="violet"
-          title={settingsText.changePin}
+          title={t('settings.changePin')}
           onPress={() => navigation.navigate('ChangePin')}
         />
         {lockStatus?.biometryKind && (
           <Row
             icon={biometryIcons[lockStatus.biometryKind]}
             iconColor="teal"
-            title={lockText.biometricUnlockLabels[lockStatus.biometryKind]}
+            title={t(`lock.biometricUnlockLabels.${lockStatus.biometryKind}`)}
             control="switch"
             isChecked={lockStatus.isBiometricUnlockEnabled}
             onPress={() =>
@@ -47,8 +46,8 @@ export function SecuritySection() {
         <Row
           icon={Lock}
           iconColor="green"
-          title={settingsText.lockNow}
-          subtitle={settingsText.lockNowSubtitle}
+          title={t('settings.lockNow')}
+          subtitle={t('settings.lockNowSubtitle')}
           hasChevron={false}
           onPress={appLock.lockApp}
         />

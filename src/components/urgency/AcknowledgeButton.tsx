@@ -2,8 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { saveOrShowError } from '../../hooks/errorToasts';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
-import { commonText } from '../../i18n/common';
-import { urgencyText } from '../../i18n/urgency';
+import { t } from '../../i18n';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { Button, showToast, useHaptics } from '../../ui';
 
@@ -19,7 +18,7 @@ export function AcknowledgeButton({ message }: { message: MessageEntry }) {
     urgency.acknowledgeMessage(message);
     haptics.triggerFeedback('success');
     if (canSend && !connection.isConnected()) {
-      showToast({ tone: 'warning', text: urgencyText.acknowledgedOffline });
+      showToast({ tone: 'warning', text: t('urgency.acknowledgedOffline') });
     }
   }
 
@@ -28,7 +27,7 @@ export function AcknowledgeButton({ message }: { message: MessageEntry }) {
       variant="inverted"
       size="small"
       icon={Check}
-      label={canSend ? urgencyText.acknowledge : commonText.dismiss}
+      label={canSend ? t('urgency.acknowledge') : t('common.dismiss')}
       onPress={() => saveOrShowError(acknowledgeMessage)}
     />
   );

@@ -1,7 +1,7 @@
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
-import { acknowledgementsText } from '../../i18n/urgency';
+import { t } from '../../i18n';
 import {
   comparePeople,
   getPerson,
@@ -32,7 +32,9 @@ export function AcknowledgementList({ message }: { message: MessageEntry }) {
     <RecipientSections
       recipients={recipients}
       sectionOrder={SECTION_ORDER}
-      formatSection={acknowledgementsText.formatSection}
+      formatSection={(state, recipientCount) =>
+        t(`urgency.acknowledgements.sections.${state}`, { recipientCount })
+      }
       getRowProps={({ userId, state, acknowledgedAt }) => ({
         ...(acknowledgedAt === null
           ? { action: <CallButton userId={userId} /> }
@@ -44,7 +46,7 @@ export function AcknowledgementList({ message }: { message: MessageEntry }) {
             }),
         testID: `recipient-${state}`,
       })}
-      searchLabel={acknowledgementsText.search}
+      searchLabel={t('urgency.acknowledgements.search')}
     />
   );
 }

@@ -1,8 +1,7 @@
 import Phone from 'lucide-react-native/icons/phone';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { usePhoneCall } from '../../hooks/usePhoneCall';
-import { contactsText } from '../../i18n/contacts';
-import { urgencyText } from '../../i18n/urgency';
+import { t } from '../../i18n';
 import { Button } from '../../ui';
 
 /** Only an accepted connection has a number that is known and not in doubt. */
@@ -21,8 +20,8 @@ export function CallButton({ userId }: { userId: string }) {
       variant="inverted"
       size="small"
       icon={Phone}
-      label={contactsText.call}
-      aria-label={urgencyText.formatCall(name)}
+      label={t('contacts.call')}
+      aria-label={t('urgency.call', { name })}
       onPress={() => startCall(phone)}
     />
   ) : null;

@@ -1,8 +1,8 @@
+import { getMessagePreview } from '../../hooks/messagePreview';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
-import { getMessagePreview } from '../../i18n/previews';
-import { urgencyText } from '../../i18n/urgency';
+import { t } from '../../i18n';
 import { getLatestRevisionTime } from '../../services/messaging/model/messageContent';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { AcknowledgeButton } from './AcknowledgeButton';
@@ -38,8 +38,8 @@ export function IncomingUrgentBanner({
       message={message}
       tone="warning"
       title={[
-        edit ? urgencyText.urgentCorrection : urgencyText.urgent,
-        isOutsideCase && urgencyText.outsideCase,
+        edit ? t('urgency.urgentCorrection') : t('urgency.urgent'),
+        isOutsideCase && t('urgency.outsideCase'),
         senderName,
       ]
         .filter(Boolean)

@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import { saveOrShowError } from '../../hooks/errorToasts';
+import { getMessagePreview } from '../../hooks/messagePreview';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
-import { commonText, formatNameList } from '../../i18n/common';
-import { getMessagePreview } from '../../i18n/previews';
-import { senderAlertText, urgencyText } from '../../i18n/urgency';
+import { t } from '../../i18n';
+import { formatNameList } from '../../i18n/formatNameList';
 import type { SenderAlert } from '../../services/features/urgency/senderAlerts';
 import { Button, IconButton } from '../../ui';
 import { CallButton } from './CallButton';
@@ -33,13 +33,13 @@ export function SenderAlertBanner({ alert, onPress }: SenderAlertBannerProps) {
   );
   return (
     <UrgentBanner
-      {...senderAlertText[kind]}
+      {...t(`urgency.senderAlerts.${kind}`, { returnObjects: true })}
       message={message}
       tone="danger"
-      detail={urgencyText.formatAlertSubject(
+      detail={t('urgency.alertSubject', {
         recipients,
-        getMessagePreview(message),
-      )}
+        preview: getMessagePreview(message),
+      })}
       onPress={onPress}
       testID="sender-alert"
     >
@@ -47,7 +47,7 @@ export function SenderAlertBanner({ alert, onPress }: SenderAlertBannerProps) {
         <Button
           variant="inverted"
           size="small"
-          label={urgencyText.showRecipients}
+          label={t('urgency.showRecipients')}
           onPress={() =>
             navigation.navigate('Acknowledgements', {
               conversationId,
@@ -61,7 +61,7 @@ export function SenderAlertBanner({ alert, onPress }: SenderAlertBannerProps) {
       <IconButton
         icon={X}
         iconSize={18}
-        label={commonText.dismiss}
+        label={t('common.dismiss')}
         onPress={() => saveOrShowError(() => urgency.dismissSenderAlert(alert))}
       />
     </UrgentBanner>

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { senderAlertText } from '../../i18n/urgency';
+import { t } from '../../i18n';
 import { getLatestRevision } from '../../services/messaging/model/messageContent';
 import { getMessageKey } from '../../services/messaging/model/refs';
 import type { TimelineRef } from '../../services/messaging/model/types';
@@ -55,7 +55,7 @@ export function SenderAlertToast({ onOpen }: SenderAlertToastProps) {
   const alert = unseenAlerts.find(({ hasBanner }) => !hasBanner);
   return alert ? (
     <ToastPill
-      {...senderAlertText[alert.kind]}
+      {...t(`urgency.senderAlerts.${alert.kind}`, { returnObjects: true })}
       tone="error"
       onPress={() => onOpen(alert.timeline)}
     />

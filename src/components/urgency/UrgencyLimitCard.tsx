@@ -3,7 +3,7 @@ import { saveOrShowError } from '../../hooks/errorToasts';
 import { useCanWrite } from '../../hooks/useCanWrite';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
-import { urgencyText } from '../../i18n/urgency';
+import { t } from '../../i18n';
 import { Card, Row } from '../../ui';
 
 /** Rendered for a group's admins only. */
@@ -35,8 +35,8 @@ export function UrgencyLimitCard({
         <Row
           icon={Siren}
           iconColor="amber"
-          title={urgencyText.limitTitle}
-          subtitle={urgencyText.limitSubtitle}
+          title={t('urgency.limitTitle')}
+          subtitle={t('urgency.limitSubtitle')}
           control="switch"
           isChecked={isRestricted}
           onPress={() => saveOrShowError(toggleRestriction)}

@@ -8,11 +8,26 @@ import { useIsActionQueued } from '../../hooks/useIsActionQueued';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
-import { urgencyText } from '../../i18n/urgency';
+import { t } from '../../i18n';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { sizes, spacing, useTheme } from '../../theme';
 import { PressableScale, StatusPill } from '../../ui';
 import { AcknowledgeButton } from './AcknowledgeButton';
+
+function describeProgress(
+  acknowledgedCount: number,
+  recipientCount: number,
+): string {
+  if (recipientCount > 1) {
+    return t('urgency.groupProgress', {
+      count: acknowledgedCount,
+      recipientCount,
+    });
+  }
+  return acknowledgedCount > 0
+    ? t('urgency.acknowledged')
+    : t('urgency.notAcknowledged');
+}
 
 interface UrgencyStripProps {
   message: MessageEntry;
@@ -41,7 +56,7 @@ function SenderStatus({ message }: UrgencyStripProps) {
       <StatusPill
         tone={isComplete ? 'success' : 'warning'}
         icon={isComplete ? Check : Siren}
-        label={urgencyText.formatProgress(acknowledgedCount, recipientCount)}
+        label={describeProgress(acknowledgedCount, recipientCount)}
         style={styles.pill}
       />
       <ChevronRight size={16} color={colors.iconMuted} />
@@ -57,20 +72,20 @@ function RecipientStatus({ message }: UrgencyStripProps) {
       <StatusPill
         tone="warning"
         icon={Clock}
-        label={urgencyText.acknowledgementQueued}
+        label={t('urgency.acknowledgementQueued')}
       />
     );
   }
   return message.urgency?.acknowledgedAt[userId] === undefined ? (
     <>
-      <StatusPill tone="warning" icon={Siren} label={urgencyText.urgent} />
+      <StatusPill tone="warning" icon={Siren} label={t('urgency.urgent')} />
       {canWrite && <AcknowledgeButton message={message} />}
     </>
   ) : (
     <StatusPill
       tone="success"
       icon={Check}
-      label={urgencyText.acknowledgedByYou}
+      label={t('urgency.acknowledgedByYou')}
     />
   );
 }
@@ -82,7 +97,7 @@ export function UrgencyStrip({ message }: UrgencyStripProps) {
   return message.urgency ? (
     <View style={styles.strip} testID="urgency-strip">
       {message.urgency.isWithdrawn ? (
-        <StatusPill label={urgencyText.withdrawn} />
+        <StatusPill label={t('urgency.withdrawn')} />
       ) : (
         <Status message={message} />
       )}

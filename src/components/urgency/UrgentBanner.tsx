@@ -3,13 +3,13 @@ import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import { describeWriteTime } from '../../i18n/writeTime';
 import { getLatestRevisionTimes } from '../../services/messaging/model/messageContent';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { pressScales, radii, sizes, spacing, useTheme } from '../../theme';
 import { AppText, CompactTextScope, PressableScale } from '../../ui';
 import { MessageCaseLabel } from '../cases/MessageCaseLabel';
 import { WarningNote } from '../message/WarningNote';
+import { describeWriteTime } from '../message/writeTime';
 
 const TONE_ICONS = { warning: Siren, danger: PhoneMissed };
 

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { urgencyText } from '../../i18n/urgency';
+import { t } from '../../i18n';
 import { getOwningCaseId } from '../../services/features/cases/caseStore';
 import { getLatestRevisionTime } from '../../services/messaging/model/messageContent';
 import { getMessageKey } from '../../services/messaging/model/refs';
@@ -82,7 +82,7 @@ export function UrgentBanners({
   return (
     <ScrollView
       role="group"
-      aria-label={urgencyText.listLabel}
+      aria-label={t('urgency.listLabel')}
       keyboardShouldPersistTaps="handled"
       persistentScrollbar
       style={[
@@ -93,7 +93,7 @@ export function UrgentBanners({
       <View style={styles.content}>
         {banners.length > 1 && (
           <AppText variant="sectionLabel" tone="warning" align="center">
-            {urgencyText.formatBannerCount(banners.length)}
+            {t('urgency.bannerCount', { count: banners.length })}
           </AppText>
         )}
         {banners

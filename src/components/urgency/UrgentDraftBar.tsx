@@ -2,7 +2,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { useCanSendUrgent } from '../../hooks/useCanSendUrgent';
-import { urgencyText } from '../../i18n/urgency';
+import { t } from '../../i18n';
 import {
   COMPACT_MAX_FONT_SCALE,
   createThemedStyles,
@@ -25,12 +25,12 @@ export function UrgentDraftBar({
   const { colors } = useTheme();
   const styles = useStyles();
   const urgentText = isCompact
-    ? urgencyText.urgent
-    : `${urgencyText.urgent}. ${urgencyText.explanation}`;
+    ? t('urgency.urgent')
+    : `${t('urgency.urgent')}. ${t('urgency.explanation')}`;
   // An admin may have limited urgent messages since the draft was marked.
   const text = useCanSendUrgent(conversationId)
     ? urgentText
-    : urgencyText.restrictedDraft;
+    : t('urgency.restrictedDraft');
   useAnnouncement(text);
   return (
     <View style={styles.bar} testID="urgent-draft-bar">
@@ -48,7 +48,7 @@ export function UrgentDraftBar({
         icon={X}
         iconSize={18}
         color={colors.urgentText}
-        label={urgencyText.unmarkUrgent}
+        label={t('urgency.unmarkUrgent')}
         onPress={onCancel}
       />
     </View>

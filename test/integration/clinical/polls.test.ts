@@ -1,4 +1,4 @@
-import { describeOptionTally } from '../../../src/i18n/polls';
+import { describeOptionTally } from '../../../src/components/polls/describeTally';
 import {
   tallyPoll,
   toggleVote,

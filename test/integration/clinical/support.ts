@@ -4,7 +4,7 @@ import {
   syncDevices,
   waitForEpochKey,
 } from '../../../dev/headless/scenarios';
-import { formatCaseSummary } from '../../../src/i18n/caseSummary';
+import { formatCaseSummary } from '../../../src/components/cases/formatCaseSummary';
 import { buildCaseSummary } from '../../../src/services/features/cases/caseSummary';
 import { getCaseView } from '../../../src/services/features/cases/caseView';
 import { getMainTimeline } from '../../../src/services/messaging/model/refs';

@@ -4,7 +4,7 @@ import {
   createGroup,
   syncDevices,
 } from '../../../dev/headless/scenarios';
-import { describeNotice } from '../../../src/i18n/notices';
+import { describeNotice } from '../../../src/components/conversation/describeNotice';
 import { profilesTables } from '../../../src/services/account/contacts/profiles';
 import { markTableUnbuilt } from '../../support/markTableUnbuilt';
 import { setUpTestDevices } from '../../support/testDevices';

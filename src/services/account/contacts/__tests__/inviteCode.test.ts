@@ -1,6 +1,6 @@
 import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@wardline/protocol';
 import fc from 'fast-check';
-import { inviteText } from '../../../../i18n/invites';
+import { t } from '../../../../i18n';
 import { extractInviteCode, formatInviteCode } from '../inviteCode';
 
 test.each([
@@ -49,11 +49,11 @@ test('extracts every code from its invitation, whatever pasting does to line bre
         'WARD-7WEST, BED2-CASE\n',
       ),
       (code, lineBreak, precedingLine) => {
-        const invitation = inviteText.formatInvitation(
-          formatInviteCode(code),
-          '15 January at 09:00',
-          'https://example.org/WARD-APPS',
-        );
+        const invitation = t('invites.invitation', {
+          code: formatInviteCode(code),
+          expiry: '15 January at 09:00',
+          downloadUrl: 'https://example.org/WARD-APPS',
+        });
         expect(
           extractInviteCode(
             (precedingLine + invitation).replaceAll('\n', lineBreak),

@@ -1,0 +1,67 @@
+import type { ScreenSession } from '../../bootstrap/screenServices';
+import { formatCaseLabel, prependCardPatient } from '../../hooks/caseLabel';
+import {
+  formatPreviewWithSender,
+  getMessagePreview,
+} from '../../hooks/messagePreview';
+import { t } from '../../i18n';
+import { getCaseName } from '../../services/features/cases/caseName';
+import type { Banner } from '../../services/features/notifications/notifications';
+import { getWriteTimePrefix } from '../message/writeTime';
+
+function describeCounts({ messageCount, chatCount, isUrgent }: Banner): string {
+  if (messageCount === 1) {
+    return isUrgent
+      ? t('notifications.urgentMessage')
+      : t('notifications.newMessage');
+  }
+  if (isUrgent) {
+    return t('notifications.urgentMessageAndMore', { count: messageCount - 1 });
+  }
+  return chatCount > 1
+    ? t('notifications.newMessagesInChats', { messageCount, count: chatCount })
+    : t('notifications.newMessages', { count: messageCount });
+}
+
+export function describeBanner(
+  banner: Banner,
+  session: ScreenSession,
+): { title: string; text: string } {
+  const { previewMessage: message, messageCount, isUrgent } = banner;
+  if (!message) {
+    return { title: t('common.appName'), text: describeCounts(banner) };
+  }
+  const { conversationId, caseId, senderId, edit } = message;
+  const chatTitle = session.names.getChatTitle(conversationId);
+  const isGroup =
+    session.conversations.getConversation(conversationId).kind === 'group';
+  const preview = [
+    getWriteTimePrefix(message),
+    prependCardPatient(message.content, getMessagePreview(message)),
+  ]
+    .filter(Boolean)
+    .join(' ');
+  return {
+    title:
+      messageCount > 1
+        ? t('notifications.titleWithMore', {
+            chatTitle,
+            count: messageCount - 1,
+          })
+        : chatTitle,
+    text: [
+      isUrgent && t('urgency.urgent'),
+      edit && t('notifications.corrected'),
+      caseId &&
+        formatCaseLabel(getCaseName(session, { conversationId, caseId })),
+      isGroup
+        ? formatPreviewWithSender(
+            session.names.getPersonName(senderId),
+            preview,
+          )
+        : preview,
+    ]
+      .filter(Boolean)
+      .join(' · '),
+  };
+}

@@ -1,0 +1,64 @@
+/** Plain text for the patient record, so nobody is called "You". */
+export const caseSummary = {
+  chat: 'Chat: {{title}}',
+  status: 'Status: {{status}}',
+  statusAtLastSync: 'Status at last sync: {{status}}',
+  unknownStatus: 'Unknown',
+  lastSync: 'Last complete sync: {{time}}',
+  syncCaveats: {
+    unsynced:
+      'May be out of date: this phone isn’t in sync. Any later reply, correction or conclusion is missing.',
+    not_member:
+      'May be out of date: this phone is no longer in the chat. Any later reply, correction or conclusion is missing.',
+  },
+  cardUnavailable: 'The card is not available. Earlier replies may be missing.',
+  postedEarlier:
+    'Posted by {{author, isolate}}. Earlier replies may be missing.',
+  posted: 'Posted by {{author}}, {{time}}',
+  sharedAgain: 'Shared again by {{author}}, {{time}}',
+  field: '{{label}}: {{value}}',
+  cardPhotos_one: 'Photos: {{count}}, not included',
+  cardPhotos_other: 'Photos: {{count}}, not included',
+  hiddenMessages_one:
+    'Incomplete: {{count}} message left out (expired, deleted from this phone, or from a blocked person).',
+  hiddenMessages_other:
+    'Incomplete: {{count}} messages left out (expired, deleted from this phone, or from a blocked person).',
+  logGap: 'May be incomplete: this phone missed some messages in this chat.',
+  marks: {
+    conclusion: 'conclusion',
+    staleConclusion: 'conflicting conclusion, not applied',
+    urgent: 'urgent',
+    urgencyWithdrawn: 'urgency withdrawn',
+    corrected: 'corrected {{time}}',
+    unsent: 'not sent',
+  },
+  quote: 'In reply to {{author, isolate}}: “{{snippet}}”',
+  correctedQuote:
+    'In reply to {{author, isolate}}: “{{snippet}}” (corrected since)',
+  unavailableQuote: 'In reply to a message that is not available',
+  photos_one: '[{{count}} photo, not included]',
+  photos_other: '[{{count}} photos, not included]',
+  earlierRevision: '[Before correction: {{text}}]',
+  deletedRevision: '[Before correction: deleted from this phone]',
+  unsentCorrection: '[Correction not sent: {{text}}]',
+  unsentDeletion: '[Deletion not sent]',
+  notAcknowledged: 'Not acknowledged by anyone',
+  acknowledged: 'Acknowledged {{time}} {{name, isolate}}',
+  reaction: 'Reacted {{emoji}} ({{emojiName}}): {{people}}',
+  earlierReaction:
+    'Reacted {{emoji}} ({{emojiName}}) before correction: {{people}}',
+  earlierReactionToText:
+    'Reacted {{emoji}} ({{emojiName}}) before correction, to “{{text}}”: {{people}}',
+  emojiNames: {
+    '👍': 'thumbs up',
+    '✅': 'done',
+    '❤️': 'heart',
+    '🙏': 'thanks',
+    '😮': 'surprised',
+    '❓': 'question',
+  },
+  reopening: '{{time}} {{actor, isolate}} reopened the case',
+  staleReopening:
+    '{{time}} {{actor, isolate}} tried to reopen the case without having seen its latest conclusion. It stayed resolved',
+  footer: 'Copied from Wardline by {{author}}, {{time}}',
+} as const;

@@ -1,0 +1,5 @@
+export const chatInfo = {
+  title: 'Chat info',
+  profile: 'Profile',
+  formerMember: 'You’re no longer a member',
+} as const;

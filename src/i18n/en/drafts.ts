@@ -1,0 +1,12 @@
+export const drafts = {
+  listLabel: 'Drafts',
+  labels: {
+    reply: 'Draft reply:',
+    case: 'Draft case:',
+    conclusion: 'Draft conclusion:',
+    correction: 'Draft correction:',
+  },
+  photosOnly: 'Photos',
+  restored: 'You started this earlier, and it hasn’t been sent.',
+  discard: 'Discard draft',
+} as const;

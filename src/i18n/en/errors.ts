@@ -1,0 +1,56 @@
+export const errors = {
+  codes: {
+    invalid_request:
+      'Something you entered wasn’t accepted. Check it and try again.',
+    unsupported_version: 'Update Wardline to continue.',
+    invalid_control_event:
+      'That change couldn’t be verified, so it wasn’t made. Try again.',
+    invalid_signature:
+      'That change couldn’t be verified, so it wasn’t made. Try again.',
+    own_invite: 'That’s your own invite code. Send it to a colleague instead.',
+    unauthenticated:
+      'The server didn’t recognise this phone. Try again, and tell your administrator if it keeps happening.',
+    invalid_code: 'That code is wrong or has expired. Check it and try again.',
+    session_replaced: 'Your number is now registered on another phone.',
+    session_revoked: 'This phone no longer has access to your account.',
+    account_suspended: 'Your account is suspended. Contact your administrator.',
+    registration_blocked:
+      'This number can’t register here. Contact your administrator.',
+    registration_incomplete: 'Finish setting up your account first.',
+    not_connected: 'You need to be connected with this colleague first.',
+    not_member: 'You’re no longer a member of this chat.',
+    not_admin: 'Only a group admin can do that.',
+    not_found: 'That’s no longer available.',
+    request_timeout: 'Your connection is too slow right now. Try again.',
+    already_member: 'That colleague is already in the group.',
+    conversation_closed: 'This group is closed.',
+    conversation_exists: 'You already have this chat.',
+    group_full: 'Group is full',
+    identity_mismatch:
+      'A colleague has a new phone. Confirm it’s them in Contacts, then try again.',
+    invalid_state:
+      'That has changed since you opened it. Check it and try again.',
+    recipient_unavailable:
+      'A colleague you chose isn’t signed in to Wardline. Reach them another way.',
+    recipient_unconfirmed:
+      'This colleague has a new phone. Confirm it’s them before you continue.',
+    stale_chain: 'Someone else changed this chat at the same time. Try again.',
+    stale_epoch: 'Someone else changed this chat at the same time. Try again.',
+    invite_invalid: 'Invite no longer valid',
+    payload_too_large: 'That’s too large to send.',
+    quota_exceeded:
+      'You’ve reached your limit for photos waiting on the server. Try again once colleagues have received them.',
+    unsupported_media_type: 'That kind of file can’t be sent.',
+    voice_unavailable: 'Calls aren’t available. Ask for a new text instead.',
+    code_locked: 'Too many wrong codes. Try again in 15 minutes.',
+    rate_limited: 'Try again later',
+    internal_error: 'The server had a problem. Try again.',
+    unavailable: 'The server isn’t available right now. Try again in a moment.',
+  },
+  network: {
+    unreachable: 'Can’t reach the server. Check your connection and try again.',
+    timeout: 'The server took too long to answer. Try again.',
+  },
+  unexpected:
+    'Something went wrong on this phone. Check that it has free storage and try again.',
+} as const;

@@ -1,0 +1,51 @@
+export const groups = {
+  newGroup: 'New group',
+  chooseMembersStep: 'Step 1 of 2: choose members',
+  nameStep: 'Step 2 of 2: name the group',
+  name: 'Group name',
+  namePlaceholder: 'For example, Ward 7',
+  nameHint: 'Only members can see the name. It’s encrypted like your messages.',
+  nameErrors: {
+    empty: 'Enter a name for the group.',
+    too_long: 'Use at most {{limit}} characters.',
+  },
+  create: 'Create group',
+  discardConfirmation: {
+    title: 'Discard this group?',
+    body: 'The name and the people you chose won’t be kept.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  },
+  next: 'Next',
+  nextWithSelection: 'Next ({{selectedCount}})',
+  rename: 'Rename {{title}}',
+  discardNameConfirmation: {
+    title: 'Discard the new name?',
+    body: 'The group keeps its current name.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  },
+  capacityExplanation: 'A group holds up to {{limit}} members.',
+  close: 'Close group',
+  closed: 'Closed',
+  closeConfirmation: {
+    title: 'Close this group?',
+    body: 'Nobody will be able to send messages or be added. Everyone keeps the history. This can’t be undone.',
+    confirmLabel: 'Close group',
+  },
+  closeSuccess: 'Group closed',
+  leave: 'Leave group',
+  leaveTitle: 'Leave this group?',
+  leaveBody: 'You won’t get new messages. The history stays on this phone.',
+  leaveBodyWithSuccessor:
+    'You won’t get new messages. The history stays on this phone. You’re the only admin, so {{name}} will become one.',
+  leaveSuccess: 'You left the group',
+  sharedGroups: 'Groups in common',
+  approval: {
+    advice:
+      'They’re waiting to rejoin {{groups}}. A number can be stolen or reassigned, so check it’s really them by another route, such as in person or through the switchboard.',
+    waiting_one: '{{people}} is waiting to rejoin on a new phone.',
+    waiting_other: '{{people}} are waiting to rejoin on a new phone.',
+    review: 'Review',
+  },
+} as const;

@@ -1,0 +1,42 @@
+export const photoEditor = {
+  title: 'Edit photo',
+  canvas: 'Photo being edited',
+  toolsLabel: 'Tool',
+  tools: {
+    cover: 'Cover',
+    pixelate: 'Pixelate',
+    crop: 'Crop',
+    arrow: 'Arrow',
+    freehand: 'Draw',
+  },
+  hints: {
+    cover: 'Drag to black out a name, face or number.',
+    pixelate: 'Drag to pixelate. For names and faces, Cover is safer.',
+    crop: 'Drag around the part to keep.',
+  },
+  zoomedHint: 'Move the photo with two fingers.',
+  colorsLabel: 'Colour',
+  colors: {
+    yellow: 'Yellow',
+    red: 'Red',
+    blue: 'Blue',
+    green: 'Green',
+    white: 'White',
+  },
+  rotate: 'Rotate',
+  undo: 'Undo',
+  useButtons: 'Use buttons',
+  adjustmentLabel: 'What the arrows change',
+  adjustments: { move: 'Move', resize: 'Resize' },
+  directions: { left: 'Left', up: 'Up', down: 'Down', right: 'Right' },
+  apply: 'Apply',
+  editFailed: 'That edit couldn’t be made. Try again.',
+  discardConfirmation: {
+    title: 'Discard your edits?',
+    body: 'Anything you’ve just covered will show again.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  },
+  selection:
+    'From {{startX}}% across, {{startY}}% down to {{endX}}% across, {{endY}}% down',
+} as const;

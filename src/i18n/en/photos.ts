@@ -1,0 +1,20 @@
+export const photos = {
+  photo: 'Photo',
+  deleted: 'Deleted from this phone',
+  downloading: 'Downloading photo',
+  uploading: 'Uploading photo',
+  uploadWaiting: 'Waiting to upload',
+  uploadRetrying: 'Upload interrupted. Trying again.',
+  notSent: 'Not sent',
+  downloadErrors: {
+    failed: 'Didn’t load. Tap to try again.',
+    unavailable: 'No longer available',
+  },
+  position: 'Photo {{position}} of {{total}}',
+  preview_one: 'Photo',
+  preview_other: '{{count}} photos',
+  previewWithCaption_one: 'Photo: {{caption}}',
+  previewWithCaption_other: '{{count}} photos: {{caption}}',
+  vaultLabel: 'Photo, {{senderName}}, {{time}}',
+  hiddenCount: '+{{hiddenCount}}',
+} as const;

@@ -1,0 +1,26 @@
+export const reregistration = {
+  title: '{{name, isolate}}’s number is on a new phone',
+  advice:
+    'A number can be stolen or reassigned. Check it’s really them by another route, such as in person or through the switchboard. Your messages wait until you confirm.',
+  needsConfirmation: 'New phone. Confirm it’s them first.',
+  claimedName: 'Name entered on the new phone',
+  setupIncomplete:
+    'You can confirm once the new phone has finished setting up.',
+  pendingTitle: 'Waiting for colleagues to confirm it’s you',
+  pendingColleagues_one:
+    '{{count}} colleague has been asked to confirm your new phone. Each chat returns once confirmed, without its earlier messages.',
+  pendingColleagues_other:
+    '{{count}} colleagues have been asked to confirm your new phone. Each chat returns once confirmed, without its earlier messages.',
+  pendingGroups_one:
+    '{{count}} group has been asked to confirm your new phone. Each chat returns once confirmed, without its earlier messages.',
+  pendingGroups_other:
+    '{{count}} groups have been asked to confirm your new phone. Each chat returns once confirmed, without its earlier messages.',
+  pendingColleaguesAndOneGroup_one:
+    '{{count}} colleague and 1 group have been asked to confirm your new phone. Each chat returns once confirmed, without its earlier messages.',
+  pendingColleaguesAndOneGroup_other:
+    '{{count}} colleagues and 1 group have been asked to confirm your new phone. Each chat returns once confirmed, without its earlier messages.',
+  pendingColleaguesAndGroups_one:
+    '{{count}} colleague and {{groupCount}} groups have been asked to confirm your new phone. Each chat returns once confirmed, without its earlier messages.',
+  pendingColleaguesAndGroups_other:
+    '{{count}} colleagues and {{groupCount}} groups have been asked to confirm your new phone. Each chat returns once confirmed, without its earlier messages.',
+} as const;

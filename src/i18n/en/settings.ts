@@ -1,0 +1,42 @@
+export const settings = {
+  editProfile: 'Edit profile',
+  securitySection: 'Security',
+  changePin: 'Change PIN',
+  lockNow: 'Lock now',
+  lockNowSubtitle: 'Wardline also locks after 2 minutes in the background.',
+  privacySection: 'Privacy',
+  automaticDeletion: 'Automatic deletion',
+  automaticDeletionSubtitle: 'Your default for new chats',
+  automaticDeletionExplanation:
+    'Messages are deleted from each phone this long after they’re read there. It applies to groups you create, and when you first write to a colleague in a chat that has no setting yet.',
+  crashReports: 'Send crash reports',
+  crashReportsSubtitle:
+    'Technical details only. Never messages, photos, names or numbers.',
+  serverPrivacy: 'What the server can see',
+  notificationsSection: 'Notifications',
+  previews: 'Notification previews',
+  previewsSubtitle:
+    'Show the sender and text in alerts. Never while Wardline is locked.',
+  alertLimitTitle: 'Alerts arrive only while Wardline is open',
+  alertLimitBody:
+    'Messages sent while it’s closed wait until you open it. For anything that can’t wait, phone your colleague.',
+  displaySection: 'Display',
+  appearance: 'Appearance',
+  appearanceLabels: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+  accountSection: 'Account',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out of Wardline?',
+  signOutBody:
+    'Every message and photo on this phone will be erased, including any still waiting to send. Your history can’t be restored, even if you register again.',
+  signOutConfirm: 'Sign out and erase',
+  wipeLinkedData: 'Wipe linked data',
+  wipeLinkedDataSubtitle: 'Delete your account from the server too.',
+  wipeLinkedDataTitle: 'Delete your account?',
+  wipeLinkedDataBody:
+    'Your profile, connections and group memberships will be deleted from the server, and every message and photo from this phone. Colleagues keep what they’ve received, but messages not yet delivered will never arrive. This can’t be undone.',
+  wipeLinkedDataConfirm: 'Delete account and data',
+  wipeLinkedDataFailed: 'Deletion didn’t finish',
+  unsentWarning_one: '{{count}} unsent message will be lost.',
+  unsentWarning_other: '{{count}} unsent messages will be lost.',
+  footer: 'Wardline {{version}} · Phone ID {{deviceCode}}',
+} as const;

@@ -1,0 +1,24 @@
+import { createInstance } from 'i18next';
+import { isolateName } from '../text/textDirection';
+import * as en from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+    strictKeyChecks: true;
+  }
+}
+
+const i18next = createInstance();
+
+// With inline `resources`, `init` completes synchronously.
+void i18next.init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  // No text is rendered as HTML.
+  interpolation: { escapeValue: false },
+});
+i18next.services.formatter?.add('isolate', isolateName);
+
+/** Looks up user text in the current language, so its result must not be stored at module level. */
+export const { t } = i18next;

@@ -1,3 +1,0 @@
-export const mentionText = {
-  suggestions: 'People to mention',
-};
