@@ -79,28 +79,14 @@ export const MessageList = memo(function MessageList({
       ? getMessageAnchor(session, timeline, initialMessageId)
       : getDefaultAnchor(session, timeline),
   );
-  const [hiddenState, setHiddenState] = useState<{
-    anchor: ListAnchor | null;
-  } | null>(null);
 
   function openWindow(newAnchor: ListAnchor): void {
-    setHiddenState(null);
     setAnchor(newAnchor);
     setWindowKey(key => key + 1);
   }
 
-  /** Under `display: none` FlashList measures every row as 0 and loses its offset, so the window is reopened afterwards. */
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     listHeightRef.current = nativeEvent.layout.height;
-    const isHidden = nativeEvent.layout.width === 0;
-    if (isHidden && windowRef.current) {
-      setHiddenState({ anchor: windowRef.current.getCurrentAnchor() });
-    } else if (!isHidden && hiddenState) {
-      openWindow(
-        hiddenState.anchor ??
-          getDefaultAnchor(session, timeline, firstDisplayedIndex),
-      );
-    }
   }
 
   function scrollToLatest(): void {
@@ -194,19 +180,17 @@ export const MessageList = memo(function MessageList({
   return (
     <>
       <View style={styles.container} onLayout={handleLayout}>
-        {!hiddenState && (
-          <WindowedList
-            key={windowKey}
-            ref={windowRef}
-            timeline={timeline}
-            anchor={anchor}
-            unreadBoundary={unreadBoundary}
-            renderRow={renderRow}
-            onDisplayedRangeChange={setDisplayedRange}
-            onUnreadOverflow={refreshBoundary}
-            onLatestPress={scrollToLatest}
-          />
-        )}
+        <WindowedList
+          key={windowKey}
+          ref={windowRef}
+          timeline={timeline}
+          anchor={anchor}
+          unreadBoundary={unreadBoundary}
+          renderRow={renderRow}
+          onDisplayedRangeChange={setDisplayedRange}
+          onUnreadOverflow={refreshBoundary}
+          onLatestPress={scrollToLatest}
+        />
       </View>
       {displayedRange && (
         <UnreadBar

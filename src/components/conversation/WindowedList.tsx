@@ -35,8 +35,6 @@ const ANCHOR_RESERVED_HEIGHT = 380;
 export interface WindowedListHandle {
   scrollToMessage(messageId: string): boolean;
   scrollToLatest(): boolean;
-  /** Null while the list is at its end. */
-  getCurrentAnchor(): ListAnchor | null;
 }
 
 interface WindowedListProps {
@@ -98,20 +96,14 @@ export function WindowedList({
       unreadBoundary,
       displayedKeys,
     });
-  const {
-    listRef,
-    isFollowing,
-    scrollHandlers,
-    scrollToEnd,
-    scrollToRow,
-    getCurrentAnchor,
-  } = useTimelineScroll({
-    timeline,
-    anchor,
-    rows,
-    hasNewerPage,
-    onUnreadOverflow,
-  });
+  const { listRef, isFollowing, scrollHandlers, scrollToEnd, scrollToRow } =
+    useTimelineScroll({
+      timeline,
+      anchor,
+      rows,
+      hasNewerPage,
+      onUnreadOverflow,
+    });
   const drawDistance = useDrawDistance(listRef, rows);
   const displayedItems = useMemo(
     () => items.filter(item => displayedKeys.has(item.key)),
@@ -144,7 +136,6 @@ export function WindowedList({
   );
 
   useImperativeHandle(ref, () => ({
-    getCurrentAnchor,
     scrollToMessage(messageId) {
       const rowIndex = rows.findIndex(row => row.key === messageId);
       if (rowIndex !== -1) {

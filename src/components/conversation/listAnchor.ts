@@ -15,13 +15,12 @@ export function getLatestAnchor(
   return { kind: 'latest', index: timelines.getLength(timeline) };
 }
 
-/** The first unread entry from `minIndex` on, or the end. */
+/** The first unread entry, or the end. */
 export function getDefaultAnchor(
   session: ScreenSession,
   timeline: TimelineRef,
-  minIndex = 0,
 ): ListAnchor {
-  const index = session.unread.getFirstUnreadIndex(timeline, minIndex);
+  const index = session.unread.getFirstUnreadIndex(timeline);
   return index === null
     ? getLatestAnchor(session, timeline)
     : { kind: 'unread', index };

@@ -45,7 +45,6 @@ export function useTimelineScroll({
   const state = useRef({
     isFollowing,
     isPositioning: true,
-    currentAnchor: anchor,
     /** True from a programmatic scroll or a new last row until the list is at its end. */
     isScrollingToEnd: false,
     lastScroll: { offset: 0, endOffset: 0, contentHeight: 0 },
@@ -114,22 +113,6 @@ export function useTimelineScroll({
     followEnd({ isAnimated: false });
   }
 
-  function recordPosition(offset: number): void {
-    const rowIndex = listRef.current?.getFirstVisibleIndex() ?? 0;
-    const layout = listRef.current?.getLayout(rowIndex);
-    const row = rows[rowIndex];
-    if (row && layout) {
-      state.currentAnchor = {
-        kind: 'position',
-        index:
-          row.index ??
-          (row.type === 'intro' ? 0 : timelines.getLength(timeline)),
-        rowKey: row.key,
-        rowOffset: offset - layout.y,
-      };
-    }
-  }
-
   function handleScroll({
     nativeEvent,
   }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -137,7 +120,6 @@ export function useTimelineScroll({
       return;
     }
     const offset = nativeEvent.contentOffset.y;
-    recordPosition(offset);
     const contentHeight = nativeEvent.contentSize.height;
     const endOffset = contentHeight - nativeEvent.layoutMeasurement.height;
     const offsetChange = offset - state.lastScroll.offset;
@@ -173,8 +155,6 @@ export function useTimelineScroll({
         followEnd({ isAnimated: true });
       },
     },
-
-    getCurrentAnchor: () => (state.isFollowing ? null : state.currentAnchor),
 
     scrollToEnd(): void {
       startFollowing();
