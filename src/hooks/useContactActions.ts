@@ -64,10 +64,9 @@ export function createActionConfirmation(
   name: string,
 ): ConfirmationOptions {
   return {
-    ...t(`contacts.actions.${action}.confirmation`, {
-      name,
-      returnObjects: true,
-    }),
+    title: t(`contacts.actions.${action}.confirmation.title`, { name }),
+    body: t(`contacts.actions.${action}.confirmation.body`),
+    confirmLabel: t(`contacts.actions.${action}.confirmation.confirmLabel`),
     isDestructive: action !== 'confirm',
   };
 }

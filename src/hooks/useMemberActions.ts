@@ -31,10 +31,11 @@ export function useMemberActions(
       const name = session.names.getPersonName(userId);
       return requestChange({
         key: userId,
-        confirmation: t('members.promoteConfirmation', {
-          name,
-          returnObjects: true,
-        }),
+        confirmation: {
+          title: t('members.promoteConfirmation.title', { name }),
+          body: t('members.promoteConfirmation.body'),
+          confirmLabel: t('members.promoteConfirmation.confirmLabel'),
+        },
         submitChange: () =>
           session.groups.promoteMember(conversationId, userId),
         successText: t('members.promoteSuccess', { name }),
@@ -45,10 +46,11 @@ export function useMemberActions(
       requestChange({
         key: userId,
         confirmation: {
-          ...t('members.removeConfirmation', {
+          title: t('members.removeConfirmation.title', {
             people: formatNameList([session.names.getPersonName(userId)]),
-            returnObjects: true,
           }),
+          body: t('members.removeConfirmation.body'),
+          confirmLabel: t('members.removeConfirmation.confirmLabel'),
           isDestructive: true,
         },
         submitChange: () =>

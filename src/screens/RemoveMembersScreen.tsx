@@ -44,10 +44,11 @@ export function RemoveMembersScreen({
     );
     if (
       await requestConfirmation({
-        ...t('members.removeConfirmation', {
+        title: t('members.removeConfirmation.title', {
           people: formatNameList(names),
-          returnObjects: true,
         }),
+        body: t('members.removeConfirmation.body'),
+        confirmLabel: t('members.removeConfirmation.confirmLabel'),
         isDestructive: true,
       })
     ) {
