@@ -43,10 +43,9 @@ test.each([ORDER, `\t${ORDER}`])(
     const { messageId } = await alice.sendText(conversationId, text);
     const quote = { messageId, revision: 0 };
     expect(
-      completePayload(alice.session, conversationId, {
-        kind: 'text',
-        text: 'Given?',
-        quote: { ...quote, snippet: '' },
+      completePayload(alice.session, {
+        conversationId,
+        payload: { kind: 'text', text: 'Given?', quote },
       }),
     ).toMatchObject({
       quote: {
