@@ -28,6 +28,9 @@ export function useChatHeading({ conversationId }: TimelineRef) {
   return useLiveQuery(
     session => ({
       title: session.names.getChatTitle(conversationId),
+      hasNameDetail: session.names.hasNameDetail(
+        session.conversations.getConversation(conversationId).peerId,
+      ),
       subtitle: getSubtitle(session, conversationId),
     }),
     [conversationId],

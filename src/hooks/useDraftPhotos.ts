@@ -7,22 +7,28 @@ import { useSession } from './useServices';
 
 const storedFiles = new WeakMap<PhotoDraft, DraftFile | undefined>();
 
-/** The photos of a form's draft. Only the edited photo is stored, so a restored one cannot be uncovered. */
+/**
+ * The photos of a form's draft: `initialDrafts` until the first change defines `files`. Only the edited photo is
+ * stored, so a restored one cannot be uncovered.
+ */
 export function useDraftPhotos(
-  files: readonly DraftFile[],
+  files: readonly DraftFile[] | undefined,
   onFilesChange: (files: DraftFile[]) => void,
+  initialDrafts: readonly PhotoDraft[] = [],
 ) {
   const { formDrafts, media } = useSession();
   const [initialFiles] = useState(files);
   const [photoDrafts, setPhotoDrafts] = useState<readonly PhotoDraft[] | null>(
-    files.length > 0 ? null : [],
+    files ? null : initialDrafts,
   );
 
   useEffect(() => {
     // One at a time, because each takes up to 16 MB as pixels.
-    async function restorePhotos(): Promise<void> {
+    async function restorePhotos(
+      draftFiles: readonly DraftFile[],
+    ): Promise<void> {
       const restoredDrafts: PhotoDraft[] = [];
-      for (const file of initialFiles) {
+      for (const file of draftFiles) {
         try {
           const photoDraft = await media.renderDraft(
             assertDefined(
@@ -38,7 +44,9 @@ export function useDraftPhotos(
       }
       setPhotoDrafts(restoredDrafts);
     }
-    void restorePhotos();
+    if (initialFiles) {
+      void restorePhotos(initialFiles);
+    }
   }, [formDrafts, initialFiles, media]);
 
   function savePhotoDrafts(drafts: readonly PhotoDraft[]): Promise<void> {

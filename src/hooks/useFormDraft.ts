@@ -5,8 +5,7 @@ import type { FormValues } from '../services/messaging/drafts/formDrafts';
 import { useSession } from './useServices';
 
 interface FormDraftOptions<Values> {
-  /** Null keeps the values in memory only. */
-  readonly draftRef: DraftRef | null;
+  readonly draftRef: DraftRef;
   readonly getInitialValues: (storedValues: Values | undefined) => Values;
   /** What the user has written, the most descriptive text first. */
   readonly listTexts: (values: Values) => readonly string[];
@@ -19,9 +18,7 @@ export function useFormDraft<Values extends FormValues>({
   listTexts,
 }: FormDraftOptions<Values>) {
   const { formDrafts, scheduler } = useSession();
-  const [storedDraft] = useState(
-    () => draftRef && formDrafts.getFormDraft(draftRef),
-  );
+  const [storedDraft] = useState(() => formDrafts.getFormDraft(draftRef));
   const [values, setValues] = useState(() =>
     getInitialValues(storedDraft?.values as Values | undefined),
   );
@@ -45,9 +42,6 @@ export function useFormDraft<Values extends FormValues>({
     updateValues(changes: Partial<Values>): void {
       latestValues.current = { ...latestValues.current, ...changes };
       setValues(latestValues.current);
-      if (!draftRef) {
-        return;
-      }
       try {
         formDrafts.setFormDraft(draftRef, createDraft(latestValues.current));
         setHasSaveFailed(false);

@@ -19,6 +19,9 @@ export type PhotoFlowStep =
   | 'review'
   | 'editor';
 
+/** By `PhotoDraft.source`, which edits keep. */
+const vaultRefs = new WeakMap<Uint8Array, AttachmentRef | undefined>();
+
 /** The photos of one flow, and the steps that add to them. */
 export function usePhotoDrafts(input: PhotoFlowInput, maxCount: number) {
   const { media, platform, scheduler } = useSession();
@@ -78,6 +81,7 @@ export function usePhotoDrafts(input: PhotoFlowInput, maxCount: number) {
   const addVaultPhotos = (refs: readonly AttachmentRef[]) =>
     runLoadingStep(async () => {
       const photos = await Promise.all(refs.map(media.readPhoto));
+      photos.forEach(({ jpeg }, index) => vaultRefs.set(jpeg, refs[index]));
       return importFiles(photos.map(({ jpeg }) => jpeg));
     });
 
@@ -101,6 +105,7 @@ export function usePhotoDrafts(input: PhotoFlowInput, maxCount: number) {
     setSelectedIndex,
     openSource,
     addVaultPhotos,
+    getVaultRef: (draft: PhotoDraft) => vaultRefs.get(draft.source),
     addCapture: (file: Uint8Array) => runLoadingStep(() => importFiles([file])),
 
     replaceSelectedDraft(editedDraft: PhotoDraft): void {

@@ -4,6 +4,7 @@ import { t } from '../i18n';
 import { getErrorText } from '../i18n/getErrorText';
 import { resolveMemberMentions } from '../services/features/mentions/mentions';
 import { getReadOnlyReason } from '../services/messaging/conversations/sendRestriction';
+import type { DraftRef } from '../services/messaging/drafts/draftIndex';
 import type { FormValues } from '../services/messaging/drafts/formDrafts';
 import type { TimelineRef } from '../services/messaging/model/types';
 import type { SendOptions } from '../services/messaging/sending/composer';
@@ -16,8 +17,10 @@ import { useSession } from './useServices';
 
 interface SendFormOptions<Values> {
   readonly timeline: TimelineRef;
-  /** Names the stored draft. Null keeps the input in memory only. */
-  readonly formName: 'case' | 'poll' | 'conclusion' | null;
+  /** Names the stored draft. */
+  readonly formName: 'case' | 'poll' | 'conclusion' | 'secondOpinion';
+  /** The message that the form copies. The draft is listed in its conversation, and deleted with it. */
+  readonly source?: Omit<DraftRef, 'formName'>;
   readonly initialValues: Values;
   /** What the user has written, the most descriptive text first. */
   readonly listTexts: (values: Values) => readonly string[];
@@ -30,6 +33,7 @@ interface SendFormOptions<Values> {
 export function useSendForm<Values extends FormValues>({
   timeline: { conversationId, caseId },
   formName,
+  source,
   initialValues,
   listTexts,
   discardConfirmation,
@@ -41,7 +45,7 @@ export function useSendForm<Values extends FormValues>({
   const isFocused = useIsFocused();
   const requestConfirmation = useConfirmation();
   const timeline = { conversationId, caseId };
-  const draftRef = formName && { ...timeline, formName };
+  const draftRef = { ...timeline, ...source, formName };
   const { values, updateValues, hasInput, isRestored, hasSaveFailed } =
     useFormDraft<Values & { isUrgent: boolean }>({
       draftRef,
@@ -64,7 +68,7 @@ export function useSendForm<Values extends FormValues>({
   // State would not stop a second call before the next render.
   const hasStarted = useRef(false);
 
-  const removeDraft = () => draftRef && formDrafts.setFormDraft(draftRef, null);
+  const removeDraft = () => formDrafts.setFormDraft(draftRef, null);
 
   // A restored draft stays stored when the user leaves, until `discardDraft`.
   useDiscardGuard(

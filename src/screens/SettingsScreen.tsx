@@ -9,6 +9,7 @@ import { PrivacySection } from '../components/settings/PrivacySection';
 import { SecuritySection } from '../components/settings/SecuritySection';
 import { useSession } from '../hooks/useServices';
 import { t } from '../i18n';
+import { getAccountCode } from '../services/account/contacts/nameDetail';
 import { spacing } from '../theme';
 import { AppText, Screen, TabHeader, useTabBarInset } from '../ui';
 
@@ -35,6 +36,7 @@ export function SettingsScreen() {
         >
           {t('settings.footer', {
             version: platform.deviceInfo.getAppVersion(),
+            accountCode: getAccountCode(identity.userId),
             deviceCode: formatDeviceCode(identity.identityPublicKey),
           })}
         </AppText>

@@ -8,13 +8,12 @@ import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import {
   type CaseField,
-  type CaseFormValues,
   EMPTY_CASE_FORM,
   parseCaseForm,
   SBAR_FIELDS,
 } from '../../services/features/cases/caseForm';
+import type { SecondOpinion } from '../../services/features/cases/caseSharing';
 import { containsPatientReference } from '../../services/features/cases/patientReference';
-import type { PhotoDraft } from '../../services/features/photos/photoRenderer';
 import type { DraftFile } from '../../services/messaging/drafts/draftFiles';
 import { getMainTimeline } from '../../services/messaging/model/refs';
 import { Button, Notice, Spinner, useConfirmation } from '../../ui';
@@ -25,11 +24,7 @@ import { CaseTextField } from './CaseTextField';
 interface CaseFormProps {
   conversationId: string;
   /** The copy under review, and the reference that it must not repeat. */
-  secondOpinion?: {
-    readonly values: CaseFormValues;
-    readonly photoDrafts: readonly PhotoDraft[];
-    readonly patientReference: string;
-  };
+  secondOpinion?: SecondOpinion;
   onBack: () => void;
   onDidSend?: () => void;
   /** Shown above the fields. */
@@ -56,11 +51,11 @@ export function CaseForm({
     submitForm,
   } = useSendForm({
     timeline,
-    // A second opinion is a copy of another case, which must not outlive that case's deletion.
-    formName: secondOpinion ? null : 'case',
+    formName: secondOpinion ? 'secondOpinion' : 'case',
+    source: secondOpinion?.source,
     initialValues: {
       fields: secondOpinion?.values ?? EMPTY_CASE_FORM,
-      files: [] as readonly DraftFile[],
+      files: undefined as readonly DraftFile[] | undefined,
     },
     listTexts: ({ fields }) => Object.values(fields),
     discardConfirmation: t('caseForm.discardConfirmation', {
@@ -68,11 +63,11 @@ export function CaseForm({
     }),
     onDidSend,
   });
-  const draftPhotos = useDraftPhotos(files, newFiles =>
-    updateValues({ files: newFiles }),
+  const { photoDrafts, savePhotoDrafts } = useDraftPhotos(
+    files,
+    newFiles => updateValues({ files: newFiles }),
+    secondOpinion?.photoDrafts,
   );
-  const [copiedPhotos, setCopiedPhotos] = useState(secondOpinion?.photoDrafts);
-  const photoDrafts = copiedPhotos ?? draftPhotos.photoDrafts;
   const [isSbarShown, setIsSbarShown] = useState(
     SBAR_FIELDS.some(field => values[field]),
   );
@@ -169,12 +164,7 @@ export function CaseForm({
         />
       )}
       {photoDrafts ? (
-        <CasePhotosField
-          drafts={photoDrafts}
-          onChange={
-            copiedPhotos ? setCopiedPhotos : draftPhotos.savePhotoDrafts
-          }
-        />
+        <CasePhotosField drafts={photoDrafts} onChange={savePhotoDrafts} />
       ) : (
         <Spinner />
       )}

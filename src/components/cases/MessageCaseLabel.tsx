@@ -6,11 +6,13 @@ import { AppText, type AppTextProps } from '../../ui';
 
 interface MessageCaseLabelProps extends AppTextProps {
   messageRef: MessageRef;
+  formatText?: (caseLabel: string) => string;
 }
 
 /** Names the case of a message that is shown outside its thread. Renders nothing for a message without a case. */
 export function MessageCaseLabel({
   messageRef: { conversationId, messageId },
+  formatText = caseLabel => caseLabel,
   ...textProps
 }: MessageCaseLabelProps) {
   const caseName = useLiveQuery(
@@ -25,7 +27,7 @@ export function MessageCaseLabel({
   );
   return caseName ? (
     <AppText variant="secondary" weight="700" {...textProps}>
-      {formatCaseLabel(caseName)}
+      {formatText(formatCaseLabel(caseName))}
     </AppText>
   ) : null;
 }

@@ -84,9 +84,7 @@ function ChatPickerRow({
     >
       <ChatAvatar conversationId={conversationId} size={44} />
       <View style={styles.titles}>
-        <AppText weight="600" numberOfLines={1}>
-          {title}
-        </AppText>
+        <AppText weight="600">{title}</AppText>
         {subtitle ? (
           <AppText variant="subtitle" tone="secondary" numberOfLines={1}>
             {subtitle}

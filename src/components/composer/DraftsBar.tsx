@@ -38,6 +38,8 @@ export function DraftsBar({ timeline, onOpenCorrection }: DraftsBarProps) {
       navigation.navigate('NewPoll', { conversationId, caseId });
     } else if (kind === 'conclusion' && caseId) {
       navigation.navigate('ResolveCase', { conversationId, caseId });
+    } else if (kind === 'secondOpinion' && caseId) {
+      navigation.navigate('SecondOpinionRecipient', { conversationId, caseId });
     } else if (sourceMessageId && caseId === timeline.caseId) {
       onOpenCorrection({ conversationId, messageId: sourceMessageId });
     } else {

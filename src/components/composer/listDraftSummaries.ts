@@ -4,7 +4,8 @@ import { formatPreviewLine } from '../../hooks/messagePreview';
 import { t } from '../../i18n';
 import { getCaseName } from '../../services/features/cases/caseName';
 
-type DraftKind = 'reply' | 'case' | 'poll' | 'conclusion' | 'correction';
+type DraftKind =
+  'reply' | 'case' | 'poll' | 'conclusion' | 'secondOpinion' | 'correction';
 
 /** A conversation's drafts, newest first, except the one in the composer of its main timeline. */
 export function listDraftSummaries(

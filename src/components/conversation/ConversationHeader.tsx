@@ -29,7 +29,7 @@ function ChatHeader({
   ...headerProps
 }: ConversationHeaderProps) {
   const { conversationId } = timeline;
-  const { title, subtitle } = useChatHeading(timeline);
+  const { title, hasNameDetail, subtitle } = useChatHeading(timeline);
   const peerId = useLiveQuery(
     ({ conversations }) => conversations.getConversation(conversationId).peerId,
     [conversationId],
@@ -40,6 +40,7 @@ function ChatHeader({
       {...headerProps}
       avatar={<ChatAvatar conversationId={conversationId} size={38} />}
       title={title}
+      shouldWrapTitle={hasNameDetail}
       subtitle={availability?.statusText ?? subtitle}
     >
       {onSearch && (

@@ -14,6 +14,7 @@ import { AppText, IconButton, LabelledMark, PressableScale } from '../../ui';
 interface TimelineHeaderProps {
   avatar: ReactNode;
   title: string;
+  shouldWrapTitle?: boolean;
   subtitle: string | null;
   onBack: () => void;
   onTitlePress?: () => void;
@@ -24,6 +25,7 @@ interface TimelineHeaderProps {
 export function TimelineHeader({
   avatar,
   title,
+  shouldWrapTitle,
   subtitle,
   onBack,
   onTitlePress,
@@ -40,7 +42,7 @@ export function TimelineHeader({
             role="heading"
             variant="listTitle"
             weight="700"
-            numberOfLines={1}
+            numberOfLines={shouldWrapTitle ? undefined : 1}
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             style={styles.title}
           >

@@ -5,9 +5,20 @@ import {
 } from '@wardline/protocol';
 import { t } from '../../i18n';
 import { getErrorText } from '../../i18n/getErrorText';
+import { NetworkError } from '../../services/infrastructure/runtime/errors';
 import { InlineError, Notice } from '../../ui';
 
 export function CodeRequestError({ error }: { error: Error | null }) {
+  // A denied local network permission is indistinguishable from any other network failure.
+  if (error instanceof NetworkError) {
+    return (
+      <Notice
+        tone="danger"
+        title={getErrorText(error)}
+        text={t('phoneEntry.localNetworkHint')}
+      />
+    );
+  }
   const retryAfterMs =
     error instanceof ProtocolError &&
     error.code === 'rate_limited' &&

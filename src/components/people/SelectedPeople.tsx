@@ -31,7 +31,6 @@ export function SelectedPeople({ selection }: { selection: PeopleSelection }) {
               aria-hidden
               variant="timestamp"
               align="center"
-              numberOfLines={2}
               maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             >
               {name}
@@ -67,11 +66,18 @@ export function SelectedPeople({ selection }: { selection: PeopleSelection }) {
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   list: { flexGrow: 0, flexShrink: 0 },
   content: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
-  person: { width: 72, alignItems: 'center', gap: spacing.xs, padding: 2 },
+  person: {
+    minWidth: 72,
+    maxWidth: 136,
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: 2,
+  },
   badge: {
     position: 'absolute',
     top: 0,
-    end: spacing.xs,
+    start: '50%',
+    marginStart: spacing.sm,
     borderWidth: 2,
     borderRadius: radii.pill,
     borderColor: colors.backgroundPrimary,

@@ -23,6 +23,7 @@ import {
   InlineError,
   TextField,
 } from '../../ui';
+import { MessageCaseLabel } from '../cases/MessageCaseLabel';
 import { AttachmentSheet } from '../composer/AttachmentSheet';
 import { DraftStrip } from './DraftStrip';
 import { formatPhotoPosition } from './formatPhotoPosition';
@@ -57,6 +58,8 @@ export function PhotoReview({
 }: PhotoReviewProps) {
   const styles = useStyles();
   const { drafts, selectedIndex, errorText } = flow;
+  const selectedDraft = drafts[selectedIndex];
+  const vaultRef = selectedDraft && flow.getVaultRef(selectedDraft);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const excessLength =
@@ -82,12 +85,20 @@ export function PhotoReview({
       >
         <View style={styles.fill} onTouchEnd={Keyboard.dismiss}>
           <JpegImage
-            jpeg={drafts[selectedIndex]?.photo.jpeg ?? null}
+            jpeg={selectedDraft?.photo.jpeg ?? null}
             resizeMode="contain"
             label={formatPhotoPosition(selectedIndex, drafts.length)}
           />
         </View>
         <View style={styles.footer}>
+          {vaultRef && (
+            <MessageCaseLabel
+              messageRef={vaultRef}
+              formatText={caseLabel =>
+                t('photoReview.sourceCase', { caseLabel })
+              }
+            />
+          )}
           {!isKeyboardVisible && <LongPhotoNotice flow={flow} />}
           {!isKeyboardVisible && drafts.length > 1 && (
             <DraftStrip

@@ -35,7 +35,7 @@ export function VaultSection({
       <View style={styles.header}>
         <ChatAvatar conversationId={conversationId} size={32} />
         <View style={styles.titles}>
-          <AppText role="heading" aria-level={2} weight="700" numberOfLines={1}>
+          <AppText role="heading" aria-level={2} weight="700">
             {title}
           </AppText>
           <AppText variant="caption" tone="secondary">

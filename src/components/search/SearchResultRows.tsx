@@ -105,7 +105,7 @@ export const MessageResultRow = memo(function MessageResultRow({
           <AppText
             variant="listTitle"
             align="left"
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.fill}
           >
             {title}

@@ -5,7 +5,6 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { t } from '../../i18n';
-import { getAccountCode } from '../../services/account/contacts/nameDetail';
 import { formatPhone } from '../../services/account/phoneNumbers/phoneNumber';
 import { spacing } from '../../theme';
 import { AppText, Avatar, Card, Row } from '../../ui';
@@ -31,11 +30,6 @@ export function OwnProfileCard() {
           </AppText>
           <AppText variant="subtitle" tone="secondary">
             {formatPhone(phone)}
-          </AppText>
-          <AppText variant="subtitle" tone="secondary">
-            {t('names.ownAccountCode', {
-              code: getAccountCode(profile.userId),
-            })}
           </AppText>
           <View style={styles.pill}>
             <VerificationPill isVerified={profile.isVerified} />

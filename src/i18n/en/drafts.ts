@@ -4,6 +4,7 @@ export const drafts = {
     reply: 'Draft reply:',
     case: 'Draft case:',
     conclusion: 'Draft conclusion:',
+    secondOpinion: 'Draft second opinion:',
     correction: 'Draft correction:',
   },
   photosOnly: 'Photos',

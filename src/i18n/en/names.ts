@@ -6,9 +6,8 @@ export const names = {
   unverifiedChat: 'Unverified chat',
   formerAccount: 'left Wardline',
   otherProfession: 'Health professional',
-  accountCode: 'Wardline ID',
+  accountCode: 'Account',
   accountCodeValue: '#{{code}}',
-  ownAccountCode: 'Wardline ID #{{code}}',
   professions: {
     doctor: 'Doctor',
     nurse: 'Nurse',

@@ -16,6 +16,8 @@ export const phoneEntry = {
     unknown_calling_code: 'No country has that calling code.',
     invalid: 'That doesn’t look like a phone number. Check it and the country.',
   },
+  localNetworkHint:
+    'On hospital Wi-Fi, allow Local Network or Nearby devices for Wardline in your phone’s settings.',
   requestLimit_one:
     'A number can get {{limit}} codes an hour. You can ask again in {{count}} minute.',
   requestLimit_other:

@@ -8,6 +8,7 @@ export const photoReview = {
   removePhoto: 'Remove this photo',
   selectedPhotos: 'Selected photos',
   tooLong: 'This image may be too long to read as one photo.',
+  sourceCase: 'This photo is from {{caseLabel}}',
   tooLongToSplit:
     'This image may be too long to read. Crop it, or remove other photos so you can split it.',
   split_one: 'Split into {{count}} photo',

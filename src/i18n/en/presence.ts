@@ -2,7 +2,7 @@ export const presence = {
   departures: {
     signed_out: {
       title: 'Signed out',
-      text: 'They don’t get your messages at the moment. Reach them another way.',
+      text: 'They signed out or their access was stopped, so they don’t get your messages at the moment. Reach them another way.',
     },
     left: {
       title: 'Left Wardline',

@@ -38,5 +38,6 @@ export const settings = {
   wipeLinkedDataFailed: 'Deletion didn’t finish',
   unsentWarning_one: '{{count}} unsent message will be lost.',
   unsentWarning_other: '{{count}} unsent messages will be lost.',
-  footer: 'Wardline {{version}} · Phone ID {{deviceCode}}',
+  footer:
+    'Wardline {{version}}\nYour account: #{{accountCode}}\nThis phone: {{deviceCode}}',
 } as const;

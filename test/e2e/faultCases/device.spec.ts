@@ -76,5 +76,5 @@ test('fault cases: Settings shows the device code that the operator sees', async
   );
   const phone = await openPhone(alice);
   await openTab(phone, 'Settings');
-  await expect(phone.getVisibleText(`Phone ID ${deviceCode}`)).toBeVisible();
+  await expect(phone.getVisibleText(`This phone: ${deviceCode}`)).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { queueCase } from '../../../dev/headless/clinical';
+import { connectDevices } from '../../../dev/headless/scenarios';
 import {
   createQuadrantImage,
   findDecodableImages,
@@ -92,6 +93,41 @@ test('fault cases: a half-written case and its redacted photo survive the end of
   await expect(phone.getButton(/^Draft case/)).toHaveCount(0);
   // The vault's photo and its thumbnail.
   await expect.poll(() => countFiles(phone)).toBe(2);
+});
+
+test('fault cases: a second opinion keeps its edited text and its covers after the end of the app', async ({
+  pair: { alice, conversationId },
+  createClinician,
+  openPhone,
+}) => {
+  const consultant = await createClinician('Dana Weiss');
+  const referralId = await connectDevices(alice, consultant);
+  const { photo } = await alice.session.media.renderDraft(
+    await createQuadrantImage(),
+  );
+  await queueCase(alice, conversationId, { title: 'Rash' }, [photo]);
+  await alice.syncConversation(conversationId);
+  const { phone } = await openChat(await openPhone(alice), 'Bob Osei');
+  await openThread(phone, 'Rash');
+  await chooseCaseAction(phone, 'Ask for a second opinion');
+  await phone.getButton(/Dana Weiss/).click();
+  await fillFields(phone, { Question: 'Biopsy?' });
+  await phone.getButton('Review or redact photo 1').click();
+  await phone.getButton('Cover or edit').click();
+  await dragTool(phone, 'Cover', [0.1, 0.1, 0.4, 0.4]);
+  await phone.getButton('Done').click();
+  await submitPhotos(phone, 'Use photos');
+
+  await reopenAfterRestart(phone, 'Draft second opinion: Rash');
+  await phone.getButton('Draft second opinion: Rash').click();
+  await phone.getButton(/Dana Weiss/).click();
+  await expectFields(phone, { Question: 'Biopsy?' });
+  await phone.getButton('Send for second opinion').click();
+  expect(await receivePhotos(consultant, referralId)).toMatchObject([
+    { quadrants: ['black', 'green', 'blue', expect.anything()] },
+  ]);
+  // The photo and thumbnail of each case.
+  await expect.poll(() => countFiles(phone)).toBe(4);
 });
 
 test('fault cases: a poll survives the end of the app, until it is discarded', async ({

@@ -11,6 +11,7 @@ import { openTab } from '../support/commonSteps';
 import { spawnEntryPoint } from '../support/entryPoint';
 import {
   getCodeInput,
+  getPhoneInput,
   requestCode,
   submitProfile,
 } from '../support/registrationSteps';
@@ -137,6 +138,17 @@ test('fault cases: the same code signs in after the response to Verify is lost',
   await phone.getButton('Try again').click();
   await submitProfile(phone, 'Alice Hart');
   await expect(phone.getVisibleText('Choose a PIN')).toBeVisible();
+});
+
+test('fault cases: an unreachable server at registration names the local network permission', async ({
+  createPhone,
+}) => {
+  const phone = await createPhone('alice');
+  await phone.page.route('**/auth/code', route => route.abort());
+  await phone.getButton('Get started').click();
+  await getPhoneInput(phone).fill('+447700900123');
+  await phone.getButton('Send code').click();
+  await expect(phone.page.getByRole('alert')).toContainText('Local Network');
 });
 
 test('fault cases: every PIN prompt opens with the remaining attempt count', async ({

@@ -55,6 +55,10 @@ test('fault cases: the viewer names the case of a thread’s photo, and stays in
   await expect(
     getVisibleElement(phone, 'photo-recipient-screen'),
   ).toContainText('Bed 2 · Case: Leg ulcer');
+  await phone.getButton(/^Carol Núñez/).click();
+  await expect(getVisibleElement(phone, 'photo-flow-screen')).toContainText(
+    'This photo is from Bed 2 · Case: Leg ulcer',
+  );
 });
 
 test('fault cases: the vault and its picker name the case of each photo', async ({
@@ -78,6 +82,11 @@ test('fault cases: the vault and its picker name the case of each photo', async 
   await phone.getButton('Show in chat').click();
   await openSource(phone, 'Vault');
   await expectCaseLabels(phone.page.getByRole('checkbox'));
+  await phone.page.getByRole('checkbox').first().click();
+  await phone.getButton(/^Add 1/).click();
+  await expect(getVisibleElement(phone, 'photo-flow-screen')).toContainText(
+    /Bed 9 · Case: Rash.*This photo is from Bed 2/,
+  );
 });
 
 test('fault cases: rows, results, pins, quotes and message info name the patient', async ({

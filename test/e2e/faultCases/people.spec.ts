@@ -194,3 +194,39 @@ test('fault cases: namesakes with equal profiles are told apart on every screen'
   await openChatInfo(phone);
   await expectBothNames(name => getMemberRow(phone, name));
 });
+
+test('fault cases: a long name keeps its detail in the selection and in the header', async ({
+  createClinician,
+  openPhone,
+}) => {
+  const fullName = 'Alexandria Montgomery-Smythe';
+  const [alice, doctor, nurse] = await Promise.all([
+    createClinician('Alice Hart'),
+    createClinician(fullName),
+    createClinician(fullName, { profession: 'nurse' }),
+  ]);
+  await connectDevices(doctor, alice);
+  await nurse.sendText(await connectDevices(nurse, alice), 'Hello');
+  const phone = await openPhone(alice);
+  const name = `${fullName} (Nurse)`;
+  const isNameTruncated = container =>
+    container
+      .getByText(name)
+      .evaluate(
+        label =>
+          label.scrollWidth > label.clientWidth ||
+          label.scrollHeight > label.clientHeight,
+      );
+
+  await phone.getButton('New group').click();
+  await phone.page.getByRole('checkbox', { name }).click();
+  expect(
+    await isNameTruncated(phone.page.getByRole('group', { name: /^Selected/ })),
+  ).toBe(false);
+  await phone.restart();
+  await phone.enterPin();
+  await phone.getButton(/Hello/).click();
+  expect(
+    await isNameTruncated(getVisibleElement(phone, 'conversation-heading')),
+  ).toBe(false);
+});

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { routes } from '@wardline/protocol';
+import { queueCase } from '../../../dev/headless/clinical';
 import {
   connectDevices,
   createGroup,
@@ -93,6 +94,22 @@ describe('actions of a blocked person', () => {
     expect(getTitle(bob, conversationId)).toBe('Renamed');
     expect(getSettings(bob, conversationId).expiryDays).toBe(1);
     expect(listMemberIds(bob, conversationId)).toEqual([bob.userId]);
+  });
+
+  test('do not move a case in the library', async () => {
+    const { alice, bob, conversationId } = await createTrio();
+    const ref = await queueCase(bob, conversationId, { title: 'Fall' });
+    await queueCase(bob, conversationId, { title: 'Fever' });
+    await syncDevices(conversationId, [alice, bob]);
+    await blockUser(bob, alice);
+    const recentCases = bob.session.cases.listRecentCases();
+    alice.session.composer.sendContent(ref, {
+      kind: 'conclusion',
+      text: 'Admit',
+    });
+    await syncDevices(conversationId, [alice, bob]);
+    expect(bob.session.cases.getCase(ref).isResolved).toBe(true);
+    expect(bob.session.cases.listRecentCases()).toEqual(recentCases);
   });
 
   test('do not list an empty direct conversation before the unblock', async () => {

@@ -1,7 +1,7 @@
 import { assertDefined } from '../../infrastructure/runtime/errors';
 import { listAttachmentRefs } from '../../messaging/attachments/attachmentRef';
 import { getMainTimeline } from '../../messaging/model/refs';
-import { createMedia } from '../photos/media';
+import type { createMedia } from '../photos/media';
 import type { EncodedPhoto, PhotoDraft } from '../photos/photoRenderer';
 import type { CaseFormValues } from './caseForm';
 import type { CaseCard, CaseRef } from './caseStore';
@@ -55,7 +55,7 @@ export async function prepareSecondOpinion(
   services: SharingServices,
   ref: CaseRef,
 ) {
-  const { card } = getCaseView(services, ref);
+  const { conversationId, caseId, card } = getCaseView(services, ref);
   if (!card) {
     return null;
   }
@@ -76,5 +76,10 @@ export async function prepareSecondOpinion(
     photoDrafts,
     missingCount,
     patientReference: details.patientReference,
+    source: { conversationId, caseId, sourceMessageId: card.messageId },
   };
 }
+
+export type SecondOpinion = NonNullable<
+  Awaited<ReturnType<typeof prepareSecondOpinion>>
+>;

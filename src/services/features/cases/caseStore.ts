@@ -223,14 +223,24 @@ export function createCaseStore(
       : undefined;
   }
 
+  /** A blocked sender does not move a case in the library. */
+  function getActivityTime(
+    { lastActivityAt }: CaseRecord,
+    { senderId, sentAt }: Pick<PayloadOrigin, 'senderId' | 'sentAt'>,
+  ): number {
+    return contacts.isBlocked(senderId)
+      ? lastActivityAt
+      : Math.max(lastActivityAt, sentAt);
+  }
+
   function applyStatusChange(
     record: CaseRecord,
     change: Omit<StatusChangeEvent, 'caseId'>,
   ): void {
-    const { messageId, senderId, position, sentAt } = change.origin;
+    const { messageId, senderId, position } = change.origin;
     const isConclusion = change.kind === 'conclusion';
     updateCase(record, {
-      lastActivityAt: Math.max(record.lastActivityAt, sentAt),
+      lastActivityAt: getActivityTime(record, change.origin),
       ...(change.isStale
         ? isConclusion && { staleConclusionMessageId: messageId }
         : {
@@ -270,7 +280,7 @@ export function createCaseStore(
     message,
     isNewContent,
   }: MessageChange): void {
-    const { conversationId, messageId, content, sentAt } = message;
+    const { conversationId, messageId, content } = message;
     const isDeleted =
       content.kind === 'deleted' && previous?.content.kind !== 'deleted';
     const caseId = getOwningCaseId(message);
@@ -281,7 +291,7 @@ export function createCaseStore(
     if (!record) {
       return;
     }
-    const lastActivityAt = Math.max(record.lastActivityAt, sentAt);
+    const lastActivityAt = getActivityTime(record, message);
     if (!message.caseId) {
       updateCase(record, {
         lastActivityAt,
