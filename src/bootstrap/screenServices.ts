@@ -65,7 +65,7 @@ export interface ScreenSession extends Pick<
 > {
   readonly platform: ScreenPlatform;
   readonly identity: MemberIdentity;
-  readonly logSync: Pick<LogSync, 'hasUnsavedEvents'>;
+  readonly logSync: Pick<LogSync, 'findApplyFailure'>;
 }
 
 /** What screens can reach before, and beside, a session. */

@@ -1,3 +1,4 @@
+import { prependWriteTime } from '../components/message/writeTime';
 import { listPhotos } from '../services/features/photos/photoDefinitions';
 import { listAttachmentRefs } from '../services/messaging/attachments/attachmentRef';
 import type { MessageEntry } from '../services/messaging/model/types';
@@ -21,10 +22,14 @@ export function useQuotePreview(
           isOwnMessage: quote.original.senderId === session.userId,
           authorName: session.names.getPersonName(quote.original.senderId),
           // The preview of a corrected original would show text that was not quoted.
-          snippet: prependCardPatient(
-            quote.original.content,
-            quote.snippet ||
-              (quote.isEditedSince ? '' : getMessagePreview(quote.original)),
+          snippet: prependWriteTime(
+            quote.original,
+            prependCardPatient(
+              quote.original.content,
+              quote.snippet ||
+                (quote.isEditedSince ? '' : getMessagePreview(quote.original)),
+            ),
+            revision ?? undefined,
           ),
           isEditedSince: quote.isEditedSince,
           photoRef: listAttachmentRefs(

@@ -17,7 +17,7 @@ export type TabParamList = {
 
 export type MainStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  /** `caseId` opens a case thread. `messageId` is the message to scroll to, and `searchTerms` are highlighted in it. */
+  /** `caseId` opens a case thread. `messageId` is the message to scroll to, and `searchTerms` are highlighted in it, or else in the case. */
   Conversation: {
     conversationId: string;
     caseId?: string | null;

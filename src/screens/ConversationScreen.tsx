@@ -19,13 +19,18 @@ import {
   ConversationSearch,
   type SearchMode,
 } from '../components/search/ConversationSearch';
+import { getResultParams } from '../components/search/getResultParams';
 import { UrgentBanners } from '../components/urgency/UrgentBanners';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
 import type { MainScreenProps } from '../navigation/types';
 import { getReadOnlyReason } from '../services/messaging/conversations/sendRestriction';
 import { getTimelineId } from '../services/messaging/model/refs';
-import type { TimelineRef } from '../services/messaging/model/types';
+import type {
+  MessageEntry,
+  TimelineRef,
+} from '../services/messaging/model/types';
+import { INTRO_ROW_KEY } from '../services/messaging/timelineView/timelineRows';
 import { CompactTextScope, Screen } from '../ui';
 
 type ConversationScreenProps = MainScreenProps<'Conversation'>;
@@ -98,11 +103,24 @@ function TimelineScreen({
 
   const searchTarget = useMemo(
     () =>
-      params.messageId && params.searchTerms
-        ? { messageId: params.messageId, terms: params.searchTerms }
-        : undefined,
+      params.searchTerms && {
+        rowKey: params.messageId ?? INTRO_ROW_KEY,
+        terms: params.searchTerms,
+      },
     [params],
   );
+
+  function showSearchResult(
+    message: MessageEntry,
+    searchTerms: readonly string[],
+  ): void {
+    const resultParams = getResultParams(message, searchTerms);
+    if (resultParams.caseId === timeline.caseId) {
+      navigation.setParams(resultParams);
+    } else {
+      navigation.push('Conversation', resultParams);
+    }
+  }
 
   function changeSearchMode(mode: SearchMode): void {
     setSearchMode(mode);
@@ -137,9 +155,7 @@ function TimelineScreen({
           conversationId={conversationId}
           mode={searchMode}
           onModeChange={changeSearchMode}
-          onShowMessage={(messageId, searchTerms) =>
-            navigation.setParams({ messageId, searchTerms })
-          }
+          onShowMessage={showSearchResult}
         />
       )}
       {/* The list is unmounted under search results, so that nothing is marked as read unseen. */}

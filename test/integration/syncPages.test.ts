@@ -4,6 +4,27 @@ const { createPair } = setUpTestDevices({
   limits: { maxSyncPageEventCount: 3 },
 });
 
+test('only a failed write is reported as full storage', async () => {
+  const { alice, bob, conversationId } = await createPair();
+  const { logSync } = bob.session;
+  function throwError() {
+    throw new Error('injected failure');
+  }
+  const removeListener = logSync.onLastPage(throwError);
+  await expect(logSync.syncConversation(conversationId)).rejects.toThrow();
+  expect(logSync.findApplyFailure()).toBe('apply_failed');
+  removeListener();
+  await logSync.syncConversation(conversationId);
+
+  bob.disk.setWriteHook(throwError);
+  await alice.sendText(conversationId, 'K is 6.8');
+  await bob.waitUntil(() => logSync.findApplyFailure() === 'storage_full');
+  bob.disk.setWriteHook(() => {});
+  await logSync.syncConversation(conversationId);
+  expect(logSync.findApplyFailure()).toBeUndefined();
+  expect(bob.platform.crashReporter.caughtErrors.splice(0)).not.toEqual([]);
+});
+
 test('a storage error in one page loses no message, although the next page has been requested', async () => {
   const { alice, bob, conversationId } = await createPair();
   const texts = Array.from({ length: 14 }, (_value, index) => `Bed ${index}`);

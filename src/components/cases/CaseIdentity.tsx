@@ -2,6 +2,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { t } from '../../i18n';
 import type { CaseView } from '../../services/features/cases/caseView';
 import { AppText } from '../../ui';
+import { SearchableText } from '../search/SearchableText';
 import { CardHeading } from './CardHeading';
 import { CaseStatusPill } from './CaseStatusPill';
 
@@ -24,12 +25,11 @@ export function CaseIdentity({
       >
         <CaseStatusPill status={status} />
       </CardHeading>
-      <AppText
+      <SearchableText
         variant="headline"
         tone={title === null ? 'secondary' : 'primary'}
-      >
-        {title ?? t('cases.deletedTitle')}
-      </AppText>
+        text={title ?? t('cases.deletedTitle')}
+      />
       {patientReference ? (
         <AppText variant="subtitle" weight="600" tone="secondary">
           {t('cases.patient', { reference: patientReference })}

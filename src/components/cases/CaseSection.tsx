@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { AppText } from '../../ui';
 import { LinkedText } from '../message/LinkedText';
+import { MatchProbe } from '../search/MatchProbe';
 
 interface CaseSectionProps {
   label: string;
@@ -23,11 +24,14 @@ export function CaseSection({
       <AppText variant="sectionLabel" tone={tone}>
         {label}
       </AppText>
-      <LinkedText
-        mentionedUserIds={mentionedUserIds}
-        text={text}
-        numberOfLines={numberOfLines}
-      />
+      <View>
+        <LinkedText
+          mentionedUserIds={mentionedUserIds}
+          text={text}
+          numberOfLines={numberOfLines}
+        />
+        <MatchProbe text={text} />
+      </View>
     </View>
   ) : null;
 }

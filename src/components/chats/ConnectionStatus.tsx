@@ -16,6 +16,7 @@ const CONNECTING_DELAY_MS = 2000;
 const REFUSAL_APPEARANCE = { Icon: TriangleAlert, tone: 'warning' } as const;
 const STATUS_APPEARANCES = {
   storage_full: { Icon: HardDrive, tone: 'danger' },
+  apply_failed: { Icon: TriangleAlert, tone: 'danger' },
   offline: { Icon: WifiOff, tone: 'neutral' },
   connecting: { Icon: RefreshCw, tone: 'neutral' },
   unauthenticated: REFUSAL_APPEARANCE,
@@ -27,10 +28,10 @@ export function ConnectionStatus() {
   const { tones } = useTheme();
   const status = useLiveQuery(
     ({ connection, logSync }) =>
-      logSync.hasUnsavedEvents() ? 'storage_full' : connection.getStatus(),
+      logSync.findApplyFailure() ?? connection.getStatus(),
     [],
   );
-  const isAlert = status === 'storage_full';
+  const isAlert = status === 'storage_full' || status === 'apply_failed';
   useAnnouncement(isAlert ? t(`chats.connectionStatus.${status}`) : undefined);
   const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
   // A replaced phone never reconnects, and the app shell explains why.

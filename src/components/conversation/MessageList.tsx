@@ -14,7 +14,10 @@ import { useSession } from '../../hooks/useServices';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { useUnreadBoundary } from '../../hooks/useUnreadBoundary';
 import type { TimelineRef } from '../../services/messaging/model/types';
-import type { TimelineRow } from '../../services/messaging/timelineView/timelineRows';
+import {
+  INTRO_ROW_KEY,
+  type TimelineRow,
+} from '../../services/messaging/timelineView/timelineRows';
 import type { MessageHandlers } from '../message/messageHandlers';
 import {
   SearchMatchScope,
@@ -74,11 +77,19 @@ export const MessageList = memo(function MessageList({
   const listHeightRef = useRef(0);
   const [measuredTarget, setMeasuredTarget] = useState<SearchTarget>();
   const [windowKey, setWindowKey] = useState(0);
-  const [anchor, setAnchor] = useState(() =>
-    initialMessageId
+  const [anchor, setAnchor] = useState((): ListAnchor => {
+    if (searchTarget?.rowKey === INTRO_ROW_KEY) {
+      return {
+        kind: 'position',
+        index: 0,
+        rowKey: INTRO_ROW_KEY,
+        rowOffset: 0,
+      };
+    }
+    return initialMessageId
       ? getMessageAnchor(session, timeline, initialMessageId)
-      : getDefaultAnchor(session, timeline),
-  );
+      : getDefaultAnchor(session, timeline);
+  });
 
   function openWindow(newAnchor: ListAnchor): void {
     setAnchor(newAnchor);
@@ -137,9 +148,12 @@ export const MessageList = memo(function MessageList({
     setMeasuredTarget(searchTarget);
     const rowOffset = matchOffset - listHeightRef.current / 2;
     if (searchTarget && rowOffset > 0) {
-      const { messageId } = searchTarget;
-      const { index } = getMessageAnchor(session, timeline, messageId);
-      openWindow({ kind: 'position', index, rowKey: messageId, rowOffset });
+      const { rowKey } = searchTarget;
+      const index =
+        rowKey === INTRO_ROW_KEY
+          ? 0
+          : getMessageAnchor(session, timeline, rowKey).index;
+      openWindow({ kind: 'position', index, rowKey, rowOffset });
     }
   });
   const onMatchMeasured =
@@ -156,7 +170,7 @@ export const MessageList = memo(function MessageList({
           isBubbleHidden={item.key === menuMessageId}
         />
       );
-      return item.key === searchTarget?.messageId ? (
+      return item.key === searchTarget?.rowKey ? (
         <SearchMatchScope
           terms={searchTarget.terms}
           onMatchMeasured={onMatchMeasured}

@@ -12,6 +12,7 @@ import {
   useTheme,
 } from '../../theme';
 import { AppText, Pressable } from '../../ui';
+import { prependWriteTime } from '../message/writeTime';
 
 const TEXT_PROPS = {
   align: 'left',
@@ -33,9 +34,9 @@ export function PinnedBar({ conversationId, onShowMessage }: PinnedBarProps) {
     session =>
       listPinnedMessages(session, conversationId).map(message => ({
         messageId: message.messageId,
-        preview: prependCardPatient(
-          message.content,
-          getMessagePreview(message),
+        preview: prependWriteTime(
+          message,
+          prependCardPatient(message.content, getMessagePreview(message)),
         ),
         labels: [
           message.edit && t('corrections.edited'),

@@ -39,10 +39,13 @@ export function describeNotice(
     case 'group_closed':
     case 'member_left':
     case 'message_corrected':
-    case 'message_pinned':
     case 'case_reopened':
     case 'stale_reopening':
       return t(`notices.${notice.kind}.${actorForm}`, { actor });
+    case 'message_pinned':
+      return notice.hasReplacedOldest
+        ? t(`notices.oldestPinReplaced.${actorForm}`, { actor })
+        : t(`notices.message_pinned.${actorForm}`, { actor });
     case 'group_renamed':
       return notice.title === null
         ? t(`notices.group_renamed.${actorForm}`, { actor })

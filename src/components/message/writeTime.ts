@@ -1,6 +1,9 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@wardline/protocol';
 import { t } from '../../i18n';
-import { getLatestRevisionTimes } from '../../services/messaging/model/messageContent';
+import {
+  getLatestRevision,
+  getLatestRevisionTimes,
+} from '../../services/messaging/model/messageContent';
 import type {
   MessageEntry,
   RevisionTimes,
@@ -50,10 +53,23 @@ export function listWriteTimeNotes(
   ].flatMap(note => note ?? []);
 }
 
-/** "Sent 6 h late:", before a preview of the latest revision. */
-export function getWriteTimePrefix(message: MessageEntry): string | null {
-  const { writtenAt, sentAt } = getLatestRevisionTimes(message);
+/** "Sent 6 h late:", before a preview of `revision`. */
+export function getWriteTimePrefix(
+  message: MessageEntry,
+  revision = getLatestRevision(message),
+): string | null {
+  const { writtenAt, sentAt } =
+    message.edit?.earlierRevisions[revision] ?? getLatestRevisionTimes(message);
   return writtenAt === undefined
     ? null
     : t('writeTime.prefix', { delay: formatDelay(sentAt - writtenAt) });
+}
+
+export function prependWriteTime(
+  message: MessageEntry,
+  preview: string,
+  revision?: number,
+): string {
+  const prefix = getWriteTimePrefix(message, revision);
+  return prefix ? `${prefix} ${preview}` : preview;
 }

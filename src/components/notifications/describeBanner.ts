@@ -7,7 +7,7 @@ import {
 import { t } from '../../i18n';
 import { getCaseName } from '../../services/features/cases/caseName';
 import type { Banner } from '../../services/features/notifications/notifications';
-import { getWriteTimePrefix } from '../message/writeTime';
+import { prependWriteTime } from '../message/writeTime';
 
 function describeCounts({ messageCount, chatCount, isUrgent }: Banner): string {
   if (messageCount === 1) {
@@ -35,12 +35,10 @@ export function describeBanner(
   const chatTitle = session.names.getChatTitle(conversationId);
   const isGroup =
     session.conversations.getConversation(conversationId).kind === 'group';
-  const preview = [
-    getWriteTimePrefix(message),
+  const preview = prependWriteTime(
+    message,
     prependCardPatient(message.content, getMessagePreview(message)),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  );
   return {
     title:
       messageCount > 1

@@ -17,6 +17,7 @@ import {
   useHaptics,
 } from '../../ui';
 import { CardHeading } from '../cases/CardHeading';
+import { SearchableText } from '../search/SearchableText';
 import { PollOption } from './PollOption';
 
 interface PollBodyProps {
@@ -59,7 +60,7 @@ export function PollBody({ message, poll, accessibilityProps }: PollBodyProps) {
         <StatusPill label={isPollClosed ? t('polls.closed') : instruction} />
       </CardHeading>
       <View {...accessibilityProps}>
-        <AppText variant="headline">{poll.question}</AppText>
+        <SearchableText variant="headline" text={poll.question} />
       </View>
       <View
         role={poll.isMultipleChoice ? 'group' : 'radiogroup'}

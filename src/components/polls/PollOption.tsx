@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import type { OptionTally } from '../../services/features/polls/polls';
 import { createThemedStyles, pressScales } from '../../theme';
 import { AppText, PressableScale, SelectionMark } from '../../ui';
+import { SearchableText } from '../search/SearchableText';
 import { describeOptionTally, describeProfessionCounts } from './describeTally';
 
 interface PollOptionProps {
@@ -38,9 +39,11 @@ export function PollOption({
       </View>
       <View style={styles.result}>
         <View style={styles.line}>
-          <AppText variant="rowTitle" style={styles.text}>
-            {tally.text}
-          </AppText>
+          <SearchableText
+            variant="rowTitle"
+            text={tally.text}
+            style={styles.text}
+          />
           <AppText variant="rowTitle" weight="700" hasTabularNumerals>
             {tally.voteCount}
           </AppText>

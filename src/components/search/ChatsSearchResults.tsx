@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useMessageSearch } from '../../hooks/useMessageSearch';
 import { useTabBarInset } from '../../ui';
+import { getResultParams } from './getResultParams';
 import { type SearchResult, SearchResults } from './SearchResults';
 import { useChatResults } from './useChatResults';
 
@@ -19,14 +20,12 @@ export const ChatsSearchResults = memo(function ChatsSearchResults({
   const openResult = useCallback(
     (result: SearchResult) => {
       Keyboard.dismiss();
-      navigation.navigate('Conversation', {
-        conversationId: result.conversationId,
-        ...(result.type === 'message' && {
-          caseId: result.caseId,
-          messageId: result.messageId,
-          searchTerms: search.terms,
-        }),
-      });
+      navigation.navigate(
+        'Conversation',
+        result.type === 'message'
+          ? getResultParams(result, search.terms)
+          : { conversationId: result.conversationId },
+      );
     },
     [navigation, search.terms],
   );

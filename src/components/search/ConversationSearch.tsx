@@ -8,6 +8,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMessageSearch } from '../../hooks/useMessageSearch';
 import { t } from '../../i18n';
+import type { MessageEntry } from '../../services/messaging/model/types';
 import { createThemedStyles } from '../../theme';
 import {
   AppText,
@@ -27,7 +28,10 @@ interface ConversationSearchProps {
   conversationId: string;
   mode: SearchMode;
   onModeChange: (mode: SearchMode) => void;
-  onShowMessage: (messageId: string, searchTerms: readonly string[]) => void;
+  onShowMessage: (
+    message: MessageEntry,
+    searchTerms: readonly string[],
+  ) => void;
 }
 
 /** Replaces the conversation's header while the user searches the chat and its case threads. */
@@ -65,7 +69,7 @@ export function ConversationSearch({
     Keyboard.dismiss();
     setShownMessageId(result.messageId);
     onModeChange('message');
-    onShowMessage(result.messageId, search.terms);
+    onShowMessage(result, search.terms);
   }
 
   return (

@@ -7,9 +7,9 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
-/** The message that a search result opened. */
+/** The row that a search result opened. */
 export interface SearchTarget {
-  readonly messageId: string;
+  readonly rowKey: string;
   readonly terms: readonly string[];
 }
 

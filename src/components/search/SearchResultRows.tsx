@@ -7,10 +7,13 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { findCaseName } from '../../services/features/cases/caseName';
+import { getLatestRevisionTimes } from '../../services/messaging/model/messageContent';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { createThemedStyles } from '../../theme';
 import { AppText, Avatar, Pressable } from '../../ui';
 import { ChatAvatar } from '../chats/ChatAvatar';
+import { WarningNote } from '../message/WarningNote';
+import { describeWriteTime } from '../message/writeTime';
 import { HighlightedText } from './HighlightedText';
 
 const AVATAR_SIZE = 44;
@@ -82,7 +85,8 @@ export const MessageResultRow = memo(function MessageResultRow({
   startOfTodayMs: number;
 }) {
   const styles = useStyles();
-  const time = useDateFormatter().formatListTime(result.sentAt, startOfTodayMs);
+  const dateFormatter = useDateFormatter();
+  const time = dateFormatter.formatListTime(result.sentAt, startOfTodayMs);
   const { senderName, title, context } = useLiveQuery(
     session => describeSource(session, result, showsChat),
     [result, showsChat],
@@ -131,6 +135,12 @@ export const MessageResultRow = memo(function MessageResultRow({
           variant="secondary"
           tone="secondary"
           numberOfLines={2}
+        />
+        <WarningNote
+          text={describeWriteTime(
+            getLatestRevisionTimes(result),
+            dateFormatter.formatTime,
+          )}
         />
       </View>
     </Pressable>

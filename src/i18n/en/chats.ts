@@ -23,6 +23,8 @@ export const chats = {
   connectionStatus: {
     storage_full:
       'New messages can’t be saved, and some may be urgent. Free up storage on this phone to see them.',
+    apply_failed:
+      'New messages can’t be opened, and some may be urgent. Restart Wardline, and tell your IT team if this stays.',
     offline: 'You’re offline. Messages will send later.',
     connecting: 'Connecting…',
     unauthenticated:

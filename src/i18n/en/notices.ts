@@ -81,6 +81,11 @@ export const notices = {
     byYou: 'You pinned a message',
     byOther: '{{actor, isolate}} pinned a message',
   },
+  oldestPinReplaced: {
+    byYou: 'You pinned a message. The oldest pin was removed to make room',
+    byOther:
+      '{{actor, isolate}} pinned a message. The oldest pin was removed to make room',
+  },
   case_reopened: {
     byYou: 'You reopened the case',
     byOther: '{{actor, isolate}} reopened the case',

@@ -10,7 +10,7 @@ import {
   startChat,
   test,
 } from '../support/conversationSteps';
-import { getChatRow } from '../support/messagingSteps';
+import { getChatRow, getSearchField } from '../support/messagingSteps';
 import { pickFiles, submitPhotos } from '../support/photoSteps';
 
 const WRITTEN_EARLIER = /Written \d\d:\d\d, 6 h earlier/;
@@ -57,6 +57,21 @@ test('fault cases: late messages and corrections show when they were written on 
     );
   }
   await expectAccessible(bobPhone.page);
+
+  await chat.chooseAction('then recheck', 'Pin');
+  await chat.chooseAction('then recheck', 'Reply');
+  await chat.sendText('Done');
+  for (const copy of [
+    chat.page.getByTestId('pinned-bar'),
+    chat.getQuote('Done'),
+  ]) {
+    await expect(copy).toContainText('Sent 6 h late: then recheck');
+  }
+  await bobPhone.getButton('Search this chat').click();
+  await getSearchField(bobPhone).fill('recheck');
+  await expect(bobPhone.page.getByTestId('message-result')).toContainText(
+    WRITTEN_EARLIER,
+  );
 });
 
 test('fault cases: an unsent correction or deletion says what colleagues still have', async ({

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { queueCase } from '../../../dev/headless/clinical';
 import { sendPhotos, waitForPhoto } from '../../../dev/headless/photos';
 import { createMessageEntry } from '../../../src/services/messaging/model/messageContent';
+import { getMainTimeline } from '../../../src/services/messaging/model/refs';
 import { expect, expectAccessible, waitForStableScreen } from '../support';
 import {
   appendNumberedHistory,
@@ -55,6 +57,14 @@ async function openSearchResult(phone, query) {
     .getByTestId('message-result')
     .filter({ visible: true })
     .click();
+}
+
+async function expectMatchOnScreen(phone, query) {
+  const match = getChat(phone).list.getByTestId('search-highlight');
+  await openSearchResult(phone, query);
+  await expect(match).toHaveText(query);
+  await waitForViewTime(phone);
+  await expect(match).toBeInViewport({ ratio: 1 });
 }
 
 const OVERLAYS = {
@@ -232,6 +242,29 @@ test('fault cases: a photo that did not load is not read', async ({
   await expect.poll(getStates).toEqual(['read']);
 });
 
+test('fault cases: search lands on a match in a poll’s option and in a section that a case’s card omits', async ({
+  pair: { alice, conversationId },
+  openPhone,
+}) => {
+  const lines = 'Reviewed on the ward round.\n'.repeat(30);
+  await queueCase(alice, conversationId, {
+    title: 'Fast AF',
+    background: `${lines}Takes warfarin`,
+    assessment: lines.trim(),
+  });
+  alice.session.composer.sendContent(getMainTimeline(conversationId), {
+    kind: 'poll',
+    question: 'Which drug?',
+    options: ['Bisoprolol', 'Load with digoxin'],
+    isMultipleChoice: false,
+  });
+  await alice.syncConversation(conversationId);
+  const phone = await openPhone(alice);
+  await expectMatchOnScreen(phone, 'digoxin');
+  await phone.getButton('Search this chat').click();
+  await expectMatchOnScreen(phone, 'warfarin');
+});
+
 test('fault cases: search lands on a match in the last line of a long message', async ({
   pair: { alice, conversationId },
   openPhone,
@@ -244,14 +277,7 @@ test('fault cases: search lands on a match in the last line of a long message', 
   );
   appendNumberedHistory(alice, conversationId, 40);
   const phone = await openPhone(alice);
-  const match = getChat(phone).list.getByTestId('search-highlight');
-  async function expectMatchOnScreen(query) {
-    await openSearchResult(phone, query);
-    await expect(match).toHaveText(query);
-    await waitForViewTime(phone);
-    await expect(match).toBeInViewport({ ratio: 1 });
-  }
-  await expectMatchOnScreen('apixaban');
+  await expectMatchOnScreen(phone, 'apixaban');
   await phone.getButton('Search this chat').click();
-  await expectMatchOnScreen('ramipril');
+  await expectMatchOnScreen(phone, 'ramipril');
 });

@@ -114,6 +114,19 @@ test('the chat row shows an unread message instead of a later system line', asyn
   expect(getRow().preview.text).toContain('pinned a message');
 });
 
+test('the notice of a sixth pinned message says that the oldest was removed', async () => {
+  const { alice, bob, conversationId, receiveText, sendAction, getRow } =
+    await createChat();
+  for (let pinCount = 1; pinCount <= 6; pinCount++) {
+    const { messageId } = await receiveText(`Order ${pinCount}`);
+    await sendAction(alice, { kind: 'pin', messageId, isPinned: true });
+    bob.readTimeline(conversationId);
+    expect(getRow().preview.text).toMatch(
+      pinCount < 6 ? /pinned a message$/ : /oldest pin was removed/,
+    );
+  }
+});
+
 test('a photo is read only once it has loaded', async () => {
   const { alice, bob, conversationId, downloads, ...chat } = await createChat();
   downloads.handleRequest = respondWithStatus(503);

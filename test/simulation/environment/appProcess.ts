@@ -7,6 +7,7 @@ import type { CryptoProvider, Transport } from '../../../src/platform';
 import {
   type Environment,
   InjectedStorageError,
+  isInjectedStorageError,
   recordWarning,
 } from './environment';
 import { SERVER_URL } from './faultyNetwork';
@@ -81,7 +82,7 @@ export function createAppProcess(
       crashReporter: {
         ...crashReporter,
         reportError(error) {
-          if (isRunning && !(error instanceof InjectedStorageError)) {
+          if (isRunning && !isInjectedStorageError(error)) {
             recordWarning(environment, 'crash report', error);
           }
         },

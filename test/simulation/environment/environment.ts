@@ -20,6 +20,13 @@ export class InjectedStorageError extends Error {
   override readonly name = 'InjectedStorageError';
 }
 
+export function isInjectedStorageError(error: unknown): boolean {
+  return (
+    error instanceof InjectedStorageError ||
+    (error instanceof Error && isInjectedStorageError(error.cause))
+  );
+}
+
 export function recordWarning(
   { warnings }: Environment,
   source: string,

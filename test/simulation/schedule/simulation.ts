@@ -3,7 +3,7 @@ import type { Session } from '../../../src/bootstrap/session';
 import { NetworkError } from '../../../src/services/infrastructure/runtime/errors';
 import {
   type Environment,
-  InjectedStorageError,
+  isInjectedStorageError,
   recordWarning,
 } from '../environment/environment';
 import type { SimulatedDevice } from '../environment/simulatedDevice';
@@ -84,9 +84,10 @@ export async function runUserAction(
   try {
     await trackTask(simulation, process.raceWithExit(Promise.try(runAction)));
   } catch (error) {
-    const isExpected = [ProtocolError, NetworkError, InjectedStorageError].some(
-      type => error instanceof type,
-    );
+    const isExpected =
+      error instanceof ProtocolError ||
+      error instanceof NetworkError ||
+      isInjectedStorageError(error);
     if (
       !isExpected &&
       process.isRunning() &&

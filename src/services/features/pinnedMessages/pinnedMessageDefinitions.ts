@@ -1,3 +1,4 @@
+import { MAX_PINNED_MESSAGE_COUNT } from '@wardline/protocol';
 import { getMainTimeline } from '../../messaging/model/refs';
 import { findTargetDropReason } from '../../messaging/payloads/actionRules';
 import type { DefinitionsOf } from '../../messaging/payloads/payloadDefinition';
@@ -10,6 +11,7 @@ declare module '../../messaging/model/types' {
       readonly kind: 'message_pinned';
       readonly actorId: string;
       readonly messageId: string;
+      readonly hasReplacedOldest?: true;
     };
   }
   interface DroppedActions {
@@ -73,6 +75,9 @@ export const pinnedMessageDefinitions: DefinitionsOf<
           kind: 'message_pinned',
           actorId: senderId,
           messageId,
+          ...(pinnedMessageIds.length >= MAX_PINNED_MESSAGE_COUNT && {
+            hasReplacedOldest: true,
+          }),
         });
       }
     },

@@ -11,6 +11,15 @@ export class NetworkError extends Error {
   }
 }
 
+/** A transaction could not be committed, as on a full disk. */
+export class StorageWriteError extends Error {
+  override readonly name = 'StorageWriteError';
+
+  constructor(cause: unknown) {
+    super(`commit failed: cause=${cause}`, { cause });
+  }
+}
+
 export function assertDefined<Value>(
   value: Value | null | undefined,
   description: string,

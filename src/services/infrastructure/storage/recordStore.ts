@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import QuickLRU from 'quick-lru';
 import type { ChangeTracker } from '../runtime/changeTracker';
+import { StorageWriteError } from '../runtime/errors';
 import { createEventChannel } from '../runtime/eventChannel';
 import type { JournaledStores } from './journaledStores';
 import {
@@ -125,7 +126,11 @@ export function openRecordStore(
       key,
       ...encodeWrite(current, write),
     }));
-    stores.writeBatch(encodedRecords.flatMap(({ writes }) => writes));
+    try {
+      stores.writeBatch(encodedRecords.flatMap(({ writes }) => writes));
+    } catch (error) {
+      throw new StorageWriteError(error);
+    }
     encodedRecords.forEach(({ key, record }) => cache.set(key, record));
     changeTracker.notifyChanges([...current.writes.keys()]);
   }

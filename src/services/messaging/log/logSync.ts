@@ -7,9 +7,11 @@ import {
 } from '@wardline/protocol';
 import pLimit from 'p-limit';
 import { createId } from '../../infrastructure/runtime/createId';
-import { NetworkError } from '../../infrastructure/runtime/errors';
+import {
+  NetworkError,
+  StorageWriteError,
+} from '../../infrastructure/runtime/errors';
 import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
-import { setListMembership } from '../../infrastructure/runtime/lists';
 import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTask';
 import {
   ChainFaultError,
@@ -24,6 +26,8 @@ import type { LogApplier } from './logApplier';
 import { recoverFromRestore, uploadChain } from './logRecovery';
 
 const MAX_CONCURRENT_FETCH_COUNT = 4;
+
+type ApplyFailure = 'storage_full' | 'apply_failed';
 
 /** The conversations that have yet to catch up with a connection's `ready` frame. */
 interface InitialSync {
@@ -70,20 +74,19 @@ export function createLogSync(
     readonly page: ServerFrameOf<'sync_page'>;
   }>();
   const completeSyncs = createEventChannel<ServerFrameOf<'ready'>>();
-  /** In memory, because it records that the store rejects writes. */
-  const unsavedConversationIds = services.changeTracker.createSignal<
-    readonly string[]
-  >([]);
+  /** By `conversationId`. In memory, because it records that the store rejects writes. */
+  const applyFailures = services.changeTracker.createSignal<
+    Readonly<Record<string, ApplyFailure | undefined>>
+  >({});
   let initialSync: InitialSync | null = null;
 
-  function setUnsaved(conversationId: string, isUnsaved: boolean): void {
-    unsavedConversationIds.set(
-      setListMembership(
-        unsavedConversationIds.get(),
-        conversationId,
-        isUnsaved,
-      ),
-    );
+  function setApplyFailure(
+    conversationId: string,
+    failure: ApplyFailure | undefined,
+  ): void {
+    if (applyFailures.get()[conversationId] !== failure) {
+      applyFailures.set({ ...applyFailures.get(), [conversationId]: failure });
+    }
   }
 
   async function requestPage(
@@ -188,17 +191,20 @@ export function createLogSync(
       } else {
         await applyEvents(events);
       }
-      setUnsaved(conversationId, false);
+      setApplyFailure(conversationId, undefined);
     } catch (error) {
       staleConversationIds.add(conversationId);
       if (error instanceof NetworkError || error instanceof ProtocolError) {
         throw error;
       }
-      const isChainFault = error instanceof ChainFaultError;
-      setUnsaved(conversationId, !isChainFault);
-      if (!isChainFault) {
+      if (!(error instanceof ChainFaultError)) {
+        setApplyFailure(
+          conversationId,
+          error instanceof StorageWriteError ? 'storage_full' : 'apply_failed',
+        );
         throw error;
       }
+      setApplyFailure(conversationId, undefined);
       if (
         error instanceof UntrustedInviterError &&
         (await searchForEndorsement(conversationId))
@@ -314,8 +320,8 @@ export function createLogSync(
       !staleConversationIds.has(conversationId) &&
       !fetchingConversationIds.has(conversationId),
 
-    /** True from a failure to store received events until their conversation has caught up. */
-    hasUnsavedEvents: () => unsavedConversationIds.get().length > 0,
+    /** Set from a failure to apply received events until their conversation has caught up. */
+    findApplyFailure: () => Object.values(applyFailures.get()).find(Boolean),
 
     /** Includes the conversations whose admission of this device has yet to be fetched. */
     listUnsyncedIds: () => [

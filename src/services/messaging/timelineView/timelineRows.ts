@@ -7,6 +7,8 @@ import type { WindowContent } from './timelineWindow';
 /** After a longer interval a message shows its own time, although its sequence continues. */
 const MAX_SHARED_FOOTER_INTERVAL_MS = 5 * MINUTE_MS;
 
+export const INTRO_ROW_KEY = 'intro';
+
 export interface UnreadBoundary {
   readonly firstIndex: number;
   readonly unreadCount: number;
@@ -94,7 +96,7 @@ export function buildTimelineRows(
 ): TimelineRow[] {
   const rows: TimelineRow[] = previousEntry
     ? []
-    : [{ type: 'intro', key: 'intro', index: null }];
+    : [{ type: 'intro', key: INTRO_ROW_KEY, index: null }];
   items.forEach(({ key, index, entry }, itemIndex) => {
     const previous = items[itemIndex - 1]?.entry ?? previousEntry;
     const next = items[itemIndex + 1]?.entry ?? nextEntry;
