@@ -30,7 +30,7 @@ export const delivery = {
     photo_missing:
       'A photo in this message is no longer on this phone. Delete the message and add the photo again.',
     case_not_sent:
-      'The case was deleted before it was sent, so nobody would know which patient this is about. Post the case again and reply there.',
+      'The case was deleted before this reply was sent, so nobody would know which patient this is about. Post the case again and reply there.',
   },
   failedTitles: {
     message: 'Message not sent',

@@ -36,7 +36,7 @@ export interface OutboxItem extends MessageRef {
   readonly retryDurationMs?: number;
   /** Null while the item is queued. */
   readonly failure: SendFailure | null;
-  /** An item that awaits an upload blocks later items until this is set. */
+  /** An item that awaits an upload blocks later items until this is set, after failures or a stall. */
   readonly hasUploadFailed: boolean;
   readonly uploads?: {
     /** Of the payload's first attachments, in order. */
