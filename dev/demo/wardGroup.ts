@@ -1,14 +1,13 @@
 import type { ReactionEmoji } from '@wardline/protocol';
-import { toggleVote } from '../../src/services/features/polls/polls';
 import { getMainTimeline } from '../../src/services/messaging/model/refs';
 import type { MessageRef } from '../../src/services/messaging/model/types';
 import { queueCase } from '../headless/clinical';
 import type { HeadlessDevice } from '../headless/headlessDevice';
-import { waitForPhoto } from '../headless/photos';
 import { createGroup, syncDevices } from '../headless/scenarios';
 import type { DemoDevices } from './clinicians';
 import { createEcgPhoto, ECG_LABEL_COVERS } from './ecgPhoto';
 import { sendReply } from './sendReply';
+import * as openCaseSteps from './openCaseSteps';
 
 function sendReaction(
   device: HeadlessDevice,
@@ -49,10 +48,8 @@ async function postResolvedCase(
   });
 }
 
-async function postOpenCase(
-  { amara, tomas, priya, yusuf }: DemoDevices,
-  groupId: string,
-) {
+async function postOpenCase(devices: DemoDevices, groupId: string) {
+  const { amara, tomas, priya } = devices;
   const { photo } = await amara.session.media.renderDraft(
     await createEcgPhoto(),
     ECG_LABEL_COVERS,
@@ -82,20 +79,8 @@ async function postOpenCase(
     thread,
     'No pauses or arrhythmia on the monitor so far.',
   );
-  const poll = await sendReply(amara, thread, {
-    kind: 'poll',
-    question: 'Where should she have her echo?',
-    options: ['As an inpatient', 'Rapid access clinic'],
-    isMultipleChoice: false,
-  });
-  for (const device of [tomas, priya, yusuf]) {
-    await device.waitForMessage(groupId, poll.messageId);
-    toggleVote(device.session, poll, 0);
-    await waitForPhoto(device, {
-      conversationId: groupId,
-      messageId: thread.caseId,
-      attachmentIndex: 0,
-    });
+  for (const runStep of Object.values(openCaseSteps)) {
+    await runStep(devices, thread);
   }
   await sendReply(
     tomas,

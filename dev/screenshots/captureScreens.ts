@@ -46,7 +46,7 @@ export async function captureScreens(phone: Phone) {
     .getByRole('button')
     .click();
   await page.emulateMedia({ colorScheme: 'dark' });
-  await page.getByRole('radio', { name: '3 votes' }).waitFor();
+  await getVisibleElement(phone, 'case-intro').waitFor();
   await waitForStableScreen(page);
   await getVisibleElement(phone, 'case-intro')
     .getByRole('button', { name: /^Photo/ })

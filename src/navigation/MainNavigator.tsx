@@ -9,26 +9,24 @@ import { ChangePinScreen } from '../screens/ChangePinScreen';
 import { ChatInfoScreen } from '../screens/ChatInfoScreen';
 import { ChatPhotosScreen } from '../screens/ChatPhotosScreen';
 import { ColleagueProfileScreen } from '../screens/ColleagueProfileScreen';
+import { ContentFormScreen } from '../screens/ContentFormScreen';
 import { ConversationScreen } from '../screens/ConversationScreen';
 import { EditProfileScreen } from '../screens/EditProfileScreen';
 import { GroupMembersScreen } from '../screens/GroupMembersScreen';
 import { MessageInfoScreen } from '../screens/MessageInfoScreen';
-import { NewCaseScreen } from '../screens/NewCaseScreen';
 import { NewChatScreen } from '../screens/NewChatScreen';
 import { NewGroupScreen } from '../screens/NewGroupScreen';
-import { NewPollScreen } from '../screens/NewPollScreen';
 import { PhotoFlowScreen } from '../screens/PhotoFlowScreen';
 import { PhotoRecipientScreen } from '../screens/PhotoRecipientScreen';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
 import { RedeemInviteScreen } from '../screens/RedeemInviteScreen';
 import { RemoveMembersScreen } from '../screens/RemoveMembersScreen';
-import { ResolveCaseScreen } from '../screens/ResolveCaseScreen';
 import { SafetyCodeScreen } from '../screens/SafetyCodeScreen';
 import { SecondOpinionRecipientScreen } from '../screens/SecondOpinionRecipientScreen';
 import { SecondOpinionReviewScreen } from '../screens/SecondOpinionReviewScreen';
 import { ServerPrivacyScreen } from '../screens/ServerPrivacyScreen';
+import type { MainStackParamList } from './routes/types';
 import { TabNavigator } from './TabNavigator';
-import type { MainStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<MainStackParamList>();
 
@@ -57,9 +55,7 @@ export function MainNavigator() {
       <Stack.Screen name="AddMembers" component={AddMembersScreen} />
       <Stack.Screen name="RemoveMembers" component={RemoveMembersScreen} />
       <Stack.Screen name="SafetyCode" component={SafetyCodeScreen} />
-      <Stack.Screen name="NewCase" component={NewCaseScreen} />
-      <Stack.Screen name="NewPoll" component={NewPollScreen} />
-      <Stack.Screen name="ResolveCase" component={ResolveCaseScreen} />
+      <Stack.Screen name="ContentForm" component={ContentFormScreen} />
       <Stack.Screen
         name="SecondOpinionRecipient"
         component={SecondOpinionRecipientScreen}

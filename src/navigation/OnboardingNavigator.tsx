@@ -7,8 +7,8 @@ import { PinSetupScreen } from '../screens/PinSetupScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { OverlayProvider } from '../ui';
+import type { OnboardingStackParamList } from './routes/types';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
-import type { OnboardingStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<OnboardingStackParamList>();
 

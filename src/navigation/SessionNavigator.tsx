@@ -9,8 +9,8 @@ import { LockScreen } from '../screens/LockScreen';
 import { OverlayProvider } from '../ui';
 import { MainNavigator } from './MainNavigator';
 import { RouteReporter } from './RouteReporter';
+import type { MainStackParamList } from './routes/types';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
-import type { MainStackParamList } from './types';
 import { useBannerNavigation } from './useBannerNavigation';
 
 export function SessionNavigator() {

@@ -1,12 +1,11 @@
 import {
-  createBottomTabNavigator,
   type BottomTabNavigationOptions,
+  createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import Images from 'lucide-react-native/icons/images';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
-import { useTabBadges } from '../hooks/useTabBadges';
 import { t } from '../i18n';
 import { ChatsScreen } from '../screens/ChatsScreen';
 import { ContactsScreen } from '../screens/ContactsScreen';
@@ -14,7 +13,8 @@ import { SettingsScreen } from '../screens/SettingsScreen';
 import { VaultScreen } from '../screens/VaultScreen';
 import type { IconComponent } from '../ui';
 import { FloatingTabBar } from './FloatingTabBar';
-import type { TabParamList } from './types';
+import type { TabParamList } from './routes/types';
+import { useTabBadges } from './useTabBadges';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 

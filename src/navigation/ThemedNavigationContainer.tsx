@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useMemo, type ReactNode, type Ref } from 'react';
 import { useTheme } from '../theme';
-import type { MainStackParamList } from './types';
+import type { MainStackParamList } from './routes/types';
 
 interface ThemedNavigationContainerProps {
   ref?: Ref<NavigationContainerRef<MainStackParamList>>;

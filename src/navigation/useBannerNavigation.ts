@@ -8,7 +8,7 @@ import { useEffect, useState } from 'react';
 import { useAppSelector } from '../hooks/useAppSelector';
 import type { Banner } from '../services/features/notifications/notifications';
 import type { TimelineRef } from '../services/messaging/model/types';
-import type { MainStackParamList } from './types';
+import type { MainStackParamList } from './routes/types';
 
 export type MainNavigationRef = NavigationContainerRef<MainStackParamList>;
 

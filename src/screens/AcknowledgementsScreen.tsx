@@ -1,14 +1,15 @@
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { StyleSheet } from 'react-native';
-import { MessageCaseLabel } from '../components/cases/MessageCaseLabel';
+import { MessageCaseLabel } from '../components/caseLabels/MessageCaseLabel';
+import { getMessagePreview } from '../components/payloads/messagePreview';
+import { usePayloadViews } from '../components/payloads/usePayloadViews';
 import { AcknowledgementList } from '../components/urgency/AcknowledgementList';
 import { saveOrShowError } from '../hooks/errorToasts';
-import { getMessagePreview } from '../hooks/messagePreview';
 import { useCanWrite } from '../hooks/useCanWrite';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
 import { t } from '../i18n';
-import type { MainScreenProps } from '../navigation/types';
+import type { MainScreenProps } from '../navigation/routes/types';
 import { spacing } from '../theme';
 import {
   AppText,
@@ -25,6 +26,7 @@ export function AcknowledgementsScreen({
   route: { params },
 }: MainScreenProps<'Acknowledgements'>) {
   const { composer } = useSession();
+  const views = usePayloadViews();
   const requestConfirmation = useConfirmation();
   const canWrite = useCanWrite(params.conversationId);
   const message = useLiveQuery(
@@ -65,7 +67,9 @@ export function AcknowledgementsScreen({
                 : t('urgency.urgent')}
             </AppText>
             <MessageCaseLabel messageRef={message} />
-            <AppText numberOfLines={3}>{getMessagePreview(message)}</AppText>
+            <AppText numberOfLines={3}>
+              {getMessagePreview(views, message)}
+            </AppText>
           </Card>
           <AcknowledgementList message={message} />
           {!message.urgency.isWithdrawn && canWrite && (

@@ -1,15 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { NobodyToAdd } from '../components/groups/NobodyToAdd';
+import { useGroupStatus } from '../components/groups/useGroupStatus';
 import { PeoplePicker } from '../components/people/PeoplePicker';
+import { usePeopleSelection } from '../components/people/usePeopleSelection';
 import { showErrorIfClosed } from '../hooks/errorToasts';
-import { useGroupStatus } from '../hooks/useGroupStatus';
 import { useLiveQuery } from '../hooks/useLiveQuery';
-import { usePeopleSelection } from '../hooks/usePeopleSelection';
 import { useSession } from '../hooks/useServices';
 import { t } from '../i18n';
 import { formatNameList } from '../i18n/formatNameList';
-import { closeSavedScreen } from '../navigation/closeSavedScreen';
-import type { MainScreenProps } from '../navigation/types';
+import { closeSavedScreen } from '../navigation/routes/closeSavedScreen';
+import type { MainScreenProps } from '../navigation/routes/types';
 import { listAddablePeople } from '../services/features/groups/groupMembers';
 import { Screen, showToast, StackHeader } from '../ui';
 

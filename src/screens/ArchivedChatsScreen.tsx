@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { ChatList } from '../components/chats/ChatList';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { t } from '../i18n';
-import type { MainScreenProps } from '../navigation/types';
+import type { MainScreenProps } from '../navigation/routes/types';
 import { spacing } from '../theme';
 import { AppText, EmptyState, Screen, StackHeader } from '../ui';
 

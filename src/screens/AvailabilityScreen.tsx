@@ -15,15 +15,15 @@ import {
   EndTimeField,
   roundUpToTimeStep,
 } from '../components/availability/EndTimeField';
+import { useAvailability } from '../components/availability/useAvailability';
 import { showErrorIfClosed } from '../hooks/errorToasts';
-import { useAvailability } from '../hooks/useAvailability';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
 import { t } from '../i18n';
 import { getErrorText } from '../i18n/getErrorText';
-import { closeSavedScreen } from '../navigation/closeSavedScreen';
-import type { MainScreenProps } from '../navigation/types';
+import { closeSavedScreen } from '../navigation/routes/closeSavedScreen';
+import type { MainScreenProps } from '../navigation/routes/types';
 import { Button, Card, FormPage, InlineError, Row, Sheet } from '../ui';
 
 const DEFAULT_DURATION_MS = 8 * HOUR_MS;

@@ -1,9 +1,9 @@
 import { CurrentPinPrompt } from '../components/lock/CurrentPinPrompt';
-import { useLockStatusQuery } from '../hooks/useLockStatusQuery';
+import { useLockStatusQuery } from '../components/lock/useLockStatusQuery';
 import { useServices } from '../hooks/useServices';
 import { t } from '../i18n';
-import { closeSavedScreen } from '../navigation/closeSavedScreen';
-import type { MainScreenProps } from '../navigation/types';
+import { closeSavedScreen } from '../navigation/routes/closeSavedScreen';
+import type { MainScreenProps } from '../navigation/routes/types';
 import { Screen, StackHeader } from '../ui';
 
 export function BiometricSetupScreen({

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ContactRow } from '../components/contacts/ContactRow';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { t } from '../i18n';
-import type { MainScreenProps } from '../navigation/types';
+import type { MainScreenProps } from '../navigation/routes/types';
 import { spacing } from '../theme';
 import { EmptyState, Notice, Screen, StackHeader } from '../ui';
 

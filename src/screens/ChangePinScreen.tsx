@@ -4,8 +4,8 @@ import { NewPinForm } from '../components/lock/NewPinForm';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useServices } from '../hooks/useServices';
 import { t } from '../i18n';
-import { closeSavedScreen } from '../navigation/closeSavedScreen';
-import type { MainScreenProps } from '../navigation/types';
+import { closeSavedScreen } from '../navigation/routes/closeSavedScreen';
+import type { MainScreenProps } from '../navigation/routes/types';
 import { Screen, StackHeader } from '../ui';
 
 export function ChangePinScreen({ navigation }: MainScreenProps<'ChangePin'>) {

@@ -13,7 +13,7 @@ import { ApprovalCards } from '../components/groups/ApprovalCards';
 import { ChatPhotosCard } from '../components/photos/ChatPhotosCard';
 import { UrgencyLimitCard } from '../components/urgency/UrgencyLimitCard';
 import { t } from '../i18n';
-import type { MainScreenProps } from '../navigation/types';
+import type { MainScreenProps } from '../navigation/routes/types';
 import { spacing } from '../theme';
 import { Screen, StackHeader } from '../ui';
 

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { ChatPhotoGrid } from '../components/photos/ChatPhotoGrid';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useScreenCaptureBlock } from '../hooks/useScreenCaptureBlock';
-import type { MainScreenProps } from '../navigation/types';
+import type { MainScreenProps } from '../navigation/routes/types';
 import { Screen, StackHeader } from '../ui';
 
 export function ChatPhotosScreen({

@@ -10,16 +10,16 @@ import { useEffect, useRef, useState } from 'react';
 import { type TextInputInstance, View } from 'react-native';
 import { CodeRequestError } from '../components/onboarding/CodeRequestError';
 import { RegistrationProgress } from '../components/onboarding/RegistrationProgress';
-import { useCodeDeliveryState } from '../hooks/useCodeDeliveryState';
+import { useCodeDeliveryState } from '../components/onboarding/useCodeDeliveryState';
 import {
   type CodeRequest,
   useCodeRequestMutation,
-} from '../hooks/useCodeRequestMutation';
-import { useCodeVerification } from '../hooks/useCodeVerification';
+} from '../components/onboarding/useCodeRequestMutation';
+import { useCodeVerification } from '../components/onboarding/useCodeVerification';
 import { useCountdown } from '../hooks/useCountdown';
 import { t } from '../i18n';
 import { getErrorText } from '../i18n/getErrorText';
-import type { OnboardingScreenProps } from '../navigation/types';
+import type { OnboardingScreenProps } from '../navigation/routes/types';
 import { formatPhone } from '../services/account/phoneNumbers/phoneNumber';
 import { AppText, Button, CodeInput, FormPage, Notice } from '../ui';
 

@@ -10,14 +10,14 @@ import { ProfileDetails } from '../components/contacts/ProfileDetails';
 import { RetryNotice } from '../components/contacts/RetryNotice';
 import { VerificationPill } from '../components/contacts/VerificationPill';
 import { SharedGroupsCard } from '../components/groups/SharedGroupsCard';
+import { useContactActions } from '../components/people/useContactActions';
+import { useProfileName } from '../components/people/useProfileName';
 import { SafetyCodeCard } from '../components/safetyCode/SafetyCodeCard';
-import { useContactActions } from '../hooks/useContactActions';
 import { useLiveQuery } from '../hooks/useLiveQuery';
-import { useProfileName } from '../hooks/useProfileName';
 import { useSession } from '../hooks/useServices';
 import { t } from '../i18n';
 import { getErrorText } from '../i18n/getErrorText';
-import type { MainScreenProps } from '../navigation/types';
+import type { MainScreenProps } from '../navigation/routes/types';
 import { spacing } from '../theme';
 import {
   AppText,

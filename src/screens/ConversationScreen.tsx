@@ -23,7 +23,7 @@ import { getResultParams } from '../components/search/getResultParams';
 import { UrgentBanners } from '../components/urgency/UrgentBanners';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
-import type { MainScreenProps } from '../navigation/types';
+import type { MainScreenProps } from '../navigation/routes/types';
 import { getReadOnlyReason } from '../services/messaging/conversations/sendRestriction';
 import { getTimelineId } from '../services/messaging/model/refs';
 import type {

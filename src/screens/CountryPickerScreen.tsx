@@ -3,7 +3,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { t } from '../i18n';
-import type { OnboardingScreenProps } from '../navigation/types';
+import type { OnboardingScreenProps } from '../navigation/routes/types';
 import { searchCountries } from '../services/account/phoneNumbers/countries';
 import { spacing } from '../theme';
 import { EmptyState, Row, Screen, SearchField, StackHeader } from '../ui';

@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 import { ProfileFields } from '../components/onboarding/ProfileFields';
 import { ProfileFormFooter } from '../components/onboarding/ProfileFormFooter';
+import { useProfileForm } from '../components/onboarding/useProfileForm';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useLiveQuery } from '../hooks/useLiveQuery';
-import { useProfileForm } from '../hooks/useProfileForm';
 import { useSession } from '../hooks/useServices';
 import { t } from '../i18n';
-import { closeSavedScreen } from '../navigation/closeSavedScreen';
-import type { MainScreenProps } from '../navigation/types';
+import { closeSavedScreen } from '../navigation/routes/closeSavedScreen';
+import type { MainScreenProps } from '../navigation/routes/types';
 import { FormPage, Notice } from '../ui';
 
 export function EditProfileScreen({

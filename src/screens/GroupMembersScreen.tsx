@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 import { MemberRow } from '../components/groups/MemberRow';
 import { MemberSheet } from '../components/groups/MemberSheet';
+import { useGroupMembers } from '../components/groups/useGroupMembers';
+import { useGroupStatus } from '../components/groups/useGroupStatus';
+import { useMemberActions } from '../components/groups/useMemberActions';
 import { SearchableList } from '../components/people/SearchableList';
-import { useGroupMembers } from '../hooks/useGroupMembers';
-import { useGroupStatus } from '../hooks/useGroupStatus';
-import { useMemberActions } from '../hooks/useMemberActions';
 import { t } from '../i18n';
-import type { MainScreenProps } from '../navigation/types';
+import type { MainScreenProps } from '../navigation/routes/types';
 import { filterPeople } from '../services/features/groups/groupMembers';
 import { Screen, StackHeader } from '../ui';
 

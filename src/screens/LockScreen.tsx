@@ -4,7 +4,7 @@ import { BackHandler } from 'react-native';
 import { biometryIcons } from '../components/lock/biometryIcons';
 import { CurrentPinPrompt } from '../components/lock/CurrentPinPrompt';
 import { ForgotPinPage } from '../components/lock/ForgotPinPage';
-import { useLockStatusQuery } from '../hooks/useLockStatusQuery';
+import { useLockStatusQuery } from '../components/lock/useLockStatusQuery';
 import { useScreenCaptureBlock } from '../hooks/useScreenCaptureBlock';
 import { useServices } from '../hooks/useServices';
 import { t } from '../i18n';

@@ -1,13 +1,14 @@
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { StyleSheet } from 'react-native';
-import { MessageCaseLabel } from '../components/cases/MessageCaseLabel';
+import { MessageCaseLabel } from '../components/caseLabels/MessageCaseLabel';
 import { RecipientList } from '../components/message/RecipientList';
-import { getMessagePreview } from '../hooks/messagePreview';
+import { getMessagePreview } from '../components/payloads/messagePreview';
+import { usePayloadViews } from '../components/payloads/usePayloadViews';
 import { useDateFormatter } from '../hooks/useDateFormatter';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
 import { t } from '../i18n';
-import type { MainScreenProps } from '../navigation/types';
+import type { MainScreenProps } from '../navigation/routes/types';
 import { spacing } from '../theme';
 import { AppText, Card, EmptyState, Screen, StackHeader } from '../ui';
 
@@ -17,6 +18,7 @@ export function MessageInfoScreen({
 }: MainScreenProps<'MessageInfo'>) {
   const { conversationId, messageId } = route.params;
   const { delivery, serverClock } = useSession();
+  const views = usePayloadViews();
   const dateFormatter = useDateFormatter();
   const message = useLiveQuery(
     ({ timelines }) => timelines.findMessage(conversationId, messageId),
@@ -32,7 +34,9 @@ export function MessageInfoScreen({
         <>
           <Card isPadded style={styles.summary}>
             <MessageCaseLabel messageRef={message} />
-            <AppText numberOfLines={3}>{getMessagePreview(message)}</AppText>
+            <AppText numberOfLines={3}>
+              {getMessagePreview(views, message)}
+            </AppText>
             <AppText variant="caption" tone="secondary">
               {t('messageInfo.sentAt', { time: formatTime(message.sentAt) })}
             </AppText>

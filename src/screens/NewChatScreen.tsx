@@ -8,12 +8,12 @@ import { StyleSheet } from 'react-native';
 import { InviteSheet } from '../components/contacts/InviteSheet';
 import { RetryNotice } from '../components/contacts/RetryNotice';
 import { RowSpinner } from '../components/contacts/RowSpinner';
-import { describeProfile } from '../hooks/describeProfile';
-import { useInviteMutation } from '../hooks/useInviteMutation';
+import { useInviteMutation } from '../components/contacts/useInviteMutation';
+import { describeProfile } from '../components/people/describeProfile';
+import { useOpenDirectChatMutation } from '../components/people/useOpenDirectChatMutation';
 import { useLiveQuery } from '../hooks/useLiveQuery';
-import { useOpenDirectChatMutation } from '../hooks/useOpenDirectChatMutation';
 import { t } from '../i18n';
-import type { MainScreenProps } from '../navigation/types';
+import type { MainScreenProps } from '../navigation/routes/types';
 import { NOTES_CONVERSATION_ID } from '../services/messaging/conversations/conversationStore';
 import { spacing } from '../theme';
 import {

@@ -3,14 +3,14 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
 import { CodeRequestError } from '../components/onboarding/CodeRequestError';
 import { RegistrationProgress } from '../components/onboarding/RegistrationProgress';
-import { useCodeDeliveryState } from '../hooks/useCodeDeliveryState';
+import { useCodeDeliveryState } from '../components/onboarding/useCodeDeliveryState';
 import {
   useCodeRequestMutation,
   type CodeRequest,
-} from '../hooks/useCodeRequestMutation';
+} from '../components/onboarding/useCodeRequestMutation';
 import { useServices } from '../hooks/useServices';
 import { t } from '../i18n';
-import type { OnboardingScreenProps } from '../navigation/types';
+import type { OnboardingScreenProps } from '../navigation/routes/types';
 import { getCountry } from '../services/account/phoneNumbers/countries';
 import { parsePhoneInput } from '../services/account/phoneNumbers/phoneNumber';
 import { Button, Card, FormPage, Row, TextField } from '../ui';

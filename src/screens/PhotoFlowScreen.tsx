@@ -9,14 +9,14 @@ import { PhotoEditor } from '../components/photos/PhotoEditor';
 import { PhotoHeader } from '../components/photos/PhotoHeader';
 import { PhotoPage } from '../components/photos/PhotoPage';
 import { PhotoReview } from '../components/photos/PhotoReview';
+import { usePhotoDrafts } from '../components/photos/usePhotoDrafts';
+import { getPhotoFlowRequest } from '../components/photos/usePhotoFlow';
 import { VaultPicker } from '../components/photos/VaultPicker';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
-import { usePhotoDrafts } from '../hooks/usePhotoDrafts';
-import { getPhotoFlowRequest } from '../hooks/usePhotoFlow';
 import { useSession } from '../hooks/useServices';
 import { t } from '../i18n';
 import { getErrorText } from '../i18n/getErrorText';
-import type { MainScreenProps } from '../navigation/types';
+import type { MainScreenProps } from '../navigation/routes/types';
 import { EmptyState, LoadingState } from '../ui';
 
 /** Capture, selection, review and editing. The photos exist only in this screen's state until the request takes them. */

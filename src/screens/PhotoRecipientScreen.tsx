@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { MessageCaseLabel } from '../components/cases/MessageCaseLabel';
+import { MessageCaseLabel } from '../components/caseLabels/MessageCaseLabel';
 import { ChatPicker } from '../components/chats/ChatPicker';
-import { usePhotoMessageFlow } from '../hooks/usePhotoMessageFlow';
+import { usePhotoMessageFlow } from '../components/photos/usePhotoMessageFlow';
 import { t } from '../i18n';
-import type { MainScreenProps } from '../navigation/types';
+import type { MainScreenProps } from '../navigation/routes/types';
 import { getMainTimeline } from '../services/messaging/model/refs';
 import { spacing } from '../theme';
 import { Screen, StackHeader } from '../ui';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { NewPinForm } from '../components/lock/NewPinForm';
 import { RegistrationProgress } from '../components/onboarding/RegistrationProgress';
-import { useCancelRegistration } from '../hooks/useCancelRegistration';
+import { useCancelRegistration } from '../components/onboarding/useCancelRegistration';
 import { useIsWindowShort } from '../hooks/useIsWindowShort';
 import { useServices } from '../hooks/useServices';
 import { t } from '../i18n';

@@ -1,8 +1,8 @@
 import { ProfileFields } from '../components/onboarding/ProfileFields';
 import { ProfileFormFooter } from '../components/onboarding/ProfileFormFooter';
 import { RegistrationProgress } from '../components/onboarding/RegistrationProgress';
-import { useCancelRegistration } from '../hooks/useCancelRegistration';
-import { useProfileForm } from '../hooks/useProfileForm';
+import { useCancelRegistration } from '../components/onboarding/useCancelRegistration';
+import { useProfileForm } from '../components/onboarding/useProfileForm';
 import { useServices } from '../hooks/useServices';
 import { t } from '../i18n';
 import { FormPage } from '../ui';

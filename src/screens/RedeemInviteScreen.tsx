@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useSession } from '../hooks/useServices';
 import { t } from '../i18n';
 import { getErrorText } from '../i18n/getErrorText';
-import type { MainScreenProps } from '../navigation/types';
+import type { MainScreenProps } from '../navigation/routes/types';
 import {
   extractInviteCode,
   formatInviteCode,

@@ -1,15 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useMemo } from 'react';
+import { useGroupMembers } from '../components/groups/useGroupMembers';
 import { PeoplePicker } from '../components/people/PeoplePicker';
+import { usePeopleSelection } from '../components/people/usePeopleSelection';
 import { showErrorIfClosed } from '../hooks/errorToasts';
-import { useGroupMembers } from '../hooks/useGroupMembers';
-import { usePeopleSelection } from '../hooks/usePeopleSelection';
 import { useSession } from '../hooks/useServices';
 import { t } from '../i18n';
 import { formatNameList } from '../i18n/formatNameList';
-import { closeSavedScreen } from '../navigation/closeSavedScreen';
-import type { MainScreenProps } from '../navigation/types';
+import { closeSavedScreen } from '../navigation/routes/closeSavedScreen';
+import type { MainScreenProps } from '../navigation/routes/types';
 import { EmptyState, Screen, StackHeader, useConfirmation } from '../ui';
 
 export function RemoveMembersScreen({

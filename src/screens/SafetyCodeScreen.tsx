@@ -5,7 +5,7 @@ import { saveOrShowError } from '../hooks/errorToasts';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
 import { t } from '../i18n';
-import type { MainScreenProps } from '../navigation/types';
+import type { MainScreenProps } from '../navigation/routes/types';
 import { computeSafetyCode } from '../services/infrastructure/e2ee/safetyCode';
 import { AppText, Avatar, Card, FormPage, Notice, Row } from '../ui';
 

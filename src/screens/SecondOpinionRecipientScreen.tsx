@@ -1,6 +1,6 @@
 import { ChatPicker } from '../components/chats/ChatPicker';
 import { t } from '../i18n';
-import type { MainScreenProps } from '../navigation/types';
+import type { MainScreenProps } from '../navigation/routes/types';
 import { NOTES_CONVERSATION_ID } from '../services/messaging/conversations/conversationStore';
 import { Screen, StackHeader } from '../ui';
 

@@ -5,7 +5,7 @@ import { CaseForm } from '../components/cases/CaseForm';
 import { useSession } from '../hooks/useServices';
 import { t } from '../i18n';
 import { getErrorText } from '../i18n/getErrorText';
-import type { MainScreenProps } from '../navigation/types';
+import type { MainScreenProps } from '../navigation/routes/types';
 import { prepareSecondOpinion } from '../services/features/cases/caseSharing';
 import {
   EmptyState,

@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import { Fragment } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { t } from '../i18n';
-import type { MainScreenProps } from '../navigation/types';
+import type { MainScreenProps } from '../navigation/routes/types';
 import { spacing } from '../theme';
 import { AppText, Card, Row, Screen, SectionLabel, StackHeader } from '../ui';
 

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
+import { usePhotoMessageFlow } from '../components/photos/usePhotoMessageFlow';
 import { VaultList } from '../components/photos/VaultList';
 import { useMainNavigation } from '../hooks/useMainNavigation';
-import { usePhotoMessageFlow } from '../hooks/usePhotoMessageFlow';
 import { useScreenCaptureBlock } from '../hooks/useScreenCaptureBlock';
 import { t } from '../i18n';
 import { NOTES_CONVERSATION_ID } from '../services/messaging/conversations/conversationStore';

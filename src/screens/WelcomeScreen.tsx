@@ -6,7 +6,7 @@ import { PendingSignOutNotice } from '../components/onboarding/PendingSignOutNot
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useServices } from '../hooks/useServices';
 import { t } from '../i18n';
-import type { OnboardingScreenProps } from '../navigation/types';
+import type { OnboardingScreenProps } from '../navigation/routes/types';
 import { MAX_PIN_ATTEMPT_COUNT } from '../services/account/lock/pinVerifier';
 import { getLocaleCountryCode } from '../services/account/phoneNumbers/countries';
 import { spacing } from '../theme';

@@ -1,5 +1,6 @@
 export { ActionSheet, type SheetAction } from './ActionSheet';
 export { AppText, type AppTextProps } from './AppText';
+export { AttachmentSheet, type AttachmentTile } from './AttachmentSheet';
 export { Avatar } from './Avatar';
 export { BeneathLockContext } from './beneathLockContext';
 export { Button, type ButtonProps } from './Button';
@@ -37,6 +38,7 @@ export { Pressable } from './Pressable';
 export { PressableScale } from './PressableScale';
 export { ProgressRing } from './ProgressRing';
 export { Row, type RowProps } from './Row';
+export { ScaleInView } from './ScaleInView';
 export { Screen } from './Screen';
 export { SearchField } from './SearchField';
 export { SectionLabel } from './SectionLabel';

@@ -4,14 +4,20 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as ReduxProvider } from 'react-redux';
-import type { Services } from '../../bootstrap/createServices';
+import { mergeRegistry } from '../../bootstrap/registries/mergeRegistry';
+import type { ScreenServices } from '../../bootstrap/screenServices';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { ServicesContext } from '../../hooks/useServices';
 import { ThemeProvider, useTheme } from '../../theme';
 import { DoubleTapGuard, HapticsProvider } from '../../ui';
+import type { PayloadViews } from '../payloads/payloadView';
+import { PayloadViewsContext } from '../payloads/usePayloadViews';
+import * as payloadViews from './payloadViews';
+
+const PAYLOAD_VIEWS: PayloadViews = mergeRegistry(payloadViews);
 
 interface AppProvidersProps {
-  services: Services;
+  services: ScreenServices;
   children: ReactNode;
 }
 
@@ -24,7 +30,9 @@ export function AppProviders({ services, children }: AppProvidersProps) {
             <PreferredThemeProvider>
               <HapticsProvider haptics={services.platform.haptics}>
                 <ServicesContext value={services}>
-                  <DoubleTapGuard>{children}</DoubleTapGuard>
+                  <PayloadViewsContext value={PAYLOAD_VIEWS}>
+                    <DoubleTapGuard>{children}</DoubleTapGuard>
+                  </PayloadViewsContext>
                 </ServicesContext>
               </HapticsProvider>
             </PreferredThemeProvider>

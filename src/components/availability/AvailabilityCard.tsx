@@ -1,10 +1,10 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { useAvailability } from '../../hooks/useAvailability';
 import { useSession } from '../../hooks/useServices';
 import { spacing } from '../../theme';
 import { AppText, Card, IconTile } from '../../ui';
 import { AVAILABILITY_ICONS } from './availabilityIcons';
 import { CoverAction } from './CoverAction';
+import { useAvailability } from './useAvailability';
 
 interface AvailabilityCardProps {
   userId: string;

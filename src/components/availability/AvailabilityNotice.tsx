@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { useAvailability } from '../../hooks/useAvailability';
 import { isAway } from '../../services/account/availability/availability';
 import { radii, spacing } from '../../theme';
 import { AvailabilityCard } from './AvailabilityCard';
+import { useAvailability } from './useAvailability';
 
 /** Shown above the composer while the person being written to is away. */
 export function AvailabilityNotice({ userId }: { userId: string }) {

@@ -1,14 +1,14 @@
 import type { Profile } from '@wardline/protocol';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import { useContactActions } from '../../hooks/useContactActions';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { useOpenDirectChatMutation } from '../../hooks/useOpenDirectChatMutation';
-import { useProfileName } from '../../hooks/useProfileName';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { getErrorText } from '../../i18n/getErrorText';
 import { AppText, Button, type ButtonProps, InlineError } from '../../ui';
+import { useContactActions } from '../people/useContactActions';
+import { useOpenDirectChatMutation } from '../people/useOpenDirectChatMutation';
+import { useProfileName } from '../people/useProfileName';
 
 function CoverButton({ profile }: { profile: Profile }) {
   const { userId } = profile;

@@ -1,13 +1,13 @@
 import type { Availability, Profile } from '@wardline/protocol';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeProfile } from '../../hooks/describeProfile';
-import { useAvailability } from '../../hooks/useAvailability';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { useProfileName } from '../../hooks/useProfileName';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { AppText, Card, Row, SearchField } from '../../ui';
+import { describeProfile } from '../people/describeProfile';
+import { useProfileName } from '../people/useProfileName';
+import { useAvailability } from './useAvailability';
 
 const MAX_ROW_COUNT = 30;
 

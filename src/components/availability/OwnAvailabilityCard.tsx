@@ -1,12 +1,12 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { StyleSheet } from 'react-native';
-import { useAvailability } from '../../hooks/useAvailability';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { Card, Row } from '../../ui';
 import { AVAILABILITY_ICONS } from './availabilityIcons';
+import { useAvailability } from './useAvailability';
 
 export function OwnAvailabilityCard() {
   const navigation = useMainNavigation();

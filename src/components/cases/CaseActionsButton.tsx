@@ -1,4 +1,3 @@
-import ChartBar from 'lucide-react-native/icons/chart-bar';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -25,15 +24,19 @@ import {
   showToast,
   useConfirmation,
 } from '../../ui';
+import { listFormTiles } from '../payloads/contentForm';
+import { usePayloadViews } from '../payloads/usePayloadViews';
 import { formatCaseSummary } from './formatCaseSummary';
 
+/** `addContent` stands for one row for each registered form. */
+type SingleAction = Exclude<CaseAction, 'addContent'>;
+
 const ACTION_ICONS: Record<
-  CaseAction,
+  SingleAction,
   Pick<SheetAction, 'icon' | 'iconColor'>
 > = {
   resolve: { icon: CircleCheck, iconColor: 'green' },
   reopen: { icon: RotateCcw, iconColor: 'amber' },
-  addPoll: { icon: ChartBar, iconColor: 'teal' },
   copySummary: { icon: Copy, iconColor: 'darkGrey' },
   secondOpinion: { icon: MessageSquareShare, iconColor: 'violet' },
   shareAgain: { icon: UsersRound, iconColor: 'blue' },
@@ -42,6 +45,7 @@ const ACTION_ICONS: Record<
 export function CaseActionsButton({ conversationId, caseId }: CaseRef) {
   const session = useSession();
   const navigation = useMainNavigation();
+  const views = usePayloadViews();
   const requestConfirmation = useConfirmation();
   const [isOpen, setIsOpen] = useState(false);
   const actions = useLiveQuery(
@@ -49,13 +53,14 @@ export function CaseActionsButton({ conversationId, caseId }: CaseRef) {
     [caseId, conversationId],
   );
 
-  async function runAction(action: CaseAction): Promise<void> {
+  async function runAction(action: SingleAction): Promise<void> {
     const ref = { conversationId, caseId };
     switch (action) {
       case 'resolve':
-        return navigation.navigate('ResolveCase', ref);
-      case 'addPoll':
-        return navigation.navigate('NewPoll', ref);
+        return navigation.navigate('ContentForm', {
+          kind: 'conclusion',
+          timeline: ref,
+        });
       case 'secondOpinion':
         return navigation.navigate('SecondOpinionRecipient', ref);
       case 'reopen': {
@@ -73,7 +78,7 @@ export function CaseActionsButton({ conversationId, caseId }: CaseRef) {
       case 'copySummary': {
         const summary = buildCaseSummary(session, ref);
         session.platform.clipboard.copyText(
-          formatCaseSummary(summary, session.getLocalTime().calendar),
+          formatCaseSummary(views, summary, session.getLocalTime().calendar),
         );
         return showToast(
           summary.syncStatus && summary.syncStatus.state !== 'synced'
@@ -99,6 +104,31 @@ export function CaseActionsButton({ conversationId, caseId }: CaseRef) {
     }
   }
 
+  function listRows(action: CaseAction): SheetAction[] {
+    if (action !== 'addContent') {
+      return [
+        {
+          ...ACTION_ICONS[action],
+          label: t(`cases.actions.${action}`),
+          onPress: () => runAction(action).catch(showErrorToast),
+        },
+      ];
+    }
+    const timeline = { conversationId, caseId };
+    return listFormTiles(views).flatMap(
+      ({ kind, icon, color, getCaseActionLabel }) =>
+        getCaseActionLabel
+          ? {
+              icon,
+              iconColor: color,
+              label: getCaseActionLabel(),
+              onPress: () =>
+                navigation.navigate('ContentForm', { kind, timeline }),
+            }
+          : [],
+    );
+  }
+
   return (
     <>
       <IconButton
@@ -112,14 +142,7 @@ export function CaseActionsButton({ conversationId, caseId }: CaseRef) {
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         label={t('cases.actionsLabel')}
-        actions={actions.map(action => ({
-          ...ACTION_ICONS[action],
-          label:
-            action === 'addPoll'
-              ? t('polls.addToCase')
-              : t(`cases.actions.${action}`),
-          onPress: () => runAction(action).catch(showErrorToast),
-        }))}
+        actions={actions.flatMap(listRows)}
       />
     </>
   );

@@ -1,5 +1,4 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { useCaseView } from '../../hooks/useCaseView';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
@@ -14,6 +13,7 @@ import { CaseConclusions } from './CaseConclusions';
 import { CaseIdentity } from './CaseIdentity';
 import { CaseTags } from './CaseTags';
 import { ThreadLink } from './ThreadLink';
+import { useCaseView } from './useCaseView';
 
 interface CaseBodyProps extends CaseRef {
   /** The card's own message. A case from before the user joined has none. */

@@ -1,9 +1,7 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { Fragment, type ReactNode, useRef, useState } from 'react';
 import type { TextInputInstance } from 'react-native';
-import { useDraftPhotos } from '../../hooks/useDraftPhotos';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { useSendForm } from '../../hooks/useSendForm';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import {
@@ -17,7 +15,9 @@ import { containsPatientReference } from '../../services/features/cases/patientR
 import type { DraftFile } from '../../services/messaging/drafts/draftFiles';
 import { getMainTimeline } from '../../services/messaging/model/refs';
 import { Button, Notice, Spinner, useConfirmation } from '../../ui';
-import { SendFormPage } from '../composer/SendFormPage';
+import { useDraftPhotos } from '../photos/useDraftPhotos';
+import { SendFormPage } from '../sendForm/SendFormPage';
+import { useSendForm } from '../sendForm/useSendForm';
 import { CasePhotosField } from './CasePhotosField';
 import { CaseTextField } from './CaseTextField';
 

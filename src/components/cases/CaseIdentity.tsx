@@ -2,8 +2,8 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { t } from '../../i18n';
 import type { CaseView } from '../../services/features/cases/caseView';
 import { AppText } from '../../ui';
-import { SearchableText } from '../search/SearchableText';
-import { CardHeading } from './CardHeading';
+import { SearchableText } from '../highlighting/SearchableText';
+import { CardHeading } from '../message/CardHeading';
 import { CaseStatusPill } from './CaseStatusPill';
 
 /** The lines that tell one case from another. */

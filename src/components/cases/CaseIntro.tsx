@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { useCaseView } from '../../hooks/useCaseView';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
@@ -15,6 +14,7 @@ import { CaseConclusions } from './CaseConclusions';
 import { CaseIdentity } from './CaseIdentity';
 import { CaseSection } from './CaseSection';
 import { CaseTags } from './CaseTags';
+import { useCaseView } from './useCaseView';
 
 /** The full card, at the start of its thread. */
 export function CaseIntro(caseRef: CaseRef) {

@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState } from 'react';
-import { useLibraryEntries } from '../../hooks/useLibraryEntries';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { t } from '../../i18n';
 import {
@@ -20,6 +19,7 @@ import {
   useTabBarInset,
 } from '../../ui';
 import { CaseLibraryRow } from './CaseLibraryRow';
+import { useLibraryEntries } from './useLibraryEntries';
 
 /** Rarer and older tags are found by searching. */
 const MAX_TAG_CHIP_COUNT = 20;

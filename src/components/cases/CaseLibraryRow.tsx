@@ -1,7 +1,5 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { formatPreviewLine } from '../../hooks/messagePreview';
-import { useCaseUnreadCounts, useCaseView } from '../../hooks/useCaseView';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
@@ -9,9 +7,11 @@ import { t } from '../../i18n';
 import type { CaseRef } from '../../services/features/cases/caseStore';
 import { createThemedStyles } from '../../theme';
 import { AppText, Pressable } from '../../ui';
+import { formatPreviewLine } from '../payloads/messagePreview';
 import { CaseStatusPill } from './CaseStatusPill';
 import { CaseTags } from './CaseTags';
 import { ThreadBadges } from './ThreadBadges';
+import { useCaseUnreadCounts, useCaseView } from './useCaseView';
 
 export const CaseLibraryRow = memo(function CaseLibraryRow({
   startOfTodayMs,

@@ -3,14 +3,13 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { type PhotoFlowRequest, usePhotoFlow } from '../../hooks/usePhotoFlow';
 import { t } from '../../i18n';
 import type { PhotoDraft } from '../../services/features/photos/photoRenderer';
 import { createThemedStyles } from '../../theme';
-import { Button, IconButton, PressableScale } from '../../ui';
-import { AttachmentSheet } from '../composer/AttachmentSheet';
+import { AttachmentSheet, Button, IconButton, PressableScale } from '../../ui';
 import { JpegImage } from '../photos/JpegImage';
 import { createPhotoSourceTiles } from '../photos/photoSourceTiles';
+import { type PhotoFlowRequest, usePhotoFlow } from '../photos/usePhotoFlow';
 
 interface CasePhotosFieldProps {
   drafts: readonly PhotoDraft[];

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { AppText } from '../../ui';
+import { MatchProbe } from '../highlighting/MatchProbe';
 import { LinkedText } from '../message/LinkedText';
-import { MatchProbe } from '../search/MatchProbe';
 
 interface CaseSectionProps {
   label: string;

@@ -1,16 +1,13 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
 import { t } from '../../i18n';
 import { AppText } from '../../ui';
-import { CardHeading } from './CardHeading';
+import { CardHeading } from '../message/CardHeading';
+import { TextBody } from '../message/TextBody';
+import type { BodyProps } from '../payloads/payloadView';
 
-interface ConclusionBodyProps {
-  isStale?: boolean;
-  children: ReactNode;
-}
-
-export function ConclusionBody({ isStale, children }: ConclusionBodyProps) {
+export function ConclusionBody(props: BodyProps<'conclusion'>) {
+  const { text, isStale } = props.message.content;
   return (
     <>
       <CardHeading
@@ -18,7 +15,7 @@ export function ConclusionBody({ isStale, children }: ConclusionBodyProps) {
         label={isStale ? t('cases.staleConclusion') : t('cases.conclusion')}
         tone={isStale ? 'warning' : 'success'}
       />
-      {children}
+      <TextBody {...props} text={text} />
       {isStale && (
         <AppText variant="caption" tone="secondary">
           {t('cases.staleConclusionNote')}

@@ -1,10 +1,10 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { StyleSheet } from 'react-native';
-import { formatCaseLabel } from '../../hooks/caseLabel';
-import { useCaseName } from '../../hooks/useCaseView';
 import type { CaseRef } from '../../services/features/cases/caseStore';
 import { spacing } from '../../theme';
 import { StatusPill } from '../../ui';
+import { formatCaseLabel } from '../caseLabels/caseLabel';
+import { useCaseName } from './useCaseView';
 
 /** Names the case beside a field, so that nobody writes about one patient in another's thread. */
 export function ThreadLabel(caseRef: CaseRef) {

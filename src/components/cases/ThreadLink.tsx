@@ -1,11 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
-import { useCaseUnreadCounts } from '../../hooks/useCaseView';
 import { t } from '../../i18n';
 import type { CaseView } from '../../services/features/cases/caseView';
 import { createThemedStyles, pressScales, useTheme } from '../../theme';
 import { AppText, PressableScale } from '../../ui';
 import { ThreadBadges } from './ThreadBadges';
+import { useCaseUnreadCounts } from './useCaseView';
 import { useOpenThread } from './useOpenThread';
 
 export function ThreadLink({ view }: { view: CaseView }) {

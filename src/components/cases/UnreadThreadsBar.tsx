@@ -1,13 +1,13 @@
 import AtSign from 'lucide-react-native/icons/at-sign';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { StyleSheet, View } from 'react-native';
-import { formatShortCaseLabel } from '../../hooks/caseLabel';
-import { useCaseName, useCaseUnreadCounts } from '../../hooks/useCaseView';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
 import type { CaseRef } from '../../services/features/cases/caseStore';
 import { createThemedStyles } from '../../theme';
 import { Chip, ChipRow } from '../../ui';
+import { formatShortCaseLabel } from '../caseLabels/caseLabel';
+import { useCaseName, useCaseUnreadCounts } from './useCaseView';
 import { useOpenThread } from './useOpenThread';
 
 /** Further chips appear as these threads are read. */

@@ -1,4 +1,3 @@
-import { getMessagePreview } from '../../hooks/messagePreview';
 import { t } from '../../i18n';
 import { formatNameList } from '../../i18n/formatNameList';
 import { SBAR_FIELDS } from '../../services/features/cases/caseForm';
@@ -10,10 +9,9 @@ import type {
   SummaryRevision,
 } from '../../services/features/cases/summaryEntries';
 import type { LocalCalendar } from '../../services/infrastructure/time/localCalendar';
-import type { SummaryContent } from '../../services/messaging/model/types';
 import { isolateName } from '../../text/textDirection';
 import { describeWriteTime } from '../message/writeTime';
-import { describeOptionTally } from '../polls/describeTally';
+import { getContentText, type PayloadTexts } from '../payloads/payloadText';
 
 /** A false or missing line is omitted. */
 type Lines = readonly (string | false | null | undefined)[];
@@ -70,6 +68,7 @@ function formatQuote(quote: NonNullable<SummaryMessage['quote']>): string {
 }
 
 function appendMarks(
+  texts: PayloadTexts,
   calendar: LocalCalendar,
   heading: string,
   message: SummaryMessage,
@@ -77,10 +76,7 @@ function appendMarks(
   const { content, urgency, earlierRevisions, latestRevision } = message;
   return [
     heading,
-    content.kind === 'conclusion' &&
-      (content.isStale
-        ? t('caseSummary.marks.staleConclusion')
-        : t('caseSummary.marks.conclusion')),
+    getContentText(texts, content.kind).getSummaryMark?.(content),
     urgency &&
       (urgency.isWithdrawn
         ? t('caseSummary.marks.urgencyWithdrawn')
@@ -93,31 +89,6 @@ function appendMarks(
   ]
     .filter(Boolean)
     .join(t('lists.separator'));
-}
-
-function listContentLines(content: SummaryContent): Lines {
-  switch (content.kind) {
-    case 'text':
-    case 'conclusion':
-      return [content.text];
-    case 'photo':
-      return [
-        t('caseSummary.photos', { count: content.photos.length }),
-        content.text,
-      ];
-    case 'poll':
-      return [
-        t(
-          content.isClosed
-            ? 'polls.caseSummary.closed'
-            : 'polls.caseSummary.open',
-          { question: content.question },
-        ),
-        ...content.options.map(option => `- ${describeOptionTally(option)}`),
-      ];
-    default:
-      return [`[${getMessagePreview({ content })}]`];
-  }
 }
 
 /** Each emoji is also named, because a record system may drop it. */
@@ -160,7 +131,11 @@ function listResponseLines(
   ];
 }
 
-function listEntryLines(calendar: LocalCalendar, entry: SummaryEntry): Lines {
+function listEntryLines(
+  texts: PayloadTexts,
+  calendar: LocalCalendar,
+  entry: SummaryEntry,
+): Lines {
   const time = formatTimestamp(calendar, entry.sentAt);
   if (entry.type === 'reopening') {
     return [
@@ -172,10 +147,12 @@ function listEntryLines(calendar: LocalCalendar, entry: SummaryEntry): Lines {
   }
   return [
     formatBlock(
-      `${appendMarks(calendar, `${time} ${formatPerson(entry.author)}`, entry)}:`,
+      `${appendMarks(texts, calendar, `${time} ${formatPerson(entry.author)}`, entry)}:`,
       [
         entry.quote && formatQuote(entry.quote),
-        ...listContentLines(entry.content),
+        ...getContentText(texts, entry.content.kind).listSummaryLines(
+          entry.content,
+        ),
         formatWriteTime(calendar, entry.latestRevision),
         ...entry.earlierRevisions.flatMap(revision => [
           revision.text === null
@@ -218,6 +195,7 @@ function listStatusLines(
 }
 
 function listCardLines(
+  texts: PayloadTexts,
   calendar: LocalCalendar,
   { caseId, authorName, card, cardMessages }: CaseSummary,
 ): Lines {
@@ -236,6 +214,7 @@ function listCardLines(
       const time = formatTimestamp(calendar, message.sentAt);
       return [
         appendMarks(
+          texts,
           calendar,
           message.messageId === caseId
             ? t('caseSummary.posted', { author, time })
@@ -263,6 +242,7 @@ function listCardLines(
 
 /** Plain text for the patient record. Nobody is called "You". */
 export function formatCaseSummary(
+  texts: PayloadTexts,
   summary: CaseSummary,
   calendar: LocalCalendar,
 ): string {
@@ -274,12 +254,12 @@ export function formatCaseSummary(
       ),
       formatBlock(t('caseSummary.chat', { title: summary.conversationTitle })),
       ...listStatusLines(calendar, summary),
-      ...listCardLines(calendar, summary),
+      ...listCardLines(texts, calendar, summary),
       hiddenMessageCount > 0 &&
         t('caseSummary.hiddenMessages', { count: hiddenMessageCount }),
       summary.hasLogGap && t('caseSummary.logGap'),
     ],
-    ...summary.entries.map(entry => listEntryLines(calendar, entry)),
+    ...summary.entries.map(entry => listEntryLines(texts, calendar, entry)),
     [
       t('caseSummary.footer', {
         author: formatPerson(createdBy),

@@ -1,10 +1,10 @@
 import type { Profile } from '@wardline/protocol';
 import Ban from 'lucide-react-native/icons/ban';
-import { useContactActions } from '../../hooks/useContactActions';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { useProfileName } from '../../hooks/useProfileName';
 import { Card, Row } from '../../ui';
 import { RetryNotice } from '../contacts/RetryNotice';
+import { useContactActions } from '../people/useContactActions';
+import { useProfileName } from '../people/useProfileName';
 
 function BlockRow({ profile }: { profile: Profile }) {
   const actions = useContactActions(profile, useProfileName(profile));

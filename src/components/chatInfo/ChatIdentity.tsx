@@ -3,14 +3,14 @@ import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useChatHeading } from '../../hooks/useChatHeading';
-import { useGroupStatus } from '../../hooks/useGroupStatus';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { useMuteStatus } from '../../hooks/useMuteStatus';
 import { t } from '../../i18n';
 import { pressScales, sizes, spacing, useTheme } from '../../theme';
 import { AppText, PressableScale, StatusPill } from '../../ui';
 import { ChatAvatar } from '../chats/ChatAvatar';
+import { useChatHeading } from '../chats/useChatHeading';
+import { useMuteStatus } from '../chats/useMuteStatus';
+import { useGroupStatus } from '../groups/useGroupStatus';
 import { RenameForm } from './RenameForm';
 
 /** The avatar, name and state of a chat. An admin taps the name to rename the group. */

@@ -6,7 +6,6 @@ import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { saveOrShowError } from '../../hooks/errorToasts';
-import { useGroupStatus } from '../../hooks/useGroupStatus';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { usePhoneCall } from '../../hooks/usePhoneCall';
@@ -15,6 +14,7 @@ import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { MuteSheet } from '../chats/MuteSheet';
 import { QuickAction } from '../chats/QuickAction';
+import { useGroupStatus } from '../groups/useGroupStatus';
 
 export function ChatQuickActions({
   conversationId,

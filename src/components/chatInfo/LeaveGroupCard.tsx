@@ -1,10 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
-import { useGroupStatus } from '../../hooks/useGroupStatus';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { Card, Row } from '../../ui';
+import { useGroupStatus } from '../groups/useGroupStatus';
 
 export function LeaveGroupCard({ conversationId }: { conversationId: string }) {
   const session = useSession();

@@ -1,14 +1,14 @@
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { useGroupMembers } from '../../hooks/useGroupMembers';
-import { useGroupStatus } from '../../hooks/useGroupStatus';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { useMemberActions } from '../../hooks/useMemberActions';
 import { t } from '../../i18n';
 import { Card, Row } from '../../ui';
 import { MemberRow } from '../groups/MemberRow';
 import { MemberSheet } from '../groups/MemberSheet';
+import { useGroupMembers } from '../groups/useGroupMembers';
+import { useGroupStatus } from '../groups/useGroupStatus';
+import { useMemberActions } from '../groups/useMemberActions';
 
 const PREVIEW_MEMBER_COUNT = 6;
 

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { saveOrShowError } from '../../hooks/errorToasts';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { useMuteStatus } from '../../hooks/useMuteStatus';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
@@ -16,6 +15,7 @@ import { MuteSheet } from './MuteSheet';
 import { QuickAction } from './QuickAction';
 import { type ChatRowAction, useChatActions } from './useChatActions';
 import { useDeleteChatAction } from './useDeleteChatAction';
+import { useMuteStatus } from './useMuteStatus';
 
 interface ChatActionSheetProps {
   conversationId: string;

@@ -3,7 +3,6 @@ import { foldSearchText } from '@wardline/protocol';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useChatHeading } from '../../hooks/useChatHeading';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
 import { NOTES_CONVERSATION_ID } from '../../services/messaging/conversations/conversationStore';
@@ -11,6 +10,7 @@ import { getMainTimeline } from '../../services/messaging/model/refs';
 import { pressScales, sizes, spacing } from '../../theme';
 import { AppText, EmptyState, PressableScale, SearchField } from '../../ui';
 import { ChatAvatar } from './ChatAvatar';
+import { useChatHeading } from './useChatHeading';
 
 interface ChatPickerProps {
   excludedIds?: readonly string[];

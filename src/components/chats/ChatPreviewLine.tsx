@@ -1,9 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import ImageIcon from 'lucide-react-native/icons/image';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme';
 import { AppText, IconCircle } from '../../ui';
 import { DeliveryMark } from '../message/DeliveryMark';
+import { usePayloadViews } from '../payloads/usePayloadViews';
 import type { ChatPreview } from './getChatRowContent';
 
 interface ChatPreviewLineProps {
@@ -13,16 +13,18 @@ interface ChatPreviewLineProps {
 
 export function ChatPreviewLine({ preview, isUnread }: ChatPreviewLineProps) {
   const { colors } = useTheme();
-  const { prefix, text, deliveryState, isPhoto } = preview;
+  const views = usePayloadViews();
+  const { prefix, text, deliveryState, contentKind } = preview;
+  const icon = contentKind && views[contentKind].previewIcon;
   return (
     <View style={styles.line}>
       {prefix?.tone === 'danger' && (
         <CircleAlert size={16} strokeWidth={2.4} color={colors.dangerText} />
       )}
       {deliveryState && <DeliveryMark state={deliveryState} />}
-      {isPhoto && (
+      {icon && (
         <IconCircle
-          icon={ImageIcon}
+          icon={icon}
           size={21}
           iconSize={12}
           color={colors.successText}

@@ -18,6 +18,7 @@ import {
   LabelledMark,
   Pressable,
 } from '../../ui';
+import { usePayloadViews } from '../payloads/usePayloadViews';
 import { ChatAvatar } from './ChatAvatar';
 import { ChatPreviewLine } from './ChatPreviewLine';
 import { getChatRowContent } from './getChatRowContent';
@@ -37,6 +38,7 @@ export const ChatRow = memo(function ChatRow({
 }: ChatRowProps) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const views = usePayloadViews();
   const {
     title,
     hasNameDetail,
@@ -47,8 +49,8 @@ export const ChatRow = memo(function ChatRow({
     isMuted,
     flags,
   } = useLiveQuery(
-    session => getChatRowContent(session, conversationId),
-    [conversationId],
+    session => getChatRowContent(session, views, conversationId),
+    [conversationId, views],
   );
   const time = useDateFormatter().formatListTime(
     lastActivityAt,

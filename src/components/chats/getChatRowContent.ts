@@ -1,18 +1,20 @@
 import type { ScreenSession } from '../../bootstrap/screenServices';
-import { formatReplyPreview, prependCardPatient } from '../../hooks/caseLabel';
-import {
-  formatPreviewLine,
-  formatPreviewWithSender,
-  getMessagePreview,
-} from '../../hooks/messagePreview';
 import { t } from '../../i18n';
 import type { ChatSummary } from '../../services/messaging/conversationList/chatList';
 import type { PreviewedEntry } from '../../services/messaging/conversationList/conversationPreviews';
 import { getMainTimeline } from '../../services/messaging/model/refs';
 import type { DeliveryState } from '../../services/messaging/receipts/delivery';
-import { listDraftSummaries } from '../composer/listDraftSummaries';
-import { describeNotice } from '../conversation/describeNotice';
+import { formatReplyPreview } from '../caseLabels/caseLabel';
+import { describeNotice } from '../message/describeNotice';
 import { getWriteTimePrefix } from '../message/writeTime';
+import {
+  formatPreviewLine,
+  formatPreviewWithSender,
+  getMessagePreview,
+  prependContentPatient,
+} from '../payloads/messagePreview';
+import type { PayloadTexts, StoredKind } from '../payloads/payloadText';
+import { listDraftSummaries } from './listDraftSummaries';
 
 export interface ChatPreview {
   readonly text: string;
@@ -22,10 +24,11 @@ export interface ChatPreview {
     readonly tone: 'danger' | 'primary';
   };
   readonly deliveryState?: DeliveryState;
-  readonly isPhoto?: boolean;
+  readonly contentKind?: StoredKind;
 }
 
 function prependCaseName(
+  texts: PayloadTexts,
   { entry, threadLabel }: PreviewedEntry,
   text: string,
 ): string {
@@ -33,12 +36,13 @@ function prependCaseName(
     return formatReplyPreview(threadLabel, text);
   }
   return entry.type === 'message'
-    ? prependCardPatient(entry.content, text)
+    ? prependContentPatient(texts, entry.content, text)
     : text;
 }
 
 function getEntryPreview(
   session: ScreenSession,
+  texts: PayloadTexts,
   { preview, deliveryState, kind }: ChatSummary,
 ): ChatPreview {
   if (!preview) {
@@ -48,18 +52,22 @@ function getEntryPreview(
   const entry = correctedMessage ?? preview.entry;
   if (entry.type === 'notice') {
     return {
-      text: prependCaseName(preview, describeNotice(entry.notice, session)),
+      text: prependCaseName(
+        texts,
+        preview,
+        describeNotice(entry.notice, session, texts),
+      ),
     };
   }
   const { senderId, content } = entry;
-  const messagePreview = getMessagePreview(entry);
+  const messagePreview = getMessagePreview(texts, entry);
   const unsentChange = session.outbox.findUnsentChange(entry);
   if (deliveryState === 'failed') {
     return createFailurePreview(
       unsentChange
         ? t(`delivery.failedChangePrefixes.${unsentChange}`)
         : t('chats.notSent'),
-      prependCaseName(preview, messagePreview),
+      prependCaseName(texts, preview, messagePreview),
     );
   }
   const writeTimePrefix = getWriteTimePrefix(entry);
@@ -70,6 +78,7 @@ function getEntryPreview(
   const hasSenderName = kind === 'group' && senderId !== session.userId;
   return {
     text: prependCaseName(
+      texts,
       preview,
       hasSenderName
         ? formatPreviewWithSender(session.names.getPersonName(senderId), text)
@@ -79,7 +88,7 @@ function getEntryPreview(
       prefix: { label: writeTimePrefix, tone: 'primary' },
     }),
     deliveryState,
-    isPhoto: content.kind === 'photo',
+    contentKind: content.kind,
   };
 }
 
@@ -90,6 +99,7 @@ function createFailurePreview(label: string, text = ''): ChatPreview {
 /** The composer's draft, or else the newest other one. */
 function findDraftPreview(
   session: ScreenSession,
+  texts: PayloadTexts,
   conversationId: string,
 ): ChatPreview | undefined {
   const text = formatPreviewLine(
@@ -97,7 +107,7 @@ function findDraftPreview(
   );
   const draft = text
     ? { label: t('chats.draft'), text }
-    : listDraftSummaries(session, conversationId)[0];
+    : listDraftSummaries(session, texts, conversationId)[0];
   return (
     draft && {
       prefix: { label: draft.label, tone: 'primary' },
@@ -109,9 +119,10 @@ function findDraftPreview(
 /** A failure takes precedence over a draft and over later messages, so that neither hides it. */
 function getChatPreview(
   session: ScreenSession,
+  texts: PayloadTexts,
   summary: ChatSummary,
 ): ChatPreview {
-  const preview = getEntryPreview(session, summary);
+  const preview = getEntryPreview(session, texts, summary);
   if (summary.fault) {
     return createFailurePreview(
       summary.fault === 'unsupported_event'
@@ -130,8 +141,9 @@ function getChatPreview(
     return createFailurePreview(
       t('chats.notDelivered'),
       prependCaseName(
+        texts,
         undeliveredPreview,
-        getMessagePreview(undeliveredPreview.entry),
+        getMessagePreview(texts, undeliveredPreview.entry),
       ),
     );
   }
@@ -141,13 +153,14 @@ function getChatPreview(
   // An unread message matters more than the user's own draft.
   return (
     (summary.unreadCount === 0 &&
-      findDraftPreview(session, summary.conversationId)) ||
+      findDraftPreview(session, texts, summary.conversationId)) ||
     preview
   );
 }
 
 export function getChatRowContent(
   session: ScreenSession,
+  texts: PayloadTexts,
   conversationId: string,
 ) {
   const summary = session.chatList.getChatSummary(conversationId);
@@ -155,7 +168,7 @@ export function getChatRowContent(
   return {
     title: session.names.getChatTitle(conversationId),
     hasNameDetail: session.names.hasNameDetail(summary.peerId),
-    preview: getChatPreview(session, summary),
+    preview: getChatPreview(session, texts, summary),
     lastActivityAt,
     unreadCount,
     mentionCount,

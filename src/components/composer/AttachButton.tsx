@@ -6,8 +6,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { t } from '../../i18n';
 import { springs, useTheme } from '../../theme';
-import { IconButton } from '../../ui';
-import { AttachmentSheet, type AttachmentTile } from './AttachmentSheet';
+import { AttachmentSheet, type AttachmentTile, IconButton } from '../../ui';
 
 /** Memoised, because the composer renders on every keystroke. */
 const PlusButton = memo(function PlusButton({

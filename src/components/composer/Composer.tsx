@@ -8,11 +8,6 @@ import {
   useRef,
 } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { useCanSendUrgent } from '../../hooks/useCanSendUrgent';
-import { useDraft } from '../../hooks/useDraft';
-import { useMentionInput } from '../../hooks/useMentionInput';
-import type { PhotoSource } from '../../hooks/usePhotoFlow';
-import { usePhotoMessageFlow } from '../../hooks/usePhotoMessageFlow';
 import { t } from '../../i18n';
 import { getLatestRevision } from '../../services/messaging/model/messageContent';
 import type {
@@ -27,17 +22,22 @@ import {
 import {
   IconButton,
   InlineError,
+  ScaleInView,
   useHaptics,
   useInputColorProps,
 } from '../../ui';
 import { ThreadLabel } from '../cases/ThreadLabel';
-import { useClinicalTiles } from '../cases/useClinicalTiles';
 import { MentionSuggestions } from '../mentions/MentionSuggestions';
+import { useMentionInput } from '../mentions/useMentionInput';
 import { createPhotoSourceTiles } from '../photos/photoSourceTiles';
+import type { PhotoSource } from '../photos/usePhotoFlow';
+import { usePhotoMessageFlow } from '../photos/usePhotoMessageFlow';
+import { DraftNotices } from '../sendForm/DraftNotices';
+import { useCanSendUrgent } from '../urgency/useCanSendUrgent';
 import { AttachButton } from './AttachButton';
-import { DraftNotices } from './DraftNotices';
 import { ReplyBar } from './ReplyBar';
-import { ScaleInView } from './ScaleInView';
+import { useAttachmentTiles } from './useAttachmentTiles';
+import { useDraft } from './useDraft';
 
 export interface ComposerHandle {
   /** Quotes the revision of `message` that is on screen, and focuses the field. */
@@ -75,7 +75,7 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
     updateDraft,
   );
   const markUrgent = () => updateDraft({ isUrgent: true });
-  const clinicalTiles = useClinicalTiles(timeline, markUrgent);
+  const attachmentTiles = useAttachmentTiles(timeline, markUrgent);
   const canSendUrgent = useCanSendUrgent(conversationId);
 
   useImperativeHandle(ref, () => ({
@@ -142,7 +142,10 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
       <InlineError text={errorText} />
       <View style={styles.inputLine}>
         <AttachButton
-          tiles={[...createPhotoSourceTiles(openPhotoSource), ...clinicalTiles]}
+          tiles={[
+            ...createPhotoSourceTiles(openPhotoSource),
+            ...attachmentTiles,
+          ]}
         />
         <View style={styles.field}>
           {/* No `maxLength`: it counts UTF-16 units and would cut pasted text without notice. */}

@@ -9,7 +9,12 @@ import type {
   TimelineRef,
 } from '../../services/messaging/model/types';
 import { Chip, ChipRow } from '../../ui';
-import { type DraftSummary, listDraftSummaries } from './listDraftSummaries';
+import {
+  type DraftSummary,
+  listDraftSummaries,
+} from '../chats/listDraftSummaries';
+import { isContentKind } from '../payloads/contentForm';
+import { usePayloadViews } from '../payloads/usePayloadViews';
 
 interface DraftsBarProps {
   timeline: TimelineRef;
@@ -20,24 +25,24 @@ interface DraftsBarProps {
 export function DraftsBar({ timeline, onOpenCorrection }: DraftsBarProps) {
   const { conversationId } = timeline;
   const navigation = useMainNavigation();
+  const views = usePayloadViews();
   const summaries = useLiveQuery(
     session =>
-      listDraftSummaries(session, timeline.conversationId).filter(
+      listDraftSummaries(session, views, timeline.conversationId).filter(
         ({ kind, draftRef }) =>
           timeline.caseId === null ||
           (draftRef.caseId === timeline.caseId && kind !== 'reply'),
       ),
-    [timeline],
+    [timeline, views],
   );
 
   function openDraft({ kind, draftRef }: DraftSummary): void {
     const { caseId, sourceMessageId } = draftRef;
-    if (kind === 'case') {
-      navigation.navigate('NewCase', { conversationId });
-    } else if (kind === 'poll') {
-      navigation.navigate('NewPoll', { conversationId, caseId });
-    } else if (kind === 'conclusion' && caseId) {
-      navigation.navigate('ResolveCase', { conversationId, caseId });
+    if (isContentKind(kind)) {
+      navigation.navigate('ContentForm', {
+        kind,
+        timeline: { conversationId, caseId },
+      });
     } else if (kind === 'secondOpinion' && caseId) {
       navigation.navigate('SecondOpinionRecipient', { conversationId, caseId });
     } else if (sourceMessageId && caseId === timeline.caseId) {

@@ -1,7 +1,5 @@
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
-import { formatPreviewLine } from '../../hooks/messagePreview';
-import { useQuotePreview } from '../../hooks/useQuotePreview';
 import { t } from '../../i18n';
 import type { QuoteRef } from '../../services/messaging/sending/composer';
 import {
@@ -9,9 +7,10 @@ import {
   createThemedStyles,
   useTheme,
 } from '../../theme';
-import { AppText, IconButton, useAnnouncement } from '../../ui';
-import { PhotoThumbnail } from '../photos/PhotoThumbnail';
-import { ScaleInView } from './ScaleInView';
+import { AppText, IconButton, ScaleInView, useAnnouncement } from '../../ui';
+import { QuoteThumbnail } from '../message/QuoteThumbnail';
+import { useQuotePreview } from '../message/useQuotePreview';
+import { formatPreviewLine } from '../payloads/messagePreview';
 
 const TEXT_PROPS = {
   variant: 'subtitle',
@@ -62,8 +61,8 @@ export function ReplyBar({ conversationId, quote, onCancel }: ReplyBarProps) {
           </AppText>
         )}
       </View>
-      {preview?.photoRef && (
-        <PhotoThumbnail photoRef={preview.photoRef} size={38} />
+      {preview?.thumbnail && (
+        <QuoteThumbnail {...preview.thumbnail} size={38} />
       )}
       <IconButton
         icon={X}

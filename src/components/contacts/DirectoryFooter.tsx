@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import type { DirectoryQuery } from '../../hooks/useDirectoryQuery';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { Button, LoadingState, Notice } from '../../ui';
 import { RetryNotice } from './RetryNotice';
+import type { DirectoryQuery } from './useDirectoryQuery';
 
 interface DirectoryFooterProps {
   directory: DirectoryQuery;

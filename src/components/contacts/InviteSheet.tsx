@@ -3,7 +3,6 @@ import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
 import { StyleSheet } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import type { InviteMutation } from '../../hooks/useInviteMutation';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { getErrorText } from '../../i18n/getErrorText';
@@ -18,6 +17,7 @@ import {
   Sheet,
   showToast,
 } from '../../ui';
+import type { InviteMutation } from './useInviteMutation';
 
 function InviteDetails({ invite }: { invite: RouteOutput<'createInvite'> }) {
   const { platform, config, serverClock } = useSession();

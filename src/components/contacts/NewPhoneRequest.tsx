@@ -1,9 +1,9 @@
 import type { Contact } from '@wardline/protocol';
-import { useContactActions } from '../../hooks/useContactActions';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { useProfileName } from '../../hooks/useProfileName';
 import { t } from '../../i18n';
 import { AppText } from '../../ui';
+import { useContactActions } from '../people/useContactActions';
+import { useProfileName } from '../people/useProfileName';
 import { CompareCodeButton } from '../safetyCode/CompareCodeButton';
 import { NewPhoneCard } from './NewPhoneCard';
 import { RequestButtons } from './RequestButtons';

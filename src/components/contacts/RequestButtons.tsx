@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { Button, type ButtonProps } from '../../ui';
 import type {
   ContactAction,
   ContactActions,
-} from '../../hooks/useContactActions';
-import { spacing } from '../../theme';
-import { Button, type ButtonProps } from '../../ui';
+} from '../people/useContactActions';
 
 const VARIANTS: Record<ContactAction, ButtonProps['variant']> = {
   connect: 'primary',

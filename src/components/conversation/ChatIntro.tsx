@@ -1,12 +1,12 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
-import { useChatHeading } from '../../hooks/useChatHeading';
 import { t } from '../../i18n';
 import { NOTES_CONVERSATION_ID } from '../../services/messaging/conversations/conversationStore';
 import type { TimelineRef } from '../../services/messaging/model/types';
 import { createThemedStyles, useTheme } from '../../theme';
 import { AppText } from '../../ui';
 import { ChatAvatar } from '../chats/ChatAvatar';
+import { useChatHeading } from '../chats/useChatHeading';
 
 /** Marks the start of history. */
 export function ChatIntro({ timeline }: { timeline: TimelineRef }) {

@@ -1,17 +1,17 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
-import { useAvailability } from '../../hooks/useAvailability';
-import { useCaseView } from '../../hooks/useCaseView';
-import { useChatHeading } from '../../hooks/useChatHeading';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
 import type { TimelineRef } from '../../services/messaging/model/types';
 import { IconButton, IconTile, Sheet } from '../../ui';
+import { useAvailability } from '../availability/useAvailability';
 import { CaseActionsButton } from '../cases/CaseActionsButton';
 import { CaseIntro } from '../cases/CaseIntro';
 import { UnreadThreadsBar } from '../cases/UnreadThreadsBar';
+import { useCaseView } from '../cases/useCaseView';
 import { ChatAvatar } from '../chats/ChatAvatar';
+import { useChatHeading } from '../chats/useChatHeading';
 import { TimelineHeader } from './TimelineHeader';
 
 interface ConversationHeaderProps {

@@ -13,9 +13,10 @@ import {
   useTheme,
 } from '../../theme';
 import { AppText, PressableScale } from '../../ui';
+import { describeNotice } from '../message/describeNotice';
 import { WarningNote } from '../message/WarningNote';
 import { describeWriteTime } from '../message/writeTime';
-import { describeNotice } from './describeNotice';
+import { usePayloadViews } from '../payloads/usePayloadViews';
 import { SystemLine } from './SystemLine';
 
 interface CorrectionNoticeProps {
@@ -31,13 +32,14 @@ export function CorrectionNotice({
   const { colors } = useTheme();
   const styles = useStyles();
   const { payloads } = useSession();
+  const views = usePayloadViews();
   const { formatTime } = useDateFormatter();
   const { title, message } = useLiveQuery(
     session => ({
-      title: describeNotice(entry.notice, session),
+      title: describeNotice(entry.notice, session, views),
       message: session.timelineReader.findCorrectedMessage(entry),
     }),
-    [entry],
+    [entry, views],
   );
   if (!message) {
     return <SystemLine entry={entry} />;

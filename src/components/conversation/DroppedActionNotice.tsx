@@ -4,10 +4,7 @@ import { t } from '../../i18n';
 import type { DroppedActionNotice as NoticeData } from '../../services/messaging/model/types';
 import { spacing } from '../../theme';
 import { Notice } from '../../ui';
-import {
-  describeDroppedAction,
-  describeDropReason,
-} from './describeDroppedAction';
+import { usePayloadViews } from '../payloads/usePayloadViews';
 
 interface DroppedActionNoticeProps {
   conversationId: string;
@@ -20,6 +17,7 @@ export function DroppedActionNotice({
   notice: { action, reason, targetMessageId: messageId },
   onShowMessage,
 }: DroppedActionNoticeProps) {
+  const views = usePayloadViews();
   const hasMessage = useLiveQuery(
     ({ timelineReader }) => {
       const message = timelineReader.getMessage({ conversationId, messageId });
@@ -30,8 +28,8 @@ export function DroppedActionNotice({
   return (
     <Notice
       tone="warning"
-      title={describeDroppedAction(action)}
-      text={describeDropReason(reason)}
+      title={views[`droppedAction:${action}`]()}
+      text={views[`dropReason:${reason}`]()}
       action={
         hasMessage
           ? {

@@ -12,17 +12,16 @@ import {
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSession } from '../../hooks/useServices';
 import { useStableCallback } from '../../hooks/useStableCallback';
-import { useUnreadBoundary } from '../../hooks/useUnreadBoundary';
 import type { TimelineRef } from '../../services/messaging/model/types';
 import {
   INTRO_ROW_KEY,
   type TimelineRow,
 } from '../../services/messaging/timelineView/timelineRows';
-import type { MessageHandlers } from '../message/messageHandlers';
 import {
   SearchMatchScope,
   type SearchTarget,
-} from '../search/SearchMatchScope';
+} from '../highlighting/SearchMatchScope';
+import type { MessageHandlers } from '../message/messageHandlers';
 import {
   getDefaultAnchor,
   getLatestAnchor,
@@ -31,6 +30,7 @@ import {
 } from './listAnchor';
 import { TimelineRowView } from './TimelineRowView';
 import { UnreadBar } from './UnreadBar';
+import { useUnreadBoundary } from './useUnreadBoundary';
 import { WindowedList, type WindowedListHandle } from './WindowedList';
 
 const HIGHLIGHT_DURATION_MS = 2500;

@@ -1,8 +1,6 @@
 import Pin from 'lucide-react-native/icons/pin';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { prependCardPatient } from '../../hooks/caseLabel';
-import { getMessagePreview } from '../../hooks/messagePreview';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
 import { listPinnedMessages } from '../../services/features/pinnedMessages/pinnedMessages';
@@ -13,6 +11,11 @@ import {
 } from '../../theme';
 import { AppText, Pressable } from '../../ui';
 import { prependWriteTime } from '../message/writeTime';
+import {
+  getMessagePreview,
+  prependContentPatient,
+} from '../payloads/messagePreview';
+import { usePayloadViews } from '../payloads/usePayloadViews';
 
 const TEXT_PROPS = {
   align: 'left',
@@ -28,6 +31,7 @@ interface PinnedBarProps {
 /** A press jumps to the pinned message, and then the bar shows the next one. */
 export function PinnedBar({ conversationId, onShowMessage }: PinnedBarProps) {
   const { colors } = useTheme();
+  const views = usePayloadViews();
   const styles = useStyles();
   const [shownMessageId, setShownMessageId] = useState<string>();
   const pins = useLiveQuery(
@@ -36,7 +40,11 @@ export function PinnedBar({ conversationId, onShowMessage }: PinnedBarProps) {
         messageId: message.messageId,
         preview: prependWriteTime(
           message,
-          prependCardPatient(message.content, getMessagePreview(message)),
+          prependContentPatient(
+            views,
+            message.content,
+            getMessagePreview(views, message),
+          ),
         ),
         labels: [
           message.edit && t('corrections.edited'),
@@ -46,7 +54,7 @@ export function PinnedBar({ conversationId, onShowMessage }: PinnedBarProps) {
             }),
         ].filter(Boolean),
       })),
-    [conversationId],
+    [conversationId, views],
   );
   const index = Math.max(
     0,

@@ -3,7 +3,8 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import type { NoticeEntry } from '../../services/messaging/model/types';
 import { spacing } from '../../theme';
 import { AppText, Notice } from '../../ui';
-import { describeNotice } from './describeNotice';
+import { describeNotice } from '../message/describeNotice';
+import { usePayloadViews } from '../payloads/usePayloadViews';
 
 /** These mean that a message may be missing, an action without effect or a key wrong, which must not pass as a grey line. */
 const WARNING_KINDS: readonly NoticeEntry['notice']['kind'][] = [
@@ -15,9 +16,10 @@ const WARNING_KINDS: readonly NoticeEntry['notice']['kind'][] = [
 ];
 
 export function SystemLine({ entry: { notice } }: { entry: NoticeEntry }) {
+  const views = usePayloadViews();
   const text = useLiveQuery(
-    session => describeNotice(notice, session),
-    [notice],
+    session => describeNotice(notice, session, views),
+    [notice, views],
   );
   return (
     <View style={styles.row}>

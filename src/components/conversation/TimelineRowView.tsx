@@ -5,6 +5,7 @@ import type { TimelineRow } from '../../services/messaging/timelineView/timeline
 import { CaseIntro } from '../cases/CaseIntro';
 import { EarlierCaseRow } from '../cases/EarlierCaseRow';
 import { MessageRow, type MessageRowProps } from '../message/MessageRow';
+import { UrgencyStrip } from '../urgency/UrgencyStrip';
 import { ChatIntro } from './ChatIntro';
 import { CorrectionNotice } from './CorrectionNotice';
 import { DatePill } from './DatePill';
@@ -12,7 +13,10 @@ import { DroppedActionNotice } from './DroppedActionNotice';
 import { SystemLine } from './SystemLine';
 import { UnreadDivider } from './UnreadDivider';
 
-interface TimelineRowViewProps extends Omit<MessageRowProps, 'row'> {
+interface TimelineRowViewProps extends Omit<
+  MessageRowProps,
+  'row' | 'children'
+> {
   row: TimelineRow;
   timeline: TimelineRef;
 }
@@ -65,6 +69,10 @@ export const TimelineRowView = memo(function TimelineRowView({
           return <SystemLine entry={row.entry} />;
       }
     case 'message':
-      return <MessageRow row={row} {...messageRowProps} />;
+      return (
+        <MessageRow row={row} {...messageRowProps}>
+          {row.message.urgency && <UrgencyStrip message={row.message} />}
+        </MessageRow>
+      );
   }
 }, isEqual);

@@ -9,9 +9,7 @@ import {
   useState,
 } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
-import { useReadReceipts } from '../../hooks/useReadReceipts';
 import { useSession } from '../../hooks/useServices';
-import { useTimelineWindow } from '../../hooks/useTimelineWindow';
 import type { TimelineRef } from '../../services/messaging/model/types';
 import type {
   TimelineRow,
@@ -22,8 +20,10 @@ import type { ListAnchor } from './listAnchor';
 import { ScrollToLatestButton } from './ScrollToLatestButton';
 import { useDisplayedKeys } from './useDisplayedKeys';
 import { useDrawDistance } from './useDrawDistance';
+import { useReadReceipts } from './useReadReceipts';
 import { useSeenItems } from './useSeenItems';
 import { useTimelineScroll } from './useTimelineScroll';
+import { useTimelineWindow } from './useTimelineWindow';
 
 const CONTENT_POSITION = { startRenderingFromBottom: true };
 /** In list heights from an edge. */

@@ -1,8 +1,4 @@
 import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
-import {
-  type ContactAction,
-  createActionConfirmation,
-} from '../../hooks/useContactActions';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
@@ -11,6 +7,10 @@ import type { ApprovalRequest } from '../../services/features/groups/approvalReq
 import type { ButtonProps } from '../../ui';
 import { NewPhoneCard } from '../contacts/NewPhoneCard';
 import { RequestButtons } from '../contacts/RequestButtons';
+import {
+  type ContactAction,
+  createActionConfirmation,
+} from '../people/useContactActions';
 import { CompareCodeButton } from '../safetyCode/CompareCodeButton';
 
 /** Asks an admin to confirm or reject a member who has registered again. */

@@ -1,5 +1,5 @@
-import { useApprovalRequests } from '../../hooks/useApprovalRequests';
 import { ApprovalCard } from './ApprovalCard';
+import { useApprovalRequests } from './useApprovalRequests';
 
 export function ApprovalCards({ conversationId }: { conversationId?: string }) {
   return useApprovalRequests(conversationId).map(request => (

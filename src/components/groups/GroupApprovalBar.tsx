@@ -1,12 +1,12 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { StyleSheet } from 'react-native';
-import { useApprovalRequests } from '../../hooks/useApprovalRequests';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { t } from '../../i18n';
 import { formatNameList } from '../../i18n/formatNameList';
 import { spacing } from '../../theme';
 import { Notice } from '../../ui';
+import { useApprovalRequests } from './useApprovalRequests';
 
 /** Tells an admin who is waiting to rejoin. The requests themselves are in Chat info. */
 export function GroupApprovalBar({

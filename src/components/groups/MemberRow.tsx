@@ -1,4 +1,3 @@
-import type { MemberActions } from '../../hooks/useMemberActions';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { GroupMember } from '../../services/features/groups/groupMembers';
@@ -6,6 +5,7 @@ import { PersonRow } from '../../ui';
 import { RowSpinner } from '../contacts/RowSpinner';
 import { getPersonRowProps } from '../people/getPersonRowProps';
 import { RolePill } from './RolePill';
+import type { MemberActions } from './useMemberActions';
 
 interface MemberRowProps {
   member: GroupMember;

@@ -3,9 +3,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundCog from 'lucide-react-native/icons/user-round-cog';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import { StyleSheet, View } from 'react-native';
-import { useGroupStatus } from '../../hooks/useGroupStatus';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import type { MemberActions } from '../../hooks/useMemberActions';
 import { t } from '../../i18n';
 import type { GroupMember } from '../../services/features/groups/groupMembers';
 import { spacing } from '../../theme';
@@ -13,6 +11,8 @@ import { ActionSheet, AppText, Avatar, type SheetAction } from '../../ui';
 import { getPersonRowProps } from '../people/getPersonRowProps';
 import { CodeCheckedPill } from '../safetyCode/CodeCheckedPill';
 import { RolePill } from './RolePill';
+import { useGroupStatus } from './useGroupStatus';
+import type { MemberActions } from './useMemberActions';
 
 function MemberHeader({ member }: { member: GroupMember }) {
   const { id, name, subtitle } = getPersonRowProps(member);

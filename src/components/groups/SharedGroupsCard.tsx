@@ -1,12 +1,12 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { View } from 'react-native';
-import { useChatHeading } from '../../hooks/useChatHeading';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { t } from '../../i18n';
-import { showChat } from '../../navigation/showChat';
+import { showChat } from '../../navigation/routes/showChat';
 import { listSharedGroupIds } from '../../services/features/groups/groupMembers';
 import { Card, PersonRow, SectionLabel } from '../../ui';
+import { useChatHeading } from '../chats/useChatHeading';
 
 function GroupRow({ conversationId }: { conversationId: string }) {
   const navigation = useMainNavigation();

@@ -1,5 +1,4 @@
 import { use } from 'react';
-import { useLockStatusQuery } from '../../hooks/useLockStatusQuery';
 import { t } from '../../i18n';
 import {
   MAX_PIN_ATTEMPT_COUNT,
@@ -7,6 +6,7 @@ import {
 } from '../../services/account/lock/pinVerifier';
 import { BeneathLockContext } from '../../ui';
 import { PinPrompt, type PinPromptProps } from './PinPrompt';
+import { useLockStatusQuery } from './useLockStatusQuery';
 
 interface CurrentPinPromptProps extends Omit<PinPromptProps, 'onSubmit'> {
   onSubmit: (pin: string) => Promise<PinResult>;

@@ -1,7 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsWindowShort } from '../../hooks/useIsWindowShort';
-import { usePinInput, type SubmitPin } from '../../hooks/usePinInput';
 import { useScreenCaptureBlock } from '../../hooks/useScreenCaptureBlock';
 import { spacing } from '../../theme';
 import {
@@ -11,6 +10,7 @@ import {
   PinKeypad,
   useAnnouncement,
 } from '../../ui';
+import { type SubmitPin, usePinInput } from './usePinInput';
 
 export interface PinPromptProps {
   title: string;

@@ -1,11 +1,11 @@
 import { ScrollView } from 'react-native';
-import { useAvailability } from '../../hooks/useAvailability';
-import { useGroupMembers } from '../../hooks/useGroupMembers';
 import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { isAway } from '../../services/account/availability/availability';
 import { AppText } from '../../ui';
 import { AvailabilityNotice } from '../availability/AvailabilityNotice';
+import { useAvailability } from '../availability/useAvailability';
+import { useGroupMembers } from '../groups/useGroupMembers';
 
 /** Each ends inside a line or card, which shows that the list scrolls. */
 const MAX_HEIGHTS = { compact: 44, shortWindow: 110, default: 180 };

@@ -1,11 +1,7 @@
 import type { Profile } from '@wardline/protocol';
 import { ScrollView } from 'react-native';
-import { describeProfile } from '../../hooks/describeProfile';
-import { useAvailability } from '../../hooks/useAvailability';
-import { useGroupMembers } from '../../hooks/useGroupMembers';
 import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { useProfileName } from '../../hooks/useProfileName';
 import { t } from '../../i18n';
 import {
   listMentionableProfiles,
@@ -13,6 +9,10 @@ import {
 } from '../../services/features/mentions/mentions';
 import { sizes } from '../../theme';
 import { PersonRow } from '../../ui';
+import { useAvailability } from '../availability/useAvailability';
+import { useGroupMembers } from '../groups/useGroupMembers';
+import { describeProfile } from '../people/describeProfile';
+import { useProfileName } from '../people/useProfileName';
 
 const MAX_SUGGESTION_COUNT = 12;
 

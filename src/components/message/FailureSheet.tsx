@@ -4,7 +4,6 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenSession } from '../../bootstrap/screenServices';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { getUnsentNote } from '../../hooks/useMessageFooter';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { MessageRef } from '../../services/messaging/model/types';
@@ -16,6 +15,7 @@ import {
   type SheetAction,
   showToast,
 } from '../../ui';
+import { getUnsentNote } from './useMessageFooter';
 
 interface FailureSheetProps {
   /** Null while the sheet is closed. */

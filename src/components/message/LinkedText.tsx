@@ -1,11 +1,11 @@
 import { StyleSheet, Text } from 'react-native';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { useTextSpans } from '../../hooks/useTextSpans';
 import { isolateSpans } from '../../services/features/text/isolateSpans';
 import type { TextSpan } from '../../services/features/text/textSpans';
 import { useTheme } from '../../theme';
 import { AppText, type AppTextProps } from '../../ui';
-import { useMatchHighlighter } from '../search/HighlightedText';
+import { useMatchHighlighter } from '../highlighting/HighlightedText';
+import { useTextSpans } from './useTextSpans';
 
 type TextProps = Omit<AppTextProps, 'children'>;
 

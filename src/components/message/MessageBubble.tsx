@@ -4,14 +4,12 @@ import { useSession } from '../../hooks/useServices';
 import type { MessageRowData } from '../../services/messaging/timelineView/timelineRows';
 import { createThemedStyles } from '../../theme';
 import { Pressable } from '../../ui';
-import { isCardContent } from '../cases/isCardContent';
-import { MessageBody } from './MessageBody';
+import { getBubbleView } from '../payloads/payloadView';
+import { usePayloadViews } from '../payloads/usePayloadViews';
 import type { MessageHandlers } from './messageHandlers';
 import { MessageQuote } from './MessageQuote';
-import { isBarePhoto } from './PhotoBody';
 
 const MAX_WIDTH_RATIO = 0.76;
-const PHOTO_WIDTH = 210;
 
 interface MessageBubbleProps {
   row: MessageRowData;
@@ -31,7 +29,10 @@ export function MessageBubble({
     ({ outbox }) => !!outbox.getItem(message)?.failure,
     [message],
   );
-  const isCard = isCardContent(message.content);
+  const { Body, isCard, getBubbleStyle } = getBubbleView(
+    usePayloadViews(),
+    message.content,
+  );
   // A failed bubble is tinted instead of translucent, which keeps the contrast of its text.
   const isOnAccent = isOutgoing && !hasFailed && !isCard;
 
@@ -49,8 +50,7 @@ export function MessageBubble({
           (isOutgoing ? styles.joinedTopEnd : styles.joinedTopStart),
         !isLastInSequence &&
           (isOutgoing ? styles.joinedBottomEnd : styles.joinedBottomStart),
-        message.content.kind === 'photo' && styles.photo,
-        isBarePhoto(message) && styles.barePhoto,
+        getBubbleStyle?.(message),
         message.quote || isCard ? { width: maxWidth } : { maxWidth },
       ]}
       testID="message-bubble"
@@ -63,7 +63,7 @@ export function MessageBubble({
           onPress={handlers.showMessage}
         />
       )}
-      <MessageBody
+      <Body
         message={message}
         isOnAccent={isOnAccent}
         accessibilityProps={accessibilityProps}
@@ -83,14 +83,6 @@ const useStyles = createThemedStyles(({ colors, radii }) => ({
   },
   outgoing: { backgroundColor: colors.bubbleOutgoing },
   failed: { backgroundColor: colors.accentTint },
-  photo: { width: PHOTO_WIDTH + 10 },
-  barePhoto: {
-    width: PHOTO_WIDTH,
-    paddingHorizontal: 0,
-    paddingTop: 0,
-    paddingBottom: 0,
-    backgroundColor: 'transparent',
-  },
   joinedTopStart: { borderTopStartRadius: radii.bubbleJoined },
   joinedTopEnd: { borderTopEndRadius: radii.bubbleJoined },
   joinedBottomStart: { borderBottomStartRadius: radii.bubbleJoined },

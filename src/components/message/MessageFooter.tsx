@@ -1,7 +1,6 @@
 import Timer from 'lucide-react-native/icons/timer';
 import { StyleSheet, View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
-import { useMessageFooter } from '../../hooks/useMessageFooter';
 import { t } from '../../i18n';
 import type { DeliveryStatus } from '../../services/messaging/receipts/delivery';
 import type { MessageRowData } from '../../services/messaging/timelineView/timelineRows';
@@ -10,6 +9,7 @@ import { AppText, Avatar } from '../../ui';
 import { DeliveryMark } from './DeliveryMark';
 import { FailurePrompt } from './FailurePrompt';
 import type { MessageHandlers } from './messageHandlers';
+import { useMessageFooter } from './useMessageFooter';
 import { WarningNote } from './WarningNote';
 import { listWriteTimeNotes } from './writeTime';
 

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { useQuotePreview } from '../../hooks/useQuotePreview';
 import { t } from '../../i18n';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import {
@@ -12,7 +11,8 @@ import {
   useTheme,
 } from '../../theme';
 import { AppText, PressableScale } from '../../ui';
-import { PhotoThumbnail } from '../photos/PhotoThumbnail';
+import { QuoteThumbnail } from './QuoteThumbnail';
+import { useQuotePreview } from './useQuotePreview';
 
 const THUMBNAIL_SIZE = 48;
 const TEXT_PROPS = {
@@ -69,7 +69,7 @@ export function MessageQuote({
       style={[
         styles.frame,
         colorStyles.frame,
-        preview.photoRef && styles.withThumbnail,
+        preview.thumbnail && styles.withThumbnail,
       ]}
     >
       <View style={styles.authorLine}>
@@ -94,9 +94,9 @@ export function MessageQuote({
       <AppText {...TEXT_PROPS} numberOfLines={3} style={colorStyles.snippet}>
         {preview.snippet}
       </AppText>
-      {preview.photoRef && (
+      {preview.thumbnail && (
         <View style={styles.thumbnail}>
-          <PhotoThumbnail photoRef={preview.photoRef} size={THUMBNAIL_SIZE} />
+          <QuoteThumbnail {...preview.thumbnail} size={THUMBNAIL_SIZE} />
         </View>
       )}
     </PressableScale>

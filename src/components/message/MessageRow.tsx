@@ -1,6 +1,5 @@
-import { type ComponentRef, useRef } from 'react';
+import { type ComponentRef, type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
-import { getMessagePreview } from '../../hooks/messagePreview';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
@@ -8,7 +7,9 @@ import { t } from '../../i18n';
 import type { MessageRowData } from '../../services/messaging/timelineView/timelineRows';
 import { COMPACT_MAX_FONT_SCALE, createThemedStyles } from '../../theme';
 import { AppText, Avatar, useHaptics } from '../../ui';
-import { UrgencyStrip } from '../urgency/UrgencyStrip';
+import { getMessagePreview } from '../payloads/messagePreview';
+import { getContentText } from '../payloads/payloadText';
+import { usePayloadViews } from '../payloads/usePayloadViews';
 import { hasAnnotations, MessageAnnotations } from './MessageAnnotations';
 import { MessageBubble } from './MessageBubble';
 import { MessageFooter } from './MessageFooter';
@@ -27,6 +28,8 @@ export interface MessageRowProps {
   handlers: MessageHandlers;
   isHighlighted: boolean;
   isBubbleHidden: boolean;
+  /** Shown directly under the bubble. */
+  children?: ReactNode;
 }
 
 export function MessageRow({
@@ -34,9 +37,10 @@ export function MessageRow({
   handlers,
   isHighlighted,
   isBubbleHidden,
+  children,
 }: MessageRowProps) {
   const { message, isFirstInSequence, isLastInSequence } = row;
-  const { conversationId, senderId } = message;
+  const { conversationId, senderId, content } = message;
   const styles = useStyles();
   const haptics = useHaptics();
   const bubbleRef = useRef<ComponentRef<typeof View>>(null);
@@ -54,13 +58,15 @@ export function MessageRow({
   );
   const showsSender = isGroup && !isOutgoing;
   const { payloads } = useSession();
+  const views = usePayloadViews();
   const { formatTime } = useDateFormatter();
   const label = t('message.label', {
     sender: isOutgoing ? t('names.you') : senderName,
-    text:
-      payloads.getPrimaryText(message.content) || getMessagePreview(message),
+    text: payloads.getPrimaryText(content) || getMessagePreview(views, message),
     time: [
-      ...('isStale' in message.content ? [t('cases.staleConclusion')] : []),
+      ...(getContentText(views, content.kind).listAccessibilityNotes?.(
+        content,
+      ) ?? []),
       formatTime(message.sentAt),
       ...listWriteTimeNotes(message, formatTime),
     ].join('. '),
@@ -141,7 +147,7 @@ export function MessageRow({
                 }}
               />
             </View>
-            {message.urgency && <UrgencyStrip message={message} />}
+            {children}
             {message.hasUnsupportedAction && (
               <WarningNote text={t('message.unsupportedAction')} />
             )}

@@ -1,20 +1,25 @@
+import Ban from 'lucide-react-native/icons/ban';
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { StyleSheet, View } from 'react-native';
 import { COMPACT_MAX_FONT_SCALE, useTheme } from '../../theme';
-import { AppText, type IconComponent } from '../../ui';
-import type { BodyProps } from './MessageBody';
+import { AppText } from '../../ui';
+import type { BodyProps } from '../payloads/payloadView';
+import { describePlaceholder } from './messageTexts';
 
-interface PlaceholderBodyProps extends BodyProps {
-  icon: IconComponent;
-  text: string;
-}
+const ICONS = {
+  deleted: Ban,
+  undecryptable: ShieldAlert,
+  unsupported: CircleArrowUp,
+};
 
 /** The icon and italics tell it apart from a message in which a colleague typed the same words. */
 export function PlaceholderBody({
-  icon: Icon,
-  text,
+  message: { content },
   isOnAccent,
   accessibilityProps,
-}: PlaceholderBodyProps) {
+}: BodyProps<keyof typeof ICONS>) {
+  const Icon = ICONS[content.kind];
   const { colors } = useTheme();
   const color = isOnAccent ? colors.bubbleOutgoingText : colors.textSecondary;
   return (
@@ -27,7 +32,7 @@ export function PlaceholderBody({
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={[styles.text, { color }]}
       >
-        {text}
+        {describePlaceholder(content)}
       </AppText>
     </View>
   );

@@ -1,11 +1,11 @@
 import { View, type ViewProps } from 'react-native';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { useTextSpans } from '../../hooks/useTextSpans';
 import { t } from '../../i18n';
 import { COMPACT_MAX_FONT_SCALE } from '../../theme';
-import { MatchProbe } from '../search/MatchProbe';
+import { MatchProbe } from '../highlighting/MatchProbe';
+import type { BodyProps } from '../payloads/payloadView';
 import { SpanText } from './LinkedText';
-import type { BodyProps } from './MessageBody';
+import { useTextSpans } from './useTextSpans';
 
 const TEXT_PROPS = {
   variant: 'bubble',
@@ -14,17 +14,16 @@ const TEXT_PROPS = {
 
 interface TextBodyProps extends BodyProps {
   text: string;
-  mentionedUserIds?: readonly string[];
 }
 
 export function TextBody({
+  message,
   text,
-  mentionedUserIds,
   isOnAccent,
   accessibilityProps,
 }: TextBodyProps) {
   const openLink = useOpenLink();
-  const spans = useTextSpans(text, mentionedUserIds);
+  const spans = useTextSpans(text, message.mentionedUserIds);
   const links = spans.filter(span => span.kind === 'link');
   // A screen reader treats the message as one element, so each link is also one of its actions.
   const linkProps: ViewProps | undefined = accessibilityProps && {
@@ -54,4 +53,8 @@ export function TextBody({
       <MatchProbe {...TEXT_PROPS} text={text} />
     </View>
   );
+}
+
+export function PlainTextBody(props: BodyProps<'text'>) {
+  return <TextBody {...props} text={props.message.content.text} />;
 }

@@ -7,6 +7,7 @@ import { useSession } from '../../hooks/useServices';
 import type { Banner } from '../../services/features/notifications/notifications';
 import { useHaptics } from '../../ui';
 import { ToastPill } from '../../ui/ToastPill';
+import { usePayloadViews } from '../payloads/usePayloadViews';
 import { describeBanner } from './describeBanner';
 
 interface MessageBannerProps {
@@ -16,6 +17,7 @@ interface MessageBannerProps {
 /** Rendered from live state instead of through `showToast`, so that it follows the lock and deletions. */
 export function MessageBanner({ onOpen }: MessageBannerProps) {
   const { notifications } = useSession();
+  const views = usePayloadViews();
   const haptics = useHaptics();
   const isLocked = useAppSelector(state => state.lock.isLocked);
   const arePreviewsEnabled = useAppSelector(
@@ -27,9 +29,9 @@ export function MessageBanner({ onOpen }: MessageBannerProps) {
         isLocked,
         arePreviewsEnabled,
       );
-      return state && { ...state, ...describeBanner(state, session) };
+      return state && { ...state, ...describeBanner(state, session, views) };
     },
-    [isLocked, arePreviewsEnabled],
+    [isLocked, arePreviewsEnabled, views],
   );
   const hapticKind = banner && (banner.isUrgent ? 'error' : 'light');
 

@@ -1,13 +1,15 @@
 import type { ScreenSession } from '../../bootstrap/screenServices';
-import { formatCaseLabel, prependCardPatient } from '../../hooks/caseLabel';
-import {
-  formatPreviewWithSender,
-  getMessagePreview,
-} from '../../hooks/messagePreview';
 import { t } from '../../i18n';
 import { getCaseName } from '../../services/features/cases/caseName';
 import type { Banner } from '../../services/features/notifications/notifications';
+import { formatCaseLabel } from '../caseLabels/caseLabel';
 import { prependWriteTime } from '../message/writeTime';
+import {
+  formatPreviewWithSender,
+  getMessagePreview,
+  prependContentPatient,
+} from '../payloads/messagePreview';
+import type { PayloadTexts } from '../payloads/payloadText';
 
 function describeCounts({ messageCount, chatCount, isUrgent }: Banner): string {
   if (messageCount === 1) {
@@ -26,6 +28,7 @@ function describeCounts({ messageCount, chatCount, isUrgent }: Banner): string {
 export function describeBanner(
   banner: Banner,
   session: ScreenSession,
+  texts: PayloadTexts,
 ): { title: string; text: string } {
   const { previewMessage: message, messageCount, isUrgent } = banner;
   if (!message) {
@@ -37,7 +40,11 @@ export function describeBanner(
     session.conversations.getConversation(conversationId).kind === 'group';
   const preview = prependWriteTime(
     message,
-    prependCardPatient(message.content, getMessagePreview(message)),
+    prependContentPatient(
+      texts,
+      message.content,
+      getMessagePreview(texts, message),
+    ),
   );
   return {
     title:

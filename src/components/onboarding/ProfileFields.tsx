@@ -3,7 +3,6 @@ import Hospital from 'lucide-react-native/icons/hospital';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { StyleSheet, View } from 'react-native';
-import type { ProfileForm } from '../../hooks/useProfileForm';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import {
@@ -15,6 +14,7 @@ import {
   Row,
   TextField,
 } from '../../ui';
+import type { ProfileForm } from './useProfileForm';
 
 export function ProfileFields({ form }: { form: ProfileForm }) {
   const { draft, errors, updateDraft } = form;

@@ -1,7 +1,7 @@
-import type { ProfileForm } from '../../hooks/useProfileForm';
 import { t } from '../../i18n';
 import { getErrorText } from '../../i18n/getErrorText';
 import { Button, InlineError } from '../../ui';
+import type { ProfileForm } from './useProfileForm';
 
 interface ProfileFormFooterProps {
   form: ProfileForm;

@@ -5,8 +5,6 @@ import {
   KeyboardAvoidingView,
   useKeyboardState,
 } from 'react-native-keyboard-controller';
-import { useAdmissionErrorText } from '../../hooks/useAdmissionErrorText';
-import type { PeopleSelection } from '../../hooks/usePeopleSelection';
 import { t } from '../../i18n';
 import { filterPeople } from '../../services/features/groups/groupMembers';
 import { spacing } from '../../theme';
@@ -14,6 +12,8 @@ import { Button, type ButtonProps, Notice, PersonRow } from '../../ui';
 import { getPersonRowProps } from './getPersonRowProps';
 import { SearchableList } from './SearchableList';
 import { SelectedPeople } from './SelectedPeople';
+import { useAdmissionErrorText } from './useAdmissionErrorText';
+import type { PeopleSelection } from './usePeopleSelection';
 
 const MIN_SELECT_ALL_COUNT = 5;
 

@@ -1,6 +1,5 @@
 import X from 'lucide-react-native/icons/x';
 import { FlatList, StyleSheet, View } from 'react-native';
-import type { PeopleSelection } from '../../hooks/usePeopleSelection';
 import { t } from '../../i18n';
 import {
   COMPACT_MAX_FONT_SCALE,
@@ -10,6 +9,7 @@ import {
 } from '../../theme';
 import { AppText, Avatar, IconCircle, PressableScale } from '../../ui';
 import { getPersonRowProps } from './getPersonRowProps';
+import type { PeopleSelection } from './usePeopleSelection';
 
 /** The latest choice is first, so that it is in view. */
 export function SelectedPeople({ selection }: { selection: PeopleSelection }) {

@@ -1,5 +1,5 @@
-import { describeProfile } from '../../hooks/describeProfile';
 import type { Person } from '../../services/features/groups/groupMembers';
+import { describeProfile } from './describeProfile';
 
 export function getPersonRowProps({ userId, name, profile }: Person) {
   return {

@@ -1,12 +1,12 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { usePhotoDetails } from '../../hooks/usePhotoDetails';
-import { usePhotoJpeg } from '../../hooks/usePhotoJpeg';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { AttachmentRef } from '../../services/messaging/attachments/attachmentRef';
 import { EmptyState } from '../../ui';
 import { JpegImage } from './JpegImage';
 import { ProgressOverlay } from './ProgressOverlay';
+import { usePhotoDetails } from './usePhotoDetails';
+import { usePhotoJpeg } from './usePhotoJpeg';
 
 /** The decrypted photo, or the reason why it cannot be shown. Each photo needs its own `key`. */
 export function FullPhoto({ photoRef }: { photoRef: AttachmentRef }) {

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
-import { formatShortCaseLabel } from '../../hooks/caseLabel';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { usePhotoDetails } from '../../hooks/usePhotoDetails';
 import { t } from '../../i18n';
 import type { AttachmentRef } from '../../services/messaging/attachments/attachmentRef';
 import { COMPACT_MAX_FONT_SCALE, createThemedStyles } from '../../theme';
 import { AppText } from '../../ui';
+import { formatShortCaseLabel } from '../caseLabels/caseLabel';
 import { PhotoTile } from './PhotoTile';
+import { usePhotoDetails } from './usePhotoDetails';
 
 export const GRID_COLUMN_COUNT = 3;
 

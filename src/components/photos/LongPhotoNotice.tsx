@@ -1,10 +1,10 @@
-import type { PhotoDrafts } from '../../hooks/usePhotoDrafts';
 import { t } from '../../i18n';
 import {
   isPhotoTooLong,
   listSplitCrops,
 } from '../../services/features/photos/photoSplitting';
 import { Notice } from '../../ui';
+import type { PhotoDrafts } from './usePhotoDrafts';
 
 export function LongPhotoNotice({ flow }: { flow: PhotoDrafts }) {
   const draft = flow.drafts[flow.selectedIndex];

@@ -10,7 +10,6 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePhotoEdits } from '../../hooks/usePhotoEdits';
 import { t } from '../../i18n';
 import {
   createEdit,
@@ -38,6 +37,7 @@ import { CANVAS_MARGIN, EditorCanvas } from './EditorCanvas';
 import { PhotoHeader } from './PhotoHeader';
 import { SelectionControls } from './SelectionControls';
 import { ToolbarButton } from './ToolbarButton';
+import { usePhotoEdits } from './usePhotoEdits';
 import { usePhotoZoom } from './usePhotoZoom';
 
 const TOOL_ICONS = {

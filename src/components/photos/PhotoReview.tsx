@@ -12,10 +12,10 @@ import {
   KeyboardAvoidingView,
   useKeyboardState,
 } from 'react-native-keyboard-controller';
-import type { PhotoDrafts } from '../../hooks/usePhotoDrafts';
 import { t } from '../../i18n';
 import { createThemedStyles } from '../../theme';
 import {
+  AttachmentSheet,
   Button,
   type ButtonProps,
   IconButton,
@@ -23,14 +23,14 @@ import {
   InlineError,
   TextField,
 } from '../../ui';
-import { MessageCaseLabel } from '../cases/MessageCaseLabel';
-import { AttachmentSheet } from '../composer/AttachmentSheet';
+import { MessageCaseLabel } from '../caseLabels/MessageCaseLabel';
 import { DraftStrip } from './DraftStrip';
 import { formatPhotoPosition } from './formatPhotoPosition';
 import { JpegImage } from './JpegImage';
 import { LongPhotoNotice } from './LongPhotoNotice';
 import { PhotoHeader } from './PhotoHeader';
 import { createPhotoSourceTiles } from './photoSourceTiles';
+import type { PhotoDrafts } from './usePhotoDrafts';
 
 /** Send appears where the previous step had a button, and the second press of a double tap must not skip the review. */
 const SUBMIT_DELAY_MS = 500;

@@ -1,18 +1,18 @@
 import { View } from 'react-native';
-import { usePhotoJpeg } from '../../hooks/usePhotoJpeg';
 import type { AttachmentRef } from '../../services/messaging/attachments/attachmentRef';
 import { createThemedStyles } from '../../theme';
 import { JpegImage } from './JpegImage';
+import { usePhotoJpeg } from './usePhotoJpeg';
 
 interface PhotoThumbnailProps {
-  photoRef: AttachmentRef;
+  attachmentRef: AttachmentRef;
   size: number;
 }
 
 /** Decorative: the text beside it names the photo. */
-export function PhotoThumbnail({ photoRef, size }: PhotoThumbnailProps) {
+export function PhotoThumbnail({ attachmentRef, size }: PhotoThumbnailProps) {
   const styles = useStyles();
-  const { jpeg } = usePhotoJpeg(photoRef, 'thumbnail');
+  const { jpeg } = usePhotoJpeg(attachmentRef, 'thumbnail');
   return (
     <View style={[styles.frame, { width: size, height: size }]}>
       <JpegImage jpeg={jpeg} />

@@ -1,7 +1,6 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { View } from 'react-native';
-import { usePhotoJpeg } from '../../hooks/usePhotoJpeg';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { AttachmentRef } from '../../services/messaging/attachments/attachmentRef';
@@ -10,6 +9,7 @@ import { PressableScale, SelectionMark } from '../../ui';
 import { JpegImage } from './JpegImage';
 import { PhotoOverlay } from './PhotoOverlay';
 import { ProgressOverlay } from './ProgressOverlay';
+import { usePhotoJpeg } from './usePhotoJpeg';
 
 interface PhotoTileProps {
   photoRef: AttachmentRef;

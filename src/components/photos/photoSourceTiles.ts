@@ -1,9 +1,9 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Image from 'lucide-react-native/icons/image';
 import Images from 'lucide-react-native/icons/images';
-import type { PhotoSource } from '../../hooks/usePhotoFlow';
 import { t } from '../../i18n';
-import type { AttachmentTile } from '../composer/AttachmentSheet';
+import type { AttachmentTile } from '../../ui';
+import type { PhotoSource } from './usePhotoFlow';
 
 const SOURCE_TILES = [
   { source: 'camera', icon: Camera, color: 'blue' },

@@ -1,13 +1,10 @@
-import type { Poll } from '@wardline/protocol/payloads/polls';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { saveOrShowError } from '../../hooks/errorToasts';
 import { useCanWrite } from '../../hooks/useCanWrite';
-import { useIsActionQueued } from '../../hooks/useIsActionQueued';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { tallyPoll, toggleVote } from '../../services/features/polls/polls';
-import type { MessageEntry } from '../../services/messaging/model/types';
 import { spacing } from '../../theme';
 import {
   AppText,
@@ -16,18 +13,20 @@ import {
   useConfirmation,
   useHaptics,
 } from '../../ui';
-import { CardHeading } from '../cases/CardHeading';
-import { SearchableText } from '../search/SearchableText';
+import { SearchableText } from '../highlighting/SearchableText';
+import { CardHeading } from '../message/CardHeading';
+import { useIsActionQueued } from '../message/useIsActionQueued';
+import type { BodyProps } from '../payloads/payloadView';
 import { PollOption } from './PollOption';
 
-interface PollBodyProps {
-  message: MessageEntry;
-  poll: Poll;
-  accessibilityProps?: ViewProps;
-}
-
-export function PollBody({ message, poll, accessibilityProps }: PollBodyProps) {
-  const { conversationId, messageId, votes, isPollClosed } = message;
+export function PollBody({ message, accessibilityProps }: BodyProps<'poll'>) {
+  const {
+    conversationId,
+    messageId,
+    content: poll,
+    votes,
+    isPollClosed,
+  } = message;
   const session = useSession();
   const { composer, userId } = session;
   const haptics = useHaptics();

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import type { OptionTally } from '../../services/features/polls/polls';
 import { createThemedStyles, pressScales } from '../../theme';
 import { AppText, PressableScale, SelectionMark } from '../../ui';
-import { SearchableText } from '../search/SearchableText';
+import { SearchableText } from '../highlighting/SearchableText';
 import { describeOptionTally, describeProfessionCounts } from './describeTally';
 
 interface PollOptionProps {

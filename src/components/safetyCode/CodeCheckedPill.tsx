@@ -1,8 +1,8 @@
 import type { MemberIdentity } from '@wardline/protocol';
 import Check from 'lucide-react-native/icons/check';
-import { useIsKeyChecked } from '../../hooks/useIsKeyChecked';
 import { t } from '../../i18n';
 import { StatusPill } from '../../ui';
+import { useIsKeyChecked } from './useIsKeyChecked';
 
 export function CodeCheckedPill({ userId, identityPublicKey }: MemberIdentity) {
   const isChecked = useIsKeyChecked({ userId, identityPublicKey });

@@ -1,10 +1,10 @@
 import type { MemberIdentity } from '@wardline/protocol';
 import Check from 'lucide-react-native/icons/check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useIsKeyChecked } from '../../hooks/useIsKeyChecked';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { t } from '../../i18n';
 import { Button } from '../../ui';
+import { useIsKeyChecked } from './useIsKeyChecked';
 
 /** Opens the code of a new phone that awaits the user's confirmation. */
 export function CompareCodeButton({

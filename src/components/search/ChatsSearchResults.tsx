@@ -1,11 +1,11 @@
 import { memo, useCallback } from 'react';
 import { Keyboard } from 'react-native';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { useMessageSearch } from '../../hooks/useMessageSearch';
 import { useTabBarInset } from '../../ui';
 import { getResultParams } from './getResultParams';
 import { type SearchResult, SearchResults } from './SearchResults';
 import { useChatResults } from './useChatResults';
+import { useMessageSearch } from './useMessageSearch';
 
 /** The chats, archived ones included, and the messages that match `query`. */
 export const ChatsSearchResults = memo(function ChatsSearchResults({

@@ -6,7 +6,6 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useDeferredValue, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { useMessageSearch } from '../../hooks/useMessageSearch';
 import { t } from '../../i18n';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { createThemedStyles } from '../../theme';
@@ -20,6 +19,7 @@ import {
 } from '../../ui';
 import { UnreadThreadsBar } from '../cases/UnreadThreadsBar';
 import { type SearchResult, SearchResults } from './SearchResults';
+import { useMessageSearch } from './useMessageSearch';
 
 /** In `results` the list of results replaces the chat. In `message` the chat shows one of them. */
 export type SearchMode = 'closed' | 'results' | 'message';

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import type { ScreenSession } from '../../bootstrap/screenServices';
-import { formatCaseLabel } from '../../hooks/caseLabel';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
@@ -11,10 +10,11 @@ import { getLatestRevisionTimes } from '../../services/messaging/model/messageCo
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { createThemedStyles } from '../../theme';
 import { AppText, Avatar, Pressable } from '../../ui';
+import { formatCaseLabel } from '../caseLabels/caseLabel';
 import { ChatAvatar } from '../chats/ChatAvatar';
+import { HighlightedText } from '../highlighting/HighlightedText';
 import { WarningNote } from '../message/WarningNote';
 import { describeWriteTime } from '../message/writeTime';
-import { HighlightedText } from './HighlightedText';
 
 const AVATAR_SIZE = 44;
 

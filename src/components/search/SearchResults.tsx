@@ -3,7 +3,6 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import type { MessageSearchState } from '../../hooks/useMessageSearch';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { t } from '../../i18n';
 import { getMessageKey } from '../../services/messaging/model/refs';
@@ -21,6 +20,7 @@ import {
   ChatResultRow,
   MessageResultRow,
 } from './SearchResultRows';
+import type { MessageSearchState } from './useMessageSearch';
 
 /** Each keystroke renders every drawn row again, so few are drawn beyond the screen. */
 const DRAW_DISTANCE = 120;

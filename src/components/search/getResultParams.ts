@@ -1,4 +1,4 @@
-import type { MainStackParamList } from '../../navigation/types';
+import type { MainStackParamList } from '../../navigation/routes/types';
 import type { MessageEntry } from '../../services/messaging/model/types';
 
 /** A case opens in its thread, because its card in the conversation omits most of the searched text. */

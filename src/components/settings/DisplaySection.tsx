@@ -1,8 +1,8 @@
 import Moon from 'lucide-react-native/icons/moon';
-import { usePreferences } from '../../hooks/usePreferences';
 import { t } from '../../i18n';
 import { Card, SectionLabel } from '../../ui';
 import { ChoiceRow } from './ChoiceRow';
+import { usePreferences } from './usePreferences';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;
 

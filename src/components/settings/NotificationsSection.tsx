@@ -1,8 +1,8 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Info from 'lucide-react-native/icons/info';
-import { usePreferences } from '../../hooks/usePreferences';
 import { t } from '../../i18n';
 import { Card, Row, SectionLabel } from '../../ui';
+import { usePreferences } from './usePreferences';
 
 export function NotificationsSection() {
   const { arePreviewsEnabled, updatePreferences } = usePreferences();

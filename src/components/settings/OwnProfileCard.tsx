@@ -1,6 +1,5 @@
 import UserPen from 'lucide-react-native/icons/user-pen';
 import { StyleSheet, View } from 'react-native';
-import { describeProfile } from '../../hooks/describeProfile';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
@@ -9,6 +8,7 @@ import { formatPhone } from '../../services/account/phoneNumbers/phoneNumber';
 import { spacing } from '../../theme';
 import { AppText, Avatar, Card, Row } from '../../ui';
 import { VerificationPill } from '../contacts/VerificationPill';
+import { describeProfile } from '../people/describeProfile';
 
 export function OwnProfileCard() {
   const navigation = useMainNavigation();

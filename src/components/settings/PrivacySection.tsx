@@ -4,10 +4,10 @@ import Bug from 'lucide-react-native/icons/bug';
 import Server from 'lucide-react-native/icons/server';
 import Timer from 'lucide-react-native/icons/timer';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { usePreferences } from '../../hooks/usePreferences';
 import { t } from '../../i18n';
 import { Card, Row, SectionLabel } from '../../ui';
 import { ChoiceRow } from './ChoiceRow';
+import { usePreferences } from './usePreferences';
 
 export function PrivacySection() {
   const navigation = useMainNavigation();

@@ -2,12 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import { showErrorToast } from '../../hooks/errorToasts';
-import { useLockStatusQuery } from '../../hooks/useLockStatusQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { Card, Row, SectionLabel } from '../../ui';
 import { biometryIcons } from '../lock/biometryIcons';
+import { useLockStatusQuery } from '../lock/useLockStatusQuery';
 
 export function SecuritySection() {
   const { appLock } = useServices();

@@ -1,10 +1,11 @@
-import { getMessagePreview } from '../../hooks/messagePreview';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { t } from '../../i18n';
 import { getLatestRevisionTime } from '../../services/messaging/model/messageContent';
 import type { MessageEntry } from '../../services/messaging/model/types';
+import { getMessagePreview } from '../payloads/messagePreview';
+import { usePayloadViews } from '../payloads/usePayloadViews';
 import { AcknowledgeButton } from './AcknowledgeButton';
 import { UrgentBanner } from './UrgentBanner';
 
@@ -20,6 +21,7 @@ export function IncomingUrgentBanner({
   onPress,
 }: IncomingUrgentBannerProps) {
   const { conversationId, senderId, edit } = message;
+  const views = usePayloadViews();
   const time = useDateFormatter().formatListTime(
     getLatestRevisionTime(message),
     useStartOfToday(),
@@ -44,7 +46,7 @@ export function IncomingUrgentBanner({
       ]
         .filter(Boolean)
         .join(' · ')}
-      text={getMessagePreview(message)}
+      text={getMessagePreview(views, message)}
       detail={[time, groupTitle].filter(Boolean).join(' · ')}
       onPress={onPress}
       testID="urgent-banner"

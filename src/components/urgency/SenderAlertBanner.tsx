@@ -1,6 +1,5 @@
 import X from 'lucide-react-native/icons/x';
 import { saveOrShowError } from '../../hooks/errorToasts';
-import { getMessagePreview } from '../../hooks/messagePreview';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
@@ -8,6 +7,8 @@ import { t } from '../../i18n';
 import { formatNameList } from '../../i18n/formatNameList';
 import type { SenderAlert } from '../../services/features/urgency/senderAlerts';
 import { Button, IconButton } from '../../ui';
+import { getMessagePreview } from '../payloads/messagePreview';
+import { usePayloadViews } from '../payloads/usePayloadViews';
 import { CallButton } from './CallButton';
 import { UrgentBanner } from './UrgentBanner';
 
@@ -22,6 +23,7 @@ export function SenderAlertBanner({ alert, onPress }: SenderAlertBannerProps) {
   const { kind, message, userIds } = alert;
   const { conversationId, messageId } = message;
   const { urgency } = useSession();
+  const views = usePayloadViews();
   const navigation = useMainNavigation();
   const recipients = useLiveQuery(
     session =>
@@ -38,7 +40,7 @@ export function SenderAlertBanner({ alert, onPress }: SenderAlertBannerProps) {
       tone="danger"
       detail={t('urgency.alertSubject', {
         recipients,
-        preview: getMessagePreview(message),
+        preview: getMessagePreview(views, message),
       })}
       onPress={onPress}
       testID="sender-alert"

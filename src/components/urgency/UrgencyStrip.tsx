@@ -4,7 +4,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import Siren from 'lucide-react-native/icons/siren';
 import { StyleSheet, View } from 'react-native';
 import { useCanWrite } from '../../hooks/useCanWrite';
-import { useIsActionQueued } from '../../hooks/useIsActionQueued';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
@@ -12,6 +11,7 @@ import { t } from '../../i18n';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { sizes, spacing, useTheme } from '../../theme';
 import { PressableScale, StatusPill } from '../../ui';
+import { useIsActionQueued } from '../message/useIsActionQueued';
 import { AcknowledgeButton } from './AcknowledgeButton';
 
 function describeProgress(

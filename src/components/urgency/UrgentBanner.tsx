@@ -7,7 +7,7 @@ import { getLatestRevisionTimes } from '../../services/messaging/model/messageCo
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { pressScales, radii, sizes, spacing, useTheme } from '../../theme';
 import { AppText, CompactTextScope, PressableScale } from '../../ui';
-import { MessageCaseLabel } from '../cases/MessageCaseLabel';
+import { MessageCaseLabel } from '../caseLabels/MessageCaseLabel';
 import { WarningNote } from '../message/WarningNote';
 import { describeWriteTime } from '../message/writeTime';
 

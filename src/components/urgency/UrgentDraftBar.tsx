@@ -1,7 +1,6 @@
 import Siren from 'lucide-react-native/icons/siren';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
-import { useCanSendUrgent } from '../../hooks/useCanSendUrgent';
 import { t } from '../../i18n';
 import {
   COMPACT_MAX_FONT_SCALE,
@@ -9,6 +8,7 @@ import {
   useTheme,
 } from '../../theme';
 import { AppText, IconButton, useAnnouncement } from '../../ui';
+import { useCanSendUrgent } from './useCanSendUrgent';
 
 interface UrgentDraftBarProps {
   conversationId: string;

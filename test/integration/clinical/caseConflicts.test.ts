@@ -1,6 +1,7 @@
 import { queueCase } from '../../../dev/headless/clinical';
 import { getChatRowContent } from '../../../src/components/chats/getChatRowContent';
 import { getCaseView } from '../../../src/services/features/cases/caseView';
+import { payloadTexts } from '../../support/payloadTexts';
 import { dumpRecords } from '../messaging/support';
 import {
   expectCaseViews,
@@ -44,9 +45,9 @@ test('an offline conclusion does not replace one that its author had not seen, a
 
   expectCaseViews(members, ref, ADMITTED_WITH_CONFLICT);
   expect(bob.session.unread.getUnreadCount(ref)).toBe(2);
-  expect(getChatRowContent(bob.session, conversationId).preview.text).toContain(
-    'Your conclusion wasn’t applied',
-  );
+  expect(
+    getChatRowContent(bob.session, payloadTexts, conversationId).preview.text,
+  ).toContain('Your conclusion wasn’t applied');
 });
 
 test('of two conclusions in flight, the first in the log holds on every device', async () => {
@@ -122,9 +123,9 @@ test('an offline reopening does not undo a later conclusion, and its author is t
     conclusion: { text: 'Admit' },
   });
   expect(bob.session.unread.getUnreadCount(ref)).toBe(3);
-  expect(getChatRowContent(bob.session, conversationId).preview.text).toContain(
-    'Your reopening wasn’t applied',
-  );
+  expect(
+    getChatRowContent(bob.session, payloadTexts, conversationId).preview.text,
+  ).toContain('Your reopening wasn’t applied');
 });
 
 test('after seeing the conflict, the author can replace the conclusion, also offline', async () => {
@@ -186,7 +187,7 @@ test('a deleted case leaves the chat row of a member who never had its card', as
   bob.session.composer.sendText(ref, 'Troponin sent');
   await syncOnlineMembers();
   const getPreviewText = () =>
-    getChatRowContent(dave.session, conversationId).preview.text;
+    getChatRowContent(dave.session, payloadTexts, conversationId).preview.text;
   expect(getPreviewText()).toContain('Chest pain');
 
   bob.session.messageDeletion.deleteForEveryone({

@@ -8,6 +8,7 @@ import { formatCaseSummary } from '../../../src/components/cases/formatCaseSumma
 import { buildCaseSummary } from '../../../src/services/features/cases/caseSummary';
 import { getCaseView } from '../../../src/services/features/cases/caseView';
 import { getMainTimeline } from '../../../src/services/messaging/model/refs';
+import { payloadTexts } from '../../support/payloadTexts';
 import { setUpTestDevices } from '../../support/testDevices';
 
 export const resolveCase = (device, ref, text = 'DVT confirmed') =>
@@ -21,6 +22,7 @@ export const reopenCase = (device, { conversationId, caseId }) =>
 
 export const copySummary = (device, ref) =>
   formatCaseSummary(
+    payloadTexts,
     buildCaseSummary(device.session, ref),
     device.session.getLocalTime().calendar,
   );

@@ -5,6 +5,7 @@ import { getChatRowContent } from '../../../src/components/chats/getChatRowConte
 import { createMessageEntry } from '../../../src/services/messaging/model/messageContent';
 import { getMainTimeline } from '../../../src/services/messaging/model/refs';
 import { ownWatermarksTables } from '../../../src/services/messaging/unread/ownWatermarks';
+import { payloadTexts } from '../../support/payloadTexts';
 import { setUpTestDevices } from '../../support/testDevices';
 import { createMediaInterceptor, respondWithStatus } from '../photos/support';
 import { createActionSender } from './support';
@@ -27,7 +28,7 @@ async function createChat() {
     timeline,
     downloads,
     sendAction,
-    getRow: () => getChatRowContent(bob.session, conversationId),
+    getRow: () => getChatRowContent(bob.session, payloadTexts, conversationId),
     getReadWatermark: () =>
       bob.session.ownWatermarks.getWatermarks(conversationId).read,
     displayEntries: (...indexes) =>

@@ -4,9 +4,10 @@ import {
   createGroup,
   syncDevices,
 } from '../../../dev/headless/scenarios';
-import { describeNotice } from '../../../src/components/conversation/describeNotice';
+import { describeNotice } from '../../../src/components/message/describeNotice';
 import { profilesTables } from '../../../src/services/account/contacts/profiles';
 import { markTableUnbuilt } from '../../support/markTableUnbuilt';
+import { payloadTexts } from '../../support/payloadTexts';
 import { setUpTestDevices } from '../../support/testDevices';
 import { copySummary } from '../clinical/support';
 import { deleteAccount } from './support';
@@ -71,6 +72,7 @@ test('equal profiles get the same account codes on every device, in titles and i
     describeNotice(
       { kind: 'members_removed', actorId, userIds: [userId] },
       viewer.session,
+      payloadTexts,
     ),
   ).toBe(expectedNames.join(' removed '));
 

@@ -17,7 +17,7 @@ export interface ProfileDraft {
   readonly isListed: boolean;
 }
 
-export type ProfileFieldError = 'required' | 'too_long' | 'invalid';
+type ProfileFieldError = 'required' | 'too_long' | 'invalid';
 export type ProfileErrors = Partial<
   Record<keyof ProfileDraft, ProfileFieldError>
 >;

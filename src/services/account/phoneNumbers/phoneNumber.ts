@@ -11,7 +11,7 @@ import metadata from 'libphonenumber-js/max/metadata';
 import mobileExamples from 'libphonenumber-js/mobile/examples';
 import { normalizeDigits } from '../../../text/normalizeDigits';
 
-export type PhoneInputError =
+type PhoneInputError =
   'empty' | 'too_short' | 'too_long' | 'unknown_calling_code' | 'invalid';
 
 export type PhoneInputResult =

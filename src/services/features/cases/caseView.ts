@@ -28,7 +28,7 @@ export interface CaseView extends CaseRef {
 export type CaseAction =
   | 'resolve'
   | 'reopen'
-  | 'addPoll'
+  | 'addContent'
   | 'copySummary'
   | 'secondOpinion'
   | 'shareAgain';
@@ -131,7 +131,7 @@ export function listCaseActions(
   const isAllowed: Record<CaseAction, boolean> = {
     resolve: canManage && (status === 'open' || status === 'earlier'),
     reopen: canManage && status === 'resolved',
-    addPoll: canWrite && status !== 'deleted',
+    addContent: canWrite && status !== 'deleted',
     copySummary: status !== 'deleted' || view.replyCount > 0,
     secondOpinion: !!card,
     shareAgain:

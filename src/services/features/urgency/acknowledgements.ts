@@ -4,7 +4,7 @@ import { isShownOnBubble } from '../../messaging/outbox/outboxItem';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
 import { listMissedUserIds } from './missedMembers';
 
-export type AcknowledgementState = 'not_alerted' | 'waiting' | 'acknowledged';
+type AcknowledgementState = 'not_alerted' | 'waiting' | 'acknowledged';
 
 export interface Acknowledgement {
   readonly userId: string;

@@ -1,0 +1,10 @@
+import { useMutation } from '@tanstack/react-query';
+import { useSession } from '../../hooks/useServices';
+
+/** Each `mutate()` creates a new code, because a code admits one person. */
+export function useInviteMutation() {
+  const { contacts } = useSession();
+  return useMutation({ mutationFn: () => contacts.createInvite() });
+}
+
+export type InviteMutation = ReturnType<typeof useInviteMutation>;

@@ -1,0 +1,93 @@
+import type { ScreenSession } from '../../bootstrap/screenServices';
+import { t } from '../../i18n';
+import { formatNameList } from '../../i18n/formatNameList';
+import type { Notice } from '../../services/messaging/model/types';
+import type { PayloadTexts } from '../payloads/payloadText';
+
+function getActorId(notice: Notice): string | null {
+  if (notice.kind === 'member_suspended') {
+    return notice.userId;
+  }
+  return 'actorId' in notice ? notice.actorId : null;
+}
+
+/** The text of a system line in a conversation. */
+export function describeNotice(
+  notice: Notice,
+  { userId: ownUserId, names }: ScreenSession,
+  texts: PayloadTexts,
+): string {
+  const actorId = getActorId(notice);
+  const actor = actorId ? names.getPersonName(actorId) : '';
+  const actorForm = actorId === ownUserId ? 'byYou' : 'byOther';
+  const userIds = 'userIds' in notice ? notice.userIds : [];
+  const isOwnUserOnly = userIds.length === 1 && userIds[0] === ownUserId;
+  const people = formatNameList(
+    userIds.map(userId =>
+      userId === ownUserId
+        ? t('notices.youAmongPeople')
+        : names.getPersonName(userId),
+    ),
+  );
+
+  switch (notice.kind) {
+    case 'log_restored':
+    case 'entries_lost':
+    case 'own_stale_conclusion':
+    case 'earlier_case':
+      return t(`notices.${notice.kind}`);
+    case 'group_created':
+    case 'group_closed':
+    case 'member_left':
+    case 'message_corrected':
+    case 'case_reopened':
+    case 'stale_reopening':
+      return t(`notices.${notice.kind}.${actorForm}`, { actor });
+    case 'message_pinned':
+      return notice.hasReplacedOldest
+        ? t(`notices.oldestPinReplaced.${actorForm}`, { actor })
+        : t(`notices.message_pinned.${actorForm}`, { actor });
+    case 'group_renamed':
+      return notice.title === null
+        ? t(`notices.group_renamed.${actorForm}`, { actor })
+        : t(`notices.groupRenamedTo.${actorForm}`, {
+            actor,
+            title: notice.title,
+          });
+    case 'members_added':
+    case 'members_removed':
+    case 'member_approved':
+    case 'member_promoted':
+      return isOwnUserOnly && actorForm === 'byOther'
+        ? t(`notices.${notice.kind}.toYou`, { actor })
+        : t(`notices.${notice.kind}.${actorForm}`, { actor, people });
+    case 'admin_succeeded':
+    case 'key_mismatch':
+      return isOwnUserOnly
+        ? t(`notices.${notice.kind}.toYou`)
+        : t(`notices.${notice.kind}.toOther`, { people });
+    case 'members_not_added':
+      return t('members.notAdded', {
+        people: formatNameList(userIds.map(names.getPersonName), Infinity),
+        count: userIds.length,
+      });
+    case 'member_suspended':
+      return t(`notices.member_suspended.${notice.reason}.${actorForm}`, {
+        actor,
+      });
+    case 'messages_missed':
+      return t('notices.messages_missed', { count: notice.messageCount });
+    case 'action_dropped':
+      return texts[`droppedAction:${notice.action}`]();
+    case 'expiry_changed':
+    case 'state_shared':
+      return t(`notices.${notice.kind}.${actorForm}`, {
+        actor,
+        count: notice.expiryDays,
+      });
+    case 'urgency_restriction_changed':
+      return notice.isUrgencyRestricted
+        ? t(`notices.urgencyRestricted.${actorForm}`, { actor })
+        : t(`notices.urgencyAllowed.${actorForm}`, { actor });
+  }
+}

@@ -1,0 +1,31 @@
+import { useMemo, useState } from 'react';
+import type { Person } from '../../services/features/groups/groupMembers';
+import { setListMembership } from '../../services/infrastructure/runtime/lists';
+
+/** A selection among `people`, in the order chosen. A person who leaves `people` leaves the selection too. */
+export function usePeopleSelection(people: readonly Person[]) {
+  const [chosenIds, setChosenIds] = useState<readonly string[]>([]);
+  return useMemo(() => {
+    const peopleById = new Map(people.map(person => [person.userId, person]));
+    const selectedPeople = chosenIds.flatMap(
+      userId => peopleById.get(userId) ?? [],
+    );
+    const chosenIdSet = new Set(chosenIds);
+    return {
+      people,
+      selectedPeople,
+      selectedIds: selectedPeople.map(person => person.userId),
+      isSelected: (userId: string) => chosenIdSet.has(userId),
+      togglePerson: (userId: string) =>
+        setChosenIds(userIds =>
+          setListMembership(userIds, userId, !userIds.includes(userId)),
+        ),
+      selectPeople: (addedPeople: readonly Person[]) =>
+        setChosenIds(userIds => [
+          ...new Set([...userIds, ...addedPeople.map(person => person.userId)]),
+        ]),
+    };
+  }, [chosenIds, people]);
+}
+
+export type PeopleSelection = ReturnType<typeof usePeopleSelection>;

@@ -1,8 +1,0 @@
-import { useLiveQuery } from './useLiveQuery';
-
-export function useCanSendUrgent(conversationId: string): boolean {
-  return useLiveQuery(
-    ({ urgency }) => urgency.canSendUrgent(conversationId),
-    [conversationId],
-  );
-}

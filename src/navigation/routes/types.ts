@@ -1,0 +1,73 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CountryCode } from 'libphonenumber-js';
+import type { CaseRef } from '../../services/features/cases/caseStore';
+import type { AttachmentRef } from '../../services/messaging/attachments/attachmentRef';
+import type {
+  MessageRef,
+  TimelineRef,
+} from '../../services/messaging/model/types';
+import type { ContentKind } from '../../services/messaging/payloads/payloadDefinition';
+
+export type TabParamList = {
+  Chats: undefined;
+  Contacts: undefined;
+  Vault: undefined;
+  Settings: undefined;
+};
+
+export type MainStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  /** `caseId` opens a case thread. `messageId` is the message to scroll to, and `searchTerms` are highlighted in it, or else in the case. */
+  Conversation: {
+    conversationId: string;
+    caseId?: string | null;
+    messageId?: string;
+    searchTerms?: readonly string[];
+  };
+  ChatInfo: { conversationId: string };
+  MessageInfo: { conversationId: string; messageId: string };
+  GroupMembers: { conversationId: string };
+  AddMembers: { conversationId: string };
+  RemoveMembers: { conversationId: string };
+  SafetyCode: { userId: string; identityPublicKey: string };
+  ArchivedChats: undefined;
+  NewChat: undefined;
+  NewGroup: undefined;
+  ColleagueProfile: { userId: string };
+  RedeemInvite: undefined;
+  BlockedPeople: undefined;
+  EditProfile: undefined;
+  ChangePin: undefined;
+  BiometricSetup: undefined;
+  ServerPrivacy: undefined;
+  /** The form that the views of `kind` declare. */
+  ContentForm: { kind: ContentKind; timeline: TimelineRef };
+  SecondOpinionRecipient: CaseRef;
+  /** `conversationId` is the chat that is asked. */
+  SecondOpinionReview: { source: CaseRef; conversationId: string };
+  Acknowledgements: MessageRef;
+  Availability: undefined;
+  /** Open it with `usePhotoFlow`. */
+  PhotoFlow: { requestKey: object };
+  /** Pages through the photo's case, oldest first, or with `isFromGrid` through its conversation, newest first. */
+  PhotoViewer: { photoRef: AttachmentRef; isFromGrid?: boolean };
+  PhotoRecipient: { photoRef: AttachmentRef };
+  ChatPhotos: { conversationId: string };
+};
+
+export type MainScreenProps<Name extends keyof MainStackParamList> =
+  NativeStackScreenProps<MainStackParamList, Name>;
+
+export type OnboardingStackParamList = {
+  Welcome: undefined;
+  PhoneEntry: { countryCode: CountryCode };
+  CountryPicker: { countryCode: CountryCode };
+  /** `requestedAt` is the wall time of the last code request. */
+  CodeEntry: { phone: string; requestedAt: number; requestId?: string };
+  ProfileSetup: undefined;
+  PinSetup: undefined;
+};
+
+export type OnboardingScreenProps<Name extends keyof OnboardingStackParamList> =
+  NativeStackScreenProps<OnboardingStackParamList, Name>;
