@@ -140,6 +140,7 @@ export const MessageResultRow = memo(function MessageResultRow({
           text={describeWriteTime(
             getLatestRevisionTimes(result),
             dateFormatter.formatTime,
+            result.edit ? 'correction' : 'original',
           )}
         />
       </View>
