@@ -2,10 +2,11 @@ import { syncDevices } from '../../../dev/headless/scenarios';
 import { getStoreId } from '../../../src/services/infrastructure/storage/storeLayout';
 import { NOTES_CONVERSATION_ID } from '../../../src/services/messaging/conversations/conversationStore';
 import { getMainTimeline } from '../../../src/services/messaging/model/refs';
+import { sendAsLaterRelease } from '../../support/sendAsLaterRelease';
 import { captureStores } from '../../support/storageFaults';
 import { setUpTestDevices } from '../../support/testDevices';
 import { listNotices } from '../groups/support';
-import { dumpRecords, getUnreadCount, sendAsLaterRelease } from './support';
+import { dumpRecords, getUnreadCount } from './support';
 
 const { createPair } = setUpTestDevices();
 

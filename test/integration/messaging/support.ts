@@ -64,18 +64,3 @@ export async function waitForCompaction({ platform }: HeadlessDevice) {
   );
   platform.appLifecycle.setState('active');
 }
-
-/** Sends `payload` unchanged, as a later release could. */
-export async function sendAsLaterRelease(
-  device: HeadlessDevice,
-  conversationId: string,
-  payload: object,
-) {
-  const spy = jest
-    .spyOn(device.session.payloads, 'completeDraft')
-    .mockReturnValue(payload as never);
-  const messageId = device.queueText(conversationId, 'Replaced');
-  await device.syncConversation(conversationId);
-  spy.mockRestore();
-  return messageId;
-}

@@ -2,16 +2,12 @@ import { PAYLOAD_KINDS } from '@wardline/protocol';
 import { sendPhotos, waitForPhoto } from '../../../dev/headless/photos';
 import { createGroup } from '../../../dev/headless/scenarios';
 import { createFrameInterceptor } from '../../support/frameInterceptor';
+import { sendAsLaterRelease } from '../../support/sendAsLaterRelease';
 import { setUpTestDevices } from '../../support/testDevices';
 import { reopenCase, resolveCase } from '../clinical/support';
 import { reconnectDevice } from '../groups/support';
 import { blockUser } from '../people/support';
-import {
-  dumpRecords,
-  getUnreadCount,
-  queueCase,
-  sendAsLaterRelease,
-} from './support';
+import { dumpRecords, getUnreadCount, queueCase } from './support';
 
 const { createPair } = setUpTestDevices();
 const POLL = {
