@@ -138,7 +138,10 @@ test('a note that only the main store lost is not overwritten by the next one', 
   dropLaterWrites();
   await bob.restartApp();
   bob.listMessages(NOTES_CONVERSATION_ID);
-  await bob.session.profiles.refreshAccount();
+  await bob.waitUntil(
+    ({ timelines }) =>
+      timelines.getLength(getMainTimeline(NOTES_CONVERSATION_ID)) > 0,
+  );
   bob.queueText(NOTES_CONVERSATION_ID, 'Call pharmacy');
   expect(bob.listTexts(NOTES_CONVERSATION_ID)).toEqual([
     'Chase potassium',

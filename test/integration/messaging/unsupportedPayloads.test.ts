@@ -180,6 +180,29 @@ test('a replayed setting does not replace a later one', async () => {
   );
 });
 
+test('deleting a chat erases its unknown actions, and keeps a setting for the replay', async () => {
+  const { alice, bob, conversationId } = await createPair();
+  await receiveAsEarlierRelease(
+    bob,
+    conversationId,
+    ['set_expiry'],
+    async () => {
+      for (const payload of [
+        { kind: 'set_expiry', expiryDays: 7 },
+        { kind: 'set_topic', isAction: true, text: 'Okafor: topic' },
+      ]) {
+        await sendAsLaterRelease(alice, conversationId, payload);
+      }
+    },
+  );
+  expect(await bob.session.chatDeletion.deleteChat(conversationId)).toBeNull();
+  expect(await dumpRecords(bob)).not.toContain('Okafor:');
+  await bob.restartApp();
+  expect(bob.session.chatSettings.getSettings(conversationId).expiryDays).toBe(
+    7,
+  );
+});
+
 test('a replayed photo is downloaded and enters the vault', async () => {
   const { alice, bob, conversationId } = await createPair();
   let photoRef;

@@ -1,4 +1,4 @@
-import { PAYLOAD_KINDS } from '@wardline/protocol';
+import { PAYLOAD_KINDS, type PayloadDraft } from '@wardline/protocol';
 import { setListMembership } from '../../infrastructure/runtime/lists';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import { CONTENT_BY_ID, INDEX_BY_CONVERSATION } from '../model/partitioning';
@@ -45,6 +45,7 @@ export const deferredPayloadsTables = {
 export function createDeferredPayloads({
   store,
   platform,
+  payloads,
   contacts,
   conversations,
   timelines,
@@ -54,6 +55,7 @@ export function createDeferredPayloads({
   | 'contacts'
   | 'conversations'
   | 'ownWatermarks'
+  | 'payloads'
   | 'platform'
   | 'store'
   | 'timelines'
@@ -131,6 +133,16 @@ export function createDeferredPayloads({
     );
   }
 
+  function isSetting({ origin }: DeferredPayload): boolean {
+    const action = JSON.parse(
+      actionJsons.getUncached(getMessageKey(origin)) ?? '{}',
+    ) as PayloadDraft;
+    return (
+      PAYLOAD_KINDS.get(action.kind)?.category === 'chatAction' &&
+      payloads.getValueKey(action) !== null
+    );
+  }
+
   function updateTargetMark(deferred: DeferredPayload): void {
     const target = findTarget(deferred);
     if (
@@ -175,7 +187,11 @@ export function createDeferredPayloads({
     rebuiltTables: [deferredPayloadsTables.deferredPayloads],
     applyMessageChange({ previous, message }) {
       const { conversationId, messageId, content } = message;
-      if (content.kind === 'deleted' && hasPayloads(conversationId)) {
+      if (
+        previous &&
+        content.kind === 'deleted' &&
+        hasPayloads(conversationId)
+      ) {
         removePayloads(conversationId, ({ origin, targetMessageId }) =>
           [origin.messageId, targetMessageId].includes(messageId),
         );
@@ -263,8 +279,9 @@ export function createDeferredPayloads({
       }
     },
 
+    /** Keeps the settings, which hold no text and which a local action must not change. */
     discardPayloads: (conversationId: string) =>
-      removePayloads(conversationId, () => true),
+      removePayloads(conversationId, deferred => !isSetting(deferred)),
   };
 }
 
