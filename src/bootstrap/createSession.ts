@@ -87,7 +87,7 @@ function createMessageStores(
   const timelines = createTimelineStore(account, () =>
     listProjections(getSession()),
   );
-  const cases = createCaseStore(account, {
+  const cases = createCaseStore({
     ...account,
     conversations,
     timelines,
@@ -108,8 +108,8 @@ function createMessageStores(
     epochKeys: createEpochKeys(account),
     chatSettings: createChatSettings(account, DEFAULT_CHAT_SETTINGS),
     names: createNames(nameFormatter, stores),
-    chatActivity: createChatActivity(account, stores),
-    unread: createUnreadIndex(account, stores),
+    chatActivity: createChatActivity(stores),
+    unread: createUnreadIndex(stores),
     ownWatermarks: createOwnWatermarks(account, conversations),
     timelineReader: createTimelineReader(stores),
   };
@@ -122,7 +122,7 @@ export function createSession(context: SessionContext): Session {
     () => session,
   );
   const services = { ...createMessagingServices(stores), cases: stores.cases };
-  const directChats = createDirectChats(services, services);
+  const directChats = createDirectChats(services);
   const urgency = createUrgency(services);
   startStateSharing(services);
   startStatusChangeTracking(services);
@@ -135,8 +135,8 @@ export function createSession(context: SessionContext): Session {
     preferences: createPreferences(services),
     availability: createAvailability(services),
     expiryProjection: startMessageExpiry(services, services.delivery),
-    groups: createGroups(services, services, services.composer),
-    approvals: createApprovals(services, services, directChats),
+    groups: createGroups(services, services.composer),
+    approvals: createApprovals(services, directChats),
     media: createMedia(services),
     textPages: createTextPages(services),
     notifications: createNotifications(services),

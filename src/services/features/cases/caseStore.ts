@@ -114,18 +114,18 @@ export const caseTables = {
   }),
 };
 
-export function createCaseStore(
-  { store }: Pick<SessionContext, 'store'>,
-  {
-    timelines,
-    conversations,
-    contacts,
-  }: {
-    timelines: TimelineStore;
-    conversations: ConversationStore;
-    contacts: Contacts;
-  },
-) {
+interface CaseStoreDependencies extends Pick<SessionContext, 'store'> {
+  readonly timelines: TimelineStore;
+  readonly conversations: ConversationStore;
+  readonly contacts: Contacts;
+}
+
+export function createCaseStore({
+  store,
+  timelines,
+  conversations,
+  contacts,
+}: CaseStoreDependencies) {
   const records = store.openTable(caseTables.case);
   const caseIds = store.openTable(caseTables.caseIds);
   const caseConversationIds = store.openRecord(caseTables.caseConversationIds);

@@ -1,23 +1,24 @@
 import { type MemberIdentity, ProtocolError } from '@wardline/protocol';
 import pLimit from 'p-limit';
-import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { createId } from '../../infrastructure/runtime/createId';
 import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTask';
 import type { LogServices } from '../../messaging/log/logServices';
 
-export function createDirectChats(
-  context: Pick<SessionContext, 'crypto' | 'identity' | 'scheduler' | 'socket'>,
-  {
-    conversations,
-    contacts,
-    logSync,
-    submitControlChange,
-  }: Pick<
-    LogServices,
-    'contacts' | 'conversations' | 'logSync' | 'submitControlChange'
-  >,
-) {
-  const { crypto, identity, scheduler } = context;
+type DirectChatsDependencies = Pick<
+  LogServices,
+  | 'contacts'
+  | 'conversations'
+  | 'crypto'
+  | 'identity'
+  | 'logSync'
+  | 'scheduler'
+  | 'socket'
+  | 'submitControlChange'
+>;
+
+export function createDirectChats(services: DirectChatsDependencies) {
+  const { conversations, contacts, logSync, submitControlChange } = services;
+  const { crypto, identity, scheduler } = services;
   const runExclusively = pLimit(1);
 
   function findDirectChat(peerId: string): string | null {
@@ -56,25 +57,28 @@ export function createDirectChats(
    * Signs `approve_member` when the user has confirmed the new key of a suspended peer.
    * It retries by itself, because the request is no longer shown once the connection is confirmed.
    */
-  const restorePeer = createKeyedRetryingTask(context, async conversationId => {
-    const getApproval = () => {
-      const [suspendedPeer] =
-        conversations.chains.get(conversationId)?.suspendedMembers ?? [];
-      if (
-        !suspendedPeer ||
-        contacts.getContact(suspendedPeer.userId)?.state !== 'accepted'
-      ) {
-        return null;
+  const restorePeer = createKeyedRetryingTask(
+    services,
+    async conversationId => {
+      const getApproval = () => {
+        const [suspendedPeer] =
+          conversations.chains.get(conversationId)?.suspendedMembers ?? [];
+        if (
+          !suspendedPeer ||
+          contacts.getContact(suspendedPeer.userId)?.state !== 'accepted'
+        ) {
+          return null;
+        }
+        const peer = contacts.getTrustedIdentity(suspendedPeer.userId);
+        return peer.identityPublicKey === suspendedPeer.identityPublicKey
+          ? null
+          : { action: { type: 'approve_member', ...peer } as const };
+      };
+      if (getApproval()) {
+        await submitControlChange(conversationId, getApproval);
       }
-      const peer = contacts.getTrustedIdentity(suspendedPeer.userId);
-      return peer.identityPublicKey === suspendedPeer.identityPublicKey
-        ? null
-        : { action: { type: 'approve_member', ...peer } as const };
-    };
-    if (getApproval()) {
-      await submitControlChange(conversationId, getApproval);
-    }
-  });
+    },
+  );
 
   /** Resolves to the conversation id. Needs the network only when the chat does not exist yet. */
   async function openDirectChat(peerId: string): Promise<string> {

@@ -6,7 +6,6 @@ import {
   SECOND_MS,
 } from '@wardline/protocol';
 import type { CancelTimer } from '../../../platform';
-import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { setListMembership } from '../../infrastructure/runtime/lists';
 import { createRetryingTask } from '../../infrastructure/socket/retryingTask';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
@@ -41,22 +40,23 @@ export const approvalRequestsTables = {
   }),
 };
 
-type ApprovalRequestsContext = Pick<
-  SessionContext,
-  'api' | 'scheduler' | 'socket' | 'store' | 'userId'
+type ApprovalRequestsDependencies = Pick<
+  LogServices,
+  | 'api'
+  | 'contacts'
+  | 'conversations'
+  | 'logApplier'
+  | 'logSync'
+  | 'scheduler'
+  | 'socket'
+  | 'store'
+  | 'userId'
 >;
 
 /** Tracks the suspended members whom this user can approve, and the keys of their new devices. */
-export function createApprovalRequests(
-  context: ApprovalRequestsContext,
-  {
-    conversations,
-    contacts,
-    logApplier,
-    logSync,
-  }: Pick<LogServices, 'contacts' | 'conversations' | 'logApplier' | 'logSync'>,
-) {
-  const { api, store, socket, scheduler, userId } = context;
+export function createApprovalRequests(services: ApprovalRequestsDependencies) {
+  const { conversations, contacts, logApplier, logSync } = services;
+  const { api, store, socket, scheduler, userId } = services;
   const conversationIds = store.openRecord(
     approvalRequestsTables.approvalConversationIds,
   );
@@ -102,7 +102,7 @@ export function createApprovalRequests(
   }
 
   // The server announces a new key only to connections, so an admin polls for as long as a member is suspended.
-  const pollDevices = createRetryingTask(context, async () => {
+  const pollDevices = createRetryingTask(services, async () => {
     cancelPoll?.();
     const userIds = [
       ...new Set(listSuspensions().map(member => member.userId)),

@@ -1,5 +1,4 @@
 import { findMember, type MemberIdentity } from '@wardline/protocol';
-import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import {
   ignoreErrorCode,
   runAllSteps,
@@ -11,27 +10,26 @@ import { createApprovalRequests } from './approvalRequests';
 
 type ApprovalsDependencies = Pick<
   LogServices,
+  | 'api'
   | 'contacts'
   | 'conversations'
   | 'logApplier'
   | 'logSync'
   | 'pinnedKeys'
   | 'profiles'
+  | 'scheduler'
+  | 'socket'
+  | 'store'
   | 'submitControlChange'
->;
-
-type ApprovalsContext = Pick<
-  SessionContext,
-  'api' | 'scheduler' | 'socket' | 'store' | 'userId'
+  | 'userId'
 >;
 
 /** Lets a re-registered colleague back into chats and groups, once the user has confirmed the new key. */
 export function createApprovals(
-  context: ApprovalsContext,
   services: ApprovalsDependencies,
   directChats: DirectChats,
 ) {
-  const { scheduler, socket } = context;
+  const { scheduler, socket } = services;
   const {
     conversations,
     contacts,
@@ -41,7 +39,7 @@ export function createApprovals(
     logSync,
     submitControlChange,
   } = services;
-  const requests = createApprovalRequests(context, services);
+  const requests = createApprovalRequests(services);
 
   /** The changed connection and each suspension arrive separately, and a decision must cover all of them. */
   async function syncColleague(userId: string): Promise<void> {
@@ -53,7 +51,7 @@ export function createApprovals(
         return (
           chain &&
           findMember(chain, userId) &&
-          conversations.canManageChat(conversationId, context.userId)
+          conversations.canManageChat(conversationId, services.userId)
         );
       });
     await Promise.all([

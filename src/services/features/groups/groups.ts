@@ -8,7 +8,6 @@ import {
   parseInput,
   ProtocolError,
 } from '@wardline/protocol';
-import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import {
   groupTitleSchema,
   normalizeGroupTitle,
@@ -30,10 +29,14 @@ type GroupsDependencies = Pick<
   LogServices,
   | 'contacts'
   | 'conversations'
+  | 'crypto'
   | 'epochKeys'
+  | 'identity'
   | 'keyRotation'
+  | 'serverClock'
   | 'submitControlChange'
   | 'timelines'
+  | 'userId'
 >;
 
 /**
@@ -46,8 +49,6 @@ export function createGroups(
     identity,
     serverClock,
     userId,
-  }: Pick<SessionContext, 'crypto' | 'identity' | 'serverClock' | 'userId'>,
-  {
     conversations,
     epochKeys,
     contacts,

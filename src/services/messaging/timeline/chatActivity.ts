@@ -35,21 +35,21 @@ export const chatActivityTables = {
   }),
 };
 
+interface ChatActivityDependencies extends Pick<SessionContext, 'store'> {
+  readonly threads: ThreadDirectory;
+  readonly timelines: TimelineStore;
+  readonly contacts: Contacts;
+  readonly conversations: ConversationStore;
+}
+
 /** The order of the chat list. A chat enters it with its first entry. */
-export function createChatActivity(
-  { store }: Pick<SessionContext, 'store'>,
-  {
-    timelines,
-    contacts,
-    conversations,
-    threads,
-  }: {
-    threads: ThreadDirectory;
-    timelines: TimelineStore;
-    contacts: Contacts;
-    conversations: ConversationStore;
-  },
-) {
+export function createChatActivity({
+  store,
+  timelines,
+  contacts,
+  conversations,
+  threads,
+}: ChatActivityDependencies) {
   const activities = store.openTable(chatActivityTables.chatActivity);
   const chatOrder = store.openRecord(chatActivityTables.chatOrder);
 

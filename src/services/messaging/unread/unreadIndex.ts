@@ -63,14 +63,24 @@ export const unreadIndexTables = {
   }),
 };
 
+interface UnreadIndexDependencies extends Pick<
+  SessionContext,
+  'store' | 'userId'
+> {
+  readonly timelines: TimelineStore;
+  readonly contacts: Contacts;
+}
+
 /**
  * The entries that unread badges count. One leaves when it is displayed, skipped, marked as read, deleted or hidden.
  * Receipts follow `MessageEntry.isUnread` instead, which only displaying clears.
  */
-export function createUnreadIndex(
-  { store, userId }: Pick<SessionContext, 'store' | 'userId'>,
-  { timelines, contacts }: { timelines: TimelineStore; contacts: Contacts },
-) {
+export function createUnreadIndex({
+  store,
+  userId,
+  timelines,
+  contacts,
+}: UnreadIndexDependencies) {
   const unreadEntries = store.openTable(unreadIndexTables.unreadEntries);
   const unreadCaseIds = store.openTable(unreadIndexTables.unreadCaseIds);
   const unreadConversationIds = store.openRecord(
