@@ -1,14 +1,14 @@
-import { createAvailability } from '../services/account/availability/availability';
-import { createPreferences } from '../services/account/preferences/preferences';
+import type { createAvailability } from '../services/account/availability/availability';
+import type { createPreferences } from '../services/account/preferences/preferences';
 import type { CaseServices } from '../services/features/cases/caseServices';
-import { createChatDeletion } from '../services/features/chatDeletion/chatDeletion';
-import { createDirectChats } from '../services/features/directChats/directChats';
-import { createApprovals } from '../services/features/groups/approvals';
-import { createGroups } from '../services/features/groups/groups';
-import { createNotifications } from '../services/features/notifications/notifications';
-import { createMedia } from '../services/features/photos/media';
+import type { createChatDeletion } from '../services/features/chatDeletion/chatDeletion';
+import type { createDirectChats } from '../services/features/directChats/directChats';
+import type { createApprovals } from '../services/features/groups/approvals';
+import type { createGroups } from '../services/features/groups/groups';
+import type { createNotifications } from '../services/features/notifications/notifications';
+import type { createMedia } from '../services/features/photos/media';
 import type { SearchServices } from '../services/features/search/scanTimelines';
-import { createUrgency } from '../services/features/urgency/urgency';
+import type { createUrgency } from '../services/features/urgency/urgency';
 import type { SocketClient } from '../services/infrastructure/socket/socketClient';
 import type { Projection } from '../services/messaging/timeline/projections';
 

@@ -4,7 +4,7 @@ import { getMainTimeline } from '../../messaging/model/refs';
 import type { TimelineEntry, TimelineRef } from '../../messaging/model/types';
 import { isShownOnBubble } from '../../messaging/outbox/outboxItem';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
-import { createUrgency } from '../urgency/urgency';
+import type { createUrgency } from '../urgency/urgency';
 
 /** What the user must deal with first, so that deleting a conversation cannot lose a message unnoticed. */
 export type ChatDeletionRejection = 'unread' | 'unacknowledged' | 'unsent';

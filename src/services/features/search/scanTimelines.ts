@@ -3,7 +3,7 @@ import { getMainTimeline } from '../../messaging/model/refs';
 import type { TimelineEntry, TimelineRef } from '../../messaging/model/types';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
 import type { IndexedEntry } from '../../messaging/timeline/timelineStore';
-import { createTextPages } from './textPages';
+import type { createTextPages } from './textPages';
 
 /** A function picks the members that it needs. */
 export interface SearchServices extends MessagingServices {

@@ -10,7 +10,7 @@ import type { SocketClient } from '../socket/socketClient';
 import type { DeviceSecrets } from '../storage/deviceSecrets';
 import type { RecordStore } from '../storage/recordStore';
 import type { ServerClock } from '../time/serverClock';
-import { trackLocalTime } from '../time/trackLocalTime';
+import type { trackLocalTime } from '../time/trackLocalTime';
 
 /** The infrastructure that exists before registration. */
 export interface AppContext {

@@ -2,7 +2,7 @@ import type { DeferredPayloads } from '../inbox/deferredPayloads';
 import type { PayloadApplier } from '../inbox/payloadApplier';
 import type { MessageStores } from '../stores/messageStores';
 import type { ControlSubmitter } from './controlSubmitter';
-import { createKeyRotation } from './keyRotation';
+import type { createKeyRotation } from './keyRotation';
 import type { LogApplier } from './logApplier';
 import type { LogSync } from './logSync';
 

@@ -1,17 +1,17 @@
 import type { AttachmentFiles } from '../attachments/attachmentFiles';
 import type { Attachments } from '../attachments/attachments';
-import { createChatList } from '../conversationList/chatList';
+import type { createChatList } from '../conversationList/chatList';
 import type { ConversationPreviews } from '../conversationList/conversationPreviews';
-import { createDrafts } from '../drafts/drafts';
-import { createFormDrafts } from '../drafts/formDrafts';
+import type { createDrafts } from '../drafts/drafts';
+import type { createFormDrafts } from '../drafts/formDrafts';
 import type { LogServices } from '../log/logServices';
-import { createSyncStatusReader } from '../log/syncStatus';
+import type { createSyncStatusReader } from '../log/syncStatus';
 import type { Delivery } from '../receipts/delivery';
-import { createReadReceipts } from '../receipts/readReceipts';
+import type { createReadReceipts } from '../receipts/readReceipts';
 import type { AttachmentSender } from '../sending/attachmentSender';
 import type { Composer } from '../sending/composer';
 import type { MessageDeletion } from '../sending/messageDeletion';
-import { createMessageResender } from '../sending/resendMessage';
+import type { createMessageResender } from '../sending/resendMessage';
 
 /** What features are built on. A function picks the members that it needs. */
 export interface MessagingServices extends LogServices {

@@ -3,7 +3,7 @@ import type { EpochKey } from '../../infrastructure/e2ee/messageCipher';
 import type { Table } from '../../infrastructure/storage/recordStore';
 import type { ChatSettings } from '../conversations/chatSettings';
 import type { ConversationStore } from '../conversations/conversationStore';
-import { createNames } from '../conversations/names';
+import type { createNames } from '../conversations/names';
 import type { Outbox } from '../outbox/outbox';
 import type { PayloadRegistry } from '../payloads/payloadRegistry';
 import type { ChatActivity } from '../timeline/chatActivity';
