@@ -91,17 +91,15 @@ function findPendingDelivery(
     return `is not asked to approve a new device: kind=${kind} userIds=${[...suspendedUserIds]}`;
   }
   const incompleteMessage = expectedMessages.find(({ messageId }) =>
-    photosByMessageId
-      .get(messageId)
-      ?.some((_photo, attachmentIndex) =>
-        ['pending', 'failed'].includes(
-          attachments.getDownloadStatus({
-            conversationId,
-            messageId,
-            attachmentIndex,
-          }),
-        ),
+    photosByMessageId.get(messageId)?.some((_photo, attachmentIndex) =>
+      ['pending', 'failed'].includes(
+        attachments.getDownloadStatus({
+          conversationId,
+          messageId,
+          attachmentIndex,
+        }),
       ),
+    ),
   );
   return incompleteMessage
     ? `has not downloaded a photo: messageId=${incompleteMessage.messageId}`

@@ -67,15 +67,13 @@ export function completePayload(
   if (!isContentPayload(draft)) {
     return payloads.completeDraft(conversationId, draft);
   }
-  const attachments = payloads
-    .listAttachments(draft)
-    .map(
-      (attachment, index) =>
-        attachment && {
-          ...attachment,
-          objectKey: uploads?.objectKeys[index] ?? null,
-        },
-    );
+  const attachments = payloads.listAttachments(draft).map(
+    (attachment, index) =>
+      attachment && {
+        ...attachment,
+        objectKey: uploads?.objectKeys[index] ?? null,
+      },
+  );
   const expiryDays = getExpiryDays(services, conversationId);
   return payloads.completeDraft(conversationId, {
     ...payloads.replaceAttachments(draft, attachments),
