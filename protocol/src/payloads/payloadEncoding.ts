@@ -21,7 +21,7 @@ type Header = z.infer<typeof headerSchema>;
 export type UnsupportedPayload = Readonly<
   { kind: 'unsupported'; json: string } & (
     | { isAction: false; envelope: Envelope }
-    | { isAction: true; targetMessageId?: string }
+    | { isAction: true; targetMessageId?: string; isKindKnown: boolean }
   )
 >;
 
@@ -35,7 +35,13 @@ function createUnsupportedPayload(
     ? category !== 'content'
     : header.isAction || !!targetMessageId;
   return isAction
-    ? { kind: 'unsupported', json, isAction, targetMessageId }
+    ? {
+        kind: 'unsupported',
+        json,
+        isAction,
+        targetMessageId,
+        isKindKnown: !!category,
+      }
     : {
         kind: 'unsupported',
         json,

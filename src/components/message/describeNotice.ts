@@ -85,6 +85,8 @@ export function describeNotice(
         actor,
         count: notice.expiryDays,
       });
+    case 'unsupported_setting':
+      return t('notices.unsupported_setting', { actor });
     case 'urgency_restriction_changed':
       return notice.isUrgencyRestricted
         ? t(`notices.urgencyRestricted.${actorForm}`, { actor })

@@ -73,6 +73,8 @@ export const notices = {
     'The server was restored from a backup. Some recent messages may not have arrived',
   entries_lost:
     'This phone lost power before it had saved some recent messages. Ask your colleagues to send them again',
+  unsupported_setting:
+    '{{actor, isolate}} changed a setting of this chat. Update Wardline to apply it on this phone',
   message_corrected: {
     byYou: 'You corrected a message',
     byOther: '{{actor, isolate}} corrected a message',

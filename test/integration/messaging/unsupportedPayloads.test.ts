@@ -5,7 +5,7 @@ import { createFrameInterceptor } from '../../support/frameInterceptor';
 import { sendAsLaterRelease } from '../../support/sendAsLaterRelease';
 import { setUpTestDevices } from '../../support/testDevices';
 import { reopenCase, resolveCase } from '../clinical/support';
-import { reconnectDevice } from '../groups/support';
+import { listNotices, reconnectDevice } from '../groups/support';
 import { blockUser } from '../people/support';
 import { dumpRecords, getUnreadCount, queueCase } from './support';
 
@@ -201,6 +201,23 @@ test('deleting a chat erases its unknown actions, and keeps a setting for the re
   expect(bob.session.chatSettings.getSettings(conversationId).expiryDays).toBe(
     7,
   );
+});
+
+test('an unknown value of a known setting adds a notice, and an unknown setting adds nothing', async () => {
+  const { alice, bob, conversationId } = await createPair();
+  await sendAsLaterRelease(alice, conversationId, {
+    kind: 'set_expiry',
+    expiryDays: 14,
+  });
+  await sendAsLaterRelease(alice, conversationId, {
+    kind: 'set_topic',
+    isAction: true,
+  });
+  await bob.syncConversation(conversationId);
+  expect(bob.listTexts(conversationId)).toEqual([]);
+  expect(listNotices(bob, conversationId)).toEqual([
+    { kind: 'unsupported_setting', actorId: alice.userId },
+  ]);
 });
 
 test('a replayed photo is downloaded and enters the vault', async () => {

@@ -8,6 +8,7 @@ import {
   type UnsupportedPayload,
 } from '@wardline/protocol';
 import { createMessageEntry } from '../model/messageContent';
+import { getMainTimeline } from '../model/refs';
 import type {
   AuthorizedOrigin,
   MessageEntry,
@@ -149,6 +150,21 @@ export function createPayloadApplier(
           payload.json,
           payload.targetMessageId,
         );
+        // The screens show this setting, and would otherwise present its earlier value as current.
+        if (
+          payload.isKindKnown &&
+          !payload.targetMessageId &&
+          origin.isManager
+        ) {
+          timelines.appendNotice(
+            getMainTimeline(conversationId),
+            origin.sentAt,
+            {
+              kind: 'unsupported_setting',
+              actorId: senderId,
+            },
+          );
+        }
       } else {
         const { kind, json, envelope } = payload;
         deferredPayloads.deferContent(origin);

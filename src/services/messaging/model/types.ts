@@ -147,7 +147,11 @@ export interface DroppedActionNotice {
 type CoreNotice = Readonly<
   | DroppedActionNotice
   | {
-      kind: 'group_created' | 'group_closed' | 'member_left';
+      kind:
+        | 'group_created'
+        | 'group_closed'
+        | 'member_left'
+        | 'unsupported_setting';
       actorId: string;
     }
   | {
