@@ -66,13 +66,13 @@ async function startDevelopment() {
   console.log('[4/4] Preparing the demo accounts');
   const { createDemoAccounts } = await import('./demo/demoAccounts');
   const demoAccounts = createDemoAccounts(server);
-  const { pin } = await demoAccounts.getDirectory();
+  const { pinCode } = await demoAccounts.getDirectory();
 
   backend.resolve({ serverUrl: server.url, demoAccounts });
   console.log(`Wardline is running at ${pageUrl}
   One phone: ${pageUrl}device.html?device=NAME
   Server:    ${server.url}
-  Demo PIN:  ${pin}`);
+  Demo PIN:  ${pinCode}`);
 }
 
 startDevelopment().catch((error: Error) => {

@@ -10,8 +10,8 @@ import {
 import { runDemoScript } from './demoScript';
 import { getFictionalPhone } from './fictionalPhone';
 
-async function syncAllChats(device: HeadlessDevice) {
-  for (const conversationId of device.session.chatActivity.listConversationIds()) {
+async function syncAllConversations(device: HeadlessDevice) {
+  for (const conversationId of device.session.conversationActivity.listConversationIds()) {
     if (conversationId !== NOTES_CONVERSATION_ID) {
       await device.syncConversation(conversationId);
     }
@@ -36,7 +36,7 @@ export async function createDemoDevices(
       );
     }
     await runDemoScript(Object.fromEntries(devices) as DemoDevices);
-    await Promise.all([...devices.values()].map(syncAllChats));
+    await Promise.all([...devices.values()].map(syncAllConversations));
     return devices;
   } finally {
     devices.forEach(device => device.stopApp());

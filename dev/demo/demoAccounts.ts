@@ -1,12 +1,12 @@
 import pLimit from 'p-limit';
-import { DEV_PIN } from '../headless/headlessDevice';
+import { DEV_PIN_CODE } from '../headless/headlessDevice';
 import type { DevServer } from '../server/startDevServer';
 import type { StorageSnapshot } from '../standIns/memoryDisk';
 import { DEMO_CLINICIAN_IDS, type DemoClinicianId } from './clinicians';
 import { createDemoDevices } from './createDemoDevices';
 
 export interface DemoDirectory {
-  readonly pin: string;
+  readonly pinCode: string;
   readonly userIds: Readonly<Record<DemoClinicianId, string>>;
 }
 
@@ -83,7 +83,7 @@ export function createDemoAccounts({ url, context, codeDelivery }: DevServer) {
   return {
     /** Creates the demo first when the database has none. */
     getDirectory: async (): Promise<DemoDirectory> => ({
-      pin: DEV_PIN,
+      pinCode: DEV_PIN_CODE,
       userIds: await runExclusively(readUserIds),
     }),
     claimDevice: (clinicianId: DemoClinicianId) =>

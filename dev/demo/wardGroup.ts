@@ -93,10 +93,10 @@ async function postWardMessages(
   { amara, priya, yusuf }: DemoDevices,
   groupId: string,
 ) {
-  const chat = getMainTimeline(groupId);
+  const conversation = getMainTimeline(groupId);
   const formatDoseAdvice = (doseMg: number) =>
     `Bed 3’s creatinine clearance is 24 ml/min. Prophylactic enoxaparin should be ${doseMg} mg daily.`;
-  const advice = await sendReply(yusuf, chat, formatDoseAdvice(40));
+  const advice = await sendReply(yusuf, conversation, formatDoseAdvice(40));
   await amara.waitForMessage(groupId, advice.messageId);
   amara.readTimeline(groupId);
   yusuf.session.composer.sendAction(groupId, {
@@ -108,13 +108,13 @@ async function postWardMessages(
   sendReaction(priya, advice, '✅');
   await sendReply(
     priya,
-    chat,
+    conversation,
     '@Amara Okafor bed 2’s daughter would like an update when you’re free.',
     { mentionedUserIds: [amara.userId] },
   );
   const alert = await sendReply(
     priya,
-    chat,
+    conversation,
     'Bed 15: potassium 6.7, not haemolysed. ECG running now. Please come and review.',
     { isUrgent: true },
   );

@@ -15,7 +15,7 @@ import {
 } from '../standIns/createMemoryPlatform';
 import { createMemoryDisk, type MemoryDisk } from '../standIns/memoryDisk';
 
-export const DEV_PIN = '246810';
+export const DEV_PIN_CODE = '246810';
 const WAIT_TIMEOUT_MS = 90_000;
 
 export interface HeadlessDeviceOptions {
@@ -86,7 +86,7 @@ export class HeadlessDevice {
     this.setOnline(isOnline);
     await this.services.startServices();
     if (shouldUnlock && this.services.sessionManager.getSession()) {
-      await this.services.appLock.unlockWithPin(DEV_PIN);
+      await this.services.appLock.unlockWithPinCode(DEV_PIN_CODE);
     }
   }
 

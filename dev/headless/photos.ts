@@ -15,7 +15,7 @@ const WAVES = [
   [0.68, 0.06, 0.24],
 ] as const;
 
-interface PictureOptions {
+interface EcgImageOptions {
   readonly width?: number;
   readonly height?: number;
   /** Different counts give different pictures. */
@@ -27,7 +27,7 @@ export function drawEcgPixels({
   width = 320,
   height = 240,
   beatCount = 5,
-}: PictureOptions = {}): PixelBuffer {
+}: EcgImageOptions = {}): PixelBuffer {
   const data = new Uint8Array(width * height * 4);
   const cellSize = Math.max(4, Math.round(width / 100));
   const lineRadius = Math.max(1, width / 600);
@@ -60,7 +60,7 @@ export function drawEcgPixels({
   return { width, height, data };
 }
 
-export function createEcgJpeg(options?: PictureOptions): Promise<Uint8Array> {
+export function createEcgJpeg(options?: EcgImageOptions): Promise<Uint8Array> {
   return jpegImageCodec.encodeJpeg(drawEcgPixels(options), 90);
 }
 

@@ -1,6 +1,6 @@
 import type { RouteRequest } from '@wardline/protocol';
 import {
-  DEV_PIN,
+  DEV_PIN_CODE,
   HeadlessDevice,
   type HeadlessDeviceOptions,
 } from './headlessDevice';
@@ -42,7 +42,7 @@ export async function registerDevice(
     isListed: true,
     ...profile,
   });
-  await registration.completeRegistration(DEV_PIN);
+  await registration.completeRegistration(DEV_PIN_CODE);
   await device.waitUntil(({ socket }) => socket.isConnected());
   return device;
 }
@@ -54,9 +54,10 @@ export async function connectDevices(
 ): Promise<string> {
   const { code } = await inviter.session.contacts.createInvite();
   await invitee.session.contacts.redeemInvite(code);
-  const conversationId = await invitee.session.directChats.openDirectChat(
-    inviter.userId,
-  );
+  const conversationId =
+    await invitee.session.directConversations.openDirectConversation(
+      inviter.userId,
+    );
   await waitForEpochKey(conversationId, [inviter, invitee]);
   return conversationId;
 }

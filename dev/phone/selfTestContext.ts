@@ -11,7 +11,7 @@ import { config, platform, pushChannel } from './devPlatform';
 const DIALOG_TITLE = 'Self-test';
 const NAMESPACE = 'self-test';
 
-function askQuestion(question: string): Promise<boolean> {
+function requestConfirmation(question: string): Promise<boolean> {
   return new Promise(resolve =>
     Alert.alert(DIALOG_TITLE, question, [
       { text: 'No', onPress: () => resolve(false) },
@@ -30,15 +30,15 @@ function showInstruction(instruction: string): Promise<void> {
 
 const driver: ContractDriver = {
   confirmSharedText: text =>
-    askQuestion(`Did the share sheet offer "${text}"?`),
+    requestConfirmation(`Did the share sheet offer "${text}"?`),
   confirmCopiedText: text =>
-    askQuestion(
+    requestConfirmation(
       `Paste in another app. Did "${text}" appear there, but neither in a clipboard preview nor on your other devices?`,
     ),
-  confirmOpenedUrl: url => askQuestion(`Did the browser open ${url}?`),
-  confirmFeedback: () => askQuestion('Did the phone vibrate?'),
+  confirmOpenedUrl: url => requestConfirmation(`Did the browser open ${url}?`),
+  confirmFeedback: () => requestConfirmation('Did the phone vibrate?'),
   confirmCaptureBlocked: () =>
-    askQuestion('Take a screenshot now. Was it refused or blank?'),
+    requestConfirmation('Take a screenshot now. Was it refused or blank?'),
   preparePhotoSelection: photoCount =>
     showInstruction(
       photoCount > 0

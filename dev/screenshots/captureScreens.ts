@@ -1,16 +1,16 @@
 import path from 'node:path';
 import sharp from 'sharp';
 import { waitForStableScreen } from '../../test/e2e/support/appearance';
+import type { BrowserDevice } from '../../test/e2e/support/browserDevice';
 import { getVisibleElement } from '../../test/e2e/support/commonSteps';
-import { openListedChat } from '../../test/e2e/support/groupSteps';
-import type { Phone } from '../../test/e2e/support/phone';
+import { openListedConversation } from '../../test/e2e/support/groupSteps';
 import { dragTool, pickFiles } from '../../test/e2e/support/photoSteps';
 import { createEcgPhoto, ECG_LABEL_COVERS } from '../demo/ecgPhoto';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../docs/images');
 const IMAGE_WIDTH_PIXELS = 645;
 
-async function saveScreenshot({ page }: Phone, name: string) {
+async function saveScreenshot({ page }: BrowserDevice, name: string) {
   await page.waitForFunction(
     () =>
       window.wardline?.services.sessionManager
@@ -28,36 +28,36 @@ async function saveScreenshot({ page }: Phone, name: string) {
 }
 
 /** `phone` shows Amara's chat list. */
-export async function captureScreens(phone: Phone) {
-  const { page } = phone;
-  await phone.getButton(/^Acute Medical Unit/).waitFor();
-  await saveScreenshot(phone, 'chats');
+export async function captureScreens(device: BrowserDevice) {
+  const { page } = device;
+  await device.getButton(/^Acute Medical Unit/).waitFor();
+  await saveScreenshot(device, 'chats');
 
-  await openListedChat(phone, 'Acute Medical Unit');
-  await phone
+  await openListedConversation(device, 'Acute Medical Unit');
+  await device
     .getButton(/^Acknowledge/)
     .first()
     .click();
-  await phone.getVisibleText('You acknowledged').waitFor();
-  await saveScreenshot(phone, 'group');
+  await device.getVisibleText('You acknowledged').waitFor();
+  await saveScreenshot(device, 'group');
 
   await page
     .getByRole('group', { name: 'Cases with unread replies' })
     .getByRole('button')
     .click();
   await page.emulateMedia({ colorScheme: 'dark' });
-  await getVisibleElement(phone, 'case-intro').waitFor();
+  await getVisibleElement(device, 'case-intro').waitFor();
   await waitForStableScreen(page);
-  await getVisibleElement(phone, 'case-intro')
+  await getVisibleElement(device, 'case-intro')
     .getByRole('button', { name: /^Photo/ })
     .evaluate(photo => photo.scrollIntoView({ block: 'start' }));
-  await saveScreenshot(phone, 'case');
+  await saveScreenshot(device, 'case');
 
-  await pickFiles(phone, [await createEcgPhoto()]);
-  await phone.getButton('Cover or edit').click();
+  await pickFiles(device, [await createEcgPhoto()]);
+  await device.getButton('Cover or edit').click();
   for (const edit of ECG_LABEL_COVERS) {
     if (edit.kind === 'cover') {
-      await dragTool(phone, 'Cover', [
+      await dragTool(device, 'Cover', [
         edit.start.x,
         edit.start.y,
         edit.end.x,
@@ -65,8 +65,8 @@ export async function captureScreens(phone: Phone) {
       ]);
     }
   }
-  await dragTool(phone, 'Arrow', [0.8, 0.62, 0.69, 0.535]);
+  await dragTool(device, 'Arrow', [0.8, 0.62, 0.69, 0.535]);
   // The button is disabled while an edit is being rendered.
-  await phone.getButton('Done').click({ trial: true });
-  await saveScreenshot(phone, 'photo-editor');
+  await device.getButton('Done').click({ trial: true });
+  await saveScreenshot(device, 'photo-editor');
 }

@@ -1,13 +1,13 @@
 // Regenerates docs/images/ from the demo data, on a temporary database: npm run screenshots
 import { MINUTE_MS } from '@wardline/protocol';
-import { Phone } from '../../test/e2e/support/phone';
+import { BrowserDevice } from '../../test/e2e/support/browserDevice';
 import { startBrowser } from '../../test/e2e/support/startBrowser';
 import {
   runWithCleanup,
   startTemporaryServer,
 } from '../../test/support/runWithCleanup';
 import { createDemoAccounts } from '../demo/demoAccounts';
-import { DEV_PIN } from '../headless/headlessDevice';
+import { DEV_PIN_CODE } from '../headless/headlessDevice';
 import { captureScreens } from './captureScreens';
 
 /** Matches the time in the page's status bar. */
@@ -44,10 +44,10 @@ runWithCleanup(async resources => {
     reducedMotion: 'reduce',
   });
   await page.clock.setSystemTime(CAPTURE_TIME_MS);
-  const phone = new Phone(page);
-  await phone.loadApp(
-    new URL(`/device.html?storage=memory&pin=${DEV_PIN}`, pageUrl),
+  const device = new BrowserDevice(page);
+  await device.loadApp(
+    new URL(`/device.html?storage=memory&pin=${DEV_PIN_CODE}`, pageUrl),
     snapshot,
   );
-  await captureScreens(phone);
+  await captureScreens(device);
 });

@@ -6,7 +6,7 @@ import { describeConnectionError } from '../../server/src/database/connection';
 const DEBIAN_SOCKET_DIRECTORY = '/var/run/postgresql';
 const CONNECT_TIMEOUT_MS = 20_000;
 const SQLSTATE = { insufficientPrivilege: '42501', duplicateDatabase: '42P04' };
-const URL_ADVICE = 'set DATABASE_URL=postgres://USER:PASSWORD@HOST/postgres';
+const URL_HINT = 'set DATABASE_URL=postgres://USER:PASSWORD@HOST/postgres';
 
 /** The URL of an existing database, through which development and test databases are created. */
 export function getMaintenanceDatabaseUrl(): string {
@@ -24,7 +24,7 @@ export function getMaintenanceDatabaseUrl(): string {
 
 async function connectClient(url: string): Promise<Client> {
   if (!/^postgres(ql)?:\/\//.test(url)) {
-    throw new Error(`DATABASE_URL is not a postgres:// URL: ${URL_ADVICE}`);
+    throw new Error(`DATABASE_URL is not a postgres:// URL: ${URL_HINT}`);
   }
   const client = new Client({
     connectionString: url,
@@ -35,8 +35,8 @@ async function connectClient(url: string): Promise<Client> {
     const reason = describeConnectionError(error);
     throw new Error(
       error instanceof DatabaseError || reason.startsWith('SASL')
-        ? `PostgreSQL refused the login (${reason}): create the role with "sudo -u postgres createuser --createdb ${client.user}", or ${URL_ADVICE}`
-        : `No PostgreSQL server answers at ${client.host}:${client.port} (${reason}): start PostgreSQL, or ${URL_ADVICE}`,
+        ? `PostgreSQL refused the login (${reason}): create the role with "sudo -u postgres createuser --createdb ${client.user}", or ${URL_HINT}`
+        : `No PostgreSQL server answers at ${client.host}:${client.port} (${reason}): start PostgreSQL, or ${URL_HINT}`,
     );
   });
   return client;
@@ -55,7 +55,7 @@ export async function createDatabase(
     .catch(error => {
       if (error.code === SQLSTATE.insufficientPrivilege) {
         throw new Error(
-          `PostgreSQL role ${client.user} may not create databases: run "ALTER ROLE ${client.user} CREATEDB" as a superuser, or ${URL_ADVICE}`,
+          `PostgreSQL role ${client.user} may not create databases: run "ALTER ROLE ${client.user} CREATEDB" as a superuser, or ${URL_HINT}`,
         );
       }
       if (error.code !== SQLSTATE.duplicateDatabase) {

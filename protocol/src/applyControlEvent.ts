@@ -3,7 +3,7 @@ import {
   type ChainMember,
   type ChainState,
   findMember,
-  getSendRefusal,
+  getSendRejection,
 } from './chainState';
 import {
   type ControlAction,
@@ -217,10 +217,10 @@ function applyMemberAction(
     case 'close_group':
       return { ...chain, isClosed: true };
     case 'rotate_key': {
-      const refusal = getSendRefusal(chain, author.userId);
-      if (refusal) {
+      const rejection = getSendRejection(chain, author.userId);
+      if (rejection) {
         throw new ProtocolError(
-          refusal,
+          rejection,
           `cannot rotate the key: conversationId=${chain.conversationId}`,
         );
       }

@@ -54,14 +54,14 @@ export function isAdmin(chain: ChainState, userId: string): boolean {
   return findMember(chain, userId)?.role === 'admin';
 }
 
-export type SendRefusal =
+export type SendRejection =
   'not_member' | 'conversation_closed' | 'recipient_unconfirmed';
 
 /** Why `senderId` cannot send in any epoch of this chain state, or null. */
-export function getSendRefusal(
+export function getSendRejection(
   chain: ChainState,
   senderId: string,
-): SendRefusal | null {
+): SendRejection | null {
   if (!findMember(chain, senderId)) {
     return 'not_member';
   }

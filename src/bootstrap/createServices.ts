@@ -5,7 +5,7 @@ import { createRegistration } from '../services/account/auth/registration';
 import { createSessionManager } from '../services/account/auth/sessionManager';
 import { createSignOutQueue } from '../services/account/auth/signOutQueue';
 import { createAppLock } from '../services/account/lock/appLock';
-import { createPinVerifier } from '../services/account/lock/pinVerifier';
+import { createPinCodeVerifier } from '../services/account/lock/pinCodeVerifier';
 import { createApiClient } from '../services/infrastructure/api/apiClient';
 import { createDeviceSecrets } from '../services/infrastructure/storage/deviceSecrets';
 import { createInstallation } from '../services/infrastructure/storage/installation';
@@ -24,7 +24,7 @@ export function createServices(devicePlatform: Platform, config: AppConfig) {
     secrets,
     api: createApiClient(platform, config.serverUrl),
   };
-  const pinVerifier = createPinVerifier(platform, secrets);
+  const pinCodeVerifier = createPinCodeVerifier(platform, secrets);
   const signOutQueue = createSignOutQueue(
     appContext,
     devicePlatform.secureStorage,
@@ -32,14 +32,14 @@ export function createServices(devicePlatform: Platform, config: AppConfig) {
   const sessionManager = createSessionManager(
     appContext,
     installation,
-    pinVerifier,
+    pinCodeVerifier,
     signOutQueue,
     openSession,
   );
   const appLock = createAppLock(
     platform,
     appStore,
-    pinVerifier,
+    pinCodeVerifier,
     sessionManager,
   );
   let subscriptions: Unsubscribe[] = [];
@@ -68,7 +68,11 @@ export function createServices(devicePlatform: Platform, config: AppConfig) {
     appStore,
     sessionManager,
     appLock,
-    registration: createRegistration(appContext, pinVerifier, sessionManager),
+    registration: createRegistration(
+      appContext,
+      pinCodeVerifier,
+      sessionManager,
+    ),
 
     startServices(): Promise<void> {
       subscriptions = [

@@ -11,8 +11,8 @@ import { createCaseStore } from '../services/features/cases/caseStore';
 import { createThreadDirectory } from '../services/features/cases/caseThreads';
 import { startCaseDeletion } from '../services/features/cases/startCaseDeletion';
 import { startStatusChangeTracking } from '../services/features/cases/startStatusChangeTracking';
-import { createChatDeletion } from '../services/features/chatDeletion/chatDeletion';
-import { createDirectChats } from '../services/features/directChats/directChats';
+import { createConversationDeletion } from '../services/features/conversationDeletion/conversationDeletion';
+import { createDirectConversations } from '../services/features/directConversations/directConversations';
 import { createApprovals } from '../services/features/groups/approvals';
 import { createGroups } from '../services/features/groups/groups';
 import { createNotifications } from '../services/features/notifications/notifications';
@@ -23,9 +23,9 @@ import { createUrgency } from '../services/features/urgency/urgency';
 import { urgencyEnvelopeRule } from '../services/features/urgency/urgencyDefinitions';
 import type { SessionContext } from '../services/infrastructure/context/sessionContext';
 import {
-  createChatSettings,
-  type SharedChatSettings,
-} from '../services/messaging/conversations/chatSettings';
+  createConversationSettings,
+  type SharedConversationSettings,
+} from '../services/messaging/conversations/conversationSettings';
 import { createConversationStore } from '../services/messaging/conversations/conversationStore';
 import { createEpochKeys } from '../services/messaging/conversations/epochKeys';
 import { createNames } from '../services/messaging/conversations/names';
@@ -36,7 +36,7 @@ import type {
 } from '../services/messaging/payloads/payloadDefinition';
 import { createPayloadRegistry } from '../services/messaging/payloads/payloadRegistry';
 import { startMessageExpiry } from '../services/messaging/retention/messageExpiry';
-import { createChatActivity } from '../services/messaging/timeline/chatActivity';
+import { createConversationActivity } from '../services/messaging/timeline/conversationActivity';
 import { createTimelineStore } from '../services/messaging/timeline/timelineStore';
 import { createTimelineReader } from '../services/messaging/timelineView/timelineReader';
 import { createOwnWatermarks } from '../services/messaging/unread/ownWatermarks';
@@ -55,7 +55,7 @@ const ENVELOPE_RULES: readonly EnvelopeRule<Session>[] = [
   caseEnvelopeRule,
   urgencyEnvelopeRule,
 ];
-const DEFAULT_CHAT_SETTINGS: SharedChatSettings = {
+const DEFAULT_CONVERSATION_SETTINGS: SharedConversationSettings = {
   expiryDays: null,
   isUrgencyRestricted: false,
   pinnedMessageIds: [],
@@ -106,9 +106,12 @@ function createMessageStores(
     ...stores,
     cases,
     epochKeys: createEpochKeys(account),
-    chatSettings: createChatSettings(account, DEFAULT_CHAT_SETTINGS),
+    conversationSettings: createConversationSettings(
+      account,
+      DEFAULT_CONVERSATION_SETTINGS,
+    ),
     names: createNames(nameFormatter, stores),
-    chatActivity: createChatActivity(stores),
+    conversationActivity: createConversationActivity(stores),
     unread: createUnreadIndex(stores),
     ownWatermarks: createOwnWatermarks(account, conversations),
     timelineReader: createTimelineReader(stores),
@@ -122,25 +125,25 @@ export function createSession(context: SessionContext): Session {
     () => session,
   );
   const services = { ...createMessagingServices(stores), cases: stores.cases };
-  const directChats = createDirectChats(services);
+  const directConversations = createDirectConversations(services);
   const urgency = createUrgency(services);
   startStateSharing(services);
   startStatusChangeTracking(services);
   startCaseDeletion(services);
   const session: Session = {
     ...services,
-    directChats,
+    directConversations,
     urgency,
     connection: context.socket,
     preferences: createPreferences(services),
     availability: createAvailability(services),
     expiryProjection: startMessageExpiry(services, services.delivery),
     groups: createGroups(services, services.composer),
-    approvals: createApprovals(services, directChats),
+    approvals: createApprovals(services, directConversations),
     media: createMedia(services),
     textPages: createTextPages(services),
     notifications: createNotifications(services),
-    chatDeletion: createChatDeletion(services, urgency),
+    conversationDeletion: createConversationDeletion(services, urgency),
 
     closeSession(): void {
       context.scheduler.stopScheduler();

@@ -23,7 +23,7 @@ export const nameFormatter: NameFormatter = {
     detail ? `${fullName} (${formatNameDetail(detail)})` : fullName,
 
   /** A conversation whose chain failed before it named a peer or a title is an "Unverified chat". */
-  formatChatTitle: ({ kind, title, fault }) =>
+  formatConversationTitle: ({ kind, title, fault }) =>
     kind === 'notes'
       ? t('names.notes')
       : (title?.text ??

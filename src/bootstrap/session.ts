@@ -1,8 +1,8 @@
 import type { createAvailability } from '../services/account/availability/availability';
 import type { createPreferences } from '../services/account/preferences/preferences';
 import type { CaseServices } from '../services/features/cases/caseServices';
-import type { createChatDeletion } from '../services/features/chatDeletion/chatDeletion';
-import type { createDirectChats } from '../services/features/directChats/directChats';
+import type { createConversationDeletion } from '../services/features/conversationDeletion/conversationDeletion';
+import type { createDirectConversations } from '../services/features/directConversations/directConversations';
 import type { createApprovals } from '../services/features/groups/approvals';
 import type { createGroups } from '../services/features/groups/groups';
 import type { createNotifications } from '../services/features/notifications/notifications';
@@ -17,13 +17,13 @@ export interface Session extends CaseServices, SearchServices {
   readonly preferences: ReturnType<typeof createPreferences>;
   readonly availability: ReturnType<typeof createAvailability>;
   readonly expiryProjection: Projection;
-  readonly directChats: ReturnType<typeof createDirectChats>;
+  readonly directConversations: ReturnType<typeof createDirectConversations>;
   readonly groups: ReturnType<typeof createGroups>;
   readonly approvals: ReturnType<typeof createApprovals>;
   readonly media: ReturnType<typeof createMedia>;
   readonly urgency: ReturnType<typeof createUrgency>;
   readonly notifications: ReturnType<typeof createNotifications>;
-  readonly chatDeletion: ReturnType<typeof createChatDeletion>;
+  readonly conversationDeletion: ReturnType<typeof createConversationDeletion>;
   /** What screens may know of the socket. */
   readonly connection: Pick<SocketClient, 'isConnected' | 'getStatus'>;
   closeSession(): void;

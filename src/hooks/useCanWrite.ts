@@ -1,9 +1,9 @@
-import { canWriteInChat } from '../services/messaging/conversations/sendRestriction';
+import { canWriteInConversation } from '../services/messaging/conversations/sendRestriction';
 import { useLiveQuery } from './useLiveQuery';
 
 export function useCanWrite(conversationId: string): boolean {
   return useLiveQuery(
-    session => canWriteInChat(session, conversationId),
+    session => canWriteInConversation(session, conversationId),
     [conversationId],
   );
 }

@@ -13,8 +13,8 @@ export function BiometricSetupScreen({
   const { data: lockStatus, refetch } = useLockStatusQuery();
   const biometryKind = lockStatus?.biometryKind ?? undefined;
 
-  async function enableBiometricUnlock(pin: string) {
-    const result = await appLock.checkPin(pin);
+  async function enableBiometricUnlock(pinCode: string) {
+    const result = await appLock.checkPinCode(pinCode);
     if (result.isCorrect) {
       await appLock.setBiometricUnlockEnabled(true);
       await refetch();

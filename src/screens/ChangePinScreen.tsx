@@ -17,14 +17,14 @@ export function ChangePinScreen({ navigation }: MainScreenProps<'ChangePin'>) {
     setIsAuthenticated(false);
   }
 
-  async function checkCurrentPin(pin: string) {
-    const result = await appLock.checkPin(pin);
+  async function checkCurrentPinCode(pinCode: string) {
+    const result = await appLock.checkPinCode(pinCode);
     setIsAuthenticated(result.isCorrect);
     return result;
   }
 
-  async function savePin(pin: string) {
-    await appLock.changePin(pin);
+  async function savePinCode(pinCode: string) {
+    await appLock.changePinCode(pinCode);
     closeSavedScreen(navigation, t('pinSetup.change.saved'));
   }
 
@@ -36,12 +36,12 @@ export function ChangePinScreen({ navigation }: MainScreenProps<'ChangePin'>) {
           title={t('pinSetup.change.newPinTitle')}
           savingLabel={t('pinSetup.change.saving')}
           failureTitle={t('pinSetup.change.failureTitle')}
-          onSave={savePin}
+          onSave={savePinCode}
         />
       ) : (
         <CurrentPinPrompt
           title={t('pinSetup.change.currentPinTitle')}
-          onSubmit={checkCurrentPin}
+          onSubmit={checkCurrentPinCode}
         />
       )}
     </Screen>

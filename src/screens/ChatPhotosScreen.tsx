@@ -11,7 +11,7 @@ export function ChatPhotosScreen({
 }: MainScreenProps<'ChatPhotos'>) {
   const { conversationId } = route.params;
   const title = useLiveQuery(
-    session => session.names.getChatTitle(conversationId),
+    session => session.names.getConversationTitle(conversationId),
     [conversationId],
   );
   useScreenCaptureBlock(useIsFocused());

@@ -50,7 +50,8 @@ export function ChatsScreen() {
     handleScroll,
   } = useCollapsingSearch();
   const hasChats = useLiveQuery(
-    ({ chatActivity }) => chatActivity.listConversationIds().length > 0,
+    ({ conversationActivity }) =>
+      conversationActivity.listConversationIds().length > 0,
     [],
   );
 

@@ -205,7 +205,7 @@ function TimelineScreen({
             {readOnlyReason ? (
               <ReadOnlyBar
                 reason={readOnlyReason}
-                isDirectChat={peerId !== null}
+                isDirectConversation={peerId !== null}
               />
             ) : (
               <Composer

@@ -39,7 +39,7 @@ export function LockScreen() {
         warningText={
           biometricUnlock.isError ? t('lock.biometricsFailed') : null
         }
-        onSubmit={appLock.unlockWithPin}
+        onSubmit={appLock.unlockWithPinCode}
         extraKey={
           biometryKind
             ? {

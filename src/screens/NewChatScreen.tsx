@@ -10,7 +10,7 @@ import { RetryNotice } from '../components/contacts/RetryNotice';
 import { RowSpinner } from '../components/contacts/RowSpinner';
 import { useInviteMutation } from '../components/contacts/useInviteMutation';
 import { describeProfile } from '../components/people/describeProfile';
-import { useOpenDirectChatMutation } from '../components/people/useOpenDirectChatMutation';
+import { useOpenDirectConversationMutation } from '../components/people/useOpenDirectConversationMutation';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/routes/types';
@@ -31,11 +31,11 @@ export function NewChatScreen({ navigation }: MainScreenProps<'NewChat'>) {
   const [query, setQuery] = useState('');
   const inviteMutation = useInviteMutation();
   const {
-    mutate: openChat,
+    mutate: openConversation,
     variables: selectedUserId,
     isPending,
     error,
-  } = useOpenDirectChatMutation('replace');
+  } = useOpenDirectConversationMutation('replace');
   const colleagues = useLiveQuery(
     ({ contacts, names }) =>
       contacts
@@ -58,7 +58,10 @@ export function NewChatScreen({ navigation }: MainScreenProps<'NewChat'>) {
         style={styles.search}
       />
       {selectedUserId !== undefined && (
-        <RetryNotice error={error} onRetry={() => openChat(selectedUserId)} />
+        <RetryNotice
+          error={error}
+          onRetry={() => openConversation(selectedUserId)}
+        />
       )}
       <FlashList
         data={colleagues}
@@ -77,7 +80,7 @@ export function NewChatScreen({ navigation }: MainScreenProps<'NewChat'>) {
             }
             onPress={() =>
               state === 'accepted'
-                ? openChat(profile.userId)
+                ? openConversation(profile.userId)
                 : navigation.navigate('ColleagueProfile', {
                     userId: profile.userId,
                   })

@@ -17,20 +17,20 @@ export function SafetyCodeScreen({
   const { userId, identityPublicKey } = route.params;
   const { platform, identity, pinnedKeys } = useSession();
   const { crypto } = platform;
-  const { name, isChecked, isNewPhone } = useLiveQuery(
+  const { name, isChecked, isNewDevice } = useLiveQuery(
     session => ({
       name: session.names.getPersonName(userId),
       isChecked: session.pinnedKeys.isKeyChecked(userId, identityPublicKey),
-      isNewPhone: session.approvals.isAwaitingConfirmation(userId),
+      isNewDevice: session.approvals.isAwaitingConfirmation(userId),
     }),
     [identityPublicKey, userId],
   );
   const isOwnCode = userId === identity.userId;
   const safetyCode =
-    isOwnCode || isNewPhone
+    isOwnCode || isNewDevice
       ? computeSafetyCode(crypto, route.params)
       : computeSafetyCode(crypto, route.params, identity);
-  const instructions = isNewPhone
+  const instructions = isNewDevice
     ? t('safetyCode.newPhoneInstructions', { name })
     : t('safetyCode.instructions', { name });
 

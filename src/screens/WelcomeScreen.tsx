@@ -7,7 +7,7 @@ import { useAppSelector } from '../hooks/useAppSelector';
 import { useServices } from '../hooks/useServices';
 import { t } from '../i18n';
 import type { OnboardingScreenProps } from '../navigation/routes/types';
-import { MAX_PIN_ATTEMPT_COUNT } from '../services/account/lock/pinVerifier';
+import { MAX_PIN_CODE_ATTEMPT_COUNT } from '../services/account/lock/pinCodeVerifier';
 import { getLocaleCountryCode } from '../services/account/phoneNumbers/countries';
 import { spacing } from '../theme';
 import { AppText, Button, Card, Logo, Notice, Row, Screen } from '../ui';
@@ -21,7 +21,7 @@ export function WelcomeScreen({
     wipeReason &&
     wipeReason !== 'registration_cancelled' &&
     t(`welcome.wipeExplanations.${wipeReason}`, {
-      limit: MAX_PIN_ATTEMPT_COUNT,
+      limit: MAX_PIN_CODE_ATTEMPT_COUNT,
     });
 
   function openPhoneEntry() {

@@ -5,9 +5,9 @@ import { BeneathLockContext } from './beneathLockContext';
 /** Speaks `text` when it appears or changes. On iOS and Android, `role="alert"` alone announces nothing. */
 export function useAnnouncement(text: string | undefined): void {
   const isMuted = use(BeneathLockContext);
-  const announceText = useEffectEvent((spokenText: string) => {
+  const announceText = useEffectEvent((announcementText: string) => {
     if (!isMuted) {
-      AccessibilityInfo.announceForAccessibility(spokenText);
+      AccessibilityInfo.announceForAccessibility(announcementText);
     }
   });
   useEffect(() => {

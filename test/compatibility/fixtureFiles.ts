@@ -11,7 +11,7 @@ const FIXTURES_DIRECTORY = join(__dirname, 'fixtures');
 const OMITTED_DUMP_LINE_PATTERN =
   /^(--.*|\\(un)?restrict .*|SET transaction_timeout .*)?\n/gm;
 
-export interface PhoneFixture {
+export interface DeviceFixture {
   /** An ISO 8601 time. */
   readonly savedAt: string;
   readonly pin: string;
@@ -49,7 +49,7 @@ async function dumpPortableSql(databaseUrl: string): Promise<string> {
 /** Replaces the fixture of `version`, and returns its directory. */
 export async function writeFixture(
   version: string,
-  phones: PhoneFixture,
+  phones: DeviceFixture,
   { databaseUrl, mediaDirectory }: ServerStorage,
 ): Promise<string> {
   const directory = join(FIXTURES_DIRECTORY, version);
@@ -68,7 +68,7 @@ export async function writeFixture(
 export async function restoreFixture(
   version: string,
   { databaseUrl, mediaDirectory }: ServerStorage,
-): Promise<PhoneFixture> {
+): Promise<DeviceFixture> {
   const directory = join(FIXTURES_DIRECTORY, version);
   const sql = await readFile(join(directory, 'database.sql'), 'utf8');
   const client = new Client(databaseUrl);

@@ -8,7 +8,7 @@ import { getFictionalPhone } from '../../dev/demo/fictionalPhone';
 import { sendReply } from '../../dev/demo/sendReply';
 import { queueCase } from '../../dev/headless/clinical';
 import {
-  DEV_PIN,
+  DEV_PIN_CODE,
   type HeadlessDevice,
 } from '../../dev/headless/headlessDevice';
 import {
@@ -42,30 +42,39 @@ async function createPhotoOptions(caption: string, width: number) {
   return { caption, sources: [await createEcgJpeg({ width, height: 12 })] };
 }
 
-async function createDirectChat({ alice, bob }: Devices) {
-  const chatId = await connectDevices(alice, bob);
+async function createDirectConversation({ alice, bob }: Devices) {
+  const directConversationId = await connectDevices(alice, bob);
   const question = await alice.sendText(
-    chatId,
+    directConversationId,
     'Fentanyl 25 µg for bed 4? شكرًا 🙏',
   );
-  await sendReply(bob, getMainTimeline(chatId), 'Yes, once only', {
-    quote: { messageId: question.messageId, revision: 0 },
-  });
+  await sendReply(
+    bob,
+    getMainTimeline(directConversationId),
+    'Yes, once only',
+    {
+      quote: { messageId: question.messageId, revision: 0 },
+    },
+  );
   await waitForPhoto(
     alice,
-    await sendPhotos(bob, chatId, await createPhotoOptions('Stored photo', 16)),
+    await sendPhotos(
+      bob,
+      directConversationId,
+      await createPhotoOptions('Stored photo', 16),
+    ),
   );
-  const mistake = await bob.sendText(chatId, 'Wrong chat');
-  bob.session.composer.sendAction(chatId, {
+  const deletedMessage = await bob.sendText(directConversationId, 'Wrong chat');
+  bob.session.composer.sendAction(directConversationId, {
     kind: 'delete',
-    targetMessageId: mistake.messageId,
+    targetMessageId: deletedMessage.messageId,
   });
-  await syncDevices(chatId, [alice, bob]);
-  alice.readTimeline(chatId);
+  await syncDevices(directConversationId, [alice, bob]);
+  alice.readTimeline(directConversationId);
   await alice.waitUntil(
     ({ delivery }) => delivery.getDeliveryStatus(question)?.state === 'read',
   );
-  return chatId;
+  return directConversationId;
 }
 
 async function createWardGroup({ alice, bob }: Devices) {
@@ -166,7 +175,7 @@ runWithCleanup(async resources => {
     );
   const alice = await createDevice('Alice Hart', 1);
   const bob = await createDevice('Bob Núñez', 2);
-  const directChatId = await createDirectChat({ alice, bob });
+  const directChatId = await createDirectConversation({ alice, bob });
   const groupId = await createWardGroup({ alice, bob });
   await postResolvedCase({ alice, bob }, groupId);
 
@@ -190,7 +199,7 @@ runWithCleanup(async resources => {
     version,
     {
       savedAt: new Date().toISOString(),
-      pin: DEV_PIN,
+      pin: DEV_PIN_CODE,
       directChatId,
       groupId,
       snapshots: {

@@ -60,7 +60,7 @@ describe.each(listFixtureVersions())('data saved by release %s', version => {
       device.setOnline(false);
       await device.services.startServices();
       expect(
-        await device.services.appLock.unlockWithPin(fixture.pin),
+        await device.services.appLock.unlockWithPinCode(fixture.pin),
       ).toMatchObject({ isCorrect: true });
       return device;
     }
@@ -102,7 +102,7 @@ describe.each(listFixtureVersions())('data saved by release %s', version => {
     });
 
     test('the group has its title, correction, reaction, settings and urgent message', () => {
-      const { chatList, chatSettings, urgency } = alice.session;
+      const { chatList, conversationSettings, urgency } = alice.session;
       expect(alice.listTexts(groupId)).toEqual([
         'Enoxaparin 20 mg',
         '@Alice Hart potassium 6.7',
@@ -113,7 +113,7 @@ describe.each(listFixtureVersions())('data saved by release %s', version => {
         edit: { earlierRevisions: [{ text: 'Enoxaparin 40 mg' }] },
         reactions: { [alice.userId]: { emoji: '✅' } },
       });
-      expect(chatSettings.getSettings(groupId)).toMatchObject({
+      expect(conversationSettings.getSettings(groupId)).toMatchObject({
         expiryDays: 7,
         pinnedMessageIds: [correction.messageId],
       });
@@ -135,7 +135,7 @@ describe.each(listFixtureVersions())('data saved by release %s', version => {
         status: 'resolved',
         conclusion: { text: 'Echo today' },
       });
-      expect(caseView.card.content.details).toMatchObject({
+      expect(caseView.caseMessage.content.details).toMatchObject({
         title: 'Syncope',
         patientReference: 'Bed 8',
         question: 'Can the echo wait?',

@@ -15,39 +15,39 @@ import {
   getField,
   getVisibleElement,
 } from './support/commonSteps';
-import { getChat } from './support/conversationSteps';
-import { openListedChat, test } from './support/groupSteps';
+import { getConversationPage } from './support/conversationSteps';
+import { openListedConversation, test } from './support/groupSteps';
 
 const TITLE = 'Swollen left calf';
 
 test('clinical: the case form keeps its input after an error, and a queued card has a thread', async ({
-  trio: { alice, bob, conversationId },
-  openPhone,
+  group: { alice, bob, conversationId },
+  openDevice,
 }) => {
-  const phone = await openPhone(alice);
-  await phone.setOnline(false);
-  await openListedChat(phone);
-  await chooseAttachment(phone, 'Case');
+  const device = await openDevice(alice);
+  await device.setOnline(false);
+  await openListedConversation(device);
+  await chooseAttachment(device, 'Case');
   const longQuestion = 'Why? '.repeat(301);
-  await fillFields(phone, { Question: longQuestion });
-  await phone.getButton('Post case').click();
-  await expect(phone.getVisibleText('Give the case a title.')).toBeVisible();
+  await fillFields(device, { Question: longQuestion });
+  await device.getButton('Post case').click();
+  await expect(device.getVisibleText('Give the case a title.')).toBeVisible();
   await expect(
-    phone.getVisibleText('Use up to 1,500 characters.'),
+    device.getVisibleText('Use up to 1,500 characters.'),
   ).toBeVisible();
-  await phone.getButton('Back').click();
-  await confirmInSheet(phone, 'Keep editing');
-  await expect(getField(phone, 'Question')).toHaveValue(longQuestion);
+  await device.getButton('Back').click();
+  await confirmInSheet(device, 'Keep editing');
+  await expect(getField(device, 'Question')).toHaveValue(longQuestion);
 
-  await fillFields(phone, { Title: TITLE, Question: '' });
-  await phone.getButton('Post case').click();
-  await expect(getVisibleElement(phone, 'case-card')).toContainText(
+  await fillFields(device, { Title: TITLE, Question: '' });
+  await device.getButton('Post case').click();
+  await expect(getVisibleElement(device, 'case-card')).toContainText(
     'Not sent yet',
   );
-  await openThread(phone, TITLE);
-  await getChat(phone).sendText('Wells score 3');
-  await phone.setOnline(true);
-  await expect(getVisibleElement(phone, 'case-intro')).toContainText('Open');
+  await openThread(device, TITLE);
+  await getConversationPage(device).sendText('Wells score 3');
+  await device.setOnline(true);
+  await expect(getVisibleElement(device, 'case-intro')).toContainText('Open');
   const caseRef = await bob.waitUntil(({ cases }) =>
     cases.listCases(conversationId).find(ref => cases.getCase(ref)?.replyCount),
   );
@@ -58,42 +58,44 @@ test('clinical: the case form keeps its input after an error, and a queued card 
 });
 
 test('clinical: an admin reopens a case, and its replies outlast the card', async ({
-  trio: { alice, bob, conversationId },
-  openPhone,
+  group: { alice, bob, conversationId },
+  openDevice,
 }) => {
   const caseRef = await queueCase(bob, conversationId, { title: TITLE });
   bob.session.composer.sendContent(caseRef, {
     kind: 'conclusion',
     text: 'Muscle strain',
   });
-  const phone = await openPhone(alice);
-  await openListedChat(phone);
+  const device = await openDevice(alice);
+  await openListedConversation(device);
   await expect(
-    phone.getButton(`Open thread: ${TITLE}, 1 reply, 1 unread`),
+    device.getButton(`Open thread: ${TITLE}, 1 reply, 1 unread`),
   ).toBeVisible();
-  await openThread(phone, TITLE);
+  await openThread(device, TITLE);
   // A pinned reply would be shown without its patient.
-  const { menu, openMenu } = getChat(phone);
+  const { menu, openMenu } = getConversationPage(device);
   await openMenu('Muscle strain');
   await expect(menu.getByRole('button', { name: 'Pin' })).toHaveCount(0);
   await menu.getByRole('button', { name: 'Copy' }).click();
-  await chooseCaseAction(phone, 'Reopen case');
+  await chooseCaseAction(device, 'Reopen case');
   await bob.waitUntil(({ cases }) => cases.isCaseOpen(caseRef));
 
   bob.session.composer.sendAction(conversationId, {
     kind: 'delete',
     targetMessageId: caseRef.caseId,
   });
-  await phone.getButton('Back').click();
-  await openThread(phone, 'Deleted case');
-  await expect(getChat(phone).getBody('Muscle strain')).toBeVisible();
-  await expect(phone.page.getByText(TITLE)).toHaveCount(0);
+  await device.getButton('Back').click();
+  await openThread(device, 'Deleted case');
+  await expect(
+    getConversationPage(device).getBody('Muscle strain'),
+  ).toBeVisible();
+  await expect(device.page.getByText(TITLE)).toHaveCount(0);
 });
 
 test('clinical: a later member sees which case a reply belongs to, and then its shared card', async ({
-  trio: { alice, bob, conversationId },
+  group: { alice, bob, conversationId },
   createClinician,
-  openPhone,
+  openDevice,
 }) => {
   const caseRef = await queueCase(bob, conversationId, {
     title: TITLE,
@@ -105,59 +107,61 @@ test('clinical: a later member sees which case a reply belongs to, and then its 
   await alice.session.groups.addMembers(conversationId, [dana.userId]);
   bob.session.composer.sendText(caseRef, 'Scan booked');
 
-  const danaPhone = await openPhone(dana);
-  await openListedChat(danaPhone);
-  await openThread(danaPhone, TITLE);
-  await expect(getVisibleElement(danaPhone, 'case-intro')).toContainText(
+  const danaDevice = await openDevice(dana);
+  await openListedConversation(danaDevice);
+  await openThread(danaDevice, TITLE);
+  await expect(getVisibleElement(danaDevice, 'case-intro')).toContainText(
     'posted before you joined',
   );
-  await expect(getChat(danaPhone).getBody('Scan booked')).toBeVisible();
+  await expect(
+    getConversationPage(danaDevice).getBody('Scan booked'),
+  ).toBeVisible();
 
-  const alicePhone = await openPhone(alice);
-  await openListedChat(alicePhone);
-  await openThread(alicePhone, TITLE);
-  await chooseCaseAction(alicePhone, 'Share the card again');
-  await confirmInSheet(alicePhone, 'Share again');
-  await expect(getVisibleElement(danaPhone, 'case-intro')).toContainText(
+  const aliceDevice = await openDevice(alice);
+  await openListedConversation(aliceDevice);
+  await openThread(aliceDevice, TITLE);
+  await chooseCaseAction(aliceDevice, 'Share the card again');
+  await confirmInSheet(aliceDevice, 'Share again');
+  await expect(getVisibleElement(danaDevice, 'case-intro')).toContainText(
     'Long flight last week',
   );
-  await danaPhone.getButton('Back').click();
-  await expect(getVisibleElement(danaPhone, 'case-card')).toContainText(
+  await danaDevice.getButton('Back').click();
+  await expect(getVisibleElement(danaDevice, 'case-card')).toContainText(
     'First posted by Bob Osei',
   );
 });
 
 test('clinical: a multiple-choice poll is checked, voted on and closed by its author', async ({
-  trio: { alice, bob, conversationId },
-  openPhone,
+  group: { alice, bob, conversationId },
+  openDevice,
 }) => {
-  const phone = await openPhone(bob);
-  await openListedChat(phone);
-  await chooseAttachment(phone, 'Poll');
-  await fillFields(phone, {
+  const device = await openDevice(bob);
+  await openListedConversation(device);
+  await chooseAttachment(device, 'Poll');
+  await fillFields(device, {
     Question: 'Teaching topics?',
     'Option 1': 'Sepsis',
     'Option 2': 'sepsis ',
   });
-  await phone.getButton('Post poll').click();
+  await device.getButton('Post poll').click();
   await expect(
-    phone.getVisibleText('This repeats an earlier option.'),
+    device.getVisibleText('This repeats an earlier option.'),
   ).toBeVisible();
-  await phone.getButton('Add option').click();
-  await fillFields(phone, { 'Option 3': 'Delirium' });
-  await phone.getButton('Remove option 2').click();
-  await phone.page
+  await device.getButton('Add option').click();
+  await fillFields(device, { 'Option 3': 'Delirium' });
+  await device.getButton('Remove option 2').click();
+  await device.page
     .getByRole('switch', { name: 'Allow several answers' })
     .click();
-  await phone.getButton('Post poll').click();
+  await device.getButton('Post poll').click();
 
   const getOption = (name: string) =>
-    phone.page.getByRole('checkbox', { name });
+    device.page.getByRole('checkbox', { name });
   await getOption('Sepsis').click();
   await getOption('Delirium').click();
-  await expect(phone.getVisibleText('1 person voted')).toBeVisible();
-  await phone.getButton('Close poll').click();
-  await confirmInSheet(phone, 'Close poll');
+  await expect(device.getVisibleText('1 person voted')).toBeVisible();
+  await device.getButton('Close poll').click();
+  await confirmInSheet(device, 'Close poll');
   await expect(getOption('Sepsis: 1 vote')).toBeDisabled();
   await alice.waitUntil(
     () => alice.listMessages(conversationId)[0]?.isPollClosed,
@@ -169,26 +173,28 @@ test('clinical: a multiple-choice poll is checked, voted on and closed by its au
 
 test('clinical: the library reaches an old case by scrolling and by searching', async ({
   createClinician,
-  openPhone,
+  openDevice,
 }) => {
-  const device = await createClinician('Alice Hart');
-  await queueCase(device, NOTES_CONVERSATION_ID, { title: TITLE });
+  const headlessDevice = await createClinician('Alice Hart');
+  await queueCase(headlessDevice, NOTES_CONVERSATION_ID, { title: TITLE });
   for (let index = 0; index < RECENT_CASE_COUNT; index++) {
-    await queueCase(device, NOTES_CONVERSATION_ID, { title: `Fall ${index}` });
+    await queueCase(headlessDevice, NOTES_CONVERSATION_ID, {
+      title: `Fall ${index}`,
+    });
   }
-  const phone = await openPhone(device);
-  const rows = getVisibleElement(phone, 'case-library-row');
-  await openCaseLibrary(phone);
+  const device = await openDevice(headlessDevice);
+  const rows = getVisibleElement(device, 'case-library-row');
+  await openCaseLibrary(device);
   await rows.first().hover();
   await expect
     .poll(async () => {
-      await phone.page.mouse.wheel(0, 20_000);
+      await device.page.mouse.wheel(0, 20_000);
       return rows.filter({ hasText: TITLE }).count();
     })
     .toBe(1);
 
-  await phone.page.getByRole('radio', { name: 'All' }).click();
-  await openCaseLibrary(phone);
-  await phone.page.getByPlaceholder('Search cases').fill('swollen');
+  await device.page.getByRole('radio', { name: 'All' }).click();
+  await openCaseLibrary(device);
+  await device.page.getByPlaceholder('Search cases').fill('swollen');
   await expect(rows).toContainText([TITLE]);
 });

@@ -5,7 +5,7 @@ import {
   readMediaFiles,
 } from '../support/photoFixtures';
 import { dumpDecryptedRecords, findEncodedText } from '../support/storageDumps';
-import { connectDevices, expect, type Phone } from './support';
+import { connectDevices, expect, type BrowserDevice } from './support';
 import {
   chooseAttachment,
   chooseCaseAction,
@@ -19,7 +19,7 @@ import {
   getField,
   getVisibleElement,
 } from './support/commonSteps';
-import { openListedChat, test } from './support/groupSteps';
+import { openListedConversation, test } from './support/groupSteps';
 import { dragTool, receivePhotos, submitPhotos } from './support/photoSteps';
 
 const CONTENT = {
@@ -35,37 +35,40 @@ const CONTENT = {
   conclusion: 'Debrided in theatre tonight',
 };
 
-async function coverArea(phone: Phone, area: Parameters<typeof dragTool>[2]) {
-  await getVisibleElement(phone, 'photo-flow-screen')
+async function coverArea(
+  device: BrowserDevice,
+  area: Parameters<typeof dragTool>[2],
+) {
+  await getVisibleElement(device, 'photo-flow-screen')
     .getByRole('button', { name: 'Cover or edit' })
     .click();
-  await dragTool(phone, 'Cover', area);
-  await phone.getButton('Done').click();
-  await submitPhotos(phone, 'Use photos');
+  await dragTool(device, 'Cover', area);
+  await device.getButton('Done').click();
+  await submitPhotos(device, 'Use photos');
 }
 
 test('clinical: a case goes from a redacted photo through poll, urgent question, conclusion and second opinion to the library', async ({
-  trio,
+  group,
   server,
   createClinician,
-  openPhone,
+  openDevice,
 }) => {
   test.slow();
   const consultant = await createClinician('Dana Weiss');
-  const referralChatId = await connectDevices(trio.alice, consultant);
-  const alice = await openPhone(trio.alice);
-  const bob = await openPhone(trio.bob);
-  const carol = await openPhone(trio.carol);
-  const getOption = ({ page }: Phone, name: string) =>
+  const referralConversationId = await connectDevices(group.alice, consultant);
+  const alice = await openDevice(group.alice);
+  const bob = await openDevice(group.bob);
+  const carol = await openDevice(group.carol);
+  const getOption = ({ page }: BrowserDevice, name: string) =>
     page.getByRole('radio', { name });
-  const acknowledgeBanner = (phone: Phone) =>
-    getVisibleElement(phone, 'urgent-banner')
+  const acknowledgeBanner = (device: BrowserDevice) =>
+    getVisibleElement(device, 'urgent-banner')
       .getByRole('button', { name: 'Acknowledge' })
       .click();
   await carol.setOnline(false);
 
   await test.step('Alice posts a case with a redacted photo', async () => {
-    await openListedChat(alice);
+    await openListedConversation(alice);
     await chooseAttachment(alice, 'Case');
     await alice.getButton('Add SBAR details').click();
     await fillFields(alice, {
@@ -81,7 +84,7 @@ test('clinical: a case goes from a redacted photo through poll, urgent question,
     await coverArea(alice, [0.1, 0.1, 0.4, 0.4]);
     await alice.getButton('Post case').click();
     await openThread(alice, CONTENT.title);
-    await openListedChat(bob);
+    await openListedConversation(bob);
     await openThread(bob, CONTENT.title);
     await expect(getVisibleElement(bob, 'case-intro')).toContainText(
       CONTENT.situation,
@@ -131,11 +134,14 @@ test('clinical: a case goes from a redacted photo through poll, urgent question,
     await getOption(carol, CONTENT.firstOption).click();
     await expect(alice.getButton('Urgent · 2 of 2 acknowledged')).toBeVisible();
     await expect(getVisibleElement(alice, 'sender-alert')).toHaveCount(0);
-    for (const phone of [alice, bob, carol]) {
+    for (const device of [alice, bob, carol]) {
       await expect(
-        getOption(phone, `${CONTENT.firstOption}: 2 votes (1 doctor, 1 nurse)`),
+        getOption(
+          device,
+          `${CONTENT.firstOption}: 2 votes (1 doctor, 1 nurse)`,
+        ),
       ).toBeVisible();
-      await expect(getVisibleElement(phone, 'urgent-banner')).toHaveCount(0);
+      await expect(getVisibleElement(device, 'urgent-banner')).toHaveCount(0);
     }
   });
 
@@ -177,9 +183,11 @@ test('clinical: a case goes from a redacted photo through poll, urgent question,
       'Second opinion',
     );
 
-    const [photo] = await receivePhotos(consultant, referralChatId);
+    const [photo] = await receivePhotos(consultant, referralConversationId);
     expect(photo!.quadrants).toEqual(['black', 'green', 'blue', 'black']);
-    const [caseRef] = consultant.session.cases.listCases(referralChatId);
+    const [caseRef] = consultant.session.cases.listCases(
+      referralConversationId,
+    );
     expect(getCaseView(consultant.session, caseRef!)).toMatchObject({
       title: CONTENT.title,
       status: 'open',
@@ -219,7 +227,7 @@ test('clinical: a case goes from a redacted photo through poll, urgent question,
       Buffer.from(await server.dumpDatabase()),
       ...mediaFiles,
     ]);
-    expect(dump.includes(trio.conversationId)).toBe(true);
+    expect(dump.includes(group.conversationId)).toBe(true);
     expect(mediaFiles.length).toBeGreaterThanOrEqual(2);
     const texts = [
       ...Object.values(CONTENT),

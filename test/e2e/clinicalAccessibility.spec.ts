@@ -15,28 +15,28 @@ import {
   getField,
   getVisibleElement,
 } from './support/commonSteps';
-import { startChat } from './support/conversationSteps';
-import { openListedChat, test } from './support/groupSteps';
+import { startConversation } from './support/conversationSteps';
+import { openListedConversation, test } from './support/groupSteps';
 
-const SMALL_PHONE = { width: 320, height: 640 };
+const SMALL_DEVICE = { width: 320, height: 640 };
 
 test('accessibility: New case and New poll', async ({
-  trio: { alice },
-  openPhone,
+  group: { alice },
+  openDevice,
 }) => {
-  const phone = await openPhone(alice, SMALL_PHONE);
-  await openListedChat(phone);
+  const device = await openDevice(alice, SMALL_DEVICE);
+  await openListedConversation(device);
   for (const name of ['Case', 'Poll'] as const) {
-    await chooseAttachment(phone, name);
-    await phone.getButton(/^Post/).click();
-    await expectAccessible(phone.page);
-    await phone.getButton('Back').click();
+    await chooseAttachment(device, name);
+    await device.getButton(/^Post/).click();
+    await expectAccessible(device.page);
+    await device.getButton('Back').click();
   }
 });
 
 test('accessibility: the case library, a card, its thread, Case actions, Resolve case and Second opinion', async ({
-  trio: { alice, conversationId },
-  openPhone,
+  group: { alice, conversationId },
+  openDevice,
 }) => {
   test.slow();
   const { photo } = await alice.session.media.renderDraft(
@@ -60,82 +60,82 @@ test('accessibility: the case library, a card, its thread, Case actions, Resolve
     isMultipleChoice: false,
   });
   await alice.syncConversation(conversationId);
-  const phone = await openPhone(alice, SMALL_PHONE);
+  const device = await openDevice(alice, SMALL_DEVICE);
   for (const openNextScreen of [
-    () => openCaseLibrary(phone),
+    () => openCaseLibrary(device),
     async () => {
-      await phone.page.getByRole('radio', { name: /^All/ }).click();
-      await openListedChat(phone);
+      await device.page.getByRole('radio', { name: /^All/ }).click();
+      await openListedConversation(device);
     },
-    () => openThread(phone, 'Syncope in bed 8'),
-    () => getVisibleElement(phone, 'conversation-heading').click(),
+    () => openThread(device, 'Syncope in bed 8'),
+    () => getVisibleElement(device, 'conversation-heading').click(),
     async () => {
-      await phone.page
+      await device.page
         .getByRole('dialog')
         .getByRole('button', { name: 'Dismiss' })
         .press('Enter');
-      await phone.getButton('Case actions').click();
+      await device.getButton('Case actions').click();
     },
-    () => confirmInSheet(phone, 'Resolve case'),
+    () => confirmInSheet(device, 'Resolve case'),
     async () => {
-      await phone.getButton('Back').click();
-      await chooseCaseAction(phone, 'Ask for a second opinion');
+      await device.getButton('Back').click();
+      await chooseCaseAction(device, 'Ask for a second opinion');
     },
     async () => {
-      await phone.getButton(/Bob Osei/).click();
-      await expect(getVisibleElement(phone, 'case-form')).toBeVisible();
+      await device.getButton(/Bob Osei/).click();
+      await expect(getVisibleElement(device, 'case-form')).toBeVisible();
     },
   ]) {
     await openNextScreen();
-    await expectAccessible(phone.page);
+    await expectAccessible(device.page);
   }
 });
 
 test('accessibility: urgent banners, mention suggestions and Acknowledgements', async ({
-  trio: { alice, bob, conversationId },
-  openPhone,
+  group: { alice, bob, conversationId },
+  openDevice,
 }) => {
   await bob.sendText(conversationId, 'Potassium 6.8 in bed 15', {
     isUrgent: true,
   });
   await syncDevices(conversationId, [alice, bob]);
-  const phone = await openPhone(alice, SMALL_PHONE);
-  await expect(getVisibleElement(phone, 'urgent-banner')).toBeVisible();
-  await expectAccessible(phone.page);
-  await openListedChat(phone);
-  await getField(phone, 'Message').fill('On my way @');
-  await phone.getButton('Mark as urgent').click();
-  await expectAccessible(phone.page);
-  await phone.getButton(/^Carol Núñez/).click();
-  await phone.setOnline(false);
-  await phone.getButton('Send').click();
-  await expect(getVisibleElement(phone, 'sender-alert')).toContainText(
+  const device = await openDevice(alice, SMALL_DEVICE);
+  await expect(getVisibleElement(device, 'urgent-banner')).toBeVisible();
+  await expectAccessible(device.page);
+  await openListedConversation(device);
+  await getField(device, 'Message').fill('On my way @');
+  await device.getButton('Mark as urgent').click();
+  await expectAccessible(device.page);
+  await device.getButton(/^Carol Núñez/).click();
+  await device.setOnline(false);
+  await device.getButton('Send').click();
+  await expect(getVisibleElement(device, 'sender-alert')).toContainText(
     'Urgent message not sent',
   );
-  await expectAccessible(phone.page);
-  await phone.getButton('See who').click();
-  await expect(getVisibleElement(phone, 'recipient-not_alerted')).toHaveCount(
+  await expectAccessible(device.page);
+  await device.getButton('See who').click();
+  await expect(getVisibleElement(device, 'recipient-not_alerted')).toHaveCount(
     2,
   );
-  await expectAccessible(phone.page);
+  await expectAccessible(device.page);
 });
 
 test('accessibility: the away notice, Availability and its cover sheet', async ({
-  trio: { alice, bob, carol },
-  openPhone,
+  group: { alice, bob, carol },
+  openDevice,
 }) => {
   await alice.session.profiles.setAvailability({
     status: 'off_duty',
     endsAt: Date.now() + HOUR_MS,
     coverUserId: carol.userId,
   });
-  const phone = await openPhone(bob, SMALL_PHONE);
-  await startChat(phone, 'Alice Hart');
-  await expect(phone.getButton('Connect with Carol Núñez')).toBeVisible();
-  await expectAccessible(phone.page);
-  await phone.getButton('Back').click();
-  await openAvailability(phone);
-  await expectAccessible(phone.page);
-  await phone.getButton(/^Covering colleague/).click();
-  await expectAccessible(phone.page);
+  const device = await openDevice(bob, SMALL_DEVICE);
+  await startConversation(device, 'Alice Hart');
+  await expect(device.getButton('Connect with Carol Núñez')).toBeVisible();
+  await expectAccessible(device.page);
+  await device.getButton('Back').click();
+  await openAvailability(device);
+  await expectAccessible(device.page);
+  await device.getButton(/^Covering colleague/).click();
+  await expectAccessible(device.page);
 });

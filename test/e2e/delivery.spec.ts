@@ -1,5 +1,5 @@
-import type { ClientFrame, ControlLogEvent } from '@wardline/protocol';
 import { once } from 'node:events';
+import type { ClientFrame, ControlLogEvent } from '@wardline/protocol';
 import { WebSocket } from 'ws';
 import { startFakeSocketServer } from '../support/fakeSocketServer';
 import { createFrameInterceptor } from '../support/frameInterceptor';
@@ -7,49 +7,57 @@ import { findEncodedText } from '../support/storageDumps';
 import {
   connectDevices,
   createGroup,
-  DEV_PIN,
+  DEV_PIN_CODE,
   expect,
   expectAccessible,
   generatePhoneNumber,
 } from './support';
 import {
-  type Chat,
-  openChat,
-  startChat,
+  type ConversationPage,
+  openConversation,
+  startConversation,
   test,
 } from './support/conversationSteps';
 
 const SECRET_TEXT = 'Mrs Okafor in bed 12 has a potassium of 6.4';
 
 /** Sends from Alice's chat to Bob's phone, which shows Chats, through every state on the way to Read. */
-async function sendAndRead(aliceChat: Chat, bobPhone: Chat['phone']) {
-  await bobPhone.setOnline(false);
-  await aliceChat.sendText(SECRET_TEXT);
-  await expect(aliceChat.getMark(SECRET_TEXT, 'Sent')).toBeVisible();
-  await bobPhone.setOnline(true);
-  await expect(aliceChat.getMark(SECRET_TEXT, 'Delivered')).toBeVisible();
-  const bobChat = await openChat(bobPhone, 'Alice Hart');
-  await expect(bobChat.getBody(SECRET_TEXT)).toBeInViewport();
-  await expect(aliceChat.getMark(SECRET_TEXT, 'Read')).toBeVisible();
+async function sendAndRead(
+  aliceConversation: ConversationPage,
+  bobDevice: ConversationPage['device'],
+) {
+  await bobDevice.setOnline(false);
+  await aliceConversation.sendText(SECRET_TEXT);
+  await expect(aliceConversation.getMark(SECRET_TEXT, 'Sent')).toBeVisible();
+  await bobDevice.setOnline(true);
+  await expect(
+    aliceConversation.getMark(SECRET_TEXT, 'Delivered'),
+  ).toBeVisible();
+  const bobConversation = await openConversation(bobDevice, 'Alice Hart');
+  await expect(bobConversation.getBody(SECRET_TEXT)).toBeInViewport();
+  await expect(aliceConversation.getMark(SECRET_TEXT, 'Read')).toBeVisible();
 }
 
 test('acceptance 6: a text is delivered and read, and the real server holds only ciphertext', async ({
   pair,
-  openPhone,
+  openDevice,
   server,
 }) => {
-  const aliceChat = await startChat(await openPhone(pair.alice), 'Bob Osei');
-  const bobPhone = await openPhone(pair.bob);
+  const aliceConversation = await startConversation(
+    await openDevice(pair.alice),
+    'Bob Osei',
+  );
+  const bobDevice = await openDevice(pair.bob);
   const sendFrames: ClientFrame[] = [];
-  aliceChat.page.on('websocket', socket =>
+  aliceConversation.page.on('websocket', socket =>
     socket.on('framesent', ({ payload }) =>
       sendFrames.push(JSON.parse(String(payload))),
     ),
   );
-  await aliceChat.phone.setOnline(false);
-  await aliceChat.phone.setOnline(true);
+  await aliceConversation.device.setOnline(false);
+  await aliceConversation.device.setOnline(true);
 
-  await sendAndRead(aliceChat, bobPhone);
+  await sendAndRead(aliceConversation, bobDevice);
 
   const { ciphertext } = sendFrames.find(frame => frame.type === 'send')!;
   const databaseDump = await server.dumpDatabase();
@@ -58,8 +66,8 @@ test('acceptance 6: a text is delivered and read, and the real server holds only
   );
   expect(findEncodedText(databaseDump, SECRET_TEXT)).toEqual([]);
   expect(findEncodedText(server.getLogText(), SECRET_TEXT)).toEqual([]);
-  for (const phone of [aliceChat.phone, bobPhone]) {
-    const entries = await phone.dumpStorage();
+  for (const device of [aliceConversation.device, bobDevice]) {
+    const entries = await device.dumpStorage();
     const storageDump = Buffer.concat(
       entries.flatMap(({ key, value }) => [Buffer.from(key), value]),
     );
@@ -69,31 +77,38 @@ test('acceptance 6: a text is delivered and read, and the real server holds only
 
 test('acceptance 6: a text is delivered and read, and the fake socket server holds only ciphertext', async ({
   createClinician,
-  createPhone,
+  createDevice,
   server,
 }) => {
   async function registerClinician(fullName: string) {
     const interceptor = createFrameInterceptor();
-    const device = await createClinician(fullName, {
+    const headlessDevice = await createClinician(fullName, {
       overridePlatform: interceptor.overridePlatform,
     });
-    return { device, interceptor, snapshot: device.disk.exportSnapshot() };
+    return {
+      headlessDevice,
+      interceptor,
+      snapshot: headlessDevice.disk.exportSnapshot(),
+    };
   }
   const alice = await registerClinician('Alice Hart');
   const bob = await registerClinician('Bob Osei');
-  const conversationId = await connectDevices(bob.device, alice.device);
+  const conversationId = await connectDevices(
+    bob.headlessDevice,
+    alice.headlessDevice,
+  );
   // Bob's snapshot predates the chat, so his phone gets the members and the key from the fake server.
-  alice.snapshot = alice.device.disk.exportSnapshot();
+  alice.snapshot = alice.headlessDevice.disk.exportSnapshot();
 
   await using fakeServer = await startFakeSocketServer(
     conversationId,
-    [alice, bob].map(({ device, interceptor }) => {
-      device.stopApp();
+    [alice, bob].map(({ headlessDevice, interceptor }) => {
+      headlessDevice.stopApp();
       const events = interceptor.serverFrames
         .flatMap(frame => (frame.type === 'sync_page' ? frame.events : frame))
         .filter((frame): frame is ControlLogEvent => 'control' in frame);
       return {
-        userId: device.userId,
+        userId: headlessDevice.userId,
         sessionToken: interceptor.clientFrames.find(
           frame => frame.type === 'hello',
         )!.sessionToken,
@@ -104,26 +119,26 @@ test('acceptance 6: a text is delivered and read, and the fake socket server hol
     }),
   );
 
-  async function openOnFakeServer({ device, snapshot }: typeof alice) {
-    const phone = await createPhone(device.userId);
-    await phone.page.routeWebSocket(/\/socket$/, async route => {
+  async function openOnFakeServer({ headlessDevice, snapshot }: typeof alice) {
+    const device = await createDevice(headlessDevice.userId);
+    await device.page.routeWebSocket(/\/socket$/, async route => {
       const socket = new WebSocket(fakeServer.url);
       socket.on('message', data => route.send(String(data)));
       await once(socket, 'open');
       route.onMessage(message => socket.send(message));
       route.onClose(() => socket.close());
     });
-    await phone.loadApp(
+    await device.loadApp(
       new URL(
-        `/device.html?device=${device.userId}&pin=${DEV_PIN}`,
+        `/device.html?device=${headlessDevice.userId}&pin=${DEV_PIN_CODE}`,
         server.pageUrl,
       ),
       snapshot,
     );
-    return phone;
+    return device;
   }
   await sendAndRead(
-    await startChat(await openOnFakeServer(alice), 'Bob Osei'),
+    await startConversation(await openOnFakeServer(alice), 'Bob Osei'),
     await openOnFakeServer(bob),
   );
 
@@ -151,54 +166,56 @@ test('acceptance 6: a text is delivered and read, and the fake socket server hol
 
 test('acceptance 9: messages sent offline are queued, survive a restart and go out in order', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
   const texts = [
     'Stop the heparin',
     'Repeat the APTT',
     'Call me with the result',
   ];
-  const phone = await openPhone(alice);
-  const chat = await startChat(phone, 'Bob Osei');
+  const device = await openDevice(alice);
+  const conversation = await startConversation(device, 'Bob Osei');
   async function expectAllQueued() {
     for (const text of texts) {
-      await expect(chat.getMark(text, 'Queued')).toBeInViewport();
+      await expect(conversation.getMark(text, 'Queued')).toBeInViewport();
     }
   }
 
-  await phone.setOnline(false);
+  await device.setOnline(false);
   for (const text of texts) {
-    await chat.sendText(text);
+    await conversation.sendText(text);
   }
   await expectAllQueued();
-  await phone.restart();
-  await phone.enterPin();
-  await openChat(phone, 'Bob Osei');
+  await device.restart();
+  await device.enterPinCode();
+  await openConversation(device, 'Bob Osei');
   await expectAllQueued();
   expect(bob.listTexts(conversationId)).toEqual([]);
 
-  await phone.setOnline(true);
+  await device.setOnline(true);
   await expect.poll(() => bob.listTexts(conversationId)).toEqual(texts);
-  await expect(chat.getMark(texts[2]!, 'Delivered')).toBeVisible();
-  await expect(chat.list.getByRole('img', { name: 'Queued' })).toHaveCount(0);
-  expect(await chat.listTexts()).toEqual(texts);
+  await expect(conversation.getMark(texts[2]!, 'Delivered')).toBeVisible();
+  await expect(
+    conversation.list.getByRole('img', { name: 'Queued' }),
+  ).toHaveCount(0);
+  expect(await conversation.listTexts()).toEqual(texts);
 });
 
 test('accessibility: a message fails after three server errors, and can be retried or deleted', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
-  const phone = await openPhone(alice);
-  let isRefusing = true;
-  let refusalCount = 0;
-  await phone.page.routeWebSocket(/\/socket$/, route => {
+  const device = await openDevice(alice);
+  let isRejecting = true;
+  let rejectionCount = 0;
+  await device.page.routeWebSocket(/\/socket$/, route => {
     const serverRoute = route.connectToServer();
     route.onMessage(message => {
       const frame: ClientFrame = JSON.parse(String(message));
-      if (frame.type !== 'send' || !isRefusing) {
+      if (frame.type !== 'send' || !isRejecting) {
         return serverRoute.send(message);
       }
-      refusalCount += 1;
+      rejectionCount += 1;
       route.send(
         JSON.stringify({
           type: 'error',
@@ -209,114 +226,135 @@ test('accessibility: a message fails after three server errors, and can be retri
       );
     });
   });
-  await phone.restart();
-  await phone.enterPin();
-  const chat = await startChat(phone, 'Bob Osei');
+  await device.restart();
+  await device.enterPinCode();
+  const conversation = await startConversation(device, 'Bob Osei');
 
-  await chat.sendText('Give 5 mg');
-  await chat.sendText('Give 50 mg');
+  await conversation.sendText('Give 5 mg');
+  await conversation.sendText('Give 50 mg');
   await expect
-    .poll(() => phone.advanceTime(2000).then(() => refusalCount), {
+    .poll(() => device.advanceTime(2000).then(() => rejectionCount), {
       intervals: [50],
     })
     .toBe(6);
-  await expect(chat.getMark('Give 5 mg', 'Failed')).toBeVisible();
-  await expect(chat.getMark('Give 50 mg', 'Failed')).toBeInViewport();
-  expect(refusalCount).toBe(6);
-  await expectAccessible(phone.page);
-  isRefusing = false;
+  await expect(conversation.getMark('Give 5 mg', 'Failed')).toBeVisible();
+  await expect(conversation.getMark('Give 50 mg', 'Failed')).toBeInViewport();
+  expect(rejectionCount).toBe(6);
+  await expectAccessible(device.page);
+  isRejecting = false;
 
-  await chat.getBody('Give 50 mg').click();
+  await conversation.getBody('Give 50 mg').click();
   await expect(
-    phone.getVisibleText('The server didn’t confirm this message'),
+    device.getVisibleText('The server didn’t confirm this message'),
   ).toBeVisible();
-  await expectAccessible(phone.page);
-  await phone.getButton('Delete message').click();
-  await expect(chat.getBody('Give 50 mg')).toHaveCount(0);
-  await phone.getButton(/Not sent\. Tap to retry/).click();
-  await phone.getButton('Try again').click();
-  await expect(chat.getMark('Give 5 mg', 'Delivered')).toBeVisible();
+  await expectAccessible(device.page);
+  await device.getButton('Delete message').click();
+  await expect(conversation.getBody('Give 50 mg')).toHaveCount(0);
+  await device.getButton(/Not sent\. Tap to retry/).click();
+  await device.getButton('Try again').click();
+  await expect(conversation.getMark('Give 5 mg', 'Delivered')).toBeVisible();
   expect(bob.listTexts(conversationId)).toEqual(['Give 5 mg']);
-  expect(await chat.listTexts()).toEqual(['Give 5 mg']);
+  expect(await conversation.listTexts()).toEqual(['Give 5 mg']);
 });
 
 test('accessibility: a message to a replaced phone is not delivered, and is sent again after confirmation', async ({
   createClinician,
-  openPhone,
+  openDevice,
 }) => {
   const phoneNumber = generatePhoneNumber();
   const alice = await createClinician('Alice Hart');
   const oldBob = await createClinician('Bob Osei', { phone: phoneNumber });
   const conversationId = await connectDevices(alice, oldBob);
-  const oldChat = await startChat(await openPhone(oldBob), 'Alice Hart');
-  await oldChat.phone.setOnline(false);
-  const chat = await startChat(await openPhone(alice), 'Bob Osei');
-  await chat.sendText('Bed 4 needs review');
-  await expect(chat.getMark('Bed 4 needs review', 'Sent')).toBeVisible();
+  const oldConversation = await startConversation(
+    await openDevice(oldBob),
+    'Alice Hart',
+  );
+  await oldConversation.device.setOnline(false);
+  const conversation = await startConversation(
+    await openDevice(alice),
+    'Bob Osei',
+  );
+  await conversation.sendText('Bed 4 needs review');
+  await expect(
+    conversation.getMark('Bed 4 needs review', 'Sent'),
+  ).toBeVisible();
 
   const newBob = await createClinician('Bob Osei', { phone: phoneNumber });
-  await oldChat.phone.setOnline(true);
+  await oldConversation.device.setOnline(true);
   await expect(
-    oldChat.phone.getVisibleText('This one is read-only'),
+    oldConversation.device.getVisibleText('This one is read-only'),
   ).toBeVisible();
-  await expect(oldChat.field).toHaveCount(0);
-  await chat.phone.getButton('Back').click();
-  await expect(chat.phone.getButton(/^Bob Osei/)).toContainText(
+  await expect(oldConversation.field).toHaveCount(0);
+  await conversation.device.getButton('Back').click();
+  await expect(conversation.device.getButton(/^Bob Osei/)).toContainText(
     'Not delivered: Bed 4 needs review',
   );
-  await openChat(chat.phone, 'Bob Osei');
-  await expectAccessible(chat.page);
-  await chat.phone.getButton(/^Confirm/).click();
-  await chat.page
+  await openConversation(conversation.device, 'Bob Osei');
+  await expectAccessible(conversation.page);
+  await conversation.device.getButton(/^Confirm/).click();
+  await conversation.page
     .getByRole('dialog')
     .getByRole('button', { name: /^Confirm/ })
     .click();
 
-  await chat.phone.getButton(/Not delivered\. Tap to send again/).click();
-  await expectAccessible(chat.page);
-  await chat.phone.getButton('Send again').click();
+  await conversation.device
+    .getButton(/Not delivered\. Tap to send again/)
+    .click();
+  await expectAccessible(conversation.page);
+  await conversation.device.getButton('Send again').click();
   await expect
     .poll(() => newBob.listTexts(conversationId))
     .toEqual(['Bed 4 needs review']);
-  await expect(chat.getMark('Bed 4 needs review', 'Delivered')).toHaveCount(1);
   await expect(
-    chat.list.getByText('Not delivered', { exact: true }),
+    conversation.getMark('Bed 4 needs review', 'Delivered'),
+  ).toHaveCount(1);
+  await expect(
+    conversation.list.getByText('Not delivered', { exact: true }),
   ).toBeVisible();
 });
 
 test('delivery: a group shows counts, and a closed group fails a queued message with the reason', async ({
   pair: { alice, bob },
   createClinician,
-  openPhone,
+  openDevice,
 }) => {
   const carol = await createClinician('Carol Diaz');
   const groupId = await createGroup(bob, 'Night team', [alice, carol]);
-  const chat = await openChat(await openPhone(alice), 'Night team');
-  await expect(chat.list.getByText('Bob Osei created the group')).toBeVisible();
+  const conversation = await openConversation(
+    await openDevice(alice),
+    'Night team',
+  );
+  await expect(
+    conversation.list.getByText('Bob Osei created the group'),
+  ).toBeVisible();
 
-  await chat.sendText('Handover at eight');
-  await expect(chat.getRow('Handover at eight')).toContainText(
+  await conversation.sendText('Handover at eight');
+  await expect(conversation.getRow('Handover at eight')).toContainText(
     'Delivered to 2 of 2',
   );
   carol.readTimeline(groupId);
-  await expect(chat.getRow('Handover at eight')).toContainText(
+  await expect(conversation.getRow('Handover at eight')).toContainText(
     'Read by 1 of 2',
   );
   await carol.sendText(groupId, 'On my way');
-  await expect(chat.getRow('On my way')).toContainText('Carol Diaz');
+  await expect(conversation.getRow('On my way')).toContainText('Carol Diaz');
 
-  await chat.phone.setOnline(false);
-  await chat.sendText('Bring the charts');
+  await conversation.device.setOnline(false);
+  await conversation.sendText('Bring the charts');
   await bob.session.groups.closeGroup(groupId);
-  await chat.phone.setOnline(true);
-  await expect(chat.getRow('Bring the charts')).toContainText(
+  await conversation.device.setOnline(true);
+  await expect(conversation.getRow('Bring the charts')).toContainText(
     'Not sent: this chat is closed',
   );
   await expect(
-    chat.phone.getVisibleText('This group is closed', { exact: true }),
+    conversation.device.getVisibleText('This group is closed', { exact: true }),
   ).toBeVisible();
-  await expect(chat.field).toHaveCount(0);
-  await chat.openMenu('On my way');
-  await expect(chat.menu.getByRole('button', { name: 'Copy' })).toBeVisible();
-  await expect(chat.menu.getByRole('button', { name: 'Reply' })).toHaveCount(0);
+  await expect(conversation.field).toHaveCount(0);
+  await conversation.openMenu('On my way');
+  await expect(
+    conversation.menu.getByRole('button', { name: 'Copy' }),
+  ).toBeVisible();
+  await expect(
+    conversation.menu.getByRole('button', { name: 'Reply' }),
+  ).toHaveCount(0);
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import {
-  DEV_PIN,
+  DEV_PIN_CODE,
   expect,
   expectAccessible,
   generatePhoneNumber,
@@ -10,7 +10,7 @@ import { spawnEntryPoint } from './support/entryPoint';
 
 const LAST_DEMO_MESSAGE = 'Call me sooner if his pressure drops.';
 
-function getFramedPhone(page: Page, title: string) {
+function getFramedDevice(page: Page, title: string) {
   const controls = page.getByRole('region', { name: title });
   const screen = page.getByTitle(title).contentFrame();
   const pressControl = (name: string) =>
@@ -63,10 +63,10 @@ function getFramedPhone(page: Page, title: string) {
 
 async function openControlPage(page: Page) {
   await page.goto('/');
-  await expect(page.getByText(`The demo PIN is ${DEV_PIN}`)).toBeVisible({
+  await expect(page.getByText(`The demo PIN is ${DEV_PIN_CODE}`)).toBeVisible({
     timeout: 90_000,
   });
-  return [getFramedPhone(page, 'Phone A'), getFramedPhone(page, 'Phone B')];
+  return [getFramedDevice(page, 'Phone A'), getFramedDevice(page, 'Phone B')];
 }
 
 test.describe('control page', () => {
@@ -82,19 +82,19 @@ test.describe('control page', () => {
     server,
     createClinician,
   }) => {
-    const [phoneA, phoneB] = await openControlPage(page);
-    await phoneA.signIn('Amara Okafor');
-    await phoneB.signIn('Tomás Lindqvist');
-    expect([await phoneA.isLocked(), await phoneB.isLocked()]).toEqual([
+    const [deviceA, deviceB] = await openControlPage(page);
+    await deviceA.signIn('Amara Okafor');
+    await deviceB.signIn('Tomás Lindqvist');
+    expect([await deviceA.isLocked(), await deviceB.isLocked()]).toEqual([
       false,
       false,
     ]);
-    await expect(phoneA.controls).toContainText(/Photos in gallery\s*3/);
+    await expect(deviceA.controls).toContainText(/Photos in gallery\s*3/);
 
-    const phone = generatePhoneNumber();
-    await createClinician('Noor Example', { phone });
+    const phoneNumber = generatePhoneNumber();
+    await createClinician('Noor Example', { phone: phoneNumber });
     await expect(
-      page.getByRole('listitem').filter({ hasText: phone }),
+      page.getByRole('listitem').filter({ hasText: phoneNumber }),
     ).toContainText(server.codeDelivery.deliveredCodes.at(-1)!.code);
     const { rows } = await server.context.pool.query(
       'select ciphertext from messages order by sent_at desc limit 1',
@@ -102,76 +102,76 @@ test.describe('control page', () => {
     await expect(
       page.getByRole('region', { name: 'Stored ciphertext' }),
     ).toContainText(rows[0].ciphertext.toString('base64'));
-    await expect(phoneA.screen.getByText(LAST_DEMO_MESSAGE)).toBeVisible();
-    await expect(phoneB.screen.getByText(LAST_DEMO_MESSAGE)).toBeVisible();
+    await expect(deviceA.screen.getByText(LAST_DEMO_MESSAGE)).toBeVisible();
+    await expect(deviceB.screen.getByText(LAST_DEMO_MESSAGE)).toBeVisible();
     await expectAccessible(page);
   });
 
   test('device controls act on their own frame only', async ({ page }) => {
-    const [phoneA, phoneB] = await openControlPage(page);
-    await phoneA.signIn('Amara Okafor');
-    await phoneB.signIn('Priya Raman');
+    const [deviceA, deviceB] = await openControlPage(page);
+    await deviceA.signIn('Amara Okafor');
+    await deviceB.signIn('Priya Raman');
 
     const isDark = () => matchMedia('(prefers-color-scheme: dark)').matches;
-    await phoneA.pressControl('Dark mode');
-    await expect.poll(() => phoneA.evaluateInFrame(isDark)).toBe(true);
-    expect(await phoneB.evaluateInFrame(isDark)).toBe(false);
+    await deviceA.pressControl('Dark mode');
+    await expect.poll(() => deviceA.evaluateInFrame(isDark)).toBe(true);
+    expect(await deviceB.evaluateInFrame(isDark)).toBe(false);
 
-    await expect.poll(phoneA.isConnected).toBe(true);
-    await phoneA.pressControl('Offline');
-    await expect.poll(phoneA.isConnected).toBe(false);
-    await expect.poll(phoneB.isConnected).toBe(true);
-    await phoneA.pressControl('Offline');
-    await expect.poll(phoneA.isConnected).toBe(true);
+    await expect.poll(deviceA.isConnected).toBe(true);
+    await deviceA.pressControl('Offline');
+    await expect.poll(deviceA.isConnected).toBe(false);
+    await expect.poll(deviceB.isConnected).toBe(true);
+    await deviceA.pressControl('Offline');
+    await expect.poll(deviceA.isConnected).toBe(true);
 
-    await phoneA.evaluateInFrame(() => {
+    await deviceA.evaluateInFrame(() => {
       const { pushChannel, shareSheet } = window.wardline!.platform;
       pushChannel.onWake(() => shareSheet.shareText('Wake received'));
     });
-    await phoneA.pressControl('Fire a wake');
-    await expect(phoneA.controls).toContainText(/Last shared\s*Wake received/);
+    await deviceA.pressControl('Fire a wake');
+    await expect(deviceA.controls).toContainText(/Last shared\s*Wake received/);
 
-    await phoneA.pressControl('Background for');
-    await expect.poll(phoneA.isLocked).toBe(true);
-    expect(await phoneB.isLocked()).toBe(false);
-    await phoneB.pressControl('Restart');
-    await expect.poll(phoneB.isLocked).toBe(true);
+    await deviceA.pressControl('Background for');
+    await expect.poll(deviceA.isLocked).toBe(true);
+    expect(await deviceB.isLocked()).toBe(false);
+    await deviceB.pressControl('Restart');
+    await expect.poll(deviceB.isLocked).toBe(true);
   });
 
   test('a demo clinician can move to the other frame, and sign in again after signing out', async ({
     page,
   }) => {
-    const [phoneA, phoneB] = await openControlPage(page);
-    await phoneA.signIn('Amara Okafor');
-    const { userId } = (await phoneA.getAccount())!;
-    await phoneB.signIn('Amara Okafor');
-    expect(await phoneB.getAccount()).toMatchObject({ userId });
+    const [deviceA, deviceB] = await openControlPage(page);
+    await deviceA.signIn('Amara Okafor');
+    const { userId } = (await deviceA.getAccount())!;
+    await deviceB.signIn('Amara Okafor');
+    expect(await deviceB.getAccount()).toMatchObject({ userId });
     await expect(
-      phoneA.controls.getByRole('button', {
+      deviceA.controls.getByRole('button', {
         name: 'Own number',
         pressed: true,
       }),
     ).toBeVisible();
 
-    await phoneA.signIn('Priya Raman');
-    await phoneB.evaluateInFrame(() =>
+    await deviceA.signIn('Priya Raman');
+    await deviceB.evaluateInFrame(() =>
       window.wardline!.services.sessionManager.signOut('signed_out'),
     );
-    expect(await phoneB.getAccount()).toBeUndefined();
-    await phoneB.signIn('Amara Okafor');
-    await expect.poll(phoneB.isConnected).toBe(true);
-    await expect.poll(phoneA.isConnected).toBe(true);
-    expect(await phoneA.listContactIds()).toContain(
-      (await phoneB.getAccount())!.userId,
+    expect(await deviceB.getAccount()).toBeUndefined();
+    await deviceB.signIn('Amara Okafor');
+    await expect.poll(deviceB.isConnected).toBe(true);
+    await expect.poll(deviceA.isConnected).toBe(true);
+    expect(await deviceA.listContactIds()).toContain(
+      (await deviceB.getAccount())!.userId,
     );
   });
 });
 
 test.describe('device page', () => {
   test('a large store and a write just before a reload persist, for that device name only', async ({
-    createPhone,
+    createDevice,
   }) => {
-    const { page } = await createPhone('first');
+    const { page } = await createDevice('first');
     const readSizes = async () => {
       await page.waitForFunction(() => window.wardline !== undefined);
       return page.evaluate(() =>
@@ -206,11 +206,11 @@ test.describe('device page', () => {
   });
 
   test('the picker returns gallery pictures, local files or a preset selection', async ({
-    createPhone,
+    createDevice,
   }) => {
-    const phone = await createPhone('picker');
+    const device = await createDevice('picker');
     const pickImageSizes = () =>
-      phone.page.evaluate(async () => {
+      device.page.evaluate(async () => {
         const { photoPicker, imageCodec } = window.wardline!.platform;
         const result = await photoPicker.pickPhotos(5);
         return result.status === 'picked'
@@ -226,33 +226,33 @@ test.describe('device page', () => {
       });
 
     const gallerySizes = pickImageSizes();
-    await phone.getButton('ECG strip').click();
-    await phone.getButton('Lower leg radiograph').click();
-    await phone.getButton('Add').click();
+    await device.getButton('ECG strip').click();
+    await device.getButton('Lower leg radiograph').click();
+    await device.getButton('Add').click();
     expect(await gallerySizes).toEqual(['600x400', '450x600']);
 
     const fileSizes = pickImageSizes();
-    await phone.page.getByLabel('Files on this computer').setInputFiles({
+    await device.page.getByLabel('Files on this computer').setInputFiles({
       name: 'note.txt',
       mimeType: 'text/plain',
       buffer: Buffer.from('text'),
     });
     expect(await fileSizes).toEqual(['4 invalid bytes']);
 
-    await phone.setPickedFiles([Buffer.from('preset')]);
+    await device.setPickedFiles([Buffer.from('preset')]);
     expect(await pickImageSizes()).toEqual(['6 invalid bytes']);
-    await phone.setPermission('photoPicker', 'denied');
+    await device.setPermission('photoPicker', 'denied');
     expect(await pickImageSizes()).toBe('denied');
   });
 
   test('a device moved from Node keeps its account, and stays offline across a restart', async ({
     createClinician,
-    openPhone,
+    openDevice,
   }) => {
-    const device = await createClinician('Noor Example');
-    const phone = await openPhone(device);
+    const headlessDevice = await createClinician('Noor Example');
+    const device = await openDevice(headlessDevice);
     const readState = () =>
-      phone.page.evaluate(() => {
+      device.page.evaluate(() => {
         const { services, platform } = window.wardline!;
         return {
           userId: services.sessionManager.getSession()?.userId,
@@ -261,15 +261,15 @@ test.describe('device page', () => {
         };
       });
     expect(await readState()).toEqual({
-      userId: device.userId,
+      userId: headlessDevice.userId,
       isLocked: false,
       isOnline: true,
     });
 
-    await phone.setOnline(false);
-    await phone.restart();
+    await device.setOnline(false);
+    await device.restart();
     expect(await readState()).toEqual({
-      userId: device.userId,
+      userId: headlessDevice.userId,
       isLocked: true,
       isOnline: false,
     });
@@ -277,10 +277,10 @@ test.describe('device page', () => {
 });
 
 test('the harness reports page errors and accessibility violations', async ({
-  createPhone,
+  createDevice,
   pageErrors,
 }) => {
-  const { page } = await createPhone('faulty');
+  const { page } = await createDevice('faulty');
   await page.evaluate(() => {
     document.body.prepend(document.createElement('button'));
     console.error('logged error');

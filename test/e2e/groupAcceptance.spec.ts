@@ -6,12 +6,12 @@ import { canDecryptMessage, recordEpochKeys } from '../support/epochKeys';
 import { createFrameInterceptor } from '../support/frameInterceptor';
 import { createGroup, expect } from './support';
 import { confirmInSheet } from './support/commonSteps';
-import { getChat } from './support/conversationSteps';
+import { getConversationPage } from './support/conversationSteps';
 import {
   getMemberRow,
   GROUP_TITLE,
   openChatInfo,
-  openListedChat,
+  openListedConversation,
   searchList,
   test,
   togglePeople,
@@ -20,7 +20,7 @@ import {
 test('acceptance 10: adding to a group of 500 shows "Group is full", and the count stays at 500', async ({
   server,
   createClinician,
-  openPhone,
+  openDevice,
 }) => {
   test.slow();
   const admin = await createClinician('Alice Hart');
@@ -55,15 +55,15 @@ test('acceptance 10: adding to a group of 500 shows "Group is full", and the cou
     await groups.createGroup(conversationId, GROUP_TITLE, memberIds);
   });
 
-  const phone = await openPhone(admin);
-  await openListedChat(phone);
-  const info = await openChatInfo(phone);
+  const device = await openDevice(admin);
+  await openListedConversation(device);
+  const info = await openChatInfo(device);
   await expect(info.getByText('500 members')).toBeVisible();
-  await phone.getButton(/^Add members/).click();
-  await togglePeople(phone, 'Zoe Extra');
-  await expect(phone.page.getByRole('alert')).toContainText('Group is full');
-  await expect(phone.getButton('Add 1 member')).toBeDisabled();
-  const errorCode = await phone.page.evaluate(
+  await device.getButton(/^Add members/).click();
+  await togglePeople(device, 'Zoe Extra');
+  await expect(device.page.getByRole('alert')).toContainText('Group is full');
+  await expect(device.getButton('Add 1 member')).toBeDisabled();
+  const errorCode = await device.page.evaluate(
     input =>
       window
         .wardline!.services.sessionManager.getSession()!
@@ -72,7 +72,7 @@ test('acceptance 10: adding to a group of 500 shows "Group is full", and the cou
     { conversationId, extraId },
   );
   expect(errorCode).toBe('group_full');
-  await phone.getButton('Back').click();
+  await device.getButton('Back').click();
   await expect(info.getByText('500 members')).toBeVisible();
   const { rows } = await server.context.pool.query(
     `select (select count(*)::int from memberships where conversation_id = $1) as "memberCount",
@@ -82,13 +82,13 @@ test('acceptance 10: adding to a group of 500 shows "Group is full", and the cou
   expect(rows).toEqual([{ memberCount: 500, sealedKeyCount: 500 }]);
 
   await test.step('search the virtualised member list', async () => {
-    await phone.getButton(/^See all members/).click();
-    const memberRows = phone.page
+    await device.getButton(/^See all members/).click();
+    const memberRows = device.page
       .getByTestId('group-members-screen')
       .getByTestId('member-row');
     await expect(memberRows.nth(8)).toBeVisible();
     expect(await memberRows.count()).toBeLessThan(50);
-    await searchList(phone, 'Search members', 'colleague 499');
+    await searchList(device, 'Search members', 'colleague 499');
     await expect(memberRows.filter({ visible: true })).toHaveText([
       /Colleague 499/,
     ]);
@@ -98,7 +98,7 @@ test('acceptance 10: adding to a group of 500 shows "Group is full", and the cou
 test('acceptance 11: after a removal the epoch increases, and the removed member cannot decrypt a new message', async ({
   server,
   createClinician,
-  openPhone,
+  openDevice,
 }) => {
   const interceptor = createFrameInterceptor();
   const [alice, bob, carol] = await Promise.all([
@@ -117,21 +117,26 @@ test('acceptance 11: after a removal the epoch increases, and the removed member
   const carolPrivateKey = await prekeys.findPrivateKey(
     (await prekeys.getCurrentPrekey()).prekeyId,
   );
-  const [alicePhone, carolPhone] = await Promise.all([
-    openPhone(alice),
-    openPhone(carol),
+  const [aliceDevice, carolDevice] = await Promise.all([
+    openDevice(alice),
+    openDevice(carol),
   ]);
-  await Promise.all([openListedChat(alicePhone), openListedChat(carolPhone)]);
-  await getChat(alicePhone).sendText('Before the removal');
-  await expect(getChat(carolPhone).getBody('Before the removal')).toBeVisible();
+  await Promise.all([
+    openListedConversation(aliceDevice),
+    openListedConversation(carolDevice),
+  ]);
+  await getConversationPage(aliceDevice).sendText('Before the removal');
+  await expect(
+    getConversationPage(carolDevice).getBody('Before the removal'),
+  ).toBeVisible();
 
-  const info = await openChatInfo(alicePhone);
-  await getMemberRow(alicePhone, 'Carol Núñez').click();
-  await confirmInSheet(alicePhone, 'Remove from group');
-  await confirmInSheet(alicePhone, 'Remove');
+  const info = await openChatInfo(aliceDevice);
+  await getMemberRow(aliceDevice, 'Carol Núñez').click();
+  await confirmInSheet(aliceDevice, 'Remove from group');
+  await confirmInSheet(aliceDevice, 'Remove');
   await expect(info.getByText('2 members')).toBeVisible();
-  await alicePhone.getButton('Back').click();
-  await getChat(alicePhone).sendText('After the removal');
+  await aliceDevice.getButton('Back').click();
+  await getConversationPage(aliceDevice).sendText('After the removal');
   await bob.waitUntil(() =>
     bob.listTexts(conversationId).includes('After the removal'),
   );
@@ -166,10 +171,10 @@ test('acceptance 11: after a removal the epoch increases, and the removed member
     ).toBeNull();
   }
   await expect(
-    carolPhone.getVisibleText('Alice Hart removed you'),
+    carolDevice.getVisibleText('Alice Hart removed you'),
   ).toBeVisible();
   await expect(
-    carolPhone.getVisibleText('You’re no longer in this chat'),
+    carolDevice.getVisibleText('You’re no longer in this chat'),
   ).toBeVisible();
-  await expect(carolPhone.page.getByText('After the removal')).toHaveCount(0);
+  await expect(carolDevice.page.getByText('After the removal')).toHaveCount(0);
 });

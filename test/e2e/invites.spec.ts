@@ -3,10 +3,10 @@ import { getListRow, openTab } from './support/commonSteps';
 
 test('acceptance 5: A shares an invite code, B enters it, and both see each other in Contacts', async ({
   createClinician,
-  openPhone,
+  openDevice,
 }) => {
-  const alice = await openPhone(await createClinician('Alice Hart'));
-  const bob = await openPhone(await createClinician('Bob Osei'));
+  const alice = await openDevice(await createClinician('Alice Hart'));
+  const bob = await openDevice(await createClinician('Bob Osei'));
 
   await openTab(alice, 'Contacts');
   await alice.getButton('Invite a colleague').click();
@@ -38,7 +38,7 @@ test('acceptance 5: A shares an invite code, B enters it, and both see each othe
 
 test('invites: a malformed, own, used or unknown code is refused with its reason', async ({
   createClinician,
-  openPhone,
+  openDevice,
 }) => {
   const alice = await createClinician('Alice Hart');
   const bob = await createClinician('Bob Osei');
@@ -46,8 +46,8 @@ test('invites: a malformed, own, used or unknown code is refused with its reason
   const ownInvite = await alice.session.contacts.createInvite();
   const usedInvite = await bob.session.contacts.createInvite();
   await carol.session.contacts.redeemInvite(usedInvite.code);
-  const phone = await openPhone(alice);
-  await phone.getButton('Enter an invite code').click();
+  const device = await openDevice(alice);
+  await device.getButton('Enter an invite code').click();
 
   for (const [text, expectedError] of [
     ['ABC', 'An invite code has 8 letters and digits'],
@@ -55,65 +55,65 @@ test('invites: a malformed, own, used or unknown code is refused with its reason
     [ownInvite.code, 'your own invite code'],
     ['2222 2222', 'Invite no longer valid'],
   ]) {
-    await phone.page.getByRole('textbox', { name: 'Invite code' }).fill(text);
-    await expect(phone.page.getByRole('alert')).toHaveCount(0);
-    await phone.getButton('Connect').click();
-    await expect(phone.page.getByRole('alert')).toContainText(expectedError);
+    await device.page.getByRole('textbox', { name: 'Invite code' }).fill(text);
+    await expect(device.page.getByRole('alert')).toHaveCount(0);
+    await device.getButton('Connect').click();
+    await expect(device.page.getByRole('alert')).toContainText(expectedError);
   }
 });
 
 test('invites: an unreachable server keeps the typed code and offers a retry', async ({
   createClinician,
-  openPhone,
+  openDevice,
 }) => {
   const bob = await createClinician('Bob Osei');
   const { code } = await bob.session.contacts.createInvite();
-  const phone = await openPhone(await createClinician('Alice Hart'));
-  await phone.getButton('Enter an invite code').click();
-  await phone.setOnline(false);
+  const device = await openDevice(await createClinician('Alice Hart'));
+  await device.getButton('Enter an invite code').click();
+  await device.setOnline(false);
 
-  const codeField = phone.page.getByRole('textbox', { name: 'Invite code' });
+  const codeField = device.page.getByRole('textbox', { name: 'Invite code' });
   await codeField.pressSequentially(code);
-  await phone.getButton('Connect').click();
-  await expect(phone.page.getByRole('alert')).toContainText(
+  await device.getButton('Connect').click();
+  await expect(device.page.getByRole('alert')).toContainText(
     'Can’t reach the server',
   );
   await expect(codeField).toHaveValue(`${code.slice(0, 4)}-${code.slice(4)}`);
-  await phone.setOnline(true);
-  await phone.getButton('Try again').click();
-  await expect(getListRow(phone, 'Bob Osei')).toBeVisible();
+  await device.setOnline(true);
+  await device.getButton('Try again').click();
+  await expect(getListRow(device, 'Bob Osei')).toBeVisible();
 
-  await phone.setOnline(false);
-  await phone.getButton('Invite a colleague').click();
-  await expect(phone.page.getByRole('dialog')).toContainText(
+  await device.setOnline(false);
+  await device.getButton('Invite a colleague').click();
+  await expect(device.page.getByRole('dialog')).toContainText(
     'Can’t reach the server',
   );
-  await phone.setOnline(true);
-  await phone.getButton('Try again').click();
-  await expect(phone.getButton('Share invite')).toBeVisible();
+  await device.setOnline(true);
+  await device.getButton('Try again').click();
+  await expect(device.getButton('Share invite')).toBeVisible();
 });
 
 test('accessibility: empty Chats, Redeem invite and the invite sheet', async ({
   createClinician,
-  openPhone,
+  openDevice,
 }) => {
-  const phone = await openPhone(await createClinician('Alice Hart'), {
+  const device = await openDevice(await createClinician('Alice Hart'), {
     width: 320,
   });
-  await expect(phone.getButton('Invite a colleague')).toBeVisible();
-  await expectAccessible(phone.page);
+  await expect(device.getButton('Invite a colleague')).toBeVisible();
+  await expectAccessible(device.page);
 
-  await phone.getButton('Enter an invite code').click();
-  await phone.getButton('Connect').click();
-  await expect(phone.page.getByRole('alert')).toBeVisible();
-  await expectAccessible(phone.page);
+  await device.getButton('Enter an invite code').click();
+  await device.getButton('Connect').click();
+  await expect(device.page.getByRole('alert')).toBeVisible();
+  await expectAccessible(device.page);
 
-  await phone.getButton('Back').click();
-  await openTab(phone, 'Contacts');
-  await expect(phone.getVisibleText('No colleagues yet')).toBeVisible();
-  await expectAccessible(phone.page);
+  await device.getButton('Back').click();
+  await openTab(device, 'Contacts');
+  await expect(device.getVisibleText('No colleagues yet')).toBeVisible();
+  await expectAccessible(device.page);
 
-  await phone.getButton('Invite a colleague').click();
-  await expect(phone.getButton('Share invite')).toBeVisible();
-  await expectAccessible(phone.page);
+  await device.getButton('Invite a colleague').click();
+  await expect(device.getButton('Share invite')).toBeVisible();
+  await expectAccessible(device.page);
 });

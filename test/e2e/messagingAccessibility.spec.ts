@@ -1,21 +1,26 @@
-import { createGroup, expect, expectAccessible, type Phone } from './support';
+import {
+  createGroup,
+  expect,
+  expectAccessible,
+  type BrowserDevice,
+} from './support';
 import { getSheet } from './support/commonSteps';
-import { openChat, test } from './support/conversationSteps';
+import { openConversation, test } from './support/conversationSteps';
 import { openChatInfo } from './support/groupSteps';
 import { getChatRow, getSearchField } from './support/messagingSteps';
 
-const SMALL_PHONE = { width: 320, height: 568 };
+const SMALL_DEVICE = { width: 320, height: 568 };
 
-async function checkAndDismissSheet(phone: Phone, name: string) {
-  await expect(getSheet(phone, name)).toBeVisible();
-  await expectAccessible(phone.page);
-  await phone.getButton('Dismiss').click({ position: { x: 20, y: 20 } });
-  await expect(getSheet(phone, name)).toBeHidden();
+async function checkAndDismissSheet(device: BrowserDevice, name: string) {
+  await expect(getSheet(device, name)).toBeVisible();
+  await expectAccessible(device.page);
+  await device.getButton('Dismiss').click({ position: { x: 20, y: 20 } });
+  await expect(getSheet(device, name)).toBeHidden();
 }
 
 test('accessibility: the message menu, its sheets, the pinned bar and search within a chat', async ({
   pair: { alice, bob },
-  openPhone,
+  openDevice,
 }) => {
   const groupId = await createGroup(alice, 'Ward 7', [bob]);
   const { sendAction } = alice.session.composer;
@@ -42,33 +47,36 @@ test('accessibility: the message menu, its sheets, the pinned bar and search wit
   const replyText = '@Alice Hart ring 020 7946 0958';
   await bob.sendText(groupId, replyText, { mentionedUserIds: [alice.userId] });
   await alice.syncConversation(groupId);
-  const chat = await openChat(await openPhone(alice, SMALL_PHONE), 'Ward 7');
-  const { phone, page } = chat;
+  const conversation = await openConversation(
+    await openDevice(alice, SMALL_DEVICE),
+    'Ward 7',
+  );
+  const { device, page } = conversation;
   await expectAccessible(page);
 
-  await chat.openMenu(replyText);
+  await conversation.openMenu(replyText);
   await expectAccessible(page);
   await expect(page.getByRole('group', { name: 'React' })).toBeInViewport({
     ratio: 1,
   });
-  await phone.getButton('Delete').click();
-  await checkAndDismissSheet(phone, 'Delete this message?');
+  await device.getButton('Delete').click();
+  await checkAndDismissSheet(device, 'Delete this message?');
   await page.getByTestId('pinned-bar').click();
-  await chat.openMenu(ownText);
+  await conversation.openMenu(ownText);
   await expectAccessible(page);
   await expect(page.getByRole('group', { name: 'React' })).toBeInViewport({
     ratio: 1,
   });
-  await expect(phone.getButton('Delete')).toBeInViewport({ ratio: 1 });
-  await phone.getButton('Correct').click();
-  await checkAndDismissSheet(phone, 'Correct message');
-  await phone.getButton('Edited').click();
-  await checkAndDismissSheet(phone, 'Versions of this message');
+  await expect(device.getButton('Delete')).toBeInViewport({ ratio: 1 });
+  await device.getButton('Correct').click();
+  await checkAndDismissSheet(device, 'Correct message');
+  await device.getButton('Edited').click();
+  await checkAndDismissSheet(device, 'Versions of this message');
   await page.getByTestId('message-reactions').click();
-  await checkAndDismissSheet(phone, 'Reactions');
+  await checkAndDismissSheet(device, 'Reactions');
 
-  await phone.getButton('Search this chat').click();
-  await getSearchField(phone).fill('g');
+  await device.getButton('Search this chat').click();
+  await getSearchField(device).fill('g');
   await expect(page.getByTestId('message-result')).toHaveCount(2);
   await expectAccessible(page);
   await page.getByTestId('message-result').first().click();
@@ -77,7 +85,7 @@ test('accessibility: the message menu, its sheets, the pinned bar and search wit
 
 test('accessibility: Chats with filters and search, the chat sheet, the archive and automatic deletion', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
   const groupId = await createGroup(alice, 'Ward 7', [bob]);
   await alice.sendText(conversationId, 'On my way to the ward');
@@ -90,27 +98,27 @@ test('accessibility: Chats with filters and search, the chat sheet, the archive 
   chatList.setFlag(conversationId, 'pinned', true);
   chatList.setFlag(conversationId, 'markedUnread', true);
   chatList.setFlag('notes', 'archived', true);
-  const phone = await openPhone(alice, SMALL_PHONE);
-  const { page } = phone;
-  await expect(getChatRow(phone, 'Ward 7')).toBeVisible();
+  const device = await openDevice(alice, SMALL_DEVICE);
+  const { page } = device;
+  await expect(getChatRow(device, 'Ward 7')).toBeVisible();
   await expectAccessible(page);
 
-  await phone.longPress(
-    getChatRow(phone, 'Ward 7'),
-    getSheet(phone, 'Chat actions'),
+  await device.longPress(
+    getChatRow(device, 'Ward 7'),
+    getSheet(device, 'Chat actions'),
   );
-  await checkAndDismissSheet(phone, 'Chat actions');
-  await getSearchField(phone).fill('ward');
+  await checkAndDismissSheet(device, 'Chat actions');
+  await getSearchField(device).fill('ward');
   await expect(page.getByText('2 messages')).toBeVisible();
   await expectAccessible(page);
-  await phone.getButton('Clear search').click();
-  await phone.getButton(/^Archived/).click();
-  await expect(getChatRow(phone, 'My notes')).toBeVisible();
+  await device.getButton('Clear search').click();
+  await device.getButton(/^Archived/).click();
+  await expect(getChatRow(device, 'My notes')).toBeVisible();
   await expectAccessible(page);
-  await openChat(phone, 'My notes');
-  await openChatInfo(phone);
-  await expect(phone.getButton(/^Automatic deletion/)).toBeVisible();
+  await openConversation(device, 'My notes');
+  await openChatInfo(device);
+  await expect(device.getButton(/^Automatic deletion/)).toBeVisible();
   await expectAccessible(page);
-  await phone.getButton(/^Automatic deletion/).click();
-  await checkAndDismissSheet(phone, 'Automatic deletion');
+  await device.getButton(/^Automatic deletion/).click();
+  await checkAndDismissSheet(device, 'Automatic deletion');
 });

@@ -8,7 +8,7 @@ import {
 } from '../support/photoFixtures';
 import { expect, expectAccessible } from './support';
 import { openTab } from './support/commonSteps';
-import { startChat, test } from './support/conversationSteps';
+import { startConversation, test } from './support/conversationSteps';
 import {
   capturePhoto,
   countFiles,
@@ -21,30 +21,30 @@ import {
 
 test('acceptance 8: a captured photo is in the chat and the Vault, and the gallery is unchanged', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
   server,
 }) => {
-  const phone = await openPhone(alice);
-  const galleryCount = await phone.getGalleryCount();
-  const chat = await startChat(phone, 'Bob Osei');
-  await capturePhoto(phone);
-  await submitPhotos(phone);
-  await expectImageWidth(chat.list, 384);
+  const device = await openDevice(alice);
+  const galleryCount = await device.getGalleryCount();
+  const conversation = await startConversation(device, 'Bob Osei');
+  await capturePhoto(device);
+  await submitPhotos(device);
+  await expectImageWidth(conversation.list, 384);
   expect(await receivePhotos(bob, conversationId)).toMatchObject([
     { width: 1536, height: 2048, hasMetadata: false },
   ]);
 
-  await phone.getButton('Back').click();
-  await openTab(phone, 'Vault');
-  const section = phone.page.getByTestId('vault-section');
+  await device.getButton('Back').click();
+  await openTab(device, 'Vault');
+  const section = device.page.getByTestId('vault-section');
   await expect(section.getByRole('heading')).toHaveText('Bob Osei');
   await expectImageWidth(section, 384);
-  expect(await phone.getGalleryCount()).toBe(galleryCount);
+  expect(await device.getGalleryCount()).toBe(galleryCount);
 
-  expect(await countFiles(phone)).toBe(2);
+  expect(await countFiles(device)).toBe(2);
   expect(
     await findDecodableImages([
-      ...(await phone.dumpStorage()).map(entry => entry.value),
+      ...(await device.dumpStorage()).map(entry => entry.value),
       ...(await readMediaFiles(server.mediaDirectory)),
     ]),
   ).toEqual([]);
@@ -52,9 +52,12 @@ test('acceptance 8: a captured photo is in the chat and the Vault, and the galle
 
 test('picked photos of any size, format and orientation arrive upright and without metadata', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
-  const { phone, list } = await startChat(await openPhone(alice), 'Bob Osei');
+  const { device, list } = await startConversation(
+    await openDevice(alice),
+    'Bob Osei',
+  );
   const files = await Promise.all([
     createQuadrantImage({ width: 800, height: 600 }),
     createQuadrantImage({ width: 4000, height: 3000 }),
@@ -67,8 +70,8 @@ test('picked photos of any size, format and orientation arrive upright and witho
       .png()
       .toBuffer(),
   ]);
-  await pickFiles(phone, files);
-  await submitPhotos(phone);
+  await pickFiles(device, files);
+  await submitPhotos(device);
   await expect(list.getByText('+2')).toBeVisible();
 
   const quadrants = ['red', 'green', 'blue', 'white'];
@@ -86,9 +89,12 @@ test('picked photos of any size, format and orientation arrive upright and witho
 
 test('camera JPEGs with GPS and orientation tags arrive upright and without metadata', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
-  const { phone, page } = await startChat(await openPhone(alice), 'Bob Osei');
+  const { device, page } = await startConversation(
+    await openDevice(alice),
+    'Bob Osei',
+  );
   for (const width of [800, 4000]) {
     const file = await createQuadrantImage({
       width,
@@ -103,8 +109,8 @@ test('camera JPEGs with GPS and orientation tags arrive upright and without meta
         },
       });
     }, new Uint8Array(file));
-    await capturePhoto(phone);
-    await submitPhotos(phone);
+    await capturePhoto(device);
+    await submitPhotos(device);
   }
   const expected = {
     hasMetadata: false,
@@ -118,18 +124,21 @@ test('camera JPEGs with GPS and orientation tags arrive upright and without meta
 
 test('a file that is no image gets a message, and the other photos are kept', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
-  const { phone, page } = await startChat(await openPhone(alice), 'Bob Osei');
+  const { device, page } = await startConversation(
+    await openDevice(alice),
+    'Bob Osei',
+  );
   const pdfFile = Buffer.from('%PDF-1.7');
-  await pickFiles(phone, [pdfFile]);
+  await pickFiles(device, [pdfFile]);
   await expect(page.getByText('One file isn’t a photo')).toBeVisible();
   await expectAccessible(page);
 
-  await phone.setPickedFiles([pdfFile, await createQuadrantImage(), pdfFile]);
-  await phone.getButton('Choose another').click();
+  await device.setPickedFiles([pdfFile, await createQuadrantImage(), pdfFile]);
+  await device.getButton('Choose another').click();
   await expect(page.getByText('2 files aren’t photos')).toBeVisible();
-  await submitPhotos(phone);
+  await submitPhotos(device);
   expect(await receivePhotos(bob, conversationId)).toMatchObject([
     { width: 320 },
   ]);
@@ -137,53 +146,59 @@ test('a file that is no image gets a message, and the other photos are kept', as
 
 test('cancelling or terminating stores no photo and keeps the typed text', async ({
   pair: { alice },
-  openPhone,
+  openDevice,
 }) => {
-  const { phone, field } = await startChat(await openPhone(alice), 'Bob Osei');
+  const { device, field } = await startConversation(
+    await openDevice(alice),
+    'Bob Osei',
+  );
   const file = await createQuadrantImage();
   await field.fill('Rash since Monday');
-  await pickFiles(phone, []);
-  await pickFiles(phone, [file]);
-  await expect(phone.getButton('Cover or edit')).toBeVisible();
-  await phone.getButton('Close').click();
-  await phone.getButton('Discard').click();
+  await pickFiles(device, []);
+  await pickFiles(device, [file]);
+  await expect(device.getButton('Cover or edit')).toBeVisible();
+  await device.getButton('Close').click();
+  await device.getButton('Discard').click();
   await expect(field).toHaveValue('Rash since Monday');
 
-  await pickFiles(phone, [file]);
-  await expect(phone.getButton('Cover or edit')).toBeVisible();
-  await phone.restart();
-  expect(await countFiles(phone)).toBe(0);
+  await pickFiles(device, [file]);
+  await expect(device.getButton('Cover or edit')).toBeVisible();
+  await device.restart();
+  expect(await countFiles(device)).toBe(0);
   expect(
     await findDecodableImages(
-      (await phone.dumpStorage()).map(entry => entry.value),
+      (await device.dumpStorage()).map(entry => entry.value),
     ),
   ).toEqual([]);
-  await phone.enterPin();
-  await startChat(phone, 'Bob Osei');
+  await device.enterPinCode();
+  await startConversation(device, 'Bob Osei');
   await expect(field).toHaveValue('Rash since Monday');
 });
 
 test('a photo can be quoted, and the draft becomes the caption and quote of a photo reply', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
   const { messageId } = await sendPhotos(bob, conversationId);
-  const chat = await startChat(await openPhone(alice), 'Bob Osei');
-  const { phone, page } = chat;
-  await phone.swipe(phone.getButton('Photo'), { x: 120 });
-  await expectImageWidth(chat.replyBar, 320);
-  await chat.field.fill('Compare with this');
-  await pickFiles(phone, [await createQuadrantImage({ width: 100 })]);
-  await openSource(phone, 'Vault', 'Add another photo');
+  const conversation = await startConversation(
+    await openDevice(alice),
+    'Bob Osei',
+  );
+  const { device, page } = conversation;
+  await device.swipe(device.getButton('Photo'), { x: 120 });
+  await expectImageWidth(conversation.replyBar, 320);
+  await conversation.field.fill('Compare with this');
+  await pickFiles(device, [await createQuadrantImage({ width: 100 })]);
+  await openSource(device, 'Vault', 'Add another photo');
   await page.getByRole('checkbox', { name: /^Photo, Bob Osei/ }).click();
-  await phone.getButton('Add 1 photo').click();
+  await device.getButton('Add 1 photo').click();
   await page.getByRole('radio', { name: 'Photo 1 of 2' }).click();
-  await phone.getButton('Remove this photo').click();
-  await submitPhotos(phone);
+  await device.getButton('Remove this photo').click();
+  await submitPhotos(device);
 
-  await expect(chat.field).toHaveValue('');
-  await expect(chat.replyBar).toBeHidden();
-  await expectImageWidth(chat.getQuote('Compare with this'), 320);
+  await expect(conversation.field).toHaveValue('');
+  await expect(conversation.replyBar).toBeHidden();
+  await expectImageWidth(conversation.getQuote('Compare with this'), 320);
   expect((await receivePhotos(bob, conversationId, 2))[1].width).toBe(320);
   expect(bob.listMessages(conversationId)[1]).toMatchObject({
     content: { text: 'Compare with this' },
@@ -193,30 +208,35 @@ test('a photo can be quoted, and the draft becomes the caption and quote of a ph
 
 test('a double tap that opens the review does not send, and a double tap on Send sends once', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
   await sendPhotos(alice, NOTES_CONVERSATION_ID);
-  const chat = await startChat(await openPhone(alice), 'Bob Osei');
-  const { phone, page } = chat;
-  await openSource(phone, 'Vault');
+  const conversation = await startConversation(
+    await openDevice(alice),
+    'Bob Osei',
+  );
+  const { device, page } = conversation;
+  await openSource(device, 'Vault');
   await page.getByRole('checkbox').click();
   // The second tap comes from the page, in the first frame that has Send under the finger, whatever the machine's load.
-  await phone.getButton('Add 1 photo').evaluate(async (button: HTMLElement) => {
-    const { x, y, width, height } = button.getBoundingClientRect();
-    const findButton = () =>
-      document
-        .elementFromPoint(x + width / 2, y + height / 2)
-        ?.closest('button');
-    button.click();
-    while (findButton()?.textContent !== 'Send') {
-      await new Promise(requestAnimationFrame);
-    }
-    findButton()!.click();
-  });
+  await device
+    .getButton('Add 1 photo')
+    .evaluate(async (button: HTMLElement) => {
+      const { x, y, width, height } = button.getBoundingClientRect();
+      const findButton = () =>
+        document
+          .elementFromPoint(x + width / 2, y + height / 2)
+          ?.closest('button');
+      button.click();
+      while (findButton()?.textContent !== 'Send') {
+        await new Promise(requestAnimationFrame);
+      }
+      findButton()!.click();
+    });
   await page.getByRole('textbox', { name: 'Caption' }).fill('Reviewed');
-  await phone.getButton('Send').dblclick();
+  await device.getButton('Send').dblclick();
   await expect(page.getByTestId('photo-flow-screen')).toHaveCount(0);
-  await chat.sendText('Next');
+  await conversation.sendText('Next');
   await expect
     .poll(() => bob.listTexts(conversationId))
     .toEqual(['Reviewed', 'Next']);
@@ -224,16 +244,19 @@ test('a double tap that opens the review does not send, and a double tap on Send
 
 test('a failed save and a lock both keep the photo and its caption', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
-  const { phone, page } = await startChat(await openPhone(alice), 'Bob Osei');
-  await pickFiles(phone, [await createQuadrantImage()]);
+  const { device, page } = await startConversation(
+    await openDevice(alice),
+    'Bob Osei',
+  );
+  await pickFiles(device, [await createQuadrantImage()]);
   const caption = page.getByRole('textbox', { name: 'Caption' });
   await caption.fill('x'.repeat(4001));
-  await expect(phone.getButton('Send')).toBeDisabled();
+  await expect(device.getButton('Send')).toBeDisabled();
   await caption.fill('Day 3');
-  await phone.backgroundFor(180_000);
-  await phone.enterPin();
+  await device.simulateBackgroundInterval(180_000);
+  await device.enterPinCode();
 
   await page.evaluate(() => {
     const { disk } = window.wardline!.platform;
@@ -244,19 +267,19 @@ test('a failed save and a lock both keep the photo and its caption', async ({
       }
     });
   });
-  await phone.getButton('Send').click();
+  await device.getButton('Send').click();
   await expect(page.getByText('Check that it has free storage')).toBeVisible();
-  await submitPhotos(phone);
+  await submitPhotos(device);
   await receivePhotos(bob, conversationId);
   expect(bob.listTexts(conversationId)).toEqual(['Day 3']);
 });
 
 test('a damaged download shows an error and no image until it is retried', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
-  const { phone, page, list } = await startChat(
-    await openPhone(alice),
+  const { device, page, list } = await startConversation(
+    await openDevice(alice),
     'Bob Osei',
   );
   let responseCount = 0;
@@ -270,7 +293,7 @@ test('a damaged download shows an error and no image until it is retried', async
   });
   await sendPhotos(bob, conversationId);
   await expect.poll(() => responseCount).toBe(3);
-  const tile = phone.getButton('Photo. Didn’t load. Tap to try again.');
+  const tile = device.getButton('Photo. Didn’t load. Tap to try again.');
   await expect(tile).toBeVisible();
   await expect(list.locator('img')).toHaveCount(0);
   await expectAccessible(page);
@@ -283,23 +306,23 @@ test.describe('with a full quota', () => {
 
   test('a photo waits offline, then fails with its reason and can be deleted', async ({
     pair: { alice },
-    openPhone,
+    openDevice,
   }) => {
-    const { phone, page, list } = await startChat(
-      await openPhone(alice),
+    const { device, page, list } = await startConversation(
+      await openDevice(alice),
       'Bob Osei',
     );
-    await phone.setOnline(false);
-    await pickFiles(phone, [await createQuadrantImage()]);
-    await submitPhotos(phone);
+    await device.setOnline(false);
+    await pickFiles(device, [await createQuadrantImage()]);
+    await submitPhotos(device);
     await expect(list.getByText('Waiting to upload')).toBeVisible();
-    await phone.setOnline(true);
+    await device.setOnline(true);
     await list.getByRole('button', { name: /photo storage is full/ }).click();
     await expect(
       page.getByText('photo storage on the server is full'),
     ).toBeVisible();
-    await phone.getButton('Delete message').click();
-    await expect.poll(() => countFiles(phone)).toBe(0);
+    await device.getButton('Delete message').click();
+    await expect.poll(() => countFiles(device)).toBe(0);
   });
 });
 
@@ -309,17 +332,20 @@ for (const [source, member, title] of [
 ] as const) {
   test(`accessibility: denied ${source} access explains itself and links to Settings, and text still sends`, async ({
     pair: { alice, bob, conversationId },
-    openPhone,
+    openDevice,
   }) => {
-    const chat = await startChat(await openPhone(alice), 'Bob Osei');
-    const { phone, page } = chat;
-    await phone.setPermission(member, 'denied');
-    await openSource(phone, source);
+    const conversation = await startConversation(
+      await openDevice(alice),
+      'Bob Osei',
+    );
+    const { device, page } = conversation;
+    await device.setPermission(member, 'denied');
+    await openSource(device, source);
     await expect(page.getByRole('heading', { name: title })).toBeVisible();
     await expectAccessible(page);
-    await phone.getButton('Open Settings').click();
-    expect(await phone.getOpenedUrls()).toEqual(['app-settings:']);
-    await chat.sendText('No photo today');
+    await device.getButton('Open Settings').click();
+    expect(await device.getOpenedUrls()).toEqual(['app-settings:']);
+    await conversation.sendText('No photo today');
     await expect
       .poll(() => bob.listTexts(conversationId))
       .toEqual(['No photo today']);
@@ -328,21 +354,24 @@ for (const [source, member, title] of [
 
 test('accessibility: attachment sheet, camera, vault picker, review and photo bubbles', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
   await sendPhotos(bob, conversationId, { caption: 'Lead II' });
-  const { phone, page } = await startChat(await openPhone(alice), 'Bob Osei');
-  await phone.getButton('Attach').click();
+  const { device, page } = await startConversation(
+    await openDevice(alice),
+    'Bob Osei',
+  );
+  await device.getButton('Attach').click();
   await expectAccessible(page);
-  await phone.getButton('Camera').click();
+  await device.getButton('Camera').click();
   await expectAccessible(page);
-  await phone.getButton('Capture photo').click();
-  await openSource(phone, 'Vault', 'Add another photo');
+  await device.getButton('Capture photo').click();
+  await openSource(device, 'Vault', 'Add another photo');
   await page.getByRole('checkbox').click();
   await expectAccessible(page);
-  await phone.getButton('Add 1 photo').click();
+  await device.getButton('Add 1 photo').click();
   await expect(page.getByRole('radio')).toHaveCount(2);
   await expectAccessible(page);
-  await submitPhotos(phone);
+  await submitPhotos(device);
   await expectAccessible(page);
 });

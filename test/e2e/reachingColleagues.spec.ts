@@ -15,11 +15,11 @@ import {
   getVisibleElement,
   openTab,
 } from './support/commonSteps';
-import { startChat } from './support/conversationSteps';
+import { startConversation } from './support/conversationSteps';
 import {
   GROUP_TITLE,
   openChatInfo,
-  openListedChat,
+  openListedConversation,
   openMemberProfile,
   test,
 } from './support/groupSteps';
@@ -28,13 +28,13 @@ test.describe(() => {
   test.use({ serverOptions: {} });
 
   test('clinical: writing to someone who is away offers the cover, until the availability ends', async ({
-    trio,
+    group,
     server,
-    openPhone,
+    openDevice,
   }) => {
-    const alice = await openPhone(trio.alice);
-    const bob = await openPhone(trio.bob);
-    await startChat(bob, 'Alice Hart');
+    const alice = await openDevice(group.alice);
+    const bob = await openDevice(group.bob);
+    await startConversation(bob, 'Alice Hart');
     await openAvailability(alice);
     await alice.page.getByRole('radio', { name: 'Off duty' }).click();
     await alice.getButton('1 hour').click();
@@ -52,10 +52,10 @@ test.describe(() => {
     const notice = getVisibleElement(bob, 'availability-card');
     await expect(notice).toContainText(/Alice Hart is off duty until .*\d/);
     await bob.getButton('Connect with Carol Núñez').click();
-    const request = await trio.carol.waitUntil(({ contacts }) =>
-      contacts.getContact(trio.bob.userId),
+    const request = await group.carol.waitUntil(({ contacts }) =>
+      contacts.getContact(group.bob.userId),
     );
-    await trio.carol.session.contacts.acceptRequest(request.connectionId);
+    await group.carol.session.contacts.acceptRequest(request.connectionId);
     await bob.getButton('Message Carol Núñez').click();
     await expect(getVisibleElement(bob, 'conversation-heading')).toContainText(
       'Carol Núñez',
@@ -75,112 +75,118 @@ test.describe(() => {
   });
 
   test('clinical: the sender is told on another tab after five minutes, and withdraws the urgency after a restart', async ({
-    trio: { alice, bob },
+    group: { alice, bob },
     server,
-    openPhone,
+    openDevice,
   }) => {
-    const phone = await openPhone(alice);
-    const chat = await startChat(phone, 'Bob Osei');
-    await sendUrgentText(phone, 'Potassium 6.8');
-    await expect(chat.getMark('Potassium 6.8', 'Delivered')).toBeVisible();
-    await expect(getVisibleElement(phone, 'urgent-draft-bar')).toHaveCount(0);
-    await phone.getButton('Back').click();
-    await openTab(phone, 'Vault');
+    const device = await openDevice(alice);
+    const conversation = await startConversation(device, 'Bob Osei');
+    await sendUrgentText(device, 'Potassium 6.8');
+    await expect(
+      conversation.getMark('Potassium 6.8', 'Delivered'),
+    ).toBeVisible();
+    await expect(getVisibleElement(device, 'urgent-draft-bar')).toHaveCount(0);
+    await device.getButton('Back').click();
+    await openTab(device, 'Vault');
     server.clock.advanceTime(ACKNOWLEDGEMENT_TIMEOUT_MS);
-    await phone.advanceTime(ACKNOWLEDGEMENT_TIMEOUT_MS);
-    const toast = phone.page
+    await device.advanceTime(ACKNOWLEDGEMENT_TIMEOUT_MS);
+    const toast = device.page
       .getByTestId('banner-stack')
       .getByText('Not acknowledged after 5 minutes');
     await expect(toast).toBeVisible();
-    await phone.backgroundFor(3 * MINUTE_MS);
+    await device.simulateBackgroundInterval(3 * MINUTE_MS);
     await expect(toast).toBeVisible();
-    await phone.enterPin();
+    await device.enterPinCode();
     await expect(toast).toBeVisible();
-    await openTab(phone, 'Chats');
-    await openTab(phone, 'Vault');
+    await openTab(device, 'Chats');
+    await openTab(device, 'Vault');
     await expect(toast).toHaveCount(0);
 
-    await phone.restart();
-    await phone.enterPin();
-    await getVisibleElement(phone, 'sender-alert')
+    await device.restart();
+    await device.enterPinCode();
+    await getVisibleElement(device, 'sender-alert')
       .getByText('Phone them')
       .click();
-    await phone.getButton('Urgent · Not acknowledged').click();
-    await expect(getVisibleElement(phone, 'recipient-waiting')).toContainText(
+    await device.getButton('Urgent · Not acknowledged').click();
+    await expect(getVisibleElement(device, 'recipient-waiting')).toContainText(
       'Bob Osei',
     );
-    await phone.getButton('Withdraw urgency').click();
-    await confirmInSheet(phone, 'Withdraw urgency');
+    await device.getButton('Withdraw urgency').click();
+    await confirmInSheet(device, 'Withdraw urgency');
     await bob.waitUntil(
       ({ urgency }) => urgency.listUnacknowledged().length === 0,
     );
-    await expect(phone.page.getByTestId('sender-alert')).toHaveCount(0);
+    await expect(device.page.getByTestId('sender-alert')).toHaveCount(0);
   });
 });
 
 test('clinical: an urgent message in a muted chat waits behind the lock, and names its patient', async ({
-  trio: { alice, bob, conversationId },
-  openPhone,
+  group: { alice, bob, conversationId },
+  openDevice,
 }) => {
   bob.session.chatList.setMutedUntil(conversationId, MUTED_INDEFINITELY);
   const queueChestPain = (patientReference: string) =>
     queueCase(alice, conversationId, { title: 'Chest pain', patientReference });
   const thread = await queueChestPain('Bed 4');
   await queueChestPain('Bed 9');
-  const phone = await openPhone(bob);
-  await openTab(phone, 'Vault');
-  await phone.backgroundFor(3 * MINUTE_MS);
+  const device = await openDevice(bob);
+  await openTab(device, 'Vault');
+  await device.simulateBackgroundInterval(3 * MINUTE_MS);
   alice.session.composer.sendText(thread, 'Stop the heparin', {
     isUrgent: true,
   });
-  const toast = getVisibleElement(phone, 'message-banner');
+  const toast = getVisibleElement(device, 'message-banner');
   await expect(toast).toHaveText('WardlineUrgent message');
-  await phone.advanceTime(BANNER_DURATION_MS);
-  await phone.enterPin();
+  await device.advanceTime(BANNER_DURATION_MS);
+  await device.enterPinCode();
   await expect(toast).toContainText('Urgent message');
-  await expect(phone.page.getByRole('tab', { name: /Chats.*1/ })).toBeVisible();
+  await expect(
+    device.page.getByRole('tab', { name: /Chats.*1/ }),
+  ).toBeVisible();
 
-  await openTab(phone, 'Chats');
-  await openListedChat(phone);
-  await phone
+  await openTab(device, 'Chats');
+  await openListedConversation(device);
+  await device
     .getButton(/^Open thread: Chest pain/)
     .last()
     .click();
-  await expect(getVisibleElement(phone, 'composer')).toContainText('Bed 9');
-  await expect(getVisibleElement(phone, 'urgent-banner')).toContainText(
+  await expect(getVisibleElement(device, 'composer')).toContainText('Bed 9');
+  await expect(getVisibleElement(device, 'urgent-banner')).toContainText(
     /Not from this case.*Bed 4/,
   );
 });
 
 test('clinical: an urgent message shows while its chat is being searched', async ({
-  trio: { alice, bob, conversationId },
-  openPhone,
+  group: { alice, bob, conversationId },
+  openDevice,
 }) => {
-  const phone = await openPhone(bob);
-  await openListedChat(phone);
-  await phone.getButton('Search this chat').click();
+  const device = await openDevice(bob);
+  await openListedConversation(device);
+  await device.getButton('Search this chat').click();
   await alice.sendText(conversationId, 'Come now', { isUrgent: true });
-  await getVisibleElement(phone, 'urgent-banner').getByText('Come now').click();
-  await expect(getVisibleElement(phone, 'message-row')).toContainText(
+  await getVisibleElement(device, 'urgent-banner')
+    .getByText('Come now')
+    .click();
+  await expect(getVisibleElement(device, 'message-row')).toContainText(
     'Come now',
   );
 });
 
 test('clinical: a mention is completed, passes mute and has its own badge', async ({
-  trio,
-  openPhone,
+  group,
+  openDevice,
 }) => {
-  trio.carol.session.chatList.setMutedUntil(
-    trio.conversationId,
+  group.carol.session.chatList.setMutedUntil(
+    group.conversationId,
     MUTED_INDEFINITELY,
   );
-  await trio.carol.session.profiles.setAvailability({
+  await group.carol.session.profiles.setAvailability({
     status: 'busy',
     endsAt: Date.now() + HOUR_MS,
   });
-  const bob = await openPhone(trio.bob);
-  const carol = await openPhone(trio.carol);
-  await openListedChat(bob);
+  const bob = await openDevice(group.bob);
+  const carol = await openDevice(group.carol);
+  await openListedConversation(bob);
   const field = getField(bob, 'Message');
   const suggestions = bob.page
     .getByRole('group', { name: 'People to mention' })
@@ -203,15 +209,15 @@ test('clinical: a mention is completed, passes mute and has its own badge', asyn
 });
 
 test('clinical: an admin limits urgent messages to admins', async ({
-  trio,
-  openPhone,
+  group,
+  openDevice,
 }) => {
-  const alice = await openPhone(trio.alice);
-  const bob = await openPhone(trio.bob);
-  await openListedChat(bob);
+  const alice = await openDevice(group.alice);
+  const bob = await openDevice(group.bob);
+  await openListedConversation(bob);
   await getField(bob, 'Message').fill('Bed 4');
   await expect(bob.getButton('Mark as urgent')).toBeVisible();
-  await openListedChat(alice);
+  await openListedConversation(alice);
   await openChatInfo(alice);
   await alice.page
     .getByRole('switch', { name: 'Limit urgent messages to admins' })
@@ -224,12 +230,12 @@ test('clinical: an admin limits urgent messages to admins', async ({
 });
 
 test('clinical: the profile of a fellow member shows shared groups and sends a request', async ({
-  trio: { bob, carol },
-  openPhone,
+  group: { bob, carol },
+  openDevice,
 }) => {
-  const phone = await openPhone(bob);
-  await openMemberProfile(phone, 'Carol Núñez');
-  const profile = getVisibleElement(phone, 'colleague-profile-screen');
+  const device = await openDevice(bob);
+  await openMemberProfile(device, 'Carol Núñez');
+  const profile = getVisibleElement(device, 'colleague-profile-screen');
   await expect(profile).toContainText(
     new RegExp(`Groups in common.*${GROUP_TITLE}`),
   );

@@ -1,83 +1,83 @@
 import { revokeDevice } from '../../server/src/accounts/operatorService';
 import { expect, expectAccessible } from './support';
 import { openTab } from './support/commonSteps';
-import { openChat, test } from './support/conversationSteps';
+import { openConversation, test } from './support/conversationSteps';
 
 test('revocation with a chat and a draft open wipes the phone and explains why', async ({
   pair,
-  openPhone,
+  openDevice,
   server,
 }) => {
   await pair.alice.sendText(pair.conversationId, 'Bed 4: potassium 6.8');
-  const phone = await openPhone(pair.alice);
-  const chat = await openChat(phone, 'Bob Osei');
-  await chat.field.fill('Repeat the potassium');
+  const device = await openDevice(pair.alice);
+  const conversation = await openConversation(device, 'Bob Osei');
+  await conversation.field.fill('Repeat the potassium');
   await revokeDevice(server.context, pair.alice.userId);
-  await expect(phone.getVisibleText('access was withdrawn')).toBeVisible();
-  expect(await phone.dumpStorage()).toEqual([]);
-  expect(await phone.page.content()).not.toMatch(/potassium|Osei/);
+  await expect(device.getVisibleText('access was withdrawn')).toBeVisible();
+  expect(await device.dumpStorage()).toEqual([]);
+  expect(await device.page.content()).not.toMatch(/potassium|Osei/);
 });
 
 test('accessibility: a replaced phone is read-only, says why and can be erased', async ({
   pair: { alice, conversationId },
-  openPhone,
+  openDevice,
   createClinician,
 }) => {
   await alice.sendText(conversationId, 'Bed 4: potassium 6.8');
   const account = alice.session.profiles.getAccount()!;
-  const phone = await openPhone(alice);
-  const chat = await openChat(phone, 'Bob Osei');
-  await phone.setOnline(false);
-  await chat.sendText('Give calcium gluconate');
+  const device = await openDevice(alice);
+  const conversation = await openConversation(device, 'Bob Osei');
+  await device.setOnline(false);
+  await conversation.sendText('Give calcium gluconate');
   await createClinician('Alice Hart', { phone: account.phone });
-  await phone.setOnline(true);
-  await expect(phone.getButton(/^This phone is read-only/)).toContainText(
+  await device.setOnline(true);
+  await expect(device.getButton(/^This phone is read-only/)).toContainText(
     '1 message here will never be sent.',
   );
-  await expect(chat.getBody('Bed 4: potassium 6.8')).toBeVisible();
-  await expect(chat.field).toBeHidden();
-  await expectAccessible(phone.page);
+  await expect(conversation.getBody('Bed 4: potassium 6.8')).toBeVisible();
+  await expect(conversation.field).toBeHidden();
+  await expectAccessible(device.page);
 
-  await phone.getButton(/^This phone is read-only/).click();
-  await expectAccessible(phone.page);
-  await phone.getButton('Erase Wardline on this phone').click();
-  await expect(phone.getButton('Get started')).toBeVisible();
-  expect(await phone.dumpStorage()).toEqual([]);
-  await expectAccessible(phone.page);
+  await device.getButton(/^This phone is read-only/).click();
+  await expectAccessible(device.page);
+  await device.getButton('Erase Wardline on this phone').click();
+  await expect(device.getButton('Get started')).toBeVisible();
+  expect(await device.dumpStorage()).toEqual([]);
+  await expectAccessible(device.page);
 });
 
 test('accessibility: a keychain error at start offers a retry that finds the data intact', async ({
   pair,
-  openPhone,
+  openDevice,
 }) => {
   await pair.alice.sendText(pair.conversationId, 'Bed 4: potassium 6.8');
-  const phone = await openPhone(pair.alice);
-  await phone.page.evaluate(() => {
+  const device = await openDevice(pair.alice);
+  await device.page.evaluate(() => {
     const { platform, services } = window.wardline!;
     platform.secureStorage.setReadError(new Error('keychain unavailable'));
     services.stopServices();
     return services.startServices();
   });
-  await expect(phone.getVisibleText('Wardline couldn’t start')).toBeVisible();
-  await expectAccessible(phone.page);
+  await expect(device.getVisibleText('Wardline couldn’t start')).toBeVisible();
+  await expectAccessible(device.page);
 
-  await phone.page.evaluate(() =>
+  await device.page.evaluate(() =>
     window.wardline!.platform.secureStorage.setReadError(null),
   );
-  await phone.getButton('Try again').click();
-  await phone.enterPin();
-  await expect(phone.getButton(/potassium 6\.8/)).toBeVisible();
+  await device.getButton('Try again').click();
+  await device.enterPinCode();
+  await expect(device.getButton(/potassium 6\.8/)).toBeVisible();
 });
 
 test('accessibility: a rendering error is reported and shows a recovery screen without its message', async ({
   pair,
-  openPhone,
+  openDevice,
   pageErrors,
 }) => {
   const errorMessage = 'render failure for patient Jane Doe';
   await pair.alice.sendText(pair.conversationId, 'Any results?');
-  const phone = await openPhone(pair.alice);
-  const restoreHandle = await phone.page.evaluateHandle(message => {
+  const device = await openDevice(pair.alice);
+  const restoreHandle = await device.page.evaluateHandle(message => {
     const { deviceInfo } = window.wardline!.platform;
     const { getAppVersion } = deviceInfo;
     deviceInfo.getAppVersion = () => {
@@ -85,18 +85,18 @@ test('accessibility: a rendering error is reported and shows a recovery screen w
     };
     return () => void Object.assign(deviceInfo, { getAppVersion });
   }, errorMessage);
-  await openTab(phone, 'Settings');
-  await expect(phone.getVisibleText('Something went wrong')).toBeVisible();
-  expect(await phone.page.content()).not.toContain(errorMessage);
+  await openTab(device, 'Settings');
+  await expect(device.getVisibleText('Something went wrong')).toBeVisible();
+  expect(await device.page.content()).not.toContain(errorMessage);
   expect(
-    await phone.page.evaluate(() =>
+    await device.page.evaluate(() =>
       window.wardline!.platform.crashReporter.caughtErrors.map(String),
     ),
   ).toEqual([`Error: ${errorMessage}`]);
-  await expectAccessible(phone.page);
+  await expectAccessible(device.page);
   expect(pageErrors.splice(0)).toEqual([expect.stringContaining(errorMessage)]);
 
   await restoreHandle.evaluate(restoreAppVersion => restoreAppVersion());
-  await phone.getButton('Reopen Wardline').click();
-  await expect(phone.getButton(/^Bob Osei/)).toBeVisible();
+  await device.getButton('Reopen Wardline').click();
+  await expect(device.getButton(/^Bob Osei/)).toBeVisible();
 });

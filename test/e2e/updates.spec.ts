@@ -3,22 +3,22 @@ import { join } from 'node:path';
 import { sendAsLaterRelease } from '../support/sendAsLaterRelease';
 import { captureStores } from '../support/storageFaults';
 import { createGroup, expect, expectAccessible } from './support';
-import { openChat, test } from './support/conversationSteps';
+import { openConversation, test } from './support/conversationSteps';
 import { getChatRow } from './support/messagingSteps';
 
 test('accessibility: data of 1.0.0 is migrated behind a progress screen, also across a restart', async ({
-  createPhone,
+  createDevice,
 }) => {
-  const { snapshots, pin } = JSON.parse(
+  const { snapshots, pin: pinCode } = JSON.parse(
     readFileSync(
       join(__dirname, '../compatibility/fixtures/1.0.0/phones.json'),
       'utf8',
     ),
   );
-  const phone = await createPhone('migrated');
-  await phone.setOnline(false);
+  const device = await createDevice('migrated');
+  await device.setOnline(false);
   // In the load that imports the snapshot, time slices are short and the first yield never ends.
-  await phone.page.addInitScript(() => {
+  await device.page.addInitScript(() => {
     if (location.search.includes('snapshotUrl')) {
       const startTimer = window.setTimeout;
       let monotonicTimeMs = 0;
@@ -31,23 +31,23 @@ test('accessibility: data of 1.0.0 is migrated behind a progress screen, also ac
       });
     }
   });
-  const start = phone.loadApp(new URL(phone.page.url()), snapshots.alice);
-  await expect(phone.page.getByTestId('migration-screen')).toContainText(
+  const start = device.loadApp(new URL(device.page.url()), snapshots.alice);
+  await expect(device.page.getByTestId('migration-screen')).toContainText(
     /\d+% done/,
   );
-  await expectAccessible(phone.page);
+  await expectAccessible(device.page);
 
-  await phone.page.reload();
+  await device.page.reload();
   await start;
-  await phone.enterPin(pin);
-  const chat = await openChat(phone, 'Bob');
-  await expect(chat.getBody('Queued text')).toBeVisible();
-  await expectAccessible(phone.page);
+  await device.enterPinCode(pinCode);
+  const conversation = await openConversation(device, 'Bob');
+  await expect(conversation.getBody('Queued text')).toBeVisible();
+  await expectAccessible(device.page);
 });
 
 test('accessibility: an unsupported urgent message has a banner, and an unsupported action marks its message', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
   const { messageId } = await alice.sendText(conversationId, 'Give 50 mg');
   await sendAsLaterRelease(alice, conversationId, {
@@ -58,26 +58,30 @@ test('accessibility: an unsupported urgent message has a banner, and an unsuppor
     kind: 'future_kind',
     isUrgent: true,
   });
-  const phone = await openPhone(bob);
-  await expect(phone.page.getByTestId('urgent-banner')).toContainText(
+  const device = await openDevice(bob);
+  await expect(device.page.getByTestId('urgent-banner')).toContainText(
     'Update Wardline',
   );
-  await expectAccessible(phone.page);
+  await expectAccessible(device.page);
 
-  const chat = await openChat(phone, 'Alice Hart');
-  await expect(chat.getRow('Give 50 mg')).toContainText('Update Wardline');
-  await expect(chat.list).toContainText('Update Wardline to see this message');
-  await expectAccessible(phone.page);
-  await expect(phone.getButton(/^Acknowledge/)).toBeHidden();
+  const conversation = await openConversation(device, 'Alice Hart');
+  await expect(conversation.getRow('Give 50 mg')).toContainText(
+    'Update Wardline',
+  );
+  await expect(conversation.list).toContainText(
+    'Update Wardline to see this message',
+  );
+  await expectAccessible(device.page);
+  await expect(device.getButton(/^Acknowledge/)).toBeHidden();
 });
 
 test('accessibility: a chat that stops at an unknown control event is read-only and asks for an update', async ({
   pair: { alice, bob },
-  openPhone,
+  openDevice,
 }) => {
   const groupId = await createGroup(alice, 'Ward 7', [bob]);
-  const phone = await openPhone(bob);
-  await phone.page.routeWebSocket(/\/socket$/, route =>
+  const device = await openDevice(bob);
+  await device.page.routeWebSocket(/\/socket$/, route =>
     route
       .connectToServer()
       .onMessage(message =>
@@ -86,21 +90,21 @@ test('accessibility: a chat that stops at an unknown control event is read-only 
         ),
       ),
   );
-  await phone.restart();
-  await phone.enterPin();
+  await device.restart();
+  await device.enterPinCode();
   await alice.session.groups.promoteMember(groupId, bob.userId);
-  await expect(getChatRow(phone, 'Ward 7')).toContainText('Update');
-  await expectAccessible(phone.page);
+  await expect(getChatRow(device, 'Ward 7')).toContainText('Update');
+  await expectAccessible(device.page);
 
-  const chat = await openChat(phone, 'Ward 7');
-  await expect(phone.getVisibleText(/Update Wardline/)).toBeVisible();
-  await expect(chat.field).toBeHidden();
-  await expectAccessible(phone.page);
+  const conversation = await openConversation(device, 'Ward 7');
+  await expect(device.getVisibleText(/Update Wardline/)).toBeVisible();
+  await expect(conversation.field).toBeHidden();
+  await expectAccessible(device.page);
 });
 
 test('accessibility: a message that a power failure has dropped for good becomes a line', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
   await alice.sendText(conversationId, 'Heparin 5000 units');
   await bob.syncConversation(conversationId);
@@ -112,7 +116,10 @@ test('accessibility: a message that a power failure has dropped for good becomes
   await bob.syncConversation(conversationId);
   dropLaterWrites();
 
-  const chat = await openChat(await openPhone(bob), 'Alice Hart');
-  await expect(chat.list).toContainText('This phone lost power');
-  await expectAccessible(chat.page);
+  const conversation = await openConversation(
+    await openDevice(bob),
+    'Alice Hart',
+  );
+  await expect(conversation.list).toContainText('This phone lost power');
+  await expectAccessible(conversation.page);
 });

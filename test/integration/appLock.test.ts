@@ -1,11 +1,11 @@
 import { MINUTE_MS, SECOND_MS } from '@wardline/protocol';
 import {
-  DEV_PIN,
+  DEV_PIN_CODE,
   type HeadlessDevice,
 } from '../../dev/headless/headlessDevice';
 import { setUpTestDevices } from '../support/testDevices';
 
-const WRONG_PIN = '000000';
+const WRONG_PIN_CODE = '000000';
 const PROMPT = { title: 'Unlock', cancel: 'Cancel' };
 const { createDevice } = setUpTestDevices();
 
@@ -71,14 +71,14 @@ test('a cold start is locked, and the right PIN on the last attempt restores all
   await device.restartApp({ shouldUnlock: false });
   const { appLock } = device.services;
   const results = await Promise.all(
-    Array.from({ length: 9 }, () => appLock.unlockWithPin(WRONG_PIN)),
+    Array.from({ length: 9 }, () => appLock.unlockWithPinCode(WRONG_PIN_CODE)),
   );
   expect(results.map(result => result.remainingAttemptCount)).toEqual([
     9, 8, 7, 6, 5, 4, 3, 2, 1,
   ]);
   expect(getLockState(device).isLocked).toBe(true);
 
-  await appLock.unlockWithPin(DEV_PIN);
+  await appLock.unlockWithPinCode(DEV_PIN_CODE);
   expect(getLockState(device).isLocked).toBe(false);
   expect(await appLock.getRemainingAttemptCount()).toBe(10);
 });
@@ -92,8 +92,12 @@ test('a guess that cannot be counted is not answered', async () => {
       throw new Error('disk full');
     }
   });
-  await expect(appLock.unlockWithPin(WRONG_PIN)).rejects.toThrow('disk full');
-  await expect(appLock.unlockWithPin(DEV_PIN)).rejects.toThrow('disk full');
+  await expect(appLock.unlockWithPinCode(WRONG_PIN_CODE)).rejects.toThrow(
+    'disk full',
+  );
+  await expect(appLock.unlockWithPinCode(DEV_PIN_CODE)).rejects.toThrow(
+    'disk full',
+  );
   expect(getLockState(device).isLocked).toBe(true);
 });
 
@@ -112,7 +116,9 @@ test('a failure to hash the PIN costs no attempt', async () => {
   });
   const { appLock } = device.services;
   shouldFail = true;
-  await expect(appLock.unlockWithPin(DEV_PIN)).rejects.toThrow('out of memory');
+  await expect(appLock.unlockWithPinCode(DEV_PIN_CODE)).rejects.toThrow(
+    'out of memory',
+  );
   expect(await appLock.getRemainingAttemptCount()).toBe(10);
 });
 
@@ -128,7 +134,7 @@ test('biometrics unlock only while enabled and accepted, and survive a PIN chang
 
   expect(await tryBiometricUnlock()).toBe(false);
   await appLock.setBiometricUnlockEnabled(true);
-  await appLock.changePin('135790');
+  await appLock.changePinCode('135790');
   expect(await tryBiometricUnlock()).toBe(true);
   biometricStorage.setPromptAccepted(false);
   expect(await tryBiometricUnlock()).toBe(false);

@@ -65,11 +65,11 @@ test('two people who open their chat at once get the same conversation', async (
   await Promise.all(
     [alice, bob].map(device => device.session.contacts.refreshContacts()),
   );
-  const [aliceChatId, bobChatId] = await Promise.all([
-    alice.session.directChats.openDirectChat(bob.userId),
-    bob.session.directChats.openDirectChat(alice.userId),
+  const [aliceConversationId, bobConversationId] = await Promise.all([
+    alice.session.directConversations.openDirectConversation(bob.userId),
+    bob.session.directConversations.openDirectConversation(alice.userId),
   ]);
-  expect(aliceChatId).toBe(bobChatId);
+  expect(aliceConversationId).toBe(bobConversationId);
 });
 
 test('blocking hides messages, unread counts and receipts until the person is unblocked', async () => {

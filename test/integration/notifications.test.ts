@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
-  DEV_PIN,
+  DEV_PIN_CODE,
   type HeadlessDevice,
 } from '../../dev/headless/headlessDevice';
 import { connectDevices, createGroup } from '../../dev/headless/scenarios';
@@ -51,9 +51,13 @@ async function createScenario() {
         arePreviewsEnabled,
       );
     },
-    async receiveText(text: string, options = {}, chatId = conversationId) {
-      const message = await bob.sendText(chatId, text, options);
-      return alice.waitForMessage(chatId, message.messageId);
+    async receiveText(
+      text: string,
+      options = {},
+      directConversationId = conversationId,
+    ) {
+      const message = await bob.sendText(directConversationId, text, options);
+      return alice.waitForMessage(directConversationId, message.messageId);
     },
   };
 }
@@ -121,7 +125,7 @@ test('a banner expires, but an urgent one stays, also behind the lock, until a s
   alice.services.appLock.lockApp();
   fireTimers(BANNER_DURATION_MS);
   expect(getBanner({ isLocked: true })?.messageCount).toBe(1);
-  await alice.services.appLock.unlockWithPin(DEV_PIN);
+  await alice.services.appLock.unlockWithPinCode(DEV_PIN_CODE);
   fireTimers(BANNER_DURATION_MS);
   expect(getBanner()).toBeNull();
 });
@@ -228,8 +232,8 @@ test('a wake whose sync fails respects mute and blocking', async () => {
   alice.session.chatList.setMutedUntil(mutedId, MUTED_INDEFINITELY);
   await alice.session.contacts.setBlocked(bob.userId, true);
   alice.setOnline(false);
-  for (const chatId of [conversationId, mutedId, unmutedId]) {
-    alice.platform.pushChannel.fireWake(chatId);
+  for (const directConversationId of [conversationId, mutedId, unmutedId]) {
+    alice.platform.pushChannel.fireWake(directConversationId);
   }
   expect(await waitUntil(() => getBanner())).toMatchObject({
     chatCount: 1,

@@ -108,7 +108,7 @@ function countRestoreNotices(device, conversationId) {
 }
 
 /** Each member sends a message, which every member must decrypt. */
-async function expectWorkingChat(conversationId, members) {
+async function expectWorkingConversation(conversationId, members) {
   for (const sender of members) {
     const text = randomUUID();
     const { messageId } = await sender.sendText(conversationId, text);
@@ -121,55 +121,59 @@ async function expectWorkingChat(conversationId, members) {
 
 test('devices keep their history, notice each restore, and drop no message that reuses a sequence', async () => {
   const [alice, bob] = await createDevices('Alice', 'Bob');
-  const chatId = await connectDevices(alice, bob);
+  const directConversationId = await connectDevices(alice, bob);
   const expectedTexts = ['in the backup', 'after the backup'];
-  await alice.sendText(chatId, expectedTexts[0]);
+  await alice.sendText(directConversationId, expectedTexts[0]);
   const dumpPath = await createBackup();
-  await alice.sendText(chatId, expectedTexts[1]);
+  await alice.sendText(directConversationId, expectedTexts[1]);
 
   // Bob returns to a log that is shorter than his own, then as long, then longer.
   for (const restoreCount of [1, 2, 3]) {
     const text = `before restore ${restoreCount}`;
     expectedTexts.push(text);
-    const receivedMessage = await alice.sendText(chatId, text);
+    const receivedMessage = await alice.sendText(directConversationId, text);
     await alice.waitForDeliveryState(receivedMessage, 'delivered');
     await restoreBackup(dumpPath, [bob]);
 
     const newMessages = [];
     while (newMessages.length < 2 ** (restoreCount - 1)) {
       expectedTexts.push(`after restore ${restoreCount}.${newMessages.length}`);
-      newMessages.push(await alice.sendText(chatId, expectedTexts.at(-1)));
+      newMessages.push(
+        await alice.sendText(directConversationId, expectedTexts.at(-1)),
+      );
     }
     await alice.waitForDeliveryState(newMessages[0], 'sent');
     bob.setOnline(true);
     await alice.waitForDeliveryState(newMessages.at(-1), 'delivered');
     await alice.waitForDeliveryState(receivedMessage, 'delivered');
     for (const device of [alice, bob]) {
-      expect(device.listTexts(chatId)).toEqual(expectedTexts);
-      expect(countRestoreNotices(device, chatId)).toBe(restoreCount);
+      expect(device.listTexts(directConversationId)).toEqual(expectedTexts);
+      expect(countRestoreNotices(device, directConversationId)).toBe(
+        restoreCount,
+      );
     }
   }
   await bob.restartApp();
-  await expectWorkingChat(chatId, [bob, alice]);
+  await expectWorkingConversation(directConversationId, [bob, alice]);
 });
 
 test('a message lost with the restore shows as not delivered, and one in the backup still arrives', async () => {
   const [alice, bob] = await createDevices('Alice', 'Bob');
-  const chatId = await connectDevices(alice, bob);
+  const directConversationId = await connectDevices(alice, bob);
   bob.setOnline(false);
-  const keptMessage = await alice.sendText(chatId, 'kept');
+  const retainedMessage = await alice.sendText(directConversationId, 'kept');
   const dumpPath = await createBackup();
-  const lostMessage = await alice.sendText(chatId, 'lost');
+  const lostMessage = await alice.sendText(directConversationId, 'lost');
   await restoreBackup(dumpPath);
-  const newMessage = await alice.sendText(chatId, 'new');
+  const newMessage = await alice.sendText(directConversationId, 'new');
 
   bob.setOnline(true);
-  await bob.waitForMessage(chatId, newMessage.messageId);
-  bob.readTimeline(chatId);
+  await bob.waitForMessage(directConversationId, newMessage.messageId);
+  bob.readTimeline(directConversationId);
   await alice.waitForDeliveryState(newMessage, 'read');
-  await alice.waitForDeliveryState(keptMessage, 'read');
+  await alice.waitForDeliveryState(retainedMessage, 'read');
   await alice.waitForDeliveryState(lostMessage, 'not_delivered');
-  expect(bob.listTexts(chatId)).toEqual(['kept', 'new']);
+  expect(bob.listTexts(directConversationId)).toEqual(['kept', 'new']);
 });
 
 test('a member removed after the backup stays removed', async () => {
@@ -189,7 +193,7 @@ test('a member removed after the backup stays removed', async () => {
   bob.setOnline(true);
   carol.setOnline(true);
   await alice.waitForDeliveryState(unreadableMessage, 'not_delivered');
-  await expectWorkingChat(groupId, [bob, alice]);
+  await expectWorkingConversation(groupId, [bob, alice]);
   await carol.syncConversation(groupId);
   expect(carol.session.conversations.isMember(groupId)).toBe(false);
   expect(carol.listTexts(groupId)).toEqual([]);
@@ -215,23 +219,23 @@ test('a removed member receives nothing even before any device uploads the remov
   alice.setOnline(true);
   await waitForMemberCount(carol, groupId, 2);
   await bob.waitForDeliveryState(message, 'not_delivered');
-  await expectWorkingChat(groupId, [bob, alice]);
+  await expectWorkingConversation(groupId, [bob, alice]);
   expect(carol.listTexts(groupId)).toEqual([]);
 });
 
 test('chats created after the backup carry on, although their connections are lost', async () => {
   const [alice, bob, carol] = await createDevices('Alice', 'Bob', 'Carol');
   const dumpPath = await createBackup();
-  const chatId = await connectDevices(alice, bob);
+  const directConversationId = await connectDevices(alice, bob);
   const groupId = await createGroup(alice, 'Ward 7', [bob, carol]);
-  await expectWorkingChat(groupId, [alice, bob, carol]);
+  await expectWorkingConversation(groupId, [alice, bob, carol]);
   await restoreBackup(dumpPath);
 
-  await expectWorkingChat(chatId, [alice, bob]);
-  await expectWorkingChat(groupId, [alice, bob, carol]);
+  await expectWorkingConversation(directConversationId, [alice, bob]);
+  await expectWorkingConversation(groupId, [alice, bob, carol]);
   expect(carol.listTexts(groupId)).toHaveLength(6);
   await alice.session.groups.removeMembers(groupId, [carol.userId]);
-  await expectWorkingChat(groupId, [alice, bob]);
+  await expectWorkingConversation(groupId, [alice, bob]);
 });
 
 test.each(['before', 'after'])(
@@ -247,12 +251,12 @@ test.each(['before', 'after'])(
       await alice.session.groups.renameGroup(groupId, `Ward ${index}`);
     }
     await alice.session.groups.addMembers(groupId, [carol.userId]);
-    await expectWorkingChat(groupId, [alice, bob, carol]);
+    await expectWorkingConversation(groupId, [alice, bob, carol]);
     await restoreBackup(dumpPath, [alice, bob]);
 
     await carol.sendText(groupId, 'first to return');
     alice.setOnline(true);
-    await expectWorkingChat(groupId, [alice, carol]);
+    await expectWorkingConversation(groupId, [alice, carol]);
     expect(alice.listTexts(groupId)).toContain('first to return');
   },
 );
@@ -273,7 +277,7 @@ test('a member who registers again before a lost group is uploaded is suspended,
   );
   expect(request.userId).toBe(bob.userId);
   await alice.session.approvals.confirmColleague(request);
-  await expectWorkingChat(groupId, [alice, newBob]);
+  await expectWorkingConversation(groupId, [alice, newBob]);
 });
 
 test('a second restore that interrupts the recovery from the first is recovered from too', async () => {
@@ -301,7 +305,7 @@ test('a second restore that interrupts the recovery from the first is recovered 
     await device.syncConversation(groupId);
   }
   expect(bob.session.conversations.chains.get(groupId).members).toHaveLength(2);
-  await expectWorkingChat(groupId, [bob, alice]);
+  await expectWorkingConversation(groupId, [bob, alice]);
 });
 
 test('a chat that conflicts with the restored server becomes read-only and keeps its history', async () => {
@@ -315,8 +319,9 @@ test('a chat that conflicts with the restored server becomes read-only and keeps
   await alice.session.groups.addMembers(groupId, [carol.userId]);
   await waitForMemberCount(carol, groupId, 3);
   await carol.session.contacts.redeemInvite(bobInvite.code);
-  const chatId = await carol.session.directChats.openDirectChat(bob.userId);
-  for (const conversationId of [groupId, chatId]) {
+  const directConversationId =
+    await carol.session.directConversations.openDirectConversation(bob.userId);
+  for (const conversationId of [groupId, directConversationId]) {
     await carol.sendText(conversationId, 'history');
   }
   await restoreBackup(dumpPath, [alice, carol]);
@@ -326,16 +331,17 @@ test('a chat that conflicts with the restored server becomes read-only and keeps
   await bob.syncConversation(groupId);
   await bob.session.groups.leaveGroup(groupId);
   await bob.session.contacts.redeemInvite(carolInvite.code);
-  const newChatId = await bob.session.directChats.openDirectChat(carol.userId);
+  const newConversationId =
+    await bob.session.directConversations.openDirectConversation(carol.userId);
   carol.setOnline(true);
-  for (const conversationId of [groupId, chatId]) {
+  for (const conversationId of [groupId, directConversationId]) {
     await carol.syncConversation(conversationId);
     expect(
       carol.session.conversations.getConversation(conversationId).fault,
     ).toBe('conflicting_chain');
     expect(carol.listTexts(conversationId)).toEqual(['history']);
   }
-  await expectWorkingChat(newChatId, [bob, carol]);
+  await expectWorkingConversation(newConversationId, [bob, carol]);
 });
 
 test('revocations are applied again without a conflict in any chain', async () => {
@@ -347,28 +353,28 @@ test('revocations are applied again without a conflict in any chain', async () =
   const dumpPath = await createBackup();
   await alice.session.groups.renameGroup(groupIds[1], 'Renamed again');
   const dan = await createDevice('Dan');
-  for (const lostPhone of [carol, dan]) {
-    lostPhone.setOnline(false);
-    await runAdmin('revoke', lostPhone.phone);
+  for (const revokedDevice of [carol, dan]) {
+    revokedDevice.setOnline(false);
+    await runAdmin('revoke', revokedDevice.phone);
   }
   for (const groupId of groupIds) {
-    await expectWorkingChat(groupId, [alice, bob]);
+    await expectWorkingConversation(groupId, [alice, bob]);
   }
   expect(await restoreBackup(dumpPath)).toContain(
     `type=revoke_device userId=${dan.userId}`,
   );
 
-  for (const lostPhone of [carol, dan]) {
-    lostPhone.setOnline(true);
-    await waitUntil(() => !lostPhone.services.sessionManager.getSession());
+  for (const revokedDevice of [carol, dan]) {
+    revokedDevice.setOnline(true);
+    await waitUntil(() => !revokedDevice.services.sessionManager.getSession());
     await expect(
-      createApiSession(server, lostPhone.phone),
+      createApiSession(server, revokedDevice.phone),
     ).rejects.toMatchObject({
       code: 'registration_blocked',
     });
   }
   for (const groupId of groupIds) {
-    await expectWorkingChat(groupId, [alice, bob]);
+    await expectWorkingConversation(groupId, [alice, bob]);
   }
   await runAdmin('unblock', dan.phone);
   await createApiSession(server, dan.phone);
@@ -384,7 +390,7 @@ test('a revocation and a deletion that no device received still end the membersh
   const groupId = await createGroup(alice, 'Ward 7', [bob, carol, dan]);
   const dumpPath = await createBackup();
   // Bob is ahead of the backup but behind Alice, and returns first.
-  await expectWorkingChat(groupId, [bob]);
+  await expectWorkingConversation(groupId, [bob]);
   [bob, carol, dan].forEach(device => device.setOnline(false));
   await alice.session.groups.renameGroup(groupId, 'Ward 8');
   alice.setOnline(false);
@@ -397,7 +403,7 @@ test('a revocation and a deletion that no device received still end the membersh
     await device.syncConversation(groupId);
   }
   await waitForMemberCount(bob, groupId, 2);
-  await expectWorkingChat(groupId, [alice, bob]);
+  await expectWorkingConversation(groupId, [alice, bob]);
 });
 
 test('a sign-out after the backup still suspends the memberships', async () => {
@@ -414,7 +420,7 @@ test('a sign-out after the backup still suspends the memberships', async () => {
   expect(
     bob.session.chatList.getChatSummary(groupId).lastEntry.notice,
   ).toMatchObject({ reason: 'signed_out' });
-  await expectWorkingChat(groupId, [alice, bob]);
+  await expectWorkingConversation(groupId, [alice, bob]);
 });
 
 test('suspensions, deletions, replaced phones and reversals are applied again', async () => {

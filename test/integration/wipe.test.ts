@@ -1,4 +1,7 @@
-import { DEV_PIN, HeadlessDevice } from '../../dev/headless/headlessDevice';
+import {
+  DEV_PIN_CODE,
+  HeadlessDevice,
+} from '../../dev/headless/headlessDevice';
 import { revokeDevice } from '../../server/src/accounts/operatorService';
 import { revokeReplacedDevices } from '../../server/src/operator/revokeReplacedDevices';
 import { getSendRestriction } from '../../src/services/messaging/conversations/sendRestriction';
@@ -55,7 +58,7 @@ test('9 wrong PINs, a restart and 1 more wipe every store, file, cache and secre
   });
   device.setOnline(false);
   for (let attempt = 1; attempt <= 9; attempt++) {
-    await device.services.appLock.unlockWithPin('000000');
+    await device.services.appLock.unlockWithPinCode('000000');
   }
   await device.restartApp({ shouldUnlock: false });
   const { chatList } = device.session;
@@ -63,7 +66,7 @@ test('9 wrong PINs, a restart and 1 more wipe every store, file, cache and secre
   const cleanupCount = photoPicker.getCleanupCount();
   expect(chatList.getChatSummary(conversationId).lastEntry).not.toBeNull();
 
-  await device.services.appLock.unlockWithPin('000000');
+  await device.services.appLock.unlockWithPinCode('000000');
   await expectWiped(device, 'pin_attempts');
   expect(chatList.getChatSummary(conversationId).lastEntry).toBeNull();
   expect(photoPicker.getCleanupCount()).toBeGreaterThan(cleanupCount);
@@ -79,9 +82,9 @@ test.each([
     const { device } = await createPopulatedDevice();
     device.setOnline(false);
     const { secrets } = device.session;
-    const pinItem = await secrets.readSecret('pin');
+    const pinCodeItem = await secrets.readSecret('pin');
     // The state that the tenth wrong PIN saves before the wipe begins.
-    await secrets.writeSecret('pin', { ...pinItem!, failedPinCount: 10 });
+    await secrets.writeSecret('pin', { ...pinCodeItem!, failedPinCount: 10 });
     const snapshot = device.disk.exportSnapshot();
 
     let writeCount = Infinity;
@@ -139,7 +142,7 @@ test('tasks that outlive a wipe recreate no keychain item or file', async () => 
   const { platform, prekeys } = device.session;
   const tasks = Promise.allSettled([
     platform.fileStorage.writeFile('in-flight', Uint8Array.of(1)),
-    device.services.appLock.changePin('135790'),
+    device.services.appLock.changePinCode('135790'),
     prekeys.replacePrekey(),
     device.services.sessionManager.wipeDevice('revoked'),
   ]);
@@ -164,7 +167,7 @@ test('a registration that is abandoned while its keys are created leaves nothing
   });
   await registration.submitProfile({ fullName: 'Alice', profession: 'nurse' });
   await Promise.all([
-    expect(registration.completeRegistration(DEV_PIN)).rejects.toThrow(),
+    expect(registration.completeRegistration(DEV_PIN_CODE)).rejects.toThrow(),
     sessionManager.signOut('registration_cancelled'),
   ]);
   await expectWiped(device, 'registration_cancelled');
@@ -199,7 +202,9 @@ test('a keychain read error wipes nothing and costs no attempt', async () => {
   const { appLock, sessionManager } = device.services;
   device.platform.secureStorage.setReadError(new Error('keychain locked'));
   for (let attempt = 1; attempt <= 10; attempt++) {
-    await expect(appLock.unlockWithPin(DEV_PIN)).rejects.toThrow('keychain');
+    await expect(appLock.unlockWithPinCode(DEV_PIN_CODE)).rejects.toThrow(
+      'keychain',
+    );
   }
   sessionManager.closeSession();
   const snapshot = device.disk.exportSnapshot();
@@ -253,15 +258,17 @@ test.each([0, 1])(
     const { device, conversationId } = await createPopulatedDevice();
     device.setOnline(false);
     const { secrets } = device.session;
-    const pinItem = await secrets.readSecret('pin');
-    await secrets.writeSecret('pin', { ...pinItem!, failedPinCount: 9 });
+    const pinCodeItem = await secrets.readSecret('pin');
+    await secrets.writeSecret('pin', { ...pinCodeItem!, failedPinCount: 9 });
     let writeCount = 0;
     device.disk.setWriteHook(({ area }) => {
       if (area === 'keychain' && writeCount++ >= allowedWriteCount) {
         throw new Error('terminated');
       }
     });
-    await Promise.allSettled([device.services.appLock.unlockWithPin(DEV_PIN)]);
+    await Promise.allSettled([
+      device.services.appLock.unlockWithPinCode(DEV_PIN_CODE),
+    ]);
 
     device.disk.setWriteHook(null);
     await device.restartApp();
@@ -321,7 +328,7 @@ test.each([
   'a read-only phone that is revoked later is wiped when it %s, and its replacement is not',
   async (_name, triggerCheck) => {
     const phone = generatePhone();
-    let refusalCount = 0;
+    let rejectionCount = 0;
     const device = await createDevice('Alice', {
       phone,
       overridePlatform: ({ transport }) => ({
@@ -329,7 +336,7 @@ test.each([
           ...transport,
           async sendRequest(request) {
             const response = await transport.sendRequest(request);
-            refusalCount += Number(response.status === 401);
+            rejectionCount += Number(response.status === 401);
             return response;
           },
         },
@@ -338,7 +345,7 @@ test.each([
     const replacement = await createDevice('Alice', { phone });
     await waitForPhase(device, 'replaced');
     // The check that follows the replacement must not be the one that finds the revocation.
-    await waitUntil(() => refusalCount > 0);
+    await waitUntil(() => rejectionCount > 0);
 
     await revokeReplacedDevices(getServer().context, replacement.userId);
     await triggerCheck(device);

@@ -76,7 +76,7 @@ test('a test code goes through each gateway and cannot register', async () => {
     deployment.gateways.calls[0].code,
   );
 
-  deployment.gateways.refuseNextRequests(1);
+  deployment.gateways.rejectNextRequests(1);
   await expectFailure(
     ['test-sms', phone],
     1,

@@ -52,7 +52,7 @@ const createGroups: Phase = simulation => {
 };
 
 /** Opening a chat fetches the receipts of its older messages. */
-const openAllChats: Phase = simulation => {
+const openAllConversations: Phase = simulation => {
   for (const { device, session } of listActors(simulation)) {
     for (const conversationId of session.conversations.conversationIds.get()) {
       void runUserAction(simulation, device, () =>
@@ -151,7 +151,7 @@ export async function runSimulation(
     );
   }
   let pendingWork: string[] = [];
-  for (const runPhase of [...phases, openAllChats]) {
+  for (const runPhase of [...phases, openAllConversations]) {
     await runPhase(simulation);
     pendingWork = await waitForQuiescence(simulation);
     if (pendingWork.length > 0) {

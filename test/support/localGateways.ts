@@ -18,15 +18,15 @@ export async function startLocalGateways(
   const mails: { recipients: string[]; content: string }[] = [];
   const calls: { phone: string; code: string }[] = [];
   const smsRecorder = createRecordingCodeDelivery(systemClock);
-  let remainingRefusalCount = 0;
-  const consumeRefusal = () => remainingRefusalCount-- > 0;
+  let remainingRejectionCount = 0;
+  const consumeRejection = () => remainingRejectionCount-- > 0;
 
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onRcptTo({ address }, _session, callback) {
       callback(
-        consumeRefusal() ? new Error(`unknown recipient ${address}`) : null,
+        consumeRejection() ? new Error(`unknown recipient ${address}`) : null,
       );
     },
     async onData(stream, session, callback) {
@@ -46,7 +46,7 @@ export async function startLocalGateways(
   const voiceServer = createServer(async (request, response) => {
     const call = (await json(request)) as (typeof calls)[number];
     await beforeCallResponse?.();
-    if (consumeRefusal()) {
+    if (consumeRejection()) {
       response.writeHead(502).end(`cannot call ${call.phone}`);
     } else {
       calls.push(call);
@@ -64,8 +64,8 @@ export async function startLocalGateways(
       smsGatewayAddress: '{phone}@sms.wardline.test',
       voiceGatewayUrl: `http://${await listenOnLoopback(voiceServer)}/calls`,
     },
-    refuseNextRequests(count: number) {
-      remainingRefusalCount = count;
+    rejectNextRequests(count: number) {
+      remainingRejectionCount = count;
     },
     async close() {
       await new Promise<void>(resolve => smtpServer.close(resolve));

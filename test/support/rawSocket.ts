@@ -111,9 +111,9 @@ export class RawSocket {
     };
     return this.sendRequest<'message' | 'already_sent'>(
       frame,
-      answer =>
-        ('messageId' in answer && answer.messageId === frame.messageId) ||
-        (answer.type === 'error' && answer.requestId === frame.messageId),
+      response =>
+        ('messageId' in response && response.messageId === frame.messageId) ||
+        (response.type === 'error' && response.requestId === frame.messageId),
     );
   }
 
@@ -121,7 +121,7 @@ export class RawSocket {
     const requestId = randomUUID();
     return this.sendRequest<'sync_page' | 'log_reset'>(
       { type: 'sync', requestId, conversationId, cursor },
-      answer => 'requestId' in answer && answer.requestId === requestId,
+      response => 'requestId' in response && response.requestId === requestId,
     );
   }
 
@@ -132,18 +132,18 @@ export class RawSocket {
 
   private async sendRequest<Type extends FrameType>(
     frame: unknown,
-    isAnswer: (answer: ServerFrame) => boolean,
+    isResponse: (response: ServerFrame) => boolean,
   ): Promise<ServerFrameOf<Type>> {
     let checkedCount = this.frames.length;
     this.sendFrame(frame);
-    const answer = await this.waitUntil(() => {
+    const response = await this.waitUntil(() => {
       const newFrames = this.frames.slice(checkedCount);
       checkedCount = this.frames.length;
-      return newFrames.find(isAnswer);
+      return newFrames.find(isResponse);
     });
-    if (answer.type === 'error') {
-      throw new ProtocolError(answer.code, answer.message, answer);
+    if (response.type === 'error') {
+      throw new ProtocolError(response.code, response.message, response);
     }
-    return answer as ServerFrameOf<Type>;
+    return response as ServerFrameOf<Type>;
   }
 }

@@ -25,7 +25,7 @@ export function ControlPage() {
     const { deviceName, loadId, demo } = frames[frameId];
     const query = new URLSearchParams({
       device: deviceName,
-      ...(demo && { pin: demo.pin }),
+      ...(demo && { pin: demo.pinCode }),
     });
     // A frame's prefers-color-scheme follows the color-scheme of its iframe element.
     const colorScheme = isDarkByFrame[frameId] ? 'dark' : 'light';
@@ -83,7 +83,7 @@ export function ControlPage() {
           <p className="hint">
             The real app and server, with stand-ins for the phone’s hardware.
             {demoDirectory.data &&
-              ` The demo PIN is ${demoDirectory.data.pin}.`}
+              ` The demo PIN is ${demoDirectory.data.pinCode}.`}
           </p>
         </header>
         <DeliveredCodesCard />

@@ -16,7 +16,8 @@ async function readStatus({
     isOffline: !platform.networkMonitor.isOnline(),
     isPermissionDenied:
       (await platform.camera.requestPermission()) === 'denied',
-    latestConversationId: session?.chatActivity.listConversationIds()[0],
+    latestConversationId:
+      session?.conversationActivity.listConversationIds()[0],
     details: {
       'Photos in gallery': String(getGalleryCount()),
       'Screen capture':

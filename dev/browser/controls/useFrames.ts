@@ -14,7 +14,7 @@ interface FrameContent {
   readonly loadId: string;
   readonly demo?: {
     readonly clinicianId: DemoClinicianId;
-    readonly pin: string;
+    readonly pinCode: string;
   };
 }
 
@@ -40,7 +40,7 @@ function loadFrames(): Frames {
 async function loadDemoDevice(
   clinicianId: DemoClinicianId,
 ): Promise<FrameContent> {
-  const { pin, userIds } = await fetchJson<DemoDirectory>('/api/demo');
+  const { pinCode, userIds } = await fetchJson<DemoDirectory>('/api/demo');
   let deviceName = `demo-${userIds[clinicianId]}`;
   if (
     (await openPersistentDisk(deviceName)).listKeys('keychain').length === 0
@@ -54,7 +54,7 @@ async function loadDemoDevice(
     disk.importSnapshot(snapshot);
     await disk.flushWrites();
   }
-  return createFrameContent(deviceName, { clinicianId, pin });
+  return createFrameContent(deviceName, { clinicianId, pinCode });
 }
 
 async function assignDevice(

@@ -1,23 +1,25 @@
 import { useImperativeHandle } from 'react';
 import type { CameraPreviewProps } from '../../../src/platform';
-import { ecgPicture } from '../pictures/ecgPicture';
-import { forearmPicture } from '../pictures/forearmPicture';
-import { encodePicture } from '../pictures/picture';
-import { PictureCanvas } from '../pictures/PictureCanvas';
+import { ecgImage } from '../sampleImages/ecgImage';
+import { forearmImage } from '../sampleImages/forearmImage';
+import { encodeSampleImage } from '../sampleImages/sampleImage';
+import { SampleImageCanvas } from '../sampleImages/SampleImageCanvas';
 
 /** Gives a long edge of 2,400 px, so that the app must scale the photo down, as it must on a phone. */
 const CAPTURE_SCALE = 2;
 
 export function CameraPreview({ ref, position }: CameraPreviewProps) {
-  const picture = position === 'back' ? forearmPicture : ecgPicture;
+  const image = position === 'back' ? forearmImage : ecgImage;
   useImperativeHandle(
     ref,
-    () => ({ capturePhoto: async () => encodePicture(picture, CAPTURE_SCALE) }),
-    [picture],
+    () => ({
+      capturePhoto: async () => encodeSampleImage(image, CAPTURE_SCALE),
+    }),
+    [image],
   );
   return (
     <div className="camera-preview">
-      <PictureCanvas picture={picture} />
+      <SampleImageCanvas image={image} />
     </div>
   );
 }

@@ -128,7 +128,7 @@ body {
   }
 }
 
-.picture {
+.sample-image {
   display: block;
   width: 100%;
   object-fit: cover;

@@ -1,16 +1,19 @@
 import { useState } from 'react';
 import { createRoot } from 'react-dom/client';
-import { ecgPicture } from '../pictures/ecgPicture';
-import { forearmPicture } from '../pictures/forearmPicture';
-import { encodePicture, type Picture } from '../pictures/picture';
-import { PictureCanvas } from '../pictures/PictureCanvas';
-import { radiographPicture } from '../pictures/radiographPicture';
+import { ecgImage } from '../sampleImages/ecgImage';
+import { forearmImage } from '../sampleImages/forearmImage';
+import { radiographImage } from '../sampleImages/radiographImage';
+import {
+  encodeSampleImage,
+  type SampleImage,
+} from '../sampleImages/sampleImage';
+import { SampleImageCanvas } from '../sampleImages/SampleImageCanvas';
 
 /** The phone's personal photo library. `Platform` has no operation that writes to it. */
-export const galleryPictures: readonly Picture[] = [
-  ecgPicture,
-  forearmPicture,
-  radiographPicture,
+export const galleryImages: readonly SampleImage[] = [
+  ecgImage,
+  forearmImage,
+  radiographImage,
 ];
 
 interface GalleryDialogProps {
@@ -23,13 +26,13 @@ function showDialog(dialog: HTMLDialogElement | null) {
 }
 
 function GalleryDialog({ maxCount, onClose }: GalleryDialogProps) {
-  const [selection, setSelection] = useState<readonly Picture[]>([]);
+  const [selection, setSelection] = useState<readonly SampleImage[]>([]);
 
-  function togglePicture(picture: Picture) {
+  function toggleImage(image: SampleImage) {
     setSelection(
-      selection.includes(picture)
-        ? selection.filter(selected => selected !== picture)
-        : [...selection, picture].slice(-maxCount),
+      selection.includes(image)
+        ? selection.filter(selected => selected !== image)
+        : [...selection, image].slice(-maxCount),
     );
   }
 
@@ -53,21 +56,21 @@ function GalleryDialog({ maxCount, onClose }: GalleryDialogProps) {
           className="button primary"
           disabled={selection.length === 0}
           onClick={() =>
-            onClose(selection.map(picture => encodePicture(picture, 1)))
+            onClose(selection.map(image => encodeSampleImage(image, 1)))
           }
         >
           Add
         </button>
       </div>
       <div className="gallery-grid">
-        {galleryPictures.map(picture => (
+        {galleryImages.map(image => (
           <button
-            key={picture.title}
-            aria-label={picture.title}
-            aria-pressed={selection.includes(picture)}
-            onClick={() => togglePicture(picture)}
+            key={image.title}
+            aria-label={image.title}
+            aria-pressed={selection.includes(image)}
+            onClick={() => toggleImage(image)}
           >
-            <PictureCanvas picture={picture} />
+            <SampleImageCanvas image={image} />
           </button>
         ))}
       </div>

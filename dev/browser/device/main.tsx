@@ -16,7 +16,7 @@ import {
 } from '../../standIns/memoryDisk';
 import { fetchJson } from '../fetchJson';
 import { createBrowserPlatform } from './createBrowserPlatform';
-import { galleryPictures } from './gallery';
+import { galleryImages } from './gallery';
 import { openPersistentDisk, type PersistentDisk } from './persistentDisk';
 
 const rootElement = document.getElementById('root');
@@ -66,15 +66,15 @@ function takeQueryParameter(name: string): string | null {
 }
 
 async function publishHandle(platform: MemoryPlatform, services: Services) {
-  const pin = takeQueryParameter('pin');
-  if (pin && services.sessionManager.getSession()) {
-    await services.appLock.unlockWithPin(pin);
+  const pinCode = takeQueryParameter('pin');
+  if (pinCode && services.sessionManager.getSession()) {
+    await services.appLock.unlockWithPinCode(pinCode);
   }
   window.wardline = {
     platform,
     services,
     announcements,
-    getGalleryCount: () => galleryPictures.length,
+    getGalleryCount: () => galleryImages.length,
     setBackgrounded(isBackgrounded) {
       platform.appLifecycle.setState('inactive');
       platform.appLifecycle.setState(isBackgrounded ? 'background' : 'active');

@@ -7,7 +7,7 @@ import {
   MAX_TAG_LENGTH,
 } from '../limits';
 import { countSchema, createTextSchema, idSchema } from '../primitives';
-import { defineChatAction, defineContent } from './payloadKind';
+import { defineConversationAction, defineContent } from './payloadKind';
 import { createPhotoListSchemas } from './photos';
 import { messageTextSchema } from './text';
 
@@ -59,7 +59,7 @@ export const caseKinds = [
     { text: messageTextSchema, isStale },
     { syncedSequence },
   ),
-  defineChatAction(
+  defineConversationAction(
     'reopen_case',
     { caseId: idSchema, isStale },
     { syncedSequence },

@@ -64,7 +64,7 @@ export function encodePayload(payload: Payload): string {
   const category = PAYLOAD_KINDS.get(payload.kind)?.category;
   return JSON.stringify({
     version: PAYLOAD_VERSION,
-    ...(category === 'chatAction' && { isAction: true }),
+    ...(category === 'conversationAction' && { isAction: true }),
     ...payload,
   });
 }

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { idSchema } from '../primitives';
 import { draftEnvelopeSchema, envelopeSchema } from './envelope';
 
-export type PayloadCategory = 'content' | 'messageAction' | 'chatAction';
+export type PayloadCategory =
+  'content' | 'messageAction' | 'conversationAction';
 
 /** A draft is what the outbox stores. It lacks `completedShape`, whose values the sender looks up at send time. */
 function createKindFactory<
@@ -46,4 +47,8 @@ export const defineMessageAction = createKindFactory(
 );
 
 /** Changes state that the whole conversation shares. */
-export const defineChatAction = createKindFactory('chatAction', {}, {});
+export const defineConversationAction = createKindFactory(
+  'conversationAction',
+  {},
+  {},
+);

@@ -11,15 +11,22 @@ type InferPayload<
 
 export type ContentPayload = InferPayload<'content', 'wireSchema'>;
 export type MessageAction = InferPayload<'messageAction', 'wireSchema'>;
-export type ChatAction = InferPayload<'chatAction', 'wireSchema'>;
-export type Payload = ContentPayload | MessageAction | ChatAction;
+export type ConversationAction = InferPayload<
+  'conversationAction',
+  'wireSchema'
+>;
+export type Payload = ContentPayload | MessageAction | ConversationAction;
 export type PayloadOf<Kind> = Extract<Payload, { kind: Kind }>;
 
 export type ContentDraft = InferPayload<'content', 'draftSchema'>;
 export type MessageActionDraft = InferPayload<'messageAction', 'draftSchema'>;
-export type ChatActionDraft = InferPayload<'chatAction', 'draftSchema'>;
+export type ConversationActionDraft = InferPayload<
+  'conversationAction',
+  'draftSchema'
+>;
 /** Every `Payload` is also a valid draft. */
-export type PayloadDraft = ContentDraft | MessageActionDraft | ChatActionDraft;
+export type PayloadDraft =
+  ContentDraft | MessageActionDraft | ConversationActionDraft;
 export type DraftOf<Kind> = Extract<PayloadDraft, { kind: Kind }>;
 
 export const PAYLOAD_KINDS: ReadonlyMap<string, KindSchemas> = new Map(

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import { idSchema } from '../primitives';
-import { defineChatAction } from './payloadKind';
+import { defineConversationAction } from './payloadKind';
 
 export const pinnedMessageKinds = [
-  defineChatAction('pin', { messageId: idSchema, isPinned: z.boolean() }),
+  defineConversationAction('pin', {
+    messageId: idSchema,
+    isPinned: z.boolean(),
+  }),
 ];

@@ -1,6 +1,6 @@
 import { expiryDaysSchema } from './envelope';
-import { defineChatAction } from './payloadKind';
+import { defineConversationAction } from './payloadKind';
 
 export const retentionKinds = [
-  defineChatAction('set_expiry', { expiryDays: expiryDaysSchema }),
+  defineConversationAction('set_expiry', { expiryDays: expiryDaysSchema }),
 ];

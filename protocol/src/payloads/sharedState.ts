@@ -2,12 +2,12 @@ import { z } from 'zod';
 import { MAX_PINNED_MESSAGE_COUNT } from '../limits';
 import { idSchema, timestampSchema } from '../primitives';
 import { expiryDaysSchema, userIdsSchema } from './envelope';
-import { defineChatAction } from './payloadKind';
+import { defineConversationAction } from './payloadKind';
 import { messageTextSchema } from './text';
 
 export const sharedStateKinds = [
   // Sent by the admin who admits `recipientIds`. Other members ignore it.
-  defineChatAction(
+  defineConversationAction(
     'shared_state',
     { recipientIds: userIdsSchema },
     {

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { countSchema } from '../primitives';
-import { defineChatAction, defineMessageAction } from './payloadKind';
+import { defineConversationAction, defineMessageAction } from './payloadKind';
 
 export const urgencyKinds = [
   defineMessageAction('acknowledge', { revision: countSchema }),
   defineMessageAction('withdraw_urgency', {}),
-  defineChatAction('restrict_urgency', { isUrgencyRestricted: z.boolean() }),
+  defineConversationAction('restrict_urgency', {
+    isUrgencyRestricted: z.boolean(),
+  }),
 ];

@@ -2,7 +2,7 @@ import {
   addRange,
   type ChainState,
   findMember,
-  getSendRefusal,
+  getSendRejection,
   ProtocolError,
   removeRange,
 } from '@wardline/protocol';
@@ -45,7 +45,7 @@ export function checkSender(
   if (!chain || !isActiveDevice(chain, device)) {
     return createNotMemberError(conversationId);
   }
-  const rejection = getSendRefusal(chain, device.userId);
+  const rejection = getSendRejection(chain, device.userId);
   return (
     rejection &&
     new ProtocolError(

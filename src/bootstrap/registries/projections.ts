@@ -11,7 +11,7 @@ export function listProjections(session: Session): Projection[] {
     session.unread.projection,
     session.ownWatermarks.projection,
     session.deferredPayloads.projection,
-    session.chatActivity.projection,
+    session.conversationActivity.projection,
     session.chatList.projection,
     session.conversationPreviews.projection,
     session.delivery.projection,

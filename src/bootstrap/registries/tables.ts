@@ -19,7 +19,7 @@ export { attachmentDownloaderTables } from '../../services/messaging/attachments
 export { attachmentFilesTables } from '../../services/messaging/attachments/attachmentFiles';
 export { chatListTables } from '../../services/messaging/conversationList/chatList';
 export { conversationPreviewsTables } from '../../services/messaging/conversationList/conversationPreviews';
-export { chatSettingsTables } from '../../services/messaging/conversations/chatSettings';
+export { conversationSettingsTables } from '../../services/messaging/conversations/conversationSettings';
 export { conversationTables } from '../../services/messaging/conversations/conversationStore';
 export { epochKeysTables } from '../../services/messaging/conversations/epochKeys';
 export { draftFilesTables } from '../../services/messaging/drafts/draftFiles';
@@ -38,7 +38,7 @@ export { expiryWaitListTables } from '../../services/messaging/retention/expiryW
 export { messageExpiryTables } from '../../services/messaging/retention/messageExpiry';
 export { resendMessageTables } from '../../services/messaging/sending/resendMessage';
 export { appliedMessagesTables } from '../../services/messaging/timeline/appliedMessages';
-export { chatActivityTables } from '../../services/messaging/timeline/chatActivity';
+export { conversationActivityTables } from '../../services/messaging/timeline/conversationActivity';
 export { timelineTables } from '../../services/messaging/timeline/timelineStore';
 export { ownWatermarksTables } from '../../services/messaging/unread/ownWatermarks';
 export { unreadIndexTables } from '../../services/messaging/unread/unreadIndex';

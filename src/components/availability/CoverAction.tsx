@@ -7,19 +7,19 @@ import { t } from '../../i18n';
 import { getErrorText } from '../../i18n/getErrorText';
 import { AppText, Button, type ButtonProps, InlineError } from '../../ui';
 import { useContactActions } from '../people/useContactActions';
-import { useOpenDirectChatMutation } from '../people/useOpenDirectChatMutation';
+import { useOpenDirectConversationMutation } from '../people/useOpenDirectConversationMutation';
 import { useProfileName } from '../people/useProfileName';
 
 function CoverButton({ profile }: { profile: Profile }) {
   const { userId } = profile;
   const name = useProfileName(profile);
   const actions = useContactActions(profile, name);
-  const chatMutation = useOpenDirectChatMutation();
+  const conversationMutation = useOpenDirectConversationMutation();
   const state = useLiveQuery(
     ({ contacts }) => contacts.getContact(userId)?.state,
     [userId],
   );
-  const error = chatMutation.error ?? actions.error;
+  const error = conversationMutation.error ?? actions.error;
   if (state === 'blocked') {
     return null;
   }
@@ -35,8 +35,8 @@ function CoverButton({ profile }: { profile: Profile }) {
     state === 'accepted' || state === 'unconfirmed'
       ? {
           label: t('contacts.messageLabel', { name }),
-          isLoading: chatMutation.isPending,
-          onPress: () => chatMutation.mutate(userId),
+          isLoading: conversationMutation.isPending,
+          onPress: () => conversationMutation.mutate(userId),
         }
       : {
           ...actions.getButtonProps(action),

@@ -36,17 +36,17 @@ export function CaseBody({
           ...currentView,
           status: 'deleted',
           title: null,
-          card: null,
+          caseMessage: null,
           conclusion: null,
           staleConclusion: null,
         }
       : currentView;
-  const { authorId, card, status } = view;
+  const { authorId, caseMessage, status } = view;
   const authorName = useLiveQuery(
     session => session.names.getPersonName(authorId),
     [authorId],
   );
-  const details = card?.content.details;
+  const details = caseMessage?.content.details;
   const summary = details?.question || details?.situation;
   const isSharedCopy =
     message?.content.kind === 'case' && message.messageId !== view.caseId;

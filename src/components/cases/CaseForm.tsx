@@ -73,7 +73,7 @@ export function CaseForm({
   );
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const chatTitle = useLiveQuery(
-    ({ names }) => names.getChatTitle(conversationId),
+    ({ names }) => names.getConversationTitle(conversationId),
     [conversationId],
   );
   const { details, errors } = parseCaseForm(values);

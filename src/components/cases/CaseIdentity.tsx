@@ -8,17 +8,17 @@ import { CaseStatusPill } from './CaseStatusPill';
 
 /** The lines that tell one case from another. */
 export function CaseIdentity({
-  view: { status, title, card },
+  view: { status, title, caseMessage },
 }: {
   view: CaseView;
 }) {
-  const patientReference = card?.content.details.patientReference;
+  const patientReference = caseMessage?.content.details.patientReference;
   return (
     <>
       <CardHeading
         icon={ClipboardList}
         label={
-          card?.content.isSecondOpinion
+          caseMessage?.content.isSecondOpinion
             ? t('cases.secondOpinion')
             : t('cases.case')
         }

@@ -19,7 +19,7 @@ import { useCaseView } from './useCaseView';
 /** The full card, at the start of its thread. */
 export function CaseIntro(caseRef: CaseRef) {
   const view = useCaseView(caseRef);
-  const { status, card, authorId } = view;
+  const { status, caseMessage, authorId } = view;
   const dateFormatter = useDateFormatter();
   const startOfTodayMs = useStartOfToday();
   const authorName = useLiveQuery(
@@ -30,29 +30,29 @@ export function CaseIntro(caseRef: CaseRef) {
     <Card isPadded style={styles.card} testID="case-intro">
       <View style={styles.identity}>
         <CaseIdentity view={view} />
-        {card && (
+        {caseMessage && (
           <AppText variant="caption" tone="secondary">
-            {card.messageId === view.caseId
+            {caseMessage.messageId === view.caseId
               ? t('cases.byline', {
                   name: authorName,
                   time: dateFormatter.formatDateTime(
-                    card.sentAt,
+                    caseMessage.sentAt,
                     startOfTodayMs,
                   ),
                 })
               : t('cases.sharedCopy', { name: authorName })}
           </AppText>
         )}
-        {card && (
+        {caseMessage && (
           <WarningNote
-            text={describeWriteTime(card, dateFormatter.formatTime)}
+            text={describeWriteTime(caseMessage, dateFormatter.formatTime)}
           />
         )}
       </View>
       {status === 'unsent' && (
         <Notice tone="warning" text={t('cases.unsentNote')} />
       )}
-      {!card && (
+      {!caseMessage && (
         <Notice
           text={
             status === 'deleted'
@@ -65,16 +65,16 @@ export function CaseIntro(caseRef: CaseRef) {
         <CaseSection
           key={field}
           label={t(`cases.fields.${field}`)}
-          text={card?.content.details[field]}
-          mentionedUserIds={card?.mentionedUserIds}
+          text={caseMessage?.content.details[field]}
+          mentionedUserIds={caseMessage?.mentionedUserIds}
         />
       ))}
-      {card && card.content.photos.length > 0 && (
+      {caseMessage && caseMessage.content.photos.length > 0 && (
         <View style={styles.photos}>
-          <MessagePhotos message={card} />
+          <MessagePhotos message={caseMessage} />
         </View>
       )}
-      <CaseTags tags={card?.content.details.tags} />
+      <CaseTags tags={caseMessage?.content.details.tags} />
       <CaseConclusions view={view} />
     </Card>
   );

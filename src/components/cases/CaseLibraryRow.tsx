@@ -21,14 +21,14 @@ export const CaseLibraryRow = memo(function CaseLibraryRow({
   const styles = useStyles();
   const navigation = useMainNavigation();
   const dateFormatter = useDateFormatter();
-  const { status, title, card, conclusion, lastActivityAt } =
+  const { status, title, caseMessage, conclusion, lastActivityAt } =
     useCaseView(caseRef);
   const counts = useCaseUnreadCounts(caseRef);
   const chatTitle = useLiveQuery(
-    session => session.names.getChatTitle(conversationId),
+    session => session.names.getConversationTitle(conversationId),
     [conversationId],
   );
-  const details = card?.content.details;
+  const details = caseMessage?.content.details;
   const summary = conclusion?.text || details?.question || details?.situation;
   return (
     <Pressable
@@ -50,7 +50,7 @@ export const CaseLibraryRow = memo(function CaseLibraryRow({
         numberOfLines={1}
       >
         {[
-          card?.content.isSecondOpinion && t('cases.secondOpinion'),
+          caseMessage?.content.isSecondOpinion && t('cases.secondOpinion'),
           details?.patientReference,
           chatTitle,
         ]

@@ -7,12 +7,12 @@ import { CaseBody } from './CaseBody';
 
 /** Leads to the thread of a case for as long as this device has no card for it. */
 export function EarlierCaseRow({ conversationId, caseId }: CaseRef) {
-  const hasCard = useLiveQuery(
-    ({ cases }) => !!cases.findCard({ conversationId, caseId }),
+  const hasCaseMessage = useLiveQuery(
+    ({ cases }) => !!cases.findCaseMessage({ conversationId, caseId }),
     [caseId, conversationId],
   );
   return (
-    !hasCard && (
+    !hasCaseMessage && (
       <Card hasMargin={false} style={styles.card}>
         <CaseBody conversationId={conversationId} caseId={caseId} />
       </Card>

@@ -194,22 +194,22 @@ function listStatusLines(
   ];
 }
 
-function listCardLines(
+function listCaseLines(
   texts: PayloadTexts,
   calendar: LocalCalendar,
-  { caseId, authorName, card, cardMessages }: CaseSummary,
+  { caseId, authorName, caseMessage, caseMessages }: CaseSummary,
 ): Lines {
-  if (!card) {
+  if (!caseMessage) {
     return [t('caseSummary.cardUnavailable')];
   }
   const values = {
-    ...card.details,
-    tags: card.details.tags.join(t('lists.separator')),
+    ...caseMessage.details,
+    tags: caseMessage.details.tags.join(t('lists.separator')),
   };
   return [
-    cardMessages[0]?.messageId !== caseId &&
+    caseMessages[0]?.messageId !== caseId &&
       t('caseSummary.postedEarlier', { author: authorName }),
-    ...cardMessages.flatMap(message => {
+    ...caseMessages.flatMap(message => {
       const author = formatPerson(message.author);
       const time = formatTimestamp(calendar, message.sentAt);
       return [
@@ -235,8 +235,8 @@ function listCardLines(
           }),
         ),
       ),
-    card.photoCount > 0 &&
-      t('caseSummary.cardPhotos', { count: card.photoCount }),
+    caseMessage.photoCount > 0 &&
+      t('caseSummary.cardPhotos', { count: caseMessage.photoCount }),
   ];
 }
 
@@ -254,7 +254,7 @@ export function formatCaseSummary(
       ),
       formatBlock(t('caseSummary.chat', { title: summary.conversationTitle })),
       ...listStatusLines(calendar, summary),
-      ...listCardLines(texts, calendar, summary),
+      ...listCaseLines(texts, calendar, summary),
       hiddenMessageCount > 0 &&
         t('caseSummary.hiddenMessages', { count: hiddenMessageCount }),
       summary.hasLogGap && t('caseSummary.logGap'),

@@ -10,8 +10,8 @@ export function ChatActionsCard({
 }) {
   const actions = useChatActions(conversationId);
   const isListed = useLiveQuery(
-    ({ chatActivity }) =>
-      chatActivity.listConversationIds().includes(conversationId),
+    ({ conversationActivity }) =>
+      conversationActivity.listConversationIds().includes(conversationId),
     [conversationId],
   );
   return (

@@ -15,7 +15,7 @@ export function ExpiryCard({ conversationId }: { conversationId: string }) {
   const { expiryDays, canManage, canSend } = useLiveQuery(
     session => ({
       expiryDays: getNextExpiryDays(session, conversationId),
-      canManage: session.conversations.canManageChat(
+      canManage: session.conversations.canManageConversation(
         conversationId,
         session.userId,
       ),

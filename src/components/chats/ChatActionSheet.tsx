@@ -35,7 +35,7 @@ export function ChatActionSheet({
   const muteStatus = useMuteStatus(conversationId);
   const { title, canMute } = useLiveQuery(
     session => ({
-      title: session.names.getChatTitle(conversationId),
+      title: session.names.getConversationTitle(conversationId),
       canMute: session.conversations.isMember(conversationId),
     }),
     [conversationId],

@@ -37,7 +37,7 @@ export function ChatList({ conversationIds, ...listProps }: ChatListProps) {
     },
     [haptics],
   );
-  const openChat = useCallback(
+  const openConversation = useCallback(
     (conversationId: string) =>
       navigation.navigate('Conversation', { conversationId }),
     [navigation],
@@ -47,11 +47,11 @@ export function ChatList({ conversationIds, ...listProps }: ChatListProps) {
       <ChatRow
         conversationId={item}
         startOfTodayMs={startOfTodayMs}
-        onPress={openChat}
+        onPress={openConversation}
         onLongPress={openActions}
       />
     ),
-    [openActions, openChat, startOfTodayMs],
+    [openActions, openConversation, startOfTodayMs],
   );
 
   return (

@@ -24,7 +24,7 @@ export function ChatPicker({ excludedIds = [], onSelect }: ChatPickerProps) {
     session =>
       [
         ...new Set([
-          ...session.chatActivity.listConversationIds(),
+          ...session.conversationActivity.listConversationIds(),
           ...session.conversations.conversationIds.get(),
           NOTES_CONVERSATION_ID,
         ]),
@@ -32,7 +32,7 @@ export function ChatPicker({ excludedIds = [], onSelect }: ChatPickerProps) {
         .filter(id => !session.composer.getSendRestriction(id))
         .map(id => ({
           id,
-          searchText: foldSearchText(session.names.getChatTitle(id)),
+          searchText: foldSearchText(session.names.getConversationTitle(id)),
         })),
     [],
   );

@@ -13,15 +13,15 @@ import { AppText, useAnnouncement } from '../../ui';
 /** Most connections complete sooner than this, and a bar for each would only flicker. */
 const CONNECTING_DELAY_MS = 2000;
 
-const REFUSAL_APPEARANCE = { Icon: TriangleAlert, tone: 'warning' } as const;
+const REJECTION_APPEARANCE = { Icon: TriangleAlert, tone: 'warning' } as const;
 const STATUS_APPEARANCES = {
   storage_full: { Icon: HardDrive, tone: 'danger' },
   apply_failed: { Icon: TriangleAlert, tone: 'danger' },
   offline: { Icon: WifiOff, tone: 'neutral' },
   connecting: { Icon: RefreshCw, tone: 'neutral' },
-  unauthenticated: REFUSAL_APPEARANCE,
-  account_suspended: REFUSAL_APPEARANCE,
-  unsupported_version: REFUSAL_APPEARANCE,
+  unauthenticated: REJECTION_APPEARANCE,
+  account_suspended: REJECTION_APPEARANCE,
+  unsupported_version: REJECTION_APPEARANCE,
 } as const;
 
 export function ConnectionStatus() {

@@ -166,7 +166,7 @@ export function getChatRowContent(
   const summary = session.chatList.getChatSummary(conversationId);
   const { lastActivityAt, unreadCount, mentionCount, isMuted, flags } = summary;
   return {
-    title: session.names.getChatTitle(conversationId),
+    title: session.names.getConversationTitle(conversationId),
     hasNameDetail: session.names.hasNameDetail(summary.peerId),
     preview: getChatPreview(session, texts, summary),
     lastActivityAt,

@@ -27,7 +27,7 @@ function getSubtitle(
 export function useChatHeading({ conversationId }: TimelineRef) {
   return useLiveQuery(
     session => ({
-      title: session.names.getChatTitle(conversationId),
+      title: session.names.getConversationTitle(conversationId),
       hasNameDetail: session.names.hasNameDetail(
         session.conversations.getConversation(conversationId).peerId,
       ),

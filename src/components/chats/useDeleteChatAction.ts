@@ -4,13 +4,13 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { getErrorText } from '../../i18n/getErrorText';
-import type { ChatDeletionRejection } from '../../services/features/chatDeletion/chatDeletion';
+import type { ConversationDeletionRejection } from '../../services/features/conversationDeletion/conversationDeletion';
 import { showToast, useConfirmation } from '../../ui';
 
-const showRefusal = (refusal: ChatDeletionRejection) =>
+const showRejection = (rejection: ConversationDeletionRejection) =>
   showToast({
     tone: 'warning',
-    text: t(`chatList.deletion.refusals.${refusal}`),
+    text: t(`chatList.deletion.rejections.${rejection}`),
   });
 
 /** Returns null for a chat that cannot be deleted. */
@@ -21,15 +21,15 @@ export function useDeleteChatAction(
   const session = useSession();
   const requestConfirmation = useConfirmation();
   const isDeletable = useLiveQuery(
-    () => session.chatDeletion.isChatDeletable(conversationId),
+    () => session.conversationDeletion.isConversationDeletable(conversationId),
     [session, conversationId],
   );
   const { mutate, isPending } = useMutation({
     mutationFn: (confirmedId: string) =>
-      session.chatDeletion.deleteChat(confirmedId),
-    onSuccess(refusal) {
-      if (refusal) {
-        showRefusal(refusal);
+      session.conversationDeletion.deleteConversation(confirmedId),
+    onSuccess(rejection) {
+      if (rejection) {
+        showRejection(rejection);
       } else {
         showToast({ tone: 'success', text: t('chatList.deletion.success') });
         onDidDelete?.();
@@ -40,9 +40,10 @@ export function useDeleteChatAction(
   const appearance = { icon: Trash, isDestructive: true };
 
   async function requestDeletion(): Promise<void> {
-    const refusal = session.chatDeletion.getDeletionRejection(conversationId);
-    if (refusal) {
-      showRefusal(refusal);
+    const rejection =
+      session.conversationDeletion.getDeletionRejection(conversationId);
+    if (rejection) {
+      showRejection(rejection);
     } else if (
       await requestConfirmation({
         ...t('chatList.deletion.confirmation', { returnObjects: true }),

@@ -8,11 +8,14 @@ import { AppText } from '../../ui';
 interface ReadOnlyBarProps {
   reason: Exclude<SendRestriction, 'recipient_unconfirmed'>;
   /** A direct chat closes only when the peer's account is deleted. */
-  isDirectChat: boolean;
+  isDirectConversation: boolean;
 }
 
 /** Replaces the composer. A stored draft is kept for when the chat is writable again. */
-export function ReadOnlyBar({ reason, isDirectChat }: ReadOnlyBarProps) {
+export function ReadOnlyBar({
+  reason,
+  isDirectConversation,
+}: ReadOnlyBarProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
@@ -26,7 +29,7 @@ export function ReadOnlyBar({ reason, isDirectChat }: ReadOnlyBarProps) {
         tone="secondary"
         style={styles.text}
       >
-        {isDirectChat && reason === 'conversation_closed'
+        {isDirectConversation && reason === 'conversation_closed'
           ? t('composer.peerDeleted')
           : t(`composer.readOnlyReasons.${reason}`)}
       </AppText>

@@ -11,7 +11,7 @@ import { Button, IconButton, PersonRow } from '../../ui';
 import { useAvailability } from '../availability/useAvailability';
 import { describeProfile } from '../people/describeProfile';
 import { useContactActions } from '../people/useContactActions';
-import { useOpenDirectChatMutation } from '../people/useOpenDirectChatMutation';
+import { useOpenDirectConversationMutation } from '../people/useOpenDirectConversationMutation';
 import { NewPhoneRequest } from './NewPhoneRequest';
 import { RequestButtons } from './RequestButtons';
 import { RetryNotice } from './RetryNotice';
@@ -60,9 +60,10 @@ export const ContactRow = memo(function ContactRow({
   const navigation = useMainNavigation();
   const actions = useContactActions(profile, name);
   const availability = useAvailability(profile);
-  const chatMutation = useOpenDirectChatMutation();
-  const isChatMutationCurrent = chatMutation.variables === userId;
-  const openChat = () => chatMutation.mutate(userId);
+  const conversationMutation = useOpenDirectConversationMutation();
+  const isConversationMutationCurrent =
+    conversationMutation.variables === userId;
+  const openConversation = () => conversationMutation.mutate(userId);
 
   function openProfile(): void {
     if (state === 'none') {
@@ -77,7 +78,8 @@ export const ContactRow = memo(function ContactRow({
       case 'unconfirmed':
         return null;
       case 'accepted':
-        return isChatMutationCurrent && chatMutation.isPending ? (
+        return isConversationMutationCurrent &&
+          conversationMutation.isPending ? (
           <RowSpinner />
         ) : (
           <IconButton
@@ -85,7 +87,7 @@ export const ContactRow = memo(function ContactRow({
             iconSize={19}
             variant="filled"
             label={t('contacts.messageLabel', { name })}
-            onPress={openChat}
+            onPress={openConversation}
           />
         );
       default:
@@ -120,8 +122,11 @@ export const ContactRow = memo(function ContactRow({
         </View>
       )}
       <RetryNotice error={actions.error} onRetry={actions.retryAction} />
-      {isChatMutationCurrent && (
-        <RetryNotice error={chatMutation.error} onRetry={openChat} />
+      {isConversationMutationCurrent && (
+        <RetryNotice
+          error={conversationMutation.error}
+          onRetry={openConversation}
+        />
       )}
     </View>
   );

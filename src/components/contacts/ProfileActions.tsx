@@ -7,7 +7,7 @@ import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { AppText, Button, Card } from '../../ui';
 import type { ContactActions } from '../people/useContactActions';
-import { useOpenDirectChatMutation } from '../people/useOpenDirectChatMutation';
+import { useOpenDirectConversationMutation } from '../people/useOpenDirectConversationMutation';
 import { NewPhoneRequest } from './NewPhoneRequest';
 import { RequestButtons } from './RequestButtons';
 import { RetryNotice } from './RetryNotice';
@@ -25,16 +25,16 @@ function ColleagueButtons({
   contact: Contact;
 }) {
   const startCall = usePhoneCall();
-  const chatMutation = useOpenDirectChatMutation();
-  const openChat = () => chatMutation.mutate(profile.userId);
+  const conversationMutation = useOpenDirectConversationMutation();
+  const openConversation = () => conversationMutation.mutate(profile.userId);
   return (
     <View>
       <View style={styles.buttons}>
         <Button
           label={t('contacts.message')}
           icon={MessageCircle}
-          isLoading={chatMutation.isPending}
-          onPress={openChat}
+          isLoading={conversationMutation.isPending}
+          onPress={openConversation}
           style={styles.button}
         />
         {phone !== null && (
@@ -47,7 +47,10 @@ function ColleagueButtons({
           />
         )}
       </View>
-      <RetryNotice error={chatMutation.error} onRetry={openChat} />
+      <RetryNotice
+        error={conversationMutation.error}
+        onRetry={openConversation}
+      />
     </View>
   );
 }

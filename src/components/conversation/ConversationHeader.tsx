@@ -60,7 +60,7 @@ function ThreadHeader({
   onBack,
 }: ConversationHeaderProps & { caseId: string }) {
   const caseRef = { conversationId: timeline.conversationId, caseId };
-  const { title, status, card } = useCaseView(caseRef);
+  const { title, status, caseMessage } = useCaseView(caseRef);
   const chatTitle = useChatHeading(timeline).title;
   const [isCardOpen, setIsCardOpen] = useState(false);
   return (
@@ -75,7 +75,7 @@ function ThreadHeader({
       title={title ?? t('cases.deletedTitle')}
       subtitle={[
         t(`cases.statuses.${status}`),
-        card?.content.details.patientReference,
+        caseMessage?.content.details.patientReference,
         chatTitle,
       ]
         .filter(Boolean)

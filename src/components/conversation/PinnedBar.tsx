@@ -34,7 +34,7 @@ export function PinnedBar({ conversationId, onShowMessage }: PinnedBarProps) {
   const views = usePayloadViews();
   const styles = useStyles();
   const [shownMessageId, setShownMessageId] = useState<string>();
-  const pins = useLiveQuery(
+  const pinnedMessages = useLiveQuery(
     session =>
       listPinnedMessages(session, conversationId).map(message => ({
         messageId: message.messageId,
@@ -58,10 +58,10 @@ export function PinnedBar({ conversationId, onShowMessage }: PinnedBarProps) {
   );
   const index = Math.max(
     0,
-    pins.findIndex(({ messageId }) => messageId === shownMessageId),
+    pinnedMessages.findIndex(({ messageId }) => messageId === shownMessageId),
   );
-  const pin = pins[index];
-  if (!pin) {
+  const pinnedMessage = pinnedMessages[index];
+  if (!pinnedMessage) {
     return null;
   }
   return (
@@ -69,8 +69,8 @@ export function PinnedBar({ conversationId, onShowMessage }: PinnedBarProps) {
       role="button"
       accessibilityHint={t('corrections.showMessageHint')}
       onPress={() => {
-        onShowMessage(pin.messageId);
-        setShownMessageId(pins[index + 1]?.messageId);
+        onShowMessage(pinnedMessage.messageId);
+        setShownMessageId(pinnedMessages[index + 1]?.messageId);
       }}
       style={({ pressed }) => [styles.bar, pressed && styles.pressed]}
       testID="pinned-bar"
@@ -79,17 +79,17 @@ export function PinnedBar({ conversationId, onShowMessage }: PinnedBarProps) {
       <View style={styles.lines}>
         <AppText {...TEXT_PROPS} variant="badge" tone="accent">
           {[
-            pins.length > 1
+            pinnedMessages.length > 1
               ? t('pinnedMessages.titleWithPosition', {
                   position: index + 1,
-                  total: pins.length,
+                  total: pinnedMessages.length,
                 })
               : t('pinnedMessages.title'),
-            ...pin.labels,
+            ...pinnedMessage.labels,
           ].join(' · ')}
         </AppText>
         <AppText {...TEXT_PROPS} variant="secondary">
-          {pin.preview}
+          {pinnedMessage.preview}
         </AppText>
       </View>
     </Pressable>

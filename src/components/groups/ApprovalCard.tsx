@@ -21,7 +21,7 @@ export function ApprovalCard({ request }: { request: ApprovalRequest }) {
     session => ({
       name: session.names.getPersonName(request.userId),
       groupTitles: request.conversationIds.map(conversationId =>
-        session.names.getChatTitle(conversationId),
+        session.names.getConversationTitle(conversationId),
       ),
     }),
     [request],

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { t } from '../../i18n';
-import { showChat } from '../../navigation/routes/showChat';
+import { showConversation } from '../../navigation/routes/showConversation';
 import { listSharedGroupIds } from '../../services/features/groups/groupMembers';
 import { Card, PersonRow, SectionLabel } from '../../ui';
 import { useChatHeading } from '../chats/useChatHeading';
@@ -18,7 +18,7 @@ function GroupRow({ conversationId }: { conversationId: string }) {
       subtitle={subtitle ?? undefined}
       avatarIcon={UsersRound}
       avatarSize={32}
-      onPress={() => showChat(navigation, conversationId)}
+      onPress={() => showConversation(navigation, conversationId)}
     />
   );
 }

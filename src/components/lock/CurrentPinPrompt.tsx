@@ -1,15 +1,15 @@
 import { use } from 'react';
 import { t } from '../../i18n';
 import {
-  MAX_PIN_ATTEMPT_COUNT,
-  type PinResult,
-} from '../../services/account/lock/pinVerifier';
+  MAX_PIN_CODE_ATTEMPT_COUNT,
+  type PinCodeResult,
+} from '../../services/account/lock/pinCodeVerifier';
 import { BeneathLockContext } from '../../ui';
 import { PinPrompt, type PinPromptProps } from './PinPrompt';
 import { useLockStatusQuery } from './useLockStatusQuery';
 
 interface CurrentPinPromptProps extends Omit<PinPromptProps, 'onSubmit'> {
-  onSubmit: (pin: string) => Promise<PinResult>;
+  onSubmit: (pinCode: string) => Promise<PinCodeResult>;
 }
 
 function AttemptCountPrompt({
@@ -21,10 +21,10 @@ function AttemptCountPrompt({
   const hasFailedAttempts =
     isFetchedAfterMount &&
     data &&
-    data.remainingAttemptCount < MAX_PIN_ATTEMPT_COUNT;
+    data.remainingAttemptCount < MAX_PIN_CODE_ATTEMPT_COUNT;
 
-  async function submitPin(pin: string) {
-    const result = await onSubmit(pin);
+  async function submitPinCode(pinCode: string) {
+    const result = await onSubmit(pinCode);
     void refetch();
     return result.isCorrect
       ? null
@@ -39,7 +39,7 @@ function AttemptCountPrompt({
           ? t('lock.remainingAttempts', { count: data.remainingAttemptCount })
           : warningText
       }
-      onSubmit={submitPin}
+      onSubmit={submitPinCode}
     />
   );
 }

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { t } from '../../i18n';
 import { getErrorText } from '../../i18n/getErrorText';
-import { MAX_PIN_ATTEMPT_COUNT } from '../../services/account/lock/pinVerifier';
+import { MAX_PIN_CODE_ATTEMPT_COUNT } from '../../services/account/lock/pinCodeVerifier';
 import { Button, ErrorState, LoadingState } from '../../ui';
 import { PinPrompt } from './PinPrompt';
 
@@ -10,7 +10,7 @@ interface NewPinFormProps {
   title: string;
   savingLabel: string;
   failureTitle: string;
-  onSave: (pin: string) => Promise<void>;
+  onSave: (pinCode: string) => Promise<void>;
 }
 
 /** Asks for a PIN twice. After a failed save, the retry reuses it. */
@@ -20,16 +20,16 @@ export function NewPinForm({
   failureTitle,
   onSave,
 }: NewPinFormProps) {
-  const [chosenPin, setChosenPin] = useState<string | null>(null);
+  const [chosenPinCode, setChosenPinCode] = useState<string | null>(null);
   const mutation = useMutation({ mutationFn: onSave });
 
-  function submitPin(pin: string) {
-    if (chosenPin === null) {
-      setChosenPin(pin);
-    } else if (pin === chosenPin) {
-      mutation.mutate(pin);
+  function submitPinCode(pinCode: string) {
+    if (chosenPinCode === null) {
+      setChosenPinCode(pinCode);
+    } else if (pinCode === chosenPinCode) {
+      mutation.mutate(pinCode);
     } else {
-      setChosenPin(null);
+      setChosenPinCode(null);
       return t('pinSetup.mismatch');
     }
     return null;
@@ -49,19 +49,19 @@ export function NewPinForm({
   }
   return (
     <PinPrompt
-      title={chosenPin ? t('pinSetup.confirmTitle') : title}
+      title={chosenPinCode ? t('pinSetup.confirmTitle') : title}
       hint={
-        chosenPin
+        chosenPinCode
           ? t('pinSetup.confirmHint')
-          : t('pinSetup.chooseHint', { limit: MAX_PIN_ATTEMPT_COUNT })
+          : t('pinSetup.chooseHint', { limit: MAX_PIN_CODE_ATTEMPT_COUNT })
       }
-      onSubmit={submitPin}
+      onSubmit={submitPinCode}
       footer={
-        chosenPin !== null && (
+        chosenPinCode !== null && (
           <Button
             variant="text"
             label={t('pinSetup.chooseAgain')}
-            onPress={() => setChosenPin(null)}
+            onPress={() => setChosenPinCode(null)}
           />
         )
       }

@@ -10,7 +10,7 @@ import {
   PinKeypad,
   useAnnouncement,
 } from '../../ui';
-import { type SubmitPin, usePinInput } from './usePinInput';
+import { type SubmitPinCode, usePinCodeInput } from './usePinCodeInput';
 
 export interface PinPromptProps {
   title: string;
@@ -21,7 +21,7 @@ export interface PinPromptProps {
   /** Shown in the error line while the last submission has no error of its own. */
   warningText?: string | null;
   extraKey?: ComponentProps<typeof PinKeypad>['extraKey'];
-  onSubmit: SubmitPin;
+  onSubmit: SubmitPinCode;
 }
 
 export function PinPrompt({
@@ -33,9 +33,9 @@ export function PinPrompt({
   extraKey,
   onSubmit,
 }: PinPromptProps) {
-  const pinInput = usePinInput(onSubmit);
+  const pinCodeInput = usePinCodeInput(onSubmit);
   const isWindowShort = useIsWindowShort();
-  const alertText = pinInput.errorText ?? warningText ?? undefined;
+  const alertText = pinCodeInput.errorText ?? warningText ?? undefined;
   useAnnouncement(alertText);
   useScreenCaptureBlock(true);
 
@@ -55,7 +55,10 @@ export function PinPrompt({
             </AppText>
           ) : null}
         </View>
-        <PinDots filledCount={pinInput.filledCount} status={pinInput.status} />
+        <PinDots
+          filledCount={pinCodeInput.filledCount}
+          status={pinCodeInput.status}
+        />
         <View style={styles.alertLine}>
           {alertText ? (
             <AppText
@@ -69,9 +72,9 @@ export function PinPrompt({
           ) : null}
         </View>
         <PinKeypad
-          onDigitPress={pinInput.appendDigit}
-          onDeletePress={pinInput.deleteDigit}
-          isDisabled={pinInput.status === 'verifying'}
+          onDigitPress={pinCodeInput.appendDigit}
+          onDeletePress={pinCodeInput.deleteDigit}
+          isDisabled={pinCodeInput.status === 'verifying'}
           extraKey={extraKey}
         />
         <View style={styles.footer}>{footer}</View>

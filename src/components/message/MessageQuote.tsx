@@ -50,7 +50,10 @@ export function MessageQuote({
   if (!preview) {
     return (
       <View style={[styles.frame, colorStyles.frame]}>
-        <AppText {...TEXT_PROPS} style={[styles.remark, colorStyles.snippet]}>
+        <AppText
+          {...TEXT_PROPS}
+          style={[styles.annotation, colorStyles.snippet]}
+        >
           {t('message.originalUnavailable')}
         </AppText>
       </View>
@@ -85,7 +88,7 @@ export function MessageQuote({
           <AppText
             {...TEXT_PROPS}
             weight="600"
-            style={[styles.remark, colorStyles.snippet]}
+            style={[styles.annotation, colorStyles.snippet]}
           >
             {t('message.editedSince')}
           </AppText>
@@ -122,5 +125,5 @@ const styles = StyleSheet.create({
   thumbnail: { position: 'absolute', top: 3, end: 3 },
   authorLine: { flexDirection: 'row', gap: spacing.sm },
   author: { flex: 1 },
-  remark: { fontStyle: 'italic' },
+  annotation: { fontStyle: 'italic' },
 });

@@ -43,7 +43,7 @@ export function canActOnMessage({
   );
 }
 
-function createPinAction(isPinned: boolean): MenuAction {
+function createPinMessageAction(isPinned: boolean): MenuAction {
   return {
     name: isPinned ? 'pin' : 'unpin',
     getLabel: () =>
@@ -58,7 +58,10 @@ function createPinAction(isPinned: boolean): MenuAction {
         canActOnMessage(context) &&
         // The pinned bar and shared copies name no case, so a reply would lose its patient.
         !(isPinned && context.message.caseId) &&
-        session.conversations.canManageChat(conversationId, session.userId) &&
+        session.conversations.canManageConversation(
+          conversationId,
+          session.userId,
+        ) &&
         listPinnedMessages(session, conversationId).some(
           pinned => pinned.messageId === messageId,
         ) !== isPinned
@@ -120,8 +123,8 @@ export const MENU_ACTIONS: readonly MenuAction[] = [
     runAction: ({ message, handlers }) =>
       handlers.openSheet('correction', message),
   },
-  createPinAction(true),
-  createPinAction(false),
+  createPinMessageAction(true),
+  createPinMessageAction(false),
   {
     name: 'info',
     getLabel: () => t('messageInfo.title'),

@@ -35,7 +35,7 @@ export function describeBanner(
     return { title: t('common.appName'), text: describeCounts(banner) };
   }
   const { conversationId, caseId, senderId, edit } = message;
-  const chatTitle = session.names.getChatTitle(conversationId);
+  const chatTitle = session.names.getConversationTitle(conversationId);
   const isGroup =
     session.conversations.getConversation(conversationId).kind === 'group';
   const preview = prependWriteTime(

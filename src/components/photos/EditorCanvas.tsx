@@ -10,7 +10,7 @@ import Svg from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 import { t } from '../../i18n';
 import {
-  clamp,
+  clampValue,
   type PhotoEdit,
   type Point,
   type Span,
@@ -50,8 +50,8 @@ export function EditorCanvas({
 
   function appendPoint(x: number, y: number): PhotoEdit {
     const end = {
-      x: clamp((x - frame.left) / frame.width, 0, 1),
-      y: clamp((y - frame.top) / frame.height, 0, 1),
+      x: clampValue((x - frame.left) / frame.width, 0, 1),
+      y: clampValue((y - frame.top) / frame.height, 0, 1),
     };
     const points = (pointsRef.current = [...pointsRef.current, end]);
     return createDragEdit({ start: points[0] ?? end, end }, points);

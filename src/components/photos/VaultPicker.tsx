@@ -25,7 +25,8 @@ export function VaultPicker({ maxCount, onSelect, onClose }: VaultPickerProps) {
   const [selectedKeys, setSelectedKeys] = useState<readonly string[]>([]);
   const [conversationId, setConversationId] = useState<string>();
   const chatTitle = useLiveQuery(
-    session => conversationId && session.names.getChatTitle(conversationId),
+    session =>
+      conversationId && session.names.getConversationTitle(conversationId),
     [conversationId],
   );
 

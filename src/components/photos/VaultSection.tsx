@@ -22,7 +22,7 @@ export function VaultSection({
 }: VaultSectionProps) {
   const { title, photoCount } = useLiveQuery(
     session => ({
-      title: session.names.getChatTitle(conversationId),
+      title: session.names.getConversationTitle(conversationId),
       photoCount: session.media.vault.getPhotoCount(conversationId),
     }),
     [conversationId],

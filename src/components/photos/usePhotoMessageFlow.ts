@@ -29,7 +29,7 @@ export function usePhotoMessageFlow() {
     const { text, quote, mentionedUserIds } = draft ?? EMPTY_DRAFT;
     const isNotes = timeline.conversationId === NOTES_CONVERSATION_ID;
     const { conversationId, caseId } = timeline;
-    const chatTitle = session.names.getChatTitle(conversationId);
+    const chatTitle = session.names.getConversationTitle(conversationId);
     const resolveMentions = (caption: string) =>
       resolveMemberMentions(session, conversationId, caption, mentionedUserIds);
     openPhotoFlow({

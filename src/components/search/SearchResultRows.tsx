@@ -64,7 +64,7 @@ function describeSource(
   const senderName = session.names.getPersonName(senderId);
   const senderLabel = senderId === session.userId ? t('names.you') : senderName;
   const title = showsChat
-    ? session.names.getChatTitle(conversationId)
+    ? session.names.getConversationTitle(conversationId)
     : senderLabel;
   const caseName = findCaseName(session, message);
   const context = [

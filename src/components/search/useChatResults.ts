@@ -11,12 +11,12 @@ export function useChatResults(
   const session = useSession();
   const [areTitlesCached, setAreTitlesCached] = useState(false);
   useEffect(() => {
-    const { scheduler, chatActivity } = session;
+    const { scheduler, conversationActivity } = session;
     scheduler.runInBackground(() =>
       scheduler
         .forEachInTimeSlices(
-          chatActivity.listConversationIds(),
-          conversationId => session.names.getChatTitle(conversationId),
+          conversationActivity.listConversationIds(),
+          conversationId => session.names.getConversationTitle(conversationId),
         )
         .finally(() => setAreTitlesCached(true)),
     );
@@ -25,12 +25,12 @@ export function useChatResults(
   const chats = useLiveQuery(
     services =>
       areTitlesCached
-        ? services.chatActivity
+        ? services.conversationActivity
             .listConversationIds()
             .map((conversationId): ChatResult => ({
               type: 'chat',
               conversationId,
-              title: services.names.getChatTitle(conversationId),
+              title: services.names.getConversationTitle(conversationId),
             }))
         : undefined,
     [areTitlesCached],

@@ -31,7 +31,7 @@ export function IncomingUrgentBanner({
       senderName: session.names.getPersonName(senderId),
       groupTitle:
         session.conversations.getConversation(conversationId).kind ===
-          'group' && session.names.getChatTitle(conversationId),
+          'group' && session.names.getConversationTitle(conversationId),
     }),
     [conversationId, senderId],
   );

@@ -30,7 +30,7 @@ export function SenderAlertBanner({ alert, onPress }: SenderAlertBannerProps) {
       formatNameList(
         userIds.map(userId => session.names.getPersonName(userId)),
         MAX_NAME_COUNT,
-      ) || session.names.getChatTitle(conversationId),
+      ) || session.names.getConversationTitle(conversationId),
     [conversationId, userIds],
   );
   return (

@@ -45,7 +45,7 @@ export const chatList = {
       confirmLabel: 'Delete chat',
     },
     success: 'Chat deleted',
-    refusals: {
+    rejections: {
       unread: 'This chat has unread messages. Read them before you delete it.',
       unacknowledged: 'This chat has an urgent message. Acknowledge it first.',
       unsent: 'This chat has unsent messages. Send or delete them first.',

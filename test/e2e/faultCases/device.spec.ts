@@ -1,18 +1,21 @@
 import { describeAccount } from '../../../server/src/operator/describeAccount';
-import { expect, type Phone } from '../support';
+import { expect, type BrowserDevice } from '../support';
 import { getListRow, openTab } from '../support/commonSteps';
-import { startChat, test } from '../support/conversationSteps';
+import { startConversation, test } from '../support/conversationSteps';
 
 /** UTC+05:45 all year, so no time equals that of the browser's Europe/London. */
 const TIME_ZONE = 'Asia/Kathmandu';
 
-async function changeTimeSettings(phone: Phone, is24HourClock: boolean) {
-  await phone.setLifecycleState('background');
-  await phone.page.evaluate(
+async function changeTimeSettings(
+  device: BrowserDevice,
+  is24HourClock: boolean,
+) {
+  await device.setLifecycleState('background');
+  await device.page.evaluate(
     settings => window.wardline!.platform.deviceInfo.setTimeSettings(settings),
     { timeZone: TIME_ZONE, is24HourClock },
   );
-  await phone.setLifecycleState('active');
+  await device.setLifecycleState('active');
 }
 
 function formatTime(timeMs: number, timeZone: string, hourCycle = 'h23') {
@@ -25,35 +28,38 @@ function formatTime(timeMs: number, timeZone: string, hourCycle = 'h23') {
 
 test('fault cases: times follow a time zone and a 24-hour setting that change in the background', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
-  const { phone, getRow } = await startChat(await openPhone(alice), 'Bob Osei');
+  const { device, getRow } = await startConversation(
+    await openDevice(alice),
+    'Bob Osei',
+  );
   const { sentAt } = await bob.sendText(conversationId, 'Given now');
   const row = getRow('Given now');
   await expect(row).toContainText(formatTime(sentAt, 'Europe/London'));
 
-  await changeTimeSettings(phone, true);
+  await changeTimeSettings(device, true);
   await expect(row).toContainText(formatTime(sentAt, TIME_ZONE));
 
-  await changeTimeSettings(phone, false);
+  await changeTimeSettings(device, false);
   const expectedTime = formatTime(sentAt, TIME_ZONE, 'h12');
   await expect(row).toContainText(expectedTime);
-  await phone.getButton(/^Back/).click();
-  await openTab(phone, 'Chats');
-  await expect(getListRow(phone, 'Bob Osei')).toContainText(expectedTime);
+  await device.getButton(/^Back/).click();
+  await openTab(device, 'Chats');
+  await expect(getListRow(device, 'Bob Osei')).toContainText(expectedTime);
 });
 
 test('fault cases: "On call until 08:00" ends at 08:00 in the changed time zone', async ({
   pair: { alice, bob },
-  openPhone,
+  openDevice,
 }) => {
-  const phone = await openPhone(alice);
-  await openTab(phone, 'Settings');
-  await changeTimeSettings(phone, true);
-  await phone.getButton(/^Availability/).click();
-  await phone.page.getByRole('radio', { name: 'On call' }).click();
-  await phone.getButton('08:00').click();
-  await phone.getButton('Save').click();
+  const device = await openDevice(alice);
+  await openTab(device, 'Settings');
+  await changeTimeSettings(device, true);
+  await device.getButton(/^Availability/).click();
+  await device.page.getByRole('radio', { name: 'On call' }).click();
+  await device.getButton('08:00').click();
+  await device.getButton('Save').click();
   const { endsAt } = await bob.waitUntil(
     ({ profiles }) => profiles.getProfile(alice.userId)?.availability,
   );
@@ -63,7 +69,7 @@ test('fault cases: "On call until 08:00" ends at 08:00 in the changed time zone'
 test('fault cases: Settings shows the device code that the operator sees', async ({
   server,
   createClinician,
-  openPhone,
+  openDevice,
 }) => {
   const alice = await createClinician('Alice Hart');
   const user = await server.context.database
@@ -74,7 +80,9 @@ test('fault cases: Settings shows the device code that the operator sees', async
   const { deviceCode } = JSON.parse(
     await describeAccount(server.context, user),
   );
-  const phone = await openPhone(alice);
-  await openTab(phone, 'Settings');
-  await expect(phone.getVisibleText(`This phone: ${deviceCode}`)).toBeVisible();
+  const device = await openDevice(alice);
+  await openTab(device, 'Settings');
+  await expect(
+    device.getVisibleText(`This phone: ${deviceCode}`),
+  ).toBeVisible();
 });

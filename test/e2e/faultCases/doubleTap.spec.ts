@@ -2,7 +2,7 @@ import type { Locator } from '@playwright/test';
 import { getMainTimeline } from '../../../src/services/messaging/model/refs';
 import { createGroup, expect, waitForStableScreen } from '../support';
 import { getField, getVisibleElement } from '../support/commonSteps';
-import { openChat } from '../support/conversationSteps';
+import { openConversation } from '../support/conversationSteps';
 import { GROUP_TITLE, openMemberProfile, test } from '../support/groupSteps';
 
 const TAP_INTERVAL_MS = 300;
@@ -11,7 +11,7 @@ const TAP_INTERVAL_MS = 300;
  * Taps the centre of `target`, and then whatever is `offsetY` below that point. The page's own timer separates
  * the taps, so the machine's load cannot lengthen the interval relative to the app's timers.
  */
-async function tapTwice(target: Locator, offsetY = 0) {
+async function performDoubleTap(target: Locator, offsetY = 0) {
   await target.hover();
   await target.evaluate(
     async (element, options) => {
@@ -34,13 +34,13 @@ async function tapTwice(target: Locator, offsetY = 0) {
 }
 
 test('fault cases: a double tap on Connect leaves the request open', async ({
-  trio: { bob, carol },
-  openPhone,
+  group: { bob, carol },
+  openDevice,
 }) => {
-  const phone = await openPhone(bob);
-  await openMemberProfile(phone, 'Carol Núñez');
-  await tapTwice(phone.getButton('Connect with Carol Núñez'));
-  await phone
+  const device = await openDevice(bob);
+  await openMemberProfile(device, 'Carol Núñez');
+  await performDoubleTap(device.getButton('Connect with Carol Núñez'));
+  await device
     .getButton('Withdraw request to Carol Núñez')
     .click({ trial: true });
   expect(
@@ -49,8 +49,8 @@ test('fault cases: a double tap on Connect leaves the request open', async ({
 });
 
 test('fault cases: a double tap on a poll option votes, and quick taps on two options tick both', async ({
-  trio: { alice, bob, conversationId },
-  openPhone,
+  group: { alice, bob, conversationId },
+  openDevice,
 }) => {
   alice.session.composer.sendContent(getMainTimeline(conversationId), {
     kind: 'poll',
@@ -58,17 +58,17 @@ test('fault cases: a double tap on a poll option votes, and quick taps on two op
     options: ['Troponin', 'Lactate', 'Cultures'],
     isMultipleChoice: true,
   });
-  const { page } = await openChat(await openPhone(bob), GROUP_TITLE);
+  const { page } = await openConversation(await openDevice(bob), GROUP_TITLE);
   const getOption = (name: string) => page.getByRole('checkbox', { name });
-  await tapTwice(getOption('Troponin'));
+  await performDoubleTap(getOption('Troponin'));
   const { height } = (await getOption('Lactate').boundingBox())!;
-  await tapTwice(getOption('Lactate'), height);
+  await performDoubleTap(getOption('Lactate'), height);
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(3);
 });
 
 test('fault cases: a double tap on Acknowledge does not open the chat that moves under the finger', async ({
-  trio: { alice, bob, conversationId },
-  openPhone,
+  group: { alice, bob, conversationId },
+  openDevice,
 }) => {
   for (const title of ['Ward 1', 'Ward 2', 'Ward 3']) {
     await createGroup(alice, title, [bob]);
@@ -76,33 +76,33 @@ test('fault cases: a double tap on Acknowledge does not open the chat that moves
   await alice.sendText(conversationId, 'Potassium 6.8\nRepeat it\nDo an ECG', {
     isUrgent: true,
   });
-  const phone = await openPhone(bob);
-  await tapTwice(phone.getButton('Acknowledge'));
-  await expect(getVisibleElement(phone, 'urgent-banner')).toHaveCount(0);
-  await waitForStableScreen(phone.page);
-  await expect(phone.page.getByTestId('conversation-screen')).toHaveCount(0);
-  await expect(phone.page.getByRole('radio', { name: 'All' })).toBeChecked();
+  const device = await openDevice(bob);
+  await performDoubleTap(device.getButton('Acknowledge'));
+  await expect(getVisibleElement(device, 'urgent-banner')).toHaveCount(0);
+  await waitForStableScreen(device.page);
+  await expect(device.page.getByTestId('conversation-screen')).toHaveCount(0);
+  await expect(device.page.getByRole('radio', { name: 'All' })).toBeChecked();
 });
 
 test('fault cases: a double tap on Send does not open the camera that takes its position', async ({
-  trio: { bob },
-  openPhone,
+  group: { bob },
+  openDevice,
 }) => {
-  const phone = await openPhone(bob);
-  const chat = await openChat(phone, GROUP_TITLE);
-  await getField(phone, 'Message').fill('On my way');
-  await tapTwice(phone.getButton('Send'));
-  await expect(chat.getMark('On my way', 'Delivered')).toBeVisible();
-  await expect(phone.page.getByTestId('photo-flow-screen')).toHaveCount(0);
+  const device = await openDevice(bob);
+  const conversation = await openConversation(device, GROUP_TITLE);
+  await getField(device, 'Message').fill('On my way');
+  await performDoubleTap(device.getButton('Send'));
+  await expect(conversation.getMark('On my way', 'Delivered')).toBeVisible();
+  await expect(device.page.getByTestId('photo-flow-screen')).toHaveCount(0);
 });
 
 test('fault cases: two quick taps on a PIN key enter two digits', async ({
   createClinician,
-  openPhone,
+  openDevice,
 }) => {
-  const phone = await openPhone(await createClinician('Alice Hart'), {
+  const device = await openDevice(await createClinician('Alice Hart'), {
     isLocked: true,
   });
-  await tapTwice(phone.getButton('5'));
-  await expect(phone.page.getByLabel('2 of 6 digits entered')).toBeVisible();
+  await performDoubleTap(device.getButton('5'));
+  await expect(device.page.getByLabel('2 of 6 digits entered')).toBeVisible();
 });

@@ -91,42 +91,42 @@ test.describe('with a gateway that rejects every SMS', () => {
   });
 
   test('fault cases: Code entry reports each rejected SMS, and a fourth request in the hour still delivers a code', async ({
-    createPhone,
+    createDevice,
     server,
   }) => {
-    const phone = await createPhone('alice');
-    const phoneNumber = await requestCode(phone);
+    const device = await createDevice('alice');
+    const phoneNumber = await requestCode(device);
     async function expectFailure() {
-      await expect(phone.getVisibleText('We’re sending a code')).toBeVisible();
+      await expect(device.getVisibleText('We’re sending a code')).toBeVisible();
       await drainJobQueue(server);
-      await expect(phone.page.getByRole('alert')).toContainText(
+      await expect(device.page.getByRole('alert')).toContainText(
         'The text couldn’t be sent',
       );
-      await expect(phone.getVisibleText('We’ve texted')).toBeHidden();
+      await expect(device.getVisibleText('We’ve texted')).toBeHidden();
     }
 
     await expectFailure();
-    await expectAccessible(phone.page);
-    await phone.getButton('Back').click();
-    await phone.getButton('Send code').click();
+    await expectAccessible(device.page);
+    await device.getButton('Back').click();
+    await device.getButton('Send code').click();
     await expectFailure();
-    await phone.getButton('Resend code').click();
+    await device.getButton('Resend code').click();
     await expectFailure();
-    await phone.getButton('Call me instead').click();
-    await expect(phone.getVisibleText('We’re calling')).toBeVisible();
-    await getCodeInput(phone).fill(await recorder.waitForCode(phoneNumber));
-    await expect(phone.page.getByLabel('Full name')).toBeVisible();
+    await device.getButton('Call me instead').click();
+    await expect(device.getVisibleText('We’re calling')).toBeVisible();
+    await getCodeInput(device).fill(await recorder.waitForCode(phoneNumber));
+    await expect(device.page.getByLabel('Full name')).toBeVisible();
   });
 });
 
 test('fault cases: the same code signs in after the response to Verify is lost', async ({
-  createPhone,
+  createDevice,
   server,
 }) => {
-  const phone = await createPhone('alice');
-  const code = await server.waitForCode(await requestCode(phone));
-  await expect(phone.getVisibleText('We’ve texted a code')).toBeVisible();
-  await phone.page.route(
+  const device = await createDevice('alice');
+  const code = await server.waitForCode(await requestCode(device));
+  await expect(device.getVisibleText('We’ve texted a code')).toBeVisible();
+  await device.page.route(
     '**/auth/verify',
     async route => {
       expect((await route.fetch()).status()).toBe(200);
@@ -134,46 +134,46 @@ test('fault cases: the same code signs in after the response to Verify is lost',
     },
     { times: 1 },
   );
-  await getCodeInput(phone).fill(code);
-  await phone.getButton('Try again').click();
-  await submitProfile(phone, 'Alice Hart');
-  await expect(phone.getVisibleText('Choose a PIN')).toBeVisible();
+  await getCodeInput(device).fill(code);
+  await device.getButton('Try again').click();
+  await submitProfile(device, 'Alice Hart');
+  await expect(device.getVisibleText('Choose a PIN')).toBeVisible();
 });
 
 test('fault cases: an unreachable server at registration names the local network permission', async ({
-  createPhone,
+  createDevice,
 }) => {
-  const phone = await createPhone('alice');
-  await phone.page.route('**/auth/code', route => route.abort());
-  await phone.getButton('Get started').click();
-  await getPhoneInput(phone).fill('+447700900123');
-  await phone.getButton('Send code').click();
-  await expect(phone.page.getByRole('alert')).toContainText('Local Network');
+  const device = await createDevice('alice');
+  await device.page.route('**/auth/code', route => route.abort());
+  await device.getButton('Get started').click();
+  await getPhoneInput(device).fill('+447700900123');
+  await device.getButton('Send code').click();
+  await expect(device.page.getByRole('alert')).toContainText('Local Network');
 });
 
 test('fault cases: every PIN prompt opens with the remaining attempt count', async ({
   createClinician,
-  openPhone,
+  openDevice,
 }) => {
-  const phone = await openPhone(await createClinician('Alice Hart'));
-  const alert = phone.page.getByRole('alert');
-  await openTab(phone, 'Settings');
-  await phone.getButton('Change PIN').click();
+  const device = await openDevice(await createClinician('Alice Hart'));
+  const alert = device.page.getByRole('alert');
+  await openTab(device, 'Settings');
+  await device.getButton('Change PIN').click();
   for (let remainingCount = 9; remainingCount > 0; remainingCount--) {
-    await phone.enterPin('000000');
+    await device.enterPinCode('000000');
     await expect(alert).toContainText(`${remainingCount} attempt`);
   }
   for (const rowTitle of ['Change PIN', 'Unlock with your face']) {
-    await phone.getButton('Back').click();
-    await phone.getVisibleText(rowTitle).click();
+    await device.getButton('Back').click();
+    await device.getVisibleText(rowTitle).click();
     await expect(alert).toHaveText(/^1 attempt left before Wardline erases/);
   }
 
   // Unlocking resets the count of the prompt beneath Lock.
-  await phone.page.evaluate(() => window.wardline!.services.appLock.lockApp());
-  await expect(phone.getButton('Forgot PIN?')).toBeVisible();
+  await device.page.evaluate(() => window.wardline!.services.appLock.lockApp());
+  await expect(device.getButton('Forgot PIN?')).toBeVisible();
   await expect(alert).toHaveText(/^1 attempt left/);
-  await phone.enterPin();
-  await expect(phone.getButton('Back')).toBeVisible();
+  await device.enterPinCode();
+  await expect(device.getButton('Back')).toBeVisible();
   await expect(alert).toBeHidden();
 });

@@ -5,9 +5,9 @@ import { getMainTimeline } from '../../../src/services/messaging/model/refs';
 import { createGroup, expect, expectAccessible } from '../support';
 import { openThread, sendUrgentText } from '../support/clinicalSteps';
 import {
-  type Chat,
-  openChat,
-  startChat,
+  type ConversationPage,
+  openConversation,
+  startConversation,
   test,
 } from '../support/conversationSteps';
 import { getChatRow, getSearchField } from '../support/messagingSteps';
@@ -15,37 +15,44 @@ import { pickFiles, submitPhotos } from '../support/photoSteps';
 
 const WRITTEN_EARLIER = /Written \d\d:\d\d, 6 h earlier/;
 
-async function correctText(chat: Chat, text: string, correctedText: string) {
-  await chat.chooseAction(text, 'Correct');
-  await chat.page
+async function correctText(
+  conversation: ConversationPage,
+  text: string,
+  correctedText: string,
+) {
+  await conversation.chooseAction(text, 'Correct');
+  await conversation.page
     .getByRole('textbox', { name: 'Corrected text' })
     .fill(correctedText);
-  await chat.phone.getButton('Send correction').click();
+  await conversation.device.getButton('Send correction').click();
 }
 
 test('fault cases: late messages and corrections show when they were written on both devices', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
   await alice.sendText(conversationId, 'K is 4.1');
-  const chat = await openChat(await openPhone(alice), 'Bob Osei');
-  await chat.phone.setOnline(false);
-  await correctText(chat, 'K is 4.1', 'K is 6.1');
-  await sendUrgentText(chat.phone, 'give 10 units now');
-  await chat.sendText('then recheck');
-  await chat.phone.advanceTime(6 * HOUR_MS);
-  await chat.phone.setOnline(true);
+  const conversation = await openConversation(
+    await openDevice(alice),
+    'Bob Osei',
+  );
+  await conversation.device.setOnline(false);
+  await correctText(conversation, 'K is 4.1', 'K is 6.1');
+  await sendUrgentText(conversation.device, 'give 10 units now');
+  await conversation.sendText('then recheck');
+  await conversation.device.advanceTime(6 * HOUR_MS);
+  await conversation.device.setOnline(true);
 
-  const bobPhone = await openPhone(bob);
-  await expect(bobPhone.page.getByTestId('urgent-banner')).toContainText(
+  const bobDevice = await openDevice(bob);
+  await expect(bobDevice.page.getByTestId('urgent-banner')).toContainText(
     WRITTEN_EARLIER,
   );
-  await expect(getChatRow(bobPhone, 'Alice Hart')).toContainText(
+  await expect(getChatRow(bobDevice, 'Alice Hart')).toContainText(
     'Sent 6 h late:',
   );
   for (const { list, getRow, getBody } of [
-    chat,
-    await openChat(bobPhone, 'Alice Hart'),
+    conversation,
+    await openConversation(bobDevice, 'Alice Hart'),
   ]) {
     await expect(getRow('give 10 units now')).toContainText(WRITTEN_EARLIER);
     await expect(getBody('then recheck')).toHaveAccessibleName(WRITTEN_EARLIER);
@@ -56,91 +63,95 @@ test('fault cases: late messages and corrections show when they were written on 
       /Correction written \d\d:\d\d, 6 h/,
     );
   }
-  await expectAccessible(bobPhone.page);
+  await expectAccessible(bobDevice.page);
 
-  await chat.chooseAction('then recheck', 'Pin');
-  await chat.chooseAction('then recheck', 'Reply');
-  await chat.sendText('Done');
+  await conversation.chooseAction('then recheck', 'Pin');
+  await conversation.chooseAction('then recheck', 'Reply');
+  await conversation.sendText('Done');
   for (const copy of [
-    chat.page.getByTestId('pinned-bar'),
-    chat.getQuote('Done'),
+    conversation.page.getByTestId('pinned-bar'),
+    conversation.getQuote('Done'),
   ]) {
     await expect(copy).toContainText('Sent 6 h late: then recheck');
   }
-  await bobPhone.getButton('Search this chat').click();
-  await getSearchField(bobPhone).fill('recheck');
-  await expect(bobPhone.page.getByTestId('message-result')).toContainText(
+  await bobDevice.getButton('Search this chat').click();
+  await getSearchField(bobDevice).fill('recheck');
+  await expect(bobDevice.page.getByTestId('message-result')).toContainText(
     WRITTEN_EARLIER,
   );
 });
 
 test('fault cases: an unsent correction or deletion says what colleagues still have', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
   const groupId = await createGroup(bob, 'Night team', [alice]);
   await alice.sendText(groupId, 'Give 50 mg');
   await alice.sendText(conversationId, 'Give 20 mg');
   await alice.sendText(conversationId, 'Wrong patient');
-  const phone = await openPhone(alice);
-  const chat = await openChat(phone, 'Bob Osei');
-  await phone.setOnline(false);
-  await correctText(chat, 'Give 20 mg', 'Give 2 mg');
-  await expect(chat.getRow('Give 2 mg')).toContainText(
+  const device = await openDevice(alice);
+  const conversation = await openConversation(device, 'Bob Osei');
+  await device.setOnline(false);
+  await correctText(conversation, 'Give 20 mg', 'Give 2 mg');
+  await expect(conversation.getRow('Give 2 mg')).toContainText(
     'Bob Osei still has the earlier text',
   );
-  await chat.chooseAction('Wrong patient', 'Delete');
-  await phone.getButton(/^Delete for everyone/).click();
-  await expect(chat.getRow('Message deleted')).toContainText(
+  await conversation.chooseAction('Wrong patient', 'Delete');
+  await device.getButton(/^Delete for everyone/).click();
+  await expect(conversation.getRow('Message deleted')).toContainText(
     'Bob Osei still has this message',
   );
 
-  await phone.getButton('Back').click();
-  await openChat(phone, 'Night team');
-  await correctText(chat, 'Give 50 mg', 'Give 5 mg');
+  await device.getButton('Back').click();
+  await openConversation(device, 'Night team');
+  await correctText(conversation, 'Give 50 mg', 'Give 5 mg');
   await bob.session.groups.closeGroup(groupId);
-  await phone.setOnline(true);
-  await expect(chat.getRow('Give 5 mg')).toContainText(
+  await device.setOnline(true);
+  await expect(conversation.getRow('Give 5 mg')).toContainText(
     'The group still has the earlier text',
   );
-  await phone.getButton(/Not sent: this chat is closed/).click();
+  await device.getButton(/Not sent: this chat is closed/).click();
   await expect(
-    phone.page.getByRole('dialog', { name: 'Correction not sent' }),
+    device.page.getByRole('dialog', { name: 'Correction not sent' }),
   ).toContainText('The group still has the earlier text');
-  await expectAccessible(phone.page);
-  await phone.getButton('Discard change').click();
-  await expect(chat.getRow('Give 50 mg')).not.toContainText('still has');
+  await expectAccessible(device.page);
+  await device.getButton('Discard change').click();
+  await expect(conversation.getRow('Give 50 mg')).not.toContainText(
+    'still has',
+  );
 });
 
 test('fault cases: a photo that is sent during the question about deleting it is withdrawn', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
-  const phone = await openPhone(alice);
-  const chat = await startChat(phone, 'Bob Osei');
-  await phone.setOnline(false);
-  await pickFiles(phone, [await createEcgJpeg()]);
-  await submitPhotos(phone);
-  await chat.list.getByRole('button', { name: /^Photo/ }).click();
-  await phone.getButton('Delete').click();
+  const device = await openDevice(alice);
+  const conversation = await startConversation(device, 'Bob Osei');
+  await device.setOnline(false);
+  await pickFiles(device, [await createEcgJpeg()]);
+  await submitPhotos(device);
+  await conversation.list.getByRole('button', { name: /^Photo/ }).click();
+  await device.getButton('Delete').click();
   await expect(
-    phone.getVisibleText('Delete this unsent message?'),
+    device.getVisibleText('Delete this unsent message?'),
   ).toBeVisible();
-  await phone.setOnline(true);
+  await device.setOnline(true);
   await expect.poll(() => bob.listTexts(conversationId)).toEqual(['']);
 
-  await phone.getButton('Delete message').click();
-  await expect(chat.list).toContainText('Your message had already been sent');
+  await device.getButton('Delete message').click();
+  await expect(conversation.list).toContainText(
+    'Your message had already been sent',
+  );
   await expect.poll(() => bob.listTexts(conversationId)).toEqual(['[deleted]']);
 });
 
 test('fault cases: Chats warns while a full disk keeps a message out', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
-  const phone = await openPhone(alice);
+  const device = await openDevice(alice);
   const setDiskFull = (isFull: boolean) =>
-    phone.page.evaluate(
+    device.page.evaluate(
       shouldThrow =>
         window.wardline!.platform.disk.setWriteHook(() => {
           if (shouldThrow) {
@@ -149,7 +160,7 @@ test('fault cases: Chats warns while a full disk keeps a message out', async ({
         }),
       isFull,
     );
-  const warning = phone.page
+  const warning = device.page
     .getByRole('alert')
     .filter({ hasText: 'Free up storage' });
   await setDiskFull(true);
@@ -157,14 +168,14 @@ test('fault cases: Chats warns while a full disk keeps a message out', async ({
     isUrgent: true,
   });
   await expect(warning).toBeVisible();
-  await phone.setOnline(false);
-  await expectAccessible(phone.page);
+  await device.setOnline(false);
+  await expectAccessible(device.page);
   await expect(warning).toBeVisible();
 
-  await phone.setOnline(true);
+  await device.setOnline(true);
   await setDiskFull(false);
-  await phone.advanceTime(MINUTE_MS);
-  await expect(phone.page.getByTestId('urgent-banner')).toContainText(
+  await device.advanceTime(MINUTE_MS);
+  await expect(device.page.getByTestId('urgent-banner')).toContainText(
     'Bed 4 is unresponsive',
   );
   await expect(warning).toHaveCount(0);
@@ -172,7 +183,7 @@ test('fault cases: Chats warns while a full disk keeps a message out', async ({
 
 test('fault cases: a vote that arrives after the poll closed tells the voter', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
   const { composer } = bob.session;
   const targetMessageId = composer.sendContent(
@@ -184,23 +195,26 @@ test('fault cases: a vote that arrives after the poll closed tells the voter', a
       isMultipleChoice: false,
     },
   );
-  const chat = await openChat(await openPhone(alice), 'Bob Osei');
-  await chat.phone.setOnline(false);
-  await chat.list.getByText('No', { exact: true }).click();
+  const conversation = await openConversation(
+    await openDevice(alice),
+    'Bob Osei',
+  );
+  await conversation.device.setOnline(false);
+  await conversation.list.getByText('No', { exact: true }).click();
   composer.sendAction(conversationId, { kind: 'close_poll', targetMessageId });
   await bob.syncConversation(conversationId);
-  await chat.phone.setOnline(true);
+  await conversation.device.setOnline(true);
 
-  await expect(chat.list).toContainText('Your vote wasn’t counted');
-  await expect(chat.list).toContainText('The poll had closed.');
-  await expectAccessible(chat.page);
-  await chat.phone.getButton('Show message').click();
-  await expect(chat.highlightedRow).toContainText('Thrombolyse bed 4?');
+  await expect(conversation.list).toContainText('Your vote wasn’t counted');
+  await expect(conversation.list).toContainText('The poll had closed.');
+  await expectAccessible(conversation.page);
+  await conversation.device.getButton('Show message').click();
+  await expect(conversation.highlightedRow).toContainText('Thrombolyse bed 4?');
 });
 
 test('fault cases: a reply waits for its failed case and follows the retry', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
   alice.setOnline(false);
   const { caseId } = await queueCase(alice, conversationId, {
@@ -210,24 +224,27 @@ test('fault cases: a reply waits for its failed case and follows the retry', asy
     { conversationId, messageId: caseId },
     { failure: 'quota_exceeded' },
   );
-  const chat = await openChat(await openPhone(alice), 'Bob Osei');
-  await openThread(chat.phone, 'Bed 2 rash');
-  await chat.sendText('Give ceftriaxone 2 g');
+  const conversation = await openConversation(
+    await openDevice(alice),
+    'Bob Osei',
+  );
+  await openThread(conversation.device, 'Bed 2 rash');
+  await conversation.sendText('Give ceftriaxone 2 g');
 
-  await expect(chat.getRow('Give ceftriaxone 2 g')).toContainText(
+  await expect(conversation.getRow('Give ceftriaxone 2 g')).toContainText(
     'Waits for the case, which failed to send',
   );
   expect(bob.listTexts(conversationId, caseId)).toEqual([]);
 
-  await chat.phone.advanceTime(6 * HOUR_MS);
-  await chat.phone.getButton('Back').click();
-  await chat.phone.getButton(/photo storage is full/).click();
-  await chat.phone.getButton('Try again').click();
+  await conversation.device.advanceTime(6 * HOUR_MS);
+  await conversation.device.getButton('Back').click();
+  await conversation.device.getButton(/photo storage is full/).click();
+  await conversation.device.getButton('Try again').click();
   await expect
     .poll(() => bob.listTexts(conversationId, caseId))
     .toEqual(['Give ceftriaxone 2 g']);
-  await openThread(chat.phone, 'Bed 2 rash');
-  await expect(chat.page.getByTestId('case-intro')).toContainText(
+  await openThread(conversation.device, 'Bed 2 rash');
+  await expect(conversation.page.getByTestId('case-intro')).toContainText(
     WRITTEN_EARLIER,
   );
 });

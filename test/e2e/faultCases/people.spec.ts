@@ -12,38 +12,38 @@ import {
   getVisibleElement,
   openTab,
 } from '../support/commonSteps';
-import { getChat } from '../support/conversationSteps';
+import { getConversationPage } from '../support/conversationSteps';
 import { generatePhoneNumber } from '../support/fixtures';
 import {
   getMemberRow,
   GROUP_TITLE,
   openChatInfo,
-  openListedChat,
+  openListedConversation,
   test,
   togglePeople,
 } from '../support/groupSteps';
 
 test('fault cases: an offline sign-out says that nobody knows, until the server is told', async ({
-  trio: { alice, bob },
-  openPhone,
+  group: { alice, bob },
+  openDevice,
 }) => {
   await setStatus(bob, 'on_call');
-  const viewer = await openPhone(alice);
-  const phone = await openPhone(bob);
+  const viewer = await openDevice(alice);
+  const device = await openDevice(bob);
   await openTab(viewer, 'Contacts');
   await expect(getListRow(viewer, 'Bob Osei On call')).toBeVisible();
-  await openTab(phone, 'Settings');
-  await phone.setOnline(false);
-  await phone.getButton('Sign out').click();
-  await phone.getButton('Sign out and erase').click();
-  const warning = phone.getVisibleText('Your colleagues don’t know yet');
+  await openTab(device, 'Settings');
+  await device.setOnline(false);
+  await device.getButton('Sign out').click();
+  await device.getButton('Sign out and erase').click();
+  const warning = device.getVisibleText('Your colleagues don’t know yet');
   await expect(warning).toBeVisible();
-  await phone.restart();
+  await device.restart();
   await expect(warning).toBeVisible();
 
-  await phone.setOnline(true);
+  await device.setOnline(true);
   await expect(warning).toHaveCount(0);
-  expect(await phone.dumpStorage()).toEqual([]);
+  expect(await device.dumpStorage()).toEqual([]);
   await getListRow(viewer, 'Bob Osei Signed out').click();
   await expect(getVisibleElement(viewer, 'departure-notice')).toContainText(
     'Signed out',
@@ -51,78 +51,78 @@ test('fault cases: an offline sign-out says that nobody knows, until the server 
 });
 
 test('fault cases: someone on call who deletes the account has left', async ({
-  trio: { alice, bob },
-  openPhone,
+  group: { alice, bob },
+  openDevice,
 }) => {
   await setStatus(bob, 'on_call');
-  const phone = await openPhone(alice);
-  await openTab(phone, 'Contacts');
-  await getListRow(phone, 'Bob Osei On call').click();
+  const device = await openDevice(alice);
+  await openTab(device, 'Contacts');
+  await getListRow(device, 'Bob Osei On call').click();
   await deleteAccount(bob);
-  await expect(getVisibleElement(phone, 'departure-notice')).toContainText(
+  await expect(getVisibleElement(device, 'departure-notice')).toContainText(
     'Left Wardline',
   );
-  await expect(phone.getVisibleText('On call')).toHaveCount(0);
-  await expect(phone.getButton('Connect with Bob Osei')).toHaveCount(0);
+  await expect(device.getVisibleText('On call')).toHaveCount(0);
+  await expect(device.getButton('Connect with Bob Osei')).toHaveCount(0);
 });
 
 test('fault cases: a cover is told, and so is the colleague who loses that cover', async ({
-  trio: { alice, bob, carol },
-  openPhone,
+  group: { alice, bob, carol },
+  openDevice,
 }) => {
   await setStatus(bob, 'off_duty', alice);
   await setStatus(alice, 'busy', carol);
-  const phone = await openPhone(alice);
+  const device = await openDevice(alice);
   await expect(
-    phone.getVisibleText(/You’re covering for Bob Osei until .*\d/),
+    device.getVisibleText(/You’re covering for Bob Osei until .*\d/),
   ).toBeVisible();
   await signOut(carol);
-  const warning = phone.getVisibleText('Carol Núñez can’t cover for you');
+  const warning = device.getVisibleText('Carol Núñez can’t cover for you');
   await expect(warning).toBeVisible();
-  await phone.getButton('Choose a cover').click();
-  await phone.getButton(/^Covering colleague/).click();
+  await device.getButton('Choose a cover').click();
+  await device.getButton(/^Covering colleague/).click();
   await expect(
-    phone.page.getByRole('radio', { name: 'Carol Núñez Signed out' }),
+    device.page.getByRole('radio', { name: 'Carol Núñez Signed out' }),
   ).toBeDisabled();
-  await phone.page.getByRole('radio', { name: 'Nobody' }).click();
-  await phone.getButton('Save').click();
-  await expect(getVisibleElement(phone, 'chats-screen')).toBeVisible();
+  await device.page.getByRole('radio', { name: 'Nobody' }).click();
+  await device.getButton('Save').click();
+  await expect(getVisibleElement(device, 'chats-screen')).toBeVisible();
   await expect(warning).toHaveCount(0);
 });
 
 test('fault cases: a cover whom the viewer has blocked is flagged', async ({
-  trio: { alice, bob, carol },
-  openPhone,
+  group: { alice, bob, carol },
+  openDevice,
 }) => {
   await setStatus(alice, 'off_duty', carol);
   await blockUser(bob, carol);
-  const phone = await openPhone(bob);
-  await openTab(phone, 'Contacts');
-  await getListRow(phone, 'Alice Hart').click();
-  await expect(getVisibleElement(phone, 'availability-card')).toContainText(
+  const device = await openDevice(bob);
+  await openTab(device, 'Contacts');
+  await getListRow(device, 'Alice Hart').click();
+  await expect(getVisibleElement(device, 'availability-card')).toContainText(
     'You’ve blocked their cover, Carol Núñez.',
   );
 });
 
 test('fault cases: a group is created without the member who blocked its admin, and says so', async ({
-  trio: { alice, bob },
-  openPhone,
+  group: { alice, bob },
+  openDevice,
 }) => {
   await blockUser(bob, alice);
-  const phone = await openPhone(alice);
-  await phone.getButton('New group').click();
-  await togglePeople(phone, 'Bob Osei');
-  await phone.getButton('Next (1)').click();
-  await getField(phone, 'Group name').fill('Theatre 2');
-  await phone.getButton('Create group').click();
-  const explanation = phone.getVisibleText('Bob Osei couldn’t be added');
+  const device = await openDevice(alice);
+  await device.getButton('New group').click();
+  await togglePeople(device, 'Bob Osei');
+  await device.getButton('Next (1)').click();
+  await getField(device, 'Group name').fill('Theatre 2');
+  await device.getButton('Create group').click();
+  const explanation = device.getVisibleText('Bob Osei couldn’t be added');
   await expect(explanation).toBeVisible();
 
-  await phone.getButton('Back').click();
-  await togglePeople(phone, 'Carol Núñez');
-  await phone.getButton('Next (2)').click();
-  await phone.getButton('Create group').click();
-  await expect(getVisibleElement(phone, 'conversation-heading')).toContainText(
+  await device.getButton('Back').click();
+  await togglePeople(device, 'Carol Núñez');
+  await device.getButton('Next (2)').click();
+  await device.getButton('Create group').click();
+  await expect(getVisibleElement(device, 'conversation-heading')).toContainText(
     '2 members',
   );
   await expect(explanation).toBeVisible();
@@ -130,23 +130,25 @@ test('fault cases: a group is created without the member who blocked its admin, 
 
 test('fault cases: Blocked people counts the blocks of the earlier phone', async ({
   createClinician,
-  openPhone,
+  openDevice,
 }) => {
   const options = { phone: generatePhoneNumber() };
   await blockUser(
     await createClinician('Alice Hart', options),
     await createClinician('Bob Osei'),
   );
-  const phone = await openPhone(await createClinician('Alice Hart', options));
-  await openTab(phone, 'Settings');
-  await phone.getButton(/^Blocked people/).click();
-  await expect(phone.getVisibleText('1 person is still blocked')).toBeVisible();
-  await expect(phone.getVisibleText('Nobody is blocked')).toHaveCount(0);
+  const device = await openDevice(await createClinician('Alice Hart', options));
+  await openTab(device, 'Settings');
+  await device.getButton(/^Blocked people/).click();
+  await expect(
+    device.getVisibleText('1 person is still blocked'),
+  ).toBeVisible();
+  await expect(device.getVisibleText('Nobody is blocked')).toHaveCount(0);
 });
 
 test('fault cases: namesakes with equal profiles are told apart on every screen', async ({
   createClinician,
-  openPhone,
+  openDevice,
 }) => {
   const [alice, ...namesakes] = await Promise.all(
     ['Alice Hart', 'Sam Lee', 'Sam Lee'].map(name =>
@@ -159,45 +161,48 @@ test('fault cases: namesakes with equal profiles are told apart on every screen'
     await namesake.sendText(conversationId, 'On my way');
   }
   await alice.sendText(conversationId, 'Bed 4 please');
-  const phone = await openPhone(alice);
+  const device = await openDevice(alice);
   async function expectBothNames(getLocator) {
     for (const { userId } of namesakes) {
       const name = `Sam Lee (#${userId.slice(0, 4).toUpperCase()})`;
       await expect(getLocator(name).first()).toBeVisible();
     }
   }
-  const getByRole = role => name => phone.page.getByRole(role, { name });
-  const getText = name => phone.getVisibleText(name, { exact: true });
+  const getByRole = role => name => device.page.getByRole(role, { name });
+  const getText = name => device.getVisibleText(name, { exact: true });
 
   await expectBothNames(getText);
-  await phone.getButton('New group').click();
+  await device.getButton('New group').click();
   await expectBothNames(getByRole('checkbox'));
-  await phone.getButton('Back').click();
-  await openTab(phone, 'Contacts');
-  await expectBothNames(name => phone.getButton(`Message ${name}`));
-  await openTab(phone, 'Chats');
-  await openListedChat(phone);
-  await expect(getField(phone, 'Message')).toBeVisible();
+  await device.getButton('Back').click();
+  await openTab(device, 'Contacts');
+  await expectBothNames(name => device.getButton(`Message ${name}`));
+  await openTab(device, 'Chats');
+  await openListedConversation(device);
+  await expect(getField(device, 'Message')).toBeVisible();
   await expectBothNames(getText);
-  await getField(phone, 'Message').pressSequentially('@Sam');
+  await getField(device, 'Message').pressSequentially('@Sam');
   await expectBothNames(name =>
-    phone.page
+    device.page
       .getByRole('group')
       .getByRole('button', { name: `${name} Doctor` }),
   );
-  await getField(phone, 'Message').clear();
-  await getChat(phone).chooseAction('Bed 4 please', 'Message info');
-  await expectBothNames(name =>
-    phone.page.getByTestId('message-info-screen').getByText(name),
+  await getField(device, 'Message').clear();
+  await getConversationPage(device).chooseAction(
+    'Bed 4 please',
+    'Message info',
   );
-  await phone.getButton('Back').click();
-  await openChatInfo(phone);
-  await expectBothNames(name => getMemberRow(phone, name));
+  await expectBothNames(name =>
+    device.page.getByTestId('message-info-screen').getByText(name),
+  );
+  await device.getButton('Back').click();
+  await openChatInfo(device);
+  await expectBothNames(name => getMemberRow(device, name));
 });
 
 test('fault cases: a long name keeps its detail in the selection and in the header', async ({
   createClinician,
-  openPhone,
+  openDevice,
 }) => {
   const fullName = 'Alexandria Montgomery-Smythe';
   const [alice, doctor, nurse] = await Promise.all([
@@ -207,7 +212,7 @@ test('fault cases: a long name keeps its detail in the selection and in the head
   ]);
   await connectDevices(doctor, alice);
   await nurse.sendText(await connectDevices(nurse, alice), 'Hello');
-  const phone = await openPhone(alice);
+  const device = await openDevice(alice);
   const name = `${fullName} (Nurse)`;
   const isNameTruncated = container =>
     container
@@ -218,15 +223,17 @@ test('fault cases: a long name keeps its detail in the selection and in the head
           label.scrollHeight > label.clientHeight,
       );
 
-  await phone.getButton('New group').click();
-  await phone.page.getByRole('checkbox', { name }).click();
+  await device.getButton('New group').click();
+  await device.page.getByRole('checkbox', { name }).click();
   expect(
-    await isNameTruncated(phone.page.getByRole('group', { name: /^Selected/ })),
+    await isNameTruncated(
+      device.page.getByRole('group', { name: /^Selected/ }),
+    ),
   ).toBe(false);
-  await phone.restart();
-  await phone.enterPin();
-  await phone.getButton(/Hello/).click();
+  await device.restart();
+  await device.enterPinCode();
+  await device.getButton(/Hello/).click();
   expect(
-    await isNameTruncated(getVisibleElement(phone, 'conversation-heading')),
+    await isNameTruncated(getVisibleElement(device, 'conversation-heading')),
   ).toBe(false);
 });

@@ -6,9 +6,9 @@ import { getMainTimeline } from '../../../src/services/messaging/model/refs';
 import { expect, expectAccessible, waitForStableScreen } from '../support';
 import {
   appendNumberedHistory,
-  getChat,
+  getConversationPage,
   listDeliveryStates,
-  openChat,
+  openConversation,
   test,
 } from '../support/conversationSteps';
 import { getSearchField } from '../support/messagingSteps';
@@ -51,117 +51,129 @@ async function waitForViewTime({ page }) {
   await page.evaluate(() => new Promise(resolve => setTimeout(resolve, 600)));
 }
 
-async function openSearchResult(phone, query) {
-  await getSearchField(phone).fill(query);
-  await phone.page
+async function openSearchResult(device, query) {
+  await getSearchField(device).fill(query);
+  await device.page
     .getByTestId('message-result')
     .filter({ visible: true })
     .click();
 }
 
-async function expectMatchOnScreen(phone, query) {
-  const match = getChat(phone).list.getByTestId('search-highlight');
-  await openSearchResult(phone, query);
+async function expectMatchOnScreen(device, query) {
+  const match =
+    getConversationPage(device).list.getByTestId('search-highlight');
+  await openSearchResult(device, query);
   await expect(match).toHaveText(query);
-  await waitForViewTime(phone);
+  await waitForViewTime(device);
   await expect(match).toBeInViewport({ ratio: 1 });
 }
 
 const OVERLAYS = {
-  'the + sheet': chat => chat.phone.getButton('Attach').click(),
-  'the Correct sheet': chat => chat.chooseAction('Any results?', 'Correct'),
-  'the message menu': chat => chat.openMenu('Any results?'),
+  'the + sheet': conversation =>
+    conversation.device.getButton('Attach').click(),
+  'the Correct sheet': conversation =>
+    conversation.chooseAction('Any results?', 'Correct'),
+  'the message menu': conversation => conversation.openMenu('Any results?'),
 };
 
 for (const [overlayName, openOverlay] of Object.entries(OVERLAYS)) {
   test(`fault cases: a message and a correction behind ${overlayName} stay unread and show a banner`, async ({
     pair: { alice, bob, conversationId },
-    openPhone,
+    openDevice,
   }) => {
     await alice.sendText(conversationId, 'Any results?');
     const { messageId } = await bob.sendText(conversationId, 'Give 50 mg');
-    const chat = await openChat(await openPhone(alice), 'Bob Osei');
-    const banner = chat.page.getByTestId('message-banner');
+    const conversation = await openConversation(
+      await openDevice(alice),
+      'Bob Osei',
+    );
+    const banner = conversation.page.getByTestId('message-banner');
     const getStates = () => listDeliveryStates(bob, conversationId);
     await expect.poll(getStates).toEqual(['read']);
 
-    await openOverlay(chat);
-    await waitForStableScreen(chat.page);
+    await openOverlay(conversation);
+    await waitForStableScreen(conversation.page);
     bob.session.composer.sendAction(conversationId, {
       kind: 'edit',
       targetMessageId: messageId,
       text: 'Give 5 mg',
     });
     await bob.sendText(conversationId, 'Potassium 6.8');
-    await expect(chat.list.getByText('Potassium 6.8')).toBeAttached();
-    await waitForViewTime(chat);
-    expect(await getUnreadCount(chat, conversationId)).toBe(2);
+    await expect(conversation.list.getByText('Potassium 6.8')).toBeAttached();
+    await waitForViewTime(conversation);
+    expect(await getUnreadCount(conversation, conversationId)).toBe(2);
     await expect.poll(getStates).toEqual(['delivered', 'delivered']);
 
     await bob.sendText(conversationId, 'Please call');
     await banner.getByRole('button').click();
-    await expect(chat.page.getByRole('dialog')).toBeHidden();
+    await expect(conversation.page.getByRole('dialog')).toBeHidden();
     await expect.poll(getStates).toEqual(['read', 'read', 'read']);
   });
 }
 
 test('fault cases: a message that arrives during a search of its chat shows a count', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
   appendNumberedHistory(alice, conversationId, 150);
-  const chat = await openChat(await openPhone(alice), 'Bob Osei');
-  await chat.phone.getButton('Search this chat').click();
-  await openSearchResult(chat.phone, 'note 77');
-  await getSearchField(chat.phone).fill('note');
+  const conversation = await openConversation(
+    await openDevice(alice),
+    'Bob Osei',
+  );
+  await conversation.device.getButton('Search this chat').click();
+  await openSearchResult(conversation.device, 'note 77');
+  await getSearchField(conversation.device).fill('note');
   await bob.sendText(conversationId, 'Potassium 6.8');
-  await chat.phone.getButton('1 unread message').click();
-  await expect(chat.getBody('Potassium 6.8')).toBeInViewport();
+  await conversation.device.getButton('1 unread message').click();
+  await expect(conversation.getBody('Potassium 6.8')).toBeInViewport();
 });
 
 test('fault cases: a search result among 400 unread messages leaves the unseen ones in the count', async ({
   pair,
-  openPhone,
+  openDevice,
 }) => {
   appendUnreadMessages(pair, 400);
-  const phone = await openPhone(pair.alice);
-  const chat = getChat(phone);
-  await openSearchResult(phone, 'update 300');
-  await expect(chat.getBody('Update 300')).toBeInViewport();
-  await waitForViewTime(chat);
-  const unreadCount = await getUnreadCount(chat, pair.conversationId);
+  const device = await openDevice(pair.alice);
+  const conversation = getConversationPage(device);
+  await openSearchResult(device, 'update 300');
+  await expect(conversation.getBody('Update 300')).toBeInViewport();
+  await waitForViewTime(conversation);
+  const unreadCount = await getUnreadCount(conversation, pair.conversationId);
   expect(unreadCount).toBeGreaterThan(370);
   expect(unreadCount).toBeLessThan(400);
 
-  await phone.getButton(/^\d+ unread above$/).click();
-  await expect(chat.getBody('Update 0')).toBeInViewport();
+  await device.getButton(/^\d+ unread above$/).click();
+  await expect(conversation.getBody('Update 0')).toBeInViewport();
 });
 
 test('fault cases: a reply from the divider leaves unseen messages unread until they are skipped', async ({
   pair,
-  openPhone,
+  openDevice,
 }) => {
   appendUnreadMessages(pair, 400);
-  const chat = await openChat(await openPhone(pair.alice), 'Bob Osei');
-  const getCount = () => getUnreadCount(chat, pair.conversationId);
-  await waitForViewTime(chat);
-  await chat.sendText('On my way');
-  await expect(chat.getBody('On my way')).toBeInViewport();
-  await waitForViewTime(chat);
+  const conversation = await openConversation(
+    await openDevice(pair.alice),
+    'Bob Osei',
+  );
+  const getCount = () => getUnreadCount(conversation, pair.conversationId);
+  await waitForViewTime(conversation);
+  await conversation.sendText('On my way');
+  await expect(conversation.getBody('On my way')).toBeInViewport();
+  await waitForViewTime(conversation);
   expect(await getCount()).toBeGreaterThan(350);
 
-  await chat.page.getByTestId('conversation-heading').click();
-  await waitForStableScreen(chat.page);
-  await chat.phone.getButton('Back').click();
+  await conversation.page.getByTestId('conversation-heading').click();
+  await waitForStableScreen(conversation.page);
+  await conversation.device.getButton('Back').click();
   await pair.bob.sendText(pair.conversationId, 'Thanks');
-  await expect(chat.getBody('Thanks')).toBeInViewport({ ratio: 1 });
-  await chat.phone.getButton('Skip').click();
+  await expect(conversation.getBody('Thanks')).toBeInViewport({ ratio: 1 });
+  await conversation.device.getButton('Skip').click();
   await expect.poll(getCount).toBe(0);
 });
 
 test('fault cases: an unseen correction and mention keep a control that jumps to them', async ({
   pair,
-  openPhone,
+  openDevice,
 }) => {
   const { alice, bob, conversationId } = pair;
   async function appendRoutineMessages() {
@@ -181,61 +193,70 @@ test('fault cases: an unseen correction and mention keep a control that jumps to
     mentionedUserIds: [alice.userId],
   });
   await appendRoutineMessages();
-  const chat = await openChat(await openPhone(alice), 'Bob Osei');
-  await chat.latestButton.click();
-  await waitForViewTime(chat);
-  await expect(chat.phone.getButton('1 correction')).toBeVisible();
-  await expectAccessible(chat.page);
-  await chat.phone.getButton('Skip').click();
-  await expect.poll(() => getUnreadCount(chat, conversationId)).toBe(2);
+  const conversation = await openConversation(
+    await openDevice(alice),
+    'Bob Osei',
+  );
+  await conversation.latestButton.click();
+  await waitForViewTime(conversation);
+  await expect(conversation.device.getButton('1 correction')).toBeVisible();
+  await expectAccessible(conversation.page);
+  await conversation.device.getButton('Skip').click();
+  await expect.poll(() => getUnreadCount(conversation, conversationId)).toBe(2);
 
   for (const [name, text] of [
     ['1 correction', 'Give 5 mg'],
     ['1 mention', 'please review'],
   ]) {
-    await chat.phone.getButton(name).click();
+    await conversation.device.getButton(name).click();
     await expect(
-      chat.list.getByRole('article').filter({ hasText: text }),
+      conversation.list.getByRole('article').filter({ hasText: text }),
     ).toBeInViewport({ ratio: 1 });
-    await expect(chat.phone.getButton(name)).toBeHidden();
+    await expect(conversation.device.getButton(name)).toBeHidden();
   }
-  await expect.poll(() => getUnreadCount(chat, conversationId)).toBe(0);
+  await expect.poll(() => getUnreadCount(conversation, conversationId)).toBe(0);
 });
 
 test('fault cases: a long message is read only once its last line has been on screen', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
   const { messageId } = await bob.sendText(
     conversationId,
     `${'Reviewed on the ward round.\n'.repeat(45)}Stop heparin`,
   );
   await alice.waitForMessage(conversationId, messageId);
-  const chat = await openChat(await openPhone(alice), 'Bob Osei');
+  const conversation = await openConversation(
+    await openDevice(alice),
+    'Bob Osei',
+  );
   const getStates = () => listDeliveryStates(bob, conversationId);
-  await waitForViewTime(chat);
-  expect(await getUnreadCount(chat, conversationId)).toBe(1);
+  await waitForViewTime(conversation);
+  expect(await getUnreadCount(conversation, conversationId)).toBe(1);
   await expect.poll(getStates).toEqual(['delivered']);
 
   for (let step = 0; step < 3; step++) {
-    await chat.scrollBy(300);
+    await conversation.scrollBy(300);
   }
   await expect.poll(getStates).toEqual(['read']);
 });
 
 test('fault cases: a photo that did not load is not read', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
   await waitForPhoto(alice, await sendPhotos(bob, conversationId));
   for (const fileName of alice.disk.listKeys('files')) {
     alice.disk.writeValue('files', fileName, Uint8Array.of(1, 2));
   }
-  const chat = await openChat(await openPhone(alice), 'Bob Osei');
+  const conversation = await openConversation(
+    await openDevice(alice),
+    'Bob Osei',
+  );
   const getStates = () => listDeliveryStates(bob, conversationId);
-  const tile = chat.phone.getButton(/Didn’t load/);
+  const tile = conversation.device.getButton(/Didn’t load/);
   await expect(tile).toBeVisible();
-  await waitForViewTime(chat);
+  await waitForViewTime(conversation);
   await bob.syncConversation(conversationId);
   expect(getStates()).toEqual(['delivered']);
   await tile.click();
@@ -244,7 +265,7 @@ test('fault cases: a photo that did not load is not read', async ({
 
 test('fault cases: search lands on a match in a poll’s option and in a section that a case’s card omits', async ({
   pair: { alice, conversationId },
-  openPhone,
+  openDevice,
 }) => {
   const lines = 'Reviewed on the ward round.\n'.repeat(30);
   await queueCase(alice, conversationId, {
@@ -259,15 +280,15 @@ test('fault cases: search lands on a match in a poll’s option and in a section
     isMultipleChoice: false,
   });
   await alice.syncConversation(conversationId);
-  const phone = await openPhone(alice);
-  await expectMatchOnScreen(phone, 'digoxin');
-  await phone.getButton('Search this chat').click();
-  await expectMatchOnScreen(phone, 'warfarin');
+  const device = await openDevice(alice);
+  await expectMatchOnScreen(device, 'digoxin');
+  await device.getButton('Search this chat').click();
+  await expectMatchOnScreen(device, 'warfarin');
 });
 
 test('fault cases: search lands on a match in the last line of a long message', async ({
   pair: { alice, conversationId },
-  openPhone,
+  openDevice,
 }) => {
   const lines = 'Reviewed on the ward round today.\n'.repeat(50);
   appendNumberedHistory(alice, conversationId, 40);
@@ -276,8 +297,8 @@ test('fault cases: search lands on a match in the last line of a long message', 
     `${lines}Hold ramipril.\n${lines}Start apixaban`,
   );
   appendNumberedHistory(alice, conversationId, 40);
-  const phone = await openPhone(alice);
-  await expectMatchOnScreen(phone, 'apixaban');
-  await phone.getButton('Search this chat').click();
-  await expectMatchOnScreen(phone, 'ramipril');
+  const device = await openDevice(alice);
+  await expectMatchOnScreen(device, 'apixaban');
+  await device.getButton('Search this chat').click();
+  await expectMatchOnScreen(device, 'ramipril');
 });

@@ -3,7 +3,7 @@ import { queueCase } from '../../../dev/headless/clinical';
 import { createGroup, expect, waitForStableScreen } from '../support';
 import { openCaseLibrary } from '../support/clinicalSteps';
 import { getVisibleElement } from '../support/commonSteps';
-import { openChat, test } from '../support/conversationSteps';
+import { openConversation, test } from '../support/conversationSteps';
 import { getChatRow, getSearchField } from '../support/messagingSteps';
 
 const DOSE = '250 micrograms';
@@ -68,7 +68,7 @@ async function expectWholeDoses(locator: Locator) {
 
 test('fault cases: shortened text ends with an ellipsis and never inside a dose', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
   const order = `Load with ${`digoxin ${DOSE} `.repeat(12)}today`;
   const { messageId } = await bob.sendText(conversationId, order);
@@ -80,36 +80,36 @@ test('fault cases: shortened text ends with an ellipsis and never inside a dose'
   await bob.sendText(conversationId, `${order}?`, {
     quote: { messageId, revision: 0 },
   });
-  const phone = await openPhone(alice);
-  await expect(getChatRow(phone, 'Bob Osei')).toContainText('Load with');
-  await expectWholeDoses(getChatRow(phone, 'Bob Osei'));
+  const device = await openDevice(alice);
+  await expect(getChatRow(device, 'Bob Osei')).toContainText('Load with');
+  await expectWholeDoses(getChatRow(device, 'Bob Osei'));
 
-  await getSearchField(phone).fill('load');
-  await expectWholeDoses(getVisibleElement(phone, 'message-result').first());
-  await getSearchField(phone).fill('');
-  await expect(getChatRow(phone, 'Bob Osei')).toBeVisible();
+  await getSearchField(device).fill('load');
+  await expectWholeDoses(getVisibleElement(device, 'message-result').first());
+  await getSearchField(device).fill('');
+  await expect(getChatRow(device, 'Bob Osei')).toBeVisible();
 
-  const chat = await openChat(phone, 'Bob Osei');
-  await expectWholeDoses(chat.getQuote(`${order}?`));
-  await expectWholeDoses(getVisibleElement(phone, 'pinned-bar'));
-  await chat.chooseAction(`${order}?`, 'Reply');
-  await expectWholeDoses(chat.replyBar);
+  const conversation = await openConversation(device, 'Bob Osei');
+  await expectWholeDoses(conversation.getQuote(`${order}?`));
+  await expectWholeDoses(getVisibleElement(device, 'pinned-bar'));
+  await conversation.chooseAction(`${order}?`, 'Reply');
+  await expectWholeDoses(conversation.replyBar);
 
-  await phone.getButton('Back').click();
+  await device.getButton('Back').click();
   await queueCase(bob, conversationId, { title: 'Fast AF', question: order });
-  await openCaseLibrary(phone);
-  await expectWholeDoses(getVisibleElement(phone, 'case-library-row'));
+  await openCaseLibrary(device);
+  await expectWholeDoses(getVisibleElement(device, 'case-library-row'));
 
   await bob.sendText(conversationId, order, { isUrgent: true });
   await expectWholeDoses(
-    phone.page.getByRole('alert').filter({ hasText: 'Acknowledge' }),
+    device.page.getByRole('alert').filter({ hasText: 'Acknowledge' }),
   );
 });
 
 test('fault cases: a right-to-left name does not separate a dose from its unit', async ({
   pair: { alice, bob },
   createClinician,
-  openPhone,
+  openDevice,
 }) => {
   const layla = await createClinician(ARABIC_NAME);
   const conversationId = await createGroup(bob, 'Night team', [alice, layla]);
@@ -117,14 +117,14 @@ test('fault cases: a right-to-left name does not separate a dose from its unit',
     mentionedUserIds: [layla.userId],
   });
   const expectedOrder = /Hi [@ \p{Script=Arabic}]+ 2\.5 mg/u;
-  const phone = await openPhone(alice);
-  const row = getChatRow(phone, 'Night team');
+  const device = await openDevice(alice);
+  const row = getChatRow(device, 'Night team');
   await expect(row).toContainText('2.5 mg');
   expect.soft(await getPaintedText(row)).toMatch(expectedOrder);
 
-  const chat = await openChat(phone, 'Night team');
+  const conversation = await openConversation(device, 'Night team');
   const getBubbleText = (hasText: string) =>
-    getPaintedText(chat.list.getByRole('article').filter({ hasText }));
+    getPaintedText(conversation.list.getByRole('article').filter({ hasText }));
   expect.soft(await getBubbleText('2.5 mg')).toMatch(expectedOrder);
 
   await bob.sendText(conversationId, `@${ARABIC_NAME} 88%, please review`, {
@@ -138,43 +138,46 @@ test('fault cases: a right-to-left name does not separate a dose from its unit',
 
 test('fault cases: a pasted table arrives unchanged, and invisible text is not sent', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
   const table = '\tMon\tTue\nK\t4.1\t6.2';
   await bob.sendText(conversationId, 'Potassium?');
-  const chat = await openChat(await openPhone(alice), 'Bob Osei');
+  const conversation = await openConversation(
+    await openDevice(alice),
+    'Bob Osei',
+  );
 
-  await chat.field.fill('\u200b');
-  await waitForStableScreen(chat.page);
+  await conversation.field.fill('\u200b');
+  await waitForStableScreen(conversation.page);
   expect
     .soft(
-      await chat.page
+      await conversation.page
         .getByRole('button', { name: 'Send', exact: true, disabled: false })
         .count(),
     )
     .toBe(0);
 
-  await chat.sendText(table);
+  await conversation.sendText(table);
   await expect.poll(() => bob.listMessages(conversationId)).toHaveLength(2);
   expect(bob.listMessages(conversationId)[1]!.content).toEqual({
     kind: 'text',
     text: table,
   });
-  expect(await chat.listTexts()).toEqual(['Potassium?', table]);
+  expect(await conversation.listTexts()).toEqual(['Potassium?', table]);
 });
 
 test('fault cases: Cases finds a case by the name of its chat', async ({
   pair: { alice, bob, conversationId },
-  openPhone,
+  openDevice,
 }) => {
   const groupId = await createGroup(bob, 'Night team', [alice]);
   await queueCase(bob, groupId, { title: 'Fast AF' });
   await queueCase(bob, conversationId, { title: 'Rash' });
-  const phone = await openPhone(alice);
-  await openCaseLibrary(phone);
-  const rows = getVisibleElement(phone, 'case-library-row');
+  const device = await openDevice(alice);
+  await openCaseLibrary(device);
+  const rows = getVisibleElement(device, 'case-library-row');
   await expect(rows).toHaveCount(2);
 
-  await phone.page.getByPlaceholder('Search cases').fill('night team');
+  await device.page.getByPlaceholder('Search cases').fill('night team');
   await expect(rows).toHaveText([/Fast AF/]);
 });

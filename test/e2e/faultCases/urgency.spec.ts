@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@wardline/protocol';
 import { createQuadrantImage } from '../../support/photoFixtures';
-import { expect, type HeadlessDevice, type Phone } from '../support';
+import { expect, type HeadlessDevice, type BrowserDevice } from '../support';
 import {
   chooseAttachment,
   chooseCaseAction,
@@ -9,7 +9,7 @@ import {
   sendUrgentText,
 } from '../support/clinicalSteps';
 import { getField, getVisibleElement } from '../support/commonSteps';
-import { openListedChat, test } from '../support/groupSteps';
+import { openListedConversation, test } from '../support/groupSteps';
 import { pickFiles, submitPhotos } from '../support/photoSteps';
 
 /** The chat's messages, followed by those of its threads. */
@@ -24,81 +24,81 @@ function listAllMessages({ session }: HeadlessDevice, conversationId: string) {
 
 /** Sends a poll, a photo, a case and its conclusion, each of which contains `text`. */
 async function submitEveryForm(
-  phone: Phone,
+  device: BrowserDevice,
   text: string,
   { beforeOpen = async () => {}, beforeSubmit = async () => {} },
 ) {
   await beforeOpen();
-  await chooseAttachment(phone, 'Poll');
-  await fillFields(phone, {
+  await chooseAttachment(device, 'Poll');
+  await fillFields(device, {
     Question: text,
     'Option 1': 'Yes',
     'Option 2': 'No',
   });
   await beforeSubmit();
-  await phone.getButton('Post poll').click();
+  await device.getButton('Post poll').click();
 
   await beforeOpen();
-  await pickFiles(phone, [await createQuadrantImage()]);
-  await fillFields(phone, { Caption: text });
+  await pickFiles(device, [await createQuadrantImage()]);
+  await fillFields(device, { Caption: text });
   await beforeSubmit();
-  await submitPhotos(phone);
+  await submitPhotos(device);
 
   await beforeOpen();
-  await chooseAttachment(phone, 'Case');
-  await fillFields(phone, { Title: 'Chest pain', Question: text });
+  await chooseAttachment(device, 'Case');
+  await fillFields(device, { Title: 'Chest pain', Question: text });
   await beforeSubmit();
-  await phone.getButton('Post case').click();
+  await device.getButton('Post case').click();
 
-  await openThread(phone, 'Chest pain');
+  await openThread(device, 'Chest pain');
   await beforeOpen();
-  await chooseCaseAction(phone, 'Resolve case');
-  await fillFields(phone, { Conclusion: text });
+  await chooseCaseAction(device, 'Resolve case');
+  await fillFields(device, { Conclusion: text });
   await beforeSubmit();
-  await phone.getButton('Resolve case').click();
+  await device.getButton('Resolve case').click();
 }
 
 test('fault cases: an urgent message counts and names the member who had signed out', async ({
-  trio: { alice, bob, carol },
-  openPhone,
+  group: { alice, bob, carol },
+  openDevice,
 }) => {
   await carol.services.sessionManager.signOut('signed_out');
-  const phone = await openPhone(alice);
-  await openListedChat(phone);
-  await sendUrgentText(phone, 'Potassium 6.8');
+  const device = await openDevice(alice);
+  await openListedConversation(device);
+  await sendUrgentText(device, 'Potassium 6.8');
   bob.session.urgency.acknowledgeMessage(
     await bob.waitUntil(({ urgency }) => urgency.listUnacknowledged()[0]),
   );
-  await expect(getVisibleElement(phone, 'sender-alert')).toContainText(
+  await expect(getVisibleElement(device, 'sender-alert')).toContainText(
     /They have not been alerted.*To Carol Núñez:/,
   );
-  await phone.getButton('Urgent · 1 of 2 acknowledged').click();
-  await expect(getVisibleElement(phone, 'recipient-not_alerted')).toContainText(
-    'Carol Núñez',
-  );
+  await device.getButton('Urgent · 1 of 2 acknowledged').click();
+  await expect(
+    getVisibleElement(device, 'recipient-not_alerted'),
+  ).toContainText('Carol Núñez');
 });
 
 test('fault cases: Urgent shows on every form, and goes with that message only', async ({
-  trio: { alice, bob, conversationId },
-  openPhone,
+  group: { alice, bob, conversationId },
+  openDevice,
 }) => {
-  const phone = await openPhone(alice);
-  const urgentBar = getVisibleElement(phone, 'urgent-draft-bar');
-  await openListedChat(phone);
-  await submitEveryForm(phone, 'Thrombolyse?', {
+  const device = await openDevice(alice);
+  const urgentBar = getVisibleElement(device, 'urgent-draft-bar');
+  await openListedConversation(device);
+  await submitEveryForm(device, 'Thrombolyse?', {
     async beforeOpen() {
-      await expect(getField(phone, 'Message')).toBeVisible();
+      await expect(getField(device, 'Message')).toBeVisible();
       await expect(urgentBar).toHaveCount(0);
-      await chooseAttachment(phone, 'Urgent');
+      await chooseAttachment(device, 'Urgent');
     },
     beforeSubmit: () => expect(urgentBar).toBeInViewport(),
   });
 
-  await chooseAttachment(phone, 'Urgent');
-  await pickFiles(phone, [await createQuadrantImage()]);
-  await fillFields(phone, { Caption: 'For the notes' });
-  await phone.getButton('Send as a normal message').click();
-  await submitPhotos(phone);
+  await chooseAttachment(device, 'Urgent');
+  await pickFiles(device, [await createQuadrantImage()]);
+  await fillFields(device, { Caption: 'For the notes' });
+  await device.getButton('Send as a normal message').click();
+  await submitPhotos(device);
   await expect
     .poll(() =>
       listAllMessages(bob, conversationId).map(({ content, urgency }) => [
@@ -116,18 +116,18 @@ test('fault cases: Urgent shows on every form, and goes with that message only',
 });
 
 test('fault cases: a name after @ is a mention on every form', async ({
-  trio: { alice, bob, carol, conversationId },
-  openPhone,
+  group: { alice, bob, carol, conversationId },
+  openDevice,
 }) => {
   await carol.session.profiles.setAvailability({
     status: 'off_duty',
     endsAt: Date.now() + HOUR_MS,
   });
-  const phone = await openPhone(bob);
-  await openListedChat(phone);
-  await submitEveryForm(phone, '@Carol Núñez or @Alice, thrombolyse?', {
+  const device = await openDevice(bob);
+  await openListedConversation(device);
+  await submitEveryForm(device, '@Carol Núñez or @Alice, thrombolyse?', {
     beforeSubmit: () =>
-      expect(phone.getVisibleText('Carol Núñez is off duty')).toBeInViewport(),
+      expect(device.getVisibleText('Carol Núñez is off duty')).toBeInViewport(),
   });
   await expect
     .poll(() =>
@@ -137,22 +137,22 @@ test('fault cases: a name after @ is a mention on every form', async ({
     )
     .toEqual(Array(4).fill([carol.userId, alice.userId]));
   await expect(
-    getVisibleElement(phone, 'case-intro').getByTestId('mention'),
+    getVisibleElement(device, 'case-intro').getByTestId('mention'),
   ).toContainText(['@Carol Núñez', '@Alice']);
 });
 
 test('fault cases: the off-duty notice stays when a second member is mentioned', async ({
-  trio: { alice, carol },
-  openPhone,
+  group: { alice, carol },
+  openDevice,
 }) => {
   await carol.session.profiles.setAvailability({
     status: 'off_duty',
     endsAt: Date.now() + HOUR_MS,
   });
-  const phone = await openPhone(alice);
-  const field = getField(phone, 'Message');
-  const notice = getVisibleElement(phone, 'availability-card');
-  await openListedChat(phone);
+  const device = await openDevice(alice);
+  const field = getField(device, 'Message');
+  const notice = getVisibleElement(device, 'availability-card');
+  await openListedConversation(device);
   await field.pressSequentially('@Carol Núñez');
   await expect(notice).toContainText('Carol Núñez is off duty');
   await field.pressSequentially(' and @Bob Osei please');

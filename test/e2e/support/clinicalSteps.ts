@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import type { BrowserDevice } from './browserDevice';
 import {
   confirmInSheet,
   createTruncatablePattern,
@@ -6,49 +7,51 @@ import {
   getVisibleElement,
   openTab,
 } from './commonSteps';
-import type { Phone } from './phone';
 
-export async function fillFields(phone: Phone, values: Record<string, string>) {
+export async function fillFields(
+  device: BrowserDevice,
+  values: Record<string, string>,
+) {
   for (const [name, text] of Object.entries(values)) {
-    await getField(phone, name).fill(text);
+    await getField(device, name).fill(text);
   }
 }
 
 export async function chooseAttachment(
-  phone: Phone,
+  device: BrowserDevice,
   name: 'Case' | 'Poll' | 'Urgent',
 ) {
-  await phone.getButton('Attach').click();
-  await confirmInSheet(phone, name);
+  await device.getButton('Attach').click();
+  await confirmInSheet(device, name);
 }
 
-export async function chooseCaseAction(phone: Phone, name: string) {
-  await phone.getButton('Case actions').click();
-  await confirmInSheet(phone, name);
+export async function chooseCaseAction(device: BrowserDevice, name: string) {
+  await device.getButton('Case actions').click();
+  await confirmInSheet(device, name);
 }
 
 /** Also checks that the header and the composer name the case. */
-export async function openThread(phone: Phone, title: string) {
-  await phone.getButton(new RegExp(`^Open thread: ${title}`)).click();
-  await expect(getVisibleElement(phone, 'conversation-heading')).toContainText(
+export async function openThread(device: BrowserDevice, title: string) {
+  await device.getButton(new RegExp(`^Open thread: ${title}`)).click();
+  await expect(getVisibleElement(device, 'conversation-heading')).toContainText(
     createTruncatablePattern(title),
   );
-  await expect(getVisibleElement(phone, 'composer')).toContainText(
+  await expect(getVisibleElement(device, 'composer')).toContainText(
     createTruncatablePattern(`Case: ${title}`),
   );
 }
 
-export async function sendUrgentText(phone: Phone, text: string) {
-  await getField(phone, 'Message').fill(text);
-  await phone.getButton('Mark as urgent').click();
-  await phone.getButton('Send').click();
+export async function sendUrgentText(device: BrowserDevice, text: string) {
+  await getField(device, 'Message').fill(text);
+  await device.getButton('Mark as urgent').click();
+  await device.getButton('Send').click();
 }
 
-export function openCaseLibrary({ page }: Phone) {
+export function openCaseLibrary({ page }: BrowserDevice) {
   return page.getByRole('radio', { name: /^Cases/ }).click();
 }
 
-export async function openAvailability(phone: Phone) {
-  await openTab(phone, 'Settings');
-  await phone.getButton(/^Availability/).click();
+export async function openAvailability(device: BrowserDevice) {
+  await openTab(device, 'Settings');
+  await device.getButton(/^Availability/).click();
 }

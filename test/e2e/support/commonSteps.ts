@@ -1,35 +1,35 @@
-import type { Phone } from './phone';
+import type { BrowserDevice } from './browserDevice';
 
-export function getVisibleElement({ page }: Phone, testId: string) {
+export function getVisibleElement({ page }: BrowserDevice, testId: string) {
   return page.getByTestId(testId).filter({ visible: true });
 }
 
-export function getField({ page }: Phone, name: string) {
+export function getField({ page }: BrowserDevice, name: string) {
   return page.getByRole('textbox', { name, exact: true });
 }
 
-export function getSheet({ page }: Phone, name: string) {
+export function getSheet({ page }: BrowserDevice, name: string) {
   return page.getByRole('dialog', { name, exact: true });
 }
 
-export function confirmInSheet({ page }: Phone, label: string) {
+export function confirmInSheet({ page }: BrowserDevice, label: string) {
   return page
     .getByRole('dialog')
     .getByRole('button', { name: label, exact: true })
     .click();
 }
 
-export function getTab({ page }: Phone, name: string) {
+export function getTab({ page }: BrowserDevice, name: string) {
   return page.getByRole('tab', { name });
 }
 
-export function openTab(phone: Phone, name: string) {
-  return getTab(phone, name).click();
+export function openTab(device: BrowserDevice, name: string) {
+  return getTab(device, name).click();
 }
 
 /** The row of a person or chat, whose accessible name starts with `title`. */
-export function getListRow(phone: Phone, title: string) {
-  return phone.getButton(new RegExp(`^${title}`));
+export function getListRow(device: BrowserDevice, title: string) {
+  return device.getButton(new RegExp(`^${title}`));
 }
 
 /** Matches `text` in an element that may be truncated, where the transparent remainder follows the ellipsis. */

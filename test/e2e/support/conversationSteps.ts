@@ -6,9 +6,9 @@ import { connectDevices } from '../../../dev/headless/scenarios';
 import { createMessageEntry } from '../../../src/services/messaging/model/messageContent';
 import type { MessageContent } from '../../../src/services/messaging/model/types';
 import { waitForStableScreen } from './appearance';
+import type { BrowserDevice } from './browserDevice';
 import { getListRow } from './commonSteps';
 import { test as baseTest } from './fixtures';
-import type { Phone } from './phone';
 
 /** Adds `pair`: two connected clinicians on headless devices, and their direct chat. */
 export const test = baseTest.extend<{
@@ -28,8 +28,8 @@ export const test = baseTest.extend<{
 });
 
 /** Locators and steps for the conversation that is open on `phone`. */
-export function getChat(phone: Phone) {
-  const { page } = phone;
+export function getConversationPage(device: BrowserDevice) {
+  const { page } = device;
   const list = page.getByTestId('message-list').filter({ visible: true });
   const field = page.getByRole('textbox', { name: 'Message', exact: true });
   const getBody = (text: string) =>
@@ -39,17 +39,17 @@ export function getChat(phone: Phone) {
   const getRow = (text: string) =>
     list.getByTestId('message-row').filter({ has: getBody(text) });
   const menu = page.getByRole('dialog', { name: 'Message actions' });
-  const openMenu = (text: string) => phone.longPress(getBody(text), menu);
+  const openMenu = (text: string) => device.longPress(getBody(text), menu);
 
   return {
-    phone,
+    device,
     page,
     list,
     field,
     menu,
     replyBar: page.getByTestId('reply-bar'),
     highlightedRow: list.getByTestId('highlighted-message'),
-    latestButton: phone.getButton(/^Scroll to latest/),
+    latestButton: device.getButton(/^Scroll to latest/),
     /** The message whose whole text is `text`, and not a quote of it. */
     getBody,
     getRow,
@@ -61,7 +61,7 @@ export function getChat(phone: Phone) {
 
     async sendText(text: string) {
       await field.fill(text);
-      await phone.getButton('Send').click();
+      await device.getButton('Send').click();
       await expect(field).toHaveValue('');
     },
 
@@ -94,20 +94,23 @@ export function getChat(phone: Phone) {
   };
 }
 
-export type Chat = ReturnType<typeof getChat>;
+export type ConversationPage = ReturnType<typeof getConversationPage>;
 
 /** Opens a chat from the Chats tab. */
-export async function openChat(phone: Phone, title: string) {
-  await getListRow(phone, title).click();
-  const chat = getChat(phone);
-  await expect(chat.list).toBeVisible();
-  return chat;
+export async function openConversation(device: BrowserDevice, title: string) {
+  await getListRow(device, title).click();
+  const conversation = getConversationPage(device);
+  await expect(conversation.list).toBeVisible();
+  return conversation;
 }
 
 /** Opens a chat through New chat, because Chats does not list one without messages. */
-export async function startChat(phone: Phone, fullName: string) {
-  await phone.getButton('New chat').first().click();
-  return openChat(phone, fullName);
+export async function startConversation(
+  device: BrowserDevice,
+  fullName: string,
+) {
+  await device.getButton('New chat').first().click();
+  return openConversation(device, fullName);
 }
 
 /** Stores read messages on `device` alone, a minute apart and ending now. Returns their ids. */

@@ -1,15 +1,15 @@
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from its first parameter's pattern. */
 import {
-  test as baseTest,
-  expect,
   type BrowserContext,
   type BrowserContextOptions,
+  expect,
+  test as baseTest,
 } from '@playwright/test';
 import { servePages } from '../../../dev/browser/servePages';
 import { createDemoAccounts } from '../../../dev/demo/demoAccounts';
 import { getFictionalPhone } from '../../../dev/demo/fictionalPhone';
 import {
-  DEV_PIN,
+  DEV_PIN_CODE,
   type HeadlessDevice,
 } from '../../../dev/headless/headlessDevice';
 import {
@@ -22,10 +22,10 @@ import {
   type TestServer,
   type TestServerOptions,
 } from '../../support/testServer';
+import { BrowserDevice } from './browserDevice';
 import { collectPageErrors } from './pageErrors';
-import { Phone } from './phone';
 
-interface PhoneOptions extends Pick<
+interface DeviceOptions extends Pick<
   BrowserContextOptions,
   | 'colorScheme'
   | 'locale'
@@ -51,20 +51,20 @@ interface TestFixtures {
   /** Uncaught exceptions and console errors, which fail the test. A test removes those that it expects. */
   pageErrors: string[];
   /** Opens a fresh install, or a cold start on `snapshot`, which `pin` unlocks. */
-  createPhone(
+  createDevice(
     name: string,
-    options?: PhoneOptions & { snapshot?: StorageSnapshot; pin?: string },
-  ): Promise<Phone>;
-  /** Registers an account on a device in Node, with a new number and `DEV_PIN`. */
+    options?: DeviceOptions & { snapshot?: StorageSnapshot; pinCode?: string },
+  ): Promise<BrowserDevice>;
+  /** Registers an account on a device in Node, with a new number and `DEV_PIN_CODE`. */
   createClinician(
     fullName: string,
     options?: Partial<RegistrationOptions>,
   ): Promise<HeadlessDevice>;
   /** Moves `device` into a browser page, unlocked unless `isLocked`. In Node, only its `userId` remains usable. */
-  openPhone(
+  openDevice(
     device: HeadlessDevice,
-    options?: PhoneOptions & { isLocked?: boolean },
-  ): Promise<Phone>;
+    options?: DeviceOptions & { isLocked?: boolean },
+  ): Promise<BrowserDevice>;
 }
 
 /** Lower indexes belong to demo accounts. */
@@ -118,14 +118,14 @@ export const test = baseTest.extend<TestFixtures, { workerServer: PageServer }>(
       await provide(context);
     },
 
-    createPhone: async ({ browser, server, pageErrors }, provide) => {
+    createDevice: async ({ browser, server, pageErrors }, provide) => {
       const contexts: BrowserContext[] = [];
       await provide(async (name, options = {}) => {
         const {
           width = 390,
           height = 844,
           snapshot,
-          pin,
+          pinCode,
           ...contextOptions
         } = options;
         const context = await browser.newContext({
@@ -135,16 +135,16 @@ export const test = baseTest.extend<TestFixtures, { workerServer: PageServer }>(
         });
         contexts.push(context);
         collectPageErrors(context, pageErrors);
-        const phone = new Phone(await context.newPage());
+        const device = new BrowserDevice(await context.newPage());
         const query = new URLSearchParams({
           device: name,
-          ...(pin && { pin }),
+          ...(pinCode && { pin: pinCode }),
         });
-        await phone.loadApp(
+        await device.loadApp(
           new URL(`/device.html?${query}`, server.pageUrl),
           snapshot,
         );
-        return phone;
+        return device;
       });
       await Promise.all(contexts.map(context => context.close()));
     },
@@ -163,13 +163,13 @@ export const test = baseTest.extend<TestFixtures, { workerServer: PageServer }>(
       devices.forEach(device => device.stopApp());
     },
 
-    openPhone: ({ createPhone }, provide) =>
+    openDevice: ({ createDevice }, provide) =>
       provide((device, { isLocked, ...options } = {}) => {
         device.stopApp();
-        return createPhone(device.userId, {
+        return createDevice(device.userId, {
           ...options,
           snapshot: device.disk.exportSnapshot(),
-          pin: isLocked ? undefined : DEV_PIN,
+          pinCode: isLocked ? undefined : DEV_PIN_CODE,
         });
       }),
   },

@@ -1,9 +1,9 @@
 export { expect } from '@playwright/test';
 export {
-  DEV_PIN,
+  DEV_PIN_CODE,
   type HeadlessDevice,
 } from '../../../dev/headless/headlessDevice';
 export { connectDevices, createGroup } from '../../../dev/headless/scenarios';
 export { expectAccessible, waitForStableScreen } from './appearance';
 export { generatePhoneNumber, test } from './fixtures';
-export type { Phone } from './phone';
+export type { BrowserDevice } from './browserDevice';

@@ -1,26 +1,30 @@
 import { expect } from '@playwright/test';
-import type { Chat } from './conversationSteps';
+import type { BrowserDevice } from './browserDevice';
 import { getSheet } from './commonSteps';
-import type { Phone } from './phone';
+import type { ConversationPage } from './conversationSteps';
 
-export const getChatRow = ({ page }: Phone, title: string) =>
+export const getChatRow = ({ page }: BrowserDevice, title: string) =>
   page.getByTestId('chat-row').filter({ hasText: title, visible: true });
 
-export const getSearchField = ({ page }: Phone) =>
+export const getSearchField = ({ page }: BrowserDevice) =>
   page.getByRole('searchbox').filter({ visible: true });
 
 export async function chooseChatAction(
-  phone: Phone,
+  device: BrowserDevice,
   title: string,
   name: string | RegExp,
 ) {
-  const sheet = getSheet(phone, 'Chat actions');
-  await phone.longPress(getChatRow(phone, title), sheet);
+  const sheet = getSheet(device, 'Chat actions');
+  await device.longPress(getChatRow(device, title), sheet);
   await sheet.getByRole('button', { name, exact: true }).click();
   await expect(sheet).toBeHidden();
 }
 
-export async function chooseReaction(chat: Chat, text: string, name: string) {
-  await chat.openMenu(text);
-  await chat.menu.getByRole('checkbox', { name }).click();
+export async function chooseReaction(
+  conversation: ConversationPage,
+  text: string,
+  name: string,
+) {
+  await conversation.openMenu(text);
+  await conversation.menu.getByRole('checkbox', { name }).click();
 }

@@ -2,28 +2,31 @@ import { expect, type Locator } from '@playwright/test';
 import type { HeadlessDevice } from '../../../dev/headless/headlessDevice';
 import { waitForPhoto } from '../../../dev/headless/photos';
 import { inspectImage } from '../../support/photoFixtures';
-import type { Phone } from './phone';
+import type { BrowserDevice } from './browserDevice';
 
 export async function openSource(
-  phone: Phone,
+  device: BrowserDevice,
   source: 'Camera' | 'Vault' | 'Gallery',
   buttonName = 'Attach',
 ) {
-  await phone.getButton(buttonName).click();
-  await phone.getButton(source).click();
+  await device.getButton(buttonName).click();
+  await device.getButton(source).click();
 }
 
-export async function pickFiles(phone: Phone, files: readonly Uint8Array[]) {
-  await phone.setPickedFiles(files);
-  await openSource(phone, 'Gallery');
+export async function pickFiles(
+  device: BrowserDevice,
+  files: readonly Uint8Array[],
+) {
+  await device.setPickedFiles(files);
+  await openSource(device, 'Gallery');
 }
 
-export async function capturePhoto(phone: Phone) {
-  await phone.getButton('Take a photo').click();
-  await phone.getButton('Capture photo').click();
+export async function capturePhoto(device: BrowserDevice) {
+  await device.getButton('Take a photo').click();
+  await device.getButton('Capture photo').click();
 }
 
-export async function submitPhotos({ page }: Phone, name = 'Send') {
+export async function submitPhotos({ page }: BrowserDevice, name = 'Send') {
   const flow = page.getByTestId('photo-flow-screen');
   await flow.getByRole('button', { name, exact: true }).click();
   await expect(flow).toHaveCount(0);
@@ -39,15 +42,15 @@ export function expectImageWidth(container: Locator, expectedWidth: number) {
 
 /** Selects a tool and drags between two points, given as fractions of the photo. */
 export async function dragTool(
-  phone: Phone,
+  device: BrowserDevice,
   tool: string,
   [startX, startY, endX, endY]: readonly [number, number, number, number],
 ) {
-  await phone.page.getByRole('radio', { name: tool }).click();
-  await expect(phone.getButton('Done')).toBeEnabled();
-  const canvas = phone.page.getByRole('img', { name: 'Photo being edited' });
+  await device.page.getByRole('radio', { name: tool }).click();
+  await expect(device.getButton('Done')).toBeEnabled();
+  const canvas = device.page.getByRole('img', { name: 'Photo being edited' });
   const { width, height } = (await canvas.boundingBox())!;
-  await phone.swipe(
+  await device.swipe(
     canvas,
     { x: (endX - startX) * width, y: (endY - startY) * height },
     { startPosition: { x: startX * width, y: startY * height } },
@@ -71,8 +74,8 @@ export async function receivePhotos(
   );
 }
 
-export async function countFiles(phone: Phone) {
-  const entries = await phone.dumpStorage();
+export async function countFiles(device: BrowserDevice) {
+  const entries = await device.dumpStorage();
   return entries.filter(({ area }) => area === 'files').length;
 }
 

@@ -1,35 +1,35 @@
 import { expect } from '@playwright/test';
+import type { BrowserDevice } from './browserDevice';
 import { generatePhoneNumber } from './fixtures';
-import type { Phone } from './phone';
 
-export function getCodeInput({ page }: Phone) {
+export function getCodeInput({ page }: BrowserDevice) {
   return page.getByRole('textbox', { name: '6-digit code' });
 }
 
-export function getPhoneInput({ page }: Phone) {
+export function getPhoneInput({ page }: BrowserDevice) {
   return page.getByRole('textbox', { name: 'Phone number' });
 }
 
 /** Goes from Welcome to Code entry, and returns the number. */
 export async function requestCode(
-  phone: Phone,
+  device: BrowserDevice,
   phoneNumber = generatePhoneNumber(),
 ) {
-  await phone.getButton('Get started').click();
-  await getPhoneInput(phone).fill(phoneNumber);
-  await phone.getButton('Send code').click();
-  await expect(getCodeInput(phone)).toBeVisible();
+  await device.getButton('Get started').click();
+  await getPhoneInput(device).fill(phoneNumber);
+  await device.getButton('Send code').click();
+  await expect(getCodeInput(device)).toBeVisible();
   return phoneNumber;
 }
 
-export async function submitProfile(phone: Phone, fullName: string) {
-  await phone.page.getByRole('textbox', { name: 'Full name' }).fill(fullName);
-  await phone.page.getByRole('radio', { name: 'Nurse' }).click();
-  await phone.getButton('Continue').click();
+export async function submitProfile(device: BrowserDevice, fullName: string) {
+  await device.page.getByRole('textbox', { name: 'Full name' }).fill(fullName);
+  await device.page.getByRole('radio', { name: 'Nurse' }).click();
+  await device.getButton('Continue').click();
 }
 
-export async function choosePin(phone: Phone, pin?: string) {
-  await phone.enterPin(pin);
-  await expect(phone.getVisibleText('Confirm your PIN')).toBeVisible();
-  await phone.enterPin(pin);
+export async function choosePinCode(device: BrowserDevice, pinCode?: string) {
+  await device.enterPinCode(pinCode);
+  await expect(device.getVisibleText('Confirm your PIN')).toBeVisible();
+  await device.enterPinCode(pinCode);
 }

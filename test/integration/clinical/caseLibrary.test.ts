@@ -13,9 +13,8 @@ const { createWard, createDevice } = setUpClinicalTests();
 
 test('the library finds cases across chats by status, tag and text', async () => {
   const { alice, bob, conversationId, syncOnlineMembers } = await createWard();
-  const directChatId = await alice.session.directChats.openDirectChat(
-    bob.userId,
-  );
+  const directChatId =
+    await alice.session.directConversations.openDirectConversation(bob.userId);
   const vertigo = await queueCase(alice, directChatId, {
     title: 'Vertigo',
     patientReference: '943 476 5919',

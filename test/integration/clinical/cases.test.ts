@@ -22,7 +22,7 @@ import {
 const { createWard } = setUpClinicalTests();
 
 const TITLE = 'Swollen left calf';
-const deleteCard = (device, { conversationId, caseId }) =>
+const deleteCaseMessage = (device, { conversationId, caseId }) =>
   device.session.composer.sendAction(conversationId, {
     kind: 'delete',
     targetMessageId: caseId,
@@ -78,7 +78,7 @@ test('every device lets only the author or an admin resolve and reopen', async (
 test('a shared card cannot take over or rewrite a case', async () => {
   const { alice, carol, bob, members, ref, timeline, syncOnlineMembers } =
     await createWardWithCase();
-  const { details } = getCaseView(carol.session, ref).card.content;
+  const { details } = getCaseView(carol.session, ref).caseMessage.content;
   for (const device of [carol, alice]) {
     device.session.composer.sendContent(timeline, {
       kind: 'case',
@@ -146,17 +146,17 @@ test('a reply of release 1.0.0 that overtakes its card names the case, and the c
     await createWard();
   bob.setOnline(false);
   const ref = await queueCase(bob, conversationId, { title: TITLE });
-  const cardRef = { conversationId, messageId: ref.caseId };
+  const caseMessageRef = { conversationId, messageId: ref.caseId };
   const { outbox, composer, cases } = bob.session;
-  outbox.updateItem(cardRef, { failure: 'quota_exceeded' });
+  outbox.updateItem(caseMessageRef, { failure: 'quota_exceeded' });
   composer.sendText(ref, 'Wells score 3');
   jest.spyOn(outbox, 'findPrerequisite').mockReturnValue(undefined);
   jest.spyOn(cases, 'getCaseTitle').mockReturnValue(TITLE);
   bob.setOnline(true);
   await syncOnlineMembers();
-  expectCaseViews([alice], ref, { title: TITLE, card: null });
+  expectCaseViews([alice], ref, { title: TITLE, caseMessage: null });
 
-  bob.session.composer.retryMessage(cardRef);
+  bob.session.composer.retryMessage(caseMessageRef);
   await syncOnlineMembers();
   expectCaseViews(members, ref, {
     status: 'open',
@@ -179,11 +179,11 @@ test('deleting a card keeps its replies and leaves none of its text, also for a 
   carol.session.composer.sendText(ref, 'Measured 4 cm larger');
   await shareCaseAgain(bob.session, ref);
   await syncOnlineMembers();
-  deleteCard(carol, ref);
+  deleteCaseMessage(carol, ref);
   await syncOnlineMembers();
   expectCaseViews(members, ref, { status: 'open' });
 
-  deleteCard(bob, ref);
+  deleteCaseMessage(bob, ref);
   await syncOnlineMembers();
   expectCaseViews(members, ref, {
     status: 'deleted',
@@ -218,7 +218,7 @@ test('a later member sees which case a reply belongs to, and gets the card when 
   expectCaseViews([dana], ref, {
     status: 'earlier',
     title: TITLE,
-    card: null,
+    caseMessage: null,
     replyCount: 1,
   });
 
@@ -229,7 +229,7 @@ test('a later member sees which case a reply belongs to, and gets the card when 
     authorId: bob.userId,
     replyCount: 1,
   });
-  const { messageId } = getCaseView(dana.session, ref).card;
+  const { messageId } = getCaseView(dana.session, ref).caseMessage;
   expect(
     await waitForPhoto(dana, { conversationId, messageId, attachmentIndex: 0 }),
   ).not.toBeNull();
@@ -312,7 +312,7 @@ TIME Bob (Doctor), conclusion:
   TIME Alice (Doctor):
 
 Copied from Wardline by Alice (Doctor), TIME`);
-  const { sentAt } = getCaseView(alice.session, ref).card;
+  const { sentAt } = getCaseView(alice.session, ref).caseMessage;
   expect(Date.parse(summary.match(/Posted by .*, (.*)/)[1])).toBe(
     sentAt - (sentAt % 60_000),
   );

@@ -1,10 +1,10 @@
 import { connectDevices } from '../../../dev/headless/scenarios';
 import { setUpGroupTests } from './support';
 
-const { createMember, createTrio } = setUpGroupTests();
+const { createMember, createThreeMemberGroup } = setUpGroupTests();
 
 test('a correction is not delivered or read where the original is missing', async () => {
-  const { alice, bob, carol, conversationId } = await createTrio();
+  const { alice, bob, carol, conversationId } = await createThreeMemberGroup();
   const dave = await createMember('Dave');
   await connectDevices(dave, alice);
   const { messageId } = await alice.sendText(conversationId, 'Give 50 mg');

@@ -1,6 +1,6 @@
 import { setUpGroupTests } from './support';
 
-const { createMember, createTrio } = setUpGroupTests();
+const { createMember, createThreeMemberGroup } = setUpGroupTests();
 
 /** The socket stays open while the server answers `failureCount` syncs with an error. */
 function failSyncs(device, failureCount) {
@@ -16,7 +16,7 @@ function failSyncs(device, failureCount) {
 }
 
 test('an admin learns of a new device although the first sync after a restart fails', async () => {
-  const { alice, bob, carol, conversationId } = await createTrio();
+  const { alice, bob, carol, conversationId } = await createThreeMemberGroup();
   await alice.session.groups.promoteMember(conversationId, bob.userId);
   await createMember('Carol', carol.phone);
   await bob.waitUntil(({ approvals }) => approvals.listRequests().length > 0);
@@ -46,7 +46,9 @@ test("a new key is not confirmed before the chats that the colleague's old key c
   const { code } = await alice.session.contacts.createInvite();
   alice.setOnline(false);
   await bob.session.contacts.redeemInvite(code);
-  const directId = await bob.session.directChats.openDirectChat(alice.userId);
+  const directId = await bob.session.directConversations.openDirectConversation(
+    alice.userId,
+  );
   await bob.sendText(directId, 'from the old phone');
   const { identity } = (await createMember('Bob', bob.phone)).session;
 

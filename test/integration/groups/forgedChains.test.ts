@@ -13,7 +13,7 @@ import {
   waitForNewKey,
 } from './support';
 
-const { createMember, createTrio } = setUpGroupTests();
+const { createMember, createThreeMemberGroup } = setUpGroupTests();
 
 function buildInsertion() {
   return {
@@ -22,29 +22,34 @@ function buildInsertion() {
   };
 }
 
-function signCreation(conversationId, creator, victim, kind = 'group') {
+function signCreation(conversationId, creator, recipient, kind = 'group') {
   return signControlEvent(conversationId, null, creator, {
     type: 'create_conversation',
     kind,
-    members: [creator, victim.session.identity].map(toIdentity),
+    members: [creator, recipient.session.identity].map(toIdentity),
     titleCommitment: kind === 'group' ? generateBase64(32) : null,
   });
 }
 
 /** The restore route accepts any signed chain. The injection stands for a server that also forwards it. */
-async function uploadConversation({ session }, victim, kind) {
+async function uploadConversation({ session }, recipient, kind) {
   const conversationId = randomUUID();
-  const control = signCreation(conversationId, session.identity, victim, kind);
+  const control = signCreation(
+    conversationId,
+    session.identity,
+    recipient,
+    kind,
+  );
   await session.api.callRoute('restoreControlEvents', {
     conversationId,
     events: [control],
   });
-  await injectEvent(victim, conversationId, {
+  await injectEvent(recipient, conversationId, {
     type: 'member_changed',
     control,
   });
   expect(
-    victim.session.conversations.getConversation(conversationId).fault,
+    recipient.session.conversations.getConversation(conversationId).fault,
   ).toBe('untrusted_inviter');
   return conversationId;
 }
@@ -79,8 +84,8 @@ test.each([
     }),
   ],
 ])('a device stops sending after %s', async (_name, getOverrides) => {
-  const trio = await createTrio();
-  const { alice, bob, conversationId } = trio;
+  const threeMemberGroup = await createThreeMemberGroup();
+  const { alice, bob, conversationId } = threeMemberGroup;
   const chain = getChain(bob, conversationId);
   const {
     signedId = conversationId,
@@ -88,7 +93,7 @@ test.each([
     author = alice.session.identity,
     action = buildInsertion(),
     expectedFault = 'invalid_chain',
-  } = getOverrides({ ...trio, chain });
+  } = getOverrides({ ...threeMemberGroup, chain });
   await injectEvent(bob, conversationId, {
     type: 'member_changed',
     control: signControlEvent(signedId, position, author, action),
@@ -100,7 +105,7 @@ test.each([
 
   const messageId = bob.queueText(conversationId, 'held');
   await bob.sendText(
-    bob.session.directChats.findDirectChat(alice.userId),
+    bob.session.directConversations.findDirectConversation(alice.userId),
     'other chats work',
   );
   expect(bob.interceptor.clientFrames).not.toContainEqual(
@@ -114,21 +119,21 @@ test.each([
 test.each(['group', 'direct'])(
   "a stranger's %s conversation puts nothing in the chat list",
   async kind => {
-    const [victim, stranger] = await Promise.all([
+    const [recipient, unconnectedUser] = await Promise.all([
       createMember('Victim'),
       createMember('Stranger'),
     ]);
-    await uploadConversation(stranger, victim, kind);
-    await victim.restartApp();
-    await reconnectDevice(victim);
-    expect(listChatIds(victim)).toEqual([]);
-    expect(victim.session.chatList.listUnreadChatIds()).toEqual([]);
+    await uploadConversation(unconnectedUser, recipient, kind);
+    await recipient.restartApp();
+    await reconnectDevice(recipient);
+    expect(listChatIds(recipient)).toEqual([]);
+    expect(recipient.session.chatList.listUnreadChatIds()).toEqual([]);
   },
 );
 
 test('the server cannot admit a first device to an invented group by suspending and approving it', async () => {
-  const victim = await createMember('Victim');
-  const { crypto, identity, conversations } = victim.session;
+  const recipient = await createMember('Victim');
+  const { crypto, identity, conversations } = recipient.session;
   const conversationId = randomUUID();
   const admin = generateIdentity(randomUUID());
   let chain = null;
@@ -138,7 +143,7 @@ test('the server cannot admit a first device to an invented group by suspending 
       {
         type: 'create_conversation',
         kind: 'group',
-        members: [admin, generateIdentity(victim.userId)].map(toIdentity),
+        members: [admin, generateIdentity(recipient.userId)].map(toIdentity),
         titleCommitment: generateBase64(32),
       },
     ],
@@ -146,7 +151,7 @@ test('the server cannot admit a first device to an invented group by suspending 
       generateIdentity(null),
       {
         type: 'suspend_membership',
-        userId: victim.userId,
+        userId: recipient.userId,
         reason: 'reregistered',
       },
     ],
@@ -154,7 +159,7 @@ test('the server cannot admit a first device to an invented group by suspending 
   ]) {
     const control = signControlEvent(conversationId, chain, author, action);
     chain = applyControlEvent(chain, control, crypto).chain;
-    await injectEvent(victim, conversationId, {
+    await injectEvent(recipient, conversationId, {
       type: 'member_changed',
       control,
     });
@@ -162,11 +167,11 @@ test('the server cannot admit a first device to an invented group by suspending 
   expect(conversations.getConversation(conversationId).fault).toBe(
     'untrusted_inviter',
   );
-  expect(listChatIds(victim)).toEqual([]);
+  expect(listChatIds(recipient)).toEqual([]);
 });
 
 test("a blocked colleague's group puts nothing in the chat list", async () => {
-  const { alice, bob, conversationId } = await createTrio();
+  const { alice, bob, conversationId } = await createThreeMemberGroup();
   await bob.session.contacts.setBlocked(alice.userId, true);
   await uploadConversation(alice, bob, 'group');
   expect(listChatIds(bob)).toEqual([conversationId]);
@@ -186,7 +191,7 @@ test('a rejected group opens as soon as its inviter becomes a connection', async
 });
 
 test("a group under a colleague's substituted identity key is listed with its reason", async () => {
-  const { alice, bob } = await createTrio();
+  const { alice, bob } = await createThreeMemberGroup();
   const conversationId = randomUUID();
   await injectEvent(bob, conversationId, {
     type: 'member_changed',
@@ -202,7 +207,7 @@ test("a group under a colleague's substituted identity key is listed with its re
 });
 
 test('a member admitted with a key that differs from the pinned one gets a warning line', async () => {
-  const { alice, bob, conversationId } = await createTrio();
+  const { alice, bob, conversationId } = await createThreeMemberGroup();
   const dave = await createMember('Dave');
   await connectDevices(dave, bob);
   await injectEvent(bob, conversationId, {
@@ -224,7 +229,7 @@ test('a member admitted with a key that differs from the pinned one gets a warni
 });
 
 test("a group under the key of a colleague's replaced phone gets a warning line", async () => {
-  const { alice, bob } = await createTrio();
+  const { alice, bob } = await createThreeMemberGroup();
   const replacedIdentity = alice.session.identity;
   const newAlice = await createMember('Alice', alice.phone);
   await waitForNewKey(bob, newAlice);

@@ -16,31 +16,31 @@ import {
   waitForEpoch,
 } from './support';
 
-const { createMember, createTrio } = setUpGroupTests();
+const { createMember, createThreeMemberGroup } = setUpGroupTests();
 
 /** The server answers `device` with keys of its own for `userId`. */
 function substituteKeys(device, userId) {
-  const impostor = generateIdentity(userId);
+  const forgedIdentity = generateIdentity(userId);
   alterResponses(device, '/keys/query', ({ keys }) =>
     Object.assign(
       keys.find(key => key.userId === userId),
       {
-        identityPublicKey: impostor.identityPublicKey,
-        prekey: impostor.createPrekey(),
+        identityPublicKey: forgedIdentity.identityPublicKey,
+        prekey: forgedIdentity.createPrekey(),
       },
     ),
   );
 }
 
 test('a substituted identity key is not admitted, and changes the safety code', async () => {
-  const { alice, conversationId } = await createTrio();
+  const { alice, conversationId } = await createThreeMemberGroup();
   const dave = await createMember('Dave');
   await connectDevices(dave, alice);
-  const impostor = generateIdentity(dave.userId);
+  const forgedIdentity = generateIdentity(dave.userId);
   alterResponses(alice, '/contacts', body => {
     body.contacts.find(
       contact => contact.profile.userId === dave.userId,
-    ).identityPublicKey = impostor.identityPublicKey;
+    ).identityPublicKey = forgedIdentity.identityPublicKey;
   });
   const { contacts, groups, crypto, identity } = alice.session;
   await contacts.refreshContacts();
@@ -53,11 +53,13 @@ test('a substituted identity key is not admitted, and changes the safety code', 
   expect(computeSafetyCode(crypto, identity, dave.session.identity)).toEqual(
     daveCode,
   );
-  expect(computeSafetyCode(crypto, identity, impostor)).not.toEqual(daveCode);
+  expect(computeSafetyCode(crypto, identity, forgedIdentity)).not.toEqual(
+    daveCode,
+  );
 });
 
 test('nothing is sealed to a substituted prekey, and the omitted member recovers the key and the title', async () => {
-  const { alice, conversationId } = await createTrio();
+  const { alice, conversationId } = await createThreeMemberGroup();
   const dave = await createMember('Dave');
   await connectDevices(dave, alice);
   substituteKeys(alice, dave.userId);
@@ -80,7 +82,8 @@ test('nothing is sealed to a substituted prekey, and the omitted member recovers
 test.each(['does not open', 'holds a secret that the server chose'])(
   'a device recovers from a sealed key that %s',
   async fault => {
-    const { alice, bob, carol, conversationId } = await createTrio();
+    const { alice, bob, carol, conversationId } =
+      await createThreeMemberGroup();
     const { crypto, prekeys } = bob.session;
     const prekey = await prekeys.getCurrentPrekey();
     const sealedKey =
@@ -108,7 +111,7 @@ test.each(['does not open', 'holds a secret that the server chose'])(
 );
 
 test('two members who cannot seal to each other back off, and their senders see that nothing was delivered', async () => {
-  const { alice, bob, carol, conversationId } = await createTrio();
+  const { alice, bob, carol, conversationId } = await createThreeMemberGroup();
   substituteKeys(alice, bob.userId);
   substituteKeys(bob, alice.userId);
   await alice.session.groups.removeMembers(conversationId, [carol.userId]);

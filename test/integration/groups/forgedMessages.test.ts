@@ -9,7 +9,7 @@ import {
   waitForEpoch,
 } from './support';
 
-const { createTrio } = setUpGroupTests();
+const { createThreeMemberGroup } = setUpGroupTests();
 
 /** Encrypts with the current key of `author`, who signs it, and names `senderId` as the sender. */
 function buildMessageEvent(author, conversationId, senderId = author.userId) {
@@ -34,7 +34,7 @@ function buildMessageEvent(author, conversationId, senderId = author.userId) {
 }
 
 test('a member with the group key cannot write as another', async () => {
-  const { alice, bob, carol, conversationId } = await createTrio();
+  const { alice, bob, carol, conversationId } = await createThreeMemberGroup();
   await injectEvent(
     bob,
     conversationId,
@@ -52,7 +52,7 @@ test('a member with the group key cannot write as another', async () => {
 });
 
 test('the server cannot change the sender, the id or the quoted id', async () => {
-  const { alice, bob, carol, conversationId } = await createTrio();
+  const { alice, bob, carol, conversationId } = await createThreeMemberGroup();
   for (const change of [
     { senderId: alice.userId },
     { messageId: randomUUID() },
@@ -69,7 +69,7 @@ test('the server cannot change the sender, the id or the quoted id', async () =>
 });
 
 test('a replayed message shows once, and does not return after its deletion', async () => {
-  const { alice, bob, conversationId } = await createTrio();
+  const { alice, bob, conversationId } = await createThreeMemberGroup();
   const event = buildMessageEvent(alice, conversationId);
   await injectEvent(bob, conversationId, event);
   await injectEvent(bob, conversationId, event);
@@ -80,7 +80,7 @@ test('a replayed message shows once, and does not return after its deletion', as
 });
 
 test('a message moved to another chat of the same people does not open', async () => {
-  const { alice, bob, carol, conversationId } = await createTrio();
+  const { alice, bob, carol, conversationId } = await createThreeMemberGroup();
   const otherId = await createGroup(alice, 'Another patient', [bob, carol]);
   const { messageId } = await alice.sendText(conversationId, 'Stop warfarin');
   await injectEvent(bob, otherId, findMessageEvent(alice, messageId));
@@ -88,7 +88,8 @@ test('a message moved to another chat of the same people does not open', async (
 });
 
 test('a message under an old epoch is rejected, from a removed member or a current one', async () => {
-  const { alice, bob, carol, members, conversationId } = await createTrio();
+  const { alice, bob, carol, members, conversationId } =
+    await createThreeMemberGroup();
   const oldEvents = [carol, alice, alice].map(author =>
     buildMessageEvent(author, conversationId),
   );
@@ -105,7 +106,7 @@ test('a message under an old epoch is rejected, from a removed member or a curre
 });
 
 test('a closed group accepts no message', async () => {
-  const { alice, bob, carol, conversationId } = await createTrio();
+  const { alice, bob, carol, conversationId } = await createThreeMemberGroup();
   const event = buildMessageEvent(carol, conversationId);
   await alice.session.groups.closeGroup(conversationId);
   await bob.syncConversation(conversationId);

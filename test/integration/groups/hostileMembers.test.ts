@@ -28,7 +28,7 @@ import {
   setUpGroupTests,
 } from './support';
 
-const { getServer, createMember, createTrio } = setUpGroupTests();
+const { getServer, createMember, createThreeMemberGroup } = setUpGroupTests();
 
 test("a colleague's low-order X25519 key does not stop the sync that prekey replacement waits for", async () => {
   const alice = await createMember('Alice');
@@ -88,7 +88,7 @@ test("a colleague's low-order X25519 key does not stop the sync that prekey repl
 });
 
 test('a title that breaks the rules is not shown', async () => {
-  const { alice, bob, conversationId } = await createTrio();
+  const { alice, bob, conversationId } = await createThreeMemberGroup();
   const { crypto, epochKeys, submitControlChange } = alice.session;
   const key = decodeBase64(epochKeys.get(conversationId).key);
   for (const text of ['Ward”\nBob left', '\u202eWard', 'W'.repeat(61), '']) {

@@ -12,7 +12,7 @@ import {
 } from './support';
 
 let clockOffsetMs = 0;
-const { getServer, createMember, createTrio } = setUpGroupTests({
+const { getServer, createMember, createThreeMemberGroup } = setUpGroupTests({
   clock: { getWallTimeMs: () => Date.now() + clockOffsetMs },
 });
 
@@ -32,7 +32,7 @@ async function fetchPublishedPrekeyId({ session, userId }) {
 }
 
 test('a prekey is replaced after 7 days, and deleted by a sync 7 days later that has used it', async () => {
-  const { alice, bob, carol, conversationId } = await createTrio();
+  const { alice, bob, carol, conversationId } = await createThreeMemberGroup();
   const [original] = await readPrekeys(bob);
   clockOffsetMs = 8 * DAY_MS;
   await reconnectDevice(bob);
@@ -72,7 +72,7 @@ test("the prekey is published again when the server's copy differs", async () =>
 });
 
 test('a send rotates an epoch older than 7 days, and every device deletes the old key', async () => {
-  const { alice, bob, conversationId } = await createTrio();
+  const { alice, bob, conversationId } = await createThreeMemberGroup();
   const oldKey = alice.session.epochKeys.get(conversationId).key;
   expect(await dumpDecryptedRecords(alice.disk.exportSnapshot())).toContain(
     oldKey,
@@ -96,7 +96,7 @@ test('a send rotates an epoch older than 7 days, and every device deletes the ol
 });
 
 test('a device that missed expired messages and keys says so, and reads later ones', async () => {
-  const { alice, bob, carol, conversationId } = await createTrio();
+  const { alice, bob, carol, conversationId } = await createThreeMemberGroup();
   bob.setOnline(false);
   await alice.session.groups.removeMembers(conversationId, [carol.userId]);
   await alice.session.groups.renameGroup(conversationId, 'Renamed');

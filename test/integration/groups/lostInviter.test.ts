@@ -7,12 +7,12 @@ import {
   setUpGroupTests,
 } from './support';
 
-const { createMember, createTrio } = setUpGroupTests({
+const { createMember, createThreeMemberGroup } = setUpGroupTests({
   limits: { maxSyncPageEventCount: 3 },
 });
 
 test("a group whose inviter's key was never pinned opens once a connection has signed its chain", async () => {
-  const { alice, bob, carol, conversationId } = await createTrio();
+  const { alice, bob, carol, conversationId } = await createThreeMemberGroup();
   const dave = await createMember('Dave');
   await connectDevices(dave, bob);
   const { code } = await dave.session.contacts.createInvite();

@@ -14,10 +14,10 @@ import {
   waitForEpoch,
 } from './support';
 
-const { getServer, createMember, createTrio } = setUpGroupTests();
+const { getServer, createMember, createThreeMemberGroup } = setUpGroupTests();
 
 test('each change is a system line, and a batch takes one epoch', async () => {
-  const { alice, bob, carol, conversationId } = await createTrio();
+  const { alice, bob, carol, conversationId } = await createThreeMemberGroup();
   const { groups } = alice.session;
   const memberIds = [bob.userId, carol.userId];
   await groups.removeMembers(conversationId, memberIds);
@@ -52,18 +52,18 @@ test('each change is a system line, and a batch takes one epoch', async () => {
 });
 
 test('a member cannot manage the group, and an admin adds only connections', async () => {
-  const { alice, bob, carol, conversationId } = await createTrio();
-  const stranger = await createMember('Stranger');
+  const { alice, bob, carol, conversationId } = await createThreeMemberGroup();
+  const unconnectedUser = await createMember('Stranger');
   await expect(
     bob.session.groups.removeMembers(conversationId, [carol.userId]),
   ).rejects.toMatchObject({ code: 'not_admin' });
   await expect(
-    alice.session.groups.addMembers(conversationId, [stranger.userId]),
+    alice.session.groups.addMembers(conversationId, [unconnectedUser.userId]),
   ).rejects.toMatchObject({ code: 'not_connected' });
 });
 
 test('titles reach new members and never the server', async () => {
-  const { alice, conversationId } = await createTrio();
+  const { alice, conversationId } = await createThreeMemberGroup();
   const dave = await createMember('Dave');
   await connectDevices(dave, alice);
   await alice.session.groups.renameGroup(
@@ -89,7 +89,7 @@ test.each([
 });
 
 test('a creation whose response was lost is completed with the edited form', async () => {
-  const { alice, bob, carol } = await createTrio();
+  const { alice, bob, carol } = await createThreeMemberGroup();
   const { groups } = alice.session;
   const conversationId = groups.createGroupId();
   alice.interceptor.mapResponse = (request, response) =>
@@ -112,7 +112,7 @@ test('a creation whose response was lost is completed with the edited form', asy
 test.each(['conversation_closed', 'not_member'])(
   'a queued message fails with %s and keeps its text',
   async failure => {
-    const { alice, bob, conversationId } = await createTrio();
+    const { alice, bob, conversationId } = await createThreeMemberGroup();
     bob.setOnline(false);
     bob.queueText(conversationId, 'K is 6.1');
     await (failure === 'not_member'
@@ -137,7 +137,7 @@ test.each(['conversation_closed', 'not_member'])(
 );
 
 test('receipts list the members of the epoch in which the message was sent', async () => {
-  const { alice, bob, carol, conversationId } = await createTrio();
+  const { alice, bob, carol, conversationId } = await createThreeMemberGroup();
   const dave = await createMember('Dave');
   await connectDevices(dave, alice);
   carol.setOnline(false);
@@ -156,7 +156,7 @@ test('receipts list the members of the epoch in which the message was sent', asy
 });
 
 test("a blocked admin's changes and keys still apply", async () => {
-  const { alice, bob, carol, conversationId } = await createTrio();
+  const { alice, bob, carol, conversationId } = await createThreeMemberGroup();
   await bob.session.contacts.setBlocked(alice.userId, true);
   await alice.session.groups.removeMembers(conversationId, [carol.userId]);
   await waitForEpoch(bob, conversationId, 2);

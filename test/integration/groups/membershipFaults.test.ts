@@ -15,19 +15,22 @@ import {
   waitForEpoch,
 } from './support';
 
-const { createMember, createTrio } = setUpGroupTests({
+const { createMember, createThreeMemberGroup } = setUpGroupTests({
   limits: { maxSyncPageEventCount: 5 },
 });
 
 /** Dave is Alice's connection and not yet a member. */
-async function createTrioWithCandidate() {
-  const [trio, dave] = await Promise.all([createTrio(), createMember('Dave')]);
-  await connectDevices(dave, trio.alice);
-  return { ...trio, dave };
+async function createGroupWithCandidate() {
+  const [threeMemberGroup, dave] = await Promise.all([
+    createThreeMemberGroup(),
+    createMember('Dave'),
+  ]);
+  await connectDevices(dave, threeMemberGroup.alice);
+  return { ...threeMemberGroup, dave };
 }
 
 test('a new member reads a message whose sender had not seen the join', async () => {
-  const { alice, bob, dave, conversationId } = await createTrioWithCandidate();
+  const { alice, bob, dave, conversationId } = await createGroupWithCandidate();
   await bob.sendText(conversationId, 'before');
   dropPushedControlEvents(bob);
   await alice.session.groups.addMembers(conversationId, [dave.userId]);
@@ -44,7 +47,7 @@ test('a new member reads a message whose sender had not seen the join', async ()
 });
 
 test('a message queued offline is unreadable to a member who joined and left meanwhile', async () => {
-  const { alice, bob, dave, conversationId } = await createTrioWithCandidate();
+  const { alice, bob, dave, conversationId } = await createGroupWithCandidate();
   const [aliceKeys, daveKeys] = [alice, dave].map(device =>
     recordEpochKeys(device, conversationId),
   );
@@ -69,7 +72,7 @@ test('a message queued offline is unreadable to a member who joined and left mea
 });
 
 test('a group_key that was received but not stored is delivered again', async () => {
-  const { alice, bob, carol, conversationId } = await createTrio();
+  const { alice, bob, carol, conversationId } = await createThreeMemberGroup();
   let snapshot;
   bob.interceptor.mapServerFrame = frame => {
     if (frame.type === 'group_key') {
@@ -91,7 +94,7 @@ test('a group_key that was received but not stored is delivered again', async ()
 
 test('two admins remove different members at once', async () => {
   const { alice, bob, carol, dave, conversationId } =
-    await createTrioWithCandidate();
+    await createGroupWithCandidate();
   await alice.session.groups.addMembers(conversationId, [dave.userId]);
   await alice.session.groups.promoteMember(conversationId, bob.userId);
   await bob.syncConversation(conversationId);
@@ -118,7 +121,7 @@ test('two admins remove different members at once', async () => {
 
 test('two admins leave at once, and then two members send at once', async () => {
   const { alice, bob, carol, dave, conversationId } =
-    await createTrioWithCandidate();
+    await createGroupWithCandidate();
   await alice.session.groups.addMembers(conversationId, [dave.userId]);
   await alice.session.groups.promoteMember(conversationId, bob.userId);
   await bob.syncConversation(conversationId);
@@ -147,7 +150,7 @@ test('two admins leave at once, and then two members send at once', async () => 
 });
 
 test('a device that was away for 24 epochs reads exactly what was sent while it was a member', async () => {
-  const { alice, bob, carol, conversationId } = await createTrio();
+  const { alice, bob, carol, conversationId } = await createThreeMemberGroup();
   [bob, carol].forEach(device => device.setOnline(false));
   for (let index = 0; index < 12; index++) {
     await alice.session.groups.removeMembers(conversationId, [carol.userId]);

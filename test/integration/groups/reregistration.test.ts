@@ -16,14 +16,16 @@ import {
   waitForRequest,
 } from './support';
 
-const { createMember, createTrio } = setUpGroupTests();
+const { createMember, createThreeMemberGroup } = setUpGroupTests();
 
 test('after a wipe, one confirmation restores the chat and the group, and what went to the old key is never read', async () => {
-  const { alice, bob, conversationId } = await createTrio();
-  const directId = alice.session.directChats.findDirectChat(bob.userId);
+  const { alice, bob, conversationId } = await createThreeMemberGroup();
+  const directId = alice.session.directConversations.findDirectConversation(
+    bob.userId,
+  );
   bob.setOnline(false);
   for (let attempt = 0; attempt < 10; attempt++) {
-    await bob.services.appLock.unlockWithPin('000000');
+    await bob.services.appLock.unlockWithPinCode('000000');
   }
   const lostMessage = await alice.sendText(directId, 'to the old key');
   const newBob = await createMember('Robert', bob.phone);
@@ -64,7 +66,7 @@ test('after a wipe, one confirmation restores the chat and the group, and what w
 });
 
 test("when a group's only admin registers again, the oldest member is promoted and approves the return", async () => {
-  const { alice, bob, carol, conversationId } = await createTrio();
+  const { alice, bob, carol, conversationId } = await createThreeMemberGroup();
   const newAlice = await createMember('Alice', alice.phone);
   await bob.session.approvals.confirmColleague(
     await waitForRequest(bob, newAlice),
@@ -84,7 +86,7 @@ test("when a group's only admin registers again, the oldest member is promoted a
 });
 
 test('an admin who is not a connection gets the request, and keeps the known name until approving', async () => {
-  const { alice, bob, carol, conversationId } = await createTrio();
+  const { alice, bob, carol, conversationId } = await createThreeMemberGroup();
   await alice.session.groups.leaveGroup(conversationId);
   await bob.waitUntil(({ profiles }) => profiles.getProfile(carol.userId));
   const newCarol = await createMember('Caroline', carol.phone);
@@ -105,29 +107,31 @@ test('an admin who is not a connection gets the request, and keeps the known nam
 });
 
 test('a stranger with the number sees only counts, and a rejection ends the connection and the membership', async () => {
-  const { alice, bob, carol, conversationId } = await createTrio();
-  const stranger = await createMember('Stranger', bob.phone);
+  const { alice, bob, carol, conversationId } = await createThreeMemberGroup();
+  const unconnectedUser = await createMember('Stranger', bob.phone);
   await carol.sendText(conversationId, 'confidential');
-  await reconnectDevice(stranger);
-  await stranger.session.contacts.refreshContacts();
-  await stranger.session.profiles.refreshAccount();
-  expect(stranger.session.profiles.getAccount().pendingConfirmations).toEqual({
+  await reconnectDevice(unconnectedUser);
+  await unconnectedUser.session.contacts.refreshContacts();
+  await unconnectedUser.session.profiles.refreshAccount();
+  expect(
+    unconnectedUser.session.profiles.getAccount().pendingConfirmations,
+  ).toEqual({
     colleagueCount: 1,
     groupCount: 1,
   });
 
-  await waitForNewKey(alice, stranger);
-  await waitForRequest(alice, stranger);
+  await waitForNewKey(alice, unconnectedUser);
+  await waitForRequest(alice, unconnectedUser);
   await alice.session.approvals.rejectColleague(bob.userId);
   expect(getChain(alice, conversationId).suspendedMembers).toEqual([]);
   expect(alice.session.approvals.listRequests()).toEqual([]);
   expect(alice.session.contacts.getContact(bob.userId)).toBeUndefined();
 
-  await reconnectDevice(stranger);
+  await reconnectDevice(unconnectedUser);
   const received =
-    JSON.stringify(stranger.interceptor.serverFrames) +
-    (await dumpDecryptedRecords(stranger.disk.exportSnapshot()));
-  expect(listChatIds(stranger)).toEqual([]);
+    JSON.stringify(unconnectedUser.interceptor.serverFrames) +
+    (await dumpDecryptedRecords(unconnectedUser.disk.exportSnapshot()));
+  expect(listChatIds(unconnectedUser)).toEqual([]);
   for (const secret of [
     conversationId,
     alice.userId,
@@ -140,22 +144,24 @@ test('a stranger with the number sees only counts, and a rejection ends the conn
 });
 
 test('a confirmation does not carry over to a device that registered after the request', async () => {
-  const { alice, bob, conversationId } = await createTrio();
+  const { alice, bob, conversationId } = await createThreeMemberGroup();
   const request = await waitForRequest(
     alice,
     await createMember('Bob', bob.phone),
   );
-  const stranger = await createMember('Bob', bob.phone);
+  const unconnectedUser = await createMember('Bob', bob.phone);
   await expect(
     alice.session.approvals.confirmColleague(request),
   ).rejects.toMatchObject({ code: 'identity_mismatch' });
-  await waitForRequest(alice, stranger);
+  await waitForRequest(alice, unconnectedUser);
   expect(getChain(alice, conversationId).members).toHaveLength(2);
 });
 
 test('a rejected colleague who connects again returns to the same chat', async () => {
-  const { alice, bob } = await createTrio();
-  const directId = alice.session.directChats.findDirectChat(bob.userId);
+  const { alice, bob } = await createThreeMemberGroup();
+  const directId = alice.session.directConversations.findDirectConversation(
+    bob.userId,
+  );
   const newBob = await createMember('Bob', bob.phone);
   await waitForNewKey(alice, newBob);
   await alice.session.approvals.rejectColleague(bob.userId);
@@ -170,7 +176,7 @@ test('a rejected colleague who connects again returns to the same chat', async (
 });
 
 test('two colleagues who both register again start a new chat', async () => {
-  const { alice, bob } = await createTrio();
+  const { alice, bob } = await createThreeMemberGroup();
   const newAlice = await createMember('Alice', alice.phone);
   const newBob = await createMember('Bob', bob.phone);
   const directId = await connectDevices(newAlice, newBob);
@@ -180,8 +186,10 @@ test('two colleagues who both register again start a new chat', async () => {
 });
 
 test('a confirmation made before the suspensions have arrived still restores the chat and the group', async () => {
-  const { alice, bob, conversationId } = await createTrio();
-  const directId = alice.session.directChats.findDirectChat(bob.userId);
+  const { alice, bob, conversationId } = await createThreeMemberGroup();
+  const directId = alice.session.directConversations.findDirectConversation(
+    bob.userId,
+  );
   dropPushedControlEvents(alice);
   const newBob = await createMember('Bob', bob.phone);
   await waitForNewKey(alice, newBob);
@@ -191,7 +199,7 @@ test('a confirmation made before the suspensions have arrived still restores the
 });
 
 test('a message still queued on the old phone shows as failed', async () => {
-  const { bob, conversationId } = await createTrio();
+  const { bob, conversationId } = await createThreeMemberGroup();
   bob.setOnline(false);
   bob.queueText(conversationId, 'unsent');
   await createMember('Bob', bob.phone);

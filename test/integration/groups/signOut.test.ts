@@ -7,27 +7,27 @@ import {
   waitForRequest,
 } from './support';
 
-const { createMember, createTrio } = setUpGroupTests();
+const { createMember, createThreeMemberGroup } = setUpGroupTests();
 
 function signOut(device) {
   return device.services.sessionManager.signOut('signed_out');
 }
 
-async function enterWrongPins(device) {
+async function enterWrongPinCodes(device) {
   for (let attempt = 0; attempt < 10; attempt++) {
-    await device.services.appLock.unlockWithPin('000000');
+    await device.services.appLock.unlockWithPinCode('000000');
   }
 }
 
 test.each([
   ['a sign-out', signOut],
-  ['10 wrong PINs', enterWrongPins],
+  ['10 wrong PINs', enterWrongPinCodes],
 ])(
   'after %s the chats say so, and messages wait for the next phone',
   async (_name, wipeDevice) => {
-    const { alice, bob, conversationId } = await createTrio();
-    const { approvals, delivery, directChats } = alice.session;
-    const directId = directChats.findDirectChat(bob.userId);
+    const { alice, bob, conversationId } = await createThreeMemberGroup();
+    const { approvals, delivery, directConversations } = alice.session;
+    const directId = directConversations.findDirectConversation(bob.userId);
     bob.interceptor.mapServerFrame = frame =>
       frame.type === 'message' ? null : frame;
     const lostMessage = await alice.sendText(directId, 'in transit');
@@ -55,7 +55,7 @@ test.each([
 );
 
 test('a colleague who has signed out cannot be added to a group', async () => {
-  const { alice, conversationId } = await createTrio();
+  const { alice, conversationId } = await createThreeMemberGroup();
   const dave = await createMember('Dave');
   await connectDevices(dave, alice);
   await signOut(dave);

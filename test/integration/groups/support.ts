@@ -22,7 +22,7 @@ export function setUpGroupTests(serverOptions?) {
   }
 
   /** Alice is the admin, and the only connection of Bob and of Carol. */
-  async function createTrio() {
+  async function createThreeMemberGroup() {
     const members = await Promise.all(
       ['Alice', 'Bob', 'Carol'].map(name => createMember(name)),
     );
@@ -31,7 +31,7 @@ export function setUpGroupTests(serverOptions?) {
     return { alice, bob, carol, members, conversationId };
   }
 
-  return { getServer, createMember, createTrio };
+  return { getServer, createMember, createThreeMemberGroup };
 }
 
 export function getChain(device, conversationId) {

@@ -11,7 +11,7 @@ import {
 import { computeSafetyCode } from '../../../src/services/infrastructure/e2ee/safetyCode';
 import { findMessageEvent, GROUP_TITLE, setUpGroupTests } from './support';
 
-const { createTrio } = setUpGroupTests();
+const { createThreeMemberGroup } = setUpGroupTests();
 
 const decodeBase64 = text => Buffer.from(text, 'base64');
 const computeHash = bytes => createHash('sha256').update(bytes).digest();
@@ -139,7 +139,7 @@ async function expectReadableMessage(
 }
 
 test("a group's key, title and message have the documented bytes", async () => {
-  const { alice, bob, conversationId } = await createTrio();
+  const { alice, bob, conversationId } = await createThreeMemberGroup();
   const { secret, action, rotationHash } = await openRotation(
     alice,
     bob,
@@ -169,9 +169,11 @@ test("a group's key, title and message have the documented bytes", async () => {
 });
 
 test("a direct chat's key, message and fingerprint have the documented bytes", async () => {
-  const { alice, bob } = await createTrio();
-  const { crypto, identity, directChats, secrets } = bob.session;
-  const conversationId = directChats.findDirectChat(alice.userId);
+  const { alice, bob } = await createThreeMemberGroup();
+  const { crypto, identity, directConversations, secrets } = bob.session;
+  const conversationId = directConversations.findDirectConversation(
+    alice.userId,
+  );
   const { secret, rotationHash } = await openRotation(
     alice,
     bob,

@@ -73,11 +73,14 @@ test('a correction reaches a reader who deleted the original, and restores neith
 });
 
 test('a correction does not restore a message that was also deleted for everyone', async () => {
-  const { alice, bob, groupId, messageId, ...chat } =
+  const { alice, bob, groupId, messageId, ...conversation } =
     await createPrescription();
-  bob.session.messageDeletion.deleteForMe(chat.getMessage(bob));
-  await chat.sendAction(alice, { kind: 'delete', targetMessageId: messageId });
-  await chat.sendCorrection('Give 5 mg');
+  bob.session.messageDeletion.deleteForMe(conversation.getMessage(bob));
+  await conversation.sendAction(alice, {
+    kind: 'delete',
+    targetMessageId: messageId,
+  });
+  await conversation.sendCorrection('Give 5 mg');
   await syncDevices(groupId, [bob]);
   expect(await dumpRecords(bob)).not.toContain('Give 5');
 });
@@ -111,18 +114,22 @@ test.each([
 ])(
   'a member with a shared copy and the others agree on the quoted dose, which is %s the snippet',
   async (_description, prefix) => {
-    const { alice, bob, groupId, messageId, ...chat } =
+    const { alice, bob, groupId, messageId, ...conversation } =
       await createPrescription(`${prefix}Give 50 mg`);
     const carol = await createDevice('Carol');
     await connectDevices(alice, carol);
     const quote = { messageId, revision: 0 };
-    await chat.sendCorrection(`${prefix}Give 5 mg`);
-    await chat.sendAction(alice, { kind: 'pin', messageId, isPinned: true });
+    await conversation.sendCorrection(`${prefix}Give 5 mg`);
+    await conversation.sendAction(alice, {
+      kind: 'pin',
+      messageId,
+      isPinned: true,
+    });
     await alice.session.groups.addMembers(groupId, [carol.userId]);
     await carol.waitForMessage(groupId, messageId);
     await bob.sendText(groupId, 'Agreed to 50', { quote });
     await carol.sendText(groupId, 'Agreed to 5', { quote });
-    toggleReaction(carol.session, chat.getMessage(carol), '✅');
+    toggleReaction(carol.session, conversation.getMessage(carol), '✅');
     await syncDevices(groupId, [alice, bob, carol]);
 
     const listEditedFlags = (device: HeadlessDevice) =>
@@ -138,8 +145,8 @@ test.each([
       [true, false],
       ['unavailable', false],
     ]);
-    expect(groupReactions(alice.session, chat.getMessage(alice))).toEqual([
-      { emoji: '✅', userIds: [carol.userId] },
-    ]);
+    expect(
+      groupReactions(alice.session, conversation.getMessage(alice)),
+    ).toEqual([{ emoji: '✅', userIds: [carol.userId] }]);
   },
 );

@@ -115,7 +115,10 @@ async function sendOperations(
 }
 
 /** `shared` is the same for every member. `unreadCounts` is the same for members who have sent and read nothing. */
-function observeChat({ session }: HeadlessDevice, conversationId: string) {
+function observeConversation(
+  { session }: HeadlessDevice,
+  conversationId: string,
+) {
   const timelines = [
     getMainTimeline(conversationId),
     ...session.cases.listCases(conversationId),
@@ -128,7 +131,7 @@ function observeChat({ session }: HeadlessDevice, conversationId: string) {
     /^(group|member|action_dropped)/.test(entry.notice?.kind ?? '');
   return {
     shared: {
-      settings: session.chatSettings.getSettings(conversationId),
+      settings: session.conversationSettings.getSettings(conversationId),
       entries: entries
         .flat()
         .filter(entry => !isDeviceSpecificNotice(entry))
@@ -170,7 +173,7 @@ async function replayEvents(
     expect(device.session.conversations.getCursorSequence(conversationId)).toBe(
       lastSequence + events.length,
     );
-    return observeChat(device, conversationId);
+    return observeConversation(device, conversationId);
   } finally {
     device.stopApp();
   }
@@ -209,15 +212,19 @@ test('the same events, live, synced later, replayed or duplicated, give every de
               event.type === 'message' && event.conversationId === groupId,
           );
 
-        const expected = observeChat(liveReader, groupId);
+        const expected = observeConversation(liveReader, groupId);
         expect(events).toHaveLength(operations.length + 1);
         expect(expected.unreadCounts).toEqual(expected.unreadMessageCounts);
-        expect(observeChat(offlineReader, groupId)).toEqual(expected);
+        expect(observeConversation(offlineReader, groupId)).toEqual(expected);
         expect(await replayEvents(snapshot, events, batchEnds)).toEqual(
           expected,
         );
-        expect(observeChat(admin, groupId).shared).toEqual(expected.shared);
-        expect(observeChat(member, groupId).shared).toEqual(expected.shared);
+        expect(observeConversation(admin, groupId).shared).toEqual(
+          expected.shared,
+        );
+        expect(observeConversation(member, groupId).shared).toEqual(
+          expected.shared,
+        );
       },
     ),
     { seed: 7, numRuns: 8, endOnFailure: true },

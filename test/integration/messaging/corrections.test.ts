@@ -72,7 +72,9 @@ test('every device ignores an action whose sender lacks the right', async () => 
   await sendAction(member, { kind: 'set_expiry', expiryDays: 1 });
   for (const device of devices) {
     expect(device.listTexts(groupId)).toEqual(['Give 5 mg']);
-    expect(device.session.chatSettings.getSettings(groupId)).toMatchObject({
+    expect(
+      device.session.conversationSettings.getSettings(groupId),
+    ).toMatchObject({
       expiryDays: null,
       pinnedMessageIds: [],
     });

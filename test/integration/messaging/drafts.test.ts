@@ -92,7 +92,7 @@ test('deleting a conversation erases its form drafts and their files', async () 
   expect(listChatIds(alice)).toEqual([conversationId]);
   expect(await alice.platform.fileStorage.listFileNames()).toHaveLength(1);
 
-  await alice.session.chatDeletion.deleteChat(conversationId);
+  await alice.session.conversationDeletion.deleteConversation(conversationId);
   expect(listChatIds(alice)).toEqual([]);
   expect(await dumpRecords(alice)).not.toContain('Okafor');
   await waitForNoFiles(alice);

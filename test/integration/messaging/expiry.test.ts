@@ -17,7 +17,7 @@ import {
 const { createPair, getServer } = setUpTestDevices();
 
 /** A chat with a 1-day period and one message from Alice, which Bob has received and not read. */
-async function createExpiringChat() {
+async function createExpiringConversation() {
   const { alice, bob, conversationId } = await createPair();
   const sendAction = createActionSender(conversationId, [alice, bob]);
   await sendAction(bob, { kind: 'set_expiry', expiryDays: 1 });
@@ -54,7 +54,7 @@ function advanceOffline(device: HeadlessDevice, durationMs: number) {
 
 test('the period starts on each device when the message is read there, and runs offline', async () => {
   const { alice, bob, conversationId, advanceTime } =
-    await createExpiringChat();
+    await createExpiringConversation();
   bob.platform.keyValueStorage.retainStaleEntries();
   await waitForPhoto(
     bob,
@@ -77,7 +77,7 @@ test('the period starts on each device when the message is read there, and runs 
 
 test('a message keeps the period that it was sent with', async () => {
   const { alice, conversationId, sendAction, advanceTime } =
-    await createExpiringChat();
+    await createExpiringConversation();
   await sendAction(alice, { kind: 'set_expiry', expiryDays: 0 });
   await alice.sendText(conversationId, 'Kept');
   await sendAction(alice, { kind: 'set_expiry', expiryDays: 7 });
@@ -95,7 +95,8 @@ test.each([
 ])(
   'a device clock that is %s neither shortens nor extends the period',
   async (_description, shiftBeforeMs, shiftAfterMs) => {
-    const { bob, conversationId, advanceTime } = await createExpiringChat();
+    const { bob, conversationId, advanceTime } =
+      await createExpiringConversation();
     bob.platform.clock.shiftWallTime(shiftBeforeMs);
     bob.readTimeline(conversationId);
     bob.platform.clock.shiftWallTime(shiftAfterMs);
@@ -111,7 +112,7 @@ test.each([
 
 test('time with the app closed counts only when it is known to follow the reading', async () => {
   const { alice, bob, conversationId, advanceTime } =
-    await createExpiringChat();
+    await createExpiringConversation();
   await advanceTime(MINUTE_MS);
   [alice, bob].forEach(device => device.setOnline(false));
   getServer().clock.advanceTime(2 * DAY_MS);
@@ -127,7 +128,7 @@ test('time with the app closed counts only when it is known to follow the readin
 
 test('an unread correction is kept, and its period starts when it is read', async () => {
   const { alice, bob, conversationId, messageId, sendAction, advanceTime } =
-    await createExpiringChat();
+    await createExpiringConversation();
   bob.readTimeline(conversationId);
   await sendAction(alice, {
     kind: 'edit',
@@ -145,7 +146,7 @@ test.each(['skipped', 'marked as read', 'hidden by a block'])(
   'a message that is %s expires without a read receipt',
   async dismissal => {
     const { alice, bob, conversationId, messageId } =
-      await createExpiringChat();
+      await createExpiringConversation();
     const { chatList, contacts, receipts, timelines, ownWatermarks } =
       bob.session;
     const { sequence } = timelines.findMessage(
@@ -176,7 +177,7 @@ test.each(['skipped', 'marked as read', 'hidden by a block'])(
 );
 
 test('a message that is read after it was marked as read gets its full period', async () => {
-  const { bob, conversationId } = await createExpiringChat();
+  const { bob, conversationId } = await createExpiringConversation();
   bob.session.chatList.clearUnreadBadge(conversationId);
   advanceOffline(bob, MINUTE_MS);
   advanceOffline(bob, 23 * HOUR_MS);
@@ -188,7 +189,7 @@ test('a message that is read after it was marked as read gets its full period', 
 });
 
 test('a message of a kind from a later release expires too', async () => {
-  const { alice, bob, conversationId } = await createExpiringChat();
+  const { alice, bob, conversationId } = await createExpiringConversation();
   const json = '{"version":1,"kind":"audio","text":"Okafor:","expiryDays":1}';
   bob.session.store.runTransaction(() =>
     bob.session.payloadApplier.applyPayload(
@@ -210,7 +211,7 @@ test('a message of a kind from a later release expires too', async () => {
 });
 
 test('in a chat that is never opened, the period starts 90 days after arrival', async () => {
-  const { bob, conversationId } = await createExpiringChat();
+  const { bob, conversationId } = await createExpiringConversation();
   advanceOffline(bob, 89 * DAY_MS);
   advanceOffline(bob, DAY_MS + HOUR_MS);
   expect(getUnreadCount(bob, conversationId)).toBe(1);
@@ -220,7 +221,8 @@ test('in a chat that is never opened, the period starts 90 days after arrival', 
 });
 
 test('a message is kept while its correction is queued, so that a failure can be shown', async () => {
-  const { alice, conversationId, messageId } = await createExpiringChat();
+  const { alice, conversationId, messageId } =
+    await createExpiringConversation();
   const { composer, outbox } = alice.session;
   alice.setOnline(false);
   const correctionId = composer.sendAction(conversationId, {
@@ -240,7 +242,7 @@ test('a message is kept while its correction is queued, so that a failure can be
 
 test('an open or reopened case is kept, and expires a full period after it is resolved', async () => {
   const { alice, bob, conversationId, sendAction, advanceTime } =
-    await createExpiringChat();
+    await createExpiringConversation();
   const caseId = queueCase(alice, conversationId, {
     title: 'Okafor: case',
     background: 'Okafor: history',

@@ -23,7 +23,7 @@ async function advanceTime(devices, conversationId, durationMs) {
   await syncDevices(conversationId, devices);
 }
 
-async function createOneDayChat({ isGroup = false } = {}) {
+async function createOneDayConversation({ isGroup = false } = {}) {
   const { alice, bob, ...pair } = await createPair();
   const conversationId = isGroup
     ? await createGroup(alice, 'Ward 7', [bob])
@@ -37,7 +37,7 @@ async function createOneDayChat({ isGroup = false } = {}) {
 
 /** Alice has resolved a case of which Bob has read nothing. */
 async function createResolvedCase() {
-  const { alice, bob, conversationId } = await createOneDayChat();
+  const { alice, bob, conversationId } = await createOneDayConversation();
   const caseId = queueCase(alice, conversationId, { title: 'Bed 4' });
   const { composer } = alice.session;
   composer.sendText({ conversationId, caseId }, 'Start heparin');
@@ -86,7 +86,7 @@ test('an unread reply keeps the card and the conclusion of its case', async () =
 });
 
 test('time with the app closed counts after a reading of 10 s, for the reader and the sender', async () => {
-  const { alice, bob, conversationId } = await createOneDayChat();
+  const { alice, bob, conversationId } = await createOneDayConversation();
   const { messageId } = await alice.sendText(conversationId, 'Potassium 6.1');
   alice.stopApp();
   await bob.waitForMessage(conversationId, messageId);
@@ -109,15 +109,15 @@ test('time with the app closed counts after a reading of 10 s, for the reader an
 
 describe('an undelivered message', () => {
   async function sendToStoppedDevice(options?) {
-    const chat = await createOneDayChat(options);
-    const { alice, bob, conversationId } = chat;
+    const conversation = await createOneDayConversation(options);
+    const { alice, bob, conversationId } = conversation;
     bob.stopApp();
     const message = await alice.sendText(conversationId, 'Stop heparin');
     const advanceAlice = durationMs =>
       advanceTime([alice], conversationId, durationMs);
     await advanceAlice(2 * DAY_MS);
     expect(alice.listTexts(conversationId)).toEqual(['Stop heparin']);
-    return { ...chat, message, advanceAlice };
+    return { ...conversation, message, advanceAlice };
   }
 
   test('stays with its sender until it is delivered', async () => {

@@ -104,7 +104,7 @@ test.each([/^content/, /^index/])(
     const { bob } = await failPowerAfter(
       storeIdPattern,
       (_alice, first, { session }) =>
-        session.chatDeletion.deleteChat(first.conversationId),
+        session.conversationDeletion.deleteConversation(first.conversationId),
     );
     expect(await dumpRecords(bob)).not.toContain('Heparin');
   },

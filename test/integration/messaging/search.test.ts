@@ -81,10 +81,21 @@ test('search finds text, captions, cases, threads, polls and notes, and writes n
   );
   await syncDevices(conversationId, [alice, bob]);
   const note = await bob.sendText(NOTES_CONVERSATION_ID, 'Read up on Sjögren');
-  const chatIds = [pollId, replyId, caseId, photo.messageId, text.messageId];
+  const conversationIds = [
+    pollId,
+    replyId,
+    caseId,
+    photo.messageId,
+    text.messageId,
+  ];
 
-  expect(await searchIds(bob, 'sjogren')).toEqual([note.messageId, ...chatIds]);
-  expect(await searchIds(bob, 'sjogren', conversationId)).toEqual(chatIds);
+  expect(await searchIds(bob, 'sjogren')).toEqual([
+    note.messageId,
+    ...conversationIds,
+  ]);
+  expect(await searchIds(bob, 'sjogren', conversationId)).toEqual(
+    conversationIds,
+  );
   expect(await searchIds(bob, '  ')).toEqual([]);
 
   alice.setOnline(false);
@@ -96,7 +107,7 @@ test('search finds text, captions, cases, threads, polls and notes, and writes n
 test('search follows what the chat shows: queued changes, deletions and blocking', async () => {
   const { alice, bob, conversationId } = await createPair();
   const { composer, messageDeletion, contacts } = alice.session;
-  const kept = await alice.sendText(conversationId, 'Warfarin kept');
+  const retainedMessage = await alice.sendText(conversationId, 'Warfarin kept');
   const corrected = await alice.sendText(conversationId, 'Warfarin corrected');
   const erased = await alice.sendText(conversationId, 'Warfarin erased');
   const deleted = await alice.sendText(conversationId, 'Warfarin deleted');
@@ -118,7 +129,7 @@ test('search follows what the chat shows: queued changes, deletions and blocking
 
   expect(await searchIds(alice, 'warfarin')).toEqual([
     queuedId,
-    kept.messageId,
+    retainedMessage.messageId,
   ]);
   expect(await searchIds(alice, 'apixaban')).toEqual([corrected.messageId]);
 });

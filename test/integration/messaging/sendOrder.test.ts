@@ -145,12 +145,12 @@ describe('after the upload for a case card has failed', () => {
     const caseRef = await queueCase(alice, conversationId, { title: 'Bed 2' }, [
       photo,
     ]);
-    const cardRef = { conversationId, messageId: caseRef.caseId };
-    return { ...pair, uploads, caseRef, cardRef };
+    const caseMessageRef = { conversationId, messageId: caseRef.caseId };
+    return { ...pair, uploads, caseRef, caseMessageRef };
   }
 
   test('a reply and a quote wait for the card, and other messages do not', async () => {
-    const { alice, bob, conversationId, uploads, caseRef, cardRef } =
+    const { alice, bob, conversationId, uploads, caseRef, caseMessageRef } =
       await createScenario();
     alice.session.composer.sendText(caseRef, ORDER);
     alice.queueText(conversationId, 'Isolate', {
@@ -164,7 +164,7 @@ describe('after the upload for a case card has failed', () => {
     expect(bob.listTexts(conversationId)).toEqual(['Coffee?']);
 
     uploads.handleRequest = null;
-    alice.session.composer.retryMessage(cardRef);
+    alice.session.composer.retryMessage(caseMessageRef);
     await syncDevices(conversationId, [alice, bob]);
     expect(bob.listTexts(conversationId)).toEqual([
       'Coffee?',
@@ -175,11 +175,11 @@ describe('after the upload for a case card has failed', () => {
   });
 
   test('a reply fails when the card is deleted', async () => {
-    const { alice, bob, conversationId, caseRef, cardRef } =
+    const { alice, bob, conversationId, caseRef, caseMessageRef } =
       await createScenario();
     const { composer, messageDeletion, outbox } = alice.session;
     const messageId = composer.sendText(caseRef, ORDER);
-    messageDeletion.deleteForMe(cardRef);
+    messageDeletion.deleteForMe(caseMessageRef);
     await syncDevices(conversationId, [alice, bob]);
 
     expect(bob.listTexts(conversationId, caseRef.caseId)).toEqual([]);

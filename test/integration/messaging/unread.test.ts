@@ -13,7 +13,7 @@ import { createActionSender } from './support';
 const { createPair } = setUpTestDevices();
 
 /** A direct chat in which Alice writes and Bob reads. */
-async function createChat() {
+async function createConversation() {
   const downloads = createMediaInterceptor();
   const { alice, bob, conversationId } = await createPair(
     {},
@@ -43,7 +43,7 @@ async function createChat() {
 }
 
 test('displaying a message leaves the earlier ones in the count', async () => {
-  const { receiveText, displayEntries, getRow } = await createChat();
+  const { receiveText, displayEntries, getRow } = await createConversation();
   for (const text of ['First', 'Second', 'Third', 'Fourth']) {
     await receiveText(text);
   }
@@ -52,11 +52,17 @@ test('displaying a message leaves the earlier ones in the count', async () => {
 });
 
 test('a mention and the correction of an unread message outlast a jump and a skip', async () => {
-  const { bob, timeline, receiveText, displayEntries, getRow, ...chat } =
-    await createChat();
+  const {
+    bob,
+    timeline,
+    receiveText,
+    displayEntries,
+    getRow,
+    ...conversation
+  } = await createConversation();
   const dose = await receiveText('Give 50 mg');
   await receiveText('@Bob please review', { mentionedUserIds: [bob.userId] });
-  await chat.sendCorrection(dose, 'Give 5 mg');
+  await conversation.sendCorrection(dose, 'Give 5 mg');
   await receiveText('Routine');
   await receiveText('Latest');
 
@@ -72,7 +78,7 @@ test('a mention and the correction of an unread message outlast a jump and a ski
 
 test('the notice of a superseded correction does not mark the message as read', async () => {
   const { receiveText, displayEntries, sendCorrection, getRow } =
-    await createChat();
+    await createConversation();
   const dose = await receiveText('Give 50 mg');
   displayEntries(0);
   await sendCorrection(dose, 'Give 15 mg');
@@ -86,12 +92,16 @@ test('the notice of a superseded correction does not mark the message as read', 
 test.each([true, false])(
   'the chat row shows an unread correction after a pin, a later message and the user’s own reply, isOriginalRead=%s',
   async isOriginalRead => {
-    const { alice, bob, conversationId, receiveText, getRow, ...chat } =
-      await createChat();
+    const { alice, bob, conversationId, receiveText, getRow, ...conversation } =
+      await createConversation();
     const { messageId } = await receiveText('Give 50 mg');
-    chat.displayEntries(...(isOriginalRead ? [0] : []));
-    await chat.sendCorrection({ messageId }, 'Give 5 mg');
-    await chat.sendAction(alice, { kind: 'pin', messageId, isPinned: true });
+    conversation.displayEntries(...(isOriginalRead ? [0] : []));
+    await conversation.sendCorrection({ messageId }, 'Give 5 mg');
+    await conversation.sendAction(alice, {
+      kind: 'pin',
+      messageId,
+      isPinned: true,
+    });
     expect(getRow().preview.text).toMatch(/^Correct.*Give 5 mg/);
     await receiveText('Thanks');
     expect(getRow().preview.text).toMatch(/^Correct.*Give 5 mg/);
@@ -107,7 +117,7 @@ test.each([true, false])(
 
 test('the chat row shows an unread message instead of a later system line', async () => {
   const { alice, receiveText, sendAction, displayEntries, getRow } =
-    await createChat();
+    await createConversation();
   const { messageId } = await receiveText('Stop heparin');
   await sendAction(alice, { kind: 'pin', messageId, isPinned: true });
   expect(getRow().preview.text).toBe('Stop heparin');
@@ -117,54 +127,61 @@ test('the chat row shows an unread message instead of a later system line', asyn
 
 test('the notice of a sixth pinned message says that the oldest was removed', async () => {
   const { alice, bob, conversationId, receiveText, sendAction, getRow } =
-    await createChat();
-  for (let pinCount = 1; pinCount <= 6; pinCount++) {
-    const { messageId } = await receiveText(`Order ${pinCount}`);
+    await createConversation();
+  for (
+    let pinnedMessageCount = 1;
+    pinnedMessageCount <= 6;
+    pinnedMessageCount++
+  ) {
+    const { messageId } = await receiveText(`Order ${pinnedMessageCount}`);
     await sendAction(alice, { kind: 'pin', messageId, isPinned: true });
     bob.readTimeline(conversationId);
     expect(getRow().preview.text).toMatch(
-      pinCount < 6 ? /pinned a message$/ : /oldest pin was removed/,
+      pinnedMessageCount < 6 ? /pinned a message$/ : /oldest pin was removed/,
     );
   }
 });
 
 test('a photo is read only once it has loaded', async () => {
-  const { alice, bob, conversationId, downloads, ...chat } = await createChat();
+  const { alice, bob, conversationId, downloads, ...conversation } =
+    await createConversation();
   downloads.handleRequest = respondWithStatus(503);
   const ref = await sendPhotos(alice, conversationId);
   await bob.waitUntil(
     ({ attachments }) => attachments.getDownloadStatus(ref) === 'failed',
   );
-  chat.displayEntries(0);
-  expect(chat.getReadWatermark().sequence).toBe(0);
-  expect(chat.getRow().unreadCount).toBe(1);
+  conversation.displayEntries(0);
+  expect(conversation.getReadWatermark().sequence).toBe(0);
+  expect(conversation.getRow().unreadCount).toBe(1);
 
   downloads.handleRequest = null;
   bob.session.attachments.retryDownload(ref);
   await waitForPhoto(bob, ref);
-  chat.displayEntries(0);
+  conversation.displayEntries(0);
   await alice.waitForDeliveryState(
     alice.listMessages(conversationId)[0],
     'read',
   );
-  expect(chat.getRow().unreadCount).toBe(0);
+  expect(conversation.getRow().unreadCount).toBe(0);
 });
 
 test('the notice of a corrected caption does not mark an unseen photo as read', async () => {
-  const { alice, bob, conversationId, ...chat } = await createChat();
+  const { alice, bob, conversationId, ...conversation } =
+    await createConversation();
   const ref = await sendPhotos(alice, conversationId, { caption: 'Left' });
   await waitForPhoto(bob, ref);
   bob.session.chatList.clearUnreadBadge(conversationId);
-  await chat.sendCorrection(ref, 'Right');
-  chat.displayEntries(1);
-  expect(chat.getReadWatermark().sequence).toBe(0);
-  expect(chat.getRow().unreadCount).toBe(1);
-  chat.displayEntries(0);
-  expect(chat.getRow().unreadCount).toBe(0);
+  await conversation.sendCorrection(ref, 'Right');
+  conversation.displayEntries(1);
+  expect(conversation.getReadWatermark().sequence).toBe(0);
+  expect(conversation.getRow().unreadCount).toBe(1);
+  conversation.displayEntries(0);
+  expect(conversation.getRow().unreadCount).toBe(0);
 });
 
 test('the stored receipt state stays bounded and excludes every message that was never displayed', async () => {
-  const { alice, bob, conversationId, ...chat } = await createChat();
+  const { alice, bob, conversationId, ...conversation } =
+    await createConversation();
   const { store, timelines } = bob.session;
   bob.setOnline(false);
   const sequences = Array.from(
@@ -186,9 +203,9 @@ test('the stored receipt state stays bounded and excludes every message that was
       });
     }
   });
-  chat.displayEntries(sequences.length - 1);
+  conversation.displayEntries(sequences.length - 1);
 
-  const { excludedRanges } = chat.getReadWatermark();
+  const { excludedRanges } = conversation.getReadWatermark();
   expect(
     sequences.filter(sequence => !containsSequence(excludedRanges, sequence)),
   ).toEqual(sequences.slice(-1));

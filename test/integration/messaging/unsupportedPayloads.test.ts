@@ -141,7 +141,8 @@ test('an unknown action adds no bubble, marks its target, and is applied after a
   ]);
   expect(getUnreadCount(bob, conversationId)).toBe(1);
   expect(
-    bob.session.chatSettings.getSettings(conversationId).pinnedMessageIds,
+    bob.session.conversationSettings.getSettings(conversationId)
+      .pinnedMessageIds,
   ).toEqual([messageId]);
 });
 
@@ -158,7 +159,9 @@ test('a replay uses the role that the sender had in the log', async () => {
   await alice.session.groups.promoteMember(groupId, bob.userId);
   await alice.restartApp();
   expect(alice.session.deferredPayloads.listPayloads(groupId)).toEqual([]);
-  expect(alice.session.chatSettings.getSettings(groupId).expiryDays).toBeNull();
+  expect(
+    alice.session.conversationSettings.getSettings(groupId).expiryDays,
+  ).toBeNull();
 });
 
 test('a replayed setting does not replace a later one', async () => {
@@ -175,9 +178,9 @@ test('a replayed setting does not replace a later one', async () => {
   );
   await receiveAsEarlierRelease(bob, conversationId, [], () => setExpiry(30));
   await bob.restartApp();
-  expect(bob.session.chatSettings.getSettings(conversationId).expiryDays).toBe(
-    30,
-  );
+  expect(
+    bob.session.conversationSettings.getSettings(conversationId).expiryDays,
+  ).toBe(30);
 });
 
 test('deleting a chat erases its unknown actions, and keeps a setting for the replay', async () => {
@@ -195,12 +198,14 @@ test('deleting a chat erases its unknown actions, and keeps a setting for the re
       }
     },
   );
-  expect(await bob.session.chatDeletion.deleteChat(conversationId)).toBeNull();
+  expect(
+    await bob.session.conversationDeletion.deleteConversation(conversationId),
+  ).toBeNull();
   expect(await dumpRecords(bob)).not.toContain('Okafor:');
   await bob.restartApp();
-  expect(bob.session.chatSettings.getSettings(conversationId).expiryDays).toBe(
-    7,
-  );
+  expect(
+    bob.session.conversationSettings.getSettings(conversationId).expiryDays,
+  ).toBe(7);
 });
 
 test('an unknown value of a known setting adds a notice, and an unknown setting adds nothing', async () => {

@@ -112,7 +112,7 @@ test('a returning member accepts the pin of an indented message from a 1.0.0 adm
 
   expect(bob.listTexts(groupId)).toEqual([TABLE]);
   expect(
-    bob.session.chatSettings.getSettings(groupId).pinnedMessageIds,
+    bob.session.conversationSettings.getSettings(groupId).pinnedMessageIds,
   ).toEqual([messageId]);
 });
 

@@ -17,12 +17,12 @@ import {
 } from '../groups/support';
 import { blockUser, signOut } from './support';
 
-const { createMember, createTrio } = setUpGroupTests();
+const { createMember, createThreeMemberGroup } = setUpGroupTests();
 
 const getDirectId = (device, peer) =>
-  device.session.directChats.findDirectChat(peer.userId);
+  device.session.directConversations.findDirectConversation(peer.userId);
 const getSettings = (device, conversationId) =>
-  device.session.chatSettings.getSettings(conversationId);
+  device.session.conversationSettings.getSettings(conversationId);
 const listMemberIds = (device, conversationId) =>
   getChain(device, conversationId).members.map(member => member.userId);
 const waitForBlock = (blocker, { userId }) =>
@@ -36,7 +36,7 @@ function listRows(device) {
   });
 }
 
-function pinAndSetExpiry({ session: { composer } }, message) {
+function pinMessageAndSetExpiry({ session: { composer } }, message) {
   const { conversationId, messageId } = message;
   composer.sendAction(conversationId, {
     kind: 'pin',
@@ -48,7 +48,7 @@ function pinAndSetExpiry({ session: { composer } }, message) {
 
 describe('actions of a blocked person', () => {
   test('change neither the list nor the settings of a direct conversation, and unblocking restates expiryDays', async () => {
-    const { alice, bob, conversationId } = await createTrio();
+    const { alice, bob, conversationId } = await createThreeMemberGroup();
     const directId = getDirectId(bob, alice);
     const message = await bob.sendText(directId, 'Stop heparin');
     await bob.sendText(conversationId, 'Handover at 8');
@@ -56,7 +56,7 @@ describe('actions of a blocked person', () => {
     const rows = listRows(bob);
     const settings = getSettings(bob, directId);
 
-    pinAndSetExpiry(alice, message);
+    pinMessageAndSetExpiry(alice, message);
     await syncDevices(directId, [alice, bob]);
     expect(getSettings(bob, directId)).toEqual(settings);
     expect(listNotices(bob, directId)).toEqual([]);
@@ -69,13 +69,14 @@ describe('actions of a blocked person', () => {
   });
 
   test('apply to a group without reaching the list, and only membership changes have a notice', async () => {
-    const { alice, bob, carol, conversationId } = await createTrio();
+    const { alice, bob, carol, conversationId } =
+      await createThreeMemberGroup();
     const message = await bob.sendText(conversationId, 'Stop heparin');
     await bob.sendText(getDirectId(bob, alice), 'Please stop');
     await blockUser(bob, alice);
     const rows = listRows(bob);
 
-    pinAndSetExpiry(alice, message);
+    pinMessageAndSetExpiry(alice, message);
     await alice.syncConversation(conversationId);
     await alice.session.groups.renameGroup(conversationId, 'Renamed');
     await alice.session.groups.removeMembers(conversationId, [carol.userId]);
@@ -97,7 +98,7 @@ describe('actions of a blocked person', () => {
   });
 
   test('do not move a case in the library', async () => {
-    const { alice, bob, conversationId } = await createTrio();
+    const { alice, bob, conversationId } = await createThreeMemberGroup();
     const ref = await queueCase(bob, conversationId, { title: 'Fall' });
     await queueCase(bob, conversationId, { title: 'Fever' });
     await syncDevices(conversationId, [alice, bob]);
@@ -113,7 +114,7 @@ describe('actions of a blocked person', () => {
   });
 
   test('do not list an empty direct conversation before the unblock', async () => {
-    const { alice, bob, conversationId } = await createTrio();
+    const { alice, bob, conversationId } = await createThreeMemberGroup();
     const directId = getDirectId(bob, alice);
     await blockUser(bob, alice);
     await alice.sendText(directId, 'Hello');
@@ -124,7 +125,8 @@ describe('actions of a blocked person', () => {
   });
 
   test('carry no text in a shared pinned message or the title of a thread', async () => {
-    const { alice, bob, carol, conversationId } = await createTrio();
+    const { alice, bob, carol, conversationId } =
+      await createThreeMemberGroup();
     await blockUser(bob, alice);
     const rows = listRows(bob);
     const { store, payloadApplier, cases } = bob.session;
@@ -168,23 +170,23 @@ describe('actions of a blocked person', () => {
 
 describe('registering again', () => {
   test('keeps a block, and names the person only after a confirmation', async () => {
-    const { alice, bob } = await createTrio();
-    const stranger = await createMember('Dave');
-    await blockUser(bob, stranger);
+    const { alice, bob } = await createThreeMemberGroup();
+    const unconnectedUser = await createMember('Dave');
+    await blockUser(bob, unconnectedUser);
     const newBob = await createMember('Bob', bob.phone);
     const { contacts, profiles } = newBob.session;
-    await stranger.session.contacts.requestConnection(bob.userId);
+    await unconnectedUser.session.contacts.requestConnection(bob.userId);
     await contacts.refreshContacts();
     expect(contacts.listContacts()).toEqual([]);
     expect(profiles.getAccount().concealedBlockCount).toBe(1);
     const { code } = await contacts.createInvite();
     await expect(
-      stranger.session.contacts.redeemInvite(code),
+      unconnectedUser.session.contacts.redeemInvite(code),
     ).rejects.toMatchObject({ code: 'invite_invalid' });
 
     await waitForNewKey(alice, newBob);
     await alice.session.approvals.confirmColleague(newBob.session.identity);
-    await waitForBlock(newBob, stranger);
+    await waitForBlock(newBob, unconnectedUser);
   });
 
   test('hides a blocked member of a group that the unconfirmed device joins, although its contact list loads slowly', async () => {
@@ -228,7 +230,7 @@ describe('registering again', () => {
 test.each(['createGroup', 'addMembers'])(
   '%s admits everyone else, and names a blocker and a signed-out person alike',
   async operation => {
-    const { alice, bob, carol } = await createTrio();
+    const { alice, bob, carol } = await createThreeMemberGroup();
     const dave = await createMember('Dave');
     await connectDevices(dave, alice);
     await blockUser(bob, alice);

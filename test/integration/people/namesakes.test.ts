@@ -63,11 +63,13 @@ test('equal profiles get the same account codes on every device, in titles and i
   const expectedNames = namesakes.map(getCodeName);
   expect(listNames()).toEqual(expectedNames);
 
-  const { names, directChats } = viewer.session;
+  const { names, directConversations } = viewer.session;
   const [actorId, userId] = namesakes.map(device => device.userId);
-  expect(names.getChatTitle(directChats.findDirectChat(actorId))).toBe(
-    expectedNames[0],
-  );
+  expect(
+    names.getConversationTitle(
+      directConversations.findDirectConversation(actorId),
+    ),
+  ).toBe(expectedNames[0]);
   expect(
     describeNotice(
       { kind: 'members_removed', actorId, userIds: [userId] },

@@ -10,12 +10,12 @@ import { listNotices, setUpGroupTests } from '../groups/support';
 import {
   blockUser,
   deleteAccount,
-  enterWrongPins,
+  enterWrongPinCodes,
   setStatus,
   signOut,
 } from './support';
 
-const { createMember, createTrio, getServer } = setUpGroupTests();
+const { createMember, createThreeMemberGroup, getServer } = setUpGroupTests();
 
 const isSignOutPending = device =>
   device.services.appStore.getState().signOut.isPending;
@@ -54,20 +54,23 @@ describe('offline sign-out', () => {
       'Forgot PIN',
       device => device.services.sessionManager.signOut('forgot_pin'),
     ],
-    ['10 wrong PINs', enterWrongPins],
+    ['10 wrong PINs', enterWrongPinCodes],
     [
       'a start after the tenth wrong PIN',
       async device => {
         const { secrets } = device.session;
-        const pinItem = await secrets.readSecret('pin');
-        await secrets.writeSecret('pin', { ...pinItem, failedPinCount: 10 });
+        const pinCodeItem = await secrets.readSecret('pin');
+        await secrets.writeSecret('pin', {
+          ...pinCodeItem,
+          failedPinCount: 10,
+        });
         await device.restartApp();
       },
     ],
   ])(
     '%s reaches the server after a restart and a reconnection',
     async (_name, wipeDevice) => {
-      const { alice, bob, conversationId } = await createTrio();
+      const { alice, bob, conversationId } = await createThreeMemberGroup();
       await setStatus(bob, 'on_call');
       await waitForProfile(alice, bob, profile => profile.availability);
       bob.setOnline(false);
@@ -162,7 +165,7 @@ test.each([
 ])(
   'someone on call who %s is on call for no connection or group member',
   async (_name, removeDevice, expectedDeparture) => {
-    const { alice, bob, carol } = await createTrio();
+    const { alice, bob, carol } = await createThreeMemberGroup();
     await setStatus(bob, 'on_call');
     for (const viewer of [alice, carol]) {
       await viewer.session.profiles.refreshProfiles([bob.userId]);
@@ -181,7 +184,7 @@ test.each([
 );
 
 test('a suspended account is on call again only after the suspension', async () => {
-  const { alice, bob } = await createTrio();
+  const { alice, bob } = await createThreeMemberGroup();
   await setStatus(bob, 'on_call');
   await waitForProfile(alice, bob, profile => profile.availability);
   await suspendAccount(bob);
@@ -208,7 +211,7 @@ describe('cover', () => {
   test.each(coverFaults)(
     'a cover who %s is cleared for colleagues, flagged to the owner and cannot be named again',
     async (_name, applyFault) => {
-      const { alice, bob, carol } = await createTrio();
+      const { alice, bob, carol } = await createThreeMemberGroup();
       await setStatus(alice, 'off_duty', carol);
       await waitForProfile(bob, alice, profile => profile.availability?.cover);
       await applyFault(carol, alice);

@@ -20,8 +20,8 @@ export function blockUser(blocker, { userId }, isBlocked = true) {
   return blocker.session.contacts.setBlocked(userId, isBlocked);
 }
 
-export async function enterWrongPins(device) {
+export async function enterWrongPinCodes(device) {
   for (let attempt = 0; attempt < 10; attempt++) {
-    await device.services.appLock.unlockWithPin('000000');
+    await device.services.appLock.unlockWithPinCode('000000');
   }
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@wardline/protocol';
-import { DEV_PIN } from '../../../dev/headless/headlessDevice';
+import { DEV_PIN_CODE } from '../../../dev/headless/headlessDevice';
 import {
   createEcgJpeg,
   queuePhotos,
@@ -45,8 +45,8 @@ test('deleting one photo removes its files and key from this phone only', async 
     sources: [source, source],
     caption: 'Two strips',
   });
-  const keptRef = { ...ref, attachmentIndex: 1 };
-  await Promise.all([waitForPhoto(bob, ref), waitForPhoto(bob, keptRef)]);
+  const retainedRef = { ...ref, attachmentIndex: 1 };
+  await Promise.all([waitForPhoto(bob, ref), waitForPhoto(bob, retainedRef)]);
   const { media } = bob.session;
   const { contentKey } = media.getPhoto(ref);
   await media.loadJpeg(ref, 'thumbnail');
@@ -54,12 +54,12 @@ test('deleting one photo removes its files and key from this phone only', async 
   media.deletePhoto(ref);
   await waitForFileCount(bob, 2);
   expect(media.getCachedThumbnail(ref)).toBeNull();
-  expect(media.vault.listPhotos(conversationId, 9)).toEqual([keptRef]);
+  expect(media.vault.listPhotos(conversationId, 9)).toEqual([retainedRef]);
   expect(await dumpDecryptedRecords(bob.disk.exportSnapshot())).not.toContain(
     contentKey,
   );
   expect(bob.listTexts(conversationId)).toEqual(['Two strips']);
-  expect(await waitForPhoto(bob, keptRef)).not.toBeNull();
+  expect(await waitForPhoto(bob, retainedRef)).not.toBeNull();
   expect(await waitForPhoto(alice, ref)).not.toBeNull();
 });
 
@@ -103,7 +103,7 @@ test('a photo that is deleted during its download leaves no file', async () => {
 
 test('the files of a discarded message are deleted, also when termination interrupts that', async () => {
   const { alice, conversationId } = await createPair();
-  const keptRef = await sendPhotos(alice, conversationId);
+  const retainedRef = await sendPhotos(alice, conversationId);
   alice.setOnline(false);
   alice.session.messageDeletion.withdrawMessage(
     await queuePhotos(alice, conversationId),
@@ -114,7 +114,7 @@ test('the files of a discarded message are deleted, also when termination interr
   await alice.restartApp();
   await waitForFileCount(alice, 2);
   expect(alice.session.outbox.listItems(conversationId)).toEqual([]);
-  expect(await waitForPhoto(alice, keptRef)).not.toBeNull();
+  expect(await waitForPhoto(alice, retainedRef)).not.toBeNull();
 });
 
 test('a start deletes the files of an interrupted send and the copies left by the picker', async () => {
@@ -194,7 +194,7 @@ test('the thumbnail cache is bounded, and empty while the app is locked', async 
   expect(await loadInFlight).toBeNull();
   expect(countCached()).toBe(0);
 
-  await alice.services.appLock.unlockWithPin(DEV_PIN);
+  await alice.services.appLock.unlockWithPinCode(DEV_PIN_CODE);
   expect(await media.loadJpeg(refs[0], 'thumbnail')).not.toBeNull();
 });
 

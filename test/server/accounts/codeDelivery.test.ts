@@ -23,7 +23,7 @@ afterAll(async () => {
   await server.close();
   await gateways.close();
 });
-beforeEach(() => gateways.refuseNextRequests(0));
+beforeEach(() => gateways.rejectNextRequests(0));
 
 async function requestCode(channel: 'sms' | 'voice') {
   const phone = generatePhone();
@@ -32,7 +32,7 @@ async function requestCode(channel: 'sms' | 'voice') {
 }
 
 test('a rejected call is retried, and the spoken code signs in', async () => {
-  gateways.refuseNextRequests(1);
+  gateways.rejectNextRequests(1);
   const phone = await requestCode('voice');
   await drainJobQueue(server);
 
@@ -47,7 +47,7 @@ test('a rejected call is retried, and the spoken code signs in', async () => {
 });
 
 test('an SMS that is always rejected leaves the number in neither the log nor the database', async () => {
-  gateways.refuseNextRequests(Infinity);
+  gateways.rejectNextRequests(Infinity);
   const phone = await requestCode('sms');
   await drainJobQueue(server);
 
@@ -64,7 +64,7 @@ test('a request that the gateway always rejects is reported as failed and does n
   const request = { phone: generatePhone(), channel: 'sms' } as const;
   const states = [];
   for (const rejectionCount of [0, Infinity, Infinity, Infinity, 1, 0]) {
-    gateways.refuseNextRequests(rejectionCount);
+    gateways.rejectNextRequests(rejectionCount);
     const { requestId } = await callRoute('requestCode', request);
     await drainJobQueue(server);
     states.push(

@@ -192,7 +192,7 @@ export function createFaultyNetwork(
     },
 
     /** A TCP connection that has lost data cannot stay open forever. Every other socket is left as it is. */
-    closeDamagedSockets(): void {
+    closeCorruptedSockets(): void {
       socketsWithDroppedFrames.forEach(socket => socket.close());
       socketsWithDroppedFrames.clear();
     },

@@ -25,7 +25,7 @@ export class SimulatedDevice {
   isReplaced = false;
   clockSkewMs = 0;
   /** Selects the writes that fail. Null while the disk has space. */
-  isWriteRefused: ((write: StorageWrite) => boolean) | null = null;
+  isWriteRejected: ((write: StorageWrite) => boolean) | null = null;
   writeCountBeforeCrash = Infinity;
 
   private readonly random: Random;
@@ -75,7 +75,7 @@ export class SimulatedDevice {
     while (
       process.isRunning() &&
       appStore.getState().session.phase === 'startFailed' &&
-      this.isWriteRefused
+      this.isWriteRejected
     ) {
       await this.environment.clock.waitForDelay(MAX_RESTART_DELAY_MS);
       await sessionManager.restoreSession();
@@ -104,7 +104,7 @@ export class SimulatedDevice {
         () => this.startApp(),
         this.random.getInteger(1, MAX_RESTART_DELAY_MS),
       );
-    } else if (this.isWriteRefused?.(write)) {
+    } else if (this.isWriteRejected?.(write)) {
       faults.incrementCount('full_disk_writes');
       throw new InjectedStorageError('write failed: the disk is full');
     }

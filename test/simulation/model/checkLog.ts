@@ -143,7 +143,7 @@ export function checkLog(checker: Checker): void {
         'the log has the message more than once',
       );
     }
-    if (composed.outcome === 'refused') {
+    if (composed.outcome === 'rejected') {
       checker.addViolation(
         'duplicate',
         messageId,

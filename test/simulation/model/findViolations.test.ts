@@ -198,7 +198,7 @@ test.each([
     'duplicate',
     ({ history }) =>
       Object.assign(history.messages[0], {
-        outcome: 'refused',
+        outcome: 'rejected',
         messageId: null,
       }),
   ],

@@ -7,7 +7,7 @@ export interface ComposedMessage {
   /** The last sequence that the sender had applied. */
   readonly knownSequence: number;
   /** `interrupted`: the process ended during the call, so the message may or may not have been stored. */
-  outcome: 'accepted' | 'refused' | 'interrupted';
+  outcome: 'accepted' | 'rejected' | 'interrupted';
   messageId: string | null;
 }
 

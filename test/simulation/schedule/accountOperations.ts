@@ -3,7 +3,7 @@ import {
   ProtocolError,
   SECOND_MS,
 } from '@wardline/protocol';
-import { DEV_PIN } from '../../../dev/headless/headlessDevice';
+import { DEV_PIN_CODE } from '../../../dev/headless/headlessDevice';
 import { createMemoryDisk } from '../../../dev/standIns/memoryDisk';
 import { waitUntil } from '../../support/waitUntil';
 import { SimulatedDevice } from '../environment/simulatedDevice';
@@ -63,7 +63,7 @@ async function completeRegistration(
             isListed: true,
           });
         case 'pinSetup':
-          return registration.completeRegistration(DEV_PIN);
+          return registration.completeRegistration(DEV_PIN_CODE);
         default:
           return undefined;
       }

@@ -76,12 +76,12 @@ export const disconnectDevice = defineTemporaryFault(
 
 /** The disk refuses every write, every write but a removal, or, when it is nearly full, some writes. */
 export const fillDisk = defineTemporaryFault((device, random) => {
-  device.isWriteRefused = random.pickItem<SimulatedDevice['isWriteRefused']>([
+  device.isWriteRejected = random.pickItem<SimulatedDevice['isWriteRejected']>([
     () => true,
     write => write.value !== null,
     () => random.getBoolean(0.2),
   ])!;
-  return () => (device.isWriteRefused = null);
+  return () => (device.isWriteRejected = null);
 });
 
 export const crashClient: Operation = (simulation, random) => {

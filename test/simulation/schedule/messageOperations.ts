@@ -8,7 +8,7 @@ const VISIBLE_ENTRY_COUNT = 10;
 let composedCount = 0;
 
 /** The chats whose composer is enabled. */
-function listWritableChatIds(
+function listWritableConversationIds(
   { session: { conversations, composer } }: Actor,
   kind?: 'direct' | 'group',
 ): string[] {
@@ -48,7 +48,7 @@ async function composeMessage(
     );
     message.outcome = 'accepted';
   } catch (error) {
-    message.outcome = process.isRunning() ? 'refused' : 'interrupted';
+    message.outcome = process.isRunning() ? 'rejected' : 'interrupted';
     throw error;
   }
 }
@@ -58,7 +58,7 @@ function defineTextOperation(
   maxMessageCount: number,
 ) {
   return defineUserOperation(
-    actor => listWritableChatIds(actor, kind),
+    actor => listWritableConversationIds(actor, kind),
     (context, conversationId) =>
       Promise.all(
         Array.from(
@@ -81,7 +81,7 @@ export const sendGroupText = defineTextOperation('group', 1);
 export const sendTextBurst = defineTextOperation('group', 5);
 
 export const sendPhotos = defineUserOperation(
-  actor => listWritableChatIds(actor),
+  actor => listWritableConversationIds(actor),
   (context, conversationId) => {
     const { session, random } = context;
     const photos = Array.from({ length: random.getInteger(1, 2) }, () =>
@@ -116,7 +116,7 @@ export const retryMessage = defineUserOperation(
   ({ session }, item) => session.composer.retryMessage(item),
 );
 
-export const readChat = defineUserOperation(
+export const readConversation = defineUserOperation(
   ({ session }) => session.conversations.conversationIds.get(),
   ({ session: { timelines, receipts, delivery } }, conversationId) => {
     const timeline = getMainTimeline(conversationId);

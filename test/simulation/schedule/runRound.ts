@@ -22,7 +22,7 @@ const OPERATIONS: Record<
   send_text_burst: [15, messages.sendTextBurst],
   send_photos: [20, messages.sendPhotos],
   retry_message: [8, messages.retryMessage],
-  read_chat: [20, messages.readChat],
+  read_conversation: [20, messages.readConversation],
   create_group: [1, groups.createGroup],
   add_member: [16, groups.addMember],
   remove_member: [7, groups.removeMember],

@@ -19,7 +19,7 @@ const VIRTUAL_TIMEOUT_MS = 15 * MINUTE_MS;
 const REAL_TIMEOUT_MS = 30 * SECOND_MS;
 
 /** Does only what the app asks its user to do. Nothing here restarts, reconnects or syncs a device. */
-function answerPrompts(simulation: Simulation): void {
+function respondToPrompts(simulation: Simulation): void {
   for (const actor of listActors(simulation)) {
     const { device, session } = actor;
     for (const request of listConfirmationRequests(actor)) {
@@ -86,7 +86,7 @@ function findPendingDelivery(
     suspendedUserIds.size > 0 &&
     isMember &&
     !isClosed &&
-    conversations.canManageChat(conversationId, identity.userId)
+    conversations.canManageConversation(conversationId, identity.userId)
   ) {
     return `is not asked to approve a new device: kind=${kind} userIds=${[...suspendedUserIds]}`;
   }
@@ -138,7 +138,7 @@ export async function waitForQuiescence(
     device.writeCountBeforeCrash = Infinity;
   }
   activeFaults.forEach(endFault => endFault());
-  devices.forEach(device => device.network.closeDamagedSockets());
+  devices.forEach(device => device.network.closeCorruptedSockets());
 
   const virtualDeadlineMs = clock.getElapsedMs() + VIRTUAL_TIMEOUT_MS;
   const realDeadlineMs = performance.now() + REAL_TIMEOUT_MS;
@@ -159,7 +159,7 @@ export async function waitForQuiescence(
       return [...new Set(pendingWork)];
     }
     if (pendingTasks.size === 0) {
-      answerPrompts(simulation);
+      respondToPrompts(simulation);
     }
   }
 }

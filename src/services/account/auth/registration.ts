@@ -9,7 +9,7 @@ import { KEY_BYTES } from '../../infrastructure/e2ee/aead';
 import { deriveIdentity } from '../../infrastructure/e2ee/identity';
 import { createId } from '../../infrastructure/runtime/createId';
 import { assertDefined } from '../../infrastructure/runtime/errors';
-import type { PinVerifier } from '../lock/pinVerifier';
+import type { PinCodeVerifier } from '../lock/pinCodeVerifier';
 import { generatePrekey } from '../prekeys/prekeys';
 import type { SessionManager } from './sessionManager';
 
@@ -18,7 +18,7 @@ const FALLBACK_DEVICE_NAME = 'Phone';
 /** The steps from Phone entry to Chats. Each is safe to repeat, and a restart resumes after the last completed one. */
 export function createRegistration(
   { platform, api, secrets }: Pick<AppContext, 'api' | 'platform' | 'secrets'>,
-  pinVerifier: PinVerifier,
+  pinCodeVerifier: PinCodeVerifier,
   sessionManager: SessionManager,
 ) {
   const { crypto, clock, deviceInfo } = platform;
@@ -55,7 +55,7 @@ export function createRegistration(
     },
 
     /** Keys are stored before they are published, and a repeated call publishes the same ones. */
-    async completeRegistration(pin: string): Promise<void> {
+    async completeRegistration(pinCode: string): Promise<void> {
       const storedSession = await readStoredSession();
       const keys = (await secrets.readSecret('keys')) ?? {
         identityPrivateKey: generateKey(),
@@ -71,7 +71,7 @@ export function createRegistration(
         (await generatePrekey(crypto, identity, clock.getWallTimeMs()));
       await secrets.writeSecret('keys', keys);
       await secrets.writeSecret('prekeys', [storedPrekey]);
-      await pinVerifier.setPin(pin);
+      await pinCodeVerifier.setPinCode(pinCode);
       const account = await api.callRoute('publishIdentity', {
         identityPublicKey: identity.identityPublicKey,
         prekey: storedPrekey.prekey,

@@ -8,7 +8,7 @@ import {
 import type { AppContext } from '../../infrastructure/context/sessionContext';
 import type { SecretItems } from '../../infrastructure/storage/deviceSecrets';
 import type { Installation } from '../../infrastructure/storage/installation';
-import type { PinVerifier } from '../lock/pinVerifier';
+import type { PinCodeVerifier } from '../lock/pinCodeVerifier';
 import type { AccountServices } from '../services/accountServices';
 import type { SignOutQueue } from './signOutQueue';
 import { watchForRevocation } from './watchForRevocation';
@@ -38,7 +38,7 @@ type SessionManagerDependencies = Pick<
 export function createSessionManager<Session extends ManagedSession>(
   appContext: SessionManagerDependencies,
   installation: Installation,
-  pinVerifier: PinVerifier,
+  pinCodeVerifier: PinCodeVerifier,
   signOutQueue: SignOutQueue,
   openSession: (
     appContext: AppContext,
@@ -85,7 +85,7 @@ export function createSessionManager<Session extends ManagedSession>(
         storedSession,
         createProgressReporter(),
       );
-      session.socket.onFrame(['error'], handleRefusal);
+      session.socket.onFrame(['error'], handleRejection);
       if (account) {
         session.profiles.saveAccount(account);
       }
@@ -150,7 +150,7 @@ export function createSessionManager<Session extends ManagedSession>(
   }
 
   /** A plain `unauthenticated` changes nothing: a server fault must never cost the user's history. */
-  async function handleRefusal({ code }: { code: ErrorCode }): Promise<void> {
+  async function handleRejection({ code }: { code: ErrorCode }): Promise<void> {
     if (code === 'session_revoked') {
       await wipeDevice(isDeletingAccount ? 'account_deleted' : 'revoked');
     } else if (
@@ -171,7 +171,7 @@ export function createSessionManager<Session extends ManagedSession>(
     }
   }
 
-  api.onRefusal(handleRefusal);
+  api.onRejection(handleRejection);
 
   return {
     getSession: () => session,
@@ -232,7 +232,7 @@ export function createSessionManager<Session extends ManagedSession>(
           storedSession.phase === 'active' ||
           storedSession.phase === 'replaced'
         ) {
-          if ((await pinVerifier.getRemainingAttemptCount()) === 0) {
+          if ((await pinCodeVerifier.getRemainingAttemptCount()) === 0) {
             return deleteData('pin_attempts');
           }
           appStore.dispatch(updateLockState({ isLocked: true }));

@@ -87,7 +87,7 @@ export function createContacts(
         connection.identityPublicKey &&
         !pinnedKeys.getPinnedKey(userId)
       ) {
-        pinnedKeys.pinKey(userId, connection.identityPublicKey);
+        pinnedKeys.setPinnedKey(userId, connection.identityPublicKey);
       }
     }
     indexContact(userId);
@@ -253,7 +253,7 @@ export function createContacts(
       identityPublicKey: string,
     ): Promise<void> {
       const connection = connections.get(userId);
-      pinnedKeys.pinKey(userId, identityPublicKey);
+      pinnedKeys.setPinnedKey(userId, identityPublicKey);
       if (connection?.state === 'unconfirmed') {
         await changeConnection(() =>
           api.callRoute('confirmConnection', {

@@ -2,7 +2,7 @@ import type { SessionContext } from '../../infrastructure/context/sessionContext
 import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 
-interface PinRecord {
+interface PinnedKeyRecord {
   /** Every key that this device has accepted for the person, oldest first. */
   readonly identityPublicKeys: readonly string[];
   /** The key whose safety code the user has compared. */
@@ -10,7 +10,7 @@ interface PinRecord {
 }
 
 export const pinnedKeysTables = {
-  pinnedKey: defineTable<PinRecord>({
+  pinnedKey: defineTable<PinnedKeyRecord>({
     name: 'pinnedKey',
     version: 1,
     scope: 'history',
@@ -23,19 +23,19 @@ export const pinnedKeysTables = {
 
 /** A colleague's key is pinned on first use. Only the user's confirmation pins another. */
 export function createPinnedKeys({ store }: Pick<SessionContext, 'store'>) {
-  const pins = store.openTable(pinnedKeysTables.pinnedKey);
-  const pinChanges = createEventChannel<string>();
+  const records = store.openTable(pinnedKeysTables.pinnedKey);
+  const pinnedKeyChanges = createEventChannel<string>();
   const getPinnedKey = (userId: string) =>
-    pins.get(userId).identityPublicKeys.at(-1) ?? null;
+    records.get(userId).identityPublicKeys.at(-1) ?? null;
 
   return {
     getPinnedKey,
     /** Listeners receive the user id inside the transaction that pins the key. */
-    onKeyPinned: pinChanges.addListener,
+    onKeyPinned: pinnedKeyChanges.addListener,
 
     /** True when the person has a pinned key and `identityPublicKey` has never been it. */
-    conflictsWithPin(userId: string, identityPublicKey: string): boolean {
-      const { identityPublicKeys } = pins.get(userId);
+    conflictsWithPinnedKey(userId: string, identityPublicKey: string): boolean {
+      const { identityPublicKeys } = records.get(userId);
       return (
         identityPublicKeys.length > 0 &&
         !identityPublicKeys.includes(identityPublicKey)
@@ -43,30 +43,30 @@ export function createPinnedKeys({ store }: Pick<SessionContext, 'store'>) {
     },
 
     /** True also for the key of a phone that the person has since replaced. */
-    differsFromPin(userId: string, identityPublicKey: string): boolean {
+    differsFromPinnedKey(userId: string, identityPublicKey: string): boolean {
       const pinnedKey = getPinnedKey(userId);
       return pinnedKey !== null && pinnedKey !== identityPublicKey;
     },
 
-    pinKey(userId: string, identityPublicKey: string): void {
-      const pin = pins.get(userId);
-      const formerKeys = pin.identityPublicKeys.filter(
+    setPinnedKey(userId: string, identityPublicKey: string): void {
+      const record = records.get(userId);
+      const formerKeys = record.identityPublicKeys.filter(
         key => key !== identityPublicKey,
       );
       store.runTransaction(() => {
-        pins.setIfChanged(userId, {
-          ...pin,
+        records.setIfChanged(userId, {
+          ...record,
           identityPublicKeys: [...formerKeys, identityPublicKey],
         });
-        pinChanges.emitEvent(userId);
+        pinnedKeyChanges.emitEvent(userId);
       });
     },
 
     isKeyChecked: (userId: string, identityPublicKey: string) =>
-      pins.get(userId).checkedKey === identityPublicKey,
+      records.get(userId).checkedKey === identityPublicKey,
 
     setCheckedKey(userId: string, checkedKey: string | null): void {
-      pins.set(userId, { ...pins.get(userId), checkedKey });
+      records.set(userId, { ...records.get(userId), checkedKey });
     },
   };
 }

@@ -7,7 +7,11 @@ import type {
 import { updateLockState } from '../../../redux/features/lockSlice';
 import type { WipeReason } from '../../../redux/features/sessionSlice';
 import type { AppStore } from '../../../redux/store';
-import type { BiometricPrompt, PinResult, PinVerifier } from './pinVerifier';
+import type {
+  BiometricPrompt,
+  PinCodeResult,
+  PinCodeVerifier,
+} from './pinCodeVerifier';
 
 const LOCK_DELAY_MS = 2 * MINUTE_MS;
 const CLOCK_DRIFT_TOLERANCE_MS = 2 * SECOND_MS;
@@ -15,7 +19,7 @@ const CLOCK_DRIFT_TOLERANCE_MS = 2 * SECOND_MS;
 export function createAppLock(
   { clock, appLifecycle }: Platform,
   appStore: AppStore,
-  pinVerifier: PinVerifier,
+  pinCodeVerifier: PinCodeVerifier,
   sessionManager: {
     getSession(): object | null;
     signOut(wipeReason: WipeReason): Promise<void>;
@@ -56,8 +60,8 @@ export function createAppLock(
   }
 
   /** Every PIN prompt shares one counter, and the last wrong PIN wipes the phone. */
-  async function checkPin(pin: string): Promise<PinResult> {
-    const result = await pinVerifier.verifyPin(pin);
+  async function checkPinCode(pinCode: string): Promise<PinCodeResult> {
+    const result = await pinCodeVerifier.verifyPinCode(pinCode);
     if (result.remainingAttemptCount === 0) {
       await sessionManager.signOut('pin_attempts');
     }
@@ -71,13 +75,13 @@ export function createAppLock(
   }
 
   return {
-    checkPin,
-    /** Call only after `checkPin` has succeeded. */
-    changePin: pinVerifier.setPin,
-    /** Enable only after `checkPin` has succeeded. */
-    setBiometricUnlockEnabled: pinVerifier.setBiometricUnlockEnabled,
-    isBiometricUnlockEnabled: pinVerifier.isBiometricUnlockEnabled,
-    getRemainingAttemptCount: pinVerifier.getRemainingAttemptCount,
+    checkPinCode,
+    /** Call only after `checkPinCode` has succeeded. */
+    changePinCode: pinCodeVerifier.setPinCode,
+    /** Enable only after `checkPinCode` has succeeded. */
+    setBiometricUnlockEnabled: pinCodeVerifier.setBiometricUnlockEnabled,
+    isBiometricUnlockEnabled: pinCodeVerifier.isBiometricUnlockEnabled,
+    getRemainingAttemptCount: pinCodeVerifier.getRemainingAttemptCount,
 
     watchLifecycle(): Unsubscribe {
       handleLifecycleChange(appLifecycle.getState());
@@ -88,14 +92,14 @@ export function createAppLock(
       appStore.dispatch(updateLockState({ isLocked: true }));
     },
 
-    async unlockWithPin(pin: string): Promise<PinResult> {
-      const result = await checkPin(pin);
+    async unlockWithPinCode(pinCode: string): Promise<PinCodeResult> {
+      const result = await checkPinCode(pinCode);
       unlockIf(result.isCorrect);
       return result;
     },
 
     async unlockWithBiometrics(prompt: BiometricPrompt): Promise<void> {
-      unlockIf(await pinVerifier.verifyBiometrics(prompt));
+      unlockIf(await pinCodeVerifier.verifyBiometrics(prompt));
     },
   };
 }

@@ -15,7 +15,7 @@ type AdmissionServices = Pick<
 >;
 
 /** A card from someone who may not share its case becomes a new case. */
-function admitCard(
+function admitCasePayload(
   services: AdmissionServices,
   origin: AuthorizedOrigin,
   { sharedCase, thread: _thread, ...payload }: PayloadOf<'case'>,
@@ -25,7 +25,7 @@ function admitCard(
   const fields = sharedCase ?? { caseId: messageId, authorId: senderId };
   const record = cases.getCase({ conversationId, caseId: fields.caseId });
   if (sharedCase && !canSenderManageCase(record ?? sharedCase, origin)) {
-    return admitCard(services, origin, payload);
+    return admitCasePayload(services, origin, payload);
   }
   if (!record) {
     cases.insertCase(origin, fields);
@@ -90,7 +90,7 @@ function admitConclusion(
 export const caseEnvelopeRule: EnvelopeRule<AdmissionServices> = {
   admitContent(services, origin, payload) {
     if (payload.kind === 'case') {
-      return admitCard(services, origin, payload);
+      return admitCasePayload(services, origin, payload);
     }
     if (payload.thread) {
       admitThread(services, origin, payload.thread);

@@ -47,12 +47,10 @@ function readEntries(
 ): LibraryEntry[] {
   return addQueuedRefs(services, storedRefs)
     .flatMap(ref => {
-      const { status, title, card, conclusion, lastActivityAt } = getCaseView(
-        services,
-        ref,
-      );
-      const cardText = card
-        ? services.payloads.getSearchText(card.content)
+      const { status, title, caseMessage, conclusion, lastActivityAt } =
+        getCaseView(services, ref);
+      const caseText = caseMessage
+        ? services.payloads.getSearchText(caseMessage.content)
         : title;
       return status === 'deleted'
         ? []
@@ -60,11 +58,11 @@ function readEntries(
             ...ref,
             isResolved: status === 'resolved',
             lastActivityAt,
-            tags: card?.content.details.tags ?? [],
+            tags: caseMessage?.content.details.tags ?? [],
             searchText: [
-              cardText,
+              caseText,
               conclusion?.text,
-              services.names.getChatTitle(ref.conversationId),
+              services.names.getConversationTitle(ref.conversationId),
             ].join(' · '),
           };
     })

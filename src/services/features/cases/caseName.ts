@@ -23,10 +23,10 @@ export function getCaseName(
   services: CaseNameDependencies,
   ref: CaseRef,
 ): CaseName {
-  const { title, card } = getCaseView(services, ref);
+  const { title, caseMessage } = getCaseView(services, ref);
   return {
     title,
-    patientReference: card?.content.details.patientReference ?? '',
+    patientReference: caseMessage?.content.details.patientReference ?? '',
   };
 }
 

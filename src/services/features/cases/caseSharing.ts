@@ -4,7 +4,7 @@ import { getMainTimeline } from '../../messaging/model/refs';
 import type { createMedia } from '../photos/media';
 import type { EncodedPhoto, PhotoDraft } from '../photos/photoRenderer';
 import type { CaseFormValues } from './caseForm';
-import type { CaseCard, CaseRef } from './caseStore';
+import type { CaseMessage, CaseRef } from './caseStore';
 import { getCaseView } from './caseView';
 
 type SharingServices = Parameters<typeof getCaseView>[0] & {
@@ -17,15 +17,20 @@ type SharingServices = Parameters<typeof getCaseView>[0] & {
 /** `missingCount` counts photos that are not on this device: not downloaded, or deleted from the vault. */
 async function readCasePhotos(
   { media }: SharingServices,
-  card: CaseCard,
+  caseMessage: CaseMessage,
 ): Promise<{ photos: EncodedPhoto[]; missingCount: number }> {
   const results = await Promise.allSettled(
-    listAttachmentRefs(card, card.content.photos).map(media.readPhoto),
+    listAttachmentRefs(caseMessage, caseMessage.content.photos).map(
+      media.readPhoto,
+    ),
   );
   const photos = results.flatMap(result =>
     result.status === 'fulfilled' ? result.value : [],
   );
-  return { photos, missingCount: card.content.photos.length - photos.length };
+  return {
+    photos,
+    missingCount: caseMessage.content.photos.length - photos.length,
+  };
 }
 
 /** Queues a copy of the card, which joins the existing thread, for members who joined later. */
@@ -33,10 +38,13 @@ export async function shareCaseAgain(
   services: SharingServices,
   ref: CaseRef,
 ): Promise<{ missingCount: number }> {
-  const { caseId, authorId, status, card } = getCaseView(services, ref);
-  const sourceCard = assertDefined(card, `card of caseId=${caseId}`);
-  const { details, isSecondOpinion } = sourceCard.content;
-  const { photos, missingCount } = await readCasePhotos(services, sourceCard);
+  const { caseId, authorId, status, caseMessage } = getCaseView(services, ref);
+  const sourceMessage = assertDefined(caseMessage, `card of caseId=${caseId}`);
+  const { details, isSecondOpinion } = sourceMessage.content;
+  const { photos, missingCount } = await readCasePhotos(
+    services,
+    sourceMessage,
+  );
   await services.media.sendContentWithPhotos(
     getMainTimeline(ref.conversationId),
     {
@@ -55,12 +63,12 @@ export async function prepareSecondOpinion(
   services: SharingServices,
   ref: CaseRef,
 ) {
-  const { conversationId, caseId, card } = getCaseView(services, ref);
-  if (!card) {
+  const { conversationId, caseId, caseMessage } = getCaseView(services, ref);
+  if (!caseMessage) {
     return null;
   }
-  const { details } = card.content;
-  const { photos, missingCount } = await readCasePhotos(services, card);
+  const { details } = caseMessage.content;
+  const { photos, missingCount } = await readCasePhotos(services, caseMessage);
   const photoDrafts: PhotoDraft[] = [];
   // One at a time, because each takes up to 16 MB as pixels.
   for (const { jpeg } of photos) {
@@ -76,7 +84,7 @@ export async function prepareSecondOpinion(
     photoDrafts,
     missingCount,
     patientReference: details.patientReference,
-    source: { conversationId, caseId, sourceMessageId: card.messageId },
+    source: { conversationId, caseId, sourceMessageId: caseMessage.messageId },
   };
 }
 

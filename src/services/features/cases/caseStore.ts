@@ -33,7 +33,7 @@ export interface CaseRef {
   readonly caseId: string;
 }
 
-export type CaseCard = MessageEntry & {
+export type CaseMessage = MessageEntry & {
   readonly content: Extract<MessageContent, { kind: 'case' }>;
 };
 
@@ -216,10 +216,10 @@ export function createCaseStore({
   }
 
   /** The oldest card, so that sharing a case again cannot replace its author's text. */
-  function findCard(ref: CaseRef): CaseCard | undefined {
+  function findCaseMessage(ref: CaseRef): CaseMessage | undefined {
     const messageId = getCase(ref)?.cardMessageIds[0];
     return messageId
-      ? (timelines.findMessage(ref.conversationId, messageId) as CaseCard)
+      ? (timelines.findMessage(ref.conversationId, messageId) as CaseMessage)
       : undefined;
   }
 
@@ -323,7 +323,7 @@ export function createCaseStore({
   return {
     projection: { applyMessageChange } satisfies Projection,
     getCase,
-    findCard,
+    findCaseMessage,
     isCaseOpen,
     isClaimantBlocked,
     getClaimedTitle,
@@ -333,7 +333,7 @@ export function createCaseStore({
     updateCase,
     /** Null when the case was deleted. */
     getCaseTitle: (ref: CaseRef) =>
-      findCard(ref)?.content.details.title ?? getClaimedTitle(ref),
+      findCaseMessage(ref)?.content.details.title ?? getClaimedTitle(ref),
     listCaseConversationIds: caseConversationIds.get,
     /** The `RECENT_CASE_COUNT` cases with the latest activity, across chats. */
     listRecentCases: (): readonly CaseRef[] => recentCases.get(),

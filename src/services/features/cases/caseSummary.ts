@@ -24,12 +24,12 @@ export interface CaseSummary {
   /** Null for `NOTES_CONVERSATION_ID`, which has no log. */
   readonly syncStatus: SyncStatus | null;
   /** Null when this device has no card. */
-  readonly card: {
+  readonly caseMessage: {
     readonly details: CaseDetails;
     readonly photoCount: number;
   } | null;
   /** The card and each shared copy of it, oldest first. Each has its own urgency and reactions. */
-  readonly cardMessages: readonly SummaryMessage[];
+  readonly caseMessages: readonly SummaryMessage[];
   /** In log order, followed by the unsent replies. */
   readonly entries: readonly SummaryEntry[];
   /** Replies that have expired, were deleted from this device or are from a blocked person. */
@@ -66,7 +66,7 @@ function getLoggedStatus(
   if (cases.getCase(view)?.isResolved) {
     return 'resolved';
   }
-  return view.card ? 'open' : 'earlier';
+  return view.caseMessage ? 'open' : 'earlier';
 }
 
 /** A message that was never decrypted, or was sent while this user was not a member, may have been a reply. */
@@ -107,8 +107,8 @@ export function buildCaseSummary(
   const { names, profiles, userId } = services;
   const { conversationId, caseId } = ref;
   const view = getCaseView(services, ref);
-  const { card } = view;
-  const storedCards = (cases.getCase(ref)?.cardMessageIds ?? [])
+  const { caseMessage } = view;
+  const storedCaseMessages = (cases.getCase(ref)?.cardMessageIds ?? [])
     .flatMap(
       messageId => timelines.findMessage(conversationId, messageId) ?? [],
     )
@@ -124,24 +124,25 @@ export function buildCaseSummary(
   const unsentEntries = timelineReader
     .listItems(ref, entryCount)
     .map(item => item.entry);
-  const firstMessage = card ?? storedMessages[0];
+  const firstMessage = caseMessage ?? storedMessages[0];
   return {
     caseId,
     title: view.title,
-    conversationTitle: names.getChatTitle(conversationId),
+    conversationTitle: names.getConversationTitle(conversationId),
     authorName: names.getPersonName(view.authorId),
     status: getLoggedStatus(services, view),
     syncStatus:
       conversationId === NOTES_CONVERSATION_ID
         ? null
         : getCaseSyncStatus(services, ref),
-    card: card && {
-      details: card.content.details,
-      photoCount: card.content.photos.length,
+    caseMessage: caseMessage && {
+      details: caseMessage.content.details,
+      photoCount: caseMessage.content.photos.length,
     },
-    cardMessages: (card && view.status === 'unsent' ? [card] : storedCards).map(
-      message => summarizeMessage(services, message),
-    ),
+    caseMessages: (caseMessage && view.status === 'unsent'
+      ? [caseMessage]
+      : storedCaseMessages
+    ).map(message => summarizeMessage(services, message)),
     entries: [
       ...storedEntries.filter(timelineReader.isEntryVisible),
       ...unsentEntries,

@@ -1,7 +1,7 @@
-import { canWriteInChat } from '../../messaging/conversations/sendRestriction';
+import { canWriteInConversation } from '../../messaging/conversations/sendRestriction';
 import type { MessageEntry } from '../../messaging/model/types';
 import type { CaseServices } from './caseServices';
-import type { CaseCard, CaseRef } from './caseStore';
+import type { CaseMessage, CaseRef } from './caseStore';
 import { isStatusChangeOf } from './statusChanges';
 
 /** `unsent`: the card is in the outbox. `earlier`: it was posted before this device joined, so its state is unknown. */
@@ -17,7 +17,7 @@ export interface CaseView extends CaseRef {
   /** Null when `status` is `deleted`. */
   readonly title: string | null;
   readonly authorId: string;
-  readonly card: CaseCard | null;
+  readonly caseMessage: CaseMessage | null;
   readonly conclusion: Conclusion | null;
   /** Written without knowledge of the latest conclusion or reopening, and therefore not applied. */
   readonly staleConclusion: Conclusion | null;
@@ -63,10 +63,11 @@ export function getCaseView(
   const record = cases.getCase(ref);
   const getMessage = (messageId: string) =>
     timelineReader.getMessage({ conversationId, messageId });
-  const cardMessage = getMessage(record?.cardMessageIds[0] ?? caseId);
-  const card =
-    cardMessage?.content.kind === 'case' ? (cardMessage as CaseCard) : null;
-  const title = card?.content.details.title ?? cases.getClaimedTitle(ref);
+  const rootMessage = getMessage(record?.cardMessageIds[0] ?? caseId);
+  const caseMessage =
+    rootMessage?.content.kind === 'case' ? (rootMessage as CaseMessage) : null;
+  const title =
+    caseMessage?.content.details.title ?? cases.getClaimedTitle(ref);
   const isResolved = applyQueuedResolution(services, ref, !!record?.isResolved);
 
   function findConclusion(messageId?: string | null): Conclusion | null {
@@ -84,13 +85,13 @@ export function getCaseView(
     if (title === null) {
       return 'deleted';
     }
-    if (card && outbox.getItem(card)) {
+    if (caseMessage && outbox.getItem(caseMessage)) {
       return 'unsent';
     }
     if (isResolved) {
       return 'resolved';
     }
-    return card ? 'open' : 'earlier';
+    return caseMessage ? 'open' : 'earlier';
   }
 
   return {
@@ -98,11 +99,11 @@ export function getCaseView(
     status: getStatus(),
     title,
     authorId: record?.authorId ?? userId,
-    card,
+    caseMessage,
     conclusion: isResolved ? findConclusion(record?.conclusionMessageId) : null,
     staleConclusion: findConclusion(record?.staleConclusionMessageId),
     replyCount: record?.replyCount ?? 0,
-    lastActivityAt: record?.lastActivityAt ?? card?.sentAt ?? 0,
+    lastActivityAt: record?.lastActivityAt ?? caseMessage?.sentAt ?? 0,
   };
 }
 
@@ -124,8 +125,8 @@ export function listCaseActions(
   ref: CaseRef,
 ): CaseAction[] {
   const view = getCaseView(services, ref);
-  const { status, card } = view;
-  const canWrite = canWriteInChat(services, ref.conversationId);
+  const { status, caseMessage } = view;
+  const canWrite = canWriteInConversation(services, ref.conversationId);
   const canManage =
     canWrite && services.cases.canManageCase(view, services.userId);
   const isAllowed: Record<CaseAction, boolean> = {
@@ -133,10 +134,10 @@ export function listCaseActions(
     reopen: canManage && status === 'resolved',
     addContent: canWrite && status !== 'deleted',
     copySummary: status !== 'deleted' || view.replyCount > 0,
-    secondOpinion: !!card,
+    secondOpinion: !!caseMessage,
     shareAgain:
       canManage &&
-      !!card &&
+      !!caseMessage &&
       status !== 'unsent' &&
       services.conversations.getConversation(ref.conversationId).kind ===
         'group',

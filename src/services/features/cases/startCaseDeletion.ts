@@ -46,11 +46,11 @@ export function startCaseDeletion({
       store.requestCompaction();
       const reason = origin.senderId === record.authorId ? 'author' : 'admin';
       for (
-        let card = cases.findCard(record);
-        card;
-        card = cases.findCard(record)
+        let caseMessage = cases.findCaseMessage(record);
+        caseMessage;
+        caseMessage = cases.findCaseMessage(record)
       ) {
-        timelines.replaceMessage(payloads.createTombstone(card, reason));
+        timelines.replaceMessage(payloads.createTombstone(caseMessage, reason));
       }
     }
   });

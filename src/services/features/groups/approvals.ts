@@ -5,7 +5,7 @@ import {
 } from '../../infrastructure/runtime/errors';
 import type { ControlChangeBuilder } from '../../messaging/log/controlSubmitter';
 import type { LogServices } from '../../messaging/log/logServices';
-import type { DirectChats } from '../directChats/directChats';
+import type { DirectConversations } from '../directConversations/directConversations';
 import { createApprovalRequests } from './approvalRequests';
 
 type ApprovalsDependencies = Pick<
@@ -27,7 +27,7 @@ type ApprovalsDependencies = Pick<
 /** Lets a re-registered colleague back into chats and groups, once the user has confirmed the new key. */
 export function createApprovals(
   services: ApprovalsDependencies,
-  directChats: DirectChats,
+  directConversations: DirectConversations,
 ) {
   const { scheduler, socket } = services;
   const {
@@ -51,7 +51,7 @@ export function createApprovals(
         return (
           chain &&
           findMember(chain, userId) &&
-          conversations.canManageChat(conversationId, services.userId)
+          conversations.canManageConversation(conversationId, services.userId)
         );
       });
     await Promise.all([
@@ -84,7 +84,7 @@ export function createApprovals(
   }
 
   /** Completes a confirmation that was interrupted between the connection and the direct chat. */
-  function restoreDirectChats(): void {
+  function restoreDirectConversations(): void {
     requests
       .listConversationIds()
       .filter(
@@ -93,7 +93,7 @@ export function createApprovals(
       )
       .forEach(conversationId =>
         scheduler.runInBackground(() =>
-          directChats.restorePeer(conversationId),
+          directConversations.restorePeer(conversationId),
         ),
       );
   }
@@ -102,7 +102,7 @@ export function createApprovals(
   logApplier.onControlEventApplied(({ chain: { kind, suspendedMembers } }) => {
     const [peer] = kind === 'direct' ? suspendedMembers : [];
     if (peer && !pinnedKeys.getPinnedKey(peer.userId)) {
-      pinnedKeys.pinKey(peer.userId, peer.identityPublicKey);
+      pinnedKeys.setPinnedKey(peer.userId, peer.identityPublicKey);
     }
   });
   logApplier.onControlEventApplied(({ event: { conversationId, action } }) => {
@@ -116,8 +116,8 @@ export function createApprovals(
       );
     }
   });
-  logSync.onCompleteSync(restoreDirectChats);
-  contacts.onContactsChange(restoreDirectChats);
+  logSync.onCompleteSync(restoreDirectConversations);
+  contacts.onContactsChange(restoreDirectConversations);
 
   return {
     listRequests: requests.listRequests,
@@ -145,11 +145,12 @@ export function createApprovals(
       ) {
         await contacts.confirmIdentityKey(userId, identityPublicKey);
       }
-      const directChatId = directChats.findDirectChat(userId);
-      if (directChatId) {
+      const directConversationId =
+        directConversations.findDirectConversation(userId);
+      if (directConversationId) {
         // `not_connected` means that the colleague has blocked this user, who is not told.
-        await directChats
-          .restorePeer(directChatId)
+        await directConversations
+          .restorePeer(directConversationId)
           .catch(ignoreErrorCode('not_connected'));
       }
       const member = { userId, identityPublicKey };

@@ -151,11 +151,11 @@ export function getGroupStatus(
 export function listSharedGroupIds(
   {
     conversations,
-    chatActivity,
-  }: Pick<MessagingServices, 'chatActivity' | 'conversations'>,
+    conversationActivity,
+  }: Pick<MessagingServices, 'conversationActivity' | 'conversations'>,
   colleagueId: string,
 ): string[] {
-  return chatActivity.listConversationIds().filter(conversationId => {
+  return conversationActivity.listConversationIds().filter(conversationId => {
     const chain =
       conversations.getConversation(conversationId).kind === 'group' &&
       conversations.chains.get(conversationId);

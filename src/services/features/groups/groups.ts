@@ -3,7 +3,7 @@ import {
   type ControlAction,
   decodeBase64,
   findMember,
-  getSendRefusal,
+  getSendRejection,
   listAllMembers,
   parseInput,
   ProtocolError,
@@ -222,7 +222,7 @@ export function createGroups(
         const epochKey = epochKeys.get(conversationId);
         if (!epochKey) {
           throw new ProtocolError(
-            getSendRefusal(chain, userId) ?? 'stale_epoch',
+            getSendRejection(chain, userId) ?? 'stale_epoch',
             `no epoch key: conversationId=${conversationId} epoch=${chain.epoch}`,
           );
         }

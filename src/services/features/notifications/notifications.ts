@@ -151,19 +151,19 @@ export function createNotifications(services: NotificationsDependencies) {
 
   /** For each alerting chat, its messages that are still unread. The list is empty for a wake without a message. */
   function groupAlerts(isLocked: boolean): Map<string, MessageEntry[]> {
-    const messageIdsByChat = new Map<string, Set<string>>();
+    const messageIdsByConversation = new Map<string, Set<string>>();
     for (const alert of shownAlerts.get()) {
       if (!isOnScreen(alert, isLocked)) {
         const messageIds =
-          messageIdsByChat.get(alert.conversationId) ?? new Set();
-        messageIdsByChat.set(
+          messageIdsByConversation.get(alert.conversationId) ?? new Set();
+        messageIdsByConversation.set(
           alert.conversationId,
           alert.messageId ? messageIds.add(alert.messageId) : messageIds,
         );
       }
     }
-    const messagesByChat = new Map<string, MessageEntry[]>();
-    for (const [conversationId, messageIds] of messageIdsByChat) {
+    const messagesByConversation = new Map<string, MessageEntry[]>();
+    for (const [conversationId, messageIds] of messageIdsByConversation) {
       const messages = [...messageIds]
         .flatMap(id => timelines.findMessage(conversationId, id) ?? [])
         .filter(
@@ -173,10 +173,10 @@ export function createNotifications(services: NotificationsDependencies) {
             !contacts.isBlocked(senderId),
         );
       if (messages.length > 0 || messageIds.size === 0) {
-        messagesByChat.set(conversationId, messages);
+        messagesByConversation.set(conversationId, messages);
       }
     }
-    return messagesByChat;
+    return messagesByConversation;
   }
 
   const projection: Projection = {
@@ -199,19 +199,20 @@ export function createNotifications(services: NotificationsDependencies) {
 
     /** The caller passes the state that it renders, so a preview is gone in the frame that shows the lock. */
     getBanner(isLocked: boolean, arePreviewsEnabled: boolean): Banner | null {
-      const messagesByChat = groupAlerts(isLocked);
-      const [firstChatId] = messagesByChat.keys();
-      if (!firstChatId) {
+      const messagesByConversation = groupAlerts(isLocked);
+      const [firstConversationId] = messagesByConversation.keys();
+      if (!firstConversationId) {
         return null;
       }
-      const messageLists = [...messagesByChat.values()];
+      const messageLists = [...messagesByConversation.values()];
       const messages = messageLists.flat();
       const urgentMessage = messages.filter(isUrgent).at(-1);
-      const isSingleChat = messagesByChat.size === 1;
+      const isSingleConversation = messagesByConversation.size === 1;
       const message =
-        urgentMessage ?? (isSingleChat ? messages.at(-1) : undefined);
+        urgentMessage ?? (isSingleConversation ? messages.at(-1) : undefined);
       const timeline =
-        message ?? (isSingleChat ? getMainTimeline(firstChatId) : null);
+        message ??
+        (isSingleConversation ? getMainTimeline(firstConversationId) : null);
       return {
         target: timeline && {
           conversationId: timeline.conversationId,
@@ -221,7 +222,7 @@ export function createNotifications(services: NotificationsDependencies) {
           (sum, list) => sum + Math.max(1, list.length),
           0,
         ),
-        chatCount: messagesByChat.size,
+        chatCount: messagesByConversation.size,
         isUrgent: urgentMessage !== undefined,
         previewMessage: (arePreviewsEnabled && !isLocked && message) || null,
       };

@@ -1,5 +1,10 @@
 import type { ImageSize } from './jpegSegments';
-import { clamp, type PhotoEdit, type Point, type Span } from './photoEdits';
+import {
+  clampValue,
+  type PhotoEdit,
+  type Point,
+  type Span,
+} from './photoEdits';
 
 export const EDITOR_TOOLS = [
   'cover',
@@ -29,7 +34,7 @@ export function adjustSelection(
   const movedPoints = adjustment === 'move' ? [start, end] : [end];
   function getOffset(axis: keyof Point): number {
     const values = movedPoints.map(point => point[axis]);
-    return clamp(
+    return clampValue(
       direction[axis] * SELECTION_STEP,
       -Math.min(...values),
       1 - Math.max(...values),
@@ -51,12 +56,12 @@ export function enlargeToMinimumCrop(
   { width, height }: ImageSize,
 ): Span {
   function getRange(first: number, second: number, pixelCount: number) {
-    const length = clamp(
+    const length = clampValue(
       Math.abs(second - first),
       MIN_CROP_EDGE / pixelCount,
       1,
     );
-    const min = clamp((first + second - length) / 2, 0, 1 - length);
+    const min = clampValue((first + second - length) / 2, 0, 1 - length);
     return [min, min + length] as const;
   }
   const [left, right] = getRange(start.x, end.x, width);

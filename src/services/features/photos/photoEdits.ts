@@ -42,7 +42,7 @@ const STROKE_WIDTH_RATIO = 0.009;
 const ARROWHEAD_STROKE_WIDTHS = 5;
 const ARROWHEAD_ANGLE = Math.PI / 6;
 
-export function clamp(value: number, min: number, max: number): number {
+export function clampValue(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 

@@ -3,7 +3,7 @@ import type { ImageRegion, PixelBuffer } from '../../../platform';
 import type { ImageSize } from './jpegSegments';
 import {
   type Bounds,
-  clamp,
+  clampValue,
   getMarkPolyline,
   getPixelBounds,
   getRetainedRegion,
@@ -53,10 +53,10 @@ function createRaster(width: number, height: number): Raster {
 
 function clipBounds({ width, height }: Raster, bounds: Bounds): Bounds {
   return {
-    left: clamp(bounds.left, 0, width),
-    top: clamp(bounds.top, 0, height),
-    right: clamp(bounds.right, 0, width),
-    bottom: clamp(bounds.bottom, 0, height),
+    left: clampValue(bounds.left, 0, width),
+    top: clampValue(bounds.top, 0, height),
+    right: clampValue(bounds.right, 0, width),
+    bottom: clampValue(bounds.bottom, 0, height),
   };
 }
 
@@ -142,8 +142,8 @@ function fillCircle(
     const halfChord = Math.sqrt(Math.max(0, radius ** 2 - (y - center.y) ** 2));
     pixels.fill(
       color,
-      y * width + clamp(Math.round(center.x - halfChord), 0, width),
-      y * width + clamp(Math.round(center.x + halfChord), 0, width),
+      y * width + clampValue(Math.round(center.x - halfChord), 0, width),
+      y * width + clampValue(Math.round(center.x + halfChord), 0, width),
     );
   }
 }

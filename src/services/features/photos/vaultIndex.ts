@@ -27,7 +27,7 @@ interface PageEntry extends Omit<AttachmentRef, 'conversationId'> {
 /** `case`: only the photos of the same case, or, from a photo without a case, only those without one. */
 export type PhotoScope = 'conversation' | 'case';
 
-interface ChatIndex {
+interface ConversationIndex {
   /** The pages that are not empty, oldest first. */
   readonly pageIds: readonly number[];
   /** Of the newest photo that the conversation has had. */
@@ -49,7 +49,7 @@ export const vaultIndexTables = {
     scope: 'derived',
     partitioning: INDEX_BY_CONVERSATION,
   }),
-  vaultChat: defineTable<ChatIndex>({
+  vaultChat: defineTable<ConversationIndex>({
     name: 'vaultChat',
     version: 2,
     scope: 'derived',
@@ -88,7 +88,7 @@ export function createVaultIndex(services: VaultIndexDependencies) {
     services;
   const pages = store.openTable(vaultIndexTables.vaultPage);
   const messagePageIds = store.openTable(vaultIndexTables.vaultMessagePageId);
-  const chatIndexes = store.openTable(vaultIndexTables.vaultChat);
+  const conversationIndexes = store.openTable(vaultIndexTables.vaultChat);
   const chatOrder = store.openRecord(vaultIndexTables.vaultChatOrder);
   const casePageIds = store.openTable(vaultIndexTables.vaultCasePageIds);
   /** One key for each case, and one for the rest of the conversation. */
@@ -112,8 +112,8 @@ export function createVaultIndex(services: VaultIndexDependencies) {
       pageIds,
       lastSentAt,
       photoCountBySenderId: counts,
-    } = chatIndexes.get(conversationId);
-    chatIndexes.set(conversationId, {
+    } = conversationIndexes.get(conversationId);
+    conversationIndexes.set(conversationId, {
       lastSentAt: Math.max(lastSentAt, sentAt),
       pageIds: setListMembership(pageIds, pageId, entries.length > 0),
       photoCountBySenderId: {
@@ -134,7 +134,7 @@ export function createVaultIndex(services: VaultIndexDependencies) {
   }
 
   const listPageIds = (conversationId: string) => [
-    ...chatIndexes.get(conversationId).pageIds,
+    ...conversationIndexes.get(conversationId).pageIds,
     OUTBOX_PAGE_ID,
   ];
 
@@ -156,7 +156,7 @@ export function createVaultIndex(services: VaultIndexDependencies) {
   }
 
   function getPhotoCount(conversationId: string): number {
-    const { photoCountBySenderId } = chatIndexes.get(conversationId);
+    const { photoCountBySenderId } = conversationIndexes.get(conversationId);
     let photoCount = readPage(conversationId, OUTBOX_PAGE_ID).length;
     for (const [senderId, count] of Object.entries(photoCountBySenderId)) {
       photoCount += contacts.isBlocked(senderId) ? 0 : count;
@@ -183,7 +183,8 @@ export function createVaultIndex(services: VaultIndexDependencies) {
   ): void {
     const { conversationId, messageId, senderId } = message;
     const caseKey = getCaseKey(message);
-    const lastPageId = chatIndexes.get(conversationId).pageIds.at(-1) ?? 0;
+    const lastPageId =
+      conversationIndexes.get(conversationId).pageIds.at(-1) ?? 0;
     const isFull =
       pages.get(`${conversationId}/${lastPageId}`).length >= PAGE_PHOTO_COUNT;
     const pageId = isFull ? lastPageId + 1 : lastPageId;
@@ -207,7 +208,7 @@ export function createVaultIndex(services: VaultIndexDependencies) {
     insertSorted(
       conversationIds,
       conversationId,
-      id => chatIndexes.get(id).lastSentAt,
+      id => conversationIndexes.get(id).lastSentAt,
     );
     chatOrder.set(conversationIds.reverse());
   }
@@ -225,7 +226,7 @@ export function createVaultIndex(services: VaultIndexDependencies) {
     if (!photos.some(Boolean)) {
       messagePageIds.remove(getMessageKey(message));
     }
-    if (chatIndexes.get(conversationId).pageIds.length === 0) {
+    if (conversationIndexes.get(conversationId).pageIds.length === 0) {
       chatOrder.set(setListMembership(chatOrder.get(), conversationId, false));
     }
   }
@@ -280,7 +281,7 @@ export function createVaultIndex(services: VaultIndexDependencies) {
     listSenderPhotos: (senderId: string): AttachmentRef[] =>
       chatOrder.get().flatMap(conversationId => {
         const { pageIds, photoCountBySenderId } =
-          chatIndexes.get(conversationId);
+          conversationIndexes.get(conversationId);
         return (photoCountBySenderId[senderId] ? pageIds : [])
           .flatMap(pageId => pages.get(`${conversationId}/${pageId}`))
           .filter(entry => entry.senderId === senderId)

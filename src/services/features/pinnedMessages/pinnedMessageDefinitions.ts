@@ -3,7 +3,7 @@ import { getMainTimeline } from '../../messaging/model/refs';
 import { findTargetDropReason } from '../../messaging/payloads/actionRules';
 import type { DefinitionsOf } from '../../messaging/payloads/payloadDefinition';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
-import { applyPin } from './pinnedMessages';
+import { applyPinPayload } from './pinnedMessages';
 
 declare module '../../messaging/model/types' {
   interface NoticeTypes {
@@ -19,8 +19,8 @@ declare module '../../messaging/model/types' {
   }
 }
 
-declare module '../../messaging/conversations/chatSettings' {
-  interface SharedChatSettings {
+declare module '../../messaging/conversations/conversationSettings' {
+  interface SharedConversationSettings {
     /** Oldest first. */
     readonly pinnedMessageIds: readonly string[];
   }
@@ -28,7 +28,7 @@ declare module '../../messaging/conversations/chatSettings' {
 
 export const pinnedMessageDefinitions: DefinitionsOf<
   'pin',
-  Pick<MessagingServices, 'chatSettings' | 'timelines'>
+  Pick<MessagingServices, 'conversationSettings' | 'timelines'>
 > = {
   pin: {
     isOverwriting: true,
@@ -37,14 +37,14 @@ export const pinnedMessageDefinitions: DefinitionsOf<
     getSubjectMessageId: action => action.messageId,
 
     findDropReason: (
-      { chatSettings, timelines },
+      { conversationSettings, timelines },
       conversationId,
       { messageId, isPinned },
     ) =>
       findTargetDropReason(
         timelines.findMessage(conversationId, messageId),
         () =>
-          chatSettings
+          conversationSettings
             .getSettings(conversationId)
             .pinnedMessageIds.includes(messageId) === isPinned
             ? null
@@ -53,13 +53,14 @@ export const pinnedMessageDefinitions: DefinitionsOf<
       ),
 
     applyAction(
-      { chatSettings, timelines },
+      { conversationSettings, timelines },
       { conversationId, senderId, sentAt },
       action,
     ) {
       const { messageId, isPinned } = action;
       const message = timelines.findMessage(conversationId, messageId);
-      const { pinnedMessageIds } = chatSettings.getSettings(conversationId);
+      const { pinnedMessageIds } =
+        conversationSettings.getSettings(conversationId);
       if (
         !message ||
         message.content.kind === 'deleted' ||
@@ -67,8 +68,8 @@ export const pinnedMessageDefinitions: DefinitionsOf<
       ) {
         return;
       }
-      chatSettings.updateSettings(conversationId, {
-        pinnedMessageIds: applyPin(pinnedMessageIds, action),
+      conversationSettings.updateSettings(conversationId, {
+        pinnedMessageIds: applyPinPayload(pinnedMessageIds, action),
       });
       if (isPinned) {
         timelines.appendNotice(getMainTimeline(conversationId), sentAt, {

@@ -5,7 +5,7 @@ import type { MessagingServices } from '../../messaging/services/messagingServic
 import type { Projection } from '../../messaging/timeline/projections';
 
 /** Concurrent pins can exceed the limit, and then the oldest is dropped. An unchanged list keeps its identity. */
-export function applyPin(
+export function applyPinPayload(
   pinnedMessageIds: readonly string[],
   { messageId, isPinned }: Pick<PayloadOf<'pin'>, 'messageId' | 'isPinned'>,
 ): readonly string[] {
@@ -18,15 +18,21 @@ export function applyPin(
 /** Newest first, with the user's queued `pin` actions applied. */
 export function listPinnedMessages(
   {
-    chatSettings,
+    conversationSettings,
     outbox,
     timelineReader,
-  }: Pick<MessagingServices, 'chatSettings' | 'outbox' | 'timelineReader'>,
+  }: Pick<
+    MessagingServices,
+    'conversationSettings' | 'outbox' | 'timelineReader'
+  >,
   conversationId: string,
 ): MessageEntry[] {
   return outbox
     .listPayloads(conversationId, 'pin')
-    .reduce(applyPin, chatSettings.getSettings(conversationId).pinnedMessageIds)
+    .reduce(
+      applyPinPayload,
+      conversationSettings.getSettings(conversationId).pinnedMessageIds,
+    )
     .flatMap(
       messageId =>
         timelineReader.getMessage({ conversationId, messageId }) ?? [],
@@ -37,17 +43,18 @@ export function listPinnedMessages(
 
 /** Unpins a message when it is deleted. */
 export function createPinnedMessageProjection({
-  chatSettings,
-}: Pick<MessagingServices, 'chatSettings'>): Projection {
+  conversationSettings,
+}: Pick<MessagingServices, 'conversationSettings'>): Projection {
   return {
     applyMessageChange({ message: { conversationId, messageId, content } }) {
       if (content.kind !== 'deleted') {
         return;
       }
-      const { pinnedMessageIds } = chatSettings.getSettings(conversationId);
+      const { pinnedMessageIds } =
+        conversationSettings.getSettings(conversationId);
       if (pinnedMessageIds.includes(messageId)) {
-        chatSettings.updateSettings(conversationId, {
-          pinnedMessageIds: applyPin(pinnedMessageIds, {
+        conversationSettings.updateSettings(conversationId, {
+          pinnedMessageIds: applyPinPayload(pinnedMessageIds, {
             messageId,
             isPinned: false,
           }),

@@ -43,7 +43,7 @@ export function findMatchingMessage(
 function* iterateCandidates(
   services: Pick<
     SearchServices,
-    | 'chatActivity'
+    | 'conversationActivity'
     | 'outbox'
     | 'textPages'
     | 'threads'
@@ -73,7 +73,7 @@ function* iterateCandidates(
 
 type MessageSearchDependencies = Pick<
   SearchServices,
-  | 'chatActivity'
+  | 'conversationActivity'
   | 'outbox'
   | 'payloads'
   | 'scheduler'
@@ -92,10 +92,12 @@ export function startMessageSearch(
   { terms, conversationId }: SearchRequest,
   onProgress: (progress: SearchProgress) => void,
 ) {
-  const { scheduler, chatActivity } = services;
+  const { scheduler, conversationActivity } = services;
   const candidates = iterateCandidates(
     services,
-    conversationId ? [conversationId] : chatActivity.listConversationIds(),
+    conversationId
+      ? [conversationId]
+      : conversationActivity.listConversationIds(),
     terms,
   );
   const results = new Map<string, MessageRef>();

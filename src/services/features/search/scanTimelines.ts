@@ -19,11 +19,11 @@ export function* scanTimelines(
   {
     timelines,
     threads,
-    chatActivity,
+    conversationActivity,
     textPages,
   }: Pick<
     SearchServices,
-    'chatActivity' | 'textPages' | 'threads' | 'timelines'
+    'conversationActivity' | 'textPages' | 'threads' | 'timelines'
   >,
   conversationIds: readonly string[],
   terms: readonly string[],
@@ -57,7 +57,7 @@ export function* scanTimelines(
 
   for (const conversationId of conversationIds) {
     yield* takeEntriesAfter(
-      chatActivity.getActivity(conversationId).lastActivityAt,
+      conversationActivity.getActivity(conversationId).lastActivityAt,
     );
     for (const timeline of [
       getMainTimeline(conversationId),

@@ -6,14 +6,14 @@ import type { PayloadOrigin } from '../../messaging/model/types';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
 
 type SharedState = PayloadOf<'shared_state'>;
-type SharedPin = SharedState['pinnedMessages'][number];
+type SharedPinnedMessage = SharedState['pinnedMessages'][number];
 
 export type SharedStateServices = Pick<
   MessagingServices,
   | 'userId'
   | 'payloads'
   | 'contacts'
-  | 'chatSettings'
+  | 'conversationSettings'
   | 'timelines'
   | 'unread'
   | 'composer'
@@ -25,7 +25,7 @@ export function adoptSharedState(
   origin: PayloadOrigin,
   { expiryDays, isUrgencyRestricted, pinnedMessages }: SharedState,
 ): void {
-  const { payloads, timelines, chatSettings } = services;
+  const { payloads, timelines, conversationSettings } = services;
   const { conversationId, senderId, sentAt } = origin;
   timelines.appendNotice(getMainTimeline(conversationId), sentAt, {
     kind: 'state_shared',
@@ -33,7 +33,9 @@ export function adoptSharedState(
     expiryDays,
   });
   deleteOmittedCopies(services, origin, pinnedMessages);
-  pinnedMessages.forEach(pin => storeCopy(services, origin, pin));
+  pinnedMessages.forEach(pinnedMessage =>
+    storeCopy(services, origin, pinnedMessage),
+  );
   // A returning member may hold a revision that was corrected in its absence. That text must not be pinned.
   const pinnedMessageIds = pinnedMessages.flatMap(({ messageId, text }) => {
     const stored = timelines.findMessage(conversationId, messageId);
@@ -41,7 +43,7 @@ export function adoptSharedState(
     // A 1.0.0 manager shares the text without its indentation.
     return [storedText, storedText?.trim()].includes(text) ? messageId : [];
   });
-  chatSettings.updateSettings(conversationId, {
+  conversationSettings.updateSettings(conversationId, {
     expiryDays,
     isUrgencyRestricted,
     pinnedMessageIds: [...new Set(pinnedMessageIds)],
@@ -52,19 +54,19 @@ export function adoptSharedState(
 function storeCopy(
   services: SharedStateServices,
   origin: PayloadOrigin,
-  pin: SharedPin,
+  pinnedMessage: SharedPinnedMessage,
 ): void {
   const { userId, payloads, timelines } = services;
   const { conversationId, senderId: sharedBy, sentAt } = origin;
-  const { messageId, senderId, text, expiryDays } = pin;
+  const { messageId, senderId, text, expiryDays } = pinnedMessage;
   const stored = timelines.findMessage(conversationId, messageId);
   if (!timelines.getAppliedMessage({ conversationId, messageId })) {
     timelines.addMessage({
       ...createMessageEntry(
-        { ...pin, conversationId, position: null },
+        { ...pinnedMessage, conversationId, position: null },
         { kind: 'text', text },
       ),
-      sentAt: Math.min(pin.sentAt, sentAt),
+      sentAt: Math.min(pinnedMessage.sentAt, sentAt),
       isUnread: senderId !== userId,
       sharedBy,
       ...(expiryDays > 0 && { expiryDays }),
@@ -86,16 +88,18 @@ function storeCopy(
 }
 
 function deleteOmittedCopies(
-  { payloads, timelines, chatSettings }: SharedStateServices,
+  { payloads, timelines, conversationSettings }: SharedStateServices,
   { conversationId, senderId }: PayloadOrigin,
-  pins: readonly SharedPin[],
+  pinnedMessages: readonly SharedPinnedMessage[],
 ): void {
-  for (const messageId of chatSettings.getSettings(conversationId)
+  for (const messageId of conversationSettings.getSettings(conversationId)
     .pinnedMessageIds) {
     const stored = timelines.findMessage(conversationId, messageId);
     if (
       stored?.sharedBy === senderId &&
-      !pins.some(pin => pin.messageId === messageId)
+      !pinnedMessages.some(
+        pinnedMessage => pinnedMessage.messageId === messageId,
+      )
     ) {
       timelines.replaceMessage(payloads.createTombstone(stored, 'local'));
     }

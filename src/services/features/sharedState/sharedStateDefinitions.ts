@@ -18,12 +18,12 @@ declare module '../../messaging/model/types' {
 }
 
 function completeSharedState(
-  { payloads, timelines, chatSettings }: SharedStateServices,
+  { payloads, timelines, conversationSettings }: SharedStateServices,
   conversationId: string,
   { kind, recipientIds }: DraftOf<'shared_state'>,
 ): PayloadOf<'shared_state'> {
   const { expiryDays, isUrgencyRestricted, pinnedMessageIds } =
-    chatSettings.getSettings(conversationId);
+    conversationSettings.getSettings(conversationId);
   const pinnedMessages = pinnedMessageIds.flatMap(messageId => {
     const message = timelines.findMessage(conversationId, messageId);
     const text = message && payloads.getPrimaryText(message.content);

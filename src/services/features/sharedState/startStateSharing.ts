@@ -3,12 +3,12 @@ import type { MessagingServices } from '../../messaging/services/messagingServic
 /** Queues `shared_state` for the members whom this user admits. */
 export function startStateSharing({
   userId,
-  chatSettings,
+  conversationSettings,
   logApplier,
   composer,
 }: Pick<
   MessagingServices,
-  'chatSettings' | 'composer' | 'logApplier' | 'userId'
+  'conversationSettings' | 'composer' | 'logApplier' | 'userId'
 >): void {
   logApplier.onControlEventApplied(
     ({ event: { conversationId, authorId, action } }) => {
@@ -19,7 +19,7 @@ export function startStateSharing({
         return;
       }
       const { expiryDays, isUrgencyRestricted, pinnedMessageIds } =
-        chatSettings.getSettings(conversationId);
+        conversationSettings.getSettings(conversationId);
       if (
         expiryDays !== null ||
         isUrgencyRestricted ||

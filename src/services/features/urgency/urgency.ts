@@ -1,6 +1,6 @@
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import { NOTES_CONVERSATION_ID } from '../../messaging/conversations/conversationStore';
-import { canWriteInChat } from '../../messaging/conversations/sendRestriction';
+import { canWriteInConversation } from '../../messaging/conversations/sendRestriction';
 import { getLatestRevision } from '../../messaging/model/messageContent';
 import { getMessageKey } from '../../messaging/model/refs';
 import type { MessageEntry, MessageRef } from '../../messaging/model/types';
@@ -26,7 +26,7 @@ export const urgencyTables = {
 type UrgencyDependencies = Pick<
   MessagingServices,
   | 'changeTracker'
-  | 'chatSettings'
+  | 'conversationSettings'
   | 'composer'
   | 'contacts'
   | 'conversations'
@@ -49,7 +49,8 @@ export function createUrgency(services: UrgencyDependencies) {
   const { userId, conversations } = services;
   const { applyMessageChange: updateSenderAlerts, ...senderAlerts } =
     createSenderAlerts(services);
-  const { store, timelineReader, composer, outbox, chatSettings } = services;
+  const { store, timelineReader, composer, outbox, conversationSettings } =
+    services;
   const pendingRefs = store.openRecord(urgencyTables.unacknowledgedMessages);
 
   const needsAcknowledgement = (message: MessageEntry) =>
@@ -87,7 +88,8 @@ export function createUrgency(services: UrgencyDependencies) {
 
   /** The sender must not be told that a message was taken in when this device cannot show it. */
   const canSendAcknowledgement = ({ conversationId, content }: MessageEntry) =>
-    content.kind !== 'unsupported' && canWriteInChat(services, conversationId);
+    content.kind !== 'unsupported' &&
+    canWriteInConversation(services, conversationId);
 
   const projection: Projection = {
     applyMessageChange(change) {
@@ -107,14 +109,14 @@ export function createUrgency(services: UrgencyDependencies) {
       conversationId !== NOTES_CONVERSATION_ID &&
       isUrgencyAllowed(services, {
         conversationId,
-        isManager: conversations.canManageChat(conversationId, userId),
+        isManager: conversations.canManageConversation(conversationId, userId),
       }),
 
     /** Whether only admins may send urgent messages, with the user's queued change applied. */
     isRestricted: (conversationId: string): boolean =>
       (
         outbox.listPayloads(conversationId, 'restrict_urgency').at(-1) ??
-        chatSettings.getSettings(conversationId)
+        conversationSettings.getSettings(conversationId)
       ).isUrgencyRestricted,
 
     /** Newest first, without blocked senders' messages and those whose acknowledgement is queued. */

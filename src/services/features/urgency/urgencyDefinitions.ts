@@ -28,23 +28,27 @@ declare module '../../messaging/model/types' {
   }
 }
 
-declare module '../../messaging/conversations/chatSettings' {
-  interface SharedChatSettings {
+declare module '../../messaging/conversations/conversationSettings' {
+  interface SharedConversationSettings {
     readonly isUrgencyRestricted: boolean;
   }
 }
 
-type UrgencyServices = Pick<MessagingServices, 'chatSettings' | 'timelines'>;
+type UrgencyServices = Pick<
+  MessagingServices,
+  'conversationSettings' | 'timelines'
+>;
 
 export function isUrgencyAllowed(
-  { chatSettings }: Pick<MessagingServices, 'chatSettings'>,
+  { conversationSettings }: Pick<MessagingServices, 'conversationSettings'>,
   {
     conversationId,
     isManager,
   }: Pick<AuthorizedOrigin, 'conversationId' | 'isManager'>,
 ): boolean {
   return (
-    isManager || !chatSettings.getSettings(conversationId).isUrgencyRestricted
+    isManager ||
+    !conversationSettings.getSettings(conversationId).isUrgencyRestricted
   );
 }
 
@@ -103,20 +107,22 @@ export const urgencyDefinitions: DefinitionsOf<
     getUserAction: () => 'restrict_urgency',
     getSubjectMessageId: () => null,
     findDropReason: (
-      { chatSettings },
+      { conversationSettings },
       conversationId,
       { isUrgencyRestricted },
     ) =>
-      chatSettings.getSettings(conversationId).isUrgencyRestricted ===
+      conversationSettings.getSettings(conversationId).isUrgencyRestricted ===
       isUrgencyRestricted
         ? null
         : 'not_allowed',
     applyAction(
-      { chatSettings, timelines },
+      { conversationSettings, timelines },
       { conversationId, senderId, sentAt },
       { isUrgencyRestricted },
     ) {
-      chatSettings.updateSettings(conversationId, { isUrgencyRestricted });
+      conversationSettings.updateSettings(conversationId, {
+        isUrgencyRestricted,
+      });
       timelines.appendNotice(getMainTimeline(conversationId), sentAt, {
         kind: 'urgency_restriction_changed',
         actorId: senderId,

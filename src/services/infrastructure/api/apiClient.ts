@@ -44,7 +44,7 @@ export function createApiClient(
   { transport, clock }: Pick<Platform, 'transport' | 'clock'>,
   serverUrl: string,
 ) {
-  const refusals = createEventChannel<ProtocolError>();
+  const rejections = createEventChannel<ProtocolError>();
   let sessionToken: string | null = null;
 
   /** Resolves to the response body. */
@@ -104,7 +104,7 @@ export function createApiClient(
           `unexpected response: status=${response.status}`,
         );
     if (requestToken === sessionToken) {
-      refusals.emitEvent(error);
+      rejections.emitEvent(error);
     }
     throw error;
   }
@@ -142,7 +142,7 @@ export function createApiClient(
   return {
     sendRequest,
     callRoute,
-    onRefusal: refusals.addListener,
+    onRejection: rejections.addListener,
     setSessionToken(token: string | null): void {
       sessionToken = token;
     },

@@ -8,7 +8,7 @@ import type { Scheduler } from '../runtime/scheduler';
 
 export const HELLO_REQUEST_ID = 'hello';
 
-function getAnsweredRequestId(frame: ServerFrame): string | undefined {
+function getResponseRequestId(frame: ServerFrame): string | undefined {
   if (frame.type === 'ready') {
     return HELLO_REQUEST_ID;
   }
@@ -22,7 +22,7 @@ function getAnsweredRequestId(frame: ServerFrame): string | undefined {
 export function createPendingRequests(scheduler: Scheduler) {
   const callbacks = new Map<string, (result: ServerFrame | Error) => void>();
   return {
-    waitForAnswer(requestId: string): Promise<ServerFrame> {
+    waitForResponse(requestId: string): Promise<ServerFrame> {
       return new Promise((resolve, reject) => {
         const cancelTimeout = scheduler.startTimer(
           () => settleRequest(new NetworkError('timeout', 'socket request')),
@@ -42,7 +42,7 @@ export function createPendingRequests(scheduler: Scheduler) {
     },
 
     handleFrame(frame: ServerFrame): void {
-      const requestId = getAnsweredRequestId(frame);
+      const requestId = getResponseRequestId(frame);
       if (requestId) {
         callbacks.get(requestId)?.(
           frame.type === 'error'

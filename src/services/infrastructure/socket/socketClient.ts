@@ -24,7 +24,7 @@ import { createPendingRequests, HELLO_REQUEST_ID } from './pendingRequests';
 
 export const HEARTBEAT_INTERVAL_MS = 20 * SECOND_MS;
 
-const REFUSAL_STATUSES = [
+const REJECTION_STATUSES = [
   'unauthenticated',
   'account_suspended',
   'unsupported_version',
@@ -32,7 +32,7 @@ const REFUSAL_STATUSES = [
 
 /** After a refusal the client keeps retrying with backoff, because the operator can reverse it. */
 export type SocketStatus =
-  'offline' | 'connecting' | 'connected' | (typeof REFUSAL_STATUSES)[number];
+  'offline' | 'connecting' | 'connected' | (typeof REJECTION_STATUSES)[number];
 
 interface SocketClientOptions {
   readonly platform: Pick<
@@ -137,7 +137,7 @@ export function createSocketClient({
       replaceTimer(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
     } else if (frame.type === 'error' && !frame.requestId) {
       status.set(
-        REFUSAL_STATUSES.find(code => code === frame.code) ?? status.get(),
+        REJECTION_STATUSES.find(code => code === frame.code) ?? status.get(),
       );
     }
     frames.emitEvent(frame);
@@ -188,7 +188,7 @@ export function createSocketClient({
         throw new NetworkError('unreachable', 'hello');
       }
       readyFrame ??= pendingRequests
-        .waitForAnswer(HELLO_REQUEST_ID)
+        .waitForResponse(HELLO_REQUEST_ID)
         .finally(() => (readyFrame = null));
       await readyFrame;
     },
@@ -237,10 +237,10 @@ export function createSocketClient({
       }
       writeFrame(frame);
       if (frame.type === 'send') {
-        return pendingRequests.waitForAnswer(frame.messageId);
+        return pendingRequests.waitForResponse(frame.messageId);
       }
       try {
-        return await pendingRequests.waitForAnswer(frame.requestId);
+        return await pendingRequests.waitForResponse(frame.requestId);
       } catch (error) {
         // The server answers a socket's syncs in order, so every later one would wait behind this one.
         if (error instanceof NetworkError && isConnected()) {

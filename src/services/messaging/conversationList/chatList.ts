@@ -45,7 +45,7 @@ export const chatListTables = {
 type ChatListDependencies = Pick<
   MessageStores,
   | 'changeTracker'
-  | 'chatActivity'
+  | 'conversationActivity'
   | 'contacts'
   | 'conversations'
   | 'outbox'
@@ -62,7 +62,8 @@ export function createChatList(
   services: ChatListDependencies,
   previews: ConversationPreviews,
 ) {
-  const { contacts, conversations, chatActivity, unread, outbox } = services;
+  const { contacts, conversations, conversationActivity, unread, outbox } =
+    services;
   const { store, userId } = services;
   const deadlines = createDeadlineTracker(services);
   const flaggedIds = store.openTable(chatListTables.flaggedConversationIds);
@@ -151,7 +152,7 @@ export function createChatList(
     }): string[] {
       const archivedIds = new Set(flaggedIds.get('archived'));
       const pinnedIds = new Set(flaggedIds.get('pinned'));
-      const conversationIds = chatActivity
+      const conversationIds = conversationActivity
         .listConversationIds()
         .filter(
           conversationId => archivedIds.has(conversationId) === isArchived,
@@ -178,7 +179,8 @@ export function createChatList(
         ...conversations.getConversation(conversationId),
         ...previews.getPreview(conversationId),
         conversationId,
-        lastActivityAt: chatActivity.getActivity(conversationId).lastActivityAt,
+        lastActivityAt:
+          conversationActivity.getActivity(conversationId).lastActivityAt,
         mentionCount: unread
           .listUnreadTimelines(conversationId)
           .reduce((sum, timeline) => sum + unread.getMentionCount(timeline), 0),

@@ -41,7 +41,7 @@ export const conversationPreviewsTables = {
 
 type ConversationPreviewsDependencies = Pick<
   LogServices,
-  | 'chatActivity'
+  | 'conversationActivity'
   | 'contacts'
   | 'conversations'
   | 'outbox'
@@ -65,7 +65,7 @@ export function createConversationPreviews(
     timelines,
     threads,
     timelineReader,
-    chatActivity,
+    conversationActivity,
     unread,
     outbox,
   }: ConversationPreviewsDependencies,
@@ -151,7 +151,7 @@ export function createConversationPreviews(
   }
 
   function findLastEntry(conversationId: string): TimelineEntry | undefined {
-    const { caseId } = chatActivity.getActivity(conversationId);
+    const { caseId } = conversationActivity.getActivity(conversationId);
     return (
       timelineReader.getLastPreviewItem({ conversationId, caseId }) ??
       timelineReader.getLastPreviewItem(getMainTimeline(conversationId))
@@ -215,7 +215,7 @@ export function createConversationPreviews(
   // Deleting a thread's root changes the thread's label, also on a device that has no entry for the root.
   payloadApplier.onMessageAction(({ origin }) => scheduleRefresh(origin));
   contacts.onBlockChange(change =>
-    chatActivity
+    conversationActivity
       .listConversationIds()
       .filter(
         conversationId =>

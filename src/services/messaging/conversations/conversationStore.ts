@@ -155,7 +155,7 @@ export function createConversationStore({
   }
 
   /** Who may change what all members share: either person in a direct conversation, an admin in a group. */
-  const canManageChat = (conversationId: string, userId: string) =>
+  const canManageConversation = (conversationId: string, userId: string) =>
     getConversation(conversationId).kind !== 'group' ||
     isGroupAdmin(conversationId, userId);
 
@@ -180,7 +180,7 @@ export function createConversationStore({
     getConversation,
     includesThisDevice,
     isGroupAdmin,
-    canManageChat,
+    canManageConversation,
     isMember: (conversationId: string) =>
       includesThisDevice(chains.get(conversationId)),
     getGeneration: (conversationId: string) =>
@@ -206,7 +206,7 @@ export function createConversationStore({
       userId: string,
     ): SenderRights => ({
       isGroupAdmin: isGroupAdmin(conversationId, userId),
-      isManager: canManageChat(conversationId, userId),
+      isManager: canManageConversation(conversationId, userId),
     }),
 
     updateConversation(

@@ -12,7 +12,7 @@ export interface NameFormatter {
   /** `fullName` is undefined for a profile that has not loaded. */
   formatPersonName(fullName?: string, detail?: NameDetail): string;
   /** For a conversation without a peer. */
-  formatChatTitle(conversation: Conversation): string;
+  formatConversationTitle(conversation: Conversation): string;
 }
 
 /** The only source of the displayed names of people and conversations. Namesakes get distinct names. */
@@ -62,11 +62,11 @@ export function createNames(
       !!userId &&
       getPersonName(userId) !== profiles.getProfile(userId)?.fullName,
 
-    getChatTitle(conversationId: string): string {
+    getConversationTitle(conversationId: string): string {
       const conversation = conversations.getConversation(conversationId);
       return conversation.peerId
         ? getPersonName(conversation.peerId)
-        : nameFormatter.formatChatTitle(conversation);
+        : nameFormatter.formatConversationTitle(conversation);
     },
   };
 }

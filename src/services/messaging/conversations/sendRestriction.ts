@@ -1,14 +1,14 @@
 import {
   findMember,
-  getSendRefusal,
-  type SendRefusal,
+  getSendRejection,
+  type SendRejection,
 } from '@wardline/protocol';
 import type { AccountServices } from '../../account/services/accountServices';
 import type { ChainFault, ConversationStore } from './conversationStore';
 
 /** Under `recipient_unconfirmed` the user can still write, and messages wait. The others make the chat read-only. */
 export type SendRestriction =
-  SendRefusal | ChainFault | 'peer_blocked' | 'session_replaced';
+  SendRejection | ChainFault | 'peer_blocked' | 'session_replaced';
 
 export interface RestrictionServices extends Pick<
   AccountServices,
@@ -45,7 +45,7 @@ export function getSendRestriction(
   const hasUnpinnedPeer =
     peer && peer.identityPublicKey !== pinnedKeys.getPinnedKey(peer.userId);
   return (
-    getSendRefusal(chain, userId) ??
+    getSendRejection(chain, userId) ??
     (hasUnpinnedPeer ? 'recipient_unconfirmed' : null)
   );
 }
@@ -54,7 +54,7 @@ export function getReadOnlyReason(restriction: SendRestriction | null) {
   return restriction === 'recipient_unconfirmed' ? null : restriction;
 }
 
-export function canWriteInChat(
+export function canWriteInConversation(
   services: RestrictionServices,
   conversationId: string,
 ): boolean {

@@ -31,7 +31,7 @@ export const draftIndexTables = {
 
 type DraftIndexDependencies = Pick<
   MessageStores,
-  'chatActivity' | 'serverClock' | 'store' | 'timelineReader'
+  'conversationActivity' | 'serverClock' | 'store' | 'timelineReader'
 >;
 
 /** Lists the drafts that have content, and keeps a conversation without entries in the list while it has one. */
@@ -39,7 +39,7 @@ export function createDraftIndex({
   timelineReader,
   store,
   serverClock,
-  chatActivity,
+  conversationActivity,
 }: DraftIndexDependencies) {
   const draftRefs = store.openRecord(draftIndexTables.draftRefs);
   const isListedForDraft = store.openTable(draftIndexTables.isListedForDraft);
@@ -50,19 +50,24 @@ export function createDraftIndex({
   function updateListing(conversationId: string): void {
     const mainTimeline = getMainTimeline(conversationId);
     if (listDrafts(conversationId).length > 0) {
-      if (!chatActivity.listConversationIds().includes(conversationId)) {
+      if (
+        !conversationActivity.listConversationIds().includes(conversationId)
+      ) {
         isListedForDraft.set(conversationId, true);
-        chatActivity.recordActivity(mainTimeline, serverClock.getEstimateMs());
+        conversationActivity.recordActivity(
+          mainTimeline,
+          serverClock.getEstimateMs(),
+        );
       }
     } else if (isListedForDraft.get(conversationId)) {
       isListedForDraft.remove(conversationId);
-      const { caseId } = chatActivity.getActivity(conversationId);
+      const { caseId } = conversationActivity.getActivity(conversationId);
       if (
         ![mainTimeline, { conversationId, caseId }].some(
           timelineReader.getLastItem,
         )
       ) {
-        chatActivity.unlistChat(conversationId);
+        conversationActivity.unlistConversation(conversationId);
       }
     }
   }

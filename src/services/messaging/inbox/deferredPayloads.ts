@@ -138,7 +138,7 @@ export function createDeferredPayloads({
       actionJsons.getUncached(getMessageKey(origin)) ?? '{}',
     ) as PayloadDraft;
     return (
-      PAYLOAD_KINDS.get(action.kind)?.category === 'chatAction' &&
+      PAYLOAD_KINDS.get(action.kind)?.category === 'conversationAction' &&
       payloads.getValueKey(action) !== null
     );
   }

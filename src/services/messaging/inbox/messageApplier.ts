@@ -23,7 +23,7 @@ export function computeSenderOrder(
 
 type MessageApplierDependencies = Pick<
   MessageStores,
-  | 'chatSettings'
+  | 'conversationSettings'
   | 'conversations'
   | 'crypto'
   | 'epochKeys'

@@ -111,7 +111,7 @@ export function createPayloadApplier(
     } else if (isMessageAction(payload)) {
       applyOrDeferAction(origin, payload);
     } else {
-      payloads.applyChatAction(
+      payloads.applyConversationAction(
         origin,
         payload,
         contacts.isBlocked(senderId) &&

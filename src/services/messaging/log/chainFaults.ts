@@ -9,7 +9,7 @@ import {
 
 type ChainFaultsDependencies = Pick<
   MessageStores,
-  | 'chatActivity'
+  | 'conversationActivity'
   | 'contacts'
   | 'conversations'
   | 'pinnedKeys'
@@ -22,7 +22,7 @@ type ChainFaultsDependencies = Pick<
 /** Stores why a chain was rejected, and decides whether the user sees it. */
 export function createChainFaults(services: ChainFaultsDependencies) {
   const { store, serverClock } = services;
-  const { conversations, chatActivity, timelines } = services;
+  const { conversations, conversationActivity, timelines } = services;
   /** Keyed by conversation id. A restart fills it again, because a rejected event is fetched at each connection. */
   const untrustedInviters = new Map<string, Inviter>();
 
@@ -41,7 +41,10 @@ export function createChainFaults(services: ChainFaultsDependencies) {
         const timeline = getMainTimeline(conversationId);
         conversations.updateConversation(conversationId, { fault });
         if (!inviter) {
-          chatActivity.recordActivity(timeline, serverClock.getEstimateMs());
+          conversationActivity.recordActivity(
+            timeline,
+            serverClock.getEstimateMs(),
+          );
         } else if (getInviterTrust(services, inviter) === 'key_mismatch') {
           timelines.appendNotice(timeline, serverClock.getEstimateMs(), {
             kind: 'key_mismatch',

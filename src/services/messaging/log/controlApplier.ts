@@ -253,7 +253,10 @@ export function createControlApplier(services: ControlApplierDependencies) {
           ),
       )
       .filter(member =>
-        pinnedKeys.differsFromPin(member.userId, member.identityPublicKey),
+        pinnedKeys.differsFromPinnedKey(
+          member.userId,
+          member.identityPublicKey,
+        ),
       )
       .map(member => member.userId);
     if (mismatchedUserIds.length > 0) {

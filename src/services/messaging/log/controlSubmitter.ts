@@ -2,7 +2,7 @@ import {
   applyControlEvent,
   type ChainState,
   type ControlAction,
-  getSendRefusal,
+  getSendRejection,
   hasErrorCode,
   ProtocolError,
   signControlEvent,
@@ -90,7 +90,7 @@ export function createControlSubmitter(
         );
     const needsRotation =
       !event ||
-      (!chain.rotationHash && !getSendRefusal(chain, identity.userId));
+      (!chain.rotationHash && !getSendRejection(chain, identity.userId));
     const rotation = needsRotation
       ? await buildRotation(
           services,

@@ -35,7 +35,7 @@ export function getInviterTrust(
   if (!isConnected && !(isGroupApproval && profiles.isReplacementDevice())) {
     return 'not_connected';
   }
-  return pinnedKeys.conflictsWithPin(userId, identityPublicKey)
+  return pinnedKeys.conflictsWithPinnedKey(userId, identityPublicKey)
     ? 'key_mismatch'
     : 'trusted';
 }

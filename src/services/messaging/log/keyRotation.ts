@@ -1,6 +1,6 @@
 import {
   type ChainState,
-  getSendRefusal,
+  getSendRejection,
   HOUR_MS,
   MINUTE_MS,
 } from '@wardline/protocol';
@@ -63,7 +63,7 @@ export function createKeyRotation(
     isRotationDue: (chain: ChainState) => boolean,
   ): Promise<void> {
     return submitControlChange(conversationId, chain =>
-      chain && !getSendRefusal(chain, userId) && isRotationDue(chain)
+      chain && !getSendRejection(chain, userId) && isRotationDue(chain)
         ? {}
         : null,
     );

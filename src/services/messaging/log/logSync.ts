@@ -39,7 +39,7 @@ type LogSyncDependencies = Pick<
   MessageStores,
   | 'api'
   | 'changeTracker'
-  | 'chatActivity'
+  | 'conversationActivity'
   | 'contacts'
   | 'conversations'
   | 'crypto'
@@ -131,43 +131,45 @@ export function createLogSync(
       await uploadChain(services, conversationId, 0);
     }
     let canRecover = true;
-    let prefetchedAnswer: ReturnType<typeof requestPage> | null = null;
+    let prefetchedResponse: ReturnType<typeof requestPage> | null = null;
     for (;;) {
-      const answer: Awaited<ReturnType<typeof requestPage>> =
-        await (prefetchedAnswer ?? requestPage(conversationId));
-      prefetchedAnswer = null;
-      if (answer.type === 'log_reset' && canRecover) {
+      const response: Awaited<ReturnType<typeof requestPage>> =
+        await (prefetchedResponse ?? requestPage(conversationId));
+      prefetchedResponse = null;
+      if (response.type === 'log_reset' && canRecover) {
         // Without a local chain there is nothing to restore: this device has not been admitted.
         if (!conversations.chains.get(conversationId)) {
           return;
         }
         canRecover = false;
-        await recoverFromRestore(services, conversationId, answer);
+        await recoverFromRestore(services, conversationId, response);
         continue;
       }
-      if (answer.type !== 'sync_page') {
+      if (response.type !== 'sync_page') {
         throw new ProtocolError(
           'unavailable',
-          `unexpected answer to sync: conversationId=${conversationId} type=${answer.type}`,
+          `unexpected answer to sync: conversationId=${conversationId} type=${response.type}`,
         );
       }
       // The next page arrives while this one is applied. It is discarded if applying fails.
-      if (answer.hasMore) {
-        prefetchedAnswer = requestPage(conversationId, answer.cursor);
-        prefetchedAnswer.catch(() => {});
+      if (response.hasMore) {
+        prefetchedResponse = requestPage(conversationId, response.cursor);
+        prefetchedResponse.catch(() => {});
       }
       await applyEvents(
-        answer.events.filter(event => event.conversationId === conversationId),
+        response.events.filter(
+          event => event.conversationId === conversationId,
+        ),
       );
-      logApplier.skipToCursor(conversationId, answer.cursor);
-      if (!answer.hasMore) {
+      logApplier.skipToCursor(conversationId, response.cursor);
+      if (!response.hasMore) {
         return store.runTransaction(() => {
           logStates.setIfChanged(conversationId, {
             ...logStates.get(conversationId),
             isReplaying: false,
           });
           conversations.updateConversation(conversationId, { fault: null });
-          lastPages.emitEvent({ conversationId, page: answer });
+          lastPages.emitEvent({ conversationId, page: response });
         });
       }
     }

@@ -7,7 +7,7 @@ import {
   type Payload,
 } from '@wardline/protocol';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
-import type { ChatSettings } from '../conversations/chatSettings';
+import type { ConversationSettings } from '../conversations/conversationSettings';
 import type { PayloadRegistry } from '../payloads/payloadRegistry';
 import { hashRevision } from '../payloads/revisionHashes';
 import type { TimelineStore } from '../timeline/timelineStore';
@@ -17,13 +17,13 @@ import type { OutboxItem } from './outboxItem';
 interface CompletionServices extends Pick<SessionContext, 'crypto'> {
   readonly payloads: PayloadRegistry;
   readonly timelines: TimelineStore;
-  readonly chatSettings: ChatSettings;
+  readonly conversationSettings: ConversationSettings;
   readonly outbox: Outbox;
 }
 
 /** A failed `set_expiry` item does not block the queue; later payloads still use its `expiryDays`. */
 function getExpiryDays(
-  { chatSettings, outbox }: CompletionServices,
+  { conversationSettings, outbox }: CompletionServices,
   conversationId: string,
 ): ExpiryDays {
   return outbox
@@ -31,7 +31,7 @@ function getExpiryDays(
     .reduce(
       (days, { failure, payload }) =>
         failure && payload.kind === 'set_expiry' ? payload.expiryDays : days,
-      chatSettings.getSettings(conversationId).expiryDays ?? 0,
+      conversationSettings.getSettings(conversationId).expiryDays ?? 0,
     );
 }
 

@@ -1,6 +1,6 @@
 import type {
   Attachment,
-  ChatAction,
+  ConversationAction,
   ContentDraft,
   ContentPayload,
   DraftEnvelope,
@@ -138,10 +138,10 @@ export type MessageActionDefinition<
   ) => DraftOf<Kind>;
 };
 
-export type ChatActionDefinition<Kind, Services = unknown> = ActionDefinition<
+export type ConversationActionDefinition<
   Kind,
-  Services
-> & {
+  Services = unknown,
+> = ActionDefinition<Kind, Services> & {
   /** The action is ignored from anyone but a manager, and from the blocked peer of a direct conversation. */
   readonly isManagerOnly: boolean;
   /** The message that must be in the log before `action`. */
@@ -202,7 +202,10 @@ export type PayloadDefinitions<Services = unknown> = {
     Services
   >;
 } & {
-  readonly [Kind in ChatAction['kind']]: ChatActionDefinition<Kind, Services>;
+  readonly [Kind in ConversationAction['kind']]: ConversationActionDefinition<
+    Kind,
+    Services
+  >;
 };
 
 /** The definitions of one feature. */

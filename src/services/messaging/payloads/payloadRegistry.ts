@@ -1,6 +1,6 @@
 import {
-  type ChatAction,
-  type ChatActionDraft,
+  type ConversationAction,
+  type ConversationActionDraft,
   type ContentDraft,
   type ContentPayload,
   type Envelope,
@@ -15,14 +15,14 @@ import type { AuthorizedOrigin, MessageEntry } from '../model/types';
 import { createContentRules } from './contentRules';
 import type {
   Actor,
-  ChatActionDefinition,
+  ConversationActionDefinition,
   EnvelopeRule,
   IncomingContent,
   MessageActionDefinition,
   PayloadDefinitions,
 } from './payloadDefinition';
 
-type ActionDraft = MessageActionDraft | ChatActionDraft;
+type ActionDraft = MessageActionDraft | ConversationActionDraft;
 type ActorRights = Pick<Actor, 'senderId' | 'isGroupAdmin'>;
 
 /**
@@ -41,8 +41,11 @@ export function createPayloadRegistry<Services>(
       MessageAction['kind'],
       Services
     >;
-  const getChatAction = (kind: ChatAction['kind']) =>
-    definitions[kind] as ChatActionDefinition<ChatAction['kind'], Services>;
+  const getConversationAction = (kind: ConversationAction['kind']) =>
+    definitions[kind] as ConversationActionDefinition<
+      ConversationAction['kind'],
+      Services
+    >;
 
   const canApplyAction = (
     message: MessageEntry,
@@ -57,7 +60,7 @@ export function createPayloadRegistry<Services>(
     }
     return isMessageAction(draft)
       ? draft.targetMessageId
-      : getChatAction(draft.kind).getSubjectMessageId(draft);
+      : getConversationAction(draft.kind).getSubjectMessageId(draft);
   }
 
   return {
@@ -89,14 +92,13 @@ export function createPayloadRegistry<Services>(
         action,
       ) ?? action,
 
-    applyChatAction(
+    applyConversationAction(
       origin: AuthorizedOrigin,
-      action: ChatAction,
+      action: ConversationAction,
       isFromBlockedPeer: boolean,
     ): void {
-      const { isManagerOnly, applyAction, recordBlockedAction } = getChatAction(
-        action.kind,
-      );
+      const { isManagerOnly, applyAction, recordBlockedAction } =
+        getConversationAction(action.kind);
       if (isManagerOnly && isFromBlockedPeer) {
         recordBlockedAction?.(getServices(), origin, action);
       } else if (!isManagerOnly || origin.isManager) {
@@ -141,7 +143,7 @@ export function createPayloadRegistry<Services>(
     getUserAction: (draft: ActionDraft) =>
       isMessageAction(draft)
         ? getMessageAction(draft.kind).getUserAction(draft)
-        : getChatAction(draft.kind).getUserAction(draft),
+        : getConversationAction(draft.kind).getUserAction(draft),
 
     findDropReason: (
       conversationId: string,
@@ -151,7 +153,7 @@ export function createPayloadRegistry<Services>(
     ) =>
       isMessageAction(draft)
         ? getMessageAction(draft.kind).findDropReason(subject, draft, actor)
-        : getChatAction(draft.kind).findDropReason(
+        : getConversationAction(draft.kind).findDropReason(
             getServices(),
             conversationId,
             draft,

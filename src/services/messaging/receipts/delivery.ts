@@ -12,7 +12,7 @@ import { isShownOnBubble, type SendFailure } from '../outbox/outboxItem';
 import type { Projection } from '../timeline/projections';
 
 /** Receipts for older messages are fetched when their chat is opened, not at each reconnection. */
-const RECEIPT_POLLING_PERIOD_MS = 3 * DAY_MS;
+const RECEIPT_POLLING_DURATION_MS = 3 * DAY_MS;
 
 /** `not_delivered` is final: the message can no longer reach that recipient. */
 export type RecipientState = 'sent' | 'delivered' | 'read' | 'not_delivered';
@@ -203,7 +203,7 @@ export function createDelivery({
     }
     const isAwaiting =
       serverClock.getEstimateMs() - revision.sentAt <
-        RECEIPT_POLLING_PERIOD_MS &&
+        RECEIPT_POLLING_DURATION_MS &&
       listRecipients({ conversationId, ...revision }).some(
         ({ state }) => state === 'sent' || state === 'delivered',
       );

@@ -59,7 +59,7 @@ export function createExpiryHolds(
   }
 
   return {
-    needsAnotherPeriod: (message: MessageEntry) =>
+    needsExpiryExtension: (message: MessageEntry) =>
       canStillAcknowledge(message) ||
       hasQueuedCorrection(message) ||
       isContextOfUnreadReply(message),
@@ -69,10 +69,10 @@ export function createExpiryHolds(
       message: MessageEntry,
     ): 'delivered' | 'pending' | 'failed' {
       const { conversationId } = message;
-      const unreachedRecipients = (
+      const undeliveredRecipients = (
         delivery.hasReceipts(message) ? delivery.listRecipients(message) : []
       ).filter(({ state }) => state !== 'delivered' && state !== 'read');
-      if (unreachedRecipients.length === 0) {
+      if (undeliveredRecipients.length === 0) {
         return 'delivered';
       }
       const { members = [], suspendedMembers = [] } =
@@ -84,7 +84,7 @@ export function createExpiryHolds(
         conversations.isMember(conversationId) &&
         serverClock.getLowerBoundMs() <
           getLatestRevisionTime(message) + MAX_WAITING_DAYS * DAY_MS &&
-        unreachedRecipients.some(
+        undeliveredRecipients.some(
           recipient =>
             recipient.state === 'sent' && memberIds.has(recipient.userId),
         );

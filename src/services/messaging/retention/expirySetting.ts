@@ -29,23 +29,27 @@ export const expirySettingTables = {
 
 export const retentionDefinitions: DefinitionsOf<
   'set_expiry',
-  Pick<MessageStores, 'store' | 'chatSettings' | 'timelines'>
+  Pick<MessageStores, 'store' | 'conversationSettings' | 'timelines'>
 > = {
   set_expiry: {
     isOverwriting: true,
     isManagerOnly: true,
     getUserAction: () => 'set_expiry',
     getSubjectMessageId: () => null,
-    findDropReason: ({ chatSettings }, conversationId, { expiryDays }) =>
-      chatSettings.getSettings(conversationId).expiryDays === expiryDays
+    findDropReason: (
+      { conversationSettings },
+      conversationId,
+      { expiryDays },
+    ) =>
+      conversationSettings.getSettings(conversationId).expiryDays === expiryDays
         ? null
         : 'not_allowed',
     applyAction(
-      { chatSettings, timelines },
+      { conversationSettings, timelines },
       { conversationId, senderId, sentAt },
       { expiryDays },
     ) {
-      chatSettings.updateSettings(conversationId, { expiryDays });
+      conversationSettings.updateSettings(conversationId, { expiryDays });
       timelines.appendNotice(getMainTimeline(conversationId), sentAt, {
         kind: 'expiry_changed',
         actorId: senderId,
@@ -61,13 +65,16 @@ export const retentionDefinitions: DefinitionsOf<
 
 /** The `expiryDays` that the user's next message will carry, which includes a queued change. */
 export function getNextExpiryDays(
-  { chatSettings, outbox }: Pick<MessageStores, 'chatSettings' | 'outbox'>,
+  {
+    conversationSettings,
+    outbox,
+  }: Pick<MessageStores, 'conversationSettings' | 'outbox'>,
   conversationId: string,
 ): ExpiryDays {
   return (
     (
       outbox.listPayloads(conversationId, 'set_expiry').at(-1) ??
-      chatSettings.getSettings(conversationId)
+      conversationSettings.getSettings(conversationId)
     ).expiryDays ?? 0
   );
 }
@@ -78,10 +85,10 @@ export function startExpiryRestatement(
     store,
     contacts,
     conversations,
-    chatSettings,
+    conversationSettings,
   }: Pick<
     MessageStores,
-    'chatSettings' | 'contacts' | 'conversations' | 'store'
+    'conversationSettings' | 'contacts' | 'conversations' | 'store'
   >,
   composer: Composer,
 ): void {
@@ -96,7 +103,8 @@ export function startExpiryRestatement(
       return;
     }
     const peerExpiryDays = discardedExpiryDays.get(conversationId);
-    const expiryDays = chatSettings.getSettings(conversationId).expiryDays ?? 0;
+    const expiryDays =
+      conversationSettings.getSettings(conversationId).expiryDays ?? 0;
     discardedExpiryDays.remove(conversationId);
     if (peerExpiryDays !== undefined && peerExpiryDays !== expiryDays) {
       composer.sendAction(conversationId, { kind: 'set_expiry', expiryDays });

@@ -122,7 +122,7 @@ export function startMessageExpiry(
     });
   }
 
-  function startPeriod(message: MessageEntry): void {
+  function startExpiryCountdown(message: MessageEntry): void {
     waitList.setWaiting(message, false);
     if (message.expiryDays && getClosureCount(message) !== null) {
       enqueueMessage(`${message.expiryDays}`, message);
@@ -134,15 +134,15 @@ export function startMessageExpiry(
       waitList.setWaiting(message, true);
       enqueueMessage(UNREAD_QUEUE_ID, message);
     } else {
-      startPeriod(message);
+      startExpiryCountdown(message);
     }
   }
 
   /** Returns false when there is no such message. */
-  function startPeriodOfDismissedMessage(): boolean {
+  function startCountdownOfDismissedMessage(): boolean {
     const message = waitList.findDismissedMessage();
     if (message) {
-      startPeriod(message);
+      startExpiryCountdown(message);
     }
     return !!message;
   }
@@ -172,8 +172,8 @@ export function startMessageExpiry(
 
   function expireMessage(message: MessageEntry): void {
     const { conversationId } = message;
-    if (holds.needsAnotherPeriod(message)) {
-      startPeriod(message);
+    if (holds.needsExpiryExtension(message)) {
+      startExpiryCountdown(message);
     } else if (holds.getDeliveryOutcome(message) !== 'pending') {
       timelines.replaceMessage(payloads.createTombstone(message, 'expired'));
     } else {
@@ -203,7 +203,7 @@ export function startMessageExpiry(
     queues.removeOldestItem(queueId);
     const message = findCurrentMessage(queueId, item);
     if (message && queueId === UNREAD_QUEUE_ID) {
-      startPeriod(message);
+      startExpiryCountdown(message);
     } else if (message && !waitList.isWaiting(message)) {
       expireMessage(message);
     }
@@ -230,7 +230,7 @@ export function startMessageExpiry(
       if (outcome === 'pending') {
         return false;
       }
-      (outcome === 'failed' ? startPeriod : expireMessage)(message);
+      (outcome === 'failed' ? startExpiryCountdown : expireMessage)(message);
     }
     queues.removeOldestItem(queueId);
     return true;
@@ -242,7 +242,7 @@ export function startMessageExpiry(
       while (
         TIMED_QUEUES.some(processTimedQueue) ||
         undeliveredConversationIds.get().some(processUndeliveredQueue) ||
-        startPeriodOfDismissedMessage()
+        startCountdownOfDismissedMessage()
       ) {
         if (!hasTimeLeft()) {
           return false;
@@ -291,11 +291,11 @@ export function startMessageExpiry(
 
   return {
     applyMessageChange({ previous, message, isNewContent }) {
-      const hasSamePeriod =
+      const hasSameExpiry =
         !isNewContent &&
         previous?.isUnread === message.isUnread &&
         previous.edit === message.edit;
-      if (!hasSamePeriod && (message.expiryDays || previous?.expiryDays)) {
+      if (!hasSameExpiry && (message.expiryDays || previous?.expiryDays)) {
         scheduleExpiry(message);
       }
     },

@@ -1,5 +1,5 @@
 import {
-  type ChatActionDraft,
+  type ConversationActionDraft,
   type DraftEnvelope,
   isContentPayload,
   type MessageAction,
@@ -36,8 +36,8 @@ export interface SendOptions extends Pick<
 type ComposerDependencies = Pick<
   LogServices,
   | 'appStore'
-  | 'chatActivity'
-  | 'chatSettings'
+  | 'conversationActivity'
+  | 'conversationSettings'
   | 'contacts'
   | 'conversations'
   | 'crypto'
@@ -57,8 +57,12 @@ type ComposerDependencies = Pick<
  */
 export function createComposer(services: ComposerDependencies) {
   const { store, crypto, userId, appStore, payloads, outbox } = services;
-  const { conversations, chatSettings, chatActivity, payloadApplier } =
-    services;
+  const {
+    conversations,
+    conversationSettings,
+    conversationActivity,
+    payloadApplier,
+  } = services;
 
   function enqueuePayload(
     conversationId: string,
@@ -83,7 +87,7 @@ export function createComposer(services: ComposerDependencies) {
       }
       outbox.addItem(item);
       if (isContentPayload(payload)) {
-        chatActivity.recordActivity(
+        conversationActivity.recordActivity(
           { conversationId, caseId: payload.thread?.caseId ?? null },
           item.createdAt,
         );
@@ -95,13 +99,13 @@ export function createComposer(services: ComposerDependencies) {
   /** Applies the personal default before the user's first message in a conversation where nobody has set `expiryDays`. */
   function applyDefaultExpiry(conversationId: string): void {
     const { defaultExpiryDays } = appStore.getState().preferences;
-    const isNewChat =
+    const isNewConversation =
       !outbox.hasEverSent(conversationId) &&
-      chatSettings.getSettings(conversationId).expiryDays === null;
+      conversationSettings.getSettings(conversationId).expiryDays === null;
     if (
       defaultExpiryDays > 0 &&
-      isNewChat &&
-      conversations.canManageChat(conversationId, userId)
+      isNewConversation &&
+      conversations.canManageConversation(conversationId, userId)
     ) {
       enqueuePayload(conversationId, {
         kind: 'set_expiry',
@@ -144,7 +148,7 @@ export function createComposer(services: ComposerDependencies) {
       sendContent(timeline, { kind: 'text', text }, options),
     sendAction: (
       conversationId: string,
-      action: MessageActionDraft | ChatActionDraft,
+      action: MessageActionDraft | ConversationActionDraft,
     ) => enqueuePayload(conversationId, action),
     applyDefaultExpiry,
     getSendRestriction: (conversationId: string) =>

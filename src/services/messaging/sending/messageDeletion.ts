@@ -1,5 +1,5 @@
 import { NOTES_CONVERSATION_ID } from '../conversations/conversationStore';
-import { canWriteInChat } from '../conversations/sendRestriction';
+import { canWriteInConversation } from '../conversations/sendRestriction';
 import { reportDroppedAction } from '../inbox/actionOutcome';
 import { isLocallyDeleted } from '../model/messageContent';
 import type { DeletionReason, MessageEntry, MessageRef } from '../model/types';
@@ -89,7 +89,7 @@ export function createMessageDeletion(
     /** A bubble that shows an unsent message, correction or deletion cannot be hidden, because its failure would be too. */
     listDeletionScopes(message: MessageEntry): DeletionScope[] {
       const { conversationId, content } = message;
-      const canSend = canWriteInChat(services, conversationId);
+      const canSend = canWriteInConversation(services, conversationId);
       const scopes: DeletionScope[] = [];
       if (
         canSend &&
@@ -126,7 +126,7 @@ export function createMessageDeletion(
         if (
           item &&
           (outbox.isAwaitingUpload(item) ||
-            !canWriteInChat(services, ref.conversationId))
+            !canWriteInConversation(services, ref.conversationId))
         ) {
           return deleteForMe(ref);
         }

@@ -34,7 +34,7 @@ const ACTION_RETRY_DELAY_MS = MINUTE_MS;
 
 type OutboxSenderDependencies = Pick<
   LogServices,
-  | 'chatSettings'
+  | 'conversationSettings'
   | 'contacts'
   | 'conversations'
   | 'crypto'

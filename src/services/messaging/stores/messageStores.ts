@@ -1,12 +1,12 @@
 import type { AccountServices } from '../../account/services/accountServices';
 import type { EpochKey } from '../../infrastructure/e2ee/messageCipher';
 import type { Table } from '../../infrastructure/storage/recordStore';
-import type { ChatSettings } from '../conversations/chatSettings';
+import type { ConversationSettings } from '../conversations/conversationSettings';
 import type { ConversationStore } from '../conversations/conversationStore';
 import type { createNames } from '../conversations/names';
 import type { Outbox } from '../outbox/outbox';
 import type { PayloadRegistry } from '../payloads/payloadRegistry';
-import type { ChatActivity } from '../timeline/chatActivity';
+import type { ConversationActivity } from '../timeline/conversationActivity';
 import type { ThreadDirectory } from '../timeline/threadDirectory';
 import type { TimelineStore } from '../timeline/timelineStore';
 import type { TimelineReader } from '../timelineView/timelineReader';
@@ -18,11 +18,11 @@ export interface MessageStores extends AccountServices {
   readonly payloads: PayloadRegistry;
   readonly conversations: ConversationStore;
   readonly epochKeys: Table<EpochKey>;
-  readonly chatSettings: ChatSettings;
+  readonly conversationSettings: ConversationSettings;
   readonly names: ReturnType<typeof createNames>;
   readonly timelines: TimelineStore;
   readonly threads: ThreadDirectory;
-  readonly chatActivity: ChatActivity;
+  readonly conversationActivity: ConversationActivity;
   readonly unread: UnreadIndex;
   readonly ownWatermarks: OwnWatermarks;
   readonly outbox: Outbox;

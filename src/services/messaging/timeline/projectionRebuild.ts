@@ -7,7 +7,7 @@ import {
 } from '../conversations/conversationStore';
 import { getMainTimeline } from '../model/refs';
 import type { TimelineRef } from '../model/types';
-import type { ChatActivity } from './chatActivity';
+import type { ConversationActivity } from './conversationActivity';
 import { type Projection, projectNewEntry } from './projections';
 import type { ThreadDirectory } from './threadDirectory';
 import type { IndexedEntry, TimelineStore } from './timelineStore';
@@ -16,7 +16,7 @@ interface RebuildServices {
   readonly conversations: ConversationStore;
   readonly timelines: TimelineStore;
   readonly threads: ThreadDirectory;
-  readonly chatActivity: ChatActivity;
+  readonly conversationActivity: ConversationActivity;
 }
 
 /** The entries of `timelineRefs` by `sentAt`, each timeline's in its own order. */
@@ -44,7 +44,7 @@ function* mergeTimelines(
 
 /** One step for each entry, which applies it to those of `projections` that have a table in `outdatedTables`. */
 export function planProjectionRebuild(
-  { conversations, timelines, threads, chatActivity }: RebuildServices,
+  { conversations, timelines, threads, conversationActivity }: RebuildServices,
   projections: readonly Projection[],
   outdatedTables: readonly TableDefinition[],
 ): IndexRebuild {
@@ -54,7 +54,7 @@ export function planProjectionRebuild(
   const conversationIds = new Set([
     NOTES_CONVERSATION_ID,
     ...conversations.conversationIds.get(),
-    ...chatActivity.listConversationIds(),
+    ...conversationActivity.listConversationIds(),
   ]);
   const timelineGroups = Array.from(
     rebuiltProjections.length > 0 ? conversationIds : [],

@@ -27,7 +27,9 @@ test('deleting a chat erases its text, cases, draft and photos from this device 
   drafts.updateDraft(timeline, { text: 'Okafor: draft' });
   chatList.clearUnreadBadge(conversationId);
 
-  expect(await bob.session.chatDeletion.deleteChat(conversationId)).toBeNull();
+  expect(
+    await bob.session.conversationDeletion.deleteConversation(conversationId),
+  ).toBeNull();
   expect(listChatIds(bob)).toEqual([]);
   expect(await dumpRecords(bob)).not.toContain('Okafor:');
   await waitForFileCount(bob, 0);
@@ -73,7 +75,7 @@ test('deleting a chat frees most of its bytes, and keeps no sender or time of a 
   bob.readTimeline(conversationId);
   const historyByteCount = countStoredBytes() - initialByteCount;
 
-  await bob.session.chatDeletion.deleteChat(conversationId);
+  await bob.session.conversationDeletion.deleteConversation(conversationId);
   expect(
     (countStoredBytes() - initialByteCount) / historyByteCount,
   ).toBeLessThan(0.25);
@@ -88,15 +90,19 @@ test('a chat with an unread, unacknowledged or unsent message is not deleted', a
     isUrgent: true,
   });
   const message = await bob.waitForMessage(conversationId, messageId);
-  expect(await session.chatDeletion.deleteChat(conversationId)).toBe('unread');
+  expect(
+    await session.conversationDeletion.deleteConversation(conversationId),
+  ).toBe('unread');
   session.chatList.clearUnreadBadge(conversationId);
-  expect(await session.chatDeletion.deleteChat(conversationId)).toBe(
-    'unacknowledged',
-  );
+  expect(
+    await session.conversationDeletion.deleteConversation(conversationId),
+  ).toBe('unacknowledged');
   bob.setOnline(false);
   session.urgency.acknowledgeMessage(message);
   session.composer.sendText(getMainTimeline(conversationId), 'On my way');
-  expect(await session.chatDeletion.deleteChat(conversationId)).toBe('unsent');
+  expect(
+    await session.conversationDeletion.deleteConversation(conversationId),
+  ).toBe('unsent');
   expect(bob.listTexts(conversationId)).toEqual(['Come now', 'On my way']);
 });
 
@@ -104,10 +110,16 @@ test('a group is deletable only after leaving it, and its notices do not keep it
   const { alice, bob } = await createPair();
   const groupId = await createGroup(alice, 'Ward 7', [bob]);
   await bob.sendText(groupId, 'Last shift');
-  expect(bob.session.chatDeletion.isChatDeletable(groupId)).toBe(false);
+  expect(
+    bob.session.conversationDeletion.isConversationDeletable(groupId),
+  ).toBe(false);
   await bob.session.groups.leaveGroup(groupId);
-  await bob.waitUntil(session => session.chatDeletion.isChatDeletable(groupId));
+  await bob.waitUntil(session =>
+    session.conversationDeletion.isConversationDeletable(groupId),
+  );
 
-  expect(await bob.session.chatDeletion.deleteChat(groupId)).toBeNull();
+  expect(
+    await bob.session.conversationDeletion.deleteConversation(groupId),
+  ).toBeNull();
   expect(listChatIds(bob)).toEqual([]);
 });

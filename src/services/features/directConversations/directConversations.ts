@@ -4,7 +4,7 @@ import { createId } from '../../infrastructure/runtime/createId';
 import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTask';
 import type { LogServices } from '../../messaging/log/logServices';
 
-type DirectChatsDependencies = Pick<
+type DirectConversationsDependencies = Pick<
   LogServices,
   | 'contacts'
   | 'conversations'
@@ -16,16 +16,20 @@ type DirectChatsDependencies = Pick<
   | 'submitControlChange'
 >;
 
-export function createDirectChats(services: DirectChatsDependencies) {
+export function createDirectConversations(
+  services: DirectConversationsDependencies,
+) {
   const { conversations, contacts, logSync, submitControlChange } = services;
   const { crypto, identity, scheduler } = services;
   const runExclusively = pLimit(1);
 
-  function findDirectChat(peerId: string): string | null {
+  function findDirectConversation(peerId: string): string | null {
     return conversations.directConversationIds.get(peerId) ?? null;
   }
 
-  async function createDirectChat(peer: MemberIdentity): Promise<string> {
+  async function createDirectConversation(
+    peer: MemberIdentity,
+  ): Promise<string> {
     const conversationId = createId(crypto);
     const members = [
       {
@@ -49,7 +53,7 @@ export function createDirectChats(services: DirectChatsDependencies) {
       if (error instanceof ProtocolError && error.details.conversationId) {
         await logSync.syncConversation(error.details.conversationId);
       }
-      return findDirectChat(peer.userId) ?? Promise.reject(error);
+      return findDirectConversation(peer.userId) ?? Promise.reject(error);
     }
   }
 
@@ -81,13 +85,13 @@ export function createDirectChats(services: DirectChatsDependencies) {
   );
 
   /** Resolves to the conversation id. Needs the network only when the chat does not exist yet. */
-  async function openDirectChat(peerId: string): Promise<string> {
+  async function openDirectConversation(peerId: string): Promise<string> {
     return (
-      findDirectChat(peerId) ??
+      findDirectConversation(peerId) ??
       runExclusively(
         () =>
-          findDirectChat(peerId) ??
-          createDirectChat(contacts.getTrustedIdentity(peerId)),
+          findDirectConversation(peerId) ??
+          createDirectConversation(contacts.getTrustedIdentity(peerId)),
       )
     );
   }
@@ -95,11 +99,11 @@ export function createDirectChats(services: DirectChatsDependencies) {
   // The chat is created with the connection, so that the first message can be written offline.
   contacts.onConnectionAccepted(({ userId }) =>
     scheduler.runInBackground(async () =>
-      restorePeer(await openDirectChat(userId)),
+      restorePeer(await openDirectConversation(userId)),
     ),
   );
 
-  return { findDirectChat, openDirectChat, restorePeer };
+  return { findDirectConversation, openDirectConversation, restorePeer };
 }
 
-export type DirectChats = ReturnType<typeof createDirectChats>;
+export type DirectConversations = ReturnType<typeof createDirectConversations>;

@@ -1,4 +1,4 @@
-import { drawPatientLabel, type Picture } from './picture';
+import { drawPatientLabel, type SampleImage } from './sampleImage';
 
 const WIDTH = 1200;
 const HEIGHT = 800;
@@ -26,7 +26,7 @@ function getDeflection(x: number): number {
   );
 }
 
-export const ecgPicture: Picture = {
+export const ecgImage: SampleImage = {
   title: 'ECG strip',
   width: WIDTH,
   height: HEIGHT,

@@ -16,8 +16,8 @@ interface Activity {
   readonly caseId: string | null;
 }
 
-export const chatActivityTables = {
-  chatActivity: defineTable<Activity>({
+export const conversationActivityTables = {
+  conversationActivity: defineTable<Activity>({
     name: 'chatActivity',
     version: 1,
     scope: 'history',
@@ -35,7 +35,10 @@ export const chatActivityTables = {
   }),
 };
 
-interface ChatActivityDependencies extends Pick<SessionContext, 'store'> {
+interface ConversationActivityDependencies extends Pick<
+  SessionContext,
+  'store'
+> {
   readonly threads: ThreadDirectory;
   readonly timelines: TimelineStore;
   readonly contacts: Contacts;
@@ -43,15 +46,17 @@ interface ChatActivityDependencies extends Pick<SessionContext, 'store'> {
 }
 
 /** The order of the chat list. A chat enters it with its first entry. */
-export function createChatActivity({
+export function createConversationActivity({
   store,
   timelines,
   contacts,
   conversations,
   threads,
-}: ChatActivityDependencies) {
-  const activities = store.openTable(chatActivityTables.chatActivity);
-  const chatOrder = store.openRecord(chatActivityTables.chatOrder);
+}: ConversationActivityDependencies) {
+  const activities = store.openTable(
+    conversationActivityTables.conversationActivity,
+  );
+  const chatOrder = store.openRecord(conversationActivityTables.chatOrder);
 
   function recordActivity(
     { conversationId, caseId }: TimelineRef,
@@ -121,7 +126,7 @@ export function createChatActivity({
     projection,
     recordActivity,
     /** Keeps the chat's activity, so that only an entry from someone who is not blocked lists it again. */
-    unlistChat: (conversationId: string) =>
+    unlistConversation: (conversationId: string) =>
       chatOrder.set(setListMembership(chatOrder.get(), conversationId, false)),
     getActivity: activities.get,
     /** Most recently active first. */
@@ -129,4 +134,6 @@ export function createChatActivity({
   };
 }
 
-export type ChatActivity = ReturnType<typeof createChatActivity>;
+export type ConversationActivity = ReturnType<
+  typeof createConversationActivity
+>;

@@ -3,34 +3,36 @@ import type { SessionContext } from '../../infrastructure/context/sessionContext
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 
 /** Settings that all members share. A feature adds its own by declaration merging. */
-export interface SharedChatSettings {
+export interface SharedConversationSettings {
   /** Null until a member has chosen. */
   readonly expiryDays: ExpiryDays | null;
 }
 
-export const chatSettingsTables = {
-  chatSettings: defineTable<Partial<SharedChatSettings>>({
+export const conversationSettingsTables = {
+  conversationSettings: defineTable<Partial<SharedConversationSettings>>({
     name: 'chatSettings',
     version: 1,
     scope: 'history',
   }),
 };
 
-export function createChatSettings(
+export function createConversationSettings(
   { store }: Pick<SessionContext, 'store'>,
-  defaultSettings: SharedChatSettings,
+  defaultSettings: SharedConversationSettings,
 ) {
-  const settings = store.openTable(chatSettingsTables.chatSettings);
+  const settings = store.openTable(
+    conversationSettingsTables.conversationSettings,
+  );
 
   return {
-    getSettings: (conversationId: string): SharedChatSettings => ({
+    getSettings: (conversationId: string): SharedConversationSettings => ({
       ...defaultSettings,
       ...settings.get(conversationId),
     }),
 
     updateSettings(
       conversationId: string,
-      changes: Partial<SharedChatSettings>,
+      changes: Partial<SharedConversationSettings>,
     ): void {
       settings.setIfChanged(conversationId, {
         ...settings.get(conversationId),
@@ -40,4 +42,6 @@ export function createChatSettings(
   };
 }
 
-export type ChatSettings = ReturnType<typeof createChatSettings>;
+export type ConversationSettings = ReturnType<
+  typeof createConversationSettings
+>;

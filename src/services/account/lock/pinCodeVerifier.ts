@@ -11,8 +11,8 @@ import type {
   SecretItems,
 } from '../../infrastructure/storage/deviceSecrets';
 
-export const PIN_LENGTH = 6;
-export const MAX_PIN_ATTEMPT_COUNT = 10;
+export const PIN_CODE_LENGTH = 6;
+export const MAX_PIN_CODE_ATTEMPT_COUNT = 10;
 const SCRYPT_PARAMETERS: ScryptParameters = {
   N: 2 ** 15,
   r: 8,
@@ -22,37 +22,37 @@ const SCRYPT_PARAMETERS: ScryptParameters = {
 
 export type BiometricPrompt = Parameters<BiometricStorage['getSecret']>[0];
 
-export interface PinResult {
+export interface PinCodeResult {
   readonly isCorrect: boolean;
   readonly remainingAttemptCount: number;
 }
 
 function countRemainingAttempts(failedPinCount: number): number {
-  return Math.max(0, MAX_PIN_ATTEMPT_COUNT - failedPinCount);
+  return Math.max(0, MAX_PIN_CODE_ATTEMPT_COUNT - failedPinCount);
 }
 
 /** Owns the `pin` keychain item. Calls run one at a time, so that concurrent guesses are all counted. */
-export function createPinVerifier(
+export function createPinCodeVerifier(
   { crypto, biometricStorage }: Platform,
   secrets: DeviceSecrets,
 ) {
   const runExclusively = pLimit(1);
 
-  const readPinItem = async () =>
+  const readPinCodeItem = async () =>
     assertDefined(await secrets.readSecret('pin'), 'pin keychain item');
-  const updatePinItem = async (changes: Partial<SecretItems['pin']>) =>
-    secrets.writeSecret('pin', { ...(await readPinItem()), ...changes });
+  const updatePinCodeItem = async (changes: Partial<SecretItems['pin']>) =>
+    secrets.writeSecret('pin', { ...(await readPinCodeItem()), ...changes });
   const hashBiometricSecret = (secret: string) =>
     encodeBase64(crypto.computeSha256(encodeUtf8(secret)));
 
-  async function hashPin(
-    pin: string,
+  async function hashPinCode(
+    pinCode: string,
     pinSalt: string,
     parameters: ScryptParameters,
   ): Promise<string> {
     return encodeBase64(
       await crypto.deriveScrypt(
-        encodeUtf8(pin),
+        encodeUtf8(pinCode),
         decodeBase64(pinSalt),
         parameters,
       ),
@@ -61,18 +61,18 @@ export function createPinVerifier(
 
   return {
     getRemainingAttemptCount: async () =>
-      countRemainingAttempts((await readPinItem()).failedPinCount),
+      countRemainingAttempts((await readPinCodeItem()).failedPinCount),
     isBiometricUnlockEnabled: async () =>
-      (await readPinItem()).biometricSecretHash !== null,
+      (await readPinCodeItem()).biometricSecretHash !== null,
 
-    setPin: (pin: string) =>
+    setPinCode: (pinCode: string) =>
       runExclusively(async () => {
-        if (pin.length !== PIN_LENGTH || /\D/.test(pin)) {
-          throw new Error(`pin must have ${PIN_LENGTH} digits`);
+        if (pinCode.length !== PIN_CODE_LENGTH || /\D/.test(pinCode)) {
+          throw new Error(`pin must have ${PIN_CODE_LENGTH} digits`);
         }
         const pinSalt = encodeBase64(crypto.getRandomBytes(16));
         await secrets.writeSecret('pin', {
-          pinHash: await hashPin(pin, pinSalt, SCRYPT_PARAMETERS),
+          pinHash: await hashPinCode(pinCode, pinSalt, SCRYPT_PARAMETERS),
           pinSalt,
           scryptParameters: SCRYPT_PARAMETERS,
           failedPinCount: 0,
@@ -85,15 +85,15 @@ export function createPinVerifier(
      * A right and a wrong PIN each make one write and are answered only after it, so terminating the app gains no
      * guess. Counting first and resetting in a second write would let a right last attempt wipe the phone.
      */
-    verifyPin: (pin: string) =>
-      runExclusively(async (): Promise<PinResult> => {
-        const pinItem = await readPinItem();
-        const { pinHash, pinSalt, scryptParameters } = pinItem;
+    verifyPinCode: (pinCode: string) =>
+      runExclusively(async (): Promise<PinCodeResult> => {
+        const pinCodeItem = await readPinCodeItem();
+        const { pinHash, pinSalt, scryptParameters } = pinCodeItem;
         const isCorrect =
-          (await hashPin(pin, pinSalt, scryptParameters)) === pinHash &&
-          pinItem.failedPinCount < MAX_PIN_ATTEMPT_COUNT;
-        const failedPinCount = isCorrect ? 0 : pinItem.failedPinCount + 1;
-        await secrets.writeSecret('pin', { ...pinItem, failedPinCount });
+          (await hashPinCode(pinCode, pinSalt, scryptParameters)) === pinHash &&
+          pinCodeItem.failedPinCount < MAX_PIN_CODE_ATTEMPT_COUNT;
+        const failedPinCount = isCorrect ? 0 : pinCodeItem.failedPinCount + 1;
+        await secrets.writeSecret('pin', { ...pinCodeItem, failedPinCount });
         return {
           isCorrect,
           remainingAttemptCount: countRemainingAttempts(failedPinCount),
@@ -106,9 +106,9 @@ export function createPinVerifier(
         const isCorrect =
           secret !== null &&
           hashBiometricSecret(secret) ===
-            (await readPinItem()).biometricSecretHash;
+            (await readPinCodeItem()).biometricSecretHash;
         if (isCorrect) {
-          await updatePinItem({ failedPinCount: 0 });
+          await updatePinCodeItem({ failedPinCount: 0 });
         }
         return isCorrect;
       });
@@ -122,11 +122,11 @@ export function createPinVerifier(
         await (secret
           ? biometricStorage.setSecret(secret)
           : biometricStorage.removeSecret());
-        await updatePinItem({
+        await updatePinCodeItem({
           biometricSecretHash: secret && hashBiometricSecret(secret),
         });
       }),
   };
 }
 
-export type PinVerifier = ReturnType<typeof createPinVerifier>;
+export type PinCodeVerifier = ReturnType<typeof createPinCodeVerifier>;

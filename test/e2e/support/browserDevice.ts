@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, type Locator, type Page } from '@playwright/test';
 import type {} from '../../../dev/browser/deviceHandle';
-import { DEV_PIN } from '../../../dev/headless/headlessDevice';
+import { DEV_PIN_CODE } from '../../../dev/headless/headlessDevice';
 import type { StorageSnapshot } from '../../../dev/standIns/memoryDisk';
 import type {
   AppLifecycleState,
@@ -13,7 +13,7 @@ import { performLongPress, performSwipe } from './gestures';
  * One phone in a browser page. Drive its screens through `page`. For a control that is missing here, use
  * `page.evaluate(() => window.wardline!.platform…)`; `window.wardline.services` is there too.
  */
-export class Phone {
+export class BrowserDevice {
   readonly swipe = performSwipe;
   readonly longPress = performLongPress;
 
@@ -52,8 +52,8 @@ export class Phone {
   }
 
   /** Presses the digits on the PIN keypad. */
-  async enterPin(pin = DEV_PIN) {
-    for (const digit of pin) {
+  async enterPinCode(pinCode = DEV_PIN_CODE) {
+    for (const digit of pinCode) {
       await this.getButton(digit).click();
     }
   }
@@ -79,7 +79,7 @@ export class Phone {
   }
 
   /** Leaves the app, advances its clock by `durationMs` and returns to it. */
-  async backgroundFor(durationMs: number) {
+  async simulateBackgroundInterval(durationMs: number) {
     await this.page.evaluate(() => window.wardline!.setBackgrounded(true));
     await this.advanceTime(durationMs);
     await this.page.evaluate(() => window.wardline!.setBackgrounded(false));

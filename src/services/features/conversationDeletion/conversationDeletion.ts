@@ -7,11 +7,12 @@ import type { MessagingServices } from '../../messaging/services/messagingServic
 import type { createUrgency } from '../urgency/urgency';
 
 /** What the user must deal with first, so that deleting a conversation cannot lose a message unnoticed. */
-export type ChatDeletionRejection = 'unread' | 'unacknowledged' | 'unsent';
+export type ConversationDeletionRejection =
+  'unread' | 'unacknowledged' | 'unsent';
 
-type ChatDeletionDependencies = Pick<
+type ConversationDeletionDependencies = Pick<
   MessagingServices,
-  | 'chatActivity'
+  | 'conversationActivity'
   | 'chatList'
   | 'conversationPreviews'
   | 'conversations'
@@ -28,8 +29,8 @@ type ChatDeletionDependencies = Pick<
   | 'unread'
 >;
 
-export function createChatDeletion(
-  services: ChatDeletionDependencies,
+export function createConversationDeletion(
+  services: ConversationDeletionDependencies,
   urgency: Pick<ReturnType<typeof createUrgency>, 'listUnacknowledged'>,
 ) {
   const {
@@ -40,13 +41,18 @@ export function createChatDeletion(
     threads,
     timelineReader,
   } = services;
-  const { chatActivity, chatList, conversationPreviews, unread, outbox } =
-    services;
+  const {
+    conversationActivity,
+    chatList,
+    conversationPreviews,
+    unread,
+    outbox,
+  } = services;
   const { drafts, formDrafts, deferredPayloads, messageDeletion } = services;
 
   function getDeletionRejection(
     conversationId: string,
-  ): ChatDeletionRejection | null {
+  ): ConversationDeletionRejection | null {
     if (unread.listUnreadTimelines(conversationId).length > 0) {
       return 'unread';
     }
@@ -96,7 +102,7 @@ export function createChatDeletion(
       chatList.setFlag(conversationId, flag, false);
     }
     if (!listTimelines(conversationId).some(timelineReader.getLastItem)) {
-      chatActivity.unlistChat(conversationId);
+      conversationActivity.unlistConversation(conversationId);
     }
     store.requestCompaction();
   }
@@ -105,8 +111,8 @@ export function createChatDeletion(
     getDeletionRejection,
 
     /** A current member's group has no entry point other than the conversation list, so it must be left first. */
-    isChatDeletable: (conversationId: string): boolean =>
-      chatActivity.listConversationIds().includes(conversationId) &&
+    isConversationDeletable: (conversationId: string): boolean =>
+      conversationActivity.listConversationIds().includes(conversationId) &&
       (conversations.getConversation(conversationId).kind !== 'group' ||
         !conversations.isMember(conversationId)),
 
@@ -114,9 +120,9 @@ export function createChatDeletion(
      * Erases the conversation's current entries from this device, in time slices, and then removes it from the list.
      * A message that arrives in between stops the deletion with a rejection. A later one lists it again.
      */
-    async deleteChat(
+    async deleteConversation(
       conversationId: string,
-    ): Promise<ChatDeletionRejection | null> {
+    ): Promise<ConversationDeletionRejection | null> {
       const snapshots = listTimelines(conversationId).map(timeline => ({
         timeline,
         entryCount: timelines.getLength(timeline),

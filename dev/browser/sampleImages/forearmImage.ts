@@ -1,4 +1,4 @@
-import { drawPatientLabel, type Picture } from './picture';
+import { drawPatientLabel, type SampleImage } from './sampleImage';
 
 const SKIN_COLOR = '#d9a583';
 const ARM_PATH =
@@ -6,7 +6,7 @@ const ARM_PATH =
 const FINGERS_PATH =
   'M358 320L338 165M420 310L412 100M482 310L490 80M544 320L568 115M540 440Q620 390 655 295';
 
-export const forearmPicture: Picture = {
+export const forearmImage: SampleImage = {
   title: 'Forearm with a wristband',
   width: 900,
   height: 1200,

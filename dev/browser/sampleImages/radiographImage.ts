@@ -1,4 +1,4 @@
-import { drawPatientLabel, type Picture } from './picture';
+import { drawPatientLabel, type SampleImage } from './sampleImage';
 
 const SOFT_TISSUE_PATH =
   'M280 0C230 350 300 750 340 1200L590 1200C620 750 700 350 640 0Z';
@@ -9,7 +9,7 @@ const FIBULA_PATH =
 const ADJACENT_BONES_PATH =
   'M365 0C350 50 300 130 365 140Q430 120 495 140C560 130 510 50 495 0ZM402 1105Q450 1062 502 1082L520 1200L385 1200Z';
 
-export const radiographPicture: Picture = {
+export const radiographImage: SampleImage = {
   title: 'Lower leg radiograph',
   width: 900,
   height: 1200,

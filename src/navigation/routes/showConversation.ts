@@ -2,7 +2,10 @@ import { type Route, StackActions } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { MainStackParamList } from './types';
 
-function isChatRoute(route: Route<string>, conversationId: string): boolean {
+function isConversationRoute(
+  route: Route<string>,
+  conversationId: string,
+): boolean {
   if (route.name !== 'Conversation') {
     return false;
   }
@@ -11,14 +14,14 @@ function isChatRoute(route: Route<string>, conversationId: string): boolean {
 }
 
 /** Returns to the chat if it is in the stack, because two mounted composers would overwrite each other's draft. */
-export function showChat(
+export function showConversation(
   navigation: NativeStackNavigationProp<MainStackParamList>,
   conversationId: string,
   transition: 'push' | 'replace' = 'push',
 ): void {
   const routeDepth = [...navigation.getState().routes]
     .reverse()
-    .findIndex(route => isChatRoute(route, conversationId));
+    .findIndex(route => isConversationRoute(route, conversationId));
   navigation.dispatch(
     routeDepth > 0
       ? StackActions.pop(routeDepth)

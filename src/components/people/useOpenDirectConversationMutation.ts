@@ -1,20 +1,21 @@
 import { useMutation } from '@tanstack/react-query';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
-import { showChat } from '../../navigation/routes/showChat';
+import { showConversation } from '../../navigation/routes/showConversation';
 
 /** `mutate(userId)` shows the direct chat. With `replace`, Back skips the calling screen. */
-export function useOpenDirectChatMutation(
+export function useOpenDirectConversationMutation(
   transition: 'push' | 'replace' = 'push',
 ) {
-  const { directChats } = useSession();
+  const { directConversations } = useSession();
   const navigation = useMainNavigation();
   return useMutation({
-    mutationFn: (userId: string) => directChats.openDirectChat(userId),
+    mutationFn: (userId: string) =>
+      directConversations.openDirectConversation(userId),
     onSuccess(conversationId) {
       // A slow response must not open a chat over a screen that the user has moved to since.
       if (navigation.isFocused()) {
-        showChat(navigation, conversationId, transition);
+        showConversation(navigation, conversationId, transition);
       }
     },
   });

@@ -3,20 +3,23 @@ import { createCanvasContext, encodeCanvasAsJpeg } from '../canvas';
 const JPEG_QUALITY = 92;
 
 /** A fictional clinical picture. `drawContent` paints the whole of `width` by `height`. */
-export interface Picture {
+export interface SampleImage {
   readonly title: string;
   readonly width: number;
   readonly height: number;
   drawContent(context: CanvasRenderingContext2D): void;
 }
 
-export function encodePicture(picture: Picture, scale: number): Uint8Array {
+export function encodeSampleImage(
+  image: SampleImage,
+  scale: number,
+): Uint8Array {
   const context = createCanvasContext(
-    picture.width * scale,
-    picture.height * scale,
+    image.width * scale,
+    image.height * scale,
   );
   context.scale(scale, scale);
-  picture.drawContent(context);
+  image.drawContent(context);
   return encodeCanvasAsJpeg(context.canvas, JPEG_QUALITY);
 }
 
