@@ -1,4 +1,4 @@
-// Checks the phone app as far as is possible without Xcode or the Android SDK.
+// Checks the native app as far as is possible without Xcode or the Android SDK.
 import { execFileSync } from 'node:child_process';
 import {
   globSync,

@@ -117,7 +117,7 @@ function toCatalogColor(hexColor: string) {
 }
 
 async function writeIosAssets(logoSvg: string) {
-  // iOS rounds the corners itself, and the App Store refuses an alpha channel.
+  // iOS rounds the corners itself, and the App Store rejects an alpha channel.
   const icon = renderPng(createLogoSvg(0), IOS_ICON_PIXELS).removeAlpha();
   writeOutput(
     `${IOS_CATALOG}/AppIcon.appiconset/icon.png`,

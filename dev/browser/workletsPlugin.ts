@@ -29,7 +29,9 @@ async function transformWorklets(
   return result?.code ?? code;
 }
 
-/** Applies the Babel plugin that Metro applies on a phone. Without it, gestures and animations fail silently. */
+/**
+ * Applies the Babel plugin that Metro applies for iOS and Android. Without it, gestures and animations fail silently.
+ */
 export function createWorkletsPlugin(cacheDirectory: string): Plugin {
   const pluginHash = hash(
     'sha256',

@@ -1,6 +1,8 @@
 import type { HapticKind, Platform, TimeSettings } from '../../src/platform';
 
-/** Performs and observes what happens outside the app: a person on a phone, the stand-ins' controls in Jest. */
+/**
+ * Performs and observes what happens outside the app: a tester on a physical device, the stand-ins' controls in Jest.
+ */
 export interface ContractDriver {
   confirmSharedText(text: string): Promise<boolean>;
   confirmCopiedText(text: string): Promise<boolean>;
@@ -28,7 +30,7 @@ export interface ContractContext extends Platform {
 
 export interface ContractCase {
   readonly title: string;
-  /** On a phone, the case needs a person to act or answer. */
+  /** On a physical device, the case requires an action or a confirmation from the tester. */
   readonly isInteractive?: boolean;
   /** Throws when the implementation breaks the contract. */
   run(context: ContractContext): void | Promise<void>;

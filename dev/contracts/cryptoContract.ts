@@ -101,7 +101,7 @@ export const cryptoContract: Contract = [
     },
   },
   {
-    title: 'matches the AES-GCM vectors and refuses altered input',
+    title: 'matches the AES-GCM vectors and rejects altered input',
     async run({ crypto }) {
       for (const {
         key,
@@ -135,7 +135,7 @@ export const cryptoContract: Contract = [
     },
   },
   {
-    title: 'matches the X25519 vector and refuses a low-order key',
+    title: 'matches the X25519 vector and rejects a low-order key',
     async run({ crypto }) {
       const { privateKey, publicKey, peerPublicKey, sharedSecret } =
         X25519_VECTOR;

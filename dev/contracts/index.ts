@@ -9,7 +9,7 @@ import * as system from './systemContracts';
 
 export type * from './contract';
 
-/** The suites use no test framework, so that Jest and the phone's self-test screen run the same cases. */
+/** The suites use no test framework, so that Jest and the native self-test screen run the same cases. */
 export const CONTRACTS: Record<keyof Platform | 'runtime', Contract> = {
   runtime: runtimeContract,
   crypto: cryptoContract,

@@ -81,7 +81,7 @@ export const transportContract: Contract = [
           {
             onOpen() {
               events.push('open');
-              // The server answers an invalid frame with an error frame.
+              // The server responds to an invalid frame with an error frame.
               socket.sendFrame('{}');
             },
             onFrame() {

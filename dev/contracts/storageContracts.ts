@@ -119,7 +119,7 @@ export const keyValueStorageContract: Contract = [
     },
   },
   {
-    title: 'refuses an encryption key of the wrong length',
+    title: 'rejects an encryption key of the wrong length',
     run: ({ keyValueStorage }) =>
       assertFailure(
         () => keyValueStorage.openStore(STORE_ID, 'a'.repeat(64)),

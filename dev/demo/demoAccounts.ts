@@ -18,7 +18,7 @@ export interface DemoClaim {
 export type DemoAccounts = ReturnType<typeof createDemoAccounts>;
 
 /**
- * Keeps each demo phone's storage in the development database until a browser claims it. A snapshot is valid
+ * Keeps each demo device's storage in the development database until a browser claims it. A snapshot is valid
  * only once: a second copy would reuse message counters, and may hold an ended session. A repeated claim
  * therefore creates the whole demo again under new numbers, and the earlier accounts leave the directory.
  */

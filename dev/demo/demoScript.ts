@@ -108,7 +108,10 @@ async function createTelemetryConversation({ tomas, priya }: DemoDevices) {
   );
 }
 
-/** Fills newly registered demo accounts. Every patient is fictional. Later chats appear higher in the chat list. */
+/**
+ * Fills newly registered demo accounts. Every patient is fictional. Later conversations appear higher in the
+ * conversation list.
+ */
 export async function runDemoScript(devices: DemoDevices) {
   const { amara, tomas, mei, callum } = devices;
   await createDermatologyConversation(devices);

@@ -55,7 +55,7 @@ function drawLead({ name, column, baseline, waves }: (typeof LEADS)[number]) {
     <polyline points="${points.join(' ')}" fill="none" stroke="#1f2028" stroke-width="0.55" stroke-linejoin="round"/>`;
 }
 
-/** A JPEG of a fictional patient's ECG printout on a desk. It is square, so that a chat shows all of it. */
+/** A JPEG of a fictional patient's ECG printout on a desk. It is square, so that a conversation shows all of it. */
 export function createEcgPhoto(): Promise<Uint8Array> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${PHOTO_EDGE_PIXELS}" height="${PHOTO_EDGE_PIXELS}" viewBox="0 0 ${SCENE_SIZE} ${SCENE_SIZE}">
     <pattern id="grid" width="5" height="5" patternUnits="userSpaceOnUse">

@@ -3,7 +3,7 @@ import type { OutgoingContent } from '../../src/services/messaging/payloads/payl
 import type { SendOptions } from '../../src/services/messaging/sending/composer';
 import type { HeadlessDevice } from '../headless/headlessDevice';
 
-/** Reads `timeline` and then sends, as a person does. Resolves when the message is in the log. */
+/** Reads `timeline` and then sends, as a user does. Resolves when the message is in the log. */
 export async function sendReply(
   device: HeadlessDevice,
   timeline: TimelineRef,

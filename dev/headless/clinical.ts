@@ -5,7 +5,7 @@ import type { EncodedPhoto } from '../../src/services/features/photos/photoRende
 import { getMainTimeline } from '../../src/services/messaging/model/refs';
 import type { HeadlessDevice } from './headlessDevice';
 
-/** Works offline. Resolves once the card is in the outbox. */
+/** Works offline. Resolves once the `case` payload is in the outbox. */
 export async function queueCase(
   device: HeadlessDevice,
   conversationId: string,

@@ -18,7 +18,7 @@ const WAVES = [
 interface EcgImageOptions {
   readonly width?: number;
   readonly height?: number;
-  /** Different counts give different pictures. */
+  /** Different counts give different images. */
   readonly beatCount?: number;
 }
 

@@ -47,7 +47,7 @@ export async function registerDevice(
   return device;
 }
 
-/** Connects two people by invite, and resolves to their direct chat once both devices have its key. */
+/** Connects two people by invite, and resolves to their direct conversation once both devices have its key. */
 export async function connectDevices(
   inviter: HeadlessDevice,
   invitee: HeadlessDevice,

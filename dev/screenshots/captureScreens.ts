@@ -27,7 +27,7 @@ async function saveScreenshot({ page }: BrowserDevice, name: string) {
   console.log(path.relative('.', outputPath));
 }
 
-/** `phone` shows Amara's chat list. */
+/** `device` shows Amara's conversation list. */
 export async function captureScreens(device: BrowserDevice) {
   const { page } = device;
   await device.getButton(/^Acute Medical Unit/).waitFor();

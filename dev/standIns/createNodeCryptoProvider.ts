@@ -6,7 +6,7 @@ import {
   createWebCryptoSuite,
 } from '../../src/platform/native/createKeySealer';
 
-/** The phone's own adapter, with node:crypto in place of react-native-quick-crypto. */
+/** The native adapter, with node:crypto in place of react-native-quick-crypto. */
 export function createNodeCryptoProvider(): CryptoProvider {
   return createCryptoProvider(
     nodeCrypto,

@@ -34,7 +34,7 @@ export const profileInputSchema = z.object({
   profession: professionSchema,
   specialisation: profileTextSchema.nullable().default(null),
   organisation: profileTextSchema.nullable().default(null),
-  /** Whether people who are not connections can find this profile in the directory. */
+  /** Whether users who are not connections can find this profile in the directory. */
   isListed: z.boolean().default(false),
 });
 export type ProfileInput = z.infer<typeof profileInputSchema>;

@@ -59,7 +59,7 @@ export type ErrorDetails = z.infer<typeof errorDetailsSchema>;
 /** The body of every HTTP error response. */
 export const errorResponseSchema = z.object({ error: errorDetailsSchema });
 
-/** A refusal with a stable code. `message` never holds user text or a phone number. */
+/** A rejection with a stable code. `message` never holds user text or a phone number. */
 export class ProtocolError extends Error {
   override readonly name = 'ProtocolError';
   readonly code: ErrorCode;

@@ -49,17 +49,17 @@ const receiptShape = {
 };
 
 export const clientFrameSchema = z.discriminatedUnion('type', [
-  // The first frame. Answered by `ready`, or by `error` and a close.
+  // The first frame. The response is `ready`, or `error` and a close.
   z.object({
     type: z.literal('hello'),
     protocolVersion: countSchema,
     sessionToken: z.string().max(256),
   }),
-  // Answered after the commit by the `message` event itself, or by `already_sent` or `error`.
+  // The response follows the commit: the `message` event itself, `already_sent` or `error`.
   z.object({ type: z.literal('send'), ...encryptedMessageShape }),
   z.object({ type: z.literal('ack'), ...receiptShape }),
   z.object({ type: z.literal('read'), ...receiptShape }),
-  // Answered by `sync_page`, `log_reset` or `error`. A null cursor starts at the first event.
+  // The response is `sync_page`, `log_reset` or `error`. A null cursor starts at the first event.
   z.object({
     type: z.literal('sync'),
     requestId: idSchema,
@@ -164,7 +164,7 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
   // The account, a connection or a connection's profile changed.
   z.object({ type: z.literal('contacts_changed') }),
   z.object({ type: z.literal('pong'), serverTime: timestampSchema }),
-  // `requestId` is the `requestId` of the refused `sync` or the `messageId` of the refused `send`.
+  // `requestId` is the `requestId` of the rejected `sync` or the `messageId` of the rejected `send`.
   z.object({
     type: z.literal('error'),
     requestId: idSchema.optional(),

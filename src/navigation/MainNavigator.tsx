@@ -45,7 +45,7 @@ export function MainNavigator() {
       <Stack.Screen
         name="Conversation"
         component={ConversationScreen}
-        // From iOS 26, a swipe right anywhere goes back by default, which would take the swipe that replies.
+        // From iOS 26, a swipe right anywhere goes back by default, which would intercept the swipe that replies.
         options={{ fullScreenGestureEnabled: false }}
       />
       <Stack.Screen name="NewGroup" component={NewGroupScreen} />
@@ -76,7 +76,7 @@ export function MainNavigator() {
       <Stack.Screen name="ServerPrivacy" component={ServerPrivacyScreen} />
       <Stack.Screen name="ChatPhotos" component={ChatPhotosScreen} />
       <Stack.Screen name="PhotoRecipient" component={PhotoRecipientScreen} />
-      {/* The back gesture would take the drags that edit, pan and page. */}
+      {/* The back gesture would intercept the drags that edit, pan and page. */}
       <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
         <Stack.Screen name="PhotoFlow" component={PhotoFlowScreen} />
         <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />

@@ -1,8 +1,8 @@
 import { useLiveQuery } from '../hooks/useLiveQuery';
 
 /**
- * `chats` counts chats with an unacknowledged urgent message, and unread chats, muted ones only for a mention.
- * `contacts` counts requests that await an answer.
+ * `chats` counts conversations with an unacknowledged urgent message, and unread conversations, muted ones only for a
+ * mention. `contacts` counts requests that await a response.
  */
 export function useTabBadges(): { chats: number; contacts: number } {
   const chats = useLiveQuery(

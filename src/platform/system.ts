@@ -4,7 +4,10 @@ export type CancelTimer = () => void;
 export interface Clock {
   /** Milliseconds since the Unix epoch. The user can change this clock. */
   getWallTimeMs(): number;
-  /** Milliseconds from an arbitrary origin. Never decreases. On phones it includes device sleep; elsewhere it may pause. */
+  /**
+   * Milliseconds from an arbitrary origin. Never decreases. On iOS and Android it includes device sleep; elsewhere it
+   * may pause.
+   */
   getMonotonicTimeMs(): number;
   startTimer(callback: () => void, delayMs: number): CancelTimer;
   /** Resolves in a later task, so that input and rendering can run during a long computation. */

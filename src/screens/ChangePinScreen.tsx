@@ -12,7 +12,7 @@ export function ChangePinScreen({ navigation }: MainScreenProps<'ChangePin'>) {
   const { appLock } = useServices();
   const [isAuthenticated, setIsAuthenticated] = useState(false);
   const isLocked = useAppSelector(state => state.lock.isLocked);
-  // Whoever unlocks may do so with biometrics, without knowing the PIN.
+  // An unlock can use biometrics, so it does not prove knowledge of the PIN code.
   if (isLocked && isAuthenticated) {
     setIsAuthenticated(false);
   }

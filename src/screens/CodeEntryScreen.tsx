@@ -51,7 +51,7 @@ export function CodeEntryScreen({
   const descriptionKey =
     deliveryState === 'sent' ? lastRequest.channel : deliveryState;
 
-  // On a phone, the input loses focus while it is read-only.
+  // On iOS and Android, the input loses focus while it is read-only.
   useEffect(() => {
     if (hasErrorCode(error, 'invalid_code')) {
       inputRef.current?.focus();

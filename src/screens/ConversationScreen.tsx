@@ -41,7 +41,7 @@ export function ConversationScreen(props: ConversationScreenProps) {
     () => ({ conversationId, caseId }),
     [caseId, conversationId],
   );
-  // `navigate` can give this route another chat's params. No state may carry over to that chat.
+  // `navigate` can give this route another conversation's params. No state may carry over to that conversation.
   return (
     <TimelineScreen
       key={getTimelineId(timeline)}
@@ -131,7 +131,7 @@ function TimelineScreen({
 
   return (
     <Screen testID="conversation-screen">
-      {/* No other banner announces this chat's urgent messages, and the keyboard would hide them below the results. */}
+      {/* No other banner announces this conversation's urgent messages, and the keyboard would hide them below the results. */}
       {searchMode === 'results' && (
         <UrgentBanners
           conversationId={conversationId}

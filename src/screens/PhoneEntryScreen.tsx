@@ -59,7 +59,7 @@ export function PhoneEntryScreen({
     if (!phoneNumber || codeRequest.isPending) {
       return;
     }
-    // Going back to check the number must not use up one of the hour's requests.
+    // Navigating back to check the number must not consume a request of the hourly limit.
     if (
       lastRequest?.phone === phoneNumber.number &&
       deliveryState !== 'failed' &&

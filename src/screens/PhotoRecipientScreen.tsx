@@ -8,7 +8,10 @@ import { getMainTimeline } from '../services/messaging/model/refs';
 import { spacing } from '../theme';
 import { Screen, StackHeader } from '../ui';
 
-/** Sends a vault photo to a chat after a review, and then opens that chat, which shows its delivery state. */
+/**
+ * Sends a vault photo to a conversation after a review, and then opens that conversation, which shows its delivery
+ * state.
+ */
 export function PhotoRecipientScreen({
   navigation,
   route,

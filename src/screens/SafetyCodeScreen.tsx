@@ -9,7 +9,7 @@ import type { MainScreenProps } from '../navigation/routes/types';
 import { computeSafetyCode } from '../services/infrastructure/e2ee/safetyCode';
 import { AppText, Avatar, Card, FormPage, Notice, Row } from '../ui';
 
-/** A new phone knows no colleague's key until it is confirmed, so until then both phones show only its half. */
+/** A new device has no colleague's key until it is confirmed, so until then both devices show only its fingerprint. */
 export function SafetyCodeScreen({
   navigation,
   route,

@@ -22,7 +22,7 @@ export function SecondOpinionReviewScreen({
 }: MainScreenProps<'SecondOpinionReview'>) {
   const { source, conversationId } = route.params;
   const session = useSession();
-  // The photos must leave memory with the screen.
+  // The photos must be released from memory when the screen unmounts.
   const { data, error, isPending, refetch } = useQuery({
     queryKey: ['secondOpinion', route.key],
     queryFn: () => prepareSecondOpinion(session, source),

@@ -27,7 +27,7 @@ export interface TextFieldProps extends Omit<
   error?: string | null;
   /** Shown under the field while there is no error. */
   hint?: string;
-  /** Shows a counter of code points. Longer text is kept and marked; the caller refuses it. */
+  /** Shows a counter of code points. Longer text is kept and marked; the caller rejects it. */
   characterLimit?: number;
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;

@@ -23,7 +23,7 @@ interface TruncatedTextProps extends TextProps {
 
 /**
  * Ends the last line with an ellipsis at `findCutOffset`, whereas the platforms cut at any character ("digoxin 25…").
- * One more line is laid out and clipped, so that `onTextLayout` tells how much fits. The text after the cut is
+ * One more line is laid out and clipped, so that `onTextLayout` reports how much fits. The text after the cut is
  * transparent, so screen readers still read it. The `key` must change with the text.
  */
 export function TruncatedText({

@@ -17,7 +17,7 @@ export interface DeviceFixture {
   readonly pin: string;
   readonly directChatId: string;
   readonly groupId: string;
-  /** Bob's phone is there to receive Alice's queued messages. */
+  /** Bob's device receives Alice's queued messages. */
   readonly snapshots: Readonly<Record<'alice' | 'bob', StorageSnapshot>>;
 }
 
@@ -64,7 +64,7 @@ export async function writeFixture(
   return directory;
 }
 
-/** Fills an empty database and media directory, and returns the phones' part of the fixture. */
+/** Fills an empty database and media directory, and returns the devices' part of the fixture. */
 export async function restoreFixture(
   version: string,
   { databaseUrl, mediaDirectory }: ServerStorage,

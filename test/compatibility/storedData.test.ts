@@ -77,7 +77,7 @@ describe.each(listFixtureVersions())('data saved by release %s', version => {
 
   // These run first, so that a sync cannot repair a record that failed to open.
   describe('offline', () => {
-    test('the direct chat has its texts, quote, photos and delivery states', async () => {
+    test('the direct conversation has its texts, quote, photos and delivery states', async () => {
       expect(alice.listTexts(directChatId)).toEqual([
         'Fentanyl 25 µg for bed 4? شكرًا 🙏',
         'Yes, once only',
@@ -128,7 +128,7 @@ describe.each(listFixtureVersions())('data saved by release %s', version => {
       ]);
     });
 
-    test('the case has its card, poll, reply and conclusion', () => {
+    test('the case has its root message, poll, reply and conclusion', () => {
       const [caseRef] = listLibraryEntries(alice.session);
       const caseView = getCaseView(alice.session, caseRef);
       expect(caseView).toMatchObject({
@@ -155,7 +155,7 @@ describe.each(listFixtureVersions())('data saved by release %s', version => {
       ]);
     });
 
-    test('the contact, draft, pinned chat and preferences are kept', () => {
+    test('the contact, draft, pinned conversation and preferences are kept', () => {
       const { contacts, profiles, drafts, chatList, appStore } = alice.session;
       expect(contacts.getContact(bob.userId).state).toBe('accepted');
       expect(profiles.getProfile(bob.userId).fullName).toBe('Bob Núñez');
@@ -203,7 +203,7 @@ describe.each(listFixtureVersions())('data saved by release %s', version => {
   describe('online', () => {
     beforeAll(() => [alice, bob].forEach(device => device.setOnline(true)));
 
-    test('messages that waited on the phone and on the server are delivered once, in order', async () => {
+    test('messages that were queued on the device and on the server are delivered once, in order', async () => {
       expect(
         await getPhotoWidth(alice, directChatId, 'Undelivered photo'),
       ).toBe(24);

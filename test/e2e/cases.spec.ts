@@ -20,7 +20,7 @@ import { openListedConversation, test } from './support/groupSteps';
 
 const TITLE = 'Swollen left calf';
 
-test('clinical: the case form keeps its input after an error, and a queued card has a thread', async ({
+test('clinical: the case form keeps its input after an error, and a queued case payload has a thread', async ({
   group: { alice, bob, conversationId },
   openDevice,
 }) => {
@@ -57,7 +57,7 @@ test('clinical: the case form keeps its input after an error, and a queued card 
   ]);
 });
 
-test('clinical: an admin reopens a case, and its replies outlast the card', async ({
+test('clinical: an admin reopens a case, and its replies remain after the case message is deleted', async ({
   group: { alice, bob, conversationId },
   openDevice,
 }) => {
@@ -92,7 +92,7 @@ test('clinical: an admin reopens a case, and its replies outlast the card', asyn
   await expect(device.page.getByText(TITLE)).toHaveCount(0);
 });
 
-test('clinical: a later member sees which case a reply belongs to, and then its shared card', async ({
+test('clinical: a later member sees which case a reply belongs to, and then its shared case message', async ({
   group: { alice, bob, conversationId },
   createClinician,
   openDevice,

@@ -10,7 +10,7 @@ import { openChatInfo } from './support/groupSteps';
 import { chooseChatAction, getChatRow } from './support/messagingSteps';
 import { capturePhoto, submitPhotos } from './support/photoSteps';
 
-test('messaging: chats are pinned, marked unread, muted and filtered offline, without telling the sender', async ({
+test('messaging: conversations are pinned, marked unread, muted and filtered offline, without a read receipt', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {
@@ -56,7 +56,7 @@ test('messaging: chats are pinned, marked unread, muted and filtered offline, wi
     .toBe('delivered');
 });
 
-test('messaging: a chat is archived from Chat info, and returns by hand or with a new message', async ({
+test('messaging: a conversation is archived from Chat info, and is unarchived manually or by a new message', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {
@@ -82,7 +82,7 @@ test('messaging: a chat is archived from Chat info, and returns by hand or with 
   await expect(device.getButton(/^Archived/)).toBeHidden();
 });
 
-test('messaging: a chat is deleted with its draft once it has been read, and returns with a new message', async ({
+test('messaging: a conversation is deleted with its draft once it has been read, and returns with a new message', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {

@@ -10,7 +10,7 @@ import {
 } from './support';
 import { getListRow, getTab } from './support/commonSteps';
 
-test('chats: rows follow new messages, unread counts, drafts and delivery', async ({
+test('conversations: rows follow new messages, unread counts, drafts and delivery', async ({
   createClinician,
   openDevice,
 }) => {
@@ -61,7 +61,7 @@ test('chats: rows follow new messages, unread counts, drafts and delivery', asyn
   await expect(device.getVisibleText('You’re offline')).toBeHidden();
 });
 
-test('chats: New chat finds a colleague, and Back returns to Chats', async ({
+test('conversations: New chat finds a colleague, and Back returns to Chats', async ({
   createClinician,
   openDevice,
 }) => {
@@ -85,7 +85,7 @@ test('chats: New chat finds a colleague, and Back returns to Chats', async ({
   );
 });
 
-test('chats: a list of 500 mounts only the rows near the viewport', async ({
+test('conversations: a list of 500 mounts only the rows near the viewport', async ({
   createClinician,
   openDevice,
 }) => {

@@ -109,7 +109,7 @@ test('clinical: a case goes from a redacted photo through poll, urgent question,
     ).toBeVisible();
   });
 
-  await test.step('an urgent question reaches Bob, and Alice is told to phone Carol', async () => {
+  await test.step('an urgent question reaches Bob, and Alice is prompted to call Carol', async () => {
     await sendUrgentText(alice, CONTENT.urgentText);
     await acknowledgeBanner(bob);
     await expect(alice.getButton('Urgent · 1 of 2 acknowledged')).toBeVisible();
@@ -221,7 +221,7 @@ test('clinical: a case goes from a redacted photo through poll, urgent question,
     ).toContainText(CONTENT.title);
   });
 
-  await test.step('the server holds none of it', async () => {
+  await test.step('the server stores no plaintext', async () => {
     const mediaFiles = await readMediaFiles(server.mediaDirectory);
     const dump = Buffer.concat([
       Buffer.from(await server.dumpDatabase()),

@@ -34,7 +34,7 @@ test('accessibility: New case and New poll', async ({
   }
 });
 
-test('accessibility: the case library, a card, its thread, Case actions, Resolve case and Second opinion', async ({
+test('accessibility: the case library, a case message, its thread, Case actions, Resolve case and Second opinion', async ({
   group: { alice, conversationId },
   openDevice,
 }) => {

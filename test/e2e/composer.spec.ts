@@ -5,7 +5,7 @@ import {
   test,
 } from './support/conversationSteps';
 
-test('composer: text and quote are restored after switching chats and restarting', async ({
+test('composer: text and quote are restored after switching conversations and restarting', async ({
   pair: { alice, bob, conversationId },
   createClinician,
   openDevice,
@@ -45,7 +45,7 @@ test('composer: text and quote are restored after switching chats and restarting
   ]);
 });
 
-test('composer: 4,000 four-byte characters are delivered whole, and 4,001 are refused and kept', async ({
+test('composer: 4,000 four-byte characters are delivered whole, and 4,001 are rejected and kept', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {

@@ -52,7 +52,7 @@ test('contacts: requests are accepted, declined and withdrawn', async ({
   await expect(getTab(device, 'Contacts')).toHaveAccessibleName('Contacts');
 });
 
-test('contacts: a blocked person cannot request again until unblocked', async ({
+test('contacts: a blocked user cannot request again until unblocked', async ({
   createClinician,
   openDevice,
 }) => {
@@ -158,7 +158,7 @@ test('contacts: a re-registered colleague returns only after confirmation', asyn
   await expect(bobDevice.getVisibleText('been asked to confirm')).toBeHidden();
 });
 
-test('contacts: rejecting a new phone ends the connection', async ({
+test('contacts: rejecting a new device ends the connection', async ({
   createClinician,
   openDevice,
 }) => {

@@ -21,7 +21,7 @@ import {
 
 const SECRET_TEXT = 'Mrs Okafor in bed 12 has a potassium of 6.4';
 
-/** Sends from Alice's chat to Bob's phone, which shows Chats, through every state on the way to Read. */
+/** Sends from Alice's conversation to Bob's device, which shows Chats, through every state on the way to Read. */
 async function sendAndRead(
   aliceConversation: ConversationPage,
   bobDevice: ConversationPage['device'],
@@ -97,7 +97,7 @@ test('acceptance 6: a text is delivered and read, and the fake socket server hol
     bob.headlessDevice,
     alice.headlessDevice,
   );
-  // Bob's snapshot predates the chat, so his phone gets the members and the key from the fake server.
+  // Bob's snapshot predates the conversation, so his device gets the members and the key from the fake server.
   alice.snapshot = alice.headlessDevice.disk.exportSnapshot();
 
   await using fakeServer = await startFakeSocketServer(
@@ -164,7 +164,7 @@ test('acceptance 6: a text is delivered and read, and the fake socket server hol
   expect(await server.dumpDatabase()).not.toContain(record.messageId);
 });
 
-test('acceptance 9: messages sent offline are queued, survive a restart and go out in order', async ({
+test('acceptance 9: messages sent offline are queued, survive a restart and are sent in order', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {
@@ -257,7 +257,7 @@ test('accessibility: a message fails after three server errors, and can be retri
   expect(await conversation.listTexts()).toEqual(['Give 5 mg']);
 });
 
-test('accessibility: a message to a replaced phone is not delivered, and is sent again after confirmation', async ({
+test('accessibility: a message to a replaced device is not delivered, and is sent again after confirmation', async ({
   createClinician,
   openDevice,
 }) => {

@@ -6,7 +6,7 @@ import { openListedConversation } from './support/groupSteps';
 
 test.use({ serverOptions: {} });
 
-test('clinical: the demo shows cases, a poll, an urgent message, a mention, a correction, a pin and cover', async ({
+test('clinical: the demo shows cases, a poll, an urgent message, a mention, a correction, a pinned message and cover', async ({
   server,
   openDevice,
 }) => {

@@ -77,7 +77,7 @@ test.describe('control page', () => {
     viewport: { width: 1540, height: 900 },
   });
 
-  test('shows delivered codes and stored ciphertext beside two signed-in phones', async ({
+  test('shows delivered codes and stored ciphertext beside two signed-in devices', async ({
     page,
     server,
     createClinician,
@@ -205,7 +205,7 @@ test.describe('device page', () => {
     expect(await readSizes()).toEqual({});
   });
 
-  test('the picker returns gallery pictures, local files or a preset selection', async ({
+  test('the picker returns gallery images, local files or a preset selection', async ({
     createDevice,
   }) => {
     const device = await createDevice('picker');

@@ -12,7 +12,7 @@ test.use({ serverOptions: { limits: { directoryPageSize: 2 } } });
 const formatNationalNumber = (phoneNumber: string) =>
   `0${phoneNumber.slice(3, 7)} ${phoneNumber.slice(7)}`;
 
-test('directory: colleagues and listed strangers are found by name or phone, and sent a request', async ({
+test('directory: colleagues and listed unconnected users are found by name or phone number, and sent a request', async ({
   createClinician,
   openDevice,
 }) => {

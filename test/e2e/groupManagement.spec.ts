@@ -12,7 +12,7 @@ import {
   togglePeople,
 } from './support/groupSteps';
 
-test('New group keeps its input through both steps and a failure, and opens the chat', async ({
+test('New group keeps its input through both steps and a failure, and opens the conversation', async ({
   group: { alice, carol },
   openDevice,
 }) => {
@@ -64,7 +64,7 @@ test('New group keeps its input through both steps and a failure, and opens the 
   ).toBeVisible();
 });
 
-test('an admin renames, removes and adds several people, promotes and closes', async ({
+test('an admin renames, removes and adds several members, promotes and closes', async ({
   group: { alice, bob, conversationId },
   openDevice,
 }) => {

@@ -18,7 +18,7 @@ function getPhoneNumber(device: HeadlessDevice) {
   return device.session.profiles.getAccount()!.phone;
 }
 
-test('a checked safety code is marked everywhere, until the colleague changes phone', async ({
+test('a checked safety code is marked everywhere, until the colleague changes device', async ({
   group: { alice, bob },
   createClinician,
   openDevice,
@@ -51,7 +51,7 @@ test('a checked safety code is marked everywhere, until the colleague changes ph
   await expect(device.getButton(/^Safety code/)).toHaveText('Safety code');
 });
 
-test("accessibility: a direct chat's info blocks and unblocks the colleague", async ({
+test("accessibility: a direct conversation's info blocks and unblocks the colleague", async ({
   group: { alice, bob },
   openDevice,
 }) => {
@@ -74,7 +74,7 @@ test("accessibility: a direct chat's info blocks and unblocks the colleague", as
   await expect(device.getButton('Block Bob Osei')).toBeVisible();
 });
 
-test('an admin approves a new phone from the group, which until then sees nothing', async ({
+test('an admin approves a new device from the group, which until then sees nothing', async ({
   group: { alice, bob, carol, conversationId },
   createClinician,
   openDevice,
@@ -130,7 +130,7 @@ test('an admin who is not a connection gets the request in Contacts, and rejects
   ).toEqual([]);
 });
 
-test("accessibility: a sign-out shows in the chat, and the next phone's safety code can be compared before it is confirmed", async ({
+test("accessibility: a sign-out shows in the conversation, and the next device's safety code can be compared before it is confirmed", async ({
   group: { alice, bob },
   createClinician,
   openDevice,

@@ -36,7 +36,7 @@ test('acceptance 5: A shares an invite code, B enters it, and both see each othe
   await expect(alice.getButton('Message Bob Osei')).toBeVisible();
 });
 
-test('invites: a malformed, own, used or unknown code is refused with its reason', async ({
+test('invites: a malformed, own, used or unknown code is rejected with its reason', async ({
   createClinician,
   openDevice,
 }) => {

@@ -52,7 +52,7 @@ test('acceptance 3: after 3 min in the background, the PIN restores the screen, 
   expect(await device.isCaptureBlocked()).toBe(false);
 });
 
-test('acceptance 4: the tenth wrong PIN wipes the phone, offline and across a restart', async ({
+test('acceptance 4: the tenth incorrect PIN code wipes the device, offline and across a restart', async ({
   pair,
   openDevice,
 }) => {

@@ -123,7 +123,7 @@ test('messaging: the notice of a correction far back shows the new text, counts 
   await expect(conversation.getBody('Insulin 4 units')).toBeInViewport();
 });
 
-test('messaging: deleting while offline removes text and photos from the other phone’s chat, search and vault', async ({
+test('messaging: deleting while offline removes text and photos from the other device’s conversation, search and vault', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {
@@ -168,7 +168,7 @@ test('messaging: deleting while offline removes text and photos from the other p
   await expect.poll(() => countFiles(bobDevice)).toBe(0);
 });
 
-test('messaging: automatic deletion is announced, marks later messages and runs offline despite a wrong clock', async ({
+test('messaging: automatic deletion is announced, marks later messages and runs offline despite an incorrect clock', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {
@@ -206,7 +206,7 @@ test('messaging: automatic deletion is announced, marks later messages and runs 
   await expect.poll(bobConversation.listTexts).toEqual(['Before']);
 });
 
-test('messaging: the personal default applies to a chat started offline, and a message marked as read expires unopened', async ({
+test('messaging: the personal default applies to a conversation started offline, and a message marked as read expires unopened', async ({
   pair: { alice, bob },
   openDevice,
 }) => {

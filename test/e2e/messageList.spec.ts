@@ -48,7 +48,7 @@ function scrollUpFromEnd(conversation: ConversationPage) {
   }).toPass({ timeout: 30_000 });
 }
 
-test('list: a chat opens at the unread divider, and only displayed messages are read', async ({
+test('list: a conversation opens at the unread divider, and only displayed messages are read', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {

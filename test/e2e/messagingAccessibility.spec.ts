@@ -18,7 +18,7 @@ async function checkAndDismissSheet(device: BrowserDevice, name: string) {
   await expect(getSheet(device, name)).toBeHidden();
 }
 
-test('accessibility: the message menu, its sheets, the pinned bar and search within a chat', async ({
+test('accessibility: the message menu, its sheets, the pinned bar and search within a conversation', async ({
   pair: { alice, bob },
   openDevice,
 }) => {
@@ -83,7 +83,7 @@ test('accessibility: the message menu, its sheets, the pinned bar and search wit
   await expectAccessible(page);
 });
 
-test('accessibility: Chats with filters and search, the chat sheet, the archive and automatic deletion', async ({
+test('accessibility: Chats with filters and search, the conversation sheet, the archive and automatic deletion', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {

@@ -5,7 +5,7 @@ import {
   test,
 } from './support/conversationSteps';
 
-test('by default a banner names nobody, and a tap opens the chat', async ({
+test('by default a banner names no sender, and a tap opens the conversation', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {
@@ -21,7 +21,7 @@ test('by default a banner names nobody, and a tap opens the chat', async ({
   await expect(banner).toBeHidden();
 });
 
-test('with previews on, only another chat shows a banner, with its sender and text', async ({
+test('with previews on, only another conversation shows a banner, with its sender and text', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {

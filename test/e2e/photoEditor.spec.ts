@@ -15,7 +15,10 @@ import {
   submitPhotos,
 } from './support/photoSteps';
 
-/** Adds `phone`, whose editor is open on a quadrant image of 1200 by 800, and `sendResult`, which returns what Bob receives. */
+/**
+ * Adds `device`, whose editor is open on a quadrant image of 1200 by 800, and `sendResult`, which returns what Bob
+ * receives.
+ */
 const test = baseTest.extend<{
   device: BrowserDevice;
   sendResult(): ReturnType<typeof receivePhotos>;
@@ -82,7 +85,7 @@ test('a crop sends only the selected part', async ({ device, sendResult }) => {
   expect(photo.height / 800).toBeCloseTo(0.4, 1);
 });
 
-test('two fingers zoom and pan without drawing, and a cover drawn then lands under the finger', async ({
+test('two fingers zoom and pan without drawing, and a cover drawn then is at the touch position', async ({
   device,
   sendResult,
 }) => {

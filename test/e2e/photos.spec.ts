@@ -19,7 +19,7 @@ import {
   submitPhotos,
 } from './support/photoSteps';
 
-test('acceptance 8: a captured photo is in the chat and the Vault, and the gallery is unchanged', async ({
+test('acceptance 8: a captured photo is in the conversation and the Vault, and the gallery is unchanged', async ({
   pair: { alice, bob, conversationId },
   openDevice,
   server,
@@ -122,7 +122,7 @@ test('camera JPEGs with GPS and orientation tags arrive upright and without meta
   ]);
 });
 
-test('a file that is no image gets a message, and the other photos are kept', async ({
+test('a file that is not an image shows an error, and the other photos are kept', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {
@@ -218,7 +218,8 @@ test('a double tap that opens the review does not send, and a double tap on Send
   const { device, page } = conversation;
   await openSource(device, 'Vault');
   await page.getByRole('checkbox').click();
-  // The second tap comes from the page, in the first frame that has Send under the finger, whatever the machine's load.
+  // The second tap comes from the page, in the first frame that has Send at the touch position, whatever the machine's
+  // load.
   await device
     .getButton('Add 1 photo')
     .evaluate(async (button: HTMLElement) => {
@@ -274,7 +275,7 @@ test('a failed save and a lock both keep the photo and its caption', async ({
   expect(bob.listTexts(conversationId)).toEqual(['Day 3']);
 });
 
-test('a damaged download shows an error and no image until it is retried', async ({
+test('a corrupted download shows an error and no image until it is retried', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {
@@ -330,7 +331,7 @@ for (const [source, member, title] of [
   ['Camera', 'camera', 'Camera access is off'],
   ['Gallery', 'photoPicker', 'Photo access is off'],
 ] as const) {
-  test(`accessibility: denied ${source} access explains itself and links to Settings, and text still sends`, async ({
+  test(`accessibility: denied ${source} access shows an explanation and links to Settings, and text still sends`, async ({
     pair: { alice, bob, conversationId },
     openDevice,
   }) => {

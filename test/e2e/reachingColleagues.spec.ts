@@ -27,7 +27,7 @@ import {
 test.describe(() => {
   test.use({ serverOptions: {} });
 
-  test('clinical: writing to someone who is away offers the cover, until the availability ends', async ({
+  test('clinical: writing to a user who is away offers the cover, until the availability ends', async ({
     group,
     server,
     openDevice,
@@ -74,7 +74,7 @@ test.describe(() => {
     await expect(alice.getButton('Availability Not set')).toBeVisible();
   });
 
-  test('clinical: the sender is told on another tab after five minutes, and withdraws the urgency after a restart', async ({
+  test('clinical: the sender is alerted on another tab after five minutes, and withdraws the urgency after a restart', async ({
     group: { alice, bob },
     server,
     openDevice,
@@ -120,7 +120,7 @@ test.describe(() => {
   });
 });
 
-test('clinical: an urgent message in a muted chat waits behind the lock, and names its patient', async ({
+test('clinical: an urgent message in a muted conversation waits behind the lock, and names its patient', async ({
   group: { alice, bob, conversationId },
   openDevice,
 }) => {
@@ -156,7 +156,7 @@ test('clinical: an urgent message in a muted chat waits behind the lock, and nam
   );
 });
 
-test('clinical: an urgent message shows while its chat is being searched', async ({
+test('clinical: an urgent message shows while its conversation is being searched', async ({
   group: { alice, bob, conversationId },
   openDevice,
 }) => {
@@ -172,7 +172,7 @@ test('clinical: an urgent message shows while its chat is being searched', async
   );
 });
 
-test('clinical: a mention is completed, passes mute and has its own badge', async ({
+test('clinical: a mention is completed, bypasses mute and has its own badge', async ({
   group,
   openDevice,
 }) => {
@@ -229,7 +229,7 @@ test('clinical: an admin limits urgent messages to admins', async ({
   ).toBeVisible();
 });
 
-test('clinical: the profile of a fellow member shows shared groups and sends a request', async ({
+test('clinical: the profile of a group member shows shared groups and sends a request', async ({
   group: { bob, carol },
   openDevice,
 }) => {

@@ -3,7 +3,7 @@ import { expect, expectAccessible } from './support';
 import { openTab } from './support/commonSteps';
 import { openConversation, test } from './support/conversationSteps';
 
-test('revocation with a chat and a draft open wipes the phone and explains why', async ({
+test('revocation with a conversation and a draft open wipes the device and explains why', async ({
   pair,
   openDevice,
   server,
@@ -18,7 +18,7 @@ test('revocation with a chat and a draft open wipes the phone and explains why',
   expect(await device.page.content()).not.toMatch(/potassium|Osei/);
 });
 
-test('accessibility: a replaced phone is read-only, says why and can be erased', async ({
+test('accessibility: a replaced device is read-only, says why and can be erased', async ({
   pair: { alice, conversationId },
   openDevice,
   createClinician,

@@ -177,7 +177,7 @@ test('each step survives an unreachable server without retyping', async ({
   await expect(device.page.getByRole('tab', { name: 'Chats' })).toBeVisible();
 });
 
-test('a half-finished registration resumes after a restart and can be abandoned', async ({
+test('an incomplete registration resumes after a restart and can be abandoned', async ({
   createDevice,
   server,
 }) => {
@@ -233,7 +233,7 @@ test.describe('on a server without a voice gateway', () => {
 test.describe('with its own server clock', () => {
   test.use({ serverOptions: {} });
 
-  test('five wrong codes lock entry for 15 minutes', async ({
+  test('five incorrect codes lock entry for 15 minutes', async ({
     createDevice,
     server,
   }) => {

@@ -7,7 +7,7 @@ import {
 } from './support/conversationSteps';
 import { getSearchField } from './support/messagingSteps';
 
-test('messaging: search works offline across chats, highlights the original characters and jumps to the message', async ({
+test('messaging: search works offline across conversations, highlights the original characters and jumps to the message', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {
@@ -52,7 +52,7 @@ test('messaging: search works offline across chats, highlights the original char
   ).toBeVisible();
 });
 
-test('messaging: search within one chat steps through its results and keeps the draft', async ({
+test('messaging: search within one conversation steps through its results and keeps the draft', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {

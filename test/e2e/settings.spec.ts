@@ -178,7 +178,7 @@ test('signing out and deleting the account say which messages will never arrive'
   await expect(dialog).toContainText('not yet delivered will never arrive');
 });
 
-test('a linked-data wipe erases the phone only once the server has deleted the account', async ({
+test('a linked-data wipe erases the device only once the server has deleted the account', async ({
   device,
   server,
 }) => {

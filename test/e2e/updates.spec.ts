@@ -75,7 +75,7 @@ test('accessibility: an unsupported urgent message has a banner, and an unsuppor
   await expect(device.getButton(/^Acknowledge/)).toBeHidden();
 });
 
-test('accessibility: a chat that stops at an unknown control event is read-only and asks for an update', async ({
+test('accessibility: a conversation that stops at an unknown control event is read-only and asks for an update', async ({
   pair: { alice, bob },
   openDevice,
 }) => {
@@ -102,7 +102,7 @@ test('accessibility: a chat that stops at an unknown control event is read-only 
   await expectAccessible(device.page);
 });
 
-test('accessibility: a message that a power failure has dropped for good becomes a line', async ({
+test('accessibility: a message that a power failure has permanently dropped becomes a notice', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {

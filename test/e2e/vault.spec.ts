@@ -21,7 +21,7 @@ import {
   submitPhotos,
 } from './support/photoSteps';
 
-test('the viewer pages, zooms, deletes and shows a photo in its chat', async ({
+test('the viewer pages, zooms, deletes and shows a photo in its conversation', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {
@@ -84,7 +84,7 @@ test('the viewer pages, zooms, deletes and shows a photo in its chat', async ({
   await expect.poll(() => device.isCaptureBlocked()).toBe(false);
 });
 
-test('accessibility: a photo taken in the empty Vault goes to My notes, and from the viewer to a chat', async ({
+test('accessibility: a photo taken in the empty Vault goes to My notes, and from the viewer to a conversation', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {
@@ -115,7 +115,7 @@ test('accessibility: a photo taken in the empty Vault goes to My notes, and from
   await expect(page.getByTestId('vault-section')).toHaveCount(2);
 });
 
-test("accessibility: the Vault opens a chat's photos, which load while scrolling", async ({
+test("accessibility: the Vault opens a conversation's photos, which load while scrolling", async ({
   pair: { alice },
   openDevice,
 }) => {
@@ -175,7 +175,7 @@ test('an open photo leaves the page on lock, and when its sender deletes it', as
   await expect(page.locator('img')).toHaveCount(0);
 });
 
-test('Chat info shows the photos of that chat only, with screen capture blocked', async ({
+test('Chat info shows the photos of that conversation only, with screen capture blocked', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {

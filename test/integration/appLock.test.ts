@@ -12,7 +12,7 @@ const { createDevice } = setUpTestDevices();
 const getLockState = (device: HeadlessDevice) =>
   device.services.appStore.getState().lock;
 
-// `advanceTime` moves the monotonic clock, which on phones includes device sleep.
+// `advanceTime` moves the monotonic clock, which on iOS and Android includes device sleep.
 describe('returning from the background', () => {
   test.each([
     ['1 min', MINUTE_MS, 0, false],
@@ -66,7 +66,7 @@ describe('returning from the background', () => {
   });
 });
 
-test('a cold start is locked, and the right PIN on the last attempt restores all ten', async () => {
+test('a cold start is locked, and the correct PIN code on the last attempt restores all ten attempts', async () => {
   const device = await createDevice('Alice');
   await device.restartApp({ shouldUnlock: false });
   const { appLock } = device.services;
@@ -83,7 +83,7 @@ test('a cold start is locked, and the right PIN on the last attempt restores all
   expect(await appLock.getRemainingAttemptCount()).toBe(10);
 });
 
-test('a guess that cannot be counted is not answered', async () => {
+test('a PIN code attempt that cannot be counted returns no result', async () => {
   const device = await createDevice('Alice');
   const { appLock } = device.services;
   appLock.lockApp();
@@ -101,7 +101,7 @@ test('a guess that cannot be counted is not answered', async () => {
   expect(getLockState(device).isLocked).toBe(true);
 });
 
-test('a failure to hash the PIN costs no attempt', async () => {
+test('a failure to hash the PIN code consumes no attempt', async () => {
   let shouldFail = false;
   const device = await createDevice('Alice', {
     overridePlatform: ({ crypto }) => ({

@@ -3,7 +3,7 @@ import { setUpTestDevices } from '../support/testDevices';
 
 const { createPair, createDevice } = setUpTestDevices();
 
-test('a draft and its quote survive a restart, in their own chat only', async () => {
+test('a draft and its quote survive a restart, in their own conversation only', async () => {
   const { alice, conversationId } = await createPair();
   const { messageId } = await alice.sendText(conversationId, 'original');
   const draft = { text: 'half a reply', quote: { messageId, revision: 0 } };
@@ -21,7 +21,7 @@ test.each([
   ['four-byte characters', '🩺'],
   ['characters that JSON escapes', '\u0001'],
 ])(
-  '4,000 %s are delivered whole and 4,001 are refused',
+  '4,000 %s are delivered whole and 4,001 are rejected',
   async (_description, character) => {
     const { alice, bob, conversationId } = await createPair();
     const text = `🩺${character.repeat(3999)}`;
@@ -53,7 +53,7 @@ test('a quote shows the first 140 code points of the original on both devices', 
   }
 });
 
-test('two people who open their chat at once get the same conversation', async () => {
+test('two users who open their conversation at once get the same conversation', async () => {
   const [alice, bob] = await Promise.all([
     createDevice('Alice'),
     createDevice('Bob'),
@@ -72,7 +72,7 @@ test('two people who open their chat at once get the same conversation', async (
   expect(aliceConversationId).toBe(bobConversationId);
 });
 
-test('blocking hides messages, unread counts and receipts until the person is unblocked', async () => {
+test('blocking hides messages, unread counts and receipts until the user is unblocked', async () => {
   const { alice, bob, conversationId } = await createPair();
   await alice.sendText(conversationId, 'before the block');
   await bob.syncConversation(conversationId);

@@ -175,7 +175,7 @@ test('repeated probes do not postpone the timeout of a stalled socket', async ()
   expect(alice.session.socket.getStatus()).toBe('connecting');
 });
 
-test('an unanswered sync replaces a socket that still answers pings', async () => {
+test('a sync without a response replaces a socket that still responds to pings', async () => {
   const interceptor = createFrameInterceptor();
   const { alice, conversationId } = await createPair({
     overridePlatform: interceptor.overridePlatform,

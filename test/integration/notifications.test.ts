@@ -130,7 +130,7 @@ test('a banner expires, but an urgent one stays, also behind the lock, until a s
   expect(getBanner()).toBeNull();
 });
 
-test('the chat on screen alerts only behind the lock', async () => {
+test('the conversation on screen alerts only behind the lock', async () => {
   const { alice, conversationId, receiveText, getBanner } =
     await createScenario();
   alice.session.notifications.setVisibleTimeline({
@@ -156,7 +156,7 @@ test('mute silences messages and wakes, but not urgent messages', async () => {
   expect(getBanner()).toMatchObject({ messageCount: 1, isUrgent: true });
 });
 
-test('a blocked person causes no banner, in a direct chat or a group', async () => {
+test('a blocked user causes no banner, in a direct conversation or a group', async () => {
   const { alice, bob, conversationId, receiveText, getBanner } =
     await createScenario();
   const groupId = await createGroup(bob, 'Ward 7', [alice]);

@@ -119,7 +119,7 @@ async function expectWorkingConversation(conversationId, members) {
   }
 }
 
-test('devices keep their history, notice each restore, and drop no message that reuses a sequence', async () => {
+test('devices keep their history, detect each restore, and drop no message that reuses a sequence', async () => {
   const [alice, bob] = await createDevices('Alice', 'Bob');
   const directConversationId = await connectDevices(alice, bob);
   const expectedTexts = ['in the backup', 'after the backup'];
@@ -184,7 +184,7 @@ test('a member removed after the backup stays removed', async () => {
   carol.setOnline(false);
   await alice.session.groups.removeMembers(groupId, [carol.userId]);
   await restoreBackup(dumpPath);
-  // Bob's copy of the new key was lost, so this message cannot reach him, and Alice is told.
+  // Bob's copy of the new key was lost, so this message cannot reach him, and Alice is notified.
   const unreadableMessage = await alice.sendText(
     groupId,
     'before Bob has a key',
@@ -223,7 +223,7 @@ test('a removed member receives nothing even before any device uploads the remov
   expect(carol.listTexts(groupId)).toEqual([]);
 });
 
-test('chats created after the backup carry on, although their connections are lost', async () => {
+test('conversations created after the backup remain usable, although their connections are lost', async () => {
   const [alice, bob, carol] = await createDevices('Alice', 'Bob', 'Carol');
   const dumpPath = await createBackup();
   const directConversationId = await connectDevices(alice, bob);
@@ -308,7 +308,7 @@ test('a second restore that interrupts the recovery from the first is recovered 
   await expectWorkingConversation(groupId, [bob, alice]);
 });
 
-test('a chat that conflicts with the restored server becomes read-only and keeps its history', async () => {
+test('a conversation that conflicts with the restored server becomes read-only and keeps its history', async () => {
   const [alice, bob, carol] = await createDevices('Alice', 'Bob', 'Carol');
   const groupId = await createGroup(alice, 'Ward 7', [bob]);
   await connectDevices(alice, carol);
@@ -423,7 +423,7 @@ test('a sign-out after the backup still suspends the memberships', async () => {
   await expectWorkingConversation(groupId, [alice, bob]);
 });
 
-test('suspensions, deletions, replaced phones and reversals are applied again', async () => {
+test('suspensions, deletions, replaced devices and reversals are applied again', async () => {
   const [suspended, reinstated, deleted, replaced] = await Promise.all(
     Array.from({ length: 4 }, () => registerApiAccount(server)),
   );
@@ -453,7 +453,7 @@ test('suspensions, deletions, replaced phones and reversals are applied again', 
   }
 });
 
-test('the revocation of a replaced phone is applied again, and spares its replacement', async () => {
+test('the revocation of a replaced device is applied again, and does not affect its replacement', async () => {
   const [replacedBefore, replacedAfter] = await Promise.all([
     registerApiAccount(server),
     registerApiAccount(server),

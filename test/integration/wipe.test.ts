@@ -51,7 +51,7 @@ async function createPopulatedDevice() {
   return { device, conversationId, phone };
 }
 
-test('9 wrong PINs, a restart and 1 more wipe every store, file, cache and secret, offline', async () => {
+test('9 incorrect PIN codes, a restart and 1 more wipe every store, file, cache and secret, offline', async () => {
   const { device, conversationId } = await createPopulatedDevice();
   device.session.preferences.updatePreferences({
     isCrashReportingEnabled: true,
@@ -83,7 +83,7 @@ test.each([
     device.setOnline(false);
     const { secrets } = device.session;
     const pinCodeItem = await secrets.readSecret('pin');
-    // The state that the tenth wrong PIN saves before the wipe begins.
+    // The state that the tenth incorrect PIN code saves before the wipe begins.
     await secrets.writeSecret('pin', { ...pinCodeItem!, failedPinCount: 10 });
     const snapshot = device.disk.exportSnapshot();
 
@@ -186,7 +186,7 @@ test('keychain items that outlived a reinstall are deleted', async () => {
 });
 
 test.each([true, false])(
-  'revocation wipes a locked phone (isOnline=%s at the time)',
+  'revocation wipes a locked device (isOnline=%s at the time)',
   async isOnline => {
     const { device } = await createPopulatedDevice();
     device.services.appLock.lockApp();
@@ -197,7 +197,7 @@ test.each([true, false])(
   },
 );
 
-test('a keychain read error wipes nothing and costs no attempt', async () => {
+test('a keychain read error wipes nothing and consumes no attempt', async () => {
   const { device, conversationId } = await createPopulatedDevice();
   const { appLock, sessionManager } = device.services;
   device.platform.secureStorage.setReadError(new Error('keychain locked'));
@@ -219,7 +219,7 @@ test('a keychain read error wipes nothing and costs no attempt', async () => {
 test('a start at which neither the keychain nor the stores are readable wipes nothing', async () => {
   const { device } = await createPopulatedDevice();
   device.stopApp();
-  // Until the first unlock after a reboot, iOS refuses keychain reads and a store can appear empty.
+  // Until the first unlock after a reboot, iOS rejects keychain reads and a store can appear empty.
   const snapshot = device.disk
     .exportSnapshot()
     .filter(({ area }) => area === 'keychain');
@@ -253,7 +253,7 @@ test('services that stop while they start leave no session on the store', async 
 });
 
 test.each([0, 1])(
-  'the right PIN on the last attempt wipes nothing when the app is terminated after %d keychain writes',
+  'the correct PIN code on the last attempt wipes nothing when the app is terminated after %d keychain writes',
   async allowedWriteCount => {
     const { device, conversationId } = await createPopulatedDevice();
     device.setOnline(false);
@@ -296,7 +296,7 @@ test('a plain 401 wipes nothing', async () => {
   expect(device.listTexts(conversationId)).toEqual([MESSAGE_TEXT]);
 });
 
-test('a replaced phone keeps its history behind the PIN', async () => {
+test('a replaced device keeps its history behind the PIN', async () => {
   const { device, conversationId, phone } = await createPopulatedDevice();
   await createDevice('Alice', { phone });
   await waitForPhase(device, 'replaced');
@@ -325,7 +325,7 @@ test.each([
     },
   ],
 ])(
-  'a read-only phone that is revoked later is wiped when it %s, and its replacement is not',
+  'a read-only device that is revoked later is wiped when it %s, and its replacement is not',
   async (_name, triggerCheck) => {
     const phone = generatePhone();
     let rejectionCount = 0;

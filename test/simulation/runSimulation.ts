@@ -51,7 +51,7 @@ const createGroups: Phase = simulation => {
   }
 };
 
-/** Opening a chat fetches the receipts of its older messages. */
+/** Opening a conversation fetches the receipts of its older messages. */
 const openAllConversations: Phase = simulation => {
   for (const { device, session } of listActors(simulation)) {
     for (const conversationId of session.conversations.conversationIds.get()) {
@@ -133,7 +133,7 @@ export async function runSimulation(
     activeFaults: new Set(),
   };
   resources.defer(() => simulation.devices.forEach(device => device.stopApp()));
-  // As on a phone, an unhandled rejection does not end the process.
+  // As on iOS and Android, an unhandled rejection does not end the process.
   process.on('unhandledRejection', error =>
     recordWarning(simulation, 'unhandled rejection', error),
   );

@@ -104,7 +104,7 @@ test.each([
   [['--operations', '0'], '--operations must be an integer from 1'],
   [['--steps', '5'], "Unknown option '--steps'"],
 ])(
-  'the arguments %j are refused with the usage',
+  'the arguments %j are rejected with the usage',
   async (commandArguments, expectedMessage) => {
     const { stdout, stderr, exitCode } =
       await startSimulation(commandArguments).completion;

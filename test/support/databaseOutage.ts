@@ -1,7 +1,7 @@
 import { Client, escapeIdentifier } from 'pg';
 import { getMaintenanceDatabaseUrl } from '../../dev/server/database';
 
-/** While unavailable, the test database has no connection and refuses new ones. Other databases are unaffected. */
+/** While unavailable, the test database has no connection and rejects new ones. Other databases are unaffected. */
 export async function setDatabaseAvailable(
   databaseUrl: string,
   isAvailable: boolean,

@@ -32,7 +32,7 @@ function sendFrame(socket: WebSocket | undefined, frame: ServerFrame) {
   socket?.send(JSON.stringify(frame));
 }
 
-/** An in-memory chat server for one conversation. It shares only the frame schemas with the real server. */
+/** An in-memory socket server for one conversation. It shares only the frame schemas with the real server. */
 export async function startFakeSocketServer(
   conversationId: string,
   initialMembers: readonly FakeSocketMember[],

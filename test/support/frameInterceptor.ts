@@ -6,7 +6,7 @@ import type {
   SocketHandlers,
 } from '../../src/platform';
 
-/** Sits between a device and the real server, so that a test can lose, delay, alter or invent traffic. */
+/** Intercepts the traffic between a device and the real server, so that a test can drop, delay, alter or inject it. */
 export function createFrameInterceptor() {
   let socketHandlers: SocketHandlers | undefined;
   const interceptor = {

@@ -36,7 +36,7 @@ function loadFrames(): Frames {
     : { A: createFrameContent('phone-A'), B: createFrameContent('phone-B') };
 }
 
-/** Reuses this browser's copy of the clinician's phone while it is signed in, and claims one otherwise. */
+/** Reuses this browser's copy of the clinician's device while it is signed in, and claims one otherwise. */
 async function loadDemoDevice(
   clinicianId: DemoClinicianId,
 ): Promise<FrameContent> {

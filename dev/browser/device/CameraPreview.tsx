@@ -5,7 +5,7 @@ import { forearmImage } from '../sampleImages/forearmImage';
 import { encodeSampleImage } from '../sampleImages/sampleImage';
 import { SampleImageCanvas } from '../sampleImages/SampleImageCanvas';
 
-/** Gives a long edge of 2,400 px, so that the app must scale the photo down, as it must on a phone. */
+/** Gives a long edge of 2,400 px, so that the app must scale the photo down, as it must on iOS and Android. */
 const CAPTURE_SCALE = 2;
 
 export function CameraPreview({ ref, position }: CameraPreviewProps) {

@@ -9,7 +9,7 @@ import {
 } from '../sampleImages/sampleImage';
 import { SampleImageCanvas } from '../sampleImages/SampleImageCanvas';
 
-/** The phone's personal photo library. `Platform` has no operation that writes to it. */
+/** The device's personal photo library. `Platform` has no operation that writes to it. */
 export const galleryImages: readonly SampleImage[] = [
   ecgImage,
   forearmImage,

@@ -1,8 +1,8 @@
 // Query parameters of device.html:
-//   device=NAME      selects the phone; a new NAME is a fresh install
+//   device=NAME      selects the device; a new NAME is a fresh install
 //   storage=memory   keeps nothing across reloads
-//   snapshotUrl=URL  replaces the phone's storage with that StorageSnapshot
-//   pin=DIGITS       unlocks the phone
+//   snapshotUrl=URL  replaces the device's storage with that StorageSnapshot
+//   pin=DIGITS       unlocks the device
 // The last two are removed from the address, so that a reload is an ordinary cold start.
 import { AccessibilityInfo, AppRegistry } from 'react-native';
 import { App } from '../../../App';
@@ -48,7 +48,7 @@ async function openDisk(): Promise<MemoryDisk & Partial<PersistentDisk>> {
   return openPersistentDisk(deviceName);
 }
 
-/** A phone that is offline stays offline when the app restarts. */
+/** A device that is offline stays offline when the app restarts. */
 function persistNetworkState({ networkMonitor }: MemoryPlatform) {
   const storageKey = `wardline-online:${deviceName}`;
   networkMonitor.setOnline(sessionStorage.getItem(storageKey) !== 'false');

@@ -2,7 +2,7 @@ import { createCanvasContext, encodeCanvasAsJpeg } from '../canvas';
 
 const JPEG_QUALITY = 92;
 
-/** A fictional clinical picture. `drawContent` paints the whole of `width` by `height`. */
+/** A fictional clinical image. `drawContent` paints the whole of `width` by `height`. */
 export interface SampleImage {
   readonly title: string;
   readonly width: number;

@@ -79,7 +79,7 @@ test('advanceTime fires due timers in order, and shiftWallTime fires none', () =
   expect(firedHours).toEqual([1, 2, 5]);
 });
 
-test('going offline fails requests in flight, closes sockets and refuses new ones', async () => {
+test('going offline fails requests in flight, closes sockets and rejects new ones', async () => {
   const server = createServer().listen(0, '127.0.0.1');
   const socketServer = new WebSocketServer({ server });
   await once(server, 'listening');

@@ -88,7 +88,7 @@ const historyArbitrary = fc.record({
   steps: fc.array(stepArbitrary, { maxLength: 25, size: 'max' }),
 });
 
-/** Returns the next state, or the code of the refusal. */
+/** Returns the next state, or the code of the rejection. */
 function applyEvent(chain, signedEvent) {
   try {
     return applyControlEvent(chain, signedEvent, crypto).chain;
@@ -124,7 +124,7 @@ function getRole(members, userId) {
   return members.find(member => member.userId === userId)?.role;
 }
 
-/** Calls `checkStep` for every step of random histories. `next` is null when the step was refused. */
+/** Calls `checkStep` for every step of random histories. `next` is null when the step was rejected. */
 async function checkHistories(checkStep, options = PROPERTY_OPTIONS) {
   await fc.assert(
     fc.property(historyArbitrary, ({ kind, steps }) => {
@@ -274,7 +274,7 @@ test('does not mutate its input, and gives the same result from stored JSON', as
   );
 });
 
-test('refuses an accepted event when it is repeated, altered or signed by another key', async () => {
+test('rejects an accepted event when it is repeated, altered or signed by another key', async () => {
   await checkHistories(
     ({ chain, next, author, action, signedEvent }) => {
       if (!next || author === server) {
@@ -294,7 +294,7 @@ test('refuses an accepted event when it is repeated, altered or signed by anothe
   );
 });
 
-test('refuses any other body with a protocol error', async () => {
+test('rejects any other body with a protocol error', async () => {
   const chain = createChain('group', []);
   await fc.assert(
     fc.property(fc.oneof(fc.json(), fc.string()), body => {

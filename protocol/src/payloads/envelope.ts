@@ -12,7 +12,7 @@ import {
   timestampSchema,
 } from '../primitives';
 
-/** Periods of automatic deletion. 0 is off. */
+/** The valid values of `expiryDays`. 0 disables expiry. */
 export const EXPIRY_DAY_OPTIONS = [0, 1, 7, 30, 90] as const;
 export type ExpiryDays = (typeof EXPIRY_DAY_OPTIONS)[number];
 export const expiryDaysSchema = z.literal(EXPIRY_DAY_OPTIONS);

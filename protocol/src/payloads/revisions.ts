@@ -5,7 +5,7 @@ import { messageTextSchema } from './text';
 export const revisionKinds = [
   defineMessageAction('edit', {
     text: messageTextSchema,
-    /** Added to the message's mentions. People who were mentioned before need the correction too. */
+    /** Added to the message's mentions. Previously mentioned users also need the correction. */
     mentionedUserIds: userIdsSchema.optional(),
     writtenAt: writtenAtSchema,
   }),

@@ -19,7 +19,7 @@ import {
   useConfirmation,
 } from '../../ui';
 
-/** In the `replaced` phase, shows a bar above every screen. The bar then takes the top safe-area inset. */
+/** In the `replaced` phase, shows a bar above every screen. The bar then consumes the top safe-area inset. */
 export function ReadOnlyFrame({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();

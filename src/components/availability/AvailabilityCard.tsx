@@ -8,12 +8,12 @@ import { useAvailability } from './useAvailability';
 
 interface AvailabilityCardProps {
   userId: string;
-  /** Starts the status with the person's name. */
+  /** Starts the status with the user's name. */
   hasName?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-/** A person's status and the way to their cover. Nothing is rendered when it is unset or has ended. */
+/** A user's availability status and a link to their cover. Nothing is rendered when it is unset or has ended. */
 export function AvailabilityCard({
   userId,
   hasName = false,

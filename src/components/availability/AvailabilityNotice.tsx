@@ -4,7 +4,7 @@ import { radii, spacing } from '../../theme';
 import { AvailabilityCard } from './AvailabilityCard';
 import { useAvailability } from './useAvailability';
 
-/** Shown above the composer while the person being written to is away. */
+/** Shown above the composer while the recipient's availability is an away status. */
 export function AvailabilityNotice({ userId }: { userId: string }) {
   const availability = useAvailability(userId);
   return (

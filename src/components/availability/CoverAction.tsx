@@ -55,7 +55,7 @@ function CoverButton({ profile }: { profile: Profile }) {
   );
 }
 
-/** Opens a chat with the covering colleague, or first asks to connect. */
+/** Opens a conversation with the covering colleague, or first sends a connection request. */
 export function CoverAction({ userId }: { userId: string }) {
   const { profiles, scheduler } = useSession();
   const profile = useLiveQuery(

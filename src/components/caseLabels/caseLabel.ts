@@ -18,7 +18,7 @@ export function formatShortCaseLabel({
   return prependPatient(patientReference, title ?? t('cases.deletedTitle'));
 }
 
-/** "Bed 2 · Give 2 g". One line has space for one name, so the title only replaces a missing reference. */
+/** "Bed 2 · Give 2 g". Only one name fits on the line, so the title only replaces a missing reference. */
 export function formatReplyPreview(
   { title, patientReference }: CaseName,
   preview: string,

@@ -28,7 +28,7 @@ import { listFormTiles } from '../payloads/contentForm';
 import { usePayloadViews } from '../payloads/usePayloadViews';
 import { formatCaseSummary } from './formatCaseSummary';
 
-/** `addContent` stands for one row for each registered form. */
+/** `addContent` expands to one row for each registered form. */
 type SingleAction = Exclude<CaseAction, 'addContent'>;
 
 const ACTION_ICONS: Record<

@@ -16,12 +16,12 @@ import { ThreadLink } from './ThreadLink';
 import { useCaseView } from './useCaseView';
 
 interface CaseBodyProps extends CaseRef {
-  /** The card's own message. A case from before the user joined has none. */
+  /** The `case` message. A case that predates the user's membership has none. */
   message?: MessageEntry;
   accessibilityProps?: ViewProps;
 }
 
-/** The short card in the chat. The thread shows the full one. */
+/** The compact view of a `case` message in the main timeline. The thread renders the full view. */
 export function CaseBody({
   message,
   accessibilityProps,
@@ -29,7 +29,7 @@ export function CaseBody({
 }: CaseBodyProps) {
   const session = useSession();
   const currentView = useCaseView(caseRef);
-  // Another card of the same case can outlive this one.
+  // Another `case` message of the same case can outlive this one.
   const view: CaseView =
     message?.content.kind === 'deleted'
       ? {

@@ -16,7 +16,7 @@ import { CaseSection } from './CaseSection';
 import { CaseTags } from './CaseTags';
 import { useCaseView } from './useCaseView';
 
-/** The full card, at the start of its thread. */
+/** The full view of a `case` message, at the start of its thread. */
 export function CaseIntro(caseRef: CaseRef) {
   const view = useCaseView(caseRef);
   const { status, caseMessage, authorId } = view;

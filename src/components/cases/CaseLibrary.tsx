@@ -44,7 +44,7 @@ export function CaseLibrary({ query = '' }: Pick<LibraryFilter, 'query'>) {
           ),
     [entries, loadedScope],
   );
-  // A tag whose chip has gone could not be deselected.
+  // A tag whose chip is not rendered could not be deselected.
   const tag = tags.find(other => other === selectedTag);
   const matches = useMemo(
     () => filterLibraryEntries(entries, { query, status, tag }),

@@ -23,7 +23,7 @@ export function CasePhotosField({ drafts, onChange }: CasePhotosFieldProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const remainingCount = MAX_PHOTO_COUNT - drafts.length;
 
-  /** The flow's photos take the place of the draft at `index`, or follow the last one. */
+  /** The flow's photos replace the draft at `index`, or follow the last one. */
   function reviewPhotos(
     input: PhotoFlowRequest['input'],
     index = drafts.length,

@@ -5,7 +5,7 @@ import { spacing } from '../../theme';
 import { Card } from '../../ui';
 import { CaseBody } from './CaseBody';
 
-/** Leads to the thread of a case for as long as this device has no card for it. */
+/** Links to the thread of a case while this device has no `case` message for it. */
 export function EarlierCaseRow({ conversationId, caseId }: CaseRef) {
   const hasCaseMessage = useLiveQuery(
     ({ cases }) => !!cases.findCaseMessage({ conversationId, caseId }),

@@ -6,7 +6,7 @@ import { StatusPill } from '../../ui';
 import { formatCaseLabel } from '../caseLabels/caseLabel';
 import { useCaseName } from './useCaseView';
 
-/** Names the case beside a field, so that nobody writes about one patient in another's thread. */
+/** Labels a field with its case, so that text about one patient is not sent to another's thread. */
 export function ThreadLabel(caseRef: CaseRef) {
   const label = formatCaseLabel(useCaseName(caseRef));
   return (

@@ -30,7 +30,7 @@ function ThreadChip(caseRef: CaseRef) {
   );
 }
 
-/** Leads to the chat's threads with unread replies, whose cards may be far up in its history. */
+/** Links to the threads with unread replies, whose `case` messages may be outside the viewport. */
 export function UnreadThreadsBar({
   conversationId,
 }: {

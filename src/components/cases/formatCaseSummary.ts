@@ -240,7 +240,7 @@ function listCaseLines(
   ];
 }
 
-/** Plain text for the patient record. Nobody is called "You". */
+/** Plain text for the patient record. The user appears by name, never as "You". */
 export function formatCaseSummary(
   texts: PayloadTexts,
   summary: CaseSummary,

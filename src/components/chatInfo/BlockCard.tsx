@@ -28,7 +28,7 @@ function BlockRow({ profile }: { profile: Profile }) {
   );
 }
 
-/** Renders nothing unless the chat is direct. */
+/** Renders nothing unless the conversation is direct. */
 export function BlockCard({ conversationId }: { conversationId: string }) {
   const profile = useLiveQuery(
     ({ conversations, profiles }) => {

@@ -2,7 +2,7 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { Card, Row } from '../../ui';
 import { useChatActions } from '../chats/useChatActions';
 
-/** The alternative to a long press on the chat's row. A chat without entries has no row. */
+/** The alternative to a long press on the conversation's row. A conversation without entries has no row. */
 export function ChatActionsCard({
   conversationId,
 }: {

@@ -13,7 +13,7 @@ import { useMuteStatus } from '../chats/useMuteStatus';
 import { useGroupStatus } from '../groups/useGroupStatus';
 import { RenameForm } from './RenameForm';
 
-/** The avatar, name and state of a chat. An admin taps the name to rename the group. */
+/** The avatar, name and state of a conversation. An admin taps the name to rename the group. */
 export function ChatIdentity({ conversationId }: { conversationId: string }) {
   const { colors } = useTheme();
   const { title, subtitle } = useChatHeading({ conversationId, caseId: null });

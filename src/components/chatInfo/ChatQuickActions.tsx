@@ -34,7 +34,7 @@ export function ChatQuickActions({
         : undefined;
       return {
         peerId: conversation.peerId,
-        // A call to an unconfirmed colleague would reach the phone that is in doubt.
+        // Call is omitted for an unconfirmed colleague, because it would reach the unconfirmed device.
         phone: contact?.state === 'accepted' ? contact.phone : null,
         isMuted: chatList.isMuted(conversationId),
         canMute: conversations.isMember(conversationId),

@@ -10,7 +10,7 @@ interface ChatAvatarProps {
   size: number;
 }
 
-/** A direct chat has its peer's avatar. A group has an icon, so that it is never mistaken for one person. */
+/** A direct conversation has its peer's avatar. A group has an icon, so that it is never mistaken for one person. */
 export function ChatAvatar({ conversationId, size }: ChatAvatarProps) {
   const { id, name, kind } = useLiveQuery(
     ({ conversations, profiles }) => {

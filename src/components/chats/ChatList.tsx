@@ -21,7 +21,7 @@ export interface ChatListProps extends Pick<
   conversationIds: readonly string[];
 }
 
-/** Only the rows on screen read their chat, so opening costs the same for any number of chats. */
+/** Only the rows on screen read their conversation, so opening costs the same for any number of conversations. */
 export function ChatList({ conversationIds, ...listProps }: ChatListProps) {
   const navigation = useMainNavigation();
   const startOfTodayMs = useStartOfToday();
@@ -60,7 +60,7 @@ export function ChatList({ conversationIds, ...listProps }: ChatListProps) {
         data={conversationIds}
         keyExtractor={conversationId => conversationId}
         renderItem={renderRow}
-        // Scroll anchoring would leave a chat that moves to the top above the viewport.
+        // Scroll anchoring would leave a conversation that moves to the top above the viewport.
         maintainVisibleContentPosition={{ disabled: true }}
         onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"

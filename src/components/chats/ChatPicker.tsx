@@ -17,7 +17,7 @@ interface ChatPickerProps {
   onSelect: (conversationId: string) => void;
 }
 
-/** A searchable list of the chats that the user can write in. */
+/** A searchable list of the conversations that the user can write in. */
 export function ChatPicker({ excludedIds = [], onSelect }: ChatPickerProps) {
   const [query, setQuery] = useState('');
   const chats = useLiveQuery(

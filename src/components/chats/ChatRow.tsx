@@ -122,7 +122,7 @@ export const ChatRow = memo(function ChatRow({
               style={styles.unreadDot}
             />
           )}
-          {/* The key stops a recycled row from animating another chat's count. */}
+          {/* The key stops a recycled row from animating another conversation's count. */}
           {unreadCount > 0 && (
             <LabelledMark
               label={t('chats.unreadCount', { count: unreadCount })}

@@ -34,7 +34,7 @@ export function ConnectionStatus() {
   const isAlert = status === 'storage_full' || status === 'apply_failed';
   useAnnouncement(isAlert ? t(`chats.connectionStatus.${status}`) : undefined);
   const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
-  // A replaced phone never reconnects, and the app shell explains why.
+  // A replaced device never reconnects, and the app shell explains why.
   const isReplaced = useAppSelector(
     state => state.session.phase === 'replaced',
   );

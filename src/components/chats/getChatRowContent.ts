@@ -150,7 +150,7 @@ function getChatPreview(
   if (summary.hasFailedMessage) {
     return createFailurePreview(t('chats.earlierNotSent'));
   }
-  // An unread message matters more than the user's own draft.
+  // An unread message takes precedence over the user's own draft.
   return (
     (summary.unreadCount === 0 &&
       findDraftPreview(session, texts, summary.conversationId)) ||

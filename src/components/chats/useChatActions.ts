@@ -13,7 +13,7 @@ import type { IconComponent, SheetAction } from '../../ui';
 
 export type ChatRowAction = SheetAction & { icon: IconComponent };
 
-/** What the user can do to a chat's row. The row's sheet and Chat info offer the same. */
+/** What the user can do to a conversation's row. The row's sheet and Chat info offer the same. */
 export function useChatActions(conversationId: string): ChatRowAction[] {
   const { chatList } = useSession();
   const { isPinned, isArchived, isUnread } = useLiveQuery(

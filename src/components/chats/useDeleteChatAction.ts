@@ -13,7 +13,7 @@ const showRejection = (rejection: ConversationDeletionRejection) =>
     text: t(`chatList.deletion.rejections.${rejection}`),
   });
 
-/** Returns null for a chat that cannot be deleted. */
+/** Returns null for a conversation that cannot be deleted. */
 export function useDeleteChatAction(
   conversationId: string,
   onDidDelete?: () => void,

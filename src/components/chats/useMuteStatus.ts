@@ -3,7 +3,7 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
 import { MUTED_INDEFINITELY } from '../../services/messaging/conversationList/chatList';
 
-/** "Muted until 14:05", or null when the chat is not muted. */
+/** "Muted until 14:05", or null when the conversation is not muted. */
 export function useMuteStatus(conversationId: string): string | null {
   const dateFormatter = useDateFormatter();
   return useLiveQuery(

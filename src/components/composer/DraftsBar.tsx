@@ -21,7 +21,7 @@ interface DraftsBarProps {
   onOpenCorrection: (messageRef: MessageRef) => void;
 }
 
-/** Leads to the drafts that the composer does not show. A thread lists only its own. */
+/** Links to the drafts that the composer does not show. A thread lists only its own. */
 export function DraftsBar({ timeline, onOpenCorrection }: DraftsBarProps) {
   const { conversationId } = timeline;
   const navigation = useMainNavigation();

@@ -7,11 +7,11 @@ import { AppText } from '../../ui';
 
 interface ReadOnlyBarProps {
   reason: Exclude<SendRestriction, 'recipient_unconfirmed'>;
-  /** A direct chat closes only when the peer's account is deleted. */
+  /** A direct conversation closes only when the peer's account is deleted. */
   isDirectConversation: boolean;
 }
 
-/** Replaces the composer. A stored draft is kept for when the chat is writable again. */
+/** Replaces the composer. A stored draft is kept for when the conversation is writable again. */
 export function ReadOnlyBar({
   reason,
   isDirectConversation,

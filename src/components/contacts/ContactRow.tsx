@@ -19,7 +19,7 @@ import { RowSpinner } from './RowSpinner';
 
 export interface ContactRowProps {
   profile: Profile;
-  /** `none` is a person from the directory who is not a contact. */
+  /** `none` is a user from the directory who is not a contact. */
   state: Contact['state'] | 'none';
   /** The directory results in the same list, which may hold namesakes. */
   directoryProfiles?: readonly Profile[];
@@ -31,7 +31,7 @@ const INLINE_ACTIONS = {
   blocked: 'unblock',
 } as const;
 
-/** A stranger's line always starts with the verification, so that profile text cannot imitate it. */
+/** The subtitle of an unconnected user always starts with the verification, so that profile text cannot imitate it. */
 function getSubtitle(
   { profile, state }: ContactRowProps,
   availabilityStatus: string | undefined,
@@ -45,7 +45,7 @@ function getSubtitle(
     : description;
 }
 
-/** A person with the actions that fit `state`. Pressing the row opens the profile. */
+/** A user with the actions that fit `state`. Pressing the row opens the profile. */
 export const ContactRow = memo(function ContactRow({
   profile,
   state,

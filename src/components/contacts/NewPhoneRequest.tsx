@@ -42,7 +42,7 @@ function RequestCard({ contact }: { contact: Contact }) {
   );
 }
 
-/** Asks the user to confirm or reject a colleague who has registered again. Renders nothing for anyone else. */
+/** Asks the user to confirm or reject a colleague who has registered again. Renders nothing for any other user. */
 export function NewPhoneRequest({ userId }: { userId: string }) {
   const contact = useLiveQuery(
     ({ contacts }) => contacts.getContact(userId),

@@ -64,7 +64,7 @@ export function ProfileActions({ contact, actions }: ProfileActionsProps) {
   if (contact?.state === 'accepted') {
     return <ColleagueButtons contact={contact} />;
   }
-  // No Call here: it would reach the phone that is in doubt.
+  // Call is omitted, because it would reach the unconfirmed device.
   if (contact?.state === 'unconfirmed') {
     return <NewPhoneRequest userId={contact.profile.userId} />;
   }

@@ -27,8 +27,8 @@ const collectUserIds = (people: readonly ContactRowProps[]) =>
   new Set(people.map(person => person.profile.userId));
 
 /**
- * Lists each person once. `directoryPeople` is null while the directory is closed. A request sent from the
- * directory stays there, so that the next result does not move under the finger.
+ * Lists each user once. `directoryPeople` is null while the directory is closed. A request sent from the
+ * directory stays there, so that the next result does not move to the touch position.
  */
 export function buildContactListItems(
   contacts: readonly Contact[],

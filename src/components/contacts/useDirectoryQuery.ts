@@ -6,7 +6,7 @@ import { useSession } from '../../hooks/useServices';
 const DEBOUNCE_DELAY_MS = 400;
 const NO_PROFILES: readonly Profile[] = [];
 
-/** A null `query` turns the search off. An empty one lists everybody. */
+/** A null `query` disables the search. An empty one returns every listed profile. */
 export function useDirectoryQuery(
   query: string | null,
   profession: Profession | undefined,

@@ -17,7 +17,7 @@ import { TimelineHeader } from './TimelineHeader';
 interface ConversationHeaderProps {
   timeline: TimelineRef;
   onBack: () => void;
-  /** For the main timeline. A thread's title opens its card. */
+  /** For the main timeline. A thread's title opens its case details. */
   onTitlePress?: () => void;
   /** For the main timeline. */
   onSearch?: () => void;

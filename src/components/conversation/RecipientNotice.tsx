@@ -5,7 +5,7 @@ import { createThemedStyles } from '../../theme';
 import { Notice } from '../../ui';
 import { NewPhoneRequest } from '../contacts/NewPhoneRequest';
 
-/** Says why messages to `peerId` are waiting, and asks the user to confirm the peer's new phone if there is one. */
+/** Shows why messages to `peerId` are queued, and asks the user to confirm the peer's new device if there is one. */
 export function RecipientNotice({ peerId }: { peerId: string }) {
   const styles = useStyles();
   const { name, hasRequest } = useLiveQuery(

@@ -6,7 +6,10 @@ import { AppText, Notice } from '../../ui';
 import { describeNotice } from '../message/describeNotice';
 import { usePayloadViews } from '../payloads/usePayloadViews';
 
-/** These mean that a message may be missing, an action without effect or a key wrong, which must not pass as a grey line. */
+/**
+ * These indicate a possibly missing message, an action without effect or a key mismatch, so they are rendered as
+ * warnings.
+ */
 const WARNING_KINDS: readonly NoticeEntry['notice']['kind'][] = [
   'key_mismatch',
   'messages_missed',

@@ -19,7 +19,7 @@ interface UnreadBarProps {
   onShowFirstUnread: () => void;
 }
 
-/** Leads to the unread corrections and mentions off screen, and to the unread messages above it. */
+/** Links to the unread corrections and mentions off screen, and to the unread messages above it. */
 export function UnreadBar({
   timeline,
   displayedRange: [firstIndex, lastIndex],

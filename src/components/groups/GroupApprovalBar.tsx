@@ -8,7 +8,7 @@ import { spacing } from '../../theme';
 import { Notice } from '../../ui';
 import { useApprovalRequests } from './useApprovalRequests';
 
-/** Tells an admin who is waiting to rejoin. The requests themselves are in Chat info. */
+/** Shows an admin the members that await approval. The requests themselves are in Chat info. */
 export function GroupApprovalBar({
   conversationId,
 }: {

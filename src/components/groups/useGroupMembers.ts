@@ -14,7 +14,7 @@ export function useGroupMembers(conversationId: string) {
   useQuery({
     queryKey: ['memberProfileRefresh', conversationId],
     async queryFn() {
-      // The profile of a suspended member was entered on a device that nobody has confirmed.
+      // The profile of a suspended member was entered on an unconfirmed device.
       await profiles.refreshProfiles(
         members
           .filter(member => member.status !== 'suspended')

@@ -4,7 +4,10 @@ import { findMatchRanges } from '../../services/features/search/textMatching';
 import { AppText, type AppTextProps } from '../../ui';
 import { SearchMatchContext } from './SearchMatchScope';
 
-/** Nested text has no layout on phones, so an invisible copy of `text` up to its first match is measured instead. */
+/**
+ * Nested text has no layout on iOS and Android, so an invisible copy of `text` up to its first match is measured
+ * instead.
+ */
 export function MatchProbe({
   text,
   ...textProps

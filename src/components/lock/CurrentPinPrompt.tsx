@@ -44,7 +44,9 @@ function AttemptCountPrompt({
   );
 }
 
-/** A prompt whose wrong PINs count towards the wipe. It mounts again after an unlock, which resets the count. */
+/**
+ * A prompt whose incorrect PIN codes count towards the wipe. It mounts again after an unlock, which resets the count.
+ */
 export function CurrentPinPrompt(props: CurrentPinPromptProps) {
   return use(BeneathLockContext) ? null : <AttemptCountPrompt {...props} />;
 }

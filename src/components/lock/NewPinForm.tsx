@@ -13,7 +13,7 @@ interface NewPinFormProps {
   onSave: (pinCode: string) => Promise<void>;
 }
 
-/** Asks for a PIN twice. After a failed save, the retry reuses it. */
+/** Prompts for a PIN code twice. After a failed save, the retry reuses it. */
 export function NewPinForm({
   title,
   savingLabel,

@@ -15,7 +15,7 @@ import { type SubmitPinCode, usePinCodeInput } from './usePinCodeInput';
 export interface PinPromptProps {
   title: string;
   hint?: string;
-  /** Shown above the title when the window has room for it. */
+  /** Shown above the title when the window is tall enough. */
   header?: ReactNode;
   footer?: ReactNode;
   /** Shown in the error line while the last submission has no error of its own. */

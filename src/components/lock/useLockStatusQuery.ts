@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../../hooks/useServices';
 
-/** Reads the keychain. `biometryKind` is null when the phone has no face or fingerprint enrolled. */
+/** Reads the keychain. `biometryKind` is null when the device has no face or fingerprint enrolled. */
 export function useLockStatusQuery() {
   const { appLock, platform } = useServices();
   return useQuery({

@@ -6,7 +6,7 @@ import type { PinStatus } from '../../ui';
 
 const ERROR_DISPLAY_DURATION_MS = 420;
 
-/** Returns the reason for refusing `pin`, or null to accept it. */
+/** Returns the reason for rejecting `pinCode`, or null to accept it. */
 export type SubmitPinCode = (
   pinCode: string,
 ) => Promise<string | null> | string | null;

@@ -13,7 +13,7 @@ const READER_SIZE = 15;
 
 interface DeliveryMarkProps {
   state: DeliveryState;
-  /** The `read` state shows this person's avatar. Without one it shows a double check. */
+  /** The `read` state shows this user's avatar. Without one it shows a double check. */
   reader?: { userId: string; name: string } | null;
 }
 

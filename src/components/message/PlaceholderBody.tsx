@@ -13,7 +13,7 @@ const ICONS = {
   unsupported: CircleArrowUp,
 };
 
-/** The icon and italics tell it apart from a message in which a colleague typed the same words. */
+/** The icon and italics distinguish it from a message in which a colleague typed the same words. */
 export function PlaceholderBody({
   message: { content },
   isOnAccent,

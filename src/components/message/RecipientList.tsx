@@ -11,7 +11,7 @@ import type { StatusTone } from '../../theme';
 import { EmptyState, StatusPill } from '../../ui';
 import { RecipientSections } from '../people/RecipientSections';
 
-/** The people whom the sender may need to reach by another route are first. */
+/** Recipients that may need another contact channel are sorted first. */
 const SECTION_ORDER = ['not_delivered', 'sent', 'delivered', 'read'] as const;
 
 const STATE_TONES: Record<RecipientState, StatusTone> = {

@@ -30,7 +30,7 @@ export interface MenuAction {
   runAction(context: MenuActionContext): void;
 }
 
-/** Whether a reply, reaction, correction or pin can be sent for the message. */
+/** Whether a reply, reaction, correction or `pin` payload can be sent for the message. */
 export function canActOnMessage({
   message,
   session,
@@ -56,7 +56,7 @@ function createPinMessageAction(isPinned: boolean): MenuAction {
       } = context;
       return (
         canActOnMessage(context) &&
-        // The pinned bar and shared copies name no case, so a reply would lose its patient.
+        // The pinned bar and shared copies name no case, so a reply would appear without its patient reference.
         !(isPinned && context.message.caseId) &&
         session.conversations.canManageConversation(
           conversationId,

@@ -17,9 +17,11 @@ export interface SheetTarget extends MessageRef {
   readonly kind: SheetKind;
 }
 
-/** What a row can ask of its screen. A new object renders every row again, so the screen memoises it. */
+/**
+ * The callbacks that a screen provides to its rows. A new object renders every row again, so the screen memoises it.
+ */
 export interface MessageHandlers {
-  /** False in a read-only chat. */
+  /** False in a read-only conversation. */
   readonly canSend: boolean;
   readonly startReply: (message: MessageEntry) => void;
   /** Scrolls to a message of this conversation, or opens the thread that holds it. */

@@ -27,7 +27,7 @@ function needsOwnMark(status: DeliveryStatus | null): boolean {
   );
 }
 
-/** What colleagues have instead of the bubble's content, or why a queued reply waits. */
+/** The content that recipients have instead of the bubble's, or the reason why a queued reply is blocked. */
 export function getUnsentNote(
   { outbox, conversations, names }: ScreenSession,
   message: MessageEntry,
@@ -51,8 +51,8 @@ export function getUnsentNote(
 }
 
 /**
- * A message's delivery status and first readers. Null when the following message's footer stands for both,
- * which requires the same period and status: a skipped message must not appear read because a later one is.
+ * A message's delivery status and first readers. Null when the following message's footer applies to both,
+ * which requires the same `expiryDays` and status: a skipped message must not appear read because a later one is.
  */
 export function useMessageFooter({
   message,

@@ -6,7 +6,10 @@ const POLL_INTERVAL_MS = SECOND_MS;
 
 type CodeDeliveryState = RouteOutput<'getCodeRequest'>['state'] | 'unknown';
 
-/** Polls until the gateway has accepted the code or the server has given up. `unknown` without a `requestId`. */
+/**
+ * Polls until the gateway has accepted the code or the server has exhausted its retries. `unknown` without a
+ * `requestId`.
+ */
 export function useCodeDeliveryState(
   requestId: string | undefined,
 ): CodeDeliveryState {

@@ -8,7 +8,7 @@ import { useState } from 'react';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useServices } from '../../hooks/useServices';
 
-/** A refused code is cleared. After any other failure it is kept for a retry. */
+/** A rejected code is cleared. After any other failure it is kept for a retry. */
 export function useCodeVerification(phone: string) {
   const { registration, platform } = useServices();
   const [code, setCode] = useState('');

@@ -11,7 +11,7 @@ export type StoredKind = keyof ContentTypes;
 type SummaryOf<Kind> = Extract<SummaryContent, { kind: Kind }>;
 
 interface ContentText<Kind extends StoredKind> {
-  /** Stands for the message in lists, banners and quotes. */
+  /** Represents the message in lists, banners and quotes. */
   getPreview(content: ContentTypes[Kind]): string;
   /** Precedes the preview outside the timeline, because two patients can share a title. */
   getPatientReference?(content: ContentTypes[Kind]): string;

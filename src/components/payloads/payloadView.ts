@@ -35,7 +35,7 @@ interface ContentView<Kind extends StoredKind> extends BubbleView<Kind> {
   readonly form: ContentForm | null;
 }
 
-/** Everything that the UI knows about each kind. An omission is a compile error. */
+/** The UI definition of each kind. An omission is a compile error. */
 export type PayloadViews = PayloadTexts & {
   readonly [Kind in StoredKind]: ContentView<Kind>;
 } & {

@@ -48,7 +48,7 @@ export function PeoplePicker({
       automaticOffset
       style={styles.fill}
     >
-      {/* A small phone has no room for the avatars, the keyboard and the matches together. */}
+      {/* A small viewport cannot fit the avatars, the keyboard and the matches together. */}
       {selectedIds.length > 0 && !isKeyboardVisible && (
         <SelectedPeople selection={selection} />
       )}

@@ -16,7 +16,7 @@ type SearchableListProps<Item> = FlashListProps<Item> & {
   onQueryChange: (query: string) => void;
 };
 
-/** A search field above a virtualised list of people. `ListEmptyComponent` shows only without a query. */
+/** A search field above a virtualised list of users. `ListEmptyComponent` shows only without a query. */
 export function SearchableList<Item>({
   searchLabel,
   query,

@@ -4,7 +4,7 @@ import { formatNameList } from '../../i18n/formatNameList';
 import { getErrorText } from '../../i18n/getErrorText';
 import { getRejectedUserIds } from '../../services/features/groups/admitEligibleUsers';
 
-/** Names the people whom `error` kept out of a group. Any other error has its usual text. */
+/** Names the users whose admission `error` rejected. Any other error has its default text. */
 export function useAdmissionErrorText(
   error: Error | null | undefined,
 ): string | null {

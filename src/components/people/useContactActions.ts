@@ -71,7 +71,7 @@ export function createActionConfirmation(
   };
 }
 
-/** Changes the connection with one person, one action at a time. */
+/** Changes the connection with one user, one action at a time. */
 export function useContactActions(profile: Profile, name: string) {
   const session = useSession();
   const requestConfirmation = useConfirmation();
@@ -95,7 +95,7 @@ export function useContactActions(profile: Profile, name: string) {
       }
     },
   });
-  // A recycled list row keeps the mutation of the person that it showed before.
+  // A recycled list row keeps the mutation of the user that it showed before.
   const currentRequest =
     variables?.profile.userId === profile.userId && !hasStateChanged(variables)
       ? variables

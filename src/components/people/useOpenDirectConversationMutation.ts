@@ -3,7 +3,7 @@ import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
 import { showConversation } from '../../navigation/routes/showConversation';
 
-/** `mutate(userId)` shows the direct chat. With `replace`, Back skips the calling screen. */
+/** `mutate(userId)` shows the direct conversation. With `replace`, Back skips the calling screen. */
 export function useOpenDirectConversationMutation(
   transition: 'push' | 'replace' = 'push',
 ) {
@@ -13,7 +13,7 @@ export function useOpenDirectConversationMutation(
     mutationFn: (userId: string) =>
       directConversations.openDirectConversation(userId),
     onSuccess(conversationId) {
-      // A slow response must not open a chat over a screen that the user has moved to since.
+      // A slow response must not open a conversation over a screen that the user has moved to since.
       if (navigation.isFocused()) {
         showConversation(navigation, conversationId, transition);
       }

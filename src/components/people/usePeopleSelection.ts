@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import type { Person } from '../../services/features/groups/groupMembers';
 import { setListMembership } from '../../services/infrastructure/runtime/lists';
 
-/** A selection among `people`, in the order chosen. A person who leaves `people` leaves the selection too. */
+/** A selection among `people`, in the order chosen. A user that is removed from `people` is also deselected. */
 export function usePeopleSelection(people: readonly Person[]) {
   const [chosenIds, setChosenIds] = useState<readonly string[]>([]);
   return useMemo(() => {

@@ -14,7 +14,7 @@ interface ChatPhotoGridProps {
   selection?: PhotoSelection;
 }
 
-/** All photos of one chat, newest first. Older ones load as the user scrolls. */
+/** All photos of one conversation, newest first. Older ones load as the user scrolls. */
 export function ChatPhotoGrid({
   conversationId,
   selection,

@@ -14,7 +14,10 @@ interface EditOutlineProps {
   scale: number;
 }
 
-/** Stands for an edit that is not in the pixels yet. A region is translucent, so it is never mistaken for a finished cover. */
+/**
+ * Previews an edit that has not been rendered yet. A region is translucent, so it is never mistaken for a finished
+ * cover.
+ */
 export function EditOutline({ edit, size, scale }: EditOutlineProps) {
   const { colors } = useTheme();
   if (edit.kind === 'rotate') {

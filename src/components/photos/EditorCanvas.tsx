@@ -80,7 +80,7 @@ export function EditorCanvas({
     );
   };
 
-  // One recogniser takes both roles, because `maxPointers` does not cancel an active drag on iOS.
+  // One recogniser handles both gestures, because `maxPointers` does not cancel an active drag on iOS.
   const drag = usePanGesture({
     enabled: isEnabled,
     minDistance: 6,

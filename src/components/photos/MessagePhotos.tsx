@@ -14,7 +14,7 @@ import { UploadOverlay } from './UploadOverlay';
 
 const MAX_TILE_COUNT = 4;
 
-/** A square of up to four of a message's photos, as wide as its parent. It serves photo messages and case cards. */
+/** A square of up to four of a message's photos, as wide as its parent. Used by photo messages and `case` messages. */
 export function MessagePhotos({ message }: { message: MessageEntry }) {
   const session = useSession();
   const navigation = useMainNavigation();

@@ -112,7 +112,7 @@ export function PhotoEditor({
         <Button
           size="medium"
           label={t('common.done')}
-          // An outlined cover is not in the pixels, so the user must apply or cancel it first.
+          // An outlined cover has not been rendered, so the user must apply or cancel it first.
           isDisabled={selection !== null}
           isLoading={editor.isRendering}
           onPress={() => onDone(editor.draft)}

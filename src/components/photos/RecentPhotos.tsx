@@ -9,7 +9,7 @@ interface RecentPhotosProps {
   selection?: PhotoSelection;
 }
 
-/** A chat's newest photos, in a grid that does not scroll. */
+/** A conversation's newest photos, in a grid that does not scroll. */
 export function RecentPhotos({
   conversationId,
   maxCount,

@@ -11,7 +11,7 @@ interface VaultListProps extends Omit<VaultSectionProps, 'conversationId'> {
   paddingBottom?: number;
 }
 
-/** One section per chat. Only the sections on screen read their photos. */
+/** One section per conversation. Only the sections on screen read their photos. */
 export function VaultList({
   emptyAction,
   paddingBottom,

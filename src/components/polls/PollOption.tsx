@@ -76,6 +76,6 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     backgroundColor: colors.switchTrack,
   },
   bar: { height: 6, borderRadius: radii.pill, backgroundColor: colors.accent },
-  // The line is reserved, so that a colleague's first vote does not move the options under a finger.
+  // The line is reserved, so that a colleague's first vote does not move the options during a tap.
   professions: { minHeight: 16 },
 }));

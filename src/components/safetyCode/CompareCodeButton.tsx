@@ -6,7 +6,7 @@ import { t } from '../../i18n';
 import { Button } from '../../ui';
 import { useIsKeyChecked } from './useIsKeyChecked';
 
-/** Opens the code of a new phone that awaits the user's confirmation. */
+/** Opens the code of a new device that awaits the user's confirmation. */
 export function CompareCodeButton({
   userId,
   identityPublicKey,

@@ -7,7 +7,7 @@ interface FingerprintCardProps {
   digitGroups: readonly string[];
 }
 
-/** One phone's half of a safety code. */
+/** One device's half of a safety code. */
 export function FingerprintCard({ label, digitGroups }: FingerprintCardProps) {
   return (
     <Card isPadded hasMargin={false}>

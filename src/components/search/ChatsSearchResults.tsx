@@ -7,7 +7,7 @@ import { type SearchResult, SearchResults } from './SearchResults';
 import { useChatResults } from './useChatResults';
 import { useMessageSearch } from './useMessageSearch';
 
-/** The chats, archived ones included, and the messages that match `query`. */
+/** The conversations, archived ones included, and the messages that match `query`. */
 export const ChatsSearchResults = memo(function ChatsSearchResults({
   query,
 }: {

@@ -21,7 +21,7 @@ import { UnreadThreadsBar } from '../cases/UnreadThreadsBar';
 import { type SearchResult, SearchResults } from './SearchResults';
 import { useMessageSearch } from './useMessageSearch';
 
-/** In `results` the list of results replaces the chat. In `message` the chat shows one of them. */
+/** In `results` the list of results replaces the conversation. In `message` the conversation shows one of them. */
 export type SearchMode = 'closed' | 'results' | 'message';
 
 interface ConversationSearchProps {
@@ -34,7 +34,7 @@ interface ConversationSearchProps {
   ) => void;
 }
 
-/** Replaces the conversation's header while the user searches the chat and its case threads. */
+/** Replaces the conversation's header while the user searches the conversation and its case threads. */
 export function ConversationSearch({
   conversationId,
   mode,

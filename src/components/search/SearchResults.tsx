@@ -31,7 +31,7 @@ type ResultItem =
 
 interface SearchResultsProps {
   search: MessageSearchState;
-  /** Undefined in a search within one chat. */
+  /** Undefined in a search within one conversation. */
   chatResults?: readonly ChatResult[];
   paddingBottom?: number;
   onSelect: (result: SearchResult) => void;

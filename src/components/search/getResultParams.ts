@@ -1,7 +1,7 @@
 import type { MainStackParamList } from '../../navigation/routes/types';
 import type { MessageEntry } from '../../services/messaging/model/types';
 
-/** A case opens in its thread, because its card in the conversation omits most of the searched text. */
+/** A case opens in its thread, because its view in the main timeline omits most of the searched text. */
 export function getResultParams(
   { conversationId, caseId, messageId, content }: MessageEntry,
   searchTerms: readonly string[],

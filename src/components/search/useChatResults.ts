@@ -4,7 +4,10 @@ import { useSession } from '../../hooks/useServices';
 import { matchesTerms } from '../../services/features/search/textMatching';
 import type { ChatResult } from './SearchResultRows';
 
-/** The chats whose title matches `terms`. Undefined until every title has been read, in time slices, into the record cache. */
+/**
+ * The conversations whose title matches `terms`. Undefined until every title has been read, in time slices, into the
+ * record cache.
+ */
 export function useChatResults(
   terms: readonly string[],
 ): readonly ChatResult[] | undefined {

@@ -92,7 +92,7 @@ export function useSendForm<Values extends FormValues>({
 
   function handleQueue(): void {
     removeDraft();
-    // The composer's urgency is spent on this message, unless it also marks a text that is waiting there.
+    // The composer's urgency flag is consumed by this message, unless the composer's draft still has text.
     if (drafts.getDraft(timeline).text === '') {
       drafts.updateDraft(timeline, { isUrgent: false });
     }

@@ -10,7 +10,7 @@ import type { MessageEntry } from '../../services/messaging/model/types';
 import { RecipientSections } from '../people/RecipientSections';
 import { CallButton } from './CallButton';
 
-/** The people to phone are first. */
+/** Recipients that need a call are sorted first. */
 const SECTION_ORDER = ['not_alerted', 'waiting', 'acknowledged'] as const;
 
 export function AcknowledgementList({ message }: { message: MessageEntry }) {

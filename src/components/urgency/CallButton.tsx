@@ -4,7 +4,7 @@ import { usePhoneCall } from '../../hooks/usePhoneCall';
 import { t } from '../../i18n';
 import { Button } from '../../ui';
 
-/** Only an accepted connection has a number that is known and not in doubt. */
+/** Only an accepted connection has a known and confirmed phone number. */
 export function CallButton({ userId }: { userId: string }) {
   const startCall = usePhoneCall();
   const { contact, name } = useLiveQuery(

@@ -12,17 +12,19 @@ import { AppText } from '../../ui';
 import { IncomingUrgentBanner } from './IncomingUrgentBanner';
 import { SenderAlertBanner } from './SenderAlertBanner';
 
-/** Further banners appear as these are dealt with. */
+/** Further banners appear as these are acknowledged or dismissed. */
 const MAX_BANNER_COUNT = 20;
-/** Touches are blocked this long after a change, so that a message that arrives under the finger is not acknowledged unread. */
+/**
+ * Touches are blocked this long after a change, so that a message that arrives during a tap is not acknowledged unread.
+ */
 const INPUT_DELAY_MS = 400;
 
 interface UrgentBannersProps {
-  /** Without it, every chat is included. */
+  /** Without it, every conversation is included. */
   conversationId?: string;
   /** The thread on screen. A message from elsewhere says so, because it may be about another patient. */
   caseId?: string | null;
-  /** Without it, a press opens the message's chat. */
+  /** Without it, a press opens the message's conversation. */
   onShowMessage?: (messageId: string) => void;
 }
 

@@ -30,7 +30,7 @@ test.each([
   ['WARDLINE_DOWNLOAD_URL', ''],
   ['WARDLINE_DOWNLOAD_URL', 'http://example.org/wardline'],
   ['WARDLINE_SENTRY_DSN', 'http://key@sentry.example.org/1'],
-])('refuses %s=%j and names the variable', (name, value) => {
+])('rejects %s=%j and names the variable', (name, value) => {
   expect(() =>
     parseBuildConfig({ ...exampleVariables, [name]: value }),
   ).toThrow(`${name} must be an https`);

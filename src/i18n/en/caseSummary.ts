@@ -1,4 +1,4 @@
-/** Plain text for the patient record, so nobody is called "You". */
+/** Plain text for the patient record, so the user appears by name, never as "You". */
 export const caseSummary = {
   chat: 'Chat: {{title}}',
   status: 'Status: {{status}}',

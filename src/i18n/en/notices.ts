@@ -1,4 +1,4 @@
-/** `byYou` and `byOther` name the actor. `toYou` applies when the user is the only person affected. */
+/** `byYou` and `byOther` name the actor. `toYou` applies when the user is the only member affected. */
 export const notices = {
   group_created: {
     byYou: 'You created the group',

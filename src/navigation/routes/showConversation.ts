@@ -13,7 +13,9 @@ function isConversationRoute(
   return params.conversationId === conversationId && !params.caseId;
 }
 
-/** Returns to the chat if it is in the stack, because two mounted composers would overwrite each other's draft. */
+/**
+ * Returns to the conversation if it is in the stack, because two mounted composers would overwrite each other's draft.
+ */
 export function showConversation(
   navigation: NativeStackNavigationProp<MainStackParamList>,
   conversationId: string,

@@ -44,7 +44,7 @@ export type MainStackParamList = {
   /** The form that the views of `kind` declare. */
   ContentForm: { kind: ContentKind; timeline: TimelineRef };
   SecondOpinionRecipient: CaseRef;
-  /** `conversationId` is the chat that is asked. */
+  /** `conversationId` is the recipient conversation. */
   SecondOpinionReview: { source: CaseRef; conversationId: string };
   Acknowledgements: MessageRef;
   Availability: undefined;

@@ -39,7 +39,7 @@ export function createFileStorage(directoryName: string): FileStorage {
       const path = getPath(fileName);
       await fs.mkdir(directory, { NSURLIsExcludedFromBackupKey: true });
       if (Platform.OS === 'ios') {
-        // NSFileManager writes atomically, and its move refuses to replace a file.
+        // NSFileManager writes atomically, and its move fails when the target exists.
         await fs.writeFile(path, fromByteArray(data), 'base64');
         return;
       }

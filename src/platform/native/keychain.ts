@@ -25,7 +25,7 @@ export function createSecureStorage(namespace: string): SecureStorage {
     async setItem(name, value) {
       await Keychain.setGenericPassword(ACCOUNT_NAME, value, {
         service: servicePrefix + name,
-        // A key rotation, a revocation or a wake can arrive after the phone's screen has locked.
+        // A key rotation, a revocation or a wake can arrive after the device's screen has locked.
         accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
         storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
       });

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** `replaced`: the number has registered on another phone, so this one is read-only. */
+/** `replaced`: the number has registered on another device, so this one is read-only. */
 export type SessionPhase =
   | 'starting'
   | 'migrating'

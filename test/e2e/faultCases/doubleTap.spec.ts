@@ -8,7 +8,7 @@ import { GROUP_TITLE, openMemberProfile, test } from '../support/groupSteps';
 const TAP_INTERVAL_MS = 300;
 
 /**
- * Taps the centre of `target`, and then whatever is `offsetY` below that point. The page's own timer separates
+ * Taps the centre of `target`, and then the element that is `offsetY` below that point. The page's own timer separates
  * the taps, so the machine's load cannot lengthen the interval relative to the app's timers.
  */
 async function performDoubleTap(target: Locator, offsetY = 0) {
@@ -48,7 +48,7 @@ test('fault cases: a double tap on Connect leaves the request open', async ({
   ).toMatchObject({ state: 'incoming' });
 });
 
-test('fault cases: a double tap on a poll option votes, and quick taps on two options tick both', async ({
+test('fault cases: a double tap on a poll option votes, and quick taps on two options select both', async ({
   group: { alice, bob, conversationId },
   openDevice,
 }) => {
@@ -66,7 +66,7 @@ test('fault cases: a double tap on a poll option votes, and quick taps on two op
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(3);
 });
 
-test('fault cases: a double tap on Acknowledge does not open the chat that moves under the finger', async ({
+test('fault cases: a double tap on Acknowledge does not open the conversation that moves to the touch position', async ({
   group: { alice, bob, conversationId },
   openDevice,
 }) => {

@@ -27,7 +27,7 @@ import {
   submitPhotos,
 } from '../support/photoSteps';
 
-/** Ends the app, expects the chat's row to show `expectedPreview`, and opens the chat. */
+/** Ends the app, expects the conversation's row to show `expectedPreview`, and opens the conversation. */
 async function reopenAfterRestart(
   device: BrowserDevice,
   expectedPreview: string,
@@ -47,7 +47,7 @@ async function expectFields(
   }
 }
 
-test('fault cases: a new chat has a row while it has a draft', async ({
+test('fault cases: a new conversation has a row while it has a draft', async ({
   pair: { alice },
   openDevice,
 }) => {
@@ -66,7 +66,7 @@ test('fault cases: a new chat has a row while it has a draft', async ({
   await expect(device.getVisibleText('No chats yet')).toBeVisible();
 });
 
-test('fault cases: a half-written case and its redacted photo survive the end of the app, encrypted', async ({
+test('fault cases: a case draft and its redacted photo survive termination, encrypted', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {
@@ -111,7 +111,7 @@ test('fault cases: a half-written case and its redacted photo survive the end of
   await expect.poll(() => countFiles(device)).toBe(2);
 });
 
-test('fault cases: a second opinion keeps its edited text and its covers after the end of the app', async ({
+test('fault cases: a second opinion keeps its edited text and its covers after termination', async ({
   pair: { alice, conversationId },
   createClinician,
   openDevice,
@@ -149,7 +149,7 @@ test('fault cases: a second opinion keeps its edited text and its covers after t
   await expect.poll(() => countFiles(device)).toBe(4);
 });
 
-test('fault cases: a poll survives the end of the app, until it is discarded', async ({
+test('fault cases: a poll survives termination, until it is discarded', async ({
   pair: { alice },
   openDevice,
 }) => {
@@ -178,7 +178,7 @@ test('fault cases: a poll survives the end of the app, until it is discarded', a
   await expect(device.getButton(/^Draft poll/)).toHaveCount(0);
 });
 
-test('fault cases: a reply and a conclusion in a thread are listed after the end of the app', async ({
+test('fault cases: a reply and a conclusion in a thread are listed after termination', async ({
   pair: { alice, conversationId },
   openDevice,
 }) => {
@@ -200,7 +200,7 @@ test('fault cases: a reply and a conclusion in a thread are listed after the end
   await expectFields(device, { Conclusion: 'Admit under cardiology' });
 });
 
-test('fault cases: a correction and a caption survive the end of the app', async ({
+test('fault cases: a correction and a caption survive termination', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {

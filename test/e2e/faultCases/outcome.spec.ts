@@ -81,7 +81,7 @@ test('fault cases: late messages and corrections show when they were written on 
   );
 });
 
-test('fault cases: an unsent correction or deletion says what colleagues still have', async ({
+test('fault cases: an unsent correction or deletion shows the content that recipients still have', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {
@@ -121,7 +121,7 @@ test('fault cases: an unsent correction or deletion says what colleagues still h
   );
 });
 
-test('fault cases: a photo that is sent during the question about deleting it is withdrawn', async ({
+test('fault cases: a photo that is sent while its deletion awaits confirmation is withdrawn', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {
@@ -145,7 +145,7 @@ test('fault cases: a photo that is sent during the question about deleting it is
   await expect.poll(() => bob.listTexts(conversationId)).toEqual(['[deleted]']);
 });
 
-test('fault cases: Chats warns while a full disk keeps a message out', async ({
+test('fault cases: Chats warns while a full disk prevents storing a message', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {
@@ -181,7 +181,7 @@ test('fault cases: Chats warns while a full disk keeps a message out', async ({
   await expect(warning).toHaveCount(0);
 });
 
-test('fault cases: a vote that arrives after the poll closed tells the voter', async ({
+test('fault cases: a vote that arrives after the poll closed notifies the voter', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {

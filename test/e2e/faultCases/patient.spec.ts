@@ -137,7 +137,7 @@ test('fault cases: rows, results, pins, quotes and message info name the patient
   await expectPatient(getVisibleElement(device, 'message-info-screen'));
 });
 
-test('fault cases: an offline conclusion shows as a conflict and leaves the admin’s in place', async ({
+test('fault cases: an offline conclusion shows as a conflict and does not replace the admin’s', async ({
   group: { alice, bob, conversationId },
   openDevice,
 }) => {

@@ -23,7 +23,7 @@ import {
   togglePeople,
 } from '../support/groupSteps';
 
-test('fault cases: an offline sign-out says that nobody knows, until the server is told', async ({
+test('fault cases: an offline sign-out shows a warning until the server confirms it', async ({
   group: { alice, bob },
   openDevice,
 }) => {
@@ -50,7 +50,7 @@ test('fault cases: an offline sign-out says that nobody knows, until the server 
   );
 });
 
-test('fault cases: someone on call who deletes the account has left', async ({
+test('fault cases: an on-call user who deletes the account is shown as having left', async ({
   group: { alice, bob },
   openDevice,
 }) => {
@@ -66,7 +66,7 @@ test('fault cases: someone on call who deletes the account has left', async ({
   await expect(device.getButton('Connect with Bob Osei')).toHaveCount(0);
 });
 
-test('fault cases: a cover is told, and so is the colleague who loses that cover', async ({
+test('fault cases: a cover is notified, and so is the colleague who loses that cover', async ({
   group: { alice, bob, carol },
   openDevice,
 }) => {
@@ -104,7 +104,7 @@ test('fault cases: a cover whom the viewer has blocked is flagged', async ({
   );
 });
 
-test('fault cases: a group is created without the member who blocked its admin, and says so', async ({
+test('fault cases: a group is created without the member who blocked its admin, and shows a notice', async ({
   group: { alice, bob },
   openDevice,
 }) => {
@@ -128,7 +128,7 @@ test('fault cases: a group is created without the member who blocked its admin, 
   await expect(explanation).toBeVisible();
 });
 
-test('fault cases: Blocked people counts the blocks of the earlier phone', async ({
+test('fault cases: Blocked people counts the blocks of the earlier device', async ({
   createClinician,
   openDevice,
 }) => {
@@ -146,7 +146,7 @@ test('fault cases: Blocked people counts the blocks of the earlier phone', async
   await expect(device.getVisibleText('Nobody is blocked')).toHaveCount(0);
 });
 
-test('fault cases: namesakes with equal profiles are told apart on every screen', async ({
+test('fault cases: namesakes with equal profiles are distinguished on every screen', async ({
   createClinician,
   openDevice,
 }) => {

@@ -111,7 +111,7 @@ for (const [overlayName, openOverlay] of Object.entries(OVERLAYS)) {
   });
 }
 
-test('fault cases: a message that arrives during a search of its chat shows a count', async ({
+test('fault cases: a message that arrives during a search of its conversation shows a count', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {
@@ -263,7 +263,7 @@ test('fault cases: a photo that did not load is not read', async ({
   await expect.poll(getStates).toEqual(['read']);
 });
 
-test('fault cases: search lands on a match in a poll’s option and in a section that a case’s card omits', async ({
+test('fault cases: search scrolls to a match in a poll’s option and in a section that the compact case view omits', async ({
   pair: { alice, conversationId },
   openDevice,
 }) => {
@@ -286,7 +286,7 @@ test('fault cases: search lands on a match in a poll’s option and in a section
   await expectMatchOnScreen(device, 'warfarin');
 });
 
-test('fault cases: search lands on a match in the last line of a long message', async ({
+test('fault cases: search scrolls to a match in the last line of a long message', async ({
   pair: { alice, conversationId },
   openDevice,
 }) => {

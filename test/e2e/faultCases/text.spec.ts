@@ -166,7 +166,7 @@ test('fault cases: a pasted table arrives unchanged, and invisible text is not s
   expect(await conversation.listTexts()).toEqual(['Potassium?', table]);
 });
 
-test('fault cases: Cases finds a case by the name of its chat', async ({
+test('fault cases: Cases finds a case by the name of its conversation', async ({
   pair: { alice, bob, conversationId },
   openDevice,
 }) => {

@@ -12,7 +12,7 @@ import { getField, getVisibleElement } from '../support/commonSteps';
 import { openListedConversation, test } from '../support/groupSteps';
 import { pickFiles, submitPhotos } from '../support/photoSteps';
 
-/** The chat's messages, followed by those of its threads. */
+/** The conversation's messages, followed by those of its threads. */
 function listAllMessages({ session }: HeadlessDevice, conversationId: string) {
   return [
     { conversationId, caseId: null },
@@ -78,7 +78,7 @@ test('fault cases: an urgent message counts and names the member who had signed 
   ).toContainText('Carol Núñez');
 });
 
-test('fault cases: Urgent shows on every form, and goes with that message only', async ({
+test('fault cases: Urgent shows on every form, and applies to that message only', async ({
   group: { alice, bob, conversationId },
   openDevice,
 }) => {

@@ -10,7 +10,7 @@ import type {
 import { performLongPress, performSwipe } from './gestures';
 
 /**
- * One phone in a browser page. Drive its screens through `page`. For a control that is missing here, use
+ * One device in a browser page. Drive its screens through `page`. For a control that is missing here, use
  * `page.evaluate(() => window.wardline!.platform…)`; `window.wardline.services` is there too.
  */
 export class BrowserDevice {
@@ -19,7 +19,7 @@ export class BrowserDevice {
 
   constructor(readonly page: Page) {}
 
-  /** Loads `deviceUrl`, with `snapshot` as the phone's storage when given. */
+  /** Loads `deviceUrl`, with `snapshot` as the device's storage when given. */
   async loadApp(deviceUrl: URL, snapshot?: StorageSnapshot) {
     if (snapshot) {
       const snapshotUrl = new URL(`/${randomUUID()}.json`, deviceUrl).href;
@@ -85,7 +85,7 @@ export class BrowserDevice {
     await this.page.evaluate(() => window.wardline!.setBackgrounded(false));
   }
 
-  /** Advances this phone's `Platform.clock`, and neither the server's clock nor animations. */
+  /** Advances this device's `Platform.clock`, and neither the server's clock nor animations. */
   advanceTime(durationMs: number) {
     return this.page.evaluate(
       value => window.wardline!.platform.clock.advanceTime(value),

@@ -27,7 +27,7 @@ export function openTab(device: BrowserDevice, name: string) {
   return getTab(device, name).click();
 }
 
-/** The row of a person or chat, whose accessible name starts with `title`. */
+/** The row of a user or conversation, whose accessible name starts with `title`. */
 export function getListRow(device: BrowserDevice, title: string) {
   return device.getButton(new RegExp(`^${title}`));
 }

@@ -10,7 +10,7 @@ import type { BrowserDevice } from './browserDevice';
 import { getListRow } from './commonSteps';
 import { test as baseTest } from './fixtures';
 
-/** Adds `pair`: two connected clinicians on headless devices, and their direct chat. */
+/** Adds `pair`: two connected clinicians on headless devices, and their direct conversation. */
 export const test = baseTest.extend<{
   pair: { alice: HeadlessDevice; bob: HeadlessDevice; conversationId: string };
 }>({
@@ -27,7 +27,7 @@ export const test = baseTest.extend<{
   },
 });
 
-/** Locators and steps for the conversation that is open on `phone`. */
+/** Locators and steps for the conversation that is open on `device`. */
 export function getConversationPage(device: BrowserDevice) {
   const { page } = device;
   const list = page.getByTestId('message-list').filter({ visible: true });
@@ -96,7 +96,7 @@ export function getConversationPage(device: BrowserDevice) {
 
 export type ConversationPage = ReturnType<typeof getConversationPage>;
 
-/** Opens a chat from the Chats tab. */
+/** Opens a conversation from the Chats tab. */
 export async function openConversation(device: BrowserDevice, title: string) {
   await getListRow(device, title).click();
   const conversation = getConversationPage(device);
@@ -104,7 +104,7 @@ export async function openConversation(device: BrowserDevice, title: string) {
   return conversation;
 }
 
-/** Opens a chat through New chat, because Chats does not list one without messages. */
+/** Opens a conversation through New chat, because Chats does not list one without messages. */
 export async function startConversation(
   device: BrowserDevice,
   fullName: string,

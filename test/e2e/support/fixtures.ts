@@ -50,7 +50,7 @@ interface TestFixtures {
   server: PageServer;
   /** Uncaught exceptions and console errors, which fail the test. A test removes those that it expects. */
   pageErrors: string[];
-  /** Opens a fresh install, or a cold start on `snapshot`, which `pin` unlocks. */
+  /** Opens a fresh install, or a cold start on `snapshot`, which `pinCode` unlocks. */
   createDevice(
     name: string,
     options?: DeviceOptions & { snapshot?: StorageSnapshot; pinCode?: string },

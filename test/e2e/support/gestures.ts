@@ -66,7 +66,7 @@ export async function performLongPress(
   target: Locator,
   expectedResult?: Locator,
 ) {
-  // Desktop Chromium would send a click on release, which a phone does not, to whatever the press has opened.
+  // Desktop Chromium would send a click on release, unlike iOS and Android, to whatever the press has opened.
   await target
     .page()
     .evaluate(() =>

@@ -7,7 +7,7 @@ import { test as baseTest } from './fixtures';
 
 export const GROUP_TITLE = 'Ward 7 nights';
 
-/** Adds `trio`: a group on headless devices. Alice is its admin, and the only connection of Bob and of Carol. */
+/** Adds `group`: a group on headless devices. Alice is its admin, and the only connection of Bob and of Carol. */
 export const test = baseTest.extend<{
   group: Record<'alice' | 'bob' | 'carol', HeadlessDevice> & {
     conversationId: string;

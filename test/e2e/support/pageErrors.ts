@@ -1,6 +1,8 @@
 import type { BrowserContext } from '@playwright/test';
 
-/** Chromium itself logs these for a refused request or a lost connection, which the app handles. Status 500 still counts. */
+/**
+ * Chromium itself logs these for a failed request or a lost connection, which the app handles. Status 500 still counts.
+ */
 const NETWORK_LOG_PATTERN =
   /^(Failed to load resource: (?!.*status of 500)|WebSocket connection to )/;
 

@@ -57,7 +57,7 @@ export async function dragTool(
   );
 }
 
-/** Waits until the chat has `photoCount` photos on `device`, and returns them decrypted, oldest first. */
+/** Waits until the conversation has `photoCount` photos on `device`, and returns them decrypted, oldest first. */
 export async function receivePhotos(
   device: HeadlessDevice,
   conversationId: string,

@@ -34,7 +34,7 @@ async function createWardWithCase() {
   return { ...ward, ref, reconnectBob };
 }
 
-test('an offline conclusion does not replace one that its author had not seen, and its author is told', async () => {
+test('an offline conclusion does not replace one that its author had not seen, and its author is notified', async () => {
   const { alice, bob, members, ref, conversationId, reconnectBob } =
     await createWardWithCase();
   bob.setOnline(false);
@@ -50,7 +50,7 @@ test('an offline conclusion does not replace one that its author had not seen, a
   ).toContain('Your conclusion wasn’t applied');
 });
 
-test('of two conclusions in flight, the first in the log holds on every device', async () => {
+test('of two conclusions in flight, the first in the log applies on every device', async () => {
   const { alice, bob, members, ref, conversationId, syncOnlineMembers } =
     await createWardWithCase();
   // Both payloads are encrypted before either reaches the server.
@@ -107,7 +107,7 @@ test('an offline conclusion does not resolve a case that was reopened since', as
   expectCaseViews(members, ref, { status: 'open', conclusion: null });
 });
 
-test('an offline reopening does not undo a later conclusion, and its author is told', async () => {
+test('an offline reopening does not undo a later conclusion, and its author is notified', async () => {
   const ward = await createWardWithCase();
   const { alice, bob, members, ref, conversationId } = ward;
   resolveCase(bob, ref, 'Discharge');
@@ -180,7 +180,7 @@ test('a copy of a stale or replaced conclusion does not become the conclusion', 
   expectCaseViews(members, ref, ADMITTED_WITH_CONFLICT);
 });
 
-test('a deleted case leaves the chat row of a member who never had its card', async () => {
+test('a deleted case leaves the conversation row of a member who never had its case message', async () => {
   const { bob, ref, conversationId, addMember, syncOnlineMembers } =
     await createWardWithCase();
   const dave = await addMember('Dave');

@@ -11,7 +11,7 @@ import { setUpClinicalTests } from './support';
 
 const { createWard, createDevice } = setUpClinicalTests();
 
-test('the library finds cases across chats by status, tag and text', async () => {
+test('the library finds cases across conversations by status, tag and text', async () => {
   const { alice, bob, conversationId, syncOnlineMembers } = await createWard();
   const directChatId =
     await alice.session.directConversations.openDirectConversation(bob.userId);

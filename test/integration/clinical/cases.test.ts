@@ -75,7 +75,7 @@ test('every device lets only the author or an admin resolve and reopen', async (
   ).toEqual(['text', 'conclusion', 'conclusion']);
 });
 
-test('a shared card cannot take over or rewrite a case', async () => {
+test('a shared case payload cannot take over or rewrite a case', async () => {
   const { alice, carol, bob, members, ref, timeline, syncOnlineMembers } =
     await createWardWithCase();
   const { details } = getCaseView(carol.session, ref).caseMessage.content;
@@ -121,7 +121,7 @@ test('each thread has its own messages and unread count', async () => {
   ]);
 });
 
-test('a card in the outbox has a thread and is in the library, also after a restart', async () => {
+test('a case payload in the outbox has a thread and is in the library, also after a restart', async () => {
   const { bob, members, conversationId, syncOnlineMembers } =
     await createWard();
   bob.setOnline(false);
@@ -141,7 +141,7 @@ test('a card in the outbox has a thread and is in the library, also after a rest
   });
 });
 
-test('a reply of release 1.0.0 that overtakes its card names the case, and the card joins that thread', async () => {
+test('a reply of release 1.0.0 that overtakes its case payload names the case, and the payload joins that thread', async () => {
   const { alice, bob, members, conversationId, syncOnlineMembers } =
     await createWard();
   bob.setOnline(false);
@@ -165,7 +165,7 @@ test('a reply of release 1.0.0 that overtakes its card names the case, and the c
   });
 });
 
-test('deleting a card keeps its replies and leaves none of its text, also for a later member', async () => {
+test('deleting a case message keeps its replies and leaves none of its text, also for a later member', async () => {
   const {
     bob,
     carol,
@@ -201,7 +201,7 @@ test('deleting a card keeps its replies and leaves none of its text, also for a 
   }
 });
 
-test('a later member sees which case a reply belongs to, and gets the card when it is shared again', async () => {
+test('a later member sees which case a reply belongs to, and gets the case message when it is shared again', async () => {
   const {
     alice,
     bob,
@@ -242,7 +242,7 @@ test.each([
   ['resolved', [], [resolveCase]],
   ['open', [resolveCase], [reopenCase]],
 ])(
-  'a card that waited in the outbox leaves the case %s for a later member',
+  'a queued case payload leaves the case %s for a later member',
   async (expectedStatus, earlierChanges, laterChanges) => {
     const { alice, bob, members, ref, syncOnlineMembers, addMember } =
       await createWardWithCase();

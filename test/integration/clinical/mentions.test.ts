@@ -8,7 +8,7 @@ import { setUpClinicalTests } from './support';
 
 const { createWard } = setUpClinicalTests();
 
-test('a first name is a mention, unless the next word completes the name of a known person outside the group', async () => {
+test('a first name is a mention, unless the next word completes the name of a known user outside the group', async () => {
   const { bob, carol, conversationId } = await createWard();
   const { profiles } = bob.session;
   profiles.saveProfiles([
@@ -26,7 +26,7 @@ test('a first name is a mention, unless the next word completes the name of a kn
 });
 
 test.each([{ isRead: true }, { isRead: false }])(
-  'a mention that a correction adds passes mute and has a badge: isRead=$isRead',
+  'a mention that a correction adds bypasses mute and has a badge: isRead=$isRead',
   async ({ isRead }) => {
     const { alice, bob, carol, conversationId, syncOnlineMembers } =
       await createWard();

@@ -93,7 +93,7 @@ test('every device ignores two choices in a single-choice poll, and an option th
   await expectTallies('CT: 1 vote (1 nurse)', 'MRI: 0 votes');
 });
 
-test('only the author closes a poll, and a vote that arrives later counts nowhere', async () => {
+test('only the author closes a poll, and a vote that arrives later is ignored by every device', async () => {
   const {
     alice,
     bob,

@@ -200,7 +200,7 @@ May be out of date: this phone is no longer in the chat.`);
   expect(getSummary(bob, laterRef)).not.toContain('May be');
 });
 
-test('the summary has the card’s urgency, and all acknowledgements and reactions', async () => {
+test('the summary has the case message’s urgency, and all acknowledgements and reactions', async () => {
   const { alice, bob, carol, conversationId, timeline, syncOnlineMembers } =
     await createWard();
   const { composer } = bob.session;
@@ -269,7 +269,7 @@ test('every device gives an author the profession that they had when they wrote'
   }
 });
 
-test('a card, reply or correction that was sent late says when it was written', async () => {
+test('a case message, reply or correction that was sent late says when it was written', async () => {
   const { alice, bob, members, conversationId, syncOnlineMembers } =
     await createWard();
   bob.setOnline(false);

@@ -41,7 +41,7 @@ const waitForAlert = (device, kind, userIds) =>
 const waitForNoAlerts = device =>
   device.waitUntil(({ urgency }) => urgency.listSenderAlerts().length === 0);
 
-test('an urgent message passes mute and stays, through reading and a restart, until it is acknowledged', async () => {
+test('an urgent message bypasses mute and stays, through reading and a restart, until it is acknowledged', async () => {
   const { alice, bob, carol, members, conversationId, syncOnlineMembers } =
     await createWard();
   bob.session.chatList.setMutedUntil(conversationId, MUTED_INDEFINITELY);
@@ -121,7 +121,7 @@ test('a correction needs a new acknowledgement, and one for the earlier text doe
   await waitForAlert(alice, 'unacknowledged', [carol.userId]);
 });
 
-test('only an admin limits urgent messages, and a sender whose message lost its urgency is told', async () => {
+test('only an admin limits urgent messages, and a sender whose message lost its urgency is notified', async () => {
   const {
     alice,
     bob,
@@ -305,7 +305,7 @@ describe('a member whom an urgent message misses', () => {
   });
 });
 
-test('an urgent message unarchives its chat, and outlasts automatic deletion until it is acknowledged', async () => {
+test('an urgent message unarchives its conversation, and does not expire until it is acknowledged', async () => {
   const { alice, bob, conversationId } = await createPair();
   const { chatList } = bob.session;
   chatList.setMutedUntil(conversationId, MUTED_INDEFINITELY);

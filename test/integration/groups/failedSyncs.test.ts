@@ -2,7 +2,7 @@ import { setUpGroupTests } from './support';
 
 const { createMember, createThreeMemberGroup } = setUpGroupTests();
 
-/** The socket stays open while the server answers `failureCount` syncs with an error. */
+/** The socket stays open while the server responds to `failureCount` syncs with an error. */
 function failSyncs(device, failureCount) {
   device.interceptor.mapServerFrame = frame =>
     frame.type === 'sync_page' && failureCount-- > 0
@@ -38,7 +38,7 @@ test('an admin learns of a new device although the first sync after a restart fa
   expect(bob.listTexts(conversationId)).toEqual(['while offline']);
 });
 
-test("a new key is not confirmed before the chats that the colleague's old key created have arrived", async () => {
+test("a new key is not confirmed before the conversations that the colleague's old key created have arrived", async () => {
   const [alice, bob] = await Promise.all([
     createMember('Alice'),
     createMember('Bob'),

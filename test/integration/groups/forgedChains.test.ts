@@ -31,7 +31,7 @@ function signCreation(conversationId, creator, recipient, kind = 'group') {
   });
 }
 
-/** The restore route accepts any signed chain. The injection stands for a server that also forwards it. */
+/** The restore route accepts any signed chain. The injection simulates a server that also forwards it. */
 async function uploadConversation({ session }, recipient, kind) {
   const conversationId = randomUUID();
   const control = signCreation(
@@ -117,7 +117,7 @@ test.each([
 });
 
 test.each(['group', 'direct'])(
-  "a stranger's %s conversation puts nothing in the chat list",
+  "an unconnected user's %s conversation adds nothing to the conversation list",
   async kind => {
     const [recipient, unconnectedUser] = await Promise.all([
       createMember('Victim'),
@@ -170,7 +170,7 @@ test('the server cannot admit a first device to an invented group by suspending 
   expect(listChatIds(recipient)).toEqual([]);
 });
 
-test("a blocked colleague's group puts nothing in the chat list", async () => {
+test("a blocked colleague's group adds nothing to the conversation list", async () => {
   const { alice, bob, conversationId } = await createThreeMemberGroup();
   await bob.session.contacts.setBlocked(alice.userId, true);
   await uploadConversation(alice, bob, 'group');
@@ -228,7 +228,7 @@ test('a member admitted with a key that differs from the pinned one gets a warni
   });
 });
 
-test("a group under the key of a colleague's replaced phone gets a warning line", async () => {
+test("a group under the key of a colleague's replaced device gets a warning line", async () => {
   const { alice, bob } = await createThreeMemberGroup();
   const replacedIdentity = alice.session.identity;
   const newAlice = await createMember('Alice', alice.phone);

@@ -18,7 +18,7 @@ import {
 
 const { createMember, createThreeMemberGroup } = setUpGroupTests();
 
-/** The server answers `device` with keys of its own for `userId`. */
+/** The server responds to `device` with keys of its own for `userId`. */
 function substituteKeys(device, userId) {
   const forgedIdentity = generateIdentity(userId);
   alterResponses(device, '/keys/query', ({ keys }) =>

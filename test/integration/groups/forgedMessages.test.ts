@@ -33,7 +33,7 @@ function buildMessageEvent(author, conversationId, senderId = author.userId) {
   };
 }
 
-test('a member with the group key cannot write as another', async () => {
+test('a member with the group key cannot impersonate another member', async () => {
   const { alice, bob, carol, conversationId } = await createThreeMemberGroup();
   await injectEvent(
     bob,
@@ -79,7 +79,7 @@ test('a replayed message shows once, and does not return after its deletion', as
   expect(bob.listTexts(conversationId)).not.toContain('Give 10 units');
 });
 
-test('a message moved to another chat of the same people does not open', async () => {
+test('a message moved to another conversation of the same members fails decryption', async () => {
   const { alice, bob, carol, conversationId } = await createThreeMemberGroup();
   const otherId = await createGroup(alice, 'Another patient', [bob, carol]);
   const { messageId } = await alice.sendText(conversationId, 'Stop warfarin');

@@ -87,7 +87,7 @@ test("a colleague's low-order X25519 key does not stop the sync that prekey repl
   expect(alice.session.logSync.listUnsyncedIds()).toEqual([]);
 });
 
-test('a title that breaks the rules is not shown', async () => {
+test('an invalid title is not shown', async () => {
   const { alice, bob, conversationId } = await createThreeMemberGroup();
   const { crypto, epochKeys, submitControlChange } = alice.session;
   const key = decodeBase64(epochKeys.get(conversationId).key);
@@ -105,7 +105,7 @@ test('a title that breaks the rules is not shown', async () => {
   }
 });
 
-test('repairs that other members provoke do not grow the keychain item without bound', async () => {
+test('repairs that other members trigger do not grow the keychain item without bound', async () => {
   const { session } = await createMember('Alice');
   for (let repairIndex = 0; repairIndex < 20; repairIndex++) {
     await session.prekeys.replacePrekey();

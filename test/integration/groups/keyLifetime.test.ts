@@ -41,7 +41,7 @@ test('a prekey is replaced after 7 days, and deleted by a sync 7 days later that
   expect(retained.privateKey).toBe(original.privateKey);
   expect(await fetchPublishedPrekeyId(bob)).toBe(replacement.prekey.prekeyId);
 
-  // Stands for a rotation that fetched the original prekey just before its replacement.
+  // Simulates a rotation that fetched the original prekey just before its replacement.
   await bob.session.api.callRoute('publishPrekey', original.prekey);
   bob.setOnline(false);
   await alice.session.groups.removeMembers(conversationId, [carol.userId]);
@@ -95,7 +95,7 @@ test('a send rotates an epoch older than 7 days, and every device deletes the ol
   }
 });
 
-test('a device that missed expired messages and keys says so, and reads later ones', async () => {
+test('a device that missed expired messages and keys shows a notice, and reads later ones', async () => {
   const { alice, bob, carol, conversationId } = await createThreeMemberGroup();
   bob.setOnline(false);
   await alice.session.groups.removeMembers(conversationId, [carol.userId]);

@@ -149,7 +149,7 @@ test('two admins leave at once, and then two members send at once', async () => 
   expect(dave.listTexts(conversationId).sort()).toEqual(['one', 'two']);
 });
 
-test('a device that was away for 24 epochs reads exactly what was sent while it was a member', async () => {
+test('a device that was offline for 24 epochs reads exactly what was sent while it was a member', async () => {
   const { alice, bob, carol, conversationId } = await createThreeMemberGroup();
   [bob, carol].forEach(device => device.setOnline(false));
   for (let index = 0; index < 12; index++) {

@@ -18,7 +18,7 @@ test('an admin whom the member has blocked can approve the return, and does not 
   expect(newBob.session.conversations.isMember(conversationId)).toBe(true);
 });
 
-test('waiting messages need a confirmation also when the old phone was replaced before its key was pinned', async () => {
+test('waiting messages need a confirmation also when the old device was replaced before its key was pinned', async () => {
   const [alice, bob] = await Promise.all([
     createMember('Alice'),
     createMember('Bob'),
@@ -44,7 +44,7 @@ test('waiting messages need a confirmation also when the old phone was replaced 
   expect(contacts.getContact(bob.userId).state).toBe('unconfirmed');
 });
 
-test('a stranger with the number cannot rename the author of earlier messages', async () => {
+test('a new owner of the phone number cannot rename the author of earlier messages', async () => {
   const { alice, bob, carol, conversationId } = await createThreeMemberGroup();
   const { profiles } = carol.session;
   await carol.waitUntil(() => profiles.getProfile(bob.userId));

@@ -18,7 +18,7 @@ import {
 
 const { createMember, createThreeMemberGroup } = setUpGroupTests();
 
-test('after a wipe, one confirmation restores the chat and the group, and what went to the old key is never read', async () => {
+test('after a wipe, one confirmation restores the conversation and the group, and what went to the old key is never read', async () => {
   const { alice, bob, conversationId } = await createThreeMemberGroup();
   const directId = alice.session.directConversations.findDirectConversation(
     bob.userId,
@@ -106,7 +106,7 @@ test('an admin who is not a connection gets the request, and keeps the known nam
   );
 });
 
-test('a stranger with the number sees only counts, and a rejection ends the connection and the membership', async () => {
+test('a new owner of the phone number sees only counts, and a rejection ends the connection and the membership', async () => {
   const { alice, bob, carol, conversationId } = await createThreeMemberGroup();
   const unconnectedUser = await createMember('Stranger', bob.phone);
   await carol.sendText(conversationId, 'confidential');
@@ -157,7 +157,7 @@ test('a confirmation does not carry over to a device that registered after the r
   expect(getChain(alice, conversationId).members).toHaveLength(2);
 });
 
-test('a rejected colleague who connects again returns to the same chat', async () => {
+test('a rejected colleague who connects again returns to the same conversation', async () => {
   const { alice, bob } = await createThreeMemberGroup();
   const directId = alice.session.directConversations.findDirectConversation(
     bob.userId,
@@ -175,7 +175,7 @@ test('a rejected colleague who connects again returns to the same chat', async (
   expect(newBob.listTexts(directId)).toEqual(['sorry']);
 });
 
-test('two colleagues who both register again start a new chat', async () => {
+test('two colleagues who both register again start a new conversation', async () => {
   const { alice, bob } = await createThreeMemberGroup();
   const newAlice = await createMember('Alice', alice.phone);
   const newBob = await createMember('Bob', bob.phone);
@@ -185,7 +185,7 @@ test('two colleagues who both register again start a new chat', async () => {
   expect(newBob.listTexts(directId)).toEqual(['hello again']);
 });
 
-test('a confirmation made before the suspensions have arrived still restores the chat and the group', async () => {
+test('a confirmation made before the suspensions have arrived still restores the conversation and the group', async () => {
   const { alice, bob, conversationId } = await createThreeMemberGroup();
   const directId = alice.session.directConversations.findDirectConversation(
     bob.userId,
@@ -198,7 +198,7 @@ test('a confirmation made before the suspensions have arrived still restores the
   expect(listChatIds(newBob).sort()).toEqual([conversationId, directId].sort());
 });
 
-test('a message still queued on the old phone shows as failed', async () => {
+test('a message still queued on the old device shows as failed', async () => {
   const { bob, conversationId } = await createThreeMemberGroup();
   bob.setOnline(false);
   bob.queueText(conversationId, 'unsent');

@@ -23,7 +23,7 @@ test.each([
   ['a sign-out', signOut],
   ['10 wrong PINs', enterWrongPinCodes],
 ])(
-  'after %s the chats say so, and messages wait for the next phone',
+  'after %s the conversations show a notice, and messages stay queued for the next device',
   async (_name, wipeDevice) => {
     const { alice, bob, conversationId } = await createThreeMemberGroup();
     const { approvals, delivery, directConversations } = alice.session;

@@ -81,7 +81,7 @@ export function findMessageEvent(device, messageId) {
   );
 }
 
-/** Delivers `event` as the next one of the log, as a dishonest server could. */
+/** Delivers `event` as the next one of the log, as a malicious server could. */
 export async function injectEvent(device, conversationId, event) {
   device.interceptor.injectServerFrame({
     ...event,

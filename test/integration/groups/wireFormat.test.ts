@@ -168,7 +168,7 @@ test("a group's key, title and message have the documented bytes", async () => {
   await expectReadableMessage(bob, conversationId, secret, rotationHash);
 });
 
-test("a direct chat's key, message and fingerprint have the documented bytes", async () => {
+test("a direct conversation's key, message and fingerprint have the documented bytes", async () => {
   const { alice, bob } = await createThreeMemberGroup();
   const { crypto, identity, directConversations, secrets } = bob.session;
   const conversationId = directConversations.findDirectConversation(

@@ -38,7 +38,7 @@ const operationArbitrary = fc.record({
 type Operation =
   typeof operationArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-/** Sends each operation whether or not its sender has the right. */
+/** Sends each operation whether or not its sender is authorised. */
 async function sendOperations(
   senders: HeadlessDevice[],
   conversationId: string,

@@ -15,7 +15,7 @@ const { createPair } = setUpTestDevices();
 const listChatIds = device =>
   device.session.chatList.listChatIds({ isArchived: false });
 
-test('deleting a chat erases its text, cases, draft and photos from this device only, and later messages list it again', async () => {
+test('deleting a conversation erases its text, cases, draft and photos from this device only, and later messages list it again', async () => {
   const { alice, bob, conversationId } = await createPair();
   const timeline = getMainTimeline(conversationId);
   const { chatList, drafts, timelineReader } = bob.session;
@@ -52,7 +52,7 @@ test('deleting a chat erases its text, cases, draft and photos from this device 
   ).toMatchObject([{ kind: 'deleted', caseId }, { text: '5 mg' }]);
 });
 
-test('deleting a chat frees most of its bytes, and keeps no sender or time of a message', async () => {
+test('deleting a conversation frees most of its bytes, and keeps no sender or time of a message', async () => {
   const { alice, bob, conversationId } = await createPair();
   const countStoredBytes = () =>
     bob.disk
@@ -83,7 +83,7 @@ test('deleting a chat frees most of its bytes, and keeps no sender or time of a 
   expect(await dumpRecords(bob)).not.toContain(`"sentAt":${sentAt}`);
 });
 
-test('a chat with an unread, unacknowledged or unsent message is not deleted', async () => {
+test('a conversation with an unread, unacknowledged or unsent message is not deleted', async () => {
   const { alice, bob, conversationId } = await createPair();
   const { session } = bob;
   const { messageId } = await alice.sendText(conversationId, 'Come now', {

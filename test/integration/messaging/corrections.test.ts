@@ -42,7 +42,7 @@ test('a correction is unread for someone who read the original, and counts once 
   ]);
 });
 
-test('every device ignores an action whose sender lacks the right', async () => {
+test('every device ignores an action whose sender is not authorised', async () => {
   const { alice: admin, bob: author } = await createPair();
   const member = await createDevice('Carol');
   const devices = [admin, author, member];
@@ -89,7 +89,7 @@ test('every device ignores an action whose sender lacks the right', async () => 
   }
 });
 
-test('neither person in a direct chat can delete the other’s message for everyone', async () => {
+test('neither member in a direct conversation can delete the other’s message for everyone', async () => {
   const { alice, bob, conversationId } = await createPair();
   const sendAction = createActionSender(conversationId, [alice, bob]);
   const first = await alice.sendText(conversationId, 'First');
@@ -141,7 +141,7 @@ test('actions on an unsent message show at once, survive a restart and reach the
   [alice, bob].forEach(expectActionsApplied);
 });
 
-test('an archived chat returns with a message, unless it is muted and the message does not pass mute', async () => {
+test('an archived conversation returns with a message, unless it is muted and the message does not bypass mute', async () => {
   const { alice, bob, conversationId } = await createPair();
   const { chatList } = bob.session;
   async function isArchivedAfterMessage(options = {}) {

@@ -171,7 +171,7 @@ test('a queued message that the server has stored without confirming is deleted 
   ).toEqual(['[deleted]', '[deleted]']);
 });
 
-test('a failed correction goes with its message, and so does the chat’s failure mark', async () => {
+test('a failed correction is removed with its message, and so is the conversation’s failure mark', async () => {
   const { alice, bob } = await createPair();
   const groupId = await createGroup(alice, 'Ward 7', [bob]);
   const { messageId: targetMessageId } = await bob.sendText(

@@ -146,7 +146,7 @@ test('an urgent flag that a restriction removes is reported', async () => {
   ]);
 });
 
-test('the refused deletion of a message that was never sent leaves no failure', async () => {
+test('the rejected deletion of a message that was never sent leaves no failure', async () => {
   const { alice, bob, conversationId, timeline } = await createWard();
   bob.setOnline(false);
   const messageId = bob.queueText(conversationId, 'wrong chat');

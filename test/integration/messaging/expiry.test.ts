@@ -16,7 +16,7 @@ import {
 
 const { createPair, getServer } = setUpTestDevices();
 
-/** A chat with a 1-day period and one message from Alice, which Bob has received and not read. */
+/** A conversation with `expiryDays=1` and one message from Alice, which Bob has received and not read. */
 async function createExpiringConversation() {
   const { alice, bob, conversationId } = await createPair();
   const sendAction = createActionSender(conversationId, [alice, bob]);
@@ -52,7 +52,7 @@ function advanceOffline(device: HeadlessDevice, durationMs: number) {
   device.platform.clock.advanceTime(durationMs);
 }
 
-test('the period starts on each device when the message is read there, and runs offline', async () => {
+test('the expiry countdown starts on each device when the message is read there, and runs offline', async () => {
   const { alice, bob, conversationId, advanceTime } =
     await createExpiringConversation();
   bob.platform.keyValueStorage.retainStaleEntries();
@@ -75,7 +75,7 @@ test('the period starts on each device when the message is read there, and runs 
   expect(await dumpStaleEntries(bob)).not.toContain('Okafor:');
 });
 
-test('a message keeps the period that it was sent with', async () => {
+test('a message keeps the expiryDays that it was sent with', async () => {
   const { alice, conversationId, sendAction, advanceTime } =
     await createExpiringConversation();
   await sendAction(alice, { kind: 'set_expiry', expiryDays: 0 });
@@ -93,7 +93,7 @@ test.each([
   ['behind while reading and then corrected', -400 * DAY_MS, 400 * DAY_MS],
   ['behind after reading', 0, -400 * DAY_MS],
 ])(
-  'a device clock that is %s neither shortens nor extends the period',
+  'a device clock that is %s neither shortens nor extends the expiry countdown',
   async (_description, shiftBeforeMs, shiftAfterMs) => {
     const { bob, conversationId, advanceTime } =
       await createExpiringConversation();
@@ -126,7 +126,7 @@ test('time with the app closed counts only when it is known to follow the readin
   expect(bob.listTexts(conversationId)).toEqual([]);
 });
 
-test('an unread correction is kept, and its period starts when it is read', async () => {
+test('an unread correction is kept, and its expiry countdown starts when it is read', async () => {
   const { alice, bob, conversationId, messageId, sendAction, advanceTime } =
     await createExpiringConversation();
   bob.readTimeline(conversationId);
@@ -176,7 +176,7 @@ test.each(['skipped', 'marked as read', 'hidden by a block'])(
   },
 );
 
-test('a message that is read after it was marked as read gets its full period', async () => {
+test('a message that is read after it was marked as read restarts its expiry countdown', async () => {
   const { bob, conversationId } = await createExpiringConversation();
   bob.session.chatList.clearUnreadBadge(conversationId);
   advanceOffline(bob, MINUTE_MS);
@@ -210,7 +210,7 @@ test('a message of a kind from a later release expires too', async () => {
   expect(await dumpRecords(bob)).not.toContain('Okafor:');
 });
 
-test('in a chat that is never opened, the period starts 90 days after arrival', async () => {
+test('in a conversation that is never opened, the expiry countdown starts 90 days after arrival', async () => {
   const { bob, conversationId } = await createExpiringConversation();
   advanceOffline(bob, 89 * DAY_MS);
   advanceOffline(bob, DAY_MS + HOUR_MS);
@@ -240,7 +240,7 @@ test('a message is kept while its correction is queued, so that a failure can be
   expect(await dumpRecords(alice)).not.toContain('Okafor:');
 });
 
-test('an open or reopened case is kept, and expires a full period after it is resolved', async () => {
+test('an open or reopened case is kept, and its expiry countdown restarts when it is resolved', async () => {
   const { alice, bob, conversationId, sendAction, advanceTime } =
     await createExpiringConversation();
   const caseId = queueCase(alice, conversationId, {
@@ -276,7 +276,7 @@ test('an open or reopened case is kept, and expires a full period after it is re
   );
 });
 
-test('a message that overtakes a failed change of period carries the new period, until a later change replaces it', async () => {
+test('a message that overtakes a failed set_expiry carries the new expiryDays, until a later change replaces it', async () => {
   const { alice, conversationId } = await createPair();
   const { store, composer, outbox } = alice.session;
   store.runTransaction(() => {
@@ -304,7 +304,7 @@ test('the personal default of a promoted admin does not change an existing group
   expect((await bob.sendText(groupId, 'First')).expiryDays).toBeUndefined();
 });
 
-test('the personal default applies to a new chat, and never overrides a choice', async () => {
+test('the personal default applies to a new conversation, and never overrides a choice', async () => {
   const { alice, bob, conversationId } = await createPair();
   alice.session.preferences.updatePreferences({ defaultExpiryDays: 30 });
   bob.session.preferences.updatePreferences({ defaultExpiryDays: 1 });

@@ -60,7 +60,7 @@ async function createResolvedCase() {
 
 const CASE_TEXTS = ['Bed 4', 'Start heparin', 'No heparin'];
 
-test('an unread conclusion waits, and gets its full period once it is marked as read', async () => {
+test('an unread conclusion is kept, and its expiry countdown starts once it is marked as read', async () => {
   const { bob, conversationId, advanceBob, listTexts } =
     await createResolvedCase();
   await advanceBob(25 * HOUR_MS);
@@ -73,7 +73,7 @@ test('an unread conclusion waits, and gets its full period once it is marked as 
   expect(listTexts()).toEqual([]);
 });
 
-test('an unread reply keeps the card and the conclusion of its case', async () => {
+test('an unread reply keeps the root message and the conclusion of its case', async () => {
   const { bob, conversationId, caseId, advanceBob, listTexts } =
     await createResolvedCase();
   bob.readTimeline(conversationId);
@@ -129,7 +129,7 @@ describe('an undelivered message', () => {
     expect(alice.listTexts(conversationId)).toEqual([]);
   });
 
-  test('gets a full period after its recipient is removed', async () => {
+  test('restarts its expiry countdown after its recipient is removed', async () => {
     const { alice, bob, conversationId, advanceAlice } =
       await sendToStoppedDevice({ isGroup: true });
     await alice.session.groups.removeMembers(conversationId, [bob.userId]);

@@ -67,7 +67,7 @@ test.each([
   },
 );
 
-test('a lost message whose key is gone is reported', async () => {
+test('a lost message whose key is deleted is reported', async () => {
   const { bob, conversationId } = await failPowerAfter(
     /^content/,
     async (alice, first) => {
@@ -99,7 +99,7 @@ test('a lost message of an unknown kind is restored', async () => {
 });
 
 test.each([/^content/, /^index/])(
-  'a deleted chat stays deleted when the stores that match %s lose the deletion',
+  'a deleted conversation stays deleted when the stores that match %s lose the deletion',
   async storeIdPattern => {
     const { bob } = await failPowerAfter(
       storeIdPattern,
@@ -149,7 +149,7 @@ test('a note that only the main store lost is not overwritten by the next one', 
   ]);
 });
 
-test('a correction that an earlier store lost, and whose key is gone, is reported', async () => {
+test('a correction that an earlier store lost, and whose key is deleted, is reported', async () => {
   const { alice, bob, conversationId } = await createPair();
   const { messageId, sentAt } = await alice.sendText(conversationId, '50 mg');
   await bob.syncConversation(conversationId);

@@ -38,7 +38,7 @@ function startSearch(
 const searchIds = (...parameters: Parameters<typeof startSearch>) =>
   startSearch(...parameters).waitForIds('complete');
 
-/** Spreads `texts`, oldest first, unevenly over five chats. Returns their ids. */
+/** Spreads `texts`, oldest first, unevenly over five conversations. Returns their ids. */
 function appendTexts({ session }: HeadlessDevice, texts: readonly string[]) {
   const conversationIds = Array.from({ length: 5 }, () => randomUUID());
   return session.store.runTransaction(() =>
@@ -104,7 +104,7 @@ test('search finds text, captions, cases, threads, polls and notes, and writes n
   expect(alice.disk.exportSnapshot()).toEqual(snapshot);
 });
 
-test('search follows what the chat shows: queued changes, deletions and blocking', async () => {
+test('search follows what the conversation shows: queued changes, deletions and blocking', async () => {
   const { alice, bob, conversationId } = await createPair();
   const { composer, messageDeletion, contacts } = alice.session;
   const retainedMessage = await alice.sendText(conversationId, 'Warfarin kept');
@@ -134,7 +134,7 @@ test('search follows what the chat shows: queued changes, deletions and blocking
   expect(await searchIds(alice, 'apixaban')).toEqual([corrected.messageId]);
 });
 
-test('results from all chats arrive newest first, a page at a time', async () => {
+test('results from all conversations arrive newest first, a page at a time', async () => {
   const device = await createDevice('Alice');
   const expectedIds = appendTexts(
     device,
@@ -174,7 +174,7 @@ test('a recent match is reported before older messages are read, and cancelling 
   expect(readEntry.mock.calls.length).toBeLessThan(20);
 });
 
-test('a match is found at every index of a long chat, and a deletion leaves no copy of its text', async () => {
+test('a match is found at every index of a long conversation, and a deletion leaves no copy of its text', async () => {
   const device = await createDevice('Alice');
   const { composer, messageDeletion, timelines } = device.session;
   const timeline = { conversationId: NOTES_CONVERSATION_ID, caseId: null };

@@ -131,7 +131,7 @@ test.each(['alice', 'bob'])(
   },
 );
 
-describe('after the upload for a case card has failed', () => {
+describe('after the upload for a case payload has failed', () => {
   const ORDER = 'Give ceftriaxone 2 g';
 
   async function createScenario() {
@@ -149,7 +149,7 @@ describe('after the upload for a case card has failed', () => {
     return { ...pair, uploads, caseRef, caseMessageRef };
   }
 
-  test('a reply and a quote wait for the card, and other messages do not', async () => {
+  test('a reply and a quote wait for the case payload, and other messages do not', async () => {
     const { alice, bob, conversationId, uploads, caseRef, caseMessageRef } =
       await createScenario();
     alice.session.composer.sendText(caseRef, ORDER);
@@ -174,7 +174,7 @@ describe('after the upload for a case card has failed', () => {
     expect(bob.listTexts(conversationId, caseRef.caseId)).toEqual([ORDER]);
   });
 
-  test('a reply fails when the card is deleted', async () => {
+  test('a reply fails when the case message is deleted', async () => {
     const { alice, bob, conversationId, caseRef, caseMessageRef } =
       await createScenario();
     const { composer, messageDeletion, outbox } = alice.session;

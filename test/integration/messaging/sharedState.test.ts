@@ -10,7 +10,7 @@ import { createActionSender, dumpRecords } from './support';
 
 const { createPair, createDevice } = setUpTestDevices();
 
-/** Alice administers a group with a 7-day period and two of Bob's messages pinned. Carol has not been added. */
+/** Alice administers a group with `expiryDays=7` and two of Bob's messages pinned. Carol has not been added. */
 async function createPinnedGroup() {
   const { alice, bob } = await createPair();
   const carol = await createDevice('Carol');
@@ -35,7 +35,7 @@ async function createPinnedGroup() {
   };
 }
 
-test('a new member gets the settings and pins from the admin, and later corrections and deletions from their author', async () => {
+test('a new member gets the settings and pinned messages from the admin, and later corrections and deletions from their author', async () => {
   const { alice, bob, carol, groupId, doseId, codeId } =
     await createPinnedGroup();
   await alice.session.groups.addMembers(groupId, [carol.userId]);
@@ -105,7 +105,7 @@ test('a correction and a deletion that overtake the shared state still reach the
   expect(await dumpRecords(carol)).not.toContain('Door code');
 });
 
-test('a returning member is not shown a pin that was corrected in its absence, and keeps the author’s own text', async () => {
+test('a returning member is not shown a pinned message that was corrected in its absence, and keeps the author’s own text', async () => {
   const { alice, bob, carol, groupId } = await createPinnedGroup();
   const { groups } = alice.session;
   const sendAction = createActionSender(groupId, [alice, bob]);

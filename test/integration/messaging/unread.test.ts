@@ -12,7 +12,7 @@ import { createActionSender } from './support';
 
 const { createPair } = setUpTestDevices();
 
-/** A direct chat in which Alice writes and Bob reads. */
+/** A direct conversation in which Alice writes and Bob reads. */
 async function createConversation() {
   const downloads = createMediaInterceptor();
   const { alice, bob, conversationId } = await createPair(
@@ -51,7 +51,7 @@ test('displaying a message leaves the earlier ones in the count', async () => {
   expect(getRow().unreadCount).toBe(3);
 });
 
-test('a mention and the correction of an unread message outlast a jump and a skip', async () => {
+test('a mention and the correction of an unread message stay unread after a jump and a skip', async () => {
   const {
     bob,
     timeline,
@@ -90,7 +90,7 @@ test('the notice of a superseded correction does not mark the message as read', 
 });
 
 test.each([true, false])(
-  'the chat row shows an unread correction after a pin, a later message and the user’s own reply, isOriginalRead=%s',
+  'the conversation row shows an unread correction after a pin payload, a later message and the user’s own reply, isOriginalRead=%s',
   async isOriginalRead => {
     const { alice, bob, conversationId, receiveText, getRow, ...conversation } =
       await createConversation();
@@ -115,7 +115,7 @@ test.each([true, false])(
   },
 );
 
-test('the chat row shows an unread message instead of a later system line', async () => {
+test('the conversation row shows an unread message instead of a later system line', async () => {
   const { alice, receiveText, sendAction, displayEntries, getRow } =
     await createConversation();
   const { messageId } = await receiveText('Stop heparin');

@@ -183,7 +183,7 @@ test('a replayed setting does not replace a later one', async () => {
   ).toBe(30);
 });
 
-test('deleting a chat erases its unknown actions, and keeps a setting for the replay', async () => {
+test('deleting a conversation erases its unknown actions, and keeps a setting for the replay', async () => {
   const { alice, bob, conversationId } = await createPair();
   await receiveAsEarlierRelease(
     bob,

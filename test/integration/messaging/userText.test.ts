@@ -95,7 +95,7 @@ test('the indentation of the first line arrives in a text, correction, caption, 
   ).toMatchObject({ content: { text: TABLE } });
 });
 
-test('a returning member accepts the pin of an indented message from a 1.0.0 admin', async () => {
+test('a returning member accepts an indented pinned message from a 1.0.0 admin', async () => {
   const { alice, bob } = await createPair();
   const { composer, groups, timelines } = alice.session;
   const groupId = await createGroup(alice, 'Ward 7', [bob]);

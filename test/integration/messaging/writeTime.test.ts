@@ -4,7 +4,7 @@ import { setUpTestDevices } from '../../support/testDevices';
 
 const { createPair, getServer } = setUpTestDevices();
 
-/** The sender's clocks outlive the app's process, as those of a phone do. */
+/** The sender's clocks outlive the app's process, as those of a physical device do. */
 async function createScenario() {
   const offsets = { wallMs: 0, monotonicMs: 30 * DAY_MS };
   const pair = await createPair({

@@ -46,7 +46,7 @@ function pinMessageAndSetExpiry({ session: { composer } }, message) {
   composer.sendAction(conversationId, { kind: 'set_expiry', expiryDays: 1 });
 }
 
-describe('actions of a blocked person', () => {
+describe('actions of a blocked user', () => {
   test('change neither the list nor the settings of a direct conversation, and unblocking restates expiryDays', async () => {
     const { alice, bob, conversationId } = await createThreeMemberGroup();
     const directId = getDirectId(bob, alice);
@@ -169,7 +169,7 @@ describe('actions of a blocked person', () => {
 });
 
 describe('registering again', () => {
-  test('keeps a block, and names the person only after a confirmation', async () => {
+  test('keeps a block, and names the user only after a confirmation', async () => {
     const { alice, bob } = await createThreeMemberGroup();
     const unconnectedUser = await createMember('Dave');
     await blockUser(bob, unconnectedUser);
@@ -215,7 +215,7 @@ describe('registering again', () => {
     expect(newBob.listTexts(conversationId)).toEqual([]);
   });
 
-  test('lets the new device connect with a blocked person whom it cannot list', async () => {
+  test('lets the new device connect with a blocked user whom it cannot list', async () => {
     const [alice, bob] = await Promise.all(
       ['Alice', 'Bob'].map(name => createMember(name)),
     );
@@ -228,7 +228,7 @@ describe('registering again', () => {
 });
 
 test.each(['createGroup', 'addMembers'])(
-  '%s admits everyone else, and names a blocker and a signed-out person alike',
+  '%s admits everyone else, and names a blocker and a signed-out user alike',
   async operation => {
     const { alice, bob, carol } = await createThreeMemberGroup();
     const dave = await createMember('Dave');

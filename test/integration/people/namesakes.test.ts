@@ -139,7 +139,7 @@ test('an account code grows until it is unique among profiles that are not store
   ]);
 });
 
-test('people without a profile get their account codes', async () => {
+test('users without a profile get their account codes', async () => {
   const { names } = (await createDevice('Alice')).session;
   expect(['abcd1234-0', 'ef015678-0'].map(names.getPersonName)).toEqual([
     'Unknown colleague (#ABCD)',

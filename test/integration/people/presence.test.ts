@@ -90,7 +90,7 @@ describe('offline sign-out', () => {
     },
   );
 
-  test('the stored request names nobody, authenticates nothing and cannot end a later session', async () => {
+  test('the stored request names no user, authenticates nothing and cannot end a later session', async () => {
     const device = await createMember('Alice Hart');
     const { sessionToken } = await device.session.secrets.readSecret('session');
     const secretTexts = [sessionToken, device.userId, device.phone];
@@ -163,7 +163,7 @@ test.each([
   ['deletes the account', deleteAccount, 'left'],
   ['is replaced', registerAgain, undefined],
 ])(
-  'someone on call who %s is on call for no connection or group member',
+  'an on-call user who %s is on call for no connection or group member',
   async (_name, removeDevice, expectedDeparture) => {
     const { alice, bob, carol } = await createThreeMemberGroup();
     await setStatus(bob, 'on_call');
@@ -230,7 +230,7 @@ describe('cover', () => {
     },
   );
 
-  test('a cover is told for as long as it is named', async () => {
+  test('a cover is notified for as long as it is named', async () => {
     const [alice, bob] = await Promise.all(
       ['Alice', 'Bob'].map(name => createMember(name)),
     );

@@ -32,7 +32,7 @@ function expectPagingOrder({ session }, refs) {
   expect(listAdjacentRefs(-1)).toEqual([null, ...refs.slice(0, -1)]);
 }
 
-test('paging covers a case’s card, replies and unsent photos, and no other photo', async () => {
+test('paging covers a case’s root message, replies and unsent photos, and no other photo', async () => {
   const [alice, bob] = await Promise.all([
     createDevice('Alice'),
     createDevice('Bob'),

@@ -38,7 +38,7 @@ test.each([
   },
 );
 
-test('the recipient has nothing of the original under a cover, in the photo, its thumbnail or its preview', async () => {
+test('the recipient has no original pixel under a cover, in the photo, its thumbnail or its preview', async () => {
   const { alice, bob, conversationId } = await createPair();
   const ref = await sendPhotos(alice, conversationId, {
     sources: [await createQuadrantImage({ width: 800, height: 800 })],
@@ -59,7 +59,7 @@ test('the recipient has nothing of the original under a cover, in the photo, its
   }
 });
 
-test('no stored value on either phone or the server decodes as an image', async () => {
+test('no stored value on either device or the server decodes as an image', async () => {
   const { alice, bob, conversationId } = await createPair();
   const ref = await sendPhotos(alice, conversationId);
   const jpeg = await waitForPhoto(bob, ref);
@@ -85,7 +85,7 @@ test('no stored value on either phone or the server decodes as an image', async 
   }
 });
 
-test('a vault photo sent to another chat, as a case, has a new key and object', async () => {
+test('a vault photo sent to another conversation, as a case, has a new key and object', async () => {
   const { alice, bob, conversationId } = await createPair();
   const carol = await createDevice('Carol');
   const otherConversationId = await connectDevices(bob, carol);

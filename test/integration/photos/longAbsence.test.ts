@@ -19,7 +19,7 @@ function runRetentionAfter(durationMs) {
   return runRetention(getServer().context);
 }
 
-test('a photo that waits for the confirmation of a new phone is sent after it', async () => {
+test('a photo that waits for the confirmation of a new device is sent after it', async () => {
   const phone = generatePhone();
   const { alice, conversationId } = await createPair({}, { phone });
   const newBob = await createDevice('Bob', { phone });
@@ -37,7 +37,7 @@ test('a photo that waits for the confirmation of a new phone is sent after it', 
   );
 });
 
-test('the server keeps a photo whose response was lost, until the phone reports that it is stored', async () => {
+test('the server keeps a photo whose response was lost, until the device reports that it is stored', async () => {
   const downloads = createMediaInterceptor();
   const { alice, bob, conversationId } = await createPair(
     {},

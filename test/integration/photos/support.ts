@@ -9,7 +9,9 @@ import { waitUntil } from '../../support/waitUntil';
 
 type SendRequest = (request: HttpRequest) => Promise<HttpResponse>;
 
-/** Pass `options` to `createDevice`. While `handleRequest` is set, it answers that device's uploads and downloads. */
+/**
+ * Pass `options` to `createDevice`. While `handleRequest` is set, it responds to that device's uploads and downloads.
+ */
 export function createMediaInterceptor() {
   const interceptor = {
     requestCount: 0,

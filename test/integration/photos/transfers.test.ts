@@ -196,7 +196,7 @@ test('a photo that the server no longer has is unavailable', async () => {
   expect(listFileNames(bob)).toEqual([]);
 });
 
-test('a damaged local file is downloaded again on request', async () => {
+test('a corrupted local file is downloaded again on request', async () => {
   const { alice, bob, conversationId } = await createPair();
   const ref = await sendPhotos(alice, conversationId);
   const jpeg = await waitForPhoto(bob, ref);
@@ -210,7 +210,7 @@ test('a damaged local file is downloaded again on request', async () => {
 });
 
 // Last, because it advances the shared server's clock.
-test('an upload whose message waited 8 days is repeated, whatever the device clock says', async () => {
+test('an upload whose message waited 8 days is repeated, regardless of the device clock', async () => {
   const { alice, bob, conversationId, uploads } = await createInterceptedPair();
   alice.platform.clock.shiftWallTime(30 * DAY_MS);
   uploads.handleRequest = (request, forward) =>

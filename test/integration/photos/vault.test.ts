@@ -38,7 +38,7 @@ async function createDeviceWithHeldWrites() {
   return { device, releaseWrites: resolve };
 }
 
-test('deleting one photo removes its files and key from this phone only', async () => {
+test('deleting one photo removes its files and key from this device only', async () => {
   const { alice, bob, conversationId } = await createPair();
   const source = await createEcgJpeg();
   const ref = await sendPhotos(alice, conversationId, {

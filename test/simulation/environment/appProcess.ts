@@ -50,7 +50,7 @@ export function createAppProcess(
   const { clock } = environment;
   const { deviceName, disk } = options;
   const exit = Promise.withResolvers<undefined>();
-  // Separate from the app's own monitor, so that cutting the link runs no app code.
+  // Separate from the app's own monitor, so that disconnecting the link runs no app code.
   const link = createMemoryNetworkMonitor();
   let isRunning = true;
 

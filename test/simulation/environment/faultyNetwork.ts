@@ -16,7 +16,7 @@ export type Direction = 'upstream' | 'downstream';
 export type LinkFault = 'dropped' | 'stalled' | 'duplicated';
 
 const FAULT_PROBABILITY = 0.4;
-/** Frames without an id are matched with their answer by type. */
+/** Frames without an id are matched with their response by type. */
 const REQUEST_TYPES: Record<string, string> = {
   hello: 'hello',
   ready: 'hello',

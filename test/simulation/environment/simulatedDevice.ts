@@ -12,7 +12,7 @@ import { createFaultyNetwork, type FaultyNetwork } from './faultyNetwork';
 
 const MAX_RESTART_DELAY_MS = 5000;
 
-/** A phone with one installation of the app. Its disk, network and clock outlive the app's processes. */
+/** A device with one installation of the app. Its disk, network and clock outlive the app's processes. */
 export class SimulatedDevice {
   readonly network: FaultyNetwork;
   /** The messages that this device has shown as failed, or whose upload has failed. */

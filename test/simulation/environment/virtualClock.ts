@@ -6,10 +6,12 @@ import type { CancelTimer } from '../../../src/platform';
 
 /** The virtual latency of real work. It is far below the request timeout, so a slow machine causes no timeouts. */
 const MAX_VIRTUAL_LATENCY_MS = 1000;
-/** Real work that takes longer no longer blocks the clock, so an unanswered request times out. */
+/** Real work that takes longer no longer blocks the clock, so a request without a response times out. */
 const MAX_REAL_LATENCY_MS = 3000;
 
-/** The time of all devices. It advances only when the schedule says so, so timeouts and backoff cost no real time. */
+/**
+ * The time of all devices. It advances only when the schedule advances it, so timeouts and backoff take no real time.
+ */
 export function createVirtualClock() {
   const timers = new Set<{ callback: () => void; dueTimeMs: number }>();
   const pendingWork = new Set<{

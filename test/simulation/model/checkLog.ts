@@ -3,7 +3,7 @@ import type { ComposedMessage } from './history';
 import type { DeviceObservation, DisplayedMessage } from './observation';
 import type { LoggedMessage } from './replayLog';
 
-/** A replaced device cannot finish a download, but a photo that it has must be the right one. */
+/** A replaced device cannot finish a download, but a photo that it has must match the sent one. */
 function hasSamePhotos(
   { photos }: DisplayedMessage,
   composed: ComposedMessage,

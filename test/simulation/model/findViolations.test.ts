@@ -194,7 +194,7 @@ test.each([
     ({ log }) => log.push({ ...log.at(-1), sequence: 6 }),
   ],
   [
-    'a refused message is sent',
+    'a rejected message is sent',
     'duplicate',
     ({ history }) =>
       Object.assign(history.messages[0], {

@@ -15,11 +15,11 @@ export interface ComposedMessage {
 interface CompletedRemoval {
   readonly conversationId: string;
   readonly userId: string;
-  /** The last sequence that the author had applied when it asked. */
+  /** The last sequence that the author had applied at the time of the request. */
   readonly knownSequence: number;
 }
 
-/** What the users asked for. */
+/** The operations that the users requested. */
 export interface History {
   /** In the order in which they were queued. */
   readonly messages: ComposedMessage[];

@@ -21,7 +21,7 @@ export interface DeviceObservation {
   readonly userId: string;
   readonly identityPublicKey: string;
   readonly isReplaced: boolean;
-  /** True when it has learned of its replacement, which a wiped or switched-off device cannot. */
+  /** True when it has detected its replacement, which a wiped or switched-off device cannot. */
   readonly isReadOnly: boolean;
   /** The messages that it has shown as failed, or whose upload has failed. */
   readonly releasedMessageIds: ReadonlySet<string>;

@@ -34,7 +34,7 @@ function listRemovedUserIds({
   }
 }
 
-/** An admission that no user asked for makes nobody a member. */
+/** An admission that no user requested adds no member. */
 function listAdmittedMembers(
   { conversationId, control: { authorId, action } }: ControlRow,
   { additions, confirmations }: History,

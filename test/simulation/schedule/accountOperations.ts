@@ -18,7 +18,9 @@ import {
   trackTask,
 } from './simulation';
 
-/** Real time after which the user asks for another code, because a killed server can take a delivery job with it. */
+/**
+ * Real time after which the user requests another code, because a killed server can leave a delivery task unfinished.
+ */
 const CODE_TIMEOUT_MS = 5 * SECOND_MS;
 
 async function verifyPhone(
@@ -44,7 +46,7 @@ async function verifyPhone(
   }
 }
 
-/** Does what the current screen asks for until the app shows Chats, whatever fails or crashes in between. */
+/** Completes each registration step until the app shows Chats, and retries after any failure or crash. */
 async function completeRegistration(
   simulation: Simulation,
   device: SimulatedDevice,
@@ -101,7 +103,7 @@ async function signOutDevice(
   device.disk = diskCopy;
 }
 
-/** The old phone is wiped, is switched off, or keeps running until the server ends its session. */
+/** The old device is wiped, is switched off, or keeps running until the server ends its session. */
 export const reregisterUser: Operation = (
   simulation: Simulation,
   random: Random,
@@ -120,7 +122,7 @@ export const reregisterUser: Operation = (
   return true;
 };
 
-/** The requests that Contacts and the chats show. */
+/** The requests that Contacts and the conversations show. */
 export function listConfirmationRequests({
   session: { contacts, approvals },
 }: Actor): MemberIdentity[] {

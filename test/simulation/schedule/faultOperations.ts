@@ -74,7 +74,7 @@ export const disconnectDevice = defineTemporaryFault(
   },
 );
 
-/** The disk refuses every write, every write but a removal, or, when it is nearly full, some writes. */
+/** The disk rejects every write, every write but a removal, or, when it is nearly full, some writes. */
 export const fillDisk = defineTemporaryFault((device, random) => {
   device.isWriteRejected = random.pickItem<SimulatedDevice['isWriteRejected']>([
     () => true,
@@ -98,10 +98,10 @@ export const skewClock: Operation = (simulation, random) => {
   return true;
 };
 
-/** Days pass at once, so that epoch keys and prekeys expire and retention deletes delivered messages. */
+/** Advances the clocks by days, so that epoch keys and prekeys expire and retention deletes delivered messages. */
 export const skipDays: Operation = async ({ cluster, clock }, random) => {
   const durationMs = random.getInteger(1, MAX_SKIPPED_DAY_COUNT) * DAY_MS;
-  // Stalled and duplicated frames arrive and are answered first, because no network delays a frame for days.
+  // Stalled and duplicated frames arrive and get their responses first, because no network delays a frame for days.
   await clock.advanceTime(MAX_FAULT_DURATION_MS);
   await clock.advanceTime(durationMs);
   await clock.waitForOverdueWork();

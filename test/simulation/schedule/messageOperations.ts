@@ -7,7 +7,7 @@ import { type Actor, defineUserOperation, type Simulation } from './simulation';
 const VISIBLE_ENTRY_COUNT = 10;
 let composedCount = 0;
 
-/** The chats whose composer is enabled. */
+/** The conversations whose composer is enabled. */
 function listWritableConversationIds(
   { session: { conversations, composer } }: Actor,
   kind?: 'direct' | 'group',

@@ -75,7 +75,9 @@ export function trackTask<Result>(
   return task.finally(() => pendingTasks.delete(task));
 }
 
-/** Resolves when the action or its process ends. A refusal, a network error and a storage error are shown to the user. */
+/**
+ * Resolves when the action or its process ends. A rejection, a network error and a storage error are shown to the user.
+ */
 export async function runUserAction(
   simulation: Simulation,
   { process }: SimulatedDevice,

@@ -18,7 +18,7 @@ const STEP_COUNT_PER_CHECK = 5;
 const VIRTUAL_TIMEOUT_MS = 15 * MINUTE_MS;
 const REAL_TIMEOUT_MS = 30 * SECOND_MS;
 
-/** Does only what the app asks its user to do. Nothing here restarts, reconnects or syncs a device. */
+/** Performs only the actions that the app prompts for. Nothing here restarts, reconnects or syncs a device. */
 function respondToPrompts(simulation: Simulation): void {
   for (const actor of listActors(simulation)) {
     const { device, session } = actor;

@@ -23,6 +23,6 @@ test.each([
   createRawPixels('RGB'),
   { ...createRawPixels('RGBA'), pixelFormat: 'unknown' },
   { ...createRawPixels('RGBA'), width: 1 },
-])('refuses pixelFormat=$pixelFormat width=$width', rawPixels => {
+])('rejects pixelFormat=$pixelFormat width=$width', rawPixels => {
   expect(() => convertToRgba(rawPixels)).toThrow('unsupported pixel layout');
 });

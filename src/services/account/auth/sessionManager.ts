@@ -130,7 +130,7 @@ export function createSessionManager<Session extends ManagedSession>(
     appStore.dispatch(setSessionState({ phase: 'signedOut', wipeReason }));
   }
 
-  /** A storage or keychain error leaves the data alone and offers to start again. */
+  /** A storage or keychain error leaves the data unchanged and offers a retry. */
   async function runPhaseChange(
     changePhase: () => Promise<void>,
   ): Promise<void> {
@@ -149,7 +149,7 @@ export function createSessionManager<Session extends ManagedSession>(
     });
   }
 
-  /** A plain `unauthenticated` changes nothing: a server fault must never cost the user's history. */
+  /** A plain `unauthenticated` changes nothing: a server fault must never delete the user's history. */
   async function handleRejection({ code }: { code: ErrorCode }): Promise<void> {
     if (code === 'session_revoked') {
       await wipeDevice(isDeletingAccount ? 'account_deleted' : 'revoked');

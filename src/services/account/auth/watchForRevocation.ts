@@ -1,6 +1,6 @@
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 
-/** A replaced session has no socket, so it learns of its revocation only from the refusal of a request. */
+/** A replaced session has no socket, so it detects its revocation only from the rejection of a request. */
 export function watchForRevocation({
   platform: { appLifecycle, networkMonitor },
   api,

@@ -247,7 +247,7 @@ export function createContacts(
         api.callRoute('acceptConnection', { connectionId }),
       ),
 
-    /** `identityPublicKey` is the key that the user was asked about, so a later substitution is not confirmed. */
+    /** `identityPublicKey` is the key that the user was shown, so a later substitution is not confirmed. */
     async confirmIdentityKey(
       userId: string,
       identityPublicKey: string,

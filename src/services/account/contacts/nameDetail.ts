@@ -6,7 +6,7 @@ const MAX_DETAIL_LENGTH = 20;
 const MIN_ACCOUNT_CODE_LENGTH = 4;
 const DETAIL_FIELDS = ['profession', 'specialisation', 'organisation'] as const;
 
-/** What distinguishes a person from their namesakes. */
+/** What distinguishes a user from their namesakes. */
 export type NameDetail = Readonly<
   | { kind: 'profession'; value: Profession }
   | { kind: 'specialisation' | 'organisation' | 'accountCode'; value: string }

@@ -3,7 +3,7 @@ import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 
 interface PinnedKeyRecord {
-  /** Every key that this device has accepted for the person, oldest first. */
+  /** Every key that this device has accepted for the colleague, oldest first. */
   readonly identityPublicKeys: readonly string[];
   /** The key whose safety code the user has compared. */
   readonly checkedKey: string | null;
@@ -33,7 +33,7 @@ export function createPinnedKeys({ store }: Pick<SessionContext, 'store'>) {
     /** Listeners receive the user id inside the transaction that pins the key. */
     onKeyPinned: pinnedKeyChanges.addListener,
 
-    /** True when the person has a pinned key and `identityPublicKey` has never been it. */
+    /** True when the colleague has a pinned key and `identityPublicKey` has never been it. */
     conflictsWithPinnedKey(userId: string, identityPublicKey: string): boolean {
       const { identityPublicKeys } = records.get(userId);
       return (
@@ -42,7 +42,7 @@ export function createPinnedKeys({ store }: Pick<SessionContext, 'store'>) {
       );
     },
 
-    /** True also for the key of a phone that the person has since replaced. */
+    /** True also for the key of a device that the colleague has since replaced. */
     differsFromPinnedKey(userId: string, identityPublicKey: string): boolean {
       const pinnedKey = getPinnedKey(userId);
       return pinnedKey !== null && pinnedKey !== identityPublicKey;

@@ -149,7 +149,7 @@ export function createProfiles(context: ProfilesDependencies) {
     });
   }
 
-  /** A profile from a device that nobody has confirmed would rename the author of earlier messages. */
+  /** A profile from an unconfirmed device would rename the author of earlier messages. */
   function canReplaceProfile({ userId }: Profile): boolean {
     const states = Object.values(readmissions.get(userId));
     return (
@@ -268,7 +268,9 @@ export function createProfiles(context: ProfilesDependencies) {
       );
     },
 
-    /** For someone who may have signed out, left or been replaced: shows no availability until the server confirms one. */
+    /**
+     * For a user who may have signed out, left or been replaced: shows no availability until the server confirms one.
+     */
     invalidatePresence(userId: string): void {
       removeAvailability(userId);
       enqueueProfileRequests([userId]);

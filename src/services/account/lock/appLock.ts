@@ -59,7 +59,7 @@ export function createAppLock(
     appStore.dispatch(updateLockState({ isCovered, isLocked }));
   }
 
-  /** Every PIN prompt shares one counter, and the last wrong PIN wipes the phone. */
+  /** Every PIN code prompt shares one counter, and the last incorrect attempt wipes the device. */
   async function checkPinCode(pinCode: string): Promise<PinCodeResult> {
     const result = await pinCodeVerifier.verifyPinCode(pinCode);
     if (result.remainingAttemptCount === 0) {

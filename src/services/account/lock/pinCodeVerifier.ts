@@ -31,7 +31,7 @@ function countRemainingAttempts(failedPinCount: number): number {
   return Math.max(0, MAX_PIN_CODE_ATTEMPT_COUNT - failedPinCount);
 }
 
-/** Owns the `pin` keychain item. Calls run one at a time, so that concurrent guesses are all counted. */
+/** Owns the `pin` keychain item. Calls run one at a time, so that concurrent attempts are all counted. */
 export function createPinCodeVerifier(
   { crypto, biometricStorage }: Platform,
   secrets: DeviceSecrets,
@@ -82,8 +82,8 @@ export function createPinCodeVerifier(
       }),
 
     /**
-     * A right and a wrong PIN each make one write and are answered only after it, so terminating the app gains no
-     * guess. Counting first and resetting in a second write would let a right last attempt wipe the phone.
+     * A correct and an incorrect PIN code each make one write and resolve only after it, so terminating the app gains
+     * no attempt. Counting first and resetting in a second write would let a correct last attempt wipe the device.
      */
     verifyPinCode: (pinCode: string) =>
       runExclusively(async (): Promise<PinCodeResult> => {

@@ -13,7 +13,7 @@ import { createId } from '../../infrastructure/runtime/createId';
 import { assertDefined } from '../../infrastructure/runtime/errors';
 import type { StoredPrekey } from '../../infrastructure/storage/deviceSecrets';
 
-/** Any member can provoke a repair, and each replaced prekey stays in the keychain item for 7 days. */
+/** Any member can trigger a repair, and each replaced prekey stays in the keychain item for 7 days. */
 const MAX_REPAIR_PREKEY_COUNT = 16;
 
 export async function generatePrekey(

@@ -77,11 +77,11 @@ export const caseDefinitions: DefinitionsOf<
     summarizeContent: message => message.content,
     attachments: { field: 'photos', mediaType: PHOTO_MEDIA_TYPE },
     correctableField: null,
-    // Without the card, an unread reply names no patient.
+    // Without the `case` message, an unread reply names no patient.
     retention: 'thread_context',
     getThreadId: content => content.caseId,
 
-    /** A shared card keeps the original's thread. */
+    /** A shared `case` payload keeps the original's thread. */
     getResendContent({ cases }, { conversationId, content }) {
       const { kind, caseId, details, isSecondOpinion } = content;
       const record = cases.getCase({ conversationId, caseId });

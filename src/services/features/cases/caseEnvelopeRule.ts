@@ -14,7 +14,7 @@ type AdmissionServices = Pick<
   'userId' | 'profiles' | 'contacts' | 'timelines' | 'cases'
 >;
 
-/** A card from someone who may not share its case becomes a new case. */
+/** A `case` payload whose sender may not share that case creates a new case. */
 function admitCasePayload(
   services: AdmissionServices,
   origin: AuthorizedOrigin,
@@ -30,7 +30,7 @@ function admitCasePayload(
   if (!record) {
     cases.insertCase(origin, fields);
   } else if (record.cardMessageIds.length === 0) {
-    // A card that waited in an outbox can be older than a conclusion or reopening that this device has applied.
+    // A queued `case` payload can be older than a conclusion or reopening that this device has applied.
     cases.updateCase(record, {
       ...fields,
       ...(record.hasAppliedConclusion && { isResolved: record.isResolved }),
@@ -67,7 +67,7 @@ function admitThread(
   }
 }
 
-/** A conclusion from someone who may not resolve its case becomes a plain reply. */
+/** A conclusion whose sender may not resolve its case becomes a plain reply. */
 function admitConclusion(
   { cases }: AdmissionServices,
   origin: AuthorizedOrigin,

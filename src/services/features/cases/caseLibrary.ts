@@ -105,7 +105,7 @@ export function listFirstLibraryEntries(
   );
 }
 
-/** Reads every case of every chat. */
+/** Reads every case of every conversation. */
 export function listLibraryEntries(
   services: Pick<
     CaseServices,
@@ -130,7 +130,7 @@ export function listRecentLibraryEntries(
 }
 
 /**
- * Every word of `query` must occur in the card, the conclusion or the conversation's title.
+ * Every word of `query` must occur in the `case` message, the conclusion or the conversation's title.
  * Cases that have the words in sequence come first, so "Bed 2" precedes "Bed 9, ceftriaxone 2 g".
  */
 export function filterLibraryEntries(

@@ -6,12 +6,12 @@ import { getCaseView } from './caseView';
 
 declare module '../../messaging/timeline/threadDirectory' {
   interface ThreadLabel {
-    /** Empty when the card has none, or this device has no card. */
+    /** Empty when the `case` message has none, or is not on this device. */
     readonly patientReference: string;
   }
 }
 
-/** What tells one case from another outside its thread. Two patients can share a title. */
+/** Identifies a case outside its thread. Two patients can share a title. */
 export type CaseName = ThreadLabel;
 
 type CaseNameDependencies = Pick<
@@ -30,7 +30,7 @@ export function getCaseName(
   };
 }
 
-/** Null unless `entry` is a case's card or in its thread. */
+/** Null unless `entry` is a `case` message or in its thread. */
 export function findCaseName(
   services: CaseNameDependencies,
   entry: TimelineEntry,

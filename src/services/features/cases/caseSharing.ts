@@ -33,7 +33,7 @@ async function readCasePhotos(
   };
 }
 
-/** Queues a copy of the card, which joins the existing thread, for members who joined later. */
+/** Queues a copy of the `case` payload, which joins the existing thread, for members who joined later. */
 export async function shareCaseAgain(
   services: SharingServices,
   ref: CaseRef,
@@ -58,7 +58,7 @@ export async function shareCaseAgain(
   return { missingCount };
 }
 
-/** The editable copy of a case, without its patient reference and replies. Null when there is no card. */
+/** The editable copy of a case, without its patient reference and replies. Null when there is no `case` message. */
 export async function prepareSecondOpinion(
   services: SharingServices,
   ref: CaseRef,

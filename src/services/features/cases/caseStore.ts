@@ -37,12 +37,12 @@ export type CaseMessage = MessageEntry & {
   readonly content: Extract<MessageContent, { kind: 'case' }>;
 };
 
-/** The text of a case is in its card and conclusion messages, so deleting those leaves none here. */
+/** The text of a case is in its `case` and conclusion messages, so deleting those leaves none here. */
 export interface CaseRecord extends CaseRef {
   readonly authorId: string;
-  /** The original card and each time it was shared again, oldest first, without deleted ones. */
+  /** The original `case` message and each shared copy, oldest first, without deleted ones. */
   readonly cardMessageIds: readonly string[];
-  /** The title that replies carry. Set only while this device has never had a card. */
+  /** The title that replies carry. Set only while this device has never had a `case` message. */
   readonly claimedTitle: string | null;
   /** The sender of `claimedTitle`, if blocked when it arrived. */
   readonly blockedClaimantId?: string;
@@ -143,7 +143,7 @@ export function createCaseStore({
   const getClaimedTitle = (ref: CaseRef) =>
     isClaimantBlocked(ref) ? null : (getCase(ref)?.claimedTitle ?? null);
 
-  /** A case whose card was deleted is not open. */
+  /** A case whose `case` message was deleted is not open. */
   function isCaseOpen(ref: CaseRef): boolean {
     const record = getCase(ref);
     return (
@@ -215,7 +215,7 @@ export function createCaseStore({
     });
   }
 
-  /** The oldest card, so that sharing a case again cannot replace its author's text. */
+  /** The oldest `case` message, so that sharing a case again cannot replace its author's text. */
   function findCaseMessage(ref: CaseRef): CaseMessage | undefined {
     const messageId = getCase(ref)?.cardMessageIds[0];
     return messageId
@@ -335,21 +335,21 @@ export function createCaseStore({
     getCaseTitle: (ref: CaseRef) =>
       findCaseMessage(ref)?.content.details.title ?? getClaimedTitle(ref),
     listCaseConversationIds: caseConversationIds.get,
-    /** The `RECENT_CASE_COUNT` cases with the latest activity, across chats. */
+    /** The `RECENT_CASE_COUNT` cases with the latest activity, across conversations. */
     listRecentCases: (): readonly CaseRef[] => recentCases.get(),
     /** Oldest first. */
     listCases: (conversationId: string): CaseRef[] =>
       caseIds.get(conversationId).map(caseId => ({ conversationId, caseId })),
     /** Fires inside the transaction that resolves or deletes an open case. */
     onCaseClosed: closures.addListener,
-    /** Fires inside the transaction of each conclusion or reopening from someone with the right. */
+    /** Fires inside the transaction of each conclusion or reopening from an authorised sender. */
     onStatusChange: statusChanges.addListener,
   };
 }
 
 export type CaseStore = ReturnType<typeof createCaseStore>;
 
-/** The case that `message` is a card of or a reply to. */
+/** The case whose thread `message` starts or is in. */
 export function getOwningCaseId({
   caseId,
   content,

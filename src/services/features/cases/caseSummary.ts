@@ -23,16 +23,16 @@ export interface CaseSummary {
   readonly status: CaseStatus;
   /** Null for `NOTES_CONVERSATION_ID`, which has no log. */
   readonly syncStatus: SyncStatus | null;
-  /** Null when this device has no card. */
+  /** Null when this device has no `case` message. */
   readonly caseMessage: {
     readonly details: CaseDetails;
     readonly photoCount: number;
   } | null;
-  /** The card and each shared copy of it, oldest first. Each has its own urgency and reactions. */
+  /** The `case` message and each shared copy of it, oldest first. Each has its own urgency and reactions. */
   readonly caseMessages: readonly SummaryMessage[];
   /** In log order, followed by the unsent replies. */
   readonly entries: readonly SummaryEntry[];
-  /** Replies that have expired, were deleted from this device or are from a blocked person. */
+  /** Replies that have expired, were deleted from this device or are from a blocked user. */
   readonly hiddenMessageCount: number;
   readonly hasLogGap: boolean;
   readonly createdBy: SummaryPerson;

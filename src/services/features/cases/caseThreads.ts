@@ -2,7 +2,7 @@ import type { ThreadDirectory } from '../../messaging/timeline/threadDirectory';
 import type { CaseName } from './caseName';
 import type { CaseRef, CaseStore } from './caseStore';
 
-/** Each case is a thread, which its cards start. */
+/** Each case is a thread, which its `case` messages start. */
 export function createThreadDirectory(
   cases: CaseStore,
   getThreadLabel: (ref: CaseRef) => CaseName,

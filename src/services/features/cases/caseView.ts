@@ -4,7 +4,10 @@ import type { CaseServices } from './caseServices';
 import type { CaseMessage, CaseRef } from './caseStore';
 import { isStatusChangeOf } from './statusChanges';
 
-/** `unsent`: the card is in the outbox. `earlier`: it was posted before this device joined, so its state is unknown. */
+/**
+ * `unsent`: the `case` payload is in the outbox. `earlier`: it was posted before this device joined, so its state is
+ * unknown.
+ */
 export type CaseStatus = 'unsent' | 'open' | 'resolved' | 'earlier' | 'deleted';
 
 interface Conclusion extends Pick<MessageEntry, 'senderId' | 'sentAt'> {
@@ -50,7 +53,7 @@ function applyQueuedResolution(
     );
 }
 
-/** A card that blocking hides counts as deleted. */
+/** A `case` message from a blocked sender counts as deleted. */
 export function getCaseView(
   services: Pick<
     CaseServices,

@@ -3,7 +3,7 @@ import { foldSearchText } from '@wardline/protocol';
 /** A shorter number is too common in clinical text to identify anyone, unless its label is beside it. */
 const MIN_NUMBER_LENGTH = 4;
 const TITLE_WORDS = ['mr', 'mrs', 'ms', 'miss', 'dr'];
-/** Words that label, locate or connect the parts of a reference. Alone, they identify nobody. */
+/** Words that label, locate or connect the parts of a reference. Alone, they identify no patient. */
 const LABEL_WORDS = new Set([
   ...TITLE_WORDS,
   ...`ward room bed bay cubicle cot chair trolley space unit floor corridor clinic theatre recovery isolation

@@ -7,7 +7,7 @@ type CaseDeletionDependencies = Pick<
   'cases' | 'outbox' | 'payloadApplier' | 'payloads' | 'store' | 'timelines'
 >;
 
-/** Deleting a case's original card also deletes its shared copies, on devices that never had the original too. */
+/** Deleting an original `case` message also deletes its shared copies, on devices that never had the original too. */
 export function startCaseDeletion({
   store,
   payloads,

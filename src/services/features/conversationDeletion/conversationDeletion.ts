@@ -6,7 +6,7 @@ import { isShownOnBubble } from '../../messaging/outbox/outboxItem';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
 import type { createUrgency } from '../urgency/urgency';
 
-/** What the user must deal with first, so that deleting a conversation cannot lose a message unnoticed. */
+/** The conditions that reject a deletion, so that deleting a conversation cannot lose a message unnoticed. */
 export type ConversationDeletionRejection =
   'unread' | 'unacknowledged' | 'unsent';
 

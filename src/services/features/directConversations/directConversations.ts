@@ -49,7 +49,7 @@ export function createDirectConversations(
       }));
       return conversationId;
     } catch (error) {
-      // The peer created the chat first, or an earlier attempt was committed without an answer.
+      // The peer created the conversation first, or an earlier attempt was committed without a response.
       if (error instanceof ProtocolError && error.details.conversationId) {
         await logSync.syncConversation(error.details.conversationId);
       }
@@ -84,7 +84,7 @@ export function createDirectConversations(
     },
   );
 
-  /** Resolves to the conversation id. Needs the network only when the chat does not exist yet. */
+  /** Resolves to the conversation id. Needs the network only when the conversation does not exist yet. */
   async function openDirectConversation(peerId: string): Promise<string> {
     return (
       findDirectConversation(peerId) ??
@@ -96,7 +96,7 @@ export function createDirectConversations(
     );
   }
 
-  // The chat is created with the connection, so that the first message can be written offline.
+  // The conversation is created with the connection, so that the first message can be written offline.
   contacts.onConnectionAccepted(({ userId }) =>
     scheduler.runInBackground(async () =>
       restorePeer(await openDirectConversation(userId)),

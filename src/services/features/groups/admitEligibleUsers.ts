@@ -1,12 +1,12 @@
 import { ProtocolError } from '@wardline/protocol';
 
-/** The users whom `error` says cannot be admitted. */
+/** The users whose admission `error` rejects. */
 export function getRejectedUserIds(error: unknown): readonly string[] {
   return (error instanceof ProtocolError && error.details.userIds) || [];
 }
 
 /**
- * Repeats `admitUsers` without the users that a rejection names, and resolves to those users. If nobody remains, it
+ * Repeats `admitUsers` without the users that a rejection names, and resolves to those users. If no user remains, it
  * rejects with an error that names all of `userIds`.
  */
 export async function admitEligibleUsers(

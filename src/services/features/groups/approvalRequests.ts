@@ -141,7 +141,7 @@ export function createApprovalRequests(services: ApprovalRequestsDependencies) {
   socket.onFrame(['contacts_changed'], refreshRequests);
 
   return {
-    /** Direct chats and groups that have a suspended member whom this user can approve. */
+    /** Direct conversations and groups that have a suspended member whom this user can approve. */
     listConversationIds: conversationIds.get,
     listSuspensions,
     listApprovableGroupIds,

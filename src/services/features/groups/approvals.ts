@@ -24,7 +24,7 @@ type ApprovalsDependencies = Pick<
   | 'userId'
 >;
 
-/** Lets a re-registered colleague back into chats and groups, once the user has confirmed the new key. */
+/** Readmits a re-registered colleague to direct conversations and groups, once the user has confirmed the new key. */
 export function createApprovals(
   services: ApprovalsDependencies,
   directConversations: DirectConversations,
@@ -65,7 +65,7 @@ export function createApprovals(
     ]);
   }
 
-  /** A group that refuses the change, such as a full one, does not prevent it in the others. */
+  /** A group that rejects the change, such as a full one, does not prevent it in the others. */
   async function changeGroups(
     conversationIds: readonly string[],
     buildChange: ControlChangeBuilder,
@@ -83,7 +83,7 @@ export function createApprovals(
     }
   }
 
-  /** Completes a confirmation that was interrupted between the connection and the direct chat. */
+  /** Completes a confirmation that was interrupted between the connection and the direct conversation. */
   function restoreDirectConversations(): void {
     requests
       .listConversationIds()
@@ -98,7 +98,8 @@ export function createApprovals(
       );
   }
 
-  // A peer that was replaced before its key was pinned would otherwise have its next key pinned, and approved, unasked.
+  // A peer that was replaced before its key was pinned would otherwise have its next key pinned and approved without
+  // confirmation.
   logApplier.onControlEventApplied(({ chain: { kind, suspendedMembers } }) => {
     const [peer] = kind === 'direct' ? suspendedMembers : [];
     if (peer && !pinnedKeys.getPinnedKey(peer.userId)) {
@@ -133,7 +134,7 @@ export function createApprovals(
           ({ userId }) => contacts.getContact(userId)?.state !== 'unconfirmed',
         ),
 
-    /** Restores the connection, the direct chat, and the role in each group that this user administers. */
+    /** Restores the connection, the direct conversation, and the role in each group that this user administers. */
     async confirmColleague({
       userId,
       identityPublicKey,
@@ -148,7 +149,7 @@ export function createApprovals(
       const directConversationId =
         directConversations.findDirectConversation(userId);
       if (directConversationId) {
-        // `not_connected` means that the colleague has blocked this user, who is not told.
+        // `not_connected` means that the colleague has blocked this user, who is not notified.
         await directConversations
           .restorePeer(directConversationId)
           .catch(ignoreErrorCode('not_connected'));

@@ -51,7 +51,7 @@ export function getPerson(
   };
 }
 
-/** Name order. People without a profile are last. */
+/** Name order. Users without a profile are last. */
 export function comparePeople(left: Person, right: Person): number {
   return hasProfile(left) && hasProfile(right)
     ? compareByName(left, right)

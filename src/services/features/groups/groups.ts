@@ -40,7 +40,7 @@ type GroupsDependencies = Pick<
 >;
 
 /**
- * Group management. Each call needs the network, rejects with a `ProtocolError` when a rule refuses it,
+ * Group management. Each call needs the network, rejects with a `ProtocolError` when it violates a rule,
  * and is safe to repeat after a timeout: it skips whatever the chain already shows.
  */
 export function createGroups(

@@ -12,7 +12,7 @@ export interface TextRange {
 }
 
 export interface Mention extends TextRange {
-  /** More than one when people share a name. */
+  /** More than one when members share a name. */
   readonly userIds: readonly string[];
 }
 
@@ -22,7 +22,7 @@ const WORD_CHARACTER = /[\p{Lu}\p{Ll}\p{N}]/u;
 const HYPHENATED_SUFFIX = /^[-\u2010\u2011]\p{L}/u;
 const FOLLOWING_WORD = /^ \p{L}[\p{L}\p{M}'’-]*/u;
 
-/** Whether someone whom this device knows has `fullName`. */
+/** Whether a stored profile has `fullName`. */
 type NamePredicate = (fullName: string) => boolean;
 
 /** Omits the `@` of an email address. */
@@ -32,7 +32,7 @@ function listMarkerIndexes(text: string): number[] {
     .filter(index => !WORD_CHARACTER.test(text.charAt(index - 1)));
 }
 
-/** Each person's full name, and each first name that only one of them has. */
+/** Each member's full name, and each first name that only one of them has. */
 function listMentionNames(people: readonly NamedPerson[]) {
   const createName = (userId: string, name: string) => ({
     userId,
@@ -54,7 +54,7 @@ function listMentionNames(people: readonly NamedPerson[]) {
 
 /**
  * Each "@Full Name" or "@First" in `text`, ignoring case and accents. The longest matching name wins. There is no
- * mention where the text continues as someone else's name: "@First Last-Other", or "@First Other" if `isKnownName`.
+ * mention where the text continues as another user's name: "@First Last-Other", or "@First Other" if `isKnownName`.
  */
 export function findMentions(
   text: string,
@@ -90,7 +90,7 @@ export function findMentions(
   });
 }
 
-/** Among people who share a name, those in `selectedUserIds` are meant; without a selection, all of them. */
+/** Among members who share a name, those in `selectedUserIds` are mentioned; without a selection, all of them. */
 export function resolveMentionedUserIds(
   text: string,
   people: readonly NamedPerson[],
@@ -152,7 +152,7 @@ type MentionsDependencies = Pick<
   'conversations' | 'profiles' | 'userId'
 >;
 
-/** The other active members of a group. Empty for any other chat. */
+/** The other active members of a group. Empty for any other conversation. */
 export function listMentionableProfiles(
   { conversations, profiles, userId }: MentionsDependencies,
   conversationId: string,
@@ -182,7 +182,7 @@ export function resolveMemberMentions(
   );
 }
 
-/** The members that a correction of `message` to `text` mentions. Among namesakes, the earlier choice holds. */
+/** The members that a correction of `message` to `text` mentions. Among namesakes, the earlier selection applies. */
 export function resolveCorrectionMentions(
   services: MentionsDependencies,
   { conversationId, mentionedUserIds }: MessageEntry,
@@ -196,7 +196,7 @@ export function resolveCorrectionMentions(
   );
 }
 
-/** The people with a name, or a word of it, that starts with `query`, in name order. */
+/** The members with a name, or a word of it, that starts with `query`, in name order. */
 export function suggestMentions(
   people: readonly Profile[],
   query: string,

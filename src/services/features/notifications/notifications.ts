@@ -20,7 +20,7 @@ interface Alert extends TimelineRef {
 }
 
 export interface Banner {
-  /** What a tap opens. Null stands for the chat list. */
+  /** The navigation target of a tap. Null means the conversation list. */
   readonly target: TimelineRef | null;
   readonly messageCount: number;
   readonly chatCount: number;
@@ -60,7 +60,7 @@ export function createNotifications(services: NotificationsDependencies) {
   let isFlushScheduled = false;
   let cancelDismissal: CancelTimer | null = null;
 
-  /** A chat's main timeline also shows the activity of its case threads. */
+  /** A conversation's main timeline also shows the activity of its case threads. */
   function isOnScreen(alert: Alert, isLocked: boolean): boolean {
     const timeline = visibleTimeline.get();
     return (
@@ -95,7 +95,7 @@ export function createNotifications(services: NotificationsDependencies) {
     }
   }
 
-  /** An urgent alert stays until a screen lists its message, because nobody may be looking at the phone. */
+  /** An urgent alert stays until a screen lists its message, because the device may be unattended. */
   function dismissBanner(): void {
     showAlerts(shownAlerts.get().filter(isUnseenUrgentAlert));
   }
@@ -149,7 +149,9 @@ export function createNotifications(services: NotificationsDependencies) {
     }
   }
 
-  /** For each alerting chat, its messages that are still unread. The list is empty for a wake without a message. */
+  /**
+   * For each alerting conversation, its messages that are still unread. The list is empty for a wake without a message.
+   */
   function groupAlerts(isLocked: boolean): Map<string, MessageEntry[]> {
     const messageIdsByConversation = new Map<string, Set<string>>();
     for (const alert of shownAlerts.get()) {

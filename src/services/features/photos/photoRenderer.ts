@@ -12,7 +12,7 @@ import { applyEdits, flattenAlpha, type PixelTask } from './pixelOperations';
 const PHOTO_QUALITY = 88;
 /** For scaled copies, and for a photo that would exceed `MAX_JPEG_BYTES`. Even noise fits at this quality. */
 const REDUCED_QUALITY = 70;
-/** Leaves room for the encryption's header and tag. */
+/** Reserves bytes for the encryption's header and tag. */
 const MAX_JPEG_BYTES = MAX_MEDIA_BYTES - 1024;
 const THUMBNAIL_EDGE = 512;
 const PREVIEW_EDGE = 24;

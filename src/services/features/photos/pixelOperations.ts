@@ -213,7 +213,7 @@ export function* applyEdits(
     const remainingEdits = edits.slice(index);
     const frame = getFrame(raster, getRetainedRegion(remainingEdits));
     if (edit.kind === 'pixelate') {
-      // A cell's mean would carry pixels out from under a later cover, so those covers apply first too.
+      // A cell's mean would include pixels that a later cover hides, so those covers apply first too.
       for (const span of listCoverSpans(remainingEdits)) {
         yield* coverSpan(raster, frame, span);
       }

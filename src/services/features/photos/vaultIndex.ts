@@ -17,7 +17,7 @@ import { listPhotos } from './photoDefinitions';
 
 /** A message's photos stay together, so a page can exceed this by one message. */
 const PAGE_PHOTO_COUNT = 40;
-/** Stands for the outbox, whose photos are newer than every stored one. */
+/** Represents the outbox, whose photos are newer than every stored one. */
 const OUTBOX_PAGE_ID = -1;
 
 interface PageEntry extends Omit<AttachmentRef, 'conversationId'> {
@@ -82,7 +82,10 @@ type VaultIndexDependencies = Pick<
   'contacts' | 'outbox' | 'payloads' | 'store' | 'timelineReader' | 'timelines'
 >;
 
-/** Each chat's photos, in pages, so that a query reads only what it returns. Blocked senders' photos are left out. */
+/**
+ * Each conversation's photos, in pages, so that a query reads only what it returns. Blocked senders' photos are left
+ * out.
+ */
 export function createVaultIndex(services: VaultIndexDependencies) {
   const { store, payloads, outbox, contacts, timelines, timelineReader } =
     services;
@@ -256,7 +259,10 @@ export function createVaultIndex(services: VaultIndexDependencies) {
     projection,
     getPhotoCount,
 
-    /** The chat with the newest photo first. A chat whose photos are all hidden is listed, with a count of 0. */
+    /**
+     * The conversation with the newest photo first. A conversation whose photos are all hidden is listed, with a count
+     * of 0.
+     */
     listConversationIds: () => [
       ...new Set([
         ...outbox

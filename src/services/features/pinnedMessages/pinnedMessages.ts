@@ -4,7 +4,10 @@ import type { MessageEntry } from '../../messaging/model/types';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
 import type { Projection } from '../../messaging/timeline/projections';
 
-/** Concurrent pins can exceed the limit, and then the oldest is dropped. An unchanged list keeps its identity. */
+/**
+ * Concurrent `pin` payloads can exceed the limit, and then the oldest pinned message is dropped. An unchanged list
+ * keeps its identity.
+ */
 export function applyPinPayload(
   pinnedMessageIds: readonly string[],
   { messageId, isPinned }: Pick<PayloadOf<'pin'>, 'messageId' | 'isPinned'>,

@@ -12,7 +12,7 @@ export function getReaction(
   return reaction?.revision === revision ? reaction.emoji : null;
 }
 
-/** Who chose each emoji for `revision`, without blocked people and withdrawn reactions. */
+/** The senders of each emoji for `revision`, without blocked users and withdrawn reactions. */
 export function groupReactions(
   { contacts }: Pick<MessagingServices, 'contacts'>,
   message: MessageEntry,

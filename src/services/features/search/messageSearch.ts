@@ -13,7 +13,7 @@ export const SEARCH_PAGE_SIZE = 50;
 export interface SearchRequest {
   /** From `parseSearchTerms`. */
   readonly terms: readonly string[];
-  /** Limits the search to one chat and its case threads. */
+  /** Limits the search to one conversation and its case threads. */
   readonly conversationId?: string;
 }
 
@@ -24,7 +24,7 @@ export interface SearchProgress {
   readonly status: 'scanning' | 'paused' | 'complete' | 'failed';
 }
 
-/** The message as the chat shows it now, if it still matches. */
+/** The message as the conversation shows it now, if it still matches. */
 export function findMatchingMessage(
   {
     payloads,

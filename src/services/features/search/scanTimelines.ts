@@ -11,9 +11,9 @@ export interface SearchServices extends MessagingServices {
 }
 
 /**
- * Merges the main timelines and case threads of `conversationIds`, which are ordered by latest activity, newest
- * entry first. A chat is opened only when the merge reaches its latest activity. Opening a timeline yields null,
- * so that every step reads a bounded number of records. Most entries that do not match `terms` are skipped.
+ * Merges the main timelines and case threads of `conversationIds`, which are ordered by latest activity, newest entry
+ * first. A conversation is opened only when the merge reaches its latest activity. Opening a timeline yields null, so
+ * that every step reads a bounded number of records. Most entries that do not match `terms` are skipped.
  */
 export function* scanTimelines(
   {

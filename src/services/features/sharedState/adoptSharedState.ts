@@ -19,7 +19,7 @@ export type SharedStateServices = Pick<
   | 'composer'
 >;
 
-/** Applies the settings and pinned messages that an admin passes on to this device. */
+/** Applies the settings and pinned messages that an admin shares with this device. */
 export function adoptSharedState(
   services: SharedStateServices,
   origin: PayloadOrigin,
@@ -75,7 +75,7 @@ function storeCopy(
     stored?.sharedBy === sharedBy &&
     payloads.getPrimaryText(stored.content) !== text
   ) {
-    // Order 0 loses to any correction from the author.
+    // Order 0 is superseded by any correction from the author.
     const corrected = payloads.applyMessageAction(
       stored,
       { kind: 'edit', targetMessageId: messageId, text },

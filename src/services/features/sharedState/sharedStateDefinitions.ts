@@ -5,7 +5,7 @@ import { adoptSharedState, type SharedStateServices } from './adoptSharedState';
 
 declare module '../../messaging/model/types' {
   interface MessageEntry {
-    /** The admin who passed on this pinned message from before the join. Its author is that admin's claim. */
+    /** The admin who shared this pinned message from before the join. Its author is that admin's claim. */
     readonly sharedBy?: string;
   }
   interface NoticeTypes {

@@ -13,8 +13,8 @@ export interface Acknowledgement {
 }
 
 /**
- * One element for each recipient of the user's own `message`, and for each member that it missed. Someone who left
- * without acknowledging is omitted, unless the message mentions them or nobody else remains.
+ * One element for each recipient of the user's own `message`, and for each member that it missed. A member who left
+ * without acknowledging is omitted, unless the message mentions them or no other recipient remains.
  */
 export function listAcknowledgements(
   services: Pick<

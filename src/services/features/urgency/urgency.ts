@@ -86,7 +86,7 @@ export function createUrgency(services: UrgencyDependencies) {
     }
   }
 
-  /** The sender must not be told that a message was taken in when this device cannot show it. */
+  /** A message that this device cannot display must not be acknowledged. */
   const canSendAcknowledgement = ({ conversationId, content }: MessageEntry) =>
     content.kind !== 'unsupported' &&
     canWriteInConversation(services, conversationId);

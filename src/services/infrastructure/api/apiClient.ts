@@ -39,7 +39,7 @@ function getIdleTimeoutMs(byteCount: number): number {
   );
 }
 
-/** The only HTTP client. Calls reject with a `NetworkError`, or a `ProtocolError` when the server refuses. */
+/** The only HTTP client. Calls reject with a `NetworkError`, or a `ProtocolError` when the server returns an error. */
 export function createApiClient(
   { transport, clock }: Pick<Platform, 'transport' | 'clock'>,
   serverUrl: string,
@@ -93,7 +93,7 @@ export function createApiClient(
       return response.body;
     }
 
-    // A proxy in front of the server answers without the protocol's error body.
+    // A proxy in front of the server responds without the protocol's error body.
     const details = errorResponseSchema.safeParse(
       parseJson(decodeUtf8(response.body)),
     ).data?.error;

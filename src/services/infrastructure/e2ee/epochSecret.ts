@@ -89,7 +89,7 @@ function computeAgreement(
   }
 }
 
-/** A group's key is the secret. A direct chat's key also depends on the agreement of the two identity keys. */
+/** A group's key is the secret. A direct conversation's key also depends on the agreement of the two identity keys. */
 export function deriveEpochKey(
   crypto: CryptoProvider,
   identity: Identity,

@@ -37,7 +37,7 @@ function computeFingerprint(
   });
 }
 
-/** The fingerprints of `members` in user id order, which is the same on both phones. */
+/** The fingerprints of `members` in user id order, which is the same on both devices. */
 export function computeSafetyCode(
   crypto: CryptoProvider,
   ...members: readonly MemberIdentity[]

@@ -1,6 +1,6 @@
 import { type ErrorCode, hasErrorCode } from '@wardline/protocol';
 
-/** The server did not answer. `unreachable` includes a socket that closed before the answer. */
+/** The server did not respond. `unreachable` includes a socket that closed before the response. */
 export class NetworkError extends Error {
   override readonly name = 'NetworkError';
   readonly reason: 'unreachable' | 'timeout';

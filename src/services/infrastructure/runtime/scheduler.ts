@@ -6,7 +6,7 @@ const INITIAL_BACKOFF_MS = 500;
 const MAX_BACKOFF_MS = 30 * SECOND_MS;
 const TIME_SLICE_MS = 16;
 
-/** Exponential backoff with jitter, or the delay that the server asked for in `error`. */
+/** Exponential backoff with jitter, or the delay that the server specified in `error`. */
 export function getRetryDelayMs(failureCount: number, error?: unknown): number {
   if (error instanceof ProtocolError && error.details.retryAfterMs) {
     return error.details.retryAfterMs;
@@ -27,7 +27,7 @@ export function createScheduler({
   const startTasks: (() => unknown)[] = [];
   let isStopped = false;
 
-  /** Ignores network errors and server refusals, which their owners retry. */
+  /** Ignores network errors and server rejections, which their owners retry. */
   function reportUnexpectedError(error: unknown): void {
     if (
       !isStopped &&

@@ -18,7 +18,7 @@ function getResponseRequestId(frame: ServerFrame): string | undefined {
   return 'messageId' in frame ? frame.messageId : undefined;
 }
 
-/** Matches server frames with the `hello`, `send` and `sync` frames that they answer. */
+/** Matches response frames with their `hello`, `send` and `sync` requests. */
 export function createPendingRequests(scheduler: Scheduler) {
   const callbacks = new Map<string, (result: ServerFrame | Error) => void>();
   return {

@@ -30,7 +30,7 @@ const REJECTION_STATUSES = [
   'unsupported_version',
 ] as const;
 
-/** After a refusal the client keeps retrying with backoff, because the operator can reverse it. */
+/** After a rejection the client keeps retrying with backoff, because the operator can reverse it. */
 export type SocketStatus =
   'offline' | 'connecting' | 'connected' | (typeof REJECTION_STATUSES)[number];
 
@@ -115,7 +115,7 @@ export function createSocketClient({
     replaceTimer(openConnection, getRetryDelayMs(failureCount));
   }
 
-  /** An unanswered ping keeps its deadline, so that repeated probes cannot keep a dead socket open. */
+  /** A pending ping keeps its deadline, so that repeated probes cannot keep an unresponsive socket open. */
   function sendHeartbeat(): void {
     if (!isAwaitingPong) {
       isAwaitingPong = true;
@@ -152,7 +152,7 @@ export function createSocketClient({
     return status.get() === 'connected';
   }
 
-  /** Skips the backoff, or probes a socket that may have died while the app was suspended. */
+  /** Skips the backoff, or probes a socket that may have disconnected while the app was suspended. */
   function checkConnection(): void {
     if (isConnected()) {
       sendHeartbeat();
@@ -242,7 +242,7 @@ export function createSocketClient({
       try {
         return await pendingRequests.waitForResponse(frame.requestId);
       } catch (error) {
-        // The server answers a socket's syncs in order, so every later one would wait behind this one.
+        // The server responds to a socket's syncs in order, so every later one would wait behind this one.
         if (error instanceof NetworkError && isConnected()) {
           scheduleReconnection();
         }

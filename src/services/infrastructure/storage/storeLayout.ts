@@ -3,10 +3,12 @@
 /** Keys, cursors, the journal and the conversation list. It is the only store with data that a start opens. */
 export const MAIN_STORE_ID = 'main';
 
-/** The only store of format 1. Later formats keep their version in it, so that release 1.0.0 refuses them. */
+/** The only store of format 1. Later formats keep their version in it, so that release 1.0.0 rejects them. */
 export const FORMAT_1_STORE_ID = 'records';
 
-/** `content` stores hold message text and attachment keys. `index` stores hold ids, so a deletion leaves them alone. */
+/**
+ * `content` stores hold message text and attachment keys. `index` stores hold ids, so a deletion does not compact them.
+ */
 const STORE_COUNTS = { content: 128, index: 32 } as const;
 
 export type StoreFamily = keyof typeof STORE_COUNTS;

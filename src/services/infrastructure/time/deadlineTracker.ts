@@ -14,7 +14,7 @@ interface DeadlineTrackerDependencies {
   readonly serverClock: ServerClock;
 }
 
-/** Lets live queries depend on the time. One timer serves the earliest deadline that a query has asked about. */
+/** Lets live queries depend on the time. One timer serves the earliest deadline that a query has registered. */
 export function createDeadlineTracker({
   changeTracker,
   scheduler,

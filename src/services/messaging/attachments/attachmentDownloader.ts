@@ -170,7 +170,7 @@ export function startAttachmentDownloader(
       }
       const status = socket.isConnected() ? 'failed' : 'pending';
       setStatus(ref, status, { isQueued: true });
-      // A corrupted response is no fault of this app, so it is retried like a server error and not reported as a crash.
+      // A corrupted response is not a client error, so it is retried like a server error and not reported as a crash.
       throw error instanceof CorruptedFileError
         ? new ProtocolError('unavailable', error.message)
         : error;

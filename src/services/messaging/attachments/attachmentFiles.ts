@@ -133,7 +133,7 @@ export function createAttachmentFiles(services: AttachmentFilesDependencies) {
   scheduler.runAtStart(deleteOrphanedFiles);
 
   return {
-    /** Fires once the last reference to an attachment is gone, so that caches drop its plaintext. */
+    /** Fires once the last reference to an attachment is removed, so that caches drop its plaintext. */
     onDeletion: deletions.addListener,
     readFile,
     decryptFile,

@@ -8,7 +8,7 @@ import type { MessageStores } from '../stores/messageStores';
 import { isArrival, type Projection } from '../timeline/projections';
 import type { ConversationPreviews } from './conversationPreviews';
 
-/** The `mutedUntil` of a chat that stays muted until the user unmutes it. */
+/** The `mutedUntil` of a conversation that stays muted until the user unmutes it. */
 export const MUTED_INDEFINITELY = Number.MAX_SAFE_INTEGER;
 
 export type ChatFlag = 'pinned' | 'archived' | 'markedUnread';
@@ -20,7 +20,7 @@ export interface ChatSummary
   readonly conversationId: string;
   readonly lastActivityAt: number;
   readonly mentionCount: number;
-  /** True for any failed message in the chat, also when later ones were sent. */
+  /** True for any failed message in the conversation, also when later ones were sent. */
   readonly hasFailedMessage: boolean;
   readonly isMuted: boolean;
   readonly flags: Readonly<Record<ChatFlag, boolean>>;
@@ -57,7 +57,10 @@ type ChatListDependencies = Pick<
   | 'userId'
 >;
 
-/** The chat list and each chat's private settings. A row's cost does not depend on the number or length of chats. */
+/**
+ * The conversation list and each conversation's private settings. A row's cost does not depend on the number or length
+ * of conversations.
+ */
 export function createChatList(
   services: ChatListDependencies,
   previews: ConversationPreviews,
@@ -113,7 +116,7 @@ export function createChatList(
     }
   }
 
-  /** Urgent messages and mentions pass mute. */
+  /** Urgent messages and mentions bypass mute. */
   function shouldAlert(message: MessageEntry): boolean {
     return (
       !isMuted(message.conversationId) ||
@@ -142,7 +145,7 @@ export function createChatList(
     /** 0 unmutes. */
     setMutedUntil: mutedUntil.set,
 
-    /** Pinned chats first, then by latest activity. */
+    /** Pinned conversations first, then by latest activity. */
     listChatIds({
       isArchived,
       filter = 'all',
@@ -164,7 +167,7 @@ export function createChatList(
       ];
     },
 
-    /** Clears the badge without telling senders that their messages were read. */
+    /** Clears the badge without sending read receipts. */
     clearUnreadBadge(conversationId: string): void {
       store.runTransaction(() => {
         setFlag(conversationId, 'markedUnread', false);

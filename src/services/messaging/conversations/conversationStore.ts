@@ -39,7 +39,7 @@ export class ChainFaultError extends Error {
   }
 }
 
-/** What a chat row needs, so that the list never loads a member list. */
+/** What a conversation row needs, so that the list never loads a member list. */
 export interface Conversation {
   readonly kind: ConversationKind | 'notes';
   readonly peerId: string | null;
@@ -154,7 +154,7 @@ export function createConversationStore({
     return !!chain && isAdmin(chain, userId);
   }
 
-  /** Who may change what all members share: either person in a direct conversation, an admin in a group. */
+  /** Who may change what all members share: either member in a direct conversation, an admin in a group. */
   const canManageConversation = (conversationId: string, userId: string) =>
     getConversation(conversationId).kind !== 'group' ||
     isGroupAdmin(conversationId, userId);

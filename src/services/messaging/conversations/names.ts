@@ -15,7 +15,7 @@ export interface NameFormatter {
   formatConversationTitle(conversation: Conversation): string;
 }
 
-/** The only source of the displayed names of people and conversations. Namesakes get distinct names. */
+/** The only source of the displayed names of users and conversations. Namesakes get distinct names. */
 export function createNames(
   nameFormatter: NameFormatter,
   {

@@ -6,7 +6,10 @@ import {
 import type { AccountServices } from '../../account/services/accountServices';
 import type { ChainFault, ConversationStore } from './conversationStore';
 
-/** Under `recipient_unconfirmed` the user can still write, and messages wait. The others make the chat read-only. */
+/**
+ * Under `recipient_unconfirmed` the user can still write, and messages wait. The others make the conversation
+ * read-only.
+ */
 export type SendRestriction =
   SendRejection | ChainFault | 'peer_blocked' | 'session_replaced';
 

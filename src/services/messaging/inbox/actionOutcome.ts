@@ -60,8 +60,8 @@ export function reportDroppedAction(
 }
 
 /**
- * Removes an item that has been applied, is obsolete or has met `rejection`, and tells the user if it had no effect.
- * The outcome is read from the resulting state, so the reducers' rules are not repeated here.
+ * Removes an item that has been applied, is obsolete or has failed with `rejection`, and notifies the user if it had no
+ * effect. The outcome is read from the resulting state, so the reducers' rules are not repeated here.
  */
 export function settleItem(
   services: OutcomeServices,

@@ -13,7 +13,7 @@ export interface DeferredPayload {
   /** Content has a placeholder entry, which holds its JSON. */
   readonly isAction: boolean;
   readonly targetMessageId?: string;
-  /** The values that later chat actions have overwritten, and that a replay must leave alone. */
+  /** The values that later conversation actions have overwritten, and that a replay must not change. */
   readonly overwrittenValueKeys?: readonly string[];
 }
 
@@ -70,7 +70,7 @@ export function createDeferredPayloads({
     deferredPayloadsTables.deferringReleaseIds,
   );
 
-  /** The number of kinds tells apart the builds between two versions. */
+  /** The number of kinds distinguishes the builds between two versions. */
   const getReleaseId = () =>
     `${platform.deviceInfo.getAppVersion()}/${PAYLOAD_KINDS.size}`;
   const hasPayloads = (conversationId: string) =>
@@ -164,7 +164,10 @@ export function createDeferredPayloads({
     }
   }
 
-  /** Release 1.0.0 kept only the entry. Its log order stands for the sender's order, and the current role for the earlier one. */
+  /**
+   * Release 1.0.0 kept only the entry. Its log order substitutes for the sender's order, and the current role for the
+   * earlier one.
+   */
   function recoverOrigin({
     conversationId,
     messageId,
@@ -258,7 +261,7 @@ export function createDeferredPayloads({
       updateTargetMark(deferred);
     },
 
-    /** Call for each chat action from the log that is applied. */
+    /** Call for each conversation action from the log that is applied. */
     recordOverwrite(conversationId: string, valueKey: string): void {
       if (hasPayloads(conversationId)) {
         deferredPayloads.setIfChanged(

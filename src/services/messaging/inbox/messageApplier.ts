@@ -159,7 +159,7 @@ export function createMessageApplier(
         }
         return;
       }
-      // Other message actions are idempotent. A chat action changes the main store, which has the cursor too.
+      // Other message actions are idempotent. A conversation action changes the main store, which has the cursor too.
       timelines.markApplied(origin, applied?.location);
       if (isMessageAction(payload) && !isKnownCorrection(event, payload)) {
         const rights = conversations.getSenderRights(

@@ -31,7 +31,7 @@ export function storeCorrection(
   if (!isUnread || contacts.isBlocked(senderId)) {
     return;
   }
-  // The notice has no attachments, so it cannot stand for a message that was skipped.
+  // The notice has no attachments, so it cannot represent a message that was skipped.
   if (
     corrected.isUnread &&
     payloads.listAttachments(corrected.content).length > 0

@@ -21,7 +21,7 @@ import {
   type SaltedTitle,
 } from '../../infrastructure/e2ee/titleCipher';
 
-/** Each step of a seal is a separate WebCrypto job, so one seal at a time leaves the thread mostly waiting. */
+/** Each step of a seal is a separate WebCrypto operation, so one seal at a time leaves the thread mostly idle. */
 const SEAL_CONCURRENCY = 3;
 
 /**

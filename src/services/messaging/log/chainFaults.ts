@@ -27,7 +27,10 @@ export function createChainFaults(services: ChainFaultsDependencies) {
   const untrustedInviters = new Map<string, Inviter>();
 
   return {
-    /** Anyone can upload a chain that names this user, so one from a person who is not a connection stays unlisted. */
+    /**
+     * Any account can upload a chain that names this user, so one from an inviter who is not a connection stays
+     * unlisted.
+     */
     recordFault(conversationId: string, error: ChainFaultError): void {
       const { fault } = error;
       const inviter = error instanceof UntrustedInviterError && error.inviter;

@@ -179,7 +179,7 @@ export function createControlApplier(services: ControlApplierDependencies) {
       return;
     }
     const key = encodeBase64(deriveEpochKey(crypto, identity, chain, secret));
-    // A rotation without the title expires at once, so that the next sender who knows the title passes it on.
+    // A rotation without the title expires at once, so that the next sender who has the title includes it.
     const isTitleMissing =
       chain.kind === 'group' && !storeTitle(chain, key, action.encryptedTitle);
     const canSupplyTitle =

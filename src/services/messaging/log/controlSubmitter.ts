@@ -53,7 +53,7 @@ type ControlSubmitterDependencies = Pick<
 
 /**
  * Returns the function that appends a change to a chain, together with the new epoch's key when it needs one.
- * It resolves once the change has come back through the log. A lost race syncs and builds the change again.
+ * It resolves once the change has been applied from the log. After a conflict, it syncs and builds the change again.
  */
 export function createControlSubmitter(
   services: ControlSubmitterDependencies,

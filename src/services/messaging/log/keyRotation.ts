@@ -13,7 +13,7 @@ import type { LogApplier } from './logApplier';
 import type { LogSync } from './logSync';
 
 /**
- * Two devices that cannot seal to each other would answer each other's repairs forever,
+ * Two devices that cannot seal to each other would trigger each other's repairs indefinitely,
  * so repairs back off until a rotation by another member is readable again.
  */
 function getRepairDelayMs(repairCount: number): number {

@@ -8,7 +8,7 @@ import { ChainFaultError } from '../conversations/conversationStore';
 import { getMainTimeline } from '../model/refs';
 import type { MessageStores } from '../stores/messageStores';
 
-/** The server skips the events that it has, so a refusal of the position means that its chain differs. */
+/** The server skips the events that it has, so a rejection of the position means that its chain differs. */
 export async function uploadChain(
   { api, conversations }: Pick<MessageStores, 'api' | 'conversations'>,
   conversationId: string,

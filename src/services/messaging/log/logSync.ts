@@ -101,7 +101,7 @@ export function createLogSync(
         cursor,
       });
     } catch (error) {
-      // The server lets former members sync, so this refusal means that it has lost this device's admission.
+      // The server lets former members sync, so this rejection means that it has lost this device's admission.
       if (hasErrorCode(error, 'not_member')) {
         return {
           type: 'log_reset',
@@ -239,7 +239,7 @@ export function createLogSync(
     },
   );
 
-  /** Asks the server for new events and the members' watermarks. */
+  /** Requests new events and the members' watermarks. */
   function syncConversation(conversationId: string): Promise<void> {
     staleConversationIds.add(conversationId);
     return waitUntilSynced(conversationId);

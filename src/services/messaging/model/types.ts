@@ -4,7 +4,7 @@ import type {
   SuspensionReason,
 } from '@wardline/protocol';
 
-/** A chat's main timeline, or the thread of one of its cases. */
+/** A conversation's main timeline, or the thread of one of its cases. */
 export interface TimelineRef {
   readonly conversationId: string;
   readonly caseId: string | null;
@@ -86,7 +86,7 @@ export interface RevisionTimes {
 export interface MessageEntry extends TimelineRef, MessageRef, RevisionTimes {
   readonly type: 'message';
   readonly senderId: string;
-  /** The sender's claim at the time. Only a case's card or reply has it. */
+  /** The sender's claim at the time. Only a `case` message or a reply in its thread has it. */
   readonly senderProfession?: Profession;
   /** Position of the latest revision, so that receipts follow a correction. */
   readonly position: LogPosition | null;

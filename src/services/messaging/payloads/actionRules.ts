@@ -2,7 +2,7 @@ import { isLocallyDeleted } from '../model/messageContent';
 import type { DropReason, MessageEntry } from '../model/types';
 import type { Actor } from './payloadDefinition';
 
-/** Among one sender's values, the highest `order` wins, whatever their order in the log. */
+/** Among one sender's values, the highest `order` takes precedence, whatever their order in the log. */
 export function isNewerAction(
   { order }: Pick<Actor, 'order'>,
   previous: { readonly order: number } | undefined,
@@ -12,7 +12,7 @@ export function isNewerAction(
 
 /**
  * The drop reason of an action that needs its `target`, which `findReason` gives while the target exists.
- * `isRemoval`: the deletion of the target also achieves what the action asks for.
+ * `isRemoval`: the deletion of the target also achieves the action's effect.
  */
 export function findTargetDropReason(
   target: MessageEntry | undefined,

@@ -50,7 +50,7 @@ interface Kinded {
   readonly kind: string;
 }
 
-/** What can be asked about content of any kind. A placeholder or tombstone has no text and no attachments. */
+/** Queries on content of any kind. A placeholder or tombstone has no text and no attachments. */
 export function createContentRules<Services>(
   definitions: PayloadDefinitions<Services>,
   getServices: () => Services,

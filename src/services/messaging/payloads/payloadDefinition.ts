@@ -64,7 +64,7 @@ type CompleteDraft<Kind, Services, Input> = (
 /** `Services` names what the definition's functions need from the session. */
 interface ContentDefinition<Kind extends ContentKind, Services = unknown> {
   createContent(payload: DraftOf<Kind>, messageId: string): ContentTypes[Kind];
-  /** What quotes, pins and Copy use. */
+  /** The text for quotes, pinned messages and Copy. */
   getPrimaryText(content: ContentTypes[Kind]): string;
   getSearchText(content: ContentTypes[Kind]): string;
   summarizeContent(message: MessageOf<Kind>): SummaryTypes[Kind];
@@ -96,7 +96,7 @@ interface ContentDefinition<Kind extends ContentKind, Services = unknown> {
 type ActionDefinition<Kind, Services> = {
   /** Whether a later action of this kind, on the same subject, replaces its effect. */
   readonly isOverwriting: boolean;
-  /** The name under which the user is told that it was dropped. Null when the user did not ask for it. */
+  /** The action's name in the notice that reports it as dropped. Null when the user did not initiate it. */
   getUserAction(action: DraftOf<Kind>): DroppedAction | null;
 } & (DraftOf<Kind> extends PayloadOf<Kind>
   ? { completeDraft?: CompleteDraft<Kind, Services, DraftOf<Kind>> }
@@ -165,7 +165,7 @@ export type ConversationActionDefinition<
   ) => DropReason | null;
 };
 
-/** What a reducer can ask about content of any kind. */
+/** The queries that a reducer can run on content of any kind. */
 interface ContentCapabilities {
   /** Null when the content cannot be corrected. */
   getCorrectableText(content: MessageContent): string | null;

@@ -11,7 +11,7 @@ import type { MessageEntry } from '../model/types';
 import { isShownOnBubble, type SendFailure } from '../outbox/outboxItem';
 import type { Projection } from '../timeline/projections';
 
-/** Receipts for older messages are fetched when their chat is opened, not at each reconnection. */
+/** Receipts for older messages are fetched when their conversation is opened, not at each reconnection. */
 const RECEIPT_POLLING_DURATION_MS = 3 * DAY_MS;
 
 /** `not_delivered` is final: the message can no longer reach that recipient. */
@@ -155,7 +155,7 @@ export function createDelivery({
   const hasReceipts = ({ senderId, position, content }: MessageEntry) =>
     senderId === userId && position !== null && content.kind !== 'deleted';
 
-  /** Null for a message that has no delivery mark: another person's, a note or a deleted one. */
+  /** Null for a message that has no delivery mark: another sender's, a note or a deleted one. */
   function getDeliveryStatus(message: MessageEntry): DeliveryStatus | null {
     const pendingItems = outbox
       .listItemsOfMessage(message)
@@ -257,7 +257,7 @@ export function createDelivery({
     hasReceipts,
     projection,
 
-    /** Call when a chat is opened. Fetches the receipts that arrived while this device was offline. */
+    /** Call when a conversation is opened. Fetches the receipts that arrived while this device was offline. */
     async refreshReceipts(conversationId: string): Promise<void> {
       if (
         socket.isConnected() &&

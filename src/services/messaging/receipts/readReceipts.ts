@@ -20,7 +20,7 @@ type ReadReceiptsDependencies = Pick<
   | 'unread'
 >;
 
-/** The only place that marks a message as read. It affects no entry other than those that were displayed. */
+/** The only code that marks a message as read. It affects no entry other than those that were displayed. */
 export function createReadReceipts(
   services: ReadReceiptsDependencies,
   attachments: Attachments,

@@ -15,7 +15,7 @@ type ReceiptSenderDependencies = Pick<
 >;
 
 /**
- * Sends `ack` and `read` whenever this device's stored watermarks differ from what the server has been told.
+ * Sends `ack` and `read` whenever this device's stored watermarks differ from those last sent to the server.
  * Returns the function that compares them for one conversation.
  */
 export function createReceiptSender({

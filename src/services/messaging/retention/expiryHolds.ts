@@ -25,7 +25,7 @@ type ExpiryHoldsDependencies = Pick<
   | 'userId'
 >;
 
-/** The reasons to keep a message whose deletion period has passed. */
+/** The reasons to keep a message whose `expiryDays` have elapsed. */
 export function createExpiryHolds(
   services: ExpiryHoldsDependencies,
   delivery: Delivery,

@@ -7,11 +7,11 @@ import type { MessageRef } from '../model/types';
 export interface ExpiryItem extends MessageRef {
   /** On the scale of `serverClock.getLowerBoundMs`. */
   readonly startedAt: number;
-  /** A correction starts the period again when it is read. */
+  /** A correction restarts the expiry countdown when it is read. */
   readonly revision: number;
-  /** So does each resolution of the message's case. */
+  /** Each resolution of the message's case restarts the expiry countdown. */
   readonly closureCount: number | null;
-  /** So does displaying a message whose period started without it. */
+  /** Displaying a message restarts an expiry countdown that started while it was unread. */
   readonly isUnread: boolean;
 }
 

@@ -24,7 +24,7 @@ export const expiryWaitListTables = {
   }),
 };
 
-/** The unread messages that have a deletion period which has not started. */
+/** The unread messages with `expiryDays` whose expiry countdown has not started. */
 export function createExpiryWaitList({
   store,
   timelines,

@@ -15,7 +15,7 @@ import { createExpiryWaitList } from './expiryWaitList';
 
 const EXPIRY_CHECK_INTERVAL_MS = MINUTE_MS;
 const UNREAD_QUEUE_ID = 'unread';
-/** One queue for each deletion period, and one for the time that an unread message waits before its period starts. */
+/** One queue for each value of `expiryDays`, and one for unread messages whose expiry countdown has not started. */
 const TIMED_QUEUES = [
   ...EXPIRY_DAY_OPTIONS.filter(dayCount => dayCount > 0).map(dayCount => ({
     queueId: `${dayCount}`,
@@ -64,8 +64,8 @@ type MessageExpiryDependencies = Pick<
 >;
 
 /**
- * Deletes messages whose period has passed since they were read here.
- * The period of a message that is never displayed starts when no badge counts it, or after `MAX_WAITING_DAYS`.
+ * Deletes messages whose `expiryDays` have elapsed since they were read here.
+ * The countdown of a message that is never displayed starts when no badge counts it, or after `MAX_WAITING_DAYS`.
  * It stays unread, so its sender gets no read receipt.
  *
  * Only proven time counts: the server's clock, and the time for which the app has run since.
@@ -210,7 +210,9 @@ export function startMessageExpiry(
     return true;
   }
 
-  /** Returns false while the oldest message can still be delivered. A failure stays on screen for a full period. */
+  /**
+   * Returns false while the oldest message can still be delivered. A failure stays on screen for another `expiryDays`.
+   */
   function processUndeliveredQueue(conversationId: string): boolean {
     const queueId = getUndeliveredQueueId(conversationId);
     const item = queues.getOldestItem(queueId);

@@ -96,7 +96,10 @@ export function createComposer(services: ComposerDependencies) {
     return messageId;
   }
 
-  /** Applies the personal default before the user's first message in a conversation where nobody has set `expiryDays`. */
+  /**
+   * Applies the personal default before the user's first message in a conversation where no member has set
+   * `expiryDays`.
+   */
   function applyDefaultExpiry(conversationId: string): void {
     const { defaultExpiryDays } = appStore.getState().preferences;
     const isNewConversation =

@@ -222,7 +222,7 @@ export function startOutboxSender(services: OutboxSenderDependencies): void {
       )
     ) {
       await logSync.syncConversation(conversationId);
-      // A refusal that the chain does not explain is a server error.
+      // A rejection that the chain does not explain is a server error.
       if (conversations.chains.get(conversationId)?.headHash !== headHash) {
         return;
       }

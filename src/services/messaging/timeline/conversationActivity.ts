@@ -45,7 +45,7 @@ interface ConversationActivityDependencies extends Pick<
   readonly conversations: ConversationStore;
 }
 
-/** The order of the chat list. A chat enters it with its first entry. */
+/** The order of the conversation list. A conversation enters it with its first entry. */
 export function createConversationActivity({
   store,
   timelines,
@@ -85,7 +85,7 @@ export function createConversationActivity({
 
   function isActivity(entry: TimelineEntry): boolean {
     const { conversationId } = entry;
-    // The reply that follows a thread's root notice decides.
+    // The reply that follows a thread's root notice determines the activity.
     if (entry.type === 'notice' && threads.findRootNotice(entry)) {
       return false;
     }
@@ -125,7 +125,7 @@ export function createConversationActivity({
   return {
     projection,
     recordActivity,
-    /** Keeps the chat's activity, so that only an entry from someone who is not blocked lists it again. */
+    /** Keeps the conversation's activity, so that only an entry from a sender who is not blocked lists it again. */
     unlistConversation: (conversationId: string) =>
       chatOrder.set(setListMembership(chatOrder.get(), conversationId, false)),
     getActivity: activities.get,

@@ -11,7 +11,7 @@ export interface MessageChange {
   readonly isNewContent: boolean;
 }
 
-/** Keeps an index in step with the timelines, inside their transaction. It changes no timeline and emits nothing. */
+/** Keeps an index consistent with the timelines, inside their transaction. It changes no timeline and emits nothing. */
 export interface Projection {
   /** When one of these is new or has another version, the derived ones are cleared and every entry is applied again. */
   readonly rebuiltTables?: readonly TableDefinition[];
@@ -75,7 +75,7 @@ export function projectNewEntry(
   }
 }
 
-/** Whether `change` is a new or corrected message, from someone who is not blocked, that the user has yet to see. */
+/** Whether `change` is a new or corrected message, from a sender who is not blocked, that the user has yet to see. */
 export function isArrival(
   contacts: Pick<Contacts, 'isBlocked'>,
   { previous, message, isNewContent }: MessageChange,

@@ -23,7 +23,7 @@ export interface ThreadDirectory {
   isThreadOpen(thread: ThreadRef): boolean;
   /** The messages in the main timeline that start the thread. */
   listRootMessageIds(thread: ThreadRef): readonly string[];
-  /** Null unless the notice stands for a thread's missing first message. */
+  /** Null unless the notice represents a thread's missing first message. */
   findRootNotice(entry: NoticeEntry): { readonly isVisible: boolean } | null;
   /** Fires inside the transaction that closes an open thread, after the projections. */
   onThreadClosed(listener: (thread: ThreadRef) => void): void;

@@ -262,7 +262,7 @@ export function createTimelineReader({
     findPreviousEntry,
     getMessage,
     getLastItem: (timeline: TimelineRef) => findLastItem(timeline),
-    /** Also skips the membership notices of blocked people, which the timeline shows. */
+    /** Also skips the membership notices of blocked users, which the timeline shows. */
     getLastPreviewItem: (timeline: TimelineRef) =>
       findLastItem(timeline, entry => isFromBlockedUser(contacts, entry)),
 

@@ -19,7 +19,7 @@ export interface MessageRowData {
   readonly message: MessageEntry;
   readonly isFirstInSequence: boolean;
   readonly isLastInSequence: boolean;
-  /** The next message, when its footer can stand for this one too. */
+  /** The next message, when its footer can apply to this one too. */
   readonly followingMessageId: string | null;
 }
 

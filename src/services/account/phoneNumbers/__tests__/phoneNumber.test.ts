@@ -71,7 +71,7 @@ test.each([
   ['+999 123 456 789', 'unknown_calling_code'],
   ['07700 9OO123', 'invalid'],
   ['07700 900123 ext 4', 'invalid'],
-])('%j is refused as %s', (input, expectedError) => {
+])('%j is rejected as %s', (input, expectedError) => {
   expect(parsePhoneInput(input, 'GB')).toEqual({ error: expectedError });
 });
 

@@ -158,7 +158,7 @@ test('edits return to the event loop when their time slice ends', async () => {
 });
 
 test.each(['', '%PDF-1.7', '\xff\xd8\xff'])(
-  '%j is refused as no image',
+  '%j is rejected as an invalid image',
   async text => {
     await expect(
       createRenderer().renderDraft(Buffer.from(text, 'latin1')),
@@ -222,7 +222,7 @@ test('no marker hides an oversized frame from the header check', async () => {
   );
 });
 
-test('a JPEG of millions of empty segments is refused', async () => {
+test('a JPEG of millions of empty segments is rejected', async () => {
   const jpeg = await createQuadrantImage();
   const file = Buffer.concat([
     jpeg.subarray(0, 2),

@@ -63,7 +63,7 @@ test('a crop keeps the selected pixels, whichever way it was dragged', () => {
   expect(cropped).toEqual(createImage(4, 4, (x, y) => [x + 2, y + 4, 7]));
 });
 
-test('pixelation replaces each cell with its mean and leaves the rest alone', () => {
+test('pixelation replaces each cell with its mean and leaves other pixels unchanged', () => {
   const image = createImage(48, 48, x => [(x % 2) * 200, 0, 0]);
   const result = editImage(image, {
     kind: 'pixelate',
@@ -74,7 +74,7 @@ test('pixelation replaces each cell with its mean and leaves the rest alone', ()
   );
 });
 
-test('an earlier pixelation carries nothing out from under a cover', () => {
+test('an earlier pixelation leaks no pixel that a cover hides', () => {
   const [first, second] = [0, 255].map(secretValue =>
     editImage(
       createImage(600, 600, (x, y) => [

@@ -60,7 +60,7 @@ test.each([
   expect(listUrls(text)).toEqual([]);
 });
 
-test('where numbers have no trunk prefix, a bare run of digits is not a phone number', () => {
+test('where numbers have no trunk prefix, an unformatted digit sequence is not a phone number', () => {
   expect(listUrls('Page (202) 555-0143', US_PHONE)).toEqual([
     'tel:+12025550143',
   ]);

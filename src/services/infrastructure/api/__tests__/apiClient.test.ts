@@ -23,7 +23,7 @@ async function startCall() {
   return { result, response };
 }
 
-test('a call without an answer times out after 10 s', async () => {
+test('a call without a response times out after 10 s', async () => {
   const { result } = await startCall();
   platform.clock.advanceTime(REQUEST_TIMEOUT_MS);
   expect(await result).toMatchObject({

@@ -51,7 +51,7 @@ test.each(Object.keys(header))('a changed %s is rejected', field => {
   ).toBeNull();
 });
 
-test('a member who holds the epoch key cannot write as another', () => {
+test('a member who holds the epoch key cannot impersonate another member', () => {
   const forgedCiphertext = encryptMessage(
     crypto,
     createIdentity(sender.userId),

@@ -108,7 +108,7 @@ test('the start after a data loss rebuilds the indexes, once', async () => {
   expect((await migrateStore(oldTables, disk)).total.get()).toBe(10);
 });
 
-test('a table from a later release is refused and left unchanged', async () => {
+test('a table from a later release is rejected and left unchanged', async () => {
   const disk = await createOldDisk();
   await migrateStore(newTables, disk);
   const snapshot = disk.exportSnapshot();
@@ -118,7 +118,7 @@ test('a table from a later release is refused and left unchanged', async () => {
   expect(disk.exportSnapshot()).toEqual(snapshot);
 });
 
-test('a store from a later release is refused and left unchanged', () => {
+test('a store from a later release is rejected and left unchanged', () => {
   const { platform, disk, catalogue } = openTestStore(oldTables);
   const stores = createEncryptedStores(platform, DB_KEY);
   for (const storeId of ['main', 'records']) {
