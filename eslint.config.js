@@ -16,6 +16,27 @@ const filesWithSwitch = globSync(
   readFileSync(join(__dirname, path), 'utf8').includes('switch ('),
 );
 
+const BANNED_WORDS =
+  'Answer|Bare|Damaged|Fellow|Folder|Patience|Picture|Refus|Trio|Wanted';
+const namingRestrictions = [
+  {
+    selector: `Identifier[name=/${BANNED_WORDS}|${BANNED_WORDS.toUpperCase()}|^(${BANNED_WORDS.toLowerCase()})/]`,
+    message:
+      'Use the technical term, such as response, rejection, corrupted, baseline, image, member or directory.',
+  },
+  {
+    selector:
+      ':matches(VariableDeclarator > Identifier.id, :function > Identifier.params)[name=/^pins?$/]',
+    message: 'Use pinCode, pinnedKey or pinnedMessage.',
+  },
+  {
+    // Kysely requires the name `up` for a migration.
+    selector:
+      ':matches(FunctionDeclaration, VariableDeclarator[init.type=/Function/])[id.name=/^(?!up$)[a-z]+$/]',
+    message: 'Name a function with a verb and a noun.',
+  },
+];
+
 module.exports = defineConfig(
   globalIgnores([
     'android',
@@ -31,6 +52,7 @@ module.exports = defineConfig(
     rules: {
       curly: 'error',
       eqeqeq: 'error',
+      'no-restricted-syntax': ['error', ...namingRestrictions],
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-unused-vars': [
         'error',
@@ -65,6 +87,7 @@ module.exports = defineConfig(
       'no-console': 'error',
       'no-restricted-syntax': [
         'error',
+        ...namingRestrictions,
         {
           selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
           message: 'Colour literals belong in src/theme.',
