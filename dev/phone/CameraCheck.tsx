@@ -19,7 +19,7 @@ export function CameraCheck({
 
   async function openCamera() {
     if ((await camera.requestPermission()) === 'denied') {
-      throw new Error('camera permission denied');
+      throw new Error('camera.requestPermission failed: status=denied');
     }
     setIsOpen(true);
   }

@@ -35,8 +35,8 @@ async function connectClient(url: string): Promise<Client> {
     const reason = describeConnectionError(error);
     throw new Error(
       error instanceof DatabaseError || reason.startsWith('SASL')
-        ? `PostgreSQL refused the login (${reason}): create the role with "sudo -u postgres createuser --createdb ${client.user}", or ${URL_HINT}`
-        : `No PostgreSQL server answers at ${client.host}:${client.port} (${reason}): start PostgreSQL, or ${URL_HINT}`,
+        ? `PostgreSQL rejected the login (${reason}): create the role with "sudo -u postgres createuser --createdb ${client.user}", or ${URL_HINT}`
+        : `No PostgreSQL server responds at ${client.host}:${client.port} (${reason}): start PostgreSQL, or ${URL_HINT}`,
     );
   });
   return client;

@@ -15,7 +15,9 @@ export function createSwitchableTransport(
   function dropConnections() {
     const previousController = connectionController;
     connectionController = new AbortController();
-    previousController.abort(new Error('network connection lost'));
+    previousController.abort(
+      new Error(`connection dropped: isOnline=${networkMonitor.isOnline()}`),
+    );
   }
 
   networkMonitor.addListener(isOnline => {

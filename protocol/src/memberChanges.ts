@@ -26,7 +26,7 @@ export function admitMembers(
   assertRule(
     userIds.size === members.length,
     'already_member',
-    'members includes a current or repeated userId',
+    `members includes a current or repeated userId: conversationId=${chain.conversationId}`,
   );
   assertRule(
     members.length <= MAX_GROUP_MEMBER_COUNT,
@@ -55,7 +55,7 @@ export function removeMembers(
     members.length + suspendedMembers.length + userIds.length ===
       chain.members.length + chain.suspendedMembers.length,
     'invalid_state',
-    'userIds includes a repeated userId or one that is not a member',
+    `userIds includes a repeated userId or one that is not a member: conversationId=${chain.conversationId}`,
   );
   if (members.length === chain.members.length) {
     return { ...chain, suspendedMembers };

@@ -52,6 +52,6 @@ test('a missing PostgreSQL server is reported in one line', async () => {
       `postgres:///postgres?host=${emptyDirectory}`,
     ).finally(() => rm(emptyDirectory, { recursive: true })),
   ).rejects.toThrow(
-    /^No PostgreSQL server answers at .*start PostgreSQL, or set DATABASE_URL.*$/,
+    /^No PostgreSQL server responds at .*start PostgreSQL, or set DATABASE_URL.*$/,
   );
 });

@@ -33,7 +33,10 @@ export interface PhotoFlowRequest {
 const requests = new WeakMap<object, PhotoFlowRequest>();
 
 export function getPhotoFlowRequest(requestKey: object): PhotoFlowRequest {
-  return assertDefined(requests.get(requestKey), 'photo flow request');
+  return assertDefined(
+    requests.get(requestKey),
+    'photo flow request of requestKey',
+  );
 }
 
 /** Returns the function that opens capture or selection, then review and editing. The flow stores nothing itself. */

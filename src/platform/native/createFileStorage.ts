@@ -28,7 +28,7 @@ export function createFileStorage(directoryName: string): FileStorage {
   function getPath(fileName: string): string {
     if (!/^\w[^/]*$/.test(fileName)) {
       throw new RangeError(
-        'fileName must start with a word character and contain no slash',
+        `fileName must start with a word character and contain no slash: fileName=${fileName}`,
       );
     }
     return `${directory}/${fileName}`;

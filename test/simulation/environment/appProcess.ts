@@ -63,7 +63,9 @@ export function createAppProcess(
           options.onWrite({ area, key, value });
         }
         if (!isRunning) {
-          throw new InjectedStorageError('write failed: the process has ended');
+          throw new InjectedStorageError(
+            `write failed: the process has ended, area=${area} key=${key}`,
+          );
         }
         disk.writeValue(area, key, value);
       },

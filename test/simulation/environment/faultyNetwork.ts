@@ -99,7 +99,9 @@ export function createFaultyNetwork(
     transmitMessage('http_messages', 'upstream', () => {
       const url = resolveUrl(request.url);
       if (!url) {
-        return reject(new Error('no server process is listening'));
+        return reject(
+          new Error(`no server process is listening: url=${request.url}`),
+        );
       }
       clock
         .trackWork(

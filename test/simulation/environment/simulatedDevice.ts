@@ -106,7 +106,9 @@ export class SimulatedDevice {
       );
     } else if (this.isWriteRejected?.(write)) {
       faults.incrementCount('full_disk_writes');
-      throw new InjectedStorageError('write failed: the disk is full');
+      throw new InjectedStorageError(
+        `write failed: the disk is full, area=${write.area} key=${write.key}`,
+      );
     }
   }
 

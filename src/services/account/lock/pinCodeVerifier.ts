@@ -68,7 +68,9 @@ export function createPinCodeVerifier(
     setPinCode: (pinCode: string) =>
       runExclusively(async () => {
         if (pinCode.length !== PIN_CODE_LENGTH || /\D/.test(pinCode)) {
-          throw new Error(`pin must have ${PIN_CODE_LENGTH} digits`);
+          throw new Error(
+            `pinCode must have ${PIN_CODE_LENGTH} digits: length=${pinCode.length}`,
+          );
         }
         const pinSalt = encodeBase64(crypto.getRandomBytes(16));
         await secrets.writeSecret('pin', {

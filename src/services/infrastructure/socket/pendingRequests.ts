@@ -25,7 +25,13 @@ export function createPendingRequests(scheduler: Scheduler) {
     waitForResponse(requestId: string): Promise<ServerFrame> {
       return new Promise((resolve, reject) => {
         const cancelTimeout = scheduler.startTimer(
-          () => settleRequest(new NetworkError('timeout', 'socket request')),
+          () =>
+            settleRequest(
+              new NetworkError(
+                'timeout',
+                `socket request requestId=${requestId}`,
+              ),
+            ),
           REQUEST_TIMEOUT_MS,
         );
         function settleRequest(result: ServerFrame | Error): void {

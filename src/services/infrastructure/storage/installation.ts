@@ -14,9 +14,14 @@ export function createInstallation(platform: Platform) {
   const pendingWrites = new Set<Promise<void>>();
   let isWiped = false;
 
-  async function runGuardedWrite(write: () => Promise<void>): Promise<void> {
+  async function runGuardedWrite(
+    name: string,
+    write: () => Promise<void>,
+  ): Promise<void> {
     if (isWiped) {
-      throw new Error('write rejected: local data has been wiped');
+      throw new Error(
+        `write rejected: local data has been wiped, name=${name}`,
+      );
     }
     const pendingWrite = write();
     pendingWrites.add(pendingWrite);
@@ -31,7 +36,7 @@ export function createInstallation(platform: Platform) {
       removeItem: name => secureStorage.removeItem(name),
       listItemNames: () => secureStorage.listItemNames(),
       setItem: (name, value) =>
-        runGuardedWrite(() => secureStorage.setItem(name, value)),
+        runGuardedWrite(name, () => secureStorage.setItem(name, value)),
     },
     fileStorage: {
       readFile: fileName => fileStorage.readFile(fileName),
@@ -39,7 +44,7 @@ export function createInstallation(platform: Platform) {
       listFileNames: () => fileStorage.listFileNames(),
       deleteAllFiles: () => fileStorage.deleteAllFiles(),
       writeFile: (fileName, data) =>
-        runGuardedWrite(() => fileStorage.writeFile(fileName, data)),
+        runGuardedWrite(fileName, () => fileStorage.writeFile(fileName, data)),
     },
   };
 

@@ -148,7 +148,7 @@ export function createLogSync(
       if (response.type !== 'sync_page') {
         throw new ProtocolError(
           'unavailable',
-          `unexpected answer to sync: conversationId=${conversationId} type=${response.type}`,
+          `unexpected response to sync: conversationId=${conversationId} type=${response.type}`,
         );
       }
       // The next page arrives while this one is applied. It is discarded if applying fails.
