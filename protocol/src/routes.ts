@@ -286,7 +286,7 @@ export const routes = {
   queryKeys: defineRoute(
     'POST',
     '/keys/query',
-    'Read the current keys of connections and fellow members',
+    'Read the current keys of connections and group members',
     userIdsSchema,
     z.object({
       keys: z.array(
