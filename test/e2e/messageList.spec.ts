@@ -278,7 +278,7 @@ test('accessibility: the conversation with placeholders, a quote, the reply bar 
     { senderId: bob.userId, content: { kind: 'undecryptable' } },
     {
       senderId: bob.userId,
-      content: { kind: 'unsupported', json: '{"kind":"audio"}' },
+      content: { kind: 'unsupported', json: '{"version":1,"kind":"audio"}' },
     },
     { senderId: alice.userId, content: { kind: 'deleted', reason: 'author' } },
   ]);
