@@ -48,6 +48,8 @@ export function useTimelineScroll({
     /** True from a programmatic scroll or a new last row until the list is at its end. */
     isScrollingToEnd: false,
     lastScroll: { offset: 0, endOffset: 0, contentHeight: 0 },
+    /** Whether the last scroll event was a step of a programmatic scroll that has yet to reach the end. */
+    isApproachingEnd: false,
     contentHeight: 0,
     viewportHeight: 0,
     /** The user has moved past the unread entries before this index, so they do not stop the scrolling. */
@@ -127,10 +129,15 @@ export function useTimelineScroll({
     const contentHeightChange = contentHeight - state.lastScroll.contentHeight;
     state.lastScroll = { offset, endOffset, contentHeight };
     // A change of size can lower the offset too, as when the composer shrinks after a send.
+    // So can FlashList, once, when it measures rows that a programmatic scroll has passed.
     const isUserScrollingUp =
+      !state.isApproachingEnd &&
       offsetChange < Math.min(0, endOffsetChange, contentHeightChange) &&
       (endOffsetChange === 0 || !state.isScrollingToEnd);
-    if (endOffset - offset > END_TOLERANCE) {
+    const isAtEnd = endOffset - offset <= END_TOLERANCE;
+    state.isApproachingEnd =
+      state.isScrollingToEnd && offsetChange > 0 && !isAtEnd;
+    if (!isAtEnd) {
       updateFollowing(state.isFollowing && !isUserScrollingUp);
       return;
     }
