@@ -19,6 +19,9 @@ export interface ContractDriver {
   cycleNetwork(): Promise<void>;
   /** Changes the system's settings while the app is in the background. */
   changeTimeSettings(settings: TimeSettings): Promise<void>;
+  tapNotification(id: string): Promise<void>;
+  /** Waits for a repetition of the reminder and selects its silence action. */
+  silenceReminder(): Promise<void>;
   fireWake(conversationId: string): void;
 }
 

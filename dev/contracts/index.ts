@@ -3,6 +3,7 @@ import type { Contract } from './contract';
 import { cryptoContract } from './cryptoContract';
 import * as media from './mediaContracts';
 import * as network from './networkContracts';
+import { systemNotificationsContract } from './notificationsContract';
 import { runtimeContract } from './runtimeContract';
 import * as storage from './storageContracts';
 import * as system from './systemContracts';
@@ -23,6 +24,7 @@ export const CONTRACTS: Record<keyof Platform | 'runtime', Contract> = {
   transport: network.transportContract,
   networkMonitor: network.networkMonitorContract,
   pushChannel: network.pushChannelContract,
+  systemNotifications: systemNotificationsContract,
   clock: system.clockContract,
   appLifecycle: system.appLifecycleContract,
   screenCaptureGuard: system.screenCaptureGuardContract,

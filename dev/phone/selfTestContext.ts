@@ -61,6 +61,12 @@ const driver: ContractDriver = {
     showInstruction(
       `In the phone's settings, choose the time zone ${timeZone} and turn 24-hour time ${is24HourClock ? 'on' : 'off'}. Come back, then continue.`,
     ),
+  tapNotification: () =>
+    showInstruction('Tap the self-test notification, then continue.'),
+  silenceReminder: () =>
+    showInstruction(
+      'Go to the home screen and wait for two reminders, 30 seconds apart. Choose Silence, come back, then continue.',
+    ),
   fireWake: pushChannel.fireWake,
 };
 

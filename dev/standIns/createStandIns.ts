@@ -21,10 +21,12 @@ import {
 import { createMemoryScreenCaptureGuard } from './screenCaptureGuard';
 import { createMemorySecureStorage } from './secureStorage';
 import { createSwitchableTransport } from './switchableTransport';
+import { createMemorySystemNotifications } from './systemNotifications';
 
 /** The stand-ins that Node and the browser share. */
 export function createStandIns(disk: MemoryDisk, transport: Transport) {
   const networkMonitor = createMemoryNetworkMonitor();
+  const clock = createAdjustableClock(systemClock);
   return {
     secureStorage: createMemorySecureStorage(disk),
     biometricStorage: createMemoryBiometricStorage(disk),
@@ -35,7 +37,8 @@ export function createStandIns(disk: MemoryDisk, transport: Transport) {
     transport: createSwitchableTransport(transport, networkMonitor),
     networkMonitor,
     pushChannel: createMemoryPushChannel(),
-    clock: createAdjustableClock(systemClock),
+    systemNotifications: createMemorySystemNotifications(clock),
+    clock,
     appLifecycle: createMemoryAppLifecycle(),
     screenCaptureGuard: createMemoryScreenCaptureGuard(),
     shareSheet: createRecordingShareSheet(),

@@ -1,6 +1,7 @@
 import type { CryptoProvider } from './crypto';
 import type { Camera, ImageCodec, PhotoPicker } from './media';
 import type { NetworkMonitor, PushChannel, Transport } from './network';
+import type { SystemNotifications } from './notifications';
 import type {
   BiometricStorage,
   FileStorage,
@@ -22,6 +23,7 @@ import type {
 export type * from './crypto';
 export type * from './media';
 export type * from './network';
+export type * from './notifications';
 export type * from './storage';
 export type * from './system';
 
@@ -38,6 +40,7 @@ export interface Platform {
   readonly transport: Transport;
   readonly networkMonitor: NetworkMonitor;
   readonly pushChannel: PushChannel | null;
+  readonly systemNotifications: SystemNotifications | null;
   readonly clock: Clock;
   readonly appLifecycle: AppLifecycle;
   readonly screenCaptureGuard: ScreenCaptureGuard;

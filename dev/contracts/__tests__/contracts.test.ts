@@ -43,6 +43,9 @@ function createStandInDriver(platform: MemoryPlatform): ContractDriver {
       [false, true].forEach(platform.networkMonitor.setOnline),
     changeTimeSettings: async settings =>
       platform.deviceInfo.setTimeSettings(settings),
+    tapNotification: async id =>
+      platform.systemNotifications.tapNotification(id),
+    silenceReminder: platform.systemNotifications.stopReminder,
     fireWake: platform.pushChannel.fireWake,
   };
 }

@@ -63,6 +63,7 @@ export function createNativePlatform({
     }),
     networkMonitor: createNetworkMonitor(appLifecycle),
     pushChannel: null,
+    systemNotifications: null,
     clock: {
       ...systemClock,
       getMonotonicTimeMs: () => BootClock.getElapsedTimeMs(),

@@ -1,0 +1,97 @@
+import type { SystemNotification } from '../../src/platform';
+import { assertEqual, assertTrue } from './assertions';
+import type { Contract, ContractContext } from './contract';
+
+const NOTIFICATION: SystemNotification = {
+  id: 'self-test',
+  channel: 'normal',
+  title: 'Wardline self-test',
+  body: 'New message',
+  messages: [],
+  isSilent: false,
+};
+/** Both systems update their list of notifications asynchronously. */
+const DISPLAY_DELAY_MS = 300;
+
+async function prepareNotifications({ systemNotifications }: ContractContext) {
+  assertTrue(!!systemNotifications, 'systemNotifications is available');
+  await systemNotifications.configureChannels({
+    normal: 'Messages',
+    urgent: 'Urgent messages',
+  });
+  if (
+    (await systemNotifications.listRestrictions()).includes(
+      'permission_missing',
+    )
+  ) {
+    await systemNotifications.requestExemption('permission_missing');
+  }
+  return systemNotifications;
+}
+
+export const systemNotificationsContract: Contract = [
+  {
+    title: 'replaces and removes a notification by its id',
+    isInteractive: true,
+    async run(context) {
+      const notifications = await prepareNotifications(context);
+      async function countDisplayed() {
+        await new Promise<void>(resolve =>
+          context.clock.startTimer(resolve, DISPLAY_DELAY_MS),
+        );
+        const ids = await notifications.listNotificationIds();
+        return ids.filter(id => id === NOTIFICATION.id).length;
+      }
+      await notifications.postNotification(NOTIFICATION);
+      await notifications.postNotification({
+        ...NOTIFICATION,
+        messages: [
+          { senderName: 'Tester', text: 'Second', sentAt: Date.now() },
+        ],
+        isSilent: true,
+      });
+      assertEqual(await countDisplayed(), 1, 'count after replacement');
+      await notifications.removeNotification(NOTIFICATION.id);
+      await notifications.removeNotification(NOTIFICATION.id);
+      assertEqual(await countDisplayed(), 0, 'count after removal');
+    },
+  },
+  {
+    title: 'retains a tap until a listener is added',
+    isInteractive: true,
+    async run(context) {
+      const notifications = await prepareNotifications(context);
+      await notifications.postNotification(NOTIFICATION);
+      await context.driver.tapNotification(NOTIFICATION.id);
+      const tappedIds: string[] = [];
+      const unsubscribe = notifications.onTap(id => tappedIds.push(id));
+      await new Promise<void>(resolve =>
+        context.clock.startTimer(resolve, DISPLAY_DELAY_MS),
+      );
+      unsubscribe();
+      assertEqual(tappedIds, [NOTIFICATION.id]);
+    },
+  },
+  {
+    title: 'keeps a reminder active until it is stopped or silenced',
+    isInteractive: true,
+    async run(context) {
+      const notifications = await prepareNotifications(context);
+      for (const endReminder of [
+        () => notifications.stopReminder(),
+        () => context.driver.silenceReminder(),
+      ]) {
+        await notifications.startReminder({
+          id: 'self-test-reminder',
+          title: NOTIFICATION.title,
+          body: 'Reminder',
+          silenceLabel: 'Silence',
+          intervalSeconds: 30,
+        });
+        assertEqual(await notifications.isReminderActive(), true);
+        await endReminder();
+        assertEqual(await notifications.isReminderActive(), false);
+      }
+    },
+  },
+];
