@@ -18,6 +18,7 @@ export const CONTRACTS: Record<keyof Platform | 'runtime', Contract> = {
   biometricStorage: storage.biometricStorageContract,
   keyValueStorage: storage.keyValueStorageContract,
   fileStorage: storage.fileStorageContract,
+  plaintextCache: storage.plaintextCacheContract,
   camera: media.cameraContract,
   photoPicker: media.photoPickerContract,
   imageCodec: media.imageCodecContract,

@@ -166,3 +166,34 @@ export const fileStorageContract: Contract = [
     },
   },
 ];
+
+export const plaintextCacheContract: Contract = [
+  {
+    title: 'appends and reads byte ranges',
+    async run({ plaintextCache: cache }) {
+      const path = await cache.createFile('ranges.tmp');
+      assertEqual(await cache.getByteCount(path), 0);
+      await cache.appendBytes(path, BYTES.subarray(0, 100));
+      await cache.appendBytes(path, BYTES.subarray(100));
+      assertEqual(await cache.getByteCount(path), BYTES.length);
+      assertEqual(await cache.readBytes(path, 90, 20), BYTES.slice(90, 110));
+      assertEqual(await cache.readBytes(path, 280, 20), BYTES.slice(280));
+      assertEqual((await cache.readBytes(path, BYTES.length, 20)).length, 0);
+      await cache.deleteFile(path);
+    },
+  },
+  {
+    title: 'deletes one file or all files, also when they are missing',
+    async run({ plaintextCache: cache }) {
+      const firstPath = await cache.createFile('first.tmp');
+      const secondPath = await cache.createFile('second.tmp');
+      await cache.deleteFile(firstPath);
+      await cache.deleteFile(firstPath);
+      await assertFailure(() => cache.getByteCount(firstPath), 'firstPath');
+      assertEqual(await cache.getByteCount(secondPath), 0);
+      await cache.deleteAllFiles();
+      await cache.deleteAllFiles();
+      await assertFailure(() => cache.getByteCount(secondPath), 'secondPath');
+    },
+  },
+];

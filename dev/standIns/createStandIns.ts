@@ -10,6 +10,7 @@ import { createMemoryKeyValueStorage } from './keyValueStorage';
 import type { MemoryDisk } from './memoryDisk';
 import { createMemoryNetworkMonitor } from './networkMonitor';
 import { createMemoryPhotoPicker } from './photoPicker';
+import { createMemoryPlaintextCache } from './plaintextCache';
 import { createMemoryPushChannel } from './pushChannel';
 import {
   createRecordingClipboard,
@@ -32,6 +33,7 @@ export function createStandIns(disk: MemoryDisk, transport: Transport) {
     biometricStorage: createMemoryBiometricStorage(disk),
     keyValueStorage: createMemoryKeyValueStorage(disk),
     fileStorage: createMemoryFileStorage(disk),
+    plaintextCache: createMemoryPlaintextCache(disk),
     camera: createMemoryCamera(),
     photoPicker: createMemoryPhotoPicker(),
     transport: createSwitchableTransport(transport, networkMonitor),

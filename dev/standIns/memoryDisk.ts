@@ -3,7 +3,12 @@ import { createListenerSet } from './listenerSet';
 
 /** `storeIndex` has one entry for each existing key-value store. */
 export type StorageArea =
-  'keychain' | 'biometric' | 'files' | 'storeIndex' | `store:${string}`;
+  | 'keychain'
+  | 'biometric'
+  | 'files'
+  | 'cache'
+  | 'storeIndex'
+  | `store:${string}`;
 
 export interface StorageEntry {
   readonly area: StorageArea;

@@ -7,6 +7,7 @@ import { createSignOutQueue } from '../services/account/auth/signOutQueue';
 import { createAppLock } from '../services/account/lock/appLock';
 import { createPinCodeVerifier } from '../services/account/lock/pinCodeVerifier';
 import { createApiClient } from '../services/infrastructure/api/apiClient';
+import { deleteStalePlaintextFiles } from '../services/infrastructure/plaintextFiles/plaintextFiles';
 import { createDeviceSecrets } from '../services/infrastructure/storage/deviceSecrets';
 import { createInstallation } from '../services/infrastructure/storage/installation';
 import { openSession } from './openSession';
@@ -74,13 +75,16 @@ export function createServices(devicePlatform: Platform, config: AppConfig) {
       sessionManager,
     ),
 
-    startServices(): Promise<void> {
+    async startServices(): Promise<void> {
       subscriptions = [
         appLock.watchLifecycle(),
         signOutQueue.startRetrying(),
         platform.appLifecycle.addListener(retryFailedStart),
       ];
-      return restoreSession();
+      await Promise.all([
+        deleteStalePlaintextFiles(platform),
+        restoreSession(),
+      ]);
     },
 
     stopServices(): void {

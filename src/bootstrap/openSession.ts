@@ -2,6 +2,7 @@ import { decodeBase64 } from '@wardline/protocol';
 import type { AppContext } from '../services/infrastructure/context/sessionContext';
 import { trackSessionPhase } from '../services/infrastructure/context/trackSessionPhase';
 import { deriveIdentity } from '../services/infrastructure/e2ee/identity';
+import { createPlaintextFiles } from '../services/infrastructure/plaintextFiles/plaintextFiles';
 import { createChangeTracker } from '../services/infrastructure/runtime/changeTracker';
 import { assertDefined } from '../services/infrastructure/runtime/errors';
 import { createScheduler } from '../services/infrastructure/runtime/scheduler';
@@ -89,6 +90,7 @@ export async function openSession(
       serverClock: createServerClock(platform.clock, socket, store),
       getSessionPhase: trackSessionPhase(appStore, changeTracker, scheduler),
       getLocalTime: trackLocalTime(platform, changeTracker, scheduler),
+      plaintextFiles: createPlaintextFiles({ platform, appStore, scheduler }),
     });
     await migrations.rebuildIndexes(store, outdatedTables => [
       session.profiles.planNameIndexRebuild(outdatedTables),

@@ -10,6 +10,7 @@ type ScreenPlatform = Omit<
   | 'secureStorage'
   | 'keyValueStorage'
   | 'fileStorage'
+  | 'plaintextCache'
   | 'transport'
   | 'biometricStorage'
 > & {
@@ -26,6 +27,7 @@ export interface ScreenSession extends Pick<
   | 'serverClock'
   | 'getLocalTime'
   | 'getSessionPhase'
+  | 'plaintextFiles'
   | 'connection'
   | 'profiles'
   | 'contacts'

@@ -6,6 +6,7 @@ import type {
   BiometricStorage,
   FileStorage,
   KeyValueStorage,
+  PlaintextCache,
   SecureStorage,
 } from './storage';
 import type {
@@ -34,6 +35,7 @@ export interface Platform {
   readonly biometricStorage: BiometricStorage;
   readonly keyValueStorage: KeyValueStorage;
   readonly fileStorage: FileStorage;
+  readonly plaintextCache: PlaintextCache;
   readonly camera: Camera;
   readonly photoPicker: PhotoPicker;
   readonly imageCodec: ImageCodec;

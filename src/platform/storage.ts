@@ -46,3 +46,20 @@ export interface FileStorage {
   listFileNames(): Promise<readonly string[]>;
   deleteAllFiles(): Promise<void>;
 }
+
+/** One directory of the app's private cache, which is never backed up. Only `plaintextFiles.ts` and the wipe use it. */
+export interface PlaintextCache {
+  /** Creates an empty file and resolves to its absolute path. */
+  createFile(fileName: string): Promise<string>;
+  appendBytes(path: string, data: Uint8Array): Promise<void>;
+  /** Returns fewer than `maxByteCount` bytes only at the end of the file. */
+  readBytes(
+    path: string,
+    offset: number,
+    maxByteCount: number,
+  ): Promise<Uint8Array>;
+  getByteCount(path: string): Promise<number>;
+  /** Does nothing when the file is missing. */
+  deleteFile(path: string): Promise<void>;
+  deleteAllFiles(): Promise<void>;
+}

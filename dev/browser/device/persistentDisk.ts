@@ -72,9 +72,9 @@ export async function openPersistentDisk(
   localStorage.removeItem(storageName);
 
   window.addEventListener('pagehide', () => {
-    // An uncommitted file may be lost, because its writeFile call has not resolved.
+    // An uncommitted file may be lost, because its writeFile call has not resolved or it is in the cache.
     const entries: JournalEntry[] = uncommittedWrites
-      .filter(write => write.area !== 'files' || !write.value)
+      .filter(write => !['files', 'cache'].includes(write.area) || !write.value)
       .map(write => ({
         ...write,
         value: write.value && encodeBase64(write.value),

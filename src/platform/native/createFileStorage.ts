@@ -3,23 +3,9 @@ import * as fs from 'react-native-fs';
 import { fromByteArray } from 'react-native-quick-base64';
 import type { FileStorage } from '../storage';
 import { readFileBytes } from './readFileBytes';
+import { runIgnoringMissingFile } from './runIgnoringMissingFile';
 
 const TEMPORARY_SUFFIX = '.partial';
-
-/** Checks existence after the failure, because Android reports a missing file with no error code. */
-async function runIgnoringMissingFile<Result>(
-  path: string,
-  operation: (path: string) => Promise<Result>,
-): Promise<Result | null> {
-  try {
-    return await operation(path);
-  } catch (error) {
-    if (await fs.exists(path)) {
-      throw error;
-    }
-    return null;
-  }
-}
 
 export function createFileStorage(directoryName: string): FileStorage {
   const directory = `${fs.DocumentDirectoryPath}/${directoryName}`;

@@ -17,6 +17,7 @@ import { imageCodec } from './imageCodec';
 import { createBiometricStorage, createSecureStorage } from './keychain';
 import { mmkvStorage } from './mmkvStorage';
 import { photoPicker } from './photoPicker';
+import { plaintextCache } from './plaintextCache';
 import { createScreenCaptureGuard } from './screenCaptureGuard';
 import BootClock from './specs/NativeBootClock';
 import { systemClock } from './systemClock';
@@ -54,6 +55,7 @@ export function createNativePlatform({
     biometricStorage: createBiometricStorage(KEYCHAIN_NAMESPACE),
     keyValueStorage: mmkvStorage,
     fileStorage: createFileStorage(VAULT_DIRECTORY_NAME),
+    plaintextCache,
     camera,
     photoPicker,
     imageCodec,

@@ -4,6 +4,7 @@ import type { SessionPhase } from '../../../redux/features/sessionSlice';
 import type { AppStore } from '../../../redux/store';
 import type { ApiClient } from '../api/apiClient';
 import type { Identity } from '../e2ee/identity';
+import type { PlaintextFiles } from '../plaintextFiles/plaintextFiles';
 import type { ChangeTracker } from '../runtime/changeTracker';
 import type { Scheduler } from '../runtime/scheduler';
 import type { SocketClient } from '../socket/socketClient';
@@ -31,6 +32,7 @@ export interface SessionContext extends AppContext {
   readonly store: RecordStore;
   readonly socket: SocketClient;
   readonly serverClock: ServerClock;
+  readonly plaintextFiles: PlaintextFiles;
   readonly getSessionPhase: () => SessionPhase;
   readonly getLocalTime: ReturnType<typeof trackLocalTime>;
 }

@@ -52,6 +52,7 @@ export function createInstallation(platform: Platform) {
   const wipeSteps: readonly (() => unknown)[] = [
     () => keyValueStorage.deleteStore(INSTALLATION_STORE_ID),
     () => secureStorage.removeItem('keys'),
+    () => platform.plaintextCache.deleteAllFiles(),
     () => Promise.allSettled(pendingWrites),
     async () => {
       for (const name of await secureStorage.listItemNames()) {
