@@ -62,6 +62,8 @@ export async function startLocalGateways(
       smtpUrl: `smtp://${await listenOnLoopback(smtpServer.server)}`,
       smtpFrom: 'codes@wardline.test',
       smsGatewayAddress: '{phone}@sms.wardline.test',
+      smsSubject: null,
+      smsBody: '{message}',
       voiceGatewayUrl: `http://${await listenOnLoopback(voiceServer)}/calls`,
     },
     rejectNextRequests(count: number) {

@@ -50,6 +50,19 @@ async function requestVoiceCall(
   }
 }
 
+function createSmsMail(config: GatewayConfig, phone: string, message: string) {
+  const fillTemplate = (template: string) =>
+    template.replace(/\{(phone|message)\}/g, (_, name) =>
+      name === 'phone' ? phone.slice(1) : message,
+    );
+  return {
+    from: config.smtpFrom,
+    to: fillTemplate(config.smsGatewayAddress),
+    subject: config.smsSubject ? fillTemplate(config.smsSubject) : undefined,
+    text: fillTemplate(config.smsBody),
+  };
+}
+
 export function createGatewayCodeDelivery(config: GatewayConfig): CodeDelivery {
   const transport = createTransport({
     url: config.smtpUrl,
@@ -60,11 +73,13 @@ export function createGatewayCodeDelivery(config: GatewayConfig): CodeDelivery {
 
   async function sendSms({ phone, code }: CodeMessage): Promise<void> {
     await transport
-      .sendMail({
-        from: config.smtpFrom,
-        to: config.smsGatewayAddress.replaceAll('{phone}', phone.slice(1)),
-        text: `Your Wardline code is ${code}. It expires in ${REGISTRATION_CODE_LIFETIME_MS / MINUTE_MS} minutes. Never share it.`,
-      })
+      .sendMail(
+        createSmsMail(
+          config,
+          phone,
+          `Your Wardline code is ${code}. It expires in ${REGISTRATION_CODE_LIFETIME_MS / MINUTE_MS} minutes. Never share it.`,
+        ),
+      )
       .catch((error: unknown) => {
         throw createGatewayError('sms', error);
       });

@@ -11,6 +11,8 @@ export const DEFAULT_LIMITS = {
   maxAvailabilityDurationMs: 366 * DAY_MS,
   directoryPageSize: 25,
 
+  /** Texts and calls of the whole deployment. */
+  codeRequestsPerDay: 5000,
   /** Per network address, which a whole hospital may share. */
   codeRequestsPerAddressPerHour: 2000,
   codeAttemptsPerAddressPerHour: 4000,
@@ -21,7 +23,17 @@ export const DEFAULT_LIMITS = {
   connectionRequestsPerDay: 600,
   directoryQueriesPerMinute: 120,
   /** The total size of an account's uploads that retention has not yet deleted. */
-  mediaQuotaBytes: 5_000_000_000,
+  mediaQuotaBytes: 20_000_000_000,
+  /** The same for its messages. */
+  messageQuotaBytes: 250_000_000,
+  /** The open groups that an account has created and is still a member of. */
+  maxCreatedGroupCount: 1000,
+  groupCreationsPerDay: 200,
+  /** A large event counts as several; see `controlQuotas.ts`. */
+  controlEventsPerDay: 5000,
+  /** Per account and conversation, after `controlEventsPerDay` is exhausted. */
+  reserveRotationsPerDay: 3,
+  restoredEventsPerDay: 20_000,
 
   // Per socket.
   helloTimeoutMs: 10 * SECOND_MS,
@@ -52,6 +64,11 @@ export const RATE_LIMIT_WINDOWS_MS = {
   inviteCreationsPerDay: DAY_MS,
   connectionRequestsPerDay: DAY_MS,
   directoryQueriesPerMinute: MINUTE_MS,
+  codeRequestsPerDay: DAY_MS,
+  groupCreationsPerDay: DAY_MS,
+  controlEventsPerDay: DAY_MS,
+  reserveRotationsPerDay: DAY_MS,
+  restoredEventsPerDay: DAY_MS,
 } satisfies Partial<Limits>;
 
 export type RateLimitName = keyof typeof RATE_LIMIT_WINDOWS_MS;

@@ -1,8 +1,13 @@
 import { resolve } from 'node:path';
+import { getCountries } from 'libphonenumber-js';
 import { Client } from 'pg';
 import { z } from 'zod';
 import { DEFAULT_LIMITS } from './limits';
-import type { GatewayConfig, ServerConfig } from './serverConfig';
+import {
+  type GatewayConfig,
+  REGISTRATION_POLICIES,
+  type ServerConfig,
+} from './serverConfig';
 
 const MIN_SECRET_LENGTH = 32;
 /** The job runner holds one connection and runs several jobs at a time. */
@@ -25,6 +30,23 @@ const proxySchema = z
     range => !range.endsWith('/0'),
     'expected no range that matches every address',
   );
+
+const listSchema = z
+  .string()
+  .transform(text => text.split(/[\s,]+/).filter(Boolean));
+
+const countrySchema = z
+  .string()
+  .toUpperCase()
+  .pipe(z.enum(getCountries(), 'expected ISO 3166 codes, such as GB,IE'));
+
+const smsTemplateSchema = z
+  .string()
+  .refine(
+    template => !/\{(?!(phone|message)\})\w+\}/.test(template),
+    'expected no placeholder other than {phone} and {message}',
+  )
+  .transform(template => template.replaceAll('\\n', '\n'));
 
 /** The constructor parses the URL and reads its certificate files, without connecting. */
 function isAcceptedByDriver(databaseUrl: string): boolean {
@@ -66,9 +88,22 @@ const environmentSchema = z.object({
   SMS_GATEWAY_ADDRESS: z
     .string()
     .regex(
-      /^[^\s@]*\{phone\}[^\s@]*@[^\s@]+$/,
+      /^[^\s@]+@[^\s@]+$/,
       'expected a template such as {phone}@sms.example.org',
     ),
+  SMS_SUBJECT: smsTemplateSchema.optional(),
+  SMS_BODY: smsTemplateSchema.default('{message}'),
+  SMS_DAILY_BUDGET: z.coerce
+    .number('expected a positive integer')
+    .int()
+    .min(1)
+    .default(DEFAULT_LIMITS.codeRequestsPerDay),
+  SMS_COUNTRIES: listSchema
+    .pipe(z.array(countrySchema).min(1, 'expected at least one country'))
+    .optional(),
+  REGISTRATION_POLICY: z
+    .enum(REGISTRATION_POLICIES, 'expected open, invited or roster')
+    .default('open'),
   VOICE_GATEWAY_URL: z
     .url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' })
     .refine(
@@ -76,13 +111,26 @@ const environmentSchema = z.object({
       'expected no user name or password in the URL; put a secret in the path or query',
     )
     .optional(),
-  TRUSTED_PROXIES: z
-    .string()
-    .transform(text => text.split(/[\s,]+/).filter(Boolean))
-    .pipe(z.array(proxySchema))
-    .default([]),
+  TRUSTED_PROXIES: listSchema.pipe(z.array(proxySchema)).default([]),
   METRICS_PORT: portSchema.optional(),
 });
+
+function assertSmsPlaceholders({
+  SMS_GATEWAY_ADDRESS: address,
+  SMS_SUBJECT: subject = '',
+  SMS_BODY: body,
+}: z.infer<typeof environmentSchema>): void {
+  if (![address, subject, body].some(text => text.includes('{phone}'))) {
+    throw new Error(
+      'SMS_GATEWAY_ADDRESS is invalid: expected {phone} in it, in SMS_SUBJECT or in SMS_BODY',
+    );
+  }
+  if (![subject, body].some(text => text.includes('{message}'))) {
+    throw new Error(
+      'SMS_BODY is invalid: expected {message} in it or in SMS_SUBJECT',
+    );
+  }
+}
 
 /** Throws a one-line error that names the first missing or invalid variable, and never its value. */
 export function parseEnvironment(
@@ -105,6 +153,7 @@ export function parseEnvironment(
         : `${name} is not set`,
     );
   }
+  assertSmsPlaceholders(data);
   return {
     config: {
       databaseUrl: data.DATABASE_URL,
@@ -114,12 +163,20 @@ export function parseEnvironment(
       mediaDirectory: resolve(data.MEDIA_DIRECTORY),
       trustedProxies: data.TRUSTED_PROXIES,
       metricsPort: data.METRICS_PORT ?? null,
-      limits: { ...DEFAULT_LIMITS, databasePoolSize: data.DATABASE_POOL_SIZE },
+      registrationPolicy: data.REGISTRATION_POLICY,
+      smsCountries: data.SMS_COUNTRIES ?? null,
+      limits: {
+        ...DEFAULT_LIMITS,
+        databasePoolSize: data.DATABASE_POOL_SIZE,
+        codeRequestsPerDay: data.SMS_DAILY_BUDGET,
+      },
     },
     gateways: {
       smtpUrl: data.SMTP_URL,
       smtpFrom: data.SMTP_FROM,
       smsGatewayAddress: data.SMS_GATEWAY_ADDRESS,
+      smsSubject: data.SMS_SUBJECT ?? null,
+      smsBody: data.SMS_BODY,
       voiceGatewayUrl: data.VOICE_GATEWAY_URL ?? null,
     },
   };

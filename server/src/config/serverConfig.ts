@@ -1,10 +1,16 @@
+import type { CountryCode } from 'libphonenumber-js';
 import type { Limits } from './limits';
+
+export const REGISTRATION_POLICIES = ['open', 'invited', 'roster'] as const;
 
 export interface GatewayConfig {
   readonly smtpUrl: string;
   readonly smtpFrom: string;
   /** `{phone}` stands for the digits without `+`. */
   readonly smsGatewayAddress: string;
+  /** Templates with `{phone}` and `{message}`. A null subject omits the header. */
+  readonly smsSubject: string | null;
+  readonly smsBody: string;
   readonly voiceGatewayUrl: string | null;
 }
 
@@ -17,5 +23,8 @@ export interface ServerConfig {
   /** IP addresses and CIDR ranges whose `X-Forwarded-For` header is trusted. */
   readonly trustedProxies: readonly string[];
   readonly metricsPort: number | null;
+  readonly registrationPolicy?: (typeof REGISTRATION_POLICIES)[number];
+  /** The countries whose numbers get registration codes. Null allows all. */
+  readonly smsCountries?: readonly CountryCode[] | null;
   readonly limits: Limits;
 }

@@ -137,3 +137,16 @@ test('without a voice gateway, calls are rejected and do not count as requests',
     await smsServer.close();
   }
 });
+
+test('the subject and body of an SMS mail follow their templates', async () => {
+  await createGatewayCodeDelivery({
+    ...gateways.config,
+    smsSubject: 'key$& +{phone}',
+    smsBody: 'to:{phone}\ntext:{message}',
+  }).deliverCode({ channel: 'sms', phone: '+447700900123', code: '123456' });
+  const content = gateways.mails.at(-1)?.content;
+  expect(content).toContain('Subject: key$& +447700900123\r\n');
+  expect(content).toContain(
+    'to:447700900123\r\ntext:Your Wardline code is 123456.',
+  );
+});

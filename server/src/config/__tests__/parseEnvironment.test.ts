@@ -37,6 +37,20 @@ test('optional variables are parsed', () => {
   });
 });
 
+test('a fixed gateway address is accepted when a template has the number', () => {
+  expect(
+    parseEnvironment({
+      ...environment,
+      SMS_GATEWAY_ADDRESS: 'sms@example.org',
+      SMS_BODY: 'to:{phone}\\ntext:{message}',
+      SMS_COUNTRIES: 'gb, IE',
+    }),
+  ).toMatchObject({
+    config: { smsCountries: ['GB', 'IE'], registrationPolicy: 'open' },
+    gateways: { smsBody: 'to:{phone}\ntext:{message}' },
+  });
+});
+
 test('a byte order mark, spaces and CRLF give the same configuration as clean input', () => {
   const entries = Object.entries(environment).map(([name, value], index) => [
     index === 0 ? `\ufeff${name}` : name,
@@ -69,6 +83,11 @@ test.each([
   ['METRICS_PORT', '80a'],
   ['SMTP_URL', 'mail.example.org:25'],
   ['SMTP_FROM', 'Wardline'],
+  ['SMS_BODY', 'Your code'],
+  ['SMS_SUBJECT', '{number}'],
+  ['SMS_COUNTRIES', 'GB,UK'],
+  ['SMS_DAILY_BUDGET', '0'],
+  ['REGISTRATION_POLICY', 'closed'],
   ['SMS_GATEWAY_ADDRESS', 'gateway@sms.example.org'],
   ['VOICE_GATEWAY_URL', 'ftp://voice.example.org'],
   ['VOICE_GATEWAY_URL', 'https://user:password@voice.example.org'],
