@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { sealedKeySchema, signedControlEventSchema } from './controlEvents';
 import { errorDetailsSchema } from './errors';
 import { MAX_CIPHERTEXT_BYTES, MAX_RECEIPT_RANGE_COUNT } from './limits';
+import { policySchema } from './policy';
 import {
   countSchema,
   createBase64Schema,
@@ -124,6 +125,8 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
     serverTime: timestampSchema,
     prekeyId: idSchema.nullable(),
     conversations: z.array(conversationHeadSchema),
+    // A policy with a value of a later release must not prevent the connection.
+    policy: policySchema.optional().catch(undefined),
   }),
   z.object({
     type: z.literal('already_sent'),

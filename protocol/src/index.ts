@@ -20,6 +20,7 @@ export * from './payloads/payloadTypes';
 export type { PhotoAttachment } from './payloads/photos';
 export { REACTION_EMOJIS, type ReactionEmoji } from './payloads/reactions';
 export { messageTextSchema } from './payloads/text';
+export * from './policy';
 export * from './primitives';
 export * from './routes';
 export * from './searchText';

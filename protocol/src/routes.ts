@@ -10,6 +10,7 @@ import {
 } from './accounts';
 import { sealedKeySchema, signedControlEventSchema } from './controlEvents';
 import { MAX_GROUP_MEMBER_COUNT, REGISTRATION_CODE_LENGTH } from './limits';
+import { policySchema } from './policy';
 import {
   countSchema,
   hashSchema,
@@ -76,6 +77,14 @@ function defineControlRoute(path: string, summary: string) {
 }
 
 export const routes = {
+  getPolicy: defineRoute(
+    'GET',
+    '/policy',
+    'Read the operator’s policy',
+    emptySchema,
+    policySchema,
+    'public',
+  ),
   requestCode: defineRoute(
     'POST',
     '/auth/code',

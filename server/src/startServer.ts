@@ -19,6 +19,7 @@ import { prepareMediaDirectory } from './media/mediaFiles';
 import { migrateDatabase } from './migrateDatabase';
 import { registerProbeRoutes } from './monitoring/probeRoutes';
 import { startMetricsServer } from './monitoring/startMetricsServer';
+import { registerPolicyRoutes } from './policy/policyRoutes';
 import { registerProfileRoutes } from './profiles/profileRoutes';
 import type { PushSender } from './push/pushSender';
 import { createRelay, type Relay } from './relay/createRelay';
@@ -76,6 +77,7 @@ export async function startServer(
     registerContactRoutes(app, context);
     registerDirectoryRoutes(app, context);
     registerProfileRoutes(app, context);
+    registerPolicyRoutes(app, context);
     registerProbeRoutes(app, context, relay);
     relay.attachTo(app);
 

@@ -6,6 +6,7 @@ import { createSessionManager } from '../services/account/auth/sessionManager';
 import { createSignOutQueue } from '../services/account/auth/signOutQueue';
 import { createAppLock } from '../services/account/lock/appLock';
 import { createPinCodeVerifier } from '../services/account/lock/pinCodeVerifier';
+import { startPolicyFetching } from '../services/account/policy/startPolicyFetching';
 import { createApiClient } from '../services/infrastructure/api/apiClient';
 import { deleteStalePlaintextFiles } from '../services/infrastructure/plaintextFiles/plaintextFiles';
 import { createDeviceSecrets } from '../services/infrastructure/storage/deviceSecrets';
@@ -79,6 +80,7 @@ export function createServices(devicePlatform: Platform, config: AppConfig) {
       subscriptions = [
         appLock.watchLifecycle(),
         signOutQueue.startRetrying(),
+        startPolicyFetching(appContext, sessionManager.getSession),
         platform.appLifecycle.addListener(retryFailedStart),
       ];
       await Promise.all([

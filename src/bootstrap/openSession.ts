@@ -1,4 +1,5 @@
 import { decodeBase64 } from '@wardline/protocol';
+import { trackPolicy } from '../services/account/policy/trackPolicy';
 import type { AppContext } from '../services/infrastructure/context/sessionContext';
 import { trackSessionPhase } from '../services/infrastructure/context/trackSessionPhase';
 import { deriveIdentity } from '../services/infrastructure/e2ee/identity';
@@ -88,6 +89,13 @@ export async function openSession(
         decodeBase64(keys.identityPrivateKey),
       ),
       serverClock: createServerClock(platform.clock, socket, store),
+      getPolicy: trackPolicy({
+        appStore,
+        changeTracker,
+        scheduler,
+        socket,
+        store,
+      }),
       getSessionPhase: trackSessionPhase(appStore, changeTracker, scheduler),
       getLocalTime: trackLocalTime(platform, changeTracker, scheduler),
       plaintextFiles: createPlaintextFiles({ platform, appStore, scheduler }),

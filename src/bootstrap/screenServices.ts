@@ -28,6 +28,7 @@ export interface ScreenSession extends Pick<
   | 'getLocalTime'
   | 'getSessionPhase'
   | 'plaintextFiles'
+  | 'getPolicy'
   | 'connection'
   | 'profiles'
   | 'contacts'

@@ -1,5 +1,6 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { lockSlice } from './features/lockSlice';
+import { policySlice } from './features/policySlice';
 import { preferencesSlice } from './features/preferencesSlice';
 import { sessionSlice } from './features/sessionSlice';
 import { signOutSlice } from './features/signOutSlice';
@@ -9,6 +10,7 @@ const rootReducer = combineSlices(
   signOutSlice,
   lockSlice,
   preferencesSlice,
+  policySlice,
 );
 
 /** Services dispatch to this store, and screens select from it. */

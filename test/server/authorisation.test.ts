@@ -143,6 +143,7 @@ async function readOutcome(request) {
 const ROUTE_ROWS = {
   getHealth: [EVERYONE, () => readOutcome(fetch(`${server.url}/health`))],
   getReadiness: [EVERYONE, () => readOutcome(fetch(`${server.url}/ready`))],
+  getPolicy: [EVERYONE, callWithInput()],
   requestCode: [
     EVERYONE,
     callWithInput(() => ({ phone: generatePhone(), channel: 'sms' })),

@@ -3,6 +3,7 @@ export { contactsTables } from '../../services/account/contacts/contacts';
 export { namesakeIndexTables } from '../../services/account/contacts/namesakeIndex';
 export { pinnedKeysTables } from '../../services/account/contacts/pinnedKeys';
 export { profilesTables } from '../../services/account/contacts/profiles';
+export { policyTables } from '../../services/account/policy/trackPolicy';
 export { preferencesTables } from '../../services/account/preferences/preferences';
 export { caseTables } from '../../services/features/cases/caseStore';
 export { approvalRequestsTables } from '../../services/features/groups/approvalRequests';
