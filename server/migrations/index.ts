@@ -6,6 +6,7 @@ import * as codeRequests from './0004_code_requests';
 import * as canonicalPhones from './0005_canonical_phones';
 import * as directorySuffixes from './0006_directory_suffixes';
 import * as concealedBlocks from './0007_concealed_blocks';
+import * as paging from './0008_paging';
 
 /** Imported statically, so that the production bundle contains them. They run in the order of their names. */
 export const migrations: Record<string, Migration> = {
@@ -16,4 +17,5 @@ export const migrations: Record<string, Migration> = {
   '0005_canonical_phones': canonicalPhones,
   '0006_directory_suffixes': directorySuffixes,
   '0007_concealed_blocks': concealedBlocks,
+  '0008_paging': paging,
 };

@@ -1,0 +1,28 @@
+import { type RawBuilder, sql } from 'kysely';
+
+/** A value, or a qualified column such as `sql.ref('message.sender_id')`. */
+type IdExpression = string | RawBuilder<unknown>;
+
+/** True when the server must treat this sender's `urgent` hint as `normal`. */
+export function matchUrgencyRestriction(
+  conversationId: IdExpression,
+  senderId: IdExpression,
+) {
+  return sql<boolean>`exists (
+    select from urgency_restrictions as restriction join chains as chain using (conversation_id)
+    where restriction.conversation_id = ${conversationId} and restriction.is_restricted
+      and not chain.state -> 'members' @> jsonb_build_array(jsonb_build_object('userId', ${senderId}::uuid, 'role', 'admin'))
+  )`;
+}
+
+/** True while the user has muted the conversation. */
+export function matchMute(
+  conversationId: IdExpression,
+  userId: IdExpression,
+  now: Date,
+) {
+  return sql<boolean>`exists (
+    select from conversation_mutes as mute
+    where mute.conversation_id = ${conversationId} and mute.user_id = ${userId} and mute.expires_at > ${now}
+  )`;
+}
