@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../../server/src/context/serverContext';
 import type { FakePushSender } from './fakePushSender';
 import type { RecordingCodeDelivery } from './recordingCodeDelivery';
+import type { RecordingPageGateway } from './recordingPageGateway';
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 const MAX_RECORD_COUNT = 50;
@@ -31,12 +32,16 @@ export function registerDevRoutes(
   app: FastifyInstance,
   context: ServerContext,
   codeDelivery: RecordingCodeDelivery,
+  pageGateway: RecordingPageGateway,
   pushSender: FakePushSender,
 ): void {
   app.get('/dev/codes', async () => ({
     codes: listLatest(codeDelivery.deliveredCodes),
   }));
   app.get('/dev/wakes', async () => ({ wakes: listLatest(pushSender.wakes) }));
+  app.get('/dev/pages', async () => ({
+    pages: listLatest(pageGateway.deliveredPages),
+  }));
   app.get('/dev/ciphertexts', async () => {
     const rows = await context.database
       .selectFrom('messages')

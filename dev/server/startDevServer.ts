@@ -15,6 +15,10 @@ import {
   createRecordingCodeDelivery,
   type RecordingCodeDelivery,
 } from './recordingCodeDelivery';
+import {
+  createRecordingPageGateway,
+  type RecordingPageGateway,
+} from './recordingPageGateway';
 
 const DEV_SERVER_SECRET = 'development-secret-for-loopback-only';
 /** A browser's preconnected sockets never count as idle. */
@@ -39,6 +43,7 @@ export interface DevServerOptions extends Pick<
 
 export interface DevServer extends RunningServer {
   readonly codeDelivery: RecordingCodeDelivery;
+  readonly pageGateway: RecordingPageGateway;
   readonly pushSender: FakePushSender;
 }
 
@@ -52,6 +57,10 @@ export async function startDevServer(
     options.isVoiceAvailable,
   );
   const pushSender = createFakePushSender();
+  const pageGateway = createRecordingPageGateway(
+    clock,
+    options.isVoiceAvailable,
+  );
   const server = await startServer({
     config: {
       databaseUrl: options.databaseUrl,
@@ -73,9 +82,9 @@ export async function startDevServer(
     logger,
     registerExtraRoutes(app, context) {
       allowLoopbackOrigins(app);
-      registerDevRoutes(app, context, codeDelivery, pushSender);
+      registerDevRoutes(app, context, codeDelivery, pageGateway, pushSender);
       options.registerExtraRoutes?.(app, context);
     },
   });
-  return { ...server, codeDelivery, pushSender };
+  return { ...server, codeDelivery, pageGateway, pushSender };
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { alertHintSchema } from './alerts';
 import { sealedKeySchema, signedControlEventSchema } from './controlEvents';
 import { errorDetailsSchema } from './errors';
 import { MAX_CIPHERTEXT_BYTES, MAX_RECEIPT_RANGE_COUNT } from './limits';
@@ -57,7 +58,12 @@ export const clientFrameSchema = z.discriminatedUnion('type', [
     sessionToken: z.string().max(256),
   }),
   // The response follows the commit: the `message` event itself, `already_sent` or `error`.
-  z.object({ type: z.literal('send'), ...encryptedMessageShape }),
+  z.object({
+    type: z.literal('send'),
+    ...encryptedMessageShape,
+    /** Without it, the message wakes as a `normal` one and pages nobody. */
+    alert: alertHintSchema.optional(),
+  }),
   z.object({ type: z.literal('ack'), ...receiptShape }),
   z.object({ type: z.literal('read'), ...receiptShape }),
   // The response is `sync_page`, `log_reset` or `error`. A null cursor starts at the first event.
@@ -166,6 +172,12 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
   }),
   // The account, a connection or a connection's profile changed.
   z.object({ type: z.literal('contacts_changed') }),
+  // The pages of one of this user's urgent messages changed.
+  z.object({
+    type: z.literal('pages_changed'),
+    conversationId: idSchema,
+    messageId: idSchema,
+  }),
   z.object({ type: z.literal('pong'), serverTime: timestampSchema }),
   // `requestId` is the `requestId` of the rejected `sync` or the `messageId` of the rejected `send`.
   z.object({

@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './alerts';
 export * from './applyControlEvent';
 export * from './chainState';
 export * from './controlEvents';

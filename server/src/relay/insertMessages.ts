@@ -2,6 +2,7 @@ import type { ClientFrameOf } from '@wardline/protocol';
 import { DatabaseError, Pool } from 'pg';
 import { MAX_SIGNAL_ITEM_COUNT, SIGNAL_CHANNEL } from '../cluster/signals';
 import type { ServerContext } from '../context/serverContext';
+import type { MessagePaging } from '../paging/pagingSchedule';
 
 export interface MessageCandidate {
   readonly frame: ClientFrameOf<'send'>;
@@ -10,6 +11,7 @@ export interface MessageCandidate {
   /** The chain head for which `isAllowed` was decided. Null when the conversation was not found. */
   readonly headHash: string | null;
   readonly isAllowed: boolean;
+  readonly paging: MessagePaging;
 }
 
 export interface InsertResult {
@@ -38,9 +40,11 @@ const INSERT_MESSAGES = `
     ) as original
     from (
       select * from unnest(
-        $1::uuid[], $2::uuid[], $3::uuid[], $4::uuid[], $5::uuid[], $6::integer[], $7::text[], $8::text[], $9::boolean[]
+        $1::uuid[], $2::uuid[], $3::uuid[], $4::uuid[], $5::uuid[], $6::integer[], $7::text[], $8::text[], $9::boolean[],
+        $12::jsonb[], $13::integer[]
       ) with ordinality as send (
-        conversation_id, sender_id, message_id, event_id, quoted_message_id, epoch, ciphertext, expected_head_hash, is_allowed
+        conversation_id, sender_id, message_id, event_id, quoted_message_id, epoch, ciphertext, expected_head_hash, is_allowed,
+        alert, job_delay_ms
       )
       order by conversation_id, ordinality
     ) as send
@@ -57,11 +61,15 @@ const INSERT_MESSAGES = `
     ) as decision
   ), inserted as (
     insert into messages (
-      conversation_id, sequence, epoch, event_id, sent_at, sender_id, message_id, quoted_message_id, ciphertext
+      conversation_id, sequence, epoch, event_id, sent_at, sender_id, message_id, quoted_message_id, ciphertext, alert
     )
     select conversation_id, sequence, epoch, event_id, $10, sender_id, message_id, quoted_message_id,
-      decode(ciphertext, 'base64')
+      decode(ciphertext, 'base64'), alert
     from sequenced where is_accepted order by sender_id, message_id
+  ), scheduled as (
+    insert into paging_jobs (due_at, conversation_ids, sequences)
+    select $10::timestamptz + job_delay_ms * interval '1 millisecond', array_agg(conversation_id), array_agg(sequence)
+    from sequenced where is_accepted and job_delay_ms is not null group by job_delay_ms
   ), advanced as (
     update conversations set last_sequence = newest.sequence, last_event_id = newest.event_id, updated_at = now()
     from (
@@ -137,6 +145,8 @@ export async function insertMessages(
         candidates.map(candidate => candidate.isAllowed),
         new Date(sentAt),
         writerId,
+        candidates.map(candidate => candidate.paging.alert),
+        candidates.map(candidate => candidate.paging.jobDelayMs),
       ],
     });
     return rows;

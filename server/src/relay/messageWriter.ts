@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import {
+  type AlertHint,
   type ChainState,
   type ClientFrameOf,
   type MessageLogEvent,
@@ -13,11 +14,15 @@ import type { ServerContext } from '../context/serverContext';
 import { checkSender } from '../conversations/memberships';
 import type { Roster, RosterCache } from '../conversations/rosterCache';
 import { toProtocolError } from '../http/toProtocolError';
+import { planMessagePaging } from '../paging/pagingSchedule';
 import type { SocketRequest } from '../socket/connection';
 import type { EventPublisher } from './eventPublisher';
 import { createWriterPool, insertMessages } from './insertMessages';
 
 type SendRequest = SocketRequest<ClientFrameOf<'send'>>;
+
+/** A committed event with its `send` frame's hint, which no recipient receives. */
+type CommittedMessage = MessageLogEvent & { readonly alert?: AlertHint };
 
 const MAX_BATCH_SEND_COUNT = 1000;
 const MAX_BATCH_BYTES = 1024 * 1024;
@@ -79,7 +84,7 @@ export class MessageWriter {
     >,
     private readonly rosterCache: RosterCache,
     private readonly publisher: EventPublisher,
-    private readonly onCommit: (events: readonly MessageLogEvent[]) => void,
+    private readonly onCommit: (events: readonly CommittedMessage[]) => void,
   ) {
     this.pool = createWriterPool(context);
     this.queue = new BatchQueue({
@@ -169,6 +174,7 @@ export class MessageWriter {
         eventId: randomUUID(),
         headHash: chain?.headHash ?? null,
         isAllowed: !rejection,
+        paging: planMessagePaging(frame.alert, chain, device.userId),
       };
     });
     const sentAt = this.context.clock.getWallTimeMs();
@@ -181,7 +187,7 @@ export class MessageWriter {
     // Reads the waiting sockets first, so that PostgreSQL commits a full batch while this one is pushed.
     await setImmediate();
 
-    const events: MessageLogEvent[] = [];
+    const events: CommittedMessage[] = [];
     const staleRequests: SendRequest[] = [];
     for (const [index, candidate] of candidates.entries()) {
       const { request, rejection, frame, senderId, eventId } = candidate;
@@ -190,15 +196,16 @@ export class MessageWriter {
       if (original) {
         request.finish({ type: 'already_sent', messageId, ...original });
       } else if (sequence && headHash) {
+        const { alert, ...message } = frame;
         const event: MessageLogEvent = {
-          ...frame,
+          ...message,
           type: 'message',
           senderId,
           sequence,
           eventId,
           sentAt,
         };
-        events.push(event);
+        events.push({ ...event, alert });
         this.publisher.publishAppend(
           { conversationId, headHash, range: [sequence, sequence] },
           [{ event }],
