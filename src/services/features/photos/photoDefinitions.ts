@@ -31,6 +31,7 @@ declare module '../../messaging/model/types' {
 export type PhotoServices = Pick<MessagingServices, 'platform' | 'scheduler'>;
 
 export const PHOTO_MEDIA_TYPE: MediaType<PhotoServices> = {
+  readTrigger: 'display',
   async renderThumbnail(services, jpeg) {
     try {
       return isJpegWithinEdge(jpeg, MAX_PHOTO_EDGE)

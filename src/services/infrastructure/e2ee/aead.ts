@@ -4,6 +4,8 @@ import type { CryptoProvider } from '../../../platform';
 export const KEY_BYTES = 32;
 const FORMAT_VERSION = 1;
 const NONCE_BYTES = 12;
+const TAG_BYTES = 16;
+export const ENCRYPTION_OVERHEAD_BYTES = 1 + NONCE_BYTES + TAG_BYTES;
 
 /** Returns a version byte, a random nonce, the AES-256-GCM ciphertext and its tag. */
 export function encryptBytes(

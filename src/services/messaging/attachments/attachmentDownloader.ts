@@ -1,9 +1,13 @@
-import { hasErrorCode, ProtocolError } from '@wardline/protocol';
-import pLimit from 'p-limit';
-import { ignoreErrorCode } from '../../infrastructure/runtime/errors';
+import {
+  type Attachment,
+  hasErrorCode,
+  ProtocolError,
+} from '@wardline/protocol';
+import { ENCRYPTION_OVERHEAD_BYTES } from '../../infrastructure/e2ee/aead';
 import { setListMembership } from '../../infrastructure/runtime/lists';
 import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTask';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import { hasSeveralParts, listObjectKeys } from '../model/attachmentParts';
 import { INDEX_BY_CONVERSATION } from '../model/partitioning';
 import type { MessageStores } from '../stores/messageStores';
 import type { AttachmentFiles } from './attachmentFiles';
@@ -11,22 +15,31 @@ import {
   type AttachmentRef,
   findAttachment,
   getAttachmentKey,
+  listPartRefs,
   parseAttachmentKey,
+  type PartRef,
 } from './attachmentRef';
+import { mediaReceiptsTables, startMediaReceipts } from './mediaReceipts';
+import { createTransferLimiter, type PartRunner } from './transferLimiter';
 import { createTransferProgress } from './transferProgress';
 
 const MAX_CONCURRENT_DOWNLOAD_COUNT = 3;
 /** After this many corrupted responses, only the user starts another attempt. */
 const MAX_CORRUPTED_RESPONSE_COUNT = 3;
 
-/** `unavailable`: the server no longer has the object, or does not serve it to this device. */
-export type DownloadStatus = 'stored' | 'pending' | 'failed' | 'unavailable';
+/**
+ * `on_request`: only the user starts the download.
+ * `unavailable`: the server no longer has the object, or does not serve it to this device.
+ */
+export type DownloadStatus =
+  'stored' | 'on_request' | 'pending' | 'failed' | 'unavailable';
 
 class CorruptedFileError extends Error {
   override readonly name = 'CorruptedFileError';
 }
 
 export const attachmentDownloaderTables = {
+  ...mediaReceiptsTables,
   downloadStatus: defineTable<DownloadStatus>({
     name: 'downloadStatus',
     version: 1,
@@ -43,6 +56,16 @@ export const attachmentDownloaderTables = {
   }),
 };
 
+function getObjectByteCount(
+  { byteCount, partByteCount }: Attachment,
+  partIndex: number,
+): number {
+  return partByteCount
+    ? Math.min(partByteCount, byteCount - partIndex * partByteCount) +
+        ENCRYPTION_OVERHEAD_BYTES
+    : byteCount;
+}
+
 type AttachmentDownloaderDependencies = Pick<
   MessageStores,
   | 'api'
@@ -55,7 +78,7 @@ type AttachmentDownloaderDependencies = Pick<
   | 'timelines'
 >;
 
-/** Downloads received attachments from a persistent queue. Nothing is stored unless the whole file is authentic. */
+/** Downloads received attachments from a persistent queue. Each part is stored once it is authenticated, and is not fetched again. */
 export function startAttachmentDownloader(
   services: AttachmentDownloaderDependencies,
   files: AttachmentFiles,
@@ -65,7 +88,11 @@ export function startAttachmentDownloader(
   const queuedKeys = store.openRecord(attachmentDownloaderTables.downloadQueue);
   const corruptedResponseCounts = new Map<string, number>();
   const progress = createTransferProgress(services.changeTracker);
-  const runLimited = pLimit(MAX_CONCURRENT_DOWNLOAD_COUNT);
+  const runLimited = createTransferLimiter(MAX_CONCURRENT_DOWNLOAD_COUNT);
+  const queueReceipts = startMediaReceipts(services);
+
+  const findContent = (ref: AttachmentRef) =>
+    timelines.findMessage(ref.conversationId, ref.messageId)?.content;
 
   function setStatus(
     ref: AttachmentRef,
@@ -86,21 +113,21 @@ export function startAttachmentDownloader(
     });
   }
 
-  async function storeDownload(
-    ref: AttachmentRef,
+  const isInQueue = (ref: AttachmentRef) =>
+    queuedKeys.get().includes(getAttachmentKey(ref));
+
+  async function storePart(
+    ref: PartRef,
     contentKey: string,
     encrypted: Uint8Array,
   ): Promise<void> {
-    const content = timelines.findMessage(
-      ref.conversationId,
-      ref.messageId,
-    )?.content;
+    const content = findContent(ref);
     const plaintext = files.decryptFile(ref, 'full', encrypted);
     const thumbnail =
-      content &&
-      plaintext &&
-      (await payloads.renderThumbnail(content, plaintext));
-    if (!thumbnail) {
+      content && plaintext
+        ? await payloads.renderThumbnail(content, plaintext)
+        : null;
+    if (thumbnail === null) {
       throw new CorruptedFileError(
         `download is not a valid file: byteCount=${encrypted.length}`,
       );
@@ -110,54 +137,89 @@ export function startAttachmentDownloader(
     );
   }
 
-  async function downloadAttachment(ref: AttachmentRef): Promise<void> {
-    const isStored =
-      (await files.readPlaintext(ref, 'thumbnail')) &&
-      (await files.readPlaintext(ref, 'full'));
-    const attachment = findAttachment(services, ref);
-    if (isStored || !attachment?.objectKey) {
-      return setStatus(ref, isStored ? 'stored' : 'unavailable', {
-        isQueued: !!isStored,
-      });
+  async function isPartStored(ref: PartRef): Promise<boolean> {
+    const content = findContent(ref);
+    const needsThumbnail =
+      content && payloads.findMediaType(content)?.renderThumbnail;
+    return (
+      (!needsThumbnail || !!(await files.readPlaintext(ref, 'thumbnail'))) &&
+      !!(await files.readPlaintext(ref, 'full'))
+    );
+  }
+
+  /** Resolves to whether the part is stored. It is not while offline, or once the download has been cancelled. */
+  async function downloadPart(
+    ref: PartRef,
+    attachment: Attachment,
+  ): Promise<boolean> {
+    if (await isPartStored(ref)) {
+      return true;
     }
-    if (!socket.isConnected()) {
-      return;
+    const { index = 0, count = 1 } = ref.part ?? {};
+    const objectKey = listObjectKeys(attachment)[index];
+    if (!objectKey) {
+      throw new ProtocolError(
+        'not_found',
+        `attachment has no objectKey: partIndex=${index}`,
+      );
     }
+    if (!socket.isConnected() || !isInQueue(ref)) {
+      return false;
+    }
+    const responseByteCount = getObjectByteCount(attachment, index);
     const reportProgress = (byteCount: number) =>
       progress.setProgress(
         getAttachmentKey(ref),
-        byteCount / attachment.byteCount,
+        (index + byteCount / responseByteCount) / count,
       );
     reportProgress(0);
     const encrypted = await api.sendRequest({
       method: 'GET',
-      path: `/media/${attachment.objectKey}`,
-      responseByteCount: attachment.byteCount,
+      path: `/media/${objectKey}`,
+      responseByteCount,
       onProgress: (_direction, byteCount) => reportProgress(byteCount),
     });
-    await storeDownload(ref, attachment.contentKey, encrypted);
-    setStatus(ref, 'stored', { isQueued: true });
+    if (ref.part && encrypted.length !== responseByteCount) {
+      throw new CorruptedFileError(
+        `part size mismatch: partIndex=${index} expected=${responseByteCount} actual=${encrypted.length}`,
+      );
+    }
+    await storePart(ref, attachment.contentKey, encrypted);
+    return true;
   }
 
-  /** The server keeps an attachment until every recipient has sent this receipt, so a stored attachment stays queued until then. */
-  async function sendReceipt(key: string): Promise<void> {
-    const ref = parseAttachmentKey(key);
-    const objectKey = findAttachment(services, ref)?.objectKey;
-    if (objectKey) {
-      await api
-        .callRoute('confirmMediaDownload', { objectKey })
-        .catch(ignoreErrorCode('not_member'));
+  async function downloadAttachment(
+    ref: AttachmentRef,
+    runPart: PartRunner,
+  ): Promise<void> {
+    const attachment = findAttachment(services, ref);
+    if (!attachment) {
+      return setStatus(ref, 'unavailable');
     }
-    if (statuses.get(key) === 'stored') {
+    for (const partRef of listPartRefs(ref, attachment)) {
+      if (!(await runPart(() => downloadPart(partRef, attachment)))) {
+        return;
+      }
+    }
+    store.runTransaction(() => {
       setStatus(ref, 'stored');
-    }
+      queueReceipts(listObjectKeys(attachment));
+    });
   }
 
-  async function attemptDownload(key: string): Promise<void> {
-    const ref = parseAttachmentKey(key);
+  async function attemptDownload(
+    ref: AttachmentRef,
+    runPart: PartRunner,
+  ): Promise<void> {
+    const key = getAttachmentKey(ref);
     try {
-      await downloadAttachment(ref);
+      if (isInQueue(ref)) {
+        await downloadAttachment(ref, runPart);
+      }
     } catch (error) {
+      if (!isInQueue(ref)) {
+        return;
+      }
       if (hasErrorCode(error, 'not_found', 'not_member')) {
         return setStatus(ref, 'unavailable');
       }
@@ -179,19 +241,12 @@ export function startAttachmentDownloader(
     }
   }
 
-  async function processQueuedAttachment(key: string): Promise<void> {
-    const isQueued = () => queuedKeys.get().includes(key);
-    if (isQueued() && statuses.get(key) !== 'stored') {
-      await attemptDownload(key);
-    }
-    if (isQueued() && statuses.get(key) === 'stored') {
-      await sendReceipt(key);
-    }
-  }
-
-  const runDownload = createKeyedRetryingTask(services, key =>
-    runLimited(processQueuedAttachment, key),
-  );
+  const runDownload = createKeyedRetryingTask(services, key => {
+    const ref = parseAttachmentKey(key);
+    return runLimited(hasSeveralParts(findAttachment(services, ref)), runPart =>
+      attemptDownload(ref, runPart),
+    );
+  });
   const startDownload = (key: string) =>
     scheduler.runInBackground(() => runDownload(key));
 
@@ -205,6 +260,14 @@ export function startAttachmentDownloader(
     /** Null while no download is in flight. */
     getProgress: (ref: AttachmentRef) =>
       progress.getProgress(getAttachmentKey(ref)),
+
+    /** For an attachment that has been deleted from this device. The server need not keep it for a later download. */
+    discardDownload(ref: AttachmentRef, attachment: Attachment): void {
+      if (statuses.get(getAttachmentKey(ref)) !== 'stored') {
+        queueReceipts(listObjectKeys(attachment));
+      }
+      setStatus(ref, 'unavailable');
+    },
 
     queueDownload(ref: AttachmentRef): void {
       setStatus(ref, 'pending', { isQueued: true });

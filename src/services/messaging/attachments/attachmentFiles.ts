@@ -9,26 +9,37 @@ import {
   findAttachment,
   getAttachmentKey,
   parseAttachmentKey,
+  type PartRef,
 } from './attachmentRef';
 
 const FILE_VARIANTS = ['full', 'thumbnail'] as const;
 export type FileVariant = (typeof FILE_VARIANTS)[number];
 
-function getFileName(ref: AttachmentRef, variant: FileVariant): string {
-  return `${getAttachmentKey(ref)}.${variant}`;
+/** Plaintext that is read one part at a time, so that memory does not depend on `byteCount`. */
+export interface PartSource {
+  readonly byteCount: number;
+  readonly partByteCount: number;
+  readPart(partIndex: number): Promise<Uint8Array>;
 }
 
-function getAssociatedData(
-  ref: AttachmentRef,
-  variant: FileVariant,
-): Uint8Array {
-  const { conversationId, messageId, attachmentIndex } = ref;
+/** Starts with the attachment's key, so `parseAttachmentKey` accepts it. */
+function getPartKey(ref: PartRef): string {
+  const attachmentKey = getAttachmentKey(ref);
+  return ref.part ? `${attachmentKey}_${ref.part.index}` : attachmentKey;
+}
+
+function getFileName(partKey: string, variant: FileVariant): string {
+  return `${partKey}.${variant}`;
+}
+
+function getAssociatedData(ref: PartRef, variant: FileVariant): Uint8Array {
+  const { conversationId, messageId, attachmentIndex, part } = ref;
   return encodeFields(
     'media',
     conversationId,
     messageId,
     attachmentIndex,
-    variant,
+    ...(part ? ['part', part.index, part.count] : [variant]),
   );
 }
 
@@ -56,7 +67,7 @@ type AttachmentFilesDependencies = Pick<
 
 /**
  * Owns the vault's files. Both variants are encrypted with the attachment's content key, and the full one is what the
- * server stores. Invariant: a file belongs to a message or an outbox item, or its attachment is in `cleanupKeys`.
+ * server stores. Invariant: a file belongs to a message or an outbox item, or its part is in `cleanupKeys`.
  */
 export function createAttachmentFiles(services: AttachmentFilesDependencies) {
   const { store, crypto, scheduler } = services;
@@ -66,11 +77,11 @@ export function createAttachmentFiles(services: AttachmentFilesDependencies) {
   const deletions = createEventChannel<AttachmentRef>();
   let isClosed = false;
 
-  const isReferenced = (attachmentKey: string) =>
-    findAttachment(services, parseAttachmentKey(attachmentKey)) !== null;
+  const isReferenced = (partKey: string) =>
+    findAttachment(services, parseAttachmentKey(partKey)) !== null;
 
-  function addCleanupKeys(attachmentKeys: readonly string[]): void {
-    cleanupKeys.set([...new Set([...cleanupKeys.get(), ...attachmentKeys])]);
+  function addCleanupKeys(partKeys: readonly string[]): void {
+    cleanupKeys.set([...new Set([...cleanupKeys.get(), ...partKeys])]);
   }
 
   // Classifies every key before the first await: once the store has closed, no attachment appears to be referenced.
@@ -85,20 +96,18 @@ export function createAttachmentFiles(services: AttachmentFilesDependencies) {
     );
     for (const key of orphanedKeys) {
       for (const variant of FILE_VARIANTS) {
-        await fileStorage.deleteFile(
-          getFileName(parseAttachmentKey(key), variant),
-        );
+        await fileStorage.deleteFile(getFileName(key, variant));
       }
     }
     cleanupKeys.set(cleanupKeys.get().filter(key => !orphanedKeys.has(key)));
   });
   const startCleanup = () => scheduler.runInBackground(deleteOrphanedFiles);
 
-  const readFile = (ref: AttachmentRef, variant: FileVariant) =>
-    fileStorage.readFile(getFileName(ref, variant));
+  const readFile = (ref: PartRef, variant: FileVariant) =>
+    fileStorage.readFile(getFileName(getPartKey(ref), variant));
 
   function encryptFile(
-    ref: AttachmentRef,
+    ref: PartRef,
     variant: FileVariant,
     contentKey: string,
     plaintext: Uint8Array,
@@ -113,7 +122,7 @@ export function createAttachmentFiles(services: AttachmentFilesDependencies) {
 
   /** Returns null when the attachment has been deleted or `encrypted` fails authentication. */
   function decryptFile(
-    ref: AttachmentRef,
+    ref: PartRef,
     variant: FileVariant,
     encrypted: Uint8Array,
   ): Uint8Array | null {
@@ -140,56 +149,60 @@ export function createAttachmentFiles(services: AttachmentFilesDependencies) {
     encryptFile,
 
     /** Resolves to null when the file is missing or corrupted, or the attachment has been deleted. */
-    async readPlaintext(ref: AttachmentRef, variant: FileVariant) {
+    async readPlaintext(ref: PartRef, variant: FileVariant) {
       const encrypted = await readFile(ref, variant);
       return encrypted && decryptFile(ref, variant, encrypted);
     },
 
     /** Call only inside `runWriteTask`. `encrypted` is the full variant; `thumbnail` is plaintext. */
     async writeFiles(
-      ref: AttachmentRef,
+      ref: PartRef,
       {
         contentKey,
         encrypted,
         thumbnail,
-      }: { contentKey: string; encrypted: Uint8Array; thumbnail: Uint8Array },
+      }: { contentKey: string; encrypted: Uint8Array; thumbnail?: Uint8Array },
     ): Promise<void> {
       const contents = {
         full: encrypted,
-        thumbnail: encryptFile(ref, 'thumbnail', contentKey, thumbnail),
+        thumbnail:
+          thumbnail && encryptFile(ref, 'thumbnail', contentKey, thumbnail),
       };
       for (const variant of FILE_VARIANTS) {
         if (isClosed) {
           throw new Error(
-            `write rejected: session is closed, fileName=${getFileName(ref, variant)}`,
+            `write rejected: session is closed, fileName=${getFileName(getPartKey(ref), variant)}`,
           );
         }
-        await fileStorage.writeFile(
-          getFileName(ref, variant),
-          contents[variant],
-        );
+        const content = contents[variant];
+        if (content) {
+          await fileStorage.writeFile(
+            getFileName(getPartKey(ref), variant),
+            content,
+          );
+        }
       }
     },
 
     /** Files of `refs` that no message refers to when `task` ends, or the process does, are deleted. */
     async runWriteTask<Result>(
-      refs: readonly AttachmentRef[],
+      refs: readonly PartRef[],
       task: () => Promise<Result>,
     ): Promise<Result> {
-      const attachmentKeys = refs.map(getAttachmentKey);
-      addCleanupKeys(attachmentKeys);
-      attachmentKeys.forEach(key => reservedKeys.add(key));
+      const partKeys = refs.map(getPartKey);
+      addCleanupKeys(partKeys);
+      partKeys.forEach(key => reservedKeys.add(key));
       try {
         return await task();
       } finally {
-        attachmentKeys.forEach(key => reservedKeys.delete(key));
+        partKeys.forEach(key => reservedKeys.delete(key));
         startCleanup();
       }
     },
 
     /** Call in the transaction that removes the last reference to `refs`. */
-    scheduleDeletion(refs: readonly AttachmentRef[]): void {
-      addCleanupKeys(refs.map(getAttachmentKey));
+    scheduleDeletion(refs: readonly PartRef[]): void {
+      addCleanupKeys(refs.map(getPartKey));
       store.runAfterCommit(() => {
         refs.forEach(deletions.emitEvent);
         startCleanup();

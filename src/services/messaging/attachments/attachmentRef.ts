@@ -1,4 +1,5 @@
 import type { Attachment } from '@wardline/protocol';
+import { type AttachmentSize, countParts } from '../model/attachmentParts';
 import type { MessageRef } from '../model/types';
 import type { MessageStores } from '../stores/messageStores';
 
@@ -29,6 +30,36 @@ export function listAttachmentRefs(
 ): AttachmentRef[] {
   return attachments.flatMap((attachment, attachmentIndex) =>
     attachment ? { conversationId, messageId, attachmentIndex } : [],
+  );
+}
+
+/** One encrypted object. `part` is undefined for an attachment in the single-object format. */
+export interface PartRef extends AttachmentRef {
+  readonly part?: { readonly index: number; readonly count: number };
+}
+
+export function listPartRefs(
+  ref: AttachmentRef,
+  size: AttachmentSize,
+): PartRef[] {
+  const count = countParts(size);
+  return size.partByteCount
+    ? Array.from({ length: count }, (_, index) => ({
+        ...ref,
+        part: { index, count },
+      }))
+    : [ref];
+}
+
+/** The parts of all `attachments`, in the order of their upload. */
+export function listMessagePartRefs(
+  { conversationId, messageId }: MessageRef,
+  attachments: readonly (AttachmentSize | null)[],
+): PartRef[] {
+  return attachments.flatMap((attachment, attachmentIndex) =>
+    attachment
+      ? listPartRefs({ conversationId, messageId, attachmentIndex }, attachment)
+      : [],
   );
 }
 

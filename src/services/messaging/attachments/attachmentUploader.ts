@@ -7,7 +7,6 @@ import {
   parseInput,
   parseJson,
 } from '@wardline/protocol';
-import pLimit from 'p-limit';
 import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTask';
 import { getSendRestriction } from '../conversations/sendRestriction';
 import type { LogServices } from '../log/logServices';
@@ -15,6 +14,8 @@ import { getMessageKey, parseMessageKey } from '../model/refs';
 import type { MessageRef } from '../model/types';
 import { MIN_RETRY_DURATION_MS, type OutboxItem } from '../outbox/outboxItem';
 import type { AttachmentFiles } from './attachmentFiles';
+import { listMessagePartRefs } from './attachmentRef';
+import { createTransferLimiter, type PartRunner } from './transferLimiter';
 import { createTransferProgress } from './transferProgress';
 
 /** The server removes an upload whose message is not sent within 7 days. */
@@ -41,22 +42,23 @@ type AttachmentUploaderDependencies = Pick<
   | 'userId'
 >;
 
-/** Gives each queued attachment an `objectKey`. A 413 fails the message; any other failure leaves it queued and is retried. */
+/** Gives each part of each queued attachment an `objectKey`. A 413 fails the message; any other failure leaves it queued and is retried. */
 export function startAttachmentUploader(
   services: AttachmentUploaderDependencies,
   files: AttachmentFiles,
 ) {
-  const { store, api, scheduler, serverClock, outbox, logSync } = services;
+  const { store, api, scheduler, serverClock, outbox, payloads, logSync } =
+    services;
   const { isAwaitingUpload } = outbox;
   const progress = createTransferProgress(services.changeTracker);
-  const runLimited = pLimit(MAX_CONCURRENT_UPLOAD_COUNT);
+  const runLimited = createTransferLimiter(MAX_CONCURRENT_UPLOAD_COUNT);
 
   const canUpload = (conversationId: string) =>
     logSync.isSynced(conversationId) &&
     !getSendRestriction(services, conversationId);
   const { getGeneration } = services.conversations;
 
-  async function uploadNextAttachment(
+  async function uploadNextPart(
     item: OutboxItem,
     onProgress: () => void,
   ): Promise<void> {
@@ -66,20 +68,19 @@ export function startAttachmentUploader(
       startedAt: serverClock.getLowerBoundMs(),
       generation: getGeneration(conversationId),
     };
-    const attachmentIndex = uploads.objectKeys.length;
-    const attachmentCount = services.payloads.listAttachments(
-      item.payload,
-    ).length;
+    const uploadedCount = uploads.objectKeys.length;
+    const partRefs = listMessagePartRefs(
+      item,
+      payloads.listAttachments(item.payload),
+    );
     const reportProgress = (fraction: number) =>
       progress.setProgress(
         getMessageKey(item),
-        (attachmentIndex + fraction) / attachmentCount,
+        (uploadedCount + fraction) / partRefs.length,
       );
     reportProgress(0);
-    const body = await files.readFile(
-      { conversationId, messageId, attachmentIndex },
-      'full',
-    );
+    const partRef = partRefs[uploadedCount];
+    const body = partRef && (await files.readFile(partRef, 'full'));
     if (!body) {
       return outbox.updateItem(item, { failure: 'photo_missing' });
     }
@@ -138,17 +139,31 @@ export function startAttachmentUploader(
     };
   }
 
-  async function uploadAttachments(ref: MessageRef): Promise<void> {
+  /** Resolves to false when no part can be uploaded. Reads the item when the part's turn comes, because it may be withdrawn by then. */
+  async function attemptNextPart(
+    ref: MessageRef,
+    onProgress: () => void,
+  ): Promise<boolean> {
+    const item = outbox.getItem(ref);
+    const isReady =
+      item?.failure === null &&
+      isAwaitingUpload(item) &&
+      canUpload(ref.conversationId);
+    if (isReady) {
+      await uploadNextPart(item, onProgress);
+    }
+    return isReady;
+  }
+
+  async function uploadAttachments(
+    ref: MessageRef,
+    runPart: PartRunner,
+  ): Promise<void> {
     const { cancelTimer, recordProgress } = startStallTimer(ref.conversationId);
     try {
-      let item = outbox.getItem(ref);
-      while (
-        item?.failure === null &&
-        isAwaitingUpload(item) &&
-        canUpload(ref.conversationId)
-      ) {
-        await uploadNextAttachment(item, recordProgress);
-        item = outbox.getItem(ref);
+      let hasUploaded = true;
+      while (hasUploaded) {
+        hasUploaded = await runPart(() => attemptNextPart(ref, recordProgress));
       }
     } catch (error) {
       const failure = PERMANENT_FAILURES.find(code =>
@@ -171,9 +186,13 @@ export function startAttachmentUploader(
     }
   }
 
-  const runUpload = createKeyedRetryingTask(services, messageKey =>
-    runLimited(uploadAttachments, parseMessageKey(messageKey)),
-  );
+  const runUpload = createKeyedRetryingTask(services, messageKey => {
+    const ref = parseMessageKey(messageKey);
+    const item = outbox.getItem(ref);
+    return runLimited(!!item && outbox.isMultipartUpload(item), runPart =>
+      uploadAttachments(ref, runPart),
+    );
+  });
 
   /** The server may have removed the object, or lost it when its database was restored. */
   function hasStaleUpload({ conversationId, uploads }: OutboxItem) {

@@ -9,8 +9,11 @@ import {
   type AttachmentRef,
   findAttachment,
   listAttachmentRefs,
+  listPartRefs,
 } from './attachmentRef';
 import { startAttachmentUploader } from './attachmentUploader';
+
+const MAX_AUTOMATIC_DOWNLOAD_BYTES = 10_000_000;
 
 type AttachmentsDependencies = Pick<
   LogServices,
@@ -39,35 +42,39 @@ export function createAttachments(
   const { store, payloads, contacts, timelines, outbox } = services;
   const downloader = startAttachmentDownloader(services, files);
 
-  function registerAttachments(
-    message: MessageEntry,
-    refs: AttachmentRef[],
-  ): void {
-    if (contacts.isBlocked(message.senderId)) {
-      // A blocked sender must not fill the device's storage. Unblocking starts the download.
-      refs.forEach(ref => downloader.setStatus(ref, 'failed'));
-    } else if (
-      message.conversationId !== NOTES_CONVERSATION_ID &&
-      !outbox.getItem(message)
+  function registerAttachments(message: MessageEntry): void {
+    if (
+      message.conversationId === NOTES_CONVERSATION_ID ||
+      outbox.getItem(message)
     ) {
-      refs.forEach(downloader.queueDownload);
+      return;
+    }
+    const attachments = payloads.listAttachments(message.content);
+    for (const ref of listAttachmentRefs(message, attachments)) {
+      const { byteCount = 0 } = attachments[ref.attachmentIndex] ?? {};
+      if (byteCount > MAX_AUTOMATIC_DOWNLOAD_BYTES) {
+        downloader.setStatus(ref, 'on_request');
+      } else if (contacts.isBlocked(message.senderId)) {
+        // A blocked sender must not fill the device's storage.
+        downloader.setStatus(ref, 'failed');
+      } else {
+        downloader.queueDownload(ref);
+      }
     }
   }
 
   /** Releases those attachments of `content` that no message or outbox item has any more. */
   function releaseAttachments(
-    ref: MessageRef,
+    messageRef: MessageRef,
     content: MessageContent | PayloadDraft,
   ): void {
-    const releasedRefs = listAttachmentRefs(
-      ref,
-      payloads.listAttachments(content),
-    ).filter(attachmentRef => !findAttachment(services, attachmentRef));
-    if (releasedRefs.length > 0) {
-      files.scheduleDeletion(releasedRefs);
-      releasedRefs.forEach(releasedRef =>
-        downloader.setStatus(releasedRef, 'unavailable'),
-      );
+    const attachments = payloads.listAttachments(content);
+    for (const ref of listAttachmentRefs(messageRef, attachments)) {
+      const attachment = attachments[ref.attachmentIndex];
+      if (attachment && !findAttachment(services, ref)) {
+        files.scheduleDeletion(listPartRefs(ref, attachment));
+        downloader.discardDownload(ref, attachment);
+      }
     }
   }
 
@@ -75,7 +82,7 @@ export function createAttachments(
     applyMessageChange({ previous, message, isNewContent }) {
       const attachments = payloads.listAttachments(message.content);
       if (isNewContent && attachments.length > 0) {
-        registerAttachments(message, listAttachmentRefs(message, attachments));
+        registerAttachments(message);
       } else if (previous) {
         releaseAttachments(message, previous.content);
       }
@@ -91,6 +98,9 @@ export function createAttachments(
     getDownloadStatus: downloader.getStatus,
     getDownloadProgress: downloader.getProgress,
     retryDownload: downloader.queueDownload,
+    /** Stops after the part in flight. Finished parts stay, so `retryDownload` resumes. */
+    pauseDownload: (ref: AttachmentRef) =>
+      downloader.setStatus(ref, 'on_request'),
 
     /** Deletes from this device only. */
     deleteAttachment(ref: AttachmentRef): void {

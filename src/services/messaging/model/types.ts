@@ -93,6 +93,8 @@ export interface MessageEntry extends TimelineRef, MessageRef, RevisionTimes {
   readonly content: MessageContent;
   /** True until the latest revision has been on screen. */
   readonly isUnread: boolean;
+  /** The user has opened or played the attachment. Only for a media type whose `readTrigger` is `open`. */
+  readonly isOpened?: boolean;
   /** `revision` indexes this device's copy of the original, and is null when no revision matched the snippet. */
   readonly quote?: {
     readonly messageId: string;

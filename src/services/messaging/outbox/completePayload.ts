@@ -8,6 +8,7 @@ import {
 } from '@wardline/protocol';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import type { ConversationSettings } from '../conversations/conversationSettings';
+import { assignObjectKeys } from '../model/attachmentParts';
 import type { PayloadRegistry } from '../payloads/payloadRegistry';
 import { hashRevision } from '../payloads/revisionHashes';
 import type { TimelineStore } from '../timeline/timelineStore';
@@ -67,12 +68,9 @@ export function completePayload(
   if (!isContentPayload(draft)) {
     return payloads.completeDraft(conversationId, draft);
   }
-  const attachments = payloads.listAttachments(draft).map(
-    (attachment, index) =>
-      attachment && {
-        ...attachment,
-        objectKey: uploads?.objectKeys[index] ?? null,
-      },
+  const attachments = assignObjectKeys(
+    payloads.listAttachments(draft),
+    uploads?.objectKeys ?? [],
   );
   const expiryDays = getExpiryDays(services, conversationId);
   return payloads.completeDraft(conversationId, {

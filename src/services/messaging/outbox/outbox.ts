@@ -10,6 +10,7 @@ import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
 import { setListMembership } from '../../infrastructure/runtime/lists';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import { createStopwatch } from '../../infrastructure/time/stopwatch';
+import { countParts, hasSeveralParts } from '../model/attachmentParts';
 import { getMessageKey } from '../model/refs';
 import type { MessageRef, PayloadOrigin } from '../model/types';
 import type { PayloadRegistry } from '../payloads/payloadRegistry';
@@ -152,9 +153,16 @@ export function createOutbox(
     listItems,
     listItemsOfMessage,
     getSubjectMessageId,
-    isAwaitingUpload: ({ payload, uploads }: OutboxItem) =>
-      payloads.listAttachments(payload).length >
-      (uploads?.objectKeys.length ?? 0),
+    isAwaitingUpload: (item: OutboxItem) =>
+      payloads
+        .listAttachments(item.payload)
+        .reduce(
+          (sum, attachment) => sum + (attachment ? countParts(attachment) : 0),
+          0,
+        ) > (item.uploads?.objectKeys.length ?? 0),
+    /** Such an upload can take minutes, so it never blocks later items. */
+    isMultipartUpload: ({ payload }: OutboxItem) =>
+      payloads.listAttachments(payload).some(hasSeveralParts),
     /** The queued and failed actions of `kind`, oldest first. */
     listPayloads: <Kind extends PayloadDraft['kind']>(
       conversationId: string,

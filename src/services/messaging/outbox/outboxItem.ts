@@ -39,7 +39,7 @@ export interface OutboxItem extends MessageRef {
   /** An item that awaits an upload blocks later items until this is set, after failures or a stall. */
   readonly hasUploadFailed: boolean;
   readonly uploads?: {
-    /** Of the payload's first attachments, in order. */
+    /** Of the first parts of the payload's attachments, in order. */
     readonly objectKeys: readonly string[];
     /** The server time and log generation of the first upload. */
     readonly startedAt: number;

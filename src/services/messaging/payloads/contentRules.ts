@@ -62,6 +62,9 @@ export function createContentRules<Services>(
       ? getDefinition(kind as ContentKind)
       : undefined;
 
+  const findMediaType = (value: Kinded): MediaType<never> | undefined =>
+    findDefinition(value)?.attachments?.mediaType;
+
   /** Null when the message has no readable content. */
   const getPrimaryText = (content: MessageContent): string | null =>
     findDefinition(content)?.getPrimaryText(content) ?? null;
@@ -127,15 +130,16 @@ export function createContentRules<Services>(
       return field ? { ...value, [field]: attachments } : value;
     },
 
+    findMediaType,
     hasMediaType: (value: Kinded, mediaType: MediaType<never>) =>
-      findDefinition(value)?.attachments?.mediaType === mediaType,
+      findMediaType(value) === mediaType,
 
-    /** Resolves to null when `plaintext` is not a valid attachment of `content`. */
+    /** Resolves to null when `plaintext` is not a valid attachment of `content`, and to undefined for a type without thumbnails. */
     renderThumbnail: async (content: Kinded, plaintext: Uint8Array) =>
-      findDefinition(content)?.attachments?.mediaType.renderThumbnail(
+      findDefinition(content)?.attachments?.mediaType.renderThumbnail?.(
         getServices(),
         plaintext,
-      ) ?? null,
+      ),
 
     replaceCorrectableText<Value extends Kinded>(
       content: Value,

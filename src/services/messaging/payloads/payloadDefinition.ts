@@ -47,11 +47,15 @@ export type ContentWithoutAttachments = WithoutAttachments<OutgoingContent>;
 
 /** A media type. Its files take the same path as every other's: storage, upload, download and deletion. */
 export interface MediaType<Services = unknown> {
-  /** Validates a received file. Resolves to null when `plaintext` is not a valid file of this type. */
-  renderThumbnail: (
-    services: Services,
-    plaintext: Uint8Array,
-  ) => Promise<Uint8Array | null>;
+  /** Validates a received file, and resolves to null when it is invalid. Null for a type without thumbnails. */
+  readonly renderThumbnail:
+    | ((
+        services: Services,
+        plaintext: Uint8Array,
+      ) => Promise<Uint8Array | null>)
+    | null;
+  /** With `open`, displaying the bubble does not mark the message as read; `receipts.markOpened` does. */
+  readonly readTrigger: 'display' | 'open';
 }
 
 /** Adds the fields that a draft lacks, from the conversation's state at send time. */

@@ -1,7 +1,7 @@
 import { listAttachmentRefs } from '../attachments/attachmentRef';
 import type { Attachments } from '../attachments/attachments';
 import type { LogServices } from '../log/logServices';
-import type { MessageEntry, TimelineRef } from '../model/types';
+import type { MessageEntry, MessageRef, TimelineRef } from '../model/types';
 import { createReceiptSender } from './receiptSender';
 
 type ReadReceiptsDependencies = Pick<
@@ -42,17 +42,23 @@ export function createReadReceipts(
     return corrected && timelines.findAffectedMessage(corrected);
   }
 
+  const isReadOnOpen = ({ content }: MessageEntry) =>
+    services.payloads.findMediaType(content)?.readTrigger === 'open';
+
+  const listAttachmentStatuses = (message: MessageEntry) =>
+    listAttachmentRefs(
+      message,
+      services.payloads.listAttachments(message.content),
+    ).map(ref => ({
+      ref,
+      status: attachments.getDownloadStatus(ref),
+    }));
+
   /** The attachments that must have loaded before displaying the entry at `index` counts as reading it. */
   function listUnreadAttachments(timeline: TimelineRef, index: number) {
     const message = findDisplayedMessage(timeline, index);
-    return message?.isUnread
-      ? listAttachmentRefs(
-          message,
-          services.payloads.listAttachments(message.content),
-        ).map(ref => ({
-          ref,
-          status: attachments.getDownloadStatus(ref),
-        }))
+    return message?.isUnread && !isReadOnOpen(message)
+      ? listAttachmentStatuses(message)
       : [];
   }
 
@@ -62,6 +68,17 @@ export function createReadReceipts(
       return unread.removeUnreadEntry(timeline, index);
     }
     const messageIndex = timelines.getMessageIndex(message);
+    if (isReadOnOpen(message) && message.isUnread && !message.isOpened) {
+      // A file that can never be opened leaves the count, but gets no receipt.
+      if (
+        listAttachmentStatuses(message).every(
+          ({ status }) => status === 'unavailable',
+        )
+      ) {
+        unread.removeUnreadEntry(timeline, messageIndex);
+      }
+      return;
+    }
     const statuses = listUnreadAttachments(timeline, index).map(
       attachment => attachment.status,
     );
@@ -88,16 +105,38 @@ export function createReadReceipts(
     }
   }
 
+  const isAppVisible = () =>
+    !appStore.getState().lock.isLocked &&
+    platform.appLifecycle.getState() === 'active';
+
   return {
     listUnreadAttachments,
 
+    /** Call once the attachment of a media type whose `readTrigger` is `open` has been shown or played. */
+    markOpened({ conversationId, messageId }: MessageRef): void {
+      const message = timelines.findMessage(conversationId, messageId);
+      if (
+        !message?.isUnread ||
+        message.isOpened ||
+        !timelineReader.isEntryVisible(message) ||
+        !isAppVisible()
+      ) {
+        return;
+      }
+      store.runTransaction(() => {
+        unread.removeUnreadEntry(message, timelines.getMessageIndex(message));
+        timelines.replaceMessage({
+          ...message,
+          isUnread: false,
+          isOpened: true,
+        });
+      });
+      sendReceipts(conversationId);
+    },
+
     /** Call with the indexes of the uncovered entries on screen. Does nothing while the app is locked or not in the foreground. */
     markDisplayed(timeline: TimelineRef, indexes: readonly number[]): void {
-      if (
-        indexes.length === 0 ||
-        appStore.getState().lock.isLocked ||
-        platform.appLifecycle.getState() !== 'active'
-      ) {
+      if (indexes.length === 0 || !isAppVisible()) {
         return;
       }
       store.runTransaction(() =>

@@ -1,11 +1,19 @@
 import { type Attachment, encodeBase64 } from '@wardline/protocol';
-import { KEY_BYTES } from '../../infrastructure/e2ee/aead';
+import {
+  ENCRYPTION_OVERHEAD_BYTES,
+  KEY_BYTES,
+} from '../../infrastructure/e2ee/aead';
 import { createId } from '../../infrastructure/runtime/createId';
-import type { AttachmentFiles } from '../attachments/attachmentFiles';
+import type {
+  AttachmentFiles,
+  PartSource,
+} from '../attachments/attachmentFiles';
 import {
   type AttachmentRef,
-  listAttachmentRefs,
+  listMessagePartRefs,
+  listPartRefs,
 } from '../attachments/attachmentRef';
+import type { AttachmentSize } from '../model/attachmentParts';
 import type { TimelineRef } from '../model/types';
 import type {
   ContentWithoutAttachments,
@@ -15,10 +23,17 @@ import type { MessageStores } from '../stores/messageStores';
 import type { Composer, SendOptions } from './composer';
 
 export interface OutgoingFile {
-  readonly plaintext: Uint8Array;
-  readonly thumbnail: Uint8Array;
+  /** A `PartSource` for a kind whose schema is multipart. */
+  readonly plaintext: Uint8Array | PartSource;
+  readonly thumbnail?: Uint8Array;
   /** The attachment's fields that are particular to its media type. */
   readonly metadata: object;
+}
+
+function getFileSize({ plaintext }: OutgoingFile): AttachmentSize {
+  return 'readPart' in plaintext
+    ? { byteCount: plaintext.byteCount, partByteCount: plaintext.partByteCount }
+    : { byteCount: plaintext.length + ENCRYPTION_OVERHEAD_BYTES };
 }
 
 /**
@@ -32,12 +47,23 @@ export function createAttachmentSender(
 ) {
   async function storeFile(
     ref: AttachmentRef,
-    { plaintext, thumbnail, metadata }: OutgoingFile,
+    file: OutgoingFile,
   ): Promise<Attachment> {
+    const { plaintext, thumbnail, metadata } = file;
+    const size = getFileSize(file);
     const contentKey = encodeBase64(crypto.getRandomBytes(KEY_BYTES));
-    const encrypted = files.encryptFile(ref, 'full', contentKey, plaintext);
-    await files.writeFiles(ref, { contentKey, encrypted, thumbnail });
-    return { ...metadata, contentKey, byteCount: encrypted.length };
+    for (const [partIndex, partRef] of listPartRefs(ref, size).entries()) {
+      const encrypted = files.encryptFile(
+        partRef,
+        'full',
+        contentKey,
+        'readPart' in plaintext
+          ? await plaintext.readPart(partIndex)
+          : plaintext,
+      );
+      await files.writeFiles(partRef, { contentKey, encrypted, thumbnail });
+    }
+    return { ...metadata, ...size, contentKey };
   }
 
   return (
@@ -49,7 +75,7 @@ export function createAttachmentSender(
     const messageId = createId(crypto);
     const messageRef = { conversationId: timeline.conversationId, messageId };
     return files.runWriteTask(
-      listAttachmentRefs(messageRef, outgoingFiles),
+      listMessagePartRefs(messageRef, outgoingFiles.map(getFileSize)),
       async () => {
         const attachments: Attachment[] = [];
         for (const [attachmentIndex, file] of outgoingFiles.entries()) {

@@ -268,7 +268,8 @@ export function startOutboxSender(services: OutboxSenderDependencies): void {
   function isDeferred(item: OutboxItem): boolean {
     return (
       !!outbox.findPrerequisite(item) ||
-      (isAwaitingUpload(item) && item.hasUploadFailed)
+      (isAwaitingUpload(item) &&
+        (item.hasUploadFailed || outbox.isMultipartUpload(item)))
     );
   }
 

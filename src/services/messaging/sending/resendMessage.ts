@@ -1,7 +1,11 @@
 import { assertDefined } from '../../infrastructure/runtime/errors';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
-import type { AttachmentFiles } from '../attachments/attachmentFiles';
-import { listAttachmentRefs } from '../attachments/attachmentRef';
+import type {
+  AttachmentFiles,
+  FileVariant,
+} from '../attachments/attachmentFiles';
+import { listAttachmentRefs, type PartRef } from '../attachments/attachmentRef';
+import { countParts } from '../model/attachmentParts';
 import { getLatestRevisionTimes, isUrgent } from '../model/messageContent';
 import { INDEX_BY_CONVERSATION } from '../model/partitioning';
 import { getMessageKey } from '../model/refs';
@@ -37,16 +41,32 @@ export function createMessageResender(
     return Promise.all(
       listAttachmentRefs(message, attachments).map(async ref => {
         const description = `file of messageId=${ref.messageId} attachmentIndex=${ref.attachmentIndex}`;
+        const attachment = assertDefined(
+          attachments[ref.attachmentIndex],
+          description,
+        );
+        const { byteCount, partByteCount } = attachment;
+        const readVariant = async (
+          variant: FileVariant,
+          part?: PartRef['part'],
+        ) =>
+          assertDefined(
+            await files.readPlaintext({ ...ref, part }, variant),
+            description,
+          );
         return {
-          plaintext: assertDefined(
-            await files.readPlaintext(ref, 'full'),
-            description,
-          ),
-          thumbnail: assertDefined(
-            await files.readPlaintext(ref, 'thumbnail'),
-            description,
-          ),
-          metadata: { ...attachments[ref.attachmentIndex] },
+          plaintext: partByteCount
+            ? {
+                byteCount,
+                partByteCount,
+                readPart: (index: number) =>
+                  readVariant('full', { index, count: countParts(attachment) }),
+              }
+            : await readVariant('full'),
+          thumbnail: payloads.findMediaType(message.content)?.renderThumbnail
+            ? await readVariant('thumbnail')
+            : undefined,
+          metadata: attachment,
         };
       }),
     );
