@@ -14,7 +14,7 @@ const manifest = readFileSync(
   'utf8',
 );
 const libraryManifest = readFileSync(
-  'node_modules/react-native-fs/android/src/main/AndroidManifest.xml',
+  'node_modules/@dr.pogodin/react-native-fs/android/src/main/AndroidManifest.xml',
   'utf8',
 );
 const releasePlist = readFileSync('ios/Wardline/Info.plist', 'utf8');

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import * as fs from 'react-native-fs';
+import * as fs from '@dr.pogodin/react-native-fs';
 import { fromByteArray } from 'react-native-quick-base64';
 import type { FileStorage } from '../storage';
 import { readFileBytes } from './readFileBytes';

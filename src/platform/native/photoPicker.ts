@@ -1,11 +1,11 @@
 import { Platform } from 'react-native';
-import * as fs from 'react-native-fs';
+import * as fs from '@dr.pogodin/react-native-fs';
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { PhotoPicker, PhotoPickerResult } from '../media';
 import { readFileBytes } from './readFileBytes';
 
 /** The directory is scanned because on Android the library makes a second copy that it does not report. */
-async function listTemporaryFiles(): Promise<fs.ReadDirItem[]> {
+async function listTemporaryFiles(): Promise<fs.ReadDirResItemT[]> {
   if (Platform.OS === 'ios') {
     const entries = await fs.readDir(fs.TemporaryDirectoryPath);
     return entries.filter(

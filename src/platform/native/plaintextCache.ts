@@ -1,4 +1,4 @@
-import * as fs from 'react-native-fs';
+import * as fs from '@dr.pogodin/react-native-fs';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 import type { PlaintextCache } from '../storage';
 import { runIgnoringMissingFile } from './runIgnoringMissingFile';

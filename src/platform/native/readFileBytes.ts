@@ -1,4 +1,4 @@
-import { readFile } from 'react-native-fs';
+import { readFile } from '@dr.pogodin/react-native-fs';
 import { toByteArray } from 'react-native-quick-base64';
 
 /** react-native-fs transfers binary data only as base64. */

@@ -1,4 +1,4 @@
-import * as fs from 'react-native-fs';
+import * as fs from '@dr.pogodin/react-native-fs';
 
 /** Checks existence after the failure, because Android reports a missing file with no error code. */
 export async function runIgnoringMissingFile<Result>(
