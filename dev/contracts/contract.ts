@@ -5,6 +5,9 @@ import type { HapticKind, Platform, TimeSettings } from '../../src/platform';
  */
 export interface ContractDriver {
   confirmSharedText(text: string): Promise<boolean>;
+  /** Arranges that the next share sheet for a file is completed or cancelled. */
+  prepareShareSheet(isCompleted: boolean): Promise<void>;
+  confirmSharedPdf(): Promise<boolean>;
   confirmCopiedText(text: string): Promise<boolean>;
   confirmOpenedUrl(url: string): Promise<boolean>;
   confirmFeedback(kind: HapticKind): Promise<boolean>;

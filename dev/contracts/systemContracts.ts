@@ -1,3 +1,4 @@
+import { PDFDocument } from '@cantoo/pdf-lib';
 import type { AppLifecycleState } from '../../src/platform';
 import { assertEqual, assertTrue } from './assertions';
 import type { Contract } from './contract';
@@ -90,6 +91,24 @@ export const shareSheetContract: Contract = [
         await driver.confirmSharedText(SAMPLE_TEXT),
         'the text was offered',
       );
+    },
+  },
+  {
+    title: 'offers a PDF and reports whether a destination was chosen',
+    isInteractive: true,
+    async run({ shareSheet, plaintextCache, driver }) {
+      const document = await PDFDocument.create();
+      const path = await plaintextCache.createFile('contract.pdf');
+      try {
+        await plaintextCache.appendBytes(path, await document.save());
+        await driver.prepareShareSheet(false);
+        assertEqual(await shareSheet.sharePdf(path), 'cancelled');
+        await driver.prepareShareSheet(true);
+        assertEqual(await shareSheet.sharePdf(path), 'shared');
+        assertTrue(await driver.confirmSharedPdf(), 'the PDF was received');
+      } finally {
+        await plaintextCache.deleteFile(path);
+      }
     },
   },
 ];

@@ -31,6 +31,14 @@ function showInstruction(instruction: string): Promise<void> {
 const driver: ContractDriver = {
   confirmSharedText: text =>
     requestConfirmation(`Did the share sheet offer "${text}"?`),
+  prepareShareSheet: isCompleted =>
+    showInstruction(
+      isCompleted
+        ? 'Save the file from the next share sheet, and come back.'
+        : 'Cancel the next share sheet.',
+    ),
+  confirmSharedPdf: () =>
+    requestConfirmation('Does the saved file open as one blank page?'),
   confirmCopiedText: text =>
     requestConfirmation(
       `Paste in another app. Did "${text}" appear there, but neither in a clipboard preview nor on your other devices?`,

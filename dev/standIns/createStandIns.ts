@@ -28,12 +28,13 @@ import { createMemorySystemNotifications } from './systemNotifications';
 export function createStandIns(disk: MemoryDisk, transport: Transport) {
   const networkMonitor = createMemoryNetworkMonitor();
   const clock = createAdjustableClock(systemClock);
+  const plaintextCache = createMemoryPlaintextCache(disk);
   return {
     secureStorage: createMemorySecureStorage(disk),
     biometricStorage: createMemoryBiometricStorage(disk),
     keyValueStorage: createMemoryKeyValueStorage(disk),
     fileStorage: createMemoryFileStorage(disk),
-    plaintextCache: createMemoryPlaintextCache(disk),
+    plaintextCache,
     camera: createMemoryCamera(),
     photoPicker: createMemoryPhotoPicker(),
     transport: createSwitchableTransport(transport, networkMonitor),
@@ -43,7 +44,7 @@ export function createStandIns(disk: MemoryDisk, transport: Transport) {
     clock,
     appLifecycle: createMemoryAppLifecycle(),
     screenCaptureGuard: createMemoryScreenCaptureGuard(),
-    shareSheet: createRecordingShareSheet(),
+    shareSheet: createRecordingShareSheet(plaintextCache),
     clipboard: createRecordingClipboard(),
     haptics: createRecordingHaptics(),
     links: createRecordingLinks(),

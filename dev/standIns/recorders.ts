@@ -6,13 +6,31 @@ import type {
   Links,
   ShareSheet,
 } from '../../src/platform';
+import type { MemoryPlaintextCache } from './plaintextCache';
 
-export function createRecordingShareSheet(): ShareSheet & {
+export function createRecordingShareSheet(
+  plaintextCache: MemoryPlaintextCache,
+): ShareSheet & {
   readonly sharedTexts: readonly string[];
+  readonly sharedPdfs: readonly Uint8Array[];
+  setCancelling(isCancelling: boolean): void;
 } {
   const sharedTexts: string[] = [];
+  const sharedPdfs: Uint8Array[] = [];
+  let shouldCancel = false;
   return {
     sharedTexts,
+    sharedPdfs,
+    setCancelling(isCancelling) {
+      shouldCancel = isCancelling;
+    },
+    async sharePdf(path) {
+      if (shouldCancel) {
+        return 'cancelled';
+      }
+      sharedPdfs.push(plaintextCache.readFile(path));
+      return 'shared';
+    },
     async shareText(text) {
       sharedTexts.push(text);
     },

@@ -29,6 +29,11 @@ export interface ScreenCaptureGuard {
 export interface ShareSheet {
   /** Also resolves when the user cancels. */
   shareText(text: string): Promise<void>;
+  /**
+   * Offers the PDF at `path` in the `PlaintextCache`. `shared` means that the user chose a destination, which on
+   * Android reads the file afterwards.
+   */
+  sharePdf(path: string): Promise<'shared' | 'cancelled'>;
 }
 
 export interface Clipboard {

@@ -19,6 +19,9 @@ function createStandInDriver(platform: MemoryPlatform): ContractDriver {
   return {
     confirmSharedText: async text =>
       platform.shareSheet.sharedTexts.includes(text),
+    prepareShareSheet: async isCompleted =>
+      platform.shareSheet.setCancelling(!isCompleted),
+    confirmSharedPdf: async () => platform.shareSheet.sharedPdfs.length === 1,
     confirmCopiedText: async text =>
       platform.clipboard.copiedTexts.includes(text),
     confirmOpenedUrl: async url => platform.links.openedUrls.includes(url),

@@ -53,6 +53,15 @@ export const shareSheet: ShareSheet = {
   async shareText(text) {
     await Share.open({ message: text, failOnCancel: false });
   },
+  async sharePdf(path) {
+    const { success } = await Share.open({
+      url: `file://${path}`,
+      type: 'application/pdf',
+      excludedActivityTypes: ['com.apple.UIKit.activity.SaveToCameraRoll'],
+      failOnCancel: false,
+    });
+    return success ? 'shared' : 'cancelled';
+  },
 };
 
 export const clipboard: Clipboard = {
