@@ -8,6 +8,7 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MessageCaseLabel } from '../components/caseLabels/MessageCaseLabel';
+import { ConsentPill } from '../components/photos/ConsentPill';
 import { PhotoHeader } from '../components/photos/PhotoHeader';
 import { PhotoPage } from '../components/photos/PhotoPage';
 import { PhotoPager } from '../components/photos/PhotoPager';
@@ -102,6 +103,7 @@ export function PhotoViewerScreen({
         onClose={navigation.goBack}
       />
       <MessageCaseLabel messageRef={photoRef} style={styles.caseLabel} />
+      {isAvailable && attachment.hasConsent && <ConsentPill />}
       <PhotoPager
         pageIndex={pageIndex}
         previousRef={previousRef}

@@ -14,6 +14,8 @@ const photoSchema = attachmentSchema.extend({
   height: z.int().min(1).max(MAX_PHOTO_EDGE),
   /** A tiny JPEG that is shown until the download completes. */
   preview: createBase64Schema(1, MAX_PHOTO_PREVIEW_BYTES),
+  /** A clinician has recorded the patient's consent to this photo. */
+  hasConsent: z.boolean().optional(),
 });
 export type PhotoAttachment = z.infer<typeof photoSchema> & Attachment;
 

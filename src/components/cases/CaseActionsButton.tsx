@@ -76,7 +76,9 @@ export function CaseActionsButton({ conversationId, caseId }: CaseRef) {
         );
       }
       case 'copySummary': {
-        const summary = buildCaseSummary(session, ref);
+        const summary = await session.scheduler.runInTimeSlices(
+          buildCaseSummary(session, ref),
+        );
         session.platform.clipboard.copyText(
           formatCaseSummary(views, summary, session.getLocalTime().calendar),
         );

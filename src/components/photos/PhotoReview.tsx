@@ -24,6 +24,7 @@ import {
   TextField,
 } from '../../ui';
 import { MessageCaseLabel } from '../caseLabels/MessageCaseLabel';
+import { ConsentCheckbox } from './ConsentCheckbox';
 import { DraftStrip } from './DraftStrip';
 import { formatPhotoPosition } from './formatPhotoPosition';
 import { JpegImage } from './JpegImage';
@@ -134,6 +135,7 @@ export function PhotoReview({
               )}
             </View>
           )}
+          {!isKeyboardVisible && <ConsentCheckbox flow={flow} />}
           {caption !== undefined && (
             <TextField
               label={t('photoReview.caption')}

@@ -10,9 +10,6 @@ export const photoTexts = {
             caption: text,
           })
         : t('photos.preview', { count: photos.length }),
-    listSummaryLines: ({ text, photos }) => [
-      t('caseSummary.photos', { count: photos.length }),
-      text,
-    ],
+    listSummaryLines: summary => [summary.text],
   },
 } satisfies Partial<PayloadTexts>;

@@ -1,9 +1,15 @@
 import { useEffect, useState } from 'react';
 import { showErrorToast } from '../../hooks/errorToasts';
 import { useSession } from '../../hooks/useServices';
-import type { PhotoDraft } from '../../services/features/photos/photoRenderer';
+import {
+  applyConsent,
+  type EncodedPhoto,
+  type PhotoDraft,
+} from '../../services/features/photos/photoRenderer';
 import { assertDefined } from '../../services/infrastructure/runtime/errors';
 import type { DraftFile } from '../../services/messaging/drafts/draftFiles';
+
+type PhotoFile = DraftFile & Pick<EncodedPhoto, 'hasConsent'>;
 
 const storedFiles = new WeakMap<PhotoDraft, DraftFile | undefined>();
 
@@ -12,8 +18,8 @@ const storedFiles = new WeakMap<PhotoDraft, DraftFile | undefined>();
  * stored, so a restored one cannot be uncovered.
  */
 export function useDraftPhotos(
-  files: readonly DraftFile[] | undefined,
-  onFilesChange: (files: DraftFile[]) => void,
+  files: readonly PhotoFile[] | undefined,
+  onFilesChange: (files: PhotoFile[]) => void,
   initialDrafts: readonly PhotoDraft[] = [],
 ) {
   const { formDrafts, media } = useSession();
@@ -25,16 +31,18 @@ export function useDraftPhotos(
   useEffect(() => {
     // One at a time, because each takes up to 16 MB as pixels.
     async function restorePhotos(
-      draftFiles: readonly DraftFile[],
+      draftFiles: readonly PhotoFile[],
     ): Promise<void> {
       const restoredDrafts: PhotoDraft[] = [];
       for (const file of draftFiles) {
         try {
-          const photoDraft = await media.renderDraft(
-            assertDefined(
-              await formDrafts.readDraftFile(file),
-              `content of fileName=${file.fileName}`,
-            ),
+          const jpeg = assertDefined(
+            await formDrafts.readDraftFile(file),
+            `content of fileName=${file.fileName}`,
+          );
+          const photoDraft = applyConsent(
+            await media.renderDraft(jpeg),
+            file.hasConsent,
           );
           storedFiles.set(photoDraft, file);
           restoredDrafts.push(photoDraft);
@@ -58,7 +66,12 @@ export function useDraftPhotos(
           storedFiles.set(draft, newFiles[index]),
         );
         setPhotoDrafts(drafts);
-        onFilesChange(drafts.flatMap(draft => storedFiles.get(draft) ?? []));
+        onFilesChange(
+          drafts.flatMap(draft => {
+            const file = storedFiles.get(draft);
+            return file ? { ...file, hasConsent: draft.photo.hasConsent } : [];
+          }),
+        );
       },
     );
   }

@@ -3,6 +3,7 @@ import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { PhotoEdit } from '../../services/features/photos/photoEdits';
 import {
+  applyConsent,
   ImageDecodeError,
   type PhotoDraft,
 } from '../../services/features/photos/photoRenderer';
@@ -50,7 +51,11 @@ export function usePhotoDrafts(input: PhotoFlowInput, maxCount: number) {
     let invalidCount = 0;
     for (const file of files.slice(0, remainingCount)) {
       try {
-        const draft = await media.renderDraft(file);
+        const vaultRef = vaultRefs.get(file);
+        const draft = applyConsent(
+          await media.renderDraft(file),
+          vaultRef && media.getPhoto(vaultRef)?.hasConsent,
+        );
         setDrafts(previousDrafts => [...previousDrafts, draft]);
         setSelectedIndex(drafts.length);
       } catch (error) {
@@ -108,22 +113,32 @@ export function usePhotoDrafts(input: PhotoFlowInput, maxCount: number) {
     getVaultRef: (draft: PhotoDraft) => vaultRefs.get(draft.source),
     addCapture: (file: Uint8Array) => runLoadingStep(() => importFiles([file])),
 
+    /** Applies to the current drafts only, so a photo that is added later needs its own consent. */
+    setConsent(hasConsent: boolean): void {
+      setDrafts(drafts.map(draft => applyConsent(draft, hasConsent)));
+    },
+
     replaceSelectedDraft(editedDraft: PhotoDraft): void {
       setDrafts(
         drafts.map((draft, index) =>
-          index === selectedIndex ? editedDraft : draft,
+          index === selectedIndex
+            ? applyConsent(editedDraft, draft.photo.hasConsent)
+            : draft,
         ),
       );
       setStep('review');
     },
 
-    /** Replaces `draft` with one part for each of `crops`. Every part keeps the draft's edits. */
+    /** Replaces `draft` with one part for each of `crops`. Every part keeps the draft's edits and consent. */
     splitDraft: (draft: PhotoDraft, crops: readonly PhotoEdit[]) =>
       runLoadingStep(async () => {
         const parts: PhotoDraft[] = [];
         for (const crop of crops) {
           parts.push(
-            await media.renderDraft(draft.source, [...draft.edits, crop]),
+            applyConsent(
+              await media.renderDraft(draft.source, [...draft.edits, crop]),
+              draft.photo.hasConsent,
+            ),
           );
         }
         setDrafts(drafts.flatMap(other => (other === draft ? parts : other)));

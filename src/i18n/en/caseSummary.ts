@@ -17,8 +17,13 @@ export const caseSummary = {
   posted: 'Posted by {{author}}, {{time}}',
   sharedAgain: 'Shared again by {{author}}, {{time}}',
   field: '{{label}}: {{value}}',
-  cardPhotos_one: 'Photos: {{count}}, not included',
-  cardPhotos_other: 'Photos: {{count}}, not included',
+  selection: 'Selected messages',
+  caseSelection: 'Selected messages from case: {{title}}',
+  selectionCaveat:
+    'This is a selection. Earlier and later messages are not included.',
+  omission_one: '{{count}} message left out here (not selected)',
+  omission_other: '{{count}} messages left out here (not selected)',
+  repliesOmitted: '[The replies to this case are not included]',
   hiddenMessages_one:
     'Incomplete: {{count}} message left out (expired, deleted from this phone, or from a blocked person).',
   hiddenMessages_other:
@@ -36,19 +41,28 @@ export const caseSummary = {
   correctedQuote:
     'In reply to {{author, isolate}}: “{{snippet}}” (corrected since)',
   unavailableQuote: 'In reply to a message that is not available',
-  photos_one: '[{{count}} photo, not included]',
-  photos_other: '[{{count}} photos, not included]',
+  photos_one: 'Photos: {{count}}, not included',
+  photos_other: 'Photos: {{count}}, not included',
+  consent_one: 'Patient consent recorded for {{count}} photo',
+  consent_other: 'Patient consent recorded for {{count}} photos',
+  noConsent_one: 'No consent recorded for {{count}} photo',
+  noConsent_other: 'No consent recorded for {{count}} photos',
+  photoCaption:
+    'Photo {{position}} of {{photoCount}} from {{author}}, {{time}}',
+  photoConsent: 'Patient consent recorded',
+  noPhotoConsent: 'No consent recorded',
+  unsupportedAction:
+    'May have been changed in a way that this version of Wardline can’t show.',
   earlierRevision: '[Before correction: {{text}}]',
   deletedRevision: '[Before correction: deleted from this phone]',
   unsentCorrection: '[Correction not sent: {{text}}]',
   unsentDeletion: '[Deletion not sent]',
   notAcknowledged: 'Not acknowledged by anyone',
   acknowledged: 'Acknowledged {{time}} {{name, isolate}}',
-  reaction: 'Reacted {{emoji}} ({{emojiName}}): {{people}}',
-  earlierReaction:
-    'Reacted {{emoji}} ({{emojiName}}) before correction: {{people}}',
+  reaction: 'Reacted {{reaction}}: {{people}}',
+  earlierReaction: 'Reacted {{reaction}} before correction: {{people}}',
   earlierReactionToText:
-    'Reacted {{emoji}} ({{emojiName}}) before correction, to “{{text}}”: {{people}}',
+    'Reacted {{reaction}} before correction, to “{{text}}”: {{people}}',
   emojiNames: {
     '👍': 'thumbs up',
     '✅': 'done',
@@ -61,4 +75,5 @@ export const caseSummary = {
   staleReopening:
     '{{time}} {{actor, isolate}} tried to reopen the case without having seen its latest conclusion. It stayed resolved',
   footer: 'Copied from Wardline by {{author}}, {{time}}',
+  exportFooter: 'Exported from Wardline by {{author}}, {{time}}',
 } as const;

@@ -4,6 +4,11 @@ export const photoReview = {
   saveToVault: 'Save to vault',
   edit: 'Cover or edit',
   reminder: 'Cover names, faces and numbers first',
+  consent_one: 'Patient consented to this photo',
+  consent_other: 'Patient consented to these {{count}} photos',
+  partialConsent_one: 'Consent is recorded for only {{count}} of these photos.',
+  partialConsent_other:
+    'Consent is recorded for only {{count}} of these photos.',
   addPhoto: 'Add another photo',
   removePhoto: 'Remove this photo',
   selectedPhotos: 'Selected photos',

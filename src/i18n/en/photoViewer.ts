@@ -3,6 +3,7 @@ export const photoViewer = {
   next: 'Next photo',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
+  consent: 'Patient consent recorded',
   showInChat: 'Show in chat',
   sendToChat: 'Send to a chat',
   delete: 'Delete',

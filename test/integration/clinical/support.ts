@@ -20,10 +20,18 @@ export const reopenCase = (device, { conversationId, caseId }) =>
     caseId,
   });
 
+function runToCompletion(task) {
+  let step = task.next();
+  while (!step.done) {
+    step = task.next();
+  }
+  return step.value;
+}
+
 export const copySummary = (device, ref) =>
   formatCaseSummary(
     payloadTexts,
-    buildCaseSummary(device.session, ref),
+    runToCompletion(buildCaseSummary(device.session, ref)),
     device.session.getLocalTime().calendar,
   );
 

@@ -2,7 +2,11 @@ import { assertDefined } from '../../infrastructure/runtime/errors';
 import { listAttachmentRefs } from '../../messaging/attachments/attachmentRef';
 import { getMainTimeline } from '../../messaging/model/refs';
 import type { createMedia } from '../photos/media';
-import type { EncodedPhoto, PhotoDraft } from '../photos/photoRenderer';
+import {
+  applyConsent,
+  type EncodedPhoto,
+  type PhotoDraft,
+} from '../photos/photoRenderer';
 import type { CaseFormValues } from './caseForm';
 import type { CaseMessage, CaseRef } from './caseStore';
 import { getCaseView } from './caseView';
@@ -71,8 +75,10 @@ export async function prepareSecondOpinion(
   const { photos, missingCount } = await readCasePhotos(services, caseMessage);
   const photoDrafts: PhotoDraft[] = [];
   // One at a time, because each takes up to 16 MB as pixels.
-  for (const { jpeg } of photos) {
-    photoDrafts.push(await services.media.renderDraft(jpeg));
+  for (const { jpeg, hasConsent } of photos) {
+    photoDrafts.push(
+      applyConsent(await services.media.renderDraft(jpeg), hasConsent),
+    );
   }
   const values: CaseFormValues = {
     ...details,

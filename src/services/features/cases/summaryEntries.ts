@@ -1,4 +1,5 @@
 import type { Profession, ReactionEmoji } from '@wardline/protocol';
+import type { AttachmentRef } from '../../messaging/attachments/attachmentRef';
 import {
   getLatestRevision,
   getLatestRevisionTimes,
@@ -10,6 +11,7 @@ import type {
   TimelineEntry,
 } from '../../messaging/model/types';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
+import { listPhotos } from '../photos/photoDefinitions';
 import { groupReactions } from '../reactions/reactions';
 
 export interface SummaryPerson {
@@ -24,6 +26,12 @@ export interface SummaryRevision extends RevisionTimes {
   }[];
 }
 
+export interface SummaryPhoto {
+  readonly ref: AttachmentRef;
+  /** Null when the photo was deleted from this device, together with its consent. */
+  readonly hasConsent: boolean | null;
+}
+
 export interface SummaryMessage {
   readonly type: 'message';
   readonly messageId: string;
@@ -32,6 +40,7 @@ export interface SummaryMessage {
   readonly sentAt: number;
   readonly isUnsent: boolean;
   readonly content: SummaryContent;
+  readonly photos: readonly SummaryPhoto[];
   readonly latestRevision: SummaryRevision;
   /** Oldest first. A null `text` was deleted from this device. */
   readonly earlierRevisions: readonly (SummaryRevision & {
@@ -53,10 +62,13 @@ export interface SummaryMessage {
   };
   readonly unsentCorrections: readonly string[];
   readonly hasUnsentDeletion: boolean;
+  readonly hasUnsupportedAction: boolean;
 }
 
 export type SummaryEntry =
   | SummaryMessage
+  // Messages between two selected ones.
+  | { readonly type: 'omission'; readonly messageCount: number }
   | {
       readonly type: 'reopening';
       readonly actorName: string;
@@ -91,7 +103,8 @@ export function summarizeMessage(
   message: MessageEntry,
 ): SummaryMessage {
   const { names, outbox, profiles } = services;
-  const { messageId, senderId, sentAt, edit, urgency } = message;
+  const { conversationId, messageId, senderId, sentAt, edit, urgency } =
+    message;
   const isUnsent = !!outbox.getItem(message);
   const unsentPayloads = outbox
     .listItemsOfMessage(message)
@@ -113,6 +126,12 @@ export function summarizeMessage(
     sentAt,
     isUnsent,
     content: services.payloads.summarizeContent(message),
+    photos: listPhotos(services, message.content).map(
+      (photo, attachmentIndex) => ({
+        ref: { conversationId, messageId, attachmentIndex },
+        hasConsent: photo && !!photo.hasConsent,
+      }),
+    ),
     latestRevision: {
       ...getLatestRevisionTimes(message),
       reactions: listReactions(getLatestRevision(message)),
@@ -135,6 +154,7 @@ export function summarizeMessage(
       payload.kind === 'edit' ? payload.text : [],
     ),
     hasUnsentDeletion: unsentPayloads.some(({ kind }) => kind === 'delete'),
+    hasUnsupportedAction: !!message.hasUnsupportedAction,
   };
 }
 

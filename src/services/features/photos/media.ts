@@ -76,13 +76,18 @@ export function createMedia(services: MediaDependencies) {
       options?: Omit<SendOptions, 'messageId'>,
     ): Promise<string> {
       const files: OutgoingFile[] = [];
-      for (const { jpeg, width, height } of photos) {
+      for (const { jpeg, width, height, hasConsent } of photos) {
         const thumbnail = await renderer.renderThumbnail(jpeg);
         const preview = encodeBase64(await renderer.renderPreview(thumbnail));
         files.push({
           plaintext: jpeg,
           thumbnail,
-          metadata: { width, height, preview },
+          metadata: {
+            width,
+            height,
+            preview,
+            ...(hasConsent && { hasConsent }),
+          },
         });
       }
       return sendWithAttachments(timeline, content, files, options);
@@ -95,8 +100,11 @@ export function createMedia(services: MediaDependencies) {
         await attachmentFiles.readPlaintext(ref, 'full'),
         description,
       );
-      const { width, height } = assertDefined(getPhoto(ref), description);
-      return { jpeg: stripJpegMetadata(jpeg), width, height };
+      const { width, height, hasConsent } = assertDefined(
+        getPhoto(ref),
+        description,
+      );
+      return { jpeg: stripJpegMetadata(jpeg), width, height, hasConsent };
     },
 
     /** Deletes from this device only. A note that has nothing left is deleted whole. */

@@ -7,7 +7,7 @@ import {
   stripJpegMetadata,
 } from './jpegSegments';
 import { getRetainedRegion, type PhotoEdit } from './photoEdits';
-import { applyEdits, flattenAlpha, type PixelTask } from './pixelOperations';
+import { applyEdits, flattenAlpha } from './pixelOperations';
 
 const PHOTO_QUALITY = 88;
 /** For scaled copies, and for a photo that would exceed `MAX_JPEG_BYTES`. Even noise fits at this quality. */
@@ -20,6 +20,7 @@ const PREVIEW_EDGE = 24;
 /** An upright JPEG without metadata, within `MAX_PHOTO_EDGE`. */
 export interface EncodedPhoto extends ImageSize {
   readonly jpeg: Uint8Array;
+  readonly hasConsent?: boolean;
 }
 
 /** Exists only in memory. Only `photo`, the result of the edits, is ever stored or sent. */
@@ -28,6 +29,16 @@ export interface PhotoDraft {
   readonly edits: readonly PhotoEdit[];
   readonly photo: EncodedPhoto;
   readonly thumbnail: Uint8Array;
+}
+
+/** Returns `draft` itself when it has that value already. */
+export function applyConsent(
+  draft: PhotoDraft,
+  hasConsent = false,
+): PhotoDraft {
+  return !!draft.photo.hasConsent === hasConsent
+    ? draft
+    : { ...draft, photo: { ...draft.photo, hasConsent } };
 }
 
 export class ImageDecodeError extends Error {
@@ -42,18 +53,6 @@ export function createPhotoRenderer({
   platform: { imageCodec },
   scheduler,
 }: Pick<SessionContext, 'platform' | 'scheduler'>) {
-  async function runPixelTask<Result>(task: PixelTask<Result>) {
-    let hasTimeLeft = scheduler.startTimeSlice();
-    let step = task.next();
-    for (; !step.done; step = task.next()) {
-      if (!hasTimeLeft()) {
-        await scheduler.yieldToEventLoop();
-        hasTimeLeft = scheduler.startTimeSlice();
-      }
-    }
-    return step.value;
-  }
-
   const decodeImage = (
     encoded: Uint8Array,
     maxEdge: number,
@@ -81,9 +80,11 @@ export function createPhotoRenderer({
         getRetainedRegion(edits),
       );
       if (!hasJpegSignature(source)) {
-        await runPixelTask(flattenAlpha(original));
+        await scheduler.runInTimeSlices(flattenAlpha(original));
       }
-      const pixels = await runPixelTask(applyEdits(original, edits));
+      const pixels = await scheduler.runInTimeSlices(
+        applyEdits(original, edits),
+      );
       const { width, height } = pixels;
       let jpeg = await encodeJpeg(pixels, PHOTO_QUALITY);
       if (jpeg.length > MAX_JPEG_BYTES) {

@@ -89,6 +89,21 @@ export function createScheduler({
       }
     },
 
+    /** Runs `task`, which yields after each small unit of work, and yields to the event loop between time slices. */
+    async runInTimeSlices<Result>(
+      task: Generator<void, Result, void>,
+    ): Promise<Result> {
+      let hasTimeLeft = startTimeSlice();
+      let step = task.next();
+      for (; !step.done; step = task.next()) {
+        if (!hasTimeLeft()) {
+          await clock.yieldToEventLoop();
+          hasTimeLeft = startTimeSlice();
+        }
+      }
+      return step.value;
+    },
+
     yieldToEventLoop: () => clock.yieldToEventLoop(),
 
     /** For a factory's first task, which must wait until stored data has been migrated. */
