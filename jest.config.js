@@ -4,6 +4,8 @@ module.exports = {
     directory => `<rootDir>/${directory}`,
   ),
   testMatch: ['**/*.test.ts'],
+  // `npm run test:proxy` runs these, which need nginx.
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/proxy/'],
   modulePathIgnorePatterns: ['<rootDir>/server/dist'],
   transform: {
     '\\.tsx?$': [

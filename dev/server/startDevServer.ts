@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import type { Logger } from 'pino';
 import type { CodeDelivery } from '../../server/src/codeDelivery/codeDelivery';
 import { DEFAULT_LIMITS, type Limits } from '../../server/src/config/limits';
+import { markVolume } from '../../server/src/media/mediaVolume';
 import { type ServerClock, systemClock } from '../../server/src/runtime/clock';
 import { createLogger } from '../../server/src/runtime/logger';
 import {
@@ -61,13 +62,16 @@ export async function startDevServer(
     clock,
     options.isVoiceAvailable,
   );
+  const mediaDirectory = options.mediaDirectory ?? resolve('.dev-data/media');
+  // The development database can outlive a checkout and its media directory.
+  await markVolume(mediaDirectory);
   const server = await startServer({
     config: {
       databaseUrl: options.databaseUrl,
       host: '127.0.0.1',
       port: options.port ?? 0,
       serverSecret: DEV_SERVER_SECRET,
-      mediaDirectory: options.mediaDirectory ?? resolve('.dev-data/media'),
+      mediaDirectory,
       trustedProxies: options.trustedProxies ?? [],
       metricsPort: null,
       limits: {

@@ -15,7 +15,7 @@ import { createApp } from './http/createApp';
 import { listenOnPort } from './http/listenOnPort';
 import { registerInviteRoutes } from './invites/inviteRoutes';
 import { startJobRunner } from './jobs/startJobRunner';
-import { prepareMediaDirectory } from './media/mediaFiles';
+import { prepareVolume } from './media/mediaVolume';
 import { migrateDatabase } from './migrateDatabase';
 import { registerProbeRoutes } from './monitoring/probeRoutes';
 import { startMetricsServer } from './monitoring/startMetricsServer';
@@ -54,10 +54,10 @@ export async function startServer(
   try {
     const baseContext = createServerContext(config, clock, logger);
     resources.defer(() => closePool(baseContext.pool));
-    await prepareMediaDirectory(config.mediaDirectory);
     await assertDatabaseUsable(baseContext.pool);
     await assertNotificationsArrive(baseContext);
     await migrateDatabase(baseContext);
+    await prepareVolume(baseContext);
 
     const jobRunner = await startJobRunner(baseContext, codeDelivery);
     resources.defer(() => jobRunner.stop());

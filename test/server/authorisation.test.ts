@@ -142,6 +142,10 @@ async function readOutcome(request) {
 
 const ROUTE_ROWS = {
   getHealth: [EVERYONE, () => readOutcome(fetch(`${server.url}/health`))],
+  getMediaHealth: [
+    EVERYONE,
+    () => readOutcome(fetch(`${server.url}/health/media`)),
+  ],
   getReadiness: [EVERYONE, () => readOutcome(fetch(`${server.url}/ready`))],
   getPolicy: [EVERYONE, callWithInput()],
   requestCode: [

@@ -1,6 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
+import { VOLUME_MARKER_NAME } from '../../server/src/media/mediaVolume';
 
 export const METADATA_MARKER = 'WardlineTestCamera';
 
@@ -100,6 +101,8 @@ export async function findDecodableImages(values: readonly Uint8Array[]) {
 export async function readMediaFiles(mediaDirectory: string) {
   const fileNames = await readdir(mediaDirectory);
   return Promise.all(
-    fileNames.map(name => readFile(join(mediaDirectory, name))),
+    fileNames
+      .filter(name => name !== VOLUME_MARKER_NAME)
+      .map(name => readFile(join(mediaDirectory, name))),
   );
 }

@@ -15,6 +15,7 @@ import {
   type FastifyRequest,
 } from 'fastify';
 import type { ServerContext } from '../context/serverContext';
+import { discardRequestBody } from './discardRequestBody';
 import { toProtocolError } from './toProtocolError';
 
 /** Allows a 10 MB upload at about 140 kbit/s. */
@@ -36,7 +37,9 @@ function sendError(
   if (details.retryAfterMs !== undefined) {
     reply.header('retry-after', Math.ceil(details.retryAfterMs / SECOND_MS));
   }
-  reply.status(status).type('application/json').send({ error: details });
+  void discardRequestBody(request.raw).then(() => {
+    reply.status(status).type('application/json').send({ error: details });
+  });
 }
 
 function sendConnectionError(error: Error, socket: Socket): void {

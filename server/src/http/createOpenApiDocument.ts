@@ -52,6 +52,10 @@ export const documentedRoutes = {
     output: null,
   },
   getHealth: defineProbe('/health', 'Check the process and its database'),
+  getMediaHealth: defineProbe(
+    '/health/media',
+    'Check that the media volume is mounted, writable and not full',
+  ),
   getReadiness: defineProbe('/ready', 'Check that the process takes traffic'),
 } satisfies Record<string, DocumentedRoute>;
 

@@ -1,4 +1,4 @@
-import { access, constants, mkdir, open, rm } from 'node:fs/promises';
+import { open, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { MAX_MEDIA_BYTES, ProtocolError } from '@wardline/protocol';
@@ -13,24 +13,12 @@ export function assertMediaSize(byteCount: number): void {
   }
 }
 
-/** Creates the directory when it is missing, and rejects unless it is writable. */
-export async function prepareMediaDirectory(
-  mediaDirectory: string,
-): Promise<void> {
-  await mkdir(mediaDirectory, { recursive: true, mode: 0o700 })
-    .then(() => access(mediaDirectory, constants.W_OK))
-    .catch(error => {
-      throw new Error(`MEDIA_DIRECTORY is not usable: ${error.code}`);
-    });
-}
-
 /** Returns the byte count once the file and its directory entry are on disk. */
 export async function writeMediaFile(
   mediaDirectory: string,
   objectKey: string,
   body: Readable,
 ): Promise<number> {
-  await prepareMediaDirectory(mediaDirectory);
   let byteCount = 0;
   const file = await open(join(mediaDirectory, objectKey), 'ax', 0o600);
   try {

@@ -35,19 +35,14 @@ export function registerMediaRoutes(
     scope.post('/media', async request => {
       const session = await authenticateRequest(context, request);
       const contentLength = request.headers['content-length'];
-      try {
-        return {
-          objectKey: await storeUpload(context, session, {
-            ...parseInput(mediaUploadQuerySchema, request.query),
-            contentLength:
-              contentLength === undefined ? undefined : Number(contentLength),
-            body: request.raw,
-          }),
-        };
-      } finally {
-        // Discards the rest of a rejected body, because many clients read the response only after sending it all.
-        request.raw.resume();
-      }
+      return {
+        objectKey: await storeUpload(context, session, {
+          ...parseInput(mediaUploadQuerySchema, request.query),
+          contentLength:
+            contentLength === undefined ? undefined : Number(contentLength),
+          body: request.raw,
+        }),
+      };
     });
 
     // A HEAD request would read the whole file.

@@ -11,6 +11,12 @@ import {
   openMediaFile,
   writeMediaFile,
 } from './mediaFiles';
+import {
+  assertVolumeMounted,
+  assertVolumeWritable,
+  hasFile,
+  rethrowAsOutage,
+} from './mediaVolume';
 
 /** The quota counts each object as at least this size, which bounds the number of files. */
 const MIN_CHARGED_BYTES = 16 * 1024;
@@ -107,13 +113,14 @@ export async function storeUpload(
   uploader: Device,
   upload: Upload,
 ): Promise<string> {
+  await assertVolumeWritable(context);
   const objectKey = await reserveObject(context, uploader, upload);
   try {
     const byteCount = await writeMediaFile(
       context.config.mediaDirectory,
       objectKey,
       upload.body,
-    );
+    ).catch(rethrowAsOutage);
     if (byteCount === 0) {
       throw new ProtocolError(
         'invalid_request',
@@ -170,8 +177,15 @@ export async function openDownload(
   objectKey: string,
 ): Promise<{ body: Readable; byteCount: number }> {
   const object = await findReadableObject(context, device, objectKey);
+  // Devices treat `not_found` as final, so an unmounted volume must not cause it.
+  if (object && !(await hasFile(context, objectKey))) {
+    await assertVolumeMounted(context);
+  }
   const body =
-    object && (await openMediaFile(context.config.mediaDirectory, objectKey));
+    object &&
+    (await openMediaFile(context.config.mediaDirectory, objectKey).catch(
+      rethrowAsOutage,
+    ));
   if (!body) {
     throw new ProtocolError(
       'not_found',

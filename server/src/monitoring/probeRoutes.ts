@@ -1,20 +1,25 @@
 import { ProtocolError } from '@wardline/protocol';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context/serverContext';
-import { prepareMediaDirectory } from '../media/mediaFiles';
+import { assertVolumeWritable } from '../media/mediaVolume';
 import type { Relay } from '../relay/createRelay';
 
 export function registerProbeRoutes(
   app: FastifyInstance,
-  { pool, config }: Pick<ServerContext, 'config' | 'pool'>,
+  context: Pick<ServerContext, 'config' | 'database' | 'pool'>,
   relay: Relay,
 ): void {
   async function checkHealth() {
-    await pool.query('select 1');
+    await context.pool.query('select 1');
     return { status: 'ok' };
   }
 
   app.get('/health', checkHealth);
+  // Separate from `/ready`, because a process without media still relays texts.
+  app.get('/health/media', async () => {
+    await assertVolumeWritable(context);
+    return { status: 'ok' };
+  });
   app.get('/ready', async () => {
     if (!(await relay.isReady())) {
       throw new ProtocolError(
@@ -22,9 +27,6 @@ export function registerProbeRoutes(
         'process is shutting down, has no signal connection or cannot store messages',
       );
     }
-    await prepareMediaDirectory(config.mediaDirectory).catch(error => {
-      throw new ProtocolError('unavailable', error.message);
-    });
     return checkHealth();
   });
 }

@@ -38,9 +38,10 @@ export async function runRetention(
     await expireSealedKeys(context, conversationIds);
     await deleteAbandonedConversations(context, conversationIds);
   }
-  await expireMediaObjects(context);
-  await deleteOrphanedFiles(context);
   await sql`delete from online_users where not (${isProcessAlive})`.execute(
     context.database,
   );
+  // Last, because these fail during an outage of the media volume.
+  await expireMediaObjects(context);
+  await deleteOrphanedFiles(context);
 }

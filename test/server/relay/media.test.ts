@@ -4,6 +4,7 @@ import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { MAX_MEDIA_BYTES } from '@wardline/protocol';
+import { VOLUME_MARKER_NAME } from '../../../server/src/media/mediaVolume';
 import { toIdentity } from '../../support/rawConversation';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { waitUntil } from '../../support/waitUntil';
@@ -53,7 +54,10 @@ async function countStoredObjects() {
   const { rowCount } = await server.context.pool.query(
     'select from media_objects',
   );
-  return rowCount + (await readdir(server.mediaDirectory)).length;
+  const fileNames = await readdir(server.mediaDirectory);
+  return (
+    rowCount + fileNames.filter(name => name !== VOLUME_MARKER_NAME).length
+  );
 }
 
 test('the largest object reaches only the members that could receive its message', async () => {
