@@ -1,4 +1,8 @@
 import type { CaseDetails } from '@wardline/protocol';
+import {
+  getEnvelopeAlertHint,
+  getSilentAlertHint,
+} from '../../messaging/payloads/alertHints';
 import type { DefinitionsOf } from '../../messaging/payloads/payloadDefinition';
 import {
   PHOTO_MEDIA_TYPE,
@@ -79,6 +83,7 @@ export const caseDefinitions: DefinitionsOf<
     correctableField: null,
     // Without the `case` message, an unread reply names no patient.
     retention: 'thread_context',
+    getAlertHint: getEnvelopeAlertHint,
     getThreadId: content => content.caseId,
 
     /** A shared `case` payload keeps the original's thread. */
@@ -113,6 +118,7 @@ export const caseDefinitions: DefinitionsOf<
     correctableField: 'text',
     // Without the conclusion, an unread order that it withdraws looks current.
     retention: 'thread_context',
+    getAlertHint: getEnvelopeAlertHint,
     completeDraft: addSyncedSequence,
 
     /** A copy must not undo a reopening or replace a later conclusion. */
@@ -131,6 +137,7 @@ export const caseDefinitions: DefinitionsOf<
     isOverwriting: false,
     isManagerOnly: false,
     getUserAction: () => 'reopen_case',
+    getAlertHint: getSilentAlertHint,
     getSubjectMessageId: action => action.caseId,
     completeDraft: addSyncedSequence,
     applyAction: ({ cases }, origin, action) =>

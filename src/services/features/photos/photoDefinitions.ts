@@ -4,6 +4,7 @@ import {
   type PhotoAttachment,
 } from '@wardline/protocol';
 import type { MessageContent } from '../../messaging/model/types';
+import { getEnvelopeAlertHint } from '../../messaging/payloads/alertHints';
 import type {
   DefinitionsOf,
   MediaType,
@@ -65,6 +66,7 @@ export const photoDefinitions: DefinitionsOf<'photo', PhotoServices> = {
     attachments: { field: 'photos', mediaType: PHOTO_MEDIA_TYPE },
     correctableField: 'text',
     retention: 'independent',
+    getAlertHint: getEnvelopeAlertHint,
     getResendContent: (_services, { content: { kind, text, photos } }) =>
       photos.some(Boolean) ? { kind, text } : null,
   },

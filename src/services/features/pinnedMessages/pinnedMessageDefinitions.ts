@@ -1,6 +1,7 @@
 import { MAX_PINNED_MESSAGE_COUNT } from '@wardline/protocol';
 import { getMainTimeline } from '../../messaging/model/refs';
 import { findTargetDropReason } from '../../messaging/payloads/actionRules';
+import { getSilentAlertHint } from '../../messaging/payloads/alertHints';
 import type { DefinitionsOf } from '../../messaging/payloads/payloadDefinition';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
 import { applyPinPayload } from './pinnedMessages';
@@ -34,6 +35,7 @@ export const pinnedMessageDefinitions: DefinitionsOf<
     isOverwriting: true,
     isManagerOnly: true,
     getUserAction: ({ isPinned }) => (isPinned ? 'pin' : 'unpin'),
+    getAlertHint: getSilentAlertHint,
     getSubjectMessageId: action => action.messageId,
 
     findDropReason: (

@@ -5,6 +5,10 @@ import {
   findTargetDropReason,
   isNewerAction,
 } from '../../messaging/payloads/actionRules';
+import {
+  getEnvelopeAlertHint,
+  getSilentAlertHint,
+} from '../../messaging/payloads/alertHints';
 import type { DefinitionsOf } from '../../messaging/payloads/payloadDefinition';
 import { type OptionTally, tallyPoll } from './polls';
 
@@ -59,6 +63,7 @@ export const pollDefinitions: DefinitionsOf<'poll' | 'vote' | 'close_poll'> = {
     attachments: null,
     correctableField: null,
     retention: 'independent',
+    getAlertHint: getEnvelopeAlertHint,
     // Votes belong to a message id, so the copy starts without any.
     getResendContent: (_services, { content, isPollClosed }) =>
       isPollClosed ? null : content,
@@ -67,6 +72,7 @@ export const pollDefinitions: DefinitionsOf<'poll' | 'vote' | 'close_poll'> = {
   vote: {
     isOverwriting: true,
     getUserAction: () => 'vote',
+    getAlertHint: getSilentAlertHint,
     canApply: isOpenPoll,
     findDropReason: target =>
       findTargetDropReason(target, ({ isPollClosed }) =>
@@ -90,6 +96,7 @@ export const pollDefinitions: DefinitionsOf<'poll' | 'vote' | 'close_poll'> = {
   close_poll: {
     isOverwriting: false,
     getUserAction: () => 'close_poll',
+    getAlertHint: getSilentAlertHint,
     canApply: (message, { senderId }) =>
       message.senderId === senderId && isOpenPoll(message),
     findDropReason: () => null,

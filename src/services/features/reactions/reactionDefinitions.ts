@@ -5,6 +5,7 @@ import {
   findTargetDropReason,
   isNewerAction,
 } from '../../messaging/payloads/actionRules';
+import { getSilentAlertHint } from '../../messaging/payloads/alertHints';
 import type { DefinitionsOf } from '../../messaging/payloads/payloadDefinition';
 import {
   findLocalRevision,
@@ -33,6 +34,7 @@ export const reactionDefinitions: DefinitionsOf<
   reaction: {
     isOverwriting: true,
     getUserAction: () => 'reaction',
+    getAlertHint: getSilentAlertHint,
     canApply: ({ content }) => content.kind !== 'deleted',
 
     completeDraft(services, conversationId, draft) {

@@ -1,5 +1,6 @@
 import type { DraftOf, ExpiryDays, PayloadOf } from '@wardline/protocol';
 import isEqual from 'fast-deep-equal';
+import { getSilentAlertHint } from '../../messaging/payloads/alertHints';
 import type { DefinitionsOf } from '../../messaging/payloads/payloadDefinition';
 import { adoptSharedState, type SharedStateServices } from './adoptSharedState';
 
@@ -54,6 +55,7 @@ export const sharedStateDefinitions: DefinitionsOf<
     isOverwriting: false,
     isManagerOnly: true,
     getUserAction: () => null,
+    getAlertHint: getSilentAlertHint,
     getSubjectMessageId: () => null,
     findDropReason: () => null,
     completeDraft: completeSharedState,

@@ -1,3 +1,4 @@
+import { getEnvelopeAlertHint } from '../../messaging/payloads/alertHints';
 import type { DefinitionsOf } from '../../messaging/payloads/payloadDefinition';
 
 declare module '../../messaging/model/types' {
@@ -18,6 +19,7 @@ export const textDefinitions: DefinitionsOf<'text'> = {
     attachments: null,
     correctableField: 'text',
     retention: 'independent',
+    getAlertHint: getEnvelopeAlertHint,
     getResendContent: (_services, message) => message.content,
   },
 };

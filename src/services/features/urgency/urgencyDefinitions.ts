@@ -6,6 +6,10 @@ import {
 import { getMainTimeline } from '../../messaging/model/refs';
 import type { AuthorizedOrigin } from '../../messaging/model/types';
 import { findTargetDropReason } from '../../messaging/payloads/actionRules';
+import {
+  getCancellingAlertHint,
+  getSilentAlertHint,
+} from '../../messaging/payloads/alertHints';
 import type {
   DefinitionsOf,
   EnvelopeRule,
@@ -66,6 +70,13 @@ export const urgencyDefinitions: DefinitionsOf<
   acknowledge: {
     isOverwriting: true,
     getUserAction: () => 'acknowledge',
+    getAlertHint: ({ revision }, target) => ({
+      level: 'silent',
+      ...(target &&
+        getLatestRevision(target) === revision && {
+          acknowledgesSequence: target.position?.sequence,
+        }),
+    }),
     canApply: (message, { senderId }) =>
       isAwaitingAcknowledgement(message, senderId),
     findDropReason: (target, _action, { senderId }) =>
@@ -92,6 +103,7 @@ export const urgencyDefinitions: DefinitionsOf<
   withdraw_urgency: {
     isOverwriting: false,
     getUserAction: () => 'withdraw_urgency',
+    getAlertHint: getCancellingAlertHint,
     canApply: (message, { senderId }) =>
       message.senderId === senderId && isUrgent(message),
     findDropReason: () => null,
@@ -105,6 +117,7 @@ export const urgencyDefinitions: DefinitionsOf<
     isOverwriting: true,
     isManagerOnly: true,
     getUserAction: () => 'restrict_urgency',
+    getAlertHint: getSilentAlertHint,
     getSubjectMessageId: () => null,
     findDropReason: (
       { conversationSettings },

@@ -1,8 +1,11 @@
+import { MAX_GROUP_MEMBER_COUNT } from '@wardline/protocol';
 import {
   createWriteTimeField,
   getLatestRevisionTimes,
+  isUrgent,
 } from '../model/messageContent';
 import { findTargetDropReason, isNewerAction } from './actionRules';
+import { getCancellingAlertHint, getEnvelopeAlertHint } from './alertHints';
 import type { DefinitionsOf } from './payloadDefinition';
 
 /** Corrections and deletions apply to content of any kind, and change its receipts, so they belong to the core. */
@@ -10,6 +13,15 @@ export const coreDefinitions: DefinitionsOf<'edit' | 'delete'> = {
   edit: {
     isOverwriting: true,
     getUserAction: () => 'edit',
+    getAlertHint: ({ targetMessageId, mentionedUserIds = [] }, target) => ({
+      ...getEnvelopeAlertHint({
+        isUrgent: target && isUrgent(target),
+        mentionedUserIds: [
+          ...new Set(mentionedUserIds.concat(target?.mentionedUserIds ?? [])),
+        ].slice(0, MAX_GROUP_MEMBER_COUNT),
+      }),
+      cancelsMessageId: targetMessageId,
+    }),
     canApply: (message, { senderId }, contentRules) =>
       message.senderId === senderId &&
       contentRules.getCorrectableText(message.content) !== null,
@@ -48,6 +60,7 @@ export const coreDefinitions: DefinitionsOf<'edit' | 'delete'> = {
   delete: {
     isOverwriting: false,
     getUserAction: () => 'delete',
+    getAlertHint: getCancellingAlertHint,
     canApply: (message, { senderId, isGroupAdmin }) =>
       (message.senderId === senderId || isGroupAdmin) &&
       message.content.kind !== 'deleted',

@@ -1,8 +1,9 @@
 import type {
+  AlertHint,
   Attachment,
-  ConversationAction,
   ContentDraft,
   ContentPayload,
+  ConversationAction,
   DraftEnvelope,
   DraftOf,
   Envelope,
@@ -87,6 +88,8 @@ interface ContentDefinition<Kind extends ContentKind, Services = unknown> {
   > | null;
   /** `thread_context` is kept past its `expiryDays` while its thread has unread messages. */
   readonly retention: 'independent' | 'thread_context';
+  /** Sent in the clear. It decides whom the server wakes and pages. */
+  getAlertHint(draft: DraftOf<Kind>): AlertHint;
   /** The copy to send when `message` cannot be delivered. Null when it must not be sent again. */
   getResendContent: (
     services: Services,
@@ -102,6 +105,11 @@ type ActionDefinition<Kind, Services> = {
   readonly isOverwriting: boolean;
   /** The action's name in the notice that reports it as dropped. Null when the user did not initiate it. */
   getUserAction(action: DraftOf<Kind>): DroppedAction | null;
+  /** Sent in the clear. `subject` is the stored message that the action refers to. */
+  getAlertHint(
+    action: DraftOf<Kind>,
+    subject: MessageEntry | undefined,
+  ): AlertHint;
 } & (DraftOf<Kind> extends PayloadOf<Kind>
   ? { completeDraft?: CompleteDraft<Kind, Services, DraftOf<Kind>> }
   : { completeDraft: CompleteDraft<Kind, Services, DraftOf<Kind>> });

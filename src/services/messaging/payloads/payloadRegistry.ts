@@ -140,6 +140,9 @@ export function createPayloadRegistry<Services>(
         ? `${draft.kind}/${getSubjectMessageId(draft) ?? ''}`
         : null,
 
+    getAlertHint: (draft: PayloadDraft, subject: MessageEntry | undefined) =>
+      definitions[draft.kind].getAlertHint(draft as never, subject),
+
     getUserAction: (draft: ActionDraft) =>
       isMessageAction(draft)
         ? getMessageAction(draft.kind).getUserAction(draft)

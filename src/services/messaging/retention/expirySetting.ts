@@ -1,6 +1,7 @@
 import type { ExpiryDays } from '@wardline/protocol';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import { getMainTimeline } from '../model/refs';
+import { getSilentAlertHint } from '../payloads/alertHints';
 import type { DefinitionsOf } from '../payloads/payloadDefinition';
 import type { Composer } from '../sending/composer';
 import type { MessageStores } from '../stores/messageStores';
@@ -35,6 +36,7 @@ export const retentionDefinitions: DefinitionsOf<
     isOverwriting: true,
     isManagerOnly: true,
     getUserAction: () => 'set_expiry',
+    getAlertHint: getSilentAlertHint,
     getSubjectMessageId: () => null,
     findDropReason: (
       { conversationSettings },

@@ -1,4 +1,6 @@
 import {
+  type AlertHint,
+  type ClientFrameOf,
   encodePayload,
   findMember,
   hasErrorCode,
@@ -161,6 +163,14 @@ export function startOutboxSender(services: OutboxSenderDependencies): void {
     });
   }
 
+  function getAlertHint({ conversationId, payload }: OutboxItem): AlertHint {
+    const subjectId = services.payloads.getSubjectMessageId(payload);
+    return services.payloads.getAlertHint(
+      payload,
+      subjectId ? timelines.findMessage(conversationId, subjectId) : undefined,
+    );
+  }
+
   function encryptPayload(
     { conversationId, messageId, counter }: OutboxItem,
     payload: Payload,
@@ -184,9 +194,7 @@ export function startOutboxSender(services: OutboxSenderDependencies): void {
   }
 
   /** Resolves to the sequence at which the server has committed the message. */
-  async function sendFrame(
-    frame: ReturnType<typeof encryptPayload>,
-  ): Promise<number> {
+  async function sendFrame(frame: ClientFrameOf<'send'>): Promise<number> {
     const response = await socket.sendRequest(frame);
     if (
       response.type === 'already_sent' ||
@@ -244,9 +252,10 @@ export function startOutboxSender(services: OutboxSenderDependencies): void {
     outbox.markEarlierItemsOvertaken(item);
     let sequence: number;
     try {
-      sequence = await sendFrame(
-        encryptPayload(item, completeItem(item), epochKey),
-      );
+      sequence = await sendFrame({
+        ...encryptPayload(item, completeItem(item), epochKey),
+        alert: getAlertHint(item),
+      });
     } catch (error) {
       return handleRejection(item, error, headHash);
     }
