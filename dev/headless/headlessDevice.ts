@@ -3,6 +3,7 @@ import {
   type Services,
 } from '../../src/bootstrap/createServices';
 import type { Session } from '../../src/bootstrap/session';
+import { createNotificationFormatter } from '../../src/components/app/notificationFormatter';
 import type { Platform } from '../../src/platform';
 import { assertDefined } from '../../src/services/infrastructure/runtime/errors';
 import { getMainTimeline } from '../../src/services/messaging/model/refs';
@@ -43,6 +44,7 @@ export class HeadlessDevice {
     const services = createServices(
       { ...platform, ...overridePlatform?.(platform) },
       { serverUrl, downloadUrl: 'https://example.org/wardline' },
+      createNotificationFormatter,
     );
     return { platform, services };
   }
@@ -77,12 +79,14 @@ export class HeadlessDevice {
     this.platform.transport.dropConnections();
   }
 
-  /** Starts a new process on the same storage, with the same network state, and enters the PIN. */
+  /** Starts a new process on the same storage, with the same network state and notifications, and enters the PIN. */
   async restartApp({ shouldUnlock = true } = {}): Promise<void> {
     const isOnline = this.platform.networkMonitor.isOnline();
     this.stopApp();
     this.setOnline(false);
+    const notificationState = this.platform.systemNotifications.getState();
     this.process = this.createProcess();
+    this.platform.systemNotifications.updateState(notificationState);
     this.setOnline(isOnline);
     await this.services.startServices();
     if (shouldUnlock && this.services.sessionManager.getSession()) {

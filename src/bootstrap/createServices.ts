@@ -12,9 +12,14 @@ import { deleteStalePlaintextFiles } from '../services/infrastructure/plaintextF
 import { createDeviceSecrets } from '../services/infrastructure/storage/deviceSecrets';
 import { createInstallation } from '../services/infrastructure/storage/installation';
 import { openSession } from './openSession';
+import type { FormatterFactory } from './session';
 
 /** The composition root. Nothing touches the device or the network until `startServices`. */
-export function createServices(devicePlatform: Platform, config: AppConfig) {
+export function createServices(
+  devicePlatform: Platform,
+  config: AppConfig,
+  createFormatter: FormatterFactory,
+) {
   const installation = createInstallation(devicePlatform);
   const platform = installation.guardedPlatform;
   const appStore = createAppStore();
@@ -36,7 +41,7 @@ export function createServices(devicePlatform: Platform, config: AppConfig) {
     installation,
     pinCodeVerifier,
     signOutQueue,
-    openSession,
+    (...parameters) => openSession(createFormatter, ...parameters),
   );
   const appLock = createAppLock(
     platform,

@@ -45,7 +45,7 @@ import { createMessagingServices } from './createMessagingServices';
 import { nameFormatter } from './nameFormatter';
 import { mergeRegistry } from './registries/mergeRegistry';
 import { listProjections } from './registries/projections';
-import type { Session } from './session';
+import type { FormatterFactory, Session } from './session';
 
 import * as payloadDefinitions from './registries/payloadDefinitions';
 
@@ -119,13 +119,17 @@ function createMessageStores(
 }
 
 /** Only wires. Nothing runs until `scheduler.runStartTasks`. */
-export function createSession(context: SessionContext): Session {
+export function createSession(
+  context: SessionContext,
+  createFormatter: FormatterFactory,
+): Session {
   const stores = createMessageStores(
     createAccountServices(context),
     () => session,
   );
   const services = { ...createMessagingServices(stores), cases: stores.cases };
   const directConversations = createDirectConversations(services);
+  const approvals = createApprovals(services, directConversations);
   const urgency = createUrgency(services);
   startStateSharing(services);
   startStatusChangeTracking(services);
@@ -139,10 +143,13 @@ export function createSession(context: SessionContext): Session {
     availability: createAvailability(services),
     expiryProjection: startMessageExpiry(services, services.delivery),
     groups: createGroups(services, services.composer),
-    approvals: createApprovals(services, directConversations),
+    approvals,
     media: createMedia(services),
     textPages: createTextPages(services),
-    notifications: createNotifications(services),
+    notifications: createNotifications(
+      { ...services, approvals, urgency },
+      createFormatter(() => session),
+    ),
     conversationDeletion: createConversationDeletion(services, urgency),
 
     closeSession(): void {

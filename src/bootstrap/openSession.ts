@@ -24,7 +24,7 @@ import { trackLocalTime } from '../services/infrastructure/time/trackLocalTime';
 import { planProjectionRebuild } from '../services/messaging/timeline/projectionRebuild';
 import { createSession } from './createSession';
 import { listProjections } from './registries/projections';
-import type { Session } from './session';
+import type { FormatterFactory, Session } from './session';
 
 import * as tables from './registries/tables';
 
@@ -36,6 +36,7 @@ const TABLE_CATALOGUE = createTableCatalogue(
 
 /** Opens the account's storage, migrates it, and starts its services. An exception from `reportProgress` aborts it. */
 export async function openSession(
+  createFormatter: FormatterFactory,
   appContext: AppContext,
   { userId, sessionToken }: SecretItems['session'],
   reportProgress: (fraction: number) => void,
@@ -75,31 +76,34 @@ export async function openSession(
       serverUrl: config.serverUrl,
       sessionToken,
     });
-    const session = createSession({
-      ...appContext,
-      userId,
-      crypto,
-      changeTracker,
-      scheduler,
-      store,
-      socket,
-      identity: deriveIdentity(
-        crypto,
+    const session = createSession(
+      {
+        ...appContext,
         userId,
-        decodeBase64(keys.identityPrivateKey),
-      ),
-      serverClock: createServerClock(platform.clock, socket, store),
-      getPolicy: trackPolicy({
-        appStore,
+        crypto,
         changeTracker,
         scheduler,
-        socket,
         store,
-      }),
-      getSessionPhase: trackSessionPhase(appStore, changeTracker, scheduler),
-      getLocalTime: trackLocalTime(platform, changeTracker, scheduler),
-      plaintextFiles: createPlaintextFiles({ platform, appStore, scheduler }),
-    });
+        socket,
+        identity: deriveIdentity(
+          crypto,
+          userId,
+          decodeBase64(keys.identityPrivateKey),
+        ),
+        serverClock: createServerClock(platform.clock, socket, store),
+        getPolicy: trackPolicy({
+          appStore,
+          changeTracker,
+          scheduler,
+          socket,
+          store,
+        }),
+        getSessionPhase: trackSessionPhase(appStore, changeTracker, scheduler),
+        getLocalTime: trackLocalTime(platform, changeTracker, scheduler),
+        plaintextFiles: createPlaintextFiles({ platform, appStore, scheduler }),
+      },
+      createFormatter,
+    );
     await migrations.rebuildIndexes(store, outdatedTables => [
       session.profiles.planNameIndexRebuild(outdatedTables),
       planProjectionRebuild(session, listProjections(session), outdatedTables),

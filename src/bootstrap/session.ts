@@ -5,6 +5,7 @@ import type { createConversationDeletion } from '../services/features/conversati
 import type { createDirectConversations } from '../services/features/directConversations/directConversations';
 import type { createApprovals } from '../services/features/groups/approvals';
 import type { createGroups } from '../services/features/groups/groups';
+import type { NotificationFormatter } from '../services/features/notifications/notificationContent';
 import type { createNotifications } from '../services/features/notifications/notifications';
 import type { createMedia } from '../services/features/photos/media';
 import type { SearchServices } from '../services/features/search/scanTimelines';
@@ -28,3 +29,8 @@ export interface Session extends CaseServices, SearchServices {
   readonly connection: Pick<SocketClient, 'isConnected' | 'getStatus'>;
   closeSession(): void;
 }
+
+/** An entry point supplies it, because the texts of the payload kinds belong to the UI. */
+export type FormatterFactory = (
+  getSession: () => Session,
+) => NotificationFormatter;

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useLiveQuery } from '../hooks/useLiveQuery';
 import { AcknowledgementsScreen } from '../screens/AcknowledgementsScreen';
 import { AddMembersScreen } from '../screens/AddMembersScreen';
+import { AlertSetupScreen } from '../screens/AlertSetupScreen';
 import { ArchivedChatsScreen } from '../screens/ArchivedChatsScreen';
 import { AvailabilityScreen } from '../screens/AvailabilityScreen';
 import { BiometricSetupScreen } from '../screens/BiometricSetupScreen';
@@ -32,9 +34,17 @@ const Stack = createNativeStackNavigator<MainStackParamList>();
 
 /** No route uses a modal presentation: on iOS it opens above the lock screen. */
 export function MainNavigator() {
+  const isAlertSetupPending = useLiveQuery(
+    ({ notifications }) => notifications.isSetupPending(),
+    [],
+  );
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {isAlertSetupPending ? (
+        <Stack.Screen name="AlertSetup" component={AlertSetupScreen} />
+      ) : (
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+      )}
       <Stack.Screen name="NewChat" component={NewChatScreen} />
       <Stack.Screen
         name="ColleagueProfile"

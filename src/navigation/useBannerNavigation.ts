@@ -6,7 +6,9 @@ import {
 import isEqual from 'fast-deep-equal';
 import { useEffect, useState } from 'react';
 import { useAppSelector } from '../hooks/useAppSelector';
-import type { Banner } from '../services/features/notifications/notifications';
+import { useLiveQuery } from '../hooks/useLiveQuery';
+import { useSession } from '../hooks/useServices';
+import type { NotificationTarget } from '../services/features/notifications/notificationTarget';
 import type { TimelineRef } from '../services/messaging/model/types';
 import type { MainStackParamList } from './routes/types';
 
@@ -24,27 +26,41 @@ export function getRouteTimeline(
   return { conversationId, caseId };
 }
 
-/** Returns a function that opens a banner's target once unlocked. */
+/** Opens the target of a tapped system notification once unlocked. The returned function does the same for a banner. */
 export function useBannerNavigation(
   navigationRef: MainNavigationRef,
-): (target: Banner['target']) => void {
+): (target: NotificationTarget) => void {
   const isLocked = useAppSelector(state => state.lock.isLocked);
-  const [pendingTarget, setPendingTarget] = useState<Banner['target']>();
+  const [pendingTarget, setPendingTarget] = useState<NotificationTarget>();
+  const { notifications } = useSession();
+  const isSetupPending = useLiveQuery(
+    session => session.notifications.isSetupPending(),
+    [],
+  );
+
+  useEffect(
+    () => notifications.onNotificationTap(setPendingTarget),
+    [notifications],
+  );
 
   useEffect(() => {
-    if (isLocked || pendingTarget === undefined) {
+    if (isLocked || isSetupPending || pendingTarget === undefined) {
       return;
     }
     setPendingTarget(undefined);
-    if (pendingTarget === null) {
-      navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Chats' }));
+    if (pendingTarget === null || pendingTarget === 'requests') {
+      navigationRef.dispatch(
+        StackActions.popTo('Tabs', {
+          screen: pendingTarget ? 'Contacts' : 'Chats',
+        }),
+      );
     } else if (isEqual(pendingTarget, getRouteTimeline(navigationRef))) {
       // New params close the screen's overlays.
       navigationRef.dispatch(CommonActions.setParams({ messageId: undefined }));
     } else {
       navigationRef.dispatch(StackActions.push('Conversation', pendingTarget));
     }
-  }, [isLocked, navigationRef, pendingTarget]);
+  }, [isLocked, isSetupPending, navigationRef, pendingTarget]);
 
   return setPendingTarget;
 }

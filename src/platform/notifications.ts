@@ -37,7 +37,7 @@ export interface Reminder {
 
 /** Calls take effect in the order in which they are made. Without permission, posting does nothing and resolves. */
 export interface SystemNotifications {
-  /** Creates or renames the channels in the system's settings. Precedes every other call of a process. */
+  /** Creates or renames the channels in the system's settings. Precedes the first post or reminder of a process. */
   configureChannels(
     names: Readonly<Record<NotificationChannel, string>>,
   ): Promise<void>;

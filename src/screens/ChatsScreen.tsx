@@ -16,6 +16,7 @@ import { FilteredChatList } from '../components/chats/FilteredChatList';
 import { useCollapsingSearch } from '../components/chats/useCollapsingSearch';
 import { InviteSheet } from '../components/contacts/InviteSheet';
 import { useInviteMutation } from '../components/contacts/useInviteMutation';
+import { AlertRestrictionNotice } from '../components/notifications/AlertRestrictionNotice';
 import { ChatsSearchResults } from '../components/search/ChatsSearchResults';
 import { UrgentBanners } from '../components/urgency/UrgentBanners';
 import { useLiveQuery } from '../hooks/useLiveQuery';
@@ -109,6 +110,7 @@ export function ChatsScreen() {
       />
       <ConnectionStatus />
       <UrgentBanners />
+      <AlertRestrictionNotice />
       <CoverNotices />
       {hasChats ? (
         <View style={styles.content}>

@@ -94,7 +94,7 @@ function printResult({
       ),
       ...Object.fromEntries(
         VIOLATION_KINDS.map(kind => [
-          `${kind}_message_count`,
+          kind === 'missed_alert' ? `${kind}_count` : `${kind}_message_count`,
           countMessages(violations, kind),
         ]),
       ),

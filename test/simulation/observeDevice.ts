@@ -38,6 +38,7 @@ export async function observeDevice(
   conversationIds: Iterable<string>,
 ): Promise<DeviceObservation> {
   device.stopApp();
+  const notifications = [...device.postedNotifications];
   device.setOnline(false);
   await device.startApp();
   const { name, identity, isReplaced, releasedMessageIds, process } = device;
@@ -61,5 +62,7 @@ export async function observeDevice(
     isReadOnly,
     releasedMessageIds,
     timelines,
+    notifications,
+    seenMessageIds: device.seenMessageIds,
   };
 }

@@ -30,7 +30,7 @@ function parseCounts(stderr, label) {
 }
 
 test(
-  'no message is lost, duplicated, reordered, undecryptable or leaked in a round with every kind of fault',
+  'no message is lost, duplicated, reordered, undecryptable, leaked or unannounced in a round with every kind of fault',
   async () => {
     const { stdout, stderr, exitCode } = await startSimulation([
       '--seed',
@@ -47,6 +47,7 @@ test(
       reordered_message_count: 0,
       undecryptable_message_count: 0,
       leaked_message_count: 0,
+      missed_alert_count: 0,
     });
     expect(Object.keys(parseCounts(stderr, 'faults'))).toEqual(
       expect.arrayContaining([

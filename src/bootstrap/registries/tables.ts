@@ -7,6 +7,8 @@ export { policyTables } from '../../services/account/policy/trackPolicy';
 export { preferencesTables } from '../../services/account/preferences/preferences';
 export { caseTables } from '../../services/features/cases/caseStore';
 export { approvalRequestsTables } from '../../services/features/groups/approvalRequests';
+export { alertIndexTables } from '../../services/features/notifications/alertIndex';
+export { alertRestrictionsTables } from '../../services/features/notifications/alertRestrictions';
 export { pushWakesTables } from '../../services/features/notifications/pushWakes';
 export { vaultIndexTables } from '../../services/features/photos/vaultIndex';
 export { textPagesTables } from '../../services/features/search/textPages';

@@ -2,6 +2,8 @@ import type { ScreenSession } from '../../bootstrap/screenServices';
 import { t } from '../../i18n';
 import { getCaseName } from '../../services/features/cases/caseName';
 import type { Banner } from '../../services/features/notifications/notifications';
+import { isUrgent as isMessageUrgent } from '../../services/messaging/model/messageContent';
+import type { MessageEntry } from '../../services/messaging/model/types';
 import { formatCaseLabel } from '../caseLabels/caseLabel';
 import { prependWriteTime } from '../message/writeTime';
 import {
@@ -11,7 +13,13 @@ import {
 } from '../payloads/messagePreview';
 import type { PayloadTexts } from '../payloads/payloadText';
 
-function describeCounts({ messageCount, chatCount, isUrgent }: Banner): string {
+type BannerContent = Omit<Banner, 'target'>;
+
+function describeCounts({
+  messageCount,
+  chatCount,
+  isUrgent,
+}: BannerContent): string {
   if (messageCount === 1) {
     return isUrgent
       ? t('notifications.urgentMessage')
@@ -25,27 +33,43 @@ function describeCounts({ messageCount, chatCount, isUrgent }: Banner): string {
     : t('notifications.newMessages', { count: messageCount });
 }
 
+/** "Urgent · Corrected · Bed 2 · Case: Leg ulcer · Bob Osei: Give 2 g" */
+export function describeMessage(
+  message: MessageEntry,
+  session: ScreenSession,
+  texts: PayloadTexts,
+  senderName: string | null,
+): string {
+  const { conversationId, caseId, content, edit } = message;
+  const preview = prependWriteTime(
+    message,
+    prependContentPatient(texts, content, getMessagePreview(texts, message)),
+  );
+  return [
+    isMessageUrgent(message) && t('urgency.urgent'),
+    edit && t('notifications.corrected'),
+    caseId && formatCaseLabel(getCaseName(session, { conversationId, caseId })),
+    senderName === null
+      ? preview
+      : formatPreviewWithSender(senderName, preview),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
 export function describeBanner(
-  banner: Banner,
+  banner: BannerContent,
   session: ScreenSession,
   texts: PayloadTexts,
 ): { title: string; text: string } {
-  const { previewMessage: message, messageCount, isUrgent } = banner;
+  const { previewMessage: message, messageCount } = banner;
   if (!message) {
     return { title: t('common.appName'), text: describeCounts(banner) };
   }
-  const { conversationId, caseId, senderId, edit } = message;
+  const { conversationId, senderId } = message;
   const chatTitle = session.names.getConversationTitle(conversationId);
   const isGroup =
     session.conversations.getConversation(conversationId).kind === 'group';
-  const preview = prependWriteTime(
-    message,
-    prependContentPatient(
-      texts,
-      message.content,
-      getMessagePreview(texts, message),
-    ),
-  );
   return {
     title:
       messageCount > 1
@@ -54,19 +78,11 @@ export function describeBanner(
             count: messageCount - 1,
           })
         : chatTitle,
-    text: [
-      isUrgent && t('urgency.urgent'),
-      edit && t('notifications.corrected'),
-      caseId &&
-        formatCaseLabel(getCaseName(session, { conversationId, caseId })),
-      isGroup
-        ? formatPreviewWithSender(
-            session.names.getPersonName(senderId),
-            preview,
-          )
-        : preview,
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    text: describeMessage(
+      message,
+      session,
+      texts,
+      isGroup ? session.names.getPersonName(senderId) : null,
+    ),
   };
 }

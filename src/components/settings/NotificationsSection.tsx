@@ -1,11 +1,16 @@
 import Bell from 'lucide-react-native/icons/bell';
-import Info from 'lucide-react-native/icons/info';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { showErrorToast } from '../../hooks/errorToasts';
+import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { Card, Row, SectionLabel } from '../../ui';
 import { usePreferences } from './usePreferences';
 
 export function NotificationsSection() {
-  const { arePreviewsEnabled, updatePreferences } = usePreferences();
+  const { links } = useServices().platform;
+  const { arePreviewsEnabled, areInAppSoundsEnabled, updatePreferences } =
+    usePreferences();
   return (
     <>
       <SectionLabel>{t('settings.notificationsSection')}</SectionLabel>
@@ -22,9 +27,22 @@ export function NotificationsSection() {
           }
         />
         <Row
-          icon={Info}
-          title={t('settings.alertLimitTitle')}
-          subtitle={t('settings.alertLimitBody')}
+          icon={Volume2}
+          iconColor="violet"
+          title={t('notifications.inAppSounds')}
+          subtitle={t('notifications.inAppSoundsSubtitle')}
+          control="switch"
+          isChecked={areInAppSoundsEnabled}
+          onPress={() =>
+            updatePreferences({ areInAppSoundsEnabled: !areInAppSoundsEnabled })
+          }
+        />
+        <Row
+          icon={Smartphone}
+          iconColor="blue"
+          title={t('notifications.systemSettings')}
+          subtitle={t('notifications.systemSettingsSubtitle')}
+          onPress={() => void links.openAppSettings().catch(showErrorToast)}
         />
       </Card>
     </>

@@ -7,6 +7,7 @@ import type { MessageEntry } from '../../services/messaging/model/types';
 import { getMessagePreview } from '../payloads/messagePreview';
 import { usePayloadViews } from '../payloads/usePayloadViews';
 import { AcknowledgeButton } from './AcknowledgeButton';
+import { SilenceButton } from './SilenceButton';
 import { UrgentBanner } from './UrgentBanner';
 
 interface IncomingUrgentBannerProps {
@@ -51,6 +52,7 @@ export function IncomingUrgentBanner({
       onPress={onPress}
       testID="urgent-banner"
     >
+      <SilenceButton message={message} />
       <AcknowledgeButton message={message} />
     </UrgentBanner>
   );

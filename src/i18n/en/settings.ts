@@ -16,10 +16,7 @@ export const settings = {
   notificationsSection: 'Notifications',
   previews: 'Notification previews',
   previewsSubtitle:
-    'Show the sender and text in alerts. Never while Wardline is locked.',
-  alertLimitTitle: 'Alerts arrive only while Wardline is open',
-  alertLimitBody:
-    'Messages sent while it’s closed wait until you open it. For anything that can’t wait, phone your colleague.',
+    'Show the sender and text in alerts. Your phone’s notifications show them without your PIN.',
   displaySection: 'Display',
   appearance: 'Appearance',
   appearanceLabels: { system: 'Automatic', light: 'Light', dark: 'Dark' },

@@ -17,6 +17,7 @@ export type TabParamList = {
 };
 
 export type MainStackParamList = {
+  AlertSetup: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** `caseId` opens a case thread. `messageId` is the message to scroll to, and `searchTerms` are highlighted in it, or else in the case. */
   Conversation: {

@@ -4,6 +4,7 @@ import type { ExpiryDays } from '@wardline/protocol';
 export interface Preferences {
   readonly appearance: 'system' | 'light' | 'dark';
   readonly arePreviewsEnabled: boolean;
+  readonly areInAppSoundsEnabled: boolean;
   readonly isCrashReportingEnabled: boolean;
   readonly defaultExpiryDays: ExpiryDays;
 }
@@ -11,6 +12,7 @@ export interface Preferences {
 const DEFAULT_PREFERENCES: Preferences = {
   appearance: 'system',
   arePreviewsEnabled: false,
+  areInAppSoundsEnabled: true,
   isCrashReportingEnabled: false,
   defaultExpiryDays: 0,
 };

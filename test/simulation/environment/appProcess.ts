@@ -3,7 +3,11 @@ import { HeadlessDevice } from '../../../dev/headless/headlessDevice';
 import type { MemoryDisk, WriteHook } from '../../../dev/standIns/memoryDisk';
 import { createMemoryNetworkMonitor } from '../../../dev/standIns/networkMonitor';
 import { createSwitchableTransport } from '../../../dev/standIns/switchableTransport';
-import type { CryptoProvider, Transport } from '../../../src/platform';
+import type {
+  CryptoProvider,
+  SystemNotifications,
+  Transport,
+} from '../../../src/platform';
 import {
   type Environment,
   InjectedStorageError,
@@ -17,6 +21,7 @@ interface AppProcessOptions {
   readonly deviceName: string;
   readonly disk: MemoryDisk;
   readonly transport: Transport;
+  readonly systemNotifications: SystemNotifications;
   readonly onWrite: WriteHook;
   readonly getWallTimeMs: () => number;
 }
@@ -72,6 +77,7 @@ export function createAppProcess(
     },
     overridePlatform: ({ crypto, crashReporter }) => ({
       crypto: observeCrypto(environment, deviceName, crypto),
+      systemNotifications: options.systemNotifications,
       imageCodec: blankImageCodec,
       transport: createSwitchableTransport(options.transport, link),
       clock: {

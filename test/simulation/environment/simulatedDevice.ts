@@ -3,8 +3,11 @@ import {
   createMemoryDisk,
   type StorageWrite,
 } from '../../../dev/standIns/memoryDisk';
+import { createMemorySystemNotifications } from '../../../dev/standIns/systemNotifications';
 import type { Session } from '../../../src/bootstrap/session';
 import { updateLockState } from '../../../src/redux/features/lockSlice';
+import { replacePreferences } from '../../../src/redux/features/preferencesSlice';
+import type { PostedNotification } from '../model/observation';
 import { createRandom, type Random } from '../random';
 import { type AppProcess, createAppProcess } from './appProcess';
 import { type Environment, InjectedStorageError } from './environment';
@@ -17,6 +20,8 @@ export class SimulatedDevice {
   readonly network: FaultyNetwork;
   /** The messages that this device has shown as failed, or whose upload has failed. */
   readonly releasedMessageIds = new Set<string>();
+  readonly postedNotifications: PostedNotification[] = [];
+  readonly seenMessageIds = new Set<string>();
   disk = createMemoryDisk();
   process!: AppProcess;
   /** Null until registration is complete. */
@@ -30,6 +35,9 @@ export class SimulatedDevice {
 
   private readonly random: Random;
   private readonly startTimeMs = Date.now();
+  private readonly systemNotifications = createMemorySystemNotifications({
+    getWallTimeMs: Date.now,
+  });
   private isOnline = true;
   private cancelRestart = () => {};
 
@@ -54,6 +62,18 @@ export class SimulatedDevice {
       deviceName: this.name,
       disk: this.disk,
       transport: this.network.transport,
+      systemNotifications: {
+        ...this.systemNotifications,
+        postNotification: notification => {
+          this.postedNotifications.push({
+            id: notification.id,
+            lines: notification.messages.map(
+              ({ text }) => /message \d+$/.exec(text)?.[0] ?? text,
+            ),
+          });
+          return this.systemNotifications.postNotification(notification);
+        },
+      },
       onWrite: write => this.injectWriteFault(write),
       getWallTimeMs: () =>
         this.startTimeMs +
@@ -62,12 +82,14 @@ export class SimulatedDevice {
     });
     this.process = process;
     process.setOnline(this.isOnline);
+    process.app.platform.appLifecycle.setState('background');
     const { appStore, sessionManager, startServices } = process.app.services;
     const unsubscribe = appStore.subscribe(() => {
       const session = sessionManager.getSession();
       if (session) {
         unsubscribe();
         this.observeSession(session);
+        appStore.dispatch(replacePreferences({ arePreviewsEnabled: true }));
       }
     });
     await startServices();
@@ -80,8 +102,29 @@ export class SimulatedDevice {
       await this.environment.clock.waitForDelay(MAX_RESTART_DELAY_MS);
       await sessionManager.restoreSession();
     }
-    // Entering the PIN would spend most of the run on scrypt.
-    appStore.dispatch(updateLockState({ isLocked: false }));
+    this.unlockApp();
+  }
+
+  /** Entering the PIN would spend most of the run on scrypt. */
+  private unlockApp(): void {
+    this.process.app.services.appStore.dispatch(
+      updateLockState({ isLocked: false }),
+    );
+  }
+
+  /** The app is in the foreground only during `readMessages`, so every other message needs a system notification. */
+  openConversation(conversationId: string, readMessages: () => void): void {
+    const { app } = this.process;
+    app.platform.appLifecycle.setState('active');
+    this.unlockApp();
+    app
+      .listMessages(conversationId)
+      .forEach(({ messageId }) => this.seenMessageIds.add(messageId));
+    try {
+      readMessages();
+    } finally {
+      app.platform.appLifecycle.setState('background');
+    }
   }
 
   stopApp(): void {

@@ -8,6 +8,7 @@ export const VIOLATION_KINDS = [
   'reordered',
   'undecryptable',
   'leaked',
+  'missed_alert',
 ] as const;
 export type ViolationKind = (typeof VIOLATION_KINDS)[number];
 

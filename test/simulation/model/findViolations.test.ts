@@ -104,6 +104,8 @@ function createObservation() {
       isReplaced: false,
       isReadOnly: false,
       releasedMessageIds: new Set(),
+      notifications: [],
+      seenMessageIds: new Set(messageIds),
       timelines: new Map([
         [
           conversationId,
@@ -142,6 +144,22 @@ function addUnsentMessage({ history }, device, failure) {
 
 test.each([
   ['an undisturbed run', null, () => {}],
+  [
+    'an unseen message has no notification',
+    'missed_alert',
+    ({ bob }) => {
+      bob.seenMessageIds.clear();
+      bob.notifications.push({ id: conversationId, lines: ['first', 'third'] });
+    },
+  ],
+  [
+    'an unseen message has a notification',
+    null,
+    ({ bob }) => {
+      bob.seenMessageIds.delete('third');
+      bob.notifications.push({ id: conversationId, lines: ['third'] });
+    },
+  ],
   ['a member lacks a message', 'lost', ({ bob }) => getTimeline(bob).pop()],
   [
     'a photo has other bytes',

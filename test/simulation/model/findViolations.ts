@@ -1,3 +1,4 @@
+import { checkAlerts } from './checkAlerts';
 import {
   type Checker,
   createChecker,
@@ -91,6 +92,7 @@ export function findViolations(observation: Observation): Violation[] {
   const checker = createChecker(observation);
   checkLog(checker);
   checkKeys(checker);
+  checkAlerts(checker);
   for (const device of observation.devices) {
     device.timelines
       .keys()

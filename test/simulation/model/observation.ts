@@ -16,6 +16,12 @@ export interface DisplayedMessage {
   readonly recipientStates: Readonly<Record<string, string>>;
 }
 
+export interface PostedNotification {
+  readonly id: string;
+  /** The texts of its messages, oldest first. */
+  readonly lines: readonly string[];
+}
+
 export interface DeviceObservation {
   readonly name: string;
   readonly userId: string;
@@ -25,6 +31,10 @@ export interface DeviceObservation {
   readonly isReadOnly: boolean;
   /** The messages that it has shown as failed, or whose upload has failed. */
   readonly releasedMessageIds: ReadonlySet<string>;
+  /** Oldest first. */
+  readonly notifications: readonly PostedNotification[];
+  /** The messages that were in a conversation when the user opened it. */
+  readonly seenMessageIds: ReadonlySet<string>;
   /** Keyed by conversation id. */
   readonly timelines: ReadonlyMap<string, readonly DisplayedMessage[]>;
 }

@@ -118,12 +118,14 @@ export const retryMessage = defineUserOperation(
 
 export const readConversation = defineUserOperation(
   ({ session }) => session.conversations.conversationIds.get(),
-  ({ session: { timelines, receipts, delivery } }, conversationId) => {
+  ({ device, session: { timelines, receipts, delivery } }, conversationId) => {
     const timeline = getMainTimeline(conversationId);
-    receipts.markDisplayed(
-      timeline,
-      [...Array(timelines.getLength(timeline)).keys()].slice(
-        -VISIBLE_ENTRY_COUNT,
+    device.openConversation(conversationId, () =>
+      receipts.markDisplayed(
+        timeline,
+        [...Array(timelines.getLength(timeline)).keys()].slice(
+          -VISIBLE_ENTRY_COUNT,
+        ),
       ),
     );
     return delivery.refreshReceipts(conversationId);

@@ -2,14 +2,23 @@ import { SECOND_MS } from '@wardline/protocol';
 import type { CancelTimer } from '../../../platform';
 import { getActorId } from '../../messaging/model/blockedEntries';
 import { isUrgent } from '../../messaging/model/messageContent';
-import { getMainTimeline } from '../../messaging/model/refs';
+import { getMainTimeline, getTimelineId } from '../../messaging/model/refs';
 import type { MessageEntry, TimelineRef } from '../../messaging/model/types';
-import type { MessagingServices } from '../../messaging/services/messagingServices';
+import type { Projection } from '../../messaging/timeline/projections';
+import { createAlertIndex } from './alertIndex';
+import { createAlertRestrictions } from './alertRestrictions';
 import {
-  isArrival,
-  type Projection,
-} from '../../messaging/timeline/projections';
+  findAlertingMessage,
+  isAlertingChange,
+  type AlertServices,
+} from './alertRules';
+import type { NotificationFormatter } from './notificationContent';
+import {
+  getNotificationTarget,
+  type NotificationTarget,
+} from './notificationTarget';
 import { startPushWakes } from './pushWakes';
+import { createSystemAlerts } from './systemAlerts';
 
 export const BANNER_BATCH_DELAY_MS = 400;
 export const BANNER_DURATION_MS = 6 * SECOND_MS;
@@ -30,33 +39,27 @@ export interface Banner {
   readonly previewMessage: MessageEntry | null;
 }
 
-type NotificationsDependencies = Pick<
-  MessagingServices,
-  | 'api'
-  | 'appStore'
-  | 'changeTracker'
-  | 'chatList'
-  | 'composer'
-  | 'contacts'
-  | 'conversations'
-  | 'crypto'
-  | 'logSync'
-  | 'platform'
-  | 'scheduler'
-  | 'socket'
-  | 'store'
-  | 'timelineReader'
-  | 'timelines'
->;
-
-/** Merges arriving messages and wakes into at most one banner. */
-export function createNotifications(services: NotificationsDependencies) {
+/** Merges arriving messages and wakes into at most one banner, and passes the same ones to the system. */
+export function createNotifications(
+  services: AlertServices,
+  formatter: NotificationFormatter,
+) {
   const { store, scheduler, changeTracker, appStore } = services;
   const { chatList, contacts, timelines, timelineReader, composer } = services;
   const shownAlerts = changeTracker.createSignal<readonly Alert[]>([]);
   const visibleTimeline = changeTracker.createSignal<TimelineRef | null>(null);
   const isChatListVisible = changeTracker.createSignal(false);
   const pendingAlerts: Alert[] = [];
+  const alertIndex = createAlertIndex(services);
+  const systemAlerts = createSystemAlerts(
+    services,
+    alertIndex,
+    formatter,
+    () => {
+      const timeline = visibleTimeline.get();
+      return timeline && getTimelineId(timeline);
+    },
+  );
   let isFlushScheduled = false;
   let cancelDismissal: CancelTimer | null = null;
 
@@ -136,7 +139,9 @@ export function createNotifications(services: NotificationsDependencies) {
       if (chatList.shouldAlert(lastEntry)) {
         enqueueAlert(lastEntry);
       }
-      return;
+      if (!hasSyncFailed) {
+        return;
+      }
     }
     const timeline = getMainTimeline(conversationId);
     const storedEntry = timelines.getEntry(
@@ -146,6 +151,9 @@ export function createNotifications(services: NotificationsDependencies) {
     const senderId = peerId ?? (storedEntry && getActorId(storedEntry));
     if (!isMuted && !(senderId && contacts.isBlocked(senderId))) {
       enqueueAlert({ ...timeline, messageId: null });
+      if (hasSyncFailed) {
+        alertIndex.addUnfetchedAlert(conversationId);
+      }
     }
   }
 
@@ -166,14 +174,10 @@ export function createNotifications(services: NotificationsDependencies) {
     }
     const messagesByConversation = new Map<string, MessageEntry[]>();
     for (const [conversationId, messageIds] of messageIdsByConversation) {
-      const messages = [...messageIds]
-        .flatMap(id => timelines.findMessage(conversationId, id) ?? [])
-        .filter(
-          ({ isUnread, content, senderId }) =>
-            isUnread &&
-            content.kind !== 'deleted' &&
-            !contacts.isBlocked(senderId),
-        );
+      const messages = [...messageIds].flatMap(
+        messageId =>
+          findAlertingMessage(services, { conversationId, messageId }) ?? [],
+      );
       if (messages.length > 0 || messageIds.size === 0) {
         messagesByConversation.set(conversationId, messages);
       }
@@ -182,22 +186,34 @@ export function createNotifications(services: NotificationsDependencies) {
   }
 
   const projection: Projection = {
+    applyNewEntry: alertIndex.addAdmissionAlert,
     applyMessageChange(change) {
-      if (isArrival(contacts, change) && chatList.shouldAlert(change.message)) {
+      if (isAlertingChange(services, change)) {
+        alertIndex.addMessageAlert(change.message);
         store.runAfterCommit(() => enqueueAlert(change.message));
       }
     },
   };
 
   scheduler.addCleanup(appStore.subscribe(scheduleFlush));
-  startPushWakes(services, handleWake);
+  startPushWakes(services, (conversationId, hasSyncFailed) => {
+    handleWake(conversationId, hasSyncFailed);
+    return systemAlerts.syncSystemAlerts();
+  });
 
   return {
+    ...systemAlerts,
+    ...createAlertRestrictions(services),
     projection,
     dismissBanner,
     hasUrgentBanners,
     setVisibleTimeline: visibleTimeline.set,
     setChatListVisible: isChatListVisible.set,
+
+    onNotificationTap: (listener: (target: NotificationTarget) => void) =>
+      services.platform.systemNotifications.onTap(id =>
+        listener(getNotificationTarget(services, id)),
+      ),
 
     /** The caller passes the state that it renders, so a preview is gone in the frame that shows the lock. */
     getBanner(isLocked: boolean, arePreviewsEnabled: boolean): Banner | null {

@@ -10,7 +10,8 @@ const MARKER_KEY = 'marker';
  * any stored data is stale: a wipe was interrupted, or the keychain outlived an iOS reinstall.
  */
 export function createInstallation(platform: Platform) {
-  const { secureStorage, keyValueStorage, fileStorage } = platform;
+  const { secureStorage, keyValueStorage, fileStorage, systemNotifications } =
+    platform;
   const pendingWrites = new Set<Promise<void>>();
   let isWiped = false;
 
@@ -64,6 +65,13 @@ export function createInstallation(platform: Platform) {
     () => platform.biometricStorage.removeSecret(),
     ...ALL_STORE_IDS.map(storeId => () => keyValueStorage.deleteStore(storeId)),
     () => fileStorage.deleteAllFiles(),
+    () => systemNotifications.stopReminder(),
+    () => systemNotifications.setBadgeCount(0),
+    async () => {
+      for (const id of await systemNotifications.listNotificationIds()) {
+        await systemNotifications.removeNotification(id);
+      }
+    },
     () => platform.photoPicker.deleteTemporaryFiles(),
   ];
 

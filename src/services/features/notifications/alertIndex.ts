@@ -1,0 +1,175 @@
+import { StorageWriteError } from '../../infrastructure/runtime/errors';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import { getLatestRevision } from '../../messaging/model/messageContent';
+import { getMessageKey, getTimelineId } from '../../messaging/model/refs';
+import type {
+  MessageEntry,
+  MessageRef,
+  TimelineEntry,
+} from '../../messaging/model/types';
+import type { MessagingServices } from '../../messaging/services/messagingServices';
+import { findInviterId } from './alertRules';
+
+export const REQUESTS_NOTIFICATION_ID = 'requests';
+export const MAX_ALERTS_PER_NOTIFICATION = 5;
+
+type AlertSource = Readonly<
+  | ({ kind: 'message'; isUrgent: boolean } & MessageRef)
+  // `unfetched`: a wake whose sync failed.
+  | { kind: 'unfetched'; conversationId: string }
+  | { kind: 'admission'; conversationId: string; userId: string }
+  | { kind: 'request'; userId: string }
+>;
+
+export interface StoredAlert {
+  readonly alertId: string;
+  /** A timeline id, or `REQUESTS_NOTIFICATION_ID`. */
+  readonly notificationId: string;
+  readonly source: AlertSource;
+  /** `repeating`: announced, and a reason for the reminder. */
+  readonly state: 'pending' | 'repeating' | 'announced';
+}
+
+export const alertIndexTables = {
+  alerts: defineTable<readonly StoredAlert[]>({
+    name: 'alerts',
+    version: 1,
+    scope: 'device',
+    isIncremental: true,
+    defaultValue: [],
+  }),
+  alertedConnectionIds: defineTable<readonly string[]>({
+    name: 'alertedConnectionIds',
+    version: 1,
+    scope: 'device',
+    defaultValue: [],
+  }),
+};
+
+/**
+ * The alerts that are pending, displayed or repeating. Each is stored in the transaction of its message, so a process
+ * that ends before the announcement loses none.
+ */
+export function createAlertIndex(
+  services: Pick<MessagingServices, 'contacts' | 'store' | 'userId'>,
+) {
+  const { store, contacts } = services;
+  const alerts = store.openRecord(alertIndexTables.alerts);
+  const alertedConnectionIds = store.openRecord(
+    alertIndexTables.alertedConnectionIds,
+  );
+  /** The states that a full disk has rejected, by `alertId`. Null is a removal. */
+  const unsavedStates = new Map<string, StoredAlert['state'] | null>();
+
+  const listAlerts = (): StoredAlert[] =>
+    alerts.get().flatMap(alert => {
+      const state = unsavedStates.get(alert.alertId);
+      return state === null ? [] : state ? { ...alert, state } : alert;
+    });
+
+  /** Evicts the notification's oldest non-urgent alert when it has too many. */
+  function addAlert(
+    alert: Omit<StoredAlert, 'state'>,
+    replacedId = alert.alertId,
+  ): void {
+    const others = alerts
+      .get()
+      .filter(
+        ({ alertId }) => alertId !== replacedId && alertId !== alert.alertId,
+      );
+    const evicted = others
+      .filter(
+        ({ notificationId, source }) =>
+          notificationId === alert.notificationId &&
+          !(source.kind === 'message' && source.isUrgent),
+      )
+      .at(-MAX_ALERTS_PER_NOTIFICATION);
+    unsavedStates.delete(alert.alertId);
+    alerts.set([
+      ...others.filter(other => other !== evicted),
+      { ...alert, state: 'pending' },
+    ]);
+  }
+
+  // A failed write rejects the refresh of the contacts, which is then retried.
+  contacts.onContactsChange(() => {
+    const requests = contacts.searchContacts(['incoming']);
+    store.runTransaction(() => {
+      for (const { connectionId, profile } of requests) {
+        if (!alertedConnectionIds.get().includes(connectionId)) {
+          addAlert({
+            alertId: `request/${profile.userId}`,
+            notificationId: REQUESTS_NOTIFICATION_ID,
+            source: { kind: 'request', userId: profile.userId },
+          });
+        }
+      }
+      alertedConnectionIds.set(requests.map(request => request.connectionId));
+    });
+  });
+
+  return {
+    listAlerts,
+
+    /** A correction replaces the alert of the previous revision. */
+    addMessageAlert(message: MessageEntry): void {
+      const { conversationId, messageId, urgency } = message;
+      const revision = getLatestRevision(message);
+      addAlert(
+        {
+          alertId: `${getMessageKey(message)}/${revision}`,
+          notificationId: getTimelineId(message),
+          source: {
+            kind: 'message',
+            conversationId,
+            messageId,
+            isUrgent: !!urgency,
+          },
+        },
+        `${getMessageKey(message)}/${revision - 1}`,
+      );
+    },
+
+    /** Does nothing unless `entry` admits the user to a group. */
+    addAdmissionAlert(entry: TimelineEntry): void {
+      const { conversationId } = entry;
+      const userId = findInviterId(entry, services.userId);
+      if (userId) {
+        addAlert({
+          alertId: `admission/${conversationId}`,
+          notificationId: conversationId,
+          source: { kind: 'admission', conversationId, userId },
+        });
+      }
+    },
+
+    addUnfetchedAlert: (conversationId: string) =>
+      addAlert({
+        alertId: `unfetched/${conversationId}`,
+        notificationId: conversationId,
+        source: { kind: 'unfetched', conversationId },
+      }),
+
+    /** Null removes the alert. On a full disk the states stay in memory, so that no alert sounds twice. */
+    updateStates(
+      statesById: ReadonlyMap<string, StoredAlert['state'] | null>,
+    ): void {
+      for (const alert of listAlerts()) {
+        const state = statesById.get(alert.alertId);
+        if (state !== undefined && state !== alert.state) {
+          unsavedStates.set(alert.alertId, state);
+        }
+      }
+      try {
+        alerts.set(listAlerts());
+        unsavedStates.clear();
+      } catch (error) {
+        if (!(error instanceof StorageWriteError)) {
+          throw error;
+        }
+      }
+    },
+  };
+}
+
+export type AlertIndex = ReturnType<typeof createAlertIndex>;

@@ -1,0 +1,91 @@
+// The rules that banners, system notifications and badges share.
+import type {
+  MessageEntry,
+  MessageRef,
+  TimelineEntry,
+} from '../../messaging/model/types';
+import type { MessagingServices } from '../../messaging/services/messagingServices';
+import {
+  isArrival,
+  type MessageChange,
+} from '../../messaging/timeline/projections';
+import type { createApprovals } from '../groups/approvals';
+import type { createUrgency } from '../urgency/urgency';
+
+export interface AlertServices extends MessagingServices {
+  readonly approvals: Pick<
+    ReturnType<typeof createApprovals>,
+    'listGroupOnlyRequests'
+  >;
+  readonly urgency: Pick<
+    ReturnType<typeof createUrgency>,
+    'listUnacknowledged'
+  >;
+}
+
+export function isAlertingChange(
+  { chatList, contacts }: Pick<AlertServices, 'chatList' | 'contacts'>,
+  change: MessageChange,
+): boolean {
+  return isArrival(contacts, change) && chatList.shouldAlert(change.message);
+}
+
+/** Undefined once the message is read, marked as read, deleted or expired, or its sender is blocked. */
+export function findAlertingMessage(
+  {
+    contacts,
+    timelines,
+    unread,
+  }: Pick<AlertServices, 'contacts' | 'timelines' | 'unread'>,
+  { conversationId, messageId }: MessageRef,
+): MessageEntry | undefined {
+  const message = timelines.findMessage(conversationId, messageId);
+  return message?.isUnread &&
+    message.content.kind !== 'deleted' &&
+    !contacts.isBlocked(message.senderId) &&
+    unread.getUnreadCount(message) > 0
+    ? message
+    : undefined;
+}
+
+/** The author of `entry`, if it admits `userId` to a group. */
+export function findInviterId(
+  entry: TimelineEntry,
+  userId: string,
+): string | null {
+  const notice = entry.type === 'notice' ? entry.notice : null;
+  return (notice?.kind === 'group_created' && notice.actorId !== userId) ||
+    (notice?.kind === 'members_added' && notice.userIds.includes(userId))
+    ? notice.actorId
+    : null;
+}
+
+/** Conversations with an unacknowledged urgent message, and unread conversations, muted ones only for a mention. */
+export function countBadgedConversations({
+  chatList,
+  unread,
+  urgency,
+}: Pick<AlertServices, 'chatList' | 'unread' | 'urgency'>): number {
+  return new Set([
+    ...urgency.listUnacknowledged().map(message => message.conversationId),
+    ...chatList
+      .listUnreadChatIds()
+      .filter(
+        conversationId =>
+          !chatList.isMuted(conversationId) ||
+          unread
+            .listUnreadTimelines(conversationId)
+            .some(timeline => unread.getMentionCount(timeline) > 0),
+      ),
+  ]).size;
+}
+
+export function countPendingRequests({
+  approvals,
+  contacts,
+}: Pick<AlertServices, 'approvals' | 'contacts'>): number {
+  return (
+    contacts.searchContacts(['incoming', 'unconfirmed']).length +
+    approvals.listGroupOnlyRequests().length
+  );
+}

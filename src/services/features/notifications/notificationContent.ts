@@ -1,0 +1,106 @@
+import type {
+  NotificationChannel,
+  Reminder,
+  SystemNotification,
+} from '../../../platform';
+import { isUrgent } from '../../messaging/model/messageContent';
+import type { MessageEntry } from '../../messaging/model/types';
+import { MAX_ALERTS_PER_NOTIFICATION, type StoredAlert } from './alertIndex';
+import { findAlertingMessage, type AlertServices } from './alertRules';
+
+/** Each `preview…` field is empty unless the user has enabled previews. */
+export type NotificationContent = Readonly<
+  | {
+      kind: 'messages';
+      messageCount: number;
+      isUrgent: boolean;
+      previewMessages: readonly MessageEntry[];
+    }
+  | {
+      kind: 'admission';
+      preview: { conversationId: string; userId: string } | null;
+    }
+  | {
+      kind: 'requests';
+      requestCount: number;
+      previewUserIds: readonly string[];
+    }
+>;
+
+/** Supplies the user text, which services cannot import. */
+export interface NotificationFormatter {
+  getChannelNames(): Record<NotificationChannel, string>;
+  describeReminder(): Pick<Reminder, 'title' | 'body' | 'silenceLabel'>;
+  describeContent(
+    content: NotificationContent,
+  ): Pick<SystemNotification, 'title' | 'body' | 'messages'>;
+}
+
+export type ContentServices = Pick<
+  AlertServices,
+  'contacts' | 'conversations' | 'socket' | 'timelines' | 'unread'
+>;
+
+/** Whether the cause of `alert` still needs the user's attention. */
+export function isAlertCurrent(
+  services: ContentServices,
+  { source, state }: StoredAlert,
+): boolean {
+  const { contacts, conversations, socket } = services;
+  switch (source.kind) {
+    case 'message':
+      return !!findAlertingMessage(services, source);
+    case 'unfetched':
+      return state === 'pending' || !socket.isConnected();
+    case 'admission':
+      return (
+        conversations.isMember(source.conversationId) &&
+        !contacts.isBlocked(source.userId)
+      );
+    case 'request':
+      return contacts.getContact(source.userId)?.state === 'incoming';
+  }
+}
+
+/** `alerts` are the current alerts of one notification. */
+export function getNotificationContent(
+  services: ContentServices,
+  alerts: readonly StoredAlert[],
+  arePreviewsEnabled: boolean,
+): NotificationContent {
+  const sources = alerts.map(alert => alert.source);
+  const [firstSource] = sources;
+  if (firstSource?.kind === 'request') {
+    const userIds = services.contacts
+      .searchContacts(['incoming'])
+      .map(({ profile }) => profile.userId);
+    return {
+      kind: 'requests',
+      requestCount: userIds.length,
+      previewUserIds: arePreviewsEnabled ? userIds : [],
+    };
+  }
+  if (firstSource?.kind === 'admission' && sources.length === 1) {
+    return {
+      kind: 'admission',
+      preview: arePreviewsEnabled ? firstSource : null,
+    };
+  }
+  const messages = sources.flatMap(
+    source =>
+      (source.kind === 'message' && findAlertingMessage(services, source)) ||
+      [],
+  );
+  return {
+    kind: 'messages',
+    messageCount: messages[0] ? services.unread.getUnreadCount(messages[0]) : 1,
+    isUrgent: messages.some(isUrgent),
+    previewMessages: arePreviewsEnabled
+      ? messages.filter(
+          (message, index) =>
+            isUrgent(message) ||
+            index >= messages.length - MAX_ALERTS_PER_NOTIFICATION,
+        )
+      : [],
+  };
+}
