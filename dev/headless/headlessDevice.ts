@@ -3,7 +3,6 @@ import {
   type Services,
 } from '../../src/bootstrap/createServices';
 import type { Session } from '../../src/bootstrap/session';
-import { createNotificationFormatter } from '../../src/components/app/notificationFormatter';
 import type { Platform } from '../../src/platform';
 import { assertDefined } from '../../src/services/infrastructure/runtime/errors';
 import { getMainTimeline } from '../../src/services/messaging/model/refs';
@@ -44,7 +43,6 @@ export class HeadlessDevice {
     const services = createServices(
       { ...platform, ...overridePlatform?.(platform) },
       { serverUrl, downloadUrl: 'https://example.org/wardline' },
-      createNotificationFormatter,
     );
     return { platform, services };
   }

@@ -12,14 +12,10 @@ import { deleteStalePlaintextFiles } from '../services/infrastructure/plaintextF
 import { createDeviceSecrets } from '../services/infrastructure/storage/deviceSecrets';
 import { createInstallation } from '../services/infrastructure/storage/installation';
 import { openSession } from './openSession';
-import type { FormatterFactory } from './session';
+import { createNotificationFormatter as createFormatter } from '../components/app/notificationFormatter';
 
 /** The composition root. Nothing touches the device or the network until `startServices`. */
-export function createServices(
-  devicePlatform: Platform,
-  config: AppConfig,
-  createFormatter: FormatterFactory,
-) {
+export function createServices(devicePlatform: Platform, config: AppConfig) {
   const installation = createInstallation(devicePlatform);
   const platform = installation.guardedPlatform;
   const appStore = createAppStore();

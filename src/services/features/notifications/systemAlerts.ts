@@ -51,7 +51,11 @@ export function createSystemAlerts(
   getRouteTimelineId: () => string | null,
 ) {
   const { appStore, changeTracker, scheduler, urgency } = services;
-  const { clock, systemNotifications } = services.platform;
+  const { clock } = services.platform;
+  const systemNotifications = services.platform
+    .systemNotifications as NonNullable<
+    typeof services.platform.systemNotifications
+  >;
   const appState = changeTracker.createSignal(appStore.getState());
   const runInOrder = pLimit(1);
   const lastPosts = new Map<string, { text: unknown; timeMs: number }>();
@@ -206,6 +210,9 @@ export function createSystemAlerts(
   /** Resolves when the system has every alert that was stored before the call. A failure is reported and retried. */
   const syncSystemAlerts = (): Promise<void> =>
     runInOrder(async () => {
+      if (!services.platform.systemNotifications) {
+        return;
+      }
       cancelSyncTimer?.();
       cancelSyncTimer = null;
       lastSyncTimeMs = clock.getMonotonicTimeMs();
