@@ -137,6 +137,7 @@ function addUnsentMessage({ history }, device, failure) {
   });
   getTimeline(device).push({
     ...createDisplayedMessage('unsent'),
+    senderId: device.userId,
     isUnsent: true,
     failure,
   });
