@@ -4,6 +4,7 @@ export { photoKinds } from './photos';
 export { pinnedMessageKinds } from './pinnedMessages';
 export { pollKinds } from './polls';
 export { reactionKinds } from './reactions';
+export { recordExportKinds } from './recordExport';
 export { retentionKinds } from './retention';
 export { revisionKinds } from './revisions';
 export { sharedStateKinds } from './sharedState';

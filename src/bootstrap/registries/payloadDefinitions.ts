@@ -4,6 +4,7 @@ export { photoDefinitions } from '../../services/features/photos/photoDefinition
 export { pinnedMessageDefinitions } from '../../services/features/pinnedMessages/pinnedMessageDefinitions';
 export { pollDefinitions } from '../../services/features/polls/pollDefinitions';
 export { reactionDefinitions } from '../../services/features/reactions/reactionDefinitions';
+export { recordExportDefinitions } from '../../services/features/recordExport/recordExportDefinitions';
 export { sharedStateDefinitions } from '../../services/features/sharedState/sharedStateDefinitions';
 export { textDefinitions } from '../../services/features/text/textDefinitions';
 export { urgencyDefinitions } from '../../services/features/urgency/urgencyDefinitions';

@@ -3,4 +3,5 @@ export { caseViews } from '../cases/caseViews';
 export { messageViews } from '../message/messageViews';
 export { photoViews } from '../photos/photoViews';
 export { pollViews } from '../polls/pollViews';
+export { recordExportTexts } from '../recordExport/recordExportTexts';
 export { urgencyTexts } from '../urgency/urgencyTexts';

@@ -85,6 +85,15 @@ export function describeNotice(
         actor,
         count: notice.expiryDays,
       });
+    case 'record_exported': {
+      const suffix = notice.hasPhotos ? 'WithPhotos' : '';
+      return notice.messageCount === null
+        ? t(`recordExport.notices.case${suffix}.${actorForm}`, { actor })
+        : t(`recordExport.notices.messages${suffix}.${actorForm}`, {
+            actor,
+            count: notice.messageCount,
+          });
+    }
     case 'unsupported_setting':
       return t('notices.unsupported_setting', { actor });
     case 'urgency_restriction_changed':

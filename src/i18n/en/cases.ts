@@ -26,6 +26,7 @@ export const cases = {
     resolve: 'Resolve case',
     reopen: 'Reopen case',
     copySummary: 'Copy summary',
+    exportRecord: 'Export for the record',
     secondOpinion: 'Ask for a second opinion',
     shareAgain: 'Share the card again',
   },

@@ -44,6 +44,7 @@ export { presence } from './presence';
 export { profile } from './profile';
 export { profileForm } from './profileForm';
 export { reactions } from './reactions';
+export { recordExport } from './recordExport';
 export { reregistration } from './reregistration';
 export { safetyCode } from './safetyCode';
 export { search } from './search';
