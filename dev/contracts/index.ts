@@ -1,4 +1,5 @@
 import type { Platform } from '../../src/platform';
+import * as audio from './audioContracts';
 import type { Contract } from './contract';
 import { cryptoContract } from './cryptoContract';
 import * as media from './mediaContracts';
@@ -22,6 +23,8 @@ export const CONTRACTS: Record<keyof Platform | 'runtime', Contract> = {
   camera: media.cameraContract,
   photoPicker: media.photoPickerContract,
   imageCodec: media.imageCodecContract,
+  audioRecorder: audio.audioRecorderContract,
+  audioPlayer: audio.audioPlayerContract,
   transport: network.transportContract,
   networkMonitor: network.networkMonitorContract,
   pushChannel: network.pushChannelContract,

@@ -1,6 +1,7 @@
 import type { Platform, Transport } from '../../src/platform';
 import { systemClock } from '../../src/platform/native/systemClock';
 import { createMemoryAppLifecycle } from './appLifecycle';
+import { createMemoryAudioRecorder, createSyntheticAudioPlayer } from './audio';
 import { createMemoryBiometricStorage } from './biometricStorage';
 import { createMemoryCamera } from './camera';
 import { createAdjustableClock } from './clock';
@@ -36,6 +37,8 @@ export function createStandIns(disk: MemoryDisk, transport: Transport) {
     fileStorage: createMemoryFileStorage(disk),
     plaintextCache,
     camera: createMemoryCamera(),
+    audioRecorder: createMemoryAudioRecorder(plaintextCache),
+    audioPlayer: createSyntheticAudioPlayer(plaintextCache),
     photoPicker: createMemoryPhotoPicker(),
     transport: createSwitchableTransport(transport, networkMonitor),
     networkMonitor,

@@ -21,6 +21,11 @@ export * from './payloads/payloadTypes';
 export type { PhotoAttachment } from './payloads/photos';
 export { REACTION_EMOJIS, type ReactionEmoji } from './payloads/reactions';
 export { messageTextSchema } from './payloads/text';
+export {
+  MAX_VOICE_NOTE_DURATION_MS,
+  MAX_WAVEFORM_LEVEL,
+  type RecordingAttachment,
+} from './payloads/voiceNotes';
 export * from './policy';
 export * from './primitives';
 export * from './routes';

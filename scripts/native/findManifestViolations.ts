@@ -1,8 +1,14 @@
 import { XMLParser } from 'fast-xml-parser';
 
-/** Android 17 and iOS block connections to a server on the local network without these. */
-const REQUIRED_ANDROID_PERMISSION = 'android.permission.ACCESS_LOCAL_NETWORK';
-const REQUIRED_IOS_KEY = 'NSLocalNetworkUsageDescription';
+/** Without these, the system blocks connections to a server on the local network, and the microphone. */
+const REQUIRED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_LOCAL_NETWORK',
+  'android.permission.RECORD_AUDIO',
+];
+const REQUIRED_IOS_KEYS = [
+  'NSLocalNetworkUsageDescription',
+  'NSMicrophoneUsageDescription',
+];
 
 /** None of these reads or writes the gallery; the system photo picker needs no permission. */
 const ALLOWED_ANDROID_PERMISSIONS = [
@@ -61,7 +67,7 @@ export function findAndroidViolations(
     ...libraryXmls.map(parseAndroidManifest),
   ].flatMap(manifest => manifest['uses-permission'] ?? []);
   const acceptedNames = new Set([
-    REQUIRED_ANDROID_PERMISSION,
+    ...REQUIRED_ANDROID_PERMISSIONS,
     ...ALLOWED_ANDROID_PERMISSIONS,
     ...permissions
       .filter(permission => permission['tools:node'] === 'remove')
@@ -70,9 +76,9 @@ export function findAndroidViolations(
   const names = permissions.map(permission => permission['android:name']);
 
   return [
-    ...(names.includes(REQUIRED_ANDROID_PERMISSION)
-      ? []
-      : [`Android permission is missing: name=${REQUIRED_ANDROID_PERMISSION}`]),
+    ...REQUIRED_ANDROID_PERMISSIONS.filter(name => !names.includes(name)).map(
+      name => `Android permission is missing: name=${name}`,
+    ),
     ...names
       .filter(name => !acceptedNames.has(name))
       .map(name => `Android permission is not allowed: name=${name}`),
@@ -95,8 +101,10 @@ export function findIosViolations(
     new RegExp(`<key>${key}</key>(?!\\s*<false/>)`).test(releasePlist),
   ).map(key => `Info.plist key is not allowed: key=${key}`);
 
-  if (!releasePlist.includes(`<key>${REQUIRED_IOS_KEY}</key>`)) {
-    violations.push(`Info.plist key is missing: key=${REQUIRED_IOS_KEY}`);
+  for (const key of REQUIRED_IOS_KEYS) {
+    if (!releasePlist.includes(`<key>${key}</key>`)) {
+      violations.push(`Info.plist key is missing: key=${key}`);
+    }
   }
   if (
     debugPlist.replace(

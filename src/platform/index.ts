@@ -1,3 +1,4 @@
+import type { AudioPlayer, AudioRecorder } from './audio';
 import type { CryptoProvider } from './crypto';
 import type { Camera, ImageCodec, PhotoPicker } from './media';
 import type { NetworkMonitor, PushChannel, Transport } from './network';
@@ -21,6 +22,7 @@ import type {
   ShareSheet,
 } from './system';
 
+export type * from './audio';
 export type * from './crypto';
 export type * from './media';
 export type * from './network';
@@ -39,6 +41,8 @@ export interface Platform {
   readonly camera: Camera;
   readonly photoPicker: PhotoPicker;
   readonly imageCodec: ImageCodec;
+  readonly audioRecorder: AudioRecorder;
+  readonly audioPlayer: AudioPlayer;
   readonly transport: Transport;
   readonly networkMonitor: NetworkMonitor;
   readonly pushChannel: PushChannel | null;

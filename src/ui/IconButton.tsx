@@ -10,6 +10,9 @@ export interface IconButtonProps {
   /** Read by screen readers. */
   label: string;
   onPress: () => void;
+  /** Called instead of `onPress` when the button is held. */
+  onLongPress?: () => void;
+  onPressOut?: () => void;
   /** `viewer` goes over a photo or the camera preview. */
   variant?: 'plain' | 'filled' | 'accent' | 'viewer';
   /** Diameter of the visible circle. The touch target is never smaller than 44. */
@@ -28,6 +31,8 @@ export function IconButton({
   icon,
   label,
   onPress,
+  onLongPress,
+  onPressOut,
   variant = 'plain',
   size = variant === 'viewer' ? 44 : 40,
   iconSize = 22,
@@ -55,6 +60,8 @@ export function IconButton({
       disabled={isDisabled}
       isRepeatable={isRepeatable}
       onPress={() => onPress()}
+      onLongPress={onLongPress}
+      onPressOut={onPressOut}
       pressedScale={pressScales.headerIcon}
       style={[styles.target, isDisabled && styles.disabled, style]}
       testID={testID}

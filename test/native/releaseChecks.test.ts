@@ -58,17 +58,17 @@ test.each([
   ]);
 });
 
-test('a manifest without local network access is reported', () => {
-  const removeKey = plist => plist.replace('NSLocalNetworkUsage', '');
+test.each([
+  ['ACCESS_LOCAL_NETWORK', 'NSLocalNetworkUsageDescription'],
+  ['RECORD_AUDIO', 'NSMicrophoneUsageDescription'],
+])('a manifest without %s or %s is reported', (permission, key) => {
+  const removeKey = plist => plist.replace(key, '');
   expect([
-    ...findAndroidViolations(
-      manifest.replace('ACCESS_LOCAL_NETWORK', 'INTERNET'),
-      [],
-    ),
+    ...findAndroidViolations(manifest.replace(permission, 'INTERNET'), []),
     ...findIosViolations(removeKey(releasePlist), removeKey(debugPlist)),
   ]).toEqual([
-    expect.stringContaining('missing: name=android.permission.ACCESS_LOCAL'),
-    expect.stringContaining('missing: key=NSLocalNetworkUsageDescription'),
+    expect.stringContaining(`missing: name=android.permission.${permission}`),
+    expect.stringContaining(`missing: key=${key}`),
   ]);
 });
 

@@ -1,5 +1,6 @@
 import type { Platform } from '../../../src/platform';
 import { createXhrTransport } from '../../../src/platform/native/createXhrTransport';
+import { createMemoryAudioRecorder } from '../../standIns/audio';
 import { createMemoryCamera } from '../../standIns/camera';
 import { createNobleCryptoProvider } from '../../standIns/createNobleCryptoProvider';
 import type { MemoryPlatform } from '../../standIns/createMemoryPlatform';
@@ -7,6 +8,10 @@ import { createStandIns } from '../../standIns/createStandIns';
 import { createMemoryDeviceInfo } from '../../standIns/deviceInfo';
 import type { MemoryDisk } from '../../standIns/memoryDisk';
 import { createMemoryPhotoPicker } from '../../standIns/photoPicker';
+import {
+  createBrowserAudioPlayer,
+  startMicrophoneCapture,
+} from './browserAudio';
 import { CameraPreview } from './CameraPreview';
 import { canvasImageCodec } from './canvasImageCodec';
 import { promptForGalleryFiles } from './gallery';
@@ -30,6 +35,11 @@ export function createBrowserPlatform(
     crypto: createNobleCryptoProvider(),
     imageCodec: canvasImageCodec,
     camera: createMemoryCamera(CameraPreview),
+    audioRecorder: createMemoryAudioRecorder(
+      standIns.plaintextCache,
+      startMicrophoneCapture,
+    ),
+    audioPlayer: createBrowserAudioPlayer(standIns.plaintextCache),
     photoPicker: createMemoryPhotoPicker(promptForGalleryFiles),
     deviceInfo: createMemoryDeviceInfo(
       'Browser',

@@ -14,11 +14,19 @@ import {
   listDraftSummaries,
 } from '../chats/listDraftSummaries';
 import { isContentKind } from '../payloads/contentForm';
+import type { PayloadViews } from '../payloads/payloadView';
 import { usePayloadViews } from '../payloads/usePayloadViews';
 
 interface DraftsBarProps {
   timeline: TimelineRef;
   onOpenCorrection: (messageRef: MessageRef) => void;
+}
+
+function isInComposer(
+  views: PayloadViews,
+  kind: DraftSummary['kind'],
+): boolean {
+  return kind === 'reply' || (isContentKind(kind) && !views[kind].form);
 }
 
 /** Links to the drafts that the composer does not show. A thread lists only its own. */
@@ -30,15 +38,16 @@ export function DraftsBar({ timeline, onOpenCorrection }: DraftsBarProps) {
     session =>
       listDraftSummaries(session, views, timeline.conversationId).filter(
         ({ kind, draftRef }) =>
-          timeline.caseId === null ||
-          (draftRef.caseId === timeline.caseId && kind !== 'reply'),
+          draftRef.caseId === timeline.caseId
+            ? !isInComposer(views, kind)
+            : timeline.caseId === null,
       ),
     [timeline, views],
   );
 
   function openDraft({ kind, draftRef }: DraftSummary): void {
     const { caseId, sourceMessageId } = draftRef;
-    if (isContentKind(kind)) {
+    if (isContentKind(kind) && views[kind].form) {
       navigation.navigate('ContentForm', {
         kind,
         timeline: { conversationId, caseId },

@@ -6,6 +6,7 @@ import {
 } from 'react-native-device-info';
 import QuickCrypto from 'react-native-quick-crypto';
 import type { Platform } from '..';
+import { createAudioPlayer, createAudioRecorder } from './audio';
 import { camera } from './camera';
 import { createCrashReporter } from './createCrashReporter';
 import { createCryptoProvider } from './createCryptoProvider';
@@ -59,6 +60,8 @@ export function createNativePlatform({
     camera,
     photoPicker,
     imageCodec,
+    audioRecorder: createAudioRecorder(),
+    audioPlayer: createAudioPlayer(),
     transport: createXhrTransport({
       // React Native's ProgressRequestBody.kt counts each byte twice.
       uploadCountsPerByte: ReactNativePlatform.OS === 'android' ? 2 : 1,

@@ -20,5 +20,13 @@ export function getChromiumLaunchOptions(): LaunchOptions {
     );
     process.exit(1);
   }
-  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+  return {
+    executablePath,
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      '--use-fake-device-for-media-stream',
+      '--use-fake-ui-for-media-stream',
+    ],
+  };
 }
