@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { CodeDelivery } from '../../server/src/codeDelivery/codeDelivery';
 import { DEFAULT_LIMITS, type Limits } from '../../server/src/config/limits';
 import { markVolume } from '../../server/src/media/mediaVolume';
+import type { PageGateway } from '../../server/src/paging/pageGateway';
 import { type ServerClock, systemClock } from '../../server/src/runtime/clock';
 import { createLogger } from '../../server/src/runtime/logger';
 import {
@@ -38,6 +39,8 @@ export interface DevServerOptions extends Pick<
   readonly isVoiceAvailable?: boolean;
   /** Delivers codes instead of the recorder. */
   readonly codeDelivery?: CodeDelivery;
+  /** Delivers pages instead of the recorder. */
+  readonly pageGateway?: PageGateway;
   readonly clock?: ServerClock;
   readonly logger?: Logger;
 }
@@ -81,6 +84,7 @@ export async function startDevServer(
       },
     },
     codeDelivery: options.codeDelivery ?? codeDelivery,
+    pageGateway: options.pageGateway ?? pageGateway,
     pushSender,
     clock,
     logger,

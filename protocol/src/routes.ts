@@ -8,6 +8,7 @@ import {
   profileSchema,
   profileTextSchema,
 } from './accounts';
+import { pageForecastSchema, pageSchema, pagingSettingsSchema } from './alerts';
 import { sealedKeySchema, signedControlEventSchema } from './controlEvents';
 import { MAX_GROUP_MEMBER_COUNT, REGISTRATION_CODE_LENGTH } from './limits';
 import { policySchema } from './policy';
@@ -201,6 +202,56 @@ export const routes = {
     'Clear availability',
     emptySchema,
     accountSchema,
+  ),
+
+  getPaging: defineRoute(
+    'GET',
+    '/me/paging',
+    'Read whether and how the account is paged',
+    emptySchema,
+    pagingSettingsSchema,
+  ),
+  setPaging: defineRoute(
+    'PUT',
+    '/me/paging',
+    'Allow or stop pages to the account',
+    pagingSettingsSchema.pick({ isEnabled: true }),
+    pagingSettingsSchema,
+  ),
+  sendTestAlert: defineRoute(
+    'POST',
+    '/me/test-alert',
+    'Page the account on every channel',
+    emptySchema,
+    emptySchema,
+  ),
+  setConversationAlerts: defineRoute(
+    'PUT',
+    '/conversations/:conversationId/alerts',
+    "Report the caller's mute and, as an admin, the urgency restriction",
+    z.object({
+      conversationId: idSchema,
+      mutedUntil: timestampSchema,
+      /** As of `sequence` in the log. The report with the highest one applies. */
+      urgencyRestriction: z
+        .object({ isRestricted: z.boolean(), sequence: countSchema })
+        .optional(),
+    }),
+    emptySchema,
+  ),
+  forecastPages: defineRoute(
+    'POST',
+    '/conversations/:conversationId/pages/forecast',
+    'Read how an urgent message with these mentions would page',
+    userIdsSchema.extend({ conversationId: idSchema }),
+    z.object({ recipients: z.array(pageForecastSchema) }),
+  ),
+  queryPages: defineRoute(
+    'POST',
+    '/conversations/:conversationId/pages/query',
+    "Read the pages of the caller's urgent message",
+    z.object({ conversationId: idSchema, sequence: countSchema }),
+    z.object({ pages: z.array(pageSchema) }),
   ),
 
   createInvite: defineRoute(

@@ -3,6 +3,7 @@ import { sql, type Kysely } from 'kysely';
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     alter table messages add column alert jsonb;
+    create index on messages (conversation_id, sequence) where alert ?| array['cancelsMessageId', 'acknowledgesSequence'];
 
     create table conversation_mutes (
       user_id uuid not null references users,

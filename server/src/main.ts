@@ -2,6 +2,7 @@ import { SECOND_MS } from '@wardline/protocol';
 import { createGatewayCodeDelivery } from './codeDelivery/gatewayCodeDelivery';
 import { parseEnvironment } from './config/parseEnvironment';
 import { closeUnresponsiveConnections } from './monitoring/closeUnresponsiveConnections';
+import { createPageGateway } from './paging/createPageGateway';
 import { systemClock } from './runtime/clock';
 import { createLogger } from './runtime/logger';
 import { startServer } from './startServer';
@@ -23,6 +24,7 @@ async function runServer(): Promise<void> {
   const server = await startServer({
     config,
     codeDelivery: createGatewayCodeDelivery(gateways),
+    pageGateway: createPageGateway(gateways),
     pushSender: null,
     clock: systemClock,
     logger,

@@ -19,6 +19,9 @@ import { prepareVolume } from './media/mediaVolume';
 import { migrateDatabase } from './migrateDatabase';
 import { registerProbeRoutes } from './monitoring/probeRoutes';
 import { startMetricsServer } from './monitoring/startMetricsServer';
+import type { PageGateway } from './paging/pageGateway';
+import { registerPagingRoutes } from './paging/pagingRoutes';
+import { type Pager, startPager } from './paging/startPager';
 import { registerPolicyRoutes } from './policy/policyRoutes';
 import { registerProfileRoutes } from './profiles/profileRoutes';
 import type { PushSender } from './push/pushSender';
@@ -28,6 +31,7 @@ import type { ServerClock } from './runtime/clock';
 export interface ServerOptions {
   readonly config: ServerConfig;
   readonly codeDelivery: CodeDelivery;
+  readonly pageGateway: PageGateway;
   /** Null when there is no platform delivery, so that devices are reached only over their sockets. */
   readonly pushSender: PushSender | null;
   readonly clock: ServerClock;
@@ -42,6 +46,7 @@ export interface RunningServer {
   readonly url: string;
   readonly context: AccountContext;
   readonly relay: Relay;
+  readonly pager: Pager;
   /** Finishes the requests and jobs in flight. Idempotent. */
   close(): Promise<void>;
 }
@@ -62,6 +67,9 @@ export async function startServer(
     const jobRunner = await startJobRunner(baseContext, codeDelivery);
     resources.defer(() => jobRunner.stop());
 
+    const pager = startPager(baseContext, options.pageGateway);
+    resources.defer(() => pager.close());
+
     const app = createApp(baseContext);
     resources.defer(() => closeApp(app, config.limits.shutdownGracePeriodMs));
 
@@ -78,6 +86,7 @@ export async function startServer(
     registerDirectoryRoutes(app, context);
     registerProfileRoutes(app, context);
     registerPolicyRoutes(app, context);
+    registerPagingRoutes(app, context, options.pageGateway);
     registerProbeRoutes(app, context, relay);
     relay.attachTo(app);
 
@@ -89,7 +98,13 @@ export async function startServer(
     );
     const url = await listenOnPort(app, { host, port }, 'PORT');
     logger.info({ url, metricsUrl: metricsServer?.url }, 'server started');
-    return { url, context, relay, close: () => resources.disposeAsync() };
+    return {
+      url,
+      context,
+      relay,
+      pager,
+      close: () => resources.disposeAsync(),
+    };
   } catch (error) {
     await resources.disposeAsync();
     throw error;

@@ -194,6 +194,25 @@ const ROUTE_ROWS = {
     })),
   ],
   clearAvailability: [SIGNED_IN, callWithInput()],
+  getPaging: [SIGNED_IN, callWithInput()],
+  setPaging: [SIGNED_IN, callWithInput(() => ({ isEnabled: false }))],
+  sendTestAlert: [SIGNED_IN, callWithInput()],
+  setConversationAlerts: [
+    ADMINS,
+    callWithInput(({ conversationId }) => ({
+      conversationId,
+      mutedUntil: 0,
+      urgencyRestriction: { isRestricted: true, sequence: 1 },
+    })),
+  ],
+  forecastPages: [
+    MEMBERS,
+    callWithInput(({ conversationId }) => ({ conversationId, userIds: [] })),
+  ],
+  queryPages: [
+    MEMBERS,
+    callWithInput(({ conversationId }) => ({ conversationId, sequence: 1 })),
+  ],
   createInvite: [SIGNED_IN, callWithInput()],
   redeemInvite: [
     expectSignedIn('ok', 'invite_invalid', 'ok'),

@@ -33,11 +33,14 @@ export async function startLocalGateways(
       const recipients = session.envelope.rcptTo.map(({ address }) => address);
       const content = await text(stream);
       mails.push({ recipients, content });
-      await smsRecorder.deliverCode({
-        channel: 'sms',
-        phone: `+${recipients[0]!.split('@')[0]}`,
-        code: /code is (\d+)/.exec(content)![1]!,
-      });
+      const code = /code is (\d+)/.exec(content)?.[1];
+      if (code) {
+        await smsRecorder.deliverCode({
+          channel: 'sms',
+          phone: `+${recipients[0]!.split('@')[0]}`,
+          code,
+        });
+      }
       callback();
     },
   });
@@ -65,6 +68,7 @@ export async function startLocalGateways(
       smsSubject: null,
       smsBody: '{message}',
       voiceGatewayUrl: `http://${await listenOnLoopback(voiceServer)}/calls`,
+      voicePagingUrl: null,
     },
     rejectNextRequests(count: number) {
       remainingRejectionCount = count;

@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import {
+  type AlertHint,
+  type Cursor,
   PROTOCOL_VERSION,
   ProtocolError,
-  serverFrameSchema,
-  SOCKET_PATH,
-  type Cursor,
   type ServerFrame,
   type ServerFrameOf,
+  serverFrameSchema,
+  SOCKET_PATH,
 } from '@wardline/protocol';
-import { WebSocket, type ClientOptions } from 'ws';
+import { type ClientOptions, WebSocket } from 'ws';
 
 type FrameType = ServerFrame['type'];
 
@@ -102,6 +103,7 @@ export class RawSocket {
     messageId?: string;
     ciphertext?: string;
     quotedMessageId?: string;
+    alert?: AlertHint;
   }) {
     const frame = {
       type: 'send',

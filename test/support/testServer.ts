@@ -110,6 +110,7 @@ export async function startTestServer(
       async startPeer() {
         const peer = await startTestServer({
           codeDelivery: server.codeDelivery,
+          pageGateway: server.pageGateway,
           ...sharedOptions,
           port: 0,
         });

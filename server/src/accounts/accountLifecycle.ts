@@ -11,6 +11,7 @@ import type { AccountContext } from '../context/accountContext';
 import type { UserRow } from '../database/accountTables';
 import type { DatabaseTransaction } from '../database/types';
 import { deleteInvites } from '../invites/inviteService';
+import { deleteAlertData } from '../paging/alertSettings';
 import { getDate } from '../runtime/clock';
 import {
   listRevokedTokenHashes,
@@ -57,6 +58,7 @@ async function clearDeviceData(
     .forUpdate()
     .execute();
   await deleteInvites(transaction, userId);
+  await deleteAlertData(transaction, userId);
 }
 
 async function endActiveSession(

@@ -22,10 +22,17 @@ export interface ReceiptChange {
   readonly ranges: readonly SequenceRange[];
 }
 
+export interface PageChange {
+  readonly senderId: string;
+  readonly conversationId: string;
+  readonly messageId: string;
+}
+
 interface SignalItems {
   log_appended: LogAppend;
   receipts_changed: ReceiptChange;
   contacts_changed: string;
+  pages_changed: PageChange;
   sessions_closed: { readonly userId: string; readonly errorCode: ErrorCode };
 }
 

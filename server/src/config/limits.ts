@@ -35,6 +35,13 @@ export const DEFAULT_LIMITS = {
   reserveRotationsPerDay: 3,
   restoredEventsPerDay: 20_000,
 
+  // Paging. An SMS and a call count as one page each.
+  pagesPerSenderPerHour: 120,
+  pagesPerRecipientPerHour: 30,
+  /** Of the whole deployment, and separate from `codeRequestsPerDay`. 0 disables paging. */
+  pagesPerDay: 5000,
+  testAlertsPerHour: 5,
+
   // Per socket.
   helloTimeoutMs: 10 * SECOND_MS,
   socketHeartbeatIntervalMs: 30 * SECOND_MS,
@@ -69,6 +76,7 @@ export const RATE_LIMIT_WINDOWS_MS = {
   controlEventsPerDay: DAY_MS,
   reserveRotationsPerDay: DAY_MS,
   restoredEventsPerDay: DAY_MS,
+  testAlertsPerHour: HOUR_MS,
 } satisfies Partial<Limits>;
 
 export type RateLimitName = keyof typeof RATE_LIMIT_WINDOWS_MS;

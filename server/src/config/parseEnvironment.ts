@@ -48,6 +48,18 @@ const smsTemplateSchema = z
   )
   .transform(template => template.replaceAll('\\n', '\n'));
 
+const gatewayUrlSchema = z
+  .url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' })
+  .refine(
+    url => !URL.parse(url)?.username && !URL.parse(url)?.password,
+    'expected no user name or password in the URL; put a secret in the path or query',
+  );
+
+const pageLimitSchema = z.coerce
+  .number('expected an integer of at least 0')
+  .int()
+  .min(0);
+
 /** The constructor parses the URL and reads its certificate files, without connecting. */
 function isAcceptedByDriver(databaseUrl: string): boolean {
   try {
@@ -104,13 +116,15 @@ const environmentSchema = z.object({
   REGISTRATION_POLICY: z
     .enum(REGISTRATION_POLICIES, 'expected open, invited or roster')
     .default('open'),
-  VOICE_GATEWAY_URL: z
-    .url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' })
-    .refine(
-      url => !URL.parse(url)?.username && !URL.parse(url)?.password,
-      'expected no user name or password in the URL; put a secret in the path or query',
-    )
-    .optional(),
+  VOICE_GATEWAY_URL: gatewayUrlSchema.optional(),
+  VOICE_PAGING_URL: gatewayUrlSchema.optional(),
+  PAGES_PER_SENDER_PER_HOUR: pageLimitSchema.default(
+    DEFAULT_LIMITS.pagesPerSenderPerHour,
+  ),
+  PAGES_PER_RECIPIENT_PER_HOUR: pageLimitSchema.default(
+    DEFAULT_LIMITS.pagesPerRecipientPerHour,
+  ),
+  PAGES_PER_DAY: pageLimitSchema.default(DEFAULT_LIMITS.pagesPerDay),
   TRUSTED_PROXIES: listSchema.pipe(z.array(proxySchema)).default([]),
   METRICS_PORT: portSchema.optional(),
 });
@@ -168,6 +182,9 @@ export function parseEnvironment(
       limits: {
         ...DEFAULT_LIMITS,
         databasePoolSize: data.DATABASE_POOL_SIZE,
+        pagesPerSenderPerHour: data.PAGES_PER_SENDER_PER_HOUR,
+        pagesPerRecipientPerHour: data.PAGES_PER_RECIPIENT_PER_HOUR,
+        pagesPerDay: data.PAGES_PER_DAY,
         codeRequestsPerDay: data.SMS_DAILY_BUDGET,
       },
     },
@@ -178,6 +195,7 @@ export function parseEnvironment(
       smsSubject: data.SMS_SUBJECT ?? null,
       smsBody: data.SMS_BODY,
       voiceGatewayUrl: data.VOICE_GATEWAY_URL ?? null,
+      voicePagingUrl: data.VOICE_PAGING_URL ?? null,
     },
   };
 }

@@ -12,6 +12,7 @@ export interface GatewayConfig {
   readonly smsSubject: string | null;
   readonly smsBody: string;
   readonly voiceGatewayUrl: string | null;
+  readonly voicePagingUrl: string | null;
 }
 
 export interface ServerConfig {

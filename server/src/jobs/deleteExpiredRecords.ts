@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { ServerContext } from '../context/serverContext';
 import { getDate } from '../runtime/clock';
 
@@ -7,6 +8,9 @@ const EXPIRING_TABLES = [
   'phone_verifications',
   'invites',
   'rate_limits',
+  'conversation_mutes',
+  'pages',
+  'page_deliveries',
 ] as const;
 
 export async function deleteExpiredRecords({
@@ -14,9 +18,8 @@ export async function deleteExpiredRecords({
   clock,
 }: Pick<ServerContext, 'clock' | 'database'>): Promise<void> {
   for (const table of EXPIRING_TABLES) {
-    await database
-      .deleteFrom(table)
-      .where('expires_at', '<=', getDate(clock))
-      .execute();
+    await sql`delete from ${sql.table(table)} where expires_at <= ${getDate(clock)}`.execute(
+      database,
+    );
   }
 }

@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@wardline/protocol';
 import { BatchQueue } from '../cluster/batchQueue';
 import { SignalListener } from '../cluster/signalListener';
-import type { ReceiptChange } from '../cluster/signals';
+import type { PageChange, ReceiptChange } from '../cluster/signals';
 import type { ServerContext } from '../context/serverContext';
 import type { RosterCache } from '../conversations/rosterCache';
 import type { WakeService } from '../push/wakeService';
@@ -34,6 +34,12 @@ export async function startSignalHandling(
   function pushContactsChanged(userId: string): void {
     for (const connection of registry.getUserConnections(userId)) {
       connection.sendFrame({ type: 'contacts_changed' });
+    }
+  }
+
+  function pushPagesChanged({ senderId, ...message }: PageChange): void {
+    for (const connection of registry.getUserConnections(senderId)) {
+      connection.sendFrame({ type: 'pages_changed', ...message });
     }
   }
 
@@ -85,6 +91,8 @@ export async function startSignalHandling(
           return items.forEach(change => receiptQueue.enqueue(change));
         case 'contacts_changed':
           return items.forEach(pushContactsChanged);
+        case 'pages_changed':
+          return items.forEach(pushPagesChanged);
         case 'sessions_closed':
           return items.forEach(check => sessionQueue.enqueue(check));
       }
