@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { DEFAULT_POLICY, type Policy } from '@wardline/protocol';
 import type { Logger } from 'pino';
 import type { CodeDelivery } from '../../server/src/codeDelivery/codeDelivery';
 import { DEFAULT_LIMITS, type Limits } from '../../server/src/config/limits';
@@ -35,6 +36,7 @@ export interface DevServerOptions extends Pick<
   readonly databaseUrl: string;
   readonly mediaDirectory?: string;
   readonly trustedProxies?: readonly string[];
+  readonly policy?: Partial<Policy>;
   readonly limits?: Partial<Limits>;
   readonly isVoiceAvailable?: boolean;
   /** Delivers codes instead of the recorder. */
@@ -77,6 +79,7 @@ export async function startDevServer(
       mediaDirectory,
       trustedProxies: options.trustedProxies ?? [],
       metricsPort: null,
+      policy: { ...DEFAULT_POLICY, ...options.policy },
       limits: {
         ...DEFAULT_LIMITS,
         shutdownGracePeriodMs: DEV_SHUTDOWN_GRACE_PERIOD_MS,

@@ -1,4 +1,5 @@
 import type { CountryCode } from 'libphonenumber-js';
+import type { Policy } from '@wardline/protocol';
 import type { Limits } from './limits';
 
 export const REGISTRATION_POLICIES = ['open', 'invited', 'roster'] as const;
@@ -27,5 +28,6 @@ export interface ServerConfig {
   readonly registrationPolicy?: (typeof REGISTRATION_POLICIES)[number];
   /** The countries whose numbers get registration codes. Null allows all. */
   readonly smsCountries?: readonly CountryCode[] | null;
+  readonly policy: Policy;
   readonly limits: Limits;
 }

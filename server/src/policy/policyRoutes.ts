@@ -1,4 +1,3 @@
-import { DEFAULT_POLICY } from '@wardline/protocol';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context/serverContext';
 import { registerRoute } from '../http/registerRoute';
@@ -7,5 +6,5 @@ export function registerPolicyRoutes(
   app: FastifyInstance,
   context: Pick<ServerContext, 'config' | 'database'>,
 ): void {
-  registerRoute(app, context, 'getPolicy', async () => DEFAULT_POLICY);
+  registerRoute(app, context, 'getPolicy', async () => context.config.policy);
 }

@@ -128,6 +128,7 @@ export async function openSession(
     serverTime: clock.getWallTimeMs(),
     prekeyId: currentRow?.prekeyId ?? null,
     conversations,
+    policy: config.policy,
   });
 }
 

@@ -1,3 +1,4 @@
+import { DEFAULT_POLICY } from '@wardline/protocol';
 import { parseEnvironment } from '../parseEnvironment';
 
 const environment = {
@@ -18,6 +19,7 @@ test('empty optional variables take their defaults', () => {
       port: 8080,
       trustedProxies: [],
       metricsPort: null,
+      policy: DEFAULT_POLICY,
     },
     gateways: { voiceGatewayUrl: null },
   });
@@ -51,6 +53,28 @@ test('a fixed gateway address is accepted when a template has the number', () =>
   });
 });
 
+test('the policy variables are parsed', () => {
+  const { config } = parseEnvironment({
+    ...environment,
+    OPERATOR_NAME: 'St Brigid’s Hospital',
+    SUPPORT_CONTACT: 'IT desk, ext. 4100',
+    PRIVACY_NOTICE_URL: 'HTTPS://example.org/privacy',
+    MAX_DELETION_DAYS: '30',
+    ALLOW_EXPORT: 'false',
+    BLOCK_SCREEN_CAPTURE: 'TRUE',
+    IDLE_LOCK_MINUTES: '5',
+  });
+  expect(config.policy).toEqual({
+    operatorName: 'St Brigid’s Hospital',
+    supportContact: 'IT desk, ext. 4100',
+    privacyNoticeUrl: 'https://example.org/privacy',
+    maxExpiryDays: 30,
+    isExportAllowed: false,
+    isCaptureAlwaysBlocked: true,
+    idleLockMinutes: 5,
+  });
+});
+
 test('a byte order mark, spaces and CRLF give the same configuration as clean input', () => {
   const entries = Object.entries(environment).map(([name, value], index) => [
     index === 0 ? `\ufeff${name}` : name,
@@ -80,6 +104,12 @@ test.each([
   ['VOICE_GATEWAY_URL', 'https://:password@voice.example.org'],
   ['SERVER_SECRET', 'too-short'],
   ['PORT', '65536'],
+  ['PRIVACY_NOTICE_URL', 'example.org/privacy'],
+  ['MAX_DELETION_DAYS', '14'],
+  ['MAX_DELETION_DAYS', '00'],
+  ['ALLOW_EXPORT', 'never'],
+  ['IDLE_LOCK_MINUTES', '00'],
+  ['IDLE_LOCK_MINUTES', '481'],
   ['METRICS_PORT', '80a'],
   ['SMTP_URL', 'mail.example.org:25'],
   ['SMTP_FROM', 'Wardline'],
