@@ -1,3 +1,4 @@
+import { getSilentAlertHint } from '../../messaging/payloads/alertHints';
 import type { DefinitionsOf } from '../../messaging/payloads/payloadDefinition';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
 
@@ -23,6 +24,7 @@ export const recordExportDefinitions: DefinitionsOf<
     isOverwriting: false,
     isManagerOnly: false,
     getUserAction: () => 'announce_export',
+    getAlertHint: getSilentAlertHint,
     getSubjectMessageId: action => action.caseId,
     findDropReason: () => null,
 
