@@ -8,6 +8,7 @@ import {
   timestampSchema,
 } from './primitives';
 import { identityPublicKeySchema } from './signedEncodings';
+import { trimInput } from './userText';
 
 export const PROFESSIONS = [
   'doctor',
@@ -28,6 +29,16 @@ export const profileTextSchema = createTextSchema(
   text => !/[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/u.test(text),
   'expected no control characters',
 );
+
+/** Removes what pasting adds: line breaks, repeated spaces and direction marks. Text with nothing visible becomes null. */
+export function normalizeProfileText(text: string): string | null {
+  const line = text
+    .normalize('NFC')
+    .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+  return trimInput(line) || null;
+}
 
 export const profileInputSchema = z.object({
   fullName: profileTextSchema,
@@ -77,6 +88,10 @@ export const accountSchema = z.object({
   phone: phoneSchema,
   /** Null until `PUT /me` on this device, also after re-registration. */
   profile: profileSchema.nullable(),
+  /** The operator's roster entry, while `profile` is null on the number's first device. */
+  suggestedProfile: profileSchema
+    .pick({ fullName: true, profession: true, organisation: true })
+    .optional(),
   isListed: z.boolean(),
   identityPublicKey: identityPublicKeySchema.nullable(),
   /** After re-registration: the colleagues and groups that have yet to confirm this device. */

@@ -49,6 +49,8 @@ export const errorDetailsSchema = z.object({
   field: z.string().optional(),
   /** Set for `rate_limited` and `code_locked`. */
   retryAfterMs: z.number().optional(),
+  /** The server limit that caused the rejection. A later release can add names. */
+  limitName: z.string().optional(),
   /** Set for `conversation_exists`. */
   conversationId: idSchema.optional(),
   /** Set when an admission is rejected: the members that `code` applies to. */

@@ -114,6 +114,8 @@ export const routes = {
         .regex(/^\d*$/, 'expected digits'),
       /** Random and secret. A repeated request with the same key gets the same session. */
       idempotencyKey: idSchema.optional(),
+      /** Admits a new account where registration is by invitation. */
+      inviteCode: z.string().max(64).optional(),
     }),
     z.object({ sessionToken: z.string(), account: accountSchema }),
     'public',

@@ -7,6 +7,7 @@ import * as canonicalPhones from './0005_canonical_phones';
 import * as directorySuffixes from './0006_directory_suffixes';
 import * as concealedBlocks from './0007_concealed_blocks';
 import * as paging from './0008_paging';
+import * as staffRoster from './0009_staff_roster';
 
 /** Imported statically, so that the production bundle contains them. They run in the order of their names. */
 export const migrations: Record<string, Migration> = {
@@ -18,4 +19,5 @@ export const migrations: Record<string, Migration> = {
   '0006_directory_suffixes': directorySuffixes,
   '0007_concealed_blocks': concealedBlocks,
   '0008_paging': paging,
+  '0009_staff_roster': staffRoster,
 };

@@ -1,48 +1,25 @@
-import { parseArgs } from 'node:util';
 import { createGatewayCodeDelivery } from './codeDelivery/gatewayCodeDelivery';
 import { parseEnvironment } from './config/parseEnvironment';
 import { createServerContext } from './context/serverContext';
 import { assertDatabaseUsable } from './database/connection';
 import { migrateDatabase } from './migrateDatabase';
-import { type Command, COMMANDS } from './operator/commands';
+import {
+  EXIT_CODES,
+  HELP_TEXT,
+  type Invocation,
+  parseCommandLine,
+} from './operator/parseCommandLine';
 import { UsageError } from './operator/parseTarget';
 import { createAccountRelay } from './relay/createAccountRelay';
 import { systemClock } from './runtime/clock';
 import { createLogger } from './runtime/logger';
 
-const EXIT_CODES = { failure: 1, usage: 2 };
-const SUMMARY_COLUMN = 25;
-
-const HELP_TEXT = `Usage: npm run admin -- COMMAND [OPERAND] [--yes]
-
-${COMMANDS.map(
-  ({ name, operand, summary }) =>
-    `  ${`${name} ${operand}`.padEnd(SUMMARY_COLUMN)}${summary}`,
-).join('\n')}
-
-PHONE is a number with its country code. ACCOUNT is a PHONE or a user id.
-Commands read the server's environment variables.
-Exit status: 0 on success, ${EXIT_CODES.failure} on failure, ${EXIT_CODES.usage} for a usage error.`;
-
-function parseCommandLine() {
-  try {
-    return parseArgs({
-      allowPositionals: true,
-      options: {
-        help: { type: 'boolean', short: 'h' },
-        yes: { type: 'boolean', default: false },
-      },
-    });
-  } catch {
-    throw new UsageError('unknown option: expected --help or --yes');
-  }
-}
-
-async function executeCommand(
-  command: Command,
-  operand: string,
-  isConfirmed: boolean,
-): Promise<string | null> {
+async function executeCommand({
+  command,
+  operand,
+  options,
+  attribution,
+}: Invocation): Promise<string | null> {
   const { config, gateways } = parseEnvironment(process.env);
   const context = createServerContext(
     config,
@@ -58,7 +35,8 @@ async function executeCommand(
         ...context,
         relay: createAccountRelay(context),
         codeDelivery: createGatewayCodeDelivery(gateways),
-        isConfirmed,
+        options,
+        attribution,
       },
       operand,
     );
@@ -68,23 +46,8 @@ async function executeCommand(
 }
 
 async function runAdmin(): Promise<string | null> {
-  const { values, positionals } = parseCommandLine();
-  if (values.help) {
-    return HELP_TEXT;
-  }
-  const [commandName, ...operandWords] = positionals;
-  const command = COMMANDS.find(({ name }) => name === commandName);
-  if (!command) {
-    throw new UsageError(
-      `COMMAND: expected --help or one of ${COMMANDS.map(({ name }) => name).join(', ')}`,
-    );
-  }
-  // An unquoted phone number arrives as several words.
-  const operand = operandWords.join(' ');
-  if (!operand && !command.operand.startsWith('[')) {
-    throw new UsageError(`${command.name}: ${command.operand} is missing`);
-  }
-  return executeCommand(command, operand, values.yes);
+  const invocation = parseCommandLine();
+  return invocation ? executeCommand(invocation) : HELP_TEXT;
 }
 
 runAdmin().then(

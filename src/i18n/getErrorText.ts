@@ -2,10 +2,23 @@ import { ProtocolError } from '@wardline/protocol';
 import { NetworkError } from '../services/infrastructure/runtime/errors';
 import { t } from './index';
 
+const LIMIT_NAMES = [
+  'codeRequestsPerDay',
+  'controlEventsPerDay',
+  'groupCreationsPerDay',
+  'maxCreatedGroupCount',
+  'smsCountries',
+] as const;
+
 /** Never returns an error's own message, which is written for developers. */
 export function getErrorText(error: unknown): string {
   if (error instanceof ProtocolError) {
-    return t(`errors.codes.${error.code}`);
+    const limitName = LIMIT_NAMES.find(
+      name => name === error.details.limitName,
+    );
+    return limitName
+      ? t(`errors.limits.${limitName}`)
+      : t(`errors.codes.${error.code}`);
   }
   return error instanceof NetworkError
     ? t(`errors.network.${error.reason}`)

@@ -9,6 +9,7 @@ import PhoneCall from 'lucide-react-native/icons/phone-call';
 import { useEffect, useRef, useState } from 'react';
 import { type TextInputInstance, View } from 'react-native';
 import { CodeRequestError } from '../components/onboarding/CodeRequestError';
+import { InviteRequiredPage } from '../components/onboarding/InviteRequiredPage';
 import { RegistrationProgress } from '../components/onboarding/RegistrationProgress';
 import { useCodeDeliveryState } from '../components/onboarding/useCodeDeliveryState';
 import {
@@ -44,8 +45,9 @@ export function CodeEntryScreen({
   const resendSecondCount = useCountdown(
     hasDeliveryFailed ? 0 : lastRequest.requestedAt + CODE_RESEND_DELAY_MS,
   );
+  const verification = useCodeVerification(phone);
   const { code, error, isPending, lockSecondCount, changeCode, submitCode } =
-    useCodeVerification(phone);
+    verification;
   const isComplete = code.length === REGISTRATION_CODE_LENGTH;
   const isLocked = lockSecondCount > 0;
   const descriptionKey =
@@ -66,6 +68,34 @@ export function CodeEntryScreen({
       isDisabled: codeRequest.isPending && !isLoading,
       onPress: () => codeRequest.mutate({ phone, channel }),
     };
+  }
+
+  if (verification.admission === 'needs_invite') {
+    return (
+      <InviteRequiredPage
+        verification={verification}
+        onBack={navigation.goBack}
+      />
+    );
+  }
+  if (verification.admission === 'rejected') {
+    return (
+      <FormPage
+        title={t('codeEntry.rejectedTitle')}
+        description={t('codeEntry.rejectedDescription', {
+          phone: formatPhone(phone),
+        })}
+        onBack={navigation.goBack}
+        footer={
+          <Button
+            label={t('codeEntry.changeNumber')}
+            onPress={navigation.goBack}
+          />
+        }
+      >
+        <Notice tone="danger" text={t('errors.codes.registration_blocked')} />
+      </FormPage>
+    );
   }
 
   return (

@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { ProfileFields } from '../components/onboarding/ProfileFields';
 import { ProfileFormFooter } from '../components/onboarding/ProfileFormFooter';
 import { RegistrationProgress } from '../components/onboarding/RegistrationProgress';
@@ -9,7 +10,13 @@ import { FormPage } from '../ui';
 
 export function ProfileSetupScreen() {
   const { registration } = useServices();
-  const form = useProfileForm(null, registration.submitProfile);
+  // Without a response the form is only empty. Nothing is cached, because the next registration may have another number.
+  const { data: account = null } = useQuery({
+    queryKey: ['registeringAccount'],
+    queryFn: registration.getAccount,
+    gcTime: 0,
+  });
+  const form = useProfileForm(account, registration.submitProfile);
   const cancelRegistration = useCancelRegistration();
 
   return (

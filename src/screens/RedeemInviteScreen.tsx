@@ -1,15 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { ProtocolError } from '@wardline/protocol';
-import Ticket from 'lucide-react-native/icons/ticket';
-import { useState } from 'react';
+import { useInviteCodeField } from '../components/people/useInviteCodeField';
 import { useSession } from '../hooks/useServices';
 import { t } from '../i18n';
 import { getErrorText } from '../i18n/getErrorText';
 import type { MainScreenProps } from '../navigation/routes/types';
-import {
-  extractInviteCode,
-  formatInviteCode,
-} from '../services/account/contacts/inviteCode';
 import { NetworkError } from '../services/infrastructure/runtime/errors';
 import { Button, FormPage, showToast, TextField } from '../ui';
 
@@ -23,8 +18,6 @@ export function RedeemInviteScreen({
   navigation,
 }: MainScreenProps<'RedeemInvite'>) {
   const { contacts, names } = useSession();
-  const [text, setText] = useState('');
-  const [isMalformed, setIsMalformed] = useState(false);
   const { mutate, reset, isPending, error } = useMutation({
     mutationFn: (code: string) => contacts.redeemInvite(code),
     onSuccess({ profile }) {
@@ -43,22 +36,12 @@ export function RedeemInviteScreen({
     },
   });
 
-  function changeText(newText: string): void {
-    const code = extractInviteCode(newText);
-    setText(code ? formatInviteCode(code) : newText);
-    setIsMalformed(false);
-    if (error) {
-      reset();
-    }
-  }
-
-  function submitCode(): void {
-    const code = extractInviteCode(text);
-    setIsMalformed(!code);
-    if (code && !isPending) {
-      mutate(code);
-    }
-  }
+  const { fieldProps, submitCode } = useInviteCodeField({
+    errorText: error && describeFailure(error),
+    isPending,
+    onSubmit: mutate,
+    onClearError: reset,
+  });
 
   return (
     <FormPage
@@ -77,24 +60,7 @@ export function RedeemInviteScreen({
         />
       }
     >
-      <TextField
-        label={t('invites.codeLabel')}
-        placeholder={t('invites.codePlaceholder')}
-        icon={Ticket}
-        value={text}
-        error={
-          isMalformed
-            ? t('invites.malformedCode')
-            : error && describeFailure(error)
-        }
-        onChangeText={changeText}
-        onSubmitEditing={submitCode}
-        autoFocus
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="go"
-      />
+      <TextField {...fieldProps} />
     </FormPage>
   );
 }

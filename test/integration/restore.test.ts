@@ -478,3 +478,30 @@ test('the revocation of a replaced device is applied again, and does not affect 
     { userId: replacement.userId },
   ]);
 });
+
+test('an offboarding hands over the group, delivers the last message, and survives a restore', async () => {
+  const [leaver, bob, carol] = await createDevices('Alice', 'Bob', 'Carol');
+  const groupId = await createGroup(leaver, 'Ward 7', [bob, carol]);
+  carol.setOnline(false);
+  const handover = await leaver.sendText(groupId, 'Bed 4 needs bloods');
+  const dumpPath = await createBackup();
+  leaver.setOnline(false);
+  await runAdmin('offboard', leaver.phone, '--yes');
+  await waitForMemberCount(bob, groupId, 2);
+  await restoreBackup(dumpPath);
+
+  carol.setOnline(true);
+  await carol.waitForMessage(groupId, handover.messageId);
+  await waitForMemberCount(carol, groupId, 2);
+  expect(carol.session.conversations.chains.get(groupId)).toMatchObject({
+    members: [{ userId: bob.userId, role: 'admin' }, { userId: carol.userId }],
+    suspendedMembers: [],
+  });
+  await expectWorkingConversation(groupId, [bob, carol]);
+  leaver.setOnline(true);
+  await waitUntil(() => !leaver.disk.listKeys('keychain').includes('keys'));
+  expect(await runAdmin('list', '--status', 'offboarded')).toContain(
+    leaver.phone,
+  );
+  await registerApiAccount(server, { phone: leaver.phone });
+});

@@ -138,6 +138,7 @@ export async function eraseAccount(
   context: Pick<AccountContext, 'clock' | 'relay'>,
   transaction: DatabaseTransaction,
   user: UserRow,
+  reason: 'deleted' | 'offboarded' = 'deleted',
 ): Promise<void> {
   await endActiveSession(context, transaction, user.id, 'revoked');
   await clearDeviceData(context, transaction, user.id);
@@ -149,7 +150,7 @@ export async function eraseAccount(
     .deleteFrom('blocks')
     .where(where => where.or({ blocker_id: user.id, blocked_id: user.id }))
     .execute();
-  await context.relay.suspendMemberships(transaction, user.id, 'deleted');
+  await context.relay.suspendMemberships(transaction, user.id, reason);
   await updateUser(transaction, user.id, {
     phone: null,
     deleted_at: getDate(context.clock),

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { AccountContext } from '../context/accountContext';
 import { registerRoute } from '../http/registerRoute';
+import { redeemReservedInvite } from '../invites/registrationInvites';
 import { deleteOwnAccount } from './accountLifecycle';
 import {
   clearAvailability,
@@ -22,9 +23,13 @@ export function registerAccountRoutes(
   registerRoute(app, context, 'updateProfile', ({ session, input }) =>
     updateProfile(context, session, input),
   );
-  registerRoute(app, context, 'publishIdentity', ({ session, input }) =>
-    publishIdentity(context, session, input),
-  );
+  registerRoute(app, context, 'publishIdentity', async ({ session, input }) => {
+    const account = await publishIdentity(context, session, input);
+    if (account.profile) {
+      await redeemReservedInvite(context, session);
+    }
+    return account;
+  });
   registerRoute(app, context, 'setAvailability', ({ session, input }) =>
     setAvailability(context, session, input),
   );

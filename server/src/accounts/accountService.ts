@@ -18,6 +18,8 @@ import type { ServerContext } from '../context/serverContext';
 import type { UserRow } from '../database/accountTables';
 import type { DatabaseTransaction } from '../database/types';
 import { updateDirectoryEntry } from '../directory/directoryRepository';
+import { findSuggestedProfile } from '../staffRoster/rosterRepository';
+import { verifyRosterAccounts } from '../staffRoster/verifyRosterAccounts';
 import type { Session } from '../users/sessions';
 import {
   CLEARED_AVAILABILITY,
@@ -65,10 +67,14 @@ export async function getAccount(
     context.database,
     userId,
   );
+  const profile = toProfile(view, context.clock);
   return {
     userId,
     phone: view.phone,
-    profile: toProfile(view, context.clock),
+    profile,
+    suggestedProfile: profile
+      ? undefined
+      : await findSuggestedProfile(context.database, context.clock, view.phone),
     isListed: view.is_listed,
     identityPublicKey: view.identity_public_key,
     pendingConfirmations: {
@@ -88,14 +94,13 @@ async function changeAccount(
   createUpdate: (user: UserRow) => UserUpdate,
 ): Promise<Account> {
   const { userId } = session;
-  await runSessionTransaction(context, session, [], async transaction =>
-    publishUserUpdate(
-      context,
-      transaction,
-      userId,
-      createUpdate(await getUser(transaction, userId)),
-    ),
-  );
+  await runSessionTransaction(context, session, [], async transaction => {
+    const user = await getUser(transaction, userId);
+    await publishUserUpdate(context, transaction, userId, createUpdate(user));
+    if (user.phone) {
+      await verifyRosterAccounts(context, transaction, [user.phone]);
+    }
+  });
   return getAccount(context, userId);
 }
 

@@ -1,5 +1,5 @@
 import { ProtocolError } from '@wardline/protocol';
-import { recordAuditEvent } from '../audit/recordAuditEvent';
+import { recordOperatorEvents } from '../audit/recordAuditEvent';
 import { createNotFoundError } from '../contacts/contactService';
 import type { AccountContext } from '../context/accountContext';
 import type { ServerContext } from '../context/serverContext';
@@ -19,7 +19,7 @@ import {
 } from './phoneBlocks';
 
 function runOperatorAction(
-  context: Pick<ServerContext, 'clock' | 'database'>,
+  context: Pick<ServerContext, 'attribution' | 'clock' | 'database'>,
   type: AuditEventType,
   userId: string,
   applyAction: (
@@ -36,17 +36,14 @@ function runOperatorAction(
       ...user,
       phone: user.phone,
     });
-    await recordAuditEvent(transaction, context.clock, {
-      type,
-      actorId: null,
-      userIds: [userId],
-      details: details ?? {},
-    });
+    await recordOperatorEvents(context, transaction, [
+      { type, userIds: [userId], details: details ?? {} },
+    ]);
   });
 }
 
 /** Includes replaced sessions, because the lost device may be one that the user has replaced already. */
-async function revokeAllSessions(
+export async function revokeAllSessions(
   transaction: DatabaseTransaction,
   userId: string,
 ): Promise<void> {
@@ -69,7 +66,7 @@ function findUserByPhone(
 }
 
 export function setAccountVerified(
-  context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
+  context: Pick<AccountContext, 'attribution' | 'clock' | 'database' | 'relay'>,
   userId: string,
   isVerified: boolean,
 ): Promise<void> {
@@ -108,7 +105,7 @@ export async function applySuspension(
 
 /** A suspended account keeps its data, session and memberships, but every request is rejected. */
 export function setAccountSuspended(
-  context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
+  context: Pick<AccountContext, 'attribution' | 'clock' | 'database' | 'relay'>,
   userId: string,
   isSuspended: boolean,
 ): Promise<void> {
@@ -135,7 +132,10 @@ export async function applyRevocation(
 
 /** Wipes the account's devices at their next connection, and blocks its number until `unblockRegistration`. */
 export function revokeDevice(
-  context: Pick<AccountContext, 'clock' | 'config' | 'database' | 'relay'>,
+  context: Pick<
+    AccountContext,
+    'attribution' | 'clock' | 'config' | 'database' | 'relay'
+  >,
   userId: string,
 ): Promise<void> {
   return runOperatorAction(
@@ -156,7 +156,7 @@ export function revokeDevice(
 
 /** Takes the number, because a block outlives the deletion of its account. Returns whether it was blocked. */
 export async function unblockRegistration(
-  context: Pick<ServerContext, 'clock' | 'config' | 'database'>,
+  context: Pick<ServerContext, 'attribution' | 'clock' | 'config' | 'database'>,
   phone: string,
 ): Promise<boolean> {
   const user = await findUserByPhone(context, phone);
@@ -164,19 +164,20 @@ export async function unblockRegistration(
     const block = toPhoneBlock(context, phone);
     const wasBlocked = await deletePhoneBlock(transaction, block);
     if (wasBlocked) {
-      await recordAuditEvent(transaction, context.clock, {
-        type: 'unblock_registration',
-        actorId: null,
-        userIds: user ? [user.id] : [],
-        details: { phoneHash: block.phone_hash },
-      });
+      await recordOperatorEvents(context, transaction, [
+        {
+          type: 'unblock_registration',
+          userIds: user ? [user.id] : [],
+          details: { phoneHash: block.phone_hash },
+        },
+      ]);
     }
     return wasBlocked;
   });
 }
 
 export function deleteAccount(
-  context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
+  context: Pick<AccountContext, 'attribution' | 'clock' | 'database' | 'relay'>,
   userId: string,
 ): Promise<void> {
   return runOperatorAction(

@@ -4,16 +4,20 @@ import { computeKeyedHash } from '../runtime/crypto';
 
 type PhoneBlock = Tables['blocked_phones'];
 
-export function toPhoneBlock(
+export function hashPhone(
   { config }: Pick<ServerContext, 'config'>,
   phone: string,
+): string {
+  return computeKeyedHash(config.serverSecret, 'phone', phone).toString(
+    'base64',
+  );
+}
+
+export function toPhoneBlock(
+  context: Pick<ServerContext, 'config'>,
+  phone: string,
 ): PhoneBlock {
-  return {
-    phone,
-    phone_hash: computeKeyedHash(config.serverSecret, 'phone', phone).toString(
-      'base64',
-    ),
-  };
+  return { phone, phone_hash: hashPhone(context, phone) };
 }
 
 function selectBlocks(database: Database, block: PhoneBlock) {

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import type { ServerContext } from '../context/serverContext';
 import type { AuditRecord } from '../database/auditRecord';
+import { splitIntoPages } from '../database/splitIntoPages';
 import type { Database } from '../database/types';
 import { getDate, type ServerClock } from '../runtime/clock';
 
@@ -31,18 +33,40 @@ export async function insertAuditRecords<
   return records.filter(record => insertedIds.delete(record.eventId));
 }
 
+function createAuditRecord(clock: ServerClock, event: AuditEvent) {
+  return {
+    eventId: randomUUID(),
+    occurredAt: getDate(clock).toISOString(),
+    conversationId: null,
+    details: {},
+    ...event,
+  };
+}
+
 export async function recordAuditEvent(
   transaction: Database,
   clock: ServerClock,
   event: AuditEvent,
 ): Promise<void> {
-  await insertAuditRecords(transaction, [
-    {
-      eventId: randomUUID(),
-      occurredAt: getDate(clock).toISOString(),
-      conversationId: null,
-      details: {},
-      ...event,
-    },
-  ]);
+  await insertAuditRecords(transaction, [createAuditRecord(clock, event)]);
+}
+
+/** For actions of the operator, or of the server on the operator's behalf. */
+export async function recordOperatorEvents(
+  { attribution, clock }: Pick<ServerContext, 'attribution' | 'clock'>,
+  transaction: Database,
+  events: readonly Omit<AuditEvent, 'actorId'>[],
+): Promise<void> {
+  for (const page of splitIntoPages(events)) {
+    await insertAuditRecords(
+      transaction,
+      page.map(event =>
+        createAuditRecord(clock, {
+          ...event,
+          actorId: null,
+          details: { ...event.details, ...attribution },
+        }),
+      ),
+    );
+  }
 }

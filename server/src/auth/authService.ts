@@ -18,17 +18,30 @@ import { createVerificationRepository } from '../codeDelivery/verificationReposi
 import type { AccountContext } from '../context/accountContext';
 import type { ServerContext } from '../context/serverContext';
 import type { DatabaseTransaction } from '../database/types';
-import { createRateLimitError } from '../rateLimits/rateLimits';
+import { reserveInvite } from '../invites/registrationInvites';
+import {
+  consumeRateLimit,
+  createRateLimitError,
+} from '../rateLimits/rateLimits';
 import { getDate } from '../runtime/clock';
 import { computeKeyedHash } from '../runtime/crypto';
-import { toCanonicalPhone } from '../users/canonicalPhone';
+import { isPhoneInCountries, toCanonicalPhone } from '../users/canonicalPhone';
 import { createSession, hashToken, selectSessions } from '../users/sessions';
+import { checkAdmission } from './checkAdmission';
 
-export function requestCode(
+export async function requestCode(
   context: Pick<ServerContext, 'clock' | 'config' | 'database'>,
   input: RouteInput<'requestCode'>,
 ): Promise<RouteOutput<'requestCode'>> {
   const phone = toCanonicalPhone(input.phone);
+  const { smsCountries } = context.config;
+  if (smsCountries && !isPhoneInCountries(phone, smsCountries)) {
+    throw new ProtocolError(
+      'registration_blocked',
+      'phone: country is not in SMS_COUNTRIES',
+      { field: 'phone', limitName: 'smsCountries' },
+    );
+  }
   return context.database.transaction().execute(async transaction => {
     const verification = createVerificationRepository(
       context,
@@ -48,6 +61,12 @@ export function requestCode(
         limitingTime.getTime() + HOUR_MS - nowMs,
       );
     }
+    await consumeRateLimit(
+      context,
+      'codeRequestsPerDay',
+      'deployment',
+      transaction,
+    );
     await verification.updateCounters({
       request_times: [...requestTimes, new Date(nowMs)],
     });
@@ -82,11 +101,12 @@ async function findRecentSessionUserId(
 
 /** Returns the session's user id, or the rejection. Throwing it would roll back the failed attempt. */
 async function exchangeCodeForSession(
-  context: Pick<AccountContext, 'clock' | 'config' | 'relay'>,
+  context: Pick<AccountContext, 'clock' | 'config' | 'database' | 'relay'>,
   transaction: DatabaseTransaction,
-  { phone: enteredPhone, code }: RouteInput<'verifyCode'>,
+  input: RouteInput<'verifyCode'>,
   sessionToken: string,
 ): Promise<string | ProtocolError> {
+  const { phone: enteredPhone, code } = input;
   const createLockError = (retryAfterMs: number) =>
     new ProtocolError(
       'code_locked',
@@ -113,9 +133,17 @@ async function exchangeCodeForSession(
     return retryingUserId;
   }
   if (await verification.isCodeValid(code)) {
+    // A rejection leaves the code valid, for another attempt with an invite.
+    const admission = await checkAdmission(context, transaction, input);
+    if (admission instanceof ProtocolError) {
+      return admission;
+    }
     await verification.deleteAllCodes();
     await verification.updateCounters({ failed_attempt_count: 0 });
     const userId = await prepareAccount(context, transaction, enteredPhone);
+    if (admission.inviteCode) {
+      await reserveInvite(transaction, admission.inviteCode, userId);
+    }
     await createSession(transaction, context.clock, userId, sessionToken);
     return userId;
   }

@@ -2,6 +2,7 @@ import type { VerificationCrypto } from '@wardline/protocol';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { ServerConfig } from '../config/serverConfig';
+import type { Attribution } from '../database/auditRecord';
 import { createDatabase, createPool } from '../database/connection';
 import type { Database } from '../database/types';
 import type { ServerClock } from '../runtime/clock';
@@ -15,6 +16,8 @@ export interface ServerContext {
   readonly logger: Logger;
   readonly clock: ServerClock;
   readonly crypto: VerificationCrypto;
+  /** Set while an operator command runs. */
+  readonly attribution?: Attribution;
 }
 
 /** The caller ends `pool`. */

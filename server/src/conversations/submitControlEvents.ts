@@ -14,6 +14,7 @@ import { filterAcceptedConnections } from '../connections/filterAcceptedConnecti
 import type { ServerContext } from '../context/serverContext';
 import type { DatabaseTransaction } from '../database/types';
 import { getAdmittedMembers, isGroupApproval } from './controlActions';
+import { consumeControlQuota } from './controlQuotas';
 import { LockedConversation } from './lockedConversation';
 import { createNotMemberError, type Device } from './memberships';
 
@@ -176,6 +177,7 @@ export function submitControlEvents(
     if (conversation.chain && !conversation.hasActiveMember(caller)) {
       throw createNotMemberError(conversationId);
     }
+    const hadEpochKey = !!conversation.chain?.rotationHash;
     const result = events.map(event => conversation.appendEvent(event)).at(-1);
     assertField(
       result && acceptedActions[result.chain.kind]?.includes(action.type),
@@ -211,6 +213,13 @@ export function submitControlEvents(
       `${action.type} must be followed by its rotate_key`,
     );
     assertSealedKeys(result, sealedKeys);
+    await consumeControlQuota(context, transaction, {
+      userId: caller.userId,
+      conversationId,
+      action,
+      events,
+      hadEpochKey,
+    });
 
     await conversation.saveChanges();
     if (sealedKeys.length > 0) {

@@ -1,17 +1,26 @@
-import { findMember, type SuspensionReason } from '@wardline/protocol';
+import { findMember } from '@wardline/protocol';
 import { sql } from 'kysely';
+import type { DepartureReason } from '../context/accountContext';
 import type { ServerContext } from '../context/serverContext';
 import type { DatabaseTransaction } from '../database/types';
 import { LockedConversation } from './lockedConversation';
 
-/** Signed control events stay, because other members verify them. Retention removes the ownerless media files. */
+/**
+ * Does nothing unless `reason` ends the account. Signed control events stay, because other members verify them.
+ * Retention removes the ownerless media files.
+ */
 export async function deleteUserData(
   transaction: DatabaseTransaction,
   userId: string,
+  reason: DepartureReason,
 ): Promise<void> {
+  const includesContent = reason === 'deleted';
+  if (!includesContent && reason !== 'offboarded') {
+    return;
+  }
   await sql`
     with deleted_memberships as (delete from memberships where user_id = ${userId} returning conversation_id),
-      deleted_messages as (delete from messages where sender_id = ${userId}),
+      deleted_messages as (delete from messages where ${includesContent} and sender_id = ${userId}),
       deleted_downloads as (delete from media_downloads where user_id = ${userId}),
       deleted_keys as (
         delete from sealed_keys
@@ -21,7 +30,7 @@ export async function deleteUserData(
         delete from expired_message_senders
         where sender_id = ${userId} and conversation_id in (select conversation_id from deleted_memberships)
       )
-    update media_objects set uploader_id = null where uploader_id = ${userId}
+    update media_objects set uploader_id = null where ${includesContent} and uploader_id = ${userId}
   `.execute(transaction);
 }
 
@@ -30,8 +39,9 @@ export async function suspendMemberships(
   context: Pick<ServerContext, 'clock' | 'config' | 'crypto'>,
   transaction: DatabaseTransaction,
   userId: string,
-  reason: SuspensionReason,
+  departureReason: DepartureReason,
 ): Promise<void> {
+  const reason = departureReason === 'offboarded' ? 'deleted' : departureReason;
   // Waits for admissions of the current key, so that the next statement sees them.
   await transaction
     .selectFrom('users')
@@ -69,7 +79,5 @@ export async function suspendMemberships(
       .where('user_id', '=', userId)
       .execute();
   }
-  if (reason === 'deleted') {
-    await deleteUserData(transaction, userId);
-  }
+  await deleteUserData(transaction, userId, departureReason);
 }

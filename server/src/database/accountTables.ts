@@ -90,6 +90,8 @@ interface InvitesTable {
   owner_id: string;
   expires_at: Date;
   used_by: string | null;
+  /** The account that the invite admitted, which alone can redeem it. */
+  reserved_by: string | null;
 }
 
 /** One row per searchable term of a listed user. */

@@ -16,7 +16,23 @@ const SUSPENSION_REASONS: readonly SuspensionReason[] = [
   'deleted',
 ];
 
-/** What is needed to apply the event again to a restored database. */
+const MAX_ATTRIBUTION_LENGTH = 200;
+const attributionTextSchema = z
+  .string(`expected 1 to ${MAX_ATTRIBUTION_LENGTH} characters`)
+  .trim()
+  .min(1)
+  .max(MAX_ATTRIBUTION_LENGTH);
+
+/** A command's `--operator` and `--reason`. */
+export const attributionSchema = z
+  .object({ operator: attributionTextSchema, reason: attributionTextSchema })
+  .partial();
+export type Attribution = z.infer<typeof attributionSchema>;
+
+const offboardingCauseSchema = z.enum(['operator', 'end_date']);
+export type OffboardingCause = z.infer<typeof offboardingCauseSchema>;
+
+/** Includes what is needed to apply the event again to a restored database. */
 const detailsSchema = z
   .object({
     /** The position of a control event in its chain. */
@@ -26,13 +42,18 @@ const detailsSchema = z
     uploaderId: idSchema,
     /** SHA-256 of the tokens that no longer authenticate, and whose devices must be wiped. */
     revokedTokenHashes: z.array(hashSchema),
-    /** HMAC under `SERVER_SECRET` of the number that was blocked or unblocked. */
+    /** HMAC under `SERVER_SECRET` of the number that the event concerns. */
     phoneHash: hashSchema,
+    offboardedBy: offboardingCauseSchema,
+    isFromRoster: z.boolean(),
+    /** The rows that were imported or listed. */
+    rowCount: countSchema,
+    ...attributionSchema.shape,
   })
   .partial();
 export type AuditDetails = z.infer<typeof detailsSchema>;
 
-/** One line of an exported audit log. No field can hold text or a phone number. */
+/** One line of an exported audit log. Only the attribution can hold text. */
 export const auditRecordSchema = z.object({
   version: z.literal(AUDIT_RECORD_VERSION),
   eventId: idSchema,
@@ -52,6 +73,13 @@ export const auditRecordSchema = z.object({
     'unverify_account',
     'send_test_code',
     'reapply_audit_log',
+    'import_roster',
+    'offboard_account',
+    'delete_staff_records',
+    'list_accounts',
+    'show_account',
+    'export_account',
+    'export_audit_log',
   ]),
   /** Null for the operator or the server. */
   actorId: idSchema.nullable(),

@@ -1,8 +1,9 @@
 import type { Kysely, Transaction } from 'kysely';
 import type { AccountTables } from './accountTables';
 import type { ConversationTables } from './conversationTables';
+import type { StaffTables } from './staffTables';
 
-export type Tables = AccountTables & ConversationTables;
+export type Tables = AccountTables & StaffTables & ConversationTables;
 /** A `DatabaseTransaction` is also a `Database`. */
 export type Database = Kysely<Tables>;
 export type DatabaseTransaction = Transaction<Tables>;

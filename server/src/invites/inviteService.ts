@@ -25,7 +25,7 @@ import type { Session } from '../users/sessions';
 import { runSessionTransaction } from '../users/userRepository';
 import { isConfirmedConnection } from '../users/userViews';
 
-const INVITE_CODE_PATTERN = new RegExp(
+export const INVITE_CODE_PATTERN = new RegExp(
   `^[${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH}}$`,
 );
 
@@ -64,7 +64,7 @@ async function findInvite(database: Database, code: string) {
 }
 
 /** Returns null when the invite is not valid for `userId`. The caller holds the locks of both users. */
-async function applyInvite(
+export async function applyInvite(
   context: Pick<AccountContext, 'clock' | 'relay'>,
   transaction: DatabaseTransaction,
   userId: string,
@@ -87,6 +87,7 @@ async function applyInvite(
   const redeemer = await getUserView(transaction, owner.id, userId);
   if (
     invite.used_by ||
+    (invite.reserved_by ?? userId) !== userId ||
     invite.expires_at <= getDate(clock) ||
     owner.suspended_at ||
     redeemer.block_id
@@ -152,13 +153,15 @@ export async function redeemInvite(
   return contact;
 }
 
-/** Deletes the invites that `userId` created or redeemed. */
+/** Deletes the invites that `userId` created, redeemed or was admitted by. */
 export async function deleteInvites(
   transaction: DatabaseTransaction,
   userId: string,
 ): Promise<void> {
   await transaction
     .deleteFrom('invites')
-    .where(where => where.or({ owner_id: userId, used_by: userId }))
+    .where(where =>
+      where.or({ owner_id: userId, used_by: userId, reserved_by: userId }),
+    )
     .execute();
 }

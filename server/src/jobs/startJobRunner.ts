@@ -1,4 +1,5 @@
 import { run, type Runner } from 'graphile-worker';
+import { offboardDueEntries } from '../accounts/offboarding';
 import type { CodeDelivery } from '../codeDelivery/codeDelivery';
 import {
   CODE_DELIVERY_TASK,
@@ -7,6 +8,7 @@ import {
 import { startDeliveryRecovery } from '../codeDelivery/startDeliveryRecovery';
 import type { ServerContext } from '../context/serverContext';
 import { isDatabaseUnavailable } from '../database/connection';
+import { createAccountRelay } from '../relay/createAccountRelay';
 import { runRetention } from '../retention/runRetention';
 import { createWorkerOptions } from './createWorkerOptions';
 import { deleteExpiredRecords } from './deleteExpiredRecords';
@@ -15,15 +17,13 @@ const JOB_CONCURRENCY = 4;
 
 /** The named queue keeps retention runs from overlapping. */
 const CRONTAB = `
+1 * * * * offboard_due_entries ?max=3
 17 * * * * delete_expired_records ?max=3
 47 * * * * run_retention ?max=3&queue=retention
 `;
 
 function runWorkers(
-  context: Pick<
-    ServerContext,
-    'clock' | 'config' | 'database' | 'logger' | 'pool'
-  >,
+  context: ServerContext,
   codeDelivery: CodeDelivery,
 ): Promise<Runner> {
   return run({
@@ -33,6 +33,8 @@ function runWorkers(
     crontab: CRONTAB,
     taskList: {
       [CODE_DELIVERY_TASK]: createCodeDeliveryTask(context, codeDelivery),
+      offboard_due_entries: () =>
+        offboardDueEntries({ ...context, relay: createAccountRelay(context) }),
       run_retention: () => runRetention(context),
       delete_expired_records: () => deleteExpiredRecords(context),
     },
@@ -40,10 +42,7 @@ function runWorkers(
 }
 
 export async function startJobRunner(
-  context: Pick<
-    ServerContext,
-    'clock' | 'config' | 'database' | 'logger' | 'pool'
-  >,
+  context: ServerContext,
   codeDelivery: CodeDelivery,
 ): Promise<Pick<Runner, 'stop'>> {
   // graphile-worker does not await the query that stores a job's result, so a database outage during a job would end the process.

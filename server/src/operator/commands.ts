@@ -1,35 +1,32 @@
 import { open, rm, writeFile } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import {
-  deleteAccount,
   revokeDevice,
   setAccountSuspended,
   setAccountVerified,
   unblockRegistration,
 } from '../accounts/operatorService';
 import { exportAuditLog, readAuditLog } from '../audit/auditLogFile';
-import type { CodeDelivery, CodeMessage } from '../codeDelivery/codeDelivery';
-import type { AccountContext } from '../context/accountContext';
+import { recordOperatorEvents } from '../audit/recordAuditEvent';
+import type { CodeMessage } from '../codeDelivery/codeDelivery';
+import type { AuditEventType } from '../database/auditRecord';
 import { reapplyAuditLog } from '../restore/reapplyAuditLog';
+import type { Command, CommandContext } from './command';
 import { type Account, describeAccount } from './describeAccount';
-import { parseAccountTarget, parsePhone, UsageError } from './parseTarget';
+import { importRosterCommand } from './importRosterCommand';
+import {
+  createUnknownTargetError,
+  parseAccountTarget,
+  parsePhone,
+} from './parseTarget';
 import { revokeReplacedDevices } from './revokeReplacedDevices';
 import { sendTestCode } from './sendTestCode';
-
-interface CommandContext extends AccountContext {
-  readonly codeDelivery: CodeDelivery;
-  /** Whether `--yes` was given. */
-  readonly isConfirmed: boolean;
-}
-
-export interface Command {
-  readonly name: string;
-  /** Brackets mark an optional operand. */
-  readonly operand: 'ACCOUNT' | 'PHONE' | 'FILE' | '[FILE]';
-  readonly summary: string;
-  /** Returns the text to print. */
-  runCommand(context: CommandContext, operand: string): Promise<string | null>;
-}
+import {
+  deleteCommand,
+  exportAccountCommand,
+  listCommand,
+  offboardCommand,
+} from './staffCommands';
 
 async function getAccount(
   { database }: CommandContext,
@@ -42,11 +39,20 @@ async function getAccount(
     .where(where => where.and(target))
     .executeTakeFirst();
   if (!user?.phone) {
-    throw new Error(
-      `no account has this ${'id' in target ? 'user id' : 'phone number'}`,
-    );
+    throw createUnknownTargetError(target);
   }
   return { ...user, phone: user.phone };
+}
+
+/** A routine read is recorded only when it has `--operator` or `--reason`. */
+async function recordRead(
+  context: CommandContext,
+  type: AuditEventType,
+  userIds: readonly string[],
+): Promise<void> {
+  if (context.attribution?.operator || context.attribution?.reason) {
+    await recordOperatorEvents(context, context.database, [{ type, userIds }]);
+  }
 }
 
 function defineAccountCommand(
@@ -98,10 +104,11 @@ async function unblockNumber(
 }
 
 async function writeAuditLog(
-  { database }: CommandContext,
+  context: CommandContext,
   filePath: string,
 ): Promise<string | null> {
-  const pages = exportAuditLog(database);
+  await recordRead(context, 'export_audit_log', []);
+  const pages = exportAuditLog(context.database);
   if (!filePath) {
     await pipeline(pages, process.stdout);
     return null;
@@ -138,12 +145,17 @@ async function applyAuditLogFile(
 export const COMMANDS: readonly Command[] = [
   defineGatewayTest('sms'),
   defineGatewayTest('voice'),
+  importRosterCommand,
+  listCommand,
   {
     name: 'show',
     operand: 'ACCOUNT',
     summary: 'Print the account as JSON',
-    runCommand: async (context, operand) =>
-      describeAccount(context, await getAccount(context, operand)),
+    async runCommand(context, operand) {
+      const account = await getAccount(context, operand);
+      await recordRead(context, 'show_account', [account.id]);
+      return describeAccount(context, account);
+    },
   },
   defineAccountCommand(
     'verify',
@@ -194,19 +206,9 @@ export const COMMANDS: readonly Command[] = [
       return setAccountSuspended(context, userId, false);
     },
   ),
-  defineAccountCommand(
-    'delete',
-    'Delete the account and wipe its phones. Needs --yes',
-    'Deleted the account',
-    (context, userId) => {
-      if (!context.isConfirmed) {
-        throw new UsageError(
-          `delete cannot be undone; repeat it with --yes: userId=${userId}`,
-        );
-      }
-      return deleteAccount(context, userId);
-    },
-  ),
+  offboardCommand,
+  deleteCommand,
+  exportAccountCommand,
   {
     name: 'export-audit',
     operand: '[FILE]',

@@ -31,3 +31,9 @@ export function parseAccountTarget(input: string): AccountTarget {
   }
   return { phone };
 }
+
+export function createUnknownTargetError(target: AccountTarget): Error {
+  return new Error(
+    `no account has this ${'id' in target ? 'user id' : 'phone number'}`,
+  );
+}

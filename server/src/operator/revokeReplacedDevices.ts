@@ -1,12 +1,12 @@
-import { recordAuditEvent } from '../audit/recordAuditEvent';
+import { recordOperatorEvents } from '../audit/recordAuditEvent';
 import type { ServerContext } from '../context/serverContext';
 
 /** Does not change the active session, the memberships or the phone number. A replaced session has no socket to close. */
 export function revokeReplacedDevices(
-  { database, clock }: Pick<ServerContext, 'clock' | 'database'>,
+  context: Pick<ServerContext, 'attribution' | 'clock' | 'database'>,
   userId: string,
 ): Promise<void> {
-  return database.transaction().execute(async transaction => {
+  return context.database.transaction().execute(async transaction => {
     const sessions = await transaction
       .updateTable('sessions')
       .set({ state: 'revoked' })
@@ -19,15 +19,16 @@ export function revokeReplacedDevices(
         `account has no replaced phone left to revoke; for its current phone, use revoke: userId=${userId}`,
       );
     }
-    await recordAuditEvent(transaction, clock, {
-      type: 'revoke_replaced_devices',
-      actorId: null,
-      userIds: [userId],
-      details: {
-        revokedTokenHashes: sessions.map(session =>
-          session.token_hash.toString('base64'),
-        ),
+    await recordOperatorEvents(context, transaction, [
+      {
+        type: 'revoke_replaced_devices',
+        userIds: [userId],
+        details: {
+          revokedTokenHashes: sessions.map(session =>
+            session.token_hash.toString('base64'),
+          ),
+        },
       },
-    });
+    ]);
   });
 }

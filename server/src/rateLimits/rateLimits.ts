@@ -1,6 +1,10 @@
 import { ProtocolError } from '@wardline/protocol';
 import { sql } from 'kysely';
-import { RATE_LIMIT_WINDOWS_MS, type RateLimitName } from '../config/limits';
+import {
+  type Limits,
+  RATE_LIMIT_WINDOWS_MS,
+  type RateLimitName,
+} from '../config/limits';
 import type { ServerContext } from '../context/serverContext';
 import type { Database } from '../database/types';
 import { getDate } from '../runtime/clock';
@@ -27,28 +31,40 @@ export function createRateLimitError(
   return new ProtocolError(
     'rate_limited',
     `rate limit exceeded: ${name}=${limit}`,
-    { retryAfterMs },
+    { retryAfterMs, limitName: name },
   );
 }
 
-/** Counts one hit in a fixed window that starts at the subject's first hit, and throws past the limit. */
+export function createQuotaError(
+  limits: Limits,
+  limitName: keyof Limits,
+): ProtocolError {
+  return new ProtocolError(
+    'quota_exceeded',
+    `limit exceeded: ${limitName}=${limits[limitName]}`,
+    { limitName },
+  );
+}
+
+/** Counts hits in a fixed window that starts at the subject's first hit, and throws past the limit. */
 export async function consumeRateLimit(
   context: Pick<ServerContext, 'clock' | 'config' | 'database'>,
   name: RateLimitName,
   subject: string,
   database: Database = context.database,
+  hitCount = 1,
 ): Promise<void> {
   const now = getDate(context.clock);
   const row = await database
     .insertInto('rate_limits')
     .values({
       key_hash: hashKey(context, name, subject),
-      hit_count: 1,
+      hit_count: hitCount,
       expires_at: getDate(context.clock, RATE_LIMIT_WINDOWS_MS[name]),
     })
     .onConflict(conflict =>
       conflict.column('key_hash').doUpdateSet({
-        hit_count: sql`case when rate_limits.expires_at > ${now} then rate_limits.hit_count + 1 else 1 end`,
+        hit_count: sql`case when rate_limits.expires_at > ${now} then rate_limits.hit_count else 0 end + excluded.hit_count`,
         expires_at: sql`case when rate_limits.expires_at > ${now} then rate_limits.expires_at else excluded.expires_at end`,
       }),
     )

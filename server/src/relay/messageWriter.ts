@@ -18,6 +18,7 @@ import { planMessagePaging } from '../paging/pagingSchedule';
 import type { SocketRequest } from '../socket/connection';
 import type { EventPublisher } from './eventPublisher';
 import { createWriterPool, insertMessages } from './insertMessages';
+import { MessageQuota } from './messageQuota';
 
 type SendRequest = SocketRequest<ClientFrameOf<'send'>>;
 
@@ -72,6 +73,7 @@ function splitBatch(requests: readonly SendRequest[]): {
 export class MessageWriter {
   private readonly pool: Pool;
   private readonly queue: BatchQueue<SendRequest>;
+  private readonly quota: MessageQuota;
   private writerId = randomUUID();
   /** This writer's own signals since the current batch began. */
   private ownAppends: LogAppend[] = [];
@@ -87,6 +89,7 @@ export class MessageWriter {
     private readonly onCommit: (events: readonly CommittedMessage[]) => void,
   ) {
     this.pool = createWriterPool(context);
+    this.quota = new MessageQuota(context);
     this.queue = new BatchQueue({
       name: 'messages',
       logger: context.logger,
@@ -137,6 +140,9 @@ export class MessageWriter {
     this.queue.requeue(deferred);
     this.ownAppends = [];
     try {
+      await this.quota.refreshRejections(
+        batch.map(request => request.device.userId),
+      );
       const rosters = await this.rosterCache.loadRosters(
         batch.map(request => request.frame.conversationId),
       );
@@ -165,7 +171,8 @@ export class MessageWriter {
       const chain = rosters.get(frame.conversationId)?.chain;
       const rejection =
         checkSender(frame.conversationId, chain, device) ??
-        checkEpoch(chain, frame.epoch);
+        checkEpoch(chain, frame.epoch) ??
+        this.quota.checkSender(device.userId);
       return {
         request,
         rejection,
@@ -210,6 +217,7 @@ export class MessageWriter {
           { conversationId, headHash, range: [sequence, sequence] },
           [{ event }],
         );
+        this.quota.recordMessage(senderId, frame.ciphertext);
         request.finish();
       } else if (rejection && headHash === candidate.headHash) {
         request.reject(rejection);

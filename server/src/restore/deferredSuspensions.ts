@@ -5,6 +5,7 @@
  */
 import type { ChainState, SuspensionReason } from '@wardline/protocol';
 import { sql } from 'kysely';
+import type { DepartureReason } from '../context/accountContext';
 import type { ServerContext } from '../context/serverContext';
 import { LockedConversation } from '../conversations/lockedConversation';
 import type { Device } from '../conversations/memberships';
@@ -33,7 +34,7 @@ export async function requestDeviceCheck(
 export async function deferSuspensions(
   transaction: DatabaseTransaction,
   userId: string,
-  reason: SuspensionReason,
+  reason: DepartureReason,
 ): Promise<void> {
   await requestDeviceChecks(transaction)
     .where(
@@ -45,9 +46,7 @@ export async function deferSuspensions(
         .where('user_id', '=', userId),
     )
     .execute();
-  if (reason === 'deleted') {
-    await deleteUserData(transaction, userId);
-  }
+  await deleteUserData(transaction, userId, reason);
 }
 
 /** The active members whose key is no longer their account's usable key, by user id. */

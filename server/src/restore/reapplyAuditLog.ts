@@ -4,32 +4,41 @@ import {
   replaceDevice,
 } from '../accounts/accountLifecycle';
 import { publishUserUpdate } from '../accounts/accountService';
+import { applyOffboarding } from '../accounts/offboarding';
 import { applyRevocation, applySuspension } from '../accounts/operatorService';
 import { deletePhoneBlock, insertPhoneBlock } from '../accounts/phoneBlocks';
 import {
   insertAuditRecords,
-  recordAuditEvent,
+  recordOperatorEvents,
 } from '../audit/recordAuditEvent';
 import type { AccountContext } from '../context/accountContext';
 import type { UserRow } from '../database/accountTables';
 import type { AuditEventType, AuditRecord } from '../database/auditRecord';
+import { splitIntoPages } from '../database/splitIntoPages';
 import type { DatabaseTransaction } from '../database/types';
+import {
+  deleteStaffRecords,
+  markEntryOffboarded,
+} from '../staffRoster/rosterRepository';
 import { lockUsers } from '../users/userRepository';
 import { deferSuspensions, replaySuspension } from './deferredSuspensions';
 import { replayRemoval } from './replayRemoval';
 
-const RECORDS_PER_STATEMENT = 1000;
+type RegisteredUser = UserRow & { readonly phone: string };
 
 type AccountEffect = (
   context: AccountContext,
   transaction: DatabaseTransaction,
-  user: UserRow,
+  user: RegisteredUser,
+  occurredAt: Date,
 ) => Promise<void>;
 
 /** `verify_account` is absent, because the restored name may not be the one that was verified. */
 const ACCOUNT_EFFECTS: Partial<Record<AuditEventType, AccountEffect>> = {
   revoke_device: applyRevocation,
-  delete_account: eraseAccount,
+  delete_account: (context, transaction, user) =>
+    eraseAccount(context, transaction, user),
+  offboard_account: applyOffboarding,
   reregister_account: replaceDevice,
   sign_out: applySignOut,
   suspend_account: (context, transaction, user) =>
@@ -81,7 +90,7 @@ async function findAffectedUser(
   transaction: DatabaseTransaction,
   userId: string,
   { occurredAt }: AuditRecord,
-): Promise<UserRow | null> {
+): Promise<RegisteredUser | null> {
   const [user] = await lockUsers(transaction, [userId]);
   const newerSession = await transaction
     .selectFrom('sessions')
@@ -90,7 +99,31 @@ async function findAffectedUser(
     .where('state', '=', 'active')
     .where('created_at', '>', new Date(occurredAt))
     .executeTakeFirst();
-  return user?.phone && !newerSession ? user : null;
+  return user?.phone && !newerSession ? { ...user, phone: user.phone } : null;
+}
+
+/** Needs no account in the backup. */
+async function applyPhoneEffect(
+  transaction: DatabaseTransaction,
+  {
+    type,
+    userIds: [userId],
+    details: { phoneHash, offboardedBy },
+  }: AuditRecord,
+): Promise<void> {
+  if (!phoneHash) {
+    return;
+  }
+  const filter = { phone_hash: phoneHash };
+  if (type === 'revoke_device') {
+    await insertPhoneBlock(transaction, { ...filter, phone: null });
+  } else if (type === 'unblock_registration') {
+    await deletePhoneBlock(transaction, { ...filter, phone: null });
+  } else if (type === 'delete_staff_records') {
+    await deleteStaffRecords(transaction, filter, userId ?? null);
+  } else if (offboardedBy) {
+    await markEntryOffboarded(transaction, filter, offboardedBy);
+  }
 }
 
 async function applyRecord(
@@ -104,7 +137,12 @@ async function applyRecord(
   if (applyEffect && userId) {
     const user = await findAffectedUser(transaction, userId, record);
     if (user) {
-      await applyEffect(context, transaction, user);
+      await applyEffect(
+        context,
+        transaction,
+        user,
+        new Date(record.occurredAt),
+      );
       result.appliedCount++;
     } else {
       result.skippedRecords.push(record);
@@ -114,12 +152,7 @@ async function applyRecord(
     await revokeTokens(transaction, userId, record);
     result.appliedCount++;
   }
-  const { phoneHash } = record.details;
-  if (phoneHash) {
-    const changeBlock =
-      record.type === 'revoke_device' ? insertPhoneBlock : deletePhoneBlock;
-    await changeBlock(transaction, { phone: null, phone_hash: phoneHash });
-  }
+  await applyPhoneEffect(transaction, record);
 }
 
 /** Stores the records that a restored database lacks and repeats their effects, in one transaction. Idempotent. */
@@ -133,12 +166,7 @@ export function reapplyAuditLog(
   };
   return context.database.transaction().execute(async transaction => {
     const lostRecords: AuditRecord[] = [];
-    for (
-      let index = 0;
-      index < records.length;
-      index += RECORDS_PER_STATEMENT
-    ) {
-      const page = records.slice(index, index + RECORDS_PER_STATEMENT);
+    for (const page of splitIntoPages(records)) {
       lostRecords.push(...(await insertAuditRecords(transaction, page)));
     }
     const result = {
@@ -154,11 +182,9 @@ export function reapplyAuditLog(
       await replayRemoval(context, transaction, record);
       await replaySuspension(context, transaction, record);
     }
-    await recordAuditEvent(transaction, context.clock, {
-      type: 'reapply_audit_log',
-      actorId: null,
-      userIds: [],
-    });
+    await recordOperatorEvents(context, transaction, [
+      { type: 'reapply_audit_log', userIds: [] },
+    ]);
     return result;
   });
 }

@@ -8,6 +8,7 @@ import {
 import { sql } from 'kysely';
 import type { ServerContext } from '../context/serverContext';
 import { getAdmittedMembers } from '../conversations/controlActions';
+import { consumeRestoreQuota } from '../conversations/controlQuotas';
 import { LockedConversation } from '../conversations/lockedConversation';
 import {
   createNotMemberError,
@@ -110,6 +111,12 @@ export function restoreControlEvents(
       throw createNotMemberError(conversationId);
     }
     if (lostUploads.length > 0) {
+      await consumeRestoreQuota(
+        context,
+        transaction,
+        caller.userId,
+        lostUploads,
+      );
       await conversation.saveChanges(caller.userId);
       await requestDeviceCheck(
         transaction,

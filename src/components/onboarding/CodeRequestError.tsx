@@ -22,6 +22,7 @@ export function CodeRequestError({ error }: { error: Error | null }) {
   const retryAfterMs =
     error instanceof ProtocolError &&
     error.code === 'rate_limited' &&
+    error.details.limitName !== 'codeRequestsPerDay' &&
     error.details.retryAfterMs;
   return retryAfterMs ? (
     <Notice

@@ -8,13 +8,14 @@ import {
   type ProfileDraft,
 } from '../../services/account/auth/profileDraft';
 
-/** Field errors appear after the first submission, and then follow each edit. */
+/** `account` fills the fields that the user has not edited, whenever it arrives. Field errors appear after the first submission, and then follow each edit. */
 export function useProfileForm(
   account: Account | null,
   saveProfile: (input: ProfileInput) => Promise<void>,
 ) {
-  const [initialDraft] = useState(() => createProfileDraft(account));
-  const [draft, setDraft] = useState(initialDraft);
+  const initialDraft = createProfileDraft(account);
+  const [edits, setEdits] = useState<Partial<ProfileDraft>>({});
+  const draft = { ...initialDraft, ...edits };
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const mutation = useMutation({ mutationFn: saveProfile });
   const { input, errors } = parseProfileDraft(draft);
@@ -26,7 +27,7 @@ export function useProfileForm(
     hasErrors: wasSubmitted && !input,
     isDirty: !isEqual(draft, initialDraft),
     updateDraft: (changes: Partial<ProfileDraft>) =>
-      setDraft(current => ({ ...current, ...changes })),
+      setEdits(current => ({ ...current, ...changes })),
     submitForm(): void {
       setWasSubmitted(true);
       if (input) {

@@ -21,6 +21,14 @@ export const codeEntry = {
     failed: 'We couldn’t reach {{phone}}.',
     unknown: 'Use the code you received on {{phone}}.',
   },
+  inviteTitle: 'You need an invite',
+  inviteDescription:
+    'Wardline is by invitation here. Type the code a colleague gave you, or paste their whole invitation. You’ll see each other’s profile and phone number.',
+  inviteAdvice: 'No colleague to invite you? Contact your administrator.',
+  rejectedTitle: 'Number not approved',
+  rejectedDescription:
+    '{{phone}} isn’t approved for Wardline. Try the number your organisation has for you.',
+  changeNumber: 'Use another number',
   resendDelay: 'No code? Ask for a new text or a call in {{countdown}}',
   lockout_one: 'Too many wrong codes. Try again in {{count}} minute.',
   lockout_other: 'Too many wrong codes. Try again in {{count}} minutes.',

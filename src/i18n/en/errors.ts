@@ -47,6 +47,18 @@ export const errors = {
     internal_error: 'The server had a problem. Try again.',
     unavailable: 'The server isn’t available right now. Try again in a moment.',
   },
+  limits: {
+    codeRequestsPerDay:
+      'Wardline has sent all the codes it may send today. Try again tomorrow, or contact your administrator.',
+    smsCountries:
+      'Codes can’t be sent to this country. Use another number, or contact your administrator.',
+    groupCreationsPerDay:
+      'You’ve reached today’s limit for new groups. Try again tomorrow, or ask a colleague to create it.',
+    maxCreatedGroupCount:
+      'You’ve reached your limit for groups. Close or leave one that you created, then try again.',
+    controlEventsPerDay:
+      'You’ve reached today’s limit for new chats and group changes. You can still send messages, remove members and leave groups.',
+  },
   network: {
     unreachable: 'Can’t reach the server. Check your connection and try again.',
     timeout: 'The server took too long to answer. Try again.',

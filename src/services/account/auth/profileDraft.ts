@@ -2,10 +2,10 @@ import {
   type Account,
   countCodePoints,
   MAX_PROFILE_FIELD_LENGTH,
+  normalizeProfileText,
   type Profession,
   type ProfileInput,
   profileInputSchema,
-  trimInput,
 } from '@wardline/protocol';
 
 /** The profile form's values, as typed. */
@@ -23,24 +23,14 @@ export type ProfileErrors = Partial<
 >;
 
 export function createProfileDraft(account: Account | null): ProfileDraft {
-  const profile = account?.profile;
+  const profile = account?.profile ?? account?.suggestedProfile;
   return {
     fullName: profile?.fullName ?? '',
     profession: profile?.profession ?? null,
-    specialisation: profile?.specialisation ?? '',
+    specialisation: account?.profile?.specialisation ?? '',
     organisation: profile?.organisation ?? '',
     isListed: account?.isListed ?? false,
   };
-}
-
-/** Removes what pasting adds: line breaks, repeated spaces and direction marks. Text with nothing visible becomes null. */
-function normalizeLine(text: string): string | null {
-  const line = text
-    .normalize('NFC')
-    .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim();
-  return trimInput(line) || null;
 }
 
 function getFieldError(value: unknown): ProfileFieldError {
@@ -59,9 +49,9 @@ export function parseProfileDraft(draft: ProfileDraft): {
 } {
   const values = {
     ...draft,
-    fullName: normalizeLine(draft.fullName),
-    specialisation: normalizeLine(draft.specialisation),
-    organisation: normalizeLine(draft.organisation),
+    fullName: normalizeProfileText(draft.fullName),
+    specialisation: normalizeProfileText(draft.specialisation),
+    organisation: normalizeProfileText(draft.organisation),
   };
   const result = profileInputSchema.safeParse(values);
   const errors: ProfileErrors = {};

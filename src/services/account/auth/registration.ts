@@ -45,6 +45,8 @@ export function createRegistration(
       idempotencyKey = undefined;
     },
 
+    getAccount: () => api.callRoute('getAccount', {}),
+
     async submitProfile(input: RouteRequest<'updateProfile'>): Promise<void> {
       const storedSession = await readStoredSession();
       await api.callRoute('updateProfile', input);

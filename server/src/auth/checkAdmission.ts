@@ -1,0 +1,65 @@
+import { ProtocolError, type RouteInput } from '@wardline/protocol';
+import type { ServerContext } from '../context/serverContext';
+import type { DatabaseTransaction } from '../database/types';
+import { lockUnusedInvite } from '../invites/registrationInvites';
+import { consumeRateLimit } from '../rateLimits/rateLimits';
+import { selectCurrentEntries } from '../staffRoster/rosterRepository';
+import { toCanonicalPhone } from '../users/canonicalPhone';
+
+/**
+ * Applies `REGISTRATION_POLICY`. Call it after the code check, so that only a number's holder learns whether it is on
+ * the roster. Returns the invite that the admission needs, or the rejection: throwing would roll back a wrong guess.
+ */
+export async function checkAdmission(
+  context: Pick<ServerContext, 'clock' | 'config' | 'database'>,
+  transaction: DatabaseTransaction,
+  input: RouteInput<'verifyCode'>,
+): Promise<{ inviteCode?: string } | ProtocolError> {
+  const { registrationPolicy = 'open' } = context.config;
+  const phone = toCanonicalPhone(input.phone);
+  if (
+    registrationPolicy === 'open' ||
+    (await selectCurrentEntries(transaction, context.clock)
+      .select('phone')
+      .where('phone', '=', phone)
+      .executeTakeFirst())
+  ) {
+    return {};
+  }
+  if (registrationPolicy === 'roster') {
+    return new ProtocolError(
+      'registration_blocked',
+      'phone: not on the roster',
+    );
+  }
+  const user = await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('phone', 'in', [phone, input.phone])
+    .executeTakeFirst();
+  if (user) {
+    return {};
+  }
+  if (input.inviteCode === undefined) {
+    return new ProtocolError(
+      'registration_blocked',
+      'inviteCode: required for a new account',
+      { field: 'inviteCode' },
+    );
+  }
+  await consumeRateLimit(context, 'inviteGuessesPerHour', phone, transaction);
+  const inviteCode = await lockUnusedInvite(
+    context,
+    transaction,
+    input.inviteCode,
+  );
+  return inviteCode
+    ? { inviteCode }
+    : new ProtocolError(
+        'invite_invalid',
+        'inviteCode: unknown, expired or used',
+        {
+          field: 'inviteCode',
+        },
+      );
+}
