@@ -14,6 +14,8 @@ export interface ContractDriver {
   confirmCaptureBlocked(): Promise<boolean>;
   /** Arranges that the next picker selects `photoCount` photos, or is cancelled when that is 0. */
   preparePhotoSelection(photoCount: number): Promise<void>;
+  /** Arranges that the next file picker selects a PDF, or is cancelled. */
+  preparePdfSelection(isSelected: boolean): Promise<void>;
   /** Arranges that the next biometric prompt is accepted or cancelled. */
   prepareBiometricPrompt(isAccepted: boolean): Promise<void>;
   /** Moves the app to the background and back. */

@@ -2,6 +2,7 @@ import type { Platform } from '../../src/platform';
 import * as audio from './audioContracts';
 import type { Contract } from './contract';
 import { cryptoContract } from './cryptoContract';
+import * as documents from './documentContracts';
 import * as media from './mediaContracts';
 import * as network from './networkContracts';
 import { systemNotificationsContract } from './notificationsContract';
@@ -22,6 +23,8 @@ export const CONTRACTS: Record<keyof Platform | 'runtime', Contract> = {
   plaintextCache: storage.plaintextCacheContract,
   camera: media.cameraContract,
   photoPicker: media.photoPickerContract,
+  documentPicker: documents.documentPickerContract,
+  pdfRenderer: documents.pdfRendererContract,
   imageCodec: media.imageCodecContract,
   audioRecorder: audio.audioRecorderContract,
   audioPlayer: audio.audioPlayerContract,

@@ -47,6 +47,12 @@ const driver: ContractDriver = {
   confirmFeedback: () => requestConfirmation('Did the phone vibrate?'),
   confirmCaptureBlocked: () =>
     requestConfirmation('Take a screenshot now. Was it refused or blank?'),
+  preparePdfSelection: isSelected =>
+    showInstruction(
+      isSelected
+        ? 'Choose a PDF with a space in its name on the next screen.'
+        : 'Cancel the next screen.',
+    ),
   preparePhotoSelection: photoCount =>
     showInstruction(
       photoCount > 0

@@ -6,6 +6,7 @@ import { createMemoryBiometricStorage } from './biometricStorage';
 import { createMemoryCamera } from './camera';
 import { createAdjustableClock } from './clock';
 import { createMemoryDeviceInfo } from './deviceInfo';
+import { createMemoryDocumentPicker } from './documentPicker';
 import { createMemoryFileStorage } from './fileStorage';
 import { createMemoryKeyValueStorage } from './keyValueStorage';
 import type { MemoryDisk } from './memoryDisk';
@@ -39,6 +40,9 @@ export function createStandIns(disk: MemoryDisk, transport: Transport) {
     camera: createMemoryCamera(),
     audioRecorder: createMemoryAudioRecorder(plaintextCache),
     audioPlayer: createSyntheticAudioPlayer(plaintextCache),
+    documentPicker: createMemoryDocumentPicker(),
+    // Node draws nothing.
+    pdfRenderer: { PdfView: () => null } as Platform['pdfRenderer'],
     photoPicker: createMemoryPhotoPicker(),
     transport: createSwitchableTransport(transport, networkMonitor),
     networkMonitor,

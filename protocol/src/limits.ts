@@ -21,7 +21,9 @@ export const MAX_RECEIPT_RANGE_COUNT = 256;
 export const MAX_PHOTO_COUNT = 10;
 export const MAX_PHOTO_EDGE = 2048;
 export const MAX_PHOTO_PREVIEW_BYTES = 3072;
-/** An encrypted photo is smaller than 10 MB. */
+export const MAX_DOCUMENT_BYTES = 100_000_000;
+export const MAX_FILE_NAME_LENGTH = 255;
+/** An encrypted object, which is a photo or one part of a file, is smaller than 10 MB. */
 export const MAX_MEDIA_BYTES = 10_000_000 - 1;
 
 /** Fits the largest payload: five pinned messages of 4,000 six-byte JSON escapes. */

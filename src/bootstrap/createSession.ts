@@ -13,6 +13,7 @@ import { startCaseDeletion } from '../services/features/cases/startCaseDeletion'
 import { startStatusChangeTracking } from '../services/features/cases/startStatusChangeTracking';
 import { createConversationDeletion } from '../services/features/conversationDeletion/conversationDeletion';
 import { createDirectConversations } from '../services/features/directConversations/directConversations';
+import { createDocuments } from '../services/features/documents/documents';
 import { createApprovals } from '../services/features/groups/approvals';
 import { createGroups } from '../services/features/groups/groups';
 import { createNotifications } from '../services/features/notifications/notifications';
@@ -145,6 +146,7 @@ export function createSession(
     groups: createGroups(services, services.composer),
     approvals,
     media: createMedia(services),
+    documents: createDocuments(services),
     textPages: createTextPages(services),
     notifications: createNotifications(
       { ...services, approvals, urgency },

@@ -3,6 +3,7 @@ import type { createPreferences } from '../services/account/preferences/preferen
 import type { CaseServices } from '../services/features/cases/caseServices';
 import type { createConversationDeletion } from '../services/features/conversationDeletion/conversationDeletion';
 import type { createDirectConversations } from '../services/features/directConversations/directConversations';
+import { createDocuments } from '../services/features/documents/documents';
 import type { createApprovals } from '../services/features/groups/approvals';
 import type { createGroups } from '../services/features/groups/groups';
 import type { NotificationFormatter } from '../services/features/notifications/notificationContent';
@@ -22,6 +23,7 @@ export interface Session extends CaseServices, SearchServices {
   readonly groups: ReturnType<typeof createGroups>;
   readonly approvals: ReturnType<typeof createApprovals>;
   readonly media: ReturnType<typeof createMedia>;
+  readonly documents: ReturnType<typeof createDocuments>;
   readonly urgency: ReturnType<typeof createUrgency>;
   readonly notifications: ReturnType<typeof createNotifications>;
   readonly conversationDeletion: ReturnType<typeof createConversationDeletion>;

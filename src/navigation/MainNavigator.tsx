@@ -13,6 +13,7 @@ import { ChatPhotosScreen } from '../screens/ChatPhotosScreen';
 import { ColleagueProfileScreen } from '../screens/ColleagueProfileScreen';
 import { ContentFormScreen } from '../screens/ContentFormScreen';
 import { ConversationScreen } from '../screens/ConversationScreen';
+import { DocumentViewerScreen } from '../screens/DocumentViewerScreen';
 import { EditProfileScreen } from '../screens/EditProfileScreen';
 import { GroupMembersScreen } from '../screens/GroupMembersScreen';
 import { MessageInfoScreen } from '../screens/MessageInfoScreen';
@@ -28,6 +29,7 @@ import { SecondOpinionRecipientScreen } from '../screens/SecondOpinionRecipientS
 import { SecondOpinionReviewScreen } from '../screens/SecondOpinionReviewScreen';
 import { ServerPrivacyScreen } from '../screens/ServerPrivacyScreen';
 import type { MainStackParamList } from './routes/types';
+import { STACK_OPTIONS, VIEWER_OPTIONS } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<MainStackParamList>();
@@ -39,7 +41,7 @@ export function MainNavigator() {
     [],
   );
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
       {isAlertSetupPending ? (
         <Stack.Screen name="AlertSetup" component={AlertSetupScreen} />
       ) : (
@@ -89,7 +91,16 @@ export function MainNavigator() {
       {/* The back gesture would intercept the drags that edit, pan and page. */}
       <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
         <Stack.Screen name="PhotoFlow" component={PhotoFlowScreen} />
-        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+        <Stack.Screen
+          name="PhotoViewer"
+          component={PhotoViewerScreen}
+          options={VIEWER_OPTIONS}
+        />
+        <Stack.Screen
+          name="DocumentViewer"
+          component={DocumentViewerScreen}
+          options={VIEWER_OPTIONS}
+        />
       </Stack.Group>
     </Stack.Navigator>
   );

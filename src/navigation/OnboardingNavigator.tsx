@@ -8,6 +8,7 @@ import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { OverlayProvider } from '../ui';
 import type { OnboardingStackParamList } from './routes/types';
+import { STACK_OPTIONS } from './screenOptions';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 
 const Stack = createNativeStackNavigator<OnboardingStackParamList>();
@@ -21,7 +22,7 @@ export function OnboardingNavigator({ phase }: OnboardingNavigatorProps) {
     <QueryScope>
       <OverlayProvider>
         <ThemedNavigationContainer>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Navigator screenOptions={STACK_OPTIONS}>
             {phase === 'signedOut' && (
               <>
                 <Stack.Screen name="Welcome" component={WelcomeScreen} />

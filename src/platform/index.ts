@@ -1,5 +1,6 @@
 import type { AudioPlayer, AudioRecorder } from './audio';
 import type { CryptoProvider } from './crypto';
+import type { DocumentPicker, PdfRenderer } from './documents';
 import type { Camera, ImageCodec, PhotoPicker } from './media';
 import type { NetworkMonitor, PushChannel, Transport } from './network';
 import type { SystemNotifications } from './notifications';
@@ -24,6 +25,7 @@ import type {
 
 export type * from './audio';
 export type * from './crypto';
+export type * from './documents';
 export type * from './media';
 export type * from './network';
 export type * from './notifications';
@@ -40,6 +42,8 @@ export interface Platform {
   readonly plaintextCache: PlaintextCache;
   readonly camera: Camera;
   readonly photoPicker: PhotoPicker;
+  readonly documentPicker: DocumentPicker;
+  readonly pdfRenderer: PdfRenderer;
   readonly imageCodec: ImageCodec;
   readonly audioRecorder: AudioRecorder;
   readonly audioPlayer: AudioPlayer;

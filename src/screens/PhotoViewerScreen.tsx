@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MessageCaseLabel } from '../components/caseLabels/MessageCaseLabel';
 import { ConsentPill } from '../components/photos/ConsentPill';
 import { PhotoHeader } from '../components/photos/PhotoHeader';
@@ -38,6 +38,8 @@ export function PhotoViewerScreen({
   const { conversationId, messageId } = photoRef;
   const session = useSession();
   const { media, attachments, outbox, scheduler } = session;
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const requestConfirmation = useConfirmation();
   const details = usePhotoDetails(photoRef);
   const { attachment, isStored, olderRef, newerRef } = useLiveQuery(
@@ -95,83 +97,93 @@ export function PhotoViewerScreen({
       : navigation.goBack();
   }
 
+  const pagerControls = (
+    <View style={[styles.pager, isLandscape ? styles.fill : styles.toolbar]}>
+      <IconButton
+        variant="viewer"
+        icon={ChevronLeft}
+        label={t('photoViewer.previous')}
+        isRepeatable
+        isDisabled={!previousRef}
+        onPress={() => showAdjacentPhoto(-1)}
+      />
+      <AppText
+        variant="secondary"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.fill}
+      >
+        {details?.caption}
+      </AppText>
+      <IconButton
+        variant="viewer"
+        icon={ChevronRight}
+        label={t('photoViewer.next')}
+        isRepeatable
+        isDisabled={!nextRef}
+        onPress={() => showAdjacentPhoto(1)}
+      />
+    </View>
+  );
+
   return (
     <PhotoPage testID="photo-viewer-screen">
-      <PhotoHeader
-        title={details?.senderName ?? t('photos.photo')}
-        subtitle={details?.time}
-        onClose={navigation.goBack}
-      />
-      <MessageCaseLabel messageRef={photoRef} style={styles.caseLabel} />
-      {isAvailable && attachment.hasConsent && <ConsentPill />}
-      <PhotoPager
-        pageIndex={pageIndex}
-        previousRef={previousRef}
-        photoRef={photoRef}
-        nextRef={nextRef}
-        zoom={zoom}
-        onPage={showAdjacentPhoto}
-      />
-      <View style={[styles.toolbar, styles.pager]}>
-        <IconButton
-          variant="viewer"
-          icon={ChevronLeft}
-          label={t('photoViewer.previous')}
-          isRepeatable
-          isDisabled={!previousRef}
-          onPress={() => showAdjacentPhoto(-1)}
-        />
-        <AppText
-          variant="secondary"
-          align="center"
-          numberOfLines={2}
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          style={styles.fill}
-        >
-          {details?.caption}
-        </AppText>
-        <IconButton
-          variant="viewer"
-          icon={ChevronRight}
-          label={t('photoViewer.next')}
-          isRepeatable
-          isDisabled={!nextRef}
-          onPress={() => showAdjacentPhoto(1)}
-        />
-      </View>
-      <View style={styles.toolbar}>
-        <ToolbarButton
-          icon={MessageCircle}
-          label={t('photoViewer.showInChat')}
-          isDisabled={!details}
-          onPress={() =>
-            navigation.popTo('Conversation', {
-              conversationId,
-              messageId,
-              caseId: details?.caseId,
-            })
-          }
-        />
-        <ToolbarButton
-          icon={Forward}
-          label={t('photoViewer.sendToChat')}
-          isDisabled={!isAvailable || !isStored}
-          onPress={() => navigation.navigate('PhotoRecipient', { photoRef })}
-        />
-        <ToolbarButton
-          icon={zoom.isZoomed ? ZoomOut : ZoomIn}
-          label={
-            zoom.isZoomed ? t('photoViewer.zoomOut') : t('photoViewer.zoomIn')
-          }
-          isDisabled={!isAvailable}
-          onPress={() => zoom.setZoomed(!zoom.isZoomed)}
-        />
-        <ToolbarButton
-          icon={Trash}
-          label={t('photoViewer.delete')}
-          isDisabled={!isAvailable}
-          onPress={deletePhoto}
-        />
+      <View style={[styles.fill, isLandscape && styles.row]}>
+        <View style={styles.fill}>
+          <PhotoHeader
+            title={details?.senderName ?? t('photos.photo')}
+            subtitle={details?.time}
+            onClose={navigation.goBack}
+          >
+            {isLandscape && pagerControls}
+          </PhotoHeader>
+          <MessageCaseLabel messageRef={photoRef} style={styles.caseLabel} />
+          {isAvailable && attachment.hasConsent && <ConsentPill />}
+          <PhotoPager
+            pageIndex={pageIndex}
+            previousRef={previousRef}
+            photoRef={photoRef}
+            nextRef={nextRef}
+            zoom={zoom}
+            onPage={showAdjacentPhoto}
+          />
+          {!isLandscape && pagerControls}
+        </View>
+        <View style={isLandscape ? styles.sideToolbar : styles.toolbar}>
+          <ToolbarButton
+            icon={MessageCircle}
+            label={t('photoViewer.showInChat')}
+            isDisabled={!details}
+            onPress={() =>
+              navigation.popTo('Conversation', {
+                conversationId,
+                messageId,
+                caseId: details?.caseId,
+              })
+            }
+          />
+          <ToolbarButton
+            icon={Forward}
+            label={t('photoViewer.sendToChat')}
+            isDisabled={!isAvailable || !isStored}
+            onPress={() => navigation.navigate('PhotoRecipient', { photoRef })}
+          />
+          <ToolbarButton
+            icon={zoom.isZoomed ? ZoomOut : ZoomIn}
+            label={
+              zoom.isZoomed ? t('photoViewer.zoomOut') : t('photoViewer.zoomIn')
+            }
+            isDisabled={!isAvailable}
+            onPress={() => zoom.setZoomed(!zoom.isZoomed)}
+          />
+          <ToolbarButton
+            icon={Trash}
+            label={t('photoViewer.delete')}
+            isDisabled={!isAvailable}
+            onPress={deletePhoto}
+          />
+        </View>
       </View>
     </PhotoPage>
   );
@@ -184,7 +196,10 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   toolbar: { flexDirection: 'row', paddingVertical: spacing.sm },
+  row: { flexDirection: 'row' },
+  sideToolbar: { width: 96, paddingTop: spacing.sm },
   pager: {
+    flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,

@@ -318,9 +318,9 @@ test.describe('with a full quota', () => {
     await submitPhotos(device);
     await expect(list.getByText('Waiting to upload')).toBeVisible();
     await device.setOnline(true);
-    await list.getByRole('button', { name: /photo storage is full/ }).click();
+    await list.getByRole('button', { name: /file storage is full/ }).click();
     await expect(
-      page.getByText('photo storage on the server is full'),
+      page.getByText('file storage on the server is full'),
     ).toBeVisible();
     await device.getButton('Delete message').click();
     await expect.poll(() => countFiles(device)).toBe(0);

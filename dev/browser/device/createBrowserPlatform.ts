@@ -2,10 +2,11 @@ import type { Platform } from '../../../src/platform';
 import { createXhrTransport } from '../../../src/platform/native/createXhrTransport';
 import { createMemoryAudioRecorder } from '../../standIns/audio';
 import { createMemoryCamera } from '../../standIns/camera';
-import { createNobleCryptoProvider } from '../../standIns/createNobleCryptoProvider';
 import type { MemoryPlatform } from '../../standIns/createMemoryPlatform';
+import { createNobleCryptoProvider } from '../../standIns/createNobleCryptoProvider';
 import { createStandIns } from '../../standIns/createStandIns';
 import { createMemoryDeviceInfo } from '../../standIns/deviceInfo';
+import { createMemoryDocumentPicker } from '../../standIns/documentPicker';
 import type { MemoryDisk } from '../../standIns/memoryDisk';
 import { createMemoryPhotoPicker } from '../../standIns/photoPicker';
 import {
@@ -14,8 +15,10 @@ import {
 } from './browserAudio';
 import { CameraPreview } from './CameraPreview';
 import { canvasImageCodec } from './canvasImageCodec';
+import { createPdfRenderer } from './createPdfRenderer';
 import { promptForGalleryFiles } from './gallery';
 import type { PersistentDisk } from './persistentDisk';
+import { promptForFile } from './promptForFile';
 
 export function createBrowserPlatform(
   disk: MemoryDisk & Partial<PersistentDisk>,
@@ -40,6 +43,8 @@ export function createBrowserPlatform(
       startMicrophoneCapture,
     ),
     audioPlayer: createBrowserAudioPlayer(standIns.plaintextCache),
+    documentPicker: createMemoryDocumentPicker(promptForFile),
+    pdfRenderer: createPdfRenderer(standIns.plaintextCache),
     photoPicker: createMemoryPhotoPicker(promptForGalleryFiles),
     deviceInfo: createMemoryDeviceInfo(
       'Browser',

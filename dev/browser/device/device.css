@@ -134,6 +134,19 @@ body {
   object-fit: cover;
 }
 
+.pdf-view {
+  position: absolute;
+  inset: 0;
+  overflow: auto;
+
+  canvas {
+    display: block;
+    width: 100%;
+    margin-bottom: 16px;
+    background: white;
+  }
+}
+
 .camera-preview {
   position: absolute;
   inset: 0;

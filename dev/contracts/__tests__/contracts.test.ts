@@ -29,6 +29,15 @@ function createStandInDriver(platform: MemoryPlatform): ContractDriver {
       platform.haptics.feedbackKinds.includes(kind),
     confirmCaptureBlocked: async () =>
       platform.screenCaptureGuard.getBlockCount() > 0,
+    async preparePdfSelection(isSelected) {
+      platform.documentPicker.setNextSelection(
+        isSelected
+          ? new File(['%PDF-1.7 %%EOF'], 'report.pdf', {
+              type: 'application/pdf',
+            })
+          : null,
+      );
+    },
     async preparePhotoSelection(photoCount) {
       const jpeg = await platform.imageCodec.encodeJpeg(
         createQuadrantImage(64, 32),

@@ -1,5 +1,6 @@
 // The registry of payload schemas: one line for each feature.
 export { caseKinds } from './cases';
+export { documentKinds } from './documents';
 export { photoKinds } from './photos';
 export { pinnedMessageKinds } from './pinnedMessages';
 export { pollKinds } from './polls';

@@ -1,5 +1,6 @@
 // The registry of payload definitions: one line for each feature.
 export { caseDefinitions } from '../../services/features/cases/caseDefinitions';
+export { documentDefinitions } from '../../services/features/documents/documentDefinitions';
 export { photoDefinitions } from '../../services/features/photos/photoDefinitions';
 export { pinnedMessageDefinitions } from '../../services/features/pinnedMessages/pinnedMessageDefinitions';
 export { pollDefinitions } from '../../services/features/polls/pollDefinitions';

@@ -18,6 +18,7 @@ export function listProjections(session: Session): Projection[] {
     session.expiryProjection,
     session.attachments.projection,
     session.media.projection,
+    session.documents.projection,
     session.textPages.projection,
     session.urgency.projection,
     session.notifications.projection,

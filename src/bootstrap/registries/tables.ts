@@ -6,6 +6,7 @@ export { profilesTables } from '../../services/account/contacts/profiles';
 export { policyTables } from '../../services/account/policy/trackPolicy';
 export { preferencesTables } from '../../services/account/preferences/preferences';
 export { caseTables } from '../../services/features/cases/caseStore';
+export { documentIndexTables } from '../../services/features/documents/documents';
 export { approvalRequestsTables } from '../../services/features/groups/approvalRequests';
 export { alertIndexTables } from '../../services/features/notifications/alertIndex';
 export { alertRestrictionsTables } from '../../services/features/notifications/alertRestrictions';
@@ -20,6 +21,7 @@ export { serverClockTables } from '../../services/infrastructure/time/serverCloc
 export { stopwatchTables } from '../../services/infrastructure/time/stopwatch';
 export { attachmentDownloaderTables } from '../../services/messaging/attachments/attachmentDownloader';
 export { attachmentFilesTables } from '../../services/messaging/attachments/attachmentFiles';
+export { mediaReceiptsTables } from '../../services/messaging/attachments/mediaReceipts';
 export { chatListTables } from '../../services/messaging/conversationList/chatList';
 export { conversationPreviewsTables } from '../../services/messaging/conversationList/conversationPreviews';
 export { conversationSettingsTables } from '../../services/messaging/conversations/conversationSettings';

@@ -1,5 +1,6 @@
 // The registry of payload texts, for code that runs without React: one line for each feature.
 export { caseTexts } from '../cases/caseTexts';
+export { documentTexts } from '../documents/documentTexts';
 export { messageTexts } from '../message/messageTexts';
 export { photoTexts } from '../photos/photoTexts';
 export { pollTexts } from '../polls/pollTexts';

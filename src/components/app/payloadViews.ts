@@ -1,5 +1,6 @@
 // The registry of payload views: one line for each feature.
 export { caseViews } from '../cases/caseViews';
+export { documentViews } from '../documents/documentViews';
 export { messageViews } from '../message/messageViews';
 export { photoViews } from '../photos/photoViews';
 export { pollViews } from '../polls/pollViews';

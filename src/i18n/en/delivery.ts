@@ -13,8 +13,8 @@ export const delivery = {
     session_replaced: 'Not sent: your number is on another phone',
     conversation_closed: 'Not sent: this chat is closed',
     payload_too_large: 'Not sent: too large',
-    quota_exceeded: 'Not sent: photo storage is full',
-    photo_missing: 'Not sent: a photo is missing',
+    quota_exceeded: 'Not sent: file storage is full',
+    photo_missing: 'Not sent: a file is missing',
     case_not_sent: 'Not sent: its case was deleted',
   },
   failureReasons: {
@@ -26,9 +26,9 @@ export const delivery = {
     conversation_closed: 'The group was closed before the message went out.',
     payload_too_large: 'This message is too large to send.',
     quota_exceeded:
-      'Your photo storage on the server is full. It frees up as colleagues receive your photos.',
+      'Your file storage on the server is full. It frees up as colleagues receive your photos and documents.',
     photo_missing:
-      'A photo in this message is no longer on this phone. Delete the message and add the photo again.',
+      'A photo or file in this message is no longer on this phone. Delete the message and add it again.',
     case_not_sent:
       'The case was deleted before this reply was sent, so nobody would know which patient this is about. Post the case again and reply there.',
   },

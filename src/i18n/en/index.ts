@@ -16,6 +16,7 @@ export { conversation } from './conversation';
 export { corrections } from './corrections';
 export { delivery } from './delivery';
 export { directory } from './directory';
+export { documents } from './documents';
 export { drafts } from './drafts';
 export { droppedActions } from './droppedActions';
 export { errors } from './errors';

@@ -53,6 +53,7 @@ export type MainStackParamList = {
   PhotoFlow: { requestKey: object };
   /** Pages through the photo's case, oldest first, or with `isFromGrid` through its conversation, newest first. */
   PhotoViewer: { photoRef: AttachmentRef; isFromGrid?: boolean };
+  DocumentViewer: { documentRef: AttachmentRef };
   PhotoRecipient: { photoRef: AttachmentRef };
   ChatPhotos: { conversationId: string };
 };

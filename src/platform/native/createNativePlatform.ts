@@ -14,9 +14,11 @@ import { createFileStorage } from './createFileStorage';
 import { createKeySealer, createWebCryptoSuite } from './createKeySealer';
 import { createNetworkMonitor } from './createNetworkMonitor';
 import { createXhrTransport } from './createXhrTransport';
+import { documentPicker } from './documentPicker';
 import { imageCodec } from './imageCodec';
 import { createBiometricStorage, createSecureStorage } from './keychain';
 import { mmkvStorage } from './mmkvStorage';
+import { PdfView } from './PdfView';
 import { photoPicker } from './photoPicker';
 import { plaintextCache } from './plaintextCache';
 import { createScreenCaptureGuard } from './screenCaptureGuard';
@@ -59,6 +61,8 @@ export function createNativePlatform({
     plaintextCache,
     camera,
     photoPicker,
+    documentPicker,
+    pdfRenderer: { PdfView },
     imageCodec,
     audioRecorder: createAudioRecorder(),
     audioPlayer: createAudioPlayer(),

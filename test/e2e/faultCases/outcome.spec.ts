@@ -238,7 +238,7 @@ test('fault cases: a reply waits for its failed case and follows the retry', asy
 
   await conversation.device.advanceTime(6 * HOUR_MS);
   await conversation.device.getButton('Back').click();
-  await conversation.device.getButton(/photo storage is full/).click();
+  await conversation.device.getButton(/file storage is full/).click();
   await conversation.device.getButton('Try again').click();
   await expect
     .poll(() => bob.listTexts(conversationId, caseId))

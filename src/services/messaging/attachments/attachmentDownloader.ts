@@ -19,7 +19,7 @@ import {
   parseAttachmentKey,
   type PartRef,
 } from './attachmentRef';
-import { mediaReceiptsTables, startMediaReceipts } from './mediaReceipts';
+import { startMediaReceipts } from './mediaReceipts';
 import { createTransferLimiter, type PartRunner } from './transferLimiter';
 import { createTransferProgress } from './transferProgress';
 
@@ -39,7 +39,6 @@ class CorruptedFileError extends Error {
 }
 
 export const attachmentDownloaderTables = {
-  ...mediaReceiptsTables,
   downloadStatus: defineTable<DownloadStatus>({
     name: 'downloadStatus',
     version: 1,

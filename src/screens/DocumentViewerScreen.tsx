@@ -1,0 +1,76 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useReducer } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MessageCaseLabel } from '../components/caseLabels/MessageCaseLabel';
+import { DocumentButton } from '../components/documents/DocumentButton';
+import {
+  DocumentFaultState,
+  DocumentPages,
+} from '../components/documents/DocumentPages';
+import { useDocumentState } from '../components/documents/useDocumentState';
+import { PhotoHeader } from '../components/photos/PhotoHeader';
+import { PhotoPage } from '../components/photos/PhotoPage';
+import { usePhotoDetails } from '../components/photos/usePhotoDetails';
+import { t } from '../i18n';
+import type { MainScreenProps } from '../navigation/routes/types';
+import { spacing } from '../theme';
+
+export function DocumentViewerScreen({
+  navigation,
+  route,
+}: MainScreenProps<'DocumentViewer'>) {
+  const { documentRef } = route.params;
+  const document = useDocumentState(documentRef);
+  const details = usePhotoDetails(documentRef);
+  const isFocused = useIsFocused();
+  const [loadCount, reloadPages] = useReducer((count: number) => count + 1, 0);
+
+  function renderContent() {
+    if (!document) {
+      return <DocumentFaultState fault="not_stored" />;
+    }
+    if (!document.isStored) {
+      return (
+        <View style={styles.download}>
+          <DocumentButton messageRef={documentRef} />
+        </View>
+      );
+    }
+    return (
+      isFocused && (
+        <DocumentPages
+          key={`${documentRef.messageId}/${loadCount}`}
+          documentRef={documentRef}
+          onReload={reloadPages}
+        />
+      )
+    );
+  }
+
+  return (
+    <PhotoPage testID="document-viewer-screen">
+      <PhotoHeader
+        title={document?.fileName ?? t('documents.document')}
+        subtitle={
+          details
+            ? t('documents.viewer.origin', {
+                senderName: details.senderName,
+                time: details.time,
+              })
+            : undefined
+        }
+        onClose={navigation.goBack}
+      />
+      <MessageCaseLabel messageRef={documentRef} style={styles.caseLabel} />
+      {renderContent()}
+    </PhotoPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  caseLabel: {
+    paddingHorizontal: spacing.listMargin,
+    paddingBottom: spacing.sm,
+  },
+  download: { flex: 1, justifyContent: 'center', padding: spacing.xl },
+});
