@@ -1,5 +1,6 @@
 import { connectDevices, createGroup } from '../../dev/headless/scenarios';
 import { MIN_SOUND_INTERVAL_MS } from '../../src/services/features/notifications/systemAlerts';
+import { StorageWriteError } from '../../src/services/infrastructure/runtime/errors';
 import { MUTED_INDEFINITELY } from '../../src/services/messaging/conversationList/chatList';
 import { setUpTestDevices } from '../support/testDevices';
 import { waitUntil } from '../support/waitUntil';
@@ -221,6 +222,35 @@ test('a wake whose sync fails posts a notification', async () => {
   alice.setOnline(true);
   await alice.syncConversation(conversationId);
   expect(await listBodies()).toEqual([]);
+});
+
+test('a wake on a full disk posts a notification, which sounds once', async () => {
+  const { alice, bob, conversationId, getSystemState, listBodies } =
+    await createScenario(
+      {},
+      {
+        overridePlatform: ({ crashReporter }) => ({
+          crashReporter: {
+            ...crashReporter,
+            reportError: error =>
+              error instanceof StorageWriteError ||
+              crashReporter.reportError(error),
+          },
+        }),
+      },
+    );
+  alice.disk.setWriteHook(() => {
+    throw new Error('write failed: the disk is full');
+  });
+  await bob.sendText(conversationId, 'Result');
+  await alice.platform.pushChannel.fireWake(conversationId);
+  await waitUntil(async () => (await listBodies()).length > 0);
+  const { playedSounds } = await getSystemState();
+  alice.platform.clock.advanceTime(MIN_SOUND_INTERVAL_MS);
+  expect(await getSystemState()).toMatchObject({
+    notifications: [{ body: 'New message' }],
+    playedSounds,
+  });
 });
 
 test('a connection request and an admission to a group alert until they are handled', async () => {

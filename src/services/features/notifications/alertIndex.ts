@@ -51,21 +51,41 @@ export const alertIndexTables = {
  * that ends before the announcement loses none.
  */
 export function createAlertIndex(
-  services: Pick<MessagingServices, 'contacts' | 'store' | 'userId'>,
+  services: Pick<
+    MessagingServices,
+    'changeTracker' | 'contacts' | 'store' | 'userId'
+  >,
 ) {
   const { store, contacts } = services;
   const alerts = store.openRecord(alertIndexTables.alerts);
   const alertedConnectionIds = store.openRecord(
     alertIndexTables.alertedConnectionIds,
   );
-  /** The states that a full disk has rejected, by `alertId`. Null is a removal. */
-  const unsavedStates = new Map<string, StoredAlert['state'] | null>();
+  /** The changes that a full disk has rejected, by `alertId`. Null is a removal. */
+  const unsavedChanges = services.changeTracker.createSignal<
+    Readonly<Record<string, StoredAlert | null>>
+  >({});
 
   const listAlerts = (): StoredAlert[] =>
-    alerts.get().flatMap(alert => {
-      const state = unsavedStates.get(alert.alertId);
-      return state === null ? [] : state ? { ...alert, state } : alert;
-    });
+    Object.values({
+      ...Object.fromEntries(alerts.get().map(alert => [alert.alertId, alert])),
+      ...unsavedChanges.get(),
+    }).filter(alert => alert !== null);
+
+  /** On a full disk `changes` stay in memory, so that a wake still alerts and no alert sounds twice. */
+  function saveChanges(
+    changes: Readonly<Record<string, StoredAlert | null>>,
+  ): void {
+    unsavedChanges.set({ ...unsavedChanges.get(), ...changes });
+    try {
+      alerts.set(listAlerts());
+      unsavedChanges.set({});
+    } catch (error) {
+      if (!(error instanceof StorageWriteError)) {
+        throw error;
+      }
+    }
+  }
 
   /** Evicts the notification's oldest non-urgent alert when it has too many. */
   function addAlert(
@@ -84,7 +104,11 @@ export function createAlertIndex(
           !(source.kind === 'message' && source.isUrgent),
       )
       .at(-MAX_ALERTS_PER_NOTIFICATION);
-    unsavedStates.delete(alert.alertId);
+    const { [alert.alertId]: staleChange, ...otherChanges } =
+      unsavedChanges.get();
+    if (staleChange !== undefined) {
+      unsavedChanges.set(otherChanges);
+    }
     alerts.set([
       ...others.filter(other => other !== evicted),
       { ...alert, state: 'pending' },
@@ -143,30 +167,31 @@ export function createAlertIndex(
       }
     },
 
-    addUnfetchedAlert: (conversationId: string) =>
-      addAlert({
-        alertId: `unfetched/${conversationId}`,
-        notificationId: conversationId,
-        source: { kind: 'unfetched', conversationId },
-      }),
+    addUnfetchedAlert(conversationId: string): void {
+      const alertId = `unfetched/${conversationId}`;
+      saveChanges({
+        [alertId]: {
+          alertId,
+          notificationId: conversationId,
+          source: { kind: 'unfetched', conversationId },
+          state: 'pending',
+        },
+      });
+    },
 
-    /** Null removes the alert. On a full disk the states stay in memory, so that no alert sounds twice. */
+    /** Null removes the alert. */
     updateStates(
       statesById: ReadonlyMap<string, StoredAlert['state'] | null>,
     ): void {
+      const changes: Record<string, StoredAlert | null> = {};
       for (const alert of listAlerts()) {
         const state = statesById.get(alert.alertId);
         if (state !== undefined && state !== alert.state) {
-          unsavedStates.set(alert.alertId, state);
+          changes[alert.alertId] = state && { ...alert, state };
         }
       }
-      try {
-        alerts.set(listAlerts());
-        unsavedStates.clear();
-      } catch (error) {
-        if (!(error instanceof StorageWriteError)) {
-          throw error;
-        }
+      if (Object.keys(changes).length > 0) {
+        saveChanges(changes);
       }
     },
   };

@@ -38,7 +38,7 @@ export interface NotificationFormatter {
 
 export type ContentServices = Pick<
   AlertServices,
-  'contacts' | 'conversations' | 'socket' | 'timelines' | 'unread'
+  'contacts' | 'conversations' | 'logSync' | 'socket' | 'timelines' | 'unread'
 >;
 
 /** Whether the cause of `alert` still needs the user's attention. */
@@ -51,7 +51,11 @@ export function isAlertCurrent(
     case 'message':
       return !!findAlertingMessage(services, source);
     case 'unfetched':
-      return state === 'pending' || !socket.isConnected();
+      return (
+        state === 'pending' ||
+        !socket.isConnected() ||
+        !!services.logSync.findApplyFailure()
+      );
     case 'admission':
       return (
         conversations.isMember(source.conversationId) &&
