@@ -5,6 +5,7 @@ import type { CodeDelivery } from '../../server/src/codeDelivery/codeDelivery';
 import { DEFAULT_LIMITS, type Limits } from '../../server/src/config/limits';
 import { markVolume } from '../../server/src/media/mediaVolume';
 import type { PageGateway } from '../../server/src/paging/pageGateway';
+import type { ServerConfig } from '../../server/src/config/serverConfig';
 import { type ServerClock, systemClock } from '../../server/src/runtime/clock';
 import { createLogger } from '../../server/src/runtime/logger';
 import {
@@ -37,6 +38,8 @@ export interface DevServerOptions extends Pick<
   readonly mediaDirectory?: string;
   readonly trustedProxies?: readonly string[];
   readonly policy?: Partial<Policy>;
+  readonly registrationPolicy?: ServerConfig['registrationPolicy'];
+  readonly smsCountries?: ServerConfig['smsCountries'];
   readonly limits?: Partial<Limits>;
   readonly isVoiceAvailable?: boolean;
   /** Delivers codes instead of the recorder. */
@@ -80,6 +83,8 @@ export async function startDevServer(
       trustedProxies: options.trustedProxies ?? [],
       metricsPort: null,
       policy: { ...DEFAULT_POLICY, ...options.policy },
+      registrationPolicy: options.registrationPolicy ?? 'open',
+      smsCountries: options.smsCountries ?? null,
       limits: {
         ...DEFAULT_LIMITS,
         shutdownGracePeriodMs: DEV_SHUTDOWN_GRACE_PERIOD_MS,
