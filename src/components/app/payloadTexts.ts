@@ -4,4 +4,5 @@ export { documentTexts } from '../documents/documentTexts';
 export { messageTexts } from '../message/messageTexts';
 export { photoTexts } from '../photos/photoTexts';
 export { pollTexts } from '../polls/pollTexts';
+export { recordExportTexts } from '../recordExport/recordExportTexts';
 export { urgencyTexts } from '../urgency/urgencyTexts';
