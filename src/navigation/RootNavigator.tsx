@@ -1,5 +1,7 @@
 import { ErrorBoundary } from 'react-error-boundary';
 import { PrivacyCover } from '../components/app/PrivacyCover';
+import { IdleLockScope } from '../components/lock/IdleLockScope';
+import { useAppPolicy } from '../components/policy/useAppPolicy';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { ActiveSessionContext, useServices } from '../hooks/useServices';
 import { CrashScreen } from '../screens/CrashScreen';
@@ -11,6 +13,7 @@ import { SessionNavigator } from './SessionNavigator';
 
 export function RootNavigator() {
   const { crashReporter } = useServices().platform;
+  useAppPolicy();
   return (
     <>
       <ErrorBoundary
@@ -47,7 +50,9 @@ function PhaseNavigator() {
     case 'replaced':
       return (
         <ActiveSessionContext value={sessionManager.getSession()}>
-          <SessionNavigator />
+          <IdleLockScope>
+            <SessionNavigator />
+          </IdleLockScope>
         </ActiveSessionContext>
       );
   }

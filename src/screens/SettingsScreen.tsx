@@ -1,6 +1,7 @@
 import { formatDeviceCode } from '@wardline/protocol';
 import { ScrollView, StyleSheet } from 'react-native';
 import { OwnAvailabilityCard } from '../components/availability/OwnAvailabilityCard';
+import { OrganisationSection } from '../components/policy/OrganisationSection';
 import { AccountSection } from '../components/settings/AccountSection';
 import { DisplaySection } from '../components/settings/DisplaySection';
 import { NotificationsSection } from '../components/settings/NotificationsSection';
@@ -27,6 +28,7 @@ export function SettingsScreen() {
         <PrivacySection />
         <NotificationsSection />
         <DisplaySection />
+        <OrganisationSection />
         <AccountSection />
         <AppText
           variant="caption"

@@ -3,6 +3,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { PendingSignOutNotice } from '../components/onboarding/PendingSignOutNotice';
+import { OperatorSummary } from '../components/policy/OperatorSummary';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useServices } from '../hooks/useServices';
 import { t } from '../i18n';
@@ -64,6 +65,7 @@ export function WelcomeScreen({
             />
           </Card>
         )}
+        <OperatorSummary />
         <Button label={t('welcome.start')} onPress={openPhoneEntry} />
       </ScrollView>
     </Screen>

@@ -5,6 +5,7 @@ import {
   Pressable as UnguardedPressable,
 } from 'react-native';
 import { TapGuardContext } from './DoubleTapGuard';
+import { useRecordActivity } from './userActivity';
 
 export interface PressableProps extends ComponentProps<
   typeof UnguardedPressable
@@ -20,8 +21,10 @@ export function Pressable({
   ...pressableProps
 }: PressableProps) {
   const tapGuard = use(TapGuardContext);
+  const recordActivity = useRecordActivity();
 
   function handlePress(event: GestureResponderEvent): void {
+    recordActivity();
     const { pageX, pageY } = event.nativeEvent;
     // A press by keyboard or screen reader has no coordinates.
     if (pageX || pageY) {

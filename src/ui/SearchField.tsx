@@ -14,6 +14,7 @@ import { COMPACT_MAX_FONT_SCALE, createThemedStyles, useTheme } from '../theme';
 import { IconButton } from './IconButton';
 import { useControlColor } from './surface';
 import { useInputColorProps } from './useInputColorProps';
+import { useRecordActivity } from './userActivity';
 
 export interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   value: string;
@@ -34,6 +35,7 @@ export function SearchField({
   const styles = useStyles();
   const backgroundColor = useControlColor();
   const colorProps = useInputColorProps();
+  const recordActivity = useRecordActivity();
   return (
     <View style={style}>
       <View style={styles.field}>
@@ -50,6 +52,7 @@ export function SearchField({
           enterKeyHint="search"
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           {...colorProps}
+          onChange={recordActivity}
           {...inputProps}
           style={styles.input}
         />

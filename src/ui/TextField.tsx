@@ -15,6 +15,7 @@ import type { IconComponent } from './iconComponent';
 import { InlineError } from './InlineError';
 import { useFieldFrameStyle } from './useFieldFrameStyle';
 import { useInputColorProps } from './useInputColorProps';
+import { useRecordActivity } from './userActivity';
 
 /** `maxLength` is omitted because it truncates pasted text silently. */
 export interface TextFieldProps extends Omit<
@@ -49,6 +50,7 @@ export function TextField({
   const { colors } = useTheme();
   const styles = useStyles();
   const colorProps = useInputColorProps();
+  const recordActivity = useRecordActivity();
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = Array.from(inputProps.value).length;
   const isOverLimit = characterCount > (characterLimit ?? Infinity);
@@ -93,6 +95,7 @@ export function TextField({
           aria-invalid={isInvalid}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...colorProps}
+          onChange={recordActivity}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);

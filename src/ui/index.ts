@@ -55,4 +55,5 @@ export { TextField, type TextFieldProps } from './TextField';
 export { useAndroidBack } from './useAndroidBack';
 export { useAnnouncement } from './useAnnouncement';
 export { useInputColorProps } from './useInputColorProps';
+export { useRecordActivity, UserActivityContext } from './userActivity';
 export { useTabBarInset, useTabBarOffset } from './useTabBarInset';

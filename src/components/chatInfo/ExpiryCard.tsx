@@ -1,9 +1,11 @@
-import { EXPIRY_DAY_OPTIONS, type ExpiryDays } from '@wardline/protocol';
+import type { ExpiryDays } from '@wardline/protocol';
 import Timer from 'lucide-react-native/icons/timer';
 import { saveOrShowError } from '../../hooks/errorToasts';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
+import { listAllowedExpiryDays } from '../../services/account/policy/limitExpiryDays';
 import { getNextExpiryDays } from '../../services/messaging/retention/expirySetting';
 import { Card, Row } from '../../ui';
 import { ChoiceRow } from '../settings/ChoiceRow';
@@ -12,6 +14,7 @@ const ICON_PROPS = { icon: Timer, iconColor: 'amber' } as const;
 
 export function ExpiryCard({ conversationId }: { conversationId: string }) {
   const { composer } = useSession();
+  const policy = useAppSelector(state => state.policy);
   const { expiryDays, canManage, canSend } = useLiveQuery(
     session => ({
       expiryDays: getNextExpiryDays(session, conversationId),
@@ -41,9 +44,13 @@ export function ExpiryCard({ conversationId }: { conversationId: string }) {
         <ChoiceRow
           {...ICON_PROPS}
           title={t('settings.automaticDeletion')}
-          subtitle={t('expiry.subtitle')}
+          subtitle={
+            policy.maxExpiryDays > 0
+              ? t('policy.expiryLimit', { count: policy.maxExpiryDays })
+              : t('expiry.subtitle')
+          }
           explanation={t('expiry.explanation')}
-          options={EXPIRY_DAY_OPTIONS}
+          options={listAllowedExpiryDays(policy)}
           selectedOption={expiryDays}
           formatOption={count => t('expiry.option', { count })}
           onSelect={changeExpiry}

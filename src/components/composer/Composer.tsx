@@ -25,6 +25,7 @@ import {
   ScaleInView,
   useHaptics,
   useInputColorProps,
+  useRecordActivity,
 } from '../../ui';
 import { ThreadLabel } from '../cases/ThreadLabel';
 import { MentionSuggestions } from '../mentions/MentionSuggestions';
@@ -57,6 +58,7 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
   const openPhotoMessageFlow = usePhotoMessageFlow();
   const haptics = useHaptics();
   const colorProps = useInputColorProps();
+  const recordActivity = useRecordActivity();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const {
     draft,
@@ -152,6 +154,7 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
           <TextInput
             ref={inputRef}
             {...colorProps}
+            onChange={recordActivity}
             aria-label={t('composer.field')}
             aria-invalid={isTooLong}
             placeholder={t('composer.field')}

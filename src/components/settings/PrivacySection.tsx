@@ -1,15 +1,20 @@
-import { EXPIRY_DAY_OPTIONS } from '@wardline/protocol';
 import Ban from 'lucide-react-native/icons/ban';
 import Bug from 'lucide-react-native/icons/bug';
 import Server from 'lucide-react-native/icons/server';
 import Timer from 'lucide-react-native/icons/timer';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { t } from '../../i18n';
+import {
+  limitExpiryDays,
+  listAllowedExpiryDays,
+} from '../../services/account/policy/limitExpiryDays';
 import { Card, Row, SectionLabel } from '../../ui';
 import { ChoiceRow } from './ChoiceRow';
 import { usePreferences } from './usePreferences';
 
 export function PrivacySection() {
+  const policy = useAppSelector(state => state.policy);
   const navigation = useMainNavigation();
   const { defaultExpiryDays, isCrashReportingEnabled, updatePreferences } =
     usePreferences();
@@ -24,8 +29,8 @@ export function PrivacySection() {
           title={t('settings.automaticDeletion')}
           subtitle={t('settings.automaticDeletionSubtitle')}
           explanation={t('settings.automaticDeletionExplanation')}
-          options={EXPIRY_DAY_OPTIONS}
-          selectedOption={defaultExpiryDays}
+          options={listAllowedExpiryDays(policy)}
+          selectedOption={limitExpiryDays(policy, defaultExpiryDays)}
           formatOption={count => t('expiry.option', { count })}
           onSelect={option => updatePreferences({ defaultExpiryDays: option })}
         />

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import { showErrorToast } from '../../hooks/errorToasts';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
@@ -11,6 +12,7 @@ import { useLockStatusQuery } from '../lock/useLockStatusQuery';
 
 export function SecuritySection() {
   const { appLock } = useServices();
+  const idleLockMinutes = useAppSelector(state => state.policy.idleLockMinutes);
   const navigation = useMainNavigation();
   const { data: lockStatus, refetch } = useLockStatusQuery();
   const disableBiometrics = useMutation({
@@ -47,7 +49,7 @@ export function SecuritySection() {
           icon={Lock}
           iconColor="green"
           title={t('settings.lockNow')}
-          subtitle={t('settings.lockNowSubtitle')}
+          subtitle={t('settings.lockNowSubtitle', { count: idleLockMinutes })}
           hasChevron={false}
           onPress={appLock.lockApp}
         />

@@ -28,7 +28,7 @@ export const app = {
   neverSent_one: '{{count}} message here will never be sent.',
   neverSent_other: '{{count}} messages here will never be sent.',
   replacedBody:
-    'Your number was registered on another phone, so this one can no longer send or receive. You can still read what’s here until you erase it, which can’t be undone. If that wasn’t you, tell your administrator and your colleagues now.',
+    'Your number was registered on another phone, so this one can no longer send or receive. You can still read what’s here until you erase it, which can’t be undone. If that wasn’t you, tell {{administrator}} and your colleagues now.',
   eraseData: 'Erase Wardline on this phone',
   keepReading: 'Keep reading',
 } as const;

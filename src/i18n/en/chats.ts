@@ -28,9 +28,9 @@ export const chats = {
     offline: 'You’re offline. Messages will send later.',
     connecting: 'Connecting…',
     unauthenticated:
-      'The server doesn’t recognise this phone, so messages can’t be sent or received. Contact your administrator.',
+      'The server doesn’t recognise this phone, so messages can’t be sent or received. Contact {{administrator}}.',
     account_suspended:
-      'Your account is suspended, so messages can’t be sent or received. Contact your administrator.',
+      'Your account is suspended, so messages can’t be sent or received. Contact {{administrator}}.',
     unsupported_version: 'Update Wardline to send and receive messages.',
   },
 } as const;

@@ -13,7 +13,7 @@ export const codeEntry = {
     voice: 'The call couldn’t be made',
   },
   failureAdvice:
-    'A failed attempt doesn’t count towards your {{limit}} codes an hour. Check the number and try again. If it keeps happening, tell your administrator.',
+    'A failed attempt doesn’t count towards your {{limit}} codes an hour. Check the number and try again. If it keeps happening, tell {{administrator}}.',
   descriptions: {
     pending: 'We’re sending a code to {{phone}}.',
     sms: 'We’ve texted a code to {{phone}}.',
@@ -24,7 +24,7 @@ export const codeEntry = {
   inviteTitle: 'You need an invite',
   inviteDescription:
     'Wardline is by invitation here. Type the code a colleague gave you, or paste their whole invitation. You’ll see each other’s profile and phone number.',
-  inviteAdvice: 'No colleague to invite you? Contact your administrator.',
+  inviteAdvice: 'No colleague to invite you? Contact {{administrator}}.',
   rejectedTitle: 'Number not approved',
   rejectedDescription:
     '{{phone}} isn’t approved for Wardline. Try the number your organisation has for you.',

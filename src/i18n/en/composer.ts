@@ -21,9 +21,9 @@ export const composer = {
     session_replaced:
       'Your account is now on another phone. This one is read-only.',
     invalid_chain:
-      'Sending is off: a change to this chat couldn’t be verified. Update Wardline or ask your administrator.',
+      'Sending is off: a change to this chat couldn’t be verified. Update Wardline or ask {{administrator}}.',
     conflicting_chain:
-      'Sending is off: this phone and the server disagree about who is in this chat. Ask your administrator.',
+      'Sending is off: this phone and the server disagree about who is in this chat. Ask {{administrator}}.',
     unsupported_event:
       'Update Wardline to send and receive new messages in this chat.',
     untrusted_inviter:

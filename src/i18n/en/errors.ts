@@ -9,13 +9,13 @@ export const errors = {
       'That change couldn’t be verified, so it wasn’t made. Try again.',
     own_invite: 'That’s your own invite code. Send it to a colleague instead.',
     unauthenticated:
-      'The server didn’t recognise this phone. Try again, and tell your administrator if it keeps happening.',
+      'The server didn’t recognise this phone. Try again, and tell {{administrator}} if it keeps happening.',
     invalid_code: 'That code is wrong or has expired. Check it and try again.',
     session_replaced: 'Your number is now registered on another phone.',
     session_revoked: 'This phone no longer has access to your account.',
-    account_suspended: 'Your account is suspended. Contact your administrator.',
+    account_suspended: 'Your account is suspended. Contact {{administrator}}.',
     registration_blocked:
-      'This number can’t register here. Contact your administrator.',
+      'This number can’t register here. Contact {{administrator}}.',
     registration_incomplete: 'Finish setting up your account first.',
     not_connected: 'You need to be connected with this colleague first.',
     not_member: 'You’re no longer a member of this chat.',
@@ -49,9 +49,9 @@ export const errors = {
   },
   limits: {
     codeRequestsPerDay:
-      'Wardline has sent all the codes it may send today. Try again tomorrow, or contact your administrator.',
+      'Wardline has sent all the codes it may send today. Try again tomorrow, or contact {{administrator}}.',
     smsCountries:
-      'Codes can’t be sent to this country. Use another number, or contact your administrator.',
+      'Codes can’t be sent to this country. Use another number, or contact {{administrator}}.',
     groupCreationsPerDay:
       'You’ve reached today’s limit for new groups. Try again tomorrow, or ask a colleague to create it.',
     maxCreatedGroupCount:

@@ -40,6 +40,7 @@ export { photos } from './photos';
 export { photoViewer } from './photoViewer';
 export { pinnedMessages } from './pinnedMessages';
 export { pinSetup } from './pinSetup';
+export { policy } from './policy';
 export { polls } from './polls';
 export { presence } from './presence';
 export { profile } from './profile';

@@ -18,7 +18,7 @@ export const profileForm = {
   editing: {
     saved: 'Profile saved',
     verificationWarning:
-      'Changing your name or profession removes your Verified badge until your administrator checks it again.',
+      'Changing your name or profession removes your Verified badge until {{administrator}} checks it again.',
     discardConfirmation: {
       title: 'Discard your changes?',
       confirmLabel: 'Discard',

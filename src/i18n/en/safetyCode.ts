@@ -14,5 +14,5 @@ export const safetyCode = {
   instructions:
     'Compare these digits with the ones {{name}} sees for you, in person or on a call where you know their voice.',
   explanation:
-    'If they match, your messages reach their phone and nobody is in between. If they don’t, send no patient details and tell your administrator.',
+    'If they match, your messages reach their phone and nobody is in between. If they don’t, send no patient details and tell {{administrator}}.',
 } as const;

@@ -3,7 +3,10 @@ export const settings = {
   securitySection: 'Security',
   changePin: 'Change PIN',
   lockNow: 'Lock now',
-  lockNowSubtitle: 'Wardline also locks after 2 minutes in the background.',
+  lockNowSubtitle_one:
+    'Wardline also locks after {{count}} minute without use.',
+  lockNowSubtitle_other:
+    'Wardline also locks after 2 minutes in the background, or {{count}} minutes without use.',
   privacySection: 'Privacy',
   automaticDeletion: 'Automatic deletion',
   automaticDeletionSubtitle: 'Your default for new chats',

@@ -11,7 +11,7 @@ export const welcome = {
       'The wrong PIN was entered {{limit}} times. Register again with your number to reconnect with your colleagues.',
     forgot_pin: 'Register again with your number and choose a new PIN.',
     revoked:
-      'This phone’s access was withdrawn, or the account was deleted. Contact your administrator if you didn’t expect this.',
+      'This phone’s access was withdrawn, or the account was deleted. Contact {{administrator}} if you didn’t expect this.',
     signed_out: 'You’ve signed out. Register again whenever you’re ready.',
     account_deleted:
       'Your account and the data linked to it were deleted from the server too.',

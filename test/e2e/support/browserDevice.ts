@@ -81,15 +81,34 @@ export class BrowserDevice {
   /** Leaves the app, advances its clock by `durationMs` and returns to it. */
   async simulateBackgroundInterval(durationMs: number) {
     await this.page.evaluate(() => window.wardline!.setBackgrounded(true));
-    await this.advanceTime(durationMs);
+    await this.advanceClock(durationMs);
     await this.page.evaluate(() => window.wardline!.setBackgrounded(false));
   }
 
   /** Advances this device's `Platform.clock`, and neither the server's clock nor animations. */
-  advanceTime(durationMs: number) {
+  advanceClock(durationMs: number) {
     return this.page.evaluate(
       value => window.wardline!.platform.clock.advanceTime(value),
       durationMs,
+    );
+  }
+
+  /** Like `advanceClock`, for a user who then continues: enters the PIN if the idle lock engages in the foreground. */
+  advanceTime(durationMs: number) {
+    return this.page.evaluate(
+      async input => {
+        const { platform, services } = window.wardline!;
+        const { isLocked, isCovered } = services.appStore.getState().lock;
+        platform.clock.advanceTime(input.durationMs);
+        if (
+          !isLocked &&
+          !isCovered &&
+          services.appStore.getState().lock.isLocked
+        ) {
+          await services.appLock.unlockWithPinCode(input.pinCode);
+        }
+      },
+      { durationMs, pinCode: DEV_PIN_CODE },
     );
   }
 

@@ -7,6 +7,7 @@ import type {
 import { updateLockState } from '../../../redux/features/lockSlice';
 import type { WipeReason } from '../../../redux/features/sessionSlice';
 import type { AppStore } from '../../../redux/store';
+import { createIdleLock } from './idleLock';
 import type {
   BiometricPrompt,
   PinCodeResult,
@@ -75,6 +76,7 @@ export function createAppLock(
   }
 
   return {
+    ...createIdleLock(clock, appStore),
     checkPinCode,
     /** Call only after `checkPinCode` has succeeded. */
     changePinCode: pinCodeVerifier.setPinCode,

@@ -1,4 +1,5 @@
 import type { PayloadOf } from '@wardline/protocol';
+import { limitExpiryDays } from '../../account/policy/limitExpiryDays';
 import { storeCorrection } from '../../messaging/inbox/storeCorrection';
 import { createMessageEntry } from '../../messaging/model/messageContent';
 import { getMainTimeline } from '../../messaging/model/refs';
@@ -14,6 +15,7 @@ export type SharedStateServices = Pick<
   | 'payloads'
   | 'contacts'
   | 'conversationSettings'
+  | 'getPolicy'
   | 'timelines'
   | 'unread'
   | 'composer'
@@ -30,7 +32,7 @@ export function adoptSharedState(
   timelines.appendNotice(getMainTimeline(conversationId), sentAt, {
     kind: 'state_shared',
     actorId: senderId,
-    expiryDays,
+    expiryDays: limitExpiryDays(services.getPolicy(), expiryDays),
   });
   deleteOmittedCopies(services, origin, pinnedMessages);
   pinnedMessages.forEach(pinnedMessage =>
@@ -58,7 +60,11 @@ function storeCopy(
 ): void {
   const { userId, payloads, timelines } = services;
   const { conversationId, senderId: sharedBy, sentAt } = origin;
-  const { messageId, senderId, text, expiryDays } = pinnedMessage;
+  const { messageId, senderId, text } = pinnedMessage;
+  const expiryDays = limitExpiryDays(
+    services.getPolicy(),
+    pinnedMessage.expiryDays,
+  );
   const stored = timelines.findMessage(conversationId, messageId);
   if (!timelines.getAppliedMessage({ conversationId, messageId })) {
     timelines.addMessage({

@@ -27,6 +27,7 @@ type MessageApplierDependencies = Pick<
   | 'conversations'
   | 'crypto'
   | 'epochKeys'
+  | 'getPolicy'
   | 'outbox'
   | 'payloads'
   | 'serverClock'

@@ -7,6 +7,7 @@ import {
   type Payload,
   type UnsupportedPayload,
 } from '@wardline/protocol';
+import { limitExpiryDays } from '../../account/policy/limitExpiryDays';
 import { createMessageEntry } from '../model/messageContent';
 import { getMainTimeline } from '../model/refs';
 import type {
@@ -25,6 +26,7 @@ type PayloadApplierDependencies = Pick<
   | 'contacts'
   | 'conversations'
   | 'crypto'
+  | 'getPolicy'
   | 'ownWatermarks'
   | 'payloads'
   | 'timelines'
@@ -32,7 +34,7 @@ type PayloadApplierDependencies = Pick<
   | 'userId'
 >;
 
-/** Applies decrypted payloads to the timelines. The result depends only on the order of the payloads. */
+/** Applies decrypted payloads to the timelines. The result depends only on their order and the policy. */
 export function createPayloadApplier(
   services: PayloadApplierDependencies,
   deferredPayloads: DeferredPayloads,
@@ -66,8 +68,14 @@ export function createPayloadApplier(
     payload: IncomingContent,
   ): void {
     const { quote } = payload;
+    // The sender's release may not know the policy.
+    const expiryDays = limitExpiryDays(
+      services.getPolicy(),
+      payload.expiryDays,
+    );
     addMessage({
       ...payloads.createEntry(origin, payloads.admitContent(origin, payload)),
+      ...(expiryDays > 0 && { expiryDays }),
       ...(quote && {
         quote: {
           messageId: quote.messageId,

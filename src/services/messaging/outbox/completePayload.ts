@@ -6,6 +6,7 @@ import {
   isContentPayload,
   type Payload,
 } from '@wardline/protocol';
+import { limitExpiryDays } from '../../account/policy/limitExpiryDays';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import type { ConversationSettings } from '../conversations/conversationSettings';
 import { assignObjectKeys } from '../model/attachmentParts';
@@ -15,7 +16,10 @@ import type { TimelineStore } from '../timeline/timelineStore';
 import type { Outbox } from './outbox';
 import type { OutboxItem } from './outboxItem';
 
-interface CompletionServices extends Pick<SessionContext, 'crypto'> {
+interface CompletionServices extends Pick<
+  SessionContext,
+  'crypto' | 'getPolicy'
+> {
   readonly payloads: PayloadRegistry;
   readonly timelines: TimelineStore;
   readonly conversationSettings: ConversationSettings;
@@ -72,7 +76,10 @@ export function completePayload(
     payloads.listAttachments(draft),
     uploads?.objectKeys ?? [],
   );
-  const expiryDays = getExpiryDays(services, conversationId);
+  const expiryDays = limitExpiryDays(
+    services.getPolicy(),
+    getExpiryDays(services, conversationId),
+  );
   return payloads.completeDraft(conversationId, {
     ...payloads.replaceAttachments(draft, attachments),
     ...(expiryDays > 0 && { expiryDays }),

@@ -1,4 +1,5 @@
 import type { ExpiryDays } from '@wardline/protocol';
+import { limitExpiryDays } from '../../account/policy/limitExpiryDays';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import { getMainTimeline } from '../model/refs';
 import { getSilentAlertHint } from '../payloads/alertHints';
@@ -30,7 +31,10 @@ export const expirySettingTables = {
 
 export const retentionDefinitions: DefinitionsOf<
   'set_expiry',
-  Pick<MessageStores, 'store' | 'conversationSettings' | 'timelines'>
+  Pick<
+    MessageStores,
+    'store' | 'conversationSettings' | 'getPolicy' | 'timelines'
+  >
 > = {
   set_expiry: {
     isOverwriting: true,
@@ -47,7 +51,7 @@ export const retentionDefinitions: DefinitionsOf<
         ? null
         : 'not_allowed',
     applyAction(
-      { conversationSettings, timelines },
+      { conversationSettings, getPolicy, timelines },
       { conversationId, senderId, sentAt },
       { expiryDays },
     ) {
@@ -55,7 +59,7 @@ export const retentionDefinitions: DefinitionsOf<
       timelines.appendNotice(getMainTimeline(conversationId), sentAt, {
         kind: 'expiry_changed',
         actorId: senderId,
-        expiryDays,
+        expiryDays: limitExpiryDays(getPolicy(), expiryDays),
       });
     },
     recordBlockedAction: ({ store }, { conversationId }, { expiryDays }) =>
@@ -69,15 +73,17 @@ export const retentionDefinitions: DefinitionsOf<
 export function getNextExpiryDays(
   {
     conversationSettings,
+    getPolicy,
     outbox,
-  }: Pick<MessageStores, 'conversationSettings' | 'outbox'>,
+  }: Pick<MessageStores, 'conversationSettings' | 'getPolicy' | 'outbox'>,
   conversationId: string,
 ): ExpiryDays {
-  return (
+  return limitExpiryDays(
+    getPolicy(),
     (
       outbox.listPayloads(conversationId, 'set_expiry').at(-1) ??
       conversationSettings.getSettings(conversationId)
-    ).expiryDays ?? 0
+    ).expiryDays ?? 0,
   );
 }
 

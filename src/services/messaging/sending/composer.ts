@@ -42,6 +42,7 @@ type ComposerDependencies = Pick<
   | 'conversations'
   | 'crypto'
   | 'getSessionPhase'
+  | 'getPolicy'
   | 'outbox'
   | 'payloadApplier'
   | 'payloads'

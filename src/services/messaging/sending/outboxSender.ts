@@ -41,6 +41,7 @@ type OutboxSenderDependencies = Pick<
   | 'conversations'
   | 'crypto'
   | 'epochKeys'
+  | 'getPolicy'
   | 'getSessionPhase'
   | 'identity'
   | 'keyRotation'
