@@ -17,6 +17,8 @@ import { createDocuments } from '../services/features/documents/documents';
 import { createApprovals } from '../services/features/groups/approvals';
 import { createGroups } from '../services/features/groups/groups';
 import { createNotifications } from '../services/features/notifications/notifications';
+import { createPaging } from '../services/features/paging/paging';
+import { startAlertReporting } from '../services/features/paging/reportConversationAlerts';
 import { createMedia } from '../services/features/photos/media';
 import { createTextPages } from '../services/features/search/textPages';
 import { startStateSharing } from '../services/features/sharedState/startStateSharing';
@@ -135,10 +137,12 @@ export function createSession(
   startStateSharing(services);
   startStatusChangeTracking(services);
   startCaseDeletion(services);
+  startAlertReporting(services);
   const session: Session = {
     ...services,
     directConversations,
     urgency,
+    paging: createPaging(services),
     connection: context.socket,
     preferences: createPreferences(services),
     availability: createAvailability(services),

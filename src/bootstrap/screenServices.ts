@@ -64,6 +64,7 @@ export interface ScreenSession extends Pick<
   | 'media'
   | 'documents'
   | 'urgency'
+  | 'paging'
   | 'notifications'
   | 'conversationDeletion'
 > {

@@ -8,6 +8,7 @@ import type { createApprovals } from '../services/features/groups/approvals';
 import type { createGroups } from '../services/features/groups/groups';
 import type { NotificationFormatter } from '../services/features/notifications/notificationContent';
 import type { createNotifications } from '../services/features/notifications/notifications';
+import { createPaging } from '../services/features/paging/paging';
 import type { createMedia } from '../services/features/photos/media';
 import type { SearchServices } from '../services/features/search/scanTimelines';
 import type { createUrgency } from '../services/features/urgency/urgency';
@@ -24,6 +25,7 @@ export interface Session extends CaseServices, SearchServices {
   readonly approvals: ReturnType<typeof createApprovals>;
   readonly media: ReturnType<typeof createMedia>;
   readonly documents: ReturnType<typeof createDocuments>;
+  readonly paging: ReturnType<typeof createPaging>;
   readonly urgency: ReturnType<typeof createUrgency>;
   readonly notifications: ReturnType<typeof createNotifications>;
   readonly conversationDeletion: ReturnType<typeof createConversationDeletion>;

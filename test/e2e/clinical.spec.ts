@@ -114,7 +114,7 @@ test('clinical: a case goes from a redacted photo through poll, urgent question,
     await acknowledgeBanner(bob);
     await expect(alice.getButton('Urgent · 1 of 2 acknowledged')).toBeVisible();
     await expect(getVisibleElement(alice, 'sender-alert')).toContainText(
-      'They have not been alerted. Phone them',
+      'They have been texted or called. Phone them',
     );
     await alice.getButton('Call Carol Núñez').click();
     expect(await alice.getOpenedUrls()).toEqual([

@@ -38,7 +38,7 @@ export function selectPagedUserIds(
 }
 
 export interface MessagePaging {
-  /** The value of `messages.alert`. */
+  /** The value of `messages.alert`. Null for a plain `normal` hint, which keeps ordinary sends free of JSON. */
   readonly alert: (AlertHint & { readonly isFromAdmin?: true }) | null;
   /** The time from the commit to the message's paging job. Null when it needs none. */
   readonly jobDelayMs: number | null;
@@ -53,16 +53,20 @@ export function planMessagePaging(
   if (!alert || !chain) {
     return { alert: null, jobDelayMs: null };
   }
+  const { level, userIds, cancelsMessageId } = alert;
   const isDirect = chain.kind === 'direct';
   const reminderDelayMs =
-    alert.level === 'normal' && (isDirect || alert.userIds?.length)
+    level === 'normal' && (isDirect || userIds?.length)
       ? REMINDER_DELAY_MS
       : null;
+  if (level === 'normal' && Object.keys(alert).length === 1) {
+    return { alert: null, jobDelayMs: reminderDelayMs };
+  }
   return {
     alert:
-      alert.cancelsMessageId && !isDirect && isAdmin(chain, senderId)
+      cancelsMessageId && !isDirect && isAdmin(chain, senderId)
         ? { ...alert, isFromAdmin: true }
         : alert,
-    jobDelayMs: alert.level === 'urgent' ? 0 : reminderDelayMs,
+    jobDelayMs: level === 'urgent' ? 0 : reminderDelayMs,
   };
 }

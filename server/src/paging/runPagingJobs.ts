@@ -19,7 +19,7 @@ import {
 import { type PagingScope, signalPageChanges } from './pagingTransaction';
 import { requestDelivery } from './requestDelivery';
 
-const MAX_JOB_COUNT = 200;
+const MAX_JOB_COUNT = 50;
 
 interface DueMessage {
   readonly conversation_id: string;

@@ -11,8 +11,10 @@ export { approvalRequestsTables } from '../../services/features/groups/approvalR
 export { alertIndexTables } from '../../services/features/notifications/alertIndex';
 export { alertRestrictionsTables } from '../../services/features/notifications/alertRestrictions';
 export { pushWakesTables } from '../../services/features/notifications/pushWakes';
+export { conversationAlertsTables } from '../../services/features/paging/reportConversationAlerts';
 export { vaultIndexTables } from '../../services/features/photos/vaultIndex';
 export { textPagesTables } from '../../services/features/search/textPages';
+export { messagePagesTables } from '../../services/features/urgency/messagePages';
 export { missedMembersTables } from '../../services/features/urgency/missedMembers';
 export { senderAlertsTables } from '../../services/features/urgency/senderAlerts';
 export { urgencyTables } from '../../services/features/urgency/urgency';

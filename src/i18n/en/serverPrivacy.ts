@@ -20,6 +20,8 @@ export const serverPrivacy = {
         traffic:
           'Who writes to whom, when, roughly how much, and which message a reply quotes',
         receipts: 'When messages are delivered and read',
+        alerts:
+          'Which messages are urgent, corrected or deleted, who they mention, and which chats you’ve muted',
         searches: 'Your directory searches',
         device: 'Your phone’s name and network address',
       },

@@ -39,6 +39,7 @@ export const urgency = {
     unavailableBody: 'It was deleted. Go back to the chat.',
     sections: {
       not_alerted: 'Not alerted ({{recipientCount}})',
+      paged: 'Texted or called, not delivered ({{recipientCount}})',
       waiting: 'Delivered, not acknowledged ({{recipientCount}})',
       acknowledged: 'Acknowledged ({{recipientCount}})',
     },
@@ -51,6 +52,14 @@ export const urgency = {
     not_delivered: {
       title: 'Urgent message not delivered',
       text: 'They have not been alerted. Phone them.',
+    },
+    paged: {
+      title: 'Urgent message not delivered yet',
+      text: 'They have been texted or called. Phone them if it can’t wait.',
+    },
+    page_failed: {
+      title: 'The text or call failed',
+      text: 'They may not have been alerted. Phone them.',
     },
     downgraded: {
       title: 'Sent as a normal message',

@@ -155,6 +155,7 @@ test('only an admin limits urgent messages, and a sender whose message lost its 
 
 test('the sender is alerted at each stage, also after a restart, until the acknowledgement', async () => {
   const { alice, bob, conversationId } = await createPair();
+  await bob.session.paging.setPagingEnabled(false);
   alice.setOnline(false);
   bob.setOnline(false);
   queueUrgent(alice, conversationId);

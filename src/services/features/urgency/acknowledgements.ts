@@ -1,16 +1,33 @@
-import { listAllMembers } from '@wardline/protocol';
+import {
+  listAllMembers,
+  type PageDelivery,
+  type RecipientPage,
+} from '@wardline/protocol';
 import type { MessageEntry } from '../../messaging/model/types';
 import { isShownOnBubble } from '../../messaging/outbox/outboxItem';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
+import { listMessagePages } from './messagePages';
 import { listMissedUserIds } from './missedMembers';
 
-type AcknowledgementState = 'not_alerted' | 'waiting' | 'acknowledged';
+/** `paged`: texted or called, but the message has not reached the device. */
+type AcknowledgementState =
+  'not_alerted' | 'paged' | 'waiting' | 'acknowledged';
 
 export interface Acknowledgement {
   readonly userId: string;
   readonly state: AcknowledgementState;
   readonly acknowledgedAt: number | null;
+  readonly isRead?: boolean;
+  readonly page?: RecipientPage;
 }
+
+export const hasPageState = (
+  page: RecipientPage | undefined,
+  ...states: PageDelivery['state'][]
+) =>
+  [page?.sms, page?.voice].some(
+    delivery => delivery && states.includes(delivery.state),
+  );
 
 /**
  * One element for each recipient of the user's own `message`, and for each member that it missed. A member who left
@@ -34,6 +51,7 @@ export function listAcknowledgements(
       .filter(userId => userId !== message.senderId)
       .map(userId => ({ userId, acknowledgedAt: null, state: 'not_alerted' }));
   }
+  const pages = listMessagePages(services, message);
   const acknowledgements = [
     ...delivery.listRecipients(message),
     ...listMissedUserIds(services, message).map(userId => ({
@@ -42,14 +60,22 @@ export function listAcknowledgements(
     })),
   ].map(({ userId, state }): Acknowledgement => {
     const acknowledgedAt = message.urgency?.acknowledgedAt[userId] ?? null;
-    if (acknowledgedAt !== null) {
-      return { userId, acknowledgedAt, state: 'acknowledged' };
-    }
-    const isDelivered = state === 'delivered' || state === 'read';
-    return {
+    const page = pages.find(candidate => candidate.userId === userId);
+    const recipient = {
       userId,
       acknowledgedAt,
-      state: isDelivered ? 'waiting' : 'not_alerted',
+      page,
+      isRead: state === 'read',
+    };
+    if (acknowledgedAt !== null) {
+      return { ...recipient, state: 'acknowledged' };
+    }
+    if (state === 'delivered' || state === 'read') {
+      return { ...recipient, state: 'waiting' };
+    }
+    return {
+      ...recipient,
+      state: hasPageState(page, 'sent') ? 'paged' : 'not_alerted',
     };
   });
   const remaining = acknowledgements.filter(

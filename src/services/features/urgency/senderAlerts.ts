@@ -11,7 +11,8 @@ import type { MessageEntry, MessageRef } from '../../messaging/model/types';
 import { isShownOnBubble } from '../../messaging/outbox/outboxItem';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
 import type { MessageChange } from '../../messaging/timeline/projections';
-import { listAcknowledgements } from './acknowledgements';
+import { hasPageState, listAcknowledgements } from './acknowledgements';
+import { removeMessagePages, startPageTracking } from './messagePages';
 import { updateMissedUserIds } from './missedMembers';
 
 export const DELIVERY_TIMEOUT_MS = 5 * SECOND_MS;
@@ -19,7 +20,12 @@ export const ACKNOWLEDGEMENT_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** `downgraded`: an admin limited urgent messages before this one reached the log, so it arrived as a normal one. */
 export type SenderAlertKind =
-  'not_sent' | 'downgraded' | 'not_delivered' | 'unacknowledged';
+  | 'not_sent'
+  | 'downgraded'
+  | 'not_delivered'
+  | 'page_failed'
+  | 'unacknowledged'
+  | 'paged';
 
 export interface SenderAlert {
   readonly kind: SenderAlertKind;
@@ -44,9 +50,11 @@ export const senderAlertsTables = {
 
 type SenderAlertsDependencies = Pick<
   MessagingServices,
+  | 'api'
   | 'changeTracker'
   | 'conversations'
   | 'delivery'
+  | 'logSync'
   | 'outbox'
   | 'platform'
   | 'scheduler'
@@ -128,9 +136,22 @@ export function createSenderAlerts(services: SenderAlertsDependencies) {
         timeoutMs: DELIVERY_TIMEOUT_MS,
       },
       {
+        kind: 'page_failed',
+        recipients: pending.filter(
+          ({ isRead, page }) =>
+            !isRead && hasPageState(page, 'retrying', 'failed'),
+        ),
+        timeoutMs: 0,
+      },
+      {
         kind: 'unacknowledged',
         recipients: pending,
         timeoutMs: ACKNOWLEDGEMENT_TIMEOUT_MS,
+      },
+      {
+        kind: 'paged',
+        recipients: pending.filter(({ state }) => state === 'paged'),
+        timeoutMs: DELIVERY_TIMEOUT_MS,
       },
     ] as const;
     return conditions
@@ -146,6 +167,7 @@ export function createSenderAlerts(services: SenderAlertsDependencies) {
       .sort((left, right) => right.userIds.length - left.userIds.length);
   }
 
+  startPageTracking(services, () => trackedMessages.get());
   outbox.onItemChange(({ item, change }) => {
     const { conversationId, messageId, payload } = item;
     if (isContentPayload(payload) && payload.isUrgent) {
@@ -177,6 +199,9 @@ export function createSenderAlerts(services: SenderAlertsDependencies) {
     updateMissedUserIds(services, previous, message);
     if (!previous) {
       return;
+    }
+    if (previous.urgency && !message.urgency) {
+      removeMessagePages(services, message);
     }
     if (
       isUrgent(message) &&
@@ -213,7 +238,7 @@ export function createSenderAlerts(services: SenderAlertsDependencies) {
     dismissSenderAlert({ kind, message }: SenderAlert): void {
       const tracked = findTracked(message);
       store.runTransaction(() =>
-        tracked && (kind === 'not_sent' || kind === 'not_delivered')
+        tracked && kind !== 'downgraded' && kind !== 'unacknowledged'
           ? startTracking(message, [...tracked.dismissedKinds, kind])
           : stopTracking(message),
       );

@@ -25,6 +25,7 @@ export const urgencyTables = {
 
 type UrgencyDependencies = Pick<
   MessagingServices,
+  | 'api'
   | 'changeTracker'
   | 'conversationSettings'
   | 'composer'
@@ -32,6 +33,7 @@ type UrgencyDependencies = Pick<
   | 'conversations'
   | 'delivery'
   | 'getSessionPhase'
+  | 'logSync'
   | 'outbox'
   | 'pinnedKeys'
   | 'platform'

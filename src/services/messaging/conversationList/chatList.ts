@@ -1,3 +1,4 @@
+import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
 import { setListMembership } from '../../infrastructure/runtime/lists';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import { createDeadlineTracker } from '../../infrastructure/time/deadlineTracker';
@@ -71,6 +72,7 @@ export function createChatList(
   const deadlines = createDeadlineTracker(services);
   const flaggedIds = store.openTable(chatListTables.flaggedConversationIds);
   const mutedUntil = store.openTable(chatListTables.mutedUntil);
+  const muteChanges = createEventChannel<string>();
 
   const hasFlag = (conversationId: string, flag: ChatFlag) =>
     flaggedIds.get(flag).includes(conversationId);
@@ -143,7 +145,11 @@ export function createChatList(
     listUnreadChatIds,
     getMutedUntil: mutedUntil.get,
     /** 0 unmutes. */
-    setMutedUntil: mutedUntil.set,
+    setMutedUntil(conversationId: string, endsAt: number): void {
+      mutedUntil.set(conversationId, endsAt);
+      muteChanges.emitEvent(conversationId);
+    },
+    onMuteChange: muteChanges.addListener,
 
     /** Pinned conversations first, then by latest activity. */
     listChatIds({

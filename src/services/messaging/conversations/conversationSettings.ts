@@ -1,5 +1,6 @@
 import type { ExpiryDays } from '@wardline/protocol';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 
 /** Settings that all members share. A feature adds its own by declaration merging. */
@@ -23,8 +24,11 @@ export function createConversationSettings(
   const settings = store.openTable(
     conversationSettingsTables.conversationSettings,
   );
+  const settingsChanges = createEventChannel<string>();
 
   return {
+    onSettingsChange: settingsChanges.addListener,
+
     getSettings: (conversationId: string): SharedConversationSettings => ({
       ...defaultSettings,
       ...settings.get(conversationId),
@@ -38,6 +42,7 @@ export function createConversationSettings(
         ...settings.get(conversationId),
         ...changes,
       });
+      store.runAfterCommit(() => settingsChanges.emitEvent(conversationId));
     },
   };
 }
