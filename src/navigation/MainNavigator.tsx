@@ -22,6 +22,7 @@ import { NewGroupScreen } from '../screens/NewGroupScreen';
 import { PhotoFlowScreen } from '../screens/PhotoFlowScreen';
 import { PhotoRecipientScreen } from '../screens/PhotoRecipientScreen';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
+import { RecordExportScreen } from '../screens/RecordExportScreen';
 import { RedeemInviteScreen } from '../screens/RedeemInviteScreen';
 import { RemoveMembersScreen } from '../screens/RemoveMembersScreen';
 import { SafetyCodeScreen } from '../screens/SafetyCodeScreen';
@@ -80,6 +81,7 @@ export function MainNavigator() {
         name="Acknowledgements"
         component={AcknowledgementsScreen}
       />
+      <Stack.Screen name="RecordExport" component={RecordExportScreen} />
       <Stack.Screen name="Availability" component={AvailabilityScreen} />
       <Stack.Screen name="ArchivedChats" component={ArchivedChatsScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />

@@ -15,6 +15,11 @@ import { GroupApprovalBar } from '../components/groups/GroupApprovalBar';
 import { FailureSheet } from '../components/message/FailureSheet';
 import { MessageMenu } from '../components/message/MessageMenu';
 import { MessageSheets } from '../components/message/MessageSheets';
+import { SelectionBar } from '../components/recordExport/SelectionBar';
+import {
+  MessageSelectionContext,
+  useMessageSelection,
+} from '../components/recordExport/useMessageSelection';
 import {
   ConversationSearch,
   type SearchMode,
@@ -69,6 +74,9 @@ function TimelineScreen({
     [conversationId],
   );
   const readOnlyReason = getReadOnlyReason(restriction);
+  const { selection, startSelection } = useMessageSelection(
+    params.exportedMessageIds,
+  );
   const {
     handlers,
     listRef,
@@ -79,7 +87,7 @@ function TimelineScreen({
     closeMenu,
     closeSheet,
     closeFailureSheet,
-  } = useMessageHandlers(timeline, readOnlyReason === null);
+  } = useMessageHandlers(timeline, readOnlyReason === null, startSelection);
   const { showMessage } = handlers;
 
   useEffect(() => {
@@ -180,14 +188,16 @@ function TimelineScreen({
               />
             )}
 
-            <MessageList
-              ref={listRef}
-              timeline={timeline}
-              initialMessageId={params.messageId}
-              searchTarget={searchTarget}
-              menuMessageId={menuTarget?.row.message.messageId}
-              handlers={handlers}
-            />
+            <MessageSelectionContext value={selection}>
+              <MessageList
+                ref={listRef}
+                timeline={timeline}
+                initialMessageId={params.messageId}
+                searchTarget={searchTarget}
+                menuMessageId={menuTarget?.row.message.messageId}
+                handlers={handlers}
+              />
+            </MessageSelectionContext>
 
             {/* Notices above the composer. */}
             <GroupApprovalBar conversationId={conversationId} />
@@ -202,7 +212,9 @@ function TimelineScreen({
               onOpenCorrection={ref => handlers.openSheet('correction', ref)}
             />
 
-            {readOnlyReason ? (
+            {selection ? (
+              <SelectionBar timeline={timeline} selection={selection} />
+            ) : readOnlyReason ? (
               <ReadOnlyBar
                 reason={readOnlyReason}
                 isDirectConversation={peerId !== null}

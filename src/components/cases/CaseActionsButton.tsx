@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileOutput from 'lucide-react-native/icons/file-output';
 import MessageSquareShare from 'lucide-react-native/icons/message-square-share';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -38,6 +39,7 @@ const ACTION_ICONS: Record<
   resolve: { icon: CircleCheck, iconColor: 'green' },
   reopen: { icon: RotateCcw, iconColor: 'amber' },
   copySummary: { icon: Copy, iconColor: 'darkGrey' },
+  exportRecord: { icon: FileOutput, iconColor: 'darkGrey' },
   secondOpinion: { icon: MessageSquareShare, iconColor: 'violet' },
   shareAgain: { icon: UsersRound, iconColor: 'blue' },
 };
@@ -61,6 +63,8 @@ export function CaseActionsButton({ conversationId, caseId }: CaseRef) {
           kind: 'conclusion',
           timeline: ref,
         });
+      case 'exportRecord':
+        return navigation.navigate('RecordExport', ref);
       case 'secondOpinion':
         return navigation.navigate('SecondOpinionRecipient', ref);
       case 'reopen': {

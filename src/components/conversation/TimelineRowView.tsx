@@ -5,6 +5,7 @@ import type { TimelineRow } from '../../services/messaging/timelineView/timeline
 import { CaseIntro } from '../cases/CaseIntro';
 import { EarlierCaseRow } from '../cases/EarlierCaseRow';
 import { MessageRow, type MessageRowProps } from '../message/MessageRow';
+import { SelectableMessage } from '../recordExport/SelectableMessage';
 import { UrgencyStrip } from '../urgency/UrgencyStrip';
 import { ChatIntro } from './ChatIntro';
 import { CorrectionNotice } from './CorrectionNotice';
@@ -70,9 +71,11 @@ export const TimelineRowView = memo(function TimelineRowView({
       }
     case 'message':
       return (
-        <MessageRow row={row} {...messageRowProps}>
-          {row.message.urgency && <UrgencyStrip message={row.message} />}
-        </MessageRow>
+        <SelectableMessage message={row.message}>
+          <MessageRow row={row} {...messageRowProps}>
+            {row.message.urgency && <UrgencyStrip message={row.message} />}
+          </MessageRow>
+        </SelectableMessage>
       );
   }
 }, isEqual);

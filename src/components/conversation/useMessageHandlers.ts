@@ -16,7 +16,11 @@ import type {
 import type { MessageListHandle } from './MessageList';
 
 /** Connects the rows to the screen's one list, composer, menu and sheets. */
-export function useMessageHandlers(timeline: TimelineRef, canSend: boolean) {
+export function useMessageHandlers(
+  timeline: TimelineRef,
+  canSend: boolean,
+  startSelection: MessageHandlers['startSelection'],
+) {
   const { timelineReader } = useSession();
   const navigation = useMainNavigation();
   const listRef = useRef<MessageListHandle>(null);
@@ -51,6 +55,7 @@ export function useMessageHandlers(timeline: TimelineRef, canSend: boolean) {
       canSend,
       showMessage,
       startReply: message => composerRef.current?.startReply(message),
+      startSelection,
       openMenu: setMenuTarget,
       openSheet: (kind, { conversationId, messageId }) =>
         setSheetTarget({ kind, conversationId, messageId }),
@@ -58,7 +63,7 @@ export function useMessageHandlers(timeline: TimelineRef, canSend: boolean) {
         navigation.navigate('MessageInfo', { conversationId, messageId }),
       openFailureSheet: setFailedMessageRef,
     }),
-    [canSend, navigation, showMessage],
+    [canSend, navigation, showMessage, startSelection],
   );
 
   return {

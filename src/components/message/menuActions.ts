@@ -1,5 +1,6 @@
 import { MAX_PINNED_MESSAGE_COUNT } from '@wardline/protocol';
 import Copy from 'lucide-react-native/icons/copy';
+import FileOutput from 'lucide-react-native/icons/file-output';
 import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Pin from 'lucide-react-native/icons/pin';
@@ -132,6 +133,16 @@ export const MENU_ACTIONS: readonly MenuAction[] = [
     isAvailable: ({ message, session }) =>
       session.delivery.hasReceipts(message),
     runAction: ({ message, handlers }) => handlers.openMessageInfo(message),
+  },
+  {
+    name: 'select',
+    getLabel: () => t('recordExport.select'),
+    icon: FileOutput,
+    isAvailable: ({ message, session }) =>
+      session.getPolicy().isExportAllowed &&
+      session.payloads.getPrimaryText(message.content) !== null,
+    runAction: ({ message, handlers }) =>
+      handlers.startSelection(message.messageId),
   },
   {
     name: 'delete',

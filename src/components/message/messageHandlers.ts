@@ -26,6 +26,7 @@ export interface MessageHandlers {
   readonly startReply: (message: MessageEntry) => void;
   /** Scrolls to a message of this conversation, or opens the thread that holds it. */
   readonly showMessage: (messageId: string) => void;
+  readonly startSelection: (messageId: string) => void;
   readonly openMenu: (target: MenuTarget) => void;
   readonly openSheet: (kind: SheetKind, message: MessageRef) => void;
   readonly openMessageInfo: (message: MessageRef) => void;

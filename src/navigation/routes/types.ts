@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CountryCode } from 'libphonenumber-js';
 import type { CaseRef } from '../../services/features/cases/caseStore';
+import type { RecordScope } from '../../services/features/recordExport/recordExport';
 import type { AttachmentRef } from '../../services/messaging/attachments/attachmentRef';
 import type {
   MessageRef,
@@ -25,6 +26,8 @@ export type MainStackParamList = {
     caseId?: string | null;
     messageId?: string;
     searchTerms?: readonly string[];
+    /** Ends the selection that has this array. */
+    exportedMessageIds?: readonly string[];
   };
   ChatInfo: { conversationId: string };
   MessageInfo: { conversationId: string; messageId: string };
@@ -47,6 +50,7 @@ export type MainStackParamList = {
   SecondOpinionRecipient: CaseRef;
   /** `conversationId` is the recipient conversation. */
   SecondOpinionReview: { source: CaseRef; conversationId: string };
+  RecordExport: RecordScope;
   Acknowledgements: MessageRef;
   Availability: undefined;
   /** Open it with `usePhotoFlow`. */

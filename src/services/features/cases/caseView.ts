@@ -33,6 +33,7 @@ export type CaseAction =
   | 'reopen'
   | 'addContent'
   | 'copySummary'
+  | 'exportRecord'
   | 'secondOpinion'
   | 'shareAgain';
 
@@ -115,6 +116,7 @@ type CaseViewDependencies = Pick<
   | 'cases'
   | 'contacts'
   | 'conversations'
+  | 'getPolicy'
   | 'getSessionPhase'
   | 'outbox'
   | 'pinnedKeys'
@@ -132,11 +134,15 @@ export function listCaseActions(
   const canWrite = canWriteInConversation(services, ref.conversationId);
   const canManage =
     canWrite && services.cases.canManageCase(view, services.userId);
+  const canExport =
+    services.getPolicy().isExportAllowed &&
+    (status !== 'deleted' || view.replyCount > 0);
   const isAllowed: Record<CaseAction, boolean> = {
     resolve: canManage && (status === 'open' || status === 'earlier'),
     reopen: canManage && status === 'resolved',
     addContent: canWrite && status !== 'deleted',
-    copySummary: status !== 'deleted' || view.replyCount > 0,
+    copySummary: canExport,
+    exportRecord: canExport,
     secondOpinion: !!caseMessage,
     shareAgain:
       canManage &&

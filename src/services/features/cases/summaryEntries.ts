@@ -13,6 +13,7 @@ import type {
 import type { MessagingServices } from '../../messaging/services/messagingServices';
 import { listPhotos } from '../photos/photoDefinitions';
 import { groupReactions } from '../reactions/reactions';
+import { getOwningCaseId } from './caseStore';
 
 export interface SummaryPerson {
   readonly name: string;
@@ -35,7 +36,7 @@ export interface SummaryPhoto {
 export interface SummaryMessage {
   readonly type: 'message';
   readonly messageId: string;
-  /** The profession is the one that the message carries, because devices hold different copies of profiles. */
+  /** In a case, the profession is the one that the message carries, because devices hold different copies of profiles. */
   readonly author: SummaryPerson;
   readonly sentAt: number;
   readonly isUnsent: boolean;
@@ -119,9 +120,10 @@ export function summarizeMessage(
     messageId,
     author: {
       name: names.getPersonName(senderId),
-      profession: isUnsent
-        ? profiles.getProfile(senderId)?.profession
-        : message.senderProfession,
+      profession:
+        isUnsent || !getOwningCaseId(message)
+          ? profiles.getProfile(senderId)?.profession
+          : message.senderProfession,
     },
     sentAt,
     isUnsent,

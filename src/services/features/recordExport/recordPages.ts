@@ -8,6 +8,7 @@ import {
   type PDFImage,
   PDFName,
   type PDFPage,
+  setFillingGrayscaleColor,
   setFontAndSize,
   setLineWidth,
   setTextRenderingMode,
@@ -31,8 +32,12 @@ const MAX_IMAGE_HEIGHT = 420;
 /** Outlined glyphs appear bold, which saves a second font. */
 const HEADING_OUTLINE_WIDTH = 0.35;
 
-/** Starts every row of a block but its first. It is a character, because text extraction drops indentation. */
-const CONTINUATION_PREFIX = '│ ';
+/**
+ * Starts every row of a block but its first. It is a character, because text extraction drops indentation,
+ * and a wide grey one, because a thin bar before a dose reads as 1.
+ */
+const CONTINUATION_PREFIX = '▌ ';
+const PREFIX_GRAY_LEVEL = 0.8;
 
 export interface PageTexts {
   /** The blocks at the top of every page. The first is emphasised. */
@@ -68,9 +73,8 @@ export function createRecordPages(
     return splitLines(block).flatMap((line, lineIndex) =>
       wrapLine(escapeLine(line), maxRowWidth, font.measureText).map(
         (text, rowIndex) => ({
-          text:
-            (lineIndex + rowIndex > 0 ? CONTINUATION_PREFIX : '') +
-            text.trimEnd(),
+          prefix: lineIndex + rowIndex > 0 ? CONTINUATION_PREFIX : '',
+          text: text.trimEnd(),
           isHeading: hasHeading && lineIndex === 0,
         }),
       ),
@@ -80,7 +84,7 @@ export function createRecordPages(
   function drawRow(
     targetPage: PDFPage,
     y: number,
-    { text = '', isHeading = false, size = FONT_SIZE },
+    { prefix = '', text = '', isHeading = false, size = FONT_SIZE },
   ): void {
     targetPage.pushOperators(
       beginText(),
@@ -89,6 +93,9 @@ export function createRecordPages(
         isHeading ? TextRenderingMode.FillAndOutline : TextRenderingMode.Fill,
       ),
       moveText(MARGIN, y),
+      setFillingGrayscaleColor(PREFIX_GRAY_LEVEL),
+      showText(font.encodeText(prefix)),
+      setFillingGrayscaleColor(0),
       showText(font.encodeText(text)),
       endText(),
     );
