@@ -42,14 +42,18 @@ function mergeRow(row: RosterRow, stored: RosterEntry | undefined) {
 
 async function loadPhoneStates(database: Database, phones: readonly string[]) {
   const matchesPhone = sql<boolean>`phone = any(${phones}::text[])`;
-  const loadPhones = async (table: 'users' | 'offboarded_accounts') => {
-    const rows = await database
-      .selectFrom(table)
-      .select('phone')
-      .where(matchesPhone)
-      .execute();
-    return new Set(rows.map(row => row.phone));
-  };
+  const users = await database
+    .selectFrom('users')
+    .select('phone')
+    .where(matchesPhone)
+    .execute();
+  // The audit log also has the leavers that were never on the roster, or that a restored backup lacks.
+  const offboardings = await database
+    .selectFrom('audit_events')
+    .select('details')
+    .where('type', '=', 'offboard_account')
+    .where(sql`details ->> 'offboardedBy'`, '=', 'operator')
+    .execute();
   const entries = await database
     .selectFrom('roster_entries')
     .selectAll()
@@ -57,8 +61,10 @@ async function loadPhoneStates(database: Database, phones: readonly string[]) {
     .execute();
   return {
     storedEntries: new Map(entries.map(entry => [entry.phone, entry])),
-    registeredPhones: await loadPhones('users'),
-    offboardedPhones: await loadPhones('offboarded_accounts'),
+    registeredPhones: new Set(users.map(user => user.phone)),
+    offboardedHashes: new Set(
+      offboardings.map(event => event.details.phoneHash),
+    ),
   };
 }
 
@@ -69,7 +75,7 @@ export async function planRosterImport(
   rows: readonly RosterRow[],
   shouldReadmit: boolean,
 ): Promise<PlannedRow[]> {
-  const { storedEntries, registeredPhones, offboardedPhones } =
+  const { storedEntries, registeredPhones, offboardedHashes } =
     await loadPhoneStates(
       database,
       rows.map(row => row.phone),
@@ -78,6 +84,7 @@ export async function planRosterImport(
 
   return rows.map((row): PlannedRow => {
     const { rowNumber, phone } = row;
+    const phoneHash = hashPhone(context, phone);
     const stored = storedEntries.get(phone);
     const fields = mergeRow(row, stored);
     const endsAt = fields.end_date ? getEndTime(fields.end_date) : null;
@@ -89,7 +96,7 @@ export async function planRosterImport(
       change,
       entry: {
         ...fields,
-        phone_hash: hashPhone(context, phone),
+        phone_hash: phoneHash,
         ends_at: endsAt,
         offboarded_by: offboardedBy,
       },
@@ -97,7 +104,7 @@ export async function planRosterImport(
     const hasAccount = registeredPhones.has(phone);
     const wasOffboardedByOperator = stored
       ? stored.offboarded_by === 'operator'
-      : offboardedPhones.has(phone) && !hasAccount;
+      : offboardedHashes.has(phoneHash) && !hasAccount;
     if (wasOffboardedByOperator && !shouldReadmit) {
       return createPlan('skip', 'operator');
     }

@@ -15,6 +15,7 @@ export const delivery = {
     payload_too_large: 'Not sent: too large',
     quota_exceeded: 'Not sent: file storage is full',
     photo_missing: 'Not sent: a file is missing',
+    message_quota_exceeded: 'Not sent: message storage is full',
     case_not_sent: 'Not sent: its case was deleted',
   },
   failureReasons: {
@@ -29,6 +30,8 @@ export const delivery = {
       'Your file storage on the server is full. It frees up as colleagues receive your photos and documents.',
     photo_missing:
       'A photo or file in this message is no longer on this phone. Delete the message and add it again.',
+    message_quota_exceeded:
+      'Your message storage on the server is full. It frees up three days after colleagues receive your messages. If it can’t wait, phone your colleague.',
     case_not_sent:
       'The case was deleted before this reply was sent, so nobody would know which patient this is about. Post the case again and reply there.',
   },

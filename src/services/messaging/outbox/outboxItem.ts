@@ -15,6 +15,7 @@ export type SendFailure =
   | 'conversation_closed'
   | 'payload_too_large'
   | 'quota_exceeded'
+  | 'message_quota_exceeded'
   | 'photo_missing'
   | 'case_not_sent';
 
