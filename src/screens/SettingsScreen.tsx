@@ -6,6 +6,7 @@ import { AccountSection } from '../components/settings/AccountSection';
 import { DisplaySection } from '../components/settings/DisplaySection';
 import { NotificationsSection } from '../components/settings/NotificationsSection';
 import { OwnProfileCard } from '../components/settings/OwnProfileCard';
+import { PagingSection } from '../components/settings/PagingSection';
 import { PrivacySection } from '../components/settings/PrivacySection';
 import { SecuritySection } from '../components/settings/SecuritySection';
 import { useSession } from '../hooks/useServices';
@@ -27,6 +28,7 @@ export function SettingsScreen() {
         <SecuritySection />
         <PrivacySection />
         <NotificationsSection />
+        <PagingSection />
         <DisplaySection />
         <OrganisationSection />
         <AccountSection />

@@ -1,6 +1,8 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Phone from 'lucide-react-native/icons/phone';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
+import { useContactCall } from '../../hooks/useContactCall';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
 import type { TimelineRef } from '../../services/messaging/model/types';
@@ -35,6 +37,7 @@ function ChatHeader({
     [conversationId],
   );
   const availability = useAvailability(peerId);
+  const call = useContactCall(peerId);
   return (
     <TimelineHeader
       {...headerProps}
@@ -43,6 +46,7 @@ function ChatHeader({
       shouldWrapTitle={hasNameDetail}
       subtitle={availability?.statusText ?? subtitle}
     >
+      {call && <IconButton icon={Phone} {...call} />}
       {onSearch && (
         <IconButton
           icon={Search}

@@ -1,6 +1,7 @@
 import { Keyboard, useWindowDimensions, type ViewProps } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
+import { isUrgent } from '../../services/messaging/model/messageContent';
 import type { MessageRowData } from '../../services/messaging/timelineView/timelineRows';
 import { createThemedStyles } from '../../theme';
 import { Pressable } from '../../ui';
@@ -34,7 +35,7 @@ export function MessageBubble({
     message.content,
   );
   // A failed bubble is tinted instead of translucent, which keeps the contrast of its text.
-  const isOnAccent = isOutgoing && !hasFailed && !isCard;
+  const isOnAccent = isOutgoing && !hasFailed && !isCard && !isUrgent(message);
 
   return (
     <Pressable
@@ -45,6 +46,7 @@ export function MessageBubble({
       style={[
         styles.bubble,
         isOnAccent && styles.outgoing,
+        isUrgent(message) && styles.urgent,
         hasFailed && styles.failed,
         !isFirstInSequence &&
           (isOutgoing ? styles.joinedTopEnd : styles.joinedTopStart),
@@ -82,6 +84,14 @@ const useStyles = createThemedStyles(({ colors, radii }) => ({
     backgroundColor: colors.bubbleIncoming,
   },
   outgoing: { backgroundColor: colors.bubbleOutgoing },
+  // An outline takes no space, so withdrawing the urgency moves no row.
+  urgent: {
+    backgroundColor: colors.urgentBackground,
+    outlineColor: colors.urgentText,
+    outlineStyle: 'solid',
+    outlineWidth: 2,
+    outlineOffset: -2,
+  },
   failed: { backgroundColor: colors.accentTint },
   joinedTopStart: { borderTopStartRadius: radii.bubbleJoined },
   joinedTopEnd: { borderTopEndRadius: radii.bubbleJoined },

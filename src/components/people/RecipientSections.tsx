@@ -15,6 +15,8 @@ interface RecipientSectionsProps<Recipient extends PersonWithState> {
   sectionOrder: readonly Recipient['state'][];
   formatSection: (state: Recipient['state'], recipientCount: number) => string;
   getRowProps: (recipient: Recipient) => Partial<PersonRowProps>;
+  /** Shown under the recipient's row. */
+  renderDetails?: (recipient: Recipient) => ReactElement;
   searchLabel: string;
   emptyState?: ReactElement;
 }
@@ -25,6 +27,7 @@ export function RecipientSections<Recipient extends PersonWithState>({
   sectionOrder,
   formatSection,
   getRowProps,
+  renderDetails,
   searchLabel,
   emptyState,
 }: RecipientSectionsProps<Recipient>) {
@@ -53,13 +56,16 @@ export function RecipientSections<Recipient extends PersonWithState>({
         typeof item === 'string' ? (
           <SectionLabel inset="list">{item}</SectionLabel>
         ) : (
-          <PersonRow
-            {...getPersonRowProps(item)}
-            {...getRowProps(item)}
-            onPress={() =>
-              navigation.navigate('ColleagueProfile', { userId: item.userId })
-            }
-          />
+          <>
+            <PersonRow
+              {...getPersonRowProps(item)}
+              {...getRowProps(item)}
+              onPress={() =>
+                navigation.navigate('ColleagueProfile', { userId: item.userId })
+              }
+            />
+            {renderDetails?.(item)}
+          </>
         )
       }
       ListEmptyComponent={emptyState}

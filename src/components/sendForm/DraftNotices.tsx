@@ -30,6 +30,7 @@ export function DraftNotices({
         <UrgentDraftBar
           conversationId={conversationId}
           isCompact={isCompact}
+          mentionedUserIds={draft.mentionedUserIds}
           onCancel={onCancelUrgency}
         />
       )}

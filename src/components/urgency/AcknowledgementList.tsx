@@ -1,21 +1,28 @@
-import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { t } from '../../i18n';
 import {
   comparePeople,
   getPerson,
 } from '../../services/features/groups/groupMembers';
 import type { MessageEntry } from '../../services/messaging/model/types';
+import { spacing } from '../../theme';
+import { AppText } from '../../ui';
 import { RecipientSections } from '../people/RecipientSections';
 import { CallButton } from './CallButton';
+import { SendToCoverButton } from './SendToCoverButton';
+import { useAlertProgress } from './useAlertProgress';
 
 /** Recipients that need a call are sorted first. */
-const SECTION_ORDER = ['not_alerted', 'waiting', 'acknowledged'] as const;
+const SECTION_ORDER = [
+  'not_alerted',
+  'paged',
+  'waiting',
+  'acknowledged',
+] as const;
 
 export function AcknowledgementList({ message }: { message: MessageEntry }) {
-  const dateFormatter = useDateFormatter();
-  const startOfTodayMs = useStartOfToday();
+  const describeProgress = useAlertProgress();
   const recipients = useLiveQuery(
     session =>
       session.urgency
@@ -36,17 +43,29 @@ export function AcknowledgementList({ message }: { message: MessageEntry }) {
         t(`urgency.acknowledgements.sections.${state}`, { recipientCount })
       }
       getRowProps={({ userId, state, acknowledgedAt }) => ({
-        ...(acknowledgedAt === null
-          ? { action: <CallButton userId={userId} /> }
-          : {
-              subtitle: dateFormatter.formatDateTime(
-                acknowledgedAt,
-                startOfTodayMs,
-              ),
-            }),
+        action: acknowledgedAt === null && <CallButton userId={userId} />,
         testID: `recipient-${state}`,
       })}
+      renderDetails={recipient => {
+        const progress = describeProgress(recipient);
+        return (
+          <View style={styles.details}>
+            {progress ? (
+              <AppText variant="subtitle" tone="secondary">
+                {progress}
+              </AppText>
+            ) : null}
+            {recipient.acknowledgedAt === null && (
+              <SendToCoverButton message={message} userId={recipient.userId} />
+            )}
+          </View>
+        );
+      }}
       searchLabel={t('urgency.acknowledgements.search')}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  details: { alignItems: 'flex-start', paddingHorizontal: spacing.listMargin },
+});

@@ -1,4 +1,5 @@
 import X from 'lucide-react-native/icons/x';
+import { Fragment } from 'react';
 import { saveOrShowError } from '../../hooks/errorToasts';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
@@ -10,6 +11,7 @@ import { Button, IconButton } from '../../ui';
 import { getMessagePreview } from '../payloads/messagePreview';
 import { usePayloadViews } from '../payloads/usePayloadViews';
 import { CallButton } from './CallButton';
+import { SendToCoverButton } from './SendToCoverButton';
 import { UrgentBanner } from './UrgentBanner';
 
 const MAX_NAME_COUNT = 2;
@@ -58,7 +60,12 @@ export function SenderAlertBanner({ alert, onPress }: SenderAlertBannerProps) {
           }
         />
       ) : (
-        userIds.map(userId => <CallButton key={userId} userId={userId} />)
+        userIds.map(userId => (
+          <Fragment key={userId}>
+            <SendToCoverButton message={message} userId={userId} />
+            <CallButton userId={userId} />
+          </Fragment>
+        ))
       )}
       <IconButton
         icon={X}

@@ -10,9 +10,10 @@ import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { sizes, spacing, useTheme } from '../../theme';
-import { PressableScale, StatusPill } from '../../ui';
+import { AppText, PressableScale, StatusPill } from '../../ui';
 import { useIsActionQueued } from '../message/useIsActionQueued';
 import { AcknowledgeButton } from './AcknowledgeButton';
+import { useAlertProgress } from './useAlertProgress';
 
 function describeProgress(
   acknowledgedCount: number,
@@ -37,8 +38,15 @@ function SenderStatus({ message }: UrgencyStripProps) {
   const { conversationId, messageId } = message;
   const { colors } = useTheme();
   const navigation = useMainNavigation();
-  const recipientCount = useLiveQuery(
-    session => session.urgency.listAcknowledgements(message).length,
+  const describeAlerts = useAlertProgress();
+  const { recipientCount, onlyRecipient } = useLiveQuery(
+    ({ urgency }) => {
+      const recipients = urgency.listAcknowledgements(message);
+      return {
+        recipientCount: recipients.length,
+        onlyRecipient: recipients.length === 1 ? recipients[0] : undefined,
+      };
+    },
     [message],
   );
   const acknowledgedCount = Object.keys(
@@ -46,21 +54,29 @@ function SenderStatus({ message }: UrgencyStripProps) {
   ).length;
   const isComplete =
     acknowledgedCount > 0 && acknowledgedCount >= recipientCount;
+  const progress = onlyRecipient && describeAlerts(onlyRecipient);
   return (
-    <PressableScale
-      onPress={() =>
-        navigation.navigate('Acknowledgements', { conversationId, messageId })
-      }
-      style={styles.link}
-    >
-      <StatusPill
-        tone={isComplete ? 'success' : 'warning'}
-        icon={isComplete ? Check : Siren}
-        label={describeProgress(acknowledgedCount, recipientCount)}
-        style={styles.pill}
-      />
-      <ChevronRight size={16} color={colors.iconMuted} />
-    </PressableScale>
+    <View style={styles.senderStatus}>
+      <PressableScale
+        onPress={() =>
+          navigation.navigate('Acknowledgements', { conversationId, messageId })
+        }
+        style={styles.link}
+      >
+        <StatusPill
+          tone={isComplete ? 'success' : 'warning'}
+          icon={isComplete ? Check : Siren}
+          label={describeProgress(acknowledgedCount, recipientCount)}
+          style={styles.pill}
+        />
+        <ChevronRight size={16} color={colors.iconMuted} />
+      </PressableScale>
+      {progress ? (
+        <AppText variant="caption" tone="secondary" style={styles.progress}>
+          {progress}
+        </AppText>
+      ) : null}
+    </View>
   );
 }
 
@@ -115,6 +131,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
+  senderStatus: { maxWidth: '100%', alignItems: 'flex-end' },
+  progress: { marginBottom: spacing.xs },
   link: {
     maxWidth: '100%',
     minHeight: sizes.touchTarget,

@@ -9,9 +9,11 @@ import {
 } from '../../theme';
 import { AppText, IconButton, useAnnouncement } from '../../ui';
 import { useCanSendUrgent } from './useCanSendUrgent';
+import { usePageForecast } from './usePageForecast';
 
 interface UrgentDraftBarProps {
   conversationId: string;
+  mentionedUserIds: readonly string[];
   /** Omits the explanation. */
   isCompact?: boolean;
   onCancel: () => void;
@@ -19,6 +21,7 @@ interface UrgentDraftBarProps {
 
 export function UrgentDraftBar({
   conversationId,
+  mentionedUserIds,
   isCompact,
   onCancel,
 }: UrgentDraftBarProps) {
@@ -28,22 +31,32 @@ export function UrgentDraftBar({
     ? t('urgency.urgent')
     : `${t('urgency.urgent')}. ${t('urgency.explanation')}`;
   // An admin may have limited urgent messages since the draft was marked.
-  const text = useCanSendUrgent(conversationId)
-    ? urgentText
-    : t('urgency.restrictedDraft');
+  const canSendUrgent = useCanSendUrgent(conversationId);
+  const forecast = usePageForecast(conversationId, mentionedUserIds);
+  const text = canSendUrgent ? urgentText : t('urgency.restrictedDraft');
   useAnnouncement(text);
   return (
     <View style={styles.bar} testID="urgent-draft-bar">
       <Siren size={18} color={colors.urgentText} />
-      <AppText
-        variant="subtitle"
-        weight="600"
-        tone="warning"
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        style={styles.text}
-      >
-        {text}
-      </AppText>
+      <View style={styles.text}>
+        <AppText
+          variant="subtitle"
+          weight="600"
+          tone="warning"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
+          {text}
+        </AppText>
+        {canSendUrgent && (
+          <AppText
+            role="status"
+            variant="caption"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
+            {forecast.join('\n')}
+          </AppText>
+        )}
+      </View>
       <IconButton
         icon={X}
         iconSize={18}

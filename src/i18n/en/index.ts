@@ -32,6 +32,7 @@ export { mute } from './mute';
 export { names } from './names';
 export { notices } from './notices';
 export { notifications } from './notifications';
+export { paging } from './paging';
 export { permissions } from './permissions';
 export { phoneEntry } from './phoneEntry';
 export { photoEditor } from './photoEditor';
