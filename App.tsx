@@ -1,22 +1,19 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { createServices, type Services } from './src/bootstrap/createServices';
+import { useEffect, useEffectEvent } from 'react';
+import type { Services } from './src/bootstrap/createServices';
 import { AppProviders } from './src/components/app/AppProviders';
-import type { AppConfig } from './src/config/appConfig';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import type { Platform } from './src/platform';
 
 interface AppProps {
-  platform: Platform;
-  config: AppConfig;
+  /** Shared with the process's wake tasks and its later activities. */
+  services: Services;
   /** Called once the first screen is known. */
-  onReady?: (services: Services) => void;
+  onReady?: () => void;
   /** Called before `onReady`, if a migration takes long enough to show its progress. */
   onMigrationStart?: () => void;
 }
 
-export function App({ platform, config, onReady, onMigrationStart }: AppProps) {
-  const [services] = useState(() => createServices(platform, config));
-  const handleReady = useEffectEvent(() => onReady?.(services));
+export function App({ services, onReady, onMigrationStart }: AppProps) {
+  const handleReady = useEffectEvent(() => onReady?.());
 
   const handleMigrationStart = useEffectEvent(() => onMigrationStart?.());
 

@@ -2,6 +2,7 @@ import './src/platform/native/installGlobals';
 import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name as appName } from './app.json';
+import { createServices } from './src/bootstrap/createServices';
 import { buildVariables } from './src/config/buildVariables';
 import { parseBuildConfig } from './src/config/parseBuildConfig';
 import { t } from './src/i18n';
@@ -11,6 +12,7 @@ import { requestLocalNetworkAccess } from './src/platform/native/systemServices'
 
 const config = parseBuildConfig(buildVariables);
 const platform = createNativePlatform(config);
+const services = createServices(platform, config);
 
 function handleReady() {
   hideBootSplash();
@@ -22,8 +24,7 @@ function handleReady() {
 function Root() {
   return (
     <App
-      platform={platform}
-      config={config}
+      services={services}
       onReady={handleReady}
       onMigrationStart={hideBootSplash}
     />

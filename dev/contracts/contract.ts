@@ -27,7 +27,6 @@ export interface ContractDriver {
   tapNotification(id: string): Promise<void>;
   /** Waits for a repetition of the reminder and selects its silence action. */
   silenceReminder(): Promise<void>;
-  fireWake(conversationId: string): void;
 }
 
 export interface ContractContext extends Platform {

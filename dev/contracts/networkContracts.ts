@@ -3,6 +3,7 @@ import {
   errorResponseSchema,
   parseJson,
   SOCKET_PATH,
+  WAKE_SOCKET_PATH,
 } from '@wardline/protocol';
 import type { HttpRequest } from '../../src/platform';
 import { assertEqual, assertFailure, assertTrue } from './assertions';
@@ -115,16 +116,38 @@ export const networkMonitorContract: Contract = [
   },
 ];
 
+const WAKE_DELAY_MS = 500;
+const MAX_WAKE_ATTEMPT_COUNT = 10;
+
 export const pushChannelContract: Contract = [
   {
-    title: 'delivers wakes until the listener is removed',
-    run({ pushChannel, driver }) {
-      const conversationIds: string[] = [];
-      const unsubscribe = pushChannel?.onWake(id => conversationIds.push(id));
-      driver.fireWake('first');
-      unsubscribe?.();
-      driver.fireWake('second');
-      assertEqual(conversationIds, ['first']);
+    title:
+      'delivers the wake for an unknown token once the app leaves the foreground',
+    isInteractive: true,
+    async run({ pushChannel, clock, serverUrl, driver }) {
+      // iOS has no channel.
+      if (!pushChannel) {
+        return;
+      }
+      const conversationIds: (string | null)[] = [];
+      const unsubscribe = pushChannel.onWake(id => conversationIds.push(id));
+      await pushChannel.register(
+        'self-test',
+        serverUrl.replace(/^http/, 'ws') + WAKE_SOCKET_PATH,
+      );
+      for (
+        let count = 0;
+        count < MAX_WAKE_ATTEMPT_COUNT && conversationIds.length === 0;
+        count++
+      ) {
+        await new Promise<void>(resolve =>
+          clock.startTimer(resolve, WAKE_DELAY_MS),
+        );
+        await driver.cycleAppState();
+      }
+      unsubscribe();
+      await pushChannel.unregister();
+      assertEqual(conversationIds.slice(0, 1), [null]);
     },
   },
 ];

@@ -69,10 +69,18 @@ export class HeadlessDevice {
 
   private lastUserId = '';
 
-  /** Ends the process, as the operating system would. Storage is kept. */
+  /** Ends the screens, as Android does. The wake socket stays open. */
+  closeScreens(): void {
+    this.lastUserId = this.userId;
+    this.platform.appLifecycle.setState('background');
+    this.services.stopServices();
+  }
+
+  /** Ends the process and its wake socket. Storage is kept. */
   stopApp(): void {
     this.lastUserId = this.userId;
-    this.services.stopServices();
+    this.services.terminateServices();
+    void this.platform.pushChannel.unregister();
     this.platform.clock.cancelAllTimers();
     this.platform.transport.dropConnections();
   }

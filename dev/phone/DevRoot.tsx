@@ -4,7 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../App';
 import { hideBootSplash } from '../../src/platform/native/hideBootSplash';
 import { ThemeProvider } from '../../src/theme';
-import { config, platform, wakeLatestConversation } from './devPlatform';
+import { services } from './devPlatform';
 import { selfTestContext } from './selfTestContext';
 import { SelfTestScreen } from './SelfTestScreen';
 
@@ -16,10 +16,6 @@ export function DevRoot() {
       hideBootSplash();
       setIsSelfTestOpen(true);
     });
-    DevSettings.addMenuItem(
-      'Wardline: fire a push wake',
-      wakeLatestConversation,
-    );
   }, []);
 
   // The app is unmounted during the self-test, because its lock screen blocks screen capture.
@@ -33,6 +29,6 @@ export function DevRoot() {
       </ThemeProvider>
     </SafeAreaProvider>
   ) : (
-    <App platform={platform} config={config} onReady={hideBootSplash} />
+    <App services={services} onReady={hideBootSplash} />
   );
 }

@@ -6,7 +6,7 @@ import {
   createSecureStorage,
 } from '../../src/platform/native/keychain';
 import type { ContractContext, ContractDriver } from '../contracts';
-import { config, platform, pushChannel } from './devPlatform';
+import { config, platform } from './devPlatform';
 
 const DIALOG_TITLE = 'Self-test';
 const NAMESPACE = 'self-test';
@@ -81,7 +81,6 @@ const driver: ContractDriver = {
     showInstruction(
       'Go to the home screen and wait for two reminders, 30 seconds apart. Choose Silence, come back, then continue.',
     ),
-  fireWake: pushChannel.fireWake,
 };
 
 /** The native adapters, with separate storage so that the suites leave the signed-in account intact. */

@@ -1,6 +1,5 @@
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../../server/src/context/serverContext';
-import type { FakePushSender } from './fakePushSender';
 import type { RecordingCodeDelivery } from './recordingCodeDelivery';
 import type { RecordingPageGateway } from './recordingPageGateway';
 
@@ -33,12 +32,10 @@ export function registerDevRoutes(
   context: ServerContext,
   codeDelivery: RecordingCodeDelivery,
   pageGateway: RecordingPageGateway,
-  pushSender: FakePushSender,
 ): void {
   app.get('/dev/codes', async () => ({
     codes: listLatest(codeDelivery.deliveredCodes),
   }));
-  app.get('/dev/wakes', async () => ({ wakes: listLatest(pushSender.wakes) }));
   app.get('/dev/pages', async () => ({
     pages: listLatest(pageGateway.deliveredPages),
   }));

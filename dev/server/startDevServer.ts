@@ -14,7 +14,6 @@ import {
   startServer,
 } from '../../server/src/startServer';
 import { allowLoopbackOrigins, registerDevRoutes } from './devRoutes';
-import { createFakePushSender, type FakePushSender } from './fakePushSender';
 import {
   createRecordingCodeDelivery,
   type RecordingCodeDelivery,
@@ -53,7 +52,6 @@ export interface DevServerOptions extends Pick<
 export interface DevServer extends RunningServer {
   readonly codeDelivery: RecordingCodeDelivery;
   readonly pageGateway: RecordingPageGateway;
-  readonly pushSender: FakePushSender;
 }
 
 /** Always listens on loopback, because `/dev/codes` lets a caller sign in as anyone. */
@@ -65,7 +63,6 @@ export async function startDevServer(
     clock,
     options.isVoiceAvailable,
   );
-  const pushSender = createFakePushSender();
   const pageGateway = createRecordingPageGateway(
     clock,
     options.isVoiceAvailable,
@@ -93,14 +90,13 @@ export async function startDevServer(
     },
     codeDelivery: options.codeDelivery ?? codeDelivery,
     pageGateway: options.pageGateway ?? pageGateway,
-    pushSender,
     clock,
     logger,
     registerExtraRoutes(app, context) {
       allowLoopbackOrigins(app);
-      registerDevRoutes(app, context, codeDelivery, pageGateway, pushSender);
+      registerDevRoutes(app, context, codeDelivery, pageGateway);
       options.registerExtraRoutes?.(app, context);
     },
   });
-  return { ...server, codeDelivery, pageGateway, pushSender };
+  return { ...server, codeDelivery, pageGateway };
 }

@@ -13,7 +13,7 @@ import type { MemoryDisk } from './memoryDisk';
 import { createMemoryNetworkMonitor } from './networkMonitor';
 import { createMemoryPhotoPicker } from './photoPicker';
 import { createMemoryPlaintextCache } from './plaintextCache';
-import { createMemoryPushChannel } from './pushChannel';
+import { createSocketPushChannel } from './pushChannel';
 import {
   createRecordingClipboard,
   createRecordingCrashReporter,
@@ -27,10 +27,12 @@ import { createSwitchableTransport } from './switchableTransport';
 import { createMemorySystemNotifications } from './systemNotifications';
 
 /** The stand-ins that Node and the browser share. */
-export function createStandIns(disk: MemoryDisk, transport: Transport) {
+export function createStandIns(disk: MemoryDisk, baseTransport: Transport) {
   const networkMonitor = createMemoryNetworkMonitor();
   const clock = createAdjustableClock(systemClock);
   const plaintextCache = createMemoryPlaintextCache(disk);
+  const appLifecycle = createMemoryAppLifecycle();
+  const transport = createSwitchableTransport(baseTransport, networkMonitor);
   return {
     secureStorage: createMemorySecureStorage(disk),
     biometricStorage: createMemoryBiometricStorage(disk),
@@ -44,12 +46,17 @@ export function createStandIns(disk: MemoryDisk, transport: Transport) {
     // Node draws nothing.
     pdfRenderer: { PdfView: () => null } as Platform['pdfRenderer'],
     photoPicker: createMemoryPhotoPicker(),
-    transport: createSwitchableTransport(transport, networkMonitor),
+    transport,
     networkMonitor,
-    pushChannel: createMemoryPushChannel(),
+    pushChannel: createSocketPushChannel({
+      transport,
+      networkMonitor,
+      appLifecycle,
+      clock,
+    }),
     systemNotifications: createMemorySystemNotifications(clock),
     clock,
-    appLifecycle: createMemoryAppLifecycle(),
+    appLifecycle,
     screenCaptureGuard: createMemoryScreenCaptureGuard(),
     shareSheet: createRecordingShareSheet(plaintextCache),
     clipboard: createRecordingClipboard(),

@@ -191,9 +191,3 @@ export type ServerFrameOf<Type extends ServerFrame['type']> = Extract<
   ServerFrame,
   { type: Type }
 >;
-
-/** The whole payload of a push notification. */
-export interface PushPayload {
-  readonly title: 'New message';
-  readonly conversationId: string;
-}

@@ -33,3 +33,4 @@ export * from './searchText';
 export * from './sequenceRanges';
 export * from './signedEncodings';
 export * from './userText';
+export * from './wakeFrames';

@@ -21,6 +21,7 @@ import {
   timestampSchema,
 } from './primitives';
 import { identityPublicKeySchema, prekeySchema } from './signedEncodings';
+import { wakeTokenSchema } from './wakeFrames';
 
 /**
  * One JSON route. `input` describes the path parameters (`:name`) together with the JSON body,
@@ -180,10 +181,17 @@ export const routes = {
     prekeySchema,
     emptySchema,
   ),
+  issueWakeToken: defineRoute(
+    'POST',
+    '/me/wake-token',
+    'Return currentToken if it is valid, or else replace the wake token',
+    z.object({ currentToken: wakeTokenSchema.nullable().default(null) }),
+    z.object({ wakeToken: wakeTokenSchema }),
+  ),
   registerPushToken: defineRoute(
     'PUT',
     '/me/push-token',
-    'Set the address for wakes',
+    'Accepted from clients of release 1.0.0, and ignored',
     z.object({ token: z.string().regex(/^[!-~]{1,512}$/) }),
     emptySchema,
   ),

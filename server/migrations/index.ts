@@ -8,6 +8,7 @@ import * as directorySuffixes from './0006_directory_suffixes';
 import * as concealedBlocks from './0007_concealed_blocks';
 import * as paging from './0008_paging';
 import * as staffRoster from './0009_staff_roster';
+import * as wakeTokens from './0010_wake_tokens';
 
 /** Imported statically, so that the production bundle contains them. They run in the order of their names. */
 export const migrations: Record<string, Migration> = {
@@ -20,4 +21,5 @@ export const migrations: Record<string, Migration> = {
   '0007_concealed_blocks': concealedBlocks,
   '0008_paging': paging,
   '0009_staff_roster': staffRoster,
+  '0010_wake_tokens': wakeTokens,
 };

@@ -25,7 +25,6 @@ async function runServer(): Promise<void> {
     config,
     codeDelivery: createGatewayCodeDelivery(gateways),
     pageGateway: createPageGateway(gateways),
-    pushSender: null,
     clock: systemClock,
     logger,
   });

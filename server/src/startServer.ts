@@ -24,7 +24,7 @@ import { registerPagingRoutes } from './paging/pagingRoutes';
 import { type Pager, startPager } from './paging/startPager';
 import { registerPolicyRoutes } from './policy/policyRoutes';
 import { registerProfileRoutes } from './profiles/profileRoutes';
-import type { PushSender } from './push/pushSender';
+import { registerWakeRoutes } from './push/wakeTokens';
 import { createRelay, type Relay } from './relay/createRelay';
 import type { ServerClock } from './runtime/clock';
 
@@ -32,8 +32,6 @@ export interface ServerOptions {
   readonly config: ServerConfig;
   readonly codeDelivery: CodeDelivery;
   readonly pageGateway: PageGateway;
-  /** Null when there is no platform delivery, so that devices are reached only over their sockets. */
-  readonly pushSender: PushSender | null;
   readonly clock: ServerClock;
   readonly logger: Logger;
   readonly registerExtraRoutes?: (
@@ -54,7 +52,7 @@ export interface RunningServer {
 export async function startServer(
   options: ServerOptions,
 ): Promise<RunningServer> {
-  const { config, codeDelivery, pushSender, clock, logger } = options;
+  const { config, codeDelivery, clock, logger } = options;
   const resources = new AsyncDisposableStack();
   try {
     const baseContext = createServerContext(config, clock, logger);
@@ -74,7 +72,7 @@ export async function startServer(
     resources.defer(() => closeApp(app, config.limits.shutdownGracePeriodMs));
 
     // Closed first, because open sockets would keep the HTTP server from closing.
-    const relay = await createRelay(baseContext, { pushSender });
+    const relay = await createRelay(baseContext);
     resources.defer(() => relay.close());
 
     const context = { ...baseContext, relay };
@@ -87,6 +85,7 @@ export async function startServer(
     registerProfileRoutes(app, context);
     registerPolicyRoutes(app, context);
     registerPagingRoutes(app, context, options.pageGateway);
+    registerWakeRoutes(app, context);
     registerProbeRoutes(app, context, relay);
     relay.attachTo(app);
 

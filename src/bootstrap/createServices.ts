@@ -1,5 +1,7 @@
+import pLimit from 'p-limit';
 import type { AppConfig } from '../config/appConfig';
 import type { AppLifecycleState, Platform, Unsubscribe } from '../platform';
+import { createWakeListeners } from '../platform/createWakeListeners';
 import { createAppStore } from '../redux/store';
 import { createRegistration } from '../services/account/auth/registration';
 import { createSessionManager } from '../services/account/auth/sessionManager';
@@ -11,17 +13,26 @@ import { createApiClient } from '../services/infrastructure/api/apiClient';
 import { deleteStalePlaintextFiles } from '../services/infrastructure/plaintextFiles/plaintextFiles';
 import { createDeviceSecrets } from '../services/infrastructure/storage/deviceSecrets';
 import { createInstallation } from '../services/infrastructure/storage/installation';
+import { createServiceLifetime } from './createServiceLifetime';
 import { openSession } from './openSession';
 import { createNotificationFormatter as createFormatter } from '../components/app/notificationFormatter';
 
-/** The composition root. Nothing touches the device or the network until `startServices`. */
+/** The composition root, one for each process. Nothing touches storage or the network until `startServices` or a wake. */
 export function createServices(devicePlatform: Platform, config: AppConfig) {
   const installation = createInstallation(devicePlatform);
   const platform = installation.guardedPlatform;
   const appStore = createAppStore();
   const secrets = createDeviceSecrets(platform.secureStorage);
+  const sessionWakes = createWakeListeners();
   const appContext = {
-    platform,
+    platform: {
+      ...platform,
+      // A wake reaches the session after its task has opened it.
+      pushChannel: platform.pushChannel && {
+        ...platform.pushChannel,
+        onWake: sessionWakes.onWake,
+      },
+    },
     config,
     appStore,
     secrets,
@@ -46,13 +57,18 @@ export function createServices(devicePlatform: Platform, config: AppConfig) {
     sessionManager,
   );
   let subscriptions: Unsubscribe[] = [];
+  let opening: Promise<unknown> = Promise.resolve();
+  const runInOrder = pLimit(1);
 
-  /** Android can destroy the activity during a start, and its successor must be the store's only user. */
-  async function restoreSession(): Promise<void> {
-    await sessionManager.restoreSession();
-    if (subscriptions.length === 0) {
-      sessionManager.closeSession();
-    }
+  /** Android can destroy the activity during a start, whose session is then closed before the next start. */
+  function restoreSession(): Promise<void> {
+    const ownSubscriptions = subscriptions;
+    return runInOrder(async () => {
+      await sessionManager.restoreSession();
+      if (ownSubscriptions.length === 0) {
+        sessionManager.closeSession();
+      }
+    });
   }
 
   /** Storage that was unavailable in the background is usually available in the foreground. */
@@ -65,6 +81,36 @@ export function createServices(devicePlatform: Platform, config: AppConfig) {
     }
   }
 
+  const { runWakeTask, ...lifetime } = createServiceLifetime(platform.clock, {
+    lockApp: appLock.lockApp,
+
+    async openServices() {
+      if (subscriptions.length === 0) {
+        subscriptions = [
+          appLock.watchLifecycle(),
+          signOutQueue.startRetrying(),
+          startPolicyFetching(appContext, sessionManager.getSession),
+          platform.appLifecycle.addListener(retryFailedStart),
+        ];
+        opening = Promise.all([
+          deleteStalePlaintextFiles(platform),
+          restoreSession(),
+        ]);
+      } else if (appStore.getState().session.phase === 'startFailed') {
+        opening = restoreSession();
+      }
+      await opening;
+    },
+
+    closeServices() {
+      subscriptions.splice(0).forEach(unsubscribe => unsubscribe());
+      sessionManager.closeSession();
+    },
+  });
+  platform.pushChannel?.onWake(conversationId =>
+    runWakeTask(() => sessionWakes.dispatchWake(conversationId)),
+  );
+
   return {
     platform,
     config,
@@ -76,24 +122,7 @@ export function createServices(devicePlatform: Platform, config: AppConfig) {
       pinCodeVerifier,
       sessionManager,
     ),
-
-    async startServices(): Promise<void> {
-      subscriptions = [
-        appLock.watchLifecycle(),
-        signOutQueue.startRetrying(),
-        startPolicyFetching(appContext, sessionManager.getSession),
-        platform.appLifecycle.addListener(retryFailedStart),
-      ];
-      await Promise.all([
-        deleteStalePlaintextFiles(platform),
-        restoreSession(),
-      ]);
-    },
-
-    stopServices(): void {
-      subscriptions.splice(0).forEach(unsubscribe => unsubscribe());
-      sessionManager.closeSession();
-    },
+    ...lifetime,
   };
 }
 

@@ -43,8 +43,16 @@ export interface Transport {
   openSocket(url: string, handlers: SocketHandlers): SocketConnection;
 }
 
+/**
+ * `conversationId` is null when the wake concerns the account, as a connection request does. The process and its
+ * timers run until a returned promise settles, for a minute at most.
+ */
+export type WakeListener = (conversationId: string | null) => unknown;
+
+/** Starts the app without screens. Wakes that arrive in the foreground become one null wake when the app leaves it. */
 export interface PushChannel {
-  /** Subscribes this device to wakes addressed to `token`. */
-  register(token: string): Promise<void>;
-  onWake(listener: (conversationId: string) => void): Unsubscribe;
+  /** Keeps a wake socket open until `unregister`, also after the app has closed. Idempotent. */
+  register(wakeToken: string, socketUrl: string): Promise<void>;
+  unregister(): Promise<void>;
+  onWake(listener: WakeListener): Unsubscribe;
 }

@@ -178,6 +178,7 @@ const ROUTE_ROWS = {
     callWithInput(({ caller }) => ({ ...caller, deviceName: 'Phone' })),
   ],
   publishPrekey: [SIGNED_IN, callWithInput(({ caller }) => caller.prekey)],
+  issueWakeToken: [SIGNED_IN, callWithInput(() => ({}))],
   registerPushToken: [SIGNED_IN, callWithInput(() => ({ token: 'token' }))],
   setAvailability: [
     expectSignedIn(

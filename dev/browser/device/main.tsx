@@ -6,7 +6,10 @@
 // The last two are removed from the address, so that a reload is an ordinary cold start.
 import { AccessibilityInfo, AppRegistry } from 'react-native';
 import { App } from '../../../App';
-import type { Services } from '../../../src/bootstrap/createServices';
+import {
+  createServices,
+  type Services,
+} from '../../../src/bootstrap/createServices';
 import type { AppConfig } from '../../../src/config/appConfig';
 import type { MemoryPlatform } from '../../standIns/createMemoryPlatform';
 import {
@@ -95,9 +98,10 @@ async function startDevice() {
 
   const platform = createBrowserPlatform(disk);
   persistNetworkState(platform);
-  const handleReady = (services: Services) => publishHandle(platform, services);
+  const services = createServices(platform, config);
+  const handleReady = () => publishHandle(platform, services);
   AppRegistry.registerComponent('Wardline', () => () => (
-    <App platform={platform} config={config} onReady={handleReady} />
+    <App services={services} onReady={handleReady} />
   ));
   // react-native-web takes a DOM element where React Native's types declare a native root tag.
   AppRegistry.runApplication('Wardline', {

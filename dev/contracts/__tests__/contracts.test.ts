@@ -58,7 +58,6 @@ function createStandInDriver(platform: MemoryPlatform): ContractDriver {
     tapNotification: async id =>
       platform.systemNotifications.tapNotification(id),
     silenceReminder: platform.systemNotifications.stopReminder,
-    fireWake: platform.pushChannel.fireWake,
   };
 }
 

@@ -8,7 +8,6 @@ import {
   getAccount,
   publishIdentity,
   publishPrekey,
-  registerPushToken,
   setAvailability,
   updateProfile,
 } from './accountService';
@@ -40,15 +39,6 @@ export function registerAccountRoutes(
     await publishPrekey(context, session, input);
     return {};
   });
-  registerRoute(
-    app,
-    context,
-    'registerPushToken',
-    async ({ session, input }) => {
-      await registerPushToken(context, session, input.token);
-      return {};
-    },
-  );
   registerRoute(app, context, 'deleteAccount', async ({ session }) => {
     await deleteOwnAccount(context, session);
     return {};

@@ -189,16 +189,6 @@ export async function publishPrekey(
   );
 }
 
-export async function registerPushToken(
-  context: Pick<ServerContext, 'database'>,
-  session: Session,
-  token: string,
-): Promise<void> {
-  await runSessionTransaction(context, session, [], transaction =>
-    updateUser(transaction, session.userId, { push_token: token }),
-  );
-}
-
 export async function setAvailability(
   context: Pick<AccountContext, 'clock' | 'config' | 'database' | 'relay'>,
   session: Session,

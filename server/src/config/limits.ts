@@ -1,4 +1,10 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@wardline/protocol';
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+  WAKE_HEARTBEAT_INTERVAL_MS,
+} from '@wardline/protocol';
 
 export const DEFAULT_LIMITS = {
   maxBodyBytes: 32 * 1024,
@@ -45,6 +51,7 @@ export const DEFAULT_LIMITS = {
   // Per socket.
   helloTimeoutMs: 10 * SECOND_MS,
   socketHeartbeatIntervalMs: 30 * SECOND_MS,
+  wakeHeartbeatIntervalMs: WAKE_HEARTBEAT_INTERVAL_MS,
   framesPerSecond: 10_000,
   sendsPerSecond: 3000,
   /** Received frames that are waiting for the database. */

@@ -21,7 +21,6 @@ interface UsersTable {
   identity_public_key: string | null;
   prekey: Prekey | null;
   device_name: string | null;
-  push_token: string | null;
   availability_status: AvailabilityStatus | null;
   availability_ends_at: Date | null;
   cover_user_id: string | null;
@@ -32,6 +31,7 @@ interface UsersTable {
 
 interface SessionsTable {
   token_hash: Buffer;
+  wake_token_hash: Buffer | null;
   user_id: string;
   state: 'active' | 'replaced' | 'revoked';
   created_at: Date;

@@ -50,6 +50,11 @@ function createRegistry(
     () => counters.unauthenticatedConnectionCount,
   );
   addGauge(
+    'wake_sockets',
+    'Open wake sockets',
+    () => counters.wakeConnectionCount,
+  );
+  addGauge(
     'max_message_batch_size',
     'Most messages in one commit',
     () => counters.maxMessageBatchSize,

@@ -4,7 +4,7 @@ import {
   matchMute,
   matchUrgencyRestriction,
 } from '../conversations/alertConditions';
-import { isProcessAlive } from '../push/wakeService';
+import { isProcessAlive } from '../push/presence';
 import {
   isPageCancelled,
   matchWatermark,

@@ -1,6 +1,12 @@
 import type { PushPayload } from '@wardline/protocol';
 
-/** Delivers a wake to a device that has no open socket. */
+/** Delivers wakes to the devices that this process can reach. */
 export interface PushSender {
-  sendWake(pushToken: string, payload: PushPayload): Promise<void>;
+  readonly reachableUserCount: number;
+  canReachUser(userId: string): boolean;
+  sendWake(userId: string, payload: PushPayload): void;
+}
+
+export function createPushPayload(conversationId: string | null): PushPayload {
+  return { title: 'New message', conversationId };
 }

@@ -1,106 +1,87 @@
-import type { MessageLogEvent } from '@wardline/protocol';
-import { sql } from 'kysely';
 import { BatchQueue } from '../cluster/batchQueue';
+import type { LogAppend } from '../cluster/signals';
 import type { ServerContext } from '../context/serverContext';
-import type { ConnectionRegistry } from '../socket/connectionRegistry';
-import type { PushSender } from './pushSender';
+import { createPushPayload, type PushSender } from './pushSender';
+import {
+  type ConversationWake,
+  findAppendWakes,
+  findLatestRequests,
+  findUndeliveredWakes,
+} from './wakeQueries';
 
-type SentMessage = Pick<MessageLogEvent, 'conversationId' | 'senderId'>;
+/**
+ * Decides which of this process's devices to wake. Wakes are derived from committed rows and their signals, so
+ * none is stored, and none is lost when the committing process ends.
+ */
+export function createWakeService(
+  context: Pick<ServerContext, 'clock' | 'database' | 'logger'>,
+  pushSender: PushSender,
+) {
+  const { database, logger } = context;
+  /** By user id: the time of the latest request that the current socket was woken for. */
+  const requestTimesMs = new Map<string, number>();
 
-/** A process is alive while its signal connection is, so the rows of one that crashed do not suppress wakes. */
-export const isProcessAlive = sql<boolean>`
-  process_name in (select application_name from pg_stat_activity where application_name is not null)
-`;
-
-/** Wakes the recipients that have no socket on any process. */
-export class WakeService {
-  private readonly presenceQueue: BatchQueue<string>;
-  private readonly wakeQueue: BatchQueue<SentMessage>;
-
-  constructor(
-    private readonly context: Pick<ServerContext, 'database' | 'logger'>,
-    private readonly registry: ConnectionRegistry,
-    private readonly pushSender: PushSender,
-    private readonly processName: string,
-  ) {
-    const { logger } = context;
-    this.presenceQueue = new BatchQueue({
-      name: 'presence',
-      logger,
-      processBatch: userIds => this.storePresence(userIds),
-    });
-    this.wakeQueue = new BatchQueue({
-      name: 'wakes',
-      logger,
-      processBatch: messages => this.sendWakes(messages),
-    });
-  }
-
-  updatePresence(userId: string): void {
-    this.presenceQueue.enqueue(userId);
-  }
-
-  wakeRecipients({ conversationId, senderId }: SentMessage): void {
-    this.wakeQueue.enqueue({ conversationId, senderId });
-  }
-
-  async close(): Promise<void> {
-    await Promise.all([this.presenceQueue.close(), this.wakeQueue.close()]);
-  }
-
-  private async storePresence(userIds: readonly string[]): Promise<void> {
-    const { online = [], offline = [] } = Object.groupBy(userIds, userId =>
-      this.registry.isAnyOnline([userId]) ? 'online' : 'offline',
-    );
-    await sql`
-      with deleted as (
-        delete from online_users where process_name = ${this.processName} and user_id = any(${offline}::uuid[])
-      )
-      insert into online_users (user_id, process_name)
-      select unnest(${online}::uuid[]), ${this.processName}
-      on conflict do nothing
-    `.execute(this.context.database);
-  }
-
-  private async sendWakes(messages: readonly SentMessage[]): Promise<void> {
-    const { rows } = await sql<{
-      user_id: string;
-      push_token: string;
-      conversation_id: string;
-    }>`
-      select distinct user_id, push_token, conversation_id
-      from (
-        select distinct * from unnest(
-          ${messages.map(message => message.conversationId)}::uuid[],
-          ${messages.map(message => message.senderId)}::uuid[]
-        ) as message (conversation_id, sender_id)
-      ) as message
-      join memberships using (conversation_id)
-      join users on users.id = user_id and users.identity_public_key = memberships.identity_public_key
-      where status = 'active' and user_id <> sender_id and push_token is not null and suspended_at is null
-        and pending_inviter_id is null
-        and not exists (select from blocks where blocker_id = users.id and blocked_id = sender_id)
-        and not exists (
-          select from online_users
-          where online_users.user_id = users.id and process_name <> ${this.processName} and ${isProcessAlive}
-        )
-    `.execute(this.context.database);
-    const results = await Promise.allSettled(
-      rows
-        .filter(row => !this.registry.isAnyOnline([row.user_id]))
-        .map(row =>
-          this.pushSender.sendWake(row.push_token, {
-            title: 'New message',
-            conversationId: row.conversation_id,
-          }),
-        ),
-    );
-    // The errors are not logged, because a provider's error can quote the push token.
-    const failureCount = results.filter(
-      result => result.status === 'rejected',
-    ).length;
-    if (failureCount > 0) {
-      this.context.logger.warn({ failureCount }, 'wakes failed');
+  function sendWakes(wakes: readonly ConversationWake[]): void {
+    for (const { userId, conversationId } of wakes) {
+      pushSender.sendWake(userId, createPushPayload(conversationId));
     }
   }
+
+  const appendQueue = new BatchQueue<LogAppend>({
+    name: 'wakes',
+    logger,
+    processBatch: appends => findAppendWakes(context, appends).then(sendWakes),
+  });
+  const undeliveredQueue = new BatchQueue<string>({
+    name: 'missed wakes',
+    logger,
+    processBatch: userIds =>
+      findUndeliveredWakes(context, userIds).then(sendWakes),
+  });
+  const requestQueue = new BatchQueue<string>({
+    name: 'request wakes',
+    logger,
+    async processBatch(userIds) {
+      const requests = await findLatestRequests(database, userIds);
+      for (const { userId, requestedAt } of requests) {
+        if (requestedAt.getTime() > (requestTimesMs.get(userId) ?? 0)) {
+          requestTimesMs.set(userId, requestedAt.getTime());
+          pushSender.sendWake(userId, createPushPayload(null));
+        }
+      }
+    },
+  });
+
+  return {
+    handleAppend(append: LogAppend): void {
+      if (pushSender.reachableUserCount > 0) {
+        appendQueue.enqueue(append);
+      }
+    },
+
+    handleContactsChange(userId: string): void {
+      if (pushSender.canReachUser(userId)) {
+        requestQueue.enqueue(userId);
+      }
+    },
+
+    /** Call when the user's wake socket has changed, and when signals may have been missed. */
+    sendMissedWakes(userId: string): void {
+      requestTimesMs.delete(userId);
+      if (pushSender.canReachUser(userId)) {
+        undeliveredQueue.enqueue(userId);
+        requestQueue.enqueue(userId);
+      }
+    },
+
+    async close(): Promise<void> {
+      await Promise.all(
+        [appendQueue, undeliveredQueue, requestQueue].map(queue =>
+          queue.close(),
+        ),
+      );
+    },
+  };
 }
+
+export type WakeService = ReturnType<typeof createWakeService>;

@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
+import { WAKE_SOCKET_PATH } from '@wardline/protocol';
 import type { FastifyInstance } from 'fastify';
 import { BatchQueue } from '../cluster/batchQueue';
 import type { AccountRelay } from '../context/accountContext';
 import type { ServerContext } from '../context/serverContext';
 import { RosterCache } from '../conversations/rosterCache';
 import { registerMediaRoutes } from '../media/mediaRoutes';
-import type { PushSender } from '../push/pushSender';
-import { WakeService } from '../push/wakeService';
+import { createPresenceQueue } from '../push/presence';
+import { createWakeService } from '../push/wakeService';
+import { WakeSocketServer } from '../push/wakeSocketServer';
 import { type ReceiptRequest, storeReceipts } from '../receipts/storeReceipts';
 import { ConnectionRegistry } from '../socket/connectionRegistry';
 import {
@@ -34,18 +36,24 @@ export interface Relay extends AccountRelay {
   close(): Promise<void>;
 }
 
-export async function createRelay(
-  context: ServerContext,
-  { pushSender }: { readonly pushSender: PushSender | null },
-): Promise<Relay> {
+export async function createRelay(context: ServerContext): Promise<Relay> {
   const { logger } = context;
   const processName = `wardline-signals-${randomUUID()}`;
   const counters = createRelayCounters();
-  const registry: ConnectionRegistry = new ConnectionRegistry(userId =>
-    wakeService?.updatePresence(userId),
+  const registry = new ConnectionRegistry(userId =>
+    presenceQueue.enqueue(userId),
   );
-  const wakeService =
-    pushSender && new WakeService(context, registry, pushSender, processName);
+  const wakeSockets = new WakeSocketServer(context, counters, userId => {
+    presenceQueue.enqueue(userId);
+    wakeService.sendMissedWakes(userId);
+  });
+  const wakeService = createWakeService(context, wakeSockets);
+  const presenceQueue: BatchQueue<string> = createPresenceQueue(
+    context,
+    processName,
+    userId =>
+      registry.isAnyOnline([userId]) || wakeSockets.canReachUser(userId),
+  );
   const rosterCache = new RosterCache(context);
   const publisher = new EventPublisher(context, rosterCache, registry);
   const writer = new MessageWriter(context, rosterCache, publisher, events => {
@@ -55,7 +63,6 @@ export async function createRelay(
       counters.maxMessageBatchSize,
       events.length,
     );
-    events.forEach(event => wakeService?.wakeRecipients(event));
   });
   const receiptQueue = new BatchQueue<ReceiptRequest>({
     name: 'receipts',
@@ -78,6 +85,8 @@ export async function createRelay(
     rosterCache,
     publisher,
     writer,
+    presenceQueue,
+    wakeSockets,
     wakeService,
   });
 
@@ -85,7 +94,12 @@ export async function createRelay(
     ...createAccountRelay(context),
     counters,
     attachTo(app) {
-      socketServer.attachTo(app.server);
+      app.server.on('upgrade', (request, stream, head) => {
+        const server =
+          request.url === WAKE_SOCKET_PATH ? wakeSockets : socketServer;
+        server.handleUpgrade(request, stream, head);
+      });
+      socketServer.startHeartbeats();
       registerControlRoutes(app, context);
       registerMediaRoutes(app, context);
     },
@@ -99,7 +113,9 @@ export async function createRelay(
       await signalHandling.close();
       await publisher.close();
       await socketServer.closeConnections();
-      await wakeService?.close();
+      await wakeService.close();
+      wakeSockets.close();
+      await presenceQueue.close();
     },
   };
 }

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import {
-  type AlertHint,
   type ChainState,
   type ClientFrameOf,
   type MessageLogEvent,
@@ -21,9 +20,6 @@ import { createWriterPool, insertMessages } from './insertMessages';
 import { MessageQuota } from './messageQuota';
 
 type SendRequest = SocketRequest<ClientFrameOf<'send'>>;
-
-/** A committed event with its `send` frame's hint, which no recipient receives. */
-type CommittedMessage = MessageLogEvent & { readonly alert?: AlertHint };
 
 const MAX_BATCH_SEND_COUNT = 1000;
 const MAX_BATCH_BYTES = 1024 * 1024;
@@ -86,7 +82,7 @@ export class MessageWriter {
     >,
     private readonly rosterCache: RosterCache,
     private readonly publisher: EventPublisher,
-    private readonly onCommit: (events: readonly CommittedMessage[]) => void,
+    private readonly onCommit: (events: readonly MessageLogEvent[]) => void,
   ) {
     this.pool = createWriterPool(context);
     this.quota = new MessageQuota(context);
@@ -194,7 +190,7 @@ export class MessageWriter {
     // Reads the waiting sockets first, so that PostgreSQL commits a full batch while this one is pushed.
     await setImmediate();
 
-    const events: CommittedMessage[] = [];
+    const events: MessageLogEvent[] = [];
     const staleRequests: SendRequest[] = [];
     for (const [index, candidate] of candidates.entries()) {
       const { request, rejection, frame, senderId, eventId } = candidate;
@@ -212,7 +208,7 @@ export class MessageWriter {
           eventId,
           sentAt,
         };
-        events.push({ ...event, alert });
+        events.push(event);
         this.publisher.publishAppend(
           { conversationId, headHash, range: [sequence, sequence] },
           [{ event }],

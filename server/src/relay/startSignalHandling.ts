@@ -5,6 +5,7 @@ import type { PageChange, ReceiptChange } from '../cluster/signals';
 import type { ServerContext } from '../context/serverContext';
 import type { RosterCache } from '../conversations/rosterCache';
 import type { WakeService } from '../push/wakeService';
+import type { WakeSocketServer } from '../push/wakeSocketServer';
 import { pushReceipts } from '../receipts/pushReceipts';
 import type { ConnectionRegistry } from '../socket/connectionRegistry';
 import type { RelayCounters } from '../socket/relayCounters';
@@ -20,7 +21,9 @@ interface RelayParts {
   readonly rosterCache: RosterCache;
   readonly publisher: EventPublisher;
   readonly writer: MessageWriter;
-  readonly wakeService: WakeService | null;
+  readonly presenceQueue: BatchQueue<string>;
+  readonly wakeSockets: WakeSocketServer;
+  readonly wakeService: WakeService;
 }
 
 /** Applies every process's commits to this process's sockets. */
@@ -29,7 +32,7 @@ export async function startSignalHandling(
   parts: RelayParts,
 ): Promise<{ isListening(): boolean; close(): Promise<void> }> {
   const { database, logger } = context;
-  const { registry } = parts;
+  const { registry, wakeService, wakeSockets } = parts;
 
   function pushContactsChanged(userId: string): void {
     for (const connection of registry.getUserConnections(userId)) {
@@ -59,6 +62,9 @@ export async function startSignalHandling(
       for (const { userId, errorCode } of checks) {
         await closeEndedSessions(context, registry, userId, errorCode);
       }
+      await Promise.all(
+        checks.map(({ userId }) => wakeSockets.closeIfSessionEnded(userId)),
+      );
     },
   });
   const recoveryQueue = new BatchQueue<number>({
@@ -73,10 +79,14 @@ export async function startSignalHandling(
       );
       heads.forEach(head => parts.publisher.publishHead(head));
       receiptChanges.forEach(change => receiptQueue.enqueue(change));
-      for (const userId of userIds) {
+      for (const userId of new Set([
+        ...userIds,
+        ...wakeSockets.listUserIds(),
+      ])) {
         sessionQueue.enqueue({ userId });
         pushContactsChanged(userId);
-        parts.wakeService?.updatePresence(userId);
+        parts.presenceQueue.enqueue(userId);
+        wakeService.sendMissedWakes(userId);
       }
     },
   });
@@ -86,10 +96,12 @@ export async function startSignalHandling(
     onSignal({ type, items, writerId }) {
       switch (type) {
         case 'log_appended':
+          items.forEach(wakeService.handleAppend);
           return parts.writer.receiveAppends(items, writerId);
         case 'receipts_changed':
           return items.forEach(change => receiptQueue.enqueue(change));
         case 'contacts_changed':
+          items.forEach(wakeService.handleContactsChange);
           return items.forEach(pushContactsChanged);
         case 'pages_changed':
           return items.forEach(pushPagesChanged);

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { ServerContext } from '../context/serverContext';
 import type { Database } from '../database/types';
-import { isProcessAlive } from '../push/wakeService';
+import { isProcessAlive } from '../push/presence';
 import {
   deleteAbandonedConversations,
   expireMessages,

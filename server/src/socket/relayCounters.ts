@@ -1,10 +1,11 @@
 import type { ErrorCode } from '@wardline/protocol';
 
-/** This process's metrics. The first two are current values; the others are totals since it started. */
+/** This process's metrics. The first three are current values; the others are totals since it started. */
 export function createRelayCounters() {
   return {
     connectionCount: 0,
     unauthenticatedConnectionCount: 0,
+    wakeConnectionCount: 0,
     receivedFrameCount: 0,
     sentFrameCount: 0,
     messageCount: 0,

@@ -1,4 +1,4 @@
-import type { Server } from 'node:http';
+import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import {
   MAX_CLIENT_FRAME_BYTES,
@@ -55,12 +55,13 @@ export class SocketServer {
     };
   }
 
-  attachTo(httpServer: Server): void {
-    httpServer.on('upgrade', (request, stream, head) =>
-      this.webSocketServer.handleUpgrade(request, stream, head, socket =>
-        this.acceptSocket(socket, stream),
-      ),
+  handleUpgrade(request: IncomingMessage, stream: Duplex, head: Buffer): void {
+    this.webSocketServer.handleUpgrade(request, stream, head, socket =>
+      this.acceptSocket(socket, stream),
     );
+  }
+
+  startHeartbeats(): void {
     this.heartbeatTimer = setInterval(
       () => this.checkHeartbeats(),
       this.context.config.limits.socketHeartbeatIntervalMs,

@@ -17,7 +17,6 @@ export const CLEARED_REACHABILITY = {
   ...CLEARED_AVAILABILITY,
   is_listed: false,
   prekey: null,
-  push_token: null,
 } satisfies UserUpdate;
 
 /** Every change to an account or a pair of accounts holds these locks. Id order prevents deadlocks. */

@@ -74,6 +74,7 @@ test('a bad value in any body field is accepted or rejected by name, never with 
       prekey,
       deviceName: 'Phone',
     },
+    issueWakeToken: { currentToken: 'token' },
     registerPushToken: { token: 'token' },
     setAvailability: {
       status: 'busy',

@@ -98,6 +98,7 @@ export function createSessionManager<Session extends ManagedSession>(
     appStore.dispatch(setSessionState({ phase }));
     if (session && phase === 'replaced') {
       watchForRevocation(session);
+      await platform.pushChannel?.unregister();
     }
   }
 

@@ -63,6 +63,7 @@ export function createInstallation(platform: Platform) {
       }
     },
     () => platform.biometricStorage.removeSecret(),
+    () => platform.pushChannel?.unregister(),
     ...ALL_STORE_IDS.map(storeId => () => keyValueStorage.deleteStore(storeId)),
     () => fileStorage.deleteAllFiles(),
     () => systemNotifications?.stopReminder(),
