@@ -6,7 +6,7 @@ export const serverPrivacy = {
       title: 'It can’t see',
       items: {
         messages: 'Your messages, cases, polls and reactions',
-        photos: 'Your photos',
+        photos: 'Your photos, voice notes and documents, or their names',
         groupNames: 'The names of your groups',
         deviceData: 'Your PIN, private keys, drafts and notes',
       },
