@@ -66,8 +66,10 @@ export function WelcomeScreen({
           </Card>
         )}
         <OperatorSummary />
-        <Button label={t('welcome.start')} onPress={openPhoneEntry} />
       </ScrollView>
+      <View style={styles.footer}>
+        <Button label={t('welcome.start')} onPress={openPhoneEntry} />
+      </View>
     </Screen>
   );
 }
@@ -75,7 +77,11 @@ export function WelcomeScreen({
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    gap: spacing.xl,
+    gap: spacing.md,
+    paddingHorizontal: spacing.formMargin,
+    paddingTop: spacing.sm,
+  },
+  footer: {
     paddingHorizontal: spacing.formMargin,
     paddingVertical: spacing.md,
   },
@@ -85,5 +91,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  name: { marginTop: spacing.lg },
+  name: { marginTop: spacing.sm },
 });

@@ -59,7 +59,7 @@ test.describe('with every value set', () => {
     await device.setOnline(true);
     await expect(operatorLine).toBeVisible();
     await expect(device.getVisibleText(POLICY.supportContact)).toBeVisible();
-    await expect(device.getButton('Get started')).toBeInViewport();
+    await expect(device.getButton('Get started')).toBeInViewport({ ratio: 1 });
     await expectAccessible(device.page);
     await device.getButton('Privacy notice').click();
     expect(await device.getOpenedUrls()).toEqual([POLICY.privacyNoticeUrl]);
