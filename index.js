@@ -3,6 +3,7 @@ import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name as appName } from './app.json';
 import { createServices } from './src/bootstrap/createServices';
+import { createNotificationFormatter } from './src/components/app/notificationFormatter';
 import { buildVariables } from './src/config/buildVariables';
 import { parseBuildConfig } from './src/config/parseBuildConfig';
 import { t } from './src/i18n';
@@ -12,7 +13,7 @@ import { requestLocalNetworkAccess } from './src/platform/native/systemServices'
 
 const config = parseBuildConfig(buildVariables);
 const platform = createNativePlatform(config);
-const services = createServices(platform, config);
+const services = createServices(platform, config, createNotificationFormatter);
 
 function handleReady() {
   hideBootSplash();

@@ -1,4 +1,5 @@
 import type { Services } from '../../src/bootstrap/createServices';
+import type { AlertRestriction } from '../../src/platform';
 import type { MemoryPlatform } from '../standIns/createMemoryPlatform';
 
 /** What device.html exposes to the control page, browser tests and benchmarks. */
@@ -10,6 +11,14 @@ export interface DeviceHandle {
   getGalleryCount(): number;
   /** Passes through `inactive`, as iOS does. */
   setBackgrounded(isBackgrounded: boolean): void;
+  /** Ends the screens. Android's wake service keeps running, whereas nothing of the app runs on iOS. */
+  closeApp(system: 'android' | 'ios'): Promise<void>;
+  /** Opens a closed app. */
+  tapNotification(id: string): void;
+  /** Leaves the app, changes the system's settings and returns. */
+  setAlertRestrictions(restrictions: readonly AlertRestriction[]): void;
+  /** Also while the app is closed. */
+  getPhoneNumber(): string | undefined;
 }
 
 declare global {

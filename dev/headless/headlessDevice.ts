@@ -2,6 +2,7 @@ import {
   createServices,
   type Services,
 } from '../../src/bootstrap/createServices';
+import { createNotificationFormatter } from '../../src/components/app/notificationFormatter';
 import type { Session } from '../../src/bootstrap/session';
 import type { Platform } from '../../src/platform';
 import { assertDefined } from '../../src/services/infrastructure/runtime/errors';
@@ -43,6 +44,7 @@ export class HeadlessDevice {
     const services = createServices(
       { ...platform, ...overridePlatform?.(platform) },
       { serverUrl, downloadUrl: 'https://example.org/wardline' },
+      createNotificationFormatter,
     );
     return { platform, services };
   }

@@ -1,4 +1,5 @@
 import { createServices } from '../../src/bootstrap/createServices';
+import { createNotificationFormatter } from '../../src/components/app/notificationFormatter';
 import { buildVariables } from '../../src/config/buildVariables';
 import { parseBuildConfig } from '../../src/config/parseBuildConfig';
 import { createNativePlatform } from '../../src/platform/native/createNativePlatform';
@@ -17,4 +18,8 @@ export const config = parseBuildConfig(
 );
 
 export const platform = createNativePlatform(config);
-export const services = createServices(platform, config);
+export const services = createServices(
+  platform,
+  config,
+  createNotificationFormatter,
+);

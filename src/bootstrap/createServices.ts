@@ -15,10 +15,14 @@ import { createDeviceSecrets } from '../services/infrastructure/storage/deviceSe
 import { createInstallation } from '../services/infrastructure/storage/installation';
 import { createServiceLifetime } from './createServiceLifetime';
 import { openSession } from './openSession';
-import { createNotificationFormatter as createFormatter } from '../components/app/notificationFormatter';
+import type { FormatterFactory } from './session';
 
 /** The composition root, one for each process. Nothing touches storage or the network until `startServices` or a wake. */
-export function createServices(devicePlatform: Platform, config: AppConfig) {
+export function createServices(
+  devicePlatform: Platform,
+  config: AppConfig,
+  createFormatter: FormatterFactory,
+) {
   const installation = createInstallation(devicePlatform);
   const platform = installation.guardedPlatform;
   const appStore = createAppStore();

@@ -25,7 +25,7 @@ export function ControlPage() {
     const { deviceName, loadId, demo } = frames[frameId];
     const query = new URLSearchParams({
       device: deviceName,
-      ...(demo && { pin: demo.pinCode }),
+      ...(demo ? { pin: demo.pinCode } : { alerts: 'ask' }),
     });
     // A frame's prefers-color-scheme follows the color-scheme of its iframe element.
     const colorScheme = isDarkByFrame[frameId] ? 'dark' : 'light';

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { MINUTE_MS } from '@wardline/protocol';
 import type { ReactNode } from 'react';
 import type { DeviceHandle } from '../deviceHandle';
+import { AlertControls } from './AlertControls';
 
 const POLL_INTERVAL_MS = 500;
 const BACKGROUND_DISPLAY_MS = 800;
@@ -142,6 +143,10 @@ export function DeviceControls({ frameTitle, children }: DeviceControlsProps) {
           </form>
         </div>
       </fieldset>
+      <AlertControls
+        frameTitle={frameTitle}
+        getDevice={() => getFrameWindow()?.wardline}
+      />
       <dl>
         {Object.entries(status?.details ?? {}).map(
           ([label, value]) =>

@@ -137,6 +137,9 @@ iframe {
   }
 }
 
+.shade :is(button, time) {
+  flex: none;
+}
 .registration-code {
   flex: none;
   font-size: 16px;

@@ -1,12 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import type { AppConfig } from '../../../src/config/appConfig';
 import type { DeliveredCode } from '../../server/recordingCodeDelivery';
+import type { DeliveredPage } from '../../server/recordingPageGateway';
 import { fetchJson } from '../fetchJson';
 
 const POLL_INTERVAL_MS = 1000;
 
 interface ServerRecords {
   codes: DeliveredCode[];
+  pages: DeliveredPage[];
   ciphertexts: {
     conversationId: string;
     sequence: number;

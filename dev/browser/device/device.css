@@ -77,6 +77,17 @@ body {
   }
 }
 
+.home-screen {
+  display: grid;
+  flex: 1;
+  place-items: center;
+  background: var(--page);
+  color: var(--text);
+  font:
+    16px system-ui,
+    sans-serif;
+}
+
 .gallery {
   box-sizing: border-box;
   width: 100%;

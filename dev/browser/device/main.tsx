@@ -1,15 +1,18 @@
 // Query parameters of device.html:
 //   device=NAME      selects the device; a new NAME is a fresh install
 //   storage=memory   keeps nothing across reloads
+//   alerts=ask       starts without the permissions for alerts, as a new Android installation does
 //   snapshotUrl=URL  replaces the device's storage with that StorageSnapshot
 //   pin=DIGITS       unlocks the device
 // The last two are removed from the address, so that a reload is an ordinary cold start.
+import { createRef } from 'react';
 import { AccessibilityInfo, AppRegistry } from 'react-native';
 import { App } from '../../../App';
 import {
   createServices,
   type Services,
 } from '../../../src/bootstrap/createServices';
+import { createNotificationFormatter } from '../../../src/components/app/notificationFormatter';
 import type { AppConfig } from '../../../src/config/appConfig';
 import type { MemoryPlatform } from '../../standIns/createMemoryPlatform';
 import {
@@ -18,6 +21,7 @@ import {
   type StorageSnapshot,
 } from '../../standIns/memoryDisk';
 import { fetchJson } from '../fetchJson';
+import { ClosableApp } from './ClosableApp';
 import { createBrowserPlatform } from './createBrowserPlatform';
 import { galleryImages } from './gallery';
 import { openPersistentDisk, type PersistentDisk } from './persistentDisk';
@@ -26,6 +30,7 @@ const rootElement = document.getElementById('root');
 const parameters = new URLSearchParams(location.search);
 const deviceName = parameters.get('device') ?? 'default';
 const announcements: string[] = [];
+const closeScreensRef = createRef<() => void>();
 
 // react-native-web implements this as a no-op.
 AccessibilityInfo.announceForAccessibility = text =>
@@ -60,6 +65,22 @@ function persistNetworkState({ networkMonitor }: MemoryPlatform) {
   );
 }
 
+/** The system holds the notifications, so they outlive the app's process. */
+function persistNotificationState({ systemNotifications }: MemoryPlatform) {
+  const storageKey = `wardline-notifications:${deviceName}`;
+  const storedState = sessionStorage.getItem(storageKey);
+  if (storedState) {
+    systemNotifications.updateState(JSON.parse(storedState));
+  } else if (parameters.get('alerts') === 'ask') {
+    systemNotifications.updateState({
+      restrictions: ['permission_missing', 'battery_restricted'],
+    });
+  }
+  systemNotifications.onStateChange(state =>
+    sessionStorage.setItem(storageKey, JSON.stringify(state)),
+  );
+}
+
 function takeQueryParameter(name: string): string | null {
   const url = new URL(location.href);
   const value = url.searchParams.get(name);
@@ -73,14 +94,42 @@ async function publishHandle(platform: MemoryPlatform, services: Services) {
   if (pinCode && services.sessionManager.getSession()) {
     await services.appLock.unlockWithPinCode(pinCode);
   }
+  const getPhoneNumber = () =>
+    services.sessionManager.getSession()?.profiles.getAccount()?.phone;
+  let closedApp: { phoneNumber?: string } | null = null;
+
+  function setBackgrounded(isBackgrounded: boolean) {
+    if (!closedApp) {
+      platform.appLifecycle.setState('inactive');
+      platform.appLifecycle.setState(isBackgrounded ? 'background' : 'active');
+    }
+  }
+
   window.wardline = {
     platform,
     services,
     announcements,
     getGalleryCount: () => galleryImages.length,
-    setBackgrounded(isBackgrounded) {
-      platform.appLifecycle.setState('inactive');
-      platform.appLifecycle.setState(isBackgrounded ? 'background' : 'active');
+    setBackgrounded,
+    getPhoneNumber: () => closedApp?.phoneNumber ?? getPhoneNumber(),
+    async closeApp(system) {
+      if (system === 'ios') {
+        await platform.pushChannel.unregister();
+      }
+      setBackgrounded(true);
+      closedApp ??= { phoneNumber: getPhoneNumber() };
+      closeScreensRef.current?.();
+    },
+    tapNotification(id) {
+      platform.systemNotifications.tapNotification(id);
+      if (closedApp) {
+        setTimeout(() => location.reload());
+      }
+    },
+    setAlertRestrictions(restrictions) {
+      setBackgrounded(true);
+      platform.systemNotifications.updateState({ restrictions });
+      setBackgrounded(false);
     },
   };
 }
@@ -98,10 +147,17 @@ async function startDevice() {
 
   const platform = createBrowserPlatform(disk);
   persistNetworkState(platform);
-  const services = createServices(platform, config);
+  persistNotificationState(platform);
+  const services = createServices(
+    platform,
+    config,
+    createNotificationFormatter,
+  );
   const handleReady = () => publishHandle(platform, services);
   AppRegistry.registerComponent('Wardline', () => () => (
-    <App services={services} onReady={handleReady} />
+    <ClosableApp ref={closeScreensRef}>
+      <App services={services} onReady={handleReady} />
+    </ClosableApp>
   ));
   // react-native-web takes a DOM element where React Native's types declare a native root tag.
   AppRegistry.runApplication('Wardline', {
