@@ -79,18 +79,22 @@ export function startOutboxSender(services: OutboxSenderDependencies): void {
       payload: outbox.getTimedPayload(item),
     });
 
-  /** The item's bubble shows the failure. Without a bubble, a notice does. */
-  function rejectItem(
-    item: OutboxItem,
-    failure: 'not_member' | 'conversation_closed',
-  ): void {
+  function canShowFailure(item: OutboxItem): boolean {
     const { conversationId } = item;
     const messageId = outbox.getSubjectMessageId(item);
     const message = timelines.findMessage(conversationId, messageId);
     const hasBubble = message
       ? !isLocallyDeleted(message.content)
       : !!outbox.getItem({ conversationId, messageId });
-    if (isShownOnBubble(item) && hasBubble) {
+    return isShownOnBubble(item) && hasBubble;
+  }
+
+  /** The item's bubble shows the failure. Without a bubble, a notice does. */
+  function rejectItem(
+    item: OutboxItem,
+    failure: 'not_member' | 'conversation_closed',
+  ): void {
+    if (canShowFailure(item)) {
       outbox.updateItem(item, { failure });
     } else {
       settleItem(services, item, failure);
@@ -217,6 +221,9 @@ export function startOutboxSender(services: OutboxSenderDependencies): void {
     const { conversationId } = item;
     if (error instanceof NetworkError && error.reason === 'unreachable') {
       return;
+    }
+    if (hasErrorCode(error, 'quota_exceeded') && canShowFailure(item)) {
+      return outbox.updateItem(item, { failure: 'message_quota_exceeded' });
     }
     if (hasErrorCode(error, 'rate_limited')) {
       return scheduler.waitForDelay(getRetryDelayMs(1, error));
