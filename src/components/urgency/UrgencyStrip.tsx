@@ -72,7 +72,12 @@ function SenderStatus({ message }: UrgencyStripProps) {
         <ChevronRight size={16} color={colors.iconMuted} />
       </PressableScale>
       {progress ? (
-        <AppText variant="caption" tone="secondary" style={styles.progress}>
+        <AppText
+          variant="caption"
+          tone="secondary"
+          align="right"
+          style={styles.progress}
+        >
           {progress}
         </AppText>
       ) : null}

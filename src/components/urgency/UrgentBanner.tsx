@@ -87,7 +87,7 @@ export function UrgentBanner({
           >
             {detail}
           </AppText>
-          {children}
+          <View style={[styles.footer, styles.actions]}>{children}</View>
         </View>
       </View>
     </CompactTextScope>
@@ -110,5 +110,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.xs,
   },
+  actions: { maxWidth: '100%' },
   detail: { flex: 1, minWidth: 100 },
 });

@@ -42,7 +42,7 @@ export const paging = {
     smsSwitch: 'Text me',
     voiceSwitch: 'Text and call me',
     switchSubtitle:
-      'When an urgent message is unread, or a message for you hasn’t arrived after 15 minutes. Never while you’re off duty, and never with a name or content.',
+      'About unread urgent messages, and messages that can’t reach you. Never while you’re off duty.',
     disabledSubtitle:
       'You may miss urgent messages while Wardline is closed. Senders see that you won’t be texted.',
     unavailable: 'Your organisation has turned texts and calls off',
