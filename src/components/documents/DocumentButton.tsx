@@ -1,11 +1,9 @@
-import {
-  Download,
-  FileText,
-  FileX,
-  Pause,
-  RotateCw,
-  Upload,
-} from 'lucide-react-native';
+import Download from 'lucide-react-native/icons/download';
+import FileText from 'lucide-react-native/icons/file-text';
+import FileX from 'lucide-react-native/icons/file-x';
+import Pause from 'lucide-react-native/icons/pause';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Upload from 'lucide-react-native/icons/upload';
 import { saveOrShowError } from '../../hooks/errorToasts';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';

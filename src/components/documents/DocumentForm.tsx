@@ -3,7 +3,7 @@ import {
   MAX_DOCUMENT_BYTES,
   MAX_TEXT_LENGTH,
 } from '@wardline/protocol';
-import { FolderOpen } from 'lucide-react-native';
+import FilePlus from 'lucide-react-native/icons/file-plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../hooks/useServices';
@@ -39,14 +39,14 @@ export function DocumentForm({ timeline, onBack }: ContentFormProps) {
       returnObjects: true,
     }),
   });
-  const { selection, errorText, isPicking, pickFile } = useDocumentSelection(
-    photoDraft =>
+  const { selection, errorText, isPicking, pickFile, retainFile } =
+    useDocumentSelection(photoDraft =>
       openPhotoMessageFlow(
         timeline,
         { drafts: [photoDraft] },
         { draft: drafts.getDraft(timeline), onDidSubmit: onBack },
       ),
-  );
+    );
   const isNotes = conversationId === NOTES_CONVERSATION_ID;
   const isCaptionTooLong = countCodePoints(caption) > MAX_TEXT_LENGTH;
 
@@ -55,11 +55,13 @@ export function DocumentForm({ timeline, onBack }: ContentFormProps) {
     if (selection && !isCaptionTooLong) {
       const { file, fileName } = selection;
       submitForm(sendOptions =>
-        documents.sendDocument(
-          timeline,
-          file,
-          { fileName, text: caption },
-          sendOptions,
+        retainFile(
+          documents.sendDocument(
+            timeline,
+            file,
+            { fileName, text: caption },
+            sendOptions,
+          ),
         ),
       );
     }
@@ -110,7 +112,7 @@ export function DocumentForm({ timeline, onBack }: ContentFormProps) {
           <Button
             variant="secondary"
             size="medium"
-            icon={FolderOpen}
+            icon={FilePlus}
             label={t(
               selection || errorText
                 ? 'documents.form.chooseAnother'

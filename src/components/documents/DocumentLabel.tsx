@@ -1,4 +1,4 @@
-import { FileText } from 'lucide-react-native';
+import FileText from 'lucide-react-native/icons/file-text';
 import { StyleSheet, View } from 'react-native';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme';
 import { AppText, type IconComponent, IconTile } from '../../ui';

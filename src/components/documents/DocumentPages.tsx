@@ -1,4 +1,4 @@
-import { FileX } from 'lucide-react-native';
+import FileX from 'lucide-react-native/icons/file-x';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';

@@ -1,4 +1,4 @@
-import { FileText } from 'lucide-react-native';
+import FileText from 'lucide-react-native/icons/file-text';
 import { t } from '../../i18n';
 import type { PayloadViews } from '../payloads/payloadView';
 import { DocumentBody, getDocumentBubbleStyle } from './DocumentBody';

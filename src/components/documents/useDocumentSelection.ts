@@ -3,7 +3,7 @@ import {
   MAX_FILE_NAME_LENGTH,
   trimInput,
 } from '@wardline/protocol';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
@@ -48,6 +48,8 @@ export function useDocumentSelection(onImage: (draft: PhotoDraft) => void) {
   } | null>(null);
   const [errorText, setErrorText] = useState<string | null>(null);
   const [isPicking, setIsPicking] = useState(false);
+
+  const pendingRead = useRef<Promise<unknown>>(null);
 
   async function importImage(file: PickedFile): Promise<void> {
     try {
@@ -109,9 +111,20 @@ export function useDocumentSelection(onImage: (draft: PhotoDraft) => void) {
   const pickFirstFile = useEffectEvent(() => void pickFile());
   useEffect(() => pickFirstFile(), []);
   useEffect(
-    () => () => scheduler.runInBackground(() => selection?.file.releaseFile()),
+    () => () =>
+      scheduler.runInBackground(async () => {
+        await Promise.allSettled([pendingRead.current]);
+        await selection?.file.releaseFile();
+      }),
     [scheduler, selection],
   );
 
-  return { selection, errorText, isPicking, pickFile };
+  return {
+    selection,
+    errorText,
+    isPicking,
+    pickFile,
+    /** Keeps the file readable until `task` settles, even if the user leaves the form. */
+    retainFile: <Result>(task: Promise<Result>) => (pendingRead.current = task),
+  };
 }

@@ -58,12 +58,11 @@ async function decryptDocument({ session }, ref) {
 
 const countReceipts = async ({ userId }) =>
   (
-    await getServer()
-      .database.selectFrom('media_downloads')
-      .selectAll()
-      .where('user_id', '=', userId)
-      .execute()
-  ).length;
+    await getServer().context.pool.query(
+      'select from media_downloads where user_id = $1',
+      [userId],
+    )
+  ).rowCount;
 
 test('both transfers resume after a restart without repeating a finished part', async () => {
   const { alice, bob, timeline, uploads, downloads } =
@@ -137,7 +136,10 @@ test('a document is read only once it is opened, and its corrected caption once 
 
   bob.session.receipts.markOpened(ref);
   expect(bob.session.unread.getUnreadCount(timeline)).toBe(0);
-  await alice.waitForDeliveryState(conversationId, ref.messageId, 'read');
+  await alice.waitForDeliveryState(
+    await alice.waitForMessage(conversationId, ref.messageId),
+    'read',
+  );
 
   alice.session.composer.sendAction(conversationId, {
     kind: 'edit',
