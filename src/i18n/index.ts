@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 import { isolateName } from '../text/textDirection';
 import * as en from './en';
+import { policy } from './en/policy';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -12,7 +13,7 @@ declare module 'i18next' {
 
 const i18next = createInstance();
 const defaultVariables: { administrator: string } = {
-  administrator: en.policy.administrator,
+  administrator: policy.administrator,
 };
 
 // With inline `resources`, `init` completes synchronously.
