@@ -138,6 +138,56 @@ test.describe('control page', () => {
     await expect.poll(deviceB.isLocked).toBe(true);
   });
 
+  test('alerts: the shade shows a closed Android phone’s notification and a closed iPhone’s text', async ({
+    page,
+  }) => {
+    const [deviceA, deviceB] = await openControlPage(page);
+    await deviceA.signIn('Amara Okafor');
+    await deviceB.signIn('Priya Raman');
+    const { userId } = (await deviceB.getAccount())!;
+    const shade = deviceB.controls.getByRole('list');
+    const sendToPriya = (isUrgent: boolean) =>
+      deviceA.screen.locator('body').evaluate(
+        async (_body, input) => {
+          const session =
+            window.wardline!.services.sessionManager.getSession()!;
+          const conversationId =
+            await session.directConversations.openDirectConversation(
+              input.userId,
+            );
+          session.composer.sendText(
+            { conversationId, caseId: null },
+            'Please review bed 9',
+            { isUrgent: input.isUrgent },
+          );
+        },
+        { userId, isUrgent },
+      );
+
+    await expect
+      .poll(() =>
+        deviceB.evaluateInFrame(() =>
+          window.wardline!.platform.pushChannel.isConnected(),
+        ),
+      )
+      .toBe(true);
+    await deviceB.pressControl('Close as Android');
+    await sendToPriya(false);
+    await shade
+      .getByRole('listitem')
+      .filter({ hasText: /new message/i })
+      .getByRole('button')
+      .click();
+    await expect(
+      deviceB.screen.getByRole('button', { name: '1', exact: true }),
+    ).toBeVisible();
+
+    await deviceB.pressControl('Close as iPhone');
+    await expect(deviceB.screen.getByText('Open Wardline')).toBeVisible();
+    await sendToPriya(true);
+    await expect(shade).toContainText('Text You have an urgent message');
+  });
+
   test('a demo clinician can move to the other frame, and sign in again after signing out', async ({
     page,
   }) => {
