@@ -11,7 +11,7 @@ import type { AccountContext } from '../context/accountContext';
 import type { UserRow } from '../database/accountTables';
 import type { DatabaseTransaction } from '../database/types';
 import { deleteInvites } from '../invites/inviteService';
-import { deleteAlertData } from '../paging/alertSettings';
+import { deleteAlertData } from '../users/deleteAlertData';
 import { getDate } from '../runtime/clock';
 import {
   listRevokedTokenHashes,

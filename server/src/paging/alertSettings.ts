@@ -98,15 +98,3 @@ export async function storeConversationAlerts(
     on conflict (user_id, conversation_id) do update set expires_at = excluded.expires_at
   `.execute(database);
 }
-
-/** A new device inherits no mute, switch or page. */
-export async function deleteAlertData(
-  database: Database,
-  userId: string,
-): Promise<void> {
-  await sql`
-    with mutes as (delete from conversation_mutes where user_id = ${userId}),
-      states as (delete from paging_states where user_id = ${userId})
-    delete from page_deliveries where recipient_id = ${userId} and due_at is not null
-  `.execute(database);
-}
