@@ -16,7 +16,7 @@ import { DOCUMENT_MEDIA_TYPE } from './documentDefinitions';
 import { inspectPdf, type PdfFault } from './inspectPdf';
 
 /** Small enough that an interrupted transfer repeats little, and that no part occupies the JavaScript thread for long. */
-export const DOCUMENT_PART_BYTES = 2_000_000;
+const DOCUMENT_PART_BYTES = 2_000_000;
 
 export const documentIndexTables = defineAttachmentIndexTables('document');
 
