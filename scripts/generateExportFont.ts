@@ -1,6 +1,9 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
 
-const PACKAGE_DIRECTORY = 'node_modules/dejavu-fonts-ttf';
+const PACKAGE_DIRECTORY = dirname(
+  require.resolve('dejavu-fonts-ttf/package.json'),
+);
 const OUTPUT_DIRECTORY = 'assets/fonts';
 /** A multiple of 4, so that each chunk can be decoded in its own time slice. */
 const BASE64_CHUNK_PATTERN = /.{1,16384}/g;

@@ -16,6 +16,7 @@ import {
 import { CameraPreview } from './CameraPreview';
 import { canvasImageCodec } from './canvasImageCodec';
 import { createPdfRenderer } from './createPdfRenderer';
+import { createDownloadingShareSheet } from './downloadingShareSheet';
 import { promptForGalleryFiles } from './gallery';
 import type { PersistentDisk } from './persistentDisk';
 import { promptForFile } from './promptForFile';
@@ -46,6 +47,7 @@ export function createBrowserPlatform(
     documentPicker: createMemoryDocumentPicker(promptForFile),
     pdfRenderer: createPdfRenderer(standIns.plaintextCache),
     photoPicker: createMemoryPhotoPicker(promptForGalleryFiles),
+    shareSheet: createDownloadingShareSheet(standIns.shareSheet),
     deviceInfo: createMemoryDeviceInfo(
       'Browser',
       new Intl.DateTimeFormat().resolvedOptions().locale,

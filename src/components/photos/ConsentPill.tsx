@@ -16,5 +16,9 @@ export function ConsentPill() {
 }
 
 const styles = StyleSheet.create({
-  pill: { alignSelf: 'center', marginBottom: spacing.sm },
+  pill: {
+    alignSelf: 'flex-start',
+    marginHorizontal: spacing.listMargin,
+    marginBottom: spacing.sm,
+  },
 });

@@ -4,7 +4,7 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
 import type { MessageEntry } from '../../services/messaging/model/types';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, sizes } from '../../theme';
 import { InertView, Pressable, SelectionMark } from '../../ui';
 import { getMessagePreview } from '../payloads/messagePreview';
 import { usePayloadViews } from '../payloads/usePayloadViews';
@@ -65,9 +65,9 @@ export function SelectableMessage(props: SelectableMessageProps) {
 }
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  row: { overflow: 'hidden' },
+  row: { minHeight: sizes.touchTarget, overflow: 'hidden' },
   selected: { backgroundColor: colors.messageHighlight },
-  // An offset keeps the row's height, and so the list's position.
+  // Unlike a margin, an offset wraps no text again.
   content: { start: spacing.lg },
   target: { justifyContent: 'center', paddingStart: spacing.sm },
 }));
