@@ -4,6 +4,13 @@ import { XMLParser } from 'fast-xml-parser';
 const REQUIRED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_LOCAL_NETWORK',
   'android.permission.RECORD_AUDIO',
+  // A closed app cannot alert without these.
+  'android.permission.FOREGROUND_SERVICE',
+  'android.permission.FOREGROUND_SERVICE_SPECIAL_USE',
+  'android.permission.POST_NOTIFICATIONS',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.REQUEST_IGNORE_BATTERY_OPTIMIZATIONS',
+  'android.permission.WAKE_LOCK',
 ];
 const REQUIRED_IOS_KEYS = [
   'NSLocalNetworkUsageDescription',
@@ -21,6 +28,17 @@ const ALLOWED_ANDROID_PERMISSIONS = [
   'USE_FINGERPRINT',
   'VIBRATE',
 ].map(name => `android.permission.${name}`);
+
+/** The manifest must have a service or receiver with each set of attributes. */
+const REQUIRED_ANDROID_COMPONENTS = [
+  {
+    'android:name': '.WakeService',
+    'android:foregroundServiceType': 'specialUse',
+  },
+  { 'android:name': '.WakeTaskService' },
+  { 'android:name': '.ReminderReceiver' },
+  { 'android:name': '.RestartReceiver' },
+].map(attributes => ({ ...attributes, 'android:exported': 'false' }));
 
 const EXPECTED_APPLICATION_ATTRIBUTES = {
   'android:allowBackup': 'false',
@@ -43,17 +61,36 @@ type Attributes = Partial<Record<string, string>>;
 
 interface AndroidManifest {
   readonly 'uses-permission'?: readonly Attributes[];
-  readonly application?: Attributes;
+  readonly application?: Attributes &
+    Partial<Record<'service' | 'receiver', readonly Attributes[]>>;
 }
 
 const xmlParser = new XMLParser({
   ignoreAttributes: false,
   attributeNamePrefix: '',
-  isArray: name => name === 'uses-permission',
+  isArray: name => ['uses-permission', 'service', 'receiver'].includes(name),
 });
 
 function parseAndroidManifest(xml: string): AndroidManifest {
   return xmlParser.parse(xml).manifest;
+}
+
+function findComponentViolations({ application }: AndroidManifest): string[] {
+  const components = [
+    ...(application?.service ?? []),
+    ...(application?.receiver ?? []),
+  ];
+  return REQUIRED_ANDROID_COMPONENTS.filter(
+    expected =>
+      !components.some(component =>
+        Object.entries(expected).every(
+          ([name, value]) => component[name] === value,
+        ),
+      ),
+  ).map(
+    expected =>
+      `Android component is missing: expected=${JSON.stringify(expected)}`,
+  );
 }
 
 /** Checks the app's manifest together with the permissions that Gradle merges in from `libraryXmls`. */
@@ -82,6 +119,7 @@ export function findAndroidViolations(
     ...names
       .filter(name => !acceptedNames.has(name))
       .map(name => `Android permission is not allowed: name=${name}`),
+    ...findComponentViolations(appManifest),
     ...Object.entries(EXPECTED_APPLICATION_ATTRIBUTES).flatMap(
       ([name, expected]) => {
         const actual = appManifest.application?.[name];

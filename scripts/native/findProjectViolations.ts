@@ -37,7 +37,9 @@ export function findModuleViolations(
     const name = fileName.replace(/^Native|\.ts$/g, '');
     return Object.entries({
       android: androidPackage.includes(`Native${name}Spec.NAME to`),
-      ios: xcodeProject.includes(`${iosClassNames[name]}.mm in Sources */,`),
+      ios:
+        name.endsWith('Android') ||
+        xcodeProject.includes(`${iosClassNames[name]}.mm in Sources */,`),
     }).flatMap(([platform, isRegistered]) =>
       isRegistered
         ? []

@@ -72,6 +72,23 @@ test.each([
   ]);
 });
 
+test.each([
+  ['POST_NOTIFICATIONS', 'POST_NOTIFICATIONS', 'INTERNET'],
+  ['.WakeService', '"specialUse"', '"dataSync"'],
+  [
+    '.WakeTaskService',
+    /(WakeTaskService" android:exported=)"false"/,
+    '$1"true"',
+  ],
+])(
+  'an Android manifest that misdeclares %s is reported',
+  (name, pattern, replacement) => {
+    expect(
+      findAndroidViolations(manifest.replace(pattern, replacement), []),
+    ).toEqual([expect.stringContaining(name)]);
+  },
+);
+
 test('Android builds require API 26 and exclude the install referrer client', () => {
   expect(
     findGradleViolations(

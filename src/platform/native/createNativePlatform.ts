@@ -13,6 +13,7 @@ import { createCryptoProvider } from './createCryptoProvider';
 import { createFileStorage } from './createFileStorage';
 import { createKeySealer, createWebCryptoSuite } from './createKeySealer';
 import { createNetworkMonitor } from './createNetworkMonitor';
+import { createPushChannel } from './createPushChannel';
 import { createXhrTransport } from './createXhrTransport';
 import { documentPicker } from './documentPicker';
 import { imageCodec } from './imageCodec';
@@ -24,6 +25,7 @@ import { plaintextCache } from './plaintextCache';
 import { createScreenCaptureGuard } from './screenCaptureGuard';
 import BootClock from './specs/NativeBootClock';
 import { systemClock } from './systemClock';
+import { systemNotifications } from './systemNotifications';
 import {
   appLifecycle,
   clipboard,
@@ -71,8 +73,8 @@ export function createNativePlatform({
       uploadCountsPerByte: ReactNativePlatform.OS === 'android' ? 2 : 1,
     }),
     networkMonitor: createNetworkMonitor(appLifecycle),
-    pushChannel: null,
-    systemNotifications: null,
+    pushChannel: createPushChannel(),
+    systemNotifications,
     clock: {
       ...systemClock,
       getMonotonicTimeMs: () => BootClock.getElapsedTimeMs(),
