@@ -24,6 +24,7 @@ import { createTextPages } from '../services/features/search/textPages';
 import { startStateSharing } from '../services/features/sharedState/startStateSharing';
 import { createUrgency } from '../services/features/urgency/urgency';
 import { urgencyEnvelopeRule } from '../services/features/urgency/urgencyDefinitions';
+import { createVoiceNotes } from '../services/features/voiceNotes/voiceNotes';
 import type { SessionContext } from '../services/infrastructure/context/sessionContext';
 import {
   createConversationSettings,
@@ -151,6 +152,7 @@ export function createSession(
     approvals,
     media: createMedia(services),
     documents: createDocuments(services),
+    voiceNotes: createVoiceNotes(services),
     textPages: createTextPages(services),
     notifications: createNotifications(
       { ...services, approvals, urgency },

@@ -62,6 +62,7 @@ export interface ScreenSession extends Pick<
   | 'groups'
   | 'approvals'
   | 'media'
+  | 'voiceNotes'
   | 'documents'
   | 'urgency'
   | 'paging'

@@ -3,15 +3,16 @@ import type { createPreferences } from '../services/account/preferences/preferen
 import type { CaseServices } from '../services/features/cases/caseServices';
 import type { createConversationDeletion } from '../services/features/conversationDeletion/conversationDeletion';
 import type { createDirectConversations } from '../services/features/directConversations/directConversations';
-import { createDocuments } from '../services/features/documents/documents';
+import type { createDocuments } from '../services/features/documents/documents';
 import type { createApprovals } from '../services/features/groups/approvals';
 import type { createGroups } from '../services/features/groups/groups';
 import type { NotificationFormatter } from '../services/features/notifications/notificationContent';
 import type { createNotifications } from '../services/features/notifications/notifications';
-import { createPaging } from '../services/features/paging/paging';
+import type { createPaging } from '../services/features/paging/paging';
 import type { createMedia } from '../services/features/photos/media';
 import type { SearchServices } from '../services/features/search/scanTimelines';
 import type { createUrgency } from '../services/features/urgency/urgency';
+import type { createVoiceNotes } from '../services/features/voiceNotes/voiceNotes';
 import type { SocketClient } from '../services/infrastructure/socket/socketClient';
 import type { Projection } from '../services/messaging/timeline/projections';
 
@@ -24,6 +25,7 @@ export interface Session extends CaseServices, SearchServices {
   readonly groups: ReturnType<typeof createGroups>;
   readonly approvals: ReturnType<typeof createApprovals>;
   readonly media: ReturnType<typeof createMedia>;
+  readonly voiceNotes: ReturnType<typeof createVoiceNotes>;
   readonly documents: ReturnType<typeof createDocuments>;
   readonly paging: ReturnType<typeof createPaging>;
   readonly urgency: ReturnType<typeof createUrgency>;

@@ -29,6 +29,7 @@ import { SafetyCodeScreen } from '../screens/SafetyCodeScreen';
 import { SecondOpinionRecipientScreen } from '../screens/SecondOpinionRecipientScreen';
 import { SecondOpinionReviewScreen } from '../screens/SecondOpinionReviewScreen';
 import { ServerPrivacyScreen } from '../screens/ServerPrivacyScreen';
+import { StorageScreen } from '../screens/StorageScreen';
 import type { MainStackParamList } from './routes/types';
 import { STACK_OPTIONS, VIEWER_OPTIONS } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
@@ -89,6 +90,7 @@ export function MainNavigator() {
       <Stack.Screen name="BiometricSetup" component={BiometricSetupScreen} />
       <Stack.Screen name="ServerPrivacy" component={ServerPrivacyScreen} />
       <Stack.Screen name="ChatPhotos" component={ChatPhotosScreen} />
+      <Stack.Screen name="Storage" component={StorageScreen} />
       <Stack.Screen name="PhotoRecipient" component={PhotoRecipientScreen} />
       {/* The back gesture would intercept the drags that edit, pan and page. */}
       <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>

@@ -26,6 +26,7 @@ import {
 } from '../components/search/ConversationSearch';
 import { getResultParams } from '../components/search/getResultParams';
 import { UrgentBanners } from '../components/urgency/UrgentBanners';
+import { useStopAudioOnBlur } from '../components/voiceNotes/useStopAudioOnBlur';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
 import type { MainScreenProps } from '../navigation/routes/types';
@@ -89,6 +90,8 @@ function TimelineScreen({
     closeFailureSheet,
   } = useMessageHandlers(timeline, readOnlyReason === null, startSelection);
   const { showMessage } = handlers;
+
+  useStopAudioOnBlur();
 
   useEffect(() => {
     if (isConnected) {

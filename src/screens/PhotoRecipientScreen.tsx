@@ -9,7 +9,7 @@ import { spacing } from '../theme';
 import { Screen, StackHeader } from '../ui';
 
 /**
- * Sends a vault photo to a conversation after a review, and then opens that conversation, which shows its delivery
+ * Sends vault photos to a conversation after a review, and then opens that conversation, which shows its delivery
  * state.
  */
 export function PhotoRecipientScreen({
@@ -20,7 +20,7 @@ export function PhotoRecipientScreen({
   const reviewPhoto = (conversationId: string) =>
     openPhotoMessageFlow(
       getMainTimeline(conversationId),
-      { vaultRefs: [route.params.photoRef] },
+      { vaultRefs: route.params.photoRefs },
       {
         onDidSubmit() {
           navigation.popToTop();
@@ -35,7 +35,7 @@ export function PhotoRecipientScreen({
         onBack={navigation.goBack}
       />
       <MessageCaseLabel
-        messageRef={route.params.photoRef}
+        messageRef={route.params.photoRefs[0]}
         style={styles.caseLabel}
       />
       <ChatPicker onSelect={reviewPhoto} />

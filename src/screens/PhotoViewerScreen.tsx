@@ -167,7 +167,9 @@ export function PhotoViewerScreen({
             icon={Forward}
             label={t('photoViewer.sendToChat')}
             isDisabled={!isAvailable || !isStored}
-            onPress={() => navigation.navigate('PhotoRecipient', { photoRef })}
+            onPress={() =>
+              navigation.navigate('PhotoRecipient', { photoRefs: [photoRef] })
+            }
           />
           <ToolbarButton
             icon={zoom.isZoomed ? ZoomOut : ZoomIn}

@@ -11,3 +11,4 @@ export { revisionKinds } from './revisions';
 export { sharedStateKinds } from './sharedState';
 export { textKinds } from './text';
 export { urgencyKinds } from './urgency';
+export { voiceNoteKinds } from './voiceNotes';

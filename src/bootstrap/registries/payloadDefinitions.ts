@@ -9,5 +9,6 @@ export { recordExportDefinitions } from '../../services/features/recordExport/re
 export { sharedStateDefinitions } from '../../services/features/sharedState/sharedStateDefinitions';
 export { textDefinitions } from '../../services/features/text/textDefinitions';
 export { urgencyDefinitions } from '../../services/features/urgency/urgencyDefinitions';
+export { voiceNoteDefinitions } from '../../services/features/voiceNotes/voiceNoteDefinitions';
 export { coreDefinitions } from '../../services/messaging/payloads/coreDefinitions';
 export { retentionDefinitions } from '../../services/messaging/retention/expirySetting';

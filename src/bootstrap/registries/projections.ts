@@ -19,6 +19,7 @@ export function listProjections(session: Session): Projection[] {
     session.attachments.projection,
     session.media.projection,
     session.documents.projection,
+    session.voiceNotes.index.projection,
     session.textPages.projection,
     session.urgency.projection,
     session.notifications.projection,

@@ -18,6 +18,7 @@ export { messagePagesTables } from '../../services/features/urgency/messagePages
 export { missedMembersTables } from '../../services/features/urgency/missedMembers';
 export { senderAlertsTables } from '../../services/features/urgency/senderAlerts';
 export { urgencyTables } from '../../services/features/urgency/urgency';
+export { voiceIndexTables } from '../../services/features/voiceNotes/voiceNotes';
 export { storageTables } from '../../services/infrastructure/storage/storageTables';
 export { serverClockTables } from '../../services/infrastructure/time/serverClock';
 export { stopwatchTables } from '../../services/infrastructure/time/stopwatch';

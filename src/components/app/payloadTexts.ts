@@ -6,3 +6,4 @@ export { photoTexts } from '../photos/photoTexts';
 export { pollTexts } from '../polls/pollTexts';
 export { recordExportTexts } from '../recordExport/recordExportTexts';
 export { urgencyTexts } from '../urgency/urgencyTexts';
+export { voiceNoteTexts } from '../voiceNotes/voiceNoteTexts';

@@ -6,3 +6,4 @@ export { photoViews } from '../photos/photoViews';
 export { pollViews } from '../polls/pollViews';
 export { recordExportTexts } from '../recordExport/recordExportTexts';
 export { urgencyTexts } from '../urgency/urgencyTexts';
+export { voiceNoteViews } from '../voiceNotes/voiceNoteViews';

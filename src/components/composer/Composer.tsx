@@ -8,6 +8,7 @@ import {
   useRef,
 } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
 import { getLatestRevision } from '../../services/messaging/model/messageContent';
 import type {
@@ -35,6 +36,9 @@ import type { PhotoSource } from '../photos/usePhotoFlow';
 import { usePhotoMessageFlow } from '../photos/usePhotoMessageFlow';
 import { DraftNotices } from '../sendForm/DraftNotices';
 import { useCanSendUrgent } from '../urgency/useCanSendUrgent';
+import { RecordButton } from '../voiceNotes/RecordButton';
+import { RecordingMeter } from '../voiceNotes/RecordingMeter';
+import { VoiceDraftBar } from '../voiceNotes/VoiceDraftBar';
 import { AttachButton } from './AttachButton';
 import { ReplyBar } from './ReplyBar';
 import { useAttachmentTiles } from './useAttachmentTiles';
@@ -79,6 +83,13 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
   const markUrgent = () => updateDraft({ isUrgent: true });
   const attachmentTiles = useAttachmentTiles(timeline, markUrgent);
   const canSendUrgent = useCanSendUrgent(conversationId);
+  const { isRecording, hasVoiceDraft } = useLiveQuery(
+    ({ voiceNotes }) => ({
+      isRecording: voiceNotes.getRecordingProgress(timeline) !== null,
+      hasVoiceDraft: voiceNotes.getDraft(timeline) !== null,
+    }),
+    [timeline],
+  );
 
   useImperativeHandle(ref, () => ({
     startReply(message) {
@@ -142,48 +153,58 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
         />
       )}
       <InlineError text={errorText} />
+      <VoiceDraftBar timeline={timeline} onDidSend={onDidSend} />
       <View style={styles.inputLine}>
-        <AttachButton
-          tiles={[
-            ...createPhotoSourceTiles(openPhotoSource),
-            ...attachmentTiles,
-          ]}
-        />
-        <View style={styles.field}>
-          {/* No `maxLength`: it counts UTF-16 units and would cut pasted text without notice. */}
-          <TextInput
-            ref={inputRef}
-            {...colorProps}
-            onChange={recordActivity}
-            aria-label={t('composer.field')}
-            aria-invalid={isTooLong}
-            placeholder={t('composer.field')}
-            multiline
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-            value={draft.text}
-            onChangeText={changeText}
-            style={styles.input}
-          />
-          {draft.text === '' && (
-            <IconButton
-              icon={Camera}
-              color={colors.textSecondary}
-              label={t('attachments.takePhoto')}
-              onPress={() => openPhotoSource('camera')}
-              style={styles.fieldButton}
+        {isRecording ? (
+          <RecordingMeter timeline={timeline} />
+        ) : (
+          <>
+            <AttachButton
+              tiles={[
+                ...createPhotoSourceTiles(openPhotoSource),
+                ...attachmentTiles,
+              ]}
             />
-          )}
-          {hasText && canSendUrgent && !draft.isUrgent && (
-            <IconButton
-              icon={Siren}
-              color={colors.textSecondary}
-              label={t('urgency.markUrgent')}
-              onPress={markUrgent}
-              style={styles.fieldButton}
-            />
-          )}
-        </View>
-        {hasText && (
+            <View style={styles.field}>
+              {/* No `maxLength`: it counts UTF-16 units and would cut pasted text without notice. */}
+              <TextInput
+                ref={inputRef}
+                {...colorProps}
+                onChange={recordActivity}
+                aria-label={t('composer.field')}
+                aria-invalid={isTooLong}
+                placeholder={t('composer.field')}
+                multiline
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                value={draft.text}
+                onChangeText={changeText}
+                style={styles.input}
+              />
+              {draft.text === '' && (
+                <IconButton
+                  icon={Camera}
+                  color={colors.textSecondary}
+                  label={t('attachments.takePhoto')}
+                  onPress={() => openPhotoSource('camera')}
+                  style={styles.fieldButton}
+                />
+              )}
+              {hasText && canSendUrgent && !draft.isUrgent && (
+                <IconButton
+                  icon={Siren}
+                  color={colors.textSecondary}
+                  label={t('urgency.markUrgent')}
+                  onPress={markUrgent}
+                  style={styles.fieldButton}
+                />
+              )}
+            </View>
+          </>
+        )}
+        {(isRecording || !(hasText || hasVoiceDraft)) && (
+          <RecordButton timeline={timeline} isRecording={isRecording} />
+        )}
+        {hasText && !isRecording && (
           <ScaleInView initialScale={0.4}>
             <IconButton
               icon={SendHorizontal}

@@ -19,9 +19,11 @@ interface GridCellProps {
   photoRef: AttachmentRef;
   /** Without it, a press opens the viewer. */
   selection?: PhotoSelection;
+  /** The viewer then pages within the photo's case, and not through the whole conversation. */
+  isFiltered?: boolean;
 }
 
-export function GridCell({ photoRef, selection }: GridCellProps) {
+export function GridCell({ photoRef, selection, isFiltered }: GridCellProps) {
   const styles = useStyles();
   const navigation = useMainNavigation();
   const details = usePhotoDetails(photoRef);
@@ -36,7 +38,7 @@ export function GridCell({ photoRef, selection }: GridCellProps) {
             ? selection.togglePhoto(photoRef)
             : navigation.navigate('PhotoViewer', {
                 photoRef,
-                isFromGrid: true,
+                isFromGrid: !isFiltered,
               })
         }
       />

@@ -1,35 +1,53 @@
 import { FlashList } from '@shopify/flash-list';
+import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
+import { type ReactElement, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
+import {
+  listVaultConversationIds,
+  type VaultItemKind,
+} from '../../services/features/vault/vaultItems';
 import { type ButtonProps, EmptyState } from '../../ui';
-import { VaultSection, type VaultSectionProps } from './VaultSection';
 
-interface VaultListProps extends Omit<VaultSectionProps, 'conversationId'> {
+const LOAD_STEP_COUNT = 12;
+
+interface VaultListProps {
+  kinds: readonly VaultItemKind[];
+  renderSection: (conversationId: string) => ReactElement;
   emptyAction?: ButtonProps;
   paddingBottom?: number;
 }
 
-/** One section per conversation. Only the sections on screen read their photos. */
+/** One section per conversation with items of `kinds`. Only the sections on screen read their items. */
 export function VaultList({
+  kinds,
+  renderSection,
   emptyAction,
   paddingBottom,
-  ...sectionProps
 }: VaultListProps) {
-  const conversationIds = useLiveQuery(({ media: { vault } }) => {
-    const ids = vault.listConversationIds();
-    return ids.some(id => vault.getPhotoCount(id) > 0) ? ids : [];
-  }, []);
+  const [maxCount, setMaxCount] = useState(LOAD_STEP_COUNT);
+  const conversationIds = useLiveQuery(
+    session => listVaultConversationIds(session, kinds, maxCount),
+    [kinds, maxCount],
+  );
   if (conversationIds.length === 0) {
     return (
       <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom }}>
-        <EmptyState
-          icon={Images}
-          title={t('vault.emptyTitle')}
-          body={t('vault.emptyBody')}
-          action={emptyAction}
-        />
+        {kinds.includes('photo') ? (
+          <EmptyState
+            icon={Images}
+            title={t('vault.emptyTitle')}
+            body={t('vault.emptyBody')}
+            action={emptyAction}
+          />
+        ) : (
+          <EmptyState
+            icon={FileText}
+            {...t('vault.noDocuments', { returnObjects: true })}
+          />
+        )}
       </ScrollView>
     );
   }
@@ -37,10 +55,11 @@ export function VaultList({
     <FlashList
       data={conversationIds}
       keyExtractor={conversationId => conversationId}
-      renderItem={({ item }) => (
-        <VaultSection conversationId={item} {...sectionProps} />
-      )}
+      renderItem={({ item }) => renderSection(item)}
+      onEndReached={() => setMaxCount(conversationIds.length + LOAD_STEP_COUNT)}
+      onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingBottom }}
     />
   );

@@ -14,6 +14,9 @@ import { ChatPhotoGrid } from './ChatPhotoGrid';
 import type { PhotoSelection } from './GridCell';
 import { PhotoHeader } from './PhotoHeader';
 import { VaultList } from './VaultList';
+import { VaultSection } from './VaultSection';
+
+const PICKED_KINDS = ['photo'] as const;
 
 interface VaultPickerProps {
   maxCount: number;
@@ -58,7 +61,16 @@ export function VaultPicker({ maxCount, onSelect, onClose }: VaultPickerProps) {
       {conversationId ? (
         <ChatPhotoGrid conversationId={conversationId} selection={selection} />
       ) : (
-        <VaultList selection={selection} onSeeAll={setConversationId} />
+        <VaultList
+          kinds={PICKED_KINDS}
+          renderSection={sectionId => (
+            <VaultSection
+              conversationId={sectionId}
+              selection={selection}
+              onSeeAll={setConversationId}
+            />
+          )}
+        />
       )}
       <Button
         label={t('vault.addSelected', { count: selectedKeys.length })}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
@@ -9,27 +10,29 @@ import { RecentPhotos } from './RecentPhotos';
 
 const SECTION_PHOTO_COUNT = 2 * GRID_COLUMN_COUNT;
 
-export interface VaultSectionProps {
+interface VaultSectionProps {
   conversationId: string;
+  showsPhotos?: boolean;
   selection?: PhotoSelection;
   onSeeAll: (conversationId: string) => void;
+  /** Follows the photos. */
+  children?: ReactNode;
 }
 
 export function VaultSection({
   conversationId,
+  showsPhotos = true,
   selection,
   onSeeAll,
+  children,
 }: VaultSectionProps) {
   const { title, photoCount } = useLiveQuery(
-    session => ({
-      title: session.names.getConversationTitle(conversationId),
-      photoCount: session.media.vault.getPhotoCount(conversationId),
+    ({ names, media }) => ({
+      title: names.getConversationTitle(conversationId),
+      photoCount: showsPhotos ? media.vault.getPhotoCount(conversationId) : 0,
     }),
-    [conversationId],
+    [conversationId, showsPhotos],
   );
-  if (photoCount === 0) {
-    return null;
-  }
   return (
     <View style={styles.section} testID="vault-section">
       <View style={styles.header}>
@@ -38,9 +41,11 @@ export function VaultSection({
           <AppText role="heading" aria-level={2} weight="700">
             {title}
           </AppText>
-          <AppText variant="caption" tone="secondary">
-            {t('vault.photoCount', { count: photoCount })}
-          </AppText>
+          {photoCount > 0 && (
+            <AppText variant="caption" tone="secondary">
+              {t('vault.photoCount', { count: photoCount })}
+            </AppText>
+          )}
         </View>
         {photoCount > SECTION_PHOTO_COUNT && (
           <Button
@@ -55,11 +60,14 @@ export function VaultSection({
           />
         )}
       </View>
-      <RecentPhotos
-        conversationId={conversationId}
-        maxCount={SECTION_PHOTO_COUNT}
-        selection={selection}
-      />
+      {photoCount > 0 && (
+        <RecentPhotos
+          conversationId={conversationId}
+          maxCount={SECTION_PHOTO_COUNT}
+          selection={selection}
+        />
+      )}
+      {children}
     </View>
   );
 }

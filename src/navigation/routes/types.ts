@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CountryCode } from 'libphonenumber-js';
 import type { CaseRef } from '../../services/features/cases/caseStore';
 import type { RecordScope } from '../../services/features/recordExport/recordExport';
+import type { VaultItemKind } from '../../services/features/vault/vaultItems';
 import type { AttachmentRef } from '../../services/messaging/attachments/attachmentRef';
 import type {
   MessageRef,
@@ -58,8 +59,10 @@ export type MainStackParamList = {
   /** Pages through the photo's case, oldest first, or with `isFromGrid` through its conversation, newest first. */
   PhotoViewer: { photoRef: AttachmentRef; isFromGrid?: boolean };
   DocumentViewer: { documentRef: AttachmentRef };
-  PhotoRecipient: { photoRef: AttachmentRef };
-  ChatPhotos: { conversationId: string };
+  /** The photos all belong to one case, or to none. */
+  PhotoRecipient: { photoRefs: readonly [AttachmentRef, ...AttachmentRef[]] };
+  ChatPhotos: { conversationId: string; kind?: VaultItemKind };
+  Storage: undefined;
 };
 
 export type MainScreenProps<Name extends keyof MainStackParamList> =

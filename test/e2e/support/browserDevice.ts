@@ -126,7 +126,10 @@ export class BrowserDevice {
     );
   }
 
-  setPermission(member: 'camera' | 'photoPicker', status: PermissionStatus) {
+  setPermission(
+    member: 'camera' | 'photoPicker' | 'audioRecorder',
+    status: PermissionStatus,
+  ) {
     return this.page.evaluate(
       input =>
         window.wardline!.platform[input.member].setPermission(input.status),

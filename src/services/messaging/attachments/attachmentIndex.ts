@@ -284,6 +284,12 @@ export function createAttachmentIndex(
     projection,
     getCount,
 
+    /** Queued attachments are newer than every stored one. */
+    getLastSentAt: (conversationId: string): number =>
+      readPage(conversationId, OUTBOX_PAGE_ID).length > 0
+        ? Number.MAX_SAFE_INTEGER
+        : conversationIndexes.get(conversationId).lastSentAt,
+
     /** Includes queued attachments, those of blocked senders, and those that have not been downloaded. */
     getByteCount: (conversationId: string): number =>
       outbox
