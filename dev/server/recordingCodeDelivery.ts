@@ -24,7 +24,8 @@ export function createRecordingCodeDelivery(
 ): RecordingCodeDelivery {
   const deliveredCodes: DeliveredCode[] = [];
   const unreadCodeByPhone = new Map<string, string>();
-  const deliveryEvents = new EventEmitter();
+  // Any number of registrations can wait at once, and each wait times out.
+  const deliveryEvents = new EventEmitter().setMaxListeners(0);
   return {
     isVoiceAvailable,
     deliveredCodes,
