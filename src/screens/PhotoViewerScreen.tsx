@@ -199,7 +199,7 @@ const styles = StyleSheet.create({
   },
   toolbar: { flexDirection: 'row', paddingVertical: spacing.sm },
   row: { flexDirection: 'row' },
-  sideToolbar: { width: 96, paddingTop: spacing.sm },
+  sideToolbar: { width: 108, paddingTop: spacing.sm },
   pager: {
     flexDirection: 'row',
     alignItems: 'center',

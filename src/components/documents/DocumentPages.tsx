@@ -1,11 +1,11 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import type { AttachmentRef } from '../../services/messaging/attachments/attachmentRef';
-import { createThemedStyles, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { AppText, EmptyState, LoadingState } from '../../ui';
 import {
   type DocumentFault,
@@ -39,7 +39,6 @@ export function DocumentFaultState({
 
 /** The pages of a stored document. It counts as read once the renderer has shown one. */
 export function DocumentPages({ documentRef, onReload }: DocumentPagesProps) {
-  const styles = useStyles();
   const { documents, platform, receipts, scheduler } = useSession();
   const { PdfView } = platform.pdfRenderer;
   const isScreenActive = useIsScreenActive();
@@ -81,35 +80,31 @@ export function DocumentPages({ documentRef, onReload }: DocumentPagesProps) {
     return <LoadingState />;
   }
   return (
-    <View style={styles.pages}>
-      <PdfView
-        path={decrypted.path}
-        onPageChange={(pageIndex, total) =>
-          setPage({ position: pageIndex + 1, total })
-        }
-        onError={() => setHasRenderFailed(true)}
-      />
-      {page && (
-        <View style={styles.pageNumber}>
-          <AppText variant="caption" weight="600" hasTabularNumerals>
-            {t('documents.viewer.page', page)}
-          </AppText>
-        </View>
-      )}
-    </View>
+    <>
+      <View style={styles.pages}>
+        <PdfView
+          path={decrypted.path}
+          onPageChange={(pageIndex, total) =>
+            setPage({ position: pageIndex + 1, total })
+          }
+          onError={() => setHasRenderFailed(true)}
+        />
+      </View>
+      {/* Below the pages, so that it never covers a value. */}
+      <AppText
+        variant="caption"
+        weight="600"
+        align="center"
+        hasTabularNumerals
+        style={styles.pageNumber}
+      >
+        {page ? t('documents.viewer.page', page) : ' '}
+      </AppText>
+    </>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii }) => ({
+const styles = StyleSheet.create({
   pages: { flex: 1, overflow: 'hidden' },
-  pageNumber: {
-    position: 'absolute',
-    bottom: spacing.md,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: colors.controlFill,
-    pointerEvents: 'none',
-  },
-}));
+  pageNumber: { paddingVertical: spacing.xs },
+});
