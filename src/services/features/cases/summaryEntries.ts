@@ -27,7 +27,7 @@ export interface SummaryRevision extends RevisionTimes {
   }[];
 }
 
-export interface SummaryPhoto {
+interface SummaryPhoto {
   readonly ref: AttachmentRef;
   /** Null when the photo was deleted from this device, together with its consent. */
   readonly hasConsent: boolean | null;

@@ -12,7 +12,7 @@ import {
   type SelectionSummary,
 } from '../cases/selectionSummary';
 import type { SummaryDependencies } from '../cases/summaryBase';
-import { createMedia } from '../photos/media';
+import type { createMedia } from '../photos/media';
 import type { RecordContent, RecordPdf } from './renderRecordPdf';
 
 /** The PDF is built in memory, where each photo exists twice. */
