@@ -1,5 +1,5 @@
 import type { SystemNotification } from '../../src/platform';
-import { assertEqual, assertTrue } from './assertions';
+import { assertEqual } from './assertions';
 import type { Contract, ContractContext } from './contract';
 
 const NOTIFICATION: SystemNotification = {
@@ -14,7 +14,6 @@ const NOTIFICATION: SystemNotification = {
 const DISPLAY_DELAY_MS = 300;
 
 async function prepareNotifications({ systemNotifications }: ContractContext) {
-  assertTrue(!!systemNotifications, 'systemNotifications is available');
   await systemNotifications.configureChannels({
     normal: 'Messages',
     urgent: 'Urgent messages',

@@ -10,7 +10,7 @@ import type {
 import { createListenerSet } from './listenerSet';
 
 /** The state that the operating system holds, and that therefore outlives a process. Serialisable as JSON. */
-export interface NotificationCenterState {
+interface NotificationCenterState {
   readonly notifications: readonly SystemNotification[];
   readonly reminder: (Reminder & { readonly startedAt: number }) | null;
   /** Oldest first, without the reminder's repetitions. */

@@ -50,7 +50,7 @@ export interface Platform {
   readonly transport: Transport;
   readonly networkMonitor: NetworkMonitor;
   readonly pushChannel: PushChannel | null;
-  readonly systemNotifications: SystemNotifications | null;
+  readonly systemNotifications: SystemNotifications;
   readonly clock: Clock;
   readonly appLifecycle: AppLifecycle;
   readonly screenCaptureGuard: ScreenCaptureGuard;

@@ -7,7 +7,7 @@ export type NotificationChannel = 'normal' | 'urgent';
 export type AlertRestriction =
   'permission_missing' | 'sound_disabled' | 'battery_restricted';
 
-export interface NotificationMessage {
+interface NotificationMessage {
   readonly senderName: string;
   readonly text: string;
   readonly sentAt: number;

@@ -20,7 +20,7 @@ export const notifications = {
   silence: 'Silence',
   channels: { normal: 'Messages', urgent: 'Urgent messages' },
   inAppSounds: 'In-app sounds',
-  inAppSoundsSubtitle: 'Urgent messages always sound.',
+  inAppSoundsSubtitle: 'Doesn’t affect urgent messages.',
   systemSettings: 'Sounds and badges',
   systemSettingsSubtitle: 'Opens your phone’s settings.',
   skipSetup: 'Not now',

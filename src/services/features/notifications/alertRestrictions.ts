@@ -35,7 +35,7 @@ export function createAlertRestrictions({
   }
 
   async function refreshRestrictions(): Promise<void> {
-    restrictions.set((await systemNotifications?.listRestrictions()) ?? []);
+    restrictions.set(await systemNotifications.listRestrictions());
     if (isSetupPending.get() && restrictions.get().length === 0) {
       completeSetup();
     }
@@ -59,7 +59,7 @@ export function createAlertRestrictions({
     completeSetup,
 
     async requestExemption(restriction: AlertRestriction): Promise<void> {
-      await systemNotifications?.requestExemption(restriction);
+      await systemNotifications.requestExemption(restriction);
       await refreshRestrictions();
     },
   };

@@ -211,7 +211,7 @@ export function createNotifications(
     setChatListVisible: isChatListVisible.set,
 
     onNotificationTap: (listener: (target: NotificationTarget) => void) =>
-      services.platform.systemNotifications?.onTap(id =>
+      services.platform.systemNotifications.onTap(id =>
         listener(getNotificationTarget(services, id)),
       ),
 

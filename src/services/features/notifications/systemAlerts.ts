@@ -27,7 +27,7 @@ const RETRY_DELAY_MS = 5 * SECOND_MS;
 /** A burst of non-urgent messages sounds once. */
 export const MIN_SOUND_INTERVAL_MS = 2 * SECOND_MS;
 
-export type SystemAlertsDependencies = ContentServices &
+type SystemAlertsDependencies = ContentServices &
   Pick<
     AlertServices,
     | 'appStore'
@@ -51,11 +51,7 @@ export function createSystemAlerts(
   getRouteTimelineId: () => string | null,
 ) {
   const { appStore, changeTracker, scheduler, urgency } = services;
-  const { clock } = services.platform;
-  const systemNotifications = services.platform
-    .systemNotifications as NonNullable<
-    typeof services.platform.systemNotifications
-  >;
+  const { clock, systemNotifications } = services.platform;
   const appState = changeTracker.createSignal(appStore.getState());
   const runInOrder = pLimit(1);
   const lastPosts = new Map<string, { text: unknown; timeMs: number }>();
@@ -210,9 +206,6 @@ export function createSystemAlerts(
   /** Resolves when the system has every alert that was stored before the call. A failure is reported and retried. */
   const syncSystemAlerts = (): Promise<void> =>
     runInOrder(async () => {
-      if (!services.platform.systemNotifications) {
-        return;
-      }
       cancelSyncTimer?.();
       cancelSyncTimer = null;
       lastSyncTimeMs = clock.getMonotonicTimeMs();

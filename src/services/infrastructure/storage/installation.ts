@@ -66,12 +66,11 @@ export function createInstallation(platform: Platform) {
     () => platform.pushChannel?.unregister(),
     ...ALL_STORE_IDS.map(storeId => () => keyValueStorage.deleteStore(storeId)),
     () => fileStorage.deleteAllFiles(),
-    () => systemNotifications?.stopReminder(),
-    () => systemNotifications?.setBadgeCount(0),
+    () => systemNotifications.stopReminder(),
+    () => systemNotifications.setBadgeCount(0),
     async () => {
-      for (const id of (await systemNotifications?.listNotificationIds()) ??
-        []) {
-        await systemNotifications?.removeNotification(id);
+      for (const id of await systemNotifications.listNotificationIds()) {
+        await systemNotifications.removeNotification(id);
       }
     },
     () => platform.photoPicker.deleteTemporaryFiles(),
