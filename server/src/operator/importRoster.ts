@@ -37,6 +37,7 @@ function mergeRow(row: RosterRow, stored: RosterEntry | undefined) {
     profession: row.profession,
     organisation,
     end_date: endDate,
+    ends_at: endDate ? getEndTime(endDate) : null,
   };
 }
 
@@ -86,20 +87,14 @@ export async function planRosterImport(
     const { rowNumber, phone } = row;
     const phoneHash = hashPhone(context, phone);
     const stored = storedEntries.get(phone);
-    const fields = mergeRow(row, stored);
-    const endsAt = fields.end_date ? getEndTime(fields.end_date) : null;
+    const fields = { ...mergeRow(row, stored), phone_hash: phoneHash };
     const createPlan = (
       change: PlannedRow['change'],
       offboardedBy: RosterEntry['offboarded_by'] = null,
     ) => ({
       rowNumber,
       change,
-      entry: {
-        ...fields,
-        phone_hash: phoneHash,
-        ends_at: endsAt,
-        offboarded_by: offboardedBy,
-      },
+      entry: { ...fields, offboarded_by: offboardedBy },
     });
     const hasAccount = registeredPhones.has(phone);
     const wasOffboardedByOperator = stored
@@ -108,7 +103,7 @@ export async function planRosterImport(
     if (wasOffboardedByOperator && !shouldReadmit) {
       return createPlan('skip', 'operator');
     }
-    if (endsAt && endsAt <= now) {
+    if (fields.ends_at && fields.ends_at <= now) {
       // An end date acts once, because the number's next account may be another person's.
       const wasApplied =
         stored?.offboarded_by && stored.end_date === fields.end_date;
@@ -152,7 +147,8 @@ export async function importRoster(
         shouldReadmit,
       );
       approvePlan(plan);
-      for (const page of splitIntoPages(plan)) {
+      const changedRows = plan.filter(row => row.change !== 'none');
+      for (const page of splitIntoPages(changedRows)) {
         await transaction
           .insertInto('roster_entries')
           .values(page.map(row => row.entry))
