@@ -11,11 +11,11 @@ export function useAppPolicy(): void {
     useAppSelector(state => state.policy.isCaptureAlwaysBlocked),
   );
   // A store listener runs before the render that the same change causes, whereas an effect would run after it.
-  useLayoutEffect(
-    () =>
-      appStore.subscribe(() =>
-        setSupportContact(appStore.getState().policy.supportContact),
-      ),
-    [appStore],
-  );
+  useLayoutEffect(() => {
+    const applySupportContact = () =>
+      setSupportContact(appStore.getState().policy.supportContact);
+    // The policy can arrive before the first render.
+    applySupportContact();
+    return appStore.subscribe(applySupportContact);
+  }, [appStore]);
 }
