@@ -171,6 +171,7 @@ describe.each(listFixtureVersions())('data saved by release %s', version => {
       expect(appStore.getState().preferences).toMatchObject({
         appearance: 'dark',
         arePreviewsEnabled: true,
+        areSystemPreviewsEnabled: false,
         isCrashReportingEnabled: true,
         defaultExpiryDays: 30,
       });

@@ -90,7 +90,9 @@ test('alerts: an urgent message names its case, and repeats on a closed Android 
   });
   await alice.waitForMessage(conversationId, thread.caseId);
   alice.readTimeline(conversationId);
-  alice.session.preferences.updatePreferences({ arePreviewsEnabled: true });
+  alice.session.preferences.updatePreferences({
+    areSystemPreviewsEnabled: true,
+  });
   const device = await openDevice(alice);
   await closeAndroidApp(device);
   bob.session.composer.sendText(thread, 'Septic, come now', { isUrgent: true });
@@ -133,6 +135,34 @@ test('alerts: an urgent message names its case, and repeats on a closed Android 
   await expect
     .poll(() => getSystemState(device))
     .toMatchObject({ reminder: null, playedSounds: ['urgent', 'urgent'] });
+});
+
+test('alerts: system notifications show content only after their own opt-in, which turning previews off resets', async ({
+  pair: { alice, bob, conversationId },
+  openDevice,
+}) => {
+  const device = await openDevice(alice, { width: 360, height: 640 });
+  const [bannerSwitch, systemSwitch] = [
+    'Notification previews',
+    'Previews outside Wardline',
+  ].map(name => device.page.getByRole('switch', { name }));
+  const expectBody = body =>
+    expect
+      .poll(() => getSystemState(device))
+      .toMatchObject({ notifications: [{ body }] });
+  await getTab(device, 'Settings').click();
+  await expect(systemSwitch).toBeHidden();
+  await bannerSwitch.click();
+  await device.setLifecycleState('background');
+  await bob.sendText(conversationId, 'Bed 4: potassium 6.8');
+  await expectBody('New message');
+
+  await device.setLifecycleState('active');
+  await systemSwitch.click();
+  await expectBody('Bed 4: potassium 6.8');
+  await bannerSwitch.click();
+  await expectBody('New message');
+  await expect(systemSwitch).toBeHidden();
 });
 
 test('alerts: onboarding asks for the permissions, and Chats warns until a restriction is lifted', async ({

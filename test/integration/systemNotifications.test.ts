@@ -71,9 +71,23 @@ test('a message posts one content-free notification with sound and badge, and re
   });
 });
 
+test('the preference for banner previews puts no content in a system notification', async () => {
+  const { alice, bob, receiveText, getSystemState, listBodies } =
+    await createScenario({ arePreviewsEnabled: true });
+  await receiveText('Bed 4: potassium 6.8');
+  await createGroup(bob, 'Ward 7', [alice]);
+  expect((await listBodies()).sort()).toEqual([
+    'New message',
+    'You were added to a group',
+  ]);
+  expect(JSON.stringify(await getSystemState())).not.toMatch(
+    /Bob|potassium|Ward 7/,
+  );
+});
+
 test('a preview follows a correction, a deletion, the preference and a block', async () => {
   const { alice, bob, receiveText, receiveAction, getSystemState, listBodies } =
-    await createScenario({ arePreviewsEnabled: true });
+    await createScenario({ areSystemPreviewsEnabled: true });
   const listLines = async () =>
     (await getSystemState()).notifications.flatMap(({ messages }) =>
       messages.map(({ senderName, text }) => `${senderName}: ${text}`),
@@ -95,7 +109,9 @@ test('a preview follows a correction, a deletion, the preference and a block', a
   expect(await listLines()).toEqual(['Bob: Corrected · Give 5 mg']);
   expect((await getSystemState()).playedSounds).toHaveLength(soundCount + 1);
 
-  alice.session.preferences.updatePreferences({ arePreviewsEnabled: false });
+  alice.session.preferences.updatePreferences({
+    areSystemPreviewsEnabled: false,
+  });
   expect([await listLines(), await listBodies()]).toEqual([
     [],
     ['New message'],
@@ -267,7 +283,7 @@ test('a connection request and an admission to a group alert until they are hand
     'New connection request',
     'You were added to a group',
   ]);
-  preferences.updatePreferences({ arePreviewsEnabled: true });
+  preferences.updatePreferences({ areSystemPreviewsEnabled: true });
   expect((await listBodies()).sort()).toEqual([
     'Bob added you to Ward 7',
     'Carol wants to connect',
@@ -296,7 +312,7 @@ test('a tap resolves only to a timeline that exists', async () => {
 
 test('a wipe removes every notification, the reminder and the badge', async () => {
   const { alice, receiveText, getSystemState } = await createScenario({
-    arePreviewsEnabled: true,
+    areSystemPreviewsEnabled: true,
   });
   const carol = await createDevice('Carol');
   const otherId = await connectDevices(alice, carol);

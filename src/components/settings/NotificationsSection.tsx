@@ -1,4 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
+import Eye from 'lucide-react-native/icons/eye';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { showErrorToast } from '../../hooks/errorToasts';
@@ -9,8 +10,12 @@ import { usePreferences } from './usePreferences';
 
 export function NotificationsSection() {
   const { links } = useServices().platform;
-  const { arePreviewsEnabled, areInAppSoundsEnabled, updatePreferences } =
-    usePreferences();
+  const {
+    arePreviewsEnabled,
+    areSystemPreviewsEnabled,
+    areInAppSoundsEnabled,
+    updatePreferences,
+  } = usePreferences();
   return (
     <>
       <SectionLabel>{t('settings.notificationsSection')}</SectionLabel>
@@ -23,9 +28,27 @@ export function NotificationsSection() {
           control="switch"
           isChecked={arePreviewsEnabled}
           onPress={() =>
-            updatePreferences({ arePreviewsEnabled: !arePreviewsEnabled })
+            updatePreferences({
+              arePreviewsEnabled: !arePreviewsEnabled,
+              areSystemPreviewsEnabled: false,
+            })
           }
         />
+        {arePreviewsEnabled && (
+          <Row
+            icon={Eye}
+            iconColor="teal"
+            title={t('notifications.systemPreviews')}
+            subtitle={t('notifications.systemPreviewsSubtitle')}
+            control="switch"
+            isChecked={areSystemPreviewsEnabled}
+            onPress={() =>
+              updatePreferences({
+                areSystemPreviewsEnabled: !areSystemPreviewsEnabled,
+              })
+            }
+          />
+        )}
         <Row
           icon={Volume2}
           iconColor="violet"

@@ -19,6 +19,9 @@ export const notifications = {
   reminder: 'An urgent message is waiting for you to acknowledge it',
   silence: 'Silence',
   channels: { normal: 'Messages', urgent: 'Urgent messages' },
+  systemPreviews: 'Previews outside Wardline',
+  systemPreviewsSubtitle:
+    'Your phone’s notifications show the sender, patient and text. Anyone using your phone can read them without your PIN.',
   inAppSounds: 'In-app sounds',
   inAppSoundsSubtitle: 'Doesn’t affect urgent messages.',
   systemSettings: 'Sounds and badges',
@@ -28,7 +31,7 @@ export const notifications = {
     permission_missing: {
       title: 'Hear when you’re needed',
       reason:
-        'Wardline needs notifications to tell you about new and urgent messages. They show no name or text unless you turn on previews.',
+        'Wardline needs notifications to tell you about new and urgent messages. They show no name or text unless you choose that in Settings.',
       warning:
         'Notifications are off, so Wardline can’t alert you, even to urgent messages.',
       actionLabel: 'Turn on notifications',

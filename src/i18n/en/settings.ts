@@ -19,7 +19,7 @@ export const settings = {
   notificationsSection: 'Notifications',
   previews: 'Notification previews',
   previewsSubtitle:
-    'Show the sender and text in alerts. Your phone’s notifications show them without your PIN.',
+    'Show the sender and text in banners inside the app. Never while Wardline is locked.',
   displaySection: 'Display',
   appearance: 'Appearance',
   appearanceLabels: { system: 'Automatic', light: 'Light', dark: 'Dark' },

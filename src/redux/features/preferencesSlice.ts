@@ -3,7 +3,10 @@ import type { ExpiryDays } from '@wardline/protocol';
 
 export interface Preferences {
   readonly appearance: 'system' | 'light' | 'dark';
+  /** Content in in-app banners, while the app is unlocked. */
   readonly arePreviewsEnabled: boolean;
+  /** Content in system notifications, which the PIN does not protect. */
+  readonly areSystemPreviewsEnabled: boolean;
   readonly areInAppSoundsEnabled: boolean;
   readonly isCrashReportingEnabled: boolean;
   readonly defaultExpiryDays: ExpiryDays;
@@ -12,6 +15,7 @@ export interface Preferences {
 const DEFAULT_PREFERENCES: Preferences = {
   appearance: 'system',
   arePreviewsEnabled: false,
+  areSystemPreviewsEnabled: false,
   areInAppSoundsEnabled: true,
   isCrashReportingEnabled: false,
   defaultExpiryDays: 0,

@@ -89,7 +89,9 @@ export class SimulatedDevice {
       if (session) {
         unsubscribe();
         this.observeSession(session);
-        appStore.dispatch(replacePreferences({ arePreviewsEnabled: true }));
+        appStore.dispatch(
+          replacePreferences({ areSystemPreviewsEnabled: true }),
+        );
       }
     });
     await startServices();

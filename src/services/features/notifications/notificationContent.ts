@@ -8,7 +8,7 @@ import type { MessageEntry } from '../../messaging/model/types';
 import { MAX_ALERTS_PER_NOTIFICATION, type StoredAlert } from './alertIndex';
 import { findAlertingMessage, type AlertServices } from './alertRules';
 
-/** Each `preview…` field is empty unless the user has enabled previews. */
+/** Each `preview…` field is empty unless `areSystemPreviewsEnabled` is set. */
 export type NotificationContent = Readonly<
   | {
       kind: 'messages';
@@ -70,7 +70,7 @@ export function isAlertCurrent(
 export function getNotificationContent(
   services: ContentServices,
   alerts: readonly StoredAlert[],
-  arePreviewsEnabled: boolean,
+  areSystemPreviewsEnabled: boolean,
 ): NotificationContent {
   const sources = alerts.map(alert => alert.source);
   const [firstSource] = sources;
@@ -81,13 +81,13 @@ export function getNotificationContent(
     return {
       kind: 'requests',
       requestCount: userIds.length,
-      previewUserIds: arePreviewsEnabled ? userIds : [],
+      previewUserIds: areSystemPreviewsEnabled ? userIds : [],
     };
   }
   if (firstSource?.kind === 'admission' && sources.length === 1) {
     return {
       kind: 'admission',
-      preview: arePreviewsEnabled ? firstSource : null,
+      preview: areSystemPreviewsEnabled ? firstSource : null,
     };
   }
   const messages = sources.flatMap(
@@ -99,7 +99,7 @@ export function getNotificationContent(
     kind: 'messages',
     messageCount: messages[0] ? services.unread.getUnreadCount(messages[0]) : 1,
     isUrgent: messages.some(isUrgent),
-    previewMessages: arePreviewsEnabled
+    previewMessages: areSystemPreviewsEnabled
       ? messages.filter(
           (message, index) =>
             isUrgent(message) ||

@@ -92,7 +92,7 @@ export function createSystemAlerts(
           getNotificationContent(
             services,
             ownAlerts,
-            preferences.arePreviewsEnabled,
+            preferences.areSystemPreviewsEnabled,
           ),
         ),
       })),
