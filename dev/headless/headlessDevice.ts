@@ -2,8 +2,8 @@ import {
   createServices,
   type Services,
 } from '../../src/bootstrap/createServices';
-import { createNotificationFormatter } from '../../src/components/app/notificationFormatter';
 import type { Session } from '../../src/bootstrap/session';
+import { createFormatterFactory } from '../../src/components/notifications/describeNotification';
 import type { Platform } from '../../src/platform';
 import { assertDefined } from '../../src/services/infrastructure/runtime/errors';
 import { getMainTimeline } from '../../src/services/messaging/model/refs';
@@ -15,6 +15,7 @@ import {
   type MemoryPlatform,
 } from '../standIns/createMemoryPlatform';
 import { createMemoryDisk, type MemoryDisk } from '../standIns/memoryDisk';
+import { payloadTexts } from './payloadTexts';
 
 export const DEV_PIN_CODE = '246810';
 const WAIT_TIMEOUT_MS = 90_000;
@@ -44,7 +45,7 @@ export class HeadlessDevice {
     const services = createServices(
       { ...platform, ...overridePlatform?.(platform) },
       { serverUrl, downloadUrl: 'https://example.org/wardline' },
-      createNotificationFormatter,
+      createFormatterFactory(payloadTexts),
     );
     return { platform, services };
   }

@@ -37,7 +37,7 @@ function describeInvitation(
     : t('notifications.addedToGroup');
 }
 
-export function describeNotification(
+function describeNotification(
   content: NotificationContent,
   session: ScreenSession,
   texts: PayloadTexts,
@@ -66,4 +66,17 @@ export function describeNotification(
       sentAt: getLatestRevisionTime(message),
     })),
   };
+}
+
+export function createFormatterFactory(texts: PayloadTexts) {
+  return (getSession: () => ScreenSession): NotificationFormatter => ({
+    getChannelNames: () => t('notifications.channels', { returnObjects: true }),
+    describeReminder: () => ({
+      title: t('common.appName'),
+      body: t('notifications.reminder'),
+      silenceLabel: t('notifications.silence'),
+    }),
+    describeContent: content =>
+      describeNotification(content, getSession(), texts),
+  });
 }

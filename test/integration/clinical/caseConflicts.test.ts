@@ -1,7 +1,7 @@
 import { queueCase } from '../../../dev/headless/clinical';
+import { payloadTexts } from '../../../dev/headless/payloadTexts';
 import { getChatRowContent } from '../../../src/components/chats/getChatRowContent';
 import { getCaseView } from '../../../src/services/features/cases/caseView';
-import { payloadTexts } from '../../support/payloadTexts';
 import { dumpRecords } from '../messaging/support';
 import {
   expectCaseViews,

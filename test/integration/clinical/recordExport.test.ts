@@ -1,4 +1,5 @@
 import { queueCase } from '../../../dev/headless/clinical';
+import { payloadTexts } from '../../../dev/headless/payloadTexts';
 import { createEcgJpeg, waitForPhoto } from '../../../dev/headless/photos';
 import { describeNotice } from '../../../src/components/message/describeNotice';
 import { formatRecordContent } from '../../../src/components/recordExport/recordContent';
@@ -16,7 +17,6 @@ import {
   shareRecordPdf,
 } from '../../../src/services/features/recordExport/recordExport';
 import { NOTES_CONVERSATION_ID } from '../../../src/services/messaging/conversations/conversationStore';
-import { payloadTexts } from '../../support/payloadTexts';
 import { readPdfPages } from '../../support/readPdfPages';
 import { copySummary, resolveCase, setUpClinicalTests } from './support';
 

@@ -1,3 +1,4 @@
+import { payloadTexts } from '../../../dev/headless/payloadTexts';
 import {
   connectDevices,
   createGroup,
@@ -8,7 +9,6 @@ import { formatCaseSummary } from '../../../src/components/cases/formatCaseSumma
 import { buildCaseSummary } from '../../../src/services/features/cases/caseSummary';
 import { getCaseView } from '../../../src/services/features/cases/caseView';
 import { getMainTimeline } from '../../../src/services/messaging/model/refs';
-import { payloadTexts } from '../../support/payloadTexts';
 import { setUpTestDevices } from '../../support/testDevices';
 
 export const resolveCase = (device, ref, text = 'DVT confirmed') =>

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { containsSequence } from '@wardline/protocol';
+import { payloadTexts } from '../../../dev/headless/payloadTexts';
 import { sendPhotos, waitForPhoto } from '../../../dev/headless/photos';
 import { getChatRowContent } from '../../../src/components/chats/getChatRowContent';
 import { createMessageEntry } from '../../../src/services/messaging/model/messageContent';
 import { getMainTimeline } from '../../../src/services/messaging/model/refs';
 import { ownWatermarksTables } from '../../../src/services/messaging/unread/ownWatermarks';
-import { payloadTexts } from '../../support/payloadTexts';
 import { setUpTestDevices } from '../../support/testDevices';
 import { createMediaInterceptor, respondWithStatus } from '../photos/support';
 import { createActionSender } from './support';

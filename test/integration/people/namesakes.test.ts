@@ -1,4 +1,5 @@
 import { queueCase } from '../../../dev/headless/clinical';
+import { payloadTexts } from '../../../dev/headless/payloadTexts';
 import {
   connectDevices,
   createGroup,
@@ -7,7 +8,6 @@ import {
 import { describeNotice } from '../../../src/components/message/describeNotice';
 import { profilesTables } from '../../../src/services/account/contacts/profiles';
 import { markTableUnbuilt } from '../../support/markTableUnbuilt';
-import { payloadTexts } from '../../support/payloadTexts';
 import { setUpTestDevices } from '../../support/testDevices';
 import { copySummary } from '../clinical/support';
 import { deleteAccount } from './support';

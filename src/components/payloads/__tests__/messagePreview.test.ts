@@ -1,4 +1,4 @@
-import { payloadTexts } from '../../../../test/support/payloadTexts';
+import { payloadTexts } from '../../../../dev/headless/payloadTexts';
 import { formatPreviewWithSender, getMessagePreview } from '../messagePreview';
 
 test.each([
