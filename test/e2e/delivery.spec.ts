@@ -153,7 +153,9 @@ test('acceptance 6: a text is delivered and read, and the fake socket server hol
   const sendFrame = fakeServer.receivedFrames
     .map(text => JSON.parse(text))
     .find(frame => frame.type === 'send');
+  expect(sendFrame.alert).toEqual({ level: 'normal' });
   expect(Object.keys(sendFrame).sort()).toEqual([
+    'alert',
     'ciphertext',
     'conversationId',
     'epoch',

@@ -6,7 +6,7 @@ import {
   wakeHelloSchema,
   type WakeServerFrame,
 } from '@wardline/protocol';
-import { type WebSocket, WebSocketServer } from 'ws';
+import { WebSocket, WebSocketServer } from 'ws';
 import { createBatchLoader } from '../cluster/createBatchLoader';
 import type { ServerContext } from '../context/serverContext';
 import type { RelayCounters } from '../socket/relayCounters';
@@ -15,35 +15,58 @@ import { findWakeSessions, type WakeSession } from './wakeTokens';
 
 const MAX_HELLO_BYTES = 256;
 
-interface WakeConnection {
-  readonly socket: WebSocket;
-  readonly wakeToken: string;
-  isAlive: boolean;
-}
+/** Holds its own state, so that all sockets share their listeners and an idle one retains no closure. */
+class WakeSocket extends WebSocket {
+  userId = '';
+  wakeToken = '';
+  isAlive = true;
 
-function sendFrame(socket: WebSocket, frame: WakeServerFrame): void {
-  socket.send(JSON.stringify(frame));
-}
-
-/** Without a session the device is woken first, so that the app learns of a revocation or requests a new token. */
-function rejectSocket(socket: WebSocket, session: WakeSession | null): void {
-  if (!session) {
-    sendFrame(socket, { type: 'wake', ...createPushPayload(null) });
+  sendFrame(frame: WakeServerFrame): void {
+    this.send(JSON.stringify(frame));
   }
-  socket.terminate();
+
+  markAlive(): void {
+    this.isAlive = true;
+  }
+
+  /** Without a session the device is woken first, so that the app learns of a revocation or requests a new token. */
+  rejectSession(session: WakeSession | null): void {
+    if (!session) {
+      this.sendFrame({ type: 'wake', ...createPushPayload(null) });
+    }
+    this.terminate();
+  }
 }
+
+function createSharedListener(handleEvent: (socket: WakeSocket) => void) {
+  return function (this: WebSocket) {
+    if (this instanceof WakeSocket) {
+      handleEvent(this);
+    }
+  };
+}
+
+const terminateListener = createSharedListener(socket => socket.terminate());
+const pongListener = createSharedListener(socket => socket.markAlive());
 
 /** Holds one wake socket for each user. A newer socket replaces the older. */
 export class WakeSocketServer implements PushSender {
   private readonly webSocketServer = new WebSocketServer({
+    WebSocket: WakeSocket,
     noServer: true,
     clientTracking: false,
     maxPayload: MAX_HELLO_BYTES,
   });
-  private readonly connectionsByUserId = new Map<string, WakeConnection>();
-  private readonly helloTimers = new Map<WebSocket, NodeJS.Timeout | number>();
+  private readonly socketsByUserId = new Map<string, WakeSocket>();
+  private readonly helloTimers = new Map<WakeSocket, NodeJS.Timeout | number>();
   private readonly findSession: (token: string) => Promise<WakeSession | null>;
   private heartbeatTimer: NodeJS.Timeout | number | undefined;
+  private readonly closeListener = createSharedListener(socket => {
+    this.clearHelloTimer(socket);
+    if (this.socketsByUserId.get(socket.userId) === socket) {
+      this.setSocket(socket.userId, null);
+    }
+  });
 
   constructor(
     private readonly context: Pick<
@@ -61,22 +84,19 @@ export class WakeSocketServer implements PushSender {
   }
 
   get reachableUserCount(): number {
-    return this.connectionsByUserId.size;
+    return this.socketsByUserId.size;
   }
 
   canReachUser(userId: string): boolean {
-    return this.connectionsByUserId.has(userId);
+    return this.socketsByUserId.has(userId);
   }
 
   listUserIds(): string[] {
-    return [...this.connectionsByUserId.keys()];
+    return [...this.socketsByUserId.keys()];
   }
 
   sendWake(userId: string, payload: PushPayload): void {
-    const connection = this.connectionsByUserId.get(userId);
-    if (connection) {
-      sendFrame(connection.socket, { type: 'wake', ...payload });
-    }
+    this.socketsByUserId.get(userId)?.sendFrame({ type: 'wake', ...payload });
   }
 
   handleUpgrade(request: IncomingMessage, stream: Duplex, head: Buffer): void {
@@ -86,11 +106,11 @@ export class WakeSocketServer implements PushSender {
   }
 
   async closeIfSessionEnded(userId: string): Promise<void> {
-    const connection = this.connectionsByUserId.get(userId);
-    if (connection) {
-      const session = await this.findSession(connection.wakeToken);
+    const socket = this.socketsByUserId.get(userId);
+    if (socket) {
+      const session = await this.findSession(socket.wakeToken);
       if (!session || session.isSuspended) {
-        rejectSocket(connection.socket, session);
+        socket.rejectSession(session);
       }
     }
   }
@@ -99,15 +119,14 @@ export class WakeSocketServer implements PushSender {
     this.webSocketServer.close();
     clearInterval(this.heartbeatTimer);
     this.helloTimers.keys().forEach(socket => socket.terminate());
-    this.listUserIds().forEach(userId => this.setConnection(userId, null));
+    this.listUserIds().forEach(userId => this.setSocket(userId, null));
   }
 
-  private acceptSocket(socket: WebSocket): void {
+  private acceptSocket(socket: WakeSocket): void {
     const { limits } = this.context.config;
-    const terminateSocket = () => socket.terminate();
-    socket.on('error', terminateSocket);
+    socket.on('error', terminateListener);
     if (this.helloTimers.size >= limits.maxUnauthenticatedSockets) {
-      return terminateSocket();
+      return socket.terminate();
     }
     this.heartbeatTimer ??= setInterval(
       () => this.checkHeartbeats(),
@@ -115,19 +134,20 @@ export class WakeSocketServer implements PushSender {
     );
     this.helloTimers.set(
       socket,
-      setTimeout(terminateSocket, limits.helloTimeoutMs),
+      setTimeout(() => socket.terminate(), limits.helloTimeoutMs),
     );
-    socket.on('close', () => this.clearHelloTimer(socket));
+    socket.on('close', this.closeListener);
+    socket.on('pong', pongListener);
     socket.once('message', (bytes: Buffer) =>
       this.authenticateSocket(socket, bytes).catch(error => {
         this.context.logger.warn({ err: error }, 'wake hello failed');
-        terminateSocket();
+        socket.terminate();
       }),
     );
   }
 
   private async authenticateSocket(
-    socket: WebSocket,
+    socket: WakeSocket,
     bytes: Buffer,
   ): Promise<void> {
     const hello = wakeHelloSchema.safeParse(parseJson(bytes.toString())).data;
@@ -136,51 +156,42 @@ export class WakeSocketServer implements PushSender {
     }
     const session = await this.findSession(hello.wakeToken);
     if (!session || session.isSuspended || socket.readyState !== socket.OPEN) {
-      return rejectSocket(socket, session);
+      return socket.rejectSession(session);
     }
-    const { userId } = session;
-    const connection = { socket, wakeToken: hello.wakeToken, isAlive: true };
-    socket.on('pong', () => (connection.isAlive = true));
-    socket.on('close', () => {
-      if (this.connectionsByUserId.get(userId) === connection) {
-        this.setConnection(userId, null);
-      }
-    });
+    socket.userId = session.userId;
+    socket.wakeToken = hello.wakeToken;
     this.clearHelloTimer(socket);
-    sendFrame(socket, { type: 'ready' });
-    this.setConnection(userId, connection);
+    socket.sendFrame({ type: 'ready' });
+    this.setSocket(session.userId, socket);
     // A session that ended during the first read was signalled before the registration.
-    await this.closeIfSessionEnded(userId);
+    await this.closeIfSessionEnded(session.userId);
   }
 
-  private clearHelloTimer(socket: WebSocket): void {
+  private clearHelloTimer(socket: WakeSocket): void {
     clearTimeout(this.helloTimers.get(socket));
     this.helloTimers.delete(socket);
   }
 
-  private setConnection(
-    userId: string,
-    connection: WakeConnection | null,
-  ): void {
-    this.connectionsByUserId.get(userId)?.socket.terminate();
-    if (connection) {
-      this.connectionsByUserId.set(userId, connection);
+  private setSocket(userId: string, socket: WakeSocket | null): void {
+    this.socketsByUserId.get(userId)?.terminate();
+    if (socket) {
+      this.socketsByUserId.set(userId, socket);
     } else {
-      this.connectionsByUserId.delete(userId);
+      this.socketsByUserId.delete(userId);
     }
     this.counters.wakeConnectionCount = this.reachableUserCount;
     this.onChange(userId);
   }
 
   private checkHeartbeats(): void {
-    for (const connection of this.connectionsByUserId.values()) {
-      if (connection.isAlive) {
-        connection.isAlive = false;
-        connection.socket.ping();
+    for (const socket of this.socketsByUserId.values()) {
+      if (socket.isAlive) {
+        socket.isAlive = false;
+        socket.ping();
         // WebSocket clients respond to a ping without reporting it.
-        sendFrame(connection.socket, { type: 'heartbeat' });
+        socket.sendFrame({ type: 'heartbeat' });
       } else {
-        connection.socket.terminate();
+        socket.terminate();
       }
     }
   }
