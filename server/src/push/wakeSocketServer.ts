@@ -6,7 +6,7 @@ import {
   wakeHelloSchema,
   type WakeServerFrame,
 } from '@wardline/protocol';
-import { WebSocket, WebSocketServer } from 'ws';
+import { type WebSocket, WebSocketServer } from 'ws';
 import { createBatchLoader } from '../cluster/createBatchLoader';
 import type { ServerContext } from '../context/serverContext';
 import type { RelayCounters } from '../socket/relayCounters';
@@ -15,58 +15,35 @@ import { findWakeSessions, type WakeSession } from './wakeTokens';
 
 const MAX_HELLO_BYTES = 256;
 
-/** Holds its own state, so that all sockets share their listeners and an idle one retains no closure. */
-class WakeSocket extends WebSocket {
-  userId = '';
-  wakeToken = '';
-  isAlive = true;
-
-  sendFrame(frame: WakeServerFrame): void {
-    this.send(JSON.stringify(frame));
-  }
-
-  markAlive(): void {
-    this.isAlive = true;
-  }
-
-  /** Without a session the device is woken first, so that the app learns of a revocation or requests a new token. */
-  rejectSession(session: WakeSession | null): void {
-    if (!session) {
-      this.sendFrame({ type: 'wake', ...createPushPayload(null) });
-    }
-    this.terminate();
-  }
+interface WakeConnection {
+  readonly socket: WebSocket;
+  readonly wakeToken: string;
+  isAlive: boolean;
 }
 
-function createSharedListener(handleEvent: (socket: WakeSocket) => void) {
-  return function (this: WebSocket) {
-    if (this instanceof WakeSocket) {
-      handleEvent(this);
-    }
-  };
+function sendFrame(socket: WebSocket, frame: WakeServerFrame): void {
+  socket.send(JSON.stringify(frame));
 }
 
-const terminateListener = createSharedListener(socket => socket.terminate());
-const pongListener = createSharedListener(socket => socket.markAlive());
+/** Without a session the device is woken first, so that the app learns of a revocation or requests a new token. */
+function rejectSocket(socket: WebSocket, session: WakeSession | null): void {
+  if (!session) {
+    sendFrame(socket, { type: 'wake', ...createPushPayload(null) });
+  }
+  socket.terminate();
+}
 
 /** Holds one wake socket for each user. A newer socket replaces the older. */
 export class WakeSocketServer implements PushSender {
   private readonly webSocketServer = new WebSocketServer({
-    WebSocket: WakeSocket,
     noServer: true,
     clientTracking: false,
     maxPayload: MAX_HELLO_BYTES,
   });
-  private readonly socketsByUserId = new Map<string, WakeSocket>();
-  private readonly helloTimers = new Map<WakeSocket, NodeJS.Timeout | number>();
+  private readonly connectionsByUserId = new Map<string, WakeConnection>();
+  private readonly helloTimers = new Map<WebSocket, NodeJS.Timeout | number>();
   private readonly findSession: (token: string) => Promise<WakeSession | null>;
   private heartbeatTimer: NodeJS.Timeout | number | undefined;
-  private readonly closeListener = createSharedListener(socket => {
-    this.clearHelloTimer(socket);
-    if (this.socketsByUserId.get(socket.userId) === socket) {
-      this.setSocket(socket.userId, null);
-    }
-  });
 
   constructor(
     private readonly context: Pick<
@@ -84,19 +61,22 @@ export class WakeSocketServer implements PushSender {
   }
 
   get reachableUserCount(): number {
-    return this.socketsByUserId.size;
+    return this.connectionsByUserId.size;
   }
 
   canReachUser(userId: string): boolean {
-    return this.socketsByUserId.has(userId);
+    return this.connectionsByUserId.has(userId);
   }
 
   listUserIds(): string[] {
-    return [...this.socketsByUserId.keys()];
+    return [...this.connectionsByUserId.keys()];
   }
 
   sendWake(userId: string, payload: PushPayload): void {
-    this.socketsByUserId.get(userId)?.sendFrame({ type: 'wake', ...payload });
+    const connection = this.connectionsByUserId.get(userId);
+    if (connection) {
+      sendFrame(connection.socket, { type: 'wake', ...payload });
+    }
   }
 
   handleUpgrade(request: IncomingMessage, stream: Duplex, head: Buffer): void {
@@ -106,11 +86,11 @@ export class WakeSocketServer implements PushSender {
   }
 
   async closeIfSessionEnded(userId: string): Promise<void> {
-    const socket = this.socketsByUserId.get(userId);
-    if (socket) {
-      const session = await this.findSession(socket.wakeToken);
+    const connection = this.connectionsByUserId.get(userId);
+    if (connection) {
+      const session = await this.findSession(connection.wakeToken);
       if (!session || session.isSuspended) {
-        socket.rejectSession(session);
+        rejectSocket(connection.socket, session);
       }
     }
   }
@@ -119,14 +99,15 @@ export class WakeSocketServer implements PushSender {
     this.webSocketServer.close();
     clearInterval(this.heartbeatTimer);
     this.helloTimers.keys().forEach(socket => socket.terminate());
-    this.listUserIds().forEach(userId => this.setSocket(userId, null));
+    this.listUserIds().forEach(userId => this.setConnection(userId, null));
   }
 
-  private acceptSocket(socket: WakeSocket): void {
+  private acceptSocket(socket: WebSocket): void {
     const { limits } = this.context.config;
-    socket.on('error', terminateListener);
+    const terminateSocket = () => socket.terminate();
+    socket.on('error', terminateSocket);
     if (this.helloTimers.size >= limits.maxUnauthenticatedSockets) {
-      return socket.terminate();
+      return terminateSocket();
     }
     this.heartbeatTimer ??= setInterval(
       () => this.checkHeartbeats(),
@@ -134,20 +115,19 @@ export class WakeSocketServer implements PushSender {
     );
     this.helloTimers.set(
       socket,
-      setTimeout(() => socket.terminate(), limits.helloTimeoutMs),
+      setTimeout(terminateSocket, limits.helloTimeoutMs),
     );
-    socket.on('close', this.closeListener);
-    socket.on('pong', pongListener);
+    socket.on('close', () => this.clearHelloTimer(socket));
     socket.once('message', (bytes: Buffer) =>
       this.authenticateSocket(socket, bytes).catch(error => {
         this.context.logger.warn({ err: error }, 'wake hello failed');
-        socket.terminate();
+        terminateSocket();
       }),
     );
   }
 
   private async authenticateSocket(
-    socket: WakeSocket,
+    socket: WebSocket,
     bytes: Buffer,
   ): Promise<void> {
     const hello = wakeHelloSchema.safeParse(parseJson(bytes.toString())).data;
@@ -156,42 +136,51 @@ export class WakeSocketServer implements PushSender {
     }
     const session = await this.findSession(hello.wakeToken);
     if (!session || session.isSuspended || socket.readyState !== socket.OPEN) {
-      return socket.rejectSession(session);
+      return rejectSocket(socket, session);
     }
-    socket.userId = session.userId;
-    socket.wakeToken = hello.wakeToken;
+    const { userId } = session;
+    const connection = { socket, wakeToken: hello.wakeToken, isAlive: true };
+    socket.on('pong', () => (connection.isAlive = true));
+    socket.on('close', () => {
+      if (this.connectionsByUserId.get(userId) === connection) {
+        this.setConnection(userId, null);
+      }
+    });
     this.clearHelloTimer(socket);
-    socket.sendFrame({ type: 'ready' });
-    this.setSocket(session.userId, socket);
+    sendFrame(socket, { type: 'ready' });
+    this.setConnection(userId, connection);
     // A session that ended during the first read was signalled before the registration.
-    await this.closeIfSessionEnded(session.userId);
+    await this.closeIfSessionEnded(userId);
   }
 
-  private clearHelloTimer(socket: WakeSocket): void {
+  private clearHelloTimer(socket: WebSocket): void {
     clearTimeout(this.helloTimers.get(socket));
     this.helloTimers.delete(socket);
   }
 
-  private setSocket(userId: string, socket: WakeSocket | null): void {
-    this.socketsByUserId.get(userId)?.terminate();
-    if (socket) {
-      this.socketsByUserId.set(userId, socket);
+  private setConnection(
+    userId: string,
+    connection: WakeConnection | null,
+  ): void {
+    this.connectionsByUserId.get(userId)?.socket.terminate();
+    if (connection) {
+      this.connectionsByUserId.set(userId, connection);
     } else {
-      this.socketsByUserId.delete(userId);
+      this.connectionsByUserId.delete(userId);
     }
     this.counters.wakeConnectionCount = this.reachableUserCount;
     this.onChange(userId);
   }
 
   private checkHeartbeats(): void {
-    for (const socket of this.socketsByUserId.values()) {
-      if (socket.isAlive) {
-        socket.isAlive = false;
-        socket.ping();
+    for (const connection of this.connectionsByUserId.values()) {
+      if (connection.isAlive) {
+        connection.isAlive = false;
+        connection.socket.ping();
         // WebSocket clients respond to a ping without reporting it.
-        socket.sendFrame({ type: 'heartbeat' });
+        sendFrame(connection.socket, { type: 'heartbeat' });
       } else {
-        socket.terminate();
+        connection.socket.terminate();
       }
     }
   }
