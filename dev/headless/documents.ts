@@ -3,7 +3,7 @@ import { PDFDocument, type SecurityOptions } from '@cantoo/pdf-lib';
 import type { AttachmentRef } from '../../src/services/messaging/attachments/attachmentRef';
 import type { TimelineRef } from '../../src/services/messaging/model/types';
 import { createPickedFile } from '../standIns/documentPicker';
-import { HeadlessDevice } from './headlessDevice';
+import type { HeadlessDevice } from './headlessDevice';
 
 export const REPORT_TEXT = 'Potassium 6.8 mmol/L, haemolysis excluded';
 
