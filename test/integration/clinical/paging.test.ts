@@ -87,6 +87,33 @@ test('a mute and a restriction reach the server when they were set offline, and 
   expect(await waitForServerState(false)).toBe(true);
 });
 
+test('members page again when a newly promoted admin lifts the restriction of an offline admin', async () => {
+  const { alice, bob, carol, conversationId, syncOnlineMembers } =
+    await createWard();
+  async function setRestriction({ session }, isUrgencyRestricted) {
+    session.composer.sendAction(conversationId, {
+      kind: 'restrict_urgency',
+      isUrgencyRestricted,
+    });
+    await waitUntil(async () => {
+      const [row] = await queryRows(
+        'select is_restricted from urgency_restrictions where conversation_id = $1',
+        conversationId,
+      );
+      return row?.is_restricted === isUrgencyRestricted;
+    }, 8000);
+  }
+  await setRestriction(alice, true);
+  await syncOnlineMembers();
+  await alice.session.groups.promoteMember(conversationId, bob.userId);
+  await syncOnlineMembers();
+  alice.setOnline(false);
+  await setRestriction(bob, false);
+  expect(
+    await carol.session.paging.forecastPages(conversationId, [bob.userId]),
+  ).toEqual({ recipients: [{ userId: bob.userId, outcome: 'sms_and_voice' }] });
+});
+
 test('a sender who was offline is alerted about a failed SMS', async () => {
   const { alice, bob, conversationId } = await createPair();
   const { pager, pageGateway, clock } = getServer();

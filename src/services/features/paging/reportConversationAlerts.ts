@@ -11,6 +11,13 @@ interface ReportedAlerts {
   readonly isUrgencyRestricted: boolean;
 }
 
+/** Stored while the server's state is unknown. It equals no real report. */
+const UNKNOWN_REPORT: ReportedAlerts = {
+  generation: -1,
+  mutedUntil: 0,
+  isUrgencyRestricted: false,
+};
+
 export const conversationAlertsTables = {
   reportedAlerts: defineTable<ReportedAlerts>({
     name: 'reportedAlerts',
@@ -66,8 +73,8 @@ export function startAlertReporting(services: ReportingDependencies): void {
     if (!report) {
       return;
     }
-    // Without a response the server's state is unknown, so no later report may compare as equal.
-    reports.set(conversationId, { ...report, generation: -1 });
+    // The request can be applied without its response arriving.
+    reports.set(conversationId, UNKNOWN_REPORT);
     await api.callRoute('setConversationAlerts', {
       conversationId,
       mutedUntil: report.mutedUntil,
@@ -89,7 +96,13 @@ export function startAlertReporting(services: ReportingDependencies): void {
   }
 
   chatList.onMuteChange(scheduleReport);
-  conversationSettings.onSettingsChange(scheduleReport);
+  conversationSettings.onSettingsChange(conversationId => {
+    // The server may hold another admin's report, so equality with this device's last one proves nothing.
+    if (conversations.isGroupAdmin(conversationId, userId)) {
+      reports.set(conversationId, UNKNOWN_REPORT);
+      scheduleReport(conversationId);
+    }
+  });
   socket.onFrame(['ready'], frame =>
     scheduler.forEachInTimeSlices(frame.conversations, ({ conversationId }) =>
       scheduleReport(conversationId),
