@@ -5,6 +5,7 @@ import type {
   RouteInput,
 } from '@wardline/protocol';
 import { sql } from 'kysely';
+import { matchUrgencyRestriction } from '../conversations/alertConditions';
 import type { Session } from '../users/sessions';
 import { selectSuppression } from './pageConditions';
 import type { PageGateway } from './pageGateway';
@@ -49,6 +50,7 @@ export async function forecastPages(
       select ${chain.conversationId}::uuid as conversation_id, ${senderId}::uuid as sender_id, null::integer as sequence,
         unnest(${selectPagedUserIds(chain, senderId, mentionedUserIds)}::uuid[]) as recipient_id
     ) as page
+    where not ${matchUrgencyRestriction(chain.conversationId, senderId)}
   `.execute(scope.database);
   const channels = isVoiceAvailable ? 'sms_and_voice' : 'sms';
   const forecasts: PageForecast[] = [];

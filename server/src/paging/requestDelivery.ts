@@ -57,6 +57,10 @@ export async function requestDelivery(
     order by created_at desc limit 1
   `.execute(database);
   if (sharedDelivery) {
+    // Otherwise `request` would get only the attempts that remain.
+    await sql`update page_deliveries set failure_count = 0 where id = ${sharedDelivery.id} and state = 'retrying'`.execute(
+      database,
+    );
     return sharedDelivery;
   }
   const id = randomUUID();

@@ -1,6 +1,10 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { LogAppend } from '../cluster/signals';
 import type { ServerContext } from '../context/serverContext';
+import {
+  matchMute,
+  matchUrgencyRestriction,
+} from '../conversations/alertConditions';
 import type { Database } from '../database/types';
 import { getDate } from '../runtime/clock';
 
@@ -19,6 +23,7 @@ async function filterCandidates(
   { database, clock }: QueryContext,
   candidates: RawBuilder<unknown>,
 ): Promise<ConversationWake[]> {
+  const conversationId = sql.ref('member.conversation_id');
   const { rows } = await sql<ConversationWake>`
     select distinct member.user_id as "userId", member.conversation_id as "conversationId"
     from (${candidates}) as member
@@ -36,11 +41,9 @@ async function filterCandidates(
           and case
             when alert ? 'cancelsMessageId' then true -- The device must remove a notification or stop its reminder.
             when alert ->> 'level' = 'silent' then false
-            when alert ->> 'level' = 'urgent' or alert -> 'userIds' ? member.user_id::text then true
-            else not exists (
-              select from conversation_mutes
-              where user_id = member.user_id and conversation_id = member.conversation_id and expires_at > ${getDate(clock)}
-            )
+            when alert -> 'userIds' ? member.user_id::text then true
+            when alert ->> 'level' = 'urgent' and not ${matchUrgencyRestriction(conversationId, sql.ref('messages.sender_id'))} then true
+            else not ${matchMute(conversationId, sql.ref('member.user_id'), getDate(clock))}
           end
       )
     )

@@ -249,6 +249,12 @@ test('a large group pages only mentioned members, and a restricted member pages 
       urgencyRestriction,
     });
   }
+  expect(
+    await members[1].callRoute('forecastPages', {
+      conversationId,
+      userIds: [members[3].userId],
+    }),
+  ).toEqual({ recipients: [] });
   await sendMessage({ userIds: [members[2].userId] });
   await sendMessage({ userIds: [members[3].userId] }, members[1]);
   expect(await advanceTime(5 * MINUTE_MS)).toEqual([
@@ -351,6 +357,27 @@ test('a rejected page is retried and reported, and a read ends the retries', asy
   await advanceTime(30 * SECOND_MS);
   await sendReceipts(members[1], readMessage);
   await advanceTime(MINUTE_MS);
+  expect(deliverPage).toHaveBeenCalledTimes(7);
+});
+
+test('a message that shares a delivery before its last attempt gets all retries', async () => {
+  const deliverPage = jest.fn().mockRejectedValue(new Error('rejected'));
+  const { members, sendMessage, advanceTime, queryPages } =
+    await createScenario(2, {
+      pageGateway: { isVoiceAvailable: false, deliverPage },
+    });
+  await members[0].callRoute('setPaging', { isEnabled: false });
+  await sendMessage();
+  for (let index = 0; index < 5; index++) {
+    await advanceTime(2 * MINUTE_MS);
+  }
+  const laterMessage = await sendMessage();
+  await advanceTime(2 * MINUTE_MS);
+  deliverPage.mockResolvedValue(undefined);
+  await advanceTime(3 * SECOND_MS);
+  expect(await queryPages(laterMessage)).toMatchObject([
+    { sms: { state: 'sent' } },
+  ]);
   expect(deliverPage).toHaveBeenCalledTimes(7);
 });
 

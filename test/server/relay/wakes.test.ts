@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { WAKE_SOCKET_PATH } from '@wardline/protocol';
+import { HOUR_MS, WAKE_SOCKET_PATH } from '@wardline/protocol';
 import { WebSocket } from 'ws';
 import { createRouteCaller } from '../../support/apiAccount';
 import { RawConversation } from '../../support/rawConversation';
@@ -48,12 +48,12 @@ async function connectWakeSocket({ url }, account, options?) {
 }
 
 /** `takeWakeIds` creates a group as a marker, whose wake follows those of all earlier messages. */
-async function createScenario() {
+async function createScenario(memberCount = 2) {
   const { conversation, conversationId, members } = await createConversation(
-    2,
+    memberCount,
     server,
   );
-  const [sender, recipient] = members;
+  const [recipient, sender] = members;
   const wakes = await connectWakeSocket(server, recipient);
   async function takeWakeIds() {
     const marker = await RawConversation.create('group', recipient, []);
@@ -136,6 +136,19 @@ test('silent and muted messages wake nobody, unless urgent, a mention or a cance
   await pool.query(`update conversation_mutes set expires_at = 'epoch'`);
   await sendMessage();
   expect(await takeWakeIds()).toEqual([conversationId]);
+});
+
+test('an urgent hint from a restricted member does not override a mute', async () => {
+  const { conversationId, recipient, sendMessage, takeWakeIds } =
+    await createScenario(3);
+  await recipient.callRoute('setConversationAlerts', {
+    conversationId,
+    mutedUntil: Date.now() + HOUR_MS,
+    urgencyRestriction: { isRestricted: true, sequence: 1 },
+  });
+  await takeWakeIds();
+  await sendMessage({ level: 'urgent' });
+  expect(await takeWakeIds()).toEqual([]);
 });
 
 test('a wake missed while disconnected arrives on connection, until its message is delivered', async () => {
