@@ -8,6 +8,7 @@ import {
   createRouteCaller,
   registerApiAccount,
 } from '../../support/apiAccount';
+import { startLocalGateways } from '../../support/localGateways';
 import { createProductionDeployment } from '../../support/productionDeployment';
 import { RawConversation } from '../../support/rawConversation';
 import { RawSocket } from '../../support/rawSocket';
@@ -71,6 +72,26 @@ test('the production build hands SMTP a fixed text within 5 seconds', async () =
   expect(mail.content.split('\r\n\r\n')[1].trim()).toBe(
     'You have an urgent message. Open Wardline now.',
   );
+});
+
+test('a call is posted only to VOICE_PAGING_URL, and is retried after an HTTP error', async () => {
+  const pagingGateways = resources.adopt(await startLocalGateways(), gateways =>
+    gateways.close(),
+  );
+  const server = await startServer({
+    VOICE_PAGING_URL: pagingGateways.config.voiceGatewayUrl,
+  });
+  const { phone, callRoute } = await registerApiAccount(server);
+  pagingGateways.rejectNextRequests(1);
+  await callRoute('sendTestAlert');
+  await waitUntil(() => pagingGateways.calls[0]);
+  await server.stopProcess();
+  expect(pagingGateways.calls).toEqual([
+    { phone, text: expect.stringContaining('test alert') },
+  ]);
+  expect(deployment.gateways.calls).toEqual([]);
+  expect(server.output.stdout).toContain('status=502');
+  expect(server.output.stdout).not.toContain(phone.slice(1));
 });
 
 test('a page survives a kill after the commit and an SMTP rejection, and no log has the number', async () => {
