@@ -4,7 +4,7 @@ import { expect } from './support';
 import { expectAccessible } from './support/appearance';
 import { getField, getVisibleElement, openTab } from './support/commonSteps';
 import { startConversation } from './support/conversationSteps';
-import { test } from './support/groupSteps';
+import { openListedConversation, test } from './support/groupSteps';
 
 test.use({ serverOptions: {} });
 
@@ -77,6 +77,17 @@ test('alerts: a closed iPhone is texted and then called, and the sender sees eac
   await expect(strip).toContainText(
     /Texted \d.*Called \d.*Read \d.*Acknowledged \d/,
   );
+
+  await device.getButton('Back').click();
+  await openListedConversation(device);
+  await getField(device, 'Message').pressSequentially('@Bo');
+  await device.page
+    .getByText('Bob Osei', { exact: true })
+    .filter({ visible: true })
+    .last()
+    .click();
+  await device.getButton('Mark as urgent').click();
+  await expect(urgentBar).toContainText('Nobody else will be texted');
 
   await device.getButton('Back').click();
   await openTab(device, 'Settings');

@@ -31,6 +31,7 @@ export function usePageForecast(
     refetchInterval: MINUTE_MS,
     gcTime: 0,
   });
+  const hasMentions = mentionedUserIds.length > 0;
   return useLiveQuery(
     ({ names }) => {
       if (!isConnected) {
@@ -44,7 +45,7 @@ export function usePageForecast(
           t('paging.forecast.nobody', { maxCount: MAX_PAGED_USER_COUNT }),
         ];
       }
-      return OUTCOME_ORDER.flatMap(outcome => {
+      const sentences = OUTCOME_ORDER.flatMap(outcome => {
         const recipientNames = data.recipients
           .filter(recipient => recipient.outcome === outcome)
           .map(({ userId }) => names.getPersonName(userId));
@@ -54,7 +55,10 @@ export function usePageForecast(
             })
           : [];
       });
+      return hasMentions
+        ? [...sentences, t('paging.forecast.mentionedOnly')]
+        : sentences;
     },
-    [data, isConnected, isError],
+    [data, hasMentions, isConnected, isError],
   );
 }

@@ -9,6 +9,7 @@ export const paging = {
       '{{names}}: will not be texted or called, because of your organisation’s limit.',
     nobody:
       'Nobody will be texted or called. Mention up to {{maxCount}} people to reach their phones.',
+    mentionedOnly: 'Nobody else will be texted or called.',
     loading: 'Checking how they will be alerted…',
     offline: 'You’re offline. Nobody is alerted until you reconnect.',
     failed: 'Couldn’t check how they will be alerted.',
