@@ -1,6 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useReducer } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { MessageCaseLabel } from '../components/caseLabels/MessageCaseLabel';
 import { DocumentButton } from '../components/documents/DocumentButton';
 import {
@@ -14,6 +19,7 @@ import { usePhotoDetails } from '../components/photos/usePhotoDetails';
 import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/routes/types';
 import { spacing } from '../theme';
+import { AppText } from '../ui';
 
 export function DocumentViewerScreen({
   navigation,
@@ -23,7 +29,20 @@ export function DocumentViewerScreen({
   const document = useDocumentState(documentRef);
   const details = usePhotoDetails(documentRef);
   const isFocused = useIsFocused();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const [loadCount, reloadPages] = useReducer((count: number) => count + 1, 0);
+
+  // Opening marks the whole message as read, also from the vault, so the caption is not truncated.
+  const caption = !!document?.caption && (
+    <ScrollView
+      persistentScrollbar
+      tabIndex={0}
+      style={isLandscape ? styles.headerCaption : styles.footerCaption}
+    >
+      <AppText variant="secondary">{document.caption}</AppText>
+    </ScrollView>
+  );
 
   function renderContent() {
     if (!document) {
@@ -60,9 +79,12 @@ export function DocumentViewerScreen({
             : undefined
         }
         onClose={navigation.goBack}
-      />
+      >
+        {isLandscape && caption}
+      </PhotoHeader>
       <MessageCaseLabel messageRef={documentRef} style={styles.caseLabel} />
       {renderContent()}
+      {!isLandscape && caption}
     </PhotoPage>
   );
 }
@@ -71,6 +93,13 @@ const styles = StyleSheet.create({
   caseLabel: {
     paddingHorizontal: spacing.listMargin,
     paddingBottom: spacing.sm,
+  },
+  headerCaption: { flex: 1, maxHeight: 48 },
+  footerCaption: {
+    flexGrow: 0,
+    maxHeight: '20%',
+    marginHorizontal: spacing.listMargin,
+    marginVertical: spacing.sm,
   },
   download: { flex: 1, justifyContent: 'center', padding: spacing.xl },
 });

@@ -89,6 +89,7 @@ test('attachments: a picked PDF is sent and opened, other files name their fault
   await device.getButton(/results\.pdf.*PDF · /).click();
   const viewer = page.getByTestId('document-viewer-screen');
   await expect(viewer).toContainText('Page 1 of 3');
+  await expect(viewer).toContainText('Repeat sample');
   await expect
     .poll(() => countDarkPixels(viewer.locator('canvas').first()))
     .toBeGreaterThan(1000);
@@ -115,9 +116,12 @@ test('attachments: a picked PDF is sent and opened, other files name their fault
   }
 
   await device.getButton('Attach').click();
+  await pickFile(device, 'Document', FILE_NAME, 'application/pdf', pdf);
+  await form.getByLabel('Caption (optional)').fill('Peaked T waves');
+  await form.getByRole('switch', { name: /Mark as urgent/ }).click();
   await pickFile(
     device,
-    'Document',
+    'Choose another file',
     'scan.png',
     'image/png',
     await createQuadrantImage({ format: 'png' }),
@@ -127,6 +131,10 @@ test('attachments: a picked PDF is sent and opened, other files name their fault
   expect(await receivePhotos(bob, conversationId)).toMatchObject([
     { format: 'jpeg', hasMetadata: false },
   ]);
+  expect(bob.listMessages(conversationId).at(-1)).toMatchObject({
+    urgency: expect.anything(),
+    content: { text: 'Peaked T waves' },
+  });
 
   await device.getButton('Photo').click();
   await page.setViewportSize({ width: 844, height: 390 });

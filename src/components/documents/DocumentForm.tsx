@@ -6,9 +6,11 @@ import {
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { saveOrShowError } from '../../hooks/errorToasts';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { formatFileSize } from '../../i18n/formatFileSize';
+import type { PhotoDraft } from '../../services/features/photos/photoRenderer';
 import { NOTES_CONVERSATION_ID } from '../../services/messaging/conversations/conversationStore';
 import { spacing } from '../../theme';
 import { AppText, Button, Card, InlineError, TextField } from '../../ui';
@@ -41,14 +43,26 @@ export function DocumentForm({ timeline, onBack }: ContentFormProps) {
   });
   const { selection, errorText, isPicking, pickFile, retainFile } =
     useDocumentSelection(photoDraft =>
-      openPhotoMessageFlow(
-        timeline,
-        { drafts: [photoDraft] },
-        { draft: drafts.getDraft(timeline), onDidSubmit: onBack },
-      ),
+      saveOrShowError(() => openPhotoReview(photoDraft)),
     );
   const isNotes = conversationId === NOTES_CONVERSATION_ID;
   const isCaptionTooLong = countCodePoints(caption) > MAX_TEXT_LENGTH;
+
+  /** The photo review edits the composer's draft, so the form's caption and urgency move there. */
+  function openPhotoReview(photoDraft: PhotoDraft): void {
+    drafts.updateDraft(timeline, {
+      text: [drafts.getDraft(timeline).text, caption]
+        .filter(Boolean)
+        .join('\n'),
+      isUrgent: form.isUrgent,
+    });
+    updateValues({ caption: '' });
+    openPhotoMessageFlow(
+      timeline,
+      { drafts: [photoDraft] },
+      { draft: drafts.getDraft(timeline), onDidSubmit: onBack },
+    );
+  }
 
   function submitDocument(): void {
     setHasSubmitted(true);

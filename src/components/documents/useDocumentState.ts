@@ -39,6 +39,7 @@ export function useDocumentState({ conversationId, messageId }: MessageRef) {
       return {
         ref,
         fileName: content.fileName,
+        caption: content.text,
         byteCount: file?.byteCount ?? 0,
         isStored:
           !!file && session.attachments.getDownloadStatus(ref) === 'stored',
