@@ -5,6 +5,7 @@ import {
   queueDocument,
 } from '../../../dev/headless/documents';
 import { sendPhotos } from '../../../dev/headless/photos';
+import { runRetention } from '../../../server/src/retention/runRetention';
 import { NOTES_CONVERSATION_ID } from '../../../src/services/messaging/conversations/conversationStore';
 import { getMainTimeline } from '../../../src/services/messaging/model/refs';
 import { setUpTestDevices } from '../../support/testDevices';
@@ -90,6 +91,42 @@ test('both transfers resume after a restart without repeating a finished part', 
 
   bob.session.documents.deleteDocument(ref);
   await waitForFileCount(bob, 0);
+});
+
+test('both transfers resume after a network cut, and the server keeps the parts until they are requested', async () => {
+  const { alice, bob, timeline, uploads, downloads } =
+    await createInterceptedPair();
+  const cutFourthRequest = async (device, interceptor) => {
+    interceptor.handleRequest = (request, forward) => {
+      if (interceptor.requestCount === 4) {
+        device.setOnline(false);
+      }
+      return forward(request);
+    };
+    await waitUntil(() => interceptor.requestCount === 4);
+    await waitUntil(() => !device.session.socket.isConnected());
+    device.setOnline(true);
+  };
+  const pdf = await createLargePdf();
+  const uploadCut = cutFourthRequest(alice, uploads);
+  const ref = await queueDocument(alice, timeline, pdf);
+  await uploadCut;
+  await waitForStatus(bob, ref, 'on_request');
+  expect(uploads.requestCount).toBe(LARGE_PART_COUNT + 1);
+
+  const { context } = getServer();
+  await context.pool.query(
+    `update media_objects set created_at = created_at - interval '89 days' where message_id = $1`,
+    [ref.messageId],
+  );
+  await runRetention(context);
+
+  const downloadCut = cutFourthRequest(bob, downloads);
+  bob.session.attachments.retryDownload(ref);
+  await downloadCut;
+  await waitForStatus(bob, ref, 'stored');
+  expect(downloads.requestCount).toBe(LARGE_PART_COUNT + 1);
+  expect(await decryptDocument(bob, ref)).toBe(hashBytes(pdf));
 });
 
 test('stalled multipart uploads block neither a later text nor a photo, and withdrawal deletes their parts', async () => {
