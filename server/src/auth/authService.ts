@@ -19,18 +19,16 @@ import type { AccountContext } from '../context/accountContext';
 import type { ServerContext } from '../context/serverContext';
 import type { DatabaseTransaction } from '../database/types';
 import { reserveInvite } from '../invites/registrationInvites';
-import {
-  consumeRateLimit,
-  createRateLimitError,
-} from '../rateLimits/rateLimits';
+import { createRateLimitError } from '../rateLimits/rateLimits';
 import { getDate } from '../runtime/clock';
 import { computeKeyedHash } from '../runtime/crypto';
 import { isPhoneInCountries, toCanonicalPhone } from '../users/canonicalPhone';
 import { createSession, hashToken, selectSessions } from '../users/sessions';
 import { checkAdmission } from './checkAdmission';
+import { consumeCodeBudget } from './consumeCodeBudget';
 
 export async function requestCode(
-  context: Pick<ServerContext, 'clock' | 'config' | 'database'>,
+  context: Pick<ServerContext, 'clock' | 'config' | 'database' | 'logger'>,
   input: RouteInput<'requestCode'>,
 ): Promise<RouteOutput<'requestCode'>> {
   const phone = toCanonicalPhone(input.phone);
@@ -61,22 +59,23 @@ export async function requestCode(
         limitingTime.getTime() + HOUR_MS - nowMs,
       );
     }
-    await consumeRateLimit(
-      context,
-      'codeRequestsPerDay',
-      'deployment',
-      transaction,
-    );
+    const budget = await consumeCodeBudget(context, transaction, input.phone);
     await verification.updateCounters({
       request_times: [...requestTimes, new Date(nowMs)],
     });
-    const requestId = await verification.insertRequest(new Date(nowMs));
-    await enqueueCodeDelivery(transaction, {
-      requestId,
-      phone,
-      channel: input.channel,
-      requestedAt: nowMs,
-    });
+    // The delivery state would distinguish a reserved code from a withheld one, and so reveal the roster.
+    const requestId =
+      budget === 'shared'
+        ? await verification.insertRequest(new Date(nowMs))
+        : undefined;
+    if (budget !== 'withheld') {
+      await enqueueCodeDelivery(transaction, {
+        requestId: requestId ?? null,
+        phone,
+        channel: input.channel,
+        requestedAt: nowMs,
+      });
+    }
     return { requestId };
   });
 }

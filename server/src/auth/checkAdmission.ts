@@ -6,6 +6,27 @@ import { consumeRateLimit } from '../rateLimits/rateLimits';
 import { selectCurrentEntries } from '../staffRoster/rosterRepository';
 import { toCanonicalPhone } from '../users/canonicalPhone';
 
+export async function isAdmittedWithoutInvite(
+  { clock, config }: Pick<ServerContext, 'clock' | 'config'>,
+  transaction: DatabaseTransaction,
+  enteredPhone: string,
+): Promise<boolean> {
+  const { registrationPolicy = 'open' } = config;
+  const phone = toCanonicalPhone(enteredPhone);
+  const entries = selectCurrentEntries(transaction, clock)
+    .select('phone')
+    .where('phone', '=', phone);
+  const users = transaction
+    .selectFrom('users')
+    .select('id')
+    .where('phone', 'in', [phone, enteredPhone]);
+  return (
+    registrationPolicy === 'open' ||
+    !!(await entries.executeTakeFirst()) ||
+    (registrationPolicy === 'invited' && !!(await users.executeTakeFirst()))
+  );
+}
+
 /**
  * Applies `REGISTRATION_POLICY`. Call it after the code check, so that only a number's holder learns whether it is on
  * the roster. Returns the invite that the admission needs, or the rejection: throwing would roll back a wrong guess.
@@ -15,30 +36,14 @@ export async function checkAdmission(
   transaction: DatabaseTransaction,
   input: RouteInput<'verifyCode'>,
 ): Promise<{ inviteCode?: string } | ProtocolError> {
-  const { registrationPolicy = 'open' } = context.config;
-  const phone = toCanonicalPhone(input.phone);
-  if (
-    registrationPolicy === 'open' ||
-    (await selectCurrentEntries(transaction, context.clock)
-      .select('phone')
-      .where('phone', '=', phone)
-      .executeTakeFirst())
-  ) {
+  if (await isAdmittedWithoutInvite(context, transaction, input.phone)) {
     return {};
   }
-  if (registrationPolicy === 'roster') {
+  if (context.config.registrationPolicy === 'roster') {
     return new ProtocolError(
       'registration_blocked',
       'phone: not on the roster',
     );
-  }
-  const user = await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('phone', 'in', [phone, input.phone])
-    .executeTakeFirst();
-  if (user) {
-    return {};
   }
   if (input.inviteCode === undefined) {
     return new ProtocolError(
@@ -47,7 +52,12 @@ export async function checkAdmission(
       { field: 'inviteCode' },
     );
   }
-  await consumeRateLimit(context, 'inviteGuessesPerHour', phone, transaction);
+  await consumeRateLimit(
+    context,
+    'inviteGuessesPerHour',
+    toCanonicalPhone(input.phone),
+    transaction,
+  );
   const inviteCode = await lockUnusedInvite(
     context,
     transaction,

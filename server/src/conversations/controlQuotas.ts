@@ -100,13 +100,13 @@ export async function consumeControlQuota(
 }
 
 /** A separate budget, because one device may upload everything that all members did since a backup. */
-export function consumeRestoreQuota(
+export async function consumeRestoreQuota(
   context: QuotaContext,
   transaction: DatabaseTransaction,
   userId: string,
   uploads: readonly { index: number; signedEvent: SignedControlEvent }[],
 ): Promise<void> {
-  return consumeRateLimit(
+  await consumeRateLimit(
     context,
     'restoredEventsPerDay',
     userId,

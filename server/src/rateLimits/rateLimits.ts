@@ -46,14 +46,14 @@ export function createQuotaError(
   );
 }
 
-/** Counts hits in a fixed window that starts at the subject's first hit, and throws past the limit. */
+/** Counts hits in a fixed window that starts at the subject's first hit, and throws past the limit. Returns the window's count. */
 export async function consumeRateLimit(
   context: Pick<ServerContext, 'clock' | 'config' | 'database'>,
   name: RateLimitName,
   subject: string,
   database: Database = context.database,
   hitCount = 1,
-): Promise<void> {
+): Promise<number> {
   const now = getDate(context.clock);
   const row = await database
     .insertInto('rate_limits')
@@ -78,6 +78,7 @@ export async function consumeRateLimit(
       row.expires_at.getTime() - now.getTime(),
     );
   }
+  return row.hit_count;
 }
 
 export async function refundRateLimit(
