@@ -32,6 +32,8 @@ export const DEFAULT_LIMITS = {
   mediaQuotaBytes: 20_000_000_000,
   /** The same for its messages. */
   messageQuotaBytes: 250_000_000,
+  /** The part of `mediaQuotaBytes` for conversations without another member. */
+  singleMemberMediaQuotaBytes: 250_000_000,
   /** The open groups that an account has created and is still a member of. */
   maxCreatedGroupCount: 1000,
   groupCreationsPerDay: 200,

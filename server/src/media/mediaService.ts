@@ -11,15 +11,13 @@ import {
   openMediaFile,
   writeMediaFile,
 } from './mediaFiles';
+import { assertMediaQuota } from './mediaQuota';
 import {
   assertVolumeMounted,
   assertVolumeWritable,
   hasFile,
   rethrowAsOutage,
 } from './mediaVolume';
-
-/** The quota counts each object as at least this size, which bounds the number of files. */
-const MIN_CHARGED_BYTES = 16 * 1024;
 
 /** `media_objects` with the `sequence` of each object's message, which is null until that message is sent. */
 export const sequencedMediaObjects = sql`(
@@ -64,21 +62,11 @@ function reserveObject(
       .where('id', '=', uploader.userId)
       .forNoKeyUpdate()
       .execute();
-    const { usedBytes } = await transaction
-      .selectFrom('media_objects')
-      .select(
-        sql<number>`coalesce(sum(greatest(byte_count, ${MIN_CHARGED_BYTES})), 0)::float8`.as(
-          'usedBytes',
-        ),
-      )
-      .where('uploader_id', '=', uploader.userId)
-      .executeTakeFirstOrThrow();
-    if (usedBytes + contentLength > limits.mediaQuotaBytes) {
-      throw new ProtocolError(
-        'quota_exceeded',
-        `limit exceeded: mediaQuotaBytes=${limits.mediaQuotaBytes}`,
-      );
-    }
+    await assertMediaQuota(transaction, limits, {
+      userId: uploader.userId,
+      byteCount: contentLength,
+      isSingleMember: chain?.state.members.length === 1,
+    });
     const objectKey = randomUUID();
     await transaction
       .insertInto('media_objects')

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@wardline/protocol';
 import { runRetention } from '../../../server/src/retention/runRetention';
 import { connectAccounts, registerApiAccount } from '../../support/apiAccount';
@@ -13,10 +14,12 @@ import {
   registerConnectedPair,
   setUpFixedClockServer,
 } from '../accounts/support';
+import { uploadMedia } from './support';
 
 const server = setUpFixedClockServer({
   limits: {
     messageQuotaBytes: 10_000,
+    singleMemberMediaQuotaBytes: 50_000,
     maxCreatedGroupCount: 3,
     groupCreationsPerDay: 2,
     controlEventsPerDay: 6,
@@ -123,4 +126,22 @@ test('stored messages are limited per sender until retention deletes them', asyn
   server.clock.advanceTime(91 * DAY_MS);
   await runRetention(server.context);
   expect((await aliceSocket.sendMessage(target)).type).toBe('message');
+});
+
+test('all groups of one share an upload quota that other conversations do not use', async () => {
+  const [alice, bob] = await registerConnectedPair(server);
+  const chat = await RawConversation.create('direct', alice, [bob]);
+  const firstGroup = await RawConversation.create('group', alice, []);
+  const secondGroup = await RawConversation.create('group', alice, []);
+  const outcomes = [];
+  for (const { conversationId } of [chat, firstGroup, secondGroup, chat]) {
+    const response = await uploadMedia(
+      server,
+      alice,
+      { conversationId, messageId: randomUUID() },
+      Buffer.alloc(30_000),
+    );
+    outcomes.push((await response.json()).error?.limitName ?? response.ok);
+  }
+  expect(outcomes).toEqual([true, true, 'singleMemberMediaQuotaBytes', true]);
 });
