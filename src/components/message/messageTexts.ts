@@ -41,4 +41,6 @@ export const messageTexts = {
   'dropReason:not_member': () => t('droppedActions.reasons.not_member'),
   'dropReason:conversation_closed': () =>
     t('droppedActions.reasons.conversation_closed'),
+  'dropReason:message_quota_exceeded': () =>
+    t('delivery.failureReasons.message_quota_exceeded'),
 } satisfies Partial<PayloadTexts>;

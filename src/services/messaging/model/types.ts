@@ -134,7 +134,8 @@ export interface DropReasons {
     | 'already_sent'
     | 'not_allowed'
     | 'not_member'
-    | 'conversation_closed';
+    | 'conversation_closed'
+    | 'message_quota_exceeded';
 }
 export type DropReason = DropReasons[keyof DropReasons];
 

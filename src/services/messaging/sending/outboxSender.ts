@@ -89,10 +89,17 @@ export function startOutboxSender(services: OutboxSenderDependencies): void {
     return isShownOnBubble(item) && hasBubble;
   }
 
+  /** Whether the user can perform the action again. Any other item stays queued while the quota is exceeded. */
+  const isRepeatableAction = (item: OutboxItem) =>
+    !isShownOnBubble(item) &&
+    !isContentPayload(item.payload) &&
+    item.payload.kind !== 'announce_export' &&
+    services.payloads.getUserAction(item.payload) !== null;
+
   /** The item's bubble shows the failure. Without a bubble, a notice does. */
   function rejectItem(
     item: OutboxItem,
-    failure: 'not_member' | 'conversation_closed',
+    failure: 'not_member' | 'conversation_closed' | 'message_quota_exceeded',
   ): void {
     if (canShowFailure(item)) {
       outbox.updateItem(item, { failure });
@@ -222,8 +229,11 @@ export function startOutboxSender(services: OutboxSenderDependencies): void {
     if (error instanceof NetworkError && error.reason === 'unreachable') {
       return;
     }
-    if (hasErrorCode(error, 'quota_exceeded') && canShowFailure(item)) {
-      return outbox.updateItem(item, { failure: 'message_quota_exceeded' });
+    if (
+      hasErrorCode(error, 'quota_exceeded') &&
+      (canShowFailure(item) || isRepeatableAction(item))
+    ) {
+      return rejectItem(item, 'message_quota_exceeded');
     }
     if (hasErrorCode(error, 'rate_limited')) {
       return scheduler.waitForDelay(getRetryDelayMs(1, error));
