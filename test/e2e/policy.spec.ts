@@ -1,9 +1,13 @@
 import { DAY_MS, MINUTE_MS } from '@wardline/protocol';
+import { queueCase } from '../../dev/headless/clinical';
+import { createEcgJpeg } from '../../dev/headless/photos';
 import { setAccountSuspended } from '../../server/src/accounts/operatorService';
 import { expect, expectAccessible } from './support';
+import { openThread } from './support/clinicalSteps';
 import { getListRow, getSheet, openTab } from './support/commonSteps';
 import { getConversationPage, test } from './support/conversationSteps';
 import { openChatInfo } from './support/groupSteps';
+import { dragTool, pickFiles, submitPhotos } from './support/photoSteps';
 
 const POLICY = {
   operatorName: 'St Brigid’s Hospital',
@@ -41,6 +45,41 @@ test('policy: 15 idle minutes lock the app and keep the draft; touches and typin
   await device.enterPinCode();
   await expect(content).toHaveCSS('opacity', '1');
   await expect(field).toHaveValue('Gentamicin 5 mg/kg');
+});
+
+test('policy: the idle lock keeps a photo edit, and waits for a recording', async ({
+  pair: { alice, bob, conversationId },
+  openDevice,
+}) => {
+  await bob.sendText(conversationId, 'Any update?');
+  const device = await openDevice(alice);
+  const content = device.page.getByTestId('protected-content');
+  await getListRow(device, 'Bob Osei').click();
+
+  await pickFiles(device, [await createEcgJpeg()]);
+  await device.getButton('Cover or edit').click();
+  await dragTool(device, 'Cover', [0.1, 0.1, 0.9, 0.9]);
+  await device.advanceClock(15 * MINUTE_MS);
+  await expect(content).toHaveCSS('opacity', '0');
+  await device.enterPinCode();
+  await expect(device.getButton('Undo')).toBeEnabled();
+  await device.getButton('Done').click();
+  await submitPhotos(device);
+
+  const timer = device.page.getByRole('timer');
+  await device.getButton('Record a voice note').click();
+  await expect(timer).toHaveText(/0:\d\d/);
+  for (let index = 0; index < 2; index++) {
+    await device.advanceClock(8 * MINUTE_MS);
+    await expect(timer).not.toHaveText(await timer.innerText());
+  }
+  await expect(content).toHaveCSS('opacity', '1');
+  await device.getButton('Stop recording').click();
+  await expect(device.getButton('Send voice note')).toBeVisible();
+  await device.advanceClock(15 * MINUTE_MS);
+  await expect(content).toHaveCSS('opacity', '0');
+  await device.enterPinCode();
+  await expect(device.getButton('Send voice note')).toBeVisible();
 });
 
 test.describe('with every value set', () => {
@@ -104,6 +143,25 @@ test.describe('with every value set', () => {
         'Contact your administrator (Switchboard, ext. 0).',
       ),
     ).toBeVisible();
+  });
+
+  test('policy: a case offers no PDF and no summary copy', async ({
+    pair: { alice, bob, conversationId },
+    openDevice,
+  }) => {
+    await queueCase(bob, conversationId, {
+      title: 'Swollen calf',
+      patientReference: 'Bed 4',
+      question: 'Anticoagulate?',
+    });
+    const device = await openDevice(alice);
+    await getListRow(device, 'Bob Osei').click();
+    await openThread(device, 'Swollen calf');
+    await device.getButton('Case actions').click();
+    await expect(device.getButton(/second opinion/i)).toBeVisible();
+    await expect(
+      device.getButton(/Copy summary|Export for the record/),
+    ).toHaveCount(0);
   });
 
   test('policy: a chat shows the deletion limit, offers nothing longer and deletes on time', async ({

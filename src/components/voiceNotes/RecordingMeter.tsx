@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
@@ -8,7 +9,7 @@ import {
   createThemedStyles,
   useTheme,
 } from '../../theme';
-import { AppText } from '../../ui';
+import { AppText, useRecordActivity } from '../../ui';
 import { DiscardButton } from './DiscardButton';
 import { Waveform } from './Waveform';
 
@@ -20,6 +21,10 @@ export function RecordingMeter({ timeline }: { timeline: TimelineRef }) {
     ({ voiceNotes }) => voiceNotes.getRecordingProgress(timeline),
     [timeline],
   );
+  // Dictation is input, so it postpones the idle lock.
+  const recordActivity = useRecordActivity();
+  useEffect(() => recordActivity(), [progress?.durationMs, recordActivity]);
+
   return (
     <>
       <DiscardButton timeline={timeline} />
