@@ -170,6 +170,11 @@ export function parseRoster(
   fileText: string,
   format: RosterFormat,
 ): { rows: RosterRow[]; ignoredHeadings: string[] } {
+  if (fileText.includes('\0')) {
+    throw new Error(
+      `the file has NUL bytes, like a workbook or UTF-16 text; ${ENCODING_ADVICE}`,
+    );
+  }
   const text = fileText.replace(/\r\n?/g, '\n');
   const { delimiter, rowIndex, headings, columns } = findHeader(text);
   const {

@@ -50,6 +50,10 @@ test.each([
   [`${HEADER},mobile`, 'row 1: several columns could be phone'],
   [`${HEADER}\n\n+447700900123,Al,porter`, 'row 3: profession="porter"'],
   [`${HEADER}\n+447700900123,Zo\ufffd,nurse`, 'CSV UTF-8'],
+  [
+    Buffer.from(`${HEADER}\n+447700900123,Al,nurse`, 'utf16le').toString(),
+    'CSV UTF-8',
+  ],
   [`${HEADER}\n+447700900123,#REF!,nurse`, 'spreadsheet error'],
   [
     `${HEADER}\n+447700900123,Okafor, Al,nurse`,
