@@ -6,18 +6,18 @@ import { isAdmittedWithoutInvite } from './checkAdmission';
 const BUDGET_KEY = ['codeRequestsPerDay', 'deployment'] as const;
 
 /**
- * Unless registration is open, the second half of `SMS_DAILY_BUDGET` is reserved for admitted numbers, so that other
- * numbers cannot exhaust it. A withheld code costs nothing.
+ * With `REGISTRATION_POLICY=roster`, the second half of `SMS_DAILY_BUDGET` is reserved for the roster, so that other
+ * numbers cannot exhaust it. The other policies have no reserve, because they can admit any number.
  */
 export async function consumeCodeBudget(
   context: Pick<ServerContext, 'clock' | 'config' | 'database' | 'logger'>,
   transaction: DatabaseTransaction,
   enteredPhone: string,
 ): Promise<'shared' | 'reserved' | 'withheld'> {
-  const { limits, registrationPolicy = 'open' } = context.config;
+  const { limits, registrationPolicy } = context.config;
   const hitCount = await consumeRateLimit(context, ...BUDGET_KEY, transaction);
   if (
-    registrationPolicy === 'open' ||
+    registrationPolicy !== 'roster' ||
     hitCount <= Math.ceil(limits.codeRequestsPerDay / 2)
   ) {
     return 'shared';
