@@ -24,7 +24,7 @@ const MAX_CONCURRENT_UPLOAD_COUNT = 2;
 /** The two reasons for status 413. */
 const PERMANENT_FAILURES = ['payload_too_large', 'quota_exceeded'] as const;
 
-type AttachmentUploaderDependencies = Pick<
+export type AttachmentUploaderDependencies = Pick<
   LogServices,
   | 'api'
   | 'changeTracker'

@@ -11,28 +11,15 @@ import {
   listAttachmentRefs,
   listPartRefs,
 } from './attachmentRef';
-import { startAttachmentUploader } from './attachmentUploader';
+import {
+  type AttachmentUploaderDependencies,
+  startAttachmentUploader,
+} from './attachmentUploader';
 
 const MAX_AUTOMATIC_DOWNLOAD_BYTES = 10_000_000;
 
-type AttachmentsDependencies = Pick<
-  LogServices,
-  | 'api'
-  | 'changeTracker'
-  | 'contacts'
-  | 'conversations'
-  | 'getSessionPhase'
-  | 'logSync'
-  | 'outbox'
-  | 'payloads'
-  | 'pinnedKeys'
-  | 'scheduler'
-  | 'serverClock'
-  | 'socket'
-  | 'store'
-  | 'timelines'
-  | 'userId'
->;
+type AttachmentsDependencies = AttachmentUploaderDependencies &
+  Pick<LogServices, 'timelines'>;
 
 /** The pipeline for attachments of every media type. Files and downloads follow the timelines and the outbox. */
 export function createAttachments(
