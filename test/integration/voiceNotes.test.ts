@@ -172,6 +172,28 @@ test('a recording needs the permission and one second, and stops at ten minutes'
   expect(listPlaintextPaths(device)).toEqual([]);
 });
 
+test('a recording is kept when the clock is set back during it', async () => {
+  const device = await createDevice('Alice');
+  const { voiceNotes } = device.session;
+  await startRecording(device, NOTES);
+  for (const elapsedMs of [-5000, -4000]) {
+    device.platform.audioRecorder.getHandlers().onProgress(elapsedMs, -10);
+  }
+  await voiceNotes.stopRecording('stopped');
+  expect(voiceNotes.getDraft(NOTES)?.metadata.durationMs).toBe(61_000);
+});
+
+test('the microphone stays off after a stop during the permission prompt', async () => {
+  const device = await createDevice('Alice');
+  const { voiceNotes } = device.session;
+  const startSpy = jest.spyOn(device.platform.audioRecorder, 'startRecording');
+  const outcome = voiceNotes.recordDraft(NOTES);
+  await voiceNotes.stopRecording('stopped');
+  expect(await outcome).toBe('tooShort');
+  expect(startSpy).not.toHaveBeenCalled();
+  expect(listPlaintextPaths(device)).toEqual([]);
+});
+
 test('a recording that a full disk rejects stays in memory until it is sent', async () => {
   const device = await createDevice('Alice');
   device.disk.setWriteHook(({ area, value }) => {

@@ -59,12 +59,13 @@ export function createVoiceRecorder(
   ): Promise<RecordingOutcome> {
     const levels: number[] = [];
     let durationMs = 0;
+    let previousElapsedMs = 0;
     await audioRecorder.startRecording(file.path, {
       onProgress(elapsedMs, levelDb) {
-        durationMs = Math.min(
-          Math.round(elapsedMs),
-          MAX_VOICE_NOTE_DURATION_MS,
-        );
+        // On Android, `elapsedMs` follows the wall clock, which can be set back.
+        const intervalMs = Math.max(0, Math.round(elapsedMs) - previousElapsedMs);
+        previousElapsedMs = Math.round(elapsedMs);
+        durationMs = Math.min(durationMs + intervalMs, MAX_VOICE_NOTE_DURATION_MS);
         levels.push(getWaveformLevel(levelDb));
         publishProgress(timeline, durationMs, levels);
         if (durationMs === MAX_VOICE_NOTE_DURATION_MS) {
@@ -107,8 +108,12 @@ export function createVoiceRecorder(
     if (requestStop || drafts.getDraft(timeline)) {
       return 'cancelled';
     }
+    let isStopRequested = false;
     const stopRequest = new Promise<StopReason>(resolve => {
-      requestStop = resolve;
+      requestStop = reason => {
+        isStopRequested = true;
+        resolve(reason);
+      };
     });
     publishProgress(timeline, 0, []);
     return runExclusively(async () => {
@@ -122,6 +127,9 @@ export function createVoiceRecorder(
           extension: 'm4a',
           onRevoke: () => stopRecording('interrupted'),
         });
+        if (isStopRequested) {
+          return 'tooShort';
+        }
         // Subscribes only here, because the permission prompt deactivates the app too.
         unsubscribe = appLifecycle.addListener(state => {
           if (state !== 'active') {
