@@ -55,11 +55,11 @@ test('fault cases: a crop dragged as a straight line has a minimum size', async 
   await dragTool(device, 'Crop', [0.2, 0.5, 0.8, 0.5]);
   await sendCrop(device);
   expect(await receivePhotos(pair.bob, pair.conversationId)).toMatchObject([
-    { height: 64, quadrants: ['red', 'green', 'blue', 'white'] },
+    { height: 64, hasConsent: false, quadrants: ['red', 'green', 'blue', 'white'] },
   ]);
 });
 
-test('fault cases: a very long image is offered as parts at full width, which keep its covers', async ({
+test('fault cases: a very long image is offered as parts at full width, which keep its covers and consent', async ({
   pair,
   reviewImage,
 }) => {
@@ -71,6 +71,7 @@ test('fault cases: a very long image is offered as parts at full width, which ke
   await device.getButton('Use buttons').click();
   await device.getButton('Apply').click();
   await device.getButton('Done').click();
+  await device.page.getByRole('checkbox', { name: /^Patient consented/ }).click();
   await splitButton.click();
   await expect(
     device.page.getByRole('radio', { name: /^Photo \d/ }),
@@ -79,7 +80,7 @@ test('fault cases: a very long image is offered as parts at full width, which ke
   await submitPhotos(device);
 
   const parts = await receivePhotos(pair.bob, pair.conversationId, 7);
-  expect(parts.map(part => part.width)).toEqual(Array(7).fill(1080));
+  expect(parts).toMatchObject(Array(7).fill({ width: 1080, hasConsent: true }));
   expect(parts.map(part => part.getColorName(0.4, 0.5)).join(' ')).toBe(
     'red red red black blue blue blue',
   );

@@ -70,7 +70,10 @@ export async function receivePhotos(
     device.session.media.vault
       .listPhotos(conversationId, photoCount)
       .reverse()
-      .map(async ref => inspectImage((await waitForPhoto(device, ref))!)),
+      .map(async ref => ({
+        ...(await inspectImage((await waitForPhoto(device, ref))!)),
+        hasConsent: !!device.session.media.getPhoto(ref)?.hasConsent,
+      })),
   );
 }
 
