@@ -6,9 +6,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { MessageCaseLabel } from '../components/caseLabels/MessageCaseLabel';
-import { ConsentPill } from '../components/photos/ConsentPill';
 import { PhotoHeader } from '../components/photos/PhotoHeader';
 import { PhotoPage } from '../components/photos/PhotoPage';
 import { PhotoPager } from '../components/photos/PhotoPager';
@@ -16,6 +15,7 @@ import { ToolbarButton } from '../components/photos/ToolbarButton';
 import { usePhotoDetails } from '../components/photos/usePhotoDetails';
 import { usePhotoZoom } from '../components/photos/usePhotoZoom';
 import { showErrorToast } from '../hooks/errorToasts';
+import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
 import { t } from '../i18n';
@@ -38,8 +38,7 @@ export function PhotoViewerScreen({
   const { conversationId, messageId } = photoRef;
   const session = useSession();
   const { media, attachments, outbox, scheduler } = session;
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const requestConfirmation = useConfirmation();
   const details = usePhotoDetails(photoRef);
   const { attachment, isStored, olderRef, newerRef } = useLiveQuery(
@@ -97,8 +96,19 @@ export function PhotoViewerScreen({
       : navigation.goBack();
   }
 
+  const labels = (
+    <>
+      <MessageCaseLabel messageRef={photoRef} style={styles.label} />
+      {isAvailable && attachment.hasConsent && (
+        <AppText variant="secondary" tone="success" style={styles.label}>
+          {t('photoViewer.consent')}
+        </AppText>
+      )}
+    </>
+  );
+
   const pagerControls = (
-    <View style={[styles.pager, isLandscape ? styles.fill : styles.toolbar]}>
+    <View style={[styles.toolbar, styles.pager]}>
       <IconButton
         variant="viewer"
         icon={ChevronLeft}
@@ -114,7 +124,7 @@ export function PhotoViewerScreen({
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={styles.fill}
       >
-        {details?.caption}
+        {!isLandscape && details?.caption}
       </AppText>
       <IconButton
         variant="viewer"
@@ -130,16 +140,27 @@ export function PhotoViewerScreen({
   return (
     <PhotoPage testID="photo-viewer-screen">
       <View style={[styles.fill, isLandscape && styles.row]}>
-        <View style={styles.fill}>
+        <View style={isLandscape && styles.sidePanel}>
           <PhotoHeader
             title={details?.senderName ?? t('photos.photo')}
             subtitle={details?.time}
             onClose={navigation.goBack}
-          >
-            {isLandscape && pagerControls}
-          </PhotoHeader>
-          <MessageCaseLabel messageRef={photoRef} style={styles.caseLabel} />
-          {isAvailable && attachment.hasConsent && <ConsentPill />}
+          />
+          {isLandscape ? (
+            <>
+              <ScrollView>
+                {labels}
+                <AppText variant="secondary" style={styles.label}>
+                  {details?.caption}
+                </AppText>
+              </ScrollView>
+              {pagerControls}
+            </>
+          ) : (
+            labels
+          )}
+        </View>
+        <View style={styles.fill}>
           <PhotoPager
             pageIndex={pageIndex}
             previousRef={previousRef}
@@ -193,15 +214,15 @@ export function PhotoViewerScreen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  caseLabel: {
+  label: {
     paddingHorizontal: spacing.listMargin,
     paddingBottom: spacing.sm,
   },
   toolbar: { flexDirection: 'row', paddingVertical: spacing.sm },
   row: { flexDirection: 'row' },
+  sidePanel: { width: 170 },
   sideToolbar: { width: 108, paddingTop: spacing.sm },
   pager: {
-    flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,

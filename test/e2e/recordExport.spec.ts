@@ -51,7 +51,7 @@ test('attachments: an exported case matches its thread, needs the PIN code and l
   await openListedConversation(device);
   await openThread(device, DETAILS.title);
 
-  await test.step('consent stays with a photo through an edit, the viewer and forwarding', async () => {
+  await test.step('consent stays with a photo through an edit, the viewer, a lock in landscape and forwarding', async () => {
     const consent = page.getByRole('checkbox', {
       name: 'Patient consented to this photo',
     });
@@ -70,6 +70,18 @@ test('attachments: an exported case matches its thread, needs the PIN code and l
       device.getVisibleText('Patient consent recorded'),
     ).toBeVisible();
     await expectAccessible(page);
+
+    const portraitSize = page.viewportSize()!;
+    await page.setViewportSize({ width: 640, height: 360 });
+    const image = page.getByTestId('photo-viewer-screen').locator('img').last();
+    await expect
+      .poll(async () => (await image.boundingBox())?.height)
+      .toBeGreaterThan(260);
+    await device.simulateBackgroundInterval(10 * MINUTE_MS);
+    await expect(device.getButton('0')).toBeInViewport({ ratio: 1 });
+    await device.enterPinCode();
+    await page.setViewportSize(portraitSize);
+
     await device.getButton('Send to a chat').click();
     await device.getButton(/^My notes/).click();
     await expect(consent).toBeChecked();

@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useIsWindowShort } from '../../hooks/useIsWindowShort';
 import { useScreenCaptureBlock } from '../../hooks/useScreenCaptureBlock';
 import { spacing } from '../../theme';
@@ -35,41 +36,50 @@ export function PinPrompt({
 }: PinPromptProps) {
   const pinCodeInput = usePinCodeInput(onSubmit);
   const isWindowShort = useIsWindowShort();
+  const isLandscape = useIsLandscape();
   const alertText = pinCodeInput.errorText ?? warningText ?? undefined;
   useAnnouncement(alertText);
   useScreenCaptureBlock(true);
 
   return (
     <CompactTextScope>
-      <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.introduction}>
-          {!isWindowShort && header && (
-            <View style={styles.header}>{header}</View>
-          )}
-          <AppText role="heading" variant="profileName" align="center">
-            {title}
-          </AppText>
-          {hint ? (
-            <AppText variant="secondary" tone="secondary" align="center">
-              {hint}
+      <ScrollView
+        contentContainerStyle={[
+          styles.content,
+          isLandscape && styles.landscapeContent,
+        ]}
+      >
+        <View style={isLandscape ? styles.landscapePrompt : styles.prompt}>
+          <View style={styles.introduction}>
+            {!isWindowShort && header && (
+              <View style={styles.header}>{header}</View>
+            )}
+            <AppText role="heading" variant="profileName" align="center">
+              {title}
             </AppText>
-          ) : null}
-        </View>
-        <PinDots
-          filledCount={pinCodeInput.filledCount}
-          status={pinCodeInput.status}
-        />
-        <View style={styles.alertLine}>
-          {alertText ? (
-            <AppText
-              role="alert"
-              variant="secondary"
-              tone="danger"
-              align="center"
-            >
-              {alertText}
-            </AppText>
-          ) : null}
+            {hint ? (
+              <AppText variant="secondary" tone="secondary" align="center">
+                {hint}
+              </AppText>
+            ) : null}
+          </View>
+          <PinDots
+            filledCount={pinCodeInput.filledCount}
+            status={pinCodeInput.status}
+          />
+          <View style={styles.alertLine}>
+            {alertText ? (
+              <AppText
+                role="alert"
+                variant="secondary"
+                tone="danger"
+                align="center"
+              >
+                {alertText}
+              </AppText>
+            ) : null}
+          </View>
+          {isLandscape && footer}
         </View>
         <PinKeypad
           onDigitPress={pinCodeInput.appendDigit}
@@ -77,7 +87,7 @@ export function PinPrompt({
           isDisabled={pinCodeInput.status === 'verifying'}
           extraKey={extraKey}
         />
-        <View style={styles.footer}>{footer}</View>
+        {!isLandscape && <View style={styles.footer}>{footer}</View>}
       </ScrollView>
     </CompactTextScope>
   );
@@ -92,6 +102,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.formMargin,
     paddingVertical: spacing.sm,
   },
+  landscapeContent: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    maxWidth: 640,
+    paddingVertical: 0,
+  },
+  prompt: { flexGrow: 1 },
+  landscapePrompt: { flex: 1 },
   introduction: {
     flexGrow: 1,
     justifyContent: 'flex-end',

@@ -85,7 +85,9 @@ test('fault cases: a case draft and its redacted photo survive termination, encr
   await device.getButton('Cover or edit').click();
   await dragTool(device, 'Cover', [0.1, 0.1, 0.4, 0.4]);
   await device.getButton('Done').click();
-  await device.page.getByRole('checkbox', { name: /^Patient consented/ }).click();
+  await device.page
+    .getByRole('checkbox', { name: /^Patient consented/ })
+    .click();
   await submitPhotos(device, 'Use photos');
   await device.getButton('Add SBAR details').click();
   await fillFields(device, values);
@@ -104,7 +106,10 @@ test('fault cases: a case draft and its redacted photo survive termination, encr
   await expectFields(device, values);
   await device.getButton('Post case').click();
   expect(await receivePhotos(bob, conversationId)).toMatchObject([
-    { hasConsent: true, quadrants: ['black', 'green', 'blue', expect.anything()] },
+    {
+      hasConsent: true,
+      quadrants: ['black', 'green', 'blue', expect.anything()],
+    },
   ]);
   expect(bob.session.urgency.listUnacknowledged()).toHaveLength(1);
   await expect(device.getButton(/^Draft case/)).toHaveCount(0);

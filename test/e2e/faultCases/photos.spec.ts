@@ -55,7 +55,11 @@ test('fault cases: a crop dragged as a straight line has a minimum size', async 
   await dragTool(device, 'Crop', [0.2, 0.5, 0.8, 0.5]);
   await sendCrop(device);
   expect(await receivePhotos(pair.bob, pair.conversationId)).toMatchObject([
-    { height: 64, hasConsent: false, quadrants: ['red', 'green', 'blue', 'white'] },
+    {
+      height: 64,
+      hasConsent: false,
+      quadrants: ['red', 'green', 'blue', 'white'],
+    },
   ]);
 });
 
@@ -71,7 +75,9 @@ test('fault cases: a very long image is offered as parts at full width, which ke
   await device.getButton('Use buttons').click();
   await device.getButton('Apply').click();
   await device.getButton('Done').click();
-  await device.page.getByRole('checkbox', { name: /^Patient consented/ }).click();
+  await device.page
+    .getByRole('checkbox', { name: /^Patient consented/ })
+    .click();
   await splitButton.click();
   await expect(
     device.page.getByRole('radio', { name: /^Photo \d/ }),
