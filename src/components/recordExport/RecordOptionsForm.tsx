@@ -100,6 +100,7 @@ export function RecordOptionsForm({
           ? t('recordExport.wholeCase')
           : t('recordExport.selection', { count: messages.length })}
       </AppText>
+      <AppText tone="secondary">{t('recordExport.attachmentsOmitted')}</AppText>
       {caseIds.size > 1 && (
         <Notice tone="warning" text={t('recordExport.severalCases')} />
       )}

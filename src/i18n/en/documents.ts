@@ -3,7 +3,7 @@ export const documents = {
   unnamedFile: 'Document.pdf',
   preview: 'Document: {{fileName, isolate}}',
   previewWithCaption: '{{fileName, isolate}}: {{caption}}',
-  summary: '[Document: {{fileName}}]',
+  summary: '[Document “{{fileName, isolate}}”. The file is not included.]',
   kilobytes: '{{size, number}} KB',
   megabytes: '{{size, number}} MB',
   label: '{{fileName, isolate}}. {{status}}',

@@ -12,6 +12,7 @@ export const recordExport = {
     '{{count}} selected message becomes a PDF, with its author, time and corrections.',
   selection_other:
     '{{count}} selected messages become a PDF, with names, times and corrections.',
+  attachmentsOmitted: 'Documents and voice notes are listed, but not included.',
   referenceHint: 'A bed or hospital number. It’s printed on every page.',
   referenceRequired:
     'Enter the patient’s reference, so that no page is misfiled.',

@@ -1,4 +1,5 @@
 import { queueCase } from '../../../dev/headless/clinical';
+import { queueDocument } from '../../../dev/headless/documents';
 import { payloadTexts } from '../../../dev/headless/payloadTexts';
 import { createEcgJpeg, waitForPhoto } from '../../../dev/headless/photos';
 import { describeNotice } from '../../../src/components/message/describeNotice';
@@ -14,6 +15,7 @@ import { toggleReaction } from '../../../src/services/features/reactions/reactio
 import {
   buildSummary,
   createRecordPdf,
+  RecordTooLargeError,
   shareRecordPdf,
 } from '../../../src/services/features/recordExport/recordExport';
 import { NOTES_CONVERSATION_ID } from '../../../src/services/messaging/conversations/conversationStore';
@@ -141,6 +143,37 @@ Reacted (thumbs up): Carol`);
         `Page ${pageNumber} of 3`,
       ]),
     );
+  });
+
+  test('names documents and voice notes, says that they are not included, and counts neither as a photo', async () => {
+    const device = await createDevice('Alice');
+    const ref = await queueCase(device, NOTES_CONVERSATION_ID, DETAILS);
+    await queueDocument(device, ref, new Uint8Array(10), {
+      fileName: 'Тропонин.pdf',
+      text: '≥ 50 µg/L',
+    });
+    await device.session.sendWithAttachments(ref, { kind: 'voice' }, [
+      {
+        plaintext: new Uint8Array(10),
+        metadata: { durationMs: 65_000, waveform: [1] },
+      },
+    ]);
+
+    const { pdf, bodyLines } = await renderRecord(device, ref, {
+      hasPhotos: true,
+    });
+
+    const expectedText = `TIME Alice (Doctor):
+▌ [Document “Тропонин.pdf”. The file is not included.]
+▌ ≥ 50 µg/L
+TIME Alice (Doctor):
+▌ [Voice note, 1:05. The audio is not included.]`;
+    expect(bodyLines.slice(-6, -1).join('\n')).toBe(expectedText);
+    expect(pdf).toMatchObject({
+      photoCount: 0,
+      missingPhotoCount: 0,
+      hasEscapes: false,
+    });
   });
 
   test('keeps Latin, Greek, Cyrillic and clinical symbols code point for code point', async () => {
@@ -275,6 +308,33 @@ describe('photos', () => {
     expect(partialRecord.bodyLines).toContain(
       '▌ Not included: the photo is not on this phone',
     );
+  });
+
+  test('are limited to 50 MB in total, and none is read beyond the limit', async () => {
+    const device = await createDevice('Alice');
+    const [photo] = await createPhotos();
+    const ref = await queueCase(
+      device,
+      NOTES_CONVERSATION_ID,
+      DETAILS,
+      Array(3).fill(photo),
+    );
+    const readPhoto = jest.spyOn(device.session.media, 'readPhoto');
+    function exportPhotos(byteCounts) {
+      readPhoto.mockClear().mockImplementation(async ({ attachmentIndex }) => {
+        const jpeg = new Uint8Array(byteCounts[attachmentIndex]);
+        jpeg.set(photo.jpeg);
+        return { ...photo, jpeg };
+      });
+      return createPdf(device, ref, { hasPhotos: true });
+    }
+
+    const pdf = await exportPhotos([20_000_000, 20_000_000, 10_000_000]);
+    expect(pdf.photoCount).toBe(3);
+    await expect(
+      exportPhotos([25_000_000, 25_000_001, 1_000_000]),
+    ).rejects.toThrow(RecordTooLargeError);
+    expect(readPhoto).toHaveBeenCalledTimes(2);
   });
 
   test('keep their consent when shared again, resent or copied for a second opinion', async () => {

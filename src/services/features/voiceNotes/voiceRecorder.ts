@@ -63,9 +63,15 @@ export function createVoiceRecorder(
     await audioRecorder.startRecording(file.path, {
       onProgress(elapsedMs, levelDb) {
         // On Android, `elapsedMs` follows the wall clock, which can be set back.
-        const intervalMs = Math.max(0, Math.round(elapsedMs) - previousElapsedMs);
+        const intervalMs = Math.max(
+          0,
+          Math.round(elapsedMs) - previousElapsedMs,
+        );
         previousElapsedMs = Math.round(elapsedMs);
-        durationMs = Math.min(durationMs + intervalMs, MAX_VOICE_NOTE_DURATION_MS);
+        durationMs = Math.min(
+          durationMs + intervalMs,
+          MAX_VOICE_NOTE_DURATION_MS,
+        );
         levels.push(getWaveformLevel(levelDb));
         publishProgress(timeline, durationMs, levels);
         if (durationMs === MAX_VOICE_NOTE_DURATION_MS) {
