@@ -126,7 +126,7 @@ function createChain(
   creator: MemberIdentity,
   { kind, members, titleCommitment }: ControlActionOf<'create_conversation'>,
 ): ChainState {
-  const isGroup = kind === 'group';
+  const isGroup = kind !== 'direct';
   assertRule(
     isGroup || members.length === 2,
     'invalid_control_event',
@@ -135,11 +135,12 @@ function createChain(
   assertRule(
     isGroup === (titleCommitment !== null),
     'invalid_control_event',
-    'titleCommitment must be set if and only if kind=group',
+    'titleCommitment must be null if and only if kind=direct',
   );
   const emptyChain: ChainState = {
     ...position,
-    kind,
+    kind: isGroup ? 'group' : 'direct',
+    ...(kind === 'community' && { isCommunity: true }),
     createdBy: creator.userId,
     epoch: 0,
     rotationHash: null,

@@ -12,6 +12,8 @@ export interface ChainMember extends Readonly<MemberIdentity> {
 export interface ChainState {
   readonly conversationId: string;
   readonly kind: ConversationKind;
+  /** Set by `create_conversation` and by no later event. */
+  readonly isCommunity?: true;
   readonly createdBy: string;
   /** The number of control events. */
   readonly length: number;

@@ -26,7 +26,11 @@ const userIdsSchema = z.array(idSchema).max(MAX_GROUP_MEMBER_COUNT);
 export const controlActionSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('create_conversation'),
-    kind: z.enum(['direct', 'group']),
+    /**
+     * `community` is an enum value and not a flag, so that a release which does not know a community's rules stops at
+     * this event instead of treating the conversation as a private group.
+     */
+    kind: z.enum(['direct', 'group', 'community']),
     /** The author is first. */
     members: z.array(memberIdentitySchema).min(1),
     titleCommitment: hashSchema.nullable(),
@@ -70,7 +74,8 @@ export type ControlActionOf<Type extends ControlAction['type']> = Extract<
   ControlAction,
   { type: Type }
 >;
-export type ConversationKind = ControlActionOf<'create_conversation'>['kind'];
+/** A community is a `group` whose chain has `isCommunity`. */
+export type ConversationKind = 'direct' | 'group';
 export type SuspensionReason = ControlActionOf<'suspend_membership'>['reason'];
 
 export const controlEventSchema = z.object({

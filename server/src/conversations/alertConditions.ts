@@ -9,6 +9,8 @@ export function matchUrgencyRestriction(
   senderId: IdExpression,
 ) {
   return sql<boolean>`exists (
+    select from conversations as community where community.id = ${conversationId} and community.is_community
+    union all
     select from urgency_restrictions as restriction join chains as chain using (conversation_id)
     where restriction.conversation_id = ${conversationId} and restriction.is_restricted
       and not chain.state -> 'members' @> jsonb_build_array(jsonb_build_object('userId', ${senderId}::uuid, 'role', 'admin'))

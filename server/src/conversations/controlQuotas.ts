@@ -94,7 +94,7 @@ export async function consumeControlQuota(
       transaction,
     );
   }
-  if (action.type === 'create_conversation' && action.kind === 'group') {
+  if (action.type === 'create_conversation' && action.kind !== 'direct') {
     await consumeGroupQuota(context, transaction, userId);
   }
 }

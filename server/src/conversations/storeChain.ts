@@ -77,7 +77,7 @@ export async function storeChain(
   // A new conversation has no row to lock, so its unique indexes decide a race.
   const inserted = await transaction
     .insertInto('conversations')
-    .values({ id, ...head })
+    .values({ id, is_community: !!chain.isCommunity, ...head })
     .onConflict(conflict => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();

@@ -15,6 +15,8 @@ interface ConversationsTable {
   id: string;
   /** The sorted user ids of a live direct conversation; otherwise null. */
   direct_pair_key: string | null;
+  /** A copy of the chain's `isCommunity`, so that a query need not load the chain. */
+  is_community: Generated<boolean>;
   head_hash: string;
   last_sequence: number;
   last_event_id: string;

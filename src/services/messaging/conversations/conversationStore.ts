@@ -181,6 +181,8 @@ export function createConversationStore({
     includesThisDevice,
     isGroupAdmin,
     canManageConversation,
+    isCommunity: (conversationId: string) =>
+      !!chains.get(conversationId)?.isCommunity,
     isMember: (conversationId: string) =>
       includesThisDevice(chains.get(conversationId)),
     getGeneration: (conversationId: string) =>

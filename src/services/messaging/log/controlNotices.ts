@@ -19,7 +19,7 @@ function describeAction(
   const actorId = authorId as string;
   switch (action.type) {
     case 'create_conversation':
-      return action.kind === 'group'
+      return action.kind !== 'direct'
         ? { kind: 'group_created', actorId }
         : null;
     case 'add_members':
