@@ -101,6 +101,10 @@ export const accountSchema = z.object({
   }),
   /** Blocks of an earlier device that apply but are not in the contact list. Absent when 0. */
   concealedBlockCount: countSchema.optional(),
+  /** The number has an identity, which stays in force until this session publishes one or completes a transfer. */
+  isProvisional: z.boolean().optional(),
+  /** While `isProvisional`: whether the device of that identity is still signed in. */
+  hasOtherDevice: z.boolean().optional(),
 });
 export type Account = z.infer<typeof accountSchema>;
 

@@ -37,6 +37,9 @@ export const CODE_RESEND_DELAY_MS = 60 * SECOND_MS;
 export const CODE_LOCK_DURATION_MS = 15 * MINUTE_MS;
 export const MAX_CODE_ATTEMPT_COUNT = 5;
 export const MAX_CODE_REQUESTS_PER_HOUR = 3;
+export const PROVISIONAL_SESSION_LIFETIME_MS = 2 * DAY_MS;
+/** How long a device that no earlier connection has confirmed cannot delete the account. */
+export const DELETION_HOLD_MS = 30 * DAY_MS;
 
 export const INVITE_CODE_LENGTH = 8;
 /** Omits the look-alike characters 0, O, 1, I and L. */

@@ -31,8 +31,11 @@ export interface RouteDefinition {
   readonly method: 'GET' | 'POST' | 'PUT' | 'DELETE';
   readonly path: string;
   readonly summary: string;
-  /** `session` needs a bearer token; `registered` also needs a profile and an identity key. */
-  readonly access: 'public' | 'session' | 'registered';
+  /**
+   * `provisional` needs a bearer token; `session` needs that of the account's current device;
+   * `registered` also needs a profile and an identity key.
+   */
+  readonly access: 'public' | 'provisional' | 'session' | 'registered';
   readonly input: z.ZodObject;
   readonly output: z.ZodType;
 }
@@ -127,7 +130,7 @@ export const routes = {
     'End the session',
     emptySchema,
     emptySchema,
-    'session',
+    'provisional',
   ),
   submitSignedSignOut: defineRoute(
     'POST',
@@ -144,7 +147,7 @@ export const routes = {
     'Read the account',
     emptySchema,
     accountSchema,
-    'session',
+    'provisional',
   ),
   updateProfile: defineRoute(
     'PUT',
@@ -152,7 +155,7 @@ export const routes = {
     'Set the profile',
     profileInputSchema,
     accountSchema,
-    'session',
+    'provisional',
   ),
   deleteAccount: defineRoute(
     'DELETE',
@@ -172,7 +175,7 @@ export const routes = {
       deviceName: profileTextSchema,
     }),
     accountSchema,
-    'session',
+    'provisional',
   ),
   publishPrekey: defineRoute(
     'PUT',

@@ -9,6 +9,7 @@ import * as concealedBlocks from './0007_concealed_blocks';
 import * as paging from './0008_paging';
 import * as staffRoster from './0009_staff_roster';
 import * as wakeTokens from './0010_wake_tokens';
+import * as provisionalSessions from './0012_provisional_sessions';
 import * as communities from './0016_communities';
 
 /** Imported statically, so that the production bundle contains them. They run in the order of their names. */
@@ -23,5 +24,6 @@ export const migrations: Record<string, Migration> = {
   '0008_paging': paging,
   '0009_staff_roster': staffRoster,
   '0010_wake_tokens': wakeTokens,
+  '0012_provisional_sessions': provisionalSessions,
   '0016_communities': communities,
 };

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryScope } from '../components/app/QueryScope';
 import { CodeEntryScreen } from '../screens/CodeEntryScreen';
 import { CountryPickerScreen } from '../screens/CountryPickerScreen';
+import { DeviceChoiceScreen } from '../screens/DeviceChoiceScreen';
 import { PhoneEntryScreen } from '../screens/PhoneEntryScreen';
 import { PinSetupScreen } from '../screens/PinSetupScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
@@ -14,7 +15,7 @@ import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 const Stack = createNativeStackNavigator<OnboardingStackParamList>();
 
 interface OnboardingNavigatorProps {
-  phase: 'signedOut' | 'profileSetup' | 'pinSetup';
+  phase: 'signedOut' | 'deviceChoice' | 'profileSetup' | 'pinSetup';
 }
 
 export function OnboardingNavigator({ phase }: OnboardingNavigatorProps) {
@@ -33,6 +34,12 @@ export function OnboardingNavigator({ phase }: OnboardingNavigatorProps) {
                 />
                 <Stack.Screen name="CodeEntry" component={CodeEntryScreen} />
               </>
+            )}
+            {phase === 'deviceChoice' && (
+              <Stack.Screen
+                name="DeviceChoice"
+                component={DeviceChoiceScreen}
+              />
             )}
             {phase === 'profileSetup' && (
               <Stack.Screen

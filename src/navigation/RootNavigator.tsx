@@ -43,6 +43,7 @@ function PhaseNavigator() {
         </OverlayProvider>
       );
     case 'signedOut':
+    case 'deviceChoice':
     case 'profileSetup':
     case 'pinSetup':
       return <OnboardingNavigator phase={phase} />;

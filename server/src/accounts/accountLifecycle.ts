@@ -13,6 +13,7 @@ import type { DatabaseTransaction } from '../database/types';
 import { deleteInvites } from '../invites/inviteService';
 import { deleteAlertData } from '../users/deleteAlertData';
 import { getDate } from '../runtime/clock';
+import { deleteSession } from '../users/provisionalSessions';
 import {
   listRevokedTokenHashes,
   selectSessions,
@@ -61,7 +62,8 @@ async function clearDeviceData(
   await deleteAlertData(transaction, userId);
 }
 
-async function endActiveSession(
+/** Also ends a provisional session. */
+export async function endActiveSession(
   context: Pick<AccountContext, 'relay'>,
   transaction: DatabaseTransaction,
   userId: string,
@@ -69,9 +71,9 @@ async function endActiveSession(
 ): Promise<void> {
   await transaction
     .updateTable('sessions')
-    .set({ state })
+    .set({ state, staged_profile: null })
     .where('user_id', '=', userId)
-    .where('state', '=', 'active')
+    .where('state', 'in', ['active', 'provisional'])
     .execute();
   await context.relay.closeSessions(transaction, userId, `session_${state}`);
 }
@@ -216,8 +218,14 @@ export function signOut(
   context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
   session: Session,
 ): Promise<void> {
-  return runSessionTransaction(context, session, [], transaction =>
-    recordSignOut(context, transaction, session.userId),
+  return runSessionTransaction(
+    context,
+    session,
+    [],
+    (transaction, { isProvisional }) =>
+      isProvisional
+        ? deleteSession(transaction, session.tokenHash)
+        : recordSignOut(context, transaction, session.userId),
   );
 }
 

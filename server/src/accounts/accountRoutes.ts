@@ -5,19 +5,21 @@ import { redeemReservedInvite } from '../invites/registrationInvites';
 import { deleteOwnAccount } from './accountLifecycle';
 import {
   clearAvailability,
-  getAccount,
-  publishIdentity,
   publishPrekey,
   setAvailability,
-  updateProfile,
 } from './accountService';
+import {
+  getSessionAccount,
+  publishIdentity,
+  updateProfile,
+} from './deviceRegistration';
 
 export function registerAccountRoutes(
   app: FastifyInstance,
   context: AccountContext,
 ): void {
   registerRoute(app, context, 'getAccount', ({ session }) =>
-    getAccount(context, session.userId),
+    getSessionAccount(context, session),
   );
   registerRoute(app, context, 'updateProfile', ({ session, input }) =>
     updateProfile(context, session, input),

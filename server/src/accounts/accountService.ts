@@ -1,7 +1,6 @@
 import {
   type Account,
   type Prekey,
-  type ProfileInput,
   ProtocolError,
   type RouteInput,
   verifyPrekey,
@@ -15,15 +14,12 @@ import { notifyCoverViewers } from '../connections/notifyCoverViewers';
 import { getContactState } from '../connections/toContact';
 import type { AccountContext } from '../context/accountContext';
 import type { ServerContext } from '../context/serverContext';
-import type { UserRow } from '../database/accountTables';
 import type { DatabaseTransaction } from '../database/types';
 import { updateDirectoryEntry } from '../directory/directoryRepository';
 import { findSuggestedProfile } from '../staffRoster/rosterRepository';
-import { verifyRosterAccounts } from '../staffRoster/verifyRosterAccounts';
 import type { Session } from '../users/sessions';
 import {
   CLEARED_AVAILABILITY,
-  getUser,
   runSessionTransaction,
   updateUser,
   type UserUpdate,
@@ -52,16 +48,20 @@ export async function publishUserUpdate(
   await notifyCoverViewers(context, transaction, [userId]);
 }
 
+export function createDeletedAccountError(userId: string): ProtocolError {
+  return new ProtocolError(
+    'session_revoked',
+    `account was deleted: userId=${userId}`,
+  );
+}
+
 export async function getAccount(
   context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
   userId: string,
 ): Promise<Account> {
   const [view] = await loadUserViews(context.database, userId, [userId]);
   if (!view?.phone) {
-    throw new ProtocolError(
-      'session_revoked',
-      `account was deleted: userId=${userId}`,
-    );
+    throw createDeletedAccountError(userId);
   }
   const concealedBlockCount = await countConcealedBlocks(
     context.database,
@@ -88,41 +88,7 @@ export async function getAccount(
   };
 }
 
-async function changeAccount(
-  context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
-  session: Session,
-  createUpdate: (user: UserRow) => UserUpdate,
-): Promise<Account> {
-  const { userId } = session;
-  await runSessionTransaction(context, session, [], async transaction => {
-    const user = await getUser(transaction, userId);
-    await publishUserUpdate(context, transaction, userId, createUpdate(user));
-    if (user.phone) {
-      await verifyRosterAccounts(context, transaction, [user.phone]);
-    }
-  });
-  return getAccount(context, userId);
-}
-
-export function updateProfile(
-  context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
-  session: Session,
-  profile: ProfileInput,
-): Promise<Account> {
-  return changeAccount(context, session, user => ({
-    full_name: profile.fullName,
-    profession: profile.profession,
-    specialisation: profile.specialisation,
-    organisation: profile.organisation,
-    is_listed: profile.isListed,
-    is_verified:
-      user.is_verified &&
-      user.full_name === profile.fullName &&
-      user.profession === profile.profession,
-  }));
-}
-
-function assertValidPrekey(
+export function assertValidPrekey(
   context: Pick<ServerContext, 'crypto'>,
   userId: string,
   identityPublicKey: string | null,
@@ -139,37 +105,6 @@ function assertValidPrekey(
       { field },
     );
   }
-}
-
-export function publishIdentity(
-  context: Pick<AccountContext, 'clock' | 'crypto' | 'database' | 'relay'>,
-  session: Session,
-  { identityPublicKey, prekey, deviceName }: RouteInput<'publishIdentity'>,
-): Promise<Account> {
-  return changeAccount(context, session, user => {
-    if (
-      user.identity_public_key &&
-      user.identity_public_key !== identityPublicKey
-    ) {
-      throw new ProtocolError(
-        'identity_mismatch',
-        'identityPublicKey: this session has published another key',
-        { field: 'identityPublicKey' },
-      );
-    }
-    assertValidPrekey(
-      context,
-      user.id,
-      identityPublicKey,
-      prekey,
-      'prekey.signature',
-    );
-    return {
-      identity_public_key: identityPublicKey,
-      prekey,
-      device_name: deviceName,
-    };
-  });
 }
 
 export async function publishPrekey(
@@ -234,9 +169,17 @@ export async function setAvailability(
   return getAccount(context, userId);
 }
 
-export function clearAvailability(
+export async function clearAvailability(
   context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
   session: Session,
 ): Promise<Account> {
-  return changeAccount(context, session, () => CLEARED_AVAILABILITY);
+  await runSessionTransaction(context, session, [], transaction =>
+    publishUserUpdate(
+      context,
+      transaction,
+      session.userId,
+      CLEARED_AVAILABILITY,
+    ),
+  );
+  return getAccount(context, session.userId);
 }

@@ -49,7 +49,7 @@ export async function revokeAllSessions(
 ): Promise<void> {
   await transaction
     .updateTable('sessions')
-    .set({ state: 'revoked' })
+    .set({ state: 'revoked', staged_profile: null })
     .where('user_id', '=', userId)
     .execute();
 }

@@ -10,7 +10,7 @@ import {
   type RouteOutput,
 } from '@wardline/protocol';
 import { replaceDevice } from '../accounts/accountLifecycle';
-import { getAccount } from '../accounts/accountService';
+import { getSessionAccount } from '../accounts/deviceRegistration';
 import { isPhoneBlocked, toPhoneBlock } from '../accounts/phoneBlocks';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
 import { enqueueCodeDelivery } from '../codeDelivery/codeDeliveryJob';
@@ -23,7 +23,13 @@ import { createRateLimitError } from '../rateLimits/rateLimits';
 import { getDate } from '../runtime/clock';
 import { computeKeyedHash } from '../runtime/crypto';
 import { isPhoneInCountries, toCanonicalPhone } from '../users/canonicalPhone';
-import { createSession, hashToken, selectSessions } from '../users/sessions';
+import { replaceProvisionalSession } from '../users/provisionalSessions';
+import {
+  createSession,
+  hashToken,
+  loadSession,
+  selectSessions,
+} from '../users/sessions';
 import { checkAdmission } from './checkAdmission';
 import { consumeCodeBudget } from './consumeCodeBudget';
 
@@ -80,31 +86,31 @@ export async function requestCode(
   });
 }
 
-/** The user whose active session `sessionToken` opened less than a code lifetime ago. */
-async function findRecentSessionUserId(
+/** Whether `sessionToken` opened a session less than a code lifetime ago, which has not ended. */
+async function hasRecentSession(
   { clock }: Pick<ServerContext, 'clock'>,
   transaction: DatabaseTransaction,
   sessionToken: string,
-): Promise<string | undefined> {
+): Promise<boolean> {
   const session = await selectSessions(transaction)
     .where('token_hash', '=', hashToken(sessionToken))
-    .where('state', '=', 'active')
+    .where('state', 'in', ['active', 'provisional'])
     .where(
       'sessions.created_at',
       '>',
       getDate(clock, -REGISTRATION_CODE_LIFETIME_MS),
     )
     .executeTakeFirst();
-  return session?.user_id;
+  return session !== undefined;
 }
 
-/** Returns the session's user id, or the rejection. Throwing it would roll back the failed attempt. */
+/** Returns the rejection, if any. Throwing it would roll back the failed attempt. */
 async function exchangeCodeForSession(
   context: Pick<AccountContext, 'clock' | 'config' | 'database' | 'relay'>,
   transaction: DatabaseTransaction,
   input: RouteInput<'verifyCode'>,
   sessionToken: string,
-): Promise<string | ProtocolError> {
+): Promise<ProtocolError | null> {
   const { phone: enteredPhone, code } = input;
   const createLockError = (retryAfterMs: number) =>
     new ProtocolError(
@@ -123,13 +129,8 @@ async function exchangeCodeForSession(
   if (remainingLockMs > 0) {
     return createLockError(remainingLockMs);
   }
-  const retryingUserId = await findRecentSessionUserId(
-    context,
-    transaction,
-    sessionToken,
-  );
-  if (retryingUserId) {
-    return retryingUserId;
+  if (await hasRecentSession(context, transaction, sessionToken)) {
+    return null;
   }
   if (await verification.isCodeValid(code)) {
     // A rejection leaves the code valid, for another attempt with an invite.
@@ -139,12 +140,22 @@ async function exchangeCodeForSession(
     }
     await verification.deleteAllCodes();
     await verification.updateCounters({ failed_attempt_count: 0 });
-    const userId = await prepareAccount(context, transaction, enteredPhone);
+    const { userId, sessionState } = await prepareAccount(
+      context,
+      transaction,
+      enteredPhone,
+    );
     if (admission.inviteCode) {
       await reserveInvite(transaction, admission.inviteCode, userId);
     }
-    await createSession(transaction, context.clock, userId, sessionToken);
-    return userId;
+    await createSession(
+      transaction,
+      context.clock,
+      userId,
+      sessionToken,
+      sessionState,
+    );
+    return null;
   }
   const failedAttemptCount = counters.failed_attempt_count + 1;
   if (failedAttemptCount >= MAX_CODE_ATTEMPT_COUNT) {
@@ -162,12 +173,12 @@ async function exchangeCodeForSession(
   });
 }
 
-/** Runs after the code check, so that only the number's holder learns of a block or a suspension. Returns the user id. */
+/** Runs after the code check, so that only the number's holder learns of a block or a suspension. */
 async function prepareAccount(
   context: Pick<AccountContext, 'clock' | 'config' | 'relay'>,
   transaction: DatabaseTransaction,
   enteredPhone: string,
-): Promise<string> {
+): Promise<{ userId: string; sessionState: 'active' | 'provisional' }> {
   const phone = toCanonicalPhone(enteredPhone);
   // Release 1.0.0 may have stored a second account, or a block, under a non-canonical spelling.
   const spellings = [...new Set([enteredPhone, phone])];
@@ -192,16 +203,13 @@ async function prepareAccount(
       'phone: belongs to a suspended account, which cannot register again',
     );
   }
+  if (user?.identity_public_key) {
+    await replaceProvisionalSession(transaction, user.id);
+    return { userId: user.id, sessionState: 'provisional' };
+  }
   if (user) {
     await replaceDevice(context, transaction, user);
-    if (user.identity_public_key) {
-      await recordAuditEvent(transaction, context.clock, {
-        type: 'reregister_account',
-        actorId: user.id,
-        userIds: [user.id],
-      });
-    }
-    return user.id;
+    return { userId: user.id, sessionState: 'active' };
   }
   const { id } = await transaction
     .insertInto('users')
@@ -213,7 +221,7 @@ async function prepareAccount(
     actorId: id,
     userIds: [id],
   });
-  return id;
+  return { userId: id, sessionState: 'active' };
 }
 
 export async function verifyCode(
@@ -228,13 +236,14 @@ export async function verifyCode(
     input.code,
     input.idempotencyKey ?? randomUUID(),
   ).toString('base64url');
-  const result = await context.database
+  const rejection = await context.database
     .transaction()
     .execute(transaction =>
       exchangeCodeForSession(context, transaction, input, sessionToken),
     );
-  if (result instanceof ProtocolError) {
-    throw result;
+  if (rejection) {
+    throw rejection;
   }
-  return { sessionToken, account: await getAccount(context, result) };
+  const session = await loadSession(context.database, hashToken(sessionToken));
+  return { sessionToken, account: await getSessionAccount(context, session) };
 }

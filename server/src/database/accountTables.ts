@@ -3,6 +3,7 @@ import type {
   Prekey,
   Profession,
   Profile,
+  ProfileInput,
   RouteOutput,
 } from '@wardline/protocol';
 import type { Generated, Selectable } from 'kysely';
@@ -24,6 +25,8 @@ interface UsersTable {
   availability_status: AvailabilityStatus | null;
   availability_ends_at: Date | null;
   cover_user_id: string | null;
+  /** Connections of an earlier device that ended without confirming the current one. */
+  lost_connection_count: Generated<number>;
   created_at: Date;
   suspended_at: Date | null;
   deleted_at: Date | null;
@@ -33,7 +36,10 @@ interface SessionsTable {
   token_hash: Buffer;
   wake_token_hash: Buffer | null;
   user_id: string;
-  state: 'active' | 'replaced' | 'revoked';
+  state: 'provisional' | 'active' | 'replaced' | 'revoked';
+  /** What a provisional session has entered. It becomes the account's profile with the session's identity. */
+  staged_profile: ProfileInput | null;
+  /** For a session that was provisional, the time of its activation. */
   created_at: Date;
 }
 
@@ -66,11 +72,13 @@ interface ConnectionsTable {
   requester_id: string;
   addressee_id: string;
   state: 'pending' | 'accepted' | 'declined';
-  /** The side that registered again and awaits confirmation. The next two columns apply only while it is set. */
+  /** The side that registered again and awaits confirmation. The next three columns apply only while it is set. */
   unconfirmed_user_id: string | null;
   previous_profile: Profile | null;
   /** The new device has sent a request, so it sees the connection as outgoing. */
   is_requested_again: Generated<boolean>;
+  /** Until then, the new device cannot delete the account. */
+  deletion_hold_ends_at: Date | null;
   created_at: Date;
 }
 

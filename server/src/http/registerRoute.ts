@@ -9,7 +9,11 @@ import {
 } from '@wardline/protocol';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context/serverContext';
-import { authenticateSession, type Session } from '../users/sessions';
+import {
+  authenticateSession,
+  type Session,
+  type SessionAccess,
+} from '../users/sessions';
 
 export interface RouteCall<Name extends RouteName> {
   readonly input: RouteInput<Name>;
@@ -21,7 +25,7 @@ export interface RouteCall<Name extends RouteName> {
 export function authenticateRequest(
   context: Pick<ServerContext, 'database'>,
   request: FastifyRequest,
-  access?: 'session' | 'registered',
+  access?: SessionAccess,
 ): Promise<Session> {
   const token = /^Bearer +(\S+)$/i.exec(
     request.headers.authorization ?? '',

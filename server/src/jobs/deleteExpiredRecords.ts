@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { ServerContext } from '../context/serverContext';
 import { getDate } from '../runtime/clock';
+import { deleteExpiredProvisionalSessions } from '../users/provisionalSessions';
 
 const EXPIRING_TABLES = [
   'code_requests',
@@ -22,4 +23,5 @@ export async function deleteExpiredRecords({
       database,
     );
   }
+  await deleteExpiredProvisionalSessions(database, clock);
 }

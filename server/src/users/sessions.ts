@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { ProtocolError } from '@wardline/protocol';
+import { ProtocolError, type RouteDefinition } from '@wardline/protocol';
 import type { InferResult } from 'kysely';
 import type { ServerContext } from '../context/serverContext';
 import type { Database, DatabaseTransaction } from '../database/types';
@@ -11,7 +11,11 @@ export interface Session {
   readonly identityPublicKey: string | null;
   /** Whether the account has a profile and an identity key. */
   readonly isRegistered: boolean;
+  /** Has verified the number of another device's identity. Such a session is never registered. */
+  readonly isProvisional: boolean;
 }
+
+export type SessionAccess = Exclude<RouteDefinition['access'], 'public'>;
 
 export function hashToken(token: string): Buffer {
   return createHash('sha256').update(token).digest();
@@ -31,7 +35,7 @@ export function selectSessions(database: Database) {
     ]);
 }
 
-/** Throws unless `row` is an active session of an account that is not suspended. */
+/** Throws unless `row` is an active or provisional session of an account that is not suspended. */
 export function toActiveSession(
   row: InferResult<ReturnType<typeof selectSessions>>[number] | undefined,
 ): Session {
@@ -41,7 +45,7 @@ export function toActiveSession(
       'sessionToken: missing or unknown',
     );
   }
-  if (row.state !== 'active') {
+  if (row.state === 'replaced' || row.state === 'revoked') {
     throw new ProtocolError(`session_${row.state}`, `session was ${row.state}`);
   }
   if (row.suspended_at) {
@@ -50,11 +54,14 @@ export function toActiveSession(
       `account is suspended by the operator: userId=${row.user_id}`,
     );
   }
+  const isProvisional = row.state === 'provisional';
+  const identityPublicKey = isProvisional ? null : row.identity_public_key;
   return {
     userId: row.user_id,
     tokenHash: row.token_hash,
-    identityPublicKey: row.identity_public_key,
-    isRegistered: row.full_name !== null && row.identity_public_key !== null,
+    identityPublicKey,
+    isRegistered: row.full_name !== null && identityPublicKey !== null,
+    isProvisional,
   };
 }
 
@@ -82,10 +89,13 @@ export function assertRegistered(session: Session): void {
 export async function authenticateSession(
   context: Pick<ServerContext, 'database'>,
   token: string,
-  access: 'session' | 'registered' = 'registered',
+  access: SessionAccess = 'registered',
 ): Promise<Session> {
   const session = await loadSession(context.database, hashToken(token));
-  if (access === 'registered') {
+  if (
+    access === 'registered' ||
+    (access === 'session' && session.isProvisional)
+  ) {
     assertRegistered(session);
   }
   return session;
@@ -111,13 +121,14 @@ export async function createSession(
   clock: ServerClock,
   userId: string,
   token = randomBytes(32).toString('base64url'),
+  state: 'active' | 'provisional' = 'active',
 ): Promise<string> {
   await transaction
     .insertInto('sessions')
     .values({
       token_hash: hashToken(token),
       user_id: userId,
-      state: 'active',
+      state,
       created_at: getDate(clock),
     })
     .execute();

@@ -1,7 +1,7 @@
 import type { Updateable } from 'kysely';
 import type { ServerContext } from '../context/serverContext';
 import type { UserRow } from '../database/accountTables';
-import type { DatabaseTransaction, Tables } from '../database/types';
+import type { Database, DatabaseTransaction, Tables } from '../database/types';
 import { loadSession, type Session } from './sessions';
 
 export type UserUpdate = Updateable<Tables['users']>;
@@ -54,20 +54,22 @@ export function runSessionTransaction<Result>(
   context: Pick<ServerContext, 'database'>,
   session: Session,
   otherUserIds: readonly string[],
-  operation: (transaction: DatabaseTransaction) => Promise<Result>,
+  operation: (
+    transaction: DatabaseTransaction,
+    currentSession: Session,
+  ) => Promise<Result>,
 ): Promise<Result> {
   return context.database.transaction().execute(async transaction => {
     await lockUsers(transaction, [session.userId, ...otherUserIds]);
-    await loadSession(transaction, session.tokenHash);
-    return operation(transaction);
+    return operation(
+      transaction,
+      await loadSession(transaction, session.tokenHash),
+    );
   });
 }
 
-export function getUser(
-  transaction: DatabaseTransaction,
-  userId: string,
-): Promise<UserRow> {
-  return transaction
+export function getUser(database: Database, userId: string): Promise<UserRow> {
+  return database
     .selectFrom('users')
     .selectAll()
     .where('id', '=', userId)

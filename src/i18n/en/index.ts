@@ -15,6 +15,7 @@ export { contacts } from './contacts';
 export { conversation } from './conversation';
 export { corrections } from './corrections';
 export { delivery } from './delivery';
+export { deviceChoice } from './deviceChoice';
 export { directory } from './directory';
 export { documents } from './documents';
 export { drafts } from './drafts';

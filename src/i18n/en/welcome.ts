@@ -15,6 +15,8 @@ export const welcome = {
     signed_out: 'You’ve signed out. Register again whenever you’re ready.',
     account_deleted:
       'Your account and the data linked to it were deleted from the server too.',
+    registration_expired:
+      'Setup wasn’t finished in time. Start again with a new code.',
     registration_replaced:
       'Your number was registered on another phone before setup finished here.',
   },

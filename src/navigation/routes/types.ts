@@ -74,6 +74,7 @@ export type OnboardingStackParamList = {
   CountryPicker: { countryCode: CountryCode };
   /** `requestedAt` is the wall time of the last code request. */
   CodeEntry: { phone: string; requestedAt: number; requestId?: string };
+  DeviceChoice: undefined;
   ProfileSetup: undefined;
   PinSetup: undefined;
 };

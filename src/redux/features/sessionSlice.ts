@@ -1,11 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** `replaced`: the number has registered on another device, so this one is read-only. */
+/**
+ * `deviceChoice`: the number is in use on another device, which the user can transfer or replace.
+ * `replaced`: the number has registered on another device, so this one is read-only.
+ */
 export type SessionPhase =
   | 'starting'
   | 'migrating'
   | 'startFailed'
   | 'signedOut'
+  | 'deviceChoice'
   | 'profileSetup'
   | 'pinSetup'
   | 'active'
@@ -18,6 +22,7 @@ export type WipeReason =
   | 'signed_out'
   | 'account_deleted'
   | 'registration_cancelled'
+  | 'registration_expired'
   | 'registration_replaced';
 
 export interface SessionState {

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@wardline/protocol';
-import { updateProfile } from '../../../server/src/accounts/accountService';
+import { updateProfile } from '../../../server/src/accounts/deviceRegistration';
 import { filterAcceptedConnections } from '../../../server/src/connections/filterAcceptedConnections';
 import { authenticateSession } from '../../../server/src/users/sessions';
 import {

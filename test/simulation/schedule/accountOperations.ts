@@ -58,6 +58,8 @@ async function completeRegistration(
       switch (appStore.getState().session.phase) {
         case 'signedOut':
           return verifyPhone(simulation, device);
+        case 'deviceChoice':
+          return registration.skipTransfer();
         case 'profileSetup':
           return registration.submitProfile({
             fullName: device.name,

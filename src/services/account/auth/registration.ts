@@ -41,11 +41,19 @@ export function createRegistration(
         ...input,
         idempotencyKey,
       });
-      await sessionManager.beginRegistration(account.userId, sessionToken);
+      await sessionManager.beginRegistration(account, sessionToken);
       idempotencyKey = undefined;
     },
 
     getAccount: () => api.callRoute('getAccount', {}),
+
+    /** The other device keeps working until `completeRegistration`. */
+    async skipTransfer(): Promise<void> {
+      await sessionManager.advanceRegistration({
+        ...(await readStoredSession()),
+        phase: 'profileSetup',
+      });
+    },
 
     async submitProfile(input: RouteRequest<'updateProfile'>): Promise<void> {
       const storedSession = await readStoredSession();

@@ -150,7 +150,12 @@ export function createSessionManager<Session extends ManagedSession>(
     });
   }
 
-  /** A plain `unauthenticated` changes nothing: a server fault must never delete the user's history. */
+  function isSettingUp(): boolean {
+    const { phase } = appStore.getState().session;
+    return phase === 'profileSetup' || phase === 'pinSetup';
+  }
+
+  /** `unauthenticated` ends only a registration that has no data yet: a server fault must never delete the user's history. */
   async function handleRejection({ code }: { code: ErrorCode }): Promise<void> {
     if (code === 'session_revoked') {
       await wipeDevice(isDeletingAccount ? 'account_deleted' : 'revoked');
@@ -163,10 +168,17 @@ export function createSessionManager<Session extends ManagedSession>(
         if (storedSession && session) {
           await savePhase({ ...storedSession, phase: 'replaced' });
         } else if (
+          storedSession?.phase === 'deviceChoice' ||
           storedSession?.phase === 'profileSetup' ||
           storedSession?.phase === 'pinSetup'
         ) {
           await deleteData('registration_replaced');
+        }
+      });
+    } else if (code === 'unauthenticated' && isSettingUp()) {
+      await runPhaseChange(async () => {
+        if (isSettingUp()) {
+          await deleteData('registration_expired');
         }
       });
     }
@@ -179,7 +191,10 @@ export function createSessionManager<Session extends ManagedSession>(
     closeSession,
     wipeDevice,
 
-    beginRegistration: (userId: string, sessionToken: string) =>
+    beginRegistration: (
+      { userId, hasOtherDevice }: Account,
+      sessionToken: string,
+    ) =>
       runExclusively(async () => {
         const { phase } = appStore.getState().session;
         if (phase !== 'signedOut') {
@@ -187,7 +202,11 @@ export function createSessionManager<Session extends ManagedSession>(
         }
         await installation.deleteLocalData();
         installation.writeMarker();
-        await savePhase({ userId, sessionToken, phase: 'profileSetup' });
+        await savePhase({
+          userId,
+          sessionToken,
+          phase: hasOtherDevice ? 'deviceChoice' : 'profileSetup',
+        });
       }),
 
     /** Rejects when the registration that `storedSession` belongs to has been abandoned. */

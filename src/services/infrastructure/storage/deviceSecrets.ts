@@ -15,7 +15,8 @@ export interface SecretItems {
   readonly session: {
     readonly userId: string;
     readonly sessionToken: string;
-    readonly phase: 'profileSetup' | 'pinSetup' | 'active' | 'replaced';
+    readonly phase:
+      'deviceChoice' | 'profileSetup' | 'pinSetup' | 'active' | 'replaced';
   };
   readonly keys: {
     readonly identityPrivateKey: string;

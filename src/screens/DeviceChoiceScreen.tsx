@@ -1,0 +1,43 @@
+import { useMutation } from '@tanstack/react-query';
+import { RegistrationProgress } from '../components/onboarding/RegistrationProgress';
+import { useCancelRegistration } from '../components/onboarding/useCancelRegistration';
+import { useServices } from '../hooks/useServices';
+import { t } from '../i18n';
+import { getErrorText } from '../i18n/getErrorText';
+import { Button, FormPage, Notice } from '../ui';
+
+export function DeviceChoiceScreen() {
+  const { registration } = useServices();
+  const cancelRegistration = useCancelRegistration();
+  const skipMutation = useMutation({ mutationFn: registration.skipTransfer });
+
+  return (
+    <FormPage
+      title={t('deviceChoice.title')}
+      description={t('deviceChoice.description')}
+      aboveTitle={<RegistrationProgress step="code" />}
+      onBack={cancelRegistration}
+      footer={
+        <Button
+          variant="text"
+          label={t('deviceChoice.replacementAction')}
+          isLoading={skipMutation.isPending}
+          onPress={() => skipMutation.mutate()}
+        />
+      }
+    >
+      <Notice
+        title={t('deviceChoice.transferTitle')}
+        text={t('deviceChoice.transferText')}
+      />
+      <Notice
+        tone="warning"
+        title={t('deviceChoice.replacementTitle')}
+        text={t('deviceChoice.replacementText')}
+      />
+      {skipMutation.error && (
+        <Notice tone="danger" text={getErrorText(skipMutation.error)} />
+      )}
+    </FormPage>
+  );
+}
