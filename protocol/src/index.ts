@@ -28,6 +28,7 @@ export {
 } from './payloads/voiceNotes';
 export * from './policy';
 export * from './primitives';
+export type { RouteDefinition } from './routeDefinition';
 export * from './routes';
 export * from './searchText';
 export * from './sequenceRanges';

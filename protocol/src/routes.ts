@@ -20,29 +20,16 @@ import {
   signatureSchema,
   timestampSchema,
 } from './primitives';
+import {
+  defineRoute,
+  emptySchema,
+  type RouteDefinition,
+} from './routeDefinition';
 import { identityPublicKeySchema, prekeySchema } from './signedEncodings';
 import { wakeTokenSchema } from './wakeFrames';
 
-/**
- * One JSON route. `input` describes the path parameters (`:name`) together with the JSON body,
- * or with the query string for GET and DELETE. Success is status 200 with `output`.
- */
-export interface RouteDefinition {
-  readonly method: 'GET' | 'POST' | 'PUT' | 'DELETE';
-  readonly path: string;
-  readonly summary: string;
-  /**
-   * `provisional` needs a bearer token; `session` needs that of the account's current device;
-   * `registered` also needs a profile and an identity key.
-   */
-  readonly access: 'public' | 'provisional' | 'session' | 'registered';
-  readonly input: z.ZodObject;
-  readonly output: z.ZodType;
-}
-
 export const MAX_RESTORE_EVENT_COUNT = 8;
 
-const emptySchema = z.object({});
 const connectionIdSchema = z.object({ connectionId: idSchema });
 const userIdSchema = z.object({ userId: idSchema });
 const userIdsSchema = z.object({
@@ -59,17 +46,6 @@ const controlSubmissionSchema = z.object({
     .max(MAX_GROUP_MEMBER_COUNT),
 });
 export type ControlSubmission = z.infer<typeof controlSubmissionSchema>;
-
-function defineRoute<Input extends z.ZodObject, Output extends z.ZodType>(
-  method: RouteDefinition['method'],
-  path: string,
-  summary: string,
-  input: Input,
-  output: Output,
-  access: RouteDefinition['access'] = 'registered',
-) {
-  return { method, path, summary, input, output, access };
-}
 
 function defineControlRoute(path: string, summary: string) {
   return defineRoute(
