@@ -33,6 +33,7 @@ import {
 import { createConversationStore } from '../services/messaging/conversations/conversationStore';
 import { createEpochKeys } from '../services/messaging/conversations/epochKeys';
 import { createNames } from '../services/messaging/conversations/names';
+import { createGapStore } from '../services/messaging/gaps/gapStore';
 import { createOutbox } from '../services/messaging/outbox/outbox';
 import type {
   EnvelopeRule,
@@ -106,6 +107,7 @@ function createMessageStores(
     ),
     outbox: createOutbox(account, payloads),
   };
+  const conversationActivity = createConversationActivity(stores);
   return {
     ...stores,
     cases,
@@ -115,7 +117,8 @@ function createMessageStores(
       DEFAULT_CONVERSATION_SETTINGS,
     ),
     names: createNames(nameFormatter, stores),
-    conversationActivity: createConversationActivity(stores),
+    conversationActivity,
+    gaps: createGapStore({ ...stores, conversationActivity }),
     unread: createUnreadIndex(stores),
     ownWatermarks: createOwnWatermarks(account, conversations),
     timelineReader: createTimelineReader(stores),

@@ -41,6 +41,7 @@ export interface ScreenSession extends Pick<
   | 'conversationSettings'
   | 'timelines'
   | 'threads'
+  | 'gaps'
   | 'timelineReader'
   | 'unread'
   | 'ownWatermarks'

@@ -34,6 +34,7 @@ export { draftFilesTables } from '../../services/messaging/drafts/draftFiles';
 export { draftIndexTables } from '../../services/messaging/drafts/draftIndex';
 export { draftsTables } from '../../services/messaging/drafts/drafts';
 export { formDraftsTables } from '../../services/messaging/drafts/formDrafts';
+export { gapTables } from '../../services/messaging/gaps/gapStore';
 export { deferredPayloadsTables } from '../../services/messaging/inbox/deferredPayloads';
 export { historyRepairTables } from '../../services/messaging/log/historyRepair';
 export { keyRotationTables } from '../../services/messaging/log/keyRotation';

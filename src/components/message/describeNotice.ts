@@ -33,6 +33,9 @@ export function describeNotice(
   switch (notice.kind) {
     case 'log_restored':
     case 'entries_lost':
+    case 'membership_gap':
+    case 'key_missing':
+    case 'thread_gap':
     case 'own_stale_conclusion':
     case 'earlier_case':
       return t(`notices.${notice.kind}`);

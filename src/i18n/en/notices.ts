@@ -71,6 +71,10 @@ export const notices = {
     '{{count}} messages expired before reaching this phone',
   log_restored:
     'The server was restored from a backup. Some recent messages may not have arrived',
+  membership_gap:
+    'Messages and changes from while you were not a member are not on this phone.',
+  key_missing: 'This phone had no key for some messages and changes.',
+  thread_gap: 'This phone may have missed replies or changes to this case.',
   entries_lost:
     'This phone lost power before it had saved some recent messages. Ask your colleagues to send them again',
   unsupported_setting:

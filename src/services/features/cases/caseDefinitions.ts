@@ -83,6 +83,7 @@ export const caseDefinitions: DefinitionsOf<
     correctableField: null,
     // Without the `case` message, an unread reply names no patient.
     retention: 'thread_context',
+    restatedBy: 'whole_state',
     getAlertHint: getEnvelopeAlertHint,
     getThreadId: content => content.caseId,
 
@@ -118,6 +119,7 @@ export const caseDefinitions: DefinitionsOf<
     correctableField: 'text',
     // Without the conclusion, an unread order that it withdraws looks current.
     retention: 'thread_context',
+    restatedBy: 'text',
     getAlertHint: getEnvelopeAlertHint,
     completeDraft: addSyncedSequence,
 

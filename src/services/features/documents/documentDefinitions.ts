@@ -45,6 +45,7 @@ export const documentDefinitions: DefinitionsOf<'document'> = {
     attachments: { field: 'files', mediaType: DOCUMENT_MEDIA_TYPE },
     correctableField: 'text',
     retention: 'independent',
+    restatedBy: 'text',
     getResendContent: (_services, { content: { files, ...content } }) =>
       files.some(Boolean) ? content : null,
   },

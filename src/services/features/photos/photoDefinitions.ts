@@ -66,6 +66,7 @@ export const photoDefinitions: DefinitionsOf<'photo', PhotoServices> = {
     attachments: { field: 'photos', mediaType: PHOTO_MEDIA_TYPE },
     correctableField: 'text',
     retention: 'independent',
+    restatedBy: 'text',
     getAlertHint: getEnvelopeAlertHint,
     getResendContent: (_services, { content: { kind, text, photos } }) =>
       photos.some(Boolean) ? { kind, text } : null,

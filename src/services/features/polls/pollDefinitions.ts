@@ -63,6 +63,7 @@ export const pollDefinitions: DefinitionsOf<'poll' | 'vote' | 'close_poll'> = {
     attachments: null,
     correctableField: null,
     retention: 'independent',
+    restatedBy: 'whole_state',
     getAlertHint: getEnvelopeAlertHint,
     // Votes belong to a message id, so the copy starts without any.
     getResendContent: (_services, { content, isPollClosed }) =>

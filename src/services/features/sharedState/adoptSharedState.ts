@@ -1,4 +1,5 @@
 import type { PayloadOf } from '@wardline/protocol';
+import { sharedSettingsSchema } from '@wardline/protocol/payloads/sharedState';
 import { limitExpiryDays } from '../../account/policy/limitExpiryDays';
 import { storeCorrection } from '../../messaging/inbox/storeCorrection';
 import { createMessageEntry } from '../../messaging/model/messageContent';
@@ -25,8 +26,9 @@ export type SharedStateServices = Pick<
 export function adoptSharedState(
   services: SharedStateServices,
   origin: PayloadOrigin,
-  { expiryDays, isUrgencyRestricted, pinnedMessages }: SharedState,
+  state: SharedState,
 ): void {
+  const { expiryDays, pinnedMessages } = state;
   const { payloads, timelines, conversationSettings } = services;
   const { conversationId, senderId, sentAt } = origin;
   timelines.appendNotice(getMainTimeline(conversationId), sentAt, {
@@ -46,8 +48,7 @@ export function adoptSharedState(
     return [storedText, storedText?.trim()].includes(text) ? messageId : [];
   });
   conversationSettings.updateSettings(conversationId, {
-    expiryDays,
-    isUrgencyRestricted,
+    ...sharedSettingsSchema.parse(state),
     pinnedMessageIds: [...new Set(pinnedMessageIds)],
   });
 }

@@ -23,7 +23,7 @@ function completeSharedState(
   conversationId: string,
   { kind, recipientIds }: DraftOf<'shared_state'>,
 ): PayloadOf<'shared_state'> {
-  const { expiryDays, isUrgencyRestricted, pinnedMessageIds } =
+  const { expiryDays, pinnedMessageIds, ...settings } =
     conversationSettings.getSettings(conversationId);
   const pinnedMessages = pinnedMessageIds.flatMap(messageId => {
     const message = timelines.findMessage(conversationId, messageId);
@@ -42,7 +42,7 @@ function completeSharedState(
     kind,
     recipientIds,
     expiryDays: expiryDays ?? 0,
-    isUrgencyRestricted,
+    ...settings,
     pinnedMessages,
   };
 }

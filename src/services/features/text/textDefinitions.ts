@@ -19,6 +19,7 @@ export const textDefinitions: DefinitionsOf<'text'> = {
     attachments: null,
     correctableField: 'text',
     retention: 'independent',
+    restatedBy: 'text',
     getAlertHint: getEnvelopeAlertHint,
     getResendContent: (_services, message) => message.content,
   },

@@ -41,6 +41,7 @@ export const voiceNoteDefinitions: DefinitionsOf<'voice'> = {
     getAlertHint: getEnvelopeAlertHint,
     correctableField: null,
     retention: 'independent',
+    restatedBy: 'text',
     getResendContent: (_services, { content: { kind, recordings } }) =>
       recordings.some(Boolean) ? { kind } : null,
   },

@@ -7,7 +7,6 @@ import {
 } from '@wardline/protocol';
 import { openEpochSecret } from '../../infrastructure/e2ee/epochSecret';
 import type { MessageApplier } from '../inbox/messageApplier';
-import { getMainTimeline } from '../model/refs';
 import type { MessageStores } from '../stores/messageStores';
 import { createControlApplier } from './controlApplier';
 
@@ -17,6 +16,7 @@ type LogApplierDependencies = Pick<
   | 'conversations'
   | 'crypto'
   | 'epochKeys'
+  | 'gaps'
   | 'identity'
   | 'ownWatermarks'
   | 'pinnedKeys'
@@ -38,14 +38,8 @@ export function createLogApplier(
   { applyMessageEvent }: MessageApplier,
 ) {
   const { store, scheduler, crypto, userId, serverClock } = services;
-  const {
-    conversations,
-    timelines,
-    ownWatermarks,
-    contacts,
-    pinnedKeys,
-    prekeys,
-  } = services;
+  const { conversations, gaps, ownWatermarks, contacts, pinnedKeys, prekeys } =
+    services;
   const { applyControlLogEvent, onControlEventApplied } =
     createControlApplier(services);
 
@@ -65,10 +59,15 @@ export function createLogApplier(
         firstSequence,
         lastSequence,
       ]);
-      timelines.appendNotice(getMainTimeline(conversationId), sentAt, {
-        kind: 'messages_missed',
-        messageCount: lastSequence - firstSequence + 1,
-      });
+      gaps.recordGap(
+        conversationId,
+        sentAt,
+        {
+          kind: 'messages_missed',
+          messageCount: lastSequence - firstSequence + 1,
+        },
+        lastSequence,
+      );
     }
   }
 

@@ -90,6 +90,8 @@ export interface MessageEntry extends TimelineRef, MessageRef, RevisionTimes {
   readonly senderProfession?: Profession;
   /** Position of the latest revision, so that receipts follow a correction. */
   readonly position: LogPosition | null;
+  /** Position of the latest payload that restated the entry after a gap. */
+  readonly restatedAt?: LogPosition;
   readonly content: MessageContent;
   /** True until the latest revision has been on screen. */
   readonly isUnread: boolean;
@@ -147,8 +149,17 @@ export interface DroppedActionNotice {
   readonly targetMessageId: string;
 }
 
+/** The main timeline's notice for each reason of a gap. */
+export type GapNotice = Readonly<
+  | { kind: 'messages_missed'; messageCount: number }
+  // `entries_lost`: a power failure dropped entries that the log could not supply again.
+  | { kind: 'log_restored' | 'entries_lost' | 'membership_gap' | 'key_missing' }
+>;
+
 type CoreNotice = Readonly<
   | DroppedActionNotice
+  | GapNotice
+  | { kind: 'thread_gap' }
   | {
       kind:
         | 'group_created'
@@ -172,9 +183,6 @@ type CoreNotice = Readonly<
   | { kind: 'members_not_added'; userIds: readonly string[] }
   | { kind: 'member_suspended'; userId: string; reason: SuspensionReason }
   | { kind: 'group_renamed'; actorId: string; title: string | null }
-  | { kind: 'messages_missed'; messageCount: number }
-  // `entries_lost`: a power failure dropped entries that the log could not supply again.
-  | { kind: 'log_restored' | 'entries_lost' }
   | {
       kind: 'message_corrected';
       actorId: string;

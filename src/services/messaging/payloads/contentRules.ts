@@ -39,6 +39,7 @@ interface AnyContentDefinition<Services> {
   } | null;
   readonly correctableField: string | null;
   readonly retention: 'independent' | 'thread_context';
+  readonly restatedBy: 'text' | 'whole_state';
   getResendContent(
     services: Services,
     message: MessageEntry,
@@ -105,6 +106,9 @@ export function createContentRules<Services>(
 
     isThreadContext: (content: MessageContent) =>
       findDefinition(content)?.retention === 'thread_context',
+
+    isRestatedByText: (content: MessageContent) =>
+      findDefinition(content)?.restatedBy === 'text',
 
     summarizeContent: (message: MessageEntry) =>
       findDefinition(message.content)?.summarizeContent(message) ??

@@ -88,6 +88,11 @@ interface ContentDefinition<Kind extends ContentKind, Services = unknown> {
   > | null;
   /** `thread_context` is kept past its `expiryDays` while its thread has unread messages. */
   readonly retention: 'independent' | 'thread_context';
+  /**
+   * What makes an entry from before a gap current again. `text`: a correction, or a manager's copy of the pinned message.
+   * `whole_state`: only its feature's call of `gaps.restateEntry`, because it has more state than its primary text.
+   */
+  readonly restatedBy: 'text' | 'whole_state';
   /** Sent in the clear. It decides whom the server wakes and pages. */
   getAlertHint(draft: DraftOf<Kind>): AlertHint;
   /** The copy to send when `message` cannot be delivered. Null when it must not be sent again. */

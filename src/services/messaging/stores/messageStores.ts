@@ -4,6 +4,7 @@ import type { Table } from '../../infrastructure/storage/recordStore';
 import type { ConversationSettings } from '../conversations/conversationSettings';
 import type { ConversationStore } from '../conversations/conversationStore';
 import type { createNames } from '../conversations/names';
+import type { GapStore } from '../gaps/gapStore';
 import type { Outbox } from '../outbox/outbox';
 import type { PayloadRegistry } from '../payloads/payloadRegistry';
 import type { ConversationActivity } from '../timeline/conversationActivity';
@@ -23,6 +24,7 @@ export interface MessageStores extends AccountServices {
   readonly timelines: TimelineStore;
   readonly threads: ThreadDirectory;
   readonly conversationActivity: ConversationActivity;
+  readonly gaps: GapStore;
   readonly unread: UnreadIndex;
   readonly ownWatermarks: OwnWatermarks;
   readonly outbox: Outbox;
