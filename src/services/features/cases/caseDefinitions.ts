@@ -137,6 +137,7 @@ export const caseDefinitions: DefinitionsOf<
 
   reopen_case: {
     isOverwriting: false,
+    isOrderIndependent: false,
     isManagerOnly: false,
     getUserAction: () => 'reopen_case',
     getAlertHint: getSilentAlertHint,

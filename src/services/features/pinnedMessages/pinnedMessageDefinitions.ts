@@ -33,6 +33,7 @@ export const pinnedMessageDefinitions: DefinitionsOf<
 > = {
   pin: {
     isOverwriting: true,
+    isOrderIndependent: false,
     isManagerOnly: true,
     getUserAction: ({ isPinned }) => (isPinned ? 'pin' : 'unpin'),
     getAlertHint: getSilentAlertHint,

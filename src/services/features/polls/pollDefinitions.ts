@@ -72,6 +72,7 @@ export const pollDefinitions: DefinitionsOf<'poll' | 'vote' | 'close_poll'> = {
 
   vote: {
     isOverwriting: true,
+    isOrderIndependent: true,
     getUserAction: () => 'vote',
     getAlertHint: getSilentAlertHint,
     canApply: isOpenPoll,
@@ -96,6 +97,7 @@ export const pollDefinitions: DefinitionsOf<'poll' | 'vote' | 'close_poll'> = {
 
   close_poll: {
     isOverwriting: false,
+    isOrderIndependent: true,
     getUserAction: () => 'close_poll',
     getAlertHint: getSilentAlertHint,
     canApply: (message, { senderId }) =>

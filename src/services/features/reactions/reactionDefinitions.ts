@@ -33,6 +33,7 @@ export const reactionDefinitions: DefinitionsOf<
 > = {
   reaction: {
     isOverwriting: true,
+    isOrderIndependent: true,
     getUserAction: () => 'reaction',
     getAlertHint: getSilentAlertHint,
     canApply: ({ content }) => content.kind !== 'deleted',

@@ -22,6 +22,7 @@ export const recordExportDefinitions: DefinitionsOf<
 > = {
   announce_export: {
     isOverwriting: false,
+    isOrderIndependent: false,
     isManagerOnly: false,
     getUserAction: () => 'announce_export',
     getAlertHint: getSilentAlertHint,

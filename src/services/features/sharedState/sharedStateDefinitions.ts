@@ -53,6 +53,7 @@ export const sharedStateDefinitions: DefinitionsOf<
 > = {
   shared_state: {
     isOverwriting: false,
+    isOrderIndependent: false,
     isManagerOnly: true,
     getUserAction: () => null,
     getAlertHint: getSilentAlertHint,

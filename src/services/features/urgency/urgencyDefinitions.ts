@@ -69,6 +69,7 @@ export const urgencyDefinitions: DefinitionsOf<
 > = {
   acknowledge: {
     isOverwriting: true,
+    isOrderIndependent: true,
     getUserAction: () => 'acknowledge',
     getAlertHint: ({ revision }, target) => ({
       level: 'silent',
@@ -102,6 +103,7 @@ export const urgencyDefinitions: DefinitionsOf<
 
   withdraw_urgency: {
     isOverwriting: false,
+    isOrderIndependent: true,
     getUserAction: () => 'withdraw_urgency',
     getAlertHint: getCancellingAlertHint,
     canApply: (message, { senderId }) =>
@@ -115,6 +117,7 @@ export const urgencyDefinitions: DefinitionsOf<
 
   restrict_urgency: {
     isOverwriting: true,
+    isOrderIndependent: false,
     isManagerOnly: true,
     getUserAction: () => 'restrict_urgency',
     getAlertHint: getSilentAlertHint,

@@ -12,6 +12,7 @@ import type { DefinitionsOf } from './payloadDefinition';
 export const coreDefinitions: DefinitionsOf<'edit' | 'delete'> = {
   edit: {
     isOverwriting: true,
+    isOrderIndependent: true,
     getUserAction: () => 'edit',
     getAlertHint: ({ targetMessageId, mentionedUserIds = [] }, target) => ({
       ...getEnvelopeAlertHint({
@@ -59,6 +60,7 @@ export const coreDefinitions: DefinitionsOf<'edit' | 'delete'> = {
 
   delete: {
     isOverwriting: false,
+    isOrderIndependent: true,
     getUserAction: () => 'delete',
     getAlertHint: getCancellingAlertHint,
     canApply: (message, { senderId, isGroupAdmin }) =>

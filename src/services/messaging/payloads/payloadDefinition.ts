@@ -108,6 +108,11 @@ interface ContentDefinition<Kind extends ContentKind, Services = unknown> {
 type ActionDefinition<Kind, Services> = {
   /** Whether a later action of this kind, on the same subject, replaces its effect. */
   readonly isOverwriting: boolean;
+  /**
+   * Whether the action can be applied late without undoing another member's later one. If a restore of the server
+   * loses it, its sender then sends it again. Otherwise the user is notified.
+   */
+  readonly isOrderIndependent: boolean;
   /** The action's name in the notice that reports it as dropped. Null when the user did not initiate it. */
   getUserAction(action: DraftOf<Kind>): DroppedAction | null;
   /** Sent in the clear. `subject` is the stored message that the action refers to. */

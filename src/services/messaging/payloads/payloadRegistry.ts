@@ -140,6 +140,9 @@ export function createPayloadRegistry<Services>(
         ? `${draft.kind}/${getSubjectMessageId(draft) ?? ''}`
         : null,
 
+    isOrderIndependent: (draft: ActionDraft) =>
+      definitions[draft.kind].isOrderIndependent,
+
     getAlertHint: (draft: PayloadDraft, subject: MessageEntry | undefined) =>
       definitions[draft.kind].getAlertHint(draft as never, subject),
 

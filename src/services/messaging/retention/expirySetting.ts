@@ -38,6 +38,7 @@ export const retentionDefinitions: DefinitionsOf<
 > = {
   set_expiry: {
     isOverwriting: true,
+    isOrderIndependent: false,
     isManagerOnly: true,
     getUserAction: () => 'set_expiry',
     getAlertHint: getSilentAlertHint,
