@@ -34,6 +34,7 @@ export type DomainLabel =
   | 'epoch-commitment'
   | 'identity-agreement-key'
   | 'identity-signing-key'
+  | 'library-entry'
   | 'media'
   | 'message-header'
   | 'message-signature'

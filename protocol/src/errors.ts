@@ -17,6 +17,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   not_connected: 403,
   not_member: 403,
   not_admin: 403,
+  verification_required: 403,
   not_found: 404,
   request_timeout: 408,
   already_member: 409,

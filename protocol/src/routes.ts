@@ -9,7 +9,9 @@ import {
   profileTextSchema,
 } from './accounts';
 import { pageForecastSchema, pageSchema, pagingSettingsSchema } from './alerts';
+import { communityRoutes } from './communities';
 import { sealedKeySchema, signedControlEventSchema } from './controlEvents';
+import { libraryRoutes } from './libraryRoutes';
 import { MAX_GROUP_MEMBER_COUNT, REGISTRATION_CODE_LENGTH } from './limits';
 import { policySchema } from './policy';
 import {
@@ -374,6 +376,9 @@ export const routes = {
     }),
     emptySchema,
   ),
+
+  ...communityRoutes,
+  ...libraryRoutes,
 
   confirmMediaDownload: defineRoute(
     'PUT',

@@ -11,6 +11,7 @@ import * as staffRoster from './0009_staff_roster';
 import * as wakeTokens from './0010_wake_tokens';
 import * as provisionalSessions from './0012_provisional_sessions';
 import * as communities from './0016_communities';
+import * as teachingLibrary from './0017_teaching_library';
 
 /** Imported statically, so that the production bundle contains them. They run in the order of their names. */
 export const migrations: Record<string, Migration> = {
@@ -26,4 +27,5 @@ export const migrations: Record<string, Migration> = {
   '0010_wake_tokens': wakeTokens,
   '0012_provisional_sessions': provisionalSessions,
   '0016_communities': communities,
+  '0017_teaching_library': teachingLibrary,
 };

@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import { registerAccountRoutes } from './accounts/accountRoutes';
 import { registerAuthRoutes } from './auth/authRoutes';
 import type { CodeDelivery } from './codeDelivery/codeDelivery';
+import { registerCommunityRoutes } from './communities/communityRoutes';
 import type { ServerConfig } from './config/serverConfig';
 import { registerContactRoutes } from './contacts/contactRoutes';
 import type { AccountContext } from './context/accountContext';
@@ -16,6 +17,7 @@ import { listenOnPort } from './http/listenOnPort';
 import { registerInviteRoutes } from './invites/inviteRoutes';
 import { startJobRunner } from './jobs/startJobRunner';
 import { prepareVolume } from './media/mediaVolume';
+import { registerLibraryRoutes } from './library/libraryRoutes';
 import { migrateDatabase } from './migrateDatabase';
 import { registerProbeRoutes } from './monitoring/probeRoutes';
 import { startMetricsServer } from './monitoring/startMetricsServer';
@@ -26,6 +28,7 @@ import { registerPolicyRoutes } from './policy/policyRoutes';
 import { registerProfileRoutes } from './profiles/profileRoutes';
 import { registerWakeRoutes } from './push/wakeTokens';
 import { createRelay, type Relay } from './relay/createRelay';
+import { registerReportRoutes } from './reports/reportRoutes';
 import type { ServerClock } from './runtime/clock';
 
 export interface ServerOptions {
@@ -83,6 +86,9 @@ export async function startServer(
     registerContactRoutes(app, context);
     registerDirectoryRoutes(app, context);
     registerProfileRoutes(app, context);
+    registerCommunityRoutes(app, context);
+    registerReportRoutes(app, context);
+    registerLibraryRoutes(app, context);
     registerPolicyRoutes(app, context);
     registerPagingRoutes(app, context, options.pageGateway);
     registerWakeRoutes(app, context);

@@ -6,8 +6,12 @@ const LIMIT_NAMES = [
   'codeRequestsPerDay',
   'controlEventsPerDay',
   'groupCreationsPerDay',
+  'libraryEntriesPerDay',
+  'libraryQuotaBytes',
   'maxCreatedGroupCount',
+  'reportsPerDay',
   'smsCountries',
+  'unlistedSubjects',
 ] as const;
 
 /** Never returns an error's own message, which is written for developers. */

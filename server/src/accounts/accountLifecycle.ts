@@ -152,6 +152,10 @@ export async function eraseAccount(
     .deleteFrom('blocks')
     .where(where => where.or({ blocker_id: user.id, blocked_id: user.id }))
     .execute();
+  await transaction
+    .deleteFrom('reports')
+    .where(where => where.or({ reporter_id: user.id, subject_id: user.id }))
+    .execute();
   await context.relay.suspendMemberships(transaction, user.id, reason);
   await updateUser(transaction, user.id, {
     phone: null,

@@ -8,6 +8,10 @@ import {
 import { recordAuditEvent } from '../audit/recordAuditEvent';
 import type { AccountContext } from '../context/accountContext';
 import type { DatabaseTransaction } from '../database/types';
+import {
+  assertListingAllowed,
+  isUnlistedByOperator,
+} from '../directory/unlistedSubjects';
 import { verifyRosterAccounts } from '../staffRoster/verifyRosterAccounts';
 import {
   activateSession,
@@ -75,7 +79,13 @@ async function saveRegistration(
   user: { id: string; phone: string | null },
   update: UserUpdate,
 ): Promise<void> {
-  await publishUserUpdate(context, transaction, user.id, update);
+  await publishUserUpdate(context, transaction, user.id, {
+    ...update,
+    // A provisional session is not told of the unlisting, so its staged profile can be listed.
+    ...((await isUnlistedByOperator(transaction, user.id)) && {
+      is_listed: false,
+    }),
+  });
   if (user.phone) {
     await verifyRosterAccounts(context, transaction, [user.phone]);
   }
@@ -96,6 +106,9 @@ export async function updateProfile(
         return lockedSession;
       }
       const user = await getUser(transaction, session.userId);
+      if (profile.isListed) {
+        await assertListingAllowed(transaction, user.id);
+      }
       await saveRegistration(context, transaction, user, {
         ...toProfileColumns(profile),
         is_verified:

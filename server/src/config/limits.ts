@@ -43,6 +43,15 @@ export const DEFAULT_LIMITS = {
   reserveRotationsPerDay: 3,
   restoredEventsPerDay: 20_000,
 
+  // Communities and teaching libraries.
+  communityQueriesPerMinute: 120,
+  listingChangesPerDay: 50,
+  reportsPerDay: 20,
+  libraryEntriesPerDay: 50,
+  libraryRequestsPerMinute: 300,
+  /** Per group: its accepted teaching cases with their photos. */
+  libraryQuotaBytes: 1_000_000_000,
+
   // Paging. An SMS and a call count as one page each.
   pagesPerSenderPerHour: 120,
   pagesPerRecipientPerHour: 30,
@@ -85,6 +94,11 @@ export const RATE_LIMIT_WINDOWS_MS = {
   controlEventsPerDay: DAY_MS,
   reserveRotationsPerDay: DAY_MS,
   restoredEventsPerDay: DAY_MS,
+  communityQueriesPerMinute: MINUTE_MS,
+  listingChangesPerDay: DAY_MS,
+  reportsPerDay: DAY_MS,
+  libraryEntriesPerDay: DAY_MS,
+  libraryRequestsPerMinute: MINUTE_MS,
   testAlertsPerHour: HOUR_MS,
 } satisfies Partial<Limits>;
 

@@ -12,7 +12,7 @@ import type { Session } from '../users/sessions';
 import { EMPTY_WATERMARKS, freezeWatermarks } from './watermarks';
 
 /** The end of an active member's current period. */
-const OPEN_PERIOD_END = 2 ** 31 - 1;
+export const OPEN_PERIOD_END = 2 ** 31 - 1;
 
 /** Access belongs to an identity key, so a re-registered account inherits none. */
 export type Device = Pick<Session, 'userId' | 'identityPublicKey'>;

@@ -6,6 +6,7 @@ import {
 } from '@wardline/protocol';
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../database/types';
+import { toListingColumns } from './listingColumns';
 
 function getDirectPairKey(chain: ChainState): string | null {
   return chain.kind === 'direct' && !chain.isClosed && chain.members.length > 0
@@ -72,6 +73,13 @@ export async function storeChain(
       .set({ state: chain })
       .where('conversation_id', '=', id)
       .execute();
+    if (chain.isCommunity) {
+      await transaction
+        .updateTable('community_listings')
+        .set(toListingColumns(chain))
+        .where('conversation_id', '=', id)
+        .execute();
+    }
     return;
   }
   // A new conversation has no row to lock, so its unique indexes decide a race.

@@ -100,6 +100,8 @@ interface MediaObjectsTable {
   created_at: Date;
   /** Set by retention before it deletes the message, which the object can outlive. */
   message_sequence: number | null;
+  /** While set, the object is exempt from retention and follows the entry's access rules. */
+  library_entry_id: string | null;
 }
 
 export interface ConversationTables {

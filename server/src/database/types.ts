@@ -1,9 +1,13 @@
 import type { Kysely, Transaction } from 'kysely';
 import type { AccountTables } from './accountTables';
+import type { CommunityTables } from './communityTables';
 import type { ConversationTables } from './conversationTables';
 import type { StaffTables } from './staffTables';
 
-export type Tables = AccountTables & StaffTables & ConversationTables;
+export type Tables = AccountTables &
+  StaffTables &
+  CommunityTables &
+  ConversationTables;
 /** A `DatabaseTransaction` is also a `Database`. */
 export type Database = Kysely<Tables>;
 export type DatabaseTransaction = Transaction<Tables>;

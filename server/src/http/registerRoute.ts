@@ -64,7 +64,7 @@ export function registerRoute<Name extends RouteName>(
     method: route.method,
     url: route.path,
     bodyLimit:
-      'events' in route.input.shape
+      'events' in route.input.shape || 'ciphertext' in route.input.shape
         ? limits.maxControlBodyBytes
         : limits.maxBodyBytes,
     // Runs before the body is read, so that an anonymous caller cannot make the server buffer one.

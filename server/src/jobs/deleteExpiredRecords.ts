@@ -10,6 +10,8 @@ const EXPIRING_TABLES = [
   'invites',
   'rate_limits',
   'conversation_mutes',
+  'reports',
+  'library_entries',
   'pages',
   'page_deliveries',
 ] as const;

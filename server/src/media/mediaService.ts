@@ -3,6 +3,7 @@ import type { Readable } from 'node:stream';
 import { MAX_MEDIA_BYTES, ProtocolError } from '@wardline/protocol';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context/serverContext';
+import { matchCurrentMember } from '../conversations/currentMembers';
 import { checkSender, type Device } from '../conversations/memberships';
 import { getDate } from '../runtime/clock';
 import {
@@ -132,7 +133,10 @@ export async function storeUpload(
   }
 }
 
-/** Throws unless `device` is the uploader's, or was a member when the object's message was sequenced. */
+/**
+ * Throws unless `device` is the uploader's, or was a member when the object's message was sequenced.
+ * An object of a teaching library is for the current members only.
+ */
 async function findReadableObject(
   { database }: Pick<ServerContext, 'database'>,
   device: Device,
@@ -141,14 +145,15 @@ async function findReadableObject(
   const {
     rows: [object],
   } = await sql<{ byte_count: number; is_allowed: boolean }>`
-    select byte_count, exists (
+    select byte_count, case when library_entry_id is not null
+    then ${matchCurrentMember(sql.ref('object.conversation_id'), device)} else exists (
       select from membership_periods as period
       where period.conversation_id = object.conversation_id
         and user_id = ${device.userId} and identity_public_key = ${device.identityPublicKey}
         and coalesce(sequence between first_sequence and last_sequence, user_id = uploader_id)
-    ) as is_allowed
+    ) end as is_allowed
     from ${sequencedMediaObjects} as object
-    where object_key = ${objectKey} and is_complete and uploader_id is not null
+    where object_key = ${objectKey} and is_complete and coalesce(uploader_id, library_entry_id) is not null
   `.execute(database);
   if (object && !object.is_allowed) {
     throw new ProtocolError(

@@ -19,6 +19,7 @@ import {
   parseAccountTarget,
   parsePhone,
 } from './parseTarget';
+import { REPORT_COMMANDS } from './reportCommands';
 import { revokeReplacedDevices } from './revokeReplacedDevices';
 import { sendTestCode } from './sendTestCode';
 import {
@@ -206,6 +207,7 @@ export const COMMANDS: readonly Command[] = [
       return setAccountSuspended(context, userId, false);
     },
   ),
+  ...REPORT_COMMANDS,
   offboardCommand,
   deleteCommand,
   exportAccountCommand,

@@ -37,6 +37,12 @@ function createSectionQueries({ userId, phone }: StaffRecord) {
     downloads: sql`
       select conversation_id as "conversationId", downloaded_at as "downloadedAt"
       from media_downloads join media_objects using (object_key) where user_id = ${userId} order by downloaded_at`,
+    teachingCases: sql`
+      select conversation_id as "conversationId", created_at as "createdAt", byte_count as "byteCount"
+      from library_entries where author_id = ${userId} and ciphertext is not null order by created_at`,
+    reports: sql`
+      select subject_kind as "subjectKind", subject_id as "subjectId", reason, comment, created_at as "reportedAt"
+      from reports where reporter_id = ${userId} order by created_at`,
     mutes: sql`
       select conversation_id as "conversationId", expires_at as "expiresAt" from conversation_mutes where user_id = ${userId}`,
     pagingSettings: sql`

@@ -18,7 +18,10 @@ export function parsePhone(input: string): string {
   return phone;
 }
 
-export function parseAccountTarget(input: string): AccountTarget {
+export function parseAccountTarget(
+  input: string,
+  expectation = 'ACCOUNT: expected a user id',
+): AccountTarget {
   const id = idSchema.safeParse(input.trim().toLowerCase()).data;
   if (id) {
     return { id };
@@ -26,7 +29,7 @@ export function parseAccountTarget(input: string): AccountTarget {
   const phone = findCanonicalPhone(input);
   if (!phone) {
     throw new UsageError(
-      'ACCOUNT: expected a user id, or a number with its country code, such as +44 7700 900123',
+      `${expectation}, or a number with its country code, such as +44 7700 900123`,
     );
   }
   return { phone };

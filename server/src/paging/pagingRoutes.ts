@@ -1,10 +1,8 @@
-import { type ChainState, findMember } from '@wardline/protocol';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context/serverContext';
-import { createNotMemberError } from '../conversations/memberships';
+import { loadMemberChain } from '../conversations/currentMembers';
 import { registerRoute } from '../http/registerRoute';
 import { consumeRateLimit } from '../rateLimits/rateLimits';
-import type { Session } from '../users/sessions';
 import {
   isPagingEnabled,
   requestTestAlert,
@@ -26,25 +24,6 @@ export function registerPagingRoutes(
       (channel === 'sms' || gateway.isVoiceAvailable),
   );
 
-  async function loadMemberChain(
-    session: Session,
-    conversationId: string,
-  ): Promise<ChainState> {
-    const row = await database
-      .selectFrom('chains')
-      .select('state')
-      .where('conversation_id', '=', conversationId)
-      .executeTakeFirst();
-    if (
-      !row ||
-      findMember(row.state, session.userId)?.identityPublicKey !==
-        session.identityPublicKey
-    ) {
-      throw createNotMemberError(conversationId);
-    }
-    return row.state;
-  }
-
   registerRoute(app, context, 'getPaging', async ({ session }) => ({
     isEnabled: await isPagingEnabled(database, session.userId),
     channels,
@@ -63,13 +42,21 @@ export function registerPagingRoutes(
     context,
     'setConversationAlerts',
     async ({ session, input }) => {
-      const chain = await loadMemberChain(session, input.conversationId);
+      const chain = await loadMemberChain(
+        database,
+        session,
+        input.conversationId,
+      );
       await storeConversationAlerts(database, chain, session.userId, input);
       return {};
     },
   );
   registerRoute(app, context, 'forecastPages', async ({ session, input }) => {
-    const chain = await loadMemberChain(session, input.conversationId);
+    const chain = await loadMemberChain(
+      database,
+      session,
+      input.conversationId,
+    );
     return {
       recipients: await forecastPages(
         context,
@@ -81,7 +68,7 @@ export function registerPagingRoutes(
     };
   });
   registerRoute(app, context, 'queryPages', async ({ session, input }) => {
-    await loadMemberChain(session, input.conversationId);
+    await loadMemberChain(database, session, input.conversationId);
     return { pages: await listPages(context, session, input) };
   });
 }

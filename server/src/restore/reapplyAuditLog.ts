@@ -16,6 +16,7 @@ import type { UserRow } from '../database/accountTables';
 import type { AuditEventType, AuditRecord } from '../database/auditRecord';
 import { splitIntoPages } from '../database/splitIntoPages';
 import type { DatabaseTransaction } from '../database/types';
+import { applyUnlisting } from '../reports/applyUnlisting';
 import {
   deleteStaffRecords,
   markEntryOffboarded,
@@ -150,6 +151,12 @@ async function applyRecord(
     await revokeTokens(transaction, userId, record);
   } else if (record.type === 'revoke_replaced_devices' && userId) {
     await revokeTokens(transaction, userId, record);
+    result.appliedCount++;
+  }
+  const subjectId = userId ?? record.conversationId;
+  const isUnlisted = record.type === 'unlist_subject';
+  if (subjectId && (isUnlisted || record.type === 'relist_subject')) {
+    await applyUnlisting(context, transaction, subjectId, isUnlisted);
     result.appliedCount++;
   }
   await applyPhoneEffect(transaction, record);

@@ -23,7 +23,7 @@ export async function expireMediaObjects(
   const { database, clock } = context;
   const graceStart = getDate(clock, -GRACE_PERIOD_MS);
   const { rows } = await sql<{ object_key: string }>`
-    select object_key from ${sequencedMediaObjects} as object
+    select object_key from (select * from ${sequencedMediaObjects} as object where library_entry_id is null) as object
     where uploader_id is null or created_at <= ${getDate(clock, -MAX_RETENTION_MS)} or case
       when sequence is null or not is_complete then created_at <= ${getDate(clock, -UNSENT_UPLOAD_RETENTION_MS)}
       else created_at <= ${graceStart} and not exists (

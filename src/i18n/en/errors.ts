@@ -20,6 +20,8 @@ export const errors = {
     not_connected: 'You need to be connected with this colleague first.',
     not_member: 'You’re no longer a member of this chat.',
     not_admin: 'Only a group admin can do that.',
+    verification_required:
+      'This community is for verified professionals. Ask {{administrator}} to verify your profile.',
     not_found: 'That’s no longer available.',
     request_timeout: 'Your connection is too slow right now. Try again.',
     already_member: 'That colleague is already in the group.',
@@ -54,6 +56,14 @@ export const errors = {
       'Codes can’t be sent to this country. Use another number, or contact {{administrator}}.',
     groupCreationsPerDay:
       'You’ve reached today’s limit for new groups. Try again tomorrow, or ask a colleague to create it.',
+    libraryQuotaBytes:
+      'This teaching library is full. An admin can withdraw older cases to make room.',
+    libraryEntriesPerDay:
+      'You’ve reached today’s limit for teaching cases. Try again tomorrow.',
+    reportsPerDay:
+      'You’ve reached today’s limit for reports. Try again tomorrow, or contact {{administrator}}.',
+    unlistedSubjects:
+      'This listing was removed by {{administrator}}. Turn listing off to save, or ask them to allow it again.',
     maxCreatedGroupCount:
       'You’ve reached your limit for groups. Close or leave one that you created, then try again.',
     controlEventsPerDay:

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { MAX_PHOTO_COUNT, MAX_PHOTO_EDGE } from '../limits';
+import {
+  countSchema,
+  createBase64Schema,
+  idSchema,
+  timestampSchema,
+} from '../primitives';
+import { attachmentSchema } from './attachments';
+import { caseDetailsSchema } from './cases';
+import { defineConversationAction } from './payloadKind';
+import { MAX_POLL_OPTION_COUNT, pollSchema } from './polls';
+import { messageTextSchema } from './text';
+
+/** The index of this many entries takes 32 kB of a `shared_state`. */
+export const MAX_LIBRARY_ENTRY_COUNT = 200;
+export const MAX_TEACHING_POLL_COUNT = 10;
+
+const photoEdgeSchema = z.int().min(1).max(MAX_PHOTO_EDGE);
+
+/** The plaintext of a library entry. Its photos are media objects under the same key. */
+export const teachingCaseSchema = z.object({
+  details: caseDetailsSchema.omit({ patientReference: true }),
+  conclusion: messageTextSchema,
+  polls: z
+    .array(
+      z.object({
+        question: pollSchema.shape.question,
+        voterCount: countSchema,
+        options: z
+          .array(
+            z.object({
+              text: pollSchema.shape.options.unwrap().element,
+              voteCount: countSchema,
+            }),
+          )
+          .max(MAX_POLL_OPTION_COUNT),
+      }),
+    )
+    .max(MAX_TEACHING_POLL_COUNT),
+  photos: z
+    .array(
+      z.object({
+        objectKey: idSchema,
+        byteCount: attachmentSchema.shape.byteCount,
+        width: photoEdgeSchema,
+        height: photoEdgeSchema,
+      }),
+    )
+    .max(MAX_PHOTO_COUNT),
+  /** When the author confirmed the patient's consent, in server time. */
+  consentConfirmedAt: timestampSchema,
+});
+export type TeachingCase = z.infer<typeof teachingCaseSchema>;
+
+export const libraryEntrySchema = z.object({
+  entryId: idSchema,
+  authorId: idSchema,
+  contentKey: createBase64Schema(32),
+});
+export type LibraryEntry = Readonly<z.infer<typeof libraryEntrySchema>>;
+
+const { entryId, contentKey } = libraryEntrySchema.shape;
+
+export const teachingLibraryKinds = [
+  defineConversationAction('propose_entry', { entryId, contentKey }),
+  defineConversationAction('accept_entry', libraryEntrySchema.shape),
+  defineConversationAction('withdraw_entry', { entryId }),
+];
