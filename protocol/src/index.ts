@@ -35,5 +35,6 @@ export * from './routes';
 export * from './searchText';
 export * from './sequenceRanges';
 export * from './signedEncodings';
+export * from './specialtySearch';
 export * from './userText';
 export * from './wakeFrames';
