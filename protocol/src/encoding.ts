@@ -44,7 +44,15 @@ export type DomainLabel =
   | 'sign-out'
   | 'store-key'
   | 'title'
-  | 'title-commitment';
+  | 'title-commitment'
+  | 'transfer-code-key'
+  | 'transfer-commit'
+  | 'transfer-key'
+  | 'transfer-offer'
+  | 'transfer-part'
+  | 'transfer-receipt'
+  | 'transfer-request'
+  | 'transfer-secret';
 
 /**
  * Encodes `wardline/v1/<label>` and then `fields`, each after a 32-bit big-endian byte length.

@@ -36,5 +36,6 @@ export * from './searchText';
 export * from './sequenceRanges';
 export * from './signedEncodings';
 export * from './specialtySearch';
+export * from './transfers';
 export * from './userText';
 export * from './wakeFrames';

@@ -10,9 +10,11 @@ export interface RouteDefinition {
   readonly summary: string;
   /**
    * `provisional` needs a bearer token; `session` needs that of the account's current device;
-   * `registered` also needs a profile and an identity key.
+   * `registered` also needs a profile and an identity key. `token` needs a bearer token that the route itself
+   * authorises, whose session may have ended.
    */
-  readonly access: 'public' | 'provisional' | 'session' | 'registered';
+  readonly access:
+    'public' | 'token' | 'provisional' | 'session' | 'registered';
   readonly input: z.ZodObject;
   readonly output: z.ZodType;
 }

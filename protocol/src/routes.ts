@@ -28,6 +28,7 @@ import {
   type RouteDefinition,
 } from './routeDefinition';
 import { identityPublicKeySchema, prekeySchema } from './signedEncodings';
+import { transferRoutes } from './transfers';
 import { wakeTokenSchema } from './wakeFrames';
 
 export const MAX_RESTORE_EVENT_COUNT = 8;
@@ -194,6 +195,8 @@ export const routes = {
     emptySchema,
     accountSchema,
   ),
+
+  ...transferRoutes,
 
   getPaging: defineRoute(
     'GET',

@@ -10,6 +10,7 @@ import * as paging from './0008_paging';
 import * as staffRoster from './0009_staff_roster';
 import * as wakeTokens from './0010_wake_tokens';
 import * as provisionalSessions from './0012_provisional_sessions';
+import * as transfers from './0013_transfers';
 import * as communities from './0016_communities';
 import * as teachingLibrary from './0017_teaching_library';
 
@@ -26,6 +27,7 @@ export const migrations: Record<string, Migration> = {
   '0009_staff_roster': staffRoster,
   '0010_wake_tokens': wakeTokens,
   '0012_provisional_sessions': provisionalSessions,
+  '0013_transfers': transfers,
   '0016_communities': communities,
   '0017_teaching_library': teachingLibrary,
 };

@@ -30,6 +30,7 @@ import { registerWakeRoutes } from './push/wakeTokens';
 import { createRelay, type Relay } from './relay/createRelay';
 import { registerReportRoutes } from './reports/reportRoutes';
 import type { ServerClock } from './runtime/clock';
+import { registerTransferRoutes } from './transfers/transferRoutes';
 
 export interface ServerOptions {
   readonly config: ServerConfig;
@@ -82,6 +83,7 @@ export async function startServer(
     options.registerExtraRoutes?.(app, context);
     registerAuthRoutes(app, context, codeDelivery);
     registerAccountRoutes(app, context);
+    registerTransferRoutes(app, context);
     registerInviteRoutes(app, context);
     registerContactRoutes(app, context);
     registerDirectoryRoutes(app, context);

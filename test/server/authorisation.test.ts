@@ -12,6 +12,10 @@ import {
   readLog,
 } from '../support/rawConversation';
 import { RawSocket } from '../support/rawSocket';
+import {
+  fetchTransferPart,
+  generateTransferInput,
+} from '../support/rawTransfer';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { signSignOut } from '../support/signSignOut';
 import {
@@ -140,6 +144,30 @@ async function readOutcome(request) {
   return response.ok ? 'ok' : JSON.parse(body).error.code;
 }
 
+async function offerTransfer({ subject }) {
+  const input = generateTransferInput();
+  await subject.callRoute('createTransfer', input);
+  return input;
+}
+
+/** No other account has a role in the subject's transfer. */
+const TRANSFER_ROW = [
+  expectSignedIn('not_found'),
+  callWithInput(offerTransfer),
+];
+const createTransferPartRow = (body?) => [
+  expectSignedIn('not_found'),
+  async scenario =>
+    readOutcome(
+      fetchTransferPart(
+        server.url,
+        scenario.caller,
+        await offerTransfer(scenario),
+        body,
+      ),
+    ),
+];
+
 const ROUTE_ROWS = {
   getHealth: [EVERYONE, () => readOutcome(fetch(`${server.url}/health`))],
   getMediaHealth: [
@@ -195,6 +223,16 @@ const ROUTE_ROWS = {
     })),
   ],
   clearAvailability: [SIGNED_IN, callWithInput()],
+  createTransfer: [SIGNED_IN, callWithInput(generateTransferInput)],
+  getTransferOffer: TRANSFER_ROW,
+  getTransfer: TRANSFER_ROW,
+  requestTransfer: TRANSFER_ROW,
+  acceptTransfer: TRANSFER_ROW,
+  reportTransferProgress: TRANSFER_ROW,
+  commitTransfer: TRANSFER_ROW,
+  abortTransfer: TRANSFER_ROW,
+  uploadTransferPart: createTransferPartRow('part'),
+  downloadTransferPart: createTransferPartRow(),
   getPaging: [SIGNED_IN, callWithInput()],
   setPaging: [SIGNED_IN, callWithInput(() => ({ isEnabled: false }))],
   sendTestAlert: [SIGNED_IN, callWithInput()],

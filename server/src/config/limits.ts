@@ -42,6 +42,9 @@ export const DEFAULT_LIMITS = {
   /** Per account and conversation, after `controlEventsPerDay` is exhausted. */
   reserveRotationsPerDay: 3,
   restoredEventsPerDay: 20_000,
+  transfersPerDay: 20,
+  /** The size of one move to a new device. */
+  transferQuotaBytes: 50_000_000_000,
 
   // Communities and teaching libraries.
   communityQueriesPerMinute: 120,
@@ -99,6 +102,7 @@ export const RATE_LIMIT_WINDOWS_MS = {
   reportsPerDay: DAY_MS,
   libraryEntriesPerDay: DAY_MS,
   libraryRequestsPerMinute: MINUTE_MS,
+  transfersPerDay: DAY_MS,
   testAlertsPerHour: HOUR_MS,
 } satisfies Partial<Limits>;
 

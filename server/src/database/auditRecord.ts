@@ -42,6 +42,12 @@ const detailsSchema = z
     uploaderId: idSchema,
     /** SHA-256 of the tokens that no longer authenticate, and whose devices must be wiped. */
     revokedTokenHashes: z.array(hashSchema),
+    /** The sessions that a `transfer_device` swapped, by the SHA-256 of their tokens. */
+    transfer: z.object({
+      transferId: idSchema,
+      sourceTokenHash: hashSchema,
+      targetTokenHash: hashSchema,
+    }),
     /** HMAC under `SERVER_SECRET` of the number that the event concerns. */
     phoneHash: hashSchema,
     offboardedBy: offboardingCauseSchema,
@@ -62,6 +68,7 @@ export const auditRecordSchema = z.object({
     ...controlActionSchema.options.map(action => action.shape.type.value),
     'register_account',
     'reregister_account',
+    'transfer_device',
     'sign_out',
     'delete_account',
     'revoke_device',

@@ -3,9 +3,11 @@ import type { AccountTables } from './accountTables';
 import type { CommunityTables } from './communityTables';
 import type { ConversationTables } from './conversationTables';
 import type { StaffTables } from './staffTables';
+import type { TransferTables } from './transferTables';
 
 export type Tables = AccountTables &
   StaffTables &
+  TransferTables &
   CommunityTables &
   ConversationTables;
 /** A `DatabaseTransaction` is also a `Database`. */

@@ -1,11 +1,13 @@
 import {
   errorResponseSchema,
   MAX_MEDIA_BYTES,
+  MAX_TRANSFER_PART_BYTES,
   mediaObjectSchema,
   mediaUploadQuerySchema,
   PROTOCOL_VERSION,
   routes,
   SOCKET_PATH,
+  transferPartSchema,
   type RouteDefinition,
 } from '@wardline/protocol';
 import { z } from 'zod';
@@ -14,11 +16,15 @@ interface DocumentedRoute extends Omit<RouteDefinition, 'output'> {
   /** Null for a binary response. */
   readonly output: z.ZodType | null;
   readonly hasBinaryBody?: boolean;
+  /** Of a binary body or response. */
+  readonly maxByteCount?: number;
 }
 
-const BINARY_CONTENT = {
-  'application/octet-stream': { schema: { maxLength: MAX_MEDIA_BYTES } },
-};
+function toBinaryContent({ maxByteCount = MAX_MEDIA_BYTES }: DocumentedRoute) {
+  return {
+    'application/octet-stream': { schema: { maxLength: maxByteCount } },
+  };
+}
 
 function defineProbe(path: string, summary: string): DocumentedRoute {
   return {
@@ -51,6 +57,25 @@ export const documentedRoutes = {
     input: mediaObjectSchema,
     output: null,
   },
+  uploadTransferPart: {
+    method: 'PUT',
+    path: '/transfers/:transferId/parts/:partIndex',
+    summary: 'Upload the next encrypted part as the source',
+    access: 'token',
+    input: transferPartSchema,
+    hasBinaryBody: true,
+    maxByteCount: MAX_TRANSFER_PART_BYTES,
+    output: routes.getTransfer.output,
+  },
+  downloadTransferPart: {
+    method: 'GET',
+    path: '/transfers/:transferId/parts/:partIndex',
+    summary: 'Download an encrypted part as the target',
+    access: 'token',
+    input: transferPartSchema,
+    maxByteCount: MAX_TRANSFER_PART_BYTES,
+    output: null,
+  },
   getHealth: defineProbe('/health', 'Check the process and its database'),
   getMediaHealth: defineProbe(
     '/health/media',
@@ -81,7 +106,7 @@ function createOperation(operationId: string, route: DocumentedRoute) {
     },
   );
   const content = route.hasBinaryBody
-    ? BINARY_CONTENT
+    ? toBinaryContent(route)
     : bodyFields && toJsonContent(z.object(Object.fromEntries(bodyFields)));
   return {
     operationId,
@@ -99,7 +124,9 @@ function createOperation(operationId: string, route: DocumentedRoute) {
     responses: {
       200: {
         description: 'Success',
-        content: route.output ? toJsonContent(route.output) : BINARY_CONTENT,
+        content: route.output
+          ? toJsonContent(route.output)
+          : toBinaryContent(route),
       },
       default: { $ref: '#/components/responses/Error' },
     },

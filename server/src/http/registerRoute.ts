@@ -22,22 +22,25 @@ export interface RouteCall<Name extends RouteName> {
   readonly request: FastifyRequest;
 }
 
-export function authenticateRequest(
+export function getBearerToken(request: FastifyRequest): string {
+  const token = /^Bearer +(\S+)$/i.exec(
+    request.headers.authorization ?? '',
+  )?.[1];
+  if (!token) {
+    throw new ProtocolError(
+      'unauthenticated',
+      'Authorization header has no bearer token',
+    );
+  }
+  return token;
+}
+
+export async function authenticateRequest(
   context: Pick<ServerContext, 'database'>,
   request: FastifyRequest,
   access?: SessionAccess,
 ): Promise<Session> {
-  const token = /^Bearer +(\S+)$/i.exec(
-    request.headers.authorization ?? '',
-  )?.[1];
-  return token
-    ? authenticateSession(context, token, access)
-    : Promise.reject(
-        new ProtocolError(
-          'unauthenticated',
-          'Authorization header has no bearer token',
-        ),
-      );
+  return authenticateSession(context, getBearerToken(request), access);
 }
 
 function collectInput(request: FastifyRequest): object {
@@ -69,7 +72,9 @@ export function registerRoute<Name extends RouteName>(
         : limits.maxBodyBytes,
     // Runs before the body is read, so that an anonymous caller cannot make the server buffer one.
     async onRequest(request) {
-      if (route.access !== 'public') {
+      if (route.access === 'token') {
+        getBearerToken(request);
+      } else if (route.access !== 'public') {
         sessions.set(
           request,
           await authenticateRequest(context, request, route.access),

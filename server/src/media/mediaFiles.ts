@@ -3,11 +3,14 @@ import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { MAX_MEDIA_BYTES, ProtocolError } from '@wardline/protocol';
 
-export function assertMediaSize(byteCount: number): void {
-  if (byteCount > MAX_MEDIA_BYTES) {
+export function assertMediaSize(
+  byteCount: number,
+  maxByteCount = MAX_MEDIA_BYTES,
+): void {
+  if (byteCount > maxByteCount) {
     throw new ProtocolError(
       'payload_too_large',
-      `body: expected at most ${MAX_MEDIA_BYTES} bytes`,
+      `body: expected at most ${maxByteCount} bytes`,
       { field: 'body' },
     );
   }
@@ -18,6 +21,7 @@ export async function writeMediaFile(
   mediaDirectory: string,
   objectKey: string,
   body: Readable,
+  maxByteCount = MAX_MEDIA_BYTES,
 ): Promise<number> {
   let byteCount = 0;
   const file = await open(join(mediaDirectory, objectKey), 'ax', 0o600);
@@ -25,7 +29,7 @@ export async function writeMediaFile(
     // Destroying the request would close the connection before a rejection is sent.
     for await (const chunk of body.iterator({ destroyOnReturn: false })) {
       byteCount += chunk.length;
-      assertMediaSize(byteCount);
+      assertMediaSize(byteCount, maxByteCount);
       await file.appendFile(chunk);
     }
     await file.sync();

@@ -21,6 +21,7 @@ import {
   deleteStaffRecords,
   markEntryOffboarded,
 } from '../staffRoster/rosterRepository';
+import { replayTransfer } from '../transfers/swapSessions';
 import { lockUsers } from '../users/userRepository';
 import { deferSuspensions, replaySuspension } from './deferredSuspensions';
 import { replayRemoval } from './replayRemoval';
@@ -149,6 +150,12 @@ async function applyRecord(
       result.skippedRecords.push(record);
     }
     await revokeTokens(transaction, userId, record);
+  } else if (record.type === 'transfer_device') {
+    if (await replayTransfer(context, transaction, record)) {
+      result.appliedCount++;
+    } else {
+      result.skippedRecords.push(record);
+    }
   } else if (record.type === 'revoke_replaced_devices' && userId) {
     await revokeTokens(transaction, userId, record);
     result.appliedCount++;

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../context/serverContext';
 import type { Database } from '../database/types';
 import { isProcessAlive } from '../push/presence';
+import { expireTransfers } from '../transfers/transferService';
 import {
   deleteAbandonedConversations,
   expireMessages,
@@ -43,5 +44,6 @@ export async function runRetention(
   );
   // Last, because these fail during an outage of the media volume.
   await expireMediaObjects(context);
+  await expireTransfers(context);
   await deleteOrphanedFiles(context);
 }

@@ -15,7 +15,10 @@ export interface Session {
   readonly isProvisional: boolean;
 }
 
-export type SessionAccess = Exclude<RouteDefinition['access'], 'public'>;
+export type SessionAccess = Exclude<
+  RouteDefinition['access'],
+  'public' | 'token'
+>;
 
 export function hashToken(token: string): Buffer {
   return createHash('sha256').update(token).digest();
