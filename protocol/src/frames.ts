@@ -172,6 +172,8 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
   }),
   // The account, a connection or a connection's profile changed.
   z.object({ type: z.literal('contacts_changed') }),
+  // The response of `GET /join-requests` changed.
+  z.object({ type: z.literal('join_requests_changed') }),
   // The pages of one of this user's urgent messages changed.
   z.object({
     type: z.literal('pages_changed'),

@@ -8,6 +8,7 @@ export * from './encoding';
 export * from './errors';
 export * from './frames';
 export { MAX_LIBRARY_QUERY_COUNT } from './libraryRoutes';
+export * from './joinRequests';
 export * from './limits';
 export * from './nameSearch';
 export type { Attachment } from './payloads/attachments';

@@ -12,6 +12,7 @@ import { pageForecastSchema, pageSchema, pagingSettingsSchema } from './alerts';
 import { communityRoutes } from './communities';
 import { sealedKeySchema, signedControlEventSchema } from './controlEvents';
 import { libraryRoutes } from './libraryRoutes';
+import { joinRoutes } from './joinRoutes';
 import { MAX_GROUP_MEMBER_COUNT, REGISTRATION_CODE_LENGTH } from './limits';
 import { policySchema } from './policy';
 import {
@@ -298,6 +299,20 @@ export const routes = {
     connectionIdSchema.extend({ identityPublicKey: identityPublicKeySchema }),
     contactSchema,
   ),
+  removeConnection: defineRoute(
+    'DELETE',
+    '/connections/:connectionId',
+    'End an accepted connection',
+    connectionIdSchema,
+    emptySchema,
+  ),
+  forecastConnection: defineRoute(
+    'GET',
+    '/connections/forecast/:userId',
+    'Read whether a connection request would be accepted at once',
+    userIdSchema,
+    z.object({ isAcceptedAtOnce: z.boolean() }),
+  ),
   blockUser: defineRoute(
     'PUT',
     '/blocks/:userId',
@@ -382,6 +397,8 @@ export const routes = {
 
   ...communityRoutes,
   ...libraryRoutes,
+
+  ...joinRoutes,
 
   confirmMediaDownload: defineRoute(
     'PUT',

@@ -11,6 +11,7 @@ import * as staffRoster from './0009_staff_roster';
 import * as wakeTokens from './0010_wake_tokens';
 import * as provisionalSessions from './0012_provisional_sessions';
 import * as transfers from './0013_transfers';
+import * as joinRequests from './0014_join_requests';
 import * as communities from './0016_communities';
 import * as teachingLibrary from './0017_teaching_library';
 
@@ -28,6 +29,7 @@ export const migrations: Record<string, Migration> = {
   '0010_wake_tokens': wakeTokens,
   '0012_provisional_sessions': provisionalSessions,
   '0013_transfers': transfers,
+  '0014_join_requests': joinRequests,
   '0016_communities': communities,
   '0017_teaching_library': teachingLibrary,
 };

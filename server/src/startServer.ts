@@ -11,11 +11,13 @@ import { createServerContext } from './context/serverContext';
 import { assertNotificationsArrive } from './database/assertNotificationsArrive';
 import { assertDatabaseUsable, closePool } from './database/connection';
 import { registerDirectoryRoutes } from './directory/directoryRoutes';
+import { registerGroupCodeRoutes } from './groupCodes/groupCodeRoutes';
 import { closeApp } from './http/closeApp';
 import { createApp } from './http/createApp';
 import { listenOnPort } from './http/listenOnPort';
 import { registerInviteRoutes } from './invites/inviteRoutes';
 import { startJobRunner } from './jobs/startJobRunner';
+import { registerJoinRequestRoutes } from './joinRequests/joinRequestRoutes';
 import { prepareVolume } from './media/mediaVolume';
 import { registerLibraryRoutes } from './library/libraryRoutes';
 import { migrateDatabase } from './migrateDatabase';
@@ -30,6 +32,7 @@ import { registerWakeRoutes } from './push/wakeTokens';
 import { createRelay, type Relay } from './relay/createRelay';
 import { registerReportRoutes } from './reports/reportRoutes';
 import type { ServerClock } from './runtime/clock';
+import { registerTeamRoutes } from './teams/teamRoutes';
 import { registerTransferRoutes } from './transfers/transferRoutes';
 
 export interface ServerOptions {
@@ -86,6 +89,9 @@ export async function startServer(
     registerTransferRoutes(app, context);
     registerInviteRoutes(app, context);
     registerContactRoutes(app, context);
+    registerGroupCodeRoutes(app, context);
+    registerJoinRequestRoutes(app, context);
+    registerTeamRoutes(app, context);
     registerDirectoryRoutes(app, context);
     registerProfileRoutes(app, context);
     registerCommunityRoutes(app, context);

@@ -16,12 +16,15 @@ import { createDirectConversations } from '../services/features/directConversati
 import { createDocuments } from '../services/features/documents/documents';
 import { createApprovals } from '../services/features/groups/approvals';
 import { createGroups } from '../services/features/groups/groups';
+import { createGroupCodes } from '../services/features/joinRequests/groupCodes';
+import { createJoinRequests } from '../services/features/joinRequests/joinRequests';
 import { createNotifications } from '../services/features/notifications/notifications';
 import { createPaging } from '../services/features/paging/paging';
 import { startAlertReporting } from '../services/features/paging/reportConversationAlerts';
 import { createMedia } from '../services/features/photos/media';
 import { createTextPages } from '../services/features/search/textPages';
 import { startStateSharing } from '../services/features/sharedState/startStateSharing';
+import { createTeams } from '../services/features/teams/teams';
 import { createUrgency } from '../services/features/urgency/urgency';
 import { urgencyEnvelopeRule } from '../services/features/urgency/urgencyDefinitions';
 import { createVoiceNotes } from '../services/features/voiceNotes/voiceNotes';
@@ -138,6 +141,7 @@ export function createSession(
   const directConversations = createDirectConversations(services);
   const approvals = createApprovals(services, directConversations);
   const urgency = createUrgency(services);
+  const groupCodes = createGroupCodes(services);
   startStateSharing(services);
   startStatusChangeTracking(services);
   startCaseDeletion(services);
@@ -153,6 +157,9 @@ export function createSession(
     expiryProjection: startMessageExpiry(services, services.delivery),
     groups: createGroups(services, services.composer),
     approvals,
+    groupCodes,
+    joinRequests: createJoinRequests({ ...services, groupCodes }),
+    teams: createTeams(services),
     media: createMedia(services),
     documents: createDocuments(services),
     voiceNotes: createVoiceNotes(services),

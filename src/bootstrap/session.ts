@@ -6,11 +6,14 @@ import type { createDirectConversations } from '../services/features/directConve
 import type { createDocuments } from '../services/features/documents/documents';
 import type { createApprovals } from '../services/features/groups/approvals';
 import type { createGroups } from '../services/features/groups/groups';
+import type { GroupCodes } from '../services/features/joinRequests/groupCodes';
+import type { JoinRequests } from '../services/features/joinRequests/joinRequests';
 import type { NotificationFormatter } from '../services/features/notifications/notificationContent';
 import type { createNotifications } from '../services/features/notifications/notifications';
 import type { createPaging } from '../services/features/paging/paging';
 import type { createMedia } from '../services/features/photos/media';
 import type { SearchServices } from '../services/features/search/scanTimelines';
+import type { createTeams } from '../services/features/teams/teams';
 import type { createUrgency } from '../services/features/urgency/urgency';
 import type { createVoiceNotes } from '../services/features/voiceNotes/voiceNotes';
 import type { SocketClient } from '../services/infrastructure/socket/socketClient';
@@ -24,6 +27,9 @@ export interface Session extends CaseServices, SearchServices {
   readonly directConversations: ReturnType<typeof createDirectConversations>;
   readonly groups: ReturnType<typeof createGroups>;
   readonly approvals: ReturnType<typeof createApprovals>;
+  readonly groupCodes: GroupCodes;
+  readonly joinRequests: JoinRequests;
+  readonly teams: ReturnType<typeof createTeams>;
   readonly media: ReturnType<typeof createMedia>;
   readonly voiceNotes: ReturnType<typeof createVoiceNotes>;
   readonly documents: ReturnType<typeof createDocuments>;

@@ -5,7 +5,10 @@ import { t } from './index';
 const LIMIT_NAMES = [
   'codeRequestsPerDay',
   'controlEventsPerDay',
+  'groupCodeCreationsPerDay',
+  'groupCodeGuessesPerHour',
   'groupCreationsPerDay',
+  'joinRequestsPerDay',
   'libraryEntriesPerDay',
   'libraryQuotaBytes',
   'maxCreatedGroupCount',

@@ -11,6 +11,10 @@ import type { AccountContext } from '../context/accountContext';
 import type { UserRow } from '../database/accountTables';
 import type { DatabaseTransaction } from '../database/types';
 import { deleteInvites } from '../invites/inviteService';
+import {
+  clearDeviceJoinData,
+  deleteAccountJoinData,
+} from '../joinRequests/joinRequestRepository';
 import { deleteAlertData } from '../users/deleteAlertData';
 import { getDate } from '../runtime/clock';
 import { deleteSession } from '../users/provisionalSessions';
@@ -59,6 +63,7 @@ async function clearDeviceData(
     .forUpdate()
     .execute();
   await deleteInvites(transaction, userId);
+  await clearDeviceJoinData(transaction, userId);
   await deleteAlertData(transaction, userId);
 }
 
@@ -157,6 +162,7 @@ export async function eraseAccount(
     .where(where => where.or({ reporter_id: user.id, subject_id: user.id }))
     .execute();
   await context.relay.suspendMemberships(transaction, user.id, reason);
+  await deleteAccountJoinData(transaction, user.id);
   await updateUser(transaction, user.id, {
     phone: null,
     deleted_at: getDate(context.clock),
@@ -199,6 +205,7 @@ export async function applySignOut(
     .execute();
   await publishUserUpdate(context, transaction, user.id, CLEARED_REACHABILITY);
   await deleteInvites(transaction, user.id);
+  await clearDeviceJoinData(transaction, user.id);
   await context.relay.closeSessions(transaction, user.id, 'unauthenticated');
   if (user.identity_public_key) {
     await context.relay.suspendMemberships(transaction, user.id, 'signed_out');

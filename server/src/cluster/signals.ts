@@ -32,6 +32,7 @@ interface SignalItems {
   log_appended: LogAppend;
   receipts_changed: ReceiptChange;
   contacts_changed: string;
+  join_requests_changed: string;
   pages_changed: PageChange;
   sessions_closed: { readonly userId: string; readonly errorCode: ErrorCode };
 }

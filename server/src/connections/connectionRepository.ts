@@ -126,7 +126,7 @@ export async function updateConnection(
   connectionId: string,
   update: Pick<
     Updateable<Tables['connections']>,
-    'state' | 'is_requested_again'
+    'state' | 'is_requested_again' | 'ended_by'
   >,
 ): Promise<void> {
   await transaction

@@ -12,6 +12,7 @@ import {
   saveConnection,
   updateConnection,
 } from '../connections/connectionRepository';
+import { notifyCoverViewers } from '../connections/notifyCoverViewers';
 import { getContactState } from '../connections/toContact';
 import type { AccountContext } from '../context/accountContext';
 import type { DatabaseTransaction } from '../database/types';
@@ -19,6 +20,7 @@ import { consumeRateLimit } from '../rateLimits/rateLimits';
 import type { Session } from '../users/sessions';
 import { runSessionTransaction } from '../users/userRepository';
 import { isConfirmedConnection, type UserView } from '../users/userViews';
+import { isAcceptedAtOnce } from './automaticAcceptance';
 import {
   assertNotBlockedByViewer,
   assertVisibleOtherUser,
@@ -100,11 +102,18 @@ export async function requestConnection(
       await deleteConcealedBlock(transaction, userId, otherId);
       const other = await getUserView(transaction, userId, otherId);
       assertNotBlockedByViewer(other);
-      if (!other.connection_id || other.connection_state === 'declined') {
+      const isAccepted =
+        other.connection_state !== 'accepted' &&
+        (await isAcceptedAtOnce(transaction, userId, otherId));
+      if (
+        isAccepted ||
+        !other.connection_id ||
+        other.connection_state === 'declined'
+      ) {
         await saveConnection(transaction, context.clock, {
           requester_id: userId,
           addressee_id: otherId,
-          state: 'pending',
+          state: isAccepted ? 'accepted' : 'pending',
         });
       } else if (getContactState(other) === 'incoming') {
         await updateConnection(transaction, other.connection_id, {
@@ -160,13 +169,56 @@ export function declineConnection(
       if (isConfirmedConnection(other)) {
         throw createStateError(other, 'incoming|outgoing|unconfirmed');
       }
+      if (other.connection_state === 'declined') {
+        return;
+      }
       await updateConnection(
         transaction,
         connectionId,
         other.unconfirmed_user_id === session.userId
           ? { is_requested_again: false }
-          : { state: 'declined' },
+          : {
+              state: 'declined',
+              ...(getContactState(other) !== 'outgoing' && {
+                ended_by: session.userId,
+              }),
+            },
       );
+    },
+  );
+}
+
+/** A repetition succeeds. The pair's direct conversation stays open. */
+export function removeConnection(
+  context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
+  session: Session,
+  connectionId: string,
+): Promise<void> {
+  const { userId } = session;
+  return changeConnection(
+    context,
+    session,
+    connectionId,
+    async (transaction, other) => {
+      if (other.connection_state === 'declined') {
+        return;
+      }
+      if (!isConfirmedConnection(other)) {
+        throw createStateError(other, 'accepted');
+      }
+      await updateConnection(transaction, connectionId, {
+        state: 'declined',
+        ended_by: userId,
+      });
+      // Only a connection can be a cover.
+      const pairIds = [userId, other.id];
+      await notifyCoverViewers(context, transaction, pairIds, pairIds);
+      await transaction
+        .updateTable('users')
+        .set({ cover_user_id: null })
+        .where('id', 'in', pairIds)
+        .where('cover_user_id', 'in', pairIds)
+        .execute();
     },
   );
 }

@@ -1,11 +1,13 @@
 import type { FastifyInstance } from 'fastify';
 import type { AccountContext } from '../context/accountContext';
 import { registerRoute } from '../http/registerRoute';
+import { isAcceptedAtOnce } from './automaticAcceptance';
 import { blockUser, unblockUser } from './blockService';
 import {
   acceptConnection,
   confirmConnection,
   declineConnection,
+  removeConnection,
   requestConnection,
 } from './connectionService';
 import { listContacts } from './contactService';
@@ -34,6 +36,27 @@ export function registerContactRoutes(
       await declineConnection(context, session, input.connectionId);
       return {};
     },
+  );
+  registerRoute(
+    app,
+    context,
+    'removeConnection',
+    async ({ session, input }) => {
+      await removeConnection(context, session, input.connectionId);
+      return {};
+    },
+  );
+  registerRoute(
+    app,
+    context,
+    'forecastConnection',
+    async ({ session, input }) => ({
+      isAcceptedAtOnce: await isAcceptedAtOnce(
+        context.database,
+        session.userId,
+        input.userId,
+      ),
+    }),
   );
   registerRoute(app, context, 'blockUser', async ({ session, input }) => {
     await blockUser(context, session, input.userId);

@@ -13,6 +13,7 @@ import { revealBlocks } from '../connections/concealedBlocks';
 import { filterAcceptedConnections } from '../connections/filterAcceptedConnections';
 import type { ServerContext } from '../context/serverContext';
 import type { DatabaseTransaction } from '../database/types';
+import { updateJoinRequests } from '../joinRequests/joinRequestRepository';
 import { getAdmittedMembers, isGroupApproval } from './controlActions';
 import { consumeControlQuota } from './controlQuotas';
 import { LockedConversation } from './lockedConversation';
@@ -222,6 +223,7 @@ export function submitControlEvents(
     });
 
     await conversation.saveChanges();
+    await updateJoinRequests(transaction, result.chain, action);
     if (sealedKeys.length > 0) {
       await transaction
         .insertInto('sealed_keys')

@@ -77,6 +77,8 @@ interface ConnectionsTable {
   previous_profile: Profile | null;
   /** The new device has sent a request, so it sees the connection as outgoing. */
   is_requested_again: Generated<boolean>;
+  /** The side that last declined or removed the other. It accepts no request from the other automatically. */
+  ended_by: string | null;
   /** Until then, the new device cannot delete the account. */
   deletion_hold_ends_at: Date | null;
   created_at: Date;

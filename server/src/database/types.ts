@@ -2,10 +2,12 @@ import type { Kysely, Transaction } from 'kysely';
 import type { AccountTables } from './accountTables';
 import type { CommunityTables } from './communityTables';
 import type { ConversationTables } from './conversationTables';
+import type { JoinTables } from './joinTables';
 import type { StaffTables } from './staffTables';
 import type { TransferTables } from './transferTables';
 
 export type Tables = AccountTables &
+  JoinTables &
   StaffTables &
   TransferTables &
   CommunityTables &

@@ -8,6 +8,8 @@ const EXPIRING_TABLES = [
   'registration_codes',
   'phone_verifications',
   'invites',
+  'join_requests',
+  'group_codes',
   'rate_limits',
   'conversation_mutes',
   'reports',

@@ -28,6 +28,16 @@ function createSectionQueries({ userId, phone }: StaffRecord) {
       select conversation_id as "conversationId", state ->> 'kind' as kind, status, watermarks as receipts,
         acknowledged_at as "lastDeliveryAt"
       from memberships join chains using (conversation_id) where user_id = ${userId}`,
+    groupCodes: sql`
+      select creator_id as "creatorId", conversation_ids as "conversationIds", valid_until as "expiresAt", is_revoked as "isRevoked"
+      from group_codes
+      where creator_id = ${userId} or id in (select code_id from group_code_uses where user_id = ${userId})`,
+    joinRequests: sql`
+      select conversation_id as "conversationId", is_declined as "isDeclined" from join_requests where user_id = ${userId}`,
+    placements: sql`
+      select conversation_id as "conversationId", ends_at as "endsAt" from placements where user_id = ${userId}`,
+    teamChoices: sql`
+      select conversation_id as "conversationId", is_opted_in as "isOptedIn" from team_choices where user_id = ${userId}`,
     storedMessages: sql`
       select conversation_id as "conversationId", sent_at as "sentAt", octet_length(ciphertext) as "byteCount"
       from messages where sender_id = ${userId} order by sent_at`,

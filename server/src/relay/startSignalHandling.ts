@@ -34,9 +34,12 @@ export async function startSignalHandling(
   const { database, logger } = context;
   const { registry, wakeService, wakeSockets } = parts;
 
-  function pushContactsChanged(userId: string): void {
+  function pushChange(
+    type: 'contacts_changed' | 'join_requests_changed',
+    userId: string,
+  ): void {
     for (const connection of registry.getUserConnections(userId)) {
-      connection.sendFrame({ type: 'contacts_changed' });
+      connection.sendFrame({ type });
     }
   }
 
@@ -84,7 +87,8 @@ export async function startSignalHandling(
         ...wakeSockets.listUserIds(),
       ])) {
         sessionQueue.enqueue({ userId });
-        pushContactsChanged(userId);
+        pushChange('contacts_changed', userId);
+        pushChange('join_requests_changed', userId);
         parts.presenceQueue.enqueue(userId);
         wakeService.sendMissedWakes(userId);
       }
@@ -102,7 +106,9 @@ export async function startSignalHandling(
           return items.forEach(change => receiptQueue.enqueue(change));
         case 'contacts_changed':
           items.forEach(wakeService.handleContactsChange);
-          return items.forEach(pushContactsChanged);
+          return items.forEach(userId => pushChange(type, userId));
+        case 'join_requests_changed':
+          return items.forEach(userId => pushChange(type, userId));
         case 'pages_changed':
           return items.forEach(pushPagesChanged);
         case 'sessions_closed':

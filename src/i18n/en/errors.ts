@@ -39,6 +39,14 @@ export const errors = {
     stale_chain: 'Someone else changed this chat at the same time. Try again.',
     stale_epoch: 'Someone else changed this chat at the same time. Try again.',
     invite_invalid: 'Invite no longer valid',
+    group_code_unknown:
+      'That code doesn’t match a group. Check each character, or paste the link.',
+    group_code_expired:
+      'That code has expired. Ask the group’s admin for a new one.',
+    group_code_revoked:
+      'That code has been revoked. Ask the group’s admin for a new one.',
+    group_code_used_up:
+      'That code has reached its limit of people. Ask the group’s admin for a new one.',
     payload_too_large: 'That’s too large to send.',
     quota_exceeded:
       'You’ve reached your limit for photos waiting on the server. Try again once colleagues have received them.',
@@ -52,6 +60,11 @@ export const errors = {
   limits: {
     codeRequestsPerDay:
       'Wardline has sent all the codes it may send today. Try again tomorrow, or contact {{administrator}}.',
+    groupCodeCreationsPerDay:
+      'You’ve reached today’s limit for new group codes. Share one that you already have, or try again tomorrow.',
+    groupCodeGuessesPerHour: 'Too many wrong codes. Try again in an hour.',
+    joinRequestsPerDay:
+      'You’ve reached today’s limit for requests to join. Try again tomorrow.',
     smsCountries:
       'Codes can’t be sent to this country. Use another number, or contact {{administrator}}.',
     groupCreationsPerDay:

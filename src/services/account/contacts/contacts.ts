@@ -242,6 +242,12 @@ export function createContacts(
       ),
     requestConnection: (userId: string) =>
       changeConnection(() => api.callRoute('requestConnection', { userId })),
+    forecastConnection: (userId: string) =>
+      api.callRoute('forecastConnection', { userId }),
+    async removeConnection(connectionId: string): Promise<void> {
+      await api.callRoute('removeConnection', { connectionId });
+      await refreshContacts();
+    },
     acceptRequest: (connectionId: string) =>
       changeConnection(() =>
         api.callRoute('acceptConnection', { connectionId }),

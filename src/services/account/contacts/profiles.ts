@@ -149,12 +149,15 @@ export function createProfiles(context: ProfilesDependencies) {
     });
   }
 
+  /** True from a suspension of the user until an admission to any conversation of this device. */
+  function isAwaitingReadmission(userId: string): boolean {
+    const states = Object.values(readmissions.get(userId));
+    return states.length > 0 && !states.includes(true);
+  }
+
   /** A profile from an unconfirmed device would rename the author of earlier messages. */
   function canReplaceProfile({ userId }: Profile): boolean {
-    const states = Object.values(readmissions.get(userId));
-    return (
-      states.length === 0 || states.includes(true) || !profiles.get(userId)
-    );
+    return !isAwaitingReadmission(userId) || !profiles.get(userId);
   }
 
   /** A stored profile that the response cannot replace loses its availability, which nothing would update. */
@@ -243,6 +246,7 @@ export function createProfiles(context: ProfilesDependencies) {
     refreshAccount,
     refreshProfiles,
     enqueueProfileRequests,
+    isAwaitingReadmission,
 
     recordSuspension(userId: string, conversationId: string): void {
       readmissions.set(userId, {

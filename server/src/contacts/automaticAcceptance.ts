@@ -1,0 +1,40 @@
+import { sql } from 'kysely';
+import type { Database } from '../database/types';
+import { matchBlock, matchUnconfirmedKey } from '../users/userConditions';
+
+/** True when both are active members of an open team in which the addressee has opted in. */
+function matchTeamOptIn(requesterId: string, addresseeId: string) {
+  return sql<boolean>`exists (
+    select from team_choices as choice
+    join memberships as addressee using (conversation_id, user_id)
+    join memberships as requester using (conversation_id)
+    join chains using (conversation_id)
+    where choice.user_id = ${addresseeId} and is_opted_in and addressee.status = 'active'
+      and requester.user_id = ${requesterId} and requester.status = 'active' and requester.pending_inviter_id is null
+      and state @> '{"isClosed": false}'
+  )`;
+}
+
+/**
+ * Whether a connection request needs no decision by its addressee. A block, an addressee who has declined or removed
+ * this requester, and an unconfirmed key on either side always need one.
+ */
+export async function isAcceptedAtOnce(
+  database: Database,
+  requesterId: string,
+  addresseeId: string,
+): Promise<boolean> {
+  const { rows } = await sql`
+    select from users
+    where id = ${addresseeId} and id <> ${requesterId} and suspended_at is null
+      and ${matchTeamOptIn(requesterId, addresseeId)}
+      and not ${matchBlock(requesterId, addresseeId)}
+      and not ${matchUnconfirmedKey(requesterId)} and not ${matchUnconfirmedKey(addresseeId)}
+      and not exists (
+        select from connections
+        where (requester_id, addressee_id) in ((${requesterId}, ${addresseeId}), (${addresseeId}, ${requesterId}))
+          and ended_by = ${addresseeId}
+      )
+  `.execute(database);
+  return rows.length > 0;
+}

@@ -1,0 +1,68 @@
+import { ProtocolError, type RouteOutput } from '@wardline/protocol';
+import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+import type { ServerContext } from '../context/serverContext';
+import { createNotMemberError } from '../conversations/memberships';
+import type { Database } from '../database/types';
+import { registerRoute } from '../http/registerRoute';
+import { assertPrivateGroupAdmin } from '../joinRequests/administeredGroups';
+import { runSessionTransaction } from '../users/userRepository';
+
+async function getTeam(
+  database: Database,
+  userId: string,
+  conversationId: string,
+): Promise<RouteOutput<'getTeam'>> {
+  const { rows } = await sql<RouteOutput<'getTeam'>>`
+    select teams.conversation_id is not null as "isTeam", is_opted_in as "isOptedIn"
+    from memberships left join teams using (conversation_id) left join team_choices using (conversation_id, user_id)
+    where conversation_id = ${conversationId} and user_id = ${userId} and status = 'active' and pending_inviter_id is null
+  `.execute(database);
+  if (!rows[0]) {
+    throw createNotMemberError(conversationId);
+  }
+  return rows[0];
+}
+
+export function registerTeamRoutes(
+  app: FastifyInstance,
+  context: ServerContext,
+): void {
+  registerRoute(app, context, 'getTeam', ({ session, input }) =>
+    getTeam(context.database, session.userId, input.conversationId),
+  );
+
+  // Deleting a team deletes its members' choices.
+  registerRoute(app, context, 'setTeam', ({ session, input }) =>
+    runSessionTransaction(context, session, [], async transaction => {
+      const { conversationId, isTeam } = input;
+      await assertPrivateGroupAdmin(transaction, session.userId, [
+        conversationId,
+      ]);
+      const statement = isTeam
+        ? sql`insert into teams values (${conversationId}) on conflict do nothing`
+        : sql`delete from teams where conversation_id = ${conversationId}`;
+      await statement.execute(transaction);
+      return getTeam(transaction, session.userId, conversationId);
+    }),
+  );
+
+  registerRoute(app, context, 'setTeamChoice', ({ session, input }) =>
+    runSessionTransaction(context, session, [], async transaction => {
+      const { conversationId, isOptedIn } = input;
+      await sql`
+        insert into team_choices (conversation_id, user_id, is_opted_in)
+        select conversation_id, ${session.userId}, ${isOptedIn} from teams where conversation_id = ${conversationId} for key share
+        on conflict (conversation_id, user_id) do update set is_opted_in = excluded.is_opted_in
+      `.execute(transaction);
+      const team = await getTeam(transaction, session.userId, conversationId);
+      if (!team.isTeam) {
+        throw new ProtocolError(
+          'invalid_state',
+          `group is not a team: conversationId=${conversationId}`,
+        );
+      }
+      return team;
+    }),
+  );
+}
