@@ -18,6 +18,8 @@ export {
   type Envelope,
   EXPIRY_DAY_OPTIONS,
   type ExpiryDays,
+  type ForwardOrigin,
+  MAX_FORWARD_AUTHOR_LENGTH,
 } from './payloads/envelope';
 export * from './payloads/payloadEncoding';
 export * from './payloads/payloadTypes';

@@ -5,6 +5,7 @@ import { createConversationPreviews } from '../services/messaging/conversationLi
 import { createDraftIndex } from '../services/messaging/drafts/draftIndex';
 import { createDrafts } from '../services/messaging/drafts/drafts';
 import { createFormDrafts } from '../services/messaging/drafts/formDrafts';
+import { createForwarder } from '../services/messaging/forwarding/forwarder';
 import { createDeferredPayloads } from '../services/messaging/inbox/deferredPayloads';
 import { createMessageApplier } from '../services/messaging/inbox/messageApplier';
 import { createPayloadApplier } from '../services/messaging/inbox/payloadApplier';
@@ -92,6 +93,13 @@ export function createMessagingServices(
       attachmentFiles,
       sendWithAttachments,
     ),
+    forwarder: createForwarder({
+      ...services,
+      attachmentFiles,
+      attachments,
+      composer,
+      sendWithAttachments,
+    }),
     receipts: createReadReceipts(services, attachments),
     drafts: createDrafts(services, draftIndex),
     formDrafts: createFormDrafts(services, draftIndex, services.timelineReader),

@@ -49,6 +49,7 @@ export interface ScreenSession extends Pick<
   | 'composer'
   | 'messageDeletion'
   | 'resender'
+  | 'forwarder'
   | 'attachments'
   | 'delivery'
   | 'receipts'

@@ -62,6 +62,10 @@ export const caseKinds = [
   defineConversationAction(
     'reopen_case',
     { caseId: idSchema, isStale },
-    { syncedSequence },
+    {
+      syncedSequence,
+      /** The sender is neither the case's author nor an admin. It only selects the payload version. */
+      isByMember: z.boolean().optional(),
+    },
   ),
 ];

@@ -3,6 +3,8 @@ import { professionSchema } from '../accounts';
 import {
   MAX_CASE_TITLE_LENGTH,
   MAX_GROUP_MEMBER_COUNT,
+  MAX_GROUP_TITLE_LENGTH,
+  MAX_PATIENT_REFERENCE_LENGTH,
   MAX_QUOTE_SNIPPET_LENGTH,
 } from '../limits';
 import {
@@ -31,6 +33,26 @@ export const writtenAtSchema = timestampSchema.optional();
 const quoteRefSchema = z.object({ messageId: idSchema, revision: countSchema });
 const threadRefSchema = z.object({ caseId: idSchema });
 
+export const MAX_FORWARD_AUTHOR_LENGTH = 400;
+
+/** The sender's claims about the message that it has copied. Recipients may not know its author, so it has no ids. */
+export const forwardOriginSchema = z.object({
+  authorName: createTextSchema(1, MAX_FORWARD_AUTHOR_LENGTH),
+  profession: professionSchema.optional(),
+  /** Of the copied revision, in server time. */
+  writtenAt: timestampSchema,
+  groupTitle: createTextSchema(0, MAX_GROUP_TITLE_LENGTH).optional(),
+  caseName: z
+    .object({
+      title: createTextSchema(0, MAX_CASE_TITLE_LENGTH).nullable(),
+      patientReference: createTextSchema(0, MAX_PATIENT_REFERENCE_LENGTH),
+    })
+    .optional(),
+  /** The source's value, which is the upper bound of the copy's. */
+  expiryDays: expiryDaysSchema.optional(),
+});
+export type ForwardOrigin = z.infer<typeof forwardOriginSchema>;
+
 /** The part of the envelope that its author chooses. */
 export const draftEnvelopeSchema = z.object({
   quote: quoteRefSchema.optional(),
@@ -38,6 +60,7 @@ export const draftEnvelopeSchema = z.object({
   isUrgent: z.boolean().optional(),
   mentionedUserIds: userIdsSchema.optional(),
   writtenAt: writtenAtSchema,
+  forwardedFrom: forwardOriginSchema.optional(),
 });
 export type DraftEnvelope = z.infer<typeof draftEnvelopeSchema>;
 

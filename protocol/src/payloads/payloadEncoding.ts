@@ -5,7 +5,15 @@ import { idSchema } from '../primitives';
 import { type Envelope, extractEnvelope } from './envelope';
 import { type Payload, PAYLOAD_KINDS, type PayloadDraft } from './payloadTypes';
 
-const PAYLOAD_VERSION = 1;
+/** Release 1.0.0 would drop these unnoticed, or show them without their patient. It keeps version 2 until its update. */
+const version2Schema = z.union([
+  z.object({ kind: z.literal('edit'), details: z.object({}) }),
+  z.object({ kind: z.literal('reopen_case'), isByMember: z.literal(true) }),
+  z.object({ forwardedFrom: z.object({ caseName: z.object({}) }) }),
+]);
+
+const getPayloadVersion = (payload: object) =>
+  version2Schema.safeParse(payload).success ? 2 : 1;
 
 const headerSchema = z.looseObject({
   version: z.number(),
@@ -63,7 +71,7 @@ export function parsePayloadDraft(input: {
 export function encodePayload(payload: Payload): string {
   const category = PAYLOAD_KINDS.get(payload.kind)?.category;
   return JSON.stringify({
-    version: PAYLOAD_VERSION,
+    version: getPayloadVersion(payload),
     ...(category === 'conversationAction' && { isAction: true }),
     ...payload,
   });
@@ -80,7 +88,7 @@ export function decodePayload(
   const schema = PAYLOAD_KINDS.get(header.kind)?.wireSchema;
   if (
     schema &&
-    header.version === PAYLOAD_VERSION &&
+    (header.version === 1 || header.version === getPayloadVersion(header)) &&
     header.requiredFields.every(name =>
       Object.keys(schema.shape).includes(name),
     )

@@ -1,4 +1,9 @@
-import { userIdsSchema, writtenAtSchema } from './envelope';
+import { caseDetailsSchema } from './cases';
+import {
+  forwardOriginSchema,
+  userIdsSchema,
+  writtenAtSchema,
+} from './envelope';
 import { defineMessageAction } from './payloadKind';
 import { messageTextSchema } from './text';
 
@@ -8,6 +13,10 @@ export const revisionKinds = [
     /** Added to the message's mentions. Previously mentioned users also need the correction. */
     mentionedUserIds: userIdsSchema.optional(),
     writtenAt: writtenAtSchema,
+    /** Replaces every field of a `case` message. `text` is then its title. */
+    details: caseDetailsSchema.optional(),
+    /** Replaces the origin of a forwarded message. */
+    forwardedFrom: forwardOriginSchema.optional(),
   }),
   defineMessageAction('delete', {}),
 ];

@@ -42,10 +42,15 @@ export function describeNotice(
     case 'group_created':
     case 'group_closed':
     case 'member_left':
-    case 'message_corrected':
     case 'case_reopened':
     case 'stale_reopening':
       return t(`notices.${notice.kind}.${actorForm}`, { actor });
+    case 'message_corrected':
+      return notice.isThreadRoot
+        ? t(`cases.correction.notice.${actorForm}`, { actor })
+        : t(`notices.message_corrected.${actorForm}`, { actor });
+    case 'source_changed':
+      return t(`forwarding.changeTitles.${notice.change}`);
     case 'message_pinned':
       return notice.hasReplacedOldest
         ? t(`notices.oldestPinReplaced.${actorForm}`, { actor })

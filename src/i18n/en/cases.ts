@@ -81,6 +81,19 @@ export const cases = {
     noMatchBody: 'Try other words, or remove a filter.',
     tag: '#{{tag}}',
   },
+  correction: {
+    title: 'Correct the card',
+    hint: 'The chat is told what changed, and earlier versions stay visible. To add a photo, send it in the thread.',
+    unchanged: 'Change a field first. Nothing has been sent.',
+    unavailableTitle: 'This card can’t be corrected',
+    unavailableBody: 'It was deleted, or you can no longer write in this chat.',
+    emptyField: 'Removed',
+    replacedValue: '{{value, isolate}} (was {{earlierValue, isolate}})',
+    notice: {
+      byYou: 'You corrected the case card',
+      byOther: '{{actor, isolate}} corrected the case card',
+    },
+  },
   resolution: {
     hint: 'What was decided, and what happens next. You can reopen the case later.',
     required: 'Write the conclusion.',

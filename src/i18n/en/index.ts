@@ -22,6 +22,7 @@ export { drafts } from './drafts';
 export { droppedActions } from './droppedActions';
 export { errors } from './errors';
 export { expiry } from './expiry';
+export { forwarding } from './forwarding';
 export { groups } from './groups';
 export { invites } from './invites';
 export { lists } from './lists';

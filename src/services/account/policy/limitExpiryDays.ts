@@ -6,7 +6,7 @@ import {
 
 /** The lower of `expiryDays` and `maxExpiryDays`, where 0 is unlimited. */
 export function limitExpiryDays(
-  { maxExpiryDays }: Policy,
+  { maxExpiryDays }: Pick<Policy, 'maxExpiryDays'>,
   expiryDays: ExpiryDays = 0,
 ): ExpiryDays {
   return maxExpiryDays > 0 && (expiryDays === 0 || expiryDays > maxExpiryDays)

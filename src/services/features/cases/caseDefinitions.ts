@@ -81,6 +81,9 @@ export const caseDefinitions: DefinitionsOf<
     summarizeContent: message => message.content,
     attachments: { field: 'photos', mediaType: PHOTO_MEDIA_TYPE },
     correctableField: null,
+    correctableDetails: 'details',
+    // A referral copies a case, after a review of its identifiers.
+    getForwardContent: null,
     // Without the `case` message, an unread reply names no patient.
     retention: 'thread_context',
     restatedBy: 'whole_state',
@@ -121,6 +124,7 @@ export const caseDefinitions: DefinitionsOf<
     retention: 'thread_context',
     restatedBy: 'text',
     getAlertHint: getEnvelopeAlertHint,
+    getForwardContent: ({ text }) => ({ kind: 'text', text }),
     completeDraft: addSyncedSequence,
 
     /** A copy must not undo a reopening or replace a later conclusion. */

@@ -14,6 +14,7 @@ export function createThreadDirectory(
     listThreads: cases.listCases,
     isThreadOpen: cases.isCaseOpen,
     onThreadClosed: cases.onCaseClosed,
+    getAuthorId: ref => cases.getCase(ref)?.authorId,
     hasThread: ref => !!cases.getCase(ref),
     listRootMessageIds: ref => cases.getCase(ref)?.cardMessageIds ?? [],
     findRootNotice({ conversationId, notice }) {

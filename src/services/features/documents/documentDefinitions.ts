@@ -46,6 +46,7 @@ export const documentDefinitions: DefinitionsOf<'document'> = {
     correctableField: 'text',
     retention: 'independent',
     restatedBy: 'text',
+    getForwardContent: ({ kind, text, fileName }) => ({ kind, text, fileName }),
     getResendContent: (_services, { content: { files, ...content } }) =>
       files.some(Boolean) ? content : null,
   },

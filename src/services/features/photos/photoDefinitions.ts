@@ -68,6 +68,7 @@ export const photoDefinitions: DefinitionsOf<'photo', PhotoServices> = {
     retention: 'independent',
     restatedBy: 'text',
     getAlertHint: getEnvelopeAlertHint,
+    getForwardContent: ({ kind, text }) => ({ kind, text }),
     getResendContent: (_services, { content: { kind, text, photos } }) =>
       photos.some(Boolean) ? { kind, text } : null,
   },

@@ -65,6 +65,7 @@ export const pollDefinitions: DefinitionsOf<'poll' | 'vote' | 'close_poll'> = {
     retention: 'independent',
     restatedBy: 'whole_state',
     getAlertHint: getEnvelopeAlertHint,
+    getForwardContent: null,
     // Votes belong to a message id, so the copy starts without any.
     getResendContent: (_services, { content, isPollClosed }) =>
       isPollClosed ? null : content,
@@ -100,9 +101,10 @@ export const pollDefinitions: DefinitionsOf<'poll' | 'vote' | 'close_poll'> = {
     isOrderIndependent: true,
     getUserAction: () => 'close_poll',
     getAlertHint: getSilentAlertHint,
-    canApply: (message, { senderId }) =>
-      message.senderId === senderId && isOpenPoll(message),
-    findDropReason: () => null,
+    canApply: (message, { senderId, isGroupAdmin }) =>
+      (message.senderId === senderId || isGroupAdmin) && isOpenPoll(message),
+    findDropReason: target =>
+      target && isOpenPoll(target) ? 'not_allowed' : null,
     reduceMessage: message => ({ ...message, isPollClosed: true }),
   },
 };

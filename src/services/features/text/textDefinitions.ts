@@ -21,6 +21,7 @@ export const textDefinitions: DefinitionsOf<'text'> = {
     retention: 'independent',
     restatedBy: 'text',
     getAlertHint: getEnvelopeAlertHint,
+    getForwardContent: content => content,
     getResendContent: (_services, message) => message.content,
   },
 };

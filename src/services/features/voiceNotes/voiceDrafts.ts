@@ -113,9 +113,9 @@ export function createVoiceDrafts({
           [{ plaintext, metadata: draft.metadata }],
           {
             ...options,
-            onQueue() {
+            onQueue(messageId) {
               formDrafts.setFormDraft(getDraftRef(timeline), null);
-              options.onQueue?.();
+              options.onQueue?.(messageId);
             },
           },
         );

@@ -42,6 +42,7 @@ export const voiceNoteDefinitions: DefinitionsOf<'voice'> = {
     correctableField: null,
     retention: 'independent',
     restatedBy: 'text',
+    getForwardContent: ({ kind }) => ({ kind }),
     getResendContent: (_services, { content: { kind, recordings } }) =>
       recordings.some(Boolean) ? { kind } : null,
   },

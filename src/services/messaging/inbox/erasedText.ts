@@ -19,9 +19,19 @@ export function applyActionToErasedText(
   const { sentAt } = tombstone;
   const { revisionCount, order, expiryDays } = erasedText;
   const edit = { editedAt: sentAt, order, earlierRevisions: [] };
+  const caseId = payloads.getThreadId(tombstone.content);
+  const details = action.kind === 'edit' ? action.details : undefined;
+  if (caseId && action.kind === 'edit' && !details) {
+    return null;
+  }
   const placeholder: MessageEntry = {
     ...tombstone,
-    content: { kind: 'text', text: '' },
+    content:
+      caseId && details
+        ? { kind: 'case', caseId, details, photos: [] }
+        : { kind: 'text', text: '' },
+    ...(action.kind === 'edit' &&
+      action.forwardedFrom && { forwardedFrom: action.forwardedFrom }),
     edit,
     ...(expiryDays > 0 && { expiryDays }),
   };

@@ -17,22 +17,28 @@ export interface AppliedMessageAction {
 
 type MessageActionApplierDependencies = Pick<
   MessageStores,
-  'contacts' | 'ownWatermarks' | 'payloads' | 'timelines' | 'unread' | 'userId'
+  | 'contacts'
+  | 'ownWatermarks'
+  | 'payloads'
+  | 'threads'
+  | 'timelines'
+  | 'unread'
+  | 'userId'
 >;
 
 /** Applies an action to its stored target. */
 export function createMessageActionApplier(
   services: MessageActionApplierDependencies,
 ) {
-  const { userId, payloads, timelines, ownWatermarks } = services;
+  const { userId, payloads, threads, timelines, ownWatermarks } = services;
   const appliedActions = createEventChannel<AppliedMessageAction>();
 
   function applyCorrection(
     origin: PayloadOrigin,
     corrected: MessageEntry,
   ): void {
-    const { sentAt, position } = origin;
-    storeCorrection(services, { ...corrected, position }, sentAt);
+    const { senderId, sentAt, position } = origin;
+    storeCorrection(services, { ...corrected, position }, sentAt, senderId);
     timelines.markApplied(origin, {
       caseId: corrected.caseId,
       index: timelines.getMessageIndex(corrected),
@@ -52,6 +58,36 @@ export function createMessageActionApplier(
       const corrected = { ...result, sentAt: origin.sentAt };
       timelines.addMessage({ ...corrected, isUnread: true });
       applyCorrection(origin, corrected);
+    }
+  }
+
+  /** A correction of a thread's root also applies to its shared copies. The first announces it, unless the root has. */
+  function correctRootCopies(
+    origin: AuthorizedOrigin,
+    action: MessageAction,
+  ): void {
+    const { conversationId, senderId } = origin;
+    const thread = { conversationId, caseId: action.targetMessageId };
+    if (threads.getAuthorId(thread) !== senderId) {
+      return;
+    }
+    for (const messageId of threads.listRootMessageIds(thread)) {
+      const copy = timelines.findMessage(conversationId, messageId);
+      if (!copy || messageId === thread.caseId) {
+        continue;
+      }
+      const root = { ...copy, messageId: thread.caseId, senderId };
+      const result = payloads.applyMessageAction(root, action, origin);
+      if (result === root) {
+        continue;
+      }
+      const corrected = { ...result, messageId, senderId: copy.senderId };
+      const announced = timelines.findAffectedMessage(origin);
+      if (announced && payloads.getThreadId(announced.content)) {
+        timelines.replaceMessage(corrected);
+      } else {
+        applyCorrection(origin, corrected);
+      }
     }
   }
 
@@ -88,6 +124,9 @@ export function createMessageActionApplier(
         applyCorrection(origin, changed);
       } else if (changed && changed !== target) {
         timelines.replaceMessage(changed);
+      }
+      if (isCorrection && action.details) {
+        correctRootCopies(origin, action);
       }
       // The sender's receipts follow a correction, so one that is never displayed here must not be acknowledged.
       if (isCorrection && position && !timelines.findAffectedMessage(origin)) {

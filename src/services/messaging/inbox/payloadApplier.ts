@@ -29,6 +29,7 @@ type PayloadApplierDependencies = Pick<
   | 'getPolicy'
   | 'ownWatermarks'
   | 'payloads'
+  | 'threads'
   | 'timelines'
   | 'unread'
   | 'userId'

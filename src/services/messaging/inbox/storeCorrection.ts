@@ -18,17 +18,24 @@ export function storeCorrection(
   }: StoreCorrectionDependencies,
   corrected: MessageEntry,
   correctedAt: number,
+  actorId = corrected.senderId,
 ): void {
-  const { senderId, messageId } = corrected;
-  const isUnread = senderId !== userId;
-  timelines.replaceMessage({ ...corrected, isUnread });
-  const noticeIndex = timelines.appendNotice(corrected, correctedAt, {
+  const { conversationId, messageId } = corrected;
+  const isUnread = actorId !== userId;
+  const caseId = payloads.getThreadId(corrected.content);
+  const notice = {
     kind: 'message_corrected',
-    actorId: senderId,
+    actorId,
     messageId,
     revision: getLatestRevision(corrected),
-  });
-  if (!isUnread || contacts.isBlocked(senderId)) {
+    ...(caseId && { isThreadRoot: true }),
+  } as const;
+  timelines.replaceMessage({ ...corrected, isUnread });
+  if (caseId) {
+    timelines.appendNotice({ conversationId, caseId }, correctedAt, notice);
+  }
+  const noticeIndex = timelines.appendNotice(corrected, correctedAt, notice);
+  if (!isUnread || contacts.isBlocked(actorId)) {
     return;
   }
   // The notice has no attachments, so it cannot represent a message that was skipped.

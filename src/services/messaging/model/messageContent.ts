@@ -56,6 +56,7 @@ export function createEnvelopedEntry(
     ...(envelope.isUrgent && {
       urgency: { acknowledgedAt: {}, isWithdrawn: false },
     }),
+    ...(envelope.forwardedFrom && { forwardedFrom: envelope.forwardedFrom }),
     ...(mentionedUserIds && { mentionedUserIds }),
     ...(!!expiryDays && { expiryDays }),
   };

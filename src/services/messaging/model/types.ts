@@ -1,5 +1,7 @@
 import type {
+  CaseDetails,
   ExpiryDays,
+  ForwardOrigin,
   Profession,
   SuspensionReason,
 } from '@wardline/protocol';
@@ -82,6 +84,13 @@ export interface RevisionTimes {
   readonly writtenAt?: number;
 }
 
+export interface Revision extends RevisionTimes {
+  /** Null when it was deleted from this device. */
+  readonly text: string | null;
+  /** Only for a kind with `correctableDetails`. */
+  readonly details?: CaseDetails;
+}
+
 /** A feature adds the state of its actions by declaration merging. */
 export interface MessageEntry extends TimelineRef, MessageRef, RevisionTimes {
   readonly type: 'message';
@@ -102,6 +111,7 @@ export interface MessageEntry extends TimelineRef, MessageRef, RevisionTimes {
     readonly messageId: string;
     readonly revision: number | null;
   };
+  readonly forwardedFrom?: ForwardOrigin;
   readonly mentionedUserIds?: readonly string[];
   readonly expiryDays?: ExpiryDays;
   /** An action of a later release targets this message, and may have changed it. */
@@ -110,10 +120,8 @@ export interface MessageEntry extends TimelineRef, MessageRef, RevisionTimes {
     readonly editedAt: number;
     readonly writtenAt?: number;
     readonly order: number;
-    /** Oldest first. A null `text` was deleted from this device. */
-    readonly earlierRevisions: readonly (RevisionTimes & {
-      readonly text: string | null;
-    })[];
+    /** Oldest first. */
+    readonly earlierRevisions: readonly Revision[];
   };
   readonly erasedText?: ErasedText;
   readonly urgency?: {
@@ -188,6 +196,8 @@ type CoreNotice = Readonly<
       actorId: string;
       messageId: string;
       revision: number;
+      /** Such a correction has a notice in the main timeline and another in the thread. */
+      isThreadRoot?: boolean;
     }
 >;
 

@@ -78,7 +78,10 @@ export function completePayload(
   );
   const expiryDays = limitExpiryDays(
     services.getPolicy(),
-    getExpiryDays(services, conversationId),
+    limitExpiryDays(
+      { maxExpiryDays: draft.forwardedFrom?.expiryDays ?? 0 },
+      getExpiryDays(services, conversationId),
+    ),
   );
   return payloads.completeDraft(conversationId, {
     ...payloads.replaceAttachments(draft, attachments),

@@ -1,6 +1,8 @@
 import {
   type Attachment,
+  type CaseDetails,
   type ContentDraft,
+  type DraftOf,
   MAX_QUOTE_SNIPPET_LENGTH,
   PAYLOAD_KINDS,
   truncateCodePoints,
@@ -38,6 +40,9 @@ interface AnyContentDefinition<Services> {
     readonly mediaType: MediaType<Services>;
   } | null;
   readonly correctableField: string | null;
+  readonly correctableDetails?: string;
+  readonly getForwardContent:
+    ((content: never) => ContentWithoutAttachments) | null;
   readonly retention: 'independent' | 'thread_context';
   readonly restatedBy: 'text' | 'whole_state';
   getResendContent(
@@ -75,6 +80,25 @@ export function createContentRules<Services>(
     return field ? (Reflect.get(content, field) as string) : null;
   }
 
+  function replaceCorrectableText<Value extends Kinded>(
+    content: Value,
+    text: string,
+  ): Value {
+    const field = findDefinition(content)?.correctableField;
+    return field ? { ...content, [field]: text } : content;
+  }
+
+  function getCorrectableDetails(content: Kinded): CaseDetails | undefined {
+    const field = findDefinition(content)?.correctableDetails;
+    return field ? (Reflect.get(content, field) as CaseDetails) : undefined;
+  }
+
+  /** A shared copy of a thread's root follows the corrections of the root, and takes none of its own. */
+  const isCorrectable = ({ messageId, content }: MessageEntry): boolean =>
+    (getCorrectableText(content) !== null ||
+      !!getCorrectableDetails(content)) &&
+    (getThreadId(content) ?? messageId) === messageId;
+
   /** The thread that `content` starts. */
   const getThreadId = (content: MessageContent): string | undefined =>
     content.kind === 'deleted'
@@ -94,7 +118,30 @@ export function createContentRules<Services>(
   return {
     getPrimaryText,
     getCorrectableText,
+    replaceCorrectableText,
+    isCorrectable,
     getRevisionText,
+    getThreadId,
+
+    getRevisionContent(content: MessageContent) {
+      const details = getCorrectableDetails(content);
+      return { text: getPrimaryText(content), ...(details && { details }) };
+    },
+
+    correctContent(
+      content: MessageContent,
+      { text, details }: DraftOf<'edit'>,
+    ): MessageContent | null {
+      const field = findDefinition(content)?.correctableDetails;
+      if (!field) {
+        return replaceCorrectableText(content, text);
+      }
+      return details ? { ...content, [field]: details } : null;
+    },
+
+    /** Null when `content` cannot be forwarded. */
+    getForwardContent: (content: MessageContent) =>
+      findDefinition(content)?.getForwardContent?.(content as never) ?? null,
 
     /** Excludes earlier revisions, so that a result never shows text that has been corrected. */
     getSearchText: (content: MessageContent): string =>
@@ -145,14 +192,6 @@ export function createContentRules<Services>(
         plaintext,
       ),
 
-    replaceCorrectableText<Value extends Kinded>(
-      content: Value,
-      text: string,
-    ): Value {
-      const field = findDefinition(content)?.correctableField;
-      return field ? { ...content, [field]: text } : content;
-    },
-
     createEntry(
       origin: PayloadOrigin,
       payload: ContentDraft | IncomingContent,
@@ -182,7 +221,7 @@ export function createContentRules<Services>(
         ...tombstone,
         caseId,
         ...(isLocallyDeleted(tombstone.content) &&
-          getCorrectableText(content) !== null && {
+          isCorrectable(message) && {
             erasedText: {
               revisionCount: getLatestRevision(message) + 1,
               order: edit?.order ?? -1,

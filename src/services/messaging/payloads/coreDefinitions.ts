@@ -24,17 +24,20 @@ export const coreDefinitions: DefinitionsOf<'edit' | 'delete'> = {
       cancelsMessageId: targetMessageId,
     }),
     canApply: (message, { senderId }, contentRules) =>
-      message.senderId === senderId &&
-      contentRules.getCorrectableText(message.content) !== null,
+      message.senderId === senderId && contentRules.isCorrectable(message),
     findDropReason: target => findTargetDropReason(target, () => null),
     reduceMessage(message, action, actor, contentRules) {
       const { content, edit, urgency, mentionedUserIds = [] } = message;
-      if (!isNewerAction(actor, edit)) {
+      const correctedContent = contentRules.correctContent(content, action);
+      if (!correctedContent || !isNewerAction(actor, edit)) {
         return message;
       }
       return {
         ...message,
-        content: contentRules.replaceCorrectableText(content, action.text),
+        content: correctedContent,
+        ...(message.forwardedFrom && {
+          forwardedFrom: action.forwardedFrom ?? message.forwardedFrom,
+        }),
         edit: {
           editedAt: actor.sentAt,
           ...createWriteTimeField(action, actor.sentAt),
@@ -42,7 +45,7 @@ export const coreDefinitions: DefinitionsOf<'edit' | 'delete'> = {
           earlierRevisions: [
             ...(edit?.earlierRevisions ?? []),
             {
-              text: contentRules.getCorrectableText(content),
+              ...contentRules.getRevisionContent(content),
               ...getLatestRevisionTimes(message),
             },
           ],

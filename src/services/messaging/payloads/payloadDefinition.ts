@@ -1,6 +1,7 @@
 import type {
   AlertHint,
   Attachment,
+  CaseDetails,
   ContentDraft,
   ContentPayload,
   ConversationAction,
@@ -20,6 +21,7 @@ import type {
   MessageContent,
   MessageEntry,
   MessageOf,
+  Revision,
   SummaryTypes,
 } from '../model/types';
 
@@ -81,11 +83,16 @@ interface ContentDefinition<Kind extends ContentKind, Services = unknown> {
           keyof ContentTypes[Kind];
         readonly mediaType: MediaType<Services>;
       };
-  /** The field that `edit` replaces. Null when the kind cannot be corrected. */
+  /** The field that `edit.text` replaces. Null when the kind has none. */
   readonly correctableField: Exclude<
     FieldOfType<ContentTypes[Kind], string>,
     'kind'
   > | null;
+  /** The field that `edit.details` replaces. */
+  readonly correctableDetails?: FieldOfType<ContentTypes[Kind], CaseDetails>;
+  /** The copy that Forward sends, without its attachments. Null for a kind that cannot be forwarded. */
+  readonly getForwardContent:
+    ((content: ContentTypes[Kind]) => ContentWithoutAttachments) | null;
   /** `thread_context` is kept past its `expiryDays` while its thread has unread messages. */
   readonly retention: 'independent' | 'thread_context';
   /**
@@ -189,9 +196,15 @@ export type ConversationActionDefinition<
 
 /** The queries that a reducer can run on content of any kind. */
 interface ContentCapabilities {
-  /** Null when the content cannot be corrected. */
-  getCorrectableText(content: MessageContent): string | null;
-  replaceCorrectableText(content: MessageContent, text: string): MessageContent;
+  isCorrectable(message: MessageEntry): boolean;
+  getRevisionContent(
+    content: MessageContent,
+  ): Pick<Revision, 'text' | 'details'>;
+  /** Null when `action` has nothing that `content` can take. */
+  correctContent(
+    content: MessageContent,
+    action: DraftOf<'edit'>,
+  ): MessageContent | null;
   /** Keeps no text or attachment. */
   createTombstone(message: MessageEntry, reason: DeletionReason): MessageEntry;
 }

@@ -82,19 +82,21 @@ export function createReadReceipts(
     const statuses = listUnreadAttachments(timeline, index).map(
       attachment => attachment.status,
     );
-    const areAttachmentsOffScreen =
-      statuses.length > 0 &&
-      index !== messageIndex &&
-      unread.isEntryUnread(timeline, messageIndex);
+    // A correction notice has no attachments, and only the corrected fields of a thread's root.
+    const isPartlyOffScreen =
+      (statuses.length > 0 ||
+        !!services.payloads.getThreadId(message.content)) &&
+      timelines.getEntry(timeline, index)?.type === 'notice' &&
+      unread.isEntryUnread(message, messageIndex);
     if (
-      areAttachmentsOffScreen ||
+      isPartlyOffScreen ||
       statuses.includes('pending') ||
       statuses.includes('failed') ||
       !timelineReader.isEntryVisible(message)
     ) {
       return;
     }
-    unread.removeUnreadEntry(timeline, messageIndex);
+    unread.removeUnreadEntry(message, messageIndex);
     // Content that no retry can load leaves the count with its placeholder, but gets no receipt.
     if (
       message.isUnread &&

@@ -24,13 +24,13 @@ export interface QuoteRef {
 
 export interface SendOptions extends Pick<
   DraftEnvelope,
-  'isUrgent' | 'mentionedUserIds' | 'writtenAt'
+  'forwardedFrom' | 'isUrgent' | 'mentionedUserIds' | 'writtenAt'
 > {
   readonly quote?: QuoteRef | null;
   /** For a caller that has stored attachments under the id before it sends. */
   readonly messageId?: string;
   /** Runs in the transaction that queues the message, for example to clear the draft. */
-  readonly onQueue?: () => void;
+  readonly onQueue?: (messageId: string) => void;
 }
 
 type ComposerDependencies = Pick<
@@ -124,7 +124,9 @@ export function createComposer(services: ComposerDependencies) {
     options: SendOptions = {},
   ): string {
     const { quote, isUrgent, mentionedUserIds = [], writtenAt } = options;
+    const { forwardedFrom, messageId = createId(crypto) } = options;
     const envelope: DraftEnvelope = {
+      ...(forwardedFrom && { forwardedFrom }),
       ...(quote && { quote }),
       ...(caseId && { thread: { caseId } }),
       ...(isUrgent && { isUrgent }),
@@ -132,7 +134,7 @@ export function createComposer(services: ComposerDependencies) {
       ...(writtenAt !== undefined && { writtenAt }),
     };
     return store.runTransaction(() => {
-      options.onQueue?.();
+      options.onQueue?.(messageId);
       // A group takes only its creator's default, when it is created.
       if (conversations.getConversation(conversationId).kind === 'direct') {
         applyDefaultExpiry(conversationId);
@@ -140,7 +142,7 @@ export function createComposer(services: ComposerDependencies) {
       return enqueuePayload(
         conversationId,
         { ...content, ...envelope },
-        options.messageId,
+        messageId,
       );
     });
   }

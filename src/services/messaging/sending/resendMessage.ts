@@ -1,17 +1,13 @@
 import { assertDefined } from '../../infrastructure/runtime/errors';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
-import type {
-  AttachmentFiles,
-  FileVariant,
-} from '../attachments/attachmentFiles';
-import { listAttachmentRefs, type PartRef } from '../attachments/attachmentRef';
-import { countParts } from '../model/attachmentParts';
+import type { AttachmentFiles } from '../attachments/attachmentFiles';
 import { getLatestRevisionTimes, isUrgent } from '../model/messageContent';
 import { INDEX_BY_CONVERSATION } from '../model/partitioning';
 import { getMessageKey } from '../model/refs';
 import type { MessageEntry } from '../model/types';
 import type { MessageStores } from '../stores/messageStores';
-import type { AttachmentSender, OutgoingFile } from './attachmentSender';
+import type { AttachmentSender } from './attachmentSender';
+import { readOutgoingFiles } from './readOutgoingFiles';
 
 export const resendMessageTables = {
   isMessageResent: defineTable<boolean>({
@@ -34,44 +30,6 @@ export function createMessageResender(
     payloads.getResendContent(message) !== null &&
     !resentFlags.get(getMessageKey(message));
 
-  async function readAttachments(
-    message: MessageEntry,
-  ): Promise<OutgoingFile[]> {
-    const attachments = payloads.listAttachments(message.content);
-    return Promise.all(
-      listAttachmentRefs(message, attachments).map(async ref => {
-        const description = `file of messageId=${ref.messageId} attachmentIndex=${ref.attachmentIndex}`;
-        const attachment = assertDefined(
-          attachments[ref.attachmentIndex],
-          description,
-        );
-        const { byteCount, partByteCount } = attachment;
-        const readVariant = async (
-          variant: FileVariant,
-          part?: PartRef['part'],
-        ) =>
-          assertDefined(
-            await files.readPlaintext({ ...ref, part }, variant),
-            description,
-          );
-        return {
-          plaintext: partByteCount
-            ? {
-                byteCount,
-                partByteCount,
-                readPart: (index: number) =>
-                  readVariant('full', { index, count: countParts(attachment) }),
-              }
-            : await readVariant('full'),
-          thumbnail: payloads.findMediaType(message.content)?.renderThumbnail
-            ? await readVariant('thumbnail')
-            : undefined,
-          metadata: attachment,
-        };
-      }),
-    );
-  }
-
   return {
     canResendMessage,
 
@@ -86,7 +44,7 @@ export function createMessageResender(
       await sendWithAttachments(
         message,
         content,
-        await readAttachments(message),
+        await readOutgoingFiles(payloads, files, message),
         {
           quote:
             quote && quote.revision !== null
@@ -95,6 +53,7 @@ export function createMessageResender(
           isUrgent: isUrgent(message),
           mentionedUserIds,
           writtenAt,
+          forwardedFrom: message.forwardedFrom,
           onQueue() {
             if (!canResendMessage(message)) {
               throw new Error(

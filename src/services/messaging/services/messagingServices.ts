@@ -4,6 +4,7 @@ import type { createChatList } from '../conversationList/chatList';
 import type { ConversationPreviews } from '../conversationList/conversationPreviews';
 import type { createDrafts } from '../drafts/drafts';
 import type { createFormDrafts } from '../drafts/formDrafts';
+import type { Forwarder } from '../forwarding/forwarder';
 import type { LogServices } from '../log/logServices';
 import type { createSyncStatusReader } from '../log/syncStatus';
 import type { Delivery } from '../receipts/delivery';
@@ -18,6 +19,7 @@ export interface MessagingServices extends LogServices {
   readonly composer: Composer;
   readonly messageDeletion: MessageDeletion;
   readonly resender: ReturnType<typeof createMessageResender>;
+  readonly forwarder: Forwarder;
   readonly attachmentFiles: AttachmentFiles;
   readonly attachments: Attachments;
   readonly sendWithAttachments: AttachmentSender;

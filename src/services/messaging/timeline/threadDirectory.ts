@@ -18,6 +18,8 @@ export interface ThreadDirectory {
   /** False until a message that starts the thread, or is in it, has been applied. */
   hasThread(thread: ThreadRef): boolean;
   hasReplies(thread: ThreadRef): boolean;
+  /** The author of the thread's original root. */
+  getAuthorId(thread: ThreadRef): string | undefined;
   getThreadLabel(thread: ThreadRef): ThreadLabel;
   /** The messages of an open thread do not expire. */
   isThreadOpen(thread: ThreadRef): boolean;

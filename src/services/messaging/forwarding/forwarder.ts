@@ -1,0 +1,151 @@
+import { assertDefined } from '../../infrastructure/runtime/errors';
+import type { AttachmentFiles } from '../attachments/attachmentFiles';
+import { listAttachmentRefs } from '../attachments/attachmentRef';
+import type { Attachments } from '../attachments/attachments';
+import type { LogServices } from '../log/logServices';
+import { getLatestRevision } from '../model/messageContent';
+import type { MessageEntry, TimelineRef } from '../model/types';
+import type { AttachmentSender } from '../sending/attachmentSender';
+import type { Composer, SendOptions } from '../sending/composer';
+import { readOutgoingFiles } from '../sending/readOutgoingFiles';
+import { type CopyLinksDependencies, createCopyLinks } from './copyLinks';
+import {
+  type CaseNaming,
+  createForwardOrigin,
+  findSourceCaseName,
+  type ForwardSources,
+  getCaseNaming,
+  type OriginDependencies,
+} from './forwardOrigin';
+
+/** The source was corrected or deleted after the user had seen it. */
+export class SourceChangedError extends Error {
+  override readonly name = 'SourceChangedError';
+}
+
+interface ForwarderDependencies
+  extends
+    CopyLinksDependencies,
+    OriginDependencies,
+    Pick<LogServices, 'outbox'> {
+  readonly attachmentFiles: AttachmentFiles;
+  readonly attachments: Attachments;
+  readonly composer: Composer;
+  readonly sendWithAttachments: AttachmentSender;
+}
+
+/** Copies messages to other timelines. A copy takes no urgency, mention, quote or earlier revision. */
+export function createForwarder(services: ForwarderDependencies) {
+  const { attachments, composer, conversations, outbox, payloads } = services;
+  const links = createCopyLinks(services);
+
+  const canForward = (message: MessageEntry): boolean =>
+    payloads.getForwardContent(message.content) !== null &&
+    !message.hasUnsupportedAction &&
+    !outbox.getItem(message);
+
+  /** Content from a case reaches a community only through a form that has the identifier review. */
+  const canForwardTo = (message: MessageEntry, conversationId: string) =>
+    canForward(message) &&
+    !(
+      conversations.isCommunity(conversationId) &&
+      findSourceCaseName(services, message)
+    );
+
+  /** The options that mark a message in `conversationId` as a copy of `sources`, and link it to them. */
+  function createCopyOptions(
+    sources: ForwardSources,
+    conversationId: string,
+    { naming, isVerbatim }: { naming: CaseNaming; isVerbatim: boolean },
+  ) {
+    return {
+      forwardedFrom: createForwardOrigin(
+        services,
+        sources,
+        conversationId,
+        naming,
+      ),
+      onQueue(messageId) {
+        for (const source of sources) {
+          const current = links.findReadableMessage(source);
+          if (
+            !current ||
+            getLatestRevision(current) !== getLatestRevision(source)
+          ) {
+            throw new SourceChangedError(
+              `source was corrected or deleted: messageId=${source.messageId}`,
+            );
+          }
+          links.linkCopy(source, { conversationId, messageId }, isVerbatim);
+        }
+      },
+    } satisfies SendOptions;
+  }
+
+  /** The `edit` that gives `copy` the current text and origin of its source. Null when none can. */
+  function findCopyCorrection(copy: MessageEntry) {
+    const record = links.getCopySource(copy);
+    const source = record && links.findReadableMessage(record.source);
+    const text =
+      source && record.isVerbatim && payloads.getPrimaryText(source.content);
+    return text && payloads.isCorrectable(copy)
+      ? ({
+          kind: 'edit',
+          targetMessageId: copy.messageId,
+          text,
+          forwardedFrom: createForwardOrigin(
+            services,
+            [source],
+            copy.conversationId,
+            getCaseNaming(copy.forwardedFrom),
+          ),
+        } as const)
+      : null;
+  }
+
+  return {
+    ...links,
+    canForward,
+    canForwardTo,
+    createCopyOptions,
+    findCopyCorrection,
+
+    /** False while an attachment has not been downloaded, and when all have been deleted from this device. */
+    hasStoredAttachments(message: MessageEntry): boolean {
+      const list = payloads.listAttachments(message.content);
+      const refs = listAttachmentRefs(message, list);
+      return (
+        (list.length === 0 || refs.length > 0) &&
+        refs.every(ref => attachments.getDownloadStatus(ref) === 'stored')
+      );
+    },
+
+    /** Works offline and resolves to the copy's id. When it rejects, nothing is queued. */
+    async forwardMessage(
+      message: MessageEntry,
+      timeline: TimelineRef,
+      naming: CaseNaming,
+    ): Promise<string> {
+      const { conversationId } = timeline;
+      if (!canForwardTo(message, conversationId)) {
+        throw new Error(
+          `message cannot be forwarded: messageId=${message.messageId} conversationId=${conversationId}`,
+        );
+      }
+      return services.sendWithAttachments(
+        timeline,
+        assertDefined(
+          payloads.getForwardContent(message.content),
+          `forward content of messageId=${message.messageId}`,
+        ),
+        await readOutgoingFiles(payloads, services.attachmentFiles, message),
+        createCopyOptions([message], conversationId, {
+          naming,
+          isVerbatim: true,
+        }),
+      );
+    },
+  };
+}
+
+export type Forwarder = ReturnType<typeof createForwarder>;
