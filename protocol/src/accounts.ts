@@ -59,11 +59,22 @@ export const AVAILABILITY_STATUSES = [
 export const availabilityStatusSchema = z.enum(AVAILABILITY_STATUSES);
 export type AvailabilityStatus = z.infer<typeof availabilityStatusSchema>;
 
+/** Applies to the status `on_call`. The operator checks none of it. */
+export const onCallDetailsSchema = z.object({
+  role: profileTextSchema.nullable().default(null),
+  /** A bleep or extension number. */
+  bleep: profileTextSchema.nullable().default(null),
+  /** Whether a verified account's connection request is accepted at once. */
+  acceptsVerified: z.boolean().default(false),
+});
+export type OnCallDetails = z.infer<typeof onCallDetailsSchema>;
+
 const availabilitySchema = z.object({
   status: availabilityStatusSchema,
   endsAt: timestampSchema,
   /** Null also while the cover is signed out, suspended or off duty, or either of the two has blocked the other. */
   cover: z.object({ userId: idSchema, fullName: z.string() }).nullable(),
+  onCall: onCallDetailsSchema.optional(),
 });
 export type Availability = z.infer<typeof availabilitySchema>;
 
@@ -76,7 +87,7 @@ export const profileSchema = z.object({
   organisation: z.string().nullable(),
   /** Set by the operator, and cleared when the name, profession or identity key changes. */
   isVerified: z.boolean(),
-  /** Null when unset, ended, or the viewer is not a connection and the profile is not listed. */
+  /** Null when unset or ended, and for a viewer who is not verified, a connection, or in the same private group. */
   availability: availabilitySchema.nullable(),
   /** `signed_out` includes revocation and suspension. A device sets `left` on its copy of a deleted account's profile. */
   departure: z.enum(['signed_out', 'left']).optional(),

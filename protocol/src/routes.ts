@@ -3,6 +3,7 @@ import {
   accountSchema,
   availabilityStatusSchema,
   contactSchema,
+  onCallDetailsSchema,
   professionSchema,
   profileInputSchema,
   profileSchema,
@@ -186,6 +187,7 @@ export const routes = {
       status: availabilityStatusSchema,
       endsAt: timestampSchema,
       coverUserId: idSchema.nullable().default(null),
+      onCall: onCallDetailsSchema.optional(),
     }),
     accountSchema,
   ),
@@ -335,6 +337,9 @@ export const routes = {
     z.object({
       query: z.string().max(200),
       profession: professionSchema.optional(),
+      /** The words "on call" in `query` have the same effect. */
+      isOnCall: z.boolean().optional(),
+      organisation: profileTextSchema.optional(),
       pageToken: z.string().max(1024).optional(),
     }),
     z.object({

@@ -4,7 +4,6 @@ import * as conversations from './0002_conversations';
 import * as media from './0003_media';
 import * as codeRequests from './0004_code_requests';
 import * as canonicalPhones from './0005_canonical_phones';
-import * as directorySuffixes from './0006_directory_suffixes';
 import * as concealedBlocks from './0007_concealed_blocks';
 import * as paging from './0008_paging';
 import * as staffRoster from './0009_staff_roster';
@@ -12,6 +11,7 @@ import * as wakeTokens from './0010_wake_tokens';
 import * as provisionalSessions from './0012_provisional_sessions';
 import * as transfers from './0013_transfers';
 import * as joinRequests from './0014_join_requests';
+import * as onCall from './0015_on_call';
 import * as communities from './0016_communities';
 import * as teachingLibrary from './0017_teaching_library';
 
@@ -22,7 +22,6 @@ export const migrations: Record<string, Migration> = {
   '0003_media': media,
   '0004_code_requests': codeRequests,
   '0005_canonical_phones': canonicalPhones,
-  '0006_directory_suffixes': directorySuffixes,
   '0007_concealed_blocks': concealedBlocks,
   '0008_paging': paging,
   '0009_staff_roster': staffRoster,
@@ -30,6 +29,7 @@ export const migrations: Record<string, Migration> = {
   '0012_provisional_sessions': provisionalSessions,
   '0013_transfers': transfers,
   '0014_join_requests': joinRequests,
+  '0015_on_call': onCall,
   '0016_communities': communities,
   '0017_teaching_library': teachingLibrary,
 };

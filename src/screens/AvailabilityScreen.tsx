@@ -15,6 +15,7 @@ import {
   EndTimeField,
   roundUpToTimeStep,
 } from '../components/availability/EndTimeField';
+import { OnCallFields } from '../components/availability/OnCallFields';
 import { useAvailability } from '../components/availability/useAvailability';
 import { showErrorIfClosed } from '../hooks/errorToasts';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
@@ -24,6 +25,10 @@ import { t } from '../i18n';
 import { getErrorText } from '../i18n/getErrorText';
 import { closeSavedScreen } from '../navigation/routes/closeSavedScreen';
 import type { MainScreenProps } from '../navigation/routes/types';
+import {
+  EMPTY_ON_CALL_DRAFT,
+  parseOnCallDraft,
+} from '../services/account/availability/onCallDraft';
 import { Button, Card, FormPage, InlineError, Row, Sheet } from '../ui';
 
 const DEFAULT_DURATION_MS = 8 * HOUR_MS;
@@ -46,7 +51,8 @@ export function AvailabilityScreen({
   const [values, setValues] = useState(initialValues);
   const [isEndInPast, setIsEndInPast] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { status, endsAt, cover } = values;
+  const { status, endsAt, cover, onCall = EMPTY_ON_CALL_DRAFT } = values;
+  const onCallResult = status === 'on_call' ? parseOnCallDraft(onCall) : null;
   const coverName = useLiveQuery(
     ({ names }) => cover && names.getPersonName(cover.userId),
     [cover],
@@ -92,7 +98,12 @@ export function AvailabilityScreen({
     if (endsAt <= serverClock.getEstimateMs()) {
       setIsEndInPast(true);
     } else {
-      mutate({ status, endsAt, coverUserId: cover?.userId ?? null });
+      mutate({
+        status,
+        endsAt,
+        coverUserId: cover?.userId ?? null,
+        onCall: onCallResult?.data,
+      });
     }
   }
 
@@ -114,7 +125,7 @@ export function AvailabilityScreen({
           <Button
             label={t('common.save')}
             isLoading={isPending && !!variables}
-            isDisabled={isPending && !variables}
+            isDisabled={(isPending && !variables) || !!onCallResult?.error}
             onPress={saveAvailability}
           />
         </>
@@ -141,6 +152,12 @@ export function AvailabilityScreen({
         endsAt={endsAt}
         onChange={timeMs => updateValues({ endsAt: timeMs })}
       />
+      {status === 'on_call' && (
+        <OnCallFields
+          draft={onCall}
+          onChange={draft => updateValues({ onCall: draft })}
+        />
+      )}
       <Card hasMargin={false}>
         <Row
           icon={UserRoundCheck}

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { Profession } from '@wardline/protocol';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -12,6 +11,11 @@ import {
 } from '../components/contacts/buildContactListItems';
 import { ContactRow } from '../components/contacts/ContactRow';
 import { ContactShortcuts } from '../components/contacts/ContactShortcuts';
+import { DirectoryFilterChips } from '../components/contacts/DirectoryFilterChips';
+import {
+  type DirectoryFilters,
+  searchFilteredContacts,
+} from '../components/contacts/directoryFilters';
 import { DirectoryFooter } from '../components/contacts/DirectoryFooter';
 import { DirectoryHeader } from '../components/contacts/DirectoryHeader';
 import { InviteSheet } from '../components/contacts/InviteSheet';
@@ -39,32 +43,34 @@ export function ContactsScreen() {
   const inviteMutation = useInviteMutation();
   const [searchText, setSearchText] = useState('');
   const [isBrowsing, setIsBrowsing] = useState(false);
-  const [profession, setProfession] = useState<Profession>();
+  const [filters, setFilters] = useState<DirectoryFilters>({});
   const query = searchText.trim();
-  const isDirectoryOpen = isBrowsing || query !== '';
-  const directory = useDirectoryQuery(
-    isDirectoryOpen ? query : null,
-    profession,
-  );
+  const isDirectoryOpen =
+    isBrowsing || query !== '' || !!filters.isOnCall || !!filters.organisation;
+  const directory = useDirectoryQuery(isDirectoryOpen ? query : null, filters);
 
   const items = useLiveQuery(
-    ({ contacts }) =>
+    session =>
       buildContactListItems(
-        isDirectoryOpen && query === ''
-          ? []
-          : contacts.searchContacts(LISTED_STATES, query),
+        isDirectoryOpen
+          ? searchFilteredContacts(session, query, filters)
+          : session.contacts.searchContacts(LISTED_STATES),
         isDirectoryOpen
           ? directory.profiles.map(
               profile =>
-                contacts.getContact(profile.userId) ?? {
+                session.contacts.getContact(profile.userId) ?? {
                   profile,
                   state: 'none',
                 },
             )
           : null,
       ),
-    [query, isDirectoryOpen, directory.profiles],
+    [query, filters, isDirectoryOpen, directory.profiles],
   );
+
+  function changeFilters(changes: DirectoryFilters): void {
+    setFilters({ ...filters, ...changes });
+  }
 
   function changeSearchText(text: string): void {
     setSearchText(text);
@@ -75,13 +81,14 @@ export function ContactsScreen() {
     Keyboard.dismiss();
     changeSearchText('');
     setIsBrowsing(false);
+    setFilters({});
   }
 
   useAndroidBack(useIsFocused() && isDirectoryOpen, closeDirectory);
 
   // A filter left from an earlier search would hide results of the next.
-  if (!isDirectoryOpen && profession) {
-    setProfession(undefined);
+  if (!isDirectoryOpen && filters.profession) {
+    setFilters({});
   }
 
   function renderItem({ item }: { item: ContactListItem }) {
@@ -99,8 +106,8 @@ export function ContactsScreen() {
       case 'directoryHeader':
         return (
           <DirectoryHeader
-            profession={profession}
-            onProfessionChange={setProfession}
+            profession={filters.profession}
+            onProfessionChange={profession => changeFilters({ profession })}
           />
         );
     }
@@ -127,6 +134,7 @@ export function ContactsScreen() {
           onChangeText={changeSearchText}
         />
       </TabHeader>
+      <DirectoryFilterChips filters={filters} onChange={changeFilters} />
       <FlashList
         ref={listRef}
         data={items}

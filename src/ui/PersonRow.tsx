@@ -12,6 +12,8 @@ export interface PersonRowProps {
   id: string;
   name: string;
   subtitle?: string;
+  /** Non-interactive content below the subtitle. */
+  detail?: ReactNode;
   avatarIcon?: IconComponent;
   avatarSize?: number;
   /** Non-interactive content inside the pressable area, such as a StatusPill. */
@@ -29,6 +31,7 @@ export function PersonRow({
   id,
   name,
   subtitle,
+  detail,
   avatarIcon,
   avatarSize,
   trailing,
@@ -56,6 +59,7 @@ export function PersonRow({
             {subtitle}
           </AppText>
         ) : null}
+        {detail}
       </View>
       {trailing}
       {isChecked !== undefined && <SelectionMark isChecked={isChecked} />}

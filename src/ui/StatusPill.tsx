@@ -13,6 +13,7 @@ interface StatusPillProps {
   label: string;
   tone?: StatusTone;
   icon?: IconComponent;
+  isMultiline?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -20,6 +21,7 @@ export function StatusPill({
   label,
   tone = 'neutral',
   icon: Icon,
+  isMultiline = false,
   style,
 }: StatusPillProps) {
   const { text: color, tint } = useTheme().tones[tone];
@@ -28,7 +30,7 @@ export function StatusPill({
       {Icon && <Icon size={12} strokeWidth={2.6} color={color} />}
       <AppText
         variant="badge"
-        numberOfLines={1}
+        numberOfLines={isMultiline ? undefined : 1}
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={[styles.label, { color }]}
       >

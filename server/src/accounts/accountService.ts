@@ -15,7 +15,7 @@ import { getContactState } from '../connections/toContact';
 import type { AccountContext } from '../context/accountContext';
 import type { ServerContext } from '../context/serverContext';
 import type { DatabaseTransaction } from '../database/types';
-import { updateDirectoryEntry } from '../directory/directoryRepository';
+import { updateDirectoryEntry } from '../directory/directoryIndex';
 import { findSuggestedProfile } from '../staffRoster/rosterRepository';
 import type { Session } from '../users/sessions';
 import {
@@ -127,7 +127,7 @@ export async function publishPrekey(
 export async function setAvailability(
   context: Pick<AccountContext, 'clock' | 'config' | 'database' | 'relay'>,
   session: Session,
-  { status, endsAt, coverUserId }: RouteInput<'setAvailability'>,
+  { status, endsAt, coverUserId, onCall }: RouteInput<'setAvailability'>,
 ): Promise<Account> {
   const { maxAvailabilityDurationMs } = context.config.limits;
   const durationMs = endsAt - context.clock.getWallTimeMs();
@@ -156,6 +156,7 @@ export async function setAvailability(
       availability_status: status,
       availability_ends_at: new Date(endsAt),
       cover_user_id: coverUserId,
+      on_call_details: (status === 'on_call' && onCall) || null,
     });
     const [view] = await loadUserViews(transaction, userId, [userId]);
     if (view?.cover_user_id && !hasEffectiveCover(view, context.clock)) {

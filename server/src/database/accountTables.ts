@@ -1,5 +1,6 @@
 import type {
   AvailabilityStatus,
+  OnCallDetails,
   Prekey,
   Profession,
   Profile,
@@ -25,6 +26,7 @@ interface UsersTable {
   availability_status: AvailabilityStatus | null;
   availability_ends_at: Date | null;
   cover_user_id: string | null;
+  on_call_details: OnCallDetails | null;
   /** Connections of an earlier device that ended without confirming the current one. */
   lost_connection_count: Generated<number>;
   created_at: Date;
@@ -104,8 +106,12 @@ interface InvitesTable {
   reserved_by: string | null;
 }
 
-/** One row per searchable term of a listed user. */
+/** One row per searchable term of a listed user, and a second set of rows while the user is on call. */
 interface DirectoryTermsTable {
+  /** See `getSection`. */
+  section: number;
+  /** For an on-call row, the end of that status. */
+  expires_at: Date | null;
   term: string;
   sort_name: string;
   user_id: string;

@@ -1,12 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { UserRow } from '../database/accountTables';
-import type { Database, DatabaseTransaction } from '../database/types';
-import { toDeclaredProfile } from '../users/userViews';
-import {
-  extractProfileTerms,
-  getSortName,
-  type IndexedProfile,
-} from './searchTerms';
+import type { Database } from '../database/types';
+import { getSection } from './directoryIndex';
 
 const MAX_CODE_POINT = '\u{10ffff}';
 /** Enough rows for a page when the words of a query often occur together. */
@@ -18,43 +12,16 @@ export type DirectoryCursor = readonly [
   term: string,
   sortName: string,
   userId: string,
+  section: number,
 ];
-
-export function toTermRows(profile: IndexedProfile) {
-  const terms = extractProfileTerms(profile);
-  const sortName = getSortName(profile.fullName);
-  const allTerms = ` ${terms.join(' ')}`;
-  return terms.map((term, index) => ({
-    term,
-    sort_name: sortName,
-    user_id: profile.userId,
-    previous_term: terms[index - 1] ?? '',
-    all_terms: allTerms,
-  }));
-}
-
-/** Call after any change to the profile, the keys or the suspension of `user`. */
-export async function updateDirectoryEntry(
-  transaction: DatabaseTransaction,
-  user: UserRow,
-): Promise<void> {
-  await transaction
-    .deleteFrom('directory_terms')
-    .where('user_id', '=', user.id)
-    .execute();
-  const profile = toDeclaredProfile(user);
-  if (!profile || !user.is_listed || !user.prekey || user.suspended_at) {
-    return;
-  }
-  await transaction
-    .insertInto('directory_terms')
-    .values(toTermRows(profile))
-    .execute();
-}
 
 export interface DirectoryQuery {
   /** A match has a term for each prefix. The first fixes the order. None contains a LIKE wildcard. */
   readonly prefixes: readonly string[];
+  /** Selects the users who are on call at this time. */
+  readonly onCallAt?: Date;
+  /** Limits the search to these users. */
+  readonly candidateIds?: readonly string[];
   readonly excludedUserId: string;
   readonly pageSize: number;
 }
@@ -63,10 +30,11 @@ export interface DirectoryQuery {
 async function findMatchingUserIds(
   database: Database,
   prefixes: readonly string[],
+  isInSection: RawBuilder<unknown>,
 ): Promise<string[] | null> {
   const { rows } = await sql<{ user_id: string }>`
     select user_id from directory_terms
-    where previous_term = '' and list_prefixes(all_terms) @> ${prefixes}::text[]
+    where previous_term = '' and list_prefixes(all_terms) @> ${prefixes}::text[] and ${isInSection}
     limit ${MAX_SORTED_MATCH_COUNT + 1}
   `.execute(database);
   return rows.length > MAX_SORTED_MATCH_COUNT
@@ -74,44 +42,61 @@ async function findMatchingUserIds(
     : rows.map(row => row.user_id);
 }
 
-/** Returns up to `pageSize + 1` matches. Every source gives the same order, so successive pages may use different ones. */
-async function findPageRows(
+/** Returns up to `rowCount` matches. Every source gives the same order, so successive pages may use different ones. */
+async function findSectionMatches(
   database: Database,
-  { prefixes, excludedUserId, pageSize }: DirectoryQuery,
+  { prefixes, onCallAt, candidateIds, excludedUserId }: DirectoryQuery,
+  section: number,
+  rowCount: number,
   cursor?: DirectoryCursor,
-) {
+): Promise<DirectoryCursor[]> {
   const [scanPrefix = ''] = prefixes;
+  const isCurrent = onCallAt
+    ? sql`expires_at > ${onCallAt}`
+    : sql`expires_at is null`;
   const isInRange = sql`
-    ${cursor ? sql`(term, sort_name, user_id) > (${sql.join(cursor)})` : sql`term >= ${scanPrefix}`}
-    and term < ${scanPrefix + MAX_CODE_POINT}
+    section = ${section} and term >= ${cursor?.[0] ?? scanPrefix} and term < ${scanPrefix + MAX_CODE_POINT}
+    ${cursor ? sql`and (term, sort_name, user_id) > (${sql.join(cursor.slice(0, 3))})` : sql``}
   `;
   async function selectMatches(source: RawBuilder<unknown>) {
     // `previous_term` keeps only a user's first term in the range, so that no user appears twice.
-    // `coalesce` hides the patterns from the planner, which would underestimate the matches and sort the whole range.
+    // `coalesce` hides the filters from the planner, which would underestimate the matches and sort the whole range.
     const { rows } = await sql<
       Record<'term' | 'sort_name' | 'user_id', string>
     >`
       select term, sort_name, user_id from ${source} as source
       where ${isInRange} and previous_term < ${scanPrefix} and user_id <> ${excludedUserId}
-        and coalesce(all_terms like all(${prefixes.map(prefix => `% ${prefix}%`)}), false)
-      order by term, sort_name, user_id limit ${pageSize + 1}
+        and coalesce(${isCurrent} and all_terms like all(${prefixes.map(prefix => `% ${prefix}%`)}), false)
+      order by term, sort_name, user_id limit ${rowCount}
     `.execute(database);
-    return rows;
+    return rows.map(
+      row => [row.term, row.sort_name, row.user_id, section] as const,
+    );
   }
+  // `offset 0` keeps the planner from also reading the whole index range.
+  const selectUserMatches = (userIds: readonly string[]) =>
+    selectMatches(
+      sql`(select * from directory_terms where user_id = any(${userIds}::uuid[]) offset 0)`,
+    );
 
+  if (candidateIds) {
+    return selectUserMatches(candidateIds);
+  }
   if (prefixes.length > 1) {
-    const rows = await selectMatches(sql`(
+    const matches = await selectMatches(sql`(
       select * from directory_terms where ${isInRange} order by term, sort_name, user_id limit ${SHORT_SCAN_ROW_COUNT}
     )`);
-    if (rows.length > pageSize) {
-      return rows;
+    if (matches.length === rowCount) {
+      return matches;
     }
-    const userIds = await findMatchingUserIds(database, prefixes);
+    // `+ 0` keeps the planner from reading the whole section through the primary key.
+    const userIds = await findMatchingUserIds(
+      database,
+      prefixes,
+      sql`section + 0 = ${section} and ${isCurrent}`,
+    );
     if (userIds) {
-      // `offset 0` keeps the planner from also reading the whole index range.
-      return selectMatches(
-        sql`(select * from directory_terms where user_id = any(${userIds}::uuid[]) offset 0)`,
-      );
+      return userIds.length > 0 ? selectUserMatches(userIds) : [];
     }
   }
   return selectMatches(sql`directory_terms`);
@@ -122,14 +107,26 @@ export async function findDirectoryPage(
   query: DirectoryQuery,
   cursor?: DirectoryCursor,
 ): Promise<{ userIds: string[]; nextCursor: DirectoryCursor | null }> {
-  const { pageSize } = query;
-  const rows = await findPageRows(database, query, cursor);
-  const lastRow = rows.length > pageSize ? rows[pageSize - 1] : undefined;
+  const { pageSize, onCallAt } = query;
+  const cursorSection = cursor?.[3] ?? 0;
+  const matches: DirectoryCursor[] = [];
+  for (const isVerified of [true, false]) {
+    const section = getSection(onCallAt !== undefined, isVerified);
+    if (section >= cursorSection && matches.length <= pageSize) {
+      matches.push(
+        ...(await findSectionMatches(
+          database,
+          query,
+          section,
+          pageSize + 1 - matches.length,
+          section === cursorSection ? cursor : undefined,
+        )),
+      );
+    }
+  }
   return {
-    userIds: rows.slice(0, pageSize).map(row => row.user_id),
-    nextCursor: lastRow
-      ? [lastRow.term, lastRow.sort_name, lastRow.user_id]
-      : null,
+    userIds: matches.slice(0, pageSize).map(([, , userId]) => userId),
+    nextCursor: (matches.length > pageSize && matches[pageSize - 1]) || null,
   };
 }
 

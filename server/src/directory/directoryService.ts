@@ -1,25 +1,39 @@
 import {
   idSchema,
   parseJson,
+  parseOnCallQuery,
   type Profile,
   ProtocolError,
   type RouteInput,
   type RouteOutput,
 } from '@wardline/protocol';
+import { sql } from 'kysely';
 import { z } from 'zod';
+import { selectConfirmedConnections } from '../connections/connectionRepository';
 import type { ServerContext } from '../context/serverContext';
+import type { Database } from '../database/types';
 import { consumeRateLimit } from '../rateLimits/rateLimits';
+import { getDate } from '../runtime/clock';
 import { findCanonicalPhone } from '../users/canonicalPhone';
-import { loadUserViews, toProfile } from '../users/userViews';
+import { getUser } from '../users/userRepository';
+import {
+  loadUserViews,
+  selectGroupPeerIds,
+  toProfile,
+} from '../users/userViews';
 import {
   type DirectoryCursor,
   findDirectoryPage,
   findListedUserIdByPhone,
 } from './directoryRepository';
-import { extractQueryWords, getProfessionTerm } from './searchTerms';
+import {
+  extractQueryWords,
+  getOrganisationTerm,
+  getProfessionTerm,
+} from './searchTerms';
 
-const termSchema = z.string().regex(/^[\p{L}\p{M}\p{N} :]*$/u);
-const cursorSchema = z.tuple([termSchema, termSchema, idSchema]);
+const termSchema = z.string().regex(/^[\p{L}\p{M}\p{N} :@]*$/u);
+const cursorSchema = z.tuple([termSchema, termSchema, idSchema, z.int()]);
 
 function decodePageToken(
   pageToken: string,
@@ -49,11 +63,26 @@ async function loadProfilesInOrder(
     .flatMap(view => toProfile(view, clock) ?? []);
 }
 
+/** The users whose availability the viewer may see, or undefined for a verified viewer, who may see everyone's. */
+async function listVisibleAvailabilityIds(
+  database: Database,
+  viewerId: string,
+): Promise<string[] | undefined> {
+  if ((await getUser(database, viewerId)).is_verified) {
+    return undefined;
+  }
+  const { rows } = await sql<{ user_id: string }>`
+    ${selectGroupPeerIds(viewerId)} union ${selectConfirmedConnections(database, viewerId)}
+  `.execute(database);
+  return rows.map(row => row.user_id);
+}
+
 export async function searchDirectory(
   context: Pick<ServerContext, 'clock' | 'config' | 'database'>,
   viewerId: string,
-  { query, profession, pageToken }: RouteInput<'searchDirectory'>,
+  input: RouteInput<'searchDirectory'>,
 ): Promise<RouteOutput<'searchDirectory'>> {
+  const { query, profession, organisation, pageToken } = input;
   await consumeRateLimit(context, 'directoryQueriesPerMinute', viewerId);
   const phone = findCanonicalPhone(query);
   if (phone) {
@@ -66,9 +95,13 @@ export async function searchDirectory(
       nextPageToken: null,
     };
   }
-  const prefixes = [...new Set(extractQueryWords(query))];
-  if (prefixes.length === 0 && query.trim() !== '') {
+  const { text, isOnCall } = parseOnCallQuery(query);
+  const prefixes = [...new Set(extractQueryWords(text))];
+  if (prefixes.length === 0 && text.trim() !== '' && !isOnCall) {
     return { profiles: [], nextPageToken: null };
+  }
+  if (organisation) {
+    prefixes.push(getOrganisationTerm(organisation));
   }
   if (profession || prefixes.length === 0) {
     prefixes.push(getProfessionTerm(profession));
@@ -77,6 +110,13 @@ export async function searchDirectory(
     context.database,
     {
       prefixes,
+      ...((isOnCall || input.isOnCall) && {
+        onCallAt: getDate(context.clock),
+        candidateIds: await listVisibleAvailabilityIds(
+          context.database,
+          viewerId,
+        ),
+      }),
       excludedUserId: viewerId,
       pageSize: context.config.limits.directoryPageSize,
     },

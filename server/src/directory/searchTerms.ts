@@ -1,8 +1,11 @@
+import { hash } from 'node:crypto';
 import {
   foldSearchText,
+  getOrganisationKey,
   joinUnspacedWords,
   listUnspacedSuffixes,
   removeTitles,
+  stemSpecialties,
   truncateCodePoints,
   type Profession,
   type Profile,
@@ -16,7 +19,12 @@ const JOINING_PUNCTUATION = /['.]/g;
 
 export type IndexedProfile = Pick<
   Profile,
-  'userId' | 'fullName' | 'profession' | 'specialisation' | 'organisation'
+  | 'userId'
+  | 'fullName'
+  | 'profession'
+  | 'specialisation'
+  | 'organisation'
+  | 'isVerified'
 >;
 
 function splitWords(foldedText: string): string[] {
@@ -26,12 +34,17 @@ function splitWords(foldedText: string): string[] {
 }
 
 export function extractQueryWords(query: string): string[] {
-  return splitWords(removeTitles(foldSearchText(query)));
+  return splitWords(stemSpecialties(removeTitles(foldSearchText(query))));
 }
 
 /** The colon keeps filter terms apart from words. Without a profession, the result is a prefix of every filter term. */
 export function getProfessionTerm(profession?: Profession): string {
   return `:${profession ?? ''}`;
+}
+
+/** A hash of fixed length, so that no organisation's term is a prefix of another's. */
+export function getOrganisationTerm(organisation: string): string {
+  return `@${hash('sha256', getOrganisationKey(organisation)).slice(0, 10)}`;
 }
 
 export function getSortName(fullName: string): string {
@@ -41,25 +54,35 @@ export function getSortName(fullName: string): string {
   );
 }
 
-/** Returns distinct terms in the byte order of the index. "O'Brien" yields "o", "brien" and "obrien". */
-export function extractProfileTerms(profile: IndexedProfile): string[] {
-  const text = foldSearchText(
-    [
-      profile.fullName,
-      profile.profession,
-      profile.specialisation,
-      profile.organisation,
-    ].join(', '),
-  );
-  const terms = new Set([
-    getProfessionTerm(profile.profession),
-    ...splitWords(text),
-    ...splitWords(text.replace(JOINING_PUNCTUATION, '')),
-    ...splitWords(joinUnspacedWords(text))
-      .flatMap(listUnspacedSuffixes)
-      .slice(0, MAX_SUFFIX_COUNT),
-  ]);
-  return [...terms].sort((left, right) =>
+/** The words by which `text` is found. "O'Brien" yields "o", "brien" and "obrien". */
+export function extractTerms(text: string): string[] {
+  const foldedText = foldSearchText(text);
+  return [
+    ...new Set([
+      ...splitWords(foldedText),
+      ...splitWords(stemSpecialties(foldedText)),
+      ...splitWords(foldedText.replace(JOINING_PUNCTUATION, '')),
+      ...splitWords(joinUnspacedWords(foldedText))
+        .flatMap(listUnspacedSuffixes)
+        .slice(0, MAX_SUFFIX_COUNT),
+    ]),
+  ];
+}
+
+/** Returns distinct terms in the byte order of the index. */
+export function extractProfileTerms(
+  { fullName, profession, specialisation, organisation }: IndexedProfile,
+  onCallRole?: string | null,
+): string[] {
+  return [
+    getProfessionTerm(profession),
+    ...(organisation ? [getOrganisationTerm(organisation)] : []),
+    ...extractTerms(
+      [fullName, profession, specialisation, organisation, onCallRole].join(
+        ', ',
+      ),
+    ),
+  ].sort((left, right) =>
     Buffer.compare(Buffer.from(left), Buffer.from(right)),
   );
 }

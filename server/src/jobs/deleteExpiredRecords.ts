@@ -10,6 +10,7 @@ const EXPIRING_TABLES = [
   'invites',
   'join_requests',
   'group_codes',
+  'directory_terms',
   'rate_limits',
   'conversation_mutes',
   'reports',

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { recordOperatorEvents } from '../audit/recordAuditEvent';
 import type { AccountContext } from '../context/accountContext';
 import type { DatabaseTransaction } from '../database/types';
+import { rankEntriesAsVerified } from '../directory/directoryIndex';
 import { selectCurrentEntries } from './rosterRepository';
 
 /**
@@ -36,6 +37,10 @@ export async function verifyRosterAccounts(
       union select requester_id::text from connections where addressee_id = users.id and state <> 'declined'
     ) as peer_ids
   `.execute(transaction);
+  await rankEntriesAsVerified(
+    transaction,
+    rows.map(row => row.id),
+  );
   await recordOperatorEvents(
     context,
     transaction,

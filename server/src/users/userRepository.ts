@@ -10,6 +10,7 @@ export const CLEARED_AVAILABILITY = {
   availability_status: null,
   availability_ends_at: null,
   cover_user_id: null,
+  on_call_details: null,
 } satisfies UserUpdate;
 
 /** Applies whenever an account loses its device. */

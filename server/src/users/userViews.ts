@@ -4,6 +4,18 @@ import type { UserRow } from '../database/accountTables';
 import type { Database } from '../database/types';
 import type { ServerClock } from '../runtime/clock';
 
+/** Pairs each active membership of the viewer with the other active members, outside communities. */
+export function selectGroupPeerIds(viewerId: string) {
+  return sql<string>`
+    select member.user_id from memberships as viewer
+    join conversations on conversations.id = viewer.conversation_id
+    join memberships as member on member.conversation_id = viewer.conversation_id
+    where viewer.user_id = ${viewerId} and viewer.status = 'active' and member.status = 'active'
+      and viewer.pending_inviter_id is null and member.pending_inviter_id is null
+      and direct_pair_key is null and not is_community
+  `;
+}
+
 /** Loads each user together with the viewer's connection to and block of that user. */
 export function loadUserViews(
   database: Database,
@@ -42,6 +54,7 @@ export function loadUserViews(
       'users.availability_status',
       'users.availability_ends_at',
       'users.cover_user_id',
+      'users.on_call_details',
       'users.suspended_at',
       'cover.full_name as cover_full_name',
       'cover.is_listed as is_cover_listed',
@@ -61,6 +74,16 @@ export function loadUserViews(
       'blocks.is_concealed as is_block_concealed',
       'blocks.previous_profile as blocked_profile',
       sql<boolean>`users.id = ${viewerId}`.as('is_viewer'),
+      sql<boolean>`(select viewer.is_verified from users as viewer where viewer.id = ${viewerId})`.as(
+        'is_viewer_verified',
+      ),
+      // These two matter only while a status is set, so they cost nothing without one.
+      sql<boolean>`users.availability_status is not null and exists (
+        ${selectGroupPeerIds(viewerId)} and member.user_id = users.id
+      )`.as('is_status_shared_by_group'),
+      sql<boolean>`users.on_call_details is not null and exists (
+        select from blocks as own_blocks where own_blocks.blocker_id = users.id and own_blocks.blocked_id = ${viewerId}
+      )`.as('is_on_call_blocked'),
       sql<boolean>`users.prekey is not null`.as('has_device'),
     ])
     .where('users.id', '=', sql<string>`any(${userIds}::uuid[])`)
@@ -92,7 +115,7 @@ function toAvailability(
   if (
     !view.availability_status ||
     endsAt <= clock.getWallTimeMs() ||
-    !(isTrusted || view.is_listed)
+    !(isTrusted || view.is_viewer_verified || view.is_status_shared_by_group)
   ) {
     return null;
   }
@@ -107,6 +130,13 @@ function toAvailability(
       (isTrusted || view.is_cover_listed)
         ? { userId: view.cover_user_id, fullName: view.cover_full_name }
         : null,
+    // A blocked viewer sees the values of someone who gave no bleep and accepts nobody at once.
+    ...(view.on_call_details && {
+      onCall: {
+        ...view.on_call_details,
+        ...(view.is_on_call_blocked && { bleep: null, acceptsVerified: false }),
+      },
+    }),
   };
 }
 

@@ -36,6 +36,9 @@ export function AvailabilityCard({
         <AppText variant="secondary" weight="700">
           {hasName ? availability.namedStatusText : availability.statusText}
         </AppText>
+        {availability.onCallText !== '' && (
+          <AppText variant="secondary">{availability.onCallText}</AppText>
+        )}
         {cover && (
           <AppText variant="secondary">{availability.coverText}</AppText>
         )}

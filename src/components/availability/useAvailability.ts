@@ -18,6 +18,20 @@ function describeCover(
     : t('availability.colleagueIsCovering', { name });
 }
 
+/** The qualifier precedes the role, so that the role's own text cannot imitate a verification. */
+function describeOnCall(
+  { isVerified }: Profile,
+  { onCall }: Availability,
+): string {
+  const { role, bleep } = onCall ?? {};
+  return [
+    role && (isVerified ? role : t('availability.selfDeclaredRole', { role })),
+    bleep && t('availability.bleepValue', { bleep }),
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
 /** Null when unset or ended. `person` is a user id, or a profile that is not stored, such as a directory result. */
 export function useAvailability(person: Profile | string | null) {
   const dateFormatter = useDateFormatter();
@@ -40,6 +54,7 @@ export function useAvailability(person: Profile | string | null) {
         ...availability,
         coverText:
           availability.cover && describeCover(session, availability.cover),
+        onCallText: describeOnCall(profile, availability),
         statusText: t(`availability.statusUntil.${availability.status}`, {
           until: untilText,
         }),

@@ -8,7 +8,7 @@ import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { Button, IconButton, PersonRow } from '../../ui';
-import { useAvailability } from '../availability/useAvailability';
+import { AvailabilityPill } from '../availability/AvailabilityPill';
 import { describeProfile } from '../people/describeProfile';
 import { useContactActions } from '../people/useContactActions';
 import { useOpenDirectConversationMutation } from '../people/useOpenDirectConversationMutation';
@@ -32,11 +32,8 @@ const INLINE_ACTIONS = {
 } as const;
 
 /** The subtitle of an unconnected user always starts with the verification, so that profile text cannot imitate it. */
-function getSubtitle(
-  { profile, state }: ContactRowProps,
-  availabilityStatus: string | undefined,
-): string {
-  const description = describeProfile(profile, availabilityStatus);
+function getSubtitle({ profile, state }: ContactRowProps): string {
+  const description = describeProfile(profile);
   if (state === 'none' || state === 'incoming') {
     return `${profile.isVerified ? t('contacts.verified') : t('contacts.selfDeclared')} · ${description}`;
   }
@@ -59,7 +56,6 @@ export const ContactRow = memo(function ContactRow({
   const { profiles } = useSession();
   const navigation = useMainNavigation();
   const actions = useContactActions(profile, name);
-  const availability = useAvailability(profile);
   const conversationMutation = useOpenDirectConversationMutation();
   const isConversationMutationCurrent =
     conversationMutation.variables === userId;
@@ -109,7 +105,8 @@ export const ContactRow = memo(function ContactRow({
       <PersonRow
         id={userId}
         name={name}
-        subtitle={getSubtitle({ profile, state }, availability?.statusText)}
+        subtitle={getSubtitle({ profile, state })}
+        detail={<AvailabilityPill profile={profile} />}
         action={renderAction()}
         onPress={openProfile}
       />

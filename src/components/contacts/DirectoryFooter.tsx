@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { Button, LoadingState, Notice } from '../../ui';
@@ -16,6 +17,10 @@ export function DirectoryFooter({
   hasResults,
   onInvite,
 }: DirectoryFooterProps) {
+  const isVerified = useLiveQuery(
+    ({ profiles }) => profiles.getAccount()?.profile?.isVerified,
+    [],
+  );
   if (directory.isQueryTooLong) {
     return (
       <Notice
@@ -39,6 +44,18 @@ export function DirectoryFooter({
         label={t('directory.showMore')}
         variant="text"
         onPress={directory.loadNextPage}
+        style={styles.footer}
+      />
+    );
+  }
+  if (directory.isOnCall && !(isVerified && hasResults)) {
+    return (
+      <Notice
+        text={
+          isVerified
+            ? t('directory.nobodyOnCall')
+            : t('directory.onCallNeedsVerification')
+        }
         style={styles.footer}
       />
     );

@@ -1,7 +1,8 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { type Profession, type Profile, routes } from '@wardline/protocol';
+import { parseOnCallQuery, type Profile, routes } from '@wardline/protocol';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useSession } from '../../hooks/useServices';
+import type { DirectoryFilters } from './directoryFilters';
 
 const DEBOUNCE_DELAY_MS = 400;
 const NO_PROFILES: readonly Profile[] = [];
@@ -9,18 +10,18 @@ const NO_PROFILES: readonly Profile[] = [];
 /** A null `query` disables the search. An empty one returns every listed profile. */
 export function useDirectoryQuery(
   query: string | null,
-  profession: Profession | undefined,
+  filters: DirectoryFilters,
 ) {
   const { contacts } = useSession();
   const isSettled =
     useDebouncedValue(query, DEBOUNCE_DELAY_MS) === query || query === '';
   const isValid = routes.searchDirectory.input.safeParse({ query }).success;
   const result = useInfiniteQuery({
-    queryKey: ['directory', query, profession],
+    queryKey: ['directory', query, filters],
     queryFn: ({ pageParam }) =>
       contacts.searchDirectory({
         query: query ?? '',
-        profession,
+        ...filters,
         pageToken: pageParam,
       }),
     initialPageParam: undefined as string | undefined,
@@ -42,6 +43,7 @@ export function useDirectoryQuery(
   return {
     profiles: result.data ?? NO_PROFILES,
     isQueryTooLong: query !== null && !isValid,
+    isOnCall: filters.isOnCall || parseOnCallQuery(query ?? '').isOnCall,
     isLoading,
     error: result.error,
     hasNextPage: result.hasNextPage,

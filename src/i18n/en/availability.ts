@@ -8,7 +8,18 @@ export const availability = {
   title: 'Availability',
   notSet: 'Not set',
   explanation:
-    'Your colleagues see this until it ends. So does anyone who finds you, if your profile is listed.',
+    'Until it ends, this is shown to your colleagues, your groups and verified clinicians who find you.',
+  role: 'Role (optional)',
+  rolePlaceholder: 'Cardiology registrar',
+  bleep: 'Bleep or extension (optional)',
+  bleepValue: 'Bleep/ext. {{bleep, isolate}}',
+  selfDeclaredRole: 'Self-declared: {{role, isolate}}',
+  acceptsVerified: 'Accept verified clinicians',
+  acceptsVerifiedExplanation:
+    'While you’re on call, they can message you without asking. They join your Contacts and see your number.',
+  unlisted:
+    'You aren’t listed in the directory, so other teams can’t find you on call.',
+  editProfile: 'Edit profile',
   status: 'Status',
   until: 'Until',
   dayStepper: {

@@ -3,6 +3,12 @@ export const directory = {
   browse: 'Browse the directory',
   professionFilter: 'Profession',
   allProfessions: 'All',
+  filters: 'Filters',
+  ownOrganisation: 'My organisation',
+  nobodyOnCall:
+    'Nobody else who matches has set themselves on call in Wardline. Ask the switchboard.',
+  onCallNeedsVerification:
+    'You see who is on call only among your colleagues and groups. To see everyone, ask {{administrator}} to verify your account.',
   searching: 'Searching the directory',
   showMore: 'Show more',
   noResults:

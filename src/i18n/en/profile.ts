@@ -5,7 +5,7 @@ export const profile = {
   organisation: 'Organisation',
   phone: 'Phone',
   verifiedExplanation:
-    'Your Wardline administrator has checked this name and profession.',
+    'Your Wardline administrator has checked this name and profession. The other details, and any on-call role, are self-declared.',
   selfDeclaredExplanation:
     'This person entered these details. Nobody has checked them.',
   unavailableTitle: 'Profile unavailable',

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { toTermRows } from '../../../server/src/directory/directoryRepository';
+import { toTermRows } from '../../../server/src/directory/directoryIndex';
 import { registerApiAccount, type ApiAccount } from '../../support/apiAccount';
 import { setUpFixedClockServer } from './support';
 
@@ -33,7 +33,7 @@ beforeAll(async () => {
     .execute();
   await database
     .insertInto('directory_terms')
-    .values(profiles.flatMap(toTermRows))
+    .values(profiles.flatMap(profile => toTermRows(profile)))
     .execute();
 });
 

@@ -3,6 +3,7 @@ import {
   foldSearchText,
   joinUnspacedWords,
   removeTitles,
+  stemSpecialties,
 } from '@wardline/protocol';
 import {
   parseIncompletePhoneNumber,
@@ -39,7 +40,7 @@ export function filterContacts<Item extends Person>(
   query: string,
   ownPhone?: string,
 ): readonly Item[] {
-  const words = removeTitles(foldName(query))
+  const words = stemSpecialties(removeTitles(foldName(query)))
     .split(/[\s,.\p{Pd}\p{Cf}]+/u)
     .filter(Boolean);
   if (words.length === 0) {
@@ -57,10 +58,17 @@ export function filterContacts<Item extends Person>(
       return true;
     }
     const { fullName, profession, specialisation, organisation } = profile;
+    const role = profile.availability?.onCall?.role;
     const profileText = joinUnspacedWords(
-      foldName([fullName, profession, specialisation, organisation].join(', ')),
+      foldName(
+        [fullName, profession, specialisation, organisation, role].join(', '),
+      ),
     );
-    return words.every(word => profileText.includes(word));
+    return words.every(
+      word =>
+        profileText.includes(word) ||
+        stemSpecialties(profileText).includes(word),
+    );
   });
 }
 

@@ -2,6 +2,9 @@ import { foldSearchText } from './searchText';
 
 const ON_CALL_PHRASE = /(?<![\p{L}\p{N}])on[\s\p{Pd}]*call(?![\p{L}\p{N}])/gu;
 
+const GENERIC_ORGANISATION_WORD =
+  /^(?:the|and|hospitals?|nhs|foundation|trust)$/;
+
 /** Applied in order to one folded word: American spellings, then endings, then synonyms. */
 const STEM_RULES: readonly (readonly [pattern: RegExp, replacement: string])[] =
   [
@@ -37,4 +40,16 @@ export function parseOnCallQuery(query: string) {
   return text === foldedQuery
     ? { isOnCall: false, text: query }
     : { isOnCall: true, text: text.trim() };
+}
+
+/** Equal for the usual spellings of one organisation, such as "St. Anne’s Hospital" and "Saint Annes". */
+export function getOrganisationKey(organisation: string): string {
+  const words =
+    foldSearchText(organisation)
+      .replace(/'/g, '')
+      .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  const distinctiveWords = words
+    .filter(word => !GENERIC_ORGANISATION_WORD.test(word))
+    .map(word => (word === 'saint' ? 'st' : word));
+  return (distinctiveWords.length > 0 ? distinctiveWords : words).join('');
 }
