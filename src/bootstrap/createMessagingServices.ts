@@ -97,7 +97,6 @@ export function createMessagingServices(
       ...services,
       attachmentFiles,
       attachments,
-      composer,
       sendWithAttachments,
     }),
     receipts: createReadReceipts(services, attachments),

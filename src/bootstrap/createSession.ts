@@ -5,11 +5,13 @@ import { createProfiles } from '../services/account/contacts/profiles';
 import { createPreferences } from '../services/account/preferences/preferences';
 import { createPrekeys } from '../services/account/prekeys/prekeys';
 import type { AccountServices } from '../services/account/services/accountServices';
+import { startClaimedTitleCorrection } from '../services/features/cases/caseCorrections';
 import { caseEnvelopeRule } from '../services/features/cases/caseEnvelopeRule';
 import { getCaseName } from '../services/features/cases/caseName';
 import { createCaseStore } from '../services/features/cases/caseStore';
 import { createThreadDirectory } from '../services/features/cases/caseThreads';
 import { startCaseDeletion } from '../services/features/cases/startCaseDeletion';
+import { startConclusionDeletion } from '../services/features/cases/startConclusionDeletion';
 import { startStatusChangeTracking } from '../services/features/cases/startStatusChangeTracking';
 import { createConversationDeletion } from '../services/features/conversationDeletion/conversationDeletion';
 import { createDirectConversations } from '../services/features/directConversations/directConversations';
@@ -145,6 +147,8 @@ export function createSession(
   startStateSharing(services);
   startStatusChangeTracking(services);
   startCaseDeletion(services);
+  startConclusionDeletion(services);
+  startClaimedTitleCorrection(services);
   startAlertReporting(services);
   const session: Session = {
     ...services,

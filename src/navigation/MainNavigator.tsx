@@ -7,6 +7,7 @@ import { ArchivedChatsScreen } from '../screens/ArchivedChatsScreen';
 import { AvailabilityScreen } from '../screens/AvailabilityScreen';
 import { BiometricSetupScreen } from '../screens/BiometricSetupScreen';
 import { BlockedPeopleScreen } from '../screens/BlockedPeopleScreen';
+import { CaseCorrectionScreen } from '../screens/CaseCorrectionScreen';
 import { ChangePinScreen } from '../screens/ChangePinScreen';
 import { ChatInfoScreen } from '../screens/ChatInfoScreen';
 import { ChatPhotosScreen } from '../screens/ChatPhotosScreen';
@@ -15,8 +16,10 @@ import { ContentFormScreen } from '../screens/ContentFormScreen';
 import { ConversationScreen } from '../screens/ConversationScreen';
 import { DocumentViewerScreen } from '../screens/DocumentViewerScreen';
 import { EditProfileScreen } from '../screens/EditProfileScreen';
+import { ForwardScreen } from '../screens/ForwardScreen';
 import { GroupMembersScreen } from '../screens/GroupMembersScreen';
 import { MessageInfoScreen } from '../screens/MessageInfoScreen';
+import { NewCaseRecipientScreen } from '../screens/NewCaseRecipientScreen';
 import { NewChatScreen } from '../screens/NewChatScreen';
 import { NewGroupScreen } from '../screens/NewGroupScreen';
 import { PhotoFlowScreen } from '../screens/PhotoFlowScreen';
@@ -70,6 +73,12 @@ export function MainNavigator() {
       <Stack.Screen name="RemoveMembers" component={RemoveMembersScreen} />
       <Stack.Screen name="SafetyCode" component={SafetyCodeScreen} />
       <Stack.Screen name="ContentForm" component={ContentFormScreen} />
+      <Stack.Screen name="CaseCorrection" component={CaseCorrectionScreen} />
+      <Stack.Screen
+        name="NewCaseRecipient"
+        component={NewCaseRecipientScreen}
+      />
+      <Stack.Screen name="Forward" component={ForwardScreen} />
       <Stack.Screen
         name="SecondOpinionRecipient"
         component={SecondOpinionRecipientScreen}

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { AvailabilityNotice } from '../components/availability/AvailabilityNotice';
+import { LinkedCases } from '../components/cases/LinkedCases';
 import { ConnectionStatus } from '../components/chats/ConnectionStatus';
 import { Composer } from '../components/composer/Composer';
 import { DraftsBar } from '../components/composer/DraftsBar';
@@ -184,6 +185,12 @@ function TimelineScreen({
               onShowMessage={showMessage}
             />
             <ConnectionStatus />
+            {timeline.caseId !== null && (
+              <LinkedCases
+                conversationId={conversationId}
+                caseId={timeline.caseId}
+              />
+            )}
             {isMainTimeline && (
               <PinnedBar
                 conversationId={conversationId}

@@ -38,6 +38,13 @@ export function PhotoRecipientScreen({
         messageRef={route.params.photoRefs[0]}
         style={styles.caseLabel}
       />
+      <MessageCaseLabel
+        messageRef={route.params.photoRefs[0]}
+        formatText={() => t('forwarding.photoOrigin')}
+        weight="400"
+        tone="secondary"
+        style={styles.caseLabel}
+      />
       <ChatPicker onSelect={reviewPhoto} />
     </Screen>
   );

@@ -48,6 +48,8 @@ export const forwardOriginSchema = z.object({
       patientReference: createTextSchema(0, MAX_PATIENT_REFERENCE_LENGTH),
     })
     .optional(),
+  /** The source precedes a gap in the sender's log, in which it may have been corrected or deleted. */
+  mayBeOutOfDate: z.boolean().optional(),
   /** The source's value, which is the upper bound of the copy's. */
   expiryDays: expiryDaysSchema.optional(),
 });

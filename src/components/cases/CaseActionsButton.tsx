@@ -3,6 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import MessageSquareShare from 'lucide-react-native/icons/message-square-share';
+import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
@@ -38,6 +39,7 @@ const ACTION_ICONS: Record<
 > = {
   resolve: { icon: CircleCheck, iconColor: 'green' },
   reopen: { icon: RotateCcw, iconColor: 'amber' },
+  correct: { icon: Pencil, iconColor: 'teal' },
   copySummary: { icon: Copy, iconColor: 'darkGrey' },
   exportRecord: { icon: FileOutput, iconColor: 'darkGrey' },
   secondOpinion: { icon: MessageSquareShare, iconColor: 'violet' },
@@ -63,6 +65,8 @@ export function CaseActionsButton({ conversationId, caseId }: CaseRef) {
           kind: 'conclusion',
           timeline: ref,
         });
+      case 'correct':
+        return navigation.navigate('CaseCorrection', ref);
       case 'exportRecord':
         return navigation.navigate('RecordExport', ref);
       case 'secondOpinion':

@@ -55,8 +55,8 @@ export function CaseBody({
     t('cases.case'),
     accessibilityProps?.['aria-label'],
     t(`cases.statuses.${status}`),
-    details?.patientReference &&
-      t('cases.patient', { reference: details.patientReference }),
+    view.patientReference &&
+      t('cases.patient', { reference: view.patientReference }),
     summary,
     view.staleConclusion && t('cases.conflictingConclusion'),
   ]

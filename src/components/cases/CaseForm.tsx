@@ -11,19 +11,26 @@ import {
   SBAR_FIELDS,
 } from '../../services/features/cases/caseForm';
 import type { SecondOpinion } from '../../services/features/cases/caseSharing';
+import { getCaseView } from '../../services/features/cases/caseView';
 import { containsPatientReference } from '../../services/features/cases/patientReference';
+import {
+  listFileMessages,
+  sendReferral,
+} from '../../services/features/cases/referrals';
 import type { DraftFile } from '../../services/messaging/drafts/draftFiles';
+import { getLatestRevision } from '../../services/messaging/model/messageContent';
 import { getMainTimeline } from '../../services/messaging/model/refs';
-import { Button, Notice, Spinner, useConfirmation } from '../../ui';
+import { Button, Notice, showToast, Spinner, useConfirmation } from '../../ui';
 import { useDraftPhotos } from '../photos/useDraftPhotos';
 import { SendFormPage } from '../sendForm/SendFormPage';
 import { useSendForm } from '../sendForm/useSendForm';
 import { CasePhotosField } from './CasePhotosField';
 import { CaseTextField } from './CaseTextField';
+import { DEFAULT_REFERRAL_CHOICES, ReferralOptions } from './ReferralOptions';
 
 interface CaseFormProps {
   conversationId: string;
-  /** The copy under review, and the reference that it must not repeat. */
+  /** The copy under review. */
   secondOpinion?: SecondOpinion;
   onBack: () => void;
   onDidSend?: () => void;
@@ -38,7 +45,22 @@ export function CaseForm({
   onDidSend,
   children,
 }: CaseFormProps) {
-  const { media } = useSession();
+  const session = useSession();
+  const isCommunity = session.conversations.isCommunity(conversationId);
+  const original = useLiveQuery(
+    services => {
+      const view = secondOpinion && getCaseView(services, secondOpinion.source);
+      return (
+        view?.caseMessage && {
+          message: view.caseMessage,
+          revision: getLatestRevision(view.caseMessage),
+          patientReference: view.patientReference,
+          fileMessages: listFileMessages(services, view),
+        }
+      );
+    },
+    [secondOpinion],
+  );
   const requestConfirmation = useConfirmation();
   const inputs = useRef<Partial<Record<CaseField, TextInputInstance | null>>>(
     {},
@@ -46,7 +68,7 @@ export function CaseForm({
   const timeline = getMainTimeline(conversationId);
   const {
     form,
-    values: { fields: values, files },
+    values: { fields: values, files, referralChoices, sourceRevision },
     updateValues,
     submitForm,
   } = useSendForm({
@@ -56,6 +78,8 @@ export function CaseForm({
     initialValues: {
       fields: secondOpinion?.values ?? EMPTY_CASE_FORM,
       files: undefined as readonly DraftFile[] | undefined,
+      referralChoices: DEFAULT_REFERRAL_CHOICES,
+      sourceRevision: original?.revision,
     },
     listTexts: ({ fields }) => Object.values(fields),
     discardConfirmation: t('caseForm.discardConfirmation', {
@@ -77,9 +101,17 @@ export function CaseForm({
     [conversationId],
   );
   const { details, errors } = parseCaseForm(values);
+  // A restored draft can have been started for another recipient.
+  const { isReferenceKept, fileMessageIds } = isCommunity
+    ? DEFAULT_REFERRAL_CHOICES
+    : referralChoices;
+  const fileMessages = (original?.fileMessages ?? []).filter(message =>
+    fileMessageIds?.includes(message.messageId),
+  );
   const hasReference = (text: string) =>
-    !!secondOpinion &&
-    containsPatientReference(text, secondOpinion.patientReference);
+    !!original &&
+    !isReferenceKept &&
+    containsPatientReference(text, original.patientReference);
 
   async function submitCase(): Promise<void> {
     setHasSubmitted(true);
@@ -87,7 +119,13 @@ export function CaseForm({
       return inputs.current[Object.keys(errors)[0] as CaseField]?.focus();
     }
     if (
-      Object.values(values).some(hasReference) &&
+      Object.values(values)
+        .concat(
+          fileMessages.map(({ content }) =>
+            session.payloads.getSearchText(content),
+          ),
+        )
+        .some(hasReference) &&
       !(await requestConfirmation({
         ...t('secondOpinion.referenceConfirmation', { returnObjects: true }),
         isDestructive: true,
@@ -95,18 +133,36 @@ export function CaseForm({
     ) {
       return;
     }
-    await submitForm(sendOptions =>
-      media.sendContentWithPhotos(
-        timeline,
+    const photos = photoDrafts?.map(draft => draft.photo) ?? [];
+    await submitForm(async sendOptions => {
+      if (!original) {
+        return session.media.sendContentWithPhotos(
+          timeline,
+          { kind: 'case', details },
+          photos,
+          sendOptions,
+        );
+      }
+      const patientReference = isReferenceKept ? original.patientReference : '';
+      const { caseId, failedCount } = await sendReferral(
+        session,
         {
-          kind: 'case',
-          details,
-          ...(secondOpinion && { isSecondOpinion: true }),
+          source: original.message,
+          conversationId,
+          details: { ...details, patientReference },
+          photos,
+          fileMessages,
         },
-        photoDrafts?.map(draft => draft.photo) ?? [],
         sendOptions,
-      ),
-    );
+      );
+      if (failedCount > 0) {
+        showToast({
+          tone: 'error',
+          text: t('secondOpinion.filesNotSent', { count: failedCount }),
+        });
+      }
+      return caseId;
+    });
   }
 
   const renderField = (field: CaseField) => (
@@ -140,15 +196,30 @@ export function CaseForm({
       description={t('caseForm.recipient', { chatTitle })}
       onBack={onBack}
       form={form}
-      validationError={hasSubmitted && !details && t('caseForm.checkFields')}
+      validationError={
+        secondOpinion && !original
+          ? t('secondOpinion.unavailableTitle')
+          : hasSubmitted && !details && t('caseForm.checkFields')
+      }
       submitAction={{
         label: secondOpinion ? t('secondOpinion.submit') : t('caseForm.submit'),
-        isDisabled: !photoDrafts,
+        isDisabled: !photoDrafts || (!!secondOpinion && !original),
         onPress: submitCase,
       }}
       testID="case-form"
     >
       {children}
+      {original && original.revision !== sourceRevision && (
+        <Notice tone="warning" text={t('secondOpinion.sourceCorrected')} />
+      )}
+      {original && !isCommunity && (
+        <ReferralOptions
+          patientReference={original.patientReference}
+          fileMessages={original.fileMessages}
+          choices={referralChoices}
+          onChange={choices => updateValues({ referralChoices: choices })}
+        />
+      )}
       {renderField('title')}
       {!secondOpinion && renderField('patientReference')}
       {renderField('question')}

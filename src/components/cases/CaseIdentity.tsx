@@ -8,11 +8,11 @@ import { CaseStatusPill } from './CaseStatusPill';
 
 /** The lines that tell one case from another. */
 export function CaseIdentity({
-  view: { status, title, caseMessage },
+  view: { status, title, patientReference, caseMessage },
 }: {
   view: CaseView;
 }) {
-  const patientReference = caseMessage?.content.details.patientReference;
+  const isReferenceShared = !!caseMessage?.content.details.patientReference;
   return (
     <>
       <CardHeading
@@ -32,7 +32,9 @@ export function CaseIdentity({
       />
       {patientReference ? (
         <AppText variant="subtitle" weight="600" tone="secondary">
-          {t('cases.patient', { reference: patientReference })}
+          {t(isReferenceShared ? 'cases.patient' : 'cases.privatePatient', {
+            reference: patientReference,
+          })}
         </AppText>
       ) : null}
     </>

@@ -1,3 +1,4 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
@@ -5,8 +6,9 @@ import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { t } from '../../i18n';
 import { SBAR_FIELDS } from '../../services/features/cases/caseForm';
 import type { CaseRef } from '../../services/features/cases/caseStore';
+import type { MessageRef } from '../../services/messaging/model/types';
 import { spacing } from '../../theme';
-import { AppText, Card, Notice } from '../../ui';
+import { AppText, Card, Chip, Notice } from '../../ui';
 import { WarningNote } from '../message/WarningNote';
 import { describeWriteTime } from '../message/writeTime';
 import { MessagePhotos } from '../photos/MessagePhotos';
@@ -16,8 +18,12 @@ import { CaseSection } from './CaseSection';
 import { CaseTags } from './CaseTags';
 import { useCaseView } from './useCaseView';
 
+interface CaseIntroProps extends CaseRef {
+  onShowRevisions?: (caseMessage: MessageRef) => void;
+}
+
 /** The full view of a `case` message, at the start of its thread. */
-export function CaseIntro(caseRef: CaseRef) {
+export function CaseIntro({ onShowRevisions, ...caseRef }: CaseIntroProps) {
   const view = useCaseView(caseRef);
   const { status, caseMessage, authorId } = view;
   const dateFormatter = useDateFormatter();
@@ -25,6 +31,11 @@ export function CaseIntro(caseRef: CaseRef) {
   const authorName = useLiveQuery(
     session => session.names.getPersonName(authorId),
     [authorId],
+  );
+  const hasUnsentCorrection = useLiveQuery(
+    ({ outbox }) =>
+      !!caseMessage && outbox.findUnsentChange(caseMessage) === 'edit',
+    [caseMessage],
   );
   return (
     <Card isPadded style={styles.card} testID="case-intro">
@@ -48,7 +59,24 @@ export function CaseIntro(caseRef: CaseRef) {
             text={describeWriteTime(caseMessage, dateFormatter.formatTime)}
           />
         )}
+        {caseMessage?.edit && onShowRevisions && (
+          <View style={styles.revisions}>
+            <Chip
+              icon={Pencil}
+              label={t('cases.correction.byline', {
+                time: dateFormatter.formatDateTime(
+                  caseMessage.edit.editedAt,
+                  startOfTodayMs,
+                ),
+              })}
+              onPress={() => onShowRevisions(caseMessage)}
+            />
+          </View>
+        )}
       </View>
+      {hasUnsentCorrection && (
+        <Notice tone="warning" text={t('cases.correction.unsent')} />
+      )}
       {status === 'unsent' && (
         <Notice tone="warning" text={t('cases.unsentNote')} />
       )}
@@ -83,5 +111,6 @@ export function CaseIntro(caseRef: CaseRef) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md, marginTop: spacing.md, marginBottom: spacing.xs },
   identity: { gap: spacing.xs },
+  revisions: { alignItems: 'flex-start' },
   photos: { maxWidth: 240 },
 });

@@ -6,6 +6,7 @@ import {
 } from '../../services/features/cases/recordSections';
 import type { SelectionSummary } from '../../services/features/cases/selectionSummary';
 import type { LocalCalendar } from '../../services/infrastructure/time/localCalendar';
+import { prependPatient } from '../payloads/messagePreview';
 import type { PayloadTexts } from '../payloads/payloadText';
 import {
   appendMarks,
@@ -17,6 +18,7 @@ import {
   listEntryBlocks,
   listPhotoBlocks,
   listResponseBlocks,
+  listRevisionLines,
   type SummaryFormat,
 } from './formatSummaryEntry';
 
@@ -53,7 +55,14 @@ function formatStatus({ status, syncStatus }: CaseSummary): string {
 
 function listCaseBlocks(
   format: SummaryFormat,
-  { caseId, authorName, details, caseMessages }: CaseSummary,
+  {
+    caseId,
+    authorName,
+    details,
+    caseMessages,
+    originalCase,
+    referralChatTitles,
+  }: CaseSummary,
 ): Blocks {
   if (!details) {
     return [t('caseSummary.cardUnavailable')];
@@ -79,7 +88,22 @@ function listCaseBlocks(
       ];
     }),
     ...listCaseFieldBlocks(details),
-    ...(firstMessage ? listPhotoBlocks(format, firstMessage) : []),
+    ...(firstMessage
+      ? [
+          ...listRevisionLines(format, firstMessage),
+          ...listPhotoBlocks(format, firstMessage),
+        ]
+      : []),
+    originalCase &&
+      t('caseSummary.originalCase', {
+        source: prependPatient(
+          originalCase.patientReference,
+          originalCase.chatTitle,
+        ),
+      }),
+    ...referralChatTitles.map(chatTitle =>
+      t('caseSummary.referral', { chatTitle }),
+    ),
   ];
 }
 

@@ -1,9 +1,11 @@
-import type { CaseDetails } from '@wardline/protocol';
+import type { CaseDetails, ForwardOrigin } from '@wardline/protocol';
 import { t } from '../../i18n';
 import { formatNameList } from '../../i18n/formatNameList';
+import { listDifferingFields } from '../../services/features/cases/caseCorrections';
 import { SBAR_FIELDS } from '../../services/features/cases/caseForm';
 import type { RecordBlock } from '../../services/features/cases/recordSections';
 import type {
+  RevisionContent,
   SummaryEntry,
   SummaryMessage,
   SummaryPerson,
@@ -11,6 +13,7 @@ import type {
 } from '../../services/features/cases/summaryEntries';
 import type { LocalCalendar } from '../../services/infrastructure/time/localCalendar';
 import { isolateName } from '../../text/textDirection';
+import { formatCaseLabel } from '../caseLabels/caseLabel';
 import { describeWriteTime } from '../message/writeTime';
 import { getContentText, type PayloadTexts } from '../payloads/payloadText';
 
@@ -74,6 +77,23 @@ function formatQuote(quote: NonNullable<SummaryMessage['quote']>): string {
   );
 }
 
+/** Part of the heading, so that the message's text cannot imitate it. */
+function formatForwardMark(
+  calendar: LocalCalendar,
+  { authorName, profession, writtenAt, groupTitle, caseName }: ForwardOrigin,
+): string {
+  const values = {
+    author: formatPerson({ name: authorName, profession }),
+    time: formatTimestamp(calendar, writtenAt),
+  };
+  const source = [groupTitle, caseName && formatCaseLabel(caseName)]
+    .filter(Boolean)
+    .join(' · ');
+  return source
+    ? t('caseSummary.marks.forwardedWithSource', { ...values, source })
+    : t('caseSummary.marks.forwarded', values);
+}
+
 export function appendMarks(
   { texts, calendar }: SummaryFormat,
   heading: string,
@@ -82,6 +102,7 @@ export function appendMarks(
   const { content, urgency, earlierRevisions, latestRevision } = message;
   return [
     heading,
+    message.forwardedFrom && formatForwardMark(calendar, message.forwardedFrom),
     getContentText(texts, content.kind).getSummaryMark?.(content),
     urgency &&
       (urgency.isWithdrawn
@@ -119,9 +140,13 @@ export function listResponseBlocks(
     latestRevision,
     earlierRevisions,
     hasUnsupportedAction,
+    forwardedFrom,
+    sourceChange,
   }: SummaryMessage,
 ): Blocks {
   return [
+    sourceChange && t(`forwarding.changeMarks.${sourceChange}`),
+    forwardedFrom?.mayBeOutOfDate && t('forwarding.outOfDate'),
     hasUnsupportedAction && t('caseSummary.unsupportedAction'),
     urgency?.acknowledgements.length === 0 && t('caseSummary.notAcknowledged'),
     ...(urgency?.acknowledgements ?? []).map(({ name, acknowledgedAt }) =>
@@ -195,6 +220,49 @@ export function listCaseFieldBlocks(details: CaseDetails): string[] {
     );
 }
 
+/** For a case, only the fields in which `revision` differs from `otherDetails`. */
+function formatRevision(
+  { text, details }: RevisionContent,
+  otherDetails: CaseDetails | undefined,
+): string {
+  return details
+    ? listDifferingFields(details, [otherDetails])
+        .map(({ field, value }) =>
+          t('caseSummary.field', {
+            label: t(`cases.fields.${field}`),
+            value: value || t('cases.correction.emptyField'),
+          }),
+        )
+        .join('\n')
+    : (text ?? '');
+}
+
+/** The earlier revisions of a message, and its corrections that have not been sent. */
+export function listRevisionLines(
+  { calendar }: SummaryFormat,
+  { content, earlierRevisions, unsentCorrections }: SummaryMessage,
+): (string | null)[] {
+  const details = content.kind === 'case' ? content.details : undefined;
+  return [
+    ...earlierRevisions.flatMap((revision, index) => [
+      revision.text === null
+        ? t('caseSummary.deletedRevision')
+        : t('caseSummary.earlierRevision', {
+            text: formatRevision(
+              revision,
+              earlierRevisions[index + 1]?.details ?? details,
+            ),
+          }),
+      formatWriteTime(calendar, revision),
+    ]),
+    ...unsentCorrections.map(correction =>
+      t('caseSummary.unsentCorrection', {
+        text: formatRevision(correction, details),
+      }),
+    ),
+  ];
+}
+
 export function listEntryBlocks(
   format: SummaryFormat,
   entry: SummaryEntry,
@@ -225,15 +293,7 @@ export function listEntryBlocks(
           ]
         : []),
       formatWriteTime(calendar, entry.latestRevision),
-      ...entry.earlierRevisions.flatMap(revision => [
-        revision.text === null
-          ? t('caseSummary.deletedRevision')
-          : t('caseSummary.earlierRevision', { text: revision.text }),
-        formatWriteTime(calendar, revision),
-      ]),
-      ...entry.unsentCorrections.map(text =>
-        t('caseSummary.unsentCorrection', { text }),
-      ),
+      ...listRevisionLines(format, entry),
       entry.hasUnsentDeletion && t('caseSummary.unsentDeletion'),
     ]),
     ...listResponseBlocks(format, entry),

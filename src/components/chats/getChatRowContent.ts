@@ -29,14 +29,15 @@ export interface ChatPreview {
 
 function prependCaseName(
   texts: PayloadTexts,
-  { entry, threadLabel }: PreviewedEntry,
+  { entry, correctedMessage, threadLabel }: PreviewedEntry,
   text: string,
 ): string {
   if (threadLabel) {
     return formatReplyPreview(threadLabel, text);
   }
-  return entry.type === 'message'
-    ? prependContentPatient(texts, entry.content, text)
+  const shownEntry = correctedMessage ?? entry;
+  return shownEntry.type === 'message'
+    ? prependContentPatient(texts, shownEntry, text)
     : text;
 }
 

@@ -64,7 +64,7 @@ function ThreadHeader({
   onBack,
 }: ConversationHeaderProps & { caseId: string }) {
   const caseRef = { conversationId: timeline.conversationId, caseId };
-  const { title, status, caseMessage } = useCaseView(caseRef);
+  const { title, status, patientReference } = useCaseView(caseRef);
   const chatTitle = useChatHeading(timeline).title;
   const [isCardOpen, setIsCardOpen] = useState(false);
   return (
@@ -77,11 +77,7 @@ function ThreadHeader({
         />
       }
       title={title ?? t('cases.deletedTitle')}
-      subtitle={[
-        t(`cases.statuses.${status}`),
-        caseMessage?.content.details.patientReference,
-        chatTitle,
-      ]
+      subtitle={[t(`cases.statuses.${status}`), patientReference, chatTitle]
         .filter(Boolean)
         .join(' · ')}
       onBack={onBack}

@@ -4,6 +4,7 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
+import { listCorrectedFields } from '../../services/features/cases/caseCorrections';
 import { getLatestRevisionTimes } from '../../services/messaging/model/messageContent';
 import type { NoticeEntry } from '../../services/messaging/model/types';
 import {
@@ -13,7 +14,11 @@ import {
   useTheme,
 } from '../../theme';
 import { AppText, PressableScale } from '../../ui';
+import { CaseFieldList } from '../caseLabels/CaseFieldList';
+import { MessageCaseLabel } from '../caseLabels/MessageCaseLabel';
+import { ForwardLabel } from '../forwarding/ForwardLabel';
 import { describeNotice } from '../message/describeNotice';
+import type { MessageHandlers } from '../message/messageHandlers';
 import { WarningNote } from '../message/WarningNote';
 import { describeWriteTime } from '../message/writeTime';
 import { usePayloadViews } from '../payloads/usePayloadViews';
@@ -21,14 +26,11 @@ import { SystemLine } from './SystemLine';
 
 interface CorrectionNoticeProps {
   entry: NoticeEntry;
-  onShowMessage: (messageId: string) => void;
+  handlers: MessageHandlers;
 }
 
 /** Shows the whole new text, because displaying it counts as reading the correction. A superseded one shows no text. */
-export function CorrectionNotice({
-  entry,
-  onShowMessage,
-}: CorrectionNoticeProps) {
+export function CorrectionNotice({ entry, handlers }: CorrectionNoticeProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   const { payloads } = useSession();
@@ -44,12 +46,23 @@ export function CorrectionNotice({
   if (!message) {
     return <SystemLine entry={entry} />;
   }
+  const { content, edit, forwardedFrom } = message;
+  // A thread's root is not among the thread's rows.
+  const isInSameTimeline = entry.caseId === message.caseId;
   return (
     <View style={styles.row}>
       <PressableScale
-        accessibilityHint={t('corrections.showMessageHint')}
+        accessibilityHint={
+          isInSameTimeline
+            ? t('corrections.showMessageHint')
+            : t('corrections.historyHint')
+        }
         pressedScale={pressScales.card}
-        onPress={() => onShowMessage(message.messageId)}
+        onPress={() =>
+          isInSameTimeline
+            ? handlers.showMessage(message.messageId)
+            : handlers.openSheet('revisions', message)
+        }
         style={styles.card}
         testID="correction-notice"
       >
@@ -61,9 +74,19 @@ export function CorrectionNotice({
             {title}
           </AppText>
         </View>
-        <AppText maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-          {payloads.getPrimaryText(message.content)}
-        </AppText>
+        {forwardedFrom && <ForwardLabel origin={forwardedFrom} />}
+        {content.kind === 'case' ? (
+          <>
+            {isInSameTimeline && <MessageCaseLabel messageRef={message} />}
+            <CaseFieldList
+              fields={listCorrectedFields(content.details, edit)}
+            />
+          </>
+        ) : (
+          <AppText maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+            {payloads.getPrimaryText(content)}
+          </AppText>
+        )}
         <WarningNote
           text={describeWriteTime(getLatestRevisionTimes(message), formatTime)}
         />

@@ -42,7 +42,7 @@ export function PinnedBar({ conversationId, onShowMessage }: PinnedBarProps) {
           message,
           prependContentPatient(
             views,
-            message.content,
+            message,
             getMessagePreview(views, message),
           ),
         ),

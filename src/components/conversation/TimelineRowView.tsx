@@ -4,6 +4,7 @@ import type { TimelineRef } from '../../services/messaging/model/types';
 import type { TimelineRow } from '../../services/messaging/timelineView/timelineRows';
 import { CaseIntro } from '../cases/CaseIntro';
 import { EarlierCaseRow } from '../cases/EarlierCaseRow';
+import { SourceChangeCard } from '../forwarding/SourceChangeCard';
 import { MessageRow, type MessageRowProps } from '../message/MessageRow';
 import { SelectableMessage } from '../recordExport/SelectableMessage';
 import { UrgencyStrip } from '../urgency/UrgencyStrip';
@@ -34,6 +35,9 @@ export const TimelineRowView = memo(function TimelineRowView({
         <CaseIntro
           conversationId={timeline.conversationId}
           caseId={timeline.caseId}
+          onShowRevisions={message =>
+            messageRowProps.handlers.openSheet('revisions', message)
+          }
         />
       ) : (
         <ChatIntro timeline={timeline} />
@@ -55,7 +59,16 @@ export const TimelineRowView = memo(function TimelineRowView({
           return (
             <CorrectionNotice
               entry={row.entry}
-              onShowMessage={messageRowProps.handlers.showMessage}
+              handlers={messageRowProps.handlers}
+            />
+          );
+        case 'source_changed':
+          return (
+            <SourceChangeCard
+              conversationId={timeline.conversationId}
+              notice={row.entry.notice}
+              canSend={messageRowProps.handlers.canSend}
+              onOpenSheet={messageRowProps.handlers.openSheet}
             />
           );
         case 'action_dropped':

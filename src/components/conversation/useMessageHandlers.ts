@@ -50,6 +50,21 @@ export function useMessageHandlers(
     [navigation, timeline, timelineReader],
   );
 
+  const openSheet = useCallback<MessageHandlers['openSheet']>(
+    (kind, { conversationId, messageId }) => {
+      const ref = { conversationId, messageId };
+      const content = timelineReader.getMessage(ref)?.content;
+      // The fields of a case need a whole screen.
+      if (kind === 'correction' && content?.kind === 'case') {
+        const { caseId } = content;
+        navigation.navigate('CaseCorrection', { conversationId, caseId });
+      } else {
+        setSheetTarget({ kind, ...ref });
+      }
+    },
+    [navigation, timelineReader],
+  );
+
   const handlers = useMemo(
     (): MessageHandlers => ({
       canSend,
@@ -57,13 +72,14 @@ export function useMessageHandlers(
       startReply: message => composerRef.current?.startReply(message),
       startSelection,
       openMenu: setMenuTarget,
-      openSheet: (kind, { conversationId, messageId }) =>
-        setSheetTarget({ kind, conversationId, messageId }),
+      openSheet,
+      startForward: ({ conversationId, messageId }) =>
+        navigation.navigate('Forward', { conversationId, messageId }),
       openMessageInfo: ({ conversationId, messageId }) =>
         navigation.navigate('MessageInfo', { conversationId, messageId }),
       openFailureSheet: setFailedMessageRef,
     }),
-    [canSend, navigation, showMessage, startSelection],
+    [canSend, navigation, openSheet, showMessage, startSelection],
   );
 
   return {

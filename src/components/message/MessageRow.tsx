@@ -7,6 +7,8 @@ import { t } from '../../i18n';
 import type { MessageRowData } from '../../services/messaging/timelineView/timelineRows';
 import { COMPACT_MAX_FONT_SCALE, createThemedStyles } from '../../theme';
 import { AppText, Avatar, useHaptics } from '../../ui';
+import { CopyNotes } from '../forwarding/CopyNotes';
+import { ForwardLabel } from '../forwarding/ForwardLabel';
 import { getMessagePreview } from '../payloads/messagePreview';
 import { getContentText } from '../payloads/payloadText';
 import { usePayloadViews } from '../payloads/usePayloadViews';
@@ -116,6 +118,12 @@ export function MessageRow({
                 {senderName}
               </AppText>
             )}
+            {message.forwardedFrom && (
+              <ForwardLabel
+                origin={message.forwardedFrom}
+                style={styles.senderName}
+              />
+            )}
             <View
               ref={bubbleRef}
               collapsable={false}
@@ -148,6 +156,9 @@ export function MessageRow({
               />
             </View>
             {children}
+            {!!(message.forwardedFrom || message.caseId) && (
+              <CopyNotes message={message} />
+            )}
             {message.hasUnsupportedAction && (
               <WarningNote text={t('message.unsupportedAction')} />
             )}

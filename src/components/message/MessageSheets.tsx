@@ -1,6 +1,7 @@
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
 import { Sheet } from '../../ui';
+import { PostToOriginalSheet } from '../forwarding/PostToOriginalSheet';
 import { CorrectionSheet } from './CorrectionSheet';
 import { DeletionSheet } from './DeletionSheet';
 import type { SheetKind, SheetTarget } from './messageHandlers';
@@ -32,6 +33,10 @@ export function MessageSheets({
     <>
       <CorrectionSheet
         message={isOpen('correction') ? message : undefined}
+        onClose={onClose}
+      />
+      <PostToOriginalSheet
+        message={isOpen('postToOriginal') ? message : undefined}
         onClose={onClose}
       />
       <DeletionSheet

@@ -5,6 +5,7 @@ import { useSession } from '../../hooks/useServices';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { t } from '../../i18n';
 import { formatNameList } from '../../i18n/formatNameList';
+import { listDifferingFields } from '../../services/features/cases/caseCorrections';
 import { groupReactions } from '../../services/features/reactions/reactions';
 import {
   getLatestRevision,
@@ -12,10 +13,11 @@ import {
 } from '../../services/messaging/model/messageContent';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { AppText, Card, SectionLabel } from '../../ui';
+import { CaseFieldList } from '../caseLabels/CaseFieldList';
 import { WarningNote } from './WarningNote';
 import { describeWriteTime } from './writeTime';
 
-/** Every version of a corrected message with its reactions, newest first. */
+/** Every version of a corrected message with its reactions, newest first. A case shows the fields that have changed. */
 export function RevisionList({ message }: { message: MessageEntry }) {
   const { content, edit } = message;
   const { payloads } = useSession();
@@ -30,7 +32,7 @@ export function RevisionList({ message }: { message: MessageEntry }) {
           : t('corrections.earlierVersion'),
     })),
     {
-      text: payloads.getPrimaryText(content),
+      ...payloads.getRevisionContent(content),
       ...getLatestRevisionTimes(message),
       label: t('corrections.currentVersion'),
     },
@@ -49,6 +51,11 @@ export function RevisionList({ message }: { message: MessageEntry }) {
       ).reverse(),
     [message],
   );
+  const allDetails = revisions.map(revision => revision.details);
+  const getTextProps = (index: number) =>
+    index === 0
+      ? ({ tone: 'primary', weight: '600' } as const)
+      : ({ tone: 'secondary' } as const);
   return revisions.map((revision, index) => (
     <View key={index} testID="message-revision">
       <SectionLabel>
@@ -58,14 +65,18 @@ export function RevisionList({ message }: { message: MessageEntry }) {
         })}
       </SectionLabel>
       <Card isPadded>
-        <AppText
-          tone={index === 0 ? 'primary' : 'secondary'}
-          weight={index === 0 ? '600' : undefined}
-        >
-          {revision.text === null
-            ? t('corrections.deletedVersion')
-            : revision.text || t('corrections.noCaption')}
-        </AppText>
+        {revision.details ? (
+          <CaseFieldList
+            fields={listDifferingFields(revision.details, allDetails)}
+            {...getTextProps(index)}
+          />
+        ) : (
+          <AppText {...getTextProps(index)}>
+            {revision.text === null
+              ? t('corrections.deletedVersion')
+              : revision.text || t('corrections.noCaption')}
+          </AppText>
+        )}
         <WarningNote text={describeWriteTime(revision, formatTime)} />
         {reactionLines[index] ? (
           <AppText variant="secondary" tone="secondary">

@@ -1,6 +1,8 @@
 import { MAX_PINNED_MESSAGE_COUNT } from '@wardline/protocol';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Copy from 'lucide-react-native/icons/copy';
 import FileOutput from 'lucide-react-native/icons/file-output';
+import Forward from 'lucide-react-native/icons/forward';
 import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Pin from 'lucide-react-native/icons/pin';
@@ -10,6 +12,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ScreenSession } from '../../bootstrap/screenServices';
 import { saveOrShowError } from '../../hooks/errorToasts';
 import { t } from '../../i18n';
+import { findPostTarget } from '../../services/features/cases/referrals';
 import { listPinnedMessages } from '../../services/features/pinnedMessages/pinnedMessages';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { type IconComponent, showToast } from '../../ui';
@@ -53,12 +56,12 @@ function createPinMessageAction(isPinned: boolean): MenuAction {
     isAvailable(context) {
       const {
         session,
-        message: { conversationId, messageId },
+        message: { conversationId, messageId, caseId, forwardedFrom },
       } = context;
       return (
         canActOnMessage(context) &&
-        // The pinned bar and shared copies name no case, so a reply would appear without its patient reference.
-        !(isPinned && context.message.caseId) &&
+        // A pinned message's shared copies name no case, so it would appear without its patient reference.
+        !(isPinned && (caseId || forwardedFrom?.caseName)) &&
         session.conversations.canManageConversation(
           conversationId,
           session.userId,
@@ -102,6 +105,23 @@ export const MENU_ACTIONS: readonly MenuAction[] = [
     runAction: ({ message, handlers }) => handlers.startReply(message),
   },
   {
+    name: 'postToOriginal',
+    getLabel: () => t('secondOpinion.post'),
+    icon: ClipboardPaste,
+    isAvailable: ({ message, session }) => !!findPostTarget(session, message),
+    runAction: ({ message, handlers }) =>
+      handlers.openSheet('postToOriginal', message),
+  },
+  {
+    name: 'forward',
+    getLabel: () => t('forwarding.forward'),
+    icon: Forward,
+    isAvailable: ({ message, session }) =>
+      session.getSessionPhase() !== 'replaced' &&
+      session.forwarder.canForward(message),
+    runAction: ({ message, handlers }) => handlers.startForward(message),
+  },
+  {
     name: 'copy',
     getLabel: () => t('message.copy'),
     icon: Copy,
@@ -120,6 +140,8 @@ export const MENU_ACTIONS: readonly MenuAction[] = [
     icon: Pencil,
     isAvailable: context =>
       canActOnMessage(context) &&
+      // A forwarded text is attributed to its first author, so it only follows their corrections.
+      !context.session.forwarder.isVerbatimCopy(context.message) &&
       context.session.composer.canApplyAction(context.message, 'edit'),
     runAction: ({ message, handlers }) =>
       handlers.openSheet('correction', message),

@@ -11,7 +11,8 @@ export interface MenuTarget {
   readonly frame: LayoutRectangle;
 }
 
-export type SheetKind = 'correction' | 'revisions' | 'reactions' | 'deletion';
+export type SheetKind =
+  'correction' | 'revisions' | 'reactions' | 'deletion' | 'postToOriginal';
 
 export interface SheetTarget extends MessageRef {
   readonly kind: SheetKind;
@@ -27,6 +28,7 @@ export interface MessageHandlers {
   /** Scrolls to a message of this conversation, or opens the thread that holds it. */
   readonly showMessage: (messageId: string) => void;
   readonly startSelection: (messageId: string) => void;
+  readonly startForward: (message: MessageRef) => void;
   readonly openMenu: (target: MenuTarget) => void;
   readonly openSheet: (kind: SheetKind, message: MessageRef) => void;
   readonly openMessageInfo: (message: MessageRef) => void;

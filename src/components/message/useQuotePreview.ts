@@ -44,7 +44,7 @@ export function useQuotePreview(
             quote.original,
             prependContentPatient(
               views,
-              quote.original.content,
+              quote.original,
               quote.snippet ||
                 (quote.isEditedSince
                   ? ''

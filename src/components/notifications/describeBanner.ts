@@ -40,10 +40,10 @@ export function describeMessage(
   texts: PayloadTexts,
   senderName: string | null,
 ): string {
-  const { conversationId, caseId, content, edit } = message;
+  const { conversationId, caseId, edit } = message;
   const preview = prependWriteTime(
     message,
-    prependContentPatient(texts, content, getMessagePreview(texts, message)),
+    prependContentPatient(texts, message, getMessagePreview(texts, message)),
   );
   return [
     isMessageUrgent(message) && t('urgency.urgent'),

@@ -1,8 +1,5 @@
 import { t } from '../../i18n';
-import type {
-  MessageContent,
-  MessageEntry,
-} from '../../services/messaging/model/types';
+import type { MessageEntry } from '../../services/messaging/model/types';
 import { hasRightToLeftText } from '../../text/textDirection';
 import { truncateText } from '../../text/truncation';
 import { getContentText, type PayloadTexts } from './payloadText';
@@ -16,10 +13,11 @@ export function formatPreviewLine(text: string): string {
 
 export function getMessagePreview(
   texts: PayloadTexts,
-  { content }: Pick<MessageEntry, 'content'>,
+  { content, forwardedFrom }: Pick<MessageEntry, 'content' | 'forwardedFrom'>,
 ): string {
+  const preview = getContentText(texts, content.kind).getPreview(content);
   return formatPreviewLine(
-    getContentText(texts, content.kind).getPreview(content),
+    forwardedFrom ? t('forwarding.preview', { preview }) : preview,
   );
 }
 
@@ -30,14 +28,16 @@ export function prependPatient(patientReference: string, text: string): string {
     : text;
 }
 
-/** For `text` that stands for `content` outside its timeline. */
+/** For `text` that stands for a message outside its timeline. */
 export function prependContentPatient(
   texts: PayloadTexts,
-  content: MessageContent,
+  { content, forwardedFrom }: MessageEntry,
   text: string,
 ): string {
+  const caseName = forwardedFrom?.caseName;
   return prependPatient(
-    getContentText(texts, content.kind).getPatientReference?.(content) ?? '',
+    getContentText(texts, content.kind).getPatientReference?.(content) ??
+      (caseName?.patientReference || caseName?.title || ''),
     text,
   );
 }

@@ -22,6 +22,7 @@ export type PhotoFlowStep =
 
 /** By `PhotoDraft.source`, which edits keep. */
 const vaultRefs = new WeakMap<Uint8Array, AttachmentRef | undefined>();
+export const getVaultRef = (draft: PhotoDraft) => vaultRefs.get(draft.source);
 
 /** The photos of one flow, and the steps that add to them. */
 export function usePhotoDrafts(input: PhotoFlowInput, maxCount: number) {
@@ -110,7 +111,7 @@ export function usePhotoDrafts(input: PhotoFlowInput, maxCount: number) {
     setSelectedIndex,
     openSource,
     addVaultPhotos,
-    getVaultRef: (draft: PhotoDraft) => vaultRefs.get(draft.source),
+    getVaultRef,
     addCapture: (file: Uint8Array) => runLoadingStep(() => importFiles([file])),
 
     /** Applies to the current drafts only, so a photo that is added later needs its own consent. */

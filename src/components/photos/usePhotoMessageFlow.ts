@@ -1,20 +1,48 @@
+import type { ScreenSession } from '../../bootstrap/screenServices';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { getCaseName } from '../../services/features/cases/caseName';
 import { resolveMemberMentions } from '../../services/features/mentions/mentions';
+import type { PhotoDraft } from '../../services/features/photos/photoRenderer';
 import { NOTES_CONVERSATION_ID } from '../../services/messaging/conversations/conversationStore';
 import {
   type Draft,
   EMPTY_DRAFT,
 } from '../../services/messaging/drafts/drafts';
 import type { TimelineRef } from '../../services/messaging/model/types';
+import type { SendOptions } from '../../services/messaging/sending/composer';
 import { formatCaseLabel } from '../caseLabels/caseLabel';
+import { getVaultRef } from './usePhotoDrafts';
 import { type PhotoFlowInput, usePhotoFlow } from './usePhotoFlow';
 
 interface PhotoMessageOptions {
   /** The composer's draft. Its text is the caption, and it is cleared only when the message is queued. */
   readonly draft?: Draft;
   readonly onDidSubmit?: () => void;
+}
+
+/** Marks the message as forwarded if all its photos are among those that the flow started from, outside "My notes". */
+function createForwardOptions(
+  { forwarder }: ScreenSession,
+  conversationId: string,
+  input: PhotoFlowInput,
+  photoDrafts: readonly PhotoDraft[],
+): SendOptions {
+  const inputRefs = 'vaultRefs' in input ? input.vaultRefs : [];
+  const [first, ...others] = photoDrafts.flatMap(photoDraft => {
+    const ref = inputRefs.find(
+      ({ messageId }) => messageId === getVaultRef(photoDraft)?.messageId,
+    );
+    return ref && ref.conversationId !== NOTES_CONVERSATION_ID
+      ? (forwarder.findReadableMessage(ref) ?? [])
+      : [];
+  });
+  return first && others.length === photoDrafts.length - 1
+    ? forwarder.createCopyOptions([first, ...others], conversationId, {
+        naming: 'title',
+        isVerbatim: false,
+      })
+    : {};
 }
 
 /** Returns the function that opens the photo flow and sends its result to `timeline`. */
@@ -67,6 +95,13 @@ export function usePhotoMessageFlow() {
             mentionedUserIds: resolveMentions(caption),
             onQueue: () =>
               draft && session.drafts.updateDraft(timeline, EMPTY_DRAFT),
+            ...(!draft &&
+              createForwardOptions(
+                session,
+                conversationId,
+                input,
+                photoDrafts,
+              )),
           },
         ),
       onDidSubmit,

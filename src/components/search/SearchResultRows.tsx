@@ -130,7 +130,7 @@ export const MessageResultRow = memo(function MessageResultRow({
           </AppText>
         )}
         <HighlightedText
-          text={payloads.getSearchText(result.content)}
+          text={payloads.getMessageSearchText(result)}
           terms={terms}
           variant="secondary"
           tone="secondary"

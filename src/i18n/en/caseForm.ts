@@ -1,5 +1,6 @@
 export const caseForm = {
   title: 'New case',
+  chooseChat: 'Post a case in',
   submit: 'Post case',
   addSbar: 'Add SBAR details',
   photos: 'Photos',
@@ -13,7 +14,8 @@ export const caseForm = {
     'A tag holds up to {{limit}} characters. Separate tags with commas.',
   hints: {
     title: 'Only the title is required.',
-    patientReference: 'A bed or hospital number. It stays in this chat.',
+    patientReference:
+      'A bed or hospital number. It stays in this chat unless a member chooses to share it.',
     tags: 'Separate tags with commas.',
   },
   discardConfirmation: {

@@ -16,6 +16,9 @@ export const caseSummary = {
     'Posted by {{author, isolate}}. Earlier replies may be missing.',
   posted: 'Posted by {{author}}, {{time}}',
   sharedAgain: 'Shared again by {{author}}, {{time}}',
+  originalCase: 'Second opinion on a case in: {{source}}',
+  referral:
+    'Second opinion asked of {{chatTitle, isolate}}. Only replies posted to this case are included.',
   field: '{{label}}: {{value}}',
   selection: 'Selected messages',
   caseSelection: 'Selected messages from case: {{title}}',
@@ -32,6 +35,9 @@ export const caseSummary = {
   marks: {
     conclusion: 'conclusion',
     staleConclusion: 'conflicting conclusion, not applied',
+    forwarded: 'forwarded from {{author}}, written {{time}}',
+    forwardedWithSource:
+      'forwarded from {{author}}, written {{time}} in {{source, isolate}}',
     urgent: 'urgent',
     urgencyWithdrawn: 'urgency withdrawn',
     corrected: 'corrected {{time}}',

@@ -25,6 +25,7 @@ export const cases = {
   actions: {
     resolve: 'Resolve case',
     reopen: 'Reopen case',
+    correct: 'Correct the card',
     copySummary: 'Copy summary',
     exportRecord: 'Export for the record',
     secondOpinion: 'Ask for a second opinion',
@@ -49,6 +50,8 @@ export const cases = {
   sharedCopy: 'Shared again. First posted by {{name}}.',
   byline: '{{name, isolate}} · {{time}}',
   patient: 'Patient: {{reference}}',
+  privatePatient: 'Patient: {{reference, isolate}} (only you see this)',
+  resolvedBy: 'Resolved by {{name, isolate}}',
   replyCount_one: '{{count}} reply',
   replyCount_other: '{{count}} replies',
   openNamedThread: 'Open thread: {{title}}',
@@ -82,13 +85,18 @@ export const cases = {
     tag: '#{{tag}}',
   },
   correction: {
-    title: 'Correct the card',
     hint: 'The chat is told what changed, and earlier versions stay visible. To add a photo, send it in the thread.',
-    unchanged: 'Change a field first. Nothing has been sent.',
-    unavailableTitle: 'This card can’t be corrected',
-    unavailableBody: 'It was deleted, or you can no longer write in this chat.',
-    emptyField: 'Removed',
-    replacedValue: '{{value, isolate}} (was {{earlierValue, isolate}})',
+    notAllowed: 'You can’t correct this card now.',
+    emptyField: '(empty)',
+    byline: 'Corrected · {{time}}',
+    unsent:
+      'Your correction hasn’t been sent. Colleagues still see the earlier card.',
+    discardConfirmation: {
+      title: 'Discard this correction?',
+      body: 'The card stays as it is.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+    },
     notice: {
       byYou: 'You corrected the case card',
       byOther: '{{actor, isolate}} corrected the case card',

@@ -2,7 +2,28 @@ export const secondOpinion = {
   chooseChat: 'Choose who to ask',
   submit: 'Send for second opinion',
   explanation:
-    'The patient reference and the replies are left out. Check the text, and tap each photo to cover anything that identifies the patient.',
+    'Only what you see here is sent. Check the text, and tap each photo to cover anything that identifies the patient.',
+  keepReference: 'Keep the patient reference',
+  includeFiles: 'Include the thread’s photos and documents',
+  includeFilesHint: 'They are sent as they are, and may identify the patient.',
+  fileNotes: {
+    notStored: 'Not on this phone',
+    noConsent: 'No consent recorded',
+    hasReference: 'Contains the patient reference',
+  },
+  filesNotSent_one:
+    'The case is being sent without {{count}} photo or document that couldn’t be copied.',
+  filesNotSent_other:
+    'The case is being sent without {{count}} photos or documents that couldn’t be copied.',
+  sourceCorrected:
+    'The original card was corrected after you started this. Check it before you send.',
+  linkedCases: 'Linked cases',
+  originalLink: 'Original case: {{chatTitle, isolate}}',
+  referralLink: 'Second opinion: {{chatTitle, isolate}}',
+  post: 'Post to original case',
+  postTitle: 'Post to the original case?',
+  postDestination: '{{caseLabel}}, in {{chatTitle, isolate}}',
+  posted: 'Copied to the original case',
   referenceWarning: 'This still contains the patient reference, or part of it.',
   referenceConfirmation: {
     title: 'Send with the patient reference?',

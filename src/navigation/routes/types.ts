@@ -48,6 +48,9 @@ export type MainStackParamList = {
   ServerPrivacy: undefined;
   /** The form that the views of `kind` declare. */
   ContentForm: { kind: ContentKind; timeline: TimelineRef };
+  CaseCorrection: CaseRef;
+  NewCaseRecipient: undefined;
+  Forward: MessageRef;
   SecondOpinionRecipient: CaseRef;
   /** `conversationId` is the recipient conversation. */
   SecondOpinionReview: { source: CaseRef; conversationId: string };

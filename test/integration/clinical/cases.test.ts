@@ -44,22 +44,20 @@ async function createWardWithCase({ hasPhoto = false } = {}) {
   return { ...ward, ref };
 }
 
-test('every device lets only the author or an admin resolve and reopen', async () => {
+test('any member of a group resolves and reopens, and the summary names them', async () => {
   const { alice, bob, carol, members, ref, syncOnlineMembers } =
     await createWardWithCase();
   expect(
     members.map(device =>
       listCaseActions(device.session, ref).includes('resolve'),
     ),
-  ).toEqual([true, true, false]);
+  ).toEqual([true, true, true]);
 
   for (const [changeCase, device, expectedStatus] of [
-    [resolveCase, carol, 'open'],
-    [resolveCase, bob, 'resolved'],
-    [reopenCase, carol, 'resolved'],
+    [resolveCase, carol, 'resolved'],
     [reopenCase, alice, 'open'],
-    [resolveCase, alice, 'resolved'],
-    [reopenCase, bob, 'open'],
+    [resolveCase, bob, 'resolved'],
+    [reopenCase, carol, 'open'],
   ]) {
     changeCase(device, ref);
     await syncOnlineMembers();
@@ -68,11 +66,9 @@ test('every device lets only the author or an admin resolve and reopen', async (
       conclusion: expectedStatus === 'open' ? null : { text: 'DVT confirmed' },
     });
   }
-  expect(
-    alice
-      .listMessages(ref.conversationId, ref.caseId)
-      .map(({ content }) => content.kind),
-  ).toEqual(['text', 'conclusion', 'conclusion']);
+  expect(copySummary(alice, ref)).toMatch(
+    /Carol \(Nurse\), conclusion:[^]*Carol reopened the case/,
+  );
 });
 
 test('a shared case payload cannot take over or rewrite a case', async () => {

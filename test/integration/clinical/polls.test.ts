@@ -93,26 +93,25 @@ test('every device ignores two choices in a single-choice poll, and an option th
   await expectTallies('CT: 1 vote (1 nurse)', 'MRI: 0 votes');
 });
 
-test('only the author closes a poll, and a vote that arrives later is ignored by every device', async () => {
-  const {
-    alice,
-    bob,
-    carol,
-    ref,
-    sendAction,
-    expectTallies,
-    syncOnlineMembers,
-  } = await createWardWithPoll(false);
-  sendAction(alice, { kind: 'close_poll' });
-  sendAction(carol, { kind: 'close_poll' });
-  await syncOnlineMembers();
-  toggleVote(alice.session, ref, 0);
-  await expectTallies('CT: 1 vote (1 doctor)', 'MRI: 0 votes');
+test.each([
+  ['its author', 'bob'],
+  ['an admin', 'alice'],
+])(
+  'a poll is closed by %s but not by another member, and a later vote is ignored by every device',
+  async (_role, closerName) => {
+    const ward = await createWardWithPoll(false);
+    const { alice, carol, ref, sendAction, expectTallies, syncOnlineMembers } =
+      ward;
+    sendAction(carol, { kind: 'close_poll' });
+    await syncOnlineMembers();
+    toggleVote(alice.session, ref, 0);
+    await expectTallies('CT: 1 vote (1 doctor)', 'MRI: 0 votes');
 
-  carol.setOnline(false);
-  toggleVote(carol.session, ref, 1);
-  sendAction(bob, { kind: 'close_poll' });
-  await syncOnlineMembers();
-  carol.setOnline(true);
-  await expectTallies('CT: 1 vote (1 doctor)', 'MRI: 0 votes');
-});
+    carol.setOnline(false);
+    toggleVote(carol.session, ref, 1);
+    sendAction(ward[closerName], { kind: 'close_poll' });
+    await syncOnlineMembers();
+    carol.setOnline(true);
+    await expectTallies('CT: 1 vote (1 doctor)', 'MRI: 0 votes');
+  },
+);

@@ -6,6 +6,7 @@ import {
   waitForEpochKey,
 } from '../../../dev/headless/scenarios';
 import { formatCaseSummary } from '../../../src/components/cases/formatCaseSummary';
+import { correctCase } from '../../../src/services/features/cases/caseCorrections';
 import { buildCaseSummary } from '../../../src/services/features/cases/caseSummary';
 import { getCaseView } from '../../../src/services/features/cases/caseView';
 import { getMainTimeline } from '../../../src/services/messaging/model/refs';
@@ -18,6 +19,12 @@ export const reopenCase = (device, { conversationId, caseId }) =>
   device.session.composer.sendAction(conversationId, {
     kind: 'reopen_case',
     caseId,
+  });
+
+export const correctCaseFields = ({ session }, ref, fields) =>
+  correctCase(session, ref, {
+    ...getCaseView(session, ref).caseMessage.content.details,
+    ...fields,
   });
 
 function runToCompletion(task) {

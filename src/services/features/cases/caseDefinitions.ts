@@ -90,6 +90,14 @@ export const caseDefinitions: DefinitionsOf<
     getAlertHint: getEnvelopeAlertHint,
     getThreadId: content => content.caseId,
 
+    /** The case can have been corrected while its copy was queued. */
+    completeDraft({ cases }, conversationId, draft) {
+      const current =
+        draft.sharedCase &&
+        cases.findCaseMessage({ conversationId, ...draft.sharedCase });
+      return { ...draft, details: current?.content.details ?? draft.details };
+    },
+
     /** A shared `case` payload keeps the original's thread. */
     getResendContent({ cases }, { conversationId, content }) {
       const { kind, caseId, details, isSecondOpinion } = content;
@@ -146,14 +154,28 @@ export const caseDefinitions: DefinitionsOf<
     getUserAction: () => 'reopen_case',
     getAlertHint: getSilentAlertHint,
     getSubjectMessageId: action => action.caseId,
-    completeDraft: addSyncedSequence,
+    completeDraft(services, conversationId, draft) {
+      const { cases, userId } = services;
+      const record = cases.getCase({ conversationId, caseId: draft.caseId });
+      return {
+        ...addSyncedSequence(services, conversationId, draft),
+        ...(record &&
+          !cases.canManageCase(record, userId) && { isByMember: true }),
+      };
+    },
     applyAction: ({ cases }, origin, action) =>
       cases.applyReopening(origin, action),
 
     /** A stale reopening has its own notice, which every member sees. */
-    findDropReason({ userId, cases }, conversationId, { caseId }) {
+    findDropReason(
+      { userId, cases, conversations },
+      conversationId,
+      { caseId },
+    ) {
       const record = cases.getCase({ conversationId, caseId });
-      return !record?.isResolved || cases.canManageCase(record, userId)
+      const isGroupAdmin = conversations.isGroupAdmin(conversationId, userId);
+      return !record?.isResolved ||
+        cases.canChangeStatus(record, { senderId: userId, isGroupAdmin })
         ? null
         : 'not_allowed';
     },

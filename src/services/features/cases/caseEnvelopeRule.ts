@@ -76,7 +76,7 @@ function admitConclusion(
   const record =
     payload.thread &&
     cases.getCase({ ...origin, caseId: payload.thread.caseId });
-  return record && canSenderManageCase(record, origin)
+  return record && cases.canChangeStatus(record, origin)
     ? {
         ...payload,
         isStale:

@@ -23,14 +23,11 @@ export function getCaseName(
   services: CaseNameDependencies,
   ref: CaseRef,
 ): CaseName {
-  const { title, caseMessage } = getCaseView(services, ref);
-  return {
-    title,
-    patientReference: caseMessage?.content.details.patientReference ?? '',
-  };
+  const { title, patientReference } = getCaseView(services, ref);
+  return { title, patientReference };
 }
 
-/** Null unless `entry` is a `case` message or in its thread. */
+/** Null unless `entry` is a `case` message, is in its thread, or was forwarded from it. */
 export function findCaseName(
   services: CaseNameDependencies,
   entry: TimelineEntry,
@@ -38,5 +35,8 @@ export function findCaseName(
   const { conversationId } = entry;
   const caseId =
     entry.type === 'message' ? getOwningCaseId(entry) : entry.caseId;
-  return caseId ? getCaseName(services, { conversationId, caseId }) : null;
+  if (caseId) {
+    return getCaseName(services, { conversationId, caseId });
+  }
+  return (entry.type === 'message' && entry.forwardedFrom?.caseName) || null;
 }

@@ -21,6 +21,7 @@ import type {
   Projection,
 } from '../../messaging/timeline/projections';
 import type { TimelineStore } from '../../messaging/timeline/timelineStore';
+import { createReferralLinks, referralLinksTables } from './referralLinks';
 import {
   type ChangeOrigin,
   isChangeStale,
@@ -72,7 +73,7 @@ export const RECENT_CASE_COUNT = 100;
 
 type CaseActivity = CaseRef & Pick<CaseRecord, 'lastActivityAt'>;
 
-/** Who may resolve, reopen, delete and share again. */
+/** Who may delete a case and share it again. */
 export function canSenderManageCase(
   { authorId }: Pick<CaseRecord, 'authorId'>,
   {
@@ -84,6 +85,7 @@ export function canSenderManageCase(
 }
 
 export const caseTables = {
+  ...referralLinksTables,
   case: defineTable<CaseRecord>({
     name: 'case',
     version: 1,
@@ -215,6 +217,21 @@ export function createCaseStore({
     });
   }
 
+  /** Any member may resolve and reopen, except in a community, and except the blocked peer of a direct conversation. */
+  function canChangeStatus(
+    record: Pick<CaseRecord, 'conversationId' | 'authorId'>,
+    sender: Pick<AuthorizedOrigin, 'senderId' | 'isGroupAdmin'>,
+  ): boolean {
+    const { conversationId } = record;
+    const isBlockedPeer =
+      conversations.getConversation(conversationId).kind === 'direct' &&
+      contacts.isBlocked(sender.senderId);
+    return (
+      canSenderManageCase(record, sender) ||
+      !(conversations.isCommunity(conversationId) || isBlockedPeer)
+    );
+  }
+
   /** The oldest `case` message, so that sharing a case again cannot replace its author's text. */
   function findCaseMessage(ref: CaseRef): CaseMessage | undefined {
     const messageId = getCase(ref)?.cardMessageIds[0];
@@ -261,7 +278,7 @@ export function createCaseStore({
     payload: PayloadOf<'reopen_case'>,
   ): void {
     const record = getCase({ ...origin, caseId: payload.caseId });
-    if (!record || !canSenderManageCase(record, origin)) {
+    if (!record || !canChangeStatus(record, origin)) {
       return;
     }
     if (record.isResolved) {
@@ -321,6 +338,7 @@ export function createCaseStore({
   }
 
   return {
+    ...createReferralLinks({ store }),
     projection: { applyMessageChange } satisfies Projection,
     getCase,
     findCaseMessage,
@@ -328,7 +346,9 @@ export function createCaseStore({
     isClaimantBlocked,
     getClaimedTitle,
     canManageCase,
+    canChangeStatus,
     insertCase,
+    applyStatusChange,
     applyReopening,
     updateCase,
     /** Null when the case was deleted. */

@@ -1,6 +1,7 @@
 import type { CaseDetails } from '@wardline/protocol';
 import type { CaseRef } from './caseStore';
 import { type CaseStatus, type CaseView, getCaseView } from './caseView';
+import { getLinkedCases } from './referrals';
 import {
   getSummaryOrigin,
   hasLogGapAfter,
@@ -27,6 +28,13 @@ export interface CaseSummary extends SummaryBase {
   readonly details: CaseDetails | null;
   /** The `case` message and each shared copy of it, oldest first. Each has its own urgency and reactions. */
   readonly caseMessages: readonly SummaryMessage[];
+  /** For a second opinion, on the asker's device. */
+  readonly originalCase?: {
+    readonly chatTitle: string;
+    readonly patientReference: string;
+  };
+  /** The conversations in which this user has asked for a second opinion. */
+  readonly referralChatTitles: readonly string[];
 }
 
 function getLoggedStatus(
@@ -59,13 +67,23 @@ export function* buildCaseSummary(
       messageId => timelines.findMessage(conversationId, messageId) ?? [],
     )
     .filter(timelineReader.isEntryVisible);
+  const details =
+    caseMessage && (cases.findCaseMessage(ref) ?? caseMessage).content.details;
+  const { original, referrals } = getLinkedCases(services, ref);
   const overview = {
     ...getSummaryOrigin(services, ref),
     caseId,
-    title: view.title,
+    title: details?.title ?? view.title,
     authorName: names.getPersonName(view.authorId),
     status: getLoggedStatus(services, view),
-    details: caseMessage?.content.details ?? null,
+    details,
+    originalCase: original && {
+      chatTitle: names.getConversationTitle(original.conversationId),
+      patientReference: original.patientReference,
+    },
+    referralChatTitles: referrals.map(referral =>
+      names.getConversationTitle(referral.conversationId),
+    ),
     caseMessages: (caseMessage && view.status === 'unsent'
       ? [caseMessage]
       : storedCaseMessages

@@ -19,6 +19,8 @@ export interface CaseView extends CaseRef {
   readonly status: CaseStatus;
   /** Null when `status` is `deleted`. */
   readonly title: string | null;
+  /** A second opinion without one takes its original case's, on the asker's device. Empty when there is none. */
+  readonly patientReference: string;
   readonly authorId: string;
   readonly caseMessage: CaseMessage | null;
   readonly conclusion: Conclusion | null;
@@ -31,6 +33,7 @@ export interface CaseView extends CaseRef {
 export type CaseAction =
   | 'resolve'
   | 'reopen'
+  | 'correct'
   | 'addContent'
   | 'copySummary'
   | 'exportRecord'
@@ -85,6 +88,15 @@ export function getCaseView(
       : null;
   }
 
+  function getPatientReference(): string {
+    const { details, isSecondOpinion } = caseMessage?.content ?? {};
+    const original = isSecondOpinion && cases.findOriginalCase(ref);
+    return (
+      details?.patientReference ||
+      (original ? getCaseView(services, original).patientReference : '')
+    );
+  }
+
   function getStatus(): CaseStatus {
     if (title === null) {
       return 'deleted';
@@ -102,6 +114,7 @@ export function getCaseView(
     ...ref,
     status: getStatus(),
     title,
+    patientReference: getPatientReference(),
     authorId: record?.authorId ?? userId,
     caseMessage,
     conclusion: isResolved ? findConclusion(record?.conclusionMessageId) : null,
@@ -134,12 +147,24 @@ export function listCaseActions(
   const canWrite = canWriteInConversation(services, ref.conversationId);
   const canManage =
     canWrite && services.cases.canManageCase(view, services.userId);
+  const canChangeStatus =
+    canManage ||
+    (canWrite &&
+      services.cases.canChangeStatus(view, {
+        senderId: services.userId,
+        isGroupAdmin: false,
+      }));
   const canExport =
     services.getPolicy().isExportAllowed &&
     (status !== 'deleted' || view.replyCount > 0);
   const isAllowed: Record<CaseAction, boolean> = {
-    resolve: canManage && (status === 'open' || status === 'earlier'),
-    reopen: canManage && status === 'resolved',
+    resolve: canChangeStatus && (status === 'open' || status === 'earlier'),
+    reopen: canChangeStatus && status === 'resolved',
+    correct:
+      canWrite &&
+      caseMessage?.messageId === ref.caseId &&
+      caseMessage.senderId === services.userId &&
+      !services.outbox.getItem(caseMessage)?.failure,
     addContent: canWrite && status !== 'deleted',
     copySummary: canExport,
     exportRecord: canExport,

@@ -27,6 +27,7 @@ export type SummaryDependencies = Pick<
   | 'cases'
   | 'contacts'
   | 'conversations'
+  | 'forwarder'
   | 'getSyncStatus'
   | 'names'
   | 'outbox'

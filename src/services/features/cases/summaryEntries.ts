@@ -1,11 +1,17 @@
-import type { Profession, ReactionEmoji } from '@wardline/protocol';
+import type {
+  ForwardOrigin,
+  Profession,
+  ReactionEmoji,
+} from '@wardline/protocol';
 import type { AttachmentRef } from '../../messaging/attachments/attachmentRef';
+import type { SourceChange } from '../../messaging/forwarding/copyLinks';
 import {
   getLatestRevision,
   getLatestRevisionTimes,
 } from '../../messaging/model/messageContent';
 import type {
   MessageEntry,
+  Revision,
   RevisionTimes,
   SummaryContent,
   TimelineEntry,
@@ -27,6 +33,8 @@ export interface SummaryRevision extends RevisionTimes {
   }[];
 }
 
+export type RevisionContent = Pick<Revision, 'text' | 'details'>;
+
 interface SummaryPhoto {
   readonly ref: AttachmentRef;
   /** Null when the photo was deleted from this device, together with its consent. */
@@ -43,10 +51,11 @@ export interface SummaryMessage {
   readonly content: SummaryContent;
   readonly photos: readonly SummaryPhoto[];
   readonly latestRevision: SummaryRevision;
-  /** Oldest first. A null `text` was deleted from this device. */
-  readonly earlierRevisions: readonly (SummaryRevision & {
-    readonly text: string | null;
-  })[];
+  /** Oldest first. */
+  readonly earlierRevisions: readonly (SummaryRevision & RevisionContent)[];
+  readonly forwardedFrom?: ForwardOrigin;
+  /** Known only on the device that made the copy. */
+  readonly sourceChange: SourceChange | null;
   readonly quote?:
     | {
         readonly authorName: string;
@@ -61,7 +70,7 @@ export interface SummaryMessage {
       readonly acknowledgedAt: number;
     }[];
   };
-  readonly unsentCorrections: readonly string[];
+  readonly unsentCorrections: readonly RevisionContent[];
   readonly hasUnsentDeletion: boolean;
   readonly hasUnsupportedAction: boolean;
 }
@@ -79,7 +88,13 @@ export type SummaryEntry =
 
 type SummaryEntriesDependencies = Pick<
   MessagingServices,
-  'contacts' | 'names' | 'outbox' | 'payloads' | 'profiles' | 'timelineReader'
+  | 'contacts'
+  | 'forwarder'
+  | 'names'
+  | 'outbox'
+  | 'payloads'
+  | 'profiles'
+  | 'timelineReader'
 >;
 
 function summarizeQuote(
@@ -142,6 +157,11 @@ export function summarizeMessage(
       ...revision,
       reactions: listReactions(index),
     })),
+    forwardedFrom: message.forwardedFrom,
+    sourceChange:
+      message.forwardedFrom || message.content.kind === 'case'
+        ? services.forwarder.findSourceChange(message)
+        : null,
     quote: summarizeQuote(services, message),
     urgency: urgency && {
       isWithdrawn: urgency.isWithdrawn,
@@ -153,7 +173,7 @@ export function summarizeMessage(
       ),
     },
     unsentCorrections: unsentPayloads.flatMap(payload =>
-      payload.kind === 'edit' ? payload.text : [],
+      payload.kind === 'edit' ? payload : [],
     ),
     hasUnsentDeletion: unsentPayloads.some(({ kind }) => kind === 'delete'),
     hasUnsupportedAction: !!message.hasUnsupportedAction,

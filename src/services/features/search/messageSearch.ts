@@ -34,7 +34,7 @@ export function findMatchingMessage(
   terms: readonly string[],
 ): MessageEntry | undefined {
   const message = timelineReader.getMessage(ref);
-  return message && matchesTerms(payloads.getSearchText(message.content), terms)
+  return message && matchesTerms(payloads.getMessageSearchText(message), terms)
     ? message
     : undefined;
 }
@@ -114,7 +114,7 @@ export function startMessageSearch(
       const entry = step.value;
       if (
         entry?.type === 'message' &&
-        matchesTerms(services.payloads.getSearchText(entry.content), terms) &&
+        matchesTerms(services.payloads.getMessageSearchText(entry), terms) &&
         findMatchingMessage(services, entry, terms)
       ) {
         results.set(getMessageKey(entry), {

@@ -40,7 +40,7 @@ export function createTextPages({
   function getEntryText(timeline: TimelineRef, index: number): string {
     const entry = timelines.getEntry(timeline, index);
     return entry?.type === 'message'
-      ? foldText(payloads.getSearchText(entry.content))
+      ? foldText(payloads.getMessageSearchText(entry))
       : '';
   }
 

@@ -82,7 +82,7 @@ export function createConversationPreviews(
 
   /** Without attachment keys, earlier texts and members' responses. */
   function copyMessage(message: MessageEntry): MessageEntry {
-    const { caseId, content, writtenAt, edit } = message;
+    const { caseId, content, writtenAt, edit, forwardedFrom } = message;
     const attachments = payloads.listAttachments(content).map(() => null);
     return {
       ...createMessageEntry(
@@ -93,6 +93,7 @@ export function createConversationPreviews(
       ),
       caseId,
       ...(writtenAt !== undefined && { writtenAt }),
+      ...(forwardedFrom && { forwardedFrom }),
       ...(edit && { edit: { ...edit, earlierRevisions: [] } }),
     };
   }

@@ -190,6 +190,8 @@ export function createCopyLinks(services: CopyLinksDependencies) {
     getCopySource,
     findSourceChange,
     findReadableMessage,
+    isVerbatimCopy: (message: MessageEntry): boolean =>
+      !!message.forwardedFrom && getCopySource(message)?.isVerbatim !== false,
 
     /** The copies of `source` that have not been deleted. */
     listCopies: (source: MessageRef): MessageEntry[] =>

@@ -16,7 +16,7 @@ export type ForwardSources = readonly [MessageEntry, ...MessageEntry[]];
 
 export type OriginDependencies = Pick<
   MessageStores,
-  'conversations' | 'names' | 'payloads' | 'profiles' | 'threads'
+  'conversations' | 'gaps' | 'names' | 'payloads' | 'profiles' | 'threads'
 >;
 
 export function getCaseNaming(origin: ForwardOrigin | undefined): CaseNaming {
@@ -104,5 +104,10 @@ export function createForwardOrigin(
       }),
     ...(caseName && { caseName }),
     ...(expiryDays && { expiryDays }),
+    ...(sources.some(
+      source =>
+        source.forwardedFrom?.mayBeOutOfDate ||
+        services.gaps.isEntryOutOfDate(source),
+    ) && { mayBeOutOfDate: true }),
   };
 }

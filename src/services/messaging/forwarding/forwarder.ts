@@ -6,7 +6,7 @@ import type { LogServices } from '../log/logServices';
 import { getLatestRevision } from '../model/messageContent';
 import type { MessageEntry, TimelineRef } from '../model/types';
 import type { AttachmentSender } from '../sending/attachmentSender';
-import type { Composer, SendOptions } from '../sending/composer';
+import type { SendOptions } from '../sending/composer';
 import { readOutgoingFiles } from '../sending/readOutgoingFiles';
 import { type CopyLinksDependencies, createCopyLinks } from './copyLinks';
 import {
@@ -30,13 +30,12 @@ interface ForwarderDependencies
     Pick<LogServices, 'outbox'> {
   readonly attachmentFiles: AttachmentFiles;
   readonly attachments: Attachments;
-  readonly composer: Composer;
   readonly sendWithAttachments: AttachmentSender;
 }
 
 /** Copies messages to other timelines. A copy takes no urgency, mention, quote or earlier revision. */
 export function createForwarder(services: ForwarderDependencies) {
-  const { attachments, composer, conversations, outbox, payloads } = services;
+  const { attachments, conversations, outbox, payloads } = services;
   const links = createCopyLinks(services);
 
   const canForward = (message: MessageEntry): boolean =>
@@ -120,11 +119,12 @@ export function createForwarder(services: ForwarderDependencies) {
       );
     },
 
-    /** Works offline and resolves to the copy's id. When it rejects, nothing is queued. */
+    /** Works offline and resolves to the copy's id. When it rejects, or `beforeQueue` throws, nothing is queued. */
     async forwardMessage(
       message: MessageEntry,
       timeline: TimelineRef,
       naming: CaseNaming,
+      beforeQueue?: () => void,
     ): Promise<string> {
       const { conversationId } = timeline;
       if (!canForwardTo(message, conversationId)) {
@@ -132,6 +132,10 @@ export function createForwarder(services: ForwarderDependencies) {
           `message cannot be forwarded: messageId=${message.messageId} conversationId=${conversationId}`,
         );
       }
+      const options = createCopyOptions([message], conversationId, {
+        naming,
+        isVerbatim: true,
+      });
       return services.sendWithAttachments(
         timeline,
         assertDefined(
@@ -139,10 +143,13 @@ export function createForwarder(services: ForwarderDependencies) {
           `forward content of messageId=${message.messageId}`,
         ),
         await readOutgoingFiles(payloads, services.attachmentFiles, message),
-        createCopyOptions([message], conversationId, {
-          naming,
-          isVerbatim: true,
-        }),
+        {
+          ...options,
+          onQueue(messageId) {
+            beforeQueue?.();
+            options.onQueue(messageId);
+          },
+        },
       );
     },
   };

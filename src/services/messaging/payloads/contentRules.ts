@@ -75,6 +75,10 @@ export function createContentRules<Services>(
   const getPrimaryText = (content: MessageContent): string | null =>
     findDefinition(content)?.getPrimaryText(content) ?? null;
 
+  /** Excludes earlier revisions, so that a result never shows text that has been corrected. */
+  const getSearchText = (content: MessageContent): string =>
+    findDefinition(content)?.getSearchText(content) ?? '';
+
   function getCorrectableText(content: Kinded): string | null {
     const field = findDefinition(content)?.correctableField;
     return field ? (Reflect.get(content, field) as string) : null;
@@ -143,9 +147,17 @@ export function createContentRules<Services>(
     getForwardContent: (content: MessageContent) =>
       findDefinition(content)?.getForwardContent?.(content as never) ?? null,
 
-    /** Excludes earlier revisions, so that a result never shows text that has been corrected. */
-    getSearchText: (content: MessageContent): string =>
-      findDefinition(content)?.getSearchText(content) ?? '',
+    getSearchText,
+    /** Adds the author and the case that a forwarded message names. */
+    getMessageSearchText: ({ content, forwardedFrom }: MessageEntry): string =>
+      [
+        getSearchText(content),
+        forwardedFrom?.authorName,
+        forwardedFrom?.caseName?.patientReference,
+        forwardedFrom?.caseName?.title,
+      ]
+        .filter(Boolean)
+        .join(' · '),
 
     /** The thread that `message` starts or is in. */
     getOwningThreadId: ({ caseId, content }: MessageEntry): string | null =>

@@ -1,0 +1,96 @@
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { MessageCaseLabel } from '../components/caseLabels/MessageCaseLabel';
+import { ChatPicker } from '../components/chats/ChatPicker';
+import { CopyConfirmation } from '../components/forwarding/CopyConfirmation';
+import { useLiveQuery } from '../hooks/useLiveQuery';
+import { useSession } from '../hooks/useServices';
+import { t } from '../i18n';
+import type { MainScreenProps } from '../navigation/routes/types';
+import { getMainTimeline } from '../services/messaging/model/refs';
+import { spacing } from '../theme';
+import { EmptyState, Screen, Sheet, StackHeader } from '../ui';
+
+export function ForwardScreen({
+  navigation,
+  route: { params },
+}: MainScreenProps<'Forward'>) {
+  const { forwarder, names } = useSession();
+  const [destinationId, setDestinationId] = useState<string | null>(null);
+  const message = useLiveQuery(
+    session => session.forwarder.findReadableMessage(params),
+    [params],
+  );
+  const excludedIds = useLiveQuery(
+    session =>
+      session.conversations.conversationIds
+        .get()
+        .filter(id => message && !session.forwarder.canForwardTo(message, id))
+        .concat(params.conversationId),
+    [message, params],
+  );
+  const title = t('forwarding.confirmTitle', {
+    chatTitle: destinationId ? names.getConversationTitle(destinationId) : '',
+  });
+  const closeSheet = () => setDestinationId(null);
+
+  return (
+    <Screen testID="forward-screen">
+      <StackHeader
+        title={t('forwarding.chooseChat')}
+        onBack={navigation.goBack}
+      />
+      {message ? (
+        <>
+          <MessageCaseLabel messageRef={params} style={styles.caseLabel} />
+          <ChatPicker excludedIds={excludedIds} onSelect={setDestinationId} />
+        </>
+      ) : (
+        <EmptyState
+          icon={MessageCircleOff}
+          title={t('forwarding.unavailableTitle')}
+          body={t('forwarding.unavailableBody')}
+        />
+      )}
+      <Sheet
+        isOpen={!!message && !!destinationId}
+        onClose={closeSheet}
+        label={title}
+        title={title}
+        background="grouped"
+        isPadded
+      >
+        {message && destinationId ? (
+          <CopyConfirmation
+            message={message}
+            conversationId={destinationId}
+            initialNaming="patient"
+            submitLabel={t('forwarding.forward')}
+            queueCopy={naming =>
+              forwarder.forwardMessage(
+                message,
+                getMainTimeline(destinationId),
+                naming,
+              )
+            }
+            onDidQueue={() => {
+              closeSheet();
+              if (navigation.isFocused()) {
+                navigation.goBack();
+              }
+            }}
+            onCancel={closeSheet}
+          />
+        ) : null}
+      </Sheet>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  caseLabel: {
+    paddingHorizontal: spacing.listMargin,
+    paddingBottom: spacing.sm,
+  },
+});

@@ -1,0 +1,81 @@
+import type { CaseDetails } from '@wardline/protocol';
+import type { MessageEntry } from '../../messaging/model/types';
+import type { CaseField, CaseFormValues } from './caseForm';
+import type { CaseServices } from './caseServices';
+import type { CaseRef } from './caseStore';
+
+/** In display order. */
+export const CASE_FIELDS = [
+  'title',
+  'patientReference',
+  'question',
+  'situation',
+  'background',
+  'assessment',
+  'recommendation',
+  'tags',
+] as const satisfies CaseField[];
+
+export interface FieldValue {
+  readonly field: CaseField;
+  readonly value: string;
+}
+
+export const getCaseFormValues = (details: CaseDetails): CaseFormValues => ({
+  ...details,
+  tags: details.tags.join(', '),
+});
+
+/** The fields of `details` that differ from any of `others`. An undefined element counts as empty. */
+export function listDifferingFields(
+  details: CaseDetails,
+  others: readonly (CaseDetails | undefined)[],
+): FieldValue[] {
+  const values = getCaseFormValues(details);
+  const otherValues = others.map(other => other && getCaseFormValues(other));
+  return CASE_FIELDS.filter(field =>
+    otherValues.some(other => (other?.[field] ?? '') !== values[field]),
+  ).map(field => ({ field, value: values[field] }));
+}
+
+/** Every field that any correction has changed, because the reader may have missed the earlier corrections. */
+export const listCorrectedFields = (
+  details: CaseDetails,
+  edit: MessageEntry['edit'],
+) =>
+  listDifferingFields(
+    details,
+    (edit?.earlierRevisions ?? []).map(revision => revision.details),
+  );
+
+/** Queues an `edit` of the original `case` message, which only its author may send. */
+export function correctCase(
+  { composer }: Pick<CaseServices, 'composer'>,
+  { conversationId, caseId }: CaseRef,
+  details: CaseDetails,
+  mentionedUserIds?: readonly string[],
+): string {
+  return composer.sendAction(conversationId, {
+    kind: 'edit',
+    targetMessageId: caseId,
+    text: details.title,
+    details,
+    mentionedUserIds,
+  });
+}
+
+/** A device that joined after a case was posted has only its title, which must follow a correction too. */
+export function startClaimedTitleCorrection({
+  cases,
+  payloadApplier,
+}: Pick<CaseServices, 'cases' | 'payloadApplier'>): void {
+  payloadApplier.onMessageAction(({ origin, action }) => {
+    if (action.kind !== 'edit' || !action.details) {
+      return;
+    }
+    const record = cases.getCase({ ...origin, caseId: action.targetMessageId });
+    if (record?.claimedTitle && record.authorId === origin.senderId) {
+      cases.updateCase(record, { claimedTitle: action.details.title });
+    }
+  });
+}

@@ -1,0 +1,158 @@
+import type { CaseDetails } from '@wardline/protocol';
+import { assertDefined } from '../../infrastructure/runtime/errors';
+import {
+  canWriteInConversation,
+  type RestrictionServices,
+} from '../../messaging/conversations/sendRestriction';
+import { getMainTimeline, getTimelineId } from '../../messaging/model/refs';
+import type { MessageEntry } from '../../messaging/model/types';
+import type { SendOptions } from '../../messaging/sending/composer';
+import { DOCUMENT_MEDIA_TYPE } from '../documents/documentDefinitions';
+import type { createMedia } from '../photos/media';
+import { PHOTO_MEDIA_TYPE } from '../photos/photoDefinitions';
+import type { EncodedPhoto } from '../photos/photoRenderer';
+import type { CaseServices } from './caseServices';
+import type { CaseMessage, CaseRef } from './caseStore';
+import { type CaseView, getCaseView } from './caseView';
+
+type ViewDependencies = Parameters<typeof getCaseView>[0];
+type ReferralDependencies = ViewDependencies &
+  RestrictionServices &
+  Pick<CaseServices, 'forwarder' | 'payloads' | 'scheduler'>;
+
+export interface Referral {
+  /** The original case's `case` message. */
+  readonly source: CaseMessage;
+  readonly conversationId: string;
+  readonly details: CaseDetails;
+  readonly photos: readonly EncodedPhoto[];
+  /** Replies of the original case, to forward to the new thread. */
+  readonly fileMessages: readonly MessageEntry[];
+}
+
+/** The thread's photo and document messages, oldest first. */
+export function listFileMessages(
+  { forwarder, payloads, timelineReader }: ReferralDependencies,
+  ref: CaseRef,
+): MessageEntry[] {
+  return timelineReader
+    .listItems(ref, 0)
+    .flatMap(({ entry }) => (entry.type === 'message' ? entry : []))
+    .filter(
+      message =>
+        [PHOTO_MEDIA_TYPE, DOCUMENT_MEDIA_TYPE].some(mediaType =>
+          payloads.hasMediaType(message.content, mediaType),
+        ) && forwarder.canForward(message),
+    );
+}
+
+/** Works offline. When it rejects, nothing is queued. `failedCount` counts the `fileMessages` that were not copied. */
+export async function sendReferral(
+  services: ReferralDependencies & {
+    readonly media: Pick<
+      ReturnType<typeof createMedia>,
+      'sendContentWithPhotos'
+    >;
+  },
+  { source, conversationId, details, photos, fileMessages }: Referral,
+  options: SendOptions = {},
+): Promise<CaseRef & { failedCount: number }> {
+  const { cases, forwarder, media, scheduler } = services;
+  const caseId = await media.sendContentWithPhotos(
+    getMainTimeline(conversationId),
+    { kind: 'case', details, isSecondOpinion: true },
+    photos,
+    {
+      ...options,
+      onQueue(messageId) {
+        options.onQueue?.(messageId);
+        cases.linkReferral(
+          {
+            conversationId: source.conversationId,
+            caseId: source.content.caseId,
+          },
+          { conversationId, caseId: messageId },
+        );
+        forwarder.linkCopy(source, { conversationId, messageId }, false);
+      },
+    },
+  );
+  const ref = { conversationId, caseId };
+  let failedCount = 0;
+  for (const message of fileMessages) {
+    await forwarder.forwardMessage(message, ref, 'none').catch(error => {
+      scheduler.reportUnexpectedError(error);
+      failedCount += 1;
+    });
+  }
+  return { ...ref, failedCount };
+}
+
+/** The cases that a referral links to `ref`, without deleted ones. */
+export function getLinkedCases(
+  services: ViewDependencies,
+  ref: CaseRef,
+): { original: CaseView | undefined; referrals: CaseView[] } {
+  const listViews = (refs: readonly CaseRef[]) =>
+    refs
+      .map(other => getCaseView(services, other))
+      .filter(view => view.status !== 'deleted');
+  const original = services.cases.findOriginalCase(ref);
+  return {
+    original: original && listViews([original])[0],
+    referrals: listViews(services.cases.listReferrals(ref)),
+  };
+}
+
+/** The original case that `message` can be posted to. Undefined when it came from there, or has been posted already. */
+export function findPostTarget(
+  services: ReferralDependencies,
+  message: MessageEntry,
+): CaseRef | undefined {
+  const { cases, forwarder } = services;
+  const { conversationId, caseId } = message;
+  const original = caseId
+    ? cases.findOriginalCase({ conversationId, caseId })
+    : undefined;
+  return original &&
+    forwarder.canForwardTo(message, original.conversationId) &&
+    canWriteInConversation(services, original.conversationId) &&
+    getCaseView(services, original).status !== 'deleted' &&
+    !forwarder.getCopySource(message) &&
+    !isPostedToOriginalCase(services, message)
+    ? original
+    : undefined;
+}
+
+export function isPostedToOriginalCase(
+  { cases, forwarder }: Pick<CaseServices, 'cases' | 'forwarder'>,
+  message: MessageEntry,
+): boolean {
+  const { conversationId, caseId } = message;
+  const original = caseId && cases.findOriginalCase({ conversationId, caseId });
+  return (
+    !!original &&
+    forwarder
+      .listCopies(message)
+      .some(copy => getTimelineId(copy) === getTimelineId(original))
+  );
+}
+
+/** Copies a reply of a second opinion to the original case, with its author and time. Resolves to the copy's id. */
+export async function postToOriginalCase(
+  services: ReferralDependencies,
+  message: MessageEntry,
+): Promise<string> {
+  const getTarget = () =>
+    assertDefined(
+      findPostTarget(services, message),
+      `original case of messageId=${message.messageId}`,
+    );
+  // The second check rejects a repetition that started while the attachments were being copied.
+  return services.forwarder.forwardMessage(
+    message,
+    getTarget(),
+    'none',
+    getTarget,
+  );
+}

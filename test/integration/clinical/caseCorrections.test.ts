@@ -1,0 +1,286 @@
+import { decodePayload, encodePayload } from '@wardline/protocol';
+import { queueCase } from '../../../dev/headless/clinical';
+import { correctCase } from '../../../src/services/features/cases/caseCorrections';
+import {
+  filterLibraryEntries,
+  listLibraryEntries,
+} from '../../../src/services/features/cases/caseLibrary';
+import { shareCaseAgain } from '../../../src/services/features/cases/caseSharing';
+import {
+  getCaseView,
+  listCaseActions,
+} from '../../../src/services/features/cases/caseView';
+import { sendAsLaterRelease } from '../../support/sendAsLaterRelease';
+import { dumpDecryptedRecords } from '../../support/storageDumps';
+import {
+  copySummary,
+  correctCaseFields,
+  expectCaseViews,
+  reopenCase,
+  resolveCase,
+  setUpClinicalTests,
+} from './support';
+
+const { createWard } = setUpClinicalTests();
+
+/** Bob is the author, and everyone has read the case. */
+async function createWardWithCase() {
+  const ward = await createWard();
+  const ref = await queueCase(ward.bob, ward.conversationId, {
+    title: 'Fast AF',
+    patientReference: 'Bed 4',
+    recommendation: 'Digoxin second dose',
+  });
+  await ward.syncOnlineMembers();
+  ward.members.forEach(device => device.readTimeline(ward.conversationId));
+  return { ...ward, ref, messageRef: { ...ref, messageId: ref.caseId } };
+}
+
+describe('correction of a case message', () => {
+  test('is unread, keeps earlier revisions, and renames the case in previews, the library and the summary', async () => {
+    const {
+      bob,
+      carol,
+      members,
+      ref,
+      timeline,
+      conversationId,
+      syncOnlineMembers,
+    } = await createWardWithCase();
+    bob.setOnline(false);
+    correctCaseFields(bob, ref, {
+      patientReference: 'Bed 7',
+      recommendation: '',
+    });
+    await bob.restartApp();
+    expectCaseViews([bob], ref, { patientReference: 'Bed 7' });
+    expect(copySummary(bob, ref)).toMatch(
+      /^Patient reference: Bed 4[^]*\[Correction not sent: Patient reference: Bed 7/m,
+    );
+
+    bob.setOnline(true);
+    await syncOnlineMembers();
+    expectCaseViews(members, ref, { patientReference: 'Bed 7' });
+    expect(
+      carol.session.unread.getMarkedIndexes(timeline).correctionIndexes,
+    ).toHaveLength(1);
+    const findCases = query =>
+      filterLibraryEntries(listLibraryEntries(carol.session), { query });
+    expect([findCases('Bed 7').length, findCases('Bed 4').length]).toEqual([
+      1, 0,
+    ]);
+    expect(copySummary(carol, ref)).toMatch(
+      /, corrected .*\nPatient reference: Bed 7\n\[Before correction: Patient reference: Bed 4\n {2}Recommendation: Digoxin second dose\]/,
+    );
+
+    // The notice in the thread also displays the correction.
+    carol.readTimeline(conversationId, ref.caseId);
+    expect(carol.session.unread.listUnreadTimelines(conversationId)).toEqual(
+      [],
+    );
+    bob.session.composer.sendText(ref, 'Moved');
+    await syncOnlineMembers();
+    expect(
+      carol.session.conversationPreviews.getPreview(conversationId).preview
+        .threadLabel,
+    ).toEqual({ title: 'Fast AF', patientReference: 'Bed 7' });
+  });
+
+  test('is ignored from anyone but the author, and without details', async () => {
+    const { alice, bob, members, ref, conversationId, syncOnlineMembers } =
+      await createWardWithCase();
+    expect(
+      members.map(device =>
+        listCaseActions(device.session, ref).includes('correct'),
+      ),
+    ).toEqual([false, true, false]);
+    correctCaseFields(alice, ref, { title: 'Slow AF' });
+    bob.session.composer.sendAction(conversationId, {
+      kind: 'edit',
+      targetMessageId: ref.caseId,
+      text: 'Slow AF',
+    });
+    await syncOnlineMembers();
+    expectCaseViews(members, ref, { title: 'Fast AF' });
+    expect(getCaseView(alice.session, ref).caseMessage.edit).toBeUndefined();
+  });
+
+  test('reaches a later member through the claimed title and through a shared copy, which its sharer cannot correct', async () => {
+    const {
+      alice,
+      bob,
+      ref,
+      timeline,
+      conversationId,
+      syncOnlineMembers,
+      addMember,
+    } = await createWardWithCase();
+    const dana = await addMember('Dana');
+    bob.session.composer.sendText(ref, 'Rate 140');
+    await syncOnlineMembers();
+    correctCaseFields(bob, ref, { title: 'Atrial flutter' });
+    await syncOnlineMembers();
+    expectCaseViews([dana], ref, {
+      status: 'earlier',
+      title: 'Atrial flutter',
+    });
+
+    await shareCaseAgain(alice.session, ref);
+    await syncOnlineMembers();
+    dana.readTimeline(conversationId);
+    const { messageId, content } = getCaseView(dana.session, ref).caseMessage;
+    correctCase(
+      alice.session,
+      { conversationId, caseId: messageId },
+      { ...content.details, title: 'Sinus rhythm' },
+    );
+    await syncOnlineMembers();
+    expectCaseViews([dana], ref, { title: 'Atrial flutter' });
+
+    correctCaseFields(bob, ref, { patientReference: 'Bed 7' });
+    await syncOnlineMembers();
+    expectCaseViews([alice, dana], ref, { patientReference: 'Bed 7' });
+    expect(dana.session.unread.findPreviewEntry(timeline).notice).toMatchObject(
+      {
+        kind: 'message_corrected',
+        actorId: bob.userId,
+      },
+    );
+    expect(
+      alice
+        .listMessages(conversationId)
+        .map(message => message.content.details.patientReference),
+    ).toEqual(['Bed 7', 'Bed 7']);
+  });
+
+  test('restores a case that a member had deleted on their device, and a deletion for everyone erases every revision', async () => {
+    const {
+      bob,
+      carol,
+      members,
+      ref,
+      messageRef,
+      timeline,
+      syncOnlineMembers,
+    } = await createWardWithCase();
+    carol.session.messageDeletion.deleteForMe(messageRef);
+    correctCaseFields(bob, ref, { recommendation: 'Withhold it' });
+    await syncOnlineMembers();
+    expectCaseViews([carol], ref, {
+      status: 'open',
+      caseMessage: { content: { details: { recommendation: 'Withhold it' } } },
+    });
+    expect(carol.session.unread.getUnreadCount(timeline)).toBe(1);
+
+    bob.session.messageDeletion.deleteForEveryone(messageRef);
+    await syncOnlineMembers();
+    for (const device of members) {
+      expect(
+        await dumpDecryptedRecords(device.disk.exportSnapshot()),
+      ).not.toMatch(/Digoxin|Withhold|Bed 4/i);
+    }
+  });
+
+  test.each([
+    [1, { kind: 'edit', text: 'Fast AF' }],
+    [
+      2,
+      {
+        kind: 'edit',
+        text: 'Fast AF',
+        details: {
+          title: 'Fast AF',
+          question: '',
+          situation: '',
+          background: '',
+          assessment: '',
+          recommendation: '',
+          patientReference: '',
+          tags: [],
+        },
+      },
+    ],
+  ])(
+    'has payload version %i, of which release 1.0.0 applies only 1',
+    (version, fields) => {
+      const payload = { ...fields, targetMessageId: crypto.randomUUID() };
+      const json = encodePayload(payload);
+      expect(JSON.parse(json).version).toBe(version);
+      expect(decodePayload(json)).toEqual(payload);
+    },
+  );
+});
+
+describe('deletion of a conclusion', () => {
+  test('reopens the case once, also for a member who never had the conclusion or had deleted it locally', async () => {
+    const {
+      alice,
+      bob,
+      carol,
+      members,
+      ref,
+      conversationId,
+      syncOnlineMembers,
+      addMember,
+    } = await createWardWithCase();
+    const conclusionRef = {
+      conversationId,
+      messageId: resolveCase(carol, ref),
+    };
+    await syncOnlineMembers();
+    await addMember('Dana');
+    await shareCaseAgain(alice.session, ref);
+    bob.session.messageDeletion.deleteForMe(conclusionRef);
+    await syncOnlineMembers();
+    expectCaseViews(members, ref, { status: 'resolved' });
+
+    carol.setOnline(false);
+    carol.session.messageDeletion.deleteForEveryone(conclusionRef);
+    expectCaseViews([carol], ref, { status: 'open' });
+    carol.setOnline(true);
+    await syncOnlineMembers();
+    expectCaseViews(members, ref, { status: 'open', conclusion: null });
+    for (const device of members) {
+      expect(copySummary(device, ref).match(/reopen.*/g)).toEqual([
+        'reopened the case',
+      ]);
+    }
+  });
+
+  test('leaves the case resolved when the conclusion was replaced, or the sender may not delete it', async () => {
+    const {
+      alice,
+      bob,
+      carol,
+      members,
+      ref,
+      conversationId,
+      syncOnlineMembers,
+    } = await createWardWithCase();
+    const replacedId = resolveCase(bob, ref);
+    reopenCase(bob, ref);
+    const currentId = resolveCase(bob, ref, 'Cardioverted');
+    await syncOnlineMembers();
+    alice.session.messageDeletion.deleteForEveryone({
+      conversationId,
+      messageId: replacedId,
+    });
+    await sendAsLaterRelease(carol, conversationId, {
+      kind: 'delete',
+      targetMessageId: currentId,
+    });
+    await syncOnlineMembers();
+    expectCaseViews(members, ref, {
+      status: 'resolved',
+      conclusion: { text: 'Cardioverted' },
+    });
+
+    // Release 1.0.0 sends the deletion alone.
+    await sendAsLaterRelease(bob, conversationId, {
+      kind: 'delete',
+      targetMessageId: currentId,
+    });
+    await syncOnlineMembers();
+    expectCaseViews(members, ref, { status: 'open' });
+  });
+});
