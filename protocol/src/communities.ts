@@ -5,6 +5,7 @@ import { defineRoute, emptySchema } from './routeDefinition';
 
 export const MAX_LISTING_DESCRIPTION_LENGTH = 500;
 export const MAX_REPORT_COMMENT_LENGTH = 500;
+export const MAX_COMMUNITY_QUERY_LENGTH = 200;
 
 /** Lines of text that the server stores: no other control character, bidirectional override or lone surrogate. */
 function createPublicTextSchema(minLength: 0 | 1, maxLength: number) {
@@ -68,7 +69,7 @@ export const communityRoutes = {
     '/communities/search',
     'Find listed communities, the largest first',
     z.object({
-      query: z.string().max(200),
+      query: z.string().max(MAX_COMMUNITY_QUERY_LENGTH),
       language: languageSchema.optional(),
       offset: z.int().min(0).max(10_000).default(0),
     }),
@@ -89,6 +90,13 @@ export const communityRoutes = {
     '/communities/:conversationId',
     "Publish, change or hide a community's listing",
     listingInputSchema.extend(conversationIdSchema.shape),
+    emptySchema,
+  ),
+  requestCommunityAdmission: defineRoute(
+    'POST',
+    '/communities/:conversationId/requests',
+    'Ask to join a listed community',
+    conversationIdSchema,
     emptySchema,
   ),
   createReport: defineRoute(

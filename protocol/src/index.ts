@@ -22,6 +22,7 @@ export {
   type ForwardOrigin,
   MAX_FORWARD_AUTHOR_LENGTH,
 } from './payloads/envelope';
+export { clearPatientReferences } from './payloads/clearPatientReferences';
 export * from './payloads/payloadEncoding';
 export * from './payloads/payloadTypes';
 export type { PhotoAttachment } from './payloads/photos';

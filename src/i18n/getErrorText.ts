@@ -12,6 +12,8 @@ const LIMIT_NAMES = [
   'libraryEntriesPerDay',
   'libraryQuotaBytes',
   'maxCreatedGroupCount',
+  'maxLibraryEntryCount',
+  'maxProposalCount',
   'reportsPerDay',
   'smsCountries',
   'unlistedSubjects',

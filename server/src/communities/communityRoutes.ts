@@ -4,6 +4,7 @@ import { registerRoute } from '../http/registerRoute';
 import { consumeRateLimit } from '../rateLimits/rateLimits';
 import { findListing, searchListings } from './listingQueries';
 import { saveListing } from './listingService';
+import { requestAdmission } from './requestAdmission';
 
 export function registerCommunityRoutes(
   app: FastifyInstance,
@@ -36,4 +37,14 @@ export function registerCommunityRoutes(
     await saveListing(context, session, input);
     return {};
   });
+  registerRoute(
+    app,
+    context,
+    'requestCommunityAdmission',
+    async ({ session, input }) => {
+      await countQuery(session.userId);
+      await requestAdmission(context, session, input.conversationId);
+      return {};
+    },
+  );
 }

@@ -1,5 +1,5 @@
 import type { ListingInput } from '@wardline/protocol';
-import { extractQueryWords } from '../directory/searchTerms';
+import { extractQueryWords, extractTerms } from '../directory/searchTerms';
 
 /** The colon and the semicolon keep it apart from words and from longer codes. */
 const getLanguageTerm = (language: string) => `:${language};`;
@@ -18,7 +18,7 @@ export function extractListingTerms({
     getLanguageTerm(language),
     ...new Set(
       [name, specialty, description, ...languageNames].flatMap(text =>
-        extractQueryWords(text ?? ''),
+        extractTerms(text ?? ''),
       ),
     ),
   ];

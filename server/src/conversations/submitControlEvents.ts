@@ -2,6 +2,7 @@ import {
   parseControlEvent,
   ProtocolError,
   type AppliedControlEvent,
+  type ChainState,
   type ControlAction,
   type ControlEvent,
   type ControlSubmission,
@@ -13,6 +14,7 @@ import { revealBlocks } from '../connections/concealedBlocks';
 import { filterAcceptedConnections } from '../connections/filterAcceptedConnections';
 import type { ServerContext } from '../context/serverContext';
 import type { DatabaseTransaction } from '../database/types';
+import { filterCommunityRequesters } from '../joinRequests/communityRequests';
 import { updateJoinRequests } from '../joinRequests/joinRequestRepository';
 import { getAdmittedMembers, isGroupApproval } from './controlActions';
 import { consumeControlQuota } from './controlQuotas';
@@ -103,18 +105,29 @@ function assertNoneRejected(
   }
 }
 
+/** A community shows its members to strangers, so it admits only those who have asked, and no other connection. */
 async function assertConnected(
   transaction: DatabaseTransaction,
+  { conversationId, isCommunity }: ChainState,
   authorId: string,
   members: readonly MemberIdentity[],
 ): Promise<void> {
   const userIds = members.map(member => member.userId);
   const connectedIds = new Set(
-    await filterAcceptedConnections(transaction, authorId, userIds),
+    isCommunity
+      ? await filterCommunityRequesters(
+          transaction,
+          authorId,
+          userIds,
+          conversationId,
+        )
+      : await filterAcceptedConnections(transaction, authorId, userIds),
   );
   assertNoneRejected(
     'not_connected',
-    'member is not an accepted connection',
+    isCommunity
+      ? 'member has no valid join request'
+      : 'member is not an accepted connection',
     userIds.filter(userId => userId !== authorId && !connectedIds.has(userId)),
   );
 }
@@ -187,7 +200,12 @@ export function submitControlEvents(
     );
 
     if (admittedMembers.length > 0 && !isGroupApproval(result.chain, action)) {
-      await assertConnected(transaction, caller.userId, admittedMembers);
+      await assertConnected(
+        transaction,
+        result.chain,
+        caller.userId,
+        admittedMembers,
+      );
       admittedMembers.forEach(({ userId }) =>
         conversation.setPendingInviter(userId, null),
       );

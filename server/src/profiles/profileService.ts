@@ -4,6 +4,7 @@ import { listCoverUserIds } from '../connections/connectionRepository';
 import { getContactState, toContact } from '../connections/toContact';
 import type { AccountContext } from '../context/accountContext';
 import type { ServerContext } from '../context/serverContext';
+import { filterCommunityRequesters } from '../joinRequests/communityRequests';
 import { loadUserViews, toProfile, type UserView } from '../users/userViews';
 
 /** Keeps the viewer, the members of the viewer's conversations, and the users for whom `isAllowed` holds. */
@@ -72,13 +73,17 @@ export async function queryKeys(
   viewerId: string,
   userIds: readonly string[],
 ): Promise<RouteOutput<'queryKeys'>['keys']> {
+  const requesterIds = new Set(
+    await filterCommunityRequesters(context.database, viewerId, userIds),
+  );
   const views = await loadAllowedViews(
     context,
     viewerId,
     userIds,
     view =>
-      view.connection_state === 'accepted' &&
-      view.unconfirmed_user_id !== viewerId,
+      requesterIds.has(view.id) ||
+      (view.connection_state === 'accepted' &&
+        view.unconfirmed_user_id !== viewerId),
   );
   const rows = await context.database
     .selectFrom('users')

@@ -29,6 +29,7 @@ export const cases = {
     copySummary: 'Copy summary',
     exportRecord: 'Export for the record',
     secondOpinion: 'Ask for a second opinion',
+    addToLibrary: 'Add to teaching library',
     shareAgain: 'Share the card again',
   },
   unsentNote:

@@ -71,6 +71,10 @@ export const errors = {
       'You’ve reached today’s limit for new groups. Try again tomorrow, or ask a colleague to create it.',
     libraryQuotaBytes:
       'This teaching library is full. An admin can withdraw older cases to make room.',
+    maxLibraryEntryCount:
+      'This teaching library has as many cases as it can hold. An admin can withdraw older ones to make room.',
+    maxProposalCount:
+      'Too many of your cases are waiting for an admin. Withdraw one, or ask an admin to review them.',
     libraryEntriesPerDay:
       'You’ve reached today’s limit for teaching cases. Try again tomorrow.',
     reportsPerDay:

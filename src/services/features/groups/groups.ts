@@ -101,6 +101,7 @@ export function createGroups(
     conversationId: string,
     title: SaltedTitle,
     memberIds: readonly string[],
+    kind: 'group' | 'community',
   ): Promise<void> {
     const members = [
       { userId, identityPublicKey: identity.identityPublicKey },
@@ -117,7 +118,7 @@ export function createGroups(
         : {
             action: {
               type: 'create_conversation',
-              kind: 'group',
+              kind,
               members,
               titleCommitment,
             },
@@ -158,12 +159,13 @@ export function createGroups(
       conversationId: string,
       titleText: string,
       memberIds: readonly string[],
+      kind: 'group' | 'community' = 'group',
     ): Promise<string[]> {
       const title = parseTitle(titleText);
       const rejectedIds = await admitMembers(
         conversationId,
         memberIds,
-        eligibleIds => submitCreation(conversationId, title, eligibleIds),
+        eligibleIds => submitCreation(conversationId, title, eligibleIds, kind),
       );
       composer.applyDefaultExpiry(conversationId);
       return rejectedIds;

@@ -40,16 +40,22 @@ declare module '../../messaging/conversations/conversationSettings' {
 
 type UrgencyServices = Pick<
   MessagingServices,
-  'conversationSettings' | 'timelines'
+  'conversations' | 'conversationSettings' | 'timelines'
 >;
 
 export function isUrgencyAllowed(
-  { conversationSettings }: Pick<MessagingServices, 'conversationSettings'>,
+  {
+    conversations,
+    conversationSettings,
+  }: Pick<MessagingServices, 'conversations' | 'conversationSettings'>,
   {
     conversationId,
     isManager,
   }: Pick<AuthorizedOrigin, 'conversationId' | 'isManager'>,
 ): boolean {
+  if (conversations.isCommunity(conversationId)) {
+    return false;
+  }
   return (
     isManager ||
     !conversationSettings.getSettings(conversationId).isUrgencyRestricted

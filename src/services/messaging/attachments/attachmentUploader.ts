@@ -1,12 +1,4 @@
-import {
-  DAY_MS,
-  decodeUtf8,
-  hasErrorCode,
-  isContentPayload,
-  mediaObjectSchema,
-  parseInput,
-  parseJson,
-} from '@wardline/protocol';
+import { DAY_MS, hasErrorCode, isContentPayload } from '@wardline/protocol';
 import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTask';
 import { getSendRestriction } from '../conversations/sendRestriction';
 import type { LogServices } from '../log/logServices';
@@ -17,6 +9,7 @@ import type { AttachmentFiles } from './attachmentFiles';
 import { listMessagePartRefs } from './attachmentRef';
 import { createTransferLimiter, type PartRunner } from './transferLimiter';
 import { createTransferProgress } from './transferProgress';
+import { uploadObject } from './uploadObject';
 
 /** The server removes an upload whose message is not sent within 7 days. */
 const MAX_UPLOAD_AGE_MS = 6 * DAY_MS;
@@ -62,7 +55,7 @@ export function startAttachmentUploader(
     item: OutboxItem,
     onProgress: () => void,
   ): Promise<void> {
-    const { conversationId, messageId } = item;
+    const { conversationId } = item;
     const uploads = item.uploads ?? {
       objectKeys: [],
       startedAt: serverClock.getLowerBoundMs(),
@@ -84,21 +77,16 @@ export function startAttachmentUploader(
     if (!body) {
       return outbox.updateItem(item, { failure: 'photo_missing' });
     }
-    const response = await api.sendRequest({
-      method: 'POST',
-      path: `/media?conversationId=${conversationId}&messageId=${messageId}`,
+    const objectKey = await uploadObject(
+      api,
+      item,
       body,
-      onProgress(direction, byteCount) {
+      (direction, byteCount) => {
         if (direction === 'upload') {
           reportProgress(byteCount / body.length);
           onProgress();
         }
       },
-    });
-    const { objectKey } = parseInput(
-      mediaObjectSchema,
-      parseJson(decodeUtf8(response)),
-      'unavailable',
     );
     outbox.updateItem(item, {
       uploads: { ...uploads, objectKeys: [...uploads.objectKeys, objectKey] },

@@ -1,4 +1,5 @@
 import {
+  clearPatientReferences,
   encodePayload,
   type Envelope,
   isContentPayload,
@@ -112,9 +113,12 @@ export function createPayloadApplier(
   /** `origin` has the sender's rights at its position in the log, which a replay cannot look up. */
   function applySupportedPayload(
     origin: AuthorizedOrigin,
-    payload: Payload,
+    receivedPayload: Payload,
   ): void {
     const { conversationId, senderId } = origin;
+    const payload = conversations.isCommunity(conversationId)
+      ? clearPatientReferences(receivedPayload)
+      : receivedPayload;
     if (isContentPayload(payload)) {
       applyContent(origin, payload);
     } else if (isMessageAction(payload)) {

@@ -6,6 +6,8 @@ import type { MessageStores } from '../stores/messageStores';
 export interface Inviter extends MemberIdentity {
   /** An admin who approves a replacement device's return to a group need not be a connection. */
   readonly isGroupApproval: boolean;
+  /** Nor need the admin of a community that this user has asked to join. */
+  readonly isRequestedAdmission?: boolean;
 }
 
 export type InviterTrust = 'trusted' | 'not_connected' | 'key_mismatch';
@@ -25,14 +27,18 @@ export function getInviterTrust(
     pinnedKeys,
     profiles,
   }: Pick<MessageStores, 'contacts' | 'pinnedKeys' | 'profiles'>,
-  { userId, identityPublicKey, isGroupApproval }: Inviter,
+  { userId, identityPublicKey, isGroupApproval, isRequestedAdmission }: Inviter,
 ): InviterTrust {
   const state = contacts.getContact(userId)?.state;
   // A pinned key outlives its connection, so a group that a since deleted account created still opens.
   const isConnected =
     state === 'unconfirmed' ||
     (state !== 'blocked' && pinnedKeys.getPinnedKey(userId) !== null);
-  if (!isConnected && !(isGroupApproval && profiles.isReplacementDevice())) {
+  if (
+    !isConnected &&
+    !isRequestedAdmission &&
+    !(isGroupApproval && profiles.isReplacementDevice())
+  ) {
     return 'not_connected';
   }
   return pinnedKeys.conflictsWithPinnedKey(userId, identityPublicKey)

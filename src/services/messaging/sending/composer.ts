@@ -1,4 +1,5 @@
 import {
+  clearPatientReferences,
   type ConversationActionDraft,
   type DraftEnvelope,
   isContentPayload,
@@ -79,7 +80,12 @@ export function createComposer(services: ComposerDependencies) {
       ...(input.kind === 'edit' && { text: trimInput(input.text) }),
     });
     store.runTransaction(() => {
-      const item = outbox.createItem({ conversationId, messageId }, payload);
+      const item = outbox.createItem(
+        { conversationId, messageId },
+        conversations.isCommunity(conversationId)
+          ? clearPatientReferences(payload)
+          : payload,
+      );
       if (conversationId === NOTES_CONVERSATION_ID) {
         return payloadApplier.applyPayload(
           outbox.getPendingOrigin(item),

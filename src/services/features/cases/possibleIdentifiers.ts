@@ -1,0 +1,33 @@
+import { normalizeDigits } from '../../../text/normalizeDigits';
+
+const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\\.?';
+const DAY = '\\d{1,2}(?:st|nd|rd|th)?';
+
+/** An earlier pattern consumes its text, so that a part of its match is not listed again. */
+const IDENTIFIER_PATTERNS = [
+  /[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+/g,
+  // Dates with a day, a month and a year.
+  /\b(?:\d{4}-\d\d-\d\d|\d\d?([./-])\d\d?\1(?:\d{4}|\d\d))\b/g,
+  new RegExp(`\\b(?:${DAY} ${MONTH}|${MONTH} ${DAY}),? \\d{4}\\b`, 'gi'),
+  /\b(?:mrn|nhs|chi|hospital (?:no|number))\b[\s.:#]{0,3}[a-z]{0,3}\d(?:[ -]?\d)*/gi,
+  // Record and phone numbers. A dose or a count has a unit.
+  /(?:\+|\b)(?:[a-z]{0,3}\d{6,}|\d{2,5}(?:[ -]\d{3,6}){2,3})\b(?! ?(?:\/|units?\b|i?u\b|copies\b|cells\b))/gi,
+  /\b(?:Mrs?|Ms|Mx|Miss)\.? \p{Lu}[\p{L}\p{M}'’-]*/gu,
+  /\b(?:bed|room|cubicle|cot) ?[a-z]?\d+[a-z]?\b/gi,
+  // UK postcodes.
+  /\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b/g,
+];
+
+/** The parts of `text` that have the format of a patient identifier. A name without a title has no such format. */
+export function listPossibleIdentifiers(text: string): string[] {
+  const matches = new Set<string>();
+  IDENTIFIER_PATTERNS.reduce(
+    (remainingText, pattern) =>
+      remainingText.replace(pattern, match => {
+        matches.add(match);
+        return '\n';
+      }),
+    normalizeDigits(text),
+  );
+  return [...matches];
+}
