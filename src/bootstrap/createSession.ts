@@ -24,8 +24,9 @@ import { createNotifications } from '../services/features/notifications/notifica
 import { createPaging } from '../services/features/paging/paging';
 import { startAlertReporting } from '../services/features/paging/reportConversationAlerts';
 import { createMedia } from '../services/features/photos/media';
+import { startUnpinningDeletedMessages } from '../services/features/pinnedMessages/pinnedMessages';
 import { createTextPages } from '../services/features/search/textPages';
-import { startStateSharing } from '../services/features/sharedState/startStateSharing';
+import { createSharedState } from '../services/features/sharedState/sharedState';
 import { createTeams } from '../services/features/teams/teams';
 import { createUrgency } from '../services/features/urgency/urgency';
 import { urgencyEnvelopeRule } from '../services/features/urgency/urgencyDefinitions';
@@ -144,9 +145,10 @@ export function createSession(
   const approvals = createApprovals(services, directConversations);
   const urgency = createUrgency(services);
   const groupCodes = createGroupCodes(services);
-  startStateSharing(services);
+  const sharedState = createSharedState(services);
   startStatusChangeTracking(services);
   startCaseDeletion(services);
+  startUnpinningDeletedMessages(services);
   startConclusionDeletion(services);
   startClaimedTitleCorrection(services);
   startAlertReporting(services);
@@ -154,6 +156,7 @@ export function createSession(
     ...services,
     directConversations,
     urgency,
+    sharedState,
     paging: createPaging(services),
     connection: context.socket,
     preferences: createPreferences(services),

@@ -42,6 +42,7 @@ export interface ScreenSession extends Pick<
   | 'timelines'
   | 'threads'
   | 'gaps'
+  | 'sharedState'
   | 'timelineReader'
   | 'unread'
   | 'ownWatermarks'

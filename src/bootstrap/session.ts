@@ -14,6 +14,7 @@ import type { createPaging } from '../services/features/paging/paging';
 import type { createMedia } from '../services/features/photos/media';
 import type { SearchServices } from '../services/features/search/scanTimelines';
 import type { createTeams } from '../services/features/teams/teams';
+import type { SharedState } from '../services/features/sharedState/sharedState';
 import type { createUrgency } from '../services/features/urgency/urgency';
 import type { createVoiceNotes } from '../services/features/voiceNotes/voiceNotes';
 import type { SocketClient } from '../services/infrastructure/socket/socketClient';
@@ -35,6 +36,7 @@ export interface Session extends CaseServices, SearchServices {
   readonly documents: ReturnType<typeof createDocuments>;
   readonly paging: ReturnType<typeof createPaging>;
   readonly urgency: ReturnType<typeof createUrgency>;
+  readonly sharedState: SharedState;
   readonly notifications: ReturnType<typeof createNotifications>;
   readonly conversationDeletion: ReturnType<typeof createConversationDeletion>;
   /** What screens may know of the socket. */

@@ -11,23 +11,42 @@ export const sharedSettingsSchema = z.object({
   isUrgencyRestricted: z.boolean(),
 });
 
+/** Another member's statement of a message's latest text. Its author is that member's claim. */
+export const messageCopySchema = z.object({
+  messageId: idSchema,
+  senderId: idSchema,
+  sentAt: timestampSchema,
+  text: messageTextSchema,
+  expiryDays: expiryDaysSchema,
+});
+export type MessageCopy = z.infer<typeof messageCopySchema>;
+
 export const sharedStateKinds = [
-  // Sent by the admin who admits `recipientIds`. Other members ignore it.
+  // Asks any manager for `shared_state`.
+  defineConversationAction('request_state', {}),
+  // Adopted by `recipientIds`, and by every device whose own state is out of date.
   defineConversationAction(
     'shared_state',
-    { recipientIds: userIdsSchema },
+    {
+      recipientIds: userIdsSchema,
+      /** The sender's state was out of date, and its user has reviewed it. */
+      isReviewed: z.boolean().optional(),
+      /** The sender's earlier `shared_state`, which a change overtook. Whoever adopted that one adopts this one. */
+      replacesMessageId: idSchema.optional(),
+    },
     {
       ...sharedSettingsSchema.shape,
+      /** No member has chosen `expiryDays`, so a personal default still applies. */
+      isExpiryUnset: z.boolean().optional(),
+      /** Oldest first. Release 1.0.0 omits it, and may send state that is out of date. */
+      pinnedMessageIds: z
+        .array(idSchema)
+        .max(MAX_PINNED_MESSAGE_COUNT)
+        .readonly()
+        .optional(),
+      /** The pinned messages whose current text the sender has. */
       pinnedMessages: z
-        .array(
-          z.object({
-            messageId: idSchema,
-            senderId: idSchema,
-            sentAt: timestampSchema,
-            text: messageTextSchema,
-            expiryDays: expiryDaysSchema,
-          }),
-        )
+        .array(messageCopySchema)
         .max(MAX_PINNED_MESSAGE_COUNT)
         .readonly(),
     },

@@ -1,4 +1,3 @@
-import { createPinnedMessageProjection } from '../../services/features/pinnedMessages/pinnedMessages';
 import { createObsoleteItemProjection } from '../../services/messaging/inbox/actionOutcome';
 import type { Projection } from '../../services/messaging/timeline/projections';
 import type { Session } from '../session';
@@ -23,7 +22,7 @@ export function listProjections(session: Session): Projection[] {
     session.textPages.projection,
     session.urgency.projection,
     session.notifications.projection,
-    createPinnedMessageProjection(session),
+    session.sharedState.projection,
     createObsoleteItemProjection(session),
   ];
 }

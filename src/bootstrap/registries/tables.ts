@@ -15,6 +15,9 @@ export { pushWakesTables } from '../../services/features/notifications/pushWakes
 export { conversationAlertsTables } from '../../services/features/paging/reportConversationAlerts';
 export { vaultIndexTables } from '../../services/features/photos/vaultIndex';
 export { textPagesTables } from '../../services/features/search/textPages';
+export { expiryBackfillTables } from '../../services/features/sharedState/expiryBackfill';
+export { sharedStateTables } from '../../services/features/sharedState/sharedState';
+export { stateExchangeTables } from '../../services/features/sharedState/stateExchange';
 export { messagePagesTables } from '../../services/features/urgency/messagePages';
 export { missedMembersTables } from '../../services/features/urgency/missedMembers';
 export { senderAlertsTables } from '../../services/features/urgency/senderAlerts';

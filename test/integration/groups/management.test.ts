@@ -38,6 +38,7 @@ test('each change is a system line, and a batch takes one epoch', async () => {
   expect(listNotices(bob, conversationId).map(notice => notice.kind)).toEqual([
     'group_created',
     'members_removed',
+    'membership_gap',
     'members_added',
     'group_renamed',
     'member_left',

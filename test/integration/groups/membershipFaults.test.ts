@@ -169,6 +169,10 @@ test('a device that was offline for 24 epochs reads exactly what was sent while 
     sentTexts.filter(text => text.startsWith('included')),
   );
   expect(listNotices(carol, conversationId)).toEqual(
-    listNotices(alice, conversationId),
+    listNotices(alice, conversationId).flatMap(notice =>
+      notice.kind === 'members_added'
+        ? [{ kind: 'membership_gap' }, notice]
+        : notice,
+    ),
   );
 });

@@ -2,6 +2,7 @@ import { timestampSchema } from '@wardline/protocol';
 import isEqual from 'fast-deep-equal';
 import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTask';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import { getMainTimeline } from '../../messaging/model/refs';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
 
 interface ReportedAlerts {
@@ -32,6 +33,7 @@ type ReportingDependencies = Pick<
   | 'chatList'
   | 'conversationSettings'
   | 'conversations'
+  | 'gaps'
   | 'logSync'
   | 'scheduler'
   | 'socket'
@@ -45,6 +47,10 @@ export function startAlertReporting(services: ReportingDependencies): void {
   const { logSync, scheduler, socket, store, userId } = services;
   const reports = store.openTable(conversationAlertsTables.reportedAlerts);
 
+  const canReportRestriction = (conversationId: string) =>
+    conversations.isGroupAdmin(conversationId, userId) &&
+    !services.gaps.isStateOutOfDate(getMainTimeline(conversationId));
+
   function findUnsentReport(conversationId: string): ReportedAlerts | null {
     const previous = reports.get(conversationId);
     const mutedUntil = Math.min(
@@ -53,7 +59,7 @@ export function startAlertReporting(services: ReportingDependencies): void {
     );
     const isUrgencyRestricted =
       conversationSettings.getSettings(conversationId).isUrgencyRestricted &&
-      conversations.isGroupAdmin(conversationId, userId);
+      canReportRestriction(conversationId);
     if (!previous && mutedUntil === 0 && !isUrgencyRestricted) {
       return null;
     }
@@ -78,7 +84,7 @@ export function startAlertReporting(services: ReportingDependencies): void {
     await api.callRoute('setConversationAlerts', {
       conversationId,
       mutedUntil: report.mutedUntil,
-      ...(conversations.isGroupAdmin(conversationId, userId) && {
+      ...(canReportRestriction(conversationId) && {
         urgencyRestriction: {
           isRestricted: report.isUrgencyRestricted,
           sequence:

@@ -4,7 +4,7 @@ import { findTargetDropReason } from '../../messaging/payloads/actionRules';
 import { getSilentAlertHint } from '../../messaging/payloads/alertHints';
 import type { DefinitionsOf } from '../../messaging/payloads/payloadDefinition';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
-import { applyPinPayload } from './pinnedMessages';
+import { applyPinPayload, isDeletedInLog } from './pinnedMessages';
 
 declare module '../../messaging/model/types' {
   interface NoticeTypes {
@@ -22,14 +22,14 @@ declare module '../../messaging/model/types' {
 
 declare module '../../messaging/conversations/conversationSettings' {
   interface SharedConversationSettings {
-    /** Oldest first. */
+    /** Oldest first. It follows the log alone, so it can name messages that this device lacks or has deleted. */
     readonly pinnedMessageIds: readonly string[];
   }
 }
 
 export const pinnedMessageDefinitions: DefinitionsOf<
   'pin',
-  Pick<MessagingServices, 'conversationSettings' | 'timelines'>
+  Pick<MessagingServices, 'conversationSettings' | 'outbox' | 'timelines'>
 > = {
   pin: {
     isOverwriting: true,
@@ -55,18 +55,14 @@ export const pinnedMessageDefinitions: DefinitionsOf<
         { isRemoval: !isPinned },
       ),
 
-    applyAction(
-      { conversationSettings, timelines },
-      { conversationId, senderId, sentAt },
-      action,
-    ) {
+    applyAction(services, { conversationId, senderId, sentAt }, action) {
+      const { conversationSettings, timelines } = services;
       const { messageId, isPinned } = action;
       const message = timelines.findMessage(conversationId, messageId);
       const { pinnedMessageIds } =
         conversationSettings.getSettings(conversationId);
       if (
-        !message ||
-        message.content.kind === 'deleted' ||
+        isDeletedInLog(services, { conversationId, messageId }) ||
         pinnedMessageIds.includes(messageId) === isPinned
       ) {
         return;
@@ -74,7 +70,7 @@ export const pinnedMessageDefinitions: DefinitionsOf<
       conversationSettings.updateSettings(conversationId, {
         pinnedMessageIds: applyPinPayload(pinnedMessageIds, action),
       });
-      if (isPinned) {
+      if (isPinned && message && message.content.kind !== 'deleted') {
         timelines.appendNotice(getMainTimeline(conversationId), sentAt, {
           kind: 'message_pinned',
           actorId: senderId,

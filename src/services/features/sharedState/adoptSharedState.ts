@@ -1,112 +1,76 @@
 import type { PayloadOf } from '@wardline/protocol';
 import { sharedSettingsSchema } from '@wardline/protocol/payloads/sharedState';
+import isEqual from 'fast-deep-equal';
 import { limitExpiryDays } from '../../account/policy/limitExpiryDays';
-import { storeCorrection } from '../../messaging/inbox/storeCorrection';
-import { createMessageEntry } from '../../messaging/model/messageContent';
 import { getMainTimeline } from '../../messaging/model/refs';
 import type { PayloadOrigin } from '../../messaging/model/types';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
+import {
+  adoptMessageCopy,
+  hasCopiedText,
+  type MessageCopyServices,
+} from './messageCopies';
 
-type SharedState = PayloadOf<'shared_state'>;
-type SharedPinnedMessage = SharedState['pinnedMessages'][number];
+type AdoptionServices = MessageCopyServices &
+  Pick<MessagingServices, 'conversationSettings'>;
 
-export type SharedStateServices = Pick<
-  MessagingServices,
-  | 'userId'
-  | 'payloads'
-  | 'contacts'
-  | 'conversationSettings'
-  | 'getPolicy'
-  | 'timelines'
-  | 'unread'
-  | 'composer'
->;
-
-/** Applies the settings and pinned messages that an admin shares with this device. */
+/** Replaces this device's settings and pinned messages with a manager's, and announces it if they differed. */
 export function adoptSharedState(
-  services: SharedStateServices,
+  services: AdoptionServices,
   origin: PayloadOrigin,
-  state: SharedState,
+  state: PayloadOf<'shared_state'>,
 ): void {
-  const { expiryDays, pinnedMessages } = state;
-  const { payloads, timelines, conversationSettings } = services;
+  const { contacts, timelines, conversationSettings } = services;
   const { conversationId, senderId, sentAt } = origin;
-  timelines.appendNotice(getMainTimeline(conversationId), sentAt, {
-    kind: 'state_shared',
-    actorId: senderId,
-    expiryDays: limitExpiryDays(services.getPolicy(), expiryDays),
-  });
-  deleteOmittedCopies(services, origin, pinnedMessages);
-  pinnedMessages.forEach(pinnedMessage =>
-    storeCopy(services, origin, pinnedMessage),
-  );
-  // A returning member may hold a revision that was corrected in its absence. That text must not be pinned.
-  const pinnedMessageIds = pinnedMessages.flatMap(({ messageId, text }) => {
-    const stored = timelines.findMessage(conversationId, messageId);
-    const storedText = stored && payloads.getPrimaryText(stored.content);
-    // A 1.0.0 manager shares the text without its indentation.
-    return [storedText, storedText?.trim()].includes(text) ? messageId : [];
-  });
-  conversationSettings.updateSettings(conversationId, {
-    ...sharedSettingsSchema.parse(state),
-    pinnedMessageIds: [...new Set(pinnedMessageIds)],
-  });
-}
-
-/** An admin can add a copy or correct its own copy, and never changes a message that came from its author. */
-function storeCopy(
-  services: SharedStateServices,
-  origin: PayloadOrigin,
-  pinnedMessage: SharedPinnedMessage,
-): void {
-  const { userId, payloads, timelines } = services;
-  const { conversationId, senderId: sharedBy, sentAt } = origin;
-  const { messageId, senderId, text } = pinnedMessage;
-  const expiryDays = limitExpiryDays(
-    services.getPolicy(),
-    pinnedMessage.expiryDays,
-  );
-  const stored = timelines.findMessage(conversationId, messageId);
-  if (!timelines.getAppliedMessage({ conversationId, messageId })) {
-    timelines.addMessage({
-      ...createMessageEntry(
-        { ...pinnedMessage, conversationId, position: null },
-        { kind: 'text', text },
-      ),
-      sentAt: Math.min(pinnedMessage.sentAt, sentAt),
-      isUnread: senderId !== userId,
-      sharedBy,
-      ...(expiryDays > 0 && { expiryDays }),
+  const previousSettings = conversationSettings.getSettings(conversationId);
+  // A copy is its sender's text under another author's name.
+  const copies = contacts.isBlocked(senderId) ? [] : state.pinnedMessages;
+  // Release 1.0.0 may have the older text, so a message whose text differs is not pinned.
+  const pinnedMessageIds =
+    state.pinnedMessageIds ??
+    copies.flatMap(copy => {
+      const stored = timelines.findMessage(conversationId, copy.messageId);
+      return !stored ||
+        stored.sharedBy === senderId ||
+        hasCopiedText(services, stored, copy)
+        ? copy.messageId
+        : [];
     });
-  } else if (
-    stored?.sharedBy === sharedBy &&
-    payloads.getPrimaryText(stored.content) !== text
-  ) {
-    // Order 0 is superseded by any correction from the author.
-    const corrected = payloads.applyMessageAction(
-      stored,
-      { kind: 'edit', targetMessageId: messageId, text },
-      { senderId, sentAt, order: 0, isGroupAdmin: false },
-    );
-    if (corrected !== stored) {
-      storeCorrection(services, corrected, sentAt);
-    }
+  const settings = {
+    ...previousSettings,
+    ...sharedSettingsSchema.parse(state),
+    ...(state.isExpiryUnset && { expiryDays: null }),
+    pinnedMessageIds: [...new Set(pinnedMessageIds)],
+  };
+  if (!isEqual(settings, previousSettings)) {
+    timelines.appendNotice(getMainTimeline(conversationId), sentAt, {
+      kind: 'state_shared',
+      actorId: senderId,
+      expiryDays: limitExpiryDays(services.getPolicy(), state.expiryDays),
+    });
   }
+  deleteUnpinnedCopies(services, origin, pinnedMessageIds);
+  copies.forEach(copy =>
+    adoptMessageCopy(services, origin, copy, {
+      caseId: null,
+      content: { kind: 'text', text: copy.text },
+    }),
+  );
+  conversationSettings.updateSettings(conversationId, settings);
 }
 
-function deleteOmittedCopies(
-  { payloads, timelines, conversationSettings }: SharedStateServices,
+function deleteUnpinnedCopies(
+  { payloads, timelines, conversationSettings }: AdoptionServices,
   { conversationId, senderId }: PayloadOrigin,
-  pinnedMessages: readonly SharedPinnedMessage[],
+  pinnedMessageIds: readonly string[],
 ): void {
   for (const messageId of conversationSettings.getSettings(conversationId)
     .pinnedMessageIds) {
     const stored = timelines.findMessage(conversationId, messageId);
     if (
       stored?.sharedBy === senderId &&
-      !pinnedMessages.some(
-        pinnedMessage => pinnedMessage.messageId === messageId,
-      )
+      !stored.caseId &&
+      !pinnedMessageIds.includes(messageId)
     ) {
       timelines.replaceMessage(payloads.createTombstone(stored, 'local'));
     }

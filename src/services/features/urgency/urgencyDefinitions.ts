@@ -40,7 +40,7 @@ declare module '../../messaging/conversations/conversationSettings' {
 
 type UrgencyServices = Pick<
   MessagingServices,
-  'conversations' | 'conversationSettings' | 'timelines'
+  'conversations' | 'conversationSettings' | 'gaps' | 'timelines'
 >;
 
 export function isUrgencyAllowed(
@@ -63,8 +63,15 @@ export function isUrgencyAllowed(
 }
 
 export const urgencyEnvelopeRule: EnvelopeRule<UrgencyServices> = {
-  admitContent: (services, origin, payload) =>
-    payload.isUrgent && !isUrgencyAllowed(services, origin)
+  admitContent: (services, { conversationId, isManager }, payload) =>
+    payload.isUrgent &&
+    !isUrgencyAllowed(services, {
+      conversationId,
+      // A restriction that is out of date may have been lifted, so it applies to no sender.
+      isManager:
+        isManager ||
+        services.gaps.isStateOutOfDate(getMainTimeline(conversationId)),
+    })
       ? { ...payload, isUrgent: false }
       : payload,
 };

@@ -119,7 +119,10 @@ export function createGapStore({
 
   function isEntryOutOfDate(message: MessageEntry): boolean {
     const { conversationId, content, position, restatedAt } = message;
-    if (!findLastGap(conversationId) || content.kind === 'deleted') {
+    if (
+      !findLastGap(conversationId) ||
+      payloads.getPrimaryText(content) === null
+    ) {
       return false;
     }
     if (restatedAt) {

@@ -18,6 +18,7 @@ export interface AppliedMessageAction {
 type MessageActionApplierDependencies = Pick<
   MessageStores,
   | 'contacts'
+  | 'gaps'
   | 'ownWatermarks'
   | 'payloads'
   | 'threads'
@@ -38,7 +39,12 @@ export function createMessageActionApplier(
     corrected: MessageEntry,
   ): void {
     const { senderId, sentAt, position } = origin;
-    storeCorrection(services, { ...corrected, position }, sentAt, senderId);
+    storeCorrection(
+      services,
+      { ...services.gaps.restateText(corrected, position), position },
+      sentAt,
+      senderId,
+    );
     timelines.markApplied(origin, {
       caseId: corrected.caseId,
       index: timelines.getMessageIndex(corrected),

@@ -27,6 +27,7 @@ type MessageApplierDependencies = Pick<
   | 'conversations'
   | 'crypto'
   | 'epochKeys'
+  | 'gaps'
   | 'getPolicy'
   | 'outbox'
   | 'payloads'
@@ -109,6 +110,25 @@ export function createMessageApplier(
     );
   }
 
+  /** A message that fails under a key that this device holds is no gap, because no other member has applied it either. */
+  function recordMissingKey(event: MessageLogEvent): void {
+    const { conversationId, sentAt, sequence, epoch } = event;
+    const chain = conversations.chains.get(conversationId);
+    if (
+      chain?.rotationHash &&
+      chain.epoch === epoch &&
+      !chain.isClosed &&
+      !epochKeys.get(conversationId)
+    ) {
+      services.gaps.recordGap(
+        conversationId,
+        sentAt,
+        { kind: 'key_missing' },
+        sequence,
+      );
+    }
+  }
+
   /** A purged entry is missing too, and its index is erased. */
   function isEntryLost(event: MessageLogEvent): boolean {
     const location = timelines.getAppliedMessage(event)?.location;
@@ -138,6 +158,9 @@ export function createMessageApplier(
         return;
       }
       const { origin, payload } = openEvent(event);
+      if (!payload) {
+        recordMissingKey(event);
+      }
       payloadApplier.applyPayload(origin, payload);
       if (senderId === userId) {
         settleOwnEvent(services, event);

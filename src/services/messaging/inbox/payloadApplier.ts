@@ -2,6 +2,7 @@ import {
   clearPatientReferences,
   encodePayload,
   type Envelope,
+  type ExpiryDays,
   isContentPayload,
   isMessageAction,
   type MessageAction,
@@ -25,8 +26,10 @@ import { createMessageActionApplier } from './messageActionApplier';
 type PayloadApplierDependencies = Pick<
   MessageStores,
   | 'contacts'
+  | 'conversationSettings'
   | 'conversations'
   | 'crypto'
+  | 'gaps'
   | 'getPolicy'
   | 'ownWatermarks'
   | 'payloads'
@@ -65,6 +68,26 @@ export function createPayloadApplier(
     timelines.addMessage({ ...message, isUnread: message.senderId !== userId });
   }
 
+  /** For content that carries no `expiryDays`, whose sender may have missed the setting. */
+  function getFallbackExpiryDays({
+    conversationId,
+    messageId,
+    position,
+  }: PayloadOrigin): ExpiryDays {
+    // The current setting need not hold at the position of a replayed or restored payload.
+    if (
+      (position?.sequence ?? 0) <=
+        conversations.getCursorSequence(conversationId) ||
+      position?.generation !== conversations.getGeneration(conversationId)
+    ) {
+      return timelines.findMessage(conversationId, messageId)?.expiryDays ?? 0;
+    }
+    return services.gaps.isStateOutOfDate(getMainTimeline(conversationId))
+      ? 0
+      : (services.conversationSettings.getSettings(conversationId).expiryDays ??
+          0);
+  }
+
   function applyContent(
     origin: AuthorizedOrigin,
     payload: IncomingContent,
@@ -73,7 +96,7 @@ export function createPayloadApplier(
     // The sender's release may not know the policy.
     const expiryDays = limitExpiryDays(
       services.getPolicy(),
-      payload.expiryDays,
+      payload.expiryDays || getFallbackExpiryDays(origin),
     );
     addMessage({
       ...payloads.createEntry(origin, payloads.admitContent(origin, payload)),

@@ -36,6 +36,7 @@ type ControlApplierDependencies = Pick<
   | 'conversations'
   | 'crypto'
   | 'epochKeys'
+  | 'gaps'
   | 'identity'
   | 'pinnedKeys'
   | 'profiles'
@@ -213,7 +214,18 @@ export function createControlApplier(services: ControlApplierDependencies) {
       if (!includesThisDevice(chain)) {
         return;
       }
+      const isReturning = conversations.conversationIds
+        .get()
+        .includes(conversationId);
       joinConversation(applied);
+      if (isReturning) {
+        services.gaps.recordGap(
+          conversationId,
+          sentAt,
+          { kind: 'membership_gap' },
+          logEvent.sequence,
+        );
+      }
     }
 
     if (

@@ -37,6 +37,7 @@ type HistoryRepairDependencies = Pick<
   MessageStores,
   | 'conversations'
   | 'crypto'
+  | 'gaps'
   | 'payloads'
   | 'scheduler'
   | 'serverClock'
@@ -57,6 +58,7 @@ export function createHistoryRepair(
     serverClock,
     payloads,
     conversations,
+    gaps,
     timelines,
     threads,
     unread,
@@ -189,23 +191,30 @@ export function createHistoryRepair(
     }
   }
 
-  function reportLostEntries({
-    timeline,
-    missingIndexes,
-    correctionNotices,
-  }: TimelineLosses): void {
-    for (const index of missingIndexes) {
-      unread.removeUnreadEntry(timeline, index);
-      timelines.markErased(timeline, index);
+  /** The lost writes may also have changed other entries, so they are a gap of the whole conversation. */
+  function reportLostEntries(
+    conversationId: string,
+    losses: readonly TimelineLosses[],
+  ): void {
+    const remainingLosses = losses.filter(
+      ({ missingIndexes, correctionNotices }) =>
+        missingIndexes.length > 0 || correctionNotices.some(isCorrectionLost),
+    );
+    if (remainingLosses.length === 0) {
+      return;
     }
-    if (missingIndexes.length > 0 || correctionNotices.some(isCorrectionLost)) {
-      unread.addUnreadEntry(
-        timeline,
-        timelines.appendNotice(timeline, serverClock.getEstimateMs(), {
-          kind: 'entries_lost',
-        }),
-      );
+    for (const { timeline, missingIndexes } of remainingLosses) {
+      for (const index of missingIndexes) {
+        unread.removeUnreadEntry(timeline, index);
+        timelines.markErased(timeline, index);
+      }
     }
+    gaps.recordGap(conversationId, serverClock.getEstimateMs(), {
+      kind: 'entries_lost',
+    });
+    remainingLosses.forEach(({ timeline }) =>
+      unread.addUnreadEntry(timeline, gaps.getNoticeIndex(timeline)),
+    );
   }
 
   const needsRepair = (conversationId: string) =>
@@ -235,7 +244,7 @@ export function createHistoryRepair(
             ?.missingIndexes.shift(),
         );
         store.runTransaction(() => {
-          lossesByTimelineId.forEach(reportLostEntries);
+          reportLostEntries(conversationId, [...lossesByTimelineId.values()]);
           repairedLossCounts.set(conversationId, lossCount);
         });
       }

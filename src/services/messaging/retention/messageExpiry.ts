@@ -296,7 +296,8 @@ export function startMessageExpiry(
       const hasSameExpiry =
         !isNewContent &&
         previous?.isUnread === message.isUnread &&
-        previous.edit === message.edit;
+        previous.edit === message.edit &&
+        (!!previous.expiryDays || !message.expiryDays);
       if (!hasSameExpiry && (message.expiryDays || previous?.expiryDays)) {
         scheduleExpiry(message);
       }

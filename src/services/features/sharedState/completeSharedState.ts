@@ -1,0 +1,34 @@
+import type { DraftOf, PayloadOf } from '@wardline/protocol';
+import type { MessagingServices } from '../../messaging/services/messagingServices';
+import { createMessageCopy } from './messageCopies';
+
+export type CompletionServices = Pick<
+  MessagingServices,
+  'conversationSettings' | 'gaps' | 'payloads' | 'timelines' | 'userId'
+>;
+
+/** Omits the text of a pinned message that is out of date. A review vouches only for the reviewer's own texts. */
+export function completeSharedState(
+  services: CompletionServices,
+  conversationId: string,
+  draft: DraftOf<'shared_state'>,
+): PayloadOf<'shared_state'> {
+  const { userId, gaps, timelines, conversationSettings } = services;
+  const settings = conversationSettings.getSettings(conversationId);
+  return {
+    ...draft,
+    ...settings,
+    expiryDays: settings.expiryDays ?? 0,
+    isExpiryUnset: settings.expiryDays === null,
+    pinnedMessages: settings.pinnedMessageIds
+      .flatMap(
+        messageId => timelines.findMessage(conversationId, messageId) ?? [],
+      )
+      .filter(
+        message =>
+          !gaps.isEntryOutOfDate(message) ||
+          (draft.isReviewed && message.senderId === userId),
+      )
+      .flatMap(message => createMessageCopy(services, message) ?? []),
+  };
+}

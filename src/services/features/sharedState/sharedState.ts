@@ -1,0 +1,130 @@
+import type { PayloadOf } from '@wardline/protocol';
+import isEqual from 'fast-deep-equal';
+import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import { getMainTimeline } from '../../messaging/model/refs';
+import type { PayloadOrigin } from '../../messaging/model/types';
+import { adoptSharedState } from './adoptSharedState';
+import {
+  completeSharedState,
+  type CompletionServices,
+} from './completeSharedState';
+import { createExpiryBackfill } from './expiryBackfill';
+import type { MessageCopyServices } from './messageCopies';
+import { createStateExchange, type ExchangeServices } from './stateExchange';
+
+type StatePayload = PayloadOf<'shared_state'>;
+
+export const sharedStateTables = {
+  /** By conversation, the `messageId` of the latest `shared_state` that this device has adopted. */
+  adoptedStateId: defineTable<string>({
+    name: 'adoptedStateId',
+    version: 1,
+    scope: 'device',
+  }),
+};
+
+/** Restates a conversation's settings and pinned messages on devices that have joined it or have a gap in its log. */
+export function createSharedState(
+  services: CompletionServices & ExchangeServices & MessageCopyServices,
+) {
+  const { userId, store, gaps, outbox, composer } = services;
+  const { conversations, conversationSettings } = services;
+  const exchange = createStateExchange(services);
+  const expiryBackfill = createExpiryBackfill(services);
+  const adoptedStateIds = store.openTable(sharedStateTables.adoptedStateId);
+  const adoptions = createEventChannel<PayloadOrigin>();
+
+  const isOutOfDate = (conversationId: string) =>
+    gaps.isStateOutOfDate(getMainTimeline(conversationId));
+
+  function adoptState(origin: PayloadOrigin, state: StatePayload): void {
+    const { conversationId } = origin;
+    const { expiryDays } = conversationSettings.getSettings(conversationId);
+    adoptSharedState(services, origin, state);
+    gaps.confirmState(getMainTimeline(conversationId), origin.position);
+    expiryBackfill.finishBackfill(
+      conversationId,
+      state.expiryDays === expiryDays ? 0 : state.expiryDays,
+    );
+    exchange.recordResponse(conversationId);
+    adoptedStateIds.set(conversationId, origin.messageId);
+    adoptions.emitEvent(origin);
+  }
+
+  /** A correction, deletion or setting can enter the log between the encryption of `state` and its commit. */
+  function applyOwnState(origin: PayloadOrigin, state: StatePayload): void {
+    const { conversationId, messageId } = origin;
+    const currentState = completeSharedState(services, conversationId, state);
+    if (state.isReviewed) {
+      adoptState(origin, currentState);
+    }
+    if (!isOutOfDate(conversationId) && !isEqual(state, currentState)) {
+      composer.sendAction(conversationId, {
+        kind: state.kind,
+        recipientIds: state.recipientIds,
+        replacesMessageId: messageId,
+      });
+    }
+  }
+
+  function isRecipient(conversationId: string, state: StatePayload): boolean {
+    return (
+      state.recipientIds.includes(userId) ||
+      (!!state.pinnedMessageIds && isOutOfDate(conversationId)) ||
+      (!!state.replacesMessageId &&
+        state.replacesMessageId === adoptedStateIds.get(conversationId))
+    );
+  }
+
+  const isPublishing = (conversationId: string) =>
+    outbox
+      .listPayloads(conversationId, 'shared_state')
+      .some(state => state.isReviewed);
+
+  return {
+    projection: expiryBackfill.projection,
+    applyRequest: exchange.recordRequest,
+    onStateQueued: exchange.onStateQueued,
+    /** Fires inside the transaction, also for the user's own review. */
+    onStateAdopted: adoptions.addListener,
+
+    applyState(origin: PayloadOrigin, state: StatePayload): void {
+      const { conversationId } = origin;
+      if (!gaps.isAfterLastGap(conversationId, origin.position)) {
+        return;
+      }
+      if (state.pinnedMessageIds) {
+        exchange.recordResponse(conversationId);
+      }
+      if (origin.senderId === userId) {
+        applyOwnState(origin, state);
+      } else if (isRecipient(conversationId, state)) {
+        adoptState(origin, state);
+      }
+    },
+
+    /** Whether the user is a manager whose request has had no response. */
+    needsReview: (conversationId: string): boolean =>
+      isOutOfDate(conversationId) &&
+      exchange.hasTimedOut(conversationId) &&
+      conversations.canManageConversation(conversationId, userId) &&
+      !composer.getSendRestriction(conversationId) &&
+      !isPublishing(conversationId),
+
+    /** Replaces every member's settings and pinned messages with this device's, which the user has reviewed. */
+    publishState(conversationId: string): void {
+      const members = conversations.chains.get(conversationId)?.members ?? [];
+      if (!isPublishing(conversationId)) {
+        store.runTransaction(() =>
+          exchange.queueState(conversationId, {
+            recipientIds: members.map(member => member.userId),
+            isReviewed: true,
+          }),
+        );
+      }
+    },
+  };
+}
+
+export type SharedState = ReturnType<typeof createSharedState>;
