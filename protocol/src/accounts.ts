@@ -110,6 +110,8 @@ export const accountSchema = z.object({
     colleagueCount: countSchema,
     groupCount: countSchema,
   }),
+  /** Connections of an earlier device that rejected this one, or registered again before confirming it. Absent when 0. */
+  lostConnectionCount: countSchema.optional(),
   /** Blocks of an earlier device that apply but are not in the contact list. Absent when 0. */
   concealedBlockCount: countSchema.optional(),
   /** The number has an identity, which stays in force until this session publishes one or completes a transfer. */

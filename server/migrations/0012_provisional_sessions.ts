@@ -10,6 +10,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     alter table connections add column deletion_hold_ends_at timestamptz;
     update connections set deletion_hold_ends_at = now() + interval '30 days' where unconfirmed_user_id is not null;
 
-    alter table users add column lost_connection_count integer not null default 0;
+    create table lost_connections (user_id uuid not null references users);
+    create index on lost_connections (user_id);
   `.execute(database);
 }

@@ -18,6 +18,7 @@ import { createDirectConversations } from '../services/features/directConversati
 import { createDocuments } from '../services/features/documents/documents';
 import { createApprovals } from '../services/features/groups/approvals';
 import { createGroups } from '../services/features/groups/groups';
+import { startKeyMismatchTracking } from '../services/features/groups/keyMismatchNotices';
 import { createGroupCodes } from '../services/features/joinRequests/groupCodes';
 import { createJoinRequests } from '../services/features/joinRequests/joinRequests';
 import { createNotifications } from '../services/features/notifications/notifications';
@@ -164,6 +165,7 @@ export function createSession(
     expiryProjection: startMessageExpiry(services, services.delivery),
     groups: createGroups(services, services.composer),
     approvals,
+    keyMismatchProjection: startKeyMismatchTracking(services),
     groupCodes,
     joinRequests: createJoinRequests({ ...services, groupCodes }),
     teams: createTeams(services),

@@ -28,6 +28,7 @@ export interface Session extends CaseServices, SearchServices {
   readonly directConversations: ReturnType<typeof createDirectConversations>;
   readonly groups: ReturnType<typeof createGroups>;
   readonly approvals: ReturnType<typeof createApprovals>;
+  readonly keyMismatchProjection: Projection;
   readonly groupCodes: GroupCodes;
   readonly joinRequests: JoinRequests;
   readonly teams: ReturnType<typeof createTeams>;

@@ -5,6 +5,7 @@ import { t } from './index';
 const LIMIT_NAMES = [
   'codeRequestsPerDay',
   'controlEventsPerDay',
+  'deletionHold',
   'groupCodeCreationsPerDay',
   'groupCodeGuessesPerHour',
   'groupCreationsPerDay',

@@ -23,6 +23,7 @@ import { PendingConfirmationsNotice } from '../components/contacts/PendingConfir
 import { useDirectoryQuery } from '../components/contacts/useDirectoryQuery';
 import { useInviteMutation } from '../components/contacts/useInviteMutation';
 import { ApprovalCards } from '../components/groups/ApprovalCards';
+import { useIsReadOnly } from '../hooks/useIsReadOnly';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { t } from '../i18n';
 import { spacing } from '../theme';
@@ -45,8 +46,13 @@ export function ContactsScreen() {
   const [isBrowsing, setIsBrowsing] = useState(false);
   const [filters, setFilters] = useState<DirectoryFilters>({});
   const query = searchText.trim();
+  const isReadOnly = useIsReadOnly();
   const isDirectoryOpen =
-    isBrowsing || query !== '' || !!filters.isOnCall || !!filters.organisation;
+    !isReadOnly &&
+    (isBrowsing ||
+      query !== '' ||
+      !!filters.isOnCall ||
+      !!filters.organisation);
   const directory = useDirectoryQuery(isDirectoryOpen ? query : null, filters);
 
   const items = useLiveQuery(
@@ -54,7 +60,7 @@ export function ContactsScreen() {
       buildContactListItems(
         isDirectoryOpen
           ? searchFilteredContacts(session, query, filters)
-          : session.contacts.searchContacts(LISTED_STATES),
+          : session.contacts.searchContacts(LISTED_STATES, query),
         isDirectoryOpen
           ? directory.profiles.map(
               profile =>
@@ -134,7 +140,9 @@ export function ContactsScreen() {
           onChangeText={changeSearchText}
         />
       </TabHeader>
-      <DirectoryFilterChips filters={filters} onChange={changeFilters} />
+      {!isReadOnly && (
+        <DirectoryFilterChips filters={filters} onChange={changeFilters} />
+      )}
       <FlashList
         ref={listRef}
         data={items}
@@ -142,7 +150,7 @@ export function ContactsScreen() {
         getItemType={item => item.type}
         renderItem={renderItem}
         ListHeaderComponent={
-          isDirectoryOpen ? null : (
+          isDirectoryOpen || isReadOnly ? null : (
             <>
               <PendingConfirmationsNotice />
               <ApprovalCards />
@@ -156,8 +164,14 @@ export function ContactsScreen() {
         ListEmptyComponent={
           <EmptyState
             icon={UsersRound}
-            title={t('contacts.emptyTitle')}
-            body={t('contacts.emptyBody')}
+            title={
+              query === ''
+                ? t('contacts.emptyTitle')
+                : t('contacts.noMatchTitle')
+            }
+            body={
+              isReadOnly ? t('app.replacedBanner') : t('contacts.emptyBody')
+            }
             style={styles.emptyState}
           />
         }

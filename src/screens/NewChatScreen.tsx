@@ -11,6 +11,7 @@ import { RowSpinner } from '../components/contacts/RowSpinner';
 import { useInviteMutation } from '../components/contacts/useInviteMutation';
 import { describeProfile } from '../components/people/describeProfile';
 import { useOpenDirectConversationMutation } from '../components/people/useOpenDirectConversationMutation';
+import { useIsReadOnly } from '../hooks/useIsReadOnly';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/routes/types';
@@ -46,6 +47,7 @@ export function NewChatScreen({ navigation }: MainScreenProps<'NewChat'>) {
         })),
     [query],
   );
+  const isReadOnly = useIsReadOnly();
   const isSearching = query.trim() !== '';
 
   return (
@@ -88,7 +90,7 @@ export function NewChatScreen({ navigation }: MainScreenProps<'NewChat'>) {
           />
         )}
         ListHeaderComponent={
-          isSearching ? null : (
+          isSearching || isReadOnly ? null : (
             <>
               <Card>
                 <Row

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { ProtocolError } from '@wardline/protocol';
 import { useInviteCodeField } from '../components/people/useInviteCodeField';
+import { useOwnSafetyCode } from '../components/people/useOwnSafetyCode';
 import { useSession } from '../hooks/useServices';
 import { t } from '../i18n';
 import { getErrorText } from '../i18n/getErrorText';
@@ -17,12 +18,19 @@ function describeFailure(error: Error): string {
 export function RedeemInviteScreen({
   navigation,
 }: MainScreenProps<'RedeemInvite'>) {
-  const { contacts, names } = useSession();
+  const { contacts, directConversations, names } = useSession();
+  const showOwnSafetyCode = useOwnSafetyCode();
   const { mutate, reset, isPending, error } = useMutation({
     mutationFn: (code: string) => contacts.redeemInvite(code),
-    onSuccess({ profile }) {
+    async onSuccess({ profile }) {
+      const needsConfirmation = await directConversations.needsPeerConfirmation(
+        profile.userId,
+      );
       // A colleague whose key has changed appears as a request to confirm instead.
-      if (contacts.getContact(profile.userId)?.state === 'accepted') {
+      if (
+        !needsConfirmation &&
+        contacts.getContact(profile.userId)?.state === 'accepted'
+      ) {
         showToast({
           tone: 'success',
           text: t('contacts.actions.accept.success', {
@@ -32,6 +40,9 @@ export function RedeemInviteScreen({
       }
       if (navigation.isFocused()) {
         navigation.popTo('Tabs', { screen: 'Contacts' });
+        if (needsConfirmation) {
+          showOwnSafetyCode(profile.userId);
+        }
       }
     },
   });

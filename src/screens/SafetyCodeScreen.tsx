@@ -14,16 +14,20 @@ export function SafetyCodeScreen({
   navigation,
   route,
 }: MainScreenProps<'SafetyCode'>) {
-  const { userId, identityPublicKey } = route.params;
+  const { userId, identityPublicKey, confirmerId } = route.params;
   const { platform, identity, pinnedKeys } = useSession();
   const { crypto } = platform;
-  const { name, isChecked, isNewDevice } = useLiveQuery(
+  const { name, confirmerName, isChecked, isNewDevice } = useLiveQuery(
     session => ({
+      confirmerName:
+        confirmerId &&
+        !session.directConversations.findDirectConversation(confirmerId) &&
+        session.names.getPersonName(confirmerId),
       name: session.names.getPersonName(userId),
       isChecked: session.pinnedKeys.isKeyChecked(userId, identityPublicKey),
       isNewDevice: session.approvals.isAwaitingConfirmation(userId),
     }),
-    [identityPublicKey, userId],
+    [confirmerId, identityPublicKey, userId],
   );
   const isOwnCode = userId === identity.userId;
   const safetyCode =
@@ -41,6 +45,13 @@ export function SafetyCodeScreen({
       onBack={navigation.goBack}
       testID="safety-code-screen"
     >
+      {confirmerName && (
+        <Notice
+          tone="warning"
+          title={t('reregistration.confirmerTitle', { name: confirmerName })}
+          text={t('reregistration.confirmerText')}
+        />
+      )}
       <View style={styles.avatar}>
         <Avatar id={userId} name={name} size={84} />
       </View>

@@ -7,6 +7,11 @@ import {
 } from '@wardline/protocol';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
 import { matchConnectionsOf } from '../connections/connectionRepository';
+import {
+  assertNoDeletionHold,
+  deleteLostConnections,
+  markConnectionsUnconfirmed,
+} from '../connections/unconfirmedConnections';
 import type { AccountContext } from '../context/accountContext';
 import type { UserRow } from '../database/accountTables';
 import type { DatabaseTransaction } from '../database/types';
@@ -30,7 +35,6 @@ import {
   runSessionTransaction,
   updateUser,
 } from '../users/userRepository';
-import { toDeclaredProfile } from '../users/userViews';
 import { publishUserUpdate } from './accountService';
 
 /** Removes what the current device entered, and signals the contacts while the connections still exist. */
@@ -83,45 +87,6 @@ export async function endActiveSession(
   await context.relay.closeSessions(transaction, userId, `session_${state}`);
 }
 
-async function markConnectionsUnconfirmed(
-  transaction: DatabaseTransaction,
-  user: UserRow,
-): Promise<void> {
-  const previousProfile = toDeclaredProfile(user);
-  // Neither user can confirm a connection whose other side is unconfirmed too.
-  await transaction
-    .deleteFrom('connections')
-    .where(matchConnectionsOf(user.id))
-    .where(where =>
-      where('state', '<>', 'accepted').or('unconfirmed_user_id', '<>', user.id),
-    )
-    .execute();
-  // A connection that is already unconfirmed keeps the profile that the colleague knows.
-  await transaction
-    .updateTable('connections')
-    .set(expression => ({
-      unconfirmed_user_id: user.id,
-      previous_profile: expression.fn.coalesce(
-        'previous_profile',
-        expression.val(previousProfile),
-      ),
-      is_requested_again: false,
-    }))
-    .where(matchConnectionsOf(user.id))
-    .execute();
-  await transaction
-    .updateTable('blocks')
-    .set({ is_concealed: true })
-    .where('blocker_id', '=', user.id)
-    .execute();
-  await transaction
-    .updateTable('blocks')
-    .set({ previous_profile: previousProfile })
-    .where('blocked_id', '=', user.id)
-    .where('previous_profile', 'is', null)
-    .execute();
-}
-
 /** Prepares the locked `user` for a new device, whose holder may be another person with the same number. */
 export async function replaceDevice(
   context: Pick<AccountContext, 'clock' | 'relay'>,
@@ -130,7 +95,7 @@ export async function replaceDevice(
 ): Promise<void> {
   await endActiveSession(context, transaction, user.id, 'replaced');
   await clearDeviceData(context, transaction, user.id);
-  await markConnectionsUnconfirmed(transaction, user);
+  await markConnectionsUnconfirmed(transaction, context.clock, user);
   if (user.identity_public_key) {
     await context.relay.suspendMemberships(
       transaction,
@@ -153,6 +118,7 @@ export async function eraseAccount(
     .deleteFrom('connections')
     .where(matchConnectionsOf(user.id))
     .execute();
+  await deleteLostConnections(transaction, user.id);
   await transaction
     .deleteFrom('blocks')
     .where(where => where.or({ blocker_id: user.id, blocked_id: user.id }))
@@ -176,6 +142,7 @@ export function deleteOwnAccount(
 ): Promise<void> {
   const { userId } = session;
   return runSessionTransaction(context, session, [], async transaction => {
+    await assertNoDeletionHold(transaction, context.clock, userId);
     await eraseAccount(
       context,
       transaction,

@@ -6,12 +6,10 @@ import {
   verifyPrekey,
 } from '@wardline/protocol';
 import { countConcealedBlocks } from '../connections/concealedBlocks';
-import {
-  countUnconfirmedConnections,
-  listConnectedUserIds,
-} from '../connections/connectionRepository';
+import { listConnectedUserIds } from '../connections/connectionRepository';
 import { notifyCoverViewers } from '../connections/notifyCoverViewers';
 import { getContactState } from '../connections/toContact';
+import { countUnsettledConnections } from '../connections/unconfirmedConnections';
 import type { AccountContext } from '../context/accountContext';
 import type { ServerContext } from '../context/serverContext';
 import type { DatabaseTransaction } from '../database/types';
@@ -67,6 +65,10 @@ export async function getAccount(
     context.database,
     userId,
   );
+  const { unconfirmedCount, lostCount } = await countUnsettledConnections(
+    context.database,
+    userId,
+  );
   const profile = toProfile(view, context.clock);
   return {
     userId,
@@ -78,12 +80,10 @@ export async function getAccount(
     isListed: view.is_listed,
     identityPublicKey: view.identity_public_key,
     pendingConfirmations: {
-      colleagueCount: await countUnconfirmedConnections(
-        context.database,
-        userId,
-      ),
+      colleagueCount: unconfirmedCount,
       groupCount: await context.relay.countSuspendedGroups(userId),
     },
+    ...(lostCount > 0 && { lostConnectionCount: lostCount }),
     ...(concealedBlockCount > 0 && { concealedBlockCount }),
   };
 }

@@ -8,6 +8,7 @@ const CLEARED_CONFIRMATION = {
   unconfirmed_user_id: null,
   previous_profile: null,
   is_requested_again: false,
+  deletion_hold_ends_at: null,
 };
 
 export function matchConnectionsOf(userId: string): RawBuilder<boolean> {
@@ -70,19 +71,6 @@ export async function listCoverUserIds(
     .where('availability_ends_at', '>', getDate(clock))
     .execute();
   return rows.flatMap(row => row.cover_user_id ?? []);
-}
-
-export async function countUnconfirmedConnections(
-  database: Database,
-  userId: string,
-): Promise<number> {
-  const { count } = await database
-    .selectFrom('connections')
-    .select(database.fn.countAll().as('count'))
-    .where(matchConnectionsOf(userId))
-    .where('unconfirmed_user_id', '=', userId)
-    .executeTakeFirstOrThrow();
-  return Number(count);
 }
 
 export async function findOtherUserId(

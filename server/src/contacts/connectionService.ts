@@ -14,6 +14,10 @@ import {
 } from '../connections/connectionRepository';
 import { notifyCoverViewers } from '../connections/notifyCoverViewers';
 import { getContactState } from '../connections/toContact';
+import {
+  recordLostConnections,
+  releaseDeletionHolds,
+} from '../connections/unconfirmedConnections';
 import type { AccountContext } from '../context/accountContext';
 import type { DatabaseTransaction } from '../database/types';
 import { consumeRateLimit } from '../rateLimits/rateLimits';
@@ -80,10 +84,11 @@ async function restoreConnection(
   connectionId: string,
   other: UserView,
 ): Promise<void> {
-  await updateConnection(transaction, connectionId, { state: 'accepted' });
   if (other.unconfirmed_user_id === other.id) {
+    await releaseDeletionHolds(transaction, other.id, connectionId);
     await revealBlocks(transaction, [other.id]);
   }
+  await updateConnection(transaction, connectionId, { state: 'accepted' });
 }
 
 export async function requestConnection(
@@ -104,7 +109,7 @@ export async function requestConnection(
       assertNotBlockedByViewer(other);
       const isAccepted =
         other.connection_state !== 'accepted' &&
-        (await isAcceptedAtOnce(transaction, userId, otherId));
+        (await isAcceptedAtOnce(transaction, context.clock, userId, otherId));
       if (
         isAccepted ||
         !other.connection_id ||
@@ -171,6 +176,9 @@ export function declineConnection(
       }
       if (other.connection_state === 'declined') {
         return;
+      }
+      if (other.unconfirmed_user_id === other.id) {
+        await recordLostConnections(transaction, [other.id]);
       }
       await updateConnection(
         transaction,

@@ -53,6 +53,7 @@ export function registerContactRoutes(
     async ({ session, input }) => ({
       isAcceptedAtOnce: await isAcceptedAtOnce(
         context.database,
+        context.clock,
         session.userId,
         input.userId,
       ),

@@ -2,6 +2,7 @@ import {
   parseControlEvent,
   ProtocolError,
   type AppliedControlEvent,
+  type ChainMember,
   type ChainState,
   type ControlAction,
   type ControlEvent,
@@ -10,6 +11,7 @@ import {
   type ErrorCode,
   type MemberIdentity,
 } from '@wardline/protocol';
+import { sendSignal } from '../cluster/signals';
 import { revealBlocks } from '../connections/concealedBlocks';
 import { filterAcceptedConnections } from '../connections/filterAcceptedConnections';
 import type { ServerContext } from '../context/serverContext';
@@ -170,6 +172,22 @@ function assertSealedKeys(
   );
 }
 
+/** A member whose suspension has ended has one pending confirmation fewer. */
+async function signalEndedSuspensions(
+  transaction: DatabaseTransaction,
+  formerlySuspended: readonly ChainMember[],
+  { isClosed, members, suspendedMembers }: ChainState,
+): Promise<void> {
+  const pendingMembers =
+    isClosed || members.length === 0 ? [] : suspendedMembers;
+  const userIds = formerlySuspended
+    .filter(member => !pendingMembers.includes(member))
+    .map(member => member.userId);
+  if (userIds.length > 0) {
+    await sendSignal(transaction, 'contacts_changed', userIds);
+  }
+}
+
 /** Returns the sequence of the last event. */
 export function submitControlEvents(
   context: Pick<ServerContext, 'clock' | 'config' | 'crypto' | 'database'>,
@@ -192,6 +210,7 @@ export function submitControlEvents(
       throw createNotMemberError(conversationId);
     }
     const hadEpochKey = !!conversation.chain?.rotationHash;
+    const suspendedMembers = conversation.chain?.suspendedMembers ?? [];
     const result = events.map(event => conversation.appendEvent(event)).at(-1);
     assertField(
       result && acceptedActions[result.chain.kind]?.includes(action.type),
@@ -241,6 +260,7 @@ export function submitControlEvents(
     });
 
     await conversation.saveChanges();
+    await signalEndedSuspensions(transaction, suspendedMembers, result.chain);
     await updateJoinRequests(transaction, result.chain, action);
     if (sealedKeys.length > 0) {
       await transaction

@@ -27,8 +27,6 @@ interface UsersTable {
   availability_ends_at: Date | null;
   cover_user_id: string | null;
   on_call_details: OnCallDetails | null;
-  /** Connections of an earlier device that ended without confirming the current one. */
-  lost_connection_count: Generated<number>;
   created_at: Date;
   suspended_at: Date | null;
   deleted_at: Date | null;
@@ -153,6 +151,8 @@ export interface AccountTables {
   registration_codes: RegistrationCodesTable;
   blocked_phones: BlockedPhonesTable;
   connections: ConnectionsTable;
+  /** One row for each connection that ended without confirming the user's current device. */
+  lost_connections: { user_id: string };
   blocks: BlocksTable;
   invites: InvitesTable;
   directory_terms: DirectoryTermsTable;

@@ -20,6 +20,7 @@ export function listProjections(session: Session): Projection[] {
     session.documents.projection,
     session.voiceNotes.index.projection,
     session.textPages.projection,
+    session.keyMismatchProjection,
     session.urgency.projection,
     session.notifications.projection,
     session.sharedState.projection,

@@ -8,6 +8,7 @@ export { preferencesTables } from '../../services/account/preferences/preference
 export { caseTables } from '../../services/features/cases/caseStore';
 export { documentIndexTables } from '../../services/features/documents/documents';
 export { approvalRequestsTables } from '../../services/features/groups/approvalRequests';
+export { keyMismatchNoticesTables } from '../../services/features/groups/keyMismatchNotices';
 export { groupCodesTables } from '../../services/features/joinRequests/groupCodes';
 export { alertIndexTables } from '../../services/features/notifications/alertIndex';
 export { alertRestrictionsTables } from '../../services/features/notifications/alertRestrictions';

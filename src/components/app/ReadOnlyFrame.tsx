@@ -6,7 +6,7 @@ import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import { useAppSelector } from '../../hooks/useAppSelector';
+import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
@@ -23,9 +23,7 @@ import {
 export function ReadOnlyFrame({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isReplaced = useAppSelector(
-    state => state.session.phase === 'replaced',
-  );
+  const isReplaced = useIsReadOnly();
   const contentInsets = useMemo(
     () => (isReplaced ? { ...insets, top: 0 } : insets),
     [insets, isReplaced],

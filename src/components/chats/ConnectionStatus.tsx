@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppSelector } from '../../hooks/useAppSelector';
+import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
 import { COMPACT_MAX_FONT_SCALE, spacing, useTheme } from '../../theme';
@@ -35,9 +35,7 @@ export function ConnectionStatus() {
   useAnnouncement(isAlert ? t(`chats.connectionStatus.${status}`) : undefined);
   const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
   // A replaced device never reconnects, and the app shell explains why.
-  const isReplaced = useAppSelector(
-    state => state.session.phase === 'replaced',
-  );
+  const isReplaced = useIsReadOnly();
   const isConnected = status === 'connected';
 
   useEffect(() => {

@@ -1,5 +1,6 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { t } from '../../i18n';
@@ -9,6 +10,7 @@ import { PendingConfirmationsNotice } from '../contacts/PendingConfirmationsNoti
 export function EmptyChats({ onInvite }: { onInvite: () => void }) {
   const navigation = useMainNavigation();
   const paddingBottom = useTabBarInset();
+  const isReadOnly = useIsReadOnly();
   const hasColleagues = useLiveQuery(
     ({ contacts }) =>
       contacts.listContacts().some(({ state }) => state === 'accepted'),
@@ -39,7 +41,7 @@ export function EmptyChats({ onInvite }: { onInvite: () => void }) {
       <EmptyState
         icon={MessagesSquare}
         title={t('chats.emptyTitle')}
-        {...content}
+        {...(isReadOnly ? { body: t('app.replacedBanner') } : content)}
       />
     </ScrollView>
   );

@@ -6,10 +6,20 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
 import type { ChatFilter } from '../../services/messaging/conversationList/chatList';
 import { EmptyState, useTabBarInset } from '../../ui';
+import { PendingConfirmationsNotice } from '../contacts/PendingConfirmationsNotice';
 import { ArchiveRow } from './ArchiveRow';
 import { ChatList, type ChatListProps } from './ChatList';
 
 const EMPTY_ICONS = { all: Archive, unread: CheckCheck, groups: UsersRound };
+
+function ListHeader() {
+  return (
+    <>
+      <PendingConfirmationsNotice />
+      <ArchiveRow />
+    </>
+  );
+}
 
 interface FilteredChatListProps extends Pick<ChatListProps, 'onScroll'> {
   filter: ChatFilter;
@@ -29,7 +39,7 @@ export const FilteredChatList = memo(function FilteredChatList({
   return (
     <ChatList
       conversationIds={conversationIds}
-      ListHeaderComponent={filter === 'all' ? ArchiveRow : null}
+      ListHeaderComponent={filter === 'all' ? ListHeader : null}
       ListEmptyComponent={
         <EmptyState
           icon={EMPTY_ICONS[filter]}

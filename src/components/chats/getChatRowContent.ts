@@ -56,7 +56,7 @@ function getEntryPreview(
       text: prependCaseName(
         texts,
         preview,
-        describeNotice(entry.notice, session, texts),
+        describeNotice(entry, session, texts),
       ),
     };
   }

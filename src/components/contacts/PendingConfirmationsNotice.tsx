@@ -1,12 +1,14 @@
 import type { Account } from '@wardline/protocol';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { StyleSheet } from 'react-native';
+import { saveOrShowError } from '../../hooks/errorToasts';
+import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { Notice } from '../../ui';
+import { useOwnSafetyCode } from '../people/useOwnSafetyCode';
 
 function describePending({
   colleagueCount,
@@ -29,28 +31,46 @@ function describePending({
 
 /** Shows counts and no names, because the number may have a new owner. */
 export function PendingConfirmationsNotice() {
-  const navigation = useMainNavigation();
-  const { userId, identityPublicKey } = useSession().identity;
-  const counts = useLiveQuery(
-    ({ profiles }) => profiles.getAccount()?.pendingConfirmations,
+  const showOwnSafetyCode = useOwnSafetyCode();
+  const { dismissLostConnections } = useSession().profiles;
+  const { counts, lostCount } = useLiveQuery(
+    ({ profiles }) => ({
+      counts: profiles.getAccount()?.pendingConfirmations,
+      lostCount: profiles.countNewLostConnections(),
+    }),
     [],
   );
-  if (!counts || counts.colleagueCount + counts.groupCount === 0) {
+  if (useIsReadOnly()) {
     return null;
   }
   return (
-    <Notice
-      tone="accent"
-      icon={Hourglass}
-      title={t('reregistration.pendingTitle')}
-      text={describePending(counts)}
-      action={{
-        label: t('safetyCode.showOwn'),
-        onPress: () =>
-          navigation.navigate('SafetyCode', { userId, identityPublicKey }),
-      }}
-      style={styles.notice}
-    />
+    <>
+      {lostCount > 0 && (
+        <Notice
+          tone="warning"
+          title={t('reregistration.lostTitle', { count: lostCount })}
+          text={t('reregistration.lostText')}
+          action={{
+            label: t('reregistration.dismiss'),
+            onPress: () => saveOrShowError(dismissLostConnections),
+          }}
+          style={styles.notice}
+        />
+      )}
+      {counts && counts.colleagueCount + counts.groupCount > 0 && (
+        <Notice
+          tone="accent"
+          icon={Hourglass}
+          title={t('reregistration.pendingTitle')}
+          text={describePending(counts)}
+          action={{
+            label: t('safetyCode.showOwn'),
+            onPress: () => showOwnSafetyCode(),
+          }}
+          style={styles.notice}
+        />
+      )}
+    </>
   );
 }
 

@@ -38,7 +38,7 @@ export function CorrectionNotice({ entry, handlers }: CorrectionNoticeProps) {
   const { formatTime } = useDateFormatter();
   const { title, message } = useLiveQuery(
     session => ({
-      title: describeNotice(entry.notice, session, views),
+      title: describeNotice(entry, session, views),
       message: session.timelineReader.findCorrectedMessage(entry),
     }),
     [entry, views],

@@ -8,14 +8,14 @@ import { NewPhoneRequest } from '../contacts/NewPhoneRequest';
 /** Shows why messages to `peerId` are queued, and asks the user to confirm the peer's new device if there is one. */
 export function RecipientNotice({ peerId }: { peerId: string }) {
   const styles = useStyles();
-  const { name, hasRequest } = useLiveQuery(
+  const { name, contactState } = useLiveQuery(
     session => ({
       name: session.names.getPersonName(peerId),
-      hasRequest: session.contacts.getContact(peerId)?.state === 'unconfirmed',
+      contactState: session.contacts.getContact(peerId)?.state,
     }),
     [peerId],
   );
-  return hasRequest ? (
+  return contactState === 'unconfirmed' ? (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       style={styles.request}
@@ -26,7 +26,11 @@ export function RecipientNotice({ peerId }: { peerId: string }) {
   ) : (
     <Notice
       tone="warning"
-      text={t('composer.recipientUnavailable', { name })}
+      text={
+        contactState
+          ? t('composer.recipientUnavailable', { name })
+          : t('reregistration.rejectedPeer', { name })
+      }
       style={styles.notice}
     />
   );

@@ -18,11 +18,12 @@ const WARNING_KINDS: readonly NoticeEntry['notice']['kind'][] = [
   'own_stale_conclusion',
 ];
 
-export function SystemLine({ entry: { notice } }: { entry: NoticeEntry }) {
+export function SystemLine({ entry }: { entry: NoticeEntry }) {
+  const { notice } = entry;
   const views = usePayloadViews();
   const text = useLiveQuery(
-    session => describeNotice(notice, session, views),
-    [notice, views],
+    session => describeNotice(entry, session, views),
+    [entry, views],
   );
   return (
     <View style={styles.row}>

@@ -1,7 +1,8 @@
+import { findMember } from '@wardline/protocol';
 import type { ScreenSession } from '../../bootstrap/screenServices';
 import { t } from '../../i18n';
 import { formatNameList } from '../../i18n/formatNameList';
-import type { Notice } from '../../services/messaging/model/types';
+import type { Notice, NoticeEntry } from '../../services/messaging/model/types';
 import type { PayloadTexts } from '../payloads/payloadText';
 
 function getActorId(notice: Notice): string | null {
@@ -11,12 +12,43 @@ function getActorId(notice: Notice): string | null {
   return 'actorId' in notice ? notice.actorId : null;
 }
 
+/** A sign-out or revocation stops being the member's state once they have a new device. */
+function describeSuspension(
+  { userId, reason }: Extract<Notice, { kind: 'member_suspended' }>,
+  conversationId: string,
+  session: ScreenSession,
+): string {
+  const actor = session.names.getPersonName(userId);
+  const actorForm = userId === session.userId ? 'byYou' : 'byOther';
+  const chain = session.conversations.chains.get(conversationId);
+  if (chain && (reason === 'signed_out' || reason === 'revoked')) {
+    if (findMember(chain, userId)) {
+      return t(`notices.member_suspended.reregistered.${actorForm}`, { actor });
+    }
+    const formerKey = chain.suspendedMembers.find(
+      member => member.userId === userId,
+    )?.identityPublicKey;
+    const contact = session.contacts.getContact(userId);
+    if (
+      chain.kind === 'group' &&
+      formerKey &&
+      contact?.state === 'accepted' &&
+      contact.hasDevice &&
+      contact.identityPublicKey !== formerKey
+    ) {
+      return t('notices.awaitingReadmission', { actor });
+    }
+  }
+  return t(`notices.member_suspended.${reason}.${actorForm}`, { actor });
+}
+
 /** The text of a system line in a conversation. */
 export function describeNotice(
-  notice: Notice,
-  { userId: ownUserId, names }: ScreenSession,
+  { notice, conversationId }: NoticeEntry,
+  session: ScreenSession,
   texts: PayloadTexts,
 ): string {
+  const { userId: ownUserId, names } = session;
   const actorId = getActorId(notice);
   const actor = actorId ? names.getPersonName(actorId) : '';
   const actorForm = actorId === ownUserId ? 'byYou' : 'byOther';
@@ -80,9 +112,7 @@ export function describeNotice(
         count: userIds.length,
       });
     case 'member_suspended':
-      return t(`notices.member_suspended.${notice.reason}.${actorForm}`, {
-        actor,
-      });
+      return describeSuspension(notice, conversationId, session);
     case 'messages_missed':
       return t('notices.messages_missed', { count: notice.messageCount });
     case 'action_dropped':

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
-import { useAppSelector } from '../../hooks/useAppSelector';
+import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useServices, useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { getErrorText } from '../../i18n/getErrorText';
@@ -12,7 +12,7 @@ export function AccountSection() {
   const { sessionManager } = useServices();
   const { outbox } = useSession();
   const requestConfirmation = useConfirmation();
-  const isActive = useAppSelector(state => state.session.phase === 'active');
+  const isActive = !useIsReadOnly();
   const accountDeletion = useMutation({
     mutationFn: sessionManager.deleteAccount,
     onError: error =>

@@ -1,6 +1,6 @@
 import UserPen from 'lucide-react-native/icons/user-pen';
 import { StyleSheet, View } from 'react-native';
-import { useAppSelector } from '../../hooks/useAppSelector';
+import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { t } from '../../i18n';
@@ -12,7 +12,7 @@ import { describeProfile } from '../people/describeProfile';
 
 export function OwnProfileCard() {
   const navigation = useMainNavigation();
-  const isActive = useAppSelector(state => state.session.phase === 'active');
+  const isActive = !useIsReadOnly();
   const account = useLiveQuery(({ profiles }) => profiles.getAccount(), []);
   if (!account?.profile) {
     return null;

@@ -78,7 +78,7 @@ export const contacts = {
       success: 'New phone rejected',
       confirmation: {
         title: 'Reject {{name}}’s new phone?',
-        body: 'They’ll be removed from your colleagues and the groups you manage, and that phone gets none of your direct messages. Your chat history stays here.',
+        body: 'They’ll be removed from your colleagues and the groups you manage, and that phone gets none of your direct messages. Your chat history stays here. To reconnect later, send them an invite.',
         confirmLabel: 'Reject',
       },
     },

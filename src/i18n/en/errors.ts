@@ -26,7 +26,7 @@ export const errors = {
     request_timeout: 'Your connection is too slow right now. Try again.',
     already_member: 'That colleague is already in the group.',
     conversation_closed: 'This group is closed.',
-    conversation_exists: 'You already have this chat.',
+    conversation_exists: 'This colleague has to confirm your new phone first.',
     group_full: 'Group is full',
     identity_mismatch:
       'A colleague has a new phone. Confirm it’s them in Contacts, then try again.',
@@ -58,6 +58,8 @@ export const errors = {
     unavailable: 'The server isn’t available right now. Try again in a moment.',
   },
   limits: {
+    deletionHold:
+      'This number was recently registered again, so the account may be someone else’s. It can be deleted once a colleague has confirmed this phone, or after 30 days. Sign out to erase this phone, or ask {{administrator}}.',
     codeRequestsPerDay:
       'Wardline has sent all the codes it may send today. Try again tomorrow, or contact {{administrator}}.',
     groupCodeCreationsPerDay:

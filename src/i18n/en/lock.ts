@@ -5,6 +5,8 @@ export const lock = {
   forgotPinTitle: 'Forgot your PIN?',
   forgotPinBody:
     'Nobody can reset your PIN, so the only way back in is to erase Wardline on this phone and register again. The messages and photos on this phone can’t be restored, and any still waiting to send won’t be sent. Your colleagues keep their copies and will be asked to confirm it’s you.',
+  forgotPinReadOnlyBody:
+    'Nobody can reset your PIN, so all you can do is erase Wardline on this phone. The messages and photos here can’t be restored. Wardline on your other phone isn’t affected.',
   eraseAndRestart: 'Erase and start again',
   backToPin: 'Try my PIN again',
   understandErasure: 'I understand that my messages and photos will be erased',

@@ -48,6 +48,8 @@ export const notices = {
       'The safety code for {{people}} differs from the one on this phone. Check with them by another route',
   },
   youAmongPeople: 'you',
+  awaitingReadmission:
+    '{{actor, isolate}} has a new phone, which an admin has yet to confirm here',
   member_suspended: {
     reregistered: {
       byYou: 'You registered on a new phone',

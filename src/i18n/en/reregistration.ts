@@ -6,6 +6,16 @@ export const reregistration = {
   claimedName: 'Name entered on the new phone',
   setupIncomplete:
     'You can confirm once the new phone has finished setting up.',
+  confirmerTitle: '{{name, isolate}} has to confirm your new phone',
+  confirmerText:
+    'They’ve been asked in Contacts. You can message each other once they confirm.',
+  lostTitle_one: '{{count}} earlier colleague is no longer connected',
+  lostTitle_other: '{{count}} earlier colleagues are no longer connected',
+  lostText:
+    'They changed phone too, or didn’t recognise this one. To reconnect, send them an invite from Contacts, or find them in the directory.',
+  dismiss: 'Got it',
+  rejectedPeer:
+    'You’re no longer connected with {{name}}, so your messages wait. To reconnect, send them an invite from Contacts, then confirm their phone.',
   pendingTitle: 'Waiting for colleagues to confirm it’s you',
   pendingColleagues_one:
     '{{count}} colleague has been asked to confirm your new phone. Each chat returns once confirmed, without its earlier messages.',

@@ -27,7 +27,7 @@ export const settings = {
   signOut: 'Sign out',
   signOutTitle: 'Sign out of Wardline?',
   signOutBody:
-    'Every message and photo on this phone will be erased, including any still waiting to send. Your history can’t be restored, even if you register again.',
+    'Every message and photo on this phone will be erased, including any still waiting to send. Your history can’t be restored.',
   signOutConfirm: 'Sign out and erase',
   wipeLinkedData: 'Wipe linked data',
   wipeLinkedDataSubtitle: 'Delete your account from the server too.',

@@ -35,7 +35,12 @@ export type MainStackParamList = {
   GroupMembers: { conversationId: string };
   AddMembers: { conversationId: string };
   RemoveMembers: { conversationId: string };
-  SafetyCode: { userId: string; identityPublicKey: string };
+  /** `confirmerId`, with the user's own code, is a colleague who has yet to confirm it. */
+  SafetyCode: {
+    userId: string;
+    identityPublicKey: string;
+    confirmerId?: string;
+  };
   ArchivedChats: undefined;
   NewChat: undefined;
   NewGroup: undefined;

@@ -20,6 +20,7 @@ export type WipeReason =
   | 'forgot_pin'
   | 'revoked'
   | 'signed_out'
+  | 'replaced'
   | 'account_deleted'
   | 'registration_cancelled'
   | 'registration_expired'

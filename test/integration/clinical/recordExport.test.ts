@@ -73,7 +73,7 @@ const listNotices = ({ session }, timeline) =>
   session.timelineReader
     .listItems(timeline, 0)
     .flatMap(({ entry }) =>
-      entry.notice ? describeNotice(entry.notice, session, payloadTexts) : [],
+      entry.notice ? describeNotice(entry, session, payloadTexts) : [],
     );
 
 async function createPhotos() {

@@ -72,7 +72,7 @@ test('equal profiles get the same account codes on every device, in titles and i
   ).toBe(expectedNames[0]);
   expect(
     describeNotice(
-      { kind: 'members_removed', actorId, userIds: [userId] },
+      { notice: { kind: 'members_removed', actorId, userIds: [userId] } },
       viewer.session,
       payloadTexts,
     ),

@@ -144,8 +144,12 @@ export function createSessionManager<Session extends ManagedSession>(
 
   function wipeDevice(wipeReason: WipeReason): Promise<void> {
     return runPhaseChange(async () => {
-      if (appStore.getState().session.phase !== 'signedOut') {
-        await deleteData(wipeReason);
+      const { phase } = appStore.getState().session;
+      if (phase !== 'signedOut') {
+        // A replaced device has no session to sign out of, and registering on it would replace the current one.
+        const isReplaced =
+          phase === 'replaced' && SIGN_OUT_REASONS.includes(wipeReason);
+        await deleteData(isReplaced ? 'replaced' : wipeReason);
       }
     });
   }

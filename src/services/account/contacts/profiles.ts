@@ -32,6 +32,13 @@ export const profilesTables = {
     scope: 'device',
     defaultValue: false,
   }),
+  /** The account's `lostConnectionCount` when the user last dismissed its notice. */
+  dismissedLostConnectionCount: defineTable<number>({
+    name: 'dismissedLostConnectionCount',
+    version: 1,
+    scope: 'history',
+    defaultValue: 0,
+  }),
   profile: defineTable<Profile>({
     name: 'profile',
     version: 1,
@@ -78,6 +85,9 @@ export function createProfiles(context: ProfilesDependencies) {
   const account = store.openRecord(profilesTables.account);
   const isReplacementDevice = store.openRecord(
     profilesTables.isReplacementDevice,
+  );
+  const dismissedLostCount = store.openRecord(
+    profilesTables.dismissedLostConnectionCount,
   );
   const profiles = store.openTable(profilesTables.profile);
   const readmissions = store.openTable(profilesTables.readmissions);
@@ -219,6 +229,13 @@ export function createProfiles(context: ProfilesDependencies) {
     getAccount: account.get,
     /** Fixed at registration, so that the server cannot claim it later. */
     isReplacementDevice: isReplacementDevice.get,
+    countNewLostConnections: () =>
+      Math.max(
+        0,
+        (account.get()?.lostConnectionCount ?? 0) - dismissedLostCount.get(),
+      ),
+    dismissLostConnections: () =>
+      dismissedLostCount.set(account.get()?.lostConnectionCount ?? 0),
     /** Undefined for a deleted account and until the profile is loaded. */
     getProfile: profiles.get,
     listProfilesByName: (fullName: string) =>

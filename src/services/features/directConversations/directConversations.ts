@@ -1,4 +1,8 @@
-import { type MemberIdentity, ProtocolError } from '@wardline/protocol';
+import {
+  hasErrorCode,
+  type MemberIdentity,
+  ProtocolError,
+} from '@wardline/protocol';
 import pLimit from 'p-limit';
 import { createId } from '../../infrastructure/runtime/createId';
 import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTask';
@@ -84,7 +88,10 @@ export function createDirectConversations(
     },
   );
 
-  /** Resolves to the conversation id. Needs the network only when the conversation does not exist yet. */
+  /**
+   * Resolves to the conversation id. Needs the network only when the conversation does not exist yet.
+   * Rejects with `conversation_exists` until the peer has approved this device in an earlier device's conversation.
+   */
   async function openDirectConversation(peerId: string): Promise<string> {
     return (
       findDirectConversation(peerId) ??
@@ -103,7 +110,16 @@ export function createDirectConversations(
     ),
   );
 
-  return { findDirectConversation, openDirectConversation, restorePeer };
+  return {
+    findDirectConversation,
+    openDirectConversation,
+    restorePeer,
+    needsPeerConfirmation: (peerId: string) =>
+      openDirectConversation(peerId).then(
+        () => false,
+        (error: unknown) => hasErrorCode(error, 'conversation_exists'),
+      ),
+  };
 }
 
 export type DirectConversations = ReturnType<typeof createDirectConversations>;

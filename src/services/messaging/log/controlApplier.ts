@@ -271,8 +271,9 @@ export function createControlApplier(services: ControlApplierDependencies) {
         ),
       )
       .map(member => member.userId);
-    if (mismatchedUserIds.length > 0) {
-      notices.push({ kind: 'key_mismatch', userIds: mismatchedUserIds });
+    // One notice for each member, because each is erased when its key is confirmed.
+    for (const memberId of mismatchedUserIds) {
+      notices.push({ kind: 'key_mismatch', userIds: [memberId] });
     }
     notices.forEach(notice =>
       timelines.appendNotice(getMainTimeline(conversationId), sentAt, notice),
