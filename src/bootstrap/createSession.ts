@@ -19,6 +19,7 @@ import { createDocuments } from '../services/features/documents/documents';
 import { createApprovals } from '../services/features/groups/approvals';
 import { createGroups } from '../services/features/groups/groups';
 import { startKeyMismatchTracking } from '../services/features/groups/keyMismatchNotices';
+import { createHandovers } from '../services/features/handovers/handovers';
 import { createGroupCodes } from '../services/features/joinRequests/groupCodes';
 import { createJoinRequests } from '../services/features/joinRequests/joinRequests';
 import { createNotifications } from '../services/features/notifications/notifications';
@@ -28,6 +29,8 @@ import { createMedia } from '../services/features/photos/media';
 import { startUnpinningDeletedMessages } from '../services/features/pinnedMessages/pinnedMessages';
 import { createTextPages } from '../services/features/search/textPages';
 import { createSharedState } from '../services/features/sharedState/sharedState';
+import { taskEnvelopeRule } from '../services/features/tasks/taskDefinitions';
+import { createTasks } from '../services/features/tasks/tasks';
 import { createTeams } from '../services/features/teams/teams';
 import { createUrgency } from '../services/features/urgency/urgency';
 import { urgencyEnvelopeRule } from '../services/features/urgency/urgencyDefinitions';
@@ -65,6 +68,7 @@ const PAYLOAD_DEFINITIONS: PayloadDefinitions<Session> =
   mergeRegistry(payloadDefinitions);
 const ENVELOPE_RULES: readonly EnvelopeRule<Session>[] = [
   caseEnvelopeRule,
+  taskEnvelopeRule,
   urgencyEnvelopeRule,
 ];
 const DEFAULT_CONVERSATION_SETTINGS: SharedConversationSettings = {
@@ -145,6 +149,8 @@ export function createSession(
   const directConversations = createDirectConversations(services);
   const approvals = createApprovals(services, directConversations);
   const urgency = createUrgency(services);
+  const tasks = createTasks(services);
+  const handovers = createHandovers({ ...services, tasks });
   const groupCodes = createGroupCodes(services);
   const sharedState = createSharedState(services);
   startStatusChangeTracking(services);
@@ -158,6 +164,8 @@ export function createSession(
     directConversations,
     urgency,
     sharedState,
+    tasks,
+    handovers,
     paging: createPaging(services),
     connection: context.socket,
     preferences: createPreferences(services),
@@ -177,7 +185,7 @@ export function createSession(
       { ...services, approvals, urgency },
       createFormatter(() => session),
     ),
-    conversationDeletion: createConversationDeletion(services, urgency),
+    conversationDeletion: createConversationDeletion(services, urgency, tasks),
 
     closeSession(): void {
       context.scheduler.stopScheduler();

@@ -60,6 +60,8 @@ export interface ScreenSession extends Pick<
   | 'chatList'
   | 'getSyncStatus'
   | 'cases'
+  | 'tasks'
+  | 'handovers'
   | 'textPages'
   | 'directConversations'
   | 'groups'

@@ -6,6 +6,7 @@ import type { createDirectConversations } from '../services/features/directConve
 import type { createDocuments } from '../services/features/documents/documents';
 import type { createApprovals } from '../services/features/groups/approvals';
 import type { createGroups } from '../services/features/groups/groups';
+import type { Handovers } from '../services/features/handovers/handovers';
 import type { GroupCodes } from '../services/features/joinRequests/groupCodes';
 import type { JoinRequests } from '../services/features/joinRequests/joinRequests';
 import type { NotificationFormatter } from '../services/features/notifications/notificationContent';
@@ -13,6 +14,7 @@ import type { createNotifications } from '../services/features/notifications/not
 import type { createPaging } from '../services/features/paging/paging';
 import type { createMedia } from '../services/features/photos/media';
 import type { SearchServices } from '../services/features/search/scanTimelines';
+import type { Tasks } from '../services/features/tasks/tasks';
 import type { createTeams } from '../services/features/teams/teams';
 import type { SharedState } from '../services/features/sharedState/sharedState';
 import type { createUrgency } from '../services/features/urgency/urgency';
@@ -35,6 +37,8 @@ export interface Session extends CaseServices, SearchServices {
   readonly media: ReturnType<typeof createMedia>;
   readonly voiceNotes: ReturnType<typeof createVoiceNotes>;
   readonly documents: ReturnType<typeof createDocuments>;
+  readonly tasks: Tasks;
+  readonly handovers: Handovers;
   readonly paging: ReturnType<typeof createPaging>;
   readonly urgency: ReturnType<typeof createUrgency>;
   readonly sharedState: SharedState;

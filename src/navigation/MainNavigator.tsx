@@ -18,10 +18,12 @@ import { DocumentViewerScreen } from '../screens/DocumentViewerScreen';
 import { EditProfileScreen } from '../screens/EditProfileScreen';
 import { ForwardScreen } from '../screens/ForwardScreen';
 import { GroupMembersScreen } from '../screens/GroupMembersScreen';
+import { HandoverScreen } from '../screens/HandoverScreen';
 import { MessageInfoScreen } from '../screens/MessageInfoScreen';
 import { NewCaseRecipientScreen } from '../screens/NewCaseRecipientScreen';
 import { NewChatScreen } from '../screens/NewChatScreen';
 import { NewGroupScreen } from '../screens/NewGroupScreen';
+import { NewHandoverScreen } from '../screens/NewHandoverScreen';
 import { PhotoFlowScreen } from '../screens/PhotoFlowScreen';
 import { PhotoRecipientScreen } from '../screens/PhotoRecipientScreen';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
@@ -33,6 +35,8 @@ import { SecondOpinionRecipientScreen } from '../screens/SecondOpinionRecipientS
 import { SecondOpinionReviewScreen } from '../screens/SecondOpinionReviewScreen';
 import { ServerPrivacyScreen } from '../screens/ServerPrivacyScreen';
 import { StorageScreen } from '../screens/StorageScreen';
+import { TaskScreen } from '../screens/TaskScreen';
+import { TasksScreen } from '../screens/TasksScreen';
 import type { MainStackParamList } from './routes/types';
 import { STACK_OPTIONS, VIEWER_OPTIONS } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
@@ -91,6 +95,10 @@ export function MainNavigator() {
         name="Acknowledgements"
         component={AcknowledgementsScreen}
       />
+      <Stack.Screen name="Tasks" component={TasksScreen} />
+      <Stack.Screen name="Task" component={TaskScreen} />
+      <Stack.Screen name="NewHandover" component={NewHandoverScreen} />
+      <Stack.Screen name="Handover" component={HandoverScreen} />
       <Stack.Screen name="RecordExport" component={RecordExportScreen} />
       <Stack.Screen name="Availability" component={AvailabilityScreen} />
       <Stack.Screen name="ArchivedChats" component={ArchivedChatsScreen} />

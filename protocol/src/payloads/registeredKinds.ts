@@ -1,6 +1,7 @@
 // The registry of payload schemas: one line for each feature.
 export { caseKinds } from './cases';
 export { documentKinds } from './documents';
+export { handoverKinds } from './handovers';
 export { photoKinds } from './photos';
 export { pinnedMessageKinds } from './pinnedMessages';
 export { pollKinds } from './polls';
@@ -9,6 +10,7 @@ export { recordExportKinds } from './recordExport';
 export { retentionKinds } from './retention';
 export { revisionKinds } from './revisions';
 export { sharedStateKinds } from './sharedState';
+export { taskKinds } from './tasks';
 export { textKinds } from './text';
 export { urgencyKinds } from './urgency';
 export { voiceNoteKinds } from './voiceNotes';

@@ -1,9 +1,11 @@
 // The registry of payload views: one line for each feature.
 export { caseViews } from '../cases/caseViews';
 export { documentViews } from '../documents/documentViews';
+export { handoverViews } from '../handovers/handoverViews';
 export { messageViews } from '../message/messageViews';
 export { photoViews } from '../photos/photoViews';
 export { pollViews } from '../polls/pollViews';
 export { recordExportTexts } from '../recordExport/recordExportTexts';
+export { taskViews } from '../tasks/taskViews';
 export { urgencyTexts } from '../urgency/urgencyTexts';
 export { voiceNoteViews } from '../voiceNotes/voiceNoteViews';

@@ -296,6 +296,10 @@ export function listEntryBlocks(
       ...listRevisionLines(format, entry),
       entry.hasUnsentDeletion && t('caseSummary.unsentDeletion'),
     ]),
+    ...(getContentText(texts, content.kind).listSummaryNotes?.(
+      content,
+      timeMs => formatTimestamp(calendar, timeMs),
+    ) ?? []),
     ...listResponseBlocks(format, entry),
     ...listPhotoBlocks(format, entry),
   ];

@@ -4,6 +4,7 @@ import { t } from '../../i18n';
 import { formatNameList } from '../../i18n/formatNameList';
 import type { Notice, NoticeEntry } from '../../services/messaging/model/types';
 import type { PayloadTexts } from '../payloads/payloadText';
+import { describeTaskNotice } from './describeTaskNotice';
 
 function getActorId(notice: Notice): string | null {
   if (notice.kind === 'member_suspended') {
@@ -132,6 +133,12 @@ export function describeNotice(
             count: notice.messageCount,
           });
     }
+    case 'task_changed':
+    case 'task_deleted':
+    case 'case_taken':
+    case 'handover_closed':
+    case 'handover_incomplete':
+      return describeTaskNotice(notice, session);
     case 'unsupported_setting':
       return t('notices.unsupported_setting', { actor });
     case 'urgency_restriction_changed':

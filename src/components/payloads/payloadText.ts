@@ -19,6 +19,11 @@ interface ContentText<Kind extends StoredKind> {
   listAccessibilityNotes?(content: ContentTypes[Kind]): readonly string[];
   /** Plain text for the patient record. An empty line is omitted. */
   listSummaryLines(summary: SummaryOf<Kind>): readonly string[];
+  /** What members did with the message. Each is a block of its own, so that the message's text cannot imitate it. */
+  listSummaryNotes?(
+    summary: SummaryOf<Kind>,
+    formatTime: (timeMs: number) => string,
+  ): readonly string[];
   /** Follows the author in the heading of a summary entry. */
   getSummaryMark?(summary: SummaryOf<Kind>): string;
   /** Names the unsent input of the kind's form. */

@@ -48,6 +48,7 @@ export const chatList = {
     rejections: {
       unread: 'This chat has unread messages. Read them before you delete it.',
       unacknowledged: 'This chat has an urgent message. Acknowledge it first.',
+      open_tasks: 'This chat has open jobs. Finish or cancel them first.',
       unsent: 'This chat has unsent messages. Send or delete them first.',
     },
   },

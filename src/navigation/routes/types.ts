@@ -60,6 +60,10 @@ export type MainStackParamList = {
   /** `conversationId` is the recipient conversation. */
   SecondOpinionReview: { source: CaseRef; conversationId: string };
   RecordExport: RecordScope;
+  Tasks: undefined;
+  Task: MessageRef;
+  NewHandover: undefined;
+  Handover: MessageRef;
   Acknowledgements: MessageRef;
   Availability: undefined;
   /** Open it with `usePhotoFlow`. */

@@ -10,6 +10,7 @@ import {
   type StoredPhotos,
 } from '../photos/photoDefinitions';
 import type { CaseServices } from './caseServices';
+import type { CaseRef } from './caseStore';
 
 declare module '../../messaging/model/types' {
   interface ContentTypes {
@@ -46,7 +47,9 @@ declare module '../../messaging/model/types' {
   }
 }
 
-type DefinitionServices = PhotoServices &
+type DefinitionServices = {
+  readonly tasks: { countOpenTasks(ref: CaseRef): number };
+} & PhotoServices &
   Pick<CaseServices, 'userId' | 'conversations' | 'cases'>;
 
 function addSyncedSequence<Draft>(
@@ -88,6 +91,9 @@ export const caseDefinitions: DefinitionsOf<
     retention: 'thread_context',
     restatedBy: 'whole_state',
     getAlertHint: getEnvelopeAlertHint,
+    // It names the patient of its open tasks.
+    isInUse: ({ tasks }, { conversationId, content: { caseId } }) =>
+      tasks.countOpenTasks({ conversationId, caseId }) > 0,
     getThreadId: content => content.caseId,
 
     /** The case can have been corrected while its copy was queued. */

@@ -45,6 +45,8 @@ export interface CaseRecord extends CaseRef {
   readonly cardMessageIds: readonly string[];
   /** The title that replies carry. Set only while this device has never had a `case` message. */
   readonly claimedTitle: string | null;
+  /** The one that tasks carry. It is erased with `claimedTitle`. */
+  readonly claimedPatientReference?: string;
   /** The sender of `claimedTitle`, if blocked when it arrived. */
   readonly blockedClaimantId?: string;
   readonly isResolved: boolean;
@@ -167,7 +169,12 @@ export function createCaseStore({
           .slice(0, RECENT_CASE_COUNT),
       );
     }
-    records.set(getTimelineId(record), record);
+    records.set(
+      getTimelineId(record),
+      record.claimedTitle
+        ? record
+        : { ...record, claimedPatientReference: undefined },
+    );
   }
 
   function updateCase(

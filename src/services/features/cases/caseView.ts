@@ -93,6 +93,7 @@ export function getCaseView(
     const original = isSecondOpinion && cases.findOriginalCase(ref);
     return (
       details?.patientReference ||
+      (title && record?.claimedPatientReference) ||
       (original ? getCaseView(services, original).patientReference : '')
     );
   }

@@ -1,37 +1,44 @@
+import {
+  canWriteInConversation,
+  type RestrictionServices,
+} from '../../messaging/conversations/sendRestriction';
 import { EMPTY_DRAFT } from '../../messaging/drafts/drafts';
 import { isLocallyDeleted } from '../../messaging/model/messageContent';
 import { getMainTimeline } from '../../messaging/model/refs';
 import type { TimelineEntry, TimelineRef } from '../../messaging/model/types';
 import { isShownOnBubble } from '../../messaging/outbox/outboxItem';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
+import type { Tasks } from '../tasks/tasks';
 import type { createUrgency } from '../urgency/urgency';
 
 /** The conditions that reject a deletion, so that deleting a conversation cannot lose a message unnoticed. */
 export type ConversationDeletionRejection =
-  'unread' | 'unacknowledged' | 'unsent';
+  'unread' | 'unacknowledged' | 'unsent' | 'open_tasks';
 
-type ConversationDeletionDependencies = Pick<
-  MessagingServices,
-  | 'conversationActivity'
-  | 'chatList'
-  | 'conversationPreviews'
-  | 'conversations'
-  | 'deferredPayloads'
-  | 'drafts'
-  | 'formDrafts'
-  | 'messageDeletion'
-  | 'outbox'
-  | 'scheduler'
-  | 'store'
-  | 'threads'
-  | 'timelineReader'
-  | 'timelines'
-  | 'unread'
->;
+type ConversationDeletionDependencies = RestrictionServices &
+  Pick<
+    MessagingServices,
+    | 'conversationActivity'
+    | 'chatList'
+    | 'conversationPreviews'
+    | 'conversations'
+    | 'deferredPayloads'
+    | 'drafts'
+    | 'formDrafts'
+    | 'messageDeletion'
+    | 'outbox'
+    | 'scheduler'
+    | 'store'
+    | 'threads'
+    | 'timelineReader'
+    | 'timelines'
+    | 'unread'
+  >;
 
 export function createConversationDeletion(
   services: ConversationDeletionDependencies,
   urgency: Pick<ReturnType<typeof createUrgency>, 'listUnacknowledged'>,
+  tasks: Pick<Tasks, 'listOpenTasks'>,
 ) {
   const {
     store,
@@ -62,6 +69,12 @@ export function createConversationDeletion(
         .some(message => message.conversationId === conversationId)
     ) {
       return 'unacknowledged';
+    }
+    if (
+      canWriteInConversation(services, conversationId) &&
+      tasks.listOpenTasks().some(task => task.conversationId === conversationId)
+    ) {
+      return 'open_tasks';
     }
     return outbox.listItems(conversationId).some(isShownOnBubble)
       ? 'unsent'

@@ -272,12 +272,10 @@ export function createOutbox(
       const delayMs = creationClocks
         ? stopwatch.getElapsedMs(creationClocks)
         : serverTimeMs - createdAt;
-      return isRevisionPayload(payload) &&
+      const writeTime = { writtenAt: Math.round(serverTimeMs - delayMs) };
+      return payloads.hasWriteTime(payload) &&
         (isOvertaken || delayMs >= MIN_REPORTED_DELAY_MS)
-        ? {
-            ...payload,
-            writtenAt: payload.writtenAt ?? Math.round(serverTimeMs - delayMs),
-          }
+        ? { ...writeTime, ...payload }
         : payload;
     },
 

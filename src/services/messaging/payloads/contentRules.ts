@@ -34,7 +34,8 @@ interface AnyContentDefinition<Services> {
   createContent(payload: ContentDraft, messageId: string): MessageContent;
   getPrimaryText(content: MessageContent): string;
   getSearchText(content: MessageContent): string;
-  summarizeContent(message: MessageEntry): SummaryContent;
+  summarizeContent(message: MessageEntry, services: Services): SummaryContent;
+  isInUse?(services: Services, message: MessageEntry): boolean;
   readonly attachments: {
     readonly field: string;
     readonly mediaType: MediaType<Services>;
@@ -169,9 +170,14 @@ export function createContentRules<Services>(
     isRestatedByText: (content: MessageContent) =>
       findDefinition(content)?.restatedBy === 'text',
 
+    isInUse: (message: MessageEntry) =>
+      !!findDefinition(message.content)?.isInUse?.(getServices(), message),
+
     summarizeContent: (message: MessageEntry) =>
-      findDefinition(message.content)?.summarizeContent(message) ??
-      (message.content as SummaryTypes['placeholder']),
+      findDefinition(message.content)?.summarizeContent(
+        message,
+        getServices(),
+      ) ?? (message.content as SummaryTypes['placeholder']),
 
     getResendContent: (message: MessageEntry) =>
       findDefinition(message.content)?.getResendContent(

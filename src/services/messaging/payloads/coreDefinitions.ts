@@ -13,6 +13,7 @@ export const coreDefinitions: DefinitionsOf<'edit' | 'delete'> = {
   edit: {
     isOverwriting: true,
     isOrderIndependent: true,
+    hasWriteTime: true,
     getUserAction: () => 'edit',
     getAlertHint: ({ targetMessageId, mentionedUserIds = [] }, target) => ({
       ...getEnvelopeAlertHint({

@@ -74,7 +74,10 @@ interface ContentDefinition<Kind extends ContentKind, Services = unknown> {
   /** The text for quotes, pinned messages and Copy. */
   getPrimaryText(content: ContentTypes[Kind]): string;
   getSearchText(content: ContentTypes[Kind]): string;
-  summarizeContent(message: MessageOf<Kind>): SummaryTypes[Kind];
+  summarizeContent: (
+    message: MessageOf<Kind>,
+    services: Services,
+  ) => SummaryTypes[Kind];
   /** A kind whose schema has attachments must name their list. */
   readonly attachments: [AttachmentField<DraftOf<Kind>>] extends [never]
     ? null
@@ -95,6 +98,8 @@ interface ContentDefinition<Kind extends ContentKind, Services = unknown> {
     ((content: ContentTypes[Kind]) => ContentWithoutAttachments) | null;
   /** `thread_context` is kept past its `expiryDays` while its thread has unread messages. */
   readonly retention: 'independent' | 'thread_context';
+  /** While true, the message does not expire and cannot be deleted from this device alone. */
+  isInUse?: (services: Services, message: MessageOf<Kind>) => boolean;
   /**
    * What makes an entry from before a gap current again. `text`: a correction, or a manager's copy of the pinned message.
    * `whole_state`: only its feature's call of `gaps.restateEntry`, because it has more state than its primary text.
@@ -115,6 +120,8 @@ interface ContentDefinition<Kind extends ContentKind, Services = unknown> {
 type ActionDefinition<Kind, Services> = {
   /** Whether a later action of this kind, on the same subject, replaces its effect. */
   readonly isOverwriting: boolean;
+  /** Whether the action's `writtenAt` is set when it is sent late, as that of content is. */
+  readonly hasWriteTime?: boolean;
   /**
    * Whether the action can be applied late without undoing another member's later one. If a restore of the server
    * loses it, its sender then sends it again. Otherwise the user is notified.

@@ -140,6 +140,9 @@ export function createPayloadRegistry<Services>(
         ? `${draft.kind}/${getSubjectMessageId(draft) ?? ''}`
         : null,
 
+    hasWriteTime: (draft: PayloadDraft) =>
+      isContentPayload(draft) || !!definitions[draft.kind].hasWriteTime,
+
     isOrderIndependent: (draft: ActionDraft) =>
       definitions[draft.kind].isOrderIndependent,
 

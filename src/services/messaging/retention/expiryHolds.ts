@@ -1,4 +1,5 @@
 import { DAY_MS } from '@wardline/protocol';
+import { isConversationActive } from '../conversations/membership';
 import { getSendRestriction } from '../conversations/sendRestriction';
 import {
   getLatestRevisionTime,
@@ -62,6 +63,8 @@ export function createExpiryHolds(
     needsExpiryExtension: (message: MessageEntry) =>
       canStillAcknowledge(message) ||
       hasQueuedCorrection(message) ||
+      (payloads.isInUse(message) &&
+        isConversationActive(conversations, message.conversationId)) ||
       isContextOfUnreadReply(message),
 
     /** `failed`: a recipient lacks the user's own `message`, and no receipt can change that. */

@@ -100,6 +100,7 @@ export function createMessageDeletion(
       }
       if (
         !isLocallyDeleted(content) &&
+        !(canSend && payloads.isInUse(message)) &&
         !(canSend && outbox.listItemsOfMessage(message).some(isShownOnBubble))
       ) {
         scopes.push('device');

@@ -1,0 +1,113 @@
+import {
+  handoverNoteSchema,
+  MAX_HANDOVER_NOTE_LENGTH,
+} from '@wardline/protocol/payloads/handovers';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { saveOrShowError } from '../../hooks/errorToasts';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { useSession } from '../../hooks/useServices';
+import { t } from '../../i18n';
+import type { HandoverOutcome } from '../../services/features/handovers/handoverModel';
+import type { HandoverBatch } from '../../services/features/handovers/handoverIndex';
+import { canWriteInConversation } from '../../services/messaging/conversations/sendRestriction';
+import { spacing } from '../../theme';
+import { Button, CompactTextScope, Sheet, TextField } from '../../ui';
+
+/** What the user can do with the handover. Renders nothing for a member who is neither of its parties. */
+export function HandoverActions({ batch }: { batch: HandoverBatch }) {
+  const [{ senderId, content }] = batch;
+  const { handovers, userId } = useSession();
+  const navigation = useMainNavigation();
+  const [isDeclining, setIsDeclining] = useState(false);
+  const [reason, setReason] = useState('');
+  const canClose = useLiveQuery(
+    session =>
+      batch.some(
+        part =>
+          canWriteInConversation(session, part.conversationId) &&
+          session.composer.canApplyAction(part, 'close_handover'),
+      ),
+    [batch],
+  );
+
+  function closeHandover(outcome: HandoverOutcome, note?: string): void {
+    setIsDeclining(false);
+    saveOrShowError(() => handovers.closeHandover(batch, outcome, note));
+  }
+
+  function renderButtons() {
+    if (!canClose) {
+      return (
+        <Button
+          variant="secondary"
+          label={t('handovers.showTasks')}
+          onPress={() => navigation.popTo('Tasks')}
+          style={styles.button}
+        />
+      );
+    }
+    return senderId === userId ? (
+      <Button
+        variant="dangerSecondary"
+        label={t('handovers.withdraw')}
+        onPress={() => closeHandover('withdrawn')}
+        style={styles.button}
+      />
+    ) : (
+      <>
+        <Button
+          variant="secondary"
+          label={t('handovers.decline')}
+          onPress={() => setIsDeclining(true)}
+          style={styles.button}
+        />
+        <Button
+          label={t('handovers.accept')}
+          onPress={() => closeHandover('accepted')}
+          style={styles.button}
+        />
+      </>
+    );
+  }
+
+  return (
+    [senderId, content.recipientId].includes(userId) && (
+      <View style={styles.buttons}>
+        <CompactTextScope>{renderButtons()}</CompactTextScope>
+        <Sheet
+          isOpen={isDeclining && canClose}
+          onClose={() => setIsDeclining(false)}
+          label={t('handovers.declineTitle')}
+          title={t('handovers.declineTitle')}
+          isPadded
+        >
+          <TextField
+            label={t('handovers.declineReason')}
+            hint={t('handovers.form.noteHint', { count: batch.length })}
+            characterLimit={MAX_HANDOVER_NOTE_LENGTH}
+            value={reason}
+            onChangeText={setReason}
+          />
+          <Button
+            variant="danger"
+            label={t('handovers.decline')}
+            isDisabled={!handoverNoteSchema.safeParse(reason).success}
+            onPress={() => closeHandover('declined', reason)}
+          />
+        </Sheet>
+      </View>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.cardMargin,
+    paddingVertical: spacing.md,
+  },
+  button: { flex: 1 },
+});

@@ -1,0 +1,30 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { t } from '../../i18n';
+import { NoticeCard } from '../tasks/NoticeCard';
+import { TaskNotices } from '../tasks/TaskNotices';
+import { WorkShortcuts } from '../tasks/WorkShortcuts';
+import { PendingHandovers } from './PendingHandovers';
+import { useOffDutyTaskCount } from './useOffDutyTaskCount';
+
+/** The top of the conversation list: Jobs, Cases, and the handovers that need attention. */
+export function WorkOverview({ onShowCases }: { onShowCases: () => void }) {
+  const navigation = useMainNavigation();
+  const offDutyTaskCount = useOffDutyTaskCount();
+  return (
+    <>
+      <WorkShortcuts onShowCases={onShowCases} />
+      <PendingHandovers />
+      <TaskNotices hasWarningsOnly />
+      {offDutyTaskCount > 0 && (
+        <NoticeCard
+          tone="warning"
+          icon={TriangleAlert}
+          title={t('handovers.offDuty.title')}
+          text={t('handovers.offDuty.body', { count: offDutyTaskCount })}
+          onPress={() => navigation.navigate('NewHandover')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { isActiveMember } from '../../messaging/conversations/membership';
+import type { CaseServices } from './caseServices';
+import type { CaseRef } from './caseStore';
+import type { ChangeOrigin } from './statusChanges';
+
+declare module './caseStore' {
+  interface CaseRecord {
+    /** The last `take_case` or accepted handover that took effect. Its sender is the owner. */
+    readonly ownerChange?: ChangeOrigin;
+  }
+}
+
+type CaseOwnerServices = Pick<
+  CaseServices,
+  'cases' | 'conversations' | 'outbox' | 'userId'
+>;
+
+/**
+ * The member who is responsible for the case according to the log: its author, until another takes it. Null when
+ * that member has left, and when the case was posted before this device joined and no owner has been stated since.
+ */
+export function getLoggedCaseOwnerId(
+  { cases, conversations }: Pick<CaseOwnerServices, 'cases' | 'conversations'>,
+  ref: CaseRef,
+): string | null {
+  const record = cases.getCase(ref);
+  const ownerId =
+    record?.ownerChange?.senderId ??
+    (record?.cardMessageIds.includes(ref.caseId) ? record.authorId : null);
+  return ownerId && isActiveMember(conversations, ref.conversationId, ownerId)
+    ? ownerId
+    : null;
+}
+
+/** The owner as the screens show it, with a queued `case` or `take_case` applied. */
+export function getCaseOwnerId(
+  services: CaseOwnerServices,
+  ref: CaseRef,
+): string | null {
+  const ownerId = getLoggedCaseOwnerId(services, ref);
+  const isClaimQueued = services.outbox
+    .listItems(ref.conversationId)
+    .some(({ messageId, payload }) =>
+      payload.kind === 'take_case'
+        ? payload.caseId === ref.caseId && payload.previousOwnerId === ownerId
+        : messageId === ref.caseId,
+    );
+  return isClaimQueued ? services.userId : ownerId;
+}
+
+export function takeCase(
+  services: CaseOwnerServices & Pick<CaseServices, 'composer'>,
+  ref: CaseRef,
+): void {
+  const previousOwnerId = getCaseOwnerId(services, ref);
+  if (previousOwnerId !== services.userId) {
+    services.composer.sendAction(ref.conversationId, {
+      kind: 'take_case',
+      caseId: ref.caseId,
+      previousOwnerId,
+    });
+  }
+}

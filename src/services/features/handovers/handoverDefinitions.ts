@@ -1,0 +1,169 @@
+import { isActiveMember } from '../../messaging/conversations/membership';
+import { findTargetDropReason } from '../../messaging/payloads/actionRules';
+import {
+  getEnvelopeAlertHint,
+  getSilentAlertHint,
+} from '../../messaging/payloads/alertHints';
+import type { DefinitionsOf } from '../../messaging/payloads/payloadDefinition';
+import { getLoggedCaseOwnerId } from '../cases/caseOwner';
+import type { CaseServices } from '../cases/caseServices';
+import { type HandoverItems, isHandoverMessage } from './handoverModel';
+import {
+  listOpenItems,
+  transferCase,
+  type TransferServices,
+} from './ownerTransfer';
+
+const NO_ITEMS: HandoverItems = { cases: [], tasks: [] };
+
+const getUserAlertHint = (userId: string | null | undefined) =>
+  userId
+    ? getEnvelopeAlertHint({ mentionedUserIds: [userId] })
+    : getSilentAlertHint();
+
+/** The open items that no third member has taken since the handover was written. */
+function listAcceptedItems(
+  services: TransferServices,
+  conversationId: string,
+  messageId: string,
+): HandoverItems {
+  const handover = services.timelines.findMessage(conversationId, messageId);
+  if (!isHandoverMessage(handover) || handover.content.closure) {
+    return NO_ITEMS;
+  }
+  const { cases, tasks } = listOpenItems(
+    services,
+    conversationId,
+    handover.content,
+  );
+  const selectItems = (openItems: typeof cases) =>
+    openItems.flatMap(({ item, currentOwnerId: ownerId }) =>
+      [item.ownerId, handover.senderId, null].includes(ownerId) &&
+      ownerId !== services.userId
+        ? { id: item.id, ownerId }
+        : [],
+    );
+  return { cases: selectItems(cases), tasks: selectItems(tasks) };
+}
+
+export const handoverDefinitions: DefinitionsOf<
+  'handover' | 'close_handover' | 'take_case',
+  TransferServices & Pick<CaseServices, 'names'>
+> = {
+  handover: {
+    createContent: ({ kind, batchId, recipientId, note, cases, tasks }) => ({
+      kind,
+      batchId,
+      recipientId,
+      note,
+      cases,
+      tasks,
+    }),
+    getPrimaryText: content => content.note,
+    getSearchText: ({ note, closure }) =>
+      [note, closure?.note].filter(Boolean).join(' · '),
+    summarizeContent: ({ content }, { names }) => ({
+      ...content,
+      recipientName: names.getPersonName(content.recipientId),
+    }),
+    attachments: null,
+    correctableField: 'note',
+    retention: 'independent',
+    isInUse: ({ conversations }, { conversationId, senderId, content }) =>
+      !content.closure &&
+      [senderId, content.recipientId].some(userId =>
+        isActiveMember(conversations, conversationId, userId),
+      ),
+    restatedBy: 'whole_state',
+    getAlertHint: getEnvelopeAlertHint,
+    // Its items may have changed since.
+    getResendContent: () => null,
+    getForwardContent: null,
+  },
+
+  close_handover: {
+    isOverwriting: false,
+    isOrderIndependent: false,
+    getUserAction: ({ outcome }) => `handover_${outcome}`,
+    getAlertHint: ({ outcome }, handover) =>
+      getUserAlertHint(
+        outcome === 'withdrawn' && isHandoverMessage(handover)
+          ? handover.content.recipientId
+          : handover?.senderId,
+      ),
+    canApply: (message, { senderId }) =>
+      isHandoverMessage(message) &&
+      !message.content.closure &&
+      [message.senderId, message.content.recipientId].includes(senderId),
+
+    completeDraft: (services, conversationId, draft) => ({
+      ...draft,
+      ...(draft.outcome === 'accepted'
+        ? listAcceptedItems(services, conversationId, draft.targetMessageId)
+        : NO_ITEMS),
+      syncedSequence: services.conversations.getCursorSequence(conversationId),
+    }),
+
+    reduceMessage(message, { outcome, note }, { senderId, order, sentAt }) {
+      if (!isHandoverMessage(message)) {
+        return message;
+      }
+      const { content } = message;
+      const closure = { outcome, note, senderId, order, sentAt };
+      const allowedUserId =
+        outcome === 'withdrawn' ? message.senderId : content.recipientId;
+      return senderId === allowedUserId
+        ? { ...message, content: { ...content, closure } }
+        : message;
+    },
+
+    findDropReason: (target, { outcome }) =>
+      findTargetDropReason(
+        target,
+        handover => {
+          const closure = isHandoverMessage(handover)
+            ? handover.content.closure
+            : undefined;
+          // A declined and a withdrawn handover both leave the items with its sender.
+          return closure &&
+            (closure.outcome === 'accepted') !== (outcome === 'accepted')
+            ? `handover_${closure.outcome}`
+            : null;
+        },
+        { isRemoval: outcome !== 'accepted' },
+      ),
+  },
+
+  take_case: {
+    isOverwriting: false,
+    isOrderIndependent: false,
+    isManagerOnly: false,
+    getUserAction: () => 'take_case',
+    getAlertHint: action => getUserAlertHint(action.previousOwnerId),
+    getSubjectMessageId: action => action.caseId,
+
+    completeDraft(services, conversationId, draft) {
+      const ref = { conversationId, caseId: draft.caseId };
+      const ownerId = getLoggedCaseOwnerId(services, ref);
+      return {
+        ...draft,
+        isStale: ownerId !== null && ownerId !== draft.previousOwnerId,
+        syncedSequence:
+          services.conversations.getCursorSequence(conversationId),
+      };
+    },
+
+    applyAction(services, origin, action) {
+      const item = { id: action.caseId, ownerId: action.previousOwnerId };
+      if (!action.isStale) {
+        transferCase(services, origin, item, action);
+      }
+    },
+
+    findDropReason: (services, conversationId, { caseId }) =>
+      getLoggedCaseOwnerId(services, { conversationId, caseId }) ===
+      services.userId
+        ? null
+        : 'case_owner_changed',
+  },
+};

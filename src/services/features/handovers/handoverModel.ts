@@ -1,0 +1,72 @@
+import type { DraftOf } from '@wardline/protocol';
+import type { HandoverItem } from '@wardline/protocol/payloads/handovers';
+import type { MessageEntry, MessageOf } from '../../messaging/model/types';
+
+export type HandoverOutcome = DraftOf<'close_handover'>['outcome'];
+
+export interface HandoverItems {
+  readonly cases: readonly HandoverItem[];
+  readonly tasks: readonly HandoverItem[];
+}
+
+export interface Handover extends HandoverItems {
+  readonly kind: 'handover';
+  readonly batchId: string;
+  readonly recipientId: string;
+  readonly note: string;
+  /** The first valid `close_handover` in the log. Missing while the handover is pending. */
+  readonly closure?: {
+    readonly outcome: HandoverOutcome;
+    readonly note: string;
+    readonly senderId: string;
+    readonly order: number;
+    readonly sentAt: number;
+  };
+}
+
+declare module '../../messaging/model/types' {
+  interface ContentTypes {
+    handover: Handover;
+  }
+  interface MessageEntry {
+    readonly isClosureAnnounced?: boolean;
+  }
+  interface SummaryTypes {
+    handover: Handover & { readonly recipientName: string };
+  }
+  interface NoticeTypes {
+    handovers: Readonly<
+      | {
+          kind: 'case_taken';
+          actorId: string;
+          previousOwnerId: string | null;
+        }
+      // Only on the device of the handover's other party.
+      | {
+          kind: 'handover_closed';
+          actorId: string;
+          outcome: HandoverOutcome;
+          targetMessageId: string;
+        }
+      // On the devices of both parties: open items whose owner changed while the handover was pending.
+      | {
+          kind: 'handover_incomplete';
+          actorId: string;
+          itemCount: number;
+          targetMessageId: string;
+        }
+    >;
+  }
+  interface DroppedActions {
+    handovers: `handover_${HandoverOutcome}` | 'take_case';
+  }
+  interface DropReasons {
+    handovers: `handover_${HandoverOutcome}` | 'case_owner_changed';
+  }
+}
+
+export type HandoverMessage = MessageOf<'handover'>;
+
+export const isHandoverMessage = (
+  message: MessageEntry | null | undefined,
+): message is HandoverMessage => message?.content.kind === 'handover';
