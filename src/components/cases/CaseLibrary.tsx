@@ -18,6 +18,7 @@ import {
   LoadingState,
   useTabBarInset,
 } from '../../ui';
+import { CaseLibraryHeader } from './CaseLibraryHeader';
 import { CaseLibraryRow } from './CaseLibraryRow';
 import { useLibraryEntries } from './useLibraryEntries';
 
@@ -29,9 +30,12 @@ export function CaseLibrary({ query = '' }: Pick<LibraryFilter, 'query'>) {
   const startOfTodayMs = useStartOfToday();
   const [status, setStatus] = useState<LibraryFilter['status']>(null);
   const [selectedTag, setSelectedTag] = useState<string | null>(null);
+  const [conversationId, setConversationId] = useState<string | null>(null);
   const [hasReachedEnd, setHasReachedEnd] = useState(false);
   const { entries, loadedScope, isLoading } = useLibraryEntries(
-    hasReachedEnd || query || status || selectedTag ? 'all' : 'recent',
+    hasReachedEnd || query || status || selectedTag || conversationId
+      ? 'all'
+      : 'recent',
   );
   // Chips for the first cases alone would change order a moment later.
   const tags = useMemo(
@@ -47,8 +51,8 @@ export function CaseLibrary({ query = '' }: Pick<LibraryFilter, 'query'>) {
   // A tag whose chip is not rendered could not be deselected.
   const tag = tags.find(other => other === selectedTag);
   const matches = useMemo(
-    () => filterLibraryEntries(entries, { query, status, tag }),
-    [entries, query, status, tag],
+    () => filterLibraryEntries(entries, { query, status, tag, conversationId }),
+    [conversationId, entries, query, status, tag],
   );
 
   return (
@@ -85,6 +89,12 @@ export function CaseLibrary({ query = '' }: Pick<LibraryFilter, 'query'>) {
             startOfTodayMs={startOfTodayMs}
           />
         )}
+        ListHeaderComponent={
+          <CaseLibraryHeader
+            conversationId={conversationId}
+            onSelect={setConversationId}
+          />
+        }
         ListEmptyComponent={
           isLoading ? (
             <LoadingState />

@@ -1,35 +1,71 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import { memo } from 'react';
 import { View } from 'react-native';
+import type { ScreenSession } from '../../bootstrap/screenServices';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { t } from '../../i18n';
 import type { CaseRef } from '../../services/features/cases/caseStore';
 import { createThemedStyles } from '../../theme';
-import { AppText, Pressable } from '../../ui';
-import { formatPreviewLine } from '../payloads/messagePreview';
+import { AppText, Pressable, StatusPill } from '../../ui';
+import { prependWriteTime } from '../message/writeTime';
+import {
+  formatPreviewLine,
+  formatPreviewWithSender,
+  getMessagePreview,
+} from '../payloads/messagePreview';
+import type { PayloadTexts } from '../payloads/payloadText';
+import { usePayloadViews } from '../payloads/usePayloadViews';
 import { CaseStatusPill } from './CaseStatusPill';
 import { CaseTags } from './CaseTags';
 import { ThreadBadges } from './ThreadBadges';
 import { useCaseUnreadCounts, useCaseView } from './useCaseView';
 
+/** Null without a reply, and when the latest one is the current conclusion, which has its own line. */
+function describeLatestReply(
+  { cases, names, timelineReader, userId }: ScreenSession,
+  texts: PayloadTexts,
+  ref: CaseRef,
+): string | null {
+  const reply = timelineReader.findLastMessage(ref);
+  if (!reply || reply.messageId === cases.getCase(ref)?.conclusionMessageId) {
+    return null;
+  }
+  return formatPreviewWithSender(
+    reply.senderId === userId
+      ? t('names.you')
+      : names.getPersonName(reply.senderId),
+    prependWriteTime(reply, getMessagePreview(texts, reply)),
+  );
+}
+
 export const CaseLibraryRow = memo(function CaseLibraryRow({
   startOfTodayMs,
   ...caseRef
 }: CaseRef & { startOfTodayMs: number }) {
-  const { conversationId } = caseRef;
+  const { conversationId, caseId } = caseRef;
+  const views = usePayloadViews();
   const styles = useStyles();
   const navigation = useMainNavigation();
   const dateFormatter = useDateFormatter();
-  const { status, title, caseMessage, conclusion, lastActivityAt } =
-    useCaseView(caseRef);
+  const view = useCaseView(caseRef);
+  const { status, title, caseMessage, conclusion, lastActivityAt } = view;
   const counts = useCaseUnreadCounts(caseRef);
-  const chatTitle = useLiveQuery(
-    session => session.names.getConversationTitle(conversationId),
-    [conversationId],
+  const { chatTitle, latestReply } = useLiveQuery(
+    session => {
+      const ref = { conversationId, caseId };
+      return {
+        chatTitle: session.names.getConversationTitle(conversationId),
+        latestReply: describeLatestReply(session, views, ref),
+      };
+    },
+    [caseId, conversationId, views],
   );
   const details = caseMessage?.content.details;
-  const summary = conclusion?.text || details?.question || details?.situation;
+  const summary =
+    conclusion?.text ||
+    (!latestReply && (details?.question || details?.situation));
   return (
     <Pressable
       role="button"
@@ -41,6 +77,13 @@ export const CaseLibraryRow = memo(function CaseLibraryRow({
         <AppText variant="chatTitle" numberOfLines={2} style={styles.fill}>
           {title}
         </AppText>
+        {caseMessage?.edit && caseMessage.isUnread && (
+          <StatusPill
+            icon={Pencil}
+            tone="warning"
+            label={t('notifications.corrected')}
+          />
+        )}
         <ThreadBadges {...counts} />
       </View>
       <AppText
@@ -51,7 +94,7 @@ export const CaseLibraryRow = memo(function CaseLibraryRow({
       >
         {[
           caseMessage?.content.isSecondOpinion && t('cases.secondOpinion'),
-          details?.patientReference,
+          view.patientReference,
           chatTitle,
         ]
           .filter(Boolean)
@@ -60,6 +103,11 @@ export const CaseLibraryRow = memo(function CaseLibraryRow({
       {summary ? (
         <AppText variant="secondary" numberOfLines={2}>
           {formatPreviewLine(summary)}
+        </AppText>
+      ) : null}
+      {latestReply ? (
+        <AppText variant="secondary" numberOfLines={2}>
+          {latestReply}
         </AppText>
       ) : null}
       <View style={styles.line}>

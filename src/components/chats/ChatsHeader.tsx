@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme';
 import { AppText, IconButton, Logo } from '../../ui';
+import { OwnAvailabilityButton } from '../availability/OwnAvailabilityButton';
 
 interface ChatsHeaderProps {
   onCompose: () => void;
@@ -19,42 +20,46 @@ export function ChatsHeader({
 }: ChatsHeaderProps) {
   return (
     <View style={styles.header}>
-      <View style={styles.wordmarkLine}>
-        <Logo size={30} />
-        <AppText
-          role="heading"
-          aria-label={t('chats.heading')}
-          variant="tabTitle"
-          numberOfLines={1}
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          style={styles.wordmark}
-        >
-          {t('common.appName')}
-        </AppText>
-        {searchButton}
-        <IconButton
-          icon={UsersRound}
-          label={t('groups.newGroup')}
-          onPress={onCreateGroup}
-        />
-        <IconButton
-          icon={SquarePen}
-          label={t('chats.newChat')}
-          onPress={onCompose}
-        />
+      <View style={styles.titles}>
+        <View style={styles.wordmarkLine}>
+          <Logo size={30} />
+          <AppText
+            role="heading"
+            aria-label={t('chats.heading')}
+            variant="tabTitle"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            style={styles.wordmark}
+          >
+            {t('common.appName')}
+          </AppText>
+        </View>
+        <OwnAvailabilityButton />
       </View>
+      {searchButton}
+      <IconButton
+        icon={UsersRound}
+        label={t('groups.newGroup')}
+        onPress={onCreateGroup}
+      />
+      <IconButton
+        icon={SquarePen}
+        label={t('chats.newChat')}
+        onPress={onCompose}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: 6, paddingBottom: spacing.xs },
-  wordmarkLine: {
-    minHeight: 46,
+  header: {
     flexDirection: 'row',
     alignItems: 'center',
+    paddingTop: 6,
     paddingStart: spacing.titleMargin,
     paddingEnd: spacing.sm,
   },
+  titles: { flex: 1 },
+  wordmarkLine: { flexDirection: 'row', alignItems: 'center' },
   wordmark: { flex: 1, marginStart: spacing.sm, fontSize: 28 },
 });

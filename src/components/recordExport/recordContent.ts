@@ -26,8 +26,10 @@ export function listSummaryMessages(summary: Summary): SummaryMessage[] {
 /** Empty for a case without one, and for messages of a main timeline, which can concern any patient. */
 export function getPatientReference(summary: Summary): string {
   return (
-    (summary.scope === 'case' ? summary.details : summary.caseName)
-      ?.patientReference ?? ''
+    (summary.scope === 'case'
+      ? summary.details?.patientReference ||
+        summary.originalCase?.patientReference
+      : summary.caseName?.patientReference) ?? ''
   );
 }
 

@@ -78,9 +78,11 @@ export const cases = {
   },
   library: {
     filters: 'Filter cases',
+    allChats: 'All chats',
+    chatFilter: 'Show cases from',
     emptyTitle: 'No cases yet',
     emptyBody:
-      'In any chat, tap + and choose Case. Each case gets its own thread and is listed here.',
+      'Tap New case, or tap + in any chat. Each case gets its own thread and is listed here.',
     noMatchTitle: 'No matching cases',
     noMatchBody: 'Try other words, or remove a filter.',
     tag: '#{{tag}}',

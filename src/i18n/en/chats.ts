@@ -1,5 +1,7 @@
 export const chats = {
   heading: 'Wardline chats',
+  setAvailability: 'Set your availability',
+  ownAvailability: 'Your availability: {{text}}',
   newChat: 'New chat',
   startChat: 'Start a chat',
   emptyTitle: 'No chats yet',

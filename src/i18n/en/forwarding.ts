@@ -34,7 +34,7 @@ export const forwarding = {
   copyText: 'Your copy still says: {{text}}',
   sourceText: 'The original now says: {{text}}',
   copyActions: 'Actions for your copy',
-  correctCopy: 'Correct the copy',
-  deleteCopy: 'Delete the copy',
-  showOriginal: 'Show the original',
+  correctCopy: 'Correct copy',
+  deleteCopy: 'Delete copy',
+  showOriginal: 'Show original',
 } as const;

@@ -19,6 +19,7 @@ export interface LibraryFilter {
   readonly query?: string;
   readonly status?: 'open' | 'resolved' | null;
   readonly tag?: string | null;
+  readonly conversationId?: string | null;
 }
 
 function addQueuedRefs(
@@ -47,8 +48,8 @@ function readEntries(
 ): LibraryEntry[] {
   return addQueuedRefs(services, storedRefs)
     .flatMap(ref => {
-      const { status, title, caseMessage, conclusion, lastActivityAt } =
-        getCaseView(services, ref);
+      const view = getCaseView(services, ref);
+      const { status, title, caseMessage, conclusion, lastActivityAt } = view;
       const caseText = caseMessage
         ? services.payloads.getSearchText(caseMessage.content)
         : title;
@@ -61,6 +62,7 @@ function readEntries(
             tags: caseMessage?.content.details.tags ?? [],
             searchText: [
               caseText,
+              view.patientReference,
               conclusion?.text,
               services.names.getConversationTitle(ref.conversationId),
             ].join(' · '),
@@ -135,11 +137,12 @@ export function listRecentLibraryEntries(
  */
 export function filterLibraryEntries(
   entries: readonly LibraryEntry[],
-  { query = '', status, tag }: LibraryFilter,
+  { query = '', status, tag, conversationId }: LibraryFilter,
 ): LibraryEntry[] {
   const terms = parseSearchTerms(query.replace(/#/g, ' '));
   const matches = entries.filter(
     entry =>
+      (!conversationId || entry.conversationId === conversationId) &&
       (!status || entry.isResolved === (status === 'resolved')) &&
       (!tag || entry.tags.map(foldSearchText).includes(foldSearchText(tag))) &&
       (terms.length === 0 || matchesTerms(entry.searchText, terms)),

@@ -7,6 +7,7 @@ import {
 import { getMainTimeline, getTimelineId } from '../../messaging/model/refs';
 import type { MessageEntry } from '../../messaging/model/types';
 import type { SendOptions } from '../../messaging/sending/composer';
+import type { Projection } from '../../messaging/timeline/projections';
 import { DOCUMENT_MEDIA_TYPE } from '../documents/documentDefinitions';
 import type { createMedia } from '../photos/media';
 import { PHOTO_MEDIA_TYPE } from '../photos/photoDefinitions';
@@ -101,6 +102,27 @@ export function getLinkedCases(
   return {
     original: original && listViews([original])[0],
     referrals: listViews(services.cases.listReferrals(ref)),
+  };
+}
+
+/** The preview of a referral's conversation copies the original's patient reference, so it follows that case too. */
+export function createReferralPreviewProjection({
+  cases,
+  conversationPreviews,
+  payloads,
+}: Pick<
+  CaseServices,
+  'cases' | 'conversationPreviews' | 'payloads'
+>): Projection {
+  return {
+    applyMessageChange({ message: { conversationId, content } }) {
+      const caseId = payloads.getThreadId(content);
+      if (caseId) {
+        cases
+          .listReferrals({ conversationId, caseId })
+          .forEach(conversationPreviews.scheduleRefresh);
+      }
+    },
   };
 }
 

@@ -1,0 +1,91 @@
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { useSession } from '../../hooks/useServices';
+import { t } from '../../i18n';
+import { spacing } from '../../theme';
+import { ActionSheet, Button, Chip } from '../../ui';
+import { useOpenCaseForm } from './useOpenCaseForm';
+
+interface CaseLibraryHeaderProps {
+  /** Null selects every conversation. */
+  conversationId: string | null;
+  onSelect: (conversationId: string | null) => void;
+}
+
+/** The library's conversation filter, and New case. */
+export function CaseLibraryHeader({
+  conversationId,
+  onSelect,
+}: CaseLibraryHeaderProps) {
+  const { composer } = useSession();
+  const navigation = useMainNavigation();
+  const openCaseForm = useOpenCaseForm('push');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const options = useLiveQuery(({ cases, conversationActivity, names }) => {
+    const idsWithCases = new Set(cases.listCaseConversationIds());
+    return [
+      { id: null, label: t('cases.library.allChats') },
+      ...conversationActivity
+        .listConversationIds()
+        .filter(id => idsWithCases.has(id))
+        .map(id => ({ id, label: names.getConversationTitle(id) })),
+    ];
+  }, []);
+  const selectedLabel = useLiveQuery(
+    ({ names }) =>
+      conversationId
+        ? names.getConversationTitle(conversationId)
+        : t('cases.library.allChats'),
+    [conversationId],
+  );
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.filter}>
+        <Chip
+          role="button"
+          icon={ListFilter}
+          label={selectedLabel}
+          isSelected={conversationId !== null}
+          onPress={() => setIsSheetOpen(true)}
+          testID="case-chat-filter"
+        />
+      </View>
+      <Button
+        size="small"
+        icon={Plus}
+        label={t('caseForm.title')}
+        onPress={() =>
+          conversationId && !composer.getSendRestriction(conversationId)
+            ? openCaseForm(conversationId)
+            : navigation.navigate('NewCaseRecipient')
+        }
+      />
+      <ActionSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        label={t('cases.library.chatFilter')}
+        title={t('cases.library.chatFilter')}
+        actions={options.map(({ id, label }) => ({
+          label,
+          isSelected: id === conversationId,
+          onPress: () => onSelect(id),
+        }))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.listMargin,
+  },
+  filter: { flex: 1, alignItems: 'flex-start' },
+});
