@@ -1,3 +1,4 @@
+import { createReferralPreviewProjection } from '../../services/features/cases/referrals';
 import { createObsoleteItemProjection } from '../../services/messaging/inbox/actionOutcome';
 import type { Projection } from '../../services/messaging/timeline/projections';
 import type { Session } from '../session';
@@ -13,6 +14,7 @@ export function listProjections(session: Session): Projection[] {
     session.conversationActivity.projection,
     session.chatList.projection,
     session.conversationPreviews.projection,
+    createReferralPreviewProjection(session),
     session.delivery.projection,
     session.expiryProjection,
     session.attachments.projection,

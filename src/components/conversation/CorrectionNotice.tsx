@@ -1,3 +1,4 @@
+import type { CaseDetails } from '@wardline/protocol';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
@@ -6,7 +7,10 @@ import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { listCorrectedFields } from '../../services/features/cases/caseCorrections';
 import { getLatestRevisionTimes } from '../../services/messaging/model/messageContent';
-import type { NoticeEntry } from '../../services/messaging/model/types';
+import type {
+  MessageEntry,
+  NoticeEntry,
+} from '../../services/messaging/model/types';
 import {
   COMPACT_MAX_FONT_SCALE,
   createThemedStyles,
@@ -27,6 +31,24 @@ import { SystemLine } from './SystemLine';
 interface CorrectionNoticeProps {
   entry: NoticeEntry;
   handlers: MessageHandlers;
+}
+
+/** A reader knows the patient by an earlier reference. */
+function describeEarlierReferences(
+  { patientReference }: CaseDetails,
+  edit: MessageEntry['edit'],
+): string | null {
+  const references = new Set(
+    edit?.earlierRevisions.flatMap(
+      ({ details }) => details?.patientReference || [],
+    ),
+  );
+  references.delete(patientReference);
+  return references.size > 0
+    ? t('cases.correction.earlierReferences', {
+        references: [...references].join(' · '),
+      })
+    : null;
 }
 
 /** Shows the whole new text, because displaying it counts as reading the correction. A superseded one shows no text. */
@@ -80,6 +102,9 @@ export function CorrectionNotice({ entry, handlers }: CorrectionNoticeProps) {
             {isInSameTimeline && <MessageCaseLabel messageRef={message} />}
             <CaseFieldList
               fields={listCorrectedFields(content.details, edit)}
+            />
+            <WarningNote
+              text={describeEarlierReferences(content.details, edit)}
             />
           </>
         ) : (

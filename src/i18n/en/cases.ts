@@ -91,6 +91,7 @@ export const cases = {
     hint: 'The chat is told what changed, and earlier versions stay visible. To add a photo, send it in the thread.',
     notAllowed: 'You can’t correct this card now.',
     emptyField: '(empty)',
+    earlierReferences: 'The reference was: {{references, isolate}}',
     byline: 'Corrected · {{time}}',
     unsent:
       'Your correction hasn’t been sent. Colleagues still see the earlier card.',
