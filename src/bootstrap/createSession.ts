@@ -8,6 +8,10 @@ import type { AccountServices } from '../services/account/services/accountServic
 import { startClaimedTitleCorrection } from '../services/features/cases/caseCorrections';
 import { caseEnvelopeRule } from '../services/features/cases/caseEnvelopeRule';
 import { getCaseName } from '../services/features/cases/caseName';
+import {
+  caseRestatementRule,
+  startStatusConfirmation,
+} from '../services/features/cases/caseRestatement';
 import { createCaseStore } from '../services/features/cases/caseStore';
 import { createThreadDirectory } from '../services/features/cases/caseThreads';
 import { startCaseDeletion } from '../services/features/cases/startCaseDeletion';
@@ -68,6 +72,7 @@ const PAYLOAD_DEFINITIONS: PayloadDefinitions<Session> =
   mergeRegistry(payloadDefinitions);
 const ENVELOPE_RULES: readonly EnvelopeRule<Session>[] = [
   caseEnvelopeRule,
+  caseRestatementRule,
   taskEnvelopeRule,
   urgencyEnvelopeRule,
 ];
@@ -154,6 +159,7 @@ export function createSession(
   const groupCodes = createGroupCodes(services);
   const sharedState = createSharedState(services);
   startStatusChangeTracking(services);
+  startStatusConfirmation(services);
   startCaseDeletion(services);
   startUnpinningDeletedMessages(services);
   startConclusionDeletion(services);

@@ -11,6 +11,7 @@ import { LeaveGroupCard } from '../components/chatInfo/LeaveGroupCard';
 import { MembersCard } from '../components/chatInfo/MembersCard';
 import { ApprovalCards } from '../components/groups/ApprovalCards';
 import { ChatPhotosCard } from '../components/photos/ChatPhotosCard';
+import { SettingsGapNotice } from '../components/gaps/SettingsGapNotice';
 import { UrgencyLimitCard } from '../components/urgency/UrgencyLimitCard';
 import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/routes/types';
@@ -39,6 +40,7 @@ export function ChatInfoScreen({
         <ChatQuickActions conversationId={conversationId} />
         <ApprovalCards conversationId={conversationId} />
         <ChatPhotosCard conversationId={conversationId} />
+        <SettingsGapNotice conversationId={conversationId} />
         <ExpiryCard conversationId={conversationId} />
         <UrgencyLimitCard conversationId={conversationId} />
         <EncryptionCard conversationId={conversationId} />

@@ -11,6 +11,7 @@ import { ConversationHeader } from '../components/conversation/ConversationHeade
 import { MessageList } from '../components/conversation/MessageList';
 import { PinnedBar } from '../components/conversation/PinnedBar';
 import { RecipientNotice } from '../components/conversation/RecipientNotice';
+import { StateReviewBar } from '../components/conversation/StateReviewBar';
 import { useMessageHandlers } from '../components/conversation/useMessageHandlers';
 import { GroupApprovalBar } from '../components/groups/GroupApprovalBar';
 import { FailureSheet } from '../components/message/FailureSheet';
@@ -211,6 +212,9 @@ function TimelineScreen({
 
             {/* Notices above the composer. */}
             <GroupApprovalBar conversationId={conversationId} />
+            {isMainTimeline && (
+              <StateReviewBar conversationId={conversationId} />
+            )}
             {peerId !== null && !restriction && (
               <AvailabilityNotice userId={peerId} />
             )}

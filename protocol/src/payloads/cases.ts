@@ -7,8 +7,10 @@ import {
   MAX_TAG_LENGTH,
 } from '../limits';
 import { countSchema, createTextSchema, idSchema } from '../primitives';
+import { messageCopySchema } from './messageCopy';
 import { defineConversationAction, defineContent } from './payloadKind';
 import { createPhotoListSchemas } from './photos';
+import { pollStateSchema } from './polls';
 import { messageTextSchema } from './text';
 
 const caseFieldSchema = createTextSchema(0, MAX_CASE_FIELD_LENGTH, {
@@ -35,6 +37,15 @@ const isStale = z.boolean().optional();
 const syncedSequence = countSchema.optional();
 const photoLists = createPhotoListSchemas(0);
 
+/** What the sender of a shared case vouches for, as of `syncedSequence`. */
+const restatementSchema = z.object({
+  syncedSequence: countSchema,
+  isStatusCurrent: z.boolean(),
+  areDetailsCurrent: z.boolean(),
+  conclusion: messageCopySchema.nullable(),
+  polls: z.array(pollStateSchema).readonly(),
+});
+
 export const caseKinds = [
   defineContent(
     'case',
@@ -51,7 +62,7 @@ export const caseKinds = [
         })
         .optional(),
     },
-    { photos: photoLists.wire },
+    { photos: photoLists.wire, restatement: restatementSchema.optional() },
   ),
   // Resolves the case in `thread`.
   defineContent(

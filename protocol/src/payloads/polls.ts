@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { professionSchema } from '../accounts';
-import { countSchema, createTextSchema } from '../primitives';
+import { countSchema, createTextSchema, idSchema } from '../primitives';
 import { defineContent, defineMessageAction } from './payloadKind';
 
 export const MAX_POLL_QUESTION_LENGTH = 300;
@@ -18,11 +18,21 @@ export const pollSchema = z.object({
 });
 export type Poll = z.infer<typeof pollSchema>;
 
+const voteSchema = z.object({
+  optionIndexes: z.array(countSchema).max(MAX_POLL_OPTION_COUNT).readonly(),
+  profession: professionSchema,
+});
+
+/** Another member's statement of a poll's votes, by user id. */
+export const pollStateSchema = z.object({
+  messageId: idSchema,
+  isClosed: z.boolean(),
+  votes: z.record(idSchema, voteSchema.extend({ order: z.int().min(0) })),
+});
+export type PollState = z.infer<typeof pollStateSchema>;
+
 export const pollKinds = [
   defineContent('poll', pollSchema.shape),
-  defineMessageAction('vote', {
-    optionIndexes: z.array(countSchema).max(MAX_POLL_OPTION_COUNT).readonly(),
-    profession: professionSchema,
-  }),
+  defineMessageAction('vote', voteSchema.shape),
   defineMessageAction('close_poll', {}),
 ];

@@ -1,25 +1,15 @@
 import { z } from 'zod';
 import { MAX_PINNED_MESSAGE_COUNT } from '../limits';
-import { idSchema, timestampSchema } from '../primitives';
+import { idSchema } from '../primitives';
 import { expiryDaysSchema, userIdsSchema } from './envelope';
+import { messageCopySchema } from './messageCopy';
 import { defineConversationAction } from './payloadKind';
-import { messageTextSchema } from './text';
 
 /** The settings that all members share. One that release 1.0.0 lacks is optional, and its absence changes nothing. */
 export const sharedSettingsSchema = z.object({
   expiryDays: expiryDaysSchema,
   isUrgencyRestricted: z.boolean(),
 });
-
-/** Another member's statement of a message's latest text. Its author is that member's claim. */
-export const messageCopySchema = z.object({
-  messageId: idSchema,
-  senderId: idSchema,
-  sentAt: timestampSchema,
-  text: messageTextSchema,
-  expiryDays: expiryDaysSchema,
-});
-export type MessageCopy = z.infer<typeof messageCopySchema>;
 
 export const sharedStateKinds = [
   // Asks any manager for `shared_state`.

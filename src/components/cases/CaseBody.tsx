@@ -8,6 +8,7 @@ import { listPhotos } from '../../services/features/photos/photoDefinitions';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { spacing } from '../../theme';
 import { AppText } from '../../ui';
+import { useIsStateOutOfDate } from '../gaps/useIsStateOutOfDate';
 import { MessagePhotos } from '../photos/MessagePhotos';
 import { CaseConclusions } from './CaseConclusions';
 import { CaseIdentity } from './CaseIdentity';
@@ -29,6 +30,7 @@ export function CaseBody({
 }: CaseBodyProps) {
   const session = useSession();
   const currentView = useCaseView(caseRef);
+  const isStatusOutOfDate = useIsStateOutOfDate(caseRef);
   // Another `case` message of the same case can outlive this one.
   const view: CaseView =
     message?.content.kind === 'deleted'
@@ -55,6 +57,7 @@ export function CaseBody({
     t('cases.case'),
     accessibilityProps?.['aria-label'],
     t(`cases.statuses.${status}`),
+    isStatusOutOfDate && t('gaps.statusOutOfDate'),
     view.patientReference &&
       t('cases.patient', { reference: view.patientReference }),
     summary,

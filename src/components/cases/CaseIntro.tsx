@@ -9,6 +9,7 @@ import type { CaseRef } from '../../services/features/cases/caseStore';
 import type { MessageRef } from '../../services/messaging/model/types';
 import { spacing } from '../../theme';
 import { AppText, Card, Chip, Notice } from '../../ui';
+import { EntryGapNote } from '../gaps/EntryGapNote';
 import { WarningNote } from '../message/WarningNote';
 import { describeWriteTime } from '../message/writeTime';
 import { MessagePhotos } from '../photos/MessagePhotos';
@@ -57,6 +58,12 @@ export function CaseIntro({ onShowRevisions, ...caseRef }: CaseIntroProps) {
         {caseMessage && (
           <WarningNote
             text={describeWriteTime(caseMessage, dateFormatter.formatTime)}
+          />
+        )}
+        {caseMessage && (
+          <EntryGapNote
+            message={caseMessage}
+            label={t('gaps.detailsOutOfDate')}
           />
         )}
         {caseMessage?.edit && onShowRevisions && (

@@ -7,6 +7,7 @@ import {
 import type { SelectionSummary } from '../../services/features/cases/selectionSummary';
 import type { LocalCalendar } from '../../services/infrastructure/time/localCalendar';
 import { prependPatient } from '../payloads/messagePreview';
+import type { Gap } from '../../services/messaging/gaps/gapStore';
 import type { PayloadTexts } from '../payloads/payloadText';
 import {
   appendMarks,
@@ -39,18 +40,35 @@ function listSyncBlocks(
   ];
 }
 
-function formatStatus({ status, syncStatus }: CaseSummary): string {
+function formatGap(
+  calendar: LocalCalendar,
+  { reason, startedAt, endedAt }: Gap,
+): string {
   return t(
-    syncStatus && syncStatus.state !== 'synced'
-      ? 'caseSummary.statusAtLastSync'
-      : 'caseSummary.status',
+    startedAt > 0 ? 'gaps.summary.gap' : 'gaps.summary.gapWithoutStart',
     {
-      status:
-        status === 'earlier'
-          ? t('caseSummary.unknownStatus')
-          : t(`cases.statuses.${status}`),
+      start: formatTimestamp(calendar, startedAt),
+      end: formatTimestamp(calendar, endedAt),
+      reason: t(`gaps.summary.reasons.${reason}`),
     },
   );
+}
+
+function formatStatus({
+  status,
+  isStatusOutOfDate,
+  syncStatus,
+}: CaseSummary): string {
+  const key =
+    syncStatus && syncStatus.state !== 'synced'
+      ? 'caseSummary.statusAtLastSync'
+      : 'caseSummary.status';
+  return t(isStatusOutOfDate ? 'gaps.summary.status' : key, {
+    status:
+      status === 'earlier'
+        ? t('caseSummary.unknownStatus')
+        : t(`cases.statuses.${status}`),
+  });
 }
 
 function listCaseBlocks(
@@ -140,6 +158,7 @@ export function* iterateSummarySections(
     hiddenMessageCount > 0 &&
       t('caseSummary.hiddenMessages', { count: hiddenMessageCount }),
     summary.hasLogGap && t('caseSummary.logGap'),
+    ...summary.gaps.map(gap => formatGap(calendar, gap)),
   ]);
   for (const entry of summary.entries) {
     yield createSection(listEntryBlocks(format, entry));

@@ -113,6 +113,7 @@ export function appendMarks(
         time: formatTimestamp(calendar, latestRevision.sentAt),
       }),
     message.isUnsent && t('caseSummary.marks.unsent'),
+    message.isOutOfDate && t('gaps.summary.mark'),
   ]
     .filter(Boolean)
     .join(t('lists.separator'));
@@ -140,6 +141,8 @@ export function listResponseBlocks(
     latestRevision,
     earlierRevisions,
     hasUnsupportedAction,
+    sharerName,
+    sharedRevision,
     forwardedFrom,
     sourceChange,
   }: SummaryMessage,
@@ -148,6 +151,8 @@ export function listResponseBlocks(
     sourceChange && t(`forwarding.changeMarks.${sourceChange}`),
     forwardedFrom?.mayBeOutOfDate && t('forwarding.outOfDate'),
     hasUnsupportedAction && t('caseSummary.unsupportedAction'),
+    !!sharerName && t('gaps.summary.sharedBy', { name: sharerName }),
+    sharedRevision && t('gaps.summary.sharedRevision', sharedRevision),
     urgency?.acknowledgements.length === 0 && t('caseSummary.notAcknowledged'),
     ...(urgency?.acknowledgements ?? []).map(({ name, acknowledgedAt }) =>
       t('caseSummary.acknowledged', {

@@ -14,6 +14,7 @@ import { UnreadThreadsBar } from '../cases/UnreadThreadsBar';
 import { useCaseView } from '../cases/useCaseView';
 import { ChatAvatar } from '../chats/ChatAvatar';
 import { useChatHeading } from '../chats/useChatHeading';
+import { useIsStateOutOfDate } from '../gaps/useIsStateOutOfDate';
 import { TimelineHeader } from './TimelineHeader';
 
 interface ConversationHeaderProps {
@@ -67,6 +68,10 @@ function ThreadHeader({
   const { title, status, patientReference } = useCaseView(caseRef);
   const chatTitle = useChatHeading(timeline).title;
   const [isCardOpen, setIsCardOpen] = useState(false);
+  const statusName = t(`cases.statuses.${status}`);
+  const statusLabel = useIsStateOutOfDate(caseRef)
+    ? t('gaps.unconfirmedStatus', { status: statusName })
+    : statusName;
   return (
     <TimelineHeader
       avatar={
@@ -77,7 +82,7 @@ function ThreadHeader({
         />
       }
       title={title ?? t('cases.deletedTitle')}
-      subtitle={[t(`cases.statuses.${status}`), patientReference, chatTitle]
+      subtitle={[statusLabel, patientReference, chatTitle]
         .filter(Boolean)
         .join(' · ')}
       onBack={onBack}

@@ -21,6 +21,7 @@ import { AppText, PressableScale } from '../../ui';
 import { CaseFieldList } from '../caseLabels/CaseFieldList';
 import { MessageCaseLabel } from '../caseLabels/MessageCaseLabel';
 import { ForwardLabel } from '../forwarding/ForwardLabel';
+import { EntryGapNote } from '../gaps/EntryGapNote';
 import { describeNotice } from '../message/describeNotice';
 import type { MessageHandlers } from '../message/messageHandlers';
 import { WarningNote } from '../message/WarningNote';
@@ -115,6 +116,7 @@ export function CorrectionNotice({ entry, handlers }: CorrectionNoticeProps) {
         <WarningNote
           text={describeWriteTime(getLatestRevisionTimes(message), formatTime)}
         />
+        <EntryGapNote message={message} />
       </PressableScale>
     </View>
   );

@@ -1,21 +1,19 @@
 import Pin from 'lucide-react-native/icons/pin';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { saveOrShowError } from '../../hooks/errorToasts';
+import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
-import { listPinnedMessages } from '../../services/features/pinnedMessages/pinnedMessages';
+import { getMainTimeline } from '../../services/messaging/model/refs';
 import {
   COMPACT_MAX_FONT_SCALE,
   createThemedStyles,
   useTheme,
 } from '../../theme';
-import { AppText, Pressable } from '../../ui';
-import { prependWriteTime } from '../message/writeTime';
-import {
-  getMessagePreview,
-  prependContentPatient,
-} from '../payloads/messagePreview';
-import { usePayloadViews } from '../payloads/usePayloadViews';
+import { AppText, Pressable, useConfirmation } from '../../ui';
+import { OutOfDateMark } from '../gaps/OutOfDateMark';
+import { useIsStateOutOfDate } from '../gaps/useIsStateOutOfDate';
+import { usePinnedPreviews } from './usePinnedPreviews';
 
 const TEXT_PROPS = {
   align: 'left',
@@ -31,31 +29,12 @@ interface PinnedBarProps {
 /** A press jumps to the pinned message, and then the bar shows the next one. */
 export function PinnedBar({ conversationId, onShowMessage }: PinnedBarProps) {
   const { colors } = useTheme();
-  const views = usePayloadViews();
+  const { composer } = useSession();
+  const requestConfirmation = useConfirmation();
   const styles = useStyles();
   const [shownMessageId, setShownMessageId] = useState<string>();
-  const pinnedMessages = useLiveQuery(
-    session =>
-      listPinnedMessages(session, conversationId).map(message => ({
-        messageId: message.messageId,
-        preview: prependWriteTime(
-          message,
-          prependContentPatient(
-            views,
-            message,
-            getMessagePreview(views, message),
-          ),
-        ),
-        labels: [
-          message.edit && t('corrections.edited'),
-          message.sharedBy &&
-            t('pinnedMessages.sharedBy', {
-              name: session.names.getPersonName(message.sharedBy),
-            }),
-        ].filter(Boolean),
-      })),
-    [conversationId, views],
-  );
+  const pinnedMessages = usePinnedPreviews(conversationId);
+  const isListOutOfDate = useIsStateOutOfDate(getMainTimeline(conversationId));
   const index = Math.max(
     0,
     pinnedMessages.findIndex(({ messageId }) => messageId === shownMessageId),
@@ -64,12 +43,37 @@ export function PinnedBar({ conversationId, onShowMessage }: PinnedBarProps) {
   if (!pinnedMessage) {
     return null;
   }
+  const { messageId, isAvailable } = pinnedMessage;
+
+  async function confirmUnpinning(): Promise<void> {
+    const isConfirmed = await requestConfirmation(
+      t('pinnedMessages.unpinConfirmation', { returnObjects: true }),
+    );
+    if (isConfirmed) {
+      saveOrShowError(() =>
+        composer.sendAction(conversationId, {
+          kind: 'pin',
+          messageId,
+          isPinned: false,
+        }),
+      );
+    }
+  }
+
   return (
     <Pressable
       role="button"
-      accessibilityHint={t('corrections.showMessageHint')}
+      accessibilityHint={
+        isAvailable
+          ? t('corrections.showMessageHint')
+          : t('pinnedMessages.unpin')
+      }
       onPress={() => {
-        onShowMessage(pinnedMessage.messageId);
+        if (isAvailable) {
+          onShowMessage(messageId);
+        } else {
+          void confirmUnpinning();
+        }
         setShownMessageId(pinnedMessages[index + 1]?.messageId);
       }}
       style={({ pressed }) => [styles.bar, pressed && styles.pressed]}
@@ -91,6 +95,7 @@ export function PinnedBar({ conversationId, onShowMessage }: PinnedBarProps) {
         <AppText {...TEXT_PROPS} variant="secondary">
           {pinnedMessage.preview}
         </AppText>
+        {(isListOutOfDate || pinnedMessage.isOutOfDate) && <OutOfDateMark />}
       </View>
     </Pressable>
   );

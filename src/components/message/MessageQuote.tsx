@@ -63,9 +63,13 @@ export function MessageQuote({
   const label = t('message.quoteLabel', { author, snippet: preview.snippet });
   return (
     <PressableScale
-      aria-label={
-        preview.isEditedSince ? `${label}. ${t('message.editedSince')}` : label
-      }
+      aria-label={[
+        label,
+        preview.isEditedSince && t('message.editedSince'),
+        preview.isOutOfDate && t('gaps.outOfDate'),
+      ]
+        .filter(Boolean)
+        .join('. ')}
       accessibilityHint={t('message.showOriginalHint')}
       onPress={() => onPress(quote.messageId)}
       pressedScale={pressScales.card}
@@ -97,6 +101,15 @@ export function MessageQuote({
       <AppText {...TEXT_PROPS} numberOfLines={3} style={colorStyles.snippet}>
         {preview.snippet}
       </AppText>
+      {preview.isOutOfDate && (
+        <AppText
+          {...TEXT_PROPS}
+          weight="600"
+          style={[styles.annotation, colorStyles.snippet]}
+        >
+          {t('gaps.outOfDate')}
+        </AppText>
+      )}
       {preview.thumbnail && (
         <View style={styles.thumbnail}>
           <QuoteThumbnail {...preview.thumbnail} size={THUMBNAIL_SIZE} />

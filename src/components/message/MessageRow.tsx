@@ -9,6 +9,7 @@ import { COMPACT_MAX_FONT_SCALE, createThemedStyles } from '../../theme';
 import { AppText, Avatar, useHaptics } from '../../ui';
 import { CopyNotes } from '../forwarding/CopyNotes';
 import { ForwardLabel } from '../forwarding/ForwardLabel';
+import { EntryGapNote } from '../gaps/EntryGapNote';
 import { getMessagePreview } from '../payloads/messagePreview';
 import { getContentText } from '../payloads/payloadText';
 import { usePayloadViews } from '../payloads/usePayloadViews';
@@ -48,16 +49,19 @@ export function MessageRow({
   const bubbleRef = useRef<ComponentRef<typeof View>>(null);
   const entranceProgress = useEntranceProgress(message);
   const { actions, canReact, runAction } = useMenuActions(message, handlers);
-  const { isOutgoing, isGroup, senderName, hasNameDetail } = useLiveQuery(
-    session => ({
-      isOutgoing: senderId === session.userId,
-      isGroup:
-        session.conversations.getConversation(conversationId).kind === 'group',
-      senderName: session.names.getPersonName(senderId),
-      hasNameDetail: session.names.hasNameDetail(senderId),
-    }),
-    [conversationId, senderId],
-  );
+  const { isOutgoing, isGroup, senderName, hasNameDetail, hasGaps } =
+    useLiveQuery(
+      session => ({
+        isOutgoing: senderId === session.userId,
+        isGroup:
+          session.conversations.getConversation(conversationId).kind ===
+          'group',
+        senderName: session.names.getPersonName(senderId),
+        hasNameDetail: session.names.hasNameDetail(senderId),
+        hasGaps: session.gaps.listGaps(conversationId).length > 0,
+      }),
+      [conversationId, senderId],
+    );
   const showsSender = isGroup && !isOutgoing;
   const { payloads } = useSession();
   const views = usePayloadViews();
@@ -159,6 +163,7 @@ export function MessageRow({
             {!!(message.forwardedFrom || message.caseId) && (
               <CopyNotes message={message} />
             )}
+            {hasGaps && <EntryGapNote message={message} />}
             {message.hasUnsupportedAction && (
               <WarningNote text={t('message.unsupportedAction')} />
             )}

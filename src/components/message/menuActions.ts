@@ -13,7 +13,11 @@ import type { ScreenSession } from '../../bootstrap/screenServices';
 import { saveOrShowError } from '../../hooks/errorToasts';
 import { t } from '../../i18n';
 import { findPostTarget } from '../../services/features/cases/referrals';
-import { listPinnedMessages } from '../../services/features/pinnedMessages/pinnedMessages';
+import {
+  isPinnedListFull,
+  listPinnedMessages,
+  pinMessage,
+} from '../../services/features/pinnedMessages/pinnedMessages';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { type IconComponent, showToast } from '../../ui';
 import type { MessageHandlers } from './messageHandlers';
@@ -72,11 +76,7 @@ function createPinMessageAction(isPinned: boolean): MenuAction {
       );
     },
     runAction({ session, message: { conversationId, messageId } }) {
-      if (
-        isPinned &&
-        listPinnedMessages(session, conversationId).length >=
-          MAX_PINNED_MESSAGE_COUNT
-      ) {
+      if (isPinned && isPinnedListFull(session, conversationId)) {
         return showToast({
           tone: 'info',
           text: t('pinnedMessages.limitReached', {
@@ -85,11 +85,13 @@ function createPinMessageAction(isPinned: boolean): MenuAction {
         });
       }
       saveOrShowError(() =>
-        session.composer.sendAction(conversationId, {
-          kind: 'pin',
-          messageId,
-          isPinned,
-        }),
+        isPinned
+          ? pinMessage(session, { conversationId, messageId })
+          : session.composer.sendAction(conversationId, {
+              kind: 'pin',
+              messageId,
+              isPinned,
+            }),
       );
     },
   };

@@ -53,6 +53,7 @@ export function useQuotePreview(
             revision ?? undefined,
           ),
           isEditedSince: quote.isEditedSince,
+          isOutOfDate: session.gaps.isEntryOutOfDate(quote.original),
           thumbnail: findThumbnail(session, views, quote.original),
         }
       );

@@ -12,6 +12,7 @@ import { createThemedStyles } from '../../theme';
 import { AppText, Avatar, Pressable } from '../../ui';
 import { formatCaseLabel } from '../caseLabels/caseLabel';
 import { ChatAvatar } from '../chats/ChatAvatar';
+import { EntryGapNote } from '../gaps/EntryGapNote';
 import { HighlightedText } from '../highlighting/HighlightedText';
 import { WarningNote } from '../message/WarningNote';
 import { describeWriteTime } from '../message/writeTime';
@@ -136,6 +137,7 @@ export const MessageResultRow = memo(function MessageResultRow({
           tone="secondary"
           numberOfLines={2}
         />
+        <EntryGapNote message={result} />
         <WarningNote
           text={describeWriteTime(
             getLatestRevisionTimes(result),

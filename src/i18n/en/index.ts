@@ -23,6 +23,7 @@ export { droppedActions } from './droppedActions';
 export { errors } from './errors';
 export { expiry } from './expiry';
 export { forwarding } from './forwarding';
+export { gaps } from './gaps';
 export { groups } from './groups';
 export { handovers } from './handovers';
 export { invites } from './invites';

@@ -73,10 +73,9 @@ export const notices = {
     '{{count}} messages expired before reaching this phone',
   log_restored:
     'The server was restored from a backup. Some recent messages may not have arrived',
-  membership_gap:
-    'Messages and changes from while you were not a member are not on this phone.',
-  key_missing: 'This phone had no key for some messages and changes.',
-  thread_gap: 'This phone may have missed replies or changes to this case.',
+  membership_gap: 'This phone missed anything sent while you weren’t a member',
+  key_missing: 'This phone had no key for some messages and changes',
+  thread_gap: 'This phone may have missed replies or changes to this case',
   entries_lost:
     'This phone lost power before it had saved some recent messages. Ask your colleagues to send them again',
   unsupported_setting:
@@ -121,17 +120,17 @@ export const notices = {
       '{{actor, isolate}} set automatic deletion. New messages are deleted {{count}} days after they’re read',
   },
   state_shared: {
-    byYou_zero: 'You shared the group’s settings. New messages are kept',
+    byYou_zero: 'You shared the chat’s settings. New messages are kept',
     byYou_one:
-      'You shared the group’s settings. New messages are deleted {{count}} day after they’re read',
+      'You shared the chat’s settings. New messages are deleted {{count}} day after they’re read',
     byYou_other:
-      'You shared the group’s settings. New messages are deleted {{count}} days after they’re read',
+      'You shared the chat’s settings. New messages are deleted {{count}} days after they’re read',
     byOther_zero:
-      '{{actor, isolate}} shared the group’s settings. New messages are kept',
+      '{{actor, isolate}} shared the chat’s settings. New messages are kept',
     byOther_one:
-      '{{actor, isolate}} shared the group’s settings. New messages are deleted {{count}} day after they’re read',
+      '{{actor, isolate}} shared the chat’s settings. New messages are deleted {{count}} day after they’re read',
     byOther_other:
-      '{{actor, isolate}} shared the group’s settings. New messages are deleted {{count}} days after they’re read',
+      '{{actor, isolate}} shared the chat’s settings. New messages are deleted {{count}} days after they’re read',
   },
   urgencyRestricted: {
     byYou: 'You limited urgent messages to admins',

@@ -9,7 +9,10 @@ import {
   type PhotoServices,
   type StoredPhotos,
 } from '../photos/photoDefinitions';
-import type { CaseServices } from './caseServices';
+import {
+  completeSharedCase,
+  type SharedCaseServices,
+} from './completeSharedCase';
 import type { CaseRef } from './caseStore';
 
 declare module '../../messaging/model/types' {
@@ -50,7 +53,7 @@ declare module '../../messaging/model/types' {
 type DefinitionServices = {
   readonly tasks: { countOpenTasks(ref: CaseRef): number };
 } & PhotoServices &
-  Pick<CaseServices, 'userId' | 'conversations' | 'cases'>;
+  SharedCaseServices;
 
 function addSyncedSequence<Draft>(
   { conversations }: DefinitionServices,
@@ -89,20 +92,14 @@ export const caseDefinitions: DefinitionsOf<
     getForwardContent: null,
     // Without the `case` message, an unread reply names no patient.
     retention: 'thread_context',
-    restatedBy: 'whole_state',
+    restatedBy: 'text',
     getAlertHint: getEnvelopeAlertHint,
     // It names the patient of its open tasks.
     isInUse: ({ tasks }, { conversationId, content: { caseId } }) =>
       tasks.countOpenTasks({ conversationId, caseId }) > 0,
     getThreadId: content => content.caseId,
 
-    /** The case can have been corrected while its copy was queued. */
-    completeDraft({ cases }, conversationId, draft) {
-      const current =
-        draft.sharedCase &&
-        cases.findCaseMessage({ conversationId, ...draft.sharedCase });
-      return { ...draft, details: current?.content.details ?? draft.details };
-    },
+    completeDraft: completeSharedCase,
 
     /** A shared `case` payload keeps the original's thread. */
     getResendContent({ cases }, { conversationId, content }) {

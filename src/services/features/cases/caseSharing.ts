@@ -37,7 +37,7 @@ async function readCasePhotos(
   };
 }
 
-/** Queues a copy of the `case` payload, which joins the existing thread, for members who joined later. */
+/** Queues a copy of the `case` payload, which joins the existing thread, for members who joined later or have a gap. */
 export async function shareCaseAgain(
   services: SharingServices,
   ref: CaseRef,

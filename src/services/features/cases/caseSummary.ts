@@ -24,6 +24,7 @@ export interface CaseSummary extends SummaryBase {
   readonly title: string | null;
   readonly authorName: string;
   readonly status: CaseStatus;
+  readonly isStatusOutOfDate: boolean;
   /** Null when this device has no `case` message. */
   readonly details: CaseDetails | null;
   /** The `case` message and each shared copy of it, oldest first. Each has its own urgency and reactions. */
@@ -76,6 +77,7 @@ export function* buildCaseSummary(
     title: details?.title ?? view.title,
     authorName: names.getPersonName(view.authorId),
     status: getLoggedStatus(services, view),
+    isStatusOutOfDate: services.gaps.isStateOutOfDate(ref),
     details,
     originalCase: original && {
       chatTitle: names.getConversationTitle(original.conversationId),
@@ -94,19 +96,24 @@ export function* buildCaseSummary(
     .listItems(ref, entryCount)
     .flatMap(item => summarizeEntry(services, item.entry) ?? []);
   const entries: SummaryEntry[] = [];
-  const gaps = yield* scanEntries(services, ref, [0, entryCount], entry => {
-    const summaryEntry = summarizeEntry(services, entry);
-    if (summaryEntry) {
-      entries.push(summaryEntry);
-    }
-  });
+  const omissions = yield* scanEntries(
+    services,
+    ref,
+    [0, entryCount],
+    entry => {
+      const summaryEntry = summarizeEntry(services, entry);
+      if (summaryEntry) {
+        entries.push(summaryEntry);
+      }
+    },
+  );
   return {
     ...overview,
     scope: 'case',
     entries: entries.concat(unsentEntries),
-    hiddenMessageCount: gaps.hiddenMessageCount,
+    ...omissions,
     hasLogGap:
-      gaps.hasLogGap ||
+      omissions.hasLogGap ||
       (!!caseMessage && hasLogGapAfter(services, caseMessage)),
   };
 }

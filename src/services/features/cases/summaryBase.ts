@@ -1,4 +1,5 @@
 import { NOTES_CONVERSATION_ID } from '../../messaging/conversations/conversationStore';
+import type { Gap } from '../../messaging/gaps/gapStore';
 import type { SyncStatus } from '../../messaging/log/syncStatus';
 import type {
   MessageEntry,
@@ -17,6 +18,9 @@ export interface SummaryBase {
   readonly entries: readonly SummaryEntry[];
   /** Messages that have expired, were deleted from this device or are from a blocked user. */
   readonly hiddenMessageCount: number;
+  /** The gaps that follow the first entry. */
+  readonly gaps: readonly Gap[];
+  /** Also covers placeholders, and the gaps of release 1.0.0, which has not recorded them. */
   readonly hasLogGap: boolean;
   readonly createdBy: SummaryPerson;
   readonly createdAt: number;
@@ -28,6 +32,7 @@ export type SummaryDependencies = Pick<
   | 'contacts'
   | 'conversations'
   | 'forwarder'
+  | 'gaps'
   | 'getSyncStatus'
   | 'names'
   | 'outbox'
@@ -98,15 +103,17 @@ export function* scanEntries(
   visitEntry: (entry: TimelineEntry) => void,
 ): Generator<
   void,
-  Pick<SummaryBase, 'hiddenMessageCount' | 'hasLogGap'>,
+  Pick<SummaryBase, 'gaps' | 'hiddenMessageCount' | 'hasLogGap'>,
   void
 > {
   let firstMessage: MessageEntry | undefined;
+  let firstEntryAt: number | undefined;
   let hiddenMessageCount = 0;
   let hasLostEntries = false;
   for (let index = firstIndex; index < endIndex; index++) {
     const entry = services.timelines.getEntryUncached(timeline, index);
     const isVisible = entry && services.timelineReader.isEntryVisible(entry);
+    firstEntryAt ??= entry?.sentAt;
     if (isVisible) {
       visitEntry(entry);
     }
@@ -118,9 +125,18 @@ export function* scanEntries(
     }
     yield;
   }
+  const gaps = services.gaps
+    .listGaps(timeline.conversationId)
+    .filter(
+      (gap, index, { length }) =>
+        services.gaps.getNoticeIndex(timeline) >= firstIndex &&
+        (gap.endedAt >= (firstEntryAt ?? 0) || index === length - 1),
+    );
   return {
+    gaps,
     hiddenMessageCount,
     hasLogGap:
+      gaps.length > 0 ||
       hasLostEntries ||
       (!!firstMessage && hasLogGapAfter(services, firstMessage)),
   };

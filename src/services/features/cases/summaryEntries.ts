@@ -19,6 +19,7 @@ import type {
 import type { MessagingServices } from '../../messaging/services/messagingServices';
 import { listPhotos } from '../photos/photoDefinitions';
 import { groupReactions } from '../reactions/reactions';
+import { findSharedRevision } from '../sharedState/messageCopies';
 import { getOwningCaseId } from './caseStore';
 
 export interface SummaryPerson {
@@ -73,6 +74,11 @@ export interface SummaryMessage {
   readonly unsentCorrections: readonly RevisionContent[];
   readonly hasUnsentDeletion: boolean;
   readonly hasUnsupportedAction: boolean;
+  readonly isOutOfDate: boolean;
+  /** The member who supplied this copy. */
+  readonly sharerName?: string;
+  /** Another member's differing text. */
+  readonly sharedRevision?: { readonly name: string; readonly text: string };
 }
 
 export type SummaryEntry =
@@ -89,6 +95,7 @@ export type SummaryEntry =
 type SummaryEntriesDependencies = Pick<
   MessagingServices,
   | 'contacts'
+  | 'gaps'
   | 'forwarder'
   | 'names'
   | 'outbox'
@@ -125,6 +132,7 @@ export function summarizeMessage(
   const unsentPayloads = outbox
     .listItemsOfMessage(message)
     .map(item => item.payload);
+  const sharedRevision = findSharedRevision(message);
   const listReactions = (revision: number) =>
     groupReactions(services, message, revision).map(({ emoji, userIds }) => ({
       emoji,
@@ -177,6 +185,12 @@ export function summarizeMessage(
     ),
     hasUnsentDeletion: unsentPayloads.some(({ kind }) => kind === 'delete'),
     hasUnsupportedAction: !!message.hasUnsupportedAction,
+    isOutOfDate: services.gaps.isEntryOutOfDate(message),
+    sharerName: message.sharedBy && names.getPersonName(message.sharedBy),
+    sharedRevision: sharedRevision && {
+      name: names.getPersonName(sharedRevision.sharedBy),
+      text: sharedRevision.text,
+    },
   };
 }
 

@@ -1,4 +1,4 @@
-import type { MessageCopy } from '@wardline/protocol/payloads/sharedState';
+import type { MessageCopy } from '@wardline/protocol/payloads/messageCopy';
 import { limitExpiryDays } from '../../account/policy/limitExpiryDays';
 import { storeCorrection } from '../../messaging/inbox/storeCorrection';
 import {
@@ -90,7 +90,6 @@ function applyDifferingText(
     }
   } else if (
     isOutOfDate &&
-    payloads.isRestatedByText(stored.content) &&
     // After a restore, the sender can be the one who lacks a correction.
     !edit?.earlierRevisions.some(revision => revision.text === text)
   ) {
@@ -112,7 +111,7 @@ export function adoptMessageCopy(
   copy: MessageCopy,
   newEntryFields: Pick<MessageEntry, 'caseId' | 'content'>,
 ): void {
-  const { userId, gaps, timelines } = services;
+  const { userId, gaps, payloads, timelines } = services;
   const { conversationId } = origin;
   const { messageId } = copy;
   const stored = timelines.findMessage(conversationId, messageId);
@@ -129,9 +128,14 @@ export function adoptMessageCopy(
       sharedBy: origin.senderId,
       ...(expiryDays > 0 && { expiryDays }),
     });
-  } else if (stored && !hasCopiedText(services, stored, copy)) {
+  }
+  // The copy of a case or a poll is only its title or question.
+  if (!stored || payloads.getCorrectableText(stored.content) === null) {
+    return;
+  }
+  if (!hasCopiedText(services, stored, copy)) {
     applyDifferingText(services, origin, stored, copy.text);
-  } else if (stored && gaps.isEntryOutOfDate(stored)) {
+  } else if (gaps.isEntryOutOfDate(stored)) {
     timelines.replaceMessage({
       ...gaps.restateText(stored, origin.position),
       sharedRevision: undefined,

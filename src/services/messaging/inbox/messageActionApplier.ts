@@ -90,7 +90,9 @@ export function createMessageActionApplier(
       const corrected = { ...result, messageId, senderId: copy.senderId };
       const announced = timelines.findAffectedMessage(origin);
       if (announced && payloads.getThreadId(announced.content)) {
-        timelines.replaceMessage(corrected);
+        timelines.replaceMessage(
+          services.gaps.restateText(corrected, origin.position),
+        );
       } else {
         applyCorrection(origin, corrected);
       }

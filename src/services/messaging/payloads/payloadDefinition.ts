@@ -102,7 +102,7 @@ interface ContentDefinition<Kind extends ContentKind, Services = unknown> {
   isInUse?: (services: Services, message: MessageOf<Kind>) => boolean;
   /**
    * What makes an entry from before a gap current again. `text`: a correction, or a manager's copy of the pinned message.
-   * `whole_state`: only its feature's call of `gaps.restateEntry`, because it has more state than its primary text.
+   * `whole_state`: only its feature's call of `gaps.restateEntry`, because actions other than `edit` change it.
    */
   readonly restatedBy: 'text' | 'whole_state';
   /** Sent in the clear. It decides whom the server wakes and pages. */

@@ -1,0 +1,14 @@
+import { z } from 'zod';
+import { idSchema, timestampSchema } from '../primitives';
+import { expiryDaysSchema } from './envelope';
+import { messageTextSchema } from './text';
+
+/** Another member's statement of a message's latest text. Its author is that member's claim. */
+export const messageCopySchema = z.object({
+  messageId: idSchema,
+  senderId: idSchema,
+  sentAt: timestampSchema,
+  text: messageTextSchema,
+  expiryDays: expiryDaysSchema,
+});
+export type MessageCopy = z.infer<typeof messageCopySchema>;

@@ -1,0 +1,43 @@
+import type { ScreenSession } from '../../bootstrap/screenServices';
+import { t } from '../../i18n';
+import type { SharedConversationSettings } from '../../services/messaging/conversations/conversationSettings';
+import { getNextExpiryDays } from '../../services/messaging/retention/expirySetting';
+
+interface SettingRow {
+  readonly title: string;
+  readonly value?: string;
+  readonly subtitle?: string;
+}
+
+const formatSwitch = (isOn: boolean) =>
+  isOn ? t('gaps.review.on') : t('gaps.review.off');
+
+/** One entry for each shared setting, so that none is published unreviewed. Null where the setting does not apply. */
+const SETTING_ROWS: Record<
+  Exclude<keyof SharedConversationSettings, 'pinnedMessageIds'>,
+  (session: ScreenSession, conversationId: string) => SettingRow | null
+> = {
+  expiryDays: (session, conversationId) => ({
+    title: t('settings.automaticDeletion'),
+    value: t('expiry.option', {
+      count: getNextExpiryDays(session, conversationId),
+    }),
+  }),
+  isUrgencyRestricted: ({ conversations, urgency }, conversationId) =>
+    conversations.getConversation(conversationId).kind === 'group' &&
+    !conversations.isCommunity(conversationId)
+      ? {
+          title: t('urgency.limitTitle'),
+          value: formatSwitch(urgency.isRestricted(conversationId)),
+        }
+      : null,
+};
+
+/** The shared settings as a review would publish them, with the user's queued changes applied. */
+export const listSettingRows = (
+  session: ScreenSession,
+  conversationId: string,
+): SettingRow[] =>
+  Object.values(SETTING_ROWS).flatMap(
+    getRow => getRow(session, conversationId) ?? [],
+  );
