@@ -171,7 +171,7 @@ test('clinical: a corrected case keeps its earlier version, and a reply is forwa
   await expect(conversation.getBody('Potassium 2.9')).toBeVisible();
 });
 
-test('clinical: Chats sets availability, and Cases filters by chat and starts a case', async ({
+test('clinical: Chats sets availability, and Cases filters by owner and chat and starts a case', async ({
   group: { alice, bob, conversationId },
   openDevice,
 }) => {
@@ -180,6 +180,7 @@ test('clinical: Chats sets availability, and Cases filters by chat and starts a 
   await queueCase(alice, directId, { title: 'Vertigo' });
   const caseRef = await queueCase(bob, conversationId, DETAILS);
   bob.session.composer.sendText(caseRef, 'Rate is down to 96');
+  bob.session.tasks.sendTask(caseRef, { text: 'Repeat ECG' });
   await syncDevices(conversationId, [alice, bob]);
   const device = await openDevice(alice, SMALL_DEVICE);
   const { page } = device;
@@ -194,9 +195,16 @@ test('clinical: Chats sets availability, and Cases filters by chat and starts a 
   const rows = getVisibleElement(device, 'case-library-row');
   await expect(rows).toHaveCount(2);
   await expectAccessible(page);
+  const ownerFilter = page.getByRole('checkbox', { name: 'Mine' });
+  await ownerFilter.click();
+  await expect(rows).toHaveText([/Vertigo/]);
   await device.getButton('All chats').click();
   await page.getByRole('radio', { name: GROUP_TITLE }).click();
-  await expect(rows).toHaveText([/Fast AF.*Bob Osei: Rate is down to 96/]);
+  await expect(device.getVisibleText('No matching cases')).toBeVisible();
+  await ownerFilter.click();
+  await expect(rows).toHaveText([
+    /Fast AF.*Bob Osei: Rate is down to 96.*1 open job.*With Bob Osei/,
+  ]);
 
   await device.getButton('New case').click();
   await fillFields(device, { Title: 'New confusion' });

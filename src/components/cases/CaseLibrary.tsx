@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState } from 'react';
+import { useSession } from '../../hooks/useServices';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { t } from '../../i18n';
 import {
@@ -26,14 +27,16 @@ import { useLibraryEntries } from './useLibraryEntries';
 const MAX_TAG_CHIP_COUNT = 20;
 
 export function CaseLibrary({ query = '' }: Pick<LibraryFilter, 'query'>) {
+  const { userId } = useSession();
   const paddingBottom = useTabBarInset();
   const startOfTodayMs = useStartOfToday();
   const [status, setStatus] = useState<LibraryFilter['status']>(null);
   const [selectedTag, setSelectedTag] = useState<string | null>(null);
   const [conversationId, setConversationId] = useState<string | null>(null);
+  const [ownerId, setOwnerId] = useState<string | null>(null);
   const [hasReachedEnd, setHasReachedEnd] = useState(false);
   const { entries, loadedScope, isLoading } = useLibraryEntries(
-    hasReachedEnd || query || status || selectedTag || conversationId
+    hasReachedEnd || query || status || selectedTag || conversationId || ownerId
       ? 'all'
       : 'recent',
   );
@@ -51,14 +54,27 @@ export function CaseLibrary({ query = '' }: Pick<LibraryFilter, 'query'>) {
   // A tag whose chip is not rendered could not be deselected.
   const tag = tags.find(other => other === selectedTag);
   const matches = useMemo(
-    () => filterLibraryEntries(entries, { query, status, tag, conversationId }),
-    [conversationId, entries, query, status, tag],
+    () =>
+      filterLibraryEntries(entries, {
+        query,
+        status,
+        tag,
+        conversationId,
+        ownerId,
+      }),
+    [conversationId, entries, ownerId, query, status, tag],
   );
 
   return (
     <>
       {entries.length > 0 && (
         <ChipRow label={t('cases.library.filters')} role="group">
+          <Chip
+            role="checkbox"
+            label={t('cases.library.mine')}
+            isSelected={ownerId !== null}
+            onPress={() => setOwnerId(ownerId ? null : userId)}
+          />
           {(['open', 'resolved'] as const).map(option => (
             <Chip
               key={option}

@@ -1,3 +1,4 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -7,6 +8,7 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { t } from '../../i18n';
 import type { CaseRef } from '../../services/features/cases/caseStore';
+import { findLatestReply } from '../../services/features/handovers/handoverSections';
 import { createThemedStyles } from '../../theme';
 import { AppText, Pressable, StatusPill } from '../../ui';
 import { prependWriteTime } from '../message/writeTime';
@@ -19,16 +21,18 @@ import type { PayloadTexts } from '../payloads/payloadText';
 import { usePayloadViews } from '../payloads/usePayloadViews';
 import { CaseStatusPill } from './CaseStatusPill';
 import { CaseTags } from './CaseTags';
+import { describeCaseOwner } from './describeCaseOwner';
 import { ThreadBadges } from './ThreadBadges';
 import { useCaseUnreadCounts, useCaseView } from './useCaseView';
 
 /** Null without a reply, and when the latest one is the current conclusion, which has its own line. */
 function describeLatestReply(
-  { cases, names, timelineReader, userId }: ScreenSession,
+  session: ScreenSession,
   texts: PayloadTexts,
   ref: CaseRef,
 ): string | null {
-  const reply = timelineReader.findLastMessage(ref);
+  const { cases, names, userId } = session;
+  const reply = findLatestReply(session, ref);
   if (!reply || reply.messageId === cases.getCase(ref)?.conclusionMessageId) {
     return null;
   }
@@ -52,11 +56,13 @@ export const CaseLibraryRow = memo(function CaseLibraryRow({
   const view = useCaseView(caseRef);
   const { status, title, caseMessage, conclusion, lastActivityAt } = view;
   const counts = useCaseUnreadCounts(caseRef);
-  const { chatTitle, latestReply } = useLiveQuery(
+  const { chatTitle, latestReply, ownerText, openTaskCount } = useLiveQuery(
     session => {
       const ref = { conversationId, caseId };
       return {
         chatTitle: session.names.getConversationTitle(conversationId),
+        ownerText: describeCaseOwner(session, ref),
+        openTaskCount: session.tasks.countOpenTasks(ref),
         latestReply: describeLatestReply(session, views, ref),
       };
     },
@@ -110,10 +116,19 @@ export const CaseLibraryRow = memo(function CaseLibraryRow({
           {latestReply}
         </AppText>
       ) : null}
+      <CaseTags tags={details?.tags} numberOfLines={1} />
       <View style={styles.line}>
-        <CaseStatusPill status={status} />
-        <View style={styles.fill}>
-          <CaseTags tags={details?.tags} numberOfLines={1} />
+        <View style={[styles.line, styles.fill, styles.wrapping]}>
+          <CaseStatusPill status={status} />
+          {openTaskCount > 0 && (
+            <StatusPill
+              icon={ListChecks}
+              label={t('cases.library.openTaskCount', { count: openTaskCount })}
+            />
+          )}
+          <AppText variant="caption" weight="600" tone="secondary">
+            {ownerText}
+          </AppText>
         </View>
         <AppText variant="caption" tone="secondary">
           {dateFormatter.formatListTime(lastActivityAt, startOfTodayMs)}
@@ -135,4 +150,5 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   pressed: { backgroundColor: colors.controlFill },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
+  wrapping: { flexWrap: 'wrap', rowGap: spacing.xs },
 }));

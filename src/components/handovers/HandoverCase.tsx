@@ -16,7 +16,7 @@ import { WarningNote } from '../message/WarningNote';
 import { prependWriteTime } from '../message/writeTime';
 import { getContentText } from '../payloads/payloadText';
 import { usePayloadViews } from '../payloads/usePayloadViews';
-import { describeCaseOwner } from './describeCaseOwner';
+import { describeCaseOwner } from '../cases/describeCaseOwner';
 
 function LabelledText({ label, text }: { label: string; text: string }) {
   return (

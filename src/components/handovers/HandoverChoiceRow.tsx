@@ -8,7 +8,7 @@ import { formatShortCaseLabel } from '../caseLabels/caseLabel';
 import { useCaseName } from '../cases/useCaseView';
 import { TaskFacts, TaskWarnings } from '../tasks/TaskFacts';
 import { useTaskView } from '../tasks/useTaskView';
-import { describeCaseOwner } from './describeCaseOwner';
+import { describeCaseOwner } from '../cases/describeCaseOwner';
 
 function CaseLabel({ conversationId, id: caseId, isOwn }: HandoverChoice) {
   const caseName = useCaseName({ conversationId, caseId });

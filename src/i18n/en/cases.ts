@@ -78,6 +78,9 @@ export const cases = {
   },
   library: {
     filters: 'Filter cases',
+    mine: 'Mine',
+    openTaskCount_one: '{{count}} open job',
+    openTaskCount_other: '{{count}} open jobs',
     allChats: 'All chats',
     chatFilter: 'Show cases from',
     emptyTitle: 'No cases yet',

@@ -116,12 +116,16 @@ describe('correction of a case message', () => {
       addMember,
     } = await createWardWithCase();
     const dana = await addMember('Dana');
-    bob.session.composer.sendText(ref, 'Rate 140');
+    bob.session.tasks.sendTask(ref, { text: 'Repeat ECG' });
     await syncOnlineMembers();
-    correctCaseFields(bob, ref, { title: 'Atrial flutter' });
+    correctCaseFields(bob, ref, {
+      title: 'Atrial flutter',
+      patientReference: 'Bed 5',
+    });
     await syncOnlineMembers();
     expectCaseViews([dana], ref, {
       status: 'earlier',
+      patientReference: 'Bed 5',
       title: 'Atrial flutter',
     });
 

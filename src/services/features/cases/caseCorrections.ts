@@ -64,7 +64,7 @@ export function correctCase(
   });
 }
 
-/** A device that joined after a case was posted has only its title, which must follow a correction too. */
+/** A device that joined after a case was posted has only the name that replies claim, which must follow a correction too. */
 export function startClaimedTitleCorrection({
   cases,
   payloadApplier,
@@ -75,7 +75,11 @@ export function startClaimedTitleCorrection({
     }
     const record = cases.getCase({ ...origin, caseId: action.targetMessageId });
     if (record?.claimedTitle && record.authorId === origin.senderId) {
-      cases.updateCase(record, { claimedTitle: action.details.title });
+      cases.updateCase(record, {
+        claimedTitle: action.details.title,
+        claimedPatientReference:
+          record.claimedPatientReference && action.details.patientReference,
+      });
     }
   });
 }

@@ -1,6 +1,7 @@
 import { foldSearchText } from '@wardline/protocol';
 import { getTimelineId } from '../../messaging/model/refs';
 import { matchesTerms, parseSearchTerms } from '../search/textMatching';
+import { getCaseOwnerId } from './caseOwner';
 import type { CaseServices } from './caseServices';
 import { type CaseRef, RECENT_CASE_COUNT } from './caseStore';
 import { getCaseView } from './caseView';
@@ -10,6 +11,7 @@ const MIN_ENTRY_COUNT = 10;
 
 export interface LibraryEntry extends CaseRef {
   readonly isResolved: boolean;
+  readonly ownerId: string | null;
   readonly lastActivityAt: number;
   readonly tags: readonly string[];
   readonly searchText: string;
@@ -20,7 +22,19 @@ export interface LibraryFilter {
   readonly status?: 'open' | 'resolved' | null;
   readonly tag?: string | null;
   readonly conversationId?: string | null;
+  readonly ownerId?: string | null;
 }
+
+type LibraryDependencies = Pick<
+  CaseServices,
+  | 'cases'
+  | 'conversations'
+  | 'names'
+  | 'outbox'
+  | 'payloads'
+  | 'timelineReader'
+  | 'userId'
+>;
 
 function addQueuedRefs(
   { outbox }: Pick<CaseServices, 'outbox'>,
@@ -40,10 +54,7 @@ function addQueuedRefs(
 
 /** Without deleted cases, by latest activity. No thread is read. */
 function readEntries(
-  services: Pick<
-    CaseServices,
-    'cases' | 'names' | 'outbox' | 'payloads' | 'timelineReader' | 'userId'
-  >,
+  services: LibraryDependencies,
   storedRefs: readonly CaseRef[],
 ): LibraryEntry[] {
   return addQueuedRefs(services, storedRefs)
@@ -58,6 +69,7 @@ function readEntries(
         : {
             ...ref,
             isResolved: status === 'resolved',
+            ownerId: getCaseOwnerId(services, ref),
             lastActivityAt,
             tags: caseMessage?.content.details.tags ?? [],
             searchText: [
@@ -96,10 +108,7 @@ export async function prefetchCases(
 }
 
 export function listFirstLibraryEntries(
-  services: Pick<
-    CaseServices,
-    'cases' | 'names' | 'outbox' | 'payloads' | 'timelineReader' | 'userId'
-  >,
+  services: LibraryDependencies,
 ): LibraryEntry[] {
   return readEntries(
     services,
@@ -109,20 +118,14 @@ export function listFirstLibraryEntries(
 
 /** Reads every case of every conversation. */
 export function listLibraryEntries(
-  services: Pick<
-    CaseServices,
-    'cases' | 'names' | 'outbox' | 'payloads' | 'timelineReader' | 'userId'
-  >,
+  services: LibraryDependencies,
 ): LibraryEntry[] {
   return readEntries(services, [...iterateAllCases(services)]);
 }
 
 /** The start of `listLibraryEntries`. It reads older cases only when most recent ones have been deleted. */
 export function listRecentLibraryEntries(
-  services: Pick<
-    CaseServices,
-    'cases' | 'names' | 'outbox' | 'payloads' | 'timelineReader' | 'userId'
-  >,
+  services: LibraryDependencies,
 ): LibraryEntry[] {
   const refs = services.cases.listRecentCases();
   const entries = readEntries(services, refs);
@@ -137,12 +140,13 @@ export function listRecentLibraryEntries(
  */
 export function filterLibraryEntries(
   entries: readonly LibraryEntry[],
-  { query = '', status, tag, conversationId }: LibraryFilter,
+  { query = '', status, tag, conversationId, ownerId }: LibraryFilter,
 ): LibraryEntry[] {
   const terms = parseSearchTerms(query.replace(/#/g, ' '));
   const matches = entries.filter(
     entry =>
       (!conversationId || entry.conversationId === conversationId) &&
+      (!ownerId || entry.ownerId === ownerId) &&
       (!status || entry.isResolved === (status === 'resolved')) &&
       (!tag || entry.tags.map(foldSearchText).includes(foldSearchText(tag))) &&
       (terms.length === 0 || matchesTerms(entry.searchText, terms)),

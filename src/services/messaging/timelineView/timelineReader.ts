@@ -262,12 +262,6 @@ export function createTimelineReader({
     findPreviousEntry,
     getMessage,
     getLastItem: (timeline: TimelineRef) => findLastItem(timeline),
-    /** The last message that has not been deleted. */
-    findLastMessage: (timeline: TimelineRef) =>
-      findLastItem(
-        timeline,
-        entry => entry.type === 'notice' || entry.content.kind === 'deleted',
-      )?.entry as MessageEntry | undefined,
     /** Also skips the membership notices of blocked users, which the timeline shows. */
     getLastPreviewItem: (timeline: TimelineRef) =>
       findLastItem(timeline, entry => isFromBlockedUser(contacts, entry)),
