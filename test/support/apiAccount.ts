@@ -164,26 +164,32 @@ export async function createApiSession(
   };
 }
 
-/** Registers through the public API. The `phone` of an existing account registers it again. */
-export async function registerApiAccount(
-  server: ApiServer,
-  { phone, ...profile }: ApiAccountOptions = {},
+export async function publishNewIdentity(
+  session: ApiSession,
 ): Promise<ApiAccount> {
-  const session = await createApiSession(server, phone);
   const identity = generateIdentity(session.userId);
   const prekey = identity.createPrekey();
-  await session.callRoute('updateProfile', {
-    fullName: 'Test Clinician',
-    profession: 'doctor',
-    isListed: true,
-    ...profile,
-  });
   await session.callRoute('publishIdentity', {
     identityPublicKey: identity.identityPublicKey,
     prekey,
     deviceName: 'Test phone',
   });
   return { ...session, ...identity, prekey };
+}
+
+/** Registers through the public API. The `phone` of an existing account registers it again. */
+export async function registerApiAccount(
+  server: ApiServer,
+  { phone, ...profile }: ApiAccountOptions = {},
+): Promise<ApiAccount> {
+  const session = await createApiSession(server, phone);
+  await session.callRoute('updateProfile', {
+    fullName: 'Test Clinician',
+    profession: 'doctor',
+    isListed: true,
+    ...profile,
+  });
+  return publishNewIdentity(session);
 }
 
 /** Connects the two through an invite, and returns the redeemer's contact. */

@@ -69,7 +69,7 @@ export class RawConversation {
       type: 'create_conversation',
       kind,
       members: [creator, ...others].map(toIdentity),
-      titleCommitment: kind === 'group' ? generateBase64(32) : null,
+      titleCommitment: kind === 'direct' ? null : generateBase64(32),
     });
     return conversation;
   }

@@ -76,6 +76,8 @@ test('deleting a conversation frees most of its bytes, and keeps no sender or ti
   const historyByteCount = countStoredBytes() - initialByteCount;
 
   await bob.session.conversationDeletion.deleteConversation(conversationId);
+  // The messages' alerts are otherwise removed by a timer.
+  await bob.session.notifications.syncSystemAlerts();
   expect(
     (countStoredBytes() - initialByteCount) / historyByteCount,
   ).toBeLessThan(0.25);

@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@wardline/protocol';
+import { setAccountVerified } from '../../../server/src/accounts/operatorService';
 import {
   connectAccounts,
   createApiSession,
@@ -155,6 +156,8 @@ describe('availability', () => {
         },
       },
     ]);
+    expect((await findProfile(stranger, alice))?.availability).toBeNull();
+    await setAccountVerified(server.context, stranger.userId, true);
     expect((await findProfile(stranger, alice))?.availability).toEqual({
       status: 'off_duty',
       endsAt,

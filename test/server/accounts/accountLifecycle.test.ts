@@ -1,3 +1,4 @@
+import { DELETION_HOLD_MS, HOUR_MS } from '@wardline/protocol';
 import {
   deleteAccount,
   revokeDevice,
@@ -34,9 +35,9 @@ test('signing out ends the session and listing, and keeps the account', async ()
 
   await expectRejection(alice.callRoute('getAccount'), 'unauthenticated');
   expect(await searchNames(bob, alice.phone)).toEqual([]);
-  expect((await createApiSession(server, alice.phone)).userId).toBe(
-    alice.userId,
-  );
+  expect(
+    (await registerApiAccount(server, { phone: alice.phone })).userId,
+  ).toBe(alice.userId);
   expect(await listContactStates(bob)).toEqual(['unconfirmed']);
   expect(await listAuditTypes(alice.userId)).toEqual([
     'register_account',
@@ -55,6 +56,7 @@ test('deleting the account leaves no personal data, and frees the number', async
     phone: alice.phone,
     fullName: 'Zenobia Again',
   });
+  server.clock.advanceTime(DELETION_HOLD_MS);
   const { code } = await newAlice.callRoute('createInvite');
   await newAlice.callRoute('deleteAccount');
 
@@ -147,6 +149,8 @@ describe('the operator', () => {
     );
     expect(await unblockRegistration(server.context, alice.phone)).toBe(true);
     await alice.callRoute('verifyCode', verification);
+    server.clock.advanceTime(HOUR_MS);
+    await registerApiAccount(server, { phone: alice.phone });
 
     await expectRejection(
       secondDevice.callRoute('getAccount'),

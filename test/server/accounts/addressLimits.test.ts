@@ -31,6 +31,7 @@ describe('without a trusted proxy', () => {
     expect(await response.json()).toEqual({
       error: {
         code: 'rate_limited',
+        limitName: 'codeRequestsPerAddressPerHour',
         message: 'rate limit exceeded: codeRequestsPerAddressPerHour=1',
         retryAfterMs: HOUR_MS,
       },

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@wardline/protocol';
+import { DAY_MS, HOUR_MS } from '@wardline/protocol';
 import { updateProfile } from '../../../server/src/accounts/deviceRegistration';
 import { filterAcceptedConnections } from '../../../server/src/connections/filterAcceptedConnections';
 import { authenticateSession } from '../../../server/src/users/sessions';
@@ -6,6 +6,7 @@ import {
   type ApiAccount,
   connectAccounts,
   createApiSession,
+  publishNewIdentity,
   registerApiAccount,
 } from '../../support/apiAccount';
 import {
@@ -70,19 +71,20 @@ test('the new device sees counts and nothing else of the old one', async () => {
   const invite = await alice.callRoute('createInvite');
 
   const session = await createApiSession(server, alice.phone);
+  const { identityPublicKey } = await publishNewIdentity(session);
   await expectRejection(alice.callRoute('getAccount'), 'session_replaced');
   expect(await session.callRoute('getAccount')).toEqual({
     userId: alice.userId,
     phone: alice.phone,
     profile: null,
     isListed: false,
-    identityPublicKey: null,
+    identityPublicKey,
     pendingConfirmations: { colleagueCount: 1, groupCount: 0 },
     concealedBlockCount: 1,
   });
   expect(await getOnlyContact(bob)).toMatchObject({
     state: 'unconfirmed',
-    identityPublicKey: null,
+    identityPublicKey,
     claimedFullName: null,
   });
 
@@ -202,11 +204,63 @@ test('a connection is deleted when both sides register again, even at the same t
     registerAgain(bob),
   ])) {
     expect(await listContacts(device)).toEqual([]);
-    expect(
-      (await device.callRoute('getAccount')).pendingConfirmations
-        .colleagueCount,
-    ).toBe(0);
+    expect(await device.callRoute('getAccount')).toMatchObject({
+      pendingConfirmations: { colleagueCount: 0 },
+      lostConnectionCount: 1,
+    });
   }
+});
+
+test('a rejection counts once as a lost connection, and only for that device', async () => {
+  const [alice, bob] = await registerConnectedPair(server);
+  const newAlice = await registerAgain(alice);
+  const contact = await getOnlyContact(bob);
+  await bob.callRoute('declineConnection', contact);
+  await bob.callRoute('declineConnection', contact);
+  expect((await newAlice.callRoute('getAccount')).lostConnectionCount).toBe(1);
+  const thirdDevice = await registerAgain(alice);
+  expect(await thirdDevice.callRoute('getAccount')).not.toHaveProperty(
+    'lostConnectionCount',
+  );
+});
+
+describe('deleting the account from a new device', () => {
+  const expectHold = (device: ApiAccount, retryAfterMs: number) =>
+    expectRejection(device.callRoute('deleteAccount'), 'invalid_state', {
+      limitName: 'deletionHold',
+      retryAfterMs,
+    });
+
+  test('is rejected for 30 days while no colleague has confirmed it', async () => {
+    const [alice, bob] = await registerConnectedPair(server);
+    const newHolder = await registerAgain(alice);
+    await expectHold(newHolder, 30 * DAY_MS);
+    server.clock.advanceTime(30 * DAY_MS - 1);
+    await expectHold(newHolder, 1);
+    expect(await listContactStates(bob)).toEqual(['unconfirmed']);
+    server.clock.advanceTime(1);
+    await newHolder.callRoute('deleteAccount');
+    expect(await listContacts(bob)).toEqual([]);
+  });
+
+  test('succeeds after one of two colleagues has confirmed it', async () => {
+    const [alice, bob] = await registerConnectedPair(server);
+    await connectAccounts(alice, await registerApiAccount(server));
+    const newAlice = await registerAgain(alice);
+    await confirmDevice(bob, newAlice);
+    await newAlice.callRoute('deleteAccount');
+    expect(await listContacts(bob)).toEqual([]);
+  });
+
+  test('is not released by a connection that the new holder made', async () => {
+    const [alice] = await registerConnectedPair(server);
+    const laterConnection = await registerApiAccount(server);
+    await connectAccounts(await registerAgain(alice), laterConnection);
+    server.clock.advanceTime(HOUR_MS);
+    const newHolder = await registerAgain(alice);
+    await confirmDevice(laterConnection, newHolder);
+    await expectHold(newHolder, 30 * DAY_MS - HOUR_MS);
+  });
 });
 
 test('a blocked colleague who confirms the new device is still blocked', async () => {
@@ -235,7 +289,7 @@ test('registering again does not escape a block', async () => {
 test('a request that was authenticated before the replacement cannot write after it', async () => {
   const alice = await registerApiAccount(server);
   const session = await authenticateSession(server.context, alice.sessionToken);
-  await createApiSession(server, alice.phone);
+  await registerAgain(alice);
   await expectRejection(
     updateProfile(server.context, session, {
       fullName: 'Late',

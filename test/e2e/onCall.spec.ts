@@ -1,0 +1,78 @@
+import { HOUR_MS } from '@wardline/protocol';
+import { setAccountVerified } from '../../server/src/accounts/operatorService';
+import { expect, expectAccessible, test } from './support';
+import { getField, getListRow, getTab, openTab } from './support/commonSteps';
+import { getConversationPage } from './support/conversationSteps';
+
+test.use({ serverOptions: {} });
+
+const SMALL_PHONE = { width: 360, height: 640 };
+
+test('teams: an unknown on-call specialist gets a message in 5 taps', async ({
+  createClinician,
+  openDevice,
+  server,
+}) => {
+  const [referrer, specialist, unverified] = await Promise.all([
+    createClinician('Rita Rao', { organisation: 'St Anne’s Hospital' }),
+    createClinician('Zara Quinn', {
+      specialisation: 'Cardiologist',
+      organisation: 'St. Annes',
+    }),
+    createClinician('Abe Adler', { profession: 'student' }),
+    createClinician('Cy Dunn', { specialisation: 'Cardiology' }),
+  ]);
+  for (const { userId } of [referrer, specialist]) {
+    await setAccountVerified(server.context, userId, true);
+  }
+  await unverified.session.profiles.setAvailability({
+    status: 'on_call',
+    endsAt: Date.now() + HOUR_MS,
+    onCall: { role: 'Cardiology Registrar' },
+  });
+  const specialistDevice = await openDevice(specialist, SMALL_PHONE);
+  await openTab(specialistDevice, 'Settings');
+  await specialistDevice.getButton(/^Availability/).click();
+  await specialistDevice.page.getByRole('radio', { name: 'On call' }).click();
+  await getField(specialistDevice, 'Role').fill(' Cardiology  Registrar ');
+  await getField(specialistDevice, 'Bleep').fill('2041');
+  await specialistDevice.page
+    .getByRole('switch', { name: /^Accept verified/ })
+    .click();
+  await expectAccessible(specialistDevice.page);
+  await specialistDevice.getButton('Save').click();
+  await openTab(specialistDevice, 'Chats');
+
+  const device = await openDevice(referrer, SMALL_PHONE);
+  const { page } = device;
+  await page.evaluate(() => {
+    window.tapCount = 0;
+    addEventListener('pointerdown', () => window.tapCount++, true);
+  });
+  await getTab(device, 'Contacts').click();
+  await page.getByRole('searchbox').click();
+  await page.keyboard.type('on call cardiology');
+  await expect(page.getByTestId('contact-none')).toHaveText([
+    /Zara Quinn.*Verified.*On call until [^S]*Cardiology Registrar.*2041/s,
+    /Abe Adler.*Self-declared.*On call.*Self-declared: .?Cardiology Registrar/s,
+  ]);
+  await expectAccessible(page);
+  await device.getButton('Message Zara Quinn').click();
+  await getConversationPage(device).field.click();
+  await page.keyboard.type('New AF in bed 4');
+  await device.getButton('Send').click();
+  await expect(getListRow(specialistDevice, 'Rita Rao')).toContainText(
+    'New AF in bed 4',
+  );
+  expect(await page.evaluate(() => window.tapCount)).toBe(5);
+
+  await device.getButton('Back').click();
+  await page.getByRole('searchbox').fill('cardiology');
+  await expect(page.getByTestId(/^contact-/)).toHaveText([
+    /Zara Quinn/,
+    /Cy Dunn/,
+  ]);
+  await page.getByRole('checkbox', { name: 'My organisation' }).click();
+  await expect(device.getVisibleText('No new colleagues found')).toBeVisible();
+  await expect(page.getByTestId(/^contact-/)).toHaveText([/Zara Quinn/]);
+});
