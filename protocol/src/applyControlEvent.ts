@@ -166,7 +166,9 @@ function applyMemberAction(
   );
   const isAllowedForEveryMember =
     action.type === 'rotate_key' ||
-    action.type === (chain.kind === 'group' ? 'leave_group' : 'approve_member');
+    (chain.kind === 'group'
+      ? action.type === 'leave_group'
+      : action.type === 'approve_member' || action.type === 'close_group');
   assertRule(
     isAllowedForEveryMember || author.role === 'admin',
     'not_admin',

@@ -72,6 +72,8 @@ export const clientFrameSchema = z.discriminatedUnion('type', [
     requestId: idSchema,
     conversationId: idSchema,
     cursor: cursorSchema.nullable(),
+    /** Of the device's chain at `cursor`. It identifies the log once retention has deleted the cursor's event. */
+    chainHeadHash: hashSchema.optional(),
   }),
   z.object({ type: z.literal('ping') }),
 ]);

@@ -16,11 +16,13 @@ import { createKeyRotation } from '../services/messaging/log/keyRotation';
 import { createLogApplier } from '../services/messaging/log/logApplier';
 import type { LogServices } from '../services/messaging/log/logServices';
 import { createLogSync } from '../services/messaging/log/logSync';
+import { startForkRepair } from '../services/messaging/log/startForkRepair';
 import { startProfileTracking } from '../services/messaging/log/startProfileTracking';
 import { createSyncStatusReader } from '../services/messaging/log/syncStatus';
 import { createDelivery } from '../services/messaging/receipts/delivery';
 import { createReadReceipts } from '../services/messaging/receipts/readReceipts';
 import { startExpiryRestatement } from '../services/messaging/retention/expirySetting';
+import { startActionRepair } from '../services/messaging/sending/actionRepair';
 import { createAttachmentSender } from '../services/messaging/sending/attachmentSender';
 import { createComposer } from '../services/messaging/sending/composer';
 import { createMessageDeletion } from '../services/messaging/sending/messageDeletion';
@@ -78,6 +80,7 @@ export function createMessagingServices(
   const delivery = createDelivery(services);
   const conversationPreviews = createConversationPreviews(services, delivery);
   startOutboxSender(services);
+  startForkRepair(services);
   startExpiryRestatement(services, composer);
   return {
     ...services,
@@ -86,6 +89,7 @@ export function createMessagingServices(
     attachments,
     sendWithAttachments,
     delivery,
+    sentActionProjection: startActionRepair(services, delivery),
     conversationPreviews,
     messageDeletion: createMessageDeletion(services, composer),
     resender: createMessageResender(

@@ -10,6 +10,7 @@ import { ReadOnlyBar } from '../components/composer/ReadOnlyBar';
 import { ConversationHeader } from '../components/conversation/ConversationHeader';
 import { MessageList } from '../components/conversation/MessageList';
 import { PinnedBar } from '../components/conversation/PinnedBar';
+import { PendingRemovalNotice } from '../components/conversation/PendingRemovalNotice';
 import { RecipientNotice } from '../components/conversation/RecipientNotice';
 import { StateReviewBar } from '../components/conversation/StateReviewBar';
 import { useMessageHandlers } from '../components/conversation/useMessageHandlers';
@@ -218,9 +219,12 @@ function TimelineScreen({
             {peerId !== null && !restriction && (
               <AvailabilityNotice userId={peerId} />
             )}
-            {restriction === 'recipient_unconfirmed' && peerId !== null && (
-              <RecipientNotice peerId={peerId} />
-            )}
+            {restriction === 'recipient_unconfirmed' &&
+              (peerId === null ? (
+                <PendingRemovalNotice conversationId={conversationId} />
+              ) : (
+                <RecipientNotice peerId={peerId} />
+              ))}
             <DraftsBar
               timeline={timeline}
               onOpenCorrection={ref => handlers.openSheet('correction', ref)}
@@ -231,7 +235,7 @@ function TimelineScreen({
             ) : readOnlyReason ? (
               <ReadOnlyBar
                 reason={readOnlyReason}
-                isDirectConversation={peerId !== null}
+                conversationId={conversationId}
               />
             ) : (
               <Composer

@@ -190,7 +190,7 @@ function isAllowed({ chain, author, target, action }) {
       promote_member: canManage && targetRole === 'member',
       leave_group: isGroup && authorRole,
       rename_group: canManage && chain.rotationHash,
-      close_group: canManage,
+      close_group: isGroup ? canManage : canWrite,
       rotate_key: canWrite && (isGroup || chain.members.length === 2),
       suspend_membership:
         targetRole || (isTargetSuspended && action.reason === 'deleted'),

@@ -23,7 +23,7 @@ const ACCEPTED_ACTIONS_BY_ROUTE = [
     'appendControlEvents',
     {
       group: ['rename_group', 'close_group', 'rotate_key'],
-      direct: ['approve_member', 'rotate_key'],
+      direct: ['approve_member', 'close_group', 'rotate_key'],
     },
   ],
 ] as const;

@@ -1,6 +1,7 @@
 import {
   type ClientFrameOf,
   type Cursor,
+  hashControlEvent,
   type MemberWatermark,
   removeRange,
   type SequenceRange,
@@ -39,8 +40,8 @@ function intersectRanges(
 
 /** Sequences are gapless, so one within the log that has no event was deleted by retention. */
 async function isCursorRecognised(
-  database: Database,
-  conversationId: string,
+  { crypto, database }: Pick<ServerContext, 'crypto' | 'database'>,
+  { conversationId, chainHeadHash }: ClientFrameOf<'sync'>,
   cursor: Cursor,
   head: Cursor,
 ): Promise<boolean> {
@@ -52,7 +53,21 @@ async function isCursorRecognised(
     union all
     select event_id from control_events where conversation_id = ${conversationId} and sequence = ${cursor.sequence}
   `.execute(database);
-  return rows.every(row => row.event_id === cursor.eventId);
+  if (rows.length > 0 || !chainHeadHash) {
+    return rows.every(row => row.event_id === cursor.eventId);
+  }
+  const controlEvent = await database
+    .selectFrom('control_events')
+    .select('body')
+    .where('conversation_id', '=', conversationId)
+    .where('sequence', '<=', cursor.sequence)
+    .orderBy('sequence', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return (
+    !!controlEvent &&
+    hashControlEvent(crypto, controlEvent.body) === chainHeadHash
+  );
 }
 
 /** Returns the last event that fits a page, or null when all of `range` fits. */
@@ -184,8 +199,9 @@ async function loadClaimedHead(
 export async function syncConversation(
   context: Pick<ServerContext, 'clock' | 'config' | 'crypto' | 'database'>,
   device: Device,
-  { requestId, conversationId, cursor }: ClientFrameOf<'sync'>,
+  frame: ClientFrameOf<'sync'>,
 ): Promise<ServerFrameOf<'sync_page' | 'log_reset'>> {
+  const { requestId, conversationId, cursor } = frame;
   const { database } = context;
   if (!cursor) {
     await applyDeferredSuspensions(context, device, conversationId);
@@ -193,8 +209,7 @@ export async function syncConversation(
   const head = await loadClaimedHead(database, device, conversationId);
   if (
     !head ||
-    (cursor &&
-      !(await isCursorRecognised(database, conversationId, cursor, head)))
+    (cursor && !(await isCursorRecognised(context, frame, cursor, head)))
   ) {
     const chain = await database
       .selectFrom('chains')

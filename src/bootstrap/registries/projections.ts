@@ -16,6 +16,7 @@ export function listProjections(session: Session): Projection[] {
     session.conversationPreviews.projection,
     createReferralPreviewProjection(session),
     session.delivery.projection,
+    session.sentActionProjection,
     session.expiryProjection,
     session.attachments.projection,
     session.media.projection,

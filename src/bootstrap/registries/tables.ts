@@ -39,6 +39,7 @@ export { conversationPreviewsTables } from '../../services/messaging/conversatio
 export { conversationSettingsTables } from '../../services/messaging/conversations/conversationSettings';
 export { conversationTables } from '../../services/messaging/conversations/conversationStore';
 export { epochKeysTables } from '../../services/messaging/conversations/epochKeys';
+export { forkTables } from '../../services/messaging/conversations/forkStore';
 export { draftFilesTables } from '../../services/messaging/drafts/draftFiles';
 export { draftIndexTables } from '../../services/messaging/drafts/draftIndex';
 export { draftsTables } from '../../services/messaging/drafts/drafts';
@@ -56,6 +57,7 @@ export { expirySettingTables } from '../../services/messaging/retention/expirySe
 export { expiryWaitListTables } from '../../services/messaging/retention/expiryWaitList';
 export { messageExpiryTables } from '../../services/messaging/retention/messageExpiry';
 export { resendMessageTables } from '../../services/messaging/sending/resendMessage';
+export { sentActionsTables } from '../../services/messaging/sending/sentActions';
 export { appliedMessagesTables } from '../../services/messaging/timeline/appliedMessages';
 export { conversationActivityTables } from '../../services/messaging/timeline/conversationActivity';
 export { timelineTables } from '../../services/messaging/timeline/timelineStore';

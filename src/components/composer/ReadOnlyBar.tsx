@@ -1,5 +1,7 @@
+import { listAllMembers } from '@wardline/protocol';
 import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
 import type { SendRestriction } from '../../services/messaging/conversations/sendRestriction';
 import { createThemedStyles, useTheme } from '../../theme';
@@ -7,15 +9,19 @@ import { AppText } from '../../ui';
 
 interface ReadOnlyBarProps {
   reason: Exclude<SendRestriction, 'recipient_unconfirmed'>;
-  /** A direct conversation closes only when the peer's account is deleted. */
-  isDirectConversation: boolean;
+  conversationId: string;
 }
 
 /** Replaces the composer. A stored draft is kept for when the conversation is writable again. */
-export function ReadOnlyBar({
-  reason,
-  isDirectConversation,
-}: ReadOnlyBarProps) {
+export function ReadOnlyBar({ reason, conversationId }: ReadOnlyBarProps) {
+  // A direct conversation loses a member only when that account is deleted.
+  const directMemberCount = useLiveQuery(
+    ({ conversations }) => {
+      const chain = conversations.chains.get(conversationId);
+      return chain?.kind === 'direct' ? listAllMembers(chain).length : null;
+    },
+    [conversationId],
+  );
   const { colors } = useTheme();
   const styles = useStyles();
   return (
@@ -29,8 +35,12 @@ export function ReadOnlyBar({
         tone="secondary"
         style={styles.text}
       >
-        {isDirectConversation && reason === 'conversation_closed'
-          ? t('composer.peerDeleted')
+        {directMemberCount !== null && reason === 'conversation_closed'
+          ? t(
+              directMemberCount < 2
+                ? 'composer.peerDeleted'
+                : 'composer.conversationEnded',
+            )
           : t(`composer.readOnlyReasons.${reason}`)}
       </AppText>
     </View>

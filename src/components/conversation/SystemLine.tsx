@@ -14,6 +14,7 @@ import { usePayloadViews } from '../payloads/usePayloadViews';
 const GAP_KINDS: Record<GapNotice['kind'] | 'thread_gap', true> = {
   entries_lost: true,
   key_missing: true,
+  branch_adopted: true,
   log_restored: true,
   membership_gap: true,
   messages_missed: true,
@@ -25,6 +26,8 @@ const WARNING_KINDS: readonly NoticeEntry['notice']['kind'][] = [
   'key_mismatch',
   'stale_reopening',
   'own_stale_conclusion',
+  'admission_lost',
+  'conversation_replaced',
 ];
 
 export function SystemLine({ entry }: { entry: NoticeEntry }) {

@@ -65,6 +65,9 @@ export function describeNotice(
 
   switch (notice.kind) {
     case 'log_restored':
+    case 'branch_adopted':
+    case 'admission_lost':
+    case 'conversation_replaced':
     case 'entries_lost':
     case 'membership_gap':
     case 'key_missing':

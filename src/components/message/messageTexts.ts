@@ -37,6 +37,7 @@ export const messageTexts = {
   'dropReason:message_deleted': () =>
     t('droppedActions.reasons.message_deleted'),
   'dropReason:already_sent': () => t('droppedActions.reasons.already_sent'),
+  'dropReason:not_delivered': () => t('droppedActions.reasons.not_delivered'),
   'dropReason:not_allowed': () => t('droppedActions.reasons.not_allowed'),
   'dropReason:not_member': () => t('droppedActions.reasons.not_member'),
   'dropReason:conversation_closed': () =>

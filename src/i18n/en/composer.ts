@@ -13,6 +13,9 @@ export const composer = {
     'Too long by {{count}} characters. A message holds up to {{limit, number}}.',
   recipientUnavailable:
     '{{name, isolate}} can’t receive messages at the moment. What you send will wait on this phone.',
+  removalPending:
+    'Restoring the server put {{people}} back in this group. What you send will wait on this phone until an admin removes them.',
+  conversationEnded: 'This chat has ended',
   peerDeleted: 'This person has left Wardline',
   readOnlyReasons: {
     not_member: 'You’re no longer in this chat',
@@ -21,9 +24,9 @@ export const composer = {
     session_replaced:
       'Your account is now on another phone. This one is read-only.',
     invalid_chain:
-      'Sending is off: a change to this chat couldn’t be verified. Update Wardline or ask {{administrator}}.',
+      'Sending is off: a change to this chat couldn’t be verified. Start a new chat or ask {{administrator}}.',
     conflicting_chain:
-      'Sending is off: this phone and the server disagree about who is in this chat. Ask {{administrator}}.',
+      'Sending is off: this phone and the server disagree about who is in this chat. Start a new chat or ask {{administrator}}.',
     unsupported_event:
       'Update Wardline to send and receive new messages in this chat.',
     untrusted_inviter:

@@ -33,6 +33,7 @@ export const gaps = {
       messages_missed: 'messages expired before reaching this phone',
       log_restored: 'the server was restored from a backup',
       key_missing: 'this phone had no key for some messages',
+      branch_adopted: 'restoring the server lost changes to this chat',
       entries_lost: 'this phone lost power before it had saved messages',
     },
   },

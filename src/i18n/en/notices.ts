@@ -76,6 +76,12 @@ export const notices = {
   membership_gap: 'This phone missed anything sent while you weren’t a member',
   key_missing: 'This phone had no key for some messages and changes',
   thread_gap: 'This phone may have missed replies or changes to this case',
+  branch_adopted:
+    'Recent changes to this chat’s members, admins or name were lost when the server was restored. Check them in Chat info',
+  admission_lost:
+    'Your place in this group was lost when the server was restored. Ask an admin to add you again',
+  conversation_replaced:
+    'This chat has ended. Choose this colleague in Contacts to carry on in a new one',
   entries_lost:
     'This phone lost power before it had saved some recent messages. Ask your colleagues to send them again',
   unsupported_setting:

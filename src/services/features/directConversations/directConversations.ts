@@ -1,15 +1,18 @@
 import {
   hasErrorCode,
+  listAllMembers,
   type MemberIdentity,
   ProtocolError,
 } from '@wardline/protocol';
 import pLimit from 'p-limit';
 import { createId } from '../../infrastructure/runtime/createId';
 import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTask';
+import { exitUnverifiedChain } from '../../messaging/log/exitUnverifiedChain';
 import type { LogServices } from '../../messaging/log/logServices';
 
 type DirectConversationsDependencies = Pick<
   LogServices,
+  | 'api'
   | 'contacts'
   | 'conversations'
   | 'crypto'
@@ -27,12 +30,32 @@ export function createDirectConversations(
   const { crypto, identity, scheduler } = services;
   const runExclusively = pLimit(1);
 
+  /** An update of the app ends `unsupported_event`. */
+  function hasPermanentFault(conversationId: string): boolean {
+    const { fault } = conversations.getConversation(conversationId);
+    return fault !== null && fault !== 'unsupported_event';
+  }
+
+  /** False for a conversation that the deletion of the peer's account has closed. */
+  function needsReplacement(conversationId: string): boolean {
+    const chain = conversations.chains.get(conversationId);
+    return (
+      hasPermanentFault(conversationId) ||
+      conversations.detachedFlags.get(conversationId) ||
+      (!!chain?.isClosed && listAllMembers(chain).length === 2)
+    );
+  }
+
   function findDirectConversation(peerId: string): string | null {
-    return conversations.directConversationIds.get(peerId) ?? null;
+    const conversationId = conversations.directConversationIds.get(peerId);
+    return conversationId && !needsReplacement(conversationId)
+      ? conversationId
+      : null;
   }
 
   async function createDirectConversation(
     peer: MemberIdentity,
+    closedIds: readonly string[] = [],
   ): Promise<string> {
     const conversationId = createId(crypto);
     const members = [
@@ -54,8 +77,14 @@ export function createDirectConversations(
       return conversationId;
     } catch (error) {
       // The peer created the conversation first, or an earlier attempt was committed without a response.
-      if (error instanceof ProtocolError && error.details.conversationId) {
-        await logSync.syncConversation(error.details.conversationId);
+      const existingId =
+        error instanceof ProtocolError && error.details.conversationId;
+      if (existingId) {
+        await logSync.syncConversation(existingId);
+        if (hasPermanentFault(existingId) && !closedIds.includes(existingId)) {
+          await exitUnverifiedChain(services, existingId, 'direct');
+          return createDirectConversation(peer, [...closedIds, existingId]);
+        }
       }
       return findDirectConversation(peer.userId) ?? Promise.reject(error);
     }

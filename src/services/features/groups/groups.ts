@@ -20,6 +20,7 @@ import {
 } from '../../infrastructure/e2ee/titleCipher';
 import { createId } from '../../infrastructure/runtime/createId';
 import { assertDefined } from '../../infrastructure/runtime/errors';
+import { exitUnverifiedChain } from '../../messaging/log/exitUnverifiedChain';
 import type { LogServices } from '../../messaging/log/logServices';
 import { getMainTimeline } from '../../messaging/model/refs';
 import type { Composer } from '../../messaging/sending/composer';
@@ -27,6 +28,7 @@ import { admitEligibleUsers } from './admitEligibleUsers';
 
 type GroupsDependencies = Pick<
   LogServices,
+  | 'api'
   | 'contacts'
   | 'conversations'
   | 'crypto'
@@ -34,6 +36,7 @@ type GroupsDependencies = Pick<
   | 'identity'
   | 'keyRotation'
   | 'serverClock'
+  | 'socket'
   | 'submitControlChange'
   | 'timelines'
   | 'userId'
@@ -43,21 +46,10 @@ type GroupsDependencies = Pick<
  * Group management. Each call needs the network, rejects with a `ProtocolError` when it violates a rule,
  * and is safe to repeat after a timeout: it skips whatever the chain already shows.
  */
-export function createGroups(
-  {
-    crypto,
-    identity,
-    serverClock,
-    userId,
-    conversations,
-    epochKeys,
-    contacts,
-    timelines,
-    keyRotation,
-    submitControlChange,
-  }: GroupsDependencies,
-  composer: Composer,
-) {
+export function createGroups(services: GroupsDependencies, composer: Composer) {
+  const { crypto, identity, serverClock, userId, conversations } = services;
+  const { contacts, timelines, keyRotation, submitControlChange } = services;
+
   function changeGroup(
     conversationId: string,
     buildAction: (chain: ChainState) => ControlAction | false,
@@ -202,11 +194,15 @@ export function createGroups(
       ),
 
     leaveGroup: (conversationId: string) =>
-      changeGroup(
-        conversationId,
-        chain =>
-          conversations.includesThisDevice(chain) && { type: 'leave_group' },
-      ),
+      conversations.getConversation(conversationId).fault
+        ? exitUnverifiedChain(services, conversationId, 'group')
+        : changeGroup(
+            conversationId,
+            chain =>
+              conversations.includesThisDevice(chain) && {
+                type: 'leave_group',
+              },
+          ),
 
     closeGroup: (conversationId: string) =>
       changeGroup(
@@ -220,8 +216,16 @@ export function createGroups(
     ): Promise<void> {
       const title = parseTitle(titleText);
       await keyRotation.supplyEpochKey(conversationId);
+      let hasMembersChanged = false;
       await changeGroup(conversationId, chain => {
-        const epochKey = epochKeys.get(conversationId);
+        const epochKey = keyRotation.getSendingKey(conversationId);
+        hasMembersChanged =
+          !chain.rotationHash &&
+          !chain.isClosed &&
+          conversations.includesThisDevice(chain);
+        if (hasMembersChanged) {
+          return false;
+        }
         if (!epochKey) {
           throw new ProtocolError(
             getSendRejection(chain, userId) ?? 'stale_epoch',
@@ -243,6 +247,9 @@ export function createGroups(
           ),
         };
       });
+      if (hasMembersChanged) {
+        await groups.renameGroup(conversationId, titleText);
+      }
     },
   };
   return groups;

@@ -1,9 +1,11 @@
 import {
+  addRange,
   type ChainState,
   type ConversationKind,
   type Cursor,
   findMember,
   isAdmin,
+  removeRange,
   type SequenceRange,
   type SignedControlEvent,
 } from '@wardline/protocol';
@@ -15,6 +17,7 @@ import {
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import { INDEX_BY_CONVERSATION } from '../model/partitioning';
 import type { SenderRights } from '../model/types';
+import { createForkStore } from './forkStore';
 
 /** "My notes" exists only on this device and has no log. */
 export const NOTES_CONVERSATION_ID = 'notes';
@@ -54,6 +57,8 @@ export interface LogState {
   readonly generation: number;
   /** True while the log is being fetched again after a restore. */
   readonly isReplaying: boolean;
+  /** The number of control events that the replay has passed. */
+  readonly replayedChainLength?: number;
 }
 
 const UNKNOWN_CONVERSATION: Conversation = {
@@ -133,6 +138,8 @@ export function createConversationStore({
   const conversations = store.openTable(conversationTables.conversation);
   const chains = store.openTable(conversationTables.chain);
   const logStates = store.openTable(conversationTables.logState);
+  const memberEpochs = store.openTable(conversationTables.memberEpochs);
+  const forkStore = createForkStore(store, chains.get);
 
   function getConversation(conversationId: string): Conversation {
     return conversationId === NOTES_CONVERSATION_ID
@@ -145,7 +152,8 @@ export function createConversationStore({
     return (
       !!chain &&
       findMember(chain, identity.userId)?.identityPublicKey ===
-        identity.identityPublicKey
+        identity.identityPublicKey &&
+      !forkStore.detachedFlags.get(chain.conversationId)
     );
   }
 
@@ -174,8 +182,9 @@ export function createConversationStore({
       conversationTables.endorsedAdmissionHash,
     ),
     /** For each user, the epochs in which it was an active member. */
-    memberEpochs: store.openTable(conversationTables.memberEpochs),
+    memberEpochs,
     logStates,
+    ...forkStore,
 
     getConversation,
     includesThisDevice,
@@ -210,6 +219,22 @@ export function createConversationStore({
       isGroupAdmin: isGroupAdmin(conversationId, userId),
       isManager: canManageConversation(conversationId, userId),
     }),
+
+    updateMemberEpochs({ conversationId, epoch, members }: ChainState): void {
+      const futureEpochs = [epoch, Number.MAX_SAFE_INTEGER] as const;
+      const epochsByUserId = Object.fromEntries(
+        Object.entries(memberEpochs.get(conversationId)).map(
+          ([memberId, ranges]) => [memberId, removeRange(ranges, futureEpochs)],
+        ),
+      );
+      for (const member of members) {
+        epochsByUserId[member.userId] = addRange(
+          epochsByUserId[member.userId] ?? [],
+          futureEpochs,
+        );
+      }
+      memberEpochs.set(conversationId, epochsByUserId);
+    },
 
     updateConversation(
       conversationId: string,

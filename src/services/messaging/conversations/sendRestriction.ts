@@ -35,6 +35,9 @@ export function getSendRestriction(
   if (getSessionPhase() === 'replaced') {
     return 'session_replaced';
   }
+  if (conversations.detachedFlags.get(conversationId)) {
+    return 'not_member';
+  }
   if (kind === 'notes' || fault) {
     return fault;
   }
@@ -49,7 +52,10 @@ export function getSendRestriction(
     peer && peer.identityPublicKey !== pinnedKeys.getPinnedKey(peer.userId);
   return (
     getSendRejection(chain, userId) ??
-    (hasUnpinnedPeer ? 'recipient_unconfirmed' : null)
+    (hasUnpinnedPeer ||
+    conversations.listExcludedUserIds(conversationId).length > 0
+      ? 'recipient_unconfirmed'
+      : null)
   );
 }
 

@@ -75,7 +75,9 @@ export function settleItem(
   const action = isContentPayload(payload)
     ? 'mark_urgent'
     : payloads.getUserAction(payload);
-  const reason = rejection ?? findDropReason(services, item, subject);
+  const reason =
+    rejection ??
+    (item.repeatCount ? null : findDropReason(services, item, subject));
   const isRedundant =
     (action === 'delete' && !subject) || outbox.isSuperseded(item);
   store.runTransaction(() => {

@@ -13,14 +13,6 @@ import type { MessageStores } from '../stores/messageStores';
 import { settleOwnEvent } from './actionOutcome';
 import type { PayloadApplier } from './payloadApplier';
 
-/** A sender's counter starts again with each new device, so the epoch of its admission is the more significant part. */
-export function computeSenderOrder(
-  admittedEpoch: number,
-  counter: number,
-): number {
-  return admittedEpoch * 2 ** 32 + counter;
-}
-
 type MessageApplierDependencies = Pick<
   MessageStores,
   | 'conversationSettings'
@@ -60,15 +52,20 @@ export function createMessageApplier(
   function openEvent(event: MessageLogEvent) {
     const { conversationId, messageId, senderId, sentAt } = event;
     const chain = conversations.chains.get(conversationId);
-    const sender = chain && findMember(chain, senderId);
+    const sender =
+      chain &&
+      !conversations.listExcludedUserIds(conversationId).includes(senderId)
+        ? findMember(chain, senderId)
+        : undefined;
     const epochKey = epochKeys.get(conversationId);
     const plaintext =
       sender && epochKey?.epoch === event.epoch
         ? decryptMessage(crypto, sender.identityPublicKey, epochKey, event)
         : null;
     const outboxItem = senderId === userId ? outbox.getItem(event) : undefined;
-    const order = computeSenderOrder(
-      sender?.admittedEpoch ?? 0,
+    const order = conversations.getSenderOrder(
+      conversationId,
+      senderId,
       (plaintext ?? outboxItem)?.counter ?? 0,
     );
     return {
@@ -86,13 +83,25 @@ export function createMessageApplier(
     };
   }
 
-  /** A correction that the restored log lacks keeps its old position, and so shows as not delivered. */
-  function moveToRestoredLog(event: MessageLogEvent): void {
+  /** For an event that the restored log has kept, or that was sent again. An entry follows only its latest revision. */
+  function moveToRestoredLog(
+    event: MessageLogEvent,
+    {
+      generation,
+      sequence = event.sequence,
+    }: Pick<LogPosition, 'generation'> & Partial<LogPosition>,
+  ): void {
     const position = getPosition(event);
     const message = timelines.findAffectedMessage(event);
     timelines.updatePosition(event, position);
-    if (message?.position && message.position.sequence <= event.sequence) {
+    if (
+      message?.position?.generation === generation &&
+      message.position.sequence === sequence
+    ) {
       timelines.replaceMessage({ ...message, position });
+    }
+    if (event.senderId === userId) {
+      outbox.removeItem(event);
     }
   }
 
@@ -148,7 +157,7 @@ export function createMessageApplier(
         applied &&
         applied.generation < conversations.getGeneration(conversationId)
       ) {
-        return moveToRestoredLog(event);
+        return moveToRestoredLog(event, applied);
       }
       // A record of this very event means that a power failure dropped its transaction from the main store.
       if (

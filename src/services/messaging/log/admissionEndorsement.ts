@@ -10,6 +10,7 @@ import {
 import { createId } from '../../infrastructure/runtime/createId';
 import { ignoreErrorCode } from '../../infrastructure/runtime/errors';
 import type { MessageStores } from '../stores/messageStores';
+import { isExitAction } from './exitUnverifiedChain';
 import { getInviterTrust } from './inviterTrust';
 
 /** The part of a log that has been verified but not applied. Kept so that each search fetches only new events. */
@@ -70,7 +71,7 @@ export function createEndorsementSearch(
         lookahead.chain &&
         event.authorId &&
         findMember(lookahead.chain, event.authorId);
-      if (lookahead.admissionHash && author) {
+      if (lookahead.admissionHash && author && !isExitAction(event.action)) {
         lookahead.authors.add(author);
       }
       lookahead.admissionHash ??= includesThisDevice(chain)

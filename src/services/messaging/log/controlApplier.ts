@@ -1,5 +1,4 @@
 import {
-  addRange,
   type AppliedControlEvent,
   applyControlEvent,
   type ChainState,
@@ -11,7 +10,6 @@ import {
   isUnsupportedControlEvent,
   MAX_EPOCH_AGE_MS,
   ProtocolError,
-  removeRange,
 } from '@wardline/protocol';
 import {
   computeEpochCommitment,
@@ -27,6 +25,7 @@ import { setListMembership } from '../../infrastructure/runtime/lists';
 import { ChainFaultError } from '../conversations/conversationStore';
 import { getMainTimeline } from '../model/refs';
 import type { MessageStores } from '../stores/messageStores';
+import { updateForkState } from './branchAdoption';
 import { getControlNotices } from './controlNotices';
 import { getInviterTrust, UntrustedInviterError } from './inviterTrust';
 
@@ -122,26 +121,6 @@ export function createControlApplier(services: ControlApplierDependencies) {
     }
   }
 
-  function updateMemberEpochs({
-    conversationId,
-    epoch,
-    members,
-  }: ChainState): void {
-    const futureEpochs = [epoch, Number.MAX_SAFE_INTEGER] as const;
-    const epochsByUserId = Object.fromEntries(
-      Object.entries(memberEpochs.get(conversationId)).map(
-        ([memberId, ranges]) => [memberId, removeRange(ranges, futureEpochs)],
-      ),
-    );
-    for (const member of members) {
-      epochsByUserId[member.userId] = addRange(
-        epochsByUserId[member.userId] ?? [],
-        futureEpochs,
-      );
-    }
-    memberEpochs.set(conversationId, epochsByUserId);
-  }
-
   function storeTitle(
     { conversationId, titleCommitment }: ChainState,
     key: string | undefined,
@@ -209,6 +188,7 @@ export function createControlApplier(services: ControlApplierDependencies) {
     const { action } = event;
     const wasMember = includesThisDevice(previousChain);
     chains.set(conversationId, chain);
+    updateForkState(services, previousChain, applied);
     controlEvents.set(`${conversationId}/${event.index}`, logEvent.control);
     if (!wasMember) {
       if (!includesThisDevice(chain)) {
@@ -236,7 +216,7 @@ export function createControlApplier(services: ControlApplierDependencies) {
       store.requestCompaction();
     }
     if (action.type !== 'rotate_key') {
-      updateMemberEpochs(chain);
+      conversations.updateMemberEpochs(chain);
     } else if (secret) {
       storeEpochKey(chain, action, secret, sentAt);
     }

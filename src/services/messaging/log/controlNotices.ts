@@ -52,7 +52,10 @@ export function getControlNotices(
   event: ControlEvent,
   title: string | null,
 ): Notice[] {
-  const notice = describeAction(event, title);
+  const notice: Notice | null =
+    chain.kind === 'direct' && event.action.type === 'close_group'
+      ? { kind: 'conversation_replaced' }
+      : describeAction(event, title);
   const [oldestMember] = chain.members;
   const isSuccession =
     previousChain &&

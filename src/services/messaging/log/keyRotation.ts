@@ -58,20 +58,39 @@ export function createKeyRotation(
     keyRotationTables.unreadableConversationIds,
   );
 
+  /** The server hides the prekey of a member whose admission is pending, so a new key can reach fewer members than the uploaded one. */
+  function createRotationChange(conversationId: string) {
+    const isOptional =
+      conversations.forkStates.get(conversationId).dueRotation === 'any' &&
+      epochKeys.get(conversationId);
+    const cancelRotation = () =>
+      conversations.updateForkState(conversationId, { dueRotation: null });
+    return isOptional ? { onOmission: cancelRotation } : {};
+  }
+
   function rotateKeyIf(
     conversationId: string,
     isRotationDue: (chain: ChainState) => boolean,
   ): Promise<void> {
     return submitControlChange(conversationId, chain =>
-      chain && !getSendRejection(chain, userId) && isRotationDue(chain)
-        ? {}
+      chain &&
+      conversations.includesThisDevice(chain) &&
+      !getSendRejection(chain, userId) &&
+      isRotationDue(chain)
+        ? createRotationChange(conversationId)
         : null,
     );
   }
 
-  /** Rotates when the current epoch has no key yet, or this device lacks it. */
+  /** After a restore, a stored key can be valid only for receiving. */
+  const getSendingKey = (conversationId: string) =>
+    conversations.forkStates.get(conversationId).dueRotation
+      ? undefined
+      : epochKeys.get(conversationId);
+
+  /** Rotates unless this device has a key under which it may send. */
   function supplyEpochKey(conversationId: string): Promise<void> {
-    return rotateKeyIf(conversationId, () => !epochKeys.get(conversationId));
+    return rotateKeyIf(conversationId, () => !getSendingKey(conversationId));
   }
 
   const repairedEpochs = new Map<string, number | undefined>();
@@ -142,6 +161,7 @@ export function createKeyRotation(
   });
 
   return {
+    getSendingKey,
     supplyEpochKey,
 
     async rotateExpiredKey(conversationId: string): Promise<void> {

@@ -8,7 +8,9 @@ import {
 import { openEpochSecret } from '../../infrastructure/e2ee/epochSecret';
 import type { MessageApplier } from '../inbox/messageApplier';
 import type { MessageStores } from '../stores/messageStores';
+import { abandonBranch, isForkEvent, readLocalBranch } from './branchAdoption';
 import { createControlApplier } from './controlApplier';
+import { recordReplayedEvent } from './logRecovery';
 
 type LogApplierDependencies = Pick<
   MessageStores,
@@ -85,6 +87,7 @@ export function createLogApplier(
     if (
       event.sequence > conversations.getCursorSequence(event.conversationId)
     ) {
+      conversations.detachedFlags.setIfChanged(event.conversationId, false);
       recordMissedMessages(
         event.conversationId,
         event.sequence - 1,
@@ -126,10 +129,21 @@ export function createLogApplier(
           logEvent.sealedKey,
         ));
     }
+    const localBranch =
+      event &&
+      isForkEvent(services, logEvent, event.index) &&
+      (await readLocalBranch(services, conversationId, event.index));
+    // An invalid event also rolls back the change of branch.
     store.runTransaction(() =>
-      applyOnce(logEvent, () =>
-        applyControlLogEvent(logEvent, event?.index ?? null, secret),
-      ),
+      applyOnce(logEvent, () => {
+        if (localBranch) {
+          abandonBranch(services, localBranch);
+        }
+        applyControlLogEvent(logEvent, event?.index ?? null, secret);
+        if (event) {
+          recordReplayedEvent(services, logEvent, event);
+        }
+      }),
     );
   }
 

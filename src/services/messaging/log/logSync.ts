@@ -1,5 +1,6 @@
 import {
   type ConversationHead,
+  type Cursor,
   hasErrorCode,
   type LogEvent,
   ProtocolError,
@@ -23,7 +24,12 @@ import { createChainFaults } from './chainFaults';
 import type { HistoryRepair } from './historyRepair';
 import { UntrustedInviterError } from './inviterTrust';
 import type { LogApplier } from './logApplier';
-import { recoverFromRestore, uploadChain } from './logRecovery';
+import {
+  abandonUnreplayedEvents,
+  recordLostAdmission,
+  startReplay,
+  uploadChain,
+} from './logRecovery';
 
 const MAX_CONCURRENT_FETCH_COUNT = 4;
 
@@ -43,6 +49,9 @@ type LogSyncDependencies = Pick<
   | 'contacts'
   | 'conversations'
   | 'crypto'
+  | 'epochKeys'
+  | 'gaps'
+  | 'identity'
   | 'ownWatermarks'
   | 'pinnedKeys'
   | 'profiles'
@@ -51,6 +60,7 @@ type LogSyncDependencies = Pick<
   | 'socket'
   | 'store'
   | 'timelines'
+  | 'unread'
 >;
 
 /** Keeps each local log synchronised with the server's: pushed events while they are contiguous, pages after a gap. */
@@ -72,6 +82,7 @@ export function createLogSync(
   const lastPages = createEventChannel<{
     readonly conversationId: string;
     readonly page: ServerFrameOf<'sync_page'>;
+    readonly endsReplay: boolean;
   }>();
   const completeSyncs = createEventChannel<ServerFrameOf<'ready'>>();
   /** By `conversationId`. In memory, because it records that the store rejects writes. */
@@ -89,16 +100,19 @@ export function createLogSync(
     }
   }
 
-  async function requestPage(
-    conversationId: string,
-    cursor = logStates.get(conversationId).cursor,
-  ) {
+  /** `pageCursor` is the end of a page that has yet to be applied. */
+  async function requestPage(conversationId: string, pageCursor?: Cursor) {
+    const { cursor, isReplaying } = logStates.get(conversationId);
     try {
       return await socket.sendRequest({
         type: 'sync',
         requestId: createId(crypto),
         conversationId,
-        cursor,
+        cursor: pageCursor ?? cursor,
+        chainHeadHash:
+          pageCursor || isReplaying
+            ? undefined
+            : conversations.chains.get(conversationId)?.headHash,
       });
     } catch (error) {
       // The server lets former members sync, so this rejection means that it has lost this device's admission.
@@ -130,19 +144,28 @@ export function createLogSync(
     if (logStates.get(conversationId).isReplaying) {
       await uploadChain(services, conversationId, 0);
     }
-    let canRecover = true;
+    let recovery: 'not_started' | 'uploaded' | 'forked' = 'not_started';
     let prefetchedResponse: ReturnType<typeof requestPage> | null = null;
     for (;;) {
       const response: Awaited<ReturnType<typeof requestPage>> =
         await (prefetchedResponse ?? requestPage(conversationId));
       prefetchedResponse = null;
-      if (response.type === 'log_reset' && canRecover) {
+      if (response.type === 'log_reset' && recovery === 'forked') {
+        return recordLostAdmission(services, conversationId);
+      }
+      if (response.type === 'log_reset' && recovery === 'not_started') {
         // Without a local chain there is nothing to restore: this device has not been admitted.
         if (!conversations.chains.get(conversationId)) {
           return;
         }
-        canRecover = false;
-        await recoverFromRestore(services, conversationId, response);
+        recovery = (await uploadChain(
+          services,
+          conversationId,
+          response.chainLength,
+        ))
+          ? 'uploaded'
+          : 'forked';
+        startReplay(services, conversationId);
         continue;
       }
       if (response.type !== 'sync_page') {
@@ -163,13 +186,19 @@ export function createLogSync(
       );
       logApplier.skipToCursor(conversationId, response.cursor);
       if (!response.hasMore) {
+        await abandonUnreplayedEvents(services, conversationId);
         return store.runTransaction(() => {
+          const logState = logStates.get(conversationId);
           logStates.setIfChanged(conversationId, {
-            ...logStates.get(conversationId),
+            ...logState,
             isReplaying: false,
           });
           conversations.updateConversation(conversationId, { fault: null });
-          lastPages.emitEvent({ conversationId, page: response });
+          lastPages.emitEvent({
+            conversationId,
+            page: response,
+            endsReplay: logState.isReplaying,
+          });
         });
       }
     }

@@ -142,6 +142,7 @@ export interface DropReasons {
     | 'message_corrected'
     | 'message_deleted'
     | 'already_sent'
+    | 'not_delivered'
     | 'not_allowed'
     | 'not_member'
     | 'conversation_closed'
@@ -161,7 +162,14 @@ export interface DroppedActionNotice {
 export type GapNotice = Readonly<
   | { kind: 'messages_missed'; messageCount: number }
   // `entries_lost`: a power failure dropped entries that the log could not supply again.
-  | { kind: 'log_restored' | 'entries_lost' | 'membership_gap' | 'key_missing' }
+  | {
+      kind:
+        | 'log_restored'
+        | 'branch_adopted'
+        | 'entries_lost'
+        | 'membership_gap'
+        | 'key_missing';
+    }
 >;
 
 type CoreNotice = Readonly<
@@ -190,6 +198,8 @@ type CoreNotice = Readonly<
   // Only on the device of the admin who chose them.
   | { kind: 'members_not_added'; userIds: readonly string[] }
   | { kind: 'member_suspended'; userId: string; reason: SuspensionReason }
+  // `admission_lost`: the restored server's chain forked before this device's admission.
+  | { kind: 'admission_lost' | 'conversation_replaced' }
   | { kind: 'group_renamed'; actorId: string; title: string | null }
   | {
       kind: 'message_corrected';

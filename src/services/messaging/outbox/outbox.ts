@@ -232,6 +232,15 @@ export function createOutbox(
 
     addItem: (item: OutboxItem) => saveItem(item, 'added'),
 
+    /** Call inside a transaction. */
+    prependItem(item: OutboxItem): void {
+      const { conversationId, messageId } = item;
+      messageIds.set(conversationId, [
+        ...new Set([messageId, ...messageIds.get(conversationId)]),
+      ]);
+      saveItem(item, 'added');
+    },
+
     /** Does nothing when the item has been removed. */
     updateItem(ref: MessageRef, itemChanges: Partial<OutboxItem>): void {
       const item = getItem(ref);

@@ -32,6 +32,8 @@ export interface OutboxItem extends MessageRef {
   readonly creationClocks?: ClockReading;
   /** A message or correction that the user wrote later was sent first. */
   readonly isOvertaken?: boolean;
+  /** Set for an action that this device has applied already, and sends again for members that lack it. */
+  readonly repeatCount?: number;
   readonly attemptCount: number;
   /** The timeouts and delays of those attempts. Ignored while `attemptCount` is 0. */
   readonly retryDurationMs?: number;

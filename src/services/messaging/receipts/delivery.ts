@@ -4,6 +4,8 @@ import {
   type MemberWatermark,
   type Watermark,
 } from '@wardline/protocol';
+import isEqual from 'fast-deep-equal';
+import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import type { LogServices } from '../log/logServices';
 import { getLatestRevisionTime } from '../model/messageContent';
@@ -92,6 +94,7 @@ export function createDelivery({
 }: DeliveryDependencies) {
   const watermarkTable = store.openTable(deliveryTables.memberWatermarks);
   const lastSentRevisions = store.openTable(deliveryTables.lastSentRevision);
+  const failedDeliveries = createEventChannel<string>();
 
   function saveWatermarks(
     conversationId: string,
@@ -100,12 +103,20 @@ export function createDelivery({
   ): void {
     const tableId = `${conversationId}/${conversations.getGeneration(conversationId)}/${kind}`;
     const watermarks = { ...watermarkTable.get(tableId) };
+    let hasNewExclusions = false;
     for (const { userId: memberId, ...watermark } of updates) {
-      if (watermark.sequence >= (watermarks[memberId]?.sequence ?? 1)) {
+      const { sequence = 1, excludedRanges = [] } = watermarks[memberId] ?? {};
+      if (watermark.sequence >= sequence) {
         watermarks[memberId] = watermark;
+        hasNewExclusions ||= !isEqual(watermark.excludedRanges, excludedRanges);
       }
     }
-    watermarkTable.setIfChanged(tableId, watermarks);
+    store.runTransaction(() => {
+      watermarkTable.setIfChanged(tableId, watermarks);
+      if (kind === 'delivered' && hasNewExclusions) {
+        failedDeliveries.emitEvent(conversationId);
+      }
+    });
   }
 
   /** One element for each other member of the epoch in which the latest revision was sent. */
@@ -126,7 +137,9 @@ export function createDelivery({
     const read = watermarkTable.get(`${conversationId}/${generation}/read`);
     const logState = conversations.logStates.get(conversationId);
     const isLostInRestore =
-      generation < logState.generation && !logState.isReplaying;
+      generation < logState.generation &&
+      (!logState.isReplaying ||
+        conversations.detachedFlags.get(conversationId));
 
     function getRecipientState(recipientId: string): RecipientState {
       if (coversSequence(delivered[recipientId], sequence)) {
@@ -256,6 +269,8 @@ export function createDelivery({
     getLoggedStatus,
     hasReceipts,
     projection,
+    /** Fires with the `conversationId`, inside the transaction, when a member reports events that it never received. */
+    onDeliveryFailure: failedDeliveries.addListener,
 
     /** Call when a conversation is opened. Fetches the receipts that arrived while this device was offline. */
     async refreshReceipts(conversationId: string): Promise<void> {

@@ -2,7 +2,6 @@ import {
   type AlertHint,
   type ClientFrameOf,
   encodePayload,
-  findMember,
   hasErrorCode,
   isContentPayload,
   MINUTE_MS,
@@ -20,7 +19,6 @@ import { getRetryDelayMs } from '../../infrastructure/runtime/scheduler';
 import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTask';
 import { getSendRestriction } from '../conversations/sendRestriction';
 import { settleItem } from '../inbox/actionOutcome';
-import { computeSenderOrder } from '../inbox/messageApplier';
 import type { LogServices } from '../log/logServices';
 import { isLocallyDeleted } from '../model/messageContent';
 import { completePayload } from '../outbox/completePayload';
@@ -40,7 +38,6 @@ type OutboxSenderDependencies = Pick<
   | 'contacts'
   | 'conversations'
   | 'crypto'
-  | 'epochKeys'
   | 'getPolicy'
   | 'getSessionPhase'
   | 'identity'
@@ -69,7 +66,7 @@ type OutboxSenderDependencies = Pick<
 export function startOutboxSender(services: OutboxSenderDependencies): void {
   const { crypto, identity, userId, socket, scheduler, store, contacts } =
     services;
-  const { outbox, conversations, epochKeys, timelines, threads } = services;
+  const { outbox, conversations, timelines, threads } = services;
   const { logSync, keyRotation, payloadApplier } = services;
   const { isAwaitingUpload } = outbox;
 
@@ -156,16 +153,12 @@ export function startOutboxSender(services: OutboxSenderDependencies): void {
     epoch: number,
   ): void {
     const { conversationId, counter } = item;
-    const chain = conversations.chains.get(conversationId);
     const position = {
       generation: conversations.getGeneration(conversationId),
       sequence,
       epoch,
     };
-    const order = computeSenderOrder(
-      (chain && findMember(chain, userId))?.admittedEpoch ?? 0,
-      counter,
-    );
+    const order = conversations.getSenderOrder(conversationId, userId, counter);
     store.runTransaction(() => {
       payloadApplier.applyPayload(
         { ...outbox.getPendingOrigin(item), position, order },
@@ -259,10 +252,10 @@ export function startOutboxSender(services: OutboxSenderDependencies): void {
   async function sendItem(item: OutboxItem): Promise<void> {
     const { conversationId } = item;
     const headHash = conversations.chains.get(conversationId)?.headHash;
-    const epochKey = epochKeys.get(conversationId);
+    const epochKey = keyRotation.getSendingKey(conversationId);
     if (!epochKey) {
       await keyRotation.supplyEpochKey(conversationId);
-      if (!epochKeys.get(conversationId)) {
+      if (!keyRotation.getSendingKey(conversationId)) {
         await scheduler.waitForDelay(getRetryDelayMs(2));
       }
       return;

@@ -13,6 +13,7 @@ import type { AttachmentSender } from '../sending/attachmentSender';
 import type { Composer } from '../sending/composer';
 import type { MessageDeletion } from '../sending/messageDeletion';
 import type { createMessageResender } from '../sending/resendMessage';
+import type { Projection } from '../timeline/projections';
 
 /** What features are built on. A function picks the members that it needs. */
 export interface MessagingServices extends LogServices {
@@ -24,6 +25,7 @@ export interface MessagingServices extends LogServices {
   readonly attachments: Attachments;
   readonly sendWithAttachments: AttachmentSender;
   readonly delivery: Delivery;
+  readonly sentActionProjection: Projection;
   readonly receipts: ReturnType<typeof createReadReceipts>;
   readonly drafts: ReturnType<typeof createDrafts>;
   readonly formDrafts: ReturnType<typeof createFormDrafts>;

@@ -79,6 +79,7 @@ export function createTimelineReader({
   ): MessageEntry {
     return items.reduce((result, item) => {
       if (
+        item.repeatCount ||
         !isMessageAction(item.payload) ||
         item.payload.targetMessageId !== message.messageId
       ) {

@@ -1,0 +1,174 @@
+import { findMember, isContentPayload } from '@wardline/protocol';
+import { createId } from '../../infrastructure/runtime/createId';
+import { reportDroppedAction } from '../inbox/actionOutcome';
+import type { LogServices } from '../log/logServices';
+import { getLatestRevisionTimes } from '../model/messageContent';
+import type { OutboxItem } from '../outbox/outboxItem';
+import type { Delivery } from '../receipts/delivery';
+import type { Projection } from '../timeline/projections';
+import { createSentActions, type SentAction } from './sentActions';
+
+/** Bounds the copies for a member that can decrypt none of them. */
+const MAX_REPEAT_COUNT = 3;
+
+type ActionRepairDependencies = Pick<
+  LogServices,
+  | 'conversations'
+  | 'crypto'
+  | 'logSync'
+  | 'outbox'
+  | 'payloads'
+  | 'serverClock'
+  | 'store'
+  | 'timelines'
+  | 'unread'
+  | 'userId'
+>;
+
+/**
+ * Follows the delivery of the user's actions. One that a member cannot receive is sent again if it is
+ * order-independent, and otherwise reported. Returns the projection that erases retained payloads.
+ */
+export function startActionRepair(
+  services: ActionRepairDependencies,
+  delivery: Delivery,
+): Projection {
+  const { conversations, crypto, logSync, outbox } = services;
+  const { payloads, serverClock, timelines } = services;
+  const sentActions = createSentActions(services);
+
+  function retainAction(item: OutboxItem): void {
+    const { conversationId, messageId, payload, counter } = item;
+    if (
+      isContentPayload(payload) ||
+      timelines.getAppliedMessage(item)?.generation !==
+        conversations.getGeneration(conversationId)
+    ) {
+      return;
+    }
+    const subjectMessageId = outbox.getSubjectMessageId(item);
+    const subject = timelines.findMessage(conversationId, subjectMessageId);
+    const action: SentAction = {
+      conversationId,
+      messageId,
+      subjectMessageId,
+      epoch: conversations.chains.get(conversationId)?.epoch ?? 0,
+      valueKey: payloads.getValueKey(payload),
+      userAction: payloads.getUserAction(payload),
+    };
+    if (!payloads.isOrderIndependent(payload)) {
+      if (action.userAction) {
+        sentActions.addAction(action);
+      }
+    } else if (
+      payload.kind === 'delete' ||
+      subjectMessageId === messageId ||
+      (subject && subject.content.kind !== 'deleted')
+    ) {
+      const times = subject && getLatestRevisionTimes(subject);
+      sentActions.addAction({
+        ...action,
+        repetition: {
+          payload:
+            payload.kind === 'edit'
+              ? { writtenAt: times?.writtenAt ?? times?.sentAt, ...payload }
+              : payload,
+          counter,
+          repeatCount: (item.repeatCount ?? 0) + 1,
+        },
+      });
+    }
+  }
+
+  /** Whether a device that was a recipient, and is still a member, can no longer receive `action`. */
+  function isUndelivered(action: SentAction): boolean {
+    const { conversationId, epoch } = action;
+    const { generation, sequence } = timelines.getAppliedMessage(action) ?? {};
+    const chain = conversations.chains.get(conversationId);
+    return (
+      !!chain &&
+      generation !== undefined &&
+      sequence !== undefined &&
+      delivery
+        .listRecipients({
+          conversationId,
+          position: { generation, sequence, epoch },
+        })
+        .some(
+          ({ userId, state }) =>
+            state === 'not_delivered' &&
+            (findMember(chain, userId)?.admittedEpoch ?? Infinity) <= epoch,
+        )
+    );
+  }
+
+  /** Returns false for an action that needs no repair yet. */
+  function repairAction(action: SentAction, isSuperseded: boolean): boolean {
+    const { conversationId, repetition, userAction } = action;
+    const isInLog =
+      timelines.getAppliedMessage(action)?.generation ===
+      conversations.getGeneration(conversationId);
+    const isCorrection = repetition?.payload.kind === 'edit';
+    // The bubble shows a correction that is in the log as not delivered, and a copy would alert every member again.
+    if (isInLog && isCorrection) {
+      return false;
+    }
+    if (!isUndelivered(action)) {
+      return !isInLog;
+    }
+    // An acknowledgement names a revision by its index, so a recipient needs the superseded corrections too.
+    if (isSuperseded && !isCorrection) {
+      return true;
+    }
+    if (
+      repetition &&
+      (!isInLog || repetition.repeatCount <= MAX_REPEAT_COUNT)
+    ) {
+      outbox.prependItem({
+        ...repetition,
+        conversationId,
+        // The server and the recipients ignore a `messageId` that they have.
+        messageId: isInLog ? createId(crypto) : action.messageId,
+        createdAt: serverClock.getEstimateMs(),
+        attemptCount: 0,
+        failure: null,
+        hasUploadFailed: false,
+      });
+    } else if (userAction) {
+      reportDroppedAction(
+        services,
+        { conversationId, messageId: action.subjectMessageId },
+        userAction,
+        'not_delivered',
+      );
+    }
+    return true;
+  }
+
+  function repairActions(conversationId: string): void {
+    const laterValueKeys = new Set<string>();
+    for (const { index, action } of sentActions.iterateActions(
+      conversationId,
+    )) {
+      const valueKey = action.valueKey ?? action.messageId;
+      if (repairAction(action, laterValueKeys.has(valueKey))) {
+        sentActions.removeAction(conversationId, index);
+      }
+      laterValueKeys.add(valueKey);
+    }
+  }
+
+  outbox.onItemChange(({ item, change }) => {
+    if (change === 'removed') {
+      retainAction(item);
+    }
+  });
+  logSync.onLastPage(({ conversationId, endsReplay }) => {
+    if (endsReplay) {
+      repairActions(conversationId);
+    }
+  });
+  delivery.onDeliveryFailure(repairActions);
+
+  return sentActions.projection;
+}

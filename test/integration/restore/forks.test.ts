@@ -1,0 +1,185 @@
+import { DAY_MS } from '@wardline/protocol';
+import { connectDevices, createGroup } from '../../../dev/headless/scenarios';
+import { runRetention } from '../../../server/src/retention/runRetention';
+import {
+  expectWorkingConversation,
+  listNotices,
+  reconnectDevices,
+  setUpRestorableServer,
+  waitForMembers,
+} from './support';
+
+const {
+  server,
+  createDevices,
+  advanceServerTime,
+  createBackup,
+  restoreBackup,
+} = setUpRestorableServer();
+
+const getChain = (device, conversationId) =>
+  device.session.conversations.chains.get(conversationId);
+
+async function sendAndAwaitRotation(device, conversationId, text, epoch) {
+  await device.sendText(conversationId, text);
+  await device.waitUntil(() => getChain(device, conversationId).epoch > epoch);
+}
+
+test.each(['direct', 'group'])(
+  'a %s conversation continues after two automatic rotations fork its chain',
+  async kind => {
+    const [alice, bob] = await createDevices('Alice', 'Bob');
+    const conversationId = await (kind === 'direct'
+      ? connectDevices(alice, bob)
+      : createGroup(alice, 'Ward 7', [bob]));
+    advanceServerTime(8 * DAY_MS);
+    await reconnectDevices(conversationId, [alice, bob]);
+    const dumpPath = await createBackup();
+    bob.setOnline(false);
+    await sendAndAwaitRotation(alice, conversationId, 'lost', 1);
+    await restoreBackup(dumpPath);
+    await reconnectDevices(conversationId, [bob]);
+    await sendAndAwaitRotation(bob, conversationId, 'first', 1);
+
+    await reconnectDevices(conversationId, [alice]);
+    await expectWorkingConversation(conversationId, [alice, bob]);
+    expect(alice.listTexts(conversationId)[0]).toBe('lost');
+    // Alice rotated before she sent.
+    expect(alice.listMessages(conversationId).at(-2).position.epoch).toBe(3);
+    expect(listNotices(alice, conversationId, 'branch_adopted')).toEqual([]);
+  },
+);
+
+test('an admin repeats a lost removal, and no device that saw it sends before then', async () => {
+  const [alice, bob, carol, dan, erin] = await createDevices(
+    'Alice',
+    'Bob',
+    'Carol',
+    'Dan',
+    'Erin',
+  );
+  const groupId = await createGroup(alice, 'Ward 7', [bob, carol, dan, erin]);
+  const dumpPath = await createBackup();
+  [carol, dan, erin].forEach(device => device.setOnline(false));
+  await alice.session.groups.removeMembers(groupId, [carol.userId]);
+  await bob.syncConversation(groupId);
+  await restoreBackup(dumpPath);
+  await reconnectDevices(groupId, [carol, dan, erin]);
+  await erin.session.groups.leaveGroup(groupId);
+
+  const messageId = bob.queueText(groupId, 'not for Carol');
+  await reconnectDevices(groupId, [bob]);
+  expect(listNotices(bob, groupId, 'branch_adopted')).toHaveLength(1);
+  await bob.restartApp();
+  await reconnectDevices(groupId, [bob]);
+  expect(bob.session.composer.getSendRestriction(groupId)).toBe(
+    'recipient_unconfirmed',
+  );
+  expect(bob.session.timelines.findMessage(groupId, messageId)).toBeUndefined();
+
+  await reconnectDevices(groupId, [alice]);
+  await dan.waitForMessage(groupId, messageId);
+  await waitForMembers(carol, groupId, [alice, bob, dan]);
+  await expectWorkingConversation(groupId, [alice, bob, dan]);
+  expect(dan.listTexts(groupId)).toContain('not for Carol');
+  expect(carol.listTexts(groupId)).toEqual([]);
+});
+
+test('a device repeats its own lost departure, which hands over the group', async () => {
+  const [alice, bob, carol] = await createDevices('Alice', 'Bob', 'Carol');
+  const groupId = await createGroup(alice, 'Ward 7', [bob, carol]);
+  const dumpPath = await createBackup();
+  carol.setOnline(false);
+  await alice.session.groups.leaveGroup(groupId);
+  await bob.syncConversation(groupId);
+  await restoreBackup(dumpPath);
+  await reconnectDevices(groupId, [carol]);
+  await carol.session.groups.leaveGroup(groupId);
+
+  await reconnectDevices(groupId, [bob, alice]);
+  expect(listNotices(bob, groupId, 'branch_adopted')).toHaveLength(1);
+  await waitForMembers(bob, groupId, [bob]);
+  await expectWorkingConversation(groupId, [bob]);
+});
+
+test('a member whose admission is lost keeps its history, is told, and can be added again', async () => {
+  const [alice, bob, carol] = await createDevices('Alice', 'Bob', 'Carol');
+  const groupId = await createGroup(alice, 'Ward 7', [bob]);
+  await connectDevices(alice, carol);
+  const dumpPath = await createBackup();
+  bob.setOnline(false);
+  // The lost admission has a higher epoch than the repeated one.
+  for (let index = 0; index < 6; index++) {
+    await alice.session.submitControlChange(groupId, () => ({}));
+  }
+  await alice.session.groups.addMembers(groupId, [carol.userId]);
+  await waitForMembers(carol, groupId, [alice, bob, carol]);
+  const { messageId } = await carol.sendText(groupId, '50 mg');
+  const correctText = async text => {
+    carol.session.composer.sendAction(groupId, {
+      kind: 'edit',
+      targetMessageId: messageId,
+      text,
+    });
+    await carol.syncConversation(groupId);
+    await alice.syncConversation(groupId);
+  };
+  await correctText('15 mg');
+  await restoreBackup(dumpPath);
+  await reconnectDevices(groupId, [bob]);
+  await bob.session.groups.leaveGroup(groupId);
+
+  await reconnectDevices(groupId, [carol, alice]);
+  const { composer, conversationDeletion } = carol.session;
+  expect(composer.getSendRestriction(groupId)).toBe('not_member');
+  expect(conversationDeletion.isConversationDeletable(groupId)).toBe(true);
+  expect(listNotices(carol, groupId, 'admission_lost')).toHaveLength(1);
+  expect(carol.listTexts(groupId)).toEqual(['15 mg']);
+
+  await alice.session.groups.addMembers(groupId, [carol.userId]);
+  await carol.waitUntil(({ conversations }) => conversations.isMember(groupId));
+  await correctText('5 mg');
+  expect(alice.listTexts(groupId)).toEqual(['5 mg']);
+  await expectWorkingConversation(groupId, [alice, carol]);
+});
+
+test('a lost direct conversation gives way to the one that the peer has started since', async () => {
+  const [alice, bob] = await createDevices('Alice', 'Bob');
+  const aliceInvite = await alice.session.contacts.createInvite();
+  const bobInvite = await bob.session.contacts.createInvite();
+  const dumpPath = await createBackup();
+  bob.setOnline(false);
+  await alice.session.contacts.redeemInvite(bobInvite.code);
+  const openConversation = (device, peer) =>
+    device.session.directConversations.openDirectConversation(peer.userId);
+  const lostId = await openConversation(alice, bob);
+  const lostMessage = await alice.sendText(lostId, 'history');
+  await restoreBackup(dumpPath);
+  bob.setOnline(true);
+  await bob.session.contacts.redeemInvite(aliceInvite.code);
+  const conversationId = await openConversation(bob, alice);
+
+  await reconnectDevices(lostId, [alice]);
+  expect(alice.session.composer.getSendRestriction(lostId)).toBe('not_member');
+  await alice.waitForDeliveryState(lostMessage, 'not_delivered');
+  expect(await openConversation(alice, bob)).toBe(conversationId);
+  await expectWorkingConversation(conversationId, [alice, bob]);
+});
+
+test('a device detects a fork although retention has deleted the event at its cursor', async () => {
+  const [alice, bob] = await createDevices('Alice', 'Bob');
+  const conversationId = await connectDevices(alice, bob);
+  const dumpPath = await createBackup();
+  bob.setOnline(false);
+  await alice.session.submitControlChange(conversationId, () => ({}));
+  await restoreBackup(dumpPath);
+  await reconnectDevices(conversationId, [bob]);
+  await bob.sendText(conversationId, 'first');
+  await bob.sendText(conversationId, 'second');
+  await bob.session.submitControlChange(conversationId, () => ({}));
+  advanceServerTime(91 * DAY_MS);
+  await runRetention(server.context);
+
+  await reconnectDevices(conversationId, [alice]);
+  await expectWorkingConversation(conversationId, [alice, bob]);
+});
