@@ -17,6 +17,7 @@ import { createThreadDirectory } from '../services/features/cases/caseThreads';
 import { startCaseDeletion } from '../services/features/cases/startCaseDeletion';
 import { startConclusionDeletion } from '../services/features/cases/startConclusionDeletion';
 import { startStatusChangeTracking } from '../services/features/cases/startStatusChangeTracking';
+import { createCommunities } from '../services/features/communities/communities';
 import { createConversationDeletion } from '../services/features/conversationDeletion/conversationDeletion';
 import { createDirectConversations } from '../services/features/directConversations/directConversations';
 import { createDocuments } from '../services/features/documents/documents';
@@ -36,6 +37,7 @@ import { createSharedState } from '../services/features/sharedState/sharedState'
 import { taskEnvelopeRule } from '../services/features/tasks/taskDefinitions';
 import { createTasks } from '../services/features/tasks/tasks';
 import { createTeams } from '../services/features/teams/teams';
+import { createTeachingLibrary } from '../services/features/teachingLibrary/teachingLibrary';
 import { createUrgency } from '../services/features/urgency/urgency';
 import { urgencyEnvelopeRule } from '../services/features/urgency/urgencyDefinitions';
 import { createVoiceNotes } from '../services/features/voiceNotes/voiceNotes';
@@ -80,6 +82,7 @@ const DEFAULT_CONVERSATION_SETTINGS: SharedConversationSettings = {
   expiryDays: null,
   isUrgencyRestricted: false,
   pinnedMessageIds: [],
+  libraryEntries: [],
 };
 
 function createAccountServices(context: SessionContext): AccountServices {
@@ -154,6 +157,7 @@ export function createSession(
   const directConversations = createDirectConversations(services);
   const approvals = createApprovals(services, directConversations);
   const urgency = createUrgency(services);
+  const groups = createGroups(services, services.composer);
   const tasks = createTasks(services);
   const handovers = createHandovers({ ...services, tasks });
   const groupCodes = createGroupCodes(services);
@@ -177,7 +181,9 @@ export function createSession(
     preferences: createPreferences(services),
     availability: createAvailability(services),
     expiryProjection: startMessageExpiry(services, services.delivery),
-    groups: createGroups(services, services.composer),
+    groups,
+    communities: createCommunities(services, groups),
+    teachingLibrary: createTeachingLibrary(services),
     approvals,
     keyMismatchProjection: startKeyMismatchTracking(services),
     groupCodes,

@@ -65,6 +65,8 @@ export interface ScreenSession extends Pick<
   | 'textPages'
   | 'directConversations'
   | 'groups'
+  | 'communities'
+  | 'teachingLibrary'
   | 'approvals'
   | 'groupCodes'
   | 'joinRequests'

@@ -1,6 +1,7 @@
 import type { createAvailability } from '../services/account/availability/availability';
 import type { createPreferences } from '../services/account/preferences/preferences';
 import type { CaseServices } from '../services/features/cases/caseServices';
+import type { createCommunities } from '../services/features/communities/communities';
 import type { createConversationDeletion } from '../services/features/conversationDeletion/conversationDeletion';
 import type { createDirectConversations } from '../services/features/directConversations/directConversations';
 import type { createDocuments } from '../services/features/documents/documents';
@@ -17,6 +18,7 @@ import type { SearchServices } from '../services/features/search/scanTimelines';
 import type { Tasks } from '../services/features/tasks/tasks';
 import type { createTeams } from '../services/features/teams/teams';
 import type { SharedState } from '../services/features/sharedState/sharedState';
+import type { createTeachingLibrary } from '../services/features/teachingLibrary/teachingLibrary';
 import type { createUrgency } from '../services/features/urgency/urgency';
 import type { createVoiceNotes } from '../services/features/voiceNotes/voiceNotes';
 import type { SocketClient } from '../services/infrastructure/socket/socketClient';
@@ -29,6 +31,8 @@ export interface Session extends CaseServices, SearchServices {
   readonly expiryProjection: Projection;
   readonly directConversations: ReturnType<typeof createDirectConversations>;
   readonly groups: ReturnType<typeof createGroups>;
+  readonly communities: ReturnType<typeof createCommunities>;
+  readonly teachingLibrary: ReturnType<typeof createTeachingLibrary>;
   readonly approvals: ReturnType<typeof createApprovals>;
   readonly keyMismatchProjection: Projection;
   readonly groupCodes: GroupCodes;

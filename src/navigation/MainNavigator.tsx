@@ -12,9 +12,12 @@ import { ChangePinScreen } from '../screens/ChangePinScreen';
 import { ChatInfoScreen } from '../screens/ChatInfoScreen';
 import { ChatPhotosScreen } from '../screens/ChatPhotosScreen';
 import { ColleagueProfileScreen } from '../screens/ColleagueProfileScreen';
+import { CommunityScreen } from '../screens/CommunityScreen';
 import { ContentFormScreen } from '../screens/ContentFormScreen';
 import { ConversationScreen } from '../screens/ConversationScreen';
+import { DiscoverScreen } from '../screens/DiscoverScreen';
 import { DocumentViewerScreen } from '../screens/DocumentViewerScreen';
+import { EditListingScreen } from '../screens/EditListingScreen';
 import { EditProfileScreen } from '../screens/EditProfileScreen';
 import { ForwardScreen } from '../screens/ForwardScreen';
 import { GroupMembersScreen } from '../screens/GroupMembersScreen';
@@ -22,6 +25,7 @@ import { HandoverScreen } from '../screens/HandoverScreen';
 import { MessageInfoScreen } from '../screens/MessageInfoScreen';
 import { NewCaseRecipientScreen } from '../screens/NewCaseRecipientScreen';
 import { NewChatScreen } from '../screens/NewChatScreen';
+import { NewCommunityScreen } from '../screens/NewCommunityScreen';
 import { NewGroupScreen } from '../screens/NewGroupScreen';
 import { NewHandoverScreen } from '../screens/NewHandoverScreen';
 import { PhotoFlowScreen } from '../screens/PhotoFlowScreen';
@@ -30,11 +34,16 @@ import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
 import { RecordExportScreen } from '../screens/RecordExportScreen';
 import { RedeemInviteScreen } from '../screens/RedeemInviteScreen';
 import { RemoveMembersScreen } from '../screens/RemoveMembersScreen';
+import { ReportScreen } from '../screens/ReportScreen';
 import { SafetyCodeScreen } from '../screens/SafetyCodeScreen';
 import { SecondOpinionRecipientScreen } from '../screens/SecondOpinionRecipientScreen';
 import { SecondOpinionReviewScreen } from '../screens/SecondOpinionReviewScreen';
 import { ServerPrivacyScreen } from '../screens/ServerPrivacyScreen';
 import { StorageScreen } from '../screens/StorageScreen';
+import { TeachingCaseReviewScreen } from '../screens/TeachingCaseReviewScreen';
+import { TeachingCaseScreen } from '../screens/TeachingCaseScreen';
+import { TeachingLibraryScreen } from '../screens/TeachingLibraryScreen';
+import { TeachingPhotoScreen } from '../screens/TeachingPhotoScreen';
 import { TaskScreen } from '../screens/TaskScreen';
 import { TasksScreen } from '../screens/TasksScreen';
 import type { MainStackParamList } from './routes/types';
@@ -76,6 +85,17 @@ export function MainNavigator() {
       <Stack.Screen name="AddMembers" component={AddMembersScreen} />
       <Stack.Screen name="RemoveMembers" component={RemoveMembersScreen} />
       <Stack.Screen name="SafetyCode" component={SafetyCodeScreen} />
+      <Stack.Screen name="Discover" component={DiscoverScreen} />
+      <Stack.Screen name="Community" component={CommunityScreen} />
+      <Stack.Screen name="NewCommunity" component={NewCommunityScreen} />
+      <Stack.Screen name="EditListing" component={EditListingScreen} />
+      <Stack.Screen name="Report" component={ReportScreen} />
+      <Stack.Screen name="TeachingLibrary" component={TeachingLibraryScreen} />
+      <Stack.Screen name="TeachingCase" component={TeachingCaseScreen} />
+      <Stack.Screen
+        name="TeachingCaseReview"
+        component={TeachingCaseReviewScreen}
+      />
       <Stack.Screen name="ContentForm" component={ContentFormScreen} />
       <Stack.Screen name="CaseCorrection" component={CaseCorrectionScreen} />
       <Stack.Screen
@@ -112,6 +132,11 @@ export function MainNavigator() {
       {/* The back gesture would intercept the drags that edit, pan and page. */}
       <Stack.Group screenOptions={{ animation: 'fade', gestureEnabled: false }}>
         <Stack.Screen name="PhotoFlow" component={PhotoFlowScreen} />
+        <Stack.Screen
+          name="TeachingPhoto"
+          component={TeachingPhotoScreen}
+          options={VIEWER_OPTIONS}
+        />
         <Stack.Screen
           name="PhotoViewer"
           component={PhotoViewerScreen}

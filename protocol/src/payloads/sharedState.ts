@@ -4,11 +4,17 @@ import { idSchema } from '../primitives';
 import { expiryDaysSchema, userIdsSchema } from './envelope';
 import { messageCopySchema } from './messageCopy';
 import { defineConversationAction } from './payloadKind';
+import { libraryEntrySchema, MAX_LIBRARY_ENTRY_COUNT } from './teachingLibrary';
 
 /** The settings that all members share. One that release 1.0.0 lacks is optional, and its absence changes nothing. */
 export const sharedSettingsSchema = z.object({
   expiryDays: expiryDaysSchema,
   isUrgencyRestricted: z.boolean(),
+  libraryEntries: z
+    .array(libraryEntrySchema)
+    .max(MAX_LIBRARY_ENTRY_COUNT)
+    .readonly()
+    .optional(),
 });
 
 export const sharedStateKinds = [

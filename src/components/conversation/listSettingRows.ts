@@ -31,6 +31,16 @@ const SETTING_ROWS: Record<
           value: formatSwitch(urgency.isRestricted(conversationId)),
         }
       : null,
+  libraryEntries({ conversationSettings }, conversationId) {
+    const count =
+      conversationSettings.getSettings(conversationId).libraryEntries.length;
+    return count > 0
+      ? {
+          title: t('teachingLibrary.title'),
+          value: t('teachingLibrary.caseCount', { count }),
+        }
+      : null;
+  },
 };
 
 /** The shared settings as a review would publish them, with the user's queued changes applied. */

@@ -142,6 +142,10 @@ export function describeNotice(
     case 'handover_closed':
     case 'handover_incomplete':
       return describeTaskNotice(notice, session);
+    case 'library_changed':
+      return t(`teachingLibrary.notices.${notice.change}.${actorForm}`, {
+        actor,
+      });
     case 'unsupported_setting':
       return t('notices.unsupported_setting', { actor });
     case 'urgency_restriction_changed':

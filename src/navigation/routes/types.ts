@@ -1,8 +1,10 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ListingInput, ReportSubject } from '@wardline/protocol';
 import type { CountryCode } from 'libphonenumber-js';
 import type { CaseRef } from '../../services/features/cases/caseStore';
 import type { RecordScope } from '../../services/features/recordExport/recordExport';
+import type { EntryRef } from '../../services/features/teachingLibrary/teachingLibrary';
 import type { VaultItemKind } from '../../services/features/vault/vaultItems';
 import type { AttachmentRef } from '../../services/messaging/attachments/attachmentRef';
 import type {
@@ -47,6 +49,16 @@ export type MainStackParamList = {
   ColleagueProfile: { userId: string };
   RedeemInvite: undefined;
   BlockedPeople: undefined;
+  Discover: undefined;
+  Community: { conversationId: string };
+  NewCommunity: undefined;
+  /** `listing` is null when the server has none. */
+  EditListing: { conversationId: string; listing: ListingInput | null };
+  Report: ReportSubject & { name: string };
+  TeachingLibrary: { conversationId: string };
+  TeachingCase: EntryRef;
+  TeachingCaseReview: CaseRef;
+  TeachingPhoto: EntryRef & { photoIndex: number };
   EditProfile: undefined;
   ChangePin: undefined;
   BiometricSetup: undefined;

@@ -114,6 +114,12 @@ export const conversationTables = {
     scope: 'history',
     partitioning: INDEX_BY_CONVERSATION,
   }),
+  hasRequestedAdmission: defineTable<boolean>({
+    name: 'hasRequestedAdmission',
+    version: 1,
+    scope: 'history',
+    defaultValue: false,
+  }),
   endorsedAdmissionHash: defineTable<string>({
     name: 'endorsedAdmissionHash',
     version: 1,
@@ -180,6 +186,10 @@ export function createConversationStore({
     /** The hash of an admission whose author is not trusted, but after which a connection has signed the chain. */
     endorsedAdmissionHashes: store.openTable(
       conversationTables.endorsedAdmissionHash,
+    ),
+    /** By community. It stays set after a withdrawal, which can cross an admin's approval. */
+    hasRequestedAdmission: store.openTable(
+      conversationTables.hasRequestedAdmission,
     ),
     /** For each user, the epochs in which it was an active member. */
     memberEpochs,

@@ -99,6 +99,9 @@ export function createControlApplier(services: ControlApplierDependencies) {
         ...author,
         isGroupApproval:
           kind === 'group' && event.action.type === 'approve_member',
+        isRequestedAdmission:
+          chain.isCommunity &&
+          conversations.hasRequestedAdmission.get(conversationId),
       };
       if (getInviterTrust(services, inviter) !== 'trusted') {
         throw new UntrustedInviterError(inviter, conversationId);

@@ -1,0 +1,64 @@
+import { useMainNavigation } from '../../hooks/useMainNavigation';
+import { t } from '../../i18n';
+import { listCaseTexts } from '../../services/features/teachingLibrary/teachingCaseText';
+import { createThemedStyles } from '../../theme';
+import { AppText, Pressable } from '../../ui';
+import { CaseTags } from '../cases/CaseTags';
+import { HighlightedText } from '../highlighting/HighlightedText';
+import { ProposalPill } from './ProposalPill';
+import type { LibraryItem } from './useTeachingCases';
+
+interface TeachingCaseRowProps {
+  item: LibraryItem;
+  searchTerms: readonly string[];
+}
+
+export function TeachingCaseRow({ item, searchTerms }: TeachingCaseRowProps) {
+  const { conversationId, entryId, teachingCase } = item;
+  const styles = useStyles();
+  const navigation = useMainNavigation();
+  return (
+    <Pressable
+      role="button"
+      onPress={() =>
+        navigation.navigate('TeachingCase', { conversationId, entryId })
+      }
+      style={({ pressed }) => [styles.card, pressed && styles.pressed]}
+      testID="teaching-case-row"
+    >
+      {teachingCase ? (
+        <>
+          <ProposalPill entry={item} />
+          <AppText variant="chatTitle">{teachingCase.details.title}</AppText>
+          <HighlightedText
+            variant="secondary"
+            numberOfLines={3}
+            text={
+              searchTerms.length > 0
+                ? listCaseTexts(teachingCase).slice(1).join(' · ')
+                : teachingCase.conclusion
+            }
+            terms={searchTerms}
+          />
+          <CaseTags tags={teachingCase.details.tags} numberOfLines={1} />
+        </>
+      ) : (
+        <AppText tone="secondary">
+          {t('teachingLibrary.unavailableTitle')}
+        </AppText>
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  card: {
+    gap: 6,
+    marginHorizontal: spacing.listMargin,
+    marginVertical: spacing.xs,
+    padding: 14,
+    borderRadius: radii.card,
+    backgroundColor: colors.backgroundGrouped,
+  },
+  pressed: { backgroundColor: colors.controlFill },
+}));

@@ -1,0 +1,153 @@
+import {
+  type LibraryEntry,
+  MAX_LIBRARY_ENTRY_COUNT,
+} from '@wardline/protocol/payloads/teachingLibrary';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import { getMainTimeline } from '../../messaging/model/refs';
+import type { AuthorizedOrigin } from '../../messaging/model/types';
+import type { MessagingServices } from '../../messaging/services/messagingServices';
+
+/** Per author and group. */
+export const MAX_PROPOSAL_COUNT = 10;
+
+type LibraryChange = 'proposed' | 'accepted' | 'declined' | 'withdrawn';
+
+declare module '../../messaging/conversations/conversationSettings' {
+  interface SharedConversationSettings {
+    /** The accepted entries, oldest first. */
+    readonly libraryEntries: readonly LibraryEntry[];
+  }
+}
+
+declare module '../../messaging/model/types' {
+  interface NoticeTypes {
+    teachingLibrary: {
+      readonly kind: 'library_changed';
+      readonly actorId: string;
+      readonly change: LibraryChange;
+    };
+  }
+}
+
+export const libraryIndexTables = {
+  /** By conversation id: the entries that await an admin, oldest first. */
+  libraryProposals: defineTable<readonly LibraryEntry[]>({
+    name: 'libraryProposals',
+    version: 1,
+    scope: 'history',
+    defaultValue: [],
+  }),
+};
+
+const findEntry = (entries: readonly LibraryEntry[], entryId: string) =>
+  entries.find(entry => entry.entryId === entryId);
+const omitEntry = (entries: readonly LibraryEntry[], entryId: string) =>
+  entries.filter(entry => entry.entryId !== entryId);
+
+/** The keys of each group's teaching cases. The cases themselves are never stored on a device. */
+export function createLibraryIndex({
+  conversations,
+  conversationSettings,
+  store,
+  timelines,
+  userId,
+}: Pick<
+  MessagingServices,
+  'conversations' | 'conversationSettings' | 'store' | 'timelines' | 'userId'
+>) {
+  const proposals = store.openTable(libraryIndexTables.libraryProposals);
+  const listAccepted = (conversationId: string) =>
+    conversationSettings.getSettings(conversationId).libraryEntries;
+  const isAccepted = (conversationId: string, entryId: string) =>
+    !!findEntry(listAccepted(conversationId), entryId);
+  const isFull = (conversationId: string) =>
+    listAccepted(conversationId).length >= MAX_LIBRARY_ENTRY_COUNT;
+  const canPropose = (conversationId: string, authorId: string) =>
+    proposals.get(conversationId).filter(entry => entry.authorId === authorId)
+      .length < MAX_PROPOSAL_COUNT;
+  const getEntry = (conversationId: string, entryId: string) =>
+    findEntry(listAccepted(conversationId), entryId) ??
+    findEntry(proposals.get(conversationId), entryId);
+
+  function removeProposal(conversationId: string, entryId: string): void {
+    proposals.setIfChanged(
+      conversationId,
+      omitEntry(proposals.get(conversationId), entryId),
+    );
+  }
+
+  function appendNotice(
+    { conversationId, senderId, sentAt }: AuthorizedOrigin,
+    change: LibraryChange,
+  ): void {
+    timelines.appendNotice(getMainTimeline(conversationId), sentAt, {
+      kind: 'library_changed',
+      actorId: senderId,
+      change,
+    });
+  }
+
+  return {
+    listAccepted,
+    listProposals: proposals.get,
+    getEntry,
+    isAccepted,
+    isFull,
+    canPropose,
+
+    applyProposal(origin: AuthorizedOrigin, entry: LibraryEntry): void {
+      const { conversationId } = origin;
+      if (
+        conversations.getConversation(conversationId).kind !== 'group' ||
+        getEntry(conversationId, entry.entryId) ||
+        !canPropose(conversationId, entry.authorId)
+      ) {
+        return;
+      }
+      proposals.set(conversationId, [...proposals.get(conversationId), entry]);
+      if (
+        entry.authorId === userId ||
+        conversations.isGroupAdmin(conversationId, userId)
+      ) {
+        appendNotice(origin, 'proposed');
+      }
+    },
+
+    applyAcceptance(origin: AuthorizedOrigin, entry: LibraryEntry): void {
+      const { conversationId } = origin;
+      if (
+        !origin.isGroupAdmin ||
+        isAccepted(conversationId, entry.entryId) ||
+        isFull(conversationId)
+      ) {
+        return;
+      }
+      removeProposal(conversationId, entry.entryId);
+      conversationSettings.updateSettings(conversationId, {
+        libraryEntries: [...listAccepted(conversationId), entry],
+      });
+      appendNotice(origin, 'accepted');
+    },
+
+    applyWithdrawal(origin: AuthorizedOrigin, entryId: string): void {
+      const { conversationId, senderId, isGroupAdmin } = origin;
+      const entry = getEntry(conversationId, entryId);
+      if (!entry || (entry.authorId !== senderId && !isGroupAdmin)) {
+        return;
+      }
+      removeProposal(conversationId, entryId);
+      if (isAccepted(conversationId, entryId)) {
+        conversationSettings.updateSettings(conversationId, {
+          libraryEntries: omitEntry(listAccepted(conversationId), entryId),
+        });
+        appendNotice(origin, 'withdrawn');
+      } else if (entry.authorId === userId && senderId !== userId) {
+        appendNotice(origin, 'declined');
+      }
+      // Without its key, a copy of the entry in the operator's backup is unreadable.
+      store.requestCompaction();
+    },
+  };
+}
+
+export type LibraryIndex = ReturnType<typeof createLibraryIndex>;
