@@ -12,6 +12,7 @@ export interface ContractDriver {
   confirmOpenedUrl(url: string): Promise<boolean>;
   confirmFeedback(kind: HapticKind): Promise<boolean>;
   confirmCaptureBlocked(): Promise<boolean>;
+  confirmScreenAwake(): Promise<boolean>;
   /** Arranges that the next picker selects `photoCount` photos, or is cancelled when that is 0. */
   preparePhotoSelection(photoCount: number): Promise<void>;
   /** Arranges that the next file picker selects a PDF, or is cancelled. */

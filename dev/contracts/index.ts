@@ -35,6 +35,7 @@ export const CONTRACTS: Record<keyof Platform | 'runtime', Contract> = {
   clock: system.clockContract,
   appLifecycle: system.appLifecycleContract,
   screenCaptureGuard: system.screenCaptureGuardContract,
+  screenWakeLock: system.screenWakeLockContract,
   shareSheet: system.shareSheetContract,
   clipboard: system.clipboardContract,
   haptics: system.hapticsContract,

@@ -86,6 +86,7 @@ export const keyValueStorageContract: Contract = [
       const reopenedStore = keyValueStorage.openStore(STORE_ID, encryptionKey);
       assertEqual(reopenedStore.getAllKeys(), ['kept']);
       assertEqual(reopenedStore.get('kept'), BYTES);
+      assertEqual(reopenedStore.getByteCount() >= BYTES.length, true);
       assertEqual(reopenedStore.get('removed'), undefined);
     },
   })),
@@ -143,6 +144,24 @@ export const fileStorageContract: Contract = [
       assertEqual(await fileStorage.listFileNames(), ['second']);
       await fileStorage.deleteAllFiles();
       assertEqual(await fileStorage.listFileNames(), []);
+    },
+  },
+  {
+    title: 'reports each file’s size and write time, and the free space',
+    async run({ fileStorage }) {
+      await fileStorage.deleteAllFiles();
+      await fileStorage.writeFile('first', BYTES);
+      const files = await fileStorage.listFiles();
+      await fileStorage.deleteAllFiles();
+      assertEqual(
+        files.map(file => [
+          file.fileName,
+          file.byteCount,
+          Math.abs(Date.now() - file.modifiedAt) < 60_000,
+        ]),
+        [['first', BYTES.length, true]],
+      );
+      assertEqual((await fileStorage.getFreeByteCount()) > 10_000_000, true);
     },
   },
   {

@@ -62,6 +62,22 @@ export const appLifecycleContract: Contract = [
   },
 ];
 
+export const screenWakeLockContract: Contract = [
+  {
+    title: 'keeps the screen on until every caller has released it',
+    isInteractive: true,
+    async run({ screenWakeLock, driver }) {
+      const releaseFirst = screenWakeLock.keepAwake();
+      const releaseSecond = screenWakeLock.keepAwake();
+      releaseFirst();
+      releaseFirst();
+      const wasAwake = await driver.confirmScreenAwake();
+      releaseSecond();
+      assertEqual([wasAwake, await driver.confirmScreenAwake()], [true, false]);
+    },
+  },
+];
+
 export const screenCaptureGuardContract: Contract = [
   {
     title: 'blocks capture until every caller has released it',

@@ -45,6 +45,10 @@ const driver: ContractDriver = {
     ),
   confirmOpenedUrl: url => requestConfirmation(`Did the browser open ${url}?`),
   confirmFeedback: () => requestConfirmation('Did the phone vibrate?'),
+  confirmScreenAwake: () =>
+    requestConfirmation(
+      'Leave the phone alone past its screen timeout. Did the screen stay on?',
+    ),
   confirmCaptureBlocked: () =>
     requestConfirmation('Take a screenshot now. Was it refused or blank?'),
   preparePdfSelection: isSelected =>

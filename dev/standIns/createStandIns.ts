@@ -22,6 +22,7 @@ import {
   createRecordingShareSheet,
 } from './recorders';
 import { createMemoryScreenCaptureGuard } from './screenCaptureGuard';
+import { createMemoryScreenWakeLock } from './screenWakeLock';
 import { createMemorySecureStorage } from './secureStorage';
 import { createSwitchableTransport } from './switchableTransport';
 import { createMemorySystemNotifications } from './systemNotifications';
@@ -58,6 +59,7 @@ export function createStandIns(disk: MemoryDisk, baseTransport: Transport) {
     clock,
     appLifecycle,
     screenCaptureGuard: createMemoryScreenCaptureGuard(),
+    screenWakeLock: createMemoryScreenWakeLock(),
     shareSheet: createRecordingShareSheet(plaintextCache),
     clipboard: createRecordingClipboard(),
     haptics: createRecordingHaptics(),

@@ -27,6 +27,11 @@ export function createMemoryKeyValueStorage(
 
   const hasStore = (storeId: string) => !!disk.readValue('storeIndex', storeId);
 
+  const countStoreBytes = (storeId: string) =>
+    disk
+      .listMetadata(`store:${storeId}`)
+      .reduce((sum, { key, byteCount }) => sum + key.length + byteCount, 0);
+
   function discardStaleEntries(storeId: string) {
     staleEntries = staleEntries?.filter(
       entry => entry.area !== `store:${storeId}`,
@@ -63,6 +68,7 @@ export function createMemoryKeyValueStorage(
         set: writeValue,
         remove: key => writeValue(key, null),
         getAllKeys: () => disk.listKeys(area),
+        getByteCount: () => countStoreBytes(storeId),
         compactFile() {
           compactedStoreIds.push(storeId);
           discardStaleEntries(storeId);
@@ -78,14 +84,7 @@ export function createMemoryKeyValueStorage(
     compactedStoreIds,
     openedStoreIds,
     countBytes: storeIds =>
-      [...storeIds]
-        .flatMap(storeId => {
-          const area = `store:${storeId}` as const;
-          return disk
-            .listKeys(area)
-            .map(key => key.length + (disk.readValue(area, key)?.length ?? 0));
-        })
-        .reduce((sum, byteCount) => sum + byteCount, 0),
+      [...storeIds].reduce((sum, storeId) => sum + countStoreBytes(storeId), 0),
     retainStaleEntries() {
       staleEntries ??= [];
     },

@@ -37,12 +37,16 @@ export type MemoryDisk = ReturnType<typeof createMemoryDisk>;
 export function createMemoryDisk() {
   const areas = new Map<StorageArea, Map<string, Uint8Array>>();
   const writeListeners = createListenerSet<StorageWrite>();
+  const fileWriteTimes = new WeakMap<Uint8Array, number>();
   let writeHook: WriteHook | null = null;
 
   function applyWrite({ area, key, value }: StorageWrite) {
     const entries = areas.get(area) ?? new Map<string, Uint8Array>();
     areas.set(area, entries);
     const copy = value && new Uint8Array(value);
+    if (copy && area === 'files') {
+      fileWriteTimes.set(copy, Date.now());
+    }
     if (copy) {
       entries.set(key, copy);
     } else {
@@ -68,6 +72,13 @@ export function createMemoryDisk() {
   return {
     listKeys,
     listEntries,
+    /** Only files have a `modifiedAt` other than 0. */
+    listMetadata: (area: StorageArea) =>
+      Array.from(areas.get(area) ?? [], ([key, value]) => ({
+        key,
+        byteCount: value.length,
+        modifiedAt: fileWriteTimes.get(value) ?? 0,
+      })),
     /** Bypasses the write hook. */
     clearArea,
     readValue(area: StorageArea, key: string): Uint8Array | undefined {

@@ -9,12 +9,13 @@ import { createSignOutQueue } from '../services/account/auth/signOutQueue';
 import { createAppLock } from '../services/account/lock/appLock';
 import { createPinCodeVerifier } from '../services/account/lock/pinCodeVerifier';
 import { startPolicyFetching } from '../services/account/policy/startPolicyFetching';
+import { createDeviceTransfer } from '../services/features/deviceTransfer/deviceTransfer';
 import { createApiClient } from '../services/infrastructure/api/apiClient';
 import { deleteStalePlaintextFiles } from '../services/infrastructure/plaintextFiles/plaintextFiles';
 import { createDeviceSecrets } from '../services/infrastructure/storage/deviceSecrets';
 import { createInstallation } from '../services/infrastructure/storage/installation';
 import { createServiceLifetime } from './createServiceLifetime';
-import { openSession } from './openSession';
+import { openSession, TABLE_CATALOGUE } from './openSession';
 import type { FormatterFactory } from './session';
 
 /** The composition root, one for each process. Nothing touches storage or the network until `startServices` or a wake. */
@@ -125,6 +126,14 @@ export function createServices(
       appContext,
       pinCodeVerifier,
       sessionManager,
+    ),
+    deviceTransfer: createDeviceTransfer(
+      {
+        ...appContext,
+        catalogue: TABLE_CATALOGUE,
+        sessionManager: { ...sessionManager, restoreSession },
+      },
+      pinCodeVerifier,
     ),
     ...lifetime,
   };

@@ -2,7 +2,10 @@ import { decodeBase64 } from '@wardline/protocol';
 import { trackPolicy } from '../services/account/policy/trackPolicy';
 import type { AppContext } from '../services/infrastructure/context/sessionContext';
 import { trackSessionPhase } from '../services/infrastructure/context/trackSessionPhase';
-import { deriveIdentity } from '../services/infrastructure/e2ee/identity';
+import {
+  createPublicIdentity,
+  deriveIdentity,
+} from '../services/infrastructure/e2ee/identity';
 import { createPlaintextFiles } from '../services/infrastructure/plaintextFiles/plaintextFiles';
 import { createChangeTracker } from '../services/infrastructure/runtime/changeTracker';
 import { assertDefined } from '../services/infrastructure/runtime/errors';
@@ -28,7 +31,7 @@ import type { FormatterFactory, Session } from './session';
 
 import * as tables from './registries/tables';
 
-const TABLE_CATALOGUE = createTableCatalogue(
+export const TABLE_CATALOGUE = createTableCatalogue(
   Object.values(tables).flatMap(ownerTables =>
     Object.values<TableDefinition>(ownerTables),
   ),
@@ -85,11 +88,14 @@ export async function openSession(
         scheduler,
         store,
         socket,
-        identity: deriveIdentity(
-          crypto,
-          userId,
-          decodeBase64(keys.identityPrivateKey),
-        ),
+        identity:
+          keys.identityPrivateKey === null
+            ? createPublicIdentity(userId, keys.identityPublicKey)
+            : deriveIdentity(
+                crypto,
+                userId,
+                decodeBase64(keys.identityPrivateKey),
+              ),
         serverClock: createServerClock(platform.clock, socket, store),
         getPolicy: trackPolicy({
           appStore,

@@ -87,7 +87,7 @@ export interface ScreenSession extends Pick<
 /** What screens can reach before, and beside, a session. */
 export interface ScreenServices extends Pick<
   Services,
-  'config' | 'appStore' | 'appLock' | 'registration'
+  'config' | 'appStore' | 'appLock' | 'registration' | 'deviceTransfer'
 > {
   readonly platform: ScreenPlatform;
   readonly sessionManager: Pick<

@@ -33,6 +33,7 @@ function PhaseNavigator() {
   const phase = useAppSelector(state => state.session.phase);
   switch (phase) {
     case 'starting':
+    case 'transferring':
       return null;
     case 'migrating':
       return <MigrationScreen />;

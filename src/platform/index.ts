@@ -20,6 +20,7 @@ import type {
   Haptics,
   Links,
   ScreenCaptureGuard,
+  ScreenWakeLock,
   ShareSheet,
 } from './system';
 
@@ -54,6 +55,7 @@ export interface Platform {
   readonly clock: Clock;
   readonly appLifecycle: AppLifecycle;
   readonly screenCaptureGuard: ScreenCaptureGuard;
+  readonly screenWakeLock: ScreenWakeLock;
   readonly shareSheet: ShareSheet;
   readonly clipboard: Clipboard;
   readonly haptics: Haptics;

@@ -24,6 +24,8 @@ export interface KeyValueStore {
   set(key: string, value: Uint8Array): void;
   remove(key: string): void;
   getAllKeys(): readonly string[];
+  /** At least the size of the live keys and values. */
+  getByteCount(): number;
   /** Rewrites the backing file without removed and overwritten values, and flushes it to the disk. */
   compactFile(): void;
 }
@@ -36,6 +38,13 @@ export interface KeyValueStorage {
   deleteStore(storeId: string): void;
 }
 
+export interface StoredFile {
+  readonly fileName: string;
+  readonly byteCount: number;
+  /** The wall time of its last write, to the second or better. */
+  readonly modifiedAt: number;
+}
+
 /** One flat, private directory that is excluded from device backups. */
 export interface FileStorage {
   /** Replaces the file atomically. */
@@ -44,6 +53,9 @@ export interface FileStorage {
   /** Does nothing when the file is missing. */
   deleteFile(fileName: string): Promise<void>;
   listFileNames(): Promise<readonly string[]>;
+  listFiles(): Promise<readonly StoredFile[]>;
+  /** Of the volume that holds the files and the key-value stores. */
+  getFreeByteCount(): Promise<number>;
   deleteAllFiles(): Promise<void>;
 }
 

@@ -26,6 +26,11 @@ export interface ScreenCaptureGuard {
   blockCapture(): Unsubscribe;
 }
 
+export interface ScreenWakeLock {
+  /** Keeps the screen on while the app is in the foreground, until every caller has called the returned function. */
+  keepAwake(): Unsubscribe;
+}
+
 export interface ShareSheet {
   /** Also resolves when the user cancels. */
   shareText(text: string): Promise<void>;

@@ -4,10 +4,12 @@ import { policySlice } from './features/policySlice';
 import { preferencesSlice } from './features/preferencesSlice';
 import { sessionSlice } from './features/sessionSlice';
 import { signOutSlice } from './features/signOutSlice';
+import { transferSlice } from './features/transferSlice';
 
 const rootReducer = combineSlices(
   sessionSlice,
   signOutSlice,
+  transferSlice,
   lockSlice,
   preferencesSlice,
   policySlice,

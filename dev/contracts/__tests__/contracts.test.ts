@@ -27,6 +27,7 @@ function createStandInDriver(platform: MemoryPlatform): ContractDriver {
     confirmOpenedUrl: async url => platform.links.openedUrls.includes(url),
     confirmFeedback: async kind =>
       platform.haptics.feedbackKinds.includes(kind),
+    confirmScreenAwake: async () => platform.screenWakeLock.isHeld(),
     confirmCaptureBlocked: async () =>
       platform.screenCaptureGuard.getBlockCount() > 0,
     async preparePdfSelection(isSelected) {

@@ -14,6 +14,7 @@ export const welcome = {
       'This phone’s access was withdrawn, or the account was deleted. Contact {{administrator}} if you didn’t expect this.',
     signed_out: 'You’ve signed out. Register again whenever you’re ready.',
     replaced: 'Your account is on your other phone. Keep using Wardline there.',
+    transferred: 'The move is complete. Everything is on your new phone.',
     account_deleted:
       'Your account and the data linked to it were deleted from the server too.',
     registration_expired:

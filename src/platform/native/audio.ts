@@ -1,10 +1,8 @@
-import {
-  activateKeepAwake,
-  deactivateKeepAwake,
-} from '@sayem314/react-native-keep-awake';
 import { createSound } from 'react-native-nitro-sound';
 import { VisionCamera } from 'react-native-vision-camera';
 import type { AudioPlayer, AudioRecorder } from '../audio';
+import type { Unsubscribe } from '../system';
+import { screenWakeLock } from './screenWakeLock';
 
 const PROGRESS_INTERVAL_SECONDS = 0.1;
 /** The library's level for samples that are all zero. A live microphone has a noise floor above it. */
@@ -18,7 +16,17 @@ const SPEECH_ENCODING = {
   AudioEncodingBitRate: 32_000,
 };
 
+/** One holder of the screen's wake lock, however often it is started or stopped. */
+function createWakeLockSetter(): (isHeld: boolean) => void {
+  let releaseLock: Unsubscribe | undefined;
+  return isHeld => {
+    releaseLock?.();
+    releaseLock = isHeld ? screenWakeLock.keepAwake() : undefined;
+  };
+}
+
 export function createAudioRecorder(): AudioRecorder {
+  const setWakeLockHeld = createWakeLockSetter();
   const sound = createSound();
   let signalTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -45,19 +53,20 @@ export function createAudioRecorder(): AudioRecorder {
       );
       await sound.startRecorder(path, SPEECH_ENCODING, true);
       restartSignalTimer();
-      activateKeepAwake();
+      setWakeLockHeld(true);
     },
 
     async stopRecording() {
       sound.removeRecordBackListener();
       clearTimeout(signalTimer);
-      deactivateKeepAwake();
+      setWakeLockHeld(false);
       await sound.stopRecorder();
     },
   };
 }
 
 export function createAudioPlayer(): AudioPlayer {
+  const setWakeLockHeld = createWakeLockSetter();
   const sound = createSound();
 
   return {
@@ -75,7 +84,7 @@ export function createAudioPlayer(): AudioPlayer {
       await sound.seekToPlayer(positionMs);
       hasSeeked = true;
       await sound.setPlaybackSpeed(speed);
-      activateKeepAwake();
+      setWakeLockHeld(true);
     },
 
     async setPosition(positionMs) {
@@ -89,7 +98,7 @@ export function createAudioPlayer(): AudioPlayer {
     async stopPlayback() {
       sound.removePlayBackListener();
       sound.removePlaybackEndListener();
-      deactivateKeepAwake();
+      setWakeLockHeld(false);
       await sound.stopPlayer();
     },
   };

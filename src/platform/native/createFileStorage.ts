@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import * as fs from '@dr.pogodin/react-native-fs';
 import { fromByteArray } from 'react-native-quick-base64';
-import type { FileStorage } from '../storage';
+import type { FileStorage, StoredFile } from '../storage';
 import { readFileBytes } from './readFileBytes';
 import { runIgnoringMissingFile } from './runIgnoringMissingFile';
 
@@ -18,6 +18,17 @@ export function createFileStorage(directoryName: string): FileStorage {
       );
     }
     return `${directory}/${fileName}`;
+  }
+
+  async function listFiles(): Promise<StoredFile[]> {
+    const items = await runIgnoringMissingFile(directory, fs.readDir);
+    return (items ?? [])
+      .filter(({ name }) => !name.endsWith(TEMPORARY_SUFFIX))
+      .map(({ name, size, mtime }) => ({
+        fileName: name,
+        byteCount: size,
+        modifiedAt: mtime?.getTime() ?? 0,
+      }));
   }
 
   return {
@@ -47,10 +58,9 @@ export function createFileStorage(directoryName: string): FileStorage {
       await runIgnoringMissingFile(getPath(fileName), fs.unlink);
     },
 
-    async listFileNames() {
-      const fileNames = await runIgnoringMissingFile(directory, fs.readdir);
-      return (fileNames ?? []).filter(name => !name.endsWith(TEMPORARY_SUFFIX));
-    },
+    listFiles,
+    listFileNames: async () => (await listFiles()).map(file => file.fileName),
+    getFreeByteCount: async () => (await fs.getFSInfo()).freeSpace,
 
     async deleteAllFiles() {
       await runIgnoringMissingFile(directory, fs.unlink);

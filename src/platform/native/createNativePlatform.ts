@@ -23,6 +23,7 @@ import { PdfView } from './PdfView';
 import { photoPicker } from './photoPicker';
 import { plaintextCache } from './plaintextCache';
 import { createScreenCaptureGuard } from './screenCaptureGuard';
+import { screenWakeLock } from './screenWakeLock';
 import BootClock from './specs/NativeBootClock';
 import { systemClock } from './systemClock';
 import { systemNotifications } from './systemNotifications';
@@ -84,6 +85,7 @@ export function createNativePlatform({
       appLifecycle,
       crashReporter.reportError,
     ),
+    screenWakeLock,
     shareSheet,
     clipboard,
     haptics,

@@ -83,6 +83,7 @@ export const mmkvStorage: KeyValueStorage = {
       },
       getAllKeys: () =>
         instance.getAllKeys().filter(key => key !== PADDING_KEY),
+      getByteCount: () => instance.byteSize,
       compactFile: () => compactInstance(instance),
     };
   },

@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /**
  * `deviceChoice`: the number is in use on another device, which the user can transfer or replace.
+ * `transferring`: the account is moving from or to this device, and no session is open.
  * `replaced`: the number has registered on another device, so this one is read-only.
  */
 export type SessionPhase =
@@ -12,6 +13,7 @@ export type SessionPhase =
   | 'deviceChoice'
   | 'profileSetup'
   | 'pinSetup'
+  | 'transferring'
   | 'active'
   | 'replaced';
 
@@ -21,6 +23,7 @@ export type WipeReason =
   | 'revoked'
   | 'signed_out'
   | 'replaced'
+  | 'transferred'
   | 'account_deleted'
   | 'registration_cancelled'
   | 'registration_expired'

@@ -1,7 +1,6 @@
 import {
   decodeBase64,
   encodeBase64,
-  profileTextSchema,
   type RouteRequest,
 } from '@wardline/protocol';
 import type { AppContext } from '../../infrastructure/context/sessionContext';
@@ -11,9 +10,8 @@ import { createId } from '../../infrastructure/runtime/createId';
 import { assertDefined } from '../../infrastructure/runtime/errors';
 import type { PinCodeVerifier } from '../lock/pinCodeVerifier';
 import { generatePrekey } from '../prekeys/prekeys';
+import { getDeviceName } from './getDeviceName';
 import type { SessionManager } from './sessionManager';
-
-const FALLBACK_DEVICE_NAME = 'Phone';
 
 /** The steps from Phone entry to Chats. Each is safe to repeat, and a restart resumes after the last completed one. */
 export function createRegistration(
@@ -74,7 +72,9 @@ export function createRegistration(
       const identity = deriveIdentity(
         crypto,
         storedSession.userId,
-        decodeBase64(keys.identityPrivateKey),
+        decodeBase64(
+          assertDefined(keys.identityPrivateKey, 'identityPrivateKey'),
+        ),
       );
       const storedPrekey =
         (await secrets.readSecret('prekeys'))?.[0] ??
@@ -85,9 +85,7 @@ export function createRegistration(
       const account = await api.callRoute('publishIdentity', {
         identityPublicKey: identity.identityPublicKey,
         prekey: storedPrekey.prekey,
-        deviceName: profileTextSchema
-          .catch(FALLBACK_DEVICE_NAME)
-          .parse(await deviceInfo.getDeviceName()),
+        deviceName: await getDeviceName(deviceInfo),
       });
       await sessionManager.advanceRegistration(
         { ...storedSession, phase: 'active' },

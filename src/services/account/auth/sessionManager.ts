@@ -78,6 +78,10 @@ export function createSessionManager<Session extends ManagedSession>(
     account?: Account,
   ): Promise<void> {
     const { phase, sessionToken } = storedSession;
+    if ((await secrets.readSecret('transfer'))?.isExclusive) {
+      closeSession('transferring');
+      return api.setSessionToken(sessionToken);
+    }
     api.setSessionToken(sessionToken);
     if (!session && (phase === 'active' || phase === 'replaced')) {
       session = await openSession(
@@ -110,7 +114,9 @@ export function createSessionManager<Session extends ManagedSession>(
     await enterPhase(storedSession, account);
   }
 
-  function closeSession(phase: 'starting' | 'startFailed' = 'starting'): void {
+  function closeSession(
+    phase: 'starting' | 'startFailed' | 'transferring' = 'starting',
+  ): void {
     appStore.dispatch(setSessionState({ phase }));
     closeCount += 1;
     session?.closeSession();
@@ -156,7 +162,11 @@ export function createSessionManager<Session extends ManagedSession>(
 
   function isSettingUp(): boolean {
     const { phase } = appStore.getState().session;
-    return phase === 'profileSetup' || phase === 'pinSetup';
+    return (
+      phase === 'deviceChoice' ||
+      phase === 'profileSetup' ||
+      phase === 'pinSetup'
+    );
   }
 
   /** `unauthenticated` ends only a registration that has no data yet: a server fault must never delete the user's history. */
@@ -225,7 +235,16 @@ export function createSessionManager<Session extends ManagedSession>(
         await savePhase(storedSession, account);
       }),
 
-    /** Runs at cold start, and again from the `startFailed` phase. */
+    /** Call once the stored transfer is exclusive. The session stays closed until it ends and `restoreSession` runs. */
+    suspendSession: () =>
+      runExclusively(async () => {
+        const storedSession = await secrets.readSecret('session');
+        if (storedSession && appStore.getState().session.phase !== 'starting') {
+          await enterPhase(storedSession);
+        }
+      }),
+
+    /** Runs at cold start, and again from the `startFailed` and `transferring` phases. */
     restoreSession: () =>
       runPhaseChange(async () => {
         if (session) {

@@ -77,7 +77,7 @@ export function createSignOutQueue(
   async function enqueueActiveSession(): Promise<void> {
     const storedSession = await secrets.readSecret('session');
     const keys = await secrets.readSecret('keys');
-    if (storedSession?.phase === 'active' && keys) {
+    if (storedSession?.phase === 'active' && keys?.identityPrivateKey) {
       const tokenHash = hashToken(storedSession.sessionToken);
       const signature = deriveIdentity(
         crypto,

@@ -7,6 +7,7 @@ export const alertRestrictionsTables = {
     name: 'isAlertSetupComplete',
     version: 1,
     scope: 'device',
+    isHardwareBound: true,
     defaultValue: false,
   }),
 };

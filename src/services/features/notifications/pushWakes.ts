@@ -15,6 +15,7 @@ export const pushWakesTables = {
     name: 'pushToken',
     version: 1,
     scope: 'device',
+    isHardwareBound: true,
     defaultValue: null,
   }),
 };

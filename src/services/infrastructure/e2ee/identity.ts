@@ -12,6 +12,22 @@ export interface Identity extends ControlEventAuthor, Readonly<MemberIdentity> {
   computeSharedSecret(peerIdentityPublicKey: string): Uint8Array;
 }
 
+/** For a read-only device that has deleted its seed. */
+export function createPublicIdentity(
+  userId: string,
+  identityPublicKey: string,
+): Identity {
+  function rejectUse(): never {
+    throw new Error(`identityPrivateKey has been deleted: userId=${userId}`);
+  }
+  return {
+    userId,
+    identityPublicKey,
+    signMessage: rejectUse,
+    computeSharedSecret: rejectUse,
+  };
+}
+
 export function deriveIdentity(
   crypto: CryptoProvider,
   userId: string,

@@ -1,5 +1,6 @@
 import type { Prekey } from '@wardline/protocol';
 import type { ScryptParameters, SecureStorage } from '../../../platform';
+import type { StoredTransfer } from './storedTransfer';
 
 const SECRET_FORMAT_VERSION = 1;
 
@@ -18,10 +19,12 @@ export interface SecretItems {
     readonly phase:
       'deviceChoice' | 'profileSetup' | 'pinSetup' | 'active' | 'replaced';
   };
-  readonly keys: {
-    readonly identityPrivateKey: string;
-    readonly dbKey: string;
-  };
+  readonly keys: { readonly dbKey: string } & (
+    | { readonly identityPrivateKey: string }
+    // A read-only device whose identity has moved to another one.
+    | { readonly identityPrivateKey: null; readonly identityPublicKey: string }
+  );
+  readonly transfer: StoredTransfer;
   readonly pin: {
     readonly pinHash: string;
     readonly pinSalt: string;

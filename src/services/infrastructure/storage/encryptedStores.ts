@@ -36,31 +36,46 @@ export function createEncryptedStores(
   const hasStore = (storeId: string) =>
     openStores.has(storeId) || keyValueStorage.hasStore(storeId);
 
+  function readBytes({ storeId, key }: RecordAddress): Uint8Array | undefined {
+    const encrypted = hasStore(storeId) && getRawStore(storeId).get(key);
+    if (!encrypted) {
+      return undefined;
+    }
+    const plaintext = decryptBytes(crypto, dbKey, encrypted, encodeUtf8(key));
+    if (!plaintext) {
+      throw new Error(`record failed authentication: key=${key}`);
+    }
+    return plaintext;
+  }
+
+  function writeBytes(
+    { storeId, key }: RecordAddress,
+    plaintext: Uint8Array,
+  ): void {
+    getRawStore(storeId).set(
+      key,
+      encryptBytes(crypto, dbKey, plaintext, encodeUtf8(key)),
+    );
+  }
+
   return {
     getRawStore,
+    hasStore,
+    readBytes,
+    writeBytes,
     listKeys: (storeId: string) =>
       hasStore(storeId) ? getRawStore(storeId).getAllKeys() : [],
 
-    readJson({ storeId, key }: RecordAddress): string | undefined {
-      const encrypted = hasStore(storeId) && getRawStore(storeId).get(key);
-      if (!encrypted) {
-        return undefined;
-      }
-      const plaintext = decryptBytes(crypto, dbKey, encrypted, encodeUtf8(key));
-      if (!plaintext) {
-        throw new Error(`record failed authentication: key=${key}`);
-      }
-      return decodeUtf8(plaintext);
+    readJson(address: RecordAddress): string | undefined {
+      const plaintext = readBytes(address);
+      return plaintext && decodeUtf8(plaintext);
     },
 
     writeJson({ storeId, key, json }: RecordWrite): void {
       if (json === undefined) {
         getRawStore(storeId).remove(key);
       } else {
-        getRawStore(storeId).set(
-          key,
-          encryptBytes(crypto, dbKey, encodeUtf8(json), encodeUtf8(key)),
-        );
+        writeBytes({ storeId, key }, encodeUtf8(json));
       }
     },
 

@@ -43,6 +43,8 @@ export function createInstallation(platform: Platform) {
       readFile: fileName => fileStorage.readFile(fileName),
       deleteFile: fileName => fileStorage.deleteFile(fileName),
       listFileNames: () => fileStorage.listFileNames(),
+      listFiles: () => fileStorage.listFiles(),
+      getFreeByteCount: () => fileStorage.getFreeByteCount(),
       deleteAllFiles: () => fileStorage.deleteAllFiles(),
       writeFile: (fileName, data) =>
         runGuardedWrite(fileName, () => fileStorage.writeFile(fileName, data)),

@@ -23,6 +23,14 @@ export const storageTables = {
     scope: 'device',
     defaultValue: 0,
   }),
+  /** How often this data has moved to another device. The source writes the target's value. */
+  transferCount: defineTable<number>({
+    name: 'transferCount',
+    version: 1,
+    scope: 'device',
+    isHardwareBound: true,
+    defaultValue: 0,
+  }),
   /** The stores whose files still contain deleted values. */
   uncompactedStoreIds: defineTable<readonly string[]>({
     name: 'uncompactedStoreIds',

@@ -33,9 +33,14 @@ export function listStoreIds(family: StoreFamily): string[] {
   );
 }
 
-export const ALL_STORE_IDS = [
+/** The progress of a move between devices. It exists only during one. */
+export const TRANSFER_STORE_ID = 'transfer';
+
+export const RECORD_STORE_IDS = [
   MAIN_STORE_ID,
   FORMAT_1_STORE_ID,
   ...listStoreIds('content'),
   ...listStoreIds('index'),
 ];
+
+export const ALL_STORE_IDS = [...RECORD_STORE_IDS, TRANSFER_STORE_ID];

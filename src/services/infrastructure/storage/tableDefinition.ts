@@ -18,6 +18,8 @@ interface TableOptions {
   readonly name: string;
   readonly version: number;
   readonly scope: TableScope;
+  /** The table describes this hardware or its system settings. Every other table moves to a new device. */
+  readonly isHardwareBound?: boolean;
   /** Required for a table that grows with history. Without it, the table is in the main store. Part of the format. */
   readonly partitioning?: Partitioning;
   /**

@@ -3,6 +3,7 @@ import type { CryptoProvider, Platform } from '../../../platform';
 import { createId } from '../runtime/createId';
 import type { SocketClient } from '../socket/socketClient';
 import type { RecordStore } from '../storage/recordStore';
+import { storageTables } from '../storage/storageTables';
 import { defineTable } from '../storage/tableDefinition';
 import type { ServerClock } from './serverClock';
 
@@ -12,6 +13,8 @@ const ORIGIN_TOLERANCE_MS = MINUTE_MS;
 /** The clocks at one moment. Can be stored. */
 export interface ClockReading {
   readonly processId: string;
+  /** Tells the devices that have held this data apart. Missing means 0. */
+  readonly transferCount?: number;
   readonly wallTimeMs: number;
   readonly monotonicTimeMs: number;
   /** The server time at which the monotonic clock was 0, as of the last connection. */
@@ -26,6 +29,7 @@ export const stopwatchTables = {
     name: 'monotonicOrigin',
     version: 1,
     scope: 'device',
+    isHardwareBound: true,
     defaultValue: 0,
   }),
 };
@@ -48,6 +52,7 @@ export function createStopwatch({
 }: StopwatchDependencies) {
   const processId = createId(crypto);
   const storedOrigin = store.openRecord(stopwatchTables.monotonicOrigin);
+  const transferCount = store.openRecord(storageTables.transferCount).get();
   /** Null until this process has connected. */
   let originMs: number | null = null;
 
@@ -66,6 +71,7 @@ export function createStopwatch({
     const monotonicTimeMs = clock.getMonotonicTimeMs();
     return {
       processId,
+      transferCount,
       wallTimeMs: clock.getWallTimeMs(),
       monotonicTimeMs,
       monotonicOriginMs: storedOrigin.get(),
@@ -83,17 +89,18 @@ export function createStopwatch({
    */
   function getElapsedMs(start: ClockReading): number {
     const end = readClocks();
-    const monotonicMs = Math.max(
-      0,
-      end.monotonicTimeMs - start.monotonicTimeMs,
-    );
+    // The monotonic clock of another device gives no bound.
+    const isOwnReading = (start.transferCount ?? 0) === transferCount;
+    const monotonicMs = isOwnReading
+      ? Math.max(0, end.monotonicTimeMs - start.monotonicTimeMs)
+      : 0;
     const serverMs = end.serverTimeMs - start.serverTimeMs;
     if (start.isServerTimeExact) {
       return Math.max(monotonicMs, serverMs);
     }
     if (
       start.processId === processId ||
-      isCurrentOrigin(start.monotonicOriginMs)
+      (isOwnReading && isCurrentOrigin(start.monotonicOriginMs))
     ) {
       return monotonicMs;
     }

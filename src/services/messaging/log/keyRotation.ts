@@ -6,6 +6,7 @@ import {
 } from '@wardline/protocol';
 import { setListMembership } from '../../infrastructure/runtime/lists';
 import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTask';
+import { storageTables } from '../../infrastructure/storage/storageTables';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import type { MessageStores } from '../stores/messageStores';
 import type { ControlSubmitter } from './controlSubmitter';
@@ -23,6 +24,13 @@ function getRepairDelayMs(repairCount: number): number {
 }
 
 export const keyRotationTables = {
+  /** For each conversation, the store's `transferCount` at the first rotation after a transfer. */
+  rotatedTransferCount: defineTable<number>({
+    name: 'rotatedTransferCount',
+    version: 1,
+    scope: 'device',
+    defaultValue: 0,
+  }),
   /** Conversations whose latest rotation, by another member, gave this device no usable copy. */
   unreadableConversationIds: defineTable<readonly string[]>({
     name: 'unreadableConversationIds',
@@ -57,6 +65,10 @@ export function createKeyRotation(
   const unreadableConversationIds = store.openRecord(
     keyRotationTables.unreadableConversationIds,
   );
+  const rotatedTransferCounts = store.openTable(
+    keyRotationTables.rotatedTransferCount,
+  );
+  const transferCount = store.openRecord(storageTables.transferCount).get();
 
   /** The server hides the prekey of a member whose admission is pending, so a new key can reach fewer members than the uploaded one. */
   function createRotationChange(conversationId: string) {
@@ -163,6 +175,16 @@ export function createKeyRotation(
   return {
     getSendingKey,
     supplyEpochKey,
+
+    /** Whether the device that this account moved from may hold the epoch key, or a prekey that opens it. */
+    hasInheritedKey: (conversationId: string) =>
+      transferCount > 0 &&
+      rotatedTransferCounts.get(conversationId) < transferCount,
+
+    async replaceInheritedKey(conversationId: string): Promise<void> {
+      await rotateKeyIf(conversationId, () => true);
+      rotatedTransferCounts.set(conversationId, transferCount);
+    },
 
     async rotateExpiredKey(conversationId: string): Promise<void> {
       const isExpired = () =>
