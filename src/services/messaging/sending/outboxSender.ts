@@ -251,6 +251,9 @@ export function startOutboxSender(services: OutboxSenderDependencies): void {
 
   async function sendItem(item: OutboxItem): Promise<void> {
     const { conversationId } = item;
+    if (keyRotation.hasInheritedKey(conversationId)) {
+      return keyRotation.replaceInheritedKey(conversationId);
+    }
     const headHash = conversations.chains.get(conversationId)?.headHash;
     const epochKey = keyRotation.getSendingKey(conversationId);
     if (!epochKey) {
