@@ -1,4 +1,3 @@
-import type { Platform } from '../../../src/platform';
 import { createXhrTransport } from '../../../src/platform/native/createXhrTransport';
 import { createMemoryAudioRecorder } from '../../standIns/audio';
 import { createMemoryCamera } from '../../standIns/camera';
@@ -25,7 +24,7 @@ export function createBrowserPlatform(
   disk: MemoryDisk & Partial<PersistentDisk>,
 ): MemoryPlatform {
   const standIns = createStandIns(disk, createXhrTransport());
-  const fileStorage: Platform['fileStorage'] = {
+  const fileStorage: MemoryPlatform['fileStorage'] = {
     ...standIns.fileStorage,
     async writeFile(fileName, data) {
       await standIns.fileStorage.writeFile(fileName, data);
