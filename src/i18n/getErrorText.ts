@@ -17,6 +17,8 @@ const LIMIT_NAMES = [
   'maxProposalCount',
   'reportsPerDay',
   'smsCountries',
+  'transferQuotaBytes',
+  'transfersPerDay',
   'unlistedSubjects',
 ] as const;
 

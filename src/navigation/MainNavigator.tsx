@@ -46,6 +46,7 @@ import { TeachingLibraryScreen } from '../screens/TeachingLibraryScreen';
 import { TeachingPhotoScreen } from '../screens/TeachingPhotoScreen';
 import { TaskScreen } from '../screens/TaskScreen';
 import { TasksScreen } from '../screens/TasksScreen';
+import { TransferSourceScreen } from '../screens/TransferSourceScreen';
 import type { MainStackParamList } from './routes/types';
 import { STACK_OPTIONS, VIEWER_OPTIONS } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
@@ -124,6 +125,7 @@ export function MainNavigator() {
       <Stack.Screen name="ArchivedChats" component={ArchivedChatsScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="ChangePin" component={ChangePinScreen} />
+      <Stack.Screen name="TransferSource" component={TransferSourceScreen} />
       <Stack.Screen name="BiometricSetup" component={BiometricSetupScreen} />
       <Stack.Screen name="ServerPrivacy" component={ServerPrivacyScreen} />
       <Stack.Screen name="ChatPhotos" component={ChatPhotosScreen} />

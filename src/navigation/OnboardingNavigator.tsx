@@ -6,6 +6,7 @@ import { DeviceChoiceScreen } from '../screens/DeviceChoiceScreen';
 import { PhoneEntryScreen } from '../screens/PhoneEntryScreen';
 import { PinSetupScreen } from '../screens/PinSetupScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
+import { TransferTargetScreen } from '../screens/TransferTargetScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { OverlayProvider } from '../ui';
 import type { OnboardingStackParamList } from './routes/types';
@@ -36,10 +37,16 @@ export function OnboardingNavigator({ phase }: OnboardingNavigatorProps) {
               </>
             )}
             {phase === 'deviceChoice' && (
-              <Stack.Screen
-                name="DeviceChoice"
-                component={DeviceChoiceScreen}
-              />
+              <>
+                <Stack.Screen
+                  name="DeviceChoice"
+                  component={DeviceChoiceScreen}
+                />
+                <Stack.Screen
+                  name="TransferTarget"
+                  component={TransferTargetScreen}
+                />
+              </>
             )}
             {phase === 'profileSetup' && (
               <Stack.Screen

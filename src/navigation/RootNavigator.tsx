@@ -1,5 +1,6 @@
 import { ErrorBoundary } from 'react-error-boundary';
 import { PrivacyCover } from '../components/app/PrivacyCover';
+import { TransferStatusPage } from '../components/deviceTransfer/TransferStatusPage';
 import { IdleLockScope } from '../components/lock/IdleLockScope';
 import { useAppPolicy } from '../components/policy/useAppPolicy';
 import { useAppSelector } from '../hooks/useAppSelector';
@@ -7,6 +8,7 @@ import { ActiveSessionContext, useServices } from '../hooks/useServices';
 import { CrashScreen } from '../screens/CrashScreen';
 import { MigrationScreen } from '../screens/MigrationScreen';
 import { StartFailedScreen } from '../screens/StartFailedScreen';
+import { TransferCompleteScreen } from '../screens/TransferCompleteScreen';
 import { OverlayProvider } from '../ui';
 import { OnboardingNavigator } from './OnboardingNavigator';
 import { SessionNavigator } from './SessionNavigator';
@@ -31,10 +33,21 @@ export function RootNavigator() {
 function PhaseNavigator() {
   const { sessionManager } = useServices();
   const phase = useAppSelector(state => state.session.phase);
+  const isTransferComplete = useAppSelector(
+    state => state.transfer.step.kind === 'completed',
+  );
+  if (isTransferComplete) {
+    return <TransferCompleteScreen />;
+  }
   switch (phase) {
     case 'starting':
-    case 'transferring':
       return null;
+    case 'transferring':
+      return (
+        <OverlayProvider>
+          <TransferStatusPage />
+        </OverlayProvider>
+      );
     case 'migrating':
       return <MigrationScreen />;
     case 'startFailed':

@@ -11,6 +11,7 @@ import { MainNavigator } from './MainNavigator';
 import { RouteReporter } from './RouteReporter';
 import type { MainStackParamList } from './routes/types';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+import { TransferPrompter } from './TransferPrompter';
 import { useBannerNavigation } from './useBannerNavigation';
 
 export function SessionNavigator() {
@@ -26,6 +27,7 @@ export function SessionNavigator() {
             </ThemedNavigationContainer>
           </ReadOnlyFrame>
           <RouteReporter navigationRef={navigationRef} />
+          <TransferPrompter navigationRef={navigationRef} />
         </OverlayProvider>
       </LockGate>
       <BannerStack>

@@ -1,12 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
+import { TransferAbortNotice } from '../components/deviceTransfer/TransferAbortNotice';
 import { RegistrationProgress } from '../components/onboarding/RegistrationProgress';
 import { useCancelRegistration } from '../components/onboarding/useCancelRegistration';
 import { useServices } from '../hooks/useServices';
 import { t } from '../i18n';
 import { getErrorText } from '../i18n/getErrorText';
+import type { OnboardingScreenProps } from '../navigation/routes/types';
 import { Button, FormPage, Notice } from '../ui';
 
-export function DeviceChoiceScreen() {
+export function DeviceChoiceScreen({
+  navigation,
+}: OnboardingScreenProps<'DeviceChoice'>) {
   const { registration } = useServices();
   const cancelRegistration = useCancelRegistration();
   const skipMutation = useMutation({ mutationFn: registration.skipTransfer });
@@ -18,14 +22,21 @@ export function DeviceChoiceScreen() {
       aboveTitle={<RegistrationProgress step="code" />}
       onBack={cancelRegistration}
       footer={
-        <Button
-          variant="text"
-          label={t('deviceChoice.replacementAction')}
-          isLoading={skipMutation.isPending}
-          onPress={() => skipMutation.mutate()}
-        />
+        <>
+          <Button
+            label={t('deviceChoice.transferAction')}
+            onPress={() => navigation.navigate('TransferTarget')}
+          />
+          <Button
+            variant="text"
+            label={t('deviceChoice.replacementAction')}
+            isLoading={skipMutation.isPending}
+            onPress={() => skipMutation.mutate()}
+          />
+        </>
       }
     >
+      <TransferAbortNotice />
       <Notice
         title={t('deviceChoice.transferTitle')}
         text={t('deviceChoice.transferText')}

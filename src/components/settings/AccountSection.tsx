@@ -1,7 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useServices, useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { getErrorText } from '../../i18n/getErrorText';
@@ -13,6 +16,10 @@ export function AccountSection() {
   const { outbox } = useSession();
   const requestConfirmation = useConfirmation();
   const isActive = !useIsReadOnly();
+  const navigation = useMainNavigation();
+  const isTransferring = useAppSelector(
+    ({ transfer: { step } }) => step.kind !== 'idle' && step.kind !== 'aborted',
+  );
   const accountDeletion = useMutation({
     mutationFn: sessionManager.deleteAccount,
     onError: error =>
@@ -62,6 +69,19 @@ export function AccountSection() {
     <>
       <SectionLabel>{t('settings.accountSection')}</SectionLabel>
       <Card>
+        {isActive && (
+          <Row
+            icon={Smartphone}
+            iconColor="blue"
+            title={t('transfer.title')}
+            subtitle={t(
+              isTransferring
+                ? 'transfer.rowInProgress'
+                : 'transfer.rowSubtitle',
+            )}
+            onPress={() => navigation.navigate('TransferSource')}
+          />
+        )}
         <Row
           icon={LogOut}
           title={t('settings.signOut')}

@@ -67,6 +67,9 @@ export const errors = {
     groupCodeGuessesPerHour: 'Too many wrong codes. Try again in an hour.',
     joinRequestsPerDay:
       'You’ve reached today’s limit for requests to join. Try again tomorrow.',
+    transferQuotaBytes:
+      'This phone holds more than one move can carry. Delete some photos or documents under Storage, then try again.',
+    transfersPerDay: 'You’ve started too many moves today. Try again tomorrow.',
     smsCountries:
       'Codes can’t be sent to this country. Use another number, or contact {{administrator}}.',
     groupCreationsPerDay:

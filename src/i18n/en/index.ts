@@ -64,6 +64,7 @@ export { settings } from './settings';
 export { storage } from './storage';
 export { tasks } from './tasks';
 export { teachingLibrary } from './teachingLibrary';
+export { transfer } from './transfer';
 export { urgency } from './urgency';
 export { vault } from './vault';
 export { voiceNotes } from './voiceNotes';

@@ -61,6 +61,7 @@ export type MainStackParamList = {
   TeachingPhoto: EntryRef & { photoIndex: number };
   EditProfile: undefined;
   ChangePin: undefined;
+  TransferSource: undefined;
   BiometricSetup: undefined;
   ServerPrivacy: undefined;
   /** The form that the views of `kind` declare. */
@@ -99,6 +100,7 @@ export type OnboardingStackParamList = {
   /** `requestedAt` is the wall time of the last code request. */
   CodeEntry: { phone: string; requestedAt: number; requestId?: string };
   DeviceChoice: undefined;
+  TransferTarget: undefined;
   ProfileSetup: undefined;
   PinSetup: undefined;
 };
