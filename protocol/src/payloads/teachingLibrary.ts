@@ -60,6 +60,18 @@ export const libraryEntrySchema = z.object({
 });
 export type LibraryEntry = Readonly<z.infer<typeof libraryEntrySchema>>;
 
+/** The union of two indexes. A key that no device keeps cannot be recovered, whereas a withdrawn one opens nothing. */
+export function mergeLibraryEntries(
+  ownEntries: readonly LibraryEntry[],
+  otherEntries: readonly LibraryEntry[] = [],
+): LibraryEntry[] {
+  const ownIds = new Set(ownEntries.map(entry => entry.entryId));
+  return [
+    ...ownEntries,
+    ...otherEntries.filter(entry => !ownIds.has(entry.entryId)),
+  ].slice(0, MAX_LIBRARY_ENTRY_COUNT);
+}
+
 const { entryId, contentKey } = libraryEntrySchema.shape;
 
 export const teachingLibraryKinds = [

@@ -19,6 +19,7 @@ import {
 import type { CaseMessage } from '../../services/features/cases/caseStore';
 import { resolveCorrectionMentions } from '../../services/features/mentions/mentions';
 import { Button, FormPage, InlineError, showToast } from '../../ui';
+import { useIdentifierReview } from '../sendForm/useIdentifierReview';
 import { CaseTextField } from './CaseTextField';
 
 interface CaseCorrectionFormProps {
@@ -35,6 +36,7 @@ export function CaseCorrectionForm({
 }: CaseCorrectionFormProps) {
   const { conversationId, messageId, content } = caseMessage;
   const session = useSession();
+  const reviewIdentifiers = useIdentifierReview(conversationId);
   const inputs = useRef<Partial<Record<CaseField, TextInputInstance | null>>>(
     {},
   );
@@ -72,10 +74,13 @@ export function CaseCorrectionForm({
     }
   }, [phase]);
 
-  function submitCorrection(): void {
+  async function submitCorrection(): Promise<void> {
     if (!details) {
       setPhase('invalid');
       return inputs.current[Object.keys(errors)[0] as CaseField]?.focus();
+    }
+    if (isCommunity && !(await reviewIdentifiers(Object.values(values)))) {
+      return;
     }
     const mentionedUserIds = resolveCorrectionMentions(
       session,

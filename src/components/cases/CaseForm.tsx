@@ -221,7 +221,7 @@ export function CaseForm({
         />
       )}
       {renderField('title')}
-      {!secondOpinion && renderField('patientReference')}
+      {!secondOpinion && !isCommunity && renderField('patientReference')}
       {renderField('question')}
       {isSbarShown ? (
         SBAR_FIELDS.map(renderField)

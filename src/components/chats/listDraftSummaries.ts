@@ -7,7 +7,8 @@ import { isContentKind } from '../payloads/contentForm';
 import { formatPreviewLine } from '../payloads/messagePreview';
 import type { PayloadTexts } from '../payloads/payloadText';
 
-type DraftKind = 'reply' | ContentKind | 'secondOpinion' | 'correction';
+type DraftKind =
+  'reply' | ContentKind | 'secondOpinion' | 'teachingCase' | 'correction';
 
 /** A conversation's drafts, newest first, except the one in the composer of its main timeline. */
 export function listDraftSummaries(

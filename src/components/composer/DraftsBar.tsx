@@ -52,6 +52,8 @@ export function DraftsBar({ timeline, onOpenCorrection }: DraftsBarProps) {
         kind,
         timeline: { conversationId, caseId },
       });
+    } else if (kind === 'teachingCase' && caseId) {
+      navigation.navigate('TeachingCaseReview', { conversationId, caseId });
     } else if (kind === 'secondOpinion' && caseId) {
       navigation.navigate('SecondOpinionRecipient', { conversationId, caseId });
     } else if (sourceMessageId && caseId === timeline.caseId) {

@@ -1,5 +1,7 @@
+import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
+import { useIsCommunity } from '../../hooks/useIsCommunity';
 import { t } from '../../i18n';
 import { NOTES_CONVERSATION_ID } from '../../services/messaging/conversations/conversationStore';
 import type { TimelineRef } from '../../services/messaging/model/types';
@@ -13,6 +15,7 @@ export function ChatIntro({ timeline }: { timeline: TimelineRef }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const { title, subtitle } = useChatHeading(timeline);
+  const isCommunity = useIsCommunity(timeline.conversationId);
   return (
     <View style={styles.intro}>
       <View style={styles.ring}>
@@ -31,6 +34,16 @@ export function ChatIntro({ timeline }: { timeline: TimelineRef }) {
           {subtitle}
         </AppText>
       ) : null}
+      {isCommunity && (
+        <View style={styles.note}>
+          <View>
+            <Globe size={14} color={colors.textSecondary} />
+          </View>
+          <AppText variant="caption" tone="secondary" style={styles.noteText}>
+            {t('communities.introNote')}
+          </AppText>
+        </View>
+      )}
       <View style={styles.note}>
         <View>
           <Lock size={14} color={colors.textSecondary} />

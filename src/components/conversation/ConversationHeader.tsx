@@ -15,6 +15,7 @@ import { useCaseView } from '../cases/useCaseView';
 import { ChatAvatar } from '../chats/ChatAvatar';
 import { useChatHeading } from '../chats/useChatHeading';
 import { useIsStateOutOfDate } from '../gaps/useIsStateOutOfDate';
+import { LibraryButton } from '../teachingLibrary/LibraryLinks';
 import { TimelineHeader } from './TimelineHeader';
 
 interface ConversationHeaderProps {
@@ -48,6 +49,7 @@ function ChatHeader({
       subtitle={availability?.statusText ?? subtitle}
     >
       {call && <IconButton icon={Phone} {...call} />}
+      <LibraryButton conversationId={conversationId} />
       {onSearch && (
         <IconButton
           icon={Search}

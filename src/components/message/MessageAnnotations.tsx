@@ -1,7 +1,9 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
+import { isMarkedHelpful } from '../../services/features/communities/helpfulMarks';
 import { groupReactions } from '../../services/features/reactions/reactions';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import {
@@ -10,7 +12,7 @@ import {
   pressScales,
   useTheme,
 } from '../../theme';
-import { AppText, PressableScale } from '../../ui';
+import { AppText, PressableScale, StatusPill } from '../../ui';
 import type { MessageHandlers } from './messageHandlers';
 
 const TEXT_PROPS = {
@@ -27,21 +29,23 @@ interface MessageAnnotationsProps {
 
 export function hasAnnotations({
   edit,
+  helpfulMarks,
   reactions,
   sharedBy,
 }: MessageEntry): boolean {
-  return !!(edit || reactions || sharedBy);
+  return !!(edit || helpfulMarks || reactions || sharedBy);
 }
 
-/** Under a bubble: who shared it, "Edited" and the reactions. */
+/** Under a bubble: who shared it, the helpful mark, "Edited" and the reactions. */
 export function MessageAnnotations({
   message,
   handlers,
 }: MessageAnnotationsProps) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const { reactions, sharerName } = useLiveQuery(
+  const { isHelpful, reactions, sharerName } = useLiveQuery(
     session => ({
+      isHelpful: isMarkedHelpful(session, message),
       reactions: groupReactions(session, message).map(({ emoji, userIds }) => ({
         emoji,
         count: userIds.length,
@@ -59,6 +63,14 @@ export function MessageAnnotations({
           {t('pinnedMessages.sharedBy', { name: sharerName })}
         </AppText>
       ) : null}
+      {isHelpful && (
+        <StatusPill
+          tone="accent"
+          icon={Lightbulb}
+          label={t('communities.helpful')}
+          style={styles.helpfulMark}
+        />
+      )}
       {message.edit && (
         <PressableScale
           accessibilityHint={t('corrections.historyHint')}
@@ -104,6 +116,7 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     columnGap: spacing.xs,
   },
   sharer: { flexShrink: 1, paddingTop: 3, paddingHorizontal: spacing.xs },
+  helpfulMark: { marginTop: 3 },
   // The padding makes a 44 dp target, and the margins keep it from adding height.
   target: {
     flexShrink: 1,

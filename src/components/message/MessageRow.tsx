@@ -18,6 +18,7 @@ import { MessageBubble } from './MessageBubble';
 import { MessageFooter } from './MessageFooter';
 import { MessageGestures } from './MessageGestures';
 import type { MessageHandlers } from './messageHandlers';
+import { getSenderCredentials, SenderCredentials } from './SenderCredentials';
 import { useEntranceProgress } from './useEntranceProgress';
 import { useMenuActions } from './useMenuActions';
 import { WarningNote } from './WarningNote';
@@ -49,25 +50,35 @@ export function MessageRow({
   const bubbleRef = useRef<ComponentRef<typeof View>>(null);
   const entranceProgress = useEntranceProgress(message);
   const { actions, canReact, runAction } = useMenuActions(message, handlers);
-  const { isOutgoing, isGroup, senderName, hasNameDetail, hasGaps } =
-    useLiveQuery(
-      session => ({
-        isOutgoing: senderId === session.userId,
-        isGroup:
-          session.conversations.getConversation(conversationId).kind ===
-          'group',
-        senderName: session.names.getPersonName(senderId),
-        hasNameDetail: session.names.hasNameDetail(senderId),
-        hasGaps: session.gaps.listGaps(conversationId).length > 0,
-      }),
-      [conversationId, senderId],
-    );
+  const {
+    isOutgoing,
+    isGroup,
+    senderName,
+    credentials,
+    hasNameDetail,
+    hasGaps,
+  } = useLiveQuery(
+    session => ({
+      isOutgoing: senderId === session.userId,
+      isGroup:
+        session.conversations.getConversation(conversationId).kind === 'group',
+      senderName: session.names.getPersonName(senderId),
+      credentials: getSenderCredentials(session, conversationId, senderId),
+      hasNameDetail: session.names.hasNameDetail(senderId),
+      hasGaps: session.gaps.listGaps(conversationId).length > 0,
+    }),
+    [conversationId, senderId],
+  );
   const showsSender = isGroup && !isOutgoing;
   const { payloads } = useSession();
   const views = usePayloadViews();
   const { formatTime } = useDateFormatter();
   const label = t('message.label', {
-    sender: isOutgoing ? t('names.you') : senderName,
+    sender: isOutgoing
+      ? t('names.you')
+      : [senderName, credentials?.label]
+          .filter(Boolean)
+          .join(t('lists.separator')),
     text: payloads.getPrimaryText(content) || getMessagePreview(views, message),
     time: [
       ...(getContentText(views, content.kind).listAccessibilityNotes?.(
@@ -121,6 +132,9 @@ export function MessageRow({
               >
                 {senderName}
               </AppText>
+            )}
+            {showsSender && isFirstInSequence && credentials && (
+              <SenderCredentials {...credentials} />
             )}
             {message.forwardedFrom && (
               <ForwardLabel

@@ -4,6 +4,8 @@ import Copy from 'lucide-react-native/icons/copy';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import Forward from 'lucide-react-native/icons/forward';
 import Info from 'lucide-react-native/icons/info';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import LightbulbOff from 'lucide-react-native/icons/lightbulb-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
@@ -12,6 +14,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ScreenSession } from '../../bootstrap/screenServices';
 import { saveOrShowError } from '../../hooks/errorToasts';
 import { t } from '../../i18n';
+import {
+  canMarkHelpful,
+  isMarkedHelpful,
+  setHelpfulMark,
+} from '../../services/features/communities/helpfulMarks';
 import { findPostTarget } from '../../services/features/cases/referrals';
 import {
   isPinnedListFull,
@@ -97,6 +104,21 @@ function createPinMessageAction(isPinned: boolean): MenuAction {
   };
 }
 
+function createHelpfulMarkAction(isHelpful: boolean): MenuAction {
+  const name = isHelpful ? 'markHelpful' : 'unmarkHelpful';
+  return {
+    name,
+    getLabel: () => t(`communities.${name}`),
+    icon: isHelpful ? Lightbulb : LightbulbOff,
+    isAvailable: context =>
+      canMarkHelpful(context.session, context.message) &&
+      canActOnMessage(context) &&
+      isMarkedHelpful(context.session, context.message) !== isHelpful,
+    runAction: ({ session, message }) =>
+      saveOrShowError(() => setHelpfulMark(session, message, isHelpful)),
+  };
+}
+
 /** The rows of the long-press menu, in order. They are also each message's accessibility actions. */
 export const MENU_ACTIONS: readonly MenuAction[] = [
   {
@@ -123,6 +145,8 @@ export const MENU_ACTIONS: readonly MenuAction[] = [
       session.forwarder.canForward(message),
     runAction: ({ message, handlers }) => handlers.startForward(message),
   },
+  createHelpfulMarkAction(true),
+  createHelpfulMarkAction(false),
   {
     name: 'copy',
     getLabel: () => t('message.copy'),

@@ -15,6 +15,7 @@ import type { TimelineRef } from '../../services/messaging/model/types';
 import type { ContentKind } from '../../services/messaging/payloads/payloadDefinition';
 import type { SendOptions } from '../../services/messaging/sending/composer';
 import { type ConfirmationOptions, useConfirmation } from '../../ui';
+import { useIdentifierReview } from './useIdentifierReview';
 
 interface SendFormOptions<Values> {
   readonly timeline: TimelineRef;
@@ -45,6 +46,7 @@ export function useSendForm<Values extends FormValues>({
   const navigation = useMainNavigation();
   const isFocused = useIsFocused();
   const requestConfirmation = useConfirmation();
+  const reviewIdentifiers = useIdentifierReview(conversationId);
   const timeline = { conversationId, caseId };
   const draftRef = { ...timeline, ...source, formName };
   const { values, updateValues, hasInput, isRestored, hasSaveFailed } =
@@ -102,6 +104,12 @@ export function useSendForm<Values extends FormValues>({
   async function submitForm(
     queueMessage: (options: SendOptions) => string | Promise<string>,
   ): Promise<void> {
+    if (
+      session.conversations.isCommunity(conversationId) &&
+      !(await reviewIdentifiers(listTexts(values)))
+    ) {
+      return;
+    }
     const readOnlyReason = getReadOnlyReason(
       composer.getSendRestriction(conversationId),
     );

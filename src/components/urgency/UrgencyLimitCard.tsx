@@ -6,7 +6,7 @@ import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { Card, Row } from '../../ui';
 
-/** Rendered for a group's admins only. */
+/** Rendered for a group's admins only. A community has no urgent messages. */
 export function UrgencyLimitCard({
   conversationId,
 }: {
@@ -18,6 +18,7 @@ export function UrgencyLimitCard({
     ({ conversations, urgency, userId }) => ({
       isAdmin:
         conversations.getConversation(conversationId).kind === 'group' &&
+        !conversations.isCommunity(conversationId) &&
         conversations.isGroupAdmin(conversationId, userId),
       isRestricted: urgency.isRestricted(conversationId),
     }),

@@ -5,6 +5,7 @@ export const drafts = {
     case: 'Draft case:',
     conclusion: 'Draft conclusion:',
     secondOpinion: 'Draft second opinion:',
+    teachingCase: 'Draft teaching case:',
     correction: 'Draft correction:',
   },
   photosOnly: 'Photos',

@@ -1,5 +1,6 @@
 import type { PayloadOf } from '@wardline/protocol';
 import { sharedSettingsSchema } from '@wardline/protocol/payloads/sharedState';
+import { mergeLibraryEntries } from '@wardline/protocol/payloads/teachingLibrary';
 import isEqual from 'fast-deep-equal';
 import { limitExpiryDays } from '../../account/policy/limitExpiryDays';
 import { getMainTimeline } from '../../messaging/model/refs';
@@ -40,6 +41,13 @@ export function adoptSharedState(
     ...previousSettings,
     ...sharedSettingsSchema.parse(state),
     ...(state.isExpiryUnset && { expiryDays: null }),
+    // A review cannot restore the entries that its sender has missed.
+    ...(state.isReviewed && {
+      libraryEntries: mergeLibraryEntries(
+        previousSettings.libraryEntries,
+        state.libraryEntries,
+      ),
+    }),
     pinnedMessageIds: [...new Set(pinnedMessageIds)],
   };
   if (!isEqual(settings, previousSettings)) {
