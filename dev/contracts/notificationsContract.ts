@@ -56,6 +56,32 @@ export const systemNotificationsContract: Contract = [
     },
   },
   {
+    title:
+      'lists a scheduled notification apart from the others until it is cancelled',
+    isInteractive: true,
+    async run(context) {
+      const notifications = await prepareNotifications(context);
+      const notification = { ...NOTIFICATION, id: 'self-test-scheduled' };
+      async function countListed() {
+        await new Promise<void>(resolve =>
+          context.clock.startTimer(resolve, DISPLAY_DELAY_MS),
+        );
+        const idLists = await Promise.all([
+          notifications.listScheduledIds(),
+          notifications.listNotificationIds(),
+        ]);
+        return idLists.map(
+          ids => ids.filter(id => id === notification.id).length,
+        );
+      }
+      await notifications.scheduleNotification(notification, 120_000);
+      await notifications.scheduleNotification(notification, 60_000);
+      assertEqual(await countListed(), [1, 0], 'counts after replacement');
+      await notifications.cancelScheduledNotification(notification.id);
+      assertEqual(await countListed(), [0, 0], 'counts after cancellation');
+    },
+  },
+  {
     title: 'retains a tap until a listener is added',
     isInteractive: true,
     async run(context) {

@@ -9,9 +9,16 @@ import type {
 } from '../../src/platform';
 import { createListenerSet } from './listenerSet';
 
+type ScheduledNotification = Pick<
+  SystemNotification,
+  'id' | 'title' | 'body'
+> & { readonly wallTimeMs: number };
+
 /** The state that the operating system holds, and that therefore outlives a process. Serialisable as JSON. */
 interface NotificationCenterState {
   readonly notifications: readonly SystemNotification[];
+  /** Displayed from their `wallTimeMs` on. */
+  readonly scheduledNotifications: readonly ScheduledNotification[];
   readonly reminder: (Reminder & { readonly startedAt: number }) | null;
   /** Oldest first, without the reminder's repetitions. */
   readonly playedSounds: readonly NotificationChannel[];
@@ -28,6 +35,8 @@ export interface MemorySystemNotifications extends SystemNotifications {
   onStateChange(listener: (state: NotificationCenterState) => void): void;
   /** How often the current reminder has sounded. */
   getRepetitionCount(): number;
+  /** The scheduled notifications that are displayed. */
+  listDueNotifications(): ScheduledNotification[];
   tapNotification(id: string): void;
 }
 
@@ -38,6 +47,7 @@ export function createMemorySystemNotifications(
   const tapListeners = new Set<(id: string) => void>();
   let state: NotificationCenterState = {
     notifications: [],
+    scheduledNotifications: [],
     reminder: null,
     playedSounds: [],
     badgeCount: 0,
@@ -54,6 +64,8 @@ export function createMemorySystemNotifications(
   const isPermitted = () => !state.restrictions.includes('permission_missing');
   const listOtherNotifications = (id: string) =>
     state.notifications.filter(notification => notification.id !== id);
+  const listOtherScheduled = (id: string) =>
+    state.scheduledNotifications.filter(notification => notification.id !== id);
 
   function recordSound(channel: NotificationChannel) {
     if (isPermitted() && !state.restrictions.includes('sound_disabled')) {
@@ -97,6 +109,17 @@ export function createMemorySystemNotifications(
     removeNotification: async id =>
       updateState({ notifications: listOtherNotifications(id) }),
     listNotificationIds: async () => state.notifications.map(({ id }) => id),
+    scheduleNotification: async (notification, delayMs) =>
+      updateState({
+        scheduledNotifications: [
+          ...listOtherScheduled(notification.id),
+          { ...notification, wallTimeMs: clock.getWallTimeMs() + delayMs },
+        ],
+      }),
+    cancelScheduledNotification: async id =>
+      updateState({ scheduledNotifications: listOtherScheduled(id) }),
+    listScheduledIds: async () =>
+      state.scheduledNotifications.map(({ id }) => id),
     startReminder: async reminder =>
       updateState({
         reminder: { ...reminder, startedAt: clock.getWallTimeMs() },
@@ -123,9 +146,15 @@ export function createMemorySystemNotifications(
           )
         : 0;
     },
+    listDueNotifications: () =>
+      state.scheduledNotifications.filter(
+        ({ wallTimeMs }) =>
+          isPermitted() && wallTimeMs <= clock.getWallTimeMs(),
+      ),
     tapNotification(id) {
       updateState({
         notifications: listOtherNotifications(id),
+        scheduledNotifications: listOtherScheduled(id),
         pendingTapId: id,
       });
       deliverPendingTap();

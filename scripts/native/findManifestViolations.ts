@@ -37,6 +37,7 @@ const REQUIRED_ANDROID_COMPONENTS = [
   },
   { 'android:name': '.WakeTaskService' },
   { 'android:name': '.ReminderReceiver' },
+  { 'android:name': '.ScheduleReceiver' },
   { 'android:name': '.RestartReceiver' },
 ].map(attributes => ({ ...attributes, 'android:exported': 'false' }));
 

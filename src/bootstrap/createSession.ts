@@ -36,6 +36,7 @@ import { createTextPages } from '../services/features/search/textPages';
 import { createSharedState } from '../services/features/sharedState/sharedState';
 import { taskEnvelopeRule } from '../services/features/tasks/taskDefinitions';
 import { createTasks } from '../services/features/tasks/tasks';
+import { createTaskSharing } from '../services/features/taskSharing/taskSharing';
 import { createTeams } from '../services/features/teams/teams';
 import { createTeachingLibrary } from '../services/features/teachingLibrary/teachingLibrary';
 import { createUrgency } from '../services/features/urgency/urgency';
@@ -176,6 +177,12 @@ export function createSession(
     sharedState,
     tasks,
     handovers,
+    taskSharing: createTaskSharing({
+      ...services,
+      tasks,
+      handovers,
+      sharedState,
+    }),
     paging: createPaging(services),
     connection: context.socket,
     preferences: createPreferences(services),
@@ -194,7 +201,7 @@ export function createSession(
     voiceNotes: createVoiceNotes(services),
     textPages: createTextPages(services),
     notifications: createNotifications(
-      { ...services, approvals, urgency },
+      { ...services, tasks, handovers, approvals, urgency },
       createFormatter(() => session),
     ),
     conversationDeletion: createConversationDeletion(services, urgency, tasks),

@@ -62,6 +62,7 @@ export interface ScreenSession extends Pick<
   | 'cases'
   | 'tasks'
   | 'handovers'
+  | 'taskSharing'
   | 'textPages'
   | 'directConversations'
   | 'groups'

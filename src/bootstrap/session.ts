@@ -16,6 +16,7 @@ import type { createPaging } from '../services/features/paging/paging';
 import type { createMedia } from '../services/features/photos/media';
 import type { SearchServices } from '../services/features/search/scanTimelines';
 import type { Tasks } from '../services/features/tasks/tasks';
+import type { TaskSharing } from '../services/features/taskSharing/taskSharing';
 import type { createTeams } from '../services/features/teams/teams';
 import type { SharedState } from '../services/features/sharedState/sharedState';
 import type { createTeachingLibrary } from '../services/features/teachingLibrary/teachingLibrary';
@@ -43,6 +44,7 @@ export interface Session extends CaseServices, SearchServices {
   readonly documents: ReturnType<typeof createDocuments>;
   readonly tasks: Tasks;
   readonly handovers: Handovers;
+  readonly taskSharing: TaskSharing;
   readonly paging: ReturnType<typeof createPaging>;
   readonly urgency: ReturnType<typeof createUrgency>;
   readonly sharedState: SharedState;

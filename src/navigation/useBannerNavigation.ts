@@ -54,6 +54,8 @@ export function useBannerNavigation(
           screen: pendingTarget ? 'Contacts' : 'Chats',
         }),
       );
+    } else if (pendingTarget === 'tasks') {
+      navigationRef.navigate('Tasks');
     } else if (isEqual(pendingTarget, getRouteTimeline(navigationRef))) {
       // New params close the screen's overlays.
       navigationRef.dispatch(CommonActions.setParams({ messageId: undefined }));

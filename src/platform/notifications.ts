@@ -51,6 +51,15 @@ export interface SystemNotifications {
   removeNotification(id: string): Promise<void>;
   /** The displayed notifications, including those of earlier processes and excluding the reminder. */
   listNotificationIds(): Promise<readonly string[]>;
+  /** The system posts it on the `normal` channel after `delayMs`, without the app's process. Replaces a pending one with the same `id`. */
+  scheduleNotification(
+    notification: Pick<SystemNotification, 'id' | 'title' | 'body'>,
+    delayMs: number,
+  ): Promise<void>;
+  /** Also removes it once it is displayed. */
+  cancelScheduledNotification(id: string): Promise<void>;
+  /** The pending and displayed ones, which `listNotificationIds` excludes. */
+  listScheduledIds(): Promise<readonly string[]>;
   /** Replaces the device's one reminder. A tap or a dismissal does not stop it. */
   startReminder(reminder: Reminder): Promise<void>;
   /** Also removes the reminder's notification. */

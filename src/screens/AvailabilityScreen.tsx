@@ -17,6 +17,7 @@ import {
 } from '../components/availability/EndTimeField';
 import { OnCallFields } from '../components/availability/OnCallFields';
 import { useAvailability } from '../components/availability/useAvailability';
+import { useHandoverOffer } from '../components/handovers/useHandoverOffer';
 import { showErrorIfClosed } from '../hooks/errorToasts';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useLiveQuery } from '../hooks/useLiveQuery';
@@ -48,6 +49,7 @@ export function AvailabilityScreen({
         cover: null,
       },
   );
+  const offerHandover = useHandoverOffer();
   const [values, setValues] = useState(initialValues);
   const [isEndInPast, setIsEndInPast] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -76,8 +78,9 @@ export function AvailabilityScreen({
         navigation,
         variables ? t('availability.saved') : t('availability.cleared'),
       );
+      void offerHandover();
     }
-  }, [isSuccess, navigation, variables]);
+  }, [isSuccess, navigation, offerHandover, variables]);
 
   function updateValues(changes: Partial<Availability>): void {
     setValues({ ...values, ...changes });

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
-import { useDeferredValue, useRef, useState } from 'react';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { type TextInputInstance, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { CoverNotices } from '../components/availability/CoverNotices';
@@ -16,11 +16,13 @@ import { FilteredChatList } from '../components/chats/FilteredChatList';
 import { useCollapsingSearch } from '../components/chats/useCollapsingSearch';
 import { InviteSheet } from '../components/contacts/InviteSheet';
 import { useInviteMutation } from '../components/contacts/useInviteMutation';
+import { WorkOverview } from '../components/handovers/WorkOverview';
 import { AlertRestrictionNotice } from '../components/notifications/AlertRestrictionNotice';
 import { ChatsSearchResults } from '../components/search/ChatsSearchResults';
 import { UrgentBanners } from '../components/urgency/UrgentBanners';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useMainNavigation } from '../hooks/useMainNavigation';
+import { useStableCallback } from '../hooks/useStableCallback';
 import { t } from '../i18n';
 import { createThemedStyles, sizes } from '../theme';
 import {
@@ -69,6 +71,12 @@ export function ChatsScreen() {
     setChip(newChip);
   }
 
+  const showCases = useStableCallback(() => selectChip('cases'));
+  const overview = useMemo(
+    () => <WorkOverview onShowCases={showCases} />,
+    [showCases],
+  );
+
   function renderList() {
     if (chip !== 'cases' && deferredQuery === '') {
       return (
@@ -76,6 +84,7 @@ export function ChatsScreen() {
           key={chip}
           filter={chip}
           paddingTop={toolbarHeight}
+          overview={overview}
           onScroll={handleScroll}
         />
       );

@@ -57,7 +57,7 @@ export function HandoverScreen({
                 </AppText>
                 {[
                   ...listWriteTimeNotes(batch[0], formatTime),
-                  isOutOfDate && t('tasks.outOfDate'),
+                  isOutOfDate && t('gaps.outOfDate'),
                   missingItemCount > 0 &&
                     t('handovers.missingItems', { count: missingItemCount }),
                 ].map(text => text && <WarningNote key={text} text={text} />)}

@@ -33,7 +33,7 @@ export function TaskScreen({
   navigation,
   route: { params: ref },
 }: MainScreenProps<'Task'>) {
-  const { tasks, userId } = useSession();
+  const { tasks, taskSharing, userId } = useSession();
   const requestConfirmation = useConfirmation();
   const view = useTaskView(ref);
   const [note, setNote] = useState('');
@@ -106,6 +106,14 @@ export function TaskScreen({
         <AppText variant="headline">{task.content.text}</AppText>
         <TaskWarnings view={view} />
         <TaskSteps task={task} />
+        {view.isOutOfDate && canWrite && (
+          <Button
+            variant="secondary"
+            size="medium"
+            label={t('tasks.confirm')}
+            onPress={() => saveOrShowError(() => taskSharing.confirmTask(ref))}
+          />
+        )}
         {view.canTake && (
           <Button
             variant="inverted"

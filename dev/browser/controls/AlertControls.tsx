@@ -8,9 +8,11 @@ const POLL_INTERVAL_MS = 500;
 const VISIBLE_PAGE_COUNT = 3;
 
 function readAlertState(device: DeviceHandle) {
-  const { getState, getRepetitionCount } = device.platform.systemNotifications;
+  const { getState, getRepetitionCount, listDueNotifications } =
+    device.platform.systemNotifications;
   return {
     ...getState(),
+    notifications: [...listDueNotifications(), ...getState().notifications],
     repetitionCount: getRepetitionCount(),
     phoneNumber: device.getPhoneNumber(),
   };

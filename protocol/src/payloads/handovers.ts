@@ -22,6 +22,11 @@ export type HandoverItem = z.infer<typeof itemSchema>;
 
 const itemsSchema = z.array(itemSchema).max(MAX_HANDOVER_ITEM_COUNT).readonly();
 
+export const handoverClosureSchema = z.object({
+  outcome: z.enum(['accepted', 'declined', 'withdrawn']),
+  note: handoverNoteSchema,
+});
+
 export const handoverKinds = [
   defineContent('handover', {
     /** Shared by the messages of a handover that spans several conversations. */
@@ -33,10 +38,7 @@ export const handoverKinds = [
   }),
   defineMessageAction(
     'close_handover',
-    {
-      outcome: z.enum(['accepted', 'declined', 'withdrawn']),
-      note: handoverNoteSchema,
-    },
+    handoverClosureSchema.shape,
     // The accepted items are repeated for members who lack the handover.
     { cases: itemsSchema, tasks: itemsSchema, syncedSequence: countSchema },
   ),

@@ -12,6 +12,7 @@ export { retentionKinds } from './retention';
 export { revisionKinds } from './revisions';
 export { sharedStateKinds } from './sharedState';
 export { taskKinds } from './tasks';
+export { taskSharingKinds } from './taskSharing';
 export { teachingLibraryKinds } from './teachingLibrary';
 export { textKinds } from './text';
 export { urgencyKinds } from './urgency';

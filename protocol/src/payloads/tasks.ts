@@ -17,7 +17,7 @@ export type TaskFields = z.infer<typeof taskSchema>;
 export const taskNoteSchema = createTextSchema(0, MAX_TASK_NOTE_LENGTH);
 
 /** `previousAssigneeId` and `closedBy` are what the sender saw. The change is stale if the task has another value. */
-const taskChangeSchema = z.discriminatedUnion('type', [
+export const taskChangeSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.enum(['assign', 'hand_over']),
     assigneeId: idSchema.nullable(),
@@ -30,11 +30,14 @@ const taskChangeSchema = z.discriminatedUnion('type', [
 export type TaskChange = z.infer<typeof taskChangeSchema>;
 
 /** Names the patient for a member who lacks the case. */
-const patientReference = createTextSchema(0, MAX_PATIENT_REFERENCE_LENGTH);
+export const claimedPatientSchema = createTextSchema(
+  0,
+  MAX_PATIENT_REFERENCE_LENGTH,
+).optional();
 
 export const taskKinds = [
   defineContent('task', taskSchema.shape, {
-    patientReference: patientReference.optional(),
+    patientReference: claimedPatientSchema,
   }),
   defineMessageAction('update_task', {
     change: taskChangeSchema,

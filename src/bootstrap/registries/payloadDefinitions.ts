@@ -10,6 +10,7 @@ export { reactionDefinitions } from '../../services/features/reactions/reactionD
 export { recordExportDefinitions } from '../../services/features/recordExport/recordExportDefinitions';
 export { sharedStateDefinitions } from '../../services/features/sharedState/sharedStateDefinitions';
 export { taskDefinitions } from '../../services/features/tasks/taskDefinitions';
+export { taskSharingDefinitions } from '../../services/features/taskSharing/taskSharingDefinitions';
 export { libraryDefinitions } from '../../services/features/teachingLibrary/libraryDefinitions';
 export { textDefinitions } from '../../services/features/text/textDefinitions';
 export { urgencyDefinitions } from '../../services/features/urgency/urgencyDefinitions';

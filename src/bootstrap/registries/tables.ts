@@ -23,6 +23,7 @@ export { sharedStateTables } from '../../services/features/sharedState/sharedSta
 export { stateExchangeTables } from '../../services/features/sharedState/stateExchange';
 export { taskIndexTables } from '../../services/features/tasks/taskIndex';
 export { taskNoticesTables } from '../../services/features/tasks/taskNotices';
+export { taskSharingTables } from '../../services/features/taskSharing/taskSharing';
 export { libraryIndexTables } from '../../services/features/teachingLibrary/libraryIndex';
 export { messagePagesTables } from '../../services/features/urgency/messagePages';
 export { missedMembersTables } from '../../services/features/urgency/missedMembers';

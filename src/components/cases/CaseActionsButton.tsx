@@ -5,6 +5,7 @@ import FileOutput from 'lucide-react-native/icons/file-output';
 import MessageSquareShare from 'lucide-react-native/icons/message-square-share';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { showErrorToast } from '../../hooks/errorToasts';
@@ -12,6 +13,7 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
+import { takeCase } from '../../services/features/cases/caseOwner';
 import { shareCaseAgain } from '../../services/features/cases/caseSharing';
 import type { CaseRef } from '../../services/features/cases/caseStore';
 import { buildCaseSummary } from '../../services/features/cases/caseSummary';
@@ -40,6 +42,7 @@ const ACTION_ICONS: Record<
   resolve: { icon: CircleCheck, iconColor: 'green' },
   reopen: { icon: RotateCcw, iconColor: 'amber' },
   correct: { icon: Pencil, iconColor: 'teal' },
+  take: { icon: UserRoundCheck, iconColor: 'blue' },
   copySummary: { icon: Copy, iconColor: 'darkGrey' },
   exportRecord: { icon: FileOutput, iconColor: 'darkGrey' },
   secondOpinion: { icon: MessageSquareShare, iconColor: 'violet' },
@@ -67,6 +70,8 @@ export function CaseActionsButton({ conversationId, caseId }: CaseRef) {
         });
       case 'correct':
         return navigation.navigate('CaseCorrection', ref);
+      case 'take':
+        return takeCase(session, ref);
       case 'exportRecord':
         return navigation.navigate('RecordExport', ref);
       case 'secondOpinion':
@@ -126,8 +131,8 @@ export function CaseActionsButton({ conversationId, caseId }: CaseRef) {
     }
     const timeline = { conversationId, caseId };
     return listFormTiles(views).flatMap(
-      ({ kind, icon, color, getCaseActionLabel }) =>
-        getCaseActionLabel
+      ({ kind, icon, color, getCaseActionLabel, isAvailable }) =>
+        getCaseActionLabel && isAvailable(timeline, session)
           ? {
               icon,
               iconColor: color,

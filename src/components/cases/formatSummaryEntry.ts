@@ -277,6 +277,11 @@ export function listEntryBlocks(
   }
   const { texts, calendar } = format;
   const time = formatTimestamp(calendar, entry.sentAt);
+  if (entry.type === 'ownerChange') {
+    return [
+      t('handovers.summary.ownerChange', { time, actor: entry.actorName }),
+    ];
+  }
   if (entry.type === 'reopening') {
     return [
       t(

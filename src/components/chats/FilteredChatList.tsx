@@ -1,7 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
 import type { ChatFilter } from '../../services/messaging/conversationList/chatList';
@@ -12,10 +12,11 @@ import { ChatList, type ChatListProps } from './ChatList';
 
 const EMPTY_ICONS = { all: Archive, unread: CheckCheck, groups: UsersRound };
 
-function ListHeader() {
+function ListHeader({ children }: { children: ReactNode }) {
   return (
     <>
       <PendingConfirmationsNotice />
+      {children}
       <ArchiveRow />
     </>
   );
@@ -24,11 +25,14 @@ function ListHeader() {
 interface FilteredChatListProps extends Pick<ChatListProps, 'onScroll'> {
   filter: ChatFilter;
   paddingTop: number;
+  /** Shown above the unfiltered list. */
+  overview: ReactNode;
 }
 
 export const FilteredChatList = memo(function FilteredChatList({
   filter,
   paddingTop,
+  overview,
   onScroll,
 }: FilteredChatListProps) {
   const paddingBottom = useTabBarInset();
@@ -39,7 +43,9 @@ export const FilteredChatList = memo(function FilteredChatList({
   return (
     <ChatList
       conversationIds={conversationIds}
-      ListHeaderComponent={filter === 'all' ? ListHeader : null}
+      ListHeaderComponent={
+        filter === 'all' ? <ListHeader>{overview}</ListHeader> : null
+      }
       ListEmptyComponent={
         <EmptyState
           icon={EMPTY_ICONS[filter]}

@@ -14,10 +14,11 @@ export function useAttachmentTiles(
   markUrgent: () => void,
 ): AttachmentTile[] {
   const { conversationId } = timeline;
-  const { urgency } = useSession();
+  const session = useSession();
+  const { urgency } = session;
   const navigation = useMainNavigation();
   const formTiles = listFormTiles(usePayloadViews())
-    .filter(tile => tile.isAvailable(timeline))
+    .filter(tile => tile.isAvailable(timeline, session))
     .map(({ kind, icon, color, getLabel }) => ({
       label: getLabel(),
       icon,

@@ -2,8 +2,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { t } from '../../i18n';
+import { showTimeline } from '../../navigation/routes/showConversation';
 import type { CaseRef } from '../../services/features/cases/caseStore';
 import { findLatestReply } from '../../services/features/handovers/handoverSections';
 import { pressScales, sizes, spacing, useTheme } from '../../theme';
@@ -11,7 +13,6 @@ import { AppText, PressableScale } from '../../ui';
 import { formatShortCaseLabel } from '../caseLabels/caseLabel';
 import { CaseStatusPill } from '../cases/CaseStatusPill';
 import { useCaseName, useCaseView } from '../cases/useCaseView';
-import { useOpenThread } from '../cases/useOpenThread';
 import { WarningNote } from '../message/WarningNote';
 import { prependWriteTime } from '../message/writeTime';
 import { getContentText } from '../payloads/payloadText';
@@ -39,16 +40,24 @@ export function HandoverCase({
   const views = usePayloadViews();
   const dateFormatter = useDateFormatter();
   const startOfTodayMs = useStartOfToday();
-  const openThread = useOpenThread(caseRef);
+  const navigation = useMainNavigation();
   const caseName = useCaseName(caseRef);
   const { status, caseMessage } = useCaseView(caseRef);
-  const { ownerText, isOutOfDate, reply } = useLiveQuery(
+  const { ownerText, isOutOfDate, sharerName, reply } = useLiveQuery(
     session => {
       const ref = { conversationId, caseId };
       const message = findLatestReply(session, ref);
+      const shownMessages = [
+        session.cases.findCaseMessage(ref),
+        message,
+      ].flatMap(shown => shown ?? []);
+      const sharerId = shownMessages.find(shown => shown.sharedBy)?.sharedBy;
       return {
         ownerText: describeCaseOwner(session, ref),
-        isOutOfDate: session.gaps.isStateOutOfDate(ref),
+        isOutOfDate:
+          session.gaps.isStateOutOfDate(ref) ||
+          shownMessages.some(session.gaps.isEntryOutOfDate),
+        sharerName: sharerId && session.names.getPersonName(sharerId),
         reply: message && {
           label: t('handovers.latestReply', {
             name: session.names.getPersonName(message.senderId),
@@ -70,7 +79,7 @@ export function HandoverCase({
       <PressableScale
         role="button"
         pressedScale={pressScales.card}
-        onPress={openThread}
+        onPress={() => showTimeline(navigation, caseRef)}
         style={styles.heading}
       >
         <View style={styles.fill}>
@@ -84,7 +93,7 @@ export function HandoverCase({
         {status === 'resolved' && <CaseStatusPill status={status} />}
         <ChevronRight size={18} color={colors.iconMuted} />
       </PressableScale>
-      {isOutOfDate && <WarningNote text={t('tasks.outOfDate')} />}
+      {isOutOfDate && <WarningNote text={t('gaps.outOfDate')} />}
       <LabelledText
         label={t('cases.fields.recommendation')}
         text={
@@ -95,6 +104,11 @@ export function HandoverCase({
         }
       />
       {reply && <LabelledText {...reply} />}
+      {sharerName ? (
+        <WarningNote
+          text={t('pinnedMessages.sharedBy', { name: sharerName })}
+        />
+      ) : null}
     </>
   );
 }

@@ -1,16 +1,20 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { t } from '../../i18n';
 import { NoticeCard } from '../tasks/NoticeCard';
 import { TaskNotices } from '../tasks/TaskNotices';
 import { WorkShortcuts } from '../tasks/WorkShortcuts';
 import { PendingHandovers } from './PendingHandovers';
-import { useOffDutyTaskCount } from './useOffDutyTaskCount';
+import { countOffDutyTasks } from './useHandoverOffer';
 
 /** The top of the conversation list: Jobs, Cases, and the handovers that need attention. */
 export function WorkOverview({ onShowCases }: { onShowCases: () => void }) {
   const navigation = useMainNavigation();
-  const offDutyTaskCount = useOffDutyTaskCount();
+  const offDutyTaskCount = useLiveQuery(
+    session => countOffDutyTasks(session),
+    [],
+  );
   return (
     <>
       <WorkShortcuts onShowCases={onShowCases} />

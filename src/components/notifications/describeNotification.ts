@@ -12,10 +12,13 @@ import {
 import type { PayloadTexts } from '../payloads/payloadText';
 import { describeBanner, describeMessage } from './describeBanner';
 
-function describeInvitation(
+function describeEvent(
   content: Exclude<NotificationContent, { kind: 'messages' }>,
   { conversations, names }: ScreenSession,
 ): string {
+  if (content.kind === 'taskNotices') {
+    return t('tasks.alerts.changed');
+  }
   if (content.kind === 'requests') {
     const { requestCount: count, previewUserIds } = content;
     return previewUserIds.length > 0
@@ -45,7 +48,7 @@ function describeNotification(
   if (content.kind !== 'messages') {
     return {
       title: t('common.appName'),
-      body: describeInvitation(content, session),
+      body: describeEvent(content, session),
       messages: [],
     };
   }
@@ -75,6 +78,10 @@ export function createFormatterFactory(texts: PayloadTexts) {
       title: t('common.appName'),
       body: t('notifications.reminder'),
       silenceLabel: t('notifications.silence'),
+    }),
+    describeDeadline: kind => ({
+      title: t('common.appName'),
+      body: t(kind === 'task' ? 'tasks.alerts.due' : 'handovers.timeoutAlert'),
     }),
     describeContent: content =>
       describeNotification(content, getSession(), texts),

@@ -1,5 +1,6 @@
 import { PAYLOAD_KINDS } from '@wardline/protocol';
 import type { ComponentType } from 'react';
+import type { ScreenSession } from '../../bootstrap/screenServices';
 import type { TimelineRef } from '../../services/messaging/model/types';
 import type { ContentKind } from '../../services/messaging/payloads/payloadDefinition';
 import type { AttachmentTile } from '../../ui';
@@ -13,7 +14,7 @@ interface FormTile extends Pick<AttachmentTile, 'icon' | 'color'> {
   /** Tiles are sorted by it, ascending. */
   readonly order: number;
   getLabel(): string;
-  isAvailable(timeline: TimelineRef): boolean;
+  isAvailable(timeline: TimelineRef, session: ScreenSession): boolean;
   /** Also lists the form in the menu of a case. */
   getCaseActionLabel?(): string;
 }

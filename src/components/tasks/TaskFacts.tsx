@@ -30,7 +30,8 @@ export function TaskFacts({ view }: { view: TaskView }) {
 export function TaskWarnings({ view }: { view: TaskView }) {
   return [
     view.isCaseDeleted && t('tasks.caseDeleted'),
-    view.isOutOfDate && t('tasks.outOfDate'),
+    view.isOutOfDate && t('gaps.outOfDate'),
+    view.sharerName && t('pinnedMessages.sharedBy', { name: view.sharerName }),
     view.unsentText,
   ].map(text => text && <WarningNote key={text} text={text} />);
 }

@@ -4,6 +4,7 @@ import { saveOrShowError } from '../../hooks/errorToasts';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
+import { showTimeline } from '../../navigation/routes/showConversation';
 import { findCaseName } from '../../services/features/cases/caseName';
 import { getTimelineId } from '../../services/messaging/model/refs';
 import type { Notice } from '../../services/messaging/model/types';
@@ -73,7 +74,7 @@ export function TaskNotices({ hasWarningsOnly = false }) {
       tone={isWarning(entry.notice) ? 'warning' : 'accent'}
       icon={isWarning(entry.notice) ? TriangleAlert : Info}
       onPress={() =>
-        navigation.push('Conversation', {
+        showTimeline(navigation, {
           conversationId: entry.conversationId,
           caseId: entry.caseId,
         })

@@ -6,6 +6,7 @@ import { saveOrShowError } from '../../hooks/errorToasts';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
+import { showTimeline } from '../../navigation/routes/showConversation';
 import { Button, Card, Row, Sheet } from '../../ui';
 import { AssigneeField } from './AssigneeField';
 import { DueTimeField } from './DueTimeField';
@@ -58,7 +59,7 @@ export function TaskSettings({ view }: { view: TaskView }) {
           title={t('tasks.showInChat')}
           subtitle={view.chatTitle}
           onPress={() =>
-            navigation.push('Conversation', {
+            showTimeline(navigation, {
               conversationId,
               caseId,
               messageId,

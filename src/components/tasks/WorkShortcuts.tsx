@@ -51,7 +51,7 @@ export function WorkShortcuts({ onShowCases }: { onShowCases: () => void }) {
   const styles = useStyles();
   const navigation = useMainNavigation();
   const caseCount = useLiveQuery(
-    ({ handovers }) => handovers.listOpenCases().length,
+    ({ handovers }) => handovers.countOpenCases(),
     [],
   );
   const { ownCount, overdueCount, unassignedCount } = useLiveQuery(

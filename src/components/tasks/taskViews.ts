@@ -18,7 +18,9 @@ export const taskViews = {
         icon: ListChecks,
         color: 'amber',
         getLabel: () => t('tasks.task'),
-        isAvailable: () => true,
+        // Anyone may ask to join a community.
+        isAvailable: ({ conversationId }, { conversations }) =>
+          !conversations.isCommunity(conversationId),
         getCaseActionLabel: () => t('tasks.addToCase'),
       },
     },

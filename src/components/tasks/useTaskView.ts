@@ -88,6 +88,7 @@ export function useTaskView({ conversationId, messageId }: MessageRef) {
             : formatDueTime(dateFormatter, dueAt, startOfTodayMs),
         isOverdue: isOpen && tasks.isOverdue(task.content),
         isOutOfDate: gaps.isEntryOutOfDate(task),
+        sharerName: task.sharedBy && names.getPersonName(task.sharedBy),
         caseLabel: caseName && formatShortCaseLabel(caseName),
         chatTitle: names.getConversationTitle(conversationId),
         unsentText: describeUnsentState(session, task),

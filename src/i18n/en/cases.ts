@@ -26,6 +26,7 @@ export const cases = {
     resolve: 'Resolve case',
     reopen: 'Reopen case',
     correct: 'Correct the card',
+    take: 'Take over this case',
     copySummary: 'Copy summary',
     exportRecord: 'Export for the record',
     secondOpinion: 'Ask for a second opinion',

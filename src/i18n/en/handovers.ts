@@ -59,7 +59,6 @@ export const handovers = {
     body_other: 'You’re off duty with {{count}} open jobs.',
     cancelLabel: 'Not now',
   },
-  takeCase: 'Take over this case',
   notices: {
     case_taken: {
       byYou: 'You took over the case',
@@ -76,6 +75,7 @@ export const handovers = {
   },
   summary: {
     handover: 'Handover to {{recipient, isolate}}: {{items}}',
+    ownerChange: '{{time}} {{actor, isolate}} took over the case',
     pending: 'Not accepted yet',
     closure: '{{time}} {{status}}',
     closureWithNote: '{{time}} {{status}}: {{note}}',

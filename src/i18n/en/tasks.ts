@@ -18,7 +18,7 @@ export const tasks = {
   unsent: 'Not sent yet. Colleagues don’t see this.',
   failed: 'Not sent. Open the chat to try again.',
   caseDeleted: 'Its case was deleted. Check the patient before you act.',
-  outOfDate: 'Possibly out of date',
+  confirm: 'I’ve checked: it’s up to date',
   take: 'Take',
   takeLabel: 'Take: {{text}}',
   takeTask: 'Take this job',
@@ -134,7 +134,6 @@ export const tasks = {
   alerts: {
     changed: 'Your jobs or cases have changed',
     due: 'A job is due',
-    duePreview: 'Job due: {{text}}',
   },
   form: {
     title: 'New job',

@@ -5,7 +5,7 @@ import type { MainStackParamList } from './types';
 type Navigation = NativeStackNavigationProp<MainStackParamList>;
 type TimelineParams = Pick<
   MainStackParamList['Conversation'],
-  'conversationId' | 'caseId'
+  'conversationId' | 'caseId' | 'messageId'
 >;
 type Transition = 'push' | 'replace';
 

@@ -41,6 +41,11 @@ export const systemNotifications: SystemNotifications = {
     ),
   removeNotification: async id => NativeNotifications.removeNotification(id),
   listNotificationIds: () => NativeNotifications.listNotificationIds(),
+  scheduleNotification: async ({ id, title, body }, delayMs) =>
+    NativeNotifications.scheduleNotification(id, title, body, delayMs),
+  cancelScheduledNotification: async id =>
+    NativeNotifications.cancelScheduledNotification(id),
+  listScheduledIds: () => NativeNotifications.listScheduledIds(),
   startReminder: async ({ id, title, body, silenceLabel, intervalSeconds }) =>
     NativeNotifications.startReminder(
       id,

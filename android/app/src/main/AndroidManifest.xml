@@ -58,6 +58,7 @@
       </service>
       <service android:name=".WakeTaskService" android:exported="false" />
       <receiver android:name=".ReminderReceiver" android:exported="false" />
+      <receiver android:name=".ScheduleReceiver" android:exported="false" />
       <receiver android:name=".RestartReceiver" android:exported="false">
         <intent-filter>
             <action android:name="android.intent.action.BOOT_COMPLETED" />

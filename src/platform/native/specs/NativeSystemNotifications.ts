@@ -19,6 +19,14 @@ export interface Spec extends TurboModule {
   ): void;
   removeNotification(notificationId: string): void;
   listNotificationIds(): Promise<string[]>;
+  scheduleNotification(
+    notificationId: string,
+    title: string,
+    body: string,
+    delayMs: number,
+  ): void;
+  cancelScheduledNotification(notificationId: string): void;
+  listScheduledIds(): Promise<string[]>;
   startReminder(
     notificationId: string,
     title: string,

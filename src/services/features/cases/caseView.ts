@@ -1,5 +1,6 @@
 import { canWriteInConversation } from '../../messaging/conversations/sendRestriction';
 import type { MessageEntry } from '../../messaging/model/types';
+import { getCaseOwnerId } from './caseOwner';
 import type { CaseServices } from './caseServices';
 import type { CaseMessage, CaseRef } from './caseStore';
 import { isStatusChangeOf } from './statusChanges';
@@ -35,6 +36,7 @@ export type CaseAction =
   | 'reopen'
   | 'correct'
   | 'addContent'
+  | 'take'
   | 'copySummary'
   | 'exportRecord'
   | 'secondOpinion'
@@ -167,6 +169,11 @@ export function listCaseActions(
       caseMessage.senderId === services.userId &&
       !services.outbox.getItem(caseMessage)?.failure,
     addContent: canWrite && status !== 'deleted',
+    take:
+      canWrite &&
+      (status === 'open' || status === 'earlier') &&
+      !services.conversations.isCommunity(ref.conversationId) &&
+      getCaseOwnerId(services, ref) !== services.userId,
     copySummary: canExport,
     exportRecord: canExport,
     secondOpinion: !!caseMessage,

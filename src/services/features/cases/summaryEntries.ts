@@ -86,6 +86,11 @@ export type SummaryEntry =
   // Messages between two selected ones.
   | { readonly type: 'omission'; readonly messageCount: number }
   | {
+      readonly type: 'ownerChange';
+      readonly actorName: string;
+      readonly sentAt: number;
+    }
+  | {
       readonly type: 'reopening';
       readonly actorName: string;
       readonly sentAt: number;
@@ -203,6 +208,10 @@ export function summarizeEntry(
     return summarizeMessage(services, entry);
   }
   const { notice, sentAt } = entry;
+  if (notice.kind === 'case_taken') {
+    const actorName = services.names.getPersonName(notice.actorId);
+    return { type: 'ownerChange', actorName, sentAt };
+  }
   return notice.kind === 'case_reopened' || notice.kind === 'stale_reopening'
     ? {
         type: 'reopening',

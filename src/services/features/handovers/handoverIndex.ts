@@ -158,6 +158,9 @@ export function createHandoverIndex({
       return [handover, ...otherParts];
     },
 
+    /** In every conversation, as the case library lists them. Reads one record. */
+    countOpenCases: () => openCaseIds.get().length,
+
     /** Oldest first, without those of communities, which name no patient. No case is read. */
     listOpenCases: (): CaseRef[] =>
       openCaseIds

@@ -1,5 +1,6 @@
 import { MINUTE_MS, trimInput } from '@wardline/protocol';
 import { createId } from '../../infrastructure/runtime/createId';
+import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import { createDeadlineTracker } from '../../infrastructure/time/deadlineTracker';
 import { isActiveMember } from '../../messaging/conversations/membership';
@@ -47,9 +48,13 @@ export const handoverTables = {
 /** Responsibility moves when the acceptance is in the log, and not while it is queued. */
 export function createHandovers(services: TaskServices) {
   const { store, userId, composer, conversations, outbox, tasks } = services;
-  const { listPendingHandovers, ...index } = createHandoverIndex(services);
+  const index = createHandoverIndex(services);
   const deadlines = createDeadlineTracker(services);
   const noteDraft = store.openRecord(handoverTables.handoverNoteDraft);
+  const sends = createEventChannel<{
+    conversationId: string;
+    input: HandoverInput;
+  }>();
   startHandoverClosure(services);
 
   function setNoteDraft(note: string): void {
@@ -64,7 +69,7 @@ export function createHandovers(services: TaskServices) {
   /** The pending handovers from or to the user, oldest first. */
   function listPendingBatches(): HandoverBatch[] {
     const batches = new Map<string, HandoverBatch>();
-    for (const handover of listPendingHandovers()) {
+    for (const handover of index.listPendingHandovers()) {
       const key = getBatchKey(handover);
       const batch = batches.get(key);
       if ([handover.senderId, handover.content.recipientId].includes(userId)) {
@@ -99,6 +104,12 @@ export function createHandovers(services: TaskServices) {
     }
     const isInConversation = (ref: { conversationId: string }) =>
       ref.conversationId === conversationId;
+    const input = {
+      recipientId,
+      cases: refs.cases.filter(isInConversation),
+      tasks: refs.tasks.filter(isInConversation),
+    };
+    sends.emitEvent({ conversationId, input });
     const messageId = composer.sendContent(
       getMainTimeline(conversationId),
       {
@@ -106,11 +117,11 @@ export function createHandovers(services: TaskServices) {
         batchId,
         recipientId,
         note,
-        cases: refs.cases.filter(isInConversation).map(ref => ({
+        cases: input.cases.map(ref => ({
           id: ref.caseId,
           ownerId: getCaseOwnerId(services, ref),
         })),
-        tasks: refs.tasks.filter(isInConversation).map(ref => ({
+        tasks: input.tasks.map(ref => ({
           id: ref.messageId,
           ownerId: tasks.findTask(ref)?.content.assigneeId ?? null,
         })),
@@ -134,6 +145,8 @@ export function createHandovers(services: TaskServices) {
     announcementProjection,
     listPendingBatches,
     findWarning,
+    /** Fires inside the transaction, before each conversation's message is queued. */
+    onWillSend: sends.addListener,
     getNoteDraft: noteDraft.get,
     setNoteDraft,
 

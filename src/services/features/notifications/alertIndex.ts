@@ -8,9 +8,12 @@ import type {
   TimelineEntry,
 } from '../../messaging/model/types';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
+import type { NoticeRef } from '../tasks/taskNotices';
 import { findInviterId } from './alertRules';
 
 export const REQUESTS_NOTIFICATION_ID = 'requests';
+/** Also the first segment of the ids of scheduled notifications. */
+export const TASKS_NOTIFICATION_ID = 'tasks';
 export const MAX_ALERTS_PER_NOTIFICATION = 5;
 
 type AlertSource = Readonly<
@@ -18,12 +21,13 @@ type AlertSource = Readonly<
   // `unfetched`: a wake whose sync failed.
   | { kind: 'unfetched'; conversationId: string }
   | { kind: 'admission'; conversationId: string; userId: string }
+  | ({ kind: 'taskNotice' } & NoticeRef)
   | { kind: 'request'; userId: string }
 >;
 
 export interface StoredAlert {
   readonly alertId: string;
-  /** A timeline id, or `REQUESTS_NOTIFICATION_ID`. */
+  /** A timeline id, `TASKS_NOTIFICATION_ID` or `REQUESTS_NOTIFICATION_ID`. */
   readonly notificationId: string;
   readonly source: AlertSource;
   /** `repeating`: announced, and a reason for the reminder. */
@@ -166,6 +170,13 @@ export function createAlertIndex(
         });
       }
     },
+
+    addTaskNoticeAlert: (ref: NoticeRef) =>
+      addAlert({
+        alertId: `taskNotice/${getTimelineId(ref)}/${ref.index}`,
+        notificationId: TASKS_NOTIFICATION_ID,
+        source: { kind: 'taskNotice', ...ref },
+      }),
 
     addUnfetchedAlert(conversationId: string): void {
       const alertId = `unfetched/${conversationId}`;

@@ -10,9 +10,13 @@ import {
   type MessageChange,
 } from '../../messaging/timeline/projections';
 import type { createApprovals } from '../groups/approvals';
+import type { Handovers } from '../handovers/handovers';
+import type { Tasks } from '../tasks/tasks';
 import type { createUrgency } from '../urgency/urgency';
 
 export interface AlertServices extends MessagingServices {
+  readonly tasks: Pick<Tasks, 'getOwnerId' | 'listOpenTasks' | 'notices'>;
+  readonly handovers: Pick<Handovers, 'listPendingBatches'>;
   readonly approvals: Pick<
     ReturnType<typeof createApprovals>,
     'listGroupOnlyRequests'

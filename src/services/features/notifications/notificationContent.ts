@@ -10,6 +10,7 @@ import { findAlertingMessage, type AlertServices } from './alertRules';
 
 /** Each `preview…` field is empty unless `areSystemPreviewsEnabled` is set. */
 export type NotificationContent = Readonly<
+  | { kind: 'taskNotices' }
   | {
       kind: 'messages';
       messageCount: number;
@@ -27,10 +28,20 @@ export type NotificationContent = Readonly<
     }
 >;
 
+/** `timeMs` is a server time: when a task is due, or when a handover has waited too long. */
+export interface Deadline {
+  readonly kind: 'task' | 'handover';
+  readonly timeMs: number;
+}
+
 /** Supplies the user text, which services cannot import. */
 export interface NotificationFormatter {
   getChannelNames(): Record<NotificationChannel, string>;
   describeReminder(): Pick<Reminder, 'title' | 'body' | 'silenceLabel'>;
+  /** Never has a preview, because the system stores a scheduled notification unencrypted. */
+  describeDeadline(
+    kind: Deadline['kind'],
+  ): Pick<SystemNotification, 'title' | 'body'>;
   describeContent(
     content: NotificationContent,
   ): Pick<SystemNotification, 'title' | 'body' | 'messages'>;
@@ -50,6 +61,8 @@ export function isAlertCurrent(
   switch (source.kind) {
     case 'message':
       return !!findAlertingMessage(services, source);
+    case 'taskNotice':
+      return services.unread.isEntryUnread(source, source.index);
     case 'unfetched':
       return (
         state === 'pending' ||
@@ -83,6 +96,9 @@ export function getNotificationContent(
       requestCount: userIds.length,
       previewUserIds: areSystemPreviewsEnabled ? userIds : [],
     };
+  }
+  if (firstSource?.kind === 'taskNotice') {
+    return { kind: 'taskNotices' };
   }
   if (firstSource?.kind === 'admission' && sources.length === 1) {
     return {

@@ -18,6 +18,7 @@ import {
   type NotificationTarget,
 } from './notificationTarget';
 import { startPushWakes } from './pushWakes';
+import { startScheduledAlerts } from './scheduledAlerts';
 import { createSystemAlerts } from './systemAlerts';
 
 export const BANNER_BATCH_DELAY_MS = 400;
@@ -60,6 +61,7 @@ export function createNotifications(
       return timeline && getTimelineId(timeline);
     },
   );
+  const syncScheduledAlerts = startScheduledAlerts(services, formatter);
   let isFlushScheduled = false;
   let cancelDismissal: CancelTimer | null = null;
 
@@ -195,15 +197,21 @@ export function createNotifications(
     },
   };
 
+  async function syncSystemAlerts(): Promise<void> {
+    await Promise.all([systemAlerts.syncSystemAlerts(), syncScheduledAlerts()]);
+  }
+
+  services.tasks.notices.onNoticeAdded(alertIndex.addTaskNoticeAlert);
   scheduler.addCleanup(appStore.subscribe(scheduleFlush));
   startPushWakes(services, (conversationId, hasSyncFailed) => {
     handleWake(conversationId, hasSyncFailed);
-    return systemAlerts.syncSystemAlerts();
+    return syncSystemAlerts();
   });
 
   return {
     ...systemAlerts,
     ...createAlertRestrictions(services),
+    syncSystemAlerts,
     projection,
     dismissBanner,
     hasUrgentBanners,

@@ -109,7 +109,10 @@ export function adoptMessageCopy(
   services: MessageCopyServices,
   origin: PayloadOrigin,
   copy: MessageCopy,
-  newEntryFields: Pick<MessageEntry, 'caseId' | 'content'>,
+  newEntryFields: Pick<
+    MessageEntry,
+    'caseId' | 'content' | 'isUnconfirmedCopy' | 'mentionedUserIds'
+  >,
 ): void {
   const { userId, gaps, payloads, timelines } = services;
   const { conversationId } = origin;
@@ -122,7 +125,7 @@ export function adoptMessageCopy(
         { ...copy, conversationId, position: null },
         newEntryFields.content,
       ),
-      caseId: newEntryFields.caseId,
+      ...newEntryFields,
       sentAt: Math.min(copy.sentAt, origin.sentAt),
       isUnread: copy.senderId !== userId,
       sharedBy: origin.senderId,

@@ -1,5 +1,5 @@
 import type { ExpiryDays } from '@wardline/protocol';
-import { getSilentAlertHint } from '../../messaging/payloads/alertHints';
+import { AUTOMATIC_ACTION } from '../../messaging/payloads/actionRules';
 import type { DefinitionsOf } from '../../messaging/payloads/payloadDefinition';
 import {
   completeSharedState,
@@ -16,15 +16,6 @@ declare module '../../messaging/model/types' {
     };
   }
 }
-
-const AUTOMATIC_ACTION = {
-  isOverwriting: false,
-  isOrderIndependent: false,
-  getUserAction: () => null,
-  getAlertHint: getSilentAlertHint,
-  getSubjectMessageId: () => null,
-  findDropReason: () => null,
-};
 
 export const sharedStateDefinitions: DefinitionsOf<
   'request_state' | 'shared_state',

@@ -150,6 +150,8 @@ export function createTaskIndex({
   return {
     projection,
     findTask,
+    /** Without queued changes, and with hidden tasks. */
+    listLoggedOpenTasks: () => Object.values(openTasks.get()),
     /** Earliest due time first. Tasks without one are last, oldest first. */
     listOpenTasks: () => collectOpenTasks().sort(compareByDueTime),
     countOpenTasks: ({ conversationId, caseId }: ThreadRef): number =>

@@ -1,5 +1,6 @@
 import { trimInput } from '@wardline/protocol';
 import type { TaskChange, TaskFields } from '@wardline/protocol/payloads/tasks';
+import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
 import { createDeadlineTracker } from '../../infrastructure/time/deadlineTracker';
 import type { MessageRef, TimelineRef } from '../../messaging/model/types';
 import type { SendOptions } from '../../messaging/sending/composer';
@@ -13,7 +14,8 @@ export type TaskFilter = 'mine' | 'unassigned' | 'all';
 
 /** Every change is synchronous, works offline, and does nothing when the task already has its effect. */
 export function createTasks(services: CaseServices) {
-  const { userId, composer } = services;
+  const { userId, composer, store } = services;
+  const changes = createEventChannel<MessageRef & { change: TaskChange }>();
   const { listOpenTasks, ...index } = createTaskIndex(services);
   const notices = createTaskNotices(services);
   const deadlines = createDeadlineTracker(services);
@@ -33,15 +35,18 @@ export function createTasks(services: CaseServices) {
       return;
     }
     const { assigneeId, dueAt } = task.content;
-    composer.sendAction(ref.conversationId, {
-      kind: 'update_task',
-      targetMessageId: ref.messageId,
-      change,
-      // The author has the reminder of an unassigned task, and a closed app removes it only after a wake.
-      mentionedUserIds: listOtherUserIds([
-        assigneeId ?? (dueAt === null ? null : task.senderId),
-        'assigneeId' in change ? (change.assigneeId ?? task.senderId) : null,
-      ]),
+    store.runTransaction(() => {
+      changes.emitEvent({ ...ref, change });
+      composer.sendAction(ref.conversationId, {
+        kind: 'update_task',
+        targetMessageId: ref.messageId,
+        change,
+        // The author has the reminder of an unassigned task, and a closed app removes it only after a wake.
+        mentionedUserIds: listOtherUserIds([
+          assigneeId ?? (dueAt === null ? null : task.senderId),
+          'assigneeId' in change ? (change.assigneeId ?? task.senderId) : null,
+        ]),
+      });
     });
   }
 
@@ -55,6 +60,8 @@ export function createTasks(services: CaseServices) {
     ...index,
     notices,
     announcementProjection: startTaskAnnouncements(services, notices),
+    /** Fires inside the transaction, before the change is queued. */
+    onWillChange: changes.addListener,
     getOwnerId,
     /** A live query that gets false runs again when the task is due. */
     isOverdue: ({ dueAt }: Pick<TaskFields, 'dueAt'>) =>

@@ -71,6 +71,11 @@ export function createInstallation(platform: Platform) {
     () => systemNotifications.stopReminder(),
     () => systemNotifications.setBadgeCount(0),
     async () => {
+      for (const id of await systemNotifications.listScheduledIds()) {
+        await systemNotifications.cancelScheduledNotification(id);
+      }
+    },
+    async () => {
       for (const id of await systemNotifications.listNotificationIds()) {
         await systemNotifications.removeNotification(id);
       }

@@ -119,6 +119,9 @@ export function createGapStore({
 
   function isEntryOutOfDate(message: MessageEntry): boolean {
     const { conversationId, content, position, restatedAt } = message;
+    if (message.isUnconfirmedCopy && !restatedAt) {
+      return true;
+    }
     if (
       !findLastGap(conversationId) ||
       payloads.getPrimaryText(content) === null

@@ -101,6 +101,8 @@ export interface MessageEntry extends TimelineRef, MessageRef, RevisionTimes {
   readonly position: LogPosition | null;
   /** Position of the latest payload that restated the entry after a gap. */
   readonly restatedAt?: LogPosition;
+  /** A copy of an entry that was out of date on its sender's device. */
+  readonly isUnconfirmedCopy?: boolean;
   readonly content: MessageContent;
   /** True until the latest revision has been on screen. */
   readonly isUnread: boolean;

@@ -1,6 +1,17 @@
 import { isLocallyDeleted } from '../model/messageContent';
 import type { DropReason, MessageEntry } from '../model/types';
+import { getSilentAlertHint } from './alertHints';
 import type { Actor } from './payloadDefinition';
+
+/** The common part of a conversation action that a service sends, and no user. */
+export const AUTOMATIC_ACTION = {
+  isOverwriting: false,
+  isOrderIndependent: false,
+  getUserAction: () => null,
+  getAlertHint: getSilentAlertHint,
+  getSubjectMessageId: () => null,
+  findDropReason: () => null,
+};
 
 /** Among one sender's values, the highest `order` takes precedence, whatever their order in the log. */
 export function isNewerAction(

@@ -1,0 +1,164 @@
+import type { PayloadOf } from '@wardline/protocol';
+import {
+  MAX_SHARED_STEP_COUNT,
+  type TaskCopy,
+} from '@wardline/protocol/payloads/taskSharing';
+import type { AuthorizedOrigin } from '../../messaging/model/types';
+import { isBeforePosition } from '../cases/statusChanges';
+import { isHandoverMessage } from '../handovers/handoverModel';
+import { adoptMessageCopy } from '../sharedState/messageCopies';
+import type { TaskServices } from '../tasks/tasks';
+import { isTaskMessage, type TaskMessage } from '../tasks/taskState';
+import { mergeTaskCopy } from './mergeTaskCopy';
+
+type SharedTasks = PayloadOf<'shared_tasks'>;
+
+function addTaskCopy(
+  services: TaskServices,
+  origin: AuthorizedOrigin,
+  copy: TaskCopy,
+): void {
+  const { text, assigneeId, dueAt, status, initialAssigneeId, steps } = copy;
+  const { thread, patientReference } = copy;
+  const fields = { kind: 'task', text, assigneeId, dueAt } as const;
+  services.payloads.admitContent(origin, {
+    ...fields,
+    thread,
+    patientReference,
+  });
+  adoptMessageCopy(services, origin, copy, {
+    caseId: thread?.caseId ?? null,
+    content: { ...fields, status, initialAssigneeId, steps },
+    mentionedUserIds: assigneeId ? [assigneeId] : [],
+    isUnconfirmedCopy: copy.isOutOfDate,
+  });
+}
+
+function restateTask(
+  { userId, gaps, tasks, timelines }: TaskServices,
+  { conversationId, senderId, sentAt, position }: AuthorizedOrigin,
+  stored: TaskMessage,
+  copy: TaskCopy,
+): void {
+  const content = mergeTaskCopy(stored.content, copy);
+  const entryCount = timelines.getLength(stored);
+  timelines.replaceMessage({ ...gaps.restateEntry(stored, position), content });
+  // No step announces the loss of a task that the user took from an out-of-date copy.
+  if (
+    stored.content.assigneeId === userId &&
+    content.assigneeId !== userId &&
+    timelines.getLength(stored) === entryCount
+  ) {
+    tasks.notices.appendNotice(stored, sentAt, {
+      kind: 'task_changed',
+      event: 'unassign',
+      actorId: copy.steps.at(-1)?.senderId ?? senderId,
+      target: { conversationId, messageId: stored.messageId },
+    });
+  }
+}
+
+/**
+ * A task that this device has followed in the log without a gap never changes. Returns whether this device has a later
+ * step than `copy`, as it can after a restore of the server.
+ */
+function adoptTaskCopy(
+  services: TaskServices,
+  origin: AuthorizedOrigin,
+  copy: TaskCopy,
+): boolean {
+  const { gaps, timelines } = services;
+  const { conversationId } = origin;
+  const { messageId } = copy;
+  if (!timelines.getAppliedMessage({ conversationId, messageId })) {
+    addTaskCopy(services, origin, copy);
+    return false;
+  }
+  const stored = timelines.findMessage(conversationId, messageId);
+  if (!isTaskMessage(stored) || copy.isOutOfDate) {
+    return false;
+  }
+  const lastSentAt = copy.steps.at(-1)?.sentAt ?? 0;
+  const laterStepCount = stored.content.steps.filter(
+    step => !step.isStale && step.sentAt > lastSentAt,
+  ).length;
+  // An earlier copy had only the latest steps, so those between them and a much older `copy` are unknown.
+  const isReplaceableCopy =
+    (stored.sharedBy ?? stored.restatedAt) &&
+    laterStepCount < MAX_SHARED_STEP_COUNT;
+  if (isReplaceableCopy || gaps.isEntryOutOfDate(stored)) {
+    restateTask(services, origin, stored, copy);
+  }
+  return laterStepCount > 0;
+}
+
+function adoptHandoverState(
+  { gaps, timelines }: TaskServices,
+  { conversationId, position }: AuthorizedOrigin,
+  { messageId, closure }: SharedTasks['handovers'][number],
+): void {
+  const stored = timelines.findMessage(conversationId, messageId);
+  if (isHandoverMessage(stored) && gaps.isEntryOutOfDate(stored)) {
+    timelines.replaceMessage({
+      ...gaps.restateEntry(stored, position),
+      ...(closure && { content: { ...stored.content, closure } }),
+    });
+  }
+}
+
+function adoptDeletion(
+  { gaps, payloads, timelines }: TaskServices,
+  { conversationId, senderId, isManager }: AuthorizedOrigin,
+  messageId: string,
+): void {
+  const stored = timelines.findMessage(conversationId, messageId);
+  const isRestatable =
+    (isTaskMessage(stored) || isHandoverMessage(stored)) &&
+    gaps.isEntryOutOfDate(stored);
+  if (stored && (stored.sharedBy === senderId || (isManager && isRestatable))) {
+    timelines.replaceMessage(payloads.createTombstone(stored, 'admin'));
+  }
+}
+
+function adoptCaseOwner(
+  { cases, gaps, timelines }: TaskServices,
+  { conversationId, position }: AuthorizedOrigin,
+  { caseId, ownerId, sequence }: SharedTasks['caseOwners'][number],
+): void {
+  const record = cases.getCase({ conversationId, caseId });
+  const hasWholeHistory =
+    !!timelines.findMessage(conversationId, caseId)?.position &&
+    gaps.listGaps(conversationId).length === 0;
+  const ownerChange = {
+    senderId: ownerId,
+    position: position && {
+      ...position,
+      sequence: Math.min(sequence, position.sequence),
+    },
+  };
+  if (
+    record &&
+    !hasWholeHistory &&
+    !isBeforePosition(ownerChange, record.ownerChange?.position)
+  ) {
+    cases.updateCase(record, { ownerChange });
+  }
+}
+
+/** Returns the ids of the tasks of which this device has a later state than the sender. */
+export function adoptSharedTasks(
+  services: TaskServices,
+  origin: AuthorizedOrigin,
+  { tasks, handovers, deletedMessageIds, caseOwners }: SharedTasks,
+): string[] {
+  const supersededIds: string[] = [];
+  for (const copy of tasks) {
+    if (adoptTaskCopy(services, origin, copy)) {
+      supersededIds.push(copy.messageId);
+    }
+  }
+  handovers.forEach(state => adoptHandoverState(services, origin, state));
+  deletedMessageIds.forEach(id => adoptDeletion(services, origin, id));
+  caseOwners.forEach(owner => adoptCaseOwner(services, origin, owner));
+  return supersededIds;
+}
