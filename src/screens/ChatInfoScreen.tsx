@@ -9,9 +9,11 @@ import { EncryptionCard } from '../components/chatInfo/EncryptionCard';
 import { ExpiryCard } from '../components/chatInfo/ExpiryCard';
 import { LeaveGroupCard } from '../components/chatInfo/LeaveGroupCard';
 import { MembersCard } from '../components/chatInfo/MembersCard';
+import { ListingCard } from '../components/communities/ListingCard';
 import { ApprovalCards } from '../components/groups/ApprovalCards';
 import { ChatPhotosCard } from '../components/photos/ChatPhotosCard';
 import { SettingsGapNotice } from '../components/gaps/SettingsGapNotice';
+import { LibraryCard } from '../components/teachingLibrary/LibraryLinks';
 import { UrgencyLimitCard } from '../components/urgency/UrgencyLimitCard';
 import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/routes/types';
@@ -39,6 +41,8 @@ export function ChatInfoScreen({
         <ChatIdentity conversationId={conversationId} />
         <ChatQuickActions conversationId={conversationId} />
         <ApprovalCards conversationId={conversationId} />
+        <ListingCard conversationId={conversationId} />
+        <LibraryCard conversationId={conversationId} />
         <ChatPhotosCard conversationId={conversationId} />
         <SettingsGapNotice conversationId={conversationId} />
         <ExpiryCard conversationId={conversationId} />

@@ -19,6 +19,7 @@ import { useInviteMutation } from '../components/contacts/useInviteMutation';
 import { WorkOverview } from '../components/handovers/WorkOverview';
 import { AlertRestrictionNotice } from '../components/notifications/AlertRestrictionNotice';
 import { ChatsSearchResults } from '../components/search/ChatsSearchResults';
+import { LibraryChips } from '../components/teachingLibrary/LibraryLinks';
 import { UrgentBanners } from '../components/urgency/UrgentBanners';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useMainNavigation } from '../hooks/useMainNavigation';
@@ -91,6 +92,7 @@ export function ChatsScreen() {
     }
     return (
       <View style={[styles.content, { marginTop: toolbarHeight }]}>
+        {chip === 'cases' && <LibraryChips />}
         {chip === 'cases' ? (
           <CaseLibrary query={deferredQuery} />
         ) : (

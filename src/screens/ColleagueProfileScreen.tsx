@@ -12,6 +12,7 @@ import { VerificationPill } from '../components/contacts/VerificationPill';
 import { SharedGroupsCard } from '../components/groups/SharedGroupsCard';
 import { useContactActions } from '../components/people/useContactActions';
 import { useProfileName } from '../components/people/useProfileName';
+import { ReportCard } from '../components/reports/ReportCard';
 import { SafetyCodeCard } from '../components/safetyCode/SafetyCodeCard';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
@@ -74,6 +75,9 @@ function ProfileContent({ profile }: { profile: Profile }) {
         <Card>
           <Row {...blockProps} title={blockLabel} icon={Ban} isDestructive />
         </Card>
+      )}
+      {hasActions && (
+        <ReportCard subjectKind="profile" subjectId={userId} name={name} />
       )}
     </ScrollView>
   );

@@ -1,3 +1,4 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -26,6 +27,7 @@ import { ApprovalCards } from '../components/groups/ApprovalCards';
 import { useIsReadOnly } from '../hooks/useIsReadOnly';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { t } from '../i18n';
+import type { TabParamList } from '../navigation/routes/types';
 import { spacing } from '../theme';
 import {
   Button,
@@ -38,12 +40,15 @@ import {
   useTabBarInset,
 } from '../ui';
 
-export function ContactsScreen() {
+export function ContactsScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<TabParamList, 'Contacts'>) {
   const listRef = useRef<FlashListRef<ContactListItem>>(null);
   const paddingBottom = useTabBarInset();
   const inviteMutation = useInviteMutation();
   const [searchText, setSearchText] = useState('');
-  const [isBrowsing, setIsBrowsing] = useState(false);
+  const isBrowsing = !!route.params?.isBrowsing;
   const [filters, setFilters] = useState<DirectoryFilters>({});
   const query = searchText.trim();
   const isReadOnly = useIsReadOnly();
@@ -86,7 +91,7 @@ export function ContactsScreen() {
   function closeDirectory(): void {
     Keyboard.dismiss();
     changeSearchText('');
-    setIsBrowsing(false);
+    navigation.setParams({ isBrowsing: false });
     setFilters({});
   }
 
@@ -156,7 +161,9 @@ export function ContactsScreen() {
               <ApprovalCards />
               <ContactShortcuts
                 onInvite={inviteMutation.mutate}
-                onBrowseDirectory={() => setIsBrowsing(true)}
+                onBrowseDirectory={() =>
+                  navigation.setParams({ isBrowsing: true })
+                }
               />
             </>
           )

@@ -28,6 +28,7 @@ import {
   type SearchMode,
 } from '../components/search/ConversationSearch';
 import { getResultParams } from '../components/search/getResultParams';
+import { ProposalsBar } from '../components/teachingLibrary/LibraryLinks';
 import { UrgentBanners } from '../components/urgency/UrgentBanners';
 import { useStopAudioOnBlur } from '../components/voiceNotes/useStopAudioOnBlur';
 import { useLiveQuery } from '../hooks/useLiveQuery';
@@ -213,6 +214,7 @@ function TimelineScreen({
 
             {/* Notices above the composer. */}
             <GroupApprovalBar conversationId={conversationId} />
+            {isMainTimeline && <ProposalsBar conversationId={conversationId} />}
             {isMainTimeline && (
               <StateReviewBar conversationId={conversationId} />
             )}

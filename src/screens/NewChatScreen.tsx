@@ -5,6 +5,7 @@ import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { DiscoverRow } from '../components/contacts/DiscoverRow';
 import { InviteSheet } from '../components/contacts/InviteSheet';
 import { RetryNotice } from '../components/contacts/RetryNotice';
 import { RowSpinner } from '../components/contacts/RowSpinner';
@@ -99,6 +100,7 @@ export function NewChatScreen({ navigation }: MainScreenProps<'NewChat'>) {
                   iconColor="blue"
                   onPress={() => navigation.navigate('NewGroup')}
                 />
+                <DiscoverRow />
                 <Row
                   title={t('invites.invite')}
                   icon={UserRoundPlus}

@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileOutput from 'lucide-react-native/icons/file-output';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import MessageSquareShare from 'lucide-react-native/icons/message-square-share';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -46,6 +47,7 @@ const ACTION_ICONS: Record<
   copySummary: { icon: Copy, iconColor: 'darkGrey' },
   exportRecord: { icon: FileOutput, iconColor: 'darkGrey' },
   secondOpinion: { icon: MessageSquareShare, iconColor: 'violet' },
+  addToLibrary: { icon: GraduationCap, iconColor: 'indigo' },
   shareAgain: { icon: UsersRound, iconColor: 'blue' },
 };
 
@@ -74,6 +76,8 @@ export function CaseActionsButton({ conversationId, caseId }: CaseRef) {
         return takeCase(session, ref);
       case 'exportRecord':
         return navigation.navigate('RecordExport', ref);
+      case 'addToLibrary':
+        return navigation.navigate('TeachingCaseReview', ref);
       case 'secondOpinion':
         return navigation.navigate('SecondOpinionRecipient', ref);
       case 'reopen': {

@@ -1,6 +1,7 @@
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import { useIsCommunity } from '../../hooks/useIsCommunity';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { t } from '../../i18n';
 import { Card, Row } from '../../ui';
@@ -14,6 +15,7 @@ const PREVIEW_MEMBER_COUNT = 6;
 
 export function MembersCard({ conversationId }: { conversationId: string }) {
   const navigation = useMainNavigation();
+  const isCommunity = useIsCommunity(conversationId);
   const { isMember, canManage, memberCount, remainingCapacity } =
     useGroupStatus(conversationId);
   const members = useGroupMembers(conversationId);
@@ -23,7 +25,7 @@ export function MembersCard({ conversationId }: { conversationId: string }) {
   }
   return (
     <Card role="group" aria-label={t('members.title')}>
-      {canManage && (
+      {canManage && !isCommunity && (
         <Row
           title={t('members.add')}
           subtitle={

@@ -1,9 +1,15 @@
+import Globe from 'lucide-react-native/icons/globe';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { Avatar } from '../../ui';
 
-const KIND_ICONS = { direct: undefined, group: UsersRound, notes: NotebookPen };
+const KIND_ICONS = {
+  direct: undefined,
+  group: UsersRound,
+  community: Globe,
+  notes: NotebookPen,
+};
 
 interface ChatAvatarProps {
   conversationId: string;
@@ -19,7 +25,9 @@ export function ChatAvatar({ conversationId, size }: ChatAvatarProps) {
       return {
         id: peerId ?? conversationId,
         name: peerId ? profiles.getProfile(peerId)?.fullName : undefined,
-        kind: conversation.kind,
+        kind: conversation.isCommunity
+          ? ('community' as const)
+          : conversation.kind,
       };
     },
     [conversationId],

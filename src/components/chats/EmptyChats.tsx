@@ -1,10 +1,13 @@
+import BookUser from 'lucide-react-native/icons/book-user';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { t } from '../../i18n';
-import { EmptyState, useTabBarInset } from '../../ui';
+import { spacing } from '../../theme';
+import { Card, EmptyState, Row, useTabBarInset } from '../../ui';
+import { DiscoverRow } from '../contacts/DiscoverRow';
 import { PendingConfirmationsNotice } from '../contacts/PendingConfirmationsNotice';
 
 export function EmptyChats({ onInvite }: { onInvite: () => void }) {
@@ -42,9 +45,29 @@ export function EmptyChats({ onInvite }: { onInvite: () => void }) {
         icon={MessagesSquare}
         title={t('chats.emptyTitle')}
         {...(isReadOnly ? { body: t('app.replacedBanner') } : content)}
+        style={styles.emptyState}
       />
+      {!isReadOnly && (
+        <Card>
+          <DiscoverRow />
+          <Row
+            title={t('directory.browse')}
+            icon={BookUser}
+            iconColor="blue"
+            onPress={() =>
+              navigation.navigate('Tabs', {
+                screen: 'Contacts',
+                params: { isBrowsing: true },
+              })
+            }
+          />
+        </Card>
+      )}
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  emptyState: { paddingVertical: spacing.lg },
+});

@@ -6,6 +6,7 @@ import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { Card, Row } from '../../ui';
+import { DiscoverRow } from './DiscoverRow';
 
 interface ContactShortcutsProps {
   onInvite: () => void;
@@ -37,6 +38,7 @@ export function ContactShortcuts({
         iconColor="blue"
         onPress={onBrowseDirectory}
       />
+      <DiscoverRow />
     </Card>
   );
 }

@@ -15,7 +15,8 @@ import type { ContentKind } from '../../services/messaging/payloads/payloadDefin
 
 export type TabParamList = {
   Chats: undefined;
-  Contacts: undefined;
+  /** `isBrowsing` shows the directory. */
+  Contacts: { isBrowsing: boolean } | undefined;
   Vault: undefined;
   Settings: undefined;
 };

@@ -40,6 +40,7 @@ export type CaseAction =
   | 'copySummary'
   | 'exportRecord'
   | 'secondOpinion'
+  | 'addToLibrary'
   | 'shareAgain';
 
 function applyQueuedResolution(
@@ -177,6 +178,13 @@ export function listCaseActions(
     copySummary: canExport,
     exportRecord: canExport,
     secondOpinion: !!caseMessage,
+    addToLibrary:
+      canWrite &&
+      !!caseMessage &&
+      !!view.conclusion &&
+      view.authorId === services.userId &&
+      services.conversations.getConversation(ref.conversationId).kind ===
+        'group',
     shareAgain:
       canManage &&
       !!caseMessage &&

@@ -18,7 +18,7 @@ export async function prepareTeachingCase(
   services: PreparationServices,
   ref: CaseRef,
 ) {
-  const { conclusion } = getCaseView(services, ref);
+  const { conclusion, patientReference } = getCaseView(services, ref);
   const copy = conclusion && (await prepareSecondOpinion(services, ref));
   if (!copy) {
     return null;
@@ -39,7 +39,7 @@ export async function prepareTeachingCase(
       },
     ),
   );
-  return { ...copy, conclusion: conclusion.text, polls };
+  return { ...copy, patientReference, conclusion: conclusion.text, polls };
 }
 
 export type TeachingCaseDraft = NonNullable<

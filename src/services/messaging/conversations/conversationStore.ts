@@ -45,6 +45,7 @@ export class ChainFaultError extends Error {
 /** What a conversation row needs, so that the list never loads a member list. */
 export interface Conversation {
   readonly kind: ConversationKind | 'notes';
+  readonly isCommunity?: true;
   readonly peerId: string | null;
   readonly title: SaltedTitle | null;
   readonly fault: ChainFault | null;
@@ -201,7 +202,7 @@ export function createConversationStore({
     isGroupAdmin,
     canManageConversation,
     isCommunity: (conversationId: string) =>
-      !!chains.get(conversationId)?.isCommunity,
+      !!conversations.get(conversationId).isCommunity,
     isMember: (conversationId: string) =>
       includesThisDevice(chains.get(conversationId)),
     getGeneration: (conversationId: string) =>

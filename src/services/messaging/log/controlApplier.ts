@@ -111,7 +111,11 @@ export function createControlApplier(services: ControlApplierDependencies) {
       (kind === 'direct' &&
         chain.members.find(member => member.userId !== userId)?.userId) ||
       null;
-    conversations.updateConversation(conversationId, { kind, peerId });
+    conversations.updateConversation(conversationId, {
+      kind,
+      peerId,
+      ...(chain.isCommunity && { isCommunity: true }),
+    });
     conversations.conversationIds.set(
       setListMembership(
         conversations.conversationIds.get(),
