@@ -5,7 +5,7 @@ import { createProfiles } from '../services/account/contacts/profiles';
 import { createPreferences } from '../services/account/preferences/preferences';
 import { createPrekeys } from '../services/account/prekeys/prekeys';
 import type { AccountServices } from '../services/account/services/accountServices';
-import { startClaimedTitleCorrection } from '../services/features/cases/caseCorrections';
+import { startClaimedNameCorrection } from '../services/features/cases/caseCorrections';
 import { caseEnvelopeRule } from '../services/features/cases/caseEnvelopeRule';
 import { getCaseName } from '../services/features/cases/caseName';
 import {
@@ -168,7 +168,7 @@ export function createSession(
   startCaseDeletion(services);
   startUnpinningDeletedMessages(services);
   startConclusionDeletion(services);
-  startClaimedTitleCorrection(services);
+  startClaimedNameCorrection(services);
   startAlertReporting(services);
   const session: Session = {
     ...services,

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { MessageCaseLabel } from '../components/caseLabels/MessageCaseLabel';
 import { ChatPicker } from '../components/chats/ChatPicker';
 import { CopyConfirmation } from '../components/forwarding/CopyConfirmation';
+import { useExcludedDestinationIds } from '../components/forwarding/useExcludedDestinationIds';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
 import { t } from '../i18n';
@@ -22,14 +23,10 @@ export function ForwardScreen({
     session => session.forwarder.findReadableMessage(params),
     [params],
   );
-  const excludedIds = useLiveQuery(
-    session =>
-      session.conversations.conversationIds
-        .get()
-        .filter(id => message && !session.forwarder.canForwardTo(message, id))
-        .concat(params.conversationId),
-    [message, params],
-  );
+  const excludedIds = [
+    ...useExcludedDestinationIds(params),
+    params.conversationId,
+  ];
   const title = t('forwarding.confirmTitle', {
     chatTitle: destinationId ? names.getConversationTitle(destinationId) : '',
   });

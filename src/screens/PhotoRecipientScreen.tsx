@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { MessageCaseLabel } from '../components/caseLabels/MessageCaseLabel';
 import { ChatPicker } from '../components/chats/ChatPicker';
+import { useExcludedDestinationIds } from '../components/forwarding/useExcludedDestinationIds';
 import { usePhotoMessageFlow } from '../components/photos/usePhotoMessageFlow';
 import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/routes/types';
@@ -17,6 +18,7 @@ export function PhotoRecipientScreen({
   route,
 }: MainScreenProps<'PhotoRecipient'>) {
   const openPhotoMessageFlow = usePhotoMessageFlow();
+  const excludedIds = useExcludedDestinationIds(route.params.photoRefs[0]);
   const reviewPhoto = (conversationId: string) =>
     openPhotoMessageFlow(
       getMainTimeline(conversationId),
@@ -45,7 +47,7 @@ export function PhotoRecipientScreen({
         tone="secondary"
         style={styles.caseLabel}
       />
-      <ChatPicker onSelect={reviewPhoto} />
+      <ChatPicker excludedIds={excludedIds} onSelect={reviewPhoto} />
     </Screen>
   );
 }

@@ -11,6 +11,8 @@ import type { CaseRef } from '../../services/features/cases/caseStore';
 import { findLatestReply } from '../../services/features/handovers/handoverSections';
 import { createThemedStyles } from '../../theme';
 import { AppText, Pressable, StatusPill } from '../../ui';
+import { OutOfDateMark } from '../gaps/OutOfDateMark';
+import { useIsStateOutOfDate } from '../gaps/useIsStateOutOfDate';
 import { prependWriteTime } from '../message/writeTime';
 import {
   formatPreviewLine,
@@ -55,6 +57,7 @@ export const CaseLibraryRow = memo(function CaseLibraryRow({
   const dateFormatter = useDateFormatter();
   const view = useCaseView(caseRef);
   const { status, title, caseMessage, conclusion, lastActivityAt } = view;
+  const isOutOfDate = useIsStateOutOfDate(caseRef);
   const counts = useCaseUnreadCounts(caseRef);
   const { chatTitle, latestReply, ownerText, openTaskCount } = useLiveQuery(
     session => {
@@ -134,6 +137,7 @@ export const CaseLibraryRow = memo(function CaseLibraryRow({
           {dateFormatter.formatListTime(lastActivityAt, startOfTodayMs)}
         </AppText>
       </View>
+      {isOutOfDate && <OutOfDateMark />}
     </Pressable>
   );
 });

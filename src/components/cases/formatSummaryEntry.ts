@@ -178,7 +178,7 @@ export function listResponseBlocks(
 
 export function listPhotoBlocks(
   { calendar, medium }: SummaryFormat,
-  { photos, author, sentAt }: SummaryMessage,
+  { photos, author, sentAt, forwardedFrom }: SummaryMessage,
 ): Blocks {
   const count = photos.length;
   if (medium !== 'pdfWithPhotos') {
@@ -203,6 +203,7 @@ export function listPhotoBlocks(
         author: formatPerson(author),
         time: formatTimestamp(calendar, sentAt),
       }),
+      forwardedFrom && `(${formatForwardMark(calendar, forwardedFrom)})`,
       hasConsent !== null &&
         t(
           hasConsent

@@ -5,6 +5,7 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { getErrorText } from '../../i18n/getErrorText';
+import { listPossibleIdentifiers } from '../../services/features/cases/possibleIdentifiers';
 import { listPhotos } from '../../services/features/photos/photoDefinitions';
 import { SourceChangedError } from '../../services/messaging/forwarding/forwarder';
 import {
@@ -80,9 +81,15 @@ export function CopyConfirmation({
   const noConsentCount = listPhotos(session, message.content).filter(
     photo => photo && !photo.hasConsent,
   ).length;
+  const findings =
+    isCommunity &&
+    listPossibleIdentifiers(session.payloads.getSearchText(message.content))
+      .map(finding => t('identifierReview.finding', { finding }))
+      .join(t('lists.separator'));
   const warnings = [
     !isStored && t('forwarding.notStored'),
     isCommunity && t('forwarding.communityWarning'),
+    findings && t('identifierReview.findings', { findings }),
     noConsentCount > 0 && t('forwarding.noConsent', { count: noConsentCount }),
   ].filter(Boolean);
 

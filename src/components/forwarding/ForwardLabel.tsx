@@ -32,7 +32,7 @@ export function ForwardLabel({ origin, style }: ForwardLabelProps) {
       </View>
       <View style={styles.lines}>
         <AppText {...TEXT_PROPS} weight="600">
-          {t('forwarding.label', { author: isolateName(authorName) })}
+          {t('forwarding.label', { author: authorName })}
         </AppText>
         <AppText {...TEXT_PROPS} tone="secondary">
           {[

@@ -81,7 +81,7 @@ export function SourceChangeCard({
       }),
   ];
   // The text of any other copy is the user's own, so they correct it by hand.
-  const canCorrect = !!correction || (!!source && !isVerbatim);
+  const canCorrect = !!correction || (change === 'corrected' && !isVerbatim);
   return (
     <View style={styles.row} testID="source-change-notice">
       <Notice

@@ -16,12 +16,19 @@ export function usePhotoDetails({ conversationId, messageId }: AttachmentRef) {
       if (!message || message.content.kind === 'deleted') {
         return null;
       }
-      const senderName =
-        message.senderId === session.userId
+      const { senderId, forwardedFrom } = message;
+      const name =
+        senderId === session.userId
           ? t('names.you')
-          : session.names.getPersonName(message.senderId);
+          : session.names.getPersonName(senderId);
+      const senderName = forwardedFrom
+        ? t('forwarding.authorViaSender', {
+            author: forwardedFrom.authorName,
+            sender: name,
+          })
+        : name;
       const time = dateFormatter.formatDateTime(
-        message.sentAt,
+        forwardedFrom?.writtenAt ?? message.sentAt,
         session.serverClock.getEstimateMs(),
       );
       const caption = formatPreviewLine(

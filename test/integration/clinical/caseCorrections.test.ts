@@ -10,6 +10,7 @@ import {
   getCaseView,
   listCaseActions,
 } from '../../../src/services/features/cases/caseView';
+import { createMessageEntry } from '../../../src/services/messaging/model/messageContent';
 import { sendAsLaterRelease } from '../../support/sendAsLaterRelease';
 import { dumpDecryptedRecords } from '../../support/storageDumps';
 import {
@@ -183,6 +184,36 @@ describe('correction of a case message', () => {
         await dumpDecryptedRecords(device.disk.exportSnapshot()),
       ).not.toMatch(/Digoxin|Withhold|Bed 4/i);
     }
+  });
+
+  test('that release 1.0.0 stored as a placeholder applies after the update, and the placeholder disappears', async () => {
+    const { bob, carol, ref, timeline, conversationId } =
+      await createWardWithCase();
+    const { caseMessage } = getCaseView(carol.session, ref);
+    const json = encodePayload({
+      kind: 'edit',
+      targetMessageId: ref.caseId,
+      text: 'Fast AF',
+      details: { ...caseMessage.content.details, patientReference: 'Bed 7' },
+    });
+    const { position } = caseMessage;
+    const placeholder = createMessageEntry(
+      {
+        ...caseMessage,
+        messageId: crypto.randomUUID(),
+        senderId: bob.userId,
+        position: { ...position, sequence: position.sequence + 1 },
+      },
+      { kind: 'unsupported', json },
+    );
+    carol.setOnline(false);
+    carol.session.store.runTransaction(() =>
+      carol.session.timelines.addMessage({ ...placeholder, isUnread: true }),
+    );
+    await carol.restartApp();
+    expectCaseViews([carol], ref, { patientReference: 'Bed 7' });
+    expect(carol.listTexts(conversationId)).toEqual(['Fast AF']);
+    expect(carol.session.unread.getUnreadCount(timeline)).toBe(1);
   });
 
   test.each([

@@ -20,7 +20,12 @@ import {
 } from '../../../src/services/features/recordExport/recordExport';
 import { NOTES_CONVERSATION_ID } from '../../../src/services/messaging/conversations/conversationStore';
 import { readPdfPages } from '../../support/readPdfPages';
-import { copySummary, resolveCase, setUpClinicalTests } from './support';
+import {
+  copySummary,
+  correctCaseFields,
+  resolveCase,
+  setUpClinicalTests,
+} from './support';
 
 const { createDevice, createWard } = setUpClinicalTests();
 
@@ -444,4 +449,21 @@ describe('sharing', () => {
       'secondOpinion',
     ]);
   });
+});
+
+test('a record has the corrected reference, its earlier value, and the origin of a forwarded reply', async () => {
+  const { alice, bob, conversationId, syncOnlineMembers } = await createWard();
+  const ref = await queueCase(alice, NOTES_CONVERSATION_ID, {
+    title: 'Fast AF',
+    patientReference: 'Bed 4',
+  });
+  correctCaseFields(alice, ref, { patientReference: 'Bed 7' });
+  const advice = await bob.sendText(conversationId, 'Withhold digoxin');
+  await syncOnlineMembers();
+  await alice.session.forwarder.forwardMessage(advice, ref, 'none');
+  const { pages, bodyLines } = await renderRecord(alice, ref);
+  expect(pages[0].lines[0]).toContain('Bed 7');
+  expect(bodyLines.join(' ').replaceAll('▌ ', '')).toMatch(
+    /Before correction: Patient reference: Bed 4.*forwarded from Bob \(Doctor\), written TIME in Ward 7: Withhold digoxin/,
+  );
 });

@@ -3,6 +3,10 @@ import {
   createReportPdf,
   queueDocument,
 } from '../../../dev/headless/documents';
+import {
+  createCommunity,
+  joinCommunity,
+} from '../../../dev/headless/communities';
 import { createEcgJpeg, waitForPhoto } from '../../../dev/headless/photos';
 import { connectDevices, syncDevices } from '../../../dev/headless/scenarios';
 import { formatTimestamp } from '../../../src/components/cases/formatSummaryEntry';
@@ -28,6 +32,8 @@ import {
   copySummary,
   correctCaseFields,
   expectCaseViews,
+  reopenCase,
+  resolveCase,
   setUpClinicalTests,
 } from './support';
 
@@ -198,6 +204,85 @@ describe('referral', () => {
     await syncAll();
     expect(listSourceChanges(bob, ref)).toEqual(['corrected', 'deleted']);
     expect(listSourceChanges(carol, ref)).toEqual([]);
+  });
+});
+
+describe('community', () => {
+  async function createWardWithCommunity() {
+    const ward = await createWardWithSpecialist();
+    const { alice, bob, carol, members } = ward;
+    const communityId = await createCommunity(alice, { name: 'GP forum' });
+    await joinCommunity(alice, communityId, [bob, carol]);
+    return {
+      ...ward,
+      communityId,
+      syncCommunity: () => syncDevices(communityId, members),
+    };
+  }
+
+  test('receives no forward from a case, also through another chat, and no group title', async () => {
+    const {
+      bob,
+      carol,
+      ref,
+      direct,
+      timeline,
+      communityId,
+      syncAll,
+      syncCommunity,
+    } = await createWardWithCommunity();
+    const { composer, forwarder } = bob.session;
+    const forwardToCommunity = message =>
+      forwarder.forwardMessage(
+        message,
+        getMainTimeline(communityId),
+        'patient',
+      );
+    const replyId = composer.sendText(ref, 'Potassium 2.9');
+    const textId = composer.sendText(timeline, 'New AF guideline');
+    await syncAll();
+    const reply = getMessage(bob, ref, replyId);
+    const copyId = await forwarder.forwardMessage(reply, direct, 'title');
+    await syncAll();
+    for (const message of [reply, getMessage(bob, direct, copyId)]) {
+      await expect(forwardToCommunity(message)).rejects.toThrow(
+        'cannot be forwarded',
+      );
+    }
+    await forwardToCommunity(getMessage(bob, timeline, textId));
+    await syncCommunity();
+    expect(
+      carol.listMessages(communityId).map(copy => copy.forwardedFrom),
+    ).toEqual([
+      {
+        authorName: 'Bob',
+        profession: 'doctor',
+        writtenAt: expect.any(Number),
+      },
+    ]);
+  });
+
+  test('lets only the author or an admin resolve and reopen, and takes no patient reference from a correction', async () => {
+    const { alice, bob, carol, members, communityId, syncCommunity } =
+      await createWardWithCommunity();
+    const ref = await queueCase(bob, communityId, { title: 'Fast AF' });
+    await syncCommunity();
+    for (const [changeCase, device, expectedStatus] of [
+      [resolveCase, carol, 'open'],
+      [resolveCase, bob, 'resolved'],
+      [reopenCase, carol, 'resolved'],
+      [reopenCase, alice, 'open'],
+    ]) {
+      changeCase(device, ref);
+      await syncCommunity();
+      expectCaseViews(members, ref, { status: expectedStatus });
+    }
+    correctCaseFields(bob, ref, {
+      title: 'Flutter',
+      patientReference: 'Bed 4',
+    });
+    await syncCommunity();
+    expectCaseViews(members, ref, { title: 'Flutter', patientReference: '' });
   });
 });
 

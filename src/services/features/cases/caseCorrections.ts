@@ -65,7 +65,7 @@ export function correctCase(
 }
 
 /** A device that joined after a case was posted has only the name that replies claim, which must follow a correction too. */
-export function startClaimedTitleCorrection({
+export function startClaimedNameCorrection({
   cases,
   payloadApplier,
 }: Pick<CaseServices, 'cases' | 'payloadApplier'>): void {

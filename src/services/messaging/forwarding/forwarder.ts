@@ -44,12 +44,15 @@ export function createForwarder(services: ForwarderDependencies) {
     !outbox.getItem(message);
 
   /** Content from a case reaches a community only through a form that has the identifier review. */
+  const isDestinationAllowed = (
+    message: MessageEntry,
+    conversationId: string,
+  ) =>
+    !conversations.isCommunity(conversationId) ||
+    !findSourceCaseName(services, message);
+
   const canForwardTo = (message: MessageEntry, conversationId: string) =>
-    canForward(message) &&
-    !(
-      conversations.isCommunity(conversationId) &&
-      findSourceCaseName(services, message)
-    );
+    canForward(message) && isDestinationAllowed(message, conversationId);
 
   /** The options that mark a message in `conversationId` as a copy of `sources`, and link it to them. */
   function createCopyOptions(
@@ -106,6 +109,7 @@ export function createForwarder(services: ForwarderDependencies) {
     ...links,
     canForward,
     canForwardTo,
+    isDestinationAllowed,
     createCopyOptions,
     findCopyCorrection,
 
