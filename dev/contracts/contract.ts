@@ -10,6 +10,8 @@ export interface ContractDriver {
   confirmSharedPdf(): Promise<boolean>;
   confirmCopiedText(text: string): Promise<boolean>;
   confirmOpenedUrl(url: string): Promise<boolean>;
+  /** Opens `url` as another app would. */
+  openAppLink(url: string): Promise<void>;
   confirmFeedback(kind: HapticKind): Promise<boolean>;
   confirmCaptureBlocked(): Promise<boolean>;
   confirmScreenAwake(): Promise<boolean>;

@@ -40,6 +40,7 @@ export const CONTRACTS: Record<keyof Platform | 'runtime', Contract> = {
   clipboard: system.clipboardContract,
   haptics: system.hapticsContract,
   links: system.linksContract,
+  incomingLinks: system.incomingLinksContract,
   deviceInfo: system.deviceInfoContract,
   crashReporter: system.crashReporterContract,
 };

@@ -1,4 +1,5 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
+import { APP_JOIN_URL } from '@wardline/protocol';
 import type { AppLifecycleState } from '../../src/platform';
 import { assertEqual, assertTrue } from './assertions';
 import type { Contract } from './contract';
@@ -165,6 +166,28 @@ export const linksContract: Contract = [
       const url = `${serverUrl}/health`;
       await links.openUrl(url);
       assertTrue(await driver.confirmOpenedUrl(url), 'the URL was opened');
+    },
+  },
+];
+
+export const incomingLinksContract: Contract = [
+  {
+    title: 'passes a link with its fragment to current listeners only',
+    isInteractive: true,
+    async run({ incomingLinks, driver }) {
+      const url = `${APP_JOIN_URL}#SELF-TEST`;
+      const receivedUrls: string[] = [];
+      incomingLinks.addListener(received => receivedUrls.push(received))();
+      const unsubscribe = incomingLinks.addListener(received =>
+        receivedUrls.push(received),
+      );
+      await driver.openAppLink(url);
+      unsubscribe();
+      assertEqual(receivedUrls, [url]);
+      assertTrue(
+        (await incomingLinks.getLaunchUrl()) !== url,
+        'the link is not reported as the launch URL',
+      );
     },
   },
 ];

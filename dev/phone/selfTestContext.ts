@@ -1,4 +1,4 @@
-import { Alert } from 'react-native';
+import { Alert, Linking } from 'react-native';
 import { createCrashReporter } from '../../src/platform/native/createCrashReporter';
 import { createFileStorage } from '../../src/platform/native/createFileStorage';
 import {
@@ -44,6 +44,10 @@ const driver: ContractDriver = {
       `Paste in another app. Did "${text}" appear there, but neither in a clipboard preview nor on your other devices?`,
     ),
   confirmOpenedUrl: url => requestConfirmation(`Did the browser open ${url}?`),
+  async openAppLink(url) {
+    await Linking.openURL(url);
+    await showInstruction('If the system asks, open the link in Wardline.');
+  },
   confirmFeedback: () => requestConfirmation('Did the phone vibrate?'),
   confirmScreenAwake: () =>
     requestConfirmation(

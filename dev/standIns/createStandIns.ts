@@ -8,6 +8,7 @@ import { createAdjustableClock } from './clock';
 import { createMemoryDeviceInfo } from './deviceInfo';
 import { createMemoryDocumentPicker } from './documentPicker';
 import { createMemoryFileStorage } from './fileStorage';
+import { createMemoryIncomingLinks } from './incomingLinks';
 import { createMemoryKeyValueStorage } from './keyValueStorage';
 import type { MemoryDisk } from './memoryDisk';
 import { createMemoryNetworkMonitor } from './networkMonitor';
@@ -64,6 +65,7 @@ export function createStandIns(disk: MemoryDisk, baseTransport: Transport) {
     clipboard: createRecordingClipboard(),
     haptics: createRecordingHaptics(),
     links: createRecordingLinks(),
+    incomingLinks: createMemoryIncomingLinks(),
     deviceInfo: createMemoryDeviceInfo(),
     crashReporter: createRecordingCrashReporter(),
   } satisfies Omit<Platform, 'crypto' | 'imageCodec'>;

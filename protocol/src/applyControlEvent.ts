@@ -17,6 +17,7 @@ import { decodeBase64, parseJson } from './encoding';
 import { parseInput, ProtocolError } from './errors';
 import {
   admitMembers,
+  demoteMember,
   getMember,
   promoteMember,
   removeMembers,
@@ -210,6 +211,8 @@ function applyMemberAction(
         `expected role=member: userId=${action.userId}`,
       );
       return { ...chain, members: promoteMember(chain.members, action.userId) };
+    case 'demote_member':
+      return demoteMember(chain, action.userId);
     case 'rename_group':
       assertRule(
         chain.rotationHash,

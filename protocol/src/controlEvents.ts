@@ -48,6 +48,7 @@ export const controlActionSchema = z.discriminatedUnion('type', [
     ...memberIdentitySchema.shape,
   }),
   z.object({ type: z.literal('promote_member'), userId: idSchema }),
+  z.object({ type: z.literal('demote_member'), userId: idSchema }),
   z.object({ type: z.literal('leave_group') }),
   z.object({
     type: z.literal('rename_group'),

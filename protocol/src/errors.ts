@@ -27,6 +27,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   group_full: 409,
   identity_mismatch: 409,
   invalid_state: 409,
+  last_admin: 409,
   recipient_unavailable: 409,
   recipient_unconfirmed: 409,
   stale_chain: 409,

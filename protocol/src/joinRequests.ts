@@ -9,8 +9,12 @@ import {
 } from './primitives';
 import { identityPublicKeySchema } from './signedEncodings';
 
+/** A shared link is this page, and the page opens `APP_JOIN_URL`. Both have the code as their fragment. */
+export const JOIN_PAGE_PATH = '/join';
+export const APP_JOIN_URL = 'wardline://join';
+
 export const MAX_GROUPS_PER_CODE = 20;
-export const MAX_GROUP_CODE_LIFETIME_MS = 90 * DAY_MS;
+const MAX_GROUP_CODE_LIFETIME_MS = 90 * DAY_MS;
 
 const conversationIdsSchema = z.array(idSchema).readonly();
 

@@ -102,6 +102,23 @@ export function promoteMember(
   );
 }
 
+export function demoteMember(chain: ChainState, userId: string): ChainState {
+  assertRule(
+    findMember(chain, userId)?.role === 'admin',
+    'invalid_state',
+    `expected role=admin: userId=${userId}`,
+  );
+  const members = chain.members.map((member): ChainMember =>
+    member.userId === userId ? { ...member, role: 'member' } : member,
+  );
+  assertRule(
+    members.some(member => member.role === 'admin'),
+    'last_admin',
+    `cannot demote the only admin: userId=${userId}`,
+  );
+  return { ...chain, members };
+}
+
 export function getMember(chain: ChainState, userId: string): ChainMember {
   const member = findMember(chain, userId);
   assertRule(

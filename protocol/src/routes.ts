@@ -380,7 +380,7 @@ export const routes = {
   createGroup: defineControlRoute('/groups', 'Create a group'),
   changeGroupMembers: defineControlRoute(
     '/groups/:conversationId/members',
-    'Add, remove, approve or promote members, or leave',
+    'Add, remove, approve, promote or demote members, or leave',
   ),
   appendControlEvents: defineControlRoute(
     '/conversations/:conversationId/control-events',

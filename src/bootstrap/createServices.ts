@@ -10,6 +10,7 @@ import { createAppLock } from '../services/account/lock/appLock';
 import { createPinCodeVerifier } from '../services/account/lock/pinCodeVerifier';
 import { startPolicyFetching } from '../services/account/policy/startPolicyFetching';
 import { createDeviceTransfer } from '../services/features/deviceTransfer/deviceTransfer';
+import { createGroupLinks } from '../services/features/joinRequests/groupLinks';
 import { createApiClient } from '../services/infrastructure/api/apiClient';
 import { deleteStalePlaintextFiles } from '../services/infrastructure/plaintextFiles/plaintextFiles';
 import { createDeviceSecrets } from '../services/infrastructure/storage/deviceSecrets';
@@ -135,6 +136,7 @@ export function createServices(
       },
       pinCodeVerifier,
     ),
+    groupLinks: createGroupLinks(devicePlatform, appStore),
     ...lifetime,
   };
 }

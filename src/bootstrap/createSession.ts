@@ -82,6 +82,8 @@ const ENVELOPE_RULES: readonly EnvelopeRule<Session>[] = [
 const DEFAULT_CONVERSATION_SETTINGS: SharedConversationSettings = {
   expiryDays: null,
   isUrgencyRestricted: false,
+  isAnnouncementOnly: false,
+  description: '',
   pinnedMessageIds: [],
   libraryEntries: [],
 };
@@ -194,7 +196,12 @@ export function createSession(
     approvals,
     keyMismatchProjection: startKeyMismatchTracking(services),
     groupCodes,
-    joinRequests: createJoinRequests({ ...services, groupCodes }),
+    joinRequests: createJoinRequests({
+      ...services,
+      approvals,
+      groupCodes,
+      groups,
+    }),
     teams: createTeams(services),
     media: createMedia(services),
     documents: createDocuments(services),

@@ -88,7 +88,12 @@ export interface ScreenSession extends Pick<
 /** What screens can reach before, and beside, a session. */
 export interface ScreenServices extends Pick<
   Services,
-  'config' | 'appStore' | 'appLock' | 'registration' | 'deviceTransfer'
+  | 'config'
+  | 'appStore'
+  | 'appLock'
+  | 'registration'
+  | 'deviceTransfer'
+  | 'groupLinks'
 > {
   readonly platform: ScreenPlatform;
   readonly sessionManager: Pick<

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { AcknowledgementsScreen } from '../screens/AcknowledgementsScreen';
+import { AddAdminsScreen } from '../screens/AddAdminsScreen';
 import { AddMembersScreen } from '../screens/AddMembersScreen';
 import { AlertSetupScreen } from '../screens/AlertSetupScreen';
 import { ArchivedChatsScreen } from '../screens/ArchivedChatsScreen';
@@ -20,17 +21,23 @@ import { DocumentViewerScreen } from '../screens/DocumentViewerScreen';
 import { EditListingScreen } from '../screens/EditListingScreen';
 import { EditProfileScreen } from '../screens/EditProfileScreen';
 import { ForwardScreen } from '../screens/ForwardScreen';
+import { GroupCodesScreen } from '../screens/GroupCodesScreen';
+import { GroupDescriptionScreen } from '../screens/GroupDescriptionScreen';
 import { GroupMembersScreen } from '../screens/GroupMembersScreen';
+import { JoinGroupScreen } from '../screens/JoinGroupScreen';
+import { JoinRequestsScreen } from '../screens/JoinRequestsScreen';
 import { HandoverScreen } from '../screens/HandoverScreen';
 import { MessageInfoScreen } from '../screens/MessageInfoScreen';
 import { NewCaseRecipientScreen } from '../screens/NewCaseRecipientScreen';
 import { NewChatScreen } from '../screens/NewChatScreen';
 import { NewCommunityScreen } from '../screens/NewCommunityScreen';
+import { NewGroupCodeScreen } from '../screens/NewGroupCodeScreen';
 import { NewGroupScreen } from '../screens/NewGroupScreen';
 import { NewHandoverScreen } from '../screens/NewHandoverScreen';
 import { PhotoFlowScreen } from '../screens/PhotoFlowScreen';
 import { PhotoRecipientScreen } from '../screens/PhotoRecipientScreen';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
+import { PlacementEndScreen } from '../screens/PlacementEndScreen';
 import { RecordExportScreen } from '../screens/RecordExportScreen';
 import { RedeemInviteScreen } from '../screens/RedeemInviteScreen';
 import { RemoveMembersScreen } from '../screens/RemoveMembersScreen';
@@ -85,6 +92,16 @@ export function MainNavigator() {
       <Stack.Screen name="GroupMembers" component={GroupMembersScreen} />
       <Stack.Screen name="AddMembers" component={AddMembersScreen} />
       <Stack.Screen name="RemoveMembers" component={RemoveMembersScreen} />
+      <Stack.Screen name="AddAdmins" component={AddAdminsScreen} />
+      <Stack.Screen
+        name="GroupDescription"
+        component={GroupDescriptionScreen}
+      />
+      <Stack.Screen name="GroupCodes" component={GroupCodesScreen} />
+      <Stack.Screen name="NewGroupCode" component={NewGroupCodeScreen} />
+      <Stack.Screen name="JoinGroup" component={JoinGroupScreen} />
+      <Stack.Screen name="JoinRequests" component={JoinRequestsScreen} />
+      <Stack.Screen name="PlacementEnd" component={PlacementEndScreen} />
       <Stack.Screen name="SafetyCode" component={SafetyCodeScreen} />
       <Stack.Screen name="Discover" component={DiscoverScreen} />
       <Stack.Screen name="Community" component={CommunityScreen} />

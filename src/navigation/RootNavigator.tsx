@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { PrivacyCover } from '../components/app/PrivacyCover';
 import { TransferStatusPage } from '../components/deviceTransfer/TransferStatusPage';
@@ -14,13 +15,14 @@ import { OnboardingNavigator } from './OnboardingNavigator';
 import { SessionNavigator } from './SessionNavigator';
 
 export function RootNavigator() {
-  const { crashReporter } = useServices().platform;
+  const { groupLinks, platform } = useServices();
+  useEffect(() => groupLinks.startReceiving(), [groupLinks]);
   useAppPolicy();
   return (
     <>
       <ErrorBoundary
         FallbackComponent={CrashScreen}
-        onError={error => crashReporter.reportError(error)}
+        onError={error => platform.crashReporter.reportError(error)}
       >
         <PhaseNavigator />
       </ErrorBoundary>

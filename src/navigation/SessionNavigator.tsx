@@ -13,10 +13,12 @@ import type { MainStackParamList } from './routes/types';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 import { TransferPrompter } from './TransferPrompter';
 import { useBannerNavigation } from './useBannerNavigation';
+import { useGroupLinkNavigation } from './useGroupLinkNavigation';
 
 export function SessionNavigator() {
   const navigationRef = useNavigationContainerRef<MainStackParamList>();
   const openBannerTarget = useBannerNavigation(navigationRef);
+  useGroupLinkNavigation(navigationRef);
   return (
     <QueryScope>
       <LockGate lockScreen={<LockScreen />}>

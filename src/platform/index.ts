@@ -18,6 +18,7 @@ import type {
   CrashReporter,
   DeviceInfo,
   Haptics,
+  IncomingLinks,
   Links,
   ScreenCaptureGuard,
   ScreenWakeLock,
@@ -60,6 +61,7 @@ export interface Platform {
   readonly clipboard: Clipboard;
   readonly haptics: Haptics;
   readonly links: Links;
+  readonly incomingLinks: IncomingLinks;
   readonly deviceInfo: DeviceInfo;
   readonly crashReporter: CrashReporter;
 }

@@ -58,6 +58,13 @@ export interface Links {
   openAppSettings(): Promise<void>;
 }
 
+/** URLs with the app's own scheme that the user opens in another app. */
+export interface IncomingLinks {
+  /** The URL that started the UI, which no listener receives. */
+  getLaunchUrl(): Promise<string | null>;
+  addListener(listener: (url: string) => void): Unsubscribe;
+}
+
 export interface TimeSettings {
   /** An IANA name, such as `Europe/London`. */
   readonly timeZone: string;

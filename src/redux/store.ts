@@ -1,4 +1,5 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { groupLinkSlice } from './features/groupLinkSlice';
 import { lockSlice } from './features/lockSlice';
 import { policySlice } from './features/policySlice';
 import { preferencesSlice } from './features/preferencesSlice';
@@ -13,6 +14,7 @@ const rootReducer = combineSlices(
   lockSlice,
   preferencesSlice,
   policySlice,
+  groupLinkSlice,
 );
 
 /** Services dispatch to this store, and screens select from it. */

@@ -7,6 +7,7 @@ import { ChatQuickActions } from '../components/chatInfo/ChatQuickActions';
 import { DeleteChatCard } from '../components/chatInfo/DeleteChatCard';
 import { EncryptionCard } from '../components/chatInfo/EncryptionCard';
 import { ExpiryCard } from '../components/chatInfo/ExpiryCard';
+import { GroupSettingsCard } from '../components/chatInfo/GroupSettingsCard';
 import { LeaveGroupCard } from '../components/chatInfo/LeaveGroupCard';
 import { MembersCard } from '../components/chatInfo/MembersCard';
 import { ListingCard } from '../components/communities/ListingCard';
@@ -14,6 +15,7 @@ import { ApprovalCards } from '../components/groups/ApprovalCards';
 import { ChatPhotosCard } from '../components/photos/ChatPhotosCard';
 import { SettingsGapNotice } from '../components/gaps/SettingsGapNotice';
 import { LibraryCard } from '../components/teachingLibrary/LibraryLinks';
+import { TeamCard } from '../components/teams/TeamCard';
 import { UrgencyLimitCard } from '../components/urgency/UrgencyLimitCard';
 import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/routes/types';
@@ -41,14 +43,16 @@ export function ChatInfoScreen({
         <ChatIdentity conversationId={conversationId} />
         <ChatQuickActions conversationId={conversationId} />
         <ApprovalCards conversationId={conversationId} />
+        <MembersCard conversationId={conversationId} />
         <ListingCard conversationId={conversationId} />
         <LibraryCard conversationId={conversationId} />
+        <TeamCard conversationId={conversationId} />
+        <GroupSettingsCard conversationId={conversationId} />
         <ChatPhotosCard conversationId={conversationId} />
         <SettingsGapNotice conversationId={conversationId} />
         <ExpiryCard conversationId={conversationId} />
         <UrgencyLimitCard conversationId={conversationId} />
         <EncryptionCard conversationId={conversationId} />
-        <MembersCard conversationId={conversationId} />
         <ChatActionsCard conversationId={conversationId} />
         <LeaveGroupCard conversationId={conversationId} />
         <BlockCard conversationId={conversationId} />

@@ -17,6 +17,7 @@ import { useCollapsingSearch } from '../components/chats/useCollapsingSearch';
 import { InviteSheet } from '../components/contacts/InviteSheet';
 import { useInviteMutation } from '../components/contacts/useInviteMutation';
 import { WorkOverview } from '../components/handovers/WorkOverview';
+import { JoinNotices } from '../components/joinRequests/JoinNotices';
 import { AlertRestrictionNotice } from '../components/notifications/AlertRestrictionNotice';
 import { ChatsSearchResults } from '../components/search/ChatsSearchResults';
 import { LibraryChips } from '../components/teachingLibrary/LibraryLinks';
@@ -123,6 +124,7 @@ export function ChatsScreen() {
       <UrgentBanners />
       <AlertRestrictionNotice />
       <CoverNotices />
+      <JoinNotices />
       {hasChats ? (
         <View style={styles.content}>
           <Animated.View

@@ -9,6 +9,7 @@ import { ProfileActions } from '../components/contacts/ProfileActions';
 import { ProfileDetails } from '../components/contacts/ProfileDetails';
 import { RetryNotice } from '../components/contacts/RetryNotice';
 import { VerificationPill } from '../components/contacts/VerificationPill';
+import { ColleagueRemovalCard } from '../components/groups/ColleagueRemovalCard';
 import { SharedGroupsCard } from '../components/groups/SharedGroupsCard';
 import { useContactActions } from '../components/people/useContactActions';
 import { useProfileName } from '../components/people/useProfileName';
@@ -61,7 +62,9 @@ function ProfileContent({ profile }: { profile: Profile }) {
         />
       </View>
       <DepartureNotice departure={departure} />
-      {hasActions && <ProfileActions contact={contact} actions={actions} />}
+      {hasActions && (
+        <ProfileActions userId={userId} contact={contact} actions={actions} />
+      )}
       <RetryNotice error={actions.error} onRetry={actions.retryAction} />
       <AvailabilityCard userId={userId} />
       <ProfileDetails profile={profile} phone={contact?.phone ?? null} />
@@ -69,6 +72,7 @@ function ProfileContent({ profile }: { profile: Profile }) {
         <>
           <SafetyCodeCard userId={userId} />
           <SharedGroupsCard userId={userId} />
+          <ColleagueRemovalCard userId={userId} name={name} />
         </>
       )}
       {hasActions && contact?.state !== 'blocked' && (

@@ -29,6 +29,7 @@ import {
 } from '../components/search/ConversationSearch';
 import { getResultParams } from '../components/search/getResultParams';
 import { ProposalsBar } from '../components/teachingLibrary/LibraryLinks';
+import { TeamChoiceNotice } from '../components/teams/TeamChoiceNotice';
 import { UrgentBanners } from '../components/urgency/UrgentBanners';
 import { useStopAudioOnBlur } from '../components/voiceNotes/useStopAudioOnBlur';
 import { useLiveQuery } from '../hooks/useLiveQuery';
@@ -73,7 +74,7 @@ function TimelineScreen({
   const { peerId, restriction, isConnected } = useLiveQuery(
     ({ conversations, composer, connection }) => ({
       peerId: conversations.getConversation(conversationId).peerId,
-      restriction: composer.getSendRestriction(conversationId),
+      restriction: composer.getContentRestriction(conversationId),
       isConnected: connection.isConnected(),
     }),
     [conversationId],
@@ -92,7 +93,11 @@ function TimelineScreen({
     closeMenu,
     closeSheet,
     closeFailureSheet,
-  } = useMessageHandlers(timeline, readOnlyReason === null, startSelection);
+  } = useMessageHandlers(
+    timeline,
+    readOnlyReason === null || readOnlyReason === 'announcements_only',
+    startSelection,
+  );
   const { showMessage } = handlers;
 
   useStopAudioOnBlur();
@@ -215,6 +220,9 @@ function TimelineScreen({
             {/* Notices above the composer. */}
             <GroupApprovalBar conversationId={conversationId} />
             {isMainTimeline && <ProposalsBar conversationId={conversationId} />}
+            {isMainTimeline && peerId === null && (
+              <TeamChoiceNotice conversationId={conversationId} />
+            )}
             {isMainTimeline && (
               <StateReviewBar conversationId={conversationId} />
             )}

@@ -52,6 +52,7 @@ export function RedeemInviteScreen({
     isPending,
     onSubmit: mutate,
     onClearError: reset,
+    onGroupCode: codeText => navigation.replace('JoinGroup', { codeText }),
   });
 
   return (
@@ -72,6 +73,12 @@ export function RedeemInviteScreen({
       }
     >
       <TextField {...fieldProps} />
+      <Button
+        label={t('groupCodes.switchToGroupCode')}
+        variant="text"
+        size="medium"
+        onPress={() => navigation.replace('JoinGroup')}
+      />
     </FormPage>
   );
 }

@@ -18,6 +18,7 @@ export function WelcomeScreen({
 }: OnboardingScreenProps<'Welcome'>) {
   const { deviceInfo } = useServices().platform;
   const wipeReason = useAppSelector(state => state.session.wipeReason);
+  const hasGroupLink = useAppSelector(state => !!state.groupLink.pendingUrl);
   const wipeExplanation =
     wipeReason &&
     wipeReason !== 'registration_cancelled' &&
@@ -44,6 +45,9 @@ export function WelcomeScreen({
           </AppText>
         </View>
         <PendingSignOutNotice />
+        {hasGroupLink && (
+          <Notice tone="accent" text={t('groupCodes.linkSaved')} />
+        )}
         {wipeExplanation ? (
           <Notice title={t('welcome.wipeTitle')} text={wipeExplanation} />
         ) : (

@@ -52,6 +52,7 @@ export { StepIndicator } from './StepIndicator';
 export { useControlColor } from './surface';
 export { TabHeader } from './TabHeader';
 export { TextField, type TextFieldProps } from './TextField';
+export { TimeStepper } from './TimeStepper';
 export { useAndroidBack } from './useAndroidBack';
 export { useAnnouncement } from './useAnnouncement';
 export { useInputColorProps } from './useInputColorProps';

@@ -25,6 +25,7 @@ function createStandInDriver(platform: MemoryPlatform): ContractDriver {
     confirmCopiedText: async text =>
       platform.clipboard.copiedTexts.includes(text),
     confirmOpenedUrl: async url => platform.links.openedUrls.includes(url),
+    openAppLink: async url => platform.incomingLinks.openLink(url),
     confirmFeedback: async kind =>
       platform.haptics.feedbackKinds.includes(kind),
     confirmScreenAwake: async () => platform.screenWakeLock.isHeld(),

@@ -3,6 +3,7 @@ export { caseKinds } from './cases';
 export { documentKinds } from './documents';
 export { handoverKinds } from './handovers';
 export { helpfulMarkKinds } from './helpfulMarks';
+export { groupSettingKinds } from './groupSettings';
 export { photoKinds } from './photos';
 export { pinnedMessageKinds } from './pinnedMessages';
 export { pollKinds } from './polls';

@@ -3,6 +3,7 @@ import { MAX_PINNED_MESSAGE_COUNT } from '../limits';
 import { idSchema } from '../primitives';
 import { expiryDaysSchema, userIdsSchema } from './envelope';
 import { messageCopySchema } from './messageCopy';
+import { groupDescriptionSchema } from './groupSettings';
 import { defineConversationAction } from './payloadKind';
 import { libraryEntrySchema, MAX_LIBRARY_ENTRY_COUNT } from './teachingLibrary';
 
@@ -15,6 +16,9 @@ export const sharedSettingsSchema = z.object({
     .max(MAX_LIBRARY_ENTRY_COUNT)
     .readonly()
     .optional(),
+  description: groupDescriptionSchema.optional(),
+  /** Its absence ends the restriction, because an outdated one would hide messages. */
+  isAnnouncementOnly: z.boolean().default(false),
 });
 
 export const sharedStateKinds = [

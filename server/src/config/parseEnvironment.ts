@@ -3,7 +3,11 @@ import { getCountries } from 'libphonenumber-js';
 import { Client } from 'pg';
 import { z } from 'zod';
 import { DEFAULT_LIMITS } from './limits';
-import { policyVariablesSchema, toPolicy } from './policyVariables';
+import {
+  httpsUrlSchema,
+  policyVariablesSchema,
+  toPolicy,
+} from './policyVariables';
 import {
   type GatewayConfig,
   REGISTRATION_POLICIES,
@@ -128,6 +132,7 @@ const environmentSchema = z.object({
   PAGES_PER_DAY: pageLimitSchema.default(DEFAULT_LIMITS.pagesPerDay),
   TRUSTED_PROXIES: listSchema.pipe(z.array(proxySchema)).default([]),
   METRICS_PORT: portSchema.optional(),
+  DOWNLOAD_URL: httpsUrlSchema.optional(),
   ...policyVariablesSchema.shape,
 });
 
@@ -179,6 +184,7 @@ export function parseEnvironment(
       mediaDirectory: resolve(data.MEDIA_DIRECTORY),
       trustedProxies: data.TRUSTED_PROXIES,
       metricsPort: data.METRICS_PORT ?? null,
+      downloadUrl: data.DOWNLOAD_URL,
       policy: toPolicy(data),
       registrationPolicy: data.REGISTRATION_POLICY,
       smsCountries: data.SMS_COUNTRIES ?? null,

@@ -15,17 +15,16 @@ const textSchema = z
   .max(MAX_TEXT_LENGTH, `expected at most ${MAX_TEXT_LENGTH} characters`)
   .optional();
 const flagSchema = z.stringbool('expected true or false');
+export const httpsUrlSchema = z.url({
+  protocol: /^https$/,
+  normalize: true,
+  error: 'expected an https:// URL',
+});
 
 export const policyVariablesSchema = z.object({
   OPERATOR_NAME: textSchema,
   SUPPORT_CONTACT: textSchema,
-  PRIVACY_NOTICE_URL: z
-    .url({
-      protocol: /^https$/,
-      normalize: true,
-      error: 'expected an https:// URL',
-    })
-    .optional(),
+  PRIVACY_NOTICE_URL: httpsUrlSchema.optional(),
   MAX_DELETION_DAYS: z
     .string()
     .transform(Number)

@@ -28,6 +28,8 @@ export interface ServerConfig {
   readonly registrationPolicy?: (typeof REGISTRATION_POLICIES)[number];
   /** The countries whose numbers get registration codes. Null allows all. */
   readonly smsCountries?: readonly CountryCode[] | null;
+  /** The join page's link to the app. */
+  readonly downloadUrl?: string;
   readonly policy: Policy;
   readonly limits: Limits;
 }

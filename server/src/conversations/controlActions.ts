@@ -35,6 +35,7 @@ export function getAffectedUserIds({
       return action.userIds;
     case 'approve_member':
     case 'promote_member':
+    case 'demote_member':
     case 'suspend_membership':
       return [action.userId];
     case 'leave_group':

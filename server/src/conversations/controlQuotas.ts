@@ -14,7 +14,7 @@ type QuotaContext = Pick<ServerContext, 'clock' | 'config' | 'database'>;
 const BYTES_PER_HIT = 2048;
 const HITS_PER_RESTORED_CONVERSATION = 20;
 
-/** These protect a conversation or hand it over. Each needs an earlier admission or suspension, which bounds them. */
+/** These protect a conversation or hand it over. Each needs an earlier admission, demotion or suspension, which bounds them. */
 const EXEMPT_ACTIONS: readonly ControlAction['type'][] = [
   'approve_member',
   'close_group',

@@ -8,11 +8,13 @@ import {
   redeemGroupCode,
   revokeGroupCode,
 } from './groupCodeService';
+import { registerJoinPage } from './joinPage';
 
 export function registerGroupCodeRoutes(
   app: FastifyInstance,
   context: ServerContext,
 ): void {
+  registerJoinPage(app, context.config.downloadUrl);
   registerRoute(app, context, 'createGroupCode', ({ session, input }) =>
     createGroupCode(context, session, input),
   );

@@ -1,5 +1,6 @@
 import {
   errorResponseSchema,
+  JOIN_PAGE_PATH,
   MAX_MEDIA_BYTES,
   MAX_TRANSFER_PART_BYTES,
   mediaObjectSchema,
@@ -18,11 +19,15 @@ interface DocumentedRoute extends Omit<RouteDefinition, 'output'> {
   readonly hasBinaryBody?: boolean;
   /** Of a binary body or response. */
   readonly maxByteCount?: number;
+  readonly mediaType?: string;
 }
 
-function toBinaryContent({ maxByteCount = MAX_MEDIA_BYTES }: DocumentedRoute) {
+function toBinaryContent({
+  maxByteCount = MAX_MEDIA_BYTES,
+  mediaType = 'application/octet-stream',
+}: DocumentedRoute) {
   return {
-    'application/octet-stream': { schema: { maxLength: maxByteCount } },
+    [mediaType]: { schema: { maxLength: maxByteCount } },
   };
 }
 
@@ -74,6 +79,15 @@ export const documentedRoutes = {
     access: 'token',
     input: transferPartSchema,
     maxByteCount: MAX_TRANSFER_PART_BYTES,
+    output: null,
+  },
+  getJoinPage: {
+    method: 'GET',
+    path: JOIN_PAGE_PATH,
+    summary: 'Read the page that a group link opens',
+    access: 'public',
+    input: z.object({}),
+    mediaType: 'text/html',
     output: null,
   },
   getHealth: defineProbe('/health', 'Check the process and its database'),

@@ -137,6 +137,13 @@ export async function updateJoinRequests(
       chain,
       action.members.map(member => member.userId),
     );
+  } else if (action.type === 'approve_member' && chain.kind === 'group') {
+    await transaction
+      .deleteFrom('join_requests')
+      .where('conversation_id', '=', chain.conversationId)
+      .where('user_id', '=', action.userId)
+      .execute();
+    await notifyJoinRequestsChanged(transaction, [chain], [action.userId]);
   } else if (action.type === 'promote_member') {
     await sendSignal(transaction, 'join_requests_changed', [action.userId]);
   }

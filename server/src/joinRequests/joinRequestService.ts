@@ -35,7 +35,8 @@ export async function listJoinRequests(
 ): Promise<JoinRequest[]> {
   const { rows } = await sql<Omit<JoinRequest, 'profile'> & UserRow>`
     with pending as (
-      select request_id, user_id, identity_public_key, code_id, mac, array_agg(conversation_id) as conversation_ids
+      select request_id, user_id, identity_public_key, code_id, mac, array_agg(conversation_id) as conversation_ids,
+        min(expires_at) as expires_at
       from join_requests as request
       where ${matchPendingRequests(context, adminId)}
       group by request_id, user_id, identity_public_key, code_id, mac
@@ -48,6 +49,7 @@ export async function listJoinRequests(
       ${matchUnconfirmedKey(sql.ref('users.id'))} as "isKeyUnconfirmed"
     from pending join users using (identity_public_key)
     where users.id = user_id and suspended_at is null
+    order by pending.expires_at, request_id
   `.execute(context.database);
   return rows.flatMap(row => {
     const profile = toDeclaredProfile(row);

@@ -29,7 +29,8 @@ export async function listPlacements(
     from (
       select placement_id, ends_at, conversation_id, array_agg(user_id) as user_ids
       from placements join memberships using (conversation_id, user_id)
-      where conversation_id = any(${selectAdministeredGroupIds(adminId, 'placements')}) and status <> 'former'
+      where conversation_id = any(${selectAdministeredGroupIds(adminId, 'placements')})
+        and status <> 'former' and user_id <> ${adminId}
       group by placement_id, ends_at, conversation_id
     ) as placement
     group by placement_id, ends_at
@@ -44,7 +45,7 @@ export async function listPlacements(
   };
 }
 
-/** Ends the offer of removals in the groups that the caller administers. */
+/** Ends the offer of removals in the groups that the caller administers. Its own removal is left to another admin. */
 export function dismissPlacement(
   context: Pick<ServerContext, 'database'>,
   session: Session,
@@ -53,7 +54,8 @@ export function dismissPlacement(
   return runSessionTransaction(context, session, [], async transaction => {
     const { rows } = await sql<{ conversation_id: string }>`
       delete from placements
-      where placement_id = ${placementId} and conversation_id = any(${selectAdministeredGroupIds(session.userId, 'placements')})
+      where placement_id = ${placementId} and user_id <> ${session.userId}
+        and conversation_id = any(${selectAdministeredGroupIds(session.userId, 'placements')})
       returning conversation_id
     `.execute(transaction);
     await notifyChangedRows(transaction, rows);

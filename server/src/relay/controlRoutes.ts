@@ -15,6 +15,7 @@ const ACCEPTED_ACTIONS_BY_ROUTE = [
         'remove_members',
         'approve_member',
         'promote_member',
+        'demote_member',
         'leave_group',
       ],
     },

@@ -3,6 +3,7 @@ export { caseDefinitions } from '../../services/features/cases/caseDefinitions';
 export { helpfulMarkDefinitions } from '../../services/features/communities/helpfulMarkDefinitions';
 export { documentDefinitions } from '../../services/features/documents/documentDefinitions';
 export { handoverDefinitions } from '../../services/features/handovers/handoverDefinitions';
+export { groupSettingDefinitions } from '../../services/features/groups/groupSettingDefinitions';
 export { photoDefinitions } from '../../services/features/photos/photoDefinitions';
 export { pinnedMessageDefinitions } from '../../services/features/pinnedMessages/pinnedMessageDefinitions';
 export { pollDefinitions } from '../../services/features/polls/pollDefinitions';

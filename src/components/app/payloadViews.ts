@@ -3,6 +3,7 @@ export { caseViews } from '../cases/caseViews';
 export { communityTexts } from '../communities/communityTexts';
 export { documentViews } from '../documents/documentViews';
 export { handoverViews } from '../handovers/handoverViews';
+export { groupTexts } from '../groups/groupTexts';
 export { messageViews } from '../message/messageViews';
 export { photoViews } from '../photos/photoViews';
 export { pollViews } from '../polls/pollViews';

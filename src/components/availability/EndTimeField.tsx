@@ -1,7 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@wardline/protocol';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLocalTime } from '../../hooks/useLocalTime';
 import { useSession } from '../../hooks/useServices';
@@ -12,7 +10,7 @@ import {
   Card,
   Chip,
   ChipRow,
-  IconButton,
+  TimeStepper,
   useAnnouncement,
 } from '../../ui';
 
@@ -75,36 +73,18 @@ export function EndTimeField({ endsAt, onChange }: EndTimeFieldProps) {
           />
         ))}
       </ChipRow>
-      {steppers.map(
-        ({ label, earlierLabel, laterLabel, earlierMs, laterMs }) => (
-          <View key={label} style={styles.stepper}>
-            <AppText variant="rowTitle" style={styles.label}>
-              {label}
-            </AppText>
-            <IconButton
-              icon={Minus}
-              variant="filled"
-              label={earlierLabel}
-              isRepeatable
-              isDisabled={earlierMs <= nowMs}
-              onPress={() => onChange(earlierMs)}
-            />
-            <IconButton
-              icon={Plus}
-              variant="filled"
-              label={laterLabel}
-              isRepeatable
-              onPress={() => onChange(laterMs)}
-            />
-          </View>
-        ),
-      )}
+      {steppers.map(stepper => (
+        <TimeStepper
+          key={stepper.label}
+          {...stepper}
+          minTimeMs={nowMs}
+          onChange={onChange}
+        />
+      ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { flex: 1 },
 });

@@ -10,6 +10,7 @@ import { AppText, PressableScale, StatusPill } from '../../ui';
 import { ChatAvatar } from '../chats/ChatAvatar';
 import { useChatHeading } from '../chats/useChatHeading';
 import { useMuteStatus } from '../chats/useMuteStatus';
+import { useGroupSettings } from '../groups/useGroupSettings';
 import { useGroupStatus } from '../groups/useGroupStatus';
 import { RenameForm } from './RenameForm';
 
@@ -18,6 +19,7 @@ export function ChatIdentity({ conversationId }: { conversationId: string }) {
   const { colors } = useTheme();
   const { title, subtitle } = useChatHeading({ conversationId, caseId: null });
   const { canManage, isClosed } = useGroupStatus(conversationId);
+  const { description } = useGroupSettings(conversationId);
   const muteStatus = useMuteStatus(conversationId);
   const isFormerMember = useLiveQuery(
     ({ composer }) =>
@@ -69,6 +71,11 @@ export function ChatIdentity({ conversationId }: { conversationId: string }) {
           {subtitle}
         </AppText>
       ) : null}
+      {description !== '' && (
+        <AppText align="center" style={styles.description}>
+          {description}
+        </AppText>
+      )}
       {isClosed && <StatusPill label={t('groups.closed')} icon={Lock} />}
       {isFormerMember && <StatusPill label={t('chatInfo.formerMember')} />}
       {muteStatus !== null && <StatusPill label={muteStatus} icon={BellOff} />}
@@ -90,4 +97,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   title: { flexShrink: 1 },
+  description: { alignSelf: 'stretch', marginVertical: spacing.xs },
 });

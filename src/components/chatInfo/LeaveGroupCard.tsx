@@ -1,5 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
+import UserRoundCog from 'lucide-react-native/icons/user-round-cog';
 import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
@@ -8,13 +9,34 @@ import { useGroupStatus } from '../groups/useGroupStatus';
 
 export function LeaveGroupCard({ conversationId }: { conversationId: string }) {
   const session = useSession();
-  const { isMember, canManage, successorId } = useGroupStatus(conversationId);
+  const { isMember, canManage, memberCount, successorId } =
+    useGroupStatus(conversationId);
   const { pendingKey, requestChange } = useConfirmedMutation();
   if (!isMember) {
     return null;
   }
   return (
     <Card>
+      {canManage && memberCount > 1 && successorId === null && (
+        <Row
+          title={t('members.resign')}
+          icon={UserRoundCog}
+          isDestructive
+          isLoading={pendingKey === 'resign'}
+          onPress={() =>
+            requestChange({
+              key: 'resign',
+              confirmation: {
+                ...t('members.resignConfirmation', { returnObjects: true }),
+                warning: t('members.demoteWarning'),
+              },
+              submitChange: () =>
+                session.groups.demoteMember(conversationId, session.userId),
+              successText: t('members.resignSuccess'),
+            })
+          }
+        />
+      )}
       {canManage && (
         <Row
           title={t('groups.close')}

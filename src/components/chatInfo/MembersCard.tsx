@@ -1,3 +1,4 @@
+import UserRoundCog from 'lucide-react-native/icons/user-round-cog';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -10,13 +11,14 @@ import { MemberSheet } from '../groups/MemberSheet';
 import { useGroupMembers } from '../groups/useGroupMembers';
 import { useGroupStatus } from '../groups/useGroupStatus';
 import { useMemberActions } from '../groups/useMemberActions';
+import { GroupInviteRows } from './GroupInviteRows';
 
 const PREVIEW_MEMBER_COUNT = 6;
 
 export function MembersCard({ conversationId }: { conversationId: string }) {
   const navigation = useMainNavigation();
   const isCommunity = useIsCommunity(conversationId);
-  const { isMember, canManage, memberCount, remainingCapacity } =
+  const { isMember, canManage, memberCount, remainingCapacity, successorId } =
     useGroupStatus(conversationId);
   const members = useGroupMembers(conversationId);
   const actions = useMemberActions(conversationId, members);
@@ -34,6 +36,16 @@ export function MembersCard({ conversationId }: { conversationId: string }) {
           icon={UserRoundPlus}
           iconColor="blue"
           onPress={() => navigation.navigate('AddMembers', { conversationId })}
+        />
+      )}
+      {canManage && <GroupInviteRows conversationId={conversationId} />}
+      {successorId !== null && (
+        <Row
+          title={t('members.addAdmin')}
+          subtitle={t('members.addAdminHint')}
+          icon={UserRoundCog}
+          iconColor="amber"
+          onPress={() => navigation.navigate('AddAdmins', { conversationId })}
         />
       )}
       {members.slice(0, PREVIEW_MEMBER_COUNT).map(member => (

@@ -29,7 +29,7 @@ export function ChatPicker({ excludedIds = [], onSelect }: ChatPickerProps) {
           NOTES_CONVERSATION_ID,
         ]),
       ]
-        .filter(id => !session.composer.getSendRestriction(id))
+        .filter(id => !session.composer.getContentRestriction(id))
         .map(id => ({
           id,
           searchText: foldSearchText(session.names.getConversationTitle(id)),

@@ -1,6 +1,7 @@
 import BookUser from 'lucide-react-native/icons/book-user';
 import Ticket from 'lucide-react-native/icons/ticket';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { StyleSheet } from 'react-native';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { t } from '../../i18n';
@@ -31,6 +32,12 @@ export function ContactShortcuts({
         icon={Ticket}
         iconColor="teal"
         onPress={() => navigation.navigate('RedeemInvite')}
+      />
+      <Row
+        title={t('groupCodes.join')}
+        icon={UsersRound}
+        iconColor="green"
+        onPress={() => navigation.navigate('JoinGroup')}
       />
       <Row
         title={t('directory.browse')}

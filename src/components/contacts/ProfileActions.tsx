@@ -7,6 +7,7 @@ import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { AppText, Button, Card } from '../../ui';
 import type { ContactActions } from '../people/useContactActions';
+import { useImmediateMessage } from '../people/useImmediateMessage';
 import { useOpenDirectConversationMutation } from '../people/useOpenDirectConversationMutation';
 import { NewPhoneRequest } from './NewPhoneRequest';
 import { RequestButtons } from './RequestButtons';
@@ -56,11 +57,36 @@ function ColleagueButtons({
 }
 
 interface ProfileActionsProps {
+  userId: string;
   contact: Contact | undefined;
   actions: ContactActions;
 }
 
-export function ProfileActions({ contact, actions }: ProfileActionsProps) {
+export function ProfileActions({
+  userId,
+  contact,
+  actions,
+}: ProfileActionsProps) {
+  const immediateMessage = useImmediateMessage(
+    userId,
+    !contact || contact.state === 'outgoing',
+  );
+  if (immediateMessage.isAvailable || immediateMessage.isPending) {
+    return (
+      <Card isPadded style={styles.card}>
+        <AppText variant="secondary" tone="secondary" align="center">
+          {t('teams.messageNote')}
+        </AppText>
+        <Button
+          label={t('contacts.message')}
+          icon={MessageCircle}
+          size="medium"
+          isLoading={immediateMessage.isPending}
+          onPress={immediateMessage.openConversation}
+        />
+      </Card>
+    );
+  }
   if (contact?.state === 'accepted') {
     return <ColleagueButtons contact={contact} />;
   }

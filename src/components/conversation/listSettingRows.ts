@@ -1,5 +1,6 @@
 import type { ScreenSession } from '../../bootstrap/screenServices';
 import { t } from '../../i18n';
+import { getGroupSettings } from '../../services/features/groups/getGroupSettings';
 import type { SharedConversationSettings } from '../../services/messaging/conversations/conversationSettings';
 import { getNextExpiryDays } from '../../services/messaging/retention/expirySetting';
 
@@ -39,6 +40,21 @@ const SETTING_ROWS: Record<
           title: t('teachingLibrary.title'),
           value: t('teachingLibrary.caseCount', { count }),
         }
+      : null;
+  },
+  isAnnouncementOnly: (session, conversationId) =>
+    session.conversations.getConversation(conversationId).kind === 'group'
+      ? {
+          title: t('groupSettings.announcementsSwitch'),
+          value: formatSwitch(
+            getGroupSettings(session, conversationId).isAnnouncementOnly,
+          ),
+        }
+      : null,
+  description(session, conversationId) {
+    const { description } = getGroupSettings(session, conversationId);
+    return description
+      ? { title: t('groupSettings.description'), subtitle: description }
       : null;
   },
 };

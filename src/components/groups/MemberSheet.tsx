@@ -77,6 +77,13 @@ export function MemberSheet({ actions }: { actions: MemberActions }) {
           iconColor: 'violet',
           onPress: () => actions.promoteMember(userId),
         },
+      canManage &&
+        status === 'admin' && {
+          label: t('members.demote'),
+          icon: UserRoundCog,
+          iconColor: 'darkGrey',
+          onPress: () => actions.demoteMember(userId),
+        },
       canManage && {
         label: t('members.removeOne'),
         icon: UserRoundMinus,

@@ -42,6 +42,21 @@ export function useMemberActions(
       });
     },
 
+    demoteMember(userId: string) {
+      const name = session.names.getPersonName(userId);
+      return requestChange({
+        key: userId,
+        confirmation: {
+          title: t('members.demoteTitle', { name }),
+          body: t('members.demoteBody'),
+          warning: t('members.demoteWarning'),
+          confirmLabel: t('members.demote'),
+        },
+        submitChange: () => session.groups.demoteMember(conversationId, userId),
+        successText: t('members.demoteSuccess', { name }),
+      });
+    },
+
     removeMember: (userId: string) =>
       requestChange({
         key: userId,

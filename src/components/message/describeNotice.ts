@@ -78,6 +78,7 @@ export function describeNotice(
     case 'group_created':
     case 'group_closed':
     case 'member_left':
+    case 'admin_resigned':
     case 'case_reopened':
     case 'stale_reopening':
       return t(`notices.${notice.kind}.${actorForm}`, { actor });
@@ -87,6 +88,11 @@ export function describeNotice(
         : t(`notices.message_corrected.${actorForm}`, { actor });
     case 'source_changed':
       return t(`forwarding.changeTitles.${notice.change}`);
+    case 'description_changed':
+    case 'posting_restricted':
+    case 'posting_allowed':
+    case 'post_rejected':
+      return t(`groupSettings.notices.${notice.kind}.${actorForm}`, { actor });
     case 'message_pinned':
       return notice.hasReplacedOldest
         ? t(`notices.oldestPinReplaced.${actorForm}`, { actor })
@@ -102,6 +108,7 @@ export function describeNotice(
     case 'members_removed':
     case 'member_approved':
     case 'member_promoted':
+    case 'member_demoted':
       return isOwnUserOnly && actorForm === 'byOther'
         ? t(`notices.${notice.kind}.toYou`, { actor })
         : t(`notices.${notice.kind}.${actorForm}`, { actor, people });

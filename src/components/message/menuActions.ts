@@ -125,7 +125,11 @@ export const MENU_ACTIONS: readonly MenuAction[] = [
     name: 'reply',
     getLabel: () => t('message.reply'),
     icon: Reply,
-    isAvailable: canActOnMessage,
+    isAvailable: context =>
+      canActOnMessage(context) &&
+      context.session.composer.getContentRestriction(
+        context.message.conversationId,
+      ) !== 'announcements_only',
     runAction: ({ message, handlers }) => handlers.startReply(message),
   },
   {

@@ -1,5 +1,5 @@
 import { MAX_GROUP_MEMBER_COUNT } from '@wardline/protocol';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -21,6 +21,8 @@ interface PeoplePickerProps {
   selection: PeopleSelection;
   /** A larger selection shows "Group is full" and cannot be submitted. */
   maxCount?: number;
+  /** Replaces the avatars of the selected people. */
+  header?: ReactNode;
   searchLabel: string;
   emptyState: ReactElement;
   submitButton: ButtonProps;
@@ -30,6 +32,7 @@ interface PeoplePickerProps {
 export function PeoplePicker({
   selection,
   maxCount = Infinity,
+  header,
   searchLabel,
   emptyState,
   submitButton,
@@ -49,9 +52,9 @@ export function PeoplePicker({
       style={styles.fill}
     >
       {/* A small viewport cannot fit the avatars, the keyboard and the matches together. */}
-      {selectedIds.length > 0 && !isKeyboardVisible && (
-        <SelectedPeople selection={selection} />
-      )}
+      {!isKeyboardVisible &&
+        (header ??
+          (selectedIds.length > 0 && <SelectedPeople selection={selection} />))}
       <SearchableList
         searchLabel={searchLabel}
         query={query}

@@ -81,13 +81,17 @@ export function useContactActions(profile: Profile, name: string) {
 
   const { mutate, variables, isPending, error } = useMutation({
     mutationFn: (request: ActionRequest) => applyAction(session, request),
-    onSuccess: (_result, request) =>
+    onSuccess(_result, request) {
+      const isAcceptedAtOnce =
+        request.action === 'connect' &&
+        session.contacts.getContact(request.profile.userId)?.state ===
+          'accepted';
+      const action = isAcceptedAtOnce ? 'accept' : request.action;
       showToast({
         tone: 'success',
-        text: t(`contacts.actions.${request.action}.success`, {
-          name: request.name,
-        }),
-      }),
+        text: t(`contacts.actions.${action}.success`, { name: request.name }),
+      });
+    },
     onError(failure, request) {
       // The inline error disappears with the state that it belongs to.
       if (hasStateChanged(request)) {

@@ -3,8 +3,13 @@ import type { Person } from '../../services/features/groups/groupMembers';
 import { setListMembership } from '../../services/infrastructure/runtime/lists';
 
 /** A selection among `people`, in the order chosen. A user that is removed from `people` is also deselected. */
-export function usePeopleSelection(people: readonly Person[]) {
-  const [chosenIds, setChosenIds] = useState<readonly string[]>([]);
+export function usePeopleSelection(
+  people: readonly Person[],
+  { isPreselected = false } = {},
+) {
+  const [chosenIds, setChosenIds] = useState<readonly string[]>(() =>
+    isPreselected ? people.map(person => person.userId) : [],
+  );
   return useMemo(() => {
     const peopleById = new Map(people.map(person => [person.userId, person]));
     const selectedPeople = chosenIds.flatMap(

@@ -111,7 +111,7 @@ export function useSendForm<Values extends FormValues>({
       return;
     }
     const readOnlyReason = getReadOnlyReason(
-      composer.getSendRestriction(conversationId),
+      composer.getContentRestriction(conversationId),
     );
     if (readOnlyReason) {
       return setErrorText(t(`composer.readOnlyReasons.${readOnlyReason}`));

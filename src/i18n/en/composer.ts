@@ -20,6 +20,7 @@ export const composer = {
   readOnlyReasons: {
     not_member: 'You’re no longer in this chat',
     conversation_closed: 'This group is closed',
+    announcements_only: 'Only admins can post here',
     peer_blocked: 'You blocked this person. Tap their name to unblock.',
     session_replaced:
       'Your account is now on another phone. This one is read-only.',

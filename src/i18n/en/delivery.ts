@@ -17,8 +17,11 @@ export const delivery = {
     photo_missing: 'Not sent: a file is missing',
     message_quota_exceeded: 'Not sent: message storage is full',
     case_not_sent: 'Not sent: its case was deleted',
+    announcements_only: 'Not sent: only admins can post',
   },
   failureReasons: {
+    announcements_only:
+      'This group is for announcements only. Send your message in another chat.',
     no_response:
       'The server didn’t confirm this message after three tries. If it can’t wait, phone your colleague.',
     not_member: 'You were no longer in this chat when the message went out.',

@@ -28,6 +28,7 @@ export const errors = {
     conversation_closed: 'This group is closed.',
     conversation_exists: 'This colleague has to confirm your new phone first.',
     group_full: 'Group is full',
+    last_admin: 'A group needs an admin. Make someone else an admin first.',
     identity_mismatch:
       'A colleague has a new phone. Confirm it’s them in Contacts, then try again.',
     invalid_state:

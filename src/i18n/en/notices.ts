@@ -37,6 +37,15 @@ export const notices = {
     byOther: '{{actor, isolate}} made {{people}} an admin',
     toYou: '{{actor, isolate}} made you an admin',
   },
+  member_demoted: {
+    byYou: 'You removed {{people}} as an admin',
+    byOther: '{{actor, isolate}} removed {{people}} as an admin',
+    toYou: '{{actor, isolate}} removed you as an admin',
+  },
+  admin_resigned: {
+    byYou: 'You stepped down as an admin',
+    byOther: '{{actor, isolate}} stepped down as an admin',
+  },
   admin_succeeded: {
     toYou: 'The admin role passed to you',
     toOther: 'The admin role passed to {{people}}',

@@ -38,6 +38,15 @@ export type MainStackParamList = {
   GroupMembers: { conversationId: string };
   AddMembers: { conversationId: string };
   RemoveMembers: { conversationId: string };
+  AddAdmins: { conversationId: string };
+  GroupDescription: { conversationId: string };
+  GroupCodes: { conversationId: string };
+  NewGroupCode: { conversationId: string };
+  /** `codeText` is a code or a link, which may be malformed. */
+  JoinGroup: { codeText: string } | undefined;
+  /** Without `conversationId`, the requests for all of the user's groups. */
+  JoinRequests: { conversationId?: string };
+  PlacementEnd: { placementId: string };
   /** `confirmerId`, with the user's own code, is a colleague who has yet to confirm it. */
   SafetyCode: {
     userId: string;

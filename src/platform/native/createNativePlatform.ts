@@ -32,6 +32,7 @@ import {
   clipboard,
   deviceInfo,
   haptics,
+  incomingLinks,
   links,
   shareSheet,
 } from './systemServices';
@@ -90,6 +91,7 @@ export function createNativePlatform({
     clipboard,
     haptics,
     links,
+    incomingLinks,
     deviceInfo,
     crashReporter,
   };

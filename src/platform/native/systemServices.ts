@@ -16,6 +16,7 @@ import type {
   Clipboard,
   DeviceInfo,
   Haptics,
+  IncomingLinks,
   Links,
   ShareSheet,
 } from '../system';
@@ -75,6 +76,16 @@ export const haptics: Haptics = {
 export const links: Links = {
   openUrl: url => Linking.openURL(url),
   openAppSettings: () => Linking.openSettings(),
+};
+
+export const incomingLinks: IncomingLinks = {
+  getLaunchUrl: async () => (await Linking.getInitialURL()) ?? null,
+  addListener(listener) {
+    const subscription = Linking.addEventListener('url', ({ url }) =>
+      listener(url),
+    );
+    return () => subscription.remove();
+  },
 };
 
 /**

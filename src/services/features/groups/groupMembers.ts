@@ -147,6 +147,25 @@ export function getGroupStatus(
   };
 }
 
+/** The open groups that the user administers: all, or those with `memberId` as an active or suspended member. */
+export function listManagedGroupIds(
+  services: Pick<MessagingServices, 'conversations' | 'userId'>,
+  memberId?: string,
+): string[] {
+  const { conversations } = services;
+  return conversations.conversationIds.get().filter(conversationId => {
+    const chain =
+      conversations.getConversation(conversationId).kind === 'group' &&
+      conversations.chains.get(conversationId);
+    return (
+      chain &&
+      getGroupStatus(services, conversationId).canManage &&
+      (!memberId ||
+        listAllMembers(chain).some(member => member.userId === memberId))
+    );
+  });
+}
+
 /** The groups that have both the user and `colleagueId`, most recently active first. */
 export function listSharedGroupIds(
   {

@@ -19,8 +19,11 @@ import {
   type SaltedTitle,
 } from '../../infrastructure/e2ee/titleCipher';
 import { createId } from '../../infrastructure/runtime/createId';
-import { assertDefined } from '../../infrastructure/runtime/errors';
 import { exitUnverifiedChain } from '../../messaging/log/exitUnverifiedChain';
+import {
+  assertDefined,
+  runAllSteps,
+} from '../../infrastructure/runtime/errors';
 import type { LogServices } from '../../messaging/log/logServices';
 import { getMainTimeline } from '../../messaging/model/refs';
 import type { Composer } from '../../messaging/sending/composer';
@@ -182,6 +185,31 @@ export function createGroups(services: GroupsDependencies, composer: Composer) {
           .filter(memberId => memberIds.includes(memberId));
         return userIds.length > 0 && { type: 'remove_members', userIds };
       }),
+
+    /** A group that rejects its removal does not prevent the others. */
+    removeFromGroups: (
+      removals: readonly {
+        conversationId: string;
+        userIds: readonly string[];
+      }[],
+    ): Promise<void> =>
+      runAllSteps(
+        removals.map(
+          ({ conversationId, userIds }) =>
+            () =>
+              groups.removeMembers(conversationId, userIds),
+        ),
+      ),
+
+    demoteMember: (conversationId: string, memberId: string) =>
+      changeGroup(
+        conversationId,
+        chain =>
+          findMember(chain, memberId)?.role !== 'member' && {
+            type: 'demote_member',
+            userId: memberId,
+          },
+      ),
 
     promoteMember: (conversationId: string, memberId: string) =>
       changeGroup(

@@ -38,6 +38,9 @@ export interface AssessmentServices extends Pick<
   readonly groupCodes: GroupCodes;
 }
 
+export const isBulkApprovable = (request: AssessedJoinRequest) =>
+  request.status === 'verified';
+
 const macResults = new WeakMap<JoinRequest, boolean>();
 
 function hasValidMac(
@@ -62,23 +65,18 @@ function hasUnconfirmedKey(
   { profile: { userId }, identityPublicKey, isKeyUnconfirmed }: JoinRequest,
   chains: readonly ChainState[],
 ): boolean {
-  const pinnedKey = pinnedKeys.getPinnedKey(userId);
-  if (pinnedKey) {
-    return (
-      pinnedKey !== identityPublicKey ||
-      contacts.getContact(userId)?.state === 'unconfirmed' ||
-      isSuspended()
-    );
-  }
-  return (
-    isKeyUnconfirmed || profiles.isAwaitingReadmission(userId) || isSuspended()
+  const isSuspended = chains.some(chain =>
+    chain.suspendedMembers.some(member => member.userId === userId),
   );
-
-  function isSuspended(): boolean {
-    return chains.some(chain =>
-      chain.suspendedMembers.some(member => member.userId === userId),
-    );
-  }
+  const isAwaitingConfirmation =
+    isKeyUnconfirmed || profiles.isAwaitingReadmission(userId);
+  return (
+    isSuspended ||
+    contacts.getContact(userId)?.state === 'unconfirmed' ||
+    pinnedKeys.differsFromPinnedKey(userId, identityPublicKey) ||
+    (isAwaitingConfirmation &&
+      !pinnedKeys.isKeyChecked(userId, identityPublicKey))
+  );
 }
 
 function wasDeclinedOrRemoved(

@@ -1,4 +1,8 @@
-import { normalizeInviteCode } from '@wardline/protocol';
+import {
+  INVITE_CODE_LENGTH,
+  JOIN_PAGE_PATH,
+  normalizeInviteCode,
+} from '@wardline/protocol';
 import type { CryptoProvider } from '../../../platform';
 import { normalizeDigits } from '../../../text/normalizeDigits';
 
@@ -12,6 +16,10 @@ export const GROUP_CODE_LENGTH = BLOCK_LENGTH * BLOCK_COUNT;
 const SYMBOL = '[0-9A-Z]';
 const BLOCK = `${SYMBOL}{${BLOCK_LENGTH}}`;
 const EXACT_CODE = new RegExp(`^${SYMBOL}{${GROUP_CODE_LENGTH}}$`);
+const PARTIAL_CODE = new RegExp(
+  `^(?:${BLOCK}[\\s\\p{Pd}]*){1,${BLOCK_COUNT}}${SYMBOL}{0,${BLOCK_LENGTH - 1}}$`,
+  'iu',
+);
 
 function createCodePattern(prefix: string, separator: string): RegExp {
   return new RegExp(
@@ -41,7 +49,7 @@ export function formatGroupCode(code: string): string {
 
 /** The code is in the fragment, which a browser does not send. */
 export function formatGroupLink(serverUrl: string, code: string): string {
-  return `${serverUrl.replace(/\/$/, '')}/join#${formatGroupCode(code)}`;
+  return `${serverUrl.replace(/\/$/, '')}${JOIN_PAGE_PATH}#${formatGroupCode(code)}`;
 }
 
 /** The letters and digits of `text` in upper case. */
@@ -49,6 +57,14 @@ export function stripCodeSeparators(text: string): string {
   return normalizeInviteCode(normalizeDigits(text)).replace(
     /[\p{P}\p{S}]/gu,
     '',
+  );
+}
+
+/** Whether `text` is the beginning of a code, and too long for an invite code. */
+export function isPartialGroupCode(text: string): boolean {
+  return (
+    PARTIAL_CODE.test(text.trim()) &&
+    stripCodeSeparators(text).length > INVITE_CODE_LENGTH
   );
 }
 

@@ -35,7 +35,9 @@ export interface SecretItems {
   };
   /** Oldest first. The last one is current. */
   readonly prekeys: readonly StoredPrekey[];
-  /** The only item that a wipe keeps. */
+  /** A wipe keeps it, because one precedes every registration. */
+  readonly pendingGroupLink: string;
+  /** A wipe keeps it. */
   readonly pendingSignOuts: readonly [tokenHash: string, signature: string][];
 }
 

@@ -59,7 +59,7 @@ export function createInstallation(platform: Platform) {
     () => Promise.allSettled(pendingWrites),
     async () => {
       for (const name of await secureStorage.listItemNames()) {
-        if (name !== 'pendingSignOuts') {
+        if (name !== 'pendingSignOuts' && name !== 'pendingGroupLink') {
           await secureStorage.removeItem(name);
         }
       }

@@ -7,6 +7,7 @@ import { defineTable } from '../../infrastructure/storage/tableDefinition';
 export interface SharedConversationSettings {
   /** Null until a member has chosen. */
   readonly expiryDays: ExpiryDays | null;
+  readonly isAnnouncementOnly: boolean;
 }
 
 export const conversationSettingsTables = {

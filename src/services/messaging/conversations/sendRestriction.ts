@@ -8,10 +8,14 @@ import type { ChainFault, ConversationStore } from './conversationStore';
 
 /**
  * Under `recipient_unconfirmed` the user can still write, and messages wait. The others make the conversation
- * read-only.
+ * read-only. `announcements_only` applies to content alone, so only `composer.getContentRestriction` returns it.
  */
 export type SendRestriction =
-  SendRejection | ChainFault | 'peer_blocked' | 'session_replaced';
+  | SendRejection
+  | ChainFault
+  | 'announcements_only'
+  | 'peer_blocked'
+  | 'session_replaced';
 
 export interface RestrictionServices extends Pick<
   AccountServices,

@@ -12,6 +12,7 @@ import { completePayload } from '../outbox/completePayload';
 import type { MessageStores } from '../stores/messageStores';
 import { settleOwnEvent } from './actionOutcome';
 import type { PayloadApplier } from './payloadApplier';
+import { isPostingRestricted, rejectPost } from './postingRestriction';
 
 type MessageApplierDependencies = Pick<
   MessageStores,
@@ -22,6 +23,7 @@ type MessageApplierDependencies = Pick<
   | 'gaps'
   | 'getPolicy'
   | 'outbox'
+  | 'ownWatermarks'
   | 'payloads'
   | 'serverClock'
   | 'store'
@@ -169,6 +171,17 @@ export function createMessageApplier(
       const { origin, payload } = openEvent(event);
       if (!payload) {
         recordMissingKey(event);
+      }
+      const isContent =
+        payload?.kind === 'unsupported'
+          ? !payload.isAction
+          : payload && isContentPayload(payload);
+      if (
+        isContent &&
+        senderId !== userId &&
+        isPostingRestricted(services, conversationId, senderId)
+      ) {
+        return rejectPost(services, origin);
       }
       payloadApplier.applyPayload(origin, payload);
       if (senderId === userId) {

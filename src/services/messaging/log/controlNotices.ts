@@ -34,6 +34,10 @@ function describeAction(
       return { kind: 'member_approved', actorId, userIds: [action.userId] };
     case 'promote_member':
       return { kind: 'member_promoted', actorId, userIds: [action.userId] };
+    case 'demote_member':
+      return action.userId === actorId
+        ? { kind: 'admin_resigned', actorId }
+        : { kind: 'member_demoted', actorId, userIds: [action.userId] };
     case 'leave_group':
       return { kind: 'member_left', actorId };
     case 'rename_group':

@@ -10,6 +10,8 @@ const MEMBERSHIP_NOTICE_KINDS: readonly Notice['kind'][] = [
   'member_left',
   'member_approved',
   'member_promoted',
+  'member_demoted',
+  'admin_resigned',
   'member_suspended',
 ];
 

@@ -183,6 +183,7 @@ type CoreNotice = Readonly<
         | 'group_created'
         | 'group_closed'
         | 'member_left'
+        | 'admin_resigned'
         | 'unsupported_setting';
       actorId: string;
     }
@@ -191,7 +192,8 @@ type CoreNotice = Readonly<
         | 'members_added'
         | 'members_removed'
         | 'member_approved'
-        | 'member_promoted';
+        | 'member_promoted'
+        | 'member_demoted';
       actorId: string;
       userIds: readonly string[];
     }

@@ -13,6 +13,7 @@ export type SendFailure =
   | 'not_member'
   | 'session_replaced'
   | 'conversation_closed'
+  | 'announcements_only'
   | 'payload_too_large'
   | 'quota_exceeded'
   | 'message_quota_exceeded'

@@ -12,6 +12,7 @@ import {
 import { createId } from '../../infrastructure/runtime/createId';
 import { NOTES_CONVERSATION_ID } from '../conversations/conversationStore';
 import { getSendRestriction } from '../conversations/sendRestriction';
+import { isPostingRestricted } from '../inbox/postingRestriction';
 import type { LogServices } from '../log/logServices';
 import type { MessageEntry, MessageRef, TimelineRef } from '../model/types';
 import { completePayload } from '../outbox/completePayload';
@@ -42,6 +43,7 @@ type ComposerDependencies = Pick<
   | 'contacts'
   | 'conversations'
   | 'crypto'
+  | 'gaps'
   | 'getSessionPhase'
   | 'getPolicy'
   | 'outbox'
@@ -165,6 +167,12 @@ export function createComposer(services: ComposerDependencies) {
     applyDefaultExpiry,
     getSendRestriction: (conversationId: string) =>
       getSendRestriction(services, conversationId),
+    /** As `getSendRestriction`, which covers actions, plus what restricts only new messages. */
+    getContentRestriction: (conversationId: string) =>
+      getSendRestriction(services, conversationId) ??
+      (isPostingRestricted(services, conversationId, userId)
+        ? ('announcements_only' as const)
+        : null),
     canApplyAction: (message: MessageEntry, kind: MessageAction['kind']) =>
       payloads.canApplyAction(message, kind, {
         senderId: userId,

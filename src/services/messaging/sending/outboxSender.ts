@@ -19,6 +19,7 @@ import { getRetryDelayMs } from '../../infrastructure/runtime/scheduler';
 import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTask';
 import { getSendRestriction } from '../conversations/sendRestriction';
 import { settleItem } from '../inbox/actionOutcome';
+import { isPostingRestricted } from '../inbox/postingRestriction';
 import type { LogServices } from '../log/logServices';
 import { isLocallyDeleted } from '../model/messageContent';
 import { completePayload } from '../outbox/completePayload';
@@ -38,6 +39,7 @@ type OutboxSenderDependencies = Pick<
   | 'contacts'
   | 'conversations'
   | 'crypto'
+  | 'gaps'
   | 'getPolicy'
   | 'getSessionPhase'
   | 'identity'
@@ -322,6 +324,14 @@ export function startOutboxSender(services: OutboxSenderDependencies): void {
       return undefined;
     }
     const item = queuedItems.find(queued => !isDeferred(queued));
+    if (
+      item &&
+      isContentPayload(item.payload) &&
+      isPostingRestricted(services, conversationId, userId)
+    ) {
+      outbox.updateItem(item, { failure: 'announcements_only' });
+      return takeNextItem(conversationId);
+    }
     if (item && isOrphanedReply(item)) {
       outbox.updateItem(item, { failure: 'case_not_sent' });
       return takeNextItem(conversationId);

@@ -1,0 +1,103 @@
+import type { Profile } from '@wardline/protocol';
+import { StyleSheet, View } from 'react-native';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { t } from '../../i18n';
+import type { AssessedJoinRequest } from '../../services/features/joinRequests/assessJoinRequest';
+import { spacing } from '../../theme';
+import { Button, Notice, PersonRow } from '../../ui';
+import { VerificationPill } from '../contacts/VerificationPill';
+import { describeProfile } from '../people/describeProfile';
+import { CompareCodeButton } from '../safetyCode/CompareCodeButton';
+import type { JoinDecisions } from './useJoinDecisions';
+
+const AVATAR_SIZE = 40;
+
+interface JoinRequestRowProps {
+  request: AssessedJoinRequest;
+  /** The profiles in the same list, which may hold namesakes. */
+  listedProfiles: readonly Profile[];
+  decisions: JoinDecisions;
+}
+
+export function JoinRequestRow({
+  request,
+  listedProfiles,
+  decisions,
+}: JoinRequestRowProps) {
+  const { userId, identityPublicKey, profile, status } = request;
+  const isKeyUnconfirmed = status === 'unconfirmed_key';
+  const { name, storedName } = useLiveQuery(
+    ({ names, profiles }) => ({
+      name: names.getProfileName(profile, listedProfiles),
+      storedName: profiles.getProfile(userId) && names.getPersonName(userId),
+    }),
+    [listedProfiles, profile, userId],
+  );
+  return (
+    <View testID="join-request">
+      <PersonRow
+        id={userId}
+        name={name}
+        subtitle={describeProfile(profile)}
+        avatarSize={AVATAR_SIZE}
+      />
+      <View style={styles.details}>
+        {status !== 'verified' && status !== 'open' && (
+          <Notice
+            tone="warning"
+            title={
+              isKeyUnconfirmed && storedName
+                ? t('joinRequests.knownAs', { name: storedName })
+                : undefined
+            }
+            text={t(`joinRequests.warnings.${status}`)}
+          />
+        )}
+        {isKeyUnconfirmed && (
+          <CompareCodeButton
+            userId={userId}
+            identityPublicKey={identityPublicKey}
+          />
+        )}
+        <View style={styles.buttons}>
+          <View style={styles.badge}>
+            {status !== 'invalid' && (
+              <VerificationPill
+                isVerified={profile.isVerified && !isKeyUnconfirmed}
+              />
+            )}
+          </View>
+          <Button
+            label={t('joinRequests.decline')}
+            aria-label={t('joinRequests.declineNamed', { name })}
+            variant="secondary"
+            size="small"
+            {...decisions.getDeclineProps(request)}
+          />
+          {status !== 'invalid' && (
+            <Button
+              label={t('joinRequests.approve')}
+              aria-label={t('joinRequests.approveNamed', { name })}
+              variant="secondary"
+              size="small"
+              {...decisions.getApproveProps(request, name)}
+            />
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: spacing.xs, paddingHorizontal: spacing.listMargin },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.xs,
+    paddingStart: AVATAR_SIZE + spacing.md,
+  },
+  badge: { flexGrow: 1, flexDirection: 'row' },
+});
