@@ -6,6 +6,8 @@ export interface ChainMember extends Readonly<MemberIdentity> {
   readonly role: MemberRole;
   /** The first epoch of this membership. */
   readonly admittedEpoch: number;
+  /** Became admin because none remained. Reset when a first admin is suspended, so that it then marks their substitutes. */
+  readonly isSuccessor?: true;
 }
 
 /** The result of applying a conversation's control events in order. Devices and the server persist it as JSON. */

@@ -68,7 +68,12 @@ export function removeMembers(
     ...chain,
     epoch: chain.epoch + 1,
     rotationHash: null,
-    members: successor ? promoteMember(members, successor.userId) : members,
+    members: successor
+      ? [
+          { ...successor, role: 'admin', isSuccessor: true },
+          ...members.slice(1),
+        ]
+      : members,
     suspendedMembers,
   };
 }
@@ -77,7 +82,10 @@ export function suspendMember(
   chain: ChainState,
   { userId, reason }: ControlActionOf<'suspend_membership'>,
 ): ChainState {
-  const reducedChain = removeMembers(chain, [userId]);
+  const members = chain.suspendedMembers.some(({ role }) => role === 'admin')
+    ? chain.members
+    : chain.members.map(({ isSuccessor, ...member }) => member);
+  const reducedChain = removeMembers({ ...chain, members }, [userId]);
   if (reason === 'deleted') {
     return {
       ...reducedChain,

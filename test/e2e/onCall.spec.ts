@@ -34,8 +34,12 @@ test('teams: an unknown on-call specialist gets a message in 5 taps', async ({
   await openTab(specialistDevice, 'Settings');
   await specialistDevice.getButton(/^Availability/).click();
   await specialistDevice.page.getByRole('radio', { name: 'On call' }).click();
-  await getField(specialistDevice, 'Role').fill(' Cardiology  Registrar ');
-  await getField(specialistDevice, 'Bleep').fill('2041');
+  await getField(specialistDevice, 'Role (optional)').fill(
+    ' Cardiology  Registrar ',
+  );
+  await getField(specialistDevice, 'Bleep or extension (optional)').fill(
+    '2041',
+  );
   await specialistDevice.page
     .getByRole('switch', { name: /^Accept verified/ })
     .click();

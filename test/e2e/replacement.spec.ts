@@ -1,11 +1,6 @@
 import { createGroup } from '../../dev/headless/scenarios';
 import { connectDevices, expect, expectAccessible } from './support';
-import {
-  confirmInSheet,
-  getField,
-  getListRow,
-  openTab,
-} from './support/commonSteps';
+import { confirmInSheet, getListRow, openTab } from './support/commonSteps';
 import {
   GROUP_TITLE,
   openListedConversation,
@@ -89,9 +84,9 @@ test('replacement: a new device says who has yet to confirm it, and cannot delet
 
   await openTab(device, 'Contacts');
   await device.getButton(/^Enter a.* code/).click();
-  await getField(device, 'code').fill(
-    (await alice.session.contacts.createInvite()).code,
-  );
+  await device.page
+    .getByRole('textbox')
+    .fill((await alice.session.contacts.createInvite()).code);
   await device.page.keyboard.press('Enter');
   const explanation = device.getVisibleText('has to confirm your new phone');
   await expect(explanation).toContainText('Alice Hart');
@@ -148,4 +143,25 @@ test('replacement: a confirmation clears the key warning and the sign-out in sha
     device.getVisibleText('registered on a new phone'),
   ).toBeVisible();
   await expect(device.getVisibleText(/safety code|signed out/)).toBeHidden();
+});
+
+test('replacement: the only admin returns, and is offered the demotion of the substitute', async ({
+  group: { alice, bob, conversationId },
+  createClinician,
+  openDevice,
+}) => {
+  const newAlice = await createClinician('Alice Hart', {
+    phone: getPhone(alice),
+  });
+  await confirmDevice(bob, newAlice.session.identity);
+  const device = await openDevice(newAlice, { width: 360, height: 640 });
+  const offer = device.getVisibleText('while you changed phone');
+  await expect(offer).toContainText('Bob Osei');
+  await expectAccessible(device.page);
+  await device.getButton('Remove admin role').click();
+  await expect(offer).toBeHidden();
+  await bob.waitUntil(
+    ({ conversations }) =>
+      !conversations.canManageConversation(conversationId, bob.userId),
+  );
 });

@@ -8,6 +8,7 @@ export { preferencesTables } from '../../services/account/preferences/preference
 export { caseTables } from '../../services/features/cases/caseStore';
 export { documentIndexTables } from '../../services/features/documents/documents';
 export { approvalRequestsTables } from '../../services/features/groups/approvalRequests';
+export { demotionOffersTables } from '../../services/features/groups/demotionOffers';
 export { keyMismatchNoticesTables } from '../../services/features/groups/keyMismatchNotices';
 export { handoverIndexTables } from '../../services/features/handovers/handoverIndex';
 export { handoverTables } from '../../services/features/handovers/handovers';

@@ -7,6 +7,7 @@ import { t } from '../../i18n';
 import type { ChatFilter } from '../../services/messaging/conversationList/chatList';
 import { EmptyState, useTabBarInset } from '../../ui';
 import { PendingConfirmationsNotice } from '../contacts/PendingConfirmationsNotice';
+import { DemotionOffers } from '../groups/DemotionOffers';
 import { ArchiveRow } from './ArchiveRow';
 import { ChatList, type ChatListProps } from './ChatList';
 
@@ -16,6 +17,7 @@ function ListHeader({ children }: { children: ReactNode }) {
   return (
     <>
       <PendingConfirmationsNotice />
+      <DemotionOffers />
       {children}
       <ArchiveRow />
     </>

@@ -11,6 +11,7 @@ import { Button, IconButton, PersonRow } from '../../ui';
 import { AvailabilityPill } from '../availability/AvailabilityPill';
 import { describeProfile } from '../people/describeProfile';
 import { useContactActions } from '../people/useContactActions';
+import { useImmediateMessage } from '../people/useImmediateMessage';
 import { useOpenDirectConversationMutation } from '../people/useOpenDirectConversationMutation';
 import { NewPhoneRequest } from './NewPhoneRequest';
 import { RequestButtons } from './RequestButtons';
@@ -61,6 +62,12 @@ export const ContactRow = memo(function ContactRow({
     conversationMutation.variables === userId;
   const openConversation = () => conversationMutation.mutate(userId);
 
+  const immediateMessage = useImmediateMessage(userId, false);
+  // Derived from the profile, so that a list makes no forecast request for each row.
+  const acceptsAtOnce =
+    profile.availability?.onCall?.acceptsVerified &&
+    profiles.getAccount()?.profile?.isVerified;
+
   function openProfile(): void {
     if (state === 'none') {
       profiles.saveProfiles([profile]);
@@ -68,23 +75,35 @@ export const ContactRow = memo(function ContactRow({
     navigation.navigate('ColleagueProfile', { userId });
   }
 
+  function renderMessageButton(isPending: boolean, onPress: () => void) {
+    return isPending ? (
+      <RowSpinner />
+    ) : (
+      <IconButton
+        icon={MessageCircle}
+        iconSize={19}
+        variant="filled"
+        label={t('contacts.messageLabel', { name })}
+        onPress={onPress}
+      />
+    );
+  }
+
   function renderAction() {
+    if (state === 'none' && acceptsAtOnce) {
+      return renderMessageButton(
+        immediateMessage.isPending,
+        immediateMessage.openConversation,
+      );
+    }
     switch (state) {
       case 'incoming':
       case 'unconfirmed':
         return null;
       case 'accepted':
-        return isConversationMutationCurrent &&
-          conversationMutation.isPending ? (
-          <RowSpinner />
-        ) : (
-          <IconButton
-            icon={MessageCircle}
-            iconSize={19}
-            variant="filled"
-            label={t('contacts.messageLabel', { name })}
-            onPress={openConversation}
-          />
+        return renderMessageButton(
+          isConversationMutationCurrent && conversationMutation.isPending,
+          openConversation,
         );
       default:
         return (

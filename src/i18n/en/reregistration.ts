@@ -14,6 +14,10 @@ export const reregistration = {
   lostText:
     'They changed phone too, or didn’t recognise this one. To reconnect, send them an invite from Contacts, or find them in the directory.',
   dismiss: 'Got it',
+  demotionOffer:
+    '{{name, isolate}} became an admin of {{title, isolate}} while you changed phone. You’re an admin again.',
+  keepAdmin: 'Keep as admin',
+  demoteAdmin: 'Remove admin role',
   rejectedPeer:
     'You’re no longer connected with {{name}}, so your messages wait. To reconnect, send them an invite from Contacts, then confirm their phone.',
   pendingTitle: 'Waiting for colleagues to confirm it’s you',

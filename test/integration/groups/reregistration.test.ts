@@ -249,3 +249,19 @@ test.each([
     expect(newBob.listTexts(directId)).toEqual(['waiting']);
   },
 );
+
+test('a returning admin is offered the demotion only of a member who was promoted during that absence', async () => {
+  const { alice, bob, conversationId } = await createThreeMemberGroup();
+  async function listOffersAfterReturn() {
+    const newAlice = await createMember('Alice', alice.phone);
+    await bob.session.approvals.confirmColleague(
+      await waitForRequest(bob, newAlice),
+    );
+    await newAlice.syncConversation(conversationId);
+    return newAlice.session.approvals.demotionOffers.listOffers();
+  }
+  expect(await listOffersAfterReturn()).toEqual([
+    { conversationId, userId: bob.userId },
+  ]);
+  expect(await listOffersAfterReturn()).toEqual([]);
+});

@@ -7,6 +7,7 @@ import type { ControlChangeBuilder } from '../../messaging/log/controlSubmitter'
 import type { LogServices } from '../../messaging/log/logServices';
 import type { DirectConversations } from '../directConversations/directConversations';
 import { createApprovalRequests } from './approvalRequests';
+import { createDemotionOffers } from './demotionOffers';
 
 type ApprovalsDependencies = Pick<
   LogServices,
@@ -121,6 +122,7 @@ export function createApprovals(
   contacts.onContactsChange(restoreDirectConversations);
 
   return {
+    demotionOffers: createDemotionOffers(services),
     listRequests: requests.listRequests,
     isAwaitingConfirmation: (userId: string) =>
       contacts.getContact(userId)?.state === 'unconfirmed' ||
