@@ -326,7 +326,7 @@ test('messaging: an admin pins messages, and a member who is added while offline
   await carolConversation.openMenu('Handover is at 08:00');
   await expect(
     carolConversation.menu.getByRole('button').filter({ hasText: /./ }),
-  ).toHaveText(['Reply', 'Copy', 'Select to export', 'Delete']);
+  ).toHaveText(['Reply', 'Forward', 'Copy', 'Select to export', 'Delete']);
 });
 
 test('messaging: a reply in a case thread cannot be pinned, because the bar would not name its patient', async ({
@@ -345,7 +345,7 @@ test('messaging: a reply in a case thread cannot be pinned, because the bar woul
   await conversation.openMenu('Stop the heparin');
   await expect(
     conversation.menu.getByRole('button').filter({ hasText: /./ }),
-  ).toHaveText(['Reply', 'Copy', 'Select to export', 'Delete']);
+  ).toHaveText(['Reply', 'Forward', 'Copy', 'Select to export', 'Delete']);
 });
 
 test('messaging: links and phone numbers open without a fetched preview, and mentions are marked', async ({

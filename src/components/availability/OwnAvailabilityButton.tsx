@@ -1,6 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet, View } from 'react-native';
+import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
@@ -20,6 +21,9 @@ export function OwnAvailabilityButton() {
   const { colors } = useTheme();
   const navigation = useMainNavigation();
   const availability = useAvailability(useSession().userId);
+  if (useIsReadOnly()) {
+    return null;
+  }
   const status = availability && AVAILABILITY_ICONS[availability.status];
   const Icon = status?.icon ?? CalendarClock;
   const text = availability?.statusText ?? t('chats.setAvailability');

@@ -2,6 +2,7 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
@@ -23,6 +24,7 @@ export function CaseLibraryHeader({
 }: CaseLibraryHeaderProps) {
   const { composer } = useSession();
   const navigation = useMainNavigation();
+  const isReadOnly = useIsReadOnly();
   const openCaseForm = useOpenCaseForm('push');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const options = useLiveQuery(({ cases, conversationActivity, names }) => {
@@ -58,9 +60,10 @@ export function CaseLibraryHeader({
       <Button
         size="small"
         icon={Plus}
+        isDisabled={isReadOnly}
         label={t('caseForm.title')}
         onPress={() =>
-          conversationId && !composer.getSendRestriction(conversationId)
+          conversationId && !composer.getContentRestriction(conversationId)
             ? openCaseForm(conversationId)
             : navigation.navigate('NewCaseRecipient')
         }

@@ -59,6 +59,11 @@ test('fault cases: the viewer names the case of a thread’s photo, and stays in
   await expect(getVisibleElement(device, 'photo-flow-screen')).toContainText(
     'This photo is from Bed 2 · Case: Leg ulcer',
   );
+  await device.getButton('Send').click();
+  await expect(getVisibleElement(device, 'forward-label')).toHaveText(
+    /^Forwarded from Bob OseiWard 7 nights · [^·]+Case: Leg ulcer$/,
+  );
+  await expectAccessible(device.page);
 });
 
 test('fault cases: the vault and its picker name the case of each photo', async ({

@@ -445,7 +445,9 @@ describe('sharing', () => {
       replacePolicy({ ...session.getPolicy(), isExportAllowed: false }),
     );
     expect(listCaseActions(session, ref)).toEqual([
+      'resolve',
       'addContent',
+      'take',
       'secondOpinion',
     ]);
   });

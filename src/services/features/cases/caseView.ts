@@ -1,4 +1,7 @@
-import { canWriteInConversation } from '../../messaging/conversations/sendRestriction';
+import {
+  canWriteInConversation,
+  getReadOnlyReason,
+} from '../../messaging/conversations/sendRestriction';
 import type { MessageEntry } from '../../messaging/model/types';
 import { getCaseOwnerId } from './caseOwner';
 import type { CaseServices } from './caseServices';
@@ -131,6 +134,7 @@ export function getCaseView(
 type CaseViewDependencies = Pick<
   CaseServices,
   | 'cases'
+  | 'composer'
   | 'contacts'
   | 'conversations'
   | 'getPolicy'
@@ -149,11 +153,14 @@ export function listCaseActions(
   const view = getCaseView(services, ref);
   const { status, caseMessage } = view;
   const canWrite = canWriteInConversation(services, ref.conversationId);
+  const canPost = !getReadOnlyReason(
+    services.composer.getContentRestriction(ref.conversationId),
+  );
   const canManage =
-    canWrite && services.cases.canManageCase(view, services.userId);
+    canPost && services.cases.canManageCase(view, services.userId);
   const canChangeStatus =
     canManage ||
-    (canWrite &&
+    (canPost &&
       services.cases.canChangeStatus(view, {
         senderId: services.userId,
         isGroupAdmin: false,
@@ -169,7 +176,7 @@ export function listCaseActions(
       caseMessage?.messageId === ref.caseId &&
       caseMessage.senderId === services.userId &&
       !services.outbox.getItem(caseMessage)?.failure,
-    addContent: canWrite && status !== 'deleted',
+    addContent: canPost && status !== 'deleted',
     take:
       canWrite &&
       (status === 'open' || status === 'earlier') &&

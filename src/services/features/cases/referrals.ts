@@ -1,9 +1,6 @@
 import type { CaseDetails } from '@wardline/protocol';
 import { assertDefined } from '../../infrastructure/runtime/errors';
-import {
-  canWriteInConversation,
-  type RestrictionServices,
-} from '../../messaging/conversations/sendRestriction';
+import { getReadOnlyReason } from '../../messaging/conversations/sendRestriction';
 import { getMainTimeline, getTimelineId } from '../../messaging/model/refs';
 import type { MessageEntry } from '../../messaging/model/types';
 import type { SendOptions } from '../../messaging/sending/composer';
@@ -18,8 +15,7 @@ import { type CaseView, getCaseView } from './caseView';
 
 type ViewDependencies = Parameters<typeof getCaseView>[0];
 type ReferralDependencies = ViewDependencies &
-  RestrictionServices &
-  Pick<CaseServices, 'forwarder' | 'payloads' | 'scheduler'>;
+  Pick<CaseServices, 'composer' | 'forwarder' | 'payloads' | 'scheduler'>;
 
 export interface Referral {
   /** The original case's `case` message. */
@@ -138,7 +134,9 @@ export function findPostTarget(
     : undefined;
   return original &&
     forwarder.canForwardTo(message, original.conversationId) &&
-    canWriteInConversation(services, original.conversationId) &&
+    !getReadOnlyReason(
+      services.composer.getContentRestriction(original.conversationId),
+    ) &&
     getCaseView(services, original).status !== 'deleted' &&
     !forwarder.getCopySource(message) &&
     !isPostedToOriginalCase(services, message)
