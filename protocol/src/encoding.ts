@@ -28,6 +28,7 @@ export function concatBytes(...parts: readonly Uint8Array[]): Uint8Array {
 }
 
 export type DomainLabel =
+  | 'audit-copy'
   | 'control-event'
   | 'control-event-hash'
   | 'direct-key'

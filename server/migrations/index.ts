@@ -8,6 +8,7 @@ import * as concealedBlocks from './0007_concealed_blocks';
 import * as paging from './0008_paging';
 import * as staffRoster from './0009_staff_roster';
 import * as wakeTokens from './0010_wake_tokens';
+import * as auditCopies from './0011_audit_copies';
 import * as provisionalSessions from './0012_provisional_sessions';
 import * as transfers from './0013_transfers';
 import * as joinRequests from './0014_join_requests';
@@ -26,6 +27,7 @@ export const migrations: Record<string, Migration> = {
   '0008_paging': paging,
   '0009_staff_roster': staffRoster,
   '0010_wake_tokens': wakeTokens,
+  '0011_audit_copies': auditCopies,
   '0012_provisional_sessions': provisionalSessions,
   '0013_transfers': transfers,
   '0014_join_requests': joinRequests,

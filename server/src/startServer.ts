@@ -8,6 +8,7 @@ import type { ServerConfig } from './config/serverConfig';
 import { registerContactRoutes } from './contacts/contactRoutes';
 import type { AccountContext } from './context/accountContext';
 import { createServerContext } from './context/serverContext';
+import { RosterCache } from './conversations/rosterCache';
 import { assertNotificationsArrive } from './database/assertNotificationsArrive';
 import { assertDatabaseUsable, closePool } from './database/connection';
 import { registerDirectoryRoutes } from './directory/directoryRoutes';
@@ -31,6 +32,7 @@ import { registerProfileRoutes } from './profiles/profileRoutes';
 import { registerWakeRoutes } from './push/wakeTokens';
 import { createRelay, type Relay } from './relay/createRelay';
 import { registerReportRoutes } from './reports/reportRoutes';
+import { startAuditCopying } from './restore/startAuditCopying';
 import type { ServerClock } from './runtime/clock';
 import { registerTeamRoutes } from './teams/teamRoutes';
 import { registerTransferRoutes } from './transfers/transferRoutes';
@@ -69,6 +71,12 @@ export async function startServer(
     await migrateDatabase(baseContext);
     await prepareVolume(baseContext);
 
+    // Withholding messages changes no chain head, so a cached roster would not notice it.
+    const rosterCache = new RosterCache(baseContext);
+    resources.defer(
+      await startAuditCopying(baseContext, () => rosterCache.evictAll()),
+    );
+
     const jobRunner = await startJobRunner(baseContext, codeDelivery);
     resources.defer(() => jobRunner.stop());
 
@@ -79,7 +87,7 @@ export async function startServer(
     resources.defer(() => closeApp(app, config.limits.shutdownGracePeriodMs));
 
     // Closed first, because open sockets would keep the HTTP server from closing.
-    const relay = await createRelay(baseContext);
+    const relay = await createRelay(baseContext, rosterCache);
     resources.defer(() => relay.close());
 
     const context = { ...baseContext, relay };

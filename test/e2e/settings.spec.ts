@@ -155,7 +155,7 @@ test('signing out warns that history is lost, and works offline', async ({
   ]);
 });
 
-test('signing out and deleting the account say which messages will never arrive', async ({
+test('signing out and deleting the account say which messages will still arrive', async ({
   pair: { alice, conversationId },
   openDevice,
 }) => {
@@ -175,7 +175,7 @@ test('signing out and deleting the account say which messages will never arrive'
   await device.getButton('Cancel').click();
   await device.getButton(/^Wipe linked data/).click();
   await expect(dialog).toContainText('2 unsent messages will be lost.');
-  await expect(dialog).toContainText('not yet delivered will never arrive');
+  await expect(dialog).toContainText('already sent still reaches them');
 });
 
 test('a linked-data wipe erases the device only once the server has deleted the account', async ({

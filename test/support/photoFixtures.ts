@@ -1,7 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { idSchema } from '@wardline/protocol';
 import sharp from 'sharp';
-import { VOLUME_MARKER_NAME } from '../../server/src/media/mediaVolume';
 
 export const METADATA_MARKER = 'WardlineTestCamera';
 
@@ -102,7 +102,7 @@ export async function readMediaFiles(mediaDirectory: string) {
   const fileNames = await readdir(mediaDirectory);
   return Promise.all(
     fileNames
-      .filter(name => name !== VOLUME_MARKER_NAME)
+      .filter(name => idSchema.safeParse(name).success)
       .map(name => readFile(join(mediaDirectory, name))),
   );
 }

@@ -105,12 +105,11 @@ export async function replaceDevice(
   }
 }
 
-/** Deletes everything linked to the locked `user`. Its id remains, and so do the hashes that identify old tokens. */
+/** Deletes everything linked to the locked `user`. Its id, the hashes of its old tokens and its ciphertext in transit remain. */
 export async function eraseAccount(
   context: Pick<AccountContext, 'clock' | 'relay'>,
   transaction: DatabaseTransaction,
   user: UserRow,
-  reason: 'deleted' | 'offboarded' = 'deleted',
 ): Promise<void> {
   await endActiveSession(context, transaction, user.id, 'revoked');
   await clearDeviceData(context, transaction, user.id);
@@ -127,7 +126,7 @@ export async function eraseAccount(
     .deleteFrom('reports')
     .where(where => where.or({ reporter_id: user.id, subject_id: user.id }))
     .execute();
-  await context.relay.suspendMemberships(transaction, user.id, reason);
+  await context.relay.suspendMemberships(transaction, user.id, 'deleted');
   await deleteAccountJoinData(transaction, user.id);
   await updateUser(transaction, user.id, {
     phone: null,

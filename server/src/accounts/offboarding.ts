@@ -17,7 +17,7 @@ type OffboardingContext = Pick<
 
 /**
  * To devices, an offboarded account is a deleted one, and its number registers as a new account.
- * Unlike a deletion, this keeps what the locked `user` has sent, and a record of who it was.
+ * Unlike a deletion, this keeps a record of who the locked `user` was.
  */
 export async function applyOffboarding(
   context: OffboardingContext,
@@ -37,7 +37,7 @@ export async function applyOffboarding(
     })
     .execute();
   await revokeAllSessions(transaction, user.id);
-  await eraseAccount(context, transaction, user, 'offboarded');
+  await eraseAccount(context, transaction, user);
 }
 
 function selectDueEntries(database: Database, clock: ServerClock) {

@@ -1,5 +1,7 @@
 import { open } from 'node:fs/promises';
 import { parseJson } from '@wardline/protocol';
+import type { Selectable } from 'kysely';
+import type { AuditEventsTable } from '../database/accountTables';
 import {
   AUDIT_RECORD_VERSION,
   type AuditRecord,
@@ -13,6 +15,25 @@ const UTF16_BYTE_ORDER_MARK = Buffer.of(0xff, 0xfe);
 /** `npm run` prints its own lines before the redirected output. */
 const NPM_BANNER_PREFIX = '> ';
 
+type AuditRow = Selectable<AuditEventsTable>;
+
+export function toAuditRecord(row: AuditRow): AuditRecord {
+  return {
+    version: AUDIT_RECORD_VERSION,
+    eventId: row.event_id,
+    occurredAt: row.occurred_at.toISOString(),
+    type: row.type,
+    actorId: row.actor_id,
+    userIds: row.user_ids,
+    conversationId: row.conversation_id,
+    details: row.details,
+  };
+}
+
+export function formatAuditLines(rows: readonly AuditRow[]): string {
+  return rows.map(row => `${JSON.stringify(toAuditRecord(row))}\n`).join('');
+}
+
 /** Yields the whole log as JSON Lines, oldest first, one page at a time. */
 export async function* exportAuditLog(
   database: Database,
@@ -24,19 +45,7 @@ export async function* exportAuditLog(
     .limit(RECORDS_PER_PAGE);
   let rows = await query.execute();
   for (let lastRow = rows.at(-1); lastRow; lastRow = rows.at(-1)) {
-    yield rows
-      .map((row): AuditRecord => ({
-        version: AUDIT_RECORD_VERSION,
-        eventId: row.event_id,
-        occurredAt: row.occurred_at.toISOString(),
-        type: row.type,
-        actorId: row.actor_id,
-        userIds: row.user_ids,
-        conversationId: row.conversation_id,
-        details: row.details,
-      }))
-      .map(record => `${JSON.stringify(record)}\n`)
-      .join('');
+    yield formatAuditLines(rows);
     rows = await query.where('id', '>', lastRow.id).execute();
   }
 }

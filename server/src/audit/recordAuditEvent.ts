@@ -8,11 +8,13 @@ import { getDate, type ServerClock } from '../runtime/clock';
 type AuditEvent = Pick<AuditRecord, 'type' | 'actorId' | 'userIds'> &
   Partial<Pick<AuditRecord, 'conversationId' | 'details'>>;
 
-/** Returns the records that were not stored already. */
-export async function insertAuditRecords<
-  Entry extends Omit<AuditRecord, 'version'>,
->(transaction: Database, records: readonly Entry[]): Promise<Entry[]> {
-  const rows = await transaction
+/** Skips the records that are stored already. */
+export async function insertAuditRecords(
+  transaction: Database,
+  records: readonly Omit<AuditRecord, 'version'>[],
+  importState: 'pending' | null = null,
+): Promise<void> {
+  await transaction
     .insertInto('audit_events')
     .values(
       records.map(record => ({
@@ -23,14 +25,11 @@ export async function insertAuditRecords<
         user_ids: [...record.userIds],
         conversation_id: record.conversationId,
         details: record.details,
+        import_state: importState,
       })),
     )
     .onConflict(conflict => conflict.column('event_id').doNothing())
-    .returning('event_id')
     .execute();
-  const insertedIds = new Set(rows.map(row => row.event_id));
-  // Deleting drops the second copy of a record that `records` repeats.
-  return records.filter(record => insertedIds.delete(record.eventId));
 }
 
 function createAuditRecord(clock: ServerClock, event: AuditEvent) {

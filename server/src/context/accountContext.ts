@@ -2,9 +2,6 @@ import type { ErrorCode, SuspensionReason } from '@wardline/protocol';
 import type { Database, DatabaseTransaction } from '../database/types';
 import type { ServerContext } from './serverContext';
 
-/** Devices see `offboarded` as `deleted`, but the messages and uploads of the account stay for their recipients. */
-export type DepartureReason = SuspensionReason | 'offboarded';
-
 /**
  * What accounts need from the relay. It uses only the database, so operator commands have it too.
  * A call with a transaction takes effect on every process when it commits.
@@ -13,7 +10,7 @@ export interface AccountRelay {
   suspendMemberships(
     transaction: DatabaseTransaction,
     userId: string,
-    reason: DepartureReason,
+    reason: SuspensionReason,
   ): Promise<void>;
   countSuspendedGroups(userId: string): Promise<number>;
   filterVisibleMembers(

@@ -18,6 +18,7 @@ import { getDate } from '../runtime/clock';
 import { getAffectedUserIds } from './controlActions';
 import {
   type Device,
+  isWithheld,
   type Membership,
   reconcileMemberships,
   retireDevice,
@@ -147,6 +148,12 @@ export class LockedConversation {
     const periods = this.memberships.get(device.userId)?.periods ?? [];
     return (
       this.hasReader(device) && containsSequence(periods, this.lastSequence + 1)
+    );
+  }
+
+  hasWithheldMember(device: Device): boolean {
+    return (
+      this.hasReader(device) && isWithheld(this.memberships.get(device.userId))
     );
   }
 

@@ -90,6 +90,12 @@ export function withholdMessages(
   };
 }
 
+export function isWithheld(
+  membership: Pick<Membership, 'periods'> | undefined,
+): boolean {
+  return membership?.periods.at(-1)?.[0] === OPEN_PERIOD_END;
+}
+
 /** The result includes `sequence`, the removal itself, even when the messages before it were withheld. */
 function closePeriods(
   { periods }: Membership,

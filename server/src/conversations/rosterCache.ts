@@ -33,6 +33,10 @@ export class RosterCache {
     }
   }
 
+  evictAll(): void {
+    this.rosters.clear();
+  }
+
   /** The result omits conversations that do not exist. */
   async loadRosters(
     conversationIds: readonly string[],

@@ -206,7 +206,10 @@ export function submitControlEvents(
       transaction,
       conversationId,
     );
-    if (conversation.chain && !conversation.hasActiveMember(caller)) {
+    const isAuthorized =
+      conversation.hasActiveMember(caller) ||
+      (action.type === 'leave_group' && conversation.hasWithheldMember(caller));
+    if (conversation.chain && !isAuthorized) {
       throw createNotMemberError(conversationId);
     }
     const hadEpochKey = !!conversation.chain?.rotationHash;

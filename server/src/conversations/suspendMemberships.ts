@@ -1,36 +1,30 @@
-import { findMember } from '@wardline/protocol';
+import { findMember, type SuspensionReason } from '@wardline/protocol';
 import { sql } from 'kysely';
-import type { DepartureReason } from '../context/accountContext';
 import type { ServerContext } from '../context/serverContext';
 import type { DatabaseTransaction } from '../database/types';
 import { LockedConversation } from './lockedConversation';
 
 /**
  * Does nothing unless `reason` ends the account. Signed control events stay, because other members verify them.
- * Retention removes the ownerless media files.
+ * Messages and uploads are left to retention, because a recipient may still lack a correction or a deletion.
  */
 export async function deleteUserData(
   transaction: DatabaseTransaction,
   userId: string,
-  reason: DepartureReason,
+  reason: SuspensionReason,
 ): Promise<void> {
-  const includesContent = reason === 'deleted';
-  if (!includesContent && reason !== 'offboarded') {
+  if (reason !== 'deleted') {
     return;
   }
   await sql`
     with deleted_memberships as (delete from memberships where user_id = ${userId} returning conversation_id),
-      deleted_messages as (delete from messages where ${includesContent} and sender_id = ${userId}),
       deleted_downloads as (delete from media_downloads where user_id = ${userId}),
       deleted_keys as (
         delete from sealed_keys
         where user_id = ${userId} and conversation_id in (select conversation_id from deleted_memberships)
-      ),
-      deleted_senders as (
-        delete from expired_message_senders
-        where sender_id = ${userId} and conversation_id in (select conversation_id from deleted_memberships)
       )
-    update media_objects set uploader_id = null where ${includesContent} and uploader_id = ${userId}
+    delete from expired_message_senders
+    where sender_id = ${userId} and conversation_id in (select conversation_id from deleted_memberships)
   `.execute(transaction);
 }
 
@@ -39,9 +33,8 @@ export async function suspendMemberships(
   context: Pick<ServerContext, 'clock' | 'config' | 'crypto'>,
   transaction: DatabaseTransaction,
   userId: string,
-  departureReason: DepartureReason,
+  reason: SuspensionReason,
 ): Promise<void> {
-  const reason = departureReason === 'offboarded' ? 'deleted' : departureReason;
   // Waits for admissions of the current key, so that the next statement sees them.
   await transaction
     .selectFrom('users')
@@ -79,5 +72,5 @@ export async function suspendMemberships(
       .where('user_id', '=', userId)
       .execute();
   }
-  await deleteUserData(transaction, userId, departureReason);
+  await deleteUserData(transaction, userId, reason);
 }

@@ -125,7 +125,7 @@ interface RateLimitsTable {
   expires_at: Date;
 }
 
-interface AuditEventsTable {
+export interface AuditEventsTable {
   id: Generated<string>;
   /** Unlike `id`, it is not reused after a restore. */
   event_id: string;
@@ -135,6 +135,15 @@ interface AuditEventsTable {
   user_ids: string[];
   conversation_id: string | null;
   details: AuditDetails;
+  /** Whether the media store has a copy. */
+  is_copied: Generated<boolean>;
+  /** Set for an event that a restore had lost. `reapply-audit` changes `pending` to `applied`. */
+  import_state: 'pending' | 'applied' | null;
+}
+
+/** The files in the media store whose events this database has. */
+interface AuditCopiesTable {
+  file_name: string;
 }
 
 /** Either column matches: an audit log has only the hash, and only the number survives a new `SERVER_SECRET`. */
@@ -158,6 +167,7 @@ export interface AccountTables {
   directory_terms: DirectoryTermsTable;
   rate_limits: RateLimitsTable;
   audit_events: AuditEventsTable;
+  audit_copies: AuditCopiesTable;
 }
 
 export type UserRow = Selectable<UsersTable>;

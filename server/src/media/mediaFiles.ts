@@ -36,9 +36,13 @@ export async function writeMediaFile(
   } finally {
     await file.close();
   }
-  const directory = await open(mediaDirectory);
-  await directory.sync().finally(() => directory.close());
+  await syncDirectory(mediaDirectory);
   return byteCount;
+}
+
+export async function syncDirectory(directoryPath: string): Promise<void> {
+  const directory = await open(directoryPath);
+  await directory.sync().finally(() => directory.close());
 }
 
 /** Returns null when the file does not exist. */

@@ -1,5 +1,6 @@
 import { open, rm, writeFile } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
+import { hasErrorCode } from '@wardline/protocol';
 import {
   revokeDevice,
   setAccountSuspended,
@@ -10,6 +11,7 @@ import { exportAuditLog, readAuditLog } from '../audit/auditLogFile';
 import { recordOperatorEvents } from '../audit/recordAuditEvent';
 import type { CodeMessage } from '../codeDelivery/codeDelivery';
 import type { AuditEventType } from '../database/auditRecord';
+import { importAuditCopies } from '../restore/importLostEvents';
 import { reapplyAuditLog } from '../restore/reapplyAuditLog';
 import type { Command, CommandContext } from './command';
 import { type Account, describeAccount } from './describeAccount';
@@ -126,16 +128,31 @@ async function writeAuditLog(
   return `Exported the audit log to ${filePath}`;
 }
 
-async function applyAuditLogFile(
+async function applyLostEvents(
   context: CommandContext,
   filePath: string,
 ): Promise<string> {
+  const exportedRecords = filePath ? await readAuditLog(filePath) : [];
+  const warnings = await importAuditCopies(context).then(
+    invalidPaths =>
+      invalidPaths.map(
+        path =>
+          `Skipped a copy that is corrupted, or was written under another SERVER_SECRET: ${path}`,
+      ),
+    (error: Error) => {
+      if (!filePath || !hasErrorCode(error, 'unavailable')) {
+        throw error;
+      }
+      return [`Events after the export are not applied. ${error.message}`];
+    },
+  );
   const { importedCount, appliedCount, skippedRecords } = await reapplyAuditLog(
     context,
-    await readAuditLog(filePath),
+    exportedRecords,
   );
   return [
     `Applied the audit log: importedCount=${importedCount} appliedCount=${appliedCount}`,
+    ...warnings,
     ...skippedRecords.map(
       ({ type, userIds }) =>
         `Account is not in the backup or has registered again since: type=${type} userId=${userIds[0]}`,
@@ -219,9 +236,9 @@ export const COMMANDS: readonly Command[] = [
   },
   {
     name: 'reapply-audit',
-    operand: 'FILE',
+    operand: '[FILE]',
     summary:
       'After a restore, repeat lost revocations, suspensions and deletions',
-    runCommand: applyAuditLogFile,
+    runCommand: applyLostEvents,
   },
 ];

@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context/serverContext';
 import { submitControlEvents } from '../conversations/submitControlEvents';
 import { registerRoute } from '../http/registerRoute';
+import { endSuspensionDeferral } from '../restore/deferredSuspensions';
 import { restoreControlEvents } from '../restore/restoreControlEvents';
 
 const ACCEPTED_ACTIONS_BY_ROUTE = [
@@ -34,14 +35,16 @@ export function registerControlRoutes(
   context: ServerContext,
 ): void {
   for (const [routeName, acceptedActions] of ACCEPTED_ACTIONS_BY_ROUTE) {
-    registerRoute(app, context, routeName, async ({ session, input }) => ({
-      sequence: await submitControlEvents(
+    registerRoute(app, context, routeName, async ({ session, input }) => {
+      const sequence = await submitControlEvents(
         context,
         session,
         input,
         acceptedActions,
-      ),
-    }));
+      );
+      await endSuspensionDeferral(context, input.conversationId);
+      return { sequence };
+    });
   }
   registerRoute(
     app,

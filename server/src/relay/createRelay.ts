@@ -5,7 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { BatchQueue } from '../cluster/batchQueue';
 import type { AccountRelay } from '../context/accountContext';
 import type { ServerContext } from '../context/serverContext';
-import { RosterCache } from '../conversations/rosterCache';
+import type { RosterCache } from '../conversations/rosterCache';
 import { registerMediaRoutes } from '../media/mediaRoutes';
 import { createPresenceQueue } from '../push/presence';
 import { createWakeService } from '../push/wakeService';
@@ -36,7 +36,10 @@ export interface Relay extends AccountRelay {
   close(): Promise<void>;
 }
 
-export async function createRelay(context: ServerContext): Promise<Relay> {
+export async function createRelay(
+  context: ServerContext,
+  rosterCache: RosterCache,
+): Promise<Relay> {
   const { logger } = context;
   const processName = `wardline-signals-${randomUUID()}`;
   const counters = createRelayCounters();
@@ -54,7 +57,6 @@ export async function createRelay(context: ServerContext): Promise<Relay> {
     userId =>
       registry.isAnyOnline([userId]) || wakeSockets.canReachUser(userId),
   );
-  const rosterCache = new RosterCache(context);
   const publisher = new EventPublisher(context, rosterCache, registry);
   const writer = new MessageWriter(context, rosterCache, publisher, events => {
     counters.messageCount += events.length;

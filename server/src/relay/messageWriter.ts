@@ -10,7 +10,7 @@ import type { Pool } from 'pg';
 import { BatchQueue } from '../cluster/batchQueue';
 import type { LogAppend } from '../cluster/signals';
 import type { ServerContext } from '../context/serverContext';
-import { checkSender } from '../conversations/memberships';
+import { checkSender, isWithheld } from '../conversations/memberships';
 import type { Roster, RosterCache } from '../conversations/rosterCache';
 import { toProtocolError } from '../http/toProtocolError';
 import { planMessagePaging } from '../paging/pagingSchedule';
@@ -164,9 +164,13 @@ export class MessageWriter {
   ): Promise<SendRequest[]> {
     const candidates = batch.map(request => {
       const { frame, device } = request;
-      const chain = rosters.get(frame.conversationId)?.chain;
+      const { chain, readers } = rosters.get(frame.conversationId) ?? {};
       const rejection =
-        checkSender(frame.conversationId, chain, device) ??
+        checkSender(
+          frame.conversationId,
+          isWithheld(readers?.get(device.userId)) ? undefined : chain,
+          device,
+        ) ??
         checkEpoch(chain, frame.epoch) ??
         this.quota.checkSender(device.userId);
       return {

@@ -1,11 +1,10 @@
 /*
  * After a restore, a chain can list a device that has since been replaced, signed out, revoked or deleted.
- * Suspending it at once would conflict with the events that devices have yet to upload, and a conflict makes a conversation
- * read-only. The suspension therefore waits until a member has finished its upload.
+ * Suspending it at once would fork the chain, and so lose the events that devices have yet to upload.
+ * The suspension therefore waits until a member has finished its upload, or has forked the chain itself.
  */
 import type { ChainState, SuspensionReason } from '@wardline/protocol';
 import { sql } from 'kysely';
-import type { DepartureReason } from '../context/accountContext';
 import type { ServerContext } from '../context/serverContext';
 import { LockedConversation } from '../conversations/lockedConversation';
 import type { Device } from '../conversations/memberships';
@@ -34,7 +33,7 @@ export async function requestDeviceCheck(
 export async function deferSuspensions(
   transaction: DatabaseTransaction,
   userId: string,
-  reason: DepartureReason,
+  reason: SuspensionReason,
 ): Promise<void> {
   await requestDeviceChecks(transaction)
     .where(
@@ -138,9 +137,35 @@ export async function applyDeferredSuspensions(
       ),
     )
     .executeTakeFirst();
-  if (!dueCheck) {
-    return;
+  // A former member's chain ends at its removal, so its upload may not be the whole chain.
+  if (dueCheck) {
+    await suspendEndedDevices(context, conversationId, conversation =>
+      conversation.hasActiveMember(device),
+    );
   }
+}
+
+/** Call after a new control event, which no lost event can follow. */
+export async function endSuspensionDeferral(
+  context: Pick<ServerContext, 'clock' | 'config' | 'crypto' | 'database'>,
+  conversationId: string,
+): Promise<void> {
+  const pendingCheck = await context.database
+    .selectFrom('chains')
+    .select('device_check_length')
+    .where('conversation_id', '=', conversationId)
+    .where('device_check_length', 'is not', null)
+    .executeTakeFirst();
+  if (pendingCheck) {
+    await suspendEndedDevices(context, conversationId, () => true);
+  }
+}
+
+async function suspendEndedDevices(
+  context: Pick<ServerContext, 'clock' | 'config' | 'crypto' | 'database'>,
+  conversationId: string,
+  isDue: (conversation: LockedConversation) => boolean,
+): Promise<void> {
   await context.database.transaction().execute(async transaction => {
     const conversation = await LockedConversation.acquire(
       context,
@@ -148,8 +173,7 @@ export async function applyDeferredSuspensions(
       conversationId,
     );
     const { chain } = conversation;
-    // A former member's chain ends at its removal, so its upload may not be the whole chain.
-    if (chain && conversation.hasActiveMember(device)) {
+    if (chain && isDue(conversation)) {
       for (const [userId, reason] of await findEndedDevices(
         transaction,
         chain,

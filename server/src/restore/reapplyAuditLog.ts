@@ -7,14 +7,11 @@ import { publishUserUpdate } from '../accounts/accountService';
 import { applyOffboarding } from '../accounts/offboarding';
 import { applyRevocation, applySuspension } from '../accounts/operatorService';
 import { deletePhoneBlock, insertPhoneBlock } from '../accounts/phoneBlocks';
-import {
-  insertAuditRecords,
-  recordOperatorEvents,
-} from '../audit/recordAuditEvent';
+import { toAuditRecord } from '../audit/auditLogFile';
+import { recordOperatorEvents } from '../audit/recordAuditEvent';
 import type { AccountContext } from '../context/accountContext';
 import type { UserRow } from '../database/accountTables';
 import type { AuditEventType, AuditRecord } from '../database/auditRecord';
-import { splitIntoPages } from '../database/splitIntoPages';
 import type { DatabaseTransaction } from '../database/types';
 import { applyUnlisting } from '../reports/applyUnlisting';
 import {
@@ -24,7 +21,7 @@ import {
 import { replayTransfer } from '../transfers/swapSessions';
 import { lockUsers } from '../users/userRepository';
 import { deferSuspensions, replaySuspension } from './deferredSuspensions';
-import { replayRemoval } from './replayRemoval';
+import { importLostEvents } from './importLostEvents';
 
 type RegisteredUser = UserRow & { readonly phone: string };
 
@@ -169,7 +166,7 @@ async function applyRecord(
   await applyPhoneEffect(transaction, record);
 }
 
-/** Stores the records that a restored database lacks and repeats their effects, in one transaction. Idempotent. */
+/** Imports `records`, and repeats the effects of every pending event, in one transaction. Idempotent. */
 export function reapplyAuditLog(
   baseContext: AccountContext,
   records: readonly AuditRecord[],
@@ -179,10 +176,21 @@ export function reapplyAuditLog(
     relay: { ...baseContext.relay, suspendMemberships: deferSuspensions },
   };
   return context.database.transaction().execute(async transaction => {
-    const lostRecords: AuditRecord[] = [];
-    for (const page of splitIntoPages(records)) {
-      lostRecords.push(...(await insertAuditRecords(transaction, page)));
-    }
+    await importLostEvents(context, transaction, records);
+    const pendingRows = await transaction
+      .with('pending', query =>
+        query
+          .updateTable('audit_events')
+          .set({ import_state: 'applied' })
+          .where('import_state', '=', 'pending')
+          .returningAll(),
+      )
+      .selectFrom('pending')
+      .selectAll()
+      .orderBy('occurred_at')
+      .orderBy('id')
+      .execute();
+    const lostRecords = pendingRows.map(toAuditRecord);
     const result = {
       importedCount: lostRecords.length,
       appliedCount: 0,
@@ -193,7 +201,6 @@ export function reapplyAuditLog(
     }
     // A second pass, because the log has each suspension before the account event that caused it.
     for (const record of lostRecords) {
-      await replayRemoval(context, transaction, record);
       await replaySuspension(context, transaction, record);
     }
     await recordOperatorEvents(context, transaction, [

@@ -20,6 +20,7 @@ import {
   lockIdentityKeys,
 } from '../conversations/submitControlEvents';
 import { requestDeviceCheck } from './deferredSuspensions';
+import { enforceLostRemovals } from './enforceLostRemovals';
 import { markPendingAdmissions } from './pendingAdmissions';
 
 /** A direct conversation takes its pair's only slot, so no other user may upload one. */
@@ -118,6 +119,7 @@ export function restoreControlEvents(
         lostUploads,
       );
       await conversation.saveChanges(caller.userId);
+      await enforceLostRemovals(context, transaction, conversationId);
       await requestDeviceCheck(
         transaction,
         conversationId,

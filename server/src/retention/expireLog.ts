@@ -35,7 +35,9 @@ export async function expireMessages(
         = (uploader_id, object.message_id, object.conversation_id)
     )
     insert into expired_message_senders as stored (conversation_id, sender_id, last_sequence)
-    select conversation_id, sender_id, max(sequence) from deleted group by conversation_id, sender_id
+    select conversation_id, sender_id, max(sequence) from deleted
+    where exists (select from memberships where conversation_id = deleted.conversation_id and user_id = sender_id)
+    group by conversation_id, sender_id
     on conflict (conversation_id, sender_id)
       do update set last_sequence = greatest(stored.last_sequence, excluded.last_sequence)
   `.execute(database);

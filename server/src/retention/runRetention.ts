@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { expireAuditCopies } from '../audit/auditCopies';
 import type { ServerContext } from '../context/serverContext';
 import type { Database } from '../database/types';
 import { isProcessAlive } from '../push/presence';
@@ -46,4 +47,5 @@ export async function runRetention(
   await expireMediaObjects(context);
   await expireTransfers(context);
   await deleteOrphanedFiles(context);
+  await expireAuditCopies(context);
 }

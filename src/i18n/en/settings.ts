@@ -33,7 +33,7 @@ export const settings = {
   wipeLinkedDataSubtitle: 'Delete your account from the server too.',
   wipeLinkedDataTitle: 'Delete your account?',
   wipeLinkedDataBody:
-    'Your profile, connections and group memberships will be deleted from the server, and every message and photo from this phone. Colleagues keep what they’ve received, but messages not yet delivered will never arrive. This can’t be undone.',
+    'Your profile, connections and group memberships will be deleted from the server, and every message and photo from this phone. Colleagues keep what they’ve received. What you’ve already sent still reaches them, and stays encrypted on the server for 90 days at most. This can’t be undone.',
   wipeLinkedDataConfirm: 'Delete account and data',
   wipeLinkedDataFailed: 'Deletion didn’t finish',
   unsentWarning_one: '{{count}} unsent message will be lost.',

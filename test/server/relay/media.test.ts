@@ -3,8 +3,7 @@ import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { MAX_MEDIA_BYTES } from '@wardline/protocol';
-import { VOLUME_MARKER_NAME } from '../../../server/src/media/mediaVolume';
+import { idSchema, MAX_MEDIA_BYTES } from '@wardline/protocol';
 import { toIdentity } from '../../support/rawConversation';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import { waitUntil } from '../../support/waitUntil';
@@ -56,7 +55,7 @@ async function countStoredObjects() {
   );
   const fileNames = await readdir(server.mediaDirectory);
   return (
-    rowCount + fileNames.filter(name => name !== VOLUME_MARKER_NAME).length
+    rowCount + fileNames.filter(name => idSchema.safeParse(name).success).length
   );
 }
 

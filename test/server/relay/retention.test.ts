@@ -151,7 +151,7 @@ test('unsent uploads and objects without a row are deleted after 7 days, and oth
   expect(files.map(hasFile)).toEqual([true, false, false]);
 });
 
-test("a deleted account's messages and photos are removed, and so is a conversation that no device can read", async () => {
+test("a deleted account's messages and photos expire, and so does a conversation that no device can read", async () => {
   const {
     conversation,
     conversationId,
@@ -170,6 +170,8 @@ test("a deleted account's messages and photos are removed, and so is a conversat
 
   await alice.callRoute('deleteAccount');
   await runRetentionAfter(0);
+  expect(hasFile(photo)).toBe(true);
+  await runRetentionAfter(90 * DAY_MS);
   expect(hasFile(photo)).toBe(false);
   expect(await listTablesWith(alice.userId)).toEqual([
     'audit_events',

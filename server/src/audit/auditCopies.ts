@@ -1,0 +1,160 @@
+/*
+ * The media store survives a restore of the database, so it holds a copy of the audit log. Each file is named
+ * `<time in ms>-<uuid>.jsonl`. Its first line is the MAC of the others, which have the format of an export.
+ */
+import { createHmac, randomUUID, timingSafeEqual } from 'node:crypto';
+import { mkdir, readdir, readFile, rename } from 'node:fs/promises';
+import { join } from 'node:path';
+import { Readable } from 'node:stream';
+import { DAY_MS, encodeFields, parseJson } from '@wardline/protocol';
+import { sql } from 'kysely';
+import type { ServerContext } from '../context/serverContext';
+import { type AuditRecord, auditRecordSchema } from '../database/auditRecord';
+import { splitIntoPages } from '../database/splitIntoPages';
+import type { Database } from '../database/types';
+import {
+  deleteMediaFile,
+  ignoreMissingFile,
+  syncDirectory,
+  writeMediaFile,
+} from '../media/mediaFiles';
+import { assertVolumeMounted } from '../media/mediaVolume';
+import { formatAuditLines } from './auditLogFile';
+
+const FILE_EXTENSION = '.jsonl';
+const RECORDS_PER_FILE = 1000;
+const COPY_RETENTION_MS = 90 * DAY_MS;
+
+type CopyContext = Pick<ServerContext, 'clock' | 'config' | 'database'>;
+
+const getDirectory = ({ config }: CopyContext) =>
+  join(config.mediaDirectory, 'audit');
+
+async function listFileNames(context: CopyContext): Promise<string[]> {
+  return (await readdir(getDirectory(context)).catch(ignoreMissingFile)) ?? [];
+}
+
+function encodeCopy({ config }: CopyContext, lines: string): Buffer {
+  const mac = createHmac('sha256', config.serverSecret)
+    .update(encodeFields('audit-copy', lines))
+    .digest('base64');
+  return Buffer.from(`${JSON.stringify({ mac })}\n${lines}`);
+}
+
+/** Returns null when the MAC or a record is invalid. */
+function decodeCopy(context: CopyContext, bytes: Buffer): AuditRecord[] | null {
+  const lines = bytes.toString('utf8', bytes.indexOf('\n') + 1);
+  const expectedBytes = encodeCopy(context, lines);
+  if (
+    bytes.length !== expectedBytes.length ||
+    !timingSafeEqual(bytes, expectedBytes)
+  ) {
+    return null;
+  }
+  const values = lines.trimEnd().split('\n').map(parseJson);
+  return auditRecordSchema.array().safeParse(values).data ?? null;
+}
+
+/** Call in a transaction that has the events of `fileNames`. */
+export async function markCopiesKnown(
+  transaction: Database,
+  fileNames: readonly string[],
+): Promise<void> {
+  for (const page of splitIntoPages(fileNames)) {
+    await transaction
+      .insertInto('audit_copies')
+      .values(page.map(fileName => ({ file_name: fileName })))
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+  }
+}
+
+/** Returns the number of events copied. Another process's batch is skipped. */
+function copyBatch(context: CopyContext): Promise<number> {
+  return context.database.transaction().execute(async transaction => {
+    const rows = await transaction
+      .selectFrom('audit_events')
+      .selectAll()
+      .where(sql<boolean>`not is_copied`)
+      .orderBy('id')
+      .limit(RECORDS_PER_FILE)
+      .forUpdate()
+      .skipLocked()
+      .execute();
+    if (rows.length === 0) {
+      return 0;
+    }
+    await assertVolumeMounted(context);
+    const directory = getDirectory(context);
+    const baseName = `${Math.floor(context.clock.getWallTimeMs())}-${randomUUID()}`;
+    const fileName = baseName + FILE_EXTENSION;
+    await mkdir(directory, { recursive: true, mode: 0o700 });
+    await writeMediaFile(
+      directory,
+      baseName,
+      Readable.from(encodeCopy(context, formatAuditLines(rows))),
+    ).catch(async (error: unknown) => {
+      await deleteMediaFile(directory, baseName);
+      throw error;
+    });
+    await rename(join(directory, baseName), join(directory, fileName));
+    await syncDirectory(directory);
+    await markCopiesKnown(transaction, [fileName]);
+    await transaction
+      .updateTable('audit_events')
+      .set({ is_copied: true })
+      .where(
+        'id',
+        'in',
+        rows.map(row => row.id),
+      )
+      .execute();
+    return rows.length;
+  });
+}
+
+/** Copies the committed events that have no copy yet. */
+export async function copyAuditEvents(context: CopyContext): Promise<void> {
+  let copiedCount;
+  do {
+    copiedCount = await copyBatch(context);
+  } while (copiedCount === RECORDS_PER_FILE);
+}
+
+/** Reads the copies that were written after the database's backup. Rejects during an outage of the media volume. */
+export async function readUnknownCopies(context: CopyContext) {
+  await assertVolumeMounted(context);
+  const storedNames = (await listFileNames(context)).filter(fileName =>
+    fileName.endsWith(FILE_EXTENSION),
+  );
+  const { rows } = await sql<{ file_name: string }>`
+    select unnest(${storedNames}::text[]) as file_name except select file_name from audit_copies order by 1
+  `.execute(context.database);
+  const fileNames: string[] = [];
+  const records: AuditRecord[] = [];
+  const invalidPaths: string[] = [];
+  for (const { file_name: fileName } of rows) {
+    const filePath = join(getDirectory(context), fileName);
+    const fileRecords = decodeCopy(context, await readFile(filePath));
+    if (fileRecords) {
+      fileNames.push(fileName);
+      records.push(...fileRecords);
+    } else {
+      invalidPaths.push(filePath);
+    }
+  }
+  return { fileNames, records, invalidPaths };
+}
+
+export async function expireAuditCopies(context: CopyContext): Promise<void> {
+  const expiryTimeMs = context.clock.getWallTimeMs() - COPY_RETENTION_MS;
+  for (const fileName of await listFileNames(context)) {
+    if (Number.parseInt(fileName, 10) <= expiryTimeMs) {
+      await deleteMediaFile(getDirectory(context), fileName);
+      await context.database
+        .deleteFrom('audit_copies')
+        .where('file_name', '=', fileName)
+        .execute();
+    }
+  }
+}

@@ -1,0 +1,48 @@
+import { markCopiesKnown, readUnknownCopies } from '../audit/auditCopies';
+import { insertAuditRecords } from '../audit/recordAuditEvent';
+import type { ServerContext } from '../context/serverContext';
+import type { AuditRecord } from '../database/auditRecord';
+import { splitIntoPages } from '../database/splitIntoPages';
+import type { DatabaseTransaction } from '../database/types';
+import { enforceLostRemovals } from './enforceLostRemovals';
+
+type ImportContext = Pick<
+  ServerContext,
+  'clock' | 'config' | 'crypto' | 'database'
+>;
+
+/** Stores the `records` that the database lacks as pending. Of their effects, it only withholds messages. */
+export async function importLostEvents(
+  context: ImportContext,
+  transaction: DatabaseTransaction,
+  records: readonly AuditRecord[],
+): Promise<void> {
+  for (const page of splitIntoPages(records)) {
+    await insertAuditRecords(transaction, page, 'pending');
+  }
+  const rows = await transaction
+    .selectFrom('audit_events')
+    .innerJoin('conversations', 'conversations.id', 'conversation_id')
+    .select('conversations.id')
+    .distinct()
+    .where('import_state', '=', 'pending')
+    .orderBy('conversations.id')
+    .execute();
+  for (const row of rows) {
+    await enforceLostRemovals(context, transaction, row.id);
+  }
+}
+
+/** Returns the paths of the copies that it skipped as invalid. */
+export async function importAuditCopies(
+  context: ImportContext,
+): Promise<string[]> {
+  const { fileNames, records, invalidPaths } = await readUnknownCopies(context);
+  if (fileNames.length > 0) {
+    await context.database.transaction().execute(async transaction => {
+      await markCopiesKnown(transaction, fileNames);
+      await importLostEvents(context, transaction, records);
+    });
+  }
+  return invalidPaths;
+}

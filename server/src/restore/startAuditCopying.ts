@@ -1,0 +1,71 @@
+import { SECOND_MS } from '@wardline/protocol';
+import { sql } from 'kysely';
+import { copyAuditEvents } from '../audit/auditCopies';
+import type { ServerContext } from '../context/serverContext';
+import { importAuditCopies } from './importLostEvents';
+
+const COPY_INTERVAL_MS = SECOND_MS;
+
+async function checkForLostEvents(context: ServerContext): Promise<void> {
+  const { database, logger } = context;
+  const invalidPaths = await importAuditCopies(context);
+  if (invalidPaths.length > 0) {
+    logger.error(
+      { fileCount: invalidPaths.length, firstPath: invalidPaths[0] },
+      'audit copies are corrupted, or were written under another SERVER_SECRET',
+    );
+  }
+  const { eventCount } = await database
+    .selectFrom('audit_events')
+    .select(sql<number>`count(*)::integer`.as('eventCount'))
+    .where('import_state', '=', 'pending')
+    .executeTakeFirstOrThrow();
+  if (eventCount > 0) {
+    logger.error(
+      { eventCount },
+      'database is older than the audit log; run reapply-audit',
+    );
+  }
+}
+
+/**
+ * Checks whether the database was restored, and from then on copies new audit events to the media store. A failed
+ * check is repeated, and `onLateCheck` follows its success. Returns the function that makes the last copy and stops.
+ */
+export async function startAuditCopying(
+  context: ServerContext,
+  onLateCheck: () => void,
+): Promise<() => Promise<void>> {
+  let isChecked = false;
+  let isFailing = false;
+  let pendingRun: Promise<void> | null = null;
+
+  async function runOnce(): Promise<void> {
+    try {
+      if (!isChecked) {
+        await checkForLostEvents(context);
+        isChecked = true;
+        if (isFailing) {
+          onLateCheck();
+        }
+      }
+      await copyAuditEvents(context);
+      isFailing = false;
+    } catch (error) {
+      if (!isFailing) {
+        context.logger.error({ err: error }, 'audit copies are unavailable');
+      }
+      isFailing = true;
+    }
+  }
+
+  await runOnce();
+  const timer = setInterval(() => {
+    pendingRun ??= runOnce().finally(() => (pendingRun = null));
+  }, COPY_INTERVAL_MS);
+  return async function stopAuditCopying() {
+    clearInterval(timer);
+    await pendingRun;
+    await runOnce();
+  };
+}

@@ -1,0 +1,177 @@
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { DAY_MS } from '@wardline/protocol';
+import { connectDevices, createGroup } from '../../../dev/headless/scenarios';
+import { COMMANDS } from '../../../server/src/operator/commands';
+import { runRetention } from '../../../server/src/retention/runRetention';
+import { registerApiAccount } from '../../support/apiAccount';
+import { waitUntil } from '../../support/waitUntil';
+import {
+  expectWorkingConversation,
+  reconnectDevices,
+  setUpRestorableServer,
+  waitForMembers,
+} from './support';
+
+const {
+  server,
+  createDevices,
+  advanceServerTime,
+  createBackup,
+  restoreBackup,
+} = setUpRestorableServer();
+
+const runCommand = (name, operand = '') =>
+  COMMANDS.find(command => command.name === name).runCommand(
+    { ...server.context, options: {} },
+    operand,
+  );
+
+async function listCopyPaths() {
+  const directory = join(server.mediaDirectory, 'audit');
+  return (await readdir(directory))
+    .filter(fileName => fileName.endsWith('.jsonl'))
+    .sort()
+    .map(fileName => join(directory, fileName));
+}
+
+const waitForCopies = () =>
+  waitUntil(async () => {
+    const { rowCount } = await server.context.pool.query(
+      'select from audit_events where not is_copied',
+    );
+    return rowCount === 0;
+  });
+
+/** Of the members, only Alice learns of Carol's removal, and she stays offline. */
+async function loseRemoval({ isGroupInBackup = true, changeGroup } = {}) {
+  const [alice, bob, carol] = await createDevices('Alice', 'Bob', 'Carol');
+  await connectDevices(alice, bob);
+  await connectDevices(alice, carol);
+  const earlyDumpPath = !isGroupInBackup && (await createBackup());
+  const groupId = await createGroup(alice, 'Ward 7', [bob, carol]);
+  const dumpPath = earlyDumpPath || (await createBackup());
+  const exportPath = `${dumpPath}.jsonl`;
+  await runCommand('export-audit', exportPath);
+  [bob, carol].forEach(device => device.setOnline(false));
+  await alice.session.groups.removeMembers(groupId, [carol.userId]);
+  await changeGroup?.({ alice, carol, groupId });
+  await restoreBackup(dumpPath);
+  return { alice, bob, carol, groupId, exportPath };
+}
+
+test.each([
+  ['an export that is older than the removal', true, true],
+  ['no operator action', true, false],
+  ['a group that the backup lacks', false, false],
+])(
+  'withholds messages from a removed member, given %s',
+  async (_title, isGroupInBackup, isExportApplied) => {
+    const { alice, bob, carol, groupId, exportPath } = await loseRemoval({
+      isGroupInBackup,
+    });
+    if (isExportApplied) {
+      await runCommand('reapply-audit', exportPath);
+    }
+
+    await reconnectDevices(groupId, [bob, carol]);
+    await bob.sendText(groupId, 'not for Carol');
+    await reconnectDevices(groupId, [carol]);
+    expect(carol.listTexts(groupId)).toEqual([]);
+    const ref = {
+      conversationId: groupId,
+      messageId: carol.queueText(groupId, 'from Carol'),
+    };
+    await carol.waitUntil(({ outbox }) =>
+      outbox.listItems(groupId).some(item => item.attemptCount > 0),
+    );
+
+    await reconnectDevices(groupId, [alice]);
+    await waitForMembers(carol, groupId, [alice, bob]);
+    await expectWorkingConversation(groupId, [alice, bob]);
+    expect(bob.session.timelineReader.getMessage(ref)).toBeUndefined();
+  },
+);
+
+test('a member that was removed and added again after the backup receives messages', async () => {
+  const { bob, carol, groupId } = await loseRemoval({
+    changeGroup: group =>
+      group.alice.session.groups.addMembers(group.groupId, [
+        group.carol.userId,
+      ]),
+  });
+  await reconnectDevices(groupId, [bob, carol]);
+  await expectWorkingConversation(groupId, [bob, carol]);
+});
+
+test('a member whose removal no device uploads can leave', async () => {
+  const { alice, bob, carol, groupId } = await loseRemoval();
+  await reconnectDevices(groupId, [bob, carol]);
+  await carol.session.groups.leaveGroup(groupId);
+  await waitForMembers(bob, groupId, [alice, bob]);
+});
+
+test('a lost revocation is reported and withheld at start, and only reapply-audit wipes the device', async () => {
+  const [alice, bob, carol] = await createDevices('Alice', 'Bob', 'Carol');
+  const groupId = await createGroup(alice, 'Ward 7', [bob, carol]);
+  const dumpPath = await createBackup();
+  [bob, carol].forEach(device => device.setOnline(false));
+  for (const title of ['Ward 8', 'Ward 9']) {
+    await alice.session.groups.renameGroup(groupId, title);
+  }
+  await runCommand('revoke', carol.userId);
+  await waitForMembers(alice, groupId, [alice, bob]);
+  await restoreBackup(dumpPath);
+
+  await reconnectDevices(groupId, [bob, carol]);
+  await bob.sendText(groupId, 'not for the stolen phone');
+  await reconnectDevices(groupId, [carol]);
+  expect(carol.listTexts(groupId)).toEqual([]);
+  expect(server.getLogText()).toContain('run reapply-audit');
+
+  expect(await runCommand('reapply-audit')).toContain('appliedCount=1');
+  await waitUntil(() => !carol.services.sessionManager.getSession());
+  expect(await runCommand('reapply-audit')).toContain('importedCount=0');
+  // The fork ends the server's wait for the events before the suspension.
+  await bob.session.submitControlChange(groupId, () => ({}));
+  await waitForMembers(bob, groupId, [alice, bob]);
+  await reconnectDevices(groupId, [alice]);
+  await expectWorkingConversation(groupId, [alice, bob]);
+});
+
+test('an altered copy is named and not applied, and the others are', async () => {
+  const [first, second, victim] = await Promise.all(
+    Array.from({ length: 3 }, () => registerApiAccount(server)),
+  );
+  const dumpPath = await createBackup();
+  await runCommand('suspend', first.userId);
+  await waitForCopies();
+  const alteredPath = (await listCopyPaths()).at(-1);
+  const text = await readFile(alteredPath, 'utf8');
+  await writeFile(alteredPath, text.replaceAll(first.userId, victim.userId));
+  await runCommand('suspend', second.userId);
+  await restoreBackup(dumpPath);
+
+  expect(await runCommand('reapply-audit')).toContain(alteredPath);
+  const outcomes = await Promise.all(
+    [second, victim].map(account =>
+      account.callRoute('getAccount').catch(error => error.code),
+    ),
+  );
+  expect(outcomes).toMatchObject([
+    'account_suspended',
+    { userId: victim.userId },
+  ]);
+});
+
+test('retention deletes a copy after 90 days', async () => {
+  await registerApiAccount(server);
+  await waitForCopies();
+  const copyPaths = await listCopyPaths();
+  advanceServerTime(89 * DAY_MS);
+  await runRetention(server.context);
+  expect(await listCopyPaths()).toEqual(copyPaths);
+  advanceServerTime(2 * DAY_MS);
+  await runRetention(server.context);
+  expect(await listCopyPaths()).toEqual([]);
+});
