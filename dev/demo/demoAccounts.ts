@@ -20,7 +20,7 @@ export type DemoAccounts = ReturnType<typeof createDemoAccounts>;
 /**
  * Keeps each demo device's storage in the development database until a browser claims it. A snapshot is valid
  * only once: a second copy would reuse message counters, and may hold an ended session. A repeated claim
- * therefore creates the whole demo again under new numbers, and the earlier accounts leave the directory.
+ * therefore creates the whole demo again under new numbers, and the earlier accounts leave the directory and Discover.
  */
 export function createDemoAccounts({ url, context, codeDelivery }: DevServer) {
   const { pool } = context;
@@ -41,7 +41,8 @@ export function createDemoAccounts({ url, context, codeDelivery }: DevServer) {
     }));
     await pool.query(
       `with replaced as (delete from demo_devices returning user_id),
-        unlisted as (delete from directory_terms where user_id in (select user_id from replaced))
+        unlisted as (delete from directory_terms where user_id in (select user_id from replaced)),
+        deleted_listings as (delete from community_listings where admin_ids && array(select user_id from replaced))
       insert into demo_devices select * from json_populate_recordset(null::demo_devices, $1)`,
       [JSON.stringify(rows)],
     );

@@ -3,6 +3,7 @@ import { getMainTimeline } from '../../src/services/messaging/model/refs';
 import type { HeadlessDevice } from '../headless/headlessDevice';
 import { connectDevices } from '../headless/scenarios';
 import type { DemoDevices } from './clinicians';
+import { createEcgCommunity } from './ecgCommunity';
 import { sendReply } from './sendReply';
 import { createWardGroup } from './wardGroup';
 
@@ -114,6 +115,7 @@ async function createTelemetryConversation({ tomas, priya }: DemoDevices) {
  */
 export async function runDemoScript(devices: DemoDevices) {
   const { amara, tomas, mei, callum } = devices;
+  await createEcgCommunity(devices);
   await createDermatologyConversation(devices);
   await createPharmacyConversation(devices);
   await createWardConversation(devices);

@@ -11,6 +11,7 @@ import {
   RawConversation,
   readLog,
 } from '../support/rawConversation';
+import { RAW_LISTING } from '../support/rawCommunity';
 import { RawSocket } from '../support/rawSocket';
 import {
   fetchTransferPart,
@@ -137,6 +138,17 @@ const submitAction = getAction =>
     events: [conversation.signAction(caller, getAction(subject))],
     sealedKeys: [],
   }));
+
+/** The subject proposes it, and no admin has accepted it. */
+async function proposeEntry({ subject, conversationId }) {
+  const ref = { conversationId, entryId: randomUUID() };
+  await subject.callRoute('createLibraryEntry', {
+    ...ref,
+    ciphertext: 'AAAA',
+    objectKeys: [],
+  });
+  return ref;
+}
 
 async function readOutcome(request) {
   const response = await request;
@@ -316,6 +328,45 @@ const ROUTE_ROWS = {
         event => event.control ?? [],
       ),
     })),
+  ],
+  searchCommunities: [SIGNED_IN, callWithInput(() => ({ query: '' }))],
+  getListing: [
+    SIGNED_IN,
+    callWithInput(({ conversationId }) => ({ conversationId })),
+  ],
+  setListing: [
+    ADMINS.with(-1, 'invalid_state'),
+    callWithInput(({ conversationId }) => ({ ...RAW_LISTING, conversationId })),
+  ],
+  requestCommunityAdmission: [
+    expectSignedIn('not_found'),
+    callWithInput(({ conversationId }) => ({ conversationId })),
+  ],
+  createReport: [
+    expectSignedIn('not_found', 'ok'),
+    callWithInput(({ subject }) => ({
+      subjectKind: 'profile',
+      subjectId: subject.userId,
+      reason: 'other',
+    })),
+  ],
+  createLibraryEntry: [
+    MEMBERS,
+    ({ caller, conversationId }) =>
+      proposeEntry({ subject: caller, conversationId }),
+  ],
+  acceptLibraryEntry: [ADMINS, callWithInput(proposeEntry)],
+  deleteLibraryEntry: [ADMINS, callWithInput(proposeEntry)],
+  queryLibraryEntries: [
+    MEMBERS.with(-2, 'hidden'),
+    async scenario => {
+      const { conversationId, entryId } = await proposeEntry(scenario);
+      const { entries } = await scenario.caller.callRoute(
+        'queryLibraryEntries',
+        { conversationId, entryIds: [entryId] },
+      );
+      return entries.length > 0 ? 'ok' : 'hidden';
+    },
   ],
   uploadMedia: [
     MEMBERS,

@@ -130,6 +130,11 @@ const environmentSchema = z.object({
     DEFAULT_LIMITS.pagesPerRecipientPerHour,
   ),
   PAGES_PER_DAY: pageLimitSchema.default(DEFAULT_LIMITS.pagesPerDay),
+  LIBRARY_QUOTA_BYTES: z.coerce
+    .number('expected an integer of at least 0')
+    .int()
+    .min(0)
+    .default(DEFAULT_LIMITS.libraryQuotaBytes),
   TRUSTED_PROXIES: listSchema.pipe(z.array(proxySchema)).default([]),
   METRICS_PORT: portSchema.optional(),
   DOWNLOAD_URL: httpsUrlSchema.optional(),
@@ -194,6 +199,7 @@ export function parseEnvironment(
         pagesPerSenderPerHour: data.PAGES_PER_SENDER_PER_HOUR,
         pagesPerRecipientPerHour: data.PAGES_PER_RECIPIENT_PER_HOUR,
         pagesPerDay: data.PAGES_PER_DAY,
+        libraryQuotaBytes: data.LIBRARY_QUOTA_BYTES,
         codeRequestsPerDay: data.SMS_DAILY_BUDGET,
       },
     },

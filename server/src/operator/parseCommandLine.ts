@@ -39,7 +39,7 @@ ${COMMANDS.flatMap(({ name, operand, summary, options = [] }) => [
 Every command takes:
 ${COMMON_OPTIONS.map(formatOption).join('\n')}
 
-PHONE is a number with its country code. ACCOUNT is a PHONE or a user id.
+PHONE is a number with its country code. ACCOUNT is a PHONE or a user id. SUBJECT is an ACCOUNT or a community's id.
 Commands read the server's environment variables.
 Exit status: 0 on success, ${EXIT_CODES.failure} on failure, ${EXIT_CODES.usage} for a usage error.`;
 
