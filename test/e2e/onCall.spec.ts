@@ -3,6 +3,7 @@ import { setAccountVerified } from '../../server/src/accounts/operatorService';
 import { expect, expectAccessible, test } from './support';
 import { getField, getListRow, getTab, openTab } from './support/commonSteps';
 import { getConversationPage } from './support/conversationSteps';
+import { startCountingTaps } from './support/tapCounter';
 
 test.use({ serverOptions: {} });
 
@@ -49,10 +50,7 @@ test('teams: an unknown on-call specialist gets a message in 5 taps', async ({
 
   const device = await openDevice(referrer, SMALL_PHONE);
   const { page } = device;
-  await page.evaluate(() => {
-    window.tapCount = 0;
-    addEventListener('pointerdown', () => window.tapCount++, true);
-  });
+  const getTapCount = await startCountingTaps(device);
   await getTab(device, 'Contacts').click();
   await page.getByRole('searchbox').click();
   await page.keyboard.type('on call cardiology');
@@ -68,7 +66,7 @@ test('teams: an unknown on-call specialist gets a message in 5 taps', async ({
   await expect(getListRow(specialistDevice, 'Rita Rao')).toContainText(
     'New AF in bed 4',
   );
-  expect(await page.evaluate(() => window.tapCount)).toBe(5);
+  expect(await getTapCount()).toBe(5);
 
   await device.getButton('Back').click();
   await page.getByRole('searchbox').fill('cardiology');

@@ -12,6 +12,11 @@ import {
   readLog,
 } from '../support/rawConversation';
 import { RAW_LISTING } from '../support/rawCommunity';
+import {
+  createRawGroupCode,
+  generateGroupCodeInput,
+  listRequestIds,
+} from '../support/rawGroupCode';
 import { RawSocket } from '../support/rawSocket';
 import {
   fetchTransferPart,
@@ -180,7 +185,77 @@ const createTransferPartRow = (body?) => [
     ),
 ];
 
+/** These routes skip what the caller may not change, so `hasEffect` reads the outcome. Only the admin has one. */
+const createJoinRow = hasEffect => [
+  expectSignedIn('hidden').with(-1, 'ok'),
+  async ({ admin, caller, conversationId }, routeName) => {
+    const [requester] = await insertAccounts(server, 1);
+    const code = await createRawGroupCode(admin, conversationId);
+    await requester.callRoute('redeemGroupCode', code);
+    const input = {
+      ...code,
+      ...(await listRequestIds(admin)),
+      codeIds: [code.codeId],
+    };
+    const output = await caller.callRoute(routeName, input);
+    return (await hasEffect({ admin, requester, input, output }))
+      ? 'ok'
+      : 'hidden';
+  },
+];
+const GROUP_CODE_ROW = [
+  expectSignedIn('ok', 'ok', 'ok', 'already_member'),
+  callWithInput(({ admin, conversationId }) =>
+    createRawGroupCode(admin, conversationId),
+  ),
+];
+
 const ROUTE_ROWS = {
+  getJoinPage: [EVERYONE, () => readOutcome(fetch(`${server.url}/join`))],
+  createGroupCode: [
+    ADMINS,
+    callWithInput(({ conversationId }) =>
+      generateGroupCodeInput(conversationId),
+    ),
+  ],
+  queryGroupCodes: createJoinRow(({ output }) => output.codes[0]),
+  revokeGroupCode: createJoinRow(
+    async ({ admin, input }) =>
+      (await admin.callRoute('queryGroupCodes', input)).codes[0].isRevoked,
+  ),
+  previewGroupCode: GROUP_CODE_ROW,
+  redeemGroupCode: GROUP_CODE_ROW,
+  listJoinRequests: createJoinRow(({ output }) => output.requests[0]),
+  connectJoinRequesters: createJoinRow(
+    async ({ requester }) =>
+      (await requester.callRoute('listContacts')).contacts[0],
+  ),
+  declineJoinRequests: createJoinRow(
+    async ({ admin }) => !(await listRequestIds(admin)).requestIds[0],
+  ),
+  withdrawJoinRequest: [
+    SIGNED_IN,
+    callWithInput(() => ({ requestId: randomUUID() })),
+  ],
+  dismissPlacement: [
+    SIGNED_IN,
+    callWithInput(() => ({ placementId: randomUUID() })),
+  ],
+  getTeam: [
+    MEMBERS,
+    callWithInput(({ conversationId }) => ({ conversationId })),
+  ],
+  setTeam: [
+    ADMINS,
+    callWithInput(({ conversationId }) => ({ conversationId, isTeam: true })),
+  ],
+  setTeamChoice: [
+    MEMBERS,
+    callWithInput(async ({ admin, conversationId }) => {
+      await admin.callRoute('setTeam', { conversationId, isTeam: true });
+      return { conversationId, isOptedIn: true };
+    }),
+  ],
   getHealth: [EVERYONE, () => readOutcome(fetch(`${server.url}/health`))],
   getMediaHealth: [
     EVERYONE,
@@ -290,6 +365,11 @@ const ROUTE_ROWS = {
     expectConnection('not_found', 'invalid_state'),
     callWithInput(({ connectionId }) => ({ connectionId })),
   ],
+  removeConnection: [
+    expectConnection('not_found'),
+    callWithInput(({ connectionId }) => ({ connectionId })),
+  ],
+  forecastConnection: [SIGNED_IN, callWithInput(({ subject }) => subject)],
   confirmConnection: [
     expectConnection('not_found'),
     callWithInput(({ connectionId, subject }) => ({
@@ -480,6 +560,10 @@ const CONTROL_ACTION_ROWS = {
     uploadAction(describeNewMember),
   ],
   promote_member: [ADMINS, uploadAction(({ userId }) => ({ userId }))],
+  demote_member: [
+    ADMINS.with(-1, 'last_admin'),
+    uploadAction((_, { admin }) => ({ userId: admin.userId })),
+  ],
   rename_group: [
     ADMINS,
     uploadAction(() => ({

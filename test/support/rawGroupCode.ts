@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, type GroupCodeSettings } from '@wardline/protocol';
-import type { ApiSession } from './apiAccount';
+import { createNodeCryptoProvider } from '../../dev/standIns/createNodeCryptoProvider';
+import {
+  computeJoinRequestMac,
+  deriveLookupToken,
+} from '../../src/services/infrastructure/e2ee/groupCodeKeys';
+import type { ApiAccount, ApiSession } from './apiAccount';
 import { generateBase64 } from './rawConversation';
 
 type Caller = Pick<ApiSession, 'callRoute'>;
@@ -31,6 +36,15 @@ export async function createRawGroupCode(
   const input = generateGroupCodeInput(conversationId, settings);
   await admin.callRoute('createGroupCode', input);
   return input;
+}
+
+/** Redeems a device's `code` as the app does. */
+export function redeemDeviceCode(account: ApiAccount, code: string) {
+  const crypto = createNodeCryptoProvider();
+  return account.callRoute('redeemGroupCode', {
+    lookupToken: deriveLookupToken(crypto, code),
+    mac: computeJoinRequestMac(crypto, code, account),
+  });
 }
 
 export async function listRequestIds(admin: Caller) {

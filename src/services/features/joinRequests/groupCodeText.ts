@@ -31,8 +31,9 @@ function createCodePattern(prefix: string, separator: string): RegExp {
 /** Most specific first. Mail clients can wrap a line after a hyphen. */
 const EMBEDDED_CODES = [
   createCodePattern('join/?#', '\\p{Pd}?'),
-  createCodePattern('', '\\s*\\p{Pd}\\s*'),
+  createCodePattern('', '\\p{Pd}\\s*'),
   createCodePattern('code(?: is)?:?\\s*', '\\s*'),
+  createCodePattern('\\s', ''),
 ];
 
 export function generateGroupCode(crypto: CryptoProvider): string {
