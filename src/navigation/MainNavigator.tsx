@@ -34,6 +34,7 @@ import { NewCommunityScreen } from '../screens/NewCommunityScreen';
 import { NewGroupCodeScreen } from '../screens/NewGroupCodeScreen';
 import { NewGroupScreen } from '../screens/NewGroupScreen';
 import { NewHandoverScreen } from '../screens/NewHandoverScreen';
+import { NewTaskTimelineScreen } from '../screens/NewTaskTimelineScreen';
 import { PhotoFlowScreen } from '../screens/PhotoFlowScreen';
 import { PhotoRecipientScreen } from '../screens/PhotoRecipientScreen';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
@@ -135,6 +136,7 @@ export function MainNavigator() {
       />
       <Stack.Screen name="Tasks" component={TasksScreen} />
       <Stack.Screen name="Task" component={TaskScreen} />
+      <Stack.Screen name="NewTaskTimeline" component={NewTaskTimelineScreen} />
       <Stack.Screen name="NewHandover" component={NewHandoverScreen} />
       <Stack.Screen name="Handover" component={HandoverScreen} />
       <Stack.Screen name="RecordExport" component={RecordExportScreen} />

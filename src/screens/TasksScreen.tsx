@@ -1,8 +1,9 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PendingHandovers } from '../components/handovers/PendingHandovers';
-import { TaskList, type TaskListFilter } from '../components/tasks/TaskList';
+import { TaskList } from '../components/tasks/TaskList';
 import { TaskNotices } from '../components/tasks/TaskNotices';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { t } from '../i18n';
@@ -12,7 +13,7 @@ import { Button, Chip, ChipRow, Screen, StackHeader } from '../ui';
 
 const FILTERS = ['mine', 'unassigned', 'all', 'closed'] as const;
 
-export function TasksScreen({ navigation }: MainScreenProps<'Tasks'>) {
+export function TasksScreen({ navigation, route }: MainScreenProps<'Tasks'>) {
   const counts = useLiveQuery(
     ({ tasks }) => ({
       mine: tasks.listOpenTasks('mine').length,
@@ -22,9 +23,8 @@ export function TasksScreen({ navigation }: MainScreenProps<'Tasks'>) {
     }),
     [],
   );
-  const [filter, setFilter] = useState<TaskListFilter>(
-    counts.mine > 0 ? 'mine' : 'all',
-  );
+  const [hadOwnTasks] = useState(counts.mine > 0);
+  const filter = route.params?.filter ?? (hadOwnTasks ? 'mine' : 'all');
   return (
     <Screen testID="tasks-screen">
       <StackHeader title={t('tasks.title')} onBack={navigation.goBack} />
@@ -35,7 +35,7 @@ export function TasksScreen({ navigation }: MainScreenProps<'Tasks'>) {
             label={t(`tasks.filters.${option}`)}
             count={option === 'all' ? 0 : counts[option]}
             isSelected={option === filter}
-            onPress={() => setFilter(option)}
+            onPress={() => navigation.setParams({ filter: option })}
           />
         ))}
       </ChipRow>
@@ -51,9 +51,17 @@ export function TasksScreen({ navigation }: MainScreenProps<'Tasks'>) {
       />
       <View style={styles.footer}>
         <Button
+          variant="secondary"
+          icon={Plus}
+          label={t('tasks.form.title')}
+          onPress={() => navigation.navigate('NewTaskTimeline')}
+          style={styles.button}
+        />
+        <Button
           icon={ArrowRightLeft}
           label={t('handovers.handOver')}
           onPress={() => navigation.navigate('NewHandover')}
+          style={styles.button}
         />
       </View>
     </Screen>
@@ -61,7 +69,11 @@ export function TasksScreen({ navigation }: MainScreenProps<'Tasks'>) {
 }
 
 const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
   footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
     paddingHorizontal: spacing.listMargin,
     paddingVertical: spacing.md,
   },

@@ -27,6 +27,7 @@ export function listProjections(session: Session): Projection[] {
     session.urgency.projection,
     session.tasks.projection,
     session.tasks.announcementProjection,
+    session.tasks.deletionProjection,
     session.handovers.projection,
     session.handovers.announcementProjection,
     session.notifications.projection,

@@ -18,7 +18,7 @@ import { Button, CompactTextScope, Sheet, TextField } from '../../ui';
 /** What the user can do with the handover. Renders nothing for a member who is neither of its parties. */
 export function HandoverActions({ batch }: { batch: HandoverBatch }) {
   const [{ senderId, content }] = batch;
-  const { handovers, userId } = useSession();
+  const { handovers, receipts, timelines, userId } = useSession();
   const navigation = useMainNavigation();
   const [isDeclining, setIsDeclining] = useState(false);
   const [reason, setReason] = useState('');
@@ -34,7 +34,12 @@ export function HandoverActions({ batch }: { batch: HandoverBatch }) {
 
   function closeHandover(outcome: HandoverOutcome, note?: string): void {
     setIsDeclining(false);
-    saveOrShowError(() => handovers.closeHandover(batch, outcome, note));
+    saveOrShowError(() => {
+      handovers.closeHandover(batch, outcome, note);
+      for (const part of batch.filter(({ isUnread }) => isUnread)) {
+        receipts.markDisplayed(part, [timelines.getMessageIndex(part)]);
+      }
+    });
   }
 
   function renderButtons() {

@@ -5,6 +5,8 @@ import {
   taskSchema,
 } from '@wardline/protocol/payloads/tasks';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { NOTES_CONVERSATION_ID } from '../../services/messaging/conversations/conversationStore';
@@ -19,6 +21,8 @@ import { DueTimeField } from './DueTimeField';
 export function TaskForm({ timeline, onBack }: ContentFormProps) {
   const { conversationId, caseId } = timeline;
   const { tasks, userId } = useSession();
+  const navigation = useMainNavigation();
+  const previousRoute = navigation.getState().routes.at(-2);
   const isPersonal = conversationId === NOTES_CONVERSATION_ID;
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { form, values, updateValues, submitForm } = useSendForm<TaskFields>({
@@ -29,6 +33,10 @@ export function TaskForm({ timeline, onBack }: ContentFormProps) {
       assigneeId: isPersonal ? userId : null,
       dueAt: null,
     },
+    onDidSend:
+      previousRoute?.name === 'Tasks'
+        ? () => navigation.popTo('Tasks', { filter: 'all' })
+        : undefined,
     listTexts: ({ text }) => [text],
     discardConfirmation: t('tasks.form.discardConfirmation', {
       returnObjects: true,
@@ -62,6 +70,7 @@ export function TaskForm({ timeline, onBack }: ContentFormProps) {
         multiline
         value={values.text}
         onChangeText={newText => updateValues({ text: newText })}
+        inputStyle={styles.textInput}
       />
       {!isPersonal && (
         <AssigneeField
@@ -77,3 +86,5 @@ export function TaskForm({ timeline, onBack }: ContentFormProps) {
     </SendFormPage>
   );
 }
+
+const styles = StyleSheet.create({ textInput: { minHeight: 72 } });

@@ -14,10 +14,8 @@ import type { MessageRef } from '../../services/messaging/model/types';
 import { EmptyState } from '../../ui';
 import { TaskRow } from './TaskRow';
 
-export type TaskListFilter = TaskFilter | 'closed';
-
 interface TaskListProps {
-  filter: TaskListFilter;
+  filter: TaskFilter | 'closed';
   header: ReactElement;
 }
 

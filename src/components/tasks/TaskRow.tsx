@@ -39,6 +39,7 @@ export const TaskRow = memo(function TaskRow({
   }
   const { task, caseLabel, chatTitle, isOpen, canWrite } = view;
   const { text, status } = task.content;
+  const hasUndo = canUndo && canWrite && status === 'completed';
   const label = prependPatient(caseLabel ?? chatTitle, text);
 
   function changeTask(saveChange: () => void): void {
@@ -71,15 +72,13 @@ export const TaskRow = memo(function TaskRow({
         <AppText variant="subtitle" weight="700" tone="accent">
           {caseLabel ?? chatTitle}
         </AppText>
-        <AppText
-          variant="rowTitle"
-          tone={isOpen ? 'primary' : 'secondary'}
-          testID="task-text"
-        >
+        <AppText variant="rowTitle" tone={isOpen ? 'primary' : 'secondary'}>
           {text}
         </AppText>
-        <TaskFacts view={view} />
         <TaskWarnings view={view} />
+        <View aria-hidden={hasUndo} style={hasUndo && styles.covered}>
+          <TaskFacts view={view} />
+        </View>
       </Pressable>
       <View style={styles.action}>
         {view.canTake && !view.ownerId && (
@@ -91,17 +90,18 @@ export const TaskRow = memo(function TaskRow({
             onPress={() => changeTask(() => tasks.assignTask(ref, userId))}
           />
         )}
-        {canUndo && canWrite && status === 'completed' ? (
+        {status === 'cancelled' && <TaskStatusPill view={view} />}
+      </View>
+      {hasUndo && (
+        <View style={styles.undo}>
           <Button
             variant="text"
             size="small"
             label={t('tasks.undo')}
             onPress={reopenTask}
           />
-        ) : (
-          !isOpen && <TaskStatusPill view={view} />
-        )}
-      </View>
+        </View>
+      )}
     </View>
   );
 });
@@ -122,5 +122,8 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   },
   content: { flex: 1, gap: 2, paddingVertical: 10 },
   action: { justifyContent: 'center', paddingHorizontal: 6 },
+  // It covers the last line, so that completing a task moves no row.
+  undo: { position: 'absolute', end: 0, bottom: 0 },
+  covered: { opacity: 0 },
   pressed: { backgroundColor: colors.controlFill },
 }));

@@ -11,7 +11,7 @@ export const tasks = {
   statuses: { open: 'Open', completed: 'Done', cancelled: 'Cancelled' },
   overdue: 'Overdue',
   due: 'Due {{time}}',
-  overdueSince: 'Overdue: was due {{time}}',
+  overdueSince: 'Overdue: {{time}}',
   you: 'You',
   unassigned: 'Unassigned',
   ownerLeft: 'Unassigned: {{name, isolate}} is no longer here',
@@ -66,7 +66,7 @@ export const tasks = {
     },
     all: {
       title: 'No open jobs',
-      body: 'Add one with + in a chat or a case.',
+      body: 'Add one here, or with + in a chat or a case.',
     },
     closed: {
       title: 'Nothing done yet',
@@ -115,7 +115,7 @@ export const tasks = {
     cancel: '{{actor, isolate}} cancelled your job: {{text}}',
     reopen: '{{actor, isolate}} reopened your job: {{text}}',
     reschedule: '{{actor, isolate}} changed when your job is due: {{text}}',
-    deleted: '{{actor, isolate}} deleted one of your jobs',
+    deleted: 'One of your jobs was deleted',
     deletedText: '(deleted)',
   },
   droppedActions: {
@@ -137,6 +137,7 @@ export const tasks = {
   },
   form: {
     title: 'New job',
+    timelineKinds: { case: 'For a patient', chat: 'In a chat' },
     text: 'What needs doing?',
     textRequired: 'Say what needs doing.',
     nobody: 'Nobody yet',

@@ -4,6 +4,7 @@ import type { ListingInput, ReportSubject } from '@wardline/protocol';
 import type { CountryCode } from 'libphonenumber-js';
 import type { CaseRef } from '../../services/features/cases/caseStore';
 import type { RecordScope } from '../../services/features/recordExport/recordExport';
+import type { TaskFilter } from '../../services/features/tasks/tasks';
 import type { EntryRef } from '../../services/features/teachingLibrary/teachingLibrary';
 import type { VaultItemKind } from '../../services/features/vault/vaultItems';
 import type { AttachmentRef } from '../../services/messaging/attachments/attachmentRef';
@@ -83,7 +84,8 @@ export type MainStackParamList = {
   /** `conversationId` is the recipient conversation. */
   SecondOpinionReview: { source: CaseRef; conversationId: string };
   RecordExport: RecordScope;
-  Tasks: undefined;
+  Tasks: { filter: TaskFilter | 'closed' } | undefined;
+  NewTaskTimeline: undefined;
   Task: MessageRef;
   NewHandover: undefined;
   Handover: MessageRef;

@@ -19,7 +19,7 @@ export async function fillFields(
 
 export async function chooseAttachment(
   device: BrowserDevice,
-  name: 'Case' | 'Poll' | 'Urgent',
+  name: 'Case' | 'Job' | 'Poll' | 'Urgent',
 ) {
   await device.getButton('Attach').click();
   await confirmInSheet(device, name);

@@ -1,5 +1,4 @@
 import { NOTES_CONVERSATION_ID } from '../../messaging/conversations/conversationStore';
-import { canWriteInConversation } from '../../messaging/conversations/sendRestriction';
 import { getTimelineId } from '../../messaging/model/refs';
 import type { TimelineRef } from '../../messaging/model/types';
 import { getCaseOwnerId } from '../cases/caseOwner';
@@ -22,11 +21,9 @@ export interface HandoverChoice extends TimelineRef {
 type ChoiceServices = Pick<
   TaskServices,
   | 'cases'
-  | 'contacts'
+  | 'composer'
   | 'conversations'
-  | 'getSessionPhase'
   | 'outbox'
-  | 'pinnedKeys'
   | 'tasks'
   | 'timelineReader'
   | 'userId'
@@ -72,7 +69,8 @@ export function listHandoverChoices(
   return [...new Set(choices.map(choice => choice.conversationId))]
     .filter(
       id =>
-        id !== NOTES_CONVERSATION_ID && canWriteInConversation(services, id),
+        id !== NOTES_CONVERSATION_ID &&
+        !services.composer.getContentRestriction(id),
     )
     .flatMap(id => choices.filter(choice => choice.conversationId === id));
 }

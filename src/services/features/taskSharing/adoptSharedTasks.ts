@@ -8,7 +8,11 @@ import { isBeforePosition } from '../cases/statusChanges';
 import { isHandoverMessage } from '../handovers/handoverModel';
 import { adoptMessageCopy } from '../sharedState/messageCopies';
 import type { TaskServices } from '../tasks/tasks';
-import { isTaskMessage, type TaskMessage } from '../tasks/taskState';
+import {
+  isOpenTask,
+  isTaskMessage,
+  type TaskMessage,
+} from '../tasks/taskState';
 import { mergeTaskCopy } from './mergeTaskCopy';
 
 type SharedTasks = PayloadOf<'shared_tasks'>;
@@ -59,13 +63,14 @@ function restateTask(
 }
 
 /**
- * A task that this device has followed in the log without a gap never changes. Returns whether this device has a later
- * step than `copy`, as it can after a restore of the server.
+ * A task that this device has followed without a gap only gains reviewed steps, which a restore of the server can have
+ * removed from the log. Returns whether this device has a later step than `copy`.
  */
 function adoptTaskCopy(
   services: TaskServices,
   origin: AuthorizedOrigin,
   copy: TaskCopy,
+  isReviewed: boolean,
 ): boolean {
   const { gaps, timelines } = services;
   const { conversationId } = origin;
@@ -79,8 +84,9 @@ function adoptTaskCopy(
     return false;
   }
   const lastSentAt = copy.steps.at(-1)?.sentAt ?? 0;
-  const laterStepCount = stored.content.steps.filter(
-    step => !step.isStale && step.sentAt > lastSentAt,
+  const appliedSteps = stored.content.steps.filter(step => !step.isStale);
+  const laterStepCount = appliedSteps.filter(
+    step => step.sentAt > lastSentAt,
   ).length;
   // An earlier copy had only the latest steps, so those between them and a much older `copy` are unknown.
   const isReplaceableCopy =
@@ -88,6 +94,13 @@ function adoptTaskCopy(
     laterStepCount < MAX_SHARED_STEP_COUNT;
   if (isReplaceableCopy || gaps.isEntryOutOfDate(stored)) {
     restateTask(services, origin, stored, copy);
+  } else if (isReviewed && lastSentAt > (appliedSteps.at(-1)?.sentAt ?? 0)) {
+    restateTask(
+      services,
+      origin,
+      { ...stored, sharedBy: origin.senderId },
+      copy,
+    );
   }
   return laterStepCount > 0;
 }
@@ -107,8 +120,8 @@ function adoptHandoverState(
 }
 
 function adoptDeletion(
-  { gaps, payloads, timelines }: TaskServices,
-  { conversationId, senderId, isManager }: AuthorizedOrigin,
+  { userId, gaps, payloads, tasks, timelines }: TaskServices,
+  { conversationId, senderId, sentAt, isManager }: AuthorizedOrigin,
   messageId: string,
 ): void {
   const stored = timelines.findMessage(conversationId, messageId);
@@ -117,6 +130,12 @@ function adoptDeletion(
     gaps.isEntryOutOfDate(stored);
   if (stored && (stored.sharedBy === senderId || (isManager && isRestatable))) {
     timelines.replaceMessage(payloads.createTombstone(stored, 'admin'));
+    if (isOpenTask(stored) && stored.content.assigneeId === userId) {
+      tasks.notices.appendNotice(stored, sentAt, {
+        kind: 'task_deleted',
+        actorId: senderId,
+      });
+    }
   }
 }
 
@@ -149,11 +168,17 @@ function adoptCaseOwner(
 export function adoptSharedTasks(
   services: TaskServices,
   origin: AuthorizedOrigin,
-  { tasks, handovers, deletedMessageIds, caseOwners }: SharedTasks,
+  {
+    tasks,
+    handovers,
+    deletedMessageIds,
+    caseOwners,
+    isReviewed = false,
+  }: SharedTasks,
 ): string[] {
   const supersededIds: string[] = [];
   for (const copy of tasks) {
-    if (adoptTaskCopy(services, origin, copy)) {
+    if (adoptTaskCopy(services, origin, copy, isReviewed)) {
       supersededIds.push(copy.messageId);
     }
   }

@@ -29,7 +29,7 @@ export const taskSharingDefinitions: DefinitionsOf<
 
     applyAction(services, origin, action) {
       const { conversationId, senderId } = origin;
-      const { queueSharedTasks } = services.taskSharing;
+      const { confirmTask, queueSharedTasks } = services.taskSharing;
       const isOwn = senderId === services.userId;
       if (
         isOwn &&
@@ -40,7 +40,9 @@ export const taskSharingDefinitions: DefinitionsOf<
       if ((!isOwn || action.isReviewed) && canAdoptCopies(services, origin)) {
         const supersededIds = adoptSharedTasks(services, origin, action);
         if (action.isReviewed && !isOwn) {
-          queueSharedTasks(conversationId, supersededIds);
+          supersededIds.forEach(messageId =>
+            confirmTask({ conversationId, messageId }),
+          );
         }
       }
     },

@@ -78,9 +78,6 @@ export function startTaskAnnouncements(
   >,
   notices: TaskNotices,
 ): Projection {
-  /** The user's open task that the current `delete` has erased. A tombstone does not name who deleted it. */
-  let deletedTask: TaskMessage | null = null;
-
   function announceStep(task: TaskMessage, step: TaskStep): void {
     const { conversationId, messageId } = task;
     const event = findTaskEvent(userId, task, step);
@@ -113,22 +110,9 @@ export function startTaskAnnouncements(
     }
   }
 
-  payloadApplier.onMessageAction(appliedAction => {
-    const { origin, action } = appliedAction;
-    const { senderId, sentAt } = origin;
-    const task = deletedTask;
-    deletedTask = null;
-    if (action.kind === 'update_task' && contacts.isBlocked(senderId)) {
-      eraseBlockedNote(appliedAction);
-    } else if (
-      action.kind === 'delete' &&
-      action.targetMessageId === task?.messageId &&
-      senderId !== userId
-    ) {
-      notices.appendNotice(task, sentAt, {
-        kind: 'task_deleted',
-        actorId: senderId,
-      });
+  payloadApplier.onMessageAction(({ origin, action }) => {
+    if (action.kind === 'update_task' && contacts.isBlocked(origin.senderId)) {
+      eraseBlockedNote({ origin, action });
     }
   });
 
@@ -137,18 +121,13 @@ export function startTaskAnnouncements(
       notices.trackDroppedAction(entry, index, ALERTING_DROPPED_ACTIONS),
 
     applyMessageChange({ previous, message }) {
-      if (!isTaskMessage(previous)) {
-        return;
-      }
-      const { status, assigneeId, steps } = previous.content;
-      if (isTaskMessage(message)) {
+      if (isTaskMessage(previous) && isTaskMessage(message)) {
+        const { steps } = previous.content;
         message.content.steps
           .filter(step => !steps.some(other => isSameStep(other, step)))
           .forEach(step =>
             timelines.runAfterProjections(() => announceStep(message, step)),
           );
-      } else if (status === 'open' && assigneeId === userId) {
-        deletedTask = previous;
       }
     },
   };

@@ -36,6 +36,11 @@ export const isTaskMessage = (
   message: MessageEntry | null | undefined,
 ): message is TaskMessage => message?.content.kind === 'task';
 
+export const isOpenTask = (
+  message: MessageEntry | null | undefined,
+): message is TaskMessage & { readonly content: { readonly status: 'open' } } =>
+  isTaskMessage(message) && message.content.status === 'open';
+
 export const isSameStep = (
   left: Pick<TaskStep, 'senderId' | 'order'>,
   right: Pick<TaskStep, 'senderId' | 'order'>,

@@ -6,9 +6,10 @@ import type { MessageRef, TimelineRef } from '../../messaging/model/types';
 import type { SendOptions } from '../../messaging/sending/composer';
 import type { CaseServices } from '../cases/caseServices';
 import { startTaskAnnouncements } from './taskAnnouncements';
+import { startTaskDeletion } from './taskDeletion';
 import { createTaskIndex, getTaskOwnerId, type OpenTask } from './taskIndex';
 import { createTaskNotices } from './taskNotices';
-import { findClosingStep, type Task } from './taskState';
+import { findClosingStep, type Task, type TaskMessage } from './taskState';
 
 export type TaskFilter = 'mine' | 'unassigned' | 'all';
 
@@ -25,29 +26,33 @@ export function createTasks(services: CaseServices) {
   const listOtherUserIds = (userIds: readonly (string | null)[]) =>
     [...new Set(userIds)].flatMap(id => (id && id !== userId ? id : []));
 
+  function queueChange(task: TaskMessage, change: TaskChange): void {
+    const { conversationId, messageId, senderId, content } = task;
+    store.runTransaction(() => {
+      changes.emitEvent({ conversationId, messageId, change });
+      composer.sendAction(conversationId, {
+        kind: 'update_task',
+        targetMessageId: messageId,
+        change,
+        // The author has the reminder of an unassigned task, and a closed app removes it only after a wake.
+        mentionedUserIds: listOtherUserIds([
+          getTaskOwnerId(services, conversationId, content) ??
+            (content.dueAt === null ? null : senderId),
+          'assigneeId' in change ? (change.assigneeId ?? senderId) : null,
+        ]),
+      });
+    });
+  }
+
   function changeTask(
     ref: MessageRef,
     getChange: (task: Task) => TaskChange | false | undefined,
   ): void {
     const task = index.findTask(ref);
     const change = task && getChange(task.content);
-    if (!change) {
-      return;
+    if (change) {
+      queueChange(task, change);
     }
-    const { assigneeId, dueAt } = task.content;
-    store.runTransaction(() => {
-      changes.emitEvent({ ...ref, change });
-      composer.sendAction(ref.conversationId, {
-        kind: 'update_task',
-        targetMessageId: ref.messageId,
-        change,
-        // The author has the reminder of an unassigned task, and a closed app removes it only after a wake.
-        mentionedUserIds: listOtherUserIds([
-          assigneeId ?? (dueAt === null ? null : task.senderId),
-          'assigneeId' in change ? (change.assigneeId ?? task.senderId) : null,
-        ]),
-      });
-    });
   }
 
   const closeTask = (type: 'complete' | 'cancel', ref: MessageRef, note = '') =>
@@ -60,6 +65,9 @@ export function createTasks(services: CaseServices) {
     ...index,
     notices,
     announcementProjection: startTaskAnnouncements(services, notices),
+    deletionProjection: startTaskDeletion(services, notices, task =>
+      queueChange(task, { type: 'cancel', note: '' }),
+    ),
     /** Fires inside the transaction, before the change is queued. */
     onWillChange: changes.addListener,
     getOwnerId,

@@ -1,0 +1,38 @@
+import { createGroup, syncDevices } from '../../../dev/headless/scenarios';
+import { getMainTimeline } from '../../../src/services/messaging/model/refs';
+import { reconnectDevices, setUpRestorableServer } from '../restore/support';
+import { expectTask } from './support';
+
+const { createDevices, createBackup, restoreBackup } = setUpRestorableServer();
+
+test('confirming a task after a restore gives every member the step that the log has lost', async () => {
+  const members = await createDevices('Alice', 'Bob', 'Carol');
+  const [alice, bob, carol] = members;
+  const conversationId = await createGroup(alice, 'Ward 7', [bob, carol]);
+  const ref = {
+    conversationId,
+    messageId: bob.session.tasks.sendTask(getMainTimeline(conversationId), {
+      text: 'Give gentamicin',
+    }),
+  };
+  const listMarks = () =>
+    members.map(({ session: { gaps, tasks } }) =>
+      gaps.isEntryOutOfDate(tasks.findTask(ref)),
+    );
+  await syncDevices(conversationId, members);
+  const dumpPath = await createBackup();
+  carol.setOnline(false);
+  bob.session.tasks.completeTask(ref);
+  await syncDevices(conversationId, [alice, bob]);
+  await restoreBackup(dumpPath);
+  await reconnectDevices(conversationId, members);
+  await syncDevices(conversationId, members);
+  expect(listMarks()).toEqual([true, true, false]);
+  expectTask([carol], ref, { status: 'open' });
+
+  bob.session.taskSharing.confirmTask(ref);
+  await syncDevices(conversationId, members);
+  await syncDevices(conversationId, members);
+  expectTask(members, ref, { status: 'completed' });
+  expect(listMarks()).toEqual([false, false, false]);
+});
