@@ -12,6 +12,7 @@ export function createRandom(streamName: string) {
     min + Math.floor(getFraction() * (max - min + 1));
 
   return {
+    getFraction,
     getInteger,
     getBoolean: (probability = 0.5) => getFraction() < probability,
     pickItem: <Item>(items: readonly Item[]): Item | undefined =>

@@ -1,20 +1,27 @@
+import { PAYLOAD_KINDS } from '@wardline/protocol';
+import { checkDevices, traceCheck } from './checkDevices';
 import { createCounters } from './counters';
-import { recordWarning } from './environment/environment';
+import { recordUnexplainedError } from './environment/environment';
 import { createKeyRecorder } from './environment/keyRecorder';
 import { startServerCluster } from './environment/serverCluster';
+import { createTrace } from './environment/trace';
 import { createVirtualClock } from './environment/virtualClock';
-import { findViolations } from './model/findViolations';
+import {
+  approveRequests,
+  createCommunity,
+  requestAdmission,
+} from './features/communities';
+import type { Checker, Violation } from './model/checker';
 import { createHistory } from './model/history';
-import type { Observation } from './model/observation';
-import { installLogArchive, readLog } from './model/serverLog';
-import { observeDevice } from './observeDevice';
 import { createRandom } from './random';
 import { connectByInvite, registerDevice } from './schedule/accountOperations';
-import { waitForServers } from './schedule/faultOperations';
 import { createGroup } from './schedule/groupOperations';
+import { listProbePhases } from './schedule/probeConversations';
 import { ROUND_OPERATION_COUNT, runRound } from './schedule/runRound';
+import { waitForServers } from './schedule/serverOperations';
 import {
   listActors,
+  type Operation,
   runUserAction,
   type Simulation,
 } from './schedule/simulation';
@@ -22,6 +29,14 @@ import { waitForQuiescence } from './schedule/waitForQuiescence';
 
 const USER_COUNT = 7;
 const INITIAL_GROUP_COUNT = 3;
+const INITIAL_JOIN_REQUEST_COUNT = 5;
+
+export interface SimulationOptions {
+  readonly seed: number;
+  readonly operationCount: number;
+  /** Written only when the run fails. */
+  readonly tracePath: string;
+}
 
 /** The devices reach quiescence after each phase. */
 type Phase = (simulation: Simulation) => unknown;
@@ -36,97 +51,160 @@ const registerUsers: Phase = simulation => {
 const connectUsers: Phase = simulation =>
   listActors(simulation).forEach((invitee, index, actors) => {
     for (const inviter of [actors.at(index - 1)!, actors.at(index - 2)!]) {
-      void runUserAction(simulation, invitee.device, () =>
-        connectByInvite(simulation, invitee, inviter),
-      );
+      void runUserAction(invitee, () => connectByInvite(invitee, inviter));
     }
   });
 
-const createGroups: Phase = simulation => {
-  for (let index = 0; index < INITIAL_GROUP_COUNT; index++) {
-    void createGroup(
-      simulation,
-      createRandom(`${simulation.seed}/group/${index}`),
-    );
-  }
-};
+const repeatOperation =
+  (startOperation: Operation, count: number): Phase =>
+  simulation => {
+    for (let index = 0; index < count; index++) {
+      void startOperation(
+        simulation,
+        createRandom(`${simulation.seed}/setup/${index}`),
+      );
+    }
+  };
+
+const SETUP_PHASES = [
+  registerUsers,
+  connectUsers,
+  repeatOperation(createGroup, INITIAL_GROUP_COUNT),
+  repeatOperation(createCommunity, 1),
+  repeatOperation(requestAdmission, INITIAL_JOIN_REQUEST_COUNT),
+  repeatOperation(approveRequests, 1),
+];
 
 /** Opening a conversation fetches the receipts of its older messages. */
 const openAllConversations: Phase = simulation => {
-  for (const { device, session } of listActors(simulation)) {
-    for (const conversationId of session.conversations.conversationIds.get()) {
-      void runUserAction(simulation, device, () =>
-        session.delivery.refreshReceipts(conversationId),
-      );
+  for (const actor of listActors(simulation)) {
+    const { conversations, delivery } = actor.session;
+    for (const conversationId of conversations.conversationIds.get()) {
+      void runUserAction(actor, () => delivery.refreshReceipts(conversationId));
     }
   }
 };
 
-async function observeSimulation({
-  cluster,
-  devices,
-  history,
-  keyRecorder,
-}: Simulation): Promise<Observation> {
-  devices.forEach(device => device.stopApp());
-  const log = await readLog(cluster.database);
-  const conversationIds = new Set(
-    [...log, ...history.messages].map(({ conversationId }) => conversationId),
+function countCommittedKinds({ loggedMessages }: Checker) {
+  const commitsByKind = Map.groupBy(
+    loggedMessages,
+    ({ plaintext }) => plaintext?.payload.kind as string,
   );
-  return {
-    history,
-    log,
-    holdersByKey: keyRecorder.holdersByKey,
-    devices: await Array.fromAsync(
-      devices.filter(device => device.identity),
-      device => observeDevice(device, conversationIds),
-    ),
-  };
+  return Object.fromEntries(
+    [...PAYLOAD_KINDS.keys()]
+      .sort()
+      .map(kind => [kind, commitsByKind.get(kind)?.length ?? 0]),
+  );
 }
 
-/** Shows how much of the schedule had an effect. */
-function countOutcomes({
-  history,
-  log,
-  devices,
-}: Observation): Record<string, number> {
-  const { incrementCount, getCounts } = createCounters();
-  history.messages.forEach(message =>
-    incrementCount(`${message.outcome}_messages`),
+/** Shows how much of the schedule had an effect, and how much the last check compared. */
+function countOutcomes({ history, log, loggedMessages, outcomes }: Checker) {
+  history.requests.forEach(({ outcome }) =>
+    outcomes.incrementCount(`${outcome}_requests`),
   );
-  log.forEach(row =>
-    incrementCount(`logged_${row.control?.action.type ?? 'messages'}`),
-  );
-  for (const { timelines, releasedMessageIds } of devices) {
-    releasedMessageIds.forEach(() => incrementCount('released_messages'));
-    for (const { isUnsent, failure, photos } of [
-      ...timelines.values(),
-    ].flat()) {
-      incrementCount(
-        isUnsent ? `unsent_${failure ?? 'queued'}` : 'checked_bubbles',
-      );
-      photos.forEach(photo => photo && incrementCount('checked_photos'));
+  log.branches
+    .at(-1)!
+    .forEach(row =>
+      outcomes.incrementCount(
+        `logged_${row.control?.action.type ?? 'messages'}`,
+      ),
+    );
+  loggedMessages
+    .filter(message => message.isLost)
+    .forEach(() => outcomes.incrementCount('messages_lost_in_restores'));
+  return outcomes.getCounts();
+}
+
+/** Checks the devices after each round and each probe, and stops at the first failure, which keeps the trace short. */
+async function runSchedule(simulation: Simulation, operationCount: number) {
+  const { errors, faults } = simulation;
+  const operations = createCounters();
+  const violations: Violation[] = [];
+  const hasFailed = () =>
+    violations.length + Object.keys(errors.getCounts()).length > 0;
+
+  async function runPhases(phases: readonly Phase[]): Promise<void> {
+    for (const runPhase of phases) {
+      if (hasFailed()) {
+        return;
+      }
+      await runPhase(simulation);
+      for (const { conversationId, description } of await waitForQuiescence(
+        simulation,
+      )) {
+        if (conversationId) {
+          violations.push({
+            kind: 'stuck',
+            subjectId: conversationId,
+            description: `${description} conversationId=${conversationId}`,
+          });
+        } else {
+          recordUnexplainedError(simulation, 'schedule', description);
+        }
+      }
     }
   }
-  return getCounts();
+
+  const rounds: Phase[][] = [];
+  for (let index = 0; index < operationCount; index += ROUND_OPERATION_COUNT) {
+    rounds.push([
+      () => runRound(simulation, index, operationCount - index, operations),
+    ]);
+  }
+  const { sendingPhases, leavingPhases } = listProbePhases(
+    simulation,
+    violations,
+  );
+  let checker!: Checker;
+  await runPhases(SETUP_PHASES);
+  for (const phases of [...rounds, sendingPhases, leavingPhases]) {
+    await runPhases([...phases, openAllConversations]);
+    checker = await checkDevices(
+      simulation,
+      hasFailed() || !rounds.includes(phases),
+    );
+    violations.push(...checker.violations);
+    if (hasFailed()) {
+      traceCheck(simulation, checker);
+      violations.forEach(({ kind, description }) =>
+        simulation.trace.recordEvent('model', `violation:${kind}`, description),
+      );
+      break;
+    }
+  }
+  return {
+    hasFailed: hasFailed(),
+    violations,
+    operations: operations.getCounts(),
+    faults: faults.getCounts(),
+    payloads: countCommittedKinds(checker),
+    outcomes: countOutcomes(checker),
+    errors: errors.getCounts(),
+  };
 }
 
 /** Removes its processes, database and files before it resolves or rejects. `interruption` makes it reject. */
 export async function runSimulation(
-  seed: number,
-  operationCount: number,
+  { seed, operationCount, tracePath }: SimulationOptions,
   interruption: AbortSignal,
 ) {
   await using resources = new AsyncDisposableStack();
   const failure = new AbortController();
+  const clock = createVirtualClock();
+  const environment = {
+    clock,
+    trace: createTrace(clock),
+    errors: createCounters(),
+  };
   const simulation: Simulation = {
+    ...environment,
     seed,
     signal: AbortSignal.any([interruption, failure.signal]),
-    cluster: await startServerCluster(resources, error => failure.abort(error)),
-    clock: createVirtualClock(),
+    cluster: await startServerCluster(resources, environment, error =>
+      failure.abort(error),
+    ),
     keyRecorder: createKeyRecorder(),
     faults: createCounters(),
-    warnings: createCounters(),
     history: createHistory(),
     devices: [],
     pendingTasks: new Set(),
@@ -135,39 +213,26 @@ export async function runSimulation(
   resources.defer(() => simulation.devices.forEach(device => device.stopApp()));
   // As on iOS and Android, an unhandled rejection does not end the process.
   process.on('unhandledRejection', error =>
-    recordWarning(simulation, 'unhandled rejection', error),
+    recordUnexplainedError(simulation, 'unhandled_rejection', error),
   );
   process.on('uncaughtException', error =>
     failure.abort(new Error(`uncaught exception: ${error.stack}`)),
   );
-  await waitForServers(simulation);
-  await installLogArchive(simulation.cluster.database);
 
-  const operations = createCounters();
-  const phases = [registerUsers, connectUsers, createGroups];
-  for (let index = 0; index < operationCount; index += ROUND_OPERATION_COUNT) {
-    phases.push(() =>
-      runRound(simulation, index, operationCount - index, operations),
-    );
-  }
-  let pendingWork: string[] = [];
-  for (const runPhase of [...phases, openAllConversations]) {
-    await runPhase(simulation);
-    pendingWork = await waitForQuiescence(simulation);
-    if (pendingWork.length > 0) {
-      break;
+  let hasFailed = true;
+  try {
+    await waitForServers(simulation);
+    await simulation.cluster.database.installLogArchive();
+    const result = await runSchedule(simulation, operationCount);
+    simulation.signal.throwIfAborted();
+    ({ hasFailed } = result);
+    return result;
+  } finally {
+    if (hasFailed && !interruption.aborted) {
+      await simulation.trace.writeTrace(tracePath);
+      console.error(`trace: ${tracePath}`);
     }
   }
-
-  const observation = await observeSimulation(simulation);
-  return {
-    pendingWork,
-    violations: findViolations(observation),
-    operations: operations.getCounts(),
-    faults: simulation.faults.getCounts(),
-    outcomes: countOutcomes(observation),
-    warnings: simulation.warnings.getCounts(),
-  };
 }
 
 export type SimulationResult = Awaited<ReturnType<typeof runSimulation>>;

@@ -1,6 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import {
+  mkdtemp,
+  mkdtempDisposable,
+  readdir,
+  readFile,
+  rm,
+} from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text as readText } from 'node:stream/consumers';
@@ -8,10 +14,26 @@ import { waitUntil } from '../support/waitUntil';
 
 const RUN_TIMEOUT_MS = 600_000;
 
-function startSimulation(commandArguments, environment = {}) {
+/** Rejects a promise once the run has its handlers. */
+const REJECTING_MODULE = `data:text/javascript,
+  process.on('newListener', name =>
+    name === 'unhandledRejection' && setImmediate(() => Promise.reject(new Error('injected rejection'))));
+`;
+
+function startSimulation(
+  commandArguments,
+  environment = {},
+  nodeArguments = [],
+) {
   const child = spawn(
     process.execPath,
-    ['--import', 'tsx', join(__dirname, 'main.ts'), ...commandArguments],
+    [
+      ...nodeArguments,
+      '--import',
+      'tsx',
+      join(__dirname, 'main.ts'),
+      ...commandArguments,
+    ],
     {
       env: { ...process.env, ...environment },
       timeout: RUN_TIMEOUT_MS,
@@ -30,7 +52,7 @@ function parseCounts(stderr, label) {
 }
 
 test(
-  'no message is lost, duplicated, reordered, undecryptable, leaked or unannounced in a round with every kind of fault',
+  'every count is 0 after a round with every payload kind and every kind of fault',
   async () => {
     const { stdout, stderr, exitCode } = await startSimulation([
       '--seed',
@@ -48,6 +70,9 @@ test(
       undecryptable_message_count: 0,
       leaked_message_count: 0,
       missed_alert_count: 0,
+      diverged_state_count: 0,
+      stuck_conversation_count: 0,
+      unexplained_error_count: 0,
     });
     expect(Object.keys(parseCounts(stderr, 'faults'))).toEqual(
       expect.arrayContaining([
@@ -59,13 +84,17 @@ test(
         'clock_skews',
         'server_kills',
         'database_terminations',
+        'database_restores',
+        'long_absences',
       ]),
     );
     const outcomes = parseCounts(stderr, 'outcomes');
     expect(outcomes.logged_messages).toBeGreaterThan(200);
     expect(Object.keys(outcomes)).toEqual(
       expect.arrayContaining([
-        'checked_photos',
+        'checked_alerts',
+        'checked_files',
+        'checked_values',
         'logged_add_members',
         'logged_suspend_membership',
         'logged_approve_member',
@@ -74,6 +103,23 @@ test(
   },
   RUN_TIMEOUT_MS,
 );
+
+test('an unhandled rejection fails the run, which writes its trace', async () => {
+  await using directory = await mkdtempDisposable(
+    join(tmpdir(), 'wardline-trace-'),
+  );
+  const tracePath = join(directory.path, 'trace.log');
+  const { stdout, stderr, exitCode } = await startSimulation(
+    ['--operations', '1', '--trace', tracePath],
+    {},
+    ['--import', REJECTING_MODULE],
+  ).completion;
+
+  expect(exitCode).toBe(1);
+  expect(JSON.parse(stdout).unexplained_error_count).toBe(1);
+  expect(stderr).toContain(`trace: ${tracePath}`);
+  expect(await readFile(tracePath, 'utf8')).toContain('injected rejection');
+});
 
 test('an interrupted run removes its files and prints no result', async () => {
   const temporaryDirectory = await mkdtemp(

@@ -12,7 +12,7 @@ import {
   type Environment,
   InjectedStorageError,
   isInjectedStorageError,
-  recordWarning,
+  recordUnexplainedError,
 } from './environment';
 import { SERVER_URL } from './faultyNetwork';
 import { blankImageCodec } from './photos';
@@ -34,6 +34,11 @@ function observeCrypto(
   const keySealer = keyRecorder.observeKeySealer(deviceName, crypto.keySealer);
   return {
     ...crypto,
+    // No PIN is ever entered, so the cost of its hash would only slow each registration.
+    deriveScrypt: (password, salt, parameters) =>
+      clock.trackWork(
+        crypto.deriveScrypt(password, salt, { ...parameters, N: 2 }),
+      ),
     keySealer: {
       generateKeyPair: () => clock.trackWork(keySealer.generateKeyPair()),
       sealSecret: (...parameters) =>
@@ -91,7 +96,7 @@ export function createAppProcess(
         ...crashReporter,
         reportError(error) {
           if (isRunning && !isInjectedStorageError(error)) {
-            recordWarning(environment, 'crash report', error);
+            recordUnexplainedError(environment, deviceName, error);
           }
         },
       },

@@ -7,7 +7,11 @@ import type {
   Transport,
 } from '../../../src/platform';
 import type { Random } from '../random';
-import type { Environment } from './environment';
+import {
+  type Environment,
+  recordFault,
+  recordUnexplainedError,
+} from './environment';
 
 /** Never resolved: each request and socket goes to a randomly chosen server process. */
 export const SERVER_URL = 'http://wardline.invalid';
@@ -29,11 +33,19 @@ function getRequestId(text: string): string | undefined {
   return frame.requestId ?? frame.messageId ?? REQUEST_TYPES[frame.type];
 }
 
+/** Empty for an encrypted file. */
+function describeBody(body: string | Uint8Array = ''): string {
+  const text = typeof body === 'string' ? body : Buffer.from(body).toString();
+  return text.startsWith('{') ? text : '';
+}
+
 /** One device's link to the servers. It outlives the device's processes, so a stalled frame can arrive after a crash. */
 export function createFaultyNetwork(
-  { clock, cluster, faults, warnings }: Environment,
+  environment: Environment,
+  deviceName: string,
   random: Random,
 ) {
+  const { clock, cluster, trace } = environment;
   const createLink = () => ({
     activeFaults: new Set<LinkFault>(),
     stalledDeliveries: [] as (() => void)[],
@@ -54,14 +66,16 @@ export function createFaultyNetwork(
   function transmitMessage(
     unit: 'frames' | 'http_messages',
     direction: Direction,
+    description: string,
     deliver: () => void,
   ): boolean {
+    trace.recordEvent(deviceName, direction, description);
     function drawFault(fault: LinkFault, probability: number): boolean {
       const isDrawn =
         links[direction].activeFaults.has(fault) &&
         random.getBoolean(probability);
       if (isDrawn) {
-        faults.incrementCount(`${fault}_${unit}`);
+        recordFault(environment, deviceName, `${fault}_${unit}`);
       }
       return isDrawn;
     }
@@ -96,7 +110,9 @@ export function createFaultyNetwork(
     const { promise, resolve, reject } = Promise.withResolvers<HttpResponse>();
     const rejectRequest = () => reject(signal.reason);
     signal.addEventListener('abort', rejectRequest);
-    transmitMessage('http_messages', 'upstream', () => {
+    const route = `${request.method} ${request.url.replace(SERVER_URL, '')}`;
+    const description = `${route} ${describeBody(request.body)}`;
+    transmitMessage('http_messages', 'upstream', description, () => {
       const url = resolveUrl(request.url);
       if (!url) {
         return reject(
@@ -113,12 +129,17 @@ export function createFaultyNetwork(
         )
         .then(response => {
           if (response.status === 500) {
-            warnings.incrementCount(
-              `status 500: ${request.method} ${new URL(url).pathname}`,
+            recordUnexplainedError(
+              environment,
+              'server',
+              `status 500: ${route}`,
             );
           }
-          transmitMessage('http_messages', 'downstream', () =>
-            resolve(response),
+          transmitMessage(
+            'http_messages',
+            'downstream',
+            `${route} ${response.status} ${describeBody(response.body)}`,
+            () => resolve(response),
           );
         }, reject);
     });
@@ -143,22 +164,28 @@ export function createFaultyNetwork(
       pendingRequests.get(requestId)?.();
       pendingRequests.delete(requestId);
     }
-    function transmitFrame(direction: Direction, deliver: () => void): void {
-      if (!transmitMessage('frames', direction, deliver)) {
+    function transmitFrame(
+      direction: Direction,
+      text: string,
+      deliver: () => void,
+    ): void {
+      if (!transmitMessage('frames', direction, text, deliver)) {
         socketsWithDroppedFrames.add(socket);
       }
     }
 
     const socket = fetchTransport.openSocket(url, {
       onOpen() {
+        trace.recordEvent(deviceName, 'socket_opened', url);
         endRequest('open');
         deliverInOrder('downstream', handlers.onOpen);
       },
       onFrame(text) {
         endRequest(getRequestId(text));
-        transmitFrame('downstream', () => handlers.onFrame(text));
+        transmitFrame('downstream', text, () => handlers.onFrame(text));
       },
       onClose() {
+        trace.recordEvent(deviceName, 'socket_closed', url);
         isClosed = true;
         pendingRequests.keys().forEach(requestId => endRequest(requestId));
         deliverInOrder('downstream', handlers.onClose);
@@ -166,7 +193,7 @@ export function createFaultyNetwork(
     });
     return {
       sendFrame: text =>
-        transmitFrame('upstream', () => {
+        transmitFrame('upstream', text, () => {
           const requestId = getRequestId(text);
           if (requestId && !isClosed && !pendingRequests.has(requestId)) {
             pendingRequests.set(requestId, clock.beginWork());
@@ -178,6 +205,7 @@ export function createFaultyNetwork(
   }
 
   function endFault(direction: Direction, fault: LinkFault): void {
+    trace.recordEvent(deviceName, 'link_fault_ended', { direction, fault });
     links[direction].activeFaults.delete(fault);
     if (fault === 'stalled') {
       links[direction].stalledDeliveries

@@ -5,6 +5,7 @@ import type { KeySealer } from '../../../src/platform';
 export function createKeyRecorder() {
   /** Maps a base64 key to device names. */
   const holdersByKey = new Map<string, Set<string>>();
+  const keysByEpoch = new Map<string, Set<string>>();
   const ownersByPrekey = new Map<string, string>();
 
   function recordKey(deviceName: string, key: string): void {
@@ -16,7 +17,20 @@ export function createKeyRecorder() {
 
   return {
     holdersByKey,
-    recordKey,
+    keysByEpoch,
+
+    recordEpochKey(
+      deviceName: string,
+      conversationId: string,
+      { epoch, key }: { epoch: number; key: string },
+    ): void {
+      const epochId = `${conversationId}/${epoch}`;
+      recordKey(deviceName, key);
+      keysByEpoch.set(
+        epochId,
+        (keysByEpoch.get(epochId) ?? new Set<string>()).add(key),
+      );
+    },
 
     /** A secret that is sealed to a device's prekey counts as held, whether or not the server delivers the copy. */
     observeKeySealer: (

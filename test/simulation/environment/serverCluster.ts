@@ -1,18 +1,24 @@
 import { type ChildProcess, fork } from 'node:child_process';
-import { once } from 'node:events';
+import { on, once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { build } from 'esbuild';
-import { Client } from 'pg';
-import { createTestDatabase } from '../../support/testServer';
+import { isDatabaseUnavailable } from '../../../server/src/database/connection';
+import { type Environment, recordUnexplainedError } from './environment';
 import type { ServerCommand, ServerReport } from './serverProcess';
+import { createSimulationDatabase } from './simulationDatabase';
 
 const SERVER_COUNT = 2;
 const RETAINED_OUTPUT_LENGTH = 4000;
+const CLOCK_UPDATE_INTERVAL_MS = 3000;
+const ERROR_LOG_LEVEL = 50;
+/** A terminated connection, and a database that accepts none during its backup. */
+const INJECTED_SQLSTATES = ['57P01', '55000'];
 
 interface ServerProcess {
   readonly child: ChildProcess;
+  readonly exit: Promise<void>;
   /** Null until the process listens. */
   url: string | null;
 }
@@ -30,22 +36,32 @@ async function bundleServer(outputDirectory: string): Promise<string> {
   return bundlePath;
 }
 
+function isUnexplainedLogLine(line: string): boolean {
+  const { level, err: error } = JSON.parse(line);
+  return (
+    level >= ERROR_LOG_LEVEL &&
+    !!error &&
+    !isDatabaseUnavailable(error) &&
+    !INJECTED_SQLSTATES.includes(error.code)
+  );
+}
+
 /** Server processes on loopback that share one new database and media directory. `resources` removes all of them. */
 export async function startServerCluster(
   resources: AsyncDisposableStack,
+  environment: Pick<Environment, 'clock' | 'errors' | 'trace'>,
   onUnexpectedExit: (error: Error) => void,
 ) {
-  const databaseUrl = resources.use(await createTestDatabase()).url;
+  const { clock, trace } = environment;
+  const database = await createSimulationDatabase(resources);
   const workDirectory = await mkdtemp(join(tmpdir(), 'wardline-simulation-'));
   resources.defer(() => rm(workDirectory, { recursive: true, force: true }));
   const bundlePath = await bundleServer(workDirectory);
-  const database = new Client(databaseUrl);
-  await database.connect();
-  resources.defer(() => database.end());
 
   const servers = new Set<ServerProcess>();
   const codesByPhone = new Map<string, string>();
-  let clockOffsetMs = 0;
+  let commandCount = 0;
+  let isReachable = true;
 
   function startServer(): void {
     const child = fork(bundlePath, {
@@ -55,13 +71,11 @@ export async function startServerCluster(
       silent: true,
       env: {
         ...process.env,
-        DATABASE_URL: databaseUrl,
+        DATABASE_URL: database.getUrl(),
         MEDIA_DIRECTORY: join(workDirectory, 'media'),
-        CLOCK_OFFSET_MS: String(clockOffsetMs),
+        CLOCK_OFFSET_MS: String(clock.getElapsedMs()),
       },
     });
-    const server: ServerProcess = { child, url: null };
-    servers.add(server);
     let output = '';
     for (const stream of [child.stdout!, child.stderr!]) {
       stream.on(
@@ -72,8 +86,12 @@ export async function startServerCluster(
     child.on('message', (report: ServerReport) => {
       if (report.type === 'listening') {
         server.url = report.url;
-      } else {
+      } else if (report.type === 'code') {
         codesByPhone.set(report.phone, report.code);
+      } else if (report.type === 'log' && isUnexplainedLogLine(report.line)) {
+        recordUnexplainedError(environment, 'server', report.line);
+      } else if (report.type === 'log') {
+        trace.recordEvent('server', 'log', report.line);
       }
     });
     const exit = once(child, 'close').then(([exitCode]) => {
@@ -85,49 +103,89 @@ export async function startServerCluster(
         );
       }
     });
-    resources.defer(() => {
-      killServer(server);
-      return exit;
-    });
+    const server: ServerProcess = { child, exit, url: null };
+    servers.add(server);
+    resources.defer(() => killServer(server));
   }
 
-  function killServer(server: ServerProcess): void {
+  function killServer(server: ServerProcess): Promise<void> {
     servers.delete(server);
     server.child.kill('SIGKILL');
+    return server.exit;
   }
 
-  const listUrls = () => [...servers].flatMap(server => server.url ?? []);
+  async function sendCommand(
+    { child }: ServerProcess,
+    command: ServerCommand,
+  ): Promise<void> {
+    const commandId = commandCount++;
+    // A failed send means that the process has ended, which its `close` event reports.
+    child.send({ ...command, commandId }, () => {});
+    for await (const [report] of on(child, 'message', { close: ['close'] })) {
+      if (report.commandId === commandId) {
+        trace.recordEvent('server', 'command', { ...report, ...command });
+        return report.error
+          ? recordUnexplainedError(environment, 'server', report.error)
+          : undefined;
+      }
+    }
+  }
+
+  const broadcastCommand = (command: ServerCommand) =>
+    Promise.all([...servers].map(server => sendCommand(server, command)));
+
+  /** The servers' time is the real time plus the virtual time. */
+  function updateClocks(): void {
+    const command: ServerCommand = {
+      type: 'set_clock',
+      clockOffsetMs: clock.getElapsedMs(),
+    };
+    servers.forEach(({ child }) => child.send(command, () => {}));
+    clock.startTimer(updateClocks, CLOCK_UPDATE_INTERVAL_MS);
+  }
 
   Array.from({ length: SERVER_COUNT }, startServer);
+  updateClocks();
 
   return {
     database,
+    workDirectory,
     /** The latest registration code of each number. */
     codesByPhone,
-    listUrls,
-    isReady: () => listUrls().length === SERVER_COUNT,
+    /** The processes that devices can reach. */
+    listUrls: () =>
+      isReachable ? [...servers].flatMap(server => server.url ?? []) : [],
+    isReady: () => servers.values().every(server => server.url),
+    getWallTimeMs: () => Date.now() + clock.getElapsedMs(),
+
+    setReachable(value: boolean): void {
+      isReachable = value;
+    },
 
     /** Sends SIGKILL to the process at `url` and starts its replacement. */
     replaceServer(url: string): void {
-      killServer([...servers].find(server => server.url === url)!);
+      void killServer([...servers].find(server => server.url === url)!);
       startServer();
     },
 
-    /** Resolves to the number of terminated connections. */
-    async terminateConnections(): Promise<number> {
-      const { rows } = await database.query(`
-        select pg_terminate_backend(pid) from pg_stat_activity
-        where datname = current_database() and usename = current_user and pid <> pg_backend_pid()
-      `);
-      return rows.length;
+    /** Shuts every process down, and starts new ones on the backup. */
+    async restoreBackup(): Promise<void> {
+      await broadcastCommand({ type: 'close' });
+      await Promise.all([...servers].map(killServer));
+      await database.restoreBackup();
+      codesByPhone.clear();
+      Array.from({ length: SERVER_COUNT }, startServer);
     },
 
-    advanceTime(durationMs: number): void {
-      clockOffsetMs += durationMs;
-      const command: ServerCommand = { clockOffsetMs };
-      // A failed send means that the process has ended, which its `close` event reports.
-      servers.forEach(({ child }) => child.send(command, () => {}));
-    },
+    runOperatorCommand: (name: string, operand = '') =>
+      sendCommand([...servers][0]!, {
+        type: 'run_operator_command',
+        name,
+        operand,
+      }),
+
+    /** The job runner's schedule follows real time, so skipped days need this call. */
+    runRetention: () => broadcastCommand({ type: 'run_retention' }),
   };
 }
 

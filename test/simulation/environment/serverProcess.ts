@@ -1,14 +1,21 @@
 import { startDevServer } from '../../../dev/server/startDevServer';
 import { isDatabaseUnavailable } from '../../../server/src/database/connection';
+import { COMMANDS } from '../../../server/src/operator/commands';
 import { runRetention } from '../../../server/src/retention/runRetention';
 import { createLogger } from '../../../server/src/runtime/logger';
 
-export interface ServerCommand {
-  readonly clockOffsetMs: number;
-}
-export type ServerReport =
-  | { readonly type: 'listening'; readonly url: string }
-  | { readonly type: 'code'; readonly phone: string; readonly code: string };
+export type ServerCommand = Readonly<
+  | { type: 'set_clock'; clockOffsetMs: number }
+  | { type: 'run_retention' }
+  | { type: 'close' }
+  | { type: 'run_operator_command'; name: string; operand: string }
+>;
+export type ServerReport = Readonly<
+  | { type: 'listening'; url: string }
+  | { type: 'code'; phone: string; code: string }
+  | { type: 'log'; line: string }
+  | { type: 'result'; commandId: number; output?: unknown; error?: string }
+>;
 
 const sendReport = (report: ServerReport) => process.send!(report);
 let clockOffsetMs = Number(process.env.CLOCK_OFFSET_MS);
@@ -18,7 +25,9 @@ const startingServer = startDevServer({
   mediaDirectory: process.env.MEDIA_DIRECTORY!,
   limits: { databasePoolSize: 5, databaseConnectTimeoutMs: 60_000 },
   clock: { getWallTimeMs: () => Date.now() + clockOffsetMs },
-  logger: createLogger('error'),
+  logger: createLogger('warn', {
+    write: line => sendReport({ type: 'log', line: line.trim() }),
+  }),
   codeDelivery: {
     isVoiceAvailable: false,
     deliverCode: async ({ phone, code }) =>
@@ -26,14 +35,38 @@ const startingServer = startDevServer({
   },
 });
 
+/** Repeats the command while the pool hands out connections that the schedule has terminated. */
+async function runCommand(
+  command: Exclude<ServerCommand, { type: 'set_clock' }>,
+): Promise<unknown> {
+  const { context, codeDelivery, close } = await startingServer;
+  if (command.type === 'close') {
+    return close();
+  }
+  try {
+    return await (command.type === 'run_retention'
+      ? runRetention(context)
+      : COMMANDS.find(({ name }) => name === command.name)!.runCommand(
+          { ...context, codeDelivery, options: { yes: true } },
+          command.operand,
+        ));
+  } catch (error) {
+    return isDatabaseUnavailable(error)
+      ? runCommand(command)
+      : Promise.reject(error);
+  }
+}
+
 void startingServer.then(({ url }) => sendReport({ type: 'listening', url }));
 process.on('disconnect', () => process.exit());
-process.on('message', async (command: ServerCommand) => {
-  clockOffsetMs = command.clockOffsetMs;
-  // The job runner's schedule follows real time, so the retention run that the skipped time includes is started here.
-  await runRetention((await startingServer).context).catch(error => {
-    if (!isDatabaseUnavailable(error)) {
-      throw error;
-    }
-  });
-});
+process.on(
+  'message',
+  ({ commandId, ...command }: ServerCommand & { commandId: number }) =>
+    command.type === 'set_clock'
+      ? (clockOffsetMs = command.clockOffsetMs)
+      : runCommand(command).then(
+          output => sendReport({ type: 'result', commandId, output }),
+          error =>
+            sendReport({ type: 'result', commandId, error: error.stack }),
+        ),
+);

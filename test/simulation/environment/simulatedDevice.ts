@@ -1,33 +1,56 @@
 import type { MemberIdentity } from '@wardline/protocol';
 import {
   createMemoryDisk,
+  type MemoryDisk,
   type StorageWrite,
 } from '../../../dev/standIns/memoryDisk';
 import { createMemorySystemNotifications } from '../../../dev/standIns/systemNotifications';
 import type { Session } from '../../../src/bootstrap/session';
+import type { SystemNotification } from '../../../src/platform';
 import { updateLockState } from '../../../src/redux/features/lockSlice';
 import { replacePreferences } from '../../../src/redux/features/preferencesSlice';
-import type { PostedNotification } from '../model/observation';
+
+import { createDeviceRecords } from '../model/observation';
 import { createRandom, type Random } from '../random';
 import { type AppProcess, createAppProcess } from './appProcess';
-import { type Environment, InjectedStorageError } from './environment';
+import {
+  type Environment,
+  InjectedStorageError,
+  recordFault,
+} from './environment';
 import { createFaultyNetwork, type FaultyNetwork } from './faultyNetwork';
 
 const MAX_RESTART_DELAY_MS = 5000;
 
+function copyDisk(disk: MemoryDisk): MemoryDisk {
+  const copy = createMemoryDisk();
+  disk
+    .listEntries()
+    .forEach(({ area, key, value }) => copy.writeValue(area, key, value));
+  return copy;
+}
+
 /** A device with one installation of the app. Its disk, network and clock outlive the app's processes. */
 export class SimulatedDevice {
   readonly network: FaultyNetwork;
-  /** The messages that this device has shown as failed, or whose upload has failed. */
-  readonly releasedMessageIds = new Set<string>();
-  readonly postedNotifications: PostedNotification[] = [];
-  readonly seenMessageIds = new Set<string>();
+  /** The name of the device that registered its identity. After a transfer, that is an earlier one. */
+  identityName: string;
+  records = createDeviceRecords();
   disk = createMemoryDisk();
+  /** Set when a wipe starts, so that the model can still check what the device had received. */
+  diskBeforeWipe: MemoryDisk | null = null;
   process!: AppProcess;
   /** Null until registration is complete. */
   identity: MemberIdentity | null = null;
-  /** Set when the user starts to register another device. */
+  /** Set when the user starts to register another device or to delete the account. */
   isReplaced = false;
+  /** It was registered when the latest backup was made. */
+  isInBackup = false;
+  /** A restore may have removed its session. */
+  isSessionLost = false;
+  /** An absent device is offline, and its user does nothing. */
+  isAbsent = false;
+  isTransferring = false;
   clockSkewMs = 0;
   /** Selects the writes that fail. Null while the disk has space. */
   isWriteRejected: ((write: StorageWrite) => boolean) | null = null;
@@ -46,8 +69,9 @@ export class SimulatedDevice {
     readonly name: string,
     readonly phone: string,
   ) {
+    this.identityName = name;
     this.random = createRandom(`${environment.seed}/device/${name}`);
-    this.network = createFaultyNetwork(environment, this.random);
+    this.network = createFaultyNetwork(environment, name, this.random);
   }
 
   /** Null unless the app is running and registered. */
@@ -57,57 +81,62 @@ export class SimulatedDevice {
       : null;
   }
 
+  getPhase() {
+    return this.process.app.services.appStore.getState().session.phase;
+  }
+
   async startApp(): Promise<void> {
+    const { clock, trace } = this.environment;
     const process = createAppProcess(this.environment, {
-      deviceName: this.name,
+      deviceName: this.identityName,
       disk: this.disk,
       transport: this.network.transport,
       systemNotifications: {
         ...this.systemNotifications,
-        postNotification: notification => {
-          this.postedNotifications.push({
-            id: notification.id,
-            lines: notification.messages.map(
-              ({ text }) => /message \d+$/.exec(text)?.[0] ?? text,
-            ),
-          });
-          return this.systemNotifications.postNotification(notification);
-        },
+        postNotification: notification => this.postNotification(notification),
       },
       onWrite: write => this.injectWriteFault(write),
       getWallTimeMs: () =>
-        this.startTimeMs +
-        this.environment.clock.getElapsedMs() +
-        this.clockSkewMs,
+        this.startTimeMs + clock.getElapsedMs() + this.clockSkewMs,
     });
     this.process = process;
-    process.setOnline(this.isOnline);
+    this.setOnline(this.isOnline);
     process.app.platform.appLifecycle.setState('background');
     const { appStore, sessionManager, startServices } = process.app.services;
-    const unsubscribe = appStore.subscribe(() => {
+    let observedSession: Session | null = null;
+    let phase = this.getPhase();
+    appStore.subscribe(() => {
+      const previousPhase = phase;
+      phase = appStore.getState().session.phase;
+      if (!process.isRunning() || phase === previousPhase) {
+        return;
+      }
+      trace.recordEvent(this.name, 'phase', phase);
       const session = sessionManager.getSession();
-      if (session) {
-        unsubscribe();
+      if (session && session !== observedSession) {
+        observedSession = session;
         this.observeSession(session);
+        this.unlockApp();
         appStore.dispatch(
           replacePreferences({ areSystemPreviewsEnabled: true }),
         );
+      } else if (session && phase === 'starting') {
+        this.diskBeforeWipe ??= copyDisk(this.disk);
       }
     });
     await startServices();
     // The first start writes to the disk, which may be full. The user then taps "Try again".
     while (
       process.isRunning() &&
-      appStore.getState().session.phase === 'startFailed' &&
+      phase === 'startFailed' &&
       this.isWriteRejected
     ) {
-      await this.environment.clock.waitForDelay(MAX_RESTART_DELAY_MS);
+      await clock.waitForDelay(MAX_RESTART_DELAY_MS);
       await sessionManager.restoreSession();
     }
     this.unlockApp();
   }
 
-  /** Entering the PIN would spend most of the run on scrypt. */
   private unlockApp(): void {
     this.process.app.services.appStore.dispatch(
       updateLockState({ isLocked: false }),
@@ -115,18 +144,22 @@ export class SimulatedDevice {
   }
 
   /** The app is in the foreground only during `readMessages`, so every other message needs a system notification. */
-  openConversation(conversationId: string, readMessages: () => void): void {
-    const { app } = this.process;
-    app.platform.appLifecycle.setState('active');
+  runInForeground(readMessages: () => void): void {
+    const { appLifecycle } = this.process.app.platform;
+    appLifecycle.setState('active');
     this.unlockApp();
-    app
-      .listMessages(conversationId)
-      .forEach(({ messageId }) => this.seenMessageIds.add(messageId));
     try {
       readMessages();
     } finally {
-      app.platform.appLifecycle.setState('background');
+      appLifecycle.setState('background');
     }
+  }
+
+  dismissNotifications(): void {
+    this.systemNotifications.updateState({
+      notifications: [],
+      playedSounds: [],
+    });
   }
 
   stopApp(): void {
@@ -137,45 +170,81 @@ export class SimulatedDevice {
 
   setOnline(isOnline: boolean): void {
     this.isOnline = isOnline;
-    this.process.setOnline(isOnline);
+    this.process.setOnline(isOnline && !this.isAbsent);
+  }
+
+  private async postNotification(
+    notification: SystemNotification,
+  ): Promise<void> {
+    const session = this.getSession();
+    if (session) {
+      const [conversationId, caseId = null] = notification.id.split('/');
+      const record = {
+        timelineId: notification.id,
+        timelineLength: session.timelines.getLength({
+          conversationId: conversationId!,
+          caseId,
+        }),
+        sentTimes: notification.messages.map(({ sentAt }) => sentAt),
+      };
+      this.records.notifications.push(record);
+      this.environment.trace.recordEvent(this.name, 'notification', record);
+      await this.systemNotifications.postNotification(notification);
+    }
   }
 
   private injectWriteFault(write: StorageWrite): void {
-    const { clock, faults } = this.environment;
+    const { environment, name } = this;
+    const { area, key } = write;
     if (this.writeCountBeforeCrash-- === 0) {
-      faults.incrementCount('client_crashes');
+      recordFault(environment, name, 'client_crashes', { area, key });
       this.stopApp();
-      this.cancelRestart = clock.startTimer(
+      this.cancelRestart = environment.clock.startTimer(
         () => this.startApp(),
         this.random.getInteger(1, MAX_RESTART_DELAY_MS),
       );
     } else if (this.isWriteRejected?.(write)) {
-      faults.incrementCount('full_disk_writes');
+      recordFault(environment, name, 'full_disk_writes', { area, key });
       throw new InjectedStorageError(
-        `write failed: the disk is full, area=${write.area} key=${write.key}`,
+        `write failed: the disk is full, area=${area} key=${key}`,
       );
     }
   }
 
   private observeSession({
+    conversations,
     identity,
     logApplier,
     epochKeys,
     outbox,
     store,
   }: Session): void {
+    const { keyRecorder, trace } = this.environment;
     const { userId, identityPublicKey } = identity;
     this.identity = { userId, identityPublicKey };
-    logApplier.onControlEventApplied(({ chain }) => {
-      const epochKey = epochKeys.get(chain.conversationId);
+    trace.recordEvent(this.name, 'session_opened', this.identity);
+    logApplier.onControlEventApplied(({ event: { conversationId, index } }) => {
+      const epochKey = epochKeys.get(conversationId);
       if (epochKey) {
-        this.environment.keyRecorder.recordKey(this.name, epochKey.key);
+        keyRecorder.recordEpochKey(this.identityName, conversationId, epochKey);
       }
+      const { body } = conversations.controlEvents.get(
+        `${conversationId}/${index}`,
+      )!;
+      store.runAfterCommit(() => this.records.appliedControlBodies.add(body));
     });
-    outbox.onItemChange(({ item }) => {
-      if (item.failure || item.hasUploadFailed) {
-        store.runAfterCommit(() => this.releasedMessageIds.add(item.messageId));
-      }
-    });
+    outbox.onItemChange(({ item, change }) =>
+      store.runAfterCommit(() => {
+        const { conversationId, messageId, payload, failure } = item;
+        trace.recordEvent(this.name, `outbox_item_${change}`, {
+          conversationId,
+          messageId,
+          ...(change === 'added' ? { payload } : { failure }),
+        });
+        if (failure || item.hasUploadFailed) {
+          this.records.releasedMessageIds.add(messageId);
+        }
+      }),
+    );
   }
 }

@@ -1,42 +1,62 @@
 import type { Checker } from './checker';
+import type { DeviceObservation, DisplayedTimeline } from './observation';
 
-/** A notification lists the latest messages of its conversation, up to this count. */
+/** A notification lists the latest alerts of its timeline, up to this count. */
 const MAX_LINE_COUNT = 5;
 
-/** Each received message was in a notification, unless later ones displaced it or the user opened its conversation. */
-export function checkAlerts({ devices, addViolation }: Checker): void {
-  for (const device of devices.filter(({ isReplaced }) => !isReplaced)) {
-    for (const [conversationId, messages] of device.timelines) {
-      const indexByText = new Map(
-        messages.map(({ text }, index) => [text, index]),
-      );
-      const notifications = device.notifications.filter(
-        ({ id }) => id === conversationId,
-      );
-      messages.forEach(({ messageId, senderId, text }, index) => {
-        if (
-          senderId === device.userId ||
-          text === null ||
-          device.seenMessageIds.has(messageId)
-        ) {
-          return;
-        }
-        const { lines = [] } =
-          notifications.find(
-            notification =>
-              indexByText.get(notification.lines.at(-1)!)! >= index,
-          ) ?? {};
-        const isDisplaced =
-          lines.length === MAX_LINE_COUNT &&
-          indexByText.get(lines[0]!)! > index;
-        if (!lines.includes(text) && !isDisplaced) {
-          addViolation(
-            'missed_alert',
-            messageId,
-            `${device.name} posted no notification`,
-          );
-        }
-      });
+function checkTimelineAlerts(
+  checker: Checker,
+  device: DeviceObservation,
+  { timelineId, messages }: DisplayedTimeline,
+): void {
+  const notifications = device.notifications.filter(
+    notification => notification.timelineId === timelineId,
+  );
+  const ownIndexes = messages.flatMap(({ senderId, index }) =>
+    senderId === device.userId ? (index ?? []) : [],
+  );
+  for (const { messageId, senderId, index, form, isCopy } of messages) {
+    if (
+      senderId === device.userId ||
+      form !== 'content' ||
+      isCopy ||
+      device.seenMessageIds.has(messageId)
+    ) {
+      continue;
     }
+    const { sentTimes = [], timelineLength = 0 } =
+      notifications.find(candidate => candidate.timelineLength > index!) ?? {};
+    const isListed = [
+      ...checker.listCommits(messageId),
+      ...checker.listChanges(messageId),
+    ].some(({ sentAt }) => sentTimes.includes(sentAt.getTime()));
+    const laterEntryCount =
+      timelineLength -
+      index! -
+      1 -
+      ownIndexes.filter(own => own > index! && own < timelineLength).length;
+    if (isListed) {
+      checker.outcomes.incrementCount('checked_alerts');
+    } else if (laterEntryCount >= MAX_LINE_COUNT) {
+      checker.outcomes.incrementCount('excused_displaced_alert');
+    } else {
+      checker.addViolation(
+        'missed_alert',
+        messageId,
+        `${device.name} posted no notification`,
+      );
+    }
+  }
+}
+
+/** The first notification after each received message lists it, unless later entries displaced it or the user saw it. */
+export function checkAlerts(checker: Checker): void {
+  for (const device of checker.devices.filter(
+    ({ isReplaced }) => !isReplaced,
+  )) {
+    device.conversations
+      .values()
+      .flatMap(({ timelines }) => timelines)
+      .forEach(timeline => checkTimelineAlerts(checker, device, timeline));
   }
 }

@@ -1,174 +1,190 @@
-import type { Checker, ViolationKind } from './checker';
-import type { ComposedMessage } from './history';
-import type { DeviceObservation, DisplayedMessage } from './observation';
-import type { LoggedMessage } from './replayLog';
+import { PAYLOAD_KINDS } from '@wardline/protocol';
+import type { Checker } from './checker';
+import type { PayloadRequest } from './history';
+import { findMember } from './replayChain';
+import { hasRestrictedPosting } from './replayLog';
+import { isLostAfterDelivery, ORDER_INDEPENDENT_KINDS } from './replayState';
 
-/** A replaced device cannot finish a download, but a photo that it has must match the sent one. */
-function hasSamePhotos(
-  { photos }: DisplayedMessage,
-  composed: ComposedMessage,
-  { isReplaced }: DeviceObservation,
-): boolean {
+/** The failures that the log confirms for `request`. */
+function listConfirmedFailures(
+  checker: Checker,
+  request: PayloadRequest,
+): string[] {
+  const sender = checker.getRequester(request);
+  const conversation = checker.conversations.get(request.conversationId)!;
+  const chains = conversation.chains.slice(request.branchIndex);
+  const wasRemoved = chains.some(
+    chain =>
+      !findMember(chain, sender) ||
+      chain.removals.some(
+        ({ member, row }) =>
+          member.identityPublicKey === sender.identityPublicKey &&
+          row.control.index >= request.knownChainLength,
+      ),
+  );
+  const hasLostThread = request.referencedIds.some(
+    id =>
+      checker.requestsById.get(id)?.kind === 'case' &&
+      !checker.states.get(request.conversationId)?.findMessage(id),
+  );
+  return [
+    wasRemoved && 'not_member',
+    chains.some(chain => chain.isClosed) && 'conversation_closed',
+    hasLostThread && 'case_not_sent',
+    hasRestrictedPosting(conversation) && 'announcements_only',
+  ].filter(failure => failure !== false);
+}
+
+/** Whether the user has since deleted the message that `request` concerns, or has overwritten its value. */
+function isWithdrawn(checker: Checker, request: PayloadRequest): boolean {
+  const { requests, localDeletions } = checker.history;
+  const { kind, messageId, senderName } = request;
+  const isContent = PAYLOAD_KINDS.get(kind)!.category === 'content';
+  const subjectIds = isContent ? [messageId] : request.referencedIds;
   return (
-    photos.length === composed.photos.length &&
-    photos.every((photo, index) =>
-      photo ? Buffer.compare(photo, composed.photos[index]!) === 0 : isReplaced,
-    )
+    localDeletions.some(
+      deletion =>
+        deletion.deviceName === senderName &&
+        subjectIds.includes(deletion.messageId),
+    ) ||
+    requests
+      .slice(requests.indexOf(request) + 1)
+      .some(
+        later =>
+          later.senderName === senderName &&
+          later.conversationId === request.conversationId &&
+          later.outcome !== 'rejected' &&
+          later.referencedIds[0] === subjectIds[0] &&
+          (later.kind === 'delete' || (!isContent && later.kind === kind)),
+      )
   );
 }
 
-/** A sender that has been replaced or has left gets no more receipts, so its mark stays at "sent". */
-function isShownAsNotDelivered(
+/** Why an accepted request is not in the log, or null. Content stays on its sender's screen with that reason. */
+function explainUnloggedRequest(
   checker: Checker,
-  message: LoggedMessage,
-  sender: DeviceObservation,
-  recipientId: string,
-): boolean {
-  const displayed = checker.findDisplayed(sender, message.messageId);
-  const state = displayed?.isUnsent
-    ? 'sent'
-    : displayed?.recipientStates[recipientId];
-  const { memberKeys } = checker.conversations.get(message.conversationId)!;
+  request: PayloadRequest,
+): string | null {
+  const sender = checker.getRequester(request);
+  const displayed = checker.findDisplayed(sender, request.messageId!);
+  const failures = listConfirmedFailures(checker, request);
+  if (isWithdrawn(checker, request)) {
+    return 'withdrawn';
+  }
+  if (
+    sender.outboxMessageIds.has(request.messageId!) &&
+    request.referencedIds.some(id => sender.outboxMessageIds.has(id))
+  ) {
+    return 'behind_failed_message';
+  }
+  if (PAYLOAD_KINDS.get(request.kind)!.category !== 'content') {
+    return sender.isReplaced ? 'session_replaced' : (failures[0] ?? null);
+  }
+  if (!displayed?.isUnsent) {
+    return null;
+  }
+  return sender.isReplaced && (displayed.failure || !sender.isReadOnly)
+    ? 'session_replaced'
+    : (failures.find(failure => failure === displayed.failure) ?? null);
+}
+
+/** A retained action is erased with its target. */
+function needsRepair(checker: Checker, request: PayloadRequest): boolean {
+  const { kind, conversationId, messageId, referencedIds } = request;
+  const sender = checker.getRequester(request);
   return (
-    state === 'not_delivered' ||
-    (state === 'sent' && !memberKeys.has(sender.identityPublicKey))
+    ORDER_INDEPENDENT_KINDS.includes(kind) &&
+    !isLostAfterDelivery(
+      checker.conversations.get(conversationId)!,
+      checker.listCommits(messageId!).at(-1)!,
+      checker.devices,
+    ) &&
+    (kind === 'delete' ||
+      checker.findDisplayed(sender, referencedIds[0]!)?.form === 'content')
   );
 }
 
-/** Every member at a message's sequence shows what was composed. */
-function checkDelivery(
-  checker: Checker,
-  message: LoggedMessage,
-  composed: ComposedMessage,
-): void {
-  const { messageId, memberKeys, sequence } = message;
-  const sender = checker.getSender(composed);
-  const recipientStates = checker.findDisplayed(
-    sender,
-    messageId,
-  )?.recipientStates;
-  for (const device of checker.devices.filter(({ identityPublicKey }) =>
-    memberKeys.has(identityPublicKey),
-  )) {
-    const displayed = checker.findDisplayed(device, messageId);
-    const addViolation = (kind: ViolationKind, reason: string) =>
+function checkRequest(checker: Checker, request: PayloadRequest): void {
+  const { label, outcome } = request;
+  const messageId = request.messageId ?? `${label}`;
+  const commits = checker.listCommits(messageId);
+  const survivingCount = commits.filter(commit => !commit.isLost).length;
+  if (
+    outcome === 'accepted' &&
+    survivingCount === 0 &&
+    (commits.length === 0 || needsRepair(checker, request))
+  ) {
+    const reason =
+      request.messageId && explainUnloggedRequest(checker, request);
+    if (reason) {
+      checker.outcomes.incrementCount(`excused_unsent_${reason}`);
+    } else {
       checker.addViolation(
-        kind,
-        messageId,
-        `${device.name} ${reason} at sequence=${sequence}`,
-      );
-    if (!displayed) {
-      if (
-        !device.isReplaced ||
-        !isShownAsNotDelivered(checker, message, sender, device.userId)
-      ) {
-        addViolation(
-          'lost',
-          device.isReplaced
-            ? 'was replaced, and the sender is not told that it lacks the message'
-            : 'lacks the message',
-        );
-      }
-    } else if (displayed.text === null) {
-      addViolation('undecryptable', 'shows a placeholder');
-    } else if (
-      displayed.text !== composed.text ||
-      displayed.senderId !== sender.userId
-    ) {
-      addViolation('lost', 'shows another text or sender');
-    } else if (!hasSamePhotos(displayed, composed, device)) {
-      addViolation('lost', 'lacks the bytes of a photo');
-    } else if (displayed.isUnsent && !device.isReplaced) {
-      addViolation('lost', 'shows a stored message as unsent');
-    } else if (
-      recipientStates?.[device.userId] === 'not_delivered' &&
-      !device.isReplaced
-    ) {
-      addViolation(
         'lost',
-        'has the message, but the sender is told that it was not delivered',
+        messageId,
+        `the log lacks a ${request.kind} of ${request.senderName} after commitCount=${commits.length}`,
       );
     }
   }
-}
-
-/** A message that never reached the log stays on its sender's screen, with a reason that the log confirms. */
-function checkUnloggedMessage(
-  checker: Checker,
-  composed: ComposedMessage,
-  messageId: string,
-): void {
-  const sender = checker.getSender(composed);
-  const displayed = checker.findDisplayed(sender, messageId);
-  const conversation = checker.conversations.get(composed.conversationId);
-  const wasRemoved =
-    (conversation?.removalSequences.get(sender.identityPublicKey) ?? 0) >
-    composed.knownSequence;
-  const isExplained =
-    displayed?.isUnsent &&
-    ((sender.isReplaced && (displayed.failure || !sender.isReadOnly)) ||
-      (displayed.failure === 'not_member' && wasRemoved) ||
-      (displayed.failure === 'conversation_closed' && conversation?.isClosed));
-  if (!isExplained) {
-    checker.addViolation(
-      'lost',
-      messageId,
-      `the log lacks the message (isUnsent=${displayed?.isUnsent} failure=${displayed?.failure})`,
-    );
-  }
-}
-
-/** The log has each composed message once, in its sender's order unless a failure released it. */
-export function checkLog(checker: Checker): void {
-  const loggedByComposed = Map.groupBy(
-    checker.loggedMessages,
-    ({ messageId }) => checker.composedById.get(messageId),
-  );
-  /** The lowest sequence among the later messages of each sender and conversation. */
-  const laterSequences = new Map<string, number>();
-  for (const composed of checker.history.messages.toReversed()) {
-    const [message, ...copies] = loggedByComposed.get(composed) ?? [];
-    if (!message) {
-      if (composed.messageId) {
-        checkUnloggedMessage(checker, composed, composed.messageId);
-      }
-      continue;
-    }
-    const { messageId, sequence } = message;
-    checkDelivery(checker, message, composed);
-    if (copies.length > 0) {
+  // A sender that was absent until retention deleted its message cannot know of the commit.
+  const storedCount = commits.filter(
+    ({ isLost, eventId }) =>
+      !isLost && !checker.log.undeliveredEventIds.has(eventId),
+  ).length;
+  for (const { conversationId, plaintext } of commits) {
+    if (storedCount > 1) {
       checker.addViolation(
         'duplicate',
         messageId,
         'the log has the message more than once',
       );
-    }
-    if (composed.outcome === 'rejected') {
+    } else if (outcome === 'rejected') {
       checker.addViolation(
         'duplicate',
         messageId,
         'the message was sent although its user was told to send it again',
       );
-    }
-    if (message.conversationId !== composed.conversationId) {
+    } else if (conversationId !== request.conversationId) {
       checker.addViolation(
         'leaked',
         messageId,
         'the message is in the log of another conversation',
       );
+    } else if (label && plaintext && !plaintext.json.includes(label)) {
+      checker.addViolation('lost', messageId, 'the payload has another text');
     }
-    const queueId = `${composed.senderName}/${composed.conversationId}`;
-    const laterSequence = laterSequences.get(queueId) ?? Infinity;
-    if (
-      laterSequence < sequence &&
-      !checker.getSender(composed).releasedMessageIds.has(messageId)
-    ) {
+  }
+}
+
+/** The log has each request once, in its sender's order unless a failure released it or the message that it needs. */
+export function checkLog(checker: Checker): void {
+  /** The lowest `commitIndex` among the later requests of each sender and conversation. */
+  const laterIndexes = new Map<string, number>();
+  const isReleased = (request?: PayloadRequest): boolean =>
+    !!request &&
+    (checker.getRequester(request).releasedMessageIds.has(request.messageId!) ||
+      request.referencedIds
+        .map(id => checker.requestsById.get(id))
+        .some(
+          other =>
+            other?.senderName === request.senderName && isReleased(other),
+        ));
+
+  for (const request of checker.history.requests.toReversed()) {
+    checkRequest(checker, request);
+    const [commit] = checker.listCommits(request.messageId!);
+    if (!commit) {
+      continue;
+    }
+    const queueId = `${request.senderName}/${request.conversationId}`;
+    const laterIndex = laterIndexes.get(queueId) ?? Infinity;
+    if (laterIndex < commit.commitIndex && !isReleased(request)) {
       checker.addViolation(
         'reordered',
-        messageId,
-        `a later message has sequence=${laterSequence}, before sequence=${sequence}`,
+        commit.messageId,
+        `a later message of its sender precedes sequence=${commit.sequence}`,
       );
     }
-    laterSequences.set(queueId, Math.min(laterSequence, sequence));
+    laterIndexes.set(queueId, Math.min(laterIndex, commit.commitIndex));
   }
 }

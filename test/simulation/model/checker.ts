@@ -1,74 +1,100 @@
-import type { ComposedMessage } from './history';
+import { createCounters } from '../counters';
+import type { PayloadRequest } from './history';
 import type { DeviceObservation, Observation } from './observation';
 import { replayLog } from './replayLog';
+import { replayState } from './replayState';
 
-export const VIOLATION_KINDS = [
-  'lost',
-  'duplicate',
-  'reordered',
-  'undecryptable',
-  'leaked',
-  'missed_alert',
-] as const;
-export type ViolationKind = (typeof VIOLATION_KINDS)[number];
+/** Maps each kind of violation to the name of its count. */
+export const COUNT_NAMES = {
+  lost: 'lost_message_count',
+  duplicate: 'duplicate_message_count',
+  reordered: 'reordered_message_count',
+  undecryptable: 'undecryptable_message_count',
+  leaked: 'leaked_message_count',
+  missed_alert: 'missed_alert_count',
+  diverged: 'diverged_state_count',
+  stuck: 'stuck_conversation_count',
+};
+export type ViolationKind = keyof typeof COUNT_NAMES;
 
 export interface Violation {
   readonly kind: ViolationKind;
-  readonly messageId: string;
+  /** A message, value or conversation. It counts once for each kind, however many devices it affects. */
+  readonly subjectId: string;
   readonly description: string;
 }
 
 /** Indexes an observation and collects its violations. */
-export function createChecker({
-  history,
-  log,
-  devices,
-  holdersByKey,
-}: Observation) {
-  const conversations = replayLog(log, history);
+export function createChecker(observation: Observation) {
+  const { history, devices } = observation;
+  const conversations = replayLog(observation);
   const loggedMessages = [...conversations.values()].flatMap(
     conversation => conversation.messages,
   );
-  const indexById = <Message extends { messageId: string | null }>(
-    messages: readonly Message[],
-  ) =>
-    new Map(messages.toReversed().map(message => [message.messageId, message]));
+  const commitsById = Map.groupBy(loggedMessages, ({ messageId }) => messageId);
+  const referencesById = Map.groupBy(
+    loggedMessages.flatMap(message =>
+      (message.plaintext?.referencedIds ?? []).map(id => ({ id, message })),
+    ),
+    ({ id }) => id,
+  );
   const displayedByDevice = new Map(
     devices.map(device => [
       device,
-      indexById([...device.timelines.values()].flat()),
+      new Map(
+        device.conversations
+          .values()
+          .flatMap(({ timelines }) => timelines)
+          .flatMap(({ messages }) => messages)
+          .map(message => [message.messageId, message]),
+      ),
     ]),
   );
-  const composedByText = new Map(
-    history.messages.map(message => [message.text, message]),
+  const requestsById = new Map(
+    history.requests.map(request => [request.messageId, request]),
   );
-  // A call that did not return gave no id, so its message is recognised by its text.
-  const composedById = indexById(history.messages);
-  for (const { messageId, text } of displayedByDevice
-    .values()
-    .flatMap(messages => messages.values())) {
-    if (!composedById.has(messageId) && composedByText.has(text!)) {
-      composedById.set(messageId, composedByText.get(text!)!);
-    }
-  }
+  /** The messages whose payload names `id`. */
+  const listReferences = (id: string) =>
+    (referencesById.get(id) ?? []).map(({ message }) => message);
   const violations: Violation[] = [];
+  /** What was compared, and each difference that a rule of the design explains. */
+  const outcomes = createCounters();
+
   return {
-    history,
-    devices,
-    holdersByKey,
+    ...observation,
     conversations,
+    states: new Map(
+      conversations
+        .entries()
+        .map(([id, model]) => [id, replayState(model, devices)]),
+    ),
     loggedMessages,
-    loggedById: indexById(loggedMessages),
-    composedById,
+    requestsById,
     violations,
-    getSender: ({ senderName }: ComposedMessage) =>
+    outcomes,
+    /** A message has several commits when a restore has lost the earlier ones. */
+    listCommits: (messageId: string) => commitsById.get(messageId) ?? [],
+    listReferences,
+    /** The messages that may have changed a message. A shared card also follows its case. */
+    listChanges(messageId: string) {
+      const payload = commitsById.get(messageId)?.[0]?.plaintext?.payload;
+      const caseId = payload?.kind === 'case' && payload.sharedCase?.caseId;
+      return [messageId, ...(caseId ? [caseId] : [])].flatMap(listReferences);
+    },
+    getRequester: ({ senderName }: PayloadRequest) =>
       devices.find(device => device.name === senderName)!,
     findDisplayed: (device: DeviceObservation, messageId: string) =>
       displayedByDevice.get(device)!.get(messageId),
+
     addViolation(kind: ViolationKind, messageId: string, reason: string): void {
-      const composed = composedById.get(messageId);
-      const description = `${reason}: text="${composed?.text}" sender=${composed?.senderName} conversationId=${composed?.conversationId}`;
-      violations.push({ kind, messageId, description });
+      const request = requestsById.get(messageId);
+      const commit = commitsById.get(messageId)?.at(-1);
+      const payloadKind = request?.kind ?? commit?.plaintext?.payload.kind;
+      violations.push({
+        kind,
+        subjectId: messageId,
+        description: `${reason}: kind=${payloadKind} messageId=${messageId} sender=${request?.senderName ?? commit?.senderId} conversationId=${(request ?? commit)?.conversationId}`,
+      });
     },
   };
 }

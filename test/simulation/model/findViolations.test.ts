@@ -1,146 +1,112 @@
-import { randomBytes } from 'node:crypto';
-import { createNodeCryptoProvider } from '../../../dev/standIns/createNodeCryptoProvider';
-import { deriveIdentity } from '../../../src/services/infrastructure/e2ee/identity';
-import { encryptMessage } from '../../../src/services/infrastructure/e2ee/messageCipher';
+import { DAY_MS } from '@wardline/protocol';
+import { CONVERSATION_ID, createObservation } from './createObservation';
 import { findViolations } from './findViolations';
+import { createLabel } from './history';
 
-const crypto = createNodeCryptoProvider();
-const conversationId = 'group';
-const PHOTO = Uint8Array.of(1, 2, 3);
-const [FIRST_KEY, SECOND_KEY] = [1, 2].map(() =>
-  randomBytes(32).toString('base64'),
-);
-
-const getIdentity = name => ({
-  userId: name,
-  identityPublicKey: `${name} key`,
-});
-
-function createMessageRow(messageId, epoch, key) {
-  const header = {
-    conversationId,
-    epoch,
-    messageId,
-    senderId: 'alice',
-    quotedMessageId: null,
-  };
-  const ciphertext = encryptMessage(
-    crypto,
-    deriveIdentity(crypto, 'alice', randomBytes(32)),
-    { epoch, key, rotationHash: '', expiresAt: 0 },
-    header,
-    { counter: 1, payloadJson: '{}' },
-  );
-  return {
-    ...header,
-    control: null,
-    ciphertext: Buffer.from(ciphertext, 'base64'),
-  };
+function missThirdMessage({ alice, bob }, stateShownToAlice) {
+  bob.missLastMessage();
+  alice.messages[2].recipientStates = { bob: stateShownToAlice };
 }
 
-function createDisplayedMessage(messageId) {
-  return {
-    messageId,
-    senderId: 'alice',
-    text: messageId,
-    photos: [PHOTO],
-    isUnsent: false,
-    failure: null,
-    recipientStates: {},
-  };
+function replaceBobBeforeThirdMessage(run, stateShownToAlice) {
+  run.bob.isReplaced = true;
+  missThirdMessage(run, stateShownToAlice);
 }
 
-function createComposedMessage(messageId) {
-  return {
-    messageId,
-    conversationId,
-    text: messageId,
-    photos: [PHOTO],
-    senderName: 'alice',
-    knownSequence: 1,
-    outcome: 'accepted',
-  };
+function loseThirdMessageInRestore(run, stateShownToAlice) {
+  run.restoreBackup(1);
+  missThirdMessage(run, stateShownToAlice);
 }
 
-/** Alice sends two messages to Bob and Carol, removes Carol, and sends a third. */
-function createObservation() {
-  const names = ['alice', 'bob', 'carol'];
-  const messageIds = ['first', 'second', 'third'];
-  return {
-    history: {
-      messages: messageIds.map(createComposedMessage),
-      additions: names.map(userId => ({
-        conversationId,
-        authorId: 'alice',
-        userId,
-      })),
-      confirmations: [],
-      removals: [{ conversationId, userId: 'carol', knownSequence: 3 }],
-    },
-    log: [
-      {
-        control: {
-          authorId: 'alice',
-          action: {
-            type: 'create_conversation',
-            kind: 'group',
-            members: names.map(getIdentity),
-          },
-        },
-      },
-      createMessageRow('first', 1, FIRST_KEY),
-      createMessageRow('second', 1, FIRST_KEY),
-      {
-        control: {
-          authorId: 'alice',
-          action: { type: 'remove_members', userIds: ['carol'] },
-        },
-      },
-      createMessageRow('third', 2, SECOND_KEY),
-    ].map((row, index) => ({ ...row, conversationId, sequence: index + 1 })),
-    devices: names.map(name => ({
-      ...getIdentity(name),
-      name,
-      isReplaced: false,
-      isReadOnly: false,
-      releasedMessageIds: new Set(),
-      notifications: [],
-      seenMessageIds: new Set(messageIds),
-      timelines: new Map([
-        [
-          conversationId,
-          messageIds
-            .slice(0, name === 'carol' ? 2 : 3)
-            .map(createDisplayedMessage),
-        ],
-      ]),
-    })),
-    holdersByKey: new Map([
-      [FIRST_KEY, new Set(names)],
-      [SECOND_KEY, new Set(['alice', 'bob'])],
-    ]),
-  };
+function expireThirdMessageOnServer(run, dayCount, gapIndex) {
+  run.log.undeliveredEventIds.add(run.getRows().at(-1).eventId);
+  run.serverTimeMs = dayCount * DAY_MS;
+  run.bob.timeline.gapIndex = gapIndex;
+  missThirdMessage(run, 'not_delivered');
 }
 
-const getTimeline = device => device.timelines.get(conversationId);
-
-function replaceBobBeforeThirdMessage({ alice, bob }, stateShownToAlice) {
-  bob.isReplaced = true;
-  getTimeline(bob).pop();
-  getTimeline(alice)[2].recipientStates = { bob: stateShownToAlice };
-}
-
-function addUnsentMessage({ history }, device, failure) {
-  history.messages.push({
-    ...createComposedMessage('unsent'),
-    senderName: device.name,
-  });
-  getTimeline(device).push({
-    ...createDisplayedMessage('unsent'),
-    senderId: device.userId,
+function addUnsentMessage(run, device, failure) {
+  device.showMessage(run.requestPayload(undefined, device.name), {
+    index: null,
     isUnsent: true,
     failure,
   });
+}
+
+/** Neither device shows the payload. */
+function applyPayload(run, payload, senderName) {
+  const request = run.commitRequest(run.requestPayload(payload, senderName));
+  run.alice.appliedMessageIds.add(request.messageId);
+  run.bob.appliedMessageIds.add(request.messageId);
+  return request;
+}
+
+function eraseExpiringMessage(run, dayCount) {
+  applyPayload(run, { kind: 'text', text: createLabel(), expiryDays: 7 });
+  run.serverTimeMs = dayCount * DAY_MS;
+}
+
+function notifyBob({ bob, getRows }, indexes) {
+  bob.seenMessageIds.clear();
+  bob.notifications.push({
+    timelineId: CONVERSATION_ID,
+    timelineLength: bob.messages.length,
+    sentTimes: indexes.map(index =>
+      getRows()
+        .filter(row => !row.control)
+        [index].sentAt.getTime(),
+    ),
+  });
+}
+
+const correctFirstMessage = run =>
+  applyPayload(run, {
+    kind: 'edit',
+    targetMessageId: run.bob.messages[0].messageId,
+    text: createLabel(),
+  });
+
+function showUncorrectedText(run, { isMarked, hasGap }) {
+  const { bob, log } = run;
+  const [{ messageId, text }] = bob.messages;
+  const correction = correctFirstMessage(run);
+  bob.states.push({
+    subjectType: 'message',
+    subjectId: messageId,
+    values: { text },
+    isMarked,
+  });
+  if (hasGap) {
+    bob.appliedMessageIds.delete(correction.messageId);
+    bob.timeline.gapIndex = bob.messages.length;
+    log.undeliveredEventIds.add(run.getRows().at(-1).eventId);
+    run.serverTimeMs = 100 * DAY_MS;
+  }
+}
+
+function showSettings({ bob }, values) {
+  bob.states.push({
+    subjectType: 'settings',
+    subjectId: CONVERSATION_ID,
+    values,
+    isMarked: false,
+  });
+}
+
+function pinFirstMessage(run, senderName) {
+  const { messageId } = run.bob.messages[0];
+  applyPayload(run, { kind: 'pin', messageId, isPinned: true }, senderName);
+  showSettings(run, { pinnedMessageIds: [messageId] });
+}
+
+/** Alice sends under the first key after a restore has lost Carol's removal. */
+function sendAfterLostRemoval(run, recipients) {
+  run.restoreBackup(2);
+  const request = run.commitRequest(run.requestPayload(), run.firstKey);
+  run.alice.showMessage(request, {
+    recipientStates: { carol: 'not_delivered' },
+  });
+  recipients.forEach(device => device.showMessage(request));
 }
 
 test.each([
@@ -148,35 +114,31 @@ test.each([
   [
     'an unseen message has no notification',
     'missed_alert',
-    ({ bob }) => {
-      bob.seenMessageIds.clear();
-      bob.notifications.push({ id: conversationId, lines: ['first', 'third'] });
-    },
+    run => notifyBob(run, [0, 2]),
   ],
   [
-    'an unseen message has a notification',
+    'each unseen message has a notification',
     null,
-    ({ bob }) => {
-      bob.seenMessageIds.delete('third');
-      bob.notifications.push({ id: conversationId, lines: ['third'] });
-    },
+    run => notifyBob(run, [0, 1, 2]),
   ],
-  ['a member lacks a message', 'lost', ({ bob }) => getTimeline(bob).pop()],
+  ['a member lacks a message', 'lost', ({ bob }) => bob.missLastMessage()],
+  ['a member has erased a message', 'lost', ({ bob }) => bob.messages.pop()],
   [
-    'a photo has other bytes',
+    'a member lacks an action',
     'lost',
-    ({ bob }) => (getTimeline(bob)[0].photos = [Uint8Array.of(9)]),
+    run => run.bob.appliedMessageIds.delete(correctFirstMessage(run).messageId),
   ],
   [
-    'a photo does not open',
+    'a file has other bytes',
     'lost',
-    ({ bob }) => (getTimeline(bob)[0].photos = [null]),
+    ({ bob }) => (bob.messages[0].files = [Uint8Array.of(9)]),
   ],
   [
-    'an accepted message disappears',
+    'a file does not open',
     'lost',
-    ({ history }) => history.messages.push(createComposedMessage('fourth')),
+    ({ bob }) => (bob.messages[0].files = ['unavailable']),
   ],
+  ['an accepted message disappears', 'lost', run => run.requestPayload()],
   [
     'a message stays queued',
     'lost',
@@ -203,67 +165,113 @@ test.each([
     run => replaceBobBeforeThirdMessage(run, 'not_delivered'),
   ],
   [
+    'a message that a restore has lost stays sent',
+    'lost',
+    run => loseThirdMessageInRestore(run, 'sent'),
+  ],
+  [
+    'a message that a restore has lost shows as not delivered',
+    null,
+    run => loseThirdMessageInRestore(run, 'not_delivered'),
+  ],
+  [
+    'retention deletes a message after 90 days, with a gap line',
+    null,
+    run => expireThirdMessageOnServer(run, 90, 2),
+  ],
+  [
+    'retention deletes a message after 90 days, without a gap line',
+    'lost',
+    run => expireThirdMessageOnServer(run, 90, -1),
+  ],
+  [
+    'retention deletes an undelivered message after 89 days',
+    'lost',
+    run => expireThirdMessageOnServer(run, 89, 2),
+  ],
+  [
+    'a message expires after its expiryDays',
+    null,
+    run => eraseExpiringMessage(run, 7),
+  ],
+  ['a message expires early', 'lost', run => eraseExpiringMessage(run, 6)],
+  [
+    'a correction that a restore has lost is not sent again',
+    'lost',
+    run => {
+      correctFirstMessage(run);
+      run.restoreBackup(1);
+    },
+  ],
+  [
+    'a correction that a restore has lost is sent again',
+    null,
+    run => {
+      const correction = correctFirstMessage(run);
+      run.restoreBackup(1);
+      run.commitRequest(correction);
+    },
+  ],
+  [
     'a bubble appears twice',
     'duplicate',
-    ({ bob }) => getTimeline(bob).push(createDisplayedMessage('third')),
+    ({ bob }) => bob.messages.push(bob.messages[2]),
   ],
   [
     'the log has a message twice',
     'duplicate',
-    ({ log }) => log.push({ ...log.at(-1), sequence: 6 }),
+    run => run.commitRequest(run.history.requests[2]),
   ],
   [
     'a rejected message is sent',
     'duplicate',
-    ({ history }) =>
-      Object.assign(history.messages[0], {
-        outcome: 'rejected',
-        messageId: null,
-      }),
+    ({ history }) => (history.requests[0].outcome = 'rejected'),
   ],
   [
     'two devices disagree on the order',
     'reordered',
-    ({ bob }) => getTimeline(bob).reverse(),
+    ({ bob }) => bob.messages.reverse(),
   ],
   [
     "the log differs from the sender's order",
     'reordered',
-    ({ history }) => history.messages.reverse(),
+    ({ history }) => history.requests.reverse(),
   ],
   [
     'later messages overtake a failed one',
     null,
-    ({ history, alice }) => {
-      history.messages.unshift(history.messages.pop());
-      alice.releasedMessageIds.add('third');
+    ({ history: { requests }, alice }) => {
+      requests.unshift(requests.pop());
+      alice.releasedMessageIds.add(requests[0].messageId);
     },
   ],
   [
     'a member sees a placeholder',
     'undecryptable',
-    ({ bob }) => (getTimeline(bob)[0].text = null),
+    ({ bob }) => (bob.messages[0].form = 'placeholder'),
   ],
   [
     'no recorded key opens a message',
     'undecryptable',
-    ({ holdersByKey }) => holdersByKey.delete(SECOND_KEY),
+    ({ keys, secondKey }) => keys.holdersByKey.delete(secondKey),
   ],
   [
     'a former member shows a message',
     'leaked',
-    ({ carol }) => getTimeline(carol).push(createDisplayedMessage('third')),
+    ({ carol, history }) => carol.showMessage(history.requests[2]),
   ],
   [
     'a former member has held a later key',
     'leaked',
-    ({ holdersByKey }) => holdersByKey.get(SECOND_KEY).add('carol'),
+    ({ keys, secondKey }) => keys.holdersByKey.get(secondKey).add('carol'),
   ],
   [
     'an old key opens a later message',
     'leaked',
-    ({ log }) =>
-      Object.assign(log.at(-1), createMessageRow('third', 2, FIRST_KEY)),
+    run => {
+      run.getRows().pop();
+      run.commitRequest(run.history.requests[2], run.firstKey);
+    },
   ],
   [
     'nobody asked for an admission',
@@ -273,18 +281,71 @@ test.each([
   [
     'the log lacks a completed removal',
     'leaked',
-    ({ log, carol }) => {
-      log.splice(3, 1);
-      getTimeline(carol).push(createDisplayedMessage('third'));
+    run => {
+      run.getRows().splice(3, 1);
+      run.carol.showMessage(run.history.requests[2]);
+    },
+  ],
+  [
+    'the server withholds a message after a lost removal',
+    null,
+    run => sendAfterLostRemoval(run, [run.bob]),
+  ],
+  [
+    'a member reads a message after its lost removal',
+    'leaked',
+    run => {
+      sendAfterLostRemoval(run, [run.bob, run.carol]);
+      run.alice.messages.at(-1).recipientStates = {};
+    },
+  ],
+  [
+    "a device that has applied a lost removal uses the removed member's key",
+    'leaked',
+    run => {
+      run.alice.appliedControlBodies.add(run.getRows().at(-2).body);
+      sendAfterLostRemoval(run, [run.bob]);
+    },
+  ],
+  [
+    'a text from before a gap is marked',
+    null,
+    run => showUncorrectedText(run, { isMarked: true, hasGap: true }),
+  ],
+  [
+    'a text from before a gap is not marked',
+    'diverged',
+    run => showUncorrectedText(run, { isMarked: false, hasGap: true }),
+  ],
+  [
+    'a marked text ignores a correction that arrived',
+    'diverged',
+    run => showUncorrectedText(run, { isMarked: true, hasGap: false }),
+  ],
+  [
+    "an admin's pinned message is shown",
+    null,
+    run => pinFirstMessage(run, 'alice'),
+  ],
+  [
+    "a plain member's pinned message is shown",
+    'diverged',
+    run => pinFirstMessage(run, 'bob'),
+  ],
+  [
+    'a device keeps an earlier setting',
+    'diverged',
+    run => {
+      applyPayload(run, { kind: 'set_expiry', expiryDays: 7 });
+      showSettings(run, { expiryDays: 0 });
     },
   ],
 ])('%s: violation=%s', (_description, expectedKind, alterObservation) => {
   const observation = createObservation();
-  const [alice, bob, carol] = observation.devices;
-  alterObservation({ ...observation, alice, bob, carol });
+  alterObservation(observation);
 
   const kinds = new Set(
-    findViolations(observation).map(violation => violation.kind),
+    findViolations(observation).violations.map(violation => violation.kind),
   );
   expect([...kinds]).toEqual(expectedKind ? [expectedKind] : []);
 });

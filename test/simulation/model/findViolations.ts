@@ -1,74 +1,105 @@
 import { checkAlerts } from './checkAlerts';
-import {
-  type Checker,
-  createChecker,
-  type Violation,
-  type ViolationKind,
-} from './checker';
+import { checkDelivery } from './checkDelivery';
+import { type Checker, createChecker, type ViolationKind } from './checker';
 import { checkLog } from './checkLog';
-import { createMessageKeyFinder } from './findMessageKey';
-import type { ComposedMessage } from './history';
-import type { DeviceObservation, Observation } from './observation';
+import { checkState } from './checkState';
+import type {
+  DeviceObservation,
+  DisplayedTimeline,
+  Observation,
+} from './observation';
+import { findMember } from './replayChain';
+import type { LoggedMessage } from './replayLog';
 
-/** A timeline shows only messages of its device's membership, once each and in the log's order. */
+/** A removal stays in force when a restore loses it, unless the device had been admitted again before the restore. */
+function mayReadMessage(
+  { conversations }: Checker,
+  device: DeviceObservation,
+  message: LoggedMessage,
+): boolean {
+  const { conversationId, branchIndex, lostRemovals } = message;
+  const { chains } = conversations.get(conversationId)!;
+  return (
+    !!findMember(message, device) &&
+    (message.senderId === device.userId ||
+      lostRemovals.every(({ member }) => member.userId !== device.userId) ||
+      !!findMember(chains[branchIndex - 1]!, device))
+  );
+}
+
+/** A timeline shows only messages of its device's membership, once each and in the order of their commits. */
 function checkTimeline(
   checker: Checker,
   device: DeviceObservation,
   conversationId: string,
+  { messages }: DisplayedTimeline,
 ): void {
-  const seenMessages = new Set<ComposedMessage | string>();
-  let previousSequence = 0;
-  for (const { messageId, text, isUnsent } of device.timelines.get(
-    conversationId,
-  )!) {
+  const seenMessageIds = new Set<string>();
+  let previousIndex = -1;
+  for (const { messageId, index, form, isCopy, isUnsent, text } of messages) {
     const addViolation = (kind: ViolationKind, reason: string) =>
       checker.addViolation(kind, messageId, `${device.name} ${reason}`);
-    const composed = checker.composedById.get(messageId);
-    const message = checker.loggedById.get(messageId);
-    if (seenMessages.has(composed ?? messageId)) {
+    const commits = checker.listCommits(messageId);
+    const revisions = [...commits, ...checker.listChanges(messageId)];
+    const sources = (isCopy ? revisions : commits).filter(
+      commit => commit.conversationId === conversationId,
+    );
+    const source =
+      commits.find(commit => commit.commitIndex > previousIndex) ?? commits[0];
+    if (seenMessageIds.has(messageId)) {
       addViolation('duplicate', 'shows the message more than once');
-    } else if (text === null) {
-      addViolation('undecryptable', 'shows a placeholder');
-    } else if (!composed) {
+    } else if (form === 'placeholder') {
+      if (!commits.some(commit => commit.mayLackKey)) {
+        addViolation('undecryptable', 'shows a placeholder');
+      }
+    } else if (!checker.requestsById.has(messageId)) {
       addViolation('duplicate', 'shows a message that nobody composed');
-    } else if (!isUnsent) {
-      if (message?.conversationId !== conversationId) {
-        addViolation(
-          'lost',
-          "shows a message that this conversation's log lacks",
-        );
-      } else if (!message.memberKeys.has(device.identityPublicKey)) {
-        addViolation(
-          'leaked',
-          `shows sequence=${message.sequence}, at which it was not a member`,
-        );
-      } else if (message.sequence < previousSequence) {
+    } else if (index === null) {
+      // Only in the outbox, which `checkLog` covers.
+    } else if (sources.length === 0) {
+      addViolation(
+        'lost',
+        "shows a message that this conversation's log lacks",
+      );
+    } else if (
+      !sources.some(commit => mayReadMessage(checker, device, commit))
+    ) {
+      addViolation(
+        'leaked',
+        `shows sequence=${sources[0]!.sequence}, at which it was not a member`,
+      );
+    } else if (
+      text &&
+      !isUnsent &&
+      revisions.every(
+        ({ plaintext }) => plaintext && !plaintext.json.includes(text),
+      )
+    ) {
+      addViolation('lost', 'shows a text that the message never had');
+    } else if (!isCopy && form === 'content') {
+      if (source!.commitIndex < previousIndex) {
         addViolation(
           'reordered',
-          `shows sequence=${message.sequence} after sequence=${previousSequence}`,
+          `shows sequence=${source!.sequence} after a later message`,
         );
       }
-      previousSequence = message?.sequence ?? previousSequence;
+      previousIndex = source!.commitIndex;
     }
-    seenMessages.add(composed ?? messageId);
+    seenMessageIds.add(messageId);
   }
 }
 
-/** Only members have ever held the key that opens a message. */
+/** Only members have ever held the key that opens a message, and none whose removal its sender had applied. */
 function checkKeys({
   loggedMessages,
-  holdersByKey,
+  keys,
   devices,
   addViolation,
 }: Checker): void {
-  const findMessageKey = createMessageKeyFinder([...holdersByKey.keys()]);
-  const identityKeys = new Map(
-    devices.map(device => [device.name, device.identityPublicKey]),
-  );
+  const devicesByName = new Map(devices.map(device => [device.name, device]));
   for (const message of loggedMessages) {
-    const { messageId, memberKeys, epoch } = message;
-    const key = findMessageKey(message);
-    if (!key) {
+    const { messageId, senderId, plaintext, epoch, lostRemovals } = message;
+    if (!plaintext) {
       addViolation(
         'undecryptable',
         messageId,
@@ -76,41 +107,41 @@ function checkKeys({
       );
       continue;
     }
-    for (const deviceName of holdersByKey.get(key)!) {
-      if (!memberKeys.has(identityKeys.get(deviceName)!)) {
+    const sender = devices.find(
+      device => findMember(message, device)?.userId === senderId,
+    );
+    for (const deviceName of keys.holdersByKey.get(plaintext.key)!) {
+      const holder = devicesByName.get(deviceName);
+      const isKnownAsRemoved = lostRemovals.some(
+        ({ member, row }) =>
+          member.identityPublicKey === holder?.identityPublicKey &&
+          holder !== sender &&
+          sender?.appliedControlBodies.has(row.body),
+      );
+      if (!holder || !findMember(message, holder) || isKnownAsRemoved) {
         addViolation(
           'leaked',
           messageId,
-          `${deviceName} has held the key of epoch=${epoch} without being a member`,
+          `${deviceName} has held the key of epoch=${epoch} without being a member (isKnownAsRemoved=${isKnownAsRemoved})`,
         );
       }
     }
   }
 }
 
-export function findViolations(observation: Observation): Violation[] {
+export function findViolations(observation: Observation): Checker {
   const checker = createChecker(observation);
   checkLog(checker);
+  checkDelivery(checker);
   checkKeys(checker);
   checkAlerts(checker);
+  checkState(checker);
   for (const device of observation.devices) {
-    device.timelines
-      .keys()
-      .forEach(conversationId =>
-        checkTimeline(checker, device, conversationId),
+    for (const [conversationId, { timelines }] of device.conversations) {
+      timelines.forEach(timeline =>
+        checkTimeline(checker, device, conversationId, timeline),
       );
+    }
   }
-  return checker.violations;
-}
-
-/** A message counts once for each kind, however many devices it affects. */
-export function countMessages(
-  violations: readonly Violation[],
-  kind: ViolationKind,
-): number {
-  return new Set(
-    violations
-      .filter(violation => violation.kind === kind)
-      .map(violation => violation.messageId),
-  ).size;
+  return checker;
 }

@@ -1,38 +1,56 @@
-/** One call of the composer. `text` is unique in a run and identifies the message. */
-export interface ComposedMessage {
-  readonly text: string;
-  readonly photos: readonly Uint8Array[];
+/** What a device knew of a conversation when its user made a request. */
+export interface RequestContext {
   readonly conversationId: string;
+  readonly knownChainLength: number;
+  /** The number of restores before the request. */
+  readonly branchIndex: number;
+}
+
+/** One payload that a user asked the app to send. */
+export interface PayloadRequest extends RequestContext {
+  readonly kind: string;
   readonly senderName: string;
-  /** The last sequence that the sender had applied. */
-  readonly knownSequence: number;
-  /** `interrupted`: the process ended during the call, so the message may or may not have been stored. */
+  /** A text or id that the payload must contain. Each text that a user types is unique in a run. */
+  readonly label: string | null;
+  /** Null when the app chooses the attachments. */
+  readonly files: readonly Uint8Array[] | null;
+  /** `interrupted`: the process ended during the call, so the payload may or may not have been stored. */
   outcome: 'accepted' | 'rejected' | 'interrupted';
   messageId: string | null;
+  /** The ids in the payload: its target, thread, quote and the like. */
+  referencedIds: readonly string[];
 }
 
-/** A removal or departure that the app reported as done. */
-interface CompletedRemoval {
-  readonly conversationId: string;
-  readonly userId: string;
-  /** The last sequence that the author had applied at the time of the request. */
-  readonly knownSequence: number;
+/** The operations that the users and the operator requested. */
+export function createHistory() {
+  return {
+    /** In the order in which they were queued. */
+    requests: [] as PayloadRequest[],
+    additions: [] as {
+      conversationId: string;
+      authorId: string;
+      userId: string;
+    }[],
+    /** The keys that a user has confirmed, or has connected with by invite. */
+    confirmations: [] as { authorId: string; identityPublicKey: string }[],
+    /** The removals and departures that the app reported as done. */
+    removals: [] as (RequestContext & { readonly userId: string })[],
+    /** Each use of Delete for me. */
+    localDeletions: [] as { deviceName: string; messageId: string }[],
+    deletedUserIds: new Set<string>(),
+    restoreCount: 0,
+  };
 }
 
-/** The operations that the users requested. */
-export interface History {
-  /** In the order in which they were queued. */
-  readonly messages: ComposedMessage[];
-  readonly additions: {
-    conversationId: string;
-    authorId: string;
-    userId: string;
-  }[];
-  /** The keys that a user has confirmed, or has connected with by invite. */
-  readonly confirmations: { authorId: string; identityPublicKey: string }[];
-  readonly removals: CompletedRemoval[];
-}
+export type History = ReturnType<typeof createHistory>;
 
-export function createHistory(): History {
-  return { messages: [], additions: [], confirmations: [], removals: [] };
-}
+let labelCount = 0;
+
+export const createLabel = () => `label-${labelCount++}-end`;
+
+export const findLabel = (text: string) =>
+  /label-\d+-end/.exec(text)?.[0] ?? null;
+
+export const listReferencedIds = (json: string): string[] => [
+  ...new Set(json.match(/\b[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}\b/g)),
+];

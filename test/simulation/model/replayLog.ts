@@ -1,139 +1,136 @@
-import type { MemberIdentity } from '@wardline/protocol';
 import type { History } from './history';
-import type { ControlRow, LogRow, MessageRow } from './serverLog';
+import { decryptMessage, type Plaintext } from './messageDecryptor';
+import type { Observation } from './observation';
+import {
+  type ChainModel,
+  listRemovedUserIds,
+  type Member,
+  replayChain,
+} from './replayChain';
+import type { MessageRow, ServerLog } from './serverLog';
 
 export interface LoggedMessage extends MessageRow {
-  /** The identity keys of the members at this sequence, the sender's included. */
-  readonly memberKeys: ReadonlySet<string>;
+  /** Undefined when no recorded key opens the message. */
+  readonly plaintext: Plaintext | undefined;
+  /** The members at this sequence, the sender included. */
+  readonly members: readonly Member[];
+  /** The removals of `members` that a restore had undone. */
+  readonly lostRemovals: ChainModel['removals'];
+  /** The number of restores before the commit. */
+  readonly branchIndex: number;
+  /** Its index among all messages that the conversation has ever committed. */
+  readonly commitIndex: number;
+  /** A restore has removed it from the log. */
+  readonly isLost: boolean;
+  /** A restore had lost its epoch's sealed keys, or later control events after which members deleted that key. */
+  readonly mayLackKey: boolean;
 }
 
 export interface ConversationModel {
-  readonly messages: LoggedMessage[];
-  readonly lastSequence: number;
-  /** The sequence at which each identity key last stopped being a member. */
-  readonly removalSequences: Map<string, number>;
-  /** The users whose new device a member has yet to approve. */
-  readonly suspendedUserIds: Set<string>;
-  memberKeys: ReadonlySet<string>;
-  isClosed: boolean;
+  readonly conversationId: string;
+  /** One for each branch. */
+  readonly chains: readonly ChainModel[];
+  readonly chain: ChainModel;
+  /** Of every branch, in the order of their commits. */
+  readonly messages: readonly LoggedMessage[];
 }
 
-function listRemovedUserIds({
-  authorId,
-  action,
-}: ControlRow['control']): readonly string[] {
-  switch (action.type) {
-    case 'remove_members':
-      return action.userIds;
-    case 'suspend_membership':
-      return [action.userId];
-    case 'leave_group':
-      return [authorId!];
-    default:
-      return [];
-  }
-}
-
-/** An admission that no user requested adds no member. */
-function listAdmittedMembers(
-  { conversationId, control: { authorId, action } }: ControlRow,
-  { additions, confirmations }: History,
-): readonly MemberIdentity[] {
-  const isRequested = ({ userId }: MemberIdentity) =>
-    additions.some(
-      addition =>
-        addition.conversationId === conversationId &&
-        addition.authorId === authorId &&
-        addition.userId === userId,
-    );
-  switch (action.type) {
-    case 'create_conversation':
-      return action.kind === 'direct'
-        ? action.members
-        : action.members.filter(isRequested);
-    case 'add_members':
-      return action.members.filter(isRequested);
-    case 'approve_member':
-      return confirmations.some(
-        confirmation =>
-          confirmation.authorId === authorId &&
-          confirmation.identityPublicKey === action.identityPublicKey,
-      )
-        ? [action]
-        : [];
-    default:
-      return [];
-  }
-}
-
-function replayConversation(
-  conversationId: string,
-  rows: readonly LogRow[],
-  history: History,
-): ConversationModel {
-  const keysByUserId = new Map<string, string>();
-  const model: ConversationModel = {
-    messages: [],
-    lastSequence: rows.at(-1)!.sequence,
-    removalSequences: new Map(),
-    suspendedUserIds: new Set(),
-    memberKeys: new Set(),
-    isClosed: false,
-  };
-  // A removal that the app reported as done takes effect even when the log lacks it.
-  const unloggedRemovals = history.removals.filter(
+function listUnloggedRemovals({ branches }: ServerLog, history: History) {
+  const controlRows = branches.flatMap(rows => rows.filter(row => row.control));
+  return history.removals.filter(
     removal =>
-      removal.conversationId === conversationId &&
-      !rows.some(
-        ({ sequence, control }) =>
-          control &&
-          sequence > removal.knownSequence &&
-          listRemovedUserIds(control).includes(removal.userId),
+      !controlRows.some(
+        ({ conversationId, control }) =>
+          conversationId === removal.conversationId &&
+          control!.index >= removal.knownChainLength &&
+          listRemovedUserIds(control!).includes(removal.userId),
       ),
   );
-
-  for (const row of rows) {
-    const removedUserIds = unloggedRemovals
-      .filter(removal => removal.knownSequence === row.sequence)
-      .map(removal => removal.userId);
-    if (row.control) {
-      removedUserIds.push(...listRemovedUserIds(row.control));
-      for (const member of listAdmittedMembers(row, history)) {
-        keysByUserId.set(member.userId, member.identityPublicKey);
-        model.suspendedUserIds.delete(member.userId);
-      }
-      const { action } = row.control;
-      if (action.type === 'suspend_membership') {
-        model.suspendedUserIds.add(action.userId);
-      } else if (action.type === 'remove_members') {
-        action.userIds.forEach(userId => model.suspendedUserIds.delete(userId));
-      }
-      model.isClosed ||= action.type === 'close_group';
-    } else {
-      model.messages.push({ ...row, memberKeys: model.memberKeys });
-    }
-    for (const [userId, identityPublicKey] of keysByUserId) {
-      if (removedUserIds.includes(userId)) {
-        keysByUserId.delete(userId);
-        model.removalSequences.set(identityPublicKey, row.sequence);
-      }
-    }
-    model.memberKeys = new Set(keysByUserId.values());
-  }
-  return model;
 }
 
-/** Derives each conversation's order and membership without the product's reducer. Keyed by conversation id. */
-export function replayLog(
-  log: readonly LogRow[],
-  history: History,
-): Map<string, ConversationModel> {
-  return new Map(
-    Map.groupBy(log, row => row.conversationId)
-      .entries()
-      .map(([conversationId, rows]) => [
-        conversationId,
-        replayConversation(conversationId, rows, history),
-      ]),
+function mergeBranches(
+  chains: readonly ChainModel[],
+  { keys }: Observation,
+): LoggedMessage[] {
+  const survivingEventIds = new Set(
+    chains.at(-1)!.messages.map(({ row }) => row.eventId),
   );
+  const messages = new Map<string, LoggedMessage>();
+  const firstEventIdsByBody = new Map<string, string>();
+  const earlierRemovals = new Map<string, ChainModel['removals'][number]>();
+  const getPeriodId = ({ userId, admission }: Member) =>
+    `${userId}/${firstEventIdsByBody.get(admission.body)}`;
+
+  for (const [branchIndex, chain] of chains.entries()) {
+    const { controlRows } = chain;
+    for (const { body, eventId } of controlRows) {
+      firstEventIdsByBody.set(body, firstEventIdsByBody.get(body) ?? eventId);
+    }
+    const previousHead = chains[branchIndex - 1]?.controlRows.at(-1);
+    for (const { row, members, chainLength } of chain.messages) {
+      if (messages.has(row.eventId)) {
+        continue;
+      }
+      const knownRows = controlRows.slice(0, chainLength);
+      const rotation = knownRows.findLast(
+        ({ control }) => control.action.type === 'rotate_key',
+      );
+      messages.set(row.eventId, {
+        ...row,
+        plaintext: decryptMessage(row, keys),
+        members,
+        lostRemovals: members.flatMap(
+          member => earlierRemovals.get(getPeriodId(member)) ?? [],
+        ),
+        branchIndex,
+        commitIndex: messages.size,
+        isLost: !survivingEventIds.has(row.eventId),
+        mayLackKey:
+          (!!previousHead &&
+            knownRows[previousHead.control.index]?.body !==
+              previousHead.body) ||
+          (!!rotation &&
+            firstEventIdsByBody.get(rotation.body) !== rotation.eventId),
+      });
+    }
+    for (const removal of chain.removals) {
+      earlierRemovals.set(getPeriodId(removal.member), removal);
+    }
+  }
+  return [...messages.values()];
 }
+
+/** Derives each conversation's order and membership across restores. Keyed by conversation id. */
+export function replayLog(
+  observation: Observation,
+): Map<string, ConversationModel> {
+  const { log, history } = observation;
+  const unloggedRemovals = listUnloggedRemovals(log, history);
+  const branches = log.branches.map(rows =>
+    Map.groupBy(rows, row => row.conversationId),
+  );
+  const conversations = new Map<string, ConversationModel>();
+  for (const conversationId of new Set(
+    branches.flatMap(rowsById => [...rowsById.keys()]),
+  )) {
+    const chains = branches.map(rowsById =>
+      replayChain(
+        rowsById.get(conversationId) ?? [],
+        history,
+        unloggedRemovals,
+      ),
+    );
+    conversations.set(conversationId, {
+      conversationId,
+      chains,
+      chain: chains.at(-1)!,
+      messages: mergeBranches(chains, observation),
+    });
+  }
+  return conversations;
+}
+
+export const hasRestrictedPosting = ({ messages }: ConversationModel) =>
+  messages.some(
+    ({ plaintext }) => plaintext?.payload.kind === 'restrict_posting',
+  );

@@ -1,13 +1,14 @@
 import {
+  hasErrorCode,
   type MemberIdentity,
   ProtocolError,
   SECOND_MS,
 } from '@wardline/protocol';
 import { DEV_PIN_CODE } from '../../../dev/headless/headlessDevice';
-import { createMemoryDisk } from '../../../dev/standIns/memoryDisk';
 import { waitUntil } from '../../support/waitUntil';
+import { recordFault } from '../environment/environment';
 import { SimulatedDevice } from '../environment/simulatedDevice';
-import type { Random } from '../random';
+import { waitForServers } from './serverOperations';
 import {
   type Actor,
   defineUserOperation,
@@ -22,9 +23,10 @@ import {
  * Real time after which the user requests another code, because a killed server can leave a delivery task unfinished.
  */
 const CODE_TIMEOUT_MS = 5 * SECOND_MS;
+const deviceCounts = new Map<string, number>();
 
-async function verifyPhone(
-  { cluster }: Simulation,
+export async function verifyPhone(
+  { clock, cluster }: Simulation,
   { phone, process }: SimulatedDevice,
 ): Promise<void> {
   const { registration } = process.app.services;
@@ -32,15 +34,18 @@ async function verifyPhone(
     if (!cluster.codesByPhone.has(phone)) {
       await registration.requestCode({ phone, channel: 'sms' });
     }
-    const code = await waitUntil(
-      () => cluster.codesByPhone.get(phone),
-      CODE_TIMEOUT_MS,
-    );
+    const code = await clock
+      .trackWork(
+        waitUntil(() => cluster.codesByPhone.get(phone), CODE_TIMEOUT_MS),
+      )
+      .catch(() => null);
     cluster.codesByPhone.delete(phone);
-    await registration.verifyCode({ phone, code });
+    if (code) {
+      await registration.verifyCode({ phone, code });
+    }
   } catch (error) {
     if (error instanceof ProtocolError && error.details.retryAfterMs) {
-      cluster.advanceTime(error.details.retryAfterMs);
+      await clock.waitForDelay(error.details.retryAfterMs);
     }
     throw error;
   }
@@ -52,10 +57,15 @@ async function completeRegistration(
   device: SimulatedDevice,
 ): Promise<void> {
   await device.startApp();
+  let error: unknown;
   while (!device.identity) {
-    const { appStore, registration } = device.process.app.services;
-    await runUserAction(simulation, device, () => {
-      switch (appStore.getState().session.phase) {
+    const { registration, sessionManager } = device.process.app.services;
+    error = await runUserAction({ simulation, device }, () => {
+      // A restore has lost the session, so the user taps "Start again".
+      if (device.isSessionLost && hasErrorCode(error, 'unauthenticated')) {
+        return sessionManager.signOut('signed_out');
+      }
+      switch (device.getPhase()) {
         case 'signedOut':
           return verifyPhone(simulation, device);
         case 'deviceChoice':
@@ -68,6 +78,8 @@ async function completeRegistration(
           });
         case 'pinSetup':
           return registration.completeRegistration(DEV_PIN_CODE);
+        case 'startFailed':
+          return sessionManager.restoreSession();
         default:
           return undefined;
       }
@@ -76,51 +88,99 @@ async function completeRegistration(
   }
 }
 
-export function registerDevice(simulation: Simulation, phone: string): void {
-  const deviceCount = simulation.devices.filter(
-    device => device.phone === phone,
-  ).length;
+export function addDevice(
+  simulation: Simulation,
+  phone: string,
+): SimulatedDevice {
+  const deviceCount = deviceCounts.get(phone) ?? 0;
+  deviceCounts.set(phone, deviceCount + 1);
   const device = new SimulatedDevice(
     simulation,
     `user${phone.at(-1)}.device${deviceCount}`,
     phone,
   );
   simulation.devices.push(device);
-  void trackTask(simulation, completeRegistration(simulation, device));
+  return device;
 }
 
-/** Keeps a copy of the disk from before the wipe, so that the model can check what the device had received. */
-async function signOutDevice(
-  simulation: Simulation,
-  device: SimulatedDevice,
-): Promise<void> {
-  const diskCopy = createMemoryDisk();
-  device.disk
-    .listEntries()
-    .forEach(({ area, key, value }) => diskCopy.writeValue(area, key, value));
-  await runUserAction(simulation, device, () =>
-    device.process.app.services.sessionManager.signOut('signed_out'),
+export function registerDevice(simulation: Simulation, phone: string): void {
+  void trackTask(
+    simulation,
+    completeRegistration(simulation, addDevice(simulation, phone)),
   );
-  device.stopApp();
-  device.disk = diskCopy;
+}
+
+export const listSettledActors = (simulation: Simulation) =>
+  listActors(simulation).filter(({ device }) => !device.isTransferring);
+
+export function replaceDevice({ simulation, device }: Actor): void {
+  device.isReplaced = true;
+  registerDevice(simulation, device.phone);
 }
 
 /** The old device is wiped, is switched off, or keeps running until the server ends its session. */
-export const reregisterUser: Operation = (
-  simulation: Simulation,
-  random: Random,
-) => {
-  const device = random.pickItem(listActors(simulation))?.device;
-  if (!device) {
+export const reregisterUser: Operation = (simulation, random) => {
+  const actor = random.pickItem(listSettledActors(simulation));
+  if (!actor) {
     return false;
   }
-  device.isReplaced = true;
+  const { device } = actor;
+  const { sessionManager } = device.process.app.services;
   random.pickItem([
-    () => signOutDevice(simulation, device),
+    () => runUserAction(actor, () => sessionManager.signOut('signed_out')),
     () => device.stopApp(),
     () => {},
   ])!();
+  replaceDevice(actor);
+  return true;
+};
+
+function registerAfterDeletion(
+  simulation: Simulation,
+  device: SimulatedDevice,
+): void {
+  simulation.history.deletedUserIds.add(device.identity!.userId);
+  recordFault(simulation, device.name, 'account_deletions');
   registerDevice(simulation, device.phone);
+}
+
+/** Repeats the request until the device is wiped. A new device's request can be refused. */
+async function deleteOwnAccount({ simulation, device }: Actor): Promise<void> {
+  while (!device.diskBeforeWipe) {
+    const error = await runUserAction(
+      { simulation, device },
+      () =>
+        device.getSession() &&
+        device.process.app.services.sessionManager.deleteAccount(),
+    );
+    if (error instanceof ProtocolError && error.code !== 'unavailable') {
+      device.isReplaced = false;
+      return;
+    }
+    await simulation.clock.waitForDelay(SECOND_MS);
+  }
+  registerAfterDeletion(simulation, device);
+}
+
+/** The user or the operator deletes an account. Its number then registers a new one. */
+export const deleteAccount: Operation = async (simulation, random) => {
+  const actor = random.pickItem(
+    listSettledActors(simulation).filter(({ session }) =>
+      session.socket.isConnected(),
+    ),
+  );
+  if (!actor) {
+    return false;
+  }
+  const { device } = actor;
+  device.isReplaced = true;
+  if (random.getBoolean()) {
+    void trackTask(simulation, deleteOwnAccount(actor));
+  } else {
+    await waitForServers(simulation);
+    await simulation.cluster.runOperatorCommand('delete', device.phone);
+    registerAfterDeletion(simulation, device);
+  }
   return true;
 };
 
@@ -141,11 +201,10 @@ export function listConfirmationRequests({
 }
 
 export function confirmRequest(
-  { history }: Simulation,
-  { session }: Actor,
+  { simulation, session }: Actor,
   request: MemberIdentity,
 ): Promise<void> {
-  history.confirmations.push({
+  simulation.history.confirmations.push({
     authorId: session.userId,
     identityPublicKey: request.identityPublicKey,
   });
@@ -154,15 +213,14 @@ export function confirmRequest(
 
 export const confirmColleague = defineUserOperation(
   listConfirmationRequests,
-  (actor, request) => confirmRequest(actor.simulation, actor, request),
+  confirmRequest,
 );
 
 export async function connectByInvite(
-  { history }: Simulation,
   invitee: Actor,
   inviter: Actor,
 ): Promise<void> {
-  history.confirmations.push(
+  invitee.simulation.history.confirmations.push(
     {
       authorId: invitee.session.userId,
       identityPublicKey: inviter.session.identity.identityPublicKey,
@@ -172,20 +230,21 @@ export async function connectByInvite(
       identityPublicKey: invitee.session.identity.identityPublicKey,
     },
   );
-  const invite = await inviter.device.process.raceWithExit(
-    inviter.session.contacts.createInvite(),
-  );
-  if (invite) {
-    await invitee.session.contacts.redeemInvite(invite.code);
+  let code: string | undefined;
+  await runUserAction(inviter, async () => {
+    ({ code } = await inviter.session.contacts.createInvite());
+  });
+  if (code) {
+    await invitee.session.contacts.redeemInvite(code);
   }
 }
 
 export const connectColleague = defineUserOperation(
-  ({ session }, simulation) =>
+  ({ simulation, session }) =>
     listActors(simulation).filter(
       other =>
         other.session !== session &&
         !session.contacts.getContact(other.session.userId),
     ),
-  (invitee, inviter) => connectByInvite(invitee.simulation, invitee, inviter),
+  connectByInvite,
 );

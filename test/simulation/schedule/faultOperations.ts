@@ -1,9 +1,10 @@
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@wardline/protocol';
-import { waitUntil } from '../../support/waitUntil';
+import { recordFault } from '../environment/environment';
 import type { Direction, LinkFault } from '../environment/faultyNetwork';
 import type { SimulatedDevice } from '../environment/simulatedDevice';
 import type { Random } from '../random';
 import {
+  listActors,
   listCurrentDevices,
   type Operation,
   type Simulation,
@@ -13,6 +14,8 @@ import {
 const MAX_FAULT_DURATION_MS = 45 * SECOND_MS;
 /** Below the server's limit for an unsent upload, because the days also pass between an upload and its `send`. */
 const MAX_SKIPPED_DAY_COUNT = 5;
+/** Above the 90 days for which the server keeps an undelivered message. */
+const ABSENCE_DAY_COUNT = 100;
 const MAX_WRITE_COUNT_BEFORE_CRASH = 60;
 const DIRECTION_CHOICES: readonly Direction[][] = [
   ['upstream'],
@@ -20,13 +23,14 @@ const DIRECTION_CHOICES: readonly Direction[][] = [
   ['upstream', 'downstream'],
 ];
 
-export async function waitForServers({
-  cluster,
-  signal,
-}: Simulation): Promise<void> {
-  await waitUntil(() => signal.aborted || cluster.isReady());
-  signal.throwIfAborted();
-}
+type DeviceFault = (
+  simulation: Simulation,
+  random: Random,
+  device?: SimulatedDevice,
+) => boolean;
+
+const pickDevice = (simulation: Simulation, random: Random) =>
+  random.pickItem(listCurrentDevices(simulation))!;
 
 /** `startFault` returns the function that ends the fault. */
 function defineTemporaryFault(
@@ -35,14 +39,10 @@ function defineTemporaryFault(
     random: Random,
     simulation: Simulation,
   ) => () => void,
-): Operation {
-  return (simulation, random) => {
+): DeviceFault {
+  return (simulation, random, device = pickDevice(simulation, random)) => {
     const { activeFaults, clock } = simulation;
-    const revertFault = startFault(
-      random.pickItem(listCurrentDevices(simulation))!,
-      random,
-      simulation,
-    );
+    const revertFault = startFault(device, random, simulation);
     const endFault = () => activeFaults.delete(endFault) && revertFault();
     activeFaults.add(endFault);
     clock.startTimer(
@@ -53,7 +53,7 @@ function defineTemporaryFault(
   };
 }
 
-function defineLinkFault(fault: LinkFault): Operation {
+function defineLinkFault(fault: LinkFault): DeviceFault {
   return defineTemporaryFault(({ network }, random) => {
     const directions = random.pickItem(DIRECTION_CHOICES)!;
     directions.forEach(direction => network.startFault(direction, fault));
@@ -67,8 +67,8 @@ export const stallFrames = defineLinkFault('stalled');
 export const duplicateFrames = defineLinkFault('duplicated');
 
 export const disconnectDevice = defineTemporaryFault(
-  (device, _random, { faults }) => {
-    faults.incrementCount('offline_periods');
+  (device, _random, simulation) => {
+    recordFault(simulation, device.name, 'offline_periods');
     device.setOnline(false);
     return () => device.setOnline(true);
   },
@@ -84,44 +84,80 @@ export const fillDisk = defineTemporaryFault((device, random) => {
   return () => (device.isWriteRejected = null);
 });
 
-export const crashClient: Operation = (simulation, random) => {
-  random.pickItem(listCurrentDevices(simulation))!.writeCountBeforeCrash =
-    random.getInteger(0, MAX_WRITE_COUNT_BEFORE_CRASH);
+export const crashClient: DeviceFault = (
+  simulation,
+  random,
+  device = pickDevice(simulation, random),
+) => {
+  device.writeCountBeforeCrash = random.getInteger(
+    0,
+    MAX_WRITE_COUNT_BEFORE_CRASH,
+  );
   return true;
 };
+
+export const DEVICE_FAULTS = [
+  dropFrames,
+  stallFrames,
+  duplicateFrames,
+  disconnectDevice,
+  fillDisk,
+  crashClient,
+  crashClient,
+];
 
 export const skewClock: Operation = (simulation, random) => {
   const maxSkewMs = random.pickItem([HOUR_MS, DAY_MS, 400 * DAY_MS])!;
-  random.pickItem(listCurrentDevices(simulation))!.clockSkewMs =
-    random.getInteger(-maxSkewMs, maxSkewMs);
-  simulation.faults.incrementCount('clock_skews');
+  const device = pickDevice(simulation, random);
+  device.clockSkewMs = random.getInteger(-maxSkewMs, maxSkewMs);
+  recordFault(simulation, device.name, 'clock_skews', device.clockSkewMs);
   return true;
 };
 
-/** Advances the clocks by days, so that epoch keys and prekeys expire and retention deletes delivered messages. */
-export const skipDays: Operation = async ({ cluster, clock }, random) => {
-  const durationMs = random.getInteger(1, MAX_SKIPPED_DAY_COUNT) * DAY_MS;
+async function advanceDays(
+  { cluster, clock }: Simulation,
+  dayCount: number,
+): Promise<void> {
   // Stalled and duplicated frames arrive and get their responses first, because no network delays a frame for days.
   await clock.advanceTime(MAX_FAULT_DURATION_MS);
-  await clock.advanceTime(durationMs);
+  await clock.advanceTime(dayCount * DAY_MS);
   await clock.waitForOverdueWork();
-  cluster.advanceTime(durationMs);
+  await cluster.runRetention();
+}
+
+/** Epoch keys, prekeys and messages with a deletion period expire, and retention deletes delivered messages. */
+export const skipDays: Operation = async (simulation, random) => {
+  await advanceDays(simulation, random.getInteger(1, MAX_SKIPPED_DAY_COUNT));
   return true;
 };
 
-export const killServer: Operation = async (simulation, random) => {
-  const { cluster, faults } = simulation;
-  await waitForServers(simulation);
-  cluster.replaceServer(random.pickItem(cluster.listUrls())!);
-  faults.incrementCount('server_kills');
-  return true;
-};
+function setAbsent(device: SimulatedDevice, isAbsent: boolean): void {
+  device.isAbsent = isAbsent;
+  device.setOnline(true);
+}
 
-/** Waits for a starting server, which is meant to exit when it cannot migrate. */
-export const terminateConnections: Operation = async simulation => {
-  await waitForServers(simulation);
-  if ((await simulation.cluster.terminateConnections()) > 0) {
-    simulation.faults.incrementCount('database_terminations');
+export const startAbsence: Operation = (simulation, random) => {
+  const { activeFaults, trace } = simulation;
+  const device = random.pickItem(listActors(simulation))?.device;
+  if (!device) {
+    return false;
   }
+  trace.recordEvent(device.name, 'absence_started');
+  setAbsent(device, true);
+  const endFault = () =>
+    activeFaults.delete(endFault) && setAbsent(device, false);
+  activeFaults.add(endFault);
+  return true;
+};
+
+/** The absent device returns after the server has deleted what it missed. No backup is restored at that age. */
+export const endAbsence: Operation = async simulation => {
+  const device = simulation.devices.find(({ isAbsent }) => isAbsent);
+  if (!device || simulation.cluster.database.hasBackup()) {
+    return false;
+  }
+  await advanceDays(simulation, ABSENCE_DAY_COUNT);
+  recordFault(simulation, device.name, 'long_absences');
+  setAbsent(device, false);
   return true;
 };

@@ -1,8 +1,11 @@
 import type { ChainState } from '@wardline/protocol';
-import type { Random } from '../random';
-import { type Actor, defineUserOperation, type Simulation } from './simulation';
+import {
+  type Actor,
+  defineUserOperation,
+  getRequestContext,
+} from './simulation';
 
-type GroupContext = Actor & { simulation: Simulation; random: Random };
+const isPrivate = (chain: ChainState) => !chain.isCommunity;
 
 function listOpenGroups({ session: { conversations } }: Actor): ChainState[] {
   return conversations.conversationIds
@@ -35,8 +38,8 @@ function listColleagueIds({ session }: Actor): string[] {
     );
 }
 
-function recordAdditions(
-  { simulation, session }: GroupContext,
+export function recordAdditions(
+  { simulation, session }: Actor,
   conversationId: string,
   userIds: readonly string[],
 ): void {
@@ -50,13 +53,20 @@ function recordAdditions(
 }
 
 async function recordRemoval(
-  { simulation, session }: GroupContext,
+  actor: Actor,
   { conversationId, userId }: { conversationId: string; userId: string },
   removeUser: () => Promise<void>,
 ): Promise<void> {
-  const knownSequence = session.conversations.getCursorSequence(conversationId);
+  const requestContext = getRequestContext(actor, conversationId);
   await removeUser();
-  simulation.history.removals.push({ conversationId, userId, knownSequence });
+  actor.simulation.history.removals.push({ ...requestContext, userId });
+}
+
+export function requestDeparture(actor: Actor, conversationId: string) {
+  const { groups, userId } = actor.session;
+  return recordRemoval(actor, { conversationId, userId }, () =>
+    groups.leaveGroup(conversationId),
+  );
 }
 
 export const createGroup = defineUserOperation(
@@ -72,18 +82,33 @@ export const createGroup = defineUserOperation(
   },
 );
 
-export const addMember = defineUserOperation(
-  actor =>
-    listManagedGroups(actor).flatMap(({ conversationId, members }) =>
-      listColleagueIds(actor)
-        .filter(userId => members.every(member => member.userId !== userId))
-        .map(userId => ({ conversationId, userId })),
-    ),
-  (context, { conversationId, userId }) => {
-    recordAdditions(context, conversationId, [userId]);
-    return context.session.groups.addMembers(conversationId, [userId]);
-  },
-);
+const defineAddition = (isReturnOnly: boolean) =>
+  defineUserOperation(
+    actor =>
+      listManagedGroups(actor)
+        .filter(isPrivate)
+        .flatMap(({ conversationId, members }) =>
+          listColleagueIds(actor)
+            .filter(
+              userId =>
+                !isReturnOnly ||
+                actor.simulation.history.removals.some(
+                  removal =>
+                    removal.conversationId === conversationId &&
+                    removal.userId === userId,
+                ),
+            )
+            .filter(userId => members.every(member => member.userId !== userId))
+            .map(userId => ({ conversationId, userId })),
+        ),
+    (context, { conversationId, userId }) => {
+      recordAdditions(context, conversationId, [userId]);
+      return context.session.groups.addMembers(conversationId, [userId]);
+    },
+  );
+
+export const addMember = defineAddition(false);
+export const addFormerMember = defineAddition(true);
 
 export const removeMember = defineUserOperation(
   listManagedMembers,
@@ -97,18 +122,19 @@ export const removeMember = defineUserOperation(
 
 export const leaveGroup = defineUserOperation(
   listOpenGroups,
-  (context, { conversationId }) =>
-    recordRemoval(
-      context,
-      { conversationId, userId: context.session.userId },
-      () => context.session.groups.leaveGroup(conversationId),
-    ),
+  (context, { conversationId }) => requestDeparture(context, conversationId),
 );
 
 export const promoteMember = defineUserOperation(
   actor => listManagedMembers(actor).filter(member => member.role === 'member'),
   ({ session }, { conversationId, userId }) =>
     session.groups.promoteMember(conversationId, userId),
+);
+
+export const demoteMember = defineUserOperation(
+  actor => listManagedMembers(actor).filter(member => member.role === 'admin'),
+  ({ session }, { conversationId, userId }) =>
+    session.groups.demoteMember(conversationId, userId),
 );
 
 export const renameGroup = defineUserOperation(
@@ -122,7 +148,10 @@ export const renameGroup = defineUserOperation(
 
 /** Needs another open group, so that a run is never left without one. */
 export const closeGroup = defineUserOperation(
-  actor => (listOpenGroups(actor).length > 1 ? listManagedGroups(actor) : []),
+  actor =>
+    listOpenGroups(actor).filter(isPrivate).length > 1
+      ? listManagedGroups(actor).filter(isPrivate)
+      : [],
   ({ session }, { conversationId }) =>
     session.groups.closeGroup(conversationId),
 );

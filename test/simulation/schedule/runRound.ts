@@ -1,60 +1,73 @@
 import type { Counters } from '../counters';
+import { listFeatureOperations } from '../features/features';
 import { createRandom } from '../random';
-import {
-  confirmColleague,
-  connectColleague,
-  reregisterUser,
-} from './accountOperations';
+import * as accounts from './accountOperations';
 import * as faults from './faultOperations';
 import * as groups from './groupOperations';
-import * as messages from './messageOperations';
-import type { Operation, Simulation } from './simulation';
+import * as servers from './serverOperations';
+import type { ScheduleEntry, Simulation } from './simulation';
+import * as transfers from './transferOperations';
 
+export const ROUND_OPERATION_COUNT = 500;
 const MAX_OPERATION_INTERVAL_MS = 600;
+/** Takes the slots that no other operation has. */
+const FILLER_NAME = 'text';
+/** Always possible. */
+const LAST_RESORT_NAME = 'skew_clock';
+const DEFERRED_ATTEMPT_COUNT = 3;
 
-/** Each round has every operation this many times, so that one round covers every kind of fault. */
-const OPERATIONS: Record<
-  string,
-  readonly [count: number, operation: Operation]
-> = {
-  send_group_text: [190, messages.sendGroupText],
-  send_direct_text: [110, messages.sendDirectText],
-  send_text_burst: [15, messages.sendTextBurst],
-  send_photos: [20, messages.sendPhotos],
-  retry_message: [8, messages.retryMessage],
-  read_conversation: [20, messages.readConversation],
+/** Each round has every operation, so that one round covers every payload kind and every kind of fault. */
+export const SCHEDULE: Readonly<Record<string, ScheduleEntry>> = {
+  ...listFeatureOperations(),
   create_group: [1, groups.createGroup],
-  add_member: [16, groups.addMember],
-  remove_member: [7, groups.removeMember],
+  add_member: [7, groups.addMember],
+  add_former_member: [8, groups.addFormerMember],
+  remove_member: [5, groups.removeMember],
   leave_group: [4, groups.leaveGroup],
   promote_member: [4, groups.promoteMember],
-  rename_group: [2, groups.renameGroup],
+  demote_member: [1, groups.demoteMember],
+  rename_group: [1, groups.renameGroup],
   close_group: [1, groups.closeGroup],
-  reregister_user: [2, reregisterUser],
-  confirm_colleague: [24, confirmColleague],
-  connect_colleague: [4, connectColleague],
+  reregister_user: [1, accounts.reregisterUser],
+  delete_account: [1, accounts.deleteAccount],
+  transfer_account: [1, transfers.transferAccount],
+  transfer_after_backup: [1, transfers.transferAccountAfterBackup, [0.4, 0.5]],
+  confirm_colleague: [10, accounts.confirmColleague],
+  connect_colleague: [6, accounts.connectColleague],
   drop_frames: [10, faults.dropFrames],
   stall_frames: [8, faults.stallFrames],
   duplicate_frames: [10, faults.duplicateFrames],
   disconnect_device: [6, faults.disconnectDevice],
   crash_client: [22, faults.crashClient],
   fill_disk: [7, faults.fillDisk],
-  skew_clock: [5, faults.skewClock],
+  skew_clock: [4, faults.skewClock],
+  start_absence: [1, faults.startAbsence, [0.1, 0.35]],
+  end_absence: [1, faults.endAbsence, [0.35, 0.8]],
   skip_days: [1, faults.skipDays],
-  kill_server: [1, faults.killServer],
-  terminate_connections: [2, faults.terminateConnections],
+  kill_server: [1, servers.killServer],
+  terminate_connections: [1, servers.terminateConnections],
+  back_up_database: [1, servers.backUpDatabase, [0.5, 0.7]],
+  restore_database: [1, servers.restoreDatabase, [0.7, 0.85]],
 };
-/** Tried in order when the state does not allow the scheduled operation. The last one is always possible. */
-const FALLBACK_NAMES = ['send_direct_text', 'skew_clock'];
 
-const ROUND_NAMES = Object.entries(OPERATIONS).flatMap(([name, [count]]) =>
-  Array<string>(count).fill(name),
-);
-export const ROUND_OPERATION_COUNT = ROUND_NAMES.length;
+function listRoundNames(seed: number, firstIndex: number): string[] {
+  const random = createRandom(`${seed}/round/${firstIndex}`);
+  const names = Object.entries(SCHEDULE).flatMap(([name, [count]]) =>
+    Array<string>(count).fill(name),
+  );
+  return Array.from({ length: ROUND_OPERATION_COUNT }, (_value, index) => {
+    const name = names[index] ?? FILLER_NAME;
+    const [, , [start, end] = [0, 1]] = SCHEDULE[name]!;
+    return { name, sortKey: start + (end - start) * random.getFraction() };
+  })
+    .sort((left, right) => left.sortKey - right.sortKey)
+    .map(({ name }) => name);
+}
 
 /**
  * Starts up to one round of operations in a seeded order, without waiting for their results. Each has its own
- * random stream, so the timing of the servers cannot shift the draws of later ones.
+ * random stream, so the timing of the servers cannot shift the draws of later ones. An operation that the state does
+ * not allow is deferred, and later takes a filler's slot.
  */
 export async function runRound(
   simulation: Simulation,
@@ -62,17 +75,36 @@ export async function runRound(
   operationCount: number,
   startedOperations: Counters,
 ): Promise<void> {
-  const { seed, clock, signal } = simulation;
-  const names = createRandom(`${seed}/round/${firstIndex}`)
-    .shuffleItems(ROUND_NAMES)
-    .slice(0, operationCount);
+  const { seed, clock, signal, trace } = simulation;
+  const names = listRoundNames(seed, firstIndex).slice(0, operationCount);
+  const deferredCounts = new Map<string, number>();
+
   for (const [offset, scheduledName] of names.entries()) {
     signal.throwIfAborted();
-    const random = createRandom(`${seed}/operation/${firstIndex + offset}`);
+    const index = firstIndex + offset;
+    const random = createRandom(`${seed}/operation/${index}`);
     await clock.advanceTime(random.getInteger(0, MAX_OPERATION_INTERVAL_MS));
-    for (const name of [scheduledName, ...FALLBACK_NAMES]) {
-      const [, startOperation] = OPERATIONS[name]!;
-      if (await startOperation(simulation, random)) {
+
+    const candidates = new Set([
+      ...(scheduledName === FILLER_NAME ? [] : [scheduledName]),
+      ...deferredCounts.keys().take(DEFERRED_ATTEMPT_COUNT),
+      FILLER_NAME,
+      LAST_RESORT_NAME,
+    ]);
+    for (const name of candidates) {
+      const [, startOperation] = SCHEDULE[name]!;
+      const isStarted = await startOperation(simulation, random);
+      const deferredCount =
+        (deferredCounts.get(name) ?? 0) +
+        Number(name === scheduledName) -
+        Number(isStarted);
+      // Deleting first moves a name that stays deferred behind the others.
+      deferredCounts.delete(name);
+      if (deferredCount > 0) {
+        deferredCounts.set(name, deferredCount);
+      }
+      if (isStarted) {
+        trace.recordEvent('schedule', 'operation_started', { index, name });
         startedOperations.incrementCount(name);
         break;
       }

@@ -1,13 +1,14 @@
 import { ProtocolError } from '@wardline/protocol';
 import type { Session } from '../../../src/bootstrap/session';
+import { TransferError } from '../../../src/services/features/deviceTransfer/transferError';
 import { NetworkError } from '../../../src/services/infrastructure/runtime/errors';
 import {
   type Environment,
   isInjectedStorageError,
-  recordWarning,
+  recordUnexplainedError,
 } from '../environment/environment';
 import type { SimulatedDevice } from '../environment/simulatedDevice';
-import type { History } from '../model/history';
+import type { History, RequestContext } from '../model/history';
 import type { Random } from '../random';
 
 /** The state of one run. */
@@ -28,10 +29,22 @@ export type Operation = (
   random: Random,
 ) => boolean | Promise<boolean>;
 
+/** An operation's count in each round, and the fractions of the round between which it is scheduled. */
+export type ScheduleEntry = readonly [
+  count: number,
+  operation: Operation,
+  window?: readonly [start: number, end: number],
+];
+
 /** A user's current device while its app is running. */
 export interface Actor {
+  readonly simulation: Simulation;
   readonly device: SimulatedDevice;
   readonly session: Session;
+}
+
+export interface ActionContext extends Actor {
+  readonly random: Random;
 }
 
 export function listCurrentDevices({ devices }: Simulation): SimulatedDevice[] {
@@ -41,25 +54,32 @@ export function listCurrentDevices({ devices }: Simulation): SimulatedDevice[] {
 export function listActors(simulation: Simulation): Actor[] {
   return listCurrentDevices(simulation).flatMap(device => {
     const session = device.getSession();
-    return session ? { device, session } : [];
+    return session && !device.isAbsent ? { simulation, device, session } : [];
   });
+}
+
+export function getRequestContext(
+  { simulation, session }: Actor,
+  conversationId: string,
+): RequestContext {
+  return {
+    conversationId,
+    knownChainLength: session.conversations.chains.get(conversationId)!.length,
+    branchIndex: simulation.history.restoreCount,
+  };
 }
 
 /** Builds the operation that picks one of the choices that all users have, and starts it as a user action. */
 export function defineUserOperation<Choice>(
-  listChoices: (actor: Actor, simulation: Simulation) => readonly Choice[],
-  runAction: (
-    context: Actor & { simulation: Simulation; random: Random },
-    choice: Choice,
-  ) => unknown,
+  listChoices: (context: ActionContext) => readonly Choice[],
+  runAction: (context: ActionContext, choice: Choice) => unknown,
 ): Operation {
   return (simulation, random) => {
     for (const actor of random.shuffleItems(listActors(simulation))) {
-      const choice = random.pickItem(listChoices(actor, simulation));
+      const context = { ...actor, random };
+      const choice = random.pickItem(listChoices(context));
       if (choice !== undefined) {
-        void runUserAction(simulation, actor.device, () =>
-          runAction({ ...actor, simulation, random }, choice),
-        );
+        void runUserAction(actor, () => runAction(context, choice));
         return true;
       }
     }
@@ -76,26 +96,31 @@ export function trackTask<Result>(
 }
 
 /**
- * Resolves when the action or its process ends. A rejection, a network error and a storage error are shown to the user.
+ * Resolves when the action or its process ends, to the action's error if it has one. A rejection, a network error and
+ * a storage error are shown to the user.
  */
 export async function runUserAction(
-  simulation: Simulation,
-  { process }: SimulatedDevice,
+  { simulation, device }: Pick<Actor, 'simulation' | 'device'>,
   runAction: () => unknown,
-): Promise<void> {
+): Promise<unknown> {
+  const { process, name } = device;
+  const phase = device.getPhase();
   try {
     await trackTask(simulation, process.raceWithExit(Promise.try(runAction)));
+    return undefined;
   } catch (error) {
-    const isExpected =
+    const isExplained =
       error instanceof ProtocolError ||
       error instanceof NetworkError ||
-      isInjectedStorageError(error);
-    if (
-      !isExpected &&
-      process.isRunning() &&
-      process.app.services.appStore.getState().session.phase === 'active'
-    ) {
-      recordWarning(simulation, 'user action', error);
+      (error instanceof TransferError && error.reason === 'no_offer') ||
+      isInjectedStorageError(error) ||
+      !process.isRunning() ||
+      device.getPhase() !== phase;
+    if (isExplained) {
+      simulation.trace.recordEvent(name, 'action_failed', String(error));
+    } else {
+      recordUnexplainedError(simulation, name, error);
     }
+    return error;
   }
 }

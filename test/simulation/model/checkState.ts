@@ -1,0 +1,212 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Checker } from './checker';
+import type { DeviceObservation, DisplayedState } from './observation';
+import { findMember } from './replayChain';
+import type { ConversationModel, LoggedMessage } from './replayLog';
+import type { Subject } from './rules/conversationState';
+
+interface View {
+  readonly checker: Checker;
+  readonly device: DeviceObservation;
+  readonly conversation: ConversationModel;
+}
+
+/** Maps every empty value to undefined, and removes such fields from objects. */
+function normalizeValue(value: unknown): unknown {
+  if (Array.isArray(value)) {
+    return value.length > 0 ? value : undefined;
+  }
+  if (!value || typeof value !== 'object') {
+    return value || undefined;
+  }
+  const entries = Object.entries(value)
+    .map(([name, field]) => [name, normalizeValue(field)])
+    .filter(([, field]) => field);
+  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
+}
+
+function isStateSharedWith(
+  device: DeviceObservation,
+  { plaintext, messageId }: LoggedMessage,
+): boolean {
+  return (
+    plaintext?.payload.kind === 'shared_state' &&
+    plaintext.payload.recipientIds.includes(device.userId) &&
+    device.appliedMessageIds.has(messageId)
+  );
+}
+
+/** Whether the device may have applied `messageId` after an admission or a gap, and before the state was restated. */
+function wasStateUnconfirmed(
+  { checker, device, conversation: { messages } }: View,
+  messageId: string,
+): boolean {
+  const [commit] = checker.listCommits(messageId);
+  const isInterruption = (other: LoggedMessage) =>
+    other.isLost ||
+    other.branchIndex !== commit!.branchIndex ||
+    !device.appliedMessageIds.has(other.messageId) ||
+    findMember(other, device)?.admission.body !==
+      findMember(commit!, device)?.admission.body;
+  const isBoundary = (other: LoggedMessage) =>
+    isInterruption(other) || isStateSharedWith(device, other);
+  const previous = messages
+    .slice(0, commit!.commitIndex + 1)
+    .findLast(isBoundary);
+  const next = messages.slice(commit!.commitIndex).find(isBoundary);
+  return (
+    (!!previous && isInterruption(previous)) ||
+    (!!next && !isInterruption(next))
+  );
+}
+
+/** Whether an event about the subject, or about a message that names it, is lost or has not reached the device. */
+function hasMissedEvent(
+  { checker, device, conversation }: View,
+  { subjectType, subjectId }: DisplayedState,
+): boolean {
+  const references = checker.listChanges(subjectId);
+  const events =
+    subjectId === conversation.conversationId
+      ? conversation.messages
+      : references.concat(
+          subjectType === 'message'
+            ? []
+            : [
+                ...checker.listCommits(subjectId),
+                ...references.flatMap(({ messageId }) =>
+                  checker.listReferences(messageId),
+                ),
+              ],
+        );
+  return events.some(
+    ({ isLost, messageId }) =>
+      isLost || !device.appliedMessageIds.has(messageId),
+  );
+}
+
+/** The rule of the design under which the device may show another value for `name` than the model's, or null. */
+function explainDifference(
+  view: View,
+  displayed: DisplayedState,
+  expected: Subject,
+  name: string,
+): string | null {
+  const { checker, device, conversation } = view;
+  const { subjectId, values, isMarked } = displayed;
+  if (isMarked && hasMissedEvent(view, displayed)) {
+    return 'marked_out_of_date';
+  }
+  if (checker.findDisplayed(device, subjectId)?.isUnsent) {
+    return 'own_change_shown_as_failed';
+  }
+  if (displayed.subjectType !== 'message') {
+    return null;
+  }
+  if (
+    values.isDeleted &&
+    device.conversations
+      .get(conversation.conversationId)!
+      .droppedActionTargetIds.includes(subjectId)
+  ) {
+    return 'own_deletion_shown_as_dropped';
+  }
+  const isFailSafe =
+    (name === 'urgency' && expected.payload?.isUrgent && !expected.urgency) ||
+    (name === 'expiryDays' && !expected.payload?.expiryDays && !values[name]);
+  if (isFailSafe && wasStateUnconfirmed(view, subjectId)) {
+    return 'received_on_unconfirmed_settings';
+  }
+  return ['urgency', 'expiryDays'].includes(name) &&
+    checker.listCommits(subjectId)[0]?.isLost
+    ? 'received_on_lost_settings'
+    : null;
+}
+
+/**
+ * A device shows the pinned messages that it has. It must have one that was pinned before a manager who has its text
+ * last shared the state with it.
+ */
+function listExpectedPinnedIds(
+  { checker, device, conversation }: View,
+  pinnedMessageIds: readonly string[],
+): string[] {
+  const sharing = conversation.messages.findLast(
+    message => !message.isLost && isStateSharedWith(device, message),
+  );
+  const manager = checker.devices.find(
+    other => sharing && findMember(sharing, other)?.userId === sharing.senderId,
+  );
+  return pinnedMessageIds.filter(messageId => {
+    if (device.appliedMessageIds.has(messageId)) {
+      return checker.findDisplayed(device, messageId)?.form === 'content';
+    }
+    const pinning = checker
+      .listReferences(messageId)
+      .findLast(({ plaintext }) => plaintext!.payload.kind === 'pin');
+    const source = manager && checker.findDisplayed(manager, messageId);
+    return (
+      !!source?.text &&
+      !source.isCopy &&
+      pinning!.commitIndex < sharing!.commitIndex &&
+      manager!.conversations
+        .get(conversation.conversationId)!
+        .states.every(
+          state =>
+            state.subjectId !== messageId ||
+            !(state.isMarked && state.values.text),
+        )
+    );
+  });
+}
+
+function checkDisplayedState(view: View, displayed: DisplayedState): void {
+  const { checker, device, conversation } = view;
+  const { conversationId } = conversation;
+  const { subjectType, subjectId, values, isMarked } = displayed;
+  const expected =
+    checker.states.get(conversationId)!.findSubject(subjectType, subjectId) ??
+    {};
+  for (const [name, value] of Object.entries(values)) {
+    const actualValue = normalizeValue(value);
+    const expectedValue = normalizeValue(
+      name === 'pinnedMessageIds'
+        ? listExpectedPinnedIds(view, expected[name])
+        : typeof expected[name] === 'function'
+          ? expected[name](value)
+          : expected[name],
+    );
+    if (isDeepStrictEqual(actualValue, expectedValue)) {
+      if (actualValue) {
+        checker.outcomes.incrementCount('checked_values');
+      }
+      continue;
+    }
+    const reason = explainDifference(view, displayed, expected, name);
+    if (reason) {
+      checker.outcomes.incrementCount(`excused_${reason}`);
+    } else {
+      checker.violations.push({
+        kind: 'diverged',
+        subjectId: `${subjectType}/${subjectId}/${name}`,
+        description: `${device.name} shows ${subjectType} ${name}=${JSON.stringify(actualValue)}: expected=${JSON.stringify(expectedValue)} isMarked=${isMarked} subjectId=${subjectId} conversationId=${conversationId}`,
+      });
+    }
+  }
+}
+
+/** Each member shows the model's state. A former member's or replaced device says that it gets no more changes. */
+export function checkState(checker: Checker): void {
+  for (const device of checker.devices.filter(
+    ({ isReplaced }) => !isReplaced,
+  )) {
+    for (const [conversationId, { states }] of device.conversations) {
+      const conversation = checker.conversations.get(conversationId);
+      if (conversation && findMember(conversation.chain, device)) {
+        states.forEach(displayed =>
+          checkDisplayedState({ checker, device, conversation }, displayed),
+        );
+      }
+    }
+  }
+}

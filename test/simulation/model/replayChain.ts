@@ -1,0 +1,204 @@
+import type { MemberIdentity } from '@wardline/protocol';
+import type { History } from './history';
+import type { ControlRow, LogRow, MessageRow, ServerLog } from './serverLog';
+
+export interface Member extends MemberIdentity {
+  readonly isAdmin: boolean;
+  /** The event that started this period of membership. */
+  readonly admission: ControlRow;
+}
+
+/** One conversation in one branch of the log. */
+export interface ChainModel {
+  kind: string;
+  isClosed: boolean;
+  /** Oldest first. */
+  members: readonly Member[];
+  /** Those whose new device a member has yet to approve. */
+  suspendedMembers: readonly Member[];
+  readonly controlRows: ControlRow[];
+  readonly removals: { member: Member; row: ControlRow }[];
+  readonly messages: {
+    row: MessageRow;
+    members: readonly Member[];
+    chainLength: number;
+  }[];
+}
+
+export function listRemovedUserIds({
+  authorId,
+  action,
+}: ControlRow['control']): readonly string[] {
+  switch (action.type) {
+    case 'remove_members':
+      return action.userIds;
+    case 'suspend_membership':
+      return [action.userId];
+    case 'leave_group':
+      return [authorId!];
+    default:
+      return [];
+  }
+}
+
+/** An admission that no user requested adds no member. */
+function listAdmittedIdentities(
+  { conversationId, control: { authorId, action } }: ControlRow,
+  { additions, confirmations }: History,
+): readonly MemberIdentity[] {
+  const isRequested = ({ userId }: MemberIdentity) =>
+    additions.some(
+      addition =>
+        addition.conversationId === conversationId &&
+        addition.authorId === authorId &&
+        addition.userId === userId,
+    );
+  switch (action.type) {
+    case 'create_conversation':
+      return action.kind === 'direct'
+        ? action.members
+        : action.members.filter(isRequested);
+    case 'add_members':
+      return action.members.filter(isRequested);
+    case 'approve_member':
+      return confirmations.some(
+        confirmation =>
+          confirmation.authorId === authorId &&
+          confirmation.identityPublicKey === action.identityPublicKey,
+      )
+        ? [action]
+        : [];
+    default:
+      return [];
+  }
+}
+
+function setAdmin(chain: ChainModel, userId: string, isAdmin: boolean): void {
+  chain.members = chain.members.map(member =>
+    member.userId === userId ? { ...member, isAdmin } : member,
+  );
+}
+
+function removeUsers(chain: ChainModel, userIds: readonly string[]): Member[] {
+  const isKept = ({ userId }: Member) => !userIds.includes(userId);
+  const removedMembers = chain.members.filter(member => !isKept(member));
+  chain.members = chain.members.filter(isKept);
+  chain.suspendedMembers = chain.suspendedMembers.filter(isKept);
+  return removedMembers;
+}
+
+function applyControlRow(
+  chain: ChainModel,
+  row: ControlRow,
+  history: History,
+): void {
+  const { action } = row.control;
+  chain.controlRows.push(row);
+  for (const identity of listAdmittedIdentities(row, history)) {
+    const { userId, identityPublicKey } = identity;
+    const isAdmin =
+      action.type === 'approve_member' &&
+      chain.suspendedMembers.some(
+        member => member.userId === userId && member.isAdmin,
+      );
+    removeUsers(chain, [userId]);
+    chain.members = [
+      ...chain.members,
+      { userId, identityPublicKey, isAdmin, admission: row },
+    ];
+  }
+  const removedMembers = removeUsers(chain, listRemovedUserIds(row.control));
+  removedMembers.forEach(member => chain.removals.push({ member, row }));
+  if (action.type === 'create_conversation') {
+    chain.kind = action.kind;
+  } else if (action.type === 'promote_member') {
+    setAdmin(chain, action.userId, true);
+  } else if (action.type === 'demote_member') {
+    setAdmin(chain, action.userId, false);
+  } else if (action.type === 'close_group') {
+    chain.isClosed = true;
+  } else if (action.type === 'suspend_membership') {
+    if (action.reason === 'deleted') {
+      chain.isClosed ||= chain.kind === 'direct';
+    } else {
+      chain.suspendedMembers = [...chain.suspendedMembers, ...removedMembers];
+    }
+  }
+  const [oldestMember] = chain.members;
+  if (
+    oldestMember &&
+    chain.kind !== 'direct' &&
+    !chain.members.some(member => member.isAdmin)
+  ) {
+    setAdmin(chain, oldestMember.userId, true);
+  }
+}
+
+/**
+ * Derives the members and roles at each of `rows` without the product's reducer. `unloggedRemovals` take effect
+ * although the log lacks them, because the app reported them as done.
+ */
+export function replayChain(
+  rows: readonly LogRow[],
+  history: History,
+  unloggedRemovals: History['removals'] = [],
+): ChainModel {
+  const chain: ChainModel = {
+    kind: 'group',
+    isClosed: false,
+    members: [],
+    suspendedMembers: [],
+    controlRows: [],
+    removals: [],
+    messages: [],
+  };
+  for (const row of rows) {
+    if (row.control) {
+      applyControlRow(chain, row, history);
+      removeUsers(
+        chain,
+        unloggedRemovals
+          .filter(
+            removal =>
+              removal.conversationId === row.conversationId &&
+              removal.knownChainLength === chain.controlRows.length,
+          )
+          .map(removal => removal.userId),
+      );
+    } else {
+      const { members, controlRows } = chain;
+      chain.messages.push({ row, members, chainLength: controlRows.length });
+    }
+  }
+  return chain;
+}
+
+export const findMember = (
+  { members }: Pick<ChainModel, 'members'>,
+  { identityPublicKey }: Pick<MemberIdentity, 'identityPublicKey'>,
+) => members.find(member => member.identityPublicKey === identityPublicKey);
+
+/**
+ * Before `member`'s device applied its admission, a restore lost that event or its author's device ended. The device
+ * then needs a connection who vouches for the admission.
+ */
+export function isAdmissionPending(
+  { branches }: ServerLog,
+  { admission }: Member,
+  appliedControlBodies: ReadonlySet<string>,
+): boolean {
+  const isCause = ({
+    body,
+    eventId,
+    sentAt,
+    control: { action },
+  }: ControlRow) =>
+    (body === admission.body && eventId !== admission.eventId) ||
+    (action.type === 'suspend_membership' &&
+      action.userId === admission.control.authorId &&
+      sentAt >= admission.sentAt);
+  return (
+    !appliedControlBodies.has(admission.body) &&
+    branches.some(rows => rows.some(row => row.control && isCause(row)))
+  );
+}
