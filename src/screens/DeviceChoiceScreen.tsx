@@ -6,7 +6,7 @@ import { useServices } from '../hooks/useServices';
 import { t } from '../i18n';
 import { getErrorText } from '../i18n/getErrorText';
 import type { OnboardingScreenProps } from '../navigation/routes/types';
-import { Button, FormPage, Notice } from '../ui';
+import { Button, FormPage, Notice, useConfirmation } from '../ui';
 
 export function DeviceChoiceScreen({
   navigation,
@@ -14,6 +14,17 @@ export function DeviceChoiceScreen({
   const { registration } = useServices();
   const cancelRegistration = useCancelRegistration();
   const skipMutation = useMutation({ mutationFn: registration.skipTransfer });
+  const requestConfirmation = useConfirmation();
+
+  async function confirmSkip(): Promise<void> {
+    if (
+      await requestConfirmation(
+        t('deviceChoice.skipConfirmation', { returnObjects: true }),
+      )
+    ) {
+      skipMutation.mutate();
+    }
+  }
 
   return (
     <FormPage
@@ -31,21 +42,12 @@ export function DeviceChoiceScreen({
             variant="text"
             label={t('deviceChoice.replacementAction')}
             isLoading={skipMutation.isPending}
-            onPress={() => skipMutation.mutate()}
+            onPress={confirmSkip}
           />
         </>
       }
     >
       <TransferAbortNotice />
-      <Notice
-        title={t('deviceChoice.transferTitle')}
-        text={t('deviceChoice.transferText')}
-      />
-      <Notice
-        tone="warning"
-        title={t('deviceChoice.replacementTitle')}
-        text={t('deviceChoice.replacementText')}
-      />
       {skipMutation.error && (
         <Notice tone="danger" text={getErrorText(skipMutation.error)} />
       )}

@@ -51,6 +51,7 @@ test('replacement: a code changes nothing until the new device has a PIN, and th
 
   await enterCode();
   await newDevice.getButton('Start without it').click();
+  await confirmInSheet(newDevice, 'Start with nothing');
   await submitProfile(newDevice, 'Bob Osei');
   await choosePinCode(newDevice);
   await expect(oldDevice.getButton('Invite a colleague')).toBeHidden();
@@ -93,9 +94,9 @@ test('replacement: a new device says who has yet to confirm it, and cannot delet
   await expect(device.getVisibleText('You’re now connected')).toBeHidden();
   await expectAccessible(device.page);
   await device.getButton('Back').click();
-  await expect(
-    device.getVisibleText('3 colleagues and 2 groups'),
-  ).toBeVisible();
+  await expect(device.page.getByTestId('contacts-screen')).toContainText(
+    '3 colleagues and 2 groups',
+  );
   await device.getButton('Message Alice Hart').click();
   await expect(device.page.getByTestId('safety-code-screen')).toBeVisible();
   await device.getButton('Back').click();
@@ -103,16 +104,16 @@ test('replacement: a new device says who has yet to confirm it, and cannot delet
   await openTab(device, 'Chats');
   await confirmDevice(alice, identity);
   await dan.session.approvals.rejectColleague(bob.userId);
-  await expect(device.getVisibleText('1 colleague and 1 group')).toBeVisible();
-  await expect(
-    device.getVisibleText('To reconnect, send them an invite'),
-  ).toBeVisible();
+  const chatsScreen = device.page.getByTestId('chats-screen');
+  await expect(chatsScreen).toContainText('1 colleague and 1 group');
+  await expect(chatsScreen).toContainText('To reconnect, send them an invite');
   await expectAccessible(device.page);
   await device.getButton('Got it').click();
   await expect(getListRow(device, GROUP_TITLE)).toBeVisible();
   await confirmDevice(carol, identity);
-  await expect(device.getVisibleText('Waiting for colleagues')).toBeHidden();
-  await expect(device.getVisibleText('no longer connected')).toBeHidden();
+  await expect(chatsScreen).not.toContainText(
+    /asked to confirm|no longer connected/,
+  );
 });
 
 test('replacement: a confirmation clears the key warning and the sign-out in shared groups', async ({

@@ -16,7 +16,7 @@ const EMPTY_ICONS = { all: Archive, unread: CheckCheck, groups: UsersRound };
 function ListHeader({ children }: { children: ReactNode }) {
   return (
     <>
-      <PendingConfirmationsNotice />
+      <PendingConfirmationsNotice isCompact />
       <DemotionOffers />
       {children}
       <ArchiveRow />

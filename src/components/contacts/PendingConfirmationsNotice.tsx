@@ -29,8 +29,8 @@ function describePending({
   );
 }
 
-/** Shows counts and no names, because the number may have a new owner. */
-export function PendingConfirmationsNotice() {
+/** Shows counts and no names, because the number may have a new owner. `isCompact` leaves room for a list below it. */
+export function PendingConfirmationsNotice({ isCompact = false }) {
   const showOwnSafetyCode = useOwnSafetyCode();
   const { dismissLostConnections } = useSession().profiles;
   const { counts, lostCount } = useLiveQuery(
@@ -61,12 +61,14 @@ export function PendingConfirmationsNotice() {
         <Notice
           tone="accent"
           icon={Hourglass}
-          title={t('reregistration.pendingTitle')}
           text={describePending(counts)}
-          action={{
-            label: t('safetyCode.showOwn'),
-            onPress: () => showOwnSafetyCode(),
-          }}
+          {...(!isCompact && {
+            title: t('reregistration.pendingTitle'),
+            action: {
+              label: t('safetyCode.showOwn'),
+              onPress: () => showOwnSafetyCode(),
+            },
+          })}
           style={styles.notice}
         />
       )}

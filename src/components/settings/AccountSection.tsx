@@ -3,13 +3,15 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { StyleSheet } from 'react-native';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useServices, useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { getErrorText } from '../../i18n/getErrorText';
 import { countUnsentMessages } from '../../services/messaging/outbox/countUnsentMessages';
-import { Card, Row, SectionLabel, showToast, useConfirmation } from '../../ui';
+import { spacing } from '../../theme';
+import { Card, Notice, Row, SectionLabel, useConfirmation } from '../../ui';
 
 export function AccountSection() {
   const { sessionManager } = useServices();
@@ -22,12 +24,6 @@ export function AccountSection() {
   );
   const accountDeletion = useMutation({
     mutationFn: sessionManager.deleteAccount,
-    onError: error =>
-      showToast({
-        tone: 'error',
-        title: t('settings.wipeLinkedDataFailed'),
-        text: getErrorText(error),
-      }),
   });
 
   function getUnsentWarning(): string | undefined {
@@ -68,6 +64,14 @@ export function AccountSection() {
   return (
     <>
       <SectionLabel>{t('settings.accountSection')}</SectionLabel>
+      {accountDeletion.error && (
+        <Notice
+          tone="danger"
+          title={t('settings.wipeLinkedDataFailed')}
+          text={getErrorText(accountDeletion.error)}
+          style={styles.error}
+        />
+      )}
       <Card>
         {isActive && (
           <Row
@@ -103,3 +107,7 @@ export function AccountSection() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  error: { marginHorizontal: spacing.cardMargin, marginBottom: spacing.sm },
+});

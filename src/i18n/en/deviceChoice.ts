@@ -1,13 +1,13 @@
 export const deviceChoice = {
   title: 'This number is on another phone',
   description:
-    'Wardline works on one phone at a time. Nothing has changed on the other one yet.',
-  transferTitle: 'If you have your old phone',
-  transferText:
-    'Move everything to this one: messages, cases, jobs and the Vault. Colleagues don’t need to do anything.',
+    'Wardline works on one phone at a time. If you have the old one, move your messages, cases, jobs and Vault here. Colleagues won’t need to do anything.',
   transferAction: 'Move from my old phone',
-  replacementTitle: 'If it’s lost or broken, or the number is new to you',
-  replacementText:
-    'This phone starts empty, and each colleague has to confirm it. The other phone becomes read-only when you’ve chosen a PIN.',
   replacementAction: 'Start without it',
+  skipConfirmation: {
+    title: 'Start with nothing?',
+    body: 'Do this if the other phone is lost or broken, or the number is new to you. You get no history, and each colleague has to confirm this phone. The other one becomes read-only once you’ve chosen a PIN.',
+    confirmLabel: 'Start with nothing',
+    cancelLabel: 'Go back',
+  },
 } as const;

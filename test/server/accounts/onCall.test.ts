@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@wardline/protocol';
 import { setAccountVerified } from '../../../server/src/accounts/operatorService';
 import { connectAccounts, registerApiAccount } from '../../support/apiAccount';
-import { RawConversation } from '../../support/rawConversation';
+import { RawConversation, toIdentity } from '../../support/rawConversation';
 import {
   findProfile,
   searchNames,
@@ -118,10 +118,23 @@ test('only connections, members of a private group and verified users see or fin
     await connectAccounts(connection, account);
   }
   await RawConversation.create('group', connection, [specialist, groupMember]);
-  await RawConversation.create('community', connection, [
-    specialist,
-    communityMember,
-  ]);
+  const community = await RawConversation.create('community', specialist, []);
+  await specialist.callRoute('setListing', {
+    conversationId: community.conversationId,
+    name: 'Stroke care',
+    description: 'Cases',
+    specialty: 'Neurology',
+    language: 'en',
+    isVerifiedOnly: false,
+    isListed: true,
+  });
+  await communityMember.callRoute('requestCommunityAdmission', {
+    conversationId: community.conversationId,
+  });
+  await community.submitAction(specialist, {
+    type: 'add_members',
+    members: [toIdentity(communityMember)],
+  });
   await setOnCall(specialist);
 
   const readStatus = async viewer => [

@@ -1,4 +1,5 @@
 import { findMember } from '@wardline/protocol';
+import { deleteAccount } from '../../../server/src/accounts/operatorService';
 import { connectAccounts, registerApiAccount } from '../../support/apiAccount';
 import {
   RawConversation,
@@ -167,7 +168,8 @@ test('deleting a suspended account closes its direct conversation', async () => 
     conversation,
     members: [alice, bob],
   } = await createConversation(2, server);
-  await (await registerAgain(bob)).callRoute('deleteAccount');
+  await registerAgain(bob);
+  await deleteAccount(server.context, bob.userId);
 
   await conversation.syncChain(alice.socket);
   expect(conversation.chain).toMatchObject({
