@@ -83,7 +83,7 @@ test('a returning member’s totals and status are marked, and sharing the case 
   expect(summary).toMatch(
     /^Gap from .+ to .+: this phone was not in the chat/m,
   );
-  expect(summary).toMatch(/possibly out of date:\n {2}Poll: Anticoagulate/);
+  expect(summary).toMatch(/possibly out of date:\n {2}Poll \(open\)/);
   expect(copySummary(bob, ref)).not.toMatch(/Gap|out of date/);
 
   await ward.sendVote(carol, 0);
