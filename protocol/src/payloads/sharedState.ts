@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_PINNED_MESSAGE_COUNT } from '../limits';
-import { idSchema } from '../primitives';
+import { idSchema, timestampSchema } from '../primitives';
 import { expiryDaysSchema, userIdsSchema } from './envelope';
 import { messageCopySchema } from './messageCopy';
 import { groupDescriptionSchema } from './groupSettings';
@@ -36,6 +36,8 @@ export const sharedStateKinds = [
     },
     {
       ...sharedSettingsSchema.shape,
+      /** The `sentAt` of the latest change by a manager that this state includes, or 0. Absent when unknown. */
+      changedAt: timestampSchema.optional(),
       /** No member has chosen `expiryDays`, so a personal default still applies. */
       isExpiryUnset: z.boolean().optional(),
       /** Oldest first. Release 1.0.0 omits it, and may send state that is out of date. */

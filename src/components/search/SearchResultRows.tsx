@@ -137,7 +137,7 @@ export const MessageResultRow = memo(function MessageResultRow({
           tone="secondary"
           numberOfLines={2}
         />
-        <EntryGapNote message={result} />
+        <EntryGapNote message={result} numberOfLines={2} />
         <WarningNote
           text={describeWriteTime(
             getLatestRevisionTimes(result),

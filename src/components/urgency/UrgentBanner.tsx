@@ -8,6 +8,7 @@ import type { MessageEntry } from '../../services/messaging/model/types';
 import { pressScales, radii, sizes, spacing, useTheme } from '../../theme';
 import { AppText, CompactTextScope, PressableScale } from '../../ui';
 import { MessageCaseLabel } from '../caseLabels/MessageCaseLabel';
+import { EntryGapNote } from '../gaps/EntryGapNote';
 import { WarningNote } from '../message/WarningNote';
 import { describeWriteTime } from '../message/writeTime';
 
@@ -77,6 +78,7 @@ export function UrgentBanner({
               formatTime,
             )}
           />
+          <EntryGapNote message={message} numberOfLines={2} />
         </PressableScale>
         <View style={styles.footer}>
           <AppText

@@ -4,7 +4,7 @@ export const gaps = {
   statusOutOfDate: 'Status possibly out of date',
   detailsOutOfDate: 'Details possibly out of date',
   unconfirmedStatus: '{{status}} (unconfirmed)',
-  sharedRevision: 'On the phone of {{name, isolate}} it now reads:\n{{text}}',
+  sharedRevision: 'Newer text, shared by {{name, isolate}}',
   settingsOutOfDate:
     'This chat’s settings are possibly out of date on this phone, until a colleague’s phone confirms them.',
   review: {
@@ -24,7 +24,7 @@ export const gaps = {
   summary: {
     status: 'Status, possibly out of date: {{status}}',
     mark: 'possibly out of date',
-    sharedRevision: 'On the phone of {{name, isolate}} it read: {{text}}',
+    sharedRevision: 'Newer text, shared by {{name, isolate}}: {{text}}',
     sharedBy: 'Copy shared by {{name, isolate}}',
     gap: 'Gap from {{start}} to {{end}}: {{reason}}.',
     gapWithoutStart: 'Gap before {{end}}: {{reason}}.',

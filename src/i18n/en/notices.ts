@@ -84,7 +84,7 @@ export const notices = {
     'The server was restored from a backup. Some recent messages may not have arrived',
   membership_gap: 'This phone missed anything sent while you weren’t a member',
   key_missing: 'This phone had no key for some messages and changes',
-  thread_gap: 'This phone may have missed replies or changes to this case',
+  thread_gap: 'Replies or changes may be missing here',
   branch_adopted:
     'Recent changes to this chat’s members, admins or name were lost when the server was restored. Check them in Chat info',
   admission_lost:

@@ -90,9 +90,15 @@ describe('a member who is added again', () => {
     await ward.runWhileRemoved(carol, () => {});
     await ward.correctText(bob, messageId, '5 mg');
     expect(ward.isEntryOutOfDate(carol, messageId)).toBe(false);
+    expect(
+      JSON.stringify(carol.session.chatList.getChatSummary(conversationId)),
+    ).toContain('5 mg');
     await ward.runWhileRemoved(carol, () => {});
     expect(ward.isEntryOutOfDate(carol, messageId)).toBe(true);
     expect(carol.session.gaps.listGaps(conversationId)).toHaveLength(2);
+    expect(
+      JSON.stringify(carol.session.chatList.getChatSummary(conversationId)),
+    ).not.toContain('5 mg');
   });
 });
 
@@ -307,5 +313,52 @@ describe('the pinned messages are the same on every device', () => {
     pinMessage(alice.session, sixth);
     await ward.syncMembers();
     ward.expectPinnedIds([...messageIds.slice(0, 4), sixth.messageId]);
+  });
+});
+
+test('the `shared_state` of release 1.0.0 serves only its recipients, and pins no text that differs', async () => {
+  const ward = await createWard();
+  const { alice, bob, carol, conversationId } = ward;
+  const messageId = await ward.sendPinnedText(carol, 'Insulin 40 units');
+  await ward.runWhileOffline(bob, async () => {
+    await ward.correctText(carol, messageId, 'Insulin 4 units');
+    alice.setOnline(false);
+  });
+  const { store, payloadApplier } = bob.session;
+  const applyState = recipientIds =>
+    store.runTransaction(() =>
+      payloadApplier.applyPayload(
+        {
+          conversationId,
+          messageId: crypto.randomUUID(),
+          senderId: alice.userId,
+          sentAt: Date.now(),
+          position: null,
+          order: 1,
+        },
+        {
+          kind: 'shared_state',
+          recipientIds,
+          expiryDays: 7,
+          isUrgencyRestricted: false,
+          pinnedMessages: [
+            {
+              messageId,
+              senderId: carol.userId,
+              sentAt: 0,
+              text: 'Insulin 4 units',
+              expiryDays: 0,
+            },
+          ],
+        },
+      ),
+    );
+
+  applyState([carol.userId]);
+  expect(ward.areSettingsOutOfDate(bob)).toBe(true);
+  applyState([bob.userId]);
+  expect(ward.getSettings(bob)).toMatchObject({
+    expiryDays: 7,
+    pinnedMessageIds: [],
   });
 });

@@ -65,6 +65,10 @@ export function adoptSharedState(
     }),
   );
   conversationSettings.updateSettings(conversationId, settings);
+  conversationSettings.setChangeTime(
+    conversationId,
+    state.isReviewed ? sentAt : (state.changedAt ?? null),
+  );
 }
 
 function deleteUnpinnedCopies(

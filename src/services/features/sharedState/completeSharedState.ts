@@ -15,9 +15,11 @@ export function completeSharedState(
 ): PayloadOf<'shared_state'> {
   const { userId, gaps, timelines, conversationSettings } = services;
   const settings = conversationSettings.getSettings(conversationId);
+  const changedAt = conversationSettings.getChangeTime(conversationId);
   return {
     ...draft,
     ...settings,
+    ...(changedAt !== null && { changedAt }),
     expiryDays: settings.expiryDays ?? 0,
     isExpiryUnset: settings.expiryDays === null,
     pinnedMessages: settings.pinnedMessageIds

@@ -47,7 +47,7 @@ export function createSharedState(
       conversationId,
       state.expiryDays === expiryDays ? 0 : state.expiryDays,
     );
-    exchange.recordResponse(conversationId);
+    exchange.recordConfirmation(conversationId);
     adoptedStateIds.set(conversationId, origin.messageId);
     adoptions.emitEvent(origin);
   }
@@ -77,6 +77,13 @@ export function createSharedState(
     );
   }
 
+  /** A manager who was offline before a restore has no gap, and would undo the changes that the restore lost. */
+  const lacksLostChange = (conversationId: string, state: StatePayload) =>
+    !state.isReviewed &&
+    conversations.getGeneration(conversationId) > 0 &&
+    (state.changedAt ?? Infinity) <
+      (conversationSettings.getChangeTime(conversationId) ?? 0);
+
   const isPublishing = (conversationId: string) =>
     outbox
       .listPayloads(conversationId, 'shared_state')
@@ -99,7 +106,10 @@ export function createSharedState(
       }
       if (origin.senderId === userId) {
         applyOwnState(origin, state);
-      } else if (isRecipient(conversationId, state)) {
+      } else if (
+        isRecipient(conversationId, state) &&
+        !lacksLostChange(conversationId, state)
+      ) {
         adoptState(origin, state);
       }
     },

@@ -264,10 +264,11 @@ export function createStateExchange(services: ExchangeServices) {
     },
 
     recordResponse(conversationId: string): void {
-      const { next, requesterIds } = exchanges.get(conversationId);
-      if (next || requesterIds.length > 0) {
-        updateExchange(conversationId, { next: undefined, requesterIds: [] });
-      }
+      updateExchange(conversationId, { requesterIds: [] });
+    },
+
+    recordConfirmation(conversationId: string): void {
+      updateExchange(conversationId, { next: undefined });
     },
   };
 }

@@ -44,6 +44,7 @@ type ConversationPreviewsDependencies = Pick<
   | 'conversationActivity'
   | 'contacts'
   | 'conversations'
+  | 'gaps'
   | 'outbox'
   | 'payloadApplier'
   | 'payloads'
@@ -62,6 +63,7 @@ export function createConversationPreviews(
     payloadApplier,
     contacts,
     conversations,
+    gaps,
     timelines,
     threads,
     timelineReader,
@@ -110,6 +112,15 @@ export function createConversationPreviews(
     };
   }
 
+  /** A preview has no room for the mark, so a later notice is shown instead. */
+  function isOutOfDate(entry: TimelineEntry): boolean {
+    const message =
+      entry.type === 'message'
+        ? entry
+        : timelineReader.findCorrectedMessage(entry);
+    return !!message && gaps.isEntryOutOfDate(message);
+  }
+
   /** Only an unsent or an unread urgent message replaces an unread correction, and no notice replaces an unread message. */
   function findUnreadPreviewEntry(
     lastEntry: TimelineEntry,
@@ -124,6 +135,7 @@ export function createConversationPreviews(
     const unreadEntries = unread
       .listUnreadTimelines(lastEntry.conversationId)
       .flatMap(timeline => unread.findPreviewEntry(timeline) ?? [])
+      .filter(entry => !isOutOfDate(entry))
       .sort((left, right) => right.sentAt - left.sentAt);
     return (
       unreadEntries.find(isCorrectionNotice) ??
@@ -148,6 +160,7 @@ export function createConversationPreviews(
     return timelineReader
       .listItems(lastEntry, firstIndex)
       .flatMap(({ entry }) => (entry.type === 'message' ? entry : []))
+      .filter(message => !isOutOfDate(message))
       .at(-1);
   }
 

@@ -16,6 +16,11 @@ export const conversationSettingsTables = {
     version: 1,
     scope: 'history',
   }),
+  settingsChangeTime: defineTable<number | null>({
+    name: 'settingsChangeTime',
+    version: 1,
+    scope: 'history',
+  }),
 };
 
 export function createConversationSettings(
@@ -24,6 +29,9 @@ export function createConversationSettings(
 ) {
   const settings = store.openTable(
     conversationSettingsTables.conversationSettings,
+  );
+  const changeTimes = store.openTable(
+    conversationSettingsTables.settingsChangeTime,
   );
   const settingsChanges = createEventChannel<string>();
 
@@ -34,6 +42,12 @@ export function createConversationSettings(
       ...defaultSettings,
       ...settings.get(conversationId),
     }),
+
+    /** The `sentAt` of a manager's latest change, or 0. Null for settings from release 1.0.0, which kept no time. */
+    getChangeTime: (conversationId: string): number | null =>
+      changeTimes.get(conversationId) ??
+      (settings.get(conversationId) ? null : 0),
+    setChangeTime: changeTimes.setIfChanged,
 
     updateSettings(
       conversationId: string,

@@ -178,6 +178,10 @@ export function createPayloadApplier(
           !isMessageAction(payload) && payloads.getValueKey(payload);
         if (valueKey && origin.isManager) {
           deferredPayloads.recordOverwrite(conversationId, valueKey);
+          services.conversationSettings.setChangeTime(
+            conversationId,
+            origin.sentAt,
+          );
         }
         applySupportedPayload(origin, payload);
       } else if (payload.isAction) {
