@@ -154,7 +154,7 @@ test('clinical: a case goes from a redacted photo through poll, urgent question,
     );
     await bob.getButton('Case actions').click();
     await expect(bob.getButton('Copy summary')).toBeVisible();
-    await expect(bob.getButton('Reopen case')).toHaveCount(0);
+    await expect(bob.getButton('Reopen case')).toBeVisible();
     await confirmInSheet(bob, 'Copy summary');
     expect(await bob.getCopiedTexts()).toEqual([
       expect.stringContaining(

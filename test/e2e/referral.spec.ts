@@ -184,6 +184,7 @@ test('clinical: Chats sets availability, and Cases filters by owner and chat and
   await syncDevices(conversationId, [alice, bob]);
   const device = await openDevice(alice, SMALL_DEVICE);
   const { page } = device;
+  await expectAccessible(page);
   await device.getButton('Set your availability').click();
   await page.getByRole('radio', { name: 'Busy' }).click();
   await device.getButton('Save').click();
@@ -195,6 +196,15 @@ test('clinical: Chats sets availability, and Cases filters by owner and chat and
   const rows = getVisibleElement(device, 'case-library-row');
   await expect(rows).toHaveCount(2);
   await expectAccessible(page);
+  await device.getButton('New case').click();
+  await expectAccessible(page);
+  await getVisibleElement(device, 'new-case-recipient-screen')
+    .getByRole('button', { name: 'Bob Osei' })
+    .click();
+  await expect(getVisibleElement(device, 'case-form')).toContainText(
+    'To Bob Osei',
+  );
+  await device.getButton('Back').click();
   const ownerFilter = page.getByRole('checkbox', { name: 'Mine' });
   await ownerFilter.click();
   await expect(rows).toHaveText([/Vertigo/]);

@@ -43,7 +43,7 @@ export function SourceChangeCard({
   canSend,
   onOpenSheet,
 }: SourceChangeCardProps) {
-  const { composer, payloads } = useSession();
+  const { composer } = useSession();
   const navigation = useMainNavigation();
   const views = usePayloadViews();
   const outdated = useLiveQuery(

@@ -163,7 +163,7 @@ test('fault cases: an offline conclusion shows as a conflict and does not replac
   await device.setOnline(true);
 
   await expect(getVisibleElement(device, 'case-intro')).toContainText(
-    /Conclusion\W*Admit\W*Conflicting conclusion, not applied\W*Discharge/,
+    /Conclusion\W*Admit\W*Resolved by Alice Hart\W*Conflicting conclusion, not applied\W*Discharge/,
   );
   await expect(
     device.getVisibleText(/^Your conclusion wasn’t applied/),
