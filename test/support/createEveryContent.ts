@@ -79,6 +79,16 @@ export async function createEveryContent(
   });
   await sendReply(colleague, thread, 'Echo before discharge');
   toggleVote(colleague.session, poll, 0);
+  session.tasks.sendTask(group, {
+    text: 'Repeat the troponin',
+    assigneeId: owner.userId,
+  });
+  await syncDevices(groupId, [owner, colleague]);
+  session.handovers.sendHandover({
+    recipientId: colleague.userId,
+    cases: [thread],
+    tasks: [],
+  });
   await owner.sendText(NOTES_CONVERSATION_ID, 'Chase the cultures');
 
   await connectDevices(blocked, owner);
@@ -93,5 +103,5 @@ export async function createEveryContent(
   session.preferences.updatePreferences({ arePreviewsEnabled: true });
   await syncDevices(directId, [owner, colleague]);
   await syncDevices(groupId, [owner, colleague]);
-  return { directId, groupId, thread, photo, document };
+  return { directId, groupId };
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wardline/protocol';
+import { DAY_MS, HOUR_MS, MINUTE_MS, PAYLOAD_KINDS } from '@wardline/protocol';
 import {
   beginTransfer,
   offerTransfer,
@@ -27,6 +27,9 @@ import {
   setUpTransferTests,
 } from './support';
 
+const CONTENT_KINDS = [...PAYLOAD_KINDS.values()]
+  .filter(({ category }) => category === 'content')
+  .map(({ kind }) => kind);
 const server = setUpTestServer();
 const { createDevice, createTarget, createDevices, createScenario } =
   setUpTransferTests(() => server);
@@ -73,7 +76,7 @@ test('both devices have the same tables and files, and the colleague sees no cha
         entry => entry.content?.kind ?? [],
       ),
     ),
-  ).toEqual(new Set(['text', 'photo', 'document', 'voice', 'case', 'poll']));
+  ).toEqual(new Set(CONTENT_KINDS));
   resumeCommit();
   await waitForTransfer(source, target);
   expect(getState(source).session.wipeReason).toBe('transferred');
