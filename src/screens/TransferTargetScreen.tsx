@@ -32,11 +32,11 @@ export function TransferTargetScreen({
   };
   useScreenCaptureBlock(true);
 
-  /** Groups the digits only while they are appended, so that a correction keeps the caret's position. */
+  /** Groups the digits only when they are appended or pasted, so that a correction keeps the caret's position. */
   function changeText(newText: string) {
     setErrorText(null);
     setText(
-      newText.startsWith(text)
+      newText.startsWith(text) || !newText.includes(' ')
         ? splitTransferCode(parseTransferCode(newText)).join(' ')
         : newText,
     );

@@ -17,9 +17,13 @@ import {
   getField,
   getListRow,
   getSheet,
+  getVisibleElement,
   openTab,
 } from './support/commonSteps';
-import { openConversation } from './support/conversationSteps';
+import {
+  getConversationPage,
+  openConversation,
+} from './support/conversationSteps';
 import {
   choosePinCode,
   getCodeInput,
@@ -98,8 +102,10 @@ test('transfer: an account with every kind of content moves to a new phone, and 
   await target.page.route('**/commit', route =>
     commit.promise.then(() => route.continue()),
   );
-  await source.getButton('Yes, move everything').click();
-  await target.page.waitForRequest('**/commit');
+  await Promise.all([
+    target.page.waitForRequest('**/commit'),
+    source.getButton('Yes, move everything').click(),
+  ]);
   for (const device of [source, target]) {
     await expect(
       device.page.getByRole('progressbar', { name: 'Progress of the move' }),
@@ -115,7 +121,11 @@ test('transfer: an account with every kind of content moves to a new phone, and 
   await target.page.setViewportSize({ width: 390, height: 1400 });
   await target.getButton('Open Wardline').click();
   await target.enterPinCode(NEW_PIN_CODE);
-  const direct = await openConversation(target, 'Bob Osei');
+  // The banner of the new message has the same title as the row.
+  await getVisibleElement(target, 'chat-row')
+    .filter({ hasText: 'Sent meanwhile' })
+    .click();
+  const direct = getConversationPage(target);
   await expect(direct.getBody('Sent meanwhile')).toHaveCount(1);
   await expect(direct.list.locator('img').last()).toHaveJSProperty(
     'naturalWidth',

@@ -79,6 +79,11 @@ export async function createEveryContent(
   });
   await sendReply(colleague, thread, 'Echo before discharge');
   toggleVote(colleague.session, poll, 0);
+  await sendReply(
+    owner,
+    await queueCase(owner, groupId, { title: 'Swollen calf' }),
+    { kind: 'conclusion', text: 'DVT confirmed' },
+  );
   session.tasks.sendTask(group, {
     text: 'Repeat the troponin',
     assigneeId: owner.userId,

@@ -74,7 +74,7 @@ export function TransferStatusPage({ onBack }: TransferStatusPageProps) {
           />
         </Card>
       )}
-      {onBack && step.kind === 'copying' && (
+      {onBack && step.kind === 'copying' && !retryCause && (
         <Notice text={t('transfer.keepWorking')} />
       )}
     </FormPage>

@@ -28,7 +28,7 @@ export const transfer = {
   confirm: 'Yes, move everything',
   reject: 'No, cancel the move',
 
-  entryTitle: 'Enter the code from your old phone',
+  entryTitle: 'Enter the move code',
   entryDescription:
     'On your old phone, open Wardline’s Settings and choose “Move to a new phone”. If it isn’t there, update Wardline first.',
   entryHint: '{{digitCount, number}} of {{limit, number}} digits',
@@ -52,7 +52,7 @@ export const transfer = {
   thisPhone: 'This phone',
   progressTitle: 'Moving everything',
   progressDescription:
-    'Keep this screen open on both phones, on Wi-Fi and charging if you can. Messages sent to you meanwhile won’t be lost.',
+    'Keep Wardline open on both phones, on Wi-Fi if you can. No message sent meanwhile is lost.',
   progressLabel: 'Progress of the move',
   percentage: '{{percentage, number}}%',
   estimating: 'Working out the time left…',

@@ -1,4 +1,5 @@
 import { encodeUtf8 } from '@wardline/protocol';
+import pLimit from 'p-limit';
 import type { StoredFile } from '../../../platform';
 import { assertDefined } from '../../infrastructure/runtime/errors';
 import type { EncryptedStores } from '../../infrastructure/storage/encryptedStores';
@@ -12,6 +13,8 @@ import {
 } from './archiveFormat';
 import { getReleaseVersions } from './releaseVersions';
 import type { TransferContext, TransferRun } from './transferRun';
+
+const READ_CONCURRENCY = 4;
 
 /** Takes the next part. It does not call `loadEntries` for a part that the server already has. */
 export type PartWriter = (
@@ -52,14 +55,14 @@ export function createArchiveWriter(
 
   /** Omits a file that has been deleted since it was listed. */
   async function readFiles(files: readonly StoredFile[]) {
-    const entries: ArchiveEntry[] = [];
-    for (const { fileName } of files) {
-      const data = await fileStorage.readFile(fileName);
-      if (data) {
-        entries.push({ type: 'file', name: fileName, data });
-      }
-    }
-    return entries;
+    const entries = await pLimit(READ_CONCURRENCY).map(
+      files,
+      async ({ fileName }): Promise<ArchiveEntry[]> => {
+        const data = await fileStorage.readFile(fileName);
+        return data ? [{ type: 'file', name: fileName, data }] : [];
+      },
+    );
+    return entries.flat();
   }
 
   /** Writes at least one part. */

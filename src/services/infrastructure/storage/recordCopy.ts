@@ -9,27 +9,58 @@ import { storageTables } from './storageTables';
 import { RECORD_STORE_IDS } from './storeLayout';
 import type { TableCatalogue } from './tableDefinition';
 
+const KEYS_PER_PAGE = 256;
+
 interface CopiedRecord extends RecordAddress {
   readonly plaintext: Uint8Array;
 }
 
 /**
+ * Sorts `keys` into pages that each store their common prefix once. A store lists its keys only all at once, and an
+ * index store has one for each message, so the plain list would be the largest object in memory during a copy.
+ */
+function packKeys(keys: readonly string[]) {
+  const sortedKeys = [...keys].sort();
+  const pages: { prefix: string; suffixesJson: string }[] = [];
+  for (let index = 0; index < keys.length; index += KEYS_PER_PAGE) {
+    const page = sortedKeys.slice(index, index + KEYS_PER_PAGE);
+    let prefix = page[0] ?? '';
+    while (!page.at(-1)?.startsWith(prefix)) {
+      prefix = prefix.slice(0, -1);
+    }
+    const suffixes = page.map(key => key.slice(prefix.length));
+    pages.push({ prefix, suffixesJson: JSON.stringify(suffixes) });
+  }
+  return pages;
+}
+
+/** Lists every store before the first result, so that no plain list is in memory together with the caller's records. */
+function* iterateAddresses(stores: EncryptedStores): Generator<RecordAddress> {
+  const pages = RECORD_STORE_IDS.flatMap(storeId =>
+    packKeys(stores.listKeys(storeId)).map(page => ({ storeId, ...page })),
+  );
+  for (const { storeId, prefix, suffixesJson } of pages) {
+    for (const suffix of JSON.parse(suffixesJson) as string[]) {
+      yield { storeId, key: prefix + suffix };
+    }
+  }
+}
+
+/**
  * Everything that another device needs to open the same data, in a fixed order. No session may be open.
  * The versions, the journal and the transaction numbers are included, so the copy is migrated and repaired as the
- * original would have been. So are the derived tables, which take less time to copy than to rebuild.
+ * original would have been. So are the derived tables, so that the first start need not read all history again.
  */
 export function* iterateCopiedRecords(
   stores: EncryptedStores,
   catalogue: TableCatalogue,
 ): Generator<CopiedRecord> {
-  for (const storeId of RECORD_STORE_IDS) {
-    for (const key of [...stores.listKeys(storeId)].sort()) {
-      const plaintext =
-        !catalogue.get(parseRecordKey(key).tableName)?.isHardwareBound &&
-        stores.readBytes({ storeId, key });
-      if (plaintext) {
-        yield { storeId, key, plaintext };
-      }
+  for (const { storeId, key } of iterateAddresses(stores)) {
+    const plaintext =
+      !catalogue.get(parseRecordKey(key).tableName)?.isHardwareBound &&
+      stores.readBytes({ storeId, key });
+    if (plaintext) {
+      yield { storeId, key, plaintext };
     }
   }
   const address = getRecordAddress(storageTables.transferCount, '');
