@@ -24,10 +24,20 @@ export interface TransferCall {
 
 export const PENDING_STATES = ['open', 'accepted'] as const;
 
+/** Only the outcome outlives a transfer. */
 export function createFinalUpdate(
   state: 'committed' | 'aborted',
 ): TransferUpdate {
-  return { state, offer: null, request: null, sealed_secret: null };
+  return {
+    state,
+    offer: null,
+    request: null,
+    sealed_secret: null,
+    part_count: 0,
+    expected_byte_count: 0,
+    uploaded_byte_count: 0,
+    stored_byte_count: 0,
+  };
 }
 
 export function toTransfer(row: TransferRow): Transfer {

@@ -52,7 +52,7 @@ export const transfer = {
   thisPhone: 'This phone',
   progressTitle: 'Moving everything',
   progressDescription:
-    'Keep Wardline open on both phones, on Wi-Fi if you can. No message sent meanwhile is lost.',
+    'Keep Wardline open on both phones, on Wi-Fi if you can. During the last step, new messages wait.',
   progressLabel: 'Progress of the move',
   percentage: '{{percentage, number}}%',
   estimating: 'Working out the time left…',
@@ -65,8 +65,7 @@ export const transfer = {
   connecting: 'Connecting…',
   waiting: 'Waiting for your old phone…',
   cancelling: 'Cancelling…',
-  keepWorking:
-    'You can go back and use Wardline meanwhile. It will ask before the last step.',
+  keepWorking: 'You can go back and use Wardline until the last step.',
   retryCauses: {
     network: 'No connection. The move continues by itself once there is one.',
     server:
@@ -84,7 +83,7 @@ export const transfer = {
   },
   finalStepConfirmation: {
     title: 'Finish the move?',
-    body: 'Your photos and files are on the new phone. For the last step, Wardline stops working on this one. You can also finish later, from Settings.',
+    body: 'Your photos and files are on the new phone. For the last step, Wardline stops working on this one. Otherwise the move finishes when Wardline next locks.',
     confirmLabel: 'Finish now',
     cancelLabel: 'Later',
   },
@@ -94,7 +93,7 @@ export const transfer = {
     cancelled_offline:
       'You cancelled the move without a connection, so cancel it on your other phone too. Everything is still on your old phone.',
     ended:
-      'The move was cancelled on your other phone or ran out of time, or your number was verified again. Everything is still on your old phone.',
+      'The move was cancelled on your other phone or ran out of time, or your number was verified again. It erased nothing on your old phone.',
     corrupted:
       'Some data was missing or changed on the way, so it was refused. Everything is still on your old phone.',
     outdated_app:

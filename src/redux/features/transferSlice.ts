@@ -18,7 +18,7 @@ export type TransferStep = Readonly<
   | { kind: 'confirmingDevice'; deviceName: string }
   | { kind: 'awaitingConfirmation'; deviceName: string }
   | { kind: 'copying'; fraction: number; remainingMs: number | null }
-  // The source has copied its files, and `holdFinalStep` keeps it from closing its session.
+  // The source has copied its files, and may not close its session yet.
   | { kind: 'held' }
   | { kind: 'aborted'; reason: AbortReason }
 >;

@@ -7,13 +7,16 @@ import {
 } from '../../../dev/headless/deviceTransfer';
 import { DEV_PIN_CODE } from '../../../dev/headless/headlessDevice';
 import { runRetention } from '../../../server/src/retention/runRetention';
+import { createRouteCaller } from '../../support/apiAccount';
 import { setUpTestServer } from '../../support/setUpTestServer';
 import {
   confirmUntilCommit,
   expectAbort,
   expectCommit,
+  expectToExchangeMessages,
   getState,
   pauseAtRequest,
+  readSecret,
   REQUEST_NAMES,
   setUpTransferTests,
 } from './support';
@@ -235,6 +238,54 @@ test('a request that is withdrawn while the user confirms it is not accepted', a
   resumeAcceptance();
   await beginTransfer(source, target);
   await expectCommit(scenario);
+});
+
+test('a source in the background keeps its session open', async () => {
+  const scenario = await createScenario();
+  const { source, target } = scenario;
+  await beginTransfer(source, target);
+  source.platform.appLifecycle.setState('background');
+  await waitForTransferStep(source, 'held');
+  await expectToExchangeMessages(source, scenario);
+  source.platform.appLifecycle.setState('active');
+  await expectCommit(scenario);
+});
+
+test('a target that a power failure has left with an empty file does not commit', async () => {
+  const scenario = await createScenario();
+  const { source, target } = scenario;
+  const pause = pauseAtRequest(scenario, 'GET parts/3');
+  await beginTransfer(source, target);
+  const resumeDownload = await pause;
+  target.disk.writeValue(
+    'files',
+    target.disk.listKeys('files')[0],
+    new Uint8Array(),
+  );
+  await target.restartApp();
+  resumeDownload();
+  expect(await expectAbort(scenario)).toEqual({
+    source: 'ended',
+    target: 'corrupted',
+  });
+});
+
+test('a revocation during the last step wipes both devices', async () => {
+  const scenario = await createScenario();
+  const { source, target } = scenario;
+  const { sessionToken } = await readSecret(source, 'session');
+  const pause = pauseAtRequest(scenario, 'POST commit');
+  await beginTransfer(source, target);
+  const resumeCommit = await pause;
+  await createRouteCaller(server.url, sessionToken)('deleteAccount');
+  resumeCommit();
+  for (const device of [source, target]) {
+    await waitForState(
+      device,
+      ({ session }) => session.wipeReason === 'revoked',
+    );
+    expect(device.disk.listEntries()).toEqual([]);
+  }
 });
 
 test('the code expires after an hour, and an accepted transfer after a day', async () => {

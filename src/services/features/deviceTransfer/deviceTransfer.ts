@@ -71,7 +71,9 @@ export function createDeviceTransfer(
     return stored.role === 'target'
       ? createTargetSide(context, stored)
       : createSourceSide(context, stored, {
-          isFinalStepHeld: () => isFinalStepHeld,
+          // A wake task could end after closing the session, and leave the user without alerts.
+          isFinalStepHeld: () =>
+            isFinalStepHeld || platform.appLifecycle.getState() !== 'active',
           isRequestConfirmed(request) {
             displayedRequest = request;
             return request === confirmedRequest;

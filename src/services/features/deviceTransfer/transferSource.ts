@@ -1,19 +1,13 @@
-import {
-  decodeBase64,
-  decodeUtf8,
-  parseInput,
-  parseJson,
-  routes,
-  type Transfer,
-} from '@wardline/protocol';
+import { decodeBase64, type Transfer } from '@wardline/protocol';
 import { deriveIdentity } from '../../infrastructure/e2ee/identity';
 import { createId } from '../../infrastructure/runtime/createId';
 import { assertDefined } from '../../infrastructure/runtime/errors';
 import { createEncryptedStores } from '../../infrastructure/storage/encryptedStores';
 import type { SourceTransfer } from '../../infrastructure/storage/storedTransfer';
 import { RECORD_STORE_IDS } from '../../infrastructure/storage/storeLayout';
-import { encodePart, sumByteCounts } from './archiveFormat';
-import { createArchiveWriter, type PartWriter } from './archiveWriter';
+import { sumByteCounts } from './archiveFormat';
+import { createArchiveWriter } from './archiveWriter';
+import { createPartUploader } from './partUploader';
 import { getReleaseVersions } from './releaseVersions';
 import { createHandshakeCipher, createPartCipher } from './transferCipher';
 import { generateTransferCode } from './transferCode';
@@ -159,57 +153,11 @@ export function createSourceSide(
     }
   }
 
-  /** Each upload overlaps the preparation of the next part. */
-  function createUploader(
-    run: TransferRun,
-    transferKey: string,
-    uploadedCount: number,
-  ) {
-    const cipher = createPartCipher(crypto, transferKey);
-    let nextIndex = 0;
-    let upload = Promise.resolve();
-
-    async function uploadPart(partIndex: number, body: Uint8Array) {
-      const path = `/transfers/${transferId}/parts/${partIndex}`;
-      const transfer = await run.fetchTransfer(async () => {
-        const response = await api.sendRequest({ method: 'PUT', path, body });
-        return parseInput(
-          routes.getTransfer.output,
-          parseJson(decodeUtf8(response)),
-          'unavailable',
-        );
-      });
-      // Only a restore makes the server lose parts.
-      if (transfer.partCount <= partIndex) {
-        throw new TransferError(
-          'corrupted',
-          `partIndex=${partIndex} partCount=${transfer.partCount}`,
-        );
-      }
-      run.showProgress(transfer);
-    }
-
-    const writePart: PartWriter = async loadEntries => {
-      const partIndex = nextIndex++;
-      if (partIndex >= uploadedCount) {
-        const body = cipher.encryptPart(
-          partIndex,
-          encodePart(await loadEntries()),
-        );
-        await upload;
-        upload = uploadPart(partIndex, body);
-        // The next call, or `waitForUploads`, rejects with this error.
-        upload.catch(() => {});
-      }
-    };
-    return { writePart, waitForUploads: () => upload };
-  }
-
   return {
     async runTransfer(run) {
       const { transfer, transferKey } = await acceptRequest(run);
       run.showProgress(transfer);
-      const uploader = createUploader(run, transferKey, transfer.partCount);
+      const uploader = createPartUploader(context, run, transferKey, transfer);
       const archive = createArchiveWriter(
         context,
         run,
