@@ -3,7 +3,8 @@ export const mute = {
   unmute: 'Unmute',
   muted: 'Muted',
   sheetTitle: 'Mute this chat',
-  explanation: 'Urgent messages and mentions of you still alert you.',
+  explanation:
+    'Urgent messages, your jobs and mentions of you still alert you.',
   durations: {
     hour: 'For 1 hour',
     shift: 'For 8 hours',

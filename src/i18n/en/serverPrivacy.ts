@@ -5,7 +5,7 @@ export const serverPrivacy = {
     hidden: {
       title: 'It can’t see',
       items: {
-        messages: 'Your messages, cases, polls and reactions',
+        messages: 'Your messages, cases, jobs, polls and reactions',
         photos: 'Your photos, voice notes and documents, or their names',
         groupNames: 'The names of your groups',
         deviceData: 'Your PIN, private keys, drafts and notes',
@@ -21,7 +21,7 @@ export const serverPrivacy = {
           'Who writes to whom, when, roughly how much, and which message a reply quotes',
         receipts: 'When messages are delivered and read',
         alerts:
-          'Which messages are urgent, corrected or deleted, who they mention, and which chats you’ve muted',
+          'Which messages are urgent, corrected or deleted, who they mention or give a job to, and which chats you’ve muted',
         searches: 'Your directory searches',
         device: 'Your phone’s name and network address',
       },

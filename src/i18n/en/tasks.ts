@@ -116,7 +116,7 @@ export const tasks = {
     reopen: '{{actor, isolate}} reopened your job: {{text}}',
     reschedule: '{{actor, isolate}} changed when your job is due: {{text}}',
     deleted: 'One of your jobs was deleted',
-    deletedText: '(deleted)',
+    deletedText: '(not shown on this phone)',
   },
   droppedActions: {
     assign_task: 'The job’s owner wasn’t changed',

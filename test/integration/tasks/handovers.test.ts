@@ -117,6 +117,19 @@ test('the sender is warned after 15 minutes, also with the app closed, and when 
   expect((await getSystemState(bob)).scheduledNotifications).toEqual([]);
 });
 
+test('a task that a block hides from the recipient stays with the sender, who is told', async () => {
+  const { alice, bob, carol, members, addTask, syncMembers } =
+    await createWard();
+  const ref = await addTask(carol, 'ECG', { assigneeId: bob.userId });
+  await alice.session.contacts.setBlocked(carol.userId, true);
+  const refs = handOverOwnItems(bob, alice);
+  await syncMembers();
+  alice.session.handovers.closeHandover(refs, 'accepted');
+  await syncMembers();
+  expectTask(members.slice(1), ref, { assigneeId: bob.userId });
+  expect(listTaskNotices(bob)).toContain(INCOMPLETE_NOTICE);
+});
+
 describe('an acceptance that crosses', () => {
   test('a completion leaves the task closed', async () => {
     const handover = await createPendingHandover();

@@ -257,7 +257,7 @@ test('a task stays listed when its case is deleted, and its owner is told when i
   deleteForEveryone(ref);
   await syncMembers();
   expect(listTaskTexts(carol, 'all')).toEqual([]);
-  expect(listTaskNotices(carol)).toEqual(['Bob deleted one of your jobs']);
+  expect(listTaskNotices(carol)).toEqual(['One of your jobs was deleted']);
 });
 
 test('a blocked member’s steps apply, without their notes or any alert', async () => {

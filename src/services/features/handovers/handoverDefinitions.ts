@@ -43,7 +43,13 @@ function listAcceptedItems(
         ? { id: item.id, ownerId }
         : [],
     );
-  return { cases: selectItems(cases), tasks: selectItems(tasks) };
+  return {
+    cases: selectItems(cases),
+    // A block hides a task, and its owner must be able to read it.
+    tasks: selectItems(tasks).filter(({ id }) =>
+      services.tasks.findTask({ conversationId, messageId: id }),
+    ),
+  };
 }
 
 export const handoverDefinitions: DefinitionsOf<
