@@ -19,6 +19,7 @@ export function listProjections(session: Session): Projection[] {
     session.sentActionProjection,
     session.expiryProjection,
     session.attachments.projection,
+    session.forwarder.projection,
     session.media.projection,
     session.documents.projection,
     session.voiceNotes.index.projection,

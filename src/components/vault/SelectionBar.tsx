@@ -26,16 +26,20 @@ export function SelectionBar({ selection }: { selection: VaultSelection }) {
   /** The next screen names one case, so photos of several cases are rejected. */
   function sendPhotos(): void {
     const [firstRef, ...otherRefs] = items;
-    const caseIds = new Set(
+    const caseKeys = new Set(
       items.map(item => {
         const message = session.timelineReader.getMessage(item);
-        return message && session.payloads.getOwningThreadId(message);
+        return (
+          message &&
+          (session.payloads.getOwningThreadId(message) ??
+            JSON.stringify(message.forwardedFrom?.caseName))
+        );
       }),
     );
     if (count > MAX_PHOTO_COUNT || items.some(item => item.kind !== 'photo')) {
       const text = t('vault.sendLimit', { limit: MAX_PHOTO_COUNT });
       showToast({ tone: 'info', text });
-    } else if (caseIds.size > 1) {
+    } else if (caseKeys.size > 1) {
       showToast({ tone: 'info', text: t('vault.sendOneCase') });
     } else if (firstRef) {
       endSelection();

@@ -15,6 +15,7 @@ import {
   listLibraryEntries,
 } from '../../../src/services/features/cases/caseLibrary';
 import { findCaseName } from '../../../src/services/features/cases/caseName';
+import { shareCaseAgain } from '../../../src/services/features/cases/caseSharing';
 import { getCaseView } from '../../../src/services/features/cases/caseView';
 import {
   findPostTarget,
@@ -156,6 +157,31 @@ describe('referral', () => {
     expect(await dumpDecryptedRecords(bob.disk.exportSnapshot())).not.toMatch(
       /Bed [47]/i,
     );
+  });
+
+  test('the asker is told of a correction inside a gap once the original case is restated', async () => {
+    const { alice, bob, direct, conversationId, syncAll } =
+      await createWardWithSpecialist();
+    const ref = await queueCase(alice, conversationId, {
+      title: 'Rash',
+      patientReference: 'Bed 2',
+    });
+    await syncAll();
+    const source = getCaseView(bob.session, ref).caseMessage;
+    const referral = await sendReferral(bob.session, {
+      source,
+      conversationId: direct.conversationId,
+      details: source.content.details,
+      photos: [],
+      fileMessages: [],
+    });
+    await alice.session.groups.removeMembers(conversationId, [bob.userId]);
+    correctCaseFields(alice, ref, { patientReference: 'Bed 9' });
+    await alice.syncConversation(conversationId);
+    await alice.session.groups.addMembers(conversationId, [bob.userId]);
+    await shareCaseAgain(alice.session, ref);
+    await syncAll();
+    expect(listSourceChanges(bob, referral)).toEqual(['corrected']);
   });
 
   test('a reply is posted once with its author and time, and the asker is told of its correction and deletion', async () => {

@@ -1,11 +1,14 @@
 import isEqual from 'fast-deep-equal';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
-import type { AppliedMessageAction } from '../inbox/messageActionApplier';
 import type { LogServices } from '../log/logServices';
-import { getLatestRevision } from '../model/messageContent';
+import {
+  getLatestRevision,
+  getLatestRevisionTime,
+} from '../model/messageContent';
 import { INDEX_BY_CONVERSATION } from '../model/partitioning';
 import { getMessageKey } from '../model/refs';
 import type { MessageEntry, MessageRef } from '../model/types';
+import type { Projection } from '../timeline/projections';
 import { getCaseNaming, getForwardedCaseName } from './forwardOrigin';
 
 /** `renamed`: the title or patient reference that the copy's origin names was corrected. */
@@ -95,36 +98,6 @@ export function createCopyLinks(services: CopyLinksDependencies) {
     ]);
   }
 
-  function findChange(
-    { origin, action }: AppliedMessageAction,
-    { content }: CopyLink,
-    { forwardedFrom }: MessageEntry,
-  ): SourceChange | null {
-    const { conversationId, senderId, isGroupAdmin } = origin;
-    if (action.kind === 'delete') {
-      return content && (content.authorId === senderId || isGroupAdmin)
-        ? 'deleted'
-        : null;
-    }
-    const corrected = timelines.findAffectedMessage(origin);
-    if (!corrected) {
-      return null;
-    }
-    if (content) {
-      return getLatestRevision(corrected) > content.revision
-        ? 'corrected'
-        : null;
-    }
-    const caseName = getForwardedCaseName(
-      threads.getThreadLabel({
-        conversationId,
-        caseId: action.targetMessageId,
-      }),
-      getCaseNaming(forwardedFrom),
-    );
-    return isEqual(caseName, forwardedFrom?.caseName) ? null : 'renamed';
-  }
-
   /** The change of its source that `copy` does not reflect. Correcting the copy settles all but a deletion. */
   function findSourceChange(copy: MessageEntry): SourceChange | null {
     const lastChange = getCopySource(copy)?.lastChange;
@@ -135,24 +108,16 @@ export function createCopyLinks(services: CopyLinksDependencies) {
       : null;
   }
 
-  function reportChange(event: AppliedMessageAction, link: CopyLink): void {
-    const { origin, action } = event;
+  function reportChange(
+    source: MessageRef,
+    link: CopyLink,
+    change: SourceChange,
+    { senderId, sentAt }: Pick<MessageEntry, 'senderId' | 'sentAt'>,
+  ): void {
     const copy = findReadableMessage(link.copy);
     const record = getCopySource(link.copy);
-    const change = copy && findChange(event, link, copy);
-    if (!change || !record || findSourceChange(copy) === 'deleted') {
+    if (!copy || !record || findSourceChange(copy) === 'deleted') {
       return;
-    }
-    const source = {
-      conversationId: origin.conversationId,
-      messageId: action.targetMessageId,
-    };
-    const corrected = timelines.findAffectedMessage(origin);
-    if (link.content && corrected) {
-      saveLink(source, {
-        ...link,
-        content: { ...link.content, revision: getLatestRevision(corrected) },
-      });
     }
     sourcesByCopy.set(getMessageKey(copy), {
       ...record,
@@ -163,12 +128,12 @@ export function createCopyLinks(services: CopyLinksDependencies) {
         copyRevision: getLatestRevision(copy),
       },
     });
-    if (!contacts.isBlocked(origin.senderId)) {
+    if (!contacts.isBlocked(senderId)) {
       const timeline = {
         conversationId: copy.conversationId,
         caseId: payloads.getOwningThreadId(copy),
       };
-      const index = timelines.appendNotice(timeline, origin.sentAt, {
+      const index = timelines.appendNotice(timeline, sentAt, {
         kind: 'source_changed',
         copyMessageId: copy.messageId,
         change,
@@ -177,16 +142,66 @@ export function createCopyLinks(services: CopyLinksDependencies) {
     }
   }
 
-  services.payloadApplier.onMessageAction(event => {
-    const { kind, targetMessageId: messageId } = event.action;
-    if (kind === 'edit' || kind === 'delete') {
+  function hasOutdatedCaseName(
+    { conversationId, messageId }: MessageRef,
+    link: CopyLink,
+  ): boolean {
+    const origin = findReadableMessage(link.copy)?.forwardedFrom;
+    const caseName = getForwardedCaseName(
+      threads.getThreadLabel({ conversationId, caseId: messageId }),
+      getCaseNaming(origin),
+    );
+    return !isEqual(caseName, origin?.caseName);
+  }
+
+  function reportCorrection(corrected: MessageEntry): void {
+    const { conversationId, messageId, senderId } = corrected;
+    const caseId = payloads.getThreadId(corrected.content);
+    if (
+      caseId &&
+      threads.listRootMessageIds({ conversationId, caseId })[0] !== messageId
+    ) {
+      return;
+    }
+    const source = { conversationId, messageId: caseId ?? messageId };
+    const revision = getLatestRevision(corrected);
+    const actor = { senderId, sentAt: getLatestRevisionTime(corrected) };
+    for (const link of linksBySource.get(getMessageKey(source))) {
+      if (link.content && revision > link.content.revision) {
+        saveLink(source, { ...link, content: { ...link.content, revision } });
+        reportChange(source, link, 'corrected', actor);
+      } else if (!link.content && hasOutdatedCaseName(source, link)) {
+        reportChange(source, link, 'renamed', actor);
+      }
+    }
+  }
+
+  // A revision can also arrive without an `edit`, when its message is restated after a gap.
+  const projection: Projection = {
+    applyMessageChange({ previous, message }) {
+      if (message.edit && message.edit !== previous?.edit) {
+        timelines.runAfterProjections(() => reportCorrection(message));
+      }
+    },
+  };
+
+  // A deletion changes no entry when this device has already deleted the source.
+  services.payloadApplier.onMessageAction(({ origin, action }) => {
+    const { conversationId, senderId, isGroupAdmin } = origin;
+    const source = { conversationId, messageId: action.targetMessageId };
+    if (action.kind === 'delete') {
       linksBySource
-        .get(getMessageKey({ ...event.origin, messageId }))
-        .forEach(link => reportChange(event, link));
+        .get(getMessageKey(source))
+        .filter(
+          ({ content }) =>
+            content && (content.authorId === senderId || isGroupAdmin),
+        )
+        .forEach(link => reportChange(source, link, 'deleted', origin));
     }
   });
 
   return {
+    projection,
     getCopySource,
     findSourceChange,
     findReadableMessage,
