@@ -12,7 +12,11 @@ import { createEcgPhoto, ECG_LABEL_COVERS } from './ecgPhoto';
 import { sendReply } from './sendReply';
 
 /** Amara is not a member, so she can find it in Discover and read a teaching case from before she joined. */
-export async function createEcgCommunity({ tomas, mei, callum }: Pick<DemoDevices, 'tomas' | 'mei' | 'callum'>): Promise<string> {
+export async function createEcgCommunity({
+  tomas,
+  mei,
+  callum,
+}: Pick<DemoDevices, 'tomas' | 'mei' | 'callum'>): Promise<string> {
   const conversationId = await createCommunity(tomas, {
     name: 'ECG Club',
     specialty: 'Cardiology',

@@ -20,7 +20,7 @@ import { WorkOverview } from '../components/handovers/WorkOverview';
 import { JoinNotices } from '../components/joinRequests/JoinNotices';
 import { AlertRestrictionNotice } from '../components/notifications/AlertRestrictionNotice';
 import { ChatsSearchResults } from '../components/search/ChatsSearchResults';
-import { LibraryChips } from '../components/teachingLibrary/LibraryLinks';
+import { LibraryList } from '../components/teachingLibrary/LibraryLinks';
 import { UrgentBanners } from '../components/urgency/UrgentBanners';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useMainNavigation } from '../hooks/useMainNavigation';
@@ -93,9 +93,10 @@ export function ChatsScreen() {
     }
     return (
       <View style={[styles.content, { marginTop: toolbarHeight }]}>
-        {chip === 'cases' && <LibraryChips />}
         {chip === 'cases' ? (
-          <CaseLibrary query={deferredQuery} />
+          <CaseLibrary query={deferredQuery}>
+            <LibraryList />
+          </CaseLibrary>
         ) : (
           <ChatsSearchResults query={deferredQuery} />
         )}

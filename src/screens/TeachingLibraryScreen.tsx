@@ -3,9 +3,9 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsStateOutOfDate } from '../components/gaps/useIsStateOutOfDate';
 import { TeachingCaseRow } from '../components/teachingLibrary/TeachingCaseRow';
 import { useTeachingCasesQuery } from '../components/teachingLibrary/useTeachingCases';
-import { useLiveQuery } from '../hooks/useLiveQuery';
 import { t } from '../i18n';
 import { getErrorText } from '../i18n/getErrorText';
 import type { MainScreenProps } from '../navigation/routes/types';
@@ -32,10 +32,7 @@ export function TeachingLibraryScreen({
   const terms = parseSearchTerms(useDeferredValue(query));
   const { items, isLoading, error, refetch } =
     useTeachingCasesQuery(conversationId);
-  const isOutOfDate = useLiveQuery(
-    ({ gaps }) => gaps.isStateOutOfDate(getMainTimeline(conversationId)),
-    [conversationId],
-  );
+  const isOutOfDate = useIsStateOutOfDate(getMainTimeline(conversationId));
   const matches =
     terms.length === 0
       ? items

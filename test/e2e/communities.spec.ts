@@ -1,14 +1,33 @@
 import { createEcgCommunity } from '../../dev/demo/ecgCommunity';
 import { queueCase } from '../../dev/headless/clinical';
-import { approveCommunityRequests, submitTeachingCase } from '../../dev/headless/communities';
+import {
+  approveCommunityRequests,
+  submitTeachingCase,
+} from '../../dev/headless/communities';
 import { syncDevices, waitForEpochKey } from '../../dev/headless/scenarios';
 import { setAccountVerified } from '../../server/src/accounts/operatorService';
 import { isMarkedHelpful } from '../../src/services/features/communities/helpfulMarks';
 import { expect, expectAccessible } from './support';
-import { chooseAttachment, chooseCaseAction, fillFields, openCaseLibrary, openThread } from './support/clinicalSteps';
-import { confirmInSheet, getField, getListRow, getSheet, getVisibleElement } from './support/commonSteps';
+import {
+  chooseAttachment,
+  chooseCaseAction,
+  fillFields,
+  openCaseLibrary,
+  openThread,
+} from './support/clinicalSteps';
+import {
+  confirmInSheet,
+  getField,
+  getListRow,
+  getSheet,
+  getVisibleElement,
+} from './support/commonSteps';
 import { getConversationPage } from './support/conversationSteps';
-import { openChatInfo, openListedConversation, test } from './support/groupSteps';
+import {
+  openChatInfo,
+  openListedConversation,
+  test,
+} from './support/groupSteps';
 import { getSearchField } from './support/messagingSteps';
 
 const SMALL_SCREEN = { width: 360, height: 640 };
@@ -23,7 +42,9 @@ test('communities: a new GP finds a community, joins it, reads an earlier teachi
 }) => {
   test.slow();
   const [tomas, mei, callum, gp] = await Promise.all(
-    ['Tomás Lindqvist', 'Mei Tanaka', 'Callum Reid', 'Grace Park'].map(name => createClinician(name)),
+    ['Tomás Lindqvist', 'Mei Tanaka', 'Callum Reid', 'Grace Park'].map(name =>
+      createClinician(name),
+    ),
   );
   await setAccountVerified(server.context, tomas.userId, true);
   const conversationId = await createEcgCommunity({ tomas, mei, callum });
@@ -35,7 +56,9 @@ test('communities: a new GP finds a community, joins it, reads an earlier teachi
   await getSearchField(device).fill('dermatology');
   await expect(device.getVisibleText('No community matches')).toBeVisible();
   await getSearchField(device).fill('cardiologist');
-  await expect(getListRow(device, 'ECG Club')).toContainText(/3 members.*Verified admin/);
+  await expect(getListRow(device, 'ECG Club')).toContainText(
+    /3 members.*Verified admin/,
+  );
   await expectAccessible(page);
   await getListRow(device, 'ECG Club').click();
   await device.getButton('Ask to join').click();
@@ -48,7 +71,10 @@ test('communities: a new GP finds a community, joins it, reads an earlier teachi
   await expectAccessible(page);
   await device.getButton('Teaching library').click();
   await getSearchField(device).fill('aortic stenosis');
-  await expect(getVisibleElement(device, 'search-highlight')).toHaveText(['aortic', 'stenosis']);
+  await expect(getVisibleElement(device, 'search-highlight')).toHaveText([
+    'aortic',
+    'stenosis',
+  ]);
   await expectAccessible(page);
   await getVisibleElement(device, 'teaching-case-row').click();
   await expect(getVisibleElement(device, 'teaching-case-screen')).toContainText(
@@ -57,7 +83,9 @@ test('communities: a new GP finds a community, joins it, reads an earlier teachi
   await expect(device.getButton('Photo')).toBeEnabled();
   await expectAccessible(page);
   await device.getButton('Photo').click();
-  await expect(getVisibleElement(device, 'teaching-photo-screen')).toContainText('Lateral T-wave');
+  await expect(
+    getVisibleElement(device, 'teaching-photo-screen'),
+  ).toContainText('Lateral T-wave');
   await expectAccessible(page);
   for (const name of ['Close', 'Back', 'Back']) {
     await device.getButton(name).click();
@@ -65,7 +93,10 @@ test('communities: a new GP finds a community, joins it, reads an earlier teachi
 
   await expect(device.getButton('Mark as urgent')).toHaveCount(0);
   await chooseAttachment(device, 'Case');
-  await fillFields(device, { Title: 'Long QT', Question: 'Mrs Adeyemi, QTc 510 on citalopram. Stop it?' });
+  await fillFields(device, {
+    Title: 'Long QT',
+    Question: 'Mrs Adeyemi, QTc 510 on citalopram. Stop it?',
+  });
   await expect(getField(device, 'Patient reference')).toHaveCount(0);
   await expect(page.getByRole('switch')).toHaveCount(0);
   await device.getButton('Post case').click();
@@ -78,16 +109,26 @@ test('communities: a new GP finds a community, joins it, reads an earlier teachi
   await openThread(device, 'Long QT');
 
   const question = await tomas.waitUntil(() =>
-    tomas.listMessages(conversationId).find(message => message.senderId === gp.userId),
+    tomas
+      .listMessages(conversationId)
+      .find(message => message.senderId === gp.userId),
   );
   expect(JSON.stringify(question)).not.toContain('Adeyemi');
   const replyText = 'Stop it, and check potassium and magnesium today.';
-  const replyId = tomas.session.composer.sendText({ conversationId, caseId: question.messageId }, replyText);
+  const replyId = tomas.session.composer.sendText(
+    { conversationId, caseId: question.messageId },
+    replyText,
+  );
   const thread = getConversationPage(device);
   await expect(thread.getRow(replyText)).toContainText('Doctor · Verified');
   await thread.chooseAction(replyText, 'This helped');
   await expect(thread.getRow(replyText)).toContainText('Helped the author');
-  await tomas.waitUntil(session => isMarkedHelpful(session, session.timelines.findMessage(conversationId, replyId)));
+  await tomas.waitUntil(session =>
+    isMarkedHelpful(
+      session,
+      session.timelines.findMessage(conversationId, replyId),
+    ),
+  );
   await expectAccessible(page);
 });
 
@@ -98,7 +139,10 @@ test('communities: a founder lists a community, approves a request, accepts a te
 }) => {
   test.slow();
   const bob = await createClinician('Bob Stone');
-  const device = await openDevice(await createClinician('Alice Hart'), SMALL_SCREEN);
+  const device = await openDevice(
+    await createClinician('Alice Hart'),
+    SMALL_SCREEN,
+  );
   const { page } = device;
   await device.getButton('Browse the directory').click();
   await getListRow(device, 'Bob Stone').click();
@@ -107,9 +151,10 @@ test('communities: a founder lists a community, approves a request, accepts a te
   await expectAccessible(page);
   await device.getButton('Send report').click();
   await expect(device.getVisibleText('Report sent')).toBeVisible();
-  expect((await server.context.pool.query('select subject_id, reason from reports')).rows).toEqual([
-    { subject_id: bob.userId, reason: 'spam' },
-  ]);
+  expect(
+    (await server.context.pool.query('select subject_id, reason from reports'))
+      .rows,
+  ).toEqual([{ subject_id: bob.userId, reason: 'spam' }]);
   await device.getButton('Back').click();
   await device.getButton('Done').click();
 
@@ -123,12 +168,26 @@ test('communities: a founder lists a community, approves a request, accepts a te
   await device.getButton('Create community').click();
   await openChatInfo(device);
   const { communities, composer } = bob.session;
-  const [{ conversationId }] = (await communities.searchListings({ query: 'dermatologist' })).listings;
+  const [{ conversationId }] = (
+    await communities.searchListings({ query: 'dermatologist' })
+  ).listings;
   await communities.requestAdmission(conversationId);
-  await expect(device.getButton(/^Requests/)).toContainText('1');
+  await device.getButton(/^Listing in Discover/).scrollIntoViewIfNeeded();
   await expectAccessible(page);
-  await device.getButton(/^Requests/).click();
-  await device.getButton(/^Approve/).click();
+  await device.getButton(/^Listing in Discover/).click();
+  await device.getButton('Edit listing').click();
+  await device.getButton(/^Language/).click();
+  await page.getByRole('radio', { name: 'Français' }).click();
+  await expectAccessible(page);
+  await device.getButton('Save').click();
+  await expect(getVisibleElement(device, 'community-screen')).toContainText(
+    'Français',
+  );
+  await device.getButton('Edit listing').scrollIntoViewIfNeeded();
+  await expectAccessible(page);
+  await device.getButton('Back').click();
+  await device.getButton('Join requests 1').click();
+  await device.getButton('Approve Bob Stone').click();
   await waitForEpochKey(conversationId, [bob]);
   await device.getButton('Back').click();
   await device.getButton('Back').click();
@@ -142,36 +201,57 @@ test('communities: a founder lists a community, approves a request, accepts a te
   await expect(device.getButton('Decline')).toBeVisible();
   await expectAccessible(page);
   await device.getButton('Accept into library').click();
-  await bob.waitUntil(({ teachingLibrary }) => teachingLibrary.listEntries(conversationId)[0].isAccepted);
+  await bob.waitUntil(
+    ({ teachingLibrary }) =>
+      teachingLibrary.listEntries(conversationId)[0].isAccepted,
+  );
 });
 
 test('communities: an author removes the patient’s name from a teaching case, confirms consent and later withdraws it', async ({
   group: { alice, bob, conversationId },
   openDevice,
 }) => {
-  const caseRef = await queueCase(alice, conversationId, { title: 'Hot knee', patientReference: 'Okonkwo' });
-  alice.session.composer.sendContent(caseRef, { kind: 'poll', question: 'Aspirate?', options: ['Yes', 'No'], isMultipleChoice: false });
-  alice.session.composer.sendContent(caseRef, { kind: 'conclusion', text: 'Okonkwo had gout' });
+  const caseRef = await queueCase(alice, conversationId, {
+    title: 'Hot knee',
+    patientReference: 'Okonkwo',
+  });
+  alice.session.composer.sendContent(caseRef, {
+    kind: 'poll',
+    question: 'Aspirate?',
+    options: ['Yes', 'No'],
+    isMultipleChoice: false,
+  });
+  alice.session.composer.sendContent(caseRef, {
+    kind: 'conclusion',
+    text: 'Okonkwo had gout',
+  });
   await syncDevices(conversationId, [alice, bob]);
   const device = await openDevice(alice, SMALL_SCREEN);
   await openListedConversation(device);
   await openThread(device, 'Hot knee');
   await chooseCaseAction(device, 'Add to teaching library');
-  await expect(device.getVisibleText('This still contains the patient reference')).toBeVisible();
+  await expect(
+    device.getVisibleText('This still contains the patient reference'),
+  ).toBeVisible();
   await expectAccessible(device.page);
   await fillFields(device, { Conclusion: 'Gout' });
   await device.page.getByRole('switch', { name: 'Aspirate?' }).click();
   await device.getButton('Back').click();
   await device.getButton(/^Draft teaching case/).click();
   await device.getButton('Add to library').click();
-  await expect(device.getVisibleText('Confirm the patient’s consent first.')).toBeVisible();
+  await expect(
+    device.getVisibleText('Confirm the patient’s consent first.'),
+  ).toBeVisible();
   await device.page.getByRole('checkbox', { name: 'has consented' }).click();
   await device.getButton('Add to library').click();
   await confirmInSheet(device, 'Nothing identifies them');
 
-  const listEntries = () => bob.session.teachingLibrary.listEntries(conversationId);
+  const listEntries = () =>
+    bob.session.teachingLibrary.listEntries(conversationId);
   const { entryId } = await bob.waitUntil(() => listEntries()[0]);
-  expect(await bob.session.teachingLibrary.loadCases(conversationId, [entryId])).toMatchObject({
+  expect(
+    await bob.session.teachingLibrary.loadCases(conversationId, [entryId]),
+  ).toMatchObject({
     [entryId]: { conclusion: 'Gout', polls: [] },
   });
   await expect(getVisibleElement(device, 'teaching-case-row')).toBeVisible();
@@ -180,7 +260,7 @@ test('communities: an author removes the patient’s name from a teaching case, 
   }
   await openCaseLibrary(device);
   await expectAccessible(device.page);
-  await device.getButton(/^Teaching: /).click();
+  await device.getButton('Ward 7 nights 1 case').click();
   await getVisibleElement(device, 'teaching-case-row').click();
   await device.getButton('Withdraw from library').click();
   await confirmInSheet(device, 'Remove');

@@ -7,6 +7,8 @@ import {
   PAYLOAD_KINDS,
 } from '..';
 import * as limits from '../limits';
+import { MAX_GROUP_DESCRIPTION_LENGTH } from '../payloads/groupSettings';
+import { MAX_LIBRARY_ENTRY_COUNT } from '../payloads/teachingLibrary';
 
 test.each([
   '{"version":1,"kind":"voice_note"}',
@@ -96,6 +98,12 @@ test('the largest valid payloads fit the ciphertext limit', () => {
       recipientIds: userIds,
       expiryDays: 90,
       isUrgencyRestricted: false,
+      description: createText(MAX_GROUP_DESCRIPTION_LENGTH),
+      libraryEntries: Array(MAX_LIBRARY_ENTRY_COUNT).fill({
+        entryId: id,
+        authorId: id,
+        contentKey: createBase64(32),
+      }),
       pinnedMessages: Array(limits.MAX_PINNED_MESSAGE_COUNT).fill({
         messageId: id,
         senderId: id,

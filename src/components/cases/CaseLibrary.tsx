@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Search from 'lucide-react-native/icons/search';
-import { useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useSession } from '../../hooks/useServices';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { t } from '../../i18n';
@@ -26,7 +26,12 @@ import { useLibraryEntries } from './useLibraryEntries';
 /** Rarer and older tags are found by searching. */
 const MAX_TAG_CHIP_COUNT = 20;
 
-export function CaseLibrary({ query = '' }: Pick<LibraryFilter, 'query'>) {
+interface CaseLibraryProps extends Pick<LibraryFilter, 'query'> {
+  /** Other sources of cases. They follow the list, or precede its empty state. */
+  children: ReactNode;
+}
+
+export function CaseLibrary({ query = '', children }: CaseLibraryProps) {
   const { userId } = useSession();
   const paddingBottom = useTabBarInset();
   const startOfTodayMs = useStartOfToday();
@@ -106,11 +111,15 @@ export function CaseLibrary({ query = '' }: Pick<LibraryFilter, 'query'>) {
           />
         )}
         ListHeaderComponent={
-          <CaseLibraryHeader
-            conversationId={conversationId}
-            onSelect={setConversationId}
-          />
+          <>
+            <CaseLibraryHeader
+              conversationId={conversationId}
+              onSelect={setConversationId}
+            />
+            {matches.length === 0 && !isLoading && children}
+          </>
         }
+        ListFooterComponent={<>{matches.length > 0 && children}</>}
         ListEmptyComponent={
           isLoading ? (
             <LoadingState />

@@ -1,4 +1,4 @@
-import type { Listing } from '@wardline/protocol';
+import type { Listing, Profile } from '@wardline/protocol';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Globe from 'lucide-react-native/icons/globe';
 import { StyleSheet, View } from 'react-native';
@@ -16,8 +16,20 @@ import {
 } from '../../ui';
 import { VerificationPill } from '../contacts/VerificationPill';
 import { describeProfile } from '../people/describeProfile';
+import { useProfileName } from '../people/useProfileName';
 import { describeListing } from './describeListing';
 import { JoinControls } from './JoinControls';
+
+function AdminRow({ profile }: { profile: Profile }) {
+  return (
+    <PersonRow
+      id={profile.userId}
+      name={useProfileName(profile)}
+      subtitle={describeProfile(profile)}
+      trailing={<VerificationPill isVerified={profile.isVerified} />}
+    />
+  );
+}
 
 export function ListingDetails({ listing }: { listing: Listing }) {
   const { conversationId, name, description, admins, adminCount } = listing;
@@ -73,13 +85,7 @@ export function ListingDetails({ listing }: { listing: Listing }) {
         <SectionLabel>{t('communities.admins')}</SectionLabel>
         <Card>
           {admins.map(admin => (
-            <PersonRow
-              key={admin.userId}
-              id={admin.userId}
-              name={admin.fullName}
-              subtitle={describeProfile(admin)}
-              trailing={<VerificationPill isVerified={admin.isVerified} />}
-            />
+            <AdminRow key={admin.userId} profile={admin} />
           ))}
           {adminCount > admins.length && (
             <Row

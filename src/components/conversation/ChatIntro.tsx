@@ -9,6 +9,7 @@ import { createThemedStyles, useTheme } from '../../theme';
 import { AppText } from '../../ui';
 import { ChatAvatar } from '../chats/ChatAvatar';
 import { useChatHeading } from '../chats/useChatHeading';
+import { EarlierCasesButton } from '../teachingLibrary/LibraryLinks';
 
 /** Marks the start of history. */
 export function ChatIntro({ timeline }: { timeline: TimelineRef }) {
@@ -54,6 +55,7 @@ export function ChatIntro({ timeline }: { timeline: TimelineRef }) {
             : t('conversation.encryptionNote')}
         </AppText>
       </View>
+      <EarlierCasesButton conversationId={timeline.conversationId} />
     </View>
   );
 }

@@ -5,12 +5,12 @@ import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import {
+  Button,
   Card,
-  Chip,
-  ChipRow,
   IconButton,
   Notice,
   Row,
+  SectionLabel,
   StatusPill,
 } from '../../ui';
 import { useLibraryCounts } from './useTeachingCases';
@@ -90,38 +90,68 @@ export function ProposalsBar({ conversationId }: LibraryLinkProps) {
   );
 }
 
-/** One chip for each of the user's groups that has teaching cases. */
-export function LibraryChips() {
+/** One row for each of the user's groups that has teaching cases. */
+export function LibraryList() {
   const openLibrary = useOpenLibrary();
   const libraries = useLiveQuery(
     ({ conversations, names, teachingLibrary }) =>
-      conversations.conversationIds
-        .get()
-        .filter(
-          conversationId =>
-            conversations.getConversation(conversationId).kind === 'group' &&
-            teachingLibrary.listEntries(conversationId).length > 0,
-        )
-        .map(conversationId => ({
-          conversationId,
-          chatTitle: names.getConversationTitle(conversationId),
-        })),
+      conversations.conversationIds.get().flatMap(conversationId => {
+        const caseCount =
+          conversations.getConversation(conversationId).kind === 'group'
+            ? teachingLibrary
+                .listEntries(conversationId)
+                .filter(entry => entry.isAccepted).length
+            : 0;
+        return caseCount > 0
+          ? {
+              conversationId,
+              caseCount,
+              title: names.getConversationTitle(conversationId),
+            }
+          : [];
+      }),
     [],
   );
   return (
     libraries.length > 0 && (
-      <ChipRow label={t('teachingLibrary.listLabel')} role="group">
-        {libraries.map(({ conversationId, chatTitle }) => (
-          <Chip
-            key={conversationId}
-            icon={GraduationCap}
-            label={t('teachingLibrary.chipLabel', { chatTitle })}
-            onPress={() => openLibrary(conversationId)}
-          />
-        ))}
-      </ChipRow>
+      <>
+        <SectionLabel>{t('teachingLibrary.listLabel')}</SectionLabel>
+        <Card>
+          {libraries.map(({ conversationId, caseCount, title }) => (
+            <Row
+              key={conversationId}
+              icon={GraduationCap}
+              iconColor="indigo"
+              title={title}
+              value={t('teachingLibrary.caseCount', { count: caseCount })}
+              onPress={() => openLibrary(conversationId)}
+            />
+          ))}
+        </Card>
+      </>
     )
   );
 }
 
-const styles = StyleSheet.create({ notice: { margin: spacing.sm } });
+/** For the start of a group's history, where a new member finds no earlier message. */
+export function EarlierCasesButton({ conversationId }: LibraryLinkProps) {
+  const openLibrary = useOpenLibrary();
+  const { caseCount } = useLibraryCounts(conversationId);
+  return (
+    caseCount > 0 && (
+      <Button
+        variant="secondary"
+        size="medium"
+        icon={GraduationCap}
+        label={t('teachingLibrary.browse', { count: caseCount })}
+        onPress={() => openLibrary(conversationId)}
+        style={styles.button}
+      />
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { margin: spacing.sm },
+  button: { marginTop: spacing.md },
+});

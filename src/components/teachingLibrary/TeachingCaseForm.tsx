@@ -40,6 +40,7 @@ import {
 } from '../../ui';
 import { CasePhotosField } from '../cases/CasePhotosField';
 import { CaseTextField } from '../cases/CaseTextField';
+import { useIsStateOutOfDate } from '../gaps/useIsStateOutOfDate';
 import { useDraftPhotos } from '../photos/useDraftPhotos';
 import { useIdentifierReview } from '../sendForm/useIdentifierReview';
 
@@ -50,6 +51,7 @@ export function TeachingCaseForm({ draft }: { draft: TeachingCaseDraft }) {
   const styles = useStyles();
   const navigation = useMainNavigation();
   const reviewIdentifiers = useIdentifierReview(conversationId);
+  const isOutOfDate = useIsStateOutOfDate(draft.source);
   const [hasConsent, setHasConsent] = useState(false);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { chatTitle, isAdmin } = useLiveQuery(
@@ -189,6 +191,9 @@ export function TeachingCaseForm({ draft }: { draft: TeachingCaseDraft }) {
         />
       )}
       <Notice icon={ShieldCheck} text={t('secondOpinion.explanation')} />
+      {isOutOfDate && (
+        <Notice tone="warning" text={t('teachingLibrary.form.outOfDate')} />
+      )}
       {draft.missingCount > 0 && (
         <Notice
           tone="warning"

@@ -1,7 +1,8 @@
 export const teachingLibrary = {
   title: 'Teaching library',
   listLabel: 'Teaching libraries',
-  chipLabel: 'Teaching: {{chatTitle, isolate}}',
+  browse_one: 'Read {{count}} teaching case',
+  browse_other: 'Browse {{count}} teaching cases',
   caseCount_zero: 'No cases yet',
   caseCount_one: '{{count}} case',
   caseCount_other: '{{count}} cases',
@@ -46,6 +47,8 @@ export const teachingLibrary = {
   form: {
     explanation:
       'Everyone in {{chatTitle, isolate}} can read this copy, including people who join later. It stays until you or an admin withdraw it, even if the chat’s messages are deleted.',
+    outOfDate:
+      'This phone missed part of the chat, so the conclusion and poll totals may have changed.',
     conclusionRequired: 'Write what the case teaches.',
     includePoll: 'Include this poll’s totals',
     tooManyPolls: 'Include up to {{limit}} polls.',

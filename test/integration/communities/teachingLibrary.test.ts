@@ -242,6 +242,24 @@ test('concurrent acceptances by two admins both apply, and the server cannot swa
   expect(await loadCase(carol, second)).toBeNull();
 });
 
+test('an admin who publishes reviewed state erases no entry that it has missed', async () => {
+  const { alice, carol, conversationId, syncOnlineMembers } =
+    await createWard();
+  const ref = await submitText(alice, conversationId);
+  await syncOnlineMembers();
+  const { conversationSettings, sharedState } = alice.session;
+  conversationSettings.updateSettings(conversationId, {
+    libraryEntries: [],
+    expiryDays: 7,
+  });
+  sharedState.publishState(conversationId);
+  await syncOnlineMembers();
+  expect(
+    carol.session.conversationSettings.getSettings(conversationId).expiryDays,
+  ).toBe(7);
+  expect(await loadCase(carol, ref)).not.toBeNull();
+});
+
 test('each limit has its own message, and a withdrawal frees the quota', async () => {
   const { alice, bob, conversationId, syncOnlineMembers } = await createWard();
   const readFailure = request => request.then(() => null, getErrorText);
@@ -270,7 +288,7 @@ test('each limit has its own message, and a withdrawal frees the quota', async (
   expect(await readFailure(getLibrary(alice).acceptEntry(refs[1]))).toBeNull();
 });
 
-test('a full index reaches a new member together with the longest pinned messages', async () => {
+test('a full index rejects another entry, and reaches a new member', async () => {
   const { alice, conversationId, addMember, syncOnlineMembers } =
     await createWard();
   const { composer } = alice.session;
@@ -280,17 +298,6 @@ test('a full index reaches a new member together with the longest pinned message
       entryId: randomUUID(),
       authorId: alice.userId,
       contentKey: generateBase64(32),
-    });
-  }
-  for (let index = 0; index < 5; index++) {
-    const messageId = alice.queueText(
-      conversationId,
-      `a${'\u0001'.repeat(3999)}`,
-    );
-    composer.sendAction(conversationId, {
-      kind: 'pin',
-      messageId,
-      isPinned: true,
     });
   }
   await syncOnlineMembers();
