@@ -85,7 +85,11 @@ test('processes that start together on an empty database all serve one conversat
   const { url } = resources.use(await createTestDatabase());
   const servers = await Promise.all(
     Array.from({ length: 4 }, () =>
-      startServer({ DATABASE_URL: url, DATABASE_POOL_SIZE: '4' }),
+      startServer({
+        DATABASE_URL: url,
+        DATABASE_POOL_SIZE: '4',
+        MEDIA_DIRECTORY: join(deployment.directory, 'media', 'concurrent'),
+      }),
     ),
   );
   for (const server of servers) {
@@ -225,13 +229,16 @@ test('a database outage during a job ends readiness but not the process', async 
 });
 
 test('a code delivery that SIGKILL interrupts is repeated by another process', async () => {
-  const { url: databaseUrl } = resources.use(await createTestDatabase());
+  const storage = {
+    DATABASE_URL: resources.use(await createTestDatabase()).url,
+    MEDIA_DIRECTORY: join(deployment.directory, 'media', 'killed'),
+  };
   const voiceGateway = await startLocalGateways(() =>
     firstServer.stopProcess('SIGKILL'),
   );
   resources.defer(voiceGateway.close);
   const firstServer = await startServer({
-    DATABASE_URL: databaseUrl,
+    ...storage,
     VOICE_GATEWAY_URL: voiceGateway.config.voiceGatewayUrl,
   });
   const phone = '+447700900125';
@@ -242,7 +249,7 @@ test('a code delivery that SIGKILL interrupts is repeated by another process', a
   await firstServer.result;
 
   // The age of a lock is measured on the database's clock.
-  const database = resources.adopt(new Client(databaseUrl), client =>
+  const database = resources.adopt(new Client(storage.DATABASE_URL), client =>
     client.end(),
   );
   await database.connect();
@@ -252,7 +259,7 @@ test('a code delivery that SIGKILL interrupts is repeated by another process', a
   );
   expect(rowCount).toBe(1);
 
-  const { url } = await startServer({ DATABASE_URL: databaseUrl });
+  const { url } = await startServer({ ...storage });
   await createRouteCaller(url)(
     'verifyCode',
     await waitUntil(() =>

@@ -18,7 +18,7 @@ export const droppedActions = {
     message_deleted: 'The message had been deleted.',
     urgency_withdrawn: 'The message was no longer urgent.',
     not_delivered:
-      'Not delivered: the change shows on this phone, but didn’t reach everyone. Make it again if it still applies.',
+      'Not delivered to everyone. Do it again if it still applies.',
     not_allowed: 'Only an admin can do that in this group.',
     not_member: 'You were no longer in this chat.',
     conversation_closed: 'The group had been closed.',

@@ -86,7 +86,7 @@ export const notices = {
   key_missing: 'This phone had no key for some messages and changes',
   thread_gap: 'Replies or changes may be missing here',
   branch_adopted:
-    'Recent changes to this chat’s members, admins or name were lost when the server was restored. Check them in Chat info',
+    'The server lost changes to the members, admins or name. Check Chat info',
   admission_lost:
     'Your place in this group was lost when the server was restored. Ask an admin to add you again',
   conversation_replaced:

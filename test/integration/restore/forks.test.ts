@@ -85,6 +85,54 @@ test('an admin repeats a lost removal, and no device that saw it sends before th
   expect(carol.listTexts(groupId)).toEqual([]);
 });
 
+test('a removed admin that forks the chain is removed again, with the member that it admitted', async () => {
+  const [alice, bob, carol, dan] = await createDevices(
+    'Alice',
+    'Bob',
+    'Carol',
+    'Dan',
+  );
+  const groupId = await createGroup(alice, 'Ward 7', [bob, carol]);
+  await alice.session.groups.promoteMember(groupId, carol.userId);
+  await connectDevices(carol, dan);
+  const dumpPath = await createBackup();
+  carol.setOnline(false);
+  await alice.session.groups.removeMembers(groupId, [carol.userId]);
+  await bob.syncConversation(groupId);
+  await restoreBackup(dumpPath, { hasAuditCopies: false });
+  await reconnectDevices(groupId, [carol]);
+  await carol.session.groups.addMembers(groupId, [dan.userId]);
+  await carol.sendText(groupId, 'from a removed admin');
+  await carol.session.groups.leaveGroup(groupId);
+
+  const messageId = bob.queueText(groupId, 'not for Dan');
+  await reconnectDevices(groupId, [dan, bob]);
+  expect(bob.session.conversations.listExcludedUserIds(groupId)).toEqual([
+    dan.userId,
+  ]);
+  await reconnectDevices(groupId, [alice]);
+  await alice.waitForMessage(groupId, messageId);
+  await waitForMembers(dan, groupId, [alice, bob]);
+  expect(dan.listTexts(groupId)).toEqual(['from a removed admin']);
+  expect(bob.listTexts(groupId)).not.toContain('from a removed admin');
+  await expectWorkingConversation(groupId, [alice, bob]);
+});
+
+test('a lost demotion is uploaded like any other control event', async () => {
+  const [alice, bob] = await createDevices('Alice', 'Bob');
+  const groupId = await createGroup(alice, 'Ward 7', [bob]);
+  await alice.session.groups.promoteMember(groupId, bob.userId);
+  const dumpPath = await createBackup();
+  bob.setOnline(false);
+  await alice.session.groups.demoteMember(groupId, bob.userId);
+  await restoreBackup(dumpPath);
+
+  await reconnectDevices(groupId, [alice, bob]);
+  expect(bob.session.conversations.isGroupAdmin(groupId, bob.userId)).toBe(
+    false,
+  );
+});
+
 test('a device repeats its own lost departure, which hands over the group', async () => {
   const [alice, bob, carol] = await createDevices('Alice', 'Bob', 'Carol');
   const groupId = await createGroup(alice, 'Ward 7', [bob, carol]);

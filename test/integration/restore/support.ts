@@ -76,10 +76,13 @@ export function setUpRestorableServer() {
     },
 
     /** Every device is offline afterwards. */
-    async restoreBackup(dumpPath) {
+    async restoreBackup(dumpPath, { hasAuditCopies = true } = {}) {
       devices.forEach(device => device.setOnline(false));
       await server.close();
       await database[Symbol.asyncDispose]();
+      if (!hasAuditCopies) {
+        await rm(join(server.mediaDirectory, 'audit'), { recursive: true });
+      }
       database = await createTestDatabase();
       await runProgram('pg_restore', [
         '--single-transaction',
