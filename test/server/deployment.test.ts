@@ -259,7 +259,7 @@ test('a code delivery that SIGKILL interrupts is repeated by another process', a
   );
   expect(rowCount).toBe(1);
 
-  const { url } = await startServer({ ...storage });
+  const { url } = await startServer(storage);
   await createRouteCaller(url)(
     'verifyCode',
     await waitUntil(() =>

@@ -1,9 +1,15 @@
 /*
  * Anyone can sign a chain that names any user, and a restored database may have lost the connection that permitted
- * an admission. An uploaded admission is therefore pending unless its inviter is a connection of the user.
+ * an admission. An uploaded admission is therefore pending unless its inviter is a connection of the user, or the
+ * audit log shows that this server had accepted it.
  * A pending member is not visible to the others and is sent nothing, until its own device asks for the conversation.
  */
-import { findMember, type AppliedControlEvent } from '@wardline/protocol';
+import {
+  findMember,
+  type AppliedControlEvent,
+  type ControlEvent,
+} from '@wardline/protocol';
+import { sql } from 'kysely';
 import { listUnconfirmedColleagueIds } from '../connections/connectionRepository';
 import { filterAcceptedConnections } from '../connections/filterAcceptedConnections';
 import {
@@ -13,6 +19,24 @@ import {
 import type { LockedConversation } from '../conversations/lockedConversation';
 import type { Device } from '../conversations/memberships';
 import type { Database, DatabaseTransaction } from '../database/types';
+
+async function listAuditedUserIds(
+  transaction: DatabaseTransaction,
+  { conversationId, index, action }: ControlEvent,
+  inviterId: string,
+): Promise<string[]> {
+  const rows = await transaction
+    .selectFrom('audit_events')
+    .select('user_ids')
+    .where('conversation_id', '=', conversationId)
+    .where('type', '=', action.type)
+    .where('actor_id', '=', inviterId)
+    .where(
+      sql<boolean>`(details ->> 'chainIndex')::integer = ${index} and not details ? 'uploaderId'`,
+    )
+    .execute();
+  return rows.flatMap(row => row.user_ids);
+}
 
 /** `identityKeys` has the current key of the event's author. */
 export async function markPendingAdmissions(
@@ -36,6 +60,7 @@ export async function markPendingAdmissions(
     uploaderId,
     inviterId,
     ...(await filterAcceptedConnections(transaction, inviterId, userIds)),
+    ...(await listAuditedUserIds(transaction, event, inviterId)),
     ...(await listUnconfirmedColleagueIds(transaction, inviterId)),
   ]);
   for (const userId of userIds) {

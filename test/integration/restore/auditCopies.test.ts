@@ -104,6 +104,22 @@ test('a member that was removed and added again after the backup receives messag
   await expectWorkingConversation(groupId, [bob, carol]);
 });
 
+test('a member that had not received its lost admission receives it, although the connection is lost too', async () => {
+  const [alice, bob] = await createDevices('Alice', 'Bob');
+  const dumpPath = await createBackup();
+  await connectDevices(alice, bob);
+  bob.setOnline(false);
+  const groupId = alice.session.groups.createGroupId();
+  await alice.session.groups.createGroup(groupId, 'Ward 7', [bob.userId]);
+  await restoreBackup(dumpPath);
+  await reconnectDevices(groupId, [alice]);
+  await alice.sendText(groupId, 'Welcome');
+
+  bob.setOnline(true);
+  await bob.waitUntil(() => bob.listTexts(groupId).length > 0, 20_000);
+  expect(bob.listTexts(groupId)).toEqual(['Welcome']);
+});
+
 test('a member whose removal no device uploads can leave', async () => {
   const { alice, bob, carol, groupId } = await loseRemoval();
   await reconnectDevices(groupId, [bob, carol]);

@@ -24,6 +24,7 @@ type MessageApplierDependencies = Pick<
   | 'getPolicy'
   | 'outbox'
   | 'ownWatermarks'
+  | 'ownWatermarks'
   | 'payloads'
   | 'serverClock'
   | 'store'
@@ -96,6 +97,11 @@ export function createMessageApplier(
     const position = getPosition(event);
     const message = timelines.findAffectedMessage(event);
     timelines.updatePosition(event, position);
+    services.ownWatermarks.copyExclusions(
+      event.conversationId,
+      { generation, sequence },
+      event.sequence,
+    );
     if (
       message?.position?.generation === generation &&
       message.position.sequence === sequence

@@ -52,11 +52,15 @@ export function createLogApplier(
     sentAt: number,
   ): void {
     const firstSequence = conversations.getCursorSequence(conversationId) + 1;
-    if (
-      firstSequence <= lastSequence &&
-      conversations.isMember(conversationId) &&
-      !conversations.logStates.get(conversationId).isReplaying
-    ) {
+    if (firstSequence > lastSequence) {
+      return;
+    }
+    if (conversations.logStates.get(conversationId).isReplaying) {
+      ownWatermarks.excludeSkippedRange(conversationId, [
+        firstSequence,
+        lastSequence,
+      ]);
+    } else if (conversations.isMember(conversationId)) {
       ownWatermarks.addMissedRange(conversationId, [
         firstSequence,
         lastSequence,

@@ -1,6 +1,7 @@
 import {
   type ControlEvent,
   type ControlLogEvent,
+  type ConversationHead,
   hasErrorCode,
   MAX_EPOCH_AGE_MS,
   MAX_RESTORE_EVENT_COUNT,
@@ -66,8 +67,10 @@ export function startReplay(
     | 'timelines'
   >,
   conversationId: string,
+  serverHead: ConversationHead | undefined,
 ): void {
   store.runTransaction(() => {
+    ownWatermarks.resetWatermarks(conversationId, serverHead);
     const { generation, isReplaying } =
       conversations.logStates.get(conversationId);
     conversations.logStates.set(conversationId, {
@@ -76,7 +79,6 @@ export function startReplay(
       isReplaying: true,
       replayedChainLength: 0,
     });
-    ownWatermarks.resetWatermarks(conversationId);
     if (
       !isReplaying &&
       timelines.getLength(getMainTimeline(conversationId)) > 0

@@ -165,7 +165,13 @@ export function createLogSync(
         ))
           ? 'uploaded'
           : 'forked';
-        startReplay(services, conversationId);
+        startReplay(
+          services,
+          conversationId,
+          initialSync?.frame.conversations.find(
+            head => head.conversationId === conversationId,
+          ),
+        );
         continue;
       }
       if (response.type !== 'sync_page') {

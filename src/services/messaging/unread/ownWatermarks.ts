@@ -1,5 +1,6 @@
 import {
   addRange,
+  containsSequence,
   limitRangeCount,
   MAX_RECEIPT_RANGE_COUNT,
   removeRange,
@@ -10,18 +11,38 @@ import type { SessionContext } from '../../infrastructure/context/sessionContext
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import type { ConversationStore } from '../conversations/conversationStore';
 import { isLocallyDeleted } from '../model/messageContent';
-import type { PayloadOrigin } from '../model/types';
+import type { LogPosition, PayloadOrigin } from '../model/types';
 import type { MessageChange, Projection } from '../timeline/projections';
 
 /** Beyond it the oldest ranges are joined, so their senders see Delivered for the read messages in between. */
 const MAX_UNREAD_RANGE_COUNT = 2 * MAX_RECEIPT_RANGE_COUNT;
 
-interface ReceiptState {
-  readonly readSequence: number;
+/** A replay can be interrupted by another restore. */
+const MAX_EARLIER_GENERATION_COUNT = 3;
+const RANGE_FIELDS = ['missedRanges', 'unreadRanges'] as const;
+
+interface ExcludedRanges {
   /** Messages that this device never decrypted. */
   readonly missedRanges: readonly SequenceRange[];
   /** Messages that have not been on screen. */
   readonly unreadRanges: readonly SequenceRange[];
+}
+
+interface ReceiptState extends ExcludedRanges {
+  readonly readSequence: number;
+  /** Set by a restore. */
+  readonly earlierGenerations?: readonly (ExcludedRanges & {
+    readonly generation: number;
+  })[];
+  /** What the restored server's watermarks for this device did not cover. */
+  readonly uncoveredRanges?: ExcludedRanges;
+}
+
+function listUncoveredRanges(watermark: Watermark | undefined) {
+  return addRange(watermark?.excludedRanges ?? [], [
+    (watermark?.sequence ?? 0) + 1,
+    Number.MAX_SAFE_INTEGER,
+  ]);
 }
 
 function createWatermark(
@@ -123,7 +144,73 @@ export function createOwnWatermarks(
         });
       }
     },
-    resetWatermarks: states.remove,
+
+    /** Call before the generation changes. `serverWatermarks` are the restored server's, if it lists the conversation. */
+    resetWatermarks(
+      conversationId: string,
+      serverWatermarks: Record<'delivered' | 'read', Watermark> | undefined,
+    ): void {
+      const {
+        missedRanges,
+        unreadRanges,
+        earlierGenerations = [],
+      } = states.get(conversationId);
+      const generation = conversations.getGeneration(conversationId);
+      states.set(conversationId, {
+        ...ownWatermarksTables.ownReceiptState.defaultValue,
+        earlierGenerations: [
+          ...earlierGenerations,
+          { generation, missedRanges, unreadRanges },
+        ].slice(-MAX_EARLIER_GENERATION_COUNT),
+        uncoveredRanges: {
+          missedRanges: listUncoveredRanges(serverWatermarks?.delivered),
+          unreadRanges: listUncoveredRanges(serverWatermarks?.read),
+        },
+      });
+    },
+
+    /** For an event that a replay passes again. Its receipts stay as they were at `earlierPosition`. */
+    copyExclusions(
+      conversationId: string,
+      earlierPosition: Omit<LogPosition, 'epoch'>,
+      sequence: number,
+    ): void {
+      for (const field of RANGE_FIELDS) {
+        const state = states.get(conversationId);
+        const earlierState = state.earlierGenerations?.find(
+          ({ generation }) => generation === earlierPosition.generation,
+        );
+        if (
+          containsSequence(
+            earlierState?.[field] ?? [],
+            earlierPosition.sequence,
+          )
+        ) {
+          states.set(conversationId, {
+            ...state,
+            [field]: addRange(state[field], [sequence, sequence]),
+          });
+        }
+      }
+    },
+
+    /** For deleted events that a replay skips. Only the restored server's watermarks show which of them arrived. */
+    excludeSkippedRange(
+      conversationId: string,
+      [first, last]: SequenceRange,
+    ): void {
+      for (const field of RANGE_FIELDS) {
+        const state = states.get(conversationId);
+        const skippedRanges = removeRange(
+          removeRange(state.uncoveredRanges?.[field] ?? [], [0, first - 1]),
+          [last + 1, Infinity],
+        );
+        states.setIfChanged(conversationId, {
+          ...state,
+          [field]: skippedRanges.reduce(addRange, state[field]),
+        });
+      }
+    },
 
     getWatermarks(conversationId: string): {
       delivered: Watermark;
