@@ -76,10 +76,14 @@ export const tasks = {
   shortcuts: {
     cases: 'Cases',
     openCaseCount_zero: 'None open',
+    openCaseCount_one: '{{count, number}} open',
     openCaseCount_other: '{{count, number}} open',
     ownCount_zero: 'None for you',
+    ownCount_one: '{{count, number}} for you',
     ownCount_other: '{{count, number}} for you',
+    overdueCount_one: '{{count, number}} overdue',
     overdueCount_other: '{{count, number}} overdue',
+    unassignedCount_one: '{{count, number}} unassigned',
     unassignedCount_other: '{{count, number}} unassigned',
   },
   steps: {
@@ -146,7 +150,9 @@ export const tasks = {
     searchPeople: 'Search colleagues',
     noPeople: 'Nobody in this chat matches.',
     noDueTime: 'When is it due?',
+    inMinutes_one: 'In {{count}} min',
     inMinutes_other: 'In {{count}} min',
+    inHours_one: 'In {{count}} h',
     inHours_other: 'In {{count}} h',
     steppers: {
       day: {

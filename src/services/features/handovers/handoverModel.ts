@@ -9,7 +9,7 @@ export interface HandoverItems {
   readonly tasks: readonly HandoverItem[];
 }
 
-export interface Handover extends HandoverItems {
+interface Handover extends HandoverItems {
   readonly kind: 'handover';
   readonly batchId: string;
   readonly recipientId: string;

@@ -10,6 +10,7 @@ import { adoptMessageCopy } from '../sharedState/messageCopies';
 import type { TaskServices } from '../tasks/tasks';
 import {
   isOpenTask,
+  isSameStep,
   isTaskMessage,
   type TaskMessage,
 } from '../tasks/taskState';
@@ -85,13 +86,20 @@ function adoptTaskCopy(
   }
   const lastSentAt = copy.steps.at(-1)?.sentAt ?? 0;
   const appliedSteps = stored.content.steps.filter(step => !step.isStale);
-  const laterStepCount = appliedSteps.filter(
-    step => step.sentAt > lastSentAt,
-  ).length;
+  const laterSteps = appliedSteps.filter(
+    step =>
+      step.sentAt >= lastSentAt &&
+      !copy.steps.some(other => isSameStep(other, step)),
+  );
+  const gapEndedAt = gaps.listGaps(conversationId).at(-1)?.endedAt ?? 0;
+  // A restore has removed that step from the log, so the devices differ until a user confirms the task.
+  if (!isReviewed && laterSteps.some(step => step.sentAt <= gapEndedAt)) {
+    return true;
+  }
   // An earlier copy had only the latest steps, so those between them and a much older `copy` are unknown.
   const isReplaceableCopy =
     (stored.sharedBy ?? stored.restatedAt) &&
-    laterStepCount < MAX_SHARED_STEP_COUNT;
+    laterSteps.length < MAX_SHARED_STEP_COUNT;
   if (isReplaceableCopy || gaps.isEntryOutOfDate(stored)) {
     restateTask(services, origin, stored, copy);
   } else if (isReviewed && lastSentAt > (appliedSteps.at(-1)?.sentAt ?? 0)) {
@@ -102,7 +110,8 @@ function adoptTaskCopy(
       copy,
     );
   }
-  return laterStepCount > 0;
+  // Strictly later, so that two devices cannot confirm a task in turn without end.
+  return laterSteps.some(step => step.sentAt > lastSentAt);
 }
 
 function adoptHandoverState(

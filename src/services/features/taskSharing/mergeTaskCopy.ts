@@ -1,4 +1,7 @@
-import type { TaskCopy } from '@wardline/protocol/payloads/taskSharing';
+import {
+  MAX_SHARED_STEP_COUNT,
+  type TaskCopy,
+} from '@wardline/protocol/payloads/taskSharing';
 import { applyTaskStep, isSameStep, type Task } from '../tasks/taskState';
 
 /** Takes the state of `copy`, and applies the steps of `task` that followed it. The text never changes. */
@@ -6,12 +9,12 @@ export function mergeTaskCopy(
   task: Task,
   { status, assigneeId, dueAt, steps }: TaskCopy,
 ): Task {
-  const firstSentAt = steps[0]?.sentAt ?? 0;
+  const firstSentAt = steps.at(-MAX_SHARED_STEP_COUNT)?.sentAt ?? 0;
   const lastSentAt = steps.at(-1)?.sentAt ?? 0;
   const ownSteps = task.steps.filter(
     step => !steps.some(other => isSameStep(other, step)),
   );
-  // `copy` has every step between its first and last that took effect.
+  // `copy` has every step after `firstSentAt` that took effect.
   const earlierSteps = ownSteps
     .filter(step => step.sentAt < lastSentAt)
     .map(step =>

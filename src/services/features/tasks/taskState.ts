@@ -11,7 +11,7 @@ declare module '../../messaging/model/types' {
   }
 }
 
-export type TaskStatus = 'open' | 'completed' | 'cancelled';
+type TaskStatus = 'open' | 'completed' | 'cancelled';
 
 /** `senderId` and `order` identify a step. */
 export interface TaskStep extends RevisionTimes {
