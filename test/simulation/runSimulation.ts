@@ -28,6 +28,8 @@ import {
 import { waitForQuiescence } from './schedule/waitForQuiescence';
 
 const USER_COUNT = 7;
+/** A shorter run can miss a payload kind by chance. */
+const FULL_COVERAGE_ROUND_COUNT = 5;
 const INITIAL_GROUP_COUNT = 3;
 const INITIAL_JOIN_REQUEST_COUNT = 5;
 
@@ -172,12 +174,27 @@ async function runSchedule(simulation: Simulation, operationCount: number) {
       break;
     }
   }
+  const payloads = countCommittedKinds(checker);
+  const unsentKinds = Object.keys(payloads).filter(
+    kind => payloads[kind] === 0,
+  );
+  if (
+    !hasFailed() &&
+    rounds.length >= FULL_COVERAGE_ROUND_COUNT &&
+    unsentKinds.length > 0
+  ) {
+    recordUnexplainedError(
+      simulation,
+      'schedule',
+      `no payload was committed: kinds=${unsentKinds}`,
+    );
+  }
   return {
     hasFailed: hasFailed(),
     violations,
     operations: operations.getCounts(),
     faults: faults.getCounts(),
-    payloads: countCommittedKinds(checker),
+    payloads,
     outcomes: countOutcomes(checker),
     errors: errors.getCounts(),
   };

@@ -10,6 +10,10 @@ import type { SystemNotification } from '../../../src/platform';
 import { updateLockState } from '../../../src/redux/features/lockSlice';
 import { replacePreferences } from '../../../src/redux/features/preferencesSlice';
 
+import {
+  getMainTimeline,
+  getTimelineId,
+} from '../../../src/services/messaging/model/refs';
 import { createDeviceRecords } from '../model/observation';
 import { createRandom, type Random } from '../random';
 import { type AppProcess, createAppProcess } from './appProcess';
@@ -51,6 +55,7 @@ export class SimulatedDevice {
   /** An absent device is offline, and its user does nothing. */
   isAbsent = false;
   isTransferring = false;
+  hasUnrecordedBanners = false;
   clockSkewMs = 0;
   /** Selects the writes that fail. Null while the disk has space. */
   isWriteRejected: ((write: StorageWrite) => boolean) | null = null;
@@ -116,6 +121,7 @@ export class SimulatedDevice {
       if (session && session !== observedSession) {
         observedSession = session;
         this.observeSession(session);
+        this.recordBanners(session);
         this.unlockApp();
         appStore.dispatch(
           replacePreferences({ areSystemPreviewsEnabled: true }),
@@ -153,6 +159,36 @@ export class SimulatedDevice {
     } finally {
       appLifecycle.setState('background');
     }
+  }
+
+  /** A transfer's last step needs the foreground, in which a banner takes the place of a system notification. */
+  setForeground(isForeground: boolean): void {
+    this.process.app.platform.appLifecycle.setState(
+      isForeground ? 'active' : 'background',
+    );
+    this.hasUnrecordedBanners ||= isForeground;
+    const session = this.getSession();
+    if (session && !isForeground) {
+      this.recordBanners(session);
+    }
+  }
+
+  private recordBanners({ conversations, cases, timelines }: Session): void {
+    for (const conversationId of this.hasUnrecordedBanners
+      ? conversations.conversationIds.get()
+      : []) {
+      for (const timeline of [
+        getMainTimeline(conversationId),
+        ...cases.listCases(conversationId),
+      ]) {
+        this.records.notifications.push({
+          timelineId: getTimelineId(timeline),
+          timelineLength: timelines.getLength(timeline),
+          sentTimes: null,
+        });
+      }
+    }
+    this.hasUnrecordedBanners = false;
   }
 
   dismissNotifications(): void {

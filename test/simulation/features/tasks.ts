@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@wardline/protocol';
+import { findMember, HOUR_MS } from '@wardline/protocol';
 import {
   getCaseOwnerId,
   takeCase,
@@ -8,6 +8,8 @@ import {
   listHandoverChoices,
 } from '../../../src/services/features/handovers/handoverChoices';
 import { isTaskMessage } from '../../../src/services/features/tasks/taskState';
+import { mayLackMessage } from '../../../src/services/features/taskSharing/mayLackMessage';
+import type { MessageRef } from '../../../src/services/messaging/model/types';
 import { createLabel } from '../model/history';
 import { type Actor, defineUserOperation } from '../schedule/simulation';
 import {
@@ -22,6 +24,16 @@ const listMemberIds = ({ session }: Actor, conversationId: string) =>
   session.conversations.chains
     .get(conversationId)!
     .members.map(({ userId }) => userId);
+
+const hasJoinedAfter = (
+  { session: { conversations, timelines } }: Actor,
+  userId: string,
+  { conversationId, messageId }: MessageRef,
+) =>
+  mayLackMessage(
+    findMember(conversations.chains.get(conversationId)!, userId),
+    timelines.findMessage(conversationId, messageId),
+  );
 
 const sendTask = defineUserOperation(
   context =>
@@ -77,31 +89,44 @@ const updateTask = defineUserOperation(
   },
 );
 
-const sendHandover = defineUserOperation(
-  context =>
-    [
-      ...Map.groupBy(
-        listHandoverChoices(context.session),
-        choice => choice.conversationId,
+const defineHandover = (isToNewcomer: boolean) =>
+  defineUserOperation(
+    context =>
+      [
+        ...Map.groupBy(
+          listHandoverChoices(context.session),
+          choice => choice.conversationId,
+        ),
+      ].flatMap(([conversationId, choices]) =>
+        listMemberIds(context, conversationId)
+          .filter(userId => userId !== context.session.userId)
+          .filter(
+            userId =>
+              !isToNewcomer ||
+              choices.some(
+                ({ kind, id }) =>
+                  kind === 'case' &&
+                  hasJoinedAfter(context, userId, {
+                    conversationId,
+                    messageId: id,
+                  }),
+              ),
+          )
+          .map(recipientId => ({
+            conversationId,
+            recipientId,
+            ...getChosenItems(choices),
+          })),
       ),
-    ].flatMap(([conversationId, choices]) =>
-      listMemberIds(context, conversationId)
-        .filter(userId => userId !== context.session.userId)
-        .map(recipientId => ({
-          conversationId,
-          recipientId,
-          ...getChosenItems(choices),
-        })),
-    ),
-  (context, { conversationId, ...input }) => {
-    const label = createLabel();
-    return requestPayload(
-      context,
-      { conversationId, kind: 'handover', label },
-      () => context.session.handovers.sendHandover({ ...input, note: label }),
-    );
-  },
-);
+    (context, { conversationId, ...input }) => {
+      const label = createLabel();
+      return requestPayload(
+        context,
+        { conversationId, kind: 'handover', label },
+        () => context.session.handovers.sendHandover({ ...input, note: label }),
+      );
+    },
+  );
 
 const closeHandover = defineUserOperation(
   context => listActionTargets(context, 'close_handover', ['handover']),
@@ -137,13 +162,14 @@ export const tasks: Feature = {
   generators: {
     task: [6, sendTask, [0, 0.8]],
     update_task: [14, updateTask],
-    handover: [5, sendHandover],
+    handover: [4, defineHandover(false)],
     close_handover: [5, closeHandover],
     take_case: [4, takeOverCase],
     shared_tasks: { causedBy: 'add_member' },
     request_tasks: { causedBy: 'end_absence' },
-    shared_case: { causedBy: 'handover' },
+    shared_case: { causedBy: 'handover_to_newcomer' },
   },
+  operations: { handover_to_newcomer: [3, defineHandover(true)] },
 
   readContentValues({ content }) {
     if (content.kind === 'task') {

@@ -11,28 +11,33 @@ const listEntries = (actor: Actor) =>
   );
 
 /** An admin's own case needs no proposal. */
-const proposeEntry = defineUserOperation(
-  actor =>
-    listWritableConversationIds(actor).filter(
-      conversationId =>
-        !actor.session.conversations.canManageConversation(
-          conversationId,
-          actor.session.userId,
-        ),
-    ),
-  (context, conversationId) =>
-    requestPayload(context, { conversationId, kind: 'propose_entry' }, () =>
-      context.session.teachingLibrary.submitCase(
-        conversationId,
-        {
-          details: createDetails(createLabel()),
-          conclusion: createLabel(),
-          polls: [],
-        },
-        [],
+const defineSubmission = (kind: 'propose_entry' | 'accept_entry') =>
+  defineUserOperation(
+    actor =>
+      listWritableConversationIds(actor).filter(conversationId =>
+        kind === 'accept_entry'
+          ? actor.session.conversations.isGroupAdmin(
+              conversationId,
+              actor.session.userId,
+            )
+          : !actor.session.conversations.canManageConversation(
+              conversationId,
+              actor.session.userId,
+            ),
       ),
-    ),
-);
+    (context, conversationId) =>
+      requestPayload(context, { conversationId, kind }, () =>
+        context.session.teachingLibrary.submitCase(
+          conversationId,
+          {
+            details: createDetails(createLabel()),
+            conclusion: createLabel(),
+            polls: [],
+          },
+          [],
+        ),
+      ),
+  );
 
 const acceptEntry = defineUserOperation(
   actor => listEntries(actor).filter(entry => entry.canAccept),
@@ -52,8 +57,9 @@ const withdrawEntry = defineUserOperation(
 
 export const teachingLibrary: Feature = {
   generators: {
-    propose_entry: [5, proposeEntry, [0, 0.6]],
-    accept_entry: [4, acceptEntry],
+    propose_entry: [4, defineSubmission('propose_entry'), [0, 0.6]],
+    accept_entry: [3, acceptEntry],
     withdraw_entry: [3, withdrawEntry, [0.4, 1]],
   },
+  operations: { submit_own_entry: [2, defineSubmission('accept_entry')] },
 };

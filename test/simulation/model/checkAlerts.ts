@@ -29,7 +29,7 @@ function checkTimelineAlerts(
     const isListed = [
       ...checker.listCommits(messageId),
       ...checker.listChanges(messageId),
-    ].some(({ sentAt }) => sentTimes.includes(sentAt.getTime()));
+    ].some(({ sentAt }) => sentTimes?.includes(sentAt.getTime()));
     const laterEntryCount =
       timelineLength -
       index! -
@@ -37,6 +37,8 @@ function checkTimelineAlerts(
       ownIndexes.filter(own => own > index! && own < timelineLength).length;
     if (isListed) {
       checker.outcomes.incrementCount('checked_alerts');
+    } else if (!sentTimes) {
+      checker.outcomes.incrementCount('excused_alert_in_foreground');
     } else if (laterEntryCount >= MAX_LINE_COUNT) {
       checker.outcomes.incrementCount('excused_displaced_alert');
     } else {

@@ -5,6 +5,7 @@ import {
 } from '@wardline/protocol';
 import type { Checker } from './checker';
 import type { DeviceObservation, DisplayedMessage } from './observation';
+import { findRestatedExpiryDays } from './unconfirmedState';
 import { findMember, isAdmissionPending } from './replayChain';
 import { hasRestrictedPosting, type LoggedMessage } from './replayLog';
 
@@ -60,6 +61,7 @@ function isSenderMisled(
   }
   const state = displayed.recipientStates[recipientId];
   const getsReceipts =
+    !sender!.isReplaced &&
     findMember(checker.conversations.get(conversationId)!.chain, sender!) &&
     !checker.history.deletedUserIds.has(recipientId);
   return state !== 'not_delivered' && (state !== 'sent' || !!getsReceipts);
@@ -123,7 +125,7 @@ function explainErasure(
   // The model does not replay the settings of a lost branch.
   const expiryDays = firstCommit!.isLost
     ? (firstCommit!.plaintext!.payload as ContentPayload).expiryDays || 1
-    : expected.expiryDays;
+    : findRestatedExpiryDays(checker, device, messageId) || expected.expiryDays;
   return expiryDays && isOlderThan(checker, firstCommit!, expiryDays)
     ? 'expired_on_device'
     : null;

@@ -2,8 +2,13 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Checker } from './checker';
 import type { DeviceObservation, DisplayedState } from './observation';
 import { findMember } from './replayChain';
-import type { ConversationModel, LoggedMessage } from './replayLog';
+import type { ConversationModel } from './replayLog';
 import type { Subject } from './rules/conversationState';
+import {
+  findRestatedExpiryDays,
+  isStateSharedWith,
+  wasStateUnconfirmed,
+} from './unconfirmedState';
 
 interface View {
   readonly checker: Checker;
@@ -23,41 +28,6 @@ function normalizeValue(value: unknown): unknown {
     .map(([name, field]) => [name, normalizeValue(field)])
     .filter(([, field]) => field);
   return entries.length > 0 ? Object.fromEntries(entries) : undefined;
-}
-
-function isStateSharedWith(
-  device: DeviceObservation,
-  { plaintext, messageId }: LoggedMessage,
-): boolean {
-  return (
-    plaintext?.payload.kind === 'shared_state' &&
-    plaintext.payload.recipientIds.includes(device.userId) &&
-    device.appliedMessageIds.has(messageId)
-  );
-}
-
-/** Whether the device may have applied `messageId` after an admission or a gap, and before the state was restated. */
-function wasStateUnconfirmed(
-  { checker, device, conversation: { messages } }: View,
-  messageId: string,
-): boolean {
-  const [commit] = checker.listCommits(messageId);
-  const isInterruption = (other: LoggedMessage) =>
-    other.isLost ||
-    other.branchIndex !== commit!.branchIndex ||
-    !device.appliedMessageIds.has(other.messageId) ||
-    findMember(other, device)?.admission.body !==
-      findMember(commit!, device)?.admission.body;
-  const isBoundary = (other: LoggedMessage) =>
-    isInterruption(other) || isStateSharedWith(device, other);
-  const previous = messages
-    .slice(0, commit!.commitIndex + 1)
-    .findLast(isBoundary);
-  const next = messages.slice(commit!.commitIndex).find(isBoundary);
-  return (
-    (!!previous && isInterruption(previous)) ||
-    (!!next && !isInterruption(next))
-  );
 }
 
 /** Whether an event about the subject, or about a message that names it, is lost or has not reached the device. */
@@ -113,8 +83,11 @@ function explainDifference(
   }
   const isFailSafe =
     (name === 'urgency' && expected.payload?.isUrgent && !expected.urgency) ||
-    (name === 'expiryDays' && !expected.payload?.expiryDays && !values[name]);
-  if (isFailSafe && wasStateUnconfirmed(view, subjectId)) {
+    (name === 'expiryDays' &&
+      !expected.payload?.expiryDays &&
+      (!values[name] ||
+        values[name] === findRestatedExpiryDays(checker, device, subjectId)));
+  if (isFailSafe && wasStateUnconfirmed(checker, device, subjectId)) {
     return 'received_on_unconfirmed_settings';
   }
   return ['urgency', 'expiryDays'].includes(name) &&

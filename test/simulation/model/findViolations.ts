@@ -41,9 +41,9 @@ function checkTimeline(
       checker.addViolation(kind, messageId, `${device.name} ${reason}`);
     const commits = checker.listCommits(messageId);
     const revisions = [...commits, ...checker.listChanges(messageId)];
-    const sources = (isCopy ? revisions : commits).filter(
-      commit => commit.conversationId === conversationId,
-    );
+    const sources = (
+      isCopy || form === 'tombstone' ? revisions : commits
+    ).filter(commit => commit.conversationId === conversationId);
     const source =
       commits.find(commit => commit.commitIndex > previousIndex) ?? commits[0];
     if (seenMessageIds.has(messageId)) {

@@ -53,11 +53,11 @@ export function createDeviceRecords() {
     /** The messages that were in a timeline when the user opened it. */
     seenMessageIds: new Set<string>(),
     appliedControlBodies: new Set<string>(),
-    /** Oldest first. A line is identified by the time of its revision. */
+    /** Oldest first. A line is identified by the time of its revision. `sentTimes` is null for in-app banners. */
     notifications: [] as {
       timelineId: string;
       timelineLength: number;
-      sentTimes: readonly number[];
+      sentTimes: readonly number[] | null;
     }[],
   };
 }

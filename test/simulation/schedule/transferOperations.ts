@@ -100,6 +100,9 @@ async function runTransfer(
       targetPhase,
       getStep(target),
     ]);
+    const isHeld = getStep(source).kind === 'held';
+    source.setForeground(isHeld);
+    target.hasUnrecordedBanners ||= isHeld;
     if (target.identity && isWorking(source)) {
       recordUnexplainedError(
         simulation,
