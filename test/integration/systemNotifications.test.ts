@@ -1,4 +1,7 @@
+import { queueCase } from '../../dev/headless/clinical';
 import { connectDevices, createGroup } from '../../dev/headless/scenarios';
+import { correctCase } from '../../src/services/features/cases/caseCorrections';
+import { shareCaseAgain } from '../../src/services/features/cases/caseSharing';
 import { MIN_SOUND_INTERVAL_MS } from '../../src/services/features/notifications/systemAlerts';
 import { StorageWriteError } from '../../src/services/infrastructure/runtime/errors';
 import { MUTED_INDEFINITELY } from '../../src/services/messaging/conversationList/chatList';
@@ -155,6 +158,29 @@ test('an urgent message bypasses mute, and repeats after the process ends and af
     reminder: null,
     badgeCount: 0,
   });
+});
+
+test('the correction of a case alerts once, however often the case was shared', async () => {
+  const { alice, bob, conversationId, getSystemState, receiveText } =
+    await createScenario({ areSystemPreviewsEnabled: true });
+  const ref = await queueCase(bob, conversationId, { title: 'Bed 4' });
+  for (let index = 0; index < 4; index++) {
+    await bob.syncConversation(conversationId);
+    await shareCaseAgain(bob.session, ref);
+  }
+  await receiveText('Stop heparin');
+  const { details } = bob.session.cases.findCaseMessage(ref).content;
+  correctCase(bob.session, ref, { ...details, title: 'Bed 14' });
+  await bob.syncConversation(conversationId);
+  await alice.syncConversation(conversationId);
+
+  const { messages } = (await getSystemState()).notifications.find(
+    ({ id }) => id === conversationId,
+  );
+  expect(messages.slice(-2).map(({ text }) => text)).toEqual([
+    'Stop heparin',
+    expect.stringContaining('Bed 14'),
+  ]);
 });
 
 test('a silenced message stays silent when a later one is withdrawn, and repeats again when it is corrected', async () => {

@@ -28,10 +28,23 @@ export interface AlertServices extends MessagingServices {
 }
 
 export function isAlertingChange(
-  { chatList, contacts }: Pick<AlertServices, 'chatList' | 'contacts'>,
+  {
+    chatList,
+    contacts,
+    payloads,
+    threads,
+  }: Pick<AlertServices, 'chatList' | 'contacts' | 'payloads' | 'threads'>,
   change: MessageChange,
 ): boolean {
-  return isArrival(contacts, change) && chatList.shouldAlert(change.message);
+  const { conversationId, messageId, content } = change.message;
+  // A correction changes every copy of a thread's root, and only the first alerts.
+  const caseId = !change.isNewContent && payloads.getThreadId(content);
+  return (
+    isArrival(contacts, change) &&
+    chatList.shouldAlert(change.message) &&
+    (!caseId ||
+      threads.listRootMessageIds({ conversationId, caseId })[0] === messageId)
+  );
 }
 
 /** Undefined once the message is read, marked as read, deleted or expired, or its sender is blocked. */
