@@ -199,6 +199,14 @@ test.each([
     'a correction that a restore has lost is not sent again',
     'lost',
     run => {
+      run.bob.appliedMessageIds.delete(correctFirstMessage(run).messageId);
+      run.restoreBackup(1);
+    },
+  ],
+  [
+    'a restore loses a correction that every member has',
+    null,
+    run => {
       correctFirstMessage(run);
       run.restoreBackup(1);
     },
