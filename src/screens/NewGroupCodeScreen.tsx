@@ -22,7 +22,7 @@ import {
   SectionLabel,
 } from '../ui';
 
-const LIFETIME_DAY_OPTIONS = [1, 7, 30, 90];
+const LIFETIME_DAY_OPTIONS = [1, 7, 30];
 const MAX_USE_COUNT_OPTIONS = [10, 25, 100, 500];
 
 interface NumberChoiceProps {
@@ -139,21 +139,21 @@ export function NewGroupCodeScreen({
             />
           ))}
         </Card>
+        <NumberChoice
+          label={t('groupCodes.lifetimeLabel')}
+          options={LIFETIME_DAY_OPTIONS}
+          value={lifetimeDays}
+          formatOption={count => t('groupCodes.days', { count })}
+          onChange={setLifetimeDays}
+        />
+        <NumberChoice
+          label={t('groupCodes.maxUseLabel')}
+          options={MAX_USE_COUNT_OPTIONS}
+          value={maxUseCount}
+          formatOption={String}
+          onChange={setMaxUseCount}
+        />
       </View>
-      <NumberChoice
-        label={t('groupCodes.lifetimeLabel')}
-        options={LIFETIME_DAY_OPTIONS}
-        value={lifetimeDays}
-        formatOption={count => t('groupCodes.days', { count })}
-        onChange={setLifetimeDays}
-      />
-      <NumberChoice
-        label={t('groupCodes.maxUseLabel')}
-        options={MAX_USE_COUNT_OPTIONS}
-        value={maxUseCount}
-        formatOption={String}
-        onChange={setMaxUseCount}
-      />
       <PlacementEndField
         endsAt={placementEndsAt}
         onChange={setPlacementEndsAt}

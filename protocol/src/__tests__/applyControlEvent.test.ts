@@ -62,6 +62,7 @@ const ACTION_FIELDS = {
   remove_members: ({ userId }) => ({ userIds: [userId] }),
   approve_member: ({ identity }) => identity,
   promote_member: ({ userId }) => ({ userId }),
+  demote_member: ({ userId }) => ({ userId }),
   leave_group: () => ({}),
   rename_group: () => ({ titleCommitment: HASH, encryptedTitle: HASH }),
   rotate_key: (_target, chain) => ({
@@ -188,6 +189,10 @@ function isAllowed({ chain, author, target, action }) {
         canManage && target !== author && (targetRole || isTargetSuspended),
       approve_member: (isGroup ? canManage : canWrite) && isTargetSuspended,
       promote_member: canManage && targetRole === 'member',
+      demote_member:
+        canManage &&
+        targetRole === 'admin' &&
+        chain.members.filter(member => member.role === 'admin').length > 1,
       leave_group: isGroup && authorRole,
       rename_group: canManage && chain.rotationHash,
       close_group: isGroup ? canManage : canWrite,

@@ -5,11 +5,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
+import { getMainTimeline } from '../../services/messaging/model/refs';
 import { pressScales, sizes, spacing, useTheme } from '../../theme';
 import { AppText, PressableScale, StatusPill } from '../../ui';
 import { ChatAvatar } from '../chats/ChatAvatar';
 import { useChatHeading } from '../chats/useChatHeading';
 import { useMuteStatus } from '../chats/useMuteStatus';
+import { OutOfDateMark } from '../gaps/OutOfDateMark';
+import { useIsStateOutOfDate } from '../gaps/useIsStateOutOfDate';
 import { useGroupSettings } from '../groups/useGroupSettings';
 import { useGroupStatus } from '../groups/useGroupStatus';
 import { RenameForm } from './RenameForm';
@@ -20,6 +23,7 @@ export function ChatIdentity({ conversationId }: { conversationId: string }) {
   const { title, subtitle } = useChatHeading({ conversationId, caseId: null });
   const { canManage, isClosed } = useGroupStatus(conversationId);
   const { description } = useGroupSettings(conversationId);
+  const isOutOfDate = useIsStateOutOfDate(getMainTimeline(conversationId));
   const muteStatus = useMuteStatus(conversationId);
   const isFormerMember = useLiveQuery(
     ({ composer }) =>
@@ -76,6 +80,7 @@ export function ChatIdentity({ conversationId }: { conversationId: string }) {
           {description}
         </AppText>
       )}
+      {description !== '' && isOutOfDate && <OutOfDateMark />}
       {isClosed && <StatusPill label={t('groups.closed')} icon={Lock} />}
       {isFormerMember && <StatusPill label={t('chatInfo.formerMember')} />}
       {muteStatus !== null && <StatusPill label={muteStatus} icon={BellOff} />}

@@ -3,14 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
 import type { AssessedJoinRequest } from '../../services/features/joinRequests/assessJoinRequest';
-import { spacing } from '../../theme';
+import { createThemedStyles } from '../../theme';
 import { Button, Notice, PersonRow } from '../../ui';
 import { VerificationPill } from '../contacts/VerificationPill';
 import { describeProfile } from '../people/describeProfile';
 import { CompareCodeButton } from '../safetyCode/CompareCodeButton';
 import type { JoinDecisions } from './useJoinDecisions';
-
-const AVATAR_SIZE = 40;
 
 interface JoinRequestRowProps {
   request: AssessedJoinRequest;
@@ -25,6 +23,7 @@ export function JoinRequestRow({
   decisions,
 }: JoinRequestRowProps) {
   const { userId, identityPublicKey, profile, status } = request;
+  const styles = useStyles();
   const isKeyUnconfirmed = status === 'unconfirmed_key';
   const { name, storedName } = useLiveQuery(
     ({ names, profiles }) => ({
@@ -34,12 +33,12 @@ export function JoinRequestRow({
     [listedProfiles, profile, userId],
   );
   return (
-    <View testID="join-request">
+    <View style={styles.row} testID="join-request">
       <PersonRow
         id={userId}
         name={name}
         subtitle={describeProfile(profile)}
-        avatarSize={AVATAR_SIZE}
+        avatarSize={40}
       />
       <View style={styles.details}>
         {status !== 'verified' && status !== 'open' && (
@@ -59,7 +58,7 @@ export function JoinRequestRow({
             identityPublicKey={identityPublicKey}
           />
         )}
-        <View style={styles.buttons}>
+        <View style={styles.line}>
           <View style={styles.badge}>
             {status !== 'invalid' && (
               <VerificationPill
@@ -67,37 +66,44 @@ export function JoinRequestRow({
               />
             )}
           </View>
-          <Button
-            label={t('joinRequests.decline')}
-            aria-label={t('joinRequests.declineNamed', { name })}
-            variant="secondary"
-            size="small"
-            {...decisions.getDeclineProps(request)}
-          />
-          {status !== 'invalid' && (
+          <View style={styles.line}>
             <Button
-              label={t('joinRequests.approve')}
-              aria-label={t('joinRequests.approveNamed', { name })}
+              label={t('joinRequests.decline')}
+              aria-label={t('joinRequests.declineNamed', { name })}
               variant="secondary"
               size="small"
-              {...decisions.getApproveProps(request, name)}
+              {...decisions.getDeclineProps(request)}
             />
-          )}
+            {status !== 'invalid' && (
+              <Button
+                label={t('joinRequests.approve')}
+                aria-label={t('joinRequests.approveNamed', { name })}
+                variant="secondary"
+                size="small"
+                {...decisions.getApproveProps(request, name)}
+              />
+            )}
+          </View>
         </View>
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  row: {
+    paddingBottom: spacing.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.separator,
+  },
   details: { gap: spacing.xs, paddingHorizontal: spacing.listMargin },
-  buttons: {
+  line: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: spacing.xs,
-    paddingStart: AVATAR_SIZE + spacing.md,
+    columnGap: spacing.sm,
   },
   badge: { flexGrow: 1, flexDirection: 'row' },
-});
+}));

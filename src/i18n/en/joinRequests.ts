@@ -1,7 +1,7 @@
 export const joinRequests = {
   title: 'Join requests',
-  waiting_one: '{{count}} person asks to join',
-  waiting_other: '{{count}} people ask to join',
+  waiting_one: '{{count}} person wants to join',
+  waiting_other: '{{count}} people want to join',
   emptyTitle: 'Nobody is waiting',
   emptyBody: 'People who ask to join your groups appear here.',
   section: 'For {{groups}}',
@@ -69,7 +69,7 @@ export const joinRequests = {
     offer_one: 'Review {{count}} person to remove',
     offer_other: 'Review {{count}} people to remove',
     explanation:
-      'Removes the selected people from {{groups}}. The others stay for good.',
+      'Removes the selected people from {{groups}}. Anyone you untick stays.',
     keepAll: 'Keep everyone',
     keepSuccess: 'Everyone stays',
     emptyTitle: 'Nobody is left to remove',
