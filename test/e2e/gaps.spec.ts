@@ -102,8 +102,6 @@ test.describe(() => {
     await openListedConversation(device);
     const pinnedBar = getVisibleElement(device, 'pinned-bar');
     await expect(pinnedBar).toContainText(MARK);
-    await openChatInfo(device);
-    await shot(device, 'info');
     await device.getButton('Review').click();
     await expect(getSheet(device, 'Review settings and pins')).toContainText(
       'Door code 4471',
