@@ -25,7 +25,7 @@ export function matchCurrentMember(
   )`;
 }
 
-export async function findMemberChain(
+async function findMemberChain(
   database: Database,
   device: Device,
   conversationId: string,

@@ -26,11 +26,13 @@ interface CaseTextFieldProps extends Pick<
 > {
   field: CaseField;
   error: CaseFieldError | undefined;
+  hasHint?: boolean;
 }
 
 export function CaseTextField({
   field,
   error,
+  hasHint = true,
   ...inputProps
 }: CaseTextFieldProps) {
   const styles = useStyles();
@@ -49,7 +51,8 @@ export function CaseTextField({
       {...inputProps}
       label={t(`cases.fields.${field}`)}
       hint={
-        field === 'title' || field === 'patientReference' || field === 'tags'
+        hasHint &&
+        (field === 'title' || field === 'patientReference' || field === 'tags')
           ? t(`caseForm.hints.${field}`)
           : undefined
       }

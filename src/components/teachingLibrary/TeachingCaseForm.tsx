@@ -213,6 +213,7 @@ export function TeachingCaseForm({ draft }: { draft: TeachingCaseDraft }) {
             field={field}
             value={fields[field]}
             error={errors[field]}
+            hasHint={field === 'tags'}
             onChangeText={text =>
               updateValues({ fields: { ...fields, [field]: text } })
             }
