@@ -7,9 +7,9 @@ import { t } from '../../i18n';
 import type { ChatFilter } from '../../services/messaging/conversationList/chatList';
 import { EmptyState, useTabBarInset } from '../../ui';
 import { PendingConfirmationsNotice } from '../contacts/PendingConfirmationsNotice';
-import { DemotionOffers } from '../groups/DemotionOffers';
 import { ArchiveRow } from './ArchiveRow';
 import { ChatList, type ChatListProps } from './ChatList';
+import { DemotionOffers } from './DemotionOffers';
 
 const EMPTY_ICONS = { all: Archive, unread: CheckCheck, groups: UsersRound };
 
