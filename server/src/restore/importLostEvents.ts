@@ -1,9 +1,9 @@
-import { markCopiesKnown, readUnknownCopies } from '../audit/auditCopies';
 import { insertAuditRecords } from '../audit/recordAuditEvent';
 import type { ServerContext } from '../context/serverContext';
 import type { AuditRecord } from '../database/auditRecord';
 import { splitIntoPages } from '../database/splitIntoPages';
 import type { DatabaseTransaction } from '../database/types';
+import { markCopiesKnown, readUnknownCopies } from './auditCopies';
 import { enforceLostRemovals } from './enforceLostRemovals';
 
 type ImportContext = Pick<

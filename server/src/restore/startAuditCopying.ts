@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@wardline/protocol';
 import { sql } from 'kysely';
-import { copyAuditEvents } from '../audit/auditCopies';
 import type { ServerContext } from '../context/serverContext';
+import { copyAuditEvents } from './auditCopies';
 import { importAuditCopies } from './importLostEvents';
 
 const COPY_INTERVAL_MS = SECOND_MS;

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { expireAuditCopies } from '../audit/auditCopies';
 import type { ServerContext } from '../context/serverContext';
 import type { Database } from '../database/types';
 import { isProcessAlive } from '../push/presence';
+import { expireAuditCopies } from '../restore/auditCopies';
 import { expireTransfers } from '../transfers/transferService';
 import {
   deleteAbandonedConversations,

@@ -214,6 +214,20 @@ test('a lost direct conversation gives way to the one that the peer has started 
   await expectWorkingConversation(conversationId, [alice, bob]);
 });
 
+test('a device keeps the replaced prekey that a restored server has offered again', async () => {
+  const [alice] = await createDevices('Alice');
+  const { prekeys, serverClock } = alice.session;
+  const { prekeyId } = await prekeys.getCurrentPrekey();
+  await prekeys.replacePrekey();
+  const replacedAt = serverClock.getEstimateMs();
+  await prekeys.maintainPrekeys(null, replacedAt);
+
+  await prekeys.maintainPrekeys(prekeyId, replacedAt + 8 * DAY_MS);
+  expect(await prekeys.findPrivateKey(prekeyId)).not.toBeNull();
+  await prekeys.maintainPrekeys(null, replacedAt + 16 * DAY_MS);
+  expect(await prekeys.findPrivateKey(prekeyId)).toBeNull();
+});
+
 test('a device detects a fork although retention has deleted the event at its cursor', async () => {
   const [alice, bob] = await createDevices('Alice', 'Bob');
   const conversationId = await connectDevices(alice, bob);

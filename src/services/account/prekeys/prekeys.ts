@@ -75,15 +75,21 @@ export function createPrekeys({
     await api.callRoute('publishPrekey', newPrekey.prekey);
   }
 
-  /** Requires that the current prekey is published. */
-  async function deleteReplacedPrekeys(syncStartedAt: number): Promise<void> {
+  /** Requires that the current prekey is published. After a restore, `offeredPrekeyId` can be one that was replaced long ago. */
+  async function deleteReplacedPrekeys(
+    offeredPrekeyId: string | null,
+    syncStartedAt: number,
+  ): Promise<void> {
     const prekeys = await readPrekeys();
     if (prekeys.length > 1) {
       const retainedPrekeys = prekeys
         .slice(0, -1)
         .map(stored => ({
           ...stored,
-          replacedAt: stored.replacedAt ?? serverClock.getEstimateMs(),
+          replacedAt:
+            stored.prekey.prekeyId === offeredPrekeyId
+              ? Math.max(syncStartedAt, serverClock.getEstimateMs())
+              : (stored.replacedAt ?? serverClock.getEstimateMs()),
         }))
         .filter(
           stored => syncStartedAt - stored.replacedAt < MAX_PREKEY_AGE_MS,
@@ -129,7 +135,7 @@ export function createPrekeys({
         } else if (currentPrekey.prekeyId !== publishedPrekeyId) {
           await api.callRoute('publishPrekey', currentPrekey);
         }
-        await deleteReplacedPrekeys(syncStartedAt);
+        await deleteReplacedPrekeys(publishedPrekeyId, syncStartedAt);
       });
     },
   };

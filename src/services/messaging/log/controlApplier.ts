@@ -48,8 +48,7 @@ type ControlApplierDependencies = Pick<
 export function createControlApplier(services: ControlApplierDependencies) {
   const { crypto, identity, userId, store } = services;
   const { conversations, epochKeys, timelines, pinnedKeys } = services;
-  const { chains, controlEvents, memberEpochs, includesThisDevice } =
-    conversations;
+  const { chains, controlEvents, includesThisDevice } = conversations;
   const appliedEvents = createEventChannel<AppliedControlEvent>();
 
   /** Returns null for an event that is already in the local chain and is being fetched again after a restore. */

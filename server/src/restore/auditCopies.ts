@@ -8,6 +8,7 @@ import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { DAY_MS, encodeFields, parseJson } from '@wardline/protocol';
 import { sql } from 'kysely';
+import { formatAuditLines } from '../audit/auditLogFile';
 import type { ServerContext } from '../context/serverContext';
 import { type AuditRecord, auditRecordSchema } from '../database/auditRecord';
 import { splitIntoPages } from '../database/splitIntoPages';
@@ -19,7 +20,6 @@ import {
   writeMediaFile,
 } from '../media/mediaFiles';
 import { assertVolumeMounted } from '../media/mediaVolume';
-import { formatAuditLines } from './auditLogFile';
 
 const FILE_EXTENSION = '.jsonl';
 const RECORDS_PER_FILE = 1000;
