@@ -44,6 +44,7 @@ const LEAF_CANDIDATES = [
   2 ** 31 - 1,
   253_402_300_799_999,
   '',
+  'en',
   'text',
   "O'Brien %_\\",
   'نص 👍',
