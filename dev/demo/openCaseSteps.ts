@@ -1,4 +1,3 @@
 // What each feature adds to the open case of the ward group. The steps are independent of each other.
-export { addCaseTasks } from './addCaseTasks';
 export { downloadCasePhoto } from './downloadCasePhoto';
 export { postEchoPoll } from './postEchoPoll';

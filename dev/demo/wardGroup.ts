@@ -4,6 +4,7 @@ import type { MessageRef } from '../../src/services/messaging/model/types';
 import { queueCase } from '../headless/clinical';
 import type { HeadlessDevice } from '../headless/headlessDevice';
 import { createGroup, syncDevices } from '../headless/scenarios';
+import { addCaseTasks } from './addCaseTasks';
 import type { DemoDevices } from './clinicians';
 import { createEcgPhoto, ECG_LABEL_COVERS } from './ecgPhoto';
 import { sendReply } from './sendReply';
@@ -87,6 +88,7 @@ async function postOpenCase(devices: DemoDevices, groupId: string) {
     thread,
     'Exertional syncope with that murmur needs an echo before she leaves. No GTN in the meantime.',
   );
+  await addCaseTasks(devices, thread);
 }
 
 async function postWardMessages(
