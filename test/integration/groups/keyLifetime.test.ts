@@ -46,6 +46,10 @@ test('a prekey is replaced after 7 days, and deleted by a sync 7 days later that
   bob.setOnline(false);
   await alice.session.groups.removeMembers(conversationId, [carol.userId]);
   await alice.sendText(conversationId, 'sealed to the original');
+  await getServer().context.pool.query(
+    'update users set prekey = $1 where id = $2',
+    [replacement.prekey, bob.userId],
+  );
   clockOffsetMs = 16 * DAY_MS;
   await reconnectDevice(bob);
   await waitUntil(async () =>
