@@ -55,11 +55,11 @@ export async function startTargetDevice(
   const device = new HeadlessDevice({ serverUrl: server.url, ...options });
   const { registration, startServices } = device.services;
   await startServices();
-  await registration.requestCode({ phone, channel: 'sms' });
-  await registration.verifyCode({
-    phone,
-    code: await server.waitForCode(phone),
-  });
+  const [code] = await Promise.all([
+    server.waitForCode(phone),
+    registration.requestCode({ phone, channel: 'sms' }),
+  ]);
+  await registration.verifyCode({ phone, code });
   return device;
 }
 
