@@ -4,8 +4,8 @@ import type { ReleaseVersions } from './releaseVersions';
 
 /** A part is larger only when it holds one large entry. */
 export const PART_BYTES = 2_000_000;
-/** About the length of an entry in its part's header. */
-const ENTRY_OVERHEAD_BYTES = 128;
+/** About the memory that an entry takes besides its data, so that a part of small records needs no more than others. */
+const ENTRY_OVERHEAD_BYTES = 512;
 const HEADER_LENGTH_BYTES = 4;
 
 /** A record's name is its store id, a slash and its key. The manifest is the last entry of an archive. */
