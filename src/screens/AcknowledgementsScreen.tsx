@@ -1,6 +1,7 @@
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { StyleSheet } from 'react-native';
 import { MessageCaseLabel } from '../components/caseLabels/MessageCaseLabel';
+import { EntryGapNote } from '../components/gaps/EntryGapNote';
 import { getMessagePreview } from '../components/payloads/messagePreview';
 import { usePayloadViews } from '../components/payloads/usePayloadViews';
 import { AcknowledgementList } from '../components/urgency/AcknowledgementList';
@@ -70,6 +71,7 @@ export function AcknowledgementsScreen({
             <AppText numberOfLines={3}>
               {getMessagePreview(views, message)}
             </AppText>
+            <EntryGapNote message={message} numberOfLines={3} />
           </Card>
           <AcknowledgementList message={message} />
           {!message.urgency.isWithdrawn && canWrite && (

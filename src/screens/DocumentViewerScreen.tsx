@@ -13,6 +13,7 @@ import {
   DocumentPages,
 } from '../components/documents/DocumentPages';
 import { useDocumentState } from '../components/documents/useDocumentState';
+import { OutOfDateMark } from '../components/gaps/OutOfDateMark';
 import { PhotoHeader } from '../components/photos/PhotoHeader';
 import { PhotoPage } from '../components/photos/PhotoPage';
 import { usePhotoDetails } from '../components/photos/usePhotoDetails';
@@ -82,7 +83,8 @@ export function DocumentViewerScreen({
       >
         {isLandscape && caption}
       </PhotoHeader>
-      <MessageCaseLabel messageRef={documentRef} style={styles.caseLabel} />
+      <MessageCaseLabel messageRef={documentRef} style={styles.label} />
+      {details?.isOutOfDate && <OutOfDateMark style={styles.label} />}
       {renderContent()}
       {!isLandscape && caption}
     </PhotoPage>
@@ -90,7 +92,7 @@ export function DocumentViewerScreen({
 }
 
 const styles = StyleSheet.create({
-  caseLabel: {
+  label: {
     paddingHorizontal: spacing.listMargin,
     paddingBottom: spacing.sm,
   },

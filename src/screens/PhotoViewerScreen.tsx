@@ -8,6 +8,7 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { MessageCaseLabel } from '../components/caseLabels/MessageCaseLabel';
+import { OutOfDateMark } from '../components/gaps/OutOfDateMark';
 import { PhotoHeader } from '../components/photos/PhotoHeader';
 import { PhotoPage } from '../components/photos/PhotoPage';
 import { PhotoPager } from '../components/photos/PhotoPager';
@@ -99,6 +100,7 @@ export function PhotoViewerScreen({
   const labels = (
     <>
       <MessageCaseLabel messageRef={photoRef} style={styles.label} />
+      {details?.isOutOfDate && <OutOfDateMark style={styles.label} />}
       {isAvailable && attachment.hasConsent && (
         <AppText variant="secondary" tone="success" style={styles.label}>
           {t('photoViewer.consent')}

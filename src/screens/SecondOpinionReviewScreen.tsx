@@ -42,6 +42,9 @@ export function SecondOpinionReviewScreen({
         }}
       >
         <Notice icon={ShieldCheck} text={t('secondOpinion.explanation')} />
+        {data.isOutOfDate && (
+          <Notice tone="warning" text={t('secondOpinion.outOfDate')} />
+        )}
         {data.missingCount > 0 && (
           <Notice
             tone="warning"

@@ -1,18 +1,24 @@
 import { DAY_MS } from '@wardline/protocol';
 import { queueCase } from '../../dev/headless/clinical';
+import { sendPhotos, waitForPhoto } from '../../dev/headless/photos';
 import { syncDevices } from '../../dev/headless/scenarios';
 import { runRetention } from '../../server/src/retention/runRetention';
 import { shareCaseAgain } from '../../src/services/features/cases/caseSharing';
 import { pinMessage } from '../../src/services/features/pinnedMessages/pinnedMessages';
 import { toggleVote } from '../../src/services/features/polls/polls';
 import { expect, expectAccessible } from './support';
-import { chooseCaseAction, openThread } from './support/clinicalSteps';
+import {
+  chooseCaseAction,
+  openCaseLibrary,
+  openThread,
+} from './support/clinicalSteps';
 import {
   confirmInSheet,
   getSheet,
   getVisibleElement,
 } from './support/commonSteps';
 import { openListedConversation, test } from './support/groupSteps';
+import { getSearchField } from './support/messagingSteps';
 
 const SMALL_DEVICE = { width: 360, height: 640 };
 const MARK = 'Possibly out of date';
@@ -76,6 +82,62 @@ test('gaps: a returning member sees what may be out of date, and what has been r
   await expect(getMessageRow(device, 'No DVT')).toContainText('Shared by');
   await expect(poll).toContainText('1 person voted');
   await expect(poll).not.toContainText(MARK);
+});
+
+test('gaps: an earlier message is marked wherever it appears', async ({
+  group: { alice, bob, carol, conversationId },
+  openDevice,
+}) => {
+  const { composer, groups } = alice.session;
+  const caseRef = await queueCase(alice, conversationId, { title: 'Fall' });
+  composer.sendContent(caseRef, { kind: 'conclusion', text: 'No fracture' });
+  await bob.sendText(conversationId, 'Potassium 6.8', { isUrgent: true });
+  await waitForPhoto(carol, await sendPhotos(alice, conversationId));
+  await bob.sendText(conversationId, 'Seen, thanks');
+  const { messageId } = await bob.sendText(conversationId, 'Insulin 10 units');
+  await syncDevices(conversationId, [alice, bob, carol]);
+  await groups.removeMembers(conversationId, [carol.userId]);
+  await groups.addMembers(conversationId, [carol.userId]);
+  composer.sendAction(conversationId, { ...caseRef, kind: 'reopen_case' });
+  await alice.sendText(conversationId, 'Given', {
+    quote: { messageId, revision: 0 },
+  });
+
+  const device = await openDevice(carol, SMALL_DEVICE);
+  await getSearchField(device).fill('insulin');
+  await expect(getVisibleElement(device, 'message-result')).toContainText(MARK);
+  await getSearchField(device).clear();
+  await expect(getVisibleElement(device, 'urgent-banner')).toContainText(MARK);
+  await getVisibleElement(device, 'urgent-banner')
+    .getByRole('button', { name: 'Acknowledge' })
+    .click();
+
+  await openListedConversation(device);
+  await expect(
+    getMessageRow(device, 'Given').getByRole('button', { name: MARK }),
+  ).toContainText(MARK);
+  await expect(
+    getMessageRow(device, 'Insulin').filter({ hasNotText: 'Given' }),
+  ).toContainText(MARK);
+  // Consecutive messages share one footer, and each label has the mark.
+  const firstInSequence = getMessageRow(device, 'Seen, thanks');
+  await expect(firstInSequence).not.toContainText(MARK);
+  await expect(
+    firstInSequence.getByRole('article', { name: MARK }),
+  ).toBeAttached();
+  await expectAccessible(device.page);
+
+  await device.getButton('Photo').click();
+  await expect(getVisibleElement(device, 'photo-viewer-screen')).toContainText(
+    MARK,
+  );
+  await expectAccessible(device.page);
+  await device.getButton('Close').click();
+  await device.getButton('Back').click();
+  await openCaseLibrary(device);
+  await expect(getVisibleElement(device, 'case-library-row')).toContainText(
+    MARK,
+  );
 });
 
 test.describe(() => {

@@ -21,9 +21,27 @@ export const sharedSettingsSchema = z.object({
   isAnnouncementOnly: z.boolean().default(false),
 });
 
+/** Oldest first. */
+const pinnedMessageIdsSchema = z
+  .array(idSchema)
+  .max(MAX_PINNED_MESSAGE_COUNT)
+  .readonly();
+
 export const sharedStateKinds = [
   // Asks any manager for `shared_state`.
-  defineConversationAction('request_state', {}),
+  defineConversationAction(
+    'request_state',
+    {},
+    {
+      /** Only in a direct conversation. The peer compares it with its own, and never adopts it. */
+      unconfirmedState: z
+        .object({
+          expiryDays: expiryDaysSchema.nullable(),
+          pinnedMessageIds: pinnedMessageIdsSchema,
+        })
+        .optional(),
+    },
+  ),
   // Adopted by `recipientIds`, and by every device whose own state is out of date.
   defineConversationAction(
     'shared_state',
@@ -40,12 +58,8 @@ export const sharedStateKinds = [
       changedAt: timestampSchema.optional(),
       /** No member has chosen `expiryDays`, so a personal default still applies. */
       isExpiryUnset: z.boolean().optional(),
-      /** Oldest first. Release 1.0.0 omits it, and may send state that is out of date. */
-      pinnedMessageIds: z
-        .array(idSchema)
-        .max(MAX_PINNED_MESSAGE_COUNT)
-        .readonly()
-        .optional(),
+      /** Release 1.0.0 omits it, and may send state that is out of date. */
+      pinnedMessageIds: pinnedMessageIdsSchema.optional(),
       /** The pinned messages whose current text the sender has. */
       pinnedMessages: z
         .array(messageCopySchema)

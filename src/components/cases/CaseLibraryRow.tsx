@@ -12,7 +12,6 @@ import { findLatestReply } from '../../services/features/handovers/handoverSecti
 import { createThemedStyles } from '../../theme';
 import { AppText, Pressable, StatusPill } from '../../ui';
 import { OutOfDateMark } from '../gaps/OutOfDateMark';
-import { useIsStateOutOfDate } from '../gaps/useIsStateOutOfDate';
 import { prependWriteTime } from '../message/writeTime';
 import {
   formatPreviewLine,
@@ -46,6 +45,17 @@ function describeLatestReply(
   );
 }
 
+/** A confirmed status says nothing about the details or the latest reply. */
+function isRowOutOfDate(session: ScreenSession, ref: CaseRef): boolean {
+  const { cases, gaps } = session;
+  return (
+    gaps.isStateOutOfDate(ref) ||
+    [cases.findCaseMessage(ref), findLatestReply(session, ref)].some(
+      message => !!message && gaps.isEntryOutOfDate(message),
+    )
+  );
+}
+
 export const CaseLibraryRow = memo(function CaseLibraryRow({
   startOfTodayMs,
   ...caseRef
@@ -57,7 +67,10 @@ export const CaseLibraryRow = memo(function CaseLibraryRow({
   const dateFormatter = useDateFormatter();
   const view = useCaseView(caseRef);
   const { status, title, caseMessage, conclusion, lastActivityAt } = view;
-  const isOutOfDate = useIsStateOutOfDate(caseRef);
+  const isOutOfDate = useLiveQuery(
+    session => isRowOutOfDate(session, { conversationId, caseId }),
+    [caseId, conversationId],
+  );
   const counts = useCaseUnreadCounts(caseRef);
   const { chatTitle, latestReply, ownerText, openTaskCount } = useLiveQuery(
     session => {

@@ -1,5 +1,5 @@
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { t } from '../../i18n';
 import { COMPACT_MAX_FONT_SCALE, spacing, useTheme } from '../../theme';
 import { AppText } from '../../ui';
@@ -8,12 +8,14 @@ export const GAP_ICON = ClockAlert;
 
 export function OutOfDateMark({
   label = t('gaps.outOfDate'),
+  style,
 }: {
   label?: string;
+  style?: StyleProp<ViewStyle>;
 }) {
   const { tones } = useTheme();
   return (
-    <View style={styles.line} testID="out-of-date-mark">
+    <View style={[styles.line, style]} testID="out-of-date-mark">
       <View>
         <ClockAlert size={12} color={tones.warning.text} />
       </View>

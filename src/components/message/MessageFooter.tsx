@@ -6,6 +6,7 @@ import type { DeliveryStatus } from '../../services/messaging/receipts/delivery'
 import type { MessageRowData } from '../../services/messaging/timelineView/timelineRows';
 import { COMPACT_MAX_FONT_SCALE, spacing, useTheme } from '../../theme';
 import { AppText, Avatar } from '../../ui';
+import { GAP_ICON } from '../gaps/OutOfDateMark';
 import { DeliveryMark } from './DeliveryMark';
 import { FailurePrompt } from './FailurePrompt';
 import type { MessageHandlers } from './messageHandlers';
@@ -42,13 +43,13 @@ interface MessageFooterProps {
 /** The time and delivery state under a bubble. A receipt renders only this part of a row. */
 export function MessageFooter({ row, handlers, isGroup }: MessageFooterProps) {
   const { message } = row;
-  const { colors } = useTheme();
+  const { colors, tones } = useTheme();
   const dateFormatter = useDateFormatter();
   const footer = useMessageFooter(row);
   if (!footer) {
     return null;
   }
-  const { status, readers, unsentNote } = footer;
+  const { status, readers, unsentNote, hasOutOfDateMark } = footer;
   const receiptCounts =
     isGroup && status ? describeReceiptCounts(status) : null;
 
@@ -103,6 +104,12 @@ export function MessageFooter({ row, handlers, isGroup }: MessageFooterProps) {
           {receiptCounts !== null && (
             <AppText {...TEXT_PROPS}>{receiptCounts}</AppText>
           )}
+          {hasOutOfDateMark && (
+            <View aria-hidden style={styles.outOfDateMark}>
+              <GAP_ICON size={11} color={tones.warning.text} />
+              <AppText {...TEXT_PROPS}>{t('gaps.outOfDate')}</AppText>
+            </View>
+          )}
         </View>
       )}
       {status && (status.failure !== null || status.notDeliveredCount > 0) && (
@@ -116,9 +123,11 @@ const styles = StyleSheet.create({
   note: { maxWidth: '100%', marginTop: 3, paddingHorizontal: spacing.xs },
   footer: {
     minHeight: 15,
+    maxWidth: '100%',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 5,
+    columnGap: 5,
     marginTop: 3,
     paddingHorizontal: spacing.xs,
   },
@@ -128,6 +137,7 @@ const styles = StyleSheet.create({
     gap: 1,
     marginEnd: 2,
   },
+  outOfDateMark: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   readers: { flexDirection: 'row', paddingStart: 4 },
   reader: { marginStart: -4 },
 });

@@ -10,6 +10,7 @@ import { AppText, Avatar, useHaptics } from '../../ui';
 import { CopyNotes } from '../forwarding/CopyNotes';
 import { ForwardLabel } from '../forwarding/ForwardLabel';
 import { EntryGapNote } from '../gaps/EntryGapNote';
+import { getMarkPosition } from '../gaps/getMarkPosition';
 import { getMessagePreview } from '../payloads/messagePreview';
 import { getContentText } from '../payloads/payloadText';
 import { usePayloadViews } from '../payloads/usePayloadViews';
@@ -56,7 +57,7 @@ export function MessageRow({
     senderName,
     credentials,
     hasNameDetail,
-    hasGaps,
+    markPosition,
   } = useLiveQuery(
     session => ({
       isOutgoing: senderId === session.userId,
@@ -65,9 +66,9 @@ export function MessageRow({
       senderName: session.names.getPersonName(senderId),
       credentials: getSenderCredentials(session, conversationId, senderId),
       hasNameDetail: session.names.hasNameDetail(senderId),
-      hasGaps: session.gaps.listGaps(conversationId).length > 0,
+      markPosition: getMarkPosition(session, message),
     }),
-    [conversationId, senderId],
+    [conversationId, message, senderId],
   );
   const showsSender = isGroup && !isOutgoing;
   const { payloads } = useSession();
@@ -86,6 +87,7 @@ export function MessageRow({
       ) ?? []),
       formatTime(message.sentAt),
       ...listWriteTimeNotes(message, formatTime),
+      ...(markPosition ? [t('gaps.outOfDate')] : []),
     ].join('. '),
   });
 
@@ -177,7 +179,7 @@ export function MessageRow({
             {!!(message.forwardedFrom || message.caseId) && (
               <CopyNotes message={message} />
             )}
-            {hasGaps && <EntryGapNote message={message} />}
+            {markPosition === 'line' && <EntryGapNote message={message} />}
             {message.hasUnsupportedAction && (
               <WarningNote text={t('message.unsupportedAction')} />
             )}

@@ -5,6 +5,7 @@ import { t } from '../../i18n';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import type { DeliveryStatus } from '../../services/messaging/receipts/delivery';
 import type { MessageRowData } from '../../services/messaging/timelineView/timelineRows';
+import { getMarkPosition } from '../gaps/getMarkPosition';
 
 const MAX_READER_COUNT = 5;
 
@@ -52,7 +53,8 @@ export function getUnsentNote(
 
 /**
  * A message's delivery status and first readers. Null when the following message's footer applies to both,
- * which requires the same `expiryDays` and status: a skipped message must not appear read because a later one is.
+ * which requires the same `expiryDays`, out-of-date mark and status: a skipped message must not appear read because
+ * a later one is.
  */
 export function useMessageFooter({
   message,
@@ -62,6 +64,7 @@ export function useMessageFooter({
     session => {
       const { delivery, timelineReader } = session;
       const status = delivery.getDeliveryStatus(message);
+      const markPosition = getMarkPosition(session, message);
       const followingMessage =
         followingMessageId !== null &&
         timelineReader.getMessage({
@@ -73,6 +76,7 @@ export function useMessageFooter({
         !needsOwnMark(status) &&
         (message.writtenAt ?? message.edit?.writtenAt) === undefined &&
         followingMessage.expiryDays === message.expiryDays &&
+        getMarkPosition(session, followingMessage) === markPosition &&
         isEqual(status, delivery.getDeliveryStatus(followingMessage))
       ) {
         return null;
@@ -86,7 +90,12 @@ export function useMessageFooter({
           userId,
           name: session.names.getPersonName(userId),
         }));
-      return { status, readers, unsentNote: getUnsentNote(session, message) };
+      return {
+        status,
+        readers,
+        unsentNote: getUnsentNote(session, message),
+        hasOutOfDateMark: markPosition === 'footer',
+      };
     },
     [followingMessageId, message],
   );

@@ -48,6 +48,7 @@ export function describeMessage(
   return [
     isMessageUrgent(message) && t('urgency.urgent'),
     edit && t('notifications.corrected'),
+    session.gaps.isEntryOutOfDate(message) && t('gaps.outOfDate'),
     caseId && formatCaseLabel(getCaseName(session, { conversationId, caseId })),
     senderName === null
       ? preview

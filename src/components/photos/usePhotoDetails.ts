@@ -49,6 +49,7 @@ export function usePhotoDetails({ conversationId, messageId }: AttachmentRef) {
         label,
         caseName,
         caseId: message.caseId,
+        isOutOfDate: session.gaps.isEntryOutOfDate(message),
       };
     },
     [conversationId, dateFormatter, messageId],

@@ -40,7 +40,6 @@ import {
 } from '../../ui';
 import { CasePhotosField } from '../cases/CasePhotosField';
 import { CaseTextField } from '../cases/CaseTextField';
-import { useIsStateOutOfDate } from '../gaps/useIsStateOutOfDate';
 import { useDraftPhotos } from '../photos/useDraftPhotos';
 import { useIdentifierReview } from '../sendForm/useIdentifierReview';
 
@@ -51,7 +50,6 @@ export function TeachingCaseForm({ draft }: { draft: TeachingCaseDraft }) {
   const styles = useStyles();
   const navigation = useMainNavigation();
   const reviewIdentifiers = useIdentifierReview(conversationId);
-  const isOutOfDate = useIsStateOutOfDate(draft.source);
   const [hasConsent, setHasConsent] = useState(false);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { chatTitle, isAdmin } = useLiveQuery(
@@ -191,7 +189,7 @@ export function TeachingCaseForm({ draft }: { draft: TeachingCaseDraft }) {
         />
       )}
       <Notice icon={ShieldCheck} text={t('secondOpinion.explanation')} />
-      {isOutOfDate && (
+      {draft.isOutOfDate && (
         <Notice tone="warning" text={t('teachingLibrary.form.outOfDate')} />
       )}
       {draft.missingCount > 0 && (

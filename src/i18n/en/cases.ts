@@ -3,7 +3,8 @@ export const cases = {
   secondOpinion: 'Second opinion',
   conclusion: 'Conclusion',
   staleConclusion: 'Conclusion not applied',
-  staleConclusionNote: 'The case was resolved or reopened before this arrived.',
+  staleConclusionNote:
+    'The case may have been resolved or reopened before this arrived.',
   conflictingConclusion: 'Conflicting conclusion, not applied',
   deletedTitle: 'Deleted case',
   openThread: 'Open thread',

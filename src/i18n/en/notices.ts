@@ -114,12 +114,12 @@ export const notices = {
   },
   stale_reopening: {
     byYou:
-      'Your reopening wasn’t applied, because the case has a newer conclusion. Read it, and reopen the case if you still need to',
+      'Your reopening wasn’t applied, because the case may have a newer conclusion. Check it, and reopen the case if you still need to',
     byOther:
       '{{actor, isolate}} tried to reopen the case without having seen its latest conclusion. It stays resolved',
   },
   own_stale_conclusion:
-    'Your conclusion wasn’t applied, because the case was resolved or reopened before it arrived. Check the case with your colleagues',
+    'Your conclusion wasn’t applied, because the case may have been resolved or reopened before it arrived. Check the case with your colleagues',
   earlier_case: 'Replies to a case posted before you joined',
   expiry_changed: {
     byYou_zero: 'You turned off automatic deletion. New messages are kept',

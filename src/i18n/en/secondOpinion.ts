@@ -33,6 +33,8 @@ export const secondOpinion = {
   },
   unavailableTitle: 'This case is no longer available',
   unavailableBody: 'Its card was deleted. Go back and post a new case.',
+  outOfDate:
+    'These details are possibly out of date: this phone may have missed a correction. Check them before you send.',
   missingPhotos_one: '{{count}} photo isn’t on this phone and won’t be sent.',
   missingPhotos_other:
     '{{count}} photos aren’t on this phone and won’t be sent.',

@@ -48,7 +48,7 @@ export const teachingLibrary = {
     explanation:
       'Everyone in {{chatTitle, isolate}} can read this copy, including people who join later. It stays until you or an admin withdraw it, even if the chat’s messages are deleted.',
     outOfDate:
-      'This phone missed part of the chat, so the conclusion and poll totals may have changed.',
+      'This phone missed part of the chat, so the details, conclusion and poll totals may have changed.',
     conclusionRequired: 'Write what the case teaches.',
     includePoll: 'Include this poll’s totals',
     tooManyPolls: 'Include up to {{limit}} polls.',

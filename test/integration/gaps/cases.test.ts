@@ -1,11 +1,15 @@
 import { queueCase } from '../../../dev/headless/clinical';
 import { correctCase } from '../../../src/services/features/cases/caseCorrections';
-import { shareCaseAgain } from '../../../src/services/features/cases/caseSharing';
+import {
+  prepareSecondOpinion,
+  shareCaseAgain,
+} from '../../../src/services/features/cases/caseSharing';
 import { getCaseView } from '../../../src/services/features/cases/caseView';
 import {
   tallyPoll,
   toggleVote,
 } from '../../../src/services/features/polls/polls';
+import { prepareTeachingCase } from '../../../src/services/features/teachingLibrary/prepareTeachingCase';
 import { copySummary, reopenCase, resolveCase } from '../clinical/support';
 import { setUpGapTests } from './support';
 
@@ -149,6 +153,20 @@ test('a conclusion after the gap confirms the status, and not the poll', async (
   expect(ward.isEntryOutOfDate(carol, pollId)).toBe(true);
 });
 
+test('the drafts of a referral and of a teaching case are out of date until the details are restated', async () => {
+  const ward = await createCaseWithPoll();
+  const { carol, ref } = ward;
+  const listMarks = async () => [
+    (await prepareSecondOpinion(carol.session, ref)).isOutOfDate,
+    (await prepareTeachingCase(carol.session, ref)).isOutOfDate,
+  ];
+  await ward.runWhileRemoved(carol, () => {});
+  await ward.sendConclusion('No DVT');
+  expect(await listMarks()).toEqual([true, true]);
+  await ward.shareAgain();
+  expect(await listMarks()).toEqual([false, false]);
+});
+
 test('an admin whose copy is out of date restates nothing, and a new member marks its card', async () => {
   const ward = await createCaseWithPoll();
   const { alice, bob, carol, conversationId, pollId } = ward;
@@ -220,4 +238,76 @@ test('sharing again restates corrected details once, and the author’s next cor
 
   await sendCorrection('Right leg');
   expect(getCaseMessage(carol).content.details.situation).toBe('Right leg');
+});
+
+test('details that an admin shares from before its gap stay marked for a new member until they are restated', async () => {
+  const ward = await createCaseWithPoll();
+  const { alice, bob, carol, conversationId, ref } = ward;
+  const getCaseMessage = device => ward.getView(device).caseMessage;
+  await ward.runWhileRemoved(carol, () => {
+    const { details } = getCaseMessage(alice).content;
+    correctCase(alice.session, ref, { ...details, situation: 'Left leg' });
+    return ward.syncMembers();
+  });
+  await alice.session.groups.promoteMember(conversationId, carol.userId);
+  const dave = await ward.addNewMember();
+  await ward.shareAgain(carol);
+  await ward.sendConclusion('No DVT');
+  const { messageId } = getCaseMessage(dave);
+  expect(ward.isEntryOutOfDate(dave, messageId)).toBe(true);
+  expect(ward.isEntryOutOfDate(carol, messageId)).toBe(true);
+  expect(ward.isEntryOutOfDate(bob, messageId)).toBe(false);
+
+  await ward.shareAgain();
+  expect(getCaseMessage(dave).content.details.situation).toBe('Left leg');
+  expect(ward.isEntryOutOfDate(dave, messageId)).toBe(false);
+});
+
+describe('a status change that was queued before a gap', () => {
+  test('does not replace a conclusion from inside the gap, and tells its author', async () => {
+    const ward = await createCaseWithPoll();
+    const { alice, bob, carol, ref } = ward;
+    await ward.runWhileOffline(bob, () => {
+      resolveCase(bob, ref, 'DVT, start apixaban');
+      return ward.sendConclusion('No DVT');
+    });
+
+    for (const device of [alice, carol]) {
+      expect(ward.getView(device)).toMatchObject({
+        conclusion: { text: 'No DVT' },
+        staleConclusion: { text: 'DVT, start apixaban' },
+      });
+    }
+    expect(ward.getView(bob)).toMatchObject({
+      conclusion: null,
+      isOutOfDate: true,
+    });
+    expect(bob.session.timelineReader.getLastItem(ref).entry.notice.kind).toBe(
+      'own_stale_conclusion',
+    );
+  });
+
+  test('does not reopen a case that has a newer conclusion', async () => {
+    const ward = await createCaseWithPoll();
+    const { alice, bob, ref } = ward;
+    await ward.sendConclusion('No DVT');
+    await ward.runWhileOffline(bob, () => {
+      reopenCase(bob, ref);
+      reopenCase(alice, ref);
+      return ward.sendConclusion('Baker’s cyst');
+    });
+    expect(ward.getView(alice).conclusion.text).toBe('Baker’s cyst');
+  });
+
+  test('applies to a case that was queued with it', async () => {
+    const ward = await createWard();
+    const { alice, bob, conversationId } = ward;
+    let ref;
+    await ward.runWhileOffline(bob, async () => {
+      ref = await queueCase(bob, conversationId, { title: 'Fall' });
+      resolveCase(bob, ref, 'No fracture');
+      await alice.sendText(conversationId, 'Missed');
+    });
+    expect(getCaseView(alice.session, ref).status).toBe('resolved');
+  });
 });

@@ -137,10 +137,34 @@ function restateStatus(
   }
 }
 
+function restateCase(
+  services: RestatementServices,
+  origin: PayloadOrigin,
+  record: CaseRecord,
+  { details, sharedCase }: PayloadOf<'case'>,
+  restatement: Restatement,
+): void {
+  if (
+    record.cardMessageIds.length === 0 &&
+    !(restatement.isStatusCurrent && restatement.areDetailsCurrent)
+  ) {
+    services.gaps.markStateUnknown(record);
+  } else if (!services.contacts.isBlocked(origin.senderId)) {
+    if (restatement.areDetailsCurrent) {
+      restateDetails(services, origin, record, details);
+    }
+    if (restatement.isStatusCurrent) {
+      const isResolved = !!sharedCase?.isResolved;
+      restateStatus(services, origin, record, isResolved, restatement);
+    }
+    restatePolls(services, origin, record, restatement);
+  }
+}
+
 /** Follows `caseEnvelopeRule`, which creates the case and removes a `sharedCase` that its sender may not claim. */
 export const caseRestatementRule: EnvelopeRule<RestatementServices> = {
   admitContent(services, origin, payload) {
-    const { cases, contacts, gaps, timelines } = services;
+    const { cases, gaps, timelines } = services;
     const claim = payload.kind === 'case' ? payload.sharedCase : payload.thread;
     const record = claim && cases.getCase({ ...origin, caseId: claim.caseId });
     if (!record) {
@@ -151,26 +175,21 @@ export const caseRestatementRule: EnvelopeRule<RestatementServices> = {
     if (isNewThread) {
       gaps.markThread(record);
     }
-    if (payload.kind !== 'case' || !payload.restatement) {
+    if (payload.kind !== 'case') {
       return payload;
     }
-    const { details, sharedCase, restatement } = payload;
-    if (
-      record.cardMessageIds.length === 0 &&
-      !(restatement.isStatusCurrent && restatement.areDetailsCurrent)
-    ) {
-      gaps.markStateUnknown(record);
-    } else if (!contacts.isBlocked(origin.senderId)) {
-      if (restatement.areDetailsCurrent) {
-        restateDetails(services, origin, record, details);
-      }
-      if (restatement.isStatusCurrent) {
-        const isResolved = !!sharedCase?.isResolved;
-        restateStatus(services, origin, record, isResolved, restatement);
-      }
-      restatePolls(services, origin, record, restatement);
+    const { restatement } = payload;
+    if (restatement) {
+      restateCase(services, origin, record, payload, restatement);
     }
-    return payload;
+    // Every `case` message of a case shows the details of the oldest.
+    const caseMessage = cases.findCaseMessage(record);
+    return {
+      ...payload,
+      isUnconfirmedCopy: caseMessage
+        ? gaps.isEntryOutOfDate(caseMessage)
+        : restatement?.areDetailsCurrent === false,
+    };
   },
 };
 

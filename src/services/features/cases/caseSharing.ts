@@ -8,6 +8,7 @@ import {
   type PhotoDraft,
 } from '../photos/photoRenderer';
 import type { CaseFormValues } from './caseForm';
+import type { CaseServices } from './caseServices';
 import type { CaseMessage, CaseRef } from './caseStore';
 import { getCaseView } from './caseView';
 
@@ -64,7 +65,7 @@ export async function shareCaseAgain(
 
 /** The editable copy of a case, without its patient reference and replies. Null when there is no `case` message. */
 export async function prepareSecondOpinion(
-  services: SharingServices,
+  services: SharingServices & Pick<CaseServices, 'gaps'>,
   ref: CaseRef,
 ) {
   const { conversationId, caseId, caseMessage } = getCaseView(services, ref);
@@ -89,6 +90,7 @@ export async function prepareSecondOpinion(
     values,
     photoDrafts,
     missingCount,
+    isOutOfDate: services.gaps.isEntryOutOfDate(caseMessage),
     patientReference: details.patientReference,
     source: { conversationId, caseId, sourceMessageId: caseMessage.messageId },
   };

@@ -1,26 +1,37 @@
 import type { CaseServices } from './caseServices';
 import type { StatusChangeEvent } from './caseStore';
-import { isStatusChangeOf } from './statusChanges';
+import { findChangedCaseId, isStatusChangeOf } from './statusChanges';
 
 type StatusChangeTrackingDependencies = Pick<
   CaseServices,
-  'cases' | 'contacts' | 'outbox' | 'timelines' | 'unread' | 'userId'
+  'cases' | 'contacts' | 'gaps' | 'outbox' | 'timelines' | 'unread' | 'userId'
 >;
 
-/** Announces reopenings and stale changes in the thread, and marks the queued changes that an applied one overtakes. */
+/**
+ * Announces reopenings and stale changes in the thread, and marks the queued changes that an applied one overtakes,
+ * or that one inside a gap may have overtaken.
+ */
 export function startStatusChangeTracking({
   cases,
   contacts,
+  gaps,
   outbox,
   timelines,
   unread,
   userId,
 }: StatusChangeTrackingDependencies): void {
-  function markOvertakenItems({ origin, caseId }: StatusChangeEvent): void {
-    const appliedCounter = outbox.getItem(origin)?.counter ?? Infinity;
-    for (const item of outbox.listItems(origin.conversationId)) {
+  function markOvertakenItems(
+    conversationId: string,
+    isOvertaken: (caseId: string, counter: number) => boolean,
+  ): void {
+    for (const item of outbox.listItems(conversationId)) {
       const { counter, payload } = item;
-      if (counter < appliedCounter && isStatusChangeOf(payload, caseId)) {
+      const caseId = findChangedCaseId(payload);
+      if (
+        caseId &&
+        isStatusChangeOf(payload, caseId) &&
+        isOvertaken(caseId, counter)
+      ) {
         outbox.updateItem(item, { payload: { ...payload, isStale: true } });
       }
     }
@@ -46,9 +57,24 @@ export function startStatusChangeTracking({
   }
 
   cases.onStatusChange(event => {
+    const { origin } = event;
     if (!event.isStale) {
-      markOvertakenItems(event);
+      const appliedCounter = outbox.getItem(origin)?.counter ?? Infinity;
+      markOvertakenItems(
+        origin.conversationId,
+        (caseId, counter) =>
+          caseId === event.caseId && counter < appliedCounter,
+      );
     }
     announceChange(event);
+  });
+
+  gaps.onGapRecorded(({ conversationId, reason }) => {
+    // A change that a restore has lost is not in the log, so it overtakes nothing.
+    if (reason !== 'log_restored' && reason !== 'branch_adopted') {
+      markOvertakenItems(conversationId, caseId =>
+        gaps.isStateOutOfDate({ conversationId, caseId }),
+      );
+    }
   });
 }

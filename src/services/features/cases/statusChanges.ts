@@ -6,13 +6,19 @@ export type StatusChange = DraftOf<'conclusion' | 'reopen_case'>;
 /** The origin of a status change: a conclusion or a reopening. */
 export type ChangeOrigin = Pick<PayloadOrigin, 'senderId' | 'position'>;
 
+/** Undefined unless `payload` is a status change. */
+export function findChangedCaseId(payload: PayloadDraft): string | undefined {
+  if (payload.kind === 'conclusion') {
+    return payload.thread?.caseId;
+  }
+  return payload.kind === 'reopen_case' ? payload.caseId : undefined;
+}
+
 export function isStatusChangeOf(
   payload: PayloadDraft,
   caseId: string,
 ): payload is StatusChange {
-  return payload.kind === 'conclusion'
-    ? payload.thread?.caseId === caseId
-    : payload.kind === 'reopen_case' && payload.caseId === caseId;
+  return findChangedCaseId(payload) === caseId;
 }
 
 /** True for a change that is replayed or restored after the one at `position`, which follows it in the log. */

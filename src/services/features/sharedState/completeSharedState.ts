@@ -4,8 +4,25 @@ import { createMessageCopy } from './messageCopies';
 
 export type CompletionServices = Pick<
   MessagingServices,
-  'conversationSettings' | 'gaps' | 'payloads' | 'timelines' | 'userId'
+  | 'conversationSettings'
+  | 'conversations'
+  | 'gaps'
+  | 'payloads'
+  | 'timelines'
+  | 'userId'
 >;
+
+/** All the shared state of a direct conversation. Undefined for a group. */
+export function findDirectConversationState(
+  { conversations, conversationSettings }: CompletionServices,
+  conversationId: string,
+): PayloadOf<'request_state'>['unconfirmedState'] {
+  const { expiryDays, pinnedMessageIds } =
+    conversationSettings.getSettings(conversationId);
+  return conversations.getConversation(conversationId).kind === 'direct'
+    ? { expiryDays, pinnedMessageIds }
+    : undefined;
+}
 
 /** Omits the text of a pinned message that is out of date. A review vouches only for the reviewer's own texts. */
 export function completeSharedState(

@@ -8,6 +8,7 @@ import { adoptSharedState } from './adoptSharedState';
 import {
   completeSharedState,
   type CompletionServices,
+  findDirectConversationState,
 } from './completeSharedState';
 import { createExpiryBackfill } from './expiryBackfill';
 import type { MessageCopyServices } from './messageCopies';
@@ -89,12 +90,45 @@ export function createSharedState(
       .listPayloads(conversationId, 'shared_state')
       .some(state => state.isReviewed);
 
+  function publishState(conversationId: string): void {
+    const members = conversations.chains.get(conversationId)?.members ?? [];
+    if (!isPublishing(conversationId)) {
+      store.runTransaction(() =>
+        exchange.queueState(conversationId, {
+          recipientIds: members.map(member => member.userId),
+          isReviewed: true,
+        }),
+      );
+    }
+  }
+
   return {
     projection: expiryBackfill.projection,
-    applyRequest: exchange.recordRequest,
     onStateQueued: exchange.onStateQueued,
     /** Fires inside the transaction, also for the user's own review. */
     onStateAdopted: adoptions.addListener,
+
+    /** When both devices of a direct conversation have a gap and the same state, no other state exists to review. */
+    applyRequest(
+      origin: PayloadOrigin,
+      { unconfirmedState }: PayloadOf<'request_state'>,
+    ): void {
+      const { conversationId, senderId, position } = origin;
+      exchange.recordRequest(origin);
+      if (
+        unconfirmedState &&
+        senderId !== userId &&
+        isOutOfDate(conversationId) &&
+        gaps.isAfterLastGap(conversationId, position) &&
+        !composer.getSendRestriction(conversationId) &&
+        isEqual(
+          unconfirmedState,
+          findDirectConversationState(services, conversationId),
+        )
+      ) {
+        publishState(conversationId);
+      }
+    },
 
     applyState(origin: PayloadOrigin, state: StatePayload): void {
       const { conversationId } = origin;
@@ -123,17 +157,7 @@ export function createSharedState(
       !isPublishing(conversationId),
 
     /** Replaces every member's settings and pinned messages with this device's, which the user has reviewed. */
-    publishState(conversationId: string): void {
-      const members = conversations.chains.get(conversationId)?.members ?? [];
-      if (!isPublishing(conversationId)) {
-        store.runTransaction(() =>
-          exchange.queueState(conversationId, {
-            recipientIds: members.map(member => member.userId),
-            isReviewed: true,
-          }),
-        );
-      }
-    },
+    publishState,
   };
 }
 

@@ -4,6 +4,7 @@ import type { DefinitionsOf } from '../../messaging/payloads/payloadDefinition';
 import {
   completeSharedState,
   type CompletionServices,
+  findDirectConversationState,
 } from './completeSharedState';
 import type { SharedState } from './sharedState';
 
@@ -24,7 +25,12 @@ export const sharedStateDefinitions: DefinitionsOf<
   request_state: {
     ...AUTOMATIC_ACTION,
     isManagerOnly: false,
-    applyAction: ({ sharedState }, origin) => sharedState.applyRequest(origin),
+    completeDraft: (services, conversationId, draft) => ({
+      ...draft,
+      unconfirmedState: findDirectConversationState(services, conversationId),
+    }),
+    applyAction: ({ sharedState }, origin, request) =>
+      sharedState.applyRequest(origin, request),
   },
 
   shared_state: {

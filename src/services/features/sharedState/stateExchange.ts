@@ -202,7 +202,7 @@ export function createStateExchange(services: ExchangeServices) {
 
   logSync.onConversationSynced(advanceExchange);
 
-  gaps.onGapRecorded(conversationId => {
+  gaps.onGapRecorded(({ conversationId }) => {
     updateExchange(conversationId, { next: undefined });
     for (const item of outbox.listItems(conversationId)) {
       if (item.payload.kind === 'shared_state') {

@@ -23,7 +23,9 @@ export async function prepareTeachingCase(
   if (!copy) {
     return null;
   }
+  const { gaps } = services;
   const polls: TeachingCase['polls'] = [];
+  let isOutOfDate = copy.isOutOfDate || gaps.isStateOutOfDate(ref);
   await services.scheduler.runInTimeSlices(
     scanEntries(
       services,
@@ -31,6 +33,7 @@ export async function prepareTeachingCase(
       [0, services.timelines.getLength(ref)],
       entry => {
         if (entry.type === 'message' && entry.content.kind === 'poll') {
+          isOutOfDate ||= gaps.isEntryOutOfDate(entry);
           polls.push({
             question: entry.content.question,
             ...tallyPoll(entry.content, entry.votes),
@@ -39,7 +42,13 @@ export async function prepareTeachingCase(
       },
     ),
   );
-  return { ...copy, patientReference, conclusion: conclusion.text, polls };
+  return {
+    ...copy,
+    patientReference,
+    conclusion: conclusion.text,
+    polls,
+    isOutOfDate,
+  };
 }
 
 export type TeachingCaseDraft = NonNullable<

@@ -68,7 +68,10 @@ export function createGapStore({
 }: GapStoreDependencies) {
   const gaps = store.openTable(gapTables.gaps);
   const timelineStates = store.openTable(gapTables.timelineGapState);
-  const recordedGaps = createEventChannel<string>();
+  const recordedGaps = createEventChannel<{
+    readonly conversationId: string;
+    readonly reason: Gap['reason'];
+  }>();
 
   const getTimelineState = (timeline: TimelineRef) =>
     timelineStates.get(getTimelineId(timeline));
@@ -201,10 +204,10 @@ export function createGapStore({
           isStateOutOfDate: true,
           noticeIndex: timelines.appendNotice(mainTimeline, endedAt, notice),
         });
-        recordedGaps.emitEvent(conversationId);
+        recordedGaps.emitEvent({ conversationId, reason: notice.kind });
       }
     },
-    /** Fires with the `conversationId`, inside the transaction. */
+    /** Fires inside the transaction. */
     onGapRecorded: recordedGaps.addListener,
     /** For a thread that may have started inside a gap. Does nothing in a conversation without one. */
     markThread,

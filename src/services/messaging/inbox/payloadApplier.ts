@@ -98,8 +98,10 @@ export function createPayloadApplier(
       services.getPolicy(),
       payload.expiryDays || getFallbackExpiryDays(origin),
     );
+    const admittedPayload = payloads.admitContent(origin, payload);
     addMessage({
-      ...payloads.createEntry(origin, payloads.admitContent(origin, payload)),
+      ...payloads.createEntry(origin, admittedPayload),
+      ...(admittedPayload.isUnconfirmedCopy && { isUnconfirmedCopy: true }),
       ...(expiryDays > 0 && { expiryDays }),
       ...(quote && {
         quote: {

@@ -71,7 +71,7 @@ export function startReplay(
 ): void {
   store.runTransaction(() => {
     ownWatermarks.resetWatermarks(conversationId, serverHead);
-    const { generation, isReplaying } =
+    const { cursor, generation, isReplaying } =
       conversations.logStates.get(conversationId);
     conversations.logStates.set(conversationId, {
       cursor: null,
@@ -79,8 +79,9 @@ export function startReplay(
       isReplaying: true,
       replayedChainLength: 0,
     });
+    // The gap of a replay that has applied nothing covers this restore too.
     if (
-      !isReplaying &&
+      (!isReplaying || cursor) &&
       timelines.getLength(getMainTimeline(conversationId)) > 0
     ) {
       gaps.recordGap(conversationId, serverClock.getEstimateMs(), {

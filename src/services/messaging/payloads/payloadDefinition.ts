@@ -232,8 +232,10 @@ export interface EnvelopeRule<Services = unknown> {
   ) => Envelope;
 }
 
-export type IncomingContent =
-  ContentPayload | (ContentTypes['unsupported'] & Envelope);
+export type IncomingContent = (
+  ContentPayload | (ContentTypes['unsupported'] & Envelope)
+) &
+  Pick<MessageEntry, 'isUnconfirmedCopy'>;
 
 /** One definition for each kind in the protocol, so that an omission is a compile error. */
 export type PayloadDefinitions<Services = unknown> = {
