@@ -241,7 +241,7 @@ test('a change of members raises the epoch by one and leaves it without a key', 
 });
 
 test('members are unique, and only the oldest is promoted when no admin remains', async () => {
-  await checkHistories(({ chain, next }) => {
+  await checkHistories(({ chain, next, action }) => {
     if (!next) {
       return;
     }
@@ -251,7 +251,9 @@ test('members are unique, and only the oldest is promoted when no admin remains'
       next.members.filter(member => member.role === 'admin'),
     );
     const remainingAdminIds = getIds(next.members).filter(
-      userId => getRole(chain.members, userId) === 'admin',
+      userId =>
+        getRole(chain.members, userId) === 'admin' &&
+        !(action.type === 'demote_member' && action.userId === userId),
     );
     if (next.kind === 'direct') {
       expect(adminIds).toEqual([]);

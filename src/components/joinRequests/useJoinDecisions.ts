@@ -14,7 +14,7 @@ type Requests = readonly AssessedJoinRequest[];
 interface Decision {
   /** Identifies the button that shows progress. */
   readonly key: string;
-  readonly submitDecision: () => Promise<ApprovalOutcome | void>;
+  readonly submitDecision: () => Promise<ApprovalOutcome | null>;
 }
 
 function showOutcome(session: ScreenSession, outcome: ApprovalOutcome): void {
@@ -75,6 +75,9 @@ export function useJoinDecisions() {
     },
   });
 
+  const declineRequests = (requests: Requests) =>
+    joinRequests.declineRequests(requests).then(() => null);
+
   return {
     getApproveProps(request: AssessedJoinRequest, name: string) {
       const { requestId, status, userId } = request;
@@ -108,7 +111,7 @@ export function useJoinDecisions() {
 
     getDeclineProps: (request: AssessedJoinRequest) =>
       getButtonProps(`decline/${request.requestId}`, () =>
-        joinRequests.declineRequests([request]),
+        declineRequests([request]),
       ),
 
     /** A request that arrives during the confirmation is not included. */
@@ -122,7 +125,7 @@ export function useJoinDecisions() {
     getDeclineAllProps: (requests: Requests) =>
       getButtonProps(
         'decline',
-        () => joinRequests.declineRequests(requests),
+        () => declineRequests(requests),
         () => ({
           title: t('joinRequests.declineAllTitle', { count: requests.length }),
           body: t('joinRequests.declineAllBody'),

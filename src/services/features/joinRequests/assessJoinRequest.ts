@@ -17,7 +17,7 @@ import type { GroupCode, GroupCodes } from './groupCodes';
  * - `unconfirmed_key`: the account has registered again, and may have another holder.
  * - `invalid`: no honest server lists it. It is never approved.
  */
-export type JoinRequestStatus =
+type JoinRequestStatus =
   | 'verified'
   | 'open'
   | 'other_admin'
