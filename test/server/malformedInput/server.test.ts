@@ -113,6 +113,10 @@ test.each(Object.entries(documentedRoutes))(
         },
         body: route.method === 'GET' ? undefined : body,
       });
+      if (route.mediaType && response.ok) {
+        expect(response.headers.get('content-type')).toContain(route.mediaType);
+        return response.body.cancel();
+      }
       const output = await response.json();
       expect(response.status).toBeLessThan(500);
       if (!response.ok) {

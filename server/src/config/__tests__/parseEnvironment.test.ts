@@ -105,6 +105,7 @@ test.each([
   ['SERVER_SECRET', 'too-short'],
   ['PORT', '65536'],
   ['PRIVACY_NOTICE_URL', 'example.org/privacy'],
+  ['DOWNLOAD_URL', 'http://example.org/wardline'],
   ['MAX_DELETION_DAYS', '14'],
   ['MAX_DELETION_DAYS', '00'],
   ['ALLOW_EXPORT', 'never'],
