@@ -15,6 +15,7 @@ import * as joinRequests from './0014_join_requests';
 import * as onCall from './0015_on_call';
 import * as communities from './0016_communities';
 import * as teachingLibrary from './0017_teaching_library';
+import * as expiredMessageIds from './0018_expired_message_ids';
 
 /** Imported statically, so that the production bundle contains them. They run in the order of their names. */
 export const migrations: Record<string, Migration> = {
@@ -34,4 +35,5 @@ export const migrations: Record<string, Migration> = {
   '0015_on_call': onCall,
   '0016_communities': communities,
   '0017_teaching_library': teachingLibrary,
+  '0018_expired_message_ids': expiredMessageIds,
 };

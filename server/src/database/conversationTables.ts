@@ -116,6 +116,7 @@ export interface ConversationTables {
     conversation_id: string;
     sender_id: string;
     last_sequence: number;
+    last_message_id: string | null;
   };
   online_users: { user_id: string; process_name: string };
   media_objects: MediaObjectsTable;

@@ -37,6 +37,11 @@ const INSERT_MESSAGES = `
     select send.*, conversation.head_hash, conversation.last_sequence, (
       select json_build_object('conversationId', conversation_id, 'sequence', sequence)
       from messages where sender_id = send.sender_id and message_id = send.message_id
+      union all
+      select json_build_object('conversationId', conversation_id, 'sequence', expired.last_sequence)
+      from expired_message_senders as expired
+      where conversation_id = send.conversation_id and sender_id = send.sender_id and last_message_id = send.message_id
+      limit 1
     ) as original
     from (
       select * from unnest(

@@ -34,12 +34,13 @@ export async function expireMessages(
       where (sender_id, deleted.message_id, deleted.conversation_id)
         = (uploader_id, object.message_id, object.conversation_id)
     )
-    insert into expired_message_senders as stored (conversation_id, sender_id, last_sequence)
-    select conversation_id, sender_id, max(sequence) from deleted
+    insert into expired_message_senders as stored (conversation_id, sender_id, last_sequence, last_message_id)
+    select distinct on (conversation_id, sender_id) conversation_id, sender_id, sequence, message_id from deleted
     where exists (select from memberships where conversation_id = deleted.conversation_id and user_id = sender_id)
-    group by conversation_id, sender_id
+    order by conversation_id, sender_id, sequence desc
     on conflict (conversation_id, sender_id)
-      do update set last_sequence = greatest(stored.last_sequence, excluded.last_sequence)
+      do update set last_sequence = excluded.last_sequence, last_message_id = excluded.last_message_id
+      where stored.last_sequence < excluded.last_sequence
   `.execute(database);
 }
 

@@ -362,3 +362,23 @@ test('the `shared_state` of release 1.0.0 serves only its recipients, and pins n
     pinnedMessageIds: [],
   });
 });
+
+test('a task that is sent again after the server has deleted it with its completion is restated', async () => {
+  const ward = await createWard();
+  const { alice, carol, conversationId, timeline } = ward;
+  await ward.syncMembers();
+  carol.interceptor.mapServerFrame = () => null;
+  const messageId = carol.session.tasks.sendTask(timeline, {
+    text: 'Give digoxin',
+  });
+  const task = await alice.waitForMessage(conversationId, messageId);
+  carol.setOnline(false);
+  carol.interceptor.mapServerFrame = frame => frame;
+  await ward.runWhileOffline(carol, () => {
+    alice.session.tasks.completeTask(task);
+    return ward.syncMembers();
+  });
+  await ward.syncMembers();
+
+  expect(ward.findMessage(carol, messageId).content.status).toBe('completed');
+});
