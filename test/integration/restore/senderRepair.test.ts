@@ -1,8 +1,10 @@
+import { DAY_MS } from '@wardline/protocol';
 import {
   connectDevices,
   createGroup,
   syncDevices,
 } from '../../../dev/headless/scenarios';
+import { runRetention } from '../../../server/src/retention/runRetention';
 import { dumpDecryptedRecords } from '../../support/storageDumps';
 import {
   listNotices,
@@ -10,8 +12,13 @@ import {
   setUpRestorableServer,
 } from './support';
 
-const { server, createDevices, createBackup, restoreBackup } =
-  setUpRestorableServer();
+const {
+  server,
+  createDevices,
+  advanceServerTime,
+  createBackup,
+  restoreBackup,
+} = setUpRestorableServer();
 
 async function sendAction(device, { conversationId, messageId }, action) {
   const actionId = device.session.composer.sendAction(conversationId, {
@@ -218,4 +225,27 @@ test('a deletion that a member could not decrypt after a lost rotation is sent a
     20_000,
   );
   expect(alice.listTexts(conversationId)).not.toContain('wrong patient');
+});
+
+test('a superseded correction that retention has deleted is not sent again without its successor', async () => {
+  const [alice, bob] = await createDevices('Alice', 'Bob');
+  const conversationId = await connectDevices(alice, bob);
+  const dose = await alice.sendText(conversationId, '50 mg', {
+    isUrgent: true,
+  });
+  await bob.syncConversation(conversationId);
+  bob.setOnline(false);
+  const supersededId = await sendAction(alice, dose, {
+    kind: 'edit',
+    text: '15 mg',
+  });
+  advanceServerTime(100 * DAY_MS);
+  await runRetention(server.context);
+  await sendAction(alice, dose, { kind: 'edit', text: '5 mg' });
+  await reconnectDevices(conversationId, [bob]);
+  const dumpPath = await createBackup();
+  await alice.sendText(conversationId, 'lost');
+
+  await restoreAndSync(dumpPath, conversationId, [alice, bob]);
+  expect(await listStoredIds(conversationId)).not.toContain(supersededId);
 });

@@ -102,8 +102,11 @@ export function startActionRepair(
     );
   }
 
-  /** Returns false for an action that needs no repair yet. */
-  function repairAction(action: SentAction, isSuperseded: boolean): boolean {
+  /** Returns false for an action that needs no repair yet. `successor` has overwritten its value. */
+  function repairAction(
+    action: SentAction,
+    successor: SentAction | undefined,
+  ): boolean {
     const { conversationId, repetition, userAction } = action;
     const isInLog =
       timelines.getAppliedMessage(action)?.generation ===
@@ -116,8 +119,16 @@ export function startActionRepair(
     if (!isUndelivered(action)) {
       return !isInLog;
     }
-    // An acknowledgement names a revision by its index, so a recipient needs the superseded corrections too.
-    if (isSuperseded && !isCorrection) {
+    // An acknowledgement names a revision by its index, so it needs the superseded corrections too. Without its
+    // successor, such a correction would replace the newer text of a shared copy.
+    if (
+      successor &&
+      !(
+        isCorrection &&
+        outbox.getItem(successor) &&
+        timelines.findMessage(conversationId, action.subjectMessageId)?.urgency
+      )
+    ) {
       return true;
     }
     if (
@@ -146,15 +157,15 @@ export function startActionRepair(
   }
 
   function repairActions(conversationId: string): void {
-    const laterValueKeys = new Set<string>();
+    const successors = new Map<string, SentAction>();
     for (const { index, action } of sentActions.iterateActions(
       conversationId,
     )) {
       const valueKey = action.valueKey ?? action.messageId;
-      if (repairAction(action, laterValueKeys.has(valueKey))) {
+      if (repairAction(action, successors.get(valueKey))) {
         sentActions.removeAction(conversationId, index);
       }
-      laterValueKeys.add(valueKey);
+      successors.set(valueKey, action);
     }
   }
 
