@@ -1,3 +1,4 @@
+import { queueCase } from '../../../dev/headless/clinical';
 import {
   connectDevices,
   createGroup,
@@ -5,7 +6,13 @@ import {
 } from '../../../dev/headless/scenarios';
 import { listManagedGroupIds } from '../../../src/services/features/groups/groupMembers';
 import { findEncodedText } from '../../support/storageDumps';
-import { getChain, listNotices, listRoles, setUpGroupTests } from './support';
+import {
+  getChain,
+  listNotices,
+  listRoles,
+  reconnectDevice,
+  setUpGroupTests,
+} from './support';
 
 const { getServer, createMember, createThreeMemberGroup } = setUpGroupTests();
 const DESCRIPTION = 'Night handover only.\n  Bleep 4412 for “urgent” calls.';
@@ -150,6 +157,32 @@ test('receivers reject content from a client that ignores announcements only, an
     kind: 'post_rejected',
     actorId: bob.userId,
   });
+});
+
+test('a conclusion that crosses announcements only leaves the case open for its sender too', async () => {
+  const { alice, bob, members, conversationId } =
+    await createThreeMemberGroup();
+  const ref = await queueCase(alice, conversationId, { title: 'Bed 4' });
+  await syncDevices(conversationId, members);
+  bob.interceptor.mapServerFrame = () => null;
+  restrictPosting(alice, conversationId);
+  await alice.syncConversation(conversationId);
+  const messageId = bob.session.composer.sendContent(ref, {
+    kind: 'conclusion',
+    text: 'Discharge',
+  });
+  await alice.waitUntil(({ timelines }) =>
+    timelines.getAppliedMessage({ conversationId, messageId }),
+  );
+  bob.interceptor.mapServerFrame = frame => frame;
+  await reconnectDevice(bob);
+  await syncDevices(conversationId, members);
+
+  expect(members.map(({ session }) => session.cases.isCaseOpen(ref))).toEqual([
+    true,
+    true,
+    true,
+  ]);
 });
 
 test('a returning member rejects nothing under the setting from before its absence', async () => {

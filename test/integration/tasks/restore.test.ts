@@ -38,3 +38,37 @@ test('confirming a task after a restore gives every member the step that the log
   expectTask(members, ref, { status: 'completed' });
   expect(listMarks()).toEqual([false, false, false]);
 });
+
+test('a member without a gap learns of an acceptance that a restore has lost', async () => {
+  const members = await createDevices('Alice', 'Bob', 'Carol');
+  const [alice, bob, carol] = members;
+  const conversationId = await createGroup(alice, 'Ward 7', [bob, carol]);
+  const messageId = alice.session.tasks.sendTask(
+    getMainTimeline(conversationId),
+    { text: 'Give gentamicin' },
+  );
+  const [ref] = alice.session.handovers.sendHandover({
+    recipientId: bob.userId,
+    cases: [],
+    tasks: [{ conversationId, messageId }],
+  });
+  await syncDevices(conversationId, members);
+  const dumpPath = await createBackup();
+  alice.setOnline(false);
+  bob.session.handovers.closeHandover([ref], 'accepted');
+  await syncDevices(conversationId, [bob, carol]);
+  await restoreBackup(dumpPath);
+  await reconnectDevices(conversationId, members);
+
+  async function restateHandover({ session }) {
+    session.taskSharing.queueSharedTasks(conversationId, [ref.messageId]);
+    await syncDevices(conversationId, members);
+    const handover = alice.session.handovers.findHandover(ref);
+    return [
+      handover.content.closure?.outcome,
+      alice.session.gaps.isEntryOutOfDate(handover),
+    ];
+  }
+  expect(await restateHandover(carol)).toEqual([undefined, true]);
+  expect(await restateHandover(bob)).toEqual(['accepted', false]);
+});

@@ -1,4 +1,5 @@
 import type { Envelope, PayloadOf } from '@wardline/protocol';
+import { isPostingRestricted } from '../../messaging/inbox/postingRestriction';
 import { getMainTimeline } from '../../messaging/model/refs';
 import type { AuthorizedOrigin } from '../../messaging/model/types';
 import type {
@@ -11,7 +12,14 @@ import { isBeforePosition, isChangeStale } from './statusChanges';
 
 type AdmissionServices = Pick<
   CaseServices,
-  'userId' | 'profiles' | 'contacts' | 'timelines' | 'cases'
+  | 'userId'
+  | 'profiles'
+  | 'contacts'
+  | 'conversations'
+  | 'conversationSettings'
+  | 'gaps'
+  | 'timelines'
+  | 'cases'
 >;
 
 /** A `case` payload whose sender may not share that case creates a new case. */
@@ -69,10 +77,11 @@ function admitThread(
 
 /** A conclusion whose sender may not resolve its case becomes a plain reply. */
 function admitConclusion(
-  { cases }: AdmissionServices,
+  services: AdmissionServices,
   origin: AuthorizedOrigin,
   payload: PayloadOf<'conclusion'>,
 ): IncomingContent {
+  const { cases } = services;
   const record =
     payload.thread &&
     cases.getCase({ ...origin, caseId: payload.thread.caseId });
@@ -80,6 +89,12 @@ function admitConclusion(
     ? {
         ...payload,
         isStale:
+          // Only its sender's device stores a conclusion that the others reject.
+          isPostingRestricted(
+            services,
+            origin.conversationId,
+            origin.senderId,
+          ) ||
           isChangeStale(payload, origin, record.lastChange) ||
           isBeforePosition(origin, record.lastChange?.position) ||
           isBeforePosition(origin, record.ignoredReopeningPosition),

@@ -116,14 +116,32 @@ function adoptTaskCopy(
 
 function adoptHandoverState(
   { gaps, timelines }: TaskServices,
-  { conversationId, position }: AuthorizedOrigin,
+  { conversationId, senderId, position }: AuthorizedOrigin,
   { messageId, closure }: SharedTasks['handovers'][number],
 ): void {
   const stored = timelines.findMessage(conversationId, messageId);
-  if (isHandoverMessage(stored) && gaps.isEntryOutOfDate(stored)) {
+  if (!isHandoverMessage(stored)) {
+    return;
+  }
+  // A device without a gap lacks a closure that a restore has lost. It takes that only from the member who closed it.
+  const isClosureLost = !!closure && !stored.content.closure;
+  const closerId =
+    closure?.outcome === 'withdrawn'
+      ? stored.senderId
+      : stored.content.recipientId;
+  if (
+    gaps.isEntryOutOfDate(stored) ||
+    (isClosureLost && senderId === closerId)
+  ) {
     timelines.replaceMessage({
       ...gaps.restateEntry(stored, position),
       ...(closure && { content: { ...stored.content, closure } }),
+    });
+  } else if (isClosureLost) {
+    timelines.replaceMessage({
+      ...stored,
+      isUnconfirmedCopy: true,
+      restatedAt: undefined,
     });
   }
 }

@@ -127,15 +127,19 @@ export function createMessageApplier(
     );
   }
 
-  /** A message that fails under a key that this device holds is no gap, because no other member has applied it either. */
+  /**
+   * A message that fails under a key that this device holds is no gap, because no other member has applied it either.
+   * They may have applied an excluded sender's.
+   */
   function recordMissingKey(event: MessageLogEvent): void {
-    const { conversationId, sentAt, sequence, epoch } = event;
+    const { conversationId, senderId, sentAt, sequence, epoch } = event;
     const chain = conversations.chains.get(conversationId);
     if (
       chain?.rotationHash &&
       chain.epoch === epoch &&
       !chain.isClosed &&
-      !epochKeys.get(conversationId)
+      (!epochKeys.get(conversationId) ||
+        conversations.listExcludedUserIds(conversationId).includes(senderId))
     ) {
       services.gaps.recordGap(
         conversationId,
