@@ -10,9 +10,12 @@ import {
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text as readText } from 'node:stream/consumers';
+import { PAYLOAD_KINDS } from '@wardline/protocol';
 import { waitUntil } from '../support/waitUntil';
 
 const RUN_TIMEOUT_MS = 600_000;
+/** In one round, faults can keep a rare kind from the log. A long run fails unless it commits all. */
+const MAX_UNSENT_KIND_COUNT = 5;
 
 /** Rejects a promise once the run has its handlers. */
 const REJECTING_MODULE = `data:text/javascript,
@@ -88,6 +91,11 @@ test(
         'long_absences',
       ]),
     );
+    const payloads = parseCounts(stderr, 'payloads');
+    expect(Object.keys(payloads)).toEqual([...PAYLOAD_KINDS.keys()].sort());
+    expect(
+      Object.values(payloads).filter(count => count === 0).length,
+    ).toBeLessThanOrEqual(MAX_UNSENT_KIND_COUNT);
     const outcomes = parseCounts(stderr, 'outcomes');
     expect(outcomes.logged_messages).toBeGreaterThan(200);
     expect(Object.keys(outcomes)).toEqual(
@@ -97,7 +105,7 @@ test(
         'checked_values',
         'logged_add_members',
         'logged_suspend_membership',
-        'logged_approve_member',
+        'logged_leave_group',
       ]),
     );
   },

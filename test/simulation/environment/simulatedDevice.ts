@@ -267,7 +267,10 @@ export class SimulatedDevice {
       const { body } = conversations.controlEvents.get(
         `${conversationId}/${index}`,
       )!;
-      store.runAfterCommit(() => this.records.appliedControlBodies.add(body));
+      const bodies = this.records.appliedControlBodies;
+      store.runAfterCommit(() =>
+        bodies.set(body, bodies.get(body) ?? bodies.size),
+      );
     });
     outbox.onItemChange(({ item, change }) =>
       store.runAfterCommit(() => {

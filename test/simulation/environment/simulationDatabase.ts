@@ -52,7 +52,9 @@ export async function createSimulationDatabase(
   await maintenanceClient.connect();
   resources.defer(() => maintenanceClient.end());
 
-  const createPool = () => new Pool({ connectionString: url, max: 1 });
+  // `terminateConnections` can also reach a connection that the pool is still closing.
+  const createPool = () =>
+    new Pool({ connectionString: url, max: 1 }).on('error', () => {});
   let pool = createPool();
   resources.defer(() => pool.end());
 

@@ -191,6 +191,9 @@ export const tasks: Feature = {
         subjectType: 'case',
         subjectId: ref.caseId,
         values: { ownerId: getCaseOwnerId(session, ref) },
-        isMarked: session.gaps.isStateOutOfDate(ref),
+        // An owner has no mark of its own, only the gap line in its thread.
+        isMarked:
+          session.gaps.isStateOutOfDate(ref) ||
+          session.gaps.getNoticeIndex(ref) >= 0,
       })),
 };

@@ -1,7 +1,7 @@
 import { createCounters } from '../counters';
 import type { PayloadRequest } from './history';
 import type { DeviceObservation, Observation } from './observation';
-import { replayLog } from './replayLog';
+import { type LoggedMessage, replayLog } from './replayLog';
 import { replayState } from './replayState';
 
 /** Maps each kind of violation to the name of its count. */
@@ -81,6 +81,13 @@ export function createChecker(observation: Observation) {
       const caseId = payload?.kind === 'case' && payload.sharedCase?.caseId;
       return [messageId, ...(caseId ? [caseId] : [])].flatMap(listReferences);
     },
+    /** A sender that was absent until retention deleted its message learns of the commit late, and shows it late. */
+    isAppliedLate: (
+      device: DeviceObservation,
+      { senderId, eventId }: LoggedMessage,
+    ) =>
+      senderId === device.userId &&
+      observation.log.undeliveredEventIds.has(eventId),
     getRequester: ({ senderName }: PayloadRequest) =>
       devices.find(device => device.name === senderName)!,
     findDisplayed: (device: DeviceObservation, messageId: string) =>

@@ -103,6 +103,7 @@ export function createObservation() {
       kind: payload.kind,
       conversationId: CONVERSATION_ID,
       knownChainLength: 1,
+      hadAppliedEvent: () => false,
       branchIndex: 0,
       label: findLabel(json),
       files: [FILE],
@@ -159,6 +160,7 @@ export function createObservation() {
     conversationId: CONVERSATION_ID,
     userId: 'carol',
     knownChainLength: 1,
+    hadAppliedEvent: () => false,
     branchIndex: 0,
   });
   commitControlEvent({ type: 'remove_members', userIds: ['carol'] });

@@ -311,7 +311,7 @@ test.each([
     "a device that has applied a lost removal uses the removed member's key",
     'leaked',
     run => {
-      run.alice.appliedControlBodies.add(run.getRows().at(-2).body);
+      run.alice.appliedControlBodies.set(run.getRows().at(-2).body, 0);
       sendAfterLostRemoval(run, [run.bob]);
     },
   ],

@@ -76,7 +76,11 @@ function checkTimeline(
       )
     ) {
       addViolation('lost', 'shows a text that the message never had');
-    } else if (!isCopy && form === 'content') {
+    } else if (
+      !isCopy &&
+      form === 'content' &&
+      !checker.isAppliedLate(device, source!)
+    ) {
       if (source!.commitIndex < previousIndex) {
         addViolation(
           'reordered',

@@ -2,6 +2,8 @@
 export interface RequestContext {
   readonly conversationId: string;
   readonly knownChainLength: number;
+  /** After a fork, an event's index does not tell this. */
+  hadAppliedEvent(body: string): boolean;
   /** The number of restores before the request. */
   readonly branchIndex: number;
 }

@@ -52,7 +52,8 @@ export function createDeviceRecords() {
     releasedMessageIds: new Set<string>(),
     /** The messages that were in a timeline when the user opened it. */
     seenMessageIds: new Set<string>(),
-    appliedControlBodies: new Set<string>(),
+    /** Maps the body of each control event that it has applied to the number of earlier ones. */
+    appliedControlBodies: new Map<string, number>(),
     /** Oldest first. A line is identified by the time of its revision. `sentTimes` is null for in-app banners. */
     notifications: [] as {
       timelineId: string;

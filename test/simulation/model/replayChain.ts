@@ -179,24 +179,18 @@ export const findMember = (
 ) => members.find(member => member.identityPublicKey === identityPublicKey);
 
 /**
- * Before `member`'s device applied its admission, a restore lost that event or its author's device ended. The device
- * then needs a connection who vouches for the admission.
+ * The device of an admission's author ended before `member`'s device applied that event. It then needs a connection
+ * who vouches for the admission.
  */
 export function isAdmissionPending(
   { branches }: ServerLog,
   { admission }: Member,
-  appliedControlBodies: ReadonlySet<string>,
+  appliedControlBodies: ReadonlyMap<string, number>,
 ): boolean {
-  const isCause = ({
-    body,
-    eventId,
-    sentAt,
-    control: { action },
-  }: ControlRow) =>
-    (body === admission.body && eventId !== admission.eventId) ||
-    (action.type === 'suspend_membership' &&
-      action.userId === admission.control.authorId &&
-      sentAt >= admission.sentAt);
+  const isCause = ({ sentAt, control: { action } }: ControlRow) =>
+    action.type === 'suspend_membership' &&
+    action.userId === admission.control.authorId &&
+    sentAt >= admission.sentAt;
   return (
     !appliedControlBodies.has(admission.body) &&
     branches.some(rows => rows.some(row => row.control && isCause(row)))

@@ -36,14 +36,16 @@ export interface ConversationModel {
 }
 
 function listUnloggedRemovals({ branches }: ServerLog, history: History) {
-  const controlRows = branches.flatMap(rows => rows.filter(row => row.control));
+  const controlRows = branches.flatMap(rows =>
+    rows.filter(row => row.control !== null),
+  );
   return history.removals.filter(
     removal =>
       !controlRows.some(
-        ({ conversationId, control }) =>
+        ({ conversationId, body, control }) =>
           conversationId === removal.conversationId &&
-          control!.index >= removal.knownChainLength &&
-          listRemovedUserIds(control!).includes(removal.userId),
+          !removal.hadAppliedEvent(body) &&
+          listRemovedUserIds(control).includes(removal.userId),
       ),
   );
 }

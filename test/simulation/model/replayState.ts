@@ -11,6 +11,7 @@ import {
 import { libraryRules } from './rules/libraryRules';
 import { addMessage, messageRules } from './rules/messageRules';
 import { pollRules } from './rules/pollRules';
+import { lostActionRules, restatementRules } from './rules/restatementRules';
 import { settingRules } from './rules/settingRules';
 import { taskRules } from './rules/taskRules';
 
@@ -19,33 +20,33 @@ const RULES = [
   caseRules,
   libraryRules,
   pollRules,
+  restatementRules,
   settingRules,
   taskRules,
   messageRules,
 ];
 
-/** The actions that a sender's device repeats by itself after a restore has lost them. */
-export const ORDER_INDEPENDENT_KINDS = [
-  'edit',
-  'delete',
-  'reaction',
-  'vote',
-  'acknowledge',
-  'close_poll',
-  'withdraw_urgency',
-  'mark_helpful',
-  'withdraw_entry',
-];
-
 function getOrigin(
   state: ConversationState,
-  { messageId, senderId, sequence, isLost, members, plaintext }: LoggedMessage,
+  {
+    messageId,
+    senderId,
+    sequence,
+    branchIndex,
+    members,
+    plaintext,
+  }: LoggedMessage,
+  isLost: boolean,
 ): Origin {
+  const { syncedSequence = 0 } = plaintext!.payload as {
+    syncedSequence?: number;
+  };
   const sender = members.find(member => member.userId === senderId);
   return {
     messageId,
     senderId,
-    sequence,
+    position: branchIndex * 2 ** 32 + sequence,
+    syncedPosition: branchIndex * 2 ** 32 + syncedSequence,
     isVoid: isLost || (state.settings.isAnnouncementOnly && !sender?.isAdmin),
     isAdmin: !!sender?.isAdmin,
     isManager: !!sender?.isAdmin || state.kind === 'direct',
@@ -54,13 +55,13 @@ function getOrigin(
   };
 }
 
-/** Whether `message` is an order-independent action that a restore has lost, and that no recipient needs again. */
+/** Whether a restore lost `message` only after every remaining recipient had applied it. */
 export function isLostAfterDelivery(
   { chain, messages }: ConversationModel,
   message: LoggedMessage,
   devices: readonly DeviceObservation[],
 ): boolean {
-  const { messageId, isLost, plaintext } = message;
+  const { messageId, isLost } = message;
   const recipients = devices.filter(
     device =>
       findMember(chain, device) &&
@@ -69,7 +70,6 @@ export function isLostAfterDelivery(
   );
   return (
     isLost &&
-    ORDER_INDEPENDENT_KINDS.includes(plaintext!.payload.kind) &&
     messages.findLast(other => other.messageId === messageId) === message &&
     recipients.length > 0 &&
     recipients.every(device => device.appliedMessageIds.has(messageId))
@@ -95,13 +95,13 @@ export function replayState(
     if (!message.isLost) {
       appliedMessageIds.add(message.messageId);
     }
-    const origin = getOrigin(state, message);
+    const isLost =
+      message.isLost && !isLostAfterDelivery(conversation, message, devices);
+    const origin = getOrigin(state, message, isLost);
     if (isContentPayload(payload)) {
       addMessage(state, payload, origin);
-    } else if (
-      message.isLost &&
-      !isLostAfterDelivery(conversation, message, devices)
-    ) {
+    } else if (isLost) {
+      lostActionRules[payload.kind]?.(state, payload as never, origin);
       continue;
     }
     RULES.forEach(rules =>

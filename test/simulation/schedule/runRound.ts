@@ -30,8 +30,8 @@ export const SCHEDULE: Readonly<Record<string, ScheduleEntry>> = {
   close_group: [1, groups.closeGroup],
   reregister_user: [1, accounts.reregisterUser],
   delete_account: [1, accounts.deleteAccount],
-  transfer_account: [1, transfers.transferAccount],
-  transfer_after_backup: [1, transfers.transferAccountAfterBackup, [0.4, 0.5]],
+  transfer_account: [1, transfers.transferAccount, [0, 0.1]],
+  transfer_before_restore: [1, transfers.transferAccount, [0.45, 0.6]],
   confirm_colleague: [10, accounts.confirmColleague],
   connect_colleague: [6, accounts.connectColleague],
   drop_frames: [10, faults.dropFrames],
@@ -41,13 +41,13 @@ export const SCHEDULE: Readonly<Record<string, ScheduleEntry>> = {
   crash_client: [22, faults.crashClient],
   fill_disk: [7, faults.fillDisk],
   skew_clock: [4, faults.skewClock],
-  start_absence: [1, faults.startAbsence, [0.1, 0.3]],
-  end_absence: [1, faults.endAbsence, [0.3, 0.6]],
+  start_absence: [1, faults.startAbsence, [0.1, 0.25]],
+  end_absence: [1, faults.endAbsence, [0.3, 0.55]],
   skip_days: [1, faults.skipDays],
   kill_server: [1, servers.killServer],
   terminate_connections: [1, servers.terminateConnections],
   back_up_database: [1, servers.backUpDatabase, [0.5, 0.7]],
-  restore_database: [1, servers.restoreDatabase, [0.7, 0.85]],
+  restore_database: [1, servers.restoreDatabase, [0.7, 0.9]],
 };
 
 function listRoundNames(seed: number, firstIndex: number): string[] {

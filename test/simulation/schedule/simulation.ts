@@ -59,10 +59,13 @@ export function listActors(simulation: Simulation): Actor[] {
 }
 
 export function getRequestContext(
-  { simulation, session }: Actor,
+  { simulation, device, session }: Actor,
   conversationId: string,
 ): RequestContext {
+  const bodies = device.records.appliedControlBodies;
+  const appliedCount = bodies.size;
   return {
+    hadAppliedEvent: body => (bodies.get(body) ?? Infinity) < appliedCount,
     conversationId,
     knownChainLength: session.conversations.chains.get(conversationId)!.length,
     branchIndex: simulation.history.restoreCount,

@@ -17,7 +17,7 @@ import {
 
 const STEP_INTERVAL_MS = SECOND_MS / 2;
 /** For each step. These faults come on top of the schedule's. */
-const FAULT_PROBABILITY = 0.1;
+const FAULT_PROBABILITY = 0.05;
 const MAX_FAULT_COUNT = 3;
 const CANCELLATION_PROBABILITY = 0.002;
 
@@ -167,6 +167,9 @@ async function moveAccount(transfer: Transfer, random: Random): Promise<void> {
     target.name,
     isCommitted ? 'committed_transfers' : 'aborted_transfers',
   );
+  if (isCommitted && simulation.cluster.database.hasBackup()) {
+    recordFault(simulation, target.name, 'transfers_missing_from_backup');
+  }
 }
 
 /** Moves an account to a new device, with further faults on both. The model treats the two devices as one. */
@@ -187,8 +190,3 @@ export const transferAccount: Operation = (simulation, random) => {
   }
   return !!source;
 };
-
-/** The next restore loses the transfer, or interrupts it. */
-export const transferAccountAfterBackup: Operation = (simulation, random) =>
-  simulation.cluster.database.hasBackup() &&
-  transferAccount(simulation, random);

@@ -4,11 +4,18 @@ import { listOutboxItems } from '../features/choices';
 import { FEATURES } from '../features/features';
 import {
   confirmRequest,
+  connectByInvite,
   listConfirmationRequests,
   replaceDevice,
 } from './accountOperations';
 import { listPendingWork, type PendingWork } from './listPendingWork';
-import { listActors, runUserAction, type Simulation } from './simulation';
+import {
+  type Actor,
+  listActors,
+  listCurrentDevices,
+  runUserAction,
+  type Simulation,
+} from './simulation';
 
 /** Below half of the request timeout, so that no step makes a request time out. */
 const STEP_DURATION_MS = 3 * SECOND_MS;
@@ -17,13 +24,39 @@ const STEP_COUNT_PER_CHECK = 5;
 const VIRTUAL_TIMEOUT_MS = 75 * MINUTE_MS;
 const REAL_TIMEOUT_MS = 20 * SECOND_MS;
 
+/** A restore can lose a connection and keep its conversation. Messages to that colleague's new device then need an invite. */
+function reconnectLostColleagues(actor: Actor): void {
+  const { composer, contacts, conversations, outbox } = actor.session;
+  const peerIds = outbox
+    .listConversationIds()
+    .filter(id => composer.getSendRestriction(id) === 'recipient_unconfirmed')
+    .map(id => conversations.getConversation(id).peerId);
+  for (const peer of listActors(actor.simulation)) {
+    if (
+      peerIds.includes(peer.session.userId) &&
+      !contacts.getContact(peer.session.userId)
+    ) {
+      void runUserAction(actor, () => connectByInvite(actor, peer));
+    }
+  }
+}
+
 /** Performs only the actions that the app prompts for. Nothing here restarts, reconnects or syncs a device. */
 function respondToPrompts(simulation: Simulation): void {
+  listCurrentDevices(simulation)
+    .filter(device => device.getPhase() === 'startFailed')
+    .forEach(device =>
+      runUserAction(
+        { simulation, device },
+        device.process.app.services.sessionManager.restoreSession,
+      ),
+    );
   for (const actor of listActors(simulation)) {
     const { device, session } = actor;
     if (
       device.isSessionLost &&
-      session.socket.getStatus() === 'unauthenticated'
+      (session.socket.getStatus() === 'unauthenticated' ||
+        device.getPhase() === 'replaced')
     ) {
       device.stopApp();
       replaceDevice(actor);
@@ -35,6 +68,7 @@ function respondToPrompts(simulation: Simulation): void {
     listOutboxItems(actor)
       .filter(item => item.failure === 'no_response')
       .forEach(session.composer.retryMessage);
+    reconnectLostColleagues(actor);
     FEATURES.forEach(feature => feature.respondToPrompts?.(actor));
   }
 }

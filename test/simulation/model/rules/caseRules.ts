@@ -34,7 +34,7 @@ function setConclusion(record: Subject, conclusion: Subject | null): void {
 function changeStatus(
   state: ConversationState,
   record: Subject,
-  { isStale, syncedSequence }: PayloadOf<'conclusion' | 'reopen_case'>,
+  { isStale }: PayloadOf<'conclusion' | 'reopen_case'>,
   origin: Origin,
   conclusion: Subject | null,
 ): void {
@@ -42,7 +42,7 @@ function changeStatus(
   const isOvertaken =
     lastChange &&
     lastChange.senderId !== origin.senderId &&
-    lastChange.sequence > syncedSequence!;
+    lastChange.position > origin.syncedPosition;
   if (
     record.status !== 'deleted' &&
     !origin.isVoid &&
@@ -99,6 +99,7 @@ export const caseRules: Rules = {
       record.conclusionText = text;
     } else if (record.cardIds.includes(targetMessageId)) {
       record.title = text;
+      record.lostTitles = [];
       for (const cardId of record.cardIds) {
         Object.assign(state.findMessage(cardId)!, {
           text,

@@ -10,7 +10,10 @@ export type Subject = Record<string, any>;
 export interface Origin {
   readonly messageId: string;
   readonly senderId: string;
-  readonly sequence: number;
+  /** Orders events across restores, unlike their sequences. */
+  readonly position: number;
+  /** The position up to which the sender had applied the log, if the payload states it. */
+  readonly syncedPosition: number;
   /** A restore has lost the payload, or the group accepts no content from its sender. Only some devices show it. */
   readonly isVoid: boolean;
   readonly isAdmin: boolean;

@@ -29,17 +29,17 @@ function changeTask(
   }
 }
 
-/** Has no effect if another member took the case after `syncedSequence`. */
+/** Has no effect if another member took the case after `syncedPosition`. */
 function takeCase(
   state: ConversationState,
   caseId: string,
-  syncedSequence: number,
-  { senderId, sequence }: Origin,
+  { senderId, position, syncedPosition }: Origin,
 ): void {
   const record = state.findSubject('case', caseId);
-  if (record && !(record.ownerSequence > syncedSequence)) {
+  if (record && !(record.ownerPosition > syncedPosition)) {
     record.ownerId = senderId;
-    record.ownerSequence = sequence;
+    record.ownerPosition = position;
+    record.lostOwnerIds = [];
   }
 }
 
@@ -57,13 +57,13 @@ export const taskRules: Rules = {
   },
 
   close_handover(state, payload, origin) {
-    const { targetMessageId, outcome, cases, tasks, syncedSequence } = payload;
+    const { targetMessageId, outcome, cases, tasks } = payload;
     const handover = state.findMessage(targetMessageId);
     if (!handover || handover.outcome) {
       return;
     }
     handover.outcome = outcome;
-    cases.forEach(({ id }) => takeCase(state, id, syncedSequence, origin));
+    cases.forEach(({ id }) => takeCase(state, id, origin));
     for (const { id, ownerId } of tasks) {
       changeTask(
         state,
@@ -78,9 +78,9 @@ export const taskRules: Rules = {
     }
   },
 
-  take_case(state, { caseId, isStale, syncedSequence }, origin) {
+  take_case(state, { caseId, isStale }, origin) {
     if (!isStale) {
-      takeCase(state, caseId, syncedSequence, origin);
+      takeCase(state, caseId, origin);
     }
   },
 };
