@@ -98,7 +98,7 @@ test('transfer: an account with every kind of content moves to a new phone, and 
   await expectScreen(target, 'Confirm on your old phone');
   await expectScreen(source, 'Is this your new phone?');
 
-  const commit = Promise.withResolvers<void>();
+  const commit = Promise.withResolvers<null>();
   await target.page.route('**/commit', route =>
     commit.promise.then(() => route.continue()),
   );
@@ -114,7 +114,7 @@ test('transfer: an account with every kind of content moves to a new phone, and 
   await expectScreen(target, /time left|minute left/);
   const colleagueChat = await openConversation(colleague, 'Alice Hart');
   await colleagueChat.sendText('Sent meanwhile');
-  commit.resolve();
+  commit.resolve(null);
 
   await expectScreen(source, /^The move is complete/);
   await expectScreen(target, 'Everything is on this phone');
