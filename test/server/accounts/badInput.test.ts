@@ -193,8 +193,9 @@ test('only control routes take a body of 1 MB', async () => {
 test.each([undefined, 'unknown-token'])(
   'every private route rejects the token %j',
   async token => {
+    // A `token` route authorises its token against the record that its input names; see authorisation.test.ts.
     const privateRoutes = Object.entries(routes).filter(
-      ([, route]) => route.access !== 'public',
+      ([, { access }]) => access !== 'public' && !(token && access === 'token'),
     );
     for (const [routeName] of privateRoutes) {
       await expectRejection(

@@ -87,6 +87,17 @@ export function createNearValidValues(
     if (schema instanceof z.ZodArray) {
       return fc.array(createChild(schema.element), { maxLength: 3 });
     }
+    if (schema instanceof z.ZodRecord) {
+      return fc.dictionary(
+        fc.constantFrom(
+          ...LEAF_CANDIDATES.filter(
+            key => schema.keyType.safeParse(key).success,
+          ),
+        ),
+        createChild(schema.valueType),
+        { maxKeys: 2 },
+      );
+    }
     if (schema instanceof z.ZodTuple) {
       return fc.tuple(...schema.def.items.map(item => createChild(item)));
     }
