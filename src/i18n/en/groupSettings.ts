@@ -14,7 +14,7 @@ export const groupSettings = {
   descriptionDropped: 'The description wasn’t changed',
   announcementsSwitch: 'Announcements only',
   announcementsHint:
-    'Only admins can post. Members can still react, vote and acknowledge.',
+    'Only admins can post or reply to cases. Members can still react, vote, acknowledge, and finish or hand over jobs.',
   announcementsDropped: 'Announcements only wasn’t changed',
   notices: {
     description_changed: {

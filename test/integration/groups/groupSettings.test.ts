@@ -159,6 +159,36 @@ test('receivers reject content from a client that ignores announcements only, an
   });
 });
 
+test.each([
+  ['shown', false, ['Bed 4 is arresting']],
+  ['rejected while urgency is restricted', true, []],
+])(
+  "a member's urgent message that is committed under announcements only is %s",
+  async (_name, isUrgencyRestricted, expectedTexts) => {
+    const { alice, bob, carol, members, conversationId } =
+      await createThreeMemberGroup();
+    restrictPosting(alice, conversationId);
+    alice.session.composer.sendAction(conversationId, {
+      kind: 'restrict_urgency',
+      isUrgencyRestricted,
+    });
+    await syncDevices(conversationId, members);
+    bob.session.conversationSettings.updateSettings(conversationId, {
+      isAnnouncementOnly: false,
+      isUrgencyRestricted: false,
+    });
+    await bob.sendText(conversationId, 'Bed 4 is arresting', {
+      isUrgent: true,
+    });
+    await carol.syncConversation(conversationId);
+
+    expect(carol.listTexts(conversationId)).toEqual(expectedTexts);
+    expect(carol.session.urgency.listUnacknowledged()).toHaveLength(
+      expectedTexts.length,
+    );
+  },
+);
+
 test('a conclusion that crosses announcements only leaves the case open for its sender too', async () => {
   const { alice, bob, members, conversationId } =
     await createThreeMemberGroup();

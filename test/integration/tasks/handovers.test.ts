@@ -48,6 +48,25 @@ async function createPendingHandover() {
   };
 }
 
+test('a plain member hands over its case and task in an announcements-only group', async () => {
+  const ward = await createWard();
+  const { alice, bob, carol, members, caseRef, conversationId } = ward;
+  const taskRef = await ward.addTask(alice, 'ECG', { assigneeId: bob.userId });
+  alice.session.composer.sendAction(conversationId, {
+    kind: 'restrict_posting',
+    isAnnouncementOnly: true,
+  });
+  await ward.syncMembers();
+
+  const refs = handOverOwnItems(bob, carol);
+  await ward.syncMembers();
+  carol.session.handovers.closeHandover(refs, 'accepted');
+  await ward.syncMembers();
+
+  expectCaseOwner(members, caseRef, carol);
+  expectTask(members, taskRef, { assigneeId: carol.userId });
+});
+
 test('responsibility moves when the acceptance is in the log, and not while it is queued', async () => {
   const handover = await createPendingHandover();
   const { alice, bob, carol, members, caseRef } = handover;

@@ -70,7 +70,7 @@ export function listHandoverChoices(
     .filter(
       id =>
         id !== NOTES_CONVERSATION_ID &&
-        !services.composer.getContentRestriction(id),
+        !services.composer.getSendRestriction(id),
     )
     .flatMap(id => choices.filter(choice => choice.conversationId === id));
 }

@@ -73,6 +73,8 @@ export const handoverDefinitions: DefinitionsOf<
       recipientName: names.getPersonName(content.recipientId),
     }),
     attachments: null,
+    // A member who owns a task or case must be able to pass it on.
+    isUnrestricted: true,
     correctableField: 'note',
     retention: 'independent',
     isInUse: ({ conversations }, { conversationId, senderId, content }) =>

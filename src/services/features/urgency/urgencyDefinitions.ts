@@ -74,6 +74,11 @@ export const urgencyEnvelopeRule: EnvelopeRule<UrgencyServices> = {
     })
       ? { ...payload, isUrgent: false }
       : payload,
+
+  // The server pages its recipients, because it does not know `isAnnouncementOnly`.
+  isAlwaysShown: (services, conversationId, { isUrgent }) =>
+    !!isUrgent &&
+    isUrgencyAllowed(services, { conversationId, isManager: false }),
 };
 
 export const urgencyDefinitions: DefinitionsOf<

@@ -12,7 +12,7 @@ import { completePayload } from '../outbox/completePayload';
 import type { MessageStores } from '../stores/messageStores';
 import { settleOwnEvent } from './actionOutcome';
 import type { PayloadApplier } from './payloadApplier';
-import { isPostingRestricted, rejectPost } from './postingRestriction';
+import { isRejectedPost, rejectPost } from './postingRestriction';
 
 type MessageApplierDependencies = Pick<
   MessageStores,
@@ -23,7 +23,6 @@ type MessageApplierDependencies = Pick<
   | 'gaps'
   | 'getPolicy'
   | 'outbox'
-  | 'ownWatermarks'
   | 'ownWatermarks'
   | 'payloads'
   | 'serverClock'
@@ -182,14 +181,10 @@ export function createMessageApplier(
       if (!payload) {
         recordMissingKey(event);
       }
-      const isContent =
-        payload?.kind === 'unsupported'
-          ? !payload.isAction
-          : payload && isContentPayload(payload);
       if (
-        isContent &&
+        payload &&
         senderId !== userId &&
-        isPostingRestricted(services, conversationId, senderId)
+        isRejectedPost(services, origin, payload)
       ) {
         return rejectPost(services, origin);
       }

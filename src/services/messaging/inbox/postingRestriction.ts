@@ -1,3 +1,4 @@
+import { type decodePayload, isContentPayload } from '@wardline/protocol';
 import { getMainTimeline } from '../model/refs';
 import type { LogPosition, PayloadOrigin } from '../model/types';
 import type { MessageStores } from '../stores/messageStores';
@@ -11,13 +12,14 @@ declare module '../model/types' {
   }
 }
 
+type RestrictionStores = Pick<
+  MessageStores,
+  'conversations' | 'conversationSettings' | 'gaps'
+>;
+
 /** Whether the group accepts content only from admins, and `userId` is not one. A setting from before a gap restricts nobody. */
 export function isPostingRestricted(
-  {
-    conversations,
-    conversationSettings,
-    gaps,
-  }: Pick<MessageStores, 'conversations' | 'conversationSettings' | 'gaps'>,
+  { conversations, conversationSettings, gaps }: RestrictionStores,
   conversationId: string,
   userId: string,
 ): boolean {
@@ -25,6 +27,24 @@ export function isPostingRestricted(
     conversationSettings.getSettings(conversationId).isAnnouncementOnly &&
     !conversations.canManageConversation(conversationId, userId) &&
     !gaps.isStateOutOfDate(getMainTimeline(conversationId))
+  );
+}
+
+/** Whether a receiver shows a notice instead of another member's `payload`. */
+export function isRejectedPost(
+  stores: RestrictionStores & Pick<MessageStores, 'payloads'>,
+  { conversationId, senderId }: PayloadOrigin,
+  payload: NonNullable<ReturnType<typeof decodePayload>>,
+): boolean {
+  const envelope =
+    payload.kind === 'unsupported'
+      ? !payload.isAction && payload.envelope
+      : isContentPayload(payload) && payload;
+  return (
+    !!envelope &&
+    isPostingRestricted(stores, conversationId, senderId) &&
+    !stores.payloads.isUnrestricted(payload) &&
+    !stores.payloads.isAlwaysShown(conversationId, envelope)
   );
 }
 

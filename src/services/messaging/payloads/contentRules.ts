@@ -36,6 +36,7 @@ interface AnyContentDefinition<Services> {
   getSearchText(content: MessageContent): string;
   summarizeContent(message: MessageEntry, services: Services): SummaryContent;
   isInUse?(services: Services, message: MessageEntry): boolean;
+  readonly isUnrestricted?: true;
   readonly attachments: {
     readonly field: string;
     readonly mediaType: MediaType<Services>;
@@ -172,6 +173,8 @@ export function createContentRules<Services>(
 
     isInUse: (message: MessageEntry) =>
       !!findDefinition(message.content)?.isInUse?.(getServices(), message),
+
+    isUnrestricted: (value: Kinded) => !!findDefinition(value)?.isUnrestricted,
 
     summarizeContent: (message: MessageEntry) =>
       findDefinition(message.content)?.summarizeContent(

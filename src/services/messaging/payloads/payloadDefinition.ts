@@ -100,6 +100,8 @@ interface ContentDefinition<Kind extends ContentKind, Services = unknown> {
   readonly retention: 'independent' | 'thread_context';
   /** While true, the message does not expire and cannot be deleted from this device alone. */
   isInUse?: (services: Services, message: MessageOf<Kind>) => boolean;
+  /** Any member may send it while `isAnnouncementOnly` is set. */
+  readonly isUnrestricted?: true;
   /**
    * What makes an entry from before a gap current again. `text`: a correction, or a manager's copy of the pinned message.
    * `whole_state`: only its feature's call of `gaps.restateEntry`, because actions other than `edit` change it.
@@ -224,6 +226,12 @@ export interface EnvelopeRule<Services = unknown> {
     origin: AuthorizedOrigin,
     payload: IncomingContent,
   ) => IncomingContent;
+  /** Whether receivers show a plain member's committed content although `isAnnouncementOnly` is set. */
+  isAlwaysShown?: (
+    services: Services,
+    conversationId: string,
+    envelope: Envelope,
+  ) => boolean;
   /** The envelope fields to add at send time. */
   completeEnvelope?: (
     services: Services,

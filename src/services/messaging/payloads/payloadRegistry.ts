@@ -112,6 +112,11 @@ export function createPayloadRegistry<Services>(
         payload,
       ),
 
+    isAlwaysShown: (conversationId: string, envelope: Envelope) =>
+      envelopeRules.some(rule =>
+        rule.isAlwaysShown?.(getServices(), conversationId, envelope),
+      ),
+
     completeEnvelope: (conversationId: string, draft: ContentDraft): Envelope =>
       Object.assign(
         {},

@@ -327,6 +327,7 @@ export function startOutboxSender(services: OutboxSenderDependencies): void {
     if (
       item &&
       isContentPayload(item.payload) &&
+      !services.payloads.isUnrestricted(item.payload) &&
       isPostingRestricted(services, conversationId, userId)
     ) {
       outbox.updateItem(item, { failure: 'announcements_only' });
