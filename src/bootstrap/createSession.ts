@@ -164,6 +164,12 @@ export function createSession(
   const tasks = createTasks(services);
   const handovers = createHandovers({ ...services, tasks });
   const groupCodes = createGroupCodes(services);
+  const joinRequests = createJoinRequests({
+    ...services,
+    approvals,
+    groupCodes,
+    groups,
+  });
   const sharedState = createSharedState(services);
   startStatusChangeTracking(services);
   startStatusConfirmation(services);
@@ -196,19 +202,14 @@ export function createSession(
     approvals,
     keyMismatchProjection: startKeyMismatchTracking(services),
     groupCodes,
-    joinRequests: createJoinRequests({
-      ...services,
-      approvals,
-      groupCodes,
-      groups,
-    }),
+    joinRequests,
     teams: createTeams(services),
     media: createMedia(services),
     documents: createDocuments(services),
     voiceNotes: createVoiceNotes(services),
     textPages: createTextPages(services),
     notifications: createNotifications(
-      { ...services, tasks, handovers, approvals, urgency },
+      { ...services, tasks, handovers, joinRequests, approvals, urgency },
       createFormatter(() => session),
     ),
     conversationDeletion: createConversationDeletion(services, urgency, tasks),

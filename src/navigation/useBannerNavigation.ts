@@ -54,6 +54,8 @@ export function useBannerNavigation(
           screen: pendingTarget ? 'Contacts' : 'Chats',
         }),
       );
+    } else if (pendingTarget === 'joinRequests') {
+      navigationRef.navigate('JoinRequests', {});
     } else if (pendingTarget === 'tasks') {
       navigationRef.navigate('Tasks');
     } else if (isEqual(pendingTarget, getRouteTimeline(navigationRef))) {

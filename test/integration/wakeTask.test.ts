@@ -1,4 +1,6 @@
+import { DAY_MS } from '@wardline/protocol';
 import type { HeadlessDevice } from '../../dev/headless/headlessDevice';
+import { createGroup } from '../../dev/headless/scenarios';
 import { revokeDevice } from '../../server/src/accounts/operatorService';
 import { setUpTestDevices } from '../support/testDevices';
 import { waitUntil } from '../support/waitUntil';
@@ -60,6 +62,43 @@ test('a connection request and an admission to a group wake a closed app', async
     'incoming',
   );
   expect(alice.session.conversations.isMember(groupId)).toBe(true);
+});
+
+test("a join request notifies only the code's creator, whose app is closed, until it is decided", async () => {
+  const { alice, bob } = await createPair();
+  const carol = await createDevice('Carol');
+  const groupId = await createGroup(alice, 'Ward 7', [bob]);
+  await alice.session.groups.promoteMember(groupId, bob.userId);
+  const { code } = await alice.session.groupCodes.createCode({
+    conversationIds: [groupId],
+    lifetimeMs: DAY_MS,
+    maxUseCount: 10,
+    placementEndsAt: null,
+  });
+  const findNotification = ({ platform }) =>
+    platform.systemNotifications
+      .getState()
+      .notifications.find(({ id }) => id === 'joinRequests');
+  await closeScreens(alice);
+
+  await carol.session.groupCodes.redeemCode(code);
+  await waitUntil(() => findNotification(alice));
+  await waitForTaskEnd(alice);
+  const request = await bob.waitUntil(
+    ({ joinRequests }) => joinRequests.listRequests()[0],
+  );
+  await bob.session.notifications.syncSystemAlerts();
+  expect(findNotification(bob)).toBeUndefined();
+
+  alice.setOnline(false);
+  await alice.restartApp();
+  await alice.session.notifications.syncSystemAlerts();
+  expect(findNotification(alice).body).toBe(
+    'Someone is waiting to join your group',
+  );
+  alice.setOnline(true);
+  await bob.session.joinRequests.approveRequests([request]);
+  await waitUntil(() => !findNotification(alice));
 });
 
 test('screens and a wake task share one session, in either order', async () => {

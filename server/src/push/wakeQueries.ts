@@ -6,6 +6,7 @@ import {
   matchUrgencyRestriction,
 } from '../conversations/alertConditions';
 import type { Database } from '../database/types';
+import { JOIN_REQUEST_LIFETIME_MS } from '../joinRequests/joinRequestRepository';
 import { getDate } from '../runtime/clock';
 
 type QueryContext = Pick<ServerContext, 'clock' | 'database'>;
@@ -84,15 +85,21 @@ export function findUndeliveredWakes(
   );
 }
 
-/** For each of `userIds` with a pending connection request, the time of the latest. */
+/** For each of `userIds` with a pending connection request, or join request under its code, the time of the latest. */
 export async function findLatestRequests(
   database: Database,
   userIds: readonly string[],
 ) {
   const { rows } = await sql<{ userId: string; requestedAt: Date }>`
     select addressee_id as "userId", max(created_at) as "requestedAt"
-    from connections
-    where addressee_id = any(${userIds}::uuid[]) and state = 'pending'
+    from (
+      select addressee_id, requester_id, created_at from connections where state = 'pending'
+      union all
+      select creator_id, user_id, request.expires_at - ${JOIN_REQUEST_LIFETIME_MS} * interval '1 millisecond'
+      from group_codes join join_requests as request on code_id = id
+      where not is_declined and not is_revoked
+    ) as pending
+    where addressee_id = any(${userIds}::uuid[])
       and not exists (select from blocks where blocker_id = addressee_id and blocked_id = requester_id)
     group by addressee_id
   `.execute(database);

@@ -59,7 +59,7 @@ export function createWakeService(
       }
     },
 
-    handleContactsChange(userId: string): void {
+    handleRequestsChange(userId: string): void {
       if (pushSender.canReachUser(userId)) {
         requestQueue.enqueue(userId);
       }

@@ -105,9 +105,8 @@ export async function startSignalHandling(
         case 'receipts_changed':
           return items.forEach(change => receiptQueue.enqueue(change));
         case 'contacts_changed':
-          items.forEach(wakeService.handleContactsChange);
-          return items.forEach(userId => pushChange(type, userId));
         case 'join_requests_changed':
+          items.forEach(wakeService.handleRequestsChange);
           return items.forEach(userId => pushChange(type, userId));
         case 'pages_changed':
           return items.forEach(pushPagesChanged);

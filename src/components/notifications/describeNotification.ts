@@ -19,6 +19,9 @@ function describeEvent(
   if (content.kind === 'taskNotices') {
     return t('tasks.alerts.changed');
   }
+  if (content.kind === 'joinRequests') {
+    return t('notifications.joinRequests');
+  }
   if (content.kind === 'requests') {
     const { requestCount: count, previewUserIds } = content;
     return previewUserIds.length > 0

@@ -14,6 +14,7 @@ export const notifications = {
   requests_other: '{{count}} connection requests',
   requestsFrom_one: '{{people}} wants to connect',
   requestsFrom_other: '{{people}} want to connect',
+  joinRequests: 'Someone is waiting to join your group',
   addedToGroup: 'You were added to a group',
   addedToGroupBy: '{{name, isolate}} added you to {{chatTitle, isolate}}',
   reminder: 'An urgent message is waiting for you to acknowledge it',

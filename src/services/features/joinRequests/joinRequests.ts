@@ -8,6 +8,7 @@ import {
   SECOND_MS,
 } from '@wardline/protocol';
 import type { CancelTimer } from '../../../platform';
+import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
 import { createRetryingTask } from '../../infrastructure/socket/retryingTask';
 import type { LogServices } from '../../messaging/log/logServices';
 import { getGroupStatus } from '../groups/groupMembers';
@@ -46,6 +47,7 @@ export function createJoinRequests(services: JoinRequestsDependencies) {
     services.changeTracker.createSignal<RouteOutput<'listJoinRequests'> | null>(
       null,
     );
+  const refreshes = createEventChannel();
   let cancelPlacementTimer: CancelTimer | null = null;
 
   const refreshRequests = createRetryingTask(services, async () => {
@@ -60,6 +62,7 @@ export function createJoinRequests(services: JoinRequestsDependencies) {
         Math.min(DAY_MS, Math.max(SECOND_MS, delayMs)),
       );
     }
+    refreshes.emitEvent();
   });
   socket.onFrame(['ready', 'join_requests_changed'], refreshRequests);
 
@@ -114,6 +117,7 @@ export function createJoinRequests(services: JoinRequestsDependencies) {
     refreshRequests,
     approveRequests,
     listEndedPlacements,
+    onRequestsRefresh: refreshes.addListener,
     isLoaded: () => list.get() !== null,
     listOwnRequests: () => list.get()?.ownRequests ?? [],
 

@@ -7,11 +7,15 @@ import type {
   MessageRef,
   TimelineEntry,
 } from '../../messaging/model/types';
-import type { MessagingServices } from '../../messaging/services/messagingServices';
 import type { NoticeRef } from '../tasks/taskNotices';
-import { findInviterId } from './alertRules';
+import {
+  type AlertServices,
+  findInviterId,
+  listAlertingJoinRequestIds,
+} from './alertRules';
 
 export const REQUESTS_NOTIFICATION_ID = 'requests';
+export const JOIN_REQUESTS_NOTIFICATION_ID = 'joinRequests';
 /** Also the first segment of the ids of scheduled notifications. */
 export const TASKS_NOTIFICATION_ID = 'tasks';
 export const MAX_ALERTS_PER_NOTIFICATION = 5;
@@ -23,11 +27,12 @@ type AlertSource = Readonly<
   | { kind: 'admission'; conversationId: string; userId: string }
   | ({ kind: 'taskNotice' } & NoticeRef)
   | { kind: 'request'; userId: string }
+  | { kind: 'joinRequests' }
 >;
 
 export interface StoredAlert {
   readonly alertId: string;
-  /** A timeline id, `TASKS_NOTIFICATION_ID` or `REQUESTS_NOTIFICATION_ID`. */
+  /** A timeline id, or one of the `…_NOTIFICATION_ID` constants. */
   readonly notificationId: string;
   readonly source: AlertSource;
   /** `repeating`: announced, and a reason for the reminder. */
@@ -40,6 +45,12 @@ export const alertIndexTables = {
     version: 1,
     scope: 'device',
     isIncremental: true,
+    defaultValue: [],
+  }),
+  alertedJoinRequestIds: defineTable<readonly string[]>({
+    name: 'alertedJoinRequestIds',
+    version: 1,
+    scope: 'device',
     defaultValue: [],
   }),
   alertedConnectionIds: defineTable<readonly string[]>({
@@ -56,14 +67,17 @@ export const alertIndexTables = {
  */
 export function createAlertIndex(
   services: Pick<
-    MessagingServices,
-    'changeTracker' | 'contacts' | 'store' | 'userId'
+    AlertServices,
+    'changeTracker' | 'contacts' | 'joinRequests' | 'store' | 'userId'
   >,
 ) {
   const { store, contacts } = services;
   const alerts = store.openRecord(alertIndexTables.alerts);
   const alertedConnectionIds = store.openRecord(
     alertIndexTables.alertedConnectionIds,
+  );
+  const alertedJoinRequestIds = store.openRecord(
+    alertIndexTables.alertedJoinRequestIds,
   );
   /** The changes that a full disk has rejected, by `alertId`. Null is a removal. */
   const unsavedChanges = services.changeTracker.createSignal<
@@ -134,6 +148,21 @@ export function createAlertIndex(
       }
       alertedConnectionIds.set(requests.map(request => request.connectionId));
     });
+  });
+
+  services.joinRequests.onRequestsRefresh(() => {
+    const requestIds = listAlertingJoinRequestIds(services);
+    const alertedIds = new Set(alertedJoinRequestIds.get());
+    if (requestIds.some(requestId => !alertedIds.has(requestId))) {
+      store.runTransaction(() => {
+        addAlert({
+          alertId: JOIN_REQUESTS_NOTIFICATION_ID,
+          notificationId: JOIN_REQUESTS_NOTIFICATION_ID,
+          source: { kind: 'joinRequests' },
+        });
+        alertedJoinRequestIds.set(requestIds);
+      });
+    }
   });
 
   return {

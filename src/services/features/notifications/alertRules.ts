@@ -11,12 +11,17 @@ import {
 } from '../../messaging/timeline/projections';
 import type { createApprovals } from '../groups/approvals';
 import type { Handovers } from '../handovers/handovers';
+import type { JoinRequests } from '../joinRequests/joinRequests';
 import type { Tasks } from '../tasks/tasks';
 import type { createUrgency } from '../urgency/urgency';
 
 export interface AlertServices extends MessagingServices {
   readonly tasks: Pick<Tasks, 'getOwnerId' | 'listOpenTasks' | 'notices'>;
   readonly handovers: Pick<Handovers, 'listPendingBatches'>;
+  readonly joinRequests: Pick<
+    JoinRequests,
+    'isLoaded' | 'listRequests' | 'onRequestsRefresh' | 'refreshRequests'
+  >;
   readonly approvals: Pick<
     ReturnType<typeof createApprovals>,
     'listGroupOnlyRequests'
@@ -75,6 +80,17 @@ export function findInviterId(
     (notice?.kind === 'members_added' && notice.userIds.includes(userId))
     ? notice.actorId
     : null;
+}
+
+/** Only a code's creator is alerted, because only that device can verify the request. */
+export function listAlertingJoinRequestIds({
+  joinRequests,
+  userId,
+}: Pick<AlertServices, 'joinRequests' | 'userId'>): string[] {
+  return joinRequests
+    .listRequests()
+    .filter(request => request.code?.creatorId === userId)
+    .map(request => request.requestId);
 }
 
 /** Conversations with an unacknowledged urgent message, and unread conversations, muted ones only for a mention. */

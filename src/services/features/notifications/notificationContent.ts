@@ -6,11 +6,16 @@ import type {
 import { isUrgent } from '../../messaging/model/messageContent';
 import type { MessageEntry } from '../../messaging/model/types';
 import { MAX_ALERTS_PER_NOTIFICATION, type StoredAlert } from './alertIndex';
-import { findAlertingMessage, type AlertServices } from './alertRules';
+import {
+  findAlertingMessage,
+  listAlertingJoinRequestIds,
+  type AlertServices,
+} from './alertRules';
 
 /** Each `preview…` field is empty unless `areSystemPreviewsEnabled` is set. */
 export type NotificationContent = Readonly<
   | { kind: 'taskNotices' }
+  | { kind: 'joinRequests' }
   | {
       kind: 'messages';
       messageCount: number;
@@ -49,7 +54,14 @@ export interface NotificationFormatter {
 
 export type ContentServices = Pick<
   AlertServices,
-  'contacts' | 'conversations' | 'logSync' | 'socket' | 'timelines' | 'unread'
+  | 'contacts'
+  | 'conversations'
+  | 'joinRequests'
+  | 'logSync'
+  | 'socket'
+  | 'timelines'
+  | 'unread'
+  | 'userId'
 >;
 
 /** Whether the cause of `alert` still needs the user's attention. */
@@ -76,6 +88,11 @@ export function isAlertCurrent(
       );
     case 'request':
       return contacts.getContact(source.userId)?.state === 'incoming';
+    case 'joinRequests':
+      return (
+        !services.joinRequests.isLoaded() ||
+        listAlertingJoinRequestIds(services).length > 0
+      );
   }
 }
 
@@ -96,6 +113,9 @@ export function getNotificationContent(
       requestCount: userIds.length,
       previewUserIds: areSystemPreviewsEnabled ? userIds : [],
     };
+  }
+  if (firstSource?.kind === 'joinRequests') {
+    return firstSource;
   }
   if (firstSource?.kind === 'taskNotice') {
     return { kind: 'taskNotices' };

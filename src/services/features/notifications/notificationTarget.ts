@@ -1,10 +1,15 @@
 import type { TimelineRef } from '../../messaging/model/types';
-import { REQUESTS_NOTIFICATION_ID, TASKS_NOTIFICATION_ID } from './alertIndex';
+import {
+  JOIN_REQUESTS_NOTIFICATION_ID,
+  REQUESTS_NOTIFICATION_ID,
+  TASKS_NOTIFICATION_ID,
+} from './alertIndex';
 import type { AlertServices } from './alertRules';
 import { REMINDER_ID } from './systemAlerts';
 
 /** What a tap on a banner or notification opens. Null is the conversation list. */
-export type NotificationTarget = TimelineRef | 'requests' | 'tasks' | null;
+export type NotificationTarget =
+  TimelineRef | 'requests' | 'joinRequests' | 'tasks' | null;
 
 export function getNotificationTarget(
   {
@@ -16,6 +21,9 @@ export function getNotificationTarget(
 ): NotificationTarget {
   if (notificationId === REQUESTS_NOTIFICATION_ID) {
     return 'requests';
+  }
+  if (notificationId === JOIN_REQUESTS_NOTIFICATION_ID) {
+    return 'joinRequests';
   }
   if (notificationId.split('/')[0] === TASKS_NOTIFICATION_ID) {
     return 'tasks';

@@ -5,7 +5,7 @@ import {
 } from '@wardline/protocol';
 import { createRetryingTask } from '../../infrastructure/socket/retryingTask';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
-import type { MessagingServices } from '../../messaging/services/messagingServices';
+import type { AlertServices } from './alertRules';
 
 /** How long a wake task outlasts its sync, so that batched notifications are posted and receipts are sent. */
 const WAKE_GRACE_PERIOD_MS = SECOND_MS;
@@ -21,11 +21,12 @@ export const pushWakesTables = {
 };
 
 type PushWakesDependencies = Pick<
-  MessagingServices,
+  AlertServices,
   | 'api'
   | 'config'
   | 'contacts'
   | 'conversations'
+  | 'joinRequests'
   | 'logSync'
   | 'platform'
   | 'scheduler'
@@ -83,7 +84,11 @@ export function startPushWakes(
   async function syncAfterWake(conversationId: string | null): Promise<void> {
     await waitForResponsiveSocket();
     if (conversationId === null) {
-      await Promise.all([services.contacts.refreshContacts(), registerToken()]);
+      await Promise.all([
+        services.contacts.refreshContacts(),
+        services.joinRequests.refreshRequests(),
+        registerToken(),
+      ]);
     } else {
       await logSync.waitUntilSynced(conversationId);
       // The payload is unauthenticated, and a sync of an unknown conversation would be retried forever.
