@@ -15,7 +15,13 @@ import {
   getPerson,
 } from '../services/features/groups/groupMembers';
 import { spacing } from '../theme';
-import { EmptyState, Notice, Screen, StackHeader } from '../ui';
+import {
+  EmptyState,
+  Notice,
+  Screen,
+  StackHeader,
+  useConfirmation,
+} from '../ui';
 
 export function PlacementEndScreen({
   navigation,
@@ -23,6 +29,7 @@ export function PlacementEndScreen({
 }: MainScreenProps<'PlacementEnd'>) {
   const { placementId } = route.params;
   const { joinRequests } = useSession();
+  const requestConfirmation = useConfirmation();
   const { people, groups } = useLiveQuery(
     session => {
       const placement = session.joinRequests
@@ -56,6 +63,15 @@ export function PlacementEndScreen({
     onError: failure => showErrorIfClosed(navigation, failure),
   });
 
+  async function keepEveryone(): Promise<void> {
+    const confirmation = t('joinRequests.placement.keepConfirmation', {
+      returnObjects: true,
+    });
+    if (await requestConfirmation(confirmation)) {
+      mutate([]);
+    }
+  }
+
   return (
     <Screen testID="placement-end-screen">
       <StackHeader
@@ -71,7 +87,7 @@ export function PlacementEndScreen({
               action={{
                 label: t('joinRequests.placement.keepAll'),
                 isDisabled: isPending,
-                onPress: () => mutate([]),
+                onPress: keepEveryone,
               }}
               style={styles.notice}
             />

@@ -84,6 +84,12 @@ test.describe('REGISTRATION_POLICY=invited', () => {
     await getCodeInput(device).fill(
       await server.waitForCode(await requestCode(device)),
     );
+    await device.page.evaluate(() =>
+      window.wardline.platform.incomingLinks.openLink(
+        `wardline://join#${'A'.repeat(28)}`,
+      ),
+    );
+    await expect(device.getVisibleText('isn’t an invite')).toBeVisible();
     await expect(
       device.getVisibleText(/No colleague to invite you.*IT desk/),
     ).toBeVisible();
@@ -99,6 +105,8 @@ test.describe('REGISTRATION_POLICY=invited', () => {
     await inviteInput.press('Enter');
     await submitProfile(device, 'Alice Okafor');
     await choosePinCode(device);
+    await expect(device.getVisibleText('doesn’t match a group')).toBeVisible();
+    await device.getButton('Back').click();
     await device.page.getByRole('tab', { name: 'Contacts' }).click();
     await expect(device.getVisibleText('Bob Reyes').first()).toBeVisible();
 

@@ -176,6 +176,16 @@ test('teams: a link that is opened before registration survives a restart and op
   await field.pressSequentially(code.slice(-1));
   await expect(device.getVisibleText('has been revoked')).toBeVisible();
   await expectAccessible(device.page);
+
+  const nextCode = await createCode(alice, conversationId);
+  await device.restart();
+  await expect(device.getButton('1')).toBeVisible();
+  await device.page.evaluate(
+    url => window.wardline.platform.incomingLinks.openLink(url),
+    `wardline://join#${nextCode.code}`,
+  );
+  await device.enterPinCode();
+  await expect(device.getButton('Ask to join')).toBeVisible();
 });
 
 test('teams: an admin describes the group, restricts posting, adds a second admin and steps down', async ({
@@ -248,8 +258,14 @@ test.describe(() => {
     await expectAccessible(device.page);
     await getListRow(device, 'Placement ended').click();
     await expectAccessible(device.page);
+    await device.getButton('Keep everyone').click();
+    await expectAccessible(device.page);
+    await confirmInSheet(device, 'Cancel');
     await device.getButton('Remove 2 members').click();
-    await getListRow(device, '1 person wants to join').click();
+    await expect(getListRow(device, '1 person wants to join')).toBeVisible();
+    await device.page.evaluate(() =>
+      window.wardline.tapNotification('joinRequests'),
+    );
     await expect(
       device.getVisibleText(/You knew this number as .?Carol Núñez/),
     ).toBeVisible();

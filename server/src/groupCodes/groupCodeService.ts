@@ -39,7 +39,7 @@ export async function queryGroupCodes(
   return rows;
 }
 
-/** A repeated `codeId` returns the stored code unchanged. */
+/** A code expires with its placement at the latest. A repeated `codeId` returns the stored code unchanged. */
 export function createGroupCode(
   context: ServiceContext,
   session: Session,
@@ -47,9 +47,13 @@ export function createGroupCode(
 ): Promise<GroupCodeState> {
   const { clock } = context;
   const { userId } = session;
-  const { codeId, lifetimeMs, placementEndsAt } = input;
+  const { codeId, placementEndsAt } = input;
   const conversationIds = [...new Set(input.conversationIds)];
-  if (placementEndsAt !== null && placementEndsAt <= clock.getWallTimeMs()) {
+  const lifetimeMs = Math.min(
+    input.lifetimeMs,
+    (placementEndsAt ?? Infinity) - clock.getWallTimeMs(),
+  );
+  if (lifetimeMs <= 0) {
     throw new ProtocolError(
       'invalid_request',
       'placementEndsAt: expected a future time',

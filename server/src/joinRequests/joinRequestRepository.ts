@@ -90,7 +90,10 @@ export async function saveJoinRequest(
   await notifyJoinRequestsChanged(transaction, chains, [userId]);
 }
 
-/** Replaces what earlier memberships of `userIds` left behind with the placement and team choice of their requests. */
+/**
+ * Replaces what earlier memberships of `userIds` left behind with the placement and team choice of their requests. In
+ * the code's other groups, its placement replaces one that ends earlier.
+ */
 async function completeJoinRequests(
   transaction: DatabaseTransaction,
   chain: ChainState,
@@ -108,6 +111,12 @@ async function completeJoinRequests(
         select conversation_id, user_id, code_id, placement_ends_at
         from completed join group_codes on group_codes.id = code_id
         where placement_ends_at is not null and not is_declined
+      ),
+      extended_placements as (
+        update placements set placement_id = code_id, ends_at = placement_ends_at
+        from completed join group_codes on group_codes.id = code_id
+        where placements.user_id = completed.user_id and placements.conversation_id = any(conversation_ids)
+          and ends_at < placement_ends_at and not is_declined
       ),
       inserted_choices as (
         insert into team_choices (conversation_id, user_id, is_opted_in)

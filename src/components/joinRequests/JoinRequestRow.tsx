@@ -1,5 +1,6 @@
 import type { Profile } from '@wardline/protocol';
 import { StyleSheet, View } from 'react-native';
+import type { ScreenSession } from '../../bootstrap/screenServices';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
 import type { AssessedJoinRequest } from '../../services/features/joinRequests/assessJoinRequest';
@@ -17,6 +18,19 @@ interface JoinRequestRowProps {
   decisions: JoinDecisions;
 }
 
+function getWarningTitle(
+  { names, profiles }: ScreenSession,
+  { code, status, userId }: AssessedJoinRequest,
+): string | undefined {
+  if (status === 'other_admin' && code) {
+    const name = names.getPersonName(code.creatorId);
+    return t('joinRequests.own.codeFrom', { name });
+  }
+  return status === 'unconfirmed_key' && profiles.getProfile(userId)
+    ? t('joinRequests.knownAs', { name: names.getPersonName(userId) })
+    : undefined;
+}
+
 export function JoinRequestRow({
   request,
   listedProfiles,
@@ -25,12 +39,12 @@ export function JoinRequestRow({
   const { userId, identityPublicKey, profile, status } = request;
   const styles = useStyles();
   const isKeyUnconfirmed = status === 'unconfirmed_key';
-  const { name, storedName } = useLiveQuery(
-    ({ names, profiles }) => ({
-      name: names.getProfileName(profile, listedProfiles),
-      storedName: profiles.getProfile(userId) && names.getPersonName(userId),
+  const { name, warningTitle } = useLiveQuery(
+    session => ({
+      name: session.names.getProfileName(request.profile, listedProfiles),
+      warningTitle: getWarningTitle(session, request),
     }),
-    [listedProfiles, profile, userId],
+    [listedProfiles, request],
   );
   return (
     <View style={styles.row} testID="join-request">
@@ -44,11 +58,7 @@ export function JoinRequestRow({
         {status !== 'verified' && status !== 'open' && (
           <Notice
             tone="warning"
-            title={
-              isKeyUnconfirmed && storedName
-                ? t('joinRequests.knownAs', { name: storedName })
-                : undefined
-            }
+            title={warningTitle}
             text={t(`joinRequests.warnings.${status}`)}
           />
         )}

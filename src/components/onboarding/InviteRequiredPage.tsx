@@ -1,4 +1,5 @@
 import { hasErrorCode } from '@wardline/protocol';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { t } from '../../i18n';
 import { getErrorText } from '../../i18n/getErrorText';
 import { Button, FormPage, Notice, TextField } from '../../ui';
@@ -16,6 +17,7 @@ export function InviteRequiredPage({
   onBack,
 }: InviteRequiredPageProps) {
   const { error, isPending, submitInviteCode, clearError } = verification;
+  const hasGroupLink = useAppSelector(state => !!state.groupLink.pendingUrl);
   const { fieldProps, submitCode } = useInviteCodeField({
     errorText:
       error && !hasErrorCode(error, 'registration_blocked')
@@ -41,6 +43,7 @@ export function InviteRequiredPage({
       }
     >
       <TextField {...fieldProps} />
+      {hasGroupLink && <Notice text={t('groupCodes.linkNeedsInvite')} />}
       <Notice text={t('codeEntry.inviteAdvice')} />
     </FormPage>
   );

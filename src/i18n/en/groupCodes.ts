@@ -63,5 +63,7 @@ export const groupCodes = {
   groupFull: 'Group is full. Ask its admin to make room, then try again.',
   ask: 'Ask to join',
   askSuccess: 'Request sent',
+  linkNeedsInvite:
+    'Your group link is saved, but isn’t an invite. Ask whoever sent it for an invite code.',
   linkSaved: 'Your group link is saved. Register, and you can ask to join.',
 } as const;

@@ -71,6 +71,11 @@ export const joinRequests = {
     explanation:
       'Removes the selected people from {{groups}}. Anyone you untick stays.',
     keepAll: 'Keep everyone',
+    keepConfirmation: {
+      title: 'Keep everyone in these groups?',
+      body: 'They go on reading new messages, and no admin is asked about them again.',
+      confirmLabel: 'Keep everyone',
+    },
     keepSuccess: 'Everyone stays',
     emptyTitle: 'Nobody is left to remove',
   },

@@ -265,6 +265,38 @@ test('a group fills with the oldest requests, and the others remain without a co
   expect(alice.session.contacts.listContacts()).toHaveLength(499);
 });
 
+test('a member who starts the next placement is not offered for removal from a group that both cover', async () => {
+  const alice = await createMember('Alice');
+  const sharedId = await createGroup(alice, 'Juniors', []);
+  const { clock } = getServer();
+  async function createPlacement(title, dayCount) {
+    const wardId = await createGroup(alice, title, []);
+    const code = await createCode(alice, [sharedId, wardId], {
+      placementEndsAt: clock.getWallTimeMs() + dayCount * DAY_MS,
+    });
+    return { ...code, wardId };
+  }
+  const first = await createPlacement('Cardiology', 1);
+  const dan = await createRequester('Dan', first);
+  const eve = await createRequester('Eve', first);
+  await approveAll(alice);
+  const second = await createPlacement('Surgery', 2);
+  await dan.session.groupCodes.redeemCode(second.code);
+  await approveAll(alice);
+
+  clock.advanceTime(DAY_MS);
+  await loadRequests(alice);
+  const [{ groups }] = alice.session.joinRequests.listEndedPlacements();
+  expect(
+    Object.fromEntries(
+      groups.map(group => [group.conversationId, new Set(group.userIds)]),
+    ),
+  ).toEqual({
+    [sharedId]: new Set([eve.userId]),
+    [first.wardId]: new Set([dan.userId, eve.userId]),
+  });
+});
+
 test("a placement's end offers every admin its removals, and those who are kept are not offered again", async () => {
   const { alice, bob, conversationId } = await createThreeMemberGroup();
   await alice.session.groups.promoteMember(conversationId, bob.userId);

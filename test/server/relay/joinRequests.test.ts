@@ -91,6 +91,15 @@ describe('group codes', () => {
     );
   });
 
+  test('a code expires when its placement ends', async () => {
+    const { stranger, code } = await createScenario(1, {
+      placementEndsAt: server.clock.getWallTimeMs() + HOUR_MS,
+    });
+    await stranger.callRoute('previewGroupCode', code);
+    server.clock.advanceTime(2 * HOUR_MS);
+    await expectUnusableCode(stranger, code, 'group_code_expired');
+  });
+
   test('concurrent redemptions never exceed maxUseCount', async () => {
     const { admin, code } = await createScenario(1, { maxUseCount: 2 });
     const results = await Promise.allSettled(
