@@ -1,4 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wardline/protocol';
+import { payloadTexts } from '../../../dev/headless/payloadTexts';
+import { describeMessage } from '../../../src/components/notifications/describeBanner';
 import { pinMessage } from '../../../src/services/features/pinnedMessages/pinnedMessages';
 import { listNotices, reconnectDevice } from '../groups/support';
 import { dumpRecords } from '../messaging/support';
@@ -143,6 +145,33 @@ describe('a device that was offline for 100 days', () => {
     bob.setOnline(false);
     bob.platform.clock.advanceTime(DAY_MS + 2 * MINUTE_MS);
     await bob.waitUntil(() => !bob.listTexts(conversationId).includes('Back'));
+  });
+
+  test('shows one notice for the messages of several epochs, and marks an earlier message’s notification', async () => {
+    const ward = await createWard();
+    const { alice, bob, conversationId } = ward;
+    const getEpoch = () =>
+      alice.session.conversations.chains.get(conversationId).epoch;
+    const { messageId } = await alice.sendText(conversationId, '50 mg');
+    await ward.runWhileOffline(bob, async () => {
+      for (const text of ['1', '2', '3']) {
+        const previousEpoch = getEpoch();
+        getServer().clock.advanceTime(8 * DAY_MS);
+        await reconnectDevice(alice);
+        await alice.sendText(conversationId, text);
+        await alice.waitUntil(() => getEpoch() > previousEpoch);
+      }
+    });
+
+    expect(
+      listNotices(bob, conversationId).filter(
+        notice => notice.kind === 'messages_missed',
+      ),
+    ).toEqual([{ kind: 'messages_missed', messageCount: 3 }]);
+    const message = ward.findMessage(bob, messageId);
+    expect(describeMessage(message, bob.session, payloadTexts, null)).toBe(
+      'Possibly out of date · 50 mg',
+    );
   });
 
   test('downgrades no urgent message before the response', async () => {

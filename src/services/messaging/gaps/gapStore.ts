@@ -120,6 +120,31 @@ export function createGapStore({
     });
   }
 
+  /** Key rotations divide a long absence into many runs of missed messages, which share one notice. Returns its index. */
+  function addGapNotice(
+    timeline: TimelineRef,
+    endedAt: number,
+    notice: GapNotice,
+  ): number {
+    const lastIndex = timelines.getLength(timeline) - 1;
+    const lastEntry = timelines.getEntry(timeline, lastIndex);
+    if (
+      notice.kind !== 'messages_missed' ||
+      lastEntry?.type !== 'notice' ||
+      lastEntry.notice.kind !== notice.kind ||
+      timelines.isErased(timeline, lastIndex)
+    ) {
+      return timelines.appendNotice(timeline, endedAt, notice);
+    }
+    const messageCount = lastEntry.notice.messageCount + notice.messageCount;
+    timelines.runWithIndexChooser(
+      () => lastIndex,
+      () =>
+        timelines.appendNotice(timeline, endedAt, { ...notice, messageCount }),
+    );
+    return lastIndex;
+  }
+
   function isEntryOutOfDate(message: MessageEntry): boolean {
     const { conversationId, content, position, restatedAt } = message;
     if (message.isUnconfirmedCopy && !restatedAt) {
@@ -202,7 +227,7 @@ export function createGapStore({
         threads.listThreads(conversationId).forEach(markThread);
         updateTimelineState(mainTimeline, {
           isStateOutOfDate: true,
-          noticeIndex: timelines.appendNotice(mainTimeline, endedAt, notice),
+          noticeIndex: addGapNotice(mainTimeline, endedAt, notice),
         });
         recordedGaps.emitEvent({ conversationId, reason: notice.kind });
       }
