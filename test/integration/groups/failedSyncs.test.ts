@@ -1,4 +1,5 @@
-import { setUpGroupTests } from './support';
+import { waitUntil } from '../../support/waitUntil';
+import { reconnectDevice, setUpGroupTests } from './support';
 
 const { createMember, createThreeMemberGroup } = setUpGroupTests();
 
@@ -62,4 +63,26 @@ test("a new key is not confirmed before the conversations that the colleague's o
 
   expect(alice.listTexts(directId)).toEqual(['from the old phone']);
   expect(alice.session.composer.getSendRestriction(directId)).toBeNull();
+});
+
+test('an event that is pushed without a ready frame waits for a sync', async () => {
+  const { alice, bob, conversationId } = await createThreeMemberGroup();
+  const { interceptor } = bob;
+  interceptor.mapServerFrame = frame => (frame.type === 'ready' ? null : frame);
+  interceptor.serverFrames.length = 0;
+  bob.setOnline(false);
+  bob.setOnline(true);
+  await waitUntil(() =>
+    interceptor.serverFrames.some(frame => frame.type === 'ready'),
+  );
+  const { messageId } = await alice.sendText(conversationId, 'Bed 4');
+  await waitUntil(() =>
+    interceptor.serverFrames.some(frame => frame.messageId === messageId),
+  );
+  await alice.syncConversation(conversationId);
+  expect(bob.listTexts(conversationId)).toEqual([]);
+
+  interceptor.mapServerFrame = frame => frame;
+  await reconnectDevice(bob);
+  expect(bob.listTexts(conversationId)).toEqual(['Bed 4']);
 });

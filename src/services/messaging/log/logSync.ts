@@ -293,6 +293,10 @@ export function createLogSync(
     const events = pushedEvents.get(event.conversationId) ?? [];
     pushedEvents.set(event.conversationId, events);
     events.push(event);
+    // Only the `ready` frame shows whether a restore has given the cursor's sequence to another event.
+    if (!socket.isConnected()) {
+      staleConversationIds.add(event.conversationId);
+    }
     return waitUntilSynced(event.conversationId);
   });
 
