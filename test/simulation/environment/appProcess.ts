@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { HeadlessDevice } from '../../../dev/headless/headlessDevice';
 import type { MemoryDisk, WriteHook } from '../../../dev/standIns/memoryDisk';
@@ -26,6 +27,9 @@ interface AppProcessOptions {
   readonly getWallTimeMs: () => number;
 }
 
+/** Every member verifies the same signatures. */
+const verificationResults = new Map<string, boolean>();
+
 function observeCrypto(
   { clock, keyRecorder }: Environment,
   deviceName: string,
@@ -34,6 +38,16 @@ function observeCrypto(
   const keySealer = keyRecorder.observeKeySealer(deviceName, crypto.keySealer);
   return {
     ...crypto,
+    verifyEd25519(...parameters) {
+      const cacheKey = parameters
+        .map(bytes => hash('sha256', bytes, 'base64'))
+        .join();
+      const isValid =
+        verificationResults.get(cacheKey) ??
+        crypto.verifyEd25519(...parameters);
+      verificationResults.set(cacheKey, isValid);
+      return isValid;
+    },
     // No PIN is ever entered, so the cost of its hash would only slow each registration.
     deriveScrypt: (password, salt, parameters) =>
       clock.trackWork(

@@ -65,7 +65,8 @@ export async function startServerCluster(
 
   function startServer(): void {
     const child = fork(bundlePath, {
-      execArgv: [],
+      // A process lives too briefly for the optimising compilers to repay their cost.
+      execArgv: ['--no-opt', '--no-maglev'],
       // Its own process group keeps Ctrl-C from ending a server before the cleanup does.
       detached: true,
       silent: true,
@@ -73,6 +74,7 @@ export async function startServerCluster(
         ...process.env,
         DATABASE_URL: database.getUrl(),
         MEDIA_DIRECTORY: join(workDirectory, 'media'),
+        NODE_COMPILE_CACHE: join(workDirectory, 'compile-cache'),
         CLOCK_OFFSET_MS: String(clock.getElapsedMs()),
       },
     });

@@ -1,3 +1,4 @@
+import { flushCompileCache } from 'node:module';
 import { startDevServer } from '../../../dev/server/startDevServer';
 import { isDatabaseUnavailable } from '../../../server/src/database/connection';
 import { COMMANDS } from '../../../server/src/operator/commands';
@@ -57,7 +58,11 @@ async function runCommand(
   }
 }
 
-void startingServer.then(({ url }) => sendReport({ type: 'listening', url }));
+void startingServer.then(({ url }) => {
+  // SIGKILL leaves no later chance to write it.
+  flushCompileCache();
+  sendReport({ type: 'listening', url });
+});
 process.on('disconnect', () => process.exit());
 process.on(
   'message',

@@ -38,7 +38,10 @@ function listConfirmedFailures(
   const hasLostThread = request.referencedIds.some(
     id =>
       checker.requestsById.get(id)?.kind === 'case' &&
-      !checker.states.get(request.conversationId)?.findMessage(id),
+      (!checker.states.get(request.conversationId)?.findMessage(id) ||
+        checker.history.requests.some(
+          other => other.kind === 'delete' && other.referencedIds.includes(id),
+        )),
   );
   return [
     wasRemoved && 'not_member',

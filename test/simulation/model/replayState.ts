@@ -47,7 +47,11 @@ function getOrigin(
     senderId,
     position: branchIndex * 2 ** 32 + sequence,
     syncedPosition: branchIndex * 2 ** 32 + syncedSequence,
-    isVoid: isLost || (state.settings.isAnnouncementOnly && !sender?.isAdmin),
+    isVoid:
+      isLost ||
+      (state.settings.isAnnouncementOnly &&
+        !sender?.isAdmin &&
+        isContentPayload(plaintext!.payload)),
     isAdmin: !!sender?.isAdmin,
     isManager: !!sender?.isAdmin || state.kind === 'direct',
     order:
