@@ -179,18 +179,24 @@ export const findMember = (
 ) => members.find(member => member.identityPublicKey === identityPublicKey);
 
 /**
- * The device of an admission's author ended before `member`'s device applied that event. It then needs a connection
- * who vouches for the admission.
+ * Before `member`'s device applied its admission, the author's device ended, or a restore lost the event and perhaps
+ * their connection. The device then needs a connection who vouches for the admission.
  */
 export function isAdmissionPending(
   { branches }: ServerLog,
   { admission }: Member,
   appliedControlBodies: ReadonlyMap<string, number>,
 ): boolean {
-  const isCause = ({ sentAt, control: { action } }: ControlRow) =>
-    action.type === 'suspend_membership' &&
-    action.userId === admission.control.authorId &&
-    sentAt >= admission.sentAt;
+  const isCause = ({
+    body,
+    eventId,
+    sentAt,
+    control: { action },
+  }: ControlRow) =>
+    (body === admission.body && eventId !== admission.eventId) ||
+    (action.type === 'suspend_membership' &&
+      action.userId === admission.control.authorId &&
+      sentAt >= admission.sentAt);
   return (
     !appliedControlBodies.has(admission.body) &&
     branches.some(rows => rows.some(row => row.control && isCause(row)))

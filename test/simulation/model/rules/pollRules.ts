@@ -5,17 +5,20 @@ export const pollRules: Rules = {
     const poll = state.findMessage(targetMessageId);
     if (
       poll &&
-      !poll.isPollClosed &&
+      (!poll.isPollClosed ||
+        poll.voteCounters?.[origin.senderId] === origin.order % 2 ** 32) &&
       state.claimValue(`vote/${targetMessageId}`, origin)
     ) {
       poll.votes = { ...poll.votes, [origin.senderId]: optionIndexes };
     }
   },
 
-  close_poll(state, { targetMessageId }, { senderId, isAdmin }) {
+  /** A repetition after a restore names the votes that preceded the original. */
+  close_poll(state, { targetMessageId, voteCounters }, { senderId, isAdmin }) {
     const poll = state.findMessage(targetMessageId);
-    if (poll && (isAdmin || poll.senderId === senderId)) {
+    if (poll && !poll.isPollClosed && (isAdmin || poll.senderId === senderId)) {
       poll.isPollClosed = true;
+      poll.voteCounters = voteCounters;
     }
   },
 };
