@@ -72,7 +72,7 @@ export function createMessagingServices(
   const draftIndex = createDraftIndex(services);
   const attachmentFiles = createAttachmentFiles(services);
   const attachments = createAttachments(services, attachmentFiles);
-  const sendWithAttachments = createAttachmentSender(
+  const { prepareMessage, sendWithAttachments } = createAttachmentSender(
     services,
     attachmentFiles,
     composer,
@@ -101,7 +101,7 @@ export function createMessagingServices(
       ...services,
       attachmentFiles,
       attachments,
-      sendWithAttachments,
+      prepareMessage,
     }),
     receipts: createReadReceipts(services, attachments),
     drafts: createDrafts(services, draftIndex),

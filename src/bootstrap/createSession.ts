@@ -6,6 +6,7 @@ import { createPreferences } from '../services/account/preferences/preferences';
 import { createPrekeys } from '../services/account/prekeys/prekeys';
 import type { AccountServices } from '../services/account/services/accountServices';
 import { startClaimedNameCorrection } from '../services/features/cases/caseCorrections';
+import { startPostedReplyUpdates } from '../services/features/cases/referrals';
 import { caseEnvelopeRule } from '../services/features/cases/caseEnvelopeRule';
 import { getCaseName } from '../services/features/cases/caseName';
 import {
@@ -177,6 +178,7 @@ export function createSession(
   startUnpinningDeletedMessages(services);
   startConclusionDeletion(services);
   startClaimedNameCorrection(services);
+  startPostedReplyUpdates(services);
   startAlertReporting(services);
   const session: Session = {
     ...services,

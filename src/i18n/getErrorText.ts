@@ -1,5 +1,8 @@
 import { ProtocolError } from '@wardline/protocol';
-import { NetworkError } from '../services/infrastructure/runtime/errors';
+import {
+  NetworkError,
+  SourceChangedError,
+} from '../services/infrastructure/runtime/errors';
 import { t } from './index';
 
 const LIMIT_NAMES = [
@@ -31,6 +34,9 @@ export function getErrorText(error: unknown): string {
     return limitName
       ? t(`errors.limits.${limitName}`)
       : t(`errors.codes.${error.code}`);
+  }
+  if (error instanceof SourceChangedError) {
+    return t('forwarding.sourceChanged');
   }
   return error instanceof NetworkError
     ? t(`errors.network.${error.reason}`)

@@ -9,6 +9,7 @@ import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useSession } from '../hooks/useServices';
 import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/routes/types';
+import { getDefaultCaseNaming } from '../services/features/cases/getDefaultCaseNaming';
 import { getMainTimeline } from '../services/messaging/model/refs';
 import { spacing } from '../theme';
 import { EmptyState, Screen, Sheet, StackHeader } from '../ui';
@@ -17,7 +18,8 @@ export function ForwardScreen({
   navigation,
   route: { params },
 }: MainScreenProps<'Forward'>) {
-  const { forwarder, names } = useSession();
+  const session = useSession();
+  const { forwarder, names } = session;
   const [destinationId, setDestinationId] = useState<string | null>(null);
   const message = useLiveQuery(
     session => session.forwarder.findReadableMessage(params),
@@ -60,9 +62,14 @@ export function ForwardScreen({
       >
         {message && destinationId ? (
           <CopyConfirmation
+            key={destinationId}
             message={message}
             conversationId={destinationId}
-            initialNaming="patient"
+            initialNaming={getDefaultCaseNaming(
+              session,
+              message,
+              destinationId,
+            )}
             submitLabel={t('forwarding.forward')}
             queueCopy={naming =>
               forwarder.forwardMessage(

@@ -1,6 +1,8 @@
 import { queueCase } from '../../dev/headless/clinical';
 import { createEcgJpeg, waitForPhoto } from '../../dev/headless/photos';
 import { syncDevices } from '../../dev/headless/scenarios';
+import { correctCase } from '../../src/services/features/cases/caseCorrections';
+import { takeCase } from '../../src/services/features/cases/caseOwner';
 import { getCaseView } from '../../src/services/features/cases/caseView';
 import { connectDevices, expect, expectAccessible } from './support';
 import {
@@ -94,11 +96,10 @@ test('handover: a specialist’s advice is posted to the original case, and the 
     targetMessageId: adviceId,
     text: correctedAdvice,
   });
-  await expect(getVisibleElement(device, 'source-change-notice')).toContainText(
-    correctedAdvice,
-  );
+  await expect(
+    device.getVisibleText('The original of your copy was corrected'),
+  ).toBeVisible();
   await expectAccessible(page);
-  await device.getButton('Correct copy').click();
   await expect
     .poll(() => bob.listTexts(conversationId, caseRef.caseId))
     .toEqual(['ECG at 02:00', correctedAdvice]);
@@ -114,15 +115,17 @@ test('handover: a specialist’s advice is posted to the original case, and the 
     );
 });
 
-test('clinical: a corrected case keeps its earlier version, and a reply is forwarded with the new bed', async ({
+test('clinical: a case that its new owner corrects keeps its earlier version, and a reply is forwarded with the new bed', async ({
   group: { alice, bob, conversationId },
   openDevice,
 }) => {
   test.slow();
   const directId =
     await alice.session.directConversations.openDirectConversation(bob.userId);
-  const caseRef = await queueCase(alice, conversationId, DETAILS);
-  alice.session.composer.sendText(caseRef, 'Potassium 2.9');
+  const caseRef = await queueCase(bob, conversationId, DETAILS);
+  const replyId = bob.session.composer.sendText(caseRef, 'Potassium 2.9');
+  await syncDevices(conversationId, [alice, bob]);
+  takeCase(alice.session, caseRef);
   await syncDevices(conversationId, [alice, bob]);
   const device = await openDevice(alice, SMALL_DEVICE);
   const { page } = device;
@@ -134,6 +137,13 @@ test('clinical: a corrected case keeps its earlier version, and a reply is forwa
     'Patient reference': 'Bed 7',
     Recommendation: 'Withhold digoxin',
   });
+  correctCase(bob.session, caseRef, {
+    ...getCaseView(bob.session, caseRef).caseMessage!.content.details,
+    background: 'Renal failure',
+  });
+  await expect(page.getByRole('textbox', { name: 'Background' })).toHaveValue(
+    'Renal failure',
+  );
   await expectAccessible(page);
   await device.getButton('Send correction').click();
   await expect(getVisibleElement(device, 'correction-notice')).toContainText(
@@ -144,7 +154,8 @@ test('clinical: a corrected case keeps its earlier version, and a reply is forwa
   await openThread(device, DETAILS.title);
   await device.getButton(/^Corrected/).click();
   await expect(page.getByTestId('message-revision')).toContainText([
-    /Bed 7.*Withhold digoxin/,
+    /Bed 7.*Renal failure.*Withhold digoxin.*Corrected by Alice/,
+    /Bed 4.*Renal failure.*Digoxin second dose/,
     /Bed 4.*Digoxin second dose/,
   ]);
   await expectAccessible(page);
@@ -169,6 +180,22 @@ test('clinical: a corrected case keeps its earlier version, and a reply is forwa
       },
     ]);
   await expect(conversation.getBody('Potassium 2.9')).toBeVisible();
+
+  bob.session.composer.sendAction(conversationId, {
+    kind: 'edit',
+    targetMessageId: replyId,
+    text: 'Potassium 3.9',
+  });
+  await device.getButton('Back').click();
+  await expect(device.getButton(/^Open thread/)).toBeVisible();
+  await device.getButton('Back').click();
+  await openListedConversation(device, 'Bob Osei');
+  await expect(getVisibleElement(device, 'source-change-notice')).toContainText(
+    'Potassium 3.9',
+  );
+  await expectAccessible(page);
+  await device.getButton('Correct copy').click();
+  await expect.poll(() => bob.listTexts(directId)).toEqual(['Potassium 3.9']);
 });
 
 test('clinical: Chats sets availability, and Cases filters by owner and chat and starts a case', async ({

@@ -10,6 +10,7 @@ import {
   CASE_FIELDS,
   correctCase,
   getCaseFormValues,
+  hasUnsentCaseCorrection,
 } from '../../services/features/cases/caseCorrections';
 import {
   type CaseField,
@@ -46,15 +47,25 @@ export function CaseCorrectionForm({
     formName: 'correction',
     sourceMessageId: messageId,
   };
-  const { values, updateValues, hasInput, hasSaveFailed } =
-    useFormDraft<CaseFormValues>({
-      draftRef,
-      getInitialValues: stored => stored ?? getCaseFormValues(content.details),
-      listTexts: fields =>
-        isEqual(parseCaseForm(fields).details, content.details)
-          ? []
-          : Object.values(fields),
-    });
+  // The draft has only the edited fields, so the others follow a colleague's correction.
+  const applyChanges = (fields: Partial<CaseFormValues>) => ({
+    ...getCaseFormValues(content.details),
+    ...fields,
+  });
+  const {
+    values: changes,
+    updateValues,
+    hasInput,
+    hasSaveFailed,
+  } = useFormDraft<Partial<CaseFormValues>>({
+    draftRef,
+    getInitialValues: stored => stored ?? {},
+    listTexts: fields =>
+      isEqual(parseCaseForm(applyChanges(fields)).details, content.details)
+        ? []
+        : Object.values(applyChanges(fields)),
+  });
+  const values = applyChanges(changes);
   const [phase, setPhase] = useState<'editing' | 'invalid' | 'sent'>('editing');
   const { details, errors } = parseCaseForm(values);
   const isCommunity = session.conversations.isCommunity(conversationId);
@@ -93,7 +104,7 @@ export function CaseCorrectionForm({
       );
       setPhase('sent');
       if (
-        session.outbox.findUnsentChange(caseMessage) &&
+        hasUnsentCaseCorrection(session, caseMessage) &&
         !session.connection.isConnected()
       ) {
         showToast({ tone: 'warning', text: t('cases.correction.unsent') });

@@ -20,7 +20,7 @@ import {
 import type { DraftFile } from '../../services/messaging/drafts/draftFiles';
 import { getLatestRevision } from '../../services/messaging/model/messageContent';
 import { getMainTimeline } from '../../services/messaging/model/refs';
-import { Button, Notice, showToast, Spinner, useConfirmation } from '../../ui';
+import { Button, Notice, Spinner, useConfirmation } from '../../ui';
 import { useDraftPhotos } from '../photos/useDraftPhotos';
 import { SendFormPage } from '../sendForm/SendFormPage';
 import { useSendForm } from '../sendForm/useSendForm';
@@ -50,14 +50,21 @@ export function CaseForm({
   const original = useLiveQuery(
     services => {
       const view = secondOpinion && getCaseView(services, secondOpinion.source);
-      return (
-        view?.caseMessage && {
-          message: view.caseMessage,
-          revision: getLatestRevision(view.caseMessage),
-          patientReference: view.patientReference,
-          fileMessages: listFileMessages(services, view),
-        }
-      );
+      if (!view?.caseMessage) {
+        return null;
+      }
+      const fileMessages = listFileMessages(services, view);
+      return {
+        message: view.caseMessage,
+        revision: getLatestRevision(view.caseMessage),
+        patientReference: view.patientReference,
+        fileMessages,
+        missingFileIds: fileMessages.flatMap(message =>
+          services.forwarder.hasStoredAttachments(message)
+            ? []
+            : message.messageId,
+        ),
+      };
     },
     [secondOpinion],
   );
@@ -108,6 +115,9 @@ export function CaseForm({
   const fileMessages = (original?.fileMessages ?? []).filter(message =>
     fileMessageIds?.includes(message.messageId),
   );
+  const hasMissingFile = fileMessages.some(({ messageId }) =>
+    original?.missingFileIds.includes(messageId),
+  );
   const hasReference = (text: string) =>
     !!original &&
     !isReferenceKept &&
@@ -144,7 +154,7 @@ export function CaseForm({
         );
       }
       const patientReference = isReferenceKept ? original.patientReference : '';
-      const { caseId, failedCount } = await sendReferral(
+      const { caseId } = await sendReferral(
         session,
         {
           source: original.message,
@@ -155,12 +165,6 @@ export function CaseForm({
         },
         sendOptions,
       );
-      if (failedCount > 0) {
-        showToast({
-          tone: 'error',
-          text: t('secondOpinion.filesNotSent', { count: failedCount }),
-        });
-      }
       return caseId;
     });
   }
@@ -199,11 +203,13 @@ export function CaseForm({
       validationError={
         secondOpinion && !original
           ? t('secondOpinion.unavailableTitle')
-          : hasSubmitted && !details && t('caseForm.checkFields')
+          : (hasMissingFile && t('secondOpinion.missingFile')) ||
+            (hasSubmitted && !details && t('caseForm.checkFields'))
       }
       submitAction={{
         label: secondOpinion ? t('secondOpinion.submit') : t('caseForm.submit'),
-        isDisabled: !photoDrafts || (!!secondOpinion && !original),
+        isDisabled:
+          !photoDrafts || hasMissingFile || (!!secondOpinion && !original),
         onPress: submitCase,
       }}
       testID="case-form"

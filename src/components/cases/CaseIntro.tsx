@@ -4,6 +4,7 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { t } from '../../i18n';
+import { hasUnsentCaseCorrection } from '../../services/features/cases/caseCorrections';
 import { SBAR_FIELDS } from '../../services/features/cases/caseForm';
 import type { CaseRef } from '../../services/features/cases/caseStore';
 import type { MessageRef } from '../../services/messaging/model/types';
@@ -35,7 +36,7 @@ export function CaseIntro({ onShowRevisions, ...caseRef }: CaseIntroProps) {
   );
   const hasUnsentCorrection = useLiveQuery(
     ({ outbox }) =>
-      !!caseMessage && outbox.findUnsentChange(caseMessage) === 'edit',
+      !!caseMessage && hasUnsentCaseCorrection({ outbox }, caseMessage),
     [caseMessage],
   );
   return (

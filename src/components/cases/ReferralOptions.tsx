@@ -111,7 +111,7 @@ export function ReferralOptions({
               }
               control="checkbox"
               isChecked={fileMessageIds.includes(messageId)}
-              isDisabled={!isStored}
+              isDisabled={!isStored && !fileMessageIds.includes(messageId)}
               onPress={() =>
                 setFileMessageIds(
                   fileMessageIds.includes(messageId)

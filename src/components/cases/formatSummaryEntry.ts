@@ -108,7 +108,16 @@ export function appendMarks(
       (urgency.isWithdrawn
         ? t('caseSummary.marks.urgencyWithdrawn')
         : t('caseSummary.marks.urgent')),
+    ...[...earlierRevisions, latestRevision].map(
+      ({ editorName, sentAt }) =>
+        editorName &&
+        t('caseSummary.marks.correctedByMember', {
+          name: editorName,
+          time: formatTimestamp(calendar, sentAt),
+        }),
+    ),
     earlierRevisions.length > 0 &&
+      !latestRevision.editorName &&
       t('caseSummary.marks.corrected', {
         time: formatTimestamp(calendar, latestRevision.sentAt),
       }),

@@ -8,6 +8,7 @@ import {
   type RefObject,
 } from 'react';
 import { useStableCallback } from '../../hooks/useStableCallback';
+import { getLatestRevision } from '../../services/messaging/model/messageContent';
 import type { TimelineItem } from '../../services/messaging/timelineView/timelineReader';
 import type { TimelineRow } from '../../services/messaging/timelineView/timelineRows';
 
@@ -19,7 +20,7 @@ function getRevisionKey({ key, entry }: TimelineItem): string | null {
   if (entry.type === 'notice') {
     return key;
   }
-  return entry.isUnread ? `${key}/${entry.edit?.order}` : null;
+  return entry.isUnread ? `${key}/${getLatestRevision(entry)}` : null;
 }
 
 /** Omits from `displayedItems` the unread ones of which some part has not been on screen. */

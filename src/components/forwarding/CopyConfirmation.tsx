@@ -1,13 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { showErrorToast } from '../../hooks/errorToasts';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
-import { getErrorText } from '../../i18n/getErrorText';
 import { listPossibleIdentifiers } from '../../services/features/cases/possibleIdentifiers';
 import { listPhotos } from '../../services/features/photos/photoDefinitions';
-import { SourceChangedError } from '../../services/messaging/forwarding/forwarder';
 import {
   type CaseNaming,
   createForwardOrigin,
@@ -24,7 +23,7 @@ interface CopyConfirmationProps {
   message: MessageEntry;
   /** The destination. */
   conversationId: string;
-  /** With `patient`, the user can leave the patient reference out. */
+  /** Unless it is `none`, the user can include or omit the patient reference. */
   initialNaming: CaseNaming;
   submitLabel: string;
   /** Resolves to the copy's id. */
@@ -69,14 +68,7 @@ export function CopyConfirmation({
           : { tone: 'success', text: t('forwarding.queued', { chatTitle }) },
       );
     },
-    onError: error =>
-      showToast({
-        tone: 'error',
-        text:
-          error instanceof SourceChangedError
-            ? t('forwarding.sourceChanged')
-            : getErrorText(error),
-      }),
+    onError: showErrorToast,
   });
   const noConsentCount = listPhotos(session, message.content).filter(
     photo => photo && !photo.hasConsent,
@@ -107,7 +99,7 @@ export function CopyConfirmation({
           </AppText>
         ) : null}
       </Card>
-      {initialNaming === 'patient' && hasReference && (
+      {initialNaming !== 'none' && hasReference && (
         <Card hasMargin={false}>
           <Row
             title={t('forwarding.includePatient')}

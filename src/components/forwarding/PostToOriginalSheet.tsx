@@ -56,6 +56,9 @@ export function PostToOriginalSheet({
           <AppText variant="secondary" weight="600" align="center">
             {t('secondOpinion.postDestination', original)}
           </AppText>
+          <AppText variant="caption" tone="secondary" align="center">
+            {t('secondOpinion.postHint')}
+          </AppText>
         </CopyConfirmation>
       )}
     </Sheet>

@@ -20,7 +20,7 @@ import { describeWriteTime } from './writeTime';
 /** Every version of a corrected message with its reactions, newest first. A case shows the fields that have changed. */
 export function RevisionList({ message }: { message: MessageEntry }) {
   const { content, edit } = message;
-  const { payloads } = useSession();
+  const { names, payloads } = useSession();
   const { formatDateTime, formatTime } = useDateFormatter();
   const startOfTodayMs = useStartOfToday();
   const revisions = [
@@ -34,6 +34,7 @@ export function RevisionList({ message }: { message: MessageEntry }) {
     {
       ...payloads.getRevisionContent(content),
       ...getLatestRevisionTimes(message),
+      editorId: edit?.editorId,
       label: t('corrections.currentVersion'),
     },
   ].reverse();
@@ -77,6 +78,13 @@ export function RevisionList({ message }: { message: MessageEntry }) {
               : revision.text || t('corrections.noCaption')}
           </AppText>
         )}
+        {revision.editorId ? (
+          <AppText variant="caption" tone="secondary">
+            {t('corrections.editor', {
+              name: names.getPersonName(revision.editorId),
+            })}
+          </AppText>
+        ) : null}
         <WarningNote text={describeWriteTime(revision, formatTime)} />
         {reactionLines[index] ? (
           <AppText variant="secondary" tone="secondary">

@@ -19,6 +19,7 @@ import {
   isMarkedHelpful,
   setHelpfulMark,
 } from '../../services/features/communities/helpfulMarks';
+import { listCaseActions } from '../../services/features/cases/caseView';
 import { findPostTarget } from '../../services/features/cases/referrals';
 import {
   isPinnedListFull,
@@ -43,6 +44,19 @@ export interface MenuAction {
   /** Runs in a live query. */
   isAvailable(context: MenuActionContext): boolean;
   runAction(context: MenuActionContext): void;
+}
+
+function canCorrectMessage({ message, session }: MenuActionContext): boolean {
+  const { conversationId, content } = message;
+  if (content.kind === 'case') {
+    const ref = { conversationId, caseId: content.caseId };
+    return listCaseActions(session, ref).includes('correct');
+  }
+  // A forwarded text is attributed to its first author, so it only follows their corrections.
+  return (
+    !session.forwarder.isVerbatimCopy(message) &&
+    session.composer.canApplyAction(message, 'edit')
+  );
 }
 
 /** Whether a reply, reaction, correction or `pin` payload can be sent for the message. */
@@ -169,10 +183,7 @@ export const MENU_ACTIONS: readonly MenuAction[] = [
     getLabel: () => t('corrections.correct'),
     icon: Pencil,
     isAvailable: context =>
-      canActOnMessage(context) &&
-      // A forwarded text is attributed to its first author, so it only follows their corrections.
-      !context.session.forwarder.isVerbatimCopy(context.message) &&
-      context.session.composer.canApplyAction(context.message, 'edit'),
+      canActOnMessage(context) && canCorrectMessage(context),
     runAction: ({ message, handlers }) =>
       handlers.openSheet('correction', message),
   },

@@ -2,7 +2,10 @@ import type { ScreenSession } from '../../bootstrap/screenServices';
 import { t } from '../../i18n';
 import { getCaseName } from '../../services/features/cases/caseName';
 import type { Banner } from '../../services/features/notifications/notifications';
-import { isUrgent as isMessageUrgent } from '../../services/messaging/model/messageContent';
+import {
+  getLatestEditorId,
+  isUrgent as isMessageUrgent,
+} from '../../services/messaging/model/messageContent';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { formatCaseLabel } from '../caseLabels/caseLabel';
 import { prependWriteTime } from '../message/writeTime';
@@ -67,7 +70,7 @@ export function describeBanner(
   if (!message) {
     return { title: t('common.appName'), text: describeCounts(banner) };
   }
-  const { conversationId, senderId } = message;
+  const { conversationId } = message;
   const chatTitle = session.names.getConversationTitle(conversationId);
   const isGroup =
     session.conversations.getConversation(conversationId).kind === 'group';
@@ -83,7 +86,7 @@ export function describeBanner(
       message,
       session,
       texts,
-      isGroup ? session.names.getPersonName(senderId) : null,
+      isGroup ? session.names.getPersonName(getLatestEditorId(message)) : null,
     ),
   };
 }

@@ -6,6 +6,7 @@ import type {
   NotificationFormatter,
 } from '../../services/features/notifications/notificationContent';
 import {
+  getLatestEditorId,
   getLatestRevisionTime,
   isUrgent,
 } from '../../services/messaging/model/messageContent';
@@ -67,7 +68,7 @@ function describeNotification(
     title,
     body: text,
     messages: previewMessages.map(message => ({
-      senderName: session.names.getPersonName(message.senderId),
+      senderName: session.names.getPersonName(getLatestEditorId(message)),
       text: describeMessage(message, session, texts, null),
       sentAt: getLatestRevisionTime(message),
     })),

@@ -41,6 +41,7 @@ export const caseSummary = {
     urgent: 'urgent',
     urgencyWithdrawn: 'urgency withdrawn',
     corrected: 'corrected {{time}}',
+    correctedByMember: 'corrected by {{name, isolate}} {{time}}',
     unsent: 'not sent',
   },
   quote: 'In reply to {{author, isolate}}: “{{snippet}}”',

@@ -10,6 +10,7 @@ export const corrections = {
   discard: 'Discard',
   keepEditing: 'Keep editing',
   edited: 'Edited',
+  editor: 'Corrected by {{name, isolate}}',
   preview: 'Correction: {{preview}}',
   historyHint: 'Shows earlier versions',
   historyTitle: 'Versions of this message',

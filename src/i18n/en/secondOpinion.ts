@@ -11,10 +11,8 @@ export const secondOpinion = {
     noConsent: 'No consent recorded',
     hasReference: 'Contains the patient reference',
   },
-  filesNotSent_one:
-    'The case is being sent without {{count}} photo or document that couldn’t be copied.',
-  filesNotSent_other:
-    'The case is being sent without {{count}} photos or documents that couldn’t be copied.',
+  missingFile:
+    'A ticked photo or document isn’t on this phone. Untick it to send the rest.',
   sourceCorrected:
     'The original card was corrected after you started this. Check it before you send.',
   linkedCases: 'Linked cases',
@@ -23,6 +21,7 @@ export const secondOpinion = {
   post: 'Post to original case',
   postTitle: 'Post to the original case?',
   postDestination: '{{caseLabel}}, in {{chatTitle, isolate}}',
+  postHint: 'If its author corrects or deletes it, the copy changes too.',
   posted: 'Copied to the original case',
   referenceWarning: 'This still contains the patient reference, or part of it.',
   referenceConfirmation: {

@@ -1,10 +1,10 @@
 import { decodePayload, encodePayload } from '@wardline/protocol';
 import { queueCase } from '../../../dev/headless/clinical';
-import { correctCase } from '../../../src/services/features/cases/caseCorrections';
 import {
   filterLibraryEntries,
   listLibraryEntries,
 } from '../../../src/services/features/cases/caseLibrary';
+import { takeCase } from '../../../src/services/features/cases/caseOwner';
 import { shareCaseAgain } from '../../../src/services/features/cases/caseSharing';
 import {
   getCaseView,
@@ -13,6 +13,7 @@ import {
 import { createMessageEntry } from '../../../src/services/messaging/model/messageContent';
 import { sendAsLaterRelease } from '../../support/sendAsLaterRelease';
 import { dumpDecryptedRecords } from '../../support/storageDumps';
+import { blockUser } from '../people/support';
 import {
   copySummary,
   correctCaseFields,
@@ -87,15 +88,106 @@ describe('correction of a case message', () => {
     ).toEqual({ title: 'Fast AF', patientReference: 'Bed 7' });
   });
 
-  test('is ignored from anyone but the author, and without details', async () => {
-    const { alice, bob, members, ref, conversationId, syncOnlineMembers } =
-      await createWardWithCase();
-    expect(
+  test('is offered to the owner too, names them, and merges with the author’s queued correction', async () => {
+    const {
+      bob,
+      carol,
+      members,
+      ref,
+      timeline,
+      conversationId,
+      syncOnlineMembers,
+    } = await createWardWithCase();
+    const listPermissions = () =>
       members.map(device =>
         listCaseActions(device.session, ref).includes('correct'),
-      ),
-    ).toEqual([false, true, false]);
-    correctCaseFields(alice, ref, { title: 'Slow AF' });
+      );
+    expect(listPermissions()).toEqual([false, true, false]);
+    takeCase(carol.session, ref);
+    await syncOnlineMembers();
+    expect(listPermissions()).toEqual([false, true, true]);
+
+    correctCaseFields(carol, ref, { patientReference: 'Bed 7' });
+    expectCaseViews([carol], ref, { patientReference: 'Bed 7' });
+    await syncOnlineMembers();
+    expect(
+      members.map(device => device.session.unread.getUnreadCount(timeline)),
+    ).toEqual([1, 1, 0]);
+    bob.readTimeline(conversationId);
+    expect(bob.session.unread.getUnreadCount(timeline)).toBe(0);
+
+    bob.setOnline(false);
+    correctCaseFields(bob, ref, { recommendation: 'Withhold it' });
+    correctCaseFields(carol, ref, { patientReference: 'Bed 9' });
+    await syncOnlineMembers();
+    bob.setOnline(true);
+    await syncOnlineMembers();
+    expectCaseViews(members, ref, {
+      patientReference: 'Bed 9',
+      caseMessage: { content: { details: { recommendation: 'Withhold it' } } },
+    });
+    expect(copySummary(bob, ref)).toContain('corrected by Carol');
+  });
+
+  test('applies from an owner who has only a shared copy', async () => {
+    const {
+      alice,
+      members,
+      ref,
+      timeline,
+      conversationId,
+      syncOnlineMembers,
+      addMember,
+    } = await createWardWithCase();
+    const dana = await addMember('Dana');
+    await shareCaseAgain(alice.session, ref);
+    await syncOnlineMembers();
+    dana.readTimeline(conversationId);
+    takeCase(dana.session, ref);
+    correctCaseFields(dana, ref, { patientReference: 'Bed 7' });
+    expectCaseViews([dana], ref, { patientReference: 'Bed 7' });
+    await syncOnlineMembers();
+    expectCaseViews(members, ref, { patientReference: 'Bed 7' });
+    expect(dana.session.unread.getUnreadCount(timeline)).toBe(0);
+  });
+
+  test('from a blocked member only marks the message, until the next correction restates it', async () => {
+    const { alice, bob, carol, ref, timeline, syncOnlineMembers } =
+      await createWardWithCase();
+    const isMarked = () =>
+      bob.session.gaps.isEntryOutOfDate(
+        getCaseView(bob.session, ref).caseMessage,
+      );
+    await blockUser(bob, carol);
+    correctCaseFields(carol, ref, { patientReference: 'Bed 7' });
+    await syncOnlineMembers();
+    expectCaseViews([bob], ref, { patientReference: 'Bed 4' });
+    expect(bob.session.unread.getUnreadCount(timeline)).toBe(0);
+
+    correctCaseFields(bob, ref, { title: 'Flutter' });
+    await syncOnlineMembers();
+    expectCaseViews([alice], ref, {
+      title: 'Flutter',
+      patientReference: 'Bed 7',
+    });
+    expect(isMarked()).toBe(true);
+
+    correctCaseFields(alice, ref, { question: 'Cardiovert?' });
+    await syncOnlineMembers();
+    expectCaseViews([bob], ref, { patientReference: 'Bed 7' });
+    expect(isMarked()).toBe(false);
+  });
+
+  test('is ignored when another member sends it as the author, and without details', async () => {
+    const { alice, bob, members, ref, conversationId, syncOnlineMembers } =
+      await createWardWithCase();
+    const { details } = getCaseView(alice.session, ref).caseMessage.content;
+    alice.session.composer.sendAction(conversationId, {
+      kind: 'edit',
+      targetMessageId: ref.caseId,
+      text: 'Slow AF',
+      details: { ...details, title: 'Slow AF' },
+    });
     bob.session.composer.sendAction(conversationId, {
       kind: 'edit',
       targetMessageId: ref.caseId,
@@ -106,7 +198,7 @@ describe('correction of a case message', () => {
     expect(getCaseView(alice.session, ref).caseMessage.edit).toBeUndefined();
   });
 
-  test('reaches a later member through the claimed title and through a shared copy, which its sharer cannot correct', async () => {
+  test('reaches a later member through the claimed title and through a shared copy, which is no target itself', async () => {
     const {
       alice,
       bob,
@@ -134,11 +226,12 @@ describe('correction of a case message', () => {
     await syncOnlineMembers();
     dana.readTimeline(conversationId);
     const { messageId, content } = getCaseView(dana.session, ref).caseMessage;
-    correctCase(
-      alice.session,
-      { conversationId, caseId: messageId },
-      { ...content.details, title: 'Sinus rhythm' },
-    );
+    alice.session.composer.sendAction(conversationId, {
+      kind: 'edit',
+      targetMessageId: messageId,
+      text: 'Sinus rhythm',
+      details: { ...content.details, title: 'Sinus rhythm' },
+    });
     await syncOnlineMembers();
     expectCaseViews([dana], ref, { title: 'Atrial flutter' });
 

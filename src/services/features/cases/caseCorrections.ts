@@ -1,8 +1,10 @@
 import type { CaseDetails } from '@wardline/protocol';
+import { assertDefined } from '../../infrastructure/runtime/errors';
 import type { MessageEntry } from '../../messaging/model/types';
 import type { CaseField, CaseFormValues } from './caseForm';
 import type { CaseServices } from './caseServices';
-import type { CaseRef } from './caseStore';
+import type { CaseMessage, CaseRef } from './caseStore';
+import { getCaseView } from './caseView';
 
 /** In display order. */
 export const CASE_FIELDS = [
@@ -48,33 +50,61 @@ export const listCorrectedFields = (
     (edit?.earlierRevisions ?? []).map(revision => revision.details),
   );
 
-/** Queues an `edit` of the original `case` message, which only its author may send. */
+/** Queues an `edit` of the fields in which `details` differs from the displayed `case` message. */
 export function correctCase(
-  { composer }: Pick<CaseServices, 'composer'>,
+  services: Parameters<typeof getCaseView>[0] & Pick<CaseServices, 'composer'>,
   { conversationId, caseId }: CaseRef,
   details: CaseDetails,
   mentionedUserIds?: readonly string[],
 ): string {
-  return composer.sendAction(conversationId, {
+  const { authorId, caseMessage } = getCaseView(services, {
+    conversationId,
+    caseId,
+  });
+  const { content } = assertDefined(caseMessage, `message of caseId=${caseId}`);
+  // This `edit` supersedes the queued ones, so it repeats their fields.
+  const queuedFields = services.outbox
+    .listItemsOfMessage({ conversationId, messageId: caseId })
+    .flatMap(
+      ({ payload }) => (payload.kind === 'edit' && payload.changedFields) || [],
+    );
+  const fields = listDifferingFields(details, [content.details]).map(
+    ({ field }) => field,
+  );
+  return services.composer.sendAction(conversationId, {
     kind: 'edit',
     targetMessageId: caseId,
     text: details.title,
     details,
+    changedFields: [...new Set([...queuedFields, ...fields])],
     mentionedUserIds,
+    ...(authorId !== services.userId && { isByMember: true }),
   });
 }
+
+export const hasUnsentCaseCorrection = (
+  { outbox }: Pick<CaseServices, 'outbox'>,
+  { conversationId, content }: CaseMessage,
+) =>
+  outbox.findUnsentChange({ conversationId, messageId: content.caseId }) ===
+  'edit';
 
 /** A device that joined after a case was posted has only the name that replies claim, which must follow a correction too. */
 export function startClaimedNameCorrection({
   cases,
+  contacts,
   payloadApplier,
-}: Pick<CaseServices, 'cases' | 'payloadApplier'>): void {
+}: Pick<CaseServices, 'cases' | 'contacts' | 'payloadApplier'>): void {
   payloadApplier.onMessageAction(({ origin, action }) => {
     if (action.kind !== 'edit' || !action.details) {
       return;
     }
     const record = cases.getCase({ ...origin, caseId: action.targetMessageId });
-    if (record?.claimedTitle && record.authorId === origin.senderId) {
+    if (
+      record?.claimedTitle &&
+      cases.canCorrectCase(record, origin.senderId, action.isByMember) &&
+      !contacts.isBlocked(origin.senderId)
+    ) {
       cases.updateCase(record, {
         claimedTitle: action.details.title,
         claimedPatientReference:

@@ -30,8 +30,8 @@ function restateDetails(
     const hasChanged = !isEqual(stored.content.details, details);
     const order = (stored.edit?.order ?? -1) + 1;
     const { content, edit, urgency } = hasChanged
-      ? payloads.applyMessageAction(
-          { ...stored, messageId: caseId, senderId },
+      ? payloads.correctThreadRoot(
+          stored,
           {
             kind: 'edit',
             targetMessageId: caseId,

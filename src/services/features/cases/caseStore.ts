@@ -239,6 +239,18 @@ export function createCaseStore({
     );
   }
 
+  /** A later member need not know the owner, so outside a community receivers accept any member's correction. */
+  function canCorrectCase(
+    ref: CaseRef,
+    senderId: string,
+    isByMember = false,
+  ): boolean {
+    const authorId = getCase(ref)?.authorId;
+    return isByMember
+      ? !!authorId && !conversations.isCommunity(ref.conversationId)
+      : authorId === senderId;
+  }
+
   /** The oldest `case` message, so that sharing a case again cannot replace its author's text. */
   function findCaseMessage(ref: CaseRef): CaseMessage | undefined {
     const messageId = getCase(ref)?.cardMessageIds[0];
@@ -354,6 +366,7 @@ export function createCaseStore({
     getClaimedTitle,
     canManageCase,
     canChangeStatus,
+    canCorrectCase,
     insertCase,
     applyStatusChange,
     applyReopening,

@@ -12,6 +12,8 @@ export function createThreadDirectory(
     hasReplies,
     getThreadLabel,
     listThreads: cases.listCases,
+    findRoot: cases.findCaseMessage,
+    canCorrectRoot: cases.canCorrectCase,
     isThreadOpen: cases.isCaseOpen,
     onThreadClosed: cases.onCaseClosed,
     getAuthorId: ref => cases.getCase(ref)?.authorId,

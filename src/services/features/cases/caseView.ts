@@ -168,20 +168,20 @@ export function listCaseActions(
   const canExport =
     services.getPolicy().isExportAllowed &&
     (status !== 'deleted' || view.replyCount > 0);
+  const isOwner = getCaseOwnerId(services, ref) === services.userId;
   const isAllowed: Record<CaseAction, boolean> = {
     resolve: canChangeStatus && (status === 'open' || status === 'earlier'),
     reopen: canChangeStatus && status === 'resolved',
     correct:
-      canWrite &&
-      caseMessage?.messageId === ref.caseId &&
-      caseMessage.senderId === services.userId &&
+      !!caseMessage &&
+      (view.authorId === services.userId ? canWrite : canPost && isOwner) &&
       !services.outbox.getItem(caseMessage)?.failure,
     addContent: canPost && status !== 'deleted',
     take:
       canWrite &&
       (status === 'open' || status === 'earlier') &&
       !services.conversations.isCommunity(ref.conversationId) &&
-      getCaseOwnerId(services, ref) !== services.userId,
+      !isOwner,
     copySummary: canExport,
     exportRecord: canExport,
     secondOpinion: !!caseMessage,

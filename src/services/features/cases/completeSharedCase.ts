@@ -75,11 +75,12 @@ export function completeSharedCase(
     restatement: {
       syncedSequence: conversations.getCursorSequence(conversationId),
       isStatusCurrent,
-      // Only the author corrects a case, so no gap hides a correction from the author's original.
+      // Until a case changes owner, only its author corrects it.
       areDetailsCurrent:
         !!caseMessage &&
         (!gaps.isEntryOutOfDate(caseMessage) ||
-          (caseMessage.messageId === caseId &&
+          (!record.ownerChange &&
+            caseMessage.messageId === caseId &&
             caseMessage.senderId === userId)),
       conclusion:
         conclusion && isStatusCurrent && !gaps.isEntryOutOfDate(conclusion)

@@ -1,6 +1,7 @@
 import type { CaseDetails } from '@wardline/protocol';
 import { assertDefined } from '../../infrastructure/runtime/errors';
 import { getReadOnlyReason } from '../../messaging/conversations/sendRestriction';
+import type { QueueCopy } from '../../messaging/forwarding/forwarder';
 import { getMainTimeline, getTimelineId } from '../../messaging/model/refs';
 import type { MessageEntry } from '../../messaging/model/types';
 import type { SendOptions } from '../../messaging/sending/composer';
@@ -15,7 +16,7 @@ import { type CaseView, getCaseView } from './caseView';
 
 type ViewDependencies = Parameters<typeof getCaseView>[0];
 type ReferralDependencies = ViewDependencies &
-  Pick<CaseServices, 'composer' | 'forwarder' | 'payloads' | 'scheduler'>;
+  Pick<CaseServices, 'composer' | 'forwarder' | 'payloads'>;
 
 export interface Referral {
   /** The original case's `case` message. */
@@ -43,7 +44,7 @@ export function listFileMessages(
     );
 }
 
-/** Works offline. When it rejects, nothing is queued. `failedCount` counts the `fileMessages` that were not copied. */
+/** Works offline. Every file is stored first, and one transaction then queues the case and all copies, or nothing. */
 export async function sendReferral(
   services: ReferralDependencies & {
     readonly media: Pick<
@@ -53,36 +54,41 @@ export async function sendReferral(
   },
   { source, conversationId, details, photos, fileMessages }: Referral,
   options: SendOptions = {},
-): Promise<CaseRef & { failedCount: number }> {
-  const { cases, forwarder, media, scheduler } = services;
-  const caseId = await media.sendContentWithPhotos(
-    getMainTimeline(conversationId),
-    { kind: 'case', details, isSecondOpinion: true },
-    photos,
-    {
-      ...options,
-      onQueue(messageId) {
-        options.onQueue?.(messageId);
-        cases.linkReferral(
-          {
-            conversationId: source.conversationId,
-            caseId: source.content.caseId,
-          },
-          { conversationId, caseId: messageId },
-        );
-        forwarder.linkCopy(source, { conversationId, messageId }, false);
+): Promise<CaseRef> {
+  const { cases, forwarder, media } = services;
+  const original = {
+    conversationId: source.conversationId,
+    caseId: source.content.caseId,
+  };
+
+  function prepareAndQueue(copies: readonly QueueCopy[]): Promise<string> {
+    const nextMessage = fileMessages[copies.length];
+    if (nextMessage) {
+      return forwarder.prepareCopy(
+        nextMessage,
+        conversationId,
+        'none',
+        queueCopy => prepareAndQueue([...copies, queueCopy]),
+      );
+    }
+    return media.sendContentWithPhotos(
+      getMainTimeline(conversationId),
+      { kind: 'case', details, isSecondOpinion: true },
+      photos,
+      {
+        ...options,
+        onQueue(messageId) {
+          options.onQueue?.(messageId);
+          cases.linkReferral(original, { conversationId, caseId: messageId });
+          forwarder.linkCopy(source, { conversationId, messageId }, false);
+        },
+        onDidQueue: caseId =>
+          copies.forEach(queueCopy => queueCopy({ conversationId, caseId })),
       },
-    },
-  );
-  const ref = { conversationId, caseId };
-  let failedCount = 0;
-  for (const message of fileMessages) {
-    await forwarder.forwardMessage(message, ref, 'none').catch(error => {
-      scheduler.reportUnexpectedError(error);
-      failedCount += 1;
-    });
+    );
   }
-  return { ...ref, failedCount };
+
+  return { conversationId, caseId: await prepareAndQueue([]) };
 }
 
 /** The cases that a referral links to `ref`, without deleted ones. */
@@ -175,4 +181,38 @@ export async function postToOriginalCase(
     'none',
     getTarget,
   );
+}
+
+/** A reply that was posted to the original case follows its source unattended, because the asker may be off duty. */
+export function startPostedReplyUpdates({
+  cases,
+  composer,
+  forwarder,
+  messageDeletion,
+}: Pick<
+  CaseServices,
+  'cases' | 'composer' | 'forwarder' | 'messageDeletion'
+>): void {
+  forwarder.onSourceChange(({ copy, source, change }) => {
+    const { conversationId, caseId } = copy;
+    const isPostedReply =
+      !!caseId &&
+      forwarder.isVerbatimCopy(copy) &&
+      cases
+        .listReferrals({ conversationId, caseId })
+        .some(referral => referral.conversationId === source.conversationId);
+    if (
+      !isPostedReply ||
+      getReadOnlyReason(composer.getSendRestriction(conversationId))
+    ) {
+      return;
+    }
+    const correction =
+      change === 'corrected' && forwarder.findCopyCorrection(copy);
+    if (correction) {
+      composer.sendAction(conversationId, correction);
+    } else if (change === 'deleted') {
+      messageDeletion.deleteForEveryone(copy);
+    }
+  });
 }

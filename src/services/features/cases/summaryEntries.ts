@@ -28,6 +28,8 @@ export interface SummaryPerson {
 }
 
 export interface SummaryRevision extends RevisionTimes {
+  /** Set when a member other than the author made the revision. */
+  readonly editorName?: string;
   readonly reactions: readonly {
     readonly emoji: ReactionEmoji;
     readonly names: readonly string[];
@@ -164,10 +166,12 @@ export function summarizeMessage(
     ),
     latestRevision: {
       ...getLatestRevisionTimes(message),
+      editorName: edit?.editorId && names.getPersonName(edit.editorId),
       reactions: listReactions(getLatestRevision(message)),
     },
     earlierRevisions: (edit?.earlierRevisions ?? []).map((revision, index) => ({
       ...revision,
+      editorName: revision.editorId && names.getPersonName(revision.editorId),
       reactions: listReactions(index),
     })),
     forwardedFrom: message.forwardedFrom,

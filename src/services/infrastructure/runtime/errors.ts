@@ -56,3 +56,8 @@ export async function runAllSteps(
     throw errors[0];
   }
 }
+
+/** The source of a copy was corrected or deleted after the user had seen it. */
+export class SourceChangedError extends Error {
+  override readonly name = 'SourceChangedError';
+}

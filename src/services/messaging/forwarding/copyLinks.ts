@@ -1,7 +1,9 @@
 import isEqual from 'fast-deep-equal';
+import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import type { LogServices } from '../log/logServices';
 import {
+  getLatestEditorId,
   getLatestRevision,
   getLatestRevisionTime,
 } from '../model/messageContent';
@@ -79,6 +81,11 @@ export function createCopyLinks(services: CopyLinksDependencies) {
   const { store, contacts, payloads, threads, timelines } = services;
   const linksBySource = store.openTable(copyLinksTables.copyLinks);
   const sourcesByCopy = store.openTable(copyLinksTables.copySource);
+  const sourceChanges = createEventChannel<{
+    readonly copy: MessageEntry;
+    readonly source: MessageRef;
+    readonly change: SourceChange;
+  }>();
 
   const getCopySource = (copy: MessageRef) =>
     sourcesByCopy.get(getMessageKey(copy));
@@ -139,6 +146,7 @@ export function createCopyLinks(services: CopyLinksDependencies) {
         change,
       });
       services.unread.addUnreadEntry(timeline, index);
+      sourceChanges.emitEvent({ copy, source, change });
     }
   }
 
@@ -155,7 +163,7 @@ export function createCopyLinks(services: CopyLinksDependencies) {
   }
 
   function reportCorrection(corrected: MessageEntry): void {
-    const { conversationId, messageId, senderId } = corrected;
+    const { conversationId, messageId } = corrected;
     const caseId = payloads.getThreadId(corrected.content);
     if (
       caseId &&
@@ -165,7 +173,10 @@ export function createCopyLinks(services: CopyLinksDependencies) {
     }
     const source = { conversationId, messageId: caseId ?? messageId };
     const revision = getLatestRevision(corrected);
-    const actor = { senderId, sentAt: getLatestRevisionTime(corrected) };
+    const actor = {
+      senderId: getLatestEditorId(corrected),
+      sentAt: getLatestRevisionTime(corrected),
+    };
     for (const link of linksBySource.get(getMessageKey(source))) {
       if (link.content && revision > link.content.revision) {
         saveLink(source, { ...link, content: { ...link.content, revision } });
@@ -205,6 +216,8 @@ export function createCopyLinks(services: CopyLinksDependencies) {
     getCopySource,
     findSourceChange,
     findReadableMessage,
+    /** Fires inside the transaction, after the notice. Not for a change by a blocked user. */
+    onSourceChange: sourceChanges.addListener,
     isVerbatimCopy: (message: MessageEntry): boolean =>
       !!message.forwardedFrom && getCopySource(message)?.isVerbatim !== false,
 

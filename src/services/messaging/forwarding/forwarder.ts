@@ -1,11 +1,14 @@
-import { assertDefined } from '../../infrastructure/runtime/errors';
+import {
+  assertDefined,
+  SourceChangedError,
+} from '../../infrastructure/runtime/errors';
 import type { AttachmentFiles } from '../attachments/attachmentFiles';
 import { listAttachmentRefs } from '../attachments/attachmentRef';
 import type { Attachments } from '../attachments/attachments';
 import type { LogServices } from '../log/logServices';
 import { getLatestRevision } from '../model/messageContent';
 import type { MessageEntry, TimelineRef } from '../model/types';
-import type { AttachmentSender } from '../sending/attachmentSender';
+import type { createAttachmentSender } from '../sending/attachmentSender';
 import type { SendOptions } from '../sending/composer';
 import { readOutgoingFiles } from '../sending/readOutgoingFiles';
 import { type CopyLinksDependencies, createCopyLinks } from './copyLinks';
@@ -18,19 +21,17 @@ import {
   type OriginDependencies,
 } from './forwardOrigin';
 
-/** The source was corrected or deleted after the user had seen it. */
-export class SourceChangedError extends Error {
-  override readonly name = 'SourceChangedError';
-}
+/** Returns the copy's id. */
+export type QueueCopy = (timeline: TimelineRef) => string;
 
 interface ForwarderDependencies
   extends
     CopyLinksDependencies,
     OriginDependencies,
-    Pick<LogServices, 'outbox'> {
+    Pick<LogServices, 'outbox'>,
+    Pick<ReturnType<typeof createAttachmentSender>, 'prepareMessage'> {
   readonly attachmentFiles: AttachmentFiles;
   readonly attachments: Attachments;
-  readonly sendWithAttachments: AttachmentSender;
 }
 
 /** Copies messages to other timelines. A copy takes no urgency, mention, quote or earlier revision. */
@@ -105,8 +106,36 @@ export function createForwarder(services: ForwarderDependencies) {
       : null;
   }
 
+  /** Stores the files of a copy of `message` and runs `task`, which can queue the copy. */
+  async function prepareCopy<Result>(
+    message: MessageEntry,
+    conversationId: string,
+    naming: CaseNaming,
+    task: (queueCopy: QueueCopy) => Result | Promise<Result>,
+  ): Promise<Result> {
+    if (!canForwardTo(message, conversationId)) {
+      throw new Error(
+        `message cannot be forwarded: messageId=${message.messageId} conversationId=${conversationId}`,
+      );
+    }
+    const options = createCopyOptions([message], conversationId, {
+      naming,
+      isVerbatim: true,
+    });
+    return services.prepareMessage(
+      conversationId,
+      assertDefined(
+        payloads.getForwardContent(message.content),
+        `forward content of messageId=${message.messageId}`,
+      ),
+      await readOutgoingFiles(payloads, services.attachmentFiles, message),
+      queueMessage => task(timeline => queueMessage(timeline, options)),
+    );
+  }
+
   return {
     ...links,
+    prepareCopy,
     canForward,
     canForwardTo,
     isDestinationAllowed,
@@ -124,38 +153,16 @@ export function createForwarder(services: ForwarderDependencies) {
     },
 
     /** Works offline and resolves to the copy's id. When it rejects, or `beforeQueue` throws, nothing is queued. */
-    async forwardMessage(
+    forwardMessage: (
       message: MessageEntry,
       timeline: TimelineRef,
       naming: CaseNaming,
       beforeQueue?: () => void,
-    ): Promise<string> {
-      const { conversationId } = timeline;
-      if (!canForwardTo(message, conversationId)) {
-        throw new Error(
-          `message cannot be forwarded: messageId=${message.messageId} conversationId=${conversationId}`,
-        );
-      }
-      const options = createCopyOptions([message], conversationId, {
-        naming,
-        isVerbatim: true,
-      });
-      return services.sendWithAttachments(
-        timeline,
-        assertDefined(
-          payloads.getForwardContent(message.content),
-          `forward content of messageId=${message.messageId}`,
-        ),
-        await readOutgoingFiles(payloads, services.attachmentFiles, message),
-        {
-          ...options,
-          onQueue(messageId) {
-            beforeQueue?.();
-            options.onQueue(messageId);
-          },
-        },
-      );
-    },
+    ): Promise<string> =>
+      prepareCopy(message, timeline.conversationId, naming, queueCopy => {
+        beforeQueue?.();
+        return queueCopy(timeline);
+      }),
   };
 }
 

@@ -1,6 +1,5 @@
 import type { MessageAction } from '@wardline/protocol';
 import type { MessageEntry } from '../model/types';
-import type { Actor } from '../payloads/payloadDefinition';
 import type { PayloadRegistry } from '../payloads/payloadRegistry';
 
 /**
@@ -11,7 +10,7 @@ export function applyActionToErasedText(
   payloads: PayloadRegistry,
   { erasedText, ...tombstone }: MessageEntry,
   action: MessageAction,
-  actor: Actor,
+  reduceMessage: (message: MessageEntry) => MessageEntry,
 ): MessageEntry | null {
   if (!erasedText) {
     return null;
@@ -35,7 +34,7 @@ export function applyActionToErasedText(
     edit,
     ...(expiryDays > 0 && { expiryDays }),
   };
-  const result = payloads.applyMessageAction(placeholder, action, actor);
+  const result = reduceMessage(placeholder);
   if (result === placeholder) {
     return null;
   }

@@ -1,4 +1,4 @@
-import type { MessageAction } from '@wardline/protocol';
+import type { MessageAction, PayloadOf } from '@wardline/protocol';
 import isEqual from 'fast-deep-equal';
 import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
 import type {
@@ -27,21 +27,35 @@ type MessageActionApplierDependencies = Pick<
   | 'userId'
 >;
 
+const markOutOfDate = (message: MessageEntry): MessageEntry => ({
+  ...message,
+  isUnconfirmedCopy: true,
+  restatedAt: undefined,
+});
+
 /** Applies an action to its stored target. */
 export function createMessageActionApplier(
   services: MessageActionApplierDependencies,
 ) {
-  const { userId, payloads, threads, timelines, ownWatermarks } = services;
+  const {
+    userId,
+    contacts,
+    gaps,
+    payloads,
+    threads,
+    timelines,
+    ownWatermarks,
+  } = services;
   const appliedActions = createEventChannel<AppliedMessageAction>();
 
-  function applyCorrection(
+  function announceCorrection(
     origin: PayloadOrigin,
     corrected: MessageEntry,
   ): void {
     const { senderId, sentAt, position } = origin;
     storeCorrection(
       services,
-      { ...services.gaps.restateText(corrected, position), position },
+      corrected.edit?.editorId ? corrected : { ...corrected, position },
       sentAt,
       senderId,
     );
@@ -51,13 +65,32 @@ export function createMessageActionApplier(
     });
   }
 
+  const applyCorrection = (origin: PayloadOrigin, corrected: MessageEntry) =>
+    announceCorrection(origin, gaps.restateText(corrected, origin.position));
+
+  /** After a power failure the entry can have a correction whose notice and unread count were lost. */
+  const hasCorrection = (
+    { edit, position }: MessageEntry,
+    origin: PayloadOrigin,
+  ) =>
+    edit?.editorId
+      ? edit.editorId === origin.senderId &&
+        edit.memberEdits?.[edit.editorId]?.order === origin.order
+      : !!edit && !!position && isEqual(position, origin.position);
+
   /** A user who has deleted the original may still act on it, so its correction arrives as a new entry. */
   function applyToErasedText(
     origin: AuthorizedOrigin,
     tombstone: MessageEntry,
     action: MessageAction,
+    reduceMessage: (message: MessageEntry) => MessageEntry,
   ): void {
-    const result = applyActionToErasedText(payloads, tombstone, action, origin);
+    const result = applyActionToErasedText(
+      payloads,
+      tombstone,
+      action,
+      reduceMessage,
+    );
     if (result && action.kind === 'delete') {
       timelines.replaceMessage({ ...tombstone, erasedText: undefined });
     } else if (result && action.kind === 'edit' && origin.senderId !== userId) {
@@ -67,35 +100,94 @@ export function createMessageActionApplier(
     }
   }
 
-  /** A correction of a thread's root also applies to its shared copies. The first announces it, unless the root has. */
-  function correctRootCopies(
+  function correctRoot(
     origin: AuthorizedOrigin,
-    action: MessageAction,
+    root: MessageEntry,
+    action: PayloadOf<'edit'>,
+  ): MessageEntry {
+    const isOutOfDate = gaps.isEntryOutOfDate(root);
+    const isRestatement = isOutOfDate && !action.mayBeOutOfDate;
+    const corrected = payloads.correctThreadRoot(
+      root,
+      isRestatement ? { ...action, changedFields: undefined } : action,
+      origin,
+    );
+    if (corrected === root || !isOutOfDate) {
+      return corrected;
+    }
+    return isRestatement
+      ? gaps.restateText(corrected, origin.position)
+      : markOutOfDate(corrected);
+  }
+
+  /** Corrects a thread's root and its shared copies. The first of them announces the correction. */
+  function correctRoots(
+    origin: AuthorizedOrigin,
+    action: PayloadOf<'edit'>,
   ): void {
     const { conversationId, senderId } = origin;
     const thread = { conversationId, caseId: action.targetMessageId };
-    if (threads.getAuthorId(thread) !== senderId) {
+    if (!threads.canCorrectRoot(thread, senderId, action.isByMember)) {
       return;
     }
-    for (const messageId of threads.listRootMessageIds(thread)) {
-      const copy = timelines.findMessage(conversationId, messageId);
-      if (!copy || messageId === thread.caseId) {
+    const isBlockedMember = action.isByMember && contacts.isBlocked(senderId);
+    const roots = threads
+      .listRootMessageIds(thread)
+      .flatMap(
+        messageId => timelines.findMessage(conversationId, messageId) ?? [],
+      );
+    const tombstone =
+      timelines.findMessage(conversationId, thread.caseId) ??
+      timelines.restoreTombstone(origin, thread.caseId);
+    let isAnnounced = false;
+    if (tombstone?.erasedText && !isBlockedMember) {
+      applyToErasedText(origin, tombstone, action, message =>
+        payloads.correctThreadRoot(message, action, origin),
+      );
+      isAnnounced = threads.listRootMessageIds(thread).length > roots.length;
+    }
+    for (const root of roots) {
+      if (isBlockedMember) {
+        timelines.replaceMessage(markOutOfDate(root));
         continue;
       }
-      const root = { ...copy, messageId: thread.caseId, senderId };
-      const result = payloads.applyMessageAction(root, action, origin);
-      if (result === root) {
-        continue;
+      const corrected = correctRoot(origin, root, action);
+      if (!isAnnounced && (corrected !== root || hasCorrection(root, origin))) {
+        announceCorrection(origin, corrected);
+        isAnnounced = true;
+      } else if (corrected !== root) {
+        timelines.replaceMessage(corrected);
       }
-      const corrected = { ...result, messageId, senderId: copy.senderId };
-      const announced = timelines.findAffectedMessage(origin);
-      if (announced && payloads.getThreadId(announced.content)) {
-        timelines.replaceMessage(
-          services.gaps.restateText(corrected, origin.position),
-        );
-      } else {
-        applyCorrection(origin, corrected);
-      }
+    }
+  }
+
+  function applyToTarget(
+    origin: AuthorizedOrigin,
+    action: MessageAction,
+  ): void {
+    const isCorrection = action.kind === 'edit';
+    const target =
+      timelines.findMessage(origin.conversationId, action.targetMessageId) ??
+      (isCorrection
+        ? timelines.restoreTombstone(origin, action.targetMessageId)
+        : undefined);
+    if (!target) {
+      return;
+    }
+    if (target.erasedText) {
+      applyToErasedText(origin, target, action, message =>
+        payloads.applyMessageAction(message, action, origin),
+      );
+    }
+    const changed = payloads.applyMessageAction(
+      target,
+      payloads.localizeAction(target, action),
+      origin,
+    );
+    if (isCorrection && (changed !== target || hasCorrection(target, origin))) {
+      applyCorrection(origin, changed);
+    } else if (changed !== target) {
+      timelines.replaceMessage(changed);
     }
   }
 
@@ -106,35 +198,10 @@ export function createMessageActionApplier(
     applyMessageAction(origin: AuthorizedOrigin, action: MessageAction): void {
       const { conversationId, position } = origin;
       const isCorrection = action.kind === 'edit';
-      const target =
-        timelines.findMessage(conversationId, action.targetMessageId) ??
-        (isCorrection
-          ? timelines.restoreTombstone(origin, action.targetMessageId)
-          : undefined);
-      if (target?.erasedText) {
-        applyToErasedText(origin, target, action);
-      }
-      const changed =
-        target &&
-        payloads.applyMessageAction(
-          target,
-          payloads.localizeAction(target, action),
-          origin,
-        );
-      // After a power failure the entry can have a correction whose notice and unread count were lost.
-      const hasThisCorrection =
-        !!position && !!target?.edit && isEqual(target.position, position);
-      if (
-        changed &&
-        isCorrection &&
-        (changed !== target || hasThisCorrection)
-      ) {
-        applyCorrection(origin, changed);
-      } else if (changed && changed !== target) {
-        timelines.replaceMessage(changed);
-      }
-      if (isCorrection && action.details) {
-        correctRootCopies(origin, action);
+      if (isCorrection && (action.details || action.isByMember)) {
+        correctRoots(origin, action);
+      } else {
+        applyToTarget(origin, action);
       }
       // The sender's receipts follow a correction, so one that is never displayed here must not be acknowledged.
       if (isCorrection && position && !timelines.findAffectedMessage(origin)) {

@@ -66,6 +66,10 @@ export function getLatestRevision(message: MessageEntry): number {
   return message.edit?.earlierRevisions.length ?? 0;
 }
 
+export function getLatestEditorId({ edit, senderId }: MessageEntry): string {
+  return edit?.editorId ?? senderId;
+}
+
 export function getLatestRevisionTime({ edit, sentAt }: MessageEntry): number {
   return edit?.editedAt ?? sentAt;
 }

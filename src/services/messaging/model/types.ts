@@ -89,6 +89,8 @@ export interface Revision extends RevisionTimes {
   readonly text: string | null;
   /** Only for a kind with `correctableDetails`. */
   readonly details?: CaseDetails;
+  /** Absent for the original, and for a correction by the author. */
+  readonly editorId?: string;
 }
 
 /** A feature adds the state of its actions by declaration merging. */
@@ -97,7 +99,7 @@ export interface MessageEntry extends TimelineRef, MessageRef, RevisionTimes {
   readonly senderId: string;
   /** The sender's claim at the time. Only a `case` message or a reply in its thread has it. */
   readonly senderProfession?: Profession;
-  /** Position of the latest revision, so that receipts follow a correction. */
+  /** Position of the author's latest revision, so that receipts follow a correction. */
   readonly position: LogPosition | null;
   /** Position of the latest payload that restated the entry after a gap. */
   readonly restatedAt?: LogPosition;
@@ -121,7 +123,12 @@ export interface MessageEntry extends TimelineRef, MessageRef, RevisionTimes {
   readonly edit?: {
     readonly editedAt: number;
     readonly writtenAt?: number;
+    /** Of the author's latest correction, or -1. */
     readonly order: number;
+    /** Absent when the latest correction is the author's. */
+    readonly editorId?: string;
+    /** The latest correction of each other member. */
+    readonly memberEdits?: ByUserId<{ order: number }>;
     /** Oldest first. */
     readonly earlierRevisions: readonly Revision[];
   };

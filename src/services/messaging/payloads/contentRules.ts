@@ -21,6 +21,7 @@ import type {
   SummaryContent,
   SummaryTypes,
 } from '../model/types';
+import { mergeDetails } from './mergeDetails';
 import type {
   ContentKind,
   ContentWithoutAttachments,
@@ -136,13 +137,16 @@ export function createContentRules<Services>(
 
     correctContent(
       content: MessageContent,
-      { text, details }: DraftOf<'edit'>,
+      { text, details, changedFields }: DraftOf<'edit'>,
     ): MessageContent | null {
       const field = findDefinition(content)?.correctableDetails;
       if (!field) {
         return replaceCorrectableText(content, text);
       }
-      return details ? { ...content, [field]: details } : null;
+      const current = getCorrectableDetails(content);
+      return details
+        ? { ...content, [field]: mergeDetails(current, details, changedFields) }
+        : null;
     },
 
     /** Null when `content` cannot be forwarded. */

@@ -4,33 +4,65 @@ import {
   getLatestRevisionTimes,
   isUrgent,
 } from '../model/messageContent';
+import type { MessageEntry } from '../model/types';
+import type { ThreadDirectory } from '../timeline/threadDirectory';
 import { findTargetDropReason, isNewerAction } from './actionRules';
 import { getCancellingAlertHint, getEnvelopeAlertHint } from './alertHints';
+import { mergeDetails } from './mergeDetails';
 import type { DefinitionsOf } from './payloadDefinition';
 
+interface CoreServices {
+  readonly gaps: { isEntryOutOfDate(message: MessageEntry): boolean };
+  readonly threads: ThreadDirectory;
+}
+
 /** Corrections and deletions apply to content of any kind, and change its receipts, so they belong to the core. */
-export const coreDefinitions: DefinitionsOf<'edit' | 'delete'> = {
+export const coreDefinitions: DefinitionsOf<'edit' | 'delete', CoreServices> = {
   edit: {
     isOverwriting: true,
     isOrderIndependent: true,
     hasWriteTime: true,
     getUserAction: () => 'edit',
-    getAlertHint: ({ targetMessageId, mentionedUserIds = [] }, target) => ({
+    // Urgency is the author's request, so another member's correction neither repeats nor cancels it.
+    getAlertHint: (
+      { targetMessageId, mentionedUserIds = [], isByMember },
+      target,
+    ) => ({
       ...getEnvelopeAlertHint({
-        isUrgent: target && isUrgent(target),
+        isUrgent: target && isUrgent(target) && !isByMember,
         mentionedUserIds: [
           ...new Set(mentionedUserIds.concat(target?.mentionedUserIds ?? [])),
         ].slice(0, MAX_GROUP_MEMBER_COUNT),
       }),
-      cancelsMessageId: targetMessageId,
+      ...(!isByMember && { cancelsMessageId: targetMessageId }),
     }),
+    /** Updates the unchanged fields, which a receiver without a current root applies too. */
+    completeDraft({ gaps, threads }, conversationId, draft) {
+      const { changedFields, targetMessageId: caseId } = draft;
+      const root =
+        changedFields && threads.findRoot({ conversationId, caseId });
+      if (!root || !draft.details) {
+        return draft;
+      }
+      const details = mergeDetails(
+        root.content.details,
+        draft.details,
+        changedFields,
+      );
+      const mayBeOutOfDate = gaps.isEntryOutOfDate(root);
+      return { ...draft, details, text: details.title, mayBeOutOfDate };
+    },
     canApply: (message, { senderId }, contentRules) =>
       message.senderId === senderId && contentRules.isCorrectable(message),
-    findDropReason: target => findTargetDropReason(target, () => null),
+    // A later member can have only a shared copy of the target.
+    findDropReason: (target, { isByMember }) =>
+      isByMember && !target ? null : findTargetDropReason(target, () => null),
     reduceMessage(message, action, actor, contentRules) {
       const { content, edit, urgency, mentionedUserIds = [] } = message;
       const correctedContent = contentRules.correctContent(content, action);
-      if (!correctedContent || !isNewerAction(actor, edit)) {
+      const editorId = action.isByMember && actor.senderId;
+      const previous = editorId ? edit?.memberEdits?.[editorId] : edit;
+      if (!correctedContent || !isNewerAction(actor, previous)) {
         return message;
       }
       return {
@@ -43,11 +75,21 @@ export const coreDefinitions: DefinitionsOf<'edit' | 'delete'> = {
           editedAt: actor.sentAt,
           ...createWriteTimeField(action, actor.sentAt),
           order: actor.order,
+          ...(edit?.memberEdits && { memberEdits: edit.memberEdits }),
+          ...(editorId && {
+            editorId,
+            order: edit?.order ?? -1,
+            memberEdits: {
+              ...edit?.memberEdits,
+              [editorId]: { order: actor.order },
+            },
+          }),
           earlierRevisions: [
             ...(edit?.earlierRevisions ?? []),
             {
               ...contentRules.getRevisionContent(content),
               ...getLatestRevisionTimes(message),
+              ...(edit?.editorId && { editorId: edit.editorId }),
             },
           ],
         },
@@ -57,7 +99,8 @@ export const coreDefinitions: DefinitionsOf<'edit' | 'delete'> = {
           ],
         }),
         // An acknowledgement applies to the text that was acknowledged.
-        ...(urgency && { urgency: { ...urgency, acknowledgedAt: {} } }),
+        ...(urgency &&
+          !editorId && { urgency: { ...urgency, acknowledgedAt: {} } }),
       };
     },
   },

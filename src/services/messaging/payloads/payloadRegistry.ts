@@ -3,6 +3,7 @@ import {
   type ConversationActionDraft,
   type ContentDraft,
   type ContentPayload,
+  type DraftOf,
   type Envelope,
   isContentPayload,
   isMessageAction,
@@ -81,6 +82,13 @@ export function createPayloadRegistry<Services>(
             contentRules,
           )
         : message,
+
+    /** The `edit` reducer for a thread's root or a shared copy of it. The caller has authorised `actor`. */
+    correctThreadRoot: (
+      root: MessageEntry,
+      action: DraftOf<'edit'>,
+      actor: Actor,
+    ) => definitions.edit.reduceMessage(root, action, actor, contentRules),
 
     localizeAction: (
       target: MessageEntry,

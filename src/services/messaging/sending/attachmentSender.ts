@@ -36,10 +36,12 @@ function getFileSize({ plaintext }: OutgoingFile): AttachmentSize {
     : { byteCount: plaintext.length + ENCRYPTION_OVERHEAD_BYTES };
 }
 
-/**
- * Returns the function that stores `outgoingFiles`, each under a new content key, and queues their message.
- * It works offline and resolves to the message id. When it rejects, nothing is queued and no file remains.
- */
+type QueueMessage = (
+  timeline: TimelineRef,
+  options?: Omit<SendOptions, 'messageId'>,
+) => string;
+
+/** Stores outgoing files, each under a new content key, and queues their message. */
 export function createAttachmentSender(
   { crypto, payloads }: Pick<MessageStores, 'crypto' | 'payloads'>,
   files: AttachmentFiles,
@@ -66,14 +68,15 @@ export function createAttachmentSender(
     return { ...metadata, ...size, contentKey };
   }
 
-  return (
-    timeline: TimelineRef,
+  /** Stores the files and runs `task`, which can queue their message inside a transaction of its own. Otherwise the files are deleted. */
+  function prepareMessage<Result>(
+    conversationId: string,
     content: ContentWithoutAttachments,
     outgoingFiles: readonly OutgoingFile[],
-    options: Omit<SendOptions, 'messageId'> = {},
-  ): Promise<string> => {
+    task: (queueMessage: QueueMessage) => Result | Promise<Result>,
+  ): Promise<Result> {
     const messageId = createId(crypto);
-    const messageRef = { conversationId: timeline.conversationId, messageId };
+    const messageRef = { conversationId, messageId };
     return files.runWriteTask(
       listMessagePartRefs(messageRef, outgoingFiles.map(getFileSize)),
       async () => {
@@ -83,14 +86,39 @@ export function createAttachmentSender(
             await storeFile({ ...messageRef, attachmentIndex }, file),
           );
         }
-        return composer.sendContent(
-          timeline,
-          payloads.replaceAttachments(content, attachments) as OutgoingContent,
-          { ...options, messageId },
+        return task((timeline, options) =>
+          composer.sendContent(
+            timeline,
+            payloads.replaceAttachments(
+              content,
+              attachments,
+            ) as OutgoingContent,
+            { ...options, messageId },
+          ),
         );
       },
     );
+  }
+
+  return {
+    prepareMessage,
+
+    /** Works offline and resolves to the message id. When it rejects, nothing is queued and no file remains. */
+    sendWithAttachments: (
+      timeline: TimelineRef,
+      content: ContentWithoutAttachments,
+      outgoingFiles: readonly OutgoingFile[],
+      options?: Omit<SendOptions, 'messageId'>,
+    ) =>
+      prepareMessage(
+        timeline.conversationId,
+        content,
+        outgoingFiles,
+        queueMessage => queueMessage(timeline, options),
+      ),
   };
 }
 
-export type AttachmentSender = ReturnType<typeof createAttachmentSender>;
+export type AttachmentSender = ReturnType<
+  typeof createAttachmentSender
+>['sendWithAttachments'];

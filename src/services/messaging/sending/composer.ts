@@ -33,6 +33,8 @@ export interface SendOptions extends Pick<
   readonly messageId?: string;
   /** Runs in the transaction that queues the message, for example to clear the draft. */
   readonly onQueue?: (messageId: string) => void;
+  /** Runs last in the same transaction, to queue the messages that must follow this one. */
+  readonly onDidQueue?: (messageId: string) => void;
 }
 
 type ComposerDependencies = Pick<
@@ -147,11 +149,9 @@ export function createComposer(services: ComposerDependencies) {
       if (conversations.getConversation(conversationId).kind === 'direct') {
         applyDefaultExpiry(conversationId);
       }
-      return enqueuePayload(
-        conversationId,
-        { ...content, ...envelope },
-        messageId,
-      );
+      enqueuePayload(conversationId, { ...content, ...envelope }, messageId);
+      options.onDidQueue?.(messageId);
+      return messageId;
     });
   }
 

@@ -1,4 +1,4 @@
-import type { NoticeEntry, TimelineRef } from '../model/types';
+import type { MessageOf, NoticeEntry, TimelineRef } from '../model/types';
 
 /** A thread's timeline. `caseId` is the stored and wire name of its id. */
 export interface ThreadRef extends TimelineRef {
@@ -25,6 +25,14 @@ export interface ThreadDirectory {
   isThreadOpen(thread: ThreadRef): boolean;
   /** The messages in the main timeline that start the thread. */
   listRootMessageIds(thread: ThreadRef): readonly string[];
+  /** The first of `listRootMessageIds`. */
+  findRoot(thread: ThreadRef): MessageOf<'case'> | undefined;
+  /** Whether a correction of the root from `senderId` applies. `isByMember` is the payload's field. */
+  canCorrectRoot(
+    thread: ThreadRef,
+    senderId: string,
+    isByMember?: boolean,
+  ): boolean;
   /** Null unless the notice represents a thread's missing first message. */
   findRootNotice(entry: NoticeEntry): { readonly isVisible: boolean } | null;
   /** Fires inside the transaction that closes an open thread, after the projections. */

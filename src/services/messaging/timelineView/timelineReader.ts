@@ -78,10 +78,14 @@ export function createTimelineReader({
     items: readonly OutboxItem[],
   ): MessageEntry {
     return items.reduce((result, item) => {
+      const { payload } = item;
+      const isRootCorrection =
+        payload.kind === 'edit' &&
+        payload.targetMessageId === payloads.getThreadId(result.content);
       if (
         item.repeatCount ||
-        !isMessageAction(item.payload) ||
-        item.payload.targetMessageId !== message.messageId
+        !isMessageAction(payload) ||
+        (payload.targetMessageId !== message.messageId && !isRootCorrection)
       ) {
         return result;
       }
@@ -89,10 +93,10 @@ export function createTimelineReader({
         message.conversationId,
         userId,
       );
-      return payloads.applyMessageAction(result, item.payload, {
-        ...outbox.getPendingOrigin(item),
-        isGroupAdmin,
-      });
+      const actor = { ...outbox.getPendingOrigin(item), isGroupAdmin };
+      return isRootCorrection && result.content.kind !== 'deleted'
+        ? payloads.correctThreadRoot(result, payload, actor)
+        : payloads.applyMessageAction(result, payload, actor);
     }, message);
   }
 
