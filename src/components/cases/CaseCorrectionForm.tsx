@@ -20,6 +20,7 @@ import {
 import type { CaseMessage } from '../../services/features/cases/caseStore';
 import { resolveCorrectionMentions } from '../../services/features/mentions/mentions';
 import { Button, FormPage, InlineError, showToast } from '../../ui';
+import { EntryGapNote } from '../gaps/EntryGapNote';
 import { useIdentifierReview } from '../sendForm/useIdentifierReview';
 import { CaseTextField } from './CaseTextField';
 
@@ -135,6 +136,7 @@ export function CaseCorrectionForm({
       }
       testID="case-correction-form"
     >
+      <EntryGapNote message={caseMessage} label={t('gaps.detailsOutOfDate')} />
       {CASE_FIELDS.filter(
         field => !(isCommunity && field === 'patientReference'),
       ).map(field => (

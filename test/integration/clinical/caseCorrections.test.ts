@@ -151,6 +151,45 @@ describe('correction of a case message', () => {
     expect(dana.session.unread.getUnreadCount(timeline)).toBe(0);
   });
 
+  test('by the owner keeps the acknowledgements and the position of the author’s urgent case', async () => {
+    const {
+      alice,
+      bob,
+      carol,
+      members,
+      ref,
+      timeline,
+      conversationId,
+      syncOnlineMembers,
+    } = await createWardWithCase();
+    const { details } = getCaseView(bob.session, ref).caseMessage.content;
+    const caseId = await bob.session.media.sendContentWithPhotos(
+      timeline,
+      { kind: 'case', details },
+      [],
+      { isUrgent: true },
+    );
+    const urgentRef = { conversationId, caseId };
+    await syncOnlineMembers();
+    alice.session.composer.sendAction(conversationId, {
+      kind: 'acknowledge',
+      targetMessageId: caseId,
+      revision: 0,
+    });
+    await syncOnlineMembers();
+    const { position } = getCaseView(bob.session, urgentRef).caseMessage;
+    correctCaseFields(carol, urgentRef, { patientReference: 'Bed 7' });
+    await syncOnlineMembers();
+    expectCaseViews(members, urgentRef, {
+      patientReference: 'Bed 7',
+      caseMessage: {
+        position,
+        isUnread: true,
+        urgency: { acknowledgedAt: { [alice.userId]: expect.any(Number) } },
+      },
+    });
+  });
+
   test('from a blocked member only marks the message, until the next correction restates it', async () => {
     const { alice, bob, carol, ref, timeline, syncOnlineMembers } =
       await createWardWithCase();

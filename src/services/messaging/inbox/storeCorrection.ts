@@ -30,7 +30,10 @@ export function storeCorrection(
     revision: getLatestRevision(corrected),
     ...(caseId && { isThreadRoot: true }),
   } as const;
-  timelines.replaceMessage({ ...corrected, isUnread });
+  timelines.replaceMessage({
+    ...corrected,
+    isUnread: isUnread || corrected.isUnread,
+  });
   if (caseId) {
     timelines.appendNotice({ conversationId, caseId }, correctedAt, notice);
   }
