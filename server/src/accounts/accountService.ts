@@ -5,6 +5,7 @@ import {
   type RouteInput,
   verifyPrekey,
 } from '@wardline/protocol';
+import { recordAccessChange } from '../audit/accessChanges';
 import { countConcealedBlocks } from '../connections/concealedBlocks';
 import { listConnectedUserIds } from '../connections/connectionRepository';
 import { notifyCoverViewers } from '../connections/notifyCoverViewers';
@@ -18,6 +19,7 @@ import { findSuggestedProfile } from '../staffRoster/rosterRepository';
 import type { Session } from '../users/sessions';
 import {
   CLEARED_AVAILABILITY,
+  getUser,
   runSessionTransaction,
   updateUser,
   type UserUpdate,
@@ -124,6 +126,21 @@ export async function publishPrekey(
   );
 }
 
+async function replaceAvailability(
+  context: Pick<AccountContext, 'clock' | 'relay'>,
+  transaction: DatabaseTransaction,
+  userId: string,
+  update: UserUpdate,
+): Promise<void> {
+  const { availability_ends_at: endsAt } = await getUser(transaction, userId);
+  if (endsAt && endsAt.getTime() > context.clock.getWallTimeMs()) {
+    await recordAccessChange(transaction, context.clock, userId, {
+      kind: 'end_availability',
+    });
+  }
+  await publishUserUpdate(context, transaction, userId, update);
+}
+
 export async function setAvailability(
   context: Pick<AccountContext, 'clock' | 'config' | 'database' | 'relay'>,
   session: Session,
@@ -152,7 +169,7 @@ export async function setAvailability(
   }
   const { userId } = session;
   await runSessionTransaction(context, session, [], async transaction => {
-    await publishUserUpdate(context, transaction, userId, {
+    await replaceAvailability(context, transaction, userId, {
       availability_status: status,
       availability_ends_at: new Date(endsAt),
       cover_user_id: coverUserId,
@@ -175,7 +192,7 @@ export async function clearAvailability(
   session: Session,
 ): Promise<Account> {
   await runSessionTransaction(context, session, [], transaction =>
-    publishUserUpdate(
+    replaceAvailability(
       context,
       transaction,
       session.userId,

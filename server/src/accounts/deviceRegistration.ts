@@ -5,6 +5,7 @@ import {
   ProtocolError,
   type RouteInput,
 } from '@wardline/protocol';
+import { recordAccessChange } from '../audit/accessChanges';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
 import type { AccountContext } from '../context/accountContext';
 import type { DatabaseTransaction } from '../database/types';
@@ -108,6 +109,10 @@ export async function updateProfile(
       const user = await getUser(transaction, session.userId);
       if (profile.isListed) {
         await assertListingAllowed(transaction, user.id);
+      } else if (user.is_listed) {
+        await recordAccessChange(transaction, context.clock, user.id, {
+          kind: 'hide_profile',
+        });
       }
       await saveRegistration(context, transaction, user, {
         ...toProfileColumns(profile),

@@ -1,5 +1,6 @@
 import { ProtocolError, type RouteInput } from '@wardline/protocol';
 import { sql } from 'kysely';
+import { recordAccessChange } from '../audit/accessChanges';
 import type { ServerContext } from '../context/serverContext';
 import { assertAdmin, loadMemberChain } from '../conversations/currentMembers';
 import { toListingColumns } from '../conversations/listingColumns';
@@ -8,7 +9,7 @@ import { assertListingAllowed } from '../directory/unlistedSubjects';
 import { extractListingTerms } from './listingTerms';
 
 export function saveListing(
-  { database }: Pick<ServerContext, 'database'>,
+  { clock, database }: Pick<ServerContext, 'clock' | 'database'>,
   admin: Device,
   { conversationId, ...listing }: RouteInput<'setListing'>,
 ): Promise<void> {
@@ -30,6 +31,17 @@ export function saveListing(
     }
     if (listing.isListed) {
       await assertListingAllowed(transaction, conversationId);
+    } else {
+      await recordAccessChange(transaction, clock, admin.userId, {
+        kind: 'hide_listing',
+        conversationId,
+      });
+    }
+    if (listing.isVerifiedOnly) {
+      await recordAccessChange(transaction, clock, admin.userId, {
+        kind: 'restrict_listing',
+        conversationId,
+      });
     }
     const columns = {
       ...toListingColumns(chain),

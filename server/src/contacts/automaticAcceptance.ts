@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { matchActiveMembership } from '../database/membershipConditions';
 import type { Database } from '../database/types';
 import { getDate, type ServerClock } from '../runtime/clock';
 import { matchBlock, matchUnconfirmedKey } from '../users/userConditions';
@@ -10,8 +11,8 @@ function matchTeamOptIn(requesterId: string, addresseeId: string) {
     join memberships as addressee using (conversation_id, user_id)
     join memberships as requester using (conversation_id)
     join chains using (conversation_id)
-    where choice.user_id = ${addresseeId} and is_opted_in and addressee.status = 'active'
-      and requester.user_id = ${requesterId} and requester.status = 'active' and requester.pending_inviter_id is null
+    where choice.user_id = ${addresseeId} and is_opted_in and ${matchActiveMembership('addressee')}
+      and requester.user_id = ${requesterId} and ${matchActiveMembership('requester')}
       and state @> '{"isClosed": false}'
   )`;
 }

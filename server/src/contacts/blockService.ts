@@ -1,3 +1,4 @@
+import { recordAccessChange } from '../audit/accessChanges';
 import { insertBlock } from '../connections/connectionRepository';
 import { notifyCoverViewers } from '../connections/notifyCoverViewers';
 import type { AccountContext } from '../context/accountContext';
@@ -36,6 +37,57 @@ async function notifyBlockChange(
   await notifyCoverViewers(context, transaction, pairIds, pairIds);
 }
 
+/** The caller holds the locks of both users. */
+export async function applyBlock(
+  context: Pick<AccountContext, 'clock' | 'relay'>,
+  transaction: DatabaseTransaction,
+  userId: string,
+  otherId: string,
+): Promise<void> {
+  await insertBlock(transaction, userId, otherId);
+  // Accepting the blocker's own request would reveal the blocker's phone number.
+  const wasWithdrawn = await declinePendingRequest(
+    transaction,
+    userId,
+    otherId,
+  );
+  await notifyBlockChange(
+    context,
+    transaction,
+    [userId, otherId],
+    wasWithdrawn,
+  );
+}
+
+/** The caller holds the locks of both users. Returns whether a block existed. */
+export async function applyUnblock(
+  context: Pick<AccountContext, 'clock' | 'relay'>,
+  transaction: DatabaseTransaction,
+  userId: string,
+  otherId: string,
+): Promise<boolean> {
+  const { numDeletedRows } = await transaction
+    .deleteFrom('blocks')
+    .where('blocker_id', '=', userId)
+    .where('blocked_id', '=', otherId)
+    .executeTakeFirst();
+  if (numDeletedRows > 0) {
+    // A blocked person's request is stored only so that it looks pending to its sender.
+    const wasDeclined = await declinePendingRequest(
+      transaction,
+      otherId,
+      userId,
+    );
+    await notifyBlockChange(
+      context,
+      transaction,
+      [userId, otherId],
+      wasDeclined,
+    );
+  }
+  return numDeletedRows > 0;
+}
+
 export async function blockUser(
   context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
   session: Session,
@@ -48,19 +100,11 @@ export async function blockUser(
     session,
     [otherId],
     async transaction => {
-      await insertBlock(transaction, userId, otherId);
-      // Accepting the blocker's own request would reveal the blocker's phone number.
-      const wasWithdrawn = await declinePendingRequest(
-        transaction,
-        userId,
-        otherId,
-      );
-      await notifyBlockChange(
-        context,
-        transaction,
-        [userId, otherId],
-        wasWithdrawn,
-      );
+      await applyBlock(context, transaction, userId, otherId);
+      await recordAccessChange(transaction, context.clock, userId, {
+        kind: 'block_user',
+        userId: otherId,
+      });
     },
   );
 }
@@ -76,24 +120,11 @@ export function unblockUser(
     session,
     [otherId],
     async transaction => {
-      const { numDeletedRows } = await transaction
-        .deleteFrom('blocks')
-        .where('blocker_id', '=', userId)
-        .where('blocked_id', '=', otherId)
-        .executeTakeFirst();
-      if (numDeletedRows > 0) {
-        // A blocked person's request is stored only so that it looks pending to its sender.
-        const wasDeclined = await declinePendingRequest(
-          transaction,
-          otherId,
-          userId,
-        );
-        await notifyBlockChange(
-          context,
-          transaction,
-          [userId, otherId],
-          wasDeclined,
-        );
+      if (await applyUnblock(context, transaction, userId, otherId)) {
+        await recordAccessChange(transaction, context.clock, userId, {
+          kind: 'unblock_user',
+          userId: otherId,
+        });
       }
     },
   );

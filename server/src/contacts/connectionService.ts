@@ -3,6 +3,7 @@ import {
   ProtocolError,
   type RouteInput,
 } from '@wardline/protocol';
+import { recordAccessChange } from '../audit/accessChanges';
 import {
   deleteConcealedBlock,
   revealBlocks,
@@ -12,7 +13,7 @@ import {
   saveConnection,
   updateConnection,
 } from '../connections/connectionRepository';
-import { notifyCoverViewers } from '../connections/notifyCoverViewers';
+import { endConnection } from '../connections/endConnection';
 import { getContactState } from '../connections/toContact';
 import {
   recordLostConnections,
@@ -91,6 +92,22 @@ async function restoreConnection(
   await updateConnection(transaction, connectionId, { state: 'accepted' });
 }
 
+async function endAndRecordConnection(
+  context: Pick<AccountContext, 'clock' | 'relay'>,
+  transaction: DatabaseTransaction,
+  { userId }: Session,
+  connectionId: string,
+  other: UserView,
+): Promise<void> {
+  const change = {
+    kind: 'end_connection',
+    connectionId,
+    isOwnRequest: getContactState(other) === 'outgoing',
+  } as const;
+  await endConnection(context, transaction, [userId, other.id], change);
+  await recordAccessChange(transaction, context.clock, userId, change);
+}
+
 export async function requestConnection(
   context: Pick<AccountContext, 'clock' | 'config' | 'database' | 'relay'>,
   session: Session,
@@ -162,7 +179,7 @@ export function acceptConnection(
 }
 
 export function declineConnection(
-  context: Pick<AccountContext, 'database' | 'relay'>,
+  context: Pick<AccountContext, 'clock' | 'database' | 'relay'>,
   session: Session,
   connectionId: string,
 ): Promise<void> {
@@ -180,18 +197,19 @@ export function declineConnection(
       if (other.unconfirmed_user_id === other.id) {
         await recordLostConnections(transaction, [other.id]);
       }
-      await updateConnection(
-        transaction,
-        connectionId,
-        other.unconfirmed_user_id === session.userId
-          ? { is_requested_again: false }
-          : {
-              state: 'declined',
-              ...(getContactState(other) !== 'outgoing' && {
-                ended_by: session.userId,
-              }),
-            },
-      );
+      if (other.unconfirmed_user_id === session.userId) {
+        await updateConnection(transaction, connectionId, {
+          is_requested_again: false,
+        });
+      } else {
+        await endAndRecordConnection(
+          context,
+          transaction,
+          session,
+          connectionId,
+          other,
+        );
+      }
     },
   );
 }
@@ -202,7 +220,6 @@ export function removeConnection(
   session: Session,
   connectionId: string,
 ): Promise<void> {
-  const { userId } = session;
   return changeConnection(
     context,
     session,
@@ -214,19 +231,13 @@ export function removeConnection(
       if (!isConfirmedConnection(other)) {
         throw createStateError(other, 'accepted');
       }
-      await updateConnection(transaction, connectionId, {
-        state: 'declined',
-        ended_by: userId,
-      });
-      // Only a connection can be a cover.
-      const pairIds = [userId, other.id];
-      await notifyCoverViewers(context, transaction, pairIds, pairIds);
-      await transaction
-        .updateTable('users')
-        .set({ cover_user_id: null })
-        .where('id', 'in', pairIds)
-        .where('cover_user_id', 'in', pairIds)
-        .execute();
+      await endAndRecordConnection(
+        context,
+        transaction,
+        session,
+        connectionId,
+        other,
+      );
     },
   );
 }

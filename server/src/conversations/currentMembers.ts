@@ -5,12 +5,9 @@ import {
   ProtocolError,
 } from '@wardline/protocol';
 import { type RawBuilder, sql } from 'kysely';
+import { OPEN_PERIOD_END } from '../database/membershipConditions';
 import type { Database } from '../database/types';
-import {
-  createNotMemberError,
-  type Device,
-  OPEN_PERIOD_END,
-} from './memberships';
+import { createNotMemberError, type Device } from './memberships';
 
 /** False also for a member whose removal a restored chain still lacks. */
 export function matchCurrentMember(

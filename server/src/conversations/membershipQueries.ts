@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { matchWithheldMembership } from '../database/membershipConditions';
 import type { Database } from '../database/types';
 
 /** Counts the groups in which an admin can still approve the user's new device. */
@@ -28,7 +29,9 @@ export async function filterVisibleMembers(
     where users.id = ${viewerId}
       and member.user_id = any(${userIds}::uuid[])
       and viewer.pending_inviter_id is null and member.pending_inviter_id is null
-      and member.joined_sequence <= (viewer.periods -> -1 ->> 1)::integer
+      and member.joined_sequence <= (
+        viewer.periods -> (case when ${matchWithheldMembership('viewer')} then -2 else -1 end) ->> 1
+      )::integer
   `.execute(database);
   return rows.map(row => row.user_id);
 }

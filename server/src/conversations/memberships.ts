@@ -8,11 +8,9 @@ import {
 } from '@wardline/protocol';
 import type { Selectable } from 'kysely';
 import type { MembershipsTable } from '../database/conversationTables';
+import { OPEN_PERIOD_END } from '../database/membershipConditions';
 import type { Session } from '../users/sessions';
 import { EMPTY_WATERMARKS, freezeWatermarks } from './watermarks';
-
-/** The end of an active member's current period. */
-export const OPEN_PERIOD_END = 2 ** 31 - 1;
 
 /** Access belongs to an identity key, so a re-registered account inherits none. */
 export type Device = Pick<Session, 'userId' | 'identityPublicKey'>;

@@ -265,11 +265,18 @@ export function submitControlEvents(
     await conversation.saveChanges();
     await signalEndedSuspensions(transaction, suspendedMembers, result.chain);
     await updateJoinRequests(transaction, result.chain, action);
-    if (sealedKeys.length > 0) {
+    // The author may have missed a lost removal. A sealed key also carries the group's title.
+    const withheldIds = result.chain.members
+      .filter(member => conversation.hasWithheldMember(member))
+      .map(member => member.userId);
+    const storedKeys = sealedKeys.filter(
+      ({ userId }) => !withheldIds.includes(userId),
+    );
+    if (storedKeys.length > 0) {
       await transaction
         .insertInto('sealed_keys')
         .values(
-          sealedKeys.map(({ userId, prekeyId, ciphertext }) => ({
+          storedKeys.map(({ userId, prekeyId, ciphertext }) => ({
             conversation_id: conversationId,
             user_id: userId,
             sequence: conversation.lastSequence,

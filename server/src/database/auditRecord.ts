@@ -6,6 +6,7 @@ import {
   type SuspensionReason,
 } from '@wardline/protocol';
 import { z } from 'zod';
+import { accessChangeSchema } from './accessChange';
 
 export const AUDIT_RECORD_VERSION = 1;
 
@@ -50,6 +51,7 @@ const detailsSchema = z
     }),
     /** HMAC under `SERVER_SECRET` of the number that the event concerns. */
     phoneHash: hashSchema,
+    accessChange: accessChangeSchema,
     offboardedBy: offboardingCauseSchema,
     isFromRoster: z.boolean(),
     /** The rows that were imported or listed. */
@@ -71,6 +73,7 @@ export const auditRecordSchema = z.object({
     'transfer_device',
     'sign_out',
     'delete_account',
+    'change_access',
     'revoke_device',
     'revoke_replaced_devices',
     'unblock_registration',

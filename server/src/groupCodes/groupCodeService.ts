@@ -6,6 +6,7 @@ import {
   type RouteInput,
 } from '@wardline/protocol';
 import { sql } from 'kysely';
+import { recordAccessChange } from '../audit/accessChanges';
 import type { ServerContext } from '../context/serverContext';
 import type { Database, DatabaseTransaction } from '../database/types';
 import {
@@ -99,14 +100,22 @@ export async function revokeGroupCode(
   session: Session,
   codeId: string,
 ): Promise<void> {
-  await runSessionTransaction(context, session, [], transaction =>
-    transaction
+  const { userId } = session;
+  await runSessionTransaction(context, session, [], async transaction => {
+    const { numUpdatedRows } = await transaction
       .updateTable('group_codes')
       .set({ is_revoked: true })
-      .where('id', '=', codeId)
-      .where('creator_id', '=', session.userId)
-      .execute(),
-  );
+      .where(where =>
+        where.and({ id: codeId, creator_id: userId, is_revoked: false }),
+      )
+      .executeTakeFirst();
+    if (numUpdatedRows > 0) {
+      await recordAccessChange(transaction, context.clock, userId, {
+        kind: 'revoke_group_code',
+        codeId,
+      });
+    }
+  });
 }
 
 /** Returns null for an unknown `lookupToken`, and throws for a code that `userId` cannot use. */
@@ -135,7 +144,7 @@ async function lockUsableCode(
   const profile = toDeclaredProfile(user);
   // A code covers a group only while its creator administers it.
   const chains = (
-    await loadGroupChains(transaction, code.conversation_ids)
+    await loadGroupChains(transaction, code.conversation_ids, code.creator_id)
   ).filter(chain => isAdmin(chain, code.creator_id));
   if (code.is_revoked || !profile || user.suspended_at || chains.length === 0) {
     throw createCodeError('revoked');

@@ -7,6 +7,7 @@ import {
   ProtocolError,
   type RouteOutput,
 } from '@wardline/protocol';
+import { recordAccessChange } from '../audit/accessChanges';
 import { deleteConcealedBlock } from '../connections/concealedBlocks';
 import { saveConnection } from '../connections/connectionRepository';
 import { toContact } from '../connections/toContact';
@@ -101,6 +102,11 @@ export async function applyInvite(
     .set({ used_by: userId })
     .where('code', '=', code)
     .execute();
+  await recordAccessChange(transaction, clock, userId, {
+    kind: 'use_invite',
+    ownerId: owner.id,
+    expiresAt: invite.expires_at.toISOString(),
+  });
   await saveConnection(transaction, clock, {
     requester_id: userId,
     addressee_id: owner.id,

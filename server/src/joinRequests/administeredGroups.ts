@@ -1,21 +1,25 @@
-import {
-  type ChainState,
-  findMember,
-  isAdmin,
-  ProtocolError,
-} from '@wardline/protocol';
+import { type ChainState, isAdmin, ProtocolError } from '@wardline/protocol';
 import { sql } from 'kysely';
 import { sendSignal } from '../cluster/signals';
+import { matchActiveMembership } from '../database/membershipConditions';
 import type { Database } from '../database/types';
 
+/** With `memberId`, omits the groups in which that user is not an active member. */
 export async function loadGroupChains(
   database: Database,
   conversationIds: readonly string[],
+  memberId?: string,
 ): Promise<ChainState[]> {
   const rows = await database
     .selectFrom('chains')
     .select('state')
     .where('conversation_id', '=', sql<string>`any(${conversationIds}::uuid[])`)
+    .$if(memberId !== undefined, query =>
+      query.where(sql<boolean>`exists (
+        select from memberships as own
+        where own.conversation_id = chains.conversation_id and user_id = ${memberId} and ${matchActiveMembership('own')}
+      )`),
+    )
     .orderBy('conversation_id')
     .execute();
   return rows.map(row => row.state).filter(chain => chain.kind === 'group');
@@ -27,15 +31,14 @@ export async function assertPrivateGroupAdmin(
   userId: string,
   conversationIds: readonly string[],
 ): Promise<void> {
-  const chains = await loadGroupChains(database, conversationIds);
+  const chains = await loadGroupChains(database, conversationIds, userId);
   for (const conversationId of conversationIds) {
     const chain = chains.find(item => item.conversationId === conversationId);
-    const errorCode =
-      !chain || !findMember(chain, userId)
-        ? 'not_member'
-        : (!isAdmin(chain, userId) && 'not_admin') ||
-          (chain.isClosed && 'conversation_closed') ||
-          (chain.isCommunity && 'invalid_state');
+    const errorCode = !chain
+      ? 'not_member'
+      : (!isAdmin(chain, userId) && 'not_admin') ||
+        (chain.isClosed && 'conversation_closed') ||
+        (chain.isCommunity && 'invalid_state');
     if (errorCode) {
       throw new ProtocolError(
         errorCode,
@@ -53,7 +56,7 @@ export function selectAdministeredGroupIds(
   return sql<string[]>`array(
     with candidates as materialized (
       select conversation_id from memberships as own
-      where user_id = ${userId} and status = 'active' and pending_inviter_id is null
+      where user_id = ${userId} and ${matchActiveMembership('own')}
         and exists (select from ${sql.table(table)} as item where item.conversation_id = own.conversation_id)
     )
     select conversation_id from candidates

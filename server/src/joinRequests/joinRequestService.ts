@@ -4,6 +4,7 @@ import {
   type OwnJoinRequest,
 } from '@wardline/protocol';
 import { sql } from 'kysely';
+import { recordAccessChange } from '../audit/accessChanges';
 import type { AccountContext } from '../context/accountContext';
 import type { UserRow } from '../database/accountTables';
 import type { DatabaseTransaction } from '../database/types';
@@ -133,6 +134,26 @@ export function connectJoinRequesters(
   );
 }
 
+interface EndedRequest {
+  readonly conversation_id: string;
+  readonly user_id: string;
+  readonly request_id: string;
+}
+
+async function recordEndedRequests(
+  { clock }: ServiceContext,
+  transaction: DatabaseTransaction,
+  { userId }: Session,
+  rows: readonly EndedRequest[],
+): Promise<void> {
+  if (rows.length > 0) {
+    await recordAccessChange(transaction, clock, userId, {
+      kind: 'end_join_requests',
+      requestIds: [...new Set(rows.map(row => row.request_id))],
+    });
+  }
+}
+
 export function declineJoinRequests(
   context: ServiceContext,
   session: Session,
@@ -143,9 +164,10 @@ export function declineJoinRequests(
     session,
     requestIds,
     async (transaction, isSelected) => {
-      const { rows } = await sql<{ conversation_id: string; user_id: string }>`
-        update join_requests as request set is_declined = true where ${isSelected} returning conversation_id, user_id
+      const { rows } = await sql<EndedRequest>`
+        update join_requests as request set is_declined = true where ${isSelected} returning conversation_id, user_id, request_id
       `.execute(transaction);
+      await recordEndedRequests(context, transaction, session, rows);
       await notifyChangedRows(transaction, rows);
     },
   );
@@ -157,16 +179,17 @@ export function deleteOwnJoinRequest(
   session: Session,
   { requestId, isDeclined }: Pick<OwnJoinRequest, 'requestId' | 'isDeclined'>,
 ): Promise<void> {
-  return runSessionTransaction(context, session, [], async transaction =>
-    notifyChangedRows(
-      transaction,
-      await transaction
-        .deleteFrom('join_requests')
-        .where('user_id', '=', session.userId)
-        .where('request_id', '=', requestId)
-        .where('is_declined', '=', isDeclined)
-        .returning(['conversation_id', 'user_id'])
-        .execute(),
-    ),
-  );
+  return runSessionTransaction(context, session, [], async transaction => {
+    const rows = await transaction
+      .deleteFrom('join_requests')
+      .where('user_id', '=', session.userId)
+      .where('request_id', '=', requestId)
+      .where('is_declined', '=', isDeclined)
+      .returning(['conversation_id', 'user_id', 'request_id'])
+      .execute();
+    if (!isDeclined) {
+      await recordEndedRequests(context, transaction, session, rows);
+    }
+    await notifyChangedRows(transaction, rows);
+  });
 }

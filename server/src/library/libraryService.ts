@@ -6,6 +6,7 @@ import {
   type RouteOutput,
 } from '@wardline/protocol';
 import { sql } from 'kysely';
+import { recordAccessChange } from '../audit/accessChanges';
 import type { Limits } from '../config/limits';
 import type { ServerContext } from '../context/serverContext';
 import { assertAdmin, loadMemberChain } from '../conversations/currentMembers';
@@ -174,6 +175,22 @@ export async function acceptLibraryEntry(
   });
 }
 
+/** Returns the entry's objects, now incomplete: they are never served, and retention deletes any that the caller does not. */
+export function eraseLibraryEntry(database: Database, entryId: string) {
+  return database
+    .with('deleted_entry', query =>
+      query
+        .updateTable('library_entries')
+        .set({ ciphertext: null, byte_count: 0 })
+        .where('id', '=', entryId),
+    )
+    .updateTable('media_objects')
+    .set({ library_entry_id: null, is_complete: false })
+    .where('library_entry_id', '=', entryId)
+    .returning('object_key')
+    .execute();
+}
+
 /** Works in a closed group too, because a patient can revoke consent at any time. Idempotent. */
 export async function deleteLibraryEntry(
   context: LibraryContext,
@@ -189,19 +206,13 @@ export async function deleteLibraryEntry(
   if (entry.author_id !== caller.userId) {
     assertAdmin(chain, caller);
   }
-  // An incomplete object is never served, and retention deletes one that the loop below does not reach.
-  const objects = await database
-    .with('deleted_entry', query =>
-      query
-        .updateTable('library_entries')
-        .set({ ciphertext: null, byte_count: 0 })
-        .where('id', '=', ref.entryId),
-    )
-    .updateTable('media_objects')
-    .set({ library_entry_id: null, is_complete: false })
-    .where('library_entry_id', '=', ref.entryId)
-    .returning('object_key')
-    .execute();
+  const objects = await database.transaction().execute(async transaction => {
+    await recordAccessChange(transaction, context.clock, caller.userId, {
+      kind: 'delete_library_entry',
+      entryId: ref.entryId,
+    });
+    return eraseLibraryEntry(transaction, ref.entryId);
+  });
   for (const object of objects) {
     await deleteMediaObject(context, object.object_key);
   }

@@ -1,8 +1,10 @@
+import { ACCESS_CHANGE_RETENTION_MS } from '../audit/accessChanges';
 import { insertAuditRecords } from '../audit/recordAuditEvent';
 import type { ServerContext } from '../context/serverContext';
 import type { AuditRecord } from '../database/auditRecord';
 import { splitIntoPages } from '../database/splitIntoPages';
 import type { DatabaseTransaction } from '../database/types';
+import { getDate } from '../runtime/clock';
 import { markCopiesKnown, readUnknownCopies } from './auditCopies';
 import { enforceLostRemovals } from './enforceLostRemovals';
 
@@ -17,7 +19,13 @@ export async function importLostEvents(
   transaction: DatabaseTransaction,
   records: readonly AuditRecord[],
 ): Promise<void> {
-  for (const page of splitIntoPages(records)) {
+  // The database lacks an expired access change because retention has deleted it.
+  const expiryDate = getDate(context.clock, -ACCESS_CHANGE_RETENTION_MS);
+  const retainedRecords = records.filter(
+    ({ type, occurredAt }) =>
+      type !== 'change_access' || new Date(occurredAt) > expiryDate,
+  );
+  for (const page of splitIntoPages(retainedRecords)) {
     await insertAuditRecords(transaction, page, 'pending');
   }
   const rows = await transaction

@@ -22,6 +22,7 @@ import { replayTransfer } from '../transfers/swapSessions';
 import { lockUsers } from '../users/userRepository';
 import { deferSuspensions, replaySuspension } from './deferredSuspensions';
 import { importLostEvents } from './importLostEvents';
+import { replayAccessChange } from './replayAccessChange';
 
 type RegisteredUser = UserRow & { readonly phone: string };
 
@@ -133,15 +134,11 @@ async function applyRecord(
 ): Promise<void> {
   const applyEffect = ACCOUNT_EFFECTS[record.type];
   const [userId] = record.userIds;
+  const { actorId, occurredAt, details } = record;
   if (applyEffect && userId) {
     const user = await findAffectedUser(transaction, userId, record);
     if (user) {
-      await applyEffect(
-        context,
-        transaction,
-        user,
-        new Date(record.occurredAt),
-      );
+      await applyEffect(context, transaction, user, new Date(occurredAt));
       result.appliedCount++;
     } else {
       result.skippedRecords.push(record);
@@ -155,6 +152,13 @@ async function applyRecord(
     }
   } else if (record.type === 'revoke_replaced_devices' && userId) {
     await revokeTokens(transaction, userId, record);
+    result.appliedCount++;
+  } else if (details.accessChange && actorId) {
+    await replayAccessChange(context, transaction, {
+      actorId,
+      occurredAt,
+      change: details.accessChange,
+    });
     result.appliedCount++;
   }
   const subjectId = userId ?? record.conversationId;

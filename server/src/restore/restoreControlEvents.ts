@@ -19,6 +19,7 @@ import {
   assertField,
   lockIdentityKeys,
 } from '../conversations/submitControlEvents';
+import { updateJoinRequests } from '../joinRequests/joinRequestRepository';
 import { requestDeviceCheck } from './deferredSuspensions';
 import { enforceLostRemovals } from './enforceLostRemovals';
 import { markPendingAdmissions } from './pendingAdmissions';
@@ -111,7 +112,7 @@ export function restoreControlEvents(
     if (!conversation.hasReader(caller) && !mayPrecedeAdmission) {
       throw createNotMemberError(conversationId);
     }
-    if (lostUploads.length > 0) {
+    if (conversation.chain && lostUploads.length > 0) {
       await consumeRestoreQuota(
         context,
         transaction,
@@ -119,6 +120,9 @@ export function restoreControlEvents(
         lostUploads,
       );
       await conversation.saveChanges(caller.userId);
+      for (const { action } of lostUploads) {
+        await updateJoinRequests(transaction, conversation.chain, action);
+      }
       await enforceLostRemovals(context, transaction, conversationId);
       await requestDeviceCheck(
         transaction,

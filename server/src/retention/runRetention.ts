@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { expireAccessChanges } from '../audit/accessChanges';
 import type { ServerContext } from '../context/serverContext';
 import type { Database } from '../database/types';
 import { isProcessAlive } from '../push/presence';
@@ -43,6 +44,7 @@ export async function runRetention(
   await sql`delete from online_users where not (${isProcessAlive})`.execute(
     context.database,
   );
+  await expireAccessChanges(context);
   // Last, because these fail during an outage of the media volume.
   await expireMediaObjects(context);
   await expireTransfers(context);

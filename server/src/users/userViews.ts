@@ -1,6 +1,7 @@
 import type { Availability, Profile } from '@wardline/protocol';
 import { sql } from 'kysely';
 import type { UserRow } from '../database/accountTables';
+import { matchActiveMembership } from '../database/membershipConditions';
 import type { Database } from '../database/types';
 import type { ServerClock } from '../runtime/clock';
 
@@ -10,8 +11,7 @@ export function selectGroupPeerIds(viewerId: string) {
     select member.user_id from memberships as viewer
     join conversations on conversations.id = viewer.conversation_id
     join memberships as member on member.conversation_id = viewer.conversation_id
-    where viewer.user_id = ${viewerId} and viewer.status = 'active' and member.status = 'active'
-      and viewer.pending_inviter_id is null and member.pending_inviter_id is null
+    where viewer.user_id = ${viewerId} and ${matchActiveMembership('viewer')} and ${matchActiveMembership('member')}
       and direct_pair_key is null and not is_community
   `;
 }

@@ -2,7 +2,6 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAY_MS } from '@wardline/protocol';
 import { connectDevices, createGroup } from '../../../dev/headless/scenarios';
-import { COMMANDS } from '../../../server/src/operator/commands';
 import { runRetention } from '../../../server/src/retention/runRetention';
 import { registerApiAccount } from '../../support/apiAccount';
 import { waitUntil } from '../../support/waitUntil';
@@ -19,13 +18,8 @@ const {
   advanceServerTime,
   createBackup,
   restoreBackup,
+  runCommand,
 } = setUpRestorableServer();
-
-const runCommand = (name, operand = '') =>
-  COMMANDS.find(command => command.name === name).runCommand(
-    { ...server.context, options: {} },
-    operand,
-  );
 
 async function listCopyPaths() {
   const directory = join(server.mediaDirectory, 'audit');

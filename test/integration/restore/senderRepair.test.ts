@@ -29,6 +29,16 @@ async function sendAction(device, { conversationId, messageId }, action) {
   return actionId;
 }
 
+function sendPoll(device, conversationId, question) {
+  return device.waitForMessage(
+    conversationId,
+    device.session.composer.sendContent(
+      { conversationId, caseId: null },
+      { kind: 'poll', question, options: ['A', 'B'], isMultipleChoice: false },
+    ),
+  );
+}
+
 async function listStoredIds(conversationId) {
   const { rows } = await server.context.pool.query(
     'select message_id from messages where conversation_id = $1',
@@ -81,21 +91,8 @@ test('every order-independent action reaches the member that lacked it, and appl
   const groupId = await createGroup(alice, 'Ward 7', [bob, carol]);
   const dose = await alice.sendText(groupId, '50 mg', { isUrgent: true });
   const request = await alice.sendText(groupId, 'Bed 4', { isUrgent: true });
-  const sendPoll = question =>
-    alice.waitForMessage(
-      groupId,
-      alice.session.composer.sendContent(
-        { conversationId: groupId, caseId: null },
-        {
-          kind: 'poll',
-          question,
-          options: ['A', 'B'],
-          isMultipleChoice: false,
-        },
-      ),
-    );
-  const openPoll = await sendPoll('Echo?');
-  const closedPoll = await sendPoll('CT?');
+  const openPoll = await sendPoll(alice, groupId, 'Echo?');
+  const closedPoll = await sendPoll(alice, groupId, 'CT?');
   await syncDevices(groupId, devices);
   const dumpPath = await createBackup();
   carol.setOnline(false);
@@ -138,6 +135,28 @@ test('every order-independent action reaches the member that lacked it, and appl
   }
   expect(carol.listTexts(groupId)).not.toContain('lost');
   await alice.waitForDeliveryState(dose, 'delivered');
+});
+
+test('a closed poll counts the votes that preceded its lost closure, and no others', async () => {
+  const devices = await createDevices('Alice', 'Bob', 'Carol', 'Dan');
+  const [alice, bob, carol, dan] = devices;
+  const groupId = await createGroup(alice, 'Ward 7', [bob, carol, dan]);
+  const poll = await sendPoll(alice, groupId, 'CT?');
+  const vote = { kind: 'vote', optionIndexes: [1], profession: 'doctor' };
+  await syncDevices(groupId, devices);
+  const dumpPath = await createBackup();
+  carol.setOnline(false);
+  await sendAction(bob, poll, vote);
+  await sendAction(alice, poll, { kind: 'close_poll' });
+  await sendAction(dan, poll, vote);
+
+  await restoreAndSync(dumpPath, groupId, [alice]);
+  await reconnectDevices(groupId, [bob, dan, carol]);
+  await syncDevices(groupId, devices);
+  for (const device of devices) {
+    const { isPollClosed, votes = {} } = getMessage(device, poll);
+    expect([isPollClosed, Object.keys(votes)]).toEqual([true, [bob.userId]]);
+  }
 });
 
 test('a lost correction precedes a later one that was queued offline', async () => {

@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { registerDevice, syncDevices } from '../../../dev/headless/scenarios';
+import { COMMANDS } from '../../../server/src/operator/commands';
 import { generatePhone } from '../../support/apiAccount';
 import { createTestDatabase, startTestServer } from '../../support/testServer';
 
@@ -60,6 +61,12 @@ export function setUpRestorableServer() {
   return {
     server,
     createDevices: (...names) => Promise.all(names.map(createDevice)),
+
+    runCommand: (name, operand = '') =>
+      COMMANDS.find(command => command.name === name).runCommand(
+        { ...server.context, options: {} },
+        operand,
+      ),
 
     advanceServerTime(durationMs) {
       clockOffsetMs += durationMs;
