@@ -34,5 +34,8 @@ export type PollState = z.infer<typeof pollStateSchema>;
 export const pollKinds = [
   defineContent('poll', pollSchema.shape),
   defineMessageAction('vote', voteSchema.shape),
-  defineMessageAction('close_poll', {}),
+  defineMessageAction('close_poll', {
+    /** Set in a repetition: by voter, the counter of the vote that preceded the original closure. */
+    voteCounters: z.record(idSchema, countSchema).optional(),
+  }),
 ];

@@ -1,5 +1,6 @@
 import type { Profession } from '@wardline/protocol';
 import type { Poll } from '@wardline/protocol/payloads/polls';
+import { getSenderCounter } from '../../messaging/conversations/forkStore';
 import type { ByUserId, MessageEntry } from '../../messaging/model/types';
 import {
   findTargetDropReason,
@@ -31,6 +32,8 @@ declare module '../../messaging/model/types' {
       order: number;
     }>;
     readonly isPollClosed?: boolean;
+    /** The votes that still apply after the closure, because their repetitions can follow that of the closure. */
+    readonly closureVoteCounters?: ByUserId<number>;
   }
   interface DroppedActions {
     polls: 'vote' | 'close_poll';
@@ -76,7 +79,10 @@ export const pollDefinitions: DefinitionsOf<'poll' | 'vote' | 'close_poll'> = {
     isOrderIndependent: true,
     getUserAction: () => 'vote',
     getAlertHint: getSilentAlertHint,
-    canApply: isOpenPoll,
+    canApply: (message, { senderId, order }) =>
+      isOpenPoll(message) ||
+      (order !== undefined &&
+        message.closureVoteCounters?.[senderId] === getSenderCounter(order)),
     findDropReason: target =>
       findTargetDropReason(target, ({ isPollClosed }) =>
         isPollClosed ? 'poll_closed' : null,
@@ -105,6 +111,22 @@ export const pollDefinitions: DefinitionsOf<'poll' | 'vote' | 'close_poll'> = {
       (message.senderId === senderId || isGroupAdmin) && isOpenPoll(message),
     findDropReason: target =>
       target && isOpenPoll(target) ? 'not_allowed' : null,
-    reduceMessage: message => ({ ...message, isPollClosed: true }),
+    reduceMessage: (message, { voteCounters }) => ({
+      ...message,
+      isPollClosed: true,
+      ...(voteCounters && { closureVoteCounters: voteCounters }),
+    }),
+    createRepetition: (action, { votes = {} }) => ({
+      ...action,
+      voteCounters: {
+        ...action.voteCounters,
+        ...Object.fromEntries(
+          Object.entries(votes).map(([userId, vote]) => [
+            userId,
+            getSenderCounter(vote.order),
+          ]),
+        ),
+      },
+    }),
   },
 };

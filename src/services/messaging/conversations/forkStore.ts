@@ -27,6 +27,11 @@ export const forkTables = {
   }),
 };
 
+const COUNTER_RANGE = 2 ** 32;
+
+/** The part of a `getSenderOrder` result that is the same on every device. */
+export const getSenderCounter = (order: number) => order % COUNTER_RANGE;
+
 export function createForkStore(
   store: SessionContext['store'],
   getChain: (conversationId: string) => ChainState | null,
@@ -67,7 +72,7 @@ export function createForkStore(
       const { admittedEpoch = 0 } =
         (chain && findMember(chain, senderId)) ?? {};
       const { epochOffset } = forkStates.get(conversationId);
-      return (admittedEpoch + epochOffset) * 2 ** 32 + counter;
+      return (admittedEpoch + epochOffset) * COUNTER_RANGE + counter;
     },
   };
 }

@@ -22,6 +22,10 @@ export const coreDefinitions: DefinitionsOf<'edit' | 'delete', CoreServices> = {
     isOverwriting: true,
     isOrderIndependent: true,
     hasWriteTime: true,
+    createRepetition(action, target) {
+      const { writtenAt, sentAt } = getLatestRevisionTimes(target);
+      return { writtenAt: writtenAt ?? sentAt, ...action };
+    },
     getUserAction: () => 'edit',
     // Urgency is the author's request, so another member's correction neither repeats nor cancels it.
     getAlertHint: (

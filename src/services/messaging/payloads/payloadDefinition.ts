@@ -152,7 +152,8 @@ export type MessageActionDefinition<
   /** Every receiving device checks it, and the menus offer nothing else. */
   canApply(
     message: MessageEntry,
-    actor: Pick<Actor, 'senderId' | 'isGroupAdmin'>,
+    actor: Pick<Actor, 'senderId' | 'isGroupAdmin'> &
+      Partial<Pick<Actor, 'order'>>,
     contentRules: ContentCapabilities,
   ): boolean;
   /** Pure and idempotent. Returns `message` itself when `action` is invalid or superseded. */
@@ -168,6 +169,8 @@ export type MessageActionDefinition<
     action: DraftOf<Kind>,
     actor: Pick<Actor, 'senderId' | 'isGroupAdmin'>,
   ): DropReason | null;
+  /** The copy to send if `action`, which has just been applied to `target`, must be repeated. By default `action` itself. */
+  createRepetition?(action: DraftOf<Kind>, target: MessageEntry): DraftOf<Kind>;
   /** Translates what a received action says about `target` to this device's copy of it. */
   localizeAction?: (
     services: Services,

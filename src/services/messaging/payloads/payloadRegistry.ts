@@ -159,6 +159,15 @@ export function createPayloadRegistry<Services>(
     isOrderIndependent: (draft: ActionDraft) =>
       definitions[draft.kind].isOrderIndependent,
 
+    createRepetition: (
+      draft: ActionDraft,
+      subject: MessageEntry | undefined,
+    ): ActionDraft =>
+      subject && isMessageAction(draft)
+        ? (getMessageAction(draft.kind).createRepetition?.(draft, subject) ??
+          draft)
+        : draft,
+
     getAlertHint: (draft: PayloadDraft, subject: MessageEntry | undefined) =>
       definitions[draft.kind].getAlertHint(draft as never, subject),
 

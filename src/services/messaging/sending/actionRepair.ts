@@ -2,7 +2,6 @@ import { findMember, isContentPayload } from '@wardline/protocol';
 import { createId } from '../../infrastructure/runtime/createId';
 import { reportDroppedAction } from '../inbox/actionOutcome';
 import type { LogServices } from '../log/logServices';
-import { getLatestRevisionTimes } from '../model/messageContent';
 import type { OutboxItem } from '../outbox/outboxItem';
 import type { Delivery } from '../receipts/delivery';
 import type { Projection } from '../timeline/projections';
@@ -65,14 +64,10 @@ export function startActionRepair(
       subjectMessageId === messageId ||
       (subject && subject.content.kind !== 'deleted')
     ) {
-      const times = subject && getLatestRevisionTimes(subject);
       sentActions.addAction({
         ...action,
         repetition: {
-          payload:
-            payload.kind === 'edit'
-              ? { writtenAt: times?.writtenAt ?? times?.sentAt, ...payload }
-              : payload,
+          payload: payloads.createRepetition(payload, subject),
           counter,
           repeatCount: (item.repeatCount ?? 0) + 1,
         },
