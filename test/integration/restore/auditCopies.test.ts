@@ -76,8 +76,12 @@ test.each([
       conversationId: groupId,
       messageId: carol.queueText(groupId, 'from Carol'),
     };
-    await carol.waitUntil(({ outbox }) =>
-      outbox.listItems(groupId).some(item => item.attemptCount > 0),
+    // An uploaded chain is rotated, and the server withholds the new key too.
+    await carol.waitUntil(({ epochKeys, outbox }) =>
+      isGroupInBackup
+        ? outbox.listItems(groupId).some(item => item.attemptCount > 0)
+        : epochKeys.get(groupId)?.epoch !==
+          bob.session.epochKeys.get(groupId).epoch,
     );
 
     await reconnectDevices(groupId, [alice]);
@@ -124,6 +128,8 @@ test('a member whose removal no device uploads can leave', async () => {
 test('a lost revocation is reported and withheld at start, and only reapply-audit wipes the device', async () => {
   const [alice, bob, carol] = await createDevices('Alice', 'Bob', 'Carol');
   const groupId = await createGroup(alice, 'Ward 7', [bob, carol]);
+  // Events that earlier tests left pending must not be counted.
+  await runCommand('reapply-audit');
   const dumpPath = await createBackup();
   [bob, carol].forEach(device => device.setOnline(false));
   for (const title of ['Ward 8', 'Ward 9']) {
