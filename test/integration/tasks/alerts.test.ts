@@ -1,4 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@wardline/protocol';
+import { syncDevices } from '../../../dev/headless/scenarios';
+import { MAX_SCHEDULED_COUNT } from '../../../src/services/features/notifications/scheduledAlerts';
 import { MUTED_INDEFINITELY } from '../../../src/services/messaging/conversationList/chatList';
 import { getSystemState, listTaskNotices, setUpTaskTests } from './support';
 
@@ -107,3 +109,35 @@ test.each([
     expect((await getSystemState(carol)).scheduledNotifications).toEqual([]);
   },
 );
+
+test('only the earliest reminders are scheduled, in whatever order their tasks arrive', async () => {
+  const { bob, caseRef } = await createWard();
+  const firstDueAt = getDueTime(bob);
+  const dueTimes = Array.from(
+    { length: MAX_SCHEDULED_COUNT + 20 },
+    (_, index) => firstDueAt + index * MINUTE_MS,
+  );
+  bob.setOnline(false);
+  for (const dueAt of dueTimes.toReversed()) {
+    bob.session.tasks.sendTask(caseRef, { text: 'Observations', dueAt });
+    await getSystemState(bob);
+  }
+  expect(
+    (await getSystemState(bob)).scheduledNotifications
+      .map(({ id }) => Number(id.split('/').at(-1)))
+      .sort(),
+  ).toEqual(dueTimes.slice(0, MAX_SCHEDULED_COUNT));
+});
+
+test('the admins are reminded of a task whose owner and author has left', async () => {
+  const { alice, bob, carol, conversationId, addTask } = await createWard();
+  await addTask(bob, 'ECG', { assigneeId: bob.userId, dueAt: getDueTime(bob) });
+  const countReminders = async device =>
+    (await getSystemState(device)).scheduledNotifications.length;
+  expect(await countReminders(alice)).toBe(0);
+  await bob.session.groups.leaveGroup(conversationId);
+  await syncDevices(conversationId, [alice, carol]);
+  expect(await Promise.all([alice, bob, carol].map(countReminders))).toEqual([
+    1, 0, 0,
+  ]);
+});

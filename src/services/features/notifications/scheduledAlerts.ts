@@ -1,15 +1,18 @@
 import pLimit from 'p-limit';
+import { isActiveMember } from '../../messaging/conversations/membership';
 import { HANDOVER_TIMEOUT_MS } from '../handovers/handovers';
+import type { OpenTask } from '../tasks/taskIndex';
 import { TASKS_NOTIFICATION_ID } from './alertIndex';
 import type { AlertServices } from './alertRules';
 import type { Deadline, NotificationFormatter } from './notificationContent';
 
-/** iOS keeps 64 pending requests for an app. */
-const MAX_SCHEDULED_COUNT = 50;
+/** iOS keeps 64 pending requests for an app, which include those of the urgent reminder. */
+export const MAX_SCHEDULED_COUNT = 50;
 
 type ScheduledAlertsDependencies = Pick<
   AlertServices,
   | 'changeTracker'
+  | 'conversations'
   | 'getSessionPhase'
   | 'handovers'
   | 'platform'
@@ -20,18 +23,26 @@ type ScheduledAlertsDependencies = Pick<
   | 'userId'
 >;
 
+/** Every task has a recipient: its owner, or else its author, or else the managers. */
+function isReminderRecipient(
+  { userId, conversations, tasks }: ScheduledAlertsDependencies,
+  task: OpenTask,
+): boolean {
+  const recipientId = tasks.getOwnerId(task) ?? task.senderId;
+  return isActiveMember(conversations, task.conversationId, recipientId)
+    ? recipientId === userId
+    : conversations.canManageConversation(task.conversationId, userId);
+}
+
 /** By notification id, earliest first. Tasks with one due time share a notification. */
-function getDeadlines({
-  userId,
-  handovers,
-  tasks,
-}: ScheduledAlertsDependencies): Record<string, Deadline> {
-  // The author is reminded of a task without an owner, so that every due task reminds someone.
+function getDeadlines(
+  services: ScheduledAlertsDependencies,
+): Record<string, Deadline> {
+  const { userId, handovers, tasks } = services;
   const taskDeadlines = tasks
     .listOpenTasks()
     .flatMap((task): Deadline[] =>
-      task.dueAt !== null &&
-      (tasks.getOwnerId(task) ?? task.senderId) === userId
+      task.dueAt !== null && isReminderRecipient(services, task)
         ? [{ kind: 'task', timeMs: task.dueAt }]
         : [],
     );
@@ -79,11 +90,16 @@ export function startScheduledAlerts(
     }
     const deadlines = expectedDeadlines.getSnapshot();
     const nowMs = serverClock.getEstimateMs();
+    const futureDeadlines = Object.entries(deadlines).filter(
+      ([, { timeMs }]) => timeMs > nowMs,
+    );
+    const excessIds = futureDeadlines
+      .slice(MAX_SCHEDULED_COUNT)
+      .map(([id]) => id);
     const cancellations = scheduledIds
-      .filter(id => !(id in deadlines))
+      .filter(id => !(id in deadlines) || excessIds.includes(id))
       .map(id => systemNotifications.cancelScheduledNotification(id));
-    const additions = Object.entries(deadlines)
-      .filter(([, { timeMs }]) => timeMs > nowMs)
+    const additions = futureDeadlines
       .slice(0, MAX_SCHEDULED_COUNT)
       .filter(([id]) => !currentIds.has(id) || !scheduledIds.includes(id))
       .map(([id, { kind, timeMs }]) => {
