@@ -1,10 +1,8 @@
-import { trimInput } from '@wardline/protocol';
 import {
   MAX_TASK_NOTE_LENGTH,
   taskNoteSchema,
 } from '@wardline/protocol/payloads/tasks';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ThreadLabel } from '../components/cases/ThreadLabel';
 import { CardHeading } from '../components/message/CardHeading';
@@ -12,7 +10,8 @@ import { TaskWarnings } from '../components/tasks/TaskFacts';
 import { TaskSettings } from '../components/tasks/TaskSettings';
 import { TaskStatusPill } from '../components/tasks/TaskStatusPill';
 import { TaskSteps } from '../components/tasks/TaskSteps';
-import { useTaskView } from '../components/tasks/useTaskView';
+import { useNoteDraft } from '../components/tasks/useNoteDraft';
+import { type TaskView, useTaskView } from '../components/tasks/useTaskView';
 import { saveOrShowError } from '../hooks/errorToasts';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useSession } from '../hooks/useServices';
@@ -33,39 +32,47 @@ export function TaskScreen({
   navigation,
   route: { params: ref },
 }: MainScreenProps<'Task'>) {
-  const { tasks, taskSharing, userId } = useSession();
-  const requestConfirmation = useConfirmation();
   const view = useTaskView(ref);
-  const [note, setNote] = useState('');
-  const hasNote = trimInput(note) !== '';
-  const isNoteValid = taskNoteSchema.safeParse(note).success;
-  useDiscardGuard(
-    hasNote && !!view,
-    t('tasks.noteDiscardConfirmation', { returnObjects: true }),
+  return view ? (
+    <TaskDetails view={view} onBack={navigation.goBack} />
+  ) : (
+    <FormPage {...getPageProps(navigation.goBack)}>
+      <EmptyState
+        icon={ListChecks}
+        title={t('tasks.missingTitle')}
+        body={t('tasks.missingBody')}
+      />
+    </FormPage>
   );
+}
 
-  const pageProps = {
+function getPageProps(onBack: () => void) {
+  return {
     background: 'grouped',
     headerTitle: t('tasks.task'),
-    onBack: navigation.goBack,
+    onBack,
     testID: 'task-screen',
   } as const;
-  if (!view) {
-    return (
-      <FormPage {...pageProps}>
-        <EmptyState
-          icon={ListChecks}
-          title={t('tasks.missingTitle')}
-          body={t('tasks.missingBody')}
-        />
-      </FormPage>
-    );
-  }
+}
+
+function TaskDetails({ view, onBack }: { view: TaskView; onBack: () => void }) {
   const { task, isOpen, canWrite } = view;
+  const { tasks, taskSharing, userId } = useSession();
+  const requestConfirmation = useConfirmation();
+  const { note, hasNote, saveErrorText, setNote } = useNoteDraft(
+    'taskNote',
+    task,
+  );
+  const isNoteValid = taskNoteSchema.safeParse(note).success;
+  useDiscardGuard(
+    hasNote,
+    t('tasks.noteDiscardConfirmation', { returnObjects: true }),
+    () => setNote(''),
+  );
 
   const closeTask = (saveChange: typeof tasks.completeTask) =>
     saveOrShowError(() => {
-      saveChange(ref, note);
+      saveChange(task, note);
       setNote('');
     });
 
@@ -90,14 +97,17 @@ export function TaskScreen({
     <Button
       variant="secondary"
       label={t('tasks.reopen')}
-      onPress={() => saveOrShowError(() => tasks.reopenTask(ref))}
+      onPress={() => saveOrShowError(() => tasks.reopenTask(task))}
     />
   );
 
   return (
-    <FormPage {...pageProps} footer={canWrite && footerButton}>
+    <FormPage {...getPageProps(onBack)} footer={canWrite && footerButton}>
       {task.caseId !== null && (
-        <ThreadLabel conversationId={ref.conversationId} caseId={task.caseId} />
+        <ThreadLabel
+          conversationId={task.conversationId}
+          caseId={task.caseId}
+        />
       )}
       <Card isPadded hasMargin={false} style={styles.card}>
         <CardHeading icon={ListChecks} label={t('tasks.task')}>
@@ -111,7 +121,7 @@ export function TaskScreen({
             variant="secondary"
             size="medium"
             label={t('tasks.confirm')}
-            onPress={() => saveOrShowError(() => taskSharing.confirmTask(ref))}
+            onPress={() => saveOrShowError(() => taskSharing.confirmTask(task))}
           />
         )}
         {view.canTake && (
@@ -119,7 +129,9 @@ export function TaskScreen({
             variant="inverted"
             size="medium"
             label={t('tasks.takeTask')}
-            onPress={() => saveOrShowError(() => tasks.assignTask(ref, userId))}
+            onPress={() =>
+              saveOrShowError(() => tasks.assignTask(task, userId))
+            }
           />
         )}
       </Card>
@@ -127,7 +139,7 @@ export function TaskScreen({
         <TextField
           label={t('tasks.note')}
           hint={t('tasks.noteHint')}
-          error={isOpen ? null : t('tasks.unusedNote')}
+          error={isOpen ? saveErrorText : t('tasks.unusedNote')}
           characterLimit={MAX_TASK_NOTE_LENGTH}
           multiline
           value={note}

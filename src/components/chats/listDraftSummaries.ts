@@ -8,7 +8,13 @@ import { formatPreviewLine } from '../payloads/messagePreview';
 import type { PayloadTexts } from '../payloads/payloadText';
 
 type DraftKind =
-  'reply' | ContentKind | 'secondOpinion' | 'teachingCase' | 'correction';
+  | 'reply'
+  | ContentKind
+  | 'secondOpinion'
+  | 'teachingCase'
+  | 'correction'
+  | 'taskNote'
+  | 'declineReason';
 
 /** A conversation's drafts, newest first, except the one in the composer of its main timeline. */
 export function listDraftSummaries(

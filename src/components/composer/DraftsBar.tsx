@@ -56,6 +56,14 @@ export function DraftsBar({ timeline, onOpenCorrection }: DraftsBarProps) {
       navigation.navigate('TeachingCaseReview', { conversationId, caseId });
     } else if (kind === 'secondOpinion' && caseId) {
       navigation.navigate('SecondOpinionRecipient', { conversationId, caseId });
+    } else if (
+      sourceMessageId &&
+      (kind === 'taskNote' || kind === 'declineReason')
+    ) {
+      navigation.push(kind === 'taskNote' ? 'Task' : 'Handover', {
+        conversationId,
+        messageId: sourceMessageId,
+      });
     } else if (sourceMessageId && caseId === timeline.caseId) {
       onOpenCorrection({ conversationId, messageId: sourceMessageId });
     } else {

@@ -2,7 +2,7 @@ import {
   handoverNoteSchema,
   MAX_HANDOVER_NOTE_LENGTH,
 } from '@wardline/protocol/payloads/handovers';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { saveOrShowError } from '../../hooks/errorToasts';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
@@ -14,14 +14,15 @@ import type { HandoverBatch } from '../../services/features/handovers/handoverIn
 import { canWriteInConversation } from '../../services/messaging/conversations/sendRestriction';
 import { spacing } from '../../theme';
 import { Button, CompactTextScope, Sheet, TextField } from '../../ui';
+import { useNoteDraft } from '../tasks/useNoteDraft';
 
 /** What the user can do with the handover. Renders nothing for a member who is neither of its parties. */
 export function HandoverActions({ batch }: { batch: HandoverBatch }) {
   const [{ senderId, content }] = batch;
   const { handovers, receipts, timelines, userId } = useSession();
   const navigation = useMainNavigation();
-  const [isDeclining, setIsDeclining] = useState(false);
-  const [reason, setReason] = useState('');
+  const draft = useNoteDraft('declineReason', batch[0]);
+  const [isDeclining, setIsDeclining] = useState(draft.hasNote);
   const canClose = useLiveQuery(
     session =>
       batch.some(
@@ -31,6 +32,14 @@ export function HandoverActions({ batch }: { batch: HandoverBatch }) {
       ),
     [batch],
   );
+
+  const isDraftObsolete = draft.hasNote && !!content.closure;
+  const removeDraft = useEffectEvent(() => draft.setNote(''));
+  useEffect(() => {
+    if (isDraftObsolete) {
+      removeDraft();
+    }
+  }, [isDraftObsolete]);
 
   function closeHandover(outcome: HandoverOutcome, note?: string): void {
     setIsDeclining(false);
@@ -92,14 +101,15 @@ export function HandoverActions({ batch }: { batch: HandoverBatch }) {
             label={t('handovers.declineReason')}
             hint={t('handovers.form.noteHint', { count: batch.length })}
             characterLimit={MAX_HANDOVER_NOTE_LENGTH}
-            value={reason}
-            onChangeText={setReason}
+            error={draft.saveErrorText}
+            value={draft.note}
+            onChangeText={draft.setNote}
           />
           <Button
             variant="danger"
             label={t('handovers.decline')}
-            isDisabled={!handoverNoteSchema.safeParse(reason).success}
-            onPress={() => closeHandover('declined', reason)}
+            isDisabled={!handoverNoteSchema.safeParse(draft.note).success}
+            onPress={() => closeHandover('declined', draft.note)}
           />
         </Sheet>
       </View>

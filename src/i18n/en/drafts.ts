@@ -7,6 +7,8 @@ export const drafts = {
     secondOpinion: 'Draft second opinion:',
     teachingCase: 'Draft teaching case:',
     correction: 'Draft correction:',
+    taskNote: 'Draft job note:',
+    declineReason: 'Draft handover answer:',
   },
   photosOnly: 'Photos',
   restored: 'You started this earlier, and it hasn’t been sent.',
