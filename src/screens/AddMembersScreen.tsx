@@ -26,6 +26,13 @@ export function AddMembersScreen({
       [conversationId],
     ),
   );
+  const taskCount = useLiveQuery(
+    ({ tasks }) =>
+      tasks
+        .listLoggedOpenTasks()
+        .filter(task => task.conversationId === conversationId).length,
+    [conversationId],
+  );
   const { mutate, isPending, isSuccess, error } = useMutation({
     mutationFn: (userIds: readonly string[]) =>
       groups.addMembers(conversationId, userIds),
@@ -61,6 +68,11 @@ export function AddMembersScreen({
         searchLabel={t('chats.searchColleagues')}
         emptyState={<NobodyToAdd />}
         error={error}
+        submitHint={
+          taskCount > 0
+            ? t('tasks.sharedWithNewMembers', { count: taskCount })
+            : undefined
+        }
         submitButton={{
           label: t('members.addSelected', {
             count: selection.selectedIds.length,

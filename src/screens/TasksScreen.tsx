@@ -1,8 +1,10 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Plus from 'lucide-react-native/icons/plus';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PendingHandovers } from '../components/handovers/PendingHandovers';
+import { NoticeCard } from '../components/tasks/NoticeCard';
 import { TaskList } from '../components/tasks/TaskList';
 import { TaskNotices } from '../components/tasks/TaskNotices';
 import { useLiveQuery } from '../hooks/useLiveQuery';
@@ -20,6 +22,7 @@ export function TasksScreen({ navigation, route }: MainScreenProps<'Tasks'>) {
       unassigned: tasks.listOpenTasks('unassigned').length,
       all: tasks.listOpenTasks().length,
       closed: 0,
+      hidden: tasks.countHiddenOwnTasks(),
     }),
     [],
   );
@@ -46,6 +49,15 @@ export function TasksScreen({ navigation, route }: MainScreenProps<'Tasks'>) {
           <>
             <PendingHandovers />
             <TaskNotices />
+            {counts.hidden > 0 && (
+              <NoticeCard
+                tone="warning"
+                icon={TriangleAlert}
+                title={t('tasks.hidden.title', { count: counts.hidden })}
+                text={t('tasks.hidden.text', { count: counts.hidden })}
+                onPress={() => navigation.navigate('BlockedPeople')}
+              />
+            )}
           </>
         }
       />

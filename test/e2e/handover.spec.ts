@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@wardline/protocol';
 import { queueCase } from '../../dev/headless/clinical';
-import { syncDevices } from '../../dev/headless/scenarios';
+import { connectDevices, syncDevices } from '../../dev/headless/scenarios';
 import { getCaseOwnerId } from '../../src/services/features/cases/caseOwner';
 import { getMainTimeline } from '../../src/services/messaging/model/refs';
 import { type BrowserDevice, expect, expectAccessible } from './support';
@@ -14,7 +14,12 @@ import {
   getField,
   getVisibleElement,
 } from './support/commonSteps';
-import { openListedConversation, test } from './support/groupSteps';
+import {
+  openChatInfo,
+  openListedConversation,
+  test,
+  togglePeople,
+} from './support/groupSteps';
 
 const SMALL_PHONE = { width: 360, height: 640, locale: 'en-GB' };
 const BED_NUMBERS = Array.from({ length: 12 }, (_, index) => index + 1);
@@ -208,6 +213,10 @@ test('handover: going off duty offers one, which leaves out other chats and warn
   await expectAccessible(night.page);
   await night.getButton('Decline').click();
   await getField(night, 'Reason (optional)').fill('In theatre');
+  await night.restart();
+  await night.enterPinCode();
+  await night.getButton(/^Handover from/).click();
+  await expect(getField(night, 'Reason (optional)')).toHaveValue('In theatre');
   await confirmInSheet(night, 'Decline');
   await day.setOnline(true);
   await expect(getVisibleElement(day, 'notice-card')).toContainText(
@@ -258,6 +267,10 @@ test('handover: a job is added to a case, taken, reassigned, completed with a no
   await expectAccessible(device.page);
   await confirmInSheet(device, 'Save');
   await getField(device, 'Note (optional)').fill('K 4.1');
+  await device.restart();
+  await device.enterPinCode();
+  await openListedConversation(device);
+  await device.getButton(/^Draft job note/).click();
   await device.getButton('Mark as done').click();
   await device.getButton('Reopen').click();
   await getVisibleElement(device, 'task-step').first().scrollIntoViewIfNeeded();
@@ -274,5 +287,56 @@ test('handover: a job is added to a case, taken, reassigned, completed with a no
   ]);
   await bob.waitUntil(
     ({ tasks }) => tasks.findTask(task)?.content.status === 'cancelled',
+  );
+});
+
+test('handover: a later member sees whose advice was forwarded, and what their copy lacks', async ({
+  group: { alice, bob, conversationId },
+  createClinician,
+  openDevice,
+}) => {
+  const caseRef = await queueCase(bob, conversationId, {
+    title: 'Fast AF',
+    patientReference: 'Bed 4',
+    recommendation: 'Second digoxin dose at 22:00.',
+  });
+  const { composer, handovers, tasks } = bob.session;
+  composer.sendContent(
+    caseRef,
+    { kind: 'text', text: 'Do NOT give the second dose.' },
+    { forwardedFrom: { authorName: 'Erin Shah', writtenAt: Date.now() } },
+  );
+  tasks.sendTask(caseRef, { text: 'Repeat ECG', assigneeId: alice.userId });
+  const dave = await createClinician('Dave Roy');
+  await connectDevices(alice, dave);
+  await syncDevices(conversationId, [alice, bob]);
+
+  const admin = await openDevice(alice, SMALL_PHONE);
+  await openListedConversation(admin);
+  await openChatInfo(admin);
+  await admin.getButton('Add members').click();
+  await togglePeople(admin, 'Dave Roy');
+  await expect(
+    admin.getVisibleText('with any patient reference'),
+  ).toBeVisible();
+  await admin.getButton('Add 1 member').click();
+  await dave.waitUntil(session => session.tasks.listOpenTasks()[0]);
+  await syncDevices(conversationId, [bob, dave]);
+  handovers.sendHandover({
+    recipientId: dave.userId,
+    cases: [caseRef],
+    tasks: [],
+  });
+
+  const night = await openDevice(dave, SMALL_PHONE);
+  await night.getButton(/^Handover from/).click();
+  const copyNotice = /Copy from Bob Osei.*photos and older replies/;
+  const section = getVisibleElement(night, 'handover-section');
+  await expect(section).toContainText(/Erin Shah.*Do NOT give/);
+  await expect(section).toContainText(copyNotice);
+  await expectAccessible(night.page);
+  await night.getButton(/Bed 4/).click();
+  await expect(getVisibleElement(night, 'case-intro')).toContainText(
+    copyNotice,
   );
 });

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../primitives';
-import { expiryDaysSchema } from './envelope';
+import {
+  expiryDaysSchema,
+  forwardOriginSchema,
+  writtenAtSchema,
+} from './envelope';
 import { messageTextSchema } from './text';
 
 /** Another member's statement of a message's latest text. Its author is that member's claim. */
@@ -10,5 +14,7 @@ export const messageCopySchema = z.object({
   sentAt: timestampSchema,
   text: messageTextSchema,
   expiryDays: expiryDaysSchema,
+  writtenAt: writtenAtSchema,
+  forwardedFrom: forwardOriginSchema.optional(),
 });
 export type MessageCopy = z.infer<typeof messageCopySchema>;

@@ -15,6 +15,7 @@ import { WarningNote } from '../message/WarningNote';
 import { describeWriteTime } from '../message/writeTime';
 import { MessagePhotos } from '../photos/MessagePhotos';
 import { CaseConclusions } from './CaseConclusions';
+import { CaseCopyNotice } from './CaseCopyNotice';
 import { CaseIdentity } from './CaseIdentity';
 import { CaseSection } from './CaseSection';
 import { CaseTags } from './CaseTags';
@@ -87,6 +88,9 @@ export function CaseIntro({ onShowRevisions, ...caseRef }: CaseIntroProps) {
       )}
       {status === 'unsent' && (
         <Notice tone="warning" text={t('cases.unsentNote')} />
+      )}
+      {caseMessage?.sharedBy !== undefined && (
+        <CaseCopyNotice sharedBy={caseMessage.sharedBy} />
       )}
       {!caseMessage && (
         <Notice

@@ -1,6 +1,9 @@
 import type { ScreenSession } from '../../bootstrap/screenServices';
 import { t } from '../../i18n';
-import { getCaseOwnerId } from '../../services/features/cases/caseOwner';
+import {
+  getCaseOwnerId,
+  isCaseOwnerUnconfirmed,
+} from '../../services/features/cases/caseOwner';
 import type { CaseRef } from '../../services/features/cases/caseStore';
 
 /** "With Bob Osei" */
@@ -12,7 +15,13 @@ export function describeCaseOwner(
   if (!ownerId) {
     return t('tasks.unassigned');
   }
-  return ownerId === session.userId
-    ? t('handovers.ownCase')
-    : t('handovers.caseOwner', { name: session.names.getPersonName(ownerId) });
+  const status =
+    ownerId === session.userId
+      ? t('handovers.ownCase')
+      : t('handovers.caseOwner', {
+          name: session.names.getPersonName(ownerId),
+        });
+  return isCaseOwnerUnconfirmed(session, ref)
+    ? t('gaps.unconfirmedStatus', { status })
+    : status;
 }

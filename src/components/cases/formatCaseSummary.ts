@@ -90,6 +90,7 @@ function listCaseBlocks(
   return [
     firstMessage?.messageId !== caseId &&
       t('caseSummary.postedEarlier', { author: authorName }),
+    !!firstMessage?.sharerName && t('handovers.summary.partialCopy'),
     ...caseMessages.flatMap(message => {
       const author = formatPerson(message.author);
       const time = formatTimestamp(calendar, message.sentAt);

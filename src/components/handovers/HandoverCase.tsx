@@ -1,4 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
@@ -11,20 +12,30 @@ import { findLatestReply } from '../../services/features/handovers/handoverSecti
 import { pressScales, sizes, spacing, useTheme } from '../../theme';
 import { AppText, PressableScale } from '../../ui';
 import { formatShortCaseLabel } from '../caseLabels/caseLabel';
+import { CaseCopyNotice } from '../cases/CaseCopyNotice';
 import { CaseStatusPill } from '../cases/CaseStatusPill';
+import { describeCaseOwner } from '../cases/describeCaseOwner';
 import { useCaseName, useCaseView } from '../cases/useCaseView';
+import { ForwardLabel } from '../forwarding/ForwardLabel';
 import { WarningNote } from '../message/WarningNote';
 import { prependWriteTime } from '../message/writeTime';
 import { getContentText } from '../payloads/payloadText';
 import { usePayloadViews } from '../payloads/usePayloadViews';
-import { describeCaseOwner } from '../cases/describeCaseOwner';
 
-function LabelledText({ label, text }: { label: string; text: string }) {
+interface LabelledTextProps {
+  label: string;
+  text: string;
+  /** Shown between `label` and `text`. */
+  children?: ReactNode;
+}
+
+function LabelledText({ label, text, children }: LabelledTextProps) {
   return (
     <View>
       <AppText variant="sectionLabel" tone="secondary">
         {label}
       </AppText>
+      {children}
       <AppText>{text}</AppText>
     </View>
   );
@@ -43,7 +54,7 @@ export function HandoverCase({
   const navigation = useMainNavigation();
   const caseName = useCaseName(caseRef);
   const { status, caseMessage } = useCaseView(caseRef);
-  const { ownerText, isOutOfDate, sharerName, reply } = useLiveQuery(
+  const { ownerText, isOutOfDate, reply } = useLiveQuery(
     session => {
       const ref = { conversationId, caseId };
       const message = findLatestReply(session, ref);
@@ -51,14 +62,15 @@ export function HandoverCase({
         session.cases.findCaseMessage(ref),
         message,
       ].flatMap(shown => shown ?? []);
-      const sharerId = shownMessages.find(shown => shown.sharedBy)?.sharedBy;
       return {
         ownerText: describeCaseOwner(session, ref),
         isOutOfDate:
           session.gaps.isStateOutOfDate(ref) ||
           shownMessages.some(session.gaps.isEntryOutOfDate),
-        sharerName: sharerId && session.names.getPersonName(sharerId),
         reply: message && {
+          origin: message.forwardedFrom,
+          sharerName:
+            message.sharedBy && session.names.getPersonName(message.sharedBy),
           label: t('handovers.latestReply', {
             name: session.names.getPersonName(message.senderId),
             time: dateFormatter.formatDateTime(message.sentAt, startOfTodayMs),
@@ -103,12 +115,19 @@ export function HandoverCase({
             : t('handovers.cardUnavailable')
         }
       />
-      {reply && <LabelledText {...reply} />}
-      {sharerName ? (
-        <WarningNote
-          text={t('pinnedMessages.sharedBy', { name: sharerName })}
-        />
-      ) : null}
+      {reply && (
+        <LabelledText label={reply.label} text={reply.text}>
+          {reply.sharerName ? (
+            <WarningNote
+              text={t('pinnedMessages.sharedBy', { name: reply.sharerName })}
+            />
+          ) : null}
+          {reply.origin && <ForwardLabel origin={reply.origin} />}
+        </LabelledText>
+      )}
+      {caseMessage?.sharedBy !== undefined && (
+        <CaseCopyNotice sharedBy={caseMessage.sharedBy} />
+      )}
     </>
   );
 }

@@ -8,7 +8,7 @@ import {
 import { t } from '../../i18n';
 import { filterPeople } from '../../services/features/groups/groupMembers';
 import { spacing } from '../../theme';
-import { Button, type ButtonProps, Notice, PersonRow } from '../../ui';
+import { AppText, Button, type ButtonProps, Notice, PersonRow } from '../../ui';
 import { getPersonRowProps } from './getPersonRowProps';
 import { SearchableList } from './SearchableList';
 import { SelectedPeople } from './SelectedPeople';
@@ -26,6 +26,8 @@ interface PeoplePickerProps {
   searchLabel: string;
   emptyState: ReactElement;
   submitButton: ButtonProps;
+  /** A consequence of submitting. */
+  submitHint?: string;
   error?: Error | null;
 }
 
@@ -36,6 +38,7 @@ export function PeoplePicker({
   searchLabel,
   emptyState,
   submitButton,
+  submitHint,
   error,
 }: PeoplePickerProps) {
   const [query, setQuery] = useState('');
@@ -97,6 +100,11 @@ export function PeoplePicker({
           />
         ) : (
           errorText !== null && <Notice tone="danger" text={errorText} />
+        )}
+        {submitHint !== undefined && (
+          <AppText variant="caption" tone="secondary">
+            {submitHint}
+          </AppText>
         )}
         <Button
           {...submitButton}

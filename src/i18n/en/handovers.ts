@@ -34,6 +34,8 @@ export const handovers = {
   ownCase: 'With you',
   noRecommendation: 'None on the card.',
   cardUnavailable: 'The card isn’t on this phone.',
+  partialCopy:
+    'Copy from {{name, isolate}}. Any photos and older replies from before you joined are missing.',
   latestReply: 'Latest reply: {{name, isolate}}, {{time}}',
   caseOwner: 'With {{name, isolate}}',
   tasksOnly: 'Jobs only',
@@ -76,6 +78,8 @@ export const handovers = {
   summary: {
     handover: 'Handover to {{recipient, isolate}}: {{items}}',
     ownerChange: '{{time}} {{actor, isolate}} took over the case',
+    partialCopy:
+      'Incomplete: this case was copied in a handover, without any photos or older replies.',
     pending: 'Not accepted yet',
     closure: '{{time}} {{status}}',
     closureWithNote: '{{time}} {{status}}: {{note}}',

@@ -26,7 +26,7 @@ export const joinRequests = {
   approveAllTitle_one: 'Approve {{count}} person?',
   approveAllTitle_other: 'Approve {{count}} people?',
   approveAllBody:
-    'They’ll read new messages in the groups they asked for, and become your connections.',
+    'They’ll become your connections. In the groups they asked for, they’ll read new messages, and any open jobs with their patient references.',
   selfDeclared_one:
     '{{count}} profile is self-declared. Anyone who got the code could have entered that name.',
   selfDeclared_other:

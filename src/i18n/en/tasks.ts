@@ -47,6 +47,17 @@ export const tasks = {
   showInChat: 'Show in chat',
   missingTitle: 'This job is gone',
   missingBody: 'It was deleted, or has expired on this phone.',
+  hidden: {
+    title_one: 'One of your jobs is hidden',
+    title_other: '{{count}} of your jobs are hidden',
+    text_one: 'You’ve blocked its author. Colleagues still see it as yours.',
+    text_other:
+      'You’ve blocked whoever added them. Colleagues still see them as yours.',
+  },
+  sharedWithNewMembers_one:
+    'New members will see this group’s open job, with any patient reference.',
+  sharedWithNewMembers_other:
+    'New members will see this group’s {{count, number}} open jobs, with any patient references.',
   undo: 'Undo',
   filterLabel: 'Show jobs',
   filters: {

@@ -1,7 +1,13 @@
+import { queueCase } from '../../../dev/headless/clinical';
 import { createGroup, syncDevices } from '../../../dev/headless/scenarios';
+import {
+  isCaseOwnerUnconfirmed,
+  takeCase,
+} from '../../../src/services/features/cases/caseOwner';
+import { listCaseActions } from '../../../src/services/features/cases/caseView';
 import { getMainTimeline } from '../../../src/services/messaging/model/refs';
 import { reconnectDevices, setUpRestorableServer } from '../restore/support';
-import { expectTask } from './support';
+import { CASE_DETAILS, expectCaseOwner, expectTask } from './support';
 
 const { createDevices, createBackup, restoreBackup } = setUpRestorableServer();
 
@@ -36,6 +42,41 @@ test('confirming a task after a restore gives every member the step that the log
   await syncDevices(conversationId, members);
   await syncDevices(conversationId, members);
   expectTask(members, ref, { status: 'completed' });
+  expect(listMarks()).toEqual([false, false, false]);
+});
+
+test('a case owner that a restore has lost is kept as unconfirmed, until that member takes the case again', async () => {
+  const members = await createDevices('Alice', 'Bob', 'Carol');
+  const [alice, bob, carol] = members;
+  const conversationId = await createGroup(alice, 'Ward 7', [bob, carol]);
+  const ref = await queueCase(alice, conversationId, CASE_DETAILS);
+  const listMarks = () =>
+    members.map(({ session }) => isCaseOwnerUnconfirmed(session, ref));
+  await syncDevices(conversationId, members);
+  takeCase(carol.session, ref);
+  const handoverRefs = carol.session.handovers.sendHandover({
+    recipientId: bob.userId,
+    cases: [ref],
+    tasks: [],
+  });
+  await syncDevices(conversationId, members);
+  const dumpPath = await createBackup();
+  // The admin has no gap, and restates the previous owner.
+  alice.setOnline(false);
+  bob.session.handovers.closeHandover(handoverRefs, 'accepted');
+  await syncDevices(conversationId, [bob, carol]);
+  await restoreBackup(dumpPath);
+  await reconnectDevices(conversationId, members);
+  await syncDevices(conversationId, members);
+  await syncDevices(conversationId, members);
+  expectCaseOwner([alice], ref, carol);
+  expectCaseOwner([bob, carol], ref, bob);
+  expect(listMarks()).toEqual([false, true, true]);
+
+  expect(listCaseActions(bob.session, ref)).toContain('take');
+  takeCase(bob.session, ref);
+  await syncDevices(conversationId, members);
+  expectCaseOwner(members, ref, bob);
   expect(listMarks()).toEqual([false, false, false]);
 });
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   decodePayload,
   encodePayload,
+  HOUR_MS,
   MAX_CASE_TITLE_LENGTH,
   MAX_CIPHERTEXT_BYTES,
   MAX_PATIENT_REFERENCE_LENGTH,
@@ -15,6 +16,7 @@ import {
   MAX_SHARED_MESSAGE_COUNT,
   MAX_SHARED_STEP_COUNT,
 } from '@wardline/protocol/payloads/taskSharing';
+import { correctCase } from '../../../src/services/features/cases/caseCorrections';
 import { getCaseName } from '../../../src/services/features/cases/caseName';
 import { takeCase } from '../../../src/services/features/cases/caseOwner';
 import { getCaseView } from '../../../src/services/features/cases/caseView';
@@ -78,6 +80,73 @@ test('a new task in an earlier case names its patient', async () => {
   expect(getCaseName(dave.session, caseRef)).toEqual({
     title: 'Fast AF',
     patientReference: 'Bed 4',
+  });
+});
+
+test('a task from a member who missed a correction does not give a later member the earlier patient reference', async () => {
+  const ward = await createWard();
+  const { bob, carol, caseRef } = ward;
+  await ward.addTask(bob, 'ECG');
+  const dave = await ward.addNewMember();
+  await ward.runWhileRemoved(carol, async () => {
+    const { details } = bob.session.cases.findCaseMessage(caseRef).content;
+    correctCase(bob.session, caseRef, {
+      ...details,
+      patientReference: 'Bed 9',
+    });
+  });
+  await ward.addTask(carol, 'Potassium');
+  expect(getCaseName(dave.session, caseRef).patientReference).toBe('Bed 9');
+});
+
+test('the copy of a latest reply keeps its write time and the origin that it was forwarded from', async () => {
+  const ward = await createWard();
+  const { bob, caseRef } = ward;
+  const writtenAt = bob.session.serverClock.getEstimateMs() - HOUR_MS;
+  const fields = {
+    writtenAt,
+    forwardedFrom: {
+      authorName: 'Cardiology registrar',
+      writtenAt,
+      caseName: { title: 'Heart block', patientReference: 'Bed 9' },
+    },
+  };
+  bob.session.composer.sendContent(
+    caseRef,
+    { kind: 'text', text: 'Stop digoxin' },
+    fields,
+  );
+  await ward.syncMembers();
+  const dave = await ward.addNewMember();
+  bob.session.handovers.sendHandover({
+    recipientId: dave.userId,
+    cases: [caseRef],
+    tasks: [],
+  });
+  await ward.syncMembers();
+  expect(findLatestReply(dave.session, caseRef)).toMatchObject(fields);
+});
+
+test('a handover of a resolved case’s task does not give a later member that case as open', async () => {
+  const ward = await createWard();
+  const { bob, caseRef } = ward;
+  const taskRef = await ward.addTask(bob, 'Discharge letter');
+  bob.session.composer.sendContent(caseRef, {
+    kind: 'conclusion',
+    text: 'No further digoxin',
+  });
+  await ward.syncMembers();
+  const dave = await ward.addNewMember();
+  bob.session.handovers.sendHandover({
+    recipientId: dave.userId,
+    cases: [],
+    tasks: [taskRef],
+  });
+  await ward.syncMembers();
+  expect(getCaseView(dave.session, caseRef)).toMatchObject({
+    status: 'earlier',
+    patientReference: 'Bed 4',
+    caseMessage: null,
   });
 });
 

@@ -278,6 +278,17 @@ test('a blocked member’s steps apply, without their notes or any alert', async
   ]);
 });
 
+test('a block that hides one of the user’s tasks is counted until the task is reassigned', async () => {
+  const { alice, bob, carol, addTask, syncMembers } = await createWard();
+  const ref = await addTask(carol, 'ECG', { assigneeId: alice.userId });
+  await addTask(carol, 'Potassium');
+  await alice.session.contacts.setBlocked(carol.userId, true);
+  expect(alice.session.tasks.countHiddenOwnTasks()).toBe(1);
+  bob.session.tasks.assignTask(ref, bob.userId);
+  await syncMembers();
+  expect(alice.session.tasks.countHiddenOwnTasks()).toBe(0);
+});
+
 test('a direct conversation with an open task cannot be deleted, and My notes holds personal tasks', async () => {
   const { alice, bob } = await createWard();
   const { conversations, conversationDeletion, tasks } = alice.session;

@@ -32,6 +32,23 @@ export function getLoggedCaseOwnerId(
     : null;
 }
 
+/** Whether a restore may have removed the last change of owner from the log, so that other devices have another owner. */
+export function isCaseOwnerUnconfirmed(
+  {
+    cases,
+    conversations,
+    gaps,
+  }: Pick<CaseServices, 'cases' | 'conversations' | 'gaps'>,
+  ref: CaseRef,
+): boolean {
+  const position = cases.getCase(ref)?.ownerChange?.position;
+  return (
+    !!position &&
+    position.generation < conversations.getGeneration(ref.conversationId) &&
+    !gaps.isAfterLastGap(ref.conversationId, position)
+  );
+}
+
 /** The owner as the screens show it, with a queued `case` or `take_case` applied. */
 export function getCaseOwnerId(
   services: CaseOwnerServices,
@@ -48,16 +65,23 @@ export function getCaseOwnerId(
   return isClaimQueued ? services.userId : ownerId;
 }
 
+/** An unconfirmed owner takes the case again to confirm it. */
+export const canTakeCase = (
+  services: CaseOwnerServices & Pick<CaseServices, 'gaps'>,
+  ref: CaseRef,
+): boolean =>
+  getCaseOwnerId(services, ref) !== services.userId ||
+  isCaseOwnerUnconfirmed(services, ref);
+
 export function takeCase(
-  services: CaseOwnerServices & Pick<CaseServices, 'composer'>,
+  services: CaseOwnerServices & Pick<CaseServices, 'composer' | 'gaps'>,
   ref: CaseRef,
 ): void {
-  const previousOwnerId = getCaseOwnerId(services, ref);
-  if (previousOwnerId !== services.userId) {
+  if (canTakeCase(services, ref)) {
     services.composer.sendAction(ref.conversationId, {
       kind: 'take_case',
       caseId: ref.caseId,
-      previousOwnerId,
+      previousOwnerId: getCaseOwnerId(services, ref),
     });
   }
 }

@@ -3,7 +3,7 @@ import {
   getReadOnlyReason,
 } from '../../messaging/conversations/sendRestriction';
 import type { MessageEntry } from '../../messaging/model/types';
-import { getCaseOwnerId } from './caseOwner';
+import { canTakeCase, getCaseOwnerId } from './caseOwner';
 import type { CaseServices } from './caseServices';
 import type { CaseMessage, CaseRef } from './caseStore';
 import { isStatusChangeOf } from './statusChanges';
@@ -137,6 +137,7 @@ type CaseViewDependencies = Pick<
   | 'composer'
   | 'contacts'
   | 'conversations'
+  | 'gaps'
   | 'getPolicy'
   | 'getSessionPhase'
   | 'outbox'
@@ -181,7 +182,7 @@ export function listCaseActions(
       canWrite &&
       (status === 'open' || status === 'earlier') &&
       !services.conversations.isCommunity(ref.conversationId) &&
-      !isOwner,
+      canTakeCase(services, ref),
     copySummary: canExport,
     exportRecord: canExport,
     secondOpinion: !!caseMessage,

@@ -1,7 +1,10 @@
 import type { PayloadOf } from '@wardline/protocol';
 import type { HandoverItem } from '@wardline/protocol/payloads/handovers';
 import type { PayloadOrigin } from '../../messaging/model/types';
-import { getLoggedCaseOwnerId } from '../cases/caseOwner';
+import {
+  getLoggedCaseOwnerId,
+  isCaseOwnerUnconfirmed,
+} from '../cases/caseOwner';
 import { isBeforePosition } from '../cases/statusChanges';
 import type { TaskServices } from '../tasks/tasks';
 import { applyTaskStep, isTaskMessage } from '../tasks/taskState';
@@ -9,7 +12,7 @@ import type { HandoverItems } from './handoverModel';
 
 export type TransferServices = Pick<
   TaskServices,
-  'cases' | 'conversations' | 'tasks' | 'timelines' | 'userId'
+  'cases' | 'conversations' | 'gaps' | 'tasks' | 'timelines' | 'userId'
 >;
 
 /** The open ones of `items`, each with its owner according to the log. */
@@ -40,14 +43,16 @@ export function listOpenItems(
  * earlier changes, which a later member cannot see. `informedUserId` is told by the notice of the handover instead.
  */
 export function transferCase(
-  { userId, cases, tasks, timelines }: TransferServices,
+  services: TransferServices,
   origin: PayloadOrigin,
   { id: caseId, ownerId: previousOwnerId }: HandoverItem,
   { syncedSequence }: PayloadOf<'take_case' | 'close_handover'>,
   informedUserId?: string,
 ): void {
+  const { userId, cases, tasks, timelines } = services;
   const { conversationId, senderId, sentAt, position } = origin;
-  const record = cases.getCase({ conversationId, caseId });
+  const ref = { conversationId, caseId };
+  const record = cases.getCase(ref);
   const lastChange = record?.ownerChange;
   const isOvertaken =
     !!position &&
@@ -55,11 +60,16 @@ export function transferCase(
       { senderId, position: { ...position, sequence: syncedSequence } },
       lastChange?.position,
     );
-  if (!record || isOvertaken || lastChange?.senderId === senderId) {
+  const isRedundant =
+    lastChange?.senderId === senderId && !isCaseOwnerUnconfirmed(services, ref);
+  if (!record || isOvertaken || isRedundant) {
     return;
   }
+  // After a restore, the sender can have had another previous owner than this device.
+  const isAlerting =
+    [previousOwnerId, getLoggedCaseOwnerId(services, ref)].includes(userId) &&
+    ![senderId, informedUserId].includes(userId);
   cases.updateCase(record, { ownerChange: { senderId, position } });
-  const isAlerting = previousOwnerId === userId && informedUserId !== userId;
   (isAlerting ? tasks.notices : timelines).appendNotice(record, sentAt, {
     kind: 'case_taken',
     actorId: senderId,

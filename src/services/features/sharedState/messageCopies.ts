@@ -3,6 +3,7 @@ import { limitExpiryDays } from '../../account/policy/limitExpiryDays';
 import { storeCorrection } from '../../messaging/inbox/storeCorrection';
 import {
   createMessageEntry,
+  createWriteTimeField,
   getLatestRevision,
 } from '../../messaging/model/messageContent';
 import type {
@@ -40,13 +41,31 @@ export type MessageCopyServices = Pick<
   | 'userId'
 >;
 
+const getOriginFields = (
+  source: Pick<MessageCopy, 'forwardedFrom' | 'writtenAt'>,
+  sentAt: number,
+) => ({
+  sentAt,
+  ...createWriteTimeField(source, sentAt),
+  ...(source.forwardedFrom && { forwardedFrom: source.forwardedFrom }),
+});
+
 /** Null for a message without text. */
 export function createMessageCopy(
   { payloads }: Pick<MessagingServices, 'payloads'>,
-  { messageId, senderId, sentAt, content, expiryDays = 0 }: MessageEntry,
+  message: MessageEntry,
 ): MessageCopy | null {
+  const { messageId, senderId, sentAt, content, expiryDays = 0 } = message;
   const text = payloads.getPrimaryText(content);
-  return text ? { messageId, senderId, sentAt, text, expiryDays } : null;
+  return text
+    ? {
+        messageId,
+        senderId,
+        text,
+        expiryDays,
+        ...getOriginFields(message, sentAt),
+      }
+    : null;
 }
 
 /** Undefined once the author has corrected the message again. */
@@ -126,7 +145,7 @@ export function adoptMessageCopy(
         newEntryFields.content,
       ),
       ...newEntryFields,
-      sentAt: Math.min(copy.sentAt, origin.sentAt),
+      ...getOriginFields(copy, Math.min(copy.sentAt, origin.sentAt)),
       isUnread: copy.senderId !== userId,
       sharedBy: origin.senderId,
       ...(expiryDays > 0 && { expiryDays }),

@@ -4,6 +4,7 @@ import {
   type TaskCopy,
 } from '@wardline/protocol/payloads/taskSharing';
 import type { AuthorizedOrigin } from '../../messaging/model/types';
+import { isCaseOwnerUnconfirmed } from '../cases/caseOwner';
 import { isBeforePosition } from '../cases/statusChanges';
 import { isHandoverMessage } from '../handovers/handoverModel';
 import { adoptMessageCopy } from '../sharedState/messageCopies';
@@ -167,11 +168,17 @@ function adoptDeletion(
 }
 
 function adoptCaseOwner(
-  { cases, gaps, timelines }: TaskServices,
+  services: TaskServices,
   { conversationId, position }: AuthorizedOrigin,
   { caseId, ownerId, sequence }: SharedTasks['caseOwners'][number],
 ): void {
-  const record = cases.getCase({ conversationId, caseId });
+  const { cases, gaps, timelines } = services;
+  const ref = { conversationId, caseId };
+  const record = cases.getCase(ref);
+  // The sender can be the one who lacks a change that a restore has lost.
+  const isConflicting =
+    ownerId !== record?.ownerChange?.senderId &&
+    isCaseOwnerUnconfirmed(services, ref);
   const hasWholeHistory =
     !!timelines.findMessage(conversationId, caseId)?.position &&
     gaps.listGaps(conversationId).length === 0;
@@ -185,6 +192,7 @@ function adoptCaseOwner(
   if (
     record &&
     !hasWholeHistory &&
+    !isConflicting &&
     !isBeforePosition(ownerChange, record.ownerChange?.position)
   ) {
     cases.updateCase(record, { ownerChange });

@@ -3,6 +3,7 @@ import {
   MAX_SHARED_STEP_COUNT,
   type TaskCopy,
 } from '@wardline/protocol/payloads/taskSharing';
+import { isCaseOwnerUnconfirmed } from '../cases/caseOwner';
 import { isHandoverMessage } from '../handovers/handoverModel';
 import { getSharedPatientReference } from '../tasks/getSharedPatientReference';
 import type { TaskServices } from '../tasks/tasks';
@@ -10,14 +11,15 @@ import { isTaskMessage, type TaskMessage } from '../tasks/taskState';
 
 type CompletionServices = Pick<
   TaskServices,
-  'cases' | 'conversations' | 'gaps' | 'timelines'
+  'cases' | 'conversations' | 'gaps' | 'timelines' | 'userId'
 >;
 
 function createTaskCopy(
-  { cases }: CompletionServices,
+  services: CompletionServices,
   task: TaskMessage,
   isOutOfDate: boolean,
 ): TaskCopy {
+  const { cases } = services;
   const { conversationId, caseId, messageId, senderId, sentAt } = task;
   const { kind: _kind, steps, ...fields } = task.content;
   const record = caseId && cases.getCase({ conversationId, caseId });
@@ -35,7 +37,7 @@ function createTaskCopy(
         authorId: record.authorId,
         title: cases.getCaseTitle(record) ?? '',
       },
-      patientReference: getSharedPatientReference(cases, record) ?? '',
+      patientReference: getSharedPatientReference(services, record) ?? '',
     }),
   };
 }
@@ -79,12 +81,15 @@ export function completeSharedTasks(
       content.kind === 'deleted' && content.reason !== 'local' ? messageId : [],
     ),
     caseOwners: caseIds.flatMap(caseId => {
-      const change = cases.getCase({ conversationId, caseId })?.ownerChange;
+      const ref = { conversationId, caseId };
+      const change = cases.getCase(ref)?.ownerChange;
       const sequence =
         change?.position?.generation === generation
           ? change.position.sequence
           : 0;
-      return change ? { caseId, ownerId: change.senderId, sequence } : [];
+      return change && !isCaseOwnerUnconfirmed(services, ref)
+        ? { caseId, ownerId: change.senderId, sequence }
+        : [];
     }),
   };
 }

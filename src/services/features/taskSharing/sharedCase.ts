@@ -20,6 +20,10 @@ export function completeSharedCase(
   const chain = conversations.chains.get(conversationId);
   const recipient = chain ? findMember(chain, recipientId) : undefined;
   const record = cases.getCase(ref);
+  // A copy has no status or conclusion, so its recommendation would appear current.
+  if (record?.isResolved) {
+    return { kind, recipientId, caseId, card: null, latestReply: null };
+  }
   const caseMessage = cases.findCaseMessage(ref);
   const reply = findLatestReply(services, ref);
 

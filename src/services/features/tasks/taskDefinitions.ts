@@ -29,7 +29,7 @@ declare module '../../messaging/model/types' {
 
 type DefinitionServices = Pick<
   CaseServices,
-  'cases' | 'contacts' | 'conversations' | 'names'
+  'cases' | 'contacts' | 'conversations' | 'gaps' | 'names' | 'userId'
 >;
 
 const listNamedUserIds = (task: Task): string[] =>
@@ -93,11 +93,14 @@ export const taskDefinitions: DefinitionsOf<
     // A copy would be a second task on the devices that have the first.
     getResendContent: () => null,
     getForwardContent: null,
-    completeDraft: ({ cases }, conversationId, payload) => ({
+    completeDraft: (services, conversationId, payload) => ({
       ...payload,
       patientReference:
         payload.thread &&
-        getSharedPatientReference(cases, { conversationId, ...payload.thread }),
+        getSharedPatientReference(services, {
+          conversationId,
+          ...payload.thread,
+        }),
     }),
   },
 
@@ -138,7 +141,7 @@ export const taskDefinitions: DefinitionsOf<
 /** Keeps a task's `patientReference` for a case whose `case` message this device lacks. Runs after the rule of cases. */
 export const taskEnvelopeRule: EnvelopeRule<DefinitionServices> = {
   admitContent(
-    { cases, contacts, conversations },
+    { cases, contacts, conversations, gaps },
     { conversationId, senderId },
     payload,
   ) {
@@ -146,6 +149,8 @@ export const taskEnvelopeRule: EnvelopeRule<DefinitionServices> = {
       const record = cases.getCase({ conversationId, ...payload.thread });
       if (
         record?.claimedTitle &&
+        // Without a gap this device has applied every correction, and `payload` can have crossed one.
+        (!record.claimedPatientReference || gaps.isStateOutOfDate(record)) &&
         !contacts.isBlocked(senderId) &&
         !conversations.isCommunity(conversationId)
       ) {

@@ -71,16 +71,26 @@ export const compareByDueTime = (left: OpenTask, right: OpenTask) =>
 /** The open tasks of all conversations. No query depends on the number of closed ones. */
 export function createTaskIndex({
   store,
+  userId,
   contacts,
   conversations,
   outbox,
   timelineReader,
 }: Pick<
   MessagingServices,
-  'contacts' | 'conversations' | 'outbox' | 'store' | 'timelineReader'
+  | 'contacts'
+  | 'conversations'
+  | 'outbox'
+  | 'store'
+  | 'timelineReader'
+  | 'userId'
 >) {
   const openTasks = store.openRecord(taskIndexTables.openTasks);
   const closedTasks = store.openRecord(taskIndexTables.recentlyClosedTasks);
+
+  const isTaskConversation = (conversationId: string) =>
+    !conversations.isCommunity(conversationId) &&
+    isConversationActive(conversations, conversationId);
 
   /** A stored or queued task with the queued changes applied, unless it is hidden. */
   function findTask(ref: MessageRef): TaskMessage | undefined {
@@ -113,9 +123,7 @@ export function createTaskIndex({
       ),
     ].filter(
       ({ conversationId, senderId }) =>
-        !contacts.isBlocked(senderId) &&
-        !conversations.isCommunity(conversationId) &&
-        isConversationActive(conversations, conversationId),
+        !contacts.isBlocked(senderId) && isTaskConversation(conversationId),
     );
   }
 
@@ -158,6 +166,16 @@ export function createTaskIndex({
       collectOpenTasks().filter(
         task =>
           task.caseId === caseId && task.conversationId === conversationId,
+      ).length,
+
+    /** The user's open tasks in groups that a block of their author hides. Other members still see the user as their owner. */
+    countHiddenOwnTasks: (): number =>
+      Object.values(openTasks.get()).filter(
+        ({ conversationId, senderId, assigneeId }) =>
+          assigneeId === userId &&
+          contacts.isBlocked(senderId) &&
+          isTaskConversation(conversationId) &&
+          conversations.getConversation(conversationId).kind === 'group',
       ).length,
 
     /** Latest first. */
