@@ -77,7 +77,7 @@ export function HandoverOverview({
           : t('handovers.explanations.pending', parties)}
       </AppText>
       {closure?.note ? <SearchableText text={closure.note} /> : null}
-      {isClosureQueued && <WarningNote text={t('handovers.unsentAnswer')} />}
+      {isClosureQueued && <WarningNote text={t('handovers.unsentClosure')} />}
     </View>
   );
 }

@@ -15,7 +15,11 @@ function describeBatch(
   const [{ senderId, content }] = batch;
   const items = describeItems(...batch.map(part => part.content));
   if (batch.every(part => part.content.closure)) {
-    return { title: t('handovers.unsentAnswer'), text: items, isWarning: true };
+    return {
+      title: t('handovers.unsentClosure'),
+      text: items,
+      isWarning: true,
+    };
   }
   if (senderId !== userId) {
     const name = names.getPersonName(senderId);

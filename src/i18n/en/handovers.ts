@@ -47,7 +47,7 @@ export const handovers = {
   incoming: 'Handover from {{name, isolate}}',
   outgoing: 'Waiting for {{name, isolate}} to accept',
   unsentHandover: 'Your handover hasn’t been sent yet',
-  unsentAnswer: 'Your answer hasn’t been sent yet',
+  unsentClosure: 'Your answer hasn’t been sent yet',
   stillYours: 'Still with you: {{items}}',
   warnings: {
     failed: 'Your handover to {{name, isolate}} wasn’t sent',
