@@ -11,7 +11,7 @@ import { isTaskMessage, type TaskMessage } from '../tasks/taskState';
 
 type CompletionServices = Pick<
   TaskServices,
-  'cases' | 'conversations' | 'gaps' | 'timelines' | 'userId'
+  'cases' | 'conversations' | 'gaps' | 'timelines'
 >;
 
 function createTaskCopy(

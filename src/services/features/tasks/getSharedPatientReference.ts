@@ -2,11 +2,11 @@ import type { CaseServices } from '../cases/caseServices';
 import type { CaseRef } from '../cases/caseStore';
 
 /**
- * The reference that the conversation has been told, unless its author may have corrected it inside a gap.
+ * The reference that the conversation has been told, unless it may have been corrected inside a gap.
  * `getCaseName` can give one that a referral has withheld.
  */
 export function getSharedPatientReference(
-  { userId, cases, gaps }: Pick<CaseServices, 'cases' | 'gaps' | 'userId'>,
+  { cases, gaps }: Pick<CaseServices, 'cases' | 'gaps'>,
   ref: CaseRef,
 ): string | undefined {
   const caseMessage = cases.findCaseMessage(ref);
@@ -15,7 +15,7 @@ export function getSharedPatientReference(
       ? undefined
       : cases.getCase(ref)?.claimedPatientReference;
   }
-  return caseMessage.senderId !== userId && gaps.isEntryOutOfDate(caseMessage)
+  return gaps.isEntryOutOfDate(caseMessage)
     ? undefined
     : caseMessage.content.details.patientReference;
 }

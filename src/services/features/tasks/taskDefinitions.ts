@@ -29,7 +29,7 @@ declare module '../../messaging/model/types' {
 
 type DefinitionServices = Pick<
   CaseServices,
-  'cases' | 'contacts' | 'conversations' | 'gaps' | 'names' | 'userId'
+  'cases' | 'contacts' | 'conversations' | 'gaps' | 'names'
 >;
 
 const listNamedUserIds = (task: Task): string[] =>
