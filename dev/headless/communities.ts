@@ -71,5 +71,6 @@ export async function submitTeachingCase(
       polls,
     },
     photoDrafts.map(draft => draft.photo),
+    caseRef.caseId,
   );
 }

@@ -39,6 +39,7 @@ import { taskEnvelopeRule } from '../services/features/tasks/taskDefinitions';
 import { createTasks } from '../services/features/tasks/tasks';
 import { createTaskSharing } from '../services/features/taskSharing/taskSharing';
 import { createTeams } from '../services/features/teams/teams';
+import { startLibraryMaintenance } from '../services/features/teachingLibrary/libraryMaintenance';
 import { createTeachingLibrary } from '../services/features/teachingLibrary/teachingLibrary';
 import { createUrgency } from '../services/features/urgency/urgency';
 import { urgencyEnvelopeRule } from '../services/features/urgency/urgencyDefinitions';
@@ -172,6 +173,7 @@ export function createSession(
     groups,
   });
   const sharedState = createSharedState(services);
+  const teachingLibrary = createTeachingLibrary(services);
   startStatusChangeTracking(services);
   startStatusConfirmation(services);
   startCaseDeletion(services);
@@ -200,7 +202,12 @@ export function createSession(
     expiryProjection: startMessageExpiry(services, services.delivery),
     groups,
     communities: createCommunities(services, groups),
-    teachingLibrary: createTeachingLibrary(services),
+    teachingLibrary,
+    libraryProjection: startLibraryMaintenance(
+      services,
+      teachingLibrary.index,
+      sharedState,
+    ),
     approvals,
     keyMismatchProjection: startKeyMismatchTracking(services),
     groupCodes,

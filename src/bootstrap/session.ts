@@ -34,6 +34,7 @@ export interface Session extends CaseServices, SearchServices {
   readonly groups: ReturnType<typeof createGroups>;
   readonly communities: ReturnType<typeof createCommunities>;
   readonly teachingLibrary: ReturnType<typeof createTeachingLibrary>;
+  readonly libraryProjection: Projection;
   readonly approvals: ReturnType<typeof createApprovals>;
   readonly keyMismatchProjection: Projection;
   readonly groupCodes: GroupCodes;

@@ -60,6 +60,12 @@ export function PhotoFlowScreen({
   }, [isCancelled, isFocused, navigation, request, status]);
 
   async function submitPhotos(): Promise<void> {
+    if (
+      request.confirmSubmission &&
+      !(await request.confirmSubmission(caption ?? ''))
+    ) {
+      return;
+    }
     flow.setErrorText(null);
     setStatus('submitting');
     try {

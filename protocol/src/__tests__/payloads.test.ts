@@ -103,6 +103,7 @@ test('the largest valid payloads fit the ciphertext limit', () => {
         entryId: id,
         authorId: id,
         contentKey: createBase64(32),
+        isOutdated: true,
       }),
       pinnedMessages: Array(limits.MAX_PINNED_MESSAGE_COUNT).fill({
         messageId: id,

@@ -12,8 +12,8 @@ import { defineConversationAction } from './payloadKind';
 import { MAX_POLL_OPTION_COUNT, pollSchema } from './polls';
 import { messageTextSchema } from './text';
 
-/** The index of this many entries takes 32 kB of a `shared_state`. */
-export const MAX_LIBRARY_ENTRY_COUNT = 200;
+/** The index of this many entries takes up to 32 kB of a `shared_state`. */
+export const MAX_LIBRARY_ENTRY_COUNT = 180;
 export const MAX_TEACHING_POLL_COUNT = 10;
 
 const photoEdgeSchema = z.int().min(1).max(MAX_PHOTO_EDGE);
@@ -57,6 +57,8 @@ export const libraryEntrySchema = z.object({
   entryId: idSchema,
   authorId: idSchema,
   contentKey: createBase64Schema(32),
+  /** The original case has been corrected, reopened or deleted since. Never unset. */
+  isOutdated: z.literal(true).optional(),
 });
 export type LibraryEntry = Readonly<z.infer<typeof libraryEntrySchema>>;
 
@@ -65,17 +67,21 @@ export function mergeLibraryEntries(
   ownEntries: readonly LibraryEntry[],
   otherEntries: readonly LibraryEntry[] = [],
 ): LibraryEntry[] {
-  const ownIds = new Set(ownEntries.map(entry => entry.entryId));
-  return [
-    ...ownEntries,
-    ...otherEntries.filter(entry => !ownIds.has(entry.entryId)),
-  ].slice(0, MAX_LIBRARY_ENTRY_COUNT);
+  const entriesById = new Map<string, LibraryEntry>();
+  for (const entry of [...ownEntries, ...otherEntries]) {
+    entriesById.set(entry.entryId, {
+      ...entry,
+      ...entriesById.get(entry.entryId),
+    });
+  }
+  return [...entriesById.values()].slice(0, MAX_LIBRARY_ENTRY_COUNT);
 }
 
-const { entryId, contentKey } = libraryEntrySchema.shape;
+const { authorId, ...entryFields } = libraryEntrySchema.shape;
+const proposalFields = { ...entryFields, sourceCaseId: idSchema.optional() };
 
 export const teachingLibraryKinds = [
-  defineConversationAction('propose_entry', { entryId, contentKey }),
-  defineConversationAction('accept_entry', libraryEntrySchema.shape),
-  defineConversationAction('withdraw_entry', { entryId }),
+  defineConversationAction('propose_entry', proposalFields),
+  defineConversationAction('accept_entry', { ...proposalFields, authorId }),
+  defineConversationAction('withdraw_entry', { entryId: idSchema }),
 ];

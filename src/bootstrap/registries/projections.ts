@@ -33,6 +33,7 @@ export function listProjections(session: Session): Projection[] {
     session.handovers.announcementProjection,
     session.notifications.projection,
     session.sharedState.projection,
+    session.libraryProjection,
     createObsoleteItemProjection(session),
   ];
 }

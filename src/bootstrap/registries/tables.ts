@@ -26,6 +26,7 @@ export { taskIndexTables } from '../../services/features/tasks/taskIndex';
 export { taskNoticesTables } from '../../services/features/tasks/taskNotices';
 export { taskSharingTables } from '../../services/features/taskSharing/taskSharing';
 export { libraryIndexTables } from '../../services/features/teachingLibrary/libraryIndex';
+export { libraryMaintenanceTables } from '../../services/features/teachingLibrary/libraryMaintenance';
 export { messagePagesTables } from '../../services/features/urgency/messagePages';
 export { missedMembersTables } from '../../services/features/urgency/missedMembers';
 export { senderAlertsTables } from '../../services/features/urgency/senderAlerts';

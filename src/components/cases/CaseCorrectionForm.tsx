@@ -4,6 +4,7 @@ import type { TextInputInstance } from 'react-native';
 import { saveOrShowError } from '../../hooks/errorToasts';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormDraft } from '../../hooks/useFormDraft';
+import { useIdentifierReview } from '../../hooks/useIdentifierReview';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import {
@@ -21,7 +22,6 @@ import type { CaseMessage } from '../../services/features/cases/caseStore';
 import { resolveCorrectionMentions } from '../../services/features/mentions/mentions';
 import { Button, FormPage, InlineError, showToast } from '../../ui';
 import { EntryGapNote } from '../gaps/EntryGapNote';
-import { useIdentifierReview } from '../sendForm/useIdentifierReview';
 import { CaseTextField } from './CaseTextField';
 
 interface CaseCorrectionFormProps {
@@ -38,7 +38,7 @@ export function CaseCorrectionForm({
 }: CaseCorrectionFormProps) {
   const { conversationId, messageId, content } = caseMessage;
   const session = useSession();
-  const reviewIdentifiers = useIdentifierReview(conversationId);
+  const reviewIdentifiers = useIdentifierReview();
   const inputs = useRef<Partial<Record<CaseField, TextInputInstance | null>>>(
     {},
   );
@@ -91,7 +91,10 @@ export function CaseCorrectionForm({
       setPhase('invalid');
       return inputs.current[Object.keys(errors)[0] as CaseField]?.focus();
     }
-    if (isCommunity && !(await reviewIdentifiers(Object.values(values)))) {
+    if (
+      isCommunity &&
+      !(await reviewIdentifiers(conversationId, Object.values(values)))
+    ) {
       return;
     }
     const mentionedUserIds = resolveCorrectionMentions(

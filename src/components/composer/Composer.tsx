@@ -8,6 +8,7 @@ import {
   useRef,
 } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useTextReview } from '../../hooks/useIdentifierReview';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
 import { getLatestRevision } from '../../services/messaging/model/messageContent';
@@ -80,6 +81,7 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
     draft,
     updateDraft,
   );
+  const reviewText = useTextReview(conversationId);
   const markUrgent = () => updateDraft({ isUrgent: true });
   const attachmentTiles = useAttachmentTiles(timeline, markUrgent);
   const canSendUrgent = useCanSendUrgent(conversationId);
@@ -212,7 +214,7 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
               variant="accent"
               label={t('composer.send')}
               isDisabled={isTooLong}
-              onPress={handleSend}
+              onPress={() => reviewText(draft.text, handleSend)}
             />
           </ScaleInView>
         )}

@@ -68,15 +68,17 @@ export function DocumentForm({ timeline, onBack }: ContentFormProps) {
     setHasSubmitted(true);
     if (selection && !isCaptionTooLong) {
       const { file, fileName } = selection;
-      submitForm(sendOptions =>
-        retainFile(
-          documents.sendDocument(
-            timeline,
-            file,
-            { fileName, text: caption },
-            sendOptions,
+      submitForm(
+        sendOptions =>
+          retainFile(
+            documents.sendDocument(
+              timeline,
+              file,
+              { fileName, text: caption },
+              sendOptions,
+            ),
           ),
-        ),
+        [fileName],
       );
     }
   }

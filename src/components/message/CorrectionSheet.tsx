@@ -6,6 +6,7 @@ import {
 import { useEffect, useRef, useState } from 'react';
 import { saveOrShowError } from '../../hooks/errorToasts';
 import { useFormDraft } from '../../hooks/useFormDraft';
+import { useTextReview } from '../../hooks/useIdentifierReview';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { resolveCorrectionMentions } from '../../services/features/mentions/mentions';
@@ -51,6 +52,7 @@ function CorrectionForm({
       trimInput(values.text) === currentText ? [] : [values.text],
   });
   const [submitError, setSubmitError] = useState<string | null>(null);
+  const reviewText = useTextReview(message.conversationId);
   const trimmedText = trimInput(text);
   const excessCount = countCodePoints(trimmedText) - MAX_TEXT_LENGTH;
 
@@ -102,7 +104,7 @@ function CorrectionForm({
       <Button
         label={t('corrections.send')}
         isDisabled={trimmedText === currentText || excessCount > 0}
-        onPress={sendCorrection}
+        onPress={() => reviewText(text, sendCorrection)}
       />
     </>
   );

@@ -23,6 +23,8 @@ export interface PhotoFlowRequest {
   /** The timeline whose draft the caption is. The review shows that draft's notices. */
   readonly draftTimeline?: TimelineRef;
   onCaptionChange?(caption: string): void;
+  /** When this resolves to false, the review stays open and `onSubmit` is not called. */
+  confirmSubmission?(caption: string): Promise<boolean>;
   /** When this throws or rejects, the review stays open and shows the error. */
   onSubmit(drafts: readonly PhotoDraft[], caption: string): unknown;
   /** Called after the flow's screen has closed. */

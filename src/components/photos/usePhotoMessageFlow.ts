@@ -1,4 +1,5 @@
 import type { ScreenSession } from '../../bootstrap/screenServices';
+import { useIdentifierReview } from '../../hooks/useIdentifierReview';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { getCaseName } from '../../services/features/cases/caseName';
@@ -49,6 +50,7 @@ function createForwardOptions(
 export function usePhotoMessageFlow() {
   const session = useSession();
   const openPhotoFlow = usePhotoFlow();
+  const reviewIdentifiers = useIdentifierReview();
   return (
     timeline: TimelineRef,
     input: PhotoFlowInput,
@@ -83,6 +85,10 @@ export function usePhotoMessageFlow() {
               mentionedUserIds: resolveMentions(caption),
             }),
           ),
+      }),
+      ...(session.conversations.isCommunity(conversationId) && {
+        confirmSubmission: caption =>
+          reviewIdentifiers(conversationId, [caption]),
       }),
       onSubmit: (photoDrafts, caption) =>
         session.media.sendContentWithPhotos(

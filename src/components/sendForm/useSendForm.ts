@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { saveOrShowError, showErrorIfClosed } from '../../hooks/errorToasts';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormDraft } from '../../hooks/useFormDraft';
+import { useIdentifierReview } from '../../hooks/useIdentifierReview';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
@@ -15,7 +16,6 @@ import type { TimelineRef } from '../../services/messaging/model/types';
 import type { ContentKind } from '../../services/messaging/payloads/payloadDefinition';
 import type { SendOptions } from '../../services/messaging/sending/composer';
 import { type ConfirmationOptions, useConfirmation } from '../../ui';
-import { useIdentifierReview } from './useIdentifierReview';
 
 interface SendFormOptions<Values> {
   readonly timeline: TimelineRef;
@@ -46,7 +46,7 @@ export function useSendForm<Values extends FormValues>({
   const navigation = useMainNavigation();
   const isFocused = useIsFocused();
   const requestConfirmation = useConfirmation();
-  const reviewIdentifiers = useIdentifierReview(conversationId);
+  const reviewIdentifiers = useIdentifierReview();
   const timeline = { conversationId, caseId };
   const draftRef = { ...timeline, ...source, formName };
   const { values, updateValues, hasInput, isRestored, hasSaveFailed } =
@@ -100,13 +100,17 @@ export function useSendForm<Values extends FormValues>({
     }
   }
 
-  /** `queueMessage` gives the message id. */
+  /** `queueMessage` gives the message id. `otherTexts` are sent with it, but are not fields of the form. */
   async function submitForm(
     queueMessage: (options: SendOptions) => string | Promise<string>,
+    otherTexts: readonly string[] = [],
   ): Promise<void> {
     if (
       session.conversations.isCommunity(conversationId) &&
-      !(await reviewIdentifiers(listTexts(values)))
+      !(await reviewIdentifiers(conversationId, [
+        ...listTexts(values),
+        ...otherTexts,
+      ]))
     ) {
       return;
     }

@@ -9,13 +9,13 @@ import { t } from '../../i18n';
 import { SBAR_FIELDS } from '../../services/features/cases/caseForm';
 import type { EntryView } from '../../services/features/teachingLibrary/teachingLibrary';
 import { createThemedStyles, pressScales } from '../../theme';
-import { AppText, Card, PressableScale, Spinner } from '../../ui';
+import { AppText, Card, Notice, PressableScale, Spinner } from '../../ui';
 import { CaseSection } from '../cases/CaseSection';
 import { CaseTags } from '../cases/CaseTags';
 import { RetryNotice } from '../contacts/RetryNotice';
 import { formatPhotoPosition } from '../photos/formatPhotoPosition';
 import { JpegImage } from '../photos/JpegImage';
-import { ProposalPill } from './ProposalPill';
+import { EntryPills } from './EntryPills';
 import { useTeachingPhotoQuery } from './useTeachingCases';
 
 interface TeachingCaseProps {
@@ -104,7 +104,7 @@ export function TeachingCaseCard({ entry, teachingCase }: TeachingCaseProps) {
     <>
       <Card isPadded style={styles.card}>
         <View style={styles.identity}>
-          <ProposalPill entry={entry} />
+          <EntryPills entry={entry} />
           <AppText role="heading" aria-level={2} variant="title">
             {details.title}
           </AppText>
@@ -134,6 +134,9 @@ export function TeachingCaseCard({ entry, teachingCase }: TeachingCaseProps) {
         <PollTotals key={pollIndex} {...poll} />
       ))}
       <Card isPadded style={styles.card}>
+        {entry.isOutdated && (
+          <Notice tone="warning" text={t('teachingLibrary.outdatedNote')} />
+        )}
         <CaseSection
           label={t('cases.conclusion')}
           text={conclusion}

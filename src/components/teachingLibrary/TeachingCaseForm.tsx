@@ -10,6 +10,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { Fragment, useState } from 'react';
 import { saveOrShowError, showErrorIfClosed } from '../../hooks/errorToasts';
 import { useFormDraft } from '../../hooks/useFormDraft';
+import { useIdentifierReview } from '../../hooks/useIdentifierReview';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
@@ -21,7 +22,10 @@ import {
 } from '../../services/features/cases/caseForm';
 import { containsPatientReference } from '../../services/features/cases/patientReference';
 import { listCaseTexts } from '../../services/features/teachingLibrary/teachingCaseText';
-import type { TeachingCaseDraft } from '../../services/features/teachingLibrary/prepareTeachingCase';
+import {
+  getSourceVersion,
+  type TeachingCaseDraft,
+} from '../../services/features/teachingLibrary/prepareTeachingCase';
 import type { TeachingCaseText } from '../../services/features/teachingLibrary/teachingLibrary';
 import { setListMembership } from '../../services/infrastructure/runtime/lists';
 import type { DraftFile } from '../../services/messaging/drafts/draftFiles';
@@ -41,15 +45,14 @@ import {
 import { CasePhotosField } from '../cases/CasePhotosField';
 import { CaseTextField } from '../cases/CaseTextField';
 import { useDraftPhotos } from '../photos/useDraftPhotos';
-import { useIdentifierReview } from '../sendForm/useIdentifierReview';
 
 /** The author's review of the copy of a resolved case that goes into the library. */
 export function TeachingCaseForm({ draft }: { draft: TeachingCaseDraft }) {
-  const { conversationId } = draft.source;
+  const { conversationId, caseId } = draft.source;
   const { formDrafts, teachingLibrary } = useSession();
   const styles = useStyles();
   const navigation = useMainNavigation();
-  const reviewIdentifiers = useIdentifierReview(conversationId);
+  const reviewIdentifiers = useIdentifierReview();
   const [hasConsent, setHasConsent] = useState(false);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { chatTitle, isAdmin } = useLiveQuery(
@@ -59,11 +62,17 @@ export function TeachingCaseForm({ draft }: { draft: TeachingCaseDraft }) {
     }),
     [conversationId],
   );
+  const sourceVersion = useLiveQuery(
+    session => getSourceVersion(session, { conversationId, caseId }),
+    [conversationId, caseId],
+  );
   const draftRef = { ...draft.source, formName: 'teachingCase' };
   const { values, updateValues, isRestored, hasSaveFailed } = useFormDraft<{
     fields: TeachingCaseDraft['values'];
     conclusion: string;
     omittedQuestions: readonly string[];
+    /** Of the original that the author has compared this copy with. */
+    sourceVersion: string;
     files?: readonly DraftFile[];
   }>({
     draftRef,
@@ -72,6 +81,7 @@ export function TeachingCaseForm({ draft }: { draft: TeachingCaseDraft }) {
         fields: draft.values,
         conclusion: draft.conclusion,
         omittedQuestions: [],
+        sourceVersion: draft.sourceVersion,
       },
     listTexts: ({ fields, conclusion }) => [fields.title, conclusion],
   });
@@ -89,6 +99,7 @@ export function TeachingCaseForm({ draft }: { draft: TeachingCaseDraft }) {
         conversationId,
         text,
         photoDrafts?.map(({ photo }) => photo) ?? [],
+        caseId,
       ),
     onSuccess() {
       removeDraft();
@@ -114,7 +125,9 @@ export function TeachingCaseForm({ draft }: { draft: TeachingCaseDraft }) {
   );
   const hasReference = (text: string) =>
     containsPatientReference(text, draft.patientReference);
+  const hasSourceChanged = values.sourceVersion !== sourceVersion;
   const validationError =
+    (hasSourceChanged && t('teachingLibrary.form.compareFirst')) ||
     (!(details && conclusion) && t('caseForm.checkFields')) ||
     (polls.length > MAX_TEACHING_POLL_COUNT &&
       t('teachingLibrary.form.tooManyPolls', {
@@ -128,7 +141,7 @@ export function TeachingCaseForm({ draft }: { draft: TeachingCaseDraft }) {
       const text = { details, conclusion, polls };
       const texts = listCaseTexts(text);
       if (
-        await reviewIdentifiers(texts, {
+        await reviewIdentifiers(conversationId, texts, {
           hasReference: texts.some(hasReference),
         })
       ) {
@@ -175,6 +188,16 @@ export function TeachingCaseForm({ draft }: { draft: TeachingCaseDraft }) {
       }
       testID="teaching-case-form"
     >
+      {hasSourceChanged && (
+        <Notice
+          tone="warning"
+          text={t('teachingLibrary.form.sourceChanged')}
+          action={{
+            label: t('teachingLibrary.form.compared'),
+            onPress: () => updateValues({ sourceVersion }),
+          }}
+        />
+      )}
       {isRestored && (
         <Notice
           icon={PenLine}

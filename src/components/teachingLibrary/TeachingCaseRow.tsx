@@ -5,7 +5,7 @@ import { createThemedStyles } from '../../theme';
 import { AppText, Pressable } from '../../ui';
 import { CaseTags } from '../cases/CaseTags';
 import { HighlightedText } from '../highlighting/HighlightedText';
-import { ProposalPill } from './ProposalPill';
+import { EntryPills } from './EntryPills';
 import type { LibraryItem } from './useTeachingCases';
 
 interface TeachingCaseRowProps {
@@ -28,7 +28,7 @@ export function TeachingCaseRow({ item, searchTerms }: TeachingCaseRowProps) {
     >
       {teachingCase ? (
         <>
-          <ProposalPill entry={item} />
+          <EntryPills entry={item} />
           <AppText variant="chatTitle">{teachingCase.details.title}</AppText>
           <HighlightedText
             variant="secondary"

@@ -24,6 +24,9 @@ export const teachingLibrary = {
   byline: 'From {{name, isolate}} · {{date}}',
   formerMember: 'a former member',
   consentNote: 'The author confirmed the patient’s consent to teaching use.',
+  outdated: 'May be wrong: the original has changed',
+  outdatedNote:
+    'The original case was corrected, reopened or deleted after this copy was made. Don’t rely on its doses or conclusion.',
   proposed: 'Waiting for an admin',
   needsReview: 'Needs your review',
   reviewNote:
@@ -49,6 +52,10 @@ export const teachingLibrary = {
       'Everyone in {{chatTitle, isolate}} can read this copy, including people who join later. It stays until you or an admin withdraw it, even if the chat’s messages are deleted.',
     outOfDate:
       'This phone missed part of the chat, so the details, conclusion and poll totals may have changed.',
+    sourceChanged:
+      'The case has changed since you started this copy, and the copy doesn’t have the change.',
+    compared: 'I’ve checked',
+    compareFirst: 'The case has changed. Check this copy against it first.',
     conclusionRequired: 'Write what the case teaches.',
     includePoll: 'Include this poll’s totals',
     tooManyPolls: 'Include up to {{limit}} polls.',
@@ -73,6 +80,12 @@ export const teachingLibrary = {
     declined: {
       byYou: 'You declined a case for the teaching library',
       byOther: '{{actor, isolate}} declined your case for the teaching library',
+    },
+    outdated: {
+      byYou:
+        'A case has changed, so its teaching copy may be wrong. Withdraw the copy and add it again',
+      byOther:
+        'A case has changed, so its teaching copy may be wrong. Withdraw the copy and add it again',
     },
     withdrawn: {
       byYou: 'You withdrew a case from the teaching library',

@@ -260,6 +260,137 @@ test('an admin who publishes reviewed state erases no entry that it has missed',
   expect(await loadCase(carol, ref)).not.toBeNull();
 });
 
+test('another admin restores the entries that a reviewed state lacks, also for a member admitted since', async () => {
+  const { alice, bob, conversationId, addMember, syncOnlineMembers } =
+    await createWard();
+  await alice.session.groups.promoteMember(conversationId, bob.userId);
+  const ref = await submitText(alice, conversationId);
+  await syncOnlineMembers();
+  bob.setOnline(false);
+  alice.session.conversationSettings.updateSettings(conversationId, {
+    libraryEntries: [],
+  });
+  alice.session.sharedState.publishState(conversationId);
+  const dan = await addMember('Dan');
+  await syncOnlineMembers();
+  expect(listEntries(dan, ref)).toEqual([]);
+  bob.setOnline(true);
+  for (const device of [alice, dan]) {
+    await device.waitUntil(() => listEntries(device, ref).length === 1);
+    expect(await loadCase(device, ref)).not.toBeNull();
+  }
+});
+
+describe('the original of an entry', () => {
+  const getConclusionId = ({ bob, caseRef }) =>
+    bob.session.cases.getCase(caseRef).conclusionMessageId;
+  const correctConclusion = ward => ({
+    kind: 'edit',
+    targetMessageId: getConclusionId(ward),
+    text: 'Quinidine 200 mg',
+  });
+  const waitForMark = (device, { conversationId, entryId }) =>
+    device.waitUntil(
+      () =>
+        getLibrary(device).index.getEntry(conversationId, entryId)?.isOutdated,
+    );
+
+  test.each([
+    ['a corrected conclusion', correctConclusion],
+    [
+      'corrected details',
+      ({ caseRef }) => ({
+        kind: 'edit',
+        targetMessageId: caseRef.caseId,
+        text: TITLE,
+        details: {
+          ...EMPTY_CASE_FORM,
+          title: TITLE,
+          tags: [],
+          question: '5 mg?',
+        },
+      }),
+    ],
+    [
+      'a reopening',
+      ({ caseRef }) => ({ kind: 'reopen_case', caseId: caseRef.caseId }),
+    ],
+    [
+      'a deleted conclusion',
+      ward => ({ kind: 'delete', targetMessageId: getConclusionId(ward) }),
+    ],
+    [
+      'a deleted case',
+      ({ caseRef }) => ({ kind: 'delete', targetMessageId: caseRef.caseId }),
+    ],
+  ])(
+    'marks it as outdated after %s, also for later members',
+    async (_, createAction) => {
+      const ward = await createEntry();
+      const { bob, carol, ref, addMember, syncOnlineMembers } = ward;
+      const dan = await addMember('Dan');
+      await syncOnlineMembers();
+      expect(listEntries(dan, ref)).toMatchObject([{ isOutdated: false }]);
+      bob.session.composer.sendAction(ref.conversationId, createAction(ward));
+      await waitForMark(dan, ref);
+      await syncOnlineMembers();
+      await waitForMark(await addMember('Eve'), ref);
+      expect(listEntries(carol, ref)).toMatchObject([{ isOutdated: true }]);
+      expect(listChanges(bob, ref)).toEqual([
+        'proposed',
+        'accepted',
+        'outdated',
+      ]);
+    },
+  );
+
+  test('marks a proposal, which stays marked once accepted', async () => {
+    const ward = await createProposal();
+    const { alice, bob, carol, ref, syncOnlineMembers } = ward;
+    bob.session.composer.sendAction(
+      ref.conversationId,
+      correctConclusion(ward),
+    );
+    await waitForMark(alice, ref);
+    await getLibrary(alice).acceptEntry(ref);
+    await syncOnlineMembers();
+    expect(listEntries(carol, ref)).toMatchObject([{ isOutdated: true }]);
+  });
+
+  test('is monitored by an admin once its author has left', async () => {
+    const { alice, bob, carol, ref, caseRef } = await createEntry();
+    await deleteAccount(bob);
+    alice.session.composer.sendAction(ref.conversationId, {
+      kind: 'reopen_case',
+      caseId: caseRef.caseId,
+    });
+    expect(await waitForMark(carol, ref)).toBe(true);
+  });
+
+  test('can expire without marking it, and another member cannot mark it', async () => {
+    const ward = await createEntry();
+    const { alice, bob, carol, ref, caseRef, syncOnlineMembers } = ward;
+    const { payloads, timelines } = bob.session;
+    for (const messageId of [getConclusionId(ward), caseRef.caseId]) {
+      timelines.replaceMessage(
+        payloads.createTombstone(
+          timelines.findMessage(ref.conversationId, messageId),
+          'expired',
+        ),
+      );
+    }
+    carol.session.composer.sendAction(ref.conversationId, {
+      kind: 'propose_entry',
+      ...getLibrary(carol).index.getEntry(ref.conversationId, ref.entryId),
+      isOutdated: true,
+    });
+    await syncOnlineMembers();
+    for (const device of [alice, bob, carol]) {
+      expect(listEntries(device, ref)).toMatchObject([{ isOutdated: false }]);
+    }
+  });
+});
+
 test('each limit has its own message, and a withdrawal frees the quota', async () => {
   const { alice, bob, conversationId, syncOnlineMembers } = await createWard();
   const readFailure = request => request.then(() => null, getErrorText);

@@ -34,7 +34,9 @@ export function createSharedState(
   const exchange = createStateExchange(services);
   const expiryBackfill = createExpiryBackfill(services);
   const adoptedStateIds = store.openTable(sharedStateTables.adoptedStateId);
-  const adoptions = createEventChannel<PayloadOrigin>();
+  const adoptions = createEventChannel<
+    PayloadOrigin & { readonly state: StatePayload }
+  >();
 
   const isOutOfDate = (conversationId: string) =>
     gaps.isStateOutOfDate(getMainTimeline(conversationId));
@@ -50,7 +52,7 @@ export function createSharedState(
     );
     exchange.recordConfirmation(conversationId);
     adoptedStateIds.set(conversationId, origin.messageId);
-    adoptions.emitEvent(origin);
+    adoptions.emitEvent({ ...origin, state });
   }
 
   /** A correction, deletion or setting can enter the log between the encryption of `state` and its commit. */

@@ -25,13 +25,20 @@ export const libraryDefinitions: DefinitionsOf<
     ...COMMON_RULES,
     isManagerOnly: false,
     isOrderIndependent: false,
-    getUserAction: () => 'add_library_entry',
-    applyAction: ({ teachingLibrary }, origin, { entryId, contentKey }) =>
-      teachingLibrary.index.applyProposal(origin, {
-        entryId,
-        authorId: origin.senderId,
-        contentKey,
-      }),
+    getUserAction: ({ isOutdated }) =>
+      isOutdated ? null : 'add_library_entry',
+    applyAction: (
+      { teachingLibrary: { index } },
+      origin,
+      { entryId, contentKey, isOutdated, sourceCaseId },
+    ) =>
+      isOutdated
+        ? index.applyOutdatedMark(origin, entryId)
+        : index.applyProposal(
+            origin,
+            { entryId, authorId: origin.senderId, contentKey },
+            sourceCaseId,
+          ),
     findDropReason: ({ teachingLibrary }, conversationId, { entryId }) =>
       teachingLibrary.index.getEntry(conversationId, entryId)
         ? null
@@ -46,13 +53,13 @@ export const libraryDefinitions: DefinitionsOf<
     applyAction: (
       { teachingLibrary },
       origin,
-      { entryId, authorId, contentKey },
+      { entryId, authorId, contentKey, isOutdated, sourceCaseId },
     ) =>
-      teachingLibrary.index.applyAcceptance(origin, {
-        entryId,
-        authorId,
-        contentKey,
-      }),
+      teachingLibrary.index.applyAcceptance(
+        origin,
+        { entryId, authorId, contentKey, ...(isOutdated && { isOutdated }) },
+        sourceCaseId,
+      ),
     findDropReason(
       { teachingLibrary: { index } },
       conversationId,

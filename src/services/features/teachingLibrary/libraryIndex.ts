@@ -6,11 +6,13 @@ import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import { getMainTimeline } from '../../messaging/model/refs';
 import type { AuthorizedOrigin } from '../../messaging/model/types';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
+import { createLibrarySources, librarySourcesTables } from './librarySources';
 
 /** Per author and group. */
 export const MAX_PROPOSAL_COUNT = 10;
 
-type LibraryChange = 'proposed' | 'accepted' | 'declined' | 'withdrawn';
+type LibraryChange =
+  'proposed' | 'accepted' | 'declined' | 'withdrawn' | 'outdated';
 
 declare module '../../messaging/conversations/conversationSettings' {
   interface SharedConversationSettings {
@@ -30,6 +32,7 @@ declare module '../../messaging/model/types' {
 }
 
 export const libraryIndexTables = {
+  ...librarySourcesTables,
   /** By conversation id: the entries that await an admin, oldest first. */
   libraryProposals: defineTable<readonly LibraryEntry[]>({
     name: 'libraryProposals',
@@ -56,6 +59,7 @@ export function createLibraryIndex({
   'conversations' | 'conversationSettings' | 'store' | 'timelines' | 'userId'
 >) {
   const proposals = store.openTable(libraryIndexTables.libraryProposals);
+  const sources = createLibrarySources({ store });
   const listAccepted = (conversationId: string) =>
     conversationSettings.getSettings(conversationId).libraryEntries;
   const isAccepted = (conversationId: string, entryId: string) =>
@@ -68,6 +72,16 @@ export function createLibraryIndex({
   const getEntry = (conversationId: string, entryId: string) =>
     findEntry(listAccepted(conversationId), entryId) ??
     findEntry(proposals.get(conversationId), entryId);
+  const canWithdraw = (conversationId: string, { authorId }: LibraryEntry) =>
+    authorId === userId || conversations.isGroupAdmin(conversationId, userId);
+
+  /** Undefined unless the sender is the entry's author or an admin. */
+  function findChangeableEntry(origin: AuthorizedOrigin, entryId: string) {
+    const entry = getEntry(origin.conversationId, entryId);
+    return origin.isGroupAdmin || entry?.authorId === origin.senderId
+      ? entry
+      : undefined;
+  }
 
   function removeProposal(conversationId: string, entryId: string): void {
     proposals.setIfChanged(
@@ -88,6 +102,7 @@ export function createLibraryIndex({
   }
 
   return {
+    sources,
     listAccepted,
     listProposals: proposals.get,
     getEntry,
@@ -95,7 +110,11 @@ export function createLibraryIndex({
     isFull,
     canPropose,
 
-    applyProposal(origin: AuthorizedOrigin, entry: LibraryEntry): void {
+    applyProposal(
+      origin: AuthorizedOrigin,
+      entry: LibraryEntry,
+      sourceCaseId?: string,
+    ): void {
       const { conversationId } = origin;
       if (
         conversations.getConversation(conversationId).kind !== 'group' ||
@@ -105,15 +124,17 @@ export function createLibraryIndex({
         return;
       }
       proposals.set(conversationId, [...proposals.get(conversationId), entry]);
-      if (
-        entry.authorId === userId ||
-        conversations.isGroupAdmin(conversationId, userId)
-      ) {
+      sources.addSource(conversationId, entry.entryId, sourceCaseId);
+      if (canWithdraw(conversationId, entry)) {
         appendNotice(origin, 'proposed');
       }
     },
 
-    applyAcceptance(origin: AuthorizedOrigin, entry: LibraryEntry): void {
+    applyAcceptance(
+      origin: AuthorizedOrigin,
+      entry: LibraryEntry,
+      sourceCaseId?: string,
+    ): void {
       const { conversationId } = origin;
       if (
         !origin.isGroupAdmin ||
@@ -122,19 +143,50 @@ export function createLibraryIndex({
       ) {
         return;
       }
+      // Keeps an `isOutdated` that the proposal received while this acceptance was in transit.
+      const acceptedEntry = {
+        ...getEntry(conversationId, entry.entryId),
+        ...entry,
+      };
       removeProposal(conversationId, entry.entryId);
       conversationSettings.updateSettings(conversationId, {
-        libraryEntries: [...listAccepted(conversationId), entry],
+        libraryEntries: [...listAccepted(conversationId), acceptedEntry],
       });
+      sources.addSource(conversationId, entry.entryId, sourceCaseId);
       appendNotice(origin, 'accepted');
     },
 
-    applyWithdrawal(origin: AuthorizedOrigin, entryId: string): void {
-      const { conversationId, senderId, isGroupAdmin } = origin;
-      const entry = getEntry(conversationId, entryId);
-      if (!entry || (entry.authorId !== senderId && !isGroupAdmin)) {
+    applyOutdatedMark(origin: AuthorizedOrigin, entryId: string): void {
+      const { conversationId } = origin;
+      const entry = findChangeableEntry(origin, entryId);
+      if (!entry) {
         return;
       }
+      const markEntry = (other: LibraryEntry): LibraryEntry =>
+        other.entryId === entryId ? { ...other, isOutdated: true } : other;
+      sources.removeSource(conversationId, entryId);
+      if (isAccepted(conversationId, entryId)) {
+        conversationSettings.updateSettings(conversationId, {
+          libraryEntries: listAccepted(conversationId).map(markEntry),
+        });
+      } else {
+        proposals.set(
+          conversationId,
+          proposals.get(conversationId).map(markEntry),
+        );
+      }
+      if (!entry.isOutdated && canWithdraw(conversationId, entry)) {
+        appendNotice(origin, 'outdated');
+      }
+    },
+
+    applyWithdrawal(origin: AuthorizedOrigin, entryId: string): void {
+      const { conversationId, senderId } = origin;
+      const entry = findChangeableEntry(origin, entryId);
+      if (!entry) {
+        return;
+      }
+      sources.removeSource(conversationId, entryId);
       removeProposal(conversationId, entryId);
       if (isAccepted(conversationId, entryId)) {
         conversationSettings.updateSettings(conversationId, {

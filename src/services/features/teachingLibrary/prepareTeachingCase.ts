@@ -1,4 +1,5 @@
 import type { TeachingCase } from '@wardline/protocol/payloads/teachingLibrary';
+import { getLatestRevision } from '../../messaging/model/messageContent';
 import type { CaseServices } from '../cases/caseServices';
 import { prepareSecondOpinion } from '../cases/caseSharing';
 import type { CaseRef } from '../cases/caseStore';
@@ -10,6 +11,22 @@ type PreparationServices = Parameters<typeof prepareSecondOpinion>[0] &
   SummaryDependencies &
   Pick<CaseServices, 'scheduler'>;
 
+/** Differs after the case's details or conclusion have been corrected or replaced. */
+export function getSourceVersion(
+  { cases, timelineReader }: Pick<CaseServices, 'cases' | 'timelineReader'>,
+  ref: CaseRef,
+): string {
+  const { conversationId } = ref;
+  const record = cases.getCase(ref);
+  return [record?.cardMessageIds[0], record?.conclusionMessageId]
+    .map(messageId => {
+      const message =
+        messageId && timelineReader.getMessage({ conversationId, messageId });
+      return message && `${messageId}/${getLatestRevision(message)}`;
+    })
+    .join();
+}
+
 /**
  * What the author reviews: the case without its patient reference, its conclusion and the totals of its polls.
  * Null when the case has no `case` message or no conclusion.
@@ -19,6 +36,7 @@ export async function prepareTeachingCase(
   ref: CaseRef,
 ) {
   const { conclusion, patientReference } = getCaseView(services, ref);
+  const sourceVersion = getSourceVersion(services, ref);
   const copy = conclusion && (await prepareSecondOpinion(services, ref));
   if (!copy) {
     return null;
@@ -47,6 +65,7 @@ export async function prepareTeachingCase(
     patientReference,
     conclusion: conclusion.text,
     polls,
+    sourceVersion,
     isOutOfDate,
   };
 }

@@ -36,6 +36,8 @@ export interface EntryRef {
 export interface EntryView extends EntryRef {
   readonly authorId: string;
   readonly isAccepted: boolean;
+  /** The original case has been corrected, reopened or deleted since. */
+  readonly isOutdated: boolean;
   readonly canAccept: boolean;
   readonly canWithdraw: boolean;
 }
@@ -98,7 +100,12 @@ export function createTeachingLibrary(services: LibraryDependencies) {
       conversationId,
       entryId: entry.entryId,
     });
-    composer.sendAction(conversationId, { kind: 'accept_entry', ...entry });
+    composer.sendAction(conversationId, {
+      kind: 'accept_entry',
+      ...entry,
+      sourceCaseId: index.sources.findSource(conversationId, entry.entryId)
+        ?.caseId,
+    });
   }
 
   async function uploadEntry(
@@ -157,13 +164,16 @@ export function createTeachingLibrary(services: LibraryDependencies) {
       const isAdmin = conversations.isGroupAdmin(conversationId, userId);
       const canWrite = canWriteInConversation(services, conversationId);
       return entries
-        .map(({ entryId, authorId }, entryIndex) => {
+        .map(({ entryId, authorId, isOutdated }, entryIndex) => {
           const isAccepted = entryIndex < acceptedEntries.length;
           return {
             conversationId,
             entryId,
             authorId,
             isAccepted,
+            isOutdated:
+              isOutdated ??
+              !!index.sources.findSource(conversationId, entryId)?.hasChanged,
             canAccept: isAdmin && canWrite && !isAccepted,
             canWithdraw: isAdmin || authorId === userId,
           };
@@ -236,6 +246,7 @@ export function createTeachingLibrary(services: LibraryDependencies) {
       conversationId: string,
       text: TeachingCaseText,
       photos: readonly EncodedPhoto[],
+      sourceCaseId?: string,
     ): Promise<EntryRef> {
       const isAdmin = conversations.isGroupAdmin(conversationId, userId);
       assertNotFull(conversationId);
@@ -243,12 +254,14 @@ export function createTeachingLibrary(services: LibraryDependencies) {
         throw createLimitError('maxProposalCount', MAX_PROPOSAL_COUNT);
       }
       const entry = await uploadEntry(conversationId, text, photos);
+      index.sources.addSource(conversationId, entry.entryId, sourceCaseId);
       if (isAdmin) {
         await submitAcceptance(conversationId, entry);
       } else {
         composer.sendAction(conversationId, {
           kind: 'propose_entry',
           ...entry,
+          sourceCaseId,
         });
       }
       return { conversationId, entryId: entry.entryId };
