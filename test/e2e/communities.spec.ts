@@ -2,6 +2,8 @@ import { createEcgCommunity } from '../../dev/demo/ecgCommunity';
 import { queueCase } from '../../dev/headless/clinical';
 import {
   approveCommunityRequests,
+  createCommunity,
+  joinCommunity,
   submitTeachingCase,
 } from '../../dev/headless/communities';
 import { syncDevices, waitForEpochKey } from '../../dev/headless/scenarios';
@@ -21,6 +23,7 @@ import {
   getListRow,
   getSheet,
   getVisibleElement,
+  openTab,
 } from './support/commonSteps';
 import { getConversationPage } from './support/conversationSteps';
 import {
@@ -29,6 +32,7 @@ import {
   test,
 } from './support/groupSteps';
 import { getSearchField } from './support/messagingSteps';
+import { capturePhoto } from './support/photoSteps';
 
 const SMALL_SCREEN = { width: 360, height: 640 };
 const REVIEW_TITLE = 'Could this identify the patient?';
@@ -205,6 +209,98 @@ test('communities: a founder lists a community, approves a request, accepts a te
     ({ teachingLibrary }) =>
       teachingLibrary.listEntries(conversationId)[0].isAccepted,
   );
+});
+
+test('communities: messages, corrections and photos get the identifier review, and the only admin is warned at sign-out', async ({
+  createClinician,
+  openDevice,
+}) => {
+  const [alice, bob] = await Promise.all(
+    ['Alice Hart', 'Bob Stone'].map(name => createClinician(name)),
+  );
+  const conversationId = await createCommunity(alice, { name: 'GP forum' });
+  await joinCommunity(alice, conversationId, [bob]);
+  const device = await openDevice(alice, SMALL_SCREEN);
+  await getListRow(device, 'GP forum').click();
+  const conversation = getConversationPage(device);
+  async function cancelReview(buttonName, expectedFinding) {
+    await device.getButton(buttonName).click();
+    await expect(getSheet(device, REVIEW_TITLE)).toContainText(expectedFinding);
+    await getSheet(device, REVIEW_TITLE)
+      .getByRole('button', { name: 'Keep editing' })
+      .click();
+    await expect(getSheet(device, REVIEW_TITLE)).toHaveCount(0);
+  }
+
+  await conversation.field.fill('It is mrs patel');
+  await cancelReview('Send', 'mrs patel');
+  await expect(conversation.field).toHaveValue('It is mrs patel');
+  await conversation.sendText('She is 68');
+  await conversation.chooseAction('She is 68', 'Correct');
+  const correctionField = device.page.getByRole('dialog').getByRole('textbox');
+  await correctionField.fill('Seen 03/04/2026');
+  await cancelReview('Send correction', '03/04/2026');
+  await correctionField.fill('She is 69');
+  await device.getButton('Send correction').click();
+
+  await capturePhoto(device);
+  await device.getButton('Send').click();
+  await confirmInSheet(device, 'Nothing identifies them');
+  await bob.waitUntil(() => bob.listMessages(conversationId).length === 2);
+  expect(JSON.stringify(bob.listMessages(conversationId))).not.toMatch(
+    /patel|03\/04/,
+  );
+
+  await device.getButton('Back').click();
+  await openTab(device, 'Settings');
+  await device.getButton('Sign out').click();
+  await expect(device.page.getByRole('dialog')).toContainText(
+    /only admin of .?GP forum/,
+  );
+  await expectAccessible(device.page);
+});
+
+test('communities: a correction of the original marks its teaching case and stops a draft', async ({
+  group: { alice, bob, conversationId },
+  openDevice,
+}) => {
+  const caseRef = await queueCase(alice, conversationId, { title: 'Hot knee' });
+  await syncDevices(conversationId, [alice, bob]);
+  const conclusionId = bob.session.composer.sendContent(caseRef, {
+    kind: 'conclusion',
+    text: 'Colchicine 5 mg',
+  });
+  await syncDevices(conversationId, [bob, alice]);
+  await submitTeachingCase(alice, caseRef);
+  const device = await openDevice(alice, SMALL_SCREEN);
+  await openListedConversation(device);
+  await openThread(device, 'Hot knee');
+  await chooseCaseAction(device, 'Add to teaching library');
+  await device.page.getByRole('checkbox', { name: 'has consented' }).click();
+  bob.session.composer.sendAction(conversationId, {
+    kind: 'edit',
+    targetMessageId: conclusionId,
+    text: 'Colchicine 0.5 mg',
+  });
+  await expect(device.getButton('I’ve checked')).toBeVisible();
+  await device.getButton('Add to library').click();
+  await expect(
+    device.getVisibleText('Check this copy against it'),
+  ).toBeVisible();
+  await expectAccessible(device.page);
+  await fillFields(device, { Conclusion: 'Colchicine 0.5 mg' });
+  await device.getButton('I’ve checked').click();
+  await device.getButton('Add to library').click();
+  await confirmInSheet(device, 'Nothing identifies them');
+
+  const rows = getVisibleElement(device, 'teaching-case-row');
+  await expect(rows).toHaveCount(2);
+  const markedRow = rows.filter({ hasText: 'May be wrong' });
+  await expect(markedRow).toContainText('Colchicine 5 mg');
+  await expectAccessible(device.page);
+  await markedRow.click();
+  await expect(device.getVisibleText('Don’t rely on its doses')).toBeVisible();
+  await expectAccessible(device.page);
 });
 
 test('communities: an author removes the patient’s name from a teaching case, confirms consent and later withdraws it', async ({

@@ -9,13 +9,17 @@ import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useServices, useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { getErrorText } from '../../i18n/getErrorText';
+import {
+  getGroupStatus,
+  listManagedGroupIds,
+} from '../../services/features/groups/groupMembers';
 import { countUnsentMessages } from '../../services/messaging/outbox/countUnsentMessages';
 import { spacing } from '../../theme';
 import { Card, Notice, Row, SectionLabel, useConfirmation } from '../../ui';
 
 export function AccountSection() {
   const { sessionManager } = useServices();
-  const { outbox } = useSession();
+  const session = useSession();
   const requestConfirmation = useConfirmation();
   const isActive = !useIsReadOnly();
   const navigation = useMainNavigation();
@@ -26,18 +30,32 @@ export function AccountSection() {
     mutationFn: sessionManager.deleteAccount,
   });
 
-  function getUnsentWarning(): string | undefined {
-    const messageCount = countUnsentMessages(outbox);
-    return messageCount > 0
-      ? t('settings.unsentWarning', { count: messageCount })
-      : undefined;
+  function getWarning(): string | undefined {
+    const messageCount = countUnsentMessages(session.outbox);
+    const communityTitles = listManagedGroupIds(session)
+      .filter(session.conversations.isCommunity)
+      .filter(id => getGroupStatus(session, id).successorId)
+      .map(id => session.names.getConversationTitle(id));
+    return (
+      [
+        messageCount > 0 &&
+          t('settings.unsentWarning', { count: messageCount }),
+        isActive &&
+          communityTitles.length > 0 &&
+          t('settings.onlyAdminWarning', {
+            titles: communityTitles.join(t('lists.separator')),
+          }),
+      ]
+        .filter(Boolean)
+        .join('\n') || undefined
+    );
   }
 
   async function confirmSignOut() {
     const isConfirmed = await requestConfirmation({
       title: t('settings.signOutTitle'),
       body: t('settings.signOutBody'),
-      warning: getUnsentWarning(),
+      warning: getWarning(),
       confirmLabel: t('settings.signOutConfirm'),
       icon: LogOut,
       isDestructive: true,
@@ -51,7 +69,7 @@ export function AccountSection() {
     const isConfirmed = await requestConfirmation({
       title: t('settings.wipeLinkedDataTitle'),
       body: t('settings.wipeLinkedDataBody'),
-      warning: getUnsentWarning(),
+      warning: getWarning(),
       confirmLabel: t('settings.wipeLinkedDataConfirm'),
       icon: Trash,
       isDestructive: true,

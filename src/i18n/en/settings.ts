@@ -38,6 +38,8 @@ export const settings = {
   wipeLinkedDataFailed: 'Deletion didn’t finish',
   unsentWarning_one: '{{count}} unsent message will be lost.',
   unsentWarning_other: '{{count}} unsent messages will be lost.',
+  onlyAdminWarning:
+    'You’re the only admin of {{titles, isolate}}. Make someone you trust an admin first, or the longest-standing member takes over.',
   footer:
     'Wardline {{version}}\nYour account: #{{accountCode}}\nThis phone: {{deviceCode}}',
 } as const;
