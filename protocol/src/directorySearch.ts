@@ -5,6 +5,13 @@ const ON_CALL_PHRASE = /(?<![\p{L}\p{N}])on[\s\p{Pd}]*call(?![\p{L}\p{N}])/gu;
 const GENERIC_ORGANISATION_WORD =
   /^(?:the|and|hospitals?|nhs|foundation|trust)$/;
 
+/** The names of a specialty that have several words, with their common form. */
+const PHRASE_RULES: readonly (readonly [pattern: RegExp, stem: string])[] = [
+  [/\b(?:general\s+practi(?:ce|tioners?)|family\s+medicine|gps)\b/g, 'gp'],
+  [/\b(?:(?:intensive|critical)\s+care|i[ct]u)\b/g, 'intensiv'],
+  [/\b(?:a\s*&\s*e|accident\s+(?:and|&)\s+emergency)\b/g, 'emergency'],
+];
+
 /** Applied in order to one folded word: American spellings, then endings, then synonyms. */
 const STEM_RULES: readonly (readonly [pattern: RegExp, replacement: string])[] =
   [
@@ -28,7 +35,10 @@ const STEM_RULES: readonly (readonly [pattern: RegExp, replacement: string])[] =
  * unchanged. Index a text's words both before and after this, and query with the result, so that a prefix still matches.
  */
 export function stemSpecialties(foldedText: string): string {
-  return foldedText.replace(/\p{L}+/gu, word =>
+  return PHRASE_RULES.reduce(
+    (text, rule) => text.replace(...rule),
+    foldedText,
+  ).replace(/\p{L}+/gu, word =>
     STEM_RULES.reduce((stem, rule) => stem.replace(...rule), word),
   );
 }

@@ -39,6 +39,9 @@ test.each([
   ['Orthopaedic surgery', ['orthopedic surgeon', 'orthopedics']],
   ['Obstetrics & Gynaecology', ['gynecologist', 'obstetrician']],
   ['Hematologist', ['haematology']],
+  ['General practice', ['GP', 'general practitioner', 'general prac']],
+  ['Intensivist', ['ICU', 'ITU', 'intensive care', 'critical care']],
+  ['Emergency medicine', ['A&E', 'accident and emergency']],
   ['Renal medicine', ['nephrologist', 'renal']],
 ])('the specialisation %j is found by %j', async (specialisation, queries) => {
   const viewer = await registerVerified();
