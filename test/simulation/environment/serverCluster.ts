@@ -65,8 +65,7 @@ export async function startServerCluster(
 
   function startServer(): void {
     const child = fork(bundlePath, {
-      // A process lives too briefly for the optimising compilers to repay their cost.
-      execArgv: ['--no-opt', '--no-maglev'],
+      execArgv: [],
       // Its own process group keeps Ctrl-C from ending a server before the cleanup does.
       detached: true,
       silent: true,
@@ -170,13 +169,12 @@ export async function startServerCluster(
       startServer();
     },
 
-    /** Shuts every process down, and starts new ones on the backup. */
+    /** Shuts every server down and starts it on the backup. A new process would only load the code again. */
     async restoreBackup(): Promise<void> {
       await broadcastCommand({ type: 'close' });
-      await Promise.all([...servers].map(killServer));
       await database.restoreBackup();
       codesByPhone.clear();
-      Array.from({ length: SERVER_COUNT }, startServer);
+      await broadcastCommand({ type: 'start', databaseUrl: database.getUrl() });
     },
 
     runOperatorCommand: (name: string, operand = '') =>

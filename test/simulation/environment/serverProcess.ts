@@ -9,6 +9,7 @@ export type ServerCommand = Readonly<
   | { type: 'set_clock'; clockOffsetMs: number }
   | { type: 'run_retention' }
   | { type: 'close' }
+  | { type: 'start'; databaseUrl: string }
   | { type: 'run_operator_command'; name: string; operand: string }
 >;
 export type ServerReport = Readonly<
@@ -21,25 +22,37 @@ export type ServerReport = Readonly<
 const sendReport = (report: ServerReport) => process.send!(report);
 let clockOffsetMs = Number(process.env.CLOCK_OFFSET_MS);
 
-const startingServer = startDevServer({
-  databaseUrl: process.env.DATABASE_URL!,
-  mediaDirectory: process.env.MEDIA_DIRECTORY!,
-  limits: { databasePoolSize: 5, databaseConnectTimeoutMs: 60_000 },
-  clock: { getWallTimeMs: () => Date.now() + clockOffsetMs },
-  logger: createLogger('warn', {
-    write: line => sendReport({ type: 'log', line: line.trim() }),
-  }),
-  codeDelivery: {
-    isVoiceAvailable: false,
-    deliverCode: async ({ phone, code }) =>
-      void sendReport({ type: 'code', phone, code }),
-  },
-});
+async function startServer(databaseUrl: string) {
+  const server = await startDevServer({
+    databaseUrl,
+    mediaDirectory: process.env.MEDIA_DIRECTORY!,
+    limits: { databasePoolSize: 5, databaseConnectTimeoutMs: 60_000 },
+    clock: { getWallTimeMs: () => Date.now() + clockOffsetMs },
+    logger: createLogger('warn', {
+      write: line => sendReport({ type: 'log', line: line.trim() }),
+    }),
+    codeDelivery: {
+      isVoiceAvailable: false,
+      deliverCode: async ({ phone, code }) =>
+        void sendReport({ type: 'code', phone, code }),
+    },
+  });
+  // SIGKILL leaves no later chance to write it.
+  flushCompileCache();
+  sendReport({ type: 'listening', url: server.url });
+  return server;
+}
+
+let startingServer = startServer(process.env.DATABASE_URL!);
 
 /** Repeats the command while the pool hands out connections that the schedule has terminated. */
 async function runCommand(
   command: Exclude<ServerCommand, { type: 'set_clock' }>,
 ): Promise<unknown> {
+  if (command.type === 'start') {
+    startingServer = startServer(command.databaseUrl);
+    return (await startingServer).url;
+  }
   const { context, codeDelivery, close } = await startingServer;
   if (command.type === 'close') {
     return close();
@@ -58,11 +71,6 @@ async function runCommand(
   }
 }
 
-void startingServer.then(({ url }) => {
-  // SIGKILL leaves no later chance to write it.
-  flushCompileCache();
-  sendReport({ type: 'listening', url });
-});
 process.on('disconnect', () => process.exit());
 process.on(
   'message',

@@ -2,7 +2,7 @@ import type { Payload } from '@wardline/protocol';
 import type { Session } from '../../../src/bootstrap/session';
 import type { MessageEntry } from '../../../src/services/messaging/model/types';
 import type { DisplayedState } from '../model/observation';
-import type { ChainModel } from '../model/replayChain';
+
 import type { Actor, ScheduleEntry } from '../schedule/simulation';
 
 /** How the simulation uses and reads one feature. Its expected behaviour is in `model/rules`. */
@@ -23,9 +23,5 @@ export interface Feature {
   /** Does what the feature's screens ask of the user after the faults have ended. */
   respondToPrompts?(actor: Actor): void;
   /** Describes what a member's device is still waiting for. */
-  findPendingWork?(
-    actor: Actor,
-    conversationId: string,
-    chain: ChainModel,
-  ): string | null;
+  findPendingWork?(actor: Actor, conversationId: string): string | null;
 }

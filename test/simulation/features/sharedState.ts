@@ -8,6 +8,7 @@ import type { MessageEntry } from '../../../src/services/messaging/model/types';
 import {
   type Actor,
   defineUserOperation,
+  listActors,
   runUserAction,
 } from '../schedule/simulation';
 import {
@@ -52,6 +53,29 @@ const setExpiry = defineUserOperation(
     }),
 );
 
+const isUnconfirmed = ({ session }: Actor, conversationId: string) =>
+  session.gaps.isStateOutOfDate(getMainTimeline(conversationId));
+
+/** A plain member with a change that a restore has lost refuses a manager's older state, and stays marked. */
+function holdsLostChange(
+  { simulation, session }: Actor,
+  conversationId: string,
+): boolean {
+  const isManager = (userId: string) =>
+    session.conversations.canManageConversation(conversationId, userId);
+  return (
+    !isManager(session.userId) &&
+    listActors(simulation).some(
+      other =>
+        isManager(other.session.userId) &&
+        !isUnconfirmed(other, conversationId) &&
+        (other.session.conversationSettings.getChangeTime(conversationId) ??
+          0) <
+          (session.conversationSettings.getChangeTime(conversationId) ?? 0),
+    )
+  );
+}
+
 export const sharedState: Feature = {
   generators: {
     pin: [14, addPinnedMessage],
@@ -92,9 +116,10 @@ export const sharedState: Feature = {
       );
   },
 
-  findPendingWork: ({ session: { composer, gaps } }, conversationId) =>
-    gaps.isStateOutOfDate(getMainTimeline(conversationId)) &&
-    !composer.getSendRestriction(conversationId)
+  findPendingWork: (actor, conversationId) =>
+    isUnconfirmed(actor, conversationId) &&
+    !actor.session.composer.getSendRestriction(conversationId) &&
+    !holdsLostChange(actor, conversationId)
       ? 'has settings that nobody restates'
       : null,
 };

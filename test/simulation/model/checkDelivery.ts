@@ -119,18 +119,16 @@ function explainErasure(
   ) {
     return 'deleted_locally';
   }
-  if (
-    expected.isVoid &&
-    hasRestrictedPosting(checker.conversations.get(conversationId)!)
-  ) {
-    return 'announcements_only';
-  }
   // The model does not replay the settings of a lost branch.
   const expiryDays = firstCommit!.isLost
     ? (firstCommit!.plaintext!.payload as ContentPayload).expiryDays || 1
     : findRestatedExpiryDays(checker, device, messageId) || expected.expiryDays;
-  return expiryDays && isOlderThan(checker, firstCommit!, expiryDays)
-    ? 'expired_on_device'
+  if (expiryDays && isOlderThan(checker, firstCommit!, expiryDays)) {
+    return 'expired_on_device';
+  }
+  return expected.isVoid &&
+    hasRestrictedPosting(checker.conversations.get(conversationId)!)
+    ? 'announcements_only'
     : null;
 }
 

@@ -47,15 +47,12 @@ function eraseExpiringMessage(run, dayCount) {
 }
 
 function notifyBob({ bob, getRows }, indexes) {
+  const rows = getRows().filter(row => !row.control);
   bob.seenMessageIds.clear();
   bob.notifications.push({
     timelineId: CONVERSATION_ID,
     timelineLength: bob.messages.length,
-    sentTimes: indexes.map(index =>
-      getRows()
-        .filter(row => !row.control)
-        [index].sentAt.getTime(),
-    ),
+    sentTimes: indexes.map(index => rows[index].sentAt.getTime()),
   });
 }
 

@@ -1,4 +1,8 @@
-import type { ContentPayload, PayloadOf } from '@wardline/protocol';
+import {
+  type ContentPayload,
+  PAYLOAD_KINDS,
+  type PayloadOf,
+} from '@wardline/protocol';
 import type { Checker } from './checker';
 import type { DeviceObservation } from './observation';
 import { findMember } from './replayChain';
@@ -35,11 +39,27 @@ export function wasStateUnconfirmed(
     other.branchIndex !== commit.branchIndex ||
     !device.appliedMessageIds.has(other.messageId) ||
     findMember(other, device)?.admission.body !== admission?.body;
-  const previous = messages
-    .slice(0, commit.commitIndex + 1)
-    .findLast(
-      other => isInterruption(other) || findAppliedState(device, other),
+  const earlierMessages = messages.slice(0, commit.commitIndex + 1);
+  const lostChange = earlierMessages.findLast(
+    ({ isLost, messageId: id, plaintext }) =>
+      isLost &&
+      device.appliedMessageIds.has(id) &&
+      PAYLOAD_KINDS.get(plaintext!.payload.kind)!.category ===
+        'conversationAction',
+  );
+  // A device refuses an unreviewed state that is older than a change which a restore has lost.
+  const isConfirmation = (other: LoggedMessage) => {
+    const state = findAppliedState(device, other);
+    return (
+      state &&
+      (state.isReviewed ||
+        lostChange?.branchIndex !== commit.branchIndex - 1 ||
+        (state.changedAt ?? 0) >= lostChange.sentAt.getTime())
     );
+  };
+  const previous = earlierMessages.findLast(
+    other => isInterruption(other) || isConfirmation(other),
+  );
   const next = messages
     .slice(commit.commitIndex)
     .find(other => isInterruption(other) || isStateSharedWith(device, other));

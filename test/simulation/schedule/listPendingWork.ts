@@ -111,7 +111,7 @@ function findPendingSync(
   }
   return (
     FEATURES.values()
-      .map(feature => feature.findPendingWork?.(actor, conversationId, chain))
+      .map(feature => feature.findPendingWork?.(actor, conversationId))
       .find(Boolean) ?? null
   );
 }

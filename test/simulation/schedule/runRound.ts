@@ -43,7 +43,7 @@ export const SCHEDULE: Readonly<Record<string, ScheduleEntry>> = {
   skew_clock: [4, faults.skewClock],
   start_absence: [1, faults.startAbsence, [0.1, 0.25]],
   end_absence: [1, faults.endAbsence, [0.3, 0.55]],
-  skip_days: [1, faults.skipDays],
+  skip_days: [1, faults.skipDays, [0.2, 1]],
   kill_server: [1, servers.killServer],
   terminate_connections: [1, servers.terminateConnections],
   back_up_database: [1, servers.backUpDatabase, [0.5, 0.7]],

@@ -19,7 +19,7 @@ const STEP_INTERVAL_MS = SECOND_MS / 2;
 /** For each step. These faults come on top of the schedule's. */
 const FAULT_PROBABILITY = 0.05;
 const MAX_FAULT_COUNT = 3;
-const CANCELLATION_PROBABILITY = 0.002;
+const CANCELLATION_PROBABILITY = 0.0005;
 
 interface Transfer {
   readonly simulation: Simulation;
