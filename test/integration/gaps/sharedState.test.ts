@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wardline/protocol';
 import { payloadTexts } from '../../../dev/headless/payloadTexts';
 import { describeMessage } from '../../../src/components/notifications/describeBanner';
+import { runRetention } from '../../../server/src/retention/runRetention';
 import { pinMessage } from '../../../src/services/features/pinnedMessages/pinnedMessages';
 import { listNotices, reconnectDevice } from '../groups/support';
 import { dumpRecords } from '../messaging/support';
@@ -410,4 +411,23 @@ test('a task that is sent again after the server has deleted it with its complet
   await ward.syncMembers();
 
   expect(ward.findMessage(carol, messageId).content.status).toBe('completed');
+});
+
+test("a shared copy does not duplicate the user's own message whose commit it missed", async () => {
+  const ward = await createWard();
+  const { alice, carol, conversationId } = ward;
+  await ward.syncMembers();
+  carol.interceptor.mapServerFrame = () => null;
+  const messageId = carol.queueText(conversationId, 'Heparin 5000 units');
+  await alice.waitForMessage(conversationId, messageId);
+  carol.setOnline(false);
+  carol.interceptor.mapServerFrame = frame => frame;
+  await ward.setPinned(alice, messageId);
+  getServer().clock.advanceTime(100 * DAY_MS);
+  await runRetention(getServer().context);
+  await ward.addNewMember();
+  await reconnectDevice(carol);
+  await ward.syncMembers();
+
+  expect(carol.listTexts(conversationId)).toEqual(['Heparin 5000 units']);
 });

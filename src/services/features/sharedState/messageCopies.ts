@@ -35,6 +35,7 @@ export type MessageCopyServices = Pick<
   | 'contacts'
   | 'gaps'
   | 'getPolicy'
+  | 'outbox'
   | 'payloads'
   | 'timelines'
   | 'unread'
@@ -136,6 +137,10 @@ export function adoptMessageCopy(
   const { userId, gaps, payloads, timelines } = services;
   const { conversationId } = origin;
   const { messageId } = copy;
+  // The user's own message, whose commit this device missed, is added when the server confirms it.
+  if (services.outbox.getItem({ conversationId, messageId })) {
+    return;
+  }
   const stored = timelines.findMessage(conversationId, messageId);
   if (!timelines.getAppliedMessage({ conversationId, messageId })) {
     const expiryDays = limitExpiryDays(services.getPolicy(), copy.expiryDays);
