@@ -11,10 +11,12 @@ import {
   type ErrorCode,
   type MemberIdentity,
 } from '@wardline/protocol';
+import { sql } from 'kysely';
 import { sendSignal } from '../cluster/signals';
 import { revealBlocks } from '../connections/concealedBlocks';
 import { filterAcceptedConnections } from '../connections/filterAcceptedConnections';
 import type { ServerContext } from '../context/serverContext';
+import { matchWithheldMembership } from '../database/membershipConditions';
 import type { DatabaseTransaction } from '../database/types';
 import { filterCommunityRequesters } from '../joinRequests/communityRequests';
 import { updateJoinRequests } from '../joinRequests/joinRequestRepository';
@@ -172,6 +174,26 @@ function assertSealedKeys(
   );
 }
 
+/** A withheld member still syncs control events, so a title must not be encrypted under a key that it has. */
+async function assertNoWithheldKeyHolder(
+  transaction: DatabaseTransaction,
+  conversationId: string,
+): Promise<void> {
+  const { rows } = await sql`
+    select from memberships
+    where conversation_id = ${conversationId} and ${matchWithheldMembership('memberships')}
+      and (periods -> -2 ->> 1)::integer >= (
+        select max(sequence) from control_events where conversation_id = ${conversationId} and action_type = 'rotate_key'
+      )
+  `.execute(transaction);
+  if (rows.length > 0) {
+    throw new ProtocolError(
+      'stale_epoch',
+      `a member whose removal was lost has the epoch key: conversationId=${conversationId}`,
+    );
+  }
+}
+
 /** A member whose suspension has ended has one pending confirmation fewer. */
 async function signalEndedSuspensions(
   transaction: DatabaseTransaction,
@@ -253,6 +275,9 @@ export function submitControlEvents(
       'events',
       `${action.type} must be followed by its rotate_key`,
     );
+    if (action.type === 'rename_group') {
+      await assertNoWithheldKeyHolder(transaction, conversationId);
+    }
     assertSealedKeys(result, sealedKeys);
     await consumeControlQuota(context, transaction, {
       userId: caller.userId,

@@ -91,6 +91,27 @@ test.each([
   },
 );
 
+test('withholds a new title from a removed member', async () => {
+  const [alice, bob, carol] = await createDevices('Alice', 'Bob', 'Carol');
+  const groupId = await createGroup(alice, 'Ward 7', [bob, carol]);
+  await alice.session.groups.promoteMember(groupId, bob.userId);
+  await reconnectDevices(groupId, [bob, carol]);
+  const dumpPath = await createBackup();
+  [bob, carol].forEach(device => device.setOnline(false));
+  await alice.session.groups.removeMembers(groupId, [carol.userId]);
+  await restoreBackup(dumpPath);
+
+  await reconnectDevices(groupId, [bob]);
+  await bob.session.groups.renameGroup(groupId, 'Mrs Okonkwo, bed 12');
+  await reconnectDevices(groupId, [carol]);
+  expect(
+    [bob, carol].map(
+      ({ session }) =>
+        session.conversations.getConversation(groupId).title.text,
+    ),
+  ).toEqual(['Mrs Okonkwo, bed 12', 'Ward 7']);
+});
+
 test('a member that was removed and added again after the backup receives messages', async () => {
   const { bob, carol, groupId } = await loseRemoval({
     changeGroup: group =>

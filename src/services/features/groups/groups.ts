@@ -6,6 +6,7 @@ import {
   getSendRejection,
   listAllMembers,
   parseInput,
+  hasErrorCode,
   ProtocolError,
 } from '@wardline/protocol';
 import {
@@ -245,8 +246,11 @@ export function createGroups(services: GroupsDependencies, composer: Composer) {
       const title = parseTitle(titleText);
       await keyRotation.supplyEpochKey(conversationId);
       let hasMembersChanged = false;
+      let isKeyRejected = false;
+      let hasEpochKey = false;
       await changeGroup(conversationId, chain => {
         const epochKey = keyRotation.getSendingKey(conversationId);
+        hasEpochKey = epochKey !== undefined;
         hasMembersChanged =
           !chain.rotationHash &&
           !chain.isClosed &&
@@ -274,8 +278,14 @@ export function createGroups(services: GroupsDependencies, composer: Composer) {
             title,
           ),
         };
+      }).catch(async (error: unknown) => {
+        isKeyRejected = hasEpochKey && hasErrorCode(error, 'stale_epoch');
+        if (!isKeyRejected) {
+          throw error;
+        }
+        await keyRotation.rotateKey(conversationId);
       });
-      if (hasMembersChanged) {
+      if (hasMembersChanged || isKeyRejected) {
         await groups.renameGroup(conversationId, titleText);
       }
     },

@@ -175,6 +175,8 @@ export function createKeyRotation(
   return {
     getSendingKey,
     supplyEpochKey,
+    rotateKey: (conversationId: string) =>
+      rotateKeyIf(conversationId, () => true),
 
     /** Whether the device that this account moved from may hold the epoch key, or a prekey that opens it. */
     hasInheritedKey: (conversationId: string) =>
