@@ -268,3 +268,29 @@ test('a superseded correction that retention has deleted is not sent again witho
   await restoreAndSync(dumpPath, conversationId, [alice, bob]);
   expect(await listStoredIds(conversationId)).not.toContain(supersededId);
 });
+
+test('the replacement of an adopted review applies, whatever its changedAt', async () => {
+  const devices = await createDevices('Alice', 'Bob');
+  const [alice, bob] = devices;
+  const groupId = await createGroup(alice, 'Ward 7', [bob]);
+  const dumpPath = await createBackup();
+  await alice.sendText(groupId, 'lost');
+  await bob.syncConversation(groupId);
+  await restoreAndSync(dumpPath, groupId, devices);
+  const { composer, conversationSettings } = alice.session;
+  const state = { kind: 'shared_state', recipientIds: [bob.userId] };
+  const replacesMessageId = composer.sendAction(groupId, {
+    ...state,
+    isReviewed: true,
+  });
+  await syncDevices(groupId, devices);
+
+  // As when another manager's earlier state crosses the review.
+  conversationSettings.updateSettings(groupId, { expiryDays: 7 });
+  conversationSettings.setChangeTime(groupId, 1);
+  composer.sendAction(groupId, { ...state, replacesMessageId });
+  await syncDevices(groupId, devices);
+  expect(bob.session.conversationSettings.getSettings(groupId).expiryDays).toBe(
+    7,
+  );
+});

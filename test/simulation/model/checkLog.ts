@@ -3,20 +3,7 @@ import type { Checker } from './checker';
 import type { PayloadRequest } from './history';
 import { findMember } from './replayChain';
 import { hasRestrictedPosting } from './replayLog';
-import { isLostAfterDelivery } from './replayState';
-
-/** The actions that a sender's device repeats by itself after a restore has lost them. */
-const ORDER_INDEPENDENT_KINDS = [
-  'edit',
-  'delete',
-  'reaction',
-  'vote',
-  'acknowledge',
-  'close_poll',
-  'withdraw_urgency',
-  'mark_helpful',
-  'withdraw_entry',
-];
+import { isLostAfterDelivery, ORDER_INDEPENDENT_KINDS } from './replayState';
 
 /** The failures that the log confirms for `request`. */
 function listConfirmedFailures(

@@ -26,6 +26,19 @@ const RULES = [
   messageRules,
 ];
 
+/** The actions that a sender's device repeats by itself after a restore has lost them. */
+export const ORDER_INDEPENDENT_KINDS = [
+  'edit',
+  'delete',
+  'reaction',
+  'vote',
+  'acknowledge',
+  'close_poll',
+  'withdraw_urgency',
+  'mark_helpful',
+  'withdraw_entry',
+];
+
 function getOrigin(
   state: ConversationState,
   {
@@ -61,11 +74,17 @@ function getOrigin(
 
 /** Whether a restore lost `message` only after every remaining recipient had applied it. */
 export function isLostAfterDelivery(
-  { chain, messages }: ConversationModel,
+  { chains, messages }: ConversationModel,
   message: LoggedMessage,
   devices: readonly DeviceObservation[],
 ): boolean {
-  const { messageId, isLost } = message;
+  const { messageId, isLost, branchIndex, plaintext } = message;
+  // A sender repeats an action for the members who remain. Any other outcome is final at the restore.
+  const chain = chains.at(
+    ORDER_INDEPENDENT_KINDS.includes(plaintext!.payload.kind)
+      ? -1
+      : branchIndex,
+  )!;
   const recipients = devices.filter(
     device =>
       findMember(chain, device) &&

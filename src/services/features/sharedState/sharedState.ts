@@ -71,18 +71,22 @@ export function createSharedState(
     }
   }
 
+  const replacesAdoptedState = (conversationId: string, state: StatePayload) =>
+    !!state.replacesMessageId &&
+    state.replacesMessageId === adoptedStateIds.get(conversationId);
+
   function isRecipient(conversationId: string, state: StatePayload): boolean {
     return (
       state.recipientIds.includes(userId) ||
       (!!state.pinnedMessageIds && isOutOfDate(conversationId)) ||
-      (!!state.replacesMessageId &&
-        state.replacesMessageId === adoptedStateIds.get(conversationId))
+      replacesAdoptedState(conversationId, state)
     );
   }
 
   /** A manager who was offline before a restore has no gap, and would undo the changes that the restore lost. */
   const lacksLostChange = (conversationId: string, state: StatePayload) =>
     !state.isReviewed &&
+    !replacesAdoptedState(conversationId, state) &&
     conversations.getGeneration(conversationId) > 0 &&
     (state.changedAt ?? Infinity) <
       (conversationSettings.getChangeTime(conversationId) ?? 0);
