@@ -3,6 +3,7 @@ import { connectDevices, expect, expectAccessible } from './support';
 import { confirmInSheet, getListRow, openTab } from './support/commonSteps';
 import {
   GROUP_TITLE,
+  openChatInfo,
   openListedConversation,
   test,
 } from './support/groupSteps';
@@ -29,6 +30,7 @@ test('replacement: a code changes nothing until the new device has a PIN, and th
   server,
 }) => {
   const phone = getPhone(bob);
+  await createGroup(bob, 'Ward 9', [alice]);
   const oldDevice = await openDevice(bob);
   const newDevice = await createDevice('new', { width: 360, height: 640 });
   async function enterCode() {
@@ -56,6 +58,13 @@ test('replacement: a code changes nothing until the new device has a PIN, and th
   await choosePinCode(newDevice);
   await expect(oldDevice.getButton('Invite a colleague')).toBeHidden();
   await expectAccessible(oldDevice.page);
+  await openTab(oldDevice, 'Chats');
+  await expect(oldDevice.getButton('New chat')).toBeVisible();
+  await expect(oldDevice.getButton('New group')).toBeHidden();
+  await openListedConversation(oldDevice, 'Ward 9');
+  const chatInfo = await openChatInfo(oldDevice);
+  await expect(chatInfo).toContainText('Alice Hart');
+  await expect(chatInfo).not.toContainText(/Invite with a code|Add members/);
   await oldDevice.getButton(/^This phone is read-only/).click();
   await oldDevice.getButton('Erase Wardline on this phone').click();
   await expect(

@@ -2,6 +2,7 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { t } from '../../i18n';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme';
 import { AppText, IconButton, Logo } from '../../ui';
@@ -18,6 +19,7 @@ export function ChatsHeader({
   onCreateGroup,
   searchButton,
 }: ChatsHeaderProps) {
+  const isReadOnly = useIsReadOnly();
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
@@ -37,11 +39,13 @@ export function ChatsHeader({
         <OwnAvailabilityButton />
       </View>
       {searchButton}
-      <IconButton
-        icon={UsersRound}
-        label={t('groups.newGroup')}
-        onPress={onCreateGroup}
-      />
+      {!isReadOnly && (
+        <IconButton
+          icon={UsersRound}
+          label={t('groups.newGroup')}
+          onPress={onCreateGroup}
+        />
+      )}
       <IconButton
         icon={SquarePen}
         label={t('chats.newChat')}

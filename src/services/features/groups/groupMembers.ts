@@ -118,8 +118,9 @@ export function listAddablePeople(
 export function getGroupStatus(
   {
     conversations,
+    getSessionPhase,
     userId,
-  }: Pick<MessagingServices, 'conversations' | 'userId'>,
+  }: Pick<MessagingServices, 'conversations' | 'getSessionPhase' | 'userId'>,
   conversationId: string,
 ) {
   const chain = conversations.chains.get(conversationId);
@@ -130,6 +131,7 @@ export function getGroupStatus(
     isMember &&
     isAdmin(chain, userId) &&
     !chain.isClosed &&
+    getSessionPhase() !== 'replaced' &&
     !conversations.getConversation(conversationId).fault;
   const otherMembers = canManage
     ? chain.members.filter(member => member.userId !== userId)
@@ -149,7 +151,7 @@ export function getGroupStatus(
 
 /** The open groups that the user administers: all, or those with `memberId` as an active or suspended member. */
 export function listManagedGroupIds(
-  services: Pick<MessagingServices, 'conversations' | 'userId'>,
+  services: Parameters<typeof getGroupStatus>[0],
   memberId?: string,
 ): string[] {
   const { conversations } = services;

@@ -29,7 +29,12 @@ interface JoinRequestsDependencies
     AssessmentServices,
     Pick<
       LogServices,
-      'changeTracker' | 'logSync' | 'scheduler' | 'serverClock' | 'socket'
+      | 'changeTracker'
+      | 'getSessionPhase'
+      | 'logSync'
+      | 'scheduler'
+      | 'serverClock'
+      | 'socket'
     > {
   readonly approvals: {
     confirmColleague(member: MemberIdentity): Promise<void>;
