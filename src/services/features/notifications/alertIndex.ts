@@ -47,6 +47,14 @@ export const alertIndexTables = {
     isIncremental: true,
     defaultValue: [],
   }),
+  /** False while the states in `alerts` are those of the device that transferred them. */
+  areAlertStatesLocal: defineTable<boolean>({
+    name: 'areAlertStatesLocal',
+    version: 1,
+    scope: 'device',
+    isHardwareBound: true,
+    defaultValue: false,
+  }),
   alertedJoinRequestIds: defineTable<readonly string[]>({
     name: 'alertedJoinRequestIds',
     version: 1,
@@ -73,6 +81,7 @@ export function createAlertIndex(
 ) {
   const { store, contacts } = services;
   const alerts = store.openRecord(alertIndexTables.alerts);
+  const areStatesLocal = store.openRecord(alertIndexTables.areAlertStatesLocal);
   const alertedConnectionIds = store.openRecord(
     alertIndexTables.alertedConnectionIds,
   );
@@ -84,9 +93,17 @@ export function createAlertIndex(
     Readonly<Record<string, StoredAlert | null>>
   >({});
 
+  /** Another device's reminder must start again here, or it would count as silenced. */
+  const toLocalAlert = (alert: StoredAlert): StoredAlert =>
+    alert.state === 'repeating' && !areStatesLocal.get()
+      ? { ...alert, state: 'pending' }
+      : alert;
+
   const listAlerts = (): StoredAlert[] =>
     Object.values({
-      ...Object.fromEntries(alerts.get().map(alert => [alert.alertId, alert])),
+      ...Object.fromEntries(
+        alerts.get().map(alert => [alert.alertId, toLocalAlert(alert)]),
+      ),
       ...unsavedChanges.get(),
     }).filter(alert => alert !== null);
 
@@ -96,7 +113,10 @@ export function createAlertIndex(
   ): void {
     unsavedChanges.set({ ...unsavedChanges.get(), ...changes });
     try {
-      alerts.set(listAlerts());
+      store.runTransaction(() => {
+        alerts.set(listAlerts());
+        areStatesLocal.set(true);
+      });
       unsavedChanges.set({});
     } catch (error) {
       if (!(error instanceof StorageWriteError)) {
