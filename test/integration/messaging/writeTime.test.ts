@@ -32,6 +32,7 @@ async function createScenario() {
     setClockBack: () => (offsets.wallMs -= 6 * HOUR_MS),
     restart: () => alice.restartApp({ shouldUnlock: false }),
     reboot() {
+      alice.stopApp();
       offsets.monotonicMs = 0;
       return steps.restart();
     },
