@@ -49,6 +49,8 @@ export interface StoredFile {
 export interface FileStorage {
   /** Replaces the file atomically. */
   writeFile(fileName: string, data: Uint8Array): Promise<void>;
+  /** Resolves once every completed write would survive a power failure. Its cost grows with the number of files. */
+  flushFiles(): Promise<void>;
   readFile(fileName: string): Promise<Uint8Array | null>;
   /** Does nothing when the file is missing. */
   deleteFile(fileName: string): Promise<void>;

@@ -4,15 +4,21 @@ import { fromByteArray } from 'react-native-quick-base64';
 import type { FileStorage, StoredFile } from '../storage';
 import { readFileBytes } from './readFileBytes';
 import { runIgnoringMissingFile } from './runIgnoringMissingFile';
+import FileSync from './specs/NativeFileSync';
 
+const FILE_NAME_PATTERN = /^\w[^/]*$/;
 const TEMPORARY_SUFFIX = '.partial';
+
+/** iOS writes through a hidden `.dat.nosync…` file in the same directory, which stays if the process ends. */
+const isTemporaryFile = (name: string) =>
+  name.startsWith('.') || name.endsWith(TEMPORARY_SUFFIX);
 
 export function createFileStorage(directoryName: string): FileStorage {
   const directory = `${fs.DocumentDirectoryPath}/${directoryName}`;
   let writeCount = 0;
 
   function getPath(fileName: string): string {
-    if (!/^\w[^/]*$/.test(fileName)) {
+    if (!FILE_NAME_PATTERN.test(fileName)) {
       throw new RangeError(
         `fileName must start with a word character and contain no slash: fileName=${fileName}`,
       );
@@ -23,7 +29,7 @@ export function createFileStorage(directoryName: string): FileStorage {
   async function listFiles(): Promise<StoredFile[]> {
     const items = await runIgnoringMissingFile(directory, fs.readDir);
     return (items ?? [])
-      .filter(({ name }) => !name.endsWith(TEMPORARY_SUFFIX))
+      .filter(({ name }) => !isTemporaryFile(name))
       .map(({ name, size, mtime }) => ({
         fileName: name,
         byteCount: size,
@@ -56,6 +62,12 @@ export function createFileStorage(directoryName: string): FileStorage {
 
     async deleteFile(fileName) {
       await runIgnoringMissingFile(getPath(fileName), fs.unlink);
+    },
+
+    async flushFiles() {
+      await runIgnoringMissingFile(directory, path =>
+        FileSync.flushDirectory(path),
+      );
     },
 
     listFiles,

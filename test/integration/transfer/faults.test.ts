@@ -270,6 +270,24 @@ test('a target that a power failure has left with an empty file does not commit'
   });
 });
 
+test('a power failure of the target at the commit loses nothing', async () => {
+  const scenario = await createScenario();
+  const { source, target } = scenario;
+  const { fileStorage, keyValueStorage } = target.platform;
+  const commit = pauseAtRequest(scenario, 'POST commit');
+  await beginTransfer(source, target);
+  const resumeCommit = await commit;
+  target.stopApp();
+  fileStorage.dropUnflushedFiles();
+  target.disk
+    .listKeys('storeIndex')
+    .filter(storeId => !keyValueStorage.compactedStoreIds.includes(storeId))
+    .forEach(keyValueStorage.deleteStore);
+  resumeCommit();
+  await target.restartApp({ shouldUnlock: false });
+  await expectCommit(scenario);
+});
+
 test('a revocation during the last step wipes both devices', async () => {
   const scenario = await createScenario();
   const { source, target } = scenario;

@@ -48,7 +48,7 @@ export function createArchiveReader(
     return undefined;
   }
 
-  /** Flushes the stores, because the source deletes its data after the commit. */
+  /** Flushes the stores and the files, because the source deletes its data after the commit. */
   async function completeStorage({ deletedFileNames }: Manifest) {
     for (const fileName of deletedFileNames) {
       await fileStorage.deleteFile(fileName);
@@ -62,6 +62,7 @@ export function createArchiveReader(
         stores.getRawStore(storeId).compactFile();
       }
     });
+    await fileStorage.flushFiles();
     const files = await fileStorage.listFiles();
     return {
       recordCount,

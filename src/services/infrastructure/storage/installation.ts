@@ -44,6 +44,7 @@ export function createInstallation(platform: Platform) {
       deleteFile: fileName => fileStorage.deleteFile(fileName),
       listFileNames: () => fileStorage.listFileNames(),
       listFiles: () => fileStorage.listFiles(),
+      flushFiles: () => fileStorage.flushFiles(),
       getFreeByteCount: () => fileStorage.getFreeByteCount(),
       deleteAllFiles: () => fileStorage.deleteAllFiles(),
       writeFile: (fileName, data) =>
@@ -90,10 +91,11 @@ export function createInstallation(platform: Platform) {
       keyValueStorage.openStore(INSTALLATION_STORE_ID).get(MARKER_KEY) !==
       undefined,
 
+    /** Flushes the marker, because losing it in a power failure would wipe the device. */
     writeMarker(): void {
-      keyValueStorage
-        .openStore(INSTALLATION_STORE_ID)
-        .set(MARKER_KEY, Uint8Array.of(1));
+      const store = keyValueStorage.openStore(INSTALLATION_STORE_ID);
+      store.set(MARKER_KEY, Uint8Array.of(1));
+      store.compactFile();
       isWiped = false;
     },
 
