@@ -147,10 +147,13 @@ export const fileStorageContract: Contract = [
     },
   },
   {
-    title: 'reports each file’s size and write time, and the free space',
+    title:
+      'flushes, and reports each file’s size and write time, and the free space',
     async run({ fileStorage }) {
       await fileStorage.deleteAllFiles();
+      await fileStorage.flushFiles();
       await fileStorage.writeFile('first', BYTES);
+      await fileStorage.flushFiles();
       const files = await fileStorage.listFiles();
       await fileStorage.deleteAllFiles();
       assertEqual(

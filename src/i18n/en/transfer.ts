@@ -83,7 +83,7 @@ export const transfer = {
   },
   finalStepConfirmation: {
     title: 'Finish the move?',
-    body: 'Your photos and files are on the new phone. For the last step, Wardline stops working on this one. Otherwise the move finishes when Wardline next locks.',
+    body: 'Your photos and files are on the new phone. For the last step, Wardline stops working on this one. If you choose Later, the move finishes when Wardline next locks.',
     confirmLabel: 'Finish now',
     cancelLabel: 'Later',
   },
