@@ -110,6 +110,10 @@ test('a member without a gap learns of an acceptance that a restore has lost', a
       alice.session.gaps.isEntryOutOfDate(handover),
     ];
   }
+  expect(await restateHandover(alice)).toEqual([undefined, false]);
+  expect(
+    bob.session.gaps.isEntryOutOfDate(bob.session.handovers.findHandover(ref)),
+  ).toBe(true);
   expect(await restateHandover(carol)).toEqual([undefined, true]);
   expect(await restateHandover(bob)).toEqual(['accepted', false]);
 });

@@ -124,6 +124,10 @@ function adoptHandoverState(
   if (!isHandoverMessage(stored)) {
     return;
   }
+  // A restatement without the stored closure does not confirm that closure.
+  if (stored.content.closure && !closure) {
+    return;
+  }
   // A device without a gap lacks a closure that a restore has lost. It takes that only from the member who closed it.
   const isClosureLost = !!closure && !stored.content.closure;
   const closerId =
