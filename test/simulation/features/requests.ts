@@ -59,7 +59,9 @@ export async function requestPayload(
       !request.messageId &&
       item.conversationId === conversationId &&
       item.payload.kind === kind &&
-      json.includes(label ?? '')
+      json.includes(label ?? '') &&
+      // Two equal requests can be pending at once.
+      !requests.some(other => other.messageId === item.messageId)
     ) {
       request.messageId = item.messageId;
       request.referencedIds = listReferencedIds(json);

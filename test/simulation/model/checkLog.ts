@@ -38,7 +38,7 @@ function listConfirmedFailures(
   ].filter(failure => failure !== false);
 }
 
-/** Whether the user has since deleted the message that `request` concerns, or has overwritten its value. */
+/** Whether the message that `request` concerns was deleted, or the user has since overwritten its value. */
 function isWithdrawn(checker: Checker, request: PayloadRequest): boolean {
   const { requests, localDeletions } = checker.history;
   const { kind, messageId, senderName } = request;
@@ -50,6 +50,15 @@ function isWithdrawn(checker: Checker, request: PayloadRequest): boolean {
         deletion.deviceName === senderName &&
         subjectIds.includes(deletion.messageId),
     ) ||
+    (!isContent &&
+      kind !== 'delete' &&
+      requests.some(
+        other =>
+          other.kind === 'delete' &&
+          other.outcome !== 'rejected' &&
+          other.conversationId === request.conversationId &&
+          other.referencedIds[0] === subjectIds[0],
+      )) ||
     requests
       .slice(requests.indexOf(request) + 1)
       .some(
