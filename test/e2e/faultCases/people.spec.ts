@@ -31,7 +31,7 @@ test('fault cases: an offline sign-out shows a warning until the server confirms
   const viewer = await openDevice(alice);
   const device = await openDevice(bob);
   await openTab(viewer, 'Contacts');
-  await expect(getListRow(viewer, 'Bob Osei On call')).toBeVisible();
+  await expect(getListRow(viewer, 'Bob Osei .*On call')).toBeVisible();
   await openTab(device, 'Settings');
   await device.setOnline(false);
   await device.getButton('Sign out').click();
@@ -57,7 +57,7 @@ test('fault cases: an on-call user who deletes the account is shown as having le
   await setStatus(bob, 'on_call');
   const device = await openDevice(alice);
   await openTab(device, 'Contacts');
-  await getListRow(device, 'Bob Osei On call').click();
+  await getListRow(device, 'Bob Osei .*On call').click();
   await deleteAccount(bob);
   await expect(getVisibleElement(device, 'departure-notice')).toContainText(
     'Left Wardline',
