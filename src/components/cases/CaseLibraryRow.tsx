@@ -1,7 +1,7 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ScreenSession } from '../../bootstrap/screenServices';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
@@ -9,8 +9,8 @@ import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { t } from '../../i18n';
 import type { CaseRef } from '../../services/features/cases/caseStore';
 import { findLatestReply } from '../../services/features/handovers/handoverSections';
-import { createThemedStyles } from '../../theme';
-import { AppText, Pressable, StatusPill } from '../../ui';
+import { spacing } from '../../theme';
+import { AppText, StatusPill } from '../../ui';
 import { OutOfDateMark } from '../gaps/OutOfDateMark';
 import { prependWriteTime } from '../message/writeTime';
 import {
@@ -20,6 +20,7 @@ import {
 } from '../payloads/messagePreview';
 import type { PayloadTexts } from '../payloads/payloadText';
 import { usePayloadViews } from '../payloads/usePayloadViews';
+import { CaseListCard } from './CaseListCard';
 import { CaseStatusPill } from './CaseStatusPill';
 import { CaseTags } from './CaseTags';
 import { describeCaseOwner } from './describeCaseOwner';
@@ -62,7 +63,6 @@ export const CaseLibraryRow = memo(function CaseLibraryRow({
 }: CaseRef & { startOfTodayMs: number }) {
   const { conversationId, caseId } = caseRef;
   const views = usePayloadViews();
-  const styles = useStyles();
   const navigation = useMainNavigation();
   const dateFormatter = useDateFormatter();
   const view = useCaseView(caseRef);
@@ -89,10 +89,8 @@ export const CaseLibraryRow = memo(function CaseLibraryRow({
     conclusion?.text ||
     (!latestReply && (details?.question || details?.situation));
   return (
-    <Pressable
-      role="button"
+    <CaseListCard
       onPress={() => navigation.navigate('Conversation', caseRef)}
-      style={({ pressed }) => [styles.card, pressed && styles.pressed]}
       testID="case-library-row"
     >
       <View style={styles.line}>
@@ -151,21 +149,12 @@ export const CaseLibraryRow = memo(function CaseLibraryRow({
         </AppText>
       </View>
       {isOutOfDate && <OutOfDateMark />}
-    </Pressable>
+    </CaseListCard>
   );
 });
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  card: {
-    gap: 6,
-    marginHorizontal: spacing.listMargin,
-    marginVertical: spacing.xs,
-    padding: 14,
-    borderRadius: radii.card,
-    backgroundColor: colors.backgroundGrouped,
-  },
-  pressed: { backgroundColor: colors.controlFill },
+const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
   wrapping: { flexWrap: 'wrap', rowGap: spacing.xs },
-}));
+});

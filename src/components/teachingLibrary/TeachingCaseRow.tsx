@@ -1,8 +1,8 @@
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { t } from '../../i18n';
 import { listCaseTexts } from '../../services/features/teachingLibrary/teachingCaseText';
-import { createThemedStyles } from '../../theme';
-import { AppText, Pressable } from '../../ui';
+import { AppText } from '../../ui';
+import { CaseListCard } from '../cases/CaseListCard';
 import { CaseTags } from '../cases/CaseTags';
 import { HighlightedText } from '../highlighting/HighlightedText';
 import { EntryPills } from './EntryPills';
@@ -15,15 +15,12 @@ interface TeachingCaseRowProps {
 
 export function TeachingCaseRow({ item, searchTerms }: TeachingCaseRowProps) {
   const { conversationId, entryId, teachingCase } = item;
-  const styles = useStyles();
   const navigation = useMainNavigation();
   return (
-    <Pressable
-      role="button"
+    <CaseListCard
       onPress={() =>
         navigation.navigate('TeachingCase', { conversationId, entryId })
       }
-      style={({ pressed }) => [styles.card, pressed && styles.pressed]}
       testID="teaching-case-row"
     >
       {teachingCase ? (
@@ -47,18 +44,6 @@ export function TeachingCaseRow({ item, searchTerms }: TeachingCaseRowProps) {
           {t('teachingLibrary.unavailableTitle')}
         </AppText>
       )}
-    </Pressable>
+    </CaseListCard>
   );
 }
-
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  card: {
-    gap: 6,
-    marginHorizontal: spacing.listMargin,
-    marginVertical: spacing.xs,
-    padding: 14,
-    borderRadius: radii.card,
-    backgroundColor: colors.backgroundGrouped,
-  },
-  pressed: { backgroundColor: colors.controlFill },
-}));
