@@ -16,6 +16,7 @@ import * as onCall from './0014_on_call';
 import * as communities from './0015_communities';
 import * as teachingLibrary from './0016_teaching_library';
 import * as expiredMessageIds from './0017_expired_message_ids';
+import * as deviceCheckDeadlines from './0018_device_check_deadlines';
 
 /** Imported statically, so that the production bundle contains them. They run in the order of their names. */
 export const migrations: Record<string, Migration> = {
@@ -36,4 +37,5 @@ export const migrations: Record<string, Migration> = {
   '0015_communities': communities,
   '0016_teaching_library': teachingLibrary,
   '0017_expired_message_ids': expiredMessageIds,
+  '0018_device_check_deadlines': deviceCheckDeadlines,
 };

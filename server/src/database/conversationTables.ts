@@ -29,6 +29,8 @@ interface ChainsTable {
   state: ChainState;
   /** After a restore, the chain length from which members are compared with their accounts' current devices. */
   device_check_length: number | null;
+  /** When that comparison stops waiting for an upload. */
+  device_check_due_at: Date | null;
   /** Set while this account's upload of the chain may have more requests to come. */
   unfinished_uploader_id: string | null;
 }

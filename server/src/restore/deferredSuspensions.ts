@@ -1,9 +1,14 @@
 /*
  * After a restore, a chain can list a device that has since been replaced, signed out, revoked or deleted.
  * Suspending it at once would fork the chain, and so lose the events that devices have yet to upload.
- * The suspension therefore waits until a member has finished its upload, or has forked the chain itself.
+ * The suspension therefore waits until a member has finished its upload, or has forked the chain itself,
+ * or until `MAX_DEFERRAL_MS` has passed.
  */
-import type { ChainState, SuspensionReason } from '@wardline/protocol';
+import {
+  type ChainState,
+  DAY_MS,
+  type SuspensionReason,
+} from '@wardline/protocol';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context/serverContext';
 import { LockedConversation } from '../conversations/lockedConversation';
@@ -11,6 +16,9 @@ import type { Device } from '../conversations/memberships';
 import { deleteUserData } from '../conversations/suspendMemberships';
 import type { AuditRecord } from '../database/auditRecord';
 import type { Database, DatabaseTransaction } from '../database/types';
+
+/** Only the ended device may have the lost events, and then nobody uploads them. */
+const MAX_DEFERRAL_MS = DAY_MS;
 
 function requestDeviceChecks(database: Database) {
   return database
@@ -161,6 +169,33 @@ export async function endSuspensionDeferral(
   }
 }
 
+/** Call periodically. A deferral's period starts at the first call that finds it. */
+export async function expireSuspensionDeferrals(
+  context: Pick<ServerContext, 'clock' | 'config' | 'crypto' | 'database'>,
+): Promise<void> {
+  const nowMs = context.clock.getWallTimeMs();
+  const pendingChecks = await context.database
+    .selectFrom('chains')
+    .select([
+      'conversation_id as conversationId',
+      'device_check_due_at as dueAt',
+    ])
+    .where('device_check_length', 'is not', null)
+    .execute();
+  for (const { conversationId, dueAt } of pendingChecks) {
+    if (!dueAt) {
+      await context.database
+        .updateTable('chains')
+        .set({ device_check_due_at: new Date(nowMs + MAX_DEFERRAL_MS) })
+        .where('conversation_id', '=', conversationId)
+        .where('device_check_length', 'is not', null)
+        .execute();
+    } else if (dueAt.getTime() <= nowMs) {
+      await endSuspensionDeferral(context, conversationId);
+    }
+  }
+}
+
 async function suspendEndedDevices(
   context: Pick<ServerContext, 'clock' | 'config' | 'crypto' | 'database'>,
   conversationId: string,
@@ -183,7 +218,11 @@ async function suspendEndedDevices(
       await conversation.saveChanges();
       await transaction
         .updateTable('chains')
-        .set({ device_check_length: null, unfinished_uploader_id: null })
+        .set({
+          device_check_length: null,
+          device_check_due_at: null,
+          unfinished_uploader_id: null,
+        })
         .where('conversation_id', '=', conversationId)
         .execute();
     }

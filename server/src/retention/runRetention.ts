@@ -4,6 +4,7 @@ import type { ServerContext } from '../context/serverContext';
 import type { Database } from '../database/types';
 import { isProcessAlive } from '../push/presence';
 import { expireAuditCopies } from '../restore/auditCopies';
+import { expireSuspensionDeferrals } from '../restore/deferredSuspensions';
 import { expireTransfers } from '../transfers/transferService';
 import {
   deleteAbandonedConversations,
@@ -32,7 +33,7 @@ async function* listConversationIdPages(
 
 /** Deletes the messages, sealed keys, media and conversations that have expired by `context.clock`. Idempotent. */
 export async function runRetention(
-  context: Pick<ServerContext, 'clock' | 'config' | 'database'>,
+  context: Pick<ServerContext, 'clock' | 'config' | 'crypto' | 'database'>,
 ): Promise<void> {
   for await (const conversationIds of listConversationIdPages(
     context.database,
@@ -45,6 +46,7 @@ export async function runRetention(
     context.database,
   );
   await expireAccessChanges(context);
+  await expireSuspensionDeferrals(context);
   // Last, because these fail during an outage of the media volume.
   await expireMediaObjects(context);
   await expireTransfers(context);

@@ -1,6 +1,6 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { DAY_MS } from '@wardline/protocol';
+import { DAY_MS, HOUR_MS } from '@wardline/protocol';
 import { connectDevices, createGroup } from '../../../dev/headless/scenarios';
 import { runRetention } from '../../../server/src/retention/runRetention';
 import { registerApiAccount } from '../../support/apiAccount';
@@ -199,6 +199,30 @@ test('an altered copy is named and not applied, and the others are', async () =>
     'account_suspended',
     { userId: victim.userId },
   ]);
+});
+
+test('a suspension waits for one day at most for events that only the revoked device has', async () => {
+  const [alice, bob, carol] = await createDevices('Alice', 'Bob', 'Carol');
+  const groupId = await createGroup(alice, 'Ward 7', [bob, carol]);
+  const dumpPath = await createBackup();
+  [bob, carol].forEach(device => device.setOnline(false));
+  await alice.session.groups.renameGroup(groupId, 'Ward 8');
+  alice.setOnline(false);
+  await runCommand('revoke', alice.userId);
+  await restoreBackup(dumpPath);
+  await runCommand('reapply-audit');
+
+  for (const durationMs of [0, 23 * HOUR_MS]) {
+    advanceServerTime(durationMs);
+    await runRetention(server.context);
+  }
+  await reconnectDevices(groupId, [bob, carol]);
+  expect(bob.session.conversations.chains.get(groupId).members).toHaveLength(3);
+
+  advanceServerTime(HOUR_MS);
+  await runRetention(server.context);
+  await waitForMembers(bob, groupId, [bob, carol]);
+  await expectWorkingConversation(groupId, [bob, carol]);
 });
 
 test('retention deletes a copy after 90 days', async () => {
