@@ -269,6 +269,36 @@ test('a superseded correction that retention has deleted is not sent again witho
   expect(await listStoredIds(conversationId)).not.toContain(supersededId);
 });
 
+test.each([
+  ['urgent', 0],
+  ['normal', 100],
+])(
+  'a repeated correction of an urgent message has the alert level %s after %d days',
+  async (level, dayCount) => {
+    const [alice, bob] = await createDevices('Alice', 'Bob');
+    const conversationId = await connectDevices(alice, bob);
+    const dose = await alice.sendText(conversationId, '50 mg', {
+      isUrgent: true,
+    });
+    await bob.syncConversation(conversationId);
+    bob.setOnline(false);
+    const dumpPath = await createBackup();
+    const editId = await sendAction(alice, dose, {
+      kind: 'edit',
+      text: '5 mg',
+    });
+    advanceServerTime(dayCount * DAY_MS);
+
+    await restoreAndSync(dumpPath, conversationId, [alice, bob]);
+    const { rows } = await server.context.pool.query(
+      'select alert from messages where message_id = $1',
+      [editId],
+    );
+    expect(rows).toMatchObject([{ alert: { level } }]);
+    expect(getMessage(bob, dose).content.text).toBe('5 mg');
+  },
+);
+
 test('the replacement of an adopted review applies, whatever its changedAt', async () => {
   const devices = await createDevices('Alice', 'Bob');
   const [alice, bob] = devices;

@@ -1,6 +1,7 @@
 import {
   type AlertHint,
   type ClientFrameOf,
+  DAY_MS,
   encodePayload,
   hasErrorCode,
   isContentPayload,
@@ -32,6 +33,8 @@ import {
 const MAX_SEND_ATTEMPT_COUNT = 3;
 const FIRST_RETRY_DELAY_MS = 5 * SECOND_MS;
 const ACTION_RETRY_DELAY_MS = MINUTE_MS;
+/** The pages of an older `edit` have ended, so its repetition after a restore must not start them again. */
+const MAX_URGENT_REPETITION_AGE_MS = DAY_MS;
 
 type OutboxSenderDependencies = Pick<
   LogServices,
@@ -170,12 +173,19 @@ export function startOutboxSender(services: OutboxSenderDependencies): void {
     });
   }
 
-  function getAlertHint({ conversationId, payload }: OutboxItem): AlertHint {
+  function getAlertHint(item: OutboxItem): AlertHint {
+    const { conversationId, payload, createdAt, repeatCount } = item;
     const subjectId = services.payloads.getSubjectMessageId(payload);
-    return services.payloads.getAlertHint(
+    const hint = services.payloads.getAlertHint(
       payload,
       subjectId ? timelines.findMessage(conversationId, subjectId) : undefined,
     );
+    const isLateRepetition =
+      repeatCount &&
+      payload.kind === 'edit' &&
+      createdAt - (payload.writtenAt ?? createdAt) >
+        MAX_URGENT_REPETITION_AGE_MS;
+    return isLateRepetition ? { ...hint, level: 'normal' } : hint;
   }
 
   function encryptPayload(
