@@ -129,6 +129,24 @@ describe('correction of a case message', () => {
     expect(copySummary(bob, ref)).toContain('corrected by Carol');
   });
 
+  test('is not shown on a delivered shared copy until it is sent', async () => {
+    const { bob, ref, timeline, syncOnlineMembers } =
+      await createWardWithCase();
+    const listTitles = () =>
+      bob.session.timelineReader
+        .listItems(timeline, 0)
+        .flatMap(({ entry }) => entry.content?.details?.title ?? []);
+    await shareCaseAgain(bob.session, ref);
+    await syncOnlineMembers();
+    bob.setOnline(false);
+    correctCaseFields(bob, ref, { title: 'Slow AF' });
+    expect(listTitles()).toEqual(['Slow AF', 'Fast AF']);
+
+    bob.setOnline(true);
+    await syncOnlineMembers();
+    expect(listTitles()).toEqual(['Slow AF', 'Slow AF']);
+  });
+
   test('applies from an owner who has only a shared copy', async () => {
     const {
       alice,

@@ -73,9 +73,11 @@ export function createTimelineReader({
     return item && pendingEntries.get(item);
   }
 
+  /** With `followsRoot`, a shared copy of a thread's root takes the root's unsent correction. Its bubble must not, because it has its own delivery state. */
   function applyPendingActions(
     message: MessageEntry,
     items: readonly OutboxItem[],
+    { followsRoot = false } = {},
   ): MessageEntry {
     return items.reduce((result, item) => {
       const { payload } = item;
@@ -85,7 +87,8 @@ export function createTimelineReader({
       if (
         item.repeatCount ||
         !isMessageAction(payload) ||
-        (payload.targetMessageId !== message.messageId && !isRootCorrection)
+        (payload.targetMessageId !== message.messageId &&
+          !(followsRoot && isRootCorrection))
       ) {
         return result;
       }
@@ -229,7 +232,9 @@ export function createTimelineReader({
       timelines.findMessage(ref.conversationId, ref.messageId) ??
       getPendingEntry(outbox.getItem(ref));
     return message && isEntryVisible(message)
-      ? applyPendingActions(message, outbox.listItems(ref.conversationId))
+      ? applyPendingActions(message, outbox.listItems(ref.conversationId), {
+          followsRoot: true,
+        })
       : undefined;
   }
 
