@@ -34,7 +34,9 @@ function listConfirmedFailures(
     wasRemoved && 'not_member',
     chains.some(chain => chain.isClosed) && 'conversation_closed',
     hasLostThread && 'case_not_sent',
-    hasRestrictedPosting(conversation) && 'announcements_only',
+    PAYLOAD_KINDS.get(request.kind)!.category === 'content' &&
+      hasRestrictedPosting(conversation) &&
+      'announcements_only',
   ].filter(failure => failure !== false);
 }
 
@@ -55,7 +57,7 @@ function isWithdrawn(checker: Checker, request: PayloadRequest): boolean {
       requests.some(
         other =>
           other.kind === 'delete' &&
-          other.outcome !== 'rejected' &&
+          checker.listCommits(other.messageId!).length > 0 &&
           other.conversationId === request.conversationId &&
           other.referencedIds[0] === subjectIds[0],
       )) ||

@@ -85,7 +85,7 @@ export const caseRules: Rules = {
     }
   },
 
-  edit(state, { targetMessageId, text, details }, origin) {
+  edit(state, { targetMessageId, text }, origin) {
     const message = state.findMessage(targetMessageId);
     const record = message?.caseRecord;
     if (
@@ -97,7 +97,7 @@ export const caseRules: Rules = {
     }
     if (record.conclusion === message) {
       record.conclusionText = text;
-    } else if (details && record.cardIds.includes(targetMessageId)) {
+    } else if (record.cardIds.includes(targetMessageId)) {
       record.title = text;
       record.lostTitles = [];
       for (const cardId of record.cardIds) {
