@@ -27,6 +27,12 @@ const pinnedMessageIdsSchema = z
   .max(MAX_PINNED_MESSAGE_COUNT)
   .readonly();
 
+const pinnedMessageCopySchema = messageCopySchema.extend({
+  /** Present when the original is a case, poll or task, so that `text` is only a part of it. */
+  excerptOf: z.object({ caseId: idSchema.nullable() }).optional(),
+});
+export type PinnedMessageCopy = z.infer<typeof pinnedMessageCopySchema>;
+
 export const sharedStateKinds = [
   // Asks any manager for `shared_state`.
   defineConversationAction(
@@ -62,7 +68,7 @@ export const sharedStateKinds = [
       pinnedMessageIds: pinnedMessageIdsSchema.optional(),
       /** The pinned messages whose current text the sender has. */
       pinnedMessages: z
-        .array(messageCopySchema)
+        .array(pinnedMessageCopySchema)
         .max(MAX_PINNED_MESSAGE_COUNT)
         .readonly(),
     },

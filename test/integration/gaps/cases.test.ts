@@ -240,6 +240,57 @@ test('sharing again restates corrected details once, and the author’s next cor
   expect(getCaseMessage(carol).content.details.situation).toBe('Right leg');
 });
 
+test.each(['original', 'shared'])(
+  'a new member’s excerpt of the pinned %s card follows a corrected title',
+  async cardType => {
+    const ward = await createCaseWithPoll();
+    const { alice, ref } = ward;
+    if (cardType === 'shared') {
+      await ward.shareAgain();
+    }
+    const cardId = alice.session.cases.getCase(ref).cardMessageIds.at(-1);
+    await ward.setPinned(alice, cardId);
+    const dave = await ward.addNewMember();
+    expect(ward.listPinnedTexts(dave)).toEqual(['Swollen calf']);
+
+    for (const title of ['Swollen left calf', 'Swollen right calf']) {
+      const { details } = ward.getView(alice).caseMessage.content;
+      correctCase(alice.session, ref, { ...details, title });
+      await ward.syncMembers();
+      expect(ward.listPinnedTexts(dave)).toEqual([title]);
+    }
+    // The author's new device stores the same entry.
+    expect(
+      alice.session.composer.canApplyAction(
+        ward.findMessage(dave, cardId),
+        'edit',
+      ),
+    ).toBe(false);
+  },
+);
+
+test('a new member gets a pinned task as a task, and keeps it when it is unpinned inside a gap', async () => {
+  const ward = await createWard();
+  const { alice, timeline } = ward;
+  const taskId = alice.session.tasks.sendTask(timeline, { text: 'Check INR' });
+  await ward.syncMembers();
+  await ward.setPinned(alice, taskId);
+  const dave = await ward.addNewMember();
+  const listOpenTaskIds = () =>
+    dave.session.tasks.listOpenTasks().map(task => task.messageId);
+  expect(listOpenTaskIds()).toEqual([taskId]);
+  expect(ward.listPinnedTexts(dave)).toEqual(['Check INR']);
+  expect(
+    dave.session.timelineReader
+      .listItems(timeline, 0)
+      .filter(({ entry }) => entry.content?.text === 'Check INR'),
+  ).toHaveLength(1);
+
+  await ward.runWhileRemoved(dave, () => ward.setPinned(alice, taskId, false));
+  expect(listOpenTaskIds()).toEqual([taskId]);
+  expect(ward.listPinnedTexts(dave)).toEqual([]);
+});
+
 test('details that an admin shares from before its gap stay marked for a new member until they are restated', async () => {
   const ward = await createCaseWithPoll();
   const { alice, bob, carol, conversationId, ref } = ward;

@@ -62,6 +62,7 @@ export function adoptSharedState(
     adoptMessageCopy(services, origin, copy, {
       caseId: null,
       content: { kind: 'text', text: copy.text },
+      ...(copy.excerptOf && { excerptOf: copy.excerptOf }),
     }),
   );
   conversationSettings.updateSettings(conversationId, settings);
@@ -81,6 +82,7 @@ function deleteUnpinnedCopies(
     const stored = timelines.findMessage(conversationId, messageId);
     if (
       stored?.sharedBy === senderId &&
+      stored.content.kind === 'text' &&
       !stored.caseId &&
       !pinnedMessageIds.includes(messageId)
     ) {

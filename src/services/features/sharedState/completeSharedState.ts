@@ -1,6 +1,6 @@
 import type { DraftOf, PayloadOf } from '@wardline/protocol';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
-import { createMessageCopy } from './messageCopies';
+import { createPinnedMessageCopy } from './messageCopies';
 
 export type CompletionServices = Pick<
   MessagingServices,
@@ -48,6 +48,6 @@ export function completeSharedState(
           !gaps.isEntryOutOfDate(message) ||
           (draft.isReviewed && message.senderId === userId),
       )
-      .flatMap(message => createMessageCopy(services, message) ?? []),
+      .flatMap(message => createPinnedMessageCopy(services, message) ?? []),
   };
 }

@@ -1,4 +1,5 @@
 import type { MessageCopy } from '@wardline/protocol/payloads/messageCopy';
+import type { PinnedMessageCopy } from '@wardline/protocol/payloads/sharedState';
 import { limitExpiryDays } from '../../account/policy/limitExpiryDays';
 import { storeCorrection } from '../../messaging/inbox/storeCorrection';
 import {
@@ -69,6 +70,19 @@ export function createMessageCopy(
     : null;
 }
 
+/** Null for a message without text. */
+export function createPinnedMessageCopy(
+  { payloads }: Pick<MessagingServices, 'payloads'>,
+  message: MessageEntry,
+): PinnedMessageCopy | null {
+  const copy = createMessageCopy({ payloads }, message);
+  const excerptOf =
+    payloads.getCorrectableText(message.content) === null
+      ? { caseId: payloads.getThreadId(message.content) ?? null }
+      : message.excerptOf;
+  return copy && { ...copy, ...(excerptOf && { excerptOf }) };
+}
+
 /** Undefined once the author has corrected the message again. */
 export function findSharedRevision(
   message: MessageEntry,
@@ -131,7 +145,11 @@ export function adoptMessageCopy(
   copy: MessageCopy,
   newEntryFields: Pick<
     MessageEntry,
-    'caseId' | 'content' | 'isUnconfirmedCopy' | 'mentionedUserIds'
+    | 'caseId'
+    | 'content'
+    | 'excerptOf'
+    | 'isUnconfirmedCopy'
+    | 'mentionedUserIds'
   >,
 ): void {
   const { userId, gaps, payloads, timelines } = services;
@@ -142,7 +160,19 @@ export function adoptMessageCopy(
     return;
   }
   const stored = timelines.findMessage(conversationId, messageId);
-  if (!timelines.getAppliedMessage({ conversationId, messageId })) {
+  const replacesExcerpt =
+    stored?.excerptOf &&
+    newEntryFields.content.kind !== 'text' &&
+    stored.senderId === copy.senderId &&
+    (stored.sharedBy === origin.senderId ||
+      hasCopiedText(services, stored, copy));
+  if (replacesExcerpt) {
+    timelines.replaceMessage(payloads.createTombstone(stored, 'local'));
+  }
+  if (
+    replacesExcerpt ||
+    !timelines.getAppliedMessage({ conversationId, messageId })
+  ) {
     const expiryDays = limitExpiryDays(services.getPolicy(), copy.expiryDays);
     timelines.addMessage({
       ...createMessageEntry(
@@ -155,6 +185,7 @@ export function adoptMessageCopy(
       sharedBy: origin.senderId,
       ...(expiryDays > 0 && { expiryDays }),
     });
+    return;
   }
   // The copy of a case or a poll is only its title or question.
   if (!stored || payloads.getCorrectableText(stored.content) === null) {

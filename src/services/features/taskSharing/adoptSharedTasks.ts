@@ -77,11 +77,14 @@ function adoptTaskCopy(
   const { gaps, timelines } = services;
   const { conversationId } = origin;
   const { messageId } = copy;
-  if (!timelines.getAppliedMessage({ conversationId, messageId })) {
+  const stored = timelines.findMessage(conversationId, messageId);
+  if (
+    stored?.excerptOf ||
+    !timelines.getAppliedMessage({ conversationId, messageId })
+  ) {
     addTaskCopy(services, origin, copy);
     return false;
   }
-  const stored = timelines.findMessage(conversationId, messageId);
   if (!isTaskMessage(stored) || copy.isOutOfDate) {
     return false;
   }

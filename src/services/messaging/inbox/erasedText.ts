@@ -29,6 +29,7 @@ export function applyActionToErasedText(
       caseId && details
         ? { kind: 'case', caseId, details, photos: [] }
         : { kind: 'text', text: '' },
+    ...(details && !caseId && { excerptOf: { caseId: tombstone.messageId } }),
     ...(action.kind === 'edit' &&
       action.forwardedFrom && { forwardedFrom: action.forwardedFrom }),
     edit,

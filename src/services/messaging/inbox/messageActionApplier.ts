@@ -18,6 +18,7 @@ export interface AppliedMessageAction {
 type MessageActionApplierDependencies = Pick<
   MessageStores,
   | 'contacts'
+  | 'conversationSettings'
   | 'gaps'
   | 'ownWatermarks'
   | 'payloads'
@@ -161,6 +162,46 @@ export function createMessageActionApplier(
     }
   }
 
+  /** A later member has only the title of a pinned root. Without the thread, it cannot authorise a member's correction. */
+  function correctExcerpts(
+    origin: AuthorizedOrigin,
+    action: PayloadOf<'edit'>,
+  ): void {
+    const { conversationId, senderId } = origin;
+    const { targetMessageId: caseId, changedFields, isByMember } = action;
+    const { pinnedMessageIds } =
+      services.conversationSettings.getSettings(conversationId);
+    if (!action.details || changedFields?.includes('title') === false) {
+      return;
+    }
+    for (const messageId of new Set([caseId, ...pinnedMessageIds])) {
+      const excerpt = timelines.findMessage(conversationId, messageId);
+      if (excerpt?.excerptOf?.caseId !== caseId) {
+        continue;
+      }
+      const isAuthorized =
+        excerpt.senderId === senderId ||
+        (threads.canCorrectRoot(
+          { conversationId, caseId },
+          senderId,
+          isByMember,
+        ) &&
+          !contacts.isBlocked(senderId));
+      const corrected = isAuthorized
+        ? correctRoot(origin, excerpt, action)
+        : markOutOfDate(excerpt);
+      if (
+        isAuthorized &&
+        corrected !== excerpt &&
+        !timelines.findAffectedMessage(origin)
+      ) {
+        announceCorrection(origin, corrected);
+      } else {
+        timelines.replaceMessage(corrected);
+      }
+    }
+  }
+
   function applyToTarget(
     origin: AuthorizedOrigin,
     action: MessageAction,
@@ -200,6 +241,7 @@ export function createMessageActionApplier(
       const isCorrection = action.kind === 'edit';
       if (isCorrection && (action.details || action.isByMember)) {
         correctRoots(origin, action);
+        correctExcerpts(origin, action);
       } else {
         applyToTarget(origin, action);
       }

@@ -105,6 +105,8 @@ export interface MessageEntry extends TimelineRef, MessageRef, RevisionTimes {
   readonly restatedAt?: LogPosition;
   /** A copy of an entry that was out of date on its sender's device. */
   readonly isUnconfirmedCopy?: boolean;
+  /** Set on a text that stands for a case, poll or task which this device lacks. */
+  readonly excerptOf?: { readonly caseId: string | null };
   readonly content: MessageContent;
   /** True until the latest revision has been on screen. */
   readonly isUnread: boolean;

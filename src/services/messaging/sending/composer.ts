@@ -174,6 +174,8 @@ export function createComposer(services: ComposerDependencies) {
         ? ('announcements_only' as const)
         : null),
     canApplyAction: (message: MessageEntry, kind: MessageAction['kind']) =>
+      // The members that have the original would ignore the `edit` of an excerpt.
+      !(kind === 'edit' && message.excerptOf) &&
       payloads.canApplyAction(message, kind, {
         senderId: userId,
         isGroupAdmin: conversations.isGroupAdmin(
