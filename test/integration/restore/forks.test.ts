@@ -236,6 +236,23 @@ test('a device keeps the replaced prekey that a restored server has offered agai
   expect(await prekeys.findPrivateKey(prekeyId)).toBeNull();
 });
 
+test('a former member does not upload a group that retention has deleted', async () => {
+  const [alice, bob] = await createDevices('Alice', 'Bob');
+  const groupId = await createGroup(alice, 'Ward 7', [bob]);
+  await bob.session.groups.leaveGroup(groupId);
+  await alice.session.groups.leaveGroup(groupId);
+  advanceServerTime(91 * DAY_MS);
+  await runRetention(server.context);
+
+  await reconnectDevices(groupId, [bob]);
+  const { rowCount } = await server.context.pool.query(
+    'select from conversations where id = $1',
+    [groupId],
+  );
+  expect(rowCount).toBe(0);
+  expect(listNotices(bob, groupId, 'log_restored')).toEqual([]);
+});
+
 test('a device detects a fork although retention has deleted the event at its cursor', async () => {
   const [alice, bob] = await createDevices('Alice', 'Bob');
   const conversationId = await connectDevices(alice, bob);

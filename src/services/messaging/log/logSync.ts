@@ -154,8 +154,14 @@ export function createLogSync(
         return recordLostAdmission(services, conversationId);
       }
       if (response.type === 'log_reset' && recovery === 'not_started') {
-        // Without a local chain there is nothing to restore: this device has not been admitted.
-        if (!conversations.chains.get(conversationId)) {
+        const chain = conversations.chains.get(conversationId);
+        // Without a local chain there is nothing to restore: this device has not been admitted. A former member
+        // does not recreate a conversation, because retention deletes one that every member has left.
+        if (
+          !chain ||
+          (response.chainLength === 0 &&
+            !conversations.includesThisDevice(chain))
+        ) {
           return;
         }
         recovery = (await uploadChain(
