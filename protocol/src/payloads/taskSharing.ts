@@ -88,6 +88,8 @@ export const taskSharingKinds = [
     {
       card: markedCopySchema.extend({ details: caseDetailsSchema }).nullable(),
       latestReply: markedCopySchema.nullable(),
+      /** The sender cannot vouch that the case's author is still its owner. */
+      mayHaveOtherOwner: z.boolean().optional(),
     },
   ),
 ];

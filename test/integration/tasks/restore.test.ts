@@ -1,5 +1,9 @@
 import { queueCase } from '../../../dev/headless/clinical';
-import { createGroup, syncDevices } from '../../../dev/headless/scenarios';
+import {
+  connectDevices,
+  createGroup,
+  syncDevices,
+} from '../../../dev/headless/scenarios';
 import {
   isCaseOwnerUnconfirmed,
   takeCase,
@@ -78,6 +82,36 @@ test('a case owner that a restore has lost is kept as unconfirmed, until that me
   await syncDevices(conversationId, members);
   expectCaseOwner(members, ref, bob);
   expect(listMarks()).toEqual([false, false, false]);
+});
+
+test('a new member does not take the author for the confirmed owner when the sharing member’s owner is unconfirmed', async () => {
+  const members = await createDevices('Alice', 'Bob', 'Carol');
+  const [alice, bob, carol] = members;
+  await connectDevices(alice, carol);
+  const conversationId = await createGroup(alice, 'Ward 7', [bob]);
+  const ref = await queueCase(alice, conversationId, CASE_DETAILS);
+  await syncDevices(conversationId, [alice, bob]);
+  takeCase(bob.session, ref);
+  await syncDevices(conversationId, [alice, bob]);
+  const dumpPath = await createBackup();
+  await alice.sendText(conversationId, 'lost');
+  await syncDevices(conversationId, [alice, bob]);
+  await restoreBackup(dumpPath);
+  await reconnectDevices(conversationId, members);
+  await alice.session.groups.addMembers(conversationId, [carol.userId]);
+  await syncDevices(conversationId, members);
+  bob.session.handovers.sendHandover({
+    recipientId: carol.userId,
+    cases: [ref],
+    tasks: [],
+  });
+  await syncDevices(conversationId, members);
+  expect(isCaseOwnerUnconfirmed(carol.session, ref)).toBe(true);
+
+  takeCase(bob.session, ref);
+  await syncDevices(conversationId, members);
+  expectCaseOwner(members, ref, bob);
+  expect(isCaseOwnerUnconfirmed(carol.session, ref)).toBe(false);
 });
 
 test('a member without a gap learns of an acceptance that a restore has lost', async () => {

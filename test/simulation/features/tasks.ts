@@ -1,6 +1,7 @@
 import { findMember, HOUR_MS } from '@wardline/protocol';
 import {
   getCaseOwnerId,
+  isCaseOwnerUnconfirmed,
   takeCase,
 } from '../../../src/services/features/cases/caseOwner';
 import {
@@ -191,8 +192,8 @@ export const tasks: Feature = {
         subjectType: 'case',
         subjectId: ref.caseId,
         values: { ownerId: getCaseOwnerId(session, ref) },
-        // An owner has no mark of its own, only the gap line in its thread.
         isMarked:
+          isCaseOwnerUnconfirmed(session, ref) ||
           session.gaps.isStateOutOfDate(ref) ||
           session.gaps.getNoticeIndex(ref) >= 0,
       })),

@@ -7,6 +7,8 @@ declare module './caseStore' {
   interface CaseRecord {
     /** The last `take_case` or accepted handover that took effect. Its sender is the owner. */
     readonly ownerChange?: ChangeOrigin;
+    /** From the `shared_case` that supplied the card. It applies while there is no `ownerChange`. */
+    readonly mayHaveOtherOwner?: boolean;
   }
 }
 
@@ -32,7 +34,7 @@ export function getLoggedCaseOwnerId(
     : null;
 }
 
-/** Whether a restore may have removed the last change of owner from the log, so that other devices have another owner. */
+/** Whether other devices may have another owner: a restore may have lost the last change, or a copy may lack one. */
 export function isCaseOwnerUnconfirmed(
   {
     cases,
@@ -41,7 +43,11 @@ export function isCaseOwnerUnconfirmed(
   }: Pick<CaseServices, 'cases' | 'conversations' | 'gaps'>,
   ref: CaseRef,
 ): boolean {
-  const position = cases.getCase(ref)?.ownerChange?.position;
+  const record = cases.getCase(ref);
+  if (!record?.ownerChange) {
+    return !!record?.mayHaveOtherOwner;
+  }
+  const { position } = record.ownerChange;
   return (
     !!position &&
     position.generation < conversations.getGeneration(ref.conversationId) &&

@@ -184,7 +184,7 @@ function adoptCaseOwner(
   const record = cases.getCase(ref);
   // The sender can be the one who lacks a change that a restore has lost.
   const isConflicting =
-    ownerId !== record?.ownerChange?.senderId &&
+    ownerId !== (record?.ownerChange?.senderId ?? ownerId) &&
     isCaseOwnerUnconfirmed(services, ref);
   const hasWholeHistory =
     !!timelines.findMessage(conversationId, caseId)?.position &&

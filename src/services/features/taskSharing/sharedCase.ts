@@ -50,6 +50,10 @@ export function completeSharedCase(
       reply?.content.kind === 'text' && mayLackMessage(recipient, reply)
         ? createMarkedCopy(reply)
         : null,
+    mayHaveOtherOwner:
+      !!(record?.ownerChange || record?.mayHaveOtherOwner) ||
+      caseMessage?.messageId !== caseId ||
+      gaps.getNoticeIndex(ref) >= 0,
   };
 }
 
@@ -57,7 +61,7 @@ export function completeSharedCase(
 export function adoptSharedCase(
   services: TaskServices,
   origin: PayloadOrigin,
-  { caseId, card, latestReply }: SharedCase,
+  { caseId, card, latestReply, mayHaveOtherOwner }: SharedCase,
 ): void {
   const { cases, timelines } = services;
   const ref = { conversationId: origin.conversationId, caseId };
@@ -70,6 +74,10 @@ export function adoptSharedCase(
   const { details } = card;
   const content = { kind: 'case', caseId, details, photos: [] } as const;
   const stored = cases.findCaseMessage(ref);
+  const record = cases.getCase(ref);
+  if (!stored && record && mayHaveOtherOwner) {
+    cases.updateCase(record, { mayHaveOtherOwner });
+  }
   if (!stored) {
     adoptMessageCopy(services, origin, card, {
       caseId: null,
