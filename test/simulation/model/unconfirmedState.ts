@@ -35,7 +35,7 @@ export function wasStateUnconfirmed(
   const isInterruption = (other: LoggedMessage) =>
     other.isLost ||
     other.mayLackKey ||
-    checker.isAppliedLate(device, commit) ||
+    checker.isAppliedLate(device, other) ||
     other.branchIndex !== commit.branchIndex ||
     !device.appliedMessageIds.has(other.messageId) ||
     findMember(other, device)?.admission.body !== admission?.body;
