@@ -2,6 +2,7 @@ import { queueCase } from '../../dev/headless/clinical';
 import { connectDevices, createGroup } from '../../dev/headless/scenarios';
 import { correctCase } from '../../src/services/features/cases/caseCorrections';
 import { shareCaseAgain } from '../../src/services/features/cases/caseSharing';
+import { createAlertIndex } from '../../src/services/features/notifications/alertIndex';
 import { MIN_SOUND_INTERVAL_MS } from '../../src/services/features/notifications/systemAlerts';
 import { StorageWriteError } from '../../src/services/infrastructure/runtime/errors';
 import { MUTED_INDEFINITELY } from '../../src/services/messaging/conversationList/chatList';
@@ -293,6 +294,26 @@ test('a wake on a full disk posts a notification, which sounds once', async () =
     notifications: [{ body: 'New message' }],
     playedSounds,
   });
+});
+
+test('later messages evict an alert whose change of state a full disk has rejected', async () => {
+  const { session, disk } = await createDevice('Alice');
+  const alertIndex = createAlertIndex(session);
+  const addAlert = messageId =>
+    alertIndex.addMessageAlert({ conversationId: 'chat', messageId });
+  addAlert('earlier');
+  const [{ alertId }] = alertIndex.listAlerts();
+  disk.setWriteHook(() => {
+    throw new Error('write failed: the disk is full');
+  });
+  alertIndex.updateStates(new Map([[alertId, 'announced']]));
+  disk.setWriteHook(null);
+
+  const messageIds = ['a', 'b', 'c', 'd', 'e'];
+  messageIds.forEach(addAlert);
+  expect(alertIndex.listAlerts().map(({ source }) => source.messageId)).toEqual(
+    messageIds,
+  );
 });
 
 test('a connection request and an admission to a group alert until they are handled', async () => {

@@ -99,13 +99,18 @@ export function createAlertIndex(
       ? { ...alert, state: 'pending' }
       : alert;
 
-  const listAlerts = (): StoredAlert[] =>
-    Object.values({
-      ...Object.fromEntries(
-        alerts.get().map(alert => [alert.alertId, toLocalAlert(alert)]),
-      ),
-      ...unsavedChanges.get(),
-    }).filter(alert => alert !== null);
+  /** Only an `unfetched` alert exists without a record. Any other has been evicted or replaced since its unsaved change. */
+  function listAlerts(): StoredAlert[] {
+    const storedAlerts = Object.fromEntries(
+      alerts.get().map(alert => [alert.alertId, toLocalAlert(alert)]),
+    );
+    return Object.values({ ...storedAlerts, ...unsavedChanges.get() })
+      .filter(alert => alert !== null)
+      .filter(
+        ({ alertId, source }) =>
+          alertId in storedAlerts || source.kind === 'unfetched',
+      );
+  }
 
   /** On a full disk `changes` stay in memory, so that a wake still alerts and no alert sounds twice. */
   function saveChanges(
