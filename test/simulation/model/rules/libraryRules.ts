@@ -32,7 +32,11 @@ export const libraryRules: Rules = {
       ({ entryId }: LibraryEntry) => entryId,
     );
     for (const entryId of isReviewed
-      ? [...reviewedIds, ...(settings.entries?.keys() ?? [])]
+      ? [
+          ...reviewedIds,
+          ...(settings.entries?.keys() ?? []),
+          ...(settings.lostEntryIds ?? []),
+        ]
       : []) {
       if (!settings.entries?.get(entryId) || !reviewedIds.includes(entryId)) {
         setEntry(settings, entryId, null);

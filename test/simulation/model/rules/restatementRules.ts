@@ -21,6 +21,10 @@ export const lostActionRules: Rules = {
     }
   },
 
+  accept_entry({ settings }, { entryId }) {
+    (settings.lostEntryIds ??= []).push(entryId);
+  },
+
   take_case: (state, { caseId }, origin) =>
     recordLostOwner(state, caseId, origin),
 
