@@ -1,6 +1,11 @@
 import { DAY_MS } from '@wardline/protocol';
-import { connectDevices, createGroup } from '../../../dev/headless/scenarios';
+import {
+  connectDevices,
+  createGroup,
+  registerDevice,
+} from '../../../dev/headless/scenarios';
 import { runRetention } from '../../../server/src/retention/runRetention';
+import { generatePhone } from '../../support/apiAccount';
 import {
   expectWorkingConversation,
   listNotices,
@@ -234,6 +239,34 @@ test('a device keeps the replaced prekey that a restored server has offered agai
   expect(await prekeys.findPrivateKey(prekeyId)).not.toBeNull();
   await prekeys.maintainPrekeys(null, replacedAt + 16 * DAY_MS);
   expect(await prekeys.findPrivateKey(prekeyId)).toBeNull();
+});
+
+test('a device whose registration was incomplete in the backup is told that it is not recognised', async () => {
+  let dumpPath;
+  const device = await registerDevice(server, {
+    fullName: 'Alice',
+    phone: generatePhone(),
+    overridePlatform: ({ transport }) => ({
+      transport: {
+        ...transport,
+        async sendRequest(request) {
+          if (String(request.body).includes('identityPublicKey')) {
+            dumpPath ??= await createBackup();
+          }
+          return transport.sendRequest(request);
+        },
+      },
+    }),
+  });
+  await restoreBackup(dumpPath);
+
+  const { socket } = device.session;
+  await device.waitUntil(
+    () => socket.getStatus() === 'unauthenticated',
+    20_000,
+  );
+  await expect(socket.waitUntilConnected()).rejects.toBeDefined();
+  device.stopApp();
 });
 
 test('a former member does not upload a group that retention has deleted', async () => {

@@ -136,8 +136,13 @@ export function createSocketClient({
       status.set('connected');
       replaceTimer(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
     } else if (frame.type === 'error' && !frame.requestId) {
+      // Only a registered device connects, so `registration_incomplete` means that a restore has lost its identity.
+      const rejectionCode =
+        frame.code === 'registration_incomplete'
+          ? 'unauthenticated'
+          : frame.code;
       status.set(
-        REJECTION_STATUSES.find(code => code === frame.code) ?? status.get(),
+        REJECTION_STATUSES.find(code => code === rejectionCode) ?? status.get(),
       );
     }
     frames.emitEvent(frame);
