@@ -64,7 +64,7 @@ test.describe(() => {
     await expect(notice).toBeVisible();
     await bob.getButton('Back').click();
     await openTab(bob, 'Contacts');
-    await bob.getButton(/^Alice Hart Off duty until/).click();
+    await bob.getButton(/^Alice Hart .*Off duty until/).click();
     await expect(notice).toContainText('Carol Núñez is covering');
 
     await bob.setOnline(false);
