@@ -52,7 +52,7 @@ export function listManagedConversationIds(context: ActionContext): string[] {
 }
 
 /** The latest requests of `kinds` in the user's writable conversations, and a few older ones. */
-export function listRecentRefs(
+function listRecentRefs(
   context: ActionContext,
   kinds: readonly string[],
 ) {

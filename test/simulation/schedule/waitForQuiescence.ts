@@ -73,7 +73,7 @@ function respondToPrompts(simulation: Simulation): void {
   }
 }
 
-export function endFaults({ devices, activeFaults }: Simulation): void {
+function endFaults({ devices, activeFaults }: Simulation): void {
   for (const device of devices) {
     device.writeCountBeforeCrash = Infinity;
   }
