@@ -52,10 +52,7 @@ export function listManagedConversationIds(context: ActionContext): string[] {
 }
 
 /** The latest requests of `kinds` in the user's writable conversations, and a few older ones. */
-function listRecentRefs(
-  context: ActionContext,
-  kinds: readonly string[],
-) {
+function listRecentRefs(context: ActionContext, kinds: readonly string[]) {
   const { simulation, random } = context;
   const conversationIds = new Set(listWritableConversationIds(context));
   const requests = simulation.history.requests.filter(
