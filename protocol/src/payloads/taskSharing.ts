@@ -90,6 +90,8 @@ export const taskSharingKinds = [
       latestReply: markedCopySchema.nullable(),
       /** The sender cannot vouch that the case's author is still its owner. */
       mayHaveOtherOwner: z.boolean().optional(),
+      /** The sender's status of the case is out of date. */
+      mayBeResolved: z.boolean().optional(),
     },
   ),
 ];

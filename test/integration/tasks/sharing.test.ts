@@ -150,6 +150,28 @@ test('a handover of a resolved case’s task does not give a later member that c
   });
 });
 
+test('a handover from a member who missed the conclusion gives a later member an out-of-date status', async () => {
+  const ward = await createWard();
+  const { bob, carol, caseRef } = ward;
+  await ward.runWhileRemoved(carol, () => {
+    bob.session.composer.sendContent(caseRef, {
+      kind: 'conclusion',
+      text: 'Stop digoxin',
+    });
+    return ward.syncMembers();
+  });
+  const dave = await ward.addNewMember();
+  carol.session.handovers.sendHandover({
+    recipientId: dave.userId,
+    cases: [caseRef],
+    tasks: [],
+  });
+  await ward.syncMembers();
+
+  expect(getCaseView(dave.session, caseRef).status).toBe('open');
+  expect(dave.session.gaps.isStateOutOfDate(caseRef)).toBe(true);
+});
+
 test('the recipient of a handover gets the case and latest reply that they lack, and later corrections of them', async () => {
   const ward = await createWard();
   const { bob, carol, members, caseRef } = ward;

@@ -50,6 +50,7 @@ export function completeSharedCase(
       reply?.content.kind === 'text' && mayLackMessage(recipient, reply)
         ? createMarkedCopy(reply)
         : null,
+    mayBeResolved: gaps.isStateOutOfDate(ref),
     mayHaveOtherOwner:
       !!(record?.ownerChange || record?.mayHaveOtherOwner) ||
       caseMessage?.messageId !== caseId ||
@@ -61,7 +62,7 @@ export function completeSharedCase(
 export function adoptSharedCase(
   services: TaskServices,
   origin: PayloadOrigin,
-  { caseId, card, latestReply, mayHaveOtherOwner }: SharedCase,
+  { caseId, card, latestReply, mayBeResolved, mayHaveOtherOwner }: SharedCase,
 ): void {
   const { cases, timelines } = services;
   const ref = { conversationId: origin.conversationId, caseId };
@@ -77,6 +78,9 @@ export function adoptSharedCase(
   const record = cases.getCase(ref);
   if (!stored && record && mayHaveOtherOwner) {
     cases.updateCase(record, { mayHaveOtherOwner });
+  }
+  if (!stored && !record?.lastChange && mayBeResolved) {
+    services.gaps.markStateUnknown(ref);
   }
   if (!stored) {
     adoptMessageCopy(services, origin, card, {
