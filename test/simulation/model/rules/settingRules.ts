@@ -28,14 +28,14 @@ export const settingRules: Rules = {
   },
 
   /** A manager's review is a change of the settings. Any other `shared_state` only repeats them. */
-  shared_state({ settings, findMessage }, payload, { messageId, isManager }) {
+  shared_state({ settings }, payload, { messageId, isManager }) {
     const { isReviewed, replacesMessageId, pinnedMessageIds = [] } = payload;
     const isCorrection =
       !!replacesMessageId && replacesMessageId === settings.reviewId;
     if (isManager && (isReviewed || isCorrection)) {
       Object.assign(settings, payload, {
         reviewId: messageId,
-        pinnedMessageIds: pinnedMessageIds.filter(findMessage),
+        pinnedMessageIds,
       });
     }
   },
