@@ -64,7 +64,8 @@ export async function requestPayload(
       !requests.some(other => other.messageId === item.messageId)
     ) {
       request.messageId = item.messageId;
-      request.referencedIds = listReferencedIds(json);
+      const { targetMessageId = '' } = item.payload as Partial<MessageAction>;
+      request.referencedIds = listReferencedIds(`${targetMessageId} ${json}`);
       requests.push(request);
     }
   });

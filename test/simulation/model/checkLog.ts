@@ -69,7 +69,8 @@ function isWithdrawn(checker: Checker, request: PayloadRequest): boolean {
           later.conversationId === request.conversationId &&
           later.outcome !== 'rejected' &&
           later.referencedIds[0] === subjectIds[0] &&
-          (later.kind === 'delete' || (!isContent && later.kind === kind)),
+          (later.kind === 'delete' ||
+            (!isContent && later.kind === kind && kind !== 'update_task')),
       )
   );
 }

@@ -19,7 +19,7 @@ export interface PayloadRequest extends RequestContext {
   /** `interrupted`: the process ended during the call, so the payload may or may not have been stored. */
   outcome: 'accepted' | 'rejected' | 'interrupted';
   messageId: string | null;
-  /** The ids in the payload: its target, thread, quote and the like. */
+  /** The ids in the payload: first its target, then its thread, quote and the like. */
   referencedIds: readonly string[];
 }
 
