@@ -159,6 +159,13 @@ export async function startServerCluster(
     isReady: () => servers.values().every(server => server.url),
     getWallTimeMs: () => Date.now() + clock.getElapsedMs(),
 
+    /** Resolves when every server has the current virtual time. */
+    synchronizeClocks: () =>
+      broadcastCommand({
+        type: 'set_clock',
+        clockOffsetMs: clock.getElapsedMs(),
+      }),
+
     setReachable(value: boolean): void {
       isReachable = value;
     },

@@ -46,9 +46,11 @@ async function startServer(databaseUrl: string) {
 let startingServer = startServer(process.env.DATABASE_URL!);
 
 /** Repeats the command while the pool hands out connections that the schedule has terminated. */
-async function runCommand(
-  command: Exclude<ServerCommand, { type: 'set_clock' }>,
-): Promise<unknown> {
+async function runCommand(command: ServerCommand): Promise<unknown> {
+  if (command.type === 'set_clock') {
+    ({ clockOffsetMs } = command);
+    return clockOffsetMs;
+  }
   if (command.type === 'start') {
     startingServer = startServer(command.databaseUrl);
     return (await startingServer).url;
@@ -72,11 +74,12 @@ async function runCommand(
 }
 
 process.on('disconnect', () => process.exit());
+// A command without a `commandId` gets no report.
 process.on(
   'message',
-  ({ commandId, ...command }: ServerCommand & { commandId: number }) =>
-    command.type === 'set_clock'
-      ? (clockOffsetMs = command.clockOffsetMs)
+  ({ commandId, ...command }: ServerCommand & { commandId?: number }) =>
+    commandId === undefined
+      ? runCommand(command)
       : runCommand(command).then(
           output => sendReport({ type: 'result', commandId, output }),
           error =>

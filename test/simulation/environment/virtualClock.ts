@@ -36,19 +36,27 @@ export function createVirtualClock() {
     return () => void pendingWork.delete(work);
   }
 
-  const isBlocked = () =>
+  const isBlocked = (virtualTimeMs: number) =>
     pendingWork
       .values()
       .some(
         work =>
-          work.virtualDeadlineMs <= elapsedMs &&
+          work.virtualDeadlineMs <= virtualTimeMs &&
           performance.now() < work.realDeadlineMs,
       );
 
-  async function waitForOverdueWork(): Promise<void> {
-    while (isBlocked()) {
+  async function waitForOverdueWork(virtualTimeMs = elapsedMs): Promise<void> {
+    while (isBlocked(virtualTimeMs)) {
       await sleep(1);
     }
+  }
+
+  async function runDueTimers(): Promise<void> {
+    [...timers]
+      .filter(timer => timer.dueTimeMs <= elapsedMs)
+      .sort((left, right) => left.dueTimeMs - right.dueTimeMs)
+      .forEach(timer => timers.delete(timer) && timer.callback());
+    await yieldToEventLoop();
   }
 
   return {
@@ -63,11 +71,18 @@ export function createVirtualClock() {
     async advanceTime(durationMs: number): Promise<void> {
       await waitForOverdueWork();
       elapsedMs += durationMs;
-      [...timers]
-        .filter(timer => timer.dueTimeMs <= elapsedMs)
-        .sort((left, right) => left.dueTimeMs - right.dueTimeMs)
-        .forEach(timer => timers.delete(timer) && timer.callback());
-      await yieldToEventLoop();
+      await runDueTimers();
+    },
+
+    /** No request spans the skip, and no timer runs before `updateServerClocks` ends, so no device gets the earlier time afterwards. */
+    async skipTime(
+      durationMs: number,
+      updateServerClocks: () => Promise<unknown>,
+    ): Promise<void> {
+      await waitForOverdueWork(elapsedMs + durationMs);
+      elapsedMs += durationMs;
+      await updateServerClocks();
+      await runDueTimers();
     },
   };
 }

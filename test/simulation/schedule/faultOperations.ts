@@ -120,7 +120,7 @@ async function advanceDays(
 ): Promise<void> {
   // Stalled and duplicated frames arrive and get their responses first, because no network delays a frame for days.
   await clock.advanceTime(MAX_FAULT_DURATION_MS);
-  await clock.advanceTime(dayCount * DAY_MS);
+  await clock.skipTime(dayCount * DAY_MS, cluster.synchronizeClocks);
   await clock.waitForOverdueWork();
   await cluster.runRetention();
 }
