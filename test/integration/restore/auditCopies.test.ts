@@ -226,9 +226,14 @@ test('a suspension waits for one day at most for events that only the revoked de
 });
 
 test('retention deletes a copy after 90 days', async () => {
+  // The earlier tests' copies have different ages.
+  await waitForCopies();
+  advanceServerTime(91 * DAY_MS);
+  await runRetention(server.context);
   await registerApiAccount(server);
   await waitForCopies();
   const copyPaths = await listCopyPaths();
+  expect(copyPaths).not.toEqual([]);
   advanceServerTime(89 * DAY_MS);
   await runRetention(server.context);
   expect(await listCopyPaths()).toEqual(copyPaths);
