@@ -78,3 +78,14 @@ export async function dropDatabase(databaseName: string): Promise<void> {
     )
     .finally(() => client.end());
 }
+
+/** Unlike the name alone, this differs after the database is dropped and created again. */
+export async function getDatabaseId(url: string): Promise<string> {
+  const client = await connectClient(url);
+  const { rows } = await client
+    .query(
+      'select datname, oid from pg_database where datname = current_database()',
+    )
+    .finally(() => client.end());
+  return `${encodeURIComponent(rows[0].datname)}-${rows[0].oid}`;
+}

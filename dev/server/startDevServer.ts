@@ -13,6 +13,7 @@ import {
   type ServerOptions,
   startServer,
 } from '../../server/src/startServer';
+import { getDatabaseId } from './database';
 import { allowLoopbackOrigins, registerDevRoutes } from './devRoutes';
 import {
   createRecordingCodeDelivery,
@@ -67,7 +68,10 @@ export async function startDevServer(
     clock,
     options.isVoiceAvailable,
   );
-  const mediaDirectory = options.mediaDirectory ?? resolve('.dev-data/media');
+  // A server that found another database's audit copies would report a restore.
+  const mediaDirectory =
+    options.mediaDirectory ??
+    resolve('.dev-data', await getDatabaseId(options.databaseUrl));
   // The development database can outlive a checkout and its media directory.
   await markVolume(mediaDirectory);
   const server = await startServer({
