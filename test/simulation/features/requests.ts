@@ -1,3 +1,4 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
 import {
   type ConversationActionDraft,
   type MessageAction,
@@ -28,6 +29,9 @@ export const CONTENT_KINDS = [...PAYLOAD_KINDS.values()]
   .filter(({ category }) => category === 'content')
   .map(({ kind }) => kind);
 
+/** Tells apart pending requests of one kind that have no label. */
+const callingRequests = new AsyncLocalStorage<PayloadRequest>();
+
 /** Records the user's request for one payload of `kind`, which `queuePayload` must put in the outbox. */
 export async function requestPayload(
   actor: Actor,
@@ -54,8 +58,10 @@ export async function requestPayload(
   };
   const removeListener = session.outbox.onItemChange(({ item, change }) => {
     const json = JSON.stringify(item.payload);
+    const caller = callingRequests.getStore() ?? request;
     if (
       change === 'added' &&
+      (label !== null || caller === request || caller.kind !== kind) &&
       !request.messageId &&
       item.conversationId === conversationId &&
       item.payload.kind === kind &&
@@ -70,7 +76,7 @@ export async function requestPayload(
     }
   });
   try {
-    await queuePayload();
+    await callingRequests.run(request, queuePayload);
     request.outcome = 'accepted';
     if (!request.messageId) {
       requests.push(request);
