@@ -280,6 +280,10 @@ export class SimulatedDevice {
           messageId,
           ...(change === 'added' ? { payload } : { failure }),
         });
+        if (change === 'removed') {
+          const { appliedControlBodies, appliedControlCounts } = this.records;
+          appliedControlCounts.set(messageId, appliedControlBodies.size);
+        }
         if (failure || item.hasUploadFailed) {
           this.records.releasedMessageIds.add(messageId);
         }

@@ -120,7 +120,8 @@ function checkKeys({
         ({ member, row }) =>
           member.identityPublicKey === holder?.identityPublicKey &&
           holder !== sender &&
-          sender?.appliedControlBodies.has(row.body),
+          (sender?.appliedControlBodies.get(row.body) ?? Infinity) <
+            (sender?.appliedControlCounts.get(messageId) ?? Infinity),
       );
       if (!holder || !findMember(message, holder) || isKnownAsRemoved) {
         addViolation(

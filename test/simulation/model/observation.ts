@@ -54,6 +54,8 @@ export function createDeviceRecords() {
     seenMessageIds: new Set<string>(),
     /** Maps the body of each control event that it has applied to the number of earlier ones. */
     appliedControlBodies: new Map<string, number>(),
+    /** Maps each `messageId` to the size of `appliedControlBodies` when it left the outbox. */
+    appliedControlCounts: new Map<string, number>(),
     /** Oldest first. A line is identified by the time of its revision. `sentTimes` is null for in-app banners. */
     notifications: [] as {
       timelineId: string;
