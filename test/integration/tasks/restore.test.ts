@@ -114,6 +114,38 @@ test('a new member does not take the author for the confirmed owner when the sha
   expect(isCaseOwnerUnconfirmed(carol.session, ref)).toBe(false);
 });
 
+test('a conclusion that an admin without a gap rejects resolves the case on no device', async () => {
+  const members = await createDevices('Alice', 'Bob', 'Carol');
+  const [alice, bob, carol] = members;
+  const conversationId = await createGroup(alice, 'Ward 7', [bob, carol]);
+  const ref = await queueCase(bob, conversationId, CASE_DETAILS);
+  await syncDevices(conversationId, members);
+  alice.session.composer.sendAction(conversationId, {
+    kind: 'restrict_posting',
+    isAnnouncementOnly: true,
+  });
+  await syncDevices(conversationId, members);
+  const dumpPath = await createBackup();
+  alice.setOnline(false);
+  takeCase(carol.session, ref);
+  await syncDevices(conversationId, [bob, carol]);
+  await restoreBackup(dumpPath);
+  await reconnectDevices(conversationId, [bob, carol]);
+  const messageId = bob.session.composer.sendContent(ref, {
+    kind: 'conclusion',
+    text: 'Stop digoxin',
+  });
+  await carol.waitForMessage(conversationId, messageId);
+  await reconnectDevices(conversationId, [alice]);
+  await syncDevices(conversationId, members);
+
+  expect(members.map(({ session }) => session.cases.isCaseOpen(ref))).toEqual([
+    true,
+    true,
+    true,
+  ]);
+});
+
 test('a member without a gap learns of an acceptance that a restore has lost', async () => {
   const members = await createDevices('Alice', 'Bob', 'Carol');
   const [alice, bob, carol] = members;

@@ -1,5 +1,5 @@
 import type { Envelope, PayloadOf } from '@wardline/protocol';
-import { isPostingRestricted } from '../../messaging/inbox/postingRestriction';
+import { mayRestrictPosting } from '../../messaging/inbox/postingRestriction';
 import { getMainTimeline } from '../../messaging/model/refs';
 import type { AuthorizedOrigin } from '../../messaging/model/types';
 import type {
@@ -89,8 +89,8 @@ function admitConclusion(
     ? {
         ...payload,
         isStale:
-          // Only its sender's device stores a conclusion that the others reject.
-          isPostingRestricted(
+          // Its sender's device, and those with a gap, store a conclusion that the others reject.
+          mayRestrictPosting(
             services,
             origin.conversationId,
             origin.senderId,

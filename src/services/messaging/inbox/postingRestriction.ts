@@ -17,16 +17,27 @@ type RestrictionStores = Pick<
   'conversations' | 'conversationSettings' | 'gaps'
 >;
 
-/** Whether the group accepts content only from admins, and `userId` is not one. A setting from before a gap restricts nobody. */
-export function isPostingRestricted(
-  { conversations, conversationSettings, gaps }: RestrictionStores,
+/** Whether the stored setting, which may be out of date, accepts content only from admins, and `userId` is not one. */
+export function mayRestrictPosting(
+  { conversations, conversationSettings }: RestrictionStores,
   conversationId: string,
   userId: string,
 ): boolean {
   return (
     conversationSettings.getSettings(conversationId).isAnnouncementOnly &&
-    !conversations.canManageConversation(conversationId, userId) &&
-    !gaps.isStateOutOfDate(getMainTimeline(conversationId))
+    !conversations.canManageConversation(conversationId, userId)
+  );
+}
+
+/** A setting from before a gap restricts nobody. */
+export function isPostingRestricted(
+  stores: RestrictionStores,
+  conversationId: string,
+  userId: string,
+): boolean {
+  return (
+    mayRestrictPosting(stores, conversationId, userId) &&
+    !stores.gaps.isStateOutOfDate(getMainTimeline(conversationId))
   );
 }
 
