@@ -56,10 +56,10 @@ export async function deferSuspensions(
   await deleteUserData(transaction, userId, reason);
 }
 
-/** The active members whose key is no longer their account's usable key, by user id. */
+/** By user id, the active members whose key is no longer their account's usable key, and the suspended ones whose account is deleted. */
 async function findEndedDevices(
   transaction: DatabaseTransaction,
-  { members }: ChainState,
+  { members, suspendedMembers }: ChainState,
 ): Promise<ReadonlyMap<string, SuspensionReason>> {
   const { rows } = await sql<{ userId: string; reason: SuspensionReason }>`
     select "userId", case
@@ -68,11 +68,16 @@ async function findEndedDevices(
       when exists (select from sessions where user_id = "userId" and state = 'revoked') then 'revoked'
       else 'signed_out'
     end as reason
-    from jsonb_to_recordset(${JSON.stringify(members)}) as member ("userId" uuid, "identityPublicKey" text)
+    from jsonb_to_recordset(${JSON.stringify([...members, ...suspendedMembers])}) as member ("userId" uuid, "identityPublicKey" text)
     left join users on id = "userId"
     where prekey is null or identity_public_key <> "identityPublicKey"
   `.execute(transaction);
-  return new Map(rows.map(row => [row.userId, row.reason]));
+  const activeIds = new Set(members.map(member => member.userId));
+  return new Map(
+    rows
+      .filter(row => row.reason === 'deleted' || activeIds.has(row.userId))
+      .map(row => [row.userId, row.reason]),
+  );
 }
 
 async function setDeviceCheckLength(

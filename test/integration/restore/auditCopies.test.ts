@@ -201,6 +201,24 @@ test('an altered copy is named and not applied, and the others are', async () =>
   ]);
 });
 
+test('the lost deletion of a suspended member closes the direct conversation', async () => {
+  const [alice, bob] = await createDevices('Alice', 'Bob');
+  const conversationId = await connectDevices(alice, bob);
+  const { userId } = bob;
+  bob.setOnline(false);
+  await runCommand('revoke', userId);
+  const dumpPath = await createBackup();
+  alice.setOnline(false);
+  await runCommand('delete', userId, { yes: true });
+  await restoreBackup(dumpPath);
+  await runCommand('reapply-audit');
+
+  await reconnectDevices(conversationId, [alice]);
+  expect(alice.session.composer.getSendRestriction(conversationId)).toBe(
+    'conversation_closed',
+  );
+});
+
 test('a suspension waits for one day at most for events that only the revoked device has', async () => {
   const [alice, bob, carol] = await createDevices('Alice', 'Bob', 'Carol');
   const groupId = await createGroup(alice, 'Ward 7', [bob, carol]);

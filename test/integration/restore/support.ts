@@ -62,9 +62,9 @@ export function setUpRestorableServer() {
     server,
     createDevices: (...names) => Promise.all(names.map(createDevice)),
 
-    runCommand: (name, operand = '') =>
+    runCommand: (name, operand = '', options = {}) =>
       COMMANDS.find(command => command.name === name).runCommand(
-        { ...server.context, options: {} },
+        { ...server.context, options },
         operand,
       ),
 
