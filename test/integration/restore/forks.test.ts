@@ -269,6 +269,28 @@ test('a device whose registration was incomplete in the backup is told that it i
   device.stopApp();
 });
 
+test('a former member whose admission and removal were lost can be added again below its cursor', async () => {
+  const [alice, bob, carol] = await createDevices('Alice', 'Bob', 'Carol');
+  await connectDevices(alice, carol);
+  const groupId = await createGroup(alice, 'Ward 7', [bob]);
+  const { groups } = alice.session;
+  const dumpPath = await createBackup();
+  await groups.addMembers(groupId, [carol.userId]);
+  for (let index = 0; index < 15; index++) {
+    await alice.sendText(groupId, 'lost');
+  }
+  await groups.removeMembers(groupId, [carol.userId]);
+  await waitForMembers(carol, groupId, [alice, bob]);
+  await restoreBackup(dumpPath);
+  carol.setOnline(true);
+  await carol.waitUntil(({ socket }) => socket.isConnected());
+
+  await reconnectDevices(groupId, [alice, bob]);
+  await groups.addMembers(groupId, [carol.userId]);
+  await waitForMembers(carol, groupId, [alice, bob, carol]);
+  await expectWorkingConversation(groupId, [alice, bob, carol]);
+});
+
 test('a former member does not upload a group that retention has deleted', async () => {
   const [alice, bob] = await createDevices('Alice', 'Bob');
   const groupId = await createGroup(alice, 'Ward 7', [bob]);

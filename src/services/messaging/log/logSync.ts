@@ -299,8 +299,13 @@ export function createLogSync(
     const events = pushedEvents.get(event.conversationId) ?? [];
     pushedEvents.set(event.conversationId, events);
     events.push(event);
-    // Only the `ready` frame shows whether a restore has given the cursor's sequence to another event.
-    if (!socket.isConnected()) {
+    // Only the `ready` frame shows whether a restore has given the cursor's sequence to another event. It omits a
+    // former member's conversation if the restore has lost that membership.
+    if (
+      !socket.isConnected() ||
+      (!conversations.isMember(event.conversationId) &&
+        conversations.conversationIds.get().includes(event.conversationId))
+    ) {
       staleConversationIds.add(event.conversationId);
     }
     return waitUntilSynced(event.conversationId);
