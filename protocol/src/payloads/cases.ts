@@ -10,7 +10,6 @@ import { countSchema, createTextSchema, idSchema } from '../primitives';
 import { messageCopySchema } from './messageCopy';
 import { defineConversationAction, defineContent } from './payloadKind';
 import { createPhotoListSchemas } from './photos';
-import { pollStateSchema } from './polls';
 import { messageTextSchema } from './text';
 
 const caseFieldSchema = createTextSchema(0, MAX_CASE_FIELD_LENGTH, {
@@ -43,7 +42,8 @@ const restatementSchema = z.object({
   isStatusCurrent: z.boolean(),
   areDetailsCurrent: z.boolean(),
   conclusion: messageCopySchema.nullable(),
-  polls: z.array(pollStateSchema).readonly(),
+  /** The kind of each entry defines its other fields. */
+  entryStates: z.array(z.looseObject({ messageId: idSchema })).readonly(),
 });
 
 export const caseKinds = [

@@ -3,18 +3,21 @@ import { MAX_PHOTO_COUNT, MAX_PHOTO_EDGE } from '../limits';
 import {
   countSchema,
   createBase64Schema,
+  createTextSchema,
   idSchema,
   timestampSchema,
 } from '../primitives';
 import { attachmentSchema } from './attachments';
 import { caseDetailsSchema } from './cases';
 import { defineConversationAction } from './payloadKind';
-import { MAX_POLL_OPTION_COUNT, pollSchema } from './polls';
 import { messageTextSchema } from './text';
 
 /** The index of this many entries takes up to 32 kB of a `shared_state`. */
 export const MAX_LIBRARY_ENTRY_COUNT = 180;
 export const MAX_TEACHING_POLL_COUNT = 10;
+const MAX_QUESTION_LENGTH = 300;
+const MAX_OPTION_LENGTH = 120;
+const MAX_OPTION_COUNT = 10;
 
 const photoEdgeSchema = z.int().min(1).max(MAX_PHOTO_EDGE);
 
@@ -25,16 +28,16 @@ export const teachingCaseSchema = z.object({
   polls: z
     .array(
       z.object({
-        question: pollSchema.shape.question,
+        question: createTextSchema(1, MAX_QUESTION_LENGTH),
         voterCount: countSchema,
         options: z
           .array(
             z.object({
-              text: pollSchema.shape.options.unwrap().element,
+              text: createTextSchema(1, MAX_OPTION_LENGTH),
               voteCount: countSchema,
             }),
           )
-          .max(MAX_POLL_OPTION_COUNT),
+          .max(MAX_OPTION_COUNT),
       }),
     )
     .max(MAX_TEACHING_POLL_COUNT),

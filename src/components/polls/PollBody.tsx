@@ -84,7 +84,7 @@ export function PollBody({ message, accessibilityProps }: BodyProps<'poll'>) {
         <AppText variant="caption" tone="secondary">
           {isVoteQueued
             ? t('polls.voteQueued')
-            : t('polls.voterCount', { count: voterCount })}
+            : t('common.voterCount', { count: voterCount })}
         </AppText>
         {canWrite && composer.canApplyAction(message, 'close_poll') && (
           <Button

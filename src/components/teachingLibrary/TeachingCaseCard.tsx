@@ -77,7 +77,7 @@ function PollTotals({
         </View>
       ))}
       <AppText variant="caption" tone="secondary">
-        {t('polls.voterCount', { count: voterCount })}
+        {t('common.voterCount', { count: voterCount })}
       </AppText>
     </Card>
   );

@@ -25,4 +25,7 @@ export const common = {
   tooLong: 'Too long. Use up to {{limit, number}} characters.',
   tabWithBadge_one: '{{title}}, {{count}} new',
   tabWithBadge_other: '{{title}}, {{count}} new',
+  voterCount_zero: 'No votes',
+  voterCount_one: '{{count}} person voted',
+  voterCount_other: '{{count}} people voted',
 } as const;

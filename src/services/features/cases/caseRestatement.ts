@@ -3,7 +3,6 @@ import isEqual from 'fast-deep-equal';
 import { storeCorrection } from '../../messaging/inbox/storeCorrection';
 import type { PayloadOrigin } from '../../messaging/model/types';
 import type { EnvelopeRule } from '../../messaging/payloads/payloadDefinition';
-import { applyPollState } from '../polls/pollStates';
 import {
   adoptMessageCopy,
   type MessageCopyServices,
@@ -53,22 +52,20 @@ function restateDetails(
   }
 }
 
-function restatePolls(
-  { gaps, timelines }: RestatementServices,
+function restateEntries(
+  { gaps, payloads, timelines }: RestatementServices,
   { position }: PayloadOrigin,
   { conversationId, caseId }: CaseRef,
-  { polls }: Restatement,
+  { entryStates }: Restatement,
 ): void {
-  for (const state of polls) {
-    const poll = timelines.findMessage(conversationId, state.messageId);
-    if (
-      poll?.content.kind === 'poll' &&
-      poll.caseId === caseId &&
-      gaps.isEntryOutOfDate(poll)
-    ) {
-      timelines.replaceMessage(
-        gaps.restateEntry(applyPollState(poll, state), position),
-      );
+  for (const state of entryStates) {
+    const entry = timelines.findMessage(conversationId, state.messageId);
+    const restatedEntry =
+      entry?.caseId === caseId &&
+      gaps.isEntryOutOfDate(entry) &&
+      payloads.findStateSharing(entry.content)?.applyState(entry, state);
+    if (restatedEntry) {
+      timelines.replaceMessage(gaps.restateEntry(restatedEntry, position));
     }
   }
 }
@@ -157,7 +154,7 @@ function restateCase(
       const isResolved = !!sharedCase?.isResolved;
       restateStatus(services, origin, record, isResolved, restatement);
     }
-    restatePolls(services, origin, record, restatement);
+    restateEntries(services, origin, record, restatement);
   }
 }
 

@@ -3,8 +3,7 @@ import {
   MAX_CIPHERTEXT_BYTES,
   type PayloadOf,
 } from '@wardline/protocol';
-import type { PollState } from '@wardline/protocol/payloads/polls';
-import { getPollState } from '../polls/pollStates';
+import type { EntryState } from '../../messaging/payloads/stateSharing';
 import { createMessageCopy } from '../sharedState/messageCopies';
 import type { CaseServices } from './caseServices';
 import type { CaseRef } from './caseStore';
@@ -18,12 +17,12 @@ export type SharedCaseServices = Pick<
 >;
 
 /** Newest first, as many as fit in `maxByteCount`. */
-function listCurrentPolls(
-  { gaps, timelines }: SharedCaseServices,
+function listCurrentStates(
+  { gaps, payloads, timelines }: SharedCaseServices,
   ref: CaseRef,
   maxByteCount: number,
-): PollState[] {
-  const polls: PollState[] = [];
+): EntryState[] {
+  const states: EntryState[] = [];
   let byteCount = 0;
   for (const { entry } of timelines.iterateEntries(
     ref,
@@ -31,20 +30,18 @@ function listCurrentPolls(
     -1,
     { isCached: false },
   )) {
-    if (
+    const state =
       entry.type === 'message' &&
-      entry.content.kind === 'poll' &&
-      !gaps.isEntryOutOfDate(entry)
-    ) {
-      const poll = getPollState(entry);
-      byteCount += JSON.stringify(poll).length + 1;
+      payloads.findStateSharing(entry.content)?.getState(entry);
+    if (state && !gaps.isEntryOutOfDate(entry)) {
+      byteCount += JSON.stringify(state).length + 1;
       if (byteCount > maxByteCount) {
         break;
       }
-      polls.push(poll);
+      states.push(state);
     }
   }
-  return polls;
+  return states;
 }
 
 /** Gives a shared `case` payload the case's state at send time. It restates nothing that is out of date on this device. */
@@ -86,7 +83,7 @@ export function completeSharedCase(
         conclusion && isStatusCurrent && !gaps.isEntryOutOfDate(conclusion)
           ? createMessageCopy(services, conclusion)
           : null,
-      polls: listCurrentPolls(
+      entryStates: listCurrentStates(
         services,
         record,
         MAX_CIPHERTEXT_BYTES -

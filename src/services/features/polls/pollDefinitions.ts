@@ -1,5 +1,5 @@
 import type { Profession } from '@wardline/protocol';
-import type { Poll } from '@wardline/protocol/payloads/polls';
+import { type Poll, pollStateSchema } from '@wardline/protocol/payloads/polls';
 import { getSenderCounter } from '../../messaging/conversations/forkStore';
 import type { ByUserId, MessageEntry } from '../../messaging/model/types';
 import {
@@ -12,6 +12,7 @@ import {
 } from '../../messaging/payloads/alertHints';
 import type { DefinitionsOf } from '../../messaging/payloads/payloadDefinition';
 import { type OptionTally, tallyPoll } from './polls';
+import { applyPollState, getPollState } from './pollStates';
 
 declare module '../../messaging/model/types' {
   interface ContentTypes {
@@ -67,6 +68,17 @@ export const pollDefinitions: DefinitionsOf<'poll' | 'vote' | 'close_poll'> = {
     correctableField: null,
     retention: 'independent',
     restatedBy: 'whole_state',
+    stateSharing: {
+      getState: getPollState,
+      applyState(message, state) {
+        const { data } = pollStateSchema.safeParse(state);
+        return data ? applyPollState(message, data) : null;
+      },
+      getTotals: ({ content, votes }) =>
+        content.kind === 'poll'
+          ? { question: content.question, ...tallyPoll(content, votes) }
+          : null,
+    },
     getAlertHint: getEnvelopeAlertHint,
     getForwardContent: null,
     // Votes belong to a message id, so the copy starts without any.

@@ -5,7 +5,6 @@ import { prepareSecondOpinion } from '../cases/caseSharing';
 import type { CaseRef } from '../cases/caseStore';
 import { getCaseView } from '../cases/caseView';
 import { scanEntries, type SummaryDependencies } from '../cases/summaryBase';
-import { tallyPoll } from '../polls/polls';
 
 type PreparationServices = Parameters<typeof prepareSecondOpinion>[0] &
   SummaryDependencies &
@@ -41,7 +40,7 @@ export async function prepareTeachingCase(
   if (!copy) {
     return null;
   }
-  const { gaps } = services;
+  const { gaps, payloads } = services;
   const polls: TeachingCase['polls'] = [];
   let isOutOfDate = copy.isOutOfDate || gaps.isStateOutOfDate(ref);
   await services.scheduler.runInTimeSlices(
@@ -50,12 +49,12 @@ export async function prepareTeachingCase(
       ref,
       [0, services.timelines.getLength(ref)],
       entry => {
-        if (entry.type === 'message' && entry.content.kind === 'poll') {
+        const totals =
+          entry.type === 'message' &&
+          payloads.findStateSharing(entry.content)?.getTotals(entry);
+        if (totals) {
           isOutOfDate ||= gaps.isEntryOutOfDate(entry);
-          polls.push({
-            question: entry.content.question,
-            ...tallyPoll(entry.content, entry.votes),
-          });
+          polls.push(totals);
         }
       },
     ),

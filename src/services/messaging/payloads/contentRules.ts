@@ -29,6 +29,7 @@ import type {
   MediaType,
   PayloadDefinitions,
 } from './payloadDefinition';
+import type { StateSharing } from './stateSharing';
 
 /** A `ContentDefinition` for a caller that has a value of the same kind, which TypeScript cannot express. */
 interface AnyContentDefinition<Services> {
@@ -48,6 +49,7 @@ interface AnyContentDefinition<Services> {
     ((content: never) => ContentWithoutAttachments) | null;
   readonly retention: 'independent' | 'thread_context';
   readonly restatedBy: 'text' | 'whole_state';
+  readonly stateSharing?: StateSharing;
   getResendContent(
     services: Services,
     message: MessageEntry,
@@ -174,6 +176,9 @@ export function createContentRules<Services>(
 
     isRestatedByText: (content: MessageContent) =>
       findDefinition(content)?.restatedBy === 'text',
+
+    findStateSharing: (content: MessageContent) =>
+      findDefinition(content)?.stateSharing,
 
     isInUse: (message: MessageEntry) =>
       !!findDefinition(message.content)?.isInUse?.(getServices(), message),

@@ -24,6 +24,7 @@ import type {
   Revision,
   SummaryTypes,
 } from '../model/types';
+import type { StateSharing } from './stateSharing';
 
 export type ContentKind = ContentPayload['kind'];
 
@@ -107,6 +108,8 @@ interface ContentDefinition<Kind extends ContentKind, Services = unknown> {
    * `whole_state`: only its feature's call of `gaps.restateEntry`, because actions other than `edit` change it.
    */
   readonly restatedBy: 'text' | 'whole_state';
+  /** Lets another feature carry the state that actions have given an entry, without knowing its kind. */
+  readonly stateSharing?: StateSharing;
   /** Sent in the clear. It decides whom the server wakes and pages. */
   getAlertHint(draft: DraftOf<Kind>): AlertHint;
   /** The copy to send when `message` cannot be delivered. Null when it must not be sent again. */
