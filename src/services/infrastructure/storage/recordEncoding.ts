@@ -69,14 +69,26 @@ export function encodeSnapshot(
   };
 }
 
-/** Adds a patch until the patches are as long as the snapshot, so the bytes written are linear in those changed. */
+const isHalvedArray = (previous: unknown, next: unknown) =>
+  Array.isArray(previous) &&
+  Array.isArray(next) &&
+  next.length <= previous.length / 2;
+
+/**
+ * Adds a patch until the patches are as long as the snapshot, so the bytes written are linear in those changed.
+ * An array that loses half of its elements at once is written whole, which frees their bytes.
+ */
 export function encodeIncrement(
   address: RecordAddress,
   value: unknown,
   previous: StoredRecord,
 ): EncodedRecord {
   const { snapshotLength, patchCount } = previous;
-  if (value !== undefined && snapshotLength >= MIN_PATCHED_SNAPSHOT_LENGTH) {
+  if (
+    value !== undefined &&
+    snapshotLength >= MIN_PATCHED_SNAPSHOT_LENGTH &&
+    !isHalvedArray(previous.value, value)
+  ) {
     const json = JSON.stringify(createPatch(previous.value, value));
     const patchLength = previous.patchLength + address.key.length + json.length;
     if (patchLength < snapshotLength) {

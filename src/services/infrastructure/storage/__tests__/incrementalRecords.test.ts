@@ -87,6 +87,18 @@ test('a deletion leaves the removed part in no snapshot or patch', () => {
   expect(stores.readJson({ storeId, key: 'value:a' })).not.toContain('Okafor');
 });
 
+test('an emptied array keeps none of its earlier bytes', () => {
+  const { platform, table } = openTestStore([definition]);
+  table.set('a', ['x'.repeat(2000)]);
+  table.set('a', []);
+  expect(
+    createEncryptedStores(platform, DB_KEY).readJson({
+      storeId: getStoreId('content', 'a'),
+      key: 'value:a',
+    }),
+  ).toBe('[]');
+});
+
 test('a store that loses its writes from any point on has a value that was once written', () => {
   const address = { storeId: 'content-0', key: 'value:a' };
   const jsonByKey = new Map();
