@@ -4,8 +4,8 @@ module.exports = {
     directory => `<rootDir>/${directory}`,
   ),
   testMatch: ['**/*.test.ts'],
-  // `npm run test:proxy` runs these, which need nginx.
-  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/proxy/'],
+  // `npm run test:cluster` runs these, which need nginx, nats-server and SeaweedFS.
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/cluster/'],
   modulePathIgnorePatterns: ['<rootDir>/server/dist'],
   transform: {
     '\\.tsx?$': [

@@ -1,12 +1,11 @@
-import { execFile, spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:net';
-import { tmpdir, userInfo } from 'node:os';
+import { execFile } from 'node:child_process';
+import { readFile, writeFile } from 'node:fs/promises';
+import { userInfo } from 'node:os';
 import { join } from 'node:path';
 import { setDefaultCACertificates } from 'node:tls';
 import { promisify } from 'node:util';
-import { waitUntil } from '../support/waitUntil';
+import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
+import { findFreePort, startExternalService } from '../support/externalService';
 
 const CONFIGURATION_PATH = join(__dirname, '../../server/nginx.conf');
 const CERTIFICATE_ARGUMENTS =
@@ -19,14 +18,6 @@ const TEMPORARY_PATH_MODULES = [
   'uwsgi',
   'scgi',
 ];
-
-async function findFreePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
 
 /** The shipped file with only its user, addresses and paths replaced. */
 async function renderConfiguration(directory, port, upstreamUrls) {
@@ -56,10 +47,7 @@ export async function startNginx(
   resources: AsyncDisposableStack,
   upstreamUrls: readonly string[],
 ) {
-  const directory = resources.adopt(
-    await mkdtemp(join(tmpdir(), 'wardline-nginx-')),
-    path => rm(path, { recursive: true, force: true }),
-  );
+  const directory = await createTemporaryDirectory(resources, 'nginx');
   const readText = fileName => readFile(join(directory, fileName), 'utf8');
   await promisify(execFile)('openssl', CERTIFICATE_ARGUMENTS.split(' '), {
     cwd: directory,
@@ -72,25 +60,21 @@ export async function startNginx(
     configurationPath,
     await renderConfiguration(directory, port, upstreamUrls),
   );
-  const child = spawn(
-    'nginx',
-    ['-c', configurationPath, '-e', 'stderr', '-g', 'daemon off;'],
-    { env: { PATH: `${process.env.PATH}:/usr/sbin` }, stdio: 'inherit' },
-  );
-  await once(child, 'spawn');
-  const exit = once(child, 'exit');
-  resources.defer(async () => {
-    child.kill();
-    await exit;
-  });
-
   const url = `https://127.0.0.1:${port}`;
-  await waitUntil(() => {
-    expect(child.exitCode).toBeNull();
-    return fetch(`${url}/ready`).then(
-      response => response.ok,
-      () => false,
-    );
+  await startExternalService(resources, {
+    command: 'nginx',
+    commandArguments: [
+      '-c',
+      configurationPath,
+      '-e',
+      'stderr',
+      '-g',
+      'daemon off;',
+    ],
+    packageName: 'nginx (Debian)',
+    // SIGKILL would leave its workers running.
+    killSignal: 'SIGTERM',
+    isReady: async () => (await fetch(`${url}/ready`)).ok,
   });
   return {
     url,
