@@ -25,6 +25,8 @@ import {
 import { createFaultyNetwork, type FaultyNetwork } from './faultyNetwork';
 
 const MAX_RESTART_DELAY_MS = 5000;
+/** The app formats every displayed notification after each change, which would otherwise dominate a run's cost. */
+const NOTIFICATION_COUNT_PER_DISMISSAL = 6;
 
 function copyDisk(disk: MemoryDisk): MemoryDisk {
   const copy = createMemoryDisk();
@@ -191,13 +193,6 @@ export class SimulatedDevice {
     this.hasUnrecordedBanners = false;
   }
 
-  dismissNotifications(): void {
-    this.systemNotifications.updateState({
-      notifications: [],
-      playedSounds: [],
-    });
-  }
-
   stopApp(): void {
     this.writeCountBeforeCrash = Infinity;
     this.cancelRestart();
@@ -223,7 +218,14 @@ export class SimulatedDevice {
         }),
         sentTimes: notification.messages.map(({ sentAt }) => sentAt),
       };
-      this.records.notifications.push(record);
+      const postCount = this.records.notifications.push(record);
+      if (postCount % NOTIFICATION_COUNT_PER_DISMISSAL === 0) {
+        this.systemNotifications.updateState({
+          notifications: [],
+          playedSounds: [],
+          reminder: null,
+        });
+      }
       this.environment.trace.recordEvent(this.name, 'notification', record);
       await this.systemNotifications.postNotification(notification);
     }

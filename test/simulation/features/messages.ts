@@ -156,7 +156,6 @@ const readTimeline = defineUserOperation(
       Math.max(0, length - VISIBLE_ENTRY_COUNT),
       length,
     );
-    device.dismissNotifications();
     items.forEach(({ key }) => device.records.seenMessageIds.add(key));
     device.runInForeground(() =>
       receipts.markDisplayed(
