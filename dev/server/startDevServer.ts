@@ -30,11 +30,12 @@ const DEV_SHUTDOWN_GRACE_PERIOD_MS = 1000;
 
 export interface DevServerOptions extends Pick<
   ServerOptions,
-  'registerExtraRoutes'
+  'registerExtraRoutes' | 'wrapSignalBus'
 > {
   /** Defaults to a free port. */
   readonly port?: number;
   readonly databaseUrl: string;
+  readonly natsUrl?: string;
   readonly mediaDirectory?: string;
   readonly trustedProxies?: readonly string[];
   readonly policy?: Partial<Policy>;
@@ -77,6 +78,7 @@ export async function startDevServer(
   const server = await startServer({
     config: {
       databaseUrl: options.databaseUrl,
+      natsUrl: options.natsUrl,
       host: '127.0.0.1',
       port: options.port ?? 0,
       serverSecret: DEV_SERVER_SECRET,
@@ -96,6 +98,7 @@ export async function startDevServer(
     pageGateway: options.pageGateway ?? pageGateway,
     clock,
     logger,
+    wrapSignalBus: options.wrapSignalBus,
     registerExtraRoutes(app, context) {
       allowLoopbackOrigins(app);
       registerDevRoutes(app, context, codeDelivery, pageGateway);

@@ -17,6 +17,7 @@ import * as communities from './0015_communities';
 import * as teachingLibrary from './0016_teaching_library';
 import * as expiredMessageIds from './0017_expired_message_ids';
 import * as deviceCheckDeadlines from './0018_device_check_deadlines';
+import * as signals from './0019_signals';
 
 /** Imported statically, so that the production bundle contains them. They run in the order of their names. */
 export const migrations: Record<string, Migration> = {
@@ -38,4 +39,5 @@ export const migrations: Record<string, Migration> = {
   '0016_teaching_library': teachingLibrary,
   '0017_expired_message_ids': expiredMessageIds,
   '0018_device_check_deadlines': deviceCheckDeadlines,
+  '0019_signals': signals,
 };

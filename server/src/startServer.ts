@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 import { registerAccountRoutes } from './accounts/accountRoutes';
 import { registerAuthRoutes } from './auth/authRoutes';
+import type { SignalBus } from './cluster/signalBus';
 import type { CodeDelivery } from './codeDelivery/codeDelivery';
 import { registerCommunityRoutes } from './communities/communityRoutes';
 import type { ServerConfig } from './config/serverConfig';
@@ -43,6 +44,8 @@ export interface ServerOptions {
   readonly pageGateway: PageGateway;
   readonly clock: ServerClock;
   readonly logger: Logger;
+  /** Lets an entry point observe or interrupt the publication of signals. */
+  readonly wrapSignalBus?: (bus: SignalBus) => SignalBus;
   readonly registerExtraRoutes?: (
     app: FastifyInstance,
     context: AccountContext,
@@ -87,7 +90,11 @@ export async function startServer(
     resources.defer(() => closeApp(app, config.limits.shutdownGracePeriodMs));
 
     // Closed first, because open sockets would keep the HTTP server from closing.
-    const relay = await createRelay(baseContext, rosterCache);
+    const relay = await createRelay(
+      baseContext,
+      rosterCache,
+      options.wrapSignalBus,
+    );
     resources.defer(() => relay.close());
 
     const context = { ...baseContext, relay };
@@ -115,7 +122,7 @@ export async function startServer(
     const metricsServer = resources.use(
       metricsPort === null
         ? null
-        : await startMetricsServer(app, context, relay.counters, metricsPort),
+        : await startMetricsServer(app, context, relay, metricsPort),
     );
     const url = await listenOnPort(app, { host, port }, 'PORT');
     logger.info({ url, metricsUrl: metricsServer?.url }, 'server started');

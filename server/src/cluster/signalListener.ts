@@ -1,29 +1,21 @@
 import { SECOND_MS } from '@wardline/protocol';
 import { Client } from 'pg';
 import type { ServerContext } from '../context/serverContext';
-import { SIGNAL_CHANNEL, type Signal } from './signals';
+import type { SignalBusOptions } from './signalBus';
+import { SIGNAL_CHANNEL } from './signals';
 
 const HEARTBEAT_INTERVAL_MS = 15 * SECOND_MS;
 const RECONNECT_DELAY_MS = 250;
-
-interface SignalListenerOptions {
-  /** The connection's `application_name`, by which other processes see that this one is alive. */
-  readonly processName: string;
-  onSignal(signal: Signal): void;
-  /** Signals may have been missed since `lastHealthyTimeMs`, a `performance.now()` value. */
-  onReconnect(lastHealthyTimeMs: number): void;
-}
 
 /** Keeps one LISTEN connection open. */
 export class SignalListener {
   isListening = false;
   private client: Client | null = null;
   private timer: NodeJS.Timeout | number | undefined;
-  private lastHealthyTimeMs = 0;
 
   constructor(
     private readonly context: Pick<ServerContext, 'config' | 'logger' | 'pool'>,
-    private readonly options: SignalListenerOptions,
+    private readonly options: SignalBusOptions,
   ) {}
 
   /** Rejects when the first connection fails. Later failures reconnect. */
@@ -54,7 +46,10 @@ export class SignalListener {
     client.on('error', error => this.replaceClient(client, error));
     client.on('notification', ({ payload = '' }) => {
       try {
-        this.options.onSignal(JSON.parse(payload));
+        // Matches the `writerId` without parsing the items.
+        if (!payload.includes(this.options.processName)) {
+          this.options.onSignal(JSON.parse(payload));
+        }
       } catch (error) {
         logger.error({ err: error }, 'signal dropped');
       }
@@ -70,11 +65,9 @@ export class SignalListener {
 
   /** LISTEN is idempotent, so repeating it detects a connection that failed silently. */
   private async sendHeartbeat(client: Client): Promise<void> {
-    const startTimeMs = performance.now();
     await client.query(`listen ${SIGNAL_CHANNEL}`);
     if (client === this.client) {
       this.isListening = true;
-      this.lastHealthyTimeMs = startTimeMs;
       this.timer = setTimeout(
         () =>
           this.sendHeartbeat(client).catch(error =>
@@ -92,10 +85,9 @@ export class SignalListener {
     this.context.logger.warn({ err: error }, 'signal connection lost');
     void this.close();
     this.timer = setTimeout(() => {
-      const { lastHealthyTimeMs } = this;
       const client = this.createClient();
       this.listenOn(client).then(
-        () => this.options.onReconnect(lastHealthyTimeMs),
+        () => this.options.onReconnect(),
         connectError => this.replaceClient(client, connectError),
       );
     }, RECONNECT_DELAY_MS);

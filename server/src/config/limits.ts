@@ -82,6 +82,10 @@ export const DEFAULT_LIMITS = {
   maxSocketsPerAccount: 8,
   maxUnauthenticatedSockets: 20_000,
   cachedConversationCount: 10_000,
+  /** A lost signal is applied by the second check after its commit. */
+  signalCheckIntervalMs: 1.5 * SECOND_MS,
+  /** A process that could not check for this long closes its sockets, so that their devices sync. */
+  maxSignalCheckGapMs: 90 * SECOND_MS,
 };
 
 export type Limits = Readonly<typeof DEFAULT_LIMITS>;

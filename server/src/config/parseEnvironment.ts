@@ -3,6 +3,7 @@ import { getCountries } from 'libphonenumber-js';
 import { Client } from 'pg';
 import { z } from 'zod';
 import { DEFAULT_LIMITS } from './limits';
+import { parseNatsUrl } from './parseNatsUrl';
 import {
   httpsUrlSchema,
   policyVariablesSchema,
@@ -87,6 +88,13 @@ const environmentSchema = z.object({
     .int()
     .min(MIN_POOL_SIZE)
     .default(DEFAULT_LIMITS.databasePoolSize),
+  NATS_URL: z
+    .string()
+    .refine(
+      parseNatsUrl,
+      'expected comma-separated nats:// or tls:// URLs with one scheme and the same percent-encoded credentials',
+    )
+    .optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(8080),
   SERVER_SECRET: z
@@ -183,6 +191,7 @@ export function parseEnvironment(
   return {
     config: {
       databaseUrl: data.DATABASE_URL,
+      natsUrl: data.NATS_URL,
       host: data.HOST,
       port: data.PORT,
       serverSecret: data.SERVER_SECRET,

@@ -18,6 +18,8 @@ export interface GatewayConfig {
 
 export interface ServerConfig {
   readonly databaseUrl: string;
+  /** Without it, processes signal each other through PostgreSQL alone. */
+  readonly natsUrl?: string;
   readonly host: string;
   readonly port: number;
   readonly serverSecret: string;

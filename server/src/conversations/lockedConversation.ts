@@ -11,11 +11,12 @@ import {
 } from '@wardline/protocol';
 import { sql } from 'kysely';
 import { recordAuditEvent } from '../audit/recordAuditEvent';
-import { sendSignal } from '../cluster/signals';
+import { MAX_ITEM_SUBJECT_COUNT, sendSignal } from '../cluster/signals';
 import type { ServerContext } from '../context/serverContext';
 import type { DatabaseTransaction } from '../database/types';
 import { getDate } from '../runtime/clock';
 import { getAffectedUserIds } from './controlActions';
+import { listConversationSubjects } from './listConversationSubjects';
 import {
   type Device,
   isWithheld,
@@ -190,6 +191,17 @@ export class LockedConversation {
     await this.saveMemberships();
   }
 
+  /** Adds the users whose status changed, because a process subscribes only to the groups of active members. */
+  private listSubjects(chain: ChainState): string[] | undefined {
+    const subjects = listConversationSubjects(chain);
+    for (const [userId, { status }] of this.memberships) {
+      if (status !== this.storedMemberships.get(userId)?.status) {
+        subjects.push(userId);
+      }
+    }
+    return subjects.length <= MAX_ITEM_SUBJECT_COUNT ? subjects : undefined;
+  }
+
   private async saveEvents(uploaderId?: string): Promise<void> {
     const { transaction, conversationId, chain, appendedEvents } = this;
     const [firstEvent] = appendedEvents;
@@ -234,16 +246,17 @@ export class LockedConversation {
         conversationId,
         headHash: chain.headHash,
         range: [firstEvent.sequence, lastEvent.sequence],
+        subjects: this.listSubjects(chain),
       },
     ]);
   }
 
   private async saveMemberships(): Promise<void> {
-    const { transaction, conversationId, storedMemberships } = this;
+    const { transaction, conversationId, chain, storedMemberships } = this;
     const changedMemberships = [...this.memberships.values()].filter(
       membership => membership !== storedMemberships.get(membership.user_id),
     );
-    if (changedMemberships.length === 0) {
+    if (!chain || changedMemberships.length === 0) {
       return;
     }
     await transaction
@@ -266,6 +279,9 @@ export class LockedConversation {
         })),
       )
       .execute();
+    if (this.appendedEvents.length === 0) {
+      await sendSignal(transaction, 'roster_changed', [{ conversationId }]);
+    }
     await sendSignal(
       transaction,
       'receipts_changed',
@@ -278,6 +294,8 @@ export class LockedConversation {
           conversationId,
           userId,
           ...change,
+          headHash: chain.headHash,
+          subjects: listConversationSubjects(chain),
         }));
       }),
     );

@@ -2,6 +2,7 @@ import type { ChainState, SequenceRange } from '@wardline/protocol';
 import { sql } from 'kysely';
 import QuickLRU from 'quick-lru';
 import type { ServerContext } from '../context/serverContext';
+import { listConversationSubjects } from './listConversationSubjects';
 import type { Device } from './memberships';
 
 interface Reader extends Device {
@@ -13,11 +14,15 @@ export interface Roster {
   readonly chain: ChainState;
   /** Current and former members' devices, by user id. */
   readonly readers: ReadonlyMap<string, Reader>;
+  /** Address the signals of its messages. */
+  readonly subjects: readonly string[];
 }
 
 /** An entry can be stale. A caller that authorises with it compares `chain.headHash` with the database's. */
 export class RosterCache {
   private readonly rosters: QuickLRU<string, Roster>;
+  /** A roster that was read before an access change must not be cached after it. */
+  private accessChangeCount = 0;
 
   constructor(
     private readonly context: Pick<ServerContext, 'config' | 'database'>,
@@ -33,8 +38,25 @@ export class RosterCache {
     }
   }
 
+  /** For a change of access without a new chain head. */
+  evictRoster(conversationId: string): void {
+    this.accessChangeCount++;
+    this.rosters.delete(conversationId);
+  }
+
   evictAll(): void {
+    this.accessChangeCount++;
     this.rosters.clear();
+  }
+
+  /** Each roster is at least as new as its `headHash`, because a process is not signalled every change of a roster. */
+  loadCurrentRosters(
+    heads: readonly { conversationId: string; headHash?: string }[],
+  ): Promise<ReadonlyMap<string, Roster>> {
+    for (const { conversationId, headHash = null } of heads) {
+      this.evictUnlessCurrent(conversationId, headHash);
+    }
+    return this.loadRosters(heads.map(head => head.conversationId));
   }
 
   /** The result omits conversations that do not exist. */
@@ -52,6 +74,7 @@ export class RosterCache {
       }
     }
     if (missingIds.length > 0) {
+      const { accessChangeCount } = this;
       const { rows } = await sql<{
         state: ChainState;
         readers: (Reader & { isPending: boolean })[] | null;
@@ -69,6 +92,7 @@ export class RosterCache {
       for (const { state: chain, readers } of rows) {
         const roster = {
           chain,
+          subjects: listConversationSubjects(chain),
           readers: new Map(
             readers
               ?.filter(reader => !reader.isPending)
@@ -76,7 +100,10 @@ export class RosterCache {
           ),
         };
         // A pending admission is claimed without a new chain head, which a cached roster would not notice.
-        if (!readers?.some(reader => reader.isPending)) {
+        if (
+          accessChangeCount === this.accessChangeCount &&
+          !readers?.some(reader => reader.isPending)
+        ) {
           this.rosters.set(chain.conversationId, roster);
         }
         result.set(chain.conversationId, roster);

@@ -20,6 +20,16 @@ export function registerProbeRoutes(
     await assertVolumeWritable(context);
     return { status: 'ok' };
   });
+  // Separate from `/ready`, because a process without NATS signals through PostgreSQL.
+  app.get('/health/signals', async () => {
+    if (!relay.isSignalBusConnected()) {
+      throw new ProtocolError(
+        'unavailable',
+        'process has no LISTEN connection or cannot reach NATS_URL',
+      );
+    }
+    return { status: 'ok' };
+  });
   app.get('/ready', async () => {
     if (!(await relay.isReady())) {
       throw new ProtocolError(

@@ -9,7 +9,7 @@ import {
 } from 'prom-client';
 import type { ServerContext } from '../context/serverContext';
 import { listenOnPort } from '../http/listenOnPort';
-import type { RelayCounters } from '../socket/relayCounters';
+import type { Relay } from '../relay/createRelay';
 
 const RELAY_TOTALS = [
   ['receivedFrameCount', 'received_frames', 'Socket frames received'],
@@ -20,13 +20,20 @@ const RELAY_TOTALS = [
   ['receiptBatchCount', 'receipt_batches', 'Commits of receipts'],
   ['slowReaderCount', 'slow_readers', 'Sockets closed for a full buffer'],
   ['deadConnectionCount', 'dead_sockets', 'Sockets that missed a heartbeat'],
+  ['queryCount', 'database_queries', 'Queries completed'],
+  ['signalItemCount', 'signal_items', 'Signalled changes applied'],
+  [
+    'recoveredSignalCount',
+    'recovered_signals',
+    'Signals read from the database because they did not arrive',
+  ],
   ['signalReconnectCount', 'signal_reconnects', 'LISTEN reconnections'],
 ] as const;
 
 function createRegistry(
   app: FastifyInstance,
   { pool }: Pick<ServerContext, 'pool'>,
-  counters: Readonly<RelayCounters>,
+  { counters, isSignalBusConnected }: Relay,
 ): Registry {
   const registry = new Registry();
   const describeMetric = (name: string, help: string) => ({
@@ -63,6 +70,11 @@ function createRegistry(
     'database_waiting_queries',
     'Queries waiting for a pooled connection',
     () => pool.waitingCount,
+  );
+  addGauge(
+    'signal_bus_connected',
+    '1 while LISTEN and any configured NATS are connected',
+    () => Number(isSignalBusConnected()),
   );
   for (const [key, name, help] of RELAY_TOTALS) {
     new Counter({
@@ -102,10 +114,10 @@ function createRegistry(
 export async function startMetricsServer(
   app: FastifyInstance,
   context: Pick<ServerContext, 'config' | 'pool'>,
-  counters: Readonly<RelayCounters>,
+  relay: Relay,
   port: number,
 ): Promise<{ readonly url: string } & AsyncDisposable> {
-  const registry = createRegistry(app, context, counters);
+  const registry = createRegistry(app, context, relay);
   const metricsApp = fastify({ forceCloseConnections: true });
   metricsApp.get('/metrics', (_request, reply) => {
     reply.type(registry.contentType);

@@ -53,8 +53,15 @@ export function createWakeService(
   });
 
   return {
-    handleAppend(append: LogAppend): void {
-      if (pushSender.reachableUserCount > 0) {
+    /** `readers` is by user id. */
+    handleAppend(
+      append: LogAppend,
+      readers: ReadonlyMap<string, unknown>,
+    ): void {
+      if (
+        pushSender.reachableUserCount > 0 &&
+        readers.keys().some(userId => pushSender.canReachUser(userId))
+      ) {
         appendQueue.enqueue(append);
       }
     },
@@ -65,7 +72,7 @@ export function createWakeService(
       }
     },
 
-    /** Call when the user's wake socket has changed, and when signals may have been missed. */
+    /** Call when the user's wake socket has changed. */
     sendMissedWakes(userId: string): void {
       requestTimesMs.delete(userId);
       if (pushSender.canReachUser(userId)) {

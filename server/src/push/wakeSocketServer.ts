@@ -8,6 +8,7 @@ import {
 } from '@wardline/protocol';
 import { type WebSocket, WebSocketServer } from 'ws';
 import { createBatchLoader } from '../cluster/createBatchLoader';
+import type { Subscriptions } from '../cluster/subscriptions';
 import type { ServerContext } from '../context/serverContext';
 import type { RelayCounters } from '../socket/relayCounters';
 import { createPushPayload, type PushSender } from './pushSender';
@@ -51,6 +52,7 @@ export class WakeSocketServer implements PushSender {
       'config' | 'database' | 'logger'
     >,
     private readonly counters: RelayCounters,
+    private readonly subscriptions: Subscriptions,
     private readonly onChange: (userId: string) => void,
   ) {
     this.findSession = createBatchLoader(
@@ -99,6 +101,10 @@ export class WakeSocketServer implements PushSender {
     this.webSocketServer.close();
     clearInterval(this.heartbeatTimer);
     this.helloTimers.keys().forEach(socket => socket.terminate());
+    this.closeConnections();
+  }
+
+  closeConnections(): void {
     this.listUserIds().forEach(userId => this.setConnection(userId, null));
   }
 
@@ -142,10 +148,15 @@ export class WakeSocketServer implements PushSender {
     const connection = { socket, wakeToken: hello.wakeToken, isAlive: true };
     socket.on('pong', () => (connection.isAlive = true));
     socket.on('close', () => {
+      this.subscriptions.removeSocket(userId);
       if (this.connectionsByUserId.get(userId) === connection) {
         this.setConnection(userId, null);
       }
     });
+    await this.subscriptions.addSocket(userId);
+    if (socket.readyState !== socket.OPEN) {
+      return;
+    }
     this.clearHelloTimer(socket);
     sendFrame(socket, { type: 'ready' });
     this.setConnection(userId, connection);

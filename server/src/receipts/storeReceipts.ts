@@ -1,6 +1,11 @@
 import type { ClientFrameOf } from '@wardline/protocol';
 import { sql } from 'kysely';
-import { sendSignal } from '../cluster/signals';
+import type { SignalRouter } from '../cluster/signalRouter';
+import {
+  type ReceiptChange,
+  sendSignal,
+  type SignalHeader,
+} from '../cluster/signals';
 import type { ServerContext } from '../context/serverContext';
 import { lastVisibleSequence } from '../conversations/logQueries';
 import { createNotMemberError } from '../conversations/memberships';
@@ -13,6 +18,14 @@ import {
 import type { Watermarks } from '../database/conversationTables';
 import { getDate } from '../runtime/clock';
 import type { SocketRequest } from '../socket/connection';
+import {
+  type CompleteChange,
+  completeChanges,
+  getMembershipKey,
+} from './receiptQueries';
+
+/** A change for more senders than this is addressed to their group. */
+const MAX_ADDRESSED_SENDER_COUNT = 4;
 
 export type ReceiptRequest = SocketRequest<ClientFrameOf<'ack' | 'read'>>;
 
@@ -20,6 +33,7 @@ interface LockedMembership extends StoredWatermarks {
   readonly conversation_id: string;
   readonly user_id: string;
   readonly identity_public_key: string | null;
+  readonly head_hash: string;
   readonly max_sequence: number;
 }
 
@@ -45,18 +59,32 @@ function applyReceipts(
   });
 }
 
-/** Writes each membership at most once, and returns the receipts that came from a member's device. */
+function addressChange(change: CompleteChange): ReceiptChange {
+  const { senderIds } = change.content;
+  return {
+    ...change,
+    subjects:
+      senderIds.length > MAX_ADDRESSED_SENDER_COUNT
+        ? [change.conversationId]
+        : senderIds,
+  };
+}
+
+/** Writes each membership at most once. `acceptedReceipts` are those that came from a member's device. */
 function commitReceipts(
   { database, clock }: Pick<ServerContext, 'clock' | 'database'>,
   receipts: readonly ReceiptRequest[],
-): Promise<ReadonlySet<ReceiptRequest>> {
-  const receiptsByMembership = Map.groupBy(
-    receipts,
-    receipt => `${receipt.frame.conversationId}:${receipt.device.userId}`,
+  signalHeader: SignalHeader,
+): Promise<{
+  acceptedReceipts: ReadonlySet<ReceiptRequest>;
+  changes: ReceiptChange[];
+}> {
+  const receiptsByMembership = Map.groupBy(receipts, receipt =>
+    getMembershipKey(receipt.frame.conversationId, receipt.device.userId),
   );
   return database.transaction().execute(async transaction => {
     const { rows } = await sql<LockedMembership>`
-      select conversation_id, user_id, identity_public_key, watermarks, frozen_watermarks,
+      select conversation_id, user_id, identity_public_key, watermarks, frozen_watermarks, head_hash,
         ${lastVisibleSequence} as max_sequence
       from unnest(${[...receiptsByMembership.keys()]}::text[]) as membership_key
       join memberships on conversation_id = split_part(membership_key, ':', 1)::uuid
@@ -69,17 +97,20 @@ function commitReceipts(
     const acceptedReceipts = new Set<ReceiptRequest>();
     const updates = rows.flatMap(row => {
       const { conversation_id: conversationId, user_id: userId } = row;
-      const memberReceipts = (
-        receiptsByMembership.get(`${conversationId}:${userId}`) ?? []
-      ).filter(
+      const key = getMembershipKey(conversationId, userId);
+      const memberReceipts = (receiptsByMembership.get(key) ?? []).filter(
         receipt => receipt.device.identityPublicKey === row.identity_public_key,
       );
       memberReceipts.forEach(receipt => acceptedReceipts.add(receipt));
-      const watermarks = applyReceipts(row, memberReceipts);
-      const changes = diffWatermarks(row, { ...row, watermarks });
-      return changes.length > 0
-        ? [{ conversationId, userId, watermarks, changes }]
-        : [];
+      const stored = { ...row, watermarks: applyReceipts(row, memberReceipts) };
+      const changes = diffWatermarks(row, stored).map(({ kind, ranges }) => ({
+        conversationId,
+        userId,
+        kind,
+        ranges,
+        headHash: row.head_hash,
+      }));
+      return changes.length > 0 ? [{ key, stored, changes }] : [];
     });
 
     if (updates.length > 0) {
@@ -91,29 +122,42 @@ function commitReceipts(
             when next.watermarks #> '{delivered,sequence}' > memberships.watermarks #> '{delivered,sequence}'
             then ${getDate(clock)} else acknowledged_at end
         from unnest(
-          ${updates.map(update => update.conversationId)}::uuid[],
-          ${updates.map(update => update.userId)}::uuid[],
-          ${updates.map(update => update.watermarks)}::jsonb[]
+          ${updates.map(update => update.stored.conversation_id)}::uuid[],
+          ${updates.map(update => update.stored.user_id)}::uuid[],
+          ${updates.map(update => update.stored.watermarks)}::jsonb[]
         ) as next (conversation_id, user_id, watermarks)
         where memberships.conversation_id = next.conversation_id and memberships.user_id = next.user_id
       `.execute(transaction);
-      await sendSignal(
-        transaction,
-        'receipts_changed',
-        updates.flatMap(({ conversationId, userId, changes }) =>
-          changes.map(change => ({ conversationId, userId, ...change })),
-        ),
-      );
     }
-    return acceptedReceipts;
+    const changes = (
+      await completeChanges(
+        transaction,
+        updates.flatMap(update => update.changes),
+        new Map(updates.map(update => [update.key, update.stored])),
+      )
+    )
+      .filter(change => change.content.senderIds.length > 0)
+      .map(addressChange);
+    await sendSignal(transaction, 'receipts_changed', changes, signalHeader);
+    return { acceptedReceipts, changes };
   });
 }
 
 export async function storeReceipts(
   context: Pick<ServerContext, 'clock' | 'database'>,
+  signalRouter: SignalRouter,
   receipts: readonly ReceiptRequest[],
 ): Promise<void> {
-  const acceptedReceipts = await commitReceipts(context, receipts);
+  const header = signalRouter.createHeader();
+  const { acceptedReceipts, changes } = await commitReceipts(
+    context,
+    receipts,
+    header,
+  );
+  signalRouter.publishCommit(header, {
+    type: 'receipts_changed',
+    items: changes,
+  });
   for (const receipt of receipts) {
     if (acceptedReceipts.has(receipt)) {
       receipt.finish();

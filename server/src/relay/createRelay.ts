@@ -3,6 +3,8 @@ import { setTimeout } from 'node:timers/promises';
 import { WAKE_SOCKET_PATH } from '@wardline/protocol';
 import type { FastifyInstance } from 'fastify';
 import { BatchQueue } from '../cluster/batchQueue';
+import type { SignalBus } from '../cluster/signalBus';
+import { startSignalRouter } from '../cluster/signalRouter';
 import type { AccountRelay } from '../context/accountContext';
 import type { ServerContext } from '../context/serverContext';
 import type { RosterCache } from '../conversations/rosterCache';
@@ -19,9 +21,10 @@ import {
 import { SocketServer } from '../socket/socketServer';
 import { registerControlRoutes } from './controlRoutes';
 import { createAccountRelay } from './createAccountRelay';
+import { createSignalHandler } from './createSignalHandler';
 import { EventPublisher } from './eventPublisher';
+import { createWriterPool } from './insertMessages';
 import { MessageWriter } from './messageWriter';
-import { startSignalHandling } from './startSignalHandling';
 
 const RECEIPT_COLLECTION_DELAY_MS = 100;
 
@@ -32,6 +35,8 @@ export interface Relay extends AccountRelay {
   attachTo(app: FastifyInstance): void;
   /** False during shutdown, while signals from other processes cannot arrive, and while messages cannot be stored. */
   isReady(): Promise<boolean>;
+  /** False while the LISTEN connection or a configured NATS is unreachable. */
+  isSignalBusConnected(): boolean;
   /** Responds to the sends already received, then closes every socket. */
   close(): Promise<void>;
 }
@@ -39,17 +44,36 @@ export interface Relay extends AccountRelay {
 export async function createRelay(
   context: ServerContext,
   rosterCache: RosterCache,
+  wrapSignalBus?: (bus: SignalBus) => SignalBus,
 ): Promise<Relay> {
   const { logger } = context;
   const processName = `wardline-signals-${randomUUID()}`;
   const counters = createRelayCounters();
-  const registry = new ConnectionRegistry(userId =>
+  const signalRouter = await startSignalRouter(
+    context,
+    processName,
+    wrapSignalBus,
+  );
+  const { subscriptions } = signalRouter;
+  const writerPool = createWriterPool(context);
+  const countQuery = () => counters.queryCount++;
+  for (const pool of [context.pool, writerPool]) {
+    pool.on('acquire', client =>
+      client.off('drain', countQuery).on('drain', countQuery),
+    );
+  }
+  const registry = new ConnectionRegistry(subscriptions, userId =>
     presenceQueue.enqueue(userId),
   );
-  const wakeSockets = new WakeSocketServer(context, counters, userId => {
-    presenceQueue.enqueue(userId);
-    wakeService.sendMissedWakes(userId);
-  });
+  const wakeSockets = new WakeSocketServer(
+    context,
+    counters,
+    subscriptions,
+    userId => {
+      presenceQueue.enqueue(userId);
+      wakeService.sendMissedWakes(userId);
+    },
+  );
   const wakeService = createWakeService(context, wakeSockets);
   const presenceQueue: BatchQueue<string> = createPresenceQueue(
     context,
@@ -57,21 +81,33 @@ export async function createRelay(
     userId =>
       registry.isAnyOnline([userId]) || wakeSockets.canReachUser(userId),
   );
-  const publisher = new EventPublisher(context, rosterCache, registry);
-  const writer = new MessageWriter(context, rosterCache, publisher, events => {
-    counters.messageCount += events.length;
-    counters.messageBatchCount++;
-    counters.maxMessageBatchSize = Math.max(
-      counters.maxMessageBatchSize,
-      events.length,
-    );
-  });
+  const publisher = new EventPublisher(
+    context,
+    rosterCache,
+    registry,
+    wakeService,
+  );
+  const writer = new MessageWriter(
+    context,
+    writerPool,
+    rosterCache,
+    publisher,
+    signalRouter,
+    messageCount => {
+      counters.messageCount += messageCount;
+      counters.messageBatchCount++;
+      counters.maxMessageBatchSize = Math.max(
+        counters.maxMessageBatchSize,
+        messageCount,
+      );
+    },
+  );
   const receiptQueue = new BatchQueue<ReceiptRequest>({
     name: 'receipts',
     logger,
     waitForMoreItems: () => setTimeout(RECEIPT_COLLECTION_DELAY_MS),
     async processBatch(requests) {
-      await storeReceipts(context, requests);
+      await storeReceipts(context, signalRouter, requests);
       counters.receiptCount += requests.length;
       counters.receiptBatchCount++;
     },
@@ -80,17 +116,17 @@ export async function createRelay(
     enqueueSend: request => writer.enqueueSend(request),
     enqueueReceipt: request => receiptQueue.enqueue(request),
   });
-  const signalHandling = await startSignalHandling(context, {
-    processName,
+  const signalHandler = createSignalHandler(context, {
     counters,
     registry,
+    subscriptions,
     rosterCache,
     publisher,
-    writer,
     presenceQueue,
     wakeSockets,
     wakeService,
   });
+  signalRouter.setHandler(signalHandler);
 
   return {
     ...createAccountRelay(context),
@@ -107,12 +143,14 @@ export async function createRelay(
     },
     isReady: async () =>
       socketServer.isReceiving &&
-      signalHandling.isListening() &&
+      signalRouter.isListening() &&
       writer.isWritable(),
+    isSignalBusConnected: signalRouter.isConnected,
     async close() {
       socketServer.stopReceiving();
       await Promise.all([writer.close(), receiptQueue.close()]);
-      await signalHandling.close();
+      await Promise.all([writerPool.end(), signalRouter.close()]);
+      await signalHandler.close();
       await publisher.close();
       await socketServer.closeConnections();
       await wakeService.close();

@@ -14,11 +14,14 @@ import {
   type StoredEvent,
 } from '../conversations/logQueries';
 import type { Roster, RosterCache } from '../conversations/rosterCache';
+import type { WakeService } from '../push/wakeService';
 import { encodeFrame } from '../socket/connection';
 import type { ConnectionRegistry } from '../socket/connectionRegistry';
 
-/** A longer gap is left to the devices, which sync it in pages. */
+/** The start of a longer gap is left to the devices, which sync it in pages. */
 const MAX_GAP_LENGTH = 200;
+/** A range whose signal never arrives is dropped for newer ones. */
+const MAX_PREFETCHED_RANGE_COUNT = 100;
 /** From this size, one write to every member's socket takes longer than a commit. */
 const LARGE_GROUP_MEMBER_COUNT = 100;
 
@@ -50,6 +53,7 @@ export class EventPublisher {
     >,
     private readonly rosterCache: RosterCache,
     private readonly registry: ConnectionRegistry,
+    private readonly wakeService: Pick<WakeService, 'handleAppend'>,
   ) {
     this.positions = new QuickLRU({
       maxSize: context.config.limits.cachedConversationCount,
@@ -62,40 +66,26 @@ export class EventPublisher {
     });
   }
 
-  publishAppend(append: LogAppend, events?: readonly StoredEvent[]): void {
-    const [first, last] = append.range;
-    let position = this.positions.get(append.conversationId);
-    if (!position) {
-      position = { lastSequence: first - 1, prefetchedRanges: [] };
-      this.positions.set(append.conversationId, position);
-    }
-    if (containsSequence(position.prefetchedRanges, last)) {
-      position.prefetchedRanges = removeRange(
-        position.prefetchedRanges,
-        append.range,
-      );
+  publishAppend(append: LogAppend): void {
+    const { range, content } = append;
+    const position = this.getPosition(append);
+    if (containsSequence(position.prefetchedRanges, range[0])) {
+      position.prefetchedRanges = removeRange(position.prefetchedRanges, range);
       return;
     }
-    const gapLength = first - 1 - position.lastSequence;
-    if (gapLength > 0 && gapLength <= MAX_GAP_LENGTH) {
-      const range = [position.lastSequence + 1, first - 1] as const;
-      position.prefetchedRanges = addRange(position.prefetchedRanges, range);
-      this.queue.enqueue({ append: { ...append, range } });
-    }
-    position.lastSequence = Math.max(position.lastSequence, last);
-    this.queue.enqueue({ append, events });
+    this.prefetchEvents(append, position, range[0] - 1);
+    position.lastSequence = Math.max(position.lastSequence, range[1]);
+    this.queue.enqueue({ append, events: content && [{ event: content }] });
   }
 
-  /** Catches up to `head` after signals were missed. */
+  /** Catches up to `head`, whose own signal may still arrive. */
   publishHead(head: LogAppend): void {
-    if (
-      this.positions.peek(head.conversationId)?.lastSequence !== head.range[1]
-    ) {
-      this.publishAppend(head);
-    }
-    const position = this.positions.peek(head.conversationId);
-    if (position) {
-      // The signals of these ranges are lost, and a restored log could reuse their sequences.
+    this.prefetchEvents(head, this.getPosition(head), head.range[1]);
+  }
+
+  /** A restored log can reuse their sequences. */
+  clearPrefetchedRanges(): void {
+    for (const position of this.positions.values()) {
       position.prefetchedRanges = [];
     }
   }
@@ -115,6 +105,36 @@ export class EventPublisher {
     return this.queue.close();
   }
 
+  private getPosition({ conversationId, range }: LogAppend): PublishedPosition {
+    let position = this.positions.get(conversationId);
+    if (!position) {
+      position = { lastSequence: range[0] - 1, prefetchedRanges: [] };
+      this.positions.set(conversationId, position);
+    }
+    return position;
+  }
+
+  /** Publishes the events after `position` through `lastSequence` from the log. */
+  private prefetchEvents(
+    { conversationId, headHash }: LogAppend,
+    position: PublishedPosition,
+    lastSequence: number,
+  ): void {
+    const gapLength = Math.min(
+      lastSequence - position.lastSequence,
+      MAX_GAP_LENGTH,
+    );
+    if (gapLength > 0) {
+      const range = [lastSequence - gapLength + 1, lastSequence] as const;
+      position.prefetchedRanges = addRange(
+        position.prefetchedRanges,
+        range,
+      ).slice(-MAX_PREFETCHED_RANGE_COUNT);
+      position.lastSequence = lastSequence;
+      this.queue.enqueue({ append: { conversationId, headHash, range } });
+    }
+  }
+
   /** A large group's events wait for its batch in flight, which halves the socket writes under load. */
   private findCommitToAwait(
     publications: readonly Publication[],
@@ -131,27 +151,22 @@ export class EventPublisher {
   private async pushPublications(
     publications: readonly Publication[],
   ): Promise<void> {
-    for (const { append } of publications) {
-      this.rosterCache.evictUnlessCurrent(
-        append.conversationId,
-        append.headHash,
-      );
-    }
-    const publicationsById = Map.groupBy(
-      publications,
-      publication => publication.append.conversationId,
+    const rosters = await this.rosterCache.loadCurrentRosters(
+      publications.map(publication => publication.append),
     );
-    const rosters = await this.rosterCache.loadRosters([
-      ...publicationsById.keys(),
-    ]);
     await this.loadMissingEvents(publications, rosters);
-    for (const [conversationId, roster] of rosters) {
-      this.pushEvents(
-        roster,
-        publicationsById
-          .get(conversationId)
-          ?.flatMap(publication => publication.events ?? []) ?? [],
-      );
+    for (const [roster, rosterPublications] of Map.groupBy(
+      publications,
+      ({ append }) => rosters.get(append.conversationId),
+    )) {
+      if (roster) {
+        const events: StoredEvent[] = [];
+        for (const publication of rosterPublications) {
+          publication.events?.forEach(event => events.push(event));
+          this.wakeService.handleAppend(publication.append, roster.readers);
+        }
+        this.pushEvents(roster, events);
+      }
     }
   }
 

@@ -1,8 +1,15 @@
 import type { ClientFrameOf } from '@wardline/protocol';
 import { DatabaseError, Pool } from 'pg';
-import { MAX_SIGNAL_ITEM_COUNT, SIGNAL_CHANNEL } from '../cluster/signals';
+import {
+  SIGNAL_CHANNEL,
+  type SignalHeader,
+  SUBJECT_SEPARATOR,
+} from '../cluster/signals';
 import type { ServerContext } from '../context/serverContext';
 import type { MessagePaging } from '../paging/pagingSchedule';
+
+/** Keeps a row of `signals` within one page, and its payload under NOTIFY's limit. */
+const SIGNAL_PART_ITEM_COUNT = 24;
 
 export interface MessageCandidate {
   readonly frame: ClientFrameOf<'send'>;
@@ -82,20 +89,22 @@ const INSERT_MESSAGES = `
       from sequenced where is_accepted order by conversation_id, sequence desc
     ) as newest
     where id = newest.conversation_id
-    returning format(
-      '{"conversationId":"%s","headHash":"%s","range":[%s,%s]}', id, head_hash, first_sequence, sequence
-    ) as item
+    returning id, head_hash, first_sequence, sequence, coalesce(direct_pair_key, id::text) as subjects
   ), signalled as (
-    select pg_notify(
-      '${SIGNAL_CHANNEL}',
-      format('{"type":"log_appended","writerId":"%s","items":[%s]}', $11::text, string_agg(item, ','))
+    insert into signals (id, part_index, subjects, payload)
+    select $14::uuid, part_index, string_agg(subjects, '${SUBJECT_SEPARATOR}'), concat(
+      '{"writerId":"', $11::text, '","id":"', $14::uuid, '","partIndex":', part_index, ',"type":"log_appended","items":[',
+      string_agg(concat(
+        '{"conversationId":"', id, '","headHash":"', head_hash, '","range":[', first_sequence, ',', sequence,
+        '],"subjects":["', replace(subjects, '${SUBJECT_SEPARATOR}', '","'), '"]}'
+      ), ','), ']}'
     )
-    from (select item, row_number() over () / ${MAX_SIGNAL_ITEM_COUNT} as signal_index from advanced) as numbered
-    group by signal_index
+    from (select *, row_number() over () / ${SIGNAL_PART_ITEM_COUNT} as part_index from advanced) as numbered
+    group by part_index
+    returning case when $15 then pg_notify('${SIGNAL_CHANNEL}', payload) end
   )
   select sequence, original, head_hash as "headHash"
   from sequenced
-  where (select count(*) from signalled) >= 0 -- An unreferenced SELECT would not run.
   order by ordinality
 `;
 
@@ -132,7 +141,7 @@ export async function insertMessages(
   pool: Pool,
   candidates: readonly MessageCandidate[],
   sentAt: number,
-  writerId: string,
+  signalHeader: SignalHeader,
 ): Promise<InsertResult[]> {
   try {
     const { rows } = await pool.query<InsertResult>({
@@ -149,9 +158,11 @@ export async function insertMessages(
         candidates.map(candidate => candidate.headHash),
         candidates.map(candidate => candidate.isAllowed),
         new Date(sentAt),
-        writerId,
+        signalHeader.writerId,
         candidates.map(candidate => candidate.paging.alert),
         candidates.map(candidate => candidate.paging.jobDelayMs),
+        signalHeader.id,
+        signalHeader.usesNotify,
       ],
     });
     return rows;
@@ -161,7 +172,7 @@ export async function insertMessages(
       error instanceof DatabaseError &&
       error.constraint === 'messages_sender_message'
     ) {
-      return insertMessages(pool, candidates, sentAt, writerId);
+      return insertMessages(pool, candidates, sentAt, signalHeader);
     }
     throw error;
   }

@@ -8,6 +8,7 @@ import {
 } from '@wardline/protocol';
 import type { Pool } from 'pg';
 import { BatchQueue } from '../cluster/batchQueue';
+import type { SignalRouter } from '../cluster/signalRouter';
 import type { LogAppend } from '../cluster/signals';
 import type { ServerContext } from '../context/serverContext';
 import { checkSender, isWithheld } from '../conversations/memberships';
@@ -16,7 +17,7 @@ import { toProtocolError } from '../http/toProtocolError';
 import { planMessagePaging } from '../paging/pagingSchedule';
 import type { SocketRequest } from '../socket/connection';
 import type { EventPublisher } from './eventPublisher';
-import { createWriterPool, insertMessages } from './insertMessages';
+import { insertMessages } from './insertMessages';
 import { MessageQuota } from './messageQuota';
 
 type SendRequest = SocketRequest<ClientFrameOf<'send'>>;
@@ -67,12 +68,8 @@ function splitBatch(requests: readonly SendRequest[]): {
 
 /** Commits sends in batches, one batch at a time, keeping each socket's order within a conversation. */
 export class MessageWriter {
-  private readonly pool: Pool;
   private readonly queue: BatchQueue<SendRequest>;
   private readonly quota: MessageQuota;
-  private writerId = randomUUID();
-  /** This writer's own signals since the current batch began. */
-  private ownAppends: LogAppend[] = [];
   private pendingProbe: Promise<boolean> | null = null;
 
   constructor(
@@ -80,11 +77,12 @@ export class MessageWriter {
       ServerContext,
       'clock' | 'config' | 'logger' | 'pool'
     >,
+    private readonly pool: Pool,
     private readonly rosterCache: RosterCache,
     private readonly publisher: EventPublisher,
-    private readonly onCommit: (events: readonly MessageLogEvent[]) => void,
+    private readonly signalRouter: SignalRouter,
+    private readonly onCommit: (messageCount: number) => void,
   ) {
-    this.pool = createWriterPool(context);
     this.quota = new MessageQuota(context);
     this.queue = new BatchQueue({
       name: 'messages',
@@ -97,22 +95,13 @@ export class MessageWriter {
     this.queue.enqueue(request);
   }
 
-  /** Publishes signalled appends, except those that this writer publishes from memory. */
-  receiveAppends(appends: readonly LogAppend[], writerId?: string): void {
-    if (writerId === this.writerId) {
-      this.ownAppends.push(...appends);
-    } else {
-      appends.forEach(append => this.publisher.publishAppend(append));
-    }
-  }
-
   /** Commits an empty batch. Concurrent callers share one statement, so that probes cannot delay sends. */
   isWritable(): Promise<boolean> {
     return (this.pendingProbe ??= insertMessages(
       this.pool,
       [],
       0,
-      this.writerId,
+      this.signalRouter.createHeader(),
     )
       .then(
         () => true,
@@ -124,9 +113,8 @@ export class MessageWriter {
       .finally(() => (this.pendingProbe = null)));
   }
 
-  async close(): Promise<void> {
-    await this.queue.close();
-    await this.pool.end();
+  close(): Promise<void> {
+    return this.queue.close();
   }
 
   private async processRequests(
@@ -134,7 +122,6 @@ export class MessageWriter {
   ): Promise<void> {
     const { batch, deferred } = splitBatch(requests);
     this.queue.requeue(deferred);
-    this.ownAppends = [];
     try {
       await this.quota.refreshRejections(
         batch.map(request => request.device.userId),
@@ -150,9 +137,7 @@ export class MessageWriter {
         { err: error, sendCount: batch.length },
         'message batch failed',
       );
-      // The statement may have committed before its connection failed. Its signals then count as another writer's.
-      this.writerId = randomUUID();
-      this.receiveAppends(this.ownAppends);
+      // If the statement committed before its connection failed, `SignalRecovery` publishes its messages.
       batch.forEach(request => request.reject(toProtocolError(error)));
     }
   }
@@ -185,16 +170,12 @@ export class MessageWriter {
       };
     });
     const sentAt = this.context.clock.getWallTimeMs();
-    const results = await insertMessages(
-      this.pool,
-      candidates,
-      sentAt,
-      this.writerId,
-    );
+    const header = this.signalRouter.createHeader();
+    const results = await insertMessages(this.pool, candidates, sentAt, header);
     // Reads the waiting sockets first, so that PostgreSQL commits a full batch while this one is pushed.
     await setImmediate();
 
-    const events: MessageLogEvent[] = [];
+    const appends: LogAppend[] = [];
     const staleRequests: SendRequest[] = [];
     for (const [index, candidate] of candidates.entries()) {
       const { request, rejection, frame, senderId, eventId } = candidate;
@@ -203,20 +184,25 @@ export class MessageWriter {
       if (original) {
         request.finish({ type: 'already_sent', messageId, ...original });
       } else if (sequence && headHash) {
-        const { alert, ...message } = frame;
         const event: MessageLogEvent = {
-          ...message,
           type: 'message',
+          conversationId,
+          messageId,
+          epoch: frame.epoch,
+          ciphertext: frame.ciphertext,
+          quotedMessageId: frame.quotedMessageId,
           senderId,
           sequence,
           eventId,
           sentAt,
         };
-        events.push(event);
-        this.publisher.publishAppend(
-          { conversationId, headHash, range: [sequence, sequence] },
-          [{ event }],
-        );
+        appends.push({
+          conversationId,
+          headHash,
+          range: [sequence, sequence],
+          subjects: rosters.get(conversationId)?.subjects,
+          content: event,
+        });
         this.quota.recordMessage(senderId, frame.ciphertext);
         request.finish();
       } else if (rejection && headHash === candidate.headHash) {
@@ -226,7 +212,11 @@ export class MessageWriter {
         staleRequests.push(request);
       }
     }
-    this.onCommit(events);
+    this.signalRouter.publishCommit(header, {
+      type: 'log_appended',
+      items: appends,
+    });
+    this.onCommit(appends.length);
     return staleRequests;
   }
 }

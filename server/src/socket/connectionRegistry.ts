@@ -1,3 +1,4 @@
+import type { Subscriptions } from '../cluster/subscriptions';
 import type { Device } from '../conversations/memberships';
 import type { Connection } from './connection';
 
@@ -8,14 +9,19 @@ export class ConnectionRegistry {
     readonly Connection[]
   >();
 
-  constructor(private readonly onChange: (userId: string) => void) {}
+  constructor(
+    private readonly subscriptions: Subscriptions,
+    private readonly onChange: (userId: string) => void,
+  ) {}
 
-  addConnection(userId: string, connection: Connection): void {
+  /** Resolves when every later commit for the user will be signalled. */
+  addConnection(userId: string, connection: Connection): Promise<void> {
     this.connectionsByUserId.set(userId, [
       ...this.getUserConnections(userId),
       connection,
     ]);
     this.onChange(userId);
+    return this.subscriptions.addSocket(userId);
   }
 
   removeConnection(userId: string, connection: Connection): void {
@@ -27,6 +33,7 @@ export class ConnectionRegistry {
     } else {
       this.connectionsByUserId.delete(userId);
     }
+    this.subscriptions.removeSocket(userId);
     this.onChange(userId);
   }
 

@@ -16,7 +16,10 @@ export function createRelayCounters() {
     receiptBatchCount: 0,
     slowReaderCount: 0,
     deadConnectionCount: 0,
+    signalItemCount: 0,
+    recoveredSignalCount: 0,
     signalReconnectCount: 0,
+    queryCount: 0,
     rejectionCounts: new Map<ErrorCode, number>(),
   };
 }

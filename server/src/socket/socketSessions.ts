@@ -105,7 +105,7 @@ export async function openSession(
     return;
   }
   connection.session = session;
-  registry.addConnection(session.userId, connection);
+  await registry.addConnection(session.userId, connection);
 
   // The oldest are closed, because they are usually dead sockets from a device's earlier networks.
   for (const excess of registry
@@ -140,7 +140,7 @@ export async function closeEndedSessions(
   { database }: Pick<ServerContext, 'database'>,
   registry: ConnectionRegistry,
   userId: string,
-  errorCode?: ErrorCode,
+  errorCode: ErrorCode,
 ): Promise<void> {
   for (const connection of registry.getUserConnections(userId)) {
     try {
@@ -151,9 +151,7 @@ export async function closeEndedSessions(
       if (!(error instanceof ProtocolError)) {
         throw error;
       }
-      connection.closeWithError(
-        new ProtocolError(errorCode ?? error.code, error.message),
-      );
+      connection.closeWithError(new ProtocolError(errorCode, error.message));
     }
   }
 }

@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAY_MS, HOUR_MS } from '@wardline/protocol';
+import { deleteExpiredSignals } from '../../../server/src/cluster/signalRecovery';
 import { runRetention } from '../../../server/src/retention/runRetention';
 import { getDate } from '../../../server/src/runtime/clock';
 import { readLog } from '../../support/rawConversation';
@@ -160,6 +161,10 @@ test("a deleted account's messages and photos expire, and so does a conversation
   const photo = await uploadPhoto(conversation, alice);
   await photo.sendMessage();
   const listTablesWith = async id => {
+    await server.context.pool.query(
+      `update signals set created_at = created_at - interval '2 minutes'`,
+    );
+    await deleteExpiredSignals(server.context.database);
     const lines = (await server.dumpDatabase())
       .split('\n')
       .filter(line => line.includes(id));

@@ -1,6 +1,5 @@
 import { once } from 'node:events';
-import { HOUR_MS, WAKE_SOCKET_PATH } from '@wardline/protocol';
-import { WebSocket } from 'ws';
+import { HOUR_MS } from '@wardline/protocol';
 import { createRouteCaller } from '../../support/apiAccount';
 import { RawConversation } from '../../support/rawConversation';
 import { RawSocket } from '../../support/rawSocket';
@@ -12,6 +11,7 @@ import {
   insertAccounts,
   waitForWatermark,
 } from './support';
+import { connectWakeSocket, openWakeSocket } from './wakeSockets';
 
 const ACCOUNT_WAKE = {
   type: 'wake',
@@ -20,32 +20,6 @@ const ACCOUNT_WAKE = {
 };
 
 const server = setUpTestServer();
-
-async function openWakeSocket(serverUrl, wakeToken, options?) {
-  const socket = new WebSocket(serverUrl + WAKE_SOCKET_PATH, options);
-  const frames = [];
-  socket.on('message', data => frames.push(JSON.parse(String(data))));
-  await once(socket, 'open');
-  socket.send(JSON.stringify({ type: 'hello', wakeToken }));
-  const listWakeIds = () =>
-    frames
-      .filter(({ type }) => type === 'wake')
-      .map(frame => frame.conversationId);
-  return {
-    socket,
-    frames,
-    listWakeIds,
-    waitForWake: id => waitUntil(() => listWakeIds().includes(id)),
-    waitForClose: () => waitUntil(() => socket.readyState === socket.CLOSED),
-  };
-}
-
-async function connectWakeSocket({ url }, account, options?) {
-  const { wakeToken } = await account.callRoute('issueWakeToken', {});
-  const client = await openWakeSocket(url, wakeToken, options);
-  await waitUntil(() => client.frames.length > 0);
-  return { ...client, wakeToken };
-}
 
 /** `takeWakeIds` creates a group as a marker, whose wake follows those of all earlier messages. */
 async function createScenario(memberCount = 2) {
