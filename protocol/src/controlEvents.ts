@@ -68,6 +68,11 @@ export const controlActionSchema = z.discriminatedUnion('type', [
     type: z.literal('suspend_membership'),
     userId: idSchema,
     reason: z.enum(['reregistered', 'signed_out', 'revoked', 'deleted']),
+    /**
+     * With `deleted`: the account exists, and the event repeats a removal or departure that a restore has lost.
+     * It is a flag and not a `reason`, because release 1.0.0 stops at an unknown enum value.
+     */
+    isLostRemoval: z.boolean().optional(),
   }),
 ]);
 export type ControlAction = z.infer<typeof controlActionSchema>;
@@ -77,7 +82,25 @@ export type ControlActionOf<Type extends ControlAction['type']> = Extract<
 >;
 /** A community is a `group` whose chain has `isCommunity`. */
 export type ConversationKind = 'direct' | 'group';
-export type SuspensionReason = ControlActionOf<'suspend_membership'>['reason'];
+
+type Suspension = ControlActionOf<'suspend_membership'>;
+export type SuspensionReason = Suspension['reason'] | 'removal_lost';
+
+export const getSuspensionReason = (action: Suspension): SuspensionReason =>
+  action.reason === 'deleted' && action.isLostRemoval
+    ? 'removal_lost'
+    : action.reason;
+
+export const createSuspension = (
+  userId: string,
+  reason: SuspensionReason,
+): Suspension => ({
+  type: 'suspend_membership',
+  userId,
+  ...(reason === 'removal_lost'
+    ? { reason: 'deleted', isLostRemoval: true }
+    : { reason }),
+});
 
 export const controlEventSchema = z.object({
   version: z.literal(CONTROL_EVENT_VERSION),

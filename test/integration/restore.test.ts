@@ -205,9 +205,9 @@ test('a removed member receives nothing even before any device uploads the remov
   await alice.session.groups.removeMembers(groupId, [carol.userId]);
   await restoreBackup(dumpPath, [alice]);
 
-  [bob, carol].forEach(device => device.setOnline(true));
-  await carol.syncConversation(groupId);
+  bob.setOnline(true);
   const message = await bob.sendText(groupId, 'under the old key');
+  carol.setOnline(true);
   await carol.syncConversation(groupId);
   await expect(carol.session.groups.closeGroup(groupId)).rejects.toMatchObject({
     code: 'not_member',

@@ -5,7 +5,9 @@ import {
   type ChainState,
   containsSequence,
   type ControlEvent,
+  createSuspension,
   encodeControlEventBody,
+  getSuspensionReason,
   type SignedControlEvent,
   type SuspensionReason,
 } from '@wardline/protocol';
@@ -129,11 +131,12 @@ export class LockedConversation {
   }
 
   appendSuspension(userId: string, reason: SuspensionReason): void {
-    const body = encodeControlEventBody(this.conversationId, this.chain, null, {
-      type: 'suspend_membership',
-      userId,
-      reason,
-    });
+    const body = encodeControlEventBody(
+      this.conversationId,
+      this.chain,
+      null,
+      createSuspension(userId, reason),
+    );
     this.appendEvent(signServerEvent(this.context.config.serverSecret, body));
   }
 
@@ -235,7 +238,8 @@ export class LockedConversation {
           conversationId,
           details: {
             chainIndex: event.index,
-            suspensionReason: 'reason' in action ? action.reason : undefined,
+            suspensionReason:
+              'reason' in action ? getSuspensionReason(action) : undefined,
             uploaderId,
           },
         });

@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { matchWithheldMembership } from '../database/membershipConditions';
 import type { Database } from '../database/types';
 
 /** Counts the groups in which an admin can still approve the user's new device. */
@@ -21,6 +20,7 @@ export async function filterVisibleMembers(
   viewerId: string,
   userIds: readonly string[],
 ): Promise<string[]> {
+  // A last period of one sequence follows withheld messages: it is the open end, or the viewer's removal.
   const { rows } = await sql<{ user_id: string }>`
     select distinct member.user_id
     from users
@@ -30,7 +30,7 @@ export async function filterVisibleMembers(
       and member.user_id = any(${userIds}::uuid[])
       and viewer.pending_inviter_id is null and member.pending_inviter_id is null
       and member.joined_sequence <= (
-        viewer.periods -> (case when ${matchWithheldMembership('viewer')} then -2 else -1 end) ->> 1
+        viewer.periods -> (case when viewer.periods -> -1 -> 0 = viewer.periods -> -1 -> 1 then -2 else -1 end) ->> 1
       )::integer
   `.execute(database);
   return rows.map(row => row.user_id);

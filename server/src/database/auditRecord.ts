@@ -15,6 +15,7 @@ const SUSPENSION_REASONS: readonly SuspensionReason[] = [
   'signed_out',
   'revoked',
   'deleted',
+  'removal_lost',
 ];
 
 const MAX_ATTRIBUTION_LENGTH = 200;

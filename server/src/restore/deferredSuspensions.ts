@@ -3,6 +3,9 @@
  * Suspending it at once would fork the chain, and so lose the events that devices have yet to upload.
  * The suspension therefore waits until a member has finished its upload, or has forked the chain itself,
  * or until `MAX_DEFERRAL_MS` has passed.
+ *
+ * The chain can also list a member who had left or been removed. One member's upload does not show that no other has
+ * that event, so the server repeats it only after a fork, after `MAX_DEFERRAL_MS`, or when that member's device syncs.
  */
 import {
   type ChainState,
@@ -16,6 +19,15 @@ import type { Device } from '../conversations/memberships';
 import { deleteUserData } from '../conversations/suspendMemberships';
 import type { AuditRecord } from '../database/auditRecord';
 import type { Database, DatabaseTransaction } from '../database/types';
+import { listRemovedUserIds } from './lostRemovals';
+
+type DeferralContext = Pick<
+  ServerContext,
+  'clock' | 'config' | 'crypto' | 'database'
+>;
+
+/** Which of the deferred events are due. */
+type DueEvents = 'none' | 'suspensions' | 'all';
 
 /** Only the ended device may have the lost events, and then nobody uploads them. */
 const MAX_DEFERRAL_MS = DAY_MS;
@@ -26,10 +38,11 @@ function requestDeviceChecks(database: Database) {
     .set({ device_check_length: sql`coalesce(device_check_length, 0)` });
 }
 
+/** An undefined `unfinishedUploaderId` keeps the stored one. */
 export async function requestDeviceCheck(
   transaction: DatabaseTransaction,
   conversationId: string,
-  unfinishedUploaderId: string | null,
+  unfinishedUploaderId?: string | null,
 ): Promise<void> {
   await requestDeviceChecks(transaction)
     .set({ unfinished_uploader_id: unfinishedUploaderId })
@@ -127,56 +140,74 @@ export async function replaySuspension(
   }
 }
 
+function findPendingCheck(database: Database, conversationId: string) {
+  return database
+    .selectFrom('chains')
+    .select([
+      'unfinished_uploader_id as uploaderId',
+      sql<boolean>`device_check_length <= (state ->> 'length')::integer`.as(
+        'hasAwaitedEvents',
+      ),
+    ])
+    .where('conversation_id', '=', conversationId)
+    .where('device_check_length', 'is not', null)
+    .executeTakeFirst();
+}
+
 /** Call when `device` syncs from the start of the log, which it does after uploading its whole chain. */
 export async function applyDeferredSuspensions(
-  context: Pick<ServerContext, 'clock' | 'config' | 'crypto' | 'database'>,
+  context: DeferralContext,
   device: Device,
   conversationId: string,
 ): Promise<void> {
-  const dueCheck = await context.database
-    .selectFrom('chains')
-    .select('device_check_length')
+  const check = await findPendingCheck(context.database, conversationId);
+  if (!check || (check.uploaderId ?? device.userId) !== device.userId) {
+    return;
+  }
+  await context.database
+    .updateTable('chains')
+    .set({ unfinished_uploader_id: null })
     .where('conversation_id', '=', conversationId)
-    .where(
-      'device_check_length',
-      '<=',
-      sql<number>`(state ->> 'length')::integer`,
-    )
-    .where(where =>
-      where('unfinished_uploader_id', 'is', null).or(
-        'unfinished_uploader_id',
-        '=',
-        device.userId,
-      ),
-    )
-    .executeTakeFirst();
+    .where('unfinished_uploader_id', '=', device.userId)
+    .execute();
   // A former member's chain ends at its removal, so its upload may not be the whole chain.
-  if (dueCheck) {
-    await suspendEndedDevices(context, conversationId, conversation =>
-      conversation.hasActiveMember(device),
+  if (check.hasAwaitedEvents) {
+    await appendDeferredEvents(context, conversationId, conversation =>
+      conversation.hasActiveMember(device) ? 'suspensions' : 'none',
+    );
+  }
+}
+
+/** Call when a withheld `device` syncs with a cursor that the log has, and so has no event to upload. */
+export async function repeatLostRemoval(
+  context: DeferralContext,
+  device: Device,
+  conversationId: string,
+): Promise<void> {
+  const check = await findPendingCheck(context.database, conversationId);
+  if (check && !check.uploaderId) {
+    await appendDeferredEvents(
+      context,
+      conversationId,
+      (_conversation, removedUserIds) =>
+        removedUserIds.includes(device.userId) ? 'all' : 'none',
     );
   }
 }
 
 /** Call after a new control event, which no lost event can follow. */
 export async function endSuspensionDeferral(
-  context: Pick<ServerContext, 'clock' | 'config' | 'crypto' | 'database'>,
+  context: DeferralContext,
   conversationId: string,
 ): Promise<void> {
-  const pendingCheck = await context.database
-    .selectFrom('chains')
-    .select('device_check_length')
-    .where('conversation_id', '=', conversationId)
-    .where('device_check_length', 'is not', null)
-    .executeTakeFirst();
-  if (pendingCheck) {
-    await suspendEndedDevices(context, conversationId, () => true);
+  if (await findPendingCheck(context.database, conversationId)) {
+    await appendDeferredEvents(context, conversationId, () => 'all');
   }
 }
 
 /** Call periodically. A deferral's period starts at the first call that finds it. */
 export async function expireSuspensionDeferrals(
-  context: Pick<ServerContext, 'clock' | 'config' | 'crypto' | 'database'>,
+  context: DeferralContext,
 ): Promise<void> {
   const nowMs = context.clock.getWallTimeMs();
   const pendingChecks = await context.database
@@ -201,10 +232,13 @@ export async function expireSuspensionDeferrals(
   }
 }
 
-async function suspendEndedDevices(
-  context: Pick<ServerContext, 'clock' | 'config' | 'crypto' | 'database'>,
+async function appendDeferredEvents(
+  context: DeferralContext,
   conversationId: string,
-  isDue: (conversation: LockedConversation) => boolean,
+  getDueEvents: (
+    conversation: LockedConversation,
+    removedUserIds: readonly string[],
+  ) => DueEvents,
 ): Promise<void> {
   await context.database.transaction().execute(async transaction => {
     const conversation = await LockedConversation.acquire(
@@ -213,14 +247,20 @@ async function suspendEndedDevices(
       conversationId,
     );
     const { chain } = conversation;
-    if (chain && isDue(conversation)) {
-      for (const [userId, reason] of await findEndedDevices(
-        transaction,
-        chain,
-      )) {
-        conversation.appendSuspension(userId, reason);
-      }
-      await conversation.saveChanges();
+    const removedUserIds = await listRemovedUserIds(transaction, conversation);
+    const dueEvents = getDueEvents(conversation, removedUserIds);
+    if (!chain || dueEvents === 'none') {
+      return;
+    }
+    const reasons = new Map(await findEndedDevices(transaction, chain));
+    for (const userId of dueEvents === 'all' ? removedUserIds : []) {
+      reasons.set(userId, 'removal_lost');
+    }
+    reasons.forEach((reason, userId) =>
+      conversation.appendSuspension(userId, reason),
+    );
+    await conversation.saveChanges();
+    if (dueEvents === 'all' || removedUserIds.length === 0) {
       await transaction
         .updateTable('chains')
         .set({

@@ -13,6 +13,7 @@ import {
   getEventForUser,
   loadEvents,
   loadHeads,
+  type MembershipHead,
 } from '../conversations/logQueries';
 import {
   createNotMemberError,
@@ -24,7 +25,10 @@ import {
 } from '../conversations/watermarks';
 import type { ReceiptKind } from '../database/conversationTables';
 import type { Database } from '../database/types';
-import { applyDeferredSuspensions } from '../restore/deferredSuspensions';
+import {
+  applyDeferredSuspensions,
+  repeatLostRemoval,
+} from '../restore/deferredSuspensions';
 import { claimAdmission } from '../restore/pendingAdmissions';
 
 /** Approximate JSON sizes of an event's other fields, with a sealed key for a control event. */
@@ -184,10 +188,10 @@ async function loadClaimedHead(
   database: Database,
   device: Device,
   conversationId: string,
-): Promise<Cursor | undefined> {
+): Promise<MembershipHead | undefined> {
   const loadHead = async () => {
     const [heads] = await loadHeads(database, [device], conversationId);
-    return heads?.find(row => !row.pendingInviterId)?.head.cursor;
+    return heads?.find(row => !row.pendingInviterId);
   };
   const head = await loadHead();
   return !head && (await claimAdmission(database, device, conversationId))
@@ -206,7 +210,8 @@ export async function syncConversation(
   if (!cursor) {
     await applyDeferredSuspensions(context, device, conversationId);
   }
-  const head = await loadClaimedHead(database, device, conversationId);
+  const membership = await loadClaimedHead(database, device, conversationId);
+  let head = membership?.head.cursor;
   if (
     !head ||
     (cursor && !(await isCursorRecognised(context, frame, cursor, head)))
@@ -225,6 +230,11 @@ export async function syncConversation(
       chainLength: chain?.state.length ?? 0,
       chainHeadHash: chain?.state.headHash ?? null,
     };
+  }
+  if (membership?.isWithheld) {
+    await repeatLostRemoval(context, device, conversationId);
+    const updated = await loadClaimedHead(database, device, conversationId);
+    head = updated?.head.cursor ?? head;
   }
   const page = await loadPage(
     context,

@@ -76,6 +76,12 @@ export const notices = {
       byYou: 'You left Wardline',
       byOther: '{{actor, isolate}} left Wardline',
     },
+    removal_lost: {
+      byYou:
+        'You left or were removed before the server was restored. An admin can add you again',
+      byOther:
+        '{{actor, isolate}} left or was removed before the server was restored. An admin can add them again',
+    },
   },
   messages_missed_one: '{{count}} message expired before reaching this phone',
   messages_missed_other:

@@ -199,11 +199,6 @@ test('an admin whose removal is lost keeps no right of a member or an admin', as
     'redeemGroupCode',
     await createRawGroupCode(admin, conversationId),
   );
-  await connectAccounts(admin, newMember);
-  await team.submitAction(admin, {
-    type: 'add_members',
-    members: [toIdentity(newMember)],
-  });
 
   await expectRejection(
     removed.callRoute('queryLibraryEntries', entry),
@@ -224,11 +219,21 @@ test('an admin whose removal is lost keeps no right of a member or an admin', as
   expect(await removed.callRoute('requestConnection', member)).toMatchObject({
     state: 'outgoing',
   });
+  await expectRejection(
+    team.submitAction(removed, { type: 'close_group' }),
+    'not_member',
+  );
+
+  await connectAccounts(admin, newMember);
+  await team.submitAction(admin, {
+    type: 'add_members',
+    members: [toIdentity(newMember)],
+  });
   expect(
     await removed.callRoute('queryProfiles', { userIds: [newMember.userId] }),
   ).toMatchObject({ profiles: [] });
   const { rows } = await server.context.pool.query(
-    'select user_id from sealed_keys join conversations on (id, last_sequence) = (conversation_id, sequence) where id = $1',
+    'select user_id from sealed_keys where conversation_id = $1 order by sequence desc fetch first row with ties',
     [conversationId],
   );
   expect(new Set(rows.map(row => row.user_id))).toEqual(

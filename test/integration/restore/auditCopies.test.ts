@@ -7,6 +7,7 @@ import { registerApiAccount } from '../../support/apiAccount';
 import { waitUntil } from '../../support/waitUntil';
 import {
   expectWorkingConversation,
+  listNotices,
   reconnectDevices,
   setUpRestorableServer,
   waitForMembers,
@@ -72,22 +73,12 @@ test.each([
     await bob.sendText(groupId, 'not for Carol');
     await reconnectDevices(groupId, [carol]);
     expect(carol.listTexts(groupId)).toEqual([]);
-    const ref = {
-      conversationId: groupId,
-      messageId: carol.queueText(groupId, 'from Carol'),
-    };
-    // An uploaded chain is rotated, and the server withholds the new key too.
-    await carol.waitUntil(({ epochKeys, outbox }) =>
-      isGroupInBackup
-        ? outbox.listItems(groupId).some(item => item.attemptCount > 0)
-        : epochKeys.get(groupId)?.epoch !==
-          bob.session.epochKeys.get(groupId).epoch,
+    expect(carol.session.composer.getSendRestriction(groupId)).toBe(
+      'not_member',
     );
 
     await reconnectDevices(groupId, [alice]);
-    await waitForMembers(carol, groupId, [alice, bob]);
     await expectWorkingConversation(groupId, [alice, bob]);
-    expect(bob.session.timelineReader.getMessage(ref)).toBeUndefined();
   },
 );
 
@@ -139,11 +130,81 @@ test('a member that had not received its lost admission receives it, although th
   expect(bob.listTexts(groupId)).toEqual(['Welcome']);
 });
 
-test('a member whose removal no device uploads can leave', async () => {
-  const { alice, bob, carol, groupId } = await loseRemoval();
-  await reconnectDevices(groupId, [bob, carol]);
-  await carol.session.groups.leaveGroup(groupId);
-  await waitForMembers(bob, groupId, [alice, bob]);
+describe('a lost removal that no device has uploaded', () => {
+  async function endDeferral() {
+    await runRetention(server.context);
+    advanceServerTime(DAY_MS);
+    await runRetention(server.context);
+  }
+
+  test('is repeated when the member sends, who is told and can be added again', async () => {
+    const { alice, bob, carol, groupId } = await loseRemoval();
+    const messageId = carol.queueText(groupId, 'from Carol');
+    carol.setOnline(true);
+    await carol.waitUntil(
+      ({ outbox }) => outbox.listItems(groupId)[0].failure === 'not_member',
+    );
+    await reconnectDevices(groupId, [bob, alice]);
+    for (const device of [bob, carol]) {
+      expect(listNotices(device, groupId, 'member_suspended')).toMatchObject([
+        { userId: carol.userId, reason: 'removal_lost' },
+      ]);
+    }
+
+    await alice.session.groups.addMembers(groupId, [carol.userId]);
+    await endDeferral();
+    await waitForMembers(carol, groupId, [alice, bob, carol]);
+    await expectWorkingConversation(groupId, [alice, bob]);
+    const reply = await carol.sendText(groupId, 'Back');
+    await bob.waitForMessage(groupId, reply.messageId);
+    expect(carol.listTexts(groupId)).toEqual([
+      ...bob.listTexts(groupId),
+      'from Carol',
+    ]);
+    expect(
+      bob.session.timelines.findMessage(groupId, messageId),
+    ).toBeUndefined();
+  });
+
+  test('is repeated after one day, also if the member has been suspended since', async () => {
+    const { alice, bob, carol, groupId } = await loseRemoval();
+    await runCommand('revoke', carol.userId);
+    await endDeferral();
+
+    await reconnectDevices(groupId, [bob]);
+    expect(bob.session.conversations.chains.get(groupId)).toMatchObject({
+      members: [{ userId: alice.userId }, { userId: bob.userId }],
+      suspendedMembers: [],
+    });
+  });
+
+  test('is repeated again after a further restore', async () => {
+    const { alice, bob, groupId } = await loseRemoval();
+    const dumpPath = await createBackup();
+    await endDeferral();
+    await restoreBackup(dumpPath);
+    await runCommand('reapply-audit');
+    await endDeferral();
+
+    await reconnectDevices(groupId, [bob]);
+    await waitForMembers(bob, groupId, [alice, bob]);
+  });
+
+  test('is not repeated after the upload of a member who missed it, so later changes survive', async () => {
+    const [alice, bob, carol] = await createDevices('Alice', 'Bob', 'Carol');
+    const groupId = await createGroup(alice, 'Ward 7', [bob, carol]);
+    const dumpPath = await createBackup();
+    await bob.sendText(groupId, 'lost');
+    [bob, carol].forEach(device => device.setOnline(false));
+    await alice.session.groups.removeMembers(groupId, [carol.userId]);
+    await alice.session.groups.promoteMember(groupId, bob.userId);
+    await restoreBackup(dumpPath);
+
+    await reconnectDevices(groupId, [bob, alice, bob]);
+    expect(bob.session.conversations.isGroupAdmin(groupId, bob.userId)).toBe(
+      true,
+    );
+  });
 });
 
 test('a lost revocation is reported and withheld at start, and only reapply-audit wipes the device', async () => {

@@ -68,7 +68,7 @@ test('an admin repeats a lost removal, and no device that saw it sends before th
   [carol, dan, erin].forEach(device => device.setOnline(false));
   await alice.session.groups.removeMembers(groupId, [carol.userId]);
   await bob.syncConversation(groupId);
-  await restoreBackup(dumpPath);
+  await restoreBackup(dumpPath, { hasAuditCopies: false });
   await reconnectDevices(groupId, [carol, dan, erin]);
   await erin.session.groups.leaveGroup(groupId);
 
@@ -153,7 +153,7 @@ test('a device repeats its own lost departure, which hands over the group', asyn
   carol.setOnline(false);
   await alice.session.groups.leaveGroup(groupId);
   await bob.syncConversation(groupId);
-  await restoreBackup(dumpPath);
+  await restoreBackup(dumpPath, { hasAuditCopies: false });
   await reconnectDevices(groupId, [carol]);
   await carol.session.groups.leaveGroup(groupId);
 

@@ -108,7 +108,7 @@ export function createApprovals(
     }
   });
   logApplier.onControlEventApplied(({ event: { conversationId, action } }) => {
-    if (action.type === 'suspend_membership') {
+    if (action.type === 'suspend_membership' && !action.isLostRemoval) {
       profiles.recordSuspension(action.userId, conversationId);
     } else if (action.type === 'approve_member') {
       profiles.recordAdmission(action.userId, conversationId);

@@ -2,6 +2,7 @@ import {
   type ChainState,
   type ControlEvent,
   findMember,
+  getSuspensionReason,
 } from '@wardline/protocol';
 import type { Notice } from '../model/types';
 
@@ -13,7 +14,7 @@ function describeAction(
     return {
       kind: 'member_suspended',
       userId: action.userId,
-      reason: action.reason,
+      reason: getSuspensionReason(action),
     };
   }
   const actorId = authorId as string;
