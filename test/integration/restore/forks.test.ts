@@ -55,6 +55,25 @@ test.each(['direct', 'group'])(
   },
 );
 
+test('a lost message keeps the recipients of its abandoned branch', async () => {
+  const [alice, bob, carol] = await createDevices('Alice', 'Bob', 'Carol');
+  await connectDevices(alice, carol);
+  const groupId = await createGroup(alice, 'Ward 7', [bob]);
+  const dumpPath = await createBackup();
+  [bob, carol].forEach(device => device.setOnline(false));
+  await alice.session.groups.addMembers(groupId, [carol.userId]);
+  const message = await alice.sendText(groupId, 'lost');
+  await restoreBackup(dumpPath);
+  await reconnectDevices(groupId, [bob]);
+  await bob.session.keyRotation.rotateKey(groupId);
+
+  await reconnectDevices(groupId, [alice]);
+  expect(listNotices(alice, groupId, 'branch_adopted')).toHaveLength(1);
+  expect(alice.session.delivery.listRecipients(message)).toEqual(
+    [bob, carol].map(({ userId }) => ({ userId, state: 'not_delivered' })),
+  );
+});
+
 test('an admin repeats a lost removal, and no device that saw it sends before then', async () => {
   const [alice, bob, carol, dan, erin] = await createDevices(
     'Alice',

@@ -1,6 +1,7 @@
 import {
   addRange,
   type ChainState,
+  containsSequence,
   type ConversationKind,
   type Cursor,
   findMember,
@@ -16,7 +17,7 @@ import {
 } from '../../infrastructure/e2ee/titleCipher';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import { INDEX_BY_CONVERSATION } from '../model/partitioning';
-import type { SenderRights } from '../model/types';
+import type { LogPosition, SenderRights } from '../model/types';
 import { createForkStore } from './forkStore';
 
 /** "My notes" exists only on this device and has no log. */
@@ -61,6 +62,9 @@ export interface LogState {
   /** The number of control events that the replay has passed. */
   readonly replayedChainLength?: number;
 }
+
+/** For each user, the epochs in which it was an active member. */
+type MemberEpochs = Readonly<Record<string, readonly SequenceRange[]>>;
 
 const UNKNOWN_CONVERSATION: Conversation = {
   kind: 'group',
@@ -126,15 +130,22 @@ export const conversationTables = {
     version: 1,
     scope: 'history',
   }),
-  memberEpochs: defineTable<Readonly<Record<string, readonly SequenceRange[]>>>(
-    {
-      name: 'memberEpochs',
-      version: 1,
-      scope: 'history',
-      isIncremental: true,
-      defaultValue: {},
-    },
-  ),
+  memberEpochs: defineTable<MemberEpochs>({
+    name: 'memberEpochs',
+    version: 1,
+    scope: 'history',
+    isIncremental: true,
+    defaultValue: {},
+  }),
+  /** Oldest first. `generation` is the one in which the branch was abandoned. */
+  abandonedBranches: defineTable<
+    readonly { generation: number; memberEpochs: MemberEpochs }[]
+  >({
+    name: 'abandonedBranches',
+    version: 1,
+    scope: 'history',
+    defaultValue: [],
+  }),
 };
 
 export function createConversationStore({
@@ -146,6 +157,9 @@ export function createConversationStore({
   const chains = store.openTable(conversationTables.chain);
   const logStates = store.openTable(conversationTables.logState);
   const memberEpochs = store.openTable(conversationTables.memberEpochs);
+  const abandonedBranches = store.openTable(
+    conversationTables.abandonedBranches,
+  );
   const forkStore = createForkStore(store, chains.get);
 
   function getConversation(conversationId: string): Conversation {
@@ -192,7 +206,6 @@ export function createConversationStore({
     hasRequestedAdmission: store.openTable(
       conversationTables.hasRequestedAdmission,
     ),
-    /** For each user, the epochs in which it was an active member. */
     memberEpochs,
     logStates,
     ...forkStore,
@@ -230,6 +243,32 @@ export function createConversationStore({
       isGroupAdmin: isGroupAdmin(conversationId, userId),
       isManager: canManageConversation(conversationId, userId),
     }),
+
+    /** The active members at `position`, on the branch that this device had then. */
+    listMemberIdsAt(
+      conversationId: string,
+      { generation, epoch }: LogPosition,
+    ): string[] {
+      const branch = abandonedBranches
+        .get(conversationId)
+        .find(abandoned => abandoned.generation > generation);
+      return Object.entries(
+        branch?.memberEpochs ?? memberEpochs.get(conversationId),
+      )
+        .filter(([, epochs]) => containsSequence(epochs, epoch))
+        .map(([memberId]) => memberId);
+    },
+
+    /** Call before a branch is abandoned, because the adopted one reuses its epoch numbers. */
+    archiveMemberEpochs(conversationId: string): void {
+      abandonedBranches.set(conversationId, [
+        ...abandonedBranches.get(conversationId),
+        {
+          generation: logStates.get(conversationId).generation,
+          memberEpochs: memberEpochs.get(conversationId),
+        },
+      ]);
+    },
 
     updateMemberEpochs({ conversationId, epoch, members }: ChainState): void {
       const futureEpochs = [epoch, Number.MAX_SAFE_INTEGER] as const;

@@ -105,6 +105,7 @@ export function abandonBranch(
     conversations.controlEvents.remove(`${conversationId}/${index}`);
   }
   conversations.chains.set(conversationId, commonChain);
+  conversations.archiveMemberEpochs(conversationId);
   conversations.updateMemberEpochs(commonChain);
   conversations.forkStates.set(conversationId, {
     // An inactive key stays excluded, because the server can present its abandoned admission again.

@@ -130,7 +130,7 @@ export function createDelivery({
     if (!position) {
       return [];
     }
-    const { generation, sequence, epoch } = position;
+    const { generation, sequence } = position;
     const delivered = watermarkTable.get(
       `${conversationId}/${generation}/delivered`,
     );
@@ -153,12 +153,10 @@ export function createDelivery({
         : 'sent';
     }
 
-    return Object.entries(conversations.memberEpochs.get(conversationId))
-      .filter(
-        ([memberId, epochs]) =>
-          memberId !== userId && containsSequence(epochs, epoch),
-      )
-      .map(([memberId]) => ({
+    return conversations
+      .listMemberIdsAt(conversationId, position)
+      .filter(memberId => memberId !== userId)
+      .map(memberId => ({
         userId: memberId,
         state: getRecipientState(memberId),
       }));
