@@ -109,6 +109,25 @@ export function createMessageApplier(
     }
     if (event.senderId === userId) {
       outbox.removeItem(event);
+    } else if (!message && sequence !== event.sequence) {
+      reapplyConversationAction(event);
+    }
+  }
+
+  /**
+   * A sender that missed the commit of a lost action sends it again. It then follows changes that this device has
+   * applied after it, so it must apply again. An `announce_export` only adds a notice.
+   */
+  function reapplyConversationAction(event: MessageLogEvent): void {
+    const { origin, payload } = openEvent(event);
+    if (
+      payload &&
+      payload.kind !== 'unsupported' &&
+      payload.kind !== 'announce_export' &&
+      !isContentPayload(payload) &&
+      !isMessageAction(payload)
+    ) {
+      payloadApplier.applyPayload(origin, payload);
     }
   }
 

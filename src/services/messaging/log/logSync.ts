@@ -76,6 +76,7 @@ export function createLogSync(
   const { logStates, getCursorSequence } = conversations;
   const staleConversationIds = new Set<string>();
   const fetchingConversationIds = new Set<string>();
+  const applyingConversationIds = new Set<string>();
   const pushedEvents = new Map<string, LogEvent[]>();
   const limitFetches = pLimit(MAX_CONCURRENT_FETCH_COUNT);
   const syncedConversations = createEventChannel<string>();
@@ -222,6 +223,7 @@ export function createLogSync(
       event => event.sequence > cursorSequence,
     );
     pushedEvents.delete(conversationId);
+    applyingConversationIds.add(conversationId);
     try {
       if (
         staleConversationIds.delete(conversationId) ||
@@ -257,6 +259,7 @@ export function createLogSync(
       chainFaults.recordFault(conversationId, error);
     } finally {
       fetchingConversationIds.delete(conversationId);
+      applyingConversationIds.delete(conversationId);
     }
   }
 
@@ -286,11 +289,13 @@ export function createLogSync(
     return waitUntilSynced(conversationId);
   }
 
+  /** Events that are still being applied are from an earlier connection, so a restore may have lost them. */
   function isAtHead({ conversationId, cursor }: ConversationHead): boolean {
     const logState = logStates.get(conversationId);
     return (
       logState.cursor?.eventId === cursor.eventId &&
       !logState.isReplaying &&
+      !applyingConversationIds.has(conversationId) &&
       !historyRepair.needsRepair(conversationId)
     );
   }

@@ -1,0 +1,68 @@
+import { createGroup, syncDevices } from '../../../dev/headless/scenarios';
+import { waitUntil } from '../../support/waitUntil';
+import { createActionSender } from '../messaging/support';
+import {
+  listNotices,
+  reconnectDevices,
+  setUpRestorableServer,
+} from './support';
+
+const { createDevices, createBackup, restoreBackup } = setUpRestorableServer();
+
+/** `device` receives events, and applies none until `resume` is called. */
+function pauseApplying({ session: { logApplier } }) {
+  const { applyEvents } = logApplier;
+  const { promise, resolve } = Promise.withResolvers();
+  const pause = { eventCount: 0, resume: resolve };
+  logApplier.applyEvents = async (events, ...otherArguments) => {
+    pause.eventCount += events.length;
+    await (events.length > 0 && promise);
+    return applyEvents(events, ...otherArguments);
+  };
+  return pause;
+}
+
+test('a device that applies a lost event after its next `ready` frame notices the restore', async () => {
+  const [alice, bob] = await createDevices('Alice', 'Bob');
+  const groupId = await createGroup(alice, 'Ward 7', [bob]);
+  await syncDevices(groupId, [alice, bob]);
+  const dumpPath = await createBackup();
+  const pause = pauseApplying(bob);
+  await alice.sendText(groupId, 'lost');
+  await waitUntil(() => pause.eventCount > 0);
+  await restoreBackup(dumpPath);
+  bob.setOnline(true);
+  await bob.waitUntil(({ socket }) => socket.isConnected());
+
+  pause.resume();
+  await bob.session.logSync.waitUntilSynced(groupId);
+  expect(listNotices(bob, groupId, 'log_restored')).toHaveLength(1);
+});
+
+test('a lost setting whose sender missed its commit applies again after a later change', async () => {
+  const members = await createDevices('Alice', 'Bob');
+  const [alice, bob] = members;
+  const groupId = await createGroup(alice, 'Ward 7', [bob]);
+  const getExpiryDays = ({ session }) =>
+    session.conversationSettings.getSettings(groupId).expiryDays;
+  await alice.session.groups.promoteMember(groupId, bob.userId);
+  await syncDevices(groupId, members);
+  const dumpPath = await createBackup();
+  pauseApplying(alice);
+  alice.session.composer.sendAction(groupId, {
+    kind: 'set_expiry',
+    expiryDays: 7,
+  });
+  await bob.waitUntil(() => getExpiryDays(bob) === 7);
+  await restoreBackup(dumpPath);
+  await alice.restartApp();
+  await reconnectDevices(groupId, [bob]);
+  await createActionSender(groupId, [bob])(bob, {
+    kind: 'set_expiry',
+    expiryDays: 30,
+  });
+
+  await reconnectDevices(groupId, [alice]);
+  await syncDevices(groupId, members);
+  expect(members.map(getExpiryDays)).toEqual([7, 7]);
+});
