@@ -57,6 +57,7 @@ export class SimulatedDevice {
   /** An absent device is offline, and its user does nothing. */
   isAbsent = false;
   isTransferring = false;
+  transferOfferCount = 0;
   hasUnrecordedBanners = false;
   clockSkewMs = 0;
   /** Selects the writes that fail. Null while the disk has space. */

@@ -29,7 +29,7 @@ export const CONTENT_KINDS = [...PAYLOAD_KINDS.values()]
   .filter(({ category }) => category === 'content')
   .map(({ kind }) => kind);
 
-/** Tells apart pending requests of one kind that have no label. */
+/** Tells apart pending requests of one kind that have no label, or the same. */
 const callingRequests = new AsyncLocalStorage<PayloadRequest>();
 
 /** Records the user's request for one payload of `kind`, which `queuePayload` must put in the outbox. */
@@ -61,7 +61,9 @@ export async function requestPayload(
     const caller = callingRequests.getStore() ?? request;
     if (
       change === 'added' &&
-      (label !== null || caller === request || caller.kind !== kind) &&
+      (caller === request ||
+        caller.kind !== kind ||
+        (label !== null && label !== caller.label)) &&
       !request.messageId &&
       item.conversationId === conversationId &&
       item.payload.kind === kind &&

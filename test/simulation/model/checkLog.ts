@@ -13,15 +13,11 @@ function listConfirmedFailures(
   const sender = checker.getRequester(request);
   const conversation = checker.conversations.get(request.conversationId)!;
   const chains = conversation.chains.slice(request.branchIndex);
-  const wasRemoved = chains.some(
-    chain =>
-      !findMember(chain, sender) ||
-      chain.removals.some(
-        ({ member, row }) =>
-          member.identityPublicKey === sender.identityPublicKey &&
-          !request.hadAppliedEvent(row.body),
-      ),
-  );
+  // A later admission follows a removal, or a fork that lost the earlier admission.
+  const wasRemoved = chains.some(chain => {
+    const member = findMember(chain, sender);
+    return !member || !request.hadAppliedEvent(member.admission.body);
+  });
   const hasLostThread = request.referencedIds.some(
     id =>
       checker.requestsById.get(id)?.kind === 'case' &&
@@ -32,7 +28,10 @@ function listConfirmedFailures(
   );
   return [
     wasRemoved && 'not_member',
-    chains.some(chain => chain.isClosed) && 'conversation_closed',
+    // An event from before a restore can reach the sender after it.
+    conversation.chains
+      .slice(Math.max(0, request.branchIndex - 1))
+      .some(chain => chain.isClosed) && 'conversation_closed',
     hasLostThread && 'case_not_sent',
     PAYLOAD_KINDS.get(request.kind)!.category === 'content' &&
       hasRestrictedPosting(conversation) &&

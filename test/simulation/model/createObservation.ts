@@ -103,7 +103,7 @@ export function createObservation() {
       kind: payload.kind,
       conversationId: CONVERSATION_ID,
       knownChainLength: 1,
-      hadAppliedEvent: () => false,
+      hadAppliedEvent: body => JSON.parse(body).index === 0,
       branchIndex: 0,
       label: findLabel(json),
       files: [FILE],
@@ -160,7 +160,7 @@ export function createObservation() {
     conversationId: CONVERSATION_ID,
     userId: 'carol',
     knownChainLength: 1,
-    hadAppliedEvent: () => false,
+    hadAppliedEvent: body => JSON.parse(body).index === 0,
     branchIndex: 0,
   });
   commitControlEvent({ type: 'remove_members', userIds: ['carol'] });

@@ -1,6 +1,5 @@
 import { ProtocolError } from '@wardline/protocol';
 import type { Session } from '../../../src/bootstrap/session';
-import { TransferError } from '../../../src/services/features/deviceTransfer/transferError';
 import { NetworkError } from '../../../src/services/infrastructure/runtime/errors';
 import {
   type Environment,
@@ -115,7 +114,6 @@ export async function runUserAction(
     const isExplained =
       error instanceof ProtocolError ||
       error instanceof NetworkError ||
-      (error instanceof TransferError && error.reason === 'no_offer') ||
       isInjectedStorageError(error) ||
       !process.isRunning() ||
       device.getPhase() !== phase;

@@ -1,5 +1,6 @@
 import { hasErrorCode, SECOND_MS } from '@wardline/protocol';
 import { DEV_PIN_CODE } from '../../../dev/headless/headlessDevice';
+import { TransferError } from '../../../src/services/features/deviceTransfer/transferError';
 import {
   recordFault,
   recordUnexplainedError,
@@ -34,12 +35,24 @@ const getService = ({ process }: SimulatedDevice) =>
 const isWorking = (device: SimulatedDevice) =>
   !!device.getSession()?.socket.isConnected();
 
+/** A restore or a delayed request can leave the server without the source's offer, or with an earlier one. */
+async function enterCode({ source, target }: Transfer, code: string) {
+  try {
+    await getService(target).startReceiving(code, DEV_PIN_CODE);
+  } catch (error) {
+    const reason = error instanceof TransferError && error.reason;
+    if (
+      reason !== 'no_offer' &&
+      !(reason === 'wrong_code' && source.transferOfferCount > 1)
+    ) {
+      throw error;
+    }
+  }
+}
+
 /** Does what the two screens ask for next. Resolves to false when the user has to give up. */
-async function performNextStep({
-  simulation,
-  source,
-  target,
-}: Transfer): Promise<boolean> {
+async function performNextStep(transfer: Transfer): Promise<boolean> {
+  const { simulation, source, target } = transfer;
   const step = getStep(source);
   const runOnDevice = async (
     device: SimulatedDevice,
@@ -70,11 +83,11 @@ async function performNextStep({
   if (target.getPhase() !== 'deviceChoice' || source.getPhase() !== 'active') {
     return true;
   }
-  return step.kind === 'showingCode'
-    ? runOnDevice(target, () =>
-        getService(target).startReceiving(step.code, DEV_PIN_CODE),
-      )
-    : runOnDevice(source, getService(source).startSending);
+  if (step.kind === 'showingCode') {
+    return runOnDevice(target, () => enterCode(transfer, step.code));
+  }
+  source.transferOfferCount += 1;
+  return runOnDevice(source, getService(source).startSending);
 }
 
 /** Resolves to the one device that has the account afterwards. */
