@@ -29,7 +29,21 @@ export const imageCodecContract: Contract = [
       const scaled = await imageCodec.decodeImage(jpeg, 50);
       assertEqual(describeQuadrants(scaled), '50x25 RGBW');
       assertEqual(scaled.data.length, 50 * 25 * 4, 'byte length');
-      assertEqual(scaled.data[3], 255, 'alpha');
+      const alphaOffset = (scaled.channelOrder ?? 'RGBA').indexOf('A');
+      assertTrue(
+        alphaOffset === -1 || scaled.data[alphaOffset] === 255,
+        'the first pixel is opaque',
+      );
+      assertEqual(
+        describeQuadrants(
+          await imageCodec.decodeImage(
+            await imageCodec.encodeJpeg(scaled, 90),
+            50,
+          ),
+        ),
+        '50x25 RGBW',
+        'pixels that were encoded in the channel order of the decoder',
+      );
     },
   },
   {

@@ -31,15 +31,20 @@ export function describeQuadrants({
   width,
   height,
   data,
+  channelOrder = 'RGBA',
 }: PixelBuffer): string {
   function getColorName(xFraction: number, yFraction: number) {
     const offset =
       (Math.floor(yFraction * height) * width + Math.floor(xFraction * width)) *
       4;
+    const color = Array.from(
+      'RGB',
+      channel => data[offset + channelOrder.indexOf(channel)],
+    );
     const match = Object.entries(COLORS).find(([, channels]) =>
       channels.every(
         (value, index) =>
-          Math.abs(value - (data[offset + index] ?? NaN)) < COLOR_TOLERANCE,
+          Math.abs(value - (color[index] ?? NaN)) < COLOR_TOLERANCE,
       ),
     );
     return match?.[0] ?? '?';

@@ -32,11 +32,17 @@ export interface PhotoPicker {
   deleteTemporaryFiles(): Promise<void>;
 }
 
-/** RGBA pixels, 4 bytes each, in row order without padding. */
+/** The bytes of a pixel in memory order. `X` is unused. */
+export type ChannelOrder =
+  `${'RGB' | 'BGR'}${'A' | 'X'}` | `${'A' | 'X'}${'RGB' | 'BGR'}`;
+
+/** Pixels of 4 bytes each, in row order without padding. */
 export interface PixelBuffer {
   readonly width: number;
   readonly height: number;
   readonly data: Uint8Array;
+  /** Defaults to `RGBA`. A decoder keeps the system's order, because Hermes needs 0.3 s to reorder a photo. */
+  readonly channelOrder?: ChannelOrder;
 }
 
 /** A rectangle within an upright image, in fractions of its width and height. */

@@ -1,7 +1,25 @@
 import { useCallback } from 'react';
 import type { ImageCodec, ImageViewProps } from '../../../src/platform';
-import { getDecodeLayout } from '../../../src/platform/native/getDecodeLayout';
-import { createCanvasContext, encodeCanvasAsJpeg } from '../canvas';
+import type { ImageOperations } from './imageWorker';
+
+let worker: Worker | undefined;
+
+function runInWorker<Name extends keyof ImageOperations>(
+  name: Name,
+  parameters: Parameters<ImageOperations[Name]>,
+): Promise<Awaited<ReturnType<ImageOperations[Name]>>> {
+  worker ??= new Worker(new URL('./imageWorker.ts', import.meta.url), {
+    type: 'module',
+  });
+  const { port1, port2 } = new MessageChannel();
+  worker.postMessage({ name, parameters }, [port2]);
+  return new Promise((resolve, reject) => {
+    port1.onmessage = ({ data: { result, error } }) => {
+      port1.close();
+      return result ? resolve(result) : reject(error);
+    };
+  });
+}
 
 function ImageView({ jpeg, resizeMode }: ImageViewProps) {
   const attachSource = useCallback(
@@ -32,30 +50,6 @@ function ImageView({ jpeg, resizeMode }: ImageViewProps) {
 
 export const canvasImageCodec: ImageCodec = {
   ImageView,
-  async decodeImage(encoded, maxEdge, region) {
-    // createImageBitmap applies the orientation tag.
-    const bitmap = await createImageBitmap(new Blob([encoded.slice()]));
-    const { scaledWidth, scaledHeight, left, top, width, height } =
-      getDecodeLayout(bitmap, maxEdge, region);
-    const context = createCanvasContext(width, height);
-    context.imageSmoothingQuality = 'medium';
-    context.drawImage(bitmap, -left, -top, scaledWidth, scaledHeight);
-    bitmap.close();
-    return {
-      width,
-      height,
-      data: new Uint8Array(
-        context.getImageData(0, 0, width, height).data.buffer,
-      ),
-    };
-  },
-  async encodeJpeg({ width, height, data }, quality) {
-    const context = createCanvasContext(width, height);
-    context.putImageData(
-      new ImageData(new Uint8ClampedArray(data), width, height),
-      0,
-      0,
-    );
-    return encodeCanvasAsJpeg(context.canvas, quality);
-  },
+  decodeImage: (...parameters) => runInWorker('decodeImage', parameters),
+  encodeJpeg: (...parameters) => runInWorker('encodeJpeg', parameters),
 };

@@ -1,7 +1,10 @@
 import { Platform } from 'react-native';
-import { Images, type Image } from 'react-native-nitro-image';
-import type { ImageCodec } from '../media';
-import { convertToRgba } from './convertToRgba';
+import {
+  Images,
+  type Image,
+  type RawPixelData,
+} from 'react-native-nitro-image';
+import type { ImageCodec, PixelBuffer } from '../media';
 import { getDecodeLayout } from './getDecodeLayout';
 import { ImageView } from './ImageView';
 import { loadEncodedImage } from './loadEncodedImage';
@@ -26,6 +29,26 @@ async function runWithImages<Result>(
   } finally {
     images.forEach(image => image.dispose());
   }
+}
+
+function toPixelBuffer({
+  buffer,
+  width,
+  height,
+  pixelFormat,
+}: RawPixelData): PixelBuffer {
+  if (
+    pixelFormat === 'RGB' ||
+    pixelFormat === 'BGR' ||
+    pixelFormat === 'unknown' ||
+    buffer.byteLength !== width * height * 4
+  ) {
+    throw new Error(
+      `unsupported pixel layout: pixelFormat=${pixelFormat} width=${width} height=${height} byteLength=${buffer.byteLength}`,
+    );
+  }
+  const data = new Uint8Array(buffer);
+  return { width, height, data, channelOrder: pixelFormat };
 }
 
 export const imageCodec: ImageCodec = {
@@ -67,17 +90,17 @@ export const imageCodec: ImageCodec = {
       image = await trackImage(
         background.renderIntoAsync(image, 0, 0, width, height),
       );
-      return convertToRgba(await image.toRawPixelDataAsync());
+      return toPixelBuffer(await image.toRawPixelDataAsync());
     }),
 
-  encodeJpeg: ({ width, height, data }, quality) =>
+  encodeJpeg: ({ width, height, data, channelOrder = 'RGBA' }, quality) =>
     runWithImages(async trackImage => {
       const image = await trackImage(
         Images.loadFromRawPixelDataAsync({
           buffer: toArrayBuffer(data),
           width,
           height,
-          pixelFormat: 'RGBA',
+          pixelFormat: channelOrder,
         }),
       );
       const { buffer } = await image.toEncodedImageDataAsync('jpg', quality);

@@ -1,5 +1,5 @@
 import { MAX_PHOTO_EDGE } from '@wardline/protocol';
-import type { ImageRegion, PixelBuffer } from '../../../platform';
+import type { ChannelOrder, ImageRegion, PixelBuffer } from '../../../platform';
 import type { ImageSize } from './jpegSegments';
 import {
   type Bounds,
@@ -21,13 +21,15 @@ import {
 const COVER_MARGIN = 16 + 2;
 const MAX_CELLS_PER_IMAGE_EDGE = 48;
 const MAX_CELLS_PER_SHORT_EDGE = 6;
+const COPY_STEP_BYTES = 1024 * 1024;
 
 /** Yields after each small unit of work, so that the caller can return to the event loop. */
 export type PixelTask<Result = void> = Generator<void, Result, void>;
 
-/** One element per RGBA pixel. */
+/** One element per pixel. */
 interface Raster extends ImageSize {
   readonly pixels: Uint32Array;
+  readonly channelOrder: ChannelOrder;
 }
 
 /** The image that an edit was drawn on, in the raster's pixels. It extends past the raster when a crop follows. */
@@ -43,12 +45,31 @@ function getFrame(raster: Raster, region: ImageRegion): Frame {
   return { width, height, left: -region.x * width, top: -region.y * height };
 }
 
-function packColor(red: number, green: number, blue: number): number {
-  return new Uint32Array(Uint8Array.of(red, green, blue, 255).buffer)[0] ?? 0;
+/** The byte offsets of red, green and blue within a pixel. */
+const getColorOffsets = (order: ChannelOrder) =>
+  [order.indexOf('R'), order.indexOf('G'), order.indexOf('B')] as const;
+
+function packColor(
+  { channelOrder }: Raster,
+  red: number,
+  green: number,
+  blue: number,
+): number {
+  const [redOffset, greenOffset, blueOffset] = getColorOffsets(channelOrder);
+  const bytes = new Uint8Array(4).fill(255);
+  bytes[redOffset] = red;
+  bytes[greenOffset] = green;
+  bytes[blueOffset] = blue;
+  return new Uint32Array(bytes.buffer)[0] ?? 0;
 }
 
-function createRaster(width: number, height: number): Raster {
-  return { width, height, pixels: new Uint32Array(width * height) };
+function createRaster(
+  width: number,
+  height: number,
+  channelOrder: ChannelOrder,
+): Raster {
+  const pixels = new Uint32Array(width * height);
+  return { width, height, pixels, channelOrder };
 }
 
 function clipBounds({ width, height }: Raster, bounds: Bounds): Bounds {
@@ -78,12 +99,13 @@ function* fillBounds(raster: Raster, bounds: Bounds, color: number): PixelTask {
   const { left, top, right, bottom } = clipBounds(raster, bounds);
   for (let y = top; y < bottom; y++) {
     pixels.fill(color, y * width + left, y * width + right);
+    yield;
   }
-  yield;
 }
 
-function* rotateRaster({ width, height, pixels }: Raster): PixelTask<Raster> {
-  const result = createRaster(height, width);
+function* rotateRaster(raster: Raster): PixelTask<Raster> {
+  const { width, height, pixels } = raster;
+  const result = createRaster(height, width, raster.channelOrder);
   const resultPixels = result.pixels;
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
@@ -94,21 +116,28 @@ function* rotateRaster({ width, height, pixels }: Raster): PixelTask<Raster> {
   return result;
 }
 
-function computeMeanColor(raster: Raster, bounds: Bounds): number {
-  const { width, pixels } = raster;
+function* computeMeanColor(raster: Raster, bounds: Bounds): PixelTask<number> {
+  const { width, pixels, channelOrder } = raster;
+  const [redOffset, greenOffset, blueOffset] = getColorOffsets(channelOrder);
   const { left, top, right, bottom } = clipBounds(raster, bounds);
   const bytes = new Uint8Array(pixels.buffer);
   let [red, green, blue] = [0, 0, 0];
   for (let y = top; y < bottom; y++) {
     for (let x = left; x < right; x++) {
       const offset = (y * width + x) * 4;
-      red += bytes[offset] ?? 0;
-      green += bytes[offset + 1] ?? 0;
-      blue += bytes[offset + 2] ?? 0;
+      red += bytes[offset + redOffset] ?? 0;
+      green += bytes[offset + greenOffset] ?? 0;
+      blue += bytes[offset + blueOffset] ?? 0;
     }
+    yield;
   }
   const pixelCount = (right - left) * (bottom - top);
-  return packColor(red / pixelCount, green / pixelCount, blue / pixelCount);
+  return packColor(
+    raster,
+    red / pixelCount,
+    green / pixelCount,
+    blue / pixelCount,
+  );
 }
 
 /** Cells grow with the region, so that a face that fills the photo is as coarse as a small one. */
@@ -126,7 +155,7 @@ function* pixelateSpan(raster: Raster, frame: Frame, span: Span): PixelTask {
       const right = Math.min(left + cellSize, bounds.right);
       const bottom = Math.min(top + cellSize, bounds.bottom);
       const cell = { left, top, right, bottom };
-      yield* fillBounds(raster, cell, computeMeanColor(raster, cell));
+      yield* fillBounds(raster, cell, yield* computeMeanColor(raster, cell));
     }
   }
 }
@@ -151,7 +180,7 @@ function fillCircle(
 function* drawMark(raster: Raster, frame: Frame, edit: MarkEdit): PixelTask {
   const { points, strokeWidth } = getMarkPolyline(edit, frame);
   const rgb = parseInt(edit.color.slice(1), 16);
-  const color = packColor(rgb >> 16, (rgb >> 8) & 0xff, rgb & 0xff);
+  const color = packColor(raster, rgb >> 16, (rgb >> 8) & 0xff, rgb & 0xff);
   for (const [index, start] of points.entries()) {
     const end = points[index + 1] ?? start;
     const [deltaX, deltaY] = [end.x - start.x, end.y - start.y];
@@ -172,7 +201,7 @@ function coverSpan(
   marginScale = 1,
 ): PixelTask {
   const bounds = getRasterBounds(span, frame, COVER_MARGIN * marginScale);
-  return fillBounds(raster, bounds, packColor(0, 0, 0));
+  return fillBounds(raster, bounds, packColor(raster, 0, 0, 0));
 }
 
 /** May modify `raster`. */
@@ -204,11 +233,15 @@ function* applyEdit(
 
 /** Applies `edits` in order to a copy of the pixels, which are already cropped to `getRetainedRegion(edits)`. */
 export function* applyEdits(
-  { width, height, data }: PixelBuffer,
+  { width, height, data, channelOrder = 'RGBA' }: PixelBuffer,
   edits: readonly PhotoEdit[],
 ): PixelTask<PixelBuffer> {
-  let raster = createRaster(width, height);
-  new Uint8Array(raster.pixels.buffer).set(data);
+  let raster = createRaster(width, height, channelOrder);
+  const bytes = new Uint8Array(raster.pixels.buffer);
+  for (let offset = 0; offset < data.length; offset += COPY_STEP_BYTES) {
+    bytes.set(data.subarray(offset, offset + COPY_STEP_BYTES), offset);
+    yield;
+  }
   for (const [index, edit] of edits.entries()) {
     const remainingEdits = edits.slice(index);
     const frame = getFrame(raster, getRetainedRegion(remainingEdits));
@@ -224,20 +257,32 @@ export function* applyEdits(
     width: raster.width,
     height: raster.height,
     data: new Uint8Array(raster.pixels.buffer),
+    channelOrder,
   };
 }
 
 /** Composites onto white, in place. JPEG has no alpha, and an encoder would make transparent areas black. */
-export function* flattenAlpha({ width, height, data }: PixelBuffer): PixelTask {
+export function* flattenAlpha({
+  width,
+  height,
+  data,
+  channelOrder = 'RGBA',
+}: PixelBuffer): PixelTask {
+  const alphaOffset = channelOrder.indexOf('A');
+  if (alphaOffset === -1) {
+    return;
+  }
+  const colorOffset = Math.min(...getColorOffsets(channelOrder));
   for (let y = 0; y < height; y++) {
     const rowEnd = (y + 1) * width * 4;
     for (let offset = y * width * 4; offset < rowEnd; offset += 4) {
-      const alpha = data[offset + 3] ?? 255;
+      const alpha = data[offset + alphaOffset] ?? 255;
       if (alpha < 255) {
-        for (let index = offset; index < offset + 3; index++) {
+        const firstIndex = offset + colorOffset;
+        for (let index = firstIndex; index < firstIndex + 3; index++) {
           data[index] = ((data[index] ?? 0) * alpha) / 255 + 255 - alpha;
         }
-        data[offset + 3] = 255;
+        data[offset + alphaOffset] = 255;
       }
     }
     yield;

@@ -22,7 +22,7 @@ function createImage(width, height, getColor = (x, y) => [x, y, 7]) {
     const color = getColor(index % width, Math.floor(index / width));
     data.set([...color, 255], index * 4);
   }
-  return { width, height, data };
+  return { width, height, data, channelOrder: 'RGBA' };
 }
 
 function editImage(image, ...edits) {
@@ -187,6 +187,36 @@ test('transparent pixels become white, whatever colour they hide', () => {
     255, 255, 255, 255, 204, 204, 204, 255, 1, 2, 3, 255,
   ]);
 });
+
+test.each(['BGRA', 'ARGB', 'ABGR', 'RGBX', 'XBGR'])(
+  'channelOrder=%s gives the same colours as RGBA',
+  channelOrder => {
+    const reorderChannels = image => ({
+      ...image,
+      channelOrder,
+      data: image.data.map((_, offset) => {
+        const channel = channelOrder[offset % 4].replace('X', 'A');
+        return image.data[offset - (offset % 4) + 'RGBA'.indexOf(channel)];
+      }),
+    });
+    function renderImage(image) {
+      runTask(flattenAlpha(image));
+      return runTask(
+        applyEdits(image, [
+          { kind: 'pixelate', ...createSpan(0, 0, 0.5, 0.5) },
+          { kind: 'arrow', color: '#e02010', ...createSpan(0, 1, 1, 0) },
+          { kind: 'cover', ...createSpan(0.9, 0.9, 1, 1) },
+          ROTATE,
+        ]),
+      );
+    }
+    const image = createImage(96, 64);
+    image.data[95 * 4 + 3] = channelOrder.includes('A') ? 51 : 255;
+    expect(renderImage(reorderChannels(image))).toEqual(
+      reorderChannels(renderImage(image)),
+    );
+  },
+);
 
 test('a selection that is moved with buttons stops at the edge and keeps its size', () => {
   let selection = DEFAULT_SELECTION;
