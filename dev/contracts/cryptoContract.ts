@@ -67,11 +67,11 @@ export const cryptoContract: Contract = [
   {
     title: 'returns distinct random bytes of the requested length',
     run({ crypto }) {
-      const samples = Array.from({ length: 20 }, () =>
+      const samples = Array.from({ length: 1000 }, () =>
         crypto.getRandomBytes(12),
       );
-      assertEqual(concatBytes(...samples).length, 240);
-      assertEqual(new Set(samples.map(encodeBase64)).size, 20);
+      assertEqual(concatBytes(...samples).length, 12_000);
+      assertEqual(new Set(samples.map(encodeBase64)).size, 1000);
     },
   },
   {
@@ -152,28 +152,32 @@ export const cryptoContract: Contract = [
   },
   {
     title: 'matches the Ed25519 vectors and returns false for invalid input',
-    run({ crypto }) {
+    async run({ crypto }) {
       for (const { seed, publicKey, message, signature } of ED25519_VECTORS) {
         const signer = crypto.createEd25519Signer(seed);
         assertEqual(signer.publicKey, publicKey);
         assertEqual(signer.signMessage(message), signature);
-        assertEqual(crypto.verifyEd25519(publicKey, message, signature), true);
-        const results = [
-          crypto.verifyEd25519(publicKey, flipBit(message, 0), signature),
-          crypto.verifyEd25519(publicKey, message, flipBit(signature, 40)),
-          crypto.verifyEd25519(publicKey, message, signature.slice(1)),
-          crypto.verifyEd25519(flipBit(publicKey, 0), message, signature),
-          crypto.verifyEd25519(publicKey.slice(1), message, signature),
-          crypto.verifyEd25519(
-            concatBytes(publicKey, INFO),
-            message,
-            signature,
-          ),
-        ];
-        assertEqual(
-          results,
-          results.map(() => false),
-        );
+        for (const verifySignature of [
+          crypto.verifyEd25519,
+          crypto.verifyEd25519Async,
+        ]) {
+          assertEqual(
+            await verifySignature(publicKey, message, signature),
+            true,
+          );
+          const results = await Promise.all([
+            verifySignature(publicKey, flipBit(message, 0), signature),
+            verifySignature(publicKey, message, flipBit(signature, 40)),
+            verifySignature(publicKey, message, signature.slice(1)),
+            verifySignature(flipBit(publicKey, 0), message, signature),
+            verifySignature(publicKey.slice(1), message, signature),
+            verifySignature(concatBytes(publicKey, INFO), message, signature),
+          ]);
+          assertEqual(
+            results,
+            results.map(() => false),
+          );
+        }
       }
     },
   },

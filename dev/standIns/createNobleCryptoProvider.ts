@@ -13,6 +13,18 @@ import { CipherSuite } from 'hpke';
 import type { CryptoProvider } from '../../src/platform';
 import { createKeySealer } from '../../src/platform/native/createKeySealer';
 
+const verifyEd25519: CryptoProvider['verifyEd25519'] = (
+  publicKey,
+  message,
+  signature,
+) => {
+  try {
+    return ed25519.verify(signature, message, publicKey, { zip215: false });
+  } catch {
+    return false;
+  }
+};
+
 /** Real cryptography in JavaScript, for browsers, whose own API is asynchronous. */
 export function createNobleCryptoProvider(): CryptoProvider {
   return {
@@ -38,12 +50,7 @@ export function createNobleCryptoProvider(): CryptoProvider {
         signMessage: message => ed25519.sign(message, privateKey),
       };
     },
-    verifyEd25519(publicKey, message, signature) {
-      try {
-        return ed25519.verify(signature, message, publicKey, { zip215: false });
-      } catch {
-        return false;
-      }
-    },
+    verifyEd25519,
+    verifyEd25519Async: async (...parameters) => verifyEd25519(...parameters),
   };
 }

@@ -75,5 +75,11 @@ export interface CryptoProvider {
     message: Uint8Array,
     signature: Uint8Array,
   ): boolean;
+  /** Like `verifyEd25519`, outside the JavaScript thread. Never rejects. */
+  verifyEd25519Async(
+    publicKey: Uint8Array,
+    message: Uint8Array,
+    signature: Uint8Array,
+  ): Promise<boolean>;
   readonly keySealer: KeySealer;
 }

@@ -15,13 +15,14 @@ const version2Schema = z.union([
 const getPayloadVersion = (payload: object) =>
   version2Schema.safeParse(payload).success ? 2 : 1;
 
+/** Each `default` spares the usual payload the cost of a caught issue. */
 const headerSchema = z.looseObject({
   version: z.number(),
   kind: z.string(),
   /** Tells a receiver that does not know `kind` to add no bubble. */
-  isAction: z.boolean().catch(false),
+  isAction: z.boolean().default(false).catch(false),
   /** A receiver that would ignore one of these fields must not apply the payload. */
-  requiredFields: z.array(z.string()).catch([]),
+  requiredFields: z.array(z.string()).default([]).catch([]),
 });
 type Header = z.infer<typeof headerSchema>;
 

@@ -7,6 +7,9 @@ const CURVE_KEY_BYTES = 32;
 const GCM_TAG_BYTES = 16;
 const SCRYPT_MAX_MEMORY_BYTES = 256 * 1024 * 1024;
 const VERIFICATION_KEY_CACHE_SIZE = 1000;
+/** Nonces and ids come from a pool, because a call to the generator costs about as much as encrypting a record. */
+const MAX_POOLED_RANDOM_BYTES = 16;
+const RANDOM_POOL_BYTES = 4096;
 
 /** The DER bytes that precede a raw key in the PKCS #8 and SPKI structures of RFC 8410. */
 const DER_PREFIXES = {
@@ -46,6 +49,24 @@ export function createCryptoProvider(
     maxSize: VERIFICATION_KEY_CACHE_SIZE,
   });
 
+  let randomPool: Uint8Array = new Uint8Array(0);
+  let randomPoolOffset = 0;
+
+  function getRandomBytes(byteCount: number): Uint8Array {
+    if (byteCount > MAX_POOLED_RANDOM_BYTES) {
+      return new Uint8Array(cryptoModule.randomBytes(byteCount));
+    }
+    if (randomPoolOffset + byteCount > randomPool.length) {
+      randomPool = getRandomBytes(RANDOM_POOL_BYTES);
+      randomPoolOffset = 0;
+    }
+    const startOffset = randomPoolOffset;
+    randomPoolOffset += byteCount;
+    const bytes = randomPool.slice(startOffset, randomPoolOffset);
+    randomPool.fill(0, startOffset, randomPoolOffset);
+    return bytes;
+  }
+
   function importPrivateKey(curve: Curve, rawKey: Uint8Array): KeyObject {
     return cryptoModule.createPrivateKey(encodeDerKey(curve, 'pkcs8', rawKey));
   }
@@ -73,9 +94,7 @@ export function createCryptoProvider(
 
   return {
     keySealer,
-
-    getRandomBytes: byteCount =>
-      new Uint8Array(cryptoModule.randomBytes(byteCount)),
+    getRandomBytes,
 
     computeSha256: data =>
       new Uint8Array(cryptoModule.createHash('sha256').update(data).digest()),
@@ -148,5 +167,17 @@ export function createCryptoProvider(
         return false;
       }
     },
+
+    verifyEd25519Async: (publicKey, message, signature) =>
+      new Promise(resolve => {
+        try {
+          const key = getVerificationKey(publicKey);
+          cryptoModule.verify(null, message, key, signature, (error, isValid) =>
+            resolve(!error && isValid === true),
+          );
+        } catch {
+          resolve(false);
+        }
+      }),
   };
 }

@@ -52,4 +52,12 @@ export interface NodeCryptoModule {
     key: KeyInput,
     signature: Uint8Array,
   ): boolean;
+  /** Runs on the module's thread pool. */
+  verify(
+    algorithm: null,
+    message: Uint8Array,
+    key: KeyInput,
+    signature: Uint8Array,
+    callback: (error: Error | null, isValid?: boolean) => void,
+  ): void;
 }

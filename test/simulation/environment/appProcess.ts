@@ -48,6 +48,8 @@ function observeCrypto(
       verificationResults.set(cacheKey, isValid);
       return isValid;
     },
+    verifyEd25519Async: (...parameters) =>
+      clock.trackWork(crypto.verifyEd25519Async(...parameters)),
     // No PIN is ever entered, so the cost of its hash would only slow each registration.
     deriveScrypt: (password, salt, parameters) =>
       clock.trackWork(

@@ -1,11 +1,11 @@
 import {
   concatBytes,
   decodeBase64,
+  decodeIdentityPublicKey,
   decodeUtf8,
   encodeBase64,
   encodeFields,
   encodeUtf8,
-  verifyIdentitySignature,
 } from '@wardline/protocol';
 import type { CryptoProvider } from '../../../platform';
 import { decryptBytes, encryptBytes } from './aead';
@@ -37,6 +37,23 @@ export interface MessagePlaintext {
   readonly payloadJson: string;
 }
 
+const decodedEpochKeys = new WeakMap<
+  EpochKey,
+  Record<'key' | 'rotationHash', Uint8Array>
+>();
+
+function decodeEpochKey(epochKey: EpochKey) {
+  let decoded = decodedEpochKeys.get(epochKey);
+  if (!decoded) {
+    decoded = {
+      key: decodeBase64(epochKey.key),
+      rotationHash: decodeBase64(epochKey.rotationHash),
+    };
+    decodedEpochKeys.set(epochKey, decoded);
+  }
+  return decoded;
+}
+
 function encodeHeader(header: MessageHeader): Uint8Array {
   return encodeFields(
     'message-header',
@@ -56,7 +73,7 @@ function encodeForSigning(
   return encodeFields(
     'message-signature',
     encodedHeader,
-    decodeBase64(epochKey.rotationHash),
+    decodeEpochKey(epochKey).rotationHash,
     body,
   );
 }
@@ -81,45 +98,69 @@ export function encryptMessage(
   return encodeBase64(
     encryptBytes(
       crypto,
-      decodeBase64(epochKey.key),
+      decodeEpochKey(epochKey).key,
       padBytes(concatBytes(signature, body)),
       encodedHeader,
     ),
   );
 }
 
-/** Returns null unless the message decrypts under `epochKey` and `senderIdentityPublicKey` signed it. */
-export function decryptMessage(
+type DecryptionParameters = [
   crypto: CryptoProvider,
   senderIdentityPublicKey: string,
   epochKey: EpochKey,
   message: MessageHeader & { readonly ciphertext: string },
-): MessagePlaintext | null {
+];
+
+/** `plaintext` is authentic only if `verifyEd25519` accepts `verificationInput`. */
+function decryptUnverified(
+  ...[crypto, senderIdentityPublicKey, epochKey, message]: DecryptionParameters
+) {
   const encodedHeader = encodeHeader(message);
   const padded = decryptBytes(
     crypto,
-    decodeBase64(epochKey.key),
+    decodeEpochKey(epochKey).key,
     decodeBase64(message.ciphertext),
     encodedHeader,
   );
-  const plaintext = padded && unpadBytes(padded);
-  if (!plaintext || plaintext.length < SIGNATURE_BYTES + COUNTER_BYTES) {
+  const signedBody = padded && unpadBytes(padded);
+  if (!signedBody || signedBody.length < SIGNATURE_BYTES + COUNTER_BYTES) {
     return null;
   }
-  const body = plaintext.subarray(SIGNATURE_BYTES);
-  const signedBytes = encodeForSigning(encodedHeader, epochKey, body);
-  if (
-    !verifyIdentitySignature(
-      crypto,
-      senderIdentityPublicKey,
-      signedBytes,
-      plaintext.subarray(0, SIGNATURE_BYTES),
-    )
-  ) {
-    return null;
-  }
+  const body = signedBody.subarray(SIGNATURE_BYTES);
   return {
-    counter: new DataView(body.buffer, body.byteOffset).getUint32(0),
-    payloadJson: decodeUtf8(body.subarray(COUNTER_BYTES)),
+    verificationInput: [
+      decodeIdentityPublicKey(senderIdentityPublicKey).signingKey,
+      encodeForSigning(encodedHeader, epochKey, body),
+      signedBody.subarray(0, SIGNATURE_BYTES),
+    ] as const,
+    plaintext: {
+      counter: new DataView(body.buffer, body.byteOffset).getUint32(0),
+      payloadJson: decodeUtf8(body.subarray(COUNTER_BYTES)),
+    },
   };
+}
+
+/** Returns null unless the message decrypts under `epochKey` and `senderIdentityPublicKey` signed it. */
+export function decryptMessage(
+  ...parameters: DecryptionParameters
+): MessagePlaintext | null {
+  const [crypto] = parameters;
+  const unverified = decryptUnverified(...parameters);
+  return unverified && crypto.verifyEd25519(...unverified.verificationInput)
+    ? unverified.plaintext
+    : null;
+}
+
+/** Decrypts at once. The returned function verifies outside the JavaScript thread, and resolves as `decryptMessage` returns. */
+export function prepareVerification(
+  ...parameters: DecryptionParameters
+): () => Promise<MessagePlaintext | null> {
+  const [crypto] = parameters;
+  const unverified = decryptUnverified(...parameters);
+  return async () =>
+    unverified &&
+    (await crypto.verifyEd25519Async(...unverified.verificationInput))
+      ? unverified.plaintext
+      : null;
 }

@@ -86,7 +86,13 @@ export function createChangeTracker() {
     };
   }
 
-  return { recordRead, notifyChanges, createSignal, createLiveQuery };
+  return {
+    isRecordingReads: () => activeReadKeys !== null,
+    recordRead,
+    notifyChanges,
+    createSignal,
+    createLiveQuery,
+  };
 }
 
 export type ChangeTracker = ReturnType<typeof createChangeTracker>;

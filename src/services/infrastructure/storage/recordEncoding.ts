@@ -57,15 +57,14 @@ export function encodeSnapshot(
 ): EncodedRecord {
   const json = value === undefined ? undefined : JSON.stringify(value);
   const snapshotLength = json?.length ?? 0;
+  const writes: RecordWrite[] = [];
+  for (let index = patchCount - 1; index >= 0; index--) {
+    writes.push({ ...getPatchAddress(address, index), json: undefined });
+  }
+  writes.push({ storeId: address.storeId, key: address.key, json });
   return {
     record: { value, snapshotLength, patchCount: 0, patchLength: 0 },
-    writes: [
-      ...Array.from({ length: patchCount }, (_value, index) => ({
-        ...getPatchAddress(address, patchCount - 1 - index),
-        json: undefined,
-      })),
-      { ...address, json },
-    ],
+    writes,
   };
 }
 

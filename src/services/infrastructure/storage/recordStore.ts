@@ -8,6 +8,7 @@ import {
   getRecordAddress,
   getRecordKey,
   parseRecordKey,
+  type RecordAddress,
 } from './recordAddress';
 import {
   encodeIncrement,
@@ -20,7 +21,8 @@ import { storageTables } from './storageTables';
 import { listStoreIds, MAIN_STORE_ID, type StoreFamily } from './storeLayout';
 import type { TableCatalogue, TableDefinition } from './tableDefinition';
 
-const CACHED_RECORD_COUNT = 4000;
+/** Each table has its own cache, so that a long sync evicts no contact or chat, and a lookup builds no key. */
+const CACHED_RECORDS_PER_TABLE = 1500;
 
 /** Values are immutable JSON. An `id` becomes part of the storage key, so it must hold no user text. */
 export interface Table<Value, Default = undefined> {
@@ -41,11 +43,13 @@ export interface SingleRecord<Value> {
 interface PendingWrite {
   readonly table: TableDefinition;
   readonly id: string;
-  readonly value: unknown;
+  value: unknown;
 }
 
 interface Transaction {
-  readonly writes: Map<string, PendingWrite>;
+  /** One for each record, in the order of their first writes. */
+  readonly writes: PendingWrite[];
+  readonly writesByTable: Map<TableDefinition, Map<string, PendingWrite>>;
   readonly followUps: Map<unknown, () => void>;
   readonly commitCallbacks: (() => void)[];
   readonly compactedFamilies: Set<StoreFamily>;
@@ -57,18 +61,29 @@ export function openRecordStore(
   catalogue: TableCatalogue,
   changeTracker: ChangeTracker,
 ) {
-  const cache = new QuickLRU<string, StoredRecord>({
-    maxSize: CACHED_RECORD_COUNT,
-  });
+  const caches = new Map<TableDefinition, QuickLRU<string, StoredRecord>>();
   const compactionRequests = createEventChannel();
   const uncompactedStoreIds = openRecord(storageTables.uncompactedStoreIds);
   let transaction: Transaction | null = null;
   let isClosed = false;
 
-  function readStoredRecord(table: TableDefinition, id: string): StoredRecord {
+  function getCache(table: TableDefinition) {
+    let cache = caches.get(table);
+    if (!cache) {
+      cache = new QuickLRU({ maxSize: CACHED_RECORDS_PER_TABLE });
+      caches.set(table, cache);
+    }
+    return cache;
+  }
+
+  function readStoredRecord(
+    table: TableDefinition,
+    id: string,
+    address = getRecordAddress(table, id),
+  ): StoredRecord {
     return readRecord(
       isClosed ? () => undefined : stores.readJson,
-      getRecordAddress(table, id),
+      address,
       table.isIncremental,
     );
   }
@@ -76,12 +91,13 @@ export function openRecordStore(
   function getCommittedRecord(
     table: TableDefinition,
     id: string,
-    key = getRecordKey(table.name, id),
+    address?: RecordAddress,
   ): StoredRecord {
-    let record = cache.get(key);
+    const cache = getCache(table);
+    let record = cache.get(id);
     if (!record) {
-      record = readStoredRecord(table, id);
-      cache.set(key, record);
+      record = readStoredRecord(table, id, address);
+      cache.set(id, record);
     }
     return record;
   }
@@ -100,7 +116,7 @@ export function openRecordStore(
 
   /** The main store is always included, because its journal has held every value. */
   function recordUncompactedStores(current: Transaction): void {
-    const storeIds = [...current.writes.values()]
+    const storeIds = current.writes
       .filter(write => isErasure(current, write))
       .map(({ table, id }) => getRecordAddress(table, id).storeId);
     uncompactedStoreIds.set([
@@ -109,30 +125,37 @@ export function openRecordStore(
     current.commitCallbacks.push(compactionRequests.emitEvent);
   }
 
-  function encodeWrite(current: Transaction, write: PendingWrite) {
+  function encodeWrite(
+    current: Transaction,
+    write: PendingWrite,
+    address: RecordAddress,
+  ) {
     const { table, id, value } = write;
-    const address = getRecordAddress(table, id);
     if (!table.isIncremental) {
       return encodeSnapshot(address, value);
     }
-    const previous = getCommittedRecord(table, id, address.key);
+    const previous = getCommittedRecord(table, id, address);
     return isErasure(current, write)
       ? encodeSnapshot(address, value, previous.patchCount)
       : encodeIncrement(address, value, previous);
   }
 
   function commitWrites(current: Transaction): void {
-    const encodedRecords = Array.from(current.writes, ([key, write]) => ({
-      key,
-      ...encodeWrite(current, write),
-    }));
+    const encodedWrites = current.writes.map(write => {
+      const address = getRecordAddress(write.table, write.id);
+      return { write, address, encoded: encodeWrite(current, write, address) };
+    });
     try {
-      stores.writeBatch(encodedRecords.flatMap(({ writes }) => writes));
+      stores.writeBatch(encodedWrites.flatMap(({ encoded }) => encoded.writes));
     } catch (error) {
       throw new StorageWriteError(error);
     }
-    encodedRecords.forEach(({ key, record }) => cache.set(key, record));
-    changeTracker.notifyChanges([...current.writes.keys()]);
+    for (const { write, encoded } of encodedWrites) {
+      getCache(write.table).set(write.id, encoded.record);
+    }
+    changeTracker.notifyChanges(
+      encodedWrites.map(({ address }) => address.key),
+    );
   }
 
   function runInTransaction<Result>(
@@ -142,7 +165,8 @@ export function openRecordStore(
       return task(transaction);
     }
     const current: Transaction = (transaction = {
-      writes: new Map(),
+      writes: [],
+      writesByTable: new Map(),
       followUps: new Map(),
       commitCallbacks: [],
       compactedFamilies: new Set(),
@@ -161,12 +185,12 @@ export function openRecordStore(
       transaction = null;
     }
     if (isClosed) {
-      const [write] = current.writes.values();
+      const [write] = current.writes;
       throw new Error(
         `write rejected: store is closed, table=${write?.table.name}`,
       );
     }
-    if (current.writes.size > 0) {
+    if (current.writes.length > 0) {
       commitWrites(current);
     }
     current.commitCallbacks.forEach(callback => callback());
@@ -180,22 +204,35 @@ export function openRecordStore(
       throw new Error(`table is not in the catalogue: name=${table.name}`);
     }
 
+    const findPendingWrite = (id: string) =>
+      transaction?.writesByTable.get(table)?.get(id);
+
     function readValue(id: string, readCommitted: typeof getCommittedRecord) {
-      const key = getRecordKey(table.name, id);
-      const { value } =
-        transaction?.writes.get(key) ?? readCommitted(table, id, key);
+      const { value } = findPendingWrite(id) ?? readCommitted(table, id);
       return (value as Value | undefined) ?? table.defaultValue;
     }
 
     function readTrackedValue(id: string) {
-      changeTracker.recordRead(getRecordKey(table.name, id));
+      if (changeTracker.isRecordingReads()) {
+        changeTracker.recordRead(getRecordKey(table.name, id));
+      }
       return readValue(id, getCommittedRecord);
     }
 
     function writeValue(id: string, value: unknown): void {
-      runInTransaction(({ writes }) =>
-        writes.set(getRecordKey(table.name, id), { table, id, value }),
-      );
+      const pendingWrite = findPendingWrite(id);
+      if (pendingWrite) {
+        pendingWrite.value = value;
+        return;
+      }
+      runInTransaction(({ writes, writesByTable }) => {
+        const write = { table, id, value };
+        writes.push(write);
+        writesByTable.set(
+          table,
+          (writesByTable.get(table) ?? new Map()).set(id, write),
+        );
+      });
     }
 
     return {
@@ -203,7 +240,7 @@ export function openRecordStore(
       getUncached: id => readValue(id, readStoredRecord),
       set: writeValue,
       setIfChanged(id, value) {
-        if (!isEqual(readTrackedValue(id), value)) {
+        if (findPendingWrite(id) || !isEqual(readTrackedValue(id), value)) {
           writeValue(id, value);
         }
       },
@@ -269,7 +306,7 @@ export function openRecordStore(
     /** Afterwards reads find nothing and writes throw, so late tasks cannot recreate wiped data. */
     closeStore(): void {
       isClosed = true;
-      cache.clear();
+      caches.clear();
     },
   };
 }

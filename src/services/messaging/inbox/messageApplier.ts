@@ -1,16 +1,15 @@
 import {
   decodePayload,
-  findMember,
   isContentPayload,
   isMessageAction,
   type MessageAction,
   type MessageLogEvent,
 } from '@wardline/protocol';
-import { decryptMessage } from '../../infrastructure/e2ee/messageCipher';
 import type { LogPosition } from '../model/types';
 import { completePayload } from '../outbox/completePayload';
 import type { MessageStores } from '../stores/messageStores';
 import { settleOwnEvent } from './actionOutcome';
+import { createEventDecryptor } from './eventDecryptor';
 import type { PayloadApplier } from './payloadApplier';
 import { isRejectedPost, rejectPost } from './postingRestriction';
 
@@ -25,6 +24,7 @@ type MessageApplierDependencies = Pick<
   | 'outbox'
   | 'ownWatermarks'
   | 'payloads'
+  | 'scheduler'
   | 'serverClock'
   | 'store'
   | 'timelines'
@@ -37,8 +37,8 @@ export function createMessageApplier(
   services: MessageApplierDependencies,
   payloadApplier: PayloadApplier,
 ) {
-  const { crypto, userId, conversations, epochKeys, timelines, outbox } =
-    services;
+  const { userId, conversations, epochKeys, timelines, outbox } = services;
+  const { decryptAhead, decryptEvent } = createEventDecryptor(services);
 
   const getPosition = ({
     conversationId,
@@ -53,17 +53,7 @@ export function createMessageApplier(
   /** `payload` is null when the event fails decryption or validation. */
   function openEvent(event: MessageLogEvent) {
     const { conversationId, messageId, senderId, sentAt } = event;
-    const chain = conversations.chains.get(conversationId);
-    const sender =
-      chain &&
-      !conversations.listExcludedUserIds(conversationId).includes(senderId)
-        ? findMember(chain, senderId)
-        : undefined;
-    const epochKey = epochKeys.get(conversationId);
-    const plaintext =
-      sender && epochKey?.epoch === event.epoch
-        ? decryptMessage(crypto, sender.identityPublicKey, epochKey, event)
-        : null;
+    const plaintext = decryptEvent(event);
     const outboxItem = senderId === userId ? outbox.getItem(event) : undefined;
     const order = conversations.getSenderOrder(
       conversationId,
@@ -179,6 +169,8 @@ export function createMessageApplier(
   }
 
   return {
+    decryptAhead,
+
     /** For an event after the cursor. */
     applyMessageEvent(event: MessageLogEvent): void {
       const { conversationId, senderId, sequence } = event;

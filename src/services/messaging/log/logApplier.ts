@@ -37,7 +37,7 @@ type LogApplierDependencies = Pick<
  */
 export function createLogApplier(
   services: LogApplierDependencies,
-  { applyMessageEvent }: MessageApplier,
+  { applyMessageEvent, decryptAhead }: MessageApplier,
 ) {
   const { store, scheduler, crypto, userId, serverClock } = services;
   const { conversations, gaps, ownWatermarks, contacts, pinnedKeys, prekeys } =
@@ -173,11 +173,16 @@ export function createLogApplier(
 
   return {
     onControlEventApplied,
+    decryptAhead,
 
     async applyEvents(events: readonly LogEvent[]): Promise<void> {
       let hasTimeLeft = scheduler.startTimeSlice();
       let index = 0;
       for (let event = events[0]; event; event = events[index]) {
+        const decryption = decryptAhead(events, index);
+        if (decryption) {
+          await decryption;
+        }
         if (!hasTimeLeft()) {
           await scheduler.yieldToEventLoop();
           hasTimeLeft = scheduler.startTimeSlice();

@@ -128,6 +128,14 @@ export function createLogSync(
     }
   }
 
+  async function prefetchPage(conversationId: string, pageCursor: Cursor) {
+    const response = await requestPage(conversationId, pageCursor);
+    if (response.type === 'sync_page') {
+      await logApplier.decryptAhead(response.events);
+    }
+    return response;
+  }
+
   /** An admission reveals the blocks of an earlier device, which must be stored before those members' messages. */
   async function applyEvents(events: LogEvent[]): Promise<void> {
     if (
@@ -187,9 +195,9 @@ export function createLogSync(
           `unexpected response to sync: conversationId=${conversationId} type=${response.type}`,
         );
       }
-      // The next page arrives while this one is applied. It is discarded if applying fails.
+      // The next page arrives and is verified while this one is applied. It is discarded if applying fails.
       if (response.hasMore) {
-        prefetchedResponse = requestPage(conversationId, response.cursor);
+        prefetchedResponse = prefetchPage(conversationId, response.cursor);
         prefetchedResponse.catch(() => {});
       }
       await applyEvents(

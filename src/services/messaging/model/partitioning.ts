@@ -2,11 +2,12 @@ import type { Partitioning } from '../../infrastructure/storage/tableDefinition'
 
 /** Part of the storage format. */
 const SEGMENT_RECORD_COUNT = 256;
+const CONVERSATION_ID_PATTERN = /^[^/_]*/;
 
 /** For records without user text or keys, whose id starts with a conversation id. */
 export const INDEX_BY_CONVERSATION: Partitioning = {
   family: 'index',
-  getPartitionKey: id => id.split(/[/_]/, 1).join(),
+  getPartitionKey: id => CONVERSATION_ID_PATTERN.exec(id)?.[0] ?? '',
 };
 
 /** For ids that end with `/<index>`. Consecutive records share a store, and a long sequence is spread over all. */

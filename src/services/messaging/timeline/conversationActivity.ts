@@ -67,7 +67,14 @@ export function createConversationActivity({
       activities.get(conversationId).lastActivityAt,
     );
     activities.set(conversationId, { lastActivityAt, caseId });
-    if (chatOrder.get()[0] !== conversationId) {
+    // `lastActivityAt` never decreases, so the conversation moves only if it has overtaken its predecessor.
+    const index = chatOrder.get().indexOf(conversationId);
+    const predecessorId = chatOrder.get()[index - 1];
+    if (
+      index === -1 ||
+      (predecessorId &&
+        activities.get(predecessorId).lastActivityAt <= lastActivityAt)
+    ) {
       const conversationIds = chatOrder
         .get()
         .filter(otherId => otherId !== conversationId);

@@ -2,7 +2,11 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { createNobleCryptoProvider } from '../../../../../dev/standIns/createNobleCryptoProvider';
 import { createNodeCryptoProvider } from '../../../../../dev/standIns/createNodeCryptoProvider';
 import { deriveIdentity } from '../identity';
-import { decryptMessage, encryptMessage } from '../messageCipher';
+import {
+  decryptMessage,
+  encryptMessage,
+  prepareVerification,
+} from '../messageCipher';
 import { computeSafetyCode } from '../safetyCode';
 
 const crypto = createNodeCryptoProvider();
@@ -29,52 +33,60 @@ const plaintext = {
 };
 const ciphertext = encryptMessage(crypto, sender, epochKey, header, plaintext);
 
-test('the other crypto provider decrypts a message', () => {
-  expect(
-    decryptMessage(
-      createNobleCryptoProvider(),
-      sender.identityPublicKey,
-      epochKey,
-      { ...header, ciphertext },
-    ),
-  ).toEqual(plaintext);
-});
+describe.each([
+  ['decryptMessage', decryptMessage],
+  [
+    'prepareVerification',
+    (...parameters) => prepareVerification(...parameters)(),
+  ],
+])('%s', (_name, runDecryption) => {
+  test('the other crypto provider decrypts a message', async () => {
+    expect(
+      await runDecryption(
+        createNobleCryptoProvider(),
+        sender.identityPublicKey,
+        epochKey,
+        { ...header, ciphertext },
+      ),
+    ).toEqual(plaintext);
+  });
 
-test.each(Object.keys(header))('a changed %s is rejected', field => {
-  const message = {
-    ...header,
-    ciphertext,
-    [field]: field === 'epoch' ? 4 : randomUUID(),
-  };
-  expect(
-    decryptMessage(crypto, sender.identityPublicKey, epochKey, message),
-  ).toBeNull();
-});
-
-test('a member who holds the epoch key cannot impersonate another member', () => {
-  const forgedCiphertext = encryptMessage(
-    crypto,
-    createIdentity(sender.userId),
-    epochKey,
-    header,
-    plaintext,
-  );
-  expect(
-    decryptMessage(crypto, sender.identityPublicKey, epochKey, {
-      ...header,
-      ciphertext: forgedCiphertext,
-    }),
-  ).toBeNull();
-});
-
-test('a message from another fork of the chain is rejected', () => {
-  const forkedKey = { ...epochKey, rotationHash: createBase64Key() };
-  expect(
-    decryptMessage(crypto, sender.identityPublicKey, forkedKey, {
+  test.each(Object.keys(header))('a changed %s is rejected', async field => {
+    const message = {
       ...header,
       ciphertext,
-    }),
-  ).toBeNull();
+      [field]: field === 'epoch' ? 4 : randomUUID(),
+    };
+    expect(
+      await runDecryption(crypto, sender.identityPublicKey, epochKey, message),
+    ).toBeNull();
+  });
+
+  test('a member who holds the epoch key cannot impersonate another member', async () => {
+    const forgedCiphertext = encryptMessage(
+      crypto,
+      createIdentity(sender.userId),
+      epochKey,
+      header,
+      plaintext,
+    );
+    expect(
+      await runDecryption(crypto, sender.identityPublicKey, epochKey, {
+        ...header,
+        ciphertext: forgedCiphertext,
+      }),
+    ).toBeNull();
+  });
+
+  test('a message from another fork of the chain is rejected', async () => {
+    const forkedKey = { ...epochKey, rotationHash: createBase64Key() };
+    expect(
+      await runDecryption(crypto, sender.identityPublicKey, forkedKey, {
+        ...header,
+        ciphertext,
+      }),
+    ).toBeNull();
+  });
 });
 
 test('short messages have one ciphertext length', () => {
