@@ -21,6 +21,15 @@ export const sharedSettingsSchema = z.object({
   isAnnouncementOnly: z.boolean().default(false),
 });
 
+export const MAX_EARLIER_EXPIRY_COUNT = 20;
+
+/** A value of `expiryDays`, and the `sentAt` of the `set_expiry` that replaced it. */
+const earlierExpirySchema = z.object({
+  expiryDays: expiryDaysSchema,
+  endedAt: timestampSchema,
+});
+export type EarlierExpiry = z.infer<typeof earlierExpirySchema>;
+
 /** Oldest first. */
 const pinnedMessageIdsSchema = z
   .array(idSchema)
@@ -62,6 +71,12 @@ export const sharedStateKinds = [
       ...sharedSettingsSchema.shape,
       /** The `sentAt` of the latest change by a manager that this state includes, or 0. Absent when unknown. */
       changedAt: timestampSchema.optional(),
+      /** Oldest first. */
+      earlierExpiries: z
+        .array(earlierExpirySchema)
+        .max(MAX_EARLIER_EXPIRY_COUNT)
+        .readonly()
+        .optional(),
       /** No member has chosen `expiryDays`, so a personal default still applies. */
       isExpiryUnset: z.boolean().optional(),
       /** Release 1.0.0 omits it, and may send state that is out of date. */

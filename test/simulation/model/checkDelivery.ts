@@ -5,7 +5,7 @@ import {
 } from '@wardline/protocol';
 import type { Checker } from './checker';
 import type { DeviceObservation, DisplayedMessage } from './observation';
-import { findRestatedExpiryDays } from './unconfirmedState';
+import { listBackfilledExpiryDays } from './unconfirmedState';
 import { findMember, isAdmissionPending } from './replayChain';
 import { hasRestrictedPosting, type LoggedMessage } from './replayLog';
 
@@ -122,7 +122,12 @@ function explainErasure(
   // The model does not replay the settings of a lost branch.
   const expiryDays = firstCommit!.isLost
     ? (firstCommit!.plaintext!.payload as ContentPayload).expiryDays || 1
-    : findRestatedExpiryDays(checker, device, messageId) || expected.expiryDays;
+    : Math.min(
+        ...[
+          expected.expiryDays,
+          ...listBackfilledExpiryDays(checker, device, messageId),
+        ].filter(Boolean),
+      );
   if (expiryDays && isOlderThan(checker, firstCommit!, expiryDays)) {
     return 'expired_on_device';
   }

@@ -5,8 +5,8 @@ import { findMember } from './replayChain';
 import type { ConversationModel } from './replayLog';
 import type { Subject } from './rules/conversationState';
 import {
-  findRestatedExpiryDays,
   isStateSharedWith,
+  listBackfilledExpiryDays,
   wasStateUnconfirmed,
 } from './unconfirmedState';
 
@@ -84,9 +84,9 @@ function explainDifference(
   const isFailSafe =
     (name === 'urgency' && expected.payload?.isUrgent && !expected.urgency) ||
     (name === 'expiryDays' &&
-      !expected.payload?.expiryDays &&
-      (!values[name] ||
-        values[name] === findRestatedExpiryDays(checker, device, subjectId)));
+      listBackfilledExpiryDays(checker, device, subjectId).includes(
+        Number(values[name] ?? 0),
+      ));
   if (isFailSafe && wasStateUnconfirmed(checker, device, subjectId)) {
     return 'received_on_unconfirmed_settings';
   }

@@ -62,28 +62,62 @@ export function wasStateUnconfirmed(
   );
   const next = messages
     .slice(commit.commitIndex)
-    .find(other => isInterruption(other) || isStateSharedWith(device, other));
+    .find(
+      other =>
+        isInterruption(other) ||
+        isStateSharedWith(device, other) ||
+        findAppliedState(device, other)?.replacesMessageId,
+    );
   return (
     (previous ? isInterruption(previous) : admission?.control.index !== 0) ||
     (!!next && !isInterruption(next))
   );
 }
 
-/** The `expiryDays` that a message without one takes when the device's state is restated after it. */
-export function findRestatedExpiryDays(
+/**
+ * The `expiryDays` that a message without one can take after it was received on unconfirmed settings: the value that a
+ * later `shared_state` gives for its time or, without a confirmation, one that the device knew.
+ */
+export function listBackfilledExpiryDays(
   checker: Checker,
   device: DeviceObservation,
   messageId: string,
-): number | undefined {
-  const { conversationId, commitIndex, plaintext } =
+): number[] {
+  const { conversationId, commitIndex, plaintext, sentAt } =
     checker.listCommits(messageId)[0]!;
-  return (plaintext!.payload as ContentPayload).expiryDays ||
+  if (
+    (plaintext!.payload as ContentPayload).expiryDays ||
     !wasStateUnconfirmed(checker, device, messageId)
-    ? undefined
-    : checker.conversations
-        .get(conversationId)!
-        .messages.values()
-        .drop(commitIndex)
-        .map(other => findAppliedState(device, other))
-        .find(Boolean)?.expiryDays;
+  ) {
+    return [];
+  }
+  const { messages } = checker.conversations.get(conversationId)!;
+  const restatedValues = messages
+    .slice(commitIndex)
+    .flatMap(other => findAppliedState(device, other) ?? [])
+    .map(
+      state =>
+        (
+          state.earlierExpiries?.find(
+            ({ endedAt }) => sentAt.getTime() < endedAt,
+          ) ?? state
+        ).expiryDays,
+    );
+  const knownValues = messages
+    .slice(0, commitIndex)
+    .filter(other => device.appliedMessageIds.has(other.messageId))
+    .map(other => other.plaintext?.payload)
+    .flatMap(payload =>
+      payload?.kind === 'set_expiry' || payload?.kind === 'shared_state'
+        ? payload.expiryDays || []
+        : [],
+    );
+  const isStillUnconfirmed = device.conversations
+    .get(conversationId)
+    ?.states.some(state => state.subjectType === 'settings' && state.isMarked);
+  return [
+    ...restatedValues,
+    ...knownValues,
+    ...(isStillUnconfirmed ? [0] : []),
+  ];
 }

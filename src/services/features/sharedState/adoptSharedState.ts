@@ -66,6 +66,12 @@ export function adoptSharedState(
     }),
   );
   conversationSettings.updateSettings(conversationId, settings);
+  if (state.earlierExpiries) {
+    conversationSettings.setEarlierExpiries(
+      conversationId,
+      state.earlierExpiries,
+    );
+  }
   conversationSettings.setChangeTime(
     conversationId,
     state.isReviewed ? sentAt : (state.changedAt ?? null),

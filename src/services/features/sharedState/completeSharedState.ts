@@ -38,6 +38,7 @@ export function completeSharedState(
     ...settings,
     ...(changedAt !== null && { changedAt }),
     expiryDays: settings.expiryDays ?? 0,
+    earlierExpiries: conversationSettings.getEarlierExpiries(conversationId),
     isExpiryUnset: settings.expiryDays === null,
     pinnedMessages: settings.pinnedMessageIds
       .flatMap(

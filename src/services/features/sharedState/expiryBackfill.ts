@@ -1,65 +1,136 @@
-import type { ExpiryDays } from '@wardline/protocol';
+import { DAY_MS } from '@wardline/protocol';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import { isConversationActive } from '../../messaging/conversations/membership';
 import { getMainTimeline } from '../../messaging/model/refs';
+import type { TimelineEntry } from '../../messaging/model/types';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
 import type { Projection } from '../../messaging/timeline/projections';
 
-const MAX_MESSAGE_COUNT = 1000;
+/** After this time without a confirmation, the device's own `expiryDays` applies. */
+const CONFIRMATION_TIMEOUT_MS = 30 * DAY_MS;
+
+interface Backfill {
+  readonly startedAt: number;
+  /** For each timeline, the index of the first entry that has yet to be checked. */
+  readonly cursors: readonly { caseId: string | null; index: number }[];
+}
 
 export const expiryBackfillTables = {
-  /** By conversation, the first messages that were stored without `expiryDays` while its settings were out of date. */
-  expiryBackfillIds: defineTable<readonly string[]>({
-    name: 'expiryBackfillIds',
+  /** By conversation, from the first message that was stored without `expiryDays` while that setting was unknown. */
+  expiryBackfill: defineTable<Backfill>({
+    name: 'expiryBackfill',
     version: 1,
     scope: 'device',
-    isIncremental: true,
-    defaultValue: [],
   }),
 };
 
-/** Gives messages the `expiryDays` that a gap had hidden, which devices with confirmed settings applied on receipt. */
-export function createExpiryBackfill({
-  store,
-  gaps,
-  timelines,
-}: Pick<MessagingServices, 'gaps' | 'store' | 'timelines'>) {
-  const messageIds = store.openTable(expiryBackfillTables.expiryBackfillIds);
+export type BackfillServices = Pick<
+  MessagingServices,
+  | 'conversationSettings'
+  | 'conversations'
+  | 'gaps'
+  | 'logSync'
+  | 'scheduler'
+  | 'serverClock'
+  | 'store'
+  | 'timelines'
+>;
 
-  const projection: Projection = {
-    applyNewEntry(entry) {
-      const { conversationId } = entry;
-      if (
-        entry.type === 'message' &&
-        entry.position &&
-        !entry.expiryDays &&
-        gaps.isStateOutOfDate(getMainTimeline(conversationId)) &&
-        messageIds.get(conversationId).length < MAX_MESSAGE_COUNT
-      ) {
-        messageIds.set(conversationId, [
-          ...messageIds.get(conversationId),
-          entry.messageId,
-        ]);
+/** Gives messages the `expiryDays` of their time, which devices with confirmed settings applied on receipt. */
+export function startExpiryBackfill(services: BackfillServices): Projection {
+  const { store, scheduler, serverClock, gaps, logSync, timelines } = services;
+  const { conversations, conversationSettings } = services;
+  const backfills = store.openTable(expiryBackfillTables.expiryBackfill);
+
+  const isOutOfDate = (conversationId: string) =>
+    gaps.isStateOutOfDate(getMainTimeline(conversationId));
+
+  function isDue(conversationId: string, { startedAt }: Backfill): boolean {
+    const expectsConfirmation =
+      isConversationActive(conversations, conversationId) &&
+      serverClock.getLowerBoundMs() < startedAt + CONFIRMATION_TIMEOUT_MS;
+    return (
+      !isOutOfDate(conversationId) ||
+      (!expectsConfirmation &&
+        !!conversationSettings.getSettings(conversationId).expiryDays)
+    );
+  }
+
+  const hasHadExpiry = (conversationId: string) =>
+    [
+      conversationSettings.getSettings(conversationId),
+      ...conversationSettings.getEarlierExpiries(conversationId),
+    ].some(({ expiryDays }) => expiryDays);
+
+  function backfillEntry(entry: TimelineEntry | undefined): void {
+    if (
+      entry?.type !== 'message' ||
+      !entry.position ||
+      entry.expiryDays ||
+      entry.content.kind === 'deleted'
+    ) {
+      return;
+    }
+    const { conversationId, sentAt } = entry;
+    const { expiryDays } =
+      conversationSettings
+        .getEarlierExpiries(conversationId)
+        .find(({ endedAt }) => sentAt < endedAt) ??
+      conversationSettings.getSettings(conversationId);
+    if (expiryDays) {
+      timelines.replaceMessage({ ...entry, expiryDays });
+    }
+  }
+
+  /** Runs for one time slice. */
+  function advanceBackfill(conversationId: string, backfill: Backfill): void {
+    const hasTimeLeft = scheduler.startTimeSlice();
+    const cursors = hasHadExpiry(conversationId) ? [...backfill.cursors] : [];
+    for (let cursor = cursors.pop(); cursor; cursor = cursors.pop()) {
+      const { caseId, index } = cursor;
+      const timeline = { conversationId, caseId };
+      backfillEntry(timelines.getEntryUncached(timeline, index));
+      if (index + 1 < timelines.getLength(timeline)) {
+        cursors.push({ caseId, index: index + 1 });
       }
-    },
-  };
+      if (cursors.length > 0 && !hasTimeLeft()) {
+        return backfills.set(conversationId, { ...backfill, cursors });
+      }
+    }
+    backfills.remove(conversationId);
+  }
+
+  async function runBackfill(conversationId: string): Promise<void> {
+    const backfill = backfills.get(conversationId);
+    if (backfill && isDue(conversationId, backfill)) {
+      store.runTransaction(() => advanceBackfill(conversationId, backfill));
+      await scheduler.yieldToEventLoop();
+      await runBackfill(conversationId);
+    }
+  }
+
+  logSync.onConversationSynced(runBackfill);
 
   return {
-    projection,
-
-    /** Call when the settings are confirmed. `missedExpiryDays` is 0 if this device already had the right value. */
-    finishBackfill(conversationId: string, missedExpiryDays: ExpiryDays): void {
-      const pendingIds = messageIds.get(conversationId);
-      for (const messageId of missedExpiryDays > 0 ? pendingIds : []) {
-        const message = timelines.findMessage(conversationId, messageId);
-        if (message && message.content.kind !== 'deleted') {
-          timelines.replaceMessage({
-            ...message,
-            expiryDays: missedExpiryDays,
-          });
-        }
+    applyNewEntry(entry, index) {
+      const { conversationId, caseId } = entry;
+      if (entry.type !== 'message' || !entry.position || entry.expiryDays) {
+        return;
       }
-      if (pendingIds.length > 0) {
-        messageIds.remove(conversationId);
+      const isSettingUnknown =
+        isOutOfDate(conversationId) ||
+        entry.position.sequence <=
+          conversations.getCursorSequence(conversationId);
+      if (!isSettingUnknown || index < timelines.getLength(entry) - 1) {
+        return;
+      }
+      const { startedAt = serverClock.getLowerBoundMs(), cursors = [] } =
+        backfills.get(conversationId) ?? {};
+      if (cursors.every(cursor => cursor.caseId !== caseId)) {
+        backfills.set(conversationId, {
+          startedAt,
+          cursors: [...cursors, { caseId, index }],
+        });
       }
     },
   };

@@ -10,7 +10,7 @@ import {
   type CompletionServices,
   findDirectConversationState,
 } from './completeSharedState';
-import { createExpiryBackfill } from './expiryBackfill';
+import { type BackfillServices, startExpiryBackfill } from './expiryBackfill';
 import type { MessageCopyServices } from './messageCopies';
 import { createStateExchange, type ExchangeServices } from './stateExchange';
 
@@ -27,12 +27,16 @@ export const sharedStateTables = {
 
 /** Restates a conversation's settings and pinned messages on devices that have joined it or have a gap in its log. */
 export function createSharedState(
-  services: CompletionServices & ExchangeServices & MessageCopyServices,
+  services: BackfillServices &
+    CompletionServices &
+    ExchangeServices &
+    MessageCopyServices,
 ) {
   const { userId, store, gaps, outbox, composer } = services;
   const { conversations, conversationSettings } = services;
+  // The backfill's listener is first, so that the copies in a response have their `expiryDays`.
+  const projection = startExpiryBackfill(services);
   const exchange = createStateExchange(services);
-  const expiryBackfill = createExpiryBackfill(services);
   const adoptedStateIds = store.openTable(sharedStateTables.adoptedStateId);
   const adoptions = createEventChannel<
     PayloadOrigin & { readonly state: StatePayload }
@@ -41,15 +45,21 @@ export function createSharedState(
   const isOutOfDate = (conversationId: string) =>
     gaps.isStateOutOfDate(getMainTimeline(conversationId));
 
+  const lacksAppliedChange = (conversationId: string, state: StatePayload) =>
+    !state.isReviewed &&
+    (state.changedAt ?? Infinity) <
+      (conversationSettings.getChangeTime(conversationId) ?? 0);
+
   function adoptState(origin: PayloadOrigin, state: StatePayload): void {
     const { conversationId } = origin;
-    const { expiryDays } = conversationSettings.getSettings(conversationId);
+    // A change has overtaken `state`, and its sender may never send the replacement.
+    const isOvertaken = lacksAppliedChange(conversationId, state);
     adoptSharedState(services, origin, state);
-    gaps.confirmState(getMainTimeline(conversationId), origin.position);
-    expiryBackfill.finishBackfill(
-      conversationId,
-      state.expiryDays === expiryDays ? 0 : state.expiryDays,
-    );
+    if (isOvertaken) {
+      gaps.markStateUnknown(getMainTimeline(conversationId));
+    } else {
+      gaps.confirmState(getMainTimeline(conversationId), origin.position);
+    }
     exchange.recordConfirmation(conversationId);
     adoptedStateIds.set(conversationId, origin.messageId);
     adoptions.emitEvent({ ...origin, state });
@@ -85,11 +95,9 @@ export function createSharedState(
 
   /** A manager who was offline before a restore has no gap, and would undo the changes that the restore lost. */
   const lacksLostChange = (conversationId: string, state: StatePayload) =>
-    !state.isReviewed &&
     !replacesAdoptedState(conversationId, state) &&
     conversations.getGeneration(conversationId) > 0 &&
-    (state.changedAt ?? Infinity) <
-      (conversationSettings.getChangeTime(conversationId) ?? 0);
+    lacksAppliedChange(conversationId, state);
 
   const isPublishing = (conversationId: string) =>
     outbox
@@ -109,7 +117,7 @@ export function createSharedState(
   }
 
   return {
-    projection: expiryBackfill.projection,
+    projection,
     onStateQueued: exchange.onStateQueued,
     /** Fires inside the transaction, also for the user's own review. */
     onStateAdopted: adoptions.addListener,

@@ -1,4 +1,8 @@
 import type { ExpiryDays } from '@wardline/protocol';
+import {
+  type EarlierExpiry,
+  MAX_EARLIER_EXPIRY_COUNT,
+} from '@wardline/protocol/payloads/sharedState';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
@@ -15,6 +19,13 @@ export const conversationSettingsTables = {
     name: 'chatSettings',
     version: 1,
     scope: 'history',
+  }),
+  /** Oldest first. */
+  earlierExpiries: defineTable<readonly EarlierExpiry[]>({
+    name: 'earlierExpiries',
+    version: 1,
+    scope: 'history',
+    defaultValue: [],
   }),
   settingsChangeTime: defineTable<number | null>({
     name: 'settingsChangeTime',
@@ -33,6 +44,9 @@ export function createConversationSettings(
   const changeTimes = store.openTable(
     conversationSettingsTables.settingsChangeTime,
   );
+  const earlierExpiries = store.openTable(
+    conversationSettingsTables.earlierExpiries,
+  );
   const settingsChanges = createEventChannel<string>();
 
   return {
@@ -48,6 +62,16 @@ export function createConversationSettings(
       changeTimes.get(conversationId) ??
       (settings.get(conversationId) ? null : 0),
     setChangeTime: changeTimes.setIfChanged,
+
+    getEarlierExpiries: earlierExpiries.get,
+    setEarlierExpiries: (
+      conversationId: string,
+      expiries: readonly EarlierExpiry[],
+    ) =>
+      earlierExpiries.setIfChanged(
+        conversationId,
+        expiries.slice(-MAX_EARLIER_EXPIRY_COUNT),
+      ),
 
     updateSettings(
       conversationId: string,

@@ -56,6 +56,14 @@ export const retentionDefinitions: DefinitionsOf<
       { conversationId, senderId, sentAt },
       { expiryDays },
     ) {
+      conversationSettings.setEarlierExpiries(conversationId, [
+        ...conversationSettings.getEarlierExpiries(conversationId),
+        {
+          expiryDays:
+            conversationSettings.getSettings(conversationId).expiryDays ?? 0,
+          endedAt: sentAt,
+        },
+      ]);
       conversationSettings.updateSettings(conversationId, { expiryDays });
       timelines.appendNotice(getMainTimeline(conversationId), sentAt, {
         kind: 'expiry_changed',

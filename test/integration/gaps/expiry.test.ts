@@ -1,0 +1,109 @@
+import { DAY_MS, SECOND_MS } from '@wardline/protocol';
+import { completeSharedState } from '../../../src/services/features/sharedState/completeSharedState';
+import { expiryBackfillTables } from '../../../src/services/features/sharedState/expiryBackfill';
+import { reconnectDevice } from '../groups/support';
+import { setUpGapTests } from './support';
+
+const { createWard, getServer } = setUpGapTests();
+
+/** Alice, the only admin, is offline, so Bob's settings are unconfirmed. */
+async function createUnconfirmedWard(knownExpiryDays, missedExpiryDays) {
+  const ward = await createWard();
+  const { alice, bob } = ward;
+  const setExpiry = expiryDays =>
+    ward.sendAction(alice, { kind: 'set_expiry', expiryDays });
+  await setExpiry(knownExpiryDays);
+  await ward.runWhileOffline(bob, async () => {
+    await setExpiry(missedExpiryDays);
+    alice.setOnline(false);
+  });
+  return ward;
+}
+
+describe('a message without `expiryDays` that is received on unconfirmed settings', () => {
+  test.each([
+    [7, 0],
+    [0, 1],
+  ])(
+    'takes the missed expiryDays=%d, although a change to %d precedes the confirmation',
+    async (missedExpiryDays, expiryDays) => {
+      const ward = await createUnconfirmedWard(0, missedExpiryDays);
+      const { alice, bob, members, conversationId } = ward;
+      const { messageId } = await bob.sendText(conversationId, 'Back');
+      getServer().clock.advanceTime(SECOND_MS);
+      alice.session.composer.sendAction(conversationId, {
+        kind: 'set_expiry',
+        expiryDays,
+      });
+      await reconnectDevice(alice);
+      await ward.syncMembers();
+
+      expect(ward.areSettingsOutOfDate(bob)).toBe(false);
+      await bob.waitUntil(
+        ({ store }) =>
+          !store
+            .openTable(expiryBackfillTables.expiryBackfill)
+            .get(conversationId),
+      );
+      expect(
+        members.map(
+          device => ward.findMessage(device, messageId).expiryDays ?? 0,
+        ),
+      ).toEqual(members.map(() => missedExpiryDays));
+    },
+  );
+
+  test.each([
+    [
+      'after 30 days without a confirmation',
+      ({ bob }) => {
+        getServer().clock.advanceTime(31 * DAY_MS);
+        return reconnectDevice(bob);
+      },
+    ],
+    [
+      'when its user leaves',
+      ({ bob, conversationId }) =>
+        bob.session.groups.leaveGroup(conversationId),
+    ],
+  ])('takes the device’s own value %s', async (_title, endWaiting) => {
+    const ward = await createUnconfirmedWard(7, 0);
+    const { bob, carol, conversationId } = ward;
+    const { messageId } = await carol.sendText(conversationId, 'Bed 4');
+    await ward.syncMembers();
+    expect(ward.findMessage(bob, messageId).expiryDays).toBeUndefined();
+
+    await endWaiting(ward);
+    await bob.waitUntil(
+      () => ward.findMessage(bob, messageId).expiryDays === 7,
+    );
+  });
+});
+
+test('a `shared_state` that a change has overtaken confirms nothing', async () => {
+  const ward = await createWard();
+  const { alice, bob, conversationId } = ward;
+  const state = completeSharedState(alice.session, conversationId, {
+    kind: 'shared_state',
+    recipientIds: [bob.userId],
+  });
+  await ward.sendAction(alice, { kind: 'set_expiry', expiryDays: 7 });
+  const { store, sharedState } = bob.session;
+  store.runTransaction(() =>
+    sharedState.applyState(
+      {
+        conversationId,
+        messageId: crypto.randomUUID(),
+        senderId: alice.userId,
+        sentAt: Date.now(),
+        position: null,
+      },
+      state,
+    ),
+  );
+  expect(ward.areSettingsOutOfDate(bob)).toBe(true);
+
+  await ward.syncMembers();
+  await bob.waitUntil(() => !ward.areSettingsOutOfDate(bob));
+  expect(ward.getSettings(bob).expiryDays).toBe(7);
+});
