@@ -49,6 +49,7 @@ export { draftIndexTables } from '../../services/messaging/drafts/draftIndex';
 export { draftsTables } from '../../services/messaging/drafts/drafts';
 export { formDraftsTables } from '../../services/messaging/drafts/formDrafts';
 export { gapTables } from '../../services/messaging/gaps/gapStore';
+export { timelineMarksTables } from '../../services/messaging/gaps/timelineMarks';
 export { copyLinksTables } from '../../services/messaging/forwarding/copyLinks';
 export { deferredPayloadsTables } from '../../services/messaging/inbox/deferredPayloads';
 export { historyRepairTables } from '../../services/messaging/log/historyRepair';

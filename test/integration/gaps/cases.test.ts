@@ -193,6 +193,52 @@ test('an admin whose copy is out of date restates nothing, and a new member mark
   });
 });
 
+test('older threads are out of date at once, and get their notices before a reply or after a restart', async () => {
+  const ward = await createWard();
+  const { alice, conversationId } = ward;
+  const refs = [];
+  for (let index = 0; index < 23; index++) {
+    refs.push(
+      await queueCase(alice, conversationId, { title: `Bed ${index}` }),
+    );
+  }
+  const [repliedRef, confirmedRef, idleRef] = refs;
+  const replyId = alice.session.composer.sendText(idleRef, '50 mg');
+  await ward.syncMembers();
+  const listNoticeKinds = ref =>
+    alice.session.timelineReader
+      .listItems(ref, 0)
+      .flatMap(({ entry }) => entry.notice?.kind ?? []);
+  const { gaps, scheduler, store, timelines } = alice.session;
+  alice.setOnline(false);
+  scheduler.stopScheduler();
+
+  store.runTransaction(() => {
+    gaps.recordGap(conversationId, Date.now(), { kind: 'key_missing' });
+    timelines.appendNotice(repliedRef, Date.now(), {
+      kind: 'own_stale_conclusion',
+    });
+    gaps.confirmState(confirmedRef, null);
+  });
+  expect(listNoticeKinds(idleRef)).toEqual([]);
+  expect(gaps.isStateOutOfDate(idleRef)).toBe(true);
+  expect(ward.isEntryOutOfDate(alice, replyId)).toBe(true);
+  expect(copySummary(alice, idleRef)).toMatch(/^Gap from /m);
+
+  await alice.restartApp();
+  await alice.waitUntil(() => listNoticeKinds(idleRef).length > 0);
+  expect(refs.map(listNoticeKinds)).toEqual([
+    ['thread_gap', 'own_stale_conclusion'],
+    ...refs.slice(1).map(() => ['thread_gap']),
+  ]);
+  expect(refs.filter(ref => !alice.session.gaps.isStateOutOfDate(ref))).toEqual(
+    [confirmedRef],
+  );
+  expect(
+    alice.session.conversationActivity.getActivity(conversationId).caseId,
+  ).toBe(repliedRef.caseId);
+});
+
 test('a thread that started inside the gap begins with a gap notice', async () => {
   const ward = await createWard();
   const { alice, carol, conversationId } = ward;

@@ -1,8 +1,6 @@
-import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
-import type { ConversationStore } from '../conversations/conversationStore';
-import { getMainTimeline, getTimelineId } from '../model/refs';
+import { getMainTimeline } from '../model/refs';
 import type {
   GapNotice,
   LogPosition,
@@ -11,8 +9,10 @@ import type {
 } from '../model/types';
 import type { PayloadRegistry } from '../payloads/payloadRegistry';
 import type { ConversationActivity } from '../timeline/conversationActivity';
-import type { ThreadDirectory, ThreadRef } from '../timeline/threadDirectory';
-import type { TimelineStore } from '../timeline/timelineStore';
+import {
+  createTimelineMarks,
+  type TimelineMarksDependencies,
+} from './timelineMarks';
 
 export interface Gap {
   readonly reason: GapNotice['kind'];
@@ -21,12 +21,6 @@ export interface Gap {
   readonly endedAt: number;
   /** Only a payload after this position can restate anything. */
   readonly endPosition: LogPosition;
-}
-
-interface TimelineGapState {
-  /** The index of the latest gap notice, or -1. */
-  readonly noticeIndex: number;
-  readonly isStateOutOfDate: boolean;
 }
 
 export const gapTables = {
@@ -38,55 +32,33 @@ export const gapTables = {
     isIncremental: true,
     defaultValue: [],
   }),
-  timelineGapState: defineTable<TimelineGapState>({
-    name: 'timelineGapState',
-    version: 1,
-    scope: 'history',
-    defaultValue: { noticeIndex: -1, isStateOutOfDate: false },
-  }),
 };
 
-interface GapStoreDependencies extends Pick<SessionContext, 'store'> {
+interface GapStoreDependencies extends TimelineMarksDependencies {
   readonly payloads: PayloadRegistry;
-  readonly conversations: ConversationStore;
   readonly conversationActivity: ConversationActivity;
-  readonly timelines: TimelineStore;
-  readonly threads: ThreadDirectory;
 }
 
 /**
  * The parts of each log that this device has not read. Anything stored before a gap may have changed inside it, and
  * is out of date until a later payload restates it. Call the functions that write inside a transaction.
  */
-export function createGapStore({
-  store,
-  payloads,
-  conversations,
-  conversationActivity,
-  timelines,
-  threads,
-}: GapStoreDependencies) {
+export function createGapStore(services: GapStoreDependencies) {
+  const { store, payloads, timelines } = services;
+  const { conversations, conversationActivity } = services;
   const gaps = store.openTable(gapTables.gaps);
-  const timelineStates = store.openTable(gapTables.timelineGapState);
   const recordedGaps = createEventChannel<{
     readonly conversationId: string;
     readonly reason: Gap['reason'];
   }>();
 
-  const getTimelineState = (timeline: TimelineRef) =>
-    timelineStates.get(getTimelineId(timeline));
   const findLastGap = (conversationId: string) =>
     gaps.get(conversationId).at(-1);
-
-  function updateTimelineState(
-    timeline: TimelineRef,
-    changes: Partial<TimelineGapState>,
-  ): void {
-    timelineStates.setIfChanged(getTimelineId(timeline), {
-      ...getTimelineState(timeline),
-      ...changes,
-    });
-  }
+  const { getTimelineState, updateTimelineState, markThread, markAllThreads } =
+    createTimelineMarks(
+      services,
+      conversationId => findLastGap(conversationId)?.endedAt,
+    );
 
   function isAfterLastGap(
     conversationId: string,
@@ -99,25 +71,6 @@ export function createGapStore({
       (position.generation - end.generation ||
         position.sequence - end.sequence) > 0
     );
-  }
-
-  /** Consecutive gaps share one notice in a thread. */
-  function markThread(thread: ThreadRef): void {
-    const gap = findLastGap(thread.conversationId);
-    if (!gap) {
-      return;
-    }
-    const { noticeIndex } = getTimelineState(thread);
-    const endsWithNotice =
-      noticeIndex >= 0 &&
-      noticeIndex === timelines.getLength(thread) - 1 &&
-      !timelines.isErased(thread, noticeIndex);
-    updateTimelineState(thread, {
-      isStateOutOfDate: true,
-      noticeIndex: endsWithNotice
-        ? noticeIndex
-        : timelines.appendNotice(thread, gap.endedAt, { kind: 'thread_gap' }),
-    });
   }
 
   /** Key rotations divide a long absence into many runs of missed messages, which share one notice. Returns its index. */
@@ -223,8 +176,7 @@ export function createGapStore({
         },
       ]);
       if (!isSameMissingKey) {
-        // The main timeline is last, so that the conversation's preview shows its notice.
-        threads.listThreads(conversationId).forEach(markThread);
+        markAllThreads(conversationId);
         updateTimelineState(mainTimeline, {
           isStateOutOfDate: true,
           noticeIndex: addGapNotice(mainTimeline, endedAt, notice),
@@ -234,7 +186,7 @@ export function createGapStore({
     },
     /** Fires inside the transaction. */
     onGapRecorded: recordedGaps.addListener,
-    /** For a thread that may have started inside a gap. Does nothing in a conversation without one. */
+    /** For a thread that may have started inside a gap, or that needs its notice at once. Does nothing without a gap. */
     markThread,
 
     /** For a first admission, which leaves no entry out of date. */

@@ -212,9 +212,12 @@ export function createHistoryRepair(
     gaps.recordGap(conversationId, serverClock.getEstimateMs(), {
       kind: 'entries_lost',
     });
-    remainingLosses.forEach(({ timeline }) =>
-      unread.addUnreadEntry(timeline, gaps.getNoticeIndex(timeline)),
-    );
+    for (const { timeline } of remainingLosses) {
+      if (timeline.caseId) {
+        gaps.markThread({ conversationId, caseId: timeline.caseId });
+      }
+      unread.addUnreadEntry(timeline, gaps.getNoticeIndex(timeline));
+    }
   }
 
   const needsRepair = (conversationId: string) =>

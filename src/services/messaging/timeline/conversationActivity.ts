@@ -92,8 +92,11 @@ export function createConversationActivity({
 
   function isActivity(entry: TimelineEntry): boolean {
     const { conversationId } = entry;
-    // The reply that follows a thread's root notice determines the activity.
-    if (entry.type === 'notice' && threads.findRootNotice(entry)) {
+    // The activity is the reply that follows a thread's root notice, or a gap's notice in the main timeline.
+    if (
+      entry.type === 'notice' &&
+      (entry.notice.kind === 'thread_gap' || threads.findRootNotice(entry))
+    ) {
       return false;
     }
     // An accepted admission lists its group, whoever signed it.

@@ -1,6 +1,7 @@
 import { addRange, type SequenceRange } from '@wardline/protocol';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { assertDefined } from '../../infrastructure/runtime/errors';
+import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import { isLocallyDeleted } from '../model/messageContent';
 import { CONTENT_BY_SEGMENT } from '../model/partitioning';
@@ -78,8 +79,15 @@ export function createTimelineStore(
     index >= 0 ? entries.getUncached(getEntryId(timeline, index)) : undefined;
 
   let chooseIndex: IndexChooser | undefined;
-  const takeIndex = (entry: TimelineEntry) =>
-    chooseIndex?.(entry) ?? getLength(entry);
+  const upcomingAppends = createEventChannel<TimelineRef>();
+
+  function takeIndex(entry: TimelineEntry): number {
+    const chosenIndex = chooseIndex?.(entry);
+    if (chosenIndex === undefined) {
+      upcomingAppends.emitEvent(entry);
+    }
+    return chosenIndex ?? getLength(entry);
+  }
 
   function addEntry(entry: TimelineEntry, index = takeIndex(entry)): number {
     const timelineId = getTimelineId(entry);
@@ -171,6 +179,8 @@ export function createTimelineStore(
       skipErasedEntries(timeline, index, 1) !== index,
     replaceMessage,
     runAfterProjections,
+    /** Fires before a new entry takes the timeline's next index, so that a listener can append an entry first. */
+    onWillAppend: upcomingAppends.addListener,
 
     findMessage(
       conversationId: string,
