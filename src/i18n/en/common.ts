@@ -18,6 +18,13 @@ export const common = {
   deleteDigit: 'Delete last digit',
   tomorrowAt: 'tomorrow at {{time}}',
   dayAt: '{{day}} at {{time}}',
+  /** Follows "until", with the preposition or article that a language needs for that kind of day. */
+  untilForms: {
+    today: '{{time}}',
+    tomorrow: '{{time}}',
+    weekday: '{{time}}',
+    date: '{{time}}',
+  },
   step: 'Step {{step}} of {{stepCount}}',
   digitProgress_one: '{{count}} of {{length}} digits entered',
   digitProgress_other: '{{count}} of {{length}} digits entered',

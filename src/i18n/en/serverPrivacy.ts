@@ -14,7 +14,7 @@ export const serverPrivacy = {
     visible: {
       title: 'It can see',
       items: {
-        profile: 'Your number, profile and availability',
+        profile: 'Your number, profile, language and availability',
         contacts:
           'Your colleagues, your groups’ members, and people you’ve blocked',
         traffic:

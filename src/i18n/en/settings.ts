@@ -23,6 +23,8 @@ export const settings = {
   displaySection: 'Display',
   appearance: 'Appearance',
   appearanceLabels: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+  language: 'Language',
+  systemLanguage: 'Same as phone',
   accountSection: 'Account',
   signOut: 'Sign out',
   signOutTitle: 'Sign out of Wardline?',

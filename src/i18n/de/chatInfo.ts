@@ -1,0 +1,5 @@
+export const chatInfo = {
+  title: 'Chat-Info',
+  profile: 'Profil',
+  formerMember: 'Sie sind nicht mehr Mitglied',
+};

@@ -1,0 +1,72 @@
+export const members = {
+  title: 'Mitglieder',
+  search: 'Mitglieder suchen',
+  seeAll: 'Alle Mitglieder anzeigen',
+  sheetLabel: 'Aktionen zum Mitglied',
+  statuses: {
+    admin: 'Admin',
+    suspended: 'Inaktiv',
+  },
+  suspendedExplanation:
+    'Erhält keine Nachrichten, bis ein Admin das neue Telefon bestätigt.',
+  viewProfile: 'Profil ansehen',
+  ownName: '{{name, isolate}} (Sie)',
+  noMatchTitle: 'Keine passende Person',
+  noMatchBody: 'Versuchen Sie Name, Beruf, Fachgebiet oder Einrichtung.',
+  add: 'Mitglieder hinzufügen',
+  addSelected_zero: 'Hinzufügen',
+  addSelected_one: '{{count}} Mitglied hinzufügen',
+  addSelected_other: '{{count}} Mitglieder hinzufügen',
+  addSuccess_one: '{{count}} Mitglied hinzugefügt',
+  addSuccess_other: '{{count}} Mitglieder hinzugefügt',
+  notAdded_one:
+    '{{people}} konnte nicht hinzugefügt werden und erhält die Nachrichten dieser Gruppe nicht',
+  notAdded_other:
+    '{{people}} konnten nicht hinzugefügt werden und erhalten die Nachrichten dieser Gruppe nicht',
+  nobodyToAddTitle: 'Niemand zum Hinzufügen',
+  nobodyToAddBody:
+    'Sie können Personen hinzufügen, mit denen Sie vernetzt sind. Weitere finden Sie unter „Kontakte“.',
+  selectedPeople: 'Ausgewählte Personen',
+  deselect: '{{name, isolate}} abwählen',
+  selectAll_one: 'Alle auswählen ({{count}})',
+  selectAll_other: 'Alle auswählen ({{count}})',
+  promote: 'Zum Admin machen',
+  promoteConfirmation: {
+    title: '{{name, isolate}} zum Admin machen?',
+    body: 'Admins können beliebige Personen hinzufügen und entfernen, die Gruppe umbenennen und sie schließen.',
+    confirmLabel: 'Zum Admin machen',
+  },
+  promoteSuccess: '{{name, isolate}} ist jetzt Admin',
+  addAdmin: 'Zweiten Admin wählen',
+  addAdminHint:
+    'Niemand sonst kann diese Gruppe verwalten, wenn Sie abwesend sind.',
+  addAdminSuccess_one: '{{count}} Admin hinzugefügt',
+  addAdminSuccess_other: '{{count}} Admins hinzugefügt',
+  demote: 'Adminrolle entziehen',
+  demoteTitle: '{{name, isolate}} die Adminrolle entziehen?',
+  demoteBody:
+    'Die Person bleibt in der Gruppe. Von ihr erstellte Codes gelten für diese nicht mehr.',
+  demoteWarning:
+    'Wer noch Wardline 1.0 hat, muss aktualisieren, um die Nachrichten dieser Gruppe weiter zu erhalten.',
+  demoteSuccess: '{{name, isolate}} ist nicht mehr Admin',
+  resign: 'Adminrolle abgeben',
+  resignConfirmation: {
+    title: 'Adminrolle abgeben?',
+    body: 'Sie bleiben in der Gruppe. Von Ihnen erstellte Codes gelten für diese nicht mehr.',
+    confirmLabel: 'Rolle abgeben',
+  },
+  resignSuccess: 'Sie sind nicht mehr Admin',
+  remove: 'Mitglieder entfernen',
+  removeOne: 'Aus der Gruppe entfernen',
+  removeSelected_zero: 'Entfernen',
+  removeSelected_one: '{{count}} Mitglied entfernen',
+  removeSelected_other: '{{count}} Mitglieder entfernen',
+  removeConfirmation: {
+    title: '{{people, isolate}} entfernen?',
+    body: 'Wer entfernt wird, kann keine neuen Nachrichten lesen. Bereits Erhaltenes bleibt auf dem jeweiligen Telefon.',
+    confirmLabel: 'Entfernen',
+  },
+  removeSuccess_one: '{{count}} Mitglied entfernt',
+  removeSuccess_other: '{{count}} Mitglieder entfernt',
+  nobodyToRemoveTitle: 'Niemand sonst ist in dieser Gruppe',
+};

@@ -1,0 +1,20 @@
+export const photos = {
+  photo: 'Foto',
+  deleted: 'Von diesem Telefon gelöscht',
+  downloading: 'Foto wird geladen',
+  uploading: 'Foto wird hochgeladen',
+  uploadWaiting: 'Wartet auf Upload',
+  uploadRetrying: 'Upload unterbrochen. Neuer Versuch.',
+  notSent: 'Nicht gesendet',
+  downloadErrors: {
+    failed: 'Nicht geladen. Zum Wiederholen tippen.',
+    unavailable: 'Nicht mehr verfügbar',
+  },
+  position: 'Foto {{position}} von {{total}}',
+  preview_one: 'Foto',
+  preview_other: '{{count}} Fotos',
+  previewWithCaption_one: 'Foto: {{caption}}',
+  previewWithCaption_other: '{{count}} Fotos: {{caption}}',
+  vaultLabel: 'Foto, {{senderName}}, {{time}}',
+  hiddenCount: '+{{hiddenCount}}',
+};

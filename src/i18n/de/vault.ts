@@ -1,0 +1,71 @@
+export const vault = {
+  takePhoto: 'Foto für „Meine Notizen“ aufnehmen',
+  emptyTitle: 'Noch keine Fotos',
+  emptyBody:
+    'Fotos, die Sie aufnehmen, senden und erhalten, liegen hier: verschlüsselt und getrennt von Ihrer Galerie.',
+  emptyChatBody: 'In diesem Chat gesendete Fotos liegen hier, verschlüsselt.',
+  chatPhotos: 'Fotos',
+  pickerTitle: 'Aus dem Tresor wählen',
+  seeAll: 'Alle anzeigen',
+  photoCount_one: '{{count}} Foto',
+  photoCount_other: '{{count}} Fotos',
+  seeAllLabel_one: '{{count}} Foto in {{chatTitle}} anzeigen',
+  seeAllLabel_other: 'Alle {{count}} Fotos in {{chatTitle}} anzeigen',
+  addSelected_zero: 'Fotos hinzufügen',
+  addSelected_one: '{{count}} Foto hinzufügen',
+  addSelected_other: '{{count}} Fotos hinzufügen',
+  selectionLimit_one: 'Sie können höchstens {{count}} Foto hinzufügen.',
+  selectionLimit_other: 'Sie können höchstens {{count}} Fotos hinzufügen.',
+  search: 'Im Tresor suchen',
+  filterLabel: 'Anzeigen',
+  filters: {
+    all: 'Alle',
+    photo: 'Fotos',
+    document: 'Dokumente',
+    case: 'Nach Fall',
+  },
+  allCases: 'Anderen Fall wählen',
+  fileCount_zero: 'Keine Dateien',
+  fileCount_one: '{{count}} Datei',
+  fileCount_other: '{{count}} Dateien',
+  seeAllDocuments_one: '{{count}} Dokument anzeigen',
+  seeAllDocuments_other: 'Alle {{count}} Dokumente anzeigen',
+  noDocuments: {
+    title: 'Noch keine Dokumente',
+    body: 'PDFs, die Sie senden und erhalten, liegen hier, verschlüsselt.',
+  },
+  noMatch: {
+    title: 'Keine Dateien gefunden',
+    body: 'Versuchen Sie einen Dateinamen, eine Beschriftung, eine Patientenkennung, einen Fall oder den Namen eines Kontakts.',
+  },
+  noCases: {
+    title: 'Keine Fälle gefunden',
+    body: 'Die Fälle aus Ihren Chats stehen hier, mit ihren Fotos und Dokumenten.',
+  },
+  noCaseFiles: {
+    title: 'Keine Dateien in diesem Fall',
+    body: 'In diesem Fall gesendete Fotos und Dokumente liegen hier.',
+  },
+  select: 'Auswählen',
+  endSelection: 'Auswahl aufheben',
+  selectedCount_zero: 'Dateien auswählen',
+  selectedCount_one: '{{count}} ausgewählt',
+  selectedCount_other: '{{count}} ausgewählt',
+  unsentSelection:
+    'Das wurde noch nicht gesendet und lässt sich daher nicht auswählen.',
+  sendLimit:
+    'Von hier können Sie bis zu {{limit}} Fotos senden, aber keine Dokumente.',
+  sendOneCase:
+    'Diese Fotos gehören nicht alle zum selben Fall. Senden Sie die Fotos jedes Falls getrennt.',
+  deleteSelected: 'Auswahl löschen',
+  deleteTitle_one: 'Diese Datei löschen?',
+  deleteTitle_other: 'Diese {{count}} Dateien löschen?',
+  deleteBody_one:
+    'Die Datei wird auf diesem Telefon unwiderruflich aus Tresor und Chat entfernt. Wer sie sonst hat, behält die eigene Kopie.',
+  deleteBody_other:
+    'Die Dateien werden auf diesem Telefon unwiderruflich aus Tresor und Chats entfernt. Wer sie sonst hat, behält die eigene Kopie.',
+  deleteConfirm_one: 'Datei löschen',
+  deleteConfirm_other: '{{count}} Dateien löschen',
+  deleted_one: 'Datei von diesem Telefon gelöscht',
+  deleted_other: '{{count}} Dateien von diesem Telefon gelöscht',
+};

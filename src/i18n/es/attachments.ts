@@ -1,0 +1,9 @@
+export const attachments = {
+  attach: 'Adjuntar',
+  takePhoto: 'Hacer una foto',
+  sources: {
+    camera: 'Cámara',
+    vault: 'Caja fuerte',
+    gallery: 'Galería',
+  },
+};

@@ -1,0 +1,131 @@
+export const cases = {
+  case: 'Caso',
+  secondOpinion: 'Segunda opinión',
+  conclusion: 'Conclusión',
+  staleConclusion: 'Conclusión no aplicada',
+  staleConclusionNote:
+    'Puede que el caso se resolviera o reabriera antes de que llegara.',
+  conflictingConclusion: 'Conclusión en conflicto, no aplicada',
+  deletedTitle: 'Caso eliminado',
+  openThread: 'Abrir hilo',
+  unreadThreads: 'Casos con respuestas sin leer',
+  actionsLabel: 'Acciones del caso',
+  summaryCopied: 'Resumen copiado. Péguelo solo en la historia clínica.',
+  outdatedSummaryCopied:
+    'Resumen copiado, pero puede estar desactualizado. Llega hasta la última sincronización de este teléfono.',
+  reopened: 'Caso reabierto',
+  reopeningQueued:
+    'No tiene conexión. Sus colegas verán el caso como resuelto hasta que vuelva a conectarse.',
+  statuses: {
+    unsent: 'Aún no enviado',
+    open: 'Abierto',
+    resolved: 'Resuelto',
+    earlier: 'Publicado antes',
+    deleted: 'Eliminado',
+  },
+  actions: {
+    resolve: 'Resolver caso',
+    reopen: 'Reabrir caso',
+    correct: 'Corregir la ficha',
+    take: 'Asumir este caso',
+    copySummary: 'Copiar resumen',
+    exportRecord: 'Exportar para la historia',
+    secondOpinion: 'Pedir segunda opinión',
+    addToLibrary: 'Añadir a la biblioteca',
+    shareAgain: 'Volver a compartir la ficha',
+  },
+  unsentNote:
+    'Este caso aún no ha salido de su teléfono. Sus colegas no lo verán hasta que se envíe.',
+  deletedNote:
+    'La ficha de este caso se eliminó o es de alguien a quien usted bloqueó. Las respuestas se conservan aquí.',
+  earlierNote:
+    'Este caso se publicó antes de que usted se uniera, o su ficha no ha llegado. Pida a quien lo publicó o a un admin que vuelva a compartirla.',
+  shareAgainConfirmation: {
+    title: '¿Volver a compartir la ficha?',
+    body: 'Quienes se unieron después verán toda la ficha, con la referencia de paciente y las fotos. Las respuestas anteriores no se comparten.',
+    confirmLabel: 'Volver a compartir',
+  },
+  sharedAgain: 'Ficha compartida de nuevo',
+  sharedWithoutPhotos_one:
+    'Ficha compartida sin {{count}} foto que falta en este teléfono',
+  sharedWithoutPhotos_many:
+    'Ficha compartida sin {{count}} de fotos que faltan en este teléfono',
+  sharedWithoutPhotos_other:
+    'Ficha compartida sin {{count}} fotos que faltan en este teléfono',
+  sharedCopy: 'Compartido de nuevo. Publicado originalmente por {{name}}.',
+  byline: '{{name, isolate}} · {{time}}',
+  patient: 'Paciente: {{reference}}',
+  privatePatient: 'Paciente: {{reference, isolate}} (solo lo ve usted)',
+  resolvedBy: 'Resuelto por {{name, isolate}}',
+  replyCount_one: '{{count}} respuesta',
+  replyCount_many: '{{count}} de respuestas',
+  replyCount_other: '{{count}} respuestas',
+  openNamedThread: 'Abrir hilo: {{title}}',
+  unreadReplyCount_one: '{{count}} sin leer',
+  unreadReplyCount_many: '{{count}} sin leer',
+  unreadReplyCount_other: '{{count}} sin leer',
+  threadName: 'Caso: {{title}}',
+  withPatient: '{{reference, isolate}} · {{text}}',
+  previews: {
+    secondOpinion: 'Segunda opinión: {{title}}',
+    conclusion: 'Conclusión: {{text}}',
+    staleConclusion: 'Conclusión no aplicada: {{text}}',
+    resolved: 'Caso resuelto',
+  },
+  fields: {
+    title: 'Título',
+    question: 'Pregunta',
+    situation: 'Situación',
+    background: 'Antecedentes',
+    assessment: 'Evaluación',
+    recommendation: 'Recomendación',
+    patientReference: 'Referencia de paciente',
+    tags: 'Etiquetas',
+  },
+  library: {
+    filters: 'Filtrar casos',
+    mine: 'Míos',
+    openTaskCount_one: '{{count}} tarea pendiente',
+    openTaskCount_many: '{{count}} de tareas pendientes',
+    openTaskCount_other: '{{count}} tareas pendientes',
+    allChats: 'Todos los chats',
+    chatFilter: 'Mostrar casos de',
+    emptyTitle: 'Aún no hay casos',
+    emptyBody:
+      'Toque «Nuevo caso», o + en cualquier chat. Cada caso tiene su propio hilo y aparece aquí.',
+    noMatchTitle: 'Ningún caso coincide',
+    noMatchBody: 'Pruebe con otras palabras o quite un filtro.',
+    tag: '#{{tag}}',
+  },
+  correction: {
+    hint: 'Se avisa al chat de lo que cambia, y las versiones anteriores siguen visibles. Para añadir una foto, envíela en el hilo.',
+    notAllowed: 'Ahora no puede corregir esta ficha.',
+    emptyField: '(vacío)',
+    earlierReferences: 'La referencia era: {{references, isolate}}',
+    byline: 'Corregido · {{time}}',
+    unsent:
+      'Su corrección no se ha enviado. Sus colegas aún ven la ficha anterior.',
+    discardConfirmation: {
+      title: '¿Descartar esta corrección?',
+      body: 'La ficha se queda como está.',
+      confirmLabel: 'Descartar',
+      cancelLabel: 'Seguir editando',
+    },
+    notice: {
+      byYou: 'Usted corrigió la ficha del caso',
+      byOther: '{{actor, isolate}} corrigió la ficha del caso',
+    },
+  },
+  resolution: {
+    hint: 'Qué se ha decidido y qué sigue. Podrá reabrir el caso más adelante.',
+    required: 'Escriba la conclusión.',
+    notAllowed:
+      'Ahora no puede resolver este caso. Puede que se haya resuelto o eliminado mientras tanto.',
+    discardConfirmation: {
+      title: '¿Descartar esta conclusión?',
+      body: 'No se ha enviado, y se perderá lo que ha escrito.',
+      confirmLabel: 'Descartar',
+      cancelLabel: 'Seguir editando',
+    },
+  },
+};

@@ -1,0 +1,5 @@
+export const chatInfo = {
+  title: 'Información del chat',
+  profile: 'Perfil',
+  formerMember: 'Ya no es miembro',
+};

@@ -1,0 +1,8 @@
+export const identifierReview = {
+  title: '¿Podría esto identificar al paciente?',
+  body: 'Todo el mundo en {{chatTitle, isolate}} puede leerlo. Omita nombres, fechas, números de historia, lugares y detalles poco comunes, y tape caras y etiquetas en las fotos.',
+  findings: 'Parecen datos identificativos: {{findings}}',
+  finding: '«{{finding, isolate}}»',
+  confirm: 'Nada le identifica',
+  cancel: 'Seguir editando',
+};

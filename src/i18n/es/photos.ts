@@ -1,0 +1,22 @@
+export const photos = {
+  photo: 'Foto',
+  deleted: 'Se eliminó de este teléfono',
+  downloading: 'Descargando foto',
+  uploading: 'Subiendo foto',
+  uploadWaiting: 'Subida en espera',
+  uploadRetrying: 'Subida interrumpida. Reintentando.',
+  notSent: 'No enviada',
+  downloadErrors: {
+    failed: 'No se cargó. Toque para reintentar.',
+    unavailable: 'Ya no está disponible',
+  },
+  position: 'Foto {{position}} de {{total}}',
+  preview_one: 'Foto',
+  preview_many: '{{count}} de fotos',
+  preview_other: '{{count}} fotos',
+  previewWithCaption_one: 'Foto: {{caption}}',
+  previewWithCaption_many: '{{count}} de fotos: {{caption}}',
+  previewWithCaption_other: '{{count}} fotos: {{caption}}',
+  vaultLabel: 'Foto, {{senderName}}, {{time}}',
+  hiddenCount: '+{{hiddenCount}}',
+};

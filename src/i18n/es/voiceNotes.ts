@@ -1,0 +1,45 @@
+export const voiceNotes = {
+  preview: 'Nota de voz ({{duration}})',
+  summaryLine: '[Nota de voz, {{duration}}. No se incluye el audio.]',
+  draftLabel: 'Borrador de nota de voz:',
+  record: 'Grabar una nota de voz',
+  stop: 'Detener la grabación',
+  starting: 'Iniciando…',
+  recording: 'Grabando',
+  send: 'Enviar nota de voz',
+  discard: 'Eliminar grabación',
+  discardConfirmation: {
+    title: '¿Eliminar esta grabación?',
+    body: 'No se ha enviado, y no podrá recuperarla.',
+    confirmLabel: 'Eliminar',
+  },
+  play: 'Reproducir nota de voz',
+  playDraft: 'Escuchar su grabación',
+  pause: 'Pausar nota de voz',
+  position: 'Posición en la nota de voz',
+  positionText: '{{position}} / {{duration}}',
+  positionLabel: '{{position}} de {{duration}}',
+  speed: '{{speed, number}}×',
+  speedLabel: 'Velocidad de reproducción, {{speed, number}}×',
+  notPlayed: 'Sin escuchar',
+  uploading: 'Enviando: {{percent}} %',
+  downloading: 'Descargando: {{percent}} %',
+  download: 'Descargar nota de voz',
+  notDownloaded: 'Sin descargar',
+  unavailable: 'Ya no está disponible',
+  unplayable: 'Esta nota de voz está dañada y no se puede reproducir.',
+  recordingFailed:
+    'La grabación ha fallado. Finalice cualquier llamada, compruebe que queda espacio libre y vuelva a intentarlo.',
+  notSaved:
+    'No se ha podido guardar esta grabación. Libere espacio y envíela antes de cerrar Wardline.',
+  outcomes: {
+    interrupted: 'Grabación detenida. Se conserva como borrador.',
+    limitReached: 'La grabación se detuvo en el límite de 10 minutos.',
+    tooShort:
+      'Ha sido demasiado corta. Toque o mantenga pulsado el micrófono y hable.',
+  },
+  microphoneDenied: {
+    title: 'Sin acceso al micrófono',
+    body: 'Permita el micrófono en Ajustes para grabar notas de voz. Wardline solo lo usa mientras graba. Puede enviar mensajes sin este permiso.',
+  },
+};

@@ -1,0 +1,17 @@
+export const writeTime = {
+  original: 'Escrito: {{time}}, {{delay}} antes',
+  correction: 'Corrección escrita: {{time}}, {{delay}} antes de enviarse',
+  prefix: 'Enviado {{delay}} tarde:',
+  seconds_one: '{{count}} s',
+  seconds_many: '{{count}} s',
+  seconds_other: '{{count}} s',
+  minutes_one: '{{count}} min',
+  minutes_many: '{{count}} min',
+  minutes_other: '{{count}} min',
+  hours_one: '{{count}} h',
+  hours_many: '{{count}} h',
+  hours_other: '{{count}} h',
+  days_one: '{{count}} día',
+  days_many: '{{count}} de días',
+  days_other: '{{count}} días',
+};

@@ -1,0 +1,77 @@
+export const availability = {
+  statuses: {
+    available: 'Disponible',
+    busy: 'Indisponible',
+    on_call: 'De garde',
+    off_duty: 'En repos',
+  },
+  title: 'Disponibilité',
+  notSet: 'Non définie',
+  explanation:
+    'Jusqu’à son terme, elle est visible par vos collègues, vos groupes et le personnel vérifié qui vous trouve.',
+  role: 'Fonction (facultatif)',
+  rolePlaceholder: 'Interne de cardiologie',
+  bleep: 'Bip ou poste (facultatif)',
+  bleepValue: 'Bip/poste {{bleep, isolate}}',
+  selfDeclaredRole: 'Autodéclaré : {{role, isolate}}',
+  acceptsVerified: 'Accepter le personnel vérifié',
+  acceptsVerifiedExplanation:
+    'Pendant votre garde, ces personnes peuvent vous écrire sans demande. Elles rejoignent vos contacts et voient votre numéro.',
+  unlisted:
+    'Vous ne figurez pas dans l’annuaire : les autres équipes ne peuvent pas vous trouver pendant votre garde.',
+  editProfile: 'Modifier le profil',
+  status: 'Statut',
+  until: 'Fin',
+  dayStepper: {
+    label: 'Jour',
+    earlierLabel: 'Un jour plus tôt',
+    laterLabel: 'Un jour plus tard',
+  },
+  timeStepper: {
+    label: 'Heure',
+    earlierLabel: 'Une demi-heure plus tôt',
+    laterLabel: 'Une demi-heure plus tard',
+  },
+  endInPast: 'Choisissez une heure à venir.',
+  cover: 'Collègue qui vous remplace',
+  noCover: 'Personne',
+  searchColleagues: 'Rechercher des collègues',
+  noColleagues: 'Aucun résultat. Seuls vos contacts peuvent vous remplacer.',
+  moreColleagues: 'Lancez une recherche pour trouver d’autres collègues.',
+  clear: 'Effacer la disponibilité',
+  saved: 'Disponibilité enregistrée',
+  cleared: 'Disponibilité effacée',
+  youAreCovering: 'Vous assurez le remplacement.',
+  coverRequestSent:
+    'Demande envoyée. Vous pourrez écrire dès qu’elle sera acceptée.',
+  discardConfirmation: {
+    title: 'Abandonner vos modifications ?',
+    body: 'Vos collègues ne les verront qu’une fois enregistrées.',
+    confirmLabel: 'Abandonner',
+    cancelLabel: 'Continuer à modifier',
+  },
+  hours_one: '{{count}} heure',
+  hours_many: '{{count}} d’heures',
+  hours_other: '{{count}} heures',
+  untilTime: 'Jusqu’{{until}}',
+  statusUntil: {
+    available: 'Disponible jusqu’{{until}}',
+    busy: 'Indisponible jusqu’{{until}}',
+    on_call: 'De garde jusqu’{{until}}',
+    off_duty: 'En repos jusqu’{{until}}',
+  },
+  namedStatusUntil: {
+    available: '{{name, isolate}} est disponible jusqu’{{until}}',
+    busy: '{{name, isolate}} est indisponible jusqu’{{until}}',
+    on_call: '{{name, isolate}} est de garde jusqu’{{until}}',
+    off_duty: '{{name, isolate}} est en repos jusqu’{{until}}',
+  },
+  colleagueIsCovering: '{{name, isolate}} assure le remplacement.',
+  blockedCover:
+    'Vous avez bloqué {{name, isolate}}, qui assure le remplacement.',
+  coverDuty: 'Vous remplacez {{name, isolate}} jusqu’{{until}}.',
+  coverDuties: 'Vous remplacez {{people}}.',
+  unavailableCover:
+    '{{name, isolate}} ne peut pas vous remplacer pour le moment.',
+  chooseCover: 'Choisir qui remplace',
+};

@@ -1,0 +1,5 @@
+export const chatInfo = {
+  title: 'Infos de la discussion',
+  profile: 'Profil',
+  formerMember: 'Vous n’êtes plus membre',
+};

@@ -1,0 +1,22 @@
+export const photos = {
+  photo: 'Photo',
+  deleted: 'Supprimé de ce téléphone',
+  downloading: 'Téléchargement de la photo',
+  uploading: 'Envoi de la photo',
+  uploadWaiting: 'Envoi en attente',
+  uploadRetrying: 'Envoi interrompu. Nouvel essai.',
+  notSent: 'Non envoyée',
+  downloadErrors: {
+    failed: 'Échec du chargement. Touchez pour réessayer.',
+    unavailable: 'N’est plus disponible',
+  },
+  position: 'Photo {{position}} sur {{total}}',
+  preview_one: 'Photo',
+  preview_many: '{{count}} de photos',
+  preview_other: '{{count}} photos',
+  previewWithCaption_one: 'Photo : {{caption}}',
+  previewWithCaption_many: '{{count}} de photos : {{caption}}',
+  previewWithCaption_other: '{{count}} photos : {{caption}}',
+  vaultLabel: 'Photo, {{senderName}}, {{time}}',
+  hiddenCount: '+{{hiddenCount}}',
+};

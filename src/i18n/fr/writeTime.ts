@@ -1,0 +1,17 @@
+export const writeTime = {
+  original: 'Écrit : {{time}}, {{delay}} plus tôt',
+  correction: 'Correction écrite : {{time}}, {{delay}} avant son envoi',
+  prefix: 'Envoi retardé de {{delay}} :',
+  seconds_one: '{{count}} s',
+  seconds_many: '{{count}} s',
+  seconds_other: '{{count}} s',
+  minutes_one: '{{count}} min',
+  minutes_many: '{{count}} min',
+  minutes_other: '{{count}} min',
+  hours_one: '{{count}} h',
+  hours_many: '{{count}} h',
+  hours_other: '{{count}} h',
+  days_one: '{{count}} jour',
+  days_many: '{{count}} de jours',
+  days_other: '{{count}} jours',
+};
