@@ -3,6 +3,7 @@ import type { DeviceInfo, TimeSettings } from '../../src/platform';
 export interface MemoryDeviceInfo extends DeviceInfo {
   /** Like Hermes, `Date` keeps the time zone that the process started in. */
   setTimeSettings(settings: TimeSettings): void;
+  setLocale(locale: string): void;
 }
 
 export function createMemoryDeviceInfo(
@@ -17,6 +18,10 @@ export function createMemoryDeviceInfo(
     getDeviceName: async () => deviceName,
     getAppVersion: () => '1.0.0',
     getLocale: () => locale,
+    listLanguageTags: () => [locale],
+    setLocale(nextLocale) {
+      locale = nextLocale;
+    },
     getTimeSettings: () => timeSettings,
     setTimeSettings(settings) {
       timeSettings = settings;

@@ -10,6 +10,7 @@ export * from './errors';
 export * from './frames';
 export { MAX_LIBRARY_QUERY_COUNT } from './libraryRoutes';
 export * from './joinRequests';
+export * from './languages';
 export * from './limits';
 export * from './nameSearch';
 export type { Attachment } from './payloads/attachments';

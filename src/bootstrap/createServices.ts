@@ -1,7 +1,9 @@
+import { matchLanguage } from '@wardline/protocol';
 import pLimit from 'p-limit';
 import type { AppConfig } from '../config/appConfig';
 import type { AppLifecycleState, Platform, Unsubscribe } from '../platform';
 import { createWakeListeners } from '../platform/createWakeListeners';
+import { setDeviceLanguage } from '../redux/features/deviceLanguageSlice';
 import { createAppStore } from '../redux/store';
 import { createRegistration } from '../services/account/auth/registration';
 import { createSessionManager } from '../services/account/auth/sessionManager';
@@ -15,6 +17,7 @@ import { createApiClient } from '../services/infrastructure/api/apiClient';
 import { deleteStalePlaintextFiles } from '../services/infrastructure/plaintextFiles/plaintextFiles';
 import { createDeviceSecrets } from '../services/infrastructure/storage/deviceSecrets';
 import { createInstallation } from '../services/infrastructure/storage/installation';
+import { bindTextSettings } from './bindTextSettings';
 import { createServiceLifetime } from './createServiceLifetime';
 import { openSession, TABLE_CATALOGUE } from './openSession';
 import type { FormatterFactory } from './session';
@@ -28,6 +31,12 @@ export function createServices(
   const installation = createInstallation(devicePlatform);
   const platform = installation.guardedPlatform;
   const appStore = createAppStore();
+  const readDeviceLanguage = () =>
+    appStore.dispatch(
+      setDeviceLanguage(matchLanguage(platform.deviceInfo.listLanguageTags())),
+    );
+  readDeviceLanguage();
+  bindTextSettings(appStore);
   const secrets = createDeviceSecrets(platform.secureStorage);
   const sessionWakes = createWakeListeners();
   const appContext = {
@@ -91,12 +100,14 @@ export function createServices(
     lockApp: appLock.lockApp,
 
     async openServices() {
+      readDeviceLanguage();
       if (subscriptions.length === 0) {
         subscriptions = [
           appLock.watchLifecycle(),
           signOutQueue.startRetrying(),
           startPolicyFetching(appContext, sessionManager.getSession),
           platform.appLifecycle.addListener(retryFailedStart),
+          platform.appLifecycle.addListener(readDeviceLanguage),
         ];
         opening = Promise.all([
           deleteStalePlaintextFiles(platform),

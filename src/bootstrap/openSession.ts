@@ -1,7 +1,8 @@
 import { decodeBase64 } from '@wardline/protocol';
+import { selectLanguage } from '../redux/store';
 import { trackPolicy } from '../services/account/policy/trackPolicy';
 import type { AppContext } from '../services/infrastructure/context/sessionContext';
-import { trackSessionPhase } from '../services/infrastructure/context/trackSessionPhase';
+import { trackAppState } from '../services/infrastructure/context/trackAppState';
 import {
   createPublicIdentity,
   deriveIdentity,
@@ -104,7 +105,18 @@ export async function openSession(
           socket,
           store,
         }),
-        getSessionPhase: trackSessionPhase(appStore, changeTracker, scheduler),
+        getSessionPhase: trackAppState(
+          appStore,
+          changeTracker,
+          scheduler,
+          state => state.session.phase,
+        ),
+        getLanguage: trackAppState(
+          appStore,
+          changeTracker,
+          scheduler,
+          selectLanguage,
+        ),
         getLocalTime: trackLocalTime(platform, changeTracker, scheduler),
         plaintextFiles: createPlaintextFiles({ platform, appStore, scheduler }),
       },

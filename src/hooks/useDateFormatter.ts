@@ -1,3 +1,4 @@
+import { getTextLanguage } from '../i18n';
 import { createDateFormatter, type DateFormatter } from '../i18n/dateFormat';
 import type { LocalTime } from '../services/infrastructure/time/trackLocalTime';
 import { useLocalTime } from './useLocalTime';
@@ -7,7 +8,10 @@ const formatters = new WeakMap<LocalTime, DateFormatter>();
 
 export function useDateFormatter(): DateFormatter {
   const localTime = useLocalTime();
-  const formatter = formatters.get(localTime) ?? createDateFormatter(localTime);
-  formatters.set(localTime, formatter);
+  let formatter = formatters.get(localTime);
+  if (!formatter || formatter.language !== getTextLanguage()) {
+    formatter = createDateFormatter(localTime);
+    formatters.set(localTime, formatter);
+  }
   return formatter;
 }

@@ -1,5 +1,6 @@
 import { type DependencyList, useMemo, useSyncExternalStore } from 'react';
 import type { ScreenSession } from '../bootstrap/screenServices';
+import { getTextLanguage } from '../i18n';
 import { useSession } from './useServices';
 
 /**
@@ -14,7 +15,7 @@ export function useLiveQuery<Value>(
   const liveQuery = useMemo(
     () => session.changeTracker.createLiveQuery(() => runQuery(session)),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- The rule checks `dependencies` at each call site.
-    [session, ...dependencies],
+    [session, getTextLanguage(), ...dependencies],
   );
   return useSyncExternalStore(liveQuery.subscribe, liveQuery.getSnapshot);
 }

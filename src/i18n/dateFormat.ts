@@ -1,10 +1,12 @@
+import type { Language } from '@wardline/protocol';
 import type { LocalTime } from '../services/infrastructure/time/trackLocalTime';
-import { t } from './index';
+import { getTextLanguage, t } from './index';
 
 const DAYS_PER_WEEK = 7;
 
 /** Arguments are milliseconds since the Unix epoch. Results are in the device's time zone. */
 export interface DateFormatter {
+  readonly language: Language;
   /** "14:05" */
   formatTime(timeMs: number): string;
   /** "Today", "Yesterday", "Monday", "3 March" or "3 March 2025" */
@@ -13,7 +15,9 @@ export interface DateFormatter {
   formatListTime(timeMs: number, nowMs: number): string;
   /** "Today at 14:05" or "3 March at 14:05" */
   formatDateTime(timeMs: number, nowMs: number): string;
-  /** The text after "until": "14:05", "tomorrow at 08:00", "Monday at 08:00" or "3 March at 08:00" */
+  /** "14:05", "tomorrow at 08:00", "Monday at 08:00" or "3 March at 08:00" */
+  formatDeadline(timeMs: number, nowMs: number): string;
+  /** The deadline in the form that follows "until". */
   formatUntil(timeMs: number, nowMs: number): string;
 }
 
@@ -21,11 +25,22 @@ function isWithinWeek(dayCount: number): boolean {
   return dayCount > 0 && dayCount < DAYS_PER_WEEK;
 }
 
+/** A device in another language gets day-first dates. Plain `en` would put the month first. */
+function getDateLocale(language: Language, deviceLocale: string): string {
+  if (deviceLocale.split('-')[0] === language) {
+    return deviceLocale;
+  }
+  return language === 'en' ? 'en-GB' : language;
+}
+
+/** For the current language. */
 export function createDateFormatter({
-  locale,
+  locale: deviceLocale,
   is24HourClock,
   calendar: { timeZone, getDayIndex, getYear },
 }: LocalTime): DateFormatter {
+  const language = getTextLanguage();
+  const locale = getDateLocale(language, deviceLocale);
   const countDaysBetween = (startMs: number, endMs: number) =>
     getDayIndex(endMs) - getDayIndex(startMs);
   const isSameYear = (timeMs: number, nowMs: number) =>
@@ -95,28 +110,43 @@ export function createDateFormatter({
     });
   }
 
-  function formatUntil(timeMs: number, nowMs: number): string {
+  function getDeadlineKind(timeMs: number, nowMs: number) {
     const dayCount = countDaysBetween(nowMs, timeMs);
-    const time = formatTime(timeMs);
     if (dayCount === 0) {
-      return time;
+      return 'today';
     }
     if (dayCount === 1) {
+      return 'tomorrow';
+    }
+    return isWithinWeek(dayCount) ? 'weekday' : 'date';
+  }
+
+  function formatDeadline(timeMs: number, nowMs: number): string {
+    const kind = getDeadlineKind(timeMs, nowMs);
+    const time = formatTime(timeMs);
+    if (kind === 'today') {
+      return time;
+    }
+    if (kind === 'tomorrow') {
       return t('common.tomorrowAt', { time });
     }
     return t('common.dayAt', {
-      day: isWithinWeek(dayCount)
-        ? formatWeekday(timeMs)
-        : formatDate(timeMs, nowMs),
+      day:
+        kind === 'weekday' ? formatWeekday(timeMs) : formatDate(timeMs, nowMs),
       time,
     });
   }
 
   return {
+    language,
     formatTime,
     formatDayLabel,
     formatListTime,
     formatDateTime,
-    formatUntil,
+    formatDeadline,
+    formatUntil: (timeMs, nowMs) =>
+      t(`common.untilForms.${getDeadlineKind(timeMs, nowMs)}`, {
+        time: formatDeadline(timeMs, nowMs),
+      }),
   };
 }

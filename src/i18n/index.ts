@@ -1,11 +1,11 @@
+import type { Language } from '@wardline/protocol';
 import { createInstance } from 'i18next';
 import { isolateName } from '../text/textDirection';
-import * as en from './en';
-import { policy } from './en/policy';
+import { resources } from './resources';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: typeof resources.en;
     strictKeyChecks: true;
     defaultVariables: { administrator: string };
   }
@@ -13,13 +13,14 @@ declare module 'i18next' {
 
 const i18next = createInstance();
 const defaultVariables: { administrator: string } = {
-  administrator: policy.administrator,
+  administrator: resources.en.translation.policy.administrator,
 };
 
-// With inline `resources`, `init` completes synchronously.
+// With inline `resources`, `init` and `changeLanguage` complete synchronously.
 void i18next.init({
   lng: 'en',
-  resources: { en: { translation: en } },
+  fallbackLng: 'en',
+  resources,
   // No text is rendered as HTML.
   interpolation: { escapeValue: false, defaultVariables },
 });
@@ -28,8 +29,14 @@ i18next.services.formatter?.add('isolate', isolateName);
 /** Looks up user text in the current language, so its result must not be stored at module level. */
 export const { t } = i18next;
 
-/** Sets the `administrator` placeholder, which every text can use without passing a value. */
-export function setSupportContact(supportContact: string | null): void {
+export const getTextLanguage = () => i18next.language as Language;
+
+/** `supportContact` is part of the `administrator` placeholder, which every text can use without passing a value. */
+export function configureTexts(
+  language: Language,
+  supportContact: string | null = null,
+): void {
+  void i18next.changeLanguage(language);
   defaultVariables.administrator = supportContact
     ? t('policy.administratorWithContact', { supportContact })
     : t('policy.administrator');

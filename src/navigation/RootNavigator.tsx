@@ -3,8 +3,9 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { PrivacyCover } from '../components/app/PrivacyCover';
 import { TransferStatusPage } from '../components/deviceTransfer/TransferStatusPage';
 import { IdleLockScope } from '../components/lock/IdleLockScope';
-import { useAppPolicy } from '../components/policy/useAppPolicy';
 import { useAppSelector } from '../hooks/useAppSelector';
+import { useLanguage } from '../hooks/useLanguage';
+import { useScreenCaptureBlock } from '../hooks/useScreenCaptureBlock';
 import { ActiveSessionContext, useServices } from '../hooks/useServices';
 import { CrashScreen } from '../screens/CrashScreen';
 import { MigrationScreen } from '../screens/MigrationScreen';
@@ -17,7 +18,10 @@ import { SessionNavigator } from './SessionNavigator';
 export function RootNavigator() {
   const { groupLinks, platform } = useServices();
   useEffect(() => groupLinks.startReceiving(), [groupLinks]);
-  useAppPolicy();
+  useScreenCaptureBlock(
+    useAppSelector(state => state.policy.isCaptureAlwaysBlocked),
+  );
+  useLanguage();
   return (
     <>
       <ErrorBoundary

@@ -6,6 +6,8 @@ import Images from 'lucide-react-native/icons/images';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
+import { Fragment } from 'react';
+import { useLanguage } from '../hooks/useLanguage';
 import { t } from '../i18n';
 import { ChatsScreen } from '../screens/ChatsScreen';
 import { ContactsScreen } from '../screens/ContactsScreen';
@@ -32,11 +34,21 @@ function getTabOptions(
   };
 }
 
+/**
+ * A change of language mounts the tabs again, because their rows are memoised. Settings only renders again, and so
+ * keeps its scroll position and focus. No stack screen is open then: a change in the system's settings restarts the UI.
+ */
 export function TabNavigator() {
+  const language = useLanguage();
   const badgeCounts = useTabBadges();
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => (
+        <Fragment key={route.name === 'Settings' ? route.key : language}>
+          {children}
+        </Fragment>
+      )}
       tabBar={props => <FloatingTabBar {...props} />}
     >
       <Tab.Screen

@@ -77,6 +77,8 @@ export interface DeviceInfo {
   getAppVersion(): string;
   /** A BCP 47 tag, such as `en-GB`. */
   getLocale(): string;
+  /** The user's languages as BCP 47 tags, most preferred first. They can change while the app runs. */
+  listLanguageTags(): readonly string[];
   /** The system's current values, which can change while the app runs. */
   getTimeSettings(): TimeSettings;
 }

@@ -1,4 +1,6 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import type { Language } from '@wardline/protocol';
+import { deviceLanguageSlice } from './features/deviceLanguageSlice';
 import { groupLinkSlice } from './features/groupLinkSlice';
 import { lockSlice } from './features/lockSlice';
 import { policySlice } from './features/policySlice';
@@ -13,6 +15,7 @@ const rootReducer = combineSlices(
   transferSlice,
   lockSlice,
   preferencesSlice,
+  deviceLanguageSlice,
   policySlice,
   groupLinkSlice,
 );
@@ -24,3 +27,6 @@ export function createAppStore() {
 
 export type AppStore = ReturnType<typeof createAppStore>;
 export type AppState = ReturnType<typeof rootReducer>;
+
+export const selectLanguage = (state: AppState): Language =>
+  state.preferences.language ?? state.deviceLanguage;

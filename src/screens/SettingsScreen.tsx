@@ -9,6 +9,7 @@ import { OwnProfileCard } from '../components/settings/OwnProfileCard';
 import { PagingSection } from '../components/settings/PagingSection';
 import { PrivacySection } from '../components/settings/PrivacySection';
 import { SecuritySection } from '../components/settings/SecuritySection';
+import { useLanguage } from '../hooks/useLanguage';
 import { useSession } from '../hooks/useServices';
 import { t } from '../i18n';
 import { getAccountCode } from '../services/account/contacts/nameDetail';
@@ -17,6 +18,7 @@ import { AppText, Screen, TabHeader, useTabBarInset } from '../ui';
 
 export function SettingsScreen() {
   const { platform, identity } = useSession();
+  useLanguage();
   const paddingBottom = useTabBarInset();
 
   return (

@@ -2,6 +2,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import { t } from '../../i18n';
 import { Card, SectionLabel } from '../../ui';
 import { ChoiceRow } from './ChoiceRow';
+import { LanguageRow } from './LanguageRow';
 import { usePreferences } from './usePreferences';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;
@@ -21,6 +22,7 @@ export function DisplaySection() {
           formatOption={option => t(`settings.appearanceLabels.${option}`)}
           onSelect={option => updatePreferences({ appearance: option })}
         />
+        <LanguageRow />
       </Card>
     </>
   );

@@ -19,7 +19,7 @@ export function formatDueTime(
 ): string {
   return dueAt < startOfTodayMs
     ? dateFormatter.formatDateTime(dueAt, startOfTodayMs)
-    : dateFormatter.formatUntil(dueAt, startOfTodayMs);
+    : dateFormatter.formatDeadline(dueAt, startOfTodayMs);
 }
 
 function describeOwner(

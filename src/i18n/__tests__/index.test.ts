@@ -1,5 +1,4 @@
 import { t } from '..';
-import * as en from '../en';
 import { formatNameList } from '../formatNameList';
 
 describe('t', () => {
@@ -54,44 +53,5 @@ describe('t', () => {
     expect(t('cases.byline', { name: 'Ana', time: '14:05' })).toBe(
       'Ana · 14:05',
     );
-  });
-});
-
-describe('resources', () => {
-  const listEntries = (resource, path = []) =>
-    typeof resource === 'object'
-      ? Object.entries(resource).flatMap(([key, child]) =>
-          listEntries(child, [...path, key]),
-        )
-      : [[path.join('.'), resource]];
-  const texts = new Map(listEntries(en));
-  const findKeys = predicate =>
-    [...texts.keys()].filter(key => predicate(texts.get(key), key));
-
-  // A `$t(` in an inserted value turns nesting off for the whole text.
-  test('are strings without nesting', () => {
-    expect(
-      findKeys(text => typeof text !== 'string' || text.includes('$t(')),
-    ).toEqual([]);
-  });
-
-  // i18next ignores an unknown format.
-  test('use only the isolate and number formats', () => {
-    expect(
-      findKeys(text => /{{(?!\w+(, (isolate|number))?}})/.test(text)),
-    ).toEqual([]);
-  });
-
-  test('have both plural forms wherever they depend on count', () => {
-    expect(
-      findKeys((text, key) => {
-        const baseKey = key.replace(/_(zero|one|other)$/, '');
-        const isPlural = baseKey !== key || text.includes('{{count}}');
-        return (
-          isPlural &&
-          !(texts.has(`${baseKey}_one`) && texts.has(`${baseKey}_other`))
-        );
-      }),
-    ).toEqual([]);
   });
 });

@@ -8,7 +8,11 @@ import {
 } from 'react-native';
 import { getDeviceName, getModel, getVersion } from 'react-native-device-info';
 import { trigger } from 'react-native-haptic-feedback';
-import { getTimeZone, uses24HourClock } from 'react-native-localize';
+import {
+  getLocales,
+  getTimeZone,
+  uses24HourClock,
+} from 'react-native-localize';
 import Share from 'react-native-share';
 import type {
   AppLifecycle,
@@ -112,6 +116,7 @@ export const deviceInfo: DeviceInfo = {
     Platform.OS === 'ios' ? getModel() : getDeviceName(),
   getAppVersion: getVersion,
   getLocale: () => new Intl.DateTimeFormat().resolvedOptions().locale,
+  listLanguageTags: () => getLocales().map(locale => locale.languageTag),
   getTimeSettings: () => ({
     timeZone: getTimeZone(),
     is24HourClock: uses24HourClock(),

@@ -1,8 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { ExpiryDays } from '@wardline/protocol';
+import type { ExpiryDays, Language } from '@wardline/protocol';
 
 export interface Preferences {
   readonly appearance: 'system' | 'light' | 'dark';
+  /** Null follows the device. */
+  readonly language: Language | null;
   /** Content in in-app banners, while the app is unlocked. */
   readonly arePreviewsEnabled: boolean;
   /** Content in system notifications, which the PIN does not protect. */
@@ -14,6 +16,7 @@ export interface Preferences {
 
 const DEFAULT_PREFERENCES: Preferences = {
   appearance: 'system',
+  language: null,
   arePreviewsEnabled: false,
   areSystemPreviewsEnabled: false,
   areInAppSoundsEnabled: true,

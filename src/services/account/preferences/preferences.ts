@@ -31,7 +31,10 @@ export function createPreferences({
   }
 
   applyPreferences(storedPreferences.get());
-  scheduler.addCleanup(() => applyPreferences({}));
+  // The screens after a session, such as a transfer's last step or the reason for a wipe, keep its language.
+  scheduler.addCleanup(() =>
+    applyPreferences({ language: appStore.getState().preferences.language }),
+  );
 
   return {
     updatePreferences(changes: Partial<Preferences>): void {

@@ -13,6 +13,7 @@ type ScheduledAlertsDependencies = Pick<
   AlertServices,
   | 'changeTracker'
   | 'conversations'
+  | 'getLanguage'
   | 'getSessionPhase'
   | 'handovers'
   | 'platform'
@@ -74,7 +75,7 @@ export function startScheduledAlerts(
   const expectedDeadlines = changeTracker.createLiveQuery(() =>
     services.getSessionPhase() === 'replaced' ? {} : getDeadlines(services),
   );
-  /** Scheduled with the current estimate of the server's time. */
+  /** Scheduled in the current language, with the current estimate of the server's time. */
   const currentIds = new Set<string>();
   let appliedDeadlines: Record<string, Deadline> | null = null;
   let isStopped = false;
@@ -122,14 +123,22 @@ export function startScheduledAlerts(
     }
   }
 
-  socket.onFrame(['ready'], () => {
-    currentIds.clear();
-    appliedDeadlines = null;
-    scheduleSync();
-  });
+  /** Queued, because a running `applyDeadlines` would overwrite `appliedDeadlines`. */
+  function rescheduleAll(): void {
+    void runInOrder(() => {
+      currentIds.clear();
+      appliedDeadlines = null;
+    });
+    void syncScheduledAlerts();
+  }
+
+  socket.onFrame(['ready'], rescheduleAll);
   scheduler.addCleanup(() => (isStopped = true));
   scheduler.runAtStart(() => {
     scheduler.addCleanup(expectedDeadlines.subscribe(scheduleSync));
+    scheduler.addCleanup(
+      changeTracker.watchValue(services.getLanguage, rescheduleAll),
+    );
     scheduleSync();
   });
 

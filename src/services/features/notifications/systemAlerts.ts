@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@wardline/protocol';
+import { type Language, SECOND_MS } from '@wardline/protocol';
 import isEqual from 'fast-deep-equal';
 import pLimit from 'p-limit';
 import type { CancelTimer, NotificationChannel } from '../../../platform';
@@ -34,6 +34,7 @@ type SystemAlertsDependencies = ContentServices &
     | 'approvals'
     | 'changeTracker'
     | 'chatList'
+    | 'getLanguage'
     | 'platform'
     | 'scheduler'
     | 'urgency'
@@ -55,7 +56,8 @@ export function createSystemAlerts(
   const appState = changeTracker.createSignal(appStore.getState());
   const runInOrder = pLimit(1);
   const lastPosts = new Map<string, { text: unknown; timeMs: number }>();
-  let channelSetup: Promise<void> | undefined;
+  let channelLanguage: Language | undefined;
+  let reminderLanguage: Language | undefined;
   let cancelSyncTimer: CancelTimer | null = null;
   let lastSyncTimeMs = -Infinity;
   let lastSoundTimeMs = -Infinity;
@@ -77,6 +79,7 @@ export function createSystemAlerts(
       }
     }
     return {
+      language: services.getLanguage(),
       isForeground: !lock.isCovered,
       badgeCount:
         countBadgedConversations(services) + countPendingRequests(services),
@@ -115,7 +118,7 @@ export function createSystemAlerts(
     displayedIds: readonly string[],
     isReminderActive: boolean,
   ): Promise<void> {
-    const { isForeground, badgeCount, urgentAlerts, notifications } =
+    const { language, isForeground, badgeCount, urgentAlerts, notifications } =
       expectedState.getSnapshot();
     const nextStates = new Map<string, StoredAlert['state'] | null>(
       alertIndex.listAlerts().map(({ alertId }) => [alertId, null]),
@@ -184,7 +187,9 @@ export function createSystemAlerts(
     repeatingAlerts.forEach(({ alertId }) =>
       nextStates.set(alertId, 'repeating'),
     );
-    if (repeatingAlerts.some(isPending)) {
+    const hasLanguageChanged = (reminderLanguage ?? language) !== language;
+    reminderLanguage = language;
+    if (repeatingAlerts.some(alert => isPending(alert) || hasLanguageChanged)) {
       calls.push(
         systemNotifications.startReminder({
           ...formatter.describeReminder(),
@@ -210,9 +215,12 @@ export function createSystemAlerts(
       cancelSyncTimer = null;
       lastSyncTimeMs = clock.getMonotonicTimeMs();
       try {
-        await (channelSetup ??= systemNotifications.configureChannels(
-          formatter.getChannelNames(),
-        ));
+        if (channelLanguage !== services.getLanguage()) {
+          channelLanguage = services.getLanguage();
+          await systemNotifications.configureChannels(
+            formatter.getChannelNames(),
+          );
+        }
         const [displayedIds, isReminderActive] = await Promise.all([
           systemNotifications.listNotificationIds(),
           systemNotifications.isReminderActive(),
@@ -222,7 +230,7 @@ export function createSystemAlerts(
         }
       } catch (error) {
         scheduler.reportUnexpectedError(error);
-        channelSetup = undefined;
+        channelLanguage = undefined;
         lastPosts.clear();
         scheduler.startTimer(scheduleSync, RETRY_DELAY_MS);
       }

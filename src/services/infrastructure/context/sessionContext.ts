@@ -1,4 +1,4 @@
-import type { Policy } from '@wardline/protocol';
+import type { Language, Policy } from '@wardline/protocol';
 import type { AppConfig } from '../../../config/appConfig';
 import type { CryptoProvider, Platform } from '../../../platform';
 import type { SessionPhase } from '../../../redux/features/sessionSlice';
@@ -35,6 +35,7 @@ export interface SessionContext extends AppContext {
   readonly serverClock: ServerClock;
   readonly plaintextFiles: PlaintextFiles;
   readonly getSessionPhase: () => SessionPhase;
+  readonly getLanguage: () => Language;
   readonly getPolicy: () => Policy;
   readonly getLocalTime: ReturnType<typeof trackLocalTime>;
 }

@@ -86,12 +86,29 @@ export function createChangeTracker() {
     };
   }
 
+  /** Calls `listener` each time that the result of `runQuery` has changed. */
+  function watchValue(
+    runQuery: () => unknown,
+    listener: () => void,
+  ): Unsubscribe {
+    const query = createLiveQuery(runQuery);
+    let value = query.getSnapshot();
+    return query.subscribe(() => {
+      const previousValue = value;
+      value = query.getSnapshot();
+      if (value !== previousValue) {
+        listener();
+      }
+    });
+  }
+
   return {
     isRecordingReads: () => activeReadKeys !== null,
     recordRead,
     notifyChanges,
     createSignal,
     createLiveQuery,
+    watchValue,
   };
 }
 
