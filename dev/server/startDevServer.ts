@@ -2,8 +2,10 @@ import { resolve } from 'node:path';
 import { DEFAULT_POLICY, type Policy } from '@wardline/protocol';
 import type { Logger } from 'pino';
 import type { CodeDelivery } from '../../server/src/codeDelivery/codeDelivery';
+import { bucketUrlSchema } from '../../server/src/config/bucketUrlSchema';
 import { DEFAULT_LIMITS, type Limits } from '../../server/src/config/limits';
-import { markVolume } from '../../server/src/media/mediaVolume';
+import { markStore } from '../../server/src/media/storeMarker';
+import { createDirectoryStore } from '../../server/src/mediaStore/directoryStore';
 import type { PageGateway } from '../../server/src/paging/pageGateway';
 import type { ServerConfig } from '../../server/src/config/serverConfig';
 import { type ServerClock, systemClock } from '../../server/src/runtime/clock';
@@ -37,6 +39,8 @@ export interface DevServerOptions extends Pick<
   readonly databaseUrl: string;
   readonly natsUrl?: string;
   readonly mediaDirectory?: string;
+  /** Takes precedence over `mediaDirectory`. */
+  readonly mediaBucketUrl?: string;
   readonly trustedProxies?: readonly string[];
   readonly policy?: Partial<Policy>;
   readonly registrationPolicy?: ServerConfig['registrationPolicy'];
@@ -74,7 +78,7 @@ export async function startDevServer(
     options.mediaDirectory ??
     resolve('.dev-data', await getDatabaseId(options.databaseUrl));
   // The development database can outlive a checkout and its media directory.
-  await markVolume(mediaDirectory);
+  await markStore(createDirectoryStore(mediaDirectory));
   const server = await startServer({
     config: {
       databaseUrl: options.databaseUrl,
@@ -82,7 +86,9 @@ export async function startDevServer(
       host: '127.0.0.1',
       port: options.port ?? 0,
       serverSecret: DEV_SERVER_SECRET,
-      mediaDirectory,
+      mediaLocation:
+        bucketUrlSchema.optional().parse(options.mediaBucketUrl) ??
+        mediaDirectory,
       trustedProxies: options.trustedProxies ?? [],
       metricsPort: null,
       policy: { ...DEFAULT_POLICY, ...options.policy },

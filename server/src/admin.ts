@@ -21,7 +21,7 @@ async function executeCommand({
   attribution,
 }: Invocation): Promise<string | null> {
   const { config, gateways } = parseEnvironment(process.env);
-  const context = createServerContext(
+  const context = await createServerContext(
     config,
     systemClock,
     createLogger('silent'),

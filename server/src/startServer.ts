@@ -20,7 +20,7 @@ import { listenOnPort } from './http/listenOnPort';
 import { registerInviteRoutes } from './invites/inviteRoutes';
 import { startJobRunner } from './jobs/startJobRunner';
 import { registerJoinRequestRoutes } from './joinRequests/joinRequestRoutes';
-import { prepareVolume } from './media/mediaVolume';
+import { prepareStore } from './media/storeMarker';
 import { registerLibraryRoutes } from './library/libraryRoutes';
 import { migrateDatabase } from './migrateDatabase';
 import { registerProbeRoutes } from './monitoring/probeRoutes';
@@ -67,12 +67,12 @@ export async function startServer(
   const { config, codeDelivery, clock, logger } = options;
   const resources = new AsyncDisposableStack();
   try {
-    const baseContext = createServerContext(config, clock, logger);
+    const baseContext = await createServerContext(config, clock, logger);
     resources.defer(() => closePool(baseContext.pool));
     await assertDatabaseUsable(baseContext.pool);
     await assertNotificationsArrive(baseContext);
     await migrateDatabase(baseContext);
-    await prepareVolume(baseContext);
+    await prepareStore(baseContext);
 
     // Withholding messages changes no chain head, so a cached roster would not notice it.
     const rosterCache = new RosterCache(baseContext);

@@ -3,7 +3,7 @@ import { mkdir, readdir, readFile, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Client } from 'pg';
 import { z } from 'zod';
-import { VOLUME_MARKER_NAME } from '../../server/src/media/mediaVolume';
+import { MARKER_KEY } from '../../server/src/media/storeMarker';
 import {
   connectAccounts,
   createRouteCaller,
@@ -185,7 +185,7 @@ test('a process that starts without its media volume relays texts, and adopts th
     { conversationId, messageId: randomUUID() },
     'ciphertext',
   );
-  await rm(join(mountPoint, VOLUME_MARKER_NAME));
+  await rm(join(mountPoint, MARKER_KEY));
   await rename(mountPoint, `${mountPoint}.detached`);
   await mkdir(mountPoint);
 

@@ -13,6 +13,8 @@ export const DEFAULT_LIMITS = {
   databasePoolSize: 16,
   databaseConnectTimeoutMs: 8 * SECOND_MS,
   databaseResponseTimeoutMs: MINUTE_MS,
+  /** For a connection to the bucket, and for inactivity on one. */
+  mediaBucketTimeoutMs: 10 * SECOND_MS,
   shutdownGracePeriodMs: 10 * SECOND_MS,
   maxAvailabilityDurationMs: 366 * DAY_MS,
   directoryPageSize: 25,

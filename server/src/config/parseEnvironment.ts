@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import { getCountries } from 'libphonenumber-js';
 import { Client } from 'pg';
 import { z } from 'zod';
+import { bucketUrlSchema } from './bucketUrlSchema';
 import { DEFAULT_LIMITS } from './limits';
 import { parseNatsUrl } from './parseNatsUrl';
 import {
@@ -103,7 +104,11 @@ const environmentSchema = z.object({
       MIN_SECRET_LENGTH,
       `expected at least ${MIN_SECRET_LENGTH} characters`,
     ),
-  MEDIA_DIRECTORY: z.string(),
+  MEDIA_DIRECTORY: z
+    .string()
+    .transform(path => resolve(path))
+    .optional(),
+  MEDIA_BUCKET_URL: bucketUrlSchema.optional(),
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
     hostname: /./,
@@ -188,6 +193,10 @@ export function parseEnvironment(
     );
   }
   assertSmsPlaceholders(data);
+  const mediaLocation = data.MEDIA_BUCKET_URL ?? data.MEDIA_DIRECTORY;
+  if (!mediaLocation) {
+    throw new Error('MEDIA_DIRECTORY is not set');
+  }
   return {
     config: {
       databaseUrl: data.DATABASE_URL,
@@ -195,7 +204,7 @@ export function parseEnvironment(
       host: data.HOST,
       port: data.PORT,
       serverSecret: data.SERVER_SECRET,
-      mediaDirectory: resolve(data.MEDIA_DIRECTORY),
+      mediaLocation,
       trustedProxies: data.TRUSTED_PROXIES,
       metricsPort: data.METRICS_PORT ?? null,
       downloadUrl: data.DOWNLOAD_URL,

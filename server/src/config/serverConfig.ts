@@ -16,6 +16,15 @@ export interface GatewayConfig {
   readonly voicePagingUrl: string | null;
 }
 
+export interface BucketConfig {
+  readonly endpoint: string;
+  readonly bucketName: string;
+  readonly region: string;
+  readonly credentials: Readonly<
+    Record<'accessKeyId' | 'secretAccessKey', string>
+  >;
+}
+
 export interface ServerConfig {
   readonly databaseUrl: string;
   /** Without it, processes signal each other through PostgreSQL alone. */
@@ -23,7 +32,8 @@ export interface ServerConfig {
   readonly host: string;
   readonly port: number;
   readonly serverSecret: string;
-  readonly mediaDirectory: string;
+  /** A bucket, or the absolute path of a directory. */
+  readonly mediaLocation: BucketConfig | string;
   /** IP addresses and CIDR ranges whose `X-Forwarded-For` header is trusted. */
   readonly trustedProxies: readonly string[];
   readonly metricsPort: number | null;

@@ -5,6 +5,8 @@ import type { ServerConfig } from '../config/serverConfig';
 import type { Attribution } from '../database/auditRecord';
 import { createDatabase, createPool } from '../database/connection';
 import type { Database } from '../database/types';
+import { createMediaStore } from '../mediaStore/createMediaStore';
+import type { MediaStore } from '../mediaStore/mediaStore';
 import type { ServerClock } from '../runtime/clock';
 import { nodeVerificationCrypto } from '../runtime/crypto';
 
@@ -13,6 +15,7 @@ export interface ServerContext {
   readonly pool: Pool;
   /** Runs on `pool`. */
   readonly database: Database;
+  readonly mediaStore: MediaStore;
   readonly logger: Logger;
   readonly clock: ServerClock;
   readonly crypto: VerificationCrypto;
@@ -21,16 +24,18 @@ export interface ServerContext {
 }
 
 /** The caller ends `pool`. */
-export function createServerContext(
+export async function createServerContext(
   config: ServerConfig,
   clock: ServerClock,
   logger: Logger,
-): ServerContext {
+): Promise<ServerContext> {
+  const mediaStore = await createMediaStore(config);
   const pool = createPool(config, logger);
   return {
     config,
     pool,
     database: createDatabase(pool),
+    mediaStore,
     logger,
     clock,
     crypto: nodeVerificationCrypto,

@@ -93,7 +93,7 @@ export const documentedRoutes = {
   getHealth: defineProbe('/health', 'Check the process and its database'),
   getMediaHealth: defineProbe(
     '/health/media',
-    'Check that the media volume is mounted, writable and not full',
+    'Check that the media store is available, writable and not full',
   ),
   getReadiness: defineProbe('/ready', 'Check that the process takes traffic'),
 } satisfies Record<string, DocumentedRoute>;

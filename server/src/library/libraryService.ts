@@ -12,13 +12,16 @@ import type { ServerContext } from '../context/serverContext';
 import { assertAdmin, loadMemberChain } from '../conversations/currentMembers';
 import { checkSender, type Device } from '../conversations/memberships';
 import type { Database } from '../database/types';
-import { deleteMediaObject } from '../media/mediaService';
+import { discardMediaObject } from '../media/mediaService';
 import { createQuotaError } from '../rateLimits/rateLimits';
 import { getDate } from '../runtime/clock';
 
 const PROPOSAL_LIFETIME_MS = 30 * DAY_MS;
 
-type LibraryContext = Pick<ServerContext, 'clock' | 'config' | 'database'>;
+type LibraryContext = Pick<
+  ServerContext,
+  'clock' | 'config' | 'database' | 'mediaStore'
+>;
 type EntryRef = RouteInput<'acceptLibraryEntry'>;
 
 async function loadOpenGroup(
@@ -214,7 +217,7 @@ export async function deleteLibraryEntry(
     return eraseLibraryEntry(transaction, ref.entryId);
   });
   for (const object of objects) {
-    await deleteMediaObject(context, object.object_key);
+    await discardMediaObject(context, object.object_key);
   }
 }
 

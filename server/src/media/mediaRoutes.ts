@@ -5,10 +5,9 @@ import {
 } from '@wardline/protocol';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context/serverContext';
+import { registerBinaryRoutes, sendObject } from '../http/binaryRoutes';
 import { authenticateRequest, registerRoute } from '../http/registerRoute';
 import { openDownload, recordDownload, storeUpload } from './mediaService';
-
-const CONTENT_TYPE = 'application/octet-stream';
 
 export function registerMediaRoutes(
   app: FastifyInstance,
@@ -25,13 +24,7 @@ export function registerMediaRoutes(
     },
   );
 
-  app.register(async scope => {
-    // The handler streams the body itself.
-    scope.removeAllContentTypeParsers();
-    scope.addContentTypeParser(CONTENT_TYPE, (_request, _body, done) =>
-      done(null),
-    );
-
+  registerBinaryRoutes(app, scope => {
     scope.post('/media', async request => {
       const session = await authenticateRequest(context, request);
       const contentLength = request.headers['content-length'];
@@ -52,15 +45,10 @@ export function registerMediaRoutes(
       async (request, reply) => {
         const session = await authenticateRequest(context, request);
         const { objectKey } = parseInput(mediaObjectSchema, request.params);
-        const { body, byteCount } = await openDownload(
-          context,
-          session,
-          objectKey,
+        return sendObject(
+          reply,
+          await openDownload(context, session, objectKey),
         );
-        return reply
-          .type(CONTENT_TYPE)
-          .header('content-length', byteCount)
-          .send(body);
       },
     );
   });

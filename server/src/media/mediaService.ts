@@ -5,20 +5,15 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../context/serverContext';
 import { matchCurrentMember } from '../conversations/currentMembers';
 import { checkSender, type Device } from '../conversations/memberships';
+import { MediaStoreError, type OpenedObject } from '../mediaStore/mediaStore';
 import { getDate } from '../runtime/clock';
-import {
-  assertMediaSize,
-  deleteMediaFile,
-  openMediaFile,
-  writeMediaFile,
-} from './mediaFiles';
 import { assertMediaQuota } from './mediaQuota';
 import {
-  assertVolumeMounted,
-  assertVolumeWritable,
-  hasFile,
-  rethrowAsOutage,
-} from './mediaVolume';
+  assertBodySize,
+  openStoredObject,
+  storeRequestBody,
+} from './objectBodies';
+import { assertStoreWritable, type StoreContext } from './storeMarker';
 
 /** `media_objects` with the `sequence` of each object's message, which is null until that message is sent. */
 export const sequencedMediaObjects = sql`(
@@ -36,7 +31,7 @@ interface Upload {
   readonly body: Readable;
 }
 
-/** The row precedes the file, so concurrent uploads count against the quota and retention finds a partial file. */
+/** The row precedes the object, so that concurrent uploads count against the quota. */
 function reserveObject(
   {
     database,
@@ -46,7 +41,7 @@ function reserveObject(
   uploader: Device,
   { conversationId, messageId, contentLength = MAX_MEDIA_BYTES }: Upload,
 ): Promise<string> {
-  assertMediaSize(contentLength);
+  assertBodySize(contentLength, MAX_MEDIA_BYTES);
   return database.transaction().execute(async transaction => {
     const chain = await transaction
       .selectFrom('chains')
@@ -84,32 +79,49 @@ function reserveObject(
   });
 }
 
-/** Deletes the file first, so that an interruption leaves a row for the next attempt. */
+/** Deletes the object first, so that an interruption leaves a row for the next attempt. */
 export async function deleteMediaObject(
-  { database, config }: Pick<ServerContext, 'config' | 'database'>,
+  { database, mediaStore }: StoreContext,
   objectKey: string,
 ): Promise<void> {
-  await deleteMediaFile(config.mediaDirectory, objectKey);
+  await mediaStore.deleteObject(objectKey);
   await database
     .deleteFrom('media_objects')
     .where('object_key', '=', objectKey)
     .execute();
 }
 
+/** Succeeds during an outage of the store: a row without an uploader counts against no quota, and retention deletes it. */
+export async function discardMediaObject(
+  context: StoreContext,
+  objectKey: string,
+): Promise<void> {
+  try {
+    await deleteMediaObject(context, objectKey);
+  } catch {
+    await context.database
+      .updateTable('media_objects')
+      .set({ uploader_id: null })
+      .where('object_key', '=', objectKey)
+      .execute();
+  }
+}
+
 /** Returns the object key. */
 export async function storeUpload(
-  context: Pick<ServerContext, 'clock' | 'config' | 'database'>,
+  context: StoreContext & Pick<ServerContext, 'clock'>,
   uploader: Device,
   upload: Upload,
 ): Promise<string> {
-  await assertVolumeWritable(context);
+  await assertStoreWritable(context);
   const objectKey = await reserveObject(context, uploader, upload);
   try {
-    const byteCount = await writeMediaFile(
-      context.config.mediaDirectory,
+    const byteCount = await storeRequestBody(
+      context.mediaStore,
       objectKey,
       upload.body,
-    ).catch(rethrowAsOutage);
+      MAX_MEDIA_BYTES,
+    );
     if (byteCount === 0) {
       throw new ProtocolError(
         'invalid_request',
@@ -124,12 +136,8 @@ export async function storeUpload(
       .execute();
     return objectKey;
   } catch (error) {
-    await deleteMediaObject(context, objectKey);
-    throw upload.body.readableAborted
-      ? new ProtocolError('invalid_request', 'body: upload was interrupted', {
-          field: 'body',
-        })
-      : error;
+    await discardMediaObject(context, objectKey);
+    throw error;
   }
 }
 
@@ -165,27 +173,27 @@ async function findReadableObject(
 }
 
 export async function openDownload(
-  context: Pick<ServerContext, 'config' | 'database'>,
+  context: StoreContext,
   device: Device,
   objectKey: string,
-): Promise<{ body: Readable; byteCount: number }> {
-  const object = await findReadableObject(context, device, objectKey);
-  // Devices treat `not_found` as final, so an unmounted volume must not cause it.
-  if (object && !(await hasFile(context, objectKey))) {
-    await assertVolumeMounted(context);
-  }
-  const body =
-    object &&
-    (await openMediaFile(context.config.mediaDirectory, objectKey).catch(
-      rethrowAsOutage,
-    ));
-  if (!body) {
+): Promise<OpenedObject> {
+  const row = await findReadableObject(context, device, objectKey);
+  const object = row && (await openStoredObject(context, objectKey));
+  if (!object) {
     throw new ProtocolError(
       'not_found',
       `media object does not exist: objectKey=${objectKey}`,
     );
   }
-  return { body, byteCount: object.byte_count };
+  // An operator may still be copying the file from a backup.
+  if (object.byteCount !== row.byte_count) {
+    object.body.destroy();
+    throw new MediaStoreError(
+      `objectKey=${objectKey}`,
+      `expectedByteCount=${row.byte_count} actualByteCount=${object.byteCount}`,
+    );
+  }
+  return object;
 }
 
 /** Does nothing when the object has been deleted. */

@@ -1,12 +1,12 @@
 import { ProtocolError } from '@wardline/protocol';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context/serverContext';
-import { assertVolumeWritable } from '../media/mediaVolume';
+import { assertStoreWritable, type StoreContext } from '../media/storeMarker';
 import type { Relay } from '../relay/createRelay';
 
 export function registerProbeRoutes(
   app: FastifyInstance,
-  context: Pick<ServerContext, 'config' | 'database' | 'pool'>,
+  context: StoreContext & Pick<ServerContext, 'pool'>,
   relay: Relay,
 ): void {
   async function checkHealth() {
@@ -17,7 +17,7 @@ export function registerProbeRoutes(
   app.get('/health', checkHealth);
   // Separate from `/ready`, because a process without media still relays texts.
   app.get('/health/media', async () => {
-    await assertVolumeWritable(context);
+    await assertStoreWritable(context);
     return { status: 'ok' };
   });
   // Separate from `/ready`, because a process without NATS signals through PostgreSQL.

@@ -19,7 +19,8 @@ export interface CommandContext extends AccountContext {
 export interface Command {
   readonly name: string;
   /** Brackets mark an optional operand. */
-  readonly operand: 'ACCOUNT' | 'SUBJECT' | 'PHONE' | 'FILE' | '[FILE]' | '';
+  readonly operand:
+    'ACCOUNT' | 'SUBJECT' | 'PHONE' | 'DIRECTORY' | 'FILE' | '[FILE]' | '';
   readonly summary: string;
   readonly options?: readonly CommandOption[];
   /** Returns the text to print. */

@@ -14,6 +14,7 @@ import type { AuditEventType } from '../database/auditRecord';
 import { importAuditCopies } from '../restore/importLostEvents';
 import { reapplyAuditLog } from '../restore/reapplyAuditLog';
 import type { Command, CommandContext } from './command';
+import { copyMediaCommand } from './copyMediaCommand';
 import { type Account, describeAccount } from './describeAccount';
 import { importRosterCommand } from './importRosterCommand';
 import {
@@ -241,4 +242,5 @@ export const COMMANDS: readonly Command[] = [
       'After a restore, repeat lost revocations, suspensions and deletions',
     runCommand: applyLostEvents,
   },
+  copyMediaCommand,
 ];

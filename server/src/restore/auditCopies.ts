@@ -3,9 +3,8 @@
  * `<time in ms>-<uuid>.jsonl`. Its first line is the MAC of the others, which have the format of an export.
  */
 import { createHmac, randomUUID, timingSafeEqual } from 'node:crypto';
-import { mkdir, readdir, readFile, rename } from 'node:fs/promises';
-import { join } from 'node:path';
-import { Readable } from 'node:stream';
+import { basename } from 'node:path/posix';
+import { buffer } from 'node:stream/consumers';
 import { DAY_MS, encodeFields, parseJson } from '@wardline/protocol';
 import { sql } from 'kysely';
 import { formatAuditLines } from '../audit/auditLogFile';
@@ -13,25 +12,21 @@ import type { ServerContext } from '../context/serverContext';
 import { type AuditRecord, auditRecordSchema } from '../database/auditRecord';
 import { splitIntoPages } from '../database/splitIntoPages';
 import type { Database } from '../database/types';
-import {
-  deleteMediaFile,
-  ignoreMissingFile,
-  syncDirectory,
-  writeMediaFile,
-} from '../media/mediaFiles';
-import { assertVolumeMounted } from '../media/mediaVolume';
+import { assertStoreMarked, type StoreContext } from '../media/storeMarker';
+import type { MediaStore } from '../mediaStore/mediaStore';
 
+const KEY_PREFIX = 'audit/';
 const FILE_EXTENSION = '.jsonl';
 const RECORDS_PER_FILE = 1000;
 const COPY_RETENTION_MS = 90 * DAY_MS;
 
-type CopyContext = Pick<ServerContext, 'clock' | 'config' | 'database'>;
+type CopyContext = StoreContext & Pick<ServerContext, 'clock'>;
 
-const getDirectory = ({ config }: CopyContext) =>
-  join(config.mediaDirectory, 'audit');
-
-async function listFileNames(context: CopyContext): Promise<string[]> {
-  return (await readdir(getDirectory(context)).catch(ignoreMissingFile)) ?? [];
+export async function listAuditCopyKeys(
+  mediaStore: MediaStore,
+): Promise<string[]> {
+  const keys = await Array.fromAsync(mediaStore.listKeys(KEY_PREFIX));
+  return keys.filter(key => key.endsWith(FILE_EXTENSION));
 }
 
 function encodeCopy({ config }: CopyContext, lines: string): Buffer {
@@ -84,21 +79,11 @@ function copyBatch(context: CopyContext): Promise<number> {
     if (rows.length === 0) {
       return 0;
     }
-    await assertVolumeMounted(context);
-    const directory = getDirectory(context);
-    const baseName = `${Math.floor(context.clock.getWallTimeMs())}-${randomUUID()}`;
-    const fileName = baseName + FILE_EXTENSION;
-    await mkdir(directory, { recursive: true, mode: 0o700 });
-    await writeMediaFile(
-      directory,
-      baseName,
-      Readable.from(encodeCopy(context, formatAuditLines(rows))),
-    ).catch(async (error: unknown) => {
-      await deleteMediaFile(directory, baseName);
-      throw error;
-    });
-    await rename(join(directory, baseName), join(directory, fileName));
-    await syncDirectory(directory);
+    await assertStoreMarked(context);
+    const fileName = `${Math.floor(context.clock.getWallTimeMs())}-${randomUUID()}${FILE_EXTENSION}`;
+    await context.mediaStore.writeObject(KEY_PREFIX + fileName, [
+      encodeCopy(context, formatAuditLines(rows)),
+    ]);
     await markCopiesKnown(transaction, [fileName]);
     await transaction
       .updateTable('audit_events')
@@ -121,11 +106,11 @@ export async function copyAuditEvents(context: CopyContext): Promise<void> {
   } while (copiedCount === RECORDS_PER_FILE);
 }
 
-/** Reads the copies that were written after the database's backup. Rejects during an outage of the media volume. */
+/** Reads the copies that were written after the database's backup. Rejects during an outage of the media store. */
 export async function readUnknownCopies(context: CopyContext) {
-  await assertVolumeMounted(context);
-  const storedNames = (await listFileNames(context)).filter(fileName =>
-    fileName.endsWith(FILE_EXTENSION),
+  await assertStoreMarked(context);
+  const storedNames = (await listAuditCopyKeys(context.mediaStore)).map(key =>
+    basename(key),
   );
   const { rows } = await sql<{ file_name: string }>`
     select unnest(${storedNames}::text[]) as file_name except select file_name from audit_copies order by 1
@@ -134,8 +119,13 @@ export async function readUnknownCopies(context: CopyContext) {
   const records: AuditRecord[] = [];
   const invalidPaths: string[] = [];
   for (const { file_name: fileName } of rows) {
-    const filePath = join(getDirectory(context), fileName);
-    const fileRecords = decodeCopy(context, await readFile(filePath));
+    const filePath = KEY_PREFIX + fileName;
+    const object = await context.mediaStore.openObject(filePath);
+    if (!object) {
+      // Retention has deleted it since the listing.
+      continue;
+    }
+    const fileRecords = decodeCopy(context, await buffer(object.body));
     if (fileRecords) {
       fileNames.push(fileName);
       records.push(...fileRecords);
@@ -148,9 +138,10 @@ export async function readUnknownCopies(context: CopyContext) {
 
 export async function expireAuditCopies(context: CopyContext): Promise<void> {
   const expiryTimeMs = context.clock.getWallTimeMs() - COPY_RETENTION_MS;
-  for (const fileName of await listFileNames(context)) {
+  for await (const key of context.mediaStore.listKeys(KEY_PREFIX)) {
+    const fileName = basename(key);
     if (Number.parseInt(fileName, 10) <= expiryTimeMs) {
-      await deleteMediaFile(getDirectory(context), fileName);
+      await context.mediaStore.deleteObject(key);
       await context.database
         .deleteFrom('audit_copies')
         .where('file_name', '=', fileName)

@@ -10,7 +10,7 @@ import { enforceLostRemovals } from './enforceLostRemovals';
 
 type ImportContext = Pick<
   ServerContext,
-  'clock' | 'config' | 'crypto' | 'database'
+  'clock' | 'config' | 'crypto' | 'database' | 'mediaStore'
 >;
 
 /** Stores the `records` that the database lacks as pending. Of their effects, it only withholds messages. */

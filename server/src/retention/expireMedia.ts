@@ -1,13 +1,12 @@
-import { opendir, stat } from 'node:fs/promises';
-import { join } from 'node:path';
 import { idSchema } from '@wardline/protocol';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context/serverContext';
-import { deleteMediaFile, ignoreMissingFile } from '../media/mediaFiles';
 import {
   deleteMediaObject,
   sequencedMediaObjects,
 } from '../media/mediaService';
+import type { StoreContext } from '../media/storeMarker';
+import { PARTIAL_SUFFIX } from '../mediaStore/mediaStore';
 import { getDate } from '../runtime/clock';
 import {
   GRACE_PERIOD_MS,
@@ -15,10 +14,12 @@ import {
   UNSENT_UPLOAD_RETENTION_MS,
 } from './retentionPeriods';
 
-const FILES_PER_QUERY = 1000;
+const KEYS_PER_QUERY = 1000;
+
+type ExpiryContext = StoreContext & Pick<ServerContext, 'clock'>;
 
 export async function expireMediaObjects(
-  context: Pick<ServerContext, 'clock' | 'config' | 'database'>,
+  context: ExpiryContext,
 ): Promise<void> {
   const { database, clock } = context;
   const graceStart = getDate(clock, -GRACE_PERIOD_MS);
@@ -42,43 +43,46 @@ export async function expireMediaObjects(
   }
 }
 
-async function deleteFilesWithoutRow(
-  {
-    database,
-    clock,
-    config: { mediaDirectory },
-  }: Pick<ServerContext, 'clock' | 'config' | 'database'>,
+async function deleteIfStale(
+  { clock, mediaStore }: ExpiryContext,
+  key: string,
+): Promise<void> {
+  const stats = await mediaStore.statObject(key);
+  if (
+    stats &&
+    stats.modifiedAt <= getDate(clock, -UNSENT_UPLOAD_RETENTION_MS)
+  ) {
+    await mediaStore.deleteObject(key);
+  }
+}
+
+async function deleteObjectsWithoutRow(
+  context: ExpiryContext,
   objectKeys: readonly string[],
 ): Promise<void> {
-  const { rows } = await sql<{ file_name: string }>`
-    select file_name from unnest(${objectKeys}::uuid[]) as file_name
-    where not exists (select from media_objects where object_key = file_name)
-  `.execute(database);
-  for (const { file_name: fileName } of rows) {
-    const stats = await stat(join(mediaDirectory, fileName)).catch(
-      ignoreMissingFile,
-    );
-    if (stats && stats.mtime <= getDate(clock, -UNSENT_UPLOAD_RETENTION_MS)) {
-      await deleteMediaFile(mediaDirectory, fileName);
-    }
+  const { rows } = await sql<{ key: string }>`
+    select key from unnest(${objectKeys}::uuid[]) as key
+    where not exists (select from media_objects where object_key = key)
+  `.execute(context.database);
+  for (const { key } of rows) {
+    await deleteIfStale(context, key);
   }
 }
 
 /** Restoring the database from a backup leaves later uploads without a row. */
-export async function deleteOrphanedFiles(
-  context: Pick<ServerContext, 'clock' | 'config' | 'database'>,
+export async function deleteOrphanedObjects(
+  context: ExpiryContext,
 ): Promise<void> {
-  const directory = await opendir(context.config.mediaDirectory).catch(
-    ignoreMissingFile,
-  );
   const objectKeys: string[] = [];
-  for await (const entry of directory ?? []) {
-    if (entry.isFile() && idSchema.safeParse(entry.name).success) {
-      objectKeys.push(entry.name);
+  for await (const key of context.mediaStore.listKeys('')) {
+    if (key.endsWith(PARTIAL_SUFFIX)) {
+      await deleteIfStale(context, key);
+    } else if (idSchema.safeParse(key).success) {
+      objectKeys.push(key);
     }
-    if (objectKeys.length === FILES_PER_QUERY) {
-      await deleteFilesWithoutRow(context, objectKeys.splice(0));
+    if (objectKeys.length === KEYS_PER_QUERY) {
+      await deleteObjectsWithoutRow(context, objectKeys.splice(0));
     }
   }
-  await deleteFilesWithoutRow(context, objectKeys);
+  await deleteObjectsWithoutRow(context, objectKeys);
 }

@@ -11,7 +11,7 @@ import {
   expireMessages,
   expireSealedKeys,
 } from './expireLog';
-import { deleteOrphanedFiles, expireMediaObjects } from './expireMedia';
+import { deleteOrphanedObjects, expireMediaObjects } from './expireMedia';
 
 /** Keeps each statement, and so its locks, short. */
 const CONVERSATIONS_PER_PAGE = 200;
@@ -33,7 +33,10 @@ async function* listConversationIdPages(
 
 /** Deletes the messages, sealed keys, media and conversations that have expired by `context.clock`. Idempotent. */
 export async function runRetention(
-  context: Pick<ServerContext, 'clock' | 'config' | 'crypto' | 'database'>,
+  context: Pick<
+    ServerContext,
+    'clock' | 'config' | 'crypto' | 'database' | 'mediaStore'
+  >,
 ): Promise<void> {
   for await (const conversationIds of listConversationIdPages(
     context.database,
@@ -47,9 +50,9 @@ export async function runRetention(
   );
   await expireAccessChanges(context);
   await expireSuspensionDeferrals(context);
-  // Last, because these fail during an outage of the media volume.
+  // Last, because these fail during an outage of the media store.
   await expireMediaObjects(context);
   await expireTransfers(context);
-  await deleteOrphanedFiles(context);
+  await deleteOrphanedObjects(context);
   await expireAuditCopies(context);
 }

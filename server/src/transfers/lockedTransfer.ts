@@ -3,14 +3,13 @@ import type { Updateable } from 'kysely';
 import type { ServerContext } from '../context/serverContext';
 import type { TransferRow } from '../database/transferTables';
 import type { DatabaseTransaction, Tables } from '../database/types';
-import { deleteMediaFile } from '../media/mediaFiles';
 import { getDate } from '../runtime/clock';
 import { selectSessions, toActiveSession } from '../users/sessions';
 import { lockUsers } from '../users/userRepository';
 
 export type TransferContext = Pick<
   ServerContext,
-  'clock' | 'config' | 'database' | 'logger'
+  'clock' | 'config' | 'database' | 'logger' | 'mediaStore'
 >;
 type TransferUpdate = Updateable<Tables['transfers']>;
 
@@ -66,7 +65,7 @@ const isPending = ({ state }: TransferRow) =>
 
 /** Deletes each file before its row, so that an interruption leaves the row for the next call. */
 export async function deleteEndedParts(
-  { config, database }: Pick<ServerContext, 'config' | 'database'>,
+  { database, mediaStore }: Pick<ServerContext, 'database' | 'mediaStore'>,
   userId?: string,
 ): Promise<void> {
   const query = database
@@ -82,7 +81,7 @@ export async function deleteEndedParts(
     part => part.transfer_id,
   )) {
     for (const part of transferParts) {
-      await deleteMediaFile(config.mediaDirectory, part.object_key);
+      await mediaStore.deleteObject(part.object_key);
     }
     await database
       .deleteFrom('transfer_parts')

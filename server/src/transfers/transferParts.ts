@@ -5,16 +5,9 @@ import {
   ProtocolError,
   type Transfer,
 } from '@wardline/protocol';
-import {
-  deleteMediaFile,
-  openMediaFile,
-  writeMediaFile,
-} from '../media/mediaFiles';
-import {
-  assertVolumeMounted,
-  assertVolumeWritable,
-  rethrowAsOutage,
-} from '../media/mediaVolume';
+import { openStoredObject, storeRequestBody } from '../media/objectBodies';
+import { assertStoreWritable } from '../media/storeMarker';
+import type { OpenedObject } from '../mediaStore/mediaStore';
 import { createQuotaError } from '../rateLimits/rateLimits';
 import {
   changeTransfer,
@@ -35,23 +28,24 @@ export async function storePart(
   call: PartCall,
   body: Readable,
 ): Promise<Transfer> {
-  const { mediaDirectory, limits } = context.config;
+  const { mediaStore } = context;
+  const { limits } = context.config;
   const { transferId, partIndex } = call;
   const transfer = await changeTransfer(context, call, ['source']);
   if (transfer.state !== 'accepted' || transfer.partCount !== partIndex) {
     return transfer;
   }
-  await assertVolumeWritable(context);
+  await assertStoreWritable(context);
   const objectKey = randomUUID();
   // Stays true after a commit with an unknown outcome. Retention deletes a file that has no row.
   let mayHaveRow = false;
   try {
-    const byteCount = await writeMediaFile(
-      mediaDirectory,
+    const byteCount = await storeRequestBody(
+      mediaStore,
       objectKey,
       body,
       MAX_TRANSFER_PART_BYTES,
-    ).catch(rethrowAsOutage);
+    );
     return await changeTransfer(
       context,
       call,
@@ -82,15 +76,9 @@ export async function storePart(
         };
       },
     );
-  } catch (error) {
-    throw body.readableAborted
-      ? new ProtocolError('invalid_request', 'body: upload was interrupted', {
-          field: 'body',
-        })
-      : error;
   } finally {
     if (!mayHaveRow) {
-      await deleteMediaFile(mediaDirectory, objectKey);
+      await mediaStore.deleteObject(objectKey);
     }
   }
 }
@@ -98,7 +86,7 @@ export async function storePart(
 export async function openPart(
   context: TransferContext,
   call: PartCall,
-): Promise<Readable> {
+): Promise<OpenedObject> {
   const { transferId, partIndex } = call;
   const { state } = await changeTransfer(context, call, ['target']);
   const part =
@@ -109,18 +97,12 @@ export async function openPart(
       .where('transfer_id', '=', transferId)
       .where('part_index', '=', partIndex)
       .executeTakeFirst());
-  const body =
-    part &&
-    (await openMediaFile(context.config.mediaDirectory, part.object_key).catch(
-      rethrowAsOutage,
-    ));
-  if (!body) {
-    // The target aborts on `not_found`, so an unmounted volume must not cause it.
-    await assertVolumeMounted(context);
+  const object = part && (await openStoredObject(context, part.object_key));
+  if (!object) {
     throw new ProtocolError(
       'not_found',
       `part does not exist: transferId=${transferId} partIndex=${partIndex}`,
     );
   }
-  return body;
+  return object;
 }

@@ -1,6 +1,7 @@
 import { parseInput, transferPartSchema } from '@wardline/protocol';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { AccountContext } from '../context/accountContext';
+import { registerBinaryRoutes, sendObject } from '../http/binaryRoutes';
 import { discardRequestBody } from '../http/discardRequestBody';
 import { getBearerToken, registerRoute } from '../http/registerRoute';
 import { hashToken } from '../users/sessions';
@@ -15,7 +16,6 @@ import {
   requestTransfer,
 } from './transferService';
 
-const CONTENT_TYPE = 'application/octet-stream';
 const PART_PATH = '/transfers/:transferId/parts/:partIndex';
 
 function toCall<Input>(call: { input: Input; request: FastifyRequest }) {
@@ -61,13 +61,7 @@ export function registerTransferRoutes(
     abortTransfer(context, toCall(call)),
   );
 
-  app.register(async scope => {
-    // The handler streams the body itself.
-    scope.removeAllContentTypeParsers();
-    scope.addContentTypeParser(CONTENT_TYPE, (_request, _body, done) =>
-      done(null),
-    );
-
+  registerBinaryRoutes(app, scope => {
     scope.put(PART_PATH, async request => {
       const transfer = await storePart(
         context,
@@ -78,9 +72,8 @@ export function registerTransferRoutes(
       return transfer;
     });
 
-    scope.get(PART_PATH, { exposeHeadRoute: false }, async (request, reply) => {
-      const body = await openPart(context, toPartCall(request));
-      return reply.type(CONTENT_TYPE).send(body);
-    });
+    scope.get(PART_PATH, { exposeHeadRoute: false }, async (request, reply) =>
+      sendObject(reply, await openPart(context, toPartCall(request))),
+    );
   });
 }

@@ -193,7 +193,7 @@ export function commitTransfer(
 
 /** Aborts the transfers that no device has ended in time, and deletes the parts of all that have ended. */
 export async function expireTransfers(
-  context: Pick<ServerContext, 'clock' | 'config' | 'database'>,
+  context: Pick<ServerContext, 'clock' | 'database' | 'mediaStore'>,
 ): Promise<void> {
   const { database } = context;
   const now = getDate(context.clock);

@@ -1,5 +1,5 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { join, relative } from 'node:path';
 import { DAY_MS, HOUR_MS } from '@wardline/protocol';
 import { connectDevices, createGroup } from '../../../dev/headless/scenarios';
 import { runRetention } from '../../../server/src/retention/runRetention';
@@ -250,7 +250,9 @@ test('an altered copy is named and not applied, and the others are', async () =>
   await runCommand('suspend', second.userId);
   await restoreBackup(dumpPath);
 
-  expect(await runCommand('reapply-audit')).toContain(alteredPath);
+  expect(await runCommand('reapply-audit')).toContain(
+    relative(server.mediaDirectory, alteredPath),
+  );
   const outcomes = await Promise.all(
     [second, victim].map(account =>
       account.callRoute('getAccount').catch(error => error.code),

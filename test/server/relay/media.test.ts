@@ -55,7 +55,9 @@ async function countStoredObjects() {
   );
   const fileNames = await readdir(server.mediaDirectory);
   return (
-    rowCount + fileNames.filter(name => idSchema.safeParse(name).success).length
+    rowCount +
+    fileNames.filter(name => idSchema.safeParse(name.split('.')[0]).success)
+      .length
   );
 }
 
