@@ -1,11 +1,18 @@
 import { randomBytes } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { S3 } from '@aws-sdk/client-s3';
+import {
+  CreateBucketCommand,
+  DeleteObjectCommand,
+  HeadBucketCommand,
+  PutObjectCommand,
+} from '@aws-sdk/client-s3';
+import { createBucketClient } from '../../server/src/mediaStore/bucketStore';
 import { createTemporaryDirectory } from './createTemporaryDirectory';
 import { findFreePort, startExternalService } from './externalService';
 
-const PROBE_OBJECT = { Bucket: 'probe', Key: 'probe' };
+const FIRST_BUCKET_NAME = 'media';
+const REQUEST_TIMEOUT_MS = 60_000;
 
 async function createPortOptions(resources: AsyncDisposableStack) {
   const options: Record<string, number> = {};
@@ -43,16 +50,34 @@ export async function startSeaweedFs(resources: AsyncDisposableStack) {
   const portOptions = await createPortOptions(resources);
   const endpoint = `http://127.0.0.1:${portOptions['s3.port']}`;
   const client = resources.adopt(
-    new S3({
-      endpoint,
-      region: 'us-east-1',
-      forcePathStyle: true,
-      defaultsMode: 'standard',
-      maxAttempts: 1,
-      credentials: { accessKeyId: accessKey, secretAccessKey: secretKey },
-    }),
+    createBucketClient(
+      {
+        endpoint,
+        region: 'us-east-1',
+        credentials: { accessKeyId: accessKey, secretAccessKey: secretKey },
+      },
+      REQUEST_TIMEOUT_MS,
+    ),
     s3 => s3.destroy(),
   );
+
+  /** Only a write shows readiness: a bucket has no volume before it, and gets none while the master warms up. */
+  async function prepareBucket(bucketName: string) {
+    const input = { Bucket: bucketName, Key: 'probe' };
+    await client
+      .send(new HeadBucketCommand(input))
+      .catch(() => client.send(new CreateBucketCommand(input)));
+    await client.send(
+      new PutObjectCommand({ ...input, Body: randomBytes(4096) }),
+    );
+    return client.send(new DeleteObjectCommand(input));
+  }
+  const getBucketUrl = (bucketName: string) =>
+    Object.assign(new URL(bucketName, endpoint), {
+      username: accessKey,
+      password: encodeURIComponent(secretKey),
+    }).href;
+
   const service = await startExternalService(resources, {
     command: 'weed',
     commandArguments: [
@@ -64,8 +89,6 @@ export async function startSeaweedFs(resources: AsyncDisposableStack) {
         dir: directory,
         'master.telemetry': false,
         'master.peers': 'none',
-        // A restarted master waits this long before it elects itself.
-        'master.electionTimeout': '500ms',
         'master.volumeSizeLimitMB': 256,
         'volume.max': 1000,
         'filer.localSocket': join(directory, 'filer.sock'),
@@ -76,24 +99,17 @@ export async function startSeaweedFs(resources: AsyncDisposableStack) {
       }).map(([name, value]) => `-${name}=${value}`),
     ],
     packageName: 'seaweedfs (conda-forge)',
-    // The gateway listens before the volume server has registered, so only a write shows readiness.
-    async isReady() {
-      await client
-        .headBucket(PROBE_OBJECT)
-        .catch(() => client.createBucket(PROBE_OBJECT));
-      return client.putObject({ ...PROBE_OBJECT, Body: randomBytes(4096) });
-    },
+    isReady: () => prepareBucket(FIRST_BUCKET_NAME),
   });
   return {
     ...service,
-    /** Returns a value for `MEDIA_BUCKET_URL`. */
+    /** A value for `MEDIA_BUCKET_URL`. */
+    bucketUrl: getBucketUrl(FIRST_BUCKET_NAME),
+    /** Returns the URL of another empty bucket. */
     async createBucket(): Promise<string> {
       const bucketName = `media-${randomBytes(8).toString('hex')}`;
-      await client.createBucket({ Bucket: bucketName });
-      return Object.assign(new URL(bucketName, endpoint), {
-        username: accessKey,
-        password: encodeURIComponent(secretKey),
-      }).href;
+      await prepareBucket(bucketName);
+      return getBucketUrl(bucketName);
     },
   };
 }

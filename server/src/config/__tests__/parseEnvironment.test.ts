@@ -39,6 +39,21 @@ test('optional variables are parsed', () => {
   });
 });
 
+test('MEDIA_BUCKET_URL replaces MEDIA_DIRECTORY', () => {
+  const { config } = parseEnvironment({
+    ...environment,
+    MEDIA_DIRECTORY: undefined,
+    MEDIA_BUCKET_URL:
+      'https://key:a%2Fb+c@s3.example.org:9000/media?region=eu-west-2',
+  });
+  expect(config.mediaLocation).toEqual({
+    endpoint: 'https://s3.example.org:9000',
+    bucketName: 'media',
+    region: 'eu-west-2',
+    credentials: { accessKeyId: 'key', secretAccessKey: 'a/b+c' },
+  });
+});
+
 test('a fixed gateway address is accepted when a template has the number', () => {
   expect(
     parseEnvironment({
@@ -103,6 +118,12 @@ test.each([
   ['DATABASE_URL', 'postgres://localhost/wardline?sslrootcert=missing.pem'],
   ['VOICE_GATEWAY_URL', 'https://:password@voice.example.org'],
   ['SERVER_SECRET', 'too-short'],
+  ['MEDIA_BUCKET_URL', 's3://key:secret@media'],
+  ['MEDIA_BUCKET_URL', 'https://s3.example.org/media'],
+  ['MEDIA_BUCKET_URL', 'https://key:secret@s3.example.org'],
+  ['MEDIA_BUCKET_URL', 'https://key:sec/ret@s3.example.org/media'],
+  ['MEDIA_BUCKET_URL', 'https://key:secret@s3.example.org/media/prefix'],
+  ['MEDIA_BUCKET_URL', 'https://key:secret@s3.example.org/media?regoin=a'],
   ['PORT', '65536'],
   ['PRIVACY_NOTICE_URL', 'example.org/privacy'],
   ['DOWNLOAD_URL', 'http://example.org/wardline'],

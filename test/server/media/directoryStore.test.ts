@@ -1,0 +1,6 @@
+import { setUpTestServer } from '../../support/setUpTestServer';
+import { defineMediaStoreTests } from './mediaStoreSuite';
+
+const server = setUpTestServer();
+
+defineMediaStoreTests(() => server);
