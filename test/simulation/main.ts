@@ -2,9 +2,10 @@ import { parseArgs } from 'node:util';
 import { COUNT_NAMES } from './model/checker';
 import { runSimulation, type SimulationResult } from './runSimulation';
 
-const USAGE = `Usage: npm run simulate -- [--seed N] [--operations N] [--trace FILE]
+const USAGE = `Usage: npm run simulate -- [--seed N] [--operations N] [--cluster] [--trace FILE]
   --seed N        Selects the schedule. Default: 1
   --operations N  The number of user actions and faults. Default: 5000
+  --cluster       Uses NATS and a bucket, and kills them too. Needs nats-server and weed on PATH
   --trace FILE    Written when the run fails. Default: test-results/simulation-SEED.log`;
 const MAX_OPERATION_COUNT = 1_000_000;
 const MAX_DETAIL_COUNT = 10;
@@ -30,12 +31,14 @@ function parseOptions() {
       options: {
         seed: { type: 'string', default: '1' },
         operations: { type: 'string', default: '5000' },
+        cluster: { type: 'boolean', default: false },
         trace: { type: 'string' },
         help: { type: 'boolean', short: 'h' },
       },
     });
     return {
       isHelpRequested: values.help,
+      hasClusterServices: values.cluster,
       tracePath: values.trace ?? `test-results/simulation-${values.seed}.log`,
       seed: parseInteger('seed', values.seed, 0, Number.MAX_SAFE_INTEGER),
       operationCount: parseInteger(

@@ -1,6 +1,7 @@
 import { PAYLOAD_KINDS } from '@wardline/protocol';
 import { checkDevices, traceCheck } from './checkDevices';
 import { createCounters } from './counters';
+import { startClusterServices } from './environment/clusterServices';
 import { recordUnexplainedError } from './environment/environment';
 import { createKeyRecorder } from './environment/keyRecorder';
 import { startServerCluster } from './environment/serverCluster';
@@ -15,6 +16,7 @@ import type { Checker, Violation } from './model/checker';
 import { createHistory } from './model/history';
 import { createRandom } from './random';
 import { connectByInvite, registerDevice } from './schedule/accountOperations';
+import { listClusterPhases } from './schedule/clusterOperations';
 import { createGroup } from './schedule/groupOperations';
 import { listProbePhases } from './schedule/probeConversations';
 import { ROUND_OPERATION_COUNT, runRound } from './schedule/runRound';
@@ -36,6 +38,8 @@ const INITIAL_JOIN_REQUEST_COUNT = 5;
 export interface SimulationOptions {
   readonly seed: number;
   readonly operationCount: number;
+  /** NATS and a bucket replace `NOTIFY` and the media directory. */
+  readonly hasClusterServices: boolean;
   /** Written only when the run fails. */
   readonly tracePath: string;
 }
@@ -149,9 +153,13 @@ async function runSchedule(simulation: Simulation, operationCount: number) {
 
   const rounds: Phase[][] = [];
   for (let index = 0; index < operationCount; index += ROUND_OPERATION_COUNT) {
-    rounds.push([
-      () => runRound(simulation, index, operationCount - index, operations),
-    ]);
+    const runOperations = () =>
+      runRound(simulation, index, operationCount - index, operations);
+    rounds.push(
+      simulation.cluster.services
+        ? listClusterPhases(runOperations, index)
+        : [runOperations],
+    );
   }
   const { sendingPhases, leavingPhases } = listProbePhases(
     simulation,
@@ -202,7 +210,7 @@ async function runSchedule(simulation: Simulation, operationCount: number) {
 
 /** Removes its processes, database and files before it resolves or rejects. `interruption` makes it reject. */
 export async function runSimulation(
-  { seed, operationCount, tracePath }: SimulationOptions,
+  { seed, operationCount, hasClusterServices, tracePath }: SimulationOptions,
   interruption: AbortSignal,
 ) {
   await using resources = new AsyncDisposableStack();
@@ -217,8 +225,11 @@ export async function runSimulation(
     ...environment,
     seed,
     signal: AbortSignal.any([interruption, failure.signal]),
-    cluster: await startServerCluster(resources, environment, error =>
-      failure.abort(error),
+    cluster: await startServerCluster(
+      resources,
+      environment,
+      hasClusterServices ? await startClusterServices(resources) : null,
+      error => failure.abort(error),
     ),
     keyRecorder: createKeyRecorder(),
     faults: createCounters(),

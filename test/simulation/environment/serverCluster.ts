@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import { isDatabaseUnavailable } from '../../../server/src/database/connection';
+import type { ClusterServices } from './clusterServices';
 import { type Environment, recordUnexplainedError } from './environment';
 import type { ServerCommand, ServerReport } from './serverProcess';
 import { createSimulationDatabase } from './simulationDatabase';
@@ -21,6 +22,8 @@ interface ServerProcess {
   readonly exit: Promise<void>;
   /** Null until the process listens. */
   url: string | null;
+  /** True while the process may send itself SIGKILL. */
+  mayKillItself?: boolean;
 }
 
 /** A bundle starts faster than the sources, which makes each restart cheap. */
@@ -46,10 +49,11 @@ function isUnexplainedLogLine(line: string): boolean {
   );
 }
 
-/** Server processes on loopback that share one new database and media directory. `resources` removes all of them. */
+/** Server processes on loopback that share one new database and media store. `resources` removes all of them. */
 export async function startServerCluster(
   resources: AsyncDisposableStack,
   environment: Pick<Environment, 'clock' | 'errors' | 'trace'>,
+  services: ClusterServices | null,
   onUnexpectedExit: (error: Error) => void,
 ) {
   const { clock, trace } = environment;
@@ -73,6 +77,10 @@ export async function startServerCluster(
         ...process.env,
         DATABASE_URL: database.getUrl(),
         MEDIA_DIRECTORY: join(workDirectory, 'media'),
+        // The caller's own services are never used.
+        MEDIA_BUCKET_URL: undefined,
+        NATS_URL: undefined,
+        ...services?.variables,
         NODE_COMPILE_CACHE: join(workDirectory, 'compile-cache'),
         CLOCK_OFFSET_MS: String(clock.getElapsedMs()),
       },
@@ -89,14 +97,26 @@ export async function startServerCluster(
         server.url = report.url;
       } else if (report.type === 'code') {
         codesByPhone.set(report.phone, report.code);
-      } else if (report.type === 'log' && isUnexplainedLogLine(report.line)) {
+      } else if (
+        report.type === 'log' &&
+        isUnexplainedLogLine(report.line) &&
+        !services?.isOutageLogLine(report.line)
+      ) {
         recordUnexplainedError(environment, 'server', report.line);
       } else if (report.type === 'log') {
         trace.recordEvent('server', 'log', report.line);
       }
     });
-    const exit = once(child, 'close').then(([exitCode]) => {
-      if (servers.delete(server)) {
+    const exit = once(child, 'close').then(([exitCode, signalName]) => {
+      if (!servers.delete(server)) {
+        return;
+      }
+      if (server.mayKillItself && signalName === 'SIGKILL') {
+        if (!resources.disposed) {
+          void setKillBeforePublication(false);
+          startServer();
+        }
+      } else {
         onUnexpectedExit(
           new Error(
             `server process ended by itself: exitCode=${exitCode}\n${output}`,
@@ -135,6 +155,23 @@ export async function startServerCluster(
   const broadcastCommand = (command: ServerCommand) =>
     Promise.all([...servers].map(server => sendCommand(server, command)));
 
+  /** While it is enabled, the first server that commits a message kills itself, and is replaced. */
+  async function setKillBeforePublication(isEnabled: boolean): Promise<void> {
+    await Promise.all(
+      [...servers].map(async server => {
+        server.mayKillItself ||= isEnabled;
+        await sendCommand(server, {
+          type: 'set_kill_before_publication',
+          isEnabled,
+        });
+        if (server.child.signalCode) {
+          await server.exit;
+        }
+        server.mayKillItself = isEnabled;
+      }),
+    );
+  }
+
   /** The servers' time is the real time plus the virtual time. */
   function updateClocks(): void {
     const command: ServerCommand = {
@@ -150,6 +187,7 @@ export async function startServerCluster(
 
   return {
     database,
+    services,
     workDirectory,
     /** The latest registration code of each number. */
     codesByPhone,
@@ -178,6 +216,7 @@ export async function startServerCluster(
 
     /** Shuts every server down and starts it on the backup. A new process would only load the code again. */
     async restoreBackup(): Promise<void> {
+      await services?.restartService('bucket');
       await broadcastCommand({ type: 'close' });
       await database.restoreBackup();
       codesByPhone.clear();
@@ -192,7 +231,10 @@ export async function startServerCluster(
       }),
 
     /** The job runner's schedule follows real time, so skipped days need this call. */
-    runRetention: () => broadcastCommand({ type: 'run_retention' }),
+    async runRetention(): Promise<void> {
+      await services?.restartService('bucket');
+      await broadcastCommand({ type: 'run_retention' });
+    },
   };
 }
 

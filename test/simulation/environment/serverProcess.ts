@@ -7,6 +7,7 @@ import { createLogger } from '../../../server/src/runtime/logger';
 
 export type ServerCommand = Readonly<
   | { type: 'set_clock'; clockOffsetMs: number }
+  | { type: 'set_kill_before_publication'; isEnabled: boolean }
   | { type: 'run_retention' }
   | { type: 'close' }
   | { type: 'start'; databaseUrl: string }
@@ -21,11 +22,23 @@ export type ServerReport = Readonly<
 
 const sendReport = (report: ServerReport) => process.send!(report);
 let clockOffsetMs = Number(process.env.CLOCK_OFFSET_MS);
+let isKilledBeforePublication = false;
 
 async function startServer(databaseUrl: string) {
   const server = await startDevServer({
     databaseUrl,
     mediaDirectory: process.env.MEDIA_DIRECTORY!,
+    mediaBucketUrl: process.env.MEDIA_BUCKET_URL,
+    natsUrl: process.env.NATS_URL,
+    wrapSignalBus: bus => ({
+      ...bus,
+      publishSignal(signal) {
+        if (isKilledBeforePublication && signal.type === 'log_appended') {
+          process.kill(process.pid, 'SIGKILL');
+        }
+        return bus.publishSignal(signal);
+      },
+    }),
     limits: { databasePoolSize: 5, databaseConnectTimeoutMs: 60_000 },
     clock: { getWallTimeMs: () => Date.now() + clockOffsetMs },
     logger: createLogger('warn', {
@@ -50,6 +63,10 @@ async function runCommand(command: ServerCommand): Promise<unknown> {
   if (command.type === 'set_clock') {
     ({ clockOffsetMs } = command);
     return clockOffsetMs;
+  }
+  if (command.type === 'set_kill_before_publication') {
+    isKilledBeforePublication = command.isEnabled;
+    return isKilledBeforePublication;
   }
   if (command.type === 'start') {
     startingServer = startServer(command.databaseUrl);

@@ -2,6 +2,7 @@ import type { Counters } from '../counters';
 import { listFeatureOperations } from '../features/features';
 import { createRandom } from '../random';
 import * as accounts from './accountOperations';
+import { CLUSTER_SCHEDULE } from './clusterOperations';
 import * as faults from './faultOperations';
 import * as groups from './groupOperations';
 import * as servers from './serverOperations';
@@ -50,14 +51,18 @@ export const SCHEDULE: Readonly<Record<string, ScheduleEntry>> = {
   restore_database: [1, servers.restoreDatabase, [0.7, 0.9]],
 };
 
-function listRoundNames(seed: number, firstIndex: number): string[] {
+function listRoundNames(
+  schedule: typeof SCHEDULE,
+  seed: number,
+  firstIndex: number,
+): string[] {
   const random = createRandom(`${seed}/round/${firstIndex}`);
-  const names = Object.entries(SCHEDULE).flatMap(([name, [count]]) =>
+  const names = Object.entries(schedule).flatMap(([name, [count]]) =>
     Array<string>(count).fill(name),
   );
   return Array.from({ length: ROUND_OPERATION_COUNT }, (_value, index) => {
     const name = names[index] ?? FILLER_NAME;
-    const [, , [start, end] = [0, 1]] = SCHEDULE[name]!;
+    const [, , [start, end] = [0, 1]] = schedule[name]!;
     return { name, sortKey: start + (end - start) * random.getFraction() };
   })
     .sort((left, right) => left.sortKey - right.sortKey)
@@ -76,7 +81,14 @@ export async function runRound(
   startedOperations: Counters,
 ): Promise<void> {
   const { seed, clock, signal, trace } = simulation;
-  const names = listRoundNames(seed, firstIndex).slice(0, operationCount);
+  const schedule = {
+    ...SCHEDULE,
+    ...(simulation.cluster.services && CLUSTER_SCHEDULE),
+  };
+  const names = listRoundNames(schedule, seed, firstIndex).slice(
+    0,
+    operationCount,
+  );
   const deferredCounts = new Map<string, number>();
 
   for (const [offset, scheduledName] of names.entries()) {
@@ -92,7 +104,7 @@ export async function runRound(
       LAST_RESORT_NAME,
     ]);
     for (const name of candidates) {
-      const [, startOperation] = SCHEDULE[name]!;
+      const [, startOperation] = schedule[name]!;
       const isStarted = await startOperation(simulation, random);
       const deferredCount =
         (deferredCounts.get(name) ?? 0) +
