@@ -1,9 +1,11 @@
+import { decodeUtf8, encodeUtf8 } from '@wardline/protocol';
 import { createEventChannel } from '../runtime/eventChannel';
 import type { EncryptedStores } from './encryptedStores';
 import type { RecordAddress, RecordWrite } from './recordAddress';
 import { MAIN_STORE_ID } from './storeLayout';
 
 const JOURNAL_ADDRESS = { storeId: MAIN_STORE_ID, key: 'journal' };
+const LINE_FEED = 0x0a;
 const DATA_LOSS_ADDRESS = { storeId: MAIN_STORE_ID, key: 'dataLossCount' };
 
 /** The number of the last transaction that wrote to `storeId`, in that store and in the main store. */
@@ -14,12 +16,32 @@ function getTransactionNumberAddresses(storeId: string) {
   };
 }
 
+/** The journal and the record share one encoding. */
+interface EncodedWrite extends RecordAddress {
+  /** Empty for a removal. */
+  readonly plaintext: Uint8Array;
+}
+
+function encodeWrite({ storeId, key, json = '' }: RecordWrite): EncodedWrite {
+  return { storeId, key, plaintext: encodeUtf8(json) };
+}
+
 /** One line with the addresses, and then one line of JSON for each, which is empty for a removal. */
-function encodeJournal(writes: readonly RecordWrite[]): string {
-  return [
+function encodeJournal(writes: readonly EncodedWrite[]): Uint8Array {
+  const header = encodeUtf8(
     JSON.stringify(writes.map(({ storeId, key }) => [storeId, key])),
-    ...writes.map(({ json }) => json ?? ''),
-  ].join('\n');
+  );
+  let offset = header.length;
+  const journal = new Uint8Array(
+    writes.reduce((sum, { plaintext }) => sum + 1 + plaintext.length, offset),
+  );
+  journal.set(header);
+  for (const { plaintext } of writes) {
+    journal[offset] = LINE_FEED;
+    journal.set(plaintext, offset + 1);
+    offset += 1 + plaintext.length;
+  }
+  return journal;
 }
 
 function decodeJournal(journal = '[]'): RecordWrite[] {
@@ -33,7 +55,7 @@ function decodeJournal(journal = '[]'): RecordWrite[] {
   );
 }
 
-function indexByKey(writes: readonly RecordWrite[]) {
+function indexByKey(writes: readonly EncodedWrite[]) {
   return new Map(writes.map(write => [write.key, write]));
 }
 
@@ -47,7 +69,7 @@ function indexByKey(writes: readonly RecordWrite[]) {
  */
 export function openJournaledStores(stores: EncryptedStores) {
   let unappliedWrites = indexByKey(
-    decodeJournal(stores.readJson(JOURNAL_ADDRESS)),
+    decodeJournal(stores.readJson(JOURNAL_ADDRESS)).map(encodeWrite),
   );
   const transactionNumbers = new Map<string, number>();
   /** The stores whose mismatch has yet to be recorded. */
@@ -60,7 +82,9 @@ export function openJournaledStores(stores: EncryptedStores) {
       loadTransactionNumber(address.storeId);
     }
     const write = unappliedWrites.get(address.key);
-    return write ? write.json : stores.readJson(address);
+    return write
+      ? decodeUtf8(write.plaintext) || undefined
+      : stores.readJson(address);
   }
 
   function loadTransactionNumber(storeId: string): number {
@@ -94,7 +118,13 @@ export function openJournaledStores(stores: EncryptedStores) {
       unappliedWrites.delete(DATA_LOSS_ADDRESS.key);
       stores.writeJson({ ...DATA_LOSS_ADDRESS, json: `${dataLossCount}` });
     }
-    unappliedWrites.forEach(stores.writeJson);
+    for (const write of unappliedWrites.values()) {
+      if (write.plaintext.length > 0) {
+        stores.writeBytes(write, write.plaintext);
+      } else {
+        stores.writeJson({ ...write, json: undefined });
+      }
+    }
     stores.writeJson({ ...JOURNAL_ADDRESS, json: undefined });
     unappliedWrites = new Map();
   }
@@ -120,8 +150,9 @@ export function openJournaledStores(stores: EncryptedStores) {
       return writes.forEach(stores.writeJson);
     }
 
-    stores.writeJson({ ...JOURNAL_ADDRESS, json: encodeJournal(writes) });
-    unappliedWrites = indexByKey(writes);
+    const encodedWrites = writes.map(encodeWrite);
+    stores.writeBytes(JOURNAL_ADDRESS, encodeJournal(encodedWrites));
+    unappliedWrites = indexByKey(encodedWrites);
     mismatchedStoreIds.clear();
     nextNumbers.forEach((transactionNumber, storeId) =>
       transactionNumbers.set(storeId, transactionNumber),

@@ -41,7 +41,14 @@ export function createProjectionRunner(
       }
       const ownFollowUps: (() => void)[] = (followUps = []);
       try {
-        (projections ??= listProjections()).forEach(applyProjection);
+        // Objects of one shape keep the engine's inline caches monomorphic.
+        projections ??= listProjections().map(
+          ({ applyNewEntry, applyMessageChange }) => ({
+            applyNewEntry,
+            applyMessageChange,
+          }),
+        );
+        projections.forEach(applyProjection);
       } finally {
         followUps = null;
       }
