@@ -18,6 +18,7 @@ import { createThreadDirectory } from '../services/features/cases/caseThreads';
 import { startCaseDeletion } from '../services/features/cases/startCaseDeletion';
 import { startConclusionDeletion } from '../services/features/cases/startConclusionDeletion';
 import { startStatusChangeTracking } from '../services/features/cases/startStatusChangeTracking';
+import { createStatefulReplies } from '../services/features/cases/statefulReplies';
 import { createCommunities } from '../services/features/communities/communities';
 import { createConversationDeletion } from '../services/features/conversationDeletion/conversationDeletion';
 import { createDirectConversations } from '../services/features/directConversations/directConversations';
@@ -195,6 +196,7 @@ export function createSession(
       handovers,
       sharedState,
     }),
+    statefulReplies: createStatefulReplies(services),
     paging: createPaging(services),
     connection: context.socket,
     preferences: createPreferences(services),

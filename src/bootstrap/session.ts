@@ -1,6 +1,7 @@
 import type { createAvailability } from '../services/account/availability/availability';
 import type { createPreferences } from '../services/account/preferences/preferences';
 import type { CaseServices } from '../services/features/cases/caseServices';
+import type { StatefulReplies } from '../services/features/cases/statefulReplies';
 import type { createCommunities } from '../services/features/communities/communities';
 import type { createConversationDeletion } from '../services/features/conversationDeletion/conversationDeletion';
 import type { createDirectConversations } from '../services/features/directConversations/directConversations';
@@ -30,6 +31,7 @@ export interface Session extends CaseServices, SearchServices {
   readonly preferences: ReturnType<typeof createPreferences>;
   readonly availability: ReturnType<typeof createAvailability>;
   readonly expiryProjection: Projection;
+  readonly statefulReplies: StatefulReplies;
   readonly directConversations: ReturnType<typeof createDirectConversations>;
   readonly groups: ReturnType<typeof createGroups>;
   readonly communities: ReturnType<typeof createCommunities>;

@@ -8,6 +8,7 @@ export function listProjections(session: Session): Projection[] {
   return [
     // First, because retention reads whether a thread is open.
     session.cases.projection,
+    session.statefulReplies.projection,
     session.unread.projection,
     session.ownWatermarks.projection,
     session.deferredPayloads.projection,

@@ -6,6 +6,7 @@ export { profilesTables } from '../../services/account/contacts/profiles';
 export { policyTables } from '../../services/account/policy/trackPolicy';
 export { preferencesTables } from '../../services/account/preferences/preferences';
 export { caseTables } from '../../services/features/cases/caseStore';
+export { statefulRepliesTables } from '../../services/features/cases/statefulReplies';
 export { documentIndexTables } from '../../services/features/documents/documents';
 export { approvalRequestsTables } from '../../services/features/groups/approvalRequests';
 export { demotionOffersTables } from '../../services/features/groups/demotionOffers';
@@ -61,6 +62,7 @@ export { expiryQueuesTables } from '../../services/messaging/retention/expiryQue
 export { expirySettingTables } from '../../services/messaging/retention/expirySetting';
 export { expiryWaitListTables } from '../../services/messaging/retention/expiryWaitList';
 export { messageExpiryTables } from '../../services/messaging/retention/messageExpiry';
+export { threadScansTables } from '../../services/messaging/retention/threadScans';
 export { resendMessageTables } from '../../services/messaging/sending/resendMessage';
 export { sentActionsTables } from '../../services/messaging/sending/sentActions';
 export { appliedMessagesTables } from '../../services/messaging/timeline/appliedMessages';

@@ -4,6 +4,10 @@ import type { HeadlessDevice } from '../../../dev/headless/headlessDevice';
 import { sendPhotos, waitForPhoto } from '../../../dev/headless/photos';
 import { createGroup, syncDevices } from '../../../dev/headless/scenarios';
 import { COMPACTION_DELAY_MS } from '../../../src/services/infrastructure/storage/compaction';
+import {
+  ENTRIES_PER_SCAN_STEP,
+  threadScansTables,
+} from '../../../src/services/messaging/retention/threadScans';
 import { setUpTestDevices } from '../../support/testDevices';
 import { waitForFileCount } from '../photos/support';
 import {
@@ -274,6 +278,37 @@ test('an open or reopened case is kept, and its expiry countdown restarts when i
   expect((await dumpRecords(alice)) + (await dumpRecords(bob))).not.toContain(
     'Okafor:',
   );
+});
+
+test('every reply of a long case expires, also when the app ends just after the resolution', async () => {
+  const { alice, bob, conversationId, advanceTime } =
+    await createExpiringConversation();
+  const caseId = queueCase(alice, conversationId, { title: 'Okafor: case' });
+  const thread = { conversationId, caseId };
+  const replyCount = 2 * ENTRIES_PER_SCAN_STEP + 1;
+  for (let index = 0; index < replyCount; index++) {
+    alice.session.composer.sendText(thread, `Okafor: ${index}`);
+  }
+  await syncDevices(conversationId, [alice, bob]);
+  bob.readTimeline(conversationId, caseId);
+  const countScans = ({ store }) =>
+    store.openRecord(threadScansTables.expiryThreadScans).get().length;
+
+  bob.session.composer.sendContent(thread, {
+    kind: 'conclusion',
+    text: 'Okafor: conclusion',
+  });
+  await bob.waitUntil(countScans);
+  await bob.restartApp();
+  await bob.waitUntil(session => countScans(session) === 0);
+  await syncDevices(conversationId, [alice, bob]);
+  const countReplies = () =>
+    bob.listTexts(conversationId, caseId).filter(text => /\d/.test(text))
+      .length;
+  await advanceTime(23 * HOUR_MS);
+  expect(countReplies()).toBe(replyCount);
+  await advanceTime(2 * HOUR_MS);
+  await bob.waitUntil(() => countReplies() === 0);
 });
 
 test('a message that overtakes a failed set_expiry carries the new expiryDays, until a later change replaces it', async () => {

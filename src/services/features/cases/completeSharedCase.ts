@@ -7,6 +7,7 @@ import type { EntryState } from '../../messaging/payloads/stateSharing';
 import { createMessageCopy } from '../sharedState/messageCopies';
 import type { CaseServices } from './caseServices';
 import type { CaseRef } from './caseStore';
+import type { StatefulReplies } from './statefulReplies';
 
 /** For the conclusion, the signature and the padding. */
 const RESERVED_BYTE_COUNT = 48 * 1024;
@@ -14,24 +15,20 @@ const RESERVED_BYTE_COUNT = 48 * 1024;
 export type SharedCaseServices = Pick<
   CaseServices,
   'cases' | 'conversations' | 'gaps' | 'payloads' | 'timelines' | 'userId'
->;
+> & { readonly statefulReplies: StatefulReplies };
 
 /** Newest first, as many as fit in `maxByteCount`. */
 function listCurrentStates(
-  { gaps, payloads, timelines }: SharedCaseServices,
+  { gaps, payloads, statefulReplies, timelines }: SharedCaseServices,
   ref: CaseRef,
   maxByteCount: number,
 ): EntryState[] {
   const states: EntryState[] = [];
   let byteCount = 0;
-  for (const { entry } of timelines.iterateEntries(
-    ref,
-    timelines.getLength(ref) - 1,
-    -1,
-    { isCached: false },
-  )) {
+  for (const index of statefulReplies.listIndexes(ref)) {
+    const entry = timelines.getEntryUncached(ref, index);
     const state =
-      entry.type === 'message' &&
+      entry?.type === 'message' &&
       payloads.findStateSharing(entry.content)?.getState(entry);
     if (state && !gaps.isEntryOutOfDate(entry)) {
       byteCount += JSON.stringify(state).length + 1;

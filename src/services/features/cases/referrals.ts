@@ -1,5 +1,6 @@
 import type { CaseDetails } from '@wardline/protocol';
 import { assertDefined } from '../../infrastructure/runtime/errors';
+import type { AttachmentRef } from '../../messaging/attachments/attachmentRef';
 import { getReadOnlyReason } from '../../messaging/conversations/sendRestriction';
 import type { QueueCopy } from '../../messaging/forwarding/forwarder';
 import { getMainTimeline, getTimelineId } from '../../messaging/model/refs';
@@ -28,13 +29,28 @@ export interface Referral {
   readonly fileMessages: readonly MessageEntry[];
 }
 
-/** The thread's photo and document messages, oldest first. */
+type CaseAttachmentIndex = {
+  readonly vault: { listCaseAttachments(ref: CaseRef): AttachmentRef[] };
+};
+
+/** The thread's photo and document messages, oldest first. Its other replies are not read. */
 export function listFileMessages(
-  { forwarder, payloads, timelineReader }: ReferralDependencies,
+  services: ReferralDependencies &
+    Pick<CaseServices, 'timelines'> &
+    Readonly<Record<'documents' | 'media', CaseAttachmentIndex>>,
   ref: CaseRef,
 ): MessageEntry[] {
-  return timelineReader
-    .listItems(ref, 0)
+  const { forwarder, payloads, timelineReader, timelines } = services;
+  const indexes = [services.media, services.documents]
+    .flatMap(({ vault }) => vault.listCaseAttachments(ref))
+    .map(attachment => timelines.getAppliedMessage(attachment)?.location)
+    .flatMap(location =>
+      location?.caseId === ref.caseId ? location.index : [],
+    );
+  return [...new Set(indexes)]
+    .sort((left, right) => left - right)
+    .flatMap(index => timelineReader.listItems(ref, index, index + 1))
+    .concat(timelineReader.listItems(ref, timelines.getLength(ref)))
     .flatMap(({ entry }) => (entry.type === 'message' ? entry : []))
     .filter(
       message =>

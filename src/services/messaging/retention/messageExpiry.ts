@@ -12,6 +12,7 @@ import type { ThreadRef } from '../timeline/threadDirectory';
 import { createExpiryHolds, MAX_WAITING_DAYS } from './expiryHolds';
 import { createExpiryQueues, type ExpiryItem } from './expiryQueues';
 import { createExpiryWaitList } from './expiryWaitList';
+import { createThreadScans } from './threadScans';
 
 const EXPIRY_CHECK_INTERVAL_MS = MINUTE_MS;
 const UNREAD_QUEUE_ID = 'unread';
@@ -80,6 +81,7 @@ export function startMessageExpiry(
   const waitList = createExpiryWaitList(services);
   const queues = createExpiryQueues(services);
   const holds = createExpiryHolds(services, delivery, waitList);
+  const threadScans = createThreadScans(services, scheduleExpiry);
   const closureCounts = store.openTable(messageExpiryTables.caseClosureCount);
   const undeliveredConversationIds = store.openRecord(
     messageExpiryTables.expiryUndeliveredConversationIds,
@@ -95,20 +97,6 @@ export function startMessageExpiry(
     return threads.isThreadOpen(thread)
       ? null
       : closureCounts.get(getTimelineId(thread));
-  }
-
-  function listThreadEntries(thread: ThreadRef) {
-    return [
-      ...threads
-        .listRootMessageIds(thread)
-        .map(messageId =>
-          timelines.findMessage(thread.conversationId, messageId),
-        ),
-      ...Array.from(
-        timelines.iterateEntries(thread, 0, 1, { isCached: false }),
-        ({ entry }) => entry,
-      ),
-    ];
   }
 
   function enqueueMessage(queueId: string, message: MessageEntry): void {
@@ -242,6 +230,7 @@ export function startMessageExpiry(
     const expireWithinTimeSlice = () => {
       const hasTimeLeft = scheduler.startTimeSlice();
       while (
+        threadScans.continueScan() ||
         TIMED_QUEUES.some(processTimedQueue) ||
         undeliveredConversationIds.get().some(processUndeliveredQueue) ||
         startCountdownOfDismissedMessage()
@@ -266,10 +255,9 @@ export function startMessageExpiry(
   threads.onThreadClosed(thread => {
     const timelineId = getTimelineId(thread);
     closureCounts.set(timelineId, closureCounts.get(timelineId) + 1);
-    listThreadEntries(thread)
-      .filter(entry => entry?.type === 'message')
-      .filter(message => message.expiryDays)
-      .forEach(scheduleExpiry);
+    if (!threadScans.startScan(thread)) {
+      store.runAfterCommit(() => scheduler.startTimer(expireDueMessages, 0));
+    }
   });
 
   serverClock.onCorrection(({ correctionMs }) => {
