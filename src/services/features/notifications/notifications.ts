@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@wardline/protocol';
+import { containsSequence, SECOND_MS } from '@wardline/protocol';
 import type { CancelTimer } from '../../../platform';
 import { getActorId } from '../../messaging/model/blockedEntries';
 import { isUrgent } from '../../messaging/model/messageContent';
@@ -7,11 +7,7 @@ import type { MessageEntry, TimelineRef } from '../../messaging/model/types';
 import type { Projection } from '../../messaging/timeline/projections';
 import { createAlertIndex } from './alertIndex';
 import { createAlertRestrictions } from './alertRestrictions';
-import {
-  findAlertingMessage,
-  isAlertingChange,
-  type AlertServices,
-} from './alertRules';
+import { isAlertingChange, type AlertServices } from './alertRules';
 import type { NotificationFormatter } from './notificationContent';
 import {
   getNotificationTarget,
@@ -24,9 +20,11 @@ import { createSystemAlerts } from './systemAlerts';
 export const BANNER_BATCH_DELAY_MS = 400;
 export const BANNER_DURATION_MS = 6 * SECOND_MS;
 
-/** `messageId` is null for a wake whose message has not been fetched. */
 interface Alert extends TimelineRef {
-  readonly messageId: string | null;
+  /** The message's index in its timeline. Null for a wake whose message has not been fetched. */
+  readonly index: number | null;
+  /** At the time of the alert. */
+  readonly isUrgent: boolean;
 }
 
 export interface Banner {
@@ -40,12 +38,15 @@ export interface Banner {
   readonly previewMessage: MessageEntry | null;
 }
 
+const countConversations = (alerts: readonly Alert[]) =>
+  new Set(alerts.map(alert => alert.conversationId)).size;
+
 /** Merges arriving messages and wakes into at most one banner, and passes the same ones to the system. */
 export function createNotifications(
   services: AlertServices,
   formatter: NotificationFormatter,
 ) {
-  const { store, scheduler, changeTracker, appStore } = services;
+  const { store, scheduler, changeTracker, appStore, unread } = services;
   const { chatList, contacts, timelines, timelineReader, composer } = services;
   const shownAlerts = changeTracker.createSignal<readonly Alert[]>([]);
   const visibleTimeline = changeTracker.createSignal<TimelineRef | null>(null);
@@ -80,10 +81,16 @@ export function createNotifications(
     isChatListVisible.get() ||
     visibleTimeline.get()?.conversationId === conversationId;
 
-  function isUnseenUrgentAlert({ conversationId, messageId }: Alert): boolean {
+  function findMessage(alert: Alert): MessageEntry | undefined {
+    const entry = timelines.getEntry(alert, alert.index ?? -1);
+    return entry?.type === 'message' ? entry : undefined;
+  }
+
+  function isUnseenUrgentAlert(alert: Alert): boolean {
+    const { conversationId } = alert;
     const { isCovered, isLocked } = appStore.getState().lock;
-    const message =
-      messageId && timelineReader.getMessage({ conversationId, messageId });
+    const storedMessage = alert.isUrgent && findMessage(alert);
+    const message = storedMessage && timelineReader.getMessage(storedMessage);
     return (
       !!message &&
       message.isUnread &&
@@ -124,9 +131,19 @@ export function createNotifications(
     }
   }
 
-  function enqueueAlert({ conversationId, caseId, messageId }: Alert): void {
-    pendingAlerts.push({ conversationId, caseId, messageId });
+  function enqueueAlert(alert: Alert): void {
+    pendingAlerts.push(alert);
     scheduleFlush();
+  }
+
+  function enqueueMessageAlert(message: MessageEntry, index: number): void {
+    const { conversationId, caseId } = message;
+    enqueueAlert({
+      conversationId,
+      caseId,
+      index,
+      isUrgent: isUrgent(message),
+    });
   }
 
   /** The server also wakes for reactions and votes, so a wake with nothing unread alerts only if its sync failed. */
@@ -139,7 +156,7 @@ export function createNotifications(
     }
     if (lastEntry?.type === 'message' && lastEntry.isUnread) {
       if (chatList.shouldAlert(lastEntry)) {
-        enqueueAlert(lastEntry);
+        enqueueMessageAlert(lastEntry, timelines.getMessageIndex(lastEntry));
       }
       if (!hasSyncFailed) {
         return;
@@ -152,39 +169,27 @@ export function createNotifications(
     );
     const senderId = peerId ?? (storedEntry && getActorId(storedEntry));
     if (!isMuted && !(senderId && contacts.isBlocked(senderId))) {
-      enqueueAlert({ ...timeline, messageId: null });
+      enqueueAlert({ ...timeline, index: null, isUrgent: false });
       if (hasSyncFailed) {
         alertIndex.addUnfetchedAlert(conversationId);
       }
     }
   }
 
-  /**
-   * For each alerting conversation, its messages that are still unread. The list is empty for a wake without a message.
-   */
-  function groupAlerts(isLocked: boolean): Map<string, MessageEntry[]> {
-    const messageIdsByConversation = new Map<string, Set<string>>();
+  /** Wakes, and one alert for each message that a badge still counts. It reads no entry, because a sync can alert for thousands. */
+  function listCurrentAlerts(isLocked: boolean): Alert[] {
+    const alertsByKey = new Map<string, Alert>();
     for (const alert of shownAlerts.get()) {
-      if (!isOnScreen(alert, isLocked)) {
-        const messageIds =
-          messageIdsByConversation.get(alert.conversationId) ?? new Set();
-        messageIdsByConversation.set(
-          alert.conversationId,
-          alert.messageId ? messageIds.add(alert.messageId) : messageIds,
-        );
+      const { index } = alert;
+      if (
+        !isOnScreen(alert, isLocked) &&
+        (index === null ||
+          containsSequence(unread.listUnreadMessageRanges(alert), index))
+      ) {
+        alertsByKey.set(`${getTimelineId(alert)}/${index}`, alert);
       }
     }
-    const messagesByConversation = new Map<string, MessageEntry[]>();
-    for (const [conversationId, messageIds] of messageIdsByConversation) {
-      const messages = [...messageIds].flatMap(
-        messageId =>
-          findAlertingMessage(services, { conversationId, messageId }) ?? [],
-      );
-      if (messages.length > 0 || messageIds.size === 0) {
-        messagesByConversation.set(conversationId, messages);
-      }
-    }
-    return messagesByConversation;
+    return [...alertsByKey.values()];
   }
 
   const projection: Projection = {
@@ -192,7 +197,9 @@ export function createNotifications(
     applyMessageChange(change) {
       if (isAlertingChange(services, change)) {
         alertIndex.addMessageAlert(change.message);
-        store.runAfterCommit(() => enqueueAlert(change.message));
+        store.runAfterCommit(() =>
+          enqueueMessageAlert(change.message, change.index),
+        );
       }
     },
   };
@@ -225,17 +232,25 @@ export function createNotifications(
 
     /** The caller passes the state that it renders, so a preview is gone in the frame that shows the lock. */
     getBanner(isLocked: boolean, arePreviewsEnabled: boolean): Banner | null {
-      const messagesByConversation = groupAlerts(isLocked);
-      const [firstConversationId] = messagesByConversation.keys();
+      const alerts = listCurrentAlerts(isLocked);
+      const messageAlerts = alerts.filter(alert => alert.index !== null);
+      const chatCount = countConversations(alerts);
+      const firstConversationId = alerts[0]?.conversationId;
       if (!firstConversationId) {
         return null;
       }
-      const messageLists = [...messagesByConversation.values()];
-      const messages = messageLists.flat();
-      const urgentMessage = messages.filter(isUrgent).at(-1);
-      const isSingleConversation = messagesByConversation.size === 1;
+      const urgentMessage = messageAlerts
+        .filter(alert => alert.isUrgent)
+        .flatMap(alert => findMessage(alert) ?? [])
+        .filter(isUrgent)
+        .at(-1);
+      const lastAlert = messageAlerts.at(-1);
+      const isSingleConversation = chatCount === 1;
       const message =
-        urgentMessage ?? (isSingleConversation ? messages.at(-1) : undefined);
+        urgentMessage ??
+        (isSingleConversation && lastAlert
+          ? findMessage(lastAlert)
+          : undefined);
       const timeline =
         message ??
         (isSingleConversation ? getMainTimeline(firstConversationId) : null);
@@ -244,11 +259,10 @@ export function createNotifications(
           conversationId: timeline.conversationId,
           caseId: timeline.caseId,
         },
-        messageCount: messageLists.reduce(
-          (sum, list) => sum + Math.max(1, list.length),
-          0,
-        ),
-        chatCount: messagesByConversation.size,
+        // A conversation with only a wake counts as one message.
+        messageCount:
+          messageAlerts.length + chatCount - countConversations(messageAlerts),
+        chatCount,
         isUrgent: urgentMessage !== undefined,
         previewMessage: (arePreviewsEnabled && !isLocked && message) || null,
       };
