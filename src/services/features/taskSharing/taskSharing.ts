@@ -55,12 +55,13 @@ export function createTaskSharing(
   }
 
   /** The stored tasks and handovers that the log has not closed. */
-  const listOpenMessages = (conversationId: string) =>
-    [...tasks.listLoggedOpenTasks(), ...handovers.listPendingHandovers()]
-      .filter(ref => ref.conversationId === conversationId)
-      .flatMap(
-        ref => timelines.findMessage(conversationId, ref.messageId) ?? [],
-      );
+  const listOpenMessageIds = (conversationId: string) =>
+    [
+      ...tasks.listLoggedOpenTasks(),
+      ...handovers.listPendingHandovers().filter(timelines.findAffectedMessage),
+    ].flatMap(ref =>
+      ref.conversationId === conversationId ? ref.messageId : [],
+    );
 
   function shareHandoverItems(
     conversationId: string,
@@ -123,7 +124,7 @@ export function createTaskSharing(
     requesterIds.setIfChanged(conversationId, []);
     queueSharedTasks(
       conversationId,
-      listOpenMessages(conversationId).map(message => message.messageId),
+      listOpenMessageIds(conversationId),
       handovers
         .listOpenCases()
         .flatMap(ref =>
@@ -133,7 +134,8 @@ export function createTaskSharing(
   });
 
   sharedState.onStateAdopted(({ conversationId, senderId: responderId }) => {
-    const messageIds = listOpenMessages(conversationId)
+    const messageIds = listOpenMessageIds(conversationId)
+      .flatMap(id => timelines.findMessage(conversationId, id) ?? [])
       .filter(gaps.isEntryOutOfDate)
       .slice(-MAX_REQUESTED_MESSAGE_COUNT)
       .map(message => message.messageId);

@@ -21,13 +21,13 @@ export interface OpenTask
 }
 
 export const taskIndexTables = {
-  /** By message key. */
-  openTasks: defineTable<Readonly<Record<string, OpenTask>>>({
+  /** An array, because a handover changes it once for each task and an object of this size is slow to copy. */
+  openTasks: defineTable<readonly OpenTask[]>({
     name: 'openTasks',
-    version: 1,
+    version: 2,
     scope: 'derived',
     isIncremental: true,
-    defaultValue: {},
+    defaultValue: [],
   }),
   recentlyClosedTasks: defineTable<readonly MessageRef[]>({
     name: 'recentlyClosedTasks',
@@ -112,15 +112,21 @@ export function createTaskIndex({
   }
 
   /** With queued changes applied, and without the tasks of blocked users, communities and inactive conversations. Unsorted. */
-  function collectOpenTasks(): OpenTask[] {
+  function collectOpenTasks(
+    isIncluded: (task: OpenTask) => boolean = () => true,
+  ): OpenTask[] {
     const queuedTasks = getQueuedTasks();
     return [
-      ...Object.entries(openTasks.get()).flatMap(([key, task]) =>
-        queuedTasks.has(key) ? [] : task,
-      ),
-      ...[...queuedTasks.values()].flatMap(task =>
-        task?.content.status === 'open' ? toOpenTask(task) : [],
-      ),
+      ...openTasks
+        .get()
+        .filter(
+          task => isIncluded(task) && !queuedTasks.has(getMessageKey(task)),
+        ),
+      ...[...queuedTasks.values()]
+        .flatMap(task =>
+          task?.content.status === 'open' ? toOpenTask(task) : [],
+        )
+        .filter(isIncluded),
     ].filter(
       ({ conversationId, senderId }) =>
         !contacts.isBlocked(senderId) && isTaskConversation(conversationId),
@@ -138,17 +144,20 @@ export function createTaskIndex({
         return;
       }
       const { conversationId, messageId } = message;
-      const key = getMessageKey(message);
       const task = isTaskMessage(message) ? message : null;
       const isOpen = task?.content.status === 'open';
-      const { [key]: _previousTask, ...otherTasks } = openTasks.get();
+      const isOtherTask = (ref: MessageRef) =>
+        ref.messageId !== messageId || ref.conversationId !== conversationId;
       openTasks.set(
-        isOpen ? { ...otherTasks, [key]: toOpenTask(task) } : otherTasks,
+        openTasks
+          .get()
+          .filter(isOtherTask)
+          .concat(isOpen ? toOpenTask(task) : []),
       );
       closedTasks.set(
         closedTasks
           .get()
-          .filter(ref => getMessageKey(ref) !== key)
+          .filter(isOtherTask)
           .concat(task && !isOpen ? { conversationId, messageId } : [])
           .slice(-RECENTLY_CLOSED_TASK_COUNT),
       );
@@ -159,24 +168,26 @@ export function createTaskIndex({
     projection,
     findTask,
     /** Without queued changes, and with hidden tasks. */
-    listLoggedOpenTasks: () => Object.values(openTasks.get()),
+    listLoggedOpenTasks: openTasks.get,
     /** Earliest due time first. Tasks without one are last, oldest first. */
     listOpenTasks: () => collectOpenTasks().sort(compareByDueTime),
     countOpenTasks: ({ conversationId, caseId }: ThreadRef): number =>
-      collectOpenTasks().filter(
+      collectOpenTasks(
         task =>
           task.caseId === caseId && task.conversationId === conversationId,
       ).length,
 
     /** The user's open tasks in groups that a block of their author hides. Other members still see the user as their owner. */
     countHiddenOwnTasks: (): number =>
-      Object.values(openTasks.get()).filter(
-        ({ conversationId, senderId, assigneeId }) =>
-          assigneeId === userId &&
-          contacts.isBlocked(senderId) &&
-          isTaskConversation(conversationId) &&
-          conversations.getConversation(conversationId).kind === 'group',
-      ).length,
+      openTasks
+        .get()
+        .filter(
+          ({ conversationId, senderId, assigneeId }) =>
+            assigneeId === userId &&
+            contacts.isBlocked(senderId) &&
+            isTaskConversation(conversationId) &&
+            conversations.getConversation(conversationId).kind === 'group',
+        ).length,
 
     /** Latest first. */
     listRecentlyClosedTasks(): MessageRef[] {
