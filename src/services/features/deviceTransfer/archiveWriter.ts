@@ -3,7 +3,10 @@ import pLimit from 'p-limit';
 import type { StoredFile } from '../../../platform';
 import { assertDefined } from '../../infrastructure/runtime/errors';
 import type { EncryptedStores } from '../../infrastructure/storage/encryptedStores';
-import { iterateCopiedRecords } from '../../infrastructure/storage/recordCopy';
+import {
+  iterateCopiedRecords,
+  listKeyPages,
+} from '../../infrastructure/storage/recordCopy';
 import { TRANSFER_STORE_ID } from '../../infrastructure/storage/storeLayout';
 import {
   type ArchiveEntry,
@@ -89,8 +92,10 @@ export function createArchiveWriter(
       const partEntries = entries.splice(0);
       return writePart(async () => partEntries);
     }
+    const keyPages = await run.scheduler.runInTimeSlices(listKeyPages(stores));
+    run.assertRunning();
     let hasTimeLeft = run.scheduler.startTimeSlice();
-    for (const record of iterateCopiedRecords(stores, catalogue)) {
+    for (const record of iterateCopiedRecords(stores, catalogue, keyPages)) {
       const { storeId, key, plaintext: data } = record;
       if (startsNewPart(data.length)) {
         await flushEntries();

@@ -29,7 +29,13 @@ export async function embedRecordFont(
   );
   const fontBytes = concatBytes(...chunks);
   const typeface = fontkit.create(fontBytes) as fontkit.Font;
-  document.registerFontkit(fontkit);
+  // pdf-lib reads only the glyphs of a layout. fontkit's own would parse the shaping tables in one long task.
+  document.registerFontkit({
+    create: () =>
+      Object.assign(Object.create(typeface), {
+        layout: (text: string) => ({ glyphs: typeface.glyphsForString(text) }),
+      }),
+  });
   const font = await document.embedFont(fontBytes, { subset: true });
   const glyphs = new Map<string, { hexCode: string; width: number }>();
 

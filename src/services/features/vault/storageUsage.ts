@@ -27,24 +27,33 @@ export async function measureStorageUsage({
     ),
   );
   const usages: StorageUsage[] = [];
-  await scheduler.forEachInTimeSlices(conversationIds, conversationId => {
-    const photo = media.vault.getByteCount(conversationId);
-    const voice = voiceNotes.index.getByteCount(conversationId);
-    const document = documents.vault
-      .listAttachments(conversationId, Infinity)
-      .filter(ref => attachments.getDownloadStatus(ref) !== 'stored')
-      .reduce(
-        (sum, ref) => sum - (attachments.getAttachment(ref)?.byteCount ?? 0),
-        documents.vault.getByteCount(conversationId),
-      );
-    const total = photo + document + voice;
-    if (total > 0) {
-      usages.push({
+
+  function* measureConversations() {
+    for (const conversationId of conversationIds) {
+      const photo = media.vault.getByteCount(conversationId);
+      const voice = voiceNotes.index.getByteCount(conversationId);
+      let document = documents.vault.getByteCount(conversationId);
+      for (const ref of documents.vault.listAttachments(
         conversationId,
-        byteCounts: { photo, document, voice, total },
-      });
+        Infinity,
+      )) {
+        if (attachments.getDownloadStatus(ref) !== 'stored') {
+          document -= attachments.getAttachment(ref)?.byteCount ?? 0;
+        }
+        yield;
+      }
+      const total = photo + document + voice;
+      if (total > 0) {
+        usages.push({
+          conversationId,
+          byteCounts: { photo, document, voice, total },
+        });
+      }
+      yield;
     }
-  });
+  }
+
+  await scheduler.runInTimeSlices(measureConversations());
   return usages.sort(
     (left, right) => right.byteCounts.total - left.byteCounts.total,
   );

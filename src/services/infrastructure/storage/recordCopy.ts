@@ -15,13 +15,19 @@ interface CopiedRecord extends RecordAddress {
   readonly plaintext: Uint8Array;
 }
 
+interface KeyPage {
+  readonly storeId: string;
+  readonly prefix: string;
+  readonly suffixesJson: string;
+}
+
 /**
  * Sorts `keys` into pages that each store their common prefix once. A store lists its keys only all at once, and an
  * index store has one for each message, so the plain list would be the largest object in memory during a copy.
  */
 function packKeys(keys: readonly string[]) {
   const sortedKeys = [...keys].sort();
-  const pages: { prefix: string; suffixesJson: string }[] = [];
+  const pages: Omit<KeyPage, 'storeId'>[] = [];
   for (let index = 0; index < keys.length; index += KEYS_PER_PAGE) {
     const page = sortedKeys.slice(index, index + KEYS_PER_PAGE);
     let prefix = page[0] ?? '';
@@ -34,11 +40,23 @@ function packKeys(keys: readonly string[]) {
   return pages;
 }
 
-/** Lists every store before the first result, so that no plain list is in memory together with the caller's records. */
-function* iterateAddresses(stores: EncryptedStores): Generator<RecordAddress> {
-  const pages = RECORD_STORE_IDS.flatMap(storeId =>
-    packKeys(stores.listKeys(storeId)).map(page => ({ storeId, ...page })),
-  );
+/** Runs before the copy, so that no plain list is in memory together with its records. Yields after each store. */
+export function* listKeyPages(
+  stores: EncryptedStores,
+): Generator<void, KeyPage[], void> {
+  const pages: KeyPage[] = [];
+  for (const storeId of RECORD_STORE_IDS) {
+    for (const page of packKeys(stores.listKeys(storeId))) {
+      pages.push({ storeId, ...page });
+    }
+    yield;
+  }
+  return pages;
+}
+
+function* iterateAddresses(
+  pages: readonly KeyPage[],
+): Generator<RecordAddress> {
   for (const { storeId, prefix, suffixesJson } of pages) {
     for (const suffix of JSON.parse(suffixesJson) as string[]) {
       yield { storeId, key: prefix + suffix };
@@ -54,8 +72,9 @@ function* iterateAddresses(stores: EncryptedStores): Generator<RecordAddress> {
 export function* iterateCopiedRecords(
   stores: EncryptedStores,
   catalogue: TableCatalogue,
+  keyPages: readonly KeyPage[],
 ): Generator<CopiedRecord> {
-  for (const { storeId, key } of iterateAddresses(stores)) {
+  for (const { storeId, key } of iterateAddresses(keyPages)) {
     const plaintext =
       !catalogue.get(parseRecordKey(key).tableName)?.isHardwareBound &&
       stores.readBytes({ storeId, key });

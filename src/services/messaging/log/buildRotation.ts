@@ -22,7 +22,7 @@ import {
 } from '../../infrastructure/e2ee/titleCipher';
 
 /** Each step of a seal is a separate WebCrypto operation, so one seal at a time leaves the thread mostly idle. */
-const SEAL_CONCURRENCY = 3;
+export const SEAL_CONCURRENCY = 3;
 
 /**
  * Builds the `rotate_key` event that follows `chain`, with a sealed copy of a new secret for each of its members.
