@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import Globe from 'lucide-react-native/icons/globe';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { t } from '../i18n';
+import { getTextLanguage, t } from '../i18n';
 import type { OnboardingScreenProps } from '../navigation/routes/types';
 import { searchCountries } from '../services/account/phoneNumbers/countries';
 import { spacing } from '../theme';
@@ -13,7 +13,10 @@ export function CountryPickerScreen({
   route,
 }: OnboardingScreenProps<'CountryPicker'>) {
   const [query, setQuery] = useState('');
-  const countries = useMemo(() => searchCountries(query), [query]);
+  const countries = useMemo(
+    () => searchCountries(query, getTextLanguage()),
+    [query],
+  );
 
   return (
     <Screen>

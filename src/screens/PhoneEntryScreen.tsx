@@ -9,7 +9,7 @@ import {
   type CodeRequest,
 } from '../components/onboarding/useCodeRequestMutation';
 import { useServices } from '../hooks/useServices';
-import { t } from '../i18n';
+import { getTextLanguage, t } from '../i18n';
 import type { OnboardingScreenProps } from '../navigation/routes/types';
 import { getCountry } from '../services/account/phoneNumbers/countries';
 import { parsePhoneInput } from '../services/account/phoneNumbers/phoneNumber';
@@ -34,6 +34,7 @@ export function PhoneEntryScreen({
   );
   const { countryCode, name, callingCode } = getCountry(
     phoneNumber?.getPossibleCountries()[0] ?? route.params.countryCode,
+    getTextLanguage(),
   );
 
   function openCodeEntry({

@@ -1,6 +1,9 @@
-import { foldSearchText } from '@wardline/protocol';
+import { foldSearchText, type Language } from '@wardline/protocol';
 import englishNames from 'countries-list/minimal/countries.en.min.json';
 import nativeNames from 'countries-list/minimal/countries.native.min.json';
+import germanNames from 'i18n-iso-countries/langs/de.json';
+import spanishNames from 'i18n-iso-countries/langs/es.json';
+import frenchNames from 'i18n-iso-countries/langs/fr.json';
 import {
   type CountryCode,
   getCountries,
@@ -29,6 +32,20 @@ const ALIASES: Partial<Record<CountryCode, readonly string[]>> = {
   US: ['usa', 'america'],
 };
 
+/** Hermes has no `Intl.DisplayNames`. A list starts with the official name. */
+const COUNTRY_NAMES: Record<
+  Language,
+  Partial<Record<CountryCode, string | string[]>>
+> = {
+  en: englishNames,
+  de: germanNames.countries,
+  fr: frenchNames.countries,
+  es: spanishNames.countries,
+};
+
+const listNames = (countryCode: CountryCode, language: Language) =>
+  [COUNTRY_NAMES[language][countryCode] ?? []].flat();
+
 export interface Country {
   readonly countryCode: CountryCode;
   readonly name: string;
@@ -36,10 +53,13 @@ export interface Country {
   readonly callingCode: string;
 }
 
-export function getCountry(countryCode: CountryCode): Country {
+export function getCountry(
+  countryCode: CountryCode,
+  language: Language,
+): Country {
   return {
     countryCode,
-    name: englishNames[countryCode],
+    name: listNames(countryCode, language)[0] ?? englishNames[countryCode],
     callingCode: `+${getCountryCallingCode(countryCode)}`,
   };
 }
@@ -53,17 +73,19 @@ export function getLocaleCountryCode(locale: string): CountryCode {
 }
 
 /** Matches names, aliases, ISO codes and calling codes. A calling code's main country comes first, then exact matches, then prefixes. */
-export function searchCountries(query: string): Country[] {
+export function searchCountries(query: string, language: Language): Country[] {
   const term = normalizeDigits(foldSearchText(query))
     .trim()
     .replace(/^(00)?(?=\d)/, '+');
   const [mainCountryCode] = metadata.country_calling_codes[Number(term)] ?? [];
   return getCountries()
     .map(countryCode => {
-      const country = getCountry(countryCode);
+      const country = getCountry(countryCode, language);
       const name = foldSearchText(country.name);
       const terms = [
-        name,
+        ...[...listNames(countryCode, language), englishNames[countryCode]].map(
+          foldSearchText,
+        ),
         country.callingCode,
         ...(ALIASES[countryCode] ?? []),
       ];

@@ -32,11 +32,20 @@ test.each([
   ['0049', 'DE'],
   ['٤٩', 'DE'],
 ])('the best match for %j is %s', (query, expectedCountryCode) => {
-  expect(searchCountries(query)[0].countryCode).toBe(expectedCountryCode);
+  expect(searchCountries(query, 'en')[0].countryCode).toBe(expectedCountryCode);
+});
+
+test.each([
+  ['de', 'oster', 'Österreich'],
+  ['de', 'Großbritannien', 'Vereinigtes Königreich'],
+  ['fr', 'germany', 'Allemagne'],
+  ['es', '+41', 'Suiza'],
+])('language=%s query=%j finds %s', (language, query, expectedName) => {
+  expect(searchCountries(query, language)[0].name).toBe(expectedName);
 });
 
 test('an empty query lists every country by name', () => {
-  const names = searchCountries('').map(country => country.name);
+  const names = searchCountries('', 'en').map(country => country.name);
   expect(names).toHaveLength(getCountries().length);
   expect([names[0], names.at(-1)]).toEqual(['Afghanistan', 'Zimbabwe']);
 });
