@@ -13,7 +13,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { showErrorIfClosed } from '../../hooks/errorToasts';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
-import { t } from '../../i18n';
+import { getTextLanguage, t } from '../../i18n';
 import { getErrorText } from '../../i18n/getErrorText';
 import { getLanguageName } from '../../i18n/languageNames';
 import {
@@ -25,11 +25,10 @@ import { Button, Card, FormPage, InlineError, Row, TextField } from '../../ui';
 import { LanguageSheet } from './LanguageSheet';
 import { LISTINGS_QUERY_KEY } from './useListings';
 
-const EMPTY_LISTING: ListingInput = {
+const EMPTY_LISTING: Omit<ListingInput, 'language'> = {
   name: '',
   specialty: '',
   description: '',
-  language: 'en',
   isVerifiedOnly: false,
   isListed: true,
 };
@@ -45,7 +44,7 @@ interface ListingFormProps {
 export function ListingForm({
   title,
   submitLabel,
-  initialValues = EMPTY_LISTING,
+  initialValues = { ...EMPTY_LISTING, language: getTextLanguage() },
   saveListing,
   onDidSave,
 }: ListingFormProps) {

@@ -20,12 +20,15 @@ import {
 } from '../../services/features/photos/photoRenderer';
 import { truncateText } from '../../text/truncation';
 
+/** Recipients see it, so it is in no language. */
+const DEFAULT_FILE_NAME = 'Wardline.pdf';
+
 function getDisplayName({ name }: PickedFile): string {
   return (
     truncateText(
       trimInput(name.replace(/\p{Cc}/gu, ' ')).trim(),
       MAX_FILE_NAME_LENGTH - 1,
-    ) || t('documents.unnamedFile')
+    ) || DEFAULT_FILE_NAME
   );
 }
 

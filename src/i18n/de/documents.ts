@@ -1,6 +1,5 @@
 export const documents = {
   document: 'Dokument',
-  unnamedFile: 'Dokument.pdf',
   preview: 'Dokument: {{fileName, isolate}}',
   previewWithCaption: '{{fileName, isolate}}: {{caption}}',
   summary: '[Dokument „{{fileName, isolate}}“. Die Datei ist nicht enthalten.]',

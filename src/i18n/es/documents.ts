@@ -1,6 +1,5 @@
 export const documents = {
   document: 'Documento',
-  unnamedFile: 'Documento.pdf',
   preview: 'Documento: {{fileName, isolate}}',
   previewWithCaption: '{{fileName, isolate}}: {{caption}}',
   summary: '[Documento «{{fileName, isolate}}». No se incluye el archivo.]',

@@ -1,6 +1,5 @@
 export const documents = {
   document: 'Document',
-  unnamedFile: 'Document.pdf',
   preview: 'Document : {{fileName, isolate}}',
   previewWithCaption: '{{fileName, isolate}} : {{caption}}',
   summary: '[Document « {{fileName, isolate}} ». Le fichier n’est pas inclus.]',

@@ -1,7 +1,8 @@
 import { profileTextSchema } from '@wardline/protocol';
 import type { DeviceInfo } from '../../../platform';
 
-const FALLBACK_DEVICE_NAME = 'Phone';
+/** Another device displays it, and it is a word in every supported language. */
+const FALLBACK_DEVICE_NAME = 'Smartphone';
 
 /** A name that the server accepts. */
 export async function getDeviceName(deviceInfo: DeviceInfo): Promise<string> {

@@ -57,6 +57,29 @@ export function createNames(
   return {
     getProfileName,
     getPersonName,
+    /** For a payload, which is read in another language: the account code replaces a detail that is translated. */
+    getUntranslatedName(userId: string): string {
+      const profile = profiles.getProfile(userId);
+      if (!profile) {
+        return `#${getAccountCode(userId)}`;
+      }
+      const namesakes = profiles
+        .listProfilesByName(profile.fullName)
+        .filter(other => other.userId !== userId);
+      const detail = getNameDetail(profile, namesakes);
+      return nameFormatter.formatPersonName(
+        profile.fullName,
+        detail?.kind === 'profession' || detail?.kind === 'formerAccount'
+          ? {
+              kind: 'accountCode',
+              value: getAccountCode(
+                userId,
+                namesakes.map(other => other.userId),
+              ),
+            }
+          : detail,
+      );
+    },
     /** The detail ends the name, so a label must not truncate such a name to one line. */
     hasNameDetail: (userId: string | null): boolean =>
       !!userId &&

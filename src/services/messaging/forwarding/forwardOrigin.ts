@@ -59,13 +59,10 @@ function getAuthorship(
   const { sentAt, writtenAt = sentAt } = getLatestRevisionTimes(message);
   return (
     message.forwardedFrom ?? {
-      authorName: names.getPersonName(senderId),
+      authorName: names.getUntranslatedName(senderId),
       profession: senderProfession ?? profiles.getProfile(senderId)?.profession,
       writtenAt: Math.round(writtenAt),
-      groupTitle:
-        conversations.getConversation(conversationId).kind === 'group'
-          ? names.getConversationTitle(conversationId)
-          : undefined,
+      groupTitle: conversations.getConversation(conversationId).title?.text,
     }
   );
 }
