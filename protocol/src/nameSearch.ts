@@ -1,5 +1,5 @@
 const LEADING_TITLES =
-  /^\s*(?:(?:dr[.\s]+med|dra?|prof|professor|mrs?|ms|miss|mx|sister)[.\s]+)+(?=[\p{L}\p{N}])/iu;
+  /^\s*(?:(?:dr[.\s]+med|dr[ae]?|pr|prof|professor(?:in)?|professeure?|profesora?|pd|priv\.-doz|doktor|docteure?|doctora|mrs?|ms|miss|mx|sister|herr|frau|mme|mlle|monsieur|madame|sr|srt?a)[.\s]+)+(?=[\p{L}\p{N}])/iu;
 const TRAILING_TITLE = /(\S)\s*(?:先生|さん)\s*$/;
 
 /** The start of a syllable in a script whose names need no spaces. Folding decomposes Hangul, so it is the leading consonant there. */
@@ -9,6 +9,14 @@ const UNSPACED_SYLLABLE =
 /** Removes a title such as "Dr", which profiles rarely hold, unless `name` has no other word. */
 export function removeTitles(name: string): string {
   return name.replace(LEADING_TITLES, '').replace(TRAILING_TITLE, '$1');
+}
+
+/** The spelling without a German keyboard: "Müller" becomes "Mueller". */
+export function expandUmlauts(text: string): string {
+  return text.replace(
+    /[äöü]|[aou]\u0308/gi,
+    umlaut => `${umlaut.normalize('NFD')[0]}e`,
+  );
 }
 
 /** Writes a Chinese, Japanese or Korean name as one word: "山田 太郎" becomes "山田太郎". */

@@ -12,12 +12,25 @@ const CHARACTER_EXTENSION = /(?:[\p{M}\p{Emoji_Modifier}]|\u200d\S)*/u.source;
 
 const DIGITS = /\p{N}+/u.source;
 const COMPARATOR = /(?:[<>≤≥~≈±]=?\s*)?/u.source;
-/** Joins two numbers: "5 - 10", "2 x 500", "1 in 1000". */
-const CONNECTOR = /\s*(?:[\p{Pd}xX×/±:]|to|or|in|TO|OR|IN)\s*(?=\p{N})/u.source;
+
+/** Matches each of the space-separated `words` in lower case, in upper case and capitalised. */
+function createWordPattern(words: string): string {
+  const capitalizedWords = words.replace(/(?:^| )./g, start =>
+    start.toUpperCase(),
+  );
+  return `(?:${[words, words.toUpperCase(), capitalizedWords].join(' ').replaceAll(' ', '|')})`;
+}
+
+/** Joins two numbers: "5 - 10", "2 x 500", "1 in 1000", "5 bis 10". */
+const CONNECTOR = `\\s*(?:[\\p{Pd}xX×/±:]|${createWordPattern('to or in bis oder mal zu à ou fois sur a o por')})\\s*(?=\\p{N})`;
+/** A word that precedes the unit: "2 million units", "2 millones de unidades", "5000 I. E.". */
+const UNIT_PREFIX = createWordPattern(
+  'million millionen millions mill[oó]n millones mio[.]? international internationalen? de i[.]',
+);
+const DIVISOR = `(?:\\s*/\\s*|\\s+${createWordPattern('per pro je par por')}\\s+)`;
+const UNIT_WORD = /[^\s\p{N}/、。，]{0,20}/u.source;
 /** No list has the units of every language, so any word after a number counts as one, with its divisors. */
-const UNIT =
-  /\s*(?:(?:[Mm]illion|MILLION|[Ii]nternational|INTERNATIONAL)\s+)*[^\s\p{N}/、。，]{0,20}(?:(?:\s*\/\s*|\s+(?:per|PER)\s+)[^\s\p{N}/、。，]{0,20})*/u
-    .source;
+const UNIT = `\\s*(?:${UNIT_PREFIX}\\s+)*${UNIT_WORD}(?:${DIVISOR}${UNIT_WORD})*`;
 const QUANTITY = `${COMPARATOR}${WORD_CHARACTER}{0,24}(?:${DIGITS}(?:${CONNECTOR}|${UNIT}))+`;
 
 /** Text is cut only between tokens. A token is a quantity with its unit, a word, or else one character. */

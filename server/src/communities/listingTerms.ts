@@ -1,17 +1,17 @@
-import type { ListingInput } from '@wardline/protocol';
+import { LANGUAGES, type ListingInput } from '@wardline/protocol';
 import { extractQueryWords, extractTerms } from '../directory/searchTerms';
 
 /** The colon and the semicolon keep it apart from words and from longer codes. */
 const getLanguageTerm = (language: string) => `:${language};`;
 
-/** The language matches by its English name and by its own. */
+/** The language matches by its own name and by its name in each of `LANGUAGES`. */
 export function extractListingTerms({
   name,
   specialty,
   description,
   language,
 }: ListingInput): string[] {
-  const languageNames = ['en', language].map(locale =>
+  const languageNames = [...LANGUAGES, language].map(locale =>
     new Intl.DisplayNames(locale, { type: 'language' }).of(language),
   );
   return [

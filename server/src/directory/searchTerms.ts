@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import {
+  expandUmlauts,
   foldSearchText,
   getOrganisationKey,
   joinUnspacedWords,
@@ -60,6 +61,7 @@ export function extractTerms(text: string): string[] {
   return [
     ...new Set([
       ...splitWords(foldedText),
+      ...splitWords(foldSearchText(expandUmlauts(text))),
       ...splitWords(stemSpecialties(foldedText)),
       ...splitWords(foldedText.replace(JOINING_PUNCTUATION, '')),
       ...splitWords(joinUnspacedWords(foldedText))

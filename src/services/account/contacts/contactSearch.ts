@@ -1,5 +1,6 @@
 import {
   type Contact,
+  expandUmlauts,
   foldSearchText,
   joinUnspacedWords,
   removeTitles,
@@ -61,7 +62,14 @@ export function filterContacts<Item extends Person>(
     const role = profile.availability?.onCall?.role;
     const profileText = joinUnspacedWords(
       foldName(
-        [fullName, profession, specialisation, organisation, role].join(', '),
+        [
+          fullName,
+          expandUmlauts(fullName),
+          profession,
+          specialisation,
+          organisation,
+          role,
+        ].join(', '),
       ),
     );
     return words.every(

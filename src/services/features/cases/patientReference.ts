@@ -1,15 +1,21 @@
-import { foldSearchText } from '@wardline/protocol';
+import { expandUmlauts, foldSearchText } from '@wardline/protocol';
 
 /** A shorter number is too common in clinical text to identify anyone, unless its label is beside it. */
 const MIN_NUMBER_LENGTH = 4;
-const TITLE_WORDS = ['mr', 'mrs', 'ms', 'miss', 'dr'];
+const TITLE_WORDS =
+  'mr mrs ms miss dr herr frau mme mlle monsieur madame sr sra senor senora'.split(
+    ' ',
+  );
 /** Words that label, locate or connect the parts of a reference. Alone, they identify no patient. */
 const LABEL_WORDS = new Set([
   ...TITLE_WORDS,
   ...`ward room bed bay cubicle cot chair trolley space unit floor corridor clinic theatre recovery isolation
   side left right upper lower resus majors minors icu itu hdu ccu nicu picu amu ed
   patient pt hospital number no id mrn nhs dob born age aged man woman male female baby
-  the and of in on at`.split(/\s+/),
+  the and of in on at
+  station zimmer bett patientin pat nr geb und
+  chambre lit salle unite etage patiente dossier ipp
+  cama habitacion planta unidad paciente historia nhc de del la`.split(/\s+/),
 ]);
 
 const splitTokens = (text: string): string[] =>
@@ -57,11 +63,7 @@ function listIdentifyingParts(reference: string): string[] {
   ].filter(Boolean);
 }
 
-/** Whether `text` has `reference`, or a name, code or number from it, in any case, spacing or punctuation. */
-export function containsPatientReference(
-  text: string,
-  reference: string,
-): boolean {
+function containsIdentifyingPart(text: string, reference: string): boolean {
   // A code without its label must match as one word, or "A4" would match "a 4 cm mass".
   const textCodes = listCodes(text);
   if (listCodes(reference).some(code => textCodes.includes(code))) {
@@ -76,4 +78,15 @@ export function containsPatientReference(
       spacedText,
     );
   });
+}
+
+/** Whether `text` has `reference`, or a name, code or number from it, in any case, spacing, punctuation or umlaut spelling. */
+export function containsPatientReference(
+  text: string,
+  reference: string,
+): boolean {
+  return (
+    containsIdentifyingPart(text, reference) ||
+    containsIdentifyingPart(expandUmlauts(text), expandUmlauts(reference))
+  );
 }

@@ -1,30 +1,40 @@
 import { normalizeDigits } from '../../../text/normalizeDigits';
 
-const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\\.?';
-const DAY = '\\d{1,2}(?:st|nd|rd|th)?';
+/** The English prefixes, then the German, French and Spanish names that have none of them. */
+const MONTH =
+  '(?:(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*|jänner|m(?:ä|ae)rz?|mai|okt(?:ober)?|dez(?:ember)?|f[ée]vr(?:ier)?|avr(?:il)?|juin|juil(?:let)?|ao[uû]t|déc(?:embre)?|ene(?:ro)?|abr(?:il)?|agosto|dic(?:iembre)?)\\.?';
+const DAY = '\\d{1,2}(?:st|nd|rd|th|er|\\.)?';
+const BIRTH_DATE_LABEL =
+  '(?:d\\.?o\\.?b|date of birth|geb(?:oren)?\\.?(?: am)?|geburtsdatum|n[ée]e? le|ddn|date de naissance|nacid[oa] el|f\\. ?nac|fecha de nacimiento)';
 
-/** An earlier pattern consumes its text, so that a part of its match is not listed again. */
+/**
+ * An earlier pattern consumes its text, so that a part of its match is not listed again. All languages apply at once,
+ * because a message need not be in the app's.
+ */
 const IDENTIFIER_PATTERNS = [
   /[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+/g,
   // Dates with a day, a month and a year.
   /\b(?:\d{4}-\d\d-\d\d|\d\d?([./-])\d\d?\1(?:\d{4}|\d\d))\b/g,
   new RegExp(
-    `\\b(?:(?:${DAY} (?:of )?${MONTH}|${MONTH} ${DAY}),? \\d{4}|${DAY}([/-]?)${MONTH}\\1(?:\\d{4}|\\d\\d))\\b`,
+    `\\b(?:(?:${DAY} (?:of |de )?${MONTH}|${MONTH} ${DAY})(?:,| del?)? \\d{4}|${DAY}([/-]?)${MONTH}\\1(?:\\d{4}|\\d\\d))\\b`,
     'gi',
   ),
   new RegExp(
-    `\\b(?:d\\.?o\\.?b|date of birth)[ .:]{0,3}(?:${DAY} ${MONTH} \\d\\d|\\d[\\d ./-]{2,8}\\d)`,
+    `\\b${BIRTH_DATE_LABEL}[ .:]{0,3}(?:${DAY} ${MONTH} \\d\\d|\\d[\\d ./-]{2,8}\\d)`,
     'gi',
   ),
   // US social security and phone numbers.
   /\b\d{3}-\d\d-\d{4}\b|\(\d{3}\) ?\d{3}[ -]\d{4}\b/g,
-  /\b(?:mrn|nhs|chi|hospital (?:no|number))\b[\s.:#]{0,3}[a-z]{0,3}\d(?:[ -]?\d)*/gi,
+  // French social security and phone numbers, and Spanish identity numbers.
+  /\b[12] \d\d \d\d \d[\dAB] \d{3} \d{3}(?: \d\d)?\b|(?:\+33 ?|\b0)[1-9](?:[ .]\d\d){4}\b|\b(?:\d|[XYZ]-?)\d{7}-?[A-Z]\b/g,
+  /\b(?:mrn|nhs|chi|hospital (?:no|number)|(?:fall|pat\.?|patienten)-?(?:nr|nummer|id)|kvnr|ipp|nir|nhc)\b[\s.:#]{0,3}[a-z]{0,3}\d(?:[ -]?\d)*/gi,
   // Record and phone numbers. A dose or a count has a unit.
-  /(?:\+|\b)(?:[a-z]{0,3}\d{6,}|\d{2,5}(?:[ -]\d{3,6}){2,3})\b(?! ?(?:\/|units?\b|i?u\b|copies\b|cells\b))/gi,
+  /(?:\+|\b)(?:[a-z]{0,3}\d{6,}|\d{2,5}(?:[ -]\d{3,6}){2,3})\b(?! ?(?:\/|(?:units?|unités|unidades|einheiten|i?u|ui|i\.? ?e|copi[ea]s|kopien|cells|cellules|células|zellen)\b))/gi,
   // In other letter cases, "MR" and "MS" are clinical abbreviations.
   /\b(?:(?:[Mm]r|Ms|Mx|Miss)(?:\. ?| )\p{Lu}|(?:[Mm]rs|MRS)(?:\. ?| )\p{L})[\p{L}\p{M}'’-]*/gu,
-  /\b(?:[Pp]atient|[Pp]t|[Nn]ame|[Bb]aby)(?: is| called|:)?(?: \p{Lu}['’]?\p{L}\p{Ll}[\p{L}\p{M}'’-]*){2}/gu,
-  /\b(?:bed|room|cubicle|cot) ?[a-z]?\d+[a-z]?\b/gi,
+  /\b(?:(?:Herrn?|Frau|Monsieur|Madame|Señora?|Doña|Don) |(?:Mme|Mlle|Srt?a|Sr)(?:\. ?| )|(?:Hr|Fr|M)\. )\p{Lu}[\p{L}\p{M}'’-]*/gu,
+  /\b(?:[Pp]atient(?:in|e)?|[Pp]aciente|[Pp]t|Pat\.|[Nn]ame|[Nn]om(?:bre)?|[Bb]aby)(?: is| called| ?:)?(?: \p{Lu}['’]?\p{L}\p{Ll}[\p{L}\p{M}'’-]*){2}/gu,
+  /\b(?:bed|room|cubicle|cot|bett|zimmer|lit|chambre|cama|habitaci[oó]n) ?[a-z]?\d+[a-z]?\b/gi,
   // UK postcodes.
   /\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b/g,
 ];
