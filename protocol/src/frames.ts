@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { alertHintSchema } from './alerts';
 import { sealedKeySchema, signedControlEventSchema } from './controlEvents';
 import { errorDetailsSchema } from './errors';
+import { languageTagSchema } from './languages';
 import { MAX_CIPHERTEXT_BYTES, MAX_RECEIPT_RANGE_COUNT } from './limits';
 import { policySchema } from './policy';
 import {
@@ -132,6 +133,8 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
     type: z.literal('ready'),
     serverTime: timestampSchema,
     prekeyId: idSchema.nullable(),
+    /** The language of the account's pages. */
+    language: languageTagSchema.optional(),
     conversations: z.array(conversationHeadSchema),
     // A policy with a value of a later release must not prevent the connection.
     policy: policySchema.optional().catch(undefined),

@@ -12,6 +12,7 @@ import {
 import { pageForecastSchema, pageSchema, pagingSettingsSchema } from './alerts';
 import { communityRoutes } from './communities';
 import { sealedKeySchema, signedControlEventSchema } from './controlEvents';
+import { languageTagSchema } from './languages';
 import { libraryRoutes } from './libraryRoutes';
 import { joinRoutes } from './joinRoutes';
 import { MAX_GROUP_MEMBER_COUNT, REGISTRATION_CODE_LENGTH } from './limits';
@@ -75,7 +76,11 @@ export const routes = {
     'POST',
     '/auth/code',
     'Send a registration code',
-    z.object({ phone: phoneSchema, channel: z.enum(['sms', 'voice']) }),
+    z.object({
+      phone: phoneSchema,
+      channel: z.enum(['sms', 'voice']),
+      language: languageTagSchema.optional(),
+    }),
     z.object({ requestId: idSchema.optional() }),
     'public',
   ),
@@ -214,6 +219,13 @@ export const routes = {
     'Allow or stop pages to the account',
     pagingSettingsSchema.pick({ isEnabled: true }),
     pagingSettingsSchema,
+  ),
+  setLanguage: defineRoute(
+    'PUT',
+    '/me/language',
+    'Set the language of pages to the account',
+    z.object({ language: languageTagSchema }),
+    emptySchema,
   ),
   sendTestAlert: defineRoute(
     'POST',

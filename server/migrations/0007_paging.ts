@@ -29,6 +29,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index on paging_jobs (due_at);
 
     -- No foreign keys to accounts or conversations below, so that paging locks none of their rows.
+    alter table users add column language text not null default 'en';
+
     create table paging_states (
       user_id uuid primary key,
       is_enabled boolean not null default true,

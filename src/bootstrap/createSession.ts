@@ -32,6 +32,7 @@ import { createJoinRequests } from '../services/features/joinRequests/joinReques
 import { createNotifications } from '../services/features/notifications/notifications';
 import { createPaging } from '../services/features/paging/paging';
 import { startAlertReporting } from '../services/features/paging/reportConversationAlerts';
+import { startLanguageReporting } from '../services/features/paging/startLanguageReporting';
 import { createMedia } from '../services/features/photos/media';
 import { startUnpinningDeletedMessages } from '../services/features/pinnedMessages/pinnedMessages';
 import { createTextPages } from '../services/features/search/textPages';
@@ -183,6 +184,7 @@ export function createSession(
   startClaimedNameCorrection(services);
   startPostedReplyUpdates(services);
   startAlertReporting(services);
+  startLanguageReporting(services);
   const session: Session = {
     ...services,
     directConversations,

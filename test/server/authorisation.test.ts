@@ -321,6 +321,7 @@ const ROUTE_ROWS = {
   uploadTransferPart: createTransferPartRow('part'),
   downloadTransferPart: createTransferPartRow(),
   getPaging: [SIGNED_IN, callWithInput()],
+  setLanguage: [SIGNED_IN, callWithInput(() => ({ language: 'de' }))],
   setPaging: [SIGNED_IN, callWithInput(() => ({ isEnabled: false }))],
   sendTestAlert: [SIGNED_IN, callWithInput()],
   setConversationAlerts: [

@@ -17,6 +17,7 @@ export async function startLocalGateways(
 ) {
   const mails: { recipients: string[]; content: string }[] = [];
   const calls: { phone: string; code: string }[] = [];
+  const callLanguages: (string | undefined)[] = [];
   const smsRecorder = createRecordingCodeDelivery(systemClock);
   let remainingRejectionCount = 0;
   const consumeRejection = () => remainingRejectionCount-- > 0;
@@ -53,6 +54,7 @@ export async function startLocalGateways(
       response.writeHead(502).end(`cannot call ${call.phone}`);
     } else {
       calls.push(call);
+      callLanguages.push(request.headers['content-language']);
       response.end();
     }
   });
@@ -60,6 +62,7 @@ export async function startLocalGateways(
   return {
     mails,
     calls,
+    callLanguages,
     waitForCode: smsRecorder.waitForCode,
     config: {
       smtpUrl: `smtp://${await listenOnLoopback(smtpServer.server)}`,

@@ -130,6 +130,7 @@ export async function eraseAccount(
   await deleteAccountJoinData(transaction, user.id);
   await updateUser(transaction, user.id, {
     phone: null,
+    language: 'en',
     deleted_at: getDate(context.clock),
   });
 }

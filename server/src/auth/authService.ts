@@ -79,6 +79,7 @@ export async function requestCode(
         requestId: requestId ?? null,
         phone,
         channel: input.channel,
+        language: input.language,
         requestedAt: nowMs,
       });
     }

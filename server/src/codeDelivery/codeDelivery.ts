@@ -1,7 +1,8 @@
-import type { RouteInput } from '@wardline/protocol';
+import type { Language, RouteInput } from '@wardline/protocol';
 
 export interface CodeMessage extends RouteInput<'requestCode'> {
   readonly code: string;
+  readonly language: Language;
 }
 
 export interface CodeDelivery {

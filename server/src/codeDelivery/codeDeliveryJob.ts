@@ -1,5 +1,6 @@
 import {
   idSchema,
+  matchLanguage,
   REGISTRATION_CODE_LENGTH,
   REGISTRATION_CODE_LIFETIME_MS,
   routes,
@@ -45,7 +46,7 @@ export function createCodeDeliveryTask(
   codeDelivery: CodeDelivery,
 ): Task {
   return async (payload, { job }) => {
-    const { requestId, phone, channel, requestedAt } =
+    const { requestId, phone, channel, language, requestedAt } =
       payloadSchema.parse(payload);
     if (
       context.clock.getWallTimeMs() - requestedAt >=
@@ -62,7 +63,12 @@ export function createCodeDeliveryTask(
     const code = generateRandomCode('0123456789', REGISTRATION_CODE_LENGTH);
     await verification.insertCode(code);
     try {
-      await codeDelivery.deliverCode({ phone, channel, code });
+      await codeDelivery.deliverCode({
+        phone,
+        channel,
+        code,
+        language: matchLanguage([language]),
+      });
     } catch (error) {
       // Retries must not multiply the codes that a guess can match.
       await verification.deleteCode(code);

@@ -1,5 +1,6 @@
 import type {
   AvailabilityStatus,
+  Language,
   OnCallDetails,
   Prekey,
   Profession,
@@ -18,6 +19,8 @@ interface UsersTable {
   profession: Profession | null;
   specialisation: string | null;
   organisation: string | null;
+  /** Of pages. */
+  language: Generated<Language>;
   is_listed: Generated<boolean>;
   is_verified: Generated<boolean>;
   identity_public_key: string | null;

@@ -1,4 +1,4 @@
-import { REQUEST_TIMEOUT_MS } from '@wardline/protocol';
+import { type Language, REQUEST_TIMEOUT_MS } from '@wardline/protocol';
 import { createTransport } from 'nodemailer';
 import type { GatewayConfig } from '../config/serverConfig';
 
@@ -20,13 +20,18 @@ function createGatewayError(channel: 'sms' | 'voice', error: unknown): Error {
   );
 }
 
+/** `language` is a header, because a gateway written for release 1.0.0 may reject an unknown field. */
 export async function requestVoiceCall(
   gatewayUrl: string,
   body: Readonly<Record<string, string>>,
+  language: Language,
 ): Promise<void> {
   const response = await fetch(gatewayUrl, {
     method: 'POST',
-    headers: { 'content-type': 'application/json' },
+    headers: {
+      'content-type': 'application/json',
+      'content-language': language,
+    },
     body: JSON.stringify(body),
     redirect: 'manual',
     signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),

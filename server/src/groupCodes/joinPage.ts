@@ -1,6 +1,12 @@
 import { createHash } from 'node:crypto';
-import { APP_JOIN_URL, JOIN_PAGE_PATH } from '@wardline/protocol';
+import {
+  APP_JOIN_URL,
+  JOIN_PAGE_PATH,
+  type Language,
+  matchLanguage,
+} from '@wardline/protocol';
 import type { FastifyInstance } from 'fastify';
+import { SERVER_TEXTS } from '../texts/serverTexts';
 
 const STYLE = `
   :root { color-scheme: light dark; --page: #fff; --fill: #f3f3f6; --text: #0e0f14; --secondary: #5d6170; }
@@ -35,31 +41,35 @@ function toHashSource(text: string): string {
   return `'sha256-${createHash('sha256').update(text).digest('base64')}'`;
 }
 
-function renderPage(downloadUrl: string | undefined): string {
+function renderPage(
+  language: Language,
+  downloadUrl: string | undefined,
+): string {
+  const texts = SERVER_TEXTS[language].joinPage;
   const href = downloadUrl?.replace(
     /[&"<>]/g,
     character => `&#${character.charCodeAt(0)};`,
   );
   return `<!doctype html>
-<html lang="en">
+<html lang="${language}">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="robots" content="noindex">
-<title>Join a group on Wardline</title>
+<title>${texts.title}</title>
 <style>${STYLE}</style>
 <main>
-  <h1>Join a group on Wardline</h1>
-  <p>Wardline is the encrypted messenger for medical professionals. An admin approves each person who asks to join.</p>
+  <h1>${texts.title}</h1>
+  <p>${texts.introduction}</p>
   <div id="valid" hidden>
-    <a id="open">Open in Wardline</a>
-    <p>Or choose “Join a group” under Contacts, and enter this code:</p>
+    <a id="open">${texts.open}</a>
+    <p>${texts.manualEntry}</p>
     <code id="code"></code>
   </div>
-  <p id="incomplete" hidden>This link is incomplete. Ask the sender for it again.</p>
-  <noscript><p>Copy this page’s address, and paste it into “Join a group” under Contacts in Wardline.</p></noscript>
-  <h2>New to Wardline?</h2>
-  <p>Install the app, then open this link again.</p>
-  ${href ? `<a href="${href}">Get Wardline</a>` : '<p>The message with this link says where to get it.</p>'}
+  <p id="incomplete" hidden>${texts.incomplete}</p>
+  <noscript><p>${texts.noScript}</p></noscript>
+  <h2>${texts.installTitle}</h2>
+  <p>${texts.install}</p>
+  ${href ? `<a href="${href}">${texts.download}</a>` : `<p>${texts.noDownloadUrl}</p>`}
 </main>
 <script>${SCRIPT}</script>
 </html>
@@ -71,13 +81,17 @@ export function registerJoinPage(
   app: FastifyInstance,
   downloadUrl: string | undefined,
 ): void {
-  const page = renderPage(downloadUrl);
   const headers = {
     'content-type': 'text/html; charset=utf-8',
     'content-security-policy': `default-src 'none'; style-src ${toHashSource(STYLE)}; script-src ${toHashSource(SCRIPT)}; base-uri 'none'; form-action 'none'; frame-ancestors 'none'`,
     'referrer-policy': 'no-referrer',
+    vary: 'accept-language',
   };
-  app.get(JOIN_PAGE_PATH, (_request, reply) =>
-    reply.headers(headers).send(page),
-  );
+  app.get(JOIN_PAGE_PATH, (request, reply) => {
+    // Browsers list their languages in order of preference, so the weights add nothing.
+    const language = matchLanguage(
+      request.headers['accept-language']?.split(/[\s,;]+/) ?? [],
+    );
+    return reply.headers(headers).send(renderPage(language, downloadUrl));
+  });
 }

@@ -6,7 +6,7 @@ import type { StaffRecord } from './staffRecords';
 function createSectionQueries({ userId, phone }: StaffRecord) {
   return {
     settings: sql`
-      select specialisation, is_listed as "isListed", device_name as "deviceName",
+      select specialisation, language, is_listed as "isListed", device_name as "deviceName",
         identity_public_key as "identityPublicKey", push_token is not null as "hasPushToken",
         availability_status as "availabilityStatus", availability_ends_at as "availabilityEndsAt",
         cover_user_id as "coverUserId", suspended_at as "suspendedAt"

@@ -8,10 +8,10 @@ import { generateRandomCode } from '../runtime/crypto';
 export async function sendTestCode(
   context: Pick<ServerContext, 'attribution' | 'clock' | 'database'>,
   codeDelivery: CodeDelivery,
-  request: Omit<CodeMessage, 'code'>,
+  request: Pick<CodeMessage, 'channel' | 'phone'>,
 ): Promise<string> {
   const code = generateRandomCode('0123456789', REGISTRATION_CODE_LENGTH);
-  await codeDelivery.deliverCode({ ...request, code });
+  await codeDelivery.deliverCode({ ...request, code, language: 'en' });
   await recordOperatorEvents(context, context.database, [
     { type: 'send_test_code', userIds: [] },
   ]);

@@ -7,14 +7,14 @@ export function createPageGateway(config: GatewayConfig): PageGateway {
   const sendSms = createSmsSender(config);
   return {
     isVoiceAvailable: config.voicePagingUrl !== null,
-    async deliverPage({ phone, channel, text }) {
+    async deliverPage({ phone, channel, text, language }) {
       if (channel === 'sms') {
         return sendSms(phone, text);
       }
       if (config.voicePagingUrl === null) {
         throw new Error('VOICE_PAGING_URL is not set');
       }
-      return requestVoiceCall(config.voicePagingUrl, { phone, text });
+      return requestVoiceCall(config.voicePagingUrl, { phone, text }, language);
     },
   };
 }

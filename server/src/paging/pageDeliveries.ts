@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../context/serverContext';
 import type { Database } from '../database/types';
 import { getDate } from '../runtime/clock';
+import { SERVER_TEXTS } from '../texts/serverTexts';
 import {
   isPageCancelled,
   isUserPageable,
@@ -16,14 +17,6 @@ import {
   signalPageChanges,
 } from './pagingTransaction';
 import type { DeliveryReason } from './requestDelivery';
-
-const PAGE_TEXTS: Record<DeliveryReason, string> = {
-  urgent: 'You have an urgent message. Open Wardline now.',
-  unread:
-    'Your urgent Wardline message has not been read after 5 minutes. Phone your colleague.',
-  reminder: 'You have a message waiting. Open Wardline to receive it.',
-  test: 'This is your Wardline test alert. Urgent messages reach you this way.',
-};
 
 const ATTEMPT_TIMEOUT_MS = 20 * SECOND_MS;
 /** After this, any process repeats an attempt that stored no result. Longer than `ATTEMPT_TIMEOUT_MS`. */
@@ -83,14 +76,14 @@ export async function leaseDeliveries(
       select id from page_deliveries where due_at <= ${now} and channel = ${channel}
       order by reason <> 'urgent', due_at limit ${maxCount}
     ))
-    returning delivery.id, phone, channel, reason, recipient_id as "recipientId", failure_count as "failureCount"
+    returning delivery.id, phone, language, channel, reason, recipient_id as "recipientId", failure_count as "failureCount"
   `.execute(database);
   return rows;
 }
 
 async function sendWithTimeout(
   gateway: PageGateway,
-  { phone, channel, reason }: LeasedDelivery,
+  { phone, channel, language, reason }: LeasedDelivery,
 ): Promise<void> {
   const timeout = Promise.withResolvers<never>();
   const timer = setTimeout(
@@ -101,7 +94,12 @@ async function sendWithTimeout(
     ATTEMPT_TIMEOUT_MS,
   );
   await Promise.race([
-    gateway.deliverPage({ phone, channel, text: PAGE_TEXTS[reason] }),
+    gateway.deliverPage({
+      phone,
+      channel,
+      language,
+      text: SERVER_TEXTS[language].sms[reason],
+    }),
     timeout.promise,
   ]).finally(() => clearTimeout(timer));
 }

@@ -1,8 +1,11 @@
+import type { Language } from '@wardline/protocol';
+
 export interface PageMessage {
   readonly phone: string;
   readonly channel: 'sms' | 'voice';
   /** A fixed sentence without a name, content or link. */
   readonly text: string;
+  readonly language: Language;
 }
 
 export interface PageGateway {

@@ -1,3 +1,4 @@
+import { matchLanguage } from '@wardline/protocol';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context/serverContext';
 import { loadMemberChain } from '../conversations/currentMembers';
@@ -31,6 +32,14 @@ export function registerPagingRoutes(
   registerRoute(app, context, 'setPaging', async ({ session, input }) => {
     await storePagingSwitch(database, session.userId, input.isEnabled);
     return { isEnabled: input.isEnabled, channels };
+  });
+  registerRoute(app, context, 'setLanguage', async ({ session, input }) => {
+    await database
+      .updateTable('users')
+      .set({ language: matchLanguage([input.language]) })
+      .where('id', '=', session.userId)
+      .execute();
+    return {};
   });
   registerRoute(app, context, 'sendTestAlert', async ({ session }) => {
     await consumeRateLimit(context, 'testAlertsPerHour', session.userId);

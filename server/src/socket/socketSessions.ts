@@ -29,6 +29,7 @@ async function findSessionRows(
 ) {
   const rows = await selectSessions(database)
     .select(sql<string | null>`prekey ->> 'prekeyId'`.as('prekeyId'))
+    .select('language')
     .where('token_hash', '=', sql<Buffer>`any(${tokenHashes}::bytea[])`)
     .execute();
   const rowsByHash = new Map(
@@ -127,6 +128,7 @@ export async function openSession(
     type: 'ready',
     serverTime: clock.getWallTimeMs(),
     prekeyId: currentRow?.prekeyId ?? null,
+    language: currentRow?.language,
     conversations,
     policy: config.policy,
   });

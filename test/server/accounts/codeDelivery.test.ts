@@ -143,7 +143,12 @@ test('the subject and body of an SMS mail follow their templates', async () => {
     ...gateways.config,
     smsSubject: 'key$& +{phone}',
     smsBody: 'to:{phone}\ntext:{message}',
-  }).deliverCode({ channel: 'sms', phone: '+447700900123', code: '123456' });
+  }).deliverCode({
+    channel: 'sms',
+    phone: '+447700900123',
+    code: '123456',
+    language: 'en',
+  });
   const content = gateways.mails.at(-1)?.content;
   expect(content).toContain('Subject: key$& +447700900123\r\n');
   expect(content).toContain(

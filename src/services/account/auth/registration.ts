@@ -3,6 +3,7 @@ import {
   encodeBase64,
   type RouteRequest,
 } from '@wardline/protocol';
+import { selectLanguage } from '../../../redux/store';
 import type { AppContext } from '../../infrastructure/context/sessionContext';
 import { KEY_BYTES } from '../../infrastructure/e2ee/aead';
 import { deriveIdentity } from '../../infrastructure/e2ee/identity';
@@ -15,7 +16,12 @@ import type { SessionManager } from './sessionManager';
 
 /** The steps from Phone entry to Chats. Each is safe to repeat, and a restart resumes after the last completed one. */
 export function createRegistration(
-  { platform, api, secrets }: Pick<AppContext, 'api' | 'platform' | 'secrets'>,
+  {
+    platform,
+    api,
+    appStore,
+    secrets,
+  }: Pick<AppContext, 'api' | 'appStore' | 'platform' | 'secrets'>,
   pinCodeVerifier: PinCodeVerifier,
   sessionManager: SessionManager,
 ) {
@@ -28,7 +34,10 @@ export function createRegistration(
 
   return {
     requestCode: (input: RouteRequest<'requestCode'>) =>
-      api.callRoute('requestCode', input),
+      api.callRoute('requestCode', {
+        ...input,
+        language: selectLanguage(appStore.getState()),
+      }),
 
     getCodeRequest: (input: RouteRequest<'getCodeRequest'>) =>
       api.callRoute('getCodeRequest', input),
