@@ -10,6 +10,7 @@ import {
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { findNativeTextViolations } from './languages/findNativeTextViolations';
 import {
   findBundleViolations,
   type BundleModule,
@@ -107,6 +108,7 @@ function checkProjects(): string[] {
       readText('ios/Wardline/Info.plist'),
       readText('ios/Wardline/Info-Debug.plist'),
     ),
+    ...findNativeTextViolations(readText),
     ...findGradleViolations(
       readText('android/build.gradle'),
       readText('android/app/build.gradle'),

@@ -14,10 +14,13 @@ const NOTIFICATION: SystemNotification = {
 const DISPLAY_DELAY_MS = 300;
 
 async function prepareNotifications({ systemNotifications }: ContractContext) {
-  await systemNotifications.configureChannels({
-    normal: 'Messages',
-    urgent: 'Urgent messages',
-  });
+  await systemNotifications.configureChannels(
+    {
+      normal: 'Messages',
+      urgent: 'Urgent messages',
+    },
+    'en',
+  );
   if (
     (await systemNotifications.listRestrictions()).includes(
       'permission_missing',

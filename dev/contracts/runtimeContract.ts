@@ -1,4 +1,9 @@
-import { decodeUtf8, encodeUtf8 } from '@wardline/protocol';
+import {
+  decodeUtf8,
+  encodeUtf8,
+  type Language,
+  LANGUAGES,
+} from '@wardline/protocol';
 import { createDateFormatter } from '../../src/i18n/dateFormat';
 import { createLocalCalendar } from '../../src/services/infrastructure/time/localCalendar';
 import { assertEqual } from './assertions';
@@ -44,11 +49,20 @@ export const runtimeContract: Contract = [
   {
     title: 'selects plural forms',
     run() {
-      const rules = new Intl.PluralRules('en');
-      assertEqual(
-        [0, 1, 2].map(count => rules.select(count)),
-        ['other', 'one', 'other'],
-      );
+      const expectedForms: Record<Language, string[]> = {
+        en: ['other', 'one', 'other', 'other'],
+        de: ['other', 'one', 'other', 'other'],
+        fr: ['one', 'one', 'other', 'many'],
+        es: ['other', 'one', 'other', 'many'],
+      };
+      for (const language of LANGUAGES) {
+        const rules = new Intl.PluralRules(language);
+        assertEqual(rules.resolvedOptions().locale, language);
+        assertEqual(
+          [0, 1, 2, 1_000_000].map(count => rules.select(count)),
+          expectedForms[language],
+        );
+      }
     },
   },
   {

@@ -194,6 +194,16 @@ export const incomingLinksContract: Contract = [
 
 export const deviceInfoContract: Contract = [
   {
+    title: 'lists at least one preferred language, as BCP 47 tags',
+    run({ deviceInfo }) {
+      const tags = deviceInfo.listLanguageTags();
+      assertTrue(
+        tags.length > 0 && tags.every(tag => /^[a-z]{2,3}(-|$)/.test(tag)),
+        `tags=${tags.join()} each start with a language code`,
+      );
+    },
+  },
+  {
     title: 'returns a name, a version and a locale that Intl supports',
     async run({ deviceInfo }) {
       const version = deviceInfo.getAppVersion();

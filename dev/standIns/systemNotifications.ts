@@ -16,6 +16,7 @@ type ScheduledNotification = Pick<
 
 /** The state that the operating system holds, and that therefore outlives a process. Serialisable as JSON. */
 interface NotificationCenterState {
+  readonly channelNames?: Readonly<Record<NotificationChannel, string>>;
   readonly notifications: readonly SystemNotification[];
   /** Displayed from their `wallTimeMs` on. */
   readonly scheduledNotifications: readonly ScheduledNotification[];
@@ -82,7 +83,7 @@ export function createMemorySystemNotifications(
   }
 
   return {
-    async configureChannels() {},
+    configureChannels: async channelNames => updateState({ channelNames }),
     listRestrictions: async () => state.restrictions,
     async requestExemption(restriction) {
       if (state.isPromptAccepted) {

@@ -1,3 +1,4 @@
+import type { Language } from '@wardline/protocol';
 import type { Unsubscribe } from './system';
 
 /** `urgent` has its own sound, and the highest interruption level that the system grants. */
@@ -37,9 +38,13 @@ export interface Reminder {
 
 /** Calls take effect in the order in which they are made. Without permission, posting does nothing and resolves. */
 export interface SystemNotifications {
-  /** Creates or renames the channels in the system's settings. Precedes the first post or reminder of a process. */
+  /**
+   * Creates or renames the channels in the system's settings. Precedes the first post or reminder of a process.
+   * `language` selects the resources of Android's wake service, which can run without JavaScript.
+   */
   configureChannels(
     names: Readonly<Record<NotificationChannel, string>>,
+    language: Language,
   ): Promise<void>;
   /** In the order of `AlertRestriction`. Shows no prompt. */
   listRestrictions(): Promise<readonly AlertRestriction[]>;

@@ -16,8 +16,8 @@ async function showAndroidPermissionPrompt(): Promise<boolean> {
 }
 
 export const systemNotifications: SystemNotifications = {
-  configureChannels: async ({ normal, urgent }) =>
-    NativeNotifications.configureChannels(normal, urgent),
+  configureChannels: async ({ normal, urgent }, language) =>
+    NativeNotifications.configureChannels(normal, urgent, language),
   listRestrictions: () =>
     NativeNotifications.listRestrictions() as Promise<AlertRestriction[]>,
 

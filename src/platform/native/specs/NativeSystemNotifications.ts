@@ -6,7 +6,11 @@ import {
 
 /** `SystemNotifications` documents the methods. They run in order on one queue. */
 export interface Spec extends TurboModule {
-  configureChannels(normalName: string, urgentName: string): void;
+  configureChannels(
+    normalName: string,
+    urgentName: string,
+    language: string,
+  ): void;
   listRestrictions(): Promise<string[]>;
   requestExemption(restriction: string): Promise<void>;
   postNotification(

@@ -219,6 +219,7 @@ export function createSystemAlerts(
           channelLanguage = services.getLanguage();
           await systemNotifications.configureChannels(
             formatter.getChannelNames(),
+            channelLanguage,
           );
         }
         const [displayedIds, isReminderActive] = await Promise.all([
