@@ -63,6 +63,8 @@ export const taskSharingKinds = [
         }),
       ),
       deletedMessageIds: createMessageList(idSchema),
+      /** These have ended, because an open task or a pending handover does not expire. */
+      expiredMessageIds: createMessageList(idSchema),
       caseOwners: z
         .array(
           z.object({

@@ -252,6 +252,25 @@ test.each(['runWhileRemoved', 'runWhileOffline'])(
   },
 );
 
+test('a task that has ended and expired inside a gap is not shown as deleted by an admin', async () => {
+  const ward = await createWard();
+  const { alice, bob, carol } = ward;
+  const { payloads, store, tasks, timelines } = alice.session;
+  const ref = await ward.addTask(bob, 'Completed');
+  await ward.runWhileRemoved(carol, async () => {
+    tasks.completeTask(ref);
+    await alice.syncConversation(ref.conversationId);
+    const task = ward.findMessage(alice, ref.messageId);
+    store.runTransaction(() =>
+      timelines.replaceMessage(payloads.createTombstone(task, 'expired')),
+    );
+  });
+
+  const findContent = () => ward.findMessage(carol, ref.messageId).content;
+  await carol.waitUntil(() => findContent().kind === 'deleted');
+  expect(findContent().reason).toBe('expired');
+});
+
 test('the largest shared_tasks payload fits one message', () => {
   const id = randomUUID();
   const createText = length => '\u0001'.repeat(length);
@@ -264,6 +283,7 @@ test('the largest shared_tasks payload fits one message', () => {
     caseIds,
     handovers: [],
     deletedMessageIds: [],
+    expiredMessageIds: [],
     caseOwners: caseIds.map(caseId => ({
       caseId,
       ownerId: id,

@@ -158,13 +158,14 @@ function adoptDeletion(
   { userId, gaps, payloads, tasks, timelines }: TaskServices,
   { conversationId, senderId, sentAt, isManager }: AuthorizedOrigin,
   messageId: string,
+  reason: 'admin' | 'expired',
 ): void {
   const stored = timelines.findMessage(conversationId, messageId);
   const isRestatable =
     (isTaskMessage(stored) || isHandoverMessage(stored)) &&
     gaps.isEntryOutOfDate(stored);
   if (stored && (stored.sharedBy === senderId || (isManager && isRestatable))) {
-    timelines.replaceMessage(payloads.createTombstone(stored, 'admin'));
+    timelines.replaceMessage(payloads.createTombstone(stored, reason));
     if (isOpenTask(stored) && stored.content.assigneeId === userId) {
       tasks.notices.appendNotice(stored, sentAt, {
         kind: 'task_deleted',
@@ -214,6 +215,7 @@ export function adoptSharedTasks(
     tasks,
     handovers,
     deletedMessageIds,
+    expiredMessageIds,
     caseOwners,
     isReviewed = false,
   }: SharedTasks,
@@ -225,7 +227,10 @@ export function adoptSharedTasks(
     }
   }
   handovers.forEach(state => adoptHandoverState(services, origin, state));
-  deletedMessageIds.forEach(id => adoptDeletion(services, origin, id));
+  deletedMessageIds.forEach(id => adoptDeletion(services, origin, id, 'admin'));
+  expiredMessageIds.forEach(id =>
+    adoptDeletion(services, origin, id, 'expired'),
+  );
   caseOwners.forEach(owner => adoptCaseOwner(services, origin, owner));
   return supersededIds;
 }

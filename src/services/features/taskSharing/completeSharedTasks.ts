@@ -3,6 +3,7 @@ import {
   MAX_SHARED_STEP_COUNT,
   type TaskCopy,
 } from '@wardline/protocol/payloads/taskSharing';
+import type { DeletionReason } from '../../messaging/model/types';
 import { isCaseOwnerUnconfirmed } from '../cases/caseOwner';
 import { isHandoverMessage } from '../handovers/handoverModel';
 import { getSharedPatientReference } from '../tasks/getSharedPatientReference';
@@ -53,6 +54,12 @@ export function completeSharedTasks(
   const messages = messageIds.flatMap(
     messageId => timelines.findMessage(conversationId, messageId) ?? [],
   );
+  const listErasedIds = (...reasons: DeletionReason[]) =>
+    messages.flatMap(({ messageId, content }) =>
+      content.kind === 'deleted' && reasons.includes(content.reason)
+        ? messageId
+        : [],
+    );
   return {
     kind,
     messageIds,
@@ -77,9 +84,8 @@ export function completeSharedTasks(
         messageId,
         ...(closure && { closure }),
       })),
-    deletedMessageIds: messages.flatMap(({ messageId, content }) =>
-      content.kind === 'deleted' && content.reason !== 'local' ? messageId : [],
-    ),
+    deletedMessageIds: listErasedIds('author', 'admin'),
+    expiredMessageIds: listErasedIds('expired'),
     caseOwners: caseIds.flatMap(caseId => {
       const ref = { conversationId, caseId };
       const change = cases.getCase(ref)?.ownerChange;
