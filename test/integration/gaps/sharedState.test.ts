@@ -431,3 +431,24 @@ test("a shared copy does not duplicate the user's own message whose commit it mi
 
   expect(carol.listTexts(conversationId)).toEqual(['Heparin 5000 units']);
 });
+
+test("the user's own setting whose commit it missed does not undo a restated later one", async () => {
+  const ward = await createWard();
+  const { alice, carol, conversationId } = ward;
+  await alice.session.groups.promoteMember(conversationId, carol.userId);
+  await ward.syncMembers();
+  carol.interceptor.mapServerFrame = () => null;
+  carol.session.composer.sendAction(conversationId, restrictUrgency(true));
+  await alice.waitUntil(() => ward.getSettings(alice).isUrgencyRestricted);
+  carol.setOnline(false);
+  carol.interceptor.mapServerFrame = frame => frame;
+  await ward.sendAction(alice, restrictUrgency(false));
+  getServer().clock.advanceTime(100 * DAY_MS);
+  await runRetention(getServer().context);
+  await ward.addNewMember();
+  await reconnectDevice(carol);
+  await ward.syncMembers();
+
+  expect(ward.getSettings(carol).isUrgencyRestricted).toBe(false);
+  expect(carol.session.outbox.listItems(conversationId)).toEqual([]);
+});

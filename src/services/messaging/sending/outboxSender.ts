@@ -23,6 +23,8 @@ import { settleItem } from '../inbox/actionOutcome';
 import { isPostingRestricted } from '../inbox/postingRestriction';
 import type { LogServices } from '../log/logServices';
 import { isLocallyDeleted } from '../model/messageContent';
+import { getMainTimeline } from '../model/refs';
+import type { LogPosition } from '../model/types';
 import { completePayload } from '../outbox/completePayload';
 import {
   isShownOnBubble,
@@ -151,6 +153,16 @@ export function startOutboxSender(services: OutboxSenderDependencies): void {
       );
   }
 
+  /** A later `shared_state` has the effect of such an action, and of the changes that applying it now would undo. */
+  const isRestatedAction = (
+    { conversationId, payload }: OutboxItem,
+    position: LogPosition,
+  ) =>
+    !isContentPayload(payload) &&
+    !services.payloads.isOrderIndependent(payload) &&
+    !services.gaps.isAfterLastGap(conversationId, position) &&
+    !services.gaps.isStateOutOfDate(getMainTimeline(conversationId));
+
   /** For a message that was stored but whose event retention deleted before this device could fetch it. */
   function applyFromOutbox(
     item: OutboxItem,
@@ -165,11 +177,14 @@ export function startOutboxSender(services: OutboxSenderDependencies): void {
     };
     const order = conversations.getSenderOrder(conversationId, userId, counter);
     store.runTransaction(() => {
-      payloadApplier.applyPayload(
-        { ...outbox.getPendingOrigin(item), position, order },
-        completeItem(item),
-      );
-      settleItem(services, item);
+      const origin = { ...outbox.getPendingOrigin(item), position, order };
+      if (isRestatedAction(item, position)) {
+        timelines.markApplied(origin, null);
+        outbox.removeItem(item);
+      } else {
+        payloadApplier.applyPayload(origin, completeItem(item));
+        settleItem(services, item);
+      }
     });
   }
 
