@@ -35,10 +35,11 @@ export function createHistory() {
     }[],
     /** The keys that a user has confirmed, or has connected with by invite. */
     confirmations: [] as { authorId: string; identityPublicKey: string }[],
-    /** The removals and departures that the app reported as done. */
+    /** The removals and departures that the app reported as done, with the `branchIndex` of that time. */
     removals: [] as (RequestContext & { readonly userId: string })[],
     /** Each use of Delete for me. */
     localDeletions: [] as { deviceName: string; messageId: string }[],
+    /** Includes the accounts that a restore has lost. */
     deletedUserIds: new Set<string>(),
     restoreCount: 0,
   };

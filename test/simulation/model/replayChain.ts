@@ -136,7 +136,7 @@ function applyControlRow(
 
 /**
  * Derives the members and roles at each of `rows` without the product's reducer. `unloggedRemovals` take effect
- * although the log lacks them, because the app reported them as done.
+ * although the log lacks them, because the app reported them as done on this branch.
  */
 export function replayChain(
   rows: readonly LogRow[],
@@ -161,7 +161,8 @@ export function replayChain(
           .filter(
             removal =>
               removal.conversationId === row.conversationId &&
-              removal.knownChainLength === chain.controlRows.length,
+              removal.knownChainLength === chain.controlRows.length &&
+              removal.hadAppliedEvent(row.body),
           )
           .map(removal => removal.userId),
       );

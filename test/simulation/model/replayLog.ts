@@ -115,11 +115,11 @@ export function replayLog(
   for (const conversationId of new Set(
     branches.flatMap(rowsById => [...rowsById.keys()]),
   )) {
-    const chains = branches.map(rowsById =>
+    const chains = branches.map((rowsById, branchIndex) =>
       replayChain(
         rowsById.get(conversationId) ?? [],
         history,
-        unloggedRemovals,
+        unloggedRemovals.filter(removal => removal.branchIndex <= branchIndex),
       ),
     );
     conversations.set(conversationId, {

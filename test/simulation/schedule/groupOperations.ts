@@ -57,9 +57,14 @@ async function recordRemoval(
   { conversationId, userId }: { conversationId: string; userId: string },
   removeUser: () => Promise<void>,
 ): Promise<void> {
+  const { history } = actor.simulation;
   const requestContext = getRequestContext(actor, conversationId);
   await removeUser();
-  actor.simulation.history.removals.push({ ...requestContext, userId });
+  history.removals.push({
+    ...requestContext,
+    branchIndex: history.restoreCount,
+    userId,
+  });
 }
 
 export function requestDeparture(actor: Actor, conversationId: string) {

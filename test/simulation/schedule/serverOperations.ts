@@ -52,7 +52,15 @@ export const restoreDatabase: Operation = async simulation => {
   await cluster.restoreBackup();
   recordFault(simulation, 'server', 'database_restores');
   history.restoreCount += 1;
-  devices.forEach(device => (device.isSessionLost ||= !device.isInBackup));
+  const restoredUserIds = devices.flatMap(({ isInBackup, identity }) =>
+    isInBackup ? identity!.userId : [],
+  );
+  for (const device of devices) {
+    device.isSessionLost ||= !device.isInBackup;
+    if (device.identity && !restoredUserIds.includes(device.identity.userId)) {
+      history.deletedUserIds.add(device.identity.userId);
+    }
+  }
   await waitForServers(simulation);
   await cluster.runOperatorCommand('reapply-audit');
   cluster.setReachable(true);
