@@ -18,9 +18,10 @@ export function DeviceChoiceScreen({
 
   async function confirmSkip(): Promise<void> {
     if (
-      await requestConfirmation(
-        t('deviceChoice.skipConfirmation', { returnObjects: true }),
-      )
+      await requestConfirmation({
+        ...t('deviceChoice.skipConfirmation', { returnObjects: true }),
+        isDestructive: true,
+      })
     ) {
       skipMutation.mutate();
     }

@@ -1,21 +1,29 @@
+import { useMutation } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 import { NewPinForm } from '../components/lock/NewPinForm';
+import { useBiometricOffer } from '../components/lock/useBiometricOffer';
 import { RegistrationProgress } from '../components/onboarding/RegistrationProgress';
-import { useCancelRegistration } from '../components/onboarding/useCancelRegistration';
+import { showErrorToast } from '../hooks/errorToasts';
 import { useIsWindowShort } from '../hooks/useIsWindowShort';
 import { useServices } from '../hooks/useServices';
 import { t } from '../i18n';
 import { spacing } from '../theme';
-import { Screen, StackHeader } from '../ui';
+import { Screen, StackHeader, useAndroidBack } from '../ui';
 
 export function PinSetupScreen() {
   const { registration } = useServices();
-  const cancelRegistration = useCancelRegistration();
   const isWindowShort = useIsWindowShort();
+  const completion = useMutation({
+    mutationFn: useBiometricOffer(registration.completeRegistration),
+  });
+  const returnToProfile = completion.isPending
+    ? undefined
+    : () => void registration.returnToProfile().catch(showErrorToast);
+  useAndroidBack(true, () => returnToProfile?.());
 
   return (
     <Screen>
-      <StackHeader onBack={cancelRegistration} />
+      <StackHeader onBack={returnToProfile} />
       {!isWindowShort && (
         <View style={styles.progress}>
           <RegistrationProgress step="pin" />
@@ -25,7 +33,7 @@ export function PinSetupScreen() {
         title={t('pinSetup.chooseTitle')}
         savingLabel={t('pinSetup.creatingKeys')}
         failureTitle={t('pinSetup.failureTitle')}
-        onSave={registration.completeRegistration}
+        onSave={pinCode => completion.mutateAsync(pinCode)}
       />
     </Screen>
   );

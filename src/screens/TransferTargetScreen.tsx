@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { getTransferErrorText } from '../components/deviceTransfer/getTransferErrorText';
 import { NewPinForm } from '../components/lock/NewPinForm';
+import { useBiometricOffer } from '../components/lock/useBiometricOffer';
 import { useScreenCaptureBlock } from '../hooks/useScreenCaptureBlock';
 import { useServices } from '../hooks/useServices';
 import { t } from '../i18n';
@@ -26,6 +27,9 @@ export function TransferTargetScreen({
     mutationFn: deviceTransfer.checkCode,
     onError: error => setErrorText(getTransferErrorText(error)),
   });
+  const submitPinCode = useBiometricOffer(pinCode =>
+    deviceTransfer.startReceiving(text, pinCode),
+  );
   const counts = {
     digitCount: parseTransferCode(text).length,
     limit: TRANSFER_CODE_LENGTH,
@@ -54,7 +58,7 @@ export function TransferTargetScreen({
   /** The offer can have ended while the user chose `pinCode`. */
   async function startReceiving(pinCode: string) {
     try {
-      await deviceTransfer.startReceiving(text, pinCode);
+      await submitPinCode(pinCode);
     } catch (error) {
       if (!(error instanceof TransferError)) {
         throw error;

@@ -2,6 +2,7 @@ import { createRecordingCodeDelivery } from '../../dev/server/recordingCodeDeliv
 import { expect, expectAccessible, generatePhoneNumber, test } from './support';
 import {
   choosePinCode,
+  enterNewPinCode,
   getCodeInput,
   getPhoneInput,
   requestCode,
@@ -198,6 +199,8 @@ test('an incomplete registration resumes after a restart and can be abandoned', 
   await device.restart();
   await expect(device.getVisibleText('Choose a PIN')).toBeVisible();
   await device.getButton('Back').click();
+  await expect(device.page.getByLabel('Full name')).toHaveValue('Alice Okafor');
+  await device.getButton('Back').click();
   await device.getButton('Start again').click();
   await expect(device.getButton('Get started')).toBeVisible();
   expect(await device.dumpStorage()).toEqual([]);
@@ -280,4 +283,14 @@ test('accessibility: Welcome and every registration screen', async ({
   await submitProfile(device, 'Alice Okafor');
   await expect(device.getVisibleText('Choose a PIN')).toBeVisible();
   await expectAccessible(page);
+
+  await enterNewPinCode(device);
+  const biometricButton = device.getButton('Unlock with your face');
+  await expect(biometricButton).toBeVisible();
+  await expectAccessible(page);
+  await biometricButton.click();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await device.getButton(/^Lock now/).click();
+  await biometricButton.click();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });

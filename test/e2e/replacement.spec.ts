@@ -53,6 +53,7 @@ test('replacement: a code changes nothing until the new device has a PIN, and th
 
   await enterCode();
   await newDevice.getButton('Start without it').click();
+  await expectAccessible(newDevice.page);
   await confirmInSheet(newDevice, 'Start with nothing');
   await submitProfile(newDevice, 'Bob Osei');
   await choosePinCode(newDevice);

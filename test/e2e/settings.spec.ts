@@ -4,7 +4,7 @@ import { getMainTimeline } from '../../src/services/messaging/model/refs';
 import { expect, expectAccessible, type BrowserDevice } from './support';
 import { openTab } from './support/commonSteps';
 import { test as baseTest } from './support/conversationSteps';
-import { choosePinCode } from './support/registrationSteps';
+import { enterNewPinCode } from './support/registrationSteps';
 
 const openSettings = (device: BrowserDevice) => openTab(device, 'Settings');
 
@@ -60,7 +60,7 @@ test('changing the PIN needs the current one, and only the new one unlocks', asy
   await expect(alert).toContainText('9 attempts left');
   await device.enterPinCode();
   await expect(device.getVisibleText('Choose a new PIN')).toBeVisible();
-  await choosePinCode(device, '135790');
+  await enterNewPinCode(device, '135790');
 
   await device.getButton(/^Lock now/).click();
   await device.enterPinCode();

@@ -25,7 +25,7 @@ import {
   openConversation,
 } from './support/conversationSteps';
 import {
-  choosePinCode,
+  enterNewPinCode,
   getCodeInput,
   requestCode,
 } from './support/registrationSteps';
@@ -94,7 +94,8 @@ test('transfer: an account with every kind of content moves to a new phone, and 
   await expectScreen(target, /needs 40(\.\d)? MB more free space/);
   await setFreeByteCount(target, 1_000_000_000);
   await target.getButton('Continue').click();
-  await choosePinCode(target, NEW_PIN_CODE);
+  await enterNewPinCode(target, NEW_PIN_CODE);
+  await confirmInSheet(target, 'Unlock with your face');
   await expectScreen(target, 'Confirm on your old phone');
   await expectScreen(source, 'Is this your new phone?');
 
@@ -120,8 +121,8 @@ test('transfer: an account with every kind of content moves to a new phone, and 
   await expectScreen(target, 'Everything is on this phone');
   await target.page.setViewportSize({ width: 390, height: 1400 });
   await target.getButton('Open Wardline').click();
+  await expect(target.getButton('Unlock with your face')).toBeVisible();
   await target.enterPinCode(NEW_PIN_CODE);
-  // The banner of the new message has the same title as the row.
   await getVisibleElement(target, 'chat-row')
     .filter({ hasText: 'Sent meanwhile' })
     .click();

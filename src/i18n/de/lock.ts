@@ -27,6 +27,7 @@ export const lock = {
   wrongPin_other:
     'Falsche PIN. Noch {{count}} Versuche, bevor Wardline seine Daten auf diesem Telefon löscht.',
   biometricSetup: {
+    offerTitle: 'Ohne PIN-Eingabe entsperren?',
     hint: 'Alle, deren Gesicht oder Fingerabdruck auf diesem Telefon gespeichert ist, können dann Wardline öffnen.',
     enabled: 'Sie können jetzt ohne PIN-Eingabe entsperren',
   },

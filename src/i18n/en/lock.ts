@@ -26,6 +26,7 @@ export const lock = {
   wrongPin_other:
     'Wrong PIN. {{count}} attempts left before Wardline erases its data on this phone.',
   biometricSetup: {
+    offerTitle: 'Unlock without typing your PIN?',
     hint: 'Anyone whose face or fingerprint is saved on this phone will be able to open Wardline.',
     enabled: 'You can now unlock without typing your PIN',
   },

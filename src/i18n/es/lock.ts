@@ -30,6 +30,7 @@ export const lock = {
   wrongPin_other:
     'PIN incorrecto. Quedan {{count}} intentos antes de que Wardline borre sus datos de este teléfono.',
   biometricSetup: {
+    offerTitle: '¿Desbloquear sin escribir su PIN?',
     hint: 'Cualquiera cuya cara o huella esté guardada en este teléfono podrá abrir Wardline.',
     enabled: 'Ya puede desbloquear sin escribir su PIN',
   },

@@ -30,6 +30,7 @@ export const lock = {
   wrongPin_other:
     'PIN erroné. Encore {{count}} essais avant que Wardline efface ses données sur ce téléphone.',
   biometricSetup: {
+    offerTitle: 'Déverrouiller sans saisir votre PIN ?',
     hint: 'Toute personne dont le visage ou l’empreinte est enregistré sur ce téléphone pourra ouvrir Wardline.',
     enabled: 'Vous pouvez désormais déverrouiller sans saisir votre PIN',
   },

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import type { BrowserDevice } from './browserDevice';
+import { confirmInSheet } from './commonSteps';
 import { generatePhoneNumber } from './fixtures';
 
 export function getCodeInput({ page }: BrowserDevice) {
@@ -28,7 +29,13 @@ export async function submitProfile(device: BrowserDevice, fullName: string) {
   await device.getButton('Continue').click();
 }
 
+/** Completes the PIN step of a new device, and declines biometric unlock. */
 export async function choosePinCode(device: BrowserDevice, pinCode?: string) {
+  await enterNewPinCode(device, pinCode);
+  await confirmInSheet(device, 'Not now');
+}
+
+export async function enterNewPinCode(device: BrowserDevice, pinCode?: string) {
   await device.enterPinCode(pinCode);
   await expect(device.getVisibleText('Confirm your PIN')).toBeVisible();
   await device.enterPinCode(pinCode);

@@ -32,6 +32,13 @@ export function createRegistration(
   /** Kept until the session is stored, so that a retry after a lost response can use the same code. */
   let idempotencyKey: string | undefined;
 
+  async function enterProfileSetup(): Promise<void> {
+    await sessionManager.advanceRegistration({
+      ...(await readStoredSession()),
+      phase: 'profileSetup',
+    });
+  }
+
   return {
     requestCode: (input: RouteRequest<'requestCode'>) =>
       api.callRoute('requestCode', {
@@ -55,12 +62,10 @@ export function createRegistration(
     getAccount: () => api.callRoute('getAccount', {}),
 
     /** The other device keeps working until `completeRegistration`. */
-    async skipTransfer(): Promise<void> {
-      await sessionManager.advanceRegistration({
-        ...(await readStoredSession()),
-        phase: 'profileSetup',
-      });
-    },
+    skipTransfer: enterProfileSetup,
+
+    /** Call from the PIN step, but not while `completeRegistration` runs. */
+    returnToProfile: enterProfileSetup,
 
     async submitProfile(input: RouteRequest<'updateProfile'>): Promise<void> {
       const storedSession = await readStoredSession();
