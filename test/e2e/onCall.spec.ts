@@ -78,3 +78,32 @@ test('teams: an unknown on-call specialist gets a message in 5 taps', async ({
   await expect(device.getVisibleText('No new colleagues found')).toBeVisible();
   await expect(page.getByTestId(/^contact-/)).toHaveText([/Zara Quinn/]);
 });
+
+test('directory: a recycled row does not show the progress of a request to another user', async ({
+  createClinician,
+  openDevice,
+  server,
+}) => {
+  const clinicians = await Promise.all(
+    ['Rita Rao', 'Zara Quinn', 'Abe Adler'].map(name => createClinician(name)),
+  );
+  for (const { userId, session } of clinicians) {
+    await setAccountVerified(server.context, userId, true);
+    await session.profiles.setAvailability({
+      status: 'on_call',
+      endsAt: Date.now() + HOUR_MS,
+      onCall: { acceptsVerified: true },
+    });
+  }
+  const device = await openDevice(clinicians[0]);
+  const searchField = device.page.getByRole('searchbox');
+  await openTab(device, 'Contacts');
+  await searchField.fill('quinn');
+  // The request stays pending.
+  await device.page.route('**/connections', () => {});
+  await device.getButton('Message Zara Quinn').click();
+  await expect(device.getButton('Message Zara Quinn')).toBeHidden();
+  await searchField.fill('adler');
+  await expect(getListRow(device, 'Abe Adler')).toBeVisible();
+  expect(await device.getButton('Message Abe Adler').isVisible()).toBe(true);
+});

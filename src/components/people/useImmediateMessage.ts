@@ -16,13 +16,14 @@ export function useImmediateMessage(userId: string, isEnabled: boolean) {
     enabled: isEnabled,
     gcTime: 0,
   });
-  const { mutate, isPending } = useMutation({
-    async mutationFn() {
-      await contacts.requestConnection(userId);
-      const state = contacts.getContact(userId)?.state;
+  // A recycled row can show another user while the mutation is pending.
+  const { mutate, isPending, variables } = useMutation({
+    async mutationFn(recipientId: string) {
+      await contacts.requestConnection(recipientId);
+      const state = contacts.getContact(recipientId)?.state;
       if (state === 'accepted') {
         const conversationId =
-          await directConversations.openDirectConversation(userId);
+          await directConversations.openDirectConversation(recipientId);
         if (navigation.isFocused()) {
           showConversation(navigation, conversationId);
         }
@@ -31,7 +32,7 @@ export function useImmediateMessage(userId: string, isEnabled: boolean) {
         showToast({
           tone: 'info',
           text: t('contacts.actions.connect.success', {
-            name: names.getPersonName(userId),
+            name: names.getPersonName(recipientId),
           }),
         });
         await forecastQuery.refetch();
@@ -41,7 +42,7 @@ export function useImmediateMessage(userId: string, isEnabled: boolean) {
   });
   return {
     isAvailable: isEnabled && !!forecastQuery.data?.isAcceptedAtOnce,
-    isPending,
-    openConversation: () => mutate(),
+    isPending: isPending && variables === userId,
+    openConversation: () => mutate(userId),
   };
 }
