@@ -35,6 +35,7 @@ export const sizes = {
   menuRow: 46,
   header: 52,
   settingsRow: 52,
+  conversationHeader: 56,
   textField: 56,
   personRow: 60,
   tabBar: 62,

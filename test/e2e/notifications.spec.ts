@@ -1,4 +1,5 @@
 import { createGroup, expect } from './support';
+import { getVisibleElement, openTab } from './support/commonSteps';
 import {
   getConversationPage,
   openConversation,
@@ -11,6 +12,7 @@ test('by default a banner names no sender, and a tap opens the conversation', as
 }) => {
   const device = await openDevice(alice);
   const banner = device.page.getByTestId('message-banner');
+  await openTab(device, 'Vault');
   await bob.sendText(conversationId, 'Bed 4: potassium 6.8');
   await device.fireWake(conversationId);
   await expect(banner).toHaveText('WardlineNew message');
@@ -31,9 +33,16 @@ test('with previews on, only another conversation shows a banner, with its sende
   const device = await openDevice(alice);
   const banner = device.page.getByTestId('message-banner');
   const conversation = await openConversation(device, 'Bob Osei');
+  const heading = await getVisibleElement(
+    device,
+    'conversation-heading',
+  ).boundingBox();
   await bob.sendText(conversationId, 'On screen already');
   await bob.sendText(groupId, 'Handover at eight');
   await expect(banner).toHaveText('Ward 7Bob Osei: Handover at eight');
+  expect((await banner.boundingBox())!.y).toBeGreaterThan(
+    heading!.y + heading!.height,
+  );
 
   await banner.getByRole('button').click();
   await expect(conversation.getBody('Handover at eight')).toBeVisible();

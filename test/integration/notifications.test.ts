@@ -99,7 +99,19 @@ test('a banner expires, but an urgent one stays, also behind the lock, until a s
   expect(getBanner({ isLocked: true })?.messageCount).toBe(1);
   await alice.services.appLock.unlockWithPinCode(DEV_PIN_CODE);
   fireTimers(BANNER_DURATION_MS);
+  notifications.setChatListVisible(false);
   expect(getBanner()).toBeNull();
+});
+
+test('the conversation list gets no banner for a message that it shows', async () => {
+  const { alice, receiveText, getBanner } = await createScenario();
+  const { setChatListVisible } = alice.session.notifications;
+  setChatListVisible(true);
+  await receiveText('First');
+  expect(getBanner()).toBeNull();
+  setChatListVisible(false);
+  await receiveText('Second');
+  expect(getBanner()?.messageCount).toBe(1);
 });
 
 test('the conversation on screen alerts only behind the lock', async () => {

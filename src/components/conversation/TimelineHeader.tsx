@@ -97,7 +97,7 @@ export function TimelineHeader({
 
 const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
   header: {
-    minHeight: 56,
+    minHeight: sizes.conversationHeader,
     flexDirection: 'row',
     alignItems: 'center',
     paddingEnd: spacing.md,

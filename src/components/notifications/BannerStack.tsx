@@ -1,11 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { sizes, spacing } from '../../theme';
 
-/** Positions banners above every screen, the lock screen included. */
+/** Positions banners over every screen, below the header, which names the conversation and its patient. Lock has no header. */
 export function BannerStack({ children }: { children: ReactNode }) {
-  const top = useSafeAreaInsets().top + spacing.xs;
+  const isLocked = useAppSelector(state => state.lock.isLocked);
+  const top =
+    useSafeAreaInsets().top +
+    (isLocked ? 0 : sizes.conversationHeader) +
+    spacing.xs;
   return (
     <View style={[styles.stack, { top }]} testID="banner-stack">
       {children}
@@ -13,7 +18,7 @@ export function BannerStack({ children }: { children: ReactNode }) {
   );
 }
 
-// The side margins keep a header's Back button and last action reachable.
+// The side margins keep the controls at both ends of a covered bar reachable.
 const SIDE_MARGIN = sizes.touchTarget + spacing.sm;
 
 const styles = StyleSheet.create({

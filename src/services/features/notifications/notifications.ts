@@ -66,14 +66,14 @@ export function createNotifications(
   let isFlushScheduled = false;
   let cancelDismissal: CancelTimer | null = null;
 
-  /** A conversation's main timeline also shows the activity of its case threads. */
+  /** The conversation list shows every fetched message, and a main timeline the activity of its case threads. */
   function isOnScreen(alert: Alert, isLocked: boolean): boolean {
     const timeline = visibleTimeline.get();
-    return (
-      !isLocked &&
+    const isListed = isChatListVisible.get() && alert.index !== null;
+    const isInTimeline =
       timeline?.conversationId === alert.conversationId &&
-      (timeline.caseId === null || timeline.caseId === alert.caseId)
-    );
+      (timeline.caseId === null || timeline.caseId === alert.caseId);
+    return !isLocked && (isListed || isInTimeline);
   }
 
   /** Whether the current route lists the urgent messages of `conversationId`. */
