@@ -2,14 +2,13 @@ import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { AvailabilityNotice } from '../components/availability/AvailabilityNotice';
-import { LinkedCases } from '../components/cases/LinkedCases';
-import { ConnectionStatus } from '../components/chats/ConnectionStatus';
 import { Composer } from '../components/composer/Composer';
 import { DraftsBar } from '../components/composer/DraftsBar';
 import { ReadOnlyBar } from '../components/composer/ReadOnlyBar';
+import { ReadOnlyDraft } from '../components/composer/ReadOnlyDraft';
+import { ConversationBars } from '../components/conversation/ConversationBars';
 import { ConversationHeader } from '../components/conversation/ConversationHeader';
 import { MessageList } from '../components/conversation/MessageList';
-import { PinnedBar } from '../components/conversation/PinnedBar';
 import { PendingRemovalNotice } from '../components/conversation/PendingRemovalNotice';
 import { RecipientNotice } from '../components/conversation/RecipientNotice';
 import { StateReviewBar } from '../components/conversation/StateReviewBar';
@@ -186,25 +185,7 @@ function TimelineScreen({
             automaticOffset
             style={styles.body}
           >
-            {/* Bars above the list. */}
-            <UrgentBanners
-              caseId={timeline.caseId}
-              conversationId={conversationId}
-              onShowMessage={showMessage}
-            />
-            <ConnectionStatus />
-            {timeline.caseId !== null && (
-              <LinkedCases
-                conversationId={conversationId}
-                caseId={timeline.caseId}
-              />
-            )}
-            {isMainTimeline && (
-              <PinnedBar
-                conversationId={conversationId}
-                onShowMessage={showMessage}
-              />
-            )}
+            <ConversationBars timeline={timeline} onShowMessage={showMessage} />
 
             <MessageSelectionContext value={selection}>
               <MessageList
@@ -243,10 +224,13 @@ function TimelineScreen({
             {selection ? (
               <SelectionBar timeline={timeline} selection={selection} />
             ) : readOnlyReason ? (
-              <ReadOnlyBar
-                reason={readOnlyReason}
-                conversationId={conversationId}
-              />
+              <>
+                <ReadOnlyDraft timeline={timeline} />
+                <ReadOnlyBar
+                  reason={readOnlyReason}
+                  conversationId={conversationId}
+                />
+              </>
             ) : (
               <Composer
                 ref={composerRef}

@@ -128,8 +128,11 @@ test('alerts: an urgent message names its case, and repeats on a closed Android 
 
   bob.session.composer.sendText(thread, 'BP 70/40', { isUrgent: true });
   await expect(device.getButton('Silence')).toBeVisible();
-  await getVisibleElement(device, 'urgent-banner')
-    .filter({ hasText: 'BP 70/40' })
+  await expect(getVisibleElement(device, 'urgent-bar')).toHaveText(
+    '2 urgent messages need you',
+  );
+  await getConversationPage(device)
+    .getRow('BP 70/40')
     .getByRole('button', { name: 'Acknowledge' })
     .click();
   await expect

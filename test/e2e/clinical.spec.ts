@@ -130,7 +130,8 @@ test('clinical: a case goes from a redacted photo through poll, urgent question,
     await expect(
       getVisibleElement(carol, 'conversation-heading'),
     ).toContainText(CONTENT.title);
-    await acknowledgeBanner(carol);
+    await getVisibleElement(carol, 'urgent-bar').getByText('Urgent').click();
+    await carol.getButton('Acknowledge').click();
     await getOption(carol, CONTENT.firstOption).click();
     await expect(alice.getButton('Urgent · 2 of 2 acknowledged')).toBeVisible();
     await expect(getVisibleElement(alice, 'sender-alert')).toHaveCount(0);

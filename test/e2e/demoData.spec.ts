@@ -4,6 +4,8 @@ import { openCaseLibrary } from './support/clinicalSteps';
 import { getVisibleElement } from './support/commonSteps';
 import { openListedConversation } from './support/groupSteps';
 
+const LARGE_PHONE = { width: 430, height: 932 };
+
 test.use({ serverOptions: {} });
 
 test('clinical: the demo shows cases, a poll, an urgent message, a mention, a correction, a pinned message and cover', async ({
@@ -12,10 +14,7 @@ test('clinical: the demo shows cases, a poll, an urgent message, a mention, a co
 }) => {
   test.slow();
   const devices = await createDemoDevices(server, 1500);
-  const device = await openDevice(devices.get('amara')!, {
-    width: 430,
-    height: 932,
-  });
+  const device = await openDevice(devices.get('amara')!, LARGE_PHONE);
   await expect(getVisibleElement(device, 'urgent-banner')).toContainText(
     'potassium 6.7',
   );
@@ -38,6 +37,19 @@ test('clinical: the demo shows cases, a poll, an urgent message, a mention, a co
   await expect(correction).toContainText('✅');
   await expectAccessible(device.page);
 
+  await test.step('messages keep half of a small screen, and the urgent text shows once', async () => {
+    await device.page.setViewportSize({ width: 360, height: 640 });
+    await expect(getVisibleElement(device, 'pinned-bar')).toBeHidden();
+    await device.getButton('Urgent · Priya Raman').click();
+    const screen = getVisibleElement(device, 'conversation-screen');
+    await expect(screen.getByText('potassium 6.7')).toBeInViewport();
+    const list = getVisibleElement(device, 'message-list');
+    await expect
+      .poll(async () => (await list.boundingBox())!.height)
+      .toBeGreaterThanOrEqual(320);
+    await device.page.setViewportSize(LARGE_PHONE);
+  });
+
   await device.page
     .getByRole('group', { name: 'Cases with unread replies' })
     .getByRole('button')
@@ -47,7 +59,7 @@ test('clinical: the demo shows cases, a poll, an urgent message, a mention, a co
       name: '3 votes (1 doctor, 1 nurse, 1 pharmacist)',
     }),
   ).toBeVisible();
-  await expect(getVisibleElement(device, 'urgent-banner')).toContainText(
+  await expect(getVisibleElement(device, 'urgent-bar')).toContainText(
     'Not from this case',
   );
   await expectAccessible(device.page);

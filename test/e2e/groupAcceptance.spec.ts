@@ -4,7 +4,7 @@ import { openEpochSecret } from '../../src/services/infrastructure/e2ee/epochSec
 import { createRouteCaller, registerApiAccount } from '../support/apiAccount';
 import { canDecryptMessage, recordEpochKeys } from '../support/epochKeys';
 import { createFrameInterceptor } from '../support/frameInterceptor';
-import { createGroup, expect } from './support';
+import { createGroup, expect, expectAccessible } from './support';
 import { confirmInSheet } from './support/commonSteps';
 import { getConversationPage } from './support/conversationSteps';
 import {
@@ -130,6 +130,8 @@ test('acceptance 11: after a removal the epoch increases, and the removed member
     getConversationPage(carolDevice).getBody('Before the removal'),
   ).toBeVisible();
 
+  await getConversationPage(carolDevice).field.fill('I can take bed 3');
+
   const info = await openChatInfo(aliceDevice);
   await getMemberRow(aliceDevice, 'Carol Núñez').click();
   await confirmInSheet(aliceDevice, 'Remove from group');
@@ -177,4 +179,15 @@ test('acceptance 11: after a removal the epoch increases, and the removed member
     carolDevice.getVisibleText('You’re no longer in this chat'),
   ).toBeVisible();
   await expect(carolDevice.page.getByText('After the removal')).toHaveCount(0);
+
+  await test.step('the draft does not hide the removal, and can be copied and discarded', async () => {
+    await carolDevice.getButton('Back').click();
+    await carolDevice.getButton(/Alice Hart removed you/).click();
+    await carolDevice.getButton('Copy').click();
+    expect(await carolDevice.getCopiedTexts()).toEqual(['I can take bed 3']);
+    await expectAccessible(carolDevice.page);
+    await carolDevice.getButton('Discard draft').click();
+    await confirmInSheet(carolDevice, 'Discard');
+    await expect(carolDevice.page.getByText('I can take bed 3')).toHaveCount(0);
+  });
 });

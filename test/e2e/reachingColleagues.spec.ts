@@ -151,7 +151,7 @@ test('clinical: an urgent message in a muted conversation waits behind the lock,
     .last()
     .click();
   await expect(getVisibleElement(device, 'composer')).toContainText('Bed 9');
-  await expect(getVisibleElement(device, 'urgent-banner')).toContainText(
+  await expect(getVisibleElement(device, 'urgent-bar')).toContainText(
     /Not from this case.*Bed 4/,
   );
 });
@@ -186,6 +186,7 @@ test('clinical: a mention is completed, bypasses mute and has its own badge', as
   });
   const bob = await openDevice(group.bob);
   const carol = await openDevice(group.carol);
+  await openTab(carol, 'Vault');
   await openListedConversation(bob);
   const field = getField(bob, 'Message');
   const suggestions = bob.page
@@ -204,6 +205,7 @@ test('clinical: a mention is completed, bypasses mute and has its own badge', as
   await bob.getButton('Send').click();
 
   await expect(getVisibleElement(carol, 'message-banner')).toBeVisible();
+  await openTab(carol, 'Chats');
   await carol.getButton(new RegExp(`^${GROUP_TITLE}.*mention`, 'i')).click();
   await expect(getVisibleElement(carol, 'mention')).toHaveText('@Carol Núñez');
 });

@@ -2,6 +2,7 @@ import type { ScreenSession } from '../../bootstrap/screenServices';
 import { t } from '../../i18n';
 import type { ChatSummary } from '../../services/messaging/conversationList/chatList';
 import type { PreviewedEntry } from '../../services/messaging/conversationList/conversationPreviews';
+import { canWriteInConversation } from '../../services/messaging/conversations/sendRestriction';
 import { getMainTimeline } from '../../services/messaging/model/refs';
 import type { DeliveryState } from '../../services/messaging/receipts/delivery';
 import { formatReplyPreview } from '../caseLabels/caseLabel';
@@ -97,7 +98,7 @@ function createFailurePreview(label: string, text = ''): ChatPreview {
   return { prefix: { label, tone: 'danger' }, text };
 }
 
-/** The composer's draft, or else the newest other one. */
+/** The composer's draft, or else the newest other one. In a read-only conversation it would hide the reason. */
 function findDraftPreview(
   session: ScreenSession,
   texts: PayloadTexts,
@@ -109,12 +110,9 @@ function findDraftPreview(
   const draft = text
     ? { label: t('chats.draft'), text }
     : listDraftSummaries(session, texts, conversationId)[0];
-  return (
-    draft && {
-      prefix: { label: draft.label, tone: 'primary' },
-      text: draft.text,
-    }
-  );
+  return draft && canWriteInConversation(session, conversationId)
+    ? { prefix: { label: draft.label, tone: 'primary' }, text: draft.text }
+    : undefined;
 }
 
 /** A failure takes precedence over a draft and over later messages, so that neither hides it. */

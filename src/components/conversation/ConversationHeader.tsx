@@ -10,7 +10,6 @@ import { IconButton, IconTile, Sheet } from '../../ui';
 import { useAvailability } from '../availability/useAvailability';
 import { CaseActionsButton } from '../cases/CaseActionsButton';
 import { CaseIntro } from '../cases/CaseIntro';
-import { UnreadThreadsBar } from '../cases/UnreadThreadsBar';
 import { useCaseView } from '../cases/useCaseView';
 import { ChatAvatar } from '../chats/ChatAvatar';
 import { useChatHeading } from '../chats/useChatHeading';
@@ -103,13 +102,10 @@ function ThreadHeader({
 }
 
 export function ConversationHeader(props: ConversationHeaderProps) {
-  const { conversationId, caseId } = props.timeline;
+  const { caseId } = props.timeline;
   return caseId ? (
     <ThreadHeader {...props} caseId={caseId} />
   ) : (
-    <>
-      <ChatHeader {...props} />
-      <UnreadThreadsBar conversationId={conversationId} />
-    </>
+    <ChatHeader {...props} />
   );
 }

@@ -6,7 +6,7 @@ import {
   getPerson,
 } from '../../services/features/groups/groupMembers';
 import type { MessageEntry } from '../../services/messaging/model/types';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { AppText } from '../../ui';
 import { RecipientSections } from '../people/RecipientSections';
 import { CallButton } from './CallButton';
@@ -67,5 +67,10 @@ export function AcknowledgementList({ message }: { message: MessageEntry }) {
 }
 
 const styles = StyleSheet.create({
-  details: { alignItems: 'flex-start', paddingHorizontal: spacing.listMargin },
+  // Aligned with the name, after the avatar.
+  details: {
+    alignItems: 'flex-start',
+    paddingStart: spacing.listMargin + sizes.touchTarget + spacing.md,
+    paddingEnd: spacing.listMargin,
+  },
 });

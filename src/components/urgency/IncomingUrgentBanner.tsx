@@ -1,7 +1,6 @@
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
-import { t } from '../../i18n';
 import { getLatestRevisionTime } from '../../services/messaging/model/messageContent';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { getMessagePreview } from '../payloads/messagePreview';
@@ -9,6 +8,7 @@ import { usePayloadViews } from '../payloads/usePayloadViews';
 import { AcknowledgeButton } from './AcknowledgeButton';
 import { SilenceButton } from './SilenceButton';
 import { UrgentBanner } from './UrgentBanner';
+import { useUrgentTitle } from './useUrgentTitle';
 
 interface IncomingUrgentBannerProps {
   message: MessageEntry;
@@ -21,32 +21,24 @@ export function IncomingUrgentBanner({
   isOutsideCase,
   onPress,
 }: IncomingUrgentBannerProps) {
-  const { conversationId, senderId, edit } = message;
+  const { conversationId } = message;
   const views = usePayloadViews();
   const time = useDateFormatter().formatListTime(
     getLatestRevisionTime(message),
     useStartOfToday(),
   );
-  const { senderName, groupTitle } = useLiveQuery(
-    session => ({
-      senderName: session.names.getPersonName(senderId),
-      groupTitle:
-        session.conversations.getConversation(conversationId).kind ===
-          'group' && session.names.getConversationTitle(conversationId),
-    }),
-    [conversationId, senderId],
+  const title = useUrgentTitle(message, isOutsideCase);
+  const groupTitle = useLiveQuery(
+    ({ conversations, names }) =>
+      conversations.getConversation(conversationId).kind === 'group' &&
+      names.getConversationTitle(conversationId),
+    [conversationId],
   );
   return (
     <UrgentBanner
       message={message}
       tone="warning"
-      title={[
-        edit ? t('urgency.urgentCorrection') : t('urgency.urgent'),
-        isOutsideCase && t('urgency.outsideCase'),
-        senderName,
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      title={title}
       text={getMessagePreview(views, message)}
       detail={[time, groupTitle].filter(Boolean).join(' · ')}
       onPress={onPress}

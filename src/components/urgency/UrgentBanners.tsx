@@ -1,6 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { t } from '../../i18n';
 import { getOwningCaseId } from '../../services/features/cases/caseStore';
@@ -11,6 +10,8 @@ import { createThemedStyles } from '../../theme';
 import { AppText } from '../../ui';
 import { IncomingUrgentBanner } from './IncomingUrgentBanner';
 import { SenderAlertBanner } from './SenderAlertBanner';
+import { UrgentBar } from './UrgentBar';
+import { useUrgentItems } from './useUrgentItems';
 
 /** Further banners appear as these are acknowledged or dismissed. */
 const MAX_BANNER_COUNT = 20;
@@ -22,7 +23,7 @@ const INPUT_DELAY_MS = 400;
 interface UrgentBannersProps {
   /** Without it, every conversation is included. */
   conversationId?: string;
-  /** The thread on screen. A message from elsewhere says so, because it may be about another patient. */
+  /** The timeline on screen, if there is one. Incoming messages then share one bar. */
   caseId?: string | null;
   /** Without it, a press opens the message's conversation. */
   onShowMessage?: (messageId: string) => void;
@@ -36,37 +37,22 @@ export function UrgentBanners({
 }: UrgentBannersProps) {
   const styles = useStyles();
   const navigation = useMainNavigation();
-  const banners = useLiveQuery(
-    ({ urgency }) =>
-      [
-        ...urgency
-          .listUnacknowledged()
-          .map(message => ({ message, alert: null })),
-        ...urgency
-          .listSenderAlerts()
-          .map(alert => ({ message: alert.message, alert })),
-      ]
-        .filter(
-          ({ message }) =>
-            !conversationId || message.conversationId === conversationId,
-        )
-        .sort(
-          (left, right) =>
-            getLatestRevisionTime(right.message) -
-            getLatestRevisionTime(left.message),
-        ),
-    [conversationId],
+  const { linkedMessages, banners } = useUrgentItems(
+    conversationId,
+    caseId !== undefined,
   );
-  const layoutKey = banners
-    .map(
-      ({ message }) => `${message.messageId}/${getLatestRevisionTime(message)}`,
-    )
+  const [newestMessage] = linkedMessages;
+  const layoutKey = [
+    ...linkedMessages,
+    ...banners.map(({ message }) => message),
+  ]
+    .map(message => `${message.messageId}/${getLatestRevisionTime(message)}`)
     .join();
   const isLayoutStable =
     useDebouncedValue(layoutKey, INPUT_DELAY_MS) === layoutKey;
-  if (banners.length === 0) {
-    return null;
-  }
+
+  const isOutsideCase = (message: MessageEntry) =>
+    !!caseId && getOwningCaseId(message) !== caseId;
 
   function showMessage(message: MessageEntry): void {
     const { caseId, messageId } = message;
@@ -82,45 +68,57 @@ export function UrgentBanners({
   }
 
   return (
-    <ScrollView
-      role="group"
-      aria-label={t('urgency.listLabel')}
-      keyboardShouldPersistTaps="handled"
-      persistentScrollbar
-      style={[
-        styles.list,
-        (!!conversationId || banners.length > 1) && styles.separator,
-      ]}
-    >
-      <View style={styles.content}>
-        {banners.length > 1 && (
-          <AppText variant="sectionLabel" tone="warning" align="center">
-            {t('urgency.bannerCount', { count: banners.length })}
-          </AppText>
-        )}
-        {banners
-          .slice(0, MAX_BANNER_COUNT)
-          .map(({ message, alert }) =>
-            alert ? (
-              <SenderAlertBanner
-                key={getMessageKey(message)}
-                alert={alert}
-                onPress={() => showMessage(message)}
-              />
-            ) : (
-              <IncomingUrgentBanner
-                isOutsideCase={!!caseId && getOwningCaseId(message) !== caseId}
-                key={getMessageKey(message)}
-                message={message}
-                onPress={() => showMessage(message)}
-              />
-            ),
-          )}
-        {!isLayoutStable && (
-          <View collapsable={false} style={StyleSheet.absoluteFill} />
-        )}
-      </View>
-    </ScrollView>
+    <>
+      {newestMessage && (
+        <UrgentBar
+          message={newestMessage}
+          isOutsideCase={isOutsideCase(newestMessage)}
+          messageCount={linkedMessages.length}
+          onPress={() => showMessage(newestMessage)}
+        />
+      )}
+      {banners.length > 0 && (
+        <ScrollView
+          role="group"
+          aria-label={t('urgency.listLabel')}
+          keyboardShouldPersistTaps="handled"
+          persistentScrollbar
+          style={[
+            styles.list,
+            (!!conversationId || banners.length > 1) && styles.separator,
+          ]}
+        >
+          <View style={styles.content}>
+            {banners.length > 1 && (
+              <AppText variant="sectionLabel" tone="warning" align="center">
+                {t('urgency.bannerCount', { count: banners.length })}
+              </AppText>
+            )}
+            {banners
+              .slice(0, MAX_BANNER_COUNT)
+              .map(({ message, alert }) =>
+                alert ? (
+                  <SenderAlertBanner
+                    key={getMessageKey(message)}
+                    alert={alert}
+                    onPress={() => showMessage(message)}
+                  />
+                ) : (
+                  <IncomingUrgentBanner
+                    isOutsideCase={isOutsideCase(message)}
+                    key={getMessageKey(message)}
+                    message={message}
+                    onPress={() => showMessage(message)}
+                  />
+                ),
+              )}
+            {!isLayoutStable && (
+              <View collapsable={false} style={StyleSheet.absoluteFill} />
+            )}
+          </View>
+        </ScrollView>
+      )}
+    </>
   );
 }
 

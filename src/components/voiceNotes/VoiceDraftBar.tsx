@@ -15,7 +15,8 @@ import { PlayerControls } from './PlayerControls';
 
 interface VoiceDraftBarProps {
   timeline: TimelineRef;
-  onDidSend: () => void;
+  /** Without it, the bar has no send button. */
+  onDidSend?: () => void;
 }
 
 /** The unsent recording, above the composer's field. It is sent with the composer's quote and urgency. */
@@ -52,13 +53,15 @@ export function VoiceDraftBar({ timeline, onDidSend }: VoiceDraftBarProps) {
               onPlay={() => voiceNotes.playDraft(timeline)}
             />
           </View>
-          <IconButton
-            icon={SendHorizontal}
-            iconSize={19}
-            variant="accent"
-            label={t('voiceNotes.send')}
-            onPress={sendDraft}
-          />
+          {onDidSend && (
+            <IconButton
+              icon={SendHorizontal}
+              iconSize={19}
+              variant="accent"
+              label={t('voiceNotes.send')}
+              onPress={sendDraft}
+            />
+          )}
         </View>
       </>
     )

@@ -13,4 +13,9 @@ export const drafts = {
   photosOnly: 'Fotos',
   restored: 'Sie haben dies früher begonnen, und es wurde nicht gesendet.',
   discard: 'Entwurf verwerfen',
+  discardConfirmation: {
+    title: 'Diesen Entwurf verwerfen?',
+    body: 'Er wurde nicht gesendet und lässt sich nicht zurückholen.',
+    confirmLabel: 'Verwerfen',
+  },
 };

@@ -13,4 +13,9 @@ export const drafts = {
   photosOnly: 'Photos',
   restored: 'You started this earlier, and it hasn’t been sent.',
   discard: 'Discard draft',
+  discardConfirmation: {
+    title: 'Discard this draft?',
+    body: 'It hasn’t been sent, and you can’t get it back.',
+    confirmLabel: 'Discard',
+  },
 } as const;

@@ -13,4 +13,9 @@ export const drafts = {
   photosOnly: 'Fotos',
   restored: 'Empezó esto antes y no se ha enviado.',
   discard: 'Descartar borrador',
+  discardConfirmation: {
+    title: '¿Descartar este borrador?',
+    body: 'No se ha enviado, y no podrá recuperarlo.',
+    confirmLabel: 'Descartar',
+  },
 };

@@ -13,4 +13,9 @@ export const drafts = {
   photosOnly: 'Photos',
   restored: 'Vous aviez commencé ce brouillon, qui n’a pas été envoyé.',
   discard: 'Abandonner le brouillon',
+  discardConfirmation: {
+    title: 'Abandonner ce brouillon ?',
+    body: 'Il n’a pas été envoyé, et vous ne pourrez pas le récupérer.',
+    confirmLabel: 'Abandonner',
+  },
 };
