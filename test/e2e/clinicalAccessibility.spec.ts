@@ -32,6 +32,9 @@ test('accessibility: New case and New poll', async ({
     await expectAccessible(device.page);
     await device.getButton('Back').click();
   }
+  await chooseAttachment(device, 'Case');
+  await device.getButton('Add photos').click();
+  await expectAccessible(device.page);
 });
 
 test('accessibility: the case library, a case message, its thread, Case actions, Resolve case and Second opinion', async ({

@@ -181,6 +181,7 @@ test('communities: a founder lists a community, approves a request, accepts a te
   await device.getButton(/^Listing in Discover/).click();
   await device.getButton('Edit listing').click();
   await device.getButton(/^Language/).click();
+  await expectAccessible(page);
   await page.getByRole('radio', { name: 'Français' }).click();
   await expectAccessible(page);
   await device.getButton('Save').click();

@@ -367,7 +367,9 @@ test('accessibility: attachment sheet, camera, vault picker, review and photo bu
   await device.getButton('Camera').click();
   await expectAccessible(page);
   await device.getButton('Capture photo').click();
-  await openSource(device, 'Vault', 'Add another photo');
+  await device.getButton('Add another photo').click();
+  await expectAccessible(page);
+  await device.getButton('Vault').click();
   await page.getByRole('checkbox').click();
   await expectAccessible(page);
   await device.getButton('Add 1 photo').click();

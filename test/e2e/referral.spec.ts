@@ -165,6 +165,8 @@ test('clinical: a case that its new owner corrects keeps its earlier version, an
     .click({ position: { x: 5, y: 5 } });
 
   await conversation.chooseAction('Potassium 2.9', 'Forward');
+  await expect(device.page.getByRole('searchbox')).toBeVisible();
+  await expectAccessible(device.page);
   await device.getButton(/Bob Osei/).click();
   await expect(getSheet(device, 'Forward to Bob Osei?')).toContainText(
     'Bed 7 · Case: Fast AF',
@@ -236,6 +238,7 @@ test('clinical: Chats sets availability, and Cases filters by owner and chat and
   await ownerFilter.click();
   await expect(rows).toHaveText([/Vertigo/]);
   await device.getButton('All chats').click();
+  await expectAccessible(page);
   await page.getByRole('radio', { name: GROUP_TITLE }).click();
   await expect(device.getVisibleText('No matching cases')).toBeVisible();
   await ownerFilter.click();

@@ -53,11 +53,14 @@ test('attachments: the Vault filters, searches and deletes photos and documents,
   await chooseFilter('Documents');
   await expectItems(0, ['Sepsis', 'Troponin']);
   await chooseFilter('By case');
+  await expectAccessible(page);
   await device.getButton(/Chest pain.*2 files/).click();
   await expectItems(1, ['Troponin']);
+  await expectAccessible(page);
   await chooseFilter('All');
   await searchField.fill('chest bed 2');
   await expectItems(1, ['Troponin']);
+  await expectAccessible(page);
   await searchField.fill('absent');
   await expect(vault.getByText('No files found')).toBeVisible();
   await searchField.clear();

@@ -142,6 +142,7 @@ test('attachments: a denied microphone is explained, a hold records, and backgro
 
   await recordButton.click();
   await waitForRecordedSeconds(device, 1);
+  await expectAccessible(page);
   await device.setLifecycleState('background');
   await expect.poll(() => countPlaintextFiles(device)).toBe(0);
   await device.restart();
