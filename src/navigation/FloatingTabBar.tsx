@@ -142,7 +142,7 @@ const useStyles = createThemedStyles(
       borderRadius: radii.pill,
       borderWidth: 1,
       borderColor: colors.translucentBorder,
-      backgroundColor: colors.backgroundTranslucent,
+      backgroundColor: colors.backgroundElevated,
       boxShadow: shadows.tabBar,
     },
     tab: {
@@ -160,7 +160,7 @@ const useStyles = createThemedStyles(
       marginStart: 3,
       padding: 1.5,
       borderRadius: radii.pill,
-      backgroundColor: colors.backgroundTranslucent,
+      backgroundColor: colors.backgroundElevated,
     },
   }),
 );

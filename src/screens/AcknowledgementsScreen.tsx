@@ -16,8 +16,10 @@ import {
   AppText,
   Button,
   Card,
+  CompactTextScope,
   EmptyState,
   Screen,
+  ScreenFooter,
   StackHeader,
   useConfirmation,
 } from '../ui';
@@ -58,29 +60,32 @@ export function AcknowledgementsScreen({
       />
       {message?.urgency ? (
         <>
-          <Card isPadded style={styles.summary}>
-            <AppText
-              variant="sectionLabel"
-              tone={message.urgency.isWithdrawn ? 'secondary' : 'warning'}
-            >
-              {message.urgency.isWithdrawn
-                ? t('urgency.withdrawn')
-                : t('urgency.urgent')}
-            </AppText>
-            <MessageCaseLabel messageRef={message} />
-            <AppText numberOfLines={3}>
-              {getMessagePreview(views, message)}
-            </AppText>
-            <EntryGapNote message={message} numberOfLines={3} />
-          </Card>
+          <CompactTextScope>
+            <Card isPadded style={styles.summary}>
+              <AppText
+                variant="sectionLabel"
+                tone={message.urgency.isWithdrawn ? 'secondary' : 'warning'}
+              >
+                {message.urgency.isWithdrawn
+                  ? t('urgency.withdrawn')
+                  : t('urgency.urgent')}
+              </AppText>
+              <MessageCaseLabel messageRef={message} />
+              <AppText numberOfLines={3}>
+                {getMessagePreview(views, message)}
+              </AppText>
+              <EntryGapNote message={message} numberOfLines={3} />
+            </Card>
+          </CompactTextScope>
           <AcknowledgementList message={message} />
           {!message.urgency.isWithdrawn && canWrite && (
-            <Button
-              variant="secondary"
-              label={t('urgency.withdraw')}
-              onPress={withdrawUrgency}
-              style={styles.withdrawButton}
-            />
+            <ScreenFooter>
+              <Button
+                variant="secondary"
+                label={t('urgency.withdraw')}
+                onPress={withdrawUrgency}
+              />
+            </ScreenFooter>
           )}
         </>
       ) : (
@@ -96,8 +101,4 @@ export function AcknowledgementsScreen({
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.xs, marginBottom: spacing.md },
-  withdrawButton: {
-    marginHorizontal: spacing.formMargin,
-    marginVertical: spacing.md,
-  },
 });

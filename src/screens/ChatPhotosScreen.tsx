@@ -10,7 +10,14 @@ import { useScreenCaptureBlock } from '../hooks/useScreenCaptureBlock';
 import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/routes/types';
 import { VAULT_ITEM_KINDS } from '../services/features/vault/vaultItems';
-import { Button, Chip, ChipRow, Screen, StackHeader } from '../ui';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  CompactTextScope,
+  Screen,
+  StackHeader,
+} from '../ui';
 
 /** One conversation's photos and documents. */
 export function ChatPhotosScreen({
@@ -45,12 +52,14 @@ export function ChatPhotosScreen({
               ))}
             </ChipRow>
           </View>
-          <Button
-            variant="text"
-            size="small"
-            label={t('vault.select')}
-            onPress={startSelection}
-          />
+          <CompactTextScope>
+            <Button
+              variant="text"
+              size="small"
+              label={t('vault.select')}
+              onPress={startSelection}
+            />
+          </CompactTextScope>
         </View>
       )}
       <ItemList conversationId={conversationId} selection={selection} />

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
-import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { type TextInputInstance, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { CoverNotices } from '../components/availability/CoverNotices';
@@ -24,16 +24,30 @@ import { LibraryList } from '../components/teachingLibrary/LibraryLinks';
 import { UrgentBanners } from '../components/urgency/UrgentBanners';
 import { useLiveQuery } from '../hooks/useLiveQuery';
 import { useMainNavigation } from '../hooks/useMainNavigation';
-import { useStableCallback } from '../hooks/useStableCallback';
 import { t } from '../i18n';
 import { createThemedStyles, sizes } from '../theme';
 import {
   IconButton,
   InertView,
-  Screen,
   SearchField,
+  TabScreen,
   useAndroidBack,
 } from '../ui';
+
+// Constant elements, so that the memoised list does not render again with the screen. They scroll with the list.
+const NOTICES = (
+  <>
+    <AlertRestrictionNotice />
+    <CoverNotices />
+    <JoinNotices />
+  </>
+);
+const OVERVIEW = (
+  <>
+    {NOTICES}
+    <WorkOverview />
+  </>
+);
 
 export function ChatsScreen() {
   const styles = useStyles();
@@ -73,12 +87,6 @@ export function ChatsScreen() {
     setChip(newChip);
   }
 
-  const showCases = useStableCallback(() => selectChip('cases'));
-  const overview = useMemo(
-    () => <WorkOverview onShowCases={showCases} />,
-    [showCases],
-  );
-
   function renderList() {
     if (chip !== 'cases' && deferredQuery === '') {
       return (
@@ -86,7 +94,7 @@ export function ChatsScreen() {
           key={chip}
           filter={chip}
           paddingTop={toolbarHeight}
-          overview={overview}
+          overview={OVERVIEW}
           onScroll={handleScroll}
         />
       );
@@ -105,7 +113,7 @@ export function ChatsScreen() {
   }
 
   return (
-    <Screen edges={['top']} testID="chats-screen">
+    <TabScreen testID="chats-screen">
       <ChatsHeader
         onCompose={() => navigation.navigate('NewChat')}
         onCreateGroup={() => navigation.navigate('NewGroup')}
@@ -123,9 +131,6 @@ export function ChatsScreen() {
       />
       <ConnectionStatus />
       <UrgentBanners />
-      <AlertRestrictionNotice />
-      <CoverNotices />
-      <JoinNotices />
       {hasChats ? (
         <View style={styles.content}>
           <Animated.View
@@ -160,10 +165,10 @@ export function ChatsScreen() {
           {renderList()}
         </View>
       ) : (
-        <EmptyChats onInvite={inviteMutation.mutate} />
+        <EmptyChats notices={NOTICES} onInvite={inviteMutation.mutate} />
       )}
       <InviteSheet mutation={inviteMutation} />
-    </Screen>
+    </TabScreen>
   );
 }
 

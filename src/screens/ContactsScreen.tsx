@@ -32,10 +32,10 @@ import { spacing } from '../theme';
 import {
   Button,
   EmptyState,
-  Screen,
   SearchField,
   SectionLabel,
   TabHeader,
+  TabScreen,
   useAndroidBack,
   useTabBarInset,
 } from '../ui';
@@ -114,6 +114,13 @@ export function ContactsScreen({
             directoryProfiles={directory.profiles}
           />
         );
+      case 'shortcuts':
+        return isReadOnly ? null : (
+          <ContactShortcuts
+            onInvite={inviteMutation.mutate}
+            onBrowseDirectory={() => navigation.setParams({ isBrowsing: true })}
+          />
+        );
       case 'directoryHeader':
         return (
           <DirectoryHeader
@@ -125,7 +132,7 @@ export function ContactsScreen({
   }
 
   return (
-    <Screen edges={['top']} testID="contacts-screen">
+    <TabScreen testID="contacts-screen">
       <TabHeader
         title={t('contacts.title')}
         actions={
@@ -159,28 +166,8 @@ export function ContactsScreen({
             <>
               <PendingConfirmationsNotice />
               <ApprovalCards />
-              <ContactShortcuts
-                onInvite={inviteMutation.mutate}
-                onBrowseDirectory={() =>
-                  navigation.setParams({ isBrowsing: true })
-                }
-              />
             </>
           )
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon={UsersRound}
-            title={
-              query === ''
-                ? t('contacts.emptyTitle')
-                : t('contacts.noMatchTitle')
-            }
-            body={
-              isReadOnly ? t('app.replacedBanner') : t('contacts.emptyBody')
-            }
-            style={styles.emptyState}
-          />
         }
         ListFooterComponent={
           isDirectoryOpen ? (
@@ -190,7 +177,25 @@ export function ContactsScreen({
               onInvite={inviteMutation.mutate}
             />
           ) : (
-            <BlockedPeopleLink />
+            <>
+              {!items.some(item => item.type === 'person') && (
+                <EmptyState
+                  icon={UsersRound}
+                  title={
+                    query === ''
+                      ? t('contacts.emptyTitle')
+                      : t('contacts.noMatchTitle')
+                  }
+                  body={
+                    isReadOnly
+                      ? t('app.replacedBanner')
+                      : t('contacts.emptyBody')
+                  }
+                  style={styles.emptyState}
+                />
+              )}
+              <BlockedPeopleLink />
+            </>
           )
         }
         onEndReached={directory.loadNextPage}
@@ -200,7 +205,7 @@ export function ContactsScreen({
         contentContainerStyle={{ paddingBottom }}
       />
       <InviteSheet mutation={inviteMutation} />
-    </Screen>
+    </TabScreen>
   );
 }
 

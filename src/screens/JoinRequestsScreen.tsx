@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ScreenSession } from '../bootstrap/screenServices';
 import { formatGroupTitles } from '../components/groups/formatGroupTitles';
 import { JoinRequestRow } from '../components/joinRequests/JoinRequestRow';
@@ -23,7 +23,9 @@ import {
   EmptyState,
   ErrorState,
   LoadingState,
+  Notice,
   Screen,
+  ScreenFooter,
   SectionLabel,
   StackHeader,
 } from '../ui';
@@ -63,6 +65,14 @@ function RequestList({ requests }: { requests: AssessedJoinRequest[] }) {
     () => requests.map(request => request.profile),
     [requests],
   );
+  // A community has no tasks.
+  const sharesTasks = useLiveQuery(
+    ({ conversations }) =>
+      requests.some(({ conversationIds }) =>
+        conversationIds.some(id => !conversations.isCommunity(id)),
+      ),
+    [requests],
+  );
   const bulkRequests = requests.filter(isBulkApprovable);
   const excludedCount = requests.length - bulkRequests.length;
   return (
@@ -85,6 +95,11 @@ function RequestList({ requests }: { requests: AssessedJoinRequest[] }) {
             />
           )
         }
+        ListHeaderComponent={
+          sharesTasks ? (
+            <Notice text={t('joinRequests.disclosure')} style={styles.notice} />
+          ) : null
+        }
         ListFooterComponent={
           requests.length > 1 ? (
             <Button
@@ -96,7 +111,7 @@ function RequestList({ requests }: { requests: AssessedJoinRequest[] }) {
         }
       />
       {bulkRequests.length > 0 && (
-        <View style={styles.footer}>
+        <ScreenFooter>
           {excludedCount > 0 && (
             <AppText variant="subtitle" tone="secondary" align="center">
               {t('joinRequests.excluded', { count: excludedCount })}
@@ -108,7 +123,7 @@ function RequestList({ requests }: { requests: AssessedJoinRequest[] }) {
             })}
             {...decisions.getApproveAllProps(bulkRequests)}
           />
-        </View>
+        </ScreenFooter>
       )}
     </>
   );
@@ -165,9 +180,5 @@ export function JoinRequestsScreen({
 }
 
 const styles = StyleSheet.create({
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.formMargin,
-    paddingVertical: spacing.md,
-  },
+  notice: { marginHorizontal: spacing.listMargin },
 });

@@ -10,7 +10,14 @@ import { useSession } from '../hooks/useServices';
 import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/routes/types';
 import { spacing } from '../theme';
-import { AppText, Card, EmptyState, Screen, StackHeader } from '../ui';
+import {
+  AppText,
+  Card,
+  CompactTextScope,
+  EmptyState,
+  Screen,
+  StackHeader,
+} from '../ui';
 
 export function MessageInfoScreen({
   navigation,
@@ -32,22 +39,24 @@ export function MessageInfoScreen({
       <StackHeader title={t('messageInfo.title')} onBack={navigation.goBack} />
       {message && delivery.hasReceipts(message) ? (
         <>
-          <Card isPadded style={styles.summary}>
-            <MessageCaseLabel messageRef={message} />
-            <AppText numberOfLines={3}>
-              {getMessagePreview(views, message)}
-            </AppText>
-            <AppText variant="caption" tone="secondary">
-              {t('messageInfo.sentAt', { time: formatTime(message.sentAt) })}
-            </AppText>
-            {message.edit && (
-              <AppText variant="caption" tone="secondary">
-                {t('messageInfo.editedAt', {
-                  time: formatTime(message.edit.editedAt),
-                })}
+          <CompactTextScope>
+            <Card isPadded style={styles.summary}>
+              <MessageCaseLabel messageRef={message} />
+              <AppText numberOfLines={3}>
+                {getMessagePreview(views, message)}
               </AppText>
-            )}
-          </Card>
+              <AppText variant="caption" tone="secondary">
+                {t('messageInfo.sentAt', { time: formatTime(message.sentAt) })}
+              </AppText>
+              {message.edit && (
+                <AppText variant="caption" tone="secondary">
+                  {t('messageInfo.editedAt', {
+                    time: formatTime(message.edit.editedAt),
+                  })}
+                </AppText>
+              )}
+            </Card>
+          </CompactTextScope>
           <RecipientList message={message} />
         </>
       ) : (

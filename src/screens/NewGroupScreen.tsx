@@ -125,7 +125,7 @@ export function NewGroupScreen({ navigation }: MainScreenProps<'NewGroup'>) {
       testID="new-group-screen"
     >
       <View style={styles.avatar}>
-        <Avatar id={conversationId} icon={UsersRound} size={96} />
+        <Avatar id={conversationId} name={title} kind="group" size={96} />
       </View>
       <GroupNameField
         value={title}

@@ -220,7 +220,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.listMargin,
     paddingBottom: spacing.sm,
   },
-  toolbar: { flexDirection: 'row', paddingVertical: spacing.sm },
+  toolbar: { flexDirection: 'row', gap: spacing.xs, padding: spacing.sm },
   row: { flexDirection: 'row' },
   sidePanel: { width: 170 },
   sideToolbar: { width: 108, paddingTop: spacing.sm },

@@ -14,7 +14,7 @@ import { useSession } from '../hooks/useServices';
 import { t } from '../i18n';
 import { getAccountCode } from '../services/account/contacts/nameDetail';
 import { spacing } from '../theme';
-import { AppText, Screen, TabHeader, useTabBarInset } from '../ui';
+import { AppText, TabHeader, TabScreen, useTabBarInset } from '../ui';
 
 export function SettingsScreen() {
   const { platform, identity } = useSession();
@@ -22,7 +22,7 @@ export function SettingsScreen() {
   const paddingBottom = useTabBarInset();
 
   return (
-    <Screen background="grouped" edges={['top']}>
+    <TabScreen background="grouped">
       <TabHeader title={t('app.settingsTab')} />
       <ScrollView contentContainerStyle={{ paddingBottom }}>
         <OwnProfileCard />
@@ -47,7 +47,7 @@ export function SettingsScreen() {
           })}
         </AppText>
       </ScrollView>
-    </Screen>
+    </TabScreen>
   );
 }
 

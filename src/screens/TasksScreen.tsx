@@ -2,7 +2,7 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { PendingHandovers } from '../components/handovers/PendingHandovers';
 import { NoticeCard } from '../components/tasks/NoticeCard';
 import { TaskList } from '../components/tasks/TaskList';
@@ -11,7 +11,14 @@ import { useLiveQuery } from '../hooks/useLiveQuery';
 import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/routes/types';
 import { spacing } from '../theme';
-import { Button, Chip, ChipRow, Screen, StackHeader } from '../ui';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  Screen,
+  ScreenFooter,
+  StackHeader,
+} from '../ui';
 
 const FILTERS = ['mine', 'unassigned', 'all', 'closed'] as const;
 
@@ -61,7 +68,7 @@ export function TasksScreen({ navigation, route }: MainScreenProps<'Tasks'>) {
           </>
         }
       />
-      <View style={styles.footer}>
+      <ScreenFooter style={styles.footer}>
         <Button
           variant="secondary"
           icon={Plus}
@@ -75,7 +82,7 @@ export function TasksScreen({ navigation, route }: MainScreenProps<'Tasks'>) {
           onPress={() => navigation.navigate('NewHandover')}
           style={styles.button}
         />
-      </View>
+      </ScreenFooter>
     </Screen>
   );
 }
@@ -85,8 +92,6 @@ const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: spacing.sm,
     paddingHorizontal: spacing.listMargin,
-    paddingVertical: spacing.md,
   },
 });

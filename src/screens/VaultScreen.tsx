@@ -27,9 +27,9 @@ import {
   Chip,
   ChipRow,
   IconButton,
-  Screen,
   SearchField,
   TabHeader,
+  TabScreen,
   useTabBarInset,
 } from '../ui';
 
@@ -125,7 +125,7 @@ export function VaultScreen() {
   }
 
   return (
-    <Screen edges={['top']} testID="vault-screen">
+    <TabScreen testID="vault-screen">
       <TabHeader
         title={t('app.vaultTab')}
         actions={
@@ -173,6 +173,6 @@ export function VaultScreen() {
         </ChipRow>
       )}
       {renderContent()}
-    </Screen>
+    </TabScreen>
   );
 }

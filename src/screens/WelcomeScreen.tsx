@@ -11,7 +11,16 @@ import type { OnboardingScreenProps } from '../navigation/routes/types';
 import { MAX_PIN_CODE_ATTEMPT_COUNT } from '../services/account/lock/pinCodeVerifier';
 import { getLocaleCountryCode } from '../services/account/phoneNumbers/countries';
 import { spacing } from '../theme';
-import { AppText, Button, Card, Logo, Notice, Row, Screen } from '../ui';
+import {
+  AppText,
+  Button,
+  Card,
+  Logo,
+  Notice,
+  Row,
+  Screen,
+  ScreenFooter,
+} from '../ui';
 
 export function WelcomeScreen({
   navigation,
@@ -71,9 +80,9 @@ export function WelcomeScreen({
         )}
         <OperatorSummary />
       </ScrollView>
-      <View style={styles.footer}>
+      <ScreenFooter>
         <Button label={t('welcome.start')} onPress={openPhoneEntry} />
-      </View>
+      </ScreenFooter>
     </Screen>
   );
 }
@@ -84,10 +93,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.formMargin,
     paddingTop: spacing.sm,
-  },
-  footer: {
-    paddingHorizontal: spacing.formMargin,
-    paddingVertical: spacing.md,
   },
   introduction: {
     flexGrow: 1,

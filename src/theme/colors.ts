@@ -43,7 +43,6 @@ export const lightColors = {
   ...sharedColors,
   backgroundPrimary: '#FFFFFF',
   backgroundGrouped: '#F3F3F6',
-  backgroundTranslucent: 'rgba(255, 255, 255, 0.96)',
   /** Toasts and menus. */
   backgroundElevated: '#FFFFFF',
   controlFill: '#E9E9EE',
@@ -83,7 +82,6 @@ export const darkColors: ThemeColors = {
   ...sharedColors,
   backgroundPrimary: '#0B0B0F',
   backgroundGrouped: '#16161C',
-  backgroundTranslucent: 'rgba(22, 22, 28, 0.96)',
   backgroundElevated: '#202028',
   controlFill: '#202028',
   composerField: '#202028',

@@ -1,5 +1,11 @@
 import { type ReactNode, useContext } from 'react';
-import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import {
+  PixelRatio,
+  StyleSheet,
+  Text,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 import { findDirectionMarks, hasRightToLeftText } from '../text/textDirection';
 import {
   COMPACT_MAX_FONT_SCALE,
@@ -66,12 +72,18 @@ export function AppText({
   const maxFontScale = useContext(MaxFontScaleContext);
   const isTitle = typography[variant].fontSize >= MIN_TITLE_FONT_SIZE;
   const text = getTextContent(children);
-  const { numberOfLines, adjustsFontSizeToFit } = textProps;
+  const { adjustsFontSizeToFit, numberOfLines: regularLineCount } = textProps;
+  const maxFontSizeMultiplier =
+    textProps.maxFontSizeMultiplier ??
+    (isTitle ? COMPACT_MAX_FONT_SCALE : maxFontScale);
+  const fontScale = Math.min(PixelRatio.getFontScale(), maxFontSizeMultiplier);
+  // Large text gets more lines, so that it is cut at about the same word.
+  const numberOfLines =
+    regularLineCount && regularLineCount * Math.max(1, Math.round(fontScale));
   const props = {
     ...textProps,
-    maxFontSizeMultiplier:
-      textProps.maxFontSizeMultiplier ??
-      (isTitle ? COMPACT_MAX_FONT_SCALE : maxFontScale),
+    maxFontSizeMultiplier,
+    numberOfLines,
     style: [
       styles.base,
       styles[variant],

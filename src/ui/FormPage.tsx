@@ -7,8 +7,8 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
-import { CompactTextScope } from './CompactTextScope';
 import { Screen } from './Screen';
+import { ScreenFooter } from './ScreenFooter';
 import { StackHeader } from './StackHeader';
 import { useSurfaceColor, type Surface } from './surface';
 
@@ -72,12 +72,12 @@ export function FormPage({
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
-            style={[styles.footer, { backgroundColor }]}
+          <ScreenFooter
+            style={{ backgroundColor }}
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
           >
-            <CompactTextScope>{footer}</CompactTextScope>
-          </View>
+            {footer}
+          </ScreenFooter>
         </KeyboardStickyView>
       ) : null}
     </Screen>
@@ -93,9 +93,4 @@ const styles = StyleSheet.create({
   },
   introduction: { gap: spacing.sm },
   fields: { gap: spacing.lg },
-  footer: {
-    gap: 10,
-    paddingHorizontal: spacing.formMargin,
-    paddingVertical: spacing.md,
-  },
 });

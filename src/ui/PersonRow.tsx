@@ -2,19 +2,19 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme';
 import { AppText } from './AppText';
-import { Avatar } from './Avatar';
-import { CompactTextScope } from './CompactTextScope';
-import type { IconComponent } from './iconComponent';
+import { Avatar, type AvatarProps } from './Avatar';
+import { CompactTextScope, useIsTextLarge } from './CompactTextScope';
 import { Pressable } from './Pressable';
 import { SelectionMark } from './SelectionMark';
 
 export interface PersonRowProps {
   id: string;
   name: string;
+  /** Never truncated, because its last part, the organisation, tells colleagues apart. */
   subtitle?: string;
   /** Non-interactive content below the subtitle. */
   detail?: ReactNode;
-  avatarIcon?: IconComponent;
+  avatarKind?: AvatarProps['kind'];
   avatarSize?: number;
   /** Non-interactive content inside the pressable area, such as a StatusPill. */
   trailing?: ReactNode;
@@ -32,7 +32,7 @@ export function PersonRow({
   name,
   subtitle,
   detail,
-  avatarIcon,
+  avatarKind,
   avatarSize,
   trailing,
   action,
@@ -42,26 +42,25 @@ export function PersonRow({
   testID,
 }: PersonRowProps) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const content = (
     <>
-      <Avatar id={id} name={name} icon={avatarIcon} size={avatarSize} />
+      {!isTextLarge && (
+        <Avatar id={id} name={name} kind={avatarKind} size={avatarSize} />
+      )}
       <View style={styles.text}>
         <AppText variant="rowTitle" weight="600" align="left" numberOfLines={2}>
           {name}
         </AppText>
         {subtitle ? (
-          <AppText
-            variant="subtitle"
-            tone="secondary"
-            align="left"
-            numberOfLines={2}
-          >
+          <AppText variant="subtitle" tone="secondary" align="left">
             {subtitle}
           </AppText>
         ) : null}
         {detail}
+        {isTextLarge && <View style={styles.trailingLine}>{trailing}</View>}
       </View>
-      {trailing}
+      {!isTextLarge && trailing}
       {isChecked !== undefined && <SelectionMark isChecked={isChecked} />}
     </>
   );
@@ -108,5 +107,6 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
   pressed: { backgroundColor: colors.controlFill },
   disabled: { opacity: 0.45 },
   text: { flex: 1, gap: 1 },
+  trailingLine: { alignItems: 'flex-start' },
   action: { paddingEnd: spacing.listMargin },
 }));

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { createThemedStyles, useTheme, type TileColor } from '../theme';
 import { AppText } from './AppText';
+import { useIsTextLarge } from './CompactTextScope';
 import { useHaptics } from './HapticsProvider';
 import type { IconComponent } from './iconComponent';
 import { IconTile } from './IconTile';
@@ -49,13 +50,14 @@ export function Row({
   const { colors } = useTheme();
   const styles = useStyles();
   const haptics = useHaptics();
+  const tileIcon = useIsTextLarge() ? undefined : icon;
 
   const content = (
     <>
-      <View style={[styles.separator, icon && styles.separatorAfterTile]} />
-      {icon && (
+      <View style={[styles.separator, tileIcon && styles.separatorAfterTile]} />
+      {tileIcon && (
         <IconTile
-          icon={icon}
+          icon={tileIcon}
           color={iconColor ?? (isDestructive ? 'red' : 'grey')}
         />
       )}

@@ -7,7 +7,7 @@ import { useIsRouteFocused } from './useIsRouteFocused';
 
 export interface ScreenProps {
   background?: Surface;
-  /** The vertical safe-area insets to apply. A tab screen passes `['top']` and pads its list with `useTabBarInset`. */
+  /** The vertical safe-area insets to apply. */
   edges?: readonly ('top' | 'bottom')[];
   style?: StyleProp<ViewStyle>;
   children: ReactNode;

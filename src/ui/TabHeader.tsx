@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '../theme';
 import { AppText } from './AppText';
+import { CompactTextScope } from './CompactTextScope';
 
 interface TabHeaderProps {
   title: string;
@@ -24,7 +25,7 @@ export function TabHeader({ title, actions, children }: TabHeaderProps) {
         >
           {title}
         </AppText>
-        {actions}
+        <CompactTextScope>{actions}</CompactTextScope>
       </View>
       {children ? <View style={styles.accessory}>{children}</View> : null}
     </View>

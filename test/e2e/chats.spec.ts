@@ -83,9 +83,12 @@ test('conversations: New chat finds a colleague, and Back returns to Chats', asy
   await expect(getListRow(device, 'Carol Díaz')).toHaveAccessibleName(
     /Delivered Are you on site\?/,
   );
+  // Without a group, case or task, Chats has no control for them.
+  await expect(device.page.getByRole('radio')).toHaveText(['All', 'Unread']);
+  await expect(device.getButton(/^(Jobs|Cases)/)).toHaveCount(0);
 });
 
-test('conversations: a list of 500 mounts only the rows near the viewport', async ({
+test('conversations: a list of 500 mounts only the rows near the viewport, and shows none below the tab bar', async ({
   createClinician,
   openDevice,
 }) => {
@@ -104,6 +107,15 @@ test('conversations: a list of 500 mounts only the rows near the viewport', asyn
   await expect(rows.nth(8)).toBeVisible();
   await waitForStableScreen(rows.page());
   expect(await rows.count()).toBeLessThan(40);
+  const isRowBelowTabBar = await rows
+    .page()
+    .evaluate(
+      () =>
+        !!document
+          .elementFromPoint(innerWidth / 2, innerHeight - 20)!
+          .closest('[data-testid=chat-row]'),
+    );
+  expect(isRowBelowTabBar).toBe(false);
 });
 
 test('accessibility: Chats with unread, draft and failed rows, and New chat', async ({

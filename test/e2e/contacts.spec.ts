@@ -172,7 +172,13 @@ test('contacts: rejecting a new device ends the connection', async ({
   const device = await openDevice(alice);
   await openTab(device, 'Contacts');
 
-  await expect(device.getVisibleText('Sam Reed')).toBeVisible();
+  const getTop = async (text: string) =>
+    (await device.getVisibleText(text).boundingBox())!.y;
+  await expect
+    .poll(
+      async () => (await getTop('Sam Reed')) < (await getTop('Join a group')),
+    )
+    .toBe(true);
   await device.getButton('Reject Bob Osei’s new phone').click();
   await confirmInSheet(device, 'Reject');
 
@@ -214,6 +220,10 @@ test('accessibility: Contacts, profiles and Blocked people', async ({
   const device = await openDevice(alice, { width: 320 });
   await openTab(device, 'Contacts');
   await expect(device.getButton('Accept Carol Diaz')).toBeVisible();
+  const hiddenHeight = await device
+    .getVisibleText('Foundation Trust')
+    .evaluate(subtitle => subtitle.scrollHeight - subtitle.clientHeight);
+  expect(hiddenHeight).toBe(0);
   await expectAccessible(device.page);
 
   for (const rowName of [/^Bob Osei/, /^Carol Diaz/, /^Blocked people/]) {

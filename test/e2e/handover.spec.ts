@@ -86,7 +86,7 @@ test('handover: 12 patients go from day to night and back, in at most 5 taps to 
     const tapCount = await countTaps(sender, async () => {
       expect(
         await countTaps(sender, async () => {
-          await sender.getButton(`Jobs, ${bedNumbers.length} for you`).click();
+          await sender.getButton(`Jobs ${bedNumbers.length} for you`).click();
           await expectListItems(
             sender,
             'task-row',
@@ -108,7 +108,7 @@ test('handover: 12 patients go from day to night and back, in at most 5 taps to 
       'Still with you',
     );
     await expect(
-      sender.getButton(`Jobs, ${bedNumbers.length} for you`),
+      sender.getButton(`Jobs ${bedNumbers.length} for you`),
     ).toBeVisible();
   }
 
@@ -142,7 +142,7 @@ test('handover: 12 patients go from day to night and back, in at most 5 taps to 
   await handOver(day, 'Bob Osei', BED_NUMBERS);
   await expectAccessible(night.page);
   await acceptHandover(night, bob.userId, BED_NUMBERS);
-  await expect(day.getButton('Jobs, None for you')).toBeVisible();
+  await expect(day.getButton('Jobs None for you')).toBeVisible();
 
   await night.getButton('Go to your jobs').click();
   const getCheckbox = (bed: number) =>
@@ -158,7 +158,7 @@ test('handover: 12 patients go from day to night and back, in at most 5 taps to 
   await handOver(night, 'Alice Hart', BED_NUMBERS.slice(1));
   await acceptHandover(day, alice.userId, BED_NUMBERS.slice(1));
   await day.getButton('Back').click();
-  await expect(day.getButton('Jobs, 11 for you')).toBeVisible();
+  await expect(day.getButton('Jobs 11 for you')).toBeVisible();
 });
 
 test('handover: going off duty offers one, which leaves out other chats and warns until it is answered', async ({
@@ -213,6 +213,7 @@ test('handover: going off duty offers one, which leaves out other chats and warn
   await expectAccessible(night.page);
   await night.getButton('Decline').click();
   await getField(night, 'Reason (optional)').fill('In theatre');
+  await expectAccessible(night.page);
   await night.restart();
   await night.enterPinCode();
   await night.getButton(/^Handover from/).click();
@@ -262,6 +263,9 @@ test('handover: a job is added to a case, taken, reassigned, completed with a no
   await expect(getVisibleElement(device, 'task-card')).toContainText('took it');
   await expectAccessible(device.page);
   await device.getButton('Details').click();
+  await device.getButton(/^Due/).click();
+  await expectAccessible(device.page);
+  await confirmInSheet(device, 'Save');
   await device.getButton(/^Owner/).click();
   await getRadio(device, 'Bob Osei').click();
   await expectAccessible(device.page);

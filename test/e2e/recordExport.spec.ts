@@ -57,6 +57,10 @@ test('attachments: an exported case matches its thread, needs the PIN code and l
     });
     await pickFiles(device, [await createEcgJpeg()]);
     await consent.click();
+    const title = (await page.getByRole('heading').boundingBox())!;
+    expect(title.x + title.width).toBeLessThanOrEqual(
+      page.viewportSize()!.width - 16,
+    );
     await device.getButton('Cover or edit').click();
     await dragTool(device, 'Cover', [0.1, 0.1, 0.9, 0.9]);
     await device.getButton('Done').click();

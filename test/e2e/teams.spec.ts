@@ -270,6 +270,9 @@ test.describe(() => {
       device.getVisibleText(/You knew this number as .?Carol Núñez/),
     ).toBeVisible();
     await expect(device.getButton(/^Approve all/)).toHaveCount(0);
+    await expect(
+      device.getVisibleText('open jobs with their patient references'),
+    ).toBeVisible();
     await expectAccessible(device.page);
     await device.getButton('Decline Carla Nunes').click();
     await device.getButton('Back').click();

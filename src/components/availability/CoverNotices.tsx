@@ -68,5 +68,5 @@ export function CoverNotices() {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: spacing.listMargin, marginBottom: spacing.sm },
+  notice: { marginHorizontal: spacing.cardMargin, marginVertical: spacing.xs },
 });

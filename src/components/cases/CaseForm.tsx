@@ -103,10 +103,6 @@ export function CaseForm({
     SBAR_FIELDS.some(field => values[field]),
   );
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const chatTitle = useLiveQuery(
-    ({ names }) => names.getConversationTitle(conversationId),
-    [conversationId],
-  );
   const { details, errors } = parseCaseForm(values);
   // A restored draft can have been started for another recipient.
   const { isReferenceKept, fileMessageIds } = isCommunity
@@ -197,7 +193,6 @@ export function CaseForm({
       headerTitle={
         secondOpinion ? t('cases.secondOpinion') : t('caseForm.title')
       }
-      description={t('caseForm.recipient', { chatTitle })}
       onBack={onBack}
       form={form}
       validationError={

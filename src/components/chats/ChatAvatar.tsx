@@ -1,36 +1,31 @@
-import Globe from 'lucide-react-native/icons/globe';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { Avatar } from '../../ui';
-
-const KIND_ICONS = {
-  direct: undefined,
-  group: UsersRound,
-  community: Globe,
-  notes: NotebookPen,
-};
+import { Avatar, type AvatarProps } from '../../ui';
 
 interface ChatAvatarProps {
   conversationId: string;
   size: number;
 }
 
-/** A direct conversation has its peer's avatar. A group has an icon, so that it is never mistaken for one person. */
+/** A direct conversation has its peer's avatar. */
 export function ChatAvatar({ conversationId, size }: ChatAvatarProps) {
-  const { id, name, kind } = useLiveQuery(
-    ({ conversations, profiles }) => {
-      const conversation = conversations.getConversation(conversationId);
-      const { peerId } = conversation;
+  const avatarProps = useLiveQuery(
+    ({ conversations, names, profiles }): AvatarProps => {
+      const { kind, peerId, isCommunity } =
+        conversations.getConversation(conversationId);
+      if (kind === 'group') {
+        return {
+          id: conversationId,
+          name: names.getConversationTitle(conversationId),
+          kind: isCommunity ? 'community' : 'group',
+        };
+      }
       return {
         id: peerId ?? conversationId,
         name: peerId ? profiles.getProfile(peerId)?.fullName : undefined,
-        kind: conversation.isCommunity
-          ? ('community' as const)
-          : conversation.kind,
+        kind: kind === 'notes' ? 'notes' : 'person',
       };
     },
     [conversationId],
   );
-  return <Avatar id={id} name={name} icon={KIND_ICONS[kind]} size={size} />;
+  return <Avatar {...avatarProps} size={size} />;
 }

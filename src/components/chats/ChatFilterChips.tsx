@@ -10,6 +10,7 @@ interface ChatFilterChipsProps {
   onSelect: (chip: FilterChip) => void;
 }
 
+/** Groups and Cases appear once they can list something. A group can have teaching cases. */
 export function ChatFilterChips({
   selectedChip,
   onSelect,
@@ -19,9 +20,23 @@ export function ChatFilterChips({
       chatList.listChatIds({ isArchived: false, filter: 'unread' }).length,
     [],
   );
+  const availability = useLiveQuery(({ cases, conversations }) => {
+    const hasGroup = conversations.conversationIds
+      .get()
+      .some(id => conversations.getConversation(id).kind === 'group');
+    return {
+      all: true,
+      unread: true,
+      groups: hasGroup,
+      cases: hasGroup || cases.listRecentCases().length > 0,
+    };
+  }, []);
+  const chips = FILTER_CHIPS.filter(
+    chip => availability[chip] || chip === selectedChip,
+  );
   return (
     <ChipRow label={t('chatList.filterLabel')}>
-      {FILTER_CHIPS.map(chip => (
+      {chips.map(chip => (
         <Chip
           key={chip}
           label={t(`chatList.filters.${chip}`)}

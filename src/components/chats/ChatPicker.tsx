@@ -86,7 +86,7 @@ function ChatPickerRow({
       <View style={styles.titles}>
         <AppText weight="600">{title}</AppText>
         {subtitle ? (
-          <AppText variant="subtitle" tone="secondary" numberOfLines={1}>
+          <AppText variant="subtitle" tone="secondary">
             {subtitle}
           </AppText>
         ) : null}
@@ -103,6 +103,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.listMargin,
+    paddingVertical: spacing.sm,
   },
   titles: { flex: 1, alignItems: 'flex-start' },
 });

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { t } from '../../i18n';
-import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { AppText, IconButton, Logo } from '../../ui';
 import { OwnAvailabilityButton } from '../availability/OwnAvailabilityButton';
 
@@ -30,7 +30,7 @@ export function ChatsHeader({
             aria-label={t('chats.heading')}
             variant="tabTitle"
             numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            maxFontSizeMultiplier={1}
             style={styles.wordmark}
           >
             {t('common.appName')}

@@ -1,5 +1,6 @@
 import BookUser from 'lucide-react-native/icons/book-user';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
@@ -10,7 +11,12 @@ import { Card, EmptyState, Row, useTabBarInset } from '../../ui';
 import { DiscoverRow } from '../contacts/DiscoverRow';
 import { PendingConfirmationsNotice } from '../contacts/PendingConfirmationsNotice';
 
-export function EmptyChats({ onInvite }: { onInvite: () => void }) {
+interface EmptyChatsProps {
+  notices: ReactNode;
+  onInvite: () => void;
+}
+
+export function EmptyChats({ notices, onInvite }: EmptyChatsProps) {
   const navigation = useMainNavigation();
   const paddingBottom = useTabBarInset();
   const isReadOnly = useIsReadOnly();
@@ -41,6 +47,7 @@ export function EmptyChats({ onInvite }: { onInvite: () => void }) {
   return (
     <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
       <PendingConfirmationsNotice />
+      {notices}
       <EmptyState
         icon={MessagesSquare}
         title={t('chats.emptyTitle')}

@@ -1,6 +1,5 @@
 import type { Listing, Profile } from '@wardline/protocol';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import Globe from 'lucide-react-native/icons/globe';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
@@ -26,7 +25,11 @@ function AdminRow({ profile }: { profile: Profile }) {
       id={profile.userId}
       name={useProfileName(profile)}
       subtitle={describeProfile(profile)}
-      trailing={<VerificationPill isVerified={profile.isVerified} />}
+      detail={
+        <View style={styles.badge}>
+          <VerificationPill isVerified={profile.isVerified} />
+        </View>
+      }
     />
   );
 }
@@ -36,7 +39,7 @@ export function ListingDetails({ listing }: { listing: Listing }) {
   return (
     <>
       <Card isPadded style={styles.identity}>
-        <Avatar id={conversationId} icon={Globe} size={72} />
+        <Avatar id={conversationId} name={name} kind="community" size={72} />
         <AppText
           role="heading"
           aria-level={2}
@@ -101,6 +104,7 @@ export function ListingDetails({ listing }: { listing: Listing }) {
 }
 
 const styles = StyleSheet.create({
+  badge: { alignItems: 'flex-start', paddingTop: 2 },
   identity: { alignItems: 'center', gap: spacing.sm },
   line: { alignSelf: 'stretch' },
   controls: { gap: spacing.sm, paddingHorizontal: spacing.cardMargin },

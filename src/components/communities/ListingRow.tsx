@@ -1,6 +1,5 @@
 import type { Listing } from '@wardline/protocol';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import Globe from 'lucide-react-native/icons/globe';
 import { View } from 'react-native';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { t } from '../../i18n';
@@ -21,7 +20,7 @@ export function ListingRow({ listing }: { listing: Listing }) {
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       testID="listing-row"
     >
-      <Avatar id={conversationId} icon={Globe} size={48} />
+      <Avatar id={conversationId} name={name} kind="community" size={48} />
       <View style={styles.lines}>
         <AppText variant="chatTitle">{name}</AppText>
         <AppText variant="subtitle" tone="secondary">

@@ -5,7 +5,7 @@ import type { ContactRowProps } from './ContactRow';
 export type ContactListItem = { readonly key: string } & (
   | { readonly type: 'label'; readonly text: string }
   | ({ readonly type: 'person' } & ContactRowProps)
-  | { readonly type: 'directoryHeader' }
+  | { readonly type: 'directoryHeader' | 'shortcuts' }
 );
 
 const SECTIONS = [
@@ -39,7 +39,7 @@ export function buildContactListItems(
     ({ state, profile }) =>
       state !== 'outgoing' || !directoryUserIds.has(profile.userId),
   );
-  const items = SECTIONS.flatMap(({ key, states }): ContactListItem[] => {
+  const sections = SECTIONS.map(({ key, states }): ContactListItem[] => {
     const people = states.flatMap(state =>
       sectionContacts.filter(contact => contact.state === state),
     );
@@ -51,11 +51,17 @@ export function buildContactListItems(
       : [];
   });
   if (!directoryPeople) {
-    return items;
+    // Requests precede the shortcuts, because messages wait for them.
+    const [requests = [], ...otherSections] = sections;
+    return [
+      ...requests,
+      { type: 'shortcuts', key: 'shortcuts' },
+      ...otherSections.flat(),
+    ];
   }
   const sectionUserIds = collectUserIds(sectionContacts);
   return [
-    ...items,
+    ...sections.flat(),
     { type: 'directoryHeader', key: 'directory' },
     ...directoryPeople
       .filter(({ profile }) => !sectionUserIds.has(profile.userId))

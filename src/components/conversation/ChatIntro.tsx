@@ -19,7 +19,7 @@ export function ChatIntro({ timeline }: { timeline: TimelineRef }) {
   const isCommunity = useIsCommunity(timeline.conversationId);
   return (
     <View style={styles.intro}>
-      <View style={styles.ring}>
+      <View style={styles.avatar}>
         <ChatAvatar conversationId={timeline.conversationId} size={88} />
       </View>
       <AppText variant="headline" align="center" style={styles.line}>
@@ -62,13 +62,7 @@ export function ChatIntro({ timeline }: { timeline: TimelineRef }) {
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   intro: { alignItems: 'center', gap: spacing.xs, padding: spacing.xl },
-  ring: {
-    marginBottom: spacing.xs,
-    padding: spacing.xs,
-    borderWidth: 2,
-    borderColor: colors.accentRing,
-    borderRadius: radii.pill,
-  },
+  avatar: { marginBottom: spacing.sm },
   line: { alignSelf: 'stretch' },
   note: {
     maxWidth: 280,

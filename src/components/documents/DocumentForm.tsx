@@ -24,7 +24,7 @@ import { useDocumentSelection } from './useDocumentSelection';
 
 export function DocumentForm({ timeline, onBack }: ContentFormProps) {
   const { conversationId, caseId } = timeline;
-  const { documents, drafts, names } = useSession();
+  const { documents, drafts } = useSession();
   const openPhotoMessageFlow = usePhotoMessageFlow();
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const {
@@ -100,11 +100,6 @@ export function DocumentForm({ timeline, onBack }: ContentFormProps) {
         onPress: submitDocument,
       }}
     >
-      <AppText variant="secondary" tone="secondary">
-        {t('photoReview.recipient', {
-          chatTitle: names.getConversationTitle(conversationId),
-        })}
-      </AppText>
       {caseId !== null && (
         <ThreadLabel conversationId={conversationId} caseId={caseId} />
       )}

@@ -120,7 +120,11 @@ export function CopyConfirmation({
         isLoading={isPending}
         onPress={() => mutate(undefined, { onSuccess: onDidQueue })}
       />
-      <Button variant="text" label={t('common.cancel')} onPress={onCancel} />
+      <Button
+        variant="secondary"
+        label={t('common.cancel')}
+        onPress={onCancel}
+      />
     </>
   );
 }

@@ -1,4 +1,3 @@
-import UsersRound from 'lucide-react-native/icons/users-round';
 import { View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
@@ -16,7 +15,7 @@ function GroupRow({ conversationId }: { conversationId: string }) {
       id={conversationId}
       name={title}
       subtitle={subtitle ?? undefined}
-      avatarIcon={UsersRound}
+      avatarKind="group"
       avatarSize={32}
       onPress={() => showConversation(navigation, conversationId)}
     />

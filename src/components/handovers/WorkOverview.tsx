@@ -4,12 +4,12 @@ import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { t } from '../../i18n';
 import { NoticeCard } from '../tasks/NoticeCard';
 import { TaskNotices } from '../tasks/TaskNotices';
-import { WorkShortcuts } from '../tasks/WorkShortcuts';
+import { TasksShortcut } from '../tasks/TasksShortcut';
 import { PendingHandovers } from './PendingHandovers';
 import { countOffDutyTasks } from './useHandoverOffer';
 
-/** The top of the conversation list: Jobs, Cases, and the handovers that need attention. */
-export function WorkOverview({ onShowCases }: { onShowCases: () => void }) {
+/** The top of the conversation list: Jobs, and the handovers that need attention. */
+export function WorkOverview() {
   const navigation = useMainNavigation();
   const offDutyTaskCount = useLiveQuery(
     session => countOffDutyTasks(session),
@@ -17,7 +17,7 @@ export function WorkOverview({ onShowCases }: { onShowCases: () => void }) {
   );
   return (
     <>
-      <WorkShortcuts onShowCases={onShowCases} />
+      <TasksShortcut />
       <PendingHandovers />
       <TaskNotices hasWarningsOnly />
       {offDutyTaskCount > 0 && (

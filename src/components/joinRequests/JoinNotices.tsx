@@ -99,4 +99,4 @@ export function JoinNotices() {
   );
 }
 
-const styles = StyleSheet.create({ card: { marginVertical: spacing.sm } });
+const styles = StyleSheet.create({ card: { marginVertical: spacing.xs } });

@@ -103,6 +103,7 @@ export function useJoinDecisions() {
             ? null
             : {
                 title: t('joinRequests.approveTitle', { name }),
+                body: t('joinRequests.disclosure'),
                 warning: t(`joinRequests.warnings.${status}`),
                 confirmLabel: t('joinRequests.approve'),
               },

@@ -21,5 +21,5 @@ export function AlertRestrictionNotice() {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: spacing.listMargin, marginBottom: spacing.sm },
+  notice: { marginHorizontal: spacing.cardMargin, marginVertical: spacing.xs },
 });

@@ -1,14 +1,21 @@
 import { MAX_GROUP_MEMBER_COUNT } from '@wardline/protocol';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   KeyboardAvoidingView,
   useKeyboardState,
 } from 'react-native-keyboard-controller';
 import { t } from '../../i18n';
 import { filterPeople } from '../../services/features/groups/groupMembers';
-import { spacing } from '../../theme';
-import { AppText, Button, type ButtonProps, Notice, PersonRow } from '../../ui';
+import {
+  AppText,
+  Button,
+  type ButtonProps,
+  CompactTextScope,
+  Notice,
+  PersonRow,
+  ScreenFooter,
+} from '../../ui';
 import { getPersonRowProps } from './getPersonRowProps';
 import { SearchableList } from './SearchableList';
 import { SelectedPeople } from './SelectedPeople';
@@ -55,9 +62,14 @@ export function PeoplePicker({
       style={styles.fill}
     >
       {/* A small viewport cannot fit the avatars, the keyboard and the matches together. */}
-      {!isKeyboardVisible &&
-        (header ??
-          (selectedIds.length > 0 && <SelectedPeople selection={selection} />))}
+      {!isKeyboardVisible && (
+        <CompactTextScope>
+          {header ??
+            (selectedIds.length > 0 && (
+              <SelectedPeople selection={selection} />
+            ))}
+        </CompactTextScope>
+      )}
       <SearchableList
         searchLabel={searchLabel}
         query={query}
@@ -89,7 +101,7 @@ export function PeoplePicker({
         }
         ListEmptyComponent={emptyState}
       />
-      <View style={styles.footer}>
+      <ScreenFooter>
         {isOverCapacity || maxCount === 0 ? (
           <Notice
             tone="danger"
@@ -110,7 +122,7 @@ export function PeoplePicker({
           {...submitButton}
           isDisabled={selectedIds.length === 0 || isOverCapacity}
         />
-      </View>
+      </ScreenFooter>
     </KeyboardAvoidingView>
   );
 }
@@ -118,9 +130,4 @@ export function PeoplePicker({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   selectAll: { alignSelf: 'flex-end' },
-  footer: {
-    gap: 10,
-    paddingHorizontal: spacing.formMargin,
-    paddingVertical: spacing.md,
-  },
 });

@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  titles: { flex: 1, alignItems: 'flex-start' },
+  titles: { flex: 1, alignItems: 'flex-start', paddingEnd: spacing.xs },
 });

@@ -13,6 +13,7 @@ import {
   AppText,
   Button,
   Chip,
+  CompactTextScope,
   IconButton,
   SearchField,
   useAndroidBack,
@@ -86,11 +87,13 @@ export function ConversationSearch({
             autoFocus
             style={styles.fill}
           />
-          <Button
-            variant="text"
-            label={t('common.done')}
-            onPress={closeSearch}
-          />
+          <CompactTextScope>
+            <Button
+              variant="text"
+              label={t('common.done')}
+              onPress={closeSearch}
+            />
+          </CompactTextScope>
         </View>
         {mode === 'results' && unreadCount > 0 && (
           <View style={styles.unreadLine} aria-live="polite">

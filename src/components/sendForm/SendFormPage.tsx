@@ -1,6 +1,7 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ComponentProps } from 'react';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
 import {
   Button,
@@ -17,7 +18,7 @@ import type { SendFormState } from './useSendForm';
 
 interface SendFormPageProps extends Omit<
   ComponentProps<typeof FormPage>,
-  'footer'
+  'description' | 'footer'
 > {
   form: SendFormState;
   /** Why the form cannot be sent. */
@@ -25,7 +26,7 @@ interface SendFormPageProps extends Omit<
   submitAction: ButtonProps;
 }
 
-/** The page of a form that becomes one message: its fields, urgency, notices and send button. */
+/** The page of a form that becomes one message: its recipient, fields, urgency, notices and send button. */
 export function SendFormPage({
   form,
   validationError,
@@ -34,9 +35,14 @@ export function SendFormPage({
   ...pageProps
 }: SendFormPageProps) {
   const canSendUrgent = useCanSendUrgent(form.conversationId);
+  const chatTitle = useLiveQuery(
+    ({ names }) => names.getConversationTitle(form.conversationId),
+    [form.conversationId],
+  );
   return (
     <FormPage
       {...pageProps}
+      description={t('caseForm.recipient', { chatTitle })}
       footer={
         <>
           <DraftNotices

@@ -5,7 +5,7 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { t } from '../../i18n';
 import { formatPhone } from '../../services/account/phoneNumbers/phoneNumber';
-import { spacing } from '../../theme';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme';
 import { AppText, Avatar, Card, Row } from '../../ui';
 import { VerificationPill } from '../contacts/VerificationPill';
 import { describeProfile } from '../people/describeProfile';
@@ -28,7 +28,11 @@ export function OwnProfileCard() {
           <AppText variant="subtitle" tone="secondary">
             {describeProfile(profile)}
           </AppText>
-          <AppText variant="subtitle" tone="secondary">
+          <AppText
+            variant="subtitle"
+            tone="secondary"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {formatPhone(phone)}
           </AppText>
           <View style={styles.pill}>

@@ -24,7 +24,7 @@ function OpenCaseRow({
   return (
     <Row
       icon={ClipboardList}
-      iconColor="violet"
+      iconColor="accent"
       title={formatShortCaseLabel(useCaseName(caseRef))}
       subtitle={chatTitle}
       onPress={onPress}

@@ -54,7 +54,7 @@ export function StorageTotals({ usages }: { usages: readonly StorageUsage[] }) {
 }
 
 const styles = StyleSheet.create({
-  total: { gap: 2, paddingVertical: spacing.lg },
+  total: { gap: 2, padding: spacing.lg },
   footnote: {
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.sectionLabelMargin,

@@ -39,7 +39,7 @@ function CaseRow({
     <Row
       {...rowTexts}
       icon={ClipboardList}
-      iconColor="green"
+      iconColor="accent"
       onPress={() => onSelect({ conversationId, caseId })}
     />
   );

@@ -4,6 +4,8 @@ export const joinRequests = {
   waiting_other: '{{count}} Personen möchten beitreten',
   emptyTitle: 'Niemand wartet',
   emptyBody: 'Wer den Beitritt zu Ihren Gruppen anfragt, erscheint hier.',
+  disclosure:
+    'Wer aufgenommen wird, liest neue Nachrichten und alle offenen Aufgaben samt Patientenkennungen.',
   section: 'Für {{groups}}',
   reviewSection: 'Zuerst prüfen: für {{groups}}',
   warnings: {

@@ -91,10 +91,6 @@ export const tasks = {
     },
   },
   shortcuts: {
-    cases: 'Fälle',
-    openCaseCount_zero: 'Keine offen',
-    openCaseCount_one: '{{count, number}} offen',
-    openCaseCount_other: '{{count, number}} offen',
     ownCount_zero: 'Keine für Sie',
     ownCount_one: '{{count, number}} für Sie',
     ownCount_other: '{{count, number}} für Sie',

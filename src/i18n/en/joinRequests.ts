@@ -4,6 +4,8 @@ export const joinRequests = {
   waiting_other: '{{count}} people want to join',
   emptyTitle: 'Nobody is waiting',
   emptyBody: 'People who ask to join your groups appear here.',
+  disclosure:
+    'People you approve read new messages, and any open jobs with their patient references.',
   section: 'For {{groups}}',
   reviewSection: 'Check first: for {{groups}}',
   warnings: {

@@ -85,10 +85,6 @@ export const tasks = {
     },
   },
   shortcuts: {
-    cases: 'Cases',
-    openCaseCount_zero: 'None open',
-    openCaseCount_one: '{{count, number}} open',
-    openCaseCount_other: '{{count, number}} open',
     ownCount_zero: 'None for you',
     ownCount_one: '{{count, number}} for you',
     ownCount_other: '{{count, number}} for you',

@@ -5,6 +5,8 @@ export const joinRequests = {
   waiting_other: '{{count}} personas quieren unirse',
   emptyTitle: 'No hay nadie esperando',
   emptyBody: 'Quienes soliciten unirse a sus grupos aparecen aquí.',
+  disclosure:
+    'Las personas que apruebe leerán los mensajes nuevos y las tareas pendientes, con sus referencias de paciente.',
   section: 'Para {{groups}}',
   reviewSection: 'Comprobar primero: para {{groups}}',
   warnings: {

@@ -96,11 +96,6 @@ export const tasks = {
     },
   },
   shortcuts: {
-    cases: 'Casos',
-    openCaseCount_zero: 'Ninguno abierto',
-    openCaseCount_one: '{{count, number}} abierto',
-    openCaseCount_many: '{{count, number}} abiertos',
-    openCaseCount_other: '{{count, number}} abiertos',
     ownCount_zero: 'Ninguna suya',
     ownCount_one: '{{count, number}} para usted',
     ownCount_many: '{{count, number}} para usted',

@@ -6,6 +6,8 @@ export const joinRequests = {
   emptyTitle: 'Personne n’attend',
   emptyBody:
     'Les personnes qui demandent à rejoindre vos groupes s’affichent ici.',
+  disclosure:
+    'Les personnes que vous approuvez liront les nouveaux messages et les tâches à faire, avec leurs références patient.',
   section: 'Pour {{groups}}',
   reviewSection: 'À vérifier d’abord : pour {{groups}}',
   warnings: {

@@ -96,11 +96,6 @@ export const tasks = {
     },
   },
   shortcuts: {
-    cases: 'Cas',
-    openCaseCount_zero: 'Aucun ouvert',
-    openCaseCount_one: '{{count, number}} ouvert',
-    openCaseCount_many: '{{count, number}} ouverts',
-    openCaseCount_other: '{{count, number}} ouverts',
     ownCount_zero: 'Aucune pour vous',
     ownCount_one: '{{count, number}} pour vous',
     ownCount_many: '{{count, number}} pour vous',

@@ -159,7 +159,6 @@ export function createHandoverIndex({
     },
 
     /** In every conversation, as the case library lists them. Reads one record. */
-    countOpenCases: () => openCaseIds.get().length,
 
     /** Oldest first, without those of communities, which name no patient. No case is read. */
     listOpenCases: (): CaseRef[] =>

@@ -167,6 +167,11 @@ export function createTaskIndex({
   return {
     projection,
     findTask,
+    /** Includes hidden, queued and recently closed tasks. */
+    hasTasks: (): boolean =>
+      closedTasks.get().length > 0 ||
+      Object.keys(openTasks.get()).length > 0 ||
+      getQueuedTasks().size > 0,
     /** Without queued changes, and with hidden tasks. */
     listLoggedOpenTasks: openTasks.get,
     /** Earliest due time first. Tasks without one are last, oldest first. */
