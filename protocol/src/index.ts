@@ -4,6 +4,10 @@ export * from './applyControlEvent';
 export * from './chainState';
 export * from './communities';
 export * from './controlEvents';
+export {
+  type ControlSubmission,
+  MAX_RESTORE_EVENT_COUNT,
+} from './controlRoutes';
 export * from './directorySearch';
 export * from './encoding';
 export * from './errors';
@@ -12,6 +16,7 @@ export { MAX_LIBRARY_QUERY_COUNT } from './libraryRoutes';
 export * from './joinRequests';
 export * from './languages';
 export * from './limits';
+export { mediaObjectSchema, mediaUploadQuerySchema } from './mediaRoutes';
 export * from './nameSearch';
 export type { Attachment } from './payloads/attachments';
 export { type CaseDetails, caseDetailsSchema } from './payloads/cases';

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { MAX_GROUP_MEMBER_COUNT } from './limits';
+import { idSchema } from './primitives';
 
 /**
  * One JSON route. `input` describes the path parameters (`:name`) together with the JSON body,
@@ -20,6 +22,9 @@ export interface RouteDefinition {
 }
 
 export const emptySchema = z.object({});
+export const userIdsSchema = z.object({
+  userIds: z.array(idSchema).max(MAX_GROUP_MEMBER_COUNT),
+});
 
 export function defineRoute<
   Input extends z.ZodObject,
