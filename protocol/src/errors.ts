@@ -84,6 +84,14 @@ export class ProtocolError extends Error {
   }
 }
 
+export function createFieldError(
+  code: ErrorCode,
+  field: string,
+  reason: string,
+): ProtocolError {
+  return new ProtocolError(code, `${field}: ${reason}`, { field });
+}
+
 export function hasErrorCode(
   error: unknown,
   ...codes: readonly ErrorCode[]
@@ -103,5 +111,5 @@ export function parseInput<Schema extends z.ZodType>(
   }
   const [issue] = result.error.issues;
   const field = issue?.path.join('.') || 'body';
-  throw new ProtocolError(code, `${field}: ${issue?.message}`, { field });
+  throw createFieldError(code, field, String(issue?.message));
 }

@@ -1,7 +1,7 @@
 import {
+  createFieldError,
   decodeBase64,
   encodeSignOutForSigning,
-  ProtocolError,
   type RouteInput,
   verifyIdentitySignature,
 } from '@wardline/protocol';
@@ -228,10 +228,10 @@ export function submitSignedSignOut(
         decodeBase64(signature),
       )
     ) {
-      throw new ProtocolError(
+      throw createFieldError(
         'invalid_signature',
-        'signature: does not match the identity key',
-        { field: 'signature' },
+        'signature',
+        'does not match the identity key',
       );
     }
     await lockUsers(transaction, [session.user_id]);

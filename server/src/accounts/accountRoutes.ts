@@ -37,12 +37,10 @@ export function registerAccountRoutes(
   registerRoute(app, context, 'clearAvailability', ({ session }) =>
     clearAvailability(context, session),
   );
-  registerRoute(app, context, 'publishPrekey', async ({ session, input }) => {
-    await publishPrekey(context, session, input);
-    return {};
-  });
-  registerRoute(app, context, 'deleteAccount', async ({ session }) => {
-    await deleteOwnAccount(context, session);
-    return {};
-  });
+  registerRoute(app, context, 'publishPrekey', ({ session, input }) =>
+    publishPrekey(context, session, input),
+  );
+  registerRoute(app, context, 'deleteAccount', ({ session }) =>
+    deleteOwnAccount(context, session),
+  );
 }

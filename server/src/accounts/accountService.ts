@@ -1,4 +1,5 @@
 import {
+  createFieldError,
   type Account,
   type Prekey,
   ProtocolError,
@@ -101,10 +102,10 @@ export function assertValidPrekey(
     !identityPublicKey ||
     !verifyPrekey(context.crypto, userId, identityPublicKey, prekey)
   ) {
-    throw new ProtocolError(
+    throw createFieldError(
       'invalid_signature',
-      `${field}: does not match the identity key`,
-      { field },
+      field,
+      'does not match the identity key',
     );
   }
 }
@@ -149,10 +150,10 @@ export async function setAvailability(
   const { maxAvailabilityDurationMs } = context.config.limits;
   const durationMs = endsAt - context.clock.getWallTimeMs();
   if (durationMs <= 0 || durationMs > maxAvailabilityDurationMs) {
-    throw new ProtocolError(
+    throw createFieldError(
       'invalid_request',
-      `endsAt: expected a time within the next ${maxAvailabilityDurationMs} ms`,
-      { field: 'endsAt' },
+      'endsAt',
+      `expected a time within the next ${maxAvailabilityDurationMs} ms`,
     );
   }
   if (coverUserId) {
@@ -160,10 +161,10 @@ export async function setAvailability(
       coverUserId,
     ]);
     if (!cover || getContactState(cover) !== 'accepted') {
-      throw new ProtocolError(
+      throw createFieldError(
         'not_connected',
-        'coverUserId: expected an accepted connection',
-        { field: 'coverUserId' },
+        'coverUserId',
+        'expected an accepted connection',
       );
     }
   }
@@ -177,10 +178,10 @@ export async function setAvailability(
     });
     const [view] = await loadUserViews(transaction, userId, [userId]);
     if (view?.cover_user_id && !hasEffectiveCover(view, context.clock)) {
-      throw new ProtocolError(
+      throw createFieldError(
         'recipient_unavailable',
-        'coverUserId: expected an available user',
-        { field: 'coverUserId' },
+        'coverUserId',
+        'expected an available user',
       );
     }
   });

@@ -1,8 +1,8 @@
 /* The steps between the code and a registered device. A provisional session affects the account only in the last. */
 import {
+  createFieldError,
   type Account,
   type ProfileInput,
-  ProtocolError,
   type RouteInput,
 } from '@wardline/protocol';
 import { recordAccessChange } from '../audit/accessChanges';
@@ -169,10 +169,10 @@ export async function publishIdentity(
       if (
         (user.identity_public_key ?? identityPublicKey) !== identityPublicKey
       ) {
-        throw new ProtocolError(
+        throw createFieldError(
           'identity_mismatch',
-          'identityPublicKey: this session has published another key',
-          { field: 'identityPublicKey' },
+          'identityPublicKey',
+          'this session has published another key',
         );
       }
       await saveRegistration(context, transaction, user, {

@@ -1,4 +1,4 @@
-import { ProtocolError } from '@wardline/protocol';
+import { createFieldError } from '@wardline/protocol';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { signOut, submitSignedSignOut } from '../accounts/accountLifecycle';
 import type { CodeDelivery } from '../codeDelivery/codeDelivery';
@@ -20,10 +20,10 @@ export function registerAuthRoutes(
 
   registerRoute(app, context, 'requestCode', async ({ input, request }) => {
     if (input.channel === 'voice' && !codeDelivery.isVoiceAvailable) {
-      throw new ProtocolError(
+      throw createFieldError(
         'voice_unavailable',
-        'channel: no voice gateway is configured',
-        { field: 'channel' },
+        'channel',
+        'no voice gateway is configured',
       );
     }
     await consumeAddressLimit('codeRequestsPerAddressPerHour', request);
@@ -37,10 +37,9 @@ export function registerAuthRoutes(
     await consumeAddressLimit('codeAttemptsPerAddressPerHour', request);
     return verifyCode(context, input);
   });
-  registerRoute(app, context, 'signOut', async ({ session }) => {
-    await signOut(context, session);
-    return {};
-  });
+  registerRoute(app, context, 'signOut', ({ session }) =>
+    signOut(context, session),
+  );
   registerRoute(
     app,
     context,
@@ -48,7 +47,6 @@ export function registerAuthRoutes(
     async ({ input, request }) => {
       await consumeAddressLimit('signedSignOutsPerAddressPerMinute', request);
       await submitSignedSignOut(context, input);
-      return {};
     },
   );
 }

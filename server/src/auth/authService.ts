@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  createFieldError,
   CODE_LOCK_DURATION_MS,
   HOUR_MS,
   MAX_CODE_ATTEMPT_COUNT,
@@ -169,9 +170,7 @@ async function exchangeCodeForSession(
   await verification.updateCounters({
     failed_attempt_count: failedAttemptCount,
   });
-  return new ProtocolError('invalid_code', 'code: wrong or expired', {
-    field: 'code',
-  });
+  return createFieldError('invalid_code', 'code', 'wrong or expired');
 }
 
 /** Runs after the code check, so that only the number's holder learns of a block or a suspension. */

@@ -1,4 +1,8 @@
-import { ProtocolError, type RouteInput } from '@wardline/protocol';
+import {
+  createFieldError,
+  ProtocolError,
+  type RouteInput,
+} from '@wardline/protocol';
 import type { ServerContext } from '../context/serverContext';
 import type { DatabaseTransaction } from '../database/types';
 import { lockUnusedInvite } from '../invites/registrationInvites';
@@ -46,10 +50,10 @@ export async function checkAdmission(
     );
   }
   if (input.inviteCode === undefined) {
-    return new ProtocolError(
+    return createFieldError(
       'registration_blocked',
-      'inviteCode: required for a new account',
-      { field: 'inviteCode' },
+      'inviteCode',
+      'required for a new account',
     );
   }
   await consumeRateLimit(
@@ -65,11 +69,9 @@ export async function checkAdmission(
   );
   return inviteCode
     ? { inviteCode }
-    : new ProtocolError(
+    : createFieldError(
         'invite_invalid',
-        'inviteCode: unknown, expired or used',
-        {
-          field: 'inviteCode',
-        },
+        'inviteCode',
+        'unknown, expired or used',
       );
 }

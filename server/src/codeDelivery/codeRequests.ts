@@ -1,4 +1,4 @@
-import { ProtocolError, type RouteOutput } from '@wardline/protocol';
+import { createFieldError, type RouteOutput } from '@wardline/protocol';
 import { sql } from 'kysely';
 import type { Database } from '../database/types';
 
@@ -10,11 +10,8 @@ export function getCodeRequest(
     .selectFrom('code_requests')
     .select('state')
     .where('id', '=', requestId)
-    .executeTakeFirstOrThrow(
-      () =>
-        new ProtocolError('not_found', 'requestId: unknown or expired', {
-          field: 'requestId',
-        }),
+    .executeTakeFirstOrThrow(() =>
+      createFieldError('not_found', 'requestId', 'unknown or expired'),
     );
 }
 

@@ -35,7 +35,6 @@ export function registerCommunityRoutes(
   registerRoute(app, context, 'setListing', async ({ session, input }) => {
     await consumeRateLimit(context, 'listingChangesPerDay', session.userId);
     await saveListing(context, session, input);
-    return {};
   });
   registerRoute(
     app,
@@ -44,7 +43,6 @@ export function registerCommunityRoutes(
     async ({ session, input }) => {
       await countQuery(session.userId);
       await requestAdmission(context, session, input.conversationId);
-      return {};
     },
   );
 }

@@ -4,7 +4,7 @@ import type { ServerContext } from '../context/serverContext';
 import { matchCurrentMember } from '../conversations/currentMembers';
 import type { Device } from '../conversations/memberships';
 import type { Database } from '../database/types';
-import { toDeclaredProfile } from '../users/userViews';
+import { toPublicProfile } from '../users/userViews';
 import { extractQueryPrefixes } from './listingTerms';
 
 const MAX_LISTED_ADMIN_COUNT = 5;
@@ -57,8 +57,7 @@ async function addAdminProfiles(
     adminCount: adminIds.length,
     admins: adminIds.slice(0, MAX_LISTED_ADMIN_COUNT).flatMap(adminId => {
       const user = usersById.get(adminId);
-      const profile = user && toDeclaredProfile(user);
-      return profile ? { ...profile, isVerified: user.is_verified } : [];
+      return (user && toPublicProfile(user)) ?? [];
     }),
   }));
 }

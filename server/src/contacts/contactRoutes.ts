@@ -28,23 +28,11 @@ export function registerContactRoutes(
   registerRoute(app, context, 'confirmConnection', ({ session, input }) =>
     confirmConnection(context, session, input),
   );
-  registerRoute(
-    app,
-    context,
-    'declineConnection',
-    async ({ session, input }) => {
-      await declineConnection(context, session, input.connectionId);
-      return {};
-    },
+  registerRoute(app, context, 'declineConnection', ({ session, input }) =>
+    declineConnection(context, session, input.connectionId),
   );
-  registerRoute(
-    app,
-    context,
-    'removeConnection',
-    async ({ session, input }) => {
-      await removeConnection(context, session, input.connectionId);
-      return {};
-    },
+  registerRoute(app, context, 'removeConnection', ({ session, input }) =>
+    removeConnection(context, session, input.connectionId),
   );
   registerRoute(
     app,
@@ -59,12 +47,10 @@ export function registerContactRoutes(
       ),
     }),
   );
-  registerRoute(app, context, 'blockUser', async ({ session, input }) => {
-    await blockUser(context, session, input.userId);
-    return {};
-  });
-  registerRoute(app, context, 'unblockUser', async ({ session, input }) => {
-    await unblockUser(context, session, input.userId);
-    return {};
-  });
+  registerRoute(app, context, 'blockUser', ({ session, input }) =>
+    blockUser(context, session, input.userId),
+  );
+  registerRoute(app, context, 'unblockUser', ({ session, input }) =>
+    unblockUser(context, session, input.userId),
+  );
 }

@@ -1,4 +1,8 @@
-import { type Contact, ProtocolError } from '@wardline/protocol';
+import {
+  createFieldError,
+  type Contact,
+  ProtocolError,
+} from '@wardline/protocol';
 import {
   listConnectedUserIds,
   selectBlockedUserIds,
@@ -14,7 +18,7 @@ import { loadUserViews, type UserView } from '../users/userViews';
 export function createNotFoundError(
   field: 'userId' | 'connectionId',
 ): ProtocolError {
-  return new ProtocolError('not_found', `${field}: not found`, { field });
+  return createFieldError('not_found', field, 'not found');
 }
 
 export async function listContacts(
@@ -66,10 +70,10 @@ export async function assertVisibleOtherUser(
   userId: string,
 ): Promise<void> {
   if (userId === viewerId) {
-    throw new ProtocolError(
+    throw createFieldError(
       'invalid_request',
-      'userId: expected another user',
-      { field: 'userId' },
+      'userId',
+      'expected another user',
     );
   }
   const [profile] = await queryProfiles(context, viewerId, [userId]);

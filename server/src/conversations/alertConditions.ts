@@ -1,7 +1,5 @@
-import { type RawBuilder, sql } from 'kysely';
-
-/** A value, or a qualified column such as `sql.ref('message.sender_id')`. */
-type IdExpression = string | RawBuilder<unknown>;
+import { sql } from 'kysely';
+import type { IdExpression } from '../database/types';
 
 /** True when the server must treat this sender's `urgent` hint as `normal`. */
 export function matchUrgencyRestriction(

@@ -1,16 +1,12 @@
 import { sql } from 'kysely';
+import { selectSuspendedGroups } from '../database/membershipConditions';
 import type { Database } from '../database/types';
 
-/** Counts the groups in which an admin can still approve the user's new device. */
 export async function countSuspendedGroups(
   database: Database,
   userId: string,
 ): Promise<number> {
-  const { rows } = await sql`
-    select conversation_id from memberships join chains using (conversation_id)
-    where user_id = ${userId} and status = 'suspended' and pending_inviter_id is null
-      and state @> '{"kind": "group", "isClosed": false}' and state -> 'members' <> '[]'
-  `.execute(database);
+  const { rows } = await selectSuspendedGroups(userId).execute(database);
   return rows.length;
 }
 

@@ -1,4 +1,5 @@
 import {
+  createFieldError,
   parseControlEvent,
   ProtocolError,
   type AppliedControlEvent,
@@ -43,9 +44,7 @@ export function assertField(
   reason: string,
 ): asserts condition {
   if (!condition) {
-    throw new ProtocolError('invalid_control_event', `${field}: ${reason}`, {
-      field,
-    });
+    throw createFieldError('invalid_control_event', field, reason);
   }
 }
 

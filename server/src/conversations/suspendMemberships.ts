@@ -2,6 +2,7 @@ import { findMember, type SuspensionReason } from '@wardline/protocol';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context/serverContext';
 import type { DatabaseTransaction } from '../database/types';
+import { lockUsers } from '../users/userRepository';
 import { LockedConversation } from './lockedConversation';
 
 /**
@@ -36,12 +37,7 @@ export async function suspendMemberships(
   reason: SuspensionReason,
 ): Promise<void> {
   // Waits for admissions of the current key, so that the next statement sees them.
-  await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .execute();
+  await lockUsers(transaction, [userId]);
   const memberships = await transaction
     .selectFrom('memberships')
     .select('conversation_id')

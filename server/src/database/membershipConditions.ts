@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import type { IdExpression } from './types';
 
 /** The end of an active member's current period. */
 export const OPEN_PERIOD_END = 2 ** 31 - 1;
@@ -14,4 +15,13 @@ export function matchActiveMembership(alias: string) {
   return sql<boolean>`(
     ${row}.status = 'active' and ${row}.pending_inviter_id is null and ${matchWithheldMembership(alias)} is not true
   )`;
+}
+
+/** One row without columns for each group in which an admin can still approve the user's new device. */
+export function selectSuspendedGroups(userId: IdExpression) {
+  return sql`
+    select from memberships as suspended join chains as chain using (conversation_id)
+    where suspended.user_id = ${userId} and suspended.status = 'suspended' and suspended.pending_inviter_id is null
+      and chain.state @> '{"kind": "group", "isClosed": false}' and chain.state -> 'members' <> '[]'
+  `;
 }

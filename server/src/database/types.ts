@@ -1,4 +1,4 @@
-import type { Kysely, Transaction } from 'kysely';
+import type { Kysely, RawBuilder, Transaction } from 'kysely';
 import type { AccountTables } from './accountTables';
 import type { CommunityTables } from './communityTables';
 import type { ConversationTables } from './conversationTables';
@@ -12,6 +12,9 @@ export type Tables = AccountTables &
   TransferTables &
   CommunityTables &
   ConversationTables;
+/** A value, or a qualified column such as `sql.ref('request.user_id')`. */
+export type IdExpression = string | RawBuilder<unknown>;
+
 /** A `DatabaseTransaction` is also a `Database`. */
 export type Database = Kysely<Tables>;
 export type DatabaseTransaction = Transaction<Tables>;

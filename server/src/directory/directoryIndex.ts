@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { UserRow } from '../database/accountTables';
 import type { DatabaseTransaction } from '../database/types';
-import { toDeclaredProfile } from '../users/userViews';
+import { toPublicProfile } from '../users/userViews';
 import {
   extractProfileTerms,
   getSortName,
@@ -40,16 +40,10 @@ export async function updateDirectoryEntry(
     .deleteFrom('directory_terms')
     .where('user_id', '=', user.id)
     .execute();
-  const declaredProfile = toDeclaredProfile(user);
-  if (
-    !declaredProfile ||
-    !user.is_listed ||
-    !user.prekey ||
-    user.suspended_at
-  ) {
+  const profile = toPublicProfile(user);
+  if (!profile || !user.is_listed || !user.prekey || user.suspended_at) {
     return;
   }
-  const profile = { ...declaredProfile, isVerified: user.is_verified };
   const rows = toTermRows(profile);
   if (user.availability_status === 'on_call' && user.availability_ends_at) {
     rows.push(

@@ -1,9 +1,9 @@
 import {
+  createFieldError,
   idSchema,
   parseJson,
   parseOnCallQuery,
   type Profile,
-  ProtocolError,
   type RouteInput,
   type RouteOutput,
 } from '@wardline/protocol';
@@ -43,10 +43,10 @@ function decodePageToken(
     parseJson(Buffer.from(pageToken, 'base64url').toString()),
   );
   if (!data?.[0].startsWith(scanPrefix)) {
-    throw new ProtocolError(
+    throw createFieldError(
       'invalid_request',
-      'pageToken: expected the nextPageToken of the same query',
-      { field: 'pageToken' },
+      'pageToken',
+      'expected the nextPageToken of the same query',
     );
   }
   return data;

@@ -30,10 +30,9 @@ export function registerGroupCodeRoutes(
       ),
     }),
   );
-  registerRoute(app, context, 'revokeGroupCode', async ({ session, input }) => {
-    await revokeGroupCode(context, session, input.codeId);
-    return {};
-  });
+  registerRoute(app, context, 'revokeGroupCode', ({ session, input }) =>
+    revokeGroupCode(context, session, input.codeId),
+  );
   registerRoute(app, context, 'previewGroupCode', ({ session, input }) =>
     previewGroupCode(context, session, input.lookupToken),
   );

@@ -1,4 +1,5 @@
 import {
+  createFieldError,
   type GroupCodePreview,
   type GroupCodeState,
   isAdmin,
@@ -23,7 +24,7 @@ import { consumeRateLimit, refundRateLimit } from '../rateLimits/rateLimits';
 import { getDate } from '../runtime/clock';
 import { hashToken, type Session } from '../users/sessions';
 import { getUser, runSessionTransaction } from '../users/userRepository';
-import { toDeclaredProfile } from '../users/userViews';
+import { toPublicProfile } from '../users/userViews';
 
 type ServiceContext = Pick<ServerContext, 'clock' | 'config' | 'database'>;
 
@@ -55,10 +56,10 @@ export function createGroupCode(
     (placementEndsAt ?? Infinity) - clock.getWallTimeMs(),
   );
   if (lifetimeMs <= 0) {
-    throw new ProtocolError(
+    throw createFieldError(
       'invalid_request',
-      'placementEndsAt: expected a future time',
-      { field: 'placementEndsAt' },
+      'placementEndsAt',
+      'expected a future time',
     );
   }
   return runSessionTransaction(context, session, [], async transaction => {
@@ -141,7 +142,7 @@ async function lockUsableCode(
       { field: 'lookupToken' },
     );
   const user = await getUser(transaction, code.creator_id);
-  const profile = toDeclaredProfile(user);
+  const profile = toPublicProfile(user);
   // A code covers a group only while its creator administers it.
   const chains = (
     await loadGroupChains(transaction, code.conversation_ids, code.creator_id)
@@ -165,7 +166,7 @@ async function lockUsableCode(
   return {
     codeId: code.id,
     placementEndsAt: code.placement_ends_at?.getTime() ?? null,
-    creator: { ...profile, isVerified: user.is_verified },
+    creator: profile,
     conversationIds: requestableChains.map(chain => chain.conversationId),
     fullGroupCount: requestableChains.filter(isGroupFull).length,
   };
@@ -174,7 +175,7 @@ async function lockUsableCode(
 type UsableCode = NonNullable<Awaited<ReturnType<typeof lockUsableCode>>>;
 
 /** An unknown `lookupToken` must commit its hit, so that rejection is thrown after the transaction. */
-async function runWithCode<Result extends object>(
+async function runWithCode<Result>(
   context: ServiceContext,
   session: Session,
   lookupToken: string,
@@ -201,15 +202,13 @@ async function runWithCode<Result extends object>(
         return null;
       }
       await refundRateLimit(context, limitName, userId, transaction);
-      return operation(transaction, code);
+      return { value: await operation(transaction, code) };
     },
   );
   if (!result) {
-    throw new ProtocolError('group_code_unknown', 'lookupToken: unknown', {
-      field: 'lookupToken',
-    });
+    throw createFieldError('group_code_unknown', 'lookupToken', 'unknown');
   }
-  return result;
+  return result.value;
 }
 
 export function previewGroupCode(
@@ -235,12 +234,12 @@ export function previewGroupCode(
   );
 }
 
-export function redeemGroupCode(
+export async function redeemGroupCode(
   context: ServiceContext,
   session: Session,
   { lookupToken, mac, isTeamOptIn }: RouteInput<'redeemGroupCode'>,
-): Promise<Record<string, never>> {
-  return runWithCode(
+): Promise<void> {
+  await runWithCode(
     context,
     session,
     lookupToken,
@@ -255,7 +254,6 @@ export function redeemGroupCode(
         .values({ code_id: codeId, user_id: session.userId })
         .onConflict(conflict => conflict.doNothing())
         .execute();
-      return {};
     },
   );
 }

@@ -1,4 +1,5 @@
 import {
+  createFieldError,
   parseInput,
   ProtocolError,
   type RouteDefinition,
@@ -21,6 +22,12 @@ export interface RouteCall<Name extends RouteName> {
   readonly session: Session;
   readonly request: FastifyRequest;
 }
+
+/** The handler of a route with an empty response need not return it. */
+type RouteResult<Name extends RouteName> =
+  RouteOutput<Name> extends Record<string, never>
+    ? Promise<RouteOutput<Name>> | Promise<void>
+    : Promise<RouteOutput<Name>>;
 
 export function getBearerToken(request: FastifyRequest): string {
   const token = /^Bearer +(\S+)$/i.exec(
@@ -47,9 +54,7 @@ function collectInput(request: FastifyRequest): object {
   const hasBody = request.method === 'POST' || request.method === 'PUT';
   const fields = (hasBody ? request.body : request.query) ?? {};
   if (typeof fields !== 'object' || Array.isArray(fields)) {
-    throw new ProtocolError('invalid_request', 'body: expected a JSON object', {
-      field: 'body',
-    });
+    throw createFieldError('invalid_request', 'body', 'expected a JSON object');
   }
   return { ...fields, ...(request.params as object) };
 }
@@ -58,7 +63,7 @@ export function registerRoute<Name extends RouteName>(
   app: FastifyInstance,
   context: Pick<ServerContext, 'config' | 'database'>,
   routeName: Name,
-  handler: (call: RouteCall<Name>) => Promise<RouteOutput<Name>>,
+  handler: (call: RouteCall<Name>) => RouteResult<Name>,
 ): void {
   const route: RouteDefinition = routes[routeName];
   const { limits } = context.config;
@@ -82,7 +87,7 @@ export function registerRoute<Name extends RouteName>(
       }
     },
     handler: async request =>
-      handler({
+      (await handler({
         input: parseInput(
           route.input,
           collectInput(request),
@@ -97,6 +102,6 @@ export function registerRoute<Name extends RouteName>(
           }
           return session;
         },
-      }),
+      })) ?? {},
   });
 }

@@ -1,14 +1,6 @@
-import { ProtocolError, type ErrorCode } from '@wardline/protocol';
+import { createFieldError, ProtocolError } from '@wardline/protocol';
 import type { FastifyError } from 'fastify';
 import { isDatabaseUnavailable } from '../database/connection';
-
-function createFieldError(
-  code: ErrorCode,
-  field: string,
-  reason: string,
-): ProtocolError {
-  return new ProtocolError(code, `${field}: ${reason}`, { field });
-}
 
 /** Maps any error to a stable code. A foreign error's message is dropped, because it can quote the request. */
 export function toProtocolError(error: unknown): ProtocolError {

@@ -1,10 +1,10 @@
 import {
+  createFieldError,
   type Contact,
   INVITE_CODE_ALPHABET,
   INVITE_CODE_LENGTH,
   INVITE_LIFETIME_MS,
   normalizeInviteCode,
-  ProtocolError,
   type RouteOutput,
 } from '@wardline/protocol';
 import { recordAccessChange } from '../audit/accessChanges';
@@ -77,9 +77,7 @@ export async function applyInvite(
     return null;
   }
   if (invite.owner_id === userId) {
-    throw new ProtocolError('own_invite', 'code: belongs to the caller', {
-      field: 'code',
-    });
+    throw createFieldError('own_invite', 'code', 'belongs to the caller');
   }
   const owner = await getUserView(transaction, userId, invite.owner_id);
   if (invite.used_by === userId && isConfirmedConnection(owner)) {
@@ -150,10 +148,10 @@ export async function redeemInvite(
     },
   );
   if (!contact) {
-    throw new ProtocolError(
+    throw createFieldError(
       'invite_invalid',
-      'code: unknown, expired or used',
-      { field: 'code' },
+      'code',
+      'unknown, expired or used',
     );
   }
   return contact;

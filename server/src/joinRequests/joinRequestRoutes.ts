@@ -19,40 +19,16 @@ export function registerJoinRequestRoutes(
     ownRequests: await listOwnJoinRequests(context, session.userId),
     ...(await listPlacements(context, session.userId)),
   }));
-  registerRoute(
-    app,
-    context,
-    'connectJoinRequesters',
-    async ({ session, input }) => {
-      await connectJoinRequesters(context, session, input.requestIds);
-      return {};
-    },
+  registerRoute(app, context, 'connectJoinRequesters', ({ session, input }) =>
+    connectJoinRequesters(context, session, input.requestIds),
   );
-  registerRoute(
-    app,
-    context,
-    'declineJoinRequests',
-    async ({ session, input }) => {
-      await declineJoinRequests(context, session, input.requestIds);
-      return {};
-    },
+  registerRoute(app, context, 'declineJoinRequests', ({ session, input }) =>
+    declineJoinRequests(context, session, input.requestIds),
   );
-  registerRoute(
-    app,
-    context,
-    'withdrawJoinRequest',
-    async ({ session, input }) => {
-      await deleteOwnJoinRequest(context, session, input);
-      return {};
-    },
+  registerRoute(app, context, 'withdrawJoinRequest', ({ session, input }) =>
+    deleteOwnJoinRequest(context, session, input),
   );
-  registerRoute(
-    app,
-    context,
-    'dismissPlacement',
-    async ({ session, input }) => {
-      await dismissPlacement(context, session, input.placementId);
-      return {};
-    },
+  registerRoute(app, context, 'dismissPlacement', ({ session, input }) =>
+    dismissPlacement(context, session, input.placementId),
   );
 }

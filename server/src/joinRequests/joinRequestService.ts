@@ -12,7 +12,7 @@ import { getDate } from '../runtime/clock';
 import type { Session } from '../users/sessions';
 import { matchBlock, matchUnconfirmedKey } from '../users/userConditions';
 import { runSessionTransaction } from '../users/userRepository';
-import { toDeclaredProfile } from '../users/userViews';
+import { toPublicProfile } from '../users/userViews';
 import {
   notifyChangedRows,
   selectAdministeredGroupIds,
@@ -53,11 +53,11 @@ export async function listJoinRequests(
     order by pending.expires_at, request_id
   `.execute(context.database);
   return rows.flatMap(row => {
-    const profile = toDeclaredProfile(row);
+    const profile = toPublicProfile(row);
     return profile
       ? {
           requestId: row.requestId,
-          profile: { ...profile, isVerified: row.is_verified },
+          profile,
           identityPublicKey: row.identityPublicKey,
           conversationIds: row.conversationIds,
           code: row.code,

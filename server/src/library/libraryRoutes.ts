@@ -23,7 +23,6 @@ export function registerLibraryRoutes(
     async ({ session, input }) => {
       await consumeRateLimit(context, 'libraryEntriesPerDay', session.userId);
       await createLibraryEntry(context, session, input);
-      return {};
     },
   );
   registerRoute(
@@ -33,7 +32,6 @@ export function registerLibraryRoutes(
     async ({ session, input }) => {
       await countRequest(session.userId);
       await acceptLibraryEntry(context, session, input);
-      return {};
     },
   );
   registerRoute(
@@ -43,7 +41,6 @@ export function registerLibraryRoutes(
     async ({ session, input }) => {
       await countRequest(session.userId);
       await deleteLibraryEntry(context, session, input);
-      return {};
     },
   );
   registerRoute(

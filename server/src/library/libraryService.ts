@@ -1,4 +1,5 @@
 import {
+  createFieldError,
   DAY_MS,
   isAdmin,
   ProtocolError,
@@ -35,10 +36,10 @@ async function loadOpenGroup(
     throw rejection;
   }
   if (chain.kind !== 'group') {
-    throw new ProtocolError(
+    throw createFieldError(
       'invalid_request',
-      'conversationId: expected a group',
-      { field: 'conversationId' },
+      'conversationId',
+      'expected a group',
     );
   }
   return chain;
@@ -115,10 +116,10 @@ export async function createLibraryEntry(
       .returning('byte_count')
       .execute();
     if (objects.length !== objectKeys.length) {
-      throw new ProtocolError(
+      throw createFieldError(
         'invalid_request',
-        `objectKeys: expected distinct uploads of the caller with messageId=${entryId}`,
-        { field: 'objectKeys' },
+        'objectKeys',
+        `expected distinct uploads of the caller with messageId=${entryId}`,
       );
     }
     const byteCount = objects.reduce(

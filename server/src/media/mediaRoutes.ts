@@ -14,14 +14,8 @@ export function registerMediaRoutes(
   context: ServerContext,
 ): void {
   // A finished response does not show that the device has the photo: a proxy may have buffered it.
-  registerRoute(
-    app,
-    context,
-    'confirmMediaDownload',
-    async ({ session, input }) => {
-      await recordDownload(context, session, input.objectKey);
-      return {};
-    },
+  registerRoute(app, context, 'confirmMediaDownload', ({ session, input }) =>
+    recordDownload(context, session, input.objectKey),
   );
 
   registerBinaryRoutes(app, scope => {

@@ -1,12 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import type { Readable } from 'node:stream';
-import { MAX_MEDIA_BYTES, ProtocolError } from '@wardline/protocol';
+import {
+  createFieldError,
+  MAX_MEDIA_BYTES,
+  ProtocolError,
+} from '@wardline/protocol';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context/serverContext';
 import { matchCurrentMember } from '../conversations/currentMembers';
 import { checkSender, type Device } from '../conversations/memberships';
 import { MediaStoreError, type OpenedObject } from '../mediaStore/mediaStore';
 import { getDate } from '../runtime/clock';
+import { lockUsers } from '../users/userRepository';
 import { assertMediaQuota } from './mediaQuota';
 import {
   assertBodySize,
@@ -52,12 +57,7 @@ function reserveObject(
     if (rejection) {
       throw rejection;
     }
-    await transaction
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', uploader.userId)
-      .forNoKeyUpdate()
-      .execute();
+    await lockUsers(transaction, [uploader.userId]);
     await assertMediaQuota(transaction, limits, {
       userId: uploader.userId,
       byteCount: contentLength,
@@ -123,10 +123,10 @@ export async function storeUpload(
       MAX_MEDIA_BYTES,
     );
     if (byteCount === 0) {
-      throw new ProtocolError(
+      throw createFieldError(
         'invalid_request',
-        'body: expected at least 1 byte',
-        { field: 'body' },
+        'body',
+        'expected at least 1 byte',
       );
     }
     await context.database

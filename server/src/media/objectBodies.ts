@@ -1,14 +1,14 @@
 import type { Readable } from 'node:stream';
-import { ProtocolError } from '@wardline/protocol';
+import { createFieldError } from '@wardline/protocol';
 import type { MediaStore, OpenedObject } from '../mediaStore/mediaStore';
 import { assertStoreMarked, type StoreContext } from './storeMarker';
 
 export function assertBodySize(byteCount: number, maxByteCount: number): void {
   if (byteCount > maxByteCount) {
-    throw new ProtocolError(
+    throw createFieldError(
       'payload_too_large',
-      `body: expected at most ${maxByteCount} bytes`,
-      { field: 'body' },
+      'body',
+      `expected at most ${maxByteCount} bytes`,
     );
   }
 }
@@ -24,9 +24,7 @@ async function* readRequestBody(request: Readable, maxByteCount: number) {
     }
   } catch (error) {
     throw request.readableAborted
-      ? new ProtocolError('invalid_request', 'body: upload was interrupted', {
-          field: 'body',
-        })
+      ? createFieldError('invalid_request', 'body', 'upload was interrupted')
       : error;
   }
 }

@@ -44,7 +44,6 @@ export function registerPagingRoutes(
   registerRoute(app, context, 'sendTestAlert', async ({ session }) => {
     await consumeRateLimit(context, 'testAlertsPerHour', session.userId);
     await requestTestAlert(context, session.userId, channels);
-    return {};
   });
   registerRoute(
     app,
@@ -57,7 +56,6 @@ export function registerPagingRoutes(
         input.conversationId,
       );
       await storeConversationAlerts(database, chain, session.userId, input);
-      return {};
     },
   );
   registerRoute(app, context, 'forecastPages', async ({ session, input }) => {

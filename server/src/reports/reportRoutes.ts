@@ -1,4 +1,8 @@
-import { DAY_MS, ProtocolError, type ReportSubject } from '@wardline/protocol';
+import {
+  createFieldError,
+  DAY_MS,
+  type ReportSubject,
+} from '@wardline/protocol';
 import type { FastifyInstance } from 'fastify';
 import { findListing } from '../communities/listingQueries';
 import type { AccountContext } from '../context/accountContext';
@@ -50,10 +54,10 @@ export function registerReportRoutes(
     await consumeRateLimit(context, 'reportsPerDay', session.userId);
     const snapshot = await findSubjectSnapshot(context, session, input);
     if (!snapshot) {
-      throw new ProtocolError(
+      throw createFieldError(
         'not_found',
-        `subjectId: expected a visible ${input.subjectKind}`,
-        { field: 'subjectId' },
+        'subjectId',
+        `expected a visible ${input.subjectKind}`,
       );
     }
     const columns = {
@@ -75,6 +79,5 @@ export function registerReportRoutes(
         )
         .execute(),
     );
-    return {};
   });
 }

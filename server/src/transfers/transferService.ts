@@ -1,4 +1,5 @@
 import {
+  createFieldError,
   decodeBase64,
   encodeTransferCommitForSigning,
   ProtocolError,
@@ -167,10 +168,10 @@ export function commitTransfer(
         decodeBase64(call.signature),
       )
     ) {
-      throw new ProtocolError(
+      throw createFieldError(
         'invalid_signature',
-        'signature: does not match the identity key',
-        { field: 'signature' },
+        'signature',
+        'does not match the identity key',
       );
     }
     await swapSessions(context, transaction, row.source_token_hash, tokenHash);

@@ -1,7 +1,6 @@
-import { type RawBuilder, sql } from 'kysely';
-
-/** A value, or a qualified column such as `sql.ref('request.user_id')`. */
-type IdExpression = string | RawBuilder<unknown>;
+import { sql } from 'kysely';
+import { selectSuspendedGroups } from '../database/membershipConditions';
+import type { IdExpression } from '../database/types';
 
 /** True while the user has registered again, and a colleague or an open group has yet to confirm the new key. */
 export function matchUnconfirmedKey(userId: IdExpression) {
@@ -10,9 +9,7 @@ export function matchUnconfirmedKey(userId: IdExpression) {
     where (unconfirmed.requester_id = ${userId} or unconfirmed.addressee_id = ${userId})
       and unconfirmed.unconfirmed_user_id = ${userId}
     union all
-    select from memberships as suspended join chains as chain using (conversation_id)
-    where suspended.user_id = ${userId} and suspended.status = 'suspended' and suspended.pending_inviter_id is null
-      and chain.state @> '{"kind": "group", "isClosed": false}' and chain.state -> 'members' <> '[]'
+    ${selectSuspendedGroups(userId)}
   )`;
 }
 

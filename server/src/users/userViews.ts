@@ -4,6 +4,7 @@ import type { UserRow } from '../database/accountTables';
 import { matchActiveMembership } from '../database/membershipConditions';
 import type { Database } from '../database/types';
 import type { ServerClock } from '../runtime/clock';
+import { matchBlock } from './userConditions';
 
 /** Pairs each active membership of the viewer with the other active members, outside communities. */
 export function selectGroupPeerIds(viewerId: string) {
@@ -60,10 +61,9 @@ export function loadUserViews(
       'cover.is_listed as is_cover_listed',
       'cover.availability_status as cover_status',
       'cover.availability_ends_at as cover_status_ends_at',
-      sql<boolean>`cover.prekey is not null and cover.suspended_at is null and not exists (
-        select from blocks as cover_blocks
-        where (cover_blocks.blocker_id, cover_blocks.blocked_id) in ((users.id, cover.id), (cover.id, users.id))
-      )`.as('is_cover_reachable'),
+      sql<boolean>`cover.prekey is not null and cover.suspended_at is null and not ${matchBlock(sql.ref('users.id'), sql.ref('cover.id'))}`.as(
+        'is_cover_reachable',
+      ),
       'connections.id as connection_id',
       'connections.state as connection_state',
       'connections.requester_id',
@@ -140,13 +140,13 @@ function toAvailability(
   };
 }
 
+type ProfileColumns = Pick<
+  UserRow,
+  'id' | 'full_name' | 'profession' | 'specialisation' | 'organisation'
+>;
+
 /** The fields that the user entered, with no badge and no availability. */
-export function toDeclaredProfile(
-  user: Pick<
-    UserRow,
-    'id' | 'full_name' | 'profession' | 'specialisation' | 'organisation'
-  >,
-): Profile | null {
+export function toDeclaredProfile(user: ProfileColumns): Profile | null {
   if (user.full_name === null || user.profession === null) {
     return null;
   }
@@ -161,15 +161,22 @@ export function toDeclaredProfile(
   };
 }
 
+/** What a stranger sees: the badge, but no availability. */
+export function toPublicProfile(
+  user: ProfileColumns & Pick<UserRow, 'is_verified'>,
+): Profile | null {
+  const profile = toDeclaredProfile(user);
+  return profile && { ...profile, isVerified: user.is_verified };
+}
+
 export function toProfile(view: UserView, clock: ServerClock): Profile | null {
-  const profile = toDeclaredProfile(view);
+  const profile = toPublicProfile(view);
   const isSignedOut =
     view.suspended_at !== null ||
     (view.identity_public_key !== null && !view.has_device);
   return (
     profile && {
       ...profile,
-      isVerified: view.is_verified,
       ...(isSignedOut
         ? { departure: 'signed_out' }
         : { availability: toAvailability(view, clock) }),
