@@ -95,6 +95,10 @@ export const documentedRoutes = {
     '/health/media',
     'Check that the media store is available, writable and not full',
   ),
+  getSignalHealth: defineProbe(
+    '/health/signals',
+    'Check that LISTEN and any configured NATS are connected',
+  ),
   getReadiness: defineProbe('/ready', 'Check that the process takes traffic'),
 } satisfies Record<string, DocumentedRoute>;
 
