@@ -13,6 +13,7 @@ const LIMIT_NAMES = [
   'groupCodeGuessesPerHour',
   'groupCreationsPerDay',
   'joinRequestsPerDay',
+  'libraryDisabled',
   'libraryEntriesPerDay',
   'libraryQuotaBytes',
   'maxCreatedGroupCount',

@@ -52,6 +52,11 @@ async function assertLibraryQuota(
   conversationId: string,
   addedByteCount: number,
 ): Promise<void> {
+  if (limits.libraryQuotaBytes === 0) {
+    throw new ProtocolError('quota_exceeded', 'LIBRARY_QUOTA_BYTES is 0', {
+      limitName: 'libraryDisabled',
+    });
+  }
   const { usedBytes } = await database
     .selectFrom('library_entries')
     .select(sql<number>`coalesce(sum(byte_count), 0)::float8`.as('usedBytes'))

@@ -89,6 +89,8 @@ export const errors = {
       'In dieses Land können keine Codes gesendet werden. Verwenden Sie eine andere Nummer, oder wenden Sie sich an {{administrator}}.',
     groupCreationsPerDay:
       'Ihr Tageslimit für neue Gruppen ist erreicht. Versuchen Sie es morgen erneut, oder lassen Sie jemand anderen die Gruppe erstellen.',
+    libraryDisabled:
+      'Neue Lehrfälle sind für alle ausgeschaltet. Bei Fragen wenden Sie sich an {{administrator}}.',
     libraryQuotaBytes:
       'Diese Lehrsammlung ist voll. Ein Admin kann ältere Fälle zurückziehen, um Platz zu schaffen.',
     maxLibraryEntryCount:

@@ -75,6 +75,8 @@ export const errors = {
       'Codes can’t be sent to this country. Use another number, or contact {{administrator}}.',
     groupCreationsPerDay:
       'You’ve reached today’s limit for new groups. Try again tomorrow, or ask a colleague to create it.',
+    libraryDisabled:
+      'New teaching cases are turned off for everyone. For questions, contact {{administrator}}.',
     libraryQuotaBytes:
       'This teaching library is full. An admin can withdraw older cases to make room.',
     maxLibraryEntryCount:

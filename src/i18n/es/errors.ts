@@ -84,6 +84,8 @@ export const errors = {
       'No se pueden enviar códigos a este país. Use otro número o contacte con {{administrator}}.',
     groupCreationsPerDay:
       'Ha alcanzado el límite de hoy de grupos nuevos. Inténtelo mañana o pida a otra persona que lo cree.',
+    libraryDisabled:
+      'Los nuevos casos docentes están desactivados para todos. Si tiene dudas, contacte con {{administrator}}.',
     libraryQuotaBytes:
       'Esta biblioteca docente está llena. Un admin puede retirar casos antiguos para hacer sitio.',
     maxLibraryEntryCount:

@@ -85,6 +85,8 @@ export const errors = {
       'Impossible d’envoyer des codes vers ce pays. Utilisez un autre numéro, ou contactez {{administrator}}.',
     groupCreationsPerDay:
       'Vous avez atteint la limite du jour pour les nouveaux groupes. Réessayez demain, ou demandez à quelqu’un de le créer.',
+    libraryDisabled:
+      'Les nouveaux cas pédagogiques sont désactivés pour tout le monde. Pour toute question, contactez {{administrator}}.',
     libraryQuotaBytes:
       'Cette bibliothèque pédagogique est pleine. Un admin peut retirer d’anciens cas pour faire de la place.',
     maxLibraryEntryCount:

@@ -419,6 +419,18 @@ test('each limit has its own message, and a withdrawal frees the quota', async (
   expect(await readFailure(getLibrary(alice).acceptEntry(refs[1]))).toBeNull();
 });
 
+test('a quota of 0 is reported as turned off, and not as full', async () => {
+  const { alice, conversationId } = await createWard();
+  const quota = jest.replaceProperty(
+    getServer().context.config.limits,
+    'libraryQuotaBytes',
+    0,
+  );
+  const errorText = await submitText(alice, conversationId).catch(getErrorText);
+  quota.restore();
+  expect(errorText).toContain('turned off');
+});
+
 test('a full index rejects another entry, and reaches a new member', async () => {
   const { alice, conversationId, addMember, syncOnlineMembers } =
     await createWard();
