@@ -39,7 +39,6 @@ export function registerPagingRoutes(
       .set({ language: matchLanguage([input.language]) })
       .where('id', '=', session.userId)
       .execute();
-    return {};
   });
   registerRoute(app, context, 'sendTestAlert', async ({ session }) => {
     await consumeRateLimit(context, 'testAlertsPerHour', session.userId);

@@ -52,7 +52,6 @@ export function registerControlRoutes(
     'restoreControlEvents',
     async ({ session, input }) => {
       await restoreControlEvents(context, session, input);
-      return {};
     },
   );
 }
