@@ -22,13 +22,19 @@ function writeJson(fileName: string, value: unknown): void {
 
 const { metafile } = buildSync({
   absWorkingDir: PROJECT_DIRECTORY,
-  entryPoints: ['server/src/main.ts', 'server/src/admin.ts'],
+  entryPoints: {
+    main: 'server/src/main.ts',
+    admin: 'server/src/admin.ts',
+    s3Client: require.resolve('@aws-sdk/client-s3'),
+  },
   outdir: path.resolve(outputDirectory),
   bundle: true,
   platform: 'node',
   target: 'node24',
+  // A file of its own, so that a server without a bucket neither parses the SDK nor holds its source.
+  alias: { '@aws-sdk/client-s3': './s3Client.js' },
   // graphile-worker loads the 10 MB compiler only for a configuration file, which the server does not have.
-  external: ['typescript'],
+  external: ['typescript', '*/s3Client.js'],
   metafile: true,
 });
 

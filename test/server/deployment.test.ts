@@ -64,6 +64,7 @@ test('the build runs alone outside the checkout, registers by SMS and logs no se
     'media',
     'openapi.json',
     'package.json',
+    's3Client.js',
   ]);
   expect(await getStatus(`${server.url}/health`)).toBe(200);
   expect(await getStatus(`${server.url}/dev/codes`)).toBe(404);
