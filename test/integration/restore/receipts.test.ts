@@ -1,5 +1,5 @@
 import { DAY_MS } from '@wardline/protocol';
-import { connectDevices } from '../../../dev/headless/scenarios';
+import { connectDevices, createGroup } from '../../../dev/headless/scenarios';
 import { runRetention } from '../../../server/src/retention/runRetention';
 import { reconnectDevices, setUpRestorableServer } from './support';
 
@@ -76,3 +76,18 @@ test.each(['retention', 'its recipient'])(
     expect(await getFinalState(alice, bob, message)).toBe('delivered');
   },
 );
+
+test('a message that a device discards after its lost departure is not delivered', async () => {
+  const [alice, bob] = await createDevices('Alice', 'Bob');
+  const groupId = await createGroup(alice, 'Ward 7', [bob]);
+  alice.setOnline(false);
+  const dumpPath = await createBackup();
+  await bob.session.groups.leaveGroup(groupId);
+  await restoreBackup(dumpPath, { hasAuditCopies: false });
+  await reconnectDevices(groupId, [alice]);
+  const message = await alice.sendText(groupId, 'before the upload');
+
+  await reconnectDevices(groupId, [bob]);
+  await alice.waitForDeliveryState(message, 'not_delivered');
+  expect(bob.listTexts(groupId)).toEqual([]);
+});

@@ -182,11 +182,15 @@ export function createMessageApplier(
         return moveToRestoredLog(event, applied);
       }
       // A record of this very event means that a power failure dropped its transaction from the main store.
-      if (
-        (applied && applied.sequence !== sequence) ||
-        !conversations.isMember(conversationId)
-      ) {
+      if (applied && applied.sequence !== sequence) {
         return;
+      }
+      // A restored log can have a message before a removal that this device has applied.
+      if (!conversations.isMember(conversationId)) {
+        return services.ownWatermarks.addMissedRange(conversationId, [
+          sequence,
+          sequence,
+        ]);
       }
       const { origin, payload } = openEvent(event);
       if (!payload) {
