@@ -23,10 +23,11 @@ export const sharedSettingsSchema = z.object({
 
 export const MAX_EARLIER_EXPIRY_COUNT = 20;
 
-/** A value of `expiryDays`, and the `sentAt` of the `set_expiry` that replaced it. */
+/** A value of `expiryDays`, and the `sentAt` and sequence of the `set_expiry` that replaced it. */
 const earlierExpirySchema = z.object({
   expiryDays: expiryDaysSchema,
   endedAt: timestampSchema,
+  endSequence: z.int().min(0),
 });
 export type EarlierExpiry = z.infer<typeof earlierExpirySchema>;
 

@@ -29,8 +29,13 @@ describe('a message without `expiryDays` that is received on unconfirmed setting
     async (missedExpiryDays, expiryDays) => {
       const ward = await createUnconfirmedWard(0, missedExpiryDays);
       const { alice, bob, members, conversationId } = ward;
+      // As if the clock of the server that commits the message were ahead.
+      bob.interceptor.mapServerFrame = frame =>
+        frame.type === 'message'
+          ? { ...frame, sentAt: frame.sentAt + 4 * SECOND_MS }
+          : frame;
       const { messageId } = await bob.sendText(conversationId, 'Back');
-      getServer().clock.advanceTime(SECOND_MS);
+      bob.interceptor.mapServerFrame = frame => frame;
       alice.session.composer.sendAction(conversationId, {
         kind: 'set_expiry',
         expiryDays,

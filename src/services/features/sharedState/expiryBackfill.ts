@@ -1,4 +1,4 @@
-import { DAY_MS } from '@wardline/protocol';
+import { DAY_MS, SECOND_MS } from '@wardline/protocol';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import { isConversationActive } from '../../messaging/conversations/membership';
 import { getMainTimeline } from '../../messaging/model/refs';
@@ -8,6 +8,11 @@ import type { Projection } from '../../messaging/timeline/projections';
 
 /** After this time without a confirmation, the device's own `expiryDays` applies. */
 const CONFIRMATION_TIMEOUT_MS = 30 * DAY_MS;
+/**
+ * Within this time only sequences order events, because a batch has one `sentAt` and servers' clocks differ. Beyond it
+ * only times do, because a restore reuses sequences.
+ */
+const MAX_SERVER_CLOCK_SKEW_MS = 5 * SECOND_MS;
 
 interface Backfill {
   readonly startedAt: number;
@@ -71,12 +76,15 @@ export function startExpiryBackfill(services: BackfillServices): Projection {
     ) {
       return;
     }
-    const { conversationId, sentAt } = entry;
+    const { conversationId, sentAt, position } = entry;
     const { expiryDays } =
       conversationSettings
         .getEarlierExpiries(conversationId)
-        .find(({ endedAt }) => sentAt < endedAt) ??
-      conversationSettings.getSettings(conversationId);
+        .find(({ endedAt, endSequence }) =>
+          Math.abs(endedAt - sentAt) < MAX_SERVER_CLOCK_SKEW_MS
+            ? position.sequence < endSequence
+            : sentAt < endedAt,
+        ) ?? conversationSettings.getSettings(conversationId);
     if (expiryDays) {
       timelines.replaceMessage({ ...entry, expiryDays });
     }

@@ -53,7 +53,7 @@ export const retentionDefinitions: DefinitionsOf<
         : 'not_allowed',
     applyAction(
       { conversationSettings, getPolicy, timelines },
-      { conversationId, senderId, sentAt },
+      { conversationId, senderId, sentAt, position },
       { expiryDays },
     ) {
       conversationSettings.setEarlierExpiries(conversationId, [
@@ -62,6 +62,7 @@ export const retentionDefinitions: DefinitionsOf<
           expiryDays:
             conversationSettings.getSettings(conversationId).expiryDays ?? 0,
           endedAt: sentAt,
+          endSequence: position?.sequence ?? 0,
         },
       ]);
       conversationSettings.updateSettings(conversationId, { expiryDays });
