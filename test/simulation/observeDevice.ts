@@ -166,6 +166,14 @@ export async function observeDevice(
       await observeConversation(session, conversationId),
     );
   }
+  const placeholderIds = new Set(
+    displayedConversations
+      .values()
+      .flatMap(conversation => conversation.timelines)
+      .flatMap(({ messages }) => messages)
+      .filter(({ form }) => form === 'placeholder')
+      .map(({ messageId }) => messageId),
+  );
   return {
     ...identity!,
     ...records,
@@ -178,7 +186,8 @@ export async function observeDevice(
         .flatMap(row =>
           !row.control &&
           displayedConversations.has(row.conversationId) &&
-          timelines.getAppliedMessage(row)
+          timelines.getAppliedMessage(row) &&
+          !placeholderIds.has(row.messageId)
             ? [row.messageId]
             : [],
         ),

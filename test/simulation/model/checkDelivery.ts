@@ -177,6 +177,12 @@ function checkBubble(
   ) {
     return 'shows a stored message as unsent';
   }
+  if (
+    form === 'placeholder' &&
+    isSenderMisled(checker, message, device.userId)
+  ) {
+    return 'shows a placeholder, and the sender is not told';
+  }
   if (form !== 'content' || isCopy || !expectedFiles) {
     return null;
   }

@@ -111,8 +111,9 @@ function listExpectedPinnedIds(
     other => sharing && findMember(sharing, other)?.userId === sharing.senderId,
   );
   return pinnedMessageIds.filter(messageId => {
-    if (device.appliedMessageIds.has(messageId)) {
-      return checker.findDisplayed(device, messageId)?.form === 'content';
+    const displayed = checker.findDisplayed(device, messageId);
+    if (displayed || device.appliedMessageIds.has(messageId)) {
+      return displayed?.form === 'content';
     }
     const pinning = checker
       .listReferences(messageId)

@@ -74,7 +74,7 @@ export interface DeviceObservation extends Readonly<
   readonly isReplaced: boolean;
   /** True when it has detected its replacement, which a wiped or switched-off device cannot. */
   readonly isReadOnly: boolean;
-  /** Includes actions, and messages that it has erased since. */
+  /** Includes actions, and messages that it has erased since, but no placeholders. */
   readonly appliedMessageIds: ReadonlySet<string>;
   readonly outboxMessageIds: ReadonlySet<string>;
   /** Keyed by conversation id. */
