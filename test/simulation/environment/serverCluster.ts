@@ -188,6 +188,7 @@ export async function startServerCluster(
   return {
     database,
     services,
+    setKillBeforePublication,
     workDirectory,
     /** The latest registration code of each number. */
     codesByPhone,
