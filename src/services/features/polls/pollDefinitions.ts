@@ -1,6 +1,6 @@
 import type { Profession } from '@wardline/protocol';
 import { type Poll, pollStateSchema } from '@wardline/protocol/payloads/polls';
-import { getSenderCounter } from '../../messaging/conversations/forkStore';
+import { getSenderCounter } from '../../messaging/model/senderOrder';
 import type { ByUserId, MessageEntry } from '../../messaging/model/types';
 import {
   findTargetDropReason,

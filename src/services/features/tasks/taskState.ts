@@ -4,6 +4,7 @@ import type {
   MessageOf,
   RevisionTimes,
 } from '../../messaging/model/types';
+import { isNewerAction } from '../../messaging/payloads/actionRules';
 
 declare module '../../messaging/model/types' {
   interface ContentTypes {
@@ -93,7 +94,7 @@ export function applyTaskStep(
     return task;
   }
   const isOvertaken = task.steps.some(
-    other => other.senderId === step.senderId && other.order > step.order,
+    other => other.senderId === step.senderId && !isNewerAction(step, other),
   );
   const fields = isOvertaken ? null : getChangedFields(task, step.change);
   return {

@@ -1,4 +1,4 @@
-import { type ChainState, findMember } from '@wardline/protocol';
+import type { ChainState } from '@wardline/protocol';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 
@@ -6,8 +6,6 @@ import { defineTable } from '../../infrastructure/storage/tableDefinition';
 interface ForkState {
   /** Identity keys that an abandoned branch removed or suspended, and those that they have admitted since. */
   readonly excludedKeys: readonly string[];
-  /** The sum of the abandoned branches' last epochs. */
-  readonly epochOffset: number;
   /** Whose rotation must precede the next send: this device's, or any member's. */
   readonly dueRotation: 'own' | 'any' | null;
 }
@@ -17,7 +15,7 @@ export const forkTables = {
     name: 'forkState',
     version: 1,
     scope: 'history',
-    defaultValue: { excludedKeys: [], epochOffset: 0, dueRotation: null },
+    defaultValue: { excludedKeys: [], dueRotation: null },
   }),
   isDetached: defineTable<boolean>({
     name: 'isDetached',
@@ -26,11 +24,6 @@ export const forkTables = {
     defaultValue: false,
   }),
 };
-
-const COUNTER_RANGE = 2 ** 32;
-
-/** The part of a `getSenderOrder` result that is the same on every device. */
-export const getSenderCounter = (order: number) => order % COUNTER_RANGE;
 
 export function createForkStore(
   store: SessionContext['store'],
@@ -57,22 +50,6 @@ export function createForkStore(
       return (chain?.members ?? [])
         .filter(member => excludedKeys.includes(member.identityPublicKey))
         .map(member => member.userId);
-    },
-
-    /**
-     * A sender's counter starts again with each new device, so the epoch of its admission is the more significant part.
-     * An adopted branch can admit a sender at a lower epoch than the abandoned one did, which `epochOffset` compensates.
-     */
-    getSenderOrder(
-      conversationId: string,
-      senderId: string,
-      counter: number,
-    ): number {
-      const chain = getChain(conversationId);
-      const { admittedEpoch = 0 } =
-        (chain && findMember(chain, senderId)) ?? {};
-      const { epochOffset } = forkStates.get(conversationId);
-      return (admittedEpoch + epochOffset) * COUNTER_RANGE + counter;
     },
   };
 }

@@ -5,6 +5,7 @@ import {
   type MessageAction,
   type MessageLogEvent,
 } from '@wardline/protocol';
+import { getSenderOrder } from '../model/senderOrder';
 import type { LogPosition } from '../model/types';
 import { completePayload } from '../outbox/completePayload';
 import type { MessageStores } from '../stores/messageStores';
@@ -55,8 +56,8 @@ export function createMessageApplier(
     const { conversationId, messageId, senderId, sentAt } = event;
     const plaintext = decryptEvent(event);
     const outboxItem = senderId === userId ? outbox.getItem(event) : undefined;
-    const order = conversations.getSenderOrder(
-      conversationId,
+    const order = getSenderOrder(
+      conversations.chains.get(conversationId),
       senderId,
       (plaintext ?? outboxItem)?.counter ?? 0,
     );

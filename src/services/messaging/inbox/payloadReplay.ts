@@ -50,7 +50,11 @@ export function replayDeferredPayloads(
           canKeepIndex && type === 'message' && caseId === placeholder?.caseId
             ? timelines.getMessageIndex(origin)
             : undefined,
-        () => payloadApplier.applySupportedPayload(origin, payload),
+        () =>
+          payloadApplier.applySupportedPayload(
+            { ...origin, isReplayed: true },
+            payload,
+          ),
       );
     }
   }

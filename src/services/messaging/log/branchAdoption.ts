@@ -99,8 +99,7 @@ export function abandonBranch(
   { commonChain, head, endedKeys, hasOnlyRotations }: LocalBranch,
 ): void {
   const { conversationId } = head;
-  const { excludedKeys, epochOffset } =
-    conversations.forkStates.get(conversationId);
+  const { excludedKeys } = conversations.forkStates.get(conversationId);
   for (let index = commonChain.length; index < head.length; index++) {
     conversations.controlEvents.remove(`${conversationId}/${index}`);
   }
@@ -114,7 +113,6 @@ export function abandonBranch(
         key !== identity.identityPublicKey ||
         conversations.includesThisDevice(commonChain),
     ),
-    epochOffset: epochOffset + head.epoch,
     dueRotation: 'own',
   });
   if (head.rotationHash !== commonChain.rotationHash) {

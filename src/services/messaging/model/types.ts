@@ -31,6 +31,8 @@ export interface PayloadOrigin extends MessageRef {
   readonly position: LogPosition | null;
   /** Orders one sender's edits, reactions and votes, whatever their order in the log. */
   readonly order: number;
+  /** Set for a payload that was unsupported on receipt, and is applied after later ones. */
+  readonly isReplayed?: true;
 }
 
 /** The sender's rights at the payload's position in the log. */

@@ -4,6 +4,7 @@ import {
   isMessageAction,
   MINUTE_MS,
   type PayloadDraft,
+  SECOND_MS,
 } from '@wardline/protocol';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
@@ -214,9 +215,14 @@ export function createOutbox(
       );
     },
 
-    /** Takes the conversation's next sender counter. */
+    /**
+     * Takes the conversation's next sender counter. It starts at the time in seconds, because after a fork a user's new
+     * device can be admitted at the same epoch as its predecessor.
+     */
     createItem(ref: MessageRef, payload: PayloadDraft): OutboxItem {
-      const counter = counters.get(ref.conversationId) + 1;
+      const counter =
+        (counters.get(ref.conversationId) ||
+          Math.floor(serverClock.getLowerBoundMs() / SECOND_MS)) + 1;
       counters.set(ref.conversationId, counter);
       return {
         ...ref,

@@ -1,4 +1,5 @@
 import { isLocallyDeleted } from '../model/messageContent';
+import { getAdmittedEpoch } from '../model/senderOrder';
 import type { DropReason, MessageEntry } from '../model/types';
 import { getSilentAlertHint } from './alertHints';
 import type { Actor } from './payloadDefinition';
@@ -13,12 +14,22 @@ export const AUTOMATIC_ACTION = {
   findDropReason: () => null,
 };
 
-/** Among one sender's values, the highest `order` takes precedence, whatever their order in the log. */
+/**
+ * Among one sender's values, the highest `order` takes precedence, whatever their order in the log. A new event has
+ * its sender's current admission, so a later admission in `previous` is one that a restore has undone.
+ */
 export function isNewerAction(
-  { order }: Pick<Actor, 'order'>,
+  { order, isReplayed }: Pick<Actor, 'order' | 'isReplayed'>,
   previous: { readonly order: number } | undefined,
 ): boolean {
-  return !previous || order > previous.order;
+  const admittedEpoch = getAdmittedEpoch(order);
+  return (
+    !previous ||
+    order > previous.order ||
+    (!isReplayed &&
+      admittedEpoch > 0 &&
+      admittedEpoch < getAdmittedEpoch(previous.order))
+  );
 }
 
 /**

@@ -145,7 +145,7 @@ type ActionDefinition<Kind, Services> = {
 
 export type Actor = Pick<
   AuthorizedOrigin,
-  'senderId' | 'sentAt' | 'order' | 'isGroupAdmin'
+  'senderId' | 'sentAt' | 'order' | 'isReplayed' | 'isGroupAdmin'
 >;
 
 export type MessageActionDefinition<

@@ -25,6 +25,7 @@ import type { LogServices } from '../log/logServices';
 import { isLocallyDeleted } from '../model/messageContent';
 import { getMainTimeline } from '../model/refs';
 import type { LogPosition } from '../model/types';
+import { getSenderOrder } from '../model/senderOrder';
 import { completePayload } from '../outbox/completePayload';
 import {
   isShownOnBubble,
@@ -175,7 +176,11 @@ export function startOutboxSender(services: OutboxSenderDependencies): void {
       sequence,
       epoch,
     };
-    const order = conversations.getSenderOrder(conversationId, userId, counter);
+    const order = getSenderOrder(
+      conversations.chains.get(conversationId),
+      userId,
+      counter,
+    );
     store.runTransaction(() => {
       const origin = { ...outbox.getPendingOrigin(item), position, order };
       if (isRestatedAction(item, position)) {
