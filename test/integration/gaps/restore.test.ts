@@ -1,9 +1,10 @@
-import { MINUTE_MS } from '@wardline/protocol';
+import { DAY_MS, MINUTE_MS } from '@wardline/protocol';
 import {
   connectDevices,
   createGroup,
   syncDevices,
 } from '../../../dev/headless/scenarios';
+import { runRetention } from '../../../server/src/retention/runRetention';
 import { NetworkError } from '../../../src/services/infrastructure/runtime/errors';
 import { getMainTimeline } from '../../../src/services/messaging/model/refs';
 import { createActionSender } from '../messaging/support';
@@ -13,8 +14,13 @@ import {
   setUpRestorableServer,
 } from '../restore/support';
 
-const { createDevices, createBackup, restoreBackup, advanceServerTime } =
-  setUpRestorableServer();
+const {
+  server,
+  createDevices,
+  createBackup,
+  restoreBackup,
+  advanceServerTime,
+} = setUpRestorableServer();
 
 test('an admin who never saw a lost unpinning does not revive the pinned message, and a review repairs every device', async () => {
   const members = await createDevices('Alice', 'Bob', 'Carol');
@@ -100,45 +106,58 @@ describe('a restore that gives both devices of a direct conversation a gap', () 
   });
 });
 
-test('a second restore marks what an interrupted replay has received', async () => {
-  const [alice, bob] = await createDevices('Alice', 'Bob');
-  const conversationId = await createGroup(alice, 'Ward 7', [bob]);
-  const backup = await createBackup();
-  await alice.sendText(conversationId, 'Lost');
-  await syncDevices(conversationId, [alice, bob]);
-  await restoreBackup(backup);
-  await reconnectDevices(conversationId, [alice]);
-  const { messageId } = await alice.sendText(conversationId, '50 mg');
-  const { session } = bob;
-  const { sendRequest } = session.socket;
-  let hasFirstPage = false;
-  const requestSpy = jest
-    .spyOn(session.socket, 'sendRequest')
-    .mockImplementation(async frame => {
-      if (frame.type !== 'sync' || frame.conversationId !== conversationId) {
-        return sendRequest(frame);
-      }
-      if (hasFirstPage) {
-        throw new NetworkError('connection lost after the first page');
-      }
-      const response = await sendRequest(frame);
-      hasFirstPage = response.type === 'sync_page';
-      return { ...response, hasMore: true };
-    });
-  bob.setOnline(true);
-  await bob.waitForMessage(conversationId, messageId);
-  const isMarked = () =>
-    session.gaps.isEntryOutOfDate(
-      session.timelines.findMessage(conversationId, messageId),
-    );
-  expect(isMarked()).toBe(false);
+test.each([
+  ['a second restore', backup => restoreBackup(backup)],
+  [
+    'the expiry of a later message',
+    async (_backup, sendText) => {
+      await sendText();
+      advanceServerTime(91 * DAY_MS);
+      await runRetention(server.context);
+    },
+  ],
+])(
+  '%s marks what an interrupted replay has received',
+  async (_title, loseEvents) => {
+    const [alice, bob] = await createDevices('Alice', 'Bob');
+    const conversationId = await createGroup(alice, 'Ward 7', [bob]);
+    const backup = await createBackup();
+    await alice.sendText(conversationId, 'Lost');
+    await syncDevices(conversationId, [alice, bob]);
+    await restoreBackup(backup);
+    await reconnectDevices(conversationId, [alice]);
+    const { messageId } = await alice.sendText(conversationId, '50 mg');
+    const { session } = bob;
+    const { sendRequest } = session.socket;
+    let hasFirstPage = false;
+    const requestSpy = jest
+      .spyOn(session.socket, 'sendRequest')
+      .mockImplementation(async frame => {
+        if (frame.type !== 'sync' || frame.conversationId !== conversationId) {
+          return sendRequest(frame);
+        }
+        if (hasFirstPage) {
+          throw new NetworkError('connection lost after the first page');
+        }
+        const response = await sendRequest(frame);
+        hasFirstPage = response.type === 'sync_page';
+        return { ...response, hasMore: true };
+      });
+    bob.setOnline(true);
+    await bob.waitForMessage(conversationId, messageId);
+    const isMarked = () =>
+      session.gaps.isEntryOutOfDate(
+        session.timelines.findMessage(conversationId, messageId),
+      );
+    expect(isMarked()).toBe(false);
 
-  await restoreBackup(backup);
-  requestSpy.mockRestore();
-  expect(session.conversations.logStates.get(conversationId).isReplaying).toBe(
-    true,
-  );
-  await reconnectDevices(conversationId, [bob]);
-  expect(isMarked()).toBe(true);
-  expect(listNotices(bob, conversationId, 'log_restored')).toHaveLength(2);
-});
+    await loseEvents(backup, () => alice.sendText(conversationId, '5 mg'));
+    requestSpy.mockRestore();
+    expect(
+      session.conversations.logStates.get(conversationId).isReplaying,
+    ).toBe(true);
+    await reconnectDevices(conversationId, [bob]);
+    expect(isMarked()).toBe(true);
+    expect(listNotices(bob, conversationId, 'log_restored')).toHaveLength(2);
+  },
+);

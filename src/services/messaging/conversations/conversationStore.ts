@@ -61,6 +61,8 @@ export interface LogState {
   readonly isReplaying: boolean;
   /** The number of control events that the replay has passed. */
   readonly replayedChainLength?: number;
+  /** The replay has applied a message that no gap follows. */
+  readonly hasNewMessage?: boolean;
 }
 
 /** For each user, the epochs in which it was an active member. */

@@ -157,7 +157,7 @@ export function createGapStore(services: GapStoreDependencies) {
       const isSameMissingKey =
         isSameReason &&
         notice.kind === 'key_missing' &&
-        lastGap.endPosition.epoch === epoch;
+        lastGap.endPosition.sequence === lastSequence - 1;
       const isContinuation =
         isSameReason && (isSameMissingKey || lastActivityAt <= lastGap.endedAt);
       gaps.set(conversationId, [

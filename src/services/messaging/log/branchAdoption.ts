@@ -126,7 +126,10 @@ export function abandonBranch(
   }
 }
 
-/** Call for every new control event. An exclusion extends to those whom its key admits, and ends with that key's membership. */
+/**
+ * Call for every new control event. An exclusion extends to those whom its key admits. It ends with that key's
+ * membership, or at an admission that was signed after the fork: this device's, or one that follows its rotation.
+ */
 export function updateForkState(
   { conversations, userId }: Pick<MessageStores, 'conversations' | 'userId'>,
   previousChain: ChainState | null,
@@ -134,23 +137,26 @@ export function updateForkState(
 ): void {
   const { excludedKeys, dueRotation } =
     conversations.forkStates.get(conversationId);
+  const isNewOwnEvent =
+    authorId === userId &&
+    !conversations.logStates.get(conversationId).isReplaying;
   if (action.type === 'rotate_key') {
-    const isNewOwnRotation =
-      authorId === userId &&
-      !conversations.logStates.get(conversationId).isReplaying;
-    if (dueRotation === 'any' || (dueRotation && isNewOwnRotation)) {
+    if (dueRotation === 'any' || (dueRotation && isNewOwnEvent)) {
       conversations.updateForkState(conversationId, { dueRotation: null });
     }
   } else if (previousChain && excludedKeys.length > 0) {
     const previousKeys = new Set(listActiveKeys(previousChain));
     const activeKeys = listActiveKeys(chain);
     const author = authorId && findMember(previousChain, authorId);
-    const admittedKeys =
-      author && excludedKeys.includes(author.identityPublicKey)
-        ? activeKeys.filter(key => !previousKeys.has(key))
-        : [];
+    const admittedKeys = activeKeys.filter(key => !previousKeys.has(key));
+    const keys = new Set(excludedKeys);
+    if (author && keys.has(author.identityPublicKey)) {
+      admittedKeys.forEach(key => keys.add(key));
+    } else if (isNewOwnEvent || dueRotation !== 'own') {
+      admittedKeys.forEach(key => keys.delete(key));
+    }
     conversations.updateForkState(conversationId, {
-      excludedKeys: [...new Set([...excludedKeys, ...admittedKeys])].filter(
+      excludedKeys: [...keys].filter(
         key => activeKeys.includes(key) || !previousKeys.has(key),
       ),
     });

@@ -10,7 +10,11 @@ import type { MessageApplier } from '../inbox/messageApplier';
 import type { MessageStores } from '../stores/messageStores';
 import { abandonBranch, isForkEvent, readLocalBranch } from './branchAdoption';
 import { createControlApplier } from './controlApplier';
-import { recordReplayedEvent } from './logRecovery';
+import {
+  recordReplayedEvent,
+  recordReplayedMessage,
+  recordSkippedRange,
+} from './logRecovery';
 
 type LogApplierDependencies = Pick<
   MessageStores,
@@ -56,10 +60,12 @@ export function createLogApplier(
       return;
     }
     if (conversations.logStates.get(conversationId).isReplaying) {
-      ownWatermarks.excludeSkippedRange(conversationId, [
-        firstSequence,
-        lastSequence,
-      ]);
+      recordSkippedRange(
+        services,
+        conversationId,
+        [firstSequence, lastSequence],
+        sentAt,
+      );
     } else if (conversations.isMember(conversationId)) {
       ownWatermarks.addMissedRange(conversationId, [
         firstSequence,
@@ -164,7 +170,10 @@ export function createLogApplier(
         if (event?.type !== 'message') {
           break;
         }
-        applyOnce(event, () => applyMessageEvent(event));
+        applyOnce(event, () => {
+          recordReplayedMessage(services, event);
+          applyMessageEvent(event);
+        });
         index += 1;
       } while (hasTimeLeft());
       return index;

@@ -5,6 +5,8 @@ import {
   hasErrorCode,
   MAX_EPOCH_AGE_MS,
   MAX_RESTORE_EVENT_COUNT,
+  type MessageLogEvent,
+  type SequenceRange,
 } from '@wardline/protocol';
 import { getMainTimeline } from '../model/refs';
 import type { MessageStores } from '../stores/messageStores';
@@ -89,6 +91,47 @@ export function startReplay(
       });
     }
   });
+}
+
+/** Call before applying `event`, in its transaction. Does nothing outside a replay. */
+export function recordReplayedMessage(
+  {
+    conversations,
+    timelines,
+  }: Pick<MessageStores, 'conversations' | 'timelines'>,
+  event: MessageLogEvent,
+): void {
+  const { conversationId } = event;
+  const logState = conversations.logStates.get(conversationId);
+  if (logState.isReplaying && !timelines.getAppliedMessage(event)) {
+    conversations.logStates.setIfChanged(conversationId, {
+      ...logState,
+      hasNewMessage: true,
+    });
+  }
+}
+
+/**
+ * For sequences that a replay skips. The gap at the replay's start covers them, unless they follow a new message, as
+ * they can when the replay was interrupted.
+ */
+export function recordSkippedRange(
+  {
+    conversations,
+    gaps,
+    ownWatermarks,
+  }: Pick<MessageStores, 'conversations' | 'gaps' | 'ownWatermarks'>,
+  conversationId: string,
+  range: SequenceRange,
+  endedAt: number,
+): void {
+  const { hasNewMessage, ...logState } =
+    conversations.logStates.get(conversationId);
+  ownWatermarks.excludeSkippedRange(conversationId, range);
+  if (hasNewMessage) {
+    conversations.logStates.set(conversationId, logState);
+    gaps.recordGap(conversationId, endedAt, { kind: 'log_restored' }, range[1]);
+  }
 }
 
 /** Call in the transaction that applies or skips a control event. Does nothing outside a replay. */
