@@ -18,7 +18,6 @@ import { createThreadDirectory } from '../services/features/cases/caseThreads';
 import { startCaseDeletion } from '../services/features/cases/startCaseDeletion';
 import { startConclusionDeletion } from '../services/features/cases/startConclusionDeletion';
 import { startStatusChangeTracking } from '../services/features/cases/startStatusChangeTracking';
-import { createStatefulReplies } from '../services/features/cases/statefulReplies';
 import { createCommunities } from '../services/features/communities/communities';
 import { createConversationDeletion } from '../services/features/conversationDeletion/conversationDeletion';
 import { createDirectConversations } from '../services/features/directConversations/directConversations';
@@ -37,6 +36,7 @@ import { createMedia } from '../services/features/photos/media';
 import { startUnpinningDeletedMessages } from '../services/features/pinnedMessages/pinnedMessages';
 import { createTextPages } from '../services/features/search/textPages';
 import { createSharedState } from '../services/features/sharedState/sharedState';
+import { createStatefulEntries } from '../services/features/sharedState/statefulEntries';
 import { taskEnvelopeRule } from '../services/features/tasks/taskDefinitions';
 import { createTasks } from '../services/features/tasks/tasks';
 import { createTaskSharing } from '../services/features/taskSharing/taskSharing';
@@ -174,7 +174,8 @@ export function createSession(
     groupCodes,
     groups,
   });
-  const sharedState = createSharedState(services);
+  const statefulEntries = createStatefulEntries(services);
+  const sharedState = createSharedState({ ...services, statefulEntries });
   const teachingLibrary = createTeachingLibrary(services);
   startStatusChangeTracking(services);
   startStatusConfirmation(services);
@@ -189,6 +190,7 @@ export function createSession(
     ...services,
     directConversations,
     urgency,
+    statefulEntries,
     sharedState,
     tasks,
     handovers,
@@ -198,7 +200,6 @@ export function createSession(
       handovers,
       sharedState,
     }),
-    statefulReplies: createStatefulReplies(services),
     paging: createPaging(services),
     connection: context.socket,
     preferences: createPreferences(services),

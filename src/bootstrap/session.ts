@@ -1,7 +1,6 @@
 import type { createAvailability } from '../services/account/availability/availability';
 import type { createPreferences } from '../services/account/preferences/preferences';
 import type { CaseServices } from '../services/features/cases/caseServices';
-import type { StatefulReplies } from '../services/features/cases/statefulReplies';
 import type { createCommunities } from '../services/features/communities/communities';
 import type { createConversationDeletion } from '../services/features/conversationDeletion/conversationDeletion';
 import type { createDirectConversations } from '../services/features/directConversations/directConversations';
@@ -20,6 +19,7 @@ import type { Tasks } from '../services/features/tasks/tasks';
 import type { TaskSharing } from '../services/features/taskSharing/taskSharing';
 import type { createTeams } from '../services/features/teams/teams';
 import type { SharedState } from '../services/features/sharedState/sharedState';
+import type { StatefulEntries } from '../services/features/sharedState/statefulEntries';
 import type { createTeachingLibrary } from '../services/features/teachingLibrary/teachingLibrary';
 import type { createUrgency } from '../services/features/urgency/urgency';
 import type { createVoiceNotes } from '../services/features/voiceNotes/voiceNotes';
@@ -31,7 +31,6 @@ export interface Session extends CaseServices, SearchServices {
   readonly preferences: ReturnType<typeof createPreferences>;
   readonly availability: ReturnType<typeof createAvailability>;
   readonly expiryProjection: Projection;
-  readonly statefulReplies: StatefulReplies;
   readonly directConversations: ReturnType<typeof createDirectConversations>;
   readonly groups: ReturnType<typeof createGroups>;
   readonly communities: ReturnType<typeof createCommunities>;
@@ -50,6 +49,7 @@ export interface Session extends CaseServices, SearchServices {
   readonly taskSharing: TaskSharing;
   readonly paging: ReturnType<typeof createPaging>;
   readonly urgency: ReturnType<typeof createUrgency>;
+  readonly statefulEntries: StatefulEntries;
   readonly sharedState: SharedState;
   readonly notifications: ReturnType<typeof createNotifications>;
   readonly conversationDeletion: ReturnType<typeof createConversationDeletion>;

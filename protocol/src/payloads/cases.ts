@@ -7,7 +7,7 @@ import {
   MAX_TAG_LENGTH,
 } from '../limits';
 import { countSchema, createTextSchema, idSchema } from '../primitives';
-import { messageCopySchema } from './messageCopy';
+import { entryStatesSchema, messageCopySchema } from './messageCopy';
 import { defineConversationAction, defineContent } from './payloadKind';
 import { createPhotoListSchemas } from './photos';
 import { messageTextSchema } from './text';
@@ -42,8 +42,7 @@ const restatementSchema = z.object({
   isStatusCurrent: z.boolean(),
   areDetailsCurrent: z.boolean(),
   conclusion: messageCopySchema.nullable(),
-  /** The kind of each entry defines its other fields. */
-  entryStates: z.array(z.looseObject({ messageId: idSchema })).readonly(),
+  entryStates: entryStatesSchema,
 });
 
 export const caseKinds = [

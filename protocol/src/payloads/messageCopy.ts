@@ -18,3 +18,8 @@ export const messageCopySchema = z.object({
   forwardedFrom: forwardOriginSchema.optional(),
 });
 export type MessageCopy = z.infer<typeof messageCopySchema>;
+
+/** The kind of each entry defines its other fields. */
+export const entryStatesSchema = z
+  .array(z.looseObject({ messageId: idSchema }))
+  .readonly();

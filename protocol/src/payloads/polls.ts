@@ -23,19 +23,20 @@ const voteSchema = z.object({
   profession: professionSchema,
 });
 
+/** Set by a repeated `close_poll`: by voter, the counter of the vote that preceded the original closure. */
+const voteCountersSchema = z.record(idSchema, countSchema).optional();
+
 /** Another member's statement of a poll's votes, by user id. */
 export const pollStateSchema = z.object({
   messageId: idSchema,
   isClosed: z.boolean(),
   votes: z.record(idSchema, voteSchema.extend({ order: z.int().min(0) })),
+  voteCounters: voteCountersSchema,
 });
 export type PollState = z.infer<typeof pollStateSchema>;
 
 export const pollKinds = [
   defineContent('poll', pollSchema.shape),
   defineMessageAction('vote', voteSchema.shape),
-  defineMessageAction('close_poll', {
-    /** Set in a repetition: by voter, the counter of the vote that preceded the original closure. */
-    voteCounters: z.record(idSchema, countSchema).optional(),
-  }),
+  defineMessageAction('close_poll', { voteCounters: voteCountersSchema }),
 ];

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { MAX_PINNED_MESSAGE_COUNT } from '../limits';
-import { idSchema, timestampSchema } from '../primitives';
+import { countSchema, idSchema, timestampSchema } from '../primitives';
 import { expiryDaysSchema, userIdsSchema } from './envelope';
-import { messageCopySchema } from './messageCopy';
+import { entryStatesSchema, messageCopySchema } from './messageCopy';
 import { groupDescriptionSchema } from './groupSettings';
 import { defineConversationAction } from './payloadKind';
 import { libraryEntrySchema, MAX_LIBRARY_ENTRY_COUNT } from './teachingLibrary';
@@ -43,7 +43,20 @@ const pinnedMessageCopySchema = messageCopySchema.extend({
 });
 export type PinnedMessageCopy = z.infer<typeof pinnedMessageCopySchema>;
 
+export const MAX_REQUESTED_ENTRY_COUNT = 100;
+
+const entryIdsShape = {
+  messageIds: z.array(idSchema).max(MAX_REQUESTED_ENTRY_COUNT).readonly(),
+};
+
 export const sharedStateKinds = [
+  // Asks any manager, and each entry's author, for `shared_entries`.
+  defineConversationAction('request_entries', entryIdsShape),
+  defineConversationAction('shared_entries', entryIdsShape, {
+    /** The sender's cursor when it encrypted the payload. */
+    syncedSequence: countSchema,
+    entryStates: entryStatesSchema,
+  }),
   // Asks any manager for `shared_state`.
   defineConversationAction(
     'request_state',

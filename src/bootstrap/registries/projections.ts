@@ -8,7 +8,6 @@ export function listProjections(session: Session): Projection[] {
   return [
     // First, because retention reads whether a thread is open.
     session.cases.projection,
-    session.statefulReplies.projection,
     session.unread.projection,
     session.ownWatermarks.projection,
     session.deferredPayloads.projection,
@@ -33,6 +32,7 @@ export function listProjections(session: Session): Projection[] {
     session.handovers.projection,
     session.handovers.announcementProjection,
     session.notifications.projection,
+    session.statefulEntries.projection,
     session.sharedState.projection,
     session.libraryProjection,
     createObsoleteItemProjection(session),

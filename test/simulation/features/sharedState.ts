@@ -82,6 +82,8 @@ export const sharedState: Feature = {
     set_expiry: [5, setExpiry],
     shared_state: { causedBy: 'add_member' },
     request_state: { causedBy: 'end_absence' },
+    request_entries: { causedBy: 'end_absence' },
+    shared_entries: { causedBy: 'end_absence' },
   },
   operations: { unpin: [3, removePinnedMessage] },
 

@@ -3,11 +3,12 @@ import {
   MAX_CIPHERTEXT_BYTES,
   type PayloadOf,
 } from '@wardline/protocol';
-import type { EntryState } from '../../messaging/payloads/stateSharing';
 import { createMessageCopy } from '../sharedState/messageCopies';
+import {
+  listCurrentStates,
+  type StatefulEntries,
+} from '../sharedState/statefulEntries';
 import type { CaseServices } from './caseServices';
-import type { CaseRef } from './caseStore';
-import type { StatefulReplies } from './statefulReplies';
 
 /** For the conclusion, the signature and the padding. */
 const RESERVED_BYTE_COUNT = 48 * 1024;
@@ -15,31 +16,7 @@ const RESERVED_BYTE_COUNT = 48 * 1024;
 export type SharedCaseServices = Pick<
   CaseServices,
   'cases' | 'conversations' | 'gaps' | 'payloads' | 'timelines' | 'userId'
-> & { readonly statefulReplies: StatefulReplies };
-
-/** Newest first, as many as fit in `maxByteCount`. */
-function listCurrentStates(
-  { gaps, payloads, statefulReplies, timelines }: SharedCaseServices,
-  ref: CaseRef,
-  maxByteCount: number,
-): EntryState[] {
-  const states: EntryState[] = [];
-  let byteCount = 0;
-  for (const index of statefulReplies.listIndexes(ref)) {
-    const entry = timelines.getEntryUncached(ref, index);
-    const state =
-      entry?.type === 'message' &&
-      payloads.findStateSharing(entry.content)?.getState(entry);
-    if (state && !gaps.isEntryOutOfDate(entry)) {
-      byteCount += JSON.stringify(state).length + 1;
-      if (byteCount > maxByteCount) {
-        break;
-      }
-      states.push(state);
-    }
-  }
-  return states;
-}
+> & { readonly statefulEntries: StatefulEntries };
 
 /** Gives a shared `case` payload the case's state at send time. It restates nothing that is out of date on this device. */
 export function completeSharedCase(
@@ -82,7 +59,7 @@ export function completeSharedCase(
           : null,
       entryStates: listCurrentStates(
         services,
-        record,
+        services.statefulEntries.iterateEntries(record),
         MAX_CIPHERTEXT_BYTES -
           RESERVED_BYTE_COUNT -
           encodeUtf8(JSON.stringify(payload)).length,

@@ -1,26 +1,34 @@
 import type { PollState } from '@wardline/protocol/payloads/polls';
+import { getSenderCounter } from '../../messaging/model/senderOrder';
 import type { MessageEntry } from '../../messaging/model/types';
-import { isNewerAction } from '../../messaging/payloads/actionRules';
 
 export function getPollState({
   messageId,
   isPollClosed = false,
   votes = {},
+  closureVoteCounters: voteCounters,
 }: MessageEntry): PollState {
-  return { messageId, isClosed: isPollClosed, votes };
+  return {
+    messageId,
+    isClosed: isPollClosed,
+    votes,
+    ...(voteCounters && { voteCounters }),
+  };
 }
 
 /** An open poll keeps the votes that overtook `state`. A closed one drops those that followed a missed closure. */
 export function applyPollState(
   poll: MessageEntry,
-  { isClosed, votes }: PollState,
+  { isClosed, votes, voteCounters }: PollState,
 ): MessageEntry {
   const newerVotes = Object.entries(poll.votes ?? {}).filter(
-    ([userId, vote]) => !isClosed && isNewerAction(vote, votes[userId]),
+    ([userId, { order }]) =>
+      order > (votes[userId]?.order ?? -1) &&
+      (!isClosed || voteCounters?.[userId] === getSenderCounter(order)),
   );
   return {
     ...poll,
     votes: { ...votes, ...Object.fromEntries(newerVotes) },
-    ...(isClosed && { isPollClosed: true }),
+    ...(isClosed && { isPollClosed: true, closureVoteCounters: voteCounters }),
   };
 }

@@ -10,6 +10,10 @@ import {
   type CompletionServices,
   findDirectConversationState,
 } from './completeSharedState';
+import {
+  createEntryExchange,
+  type EntryExchangeServices,
+} from './entryExchange';
 import { type BackfillServices, startExpiryBackfill } from './expiryBackfill';
 import type { MessageCopyServices } from './messageCopies';
 import { createStateExchange, type ExchangeServices } from './stateExchange';
@@ -28,6 +32,7 @@ export const sharedStateTables = {
 /** Restates a conversation's settings and pinned messages on devices that have joined it or have a gap in its log. */
 export function createSharedState(
   services: BackfillServices &
+    EntryExchangeServices &
     CompletionServices &
     ExchangeServices &
     MessageCopyServices,
@@ -37,6 +42,7 @@ export function createSharedState(
   // The backfill's listener is first, so that the copies in a response have their `expiryDays`.
   const projection = startExpiryBackfill(services);
   const exchange = createStateExchange(services);
+  const entryExchange = createEntryExchange(services);
   const adoptedStateIds = store.openTable(sharedStateTables.adoptedStateId);
   const adoptions = createEventChannel<
     PayloadOrigin & { readonly state: StatePayload }
@@ -59,6 +65,10 @@ export function createSharedState(
       gaps.markStateUnknown(getMainTimeline(conversationId));
     } else {
       gaps.confirmState(getMainTimeline(conversationId), origin.position);
+    }
+    // Every member adopts a review at once, and the responses to its sender serve them all.
+    if (!isOvertaken && (!state.isReviewed || origin.senderId === userId)) {
+      entryExchange.sendRequest(conversationId);
     }
     exchange.recordConfirmation(conversationId);
     adoptedStateIds.set(conversationId, origin.messageId);
@@ -118,6 +128,7 @@ export function createSharedState(
 
   return {
     projection,
+    entryExchange,
     onStateQueued: exchange.onStateQueued,
     /** Fires inside the transaction, also for the user's own review. */
     onStateAdopted: adoptions.addListener,

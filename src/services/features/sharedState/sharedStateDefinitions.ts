@@ -19,7 +19,7 @@ declare module '../../messaging/model/types' {
 }
 
 export const sharedStateDefinitions: DefinitionsOf<
-  'request_state' | 'shared_state',
+  'request_state' | 'shared_state' | 'request_entries' | 'shared_entries',
   CompletionServices & { readonly sharedState: SharedState }
 > = {
   request_state: {
@@ -39,5 +39,21 @@ export const sharedStateDefinitions: DefinitionsOf<
     completeDraft: completeSharedState,
     applyAction: ({ sharedState }, origin, state) =>
       sharedState.applyState(origin, state),
+  },
+
+  request_entries: {
+    ...AUTOMATIC_ACTION,
+    isManagerOnly: false,
+    applyAction: ({ sharedState }, { conversationId }, { messageIds }) =>
+      sharedState.entryExchange.recordRequest(conversationId, messageIds),
+  },
+
+  shared_entries: {
+    ...AUTOMATIC_ACTION,
+    isManagerOnly: false,
+    completeDraft: ({ sharedState }, conversationId, draft) =>
+      sharedState.entryExchange.completeResponse(conversationId, draft),
+    applyAction: ({ sharedState }, origin, response) =>
+      sharedState.entryExchange.applyResponse(origin, response),
   },
 };

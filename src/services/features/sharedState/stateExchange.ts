@@ -1,9 +1,4 @@
-import {
-  type DraftOf,
-  findMember,
-  HOUR_MS,
-  MINUTE_MS,
-} from '@wardline/protocol';
+import { type DraftOf, findMember, MINUTE_MS } from '@wardline/protocol';
 import type { CancelTimer } from '../../../platform';
 import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
 import { setListMembership } from '../../infrastructure/runtime/lists';
@@ -11,10 +6,10 @@ import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import { getMainTimeline } from '../../messaging/model/refs';
 import type { PayloadOrigin } from '../../messaging/model/types';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
+import { addResponseTime, getNextResponseTime } from './responseLimit';
 
 /** How long an admitted device waits before it sends a request, and a manager before it is asked for a review. */
 const RESPONSE_TIMEOUT_MS = 5 * MINUTE_MS;
-const MAX_HOURLY_RESPONSE_COUNT = 6;
 
 /** Times are the server's. */
 interface Exchange {
@@ -142,8 +137,7 @@ export function createStateExchange(services: ExchangeServices) {
   function respondToRequests(conversationId: string, nowMs: number) {
     const { requesterIds, admittedIds, responseTimes } =
       exchanges.get(conversationId);
-    const dueAt =
-      (responseTimes.at(-MAX_HOURLY_RESPONSE_COUNT) ?? -Infinity) + HOUR_MS;
+    const dueAt = getNextResponseTime(responseTimes);
     if (!conversations.canManageConversation(conversationId, userId)) {
       return null;
     }
@@ -156,9 +150,7 @@ export function createStateExchange(services: ExchangeServices) {
     updateExchange(conversationId, {
       requesterIds: [],
       admittedIds: [],
-      responseTimes: [...responseTimes, nowMs].slice(
-        -MAX_HOURLY_RESPONSE_COUNT,
-      ),
+      responseTimes: addResponseTime(responseTimes, nowMs),
     });
     return null;
   }
