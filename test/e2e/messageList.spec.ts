@@ -39,7 +39,7 @@ async function getMessageTops(conversation: ConversationPage) {
   );
 }
 
-/** Retries, because a list that has just opened repeats its initial scroll. */
+/** Retries, because a list that has just opened may not have scrolled to its end yet. */
 function scrollUpFromEnd(conversation: ConversationPage) {
   return expect(async () => {
     await waitForStableScreen(conversation.page);
@@ -191,7 +191,7 @@ test('list: pages load in both directions without moving the rows on screen', as
   const timelineHeight = (periodHeight / 9) * texts.length;
   const listTop = (await conversation.list.boundingBox())!.y;
 
-  // A step stays within the rows that FlashList has already measured, as a frame of a real scroll does.
+  // A step stays within the rows that are mounted already, as a frame of a real scroll does.
   for (const [distance, lastText] of [
     [-230, 'Note 10'],
     [230, 'Note 190'],
@@ -214,6 +214,31 @@ test('list: pages load in both directions without moving the rows on screen', as
       )
       .toBeLessThan(timelineHeight * 0.8);
   }
+});
+
+test('list: a scroll that reaches the first mounted row loads older ones in reading order, and skips none', async ({
+  pair: { alice, conversationId },
+  openDevice,
+}) => {
+  appendNumberedHistory(alice, conversationId, 200);
+  const conversation = await openConversation(
+    await openDevice(alice),
+    'Bob Osei',
+  );
+  const listNumbers = async () =>
+    (await conversation.listTexts()).map(text => Number(text.split(' ')[1]));
+  await scrollUpFromEnd(conversation);
+
+  const topText = await conversation.list.evaluate(element => {
+    element.scrollTo({ top: 0 });
+    return element.querySelector('[role=article]')!.textContent;
+  });
+  await expect
+    .poll(async () => (await conversation.listTexts()).indexOf(topText))
+    .toBeGreaterThan(10);
+  await expect(conversation.getBody(topText)).toBeInViewport({ ratio: 1 });
+  const numbers = await listNumbers();
+  expect(numbers).toEqual(numbers.map((_value, index) => numbers[0]! + index));
 });
 
 test('list: messages that arrive behind Lock, in the background or under another screen are read on return', async ({

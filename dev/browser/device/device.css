@@ -182,8 +182,8 @@ body {
 }
 
 /*
- * On a phone, a covered screen keeps its layout. The web stack uses `display: none`, under which FlashList
- * measures every row as 0 high, and so renders its whole data and loses its scroll offset.
+ * On a phone, a covered screen keeps its layout. The web stack uses `display: none`, under which a list
+ * measures every row as 0 high and loses its scroll offset.
  */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;

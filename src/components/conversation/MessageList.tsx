@@ -1,4 +1,3 @@
-import type { ListRenderItem } from '@shopify/flash-list';
 import type { SequenceRange } from '@wardline/protocol';
 import {
   memo,
@@ -159,18 +158,18 @@ export const MessageList = memo(function MessageList({
   const onMatchMeasured =
     measuredTarget === searchTarget ? undefined : showMatch;
 
-  const renderRow = useCallback<ListRenderItem<TimelineRow>>(
-    ({ item }) => {
+  const renderRow = useCallback(
+    (row: TimelineRow) => {
       const rowView = (
         <TimelineRowView
-          row={item}
+          row={row}
           timeline={timeline}
           handlers={handlers}
-          isHighlighted={item.key === highlight?.messageId}
-          isBubbleHidden={item.key === menuMessageId}
+          isHighlighted={row.key === highlight?.messageId}
+          isBubbleHidden={row.key === menuMessageId}
         />
       );
-      return item.key === searchTarget?.rowKey ? (
+      return row.key === searchTarget?.rowKey ? (
         <SearchMatchScope
           terms={searchTarget.terms}
           onMatchMeasured={onMatchMeasured}

@@ -1,35 +1,50 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import type { SequenceRange } from '@wardline/protocol';
 import {
+  memo,
+  type ReactNode,
   type Ref,
+  useCallback,
   useEffect,
   useImperativeHandle,
   useLayoutEffect,
   useMemo,
+  useRef,
   useState,
 } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  Keyboard,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSession } from '../../hooks/useServices';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import type { TimelineRef } from '../../services/messaging/model/types';
 import type {
   TimelineRow,
   UnreadBoundary,
 } from '../../services/messaging/timelineView/timelineRows';
-import { spacing } from '../../theme';
 import type { ListAnchor } from './listAnchor';
+import {
+  CONTENT_END_PADDING,
+  createListLayout,
+  getVisibleHeight,
+  type ListLayout,
+  type ViewElement,
+} from './listLayout';
 import { ScrollToLatestButton } from './ScrollToLatestButton';
 import { useDisplayedKeys } from './useDisplayedKeys';
-import { useDrawDistance } from './useDrawDistance';
 import { useReadReceipts } from './useReadReceipts';
 import { useSeenItems } from './useSeenItems';
 import { useTimelineScroll } from './useTimelineScroll';
 import { useTimelineWindow } from './useTimelineWindow';
 
-const CONTENT_POSITION = { startRenderingFromBottom: true };
-/** In list heights from an edge. */
-const PAGE_LOAD_THRESHOLD = 0.75;
-/** The headers, bars and composer around the list, plus a short message. Half of the remaining height centres an anchored message. */
-const ANCHOR_RESERVED_HEIGHT = 380;
+const CONTENT_POSITION = { minIndexForVisible: 0 };
+/** In list heights beyond each edge of the screen. */
+const LOADED_VIEWPORT_COUNT = 1.5;
+const RETAINED_VIEWPORT_COUNT = 2;
 
 /** A scroll method returns false, and does nothing, when its target is outside the window. */
 export interface WindowedListHandle {
@@ -37,45 +52,41 @@ export interface WindowedListHandle {
   scrollToLatest(): boolean;
 }
 
+type RowRenderer = (row: TimelineRow) => ReactNode;
+
 interface WindowedListProps {
   ref: Ref<WindowedListHandle>;
   timeline: TimelineRef;
   /** Read on mount only. */
   anchor: ListAnchor;
   unreadBoundary: UnreadBoundary | null;
-  renderRow: ListRenderItem<TimelineRow>;
+  renderRow: RowRenderer;
   /** The range has no end while new messages scroll into view. */
   onDisplayedRangeChange: (range: SequenceRange) => void;
   onUnreadOverflow: (minIndex: number) => void;
   onLatestPress: () => void;
 }
 
-const getRowKey = (row: TimelineRow) => row.key;
-const getRowType = (row: TimelineRow) =>
-  row.type === 'message' ? row.message.content.kind : row.type;
-
-function getInitialScrollProps(
-  rows: readonly TimelineRow[],
-  anchor: ListAnchor,
-  windowHeight: number,
-) {
-  const isPosition = anchor.kind === 'position';
-  const rowIndex = rows.findIndex(row =>
-    isPosition ? row.key === anchor.rowKey : row.index === anchor.index,
+const RowCell = memo(function RowCell({
+  row,
+  layout,
+  renderRow,
+}: {
+  row: TimelineRow;
+  layout: ListLayout;
+  renderRow: RowRenderer;
+}) {
+  const setElement = useCallback(
+    (element: ViewElement | null) => layout.setRowElement(row.key, element),
+    [layout, row.key],
   );
-  const entryOffset =
-    anchor.kind === 'message'
-      ? Math.min(0, (ANCHOR_RESERVED_HEIGHT - windowHeight) / 2)
-      : 0;
-  const viewOffset = isPosition ? anchor.rowOffset : entryOffset;
-  return rowIndex === -1
-    ? {}
-    : {
-        initialScrollIndex: rowIndex,
-        initialScrollIndexParams: { viewOffset },
-      };
-}
+  return <View ref={setElement}>{renderRow(row)}</View>;
+});
 
+/**
+ * A scroll view of the rows near the screen, in normal layout and reading order. The window moves by at most one small
+ * page per frame, and the platform keeps the visible rows in position.
+ */
 export function WindowedList({
   ref,
   timeline,
@@ -87,30 +98,25 @@ export function WindowedList({
   onLatestPress,
 }: WindowedListProps) {
   const { timelines } = useSession();
-  const windowHeight = useWindowDimensions().height;
-  const { displayedKeys, viewabilityConfigCallbackPairs } = useDisplayedKeys();
-  const { rows, items, hasNewerPage, loadOlderPage, loadNewerPage } =
-    useTimelineWindow({
-      timeline,
-      initialIndex: anchor.index,
-      unreadBoundary,
-      displayedKeys,
-    });
-  const { listRef, isFollowing, scrollHandlers, scrollToEnd, scrollToRow } =
+  const [layout] = useState(createListLayout);
+  const { rows, items, hasOlderPage, hasNewerPage, requestPages } =
+    useTimelineWindow(timeline, anchor.index, unreadBoundary);
+  const { scrollViewRef, isPositioned, isFollowing, ...scroll } =
     useTimelineScroll({
       timeline,
       anchor,
+      layout,
       rows,
+      hasOlderPage,
       hasNewerPage,
       onUnreadOverflow,
     });
-  const drawDistance = useDrawDistance(listRef, rows);
+  const { displayedKeys, updateDisplayedKeys } = useDisplayedKeys();
   const displayedItems = useMemo(
-    () => items.filter(item => displayedKeys.has(item.key)),
+    () => items.filter(item => displayedKeys.includes(item.key)),
     [displayedKeys, items],
   );
   const { seenItems, recordVisibleRanges } = useSeenItems(
-    listRef,
     items,
     displayedItems,
   );
@@ -128,62 +134,130 @@ export function WindowedList({
     }
   }, [firstIndex, lastIndex, onDisplayedRangeChange]);
 
-  // FlashList reports changes of viewable indexes, and so misses a new row at an index that was viewable already.
-  useEffect(() => listRef.current?.recomputeViewableItems(), [listRef, rows]);
+  /** Rows are dropped only with `isOffsetReported`, because an offset is stale after a scroll command. */
+  const inspectViewport = useStableCallback((isOffsetReported: boolean) => {
+    const height = layout.getViewportHeight();
+    const targetOffset = height > 0 ? scroll.approachTarget() : null;
+    const bounds = { top: targetOffset ?? scroll.getOffset(), height };
+    const frames = rows.flatMap(row => layout.getFrame(row.key) ?? []);
+    const listFramesWithin = (distance: number) =>
+      frames.filter(frame => getVisibleHeight(frame, bounds) > -distance);
+    const endDistance =
+      layout.getContentHeight(rows.at(-1)?.key) - bounds.top - height;
+    requestPages({
+      isNearStart: bounds.top < LOADED_VIEWPORT_COUNT * height,
+      isNearEnd: endDistance < LOADED_VIEWPORT_COUNT * height,
+      retainedKeys: isOffsetReported
+        ? new Set(
+            listFramesWithin(RETAINED_VIEWPORT_COUNT * height).map(
+              frame => frame.key,
+            ),
+          )
+        : undefined,
+    });
+    if (targetOffset === null) {
+      const viewport = { ...bounds, frames: listFramesWithin(0) };
+      scroll.setFirstVisibleFrame(viewport.frames[0]);
+      updateDisplayedKeys(viewport);
+      recordVisibleRanges(viewport);
+    } else {
+      scheduleInspection();
+    }
+  });
 
-  const [initialScrollProps] = useState(() =>
-    getInitialScrollProps(rows, anchor, windowHeight),
+  const frameRequestRef = useRef(0);
+  function scheduleInspection(): void {
+    cancelAnimationFrame(frameRequestRef.current);
+    frameRequestRef.current = requestAnimationFrame(() =>
+      inspectViewport(false),
+    );
+  }
+  useEffect(() => () => cancelAnimationFrame(frameRequestRef.current), []);
+
+  const handleLayoutChange = useStableCallback(() => {
+    scroll.handleLayoutChange();
+    scheduleInspection();
+  });
+  useLayoutEffect(handleLayoutChange, [handleLayoutChange, rows]);
+
+  const handleScroll = useStableCallback(
+    ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+      scroll.handleScroll(nativeEvent);
+      cancelAnimationFrame(frameRequestRef.current);
+      inspectViewport(true);
+    },
   );
 
   useImperativeHandle(ref, () => ({
     scrollToMessage(messageId) {
-      const rowIndex = rows.findIndex(row => row.key === messageId);
-      if (rowIndex !== -1) {
-        scrollToRow(rowIndex);
+      const row = rows.find(({ key }) => key === messageId);
+      if (row) {
+        scroll.setTargetRow(row);
+        scheduleInspection();
       }
-      return rowIndex !== -1;
+      return row !== undefined;
     },
     scrollToLatest() {
       if (!hasNewerPage) {
-        scrollToEnd();
+        scroll.scrollToEnd();
       }
       return !hasNewerPage;
     },
   }));
 
-  return (
-    <>
-      <FlashList
-        ref={listRef}
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={getRowKey}
-        getItemType={getRowType}
+  // The displayed keys change on most frames of a scroll.
+  const scrollView = useMemo(
+    () => (
+      <ScrollView
+        ref={scrollViewRef}
         maintainVisibleContentPosition={CONTENT_POSITION}
-        viewabilityConfigCallbackPairs={viewabilityConfigCallbackPairs}
-        onStartReached={loadOlderPage}
-        onStartReachedThreshold={PAGE_LOAD_THRESHOLD}
-        onEndReached={loadNewerPage}
-        onEndReachedThreshold={PAGE_LOAD_THRESHOLD}
-        drawDistance={drawDistance}
+        onScroll={handleScroll}
+        scrollEventThrottle={1}
+        onLayout={handleLayoutChange}
+        onContentSizeChange={handleLayoutChange}
         onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         scrollsToTop={false}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, !isPositioned && styles.hidden]}
         testID="message-list"
-        {...initialScrollProps}
-        {...scrollHandlers}
-        onScroll={event => {
-          scrollHandlers.onScroll(event);
-          recordVisibleRanges();
-        }}
-        onCommitLayoutEffect={recordVisibleRanges}
-      />
-      {!isFollowing && (
+      >
+        {rows.map(row => (
+          <RowCell
+            key={row.key}
+            row={row}
+            layout={layout}
+            renderRow={renderRow}
+          />
+        ))}
+      </ScrollView>
+    ),
+    [
+      handleLayoutChange,
+      handleScroll,
+      isPositioned,
+      layout,
+      renderRow,
+      rows,
+      scrollViewRef,
+    ],
+  );
+
+  return (
+    <View ref={layout.containerRef} style={styles.container}>
+      {scrollView}
+      {isPositioned && !isFollowing && (
         <ScrollToLatestButton timeline={timeline} onPress={onLatestPress} />
       )}
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingBottom: CONTENT_END_PADDING,
+  },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

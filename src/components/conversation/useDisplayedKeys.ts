@@ -1,37 +1,63 @@
-import type { ViewToken } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
+import { getVisibleHeight, type Viewport } from './listLayout';
 
 /** Rows that pass the screen faster than this have not been read. */
 const MIN_VIEW_TIME_MS = 200;
-
 /** A row is displayed when most of it is visible or, for a long message, when it fills much of the list. */
-const VIEWABILITY_THRESHOLDS = [
-  { itemVisiblePercentThreshold: 70 },
-  { viewAreaCoveragePercentThreshold: 40 },
-];
+const MIN_ROW_RATIO = 0.7;
+const MIN_VIEWPORT_RATIO = 0.4;
 
-/** Returns the keys of the rows on screen, and the FlashList prop that tracks them. */
+/** The keys of the rows that are on screen, and have been for `MIN_VIEW_TIME_MS`. */
 export function useDisplayedKeys() {
-  const [keysByThreshold, setKeysByThreshold] = useState<
-    Record<number, string[]>
-  >({});
-  const [viewabilityConfigCallbackPairs] = useState(() =>
-    VIEWABILITY_THRESHOLDS.map((threshold, thresholdIndex) => ({
-      viewabilityConfig: { ...threshold, minimumViewTime: MIN_VIEW_TIME_MS },
-      onViewableItemsChanged: ({
-        viewableItems,
-      }: {
-        viewableItems: ViewToken<unknown>[];
-      }) =>
-        setKeysByThreshold(keys => ({
-          ...keys,
-          [thresholdIndex]: viewableItems.map(token => token.key),
-        })),
-    })),
+  const [displayedKeys, setDisplayedKeys] = useState<readonly string[]>([]);
+  /** Has an entry for each row on screen. Null once its timer has fired. */
+  const [timers] = useState(
+    () => new Map<string, ReturnType<typeof setTimeout> | null>(),
   );
-  const displayedKeys: ReadonlySet<string> = useMemo(
-    () => new Set(Object.values(keysByThreshold).flat()),
-    [keysByThreshold],
+
+  useEffect(
+    () => () => {
+      timers.forEach(timer => clearTimeout(timer ?? undefined));
+      timers.clear();
+    },
+    [timers],
   );
-  return { displayedKeys, viewabilityConfigCallbackPairs };
+
+  function publishKeys(): void {
+    setDisplayedKeys(
+      [...timers.keys()].filter(key => timers.get(key) === null),
+    );
+  }
+
+  function updateDisplayedKeys(viewport: Viewport): void {
+    const keys = viewport.frames
+      .filter(
+        frame =>
+          getVisibleHeight(frame, viewport) >=
+          Math.min(
+            MIN_ROW_RATIO * frame.height,
+            MIN_VIEWPORT_RATIO * viewport.height,
+          ),
+      )
+      .map(frame => frame.key);
+    for (const [key, timer] of timers) {
+      if (!keys.includes(key)) {
+        timers.delete(key);
+        if (timer === null) {
+          publishKeys();
+        } else {
+          clearTimeout(timer);
+        }
+      }
+    }
+    for (const key of keys.filter(key => !timers.has(key))) {
+      const timer = setTimeout(() => {
+        timers.set(key, null);
+        publishKeys();
+      }, MIN_VIEW_TIME_MS);
+      timers.set(key, timer);
+    }
+  }
+
+  return { displayedKeys, updateDisplayedKeys };
 }

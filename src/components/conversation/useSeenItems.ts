@@ -1,16 +1,8 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { addRange, type SequenceRange } from '@wardline/protocol';
-import {
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-  type RefObject,
-} from 'react';
-import { useStableCallback } from '../../hooks/useStableCallback';
+import { useMemo, useRef, useState } from 'react';
 import { getLatestRevision } from '../../services/messaging/model/messageContent';
 import type { TimelineItem } from '../../services/messaging/timelineView/timelineReader';
-import type { TimelineRow } from '../../services/messaging/timelineView/timelineRows';
+import type { Viewport } from './listLayout';
 
 /** Less than a row's padding plus one line of text. */
 const EDGE_TOLERANCE = 16;
@@ -25,7 +17,6 @@ function getRevisionKey({ key, entry }: TimelineItem): string | null {
 
 /** Omits from `displayedItems` the unread ones of which some part has not been on screen. */
 export function useSeenItems(
-  listRef: RefObject<FlashListRef<TimelineRow> | null>,
   items: readonly TimelineItem[],
   displayedItems: readonly TimelineItem[],
 ) {
@@ -33,33 +24,26 @@ export function useSeenItems(
   const seenRangesRef = useRef(new Map<string, readonly SequenceRange[]>());
   const [seenKeys, setSeenKeys] = useState<readonly string[]>([]);
 
-  const recordVisibleRanges = useStableCallback(() => {
-    const list = listRef.current;
-    if (!list?.getLayout(0)) {
-      return;
-    }
-    const { startIndex, endIndex } = list.computeVisibleIndices();
+  function recordVisibleRanges(viewport: Viewport): void {
     const seenRanges = new Map<string, readonly SequenceRange[]>();
     const keys: string[] = [];
-    for (let rowIndex = startIndex; rowIndex <= endIndex; rowIndex++) {
-      const rowKey = list.props.data?.[rowIndex]?.key;
-      const item = items.find(({ key }) => key === rowKey);
+    for (const frame of viewport.frames) {
+      const item = items.find(({ key }) => key === frame.key);
       const key = item && getRevisionKey(item);
-      const layout = list.getLayout(rowIndex);
-      if (!key || !layout) {
+      if (!key) {
         continue;
       }
-      const top = list.getAbsoluteLastScrollOffset() - layout.y;
+      const top = viewport.top - frame.top;
       const ranges = addRange(seenRangesRef.current.get(key) ?? [], [
         Math.floor(top),
-        Math.ceil(top + list.getWindowSize().height),
+        Math.ceil(top + viewport.height),
       ]);
       seenRanges.set(key, ranges);
       const isCovered = ranges.some(
         ([start, end]) =>
-          start <= EDGE_TOLERANCE && end >= layout.height - EDGE_TOLERANCE,
+          start <= EDGE_TOLERANCE && end >= frame.height - EDGE_TOLERANCE,
       );
-      if (isCovered && displayedItems.includes(item)) {
+      if (isCovered) {
         keys.push(key);
       }
     }
@@ -67,8 +51,7 @@ export function useSeenItems(
     if (keys.some(key => !seenKeys.includes(key))) {
       setSeenKeys(keys);
     }
-  });
-  useLayoutEffect(recordVisibleRanges, [displayedItems, recordVisibleRanges]);
+  }
 
   const seenItems = useMemo(
     () =>

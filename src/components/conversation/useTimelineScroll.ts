@@ -1,107 +1,94 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, useState } from 'react';
-import type {
-  LayoutChangeEvent,
-  NativeScrollEvent,
-  NativeSyntheticEvent,
+import { type ComponentRef, useRef, useState } from 'react';
+import {
+  type NativeScrollEvent,
+  Platform,
+  type ScrollView,
 } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSession } from '../../hooks/useServices';
 import type { TimelineRef } from '../../services/messaging/model/types';
 import type { TimelineRow } from '../../services/messaging/timelineView/timelineRows';
 import type { ListAnchor } from './listAnchor';
+import type { ListLayout, RowFrame } from './listLayout';
 
 /** Within this distance of its end, the list counts as scrolled to the end. */
 const END_TOLERANCE = 16;
-const MAX_ANIMATED_VIEWPORT_COUNT = 2;
+/** Layout values are rounded, and scroll offsets are not. */
+const ROUNDING_TOLERANCE = 2;
+
+/** The top of the list is `rowOffset` below the top of the row. Without `rowOffset`, the row is centred. */
+interface ScrollTarget {
+  readonly rowKey: string | undefined;
+  readonly rowOffset?: number;
+}
 
 interface TimelineScrollOptions {
   timeline: TimelineRef;
   anchor: ListAnchor;
+  layout: ListLayout;
   rows: readonly TimelineRow[];
+  hasOlderPage: boolean;
   hasNewerPage: boolean;
   /** Called when more unread messages have arrived from `minIndex` on than fit on screen. */
   onUnreadOverflow: (minIndex: number) => void;
 }
 
+function getInitialTarget(
+  anchor: ListAnchor,
+  rows: readonly TimelineRow[],
+): ScrollTarget {
+  if (anchor.kind === 'position') {
+    return anchor;
+  }
+  // An entry's date and unread divider precede its own row.
+  const entryRows = rows.filter(({ index }) => index === anchor.index);
+  return anchor.kind === 'message'
+    ? { rowKey: entryRows.at(-1)?.key }
+    : { rowKey: entryRows[0]?.key, rowOffset: 0 };
+}
+
 /**
- * Keeps a list that is at its end there while messages arrive, rows grow or the keyboard opens.
- * Unlike FlashList's own autoscroll, it stops before an unread message would leave the top of the screen.
+ * Scrolls to `anchor`. Then keeps a list that is at its end there while messages arrive, rows grow or the keyboard
+ * opens, but stops before an unread message would leave the top of the screen.
+ * No scroll is animated: a page that loads meanwhile would move its destination.
  */
 export function useTimelineScroll({
   timeline,
   anchor,
+  layout,
   rows,
+  hasOlderPage,
   hasNewerPage,
   onUnreadOverflow,
 }: TimelineScrollOptions) {
   const { unread, timelines } = useSession();
-  const isMotionReduced = useReducedMotion();
-  const listRef = useRef<FlashListRef<TimelineRow>>(null);
-  const [isFollowing, setIsFollowing] = useState(
-    anchor.kind === 'latest' || anchor.kind === 'unread',
-  );
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [isPositioned, setIsPositioned] = useState(false);
+  const [isFollowing, setIsFollowing] = useState(false);
   // Several scroll and layout events can occur between two renders.
-  const state = useRef({
+  const [state] = useState(() => ({
     isFollowing,
-    isPositioning: true,
-    /** True from a programmatic scroll or a new last row until the list is at its end. */
-    isScrollingToEnd: false,
-    lastScroll: { offset: 0, endOffset: 0, contentHeight: 0 },
-    /** Whether the last scroll event was a step of a programmatic scroll that has yet to reach the end. */
-    isApproachingEnd: false,
+    /** Pending until enough rows are mounted around it. A missing row means the end. */
+    target: getInitialTarget(anchor, rows) as ScrollTarget | null,
+    offset: 0,
     contentHeight: 0,
-    viewportHeight: 0,
+    /** The row that the scroll view keeps in position. */
+    firstVisibleFrame: undefined as RowFrame | undefined,
     /** The user has moved past the unread entries before this index, so they do not stop the scrolling. */
     minUnreadIndex: anchor.index,
-  }).current;
+  }));
 
-  // A scroll event can report the new row's height before `onContentSizeChange` does.
-  const lastRowKey = rows.at(-1)?.key;
-  useLayoutEffect(() => {
-    state.isScrollingToEnd = state.isFollowing;
-  }, [lastRowKey, state]);
+  const getContentHeight = () => layout.getContentHeight(rows.at(-1)?.key);
+  const getEndOffset = () => getContentHeight() - layout.getViewportHeight();
+  const scrollToOffset = (offset: number) =>
+    scrollViewRef.current?.scrollTo({
+      y: Math.max(0, offset),
+      animated: false,
+    });
 
   function updateFollowing(value: boolean): void {
-    state.isFollowing = value;
-    setIsFollowing(value);
-  }
-
-  function getFirstUnreadOffset(): number {
-    const minIndex =
-      unread.getFirstUnreadIndex(timeline, state.minUnreadIndex) ?? Infinity;
-    const rowIndex = rows.findIndex(
-      ({ index }) => index !== null && index >= minIndex,
-    );
-    return listRef.current?.getLayout(rowIndex)?.y ?? Infinity;
-  }
-
-  function followEnd({ isAnimated }: { isAnimated: boolean }): void {
-    if (
-      state.isPositioning ||
-      state.contentHeight === 0 ||
-      state.viewportHeight === 0
-    ) {
-      return;
-    }
-    const endOffset = Math.max(0, state.contentHeight - state.viewportHeight);
-    if (!state.isFollowing && endOffset > END_TOLERANCE) {
-      return;
-    }
-    const unreadOffset = getFirstUnreadOffset();
-    const hasUnreadOverflow = unreadOffset < endOffset - END_TOLERANCE;
-    const offset = hasUnreadOverflow ? unreadOffset : endOffset;
-    const isNear =
-      Math.abs(offset - state.lastScroll.offset) <
-      MAX_ANIMATED_VIEWPORT_COUNT * state.viewportHeight;
-    listRef.current?.scrollToOffset({
-      offset,
-      animated: isAnimated && isNear && !isMotionReduced,
-    });
-    state.isScrollingToEnd = !hasUnreadOverflow;
-    updateFollowing(!hasUnreadOverflow);
-    if (hasUnreadOverflow) {
-      onUnreadOverflow(state.minUnreadIndex);
+    if (value !== state.isFollowing) {
+      state.isFollowing = value;
+      setIsFollowing(value);
     }
   }
 
@@ -110,79 +97,127 @@ export function useTimelineScroll({
     updateFollowing(true);
   }
 
-  function finishPositioning(): void {
-    state.isPositioning = false;
-    followEnd({ isAnimated: false });
+  function getTargetOffset({ rowKey, rowOffset }: ScrollTarget): number {
+    const frame = layout.getFrame(rowKey);
+    if (!frame) {
+      return getEndOffset();
+    }
+    const freeHeight = Math.max(0, layout.getViewportHeight() - frame.height);
+    return frame.top + (rowOffset ?? -freeHeight / 2);
   }
 
-  function handleScroll({
-    nativeEvent,
-  }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    if (nativeEvent.layoutMeasurement.height === 0) {
+  function followEnd(): void {
+    if (!state.isFollowing) {
       return;
     }
-    const offset = nativeEvent.contentOffset.y;
-    const contentHeight = nativeEvent.contentSize.height;
-    const endOffset = contentHeight - nativeEvent.layoutMeasurement.height;
-    const offsetChange = offset - state.lastScroll.offset;
-    const endOffsetChange = endOffset - state.lastScroll.endOffset;
-    const contentHeightChange = contentHeight - state.lastScroll.contentHeight;
-    state.lastScroll = { offset, endOffset, contentHeight };
-    // A change of size can lower the offset too, as when the composer shrinks after a send.
-    // So can FlashList, once, when it measures rows that a programmatic scroll has passed.
-    const isUserScrollingUp =
-      !state.isApproachingEnd &&
-      offsetChange < Math.min(0, endOffsetChange, contentHeightChange) &&
-      (endOffsetChange === 0 || !state.isScrollingToEnd);
-    const isAtEnd = endOffset - offset <= END_TOLERANCE;
-    state.isApproachingEnd =
-      state.isScrollingToEnd && offsetChange > 0 && !isAtEnd;
-    if (!isAtEnd) {
-      updateFollowing(state.isFollowing && !isUserScrollingUp);
-      return;
+    const minIndex =
+      unread.getFirstUnreadIndex(timeline, state.minUnreadIndex) ?? Infinity;
+    const unreadRow = rows.find(
+      ({ index }) => index !== null && index >= minIndex,
+    );
+    const unreadOffset = layout.getFrame(unreadRow?.key)?.top ?? Infinity;
+    if (unreadOffset < getEndOffset() - END_TOLERANCE) {
+      scrollToOffset(unreadOffset);
+      updateFollowing(false);
+      onUnreadOverflow(state.minUnreadIndex);
+    } else {
+      scrollViewRef.current?.scrollToEnd({ animated: false });
     }
-    state.isScrollingToEnd = false;
-    if (!state.isFollowing && !hasNewerPage) {
-      startFollowing();
+  }
+
+  /** The scroll view moves with its first visible row, but reports the new offset only later. */
+  function anticipateOffset(): void {
+    const frame = layout.getFrame(state.firstVisibleFrame?.key);
+    if (frame && state.firstVisibleFrame) {
+      const shift = frame.top - state.firstVisibleFrame.top;
+      // A browser's scroll anchoring is off at offset 0.
+      if (Platform.OS === 'web' && state.offset === 0 && shift > 0) {
+        scrollToOffset(shift);
+      }
+      state.offset = Math.max(
+        0,
+        Math.min(state.offset + shift, getEndOffset()),
+      );
     }
+    state.firstVisibleFrame = frame;
+    state.contentHeight = getContentHeight();
   }
 
   return {
-    listRef,
+    scrollViewRef,
+    /** False until the list has scrolled to `anchor`. */
+    isPositioned,
     isFollowing,
-    scrollHandlers: {
-      onLoad: finishPositioning,
-      onScroll: handleScroll,
-      onLayout({ nativeEvent }: LayoutChangeEvent): void {
-        state.viewportHeight = nativeEvent.layout.height;
-        followEnd({ isAnimated: false });
-      },
-      onContentSizeChange(_width: number, height: number): void {
-        state.contentHeight = height;
-        followEnd({ isAnimated: true });
-      },
+    getOffset: () => state.offset,
+
+    setFirstVisibleFrame(frame: RowFrame | undefined): void {
+      state.firstVisibleFrame = frame;
+    },
+
+    /** Call after each change of the rows, or of their or the list's size. */
+    handleLayoutChange(): void {
+      anticipateOffset();
+      if (!state.target && !hasNewerPage && getEndOffset() <= END_TOLERANCE) {
+        updateFollowing(true);
+      }
+      followEnd();
+    },
+
+    handleScroll({ contentOffset, contentSize }: NativeScrollEvent): void {
+      const offset = contentOffset.y;
+      const endDistance = getEndOffset() - offset;
+      const offsetChange = offset - state.offset;
+      // A row that shrinks above the screen lowers the offset too.
+      const minChange = Math.min(0, contentSize.height - state.contentHeight);
+      state.offset = offset;
+      state.contentHeight = contentSize.height;
+      if (state.target) {
+        return;
+      }
+      if (endDistance > END_TOLERANCE) {
+        updateFollowing(
+          state.isFollowing && offsetChange >= minChange - ROUNDING_TOLERANCE,
+        );
+      } else if (!state.isFollowing && !hasNewerPage) {
+        startFollowing();
+      }
+    },
+
+    /** Scrolls towards the pending target, and returns its offset. Null without one. */
+    approachTarget(): number | null {
+      if (!state.target) {
+        return null;
+      }
+      const offset = getTargetOffset(state.target);
+      const endOffset = getEndOffset();
+      const reachableOffset = Math.min(offset, endOffset);
+      state.firstVisibleFrame = undefined;
+      scrollToOffset(reachableOffset);
+      if (
+        (reachableOffset > ROUNDING_TOLERANCE || !hasOlderPage) &&
+        (offset <= endOffset || !hasNewerPage)
+      ) {
+        state.target = null;
+        updateFollowing(!hasNewerPage && offset >= endOffset - END_TOLERANCE);
+        setIsPositioned(true);
+      }
+      return reachableOffset;
     },
 
     scrollToEnd(): void {
+      state.target &&= { rowKey: undefined };
+      const wasFollowing = state.isFollowing;
       startFollowing();
-      followEnd({ isAnimated: true });
+      if (!wasFollowing) {
+        followEnd();
+      }
     },
 
     /** Centres the row, or shows its start when it is taller than the list. */
-    async scrollToRow(index: number): Promise<void> {
-      // The list is opening at this row already.
-      if (state.isPositioning && rows[index]?.index === anchor.index) {
-        return;
-      }
-      const rowHeight = listRef.current?.getLayout(index)?.height ?? 0;
-      state.isPositioning = true;
-      state.isScrollingToEnd = false;
-      await listRef.current?.scrollToIndex({
-        index,
-        viewPosition: rowHeight > state.viewportHeight ? 0 : 0.5,
-        animated: !isMotionReduced,
-      });
-      finishPositioning();
+    setTargetRow({ key, index }: TimelineRow): void {
+      state.target = { rowKey: key };
+      state.minUnreadIndex = index ?? timelines.getLength(timeline);
+      updateFollowing(false);
     },
   };
 }

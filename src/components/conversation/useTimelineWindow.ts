@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useLocalTime } from '../../hooks/useLocalTime';
 import { useSession } from '../../hooks/useServices';
@@ -8,28 +8,18 @@ import {
   type UnreadBoundary,
 } from '../../services/messaging/timelineView/timelineRows';
 import {
-  addNewerPage,
-  addOlderPage,
   createWindowAround,
-  fitWindow,
+  moveWindow,
   readWindow,
+  type WindowDemand,
 } from '../../services/messaging/timelineView/timelineWindow';
 
-interface TimelineWindowOptions {
-  timeline: TimelineRef;
-  initialIndex: number;
-  unreadBoundary: UnreadBoundary | null;
-  /** The keys of the rows on screen. */
-  displayedKeys: ReadonlySet<string>;
-}
-
-/** The rows of a window that starts around `initialIndex` and moves with the rows on screen. */
-export function useTimelineWindow({
-  timeline,
-  initialIndex,
-  unreadBoundary,
-  displayedKeys,
-}: TimelineWindowOptions) {
+/** The rows of a window that starts around `initialIndex`. */
+export function useTimelineWindow(
+  timeline: TimelineRef,
+  initialIndex: number,
+  unreadBoundary: UnreadBoundary | null,
+) {
   const session = useSession();
   const [window, setWindow] = useState(() =>
     createWindowAround(session, timeline, initialIndex),
@@ -44,27 +34,13 @@ export function useTimelineWindow({
     [calendar, content, unreadBoundary],
   );
 
-  const fitToKeys = useEffectEvent((keys: ReadonlySet<string>) =>
-    // A page that was requested since this render takes precedence.
-    setWindow(latest =>
-      latest === window ? fitWindow(window, content.items, keys) : latest,
-    ),
-  );
-  useEffect(() => fitToKeys(displayedKeys), [displayedKeys]);
-
   return {
     rows,
     items: content.items,
+    hasOlderPage: content.previousEntry !== undefined,
     hasNewerPage: content.nextEntry !== undefined,
-    loadOlderPage(): void {
-      if (content.previousEntry) {
-        setWindow(addOlderPage(session, timeline, window));
-      }
-    },
-    loadNewerPage(): void {
-      if (content.nextEntry) {
-        setWindow(addNewerPage(window));
-      }
-    },
+    /** Calls between two renders add one page in all. */
+    requestPages: (demand: WindowDemand) =>
+      setWindow(moveWindow(session, timeline, window, content, demand)),
   };
 }

@@ -41,7 +41,7 @@ const ContentContext = createContext<ReactNode>(null);
 
 /**
  * Swipe right to reply, and long press, anywhere on a message's row.
- * `children` pass through a context, so that recycling a row does not configure its gestures and animated view again.
+ * `children` pass through a context, so that a change of the message does not configure its gestures and animated view again.
  */
 export function MessageGestures({
   onReply,

@@ -1,25 +1,32 @@
-import { useEffectEvent, useLayoutEffect } from 'react';
-import { useSharedValue, withTiming } from 'react-native-reanimated';
+import { useEffect, useState } from 'react';
+import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSession } from '../../hooks/useServices';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { durationsMs } from '../../theme';
 
-/** Runs from 0 to 1 for a message that the user has just sent. A recycled row shows any other message at once. */
-export function useEntranceProgress({
-  messageId,
-  position,
-  sentAt,
-}: MessageEntry) {
+/** From a row's render to its first frame. */
+const FRAME_DURATION_MS = 16;
+
+/** Runs from 0 to 1 for a message that the user has just sent, and is 1 for any other. */
+export function useEntranceProgress({ position, sentAt }: MessageEntry) {
   const { serverClock } = useSession();
-  const progress = useSharedValue(1);
-  const startEntrance = useEffectEvent(() => {
+  // The animation is timed from the send, so that rendering the row does not delay it.
+  const [remainingRatio] = useState(() => {
     const ageMs = Math.abs(serverClock.getEstimateMs() - sentAt);
-    if (position === null && ageMs < durationsMs.transition) {
-      // The animation is timed from the send, so that rendering the row does not delay it.
-      progress.set(ageMs / durationsMs.transition);
-      progress.set(withTiming(1, { duration: durationsMs.transition - ageMs }));
-    }
+    return position === null
+      ? Math.max(0, 1 - (ageMs + FRAME_DURATION_MS) / durationsMs.transition)
+      : 0;
   });
-  useLayoutEffect(() => startEntrance(), [messageId]);
+  const progress = useSharedValue(1 - Easing.cubic(remainingRatio));
+  useEffect(() => {
+    if (remainingRatio > 0) {
+      progress.set(
+        withTiming(1, {
+          duration: remainingRatio * durationsMs.transition,
+          easing: Easing.out(Easing.cubic),
+        }),
+      );
+    }
+  }, [progress, remainingRatio]);
   return progress;
 }

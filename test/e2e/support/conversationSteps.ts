@@ -70,19 +70,8 @@ export function getConversationPage(device: BrowserDevice) {
       await menu.getByRole('button', { name, exact: true }).click();
     },
 
-    /** From top to bottom. The DOM order of recycled rows is arbitrary. */
-    listTexts: () =>
-      list
-        .getByRole('article')
-        .evaluateAll(elements =>
-          elements
-            .sort(
-              (first, second) =>
-                first.getBoundingClientRect().y -
-                second.getBoundingClientRect().y,
-            )
-            .map(element => element.textContent),
-        ),
+    /** In the order in which a screen reader reads them. */
+    listTexts: () => list.getByRole('article').allTextContents(),
 
     async scrollBy(distance: number) {
       await list.evaluate(

@@ -78,7 +78,7 @@ function getMessageRowData(
 
 const lastRows = new WeakMap<TimelineEntry, TimelineRow>();
 
-/** FlashList renders a cell again whenever its row's identity changes. */
+/** The list renders a cell again whenever its row's identity changes. */
 function reuseEqualRow(entry: TimelineEntry, row: TimelineRow): TimelineRow {
   const lastRow = lastRows.get(entry);
   if (lastRow && isEqual(lastRow, row)) {

@@ -2,16 +2,17 @@ import type { TimelineEntry, TimelineRef } from '../model/types';
 import type { TimelineStore } from '../timeline/timelineStore';
 import type { TimelineItem, TimelineReader } from './timelineReader';
 
-const PAGE_ENTRY_COUNT = 30;
-/** How many entries a window keeps on each side of those on screen. */
-const RETAINED_ENTRY_COUNT = 2 * PAGE_ENTRY_COUNT;
+/** A page is mounted in one task, so this bounds the longest task of a scroll. */
+const PAGE_ENTRY_COUNT = 3;
+/** On each side of the entry at which a window opens. */
+const INITIAL_ENTRY_COUNT = 12;
 
 interface WindowServices {
   readonly timelines: TimelineStore;
   readonly timelineReader: TimelineReader;
 }
 
-/** The part of a timeline that a list holds. Its size does not depend on the timeline's length. */
+/** The part of a timeline that a list mounts. Its size does not depend on the timeline's length. */
 export interface TimelineWindow {
   readonly firstIndex: number;
   readonly maxEntryCount: number;
@@ -25,14 +26,25 @@ export interface WindowContent {
   readonly nextEntry: TimelineEntry | undefined;
 }
 
+export interface WindowDemand {
+  readonly isNearStart: boolean;
+  readonly isNearEnd: boolean;
+  /** The entries before the first and after the last of these keys are dropped. Undefined keeps all. */
+  readonly retainedKeys?: ReadonlySet<string>;
+}
+
 export function createWindowAround(
   { timelineReader }: WindowServices,
   timeline: TimelineRef,
   index: number,
 ): TimelineWindow {
   return {
-    firstIndex: timelineReader.findPageStart(timeline, index, PAGE_ENTRY_COUNT),
-    maxEntryCount: PAGE_ENTRY_COUNT + RETAINED_ENTRY_COUNT,
+    firstIndex: timelineReader.findPageStart(
+      timeline,
+      index,
+      INITIAL_ENTRY_COUNT,
+    ),
+    maxEntryCount: 2 * INITIAL_ENTRY_COUNT,
   };
 }
 
@@ -56,46 +68,38 @@ export function readWindow(
   };
 }
 
-export function addOlderPage(
+/**
+ * Adds a page at each edge that the screen is near, and drops distant entries. At the end of the timeline, the page is
+ * capacity for new messages. Returns `window` itself when it needs no page and would drop only a few entries.
+ */
+export function moveWindow(
   { timelineReader }: WindowServices,
   timeline: TimelineRef,
-  { firstIndex, maxEntryCount }: TimelineWindow,
-): TimelineWindow {
-  return {
-    firstIndex: timelineReader.findPageStart(
-      timeline,
-      firstIndex,
-      PAGE_ENTRY_COUNT,
-    ),
-    maxEntryCount: maxEntryCount + PAGE_ENTRY_COUNT,
-  };
-}
-
-export function addNewerPage(window: TimelineWindow): TimelineWindow {
-  return { ...window, maxEntryCount: window.maxEntryCount + PAGE_ENTRY_COUNT };
-}
-
-/**
- * Drops the entries that are far from `displayedKeys`, and keeps capacity for new messages after them.
- * One call changes one edge: FlashList corrects its offset for a moved row only when the row count changes too.
- */
-export function fitWindow(
   window: TimelineWindow,
-  items: readonly TimelineItem[],
-  displayedKeys: ReadonlySet<string>,
+  { items, previousEntry }: WindowContent,
+  { isNearStart, isNearEnd, retainedKeys }: WindowDemand,
 ): TimelineWindow {
-  const precedingCount = items.findIndex(item => displayedKeys.has(item.key));
-  if (precedingCount === -1) {
+  const storedCount = items.filter(({ index }) => index !== null).length;
+  const olderCount = isNearStart && previousEntry ? PAGE_ENTRY_COUNT : 0;
+  const newerCount =
+    isNearEnd && window.maxEntryCount - storedCount < PAGE_ENTRY_COUNT
+      ? PAGE_ENTRY_COUNT
+      : 0;
+  const retainedIndexes = items.flatMap(({ key }, itemIndex) =>
+    retainedKeys?.has(key) && itemIndex < storedCount ? itemIndex : [],
+  );
+  const startIndex = (isNearStart ? undefined : retainedIndexes[0]) ?? 0;
+  const lastIndex =
+    (isNearEnd ? undefined : retainedIndexes.at(-1)) ??
+    window.maxEntryCount - 1;
+  const droppedCount = startIndex + Math.max(0, storedCount - 1 - lastIndex);
+  if (olderCount + newerCount === 0 && droppedCount < 2 * PAGE_ENTRY_COUNT) {
     return window;
   }
-  const excessCount = precedingCount - RETAINED_ENTRY_COUNT;
-  const firstIndex = items[excessCount]?.index;
-  if (excessCount > PAGE_ENTRY_COUNT && typeof firstIndex === 'number') {
-    return { firstIndex, maxEntryCount: window.maxEntryCount - excessCount };
-  }
-  const maxEntryCount =
-    precedingCount + displayedKeys.size + RETAINED_ENTRY_COUNT;
-  return Math.abs(maxEntryCount - window.maxEntryCount) > PAGE_ENTRY_COUNT
-    ? { ...window, maxEntryCount }
-    : window;
+  return {
+    firstIndex: olderCount
+      ? timelineReader.findPageStart(timeline, window.firstIndex, olderCount)
+      : (items[startIndex]?.index ?? window.firstIndex),
+    maxEntryCount: olderCount + (lastIndex + 1 - startIndex) + newerCount,
+  };
 }
