@@ -1,7 +1,18 @@
-import { type DependencyList, useMemo, useSyncExternalStore } from 'react';
+import {
+  createContext,
+  type DependencyList,
+  use,
+  useMemo,
+  useSyncExternalStore,
+} from 'react';
 import type { ScreenSession } from '../bootstrap/screenServices';
 import { getTextLanguage } from '../i18n';
 import { useSession } from './useServices';
+
+/** Decides when a live query's listener is called after a change. By default, at once. */
+export const QuerySchedulerContext = createContext((listener: () => void) =>
+  listener(),
+);
 
 /**
  * Returns the result of `runQuery`, and renders again when a record or signal that it read changes the result.
@@ -12,10 +23,20 @@ export function useLiveQuery<Value>(
   dependencies: DependencyList,
 ): Value {
   const session = useSession();
+  const scheduleListener = use(QuerySchedulerContext);
   const liveQuery = useMemo(
-    () => session.changeTracker.createLiveQuery(() => runQuery(session)),
+    () => {
+      const { subscribe, getSnapshot } = session.changeTracker.createLiveQuery(
+        () => runQuery(session),
+      );
+      return {
+        getSnapshot,
+        subscribe: (listener: () => void) =>
+          subscribe(() => scheduleListener(listener)),
+      };
+    },
     // eslint-disable-next-line react-hooks/exhaustive-deps -- The rule checks `dependencies` at each call site.
-    [session, getTextLanguage(), ...dependencies],
+    [session, scheduleListener, getTextLanguage(), ...dependencies],
   );
   return useSyncExternalStore(liveQuery.subscribe, liveQuery.getSnapshot);
 }

@@ -14,6 +14,7 @@ import { ContactsScreen } from '../screens/ContactsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { VaultScreen } from '../screens/VaultScreen';
 import type { IconComponent } from '../ui';
+import { CoveredQueryScope } from './CoveredQueryScope';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabParamList } from './routes/types';
 import { useTabBadges } from './useTabBadges';
@@ -43,6 +44,9 @@ export function TabNavigator() {
   const badgeCounts = useTabBadges();
   return (
     <Tab.Navigator
+      layout={({ children }) => (
+        <CoveredQueryScope>{children}</CoveredQueryScope>
+      )}
       screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => (
         <Fragment key={route.name === 'Settings' ? route.key : language}>

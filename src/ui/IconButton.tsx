@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { pressScales, sizes, useTheme } from '../theme';
 import { IconCircle } from './IconCircle';
@@ -27,7 +28,7 @@ export interface IconButtonProps {
   testID?: string;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   onPress,
@@ -75,7 +76,7 @@ export function IconButton({
       />
     </PressableScale>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: {

@@ -3,13 +3,16 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import Siren from 'lucide-react-native/icons/siren';
 import {
   type ComponentRef,
+  memo,
   type Ref,
+  useDeferredValue,
   useImperativeHandle,
   useRef,
 } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTextReview } from '../../hooks/useIdentifierReview';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { t } from '../../i18n';
 import { getLatestRevision } from '../../services/messaging/model/messageContent';
 import type {
@@ -56,6 +59,24 @@ interface ComposerProps {
   onDidSend: () => void;
 }
 
+/** Memoised, because the composer renders on every keystroke. */
+const SendButton = memo(function SendButton(props: {
+  isDisabled: boolean;
+  onPress: () => void;
+}) {
+  return (
+    <ScaleInView initialScale={0.4}>
+      <IconButton
+        {...props}
+        icon={SendHorizontal}
+        iconSize={19}
+        variant="accent"
+        label={t('composer.send')}
+      />
+    </ScaleInView>
+  );
+});
+
 /** The only component on the screen that reads the draft, so typing renders nothing else. */
 export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
   const { colors } = useTheme();
@@ -75,6 +96,8 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
     clearFailure,
   } = useDraft(timeline);
 
+  // Replacing the buttons is the slowest part of a send's render, so it follows the bubble's first frame.
+  const hasSendButton = useDeferredValue(hasText) || hasText;
   const { conversationId, caseId } = timeline;
   const { mentionQuery, changeText, selectMention } = useMentionInput(
     conversationId,
@@ -82,7 +105,7 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
     updateDraft,
   );
   const reviewText = useTextReview(conversationId);
-  const markUrgent = () => updateDraft({ isUrgent: true });
+  const markUrgent = useStableCallback(() => updateDraft({ isUrgent: true }));
   const attachmentTiles = useAttachmentTiles(timeline, markUrgent);
   const canSendUrgent = useCanSendUrgent(conversationId);
   const { isRecording, hasVoiceDraft } = useLiveQuery(
@@ -112,6 +135,10 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
       onDidSend();
     }
   }
+
+  const reviewAndSend = useStableCallback(() =>
+    reviewText(draft.text, handleSend),
+  );
 
   function openPhotoSource(source: PhotoSource): void {
     openPhotoMessageFlow(
@@ -182,7 +209,7 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
                 onChangeText={changeText}
                 style={styles.input}
               />
-              {draft.text === '' && (
+              {draft.text === '' && !hasSendButton && (
                 <IconButton
                   icon={Camera}
                   color={colors.textSecondary}
@@ -191,7 +218,7 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
                   style={styles.fieldButton}
                 />
               )}
-              {hasText && canSendUrgent && !draft.isUrgent && (
+              {hasSendButton && canSendUrgent && !draft.isUrgent && (
                 <IconButton
                   icon={Siren}
                   color={colors.textSecondary}
@@ -203,20 +230,11 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
             </View>
           </>
         )}
-        {(isRecording || !(hasText || hasVoiceDraft)) && (
+        {(isRecording || !(hasSendButton || hasVoiceDraft)) && (
           <RecordButton timeline={timeline} isRecording={isRecording} />
         )}
-        {hasText && !isRecording && (
-          <ScaleInView initialScale={0.4}>
-            <IconButton
-              icon={SendHorizontal}
-              iconSize={19}
-              variant="accent"
-              label={t('composer.send')}
-              isDisabled={isTooLong}
-              onPress={() => reviewText(draft.text, handleSend)}
-            />
-          </ScaleInView>
+        {hasSendButton && !isRecording && (
+          <SendButton isDisabled={isTooLong} onPress={reviewAndSend} />
         )}
       </View>
     </View>
