@@ -123,6 +123,12 @@ module.exports = defineConfig(
           message:
             'Import Pressable from src/ui, which makes a double tap act once.',
         },
+        {
+          name: '@shopify/flash-list',
+          importNames: ['FlashList'],
+          message:
+            'Import VirtualList from src/ui, which ignores stale layout events.',
+        },
       ],
     },
   },

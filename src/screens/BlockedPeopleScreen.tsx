@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Ban from 'lucide-react-native/icons/ban';
 import { StyleSheet } from 'react-native';
 import { ContactRow } from '../components/contacts/ContactRow';
@@ -6,7 +5,7 @@ import { useLiveQuery } from '../hooks/useLiveQuery';
 import { t } from '../i18n';
 import type { MainScreenProps } from '../navigation/routes/types';
 import { spacing } from '../theme';
-import { EmptyState, Notice, Screen, StackHeader } from '../ui';
+import { EmptyState, Notice, Screen, StackHeader, VirtualList } from '../ui';
 
 export function BlockedPeopleScreen({
   navigation,
@@ -34,7 +33,7 @@ export function BlockedPeopleScreen({
         />
       )}
       {blockedContacts.length + concealedCount > 0 ? (
-        <FlashList
+        <VirtualList
           data={blockedContacts}
           keyExtractor={contact => contact.profile.userId}
           renderItem={({ item }) => (

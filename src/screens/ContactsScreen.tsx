@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -38,6 +38,7 @@ import {
   TabScreen,
   useAndroidBack,
   useTabBarInset,
+  VirtualList,
 } from '../ui';
 
 export function ContactsScreen({
@@ -155,7 +156,7 @@ export function ContactsScreen({
       {!isReadOnly && (
         <DirectoryFilterChips filters={filters} onChange={changeFilters} />
       )}
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={items}
         keyExtractor={item => item.key}
@@ -199,7 +200,6 @@ export function ContactsScreen({
           )
         }
         onEndReached={directory.loadNextPage}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom }}

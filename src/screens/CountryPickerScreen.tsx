@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Globe from 'lucide-react-native/icons/globe';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,7 +5,14 @@ import { getTextLanguage, t } from '../i18n';
 import type { OnboardingScreenProps } from '../navigation/routes/types';
 import { searchCountries } from '../services/account/phoneNumbers/countries';
 import { spacing } from '../theme';
-import { EmptyState, Row, Screen, SearchField, StackHeader } from '../ui';
+import {
+  EmptyState,
+  Row,
+  Screen,
+  SearchField,
+  StackHeader,
+  VirtualList,
+} from '../ui';
 
 export function CountryPickerScreen({
   navigation,
@@ -29,7 +35,7 @@ export function CountryPickerScreen({
         style={styles.search}
       />
       {/* The key returns the list to its best match after each edit. */}
-      <FlashList
+      <VirtualList
         key={query}
         data={countries}
         keyExtractor={country => country.countryCode}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Compass from 'lucide-react-native/icons/compass';
 import Languages from 'lucide-react-native/icons/languages';
 import Plus from 'lucide-react-native/icons/plus';
@@ -20,6 +19,7 @@ import {
   Screen,
   SearchField,
   StackHeader,
+  VirtualList,
 } from '../ui';
 
 export function DiscoverScreen({ navigation }: MainScreenProps<'Discover'>) {
@@ -61,7 +61,7 @@ export function DiscoverScreen({ navigation }: MainScreenProps<'Discover'>) {
         />
         <Chip icon={Plus} {...createAction} />
       </ChipRow>
-      <FlashList
+      <VirtualList
         data={search.data}
         keyExtractor={listing => listing.conversationId}
         renderItem={({ item }) => <ListingRow listing={item} />}
@@ -96,7 +96,6 @@ export function DiscoverScreen({ navigation }: MainScreenProps<'Discover'>) {
           />
         }
         onEndReached={loadNextPage}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />

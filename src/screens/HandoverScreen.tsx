@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import { StyleSheet } from 'react-native';
 import { HandoverActions } from '../components/handovers/HandoverActions';
@@ -14,7 +13,14 @@ import type { MainScreenProps } from '../navigation/routes/types';
 import { getHandoverSections } from '../services/features/handovers/handoverSections';
 import { getTimelineId } from '../services/messaging/model/refs';
 import { spacing } from '../theme';
-import { AppText, Card, EmptyState, Screen, StackHeader } from '../ui';
+import {
+  AppText,
+  Card,
+  EmptyState,
+  Screen,
+  StackHeader,
+  VirtualList,
+} from '../ui';
 
 export function HandoverScreen({
   navigation,
@@ -45,7 +51,7 @@ export function HandoverScreen({
       <StackHeader title={t('handovers.handover')} onBack={navigation.goBack} />
       {batch ? (
         <>
-          <FlashList
+          <VirtualList
             data={parts.flatMap(part => part.sections)}
             keyExtractor={getTimelineId}
             renderItem={({ item }) => <HandoverSectionCard {...item} />}
@@ -63,7 +69,6 @@ export function HandoverScreen({
                 ].map(text => text && <WarningNote key={text} text={text} />)}
               </Card>
             }
-            maintainVisibleContentPosition={{ disabled: true }}
           />
           <HandoverActions batch={batch} />
         </>

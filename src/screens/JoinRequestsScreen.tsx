@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useMemo } from 'react';
@@ -28,6 +27,7 @@ import {
   ScreenFooter,
   SectionLabel,
   StackHeader,
+  VirtualList,
 } from '../ui';
 
 /** Each section label, followed by its requests. Requests that Approve all omits are last. */
@@ -77,13 +77,12 @@ function RequestList({ requests }: { requests: AssessedJoinRequest[] }) {
   const excludedCount = requests.length - bulkRequests.length;
   return (
     <>
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={(item, index) =>
           typeof item === 'string' ? String(index) : item.requestId
         }
         getItemType={item => typeof item}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) =>
           typeof item === 'string' ? (
             <SectionLabel inset="list">{item}</SectionLabel>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
@@ -27,6 +26,7 @@ import {
   SearchField,
   SectionLabel,
   StackHeader,
+  VirtualList,
 } from '../ui';
 
 export function NewChatScreen({ navigation }: MainScreenProps<'NewChat'>) {
@@ -66,7 +66,7 @@ export function NewChatScreen({ navigation }: MainScreenProps<'NewChat'>) {
           onRetry={() => openConversation(selectedUserId)}
         />
       )}
-      <FlashList
+      <VirtualList
         data={colleagues}
         keyExtractor={contact => contact.profile.userId}
         renderItem={({ item: { profile, name, state } }) => (
@@ -143,7 +143,6 @@ export function NewChatScreen({ navigation }: MainScreenProps<'NewChat'>) {
             }}
           />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />

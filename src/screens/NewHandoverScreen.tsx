@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import {
   handoverNoteSchema,
   MAX_HANDOVER_ITEM_COUNT,
@@ -28,6 +27,7 @@ import {
   Screen,
   StackHeader,
   TextField,
+  VirtualList,
 } from '../ui';
 
 export function NewHandoverScreen({
@@ -133,7 +133,7 @@ export function NewHandoverScreen({
         />
       ) : (
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <FlashList
+          <VirtualList
             data={rows}
             keyExtractor={row => row.id}
             getItemType={row => row.kind}
@@ -148,7 +148,6 @@ export function NewHandoverScreen({
                 />
               ) : null
             }
-            maintainVisibleContentPosition={{ disabled: true }}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
           />

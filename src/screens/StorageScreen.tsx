@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { StorageRow } from '../components/vault/StorageRow';
 import { StorageTotals } from '../components/vault/StorageTotals';
@@ -8,7 +7,13 @@ import { t } from '../i18n';
 import { getErrorText } from '../i18n/getErrorText';
 import type { MainScreenProps } from '../navigation/routes/types';
 import { measureStorageUsage } from '../services/features/vault/storageUsage';
-import { ErrorState, LoadingState, Screen, StackHeader } from '../ui';
+import {
+  ErrorState,
+  LoadingState,
+  Screen,
+  StackHeader,
+  VirtualList,
+} from '../ui';
 
 export function StorageScreen({ navigation }: MainScreenProps<'Storage'>) {
   const session = useSession();
@@ -25,12 +30,11 @@ export function StorageScreen({ navigation }: MainScreenProps<'Storage'>) {
       return <ErrorState body={getErrorText(error)} onRetry={refetch} />;
     }
     return data ? (
-      <FlashList
+      <VirtualList
         data={data}
         keyExtractor={usage => usage.conversationId}
         renderItem={({ item }) => <StorageRow usage={item} />}
         ListHeaderComponent={<StorageTotals usages={data} />}
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     ) : (
       <LoadingState />

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useState } from 'react';
@@ -21,6 +20,7 @@ import {
   Screen,
   SearchField,
   StackHeader,
+  VirtualList,
 } from '../ui';
 
 export function TeachingLibraryScreen({
@@ -82,14 +82,13 @@ export function TeachingLibraryScreen({
           style={styles.header}
         />
       )}
-      <FlashList
+      <VirtualList
         data={matches}
         keyExtractor={item => item.entryId}
         renderItem={({ item }) => (
           <TeachingCaseRow item={item} searchTerms={terms} />
         )}
         ListEmptyComponent={renderEmptyState()}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />

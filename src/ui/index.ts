@@ -60,3 +60,4 @@ export { useAnnouncement } from './useAnnouncement';
 export { useInputColorProps } from './useInputColorProps';
 export { useRecordActivity, UserActivityContext } from './userActivity';
 export { useTabBarInset, useTabBarOffset } from './useTabBarInset';
+export { VirtualList } from './VirtualList';

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -18,6 +17,7 @@ import {
   EmptyState,
   LoadingState,
   useTabBarInset,
+  VirtualList,
 } from '../../ui';
 import { CaseLibraryHeader } from './CaseLibraryHeader';
 import { CaseLibraryRow } from './CaseLibraryRow';
@@ -100,7 +100,7 @@ export function CaseLibrary({ query = '', children }: CaseLibraryProps) {
           ))}
         </ChipRow>
       )}
-      <FlashList
+      <VirtualList
         data={matches}
         keyExtractor={getTimelineId}
         renderItem={({ item }) => (
@@ -138,7 +138,6 @@ export function CaseLibrary({ query = '', children }: CaseLibraryProps) {
           )
         }
         onEndReached={() => !isLoading && setHasReachedEnd(true)}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom }}

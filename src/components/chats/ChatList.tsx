@@ -1,13 +1,9 @@
-import {
-  FlashList,
-  type FlashListProps,
-  type ListRenderItem,
-} from '@shopify/flash-list';
+import type { FlashListProps, ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
-import { useHaptics } from '../../ui';
+import { useHaptics, VirtualList } from '../../ui';
 import { ChatActionSheet } from './ChatActionSheet';
 import { ChatRow } from './ChatRow';
 
@@ -56,12 +52,10 @@ export function ChatList({ conversationIds, ...listProps }: ChatListProps) {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={conversationIds}
         keyExtractor={conversationId => conversationId}
         renderItem={renderRow}
-        // Scroll anchoring would leave a conversation that moves to the top above the viewport.
-        maintainVisibleContentPosition={{ disabled: true }}
         onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         testID="chat-list"

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { foldSearchText } from '@wardline/protocol';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
@@ -8,7 +7,13 @@ import { t } from '../../i18n';
 import { NOTES_CONVERSATION_ID } from '../../services/messaging/conversations/conversationStore';
 import { getMainTimeline } from '../../services/messaging/model/refs';
 import { pressScales, sizes, spacing } from '../../theme';
-import { AppText, EmptyState, PressableScale, SearchField } from '../../ui';
+import {
+  AppText,
+  EmptyState,
+  PressableScale,
+  SearchField,
+  VirtualList,
+} from '../../ui';
 import { ChatAvatar } from './ChatAvatar';
 import { useChatHeading } from './useChatHeading';
 
@@ -47,7 +52,7 @@ export function ChatPicker({ excludedIds = [], onSelect }: ChatPickerProps) {
           onChangeText={setQuery}
         />
       </View>
-      <FlashList
+      <VirtualList
         data={chats.filter(
           ({ id, searchText }) =>
             !excludedIds.includes(id) && searchText.includes(foldedQuery),
@@ -55,7 +60,6 @@ export function ChatPicker({ excludedIds = [], onSelect }: ChatPickerProps) {
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <ChatPickerRow conversationId={item.id} onSelect={onSelect} />
         )}

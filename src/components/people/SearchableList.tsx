@@ -1,14 +1,10 @@
-import {
-  FlashList,
-  type FlashListProps,
-  type FlashListRef,
-} from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
-import { EmptyState, SearchField } from '../../ui';
+import { EmptyState, SearchField, VirtualList } from '../../ui';
 
 type SearchableListProps<Item> = FlashListProps<Item> & {
   searchLabel: string;
@@ -36,7 +32,7 @@ export function SearchableList<Item>({
         }}
         style={styles.search}
       />
-      <FlashList
+      <VirtualList
         {...listProps}
         ref={listRef}
         ListEmptyComponent={
@@ -50,7 +46,6 @@ export function SearchableList<Item>({
             />
           )
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
 import { getAttachmentKey } from '../../services/messaging/attachments/attachmentRef';
-import { EmptyState } from '../../ui';
+import { EmptyState, VirtualList } from '../../ui';
 import { GRID_COLUMN_COUNT, GridCell, type PhotoSelection } from './GridCell';
 
 const LOAD_STEP_COUNT = 60;
@@ -25,7 +24,7 @@ export function ChatPhotoGrid({
     [conversationId, maxCount],
   );
   return (
-    <FlashList
+    <VirtualList
       data={photoRefs}
       numColumns={GRID_COLUMN_COUNT}
       keyExtractor={getAttachmentKey}
@@ -34,7 +33,6 @@ export function ChatPhotoGrid({
       )}
       onEndReached={() => setMaxCount(photoRefs.length + LOAD_STEP_COUNT)}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListEmptyComponent={
         <EmptyState
           icon={Images}

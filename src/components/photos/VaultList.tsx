@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import { type ReactElement, useState } from 'react';
@@ -9,7 +8,7 @@ import {
   listVaultConversationIds,
   type VaultItemKind,
 } from '../../services/features/vault/vaultItems';
-import { type ButtonProps, EmptyState } from '../../ui';
+import { type ButtonProps, EmptyState, VirtualList } from '../../ui';
 
 const LOAD_STEP_COUNT = 12;
 
@@ -52,13 +51,12 @@ export function VaultList({
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={conversationIds}
       keyExtractor={conversationId => conversationId}
       renderItem={({ item }) => renderSection(item)}
       onEndReached={() => setMaxCount(conversationIds.length + LOAD_STEP_COUNT)}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingBottom }}
     />

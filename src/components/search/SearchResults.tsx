@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef } from 'react';
@@ -14,6 +14,7 @@ import {
   Notice,
   SectionLabel,
   useAnnouncement,
+  VirtualList,
 } from '../../ui';
 import {
   type ChatResult,
@@ -141,7 +142,7 @@ export function SearchResults({
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={items}
       renderItem={renderItem}
@@ -150,7 +151,6 @@ export function SearchResults({
       drawDistance={DRAW_DISTANCE}
       onEndReached={loadNextPage}
       ListFooterComponent={renderFooter()}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom }}

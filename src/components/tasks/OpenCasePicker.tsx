@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import type { CaseRef } from '../../services/features/cases/caseStore';
 import { getTimelineId } from '../../services/messaging/model/refs';
-import { Row } from '../../ui';
+import { Row, VirtualList } from '../../ui';
 import { formatShortCaseLabel } from '../caseLabels/caseLabel';
 import { useCaseName } from '../cases/useCaseView';
 
@@ -34,13 +33,12 @@ function OpenCaseRow({
 
 export function OpenCasePicker({ caseRefs, onSelect }: OpenCasePickerProps) {
   return (
-    <FlashList
+    <VirtualList
       data={caseRefs}
       keyExtractor={getTimelineId}
       renderItem={({ item }) => (
         <OpenCaseRow {...item} onPress={() => onSelect(item)} />
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

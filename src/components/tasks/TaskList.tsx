@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
@@ -11,7 +10,7 @@ import {
 import type { TaskFilter } from '../../services/features/tasks/tasks';
 import { getMessageKey } from '../../services/messaging/model/refs';
 import type { MessageRef } from '../../services/messaging/model/types';
-import { EmptyState } from '../../ui';
+import { EmptyState, VirtualList } from '../../ui';
 import { TaskRow } from './TaskRow';
 
 interface TaskListProps {
@@ -53,7 +52,7 @@ export function TaskList({ filter, header }: TaskListProps) {
   });
 
   return (
-    <FlashList
+    <VirtualList
       data={refs}
       keyExtractor={getMessageKey}
       renderItem={({ item }) => (
@@ -71,7 +70,6 @@ export function TaskList({ filter, header }: TaskListProps) {
           {...t(`tasks.emptyStates.${filter}`, { returnObjects: true })}
         />
       }
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

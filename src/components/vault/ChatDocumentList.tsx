@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
 import { getAttachmentKey } from '../../services/messaging/attachments/attachmentRef';
-import { EmptyState } from '../../ui';
+import { EmptyState, VirtualList } from '../../ui';
 import { DocumentRow } from './DocumentRow';
 import type { VaultSelection } from './useVaultSelection';
 
@@ -27,14 +26,13 @@ export function ChatDocumentList({
     [conversationId, maxCount],
   );
   return (
-    <FlashList
+    <VirtualList
       data={refs}
       keyExtractor={getAttachmentKey}
       renderItem={({ item }) => (
         <DocumentRow documentRef={item} selection={selection} />
       )}
       onEndReached={() => setMaxCount(refs.length + LOAD_STEP_COUNT)}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListEmptyComponent={
         <EmptyState
           icon={FileText}

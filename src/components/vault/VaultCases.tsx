@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo } from 'react';
@@ -9,7 +8,13 @@ import { getCaseName } from '../../services/features/cases/caseName';
 import type { CaseRef } from '../../services/features/cases/caseStore';
 import { listCaseItems } from '../../services/features/vault/vaultItems';
 import { getTimelineId } from '../../services/messaging/model/refs';
-import { EmptyState, LoadingState, Row, useTabBarInset } from '../../ui';
+import {
+  EmptyState,
+  LoadingState,
+  Row,
+  useTabBarInset,
+  VirtualList,
+} from '../../ui';
 import { formatShortCaseLabel } from '../caseLabels/caseLabel';
 import { useLibraryEntries } from '../cases/useLibraryEntries';
 
@@ -54,7 +59,7 @@ export function VaultCases({ query, onSelect }: VaultCasesProps) {
     [entries, query],
   );
   return (
-    <FlashList
+    <VirtualList
       data={matches}
       keyExtractor={getTimelineId}
       renderItem={({ item: { conversationId, caseId } }) => (
@@ -74,7 +79,6 @@ export function VaultCases({ query, onSelect }: VaultCasesProps) {
           />
         )
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom }}

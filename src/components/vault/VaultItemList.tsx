@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import type { VaultItem } from '../../services/features/vault/vaultItems';
 import { getAttachmentKey } from '../../services/messaging/attachments/attachmentRef';
-import { SectionLabel, useTabBarInset } from '../../ui';
+import { SectionLabel, useTabBarInset, VirtualList } from '../../ui';
 import { GRID_COLUMN_COUNT, GridCell } from '../photos/GridCell';
 import { DocumentRow } from './DocumentRow';
 import type { VaultSelection } from './useVaultSelection';
@@ -83,14 +82,13 @@ export function VaultItemList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={row => getAttachmentKey(row.items[0])}
       getItemType={row => row.items[0].kind}
       renderItem={renderRow}
       ListFooterComponent={footer}
       onEndReached={onEndReached}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom }}
