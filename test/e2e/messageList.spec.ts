@@ -124,6 +124,19 @@ test('list: new messages scroll into view at the end, but do not move a list tha
   await expect
     .poll(() => listDeliveryStates(bob, conversationId))
     .toEqual(['read', 'read']);
+
+  await waitForStableScreen(conversation.page);
+  await expect
+    .poll(async () => {
+      await conversation.list.evaluate(async element => {
+        for (let frameIndex = 0; frameIndex < 20; frameIndex++) {
+          element.scrollBy({ top: -1 });
+          await new Promise(requestAnimationFrame);
+        }
+      });
+      return conversation.latestButton.isVisible();
+    }, 'a slow drag leaves the end')
+    .toBe(true);
 });
 
 test('list: the scroll position is kept under another screen', async ({

@@ -71,6 +71,8 @@ export function useTimelineScroll({
     target: getInitialTarget(anchor, rows) as ScrollTarget | null,
     offset: 0,
     contentHeight: 0,
+    /** How far the user has scrolled up, summed because a slow drag moves less per event than a rounding error. */
+    upwardDistance: 0,
     /** The row that the scroll view keeps in position. */
     firstVisibleFrame: undefined as RowFrame | undefined,
     /** The user has moved past the unread entries before this index, so they do not stop the scrolling. */
@@ -88,6 +90,7 @@ export function useTimelineScroll({
   function updateFollowing(value: boolean): void {
     if (value !== state.isFollowing) {
       state.isFollowing = value;
+      state.upwardDistance = 0;
       setIsFollowing(value);
     }
   }
@@ -166,9 +169,15 @@ export function useTimelineScroll({
     handleScroll({ contentOffset, contentSize }: NativeScrollEvent): void {
       const offset = contentOffset.y;
       const endDistance = getEndOffset() - offset;
-      const offsetChange = offset - state.offset;
       // A row that shrinks above the screen lowers the offset too.
-      const minChange = Math.min(0, contentSize.height - state.contentHeight);
+      const shrinkage = Math.max(0, state.contentHeight - contentSize.height);
+      state.upwardDistance =
+        endDistance < ROUNDING_TOLERANCE
+          ? 0
+          : Math.max(
+              0,
+              state.upwardDistance + state.offset - offset - shrinkage,
+            );
       state.offset = offset;
       state.contentHeight = contentSize.height;
       if (state.target) {
@@ -176,7 +185,7 @@ export function useTimelineScroll({
       }
       if (endDistance > END_TOLERANCE) {
         updateFollowing(
-          state.isFollowing && offsetChange >= minChange - ROUNDING_TOLERANCE,
+          state.isFollowing && state.upwardDistance < END_TOLERANCE / 2,
         );
       } else if (!state.isFollowing && !hasNewerPage) {
         startFollowing();
