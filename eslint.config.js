@@ -97,7 +97,7 @@ module.exports = defineConfig(
             'JSXText[value=/[a-z]/i]',
             'JSXAttribute[name.name=/(label|title|text|body|hint|description|placeholder)$/i][name.name!="enterKeyHint"] > Literal[value=/[a-z]/i]',
           ].join(),
-          message: 'User text belongs in src/i18n/en.',
+          message: 'User text belongs in src/i18n.',
         },
         {
           selector: 'CallExpression[callee.name="t"]:not(:function *)',
