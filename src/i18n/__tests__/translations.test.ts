@@ -3,6 +3,7 @@ import { LANGUAGES, PROFESSIONS } from '@wardline/protocol';
 import { configureTexts, t } from '..';
 import fontFile from '../../../assets/fonts/dejaVuSans.json';
 import { filterContacts } from '../../services/account/contacts/contactSearch';
+import { extractInviteCode } from '../../services/account/contacts/inviteCode';
 import { createLocalCalendar } from '../../services/infrastructure/time/localCalendar';
 import { createDateFormatter } from '../dateFormat';
 import { formatFileSize } from '../formatFileSize';
@@ -25,6 +26,11 @@ describe.each(LANGUAGES)('language=%s', language => {
   test("a user's numbers are inserted unchanged", () => {
     const text = '10000 IU, 0.125 mg, 2,5 ml, 1,000.50';
     expect(t('tasks.preview', { text })).toContain(text);
+  });
+
+  test('a pasted invitation yields a code of digits only', () => {
+    const values = { code: '2345-6789', expiry: '20:00', downloadUrl: '' };
+    expect(extractInviteCode(t('invites.invitation', values))).toBe('23456789');
   });
 
   test('the export font has every letter, space and punctuation mark', () => {

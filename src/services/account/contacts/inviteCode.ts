@@ -9,12 +9,15 @@ const GROUP = `[${INVITE_CODE_ALPHABET}]{${GROUP_LENGTH}}`;
 const EXACT_CODE = new RegExp(`^${GROUP}${GROUP}$`);
 const SPACED_CODE = `${GROUP}[\\s\\p{Pd}]?${GROUP}`;
 const NOT_A_NUMBER = `(?!\\d{${GROUP_LENGTH}}\\W?\\d{${GROUP_LENGTH}})`;
+/** Precedes the code in `invites.invitation`, in each language. */
+const INVITATION_LABEL =
+  "(?:invite code|einladungscode|code d['’]invitation|código de invitación)(?: is| lautet| est?| ?:)";
 /**
  * Most specific first. Digits alone count only after the invitation's own label, because record and phone numbers
  * fit the alphabet. Without a label only upper case counts, because words such as "messages" fit it too.
  */
 const EMBEDDED_CODES = [
-  new RegExp(`invite code(?: is|:)\\s*(${SPACED_CODE})\\b`, 'iu'),
+  new RegExp(`${INVITATION_LABEL}\\s*(${SPACED_CODE})\\b`, 'iu'),
   new RegExp(`\\b${NOT_A_NUMBER}(${GROUP}\\p{Pd}${GROUP})\\b`, 'u'),
   new RegExp(`code(?: is|:)\\s*${NOT_A_NUMBER}(${SPACED_CODE})\\b`, 'iu'),
   new RegExp(`\\b${NOT_A_NUMBER}(${GROUP}${GROUP})\\b`),
