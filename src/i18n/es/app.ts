@@ -1,7 +1,7 @@
 export const app = {
   chatsTab: 'Chats',
   contactsTab: 'Contactos',
-  vaultTab: 'Caja fuerte',
+  vaultTab: 'Bóveda',
   settingsTab: 'Ajustes',
   crashTitle: 'Se ha producido un error',
   crashBody:

@@ -3,7 +3,7 @@ export const attachments = {
   takePhoto: 'Hacer una foto',
   sources: {
     camera: 'Cámara',
-    vault: 'Caja fuerte',
+    vault: 'Bóveda',
     gallery: 'Galería',
   },
 };

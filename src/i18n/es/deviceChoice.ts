@@ -1,7 +1,7 @@
 export const deviceChoice = {
   title: 'Este número está en otro teléfono',
   description:
-    'Wardline funciona en un solo teléfono a la vez. Si tiene el anterior, traspase aquí sus mensajes, casos, tareas y caja fuerte. Sus colegas no tendrán que hacer nada.',
+    'Wardline funciona en un solo teléfono a la vez. Si tiene el anterior, traspase aquí sus mensajes, casos, tareas y bóveda. Sus colegas no tendrán que hacer nada.',
   transferAction: 'Traspasar del anterior',
   replacementAction: 'Empezar sin él',
   skipConfirmation: {

@@ -1,7 +1,7 @@
 export const permissions = {
   camera: {
     title: 'Sin acceso a la cámara',
-    body: 'Permita la cámara en Ajustes para hacer fotos de casos. Van directas a su caja fuerte cifrada, nunca a su galería. Puede enviar mensajes sin este permiso.',
+    body: 'Permita la cámara en Ajustes para hacer fotos de casos. Van directas a su bóveda cifrada, nunca a su galería. Puede enviar mensajes sin este permiso.',
   },
   gallery: {
     title: 'Sin acceso a las fotos',

@@ -1,7 +1,7 @@
 export const photoReview = {
   caption: 'Descripción',
   send: 'Enviar',
-  saveToVault: 'A la caja fuerte',
+  saveToVault: 'Guardar en bóveda',
   edit: 'Tapar o editar',
   reminder: 'Tape primero nombres, caras y números',
   consent_one: 'Hay consentimiento del paciente para esta foto',

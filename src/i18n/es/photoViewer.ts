@@ -19,7 +19,7 @@ export const photoViewer = {
   },
   deleteConfirmation: {
     title: '¿Eliminar esta foto?',
-    body: 'Se quita de la caja fuerte y del chat en este teléfono, y no se podrá recuperar. Las demás personas conservan su copia.',
+    body: 'Se quita de la bóveda y del chat en este teléfono, y no se podrá recuperar. Las demás personas conservan su copia.',
     confirmLabel: 'Eliminar foto',
   },
   deleteUnsentConfirmation: {

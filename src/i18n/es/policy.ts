@@ -10,7 +10,7 @@ export const policy = {
   support: 'Asistencia',
   deletionLimit: 'Plazo máximo de eliminación',
   deletionLimitSubtitle:
-    'Para todos los mensajes nuevos una vez leídos, incluidas «Mis notas» y las fotos de la caja fuerte.',
+    'Para todos los mensajes nuevos una vez leídos, incluidas «Mis notas» y las fotos de la bóveda.',
   export: 'Exportación',
   screenshots: 'Capturas de pantalla',
   notAllowed: 'No se permite',

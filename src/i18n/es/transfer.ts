@@ -6,7 +6,7 @@ export const transfer = {
     'Todo lo de Wardline se traspasa a su teléfono nuevo, cifrado de extremo a extremo.',
   contentTitle: 'No se queda nada atrás',
   contentText:
-    'Mensajes, casos, tareas, caja fuerte, notas, borradores, contactos y ajustes.',
+    'Mensajes, casos, tareas, bóveda, notas, borradores, contactos y ajustes.',
   colleaguesTitle: 'Sus colegas no tienen que hacer nada',
   colleaguesText: 'Sus roles y códigos de seguridad no cambian.',
   erasureTitle: 'Después se borra este teléfono',

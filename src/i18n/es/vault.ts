@@ -5,7 +5,7 @@ export const vault = {
     'Las fotos que hace, envía y recibe se guardan aquí, cifradas y aparte de su galería.',
   emptyChatBody: 'Las fotos enviadas en este chat se guardan aquí, cifradas.',
   chatPhotos: 'Fotos',
-  pickerTitle: 'Elegir de la caja fuerte',
+  pickerTitle: 'Elegir de la bóveda',
   seeAll: 'Ver todo',
   photoCount_one: '{{count}} foto',
   photoCount_many: '{{count}} de fotos',
@@ -20,7 +20,7 @@ export const vault = {
   selectionLimit_one: 'Puede añadir hasta {{count}} foto.',
   selectionLimit_many: 'Puede añadir hasta {{count}} de fotos.',
   selectionLimit_other: 'Puede añadir hasta {{count}} fotos.',
-  search: 'Buscar en la caja fuerte',
+  search: 'Buscar en la bóveda',
   filterLabel: 'Mostrar',
   filters: {
     all: 'Todo',
@@ -68,11 +68,11 @@ export const vault = {
   deleteTitle_many: '¿Eliminar estos {{count}} de archivos?',
   deleteTitle_other: '¿Eliminar estos {{count}} archivos?',
   deleteBody_one:
-    'Se quita de la caja fuerte y del chat en este teléfono, y no se podrá recuperar. Las demás personas conservan su copia.',
+    'Se quita de la bóveda y del chat en este teléfono, y no se podrá recuperar. Las demás personas conservan su copia.',
   deleteBody_many:
-    'Se quitan de la caja fuerte y de los chats en este teléfono, y no se podrán recuperar. Las demás personas conservan su copia.',
+    'Se quitan de la bóveda y de los chats en este teléfono, y no se podrán recuperar. Las demás personas conservan su copia.',
   deleteBody_other:
-    'Se quitan de la caja fuerte y de los chats en este teléfono, y no se podrán recuperar. Las demás personas conservan su copia.',
+    'Se quitan de la bóveda y de los chats en este teléfono, y no se podrán recuperar. Las demás personas conservan su copia.',
   deleteConfirm_one: 'Eliminar archivo',
   deleteConfirm_many: 'Eliminar {{count}} de archivos',
   deleteConfirm_other: 'Eliminar {{count}} archivos',

@@ -1,5 +1,5 @@
 export const teachingLibrary = {
-  title: 'Cas pédagogiques',
+  title: 'Bibliothèque pédagogique',
   listLabel: 'Bibliothèques pédagogiques',
   browse_one: 'Lire {{count}} cas pédagogique',
   browse_many: 'Parcourir {{count}} de cas pédagogiques',
