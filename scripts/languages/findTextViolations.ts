@@ -1,6 +1,6 @@
 import { type Language, LANGUAGES } from '@wardline/protocol';
 
-export interface Texts {
+interface Texts {
   readonly [key: string]: string | Texts;
 }
 
