@@ -1,10 +1,16 @@
 import { SECOND_MS } from '@wardline/protocol';
+import { waitUntil } from '../../support/waitUntil';
 import type { ServiceName } from '../environment/clusterServices';
 import { recordFault } from '../environment/environment';
 import { listFeatureOperations } from '../features/features';
 import { createRandom } from '../random';
 import { waitForServers } from './serverOperations';
-import type { Operation, ScheduleEntry, Simulation } from './simulation';
+import {
+  listCurrentDevices,
+  type Operation,
+  type ScheduleEntry,
+  type Simulation,
+} from './simulation';
 
 const MAX_COMMIT_WAIT_SECONDS = 5;
 
@@ -29,6 +35,11 @@ const killBeforePublication: Operation = async (simulation, random) => {
   const [, sendText] = listFeatureOperations().text!;
   await waitForServers(simulation);
   const urls = cluster.listUrls();
+  // Without NATS a server signals inside its transaction.
+  await cluster.services!.restartService('nats');
+  for (const url of urls) {
+    await waitUntil(async () => (await fetch(`${url}/health/signals`)).ok);
+  }
   const listKilledUrls = () =>
     urls.filter(url => !cluster.listUrls().includes(url));
   await cluster.setKillBeforePublication(true);
@@ -58,6 +69,15 @@ export const CLUSTER_SCHEDULE: Readonly<Record<string, ScheduleEntry>> = {
   kill_before_publication: [1, killBeforePublication],
 };
 
+/** After a kill, every socket is on the surviving server, where no publication matters. */
+async function redistributeSockets(simulation: Simulation): Promise<void> {
+  await waitForServers(simulation);
+  for (const device of listCurrentDevices(simulation)) {
+    device.setOnline(false);
+    device.setOnline(true);
+  }
+}
+
 /**
  * The phases of a round with `--cluster`. The last kills a server while the devices are idle, so that no later event
  * of the conversation reveals the lost publication.
@@ -71,6 +91,7 @@ export const listClusterPhases = (
     await defineRestart('nats')(simulation);
     await defineRestart('bucket')(simulation);
   },
+  redistributeSockets,
   (simulation: Simulation) =>
     killBeforePublication(
       simulation,
