@@ -257,6 +257,10 @@ const ROUTE_ROWS = {
     }),
   ],
   getHealth: [EVERYONE, () => readOutcome(fetch(`${server.url}/health`))],
+  getSignalHealth: [
+    EVERYONE,
+    () => readOutcome(fetch(`${server.url}/health/signals`)),
+  ],
   getMediaHealth: [
     EVERYONE,
     () => readOutcome(fetch(`${server.url}/health/media`)),
