@@ -40,6 +40,8 @@ export async function startClusterServices(resources: AsyncDisposableStack) {
     },
 
     isOutageLogLine: (line: string) =>
+      // The schedule polls this probe until the servers have reconnected.
+      line.includes('"route":"/health/signals"') ||
       restartTimesMs
         .entries()
         .some(
