@@ -179,6 +179,7 @@ function checkBubble(
   }
   if (
     form === 'placeholder' &&
+    message.mayLackKey &&
     isSenderMisled(checker, message, device.userId)
   ) {
     return 'shows a placeholder, and the sender is not told';
