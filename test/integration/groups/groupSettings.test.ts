@@ -189,7 +189,7 @@ test.each([
   },
 );
 
-test('a conclusion that crosses announcements only leaves the case open for its sender too', async () => {
+test('a conclusion that crosses announcements only resolves the case for everyone', async () => {
   const { alice, bob, members, conversationId } =
     await createThreeMemberGroup();
   const ref = await queueCase(alice, conversationId, { title: 'Bed 4' });
@@ -209,9 +209,9 @@ test('a conclusion that crosses announcements only leaves the case open for its 
   await syncDevices(conversationId, members);
 
   expect(members.map(({ session }) => session.cases.isCaseOpen(ref))).toEqual([
-    true,
-    true,
-    true,
+    false,
+    false,
+    false,
   ]);
 });
 

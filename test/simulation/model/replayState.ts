@@ -60,6 +60,7 @@ function getOrigin(
     senderId,
     position: branchIndex * 2 ** 32 + sequence,
     syncedPosition: branchIndex * 2 ** 32 + syncedSequence,
+    isLost,
     isVoid:
       isLost ||
       (state.settings.isAnnouncementOnly &&

@@ -1,5 +1,4 @@
 import type { Envelope, PayloadOf } from '@wardline/protocol';
-import { mayRestrictPosting } from '../../messaging/inbox/postingRestriction';
 import { getMainTimeline } from '../../messaging/model/refs';
 import type { AuthorizedOrigin } from '../../messaging/model/types';
 import type {
@@ -12,14 +11,7 @@ import { isBeforePosition, isChangeStale } from './statusChanges';
 
 type AdmissionServices = Pick<
   CaseServices,
-  | 'userId'
-  | 'profiles'
-  | 'contacts'
-  | 'conversations'
-  | 'conversationSettings'
-  | 'gaps'
-  | 'timelines'
-  | 'cases'
+  'userId' | 'profiles' | 'contacts' | 'timelines' | 'cases'
 >;
 
 /** A `case` payload whose sender may not share that case creates a new case. */
@@ -89,12 +81,6 @@ function admitConclusion(
     ? {
         ...payload,
         isStale:
-          // Its sender's device, and those with a gap, store a conclusion that the others reject.
-          mayRestrictPosting(
-            services,
-            origin.conversationId,
-            origin.senderId,
-          ) ||
           isChangeStale(payload, origin, record.lastChange) ||
           isBeforePosition(origin, record.lastChange?.position) ||
           isBeforePosition(origin, record.ignoredReopeningPosition),
@@ -113,6 +99,18 @@ export const caseEnvelopeRule: EnvelopeRule<AdmissionServices> = {
     return payload.kind === 'conclusion'
       ? admitConclusion(services, origin, payload)
       : payload;
+  },
+
+  // After a gap, devices can differ on `isAnnouncementOnly`, and must still agree on the status.
+  isAlwaysShown({ cases }, { conversationId, senderId }, { kind, thread }) {
+    const record =
+      kind === 'conclusion' &&
+      thread &&
+      cases.getCase({ conversationId, ...thread });
+    return (
+      !!record &&
+      cases.canChangeStatus(record, { senderId, isGroupAdmin: false })
+    );
   },
 
   completeEnvelope(

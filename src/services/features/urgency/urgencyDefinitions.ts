@@ -76,7 +76,7 @@ export const urgencyEnvelopeRule: EnvelopeRule<UrgencyServices> = {
       : payload,
 
   // The server pages its recipients, because it does not know `isAnnouncementOnly`.
-  isAlwaysShown: (services, conversationId, { isUrgent }) =>
+  isAlwaysShown: (services, { conversationId }, { isUrgent }) =>
     !!isUrgent &&
     isUrgencyAllowed(services, { conversationId, isManager: false }),
 };

@@ -17,34 +17,23 @@ type RestrictionStores = Pick<
   'conversations' | 'conversationSettings' | 'gaps'
 >;
 
-/** Whether the stored setting, which may be out of date, accepts content only from admins, and `userId` is not one. */
-export function mayRestrictPosting(
-  { conversations, conversationSettings }: RestrictionStores,
+/** Whether the group accepts content only from admins, and `userId` is not one. A setting from before a gap restricts nobody. */
+export function isPostingRestricted(
+  { conversations, conversationSettings, gaps }: RestrictionStores,
   conversationId: string,
   userId: string,
 ): boolean {
   return (
     conversationSettings.getSettings(conversationId).isAnnouncementOnly &&
-    !conversations.canManageConversation(conversationId, userId)
-  );
-}
-
-/** A setting from before a gap restricts nobody. */
-export function isPostingRestricted(
-  stores: RestrictionStores,
-  conversationId: string,
-  userId: string,
-): boolean {
-  return (
-    mayRestrictPosting(stores, conversationId, userId) &&
-    !stores.gaps.isStateOutOfDate(getMainTimeline(conversationId))
+    !conversations.canManageConversation(conversationId, userId) &&
+    !gaps.isStateOutOfDate(getMainTimeline(conversationId))
   );
 }
 
 /** Whether a receiver shows a notice instead of another member's `payload`. */
 export function isRejectedPost(
   stores: RestrictionStores & Pick<MessageStores, 'payloads'>,
-  { conversationId, senderId }: PayloadOrigin,
+  origin: PayloadOrigin,
   payload: NonNullable<ReturnType<typeof decodePayload>>,
 ): boolean {
   const envelope =
@@ -53,9 +42,9 @@ export function isRejectedPost(
       : isContentPayload(payload) && payload;
   return (
     !!envelope &&
-    isPostingRestricted(stores, conversationId, senderId) &&
+    isPostingRestricted(stores, origin.conversationId, origin.senderId) &&
     !stores.payloads.isUnrestricted(payload) &&
-    !stores.payloads.isAlwaysShown(conversationId, envelope)
+    !stores.payloads.isAlwaysShown(origin, { ...envelope, kind: payload.kind })
   );
 }
 

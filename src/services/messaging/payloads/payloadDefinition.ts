@@ -16,11 +16,12 @@ import type {
   AuthorizedOrigin,
   ContentTypes,
   DeletionReason,
-  DroppedAction,
   DropReason,
+  DroppedAction,
   MessageContent,
   MessageEntry,
   MessageOf,
+  PayloadOrigin,
   Revision,
   SummaryTypes,
 } from '../model/types';
@@ -235,8 +236,8 @@ export interface EnvelopeRule<Services = unknown> {
   /** Whether receivers show a plain member's committed content although `isAnnouncementOnly` is set. */
   isAlwaysShown?: (
     services: Services,
-    conversationId: string,
-    envelope: Envelope,
+    origin: PayloadOrigin,
+    content: Envelope & { readonly kind: string },
   ) => boolean;
   /** The envelope fields to add at send time. */
   completeEnvelope?: (

@@ -12,7 +12,11 @@ import {
   type Payload,
   type PayloadDraft,
 } from '@wardline/protocol';
-import type { AuthorizedOrigin, MessageEntry } from '../model/types';
+import type {
+  AuthorizedOrigin,
+  MessageEntry,
+  PayloadOrigin,
+} from '../model/types';
 import { createContentRules } from './contentRules';
 import type {
   Actor,
@@ -120,9 +124,12 @@ export function createPayloadRegistry<Services>(
         payload,
       ),
 
-    isAlwaysShown: (conversationId: string, envelope: Envelope) =>
+    isAlwaysShown: (
+      origin: PayloadOrigin,
+      content: Envelope & { readonly kind: string },
+    ) =>
       envelopeRules.some(rule =>
-        rule.isAlwaysShown?.(getServices(), conversationId, envelope),
+        rule.isAlwaysShown?.(getServices(), origin, content),
       ),
 
     completeEnvelope: (conversationId: string, draft: ContentDraft): Envelope =>

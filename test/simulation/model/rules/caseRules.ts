@@ -45,7 +45,7 @@ function changeStatus(
     lastChange.position > origin.syncedPosition;
   if (
     record.status !== 'deleted' &&
-    !origin.isVoid &&
+    !origin.isLost &&
     !isStale &&
     !isOvertaken &&
     (state.kind !== 'community' || canManageCase(record, origin))

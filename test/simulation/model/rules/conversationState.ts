@@ -14,7 +14,9 @@ export interface Origin {
   readonly position: number;
   /** The position up to which the sender had applied the log, if the payload states it. */
   readonly syncedPosition: number;
-  /** A restore has lost the payload, or the group accepts no content from its sender. Only some devices show it. */
+  /** A restore has lost the payload before every member had it. */
+  readonly isLost: boolean;
+  /** The payload is lost, or the group accepts no content from its sender. Only some devices show it. */
   readonly isVoid: boolean;
   readonly isAdmin: boolean;
   /** A group admin, or either member of a direct conversation. */
