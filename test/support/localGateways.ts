@@ -38,6 +38,7 @@ export async function startLocalGateways(
       if (code) {
         await smsRecorder.deliverCode({
           channel: 'sms',
+          language: 'en',
           phone: `+${recipients[0]!.split('@')[0]}`,
           code,
         });
