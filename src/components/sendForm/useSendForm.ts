@@ -127,13 +127,14 @@ export function useSendForm<Values extends FormValues>({
     setErrorText(null);
     setIsSending(true);
     try {
-      setSentMessageId(
-        await queueMessage({
-          isUrgent,
-          mentionedUserIds,
-          onQueue: handleQueue,
-        }),
-      );
+      const messageId = await queueMessage({
+        isUrgent,
+        mentionedUserIds,
+        onQueue: handleQueue,
+      });
+      // Sending and navigating each render two screens, which is too much for one task.
+      await scheduler.yieldToEventLoop();
+      setSentMessageId(messageId);
     } catch (error) {
       scheduler.reportUnexpectedError(error);
       showErrorIfClosed(navigation, error);
