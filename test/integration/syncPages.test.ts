@@ -33,9 +33,19 @@ test('a storage error in one page loses no message, although the next page has b
     await alice.sendText(conversationId, text);
   }
 
+  // The alert index can write between two pages, and it tolerates a failure.
+  const { logApplier } = bob.session;
+  const { applyEvents } = logApplier;
+  let isApplying = false;
+  logApplier.applyEvents = events => {
+    isApplying = true;
+    const result = applyEvents(events);
+    isApplying = false;
+    return result;
+  };
   let failureCount = 0;
   bob.disk.setWriteHook(({ key, value }) => {
-    const isThirdPage = bob.listTexts(conversationId).length > 6;
+    const isThirdPage = isApplying && bob.listTexts(conversationId).length > 6;
     if (key === 'journal' && value && isThirdPage && failureCount === 0) {
       failureCount += 1;
       throw new Error('disk is full');
