@@ -6,7 +6,7 @@ import {
   wakeHelloSchema,
   type WakeServerFrame,
 } from '@wardline/protocol';
-import { type WebSocket, WebSocketServer } from 'ws';
+import { WebSocket, WebSocketServer } from 'ws';
 import { createBatchLoader } from '../cluster/createBatchLoader';
 import type { Subscriptions } from '../cluster/subscriptions';
 import type { ServerContext } from '../context/serverContext';
@@ -16,20 +16,26 @@ import { findWakeSessions, type WakeSession } from './wakeTokens';
 
 const MAX_HELLO_BYTES = 256;
 
-interface WakeConnection {
-  readonly socket: WebSocket;
-  readonly wakeToken: string;
-  isAlive: boolean;
-}
+/** Holds its own state, so that all sockets share their listeners. Most of a deployment's sockets are of this kind. */
+class WakeSocket extends WebSocket {
+  /** Set once the token is accepted. */
+  userId: string | null = null;
+  wakeToken = '';
+  isAlive = true;
 
-function sendFrame(socket: WebSocket, frame: WakeServerFrame): void {
-  socket.send(JSON.stringify(frame));
+  sendFrame(frame: WakeServerFrame): void {
+    this.send(JSON.stringify(frame));
+  }
+
+  markAlive(): void {
+    this.isAlive = true;
+  }
 }
 
 /** Without a session the device is woken first, so that the app learns of a revocation or requests a new token. */
-function rejectSocket(socket: WebSocket, session: WakeSession | null): void {
+function rejectSocket(socket: WakeSocket, session: WakeSession | null): void {
   if (!session) {
-    sendFrame(socket, { type: 'wake', ...createPushPayload(null) });
+    socket.sendFrame({ type: 'wake', ...createPushPayload(null) });
   }
   socket.terminate();
 }
@@ -40,10 +46,12 @@ export class WakeSocketServer implements PushSender {
     noServer: true,
     clientTracking: false,
     maxPayload: MAX_HELLO_BYTES,
+    WebSocket: WakeSocket,
   });
-  private readonly connectionsByUserId = new Map<string, WakeConnection>();
-  private readonly helloTimers = new Map<WebSocket, NodeJS.Timeout | number>();
+  private readonly socketsByUserId = new Map<string, WakeSocket>();
+  private readonly helloTimers = new Map<WakeSocket, NodeJS.Timeout | number>();
   private readonly findSession: (token: string) => Promise<WakeSession | null>;
+  private readonly handleClose: (this: WebSocket) => void;
   private heartbeatTimer: NodeJS.Timeout | number | undefined;
 
   constructor(
@@ -60,39 +68,40 @@ export class WakeSocketServer implements PushSender {
       context.logger,
       wakeTokens => findWakeSessions(context.database, wakeTokens),
     );
+    const releaseSocket = this.releaseSocket.bind(this);
+    this.handleClose = function () {
+      releaseSocket(this as WakeSocket);
+    };
   }
 
   get reachableUserCount(): number {
-    return this.connectionsByUserId.size;
+    return this.socketsByUserId.size;
   }
 
   canReachUser(userId: string): boolean {
-    return this.connectionsByUserId.has(userId);
+    return this.socketsByUserId.has(userId);
   }
 
   listUserIds(): string[] {
-    return [...this.connectionsByUserId.keys()];
+    return [...this.socketsByUserId.keys()];
   }
 
   sendWake(userId: string, payload: PushPayload): void {
-    const connection = this.connectionsByUserId.get(userId);
-    if (connection) {
-      sendFrame(connection.socket, { type: 'wake', ...payload });
-    }
+    this.socketsByUserId.get(userId)?.sendFrame({ type: 'wake', ...payload });
   }
 
   handleUpgrade(request: IncomingMessage, stream: Duplex, head: Buffer): void {
     this.webSocketServer.handleUpgrade(request, stream, head, socket =>
-      this.acceptSocket(socket),
+      this.acceptSocket(socket as WakeSocket),
     );
   }
 
   async closeIfSessionEnded(userId: string): Promise<void> {
-    const connection = this.connectionsByUserId.get(userId);
-    if (connection) {
-      const session = await this.findSession(connection.wakeToken);
+    const socket = this.socketsByUserId.get(userId);
+    if (socket) {
+      const session = await this.findSession(socket.wakeToken);
       if (!session || session.isSuspended) {
-        rejectSocket(connection.socket, session);
+        rejectSocket(socket, session);
       }
     }
   }
@@ -105,35 +114,34 @@ export class WakeSocketServer implements PushSender {
   }
 
   closeConnections(): void {
-    this.listUserIds().forEach(userId => this.setConnection(userId, null));
+    this.listUserIds().forEach(userId => this.setSocket(userId, null));
   }
 
-  private acceptSocket(socket: WebSocket): void {
+  private acceptSocket(socket: WakeSocket): void {
     const { limits } = this.context.config;
-    const terminateSocket = () => socket.terminate();
-    socket.on('error', terminateSocket);
+    socket.on('error', socket.terminate);
     if (this.helloTimers.size >= limits.maxUnauthenticatedSockets) {
-      return terminateSocket();
+      return socket.terminate();
     }
     this.heartbeatTimer ??= setInterval(
-      () => this.checkHeartbeats(),
+      this.checkHeartbeats.bind(this),
       limits.wakeHeartbeatIntervalMs,
     );
     this.helloTimers.set(
       socket,
-      setTimeout(terminateSocket, limits.helloTimeoutMs),
+      setTimeout(() => socket.terminate(), limits.helloTimeoutMs),
     );
-    socket.on('close', () => this.clearHelloTimer(socket));
+    socket.on('pong', socket.markAlive).on('close', this.handleClose);
     socket.once('message', (bytes: Buffer) =>
       this.authenticateSocket(socket, bytes).catch(error => {
         this.context.logger.warn({ err: error }, 'wake hello failed');
-        terminateSocket();
+        socket.terminate();
       }),
     );
   }
 
   private async authenticateSocket(
-    socket: WebSocket,
+    socket: WakeSocket,
     bytes: Buffer,
   ): Promise<void> {
     const hello = wakeHelloSchema.safeParse(parseJson(bytes.toString())).data;
@@ -145,53 +153,54 @@ export class WakeSocketServer implements PushSender {
       return rejectSocket(socket, session);
     }
     const { userId } = session;
-    const connection = { socket, wakeToken: hello.wakeToken, isAlive: true };
-    socket.on('pong', () => (connection.isAlive = true));
-    socket.on('close', () => {
-      this.subscriptions.removeSocket(userId);
-      if (this.connectionsByUserId.get(userId) === connection) {
-        this.setConnection(userId, null);
-      }
-    });
+    socket.userId = userId;
+    socket.wakeToken = hello.wakeToken;
     await this.subscriptions.addSocket(userId);
-    if (socket.readyState !== socket.OPEN) {
-      return;
+    if (socket.readyState === socket.OPEN) {
+      this.clearHelloTimer(socket);
+      socket.sendFrame({ type: 'ready' });
+      this.setSocket(userId, socket);
+      // A session that ended during the first read was signalled before the registration.
+      await this.closeIfSessionEnded(userId);
     }
-    this.clearHelloTimer(socket);
-    sendFrame(socket, { type: 'ready' });
-    this.setConnection(userId, connection);
-    // A session that ended during the first read was signalled before the registration.
-    await this.closeIfSessionEnded(userId);
   }
 
-  private clearHelloTimer(socket: WebSocket): void {
+  private releaseSocket(socket: WakeSocket): void {
+    const { userId } = socket;
+    this.clearHelloTimer(socket);
+    if (userId) {
+      this.subscriptions.removeSocket(userId);
+      if (this.socketsByUserId.get(userId) === socket) {
+        this.setSocket(userId, null);
+      }
+    }
+  }
+
+  private clearHelloTimer(socket: WakeSocket): void {
     clearTimeout(this.helloTimers.get(socket));
     this.helloTimers.delete(socket);
   }
 
-  private setConnection(
-    userId: string,
-    connection: WakeConnection | null,
-  ): void {
-    this.connectionsByUserId.get(userId)?.socket.terminate();
-    if (connection) {
-      this.connectionsByUserId.set(userId, connection);
+  private setSocket(userId: string, socket: WakeSocket | null): void {
+    this.socketsByUserId.get(userId)?.terminate();
+    if (socket) {
+      this.socketsByUserId.set(userId, socket);
     } else {
-      this.connectionsByUserId.delete(userId);
+      this.socketsByUserId.delete(userId);
     }
     this.counters.wakeConnectionCount = this.reachableUserCount;
     this.onChange(userId);
   }
 
   private checkHeartbeats(): void {
-    for (const connection of this.connectionsByUserId.values()) {
-      if (connection.isAlive) {
-        connection.isAlive = false;
-        connection.socket.ping();
+    for (const socket of this.socketsByUserId.values()) {
+      if (socket.isAlive) {
+        socket.isAlive = false;
+        socket.ping();
         // WebSocket clients respond to a ping without reporting it.
-        sendFrame(connection.socket, { type: 'heartbeat' });
+        socket.sendFrame({ type: 'heartbeat' });
       } else {
-        connection.socket.terminate();
+        socket.terminate();
       }
     }
   }
