@@ -29,23 +29,30 @@ const CONNECTION_OPTIONS: NodeConnectionOptions = {
   reconnect: false,
 };
 
-function groupBySubject(items: readonly SignalItem[]) {
-  const itemsBySubject = new Map<string, SignalItem[]>();
-  for (const item of items) {
-    for (const subject of getSubjects(item)) {
-      if (!itemsBySubject.get(subject)?.push(item)) {
-        itemsBySubject.set(subject, [item]);
-      }
-    }
-  }
-  return itemsBySubject;
-}
-
-function encodeSignal(
+/** By subject. An item is serialised once, however many subjects it has. */
+function encodePayloads(
   { id, type }: Signal,
   items: readonly SignalItem[],
-): Buffer {
-  return Buffer.from(JSON.stringify({ id, type, items }));
+): Map<string, Buffer> {
+  const itemsBySubject = new Map<string, string>();
+  for (const item of items) {
+    const json = JSON.stringify(item);
+    for (const subject of getSubjects(item)) {
+      const previousJson = itemsBySubject.get(subject);
+      itemsBySubject.set(
+        subject,
+        previousJson ? `${previousJson},${json}` : json,
+      );
+    }
+  }
+  const payloads = new Map<string, Buffer>();
+  itemsBySubject.forEach((json, subject) =>
+    payloads.set(
+      subject,
+      Buffer.from(`{"id":"${id}","type":"${type}","items":[${json}]}`),
+    ),
+  );
+  return payloads;
 }
 
 /** Falls back to NOTIFY while NATS is unreachable, at the start too. Rejects when NATS rejects the credentials. */
@@ -123,14 +130,14 @@ export async function startNatsSignalBus(
   }
 
   function publishItems(nats: NatsConnection, signal: Signal): void {
-    for (const [subject, items] of groupBySubject(signal.items)) {
-      const bytes = encodeSignal(signal, items);
-      nats.publish(
-        subjectPrefix + subject,
-        bytes.length <= (nats.info?.max_payload ?? 0)
-          ? bytes
-          : encodeSignal(signal, items.map(omitContent)),
-      );
+    let shortPayloads: Map<string, Buffer> | undefined;
+    for (const [subject, payload] of encodePayloads(signal, signal.items)) {
+      if (payload.length <= (nats.info?.max_payload ?? 0)) {
+        nats.publish(subjectPrefix + subject, payload);
+      } else {
+        shortPayloads ??= encodePayloads(signal, signal.items.map(omitContent));
+        nats.publish(subjectPrefix + subject, shortPayloads.get(subject));
+      }
     }
   }
 

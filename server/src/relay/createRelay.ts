@@ -26,7 +26,10 @@ import { EventPublisher } from './eventPublisher';
 import { createWriterPool } from './insertMessages';
 import { MessageWriter } from './messageWriter';
 
-const RECEIPT_COLLECTION_DELAY_MS = 100;
+const MIN_RECEIPT_DELAY_MS = 100;
+const MAX_RECEIPT_DELAY_MS = 500;
+/** For each receipt of the last batch. A batch writes each membership once, so a longer delay saves work under load. */
+const DELAY_PER_RECEIPT_MS = 0.1;
 
 /** The conversation log and its sockets. */
 export interface Relay extends AccountRelay {
@@ -102,14 +105,19 @@ export async function createRelay(
       );
     },
   );
+  let receiptDelayMs = MIN_RECEIPT_DELAY_MS;
   const receiptQueue = new BatchQueue<ReceiptRequest>({
     name: 'receipts',
     logger,
-    waitForMoreItems: () => setTimeout(RECEIPT_COLLECTION_DELAY_MS),
+    waitForMoreItems: () => setTimeout(receiptDelayMs),
     async processBatch(requests) {
       await storeReceipts(context, signalRouter, requests);
       counters.receiptCount += requests.length;
       counters.receiptBatchCount++;
+      receiptDelayMs = Math.min(
+        MIN_RECEIPT_DELAY_MS + requests.length * DELAY_PER_RECEIPT_MS,
+        MAX_RECEIPT_DELAY_MS,
+      );
     },
   });
   const socketServer = new SocketServer(context, registry, counters, {

@@ -15,8 +15,8 @@ import {
 } from '../conversations/logQueries';
 import type { Roster, RosterCache } from '../conversations/rosterCache';
 import type { WakeService } from '../push/wakeService';
-import { encodeFrame } from '../socket/connection';
 import type { ConnectionRegistry } from '../socket/connectionRegistry';
+import { encodeFrame, joinFrames } from '../socket/encodeFrame';
 
 /** The start of a longer gap is left to the devices, which sync it in pages. */
 const MAX_GAP_LENGTH = 200;
@@ -209,20 +209,31 @@ export class EventPublisher {
     roster: Roster,
     storedEvents: readonly StoredEvent[],
   ): void {
-    const frames = storedEvents.map(stored => ({
-      stored,
-      sharedBytes:
-        stored.event.type === 'group_key' ? null : encodeFrame(stored.event),
-    }));
+    const sharedFrames: Buffer[] = [];
+    const hasSealedKeys = storedEvents.some(
+      ({ event }) => event.type === 'group_key',
+    );
+    /** For the readers of all of `storedEvents`. */
+    let sharedBytes: Buffer | undefined;
     for (const reader of roster.readers.values()) {
       for (const connection of this.registry.getDeviceConnections(reader)) {
-        for (const { stored, sharedBytes } of frames) {
+        const frames: Buffer[] = [];
+        storedEvents.forEach((stored, index) => {
           if (containsSequence(reader.periods, stored.event.sequence)) {
-            connection.sendBytes(
-              sharedBytes ??
-                encodeFrame(getEventForUser(stored, reader.userId)),
+            frames.push(
+              stored.event.type === 'group_key'
+                ? encodeFrame(getEventForUser(stored, reader.userId))
+                : (sharedFrames[index] ??= encodeFrame(stored.event)),
             );
           }
+        });
+        if (frames.length > 0) {
+          connection.sendBytes(
+            frames.length === storedEvents.length && !hasSealedKeys
+              ? (sharedBytes ??= joinFrames(frames))
+              : joinFrames(frames),
+            frames.length,
+          );
         }
       }
     }

@@ -52,11 +52,11 @@ const INSERT_MESSAGES = `
     ) as original
     from (
       select * from unnest(
-        $1::uuid[], $2::uuid[], $3::uuid[], $4::uuid[], $5::uuid[], $6::integer[], $7::text[], $8::text[], $9::boolean[],
-        $12::jsonb[], $13::integer[]
+        $1::uuid[], $2::uuid[], $3::uuid[], $4::uuid[], $5::uuid[], $6::integer[], $7::text[], $8::boolean[],
+        $9::jsonb[], $10::integer[], $11::integer[], $12::integer[]
       ) with ordinality as send (
-        conversation_id, sender_id, message_id, event_id, quoted_message_id, epoch, ciphertext, expected_head_hash, is_allowed,
-        alert, job_delay_ms
+        conversation_id, sender_id, message_id, event_id, quoted_message_id, epoch, expected_head_hash, is_allowed,
+        alert, job_delay_ms, ciphertext_offset, ciphertext_length
       )
       order by conversation_id, ordinality
     ) as send
@@ -75,12 +75,12 @@ const INSERT_MESSAGES = `
     insert into messages (
       conversation_id, sequence, epoch, event_id, sent_at, sender_id, message_id, quoted_message_id, ciphertext, alert
     )
-    select conversation_id, sequence, epoch, event_id, $10, sender_id, message_id, quoted_message_id,
-      decode(ciphertext, 'base64'), alert
+    select conversation_id, sequence, epoch, event_id, $14, sender_id, message_id, quoted_message_id,
+      substr($13::bytea, ciphertext_offset + 1, ciphertext_length), alert
     from sequenced where is_accepted order by sender_id, message_id
   ), scheduled as (
     insert into paging_jobs (due_at, conversation_ids, sequences)
-    select $10::timestamptz + job_delay_ms * interval '1 millisecond', array_agg(conversation_id), array_agg(sequence)
+    select $14::timestamptz + job_delay_ms * interval '1 millisecond', array_agg(conversation_id), array_agg(sequence)
     from sequenced where is_accepted and job_delay_ms is not null group by job_delay_ms
   ), advanced as (
     update conversations set last_sequence = newest.sequence, last_event_id = newest.event_id, updated_at = now()
@@ -92,8 +92,8 @@ const INSERT_MESSAGES = `
     returning id, head_hash, first_sequence, sequence, coalesce(direct_pair_key, id::text) as subjects
   ), signalled as (
     insert into signals (id, part_index, subjects, payload)
-    select $14::uuid, part_index, string_agg(subjects, '${SUBJECT_SEPARATOR}'), concat(
-      '{"writerId":"', $11::text, '","id":"', $14::uuid, '","partIndex":', part_index, ',"type":"log_appended","items":[',
+    select $15::uuid, part_index, string_agg(subjects, '${SUBJECT_SEPARATOR}'), concat(
+      '{"writerId":"', $16::text, '","id":"', $15::uuid, '","partIndex":', part_index, ',"type":"log_appended","items":[',
       string_agg(concat(
         '{"conversationId":"', id, '","headHash":"', head_hash, '","range":[', first_sequence, ',', sequence,
         '],"subjects":["', replace(subjects, '${SUBJECT_SEPARATOR}', '","'), '"]}'
@@ -101,7 +101,7 @@ const INSERT_MESSAGES = `
     )
     from (select *, row_number() over () / ${SIGNAL_PART_ITEM_COUNT} as part_index from advanced) as numbered
     group by part_index
-    returning case when $15 then pg_notify('${SIGNAL_CHANNEL}', payload) end
+    returning case when $17 then pg_notify('${SIGNAL_CHANNEL}', payload) end
   )
   select sequence, original, head_hash as "headHash"
   from sequenced
@@ -136,6 +136,32 @@ export function createWriterPool({
   );
 }
 
+/** `pg` would escape each element. A UUID, a number, a boolean and base64 need no quotes. */
+function toArrayLiteral<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => string | number | boolean | null,
+): string {
+  return `{${items.map(item => getValue(item) ?? 'null').join()}}`;
+}
+
+/** One binary parameter, which PostgreSQL neither parses nor copies between the statement's steps. */
+function packCiphertexts(candidates: readonly MessageCandidate[]) {
+  const bytes = Buffer.allocUnsafe(
+    candidates.reduce((sum, { frame }) => sum + frame.ciphertext.length, 0),
+  );
+  let byteCount = 0;
+  const spans = candidates.map(({ frame }) => {
+    const offset = byteCount;
+    byteCount += bytes.write(frame.ciphertext, offset, 'base64');
+    return { offset, length: byteCount - offset };
+  });
+  return [
+    toArrayLiteral(spans, span => span.offset),
+    toArrayLiteral(spans, span => span.length),
+    bytes.subarray(0, byteCount),
+  ];
+}
+
 /** Commits the candidates in one statement, and returns one result for each. Their `(senderId, messageId)` must differ. */
 export async function insertMessages(
   pool: Pool,
@@ -148,20 +174,20 @@ export async function insertMessages(
       name: 'insert_messages',
       text: INSERT_MESSAGES,
       values: [
-        candidates.map(candidate => candidate.frame.conversationId),
-        candidates.map(candidate => candidate.senderId),
-        candidates.map(candidate => candidate.frame.messageId),
-        candidates.map(candidate => candidate.eventId),
-        candidates.map(candidate => candidate.frame.quotedMessageId),
-        candidates.map(candidate => candidate.frame.epoch),
-        candidates.map(candidate => candidate.frame.ciphertext),
-        candidates.map(candidate => candidate.headHash),
-        candidates.map(candidate => candidate.isAllowed),
+        toArrayLiteral(candidates, ({ frame }) => frame.conversationId),
+        toArrayLiteral(candidates, ({ senderId }) => senderId),
+        toArrayLiteral(candidates, ({ frame }) => frame.messageId),
+        toArrayLiteral(candidates, ({ eventId }) => eventId),
+        toArrayLiteral(candidates, ({ frame }) => frame.quotedMessageId),
+        toArrayLiteral(candidates, ({ frame }) => frame.epoch),
+        toArrayLiteral(candidates, ({ headHash }) => headHash),
+        toArrayLiteral(candidates, ({ isAllowed }) => isAllowed),
+        candidates.map(({ paging }) => paging.alert),
+        toArrayLiteral(candidates, ({ paging }) => paging.jobDelayMs),
+        ...packCiphertexts(candidates),
         new Date(sentAt),
-        signalHeader.writerId,
-        candidates.map(candidate => candidate.paging.alert),
-        candidates.map(candidate => candidate.paging.jobDelayMs),
         signalHeader.id,
+        signalHeader.writerId,
         signalHeader.usesNotify,
       ],
     });

@@ -9,12 +9,12 @@ import { WebSocket } from 'ws';
 import type { Limits } from '../config/limits';
 import type { Device } from '../conversations/memberships';
 import type { Session } from '../users/sessions';
+import { encodeFrame, joinFrames } from './encodeFrame';
 import type { RelayCounters } from './relayCounters';
 
 const CLOSE_TIMEOUT_MS = 2 * SECOND_MS;
 const CLOSE_CODE_POLICY_VIOLATION = 1008;
 const CLOSE_CODE_TRY_AGAIN_LATER = 1013;
-const TEXT_FRAME = { binary: false };
 
 /** A frame that is waiting for the database. Exactly one of its methods is called, once. */
 export interface SocketRequest<Frame> {
@@ -24,22 +24,18 @@ export interface SocketRequest<Frame> {
   reject(error: ProtocolError): void;
 }
 
-export function encodeFrame(frame: ServerFrame): Buffer {
-  return Buffer.from(JSON.stringify(frame));
-}
-
-function uncorkStream(stream: Duplex): void {
-  stream.uncork();
-}
-
 /** The sending side of one WebSocket. */
 export class Connection {
+  private static unflushedConnections: Connection[] = [];
+
   /** Set once authenticated. */
   session: Session | null = null;
   /** Whether the peer has sent any byte since the last heartbeat. */
   isAlive = true;
   /** Frames pushed before `ready`, which must be the first. Null once it is sent. */
   private heldFrames: Buffer[] | null = [];
+  /** The frames of this tick, which one system call writes. */
+  private unflushedFrames: Buffer[] | null = null;
   private isClosing = false;
 
   constructor(
@@ -60,6 +56,7 @@ export class Connection {
   sendReady(frame: ServerFrameOf<'ready'>): void {
     const frames = [encodeFrame(frame), ...(this.heldFrames ?? [])];
     this.heldFrames = null;
+    this.counters.sentFrameCount++;
     frames.forEach(bytes => this.writeBytes(bytes));
   }
 
@@ -67,7 +64,9 @@ export class Connection {
     this.sendBytes(encodeFrame(frame));
   }
 
-  sendBytes(bytes: Buffer): void {
+  /** `bytes` joins `frameCount` results of `encodeFrame`. */
+  sendBytes(bytes: Buffer, frameCount = 1): void {
+    this.counters.sentFrameCount += frameCount;
     if (this.heldFrames) {
       this.heldFrames.push(bytes);
     } else {
@@ -78,6 +77,7 @@ export class Connection {
   sendError({ code, details }: ProtocolError, requestId?: string): void {
     const { rejectionCounts } = this.counters;
     rejectionCounts.set(code, (rejectionCounts.get(code) ?? 0) + 1);
+    this.counters.sentFrameCount++;
     this.writeBytes(encodeFrame({ type: 'error', requestId, ...details }));
   }
 
@@ -87,6 +87,7 @@ export class Connection {
     }
     this.isClosing = true;
     this.sendError(error);
+    this.flushFrames();
     this.socket.close(
       error.code === 'unavailable'
         ? CLOSE_CODE_TRY_AGAIN_LATER
@@ -100,6 +101,7 @@ export class Connection {
   /** Resolves when the kernel has accepted the buffered frames, or the socket has closed. */
   async waitForDrain(): Promise<void> {
     const { stream } = this;
+    this.flushFrames();
     if (stream.writableNeedDrain) {
       const { promise, resolve } = Promise.withResolvers();
       stream.on('drain', resolve).on('close', resolve);
@@ -108,22 +110,36 @@ export class Connection {
     }
   }
 
+  private static flushConnections(): void {
+    const connections = Connection.unflushedConnections;
+    Connection.unflushedConnections = [];
+    connections.forEach(connection => connection.flushFrames());
+  }
+
   private writeBytes(bytes: Buffer): void {
-    if (!this.isOpen) {
+    if (this.unflushedFrames) {
+      this.unflushedFrames.push(bytes);
+    } else {
+      this.unflushedFrames = [bytes];
+      if (Connection.unflushedConnections.push(this) === 1) {
+        process.nextTick(Connection.flushConnections);
+      }
+    }
+  }
+
+  private flushFrames(): void {
+    const frames = this.unflushedFrames;
+    this.unflushedFrames = null;
+    if (!frames || !this.isOpen) {
       return;
     }
     if (this.stream.writableLength > this.limits.maxSocketBufferBytes) {
       // The log has every event, so the device catches up when it reconnects.
       this.counters.slowReaderCount++;
       this.socket.terminate();
-      return;
+    } else {
+      // Without compression `ws` queues nothing, so its control frames cannot interleave with these bytes.
+      this.stream.write(joinFrames(frames));
     }
-    // One system call writes all frames of this tick.
-    if (!this.stream.writableCorked) {
-      this.stream.cork();
-      process.nextTick(uncorkStream, this.stream);
-    }
-    this.counters.sentFrameCount++;
-    this.socket.send(bytes, TEXT_FRAME);
   }
 }
