@@ -61,10 +61,6 @@ test('clinical: a case goes from a redacted photo through poll, urgent question,
   const carol = await openDevice(group.carol);
   const getOption = ({ page }: BrowserDevice, name: string) =>
     page.getByRole('radio', { name });
-  const acknowledgeBanner = (device: BrowserDevice) =>
-    getVisibleElement(device, 'urgent-banner')
-      .getByRole('button', { name: 'Acknowledge' })
-      .click();
   await carol.setOnline(false);
 
   await test.step('Alice posts a case with a redacted photo', async () => {
@@ -111,7 +107,7 @@ test('clinical: a case goes from a redacted photo through poll, urgent question,
 
   await test.step('an urgent question reaches Bob, and Alice is prompted to call Carol', async () => {
     await sendUrgentText(alice, CONTENT.urgentText);
-    await acknowledgeBanner(bob);
+    await bob.getButton('Acknowledge').click();
     await expect(alice.getButton('Urgent · 1 of 2 acknowledged')).toBeVisible();
     await expect(getVisibleElement(alice, 'sender-alert')).toContainText(
       'They have been texted or called. Phone them',
