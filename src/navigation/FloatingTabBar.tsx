@@ -113,7 +113,6 @@ function TabItem({
       </View>
       <AppText
         variant="tabLabel"
-        weight={isSelected ? '700' : '500'}
         numberOfLines={1}
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={{ color }}
@@ -145,8 +144,12 @@ const useStyles = createThemedStyles(
       backgroundColor: colors.backgroundElevated,
       boxShadow: shadows.tabBar,
     },
+    // A longer label gets a wider tab. Its weight is constant, so that selection moves no tab.
     tab: {
-      flex: 1,
+      flexGrow: 1,
+      flexShrink: 1,
+      minWidth: sizes.touchTarget,
+      paddingHorizontal: spacing.xs,
       height: 50,
       alignItems: 'center',
       justifyContent: 'center',

@@ -29,7 +29,7 @@ export const typography = {
   quote: { fontSize: 12, fontWeight: '400', lineHeight: 17 },
   badge: { fontSize: 12, fontWeight: '700' },
   timestamp: { fontSize: 11, fontWeight: '400' },
-  tabLabel: { fontSize: 10.5, fontWeight: '500', letterSpacing: -0.2 },
+  tabLabel: { fontSize: 10.5, fontWeight: '600', letterSpacing: -0.2 },
   codeDigit: { fontSize: 24, fontWeight: '700' },
   keypadDigit: { fontSize: 26, fontWeight: '600' },
 } as const satisfies Record<string, TextStyle>;

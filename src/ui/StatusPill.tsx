@@ -1,13 +1,14 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   COMPACT_MAX_FONT_SCALE,
-  radii,
   spacing,
   useTheme,
   type StatusTone,
 } from '../theme';
 import { AppText } from './AppText';
 import type { IconComponent } from './iconComponent';
+
+const MIN_HEIGHT = 22;
 
 interface StatusPillProps {
   label: string;
@@ -27,7 +28,11 @@ export function StatusPill({
   const { text: color, tint } = useTheme().tones[tone];
   return (
     <View style={[styles.pill, { backgroundColor: tint }, style]}>
-      {Icon && <Icon size={12} strokeWidth={2.6} color={color} />}
+      {Icon && (
+        <View>
+          <Icon size={12} strokeWidth={2.6} color={color} />
+        </View>
+      )}
       <AppText
         variant="badge"
         numberOfLines={isMultiline ? undefined : 1}
@@ -42,13 +47,14 @@ export function StatusPill({
 
 const styles = StyleSheet.create({
   pill: {
-    minHeight: 22,
+    minHeight: MIN_HEIGHT,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
-    borderRadius: radii.pill,
+    paddingVertical: 2,
+    borderRadius: MIN_HEIGHT / 2,
   },
   label: { flexShrink: 1 },
 });

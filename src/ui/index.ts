@@ -9,7 +9,7 @@ export { Checkbox } from './Checkbox';
 export { Chip } from './Chip';
 export { ChipRow } from './ChipRow';
 export { CodeInput } from './CodeInput';
-export { CompactTextScope } from './CompactTextScope';
+export { CompactTextScope, useIsTextLarge } from './CompactTextScope';
 export { useConfirmation } from './ConfirmationProvider';
 export type { ConfirmationOptions } from './ConfirmationSheet';
 export { CountBadge } from './CountBadge';

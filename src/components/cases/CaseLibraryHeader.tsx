@@ -8,7 +8,7 @@ import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
-import { ActionSheet, Button, Chip } from '../../ui';
+import { ActionSheet, Button, Chip, CompactTextScope } from '../../ui';
 import { useOpenCaseForm } from './useOpenCaseForm';
 
 interface CaseLibraryHeaderProps {
@@ -57,17 +57,19 @@ export function CaseLibraryHeader({
           testID="case-chat-filter"
         />
       </View>
-      <Button
-        size="small"
-        icon={Plus}
-        isDisabled={isReadOnly}
-        label={t('caseForm.title')}
-        onPress={() =>
-          conversationId && !composer.getContentRestriction(conversationId)
-            ? openCaseForm(conversationId)
-            : navigation.navigate('NewCaseRecipient')
-        }
-      />
+      <CompactTextScope>
+        <Button
+          size="small"
+          icon={Plus}
+          isDisabled={isReadOnly}
+          label={t('caseForm.title')}
+          onPress={() =>
+            conversationId && !composer.getContentRestriction(conversationId)
+              ? openCaseForm(conversationId)
+              : navigation.navigate('NewCaseRecipient')
+          }
+        />
+      </CompactTextScope>
       <ActionSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}

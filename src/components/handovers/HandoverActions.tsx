@@ -3,7 +3,7 @@ import {
   MAX_HANDOVER_NOTE_LENGTH,
 } from '@wardline/protocol/payloads/handovers';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { saveOrShowError } from '../../hooks/errorToasts';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
@@ -13,7 +13,7 @@ import type { HandoverOutcome } from '../../services/features/handovers/handover
 import type { HandoverBatch } from '../../services/features/handovers/handoverIndex';
 import { canWriteInConversation } from '../../services/messaging/conversations/sendRestriction';
 import { spacing } from '../../theme';
-import { Button, CompactTextScope, Sheet, TextField } from '../../ui';
+import { Button, ScreenFooter, Sheet, TextField } from '../../ui';
 import { useNoteDraft } from '../tasks/useNoteDraft';
 
 /** What the user can do with the handover. Renders nothing for a member who is neither of its parties. */
@@ -88,8 +88,8 @@ export function HandoverActions({ batch }: { batch: HandoverBatch }) {
 
   return (
     [senderId, content.recipientId].includes(userId) && (
-      <View style={styles.buttons}>
-        <CompactTextScope>{renderButtons()}</CompactTextScope>
+      <ScreenFooter style={styles.buttons}>
+        {renderButtons()}
         <Sheet
           isOpen={isDeclining && canClose}
           onClose={() => setIsDeclining(false)}
@@ -112,7 +112,7 @@ export function HandoverActions({ batch }: { batch: HandoverBatch }) {
             onPress={() => closeHandover('declined', draft.note)}
           />
         </Sheet>
-      </View>
+      </ScreenFooter>
     )
   );
 }
@@ -120,9 +120,8 @@ export function HandoverActions({ batch }: { batch: HandoverBatch }) {
 const styles = StyleSheet.create({
   buttons: {
     flexDirection: 'row',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
     paddingHorizontal: spacing.cardMargin,
-    paddingVertical: spacing.md,
   },
-  button: { flex: 1 },
+  button: { flexGrow: 1 },
 });

@@ -12,6 +12,7 @@ import {
   Pressable,
   SelectionMark,
   useHaptics,
+  useIsTextLarge,
 } from '../../ui';
 import { prependPatient } from '../payloads/messagePreview';
 import { TaskFacts, TaskWarnings } from './TaskFacts';
@@ -33,6 +34,7 @@ export const TaskRow = memo(function TaskRow({
   const haptics = useHaptics();
   const navigation = useMainNavigation();
   const { tasks, userId } = useSession();
+  const isTextLarge = useIsTextLarge();
   const view = useTaskView(ref);
   if (!view) {
     return null;
@@ -51,7 +53,10 @@ export const TaskRow = memo(function TaskRow({
   const reopenTask = () => changeTask(() => tasks.reopenTask(ref));
 
   return (
-    <View style={styles.card} testID="task-row">
+    <View
+      style={[styles.card, isTextLarge && styles.wrapping]}
+      testID="task-row"
+    >
       <Pressable
         role="checkbox"
         aria-checked={status === 'completed'}
@@ -80,7 +85,7 @@ export const TaskRow = memo(function TaskRow({
           <TaskFacts view={view} />
         </View>
       </Pressable>
-      <View style={styles.action}>
+      <View style={[styles.action, isTextLarge && styles.actionLine]}>
         {view.canTake && !view.ownerId && (
           <Button
             variant="inverted"
@@ -122,6 +127,8 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   },
   content: { flex: 1, gap: 2, paddingVertical: 10 },
   action: { justifyContent: 'center', paddingHorizontal: 6 },
+  wrapping: { flexWrap: 'wrap' },
+  actionLine: { width: '100%' },
   // It covers the last line, so that completing a task moves no row.
   undo: { position: 'absolute', end: 0, bottom: 0 },
   covered: { opacity: 0 },

@@ -154,8 +154,8 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   card: { gap: spacing.md },
   identity: { gap: spacing.xs },
   poll: { gap: spacing.sm },
-  option: { flexDirection: 'row', gap: spacing.md },
-  optionText: { flex: 1 },
+  option: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  optionText: { flexGrow: 1, flexShrink: 1 },
   photo: {
     width: '100%',
     minHeight: sizes.touchTarget,
