@@ -20,7 +20,7 @@ const STYLE = `
   p { margin: 0.75rem 0; color: var(--secondary); }
   a, code { display: block; margin: 0.75rem 0; padding: 0.875rem 1.25rem; background: var(--fill); font-weight: 700; text-align: center; }
   a { border-radius: 2rem; color: inherit; text-decoration: none; }
-  code { border-radius: 1rem; font-size: 1.25rem; -webkit-user-select: all; user-select: all; }
+  code { border-radius: 1rem; font-size: 1.25rem; overflow-wrap: anywhere; -webkit-user-select: all; user-select: all; }
   #open { background: #d6246a; color: #fff; }
 `;
 
