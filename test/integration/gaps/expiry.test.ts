@@ -85,30 +85,50 @@ describe('a message without `expiryDays` that is received on unconfirmed setting
   });
 });
 
-test('a `shared_state` that a change has overtaken confirms nothing', async () => {
-  const ward = await createWard();
-  const { alice, bob, conversationId } = ward;
-  const state = completeSharedState(alice.session, conversationId, {
-    kind: 'shared_state',
-    recipientIds: [bob.userId],
-  });
-  await ward.sendAction(alice, { kind: 'set_expiry', expiryDays: 7 });
-  const { store, sharedState } = bob.session;
-  store.runTransaction(() =>
-    sharedState.applyState(
-      {
-        conversationId,
-        messageId: crypto.randomUUID(),
-        senderId: alice.userId,
-        sentAt: Date.now(),
-        position: null,
-      },
-      state,
-    ),
-  );
-  expect(ward.areSettingsOutOfDate(bob)).toBe(true);
+describe('a `shared_state` for Bob that a change has overtaken', () => {
+  async function createOvertakenState() {
+    const ward = await createWard();
+    const { alice, bob, conversationId } = ward;
+    const state = completeSharedState(alice.session, conversationId, {
+      kind: 'shared_state',
+      recipientIds: [bob.userId],
+    });
+    await ward.sendAction(alice, { kind: 'set_expiry', expiryDays: 7 });
+    const createOrigin = sender => ({
+      conversationId,
+      messageId: crypto.randomUUID(),
+      senderId: sender.userId,
+      sentAt: Date.now(),
+      position: null,
+    });
+    const applyExchange = ({ session: { store, sharedState } }) =>
+      store.runTransaction(() => {
+        sharedState.applyRequest(createOrigin(bob), { kind: 'request_state' });
+        sharedState.applyState(createOrigin(alice), state);
+      });
+    return { ...ward, applyExchange };
+  }
 
-  await ward.syncMembers();
-  await bob.waitUntil(() => !ward.areSettingsOutOfDate(bob));
-  expect(ward.getSettings(bob).expiryDays).toBe(7);
+  test('confirms nothing, and is requested again', async () => {
+    const ward = await createOvertakenState();
+    const { bob } = ward;
+    ward.applyExchange(bob);
+    expect(ward.areSettingsOutOfDate(bob)).toBe(true);
+
+    await ward.syncMembers();
+    await bob.waitUntil(() => !ward.areSettingsOutOfDate(bob));
+    expect(ward.getSettings(bob).expiryDays).toBe(7);
+  });
+
+  test('leaves the request open for the next admin', async () => {
+    const { alice, bob, carol, conversationId, applyExchange } =
+      await createOvertakenState();
+    const queuedState = new Promise(carol.session.sharedState.onStateQueued);
+    applyExchange(carol);
+    await alice.session.groups.promoteMember(conversationId, carol.userId);
+    expect(await queuedState).toEqual({
+      conversationId,
+      recipientIds: [bob.userId],
+    });
+  });
 });

@@ -160,7 +160,10 @@ export function createSharedState(
       if (!gaps.isAfterLastGap(conversationId, origin.position)) {
         return;
       }
-      if (state.pinnedMessageIds) {
+      if (
+        state.pinnedMessageIds &&
+        !lacksAppliedChange(conversationId, state)
+      ) {
         exchange.recordResponse(conversationId);
       }
       if (origin.senderId === userId) {
