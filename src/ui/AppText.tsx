@@ -99,7 +99,11 @@ export function AppText({
   };
   // Text without a number takes the platform's ellipsis, which needs no measurement.
   return numberOfLines && !adjustsFontSizeToFit && /\p{N}/u.test(text) ? (
-    <TruncatedText key={text} {...props} numberOfLines={numberOfLines} />
+    <TruncatedText
+      key={`${numberOfLines}/${text}`}
+      {...props}
+      numberOfLines={numberOfLines}
+    />
   ) : (
     <Text {...props} />
   );

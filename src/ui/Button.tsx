@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
   target: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
+    maxWidth: '100%',
     justifyContent: 'center',
   },
   pill: {

@@ -85,7 +85,6 @@ const styles = StyleSheet.create({
   text: { lineHeight: 20 },
   action: {
     alignSelf: 'flex-start',
-    maxWidth: '100%',
     marginTop: spacing.xs,
     marginBottom: -spacing.xs,
   },

@@ -16,7 +16,7 @@ import { AppText, PressableScale } from '../../ui';
 import { AVAILABILITY_ICONS } from './availabilityIcons';
 import { useAvailability } from './useAvailability';
 
-/** The status under a title, which opens Availability. */
+/** One line under a title, which opens Availability. */
 export function OwnAvailabilityButton() {
   const { colors } = useTheme();
   const navigation = useMainNavigation();
@@ -46,7 +46,7 @@ export function OwnAvailabilityButton() {
           variant="subtitle"
           weight="600"
           tone={availability ? 'primary' : 'secondary'}
-          numberOfLines={2}
+          numberOfLines={1}
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           style={styles.text}
         >
