@@ -6,6 +6,7 @@ import { createPreferences } from '../services/account/preferences/preferences';
 import { createPrekeys } from '../services/account/prekeys/prekeys';
 import type { AccountServices } from '../services/account/services/accountServices';
 import { startClaimedNameCorrection } from '../services/features/cases/caseCorrections';
+import { createCases } from '../services/features/cases/cases';
 import { startPostedReplyUpdates } from '../services/features/cases/referrals';
 import { caseEnvelopeRule } from '../services/features/cases/caseEnvelopeRule';
 import { getCaseName } from '../services/features/cases/caseName';
@@ -13,7 +14,6 @@ import {
   caseRestatementRule,
   startStatusConfirmation,
 } from '../services/features/cases/caseRestatement';
-import { createCaseStore } from '../services/features/cases/caseStore';
 import { createThreadDirectory } from '../services/features/cases/caseThreads';
 import { startCaseDeletion } from '../services/features/cases/startCaseDeletion';
 import { startConclusionDeletion } from '../services/features/cases/startConclusionDeletion';
@@ -118,7 +118,7 @@ function createMessageStores(
   const timelines = createTimelineStore(account, () =>
     listProjections(getSession()),
   );
-  const cases = createCaseStore({
+  const cases = createCases({
     ...account,
     conversations,
     timelines,

@@ -5,8 +5,8 @@ import type {
   EnvelopeRule,
   IncomingContent,
 } from '../../messaging/payloads/payloadDefinition';
+import { canSenderManageCase } from './casePermissions';
 import type { CaseServices } from './caseServices';
-import { canSenderManageCase } from './caseStore';
 import { isBeforePosition, isChangeStale } from './statusChanges';
 
 type AdmissionServices = Pick<

@@ -1,7 +1,7 @@
 import type { MessagingServices } from '../../messaging/services/messagingServices';
-import type { CaseStore } from './caseStore';
+import type { Cases } from './cases';
 
 /** A function picks the members that it needs. */
 export interface CaseServices extends MessagingServices {
-  readonly cases: CaseStore;
+  readonly cases: Cases;
 }

@@ -1,32 +1,21 @@
-import type { PayloadOf } from '@wardline/protocol';
 import type { Contacts } from '../../account/contacts/contacts';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
 import { setListMembership } from '../../infrastructure/runtime/lists';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
-import type { ConversationStore } from '../../messaging/conversations/conversationStore';
 import {
   CONTENT_BY_ID,
   INDEX_BY_CONVERSATION,
 } from '../../messaging/model/partitioning';
 import { getTimelineId } from '../../messaging/model/refs';
 import type {
-  AuthorizedOrigin,
   MessageContent,
   MessageEntry,
   PayloadOrigin,
 } from '../../messaging/model/types';
-import type {
-  MessageChange,
-  Projection,
-} from '../../messaging/timeline/projections';
 import type { TimelineStore } from '../../messaging/timeline/timelineStore';
 import { createReferralLinks, referralLinksTables } from './referralLinks';
-import {
-  type ChangeOrigin,
-  isChangeStale,
-  type StatusChange,
-} from './statusChanges';
+import type { ChangeOrigin } from './statusChanges';
 
 /** Also the `TimelineRef` of the case's thread. */
 export interface CaseRef {
@@ -63,28 +52,9 @@ export interface CaseRecord extends CaseRef {
   readonly lastActivityAt: number;
 }
 
-export interface StatusChangeEvent {
-  readonly origin: Omit<PayloadOrigin, 'order'>;
-  readonly caseId: string;
-  readonly kind: StatusChange['kind'];
-  /** A stale change leaves the status and the conclusion as they are. */
-  readonly isStale: boolean;
-}
-
 export const RECENT_CASE_COUNT = 100;
 
 type CaseActivity = CaseRef & Pick<CaseRecord, 'lastActivityAt'>;
-
-/** Who may delete a case and share it again. */
-export function canSenderManageCase(
-  { authorId }: Pick<CaseRecord, 'authorId'>,
-  {
-    senderId,
-    isGroupAdmin,
-  }: Pick<AuthorizedOrigin, 'senderId' | 'isGroupAdmin'>,
-): boolean {
-  return authorId === senderId || isGroupAdmin;
-}
 
 export const caseTables = {
   ...referralLinksTables,
@@ -120,14 +90,13 @@ export const caseTables = {
 
 interface CaseStoreDependencies extends Pick<SessionContext, 'store'> {
   readonly timelines: TimelineStore;
-  readonly conversations: ConversationStore;
   readonly contacts: Contacts;
 }
 
+/** The record of each case, and the lists of cases. */
 export function createCaseStore({
   store,
   timelines,
-  conversations,
   contacts,
 }: CaseStoreDependencies) {
   const records = store.openTable(caseTables.case);
@@ -135,7 +104,6 @@ export function createCaseStore({
   const caseConversationIds = store.openRecord(caseTables.caseConversationIds);
   const recentCases = store.openRecord(caseTables.recentCases);
   const closures = createEventChannel<CaseRef>();
-  const statusChanges = createEventChannel<StatusChangeEvent>();
 
   const getCase = (ref: CaseRef) => records.get(getTimelineId(ref));
 
@@ -214,43 +182,6 @@ export function createCaseStore({
     );
   }
 
-  function canManageCase(
-    record: Pick<CaseRecord, 'conversationId' | 'authorId'>,
-    userId: string,
-  ): boolean {
-    return canSenderManageCase(record, {
-      senderId: userId,
-      isGroupAdmin: conversations.isGroupAdmin(record.conversationId, userId),
-    });
-  }
-
-  /** Any member may resolve and reopen, except in a community, and except the blocked peer of a direct conversation. */
-  function canChangeStatus(
-    record: Pick<CaseRecord, 'conversationId' | 'authorId'>,
-    sender: Pick<AuthorizedOrigin, 'senderId' | 'isGroupAdmin'>,
-  ): boolean {
-    const { conversationId } = record;
-    const isBlockedPeer =
-      conversations.getConversation(conversationId).kind === 'direct' &&
-      contacts.isBlocked(sender.senderId);
-    return (
-      canSenderManageCase(record, sender) ||
-      !(conversations.isCommunity(conversationId) || isBlockedPeer)
-    );
-  }
-
-  /** A later member need not know the owner, so outside a community receivers accept any member's correction. */
-  function canCorrectCase(
-    ref: CaseRef,
-    senderId: string,
-    isByMember = false,
-  ): boolean {
-    const authorId = getCase(ref)?.authorId;
-    return isByMember
-      ? !!authorId && !conversations.isCommunity(ref.conversationId)
-      : authorId === senderId;
-  }
-
   /** The oldest `case` message, so that sharing a case again cannot replace its author's text. */
   function findCaseMessage(ref: CaseRef): CaseMessage | undefined {
     const messageId = getCase(ref)?.cardMessageIds[0];
@@ -259,117 +190,14 @@ export function createCaseStore({
       : undefined;
   }
 
-  /** A blocked sender does not move a case in the library. */
-  function getActivityTime(
-    { lastActivityAt }: CaseRecord,
-    { senderId, sentAt }: Pick<PayloadOrigin, 'senderId' | 'sentAt'>,
-  ): number {
-    return contacts.isBlocked(senderId)
-      ? lastActivityAt
-      : Math.max(lastActivityAt, sentAt);
-  }
-
-  function applyStatusChange(
-    record: CaseRecord,
-    change: Omit<StatusChangeEvent, 'caseId'>,
-  ): void {
-    const { messageId, senderId, position } = change.origin;
-    const isConclusion = change.kind === 'conclusion';
-    updateCase(record, {
-      lastActivityAt: getActivityTime(record, change.origin),
-      ...(change.isStale
-        ? isConclusion && { staleConclusionMessageId: messageId }
-        : {
-            isResolved: isConclusion,
-            conclusionMessageId: isConclusion ? messageId : null,
-            staleConclusionMessageId: null,
-            hasAppliedConclusion: isConclusion || record.hasAppliedConclusion,
-            lastChange: { senderId, position },
-          }),
-    });
-    timelines.runAfterProjections(() =>
-      statusChanges.emitEvent({ ...change, caseId: record.caseId }),
-    );
-  }
-
-  function applyReopening(
-    origin: AuthorizedOrigin,
-    payload: PayloadOf<'reopen_case'>,
-  ): void {
-    const record = getCase({ ...origin, caseId: payload.caseId });
-    if (!record || !canChangeStatus(record, origin)) {
-      return;
-    }
-    if (record.isResolved) {
-      applyStatusChange(record, {
-        origin,
-        kind: payload.kind,
-        isStale: isChangeStale(payload, origin, record.lastChange),
-      });
-    } else {
-      updateCase(record, { ignoredReopeningPosition: origin.position });
-    }
-  }
-
-  function applyMessageChange({
-    previous,
-    message,
-    isNewContent,
-  }: MessageChange): void {
-    const { conversationId, messageId, content } = message;
-    const isDeleted =
-      content.kind === 'deleted' && previous?.content.kind !== 'deleted';
-    const caseId = getOwningCaseId(message);
-    const record =
-      caseId && (isNewContent || isDeleted)
-        ? getCase({ conversationId, caseId })
-        : undefined;
-    if (!record) {
-      return;
-    }
-    const lastActivityAt = getActivityTime(record, message);
-    if (!message.caseId) {
-      updateCase(record, {
-        lastActivityAt,
-        claimedTitle: null,
-        cardMessageIds: setListMembership(
-          record.cardMessageIds,
-          messageId,
-          isNewContent,
-        ),
-      });
-      return;
-    }
-    const replyCount =
-      record.replyCount + Number(!previous) - Number(isDeleted);
-    const updatedRecord = updateCase(record, {
-      lastActivityAt,
-      replyCount,
-      ...(replyCount === 0 && { claimedTitle: null }),
-    });
-    if (content.kind === 'conclusion') {
-      applyStatusChange(updatedRecord, {
-        origin: message,
-        kind: content.kind,
-        isStale: !!content.isStale,
-      });
-    }
-  }
-
   return {
     ...createReferralLinks({ store }),
-    projection: { applyMessageChange } satisfies Projection,
     getCase,
     findCaseMessage,
     isCaseOpen,
     isClaimantBlocked,
     getClaimedTitle,
-    canManageCase,
-    canChangeStatus,
-    canCorrectCase,
     insertCase,
-    applyStatusChange,
-    applyReopening,
     updateCase,
     /** Null when the case was deleted. */
     getCaseTitle: (ref: CaseRef) =>
@@ -382,8 +210,6 @@ export function createCaseStore({
       caseIds.get(conversationId).map(caseId => ({ conversationId, caseId })),
     /** Fires inside the transaction that resolves or deletes an open case. */
     onCaseClosed: closures.addListener,
-    /** Fires inside the transaction of each conclusion or reopening from an authorised sender. */
-    onStatusChange: statusChanges.addListener,
   };
 }
 

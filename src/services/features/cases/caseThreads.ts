@@ -1,10 +1,11 @@
 import type { ThreadDirectory } from '../../messaging/timeline/threadDirectory';
 import type { CaseName } from './caseName';
-import type { CaseRef, CaseStore } from './caseStore';
+import type { Cases } from './cases';
+import type { CaseRef } from './caseStore';
 
 /** Each case is a thread, which its `case` messages start. */
 export function createThreadDirectory(
-  cases: CaseStore,
+  cases: Cases,
   getThreadLabel: (ref: CaseRef) => CaseName,
 ): ThreadDirectory {
   const hasReplies = (ref: CaseRef) => !!cases.getCase(ref)?.replyCount;

@@ -1,6 +1,6 @@
 import { isContentPayload } from '@wardline/protocol';
+import { canSenderManageCase } from './casePermissions';
 import type { CaseServices } from './caseServices';
-import { canSenderManageCase } from './caseStore';
 
 type CaseDeletionDependencies = Pick<
   CaseServices,

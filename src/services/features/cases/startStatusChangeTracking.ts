@@ -1,5 +1,5 @@
+import type { StatusChangeEvent } from './caseApplier';
 import type { CaseServices } from './caseServices';
-import type { StatusChangeEvent } from './caseStore';
 import { findChangedCaseId, isStatusChangeOf } from './statusChanges';
 
 type StatusChangeTrackingDependencies = Pick<

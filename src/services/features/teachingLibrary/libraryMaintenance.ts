@@ -5,7 +5,8 @@ import type {
   MessageChange,
   Projection,
 } from '../../messaging/timeline/projections';
-import { type CaseStore, getOwningCaseId } from '../cases/caseStore';
+import type { Cases } from '../cases/cases';
+import { getOwningCaseId } from '../cases/caseStore';
 import type { SharedState } from '../sharedState/sharedState';
 import type { LibraryIndex } from './libraryIndex';
 
@@ -22,7 +23,7 @@ export const libraryMaintenanceTables = {
 type MaintenanceServices = Pick<
   MessagingServices,
   'composer' | 'conversations' | 'logSync' | 'outbox' | 'store' | 'userId'
-> & { readonly cases: CaseStore };
+> & { readonly cases: Cases };
 
 /** Expiry and "Delete for me" say nothing about whether the text was right. */
 function isCorrectionOrRetraction({ previous, message }: MessageChange) {
