@@ -1,9 +1,7 @@
 import type { PickedFile } from '../../../platform';
 import type { PlaintextFile } from '../../infrastructure/plaintextFiles/plaintextFiles';
-import {
-  createAttachmentIndex,
-  defineAttachmentIndexTables,
-} from '../../messaging/attachments/attachmentIndex';
+import { createAttachmentIndex } from '../../messaging/attachments/attachmentIndex';
+import { defineAttachmentIndexTables } from '../../messaging/attachments/attachmentPages';
 import {
   type AttachmentRef,
   listPartRefs,

@@ -1,7 +1,5 @@
-import {
-  createAttachmentIndex,
-  defineAttachmentIndexTables,
-} from '../../messaging/attachments/attachmentIndex';
+import { createAttachmentIndex } from '../../messaging/attachments/attachmentIndex';
+import { defineAttachmentIndexTables } from '../../messaging/attachments/attachmentPages';
 import { PHOTO_MEDIA_TYPE } from './photoDefinitions';
 
 export const vaultIndexTables = defineAttachmentIndexTables('vault');

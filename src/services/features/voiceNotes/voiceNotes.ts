@@ -1,7 +1,5 @@
-import {
-  createAttachmentIndex,
-  defineAttachmentIndexTables,
-} from '../../messaging/attachments/attachmentIndex';
+import { createAttachmentIndex } from '../../messaging/attachments/attachmentIndex';
+import { defineAttachmentIndexTables } from '../../messaging/attachments/attachmentPages';
 import {
   type AttachmentRef,
   getAttachmentKey,
