@@ -72,10 +72,11 @@ export function filterContacts<Item extends Person>(
         ].join(', '),
       ),
     );
+    let stemmedText: string | undefined;
     return words.every(
       word =>
         profileText.includes(word) ||
-        stemSpecialties(profileText).includes(word),
+        (stemmedText ??= stemSpecialties(profileText)).includes(word),
     );
   });
 }

@@ -73,6 +73,38 @@ export function createGroups(services: GroupsDependencies, composer: Composer) {
     );
   }
 
+  /** False when a change of members has ended the epoch and no rotation has followed. */
+  function buildRename(
+    chain: ChainState,
+    title: SaltedTitle,
+  ): ControlAction | false {
+    const { conversationId } = chain;
+    if (
+      !chain.rotationHash &&
+      !chain.isClosed &&
+      conversations.includesThisDevice(chain)
+    ) {
+      return false;
+    }
+    const epochKey = keyRotation.getSendingKey(conversationId);
+    if (!epochKey) {
+      throw new ProtocolError(
+        getSendRejection(chain, userId) ?? 'stale_epoch',
+        `no epoch key: conversationId=${conversationId} epoch=${chain.epoch}`,
+      );
+    }
+    return {
+      type: 'rename_group',
+      titleCommitment: computeTitleCommitment(crypto, conversationId, title),
+      encryptedTitle: encryptTitle(
+        crypto,
+        conversationId,
+        decodeBase64(epochKey.key),
+        title,
+      ),
+    };
+  }
+
   /** An attempt that timed out may have been committed, and the user may have changed the form before the retry. */
   async function reconcileGroup(
     conversationId: string,
@@ -239,54 +271,32 @@ export function createGroups(services: GroupsDependencies, composer: Composer) {
         chain => !chain.isClosed && { type: 'close_group' },
       ),
 
+    /** Repeats when a change of members ends the epoch, and when the server rejects the epoch key. */
     async renameGroup(
       conversationId: string,
       titleText: string,
     ): Promise<void> {
-      const title = parseTitle(titleText);
-      await keyRotation.supplyEpochKey(conversationId);
-      let hasMembersChanged = false;
-      let isKeyRejected = false;
-      let hasEpochKey = false;
-      await changeGroup(conversationId, chain => {
-        const epochKey = keyRotation.getSendingKey(conversationId);
-        hasEpochKey = epochKey !== undefined;
-        hasMembersChanged =
-          !chain.rotationHash &&
-          !chain.isClosed &&
-          conversations.includesThisDevice(chain);
-        if (hasMembersChanged) {
-          return false;
+      for (;;) {
+        const title = parseTitle(titleText);
+        await keyRotation.supplyEpochKey(conversationId);
+        let hasAction = false;
+        try {
+          await changeGroup(conversationId, chain => {
+            // Reset first, because `buildRename` can throw after a conflict.
+            hasAction = false;
+            const action = buildRename(chain, title);
+            hasAction = action !== false;
+            return action;
+          });
+          if (hasAction) {
+            return;
+          }
+        } catch (error) {
+          if (!hasAction || !hasErrorCode(error, 'stale_epoch')) {
+            throw error;
+          }
+          await keyRotation.rotateKey(conversationId);
         }
-        if (!epochKey) {
-          throw new ProtocolError(
-            getSendRejection(chain, userId) ?? 'stale_epoch',
-            `no epoch key: conversationId=${conversationId} epoch=${chain.epoch}`,
-          );
-        }
-        return {
-          type: 'rename_group',
-          titleCommitment: computeTitleCommitment(
-            crypto,
-            conversationId,
-            title,
-          ),
-          encryptedTitle: encryptTitle(
-            crypto,
-            conversationId,
-            decodeBase64(epochKey.key),
-            title,
-          ),
-        };
-      }).catch(async (error: unknown) => {
-        isKeyRejected = hasEpochKey && hasErrorCode(error, 'stale_epoch');
-        if (!isKeyRejected) {
-          throw error;
-        }
-        await keyRotation.rotateKey(conversationId);
-      });
-      if (hasMembersChanged || isKeyRejected) {
-        await groups.renameGroup(conversationId, titleText);
       }
     },
   };
