@@ -75,17 +75,16 @@ export function createTransferRun(
 ) {
   const scheduler = createScheduler(platform);
   const estimateProgress = createProgressEstimator();
-  let isStopped = false;
 
   function assertRunning(): void {
-    if (isStopped) {
+    if (scheduler.isStopped()) {
       throw new Error('operation rejected: the transfer run has stopped');
     }
   }
 
   function updateState(changes: Partial<TransferState>): void {
     const state = appStore.getState().transfer;
-    if (!isStopped && !isEqual(state, { ...state, ...changes })) {
+    if (!scheduler.isStopped() && !isEqual(state, { ...state, ...changes })) {
       appStore.dispatch(updateTransferState(changes));
     }
   }
@@ -139,12 +138,9 @@ export function createTransferRun(
     updateState,
     sendRequest,
     fetchTransfer,
-    isStopped: () => isStopped,
+    isStopped: scheduler.isStopped,
 
-    stopRun(): void {
-      isStopped = true;
-      scheduler.stopScheduler();
-    },
+    stopRun: scheduler.stopScheduler,
 
     showProgress(transfer: Transfer): void {
       const timeMs = platform.clock.getMonotonicTimeMs();

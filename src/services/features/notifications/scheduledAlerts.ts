@@ -78,15 +78,17 @@ export function startScheduledAlerts(
   /** Scheduled in the current language, with the current estimate of the server's time. */
   const currentIds = new Set<string>();
   let appliedDeadlines: Record<string, Deadline> | null = null;
-  let isStopped = false;
 
   /** Makes every change before the second `await`, so that none can follow a wipe. */
   async function applyDeadlines(): Promise<void> {
-    if (isStopped || expectedDeadlines.getSnapshot() === appliedDeadlines) {
+    if (
+      scheduler.isStopped() ||
+      expectedDeadlines.getSnapshot() === appliedDeadlines
+    ) {
       return;
     }
     const scheduledIds = await systemNotifications.listScheduledIds();
-    if (isStopped) {
+    if (scheduler.isStopped()) {
       return;
     }
     const deadlines = expectedDeadlines.getSnapshot();
@@ -133,7 +135,6 @@ export function startScheduledAlerts(
   }
 
   socket.onFrame(['ready'], rescheduleAll);
-  scheduler.addCleanup(() => (isStopped = true));
   scheduler.runAtStart(() => {
     scheduler.addCleanup(expectedDeadlines.subscribe(scheduleSync));
     scheduler.addCleanup(

@@ -61,7 +61,6 @@ export function createSystemAlerts(
   let cancelSyncTimer: CancelTimer | null = null;
   let lastSyncTimeMs = -Infinity;
   let lastSoundTimeMs = -Infinity;
-  let isStopped = false;
 
   const expectedState = changeTracker.createLiveQuery(() => {
     const { lock, preferences } = appState.get();
@@ -226,7 +225,7 @@ export function createSystemAlerts(
           systemNotifications.listNotificationIds(),
           systemNotifications.isReminderActive(),
         ]);
-        if (!isStopped) {
+        if (!scheduler.isStopped()) {
           await applyState(displayedIds, isReminderActive);
         }
       } catch (error) {
@@ -249,7 +248,6 @@ export function createSystemAlerts(
     }
   }
 
-  scheduler.addCleanup(() => (isStopped = true));
   scheduler.addCleanup(
     appStore.subscribe(() => appState.set(appStore.getState())),
   );

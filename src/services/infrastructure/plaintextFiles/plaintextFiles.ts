@@ -69,15 +69,15 @@ export function createPlaintextFiles({
 }: PlaintextFileDependencies) {
   const openFiles = new Set<OpenFile>();
   const stateWaiters: (() => void)[] = [];
-  let isStopped = false;
 
   const isLocked = () => appStore.getState().lock.isLocked;
   const isBackgrounded = () => appLifecycle.getState() === 'background';
-  const canOpenFiles = () => !isStopped && !isLocked() && !isBackgrounded();
+  const canOpenFiles = () =>
+    !scheduler.isStopped() && !isLocked() && !isBackgrounded();
 
   function handleStateChange(): void {
     for (const openFile of openFiles) {
-      if (isStopped) {
+      if (scheduler.isStopped()) {
         void openFile.closeFile();
       } else if (
         isLocked() ||
@@ -90,10 +90,10 @@ export function createPlaintextFiles({
   }
 
   async function waitUntil(isSatisfied: () => boolean): Promise<void> {
-    while (!isStopped && !isSatisfied()) {
+    while (!scheduler.isStopped() && !isSatisfied()) {
       await new Promise<void>(resolve => stateWaiters.push(resolve));
     }
-    if (isStopped) {
+    if (scheduler.isStopped()) {
       throw new PlaintextFileClosedError();
     }
   }
@@ -179,10 +179,7 @@ export function createPlaintextFiles({
 
   scheduler.addCleanup(appStore.subscribe(handleStateChange));
   scheduler.addCleanup(appLifecycle.addListener(handleStateChange));
-  scheduler.addCleanup(() => {
-    isStopped = true;
-    handleStateChange();
-  });
+  scheduler.addCleanup(handleStateChange);
 
   return { createFile };
 }

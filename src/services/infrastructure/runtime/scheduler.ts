@@ -68,6 +68,7 @@ export function createScheduler({
     runInBackground,
     startTimer,
     startTimeSlice,
+    isStopped: () => isStopped,
 
     /** Never resolves after `stopScheduler`, which ends the loop that awaits it. */
     waitForDelay(delayMs: number): Promise<void> {

@@ -75,7 +75,6 @@ export function createAttachmentFiles(services: AttachmentFilesDependencies) {
   const cleanupKeys = store.openRecord(attachmentFilesTables.photoCleanupKeys);
   const reservedKeys = new Set<string>();
   const deletions = createEventChannel<AttachmentRef>();
-  let isClosed = false;
 
   const isReferenced = (partKey: string) =>
     findAttachment(services, parseAttachmentKey(partKey)) !== null;
@@ -138,7 +137,6 @@ export function createAttachmentFiles(services: AttachmentFilesDependencies) {
     );
   }
 
-  scheduler.addCleanup(() => (isClosed = true));
   scheduler.runAtStart(deleteOrphanedFiles);
 
   return {
@@ -169,7 +167,7 @@ export function createAttachmentFiles(services: AttachmentFilesDependencies) {
           thumbnail && encryptFile(ref, 'thumbnail', contentKey, thumbnail),
       };
       for (const variant of FILE_VARIANTS) {
-        if (isClosed) {
+        if (scheduler.isStopped()) {
           throw new Error(
             `write rejected: session is closed, fileName=${getFileName(getPartKey(ref), variant)}`,
           );
