@@ -1,11 +1,7 @@
-import {
-  decodeBase64,
-  encodeBase64,
-  type RouteRequest,
-} from '@wardline/protocol';
+import { decodeBase64, type RouteRequest } from '@wardline/protocol';
 import { selectLanguage } from '../../../redux/store';
 import type { AppContext } from '../../infrastructure/context/sessionContext';
-import { KEY_BYTES } from '../../infrastructure/e2ee/aead';
+import { generateKey } from '../../infrastructure/e2ee/aead';
 import { deriveIdentity } from '../../infrastructure/e2ee/identity';
 import { createId } from '../../infrastructure/runtime/createId';
 import { assertDefined } from '../../infrastructure/runtime/errors';
@@ -28,7 +24,6 @@ export function createRegistration(
   const { crypto, clock, deviceInfo } = platform;
   const readStoredSession = async () =>
     assertDefined(await secrets.readSecret('session'), 'session keychain item');
-  const generateKey = () => encodeBase64(crypto.getRandomBytes(KEY_BYTES));
   /** Kept until the session is stored, so that a retry after a lost response can use the same code. */
   let idempotencyKey: string | undefined;
 
@@ -80,8 +75,8 @@ export function createRegistration(
     async completeRegistration(pinCode: string): Promise<void> {
       const storedSession = await readStoredSession();
       const keys = (await secrets.readSecret('keys')) ?? {
-        identityPrivateKey: generateKey(),
-        dbKey: generateKey(),
+        identityPrivateKey: generateKey(crypto),
+        dbKey: generateKey(crypto),
       };
       const identity = deriveIdentity(
         crypto,

@@ -2,6 +2,7 @@ import { type Account, type ErrorCode, hasErrorCode } from '@wardline/protocol';
 import pLimit from 'p-limit';
 import { updateLockState } from '../../../redux/features/lockSlice';
 import {
+  type SessionPhase,
   setSessionState,
   type WipeReason,
 } from '../../../redux/features/sessionSlice';
@@ -21,6 +22,9 @@ const SIGN_OUT_REASONS: readonly WipeReason[] = [
   'forgot_pin',
   'pin_attempts',
 ];
+
+const isSetupPhase = (phase: SessionPhase | undefined) =>
+  phase === 'deviceChoice' || phase === 'profileSetup' || phase === 'pinSetup';
 
 export interface ManagedSession extends Pick<
   AccountServices,
@@ -160,14 +164,7 @@ export function createSessionManager<Session extends ManagedSession>(
     });
   }
 
-  function isSettingUp(): boolean {
-    const { phase } = appStore.getState().session;
-    return (
-      phase === 'deviceChoice' ||
-      phase === 'profileSetup' ||
-      phase === 'pinSetup'
-    );
-  }
+  const isSettingUp = () => isSetupPhase(appStore.getState().session.phase);
 
   /** `unauthenticated` ends only a registration that has no data yet: a server fault must never delete the user's history. */
   async function handleRejection({ code }: { code: ErrorCode }): Promise<void> {
@@ -181,11 +178,7 @@ export function createSessionManager<Session extends ManagedSession>(
         const storedSession = await secrets.readSecret('session');
         if (storedSession && session) {
           await savePhase({ ...storedSession, phase: 'replaced' });
-        } else if (
-          storedSession?.phase === 'deviceChoice' ||
-          storedSession?.phase === 'profileSetup' ||
-          storedSession?.phase === 'pinSetup'
-        ) {
+        } else if (isSetupPhase(storedSession?.phase)) {
           await deleteData('registration_replaced');
         }
       });

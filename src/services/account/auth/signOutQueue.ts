@@ -2,7 +2,6 @@ import {
   decodeBase64,
   encodeBase64,
   encodeSignOutForSigning,
-  encodeUtf8,
 } from '@wardline/protocol';
 import pLimit from 'p-limit';
 import type {
@@ -12,6 +11,7 @@ import type {
 } from '../../../platform';
 import { setSignOutPending } from '../../../redux/features/signOutSlice';
 import type { AppContext } from '../../infrastructure/context/sessionContext';
+import { hashText } from '../../infrastructure/e2ee/hashText';
 import { deriveIdentity } from '../../infrastructure/e2ee/identity';
 import {
   createScheduler,
@@ -40,8 +40,6 @@ export function createSignOutQueue(
   let scheduler: Scheduler | undefined;
   let cancelRetry: CancelTimer | undefined;
 
-  const hashToken = (sessionToken: string) =>
-    encodeBase64(crypto.computeSha256(encodeUtf8(sessionToken)));
   const reportError = (error: unknown) => crashReporter.reportError(error);
 
   /** Never rejects, because a storage error must prevent neither the wipe nor the request. */
@@ -78,7 +76,7 @@ export function createSignOutQueue(
     const storedSession = await secrets.readSecret('session');
     const keys = await secrets.readSecret('keys');
     if (storedSession?.phase === 'active' && keys?.identityPrivateKey) {
-      const tokenHash = hashToken(storedSession.sessionToken);
+      const tokenHash = hashText(crypto, storedSession.sessionToken);
       const signature = deriveIdentity(
         crypto,
         storedSession.userId,
@@ -91,7 +89,7 @@ export function createSignOutQueue(
 
   return {
     hasSignedOut: (sessionToken: string) =>
-      signatures.has(hashToken(sessionToken)),
+      signatures.has(hashText(crypto, sessionToken)),
     sendQueue,
 
     async loadQueue(): Promise<void> {

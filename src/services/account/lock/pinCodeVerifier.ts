@@ -5,6 +5,8 @@ import type {
   Platform,
   ScryptParameters,
 } from '../../../platform';
+import { generateKey } from '../../infrastructure/e2ee/aead';
+import { hashText } from '../../infrastructure/e2ee/hashText';
 import { assertDefined } from '../../infrastructure/runtime/errors';
 import type {
   DeviceSecrets,
@@ -42,8 +44,6 @@ export function createPinCodeVerifier(
     assertDefined(await secrets.readSecret('pin'), 'pin keychain item');
   const updatePinCodeItem = async (changes: Partial<SecretItems['pin']>) =>
     secrets.writeSecret('pin', { ...(await readPinCodeItem()), ...changes });
-  const hashBiometricSecret = (secret: string) =>
-    encodeBase64(crypto.computeSha256(encodeUtf8(secret)));
 
   async function hashPinCode(
     pinCode: string,
@@ -107,7 +107,7 @@ export function createPinCodeVerifier(
       return runExclusively(async () => {
         const isCorrect =
           secret !== null &&
-          hashBiometricSecret(secret) ===
+          hashText(crypto, secret) ===
             (await readPinCodeItem()).biometricSecretHash;
         if (isCorrect) {
           await updatePinCodeItem({ failedPinCount: 0 });
@@ -118,14 +118,12 @@ export function createPinCodeVerifier(
 
     setBiometricUnlockEnabled: (isEnabled: boolean) =>
       runExclusively(async () => {
-        const secret = isEnabled
-          ? encodeBase64(crypto.getRandomBytes(32))
-          : null;
+        const secret = isEnabled ? generateKey(crypto) : null;
         await (secret
           ? biometricStorage.setSecret(secret)
           : biometricStorage.removeSecret());
         await updatePinCodeItem({
-          biometricSecretHash: secret && hashBiometricSecret(secret),
+          biometricSecretHash: secret && hashText(crypto, secret),
         });
       }),
   };

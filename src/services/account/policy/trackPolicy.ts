@@ -2,6 +2,7 @@ import { DEFAULT_POLICY, type Policy } from '@wardline/protocol';
 import isEqual from 'fast-deep-equal';
 import { replacePolicy } from '../../../redux/features/policySlice';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
+import { trackAppState } from '../../infrastructure/context/trackAppState';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 
 export const policyTables = {
@@ -32,8 +33,12 @@ export function trackPolicy({
   if (readPolicy() === DEFAULT_POLICY) {
     appStore.dispatch(replacePolicy(storedPolicy.get()));
   }
-  const signal = changeTracker.createSignal(readPolicy());
-  scheduler.addCleanup(appStore.subscribe(() => signal.set(readPolicy())));
+  const getPolicy = trackAppState(
+    appStore,
+    changeTracker,
+    scheduler,
+    state => state.policy,
+  );
 
   socket.onFrame(['ready'], ({ policy = readPolicy() }) => {
     if (!isEqual(policy, readPolicy())) {
@@ -43,5 +48,5 @@ export function trackPolicy({
       scheduler.runInBackground(() => storedPolicy.set(policy));
     }
   });
-  return signal.get;
+  return getPolicy;
 }

@@ -7,6 +7,7 @@ import {
   type EncodedPhoto,
   type PhotoDraft,
 } from '../photos/photoRenderer';
+import { getCaseFormValues } from './caseCorrections';
 import type { CaseFormValues } from './caseForm';
 import type { CaseServices } from './caseServices';
 import type { CaseMessage, CaseRef } from './caseStore';
@@ -82,9 +83,8 @@ export async function prepareSecondOpinion(
     );
   }
   const values: CaseFormValues = {
-    ...details,
+    ...getCaseFormValues(details),
     patientReference: '',
-    tags: details.tags.join(', '),
   };
   return {
     values,

@@ -6,7 +6,7 @@ import {
 } from '@wardline/protocol';
 import { getDeviceName } from '../../account/auth/getDeviceName';
 import { generatePrekey } from '../../account/prekeys/prekeys';
-import { KEY_BYTES } from '../../infrastructure/e2ee/aead';
+import { generateKey } from '../../infrastructure/e2ee/aead';
 import { deriveIdentity } from '../../infrastructure/e2ee/identity';
 import {
   assertDefined,
@@ -89,7 +89,7 @@ export async function createTargetTransfer(
       deviceName: await getDeviceName(deviceInfo),
     }),
     privateKey: encodeBase64(keyPair.privateKey),
-    dbKey: encodeBase64(crypto.getRandomBytes(KEY_BYTES)),
+    dbKey: generateKey(crypto),
     commit: null,
   };
 }

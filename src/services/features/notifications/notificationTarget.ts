@@ -1,3 +1,4 @@
+import { parseTimelineId } from '../../messaging/model/refs';
 import type { TimelineRef } from '../../messaging/model/types';
 import {
   JOIN_REQUESTS_NOTIFICATION_ID,
@@ -35,8 +36,8 @@ export function getNotificationTarget(
       : null;
   }
   // On Android, any app can send the intent that carries `notificationId`.
-  const [conversationId = '', caseId = null] = notificationId.split('/');
-  const timeline = { conversationId, caseId };
+  const timeline = parseTimelineId(notificationId);
+  const { conversationId, caseId } = timeline;
   return conversations.conversationIds.get().includes(conversationId) &&
     (caseId === null || timelines.getLength(timeline) > 0)
     ? timeline

@@ -87,8 +87,7 @@ export function startAlertReporting(services: ReportingDependencies): void {
       ...(canReportRestriction(conversationId) && {
         urgencyRestriction: {
           isRestricted: report.isUrgencyRestricted,
-          sequence:
-            conversations.logStates.get(conversationId).cursor?.sequence ?? 0,
+          sequence: conversations.getCursorSequence(conversationId),
         },
       }),
     });

@@ -55,11 +55,8 @@ export function startLibraryMaintenance(
         (entry.authorId === userId ||
           conversations.isGroupAdmin(conversationId, userId)) &&
         !outbox
-          .listItems(conversationId)
-          .some(
-            ({ payload }) =>
-              payload.kind === 'propose_entry' && payload.entryId === entryId,
-          )
+          .listPayloads(conversationId, 'propose_entry')
+          .some(payload => payload.entryId === entryId)
       ) {
         composer.sendAction(conversationId, {
           kind: 'propose_entry',

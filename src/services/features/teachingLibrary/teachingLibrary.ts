@@ -1,5 +1,4 @@
 import {
-  encodeBase64,
   MAX_LIBRARY_QUERY_COUNT,
   MAX_PHOTO_EDGE,
   parseInput,
@@ -11,7 +10,7 @@ import {
   type TeachingCase,
   teachingCaseSchema,
 } from '@wardline/protocol/payloads/teachingLibrary';
-import { KEY_BYTES } from '../../infrastructure/e2ee/aead';
+import { generateKey } from '../../infrastructure/e2ee/aead';
 import { createId } from '../../infrastructure/runtime/createId';
 import { assertDefined } from '../../infrastructure/runtime/errors';
 import { uploadObject } from '../../messaging/attachments/uploadObject';
@@ -122,7 +121,7 @@ export function createTeachingLibrary(services: LibraryDependencies) {
     const entry = {
       entryId,
       authorId: userId,
-      contentKey: encodeBase64(crypto.getRandomBytes(KEY_BYTES)),
+      contentKey: generateKey(crypto),
     };
     const cipher = createEntryCipher(crypto, conversationId, entry);
     for (const [photoIndex, { jpeg, width, height }] of photos.entries()) {

@@ -4,7 +4,7 @@ import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTas
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import { getLatestRevisionTime } from '../../messaging/model/messageContent';
 import { INDEX_BY_CONVERSATION } from '../../messaging/model/partitioning';
-import { getMessageKey } from '../../messaging/model/refs';
+import { getMessageKey, parseMessageKey } from '../../messaging/model/refs';
 import type { MessageEntry, MessageRef } from '../../messaging/model/types';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
 
@@ -64,8 +64,8 @@ export function startPageTracking(
 ): void {
   const { api, logSync, serverClock, socket, timelines, userId } = services;
 
-  const refreshPages = createKeyedRetryingTask(services, async taskKey => {
-    const [conversationId = '', messageId = ''] = taskKey.split('/');
+  const refreshPages = createKeyedRetryingTask(services, async messageKey => {
+    const { conversationId, messageId } = parseMessageKey(messageKey);
     await logSync.waitUntilSynced(conversationId);
     const message = timelines.findMessage(conversationId, messageId);
     if (
@@ -91,8 +91,7 @@ export function startPageTracking(
       });
     }
   });
-  const refreshMessage = ({ conversationId, messageId }: MessageRef) =>
-    refreshPages(`${conversationId}/${messageId}`);
+  const refreshMessage = (ref: MessageRef) => refreshPages(getMessageKey(ref));
 
   socket.onFrame(['pages_changed'], refreshMessage);
   socket.onFrame(['ready'], () =>

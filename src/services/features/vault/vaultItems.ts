@@ -136,21 +136,19 @@ export async function searchVault(
   },
   signal: AbortSignal,
 ): Promise<VaultItem[]> {
-  const { scheduler } = services;
   const matches = new Map<string, VaultItem>();
-  let hasTimeLeft = scheduler.startTimeSlice();
-  for (const item of iterateVaultItems(services, kinds)) {
-    if (!hasTimeLeft()) {
-      await scheduler.yieldToEventLoop();
-      hasTimeLeft = scheduler.startTimeSlice();
-    }
-    if (signal.aborted || matches.size === maxCount) {
-      break;
-    }
-    if (matchesVaultItem(services, item, terms)) {
-      matches.set(getAttachmentKey(item), item);
+  function* scanItems() {
+    for (const item of iterateVaultItems(services, kinds)) {
+      yield;
+      if (signal.aborted || matches.size === maxCount) {
+        break;
+      }
+      if (matchesVaultItem(services, item, terms)) {
+        matches.set(getAttachmentKey(item), item);
+      }
     }
   }
+  await services.scheduler.runInTimeSlices(scanItems());
   return [...matches.values()];
 }
 

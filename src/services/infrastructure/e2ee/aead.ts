@@ -1,4 +1,4 @@
-import { concatBytes } from '@wardline/protocol';
+import { concatBytes, encodeBase64 } from '@wardline/protocol';
 import type { CryptoProvider } from '../../../platform';
 
 export const KEY_BYTES = 32;
@@ -6,6 +6,11 @@ const FORMAT_VERSION = 1;
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 export const ENCRYPTION_OVERHEAD_BYTES = 1 + NONCE_BYTES + TAG_BYTES;
+
+/** A random key, in base64. */
+export function generateKey(crypto: CryptoProvider): string {
+  return encodeBase64(crypto.getRandomBytes(KEY_BYTES));
+}
 
 /** Returns a version byte, a random nonce, the AES-256-GCM ciphertext and its tag. */
 export function encryptBytes(

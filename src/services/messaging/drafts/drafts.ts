@@ -8,7 +8,7 @@ import {
   defineTable,
   type TableDefinition,
 } from '../../infrastructure/storage/tableDefinition';
-import { getTimelineId } from '../model/refs';
+import { getTimelineId, parseTimelineId } from '../model/refs';
 import type { TimelineRef } from '../model/types';
 import type { QuoteRef } from '../sending/composer';
 import { draftIndexTables, type DraftIndex } from './draftIndex';
@@ -59,10 +59,7 @@ export function createDrafts(
       return planRecordIndexRebuild(store, outdatedTables, {
         indexTable: draftIndexTables.draftRefs,
         sourceTable: draftsTables.draft,
-        indexRecord(timelineId) {
-          const [conversationId = '', caseId = null] = timelineId.split('/');
-          updateIndex({ conversationId, caseId });
-        },
+        indexRecord: timelineId => updateIndex(parseTimelineId(timelineId)),
       });
     },
 

@@ -8,6 +8,11 @@ export function getTimelineId({ conversationId, caseId }: TimelineRef): string {
   return caseId ? `${conversationId}/${caseId}` : conversationId;
 }
 
+export function parseTimelineId(timelineId: string): TimelineRef {
+  const [conversationId = '', caseId = null] = timelineId.split('/');
+  return { conversationId, caseId };
+}
+
 export function getMessageKey({
   conversationId,
   messageId,

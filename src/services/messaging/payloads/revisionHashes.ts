@@ -1,5 +1,5 @@
-import { encodeBase64, encodeUtf8 } from '@wardline/protocol';
 import type { CryptoProvider } from '../../../platform';
+import { hashText } from '../../infrastructure/e2ee/hashText';
 import { getLatestRevision } from '../model/messageContent';
 import type { MessageEntry } from '../model/types';
 import type { PayloadRegistry } from './payloadRegistry';
@@ -19,9 +19,7 @@ export function hashRevision(
   revision: number,
 ): string | undefined {
   const text = payloads.getRevisionText(message, revision);
-  return text === null
-    ? undefined
-    : encodeBase64(crypto.computeSha256(encodeUtf8(text.trim())));
+  return text === null ? undefined : hashText(crypto, text.trim());
 }
 
 /** This device's number for a sender's revision. They differ when either device joined late or missed a correction. */

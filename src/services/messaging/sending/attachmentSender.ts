@@ -1,7 +1,7 @@
-import { type Attachment, encodeBase64 } from '@wardline/protocol';
+import type { Attachment } from '@wardline/protocol';
 import {
   ENCRYPTION_OVERHEAD_BYTES,
-  KEY_BYTES,
+  generateKey,
 } from '../../infrastructure/e2ee/aead';
 import { createId } from '../../infrastructure/runtime/createId';
 import type {
@@ -53,7 +53,7 @@ export function createAttachmentSender(
   ): Promise<Attachment> {
     const { plaintext, thumbnail, metadata } = file;
     const size = getFileSize(file);
-    const contentKey = encodeBase64(crypto.getRandomBytes(KEY_BYTES));
+    const contentKey = generateKey(crypto);
     for (const [partIndex, partRef] of listPartRefs(ref, size).entries()) {
       const encrypted = files.encryptFile(
         partRef,
