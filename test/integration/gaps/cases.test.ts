@@ -167,6 +167,20 @@ test('the drafts of a referral and of a teaching case are out of date until the 
   expect(await listMarks()).toEqual([false, false]);
 });
 
+test('a new member marks a shared case that a reopening has overtaken', async () => {
+  const ward = await createCaseWithPoll();
+  const { alice, bob, conversationId, ref } = ward;
+  await ward.sendConclusion('No DVT');
+  const dave = await ward.addNewMember();
+  alice.interceptor.mapServerFrame = () => null;
+  reopenCase(bob, ref);
+  await bob.syncConversation(conversationId);
+  await shareCaseAgain(alice.session, ref);
+  await dave.waitUntil(({ cases }) => cases.findCaseMessage(ref));
+
+  expect(ward.getView(dave).isOutOfDate).toBe(true);
+});
+
 test('an admin whose copy is out of date restates nothing, and a new member marks its card', async () => {
   const ward = await createCaseWithPoll();
   const { alice, bob, carol, conversationId, pollId } = ward;

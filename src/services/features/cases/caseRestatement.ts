@@ -11,7 +11,8 @@ import type { CaseServices } from './caseServices';
 import type { CaseRecord, CaseRef } from './caseStore';
 
 type Restatement = NonNullable<PayloadOf<'case'>['restatement']>;
-type RestatementServices = MessageCopyServices & Pick<CaseServices, 'cases'>;
+type RestatementServices = MessageCopyServices &
+  Pick<CaseServices, 'cases' | 'conversations'>;
 
 /** A difference is announced once, as a correction by the sender. */
 function restateDetails(
@@ -175,7 +176,19 @@ export const caseRestatementRule: EnvelopeRule<RestatementServices> = {
     if (payload.kind !== 'case') {
       return payload;
     }
-    const { restatement } = payload;
+    const { unmatchedActionSequence = 0 } =
+      services.conversations.logStates.get(origin.conversationId);
+    // Without a card, this device could not apply a correction or reopening that overtook the copy.
+    const restatement =
+      payload.restatement &&
+      record.cardMessageIds.length === 0 &&
+      unmatchedActionSequence > payload.restatement.syncedSequence
+        ? {
+            ...payload.restatement,
+            areDetailsCurrent: false,
+            isStatusCurrent: false,
+          }
+        : payload.restatement;
     if (restatement) {
       restateCase(services, origin, record, payload, restatement);
     }

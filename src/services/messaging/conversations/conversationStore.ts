@@ -61,6 +61,8 @@ export interface LogState {
   readonly isReplaying: boolean;
   /** The number of control events that the replay has passed. */
   readonly replayedChainLength?: number;
+  /** Of the latest action on a message that this device lacks. A copy that was built before it may lack its effect. */
+  readonly unmatchedActionSequence?: number;
   /** The replay has applied a message that no gap follows. */
   readonly hasNewMessage?: boolean;
 }

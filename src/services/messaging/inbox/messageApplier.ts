@@ -4,6 +4,7 @@ import {
   isMessageAction,
   type MessageAction,
   type MessageLogEvent,
+  type Payload,
 } from '@wardline/protocol';
 import { getSenderOrder } from '../model/senderOrder';
 import type { LogPosition } from '../model/types';
@@ -159,6 +160,22 @@ export function createMessageApplier(
     }
   }
 
+  function recordUnmatchedAction(
+    { conversationId, sequence }: MessageLogEvent,
+    payload: Payload,
+  ): void {
+    const messageId = services.payloads.getSubjectMessageId(payload);
+    if (
+      messageId &&
+      !timelines.getAppliedMessage({ conversationId, messageId })
+    ) {
+      conversations.logStates.set(conversationId, {
+        ...conversations.logStates.get(conversationId),
+        unmatchedActionSequence: sequence,
+      });
+    }
+  }
+
   /** A purged entry is missing too, and its index is erased. */
   function isEntryLost(event: MessageLogEvent): boolean {
     const location = timelines.getAppliedMessage(event)?.location;
@@ -196,6 +213,8 @@ export function createMessageApplier(
       const { origin, payload } = openEvent(event);
       if (!payload) {
         recordMissingKey(event);
+      } else if (payload.kind !== 'unsupported') {
+        recordUnmatchedAction(event, payload);
       }
       if (
         payload &&
