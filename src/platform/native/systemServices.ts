@@ -24,6 +24,7 @@ import type {
   Links,
   ShareSheet,
 } from '../system';
+import PdfShareAndroid from './specs/NativePdfShareAndroid';
 import SensitiveClipboard from './specs/NativeSensitiveClipboard';
 
 const COPIED_TEXT_LIFETIME_MS = 10 * MINUTE_MS;
@@ -54,18 +55,25 @@ export const appLifecycle: AppLifecycle = {
   },
 };
 
+async function sharePdfOnIos(path: string): Promise<boolean> {
+  const { success } = await Share.open({
+    url: `file://${path}`,
+    type: 'application/pdf',
+    excludedActivityTypes: ['com.apple.UIKit.activity.SaveToCameraRoll'],
+    failOnCancel: false,
+  });
+  return success;
+}
+
 export const shareSheet: ShareSheet = {
   async shareText(text) {
     await Share.open({ message: text, failOnCancel: false });
   },
   async sharePdf(path) {
-    const { success } = await Share.open({
-      url: `file://${path}`,
-      type: 'application/pdf',
-      excludedActivityTypes: ['com.apple.UIKit.activity.SaveToCameraRoll'],
-      failOnCancel: false,
-    });
-    return success ? 'shared' : 'cancelled';
+    const isShared = await (PdfShareAndroid
+      ? PdfShareAndroid.sharePdf(path)
+      : sharePdfOnIos(path));
+    return isShared ? 'shared' : 'cancelled';
   },
 };
 

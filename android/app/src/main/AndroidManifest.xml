@@ -24,7 +24,7 @@
     <uses-feature android:name="android.hardware.microphone" android:required="false" />
 
     <!-- The React Native Gradle plugin sets usesCleartextTraffic to false for release builds. -->
-    <!-- The interface is English. supportsRtl would reverse the keypad and code digits on a right-to-left device. -->
+    <!-- Every interface language is left to right. supportsRtl would reverse the keypad and code digits on a right-to-left device. -->
     <application
       android:name=".MainApplication"
       android:label="@string/app_name"
@@ -72,5 +72,13 @@
             <action android:name="android.intent.action.MY_PACKAGE_REPLACED" />
         </intent-filter>
       </receiver>
+      <receiver android:name=".ShareTargetReceiver" android:exported="false" />
+      <provider
+        android:name=".PlaintextFileProvider"
+        android:authorities="${applicationId}.plaintext"
+        android:grantUriPermissions="true"
+        android:exported="false">
+        <meta-data android:name="android.support.FILE_PROVIDER_PATHS" android:resource="@xml/plaintext_paths" />
+      </provider>
     </application>
 </manifest>

@@ -1,11 +1,13 @@
 import { MINUTE_MS } from '@wardline/protocol';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { getDeviceName } from 'react-native-device-info';
+import PdfShareAndroid from '../specs/NativePdfShareAndroid';
 import SensitiveClipboard from '../specs/NativeSensitiveClipboard';
 import {
   clipboard,
   deviceInfo,
   requestLocalNetworkAccess,
+  shareSheet,
 } from '../systemServices';
 
 jest.mock('react-native', () => ({
@@ -14,7 +16,10 @@ jest.mock('react-native', () => ({
     request: jest.fn(),
   },
   Platform: {},
-  TurboModuleRegistry: { getEnforcing: () => ({ copyText: jest.fn() }) },
+  TurboModuleRegistry: {
+    get: () => ({ sharePdf: jest.fn() }),
+    getEnforcing: () => ({ copyText: jest.fn() }),
+  },
 }));
 jest.mock('react-native-device-info', () => ({
   getDeviceName: jest.fn(),
@@ -34,6 +39,18 @@ test.each([
   getDeviceName.mockResolvedValue(systemName);
   expect(await deviceInfo.getDeviceName()).toBe(expectedName);
 });
+
+test.each([
+  [true, 'shared'],
+  [false, 'cancelled'],
+])(
+  'on Android, the chooser result %s is the outcome %s',
+  async (isChosen, expectedOutcome) => {
+    PdfShareAndroid.sharePdf.mockResolvedValue(isChosen);
+    expect(await shareSheet.sharePdf('/cache/a.pdf')).toBe(expectedOutcome);
+    expect(PdfShareAndroid.sharePdf.mock.calls).toEqual([['/cache/a.pdf']]);
+  },
+);
 
 test('text is copied as sensitive, with a lifetime', () => {
   clipboard.copyText('Bed 4: K 6.8');
