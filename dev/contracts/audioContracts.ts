@@ -1,3 +1,4 @@
+import type { PlaybackOptions } from '../../src/platform';
 import { assertEqual, assertFailure, assertTrue } from './assertions';
 import type { Contract, ContractContext } from './contract';
 
@@ -24,6 +25,29 @@ async function recordFile({ audioRecorder, plaintextCache }: ContractContext) {
   return { path, levelsDb };
 }
 
+/** Plays a new recording to its end, and resolves to the reported positions. */
+async function playRecording(
+  context: ContractContext,
+  options: Pick<PlaybackOptions, 'positionMs' | 'speed'>,
+  onStart?: () => Promise<void>,
+): Promise<number[]> {
+  const { audioPlayer, plaintextCache } = context;
+  const { path } = await recordFile(context);
+  const positionsMs: number[] = [];
+  await new Promise<void>((resolve, reject) => {
+    audioPlayer
+      .startPlayback(path, {
+        ...options,
+        onProgress: positionMs => positionsMs.push(positionMs),
+        onEnd: resolve,
+      })
+      .then(onStart)
+      .catch(reject);
+  }).finally(() => audioPlayer.stopPlayback());
+  await plaintextCache.deleteFile(path);
+  return positionsMs;
+}
+
 export const audioRecorderContract: Contract = [
   {
     title: 'records an MP4 file and reports levels',
@@ -43,22 +67,37 @@ export const audioPlayerContract: Contract = [
     title: 'plays a recording from positionMs to its end',
     isInteractive: true,
     async run(context) {
-      const { audioPlayer, plaintextCache } = context;
-      const { path } = await recordFile(context);
-      const positionsMs: number[] = [];
-      await new Promise<void>((resolve, reject) => {
-        audioPlayer
-          .startPlayback(path, {
-            positionMs: 700,
-            speed: 1.5,
-            onProgress: positionMs => positionsMs.push(positionMs),
-            onEnd: resolve,
-          })
-          .catch(reject);
-      }).finally(() => audioPlayer.stopPlayback());
-      await plaintextCache.deleteFile(path);
+      const positionsMs = await playRecording(context, {
+        positionMs: 700,
+        speed: 1.5,
+      });
       // A seek ends at the boundary of an audio frame.
       assertTrue((positionsMs[0] ?? 0) > 600, 'playback starts at positionMs');
+    },
+  },
+  {
+    title: 'changes the position and the speed during playback',
+    isInteractive: true,
+    async run(context) {
+      const positionsMs = await playRecording(
+        context,
+        { positionMs: 0, speed: 1 },
+        async () => {
+          await context.audioPlayer.setPosition(700);
+          await context.audioPlayer.setSpeed(2);
+        },
+      );
+      const countEvents = (startMs: number, endMs: number) =>
+        positionsMs.filter(
+          positionMs => positionMs > startMs && positionMs < endMs,
+        ).length;
+      assertEqual(countEvents(300, 600), 0, 'event count in the skipped range');
+      // At ten events a second, this range has 6 events at speed 1 and 3 at speed 2.
+      const eventCount = countEvents(750, 1350);
+      assertTrue(
+        eventCount > 0 && eventCount < 5,
+        `positionsMs=${positionsMs} advance at speed=2`,
+      );
     },
   },
   {

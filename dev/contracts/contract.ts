@@ -1,4 +1,10 @@
-import type { HapticKind, Platform, TimeSettings } from '../../src/platform';
+import type {
+  AlertRestriction,
+  HapticKind,
+  NotificationChannel,
+  Platform,
+  TimeSettings,
+} from '../../src/platform';
 
 /**
  * Performs and observes what happens outside the app: a tester on a physical device, the stand-ins' controls in Jest.
@@ -27,6 +33,11 @@ export interface ContractDriver {
   cycleNetwork(): Promise<void>;
   /** Changes the system's settings while the app is in the background. */
   changeTimeSettings(settings: TimeSettings): Promise<void>;
+  /** Accepts the prompt, or changes the setting, that `requestExemption` has opened. */
+  grantExemption(restriction: AlertRestriction): Promise<void>;
+  confirmSound(channel: NotificationChannel): Promise<boolean>;
+  confirmBadgeCount(count: number): Promise<boolean>;
+  confirmDueNotification(id: string): Promise<boolean>;
   tapNotification(id: string): Promise<void>;
   /** Waits for a repetition of the reminder and selects its silence action. */
   silenceReminder(): Promise<void>;

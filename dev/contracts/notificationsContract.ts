@@ -1,5 +1,5 @@
 import type { SystemNotification } from '../../src/platform';
-import { assertEqual } from './assertions';
+import { assertEqual, assertTrue } from './assertions';
 import type { Contract, ContractContext } from './contract';
 
 const NOTIFICATION: SystemNotification = {
@@ -21,17 +21,52 @@ async function prepareNotifications({ systemNotifications }: ContractContext) {
     },
     'en',
   );
-  if (
-    (await systemNotifications.listRestrictions()).includes(
-      'permission_missing',
-    )
-  ) {
-    await systemNotifications.requestExemption('permission_missing');
-  }
   return systemNotifications;
 }
 
 export const systemNotificationsContract: Contract = [
+  {
+    title: 'lists no restriction once every exemption is granted',
+    isInteractive: true,
+    async run(context) {
+      const notifications = await prepareNotifications(context);
+      for (const restriction of await notifications.listRestrictions()) {
+        await notifications.requestExemption(restriction);
+        await context.driver.grantExemption(restriction);
+      }
+      assertEqual(await notifications.listRestrictions(), []);
+    },
+  },
+  {
+    title: 'plays the sound of each channel without a notification',
+    isInteractive: true,
+    async run(context) {
+      const notifications = await prepareNotifications(context);
+      const initialIds = await notifications.listNotificationIds();
+      for (const channel of ['normal', 'urgent'] as const) {
+        await notifications.playSound(channel);
+        assertTrue(
+          await context.driver.confirmSound(channel),
+          `the sound of channel=${channel} was played`,
+        );
+      }
+      assertEqual(await notifications.listNotificationIds(), initialIds);
+    },
+  },
+  {
+    title: 'sets and clears the badge',
+    isInteractive: true,
+    async run(context) {
+      const notifications = await prepareNotifications(context);
+      for (const count of [3, 0]) {
+        await notifications.setBadgeCount(count);
+        assertTrue(
+          await context.driver.confirmBadgeCount(count),
+          `the badge has count=${count}`,
+        );
+      }
+    },
+  },
   {
     title: 'replaces and removes a notification by its id',
     isInteractive: true,
@@ -60,7 +95,7 @@ export const systemNotificationsContract: Contract = [
   },
   {
     title:
-      'lists a scheduled notification apart from the others until it is cancelled',
+      'displays a scheduled notification when due, and lists it separately until it is cancelled',
     isInteractive: true,
     async run(context) {
       const notifications = await prepareNotifications(context);
@@ -80,6 +115,12 @@ export const systemNotificationsContract: Contract = [
       await notifications.scheduleNotification(notification, 120_000);
       await notifications.scheduleNotification(notification, 60_000);
       assertEqual(await countListed(), [1, 0], 'counts after replacement');
+      await notifications.scheduleNotification(notification, 0);
+      assertTrue(
+        await context.driver.confirmDueNotification(notification.id),
+        'the due notification is displayed',
+      );
+      assertEqual(await countListed(), [1, 0], 'counts while displayed');
       await notifications.cancelScheduledNotification(notification.id);
       assertEqual(await countListed(), [0, 0], 'counts after cancellation');
     },

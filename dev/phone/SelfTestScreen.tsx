@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText, Button, Screen } from '../../src/ui';
 import type { ContractContext } from '../contracts';
 import { CameraCheck } from './CameraCheck';
+import { PdfCheck } from './PdfCheck';
 import { runContracts, type CaseResult } from './runContracts';
 
 interface SelfTestScreenProps {
@@ -66,6 +67,13 @@ export function SelfTestScreen({ context, onClose }: SelfTestScreenProps) {
           ),
         )}
       </ScrollView>
+      {/* Outside the ScrollView, which on Android would take the viewer's gestures. */}
+      <View style={styles.content}>
+        <PdfCheck
+          pdfRenderer={context.pdfRenderer}
+          plaintextCache={context.plaintextCache}
+        />
+      </View>
     </Screen>
   );
 }

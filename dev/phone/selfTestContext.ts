@@ -10,6 +10,11 @@ import { config, platform } from './devPlatform';
 
 const DIALOG_TITLE = 'Self-test';
 const NAMESPACE = 'self-test';
+const EXEMPTION_NAMES = {
+  permission_missing: 'notifications',
+  sound_disabled: 'notification sounds',
+  battery_restricted: 'unrestricted battery use',
+};
 
 function requestConfirmation(question: string): Promise<boolean> {
   return new Promise(resolve =>
@@ -82,6 +87,22 @@ const driver: ContractDriver = {
   changeTimeSettings: ({ timeZone, is24HourClock }) =>
     showInstruction(
       `In the phone's settings, choose the time zone ${timeZone} and turn 24-hour time ${is24HourClock ? 'on' : 'off'}. Come back, then continue.`,
+    ),
+  grantExemption: restriction =>
+    showInstruction(`Allow ${EXEMPTION_NAMES[restriction]}, then continue.`),
+  confirmSound: channel =>
+    requestConfirmation(
+      channel === 'urgent'
+        ? 'Did a different, urgent sound play?'
+        : "Did the phone's usual notification sound play?",
+    ),
+  confirmBadgeCount: count =>
+    requestConfirmation(
+      `Does the app's icon show ${count || 'no number'}? On Android, where the launcher decides, choose Yes.`,
+    ),
+  confirmDueNotification: () =>
+    requestConfirmation(
+      'Wait a few seconds. Did a self-test notification appear? Leave it there.',
     ),
   tapNotification: () =>
     showInstruction('Tap the self-test notification, then continue.'),

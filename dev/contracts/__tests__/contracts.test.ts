@@ -57,6 +57,16 @@ function createStandInDriver(platform: MemoryPlatform): ContractDriver {
       [false, true].forEach(platform.networkMonitor.setOnline),
     changeTimeSettings: async settings =>
       platform.deviceInfo.setTimeSettings(settings),
+    // The stand-in accepts its own prompt.
+    grantExemption: async () => {},
+    confirmSound: async channel =>
+      platform.systemNotifications.getState().playedSounds.at(-1) === channel,
+    confirmBadgeCount: async count =>
+      platform.systemNotifications.getState().badgeCount === count,
+    confirmDueNotification: async id =>
+      platform.systemNotifications
+        .listDueNotifications()
+        .some(notification => notification.id === id),
     tapNotification: async id =>
       platform.systemNotifications.tapNotification(id),
     silenceReminder: platform.systemNotifications.stopReminder,
@@ -79,6 +89,9 @@ describe.each([
     '%s',
     async (_title, run) => {
       const platform = createMemoryPlatform(overrides);
+      platform.systemNotifications.updateState({
+        restrictions: ['battery_restricted'],
+      });
       await run({
         ...platform,
         serverUrl: server.url,
