@@ -21,7 +21,9 @@ import {
 } from './native/findManifestViolations';
 import {
   findGradleViolations,
+  findIosAlertViolations,
   findModuleViolations,
+  findVersionViolations,
 } from './native/findProjectViolations';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
@@ -89,7 +91,9 @@ function checkProjects(): string[] {
     ),
   );
   console.log(`autolinking: ${libraries.length} libraries`);
-  const { codegenConfig } = JSON.parse(readText('package.json'));
+  const { codegenConfig, version } = JSON.parse(readText('package.json'));
+  const appScript = readText('android/app/build.gradle');
+  const xcodeProject = readText('ios/Wardline.xcodeproj/project.pbxproj');
 
   return [
     ...PLATFORMS.flatMap(platform =>
@@ -109,17 +113,19 @@ function checkProjects(): string[] {
       readText('ios/Wardline/Info-Debug.plist'),
     ),
     ...findNativeTextViolations(readText),
-    ...findGradleViolations(
-      readText('android/build.gradle'),
-      readText('android/app/build.gradle'),
+    ...findGradleViolations(readText('android/build.gradle'), appScript),
+    ...findIosAlertViolations(
+      xcodeProject,
+      readText('ios/Wardline/Wardline.entitlements'),
     ),
+    ...findVersionViolations(version, appScript, xcodeProject),
     ...findModuleViolations(
       readdirSync(path.join(PROJECT_DIRECTORY, codegenConfig.jsSrcsDir)),
       {
         androidPackage: readText(
           'android/app/src/main/java/org/wardline/app/WardlinePackage.kt',
         ),
-        xcodeProject: readText('ios/Wardline.xcodeproj/project.pbxproj'),
+        xcodeProject,
         iosClassNames: codegenConfig.ios.modulesProvider,
       },
     ),

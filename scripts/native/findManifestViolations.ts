@@ -1,10 +1,15 @@
+import { APP_JOIN_URL } from '@wardline/protocol';
 import { XMLParser } from 'fast-xml-parser';
 
-/** Without these, the system blocks connections to a server on the local network, and the microphone. */
+const [LINK_SCHEME, LINK_HOST] = APP_JOIN_URL.split('://');
+
 const REQUIRED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_LOCAL_NETWORK',
+  'android.permission.CAMERA',
+  'android.permission.INTERNET',
   'android.permission.RECORD_AUDIO',
   // A closed app cannot alert without these.
+  'android.permission.ACCESS_NETWORK_STATE',
   'android.permission.FOREGROUND_SERVICE',
   'android.permission.FOREGROUND_SERVICE_SPECIAL_USE',
   'android.permission.POST_NOTIFICATIONS',
@@ -13,33 +18,68 @@ const REQUIRED_ANDROID_PERMISSIONS = [
   'android.permission.WAKE_LOCK',
 ];
 const REQUIRED_IOS_KEYS = [
+  'NSCameraUsageDescription',
+  'NSFaceIDUsageDescription',
   'NSLocalNetworkUsageDescription',
   'NSMicrophoneUsageDescription',
+  'NSPhotoLibraryUsageDescription',
 ];
 
 /** None of these reads or writes the gallery; the system photo picker needs no permission. */
 const ALLOWED_ANDROID_PERMISSIONS = [
-  'ACCESS_NETWORK_STATE',
   'ACCESS_WIFI_STATE',
-  'CAMERA',
   'DETECT_SCREEN_CAPTURE',
-  'INTERNET',
   'USE_BIOMETRIC',
   'USE_FINGERPRINT',
   'VIBRATE',
 ].map(name => `android.permission.${name}`);
 
-/** The manifest must have a service or receiver with each set of attributes. */
+const createNamedElements = (...names: string[]) =>
+  names.map(name => ({ 'android:name': name }));
+
+/** The manifest must have a component with each set of attributes and child elements. */
 const REQUIRED_ANDROID_COMPONENTS = [
+  {
+    'android:name': '.MainActivity',
+    'android:exported': 'true',
+    // A link or a notification would otherwise start a second activity.
+    'android:launchMode': 'singleTask',
+    'intent-filter': {
+      action: createNamedElements('android.intent.action.VIEW'),
+      category: createNamedElements(
+        'android.intent.category.DEFAULT',
+        'android.intent.category.BROWSABLE',
+      ),
+      data: { 'android:scheme': LINK_SCHEME, 'android:host': LINK_HOST },
+    },
+  },
   {
     'android:name': '.WakeService',
     'android:foregroundServiceType': 'specialUse',
+    property: createNamedElements(
+      'android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE',
+    ),
   },
   { 'android:name': '.WakeTaskService' },
   { 'android:name': '.ReminderReceiver' },
   { 'android:name': '.ScheduleReceiver' },
-  { 'android:name': '.RestartReceiver' },
-].map(attributes => ({ ...attributes, 'android:exported': 'false' }));
+  {
+    'android:name': '.RestartReceiver',
+    'intent-filter': {
+      action: createNamedElements(
+        'android.intent.action.BOOT_COMPLETED',
+        'android.intent.action.MY_PACKAGE_REPLACED',
+      ),
+    },
+  },
+  { 'android:name': '.ShareTargetReceiver' },
+  {
+    'android:name': '.PlaintextFileProvider',
+    'android:authorities': '${applicationId}.plaintext',
+    'android:grantUriPermissions': 'true',
+    'meta-data': { 'android:resource': '@xml/plaintext_paths' },
+  },
+].map(component => ({ 'android:exported': 'false', ...component }));
 
 const EXPECTED_APPLICATION_ATTRIBUTES = {
   'android:allowBackup': 'false',
@@ -62,32 +102,40 @@ type Attributes = Partial<Record<string, string>>;
 
 interface AndroidManifest {
   readonly 'uses-permission'?: readonly Attributes[];
-  readonly application?: Attributes &
-    Partial<Record<'service' | 'receiver', readonly Attributes[]>>;
+  readonly application?: Readonly<Record<string, unknown>>;
 }
 
 const xmlParser = new XMLParser({
   ignoreAttributes: false,
   attributeNamePrefix: '',
-  isArray: name => ['uses-permission', 'service', 'receiver'].includes(name),
+  isArray: name => name === 'uses-permission',
 });
 
 function parseAndroidManifest(xml: string): AndroidManifest {
   return xmlParser.parse(xml).manifest;
 }
 
+/** Whether `actual` has every attribute and child of `expected`. An array holds sibling elements with one tag. */
+function containsNode(actual: unknown, expected: unknown): boolean {
+  if (Array.isArray(expected)) {
+    return expected.every(element => containsNode(actual, element));
+  }
+  if (Array.isArray(actual)) {
+    return actual.some(element => containsNode(element, expected));
+  }
+  return typeof expected === 'object' && expected !== null
+    ? Object.entries(expected).every(([name, node]) =>
+        containsNode(Object(actual)[name], node),
+      )
+    : actual === expected;
+}
+
 function findComponentViolations({ application }: AndroidManifest): string[] {
-  const components = [
-    ...(application?.service ?? []),
-    ...(application?.receiver ?? []),
-  ];
+  const components = ['activity', 'service', 'receiver', 'provider'].flatMap(
+    tag => application?.[tag] ?? [],
+  );
   return REQUIRED_ANDROID_COMPONENTS.filter(
-    expected =>
-      !components.some(component =>
-        Object.entries(expected).every(
-          ([name, value]) => component[name] === value,
-        ),
-      ),
+    expected => !containsNode(components, expected),
   ).map(
     expected =>
       `Android component is missing: expected=${JSON.stringify(expected)}`,
@@ -107,11 +155,13 @@ export function findAndroidViolations(
   const acceptedNames = new Set([
     ...REQUIRED_ANDROID_PERMISSIONS,
     ...ALLOWED_ANDROID_PERMISSIONS,
-    ...permissions
-      .filter(permission => permission['tools:node'] === 'remove')
-      .map(permission => permission['android:name']),
   ]);
-  const names = permissions.map(permission => permission['android:name']);
+  const removedNames = permissions
+    .filter(permission => permission['tools:node'] === 'remove')
+    .map(permission => permission['android:name']);
+  const names = permissions
+    .flatMap(permission => permission['android:name'] ?? [])
+    .filter(name => !removedNames.includes(name));
 
   return [
     ...REQUIRED_ANDROID_PERMISSIONS.filter(name => !names.includes(name)).map(
@@ -144,6 +194,12 @@ export function findIosViolations(
     if (!releasePlist.includes(`<key>${key}</key>`)) {
       violations.push(`Info.plist key is missing: key=${key}`);
     }
+  }
+  const schemePattern = new RegExp(
+    `<key>CFBundleURLSchemes</key>\\s*<array>\\s*<string>${LINK_SCHEME}</string>`,
+  );
+  if (!schemePattern.test(releasePlist)) {
+    violations.push(`Info.plist URL scheme is missing: scheme=${LINK_SCHEME}`);
   }
   if (
     debugPlist.replace(

@@ -20,6 +20,39 @@ export function findGradleViolations(
   return violations;
 }
 
+/** Without these, iOS delivers an urgent message like any other, and reports no error. */
+export function findIosAlertViolations(
+  xcodeProject: string,
+  entitlements: string,
+): string[] {
+  return Object.entries({
+    'time-sensitive':
+      /usernotifications\.time-sensitive<\/key>\s*<true\/>/.test(entitlements),
+    CODE_SIGN_ENTITLEMENTS:
+      xcodeProject.match(/CODE_SIGN_ENTITLEMENTS = /g)?.length ===
+      xcodeProject.match(/INFOPLIST_FILE = /g)?.length,
+    'urgent.wav': xcodeProject.includes('urgent.wav in Resources */,'),
+  }).flatMap(([name, isDeclared]) =>
+    isDeclared ? [] : `iOS alert setting is missing: name=${name}`,
+  );
+}
+
+/** `DeviceInfo.getAppVersion` reads the native version, which a device transfer and deferred payloads compare. */
+export function findVersionViolations(
+  packageVersion: string,
+  appScript: string,
+  xcodeProject: string,
+): string[] {
+  return Object.entries({
+    android: appScript.match(/(?<=versionName ")[^"]*/g),
+    ios: xcodeProject.match(/(?<=MARKETING_VERSION = )[^;]*/g),
+  }).flatMap(([platform, versions]) =>
+    versions?.every(version => version === packageVersion)
+      ? []
+      : `version differs from package.json: platform=${platform} expected=${packageVersion} actual=${versions}`,
+  );
+}
+
 interface ModuleRegistries {
   /** The source of `WardlinePackage.kt`. */
   readonly androidPackage: string;

@@ -6,7 +6,9 @@ import {
 } from '../../scripts/native/findManifestViolations';
 import {
   findGradleViolations,
+  findIosAlertViolations,
   findModuleViolations,
+  findVersionViolations,
 } from '../../scripts/native/findProjectViolations';
 
 const manifest = readFileSync(
@@ -19,6 +21,11 @@ const libraryManifest = readFileSync(
 );
 const releasePlist = readFileSync('ios/Wardline/Info.plist', 'utf8');
 const debugPlist = readFileSync('ios/Wardline/Info-Debug.plist', 'utf8');
+const appScript = readFileSync('android/app/build.gradle', 'utf8');
+const xcodeProject = readFileSync(
+  'ios/Wardline.xcodeproj/project.pbxproj',
+  'utf8',
+);
 
 test('both manifests declare local network access, and no gallery writes, backup or cleartext in release', () => {
   expect(findAndroidViolations(manifest, [libraryManifest])).toEqual([]);
@@ -31,7 +38,11 @@ test.each([
     /<uses-permission [^>]*WRITE_EXTERNAL_STORAGE[^>]*>/,
     '',
   ],
-  ['READ_MEDIA_IMAGES', 'permission.CAMERA', 'permission.READ_MEDIA_IMAGES'],
+  [
+    'READ_MEDIA_IMAGES',
+    'READ_EXTERNAL_STORAGE" tools:node="remove"',
+    'READ_MEDIA_IMAGES"',
+  ],
   ['allowBackup', 'android:allowBackup="false"', ''],
   ['usesCleartextTraffic', '${usesCleartextTraffic}', 'true'],
 ])(
@@ -46,7 +57,11 @@ test.each([
 );
 
 test.each([
-  ['NSPhotoLibraryAddUsageDescription', 'LibraryUsage', 'LibraryAddUsage'],
+  [
+    'NSPhotoLibraryAddUsageDescription',
+    'CFBundleSignature',
+    'NSPhotoLibraryAddUsageDescription',
+  ],
   ['NSAllowsArbitraryLoads', /(ArbitraryLoads<\/key>\s*)<false/, '$1<true'],
   ['NSAllowsLocalNetworking', /(LocalNetworking<\/key>\s*)<false/, '$1<true'],
 ])('an Info.plist that sets %s is reported', (key, pattern, replacement) => {
@@ -60,6 +75,7 @@ test.each([
 
 test.each([
   ['ACCESS_LOCAL_NETWORK', 'NSLocalNetworkUsageDescription'],
+  ['CAMERA', 'NSCameraUsageDescription'],
   ['RECORD_AUDIO', 'NSMicrophoneUsageDescription'],
 ])('a manifest without %s or %s is reported', (permission, key) => {
   const removeKey = plist => plist.replace(key, '');
@@ -74,6 +90,12 @@ test.each([
 
 test.each([
   ['POST_NOTIFICATIONS', 'POST_NOTIFICATIONS', 'INTERNET'],
+  ['WAKE_LOCK', 'WAKE_LOCK"', '$& tools:node="remove"'],
+  ['.MainActivity', 'scheme="wardline"', 'scheme="other"'],
+  ['BROWSABLE', 'category.BROWSABLE', 'category.INFO'],
+  ['.RestartReceiver', 'action.BOOT_COMPLETED', 'action.REBOOT'],
+  ['.PlaintextFileProvider', 'android:grantUriPermissions="true"', ''],
+  ['FGS_SUBTYPE', /<property[^>]*>/, ''],
   ['.WakeService', '"specialUse"', '"dataSync"'],
   [
     '.WakeTaskService',
@@ -89,11 +111,47 @@ test.each([
   },
 );
 
+test('an Info.plist without the link scheme is reported', () => {
+  const removeScheme = plist => plist.replace('<string>wardline</string>', '');
+  expect(
+    findIosViolations(removeScheme(releasePlist), removeScheme(debugPlist)),
+  ).toEqual([expect.stringContaining('scheme=wardline')]);
+});
+
+test('iOS builds require the Time Sensitive entitlement and the urgent sound', () => {
+  const entitlements = readFileSync(
+    'ios/Wardline/Wardline.entitlements',
+    'utf8',
+  );
+  expect(findIosAlertViolations(xcodeProject, entitlements)).toEqual([]);
+  expect(
+    findIosAlertViolations(
+      xcodeProject
+        .replace('CODE_SIGN_ENTITLEMENTS', '')
+        .replace('urgent.wav in Resources */,', ''),
+      entitlements.replace('<true/>', '<false/>'),
+    ),
+  ).toEqual(
+    ['time-sensitive', 'CODE_SIGN_ENTITLEMENTS', 'urgent.wav'].map(name =>
+      expect.stringContaining(name),
+    ),
+  );
+});
+
+test('both native projects have the version of package.json', () => {
+  const { version } = JSON.parse(readFileSync('package.json', 'utf8'));
+  expect(findVersionViolations(version, appScript, xcodeProject)).toEqual([]);
+  expect(findVersionViolations('0.1.0', appScript, xcodeProject)).toEqual([
+    expect.stringContaining('platform=android expected=0.1.0'),
+    expect.stringContaining('platform=ios expected=0.1.0'),
+  ]);
+});
+
 test('Android builds require API 26 and exclude the install referrer client', () => {
   expect(
     findGradleViolations(
       readFileSync('android/build.gradle', 'utf8'),
-      readFileSync('android/app/build.gradle', 'utf8'),
+      appScript,
     ),
   ).toEqual([]);
   expect(findGradleViolations('minSdkVersion = 25', '')).toEqual([
