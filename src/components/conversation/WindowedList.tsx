@@ -183,8 +183,12 @@ export function WindowedList({
   const handleScroll = useStableCallback(
     ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
       scroll.handleScroll(nativeEvent);
-      cancelAnimationFrame(frameRequestRef.current);
-      inspectViewport(true);
+      if (scroll.isEventCurrent(nativeEvent)) {
+        cancelAnimationFrame(frameRequestRef.current);
+        inspectViewport(true);
+      } else {
+        scheduleInspection();
+      }
     },
   );
 

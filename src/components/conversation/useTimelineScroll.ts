@@ -81,6 +81,9 @@ export function useTimelineScroll({
 
   const getContentHeight = () => layout.getContentHeight(rows.at(-1)?.key);
   const getEndOffset = () => getContentHeight() - layout.getViewportHeight();
+  /** On iOS and Android, a scroll event can be older than the committed layout. */
+  const isEventCurrent = ({ contentSize }: NativeScrollEvent) =>
+    Math.abs(contentSize.height - getContentHeight()) <= ROUNDING_TOLERANCE;
   const scrollToOffset = (offset: number) =>
     scrollViewRef.current?.scrollTo({
       y: Math.max(0, offset),
@@ -151,6 +154,7 @@ export function useTimelineScroll({
     /** False until the list has scrolled to `anchor`. */
     isPositioned,
     isFollowing,
+    isEventCurrent,
     getOffset: () => state.offset,
 
     setFirstVisibleFrame(frame: RowFrame | undefined): void {
@@ -166,7 +170,8 @@ export function useTimelineScroll({
       followEnd();
     },
 
-    handleScroll({ contentOffset, contentSize }: NativeScrollEvent): void {
+    handleScroll(event: NativeScrollEvent): void {
+      const { contentOffset, contentSize } = event;
       const offset = contentOffset.y;
       const endDistance = getEndOffset() - offset;
       // A row that shrinks above the screen lowers the offset too.
@@ -187,7 +192,7 @@ export function useTimelineScroll({
         updateFollowing(
           state.isFollowing && state.upwardDistance < END_TOLERANCE / 2,
         );
-      } else if (!state.isFollowing && !hasNewerPage) {
+      } else if (!state.isFollowing && !hasNewerPage && isEventCurrent(event)) {
         startFollowing();
       }
     },
