@@ -41,8 +41,7 @@ function addQueuedRefs(
   storedRefs: readonly CaseRef[],
 ): CaseRef[] {
   const queuedRefs = outbox
-    .listConversationIds()
-    .flatMap(outbox.listItems)
+    .listAllItems()
     .flatMap(({ conversationId, messageId, payload }) =>
       payload.kind === 'case' && !payload.sharedCase
         ? { conversationId, caseId: messageId }

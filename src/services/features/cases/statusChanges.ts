@@ -1,4 +1,5 @@
 import type { DraftOf, PayloadDraft, PayloadOf } from '@wardline/protocol';
+import { comparePositions } from '../../messaging/model/comparePositions';
 import type { LogPosition, PayloadOrigin } from '../../messaging/model/types';
 
 export type StatusChange = DraftOf<'conclusion' | 'reopen_case'>;
@@ -29,8 +30,7 @@ export function isBeforePosition(
   return (
     !!position &&
     !!change.position &&
-    (change.position.generation - position.generation ||
-      change.position.sequence - position.sequence) < 0
+    comparePositions(change.position, position) < 0
   );
 }
 

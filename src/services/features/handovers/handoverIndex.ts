@@ -70,10 +70,7 @@ export function createHandoverIndex({
   }
 
   const listQueuedRefs = (): MessageRef[] =>
-    outbox
-      .listConversationIds()
-      .flatMap(outbox.listItems)
-      .filter(({ payload }) => payload.kind === 'handover');
+    outbox.listAllItems().filter(({ payload }) => payload.kind === 'handover');
 
   function updateOpenCase(conversationId: string, caseId: string | null): void {
     if (caseId) {
@@ -157,8 +154,6 @@ export function createHandoverIndex({
         );
       return [handover, ...otherParts];
     },
-
-    /** In every conversation, as the case library lists them. Reads one record. */
 
     /** Oldest first, without those of communities, which name no patient. No case is read. */
     listOpenCases: (): CaseRef[] =>

@@ -2,7 +2,6 @@ import { timestampSchema } from '@wardline/protocol';
 import isEqual from 'fast-deep-equal';
 import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTask';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
-import { getMainTimeline } from '../../messaging/model/refs';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
 
 interface ReportedAlerts {
@@ -49,7 +48,7 @@ export function startAlertReporting(services: ReportingDependencies): void {
 
   const canReportRestriction = (conversationId: string) =>
     conversations.isGroupAdmin(conversationId, userId) &&
-    !services.gaps.isStateOutOfDate(getMainTimeline(conversationId));
+    !services.gaps.areSettingsOutOfDate(conversationId);
 
   function findUnsentReport(conversationId: string): ReportedAlerts | null {
     const previous = reports.get(conversationId);

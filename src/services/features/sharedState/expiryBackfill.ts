@@ -1,7 +1,6 @@
 import { DAY_MS, SECOND_MS } from '@wardline/protocol';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import { isConversationActive } from '../../messaging/conversations/membership';
-import { getMainTimeline } from '../../messaging/model/refs';
 import type { TimelineEntry } from '../../messaging/model/types';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
 import type { Projection } from '../../messaging/timeline/projections';
@@ -47,15 +46,12 @@ export function startExpiryBackfill(services: BackfillServices): Projection {
   const { conversations, conversationSettings } = services;
   const backfills = store.openTable(expiryBackfillTables.expiryBackfill);
 
-  const isOutOfDate = (conversationId: string) =>
-    gaps.isStateOutOfDate(getMainTimeline(conversationId));
-
   function isDue(conversationId: string, { startedAt }: Backfill): boolean {
     const expectsConfirmation =
       isConversationActive(conversations, conversationId) &&
       serverClock.getLowerBoundMs() < startedAt + CONFIRMATION_TIMEOUT_MS;
     return (
-      !isOutOfDate(conversationId) ||
+      !gaps.areSettingsOutOfDate(conversationId) ||
       (!expectsConfirmation &&
         !!conversationSettings.getSettings(conversationId).expiryDays)
     );
@@ -126,7 +122,7 @@ export function startExpiryBackfill(services: BackfillServices): Projection {
         return;
       }
       const isSettingUnknown =
-        isOutOfDate(conversationId) ||
+        gaps.areSettingsOutOfDate(conversationId) ||
         entry.position.sequence <=
           conversations.getCursorSequence(conversationId);
       if (!isSettingUnknown || index < timelines.getLength(entry) - 1) {

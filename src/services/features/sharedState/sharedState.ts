@@ -48,9 +48,6 @@ export function createSharedState(
     PayloadOrigin & { readonly state: StatePayload }
   >();
 
-  const isOutOfDate = (conversationId: string) =>
-    gaps.isStateOutOfDate(getMainTimeline(conversationId));
-
   const lacksAppliedChange = (conversationId: string, state: StatePayload) =>
     !state.isReviewed &&
     (state.changedAt ?? Infinity) <
@@ -82,7 +79,10 @@ export function createSharedState(
     if (state.isReviewed) {
       adoptState(origin, currentState);
     }
-    if (!isOutOfDate(conversationId) && !isEqual(state, currentState)) {
+    if (
+      !gaps.areSettingsOutOfDate(conversationId) &&
+      !isEqual(state, currentState)
+    ) {
       composer.sendAction(conversationId, {
         kind: state.kind,
         recipientIds: state.recipientIds,
@@ -98,7 +98,7 @@ export function createSharedState(
   function isRecipient(conversationId: string, state: StatePayload): boolean {
     return (
       state.recipientIds.includes(userId) ||
-      (!!state.pinnedMessageIds && isOutOfDate(conversationId)) ||
+      (!!state.pinnedMessageIds && gaps.areSettingsOutOfDate(conversationId)) ||
       replacesAdoptedState(conversationId, state)
     );
   }
@@ -143,7 +143,7 @@ export function createSharedState(
       if (
         unconfirmedState &&
         senderId !== userId &&
-        isOutOfDate(conversationId) &&
+        gaps.areSettingsOutOfDate(conversationId) &&
         gaps.isAfterLastGap(conversationId, position) &&
         !composer.getSendRestriction(conversationId) &&
         isEqual(
@@ -178,7 +178,7 @@ export function createSharedState(
 
     /** Whether the user is a manager whose request has had no response. */
     needsReview: (conversationId: string): boolean =>
-      isOutOfDate(conversationId) &&
+      gaps.areSettingsOutOfDate(conversationId) &&
       exchange.hasTimedOut(conversationId) &&
       conversations.canManageConversation(conversationId, userId) &&
       !composer.getSendRestriction(conversationId) &&

@@ -61,9 +61,6 @@ export function createStateExchange(services: ExchangeServices) {
     readonly recipientIds: readonly string[];
   }>();
 
-  const isOutOfDate = (conversationId: string) =>
-    gaps.isStateOutOfDate(getMainTimeline(conversationId));
-
   function updateExchange(
     conversationId: string,
     changes: Partial<Exchange>,
@@ -94,7 +91,7 @@ export function createStateExchange(services: ExchangeServices) {
     conversationId: string,
     recipientIds: readonly string[],
   ): void {
-    if (isOutOfDate(conversationId)) {
+    if (gaps.areSettingsOutOfDate(conversationId)) {
       const { admittedIds } = exchanges.get(conversationId);
       updateExchange(conversationId, {
         admittedIds: [...new Set([...admittedIds, ...recipientIds])],
@@ -164,7 +161,7 @@ export function createStateExchange(services: ExchangeServices) {
   /** Runs only at the head of the log, because a later event can be a response or another gap. */
   function advanceExchange(conversationId: string): void {
     const { requesterIds, admittedIds } = exchanges.get(conversationId);
-    const isRequesting = isOutOfDate(conversationId);
+    const isRequesting = gaps.areSettingsOutOfDate(conversationId);
     timers.get(conversationId)?.();
     timers.delete(conversationId);
     if (
@@ -240,7 +237,7 @@ export function createStateExchange(services: ExchangeServices) {
       const { conversationId, senderId, sentAt, position } = origin;
       const { next, requesterIds } = exchanges.get(conversationId);
       const isFirstRequest =
-        isOutOfDate(conversationId) &&
+        gaps.areSettingsOutOfDate(conversationId) &&
         (next?.step ?? 'request') === 'request' &&
         gaps.isAfterLastGap(conversationId, position);
       updateExchange(conversationId, {

@@ -101,8 +101,7 @@ export function createTaskIndex({
   /** The tasks that are in the outbox or have a change there, by message key. */
   function getQueuedTasks(): Map<string, TaskMessage | undefined> {
     const refs = outbox
-      .listConversationIds()
-      .flatMap(outbox.listItems)
+      .listAllItems()
       .filter(({ payload }) => ['task', 'update_task'].includes(payload.kind))
       .map(item => ({
         conversationId: item.conversationId,
@@ -170,7 +169,7 @@ export function createTaskIndex({
     /** Includes hidden, queued and recently closed tasks. */
     hasTasks: (): boolean =>
       closedTasks.get().length > 0 ||
-      Object.keys(openTasks.get()).length > 0 ||
+      openTasks.get().length > 0 ||
       getQueuedTasks().size > 0,
     /** Without queued changes, and with hidden tasks. */
     listLoggedOpenTasks: openTasks.get,

@@ -69,8 +69,7 @@ export const urgencyEnvelopeRule: EnvelopeRule<UrgencyServices> = {
       conversationId,
       // A restriction that is out of date may have been lifted, so it applies to no sender.
       isManager:
-        isManager ||
-        services.gaps.isStateOutOfDate(getMainTimeline(conversationId)),
+        isManager || services.gaps.areSettingsOutOfDate(conversationId),
     })
       ? { ...payload, isUrgent: false }
       : payload,

@@ -1,5 +1,6 @@
 import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
 import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import { comparePositions } from '../model/comparePositions';
 import { getMainTimeline } from '../model/refs';
 import type {
   GapNotice,
@@ -65,12 +66,7 @@ export function createGapStore(services: GapStoreDependencies) {
     position: LogPosition | null,
   ): boolean {
     const end = findLastGap(conversationId)?.endPosition;
-    return (
-      !end ||
-      !position ||
-      (position.generation - end.generation ||
-        position.sequence - end.sequence) > 0
-    );
+    return !end || !position || comparePositions(position, end) > 0;
   }
 
   /** Key rotations divide a long absence into many runs of missed messages, which share one notice. Returns its index. */
@@ -140,6 +136,8 @@ export function createGapStore(services: GapStoreDependencies) {
     /** For a main timeline, the conversation's settings and pinned messages. For a thread, its status. */
     isStateOutOfDate: (timeline: TimelineRef) =>
       getTimelineState(timeline).isStateOutOfDate,
+    areSettingsOutOfDate: (conversationId: string) =>
+      getTimelineState(getMainTimeline(conversationId)).isStateOutOfDate,
 
     /** Appends `notice` to the main timeline, and a notice to each thread. The gap ends at `lastSequence` of the current generation. */
     recordGap(

@@ -82,7 +82,7 @@ export function createPayloadApplier(
     ) {
       return timelines.findMessage(conversationId, messageId)?.expiryDays ?? 0;
     }
-    return services.gaps.isStateOutOfDate(getMainTimeline(conversationId))
+    return services.gaps.areSettingsOutOfDate(conversationId)
       ? 0
       : (services.conversationSettings.getSettings(conversationId).expiryDays ??
           0);

@@ -26,7 +26,7 @@ export function isPostingRestricted(
   return (
     conversationSettings.getSettings(conversationId).isAnnouncementOnly &&
     !conversations.canManageConversation(conversationId, userId) &&
-    !gaps.isStateOutOfDate(getMainTimeline(conversationId))
+    !gaps.areSettingsOutOfDate(conversationId)
   );
 }
 

@@ -3,8 +3,5 @@ import { isShownOnBubble } from './outboxItem';
 
 /** The queued and failed messages, corrections and deletions that a wipe would discard. */
 export function countUnsentMessages(outbox: Outbox): number {
-  return outbox
-    .listConversationIds()
-    .flatMap(conversationId => outbox.listItems(conversationId))
-    .filter(isShownOnBubble).length;
+  return outbox.listAllItems().filter(isShownOnBubble).length;
 }

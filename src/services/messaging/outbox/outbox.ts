@@ -152,6 +152,7 @@ export function createOutbox(
     getItem,
     listConversationIds: conversationIds.get,
     listItems,
+    listAllItems: () => conversationIds.get().flatMap(listItems),
     listItemsOfMessage,
     getSubjectMessageId,
     isAwaitingUpload: (item: OutboxItem) =>

@@ -23,7 +23,6 @@ import { settleItem } from '../inbox/actionOutcome';
 import { isPostingRestricted } from '../inbox/postingRestriction';
 import type { LogServices } from '../log/logServices';
 import { isLocallyDeleted } from '../model/messageContent';
-import { getMainTimeline } from '../model/refs';
 import type { LogPosition } from '../model/types';
 import { getSenderOrder } from '../model/senderOrder';
 import { completePayload } from '../outbox/completePayload';
@@ -162,7 +161,7 @@ export function startOutboxSender(services: OutboxSenderDependencies): void {
     !isContentPayload(payload) &&
     !services.payloads.isOrderIndependent(payload) &&
     !services.gaps.isAfterLastGap(conversationId, position) &&
-    !services.gaps.isStateOutOfDate(getMainTimeline(conversationId));
+    !services.gaps.areSettingsOutOfDate(conversationId);
 
   /** For a message that was stored but whose event retention deleted before this device could fetch it. */
   function applyFromOutbox(
