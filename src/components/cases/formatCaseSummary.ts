@@ -79,7 +79,7 @@ function listCaseBlocks(
     details,
     caseMessages,
     originalCase,
-    referralChatTitles,
+    referralConversationTitles,
   }: CaseSummary,
 ): Blocks {
   if (!details) {
@@ -117,10 +117,10 @@ function listCaseBlocks(
       t('caseSummary.originalCase', {
         source: prependPatient(
           originalCase.patientReference,
-          originalCase.chatTitle,
+          originalCase.conversationTitle,
         ),
       }),
-    ...referralChatTitles.map(chatTitle =>
+    ...referralConversationTitles.map(chatTitle =>
       t('caseSummary.referral', { chatTitle }),
     ),
   ];

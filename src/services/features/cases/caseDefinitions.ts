@@ -10,9 +10,9 @@ import {
   type StoredPhotos,
 } from '../photos/photoDefinitions';
 import {
-  completeSharedCase,
+  completeCasePayload,
   type SharedCaseServices,
-} from './completeSharedCase';
+} from './completeCasePayload';
 import type { CaseRef } from './caseStore';
 
 declare module '../../messaging/model/types' {
@@ -41,7 +41,7 @@ declare module '../../messaging/model/types' {
           kind: 'case_reopened' | 'stale_reopening' | 'own_stale_conclusion';
           actorId: string;
         }
-      // Stands for the card of a case that was posted before this device joined.
+      // Represents the `case` message of a case that was posted before this device joined.
       | { kind: 'earlier_case'; caseId: string }
     >;
   }
@@ -99,7 +99,7 @@ export const caseDefinitions: DefinitionsOf<
       tasks.countOpenTasks({ conversationId, caseId }) > 0,
     getThreadId: content => content.caseId,
 
-    completeDraft: completeSharedCase,
+    completeDraft: completeCasePayload,
 
     /** A shared `case` payload keeps the original's thread. */
     getResendContent({ cases }, { conversationId, content }) {

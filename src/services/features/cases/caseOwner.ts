@@ -7,7 +7,7 @@ declare module './caseStore' {
   interface CaseRecord {
     /** The last `take_case` or accepted handover that took effect. Its sender is the owner. */
     readonly ownerChange?: ChangeOrigin;
-    /** From the `shared_case` that supplied the card. It applies while there is no `ownerChange`. */
+    /** From the `shared_case` that supplied the `case` message. It applies while there is no `ownerChange`. */
     readonly mayHaveOtherOwner?: boolean;
   }
 }

@@ -31,11 +31,11 @@ export interface CaseSummary extends SummaryBase {
   readonly caseMessages: readonly SummaryMessage[];
   /** For a second opinion, on the asker's device. */
   readonly originalCase?: {
-    readonly chatTitle: string;
+    readonly conversationTitle: string;
     readonly patientReference: string;
   };
   /** The conversations in which this user has asked for a second opinion. */
-  readonly referralChatTitles: readonly string[];
+  readonly referralConversationTitles: readonly string[];
 }
 
 function getLoggedStatus(
@@ -80,10 +80,10 @@ export function* buildCaseSummary(
     isStatusOutOfDate: services.gaps.isStateOutOfDate(ref),
     details,
     originalCase: original && {
-      chatTitle: names.getConversationTitle(original.conversationId),
+      conversationTitle: names.getConversationTitle(original.conversationId),
       patientReference: original.patientReference,
     },
-    referralChatTitles: referrals.map(referral =>
+    referralConversationTitles: referrals.map(referral =>
       names.getConversationTitle(referral.conversationId),
     ),
     caseMessages: (caseMessage && view.status === 'unsent'

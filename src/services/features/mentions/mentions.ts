@@ -53,7 +53,7 @@ function listMentionNames(people: readonly NamedPerson[]) {
 }
 
 /**
- * Each "@Full Name" or "@First" in `text`, ignoring case and accents. The longest matching name wins. There is no
+ * Each "@Full Name" or "@First" in `text`, ignoring case and accents. The longest matching name applies. There is no
  * mention where the text continues as another user's name: "@First Last-Other", or "@First Other" if `isKnownName`.
  */
 export function findMentions(

@@ -32,15 +32,15 @@ export function completeSharedCase(
     return copy && { ...copy, isOutOfDate: gaps.isEntryOutOfDate(message) };
   }
 
-  const cardCopy = caseMessage && createMarkedCopy(caseMessage);
+  const caseMessageCopy = caseMessage && createMarkedCopy(caseMessage);
   return {
     kind,
     recipientId,
     caseId,
     card:
-      record && cardCopy
+      record && caseMessageCopy
         ? {
-            ...cardCopy,
+            ...caseMessageCopy,
             messageId: caseId,
             senderId: record.authorId,
             details: caseMessage.content.details,

@@ -85,7 +85,7 @@ function getChangedFields(
   }
 }
 
-/** Pure and idempotent. Of two conflicting steps the first in the log wins, and a sender's retry never undoes its later step. */
+/** Pure and idempotent. Of two conflicting steps the first in the log applies, and a sender's retry never undoes its later step. */
 export function applyTaskStep(
   task: Task,
   { isStale: _isStale, ...step }: TaskStep,

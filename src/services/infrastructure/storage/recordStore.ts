@@ -21,7 +21,7 @@ import { storageTables } from './storageTables';
 import { listStoreIds, MAIN_STORE_ID, type StoreFamily } from './storeLayout';
 import type { TableCatalogue, TableDefinition } from './tableDefinition';
 
-/** Each table has its own cache, so that a long sync evicts no contact or chat, and a lookup builds no key. */
+/** Each table has its own cache, so that a long sync evicts no contact or conversation, and a lookup builds no key. */
 const CACHED_RECORDS_PER_TABLE = 1500;
 
 /** Values are immutable JSON. An `id` becomes part of the storage key, so it must hold no user text. */

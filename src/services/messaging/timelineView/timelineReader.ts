@@ -276,12 +276,6 @@ export function createTimelineReader({
     getLastPreviewItem: (timeline: TimelineRef) =>
       findLastItem(timeline, entry => isFromBlockedUser(contacts, entry)),
 
-    /** The timeline's length when no visible entry is at or after `index`. */
-    findNextVisibleIndex(timeline: TimelineRef, index: number): number {
-      const [next] = iterateVisibleEntries(timeline, index, 1);
-      return next?.index ?? timelines.getLength(timeline);
-    },
-
     /** The message whose current text `entry` announces. Undefined for other entries and for a superseded correction. */
     findCorrectedMessage(entry: TimelineEntry): MessageEntry | undefined {
       if (

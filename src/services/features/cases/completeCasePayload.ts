@@ -19,7 +19,7 @@ export type SharedCaseServices = Pick<
 > & { readonly statefulEntries: StatefulEntries };
 
 /** Gives a shared `case` payload the case's state at send time. It restates nothing that is out of date on this device. */
-export function completeSharedCase(
+export function completeCasePayload(
   services: SharedCaseServices,
   conversationId: string,
   draft: PayloadOf<'case'>,
