@@ -21,6 +21,26 @@ async function createUnconfirmedWard(knownExpiryDays, missedExpiryDays) {
 }
 
 describe('a message without `expiryDays` that is received on unconfirmed settings', () => {
+  test('takes no expiryDays that was set between it and its correction', async () => {
+    const ward = await createUnconfirmedWard(0, 0);
+    const { alice, bob, carol, conversationId } = ward;
+    bob.setOnline(false);
+    const { messageId } = await carol.sendText(conversationId, '50 mg');
+    await reconnectDevice(alice);
+    await ward.sendAction(alice, { kind: 'set_expiry', expiryDays: 1 });
+    await ward.correctText(carol, messageId, '5 mg');
+    await reconnectDevice(bob);
+    await ward.syncMembers();
+    await bob.waitUntil(
+      ({ store }) =>
+        !store
+          .openTable(expiryBackfillTables.expiryBackfill)
+          .get(conversationId),
+    );
+
+    expect(ward.findMessage(bob, messageId).expiryDays).toBeUndefined();
+  });
+
   test.each([
     [7, 0],
     [0, 1],

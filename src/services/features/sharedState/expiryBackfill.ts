@@ -72,13 +72,15 @@ export function startExpiryBackfill(services: BackfillServices): Projection {
     ) {
       return;
     }
-    const { conversationId, sentAt, position } = entry;
+    const { conversationId, sentAt } = entry;
+    // `entry.position` is that of the latest correction.
+    const { sequence = 0 } = timelines.getAppliedMessage(entry) ?? {};
     const { expiryDays } =
       conversationSettings
         .getEarlierExpiries(conversationId)
         .find(({ endedAt, endSequence }) =>
           Math.abs(endedAt - sentAt) < MAX_SERVER_CLOCK_SKEW_MS
-            ? position.sequence < endSequence
+            ? sequence < endSequence
             : sentAt < endedAt,
         ) ?? conversationSettings.getSettings(conversationId);
     if (expiryDays) {
