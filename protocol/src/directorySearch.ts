@@ -7,7 +7,7 @@ const GENERIC_ORGANISATION_WORD =
   /^(?:the|and|hospitals?|nhs|foundation|trust|krankenhaus|l?hopital|de|del|du)$/;
 
 /** The second gender in "Apotheker/in", "Infirmier/ère" or "Médico/a". */
-const GENDER_SUFFIX = /(\p{L}{5})[/*:](?:in|arzt|ere|ne|a)(?![\p{L}&])/gu;
+const GENDER_SUFFIX = /(\p{L}{5})[/*:](?:in|arzt|ere|ne|a|e)(?![\p{L}&])/gu;
 
 /** The names of a specialty that have several words, with their common form. */
 const PHRASE_RULES: readonly (readonly [pattern: RegExp, stem: string])[] = [

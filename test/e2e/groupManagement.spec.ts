@@ -189,7 +189,7 @@ test('Message info shows who has and has not received and read a message', async
   );
   await expect(device.getButton(/^Bob Osei/)).toContainText('Delivered');
   await expect(device.getButton(/^Carol Núñez/)).toContainText('Sent');
-  await expect(device.getVisibleText('Not received yet (1)')).toBeVisible();
+  await expect(device.getVisibleText('Awaiting delivery (1)')).toBeVisible();
   bob.readTimeline(conversationId);
   carol.setOnline(true);
   await expect(device.getButton(/^Bob Osei/)).toContainText('Read');

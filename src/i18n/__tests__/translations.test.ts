@@ -23,6 +23,15 @@ describe.each(LANGUAGES)('language=%s', language => {
     expect(new Set(terms).size).toBe(terms.length);
   });
 
+  test.each(['not_delivered', 'delivered', 'read'])(
+    'Message info names state=%s by its term',
+    state => {
+      expect(
+        t(`messageInfo.sections.${state}`, { recipientCount: 1 }),
+      ).toContain(t(`delivery.states.${state}`));
+    },
+  );
+
   test("a user's numbers are inserted unchanged", () => {
     const text = '10000 IU, 0.125 mg, 2,5 ml, 1,000.50';
     expect(t('tasks.preview', { text })).toContain(text);

@@ -6,9 +6,9 @@ export const caseSummary = {
   lastSync: 'Letzter vollständiger Abgleich: {{time}}',
   syncCaveats: {
     unsynced:
-      'Möglicherweise veraltet: Dieses Telefon ist nicht abgeglichen. Jede spätere Antwort, Korrektur und jedes spätere Fazit fehlt.',
+      'Möglicherweise veraltet: Dieses Telefon ist nicht abgeglichen. Etwaige spätere Antworten, Korrekturen und Fazits fehlen.',
     not_member:
-      'Möglicherweise veraltet: Dieses Telefon ist nicht mehr im Chat. Jede spätere Antwort, Korrektur und jedes spätere Fazit fehlt.',
+      'Möglicherweise veraltet: Dieses Telefon ist nicht mehr im Chat. Etwaige spätere Antworten, Korrekturen und Fazits fehlen.',
   },
   cardUnavailable:
     'Die Fallkarte ist nicht verfügbar. Frühere Antworten können fehlen.',

@@ -9,7 +9,7 @@ export const chatList = {
   searchCases: 'Fälle suchen',
   actions: 'Aktionen zum Chat',
   pin: 'Chat anheften',
-  unpin: 'Chat lösen',
+  unpin: 'Loslösen',
   archive: 'Chat archivieren',
   unarchive: 'Aus dem Archiv holen',
   markUnread: 'Als ungelesen markieren',

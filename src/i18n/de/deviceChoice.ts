@@ -6,7 +6,7 @@ export const deviceChoice = {
   replacementAction: 'Ohne Umzug beginnen',
   skipConfirmation: {
     title: 'Ohne Daten beginnen?',
-    body: 'Tun Sie das, wenn das andere Telefon verloren oder defekt ist oder die Nummer neu für Sie ist. Sie erhalten keinen Verlauf, und jeder Kontakt muss dieses Telefon bestätigen. Sobald Sie eine PIN gewählt haben, kann man auf dem anderen nur noch lesen.',
+    body: 'Tun Sie das, wenn das andere Telefon verloren oder defekt ist oder die Nummer neu für Sie ist. Sie erhalten keinen Chatverlauf, und jeder Kontakt muss dieses Telefon bestätigen. Sobald Sie eine PIN gewählt haben, kann man auf dem anderen nur noch lesen.',
     confirmLabel: 'Ohne Daten beginnen',
     cancelLabel: 'Zurück',
   },

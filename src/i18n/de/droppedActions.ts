@@ -8,7 +8,7 @@ export const droppedActions = {
     mark_urgent: 'Ihre Nachricht wurde gesendet, aber nicht als dringend',
     withdraw_urgency: 'Die Dringlichkeit wurde nicht aufgehoben',
     pin: 'Die Nachricht wurde nicht angeheftet',
-    unpin: 'Die Nachricht wurde nicht gelöst',
+    unpin: 'Die Nachricht wurde nicht losgelöst',
     reopen_case: 'Der Fall wurde nicht wieder geöffnet',
     set_expiry: 'Das automatische Löschen wurde nicht geändert',
     restrict_urgency:

@@ -31,16 +31,16 @@ export const groups = {
   closed: 'Geschlossen',
   closeConfirmation: {
     title: 'Diese Gruppe schließen?',
-    body: 'Niemand kann dann noch Nachrichten senden oder hinzugefügt werden. Alle behalten den Verlauf. Das lässt sich nicht rückgängig machen.',
+    body: 'Niemand kann dann noch Nachrichten senden oder hinzugefügt werden. Alle behalten den Chatverlauf. Das lässt sich nicht rückgängig machen.',
     confirmLabel: 'Gruppe schließen',
   },
   closeSuccess: 'Gruppe geschlossen',
   leave: 'Gruppe verlassen',
   leaveTitle: 'Diese Gruppe verlassen?',
   leaveBody:
-    'Sie erhalten keine neuen Nachrichten mehr. Der Verlauf bleibt auf diesem Telefon.',
+    'Sie erhalten keine neuen Nachrichten mehr. Der Chatverlauf bleibt auf diesem Telefon.',
   leaveBodyWithSuccessor:
-    'Sie erhalten keine neuen Nachrichten mehr. Der Verlauf bleibt auf diesem Telefon. Da nur Sie Admin sind, übernimmt {{name}} diese Rolle.',
+    'Sie erhalten keine neuen Nachrichten mehr. Der Chatverlauf bleibt auf diesem Telefon. Da nur Sie Admin sind, übernimmt {{name}} diese Rolle.',
   leaveSuccess: 'Sie haben die Gruppe verlassen',
   sharedGroups: 'Gemeinsame Gruppen',
   approval: {

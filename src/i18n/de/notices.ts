@@ -119,9 +119,9 @@ export const notices = {
   },
   oldestPinReplaced: {
     byYou:
-      'Sie haben eine Nachricht angeheftet. Dafür wurde die älteste gelöst',
+      'Sie haben eine Nachricht angeheftet. Dafür wurde die älteste losgelöst',
     byOther:
-      '{{actor, isolate}} hat eine Nachricht angeheftet. Dafür wurde die älteste gelöst',
+      '{{actor, isolate}} hat eine Nachricht angeheftet. Dafür wurde die älteste losgelöst',
   },
   case_reopened: {
     byYou: 'Sie haben den Fall wieder geöffnet',

@@ -8,7 +8,7 @@ export const pinnedMessages = {
   sharedBy: 'Geteilt von {{name}}',
   unavailable: 'Eine Nachricht, die nicht auf diesem Telefon ist',
   unpinConfirmation: {
-    title: 'Für alle lösen?',
+    title: 'Für alle loslösen?',
     body: 'Diese Nachricht ist nicht auf diesem Telefon, bei den anderen aber vielleicht noch angeheftet.',
     confirmLabel: 'Lösen',
   },

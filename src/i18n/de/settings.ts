@@ -33,7 +33,7 @@ export const settings = {
   signOut: 'Abmelden',
   signOutTitle: 'Von Wardline abmelden?',
   signOutBody:
-    'Alle Wardline-Nachrichten und -Fotos auf diesem Telefon werden gelöscht, auch noch nicht gesendete. Ihr Verlauf lässt sich nicht wiederherstellen.',
+    'Alle Wardline-Nachrichten und -Fotos auf diesem Telefon werden gelöscht, auch noch nicht gesendete. Ihre Chats lassen sich nicht wiederherstellen.',
   signOutConfirm: 'Abmelden und löschen',
   wipeLinkedData: 'Verknüpfte Daten löschen',
   wipeLinkedDataSubtitle: 'Löscht Ihr Konto auch vom Server.',

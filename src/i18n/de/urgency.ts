@@ -7,7 +7,7 @@ export const urgency = {
   acknowledgedByYou: 'Dringend · Von Ihnen quittiert',
   acknowledgementQueued: 'Quittierung noch nicht gesendet',
   acknowledgedOffline:
-    'Sie sind offline. Die Gegenseite sieht Ihre Quittierung, sobald Sie wieder online sind.',
+    'Sie sind offline. Ihre Quittierung wird gesendet, sobald Sie wieder online sind.',
   withdraw: 'Dringlichkeit aufheben',
   listLabel: 'Dringende Nachrichten',
   showRecipients: 'Wer?',
@@ -41,7 +41,7 @@ export const urgency = {
     unavailableBody: 'Sie wurde gelöscht. Gehen Sie zurück zum Chat.',
     sections: {
       not_alerted: 'Nicht alarmiert ({{recipientCount}})',
-      paged: 'SMS oder Anruf erfolgt, nicht zugestellt ({{recipientCount}})',
+      paged: 'Nicht zugestellt, aber SMS/Anruf erfolgt ({{recipientCount}})',
       waiting: 'Zugestellt, nicht quittiert ({{recipientCount}})',
       acknowledged: 'Quittiert ({{recipientCount}})',
     },
@@ -49,11 +49,11 @@ export const urgency = {
   senderAlerts: {
     not_sent: {
       title: 'Dringende Nachricht nicht gesendet',
-      text: 'Es wurde nicht alarmiert. Rufen Sie an.',
+      text: 'Der Alarm kam nicht an. Rufen Sie an.',
     },
     not_delivered: {
       title: 'Dringende Nachricht nicht zugestellt',
-      text: 'Es wurde nicht alarmiert. Rufen Sie an.',
+      text: 'Der Alarm kam nicht an. Rufen Sie an.',
     },
     paged: {
       title: 'Dringende Nachricht noch nicht zugestellt',
@@ -61,11 +61,11 @@ export const urgency = {
     },
     page_failed: {
       title: 'SMS oder Anruf fehlgeschlagen',
-      text: 'Es wurde vielleicht nicht alarmiert. Rufen Sie an.',
+      text: 'Der Alarm kam vielleicht nicht an. Rufen Sie an.',
     },
     downgraded: {
       title: 'Als normale Nachricht gesendet',
-      text: 'In dieser Gruppe können nur Admins dringende Nachrichten senden. Es wurde nicht alarmiert. Rufen Sie an.',
+      text: 'In dieser Gruppe können nur Admins dringende Nachrichten senden. Der Alarm kam nicht an. Rufen Sie an.',
     },
     unacknowledged: {
       title: 'Nach 5 Minuten nicht quittiert',

@@ -43,8 +43,8 @@ export const vault = {
     body: 'Die Fälle aus Ihren Chats stehen hier, mit ihren Fotos und Dokumenten.',
   },
   noCaseFiles: {
-    title: 'Keine Dateien in diesem Fall',
-    body: 'In diesem Fall gesendete Fotos und Dokumente liegen hier.',
+    title: 'Keine Dateien zu diesem Fall',
+    body: 'Zu diesem Fall gesendete Fotos und Dokumente liegen hier.',
   },
   select: 'Auswählen',
   endSelection: 'Auswahl aufheben',

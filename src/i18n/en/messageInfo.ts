@@ -5,8 +5,8 @@ export const messageInfo = {
   editedAt: 'Corrected: {{time}}. Receipts are for the correction.',
   sections: {
     not_delivered: 'Not delivered ({{recipientCount}})',
-    sent: 'Not received yet ({{recipientCount}})',
-    delivered: 'Received, not read ({{recipientCount}})',
+    sent: 'Awaiting delivery ({{recipientCount}})',
+    delivered: 'Delivered, not read ({{recipientCount}})',
     read: 'Read ({{recipientCount}})',
   },
   noRecipientsTitle: 'No recipients',

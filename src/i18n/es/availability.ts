@@ -1,7 +1,7 @@
 export const availability = {
   statuses: {
     available: 'Disponible',
-    busy: 'No disponible',
+    busy: 'Ocupado/a',
     on_call: 'De guardia',
     off_duty: 'Fuera de turno',
   },
@@ -42,7 +42,7 @@ export const availability = {
   clear: 'Quitar disponibilidad',
   saved: 'Disponibilidad guardada',
   cleared: 'Disponibilidad quitada',
-  youAreCovering: 'Le cubre usted.',
+  youAreCovering: 'Usted cubre el turno.',
   coverRequestSent: 'Solicitud enviada. Podrá escribir cuando la acepte.',
   discardConfirmation: {
     title: '¿Descartar los cambios?',
@@ -56,18 +56,18 @@ export const availability = {
   untilTime: 'Hasta {{until}}',
   statusUntil: {
     available: 'Disponible hasta {{until}}',
-    busy: 'No disponible hasta {{until}}',
+    busy: 'Ocupado/a hasta {{until}}',
     on_call: 'De guardia hasta {{until}}',
     off_duty: 'Fuera de turno hasta {{until}}',
   },
   namedStatusUntil: {
     available: '{{name, isolate}} está disponible hasta {{until}}',
-    busy: '{{name, isolate}} no está disponible hasta {{until}}',
+    busy: '{{name, isolate}} está ocupado/a hasta {{until}}',
     on_call: '{{name, isolate}} está de guardia hasta {{until}}',
     off_duty: '{{name, isolate}} está fuera de turno hasta {{until}}',
   },
-  colleagueIsCovering: 'Le cubre {{name, isolate}}.',
-  blockedCover: 'Ha bloqueado a quien le cubre, {{name, isolate}}.',
+  colleagueIsCovering: '{{name, isolate}} cubre el turno.',
+  blockedCover: 'Ha bloqueado a quien cubre el turno, {{name, isolate}}.',
   coverDuty: 'Usted cubre a {{name, isolate}} hasta {{until}}.',
   coverDuties: 'Usted cubre a {{people}}.',
   unavailableCover: '{{name, isolate}} no puede cubrirle en este momento.',

@@ -49,7 +49,7 @@ export const chatList = {
     delete: 'Eliminar chat',
     confirmation: {
       title: '¿Eliminar este chat?',
-      body: 'Sus mensajes, casos y fotos se borran de este teléfono y no se podrán recuperar. Las demás personas del chat conservan su copia.',
+      body: 'Los mensajes, casos y fotos del chat se borran de este teléfono y no se podrán recuperar. Las demás personas del chat conservan su copia.',
       confirmLabel: 'Eliminar chat',
     },
     success: 'Chat eliminado',

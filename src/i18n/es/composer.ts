@@ -17,7 +17,7 @@ export const composer = {
   recipientUnavailable:
     '{{name, isolate}} no puede recibir mensajes en este momento. Lo que envíe esperará en este teléfono.',
   removalPending:
-    'La restauración del servidor devolvió a {{people}} a este grupo. Lo que envíe esperará en este teléfono hasta que un admin repita la baja.',
+    'La restauración del servidor devolvió a {{people}} a este grupo. Lo que envíe esperará en este teléfono hasta que un admin les quite del grupo.',
   conversationEnded: 'Este chat ha terminado',
   peerDeleted: 'Esta persona ha dejado Wardline',
   readOnlyReasons: {

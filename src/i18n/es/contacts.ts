@@ -70,7 +70,7 @@ export const contacts = {
       success: 'Teléfono nuevo de {{name, isolate}} confirmado',
       confirmation: {
         title: '¿Confirmar el teléfono nuevo de {{name}}?',
-        body: 'Quien tenga ese teléfono recibirá sus mensajes pendientes y futuros, y volverá a los grupos que usted gestiona. Confirme solo si ha comprobado que es esa persona.',
+        body: 'Quien tenga ese teléfono recibirá los mensajes de usted, pendientes y futuros, y volverá a los grupos que usted gestiona. Confirme solo si ha comprobado que es esa persona.',
         confirmLabel: 'Confirmar',
       },
     },

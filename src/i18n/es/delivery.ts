@@ -16,7 +16,7 @@ export const delivery = {
     quota_exceeded: 'No enviado: espacio de archivos lleno',
     photo_missing: 'No enviado: falta un archivo',
     message_quota_exceeded: 'No enviado: espacio de mensajes lleno',
-    case_not_sent: 'No enviado: su caso se eliminó',
+    case_not_sent: 'No enviado: el caso se eliminó',
     announcements_only: 'No enviado: solo pueden publicar los admins',
   },
   failureReasons: {

@@ -26,7 +26,7 @@ export const forwarding = {
   unavailableTitle: 'Este mensaje no se puede reenviar',
   unavailableBody: 'Se eliminó o ha caducado.',
   notStored:
-    'Su foto, documento o grabación no está en este teléfono. Descargue el archivo primero.',
+    'La foto, el documento o la grabación no está en este teléfono. Descargue el archivo primero.',
   sourceChanged:
     'El mensaje acaba de corregirse o eliminarse. No se ha enviado nada.',
   changeTitles: {

@@ -3,6 +3,6 @@ export const identifierReview = {
   body: 'Todo el mundo en {{chatTitle, isolate}} puede leerlo. Omita nombres, fechas, números de historia, lugares y detalles poco comunes, y tape caras y etiquetas en las fotos.',
   findings: 'Parecen datos identificativos: {{findings}}',
   finding: '«{{finding, isolate}}»',
-  confirm: 'Nada le identifica',
+  confirm: 'Nada lo identifica',
   cancel: 'Seguir editando',
 };

@@ -85,9 +85,9 @@ export const joinRequests = {
   },
   placement: {
     title: 'Rotación terminada',
-    offer_one: 'Revisar la baja de {{count}} persona',
-    offer_many: 'Revisar la baja de {{count}} de personas',
-    offer_other: 'Revisar la baja de {{count}} personas',
+    offer_one: 'Revisar salida de {{count}} persona',
+    offer_many: 'Revisar salida de {{count}} de personas',
+    offer_other: 'Revisar salida de {{count}} personas',
     explanation:
       'Quita a las personas seleccionadas de {{groups}}. Las que desmarque se quedan.',
     keepAll: 'No quitar a nadie',

@@ -80,9 +80,9 @@ export const notices = {
     },
     removal_lost: {
       byYou:
-        'Usted salió o le quitaron antes de restaurarse el servidor. Un admin puede volver a añadirle',
+        'Usted salió o le quitaron del grupo antes de restaurarse el servidor. Un admin puede volver a añadirle',
       byOther:
-        '{{actor, isolate}} salió o le quitaron antes de restaurarse el servidor. Un admin puede volver a añadirle',
+        '{{actor, isolate}} salió o le quitaron del grupo antes de restaurarse el servidor. Un admin puede volver a añadirle',
     },
   },
   messages_missed_one:

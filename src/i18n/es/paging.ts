@@ -35,7 +35,7 @@ export const paging = {
     readAt: 'Leído: {{time}}',
     acknowledgedAt: 'Acuse de recibo: {{time}}',
   },
-  sendToCover: 'Enviar a quien le cubre',
+  sendToCover: 'Enviar a quien cubre',
   coverDraftWithoutFiles:
     'Solo se ha copiado el texto. Vuelva a adjuntar las fotos o los archivos.',
   settings: {

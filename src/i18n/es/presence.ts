@@ -11,6 +11,6 @@ export const presence = {
   },
   pendingSignOut: {
     title: 'Sus colegas aún no lo saben',
-    text: 'Puede que aún figure como disponible o de guardia, y sus mensajes no le llegarán. Conéctese a internet con Wardline abierto y se les avisará.',
+    text: 'Puede que aún figure como disponible o de guardia, pero no recibirá lo que le envíen. Conéctese a internet con Wardline abierto y se les avisará.',
   },
 };

@@ -15,9 +15,9 @@ export const profile = {
     label: 'Quitar de todos mis grupos',
     title: '¿Quitar a {{name}} de {{groups}}?',
     otherGroups: 'Sigue en {{groups}}, que usted no gestiona.',
-    success_one: 'Se le quitó de {{count}} grupo',
-    success_many: 'Se le quitó de {{count}} de grupos',
-    success_other: 'Se le quitó de {{count}} grupos',
+    success_one: 'Persona quitada de {{count}} grupo',
+    success_many: 'Persona quitada de {{count}} de grupos',
+    success_other: 'Persona quitada de {{count}} grupos',
   },
   connectionRemoval: {
     label: 'Quitar contacto',

@@ -20,7 +20,7 @@ export const reregistration = {
   keepAdmin: 'Mantener como admin',
   demoteAdmin: 'Quitar el rol de admin',
   rejectedPeer:
-    'Ya no está en contacto con {{name}}, así que sus mensajes esperan. Para volver a conectar, envíele una invitación desde «Contactos» y confirme después su teléfono.',
+    'Ya no está en contacto con {{name}}, así que sus mensajes esperan. Para volver a conectar, envíele una invitación desde «Contactos» y confirme después el teléfono de esa persona.',
   pendingTitle: 'Falta que sus colegas confirmen que es usted',
   pendingColleagues_one:
     'Se ha pedido a {{count}} colega que confirme el teléfono nuevo de usted. Cada chat vuelve tras la confirmación, sin sus mensajes anteriores.',

@@ -32,7 +32,7 @@ export const secondOpinion = {
     cancelLabel: 'Seguir editando',
   },
   unavailableTitle: 'Este caso ya no está disponible',
-  unavailableBody: 'Su ficha se eliminó. Vuelva y publique un caso nuevo.',
+  unavailableBody: 'La ficha se eliminó. Vuelva y publique un caso nuevo.',
   outOfDate:
     'Estos datos pueden estar desactualizados: quizá a este teléfono le falte una corrección. Revíselos antes de enviar.',
   missingPhotos_one: '{{count}} foto no está en este teléfono y no se enviará.',

@@ -22,7 +22,7 @@ export const tasks = {
   unsent: 'Aún no enviado. Sus colegas no lo ven.',
   failed: 'No enviado. Abra el chat para reintentar.',
   caseDeleted:
-    'Su caso se eliminó. Compruebe de qué paciente se trata antes de actuar.',
+    'El caso se eliminó. Compruebe de qué paciente se trata antes de actuar.',
   confirm: 'Comprobado: está al día',
   take: 'Asumir',
   takeLabel: 'Asumir: {{text}}',

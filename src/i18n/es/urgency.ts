@@ -50,11 +50,11 @@ export const urgency = {
   senderAlerts: {
     not_sent: {
       title: 'Mensaje urgente no enviado',
-      text: 'No se les ha avisado. Llame por teléfono.',
+      text: 'No llegó el aviso. Llame por teléfono.',
     },
     not_delivered: {
       title: 'Mensaje urgente no entregado',
-      text: 'No se les ha avisado. Llame por teléfono.',
+      text: 'No llegó el aviso. Llame por teléfono.',
     },
     paged: {
       title: 'Mensaje urgente aún no entregado',
@@ -62,7 +62,7 @@ export const urgency = {
     },
     page_failed: {
       title: 'El SMS o la llamada ha fallado',
-      text: 'Puede que no se les haya avisado. Llame por teléfono.',
+      text: 'Puede que no llegara el aviso. Llame por teléfono.',
     },
     downgraded: {
       title: 'Enviado como mensaje normal',

@@ -1,7 +1,7 @@
 export const availability = {
   statuses: {
     available: 'Disponible',
-    busy: 'Indisponible',
+    busy: 'Occupé/e',
     on_call: 'De garde',
     off_duty: 'En repos',
   },
@@ -56,13 +56,13 @@ export const availability = {
   untilTime: 'Jusqu’{{until}}',
   statusUntil: {
     available: 'Disponible jusqu’{{until}}',
-    busy: 'Indisponible jusqu’{{until}}',
+    busy: 'Occupé/e jusqu’{{until}}',
     on_call: 'De garde jusqu’{{until}}',
     off_duty: 'En repos jusqu’{{until}}',
   },
   namedStatusUntil: {
     available: '{{name, isolate}} est disponible jusqu’{{until}}',
-    busy: '{{name, isolate}} est indisponible jusqu’{{until}}',
+    busy: '{{name, isolate}} est occupé/e jusqu’{{until}}',
     on_call: '{{name, isolate}} est de garde jusqu’{{until}}',
     off_duty: '{{name, isolate}} est en repos jusqu’{{until}}',
   },

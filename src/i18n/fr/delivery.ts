@@ -24,7 +24,8 @@ export const delivery = {
       'Ce groupe est réservé aux annonces. Envoyez votre message dans une autre discussion.',
     no_response:
       'Le serveur n’a pas confirmé ce message après trois essais. Si cela ne peut pas attendre, téléphonez à votre collègue.',
-    not_member: 'Vous n’étiez plus dans cette discussion au départ du message.',
+    not_member:
+      'Vous n’étiez plus dans cette discussion quand le message est parti.',
     session_replaced:
       'Votre numéro a été inscrit sur un autre téléphone avant le départ de ce message. Envoyez-le depuis cet autre téléphone.',
     conversation_closed: 'Le groupe a été fermé avant le départ du message.',
@@ -34,7 +35,7 @@ export const delivery = {
     photo_missing:
       'Une photo ou un fichier de ce message n’est plus sur ce téléphone. Supprimez le message et joignez de nouveau le fichier.',
     message_quota_exceeded:
-      'Votre stockage de messages sur le serveur est plein. Il se libère trois jours après la réception de vos messages. Si cela ne peut pas attendre, téléphonez à votre collègue.',
+      'Votre stockage de messages sur le serveur est plein. Il se libère trois jours après la distribution de vos messages. Si cela ne peut pas attendre, téléphonez à votre collègue.',
     case_not_sent:
       'Le cas a été supprimé avant l’envoi de cette réponse : personne ne saurait de quel patient il s’agit. Republiez le cas et répondez-y.',
   },

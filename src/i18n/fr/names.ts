@@ -13,7 +13,7 @@ export const names = {
     nurse: 'Infirmier/ère',
     pharmacist: 'Pharmacien/ne',
     paramedic: 'Ambulancier/ère',
-    student: 'En formation',
+    student: 'Étudiant/e',
     other: 'Autre',
   },
 };

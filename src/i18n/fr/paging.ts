@@ -36,7 +36,7 @@ export const paging = {
     readAt: 'Lu : {{time}}',
     acknowledgedAt: 'Acquitté : {{time}}',
   },
-  sendToCover: 'Envoyer à qui remplace',
+  sendToCover: 'Envoyer au remplaçant',
   coverDraftWithoutFiles:
     'Seul le texte a été copié. Joignez de nouveau les photos ou fichiers.',
   settings: {

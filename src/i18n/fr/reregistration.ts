@@ -1,7 +1,7 @@
 export const reregistration = {
   title: 'Le numéro de {{name, isolate}} est sur un nouveau téléphone',
   advice:
-    'Un numéro peut être volé ou réattribué. Vérifiez l’identité de la personne par un autre moyen, de vive voix ou par le standard, par exemple. Vos messages attendent votre confirmation.',
+    'Un numéro peut être volé ou réattribué. Vérifiez l’identité de la personne par un autre moyen, en personne ou par le standard, par exemple. Vos messages attendent votre confirmation.',
   needsConfirmation: 'Nouveau téléphone. Confirmez d’abord son identité.',
   claimedName: 'Nom saisi sur le nouveau téléphone',
   setupIncomplete:

@@ -160,7 +160,7 @@ export const tasks = {
   },
   alerts: {
     changed: 'Vos tâches ou vos cas ont changé',
-    due: 'Une tâche arrive à échéance',
+    due: 'Une tâche est à échéance',
   },
   form: {
     title: 'Nouvelle tâche',

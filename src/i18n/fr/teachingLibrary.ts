@@ -63,7 +63,7 @@ export const teachingLibrary = {
     sourceChanged:
       'Le cas a changé depuis que vous avez commencé cette copie, qui ne contient pas la modification.',
     compared: 'J’ai vérifié',
-    compareFirst: 'Le cas a changé. Comparez-lui d’abord cette copie.',
+    compareFirst: 'Le cas a changé. Comparez-le d’abord à cette copie.',
     conclusionRequired: 'Indiquez ce que ce cas enseigne.',
     includePoll: 'Inclure les résultats de ce sondage',
     tooManyPolls: 'Incluez {{limit}} sondages au plus.',

@@ -43,7 +43,7 @@ export const urgency = {
     unavailableBody: 'Il a été supprimé. Revenez à la discussion.',
     sections: {
       not_alerted: 'Sans alerte ({{recipientCount}})',
-      paged: 'SMS ou appel fait, message non distribué ({{recipientCount}})',
+      paged: 'SMS ou appel émis, message non distribué ({{recipientCount}})',
       waiting: 'Distribué, non acquitté ({{recipientCount}})',
       acknowledged: 'Acquitté ({{recipientCount}})',
     },
@@ -51,11 +51,11 @@ export const urgency = {
   senderAlerts: {
     not_sent: {
       title: 'Message urgent non envoyé',
-      text: 'Aucune alerte ne leur est parvenue. Téléphonez.',
+      text: 'L’alerte n’est pas arrivée. Téléphonez.',
     },
     not_delivered: {
       title: 'Message urgent non distribué',
-      text: 'Aucune alerte ne leur est parvenue. Téléphonez.',
+      text: 'L’alerte n’est pas arrivée. Téléphonez.',
     },
     paged: {
       title: 'Message urgent pas encore distribué',
@@ -63,7 +63,7 @@ export const urgency = {
     },
     page_failed: {
       title: 'Le SMS ou l’appel a échoué',
-      text: 'L’alerte ne leur est peut-être pas parvenue. Téléphonez.',
+      text: 'L’alerte n’est peut-être pas arrivée. Téléphonez.',
     },
     downgraded: {
       title: 'Envoyé comme message normal',
