@@ -22,15 +22,17 @@ function createWordPattern(words: string): string {
 }
 
 /** Joins two numbers: "5 - 10", "2 x 500", "1 in 1000", "5 bis 10". */
-const CONNECTOR = `\\s*(?:[\\p{Pd}xX×/±:]|${createWordPattern('to or in bis oder mal zu à ou fois sur a o por')})\\s*(?=\\p{N})`;
+const CONNECTOR = `\\s*(?:[\\p{Pd}xX×/±:]|${createWordPattern('to or and in bis oder und auf mal zu à ou et fois sur a hasta o y por')})\\s*(?=\\p{N})`;
 /** A word that precedes the unit: "2 million units", "2 millones de unidades", "5000 I. E.". */
 const UNIT_PREFIX = createWordPattern(
-  'million millionen millions mill[oó]n millones mio[.]? international internationalen? de i[.]',
+  'thousand tausend tsd[.]? mille mil million millionen millions mill[oó]n millones mio[.]? mill[.] international internationalen? de i[.] u[.]',
 );
 const DIVISOR = `(?:\\s*/\\s*|\\s+${createWordPattern('per pro je par por')}\\s+)`;
 const UNIT_WORD = /[^\s\p{N}/、。，]{0,20}/u.source;
+/** Follows a divisor: "15 mg/kg KG/Tag", "15 mg/kg de peso/día". */
+const DIVISOR_SUFFIX = `(?:\\s+(?:de\\s+)?${createWordPattern('kg körpergewicht poids peso')}\\b)?`;
 /** No list has the units of every language, so any word after a number counts as one, with its divisors. */
-const UNIT = `\\s*(?:${UNIT_PREFIX}\\s+)*${UNIT_WORD}(?:${DIVISOR}${UNIT_WORD})*`;
+const UNIT = `\\s*(?:${UNIT_PREFIX}\\s+)*${UNIT_WORD}(?:${DIVISOR}${UNIT_WORD}${DIVISOR_SUFFIX})*`;
 const QUANTITY = `${COMPARATOR}${WORD_CHARACTER}{0,24}(?:${DIGITS}(?:${CONNECTOR}|${UNIT}))+`;
 
 /** Text is cut only between tokens. A token is a quantity with its unit, a word, or else one character. */

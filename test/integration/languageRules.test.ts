@@ -4,8 +4,13 @@ import {
   extractTerms,
 } from '../../server/src/directory/searchTerms';
 import { filterContacts } from '../../src/services/account/contacts/contactSearch';
+import {
+  EMPTY_CASE_FORM,
+  parseCaseForm,
+} from '../../src/services/features/cases/caseForm';
 import { containsPatientReference } from '../../src/services/features/cases/patientReference';
 import { listPossibleIdentifiers } from '../../src/services/features/cases/possibleIdentifiers';
+import { splitTextSpans } from '../../src/services/features/text/textSpans';
 import { truncateText } from '../../src/text/truncation';
 
 test.each([
@@ -25,6 +30,15 @@ test.each([
   '15 mg pro kg',
   '15 mg par kg',
   '15 mg por kg',
+  '5 mil unidades',
+  '5 mille unités',
+  '5 Tsd. IE',
+  '5000 U. I.',
+  '5 y 10 mg',
+  '5 auf 10 mg',
+  '15 mg/kg KG/Tag',
+  '15 mg pro kg Körpergewicht pro Tag',
+  '15 mg/kg de peso/día',
 ])('no cut falls inside %j', quantity => {
   const text = `Heparin ${quantity} subkutan`;
   for (let length = 'Heparin'.length; length < text.length; length += 1) {
@@ -32,6 +46,35 @@ test.each([
       truncateText(text, length),
     );
   }
+});
+
+test('a comma between digits does not separate tags', () => {
+  const { details } = parseCaseForm({
+    ...EMPTY_CASE_FORM,
+    title: 'Infusion',
+    tags: 'NaCl 0,9 %,0,125 mg, Typ 2,Sepsis, B12, 1,000 ml',
+  });
+  expect(details.tags).toEqual([
+    'NaCl 0,9 %',
+    '0,125 mg',
+    'Typ 2',
+    'Sepsis',
+    'B12',
+    '1,000 ml',
+  ]);
+});
+
+test.each([
+  ['Fall-Nr. 03023125123', '03023125123', '+493023125000'],
+  ['Patientennummer: 03023125123', '03023125123', '+493023125000'],
+  ['IPP : 0639981234', '0639981234', '+33639980000'],
+  ['NHC 600 000 000', '600 000 000', '+34600000001'],
+  ['600 000 000 copias', '600 000 000', '+34600000001'],
+])('%j has no phone link, unlike %j alone', (text, number, ownPhone) => {
+  expect(splitTextSpans(text, { ownPhone })).toMatchObject([{ kind: 'plain' }]);
+  expect(splitTextSpans(number, { ownPhone })).toMatchObject([
+    { kind: 'link' },
+  ]);
 });
 
 test.each([
@@ -45,6 +88,7 @@ test.each([
   'Mme Lefèvre',
   'M. Dupont',
   'Sra. Núñez',
+  'Dña. Carmen',
   'Patientin Anna Weber',
   'paciente Luis Ortega',
   'Bett 12',
@@ -55,6 +99,8 @@ test.each([
   '06 39 98 12 34',
   '1 50 03 75 123 456 78',
   '00000000T',
+  '600 00 00 00',
+  '+34 91 000 00 00',
 ])('the identifier review finds %j', identifier => {
   expect(listPossibleIdentifiers(`(${identifier})`)).toEqual([identifier]);
 });

@@ -28,10 +28,10 @@ export const EMPTY_CASE_FORM: CaseFormValues = {
   tags: '',
 };
 
-/** Splits at commas of any script, semicolons, line breaks and hashtags, and drops repeats. */
+/** Splits at commas of any script, semicolons, line breaks and hashtags, and drops repeats. A comma between digits is part of a number. */
 function parseTags(text: string): string[] {
   const tags = new Map<string, string>();
-  for (const part of text.split(/[,;\n،，、]|(?:^|\s)#/)) {
+  for (const part of text.split(/(?<!\d),|,(?!\d)|[;\n،，、]|(?:^|\s)#/)) {
     const tag = part.trim().replace(/^#/, '').replace(/\s+/g, ' ');
     if (trimInput(tag) && !tags.has(foldSearchText(tag))) {
       tags.set(foldSearchText(tag), tag);

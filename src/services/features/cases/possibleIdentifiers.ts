@@ -27,12 +27,14 @@ const IDENTIFIER_PATTERNS = [
   /\b\d{3}-\d\d-\d{4}\b|\(\d{3}\) ?\d{3}[ -]\d{4}\b/g,
   // French social security and phone numbers, and Spanish identity numbers.
   /\b[12] \d\d \d\d \d[\dAB] \d{3} \d{3}(?: \d\d)?\b|(?:\+33 ?|\b0)[1-9](?:[ .]\d\d){4}\b|\b(?:\d|[XYZ]-?)\d{7}-?[A-Z]\b/g,
+  // Spanish phone numbers.
+  /(?:\+34 ?|\b)[6-9](?:\d\d \d\d|\d \d{3})(?: \d\d){2}\b/g,
   /\b(?:mrn|nhs|chi|hospital (?:no|number)|(?:fall|pat\.?|patienten)-?(?:nr|nummer|id)|kvnr|ipp|nir|nhc)\b[\s.:#]{0,3}[a-z]{0,3}\d(?:[ -]?\d)*/gi,
   // Record and phone numbers. A dose or a count has a unit.
   /(?:\+|\b)(?:[a-z]{0,3}\d{6,}|\d{2,5}(?:[ -]\d{3,6}){2,3})\b(?! ?(?:\/|(?:units?|unités|unidades|einheiten|i?u|ui|i\.? ?e|copi[ea]s|kopien|cells|cellules|células|zellen)\b))/gi,
   // In other letter cases, "MR" and "MS" are clinical abbreviations.
   /\b(?:(?:[Mm]r|Ms|Mx|Miss)(?:\. ?| )\p{Lu}|(?:[Mm]rs|MRS)(?:\. ?| )\p{L})[\p{L}\p{M}'’-]*/gu,
-  /\b(?:(?:Herrn?|Frau|Monsieur|Madame|Señora?|Doña|Don) |(?:Mme|Mlle|Srt?a|Sr)(?:\. ?| )|(?:Hr|Fr|M)\. )\p{Lu}[\p{L}\p{M}'’-]*/gu,
+  /\b(?:(?:Herrn?|Frau|Monsieur|Madame|Señora?|Doña|Don) |(?:Mme|Mlle|Srt?a|Sr|Dña)(?:\. ?| )|(?:Hr|Fr|M)\. )\p{Lu}[\p{L}\p{M}'’-]*/gu,
   /\b(?:[Pp]atient(?:in|e)?|[Pp]aciente|[Pp]t|Pat\.|[Nn]ame|[Nn]om(?:bre)?|[Bb]aby)(?: is| called| ?:)?(?: \p{Lu}['’]?\p{L}\p{Ll}[\p{L}\p{M}'’-]*){2}/gu,
   /\b(?:bed|room|cubicle|cot|bett|zimmer|lit|chambre|cama|habitaci[oó]n) ?[a-z]?\d+[a-z]?\b/gi,
   // UK postcodes.

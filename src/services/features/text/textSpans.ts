@@ -30,10 +30,10 @@ const DATE_OR_TIME_PATTERN =
   /(?<![\d+][./-]?)(?:\d\d?:\d\d|[0-3]?\d([./-]|\. )[0-3]?\d\1(?:19|20)?\d\d(?![./-]?\d))/g;
 const MIN_NATIONAL_DIGIT_COUNT = 9;
 const IDENTIFIER_LABEL_PATTERN =
-  /(?:#|\b(?:(?:mrn|nhs|chi|urn|ssn|id|ref|lot|batch|accession)(?:\s+(?:number|num|no|nr))?|(?:hospital|hosp|patient|record|case|sample|lab)\.?\s+(?:number|num|no|nr))(?:\s+is)?)[\s.:#]*$/i;
+  /(?:#|\b(?:(?:mrn|nhs|chi|urn|ssn|id|ref|lot|batch|accession)(?:\s+(?:number|num|no|nr))?|(?:hospital|hosp|patient|record|case|sample|lab)\.?\s+(?:number|num|no|nr)|(?:fall|pat\.?|patienten|proben|chargen)-?(?:nr|nummer)|kvnr|ipp|nir|dossier|nhc|historia|lote)(?:\s+is)?)[\s.:#]*$/i;
 const MAX_IDENTIFIER_LABEL_LENGTH = 32;
 const UNIT_PATTERN =
-  /^\s*(?:%|(?:[mkµμn]?g|mcg|ml|mmol|meq|iu|units?|copies|cells)\b)/i;
+  /^\s*(?:%|(?:[mkµμn]?g|mcg|ml|mmol|meq|iu|ui|ie|units?|unités|unidades|einheiten|copi[ea]s|kopien|cells|cellules|células|zellen)\b)/i;
 
 /** Removes the punctuation of the surrounding sentence, and keeps a bracket that the address itself opened. */
 function trimWebAddress(candidate: string): string {
