@@ -8,7 +8,6 @@ import type { MessageEntry } from '../model/types';
 import type { Delivery } from '../receipts/delivery';
 import type { MessageStores } from '../stores/messageStores';
 import type { Projection } from '../timeline/projections';
-import type { ThreadRef } from '../timeline/threadDirectory';
 import { createExpiryHolds, MAX_WAITING_DAYS } from './expiryHolds';
 import { createExpiryQueues, type ExpiryItem } from './expiryQueues';
 import { createExpiryWaitList } from './expiryWaitList';
