@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@wardline/protocol';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context/serverContext';
+import { startPolling } from '../runtime/startPolling';
 import {
   CODE_DELIVERY_TASK,
   DELIVERY_FAILURE_MESSAGE,
@@ -39,16 +40,10 @@ async function recoverDeliveries({
 export function startDeliveryRecovery(
   context: Pick<ServerContext, 'database' | 'logger'>,
 ): () => Promise<void> {
-  let pendingCheck: Promise<void> | null = null;
-  const timer = setInterval(() => {
-    pendingCheck ??= recoverDeliveries(context)
-      .catch(error =>
-        context.logger.warn({ err: error }, 'code delivery recovery failed'),
-      )
-      .finally(() => (pendingCheck = null));
-  }, CHECK_INTERVAL_MS);
-  return async function stopDeliveryRecovery() {
-    clearInterval(timer);
-    await pendingCheck;
-  };
+  return startPolling(
+    CHECK_INTERVAL_MS,
+    () => recoverDeliveries(context),
+    error =>
+      context.logger.warn({ err: error }, 'code delivery recovery failed'),
+  ).close;
 }

@@ -2,6 +2,7 @@ import { SECOND_MS } from '@wardline/protocol';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context/serverContext';
 import { getDate } from '../runtime/clock';
+import { startPolling } from '../runtime/startPolling';
 import { advancePages, matchOpenPage } from './advancePages';
 import {
   attemptDelivery,
@@ -44,7 +45,6 @@ export function startPager(
     sms: new Set<Promise<unknown>>(),
     voice: new Set<Promise<unknown>>(),
   };
-  let pendingPoll: Promise<void> | null = null;
   let isClosed = false;
 
   function startAttempt(delivery: LeasedDelivery): void {
@@ -82,26 +82,20 @@ export function startPager(
     }
   }
 
-  function pollDatabase(): Promise<void> {
-    return (pendingPoll ??= startDueAttempts()
-      .catch(error => logger.warn({ err: error }, 'paging poll failed'))
-      .finally(() => (pendingPoll = null)));
-  }
-
   const waitForAttempts = () =>
     Promise.all([...attempts.sms, ...attempts.voice]);
-  const timer = setInterval(pollDatabase, POLL_INTERVAL_MS);
+  const poller = startPolling(POLL_INTERVAL_MS, startDueAttempts, error =>
+    logger.warn({ err: error }, 'paging poll failed'),
+  );
 
   return {
     async runDueWork() {
-      await pendingPoll;
-      await pollDatabase();
+      await poller.runOnce();
       await waitForAttempts();
     },
     async close() {
       isClosed = true;
-      clearInterval(timer);
-      await pendingPoll;
+      await poller.close();
       await waitForAttempts();
     },
   };

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@wardline/protocol';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context/serverContext';
+import { startPolling } from '../runtime/startPolling';
 import { copyAuditEvents } from './auditCopies';
 import { importAuditCopies } from './importLostEvents';
 
@@ -38,34 +39,28 @@ export async function startAuditCopying(
 ): Promise<() => Promise<void>> {
   let isChecked = false;
   let isFailing = false;
-  let pendingRun: Promise<void> | null = null;
 
-  async function runOnce(): Promise<void> {
-    try {
-      if (!isChecked) {
-        await checkForLostEvents(context);
-        isChecked = true;
-        if (isFailing) {
-          onLateCheck();
-        }
+  async function checkAndCopy(): Promise<void> {
+    if (!isChecked) {
+      await checkForLostEvents(context);
+      isChecked = true;
+      if (isFailing) {
+        onLateCheck();
       }
-      await copyAuditEvents(context);
-      isFailing = false;
-    } catch (error) {
-      if (!isFailing) {
-        context.logger.error({ err: error }, 'audit copies are unavailable');
-      }
-      isFailing = true;
     }
+    await copyAuditEvents(context);
+    isFailing = false;
   }
 
-  await runOnce();
-  const timer = setInterval(() => {
-    pendingRun ??= runOnce().finally(() => (pendingRun = null));
-  }, COPY_INTERVAL_MS);
+  const poller = startPolling(COPY_INTERVAL_MS, checkAndCopy, error => {
+    if (!isFailing) {
+      context.logger.error({ err: error }, 'audit copies are unavailable');
+    }
+    isFailing = true;
+  });
+  await poller.runOnce();
   return async function stopAuditCopying() {
-    clearInterval(timer);
-    await pendingRun;
-    await runOnce();
+    await poller.close();
+    await poller.runOnce();
   };
 }
