@@ -1,6 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@wardline/protocol';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context/serverContext';
+import { type Poller, startPolling } from '../runtime/startPolling';
 import { type Signal, SUBJECT_SEPARATOR } from './signals';
 
 /** By PostgreSQL's clock, from the insertion. It exceeds `maxSignalCheckGapMs` by the duration of a long transaction. */
@@ -19,8 +20,8 @@ interface StoredPart {
 
 interface SignalRecoveryOptions {
   isSubscribed(subject: string): boolean;
-  onMissedSignal(signal: Signal, missedSubjects: readonly string[]): void;
-  /** Signals that this process has not checked may have been deleted. */
+  onMissedSignal(signal: Signal): void;
+  /** Signals that this process has not applied may have been deleted or skipped. */
   onGap(): void;
 }
 
@@ -39,10 +40,8 @@ export class SignalRecovery {
   /** Unlike a sequence or a time, a snapshot also separates transactions that commit out of order. */
   private snapshot: string | null = null;
   private snapshotTimeMs = performance.now();
-  private deletionTimeMs = performance.now();
   private checkIndex = 0;
-  private pendingCheck: Promise<void> | undefined;
-  private timer: NodeJS.Timeout | number | undefined;
+  private pollers: readonly Poller[] = [];
 
   constructor(
     private readonly context: Pick<
@@ -53,13 +52,25 @@ export class SignalRecovery {
   ) {}
 
   async start(): Promise<void> {
+    const { config, database, logger } = this.context;
     await this.listNewParts();
-    this.scheduleCheck();
+    this.pollers = [
+      startPolling(
+        config.limits.signalCheckIntervalMs,
+        () => this.runCheck(),
+        error => logger.warn({ err: error }, 'signal check failed'),
+      ),
+      // Separate, so that a slow deletion delays no check.
+      startPolling(
+        DELETION_INTERVAL_MS,
+        () => deleteExpiredSignals(database),
+        error => logger.warn({ err: error }, 'signal deletion failed'),
+      ),
+    ];
   }
 
   async close(): Promise<void> {
-    await this.pendingCheck;
-    clearTimeout(this.timer);
+    await Promise.all(this.pollers.map(poller => poller.close()));
   }
 
   /** `key` is a subject or a part index. Without it, the whole signal has arrived. */
@@ -72,13 +83,9 @@ export class SignalRecovery {
     }
   }
 
-  private scheduleCheck(): void {
-    const { config, logger } = this.context;
-    this.timer = setTimeout(() => {
-      this.pendingCheck = this.runCheck()
-        .catch(error => logger.warn({ err: error }, 'signal check failed'))
-        .finally(() => this.scheduleCheck());
-    }, config.limits.signalCheckIntervalMs);
+  hasArrived(signalId: string, key: string | number): boolean {
+    const keys = this.arrivals.get(signalId)?.keys;
+    return keys === null || !!keys?.has(key);
   }
 
   private async runCheck(): Promise<void> {
@@ -94,7 +101,6 @@ export class SignalRecovery {
         this.arrivals.delete(signalId);
       }
     }
-    await this.deleteExpiredSignals();
   }
 
   private hasGap(): boolean {
@@ -105,18 +111,20 @@ export class SignalRecovery {
   }
 
   private listMissedSubjects(part: StoredPart): string[] {
-    const keys = this.arrivals.get(part.id)?.keys;
-    return keys === null || keys?.has(part.partIndex)
+    return this.hasArrived(part.id, part.partIndex)
       ? []
       : part.subjects
           .split(SUBJECT_SEPARATOR)
           .filter(
             subject =>
-              this.options.isSubscribed(subject) && !keys?.has(subject),
+              this.options.isSubscribed(subject) &&
+              !this.hasArrived(part.id, subject),
           );
   }
 
-  private filterMissedParts(parts: readonly StoredPart[]): StoredPart[] {
+  private filterMissedParts<Part extends StoredPart>(
+    parts: readonly Part[],
+  ): Part[] {
     return parts.filter(part => this.listMissedSubjects(part).length > 0);
   }
 
@@ -129,10 +137,17 @@ export class SignalRecovery {
           and position = any(${parts.map(part => part.position)}::bigint[])
         order by position
       `.execute(this.context.database);
-      for (const row of rows) {
-        this.options.onMissedSignal(
-          JSON.parse(row.payload),
-          this.listMissedSubjects(row),
+      if (rows.length < parts.length) {
+        this.options.onGap();
+      }
+      const missedRows = this.filterMissedParts(rows);
+      for (const row of missedRows) {
+        this.options.onMissedSignal(JSON.parse(row.payload));
+      }
+      // A second pass, because a subject can have items in several parts.
+      for (const row of missedRows) {
+        this.listMissedSubjects(row).forEach(subject =>
+          this.recordArrival(row.id, subject),
         );
       }
     }
@@ -143,9 +158,15 @@ export class SignalRecovery {
     const startTimeMs = performance.now();
     const previous = sql`${this.snapshot}::pg_snapshot`;
     // The upper bound excludes rows that were restored from another PostgreSQL cluster.
-    const { snapshot, parts } = await this.context.database
+    const { snapshot, isRewound, parts } = await this.context.database
       .selectNoFrom([
         sql<string>`pg_current_snapshot()`.as('snapshot'),
+        // A promoted replica or a recovered database reuses the ids of the transactions that it lacks.
+        sql<
+          boolean | null
+        >`pg_snapshot_xmax(pg_current_snapshot()) < pg_snapshot_xmax(${previous})`.as(
+          'isRewound',
+        ),
         sql<StoredPart[] | null>`(
           select json_agg(json_build_object(
             'position', position, 'transactionId', transaction_id, 'id', id, 'partIndex', part_index, 'subjects', subjects
@@ -156,20 +177,13 @@ export class SignalRecovery {
         )`.as('parts'),
       ])
       .executeTakeFirstOrThrow();
-    if (this.hasGap()) {
+    if (isRewound || this.hasGap()) {
       this.options.onGap();
     } else {
       this.awaitedParts = this.filterMissedParts(parts ?? []);
     }
     this.snapshot = snapshot;
     this.snapshotTimeMs = startTimeMs;
-  }
-
-  private async deleteExpiredSignals(): Promise<void> {
-    if (performance.now() - this.deletionTimeMs >= DELETION_INTERVAL_MS) {
-      this.deletionTimeMs = performance.now();
-      await deleteExpiredSignals(this.context.database);
-    }
   }
 }
 

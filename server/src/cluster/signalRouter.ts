@@ -37,8 +37,16 @@ export async function startSignalRouter(
   const isSubscribed = (subject: string): boolean =>
     subscriptions.hasSubject(subject);
 
-  function applyItems(signal: Signal, isMatch: (subject: string) => boolean) {
-    const items = signal.items.filter(item => getSubjects(item).some(isMatch));
+  /** An item arrives once for each of its subjects, such as both members of a direct conversation. */
+  function applyNewItems(signal: Signal): void {
+    const { id } = signal;
+    const items = signal.items.filter(item => {
+      const subjects = getSubjects(item);
+      return (
+        subjects.some(isSubscribed) &&
+        !(id && subjects.some(subject => recovery.hasArrived(id, subject)))
+      );
+    });
     if (items.length > 0) {
       handler?.onSignal({ type: signal.type, items } as Signal);
     }
@@ -46,20 +54,20 @@ export async function startSignalRouter(
 
   const recovery = new SignalRecovery(context, {
     isSubscribed,
-    onMissedSignal(signal, missedSubjects) {
+    onMissedSignal(signal) {
       handler?.onRecovery();
-      applyItems(signal, subject => missedSubjects.includes(subject));
+      applyNewItems(signal);
     },
     onGap: () => handler?.onGap(),
   });
   const busOptions: SignalBusOptions = {
     processName,
     onSignal(signal, subject) {
+      if (handler) {
+        applyNewItems(signal);
+      }
       if (signal.id) {
         recovery.recordArrival(signal.id, subject ?? signal.partIndex);
-      }
-      if (handler) {
-        applyItems(signal, isSubscribed);
       }
     },
     onReconnect: () => handler?.onReconnect(),

@@ -4,10 +4,14 @@ import { createBatchLoader } from './createBatchLoader';
 import type { SignalBus } from './signalBus';
 import { BROADCAST_SUBJECT } from './signals';
 
+export interface Subscription {
+  /** Counts a user's sockets, or a group's users. It stays at 0 once the subscription has ended. */
+  referenceCount: number;
+}
+
 /** This process's subjects: each user with a socket of either kind, and each group of such a user. */
 export class Subscriptions {
-  /** Counts a user's sockets, or a group's users. */
-  private readonly referenceCounts = new Map<string, number>();
+  private readonly subscriptionsBySubject = new Map<string, Subscription>();
   /** A group stays until the user disconnects. The roster, not the subscription, decides who is sent an event. */
   private readonly groupIdsByUserId = new Map<string, Set<string>>();
   private readonly loadGroups: (userId: string) => Promise<unknown>;
@@ -26,7 +30,13 @@ export class Subscriptions {
   }
 
   hasSubject(subject: string): boolean {
-    return this.referenceCounts.has(subject);
+    return this.subscriptionsBySubject.has(subject);
+  }
+
+  findSubscription(subjects: readonly string[]): Subscription | undefined {
+    return subjects
+      .map(subject => this.subscriptionsBySubject.get(subject))
+      .find(Boolean);
   }
 
   /** Resolves when every later commit for the user will be signalled. `removeSocket` must follow even if it rejects. */
@@ -69,19 +79,19 @@ export class Subscriptions {
   }
 
   private addReference(subject: string): void {
-    const count = this.referenceCounts.get(subject) ?? 0;
-    this.referenceCounts.set(subject, count + 1);
-    if (count === 0) {
+    const subscription = this.subscriptionsBySubject.get(subject);
+    if (subscription) {
+      subscription.referenceCount++;
+    } else {
+      this.subscriptionsBySubject.set(subject, { referenceCount: 1 });
       this.bus.addSubscription(subject);
     }
   }
 
   private removeReference(subject: string): void {
-    const count = this.referenceCounts.get(subject) ?? 0;
-    if (count > 1) {
-      this.referenceCounts.set(subject, count - 1);
-    } else {
-      this.referenceCounts.delete(subject);
+    const subscription = this.subscriptionsBySubject.get(subject);
+    if (subscription && --subscription.referenceCount === 0) {
+      this.subscriptionsBySubject.delete(subject);
       this.bus.removeSubscription(subject);
     }
   }

@@ -88,6 +88,7 @@ export async function createRelay(
     context,
     rosterCache,
     registry,
+    subscriptions,
     wakeService,
   );
   const writer = new MessageWriter(

@@ -61,6 +61,11 @@ export function createSignalHandler(
     }
   }
 
+  function clearCaches(): void {
+    rosterCache.evictAll();
+    publisher.clearPrefetchedRanges();
+  }
+
   const admissionQueue = new BatchQueue<string>({
     name: 'admissions',
     logger,
@@ -122,8 +127,7 @@ export function createSignalHandler(
     },
     onReconnect() {
       counters.signalReconnectCount++;
-      rosterCache.evictAll();
-      publisher.clearPrefetchedRanges();
+      clearCaches();
       // Retention deletes the presence of a process without a LISTEN connection.
       [...registry.listUserIds(), ...wakeSockets.listUserIds()].forEach(
         userId => parts.presenceQueue.enqueue(userId),
@@ -131,6 +135,7 @@ export function createSignalHandler(
     },
     onGap() {
       logger.warn('signals may have been lost; closing every socket');
+      clearCaches();
       const error = new ProtocolError('unavailable', 'signals were lost');
       registry
         .listUserIds()

@@ -7,6 +7,7 @@ import {
 import QuickLRU from 'quick-lru';
 import { BatchQueue } from '../cluster/batchQueue';
 import type { LogAppend } from '../cluster/signals';
+import type { Subscription, Subscriptions } from '../cluster/subscriptions';
 import type { ServerContext } from '../context/serverContext';
 import {
   getEventForUser,
@@ -35,6 +36,8 @@ interface PublishedPosition {
   lastSequence: number;
   /** Published from the log before their own signal arrived. */
   prefetchedRanges: readonly SequenceRange[];
+  /** While it lasts, this process is signalled every commit of the conversation. */
+  subscription?: Readonly<Subscription>;
 }
 
 /** Pushes committed events to this process's sockets in sequence order. */
@@ -53,6 +56,7 @@ export class EventPublisher {
     >,
     private readonly rosterCache: RosterCache,
     private readonly registry: ConnectionRegistry,
+    private readonly subscriptions: Subscriptions,
     private readonly wakeService: Pick<WakeService, 'handleAppend'>,
   ) {
     this.positions = new QuickLRU({
@@ -67,8 +71,16 @@ export class EventPublisher {
   }
 
   publishAppend(append: LogAppend): void {
-    const { range, content } = append;
+    const { conversationId, range, subjects, content } = append;
     const position = this.getPosition(append);
+    if (position.subscription?.referenceCount === 0) {
+      // Devices that connected since then have synced the gap. Publishing it would wake them for old messages.
+      position.lastSequence = Math.max(position.lastSequence, range[0] - 1);
+      position.subscription = undefined;
+    }
+    position.subscription ??= this.subscriptions.findSubscription(
+      subjects ?? [conversationId],
+    );
     if (containsSequence(position.prefetchedRanges, range[0])) {
       position.prefetchedRanges = removeRange(position.prefetchedRanges, range);
       return;

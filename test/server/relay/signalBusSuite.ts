@@ -149,6 +149,59 @@ export function defineSignalBusTests(startBus) {
     });
   });
 
+  test('a process with sockets of both members pushes a direct message once', async () => {
+    const {
+      conversation,
+      members: [alice, bob],
+    } = await createConversation(2, server, peer);
+    await connectWakeSocket(peer, alice);
+    for (const sequence of listIntegers(3, 5)) {
+      await alice.socket.sendMessage(conversation.target);
+      await bob.socket.waitForFrame(
+        'message',
+        frame => frame.sequence === sequence,
+      );
+    }
+    expect(getSequences(await listMessagesAfterPong(bob.socket))).toEqual(
+      listIntegers(3, 5),
+    );
+  });
+
+  test('a socket that returns to a process is not pushed the messages of its absence', async () => {
+    const {
+      conversation,
+      conversationId,
+      members: [alice, bob],
+    } = await createConversation(2, server, peer);
+    await alice.socket.sendMessage(conversation.target);
+    await bob.socket.waitForFrame('message');
+    const { pool } = server.context;
+    const waitForPresence = expectedRowCount =>
+      waitUntil(async () => {
+        const { rowCount } = await pool.query(
+          'select from online_users where user_id = $1',
+          [bob.userId],
+        );
+        return rowCount === expectedRowCount;
+      });
+    await waitForPresence(1);
+    await bob.socket.close();
+    await waitForPresence(0);
+    // Has no signal, like a commit whose signal was checked before the return.
+    await pool.query(
+      `with inserted as (
+        insert into messages (conversation_id, sequence, epoch, event_id, sent_at, sender_id, message_id, ciphertext)
+        values ($1, 4, 1, gen_random_uuid(), now(), $2, gen_random_uuid(), 'x')
+      )
+      update conversations set last_sequence = 4 where id = $1`,
+      [conversationId, alice.userId],
+    );
+
+    const socket = await connectSocket(peer, bob);
+    await alice.socket.sendMessage(conversation.target);
+    expect(await socket.waitForFrame('message')).toMatchObject({ sequence: 5 });
+  });
+
   test('a process applies no signal of a conversation without one of its sockets', async () => {
     const idlePeer = await server.startPeer();
     const [observer] = await insertAccounts(server, 1);
