@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 import type { CodeDelivery } from '../../server/src/codeDelivery/codeDelivery';
 import { bucketUrlSchema } from '../../server/src/config/bucketUrlSchema';
 import { DEFAULT_LIMITS, type Limits } from '../../server/src/config/limits';
-import { markStore } from '../../server/src/media/storeMarker';
+import { MARKER_KEY } from '../../server/src/media/storeMarker';
 import { createDirectoryStore } from '../../server/src/mediaStore/directoryStore';
 import type { PageGateway } from '../../server/src/paging/pageGateway';
 import type { ServerConfig } from '../../server/src/config/serverConfig';
@@ -78,7 +78,10 @@ export async function startDevServer(
     options.mediaDirectory ??
     resolve('.dev-data', await getDatabaseId(options.databaseUrl));
   // The development database can outlive a checkout and its media directory.
-  await markStore(createDirectoryStore(mediaDirectory));
+  const directoryStore = createDirectoryStore(mediaDirectory);
+  if (!(await directoryStore.statObject(MARKER_KEY))) {
+    await directoryStore.writeObject(MARKER_KEY, []);
+  }
   const server = await startServer({
     config: {
       databaseUrl: options.databaseUrl,

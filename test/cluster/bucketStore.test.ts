@@ -42,6 +42,16 @@ describe('MediaStore', () => {
   defineMediaStoreTests(() => server);
 });
 
+test('a bucket that was unreachable at the first start is used without a restart', async () => {
+  const proxy = await startProxiedBucket();
+  proxy.onRequest = (_request, response) => response.writeHead(403).end();
+  const server = await startServer({ mediaBucketUrl: proxy.bucketUrl });
+  expect(await getMediaHealth(server)).toBe(503);
+  proxy.onRequest = null;
+  expect(await getMediaHealth(server)).toBe(200);
+  await server.close();
+});
+
 describe('a faulty bucket', () => {
   const bytes = randomBytes(200_000);
   let proxy, server, uploader, objectKey;
@@ -176,6 +186,21 @@ describe('copy-media', () => {
       runCommand({ final: true }, bucketServer, emptyDirectory),
     ).rejects.toThrow('MEDIA_DIRECTORY is not usable');
     expect(await getMediaHealth(bucketServer)).toBe(503);
+  });
+
+  test('it rejects the bucket of another deployment', async () => {
+    const otherServer = await startServer({
+      mediaBucketUrl: await seaweedFs.createBucket(),
+    });
+    const { mediaStore } = otherServer.context;
+    await expect(
+      runCommand(
+        { final: true },
+        { context: { ...bucketServer.context, mediaStore } },
+      ),
+    ).rejects.toThrow(/^MEDIA_BUCKET_URL .* names another database/);
+    expect(await getMediaHealth(otherServer)).toBe(200);
+    await otherServer.close();
   });
 
   test('it verifies and resumes, and servers use the bucket only after the final run', async () => {

@@ -2,7 +2,11 @@ import { createHash } from 'node:crypto';
 import { resolve } from 'node:path';
 import { Readable } from 'node:stream';
 import { idSchema } from '@wardline/protocol';
-import { assertStoreMarked, markStore } from '../media/storeMarker';
+import {
+  assertStoreMarked,
+  checkMarker,
+  markStore,
+} from '../media/storeMarker';
 import { createDirectoryStore } from '../mediaStore/directoryStore';
 import type { MediaStore } from '../mediaStore/mediaStore';
 import { listAuditCopyKeys } from '../restore/auditCopies';
@@ -75,6 +79,7 @@ export const copyMediaCommand: Command = {
       config: { ...config, mediaLocation: directory },
       mediaStore: source,
     });
+    await checkMarker(context);
     await mediaStore.assertWritable();
     const counts = { copiedCount: 0, skippedCount: 0 };
     await Readable.from(listStoredKeys(source)).forEach(
@@ -85,7 +90,7 @@ export const copyMediaCommand: Command = {
       { concurrency: CONCURRENT_COPY_COUNT },
     );
     if (options.final) {
-      await markStore(mediaStore);
+      await markStore(context);
     }
     return [
       `Copied the media directory: copiedCount=${counts.copiedCount} skippedCount=${counts.skippedCount}`,

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { expireAccessChanges } from '../audit/accessChanges';
 import type { ServerContext } from '../context/serverContext';
 import type { Database } from '../database/types';
+import { assertStoreMarked } from '../media/storeMarker';
 import { isProcessAlive } from '../push/presence';
 import { expireAuditCopies } from '../restore/auditCopies';
 import { expireSuspensionDeferrals } from '../restore/deferredSuspensions';
@@ -51,6 +52,7 @@ export async function runRetention(
   await expireAccessChanges(context);
   await expireSuspensionDeferrals(context);
   // Last, because these fail during an outage of the media store.
+  await assertStoreMarked(context);
   await expireMediaObjects(context);
   await expireTransfers(context);
   await deleteOrphanedObjects(context);

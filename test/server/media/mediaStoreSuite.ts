@@ -3,14 +3,18 @@ import { PassThrough } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { DAY_MS, MAX_MEDIA_BYTES } from '@wardline/protocol';
 import { setAccountVerified } from '../../../server/src/accounts/operatorService';
-import { MARKER_KEY, markStore } from '../../../server/src/media/storeMarker';
+import {
+  assertStoreWritable,
+  MARKER_KEY,
+  prepareStore,
+} from '../../../server/src/media/storeMarker';
 import { PARTIAL_SUFFIX } from '../../../server/src/mediaStore/mediaStore';
 import {
   listAuditCopyKeys,
   readUnknownCopies,
 } from '../../../server/src/restore/auditCopies';
 import { runRetention } from '../../../server/src/retention/runRetention';
-import type { TestServer } from '../../support/testServer';
+import { startTestServer, type TestServer } from '../../support/testServer';
 import { waitUntil } from '../../support/waitUntil';
 import {
   createConversation,
@@ -139,7 +143,7 @@ export function defineMediaStoreTests(getServer: () => TestServer) {
     expect(await uploadBytes(randomBytes(100))).toMatchObject({ status: 503 });
     expect(await getMediaHealth(server)).toBe(503);
 
-    await markStore(store);
+    await store.writeObject(MARKER_KEY, []);
     expect(await downloadBytes(objectKey)).toBe(404);
     expect(await getMediaHealth(server)).toBe(200);
   });
@@ -162,6 +166,41 @@ export function defineMediaStoreTests(getServer: () => TestServer) {
     expect(records.flatMap(record => record.userIds)).toContain(userId);
     expect(invalidPaths).toEqual([]);
   });
+
+  test.each(['marked', 'unmarked'])(
+    'a server with another database neither adopts nor sweeps the %s store',
+    async state => {
+      const { uploadBytes, downloadBytes } = await createUploader(server);
+      const bytes = randomBytes(100);
+      const { objectKey } = await uploadBytes(bytes);
+      const otherServer = await startTestServer();
+      const context = {
+        ...otherServer.context,
+        config: server.context.config,
+        // Hides the marker, because the running owner would replace a deleted one.
+        mediaStore: {
+          ...store,
+          openObject: async key =>
+            state === 'unmarked' && key === MARKER_KEY
+              ? null
+              : store.openObject(key),
+        },
+      };
+      try {
+        await prepareStore(context);
+        otherServer.clock.advanceTime(100 * DAY_MS);
+        for (const useStore of [assertStoreWritable, runRetention]) {
+          await expect(useStore(context)).rejects.toThrow(
+            state === 'marked' ? 'names another database' : 'is missing',
+          );
+        }
+      } finally {
+        await otherServer.close();
+      }
+      expect(await downloadBytes(objectKey)).toEqual(bytes);
+      expect(await getMediaHealth(server)).toBe(200);
+    },
+  );
 
   test('retention deletes stale uploads, orphans, partial writes and audit copies, and no foreign object', async () => {
     const keys = ['notes.txt', randomUUID(), randomUUID() + PARTIAL_SUFFIX];
