@@ -1,3 +1,4 @@
+import { version } from '../../package.json';
 import type { DeviceInfo, TimeSettings } from '../../src/platform';
 
 export interface MemoryDeviceInfo extends DeviceInfo {
@@ -16,7 +17,7 @@ export function createMemoryDeviceInfo(
   let timeSettings: TimeSettings = { timeZone, is24HourClock: !hour12 };
   return {
     getDeviceName: async () => deviceName,
-    getAppVersion: () => '1.0.0',
+    getAppVersion: () => version,
     getLocale: () => locale,
     listLanguageTags: () => [locale],
     setLocale(nextLocale) {
