@@ -17,8 +17,13 @@ export interface DeviceFixture {
   readonly pin: string;
   readonly directChatId: string;
   readonly groupId: string;
+  /** These two and Carol's snapshot are missing in the fixture of release 1.0.0. */
+  readonly teamId?: string;
+  readonly communityId?: string;
   /** Bob's device receives Alice's queued messages. */
-  readonly snapshots: Readonly<Record<'alice' | 'bob', StorageSnapshot>>;
+  readonly snapshots: Readonly<
+    Record<'alice' | 'bob', StorageSnapshot> & { carol?: StorageSnapshot }
+  >;
 }
 
 interface ServerStorage {

@@ -34,6 +34,7 @@ import {
 } from '../support/runWithCleanup';
 import { waitUntil } from '../support/waitUntil';
 import { writeFixture } from './fixtureFiles';
+import { createRelease2Data } from './release2Data';
 
 type Devices = Readonly<Record<'alice' | 'bob', HeadlessDevice>>;
 
@@ -164,7 +165,13 @@ async function writeLocalState(
 }
 
 runWithCleanup(async resources => {
-  const server = await startTemporaryServer(resources);
+  const server = await startTemporaryServer(resources, {
+    policy: {
+      operatorName: 'Northfield Trust',
+      isExportAllowed: false,
+      idleLockMinutes: 30,
+    },
+  });
   const createDevice = async (fullName: string, phoneIndex: number) =>
     resources.adopt(
       await registerDevice(server, {
@@ -178,6 +185,8 @@ runWithCleanup(async resources => {
   const directChatId = await createDirectConversation({ alice, bob });
   const groupId = await createWardGroup({ alice, bob });
   await postResolvedCase({ alice, bob }, groupId);
+  const carol = await createDevice('Carol Weiß', 3);
+  const release2Ids = await createRelease2Data(server, { alice, bob, carol });
 
   alice.setOnline(false);
   await sendPhotos(
@@ -188,6 +197,7 @@ runWithCleanup(async resources => {
   await writeLocalState(alice, directChatId, groupId);
   alice.stopApp();
   bob.stopApp();
+  carol.stopApp();
   // The dump follows the server's last write for each socket.
   await waitUntil(
     async () =>
@@ -202,9 +212,11 @@ runWithCleanup(async resources => {
       pin: DEV_PIN_CODE,
       directChatId,
       groupId,
+      ...release2Ids,
       snapshots: {
         alice: alice.disk.exportSnapshot(),
         bob: bob.disk.exportSnapshot(),
+        carol: carol.disk.exportSnapshot(),
       },
     },
     server,

@@ -1,8 +1,4 @@
 // A failure here means that an update would lose users' data. Add a migration; do not change the fixture.
-import { mkdtempDisposable } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { HeadlessDevice } from '../../dev/headless/headlessDevice';
 import { waitForPhoto } from '../../dev/headless/photos';
 import { listLibraryEntries } from '../../src/services/features/cases/caseLibrary';
 import { getCaseView } from '../../src/services/features/cases/caseView';
@@ -10,16 +6,8 @@ import { startMessageSearch } from '../../src/services/features/search/messageSe
 import { NOTES_CONVERSATION_ID } from '../../src/services/messaging/conversations/conversationStore';
 import { getMainTimeline } from '../../src/services/messaging/model/refs';
 import { inspectImage } from '../support/photoFixtures';
-import { createTestDatabase, startTestServer } from '../support/testServer';
-import { listFixtureVersions, restoreFixture } from './fixtureFiles';
-
-function findMessage(device, conversationId, text) {
-  return device
-    .listMessages(conversationId)
-    .find(
-      ({ content }) => device.session.payloads.getPrimaryText(content) === text,
-    );
-}
+import { listFixtureVersions } from './fixtureFiles';
+import { findMessage, openFixture } from './openFixture';
 
 async function getPhotoWidth(device, conversationId, caption) {
   const { messageId } = await device.waitUntil(() =>
@@ -38,33 +26,10 @@ describe.each(listFixtureVersions())('data saved by release %s', version => {
   let alice, bob, directChatId, groupId;
 
   beforeAll(async () => {
-    const storage = {
-      databaseUrl: resources.use(await createTestDatabase()).url,
-      mediaDirectory: resources.use(
-        await mkdtempDisposable(join(tmpdir(), 'wardline-media-')),
-      ).path,
-    };
-    const fixture = await restoreFixture(version, storage);
-    const clockOffsetMs = Date.parse(fixture.savedAt) - Date.now();
-    const server = await startTestServer({
-      ...storage,
-      clock: { getWallTimeMs: () => Date.now() + clockOffsetMs },
-    });
-    resources.defer(server.close);
-
-    async function startOfflineDevice(snapshot) {
-      const device = new HeadlessDevice({ serverUrl: server.url });
-      resources.defer(() => device.stopApp());
-      device.disk.importSnapshot(snapshot);
-      device.platform.clock.shiftWallTime(clockOffsetMs);
-      device.setOnline(false);
-      await device.services.startServices();
-      expect(
-        await device.services.appLock.unlockWithPinCode(fixture.pin),
-      ).toMatchObject({ isCorrect: true });
-      return device;
-    }
-
+    const { fixture, startOfflineDevice } = await openFixture(
+      version,
+      resources,
+    );
     ({ directChatId, groupId } = fixture);
     alice = await startOfflineDevice(fixture.snapshots.alice);
     bob = await startOfflineDevice(fixture.snapshots.bob);

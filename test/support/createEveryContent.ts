@@ -20,7 +20,10 @@ interface People {
   readonly blocked: HeadlessDevice;
 }
 
-async function recordVoiceDraft(device: HeadlessDevice, timeline: TimelineRef) {
+export async function recordVoiceDraft(
+  device: HeadlessDevice,
+  timeline: TimelineRef,
+) {
   const outcome = device.session.voiceNotes.recordDraft(timeline);
   await flushTasks();
   device.platform.audioRecorder.getHandlers()?.onProgress(7000, -10);
