@@ -11,6 +11,13 @@ export const mediaUploadQuerySchema = z.object({
 export const mediaObjectSchema = z.object({ objectKey: idSchema });
 
 export const mediaRoutes = {
+  getMediaStatus: defineRoute(
+    'GET',
+    '/media/:objectKey/status',
+    'Check that the server still has an upload',
+    mediaObjectSchema,
+    z.object({ isStored: z.boolean() }),
+  ),
   confirmMediaDownload: defineRoute(
     'PUT',
     '/media/:objectKey/receipt',

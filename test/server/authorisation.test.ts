@@ -465,6 +465,7 @@ const ROUTE_ROWS = {
         ),
       ),
   ],
+  getMediaStatus: [MEMBERS, callWithInput(({ objectKey }) => ({ objectKey }))],
   confirmMediaDownload: [
     MEMBERS,
     callWithInput(({ objectKey }) => ({ objectKey })),

@@ -7,12 +7,21 @@ import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context/serverContext';
 import { registerBinaryRoutes, sendObject } from '../http/binaryRoutes';
 import { authenticateRequest, registerRoute } from '../http/registerRoute';
-import { openDownload, recordDownload, storeUpload } from './mediaService';
+import {
+  isObjectStored,
+  openDownload,
+  recordDownload,
+  storeUpload,
+} from './mediaService';
 
 export function registerMediaRoutes(
   app: FastifyInstance,
   context: ServerContext,
 ): void {
+  registerRoute(app, context, 'getMediaStatus', async ({ session, input }) => ({
+    isStored: await isObjectStored(context, session, input.objectKey),
+  }));
+
   // A finished response does not show that the device has the photo: a proxy may have buffered it.
   registerRoute(app, context, 'confirmMediaDownload', ({ session, input }) =>
     recordDownload(context, session, input.objectKey),

@@ -172,6 +172,15 @@ async function findReadableObject(
   return object;
 }
 
+export async function isObjectStored(
+  context: StoreContext,
+  device: Device,
+  objectKey: string,
+): Promise<boolean> {
+  const row = await findReadableObject(context, device, objectKey);
+  return !!row && !!(await context.mediaStore.statObject(objectKey));
+}
+
 export async function openDownload(
   context: StoreContext,
   device: Device,

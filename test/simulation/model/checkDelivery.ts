@@ -150,8 +150,8 @@ function explainMissingFile(
   if (status !== 'unavailable') {
     return null;
   }
-  const request = checker.requestsById.get(message.messageId)!;
-  if (message.isLost || request.branchIndex < message.branchIndex) {
+  // A device that has a lost commit keeps its object keys, also when the message is sent again.
+  if (checker.listCommits(message.messageId).some(commit => commit.isLost)) {
     return 'file_lost_in_restore';
   }
   return isOlderThan(checker, message, MAX_RETENTION_DAYS)

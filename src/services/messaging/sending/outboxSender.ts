@@ -18,6 +18,7 @@ import {
 import { NetworkError } from '../../infrastructure/runtime/errors';
 import { getRetryDelayMs } from '../../infrastructure/runtime/scheduler';
 import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTask';
+import { createUploadVerifier } from '../attachments/uploadVerifier';
 import { getSendRestriction } from '../conversations/sendRestriction';
 import { settleItem } from '../inbox/actionOutcome';
 import { isPostingRestricted } from '../inbox/postingRestriction';
@@ -40,6 +41,7 @@ const MAX_URGENT_REPETITION_AGE_MS = DAY_MS;
 
 type OutboxSenderDependencies = Pick<
   LogServices,
+  | 'api'
   | 'conversationSettings'
   | 'contacts'
   | 'conversations'
@@ -76,6 +78,7 @@ export function startOutboxSender(services: OutboxSenderDependencies): void {
   const { outbox, conversations, timelines, threads } = services;
   const { logSync, keyRotation, payloadApplier } = services;
   const { isAwaitingUpload } = outbox;
+  const uploadVerifier = createUploadVerifier(services);
 
   const completeItem = (item: OutboxItem) =>
     completePayload(services, {
@@ -282,6 +285,9 @@ export function startOutboxSender(services: OutboxSenderDependencies): void {
 
   async function sendItem(item: OutboxItem): Promise<void> {
     const { conversationId } = item;
+    if (uploadVerifier.needsVerification(item)) {
+      return uploadVerifier.verifyUploads(item);
+    }
     if (keyRotation.hasInheritedKey(conversationId)) {
       return keyRotation.replaceInheritedKey(conversationId);
     }
