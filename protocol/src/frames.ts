@@ -164,6 +164,8 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
     /** The page is complete through this position. */
     cursor: cursorSchema,
     hasMore: z.boolean(),
+    /** The page's sequences outside this device's periods of membership, which a restored chain may not show. */
+    withheldRanges: sequenceRangesSchema.readonly().optional(),
     /** The other members' watermarks. Empty unless this is the last page. */
     delivered: memberWatermarksSchema,
     read: memberWatermarksSchema,

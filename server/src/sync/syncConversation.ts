@@ -124,7 +124,12 @@ async function loadPage(
   conversationId: string,
   firstSequence: number,
   head: Cursor,
-): Promise<Pick<ServerFrameOf<'sync_page'>, 'events' | 'cursor' | 'hasMore'>> {
+): Promise<
+  Pick<
+    ServerFrameOf<'sync_page'>,
+    'events' | 'cursor' | 'hasMore' | 'withheldRanges'
+  >
+> {
   if (firstSequence > head.sequence) {
     return { events: [], cursor: head, hasMore: false };
   }
@@ -154,6 +159,7 @@ async function loadPage(
     events: storedEvents.map(stored => getEventForUser(stored, userId)),
     cursor,
     hasMore: pageEnd !== null,
+    withheldRanges: periods.reduce(removeRange, [range]),
   };
 }
 

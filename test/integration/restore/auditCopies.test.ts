@@ -166,6 +166,22 @@ describe('a lost removal that no device has uploaded', () => {
     ).toBeUndefined();
   });
 
+  test.each(['the server', 'a device'])(
+    'shows no withheld message as expired when %s supplies it',
+    async source => {
+      const { alice, bob, carol, groupId } = await loseRemoval();
+      await reconnectDevices(groupId, [bob]);
+      await bob.sendText(groupId, 'not for Carol');
+      await reconnectDevices(
+        groupId,
+        source === 'a device' ? [alice, carol] : [carol],
+      );
+
+      expect(listNotices(carol, groupId, 'messages_missed')).toEqual([]);
+      expect(listNotices(carol, groupId, 'membership_gap')).toHaveLength(1);
+    },
+  );
+
   test('is repeated after one day, also if the member has been suspended since', async () => {
     const { alice, bob, carol, groupId } = await loseRemoval();
     await runCommand('revoke', carol.userId);

@@ -1,9 +1,12 @@
 import {
   controlEventSchema,
   type ControlLogEvent,
+  countSequences,
   type Cursor,
   type LogEvent,
   parseJson,
+  removeRange,
+  type SequenceRange,
 } from '@wardline/protocol';
 import { openEpochSecret } from '../../infrastructure/e2ee/epochSecret';
 import type { MessageApplier } from '../inbox/messageApplier';
@@ -49,35 +52,31 @@ export function createLogApplier(
   const { applyControlLogEvent, onControlEventApplied } =
     createControlApplier(services);
 
-  /** While this device is a member, a sequence that the server skips is a message that retention has deleted. */
+  /** While this device is a member, a sequence that the server skips has expired, unless it is in `withheldRanges`. */
   function recordMissedMessages(
     conversationId: string,
     lastSequence: number,
     sentAt: number,
+    withheldRanges: readonly SequenceRange[],
   ): void {
     const firstSequence = conversations.getCursorSequence(conversationId) + 1;
     if (firstSequence > lastSequence) {
       return;
     }
+    const range = [firstSequence, lastSequence] as const;
     if (conversations.logStates.get(conversationId).isReplaying) {
-      recordSkippedRange(
-        services,
-        conversationId,
-        [firstSequence, lastSequence],
-        sentAt,
-      );
+      recordSkippedRange(services, conversationId, range, sentAt);
     } else if (conversations.isMember(conversationId)) {
-      ownWatermarks.addMissedRange(conversationId, [
-        firstSequence,
-        lastSequence,
-      ]);
+      const messageCount = countSequences(
+        withheldRanges.reduce(removeRange, [range]),
+      );
+      ownWatermarks.addMissedRange(conversationId, range);
       gaps.recordGap(
         conversationId,
         sentAt,
-        {
-          kind: 'messages_missed',
-          messageCount: lastSequence - firstSequence + 1,
-        },
+        messageCount > 0
+          ? { kind: 'messages_missed', messageCount }
+          : { kind: 'membership_gap' },
         lastSequence,
       );
     }
@@ -93,7 +92,11 @@ export function createLogApplier(
     });
   }
 
-  function applyOnce(event: LogEvent, applyEffects: () => void): void {
+  function applyOnce(
+    event: LogEvent,
+    withheldRanges: readonly SequenceRange[],
+    applyEffects: () => void,
+  ): void {
     if (
       event.sequence > conversations.getCursorSequence(event.conversationId)
     ) {
@@ -102,13 +105,17 @@ export function createLogApplier(
         event.conversationId,
         event.sequence - 1,
         event.sentAt,
+        withheldRanges,
       );
       applyEffects();
       advanceCursor(event.conversationId, event);
     }
   }
 
-  async function applyControl(logEvent: ControlLogEvent): Promise<void> {
+  async function applyControl(
+    logEvent: ControlLogEvent,
+    withheldRanges: readonly SequenceRange[],
+  ): Promise<void> {
     const { conversationId, control } = logEvent;
     const event = controlEventSchema.safeParse(parseJson(control.body)).data;
     const authorId = event?.authorId ?? userId;
@@ -145,7 +152,7 @@ export function createLogApplier(
       (await readLocalBranch(services, conversationId, event.index));
     // An invalid event also rolls back the change of branch.
     store.runTransaction(() =>
-      applyOnce(logEvent, () => {
+      applyOnce(logEvent, withheldRanges, () => {
         if (localBranch) {
           abandonBranch(services, localBranch);
         }
@@ -160,6 +167,7 @@ export function createLogApplier(
   /** Applies consecutive messages from `firstIndex` in one transaction, and returns the index that follows them. */
   function applyMessages(
     events: readonly LogEvent[],
+    withheldRanges: readonly SequenceRange[],
     firstIndex: number,
     hasTimeLeft: () => boolean,
   ): number {
@@ -170,7 +178,7 @@ export function createLogApplier(
         if (event?.type !== 'message') {
           break;
         }
-        applyOnce(event, () => {
+        applyOnce(event, withheldRanges, () => {
           recordReplayedMessage(services, event);
           applyMessageEvent(event);
         });
@@ -184,7 +192,10 @@ export function createLogApplier(
     onControlEventApplied,
     decryptAhead,
 
-    async applyEvents(events: readonly LogEvent[]): Promise<void> {
+    async applyEvents(
+      events: readonly LogEvent[],
+      withheldRanges: readonly SequenceRange[] = [],
+    ): Promise<void> {
       let hasTimeLeft = scheduler.startTimeSlice();
       let index = 0;
       for (let event = events[0]; event; event = events[index]) {
@@ -197,22 +208,27 @@ export function createLogApplier(
           hasTimeLeft = scheduler.startTimeSlice();
         }
         if (event.type === 'message') {
-          index = applyMessages(events, index, hasTimeLeft);
+          index = applyMessages(events, withheldRanges, index, hasTimeLeft);
         } else {
-          await applyControl(event);
+          await applyControl(event, withheldRanges);
           index += 1;
         }
       }
     },
 
-    /** Moves the cursor over deleted messages at the end of a page. */
-    skipToCursor(conversationId: string, cursor: Cursor): void {
+    /** Moves the cursor over deleted and withheld messages at the end of a page. */
+    skipToCursor(
+      conversationId: string,
+      cursor: Cursor,
+      withheldRanges: readonly SequenceRange[] = [],
+    ): void {
       if (cursor.sequence > conversations.getCursorSequence(conversationId)) {
         store.runTransaction(() => {
           recordMissedMessages(
             conversationId,
             cursor.sequence,
             serverClock.getEstimateMs(),
+            withheldRanges,
           );
           advanceCursor(conversationId, cursor);
         });

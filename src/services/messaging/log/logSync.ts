@@ -4,6 +4,7 @@ import {
   hasErrorCode,
   type LogEvent,
   ProtocolError,
+  type SequenceRange,
   type ServerFrameOf,
 } from '@wardline/protocol';
 import pLimit from 'p-limit';
@@ -137,14 +138,17 @@ export function createLogSync(
   }
 
   /** An admission reveals the blocks of an earlier device, which must be stored before those members' messages. */
-  async function applyEvents(events: LogEvent[]): Promise<void> {
+  async function applyEvents(
+    events: LogEvent[],
+    withheldRanges?: readonly SequenceRange[],
+  ): Promise<void> {
     if (
       contacts.mayHaveUnlistedBlocks() &&
       events.some(event => event.type === 'member_changed')
     ) {
       await contacts.refreshContacts();
     }
-    await logApplier.applyEvents(events);
+    await logApplier.applyEvents(events, withheldRanges);
   }
 
   async function fetchPages(conversationId: string): Promise<void> {
@@ -204,8 +208,13 @@ export function createLogSync(
         response.events.filter(
           event => event.conversationId === conversationId,
         ),
+        response.withheldRanges,
       );
-      logApplier.skipToCursor(conversationId, response.cursor);
+      logApplier.skipToCursor(
+        conversationId,
+        response.cursor,
+        response.withheldRanges,
+      );
       if (!response.hasMore) {
         await abandonUnreplayedEvents(services, conversationId);
         return store.runTransaction(() => {
