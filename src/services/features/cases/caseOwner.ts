@@ -1,4 +1,5 @@
 import { isActiveMember } from '../../messaging/conversations/membership';
+import type { LogPosition } from '../../messaging/model/types';
 import type { CaseServices } from './caseServices';
 import type { CaseRef } from './caseStore';
 import type { ChangeOrigin } from './statusChanges';
@@ -6,7 +7,10 @@ import type { ChangeOrigin } from './statusChanges';
 declare module './caseStore' {
   interface CaseRecord {
     /** The last `take_case` or accepted handover that took effect. Its sender is the owner. */
-    readonly ownerChange?: ChangeOrigin;
+    readonly ownerChange?: ChangeOrigin & {
+      /** Of the `shared_tasks` that stated the change. */
+      readonly restatedAt?: LogPosition | null;
+    };
     /** From the `shared_case` that supplied the `case` message. It applies while there is no `ownerChange`. */
     readonly mayHaveOtherOwner?: boolean;
   }
@@ -34,25 +38,17 @@ export function getLoggedCaseOwnerId(
     : null;
 }
 
-/** Whether other devices may have another owner: a restore may have lost the last change, or a copy may lack one. */
+/** Whether other devices may have another owner: the last change is from before a gap, or a copy may lack one. */
 export function isCaseOwnerUnconfirmed(
-  {
-    cases,
-    conversations,
-    gaps,
-  }: Pick<CaseServices, 'cases' | 'conversations' | 'gaps'>,
+  { cases, gaps }: Pick<CaseServices, 'cases' | 'gaps'>,
   ref: CaseRef,
 ): boolean {
   const record = cases.getCase(ref);
   if (!record?.ownerChange) {
     return !!record?.mayHaveOtherOwner;
   }
-  const { position } = record.ownerChange;
-  return (
-    !!position &&
-    position.generation < conversations.getGeneration(ref.conversationId) &&
-    !gaps.isAfterLastGap(ref.conversationId, position)
-  );
+  const { position, restatedAt = position } = record.ownerChange;
+  return !gaps.isAfterLastGap(ref.conversationId, restatedAt);
 }
 
 /** The owner as the screens show it, with a queued `case` or `take_case` applied. */

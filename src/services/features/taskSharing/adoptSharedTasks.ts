@@ -180,12 +180,16 @@ function adoptCaseOwner(
   { conversationId, position }: AuthorizedOrigin,
   { caseId, ownerId, sequence }: SharedTasks['caseOwners'][number],
 ): void {
-  const { cases, gaps, timelines } = services;
+  const { cases, conversations, gaps, timelines } = services;
   const ref = { conversationId, caseId };
   const record = cases.getCase(ref);
+  const storedChange = record?.ownerChange;
   // The sender can be the one who lacks a change that a restore has lost.
   const isConflicting =
-    ownerId !== (record?.ownerChange?.senderId ?? ownerId) &&
+    !!storedChange?.position &&
+    storedChange.senderId !== ownerId &&
+    storedChange.position.generation <
+      conversations.getGeneration(conversationId) &&
     isCaseOwnerUnconfirmed(services, ref);
   const hasWholeHistory =
     !!timelines.findMessage(conversationId, caseId)?.position &&
@@ -196,12 +200,13 @@ function adoptCaseOwner(
       ...position,
       sequence: Math.min(sequence, position.sequence),
     },
+    restatedAt: position,
   };
   if (
     record &&
     !hasWholeHistory &&
     !isConflicting &&
-    !isBeforePosition(ownerChange, record.ownerChange?.position)
+    !isBeforePosition(ownerChange, storedChange?.position)
   ) {
     cases.updateCase(record, { ownerChange });
   }

@@ -1,0 +1,55 @@
+import { queueCase } from '../../../dev/headless/clinical';
+import {
+  isCaseOwnerUnconfirmed,
+  takeCase,
+} from '../../../src/services/features/cases/caseOwner';
+import { expectCaseOwner } from '../tasks/support';
+import { setUpGapTests } from './support';
+
+const { createWard } = setUpGapTests();
+
+/** Bob has taken Alice's case. */
+async function createTakenCase() {
+  const ward = await createWard();
+  const ref = await queueCase(ward.alice, ward.conversationId, {
+    title: 'Bed 4',
+  });
+  function changeOwner({ session }) {
+    takeCase(session, ref);
+    return ward.syncMembers();
+  }
+  await ward.syncMembers();
+  await changeOwner(ward.bob);
+  return { ...ward, ref, changeOwner };
+}
+
+test('an admin marks an owner from before its gap, and does not pass it on as confirmed', async () => {
+  const ward = await createTakenCase();
+  const { alice, carol, ref } = ward;
+  await ward.runWhileOffline(alice, () => ward.changeOwner(carol));
+  const dave = await ward.addNewMember();
+  alice.session.handovers.sendHandover({
+    recipientId: dave.userId,
+    cases: [ref],
+    tasks: [],
+  });
+  await ward.syncMembers();
+
+  expect(
+    [alice, carol, dave].map(({ session }) =>
+      isCaseOwnerUnconfirmed(session, ref),
+    ),
+  ).toEqual([true, false, true]);
+});
+
+test.each(['alice', 'bob'])(
+  'a returning member is given the confirmed owner, %s',
+  async name => {
+    const ward = await createTakenCase();
+    const { carol, ref } = ward;
+    await ward.runWhileRemoved(carol, () => ward.changeOwner(ward[name]));
+
+    await carol.waitUntil(session => !isCaseOwnerUnconfirmed(session, ref));
+    expectCaseOwner([carol], ref, ward[name]);
+  },
+);
