@@ -93,6 +93,19 @@ async function findEndedDevices(
   );
 }
 
+/** The former members whose key is no longer their account's usable key. No event ends their receipts. */
+async function listEndedFormerMemberIds(
+  transaction: DatabaseTransaction,
+  conversationId: string,
+): Promise<string[]> {
+  const { rows } = await sql<{ user_id: string }>`
+    select user_id from memberships left join users on users.id = user_id
+    where conversation_id = ${conversationId} and memberships.status = 'former'
+      and (prekey is null or users.identity_public_key <> memberships.identity_public_key)
+  `.execute(transaction);
+  return rows.map(row => row.user_id);
+}
+
 async function setDeviceCheckLength(
   transaction: DatabaseTransaction,
   conversationId: string,
@@ -259,6 +272,11 @@ async function appendDeferredEvents(
     reasons.forEach((reason, userId) =>
       conversation.appendSuspension(userId, reason),
     );
+    const formerIds = await listEndedFormerMemberIds(
+      transaction,
+      conversationId,
+    );
+    formerIds.forEach(userId => conversation.retireDevice(userId));
     await conversation.saveChanges();
     if (dueEvents === 'all' || removedUserIds.length === 0) {
       await transaction

@@ -9,6 +9,7 @@ const {
   advanceServerTime,
   createBackup,
   restoreBackup,
+  runCommand,
 } = setUpRestorableServer();
 
 function runRetentionAfter(dayCount) {
@@ -76,6 +77,24 @@ test.each(['retention', 'its recipient'])(
     expect(await getFinalState(alice, bob, message)).toBe('delivered');
   },
 );
+
+test('a message to a former member whose device ended after the backup is not delivered', async () => {
+  const [alice, bob] = await createDevices('Alice', 'Bob');
+  const groupId = await createGroup(alice, 'Ward 7', [bob]);
+  bob.setOnline(false);
+  const message = await alice.sendText(groupId, 'never received');
+  await alice.session.groups.removeMembers(groupId, [bob.userId]);
+  const dumpPath = await createBackup();
+  await alice.sendText(groupId, 'lost');
+  await runCommand('revoke', bob.userId);
+  await restoreBackup(dumpPath);
+  await runCommand('reapply-audit');
+
+  await reconnectDevices(groupId, [alice]);
+  expect(alice.session.delivery.getDeliveryStatus(message).state).toBe(
+    'not_delivered',
+  );
+});
 
 test('a message that a device discards after its lost departure is not delivered', async () => {
   const [alice, bob] = await createDevices('Alice', 'Bob');
