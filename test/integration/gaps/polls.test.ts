@@ -57,6 +57,24 @@ describe('a poll outside a case', () => {
     });
   });
 
+  test('is not restated for a member who joined after it', async () => {
+    const ward = await createWard();
+    const { alice, conversationId } = ward;
+    const { messageId } = queuePoll(alice, conversationId);
+    await ward.syncMembers();
+    const dave = await ward.addNewMember();
+    const queuedKinds = [];
+    alice.session.outbox.onItemChange(({ item }) =>
+      queuedKinds.push(item.payload.kind),
+    );
+    const request = { kind: 'request_entries', messageIds: [messageId] };
+
+    await ward.sendAction(dave, request);
+    expect(queuedKinds).not.toContain('shared_entries');
+    await ward.sendAction(ward.bob, request);
+    expect(queuedKinds).toContain('shared_entries');
+  });
+
   test('is restated by its author for the only admin, and by no other member', async () => {
     const ward = await createWard();
     const { alice, bob, carol, conversationId } = ward;

@@ -166,8 +166,26 @@ export function createEntryExchange(services: EntryExchangeServices) {
   });
 
   return {
-    recordRequest,
     completeResponse,
+
+    /** A later member can learn an entry's id from a vote, and has no claim to its state. */
+    applyRequest(
+      { conversationId, senderId }: PayloadOrigin,
+      { messageIds }: PayloadOf<'request_entries'>,
+    ): void {
+      recordRequest(
+        conversationId,
+        findMessages(conversationId, messageIds)
+          .filter(
+            ({ position }) =>
+              position &&
+              conversations
+                .listMemberIdsAt(conversationId, position)
+                .includes(senderId),
+          )
+          .map(message => message.messageId),
+      );
+    },
 
     sendRequest(conversationId: string): void {
       const messageIds = [

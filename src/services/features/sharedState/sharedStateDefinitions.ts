@@ -44,8 +44,8 @@ export const sharedStateDefinitions: DefinitionsOf<
   request_entries: {
     ...AUTOMATIC_ACTION,
     isManagerOnly: false,
-    applyAction: ({ sharedState }, { conversationId }, { messageIds }) =>
-      sharedState.entryExchange.recordRequest(conversationId, messageIds),
+    applyAction: ({ sharedState }, origin, request) =>
+      sharedState.entryExchange.applyRequest(origin, request),
   },
 
   shared_entries: {
