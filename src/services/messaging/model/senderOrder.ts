@@ -1,6 +1,11 @@
-import { type ChainState, findMember } from '@wardline/protocol';
+import { type ChainState, findMember, SECOND_MS } from '@wardline/protocol';
 
 const COUNTER_RANGE = 2 ** 32;
+/** The server states the time. A counter that wrapped would make receivers ignore later corrections. */
+const MAX_INITIAL_COUNTER = COUNTER_RANGE - 2 ** 28;
+
+export const getInitialCounter = (serverTimeMs: number) =>
+  Math.min(Math.floor(serverTimeMs / SECOND_MS), MAX_INITIAL_COUNTER);
 
 /**
  * Each device has its own counter, so the epoch of its admission is the more significant part. Restatements carry the

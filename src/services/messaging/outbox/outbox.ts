@@ -4,7 +4,6 @@ import {
   isMessageAction,
   MINUTE_MS,
   type PayloadDraft,
-  SECOND_MS,
 } from '@wardline/protocol';
 import type { SessionContext } from '../../infrastructure/context/sessionContext';
 import { createEventChannel } from '../../infrastructure/runtime/eventChannel';
@@ -13,6 +12,7 @@ import { defineTable } from '../../infrastructure/storage/tableDefinition';
 import { createStopwatch } from '../../infrastructure/time/stopwatch';
 import { countParts, hasSeveralParts } from '../model/attachmentParts';
 import { getMessageKey } from '../model/refs';
+import { getInitialCounter } from '../model/senderOrder';
 import type { MessageRef, PayloadOrigin } from '../model/types';
 import type { PayloadRegistry } from '../payloads/payloadRegistry';
 import {
@@ -223,7 +223,7 @@ export function createOutbox(
     createItem(ref: MessageRef, payload: PayloadDraft): OutboxItem {
       const counter =
         (counters.get(ref.conversationId) ||
-          Math.floor(serverClock.getLowerBoundMs() / SECOND_MS)) + 1;
+          getInitialCounter(serverClock.getLowerBoundMs())) + 1;
       counters.set(ref.conversationId, counter);
       return {
         ...ref,
