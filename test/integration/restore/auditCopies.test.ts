@@ -1,7 +1,11 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import { DAY_MS, HOUR_MS } from '@wardline/protocol';
-import { connectDevices, createGroup } from '../../../dev/headless/scenarios';
+import {
+  connectDevices,
+  createGroup,
+  syncDevices,
+} from '../../../dev/headless/scenarios';
 import { runRetention } from '../../../server/src/retention/runRetention';
 import { registerApiAccount } from '../../support/apiAccount';
 import { waitUntil } from '../../support/waitUntil';
@@ -45,6 +49,7 @@ async function loseRemoval({ isGroupInBackup = true, changeGroup } = {}) {
   await connectDevices(alice, carol);
   const earlyDumpPath = !isGroupInBackup && (await createBackup());
   const groupId = await createGroup(alice, 'Ward 7', [bob, carol]);
+  await syncDevices(groupId, [alice, bob, carol]);
   const dumpPath = earlyDumpPath || (await createBackup());
   const exportPath = `${dumpPath}.jsonl`;
   await runCommand('export-audit', exportPath);
