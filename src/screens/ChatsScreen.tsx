@@ -94,6 +94,7 @@ export function ChatsScreen() {
           key={chip}
           filter={chip}
           paddingTop={toolbarHeight}
+          notices={NOTICES}
           overview={OVERVIEW}
           onScroll={handleScroll}
         />

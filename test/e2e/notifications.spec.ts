@@ -49,3 +49,18 @@ test('with previews on, only another conversation shows a banner, with its sende
   await device.getButton('Back').click();
   await expect(conversation.getBody('On screen already')).toBeVisible();
 });
+
+test('Chats shows a banner only for a conversation whose row is hidden', async ({
+  pair: { alice, bob, conversationId },
+  openDevice,
+}) => {
+  const groupId = await createGroup(bob, 'Ward 7', [alice]);
+  alice.session.preferences.updatePreferences({ arePreviewsEnabled: true });
+  const device = await openDevice(alice);
+  const banner = device.page.getByTestId('message-banner');
+  await device.page.getByRole('radio', { name: 'Groups' }).click();
+  await expect(getVisibleElement(device, 'chat-row')).toHaveCount(1);
+  await bob.sendText(groupId, 'Handover at eight');
+  await bob.sendText(conversationId, 'Filtered out');
+  await expect(banner).toHaveText('Bob OseiFiltered out');
+});

@@ -103,14 +103,24 @@ test('a banner expires, but an urgent one stays, also behind the lock, until a s
   expect(getBanner()).toBeNull();
 });
 
-test('the conversation list gets no banner for a message that it shows', async () => {
-  const { alice, receiveText, getBanner } = await createScenario();
-  const { setChatListVisible } = alice.session.notifications;
+test('the conversation list gets a banner only for a message that it does not show', async () => {
+  const { alice, conversationId, receiveText, getBanner } =
+    await createScenario();
+  const { setChatListVisible, setVisibleRowSource } =
+    alice.session.notifications;
   setChatListVisible(true);
+  setVisibleRowSource(() => [conversationId]);
   await receiveText('First');
   expect(getBanner()).toBeNull();
   setChatListVisible(false);
   await receiveText('Second');
+  expect(getBanner()?.messageCount).toBe(1);
+
+  setChatListVisible(true);
+  setVisibleRowSource(() => []);
+  await receiveText('Come now', { isUrgent: true });
+  expect(getBanner()).toBeNull();
+  await receiveText('Third');
   expect(getBanner()?.messageCount).toBe(1);
 });
 

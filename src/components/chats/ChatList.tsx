@@ -1,5 +1,9 @@
-import type { FlashListProps, ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useState } from 'react';
+import type {
+  FlashListProps,
+  FlashListRef,
+  ListRenderItem,
+} from '@shopify/flash-list';
+import { type Ref, useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
@@ -14,6 +18,7 @@ export interface ChatListProps extends Pick<
   | 'contentContainerStyle'
   | 'onScroll'
 > {
+  ref?: Ref<FlashListRef<string>>;
   conversationIds: readonly string[];
 }
 

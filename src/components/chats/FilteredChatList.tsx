@@ -1,7 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { t } from '../../i18n';
 import type { ChatFilter } from '../../services/messaging/conversationList/chatList';
@@ -10,6 +10,7 @@ import { PendingConfirmationsNotice } from '../contacts/PendingConfirmationsNoti
 import { ArchiveRow } from './ArchiveRow';
 import { ChatList, type ChatListProps } from './ChatList';
 import { DemotionOffers } from './DemotionOffers';
+import { useVisibleRowReport } from './useVisibleRowReport';
 
 const EMPTY_ICONS = { all: Archive, unread: CheckCheck, groups: UsersRound };
 
@@ -27,6 +28,8 @@ function ListHeader({ children }: { children: ReactNode }) {
 interface FilteredChatListProps extends Pick<ChatListProps, 'onScroll'> {
   filter: ChatFilter;
   paddingTop: number;
+  /** Shown above a filtered list, because the user may never leave it. */
+  notices: ReactElement;
   /** Shown above the unfiltered list. */
   overview: ReactNode;
 }
@@ -34,6 +37,7 @@ interface FilteredChatListProps extends Pick<ChatListProps, 'onScroll'> {
 export const FilteredChatList = memo(function FilteredChatList({
   filter,
   paddingTop,
+  notices,
   overview,
   onScroll,
 }: FilteredChatListProps) {
@@ -42,11 +46,17 @@ export const FilteredChatList = memo(function FilteredChatList({
     ({ chatList }) => chatList.listChatIds({ isArchived: false, filter }),
     [filter],
   );
+  const listRef = useVisibleRowReport(
+    conversationIds,
+    paddingTop,
+    paddingBottom,
+  );
   return (
     <ChatList
+      ref={listRef}
       conversationIds={conversationIds}
       ListHeaderComponent={
-        filter === 'all' ? <ListHeader>{overview}</ListHeader> : null
+        filter === 'all' ? <ListHeader>{overview}</ListHeader> : notices
       }
       ListEmptyComponent={
         <EmptyState

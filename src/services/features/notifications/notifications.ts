@@ -25,6 +25,8 @@ interface Alert extends TimelineRef {
   readonly index: number | null;
   /** At the time of the alert. */
   readonly isUrgent: boolean;
+  /** It arrived over the conversation list while its row was scrolled away or filtered out. */
+  readonly isRowHidden?: boolean;
 }
 
 export interface Banner {
@@ -63,13 +65,17 @@ export function createNotifications(
     },
   );
   const syncScheduledAlerts = startScheduledAlerts(services, formatter);
+  let listVisibleRowIds: (() => readonly string[]) | null = null;
   let isFlushScheduled = false;
   let cancelDismissal: CancelTimer | null = null;
 
-  /** The conversation list shows every fetched message, and a main timeline the activity of its case threads. */
+  /** The conversation list shows its visible rows and every urgent message, and a main timeline the activity of its case threads. */
   function isOnScreen(alert: Alert, isLocked: boolean): boolean {
     const timeline = visibleTimeline.get();
-    const isListed = isChatListVisible.get() && alert.index !== null;
+    const isListed =
+      isChatListVisible.get() &&
+      alert.index !== null &&
+      (alert.isUrgent || !alert.isRowHidden);
     const isInTimeline =
       timeline?.conversationId === alert.conversationId &&
       (timeline.caseId === null || timeline.caseId === alert.caseId);
@@ -116,9 +122,19 @@ export function createNotifications(
   function flushAlerts(): void {
     isFlushScheduled = false;
     const { isCovered, isLocked } = appStore.getState().lock;
-    const alerts = isCovered
-      ? []
-      : pendingAlerts.splice(0).filter(alert => !isOnScreen(alert, isLocked));
+    if (isCovered) {
+      return;
+    }
+    const isOverList = isChatListVisible.get() && !isLocked;
+    const visibleRowIds = listVisibleRowIds?.() ?? [];
+    const alerts = pendingAlerts
+      .splice(0)
+      .map(alert => ({
+        ...alert,
+        isRowHidden:
+          isOverList && !visibleRowIds.includes(alert.conversationId),
+      }))
+      .filter(alert => !isOnScreen(alert, isLocked));
     if (alerts.length > 0) {
       showAlerts([...shownAlerts.get(), ...alerts]);
     }
@@ -224,6 +240,10 @@ export function createNotifications(
     hasUrgentBanners,
     setVisibleTimeline: visibleTimeline.set,
     setChatListVisible: isChatListVisible.set,
+    /** `source` lists the conversations whose rows are on screen. Null while the list is unmounted. */
+    setVisibleRowSource(source: typeof listVisibleRowIds): void {
+      listVisibleRowIds = source;
+    },
 
     onNotificationTap: (listener: (target: NotificationTarget) => void) =>
       services.platform.systemNotifications.onTap(id =>
