@@ -47,6 +47,9 @@ test('clinical: the demo shows cases, a poll, an urgent message, a mention, a co
     await expect
       .poll(async () => (await list.boundingBox())!.height)
       .toBeGreaterThanOrEqual(320);
+    await expectAccessible(device.page);
+    await device.getButton(/^Pinned, Cases with unread replies/).click();
+    await expect(getVisibleElement(device, 'pinned-bar')).toBeVisible();
     await device.page.setViewportSize(LARGE_PHONE);
   });
 

@@ -12,13 +12,11 @@ import { useUrgentTitle } from './useUrgentTitle';
 
 interface IncomingUrgentBannerProps {
   message: MessageEntry;
-  isOutsideCase: boolean;
   onPress: () => void;
 }
 
 export function IncomingUrgentBanner({
   message,
-  isOutsideCase,
   onPress,
 }: IncomingUrgentBannerProps) {
   const { conversationId } = message;
@@ -27,7 +25,7 @@ export function IncomingUrgentBanner({
     getLatestRevisionTime(message),
     useStartOfToday(),
   );
-  const title = useUrgentTitle(message, isOutsideCase);
+  const title = useUrgentTitle(message, false);
   const groupTitle = useLiveQuery(
     ({ conversations, names }) =>
       conversations.getConversation(conversationId).kind === 'group' &&

@@ -18,10 +18,15 @@ const MAX_NAME_COUNT = 2;
 
 interface SenderAlertBannerProps {
   alert: SenderAlert;
+  isCompact: boolean;
   onPress: () => void;
 }
 
-export function SenderAlertBanner({ alert, onPress }: SenderAlertBannerProps) {
+export function SenderAlertBanner({
+  alert,
+  isCompact,
+  onPress,
+}: SenderAlertBannerProps) {
   const { kind, message, userIds } = alert;
   const { conversationId, messageId } = message;
   const { urgency } = useSession();
@@ -40,6 +45,7 @@ export function SenderAlertBanner({ alert, onPress }: SenderAlertBannerProps) {
       {...t(`urgency.senderAlerts.${kind}`, { returnObjects: true })}
       message={message}
       tone="danger"
+      isCompact={isCompact}
       detail={t('urgency.alertSubject', {
         recipients,
         preview: getMessagePreview(views, message),

@@ -8,6 +8,7 @@ import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
 import { t } from '../../i18n';
+import { getMessageKey } from '../../services/messaging/model/refs';
 import type { MessageEntry } from '../../services/messaging/model/types';
 import { sizes, spacing, useTheme } from '../../theme';
 import { AppText, PressableScale, StatusPill } from '../../ui';
@@ -88,6 +89,14 @@ function SenderStatus({ message }: UrgencyStripProps) {
 function RecipientStatus({ message }: UrgencyStripProps) {
   const { userId } = useSession();
   const canWrite = useCanWrite(message.conversationId);
+  // In a read-only conversation the button only dismisses, once.
+  const isPending = useLiveQuery(
+    ({ urgency }) =>
+      urgency
+        .listUnacknowledged()
+        .some(other => getMessageKey(other) === getMessageKey(message)),
+    [message],
+  );
   if (useIsActionQueued(message, 'acknowledge')) {
     return (
       <StatusPill
@@ -100,7 +109,7 @@ function RecipientStatus({ message }: UrgencyStripProps) {
   return message.urgency?.acknowledgedAt[userId] === undefined ? (
     <>
       <StatusPill tone="warning" icon={Siren} label={t('urgency.urgent')} />
-      {canWrite && <AcknowledgeButton message={message} />}
+      {(canWrite || isPending) && <AcknowledgeButton message={message} />}
     </>
   ) : (
     <StatusPill

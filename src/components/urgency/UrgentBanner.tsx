@@ -20,6 +20,8 @@ interface UrgentBannerProps {
   title: string;
   text: string;
   detail: string;
+  /** Spans the screen with little padding, to leave its height to a timeline. */
+  isCompact?: boolean;
   /** Shows the message. */
   onPress: () => void;
   /** The buttons. */
@@ -33,6 +35,7 @@ export function UrgentBanner({
   title,
   text,
   detail,
+  isCompact = false,
   onPress,
   children,
   testID,
@@ -44,13 +47,16 @@ export function UrgentBanner({
     <CompactTextScope>
       <View
         role="alert"
-        style={[styles.banner, { backgroundColor: tint }]}
+        style={[
+          isCompact ? styles.compactBanner : styles.banner,
+          { backgroundColor: tint },
+        ]}
         testID={testID}
       >
         <PressableScale
           pressedScale={pressScales.card}
           onPress={onPress}
-          style={styles.message}
+          style={[styles.message, isCompact && styles.compactMessage]}
         >
           <View style={styles.titleLine}>
             <Icon size={16} strokeWidth={2.4} color={color} />
@@ -69,7 +75,11 @@ export function UrgentBanner({
             variant="subtitle"
             numberOfLines={2}
           />
-          <AppText variant="secondary" weight="500" numberOfLines={4}>
+          <AppText
+            variant={isCompact ? 'subtitle' : 'secondary'}
+            weight="500"
+            numberOfLines={4}
+          >
             {text}
           </AppText>
           <WarningNote
@@ -103,6 +113,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.notice,
   },
   message: { minHeight: sizes.touchTarget, gap: 2, paddingTop: 10 },
+  compactBanner: { paddingStart: spacing.listMargin, paddingEnd: spacing.xs },
+  compactMessage: { gap: 0, paddingTop: 6 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
   footer: {

@@ -37,9 +37,10 @@ export function UrgentBanners({
 }: UrgentBannersProps) {
   const styles = useStyles();
   const navigation = useMainNavigation();
+  const hasTimeline = caseId !== undefined;
   const { linkedMessages, banners } = useUrgentItems(
     conversationId,
-    caseId !== undefined,
+    hasTimeline,
   );
   const [newestMessage] = linkedMessages;
   const layoutKey = [
@@ -88,7 +89,7 @@ export function UrgentBanners({
             (!!conversationId || banners.length > 1) && styles.separator,
           ]}
         >
-          <View style={styles.content}>
+          <View style={hasTimeline ? styles.compactContent : styles.content}>
             {banners.length > 1 && (
               <AppText variant="sectionLabel" tone="warning" align="center">
                 {t('urgency.bannerCount', { count: banners.length })}
@@ -101,11 +102,11 @@ export function UrgentBanners({
                   <SenderAlertBanner
                     key={getMessageKey(message)}
                     alert={alert}
+                    isCompact={hasTimeline}
                     onPress={() => showMessage(message)}
                   />
                 ) : (
                   <IncomingUrgentBanner
-                    isOutsideCase={isOutsideCase(message)}
                     key={getMessageKey(message)}
                     message={message}
                     onPress={() => showMessage(message)}
@@ -128,5 +129,6 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.separator,
   },
+  compactContent: { gap: 2 },
   content: { gap: 6, paddingHorizontal: spacing.md, paddingVertical: 6 },
 }));

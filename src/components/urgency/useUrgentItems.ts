@@ -1,5 +1,4 @@
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { canWriteInConversation } from '../../services/messaging/conversations/sendRestriction';
 import { getLatestRevisionTime } from '../../services/messaging/model/messageContent';
 import type { MessageEntry } from '../../services/messaging/model/types';
 
@@ -8,7 +7,7 @@ const compareNewestFirst = (left: MessageEntry, right: MessageEntry) =>
 
 /**
  * The unacknowledged messages and sender alerts of `conversationId`, or of every conversation, newest first.
- * With `hasTimeline`, `linkedMessages` are those that can be acknowledged there. Everything else needs a banner.
+ * With `hasTimeline`, incoming messages are `linkedMessages`, because the timeline has their text and button.
  */
 export function useUrgentItems(
   conversationId: string | undefined,
@@ -18,15 +17,14 @@ export function useUrgentItems(
     session => {
       const isIncluded = (message: MessageEntry) =>
         !conversationId || message.conversationId === conversationId;
-      const isLinked = (message: MessageEntry) =>
-        hasTimeline && canWriteInConversation(session, message.conversationId);
       const messages = session.urgency.listUnacknowledged().filter(isIncluded);
       return {
-        linkedMessages: messages.filter(isLinked).sort(compareNewestFirst),
+        linkedMessages: hasTimeline ? messages.sort(compareNewestFirst) : [],
         banners: [
-          ...messages
-            .filter(message => !isLinked(message))
-            .map(message => ({ message, alert: null })),
+          ...(hasTimeline ? [] : messages).map(message => ({
+            message,
+            alert: null,
+          })),
           ...session.urgency
             .listSenderAlerts()
             .filter(({ message }) => isIncluded(message))

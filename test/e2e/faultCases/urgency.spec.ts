@@ -1,6 +1,11 @@
 import { HOUR_MS } from '@wardline/protocol';
 import { createQuadrantImage } from '../../support/photoFixtures';
-import { expect, type HeadlessDevice, type BrowserDevice } from '../support';
+import {
+  expect,
+  expectAccessible,
+  type HeadlessDevice,
+  type BrowserDevice,
+} from '../support';
 import {
   chooseAttachment,
   chooseCaseAction,
@@ -159,4 +164,41 @@ test('fault cases: the off-duty notice stays when a second member is mentioned',
   await expect(notice).toContainText('Carol Núñez is off duty');
   await field.fill('@Bob Osei please');
   await expect(notice).toHaveCount(0);
+});
+
+test('fault cases: messages keep half of a small screen beside a sender alert and in a read-only conversation', async ({
+  group: { alice, bob, carol, conversationId },
+  openDevice,
+}) => {
+  async function openSmallDevice(owner: HeadlessDevice) {
+    const device = await openDevice(owner, { width: 360, height: 640 });
+    await openListedConversation(device);
+    return device;
+  }
+  async function expectHalfScreen(device: BrowserDevice, testId: string) {
+    await expect(getVisibleElement(device, testId)).toBeVisible();
+    const list = getVisibleElement(device, 'message-list');
+    await expect
+      .poll(async () => (await list.boundingBox())!.height)
+      .toBeGreaterThanOrEqual(320);
+    await expectAccessible(device.page);
+  }
+
+  await bob.sendText(conversationId, 'Potassium 6.8', { isUrgent: true });
+  await carol.syncConversation(conversationId);
+  await alice.session.groups.removeMembers(conversationId, [carol.userId]);
+  const recipient = await openSmallDevice(carol);
+  await expect(recipient.getButton('Dismiss')).toBeVisible();
+  await expectHalfScreen(recipient, 'urgent-bar');
+  await recipient.getButton('Dismiss').click();
+  await expect(getVisibleElement(recipient, 'urgent-bar')).toBeHidden();
+  await expect(recipient.getButton('Dismiss')).toBeHidden();
+
+  alice.session.urgency.acknowledgeMessage(
+    await alice.waitUntil(({ urgency }) => urgency.listUnacknowledged()[0]),
+  );
+  await bob.services.sessionManager.signOut('signed_out');
+  const sender = await openSmallDevice(alice);
+  await sendUrgentText(sender, 'Bed 4 is unresponsive');
+  await expectHalfScreen(sender, 'sender-alert');
 });
