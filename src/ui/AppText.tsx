@@ -20,6 +20,8 @@ import { TruncatedText } from './TruncatedText';
 
 /** Text of this size is large already, and doubling it would break words. */
 const MIN_TITLE_FONT_SIZE = typography.title.fontSize;
+/** A word of 14 letters still fits a 360 dp screen. */
+const MAX_SCALED_TITLE_FONT_SIZE = 36;
 
 export const TEXT_TONE_COLORS = {
   primary: 'textPrimary',
@@ -70,12 +72,14 @@ export function AppText({
 }: AppTextProps) {
   const { colors } = useTheme();
   const maxFontScale = useContext(MaxFontScaleContext);
-  const isTitle = typography[variant].fontSize >= MIN_TITLE_FONT_SIZE;
+  const { fontSize } = typography[variant];
   const text = getTextContent(children);
   const { adjustsFontSizeToFit, numberOfLines: regularLineCount } = textProps;
   const maxFontSizeMultiplier =
     textProps.maxFontSizeMultiplier ??
-    (isTitle ? COMPACT_MAX_FONT_SCALE : maxFontScale);
+    (fontSize >= MIN_TITLE_FONT_SIZE
+      ? Math.min(COMPACT_MAX_FONT_SCALE, MAX_SCALED_TITLE_FONT_SIZE / fontSize)
+      : maxFontScale);
   const fontScale = Math.min(PixelRatio.getFontScale(), maxFontSizeMultiplier);
   // Large text gets more lines, so that it is cut at about the same word.
   const numberOfLines =

@@ -7,9 +7,13 @@ import {
 } from 'react-native';
 import { radii, sizes, spacing, useTheme } from '../theme';
 import { AppText, TEXT_TONE_COLORS, type TextTone } from './AppText';
+import { useIsTextLarge } from './CompactTextScope';
 import type { IconComponent } from './iconComponent';
 import { PressableScale } from './PressableScale';
 import { useControlColor } from './surface';
+
+/** A large button's label then has the size of a small one's at 200%. */
+const LARGE_LABEL_MAX_FONT_SCALE = 1.75;
 
 type ButtonVariant =
   'primary' | 'secondary' | 'text' | 'danger' | 'dangerSecondary' | 'inverted';
@@ -41,6 +45,7 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useTheme();
   const controlColor = useControlColor();
+  const isLabelLimited = useIsTextLarge() && size === 'large';
   const variants: Record<ButtonVariant, [background: string, tone: TextTone]> =
     {
       primary: [colors.accentStrong, 'onAccent'],
@@ -81,6 +86,9 @@ export function Button({
           variant={size === 'large' ? 'button' : 'buttonSmall'}
           tone={tone}
           align="center"
+          maxFontSizeMultiplier={
+            isLabelLimited ? LARGE_LABEL_MAX_FONT_SCALE : undefined
+          }
           style={styles.label}
         >
           {label}

@@ -6,6 +6,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, spacing, useTheme, type StatusTone } from '../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
+import { useIsTextLarge } from './CompactTextScope';
 import type { IconComponent } from './iconComponent';
 import { useControlColor } from './surface';
 import { useAnnouncement } from './useAnnouncement';
@@ -41,17 +42,23 @@ export function Notice({
   const toneColors = useTheme().tones[tone];
   const controlColor = useControlColor();
   const backgroundColor = tone === 'neutral' ? controlColor : toneColors.tint;
+  const isTextLarge = useIsTextLarge();
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? text : undefined);
 
   return (
     <View
       role={isAlert ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor }, style]}
+      style={[
+        styles.notice,
+        !isTextLarge && styles.inline,
+        { backgroundColor },
+        style,
+      ]}
       testID={testID}
     >
       <Icon size={20} color={toneColors.text} />
-      <View style={styles.content}>
+      <View style={!isTextLarge && styles.content}>
         {title ? (
           <AppText variant="secondary" weight="700" style={styles.text}>
             {title}
@@ -75,12 +82,12 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: {
-    flexDirection: 'row',
     gap: 10,
     paddingVertical: spacing.md,
     paddingHorizontal: 14,
     borderRadius: radii.notice,
   },
+  inline: { flexDirection: 'row' },
   content: { flex: 1 },
   text: { lineHeight: 20 },
   action: {

@@ -50,7 +50,10 @@ export function Row({
   const { colors } = useTheme();
   const styles = useStyles();
   const haptics = useHaptics();
-  const tileIcon = useIsTextLarge() ? undefined : icon;
+  const isTextLarge = useIsTextLarge();
+  const tileIcon = isTextLarge ? undefined : icon;
+  const isStacked = isTextLarge && (control === 'switch' || !!trailing);
+  const rowStyle = [styles.row, isStacked && styles.stackedRow];
 
   const content = (
     <>
@@ -61,7 +64,7 @@ export function Row({
           color={iconColor ?? (isDestructive ? 'red' : 'grey')}
         />
       )}
-      <View style={styles.text}>
+      <View style={isStacked ? styles.stackedText : styles.text}>
         <View style={styles.titleLine}>
           <AppText
             variant="rowTitle"
@@ -92,7 +95,7 @@ export function Row({
       {control && control !== 'switch' && (
         <SelectionMark kind={control} isChecked={isChecked} />
       )}
-      {hasChevron && !isLoading && (
+      {hasChevron && !isLoading && !isStacked && (
         <ChevronRight size={18} color={colors.iconMuted} />
       )}
     </>
@@ -100,7 +103,7 @@ export function Row({
 
   if (!onPress) {
     return (
-      <View style={styles.row} testID={testID}>
+      <View style={rowStyle} testID={testID}>
         {content}
       </View>
     );
@@ -118,7 +121,7 @@ export function Row({
         onPress();
       }}
       style={({ pressed }) => [
-        styles.row,
+        rowStyle,
         pressed && styles.pressed,
         isDisabled && styles.disabled,
       ]}
@@ -150,6 +153,8 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
   },
   separatorAfterTile: { start: 58 },
   text: { flex: 1, gap: 1 },
+  stackedRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  stackedText: { width: '100%', gap: 1 },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

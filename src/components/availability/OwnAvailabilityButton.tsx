@@ -16,7 +16,7 @@ import { AppText, PressableScale } from '../../ui';
 import { AVAILABILITY_ICONS } from './availabilityIcons';
 import { useAvailability } from './useAvailability';
 
-/** One line under a title, which opens Availability. */
+/** The status under a title, which opens Availability. */
 export function OwnAvailabilityButton() {
   const { colors } = useTheme();
   const navigation = useMainNavigation();
@@ -46,7 +46,7 @@ export function OwnAvailabilityButton() {
           variant="subtitle"
           weight="600"
           tone={availability ? 'primary' : 'secondary'}
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           style={styles.text}
         >
@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     justifyContent: 'flex-end',
     marginTop: -18,
+    paddingTop: 18,
     paddingBottom: 6,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

@@ -22,35 +22,37 @@ export function ChatsHeader({
   const isReadOnly = useIsReadOnly();
   return (
     <View style={styles.header}>
-      <View style={styles.titles}>
-        <View style={styles.wordmarkLine}>
-          <Logo size={30} />
-          <AppText
-            role="heading"
-            aria-label={t('chats.heading')}
-            variant="tabTitle"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1}
-            style={styles.wordmark}
-          >
-            {t('common.appName')}
-          </AppText>
-        </View>
+      <View style={styles.wordmarkLine}>
+        <Logo size={30} />
+        <AppText
+          role="heading"
+          aria-label={t('chats.heading')}
+          variant="tabTitle"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1}
+          style={styles.wordmark}
+        >
+          {t('common.appName')}
+        </AppText>
+      </View>
+      <View style={styles.buttons}>
+        {searchButton}
+        {!isReadOnly && (
+          <IconButton
+            icon={UsersRound}
+            label={t('groups.newGroup')}
+            onPress={onCreateGroup}
+          />
+        )}
+        <IconButton
+          icon={SquarePen}
+          label={t('chats.newChat')}
+          onPress={onCompose}
+        />
+      </View>
+      <View style={styles.availability}>
         <OwnAvailabilityButton />
       </View>
-      {searchButton}
-      {!isReadOnly && (
-        <IconButton
-          icon={UsersRound}
-          label={t('groups.newGroup')}
-          onPress={onCreateGroup}
-        />
-      )}
-      <IconButton
-        icon={SquarePen}
-        label={t('chats.newChat')}
-        onPress={onCompose}
-      />
     </View>
   );
 }
@@ -58,12 +60,15 @@ export function ChatsHeader({
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     paddingTop: 6,
     paddingStart: spacing.titleMargin,
     paddingEnd: spacing.sm,
   },
-  titles: { flex: 1 },
-  wordmarkLine: { flexDirection: 'row', alignItems: 'center' },
+  // Above the availability line, whose target extends upwards.
+  buttons: { flexDirection: 'row', marginVertical: -spacing.xs, zIndex: 1 },
+  availability: { width: '100%' },
+  wordmarkLine: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   wordmark: { flex: 1, marginStart: spacing.sm, fontSize: 28 },
 });

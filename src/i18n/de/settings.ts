@@ -39,7 +39,7 @@ export const settings = {
   wipeLinkedDataSubtitle: 'Löscht Ihr Konto auch vom Server.',
   wipeLinkedDataTitle: 'Ihr Konto löschen?',
   wipeLinkedDataBody:
-    'Ihr Profil, Ihre Kontakte und Gruppenmitgliedschaften werden vom Server gelöscht, alle Nachrichten und Fotos von diesem Telefon. Andere behalten, was sie erhalten haben. Bereits Gesendetes erreicht sie weiterhin und bleibt höchstens 90 Tage verschlüsselt auf dem Server. Das lässt sich nicht rückgängig machen.',
+    'Ihr Profil, Ihre Kontakte und Ihre Mitgliedschaften in Gruppen werden vom Server gelöscht, alle Nachrichten und Fotos von diesem Telefon. Andere behalten, was sie erhalten haben. Bereits Gesendetes erreicht sie weiterhin und bleibt höchstens 90 Tage verschlüsselt auf dem Server. Das lässt sich nicht rückgängig machen.',
   wipeLinkedDataConfirm: 'Konto und Daten löschen',
   wipeLinkedDataFailed: 'Löschen nicht abgeschlossen',
   unsentWarning_one: '{{count}} nicht gesendete Nachricht geht verloren.',
