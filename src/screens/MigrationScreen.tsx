@@ -1,7 +1,7 @@
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { t } from '../i18n';
-import { EmptyState, Screen } from '../ui';
+import { CompactTextScope, EmptyState, Screen } from '../ui';
 
 /** Shown before Lock while stored data is migrated, so it shows none of that data. */
 export function MigrationScreen() {
@@ -10,13 +10,15 @@ export function MigrationScreen() {
   );
   return (
     <Screen testID="migration-screen">
-      <EmptyState
-        icon={DatabaseZap}
-        title={t('app.migrationTitle')}
-        body={t('app.migrationBody', {
-          percentage: Math.floor(progress * 100),
-        })}
-      />
+      <CompactTextScope>
+        <EmptyState
+          icon={DatabaseZap}
+          title={t('app.migrationTitle')}
+          body={t('app.migrationBody', {
+            percentage: Math.floor(progress * 100),
+          })}
+        />
+      </CompactTextScope>
     </Screen>
   );
 }
