@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { build, type InlineConfig } from 'vite';
+import type { InlineConfig } from 'vite';
 import { createWorkletsPlugin } from './workletsPlugin';
 
 const CACHE_DIRECTORY = path.resolve(
@@ -53,6 +53,8 @@ export function createViteConfig(
 
 /** Builds both pages into `outputDirectory`, with React's production build and readable stack traces. */
 export async function buildPages(outputDirectory: string): Promise<void> {
+  // tsx rewrites a required Vite, whose preload helper would then call an undefined `__name` at each `import()` of the page.
+  const { build } = await import('vite');
   await build({
     ...createViteConfig('production'),
     build: {
