@@ -26,7 +26,7 @@ import type {
   TimelineRow,
   UnreadBoundary,
 } from '../../services/messaging/timelineView/timelineRows';
-import type { ListAnchor } from './listAnchor';
+import { getAnchorAddress, type ListAnchor } from './listAnchor';
 import {
   CONTENT_END_PADDING,
   createListLayout,
@@ -100,8 +100,8 @@ export function WindowedList({
   const { timelines } = useSession();
   const [layout] = useState(createListLayout);
   const { rows, items, hasOlderPage, hasNewerPage, requestPages } =
-    useTimelineWindow(timeline, anchor.index, unreadBoundary);
-  const { scrollViewRef, isPositioned, isFollowing, ...scroll } =
+    useTimelineWindow(timeline, getAnchorAddress(anchor), unreadBoundary);
+  const { scrollViewRef, isPositioned, isFollowing, position, ...scroll } =
     useTimelineScroll({
       timeline,
       anchor,
@@ -136,9 +136,10 @@ export function WindowedList({
 
   /** Rows are dropped only with `isOffsetReported`, because an offset is stale after a scroll command. */
   const inspectViewport = useStableCallback((isOffsetReported: boolean) => {
+    scroll.handleLayoutMount();
     const height = layout.getViewportHeight();
     const targetOffset = height > 0 ? scroll.approachTarget() : null;
-    const bounds = { top: targetOffset ?? scroll.getOffset(), height };
+    const bounds = { top: targetOffset ?? position.getOffset(), height };
     const frames = rows.flatMap(row => layout.getFrame(row.key) ?? []);
     const listFramesWithin = (distance: number) =>
       frames.filter(frame => getVisibleHeight(frame, bounds) > -distance);
@@ -155,9 +156,9 @@ export function WindowedList({
           )
         : undefined,
     });
+    const viewport = { ...bounds, frames: listFramesWithin(0) };
+    position.setAnchorFrame(viewport.frames[0]);
     if (targetOffset === null) {
-      const viewport = { ...bounds, frames: listFramesWithin(0) };
-      scroll.setFirstVisibleFrame(viewport.frames[0]);
       updateDisplayedKeys(viewport);
       recordVisibleRanges(viewport);
     } else {
@@ -166,10 +167,12 @@ export function WindowedList({
   });
 
   const frameRequestRef = useRef(0);
-  function scheduleInspection(): void {
+  function scheduleInspection(frameCount = position.mountFrameCount): void {
     cancelAnimationFrame(frameRequestRef.current);
     frameRequestRef.current = requestAnimationFrame(() =>
-      inspectViewport(false),
+      frameCount > 1
+        ? scheduleInspection(frameCount - 1)
+        : inspectViewport(false),
     );
   }
   useEffect(() => () => cancelAnimationFrame(frameRequestRef.current), []);

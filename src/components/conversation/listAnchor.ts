@@ -1,9 +1,11 @@
 import type { ScreenSession } from '../../bootstrap/screenServices';
 import type { TimelineRef } from '../../services/messaging/model/types';
+import type { ItemAddress } from '../../services/messaging/timelineView/timelineWindow';
 
-/** Where a list opens. `index` is an entry's index or, for `latest`, the timeline's length. */
+/** Where a list opens. `index` is an entry's index or, for `latest` and `queued`, the timeline's length. */
 export type ListAnchor = Readonly<
   | { kind: 'latest' | 'unread' | 'message'; index: number }
+  | { kind: 'queued'; index: number; rowKey: string }
   // The top of the list is `rowOffset` below the top of the row `rowKey`.
   | { kind: 'position'; index: number; rowKey: string; rowOffset: number }
 >;
@@ -26,7 +28,7 @@ export function getDefaultAnchor(
     : { kind: 'unread', index };
 }
 
-/** A message that is not stored is in the outbox, at the end of the list. */
+/** A message that is neither stored nor queued gives the end of the list. */
 export function getMessageAnchor(
   session: ScreenSession,
   timeline: TimelineRef,
@@ -38,5 +40,17 @@ export function getMessageAnchor(
   );
   return message?.caseId === timeline.caseId
     ? { kind: 'message', index: session.timelines.getMessageIndex(message) }
-    : getLatestAnchor(session, timeline);
+    : {
+        kind: 'queued',
+        index: session.timelines.getLength(timeline),
+        rowKey: messageId,
+      };
+}
+
+export function getAnchorAddress(anchor: ListAnchor): ItemAddress {
+  const isInOutbox = anchor.kind === 'latest' || anchor.kind === 'queued';
+  return {
+    ordinal: isInOutbox ? Infinity : anchor.index,
+    messageId: 'rowKey' in anchor ? anchor.rowKey : undefined,
+  };
 }

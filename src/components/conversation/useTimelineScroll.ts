@@ -8,12 +8,11 @@ import { useSession } from '../../hooks/useServices';
 import type { TimelineRef } from '../../services/messaging/model/types';
 import type { TimelineRow } from '../../services/messaging/timelineView/timelineRows';
 import type { ListAnchor } from './listAnchor';
-import type { ListLayout, RowFrame } from './listLayout';
+import type { ListLayout } from './listLayout';
+import { createScrollPosition, ROUNDING_TOLERANCE } from './scrollPosition';
 
 /** Within this distance of its end, the list counts as scrolled to the end. */
 const END_TOLERANCE = 16;
-/** Layout values are rounded, and scroll offsets are not. */
-const ROUNDING_TOLERANCE = 2;
 
 /** The top of the list is `rowOffset` below the top of the row. Without `rowOffset`, the row is centred. */
 interface ScrollTarget {
@@ -36,7 +35,7 @@ function getInitialTarget(
   anchor: ListAnchor,
   rows: readonly TimelineRow[],
 ): ScrollTarget {
-  if (anchor.kind === 'position') {
+  if (anchor.kind === 'position' || anchor.kind === 'queued') {
     return anchor;
   }
   // An entry's date and unread divider precede its own row.
@@ -64,17 +63,19 @@ export function useTimelineScroll({
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [isPositioned, setIsPositioned] = useState(false);
   const [isFollowing, setIsFollowing] = useState(false);
+  const [position] = useState(() =>
+    createScrollPosition(Platform.OS, layout, y =>
+      scrollViewRef.current?.scrollTo({ y, animated: false }),
+    ),
+  );
   // Several scroll and layout events can occur between two renders.
   const [state] = useState(() => ({
     isFollowing,
     /** Pending until enough rows are mounted around it. A missing row means the end. */
     target: getInitialTarget(anchor, rows) as ScrollTarget | null,
-    offset: 0,
     contentHeight: 0,
     /** How far the user has scrolled up, summed because a slow drag moves less per event than a rounding error. */
     upwardDistance: 0,
-    /** The row that the scroll view keeps in position. */
-    firstVisibleFrame: undefined as RowFrame | undefined,
     /** The user has moved past the unread entries before this index, so they do not stop the scrolling. */
     minUnreadIndex: anchor.index,
   }));
@@ -82,13 +83,14 @@ export function useTimelineScroll({
   const getContentHeight = () => layout.getContentHeight(rows.at(-1)?.key);
   const getEndOffset = () => getContentHeight() - layout.getViewportHeight();
   /** On iOS and Android, a scroll event can be older than the committed layout. */
-  const isEventCurrent = ({ contentSize }: NativeScrollEvent) =>
-    Math.abs(contentSize.height - getContentHeight()) <= ROUNDING_TOLERANCE;
-  const scrollToOffset = (offset: number) =>
-    scrollViewRef.current?.scrollTo({
-      y: Math.max(0, offset),
-      animated: false,
-    });
+  const isEventCurrent = ({
+    contentSize,
+    layoutMeasurement,
+  }: NativeScrollEvent) =>
+    Math.max(
+      Math.abs(contentSize.height - getContentHeight()),
+      Math.abs(layoutMeasurement.height - layout.getViewportHeight()),
+    ) <= ROUNDING_TOLERANCE;
 
   function updateFollowing(value: boolean): void {
     if (value !== state.isFollowing) {
@@ -123,30 +125,12 @@ export function useTimelineScroll({
     );
     const unreadOffset = layout.getFrame(unreadRow?.key)?.top ?? Infinity;
     if (unreadOffset < getEndOffset() - END_TOLERANCE) {
-      scrollToOffset(unreadOffset);
+      position.scrollToOffset(unreadOffset);
       updateFollowing(false);
       onUnreadOverflow(state.minUnreadIndex);
     } else {
       scrollViewRef.current?.scrollToEnd({ animated: false });
     }
-  }
-
-  /** The scroll view moves with its first visible row, but reports the new offset only later. */
-  function anticipateOffset(): void {
-    const frame = layout.getFrame(state.firstVisibleFrame?.key);
-    if (frame && state.firstVisibleFrame) {
-      const shift = frame.top - state.firstVisibleFrame.top;
-      // A browser's scroll anchoring is off at offset 0.
-      if (Platform.OS === 'web' && state.offset === 0 && shift > 0) {
-        scrollToOffset(shift);
-      }
-      state.offset = Math.max(
-        0,
-        Math.min(state.offset + shift, getEndOffset()),
-      );
-    }
-    state.firstVisibleFrame = frame;
-    state.contentHeight = getContentHeight();
   }
 
   return {
@@ -155,24 +139,32 @@ export function useTimelineScroll({
     isPositioned,
     isFollowing,
     isEventCurrent,
-    getOffset: () => state.offset,
-
-    setFirstVisibleFrame(frame: RowFrame | undefined): void {
-      state.firstVisibleFrame = frame;
-    },
+    position,
 
     /** Call after each change of the rows, or of their or the list's size. */
     handleLayoutChange(): void {
-      anticipateOffset();
+      position.recordCommit(getEndOffset());
+      state.contentHeight = getContentHeight();
       if (!state.target && !hasNewerPage && getEndOffset() <= END_TOLERANCE) {
         updateFollowing(true);
       }
       followEnd();
     },
 
+    /** Call when the scroll view has the committed layout. */
+    handleLayoutMount(): void {
+      if (position.recordMount()) {
+        followEnd();
+      }
+    },
+
     handleScroll(event: NativeScrollEvent): void {
       const { contentOffset, contentSize } = event;
       const offset = contentOffset.y;
+      const previousOffset = position.getOffset();
+      if (!position.recordOffset(offset, isEventCurrent(event))) {
+        return;
+      }
       const endDistance = getEndOffset() - offset;
       // A row that shrinks above the screen lowers the offset too.
       const shrinkage = Math.max(0, state.contentHeight - contentSize.height);
@@ -181,9 +173,8 @@ export function useTimelineScroll({
           ? 0
           : Math.max(
               0,
-              state.upwardDistance + state.offset - offset - shrinkage,
+              state.upwardDistance + previousOffset - offset - shrinkage,
             );
-      state.offset = offset;
       state.contentHeight = contentSize.height;
       if (state.target) {
         return;
@@ -205,8 +196,7 @@ export function useTimelineScroll({
       const offset = getTargetOffset(state.target);
       const endOffset = getEndOffset();
       const reachableOffset = Math.min(offset, endOffset);
-      state.firstVisibleFrame = undefined;
-      scrollToOffset(reachableOffset);
+      position.scrollToOffset(reachableOffset);
       if (
         (reachableOffset > ROUNDING_TOLERANCE || !hasOlderPage) &&
         (offset <= endOffset || !hasNewerPage)

@@ -9,20 +9,21 @@ import {
 } from '../../services/messaging/timelineView/timelineRows';
 import {
   createWindowAround,
+  type ItemAddress,
   moveWindow,
   readWindow,
   type WindowDemand,
 } from '../../services/messaging/timelineView/timelineWindow';
 
-/** The rows of a window that starts around `initialIndex`. */
+/** The rows of a window that starts around `initialAddress`. */
 export function useTimelineWindow(
   timeline: TimelineRef,
-  initialIndex: number,
+  initialAddress: ItemAddress,
   unreadBoundary: UnreadBoundary | null,
 ) {
   const session = useSession();
   const [window, setWindow] = useState(() =>
-    createWindowAround(session, timeline, initialIndex),
+    createWindowAround(session, timeline, initialAddress),
   );
   const content = useLiveQuery(
     services => readWindow(services, timeline, window),

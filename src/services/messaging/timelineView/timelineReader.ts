@@ -28,6 +28,12 @@ export interface TimelineItem {
   readonly entry: TimelineEntry;
 }
 
+/** A stored entry's ordinal is its index. Queued messages continue the numbering, so theirs can change. */
+export interface NumberedItem {
+  readonly ordinal: number;
+  readonly item: TimelineItem;
+}
+
 export interface ResolvedQuote {
   readonly original: MessageEntry;
   /** The quoted revision's text, which a later correction does not change. */
@@ -158,13 +164,65 @@ export function createTimelineReader({
       : { key: `notice/${index}`, index, entry };
   }
 
+  const listPendingActions = ({ conversationId }: TimelineRef) =>
+    outbox
+      .listItems(conversationId)
+      .filter(({ payload }) => isMessageAction(payload));
+
+  const listQueuedMessages = ({ conversationId, caseId }: TimelineRef) =>
+    outbox
+      .listItems(conversationId)
+      .flatMap(item => getPendingEntry(item) ?? [])
+      .filter(message => message.caseId === caseId);
+
+  /** Yields visible entries and queued messages from `startOrdinal` in the direction `step`. */
+  function* iterateItems(
+    timeline: TimelineRef,
+    startOrdinal: number,
+    step: 1 | -1,
+  ): Generator<NumberedItem> {
+    const actions = listPendingActions(timeline);
+    const entryCount = timelines.getLength(timeline);
+    const queuedEntries = listQueuedMessages(timeline)
+      .map((entry, offset) => ({ index: entryCount + offset, entry }))
+      .filter(({ index }) => (index - startOrdinal) * step >= 0);
+    const storedEntries = iterateVisibleEntries(
+      timeline,
+      step === 1 ? startOrdinal : Math.min(startOrdinal, entryCount - 1),
+      step,
+    );
+    for (const entries of step === 1
+      ? [storedEntries, queuedEntries]
+      : [queuedEntries.reverse(), storedEntries]) {
+      for (const { index, entry } of entries) {
+        const storedIndex = index < entryCount ? index : null;
+        yield { ordinal: index, item: createItem(storedIndex, entry, actions) };
+      }
+    }
+  }
+
+  /** Undefined when the message is neither stored in `timeline` nor queued for it. */
+  function findOrdinal(
+    timeline: TimelineRef,
+    messageId: string,
+  ): number | undefined {
+    const message = timelines.findMessage(timeline.conversationId, messageId);
+    if (message?.caseId === timeline.caseId) {
+      return timelines.getMessageIndex(message);
+    }
+    const offset = listQueuedMessages(timeline).findIndex(
+      queued => queued.messageId === messageId,
+    );
+    return offset === -1 ? undefined : timelines.getLength(timeline) + offset;
+  }
+
   /** The visible entries from `firstIndex` up to `endIndex`. Without `endIndex`, up to the end and then the outbox. */
   function listItems(
     timeline: TimelineRef,
     firstIndex: number,
     endIndex = Infinity,
   ): TimelineItem[] {
-    const outboxItems = outbox.listItems(timeline.conversationId);
+    const actions = listPendingActions(timeline);
     const items: TimelineItem[] = [];
     for (const { index, entry } of iterateVisibleEntries(
       timeline,
@@ -174,16 +232,12 @@ export function createTimelineReader({
       if (index >= endIndex) {
         break;
       }
-      items.push(createItem(index, entry, outboxItems));
+      items.push(createItem(index, entry, actions));
     }
-    const pendingMessages =
-      endIndex === Infinity
-        ? outboxItems.flatMap(item => getPendingEntry(item) ?? [])
-        : [];
+    const queuedMessages =
+      endIndex === Infinity ? listQueuedMessages(timeline) : [];
     return items.concat(
-      pendingMessages
-        .filter(message => message.caseId === timeline.caseId)
-        .map(message => createItem(null, message, outboxItems)),
+      queuedMessages.map(message => createItem(null, message, actions)),
     );
   }
 
@@ -200,30 +254,6 @@ export function createTimelineReader({
       }
     }
     return 0;
-  }
-
-  /** The `endIndex` of a page of `entryCount` visible entries from `firstIndex`. Infinity for the last page. */
-  function findPageEnd(
-    timeline: TimelineRef,
-    firstIndex: number,
-    entryCount: number,
-  ): number {
-    let visibleCount = 0;
-    for (const { index } of iterateVisibleEntries(timeline, firstIndex, 1)) {
-      if (visibleCount++ === entryCount) {
-        return index;
-      }
-    }
-    return Infinity;
-  }
-
-  /** The last visible entry before `index`. */
-  function findPreviousEntry(
-    timeline: TimelineRef,
-    index: number,
-  ): TimelineEntry | undefined {
-    const [previous] = iterateVisibleEntries(timeline, index - 1, -1);
-    return previous?.entry;
   }
 
   /** A stored or queued message, or undefined when it is missing or hidden. */
@@ -268,8 +298,8 @@ export function createTimelineReader({
     isEntryVisible,
     listItems,
     findPageStart,
-    findPageEnd,
-    findPreviousEntry,
+    iterateItems,
+    findOrdinal,
     getMessage,
     getLastItem: (timeline: TimelineRef) => findLastItem(timeline),
     /** Also skips the membership notices of blocked users, which the timeline shows. */

@@ -1,27 +1,37 @@
 import type { TimelineEntry, TimelineRef } from '../model/types';
-import type { TimelineStore } from '../timeline/timelineStore';
-import type { TimelineItem, TimelineReader } from './timelineReader';
+import type {
+  NumberedItem,
+  TimelineItem,
+  TimelineReader,
+} from './timelineReader';
 
 /** A page is mounted in one task, so this bounds the longest task of a scroll. */
-const PAGE_ENTRY_COUNT = 3;
-/** On each side of the entry at which a window opens. */
-const INITIAL_ENTRY_COUNT = 12;
+const PAGE_ITEM_COUNT = 3;
+/** On each side of the item at which a window opens. */
+const INITIAL_ITEM_COUNT = 12;
+const MIN_DROPPED_COUNT = 2 * PAGE_ITEM_COUNT;
+/** Near the end of the timeline, dropping rows takes a scroll command, which stops a fling. */
+const MIN_DROPPED_COUNT_AT_END = 10 * PAGE_ITEM_COUNT;
 
 interface WindowServices {
-  readonly timelines: TimelineStore;
   readonly timelineReader: TimelineReader;
 }
 
-/** The part of a timeline that a list mounts. Its size does not depend on the timeline's length. */
+/** The message while it exists, and otherwise `ordinal`. */
+export interface ItemAddress {
+  readonly ordinal: number;
+  readonly messageId?: string;
+}
+
+/** The part of a timeline and its outbox that a list mounts. Its size does not depend on their length. */
 export interface TimelineWindow {
-  readonly firstIndex: number;
-  readonly maxEntryCount: number;
+  readonly start: ItemAddress;
+  readonly maxItemCount: number;
 }
 
 export interface WindowContent {
-  /** Ends with the outbox when the window reaches the end of the timeline. */
   readonly items: readonly TimelineItem[];
-  /** The visible entries next to the window. Undefined at the start and at the end of the timeline. */
+  /** The visible entries next to the window. Undefined at the start of the timeline and at the end of its outbox. */
   readonly previousEntry: TimelineEntry | undefined;
   readonly nextEntry: TimelineEntry | undefined;
 }
@@ -29,77 +39,117 @@ export interface WindowContent {
 export interface WindowDemand {
   readonly isNearStart: boolean;
   readonly isNearEnd: boolean;
-  /** The entries before the first and after the last of these keys are dropped. Undefined keeps all. */
+  /** The items before the first and after the last of these keys are dropped. Undefined keeps all. */
   readonly retainedKeys?: ReadonlySet<string>;
 }
 
-export function createWindowAround(
+/** Up to `count` items from `address` on or, with `step` -1, before it and nearest first. */
+function readItems(
   { timelineReader }: WindowServices,
   timeline: TimelineRef,
-  index: number,
+  address: ItemAddress,
+  count: number,
+  step: 1 | -1,
+): NumberedItem[] {
+  const ordinal =
+    (address.messageId === undefined
+      ? undefined
+      : timelineReader.findOrdinal(timeline, address.messageId)) ??
+    address.ordinal;
+  const items: NumberedItem[] = [];
+  for (const item of timelineReader.iterateItems(
+    timeline,
+    step === 1 ? ordinal : ordinal - 1,
+    step,
+  )) {
+    if (items.push(item) === count) {
+      break;
+    }
+  }
+  return items;
+}
+
+/** The address of the last of `items`, or of the timeline's start. */
+function getLastAddress(items: readonly NumberedItem[]): ItemAddress {
+  const last = items.at(-1);
+  return last?.item.index === null
+    ? { ordinal: last.ordinal, messageId: last.item.key }
+    : { ordinal: last?.ordinal ?? 0 };
+}
+
+/** A first page starts at 0, so that it also gets the entries that are later stored before a queued message. */
+function findPageStart(
+  services: WindowServices,
+  timeline: TimelineRef,
+  end: ItemAddress,
+  count: number,
+): ItemAddress {
+  const items = readItems(services, timeline, end, count + 1, -1);
+  return getLastAddress(items.length > count ? items.slice(0, count) : []);
+}
+
+export function createWindowAround(
+  services: WindowServices,
+  timeline: TimelineRef,
+  address: ItemAddress,
 ): TimelineWindow {
   return {
-    firstIndex: timelineReader.findPageStart(
-      timeline,
-      index,
-      INITIAL_ENTRY_COUNT,
-    ),
-    maxEntryCount: 2 * INITIAL_ENTRY_COUNT,
+    start: findPageStart(services, timeline, address, INITIAL_ITEM_COUNT),
+    maxItemCount: 2 * INITIAL_ITEM_COUNT,
   };
 }
 
 export function readWindow(
-  { timelines, timelineReader }: WindowServices,
+  services: WindowServices,
   timeline: TimelineRef,
-  { firstIndex, maxEntryCount }: TimelineWindow,
+  { start, maxItemCount }: TimelineWindow,
 ): WindowContent {
-  const endIndex = timelineReader.findPageEnd(
-    timeline,
-    firstIndex,
-    maxEntryCount,
-  );
+  const items = readItems(services, timeline, start, maxItemCount + 1, 1);
   return {
-    items: timelineReader.listItems(timeline, firstIndex, endIndex),
-    previousEntry: timelineReader.findPreviousEntry(timeline, firstIndex),
-    nextEntry:
-      endIndex === Infinity
-        ? undefined
-        : timelines.getEntry(timeline, endIndex),
+    items: items.slice(0, maxItemCount).map(({ item }) => item),
+    previousEntry: readItems(services, timeline, start, 1, -1)[0]?.item.entry,
+    nextEntry: items[maxItemCount]?.item.entry,
   };
 }
 
 /**
- * Adds a page at each edge that the screen is near, and drops distant entries. At the end of the timeline, the page is
- * capacity for new messages. Returns `window` itself when it needs no page and would drop only a few entries.
+ * Adds a page at each edge that the screen is near, and drops distant items. At the end of the timeline, the page is
+ * capacity for new messages. Returns `window` itself when it needs no page and would drop only a few items.
  */
 export function moveWindow(
-  { timelineReader }: WindowServices,
+  services: WindowServices,
   timeline: TimelineRef,
   window: TimelineWindow,
-  { items, previousEntry }: WindowContent,
+  { items, previousEntry, nextEntry }: WindowContent,
   { isNearStart, isNearEnd, retainedKeys }: WindowDemand,
 ): TimelineWindow {
-  const storedCount = items.filter(({ index }) => index !== null).length;
-  const olderCount = isNearStart && previousEntry ? PAGE_ENTRY_COUNT : 0;
+  const olderCount = isNearStart && previousEntry ? PAGE_ITEM_COUNT : 0;
   const newerCount =
-    isNearEnd && window.maxEntryCount - storedCount < PAGE_ENTRY_COUNT
-      ? PAGE_ENTRY_COUNT
+    isNearEnd && window.maxItemCount - items.length < PAGE_ITEM_COUNT
+      ? PAGE_ITEM_COUNT
       : 0;
   const retainedIndexes = items.flatMap(({ key }, itemIndex) =>
-    retainedKeys?.has(key) && itemIndex < storedCount ? itemIndex : [],
+    retainedKeys?.has(key) ? itemIndex : [],
   );
-  const startIndex = (isNearStart ? undefined : retainedIndexes[0]) ?? 0;
+  const distantCount = (isNearStart ? undefined : retainedIndexes[0]) ?? 0;
+  const startIndex =
+    nextEntry || distantCount >= MIN_DROPPED_COUNT_AT_END ? distantCount : 0;
   const lastIndex =
-    (isNearEnd ? undefined : retainedIndexes.at(-1)) ??
-    window.maxEntryCount - 1;
-  const droppedCount = startIndex + Math.max(0, storedCount - 1 - lastIndex);
-  if (olderCount + newerCount === 0 && droppedCount < 2 * PAGE_ENTRY_COUNT) {
+    (isNearEnd ? undefined : retainedIndexes.at(-1)) ?? window.maxItemCount - 1;
+  const droppedCount = startIndex + Math.max(0, items.length - 1 - lastIndex);
+  if (olderCount + newerCount === 0 && droppedCount < MIN_DROPPED_COUNT) {
     return window;
   }
+  let { start } = window;
+  if (olderCount > 0) {
+    start = findPageStart(services, timeline, start, olderCount);
+  } else if (startIndex > 0) {
+    start = getLastAddress(
+      readItems(services, timeline, start, startIndex + 1, 1),
+    );
+  }
   return {
-    firstIndex: olderCount
-      ? timelineReader.findPageStart(timeline, window.firstIndex, olderCount)
-      : (items[startIndex]?.index ?? window.firstIndex),
-    maxEntryCount: olderCount + (lastIndex + 1 - startIndex) + newerCount,
+    start,
+    maxItemCount: olderCount + (lastIndex + 1 - startIndex) + newerCount,
   };
 }
