@@ -4,7 +4,10 @@ import { useMainNavigation } from '../hooks/useMainNavigation';
 
 const IDLE_INTERVAL_MS = 500;
 
-function createListenerQueue() {
+type UpdateTime = 'idle' | 'nextTask';
+
+function createListenerQueue(updateTime: UpdateTime) {
+  const waitsForIdle = updateTime === 'idle';
   const listeners = new Set<() => void>();
   let timer: ReturnType<typeof setInterval> | undefined;
   let isCovered = false;
@@ -19,7 +22,7 @@ function createListenerQueue() {
   }
 
   function flushIfIdle(): void {
-    if (isIdle) {
+    if (isIdle || !waitsForIdle) {
       flushListeners();
     }
     isIdle = true;
@@ -30,7 +33,7 @@ function createListenerQueue() {
       if (isCovered) {
         listeners.add(listener);
         isIdle = false;
-        timer ??= setInterval(flushIfIdle, IDLE_INTERVAL_MS);
+        timer ??= setInterval(flushIfIdle, waitsForIdle ? IDLE_INTERVAL_MS : 0);
       } else {
         listener();
       }
@@ -43,12 +46,20 @@ function createListenerQueue() {
 }
 
 /**
- * While another screen covers this route, its live queries wait for a pause in the changes, so that they take no time
+ * While another screen covers this route, its live queries wait until `updateTime`, so that they take no time
  * from typing and sending. They catch up together, at the latest when the route starts to appear.
  */
-export function CoveredQueryScope({ children }: { children: ReactNode }) {
+export function CoveredQueryScope({
+  updateTime,
+  children,
+}: {
+  updateTime: UpdateTime;
+  children: ReactNode;
+}) {
   const navigation = useMainNavigation();
-  const [{ scheduleListener, setCovered }] = useState(createListenerQueue);
+  const [{ scheduleListener, setCovered }] = useState(() =>
+    createListenerQueue(updateTime),
+  );
 
   useEffect(() => {
     const subscriptions = [

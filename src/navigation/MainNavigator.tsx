@@ -56,6 +56,7 @@ import { TaskScreen } from '../screens/TaskScreen';
 import { TasksScreen } from '../screens/TasksScreen';
 import { TransferSourceScreen } from '../screens/TransferSourceScreen';
 import type { MainStackParamList } from './routes/types';
+import { CoveredQueryScope } from './CoveredQueryScope';
 import { STACK_OPTIONS, VIEWER_OPTIONS } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
 
@@ -84,6 +85,11 @@ export function MainNavigator() {
       <Stack.Screen
         name="Conversation"
         component={ConversationScreen}
+        layout={({ children }) => (
+          <CoveredQueryScope updateTime="nextTask">
+            {children}
+          </CoveredQueryScope>
+        )}
         // From iOS 26, a swipe right anywhere goes back by default, which would intercept the swipe that replies.
         options={{ fullScreenGestureEnabled: false }}
       />

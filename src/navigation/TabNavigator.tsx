@@ -45,7 +45,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator
       layout={({ children }) => (
-        <CoveredQueryScope>{children}</CoveredQueryScope>
+        <CoveredQueryScope updateTime="idle">{children}</CoveredQueryScope>
       )}
       screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => (
