@@ -23,6 +23,8 @@ import {
 
 /** Each step of a seal is a separate WebCrypto operation, so one seal at a time leaves the thread mostly idle. */
 export const SEAL_CONCURRENCY = 3;
+/** The prekeys of a page of members arrive while the previous page is sealed. */
+const PAGE_MEMBER_COUNT = 100;
 
 /**
  * Builds the `rotate_key` event that follows `chain`, with a sealed copy of a new secret for each of its members.
@@ -45,15 +47,28 @@ export async function buildRotation(
   const { conversationId, members } = chain;
   const epoch = getNextRotationEpoch(chain);
   const secret = crypto.getRandomBytes(KEY_BYTES);
-  const { keys } = await api.callRoute('queryKeys', {
-    userIds: members.map(member => member.userId),
-  });
-  const prekeys = new Map(
-    keys.map(({ userId, prekey }) => [userId, prekey]),
-  ).set(identity.userId, ownPrekey);
 
-  async function sealToMember({ userId, identityPublicKey }: ChainMember) {
-    const prekey = prekeys.get(userId);
+  async function fetchPage(startIndex: number) {
+    const pageMembers = members.slice(
+      startIndex,
+      startIndex + PAGE_MEMBER_COUNT,
+    );
+    const { keys } = await api.callRoute('queryKeys', {
+      userIds: pageMembers.map(member => member.userId),
+    });
+    const prekeys = new Map(
+      keys.map(({ userId, prekey }) => [userId, prekey]),
+    ).set(identity.userId, ownPrekey);
+    return pageMembers.map(member => ({
+      member,
+      prekey: prekeys.get(member.userId),
+    }));
+  }
+
+  async function sealToMember(
+    { userId, identityPublicKey }: ChainMember,
+    prekey: Prekey | undefined,
+  ) {
     return prekey && verifyPrekey(crypto, userId, identityPublicKey, prekey)
       ? sealEpochSecret(
           crypto,
@@ -65,14 +80,21 @@ export async function buildRotation(
   }
 
   const sealedCopies = new Map<ChainMember, SealedKey | null>();
-  const remainingMembers = members.values();
-  await Promise.all(
-    Array.from({ length: SEAL_CONCURRENCY }, () =>
-      scheduler.forEachInTimeSlices(remainingMembers, async member =>
-        sealedCopies.set(member, await sealToMember(member)),
+  let page = await fetchPage(0);
+  while (page.length > 0) {
+    const remainingMembers = page.values();
+    const endIndex = sealedCopies.size + page.length;
+    [page] = await Promise.all([
+      endIndex < members.length ? fetchPage(endIndex) : [],
+      ...Array.from({ length: SEAL_CONCURRENCY }, () =>
+        scheduler.forEachInTimeSlices(
+          remainingMembers,
+          async ({ member, prekey }) =>
+            sealedCopies.set(member, await sealToMember(member, prekey)),
+        ),
       ),
-    ),
-  );
+    ]);
+  }
   const sealedKeys = members.flatMap(member => {
     const sealedKey = sealedCopies.get(member);
     return sealedKey ? { userId: member.userId, ...sealedKey } : [];
