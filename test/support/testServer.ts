@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Pool } from 'pg';
+import { Pool, type PoolConfig } from 'pg';
 import { createDatabase, dropDatabase } from '../../dev/server/database';
 import {
   type DevServer,
@@ -71,6 +71,10 @@ export async function createTestDatabase() {
     [Symbol.asyncDispose]: () => dropDatabase(databaseName),
   };
 }
+
+/** `end` resolves while connections are still closing, so dropping the database can terminate an idle one. */
+export const createTestPool = (config: PoolConfig) =>
+  new Pool(config).on('error', () => {});
 
 /** `close` removes the database and the media directory, unless `options` supplied them. */
 export async function startTestServer(

@@ -1,8 +1,11 @@
-import { Pool } from 'pg';
 import { closePool } from '../../../server/src/database/connection';
 import { registerApiAccount } from '../../support/apiAccount';
 import { setDatabaseAvailable } from '../../support/databaseOutage';
-import { createTestDatabase, startTestServer } from '../../support/testServer';
+import {
+  createTestDatabase,
+  createTestPool,
+  startTestServer,
+} from '../../support/testServer';
 import { expectRejection } from './support';
 
 let resources: AsyncDisposableStack;
@@ -40,10 +43,7 @@ test('a database outage gives 503, and requests and jobs resume after it', async
 
 test('closing the pool completes the queries that wait for a connection', async () => {
   const { url } = resources.use(await createTestDatabase());
-  const pool = new Pool({ connectionString: url, max: 1 }).on(
-    'error',
-    () => {},
-  );
+  const pool = createTestPool({ connectionString: url, max: 1 });
   const queries = [1, 2, 3].map(value =>
     pool.query('select $1::integer as value', [value]),
   );

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { Migrator } from 'kysely/migration';
-import { Pool } from 'pg';
 import { migrations } from '../../../server/migrations';
 import { createDatabase } from '../../../server/src/database/connection';
 import { createApiSession, registerApiAccount } from '../../support/apiAccount';
 import {
   createTestDatabase,
+  createTestPool,
   startTestServer,
   type TestServer,
 } from '../../support/testServer';
@@ -24,7 +24,7 @@ let server: TestServer;
 beforeAll(async () => {
   const { url: databaseUrl } = resources.use(await createTestDatabase());
   const pool = resources.adopt(
-    new Pool({ connectionString: databaseUrl }),
+    createTestPool({ connectionString: databaseUrl }),
     pool => pool.end(),
   );
   await new Migrator({

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { SECOND_MS } from '@wardline/protocol';
-import { Pool } from 'pg';
 import { up as createSignalsTable } from '../../../server/migrations/0019_signals';
 import { SignalRecovery } from '../../../server/src/cluster/signalRecovery';
 import { sendSignal } from '../../../server/src/cluster/signals';
 import { DEFAULT_LIMITS } from '../../../server/src/config/limits';
 import { createDatabase } from '../../../server/src/database/connection';
 import { createLogger } from '../../../server/src/runtime/logger';
-import { createTestDatabase } from '../../support/testServer';
+import { createTestDatabase, createTestPool } from '../../support/testServer';
 import { waitUntil } from '../../support/waitUntil';
 
 /** On the fake clock, which stands still while PostgreSQL works. */
@@ -18,9 +17,8 @@ let pool, database, recovery, onMissedSignal, onGap;
 
 beforeAll(async () => {
   const { url } = resources.use(await createTestDatabase());
-  pool = new Pool({ connectionString: url, idleTimeoutMillis: 0 });
-  // Dropping the database can terminate a connection that is still closing.
-  resources.defer(() => pool.on('error', () => {}).end());
+  pool = createTestPool({ connectionString: url, idleTimeoutMillis: 0 });
+  resources.defer(() => pool.end());
   database = createDatabase(pool);
   await createSignalsTable(database);
 });
