@@ -19,4 +19,6 @@ module.exports = {
     ],
   },
   testTimeout: 120_000,
+  // A worker retains each test file's modules, and a heap of gigabytes delays its exit until Jest kills it.
+  workerIdleMemoryLimit: '512MB',
 };
