@@ -78,7 +78,7 @@ test('the country follows the locale, the list and a pasted calling code', async
   createDevice,
   server,
 }) => {
-  const device = await createDevice('alice', { locale: 'de-DE' });
+  const device = await createDevice('alice', { locale: 'en-DE' });
   const phoneNumber = generatePhoneNumber();
   await device.getButton('Get started').click();
   await getPhoneInput(device).fill('+1 (202) 555-0123');
