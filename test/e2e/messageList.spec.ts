@@ -243,7 +243,8 @@ test('list: a scroll that reaches the first mounted row loads older ones in read
   await scrollUpFromEnd(conversation);
 
   const topText = await conversation.list.evaluate(element => {
-    element.scrollTo({ top: 0 });
+    // react-native-web replaces the element's `scrollTo` with one that animates.
+    element.scrollTop = 0;
     return element.querySelector('[role=article]')!.textContent;
   });
   await expect
