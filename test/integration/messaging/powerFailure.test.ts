@@ -164,7 +164,7 @@ test('a correction that an earlier store lost, and whose key is deleted, is repo
   });
   const dropLaterWrites = captureStores(
     bob.disk,
-    storeId => storeId === getStoreId('content', `${conversationId}/0`),
+    storeId => storeId === getStoreId('content', conversationId),
   );
   alice.session.composer.sendAction(conversationId, {
     kind: 'edit',

@@ -27,7 +27,11 @@ export function getRecordAddress(
 ): RecordAddress {
   return {
     storeId: partitioning
-      ? getStoreId(partitioning.family, partitioning.getPartitionKey(id))
+      ? getStoreId(
+          partitioning.family,
+          partitioning.getPartitionKey(id),
+          partitioning.getSegmentIndex?.(id),
+        )
       : MAIN_STORE_ID,
     key: getRecordKey(name, id),
   };

@@ -9,7 +9,7 @@ export const FORMAT_1_STORE_ID = 'records';
 /**
  * `content` stores hold message text and attachment keys. `index` stores hold ids, so a deletion does not compact them.
  */
-const STORE_COUNTS = { content: 128, index: 32 } as const;
+const STORE_COUNTS = { content: 160, index: 32 } as const;
 
 export type StoreFamily = keyof typeof STORE_COUNTS;
 
@@ -22,8 +22,13 @@ function hashPartitionKey(partitionKey: string): number {
   return (hash ^ (hash >>> 16)) >>> 0;
 }
 
-export function getStoreId(family: StoreFamily, partitionKey: string): string {
-  return `${family}-${hashPartitionKey(partitionKey) % STORE_COUNTS[family]}`;
+/** Consecutive segments take consecutive stores. Hashing each one would make some stores several times the mean size. */
+export function getStoreId(
+  family: StoreFamily,
+  partitionKey: string,
+  segmentIndex = 0,
+): string {
+  return `${family}-${(hashPartitionKey(partitionKey) + segmentIndex) % STORE_COUNTS[family]}`;
 }
 
 export function listStoreIds(family: StoreFamily): string[] {

@@ -11,6 +11,8 @@ type TableScope = 'history' | 'derived' | 'device';
 export interface Partitioning {
   readonly family: StoreFamily;
   getPartitionKey(id: string): string;
+  /** For a partition that is spread over several stores. */
+  getSegmentIndex?(id: string): number;
 }
 
 interface TableOptions {

@@ -13,15 +13,15 @@ export const INDEX_BY_CONVERSATION: Partitioning = {
 /** For ids that end with `/<index>`. Consecutive records share a store, and a long sequence is spread over all. */
 export const CONTENT_BY_SEGMENT: Partitioning = {
   family: 'content',
-  getPartitionKey(id) {
-    const indexOffset = id.lastIndexOf('/') + 1;
-    const index = Number(id.slice(indexOffset));
-    return `${id.slice(0, indexOffset)}${Math.floor(index / SEGMENT_RECORD_COUNT)}`;
-  },
+  getPartitionKey: id => id.slice(0, id.lastIndexOf('/')),
+  getSegmentIndex: id =>
+    Math.floor(
+      Number(id.slice(id.lastIndexOf('/') + 1)) / SEGMENT_RECORD_COUNT,
+    ),
 };
 
 /** A record whose id is a timeline id shares the store of that timeline's first entries. */
 export const CONTENT_BY_ID: Partitioning = {
   family: 'content',
-  getPartitionKey: id => `${id}/0`,
+  getPartitionKey: id => id,
 };

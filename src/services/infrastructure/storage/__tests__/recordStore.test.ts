@@ -4,7 +4,7 @@ import {
 } from '../../../../../test/support/storageFaults';
 import { createScheduler } from '../../runtime/scheduler';
 import { startCompaction } from '../compaction';
-import { getStoreId } from '../storeLayout';
+import { getStoreId, listStoreIds } from '../storeLayout';
 import { defineTestTable, openTestStore, PARTITION_BY_ID } from './support';
 
 const mainTable = defineTestTable('value', { defaultValue: 0 });
@@ -99,10 +99,17 @@ test('a table that is not in the catalogue cannot be opened', () => {
 
 test('partition keys map to the same stores in every release', () => {
   expect([
-    getStoreId('content', 'notes/0'),
-    getStoreId('content', 'notes/1'),
+    getStoreId('content', 'notes'),
+    getStoreId('content', 'notes', 1),
     getStoreId('index', 'notes'),
-  ]).toEqual(['content-79', 'content-88', 'index-11']);
+  ]).toEqual(['content-11', 'content-12', 'index-11']);
+});
+
+test('the segments of a partition fill every store before any gets a second', () => {
+  const storeIds = listStoreIds('content');
+  expect(
+    new Set(storeIds.map((_id, index) => getStoreId('content', 'a', index))),
+  ).toEqual(new Set(storeIds));
 });
 
 test('a read opens only the store of its record', () => {
