@@ -76,9 +76,10 @@ export async function startServer(
 
     // Withholding messages changes no chain head, so a cached roster would not notice it.
     const rosterCache = new RosterCache(baseContext);
-    resources.defer(
-      await startAuditCopying(baseContext, () => rosterCache.evictAll()),
+    const auditCopier = await startAuditCopying(baseContext, () =>
+      rosterCache.evictAll(),
     );
+    resources.defer(() => auditCopier.close());
 
     const jobRunner = await startJobRunner(baseContext, codeDelivery);
     resources.defer(() => jobRunner.stop());
@@ -88,6 +89,7 @@ export async function startServer(
 
     const app = createApp(baseContext);
     resources.defer(() => closeApp(app, config.limits.shutdownGracePeriodMs));
+    auditCopier.attachTo(app);
 
     // Closed first, because open sockets would keep the HTTP server from closing.
     const relay = await createRelay(

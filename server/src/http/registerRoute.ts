@@ -29,6 +29,13 @@ type RouteResult<Name extends RouteName> =
     ? Promise<RouteOutput<Name>> | Promise<void>
     : Promise<RouteOutput<Name>>;
 
+const sessions = new WeakMap<FastifyRequest, Session>();
+
+/** Undefined unless `registerRoute` has authenticated `request`. */
+export function findSession(request: FastifyRequest): Session | undefined {
+  return sessions.get(request);
+}
+
 export function getBearerToken(request: FastifyRequest): string {
   const token = /^Bearer +(\S+)$/i.exec(
     request.headers.authorization ?? '',
@@ -67,7 +74,6 @@ export function registerRoute<Name extends RouteName>(
 ): void {
   const route: RouteDefinition = routes[routeName];
   const { limits } = context.config;
-  const sessions = new WeakMap<FastifyRequest, Session>();
   app.route({
     method: route.method,
     url: route.path,

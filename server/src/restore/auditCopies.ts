@@ -64,7 +64,7 @@ export async function markCopiesKnown(
   }
 }
 
-/** Returns the number of events copied. Another process's batch is skipped. */
+/** Returns the number of events copied. Waits for another process's batch. */
 function copyBatch(context: CopyContext): Promise<number> {
   return context.database.transaction().execute(async transaction => {
     const rows = await transaction
@@ -74,7 +74,6 @@ function copyBatch(context: CopyContext): Promise<number> {
       .orderBy('id')
       .limit(RECORDS_PER_FILE)
       .forUpdate()
-      .skipLocked()
       .execute();
     if (rows.length === 0) {
       return 0;
@@ -96,6 +95,17 @@ function copyBatch(context: CopyContext): Promise<number> {
       .execute();
     return rows.length;
   });
+}
+
+/** Without `actorId`, any event counts. */
+export async function hasUncopiedEvents(
+  database: Database,
+  actorId: string | undefined,
+): Promise<boolean> {
+  const { rows } = await sql`
+    select from audit_events where not is_copied ${actorId ? sql`and actor_id = ${actorId}` : sql``} limit 1
+  `.execute(database);
+  return rows.length > 0;
 }
 
 /** Copies the committed events that have no copy yet. */
