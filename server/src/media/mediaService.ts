@@ -15,6 +15,7 @@ import { lockUsers } from '../users/userRepository';
 import { assertMediaQuota } from './mediaQuota';
 import {
   assertBodySize,
+  findStoredObject,
   openStoredObject,
   storeRequestBody,
 } from './objectBodies';
@@ -178,7 +179,10 @@ export async function isObjectStored(
   objectKey: string,
 ): Promise<boolean> {
   const row = await findReadableObject(context, device, objectKey);
-  return !!row && !!(await context.mediaStore.statObject(objectKey));
+  return (
+    !!row &&
+    !!(await findStoredObject(context, store => store.statObject(objectKey)))
+  );
 }
 
 export async function openDownload(

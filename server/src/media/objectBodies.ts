@@ -43,15 +43,22 @@ export function storeRequestBody(
 }
 
 /** Returns null only when the deployment's own store lacks the object. */
-export async function openStoredObject(
+export async function findStoredObject<Result>(
   context: StoreContext,
-  objectKey: string,
-): Promise<OpenedObject | null> {
-  const object = await context.mediaStore.openObject(objectKey);
+  findObject: (mediaStore: MediaStore) => Promise<Result | null>,
+): Promise<Result | null> {
+  const object = await findObject(context.mediaStore);
   if (object) {
     return object;
   }
   await assertStoreMarked(context);
   // The store may have returned since the first attempt.
-  return context.mediaStore.openObject(objectKey);
+  return findObject(context.mediaStore);
+}
+
+export function openStoredObject(
+  context: StoreContext,
+  objectKey: string,
+): Promise<OpenedObject | null> {
+  return findStoredObject(context, store => store.openObject(objectKey));
 }

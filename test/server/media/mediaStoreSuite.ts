@@ -43,6 +43,7 @@ export async function createUploader(server: TestServer) {
       );
       return { status: response.status, ...(await response.json()) };
     },
+    getStatus: objectKey => account.callRoute('getMediaStatus', { objectKey }),
     /** Resolves to the status of a rejection. */
     async downloadBytes(objectKey, target = server) {
       const response = await downloadMedia(target, account, objectKey);
@@ -128,7 +129,8 @@ export function defineMediaStoreTests(getServer: () => TestServer) {
   });
 
   test('a truncated object is not served, and only a marked store reports one as missing', async () => {
-    const { uploadBytes, downloadBytes } = await createUploader(server);
+    const { uploadBytes, downloadBytes, getStatus } =
+      await createUploader(server);
     const { objectKey } = await uploadBytes(randomBytes(100));
     await store.writeObject(objectKey, [randomBytes(99)]);
     expect(await downloadBytes(objectKey)).toBe(503);
@@ -140,11 +142,15 @@ export function defineMediaStoreTests(getServer: () => TestServer) {
     }
     await store.deleteObject(MARKER_KEY);
     expect(await downloadBytes(objectKey)).toBe(503);
+    await expect(getStatus(objectKey)).rejects.toMatchObject({
+      code: 'unavailable',
+    });
     expect(await uploadBytes(randomBytes(100))).toMatchObject({ status: 503 });
     expect(await getMediaHealth(server)).toBe(503);
 
     await store.writeObject(MARKER_KEY, []);
     expect(await downloadBytes(objectKey)).toBe(404);
+    expect(await getStatus(objectKey)).toEqual({ isStored: false });
     expect(await getMediaHealth(server)).toBe(200);
   });
 
