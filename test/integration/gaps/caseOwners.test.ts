@@ -8,8 +8,7 @@ import { setUpGapTests } from './support';
 
 const { createWard } = setUpGapTests();
 
-/** Bob has taken Alice's case. */
-async function createTakenCase() {
+async function createCase() {
   const ward = await createWard();
   const ref = await queueCase(ward.alice, ward.conversationId, {
     title: 'Bed 4',
@@ -19,8 +18,14 @@ async function createTakenCase() {
     return ward.syncMembers();
   }
   await ward.syncMembers();
-  await changeOwner(ward.bob);
   return { ...ward, ref, changeOwner };
+}
+
+/** Bob has taken Alice's case. */
+async function createTakenCase() {
+  const ward = await createCase();
+  await ward.changeOwner(ward.bob);
+  return ward;
 }
 
 test('an admin marks an owner from before its gap, and does not pass it on as confirmed', async () => {
@@ -53,3 +58,22 @@ test.each(['alice', 'bob'])(
     expectCaseOwner([carol], ref, ward[name]);
   },
 );
+
+test('marks the author as the owner when the first change of owner is inside a gap', async () => {
+  const ward = await createCase();
+  const { alice, bob, ref } = ward;
+  await ward.runWhileOffline(alice, () => ward.changeOwner(bob));
+
+  expectCaseOwner([alice], ref, alice);
+  expect(isCaseOwnerUnconfirmed(alice.session, ref)).toBe(true);
+});
+
+test('a returning member is told that the author is still the owner', async () => {
+  const ward = await createCase();
+  const { alice, carol, ref } = ward;
+  await ward.runWhileRemoved(carol, () => {});
+
+  await carol.waitUntil(session => !isCaseOwnerUnconfirmed(session, ref));
+  expect(carol.session.gaps.getNoticeIndex(ref)).toBeGreaterThanOrEqual(0);
+  expectCaseOwner([carol], ref, alice);
+});

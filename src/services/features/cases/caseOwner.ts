@@ -1,7 +1,7 @@
 import { isActiveMember } from '../../messaging/conversations/membership';
 import type { LogPosition } from '../../messaging/model/types';
 import type { CaseServices } from './caseServices';
-import type { CaseRef } from './caseStore';
+import type { CaseRecord, CaseRef } from './caseStore';
 import type { ChangeOrigin } from './statusChanges';
 
 declare module './caseStore' {
@@ -21,31 +21,35 @@ type CaseOwnerServices = Pick<
   'cases' | 'conversations' | 'outbox' | 'userId'
 >;
 
-/**
- * The member who is responsible for the case according to the log: its author, until another takes it. Null when
- * that member has left, and when the case was posted before this device joined and no owner has been stated since.
- */
+/** The author, until another member takes the case. Null when it was posted before this device joined and no owner has been stated since. */
+export function getRecordedOwnerId(
+  record: CaseRecord | undefined,
+): string | null {
+  return (
+    record?.ownerChange?.senderId ??
+    (record?.cardMessageIds.includes(record.caseId) ? record.authorId : null)
+  );
+}
+
+/** The member who is responsible for the case according to the log. Null also when that member has left. */
 export function getLoggedCaseOwnerId(
   { cases, conversations }: Pick<CaseOwnerServices, 'cases' | 'conversations'>,
   ref: CaseRef,
 ): string | null {
-  const record = cases.getCase(ref);
-  const ownerId =
-    record?.ownerChange?.senderId ??
-    (record?.cardMessageIds.includes(ref.caseId) ? record.authorId : null);
+  const ownerId = getRecordedOwnerId(cases.getCase(ref));
   return ownerId && isActiveMember(conversations, ref.conversationId, ownerId)
     ? ownerId
     : null;
 }
 
-/** Whether other devices may have another owner: the last change is from before a gap, or a copy may lack one. */
+/** Whether other devices may have another owner: this one is from before a gap, or a copy may lack a change. */
 export function isCaseOwnerUnconfirmed(
   { cases, gaps }: Pick<CaseServices, 'cases' | 'gaps'>,
   ref: CaseRef,
 ): boolean {
   const record = cases.getCase(ref);
   if (!record?.ownerChange) {
-    return !!record?.mayHaveOtherOwner;
+    return !!record?.mayHaveOtherOwner || gaps.getNoticeIndex(ref) >= 0;
   }
   const { position, restatedAt = position } = record.ownerChange;
   return !gaps.isAfterLastGap(ref.conversationId, restatedAt);

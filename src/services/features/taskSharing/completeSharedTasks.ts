@@ -4,7 +4,7 @@ import {
   type TaskCopy,
 } from '@wardline/protocol/payloads/taskSharing';
 import type { DeletionReason } from '../../messaging/model/types';
-import { isCaseOwnerUnconfirmed } from '../cases/caseOwner';
+import { getRecordedOwnerId, isCaseOwnerUnconfirmed } from '../cases/caseOwner';
 import { isHandoverMessage } from '../handovers/handoverModel';
 import { getSharedPatientReference } from '../tasks/getSharedPatientReference';
 import type { TaskServices } from '../tasks/tasks';
@@ -88,13 +88,13 @@ export function completeSharedTasks(
     expiredMessageIds: listErasedIds('expired'),
     caseOwners: caseIds.flatMap(caseId => {
       const ref = { conversationId, caseId };
-      const change = cases.getCase(ref)?.ownerChange;
+      const record = cases.getCase(ref);
+      const ownerId = getRecordedOwnerId(record);
+      const position = record?.ownerChange?.position;
       const sequence =
-        change?.position?.generation === generation
-          ? change.position.sequence
-          : 0;
-      return change && !isCaseOwnerUnconfirmed(services, ref)
-        ? { caseId, ownerId: change.senderId, sequence }
+        position?.generation === generation ? position.sequence : 0;
+      return ownerId && !isCaseOwnerUnconfirmed(services, ref)
+        ? { caseId, ownerId, sequence }
         : [];
     }),
   };

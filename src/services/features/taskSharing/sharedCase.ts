@@ -1,5 +1,6 @@
 import { type DraftOf, findMember, type PayloadOf } from '@wardline/protocol';
 import type { MessageEntry, PayloadOrigin } from '../../messaging/model/types';
+import { isCaseOwnerUnconfirmed } from '../cases/caseOwner';
 import { findLatestReply } from '../handovers/handoverSections';
 import {
   adoptMessageCopy,
@@ -52,9 +53,9 @@ export function completeSharedCase(
         : null,
     mayBeResolved: gaps.isStateOutOfDate(ref),
     mayHaveOtherOwner:
-      !!(record?.ownerChange || record?.mayHaveOtherOwner) ||
+      !!record?.ownerChange ||
       caseMessage?.messageId !== caseId ||
-      gaps.getNoticeIndex(ref) >= 0,
+      isCaseOwnerUnconfirmed(services, ref),
   };
 }
 

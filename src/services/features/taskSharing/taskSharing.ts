@@ -38,9 +38,7 @@ export function createTaskSharing(
     caseIds: readonly string[] = [],
   ): void {
     const remainingMessageIds = [...messageIds];
-    const remainingCaseIds = caseIds.filter(
-      caseId => cases.getCase({ conversationId, caseId })?.ownerChange,
-    );
+    const remainingCaseIds = [...caseIds];
     // The owners are last, because a task can introduce its case.
     while (remainingMessageIds.length + remainingCaseIds.length > 0) {
       composer.sendAction(conversationId, {

@@ -76,6 +76,7 @@ export const taskSharingDefinitions: DefinitionsOf<
           [action.card, action.latestReply].flatMap(
             copy => copy?.messageId ?? [],
           ),
+          [action.caseId],
         );
       }
     },
