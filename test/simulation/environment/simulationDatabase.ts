@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto';
-import { Client, Pool } from 'pg';
+import { Client } from 'pg';
 import {
   createDatabase,
   dropDatabase,
   getMaintenanceDatabaseUrl,
 } from '../../../dev/server/database';
+import { createTestPool } from '../../support/testServer';
 import type { LogRow, ServerLog } from '../model/serverLog';
 
 /** Copies each event in the transaction that stores it, so that the model also sees what retention has deleted. */
@@ -52,9 +53,7 @@ export async function createSimulationDatabase(
   await maintenanceClient.connect();
   resources.defer(() => maintenanceClient.end());
 
-  // `terminateConnections` can also reach a connection that the pool is still closing.
-  const createPool = () =>
-    new Pool({ connectionString: url, max: 1 }).on('error', () => {});
+  const createPool = () => createTestPool({ connectionString: url, max: 1 });
   let pool = createPool();
   resources.defer(() => pool.end());
 

@@ -192,9 +192,6 @@ export const tasks: Feature = {
         subjectType: 'case',
         subjectId: ref.caseId,
         values: { ownerId: getCaseOwnerId(session, ref) },
-        isMarked:
-          isCaseOwnerUnconfirmed(session, ref) ||
-          session.gaps.isStateOutOfDate(ref) ||
-          session.gaps.getNoticeIndex(ref) >= 0,
+        isMarked: isCaseOwnerUnconfirmed(session, ref),
       })),
 };

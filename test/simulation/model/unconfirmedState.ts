@@ -76,7 +76,7 @@ export function wasStateUnconfirmed(
 
 /**
  * The `expiryDays` that a message without one can take after it was received on unconfirmed settings: the value that a
- * later `shared_state` gives for its time or, without a confirmation, one that the device knew.
+ * later `shared_state` gives for its time or, without a confirmation, the last one that the device knew.
  */
 export function listBackfilledExpiryDays(
   checker: Checker,
@@ -91,7 +91,7 @@ export function listBackfilledExpiryDays(
   ) {
     return [];
   }
-  const { messages } = checker.conversations.get(conversationId)!;
+  const { chain, messages } = checker.conversations.get(conversationId)!;
   const restatedValues = messages
     .slice(commitIndex)
     .flatMap(other => findAppliedState(device, other) ?? [])
@@ -103,9 +103,19 @@ export function listBackfilledExpiryDays(
           ) ?? state
         ).expiryDays,
     );
-  const knownValues = messages
+  const appliedMessages = messages
     .slice(0, commitIndex)
-    .filter(other => device.appliedMessageIds.has(other.messageId))
+    .filter(other => device.appliedMessageIds.has(other.messageId));
+  const lastChangeIndex = appliedMessages.findLastIndex(
+    other =>
+      other.plaintext?.payload.kind === 'set_expiry' &&
+      (chain.kind === 'direct' ||
+        other.members.some(
+          ({ userId, isAdmin }) => isAdmin && userId === other.senderId,
+        )),
+  );
+  const knownValues = appliedMessages
+    .slice(Math.max(lastChangeIndex, 0))
     .map(other => other.plaintext?.payload)
     .flatMap(payload =>
       payload?.kind === 'set_expiry' || payload?.kind === 'shared_state'
