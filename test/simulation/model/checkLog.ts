@@ -102,17 +102,22 @@ function explainUnloggedRequest(
     : (failures.find(failure => failure === displayed.failure) ?? null);
 }
 
-/** A retained action is erased with its target. */
+/** A retained action is erased with its target. A repetition keeps the counter, but can have a new `messageId`. */
 function needsRepair(checker: Checker, request: PayloadRequest): boolean {
   const { kind, conversationId, messageId, referencedIds } = request;
   const sender = checker.getRequester(request);
+  const conversation = checker.conversations.get(conversationId)!;
+  const { senderId, plaintext } = checker.listCommits(messageId!)[0]!;
+  const lastRepetition = conversation.messages.findLast(
+    other =>
+      other.senderId === senderId &&
+      other.plaintext?.counter === plaintext?.counter &&
+      other.plaintext?.payload.kind === plaintext?.payload.kind,
+  )!;
   return (
     ORDER_INDEPENDENT_KINDS.includes(kind) &&
-    !isLostAfterDelivery(
-      checker.conversations.get(conversationId)!,
-      checker.listCommits(messageId!).at(-1)!,
-      checker.devices,
-    ) &&
+    lastRepetition.isLost &&
+    !isLostAfterDelivery(conversation, lastRepetition, checker.devices) &&
     (kind === 'delete' ||
       checker.findDisplayed(sender, referencedIds[0]!)?.form === 'content')
   );
