@@ -6,7 +6,7 @@ import type { ChangeOrigin } from './statusChanges';
 
 declare module './caseStore' {
   interface CaseRecord {
-    /** The last `take_case` or accepted handover that took effect. Its sender is the owner. */
+    /** The last `take_case` or accepted handover that took effect. Its sender is the owner. A restated author has sequence 0. */
     readonly ownerChange?: ChangeOrigin & {
       /** Of the `shared_tasks` that stated the change. */
       readonly restatedAt?: LogPosition | null;
@@ -30,6 +30,10 @@ export function getRecordedOwnerId(
     (record?.cardMessageIds.includes(record.caseId) ? record.authorId : null)
   );
 }
+
+export const hasChangedOwner = ({ authorId, ownerChange }: CaseRecord) =>
+  !!ownerChange &&
+  (ownerChange.senderId !== authorId || ownerChange.position?.sequence !== 0);
 
 /** The member who is responsible for the case according to the log. Null also when that member has left. */
 export function getLoggedCaseOwnerId(

@@ -8,6 +8,7 @@ import {
   listCurrentStates,
   type StatefulEntries,
 } from '../sharedState/statefulEntries';
+import { hasChangedOwner } from './caseOwner';
 import type { CaseServices } from './caseServices';
 
 /** For the conclusion, the signature and the padding. */
@@ -50,7 +51,7 @@ export function completeCasePayload(
       areDetailsCurrent:
         !!caseMessage &&
         (!gaps.isEntryOutOfDate(caseMessage) ||
-          (!record.ownerChange &&
+          (!hasChangedOwner(record) &&
             caseMessage.messageId === caseId &&
             caseMessage.senderId === userId)),
       conclusion:
