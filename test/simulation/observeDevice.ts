@@ -174,24 +174,27 @@ export async function observeDevice(
       .filter(({ form }) => form === 'placeholder')
       .map(({ messageId }) => messageId),
   );
+  const appliedMessageIds = new Set<string>();
+  for (const row of new Set(branches.flat())) {
+    const applied =
+      !row.control &&
+      displayedConversations.has(row.conversationId) &&
+      !placeholderIds.has(row.messageId) &&
+      timelines.getAppliedMessage(row);
+    if (applied) {
+      appliedMessageIds.add(row.messageId);
+      if (applied.location && !applied.sequence) {
+        records.copiedMessageIds.add(row.messageId);
+      }
+    }
+  }
   return {
     ...identity!,
     ...records,
     name,
     isReplaced,
     isReadOnly: device.getPhase() === 'replaced',
-    appliedMessageIds: new Set(
-      new Set(branches.flat())
-        .values()
-        .flatMap(row =>
-          !row.control &&
-          displayedConversations.has(row.conversationId) &&
-          timelines.getAppliedMessage(row) &&
-          !placeholderIds.has(row.messageId)
-            ? [row.messageId]
-            : [],
-        ),
-    ),
+    appliedMessageIds,
     outboxMessageIds: new Set(
       outbox
         .listConversationIds()

@@ -52,6 +52,8 @@ export function createDeviceRecords() {
     releasedMessageIds: new Set<string>(),
     /** The messages that were in a timeline when the user opened it. */
     seenMessageIds: new Set<string>(),
+    /** The messages that it has from another member's copy, and not from the log. */
+    copiedMessageIds: new Set<string>(),
     /** Maps the body of each control event that it has applied to the number of earlier ones. */
     appliedControlBodies: new Map<string, number>(),
     /** Maps each `messageId` to the size of `appliedControlBodies` when it left the outbox. */

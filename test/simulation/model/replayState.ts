@@ -96,7 +96,11 @@ export function isLostAfterDelivery(
     isLost &&
     messages.findLast(other => other.messageId === messageId) === message &&
     recipients.length > 0 &&
-    recipients.every(device => device.appliedMessageIds.has(messageId))
+    recipients.every(
+      device =>
+        device.appliedMessageIds.has(messageId) &&
+        !device.copiedMessageIds.has(messageId),
+    )
   );
 }
 
