@@ -1,4 +1,5 @@
 import { DAY_MS, SECOND_MS } from '@wardline/protocol';
+import { runRetention } from '../../../server/src/retention/runRetention';
 import { completeSharedState } from '../../../src/services/features/sharedState/completeSharedState';
 import { expiryBackfillTables } from '../../../src/services/features/sharedState/expiryBackfill';
 import { reconnectDevice } from '../groups/support';
@@ -20,7 +21,37 @@ async function createUnconfirmedWard(knownExpiryDays, missedExpiryDays) {
   return ward;
 }
 
+const waitForBackfill = (device, conversationId) =>
+  device.waitUntil(
+    ({ store }) =>
+      !store.openTable(expiryBackfillTables.expiryBackfill).get(conversationId),
+  );
+
 describe('a message without `expiryDays` that is received on unconfirmed settings', () => {
+  test('takes no expiryDays that ended between its queueing and a commit that its sender missed', async () => {
+    const ward = await createWard();
+    const { alice, bob, conversationId } = ward;
+    await ward.sendAction(alice, { kind: 'set_expiry', expiryDays: 7 });
+    bob.setOnline(false);
+    const messageId = bob.queueText(conversationId, '5 mg');
+    getServer().clock.advanceTime(60 * SECOND_MS);
+    await ward.sendAction(alice, { kind: 'set_expiry', expiryDays: 0 });
+    bob.interceptor.mapServerFrame = frame =>
+      JSON.stringify(frame).includes(messageId) ? null : frame;
+    bob.setOnline(true);
+    await alice.waitForMessage(conversationId, messageId);
+    bob.setOnline(false);
+    bob.interceptor.mapServerFrame = frame => frame;
+    getServer().clock.advanceTime(100 * DAY_MS);
+    await runRetention(getServer().context);
+    await reconnectDevice(bob);
+    await ward.syncMembers();
+    await waitForBackfill(bob, conversationId);
+
+    expect(ward.findMessage(bob, messageId).content.text).toBe('5 mg');
+    expect(ward.findMessage(bob, messageId).expiryDays).toBeUndefined();
+  });
+
   test('takes no expiryDays that was set between it and its correction', async () => {
     const ward = await createUnconfirmedWard(0, 0);
     const { alice, bob, carol, conversationId } = ward;
@@ -31,12 +62,7 @@ describe('a message without `expiryDays` that is received on unconfirmed setting
     await ward.correctText(carol, messageId, '5 mg');
     await reconnectDevice(bob);
     await ward.syncMembers();
-    await bob.waitUntil(
-      ({ store }) =>
-        !store
-          .openTable(expiryBackfillTables.expiryBackfill)
-          .get(conversationId),
-    );
+    await waitForBackfill(bob, conversationId);
 
     expect(ward.findMessage(bob, messageId).expiryDays).toBeUndefined();
   });
@@ -64,12 +90,7 @@ describe('a message without `expiryDays` that is received on unconfirmed setting
       await ward.syncMembers();
 
       expect(ward.areSettingsOutOfDate(bob)).toBe(false);
-      await bob.waitUntil(
-        ({ store }) =>
-          !store
-            .openTable(expiryBackfillTables.expiryBackfill)
-            .get(conversationId),
-      );
+      await waitForBackfill(bob, conversationId);
       expect(
         members.map(
           device => ward.findMessage(device, messageId).expiryDays ?? 0,

@@ -7,10 +7,7 @@ import type { Projection } from '../../messaging/timeline/projections';
 
 /** After this time without a confirmation, the device's own `expiryDays` applies. */
 const CONFIRMATION_TIMEOUT_MS = 30 * DAY_MS;
-/**
- * Within this time only sequences order events, because a batch has one `sentAt` and servers' clocks differ. Beyond it
- * only times do, because a restore reuses sequences.
- */
+/** Within this time only sequences order events, because a batch has one `sentAt` and servers' clocks differ. */
 const MAX_SERVER_CLOCK_SKEW_MS = 5 * SECOND_MS;
 
 interface Backfill {
@@ -74,14 +71,17 @@ export function startExpiryBackfill(services: BackfillServices): Projection {
     }
     const { conversationId, sentAt } = entry;
     // `entry.position` is that of the latest correction.
-    const { sequence = 0 } = timelines.getAppliedMessage(entry) ?? {};
+    const { generation, sequence = 0 } =
+      timelines.getAppliedMessage(entry) ?? {};
+    // A restore reuses the sequence of a lost message. An own message whose commit was missed has its queueing time.
+    const isLost = generation !== conversations.getGeneration(conversationId);
     const { expiryDays } =
       conversationSettings
         .getEarlierExpiries(conversationId)
         .find(({ endedAt, endSequence }) =>
-          Math.abs(endedAt - sentAt) < MAX_SERVER_CLOCK_SKEW_MS
-            ? sequence < endSequence
-            : sentAt < endedAt,
+          sequence < endSequence
+            ? sentAt < endedAt + MAX_SERVER_CLOCK_SKEW_MS
+            : isLost && sentAt <= endedAt - MAX_SERVER_CLOCK_SKEW_MS,
         ) ?? conversationSettings.getSettings(conversationId);
     if (expiryDays) {
       timelines.replaceMessage({ ...entry, expiryDays });
