@@ -50,8 +50,11 @@ function hasMissedEvent(
               ],
         );
   return events.some(
-    ({ isLost, messageId }) =>
-      isLost || !device.appliedMessageIds.has(messageId),
+    event =>
+      event.isLost ||
+      !device.appliedMessageIds.has(event.messageId) ||
+      device.copiedMessageIds.has(event.messageId) ||
+      checker.isAppliedLate(device, event),
   );
 }
 
