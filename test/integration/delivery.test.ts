@@ -162,6 +162,24 @@ test('a stalled socket times out, and each missed message appears once', async (
   expect(bob.listTexts(conversationId)).toEqual(['first', 'second']);
 });
 
+test('a rejection on an open socket reconnects, and queued messages are sent', async () => {
+  const interceptor = createFrameInterceptor();
+  const { alice, bob, conversationId } = await createPair({
+    overridePlatform: interceptor.overridePlatform,
+  });
+  interceptor.injectServerFrame({
+    type: 'error',
+    code: 'unauthenticated',
+    message: 'frame precedes hello and ready',
+  });
+  const messageId = alice.queueText(conversationId, 'Give 5 mg');
+  interceptor.injectServerFrame({ type: 'pong', serverTime: Date.now() });
+  expect(alice.session.socket.isConnected()).toBe(false);
+
+  await bob.waitForMessage(conversationId, messageId);
+  expect(bob.listTexts(conversationId)).toEqual(['Give 5 mg']);
+});
+
 test('repeated probes do not postpone the timeout of a stalled socket', async () => {
   const interceptor = createFrameInterceptor();
   const { alice } = await createPair({

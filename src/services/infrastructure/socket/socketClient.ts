@@ -130,7 +130,8 @@ export function createSocketClient({
     if (!frame) {
       return;
     }
-    if (frame.type === 'ready' || frame.type === 'pong') {
+    // Tasks that fail without a connection restart at `ready`, so no other frame may begin the connected status.
+    if (frame.type === 'ready' || (frame.type === 'pong' && isConnected())) {
       failureCount = 0;
       isAwaitingPong = false;
       status.set('connected');
@@ -141,9 +142,11 @@ export function createSocketClient({
         frame.code === 'registration_incomplete'
           ? 'unauthenticated'
           : frame.code;
-      status.set(
-        REJECTION_STATUSES.find(code => code === rejectionCode) ?? status.get(),
-      );
+      const rejection = REJECTION_STATUSES.find(code => code === rejectionCode);
+      if (rejection) {
+        status.set(rejection);
+        scheduleReconnection();
+      }
     }
     frames.emitEvent(frame);
     pendingRequests.handleFrame(frame);
