@@ -3,12 +3,20 @@ import { fromByteArray, toByteArray } from 'base64-js';
 const textEncoder = new TextEncoder();
 const textDecoder = new TextDecoder();
 const LENGTH_PREFIX_BYTES = 4;
+const MAX_BUFFERED_TEXT_LENGTH = 4096;
+/** A UTF-16 code unit takes at most three bytes. */
+const encodingBuffer = new Uint8Array(3 * MAX_BUFFERED_TEXT_LENGTH);
 
 export const encodeBase64: (bytes: Uint8Array) => string = fromByteArray;
 export const decodeBase64: (text: string) => Uint8Array = toByteArray;
 
+/** For a short `text`, the allocation in `TextEncoder.encode` costs several times as much as the encoding. */
 export function encodeUtf8(text: string): Uint8Array {
-  return textEncoder.encode(text);
+  if (text.length > MAX_BUFFERED_TEXT_LENGTH) {
+    return textEncoder.encode(text);
+  }
+  const { written } = textEncoder.encodeInto(text, encodingBuffer);
+  return encodingBuffer.slice(0, written);
 }
 
 export function decodeUtf8(bytes: Uint8Array): string {

@@ -2,6 +2,7 @@
 
 declare class TextEncoder {
   encode(text: string): Uint8Array;
+  encodeInto(text: string, destination: Uint8Array): { written: number };
 }
 
 declare class TextDecoder {
