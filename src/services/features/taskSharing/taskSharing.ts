@@ -132,12 +132,15 @@ export function createTaskSharing(
   });
 
   sharedState.onStateAdopted(({ conversationId, senderId: responderId }) => {
+    if (responderId === userId) {
+      return;
+    }
     const messageIds = listOpenMessageIds(conversationId)
       .flatMap(id => timelines.findMessage(conversationId, id) ?? [])
       .filter(gaps.isEntryOutOfDate)
       .slice(-MAX_REQUESTED_MESSAGE_COUNT)
       .map(message => message.messageId);
-    if (messageIds.length > 0 && responderId !== userId) {
+    if (messageIds.length > 0) {
       composer.sendAction(conversationId, {
         kind: 'request_tasks',
         responderId,

@@ -51,7 +51,7 @@ interface Transaction {
   readonly writes: PendingWrite[];
   readonly writesByTable: Map<TableDefinition, Map<string, PendingWrite>>;
   readonly followUps: Map<unknown, () => void>;
-  readonly commitCallbacks: (() => void)[];
+  readonly commitCallbacks: Map<unknown, () => void>;
   readonly compactedFamilies: Set<StoreFamily>;
 }
 
@@ -122,7 +122,7 @@ export function openRecordStore(
     uncompactedStoreIds.set([
       ...new Set([...uncompactedStoreIds.get(), ...storeIds, MAIN_STORE_ID]),
     ]);
-    current.commitCallbacks.push(compactionRequests.emitEvent);
+    runAfterCommit(compactionRequests.emitEvent);
   }
 
   function encodeWrite(
@@ -168,7 +168,7 @@ export function openRecordStore(
       writes: [],
       writesByTable: new Map(),
       followUps: new Map(),
-      commitCallbacks: [],
+      commitCallbacks: new Map(),
       compactedFamilies: new Set(),
     });
     let result: Result;
@@ -195,6 +195,16 @@ export function openRecordStore(
     }
     current.commitCallbacks.forEach(callback => callback());
     return result;
+  }
+
+  /**
+   * Runs `callback` once the current transaction has committed, or at once outside a transaction. Calls with equal
+   * `key` run once, at the position of the first.
+   */
+  function runAfterCommit(callback: () => void, key: unknown = {}): void {
+    runInTransaction(({ commitCallbacks }) =>
+      commitCallbacks.set(key, callback),
+    );
   }
 
   function openTable<Value, Default>(
@@ -261,6 +271,7 @@ export function openRecordStore(
   return {
     openTable,
     openRecord,
+    runAfterCommit,
     compactStore: stores.compactStore,
     onCompactionRequest: compactionRequests.addListener,
     getDataLossCount: stores.getDataLossCount,
@@ -273,11 +284,6 @@ export function openRecordStore(
     /** Runs `followUp` inside the current transaction, after its task. Pending calls with equal `key` run once. */
     runBeforeCommit(followUp: () => void, key: unknown = followUp): void {
       runInTransaction(({ followUps }) => followUps.set(key, followUp));
-    },
-
-    /** Runs `callback` once the current transaction has committed, or at once outside a transaction. */
-    runAfterCommit(callback: () => void): void {
-      runInTransaction(({ commitCallbacks }) => commitCallbacks.push(callback));
     },
 
     /**

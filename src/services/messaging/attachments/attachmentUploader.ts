@@ -204,8 +204,11 @@ export function startAttachmentUploader(
     }
   }
 
-  outbox.onItemChange(({ item }) =>
-    store.runAfterCommit(() => startUploads(item.conversationId)),
+  outbox.onItemChange(({ item: { conversationId } }) =>
+    store.runAfterCommit(
+      () => startUploads(conversationId),
+      `startUploads/${conversationId}`,
+    ),
   );
   logSync.onConversationSynced(startUploads);
   services.contacts.onContactsChange(() =>
