@@ -102,6 +102,8 @@ export function createArchiveReader(
         partCount: cursor.partCount + 1,
         byteCount: cursor.byteCount + encryptedByteCount,
       };
+      // The part's decryption has used this task's time.
+      await run.scheduler.yieldToEventLoop();
       await run.runWrite(async () => {
         await run.scheduler.forEachInTimeSlices(entries, storeEntry);
         run.assertRunning();

@@ -45,10 +45,10 @@ export function createPartUploader(
   const writePart: PartWriter = async loadEntries => {
     const partIndex = nextIndex++;
     if (partIndex >= uploadedCount) {
-      const body = cipher.encryptPart(
-        partIndex,
-        encodePart(await loadEntries()),
-      );
+      const entries = await loadEntries();
+      // A part's encryption cannot yield, so it does not share a task with a time slice.
+      await run.scheduler.yieldToEventLoop();
+      const body = cipher.encryptPart(partIndex, encodePart(entries));
       await upload;
       upload = uploadPart(partIndex, body);
       // The next call, or `waitForUploads`, rejects with this error.

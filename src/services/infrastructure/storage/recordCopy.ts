@@ -6,10 +6,14 @@ import {
   type RecordAddress,
 } from './recordAddress';
 import { storageTables } from './storageTables';
-import { RECORD_STORE_IDS } from './storeLayout';
+import { hashPartitionKey, RECORD_STORE_IDS } from './storeLayout';
 import type { TableCatalogue } from './tableDefinition';
 
 const KEYS_PER_PAGE = 256;
+/** A sort cannot yield, so a larger store's keys are sorted in several partitions. */
+const KEYS_PER_PARTITION = 4096;
+/** The end of a key is an index or a random id. */
+const PARTITION_KEY_LENGTH = 8;
 
 interface CopiedRecord extends RecordAddress {
   readonly plaintext: Uint8Array;
@@ -40,16 +44,32 @@ function packKeys(keys: readonly string[]) {
   return pages;
 }
 
-/** Runs before the copy, so that no plain list is in memory together with its records. Yields after each store. */
+/** The members of each partition do not depend on the order of `keys`. */
+function* partitionKeys(
+  keys: readonly string[],
+): Generator<void, string[][], void> {
+  const partitions = Array.from(
+    { length: Math.ceil(keys.length / KEYS_PER_PARTITION) },
+    (): string[] => [],
+  );
+  for (const key of keys) {
+    const hash = hashPartitionKey(key.slice(-PARTITION_KEY_LENGTH));
+    partitions[hash % partitions.length]?.push(key);
+    yield;
+  }
+  return partitions;
+}
+
+/** Runs before the copy, so that no plain list is in memory together with its records. */
 export function* listKeyPages(
   stores: EncryptedStores,
 ): Generator<void, KeyPage[], void> {
   const pages: KeyPage[] = [];
   for (const storeId of RECORD_STORE_IDS) {
-    for (const page of packKeys(stores.listKeys(storeId))) {
-      pages.push({ storeId, ...page });
+    for (const keys of yield* partitionKeys(stores.listKeys(storeId))) {
+      pages.push(...packKeys(keys).map(page => ({ storeId, ...page })));
+      yield;
     }
-    yield;
   }
   return pages;
 }

@@ -14,7 +14,7 @@ const STORE_COUNTS = { content: 160, index: 32 } as const;
 export type StoreFamily = keyof typeof STORE_COUNTS;
 
 /** 32-bit FNV-1a of the UTF-16 code units. */
-function hashPartitionKey(partitionKey: string): number {
+export function hashPartitionKey(partitionKey: string): number {
   let hash = 0x811c9dc5;
   for (let index = 0; index < partitionKey.length; index++) {
     hash = Math.imul(hash ^ partitionKey.charCodeAt(index), 0x01000193);
