@@ -14,14 +14,17 @@ import {
 
 const IDENTITY_KEY_VERSION = 1;
 
-/** The primitives that verification needs. The app's `CryptoProvider` satisfies it. */
-export interface VerificationCrypto {
-  computeSha256(data: Uint8Array): Uint8Array;
+interface SignatureVerifier<Result> {
   verifyEd25519(
     publicKey: Uint8Array,
     message: Uint8Array,
     signature: Uint8Array,
-  ): boolean;
+  ): Result;
+}
+
+/** The primitives that verification needs. The app's `CryptoProvider` satisfies it. */
+export interface VerificationCrypto extends SignatureVerifier<boolean> {
+  computeSha256(data: Uint8Array): Uint8Array;
 }
 
 export interface IdentityPublicKeys {
@@ -64,12 +67,12 @@ export function formatDeviceCode(identityPublicKey: string): string {
     .toUpperCase();
 }
 
-export function verifyIdentitySignature(
-  crypto: VerificationCrypto,
+export function verifyIdentitySignature<Result>(
+  crypto: SignatureVerifier<Result>,
   identityPublicKey: string,
   message: Uint8Array,
   signature: Uint8Array,
-): boolean {
+): Result {
   return crypto.verifyEd25519(
     decodeIdentityPublicKey(identityPublicKey).signingKey,
     message,
@@ -98,12 +101,12 @@ export function encodePrekeyForSigning(
   );
 }
 
-export function verifyPrekey(
-  crypto: VerificationCrypto,
+export function verifyPrekey<Result>(
+  crypto: SignatureVerifier<Result>,
   userId: string,
   identityPublicKey: string,
   prekey: Prekey,
-): boolean {
+): Result {
   return verifyIdentitySignature(
     crypto,
     identityPublicKey,

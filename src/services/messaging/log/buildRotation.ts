@@ -23,7 +23,7 @@ import {
 
 /** Each step of a seal is a separate WebCrypto operation, so one seal at a time leaves the thread mostly idle. */
 export const SEAL_CONCURRENCY = 3;
-/** The prekeys of a page of members arrive while the previous page is sealed. */
+/** The prekeys of a page of members arrive and are verified while the previous page is sealed. */
 const PAGE_MEMBER_COUNT = 100;
 
 /**
@@ -47,8 +47,9 @@ export async function buildRotation(
   const { conversationId, members } = chain;
   const epoch = getNextRotationEpoch(chain);
   const secret = crypto.getRandomBytes(KEY_BYTES);
+  const asyncVerifier = { verifyEd25519: crypto.verifyEd25519Async };
 
-  async function fetchPage(startIndex: number) {
+  async function fetchSignedPrekeys(startIndex: number) {
     const pageMembers = members.slice(
       startIndex,
       startIndex + PAGE_MEMBER_COUNT,
@@ -59,39 +60,40 @@ export async function buildRotation(
     const prekeys = new Map(
       keys.map(({ userId, prekey }) => [userId, prekey]),
     ).set(identity.userId, ownPrekey);
-    return pageMembers.map(member => ({
-      member,
-      prekey: prekeys.get(member.userId),
-    }));
-  }
-
-  async function sealToMember(
-    { userId, identityPublicKey }: ChainMember,
-    prekey: Prekey | undefined,
-  ) {
-    return prekey && verifyPrekey(crypto, userId, identityPublicKey, prekey)
-      ? sealEpochSecret(
-          crypto,
-          { conversationId, epoch, userId },
-          prekey,
-          secret,
-        )
-      : null;
+    const signedPrekeys = new Map<ChainMember, Prekey>();
+    const verifications: Promise<unknown>[] = [];
+    await scheduler.forEachInTimeSlices(pageMembers, member => {
+      const { userId, identityPublicKey } = member;
+      const prekey = prekeys.get(userId);
+      if (prekey) {
+        verifications.push(
+          verifyPrekey(asyncVerifier, userId, identityPublicKey, prekey).then(
+            isSigned => isSigned && signedPrekeys.set(member, prekey),
+          ),
+        );
+      }
+    });
+    await Promise.all(verifications);
+    return signedPrekeys;
   }
 
   const sealedCopies = new Map<ChainMember, SealedKey | null>();
-  let page = await fetchPage(0);
-  while (page.length > 0) {
-    const remainingMembers = page.values();
-    const endIndex = sealedCopies.size + page.length;
+
+  async function sealToMember([member, prekey]: [ChainMember, Prekey]) {
+    const target = { conversationId, epoch, userId: member.userId };
+    sealedCopies.set(
+      member,
+      await sealEpochSecret(crypto, target, prekey, secret),
+    );
+  }
+
+  let page: Map<ChainMember, Prekey> | null = await fetchSignedPrekeys(0);
+  for (let endIndex = PAGE_MEMBER_COUNT; page; endIndex += PAGE_MEMBER_COUNT) {
+    const remainingPrekeys: Iterable<[ChainMember, Prekey]> = page.entries();
     [page] = await Promise.all([
-      endIndex < members.length ? fetchPage(endIndex) : [],
+      endIndex < members.length ? fetchSignedPrekeys(endIndex) : null,
       ...Array.from({ length: SEAL_CONCURRENCY }, () =>
-        scheduler.forEachInTimeSlices(
-          remainingMembers,
-          async ({ member, prekey }) =>
-            sealedCopies.set(member, await sealToMember(member, prekey)),
-        ),
+        scheduler.forEachInTimeSlices(remainingPrekeys, sealToMember),
       ),
     ]);
   }
