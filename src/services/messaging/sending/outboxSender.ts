@@ -1,21 +1,4 @@
-import {
-  type AlertHint,
-  type ClientFrameOf,
-  DAY_MS,
-  encodePayload,
-  hasErrorCode,
-  isContentPayload,
-  MINUTE_MS,
-  type Payload,
-  ProtocolError,
-  REQUEST_TIMEOUT_MS,
-  SECOND_MS,
-} from '@wardline/protocol';
-import {
-  encryptMessage,
-  type EpochKey,
-} from '../../infrastructure/e2ee/messageCipher';
-import { NetworkError } from '../../infrastructure/runtime/errors';
+import { isContentPayload } from '@wardline/protocol';
 import { getRetryDelayMs } from '../../infrastructure/runtime/scheduler';
 import { createKeyedRetryingTask } from '../../infrastructure/socket/retryingTask';
 import { createUploadVerifier } from '../attachments/uploadVerifier';
@@ -27,17 +10,9 @@ import { isLocallyDeleted } from '../model/messageContent';
 import type { LogPosition } from '../model/types';
 import { getSenderOrder } from '../model/senderOrder';
 import { completePayload } from '../outbox/completePayload';
-import {
-  isShownOnBubble,
-  MIN_RETRY_DURATION_MS,
-  type OutboxItem,
-} from '../outbox/outboxItem';
-
-const MAX_SEND_ATTEMPT_COUNT = 3;
-const FIRST_RETRY_DELAY_MS = 5 * SECOND_MS;
-const ACTION_RETRY_DELAY_MS = MINUTE_MS;
-/** The pages of an older `edit` have ended, so its repetition after a restore must not start them again. */
-const MAX_URGENT_REPETITION_AGE_MS = DAY_MS;
+import type { OutboxItem } from '../outbox/outboxItem';
+import { createPayloadSender } from './payloadSender';
+import { createSendFailures } from './sendFailures';
 
 type OutboxSenderDependencies = Pick<
   LogServices,
@@ -69,92 +44,22 @@ type OutboxSenderDependencies = Pick<
 /**
  * Sends each conversation's outbox in order, one item at a time. An item is prepared (the uploader stores its
  * attachments), completed from the conversation's state, encrypted under the current epoch key, and sent.
- * An attempt is a timeout or a server error for a `send`. Being offline, `stale_epoch` and `rate_limited` are not.
- * After three attempts that span `MIN_RETRY_DURATION_MS`, an item fails and stops blocking later ones.
  */
 export function startOutboxSender(services: OutboxSenderDependencies): void {
-  const { crypto, identity, userId, socket, scheduler, store, contacts } =
-    services;
+  const { userId, socket, scheduler, store, contacts } = services;
   const { outbox, conversations, timelines, threads } = services;
   const { logSync, keyRotation, payloadApplier } = services;
   const { isAwaitingUpload } = outbox;
   const uploadVerifier = createUploadVerifier(services);
+  const sendPayload = createPayloadSender(services);
+  const { handleRejection, rejectItem, requeueFailedActions } =
+    createSendFailures(services);
 
   const completeItem = (item: OutboxItem) =>
     completePayload(services, {
       ...item,
       payload: outbox.getTimedPayload(item),
     });
-
-  function canShowFailure(item: OutboxItem): boolean {
-    const { conversationId } = item;
-    const messageId = outbox.getSubjectMessageId(item);
-    const message = timelines.findMessage(conversationId, messageId);
-    const hasBubble = message
-      ? !isLocallyDeleted(message.content)
-      : !!outbox.getItem({ conversationId, messageId });
-    return isShownOnBubble(item) && hasBubble;
-  }
-
-  /** Whether the user can perform the action again. Any other item stays queued while the quota is exceeded. */
-  const isRepeatableAction = (item: OutboxItem) =>
-    !isShownOnBubble(item) &&
-    !isContentPayload(item.payload) &&
-    item.payload.kind !== 'announce_export' &&
-    services.payloads.getUserAction(item.payload) !== null;
-
-  /** The item's bubble shows the failure. Without a bubble, a notice does. */
-  function rejectItem(
-    item: OutboxItem,
-    failure: 'not_member' | 'conversation_closed' | 'message_quota_exceeded',
-  ): void {
-    if (canShowFailure(item)) {
-      outbox.updateItem(item, { failure });
-    } else {
-      settleItem(services, item, failure);
-    }
-  }
-
-  /** Resolves when the next attempt is due. A failed action is queued again later, and a failed message by the user. */
-  async function recordFailedAttempt(
-    item: OutboxItem,
-    hasTimedOut: boolean,
-  ): Promise<void> {
-    const attemptCount = item.attemptCount + 1;
-    const elapsedMs =
-      (attemptCount > 1 ? (item.retryDurationMs ?? 0) : 0) +
-      (hasTimedOut ? REQUEST_TIMEOUT_MS : 0);
-    const remainingMs = Math.max(0, MIN_RETRY_DURATION_MS - elapsedMs);
-    if (attemptCount >= MAX_SEND_ATTEMPT_COUNT && remainingMs === 0) {
-      outbox.updateItem(item, { failure: 'no_response' });
-      scheduler.startTimer(
-        () => requeueFailedActions(item.conversationId),
-        ACTION_RETRY_DELAY_MS,
-      );
-    } else if (hasTimedOut) {
-      outbox.updateItem(item, { attemptCount, retryDurationMs: elapsedMs });
-      socket.checkConnection();
-    } else {
-      const delayMs = attemptCount === 1 ? FIRST_RETRY_DELAY_MS : remainingMs;
-      outbox.updateItem(item, {
-        attemptCount,
-        retryDurationMs: elapsedMs + delayMs,
-      });
-      await scheduler.waitForDelay(delayMs);
-    }
-  }
-
-  function requeueFailedActions(conversationId: string): void {
-    outbox
-      .listItems(conversationId)
-      .filter(
-        item =>
-          item.failure === 'no_response' && !isContentPayload(item.payload),
-      )
-      .forEach(item =>
-        outbox.updateItem(item, { failure: null, attemptCount: 0 }),
-      );
-  }
 
   /** A later `shared_state` has the effect of such an action, and of the changes that applying it now would undo. */
   const isRestatedAction = (
@@ -195,94 +100,6 @@ export function startOutboxSender(services: OutboxSenderDependencies): void {
     });
   }
 
-  function getAlertHint(item: OutboxItem): AlertHint {
-    const { conversationId, payload, createdAt, repeatCount } = item;
-    const subjectId = services.payloads.getSubjectMessageId(payload);
-    const hint = services.payloads.getAlertHint(
-      payload,
-      subjectId ? timelines.findMessage(conversationId, subjectId) : undefined,
-    );
-    const isLateRepetition =
-      repeatCount &&
-      payload.kind === 'edit' &&
-      createdAt - (payload.writtenAt ?? createdAt) >
-        MAX_URGENT_REPETITION_AGE_MS;
-    return isLateRepetition ? { ...hint, level: 'normal' } : hint;
-  }
-
-  function encryptPayload(
-    { conversationId, messageId, counter }: OutboxItem,
-    payload: Payload,
-    epochKey: EpochKey,
-  ) {
-    const routing = {
-      conversationId,
-      messageId,
-      epoch: epochKey.epoch,
-      quotedMessageId:
-        (isContentPayload(payload) && payload.quote?.messageId) || null,
-    };
-    const ciphertext = encryptMessage(
-      crypto,
-      identity,
-      epochKey,
-      { ...routing, senderId: userId },
-      { counter, payloadJson: encodePayload(payload) },
-    );
-    return { type: 'send' as const, ...routing, ciphertext };
-  }
-
-  /** Resolves to the sequence at which the server has committed the message. */
-  async function sendFrame(frame: ClientFrameOf<'send'>): Promise<number> {
-    const response = await socket.sendRequest(frame);
-    if (
-      response.type === 'already_sent' ||
-      (response.type === 'message' && response.senderId === userId)
-    ) {
-      return response.sequence;
-    }
-    throw new ProtocolError(
-      'unavailable',
-      `unexpected response to send: messageId=${frame.messageId} type=${response.type}`,
-    );
-  }
-
-  async function handleRejection(
-    item: OutboxItem,
-    error: unknown,
-    headHash: string | undefined,
-  ): Promise<void> {
-    const { conversationId } = item;
-    if (error instanceof NetworkError && error.reason === 'unreachable') {
-      return;
-    }
-    if (
-      hasErrorCode(error, 'quota_exceeded') &&
-      (canShowFailure(item) || isRepeatableAction(item))
-    ) {
-      return rejectItem(item, 'message_quota_exceeded');
-    }
-    if (hasErrorCode(error, 'rate_limited')) {
-      return scheduler.waitForDelay(getRetryDelayMs(1, error));
-    }
-    if (
-      hasErrorCode(
-        error,
-        'stale_epoch',
-        'not_member',
-        'conversation_closed',
-        'recipient_unconfirmed',
-      )
-    ) {
-      await logSync.syncConversation(conversationId);
-      // A rejection that the chain does not explain is a server error.
-      if (conversations.chains.get(conversationId)?.headHash !== headHash) {
-        return;
-      }
-    }
-    await recordFailedAttempt(item, error instanceof NetworkError);
-  }
-
   async function sendItem(item: OutboxItem): Promise<void> {
     const { conversationId } = item;
     if (uploadVerifier.needsVerification(item)) {
@@ -303,10 +120,7 @@ export function startOutboxSender(services: OutboxSenderDependencies): void {
     outbox.markEarlierItemsOvertaken(item);
     let sequence: number;
     try {
-      sequence = await sendFrame({
-        ...encryptPayload(item, completeItem(item), epochKey),
-        alert: getAlertHint(item),
-      });
+      sequence = await sendPayload(item, completeItem(item), epochKey);
     } catch (error) {
       return handleRejection(item, error, headHash);
     }
