@@ -1,14 +1,10 @@
 import {
   type ConversationHead,
-  type Cursor,
-  hasErrorCode,
   type LogEvent,
   ProtocolError,
-  type SequenceRange,
   type ServerFrameOf,
 } from '@wardline/protocol';
 import pLimit from 'p-limit';
-import { createId } from '../../infrastructure/runtime/createId';
 import {
   NetworkError,
   StorageWriteError,
@@ -25,12 +21,7 @@ import { createChainFaults } from './chainFaults';
 import type { HistoryRepair } from './historyRepair';
 import { UntrustedInviterError } from './inviterTrust';
 import type { LogApplier } from './logApplier';
-import {
-  abandonUnreplayedEvents,
-  recordLostAdmission,
-  startReplay,
-  uploadChain,
-} from './logRecovery';
+import { createLogFetcher, type LogFetcherDependencies } from './logFetcher';
 
 const MAX_CONCURRENT_FETCH_COUNT = 4;
 
@@ -42,27 +33,8 @@ interface InitialSync {
   readonly pendingIds: Set<string>;
 }
 
-type LogSyncDependencies = Pick<
-  MessageStores,
-  | 'api'
-  | 'changeTracker'
-  | 'conversationActivity'
-  | 'contacts'
-  | 'conversations'
-  | 'crypto'
-  | 'epochKeys'
-  | 'gaps'
-  | 'identity'
-  | 'ownWatermarks'
-  | 'pinnedKeys'
-  | 'profiles'
-  | 'scheduler'
-  | 'serverClock'
-  | 'socket'
-  | 'store'
-  | 'timelines'
-  | 'unread'
->;
+type LogSyncDependencies = LogFetcherDependencies &
+  Pick<MessageStores, 'changeTracker' | 'pinnedKeys' | 'profiles'>;
 
 /** Keeps each local log synchronised with the server's: pushed events while they are contiguous, pages after a gap. */
 export function createLogSync(
@@ -70,7 +42,7 @@ export function createLogSync(
   logApplier: LogApplier,
   historyRepair: HistoryRepair,
 ) {
-  const { socket, scheduler, store, crypto } = services;
+  const { socket, scheduler, store } = services;
   const { conversations, contacts } = services;
   const chainFaults = createChainFaults(services);
   const searchForEndorsement = createEndorsementSearch(services);
@@ -81,17 +53,21 @@ export function createLogSync(
   const pushedEvents = new Map<string, LogEvent[]>();
   const limitFetches = pLimit(MAX_CONCURRENT_FETCH_COUNT);
   const syncedConversations = createEventChannel<string>();
-  const lastPages = createEventChannel<{
-    readonly conversationId: string;
-    readonly page: ServerFrameOf<'sync_page'>;
-    readonly endsReplay: boolean;
-  }>();
   const completeSyncs = createEventChannel<ServerFrameOf<'ready'>>();
   /** By `conversationId`. In memory, because it records that the store rejects writes. */
   const applyFailures = services.changeTracker.createSignal<
     Readonly<Record<string, ApplyFailure | undefined>>
   >({});
   let initialSync: InitialSync | null = null;
+  const { applyEvents, fetchPages, onLastPage } = createLogFetcher(
+    services,
+    logApplier,
+    historyRepair,
+    conversationId =>
+      initialSync?.frame.conversations.find(
+        head => head.conversationId === conversationId,
+      ),
+  );
 
   function setApplyFailure(
     conversationId: string,
@@ -99,138 +75,6 @@ export function createLogSync(
   ): void {
     if (applyFailures.get()[conversationId] !== failure) {
       applyFailures.set({ ...applyFailures.get(), [conversationId]: failure });
-    }
-  }
-
-  /** `pageCursor` is the end of a page that has yet to be applied. */
-  async function requestPage(conversationId: string, pageCursor?: Cursor) {
-    const { cursor, isReplaying } = logStates.get(conversationId);
-    try {
-      return await socket.sendRequest({
-        type: 'sync',
-        requestId: createId(crypto),
-        conversationId,
-        cursor: pageCursor ?? cursor,
-        chainHeadHash:
-          pageCursor || isReplaying
-            ? undefined
-            : conversations.chains.get(conversationId)?.headHash,
-      });
-    } catch (error) {
-      // The server lets former members sync, so this rejection means that it has lost this device's admission.
-      if (hasErrorCode(error, 'not_member')) {
-        return {
-          type: 'log_reset',
-          chainLength: 0,
-          chainHeadHash: null,
-        } as const;
-      }
-      throw error;
-    }
-  }
-
-  async function prefetchPage(conversationId: string, pageCursor: Cursor) {
-    const response = await requestPage(conversationId, pageCursor);
-    if (response.type === 'sync_page') {
-      await logApplier.decryptAhead(response.events);
-    }
-    return response;
-  }
-
-  /** An admission reveals the blocks of an earlier device, which must be stored before those members' messages. */
-  async function applyEvents(
-    events: LogEvent[],
-    withheldRanges?: readonly SequenceRange[],
-  ): Promise<void> {
-    if (
-      contacts.mayHaveUnlistedBlocks() &&
-      events.some(event => event.type === 'member_changed')
-    ) {
-      await contacts.refreshContacts();
-    }
-    await logApplier.applyEvents(events, withheldRanges);
-  }
-
-  async function fetchPages(conversationId: string): Promise<void> {
-    await historyRepair.repairIfNeeded(conversationId);
-    // The cursor of an interrupted replay can be valid in a log that has been restored again.
-    if (logStates.get(conversationId).isReplaying) {
-      await uploadChain(services, conversationId, 0);
-    }
-    let recovery: 'not_started' | 'uploaded' | 'forked' = 'not_started';
-    let prefetchedResponse: ReturnType<typeof requestPage> | null = null;
-    for (;;) {
-      const response: Awaited<ReturnType<typeof requestPage>> =
-        await (prefetchedResponse ?? requestPage(conversationId));
-      prefetchedResponse = null;
-      if (response.type === 'log_reset' && recovery === 'forked') {
-        return recordLostAdmission(services, conversationId);
-      }
-      if (response.type === 'log_reset' && recovery === 'not_started') {
-        const chain = conversations.chains.get(conversationId);
-        // Without a local chain there is nothing to restore: this device has not been admitted. A former member
-        // does not recreate a conversation, because retention deletes one that every member has left.
-        if (
-          !chain ||
-          (response.chainLength === 0 &&
-            !conversations.includesThisDevice(chain))
-        ) {
-          return;
-        }
-        recovery = (await uploadChain(
-          services,
-          conversationId,
-          response.chainLength,
-        ))
-          ? 'uploaded'
-          : 'forked';
-        startReplay(
-          services,
-          conversationId,
-          initialSync?.frame.conversations.find(
-            head => head.conversationId === conversationId,
-          ),
-        );
-        continue;
-      }
-      if (response.type !== 'sync_page') {
-        throw new ProtocolError(
-          'unavailable',
-          `unexpected response to sync: conversationId=${conversationId} type=${response.type}`,
-        );
-      }
-      // The next page arrives and is verified while this one is applied. It is discarded if applying fails.
-      if (response.hasMore) {
-        prefetchedResponse = prefetchPage(conversationId, response.cursor);
-        prefetchedResponse.catch(() => {});
-      }
-      await applyEvents(
-        response.events.filter(
-          event => event.conversationId === conversationId,
-        ),
-        response.withheldRanges,
-      );
-      logApplier.skipToCursor(
-        conversationId,
-        response.cursor,
-        response.withheldRanges,
-      );
-      if (!response.hasMore) {
-        await abandonUnreplayedEvents(services, conversationId);
-        return store.runTransaction(() => {
-          const logState = logStates.get(conversationId);
-          logStates.setIfChanged(conversationId, {
-            ...logState,
-            isReplaying: false,
-          });
-          conversations.updateConversation(conversationId, { fault: null });
-          lastPages.emitEvent({
-            conversationId,
-            page: response,
-            endsReplay: logState.isReplaying,
-          });
-        });
-      }
     }
   }
 
@@ -420,7 +264,7 @@ export function createLogSync(
       ),
     /** Fires with the `ready` frame once every conversation has caught up with it. */
     onCompleteSync: completeSyncs.addListener,
-    onLastPage: lastPages.addListener,
+    onLastPage,
   };
 }
 
