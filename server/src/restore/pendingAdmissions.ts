@@ -20,17 +20,17 @@ import type { LockedConversation } from '../conversations/lockedConversation';
 import type { Device } from '../conversations/memberships';
 import type { Database, DatabaseTransaction } from '../database/types';
 
+/** Also holds when the author has since deleted the account or registered again. */
 async function listAuditedUserIds(
   transaction: DatabaseTransaction,
-  { conversationId, index, action }: ControlEvent,
-  inviterId: string,
+  { conversationId, index, authorId, action }: ControlEvent,
 ): Promise<string[]> {
   const rows = await transaction
     .selectFrom('audit_events')
     .select('user_ids')
     .where('conversation_id', '=', conversationId)
     .where('type', '=', action.type)
-    .where('actor_id', '=', inviterId)
+    .where('actor_id', '=', authorId)
     .where(
       sql<boolean>`(details ->> 'chainIndex')::integer = ${index} and not details ? 'uploaderId'`,
     )
@@ -60,7 +60,7 @@ export async function markPendingAdmissions(
     uploaderId,
     inviterId,
     ...(await filterAcceptedConnections(transaction, inviterId, userIds)),
-    ...(await listAuditedUserIds(transaction, event, inviterId)),
+    ...(await listAuditedUserIds(transaction, event)),
     ...(await listUnconfirmedColleagueIds(transaction, inviterId)),
   ]);
   for (const userId of userIds) {

@@ -135,6 +135,31 @@ test('a member that had not received its lost admission receives it, although th
   expect(bob.listTexts(groupId)).toEqual(['Welcome']);
 });
 
+test('a member that had not received its lost admission receives it after its inviter has deleted the account', async () => {
+  const [alice, bob, carol, dave] = await createDevices(
+    'Alice',
+    'Bob',
+    'Carol',
+    'Dave',
+  );
+  await connectDevices(alice, dave);
+  await connectDevices(carol, dave);
+  const groupId = await createGroup(alice, 'Ward 7', [bob, carol]);
+  const dumpPath = await createBackup();
+  dave.setOnline(false);
+  await alice.session.groups.addMembers(groupId, [dave.userId]);
+  await runCommand('delete', alice.userId, { yes: true });
+  await waitForMembers(bob, groupId, [bob, carol, dave]);
+  await restoreBackup(dumpPath);
+  await runCommand('reapply-audit');
+  await reconnectDevices(groupId, [bob, carol]);
+  await carol.sendText(groupId, 'Welcome');
+
+  dave.setOnline(true);
+  await dave.waitUntil(() => dave.listTexts(groupId).length > 0, 20_000);
+  expect(dave.listTexts(groupId)).toEqual(['Welcome']);
+});
+
 describe('a lost removal that no device has uploaded', () => {
   async function endDeferral() {
     await runRetention(server.context);
