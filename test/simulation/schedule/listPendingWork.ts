@@ -1,3 +1,4 @@
+import type { MemberIdentity } from '@wardline/protocol';
 import { listOutboxItems } from '../features/choices';
 import { FEATURES } from '../features/features';
 import {
@@ -73,6 +74,9 @@ function findPendingDownload(
   });
 }
 
+const findLastMessage = (chain: ChainModel, identity: MemberIdentity) =>
+  chain.messages.findLast(message => findMember(message, identity));
+
 /** Returns what the device has yet to do in the conversation, or null. */
 function findPendingSync(
   actor: Actor,
@@ -84,9 +88,7 @@ function findPendingSync(
   const { cursor, isReplaying } = conversations.logStates.get(conversationId);
   const restriction = composer.getSendRestriction(conversationId);
   const member = findMember(chain, identity);
-  const expectedRow = member
-    ? lastRow
-    : chain.messages.findLast(message => findMember(message, identity))?.row;
+  const expectedRow = member ? lastRow : findLastMessage(chain, identity)?.row;
   const isBehind = member
     ? cursor?.eventId !== lastRow!.eventId || isReplaying
     : (cursor?.sequence ?? 0) < (expectedRow?.sequence ?? 0);
@@ -144,7 +146,10 @@ export async function listPendingWork(
       request => request.messageId ?? [],
     );
     for (const actor of actors) {
-      const member = findMember(chain, actor.session.identity);
+      const { identity } = actor.session;
+      const member =
+        findMember(chain, identity) ??
+        findMember(findLastMessage(chain, identity) ?? chain, identity);
       if (
         member &&
         isAdmissionPending(
