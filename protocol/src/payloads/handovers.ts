@@ -40,7 +40,13 @@ export const handoverKinds = [
     'close_handover',
     handoverClosureSchema.shape,
     // The accepted items are repeated for members who lack the handover.
-    { cases: itemsSchema, tasks: itemsSchema, syncedSequence: countSchema },
+    {
+      cases: itemsSchema,
+      tasks: itemsSchema,
+      syncedSequence: countSchema,
+      /** The handover precedes a gap in the sender's log, in which it may have ended. The items move regardless. */
+      mayBeOutOfDate: z.boolean().optional(),
+    },
   ),
   defineConversationAction(
     'take_case',

@@ -12,6 +12,7 @@ export { demotionOffersTables } from '../../services/features/groups/demotionOff
 export { keyMismatchNoticesTables } from '../../services/features/groups/keyMismatchNotices';
 export { handoverIndexTables } from '../../services/features/handovers/handoverIndex';
 export { handoverTables } from '../../services/features/handovers/handovers';
+export { handoverClosureTables } from '../../services/features/handovers/startHandoverClosure';
 export { groupCodesTables } from '../../services/features/joinRequests/groupCodes';
 export { alertIndexTables } from '../../services/features/notifications/alertIndex';
 export { alertRestrictionsTables } from '../../services/features/notifications/alertRestrictions';

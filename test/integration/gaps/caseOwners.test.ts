@@ -1,9 +1,11 @@
 import { queueCase } from '../../../dev/headless/clinical';
+import { syncDevices } from '../../../dev/headless/scenarios';
 import {
   isCaseOwnerUnconfirmed,
   takeCase,
 } from '../../../src/services/features/cases/caseOwner';
-import { expectCaseOwner } from '../tasks/support';
+import { reconnectDevice } from '../groups/support';
+import { expectCaseOwner, listTaskNotices } from '../tasks/support';
 import { setUpGapTests } from './support';
 
 const { createWard } = setUpGapTests();
@@ -76,4 +78,55 @@ test('a returning member is told that the author is still the owner', async () =
   await carol.waitUntil(session => !isCaseOwnerUnconfirmed(session, ref));
   expect(carol.session.gaps.getNoticeIndex(ref)).toBeGreaterThanOrEqual(0);
   expectCaseOwner([carol], ref, alice);
+});
+
+describe('an acceptance that follows the withdrawal of its handover', () => {
+  async function createHandover() {
+    const ward = await createCase();
+    const refs = ward.alice.session.handovers.sendHandover({
+      recipientId: ward.bob.userId,
+      cases: [ward.ref],
+      tasks: [],
+    });
+    await ward.syncMembers();
+    const closeHandover = ({ session }, outcome) =>
+      session.handovers.closeHandover(refs, outcome);
+    return { ...ward, closeHandover };
+  }
+
+  test('moves the case on every device when the recipient has a gap', async () => {
+    const ward = await createHandover();
+    const { alice, bob, members, ref } = ward;
+    await ward.runWhileOffline(bob, () => {
+      ward.closeHandover(alice, 'withdrawn');
+      ward.closeHandover(bob, 'accepted');
+      return ward.syncMembers();
+    });
+
+    expectCaseOwner(members, ref, bob);
+    expect(listTaskNotices(alice)).toContain('Bob took over the case');
+  });
+
+  test('moves nothing for a member who joined after the handover', async () => {
+    const ward = await createHandover();
+    const { alice, bob, carol, conversationId, ref } = ward;
+    const dave = await ward.addNewMember();
+    alice.session.composer.sendContent(ref, { kind: 'text', text: 'Stable' });
+    await ward.syncMembers();
+    bob.interceptor.mapServerFrame = () => null;
+    ward.closeHandover(alice, 'withdrawn');
+    await syncDevices(conversationId, [alice]);
+    ward.closeHandover(bob, 'accepted');
+    const [acceptance] = bob.session.outbox.listItems(conversationId);
+    await alice.waitUntil(({ timelines }) =>
+      timelines.getAppliedMessage(acceptance),
+    );
+    bob.interceptor.mapServerFrame = frame => frame;
+    await reconnectDevice(bob);
+    await ward.syncMembers();
+
+    expectCaseOwner([alice, bob, carol], ref, alice);
+    expect(dave.session.cases.isCaseOpen(ref)).toBe(true);
+    expectCaseOwner([dave], ref, null);
+  });
 });

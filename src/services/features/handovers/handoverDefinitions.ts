@@ -1,3 +1,4 @@
+import type { PayloadOf } from '@wardline/protocol';
 import { isActiveMember } from '../../messaging/conversations/membership';
 import { findTargetDropReason } from '../../messaging/payloads/actionRules';
 import {
@@ -26,7 +27,7 @@ function listAcceptedItems(
   services: TransferServices,
   conversationId: string,
   messageId: string,
-): HandoverItems {
+): HandoverItems & Pick<PayloadOf<'close_handover'>, 'mayBeOutOfDate'> {
   const handover = services.timelines.findMessage(conversationId, messageId);
   if (!isHandoverMessage(handover) || handover.content.closure) {
     return NO_ITEMS;
@@ -49,6 +50,7 @@ function listAcceptedItems(
     tasks: selectItems(tasks).filter(({ id }) =>
       services.tasks.findTask({ conversationId, messageId: id }),
     ),
+    ...(services.gaps.isEntryOutOfDate(handover) && { mayBeOutOfDate: true }),
   };
 }
 

@@ -1,4 +1,7 @@
 import type { PayloadOf } from '@wardline/protocol';
+import { defineTable } from '../../infrastructure/storage/tableDefinition';
+import { INDEX_BY_CONVERSATION } from '../../messaging/model/partitioning';
+import { getMessageKey } from '../../messaging/model/refs';
 import type { PayloadOrigin } from '../../messaging/model/types';
 import type { TaskServices } from '../tasks/tasks';
 import { isSameStep } from '../tasks/taskState';
@@ -12,13 +15,26 @@ import {
 
 type Closure = PayloadOf<'close_handover'>;
 
+export const handoverClosureTables = {
+  /** For a message that this device lacks, the `messageId` of the first action that closed or deleted it. */
+  endingActionId: defineTable<string>({
+    name: 'endingActionId',
+    version: 1,
+    scope: 'history',
+    partitioning: INDEX_BY_CONVERSATION,
+  }),
+};
+
 /** Moves the items of an accepted handover, and tells its other party how it was closed. */
 export function startHandoverClosure(
   services: TransferServices &
-    Pick<TaskServices, 'contacts' | 'outbox' | 'payloadApplier'>,
+    Pick<TaskServices, 'contacts' | 'outbox' | 'payloadApplier' | 'store'>,
 ): void {
   const { userId, contacts, outbox, timelines } = services;
   const { notices } = services.tasks;
+  const endingActionIds = services.store.openTable(
+    handoverClosureTables.endingActionId,
+  );
 
   function transferItems(
     origin: PayloadOrigin,
@@ -68,11 +84,9 @@ export function startHandoverClosure(
     origin: PayloadOrigin,
     action: Closure,
     handover: HandoverMessage,
+    closure: NonNullable<HandoverMessage['content']['closure']>,
   ): void {
     const { content, senderId } = handover;
-    if (!content.closure || !isSameStep(content.closure, origin)) {
-      return;
-    }
     // A repair after a power failure applies the action again. The transfers are idempotent.
     transferItems(origin, action, senderId);
     if (handover.isClosureAnnounced) {
@@ -81,7 +95,7 @@ export function startHandoverClosure(
     const note = contacts.isBlocked(origin.senderId) ? '' : action.note;
     timelines.replaceMessage({
       ...handover,
-      content: { ...content, closure: { ...content.closure, note } },
+      content: { ...content, closure: { ...closure, note } },
       isClosureAnnounced: true,
     });
     if ([senderId, content.recipientId].includes(userId)) {
@@ -90,18 +104,27 @@ export function startHandoverClosure(
   }
 
   services.payloadApplier.onMessageAction(({ origin, action }) => {
-    if (action.kind !== 'close_handover') {
+    if (action.kind !== 'close_handover' && action.kind !== 'delete') {
       return;
     }
-    const { conversationId } = origin;
-    const messageId = action.targetMessageId;
-    const target = timelines.findMessage(conversationId, messageId);
-    if (isHandoverMessage(target)) {
-      applyClosure(origin, action, target);
+    const ref = { ...origin, messageId: action.targetMessageId };
+    const target = timelines.findMessage(ref.conversationId, ref.messageId);
+    const targetKey = getMessageKey(ref);
+    if (!target && !endingActionIds.get(targetKey)) {
+      endingActionIds.set(targetKey, origin.messageId);
+    }
+    if (action.kind === 'delete') {
+      return;
+    }
+    const closure = isHandoverMessage(target) && target.content.closure;
+    if (closure && isSameStep(closure, origin)) {
+      applyClosure(origin, action, target, closure);
     } else if (
+      // Its sender moves the items even if the handover has ended, so every device must.
+      action.mayBeOutOfDate ||
       // This device joined after the handover, or has erased it for a deletion that is later in the log.
-      !target ||
-      outbox.findUnsentChange({ conversationId, messageId }) === 'delete'
+      endingActionIds.get(targetKey) === origin.messageId ||
+      outbox.findUnsentChange(ref) === 'delete'
     ) {
       transferItems(origin, action);
     }

@@ -59,10 +59,11 @@ export const taskRules: Rules = {
   close_handover(state, payload, origin) {
     const { targetMessageId, outcome, cases, tasks } = payload;
     const handover = state.findMessage(targetMessageId);
-    if (!handover || handover.outcome) {
+    if (handover && !handover.outcome) {
+      handover.outcome = outcome;
+    } else if (!payload.mayBeOutOfDate) {
       return;
     }
-    handover.outcome = outcome;
     cases.forEach(({ id }) => takeCase(state, id, origin));
     for (const { id, ownerId } of tasks) {
       changeTask(
