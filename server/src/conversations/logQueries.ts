@@ -92,6 +92,7 @@ export interface MembershipHead {
   /** Set while the device has yet to claim its admission, and may not read the conversation. */
   readonly pendingInviterId: string | null;
   readonly isWithheld: boolean;
+  readonly isDirect: boolean;
 }
 
 /** Returns, for each device, the heads of its conversations, or of `conversationId` alone. */
@@ -103,7 +104,8 @@ export async function loadHeads(
   // `offset 0` keeps each device and each conversation an index scan of its own.
   const { rows } = await sql<MembershipHead & { device_index: number }>`
     select (ordinality - 1)::integer as device_index, pending_inviter_id as "pendingInviterId",
-    ${matchWithheldMembership('memberships')} is true as "isWithheld", json_build_object(
+    ${matchWithheldMembership('memberships')} is true as "isWithheld", direct_pair_key is not null as "isDirect",
+    json_build_object(
       'conversationId', id, 'delivered', watermarks -> 'delivered', 'read', watermarks -> 'read',
       'cursor', json_build_object('sequence', ${lastVisibleSequence}, 'eventId', case status when 'active' then last_event_id else (
         select event_id from control_events where conversation_id = id and sequence = ${lastVisibleSequence}

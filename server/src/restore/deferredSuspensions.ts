@@ -2,7 +2,7 @@
  * After a restore, a chain can list a device that has since been replaced, signed out, revoked or deleted.
  * Suspending it at once would fork the chain, and so lose the events that devices have yet to upload.
  * The suspension therefore waits until a member has finished its upload, or has forked the chain itself,
- * or until `MAX_DEFERRAL_MS` has passed.
+ * or until `MAX_DEFERRAL_MS` has passed. In a direct conversation only one device can upload, so it waits for no other.
  *
  * The chain can also list a member who had left or been removed. One member's upload does not show that no other has
  * that event, so the server repeats it only after a fork, after `MAX_DEFERRAL_MS`, or when that member's device syncs.
@@ -191,21 +191,30 @@ export async function applyDeferredSuspensions(
   }
 }
 
-/** Call when a withheld `device` syncs with a cursor that the log has, and so has no event to upload. */
-export async function repeatLostRemoval(
+/**
+ * Call when `device`, which is withheld or in a direct conversation, syncs with a cursor that the log has, and so has
+ * no event to upload. Returns false when the log cannot have changed.
+ */
+export async function endDeferralForDevice(
   context: DeferralContext,
   device: Device,
   conversationId: string,
-): Promise<void> {
+): Promise<boolean> {
   const check = await findPendingCheck(context.database, conversationId);
-  if (check && !check.uploaderId) {
-    await appendDeferredEvents(
-      context,
-      conversationId,
-      (_conversation, removedUserIds) =>
-        removedUserIds.includes(device.userId) ? 'all' : 'none',
-    );
+  if (!check || check.uploaderId) {
+    return false;
   }
+  await appendDeferredEvents(
+    context,
+    conversationId,
+    (conversation, removedUserIds) =>
+      removedUserIds.includes(device.userId) ||
+      (conversation.chain?.kind === 'direct' &&
+        conversation.hasActiveMember(device))
+        ? 'all'
+        : 'none',
+  );
+  return true;
 }
 
 /** Call after a new control event, which no lost event can follow. */

@@ -27,7 +27,7 @@ import type { ReceiptKind } from '../database/conversationTables';
 import type { Database } from '../database/types';
 import {
   applyDeferredSuspensions,
-  repeatLostRemoval,
+  endDeferralForDevice,
 } from '../restore/deferredSuspensions';
 import { claimAdmission } from '../restore/pendingAdmissions';
 
@@ -237,8 +237,10 @@ export async function syncConversation(
       chainHeadHash: chain?.state.headHash ?? null,
     };
   }
-  if (membership?.isWithheld) {
-    await repeatLostRemoval(context, device, conversationId);
+  if (
+    (membership?.isWithheld || (cursor && membership?.isDirect)) &&
+    (await endDeferralForDevice(context, device, conversationId))
+  ) {
     const updated = await loadClaimedHead(database, device, conversationId);
     head = updated?.head.cursor ?? head;
   }

@@ -352,6 +352,24 @@ test('a suspension waits for one day at most for events that only the revoked de
   await expectWorkingConversation(groupId, [bob, carol]);
 });
 
+test("a direct conversation's suspension waits only for its other device", async () => {
+  const [alice, bob] = await createDevices('Alice', 'Bob');
+  const conversationId = await connectDevices(alice, bob);
+  const dumpPath = await createBackup();
+  bob.setOnline(false);
+  await alice.session.submitControlChange(conversationId, () => ({}));
+  alice.setOnline(false);
+  await runCommand('revoke', alice.userId);
+  await restoreBackup(dumpPath);
+  await runCommand('reapply-audit');
+
+  await reconnectDevices(conversationId, [bob]);
+  expect(bob.session.conversations.chains.get(conversationId)).toMatchObject({
+    members: [{ userId: bob.userId }],
+    suspendedMembers: [{ userId: alice.userId }],
+  });
+});
+
 test('retention deletes a copy after 90 days', async () => {
   // The earlier tests' copies have different ages.
   await waitForCopies();
