@@ -48,6 +48,12 @@ export function createEventDecryptor({
       : null;
   }
 
+  /** A result counts only under the keys that it was computed with. */
+  function findResult(event: MessageLogEvent, keys = findKeys(event)) {
+    const result = results.get(event);
+    return isEqual(result?.keys, keys) ? result : undefined;
+  }
+
   async function cacheResults(
     batch: readonly MessageLogEvent[],
   ): Promise<void> {
@@ -82,7 +88,7 @@ export function createEventDecryptor({
       const batch: MessageLogEvent[] = [];
       for (
         let event = events[firstIndex];
-        event?.type === 'message' && !results.has(event);
+        event?.type === 'message' && !findResult(event);
         event = events[firstIndex + batch.length]
       ) {
         batch.push(event);
@@ -90,11 +96,11 @@ export function createEventDecryptor({
       return batch.length < MIN_BATCH_SIZE ? null : cacheResults(batch);
     },
 
-    /** Null when the event fails decryption or verification. A cached result counts only for the same keys. */
+    /** Null when the event fails decryption or verification. */
     decryptEvent(event: MessageLogEvent): MessagePlaintext | null {
       const keys = findKeys(event);
-      const result = results.get(event);
-      return result && isEqual(result.keys, keys)
+      const result = findResult(event, keys);
+      return result
         ? result.plaintext
         : keys && decryptMessage(crypto, ...keys, event);
     },
