@@ -27,7 +27,9 @@ async function assertInteroperable(
   const message = sender.getRandomBytes(5000).subarray(7, 4990);
   const nonce = sender.getRandomBytes(12);
 
-  const ciphertext = sender.encryptAesGcm(key, nonce, message, INFO);
+  const ciphertext = concatBytes(
+    ...sender.encryptAesGcm(key, nonce, message, INFO),
+  );
   assertEqual(
     receiver.decryptAesGcm(key, nonce, ciphertext, INFO),
     message,
@@ -115,7 +117,9 @@ export const cryptoContract: Contract = [
           data: Uint8Array = associatedData,
         ) => crypto.decryptAesGcm(key, nonce, bytes, data);
         assertEqual(
-          crypto.encryptAesGcm(key, nonce, plaintext, associatedData),
+          concatBytes(
+            ...crypto.encryptAesGcm(key, nonce, plaintext, associatedData),
+          ),
           ciphertext,
         );
         assertEqual(decryptBytes(ciphertext), plaintext);

@@ -37,8 +37,9 @@ export function createNobleCryptoProvider(): CryptoProvider {
       hkdf(sha256, inputKey, salt, info, keyLength),
     deriveScrypt: (password, salt, { N, r, p, keyLength }) =>
       scryptAsync(password, salt, { N, r, p, dkLen: keyLength }),
-    encryptAesGcm: (key, nonce, plaintext, associatedData) =>
+    encryptAesGcm: (key, nonce, plaintext, associatedData) => [
       gcm(key, nonce, associatedData).encrypt(plaintext),
+    ],
     decryptAesGcm: (key, nonce, ciphertext, associatedData) =>
       gcm(key, nonce, associatedData).decrypt(ciphertext),
     getX25519PublicKey: x25519.getPublicKey,

@@ -10,13 +10,21 @@ const encodingBuffer = new Uint8Array(3 * MAX_BUFFERED_TEXT_LENGTH);
 export const encodeBase64: (bytes: Uint8Array) => string = fromByteArray;
 export const decodeBase64: (text: string) => Uint8Array = toByteArray;
 
+const fillEncodingBuffer = (text: string) =>
+  textEncoder.encodeInto(text, encodingBuffer).written;
+
+/** Allocates no buffer for a short `text`. The next encoding overwrites the result. */
+export function encodeTemporaryUtf8(text: string): Uint8Array {
+  return text.length > MAX_BUFFERED_TEXT_LENGTH
+    ? textEncoder.encode(text)
+    : encodingBuffer.subarray(0, fillEncodingBuffer(text));
+}
+
 /** For a short `text`, the allocation in `TextEncoder.encode` costs several times as much as the encoding. */
 export function encodeUtf8(text: string): Uint8Array {
-  if (text.length > MAX_BUFFERED_TEXT_LENGTH) {
-    return textEncoder.encode(text);
-  }
-  const { written } = textEncoder.encodeInto(text, encodingBuffer);
-  return encodingBuffer.slice(0, written);
+  return text.length > MAX_BUFFERED_TEXT_LENGTH
+    ? textEncoder.encode(text)
+    : encodingBuffer.slice(0, fillEncodingBuffer(text));
 }
 
 export function decodeUtf8(bytes: Uint8Array): string {

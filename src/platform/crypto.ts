@@ -48,13 +48,13 @@ export interface CryptoProvider {
     salt: Uint8Array,
     parameters: ScryptParameters,
   ): Promise<Uint8Array>;
-  /** Returns the ciphertext followed by the 16-byte tag. */
+  /** Returns parts for the caller to concatenate: the ciphertext, followed by the 16-byte tag. */
   encryptAesGcm(
     key: Uint8Array,
     nonce: Uint8Array,
     plaintext: Uint8Array,
     associatedData: Uint8Array,
-  ): Uint8Array;
+  ): readonly Uint8Array[];
   /** Throws when authentication fails. */
   decryptAesGcm(
     key: Uint8Array,

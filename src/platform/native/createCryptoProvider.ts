@@ -2,6 +2,7 @@ import { concatBytes, decodeBase64, encodeBase64 } from '@wardline/protocol';
 import QuickLRU from 'quick-lru';
 import type { CryptoProvider, KeySealer } from '../crypto';
 import type { KeyObject, NodeCryptoModule } from './nodeCryptoModule';
+import { toArrayBuffer } from './toArrayBuffer';
 
 const CURVE_KEY_BYTES = 32;
 const GCM_TAG_BYTES = 16;
@@ -40,7 +41,7 @@ function encodeDerKey<Type extends 'pkcs8' | 'spki'>(
   return { key, format: 'der', type } as const;
 }
 
-/** Results are copied to plain Uint8Arrays, because a Buffer's `slice` and `buffer` alias other memory. */
+/** Results that callers keep are plain Uint8Arrays, because a Buffer's `slice` and `buffer` alias other memory. */
 export function createCryptoProvider(
   cryptoModule: NodeCryptoModule,
   keySealer: KeySealer,
@@ -112,14 +113,13 @@ export function createCryptoProvider(
         );
       }),
 
+    // GCM is a stream mode, so `final` returns no bytes.
     encryptAesGcm(key, nonce, plaintext, associatedData) {
       const cipher = cryptoModule.createCipheriv('aes-256-gcm', key, nonce);
       cipher.setAAD(associatedData);
-      return concatBytes(
-        cipher.update(plaintext),
-        cipher.final(),
-        cipher.getAuthTag(),
-      );
+      const ciphertext = cipher.update(plaintext);
+      cipher.final();
+      return [ciphertext, cipher.getAuthTag()];
     },
 
     decryptAesGcm(key, nonce, ciphertext, associatedData) {
@@ -133,10 +133,10 @@ export function createCryptoProvider(
       const decipher = cryptoModule.createDecipheriv('aes-256-gcm', key, nonce);
       decipher.setAAD(associatedData);
       decipher.setAuthTag(ciphertext.subarray(tagOffset));
-      return concatBytes(
-        decipher.update(ciphertext.subarray(0, tagOffset)),
-        decipher.final(),
-      );
+      const plaintext = decipher.update(ciphertext.subarray(0, tagOffset));
+      // Checks the tag.
+      decipher.final();
+      return new Uint8Array(toArrayBuffer(plaintext));
     },
 
     getX25519PublicKey: privateKey =>

@@ -23,7 +23,7 @@ export function encryptBytes(
   return concatBytes(
     Uint8Array.of(FORMAT_VERSION),
     nonce,
-    crypto.encryptAesGcm(key, nonce, plaintext, associatedData),
+    ...crypto.encryptAesGcm(key, nonce, plaintext, associatedData),
   );
 }
 

@@ -6,7 +6,9 @@ import {
   encodeBase64,
   encodeFields,
   encodeUtf8,
+  MAX_GROUP_MEMBER_COUNT,
 } from '@wardline/protocol';
+import QuickLRU from 'quick-lru';
 import type { CryptoProvider } from '../../../platform';
 import { decryptBytes, encryptBytes } from './aead';
 import type { Identity } from './identity';
@@ -52,6 +54,19 @@ function decodeEpochKey(epochKey: EpochKey) {
     decodedEpochKeys.set(epochKey, decoded);
   }
   return decoded;
+}
+
+const signingKeys = new QuickLRU<string, Uint8Array>({
+  maxSize: MAX_GROUP_MEMBER_COUNT,
+});
+
+function decodeSigningKey(identityPublicKey: string): Uint8Array {
+  let signingKey = signingKeys.get(identityPublicKey);
+  if (!signingKey) {
+    ({ signingKey } = decodeIdentityPublicKey(identityPublicKey));
+    signingKeys.set(identityPublicKey, signingKey);
+  }
+  return signingKey;
 }
 
 function encodeHeader(header: MessageHeader): Uint8Array {
@@ -130,7 +145,7 @@ function decryptUnverified(
   const body = signedBody.subarray(SIGNATURE_BYTES);
   return {
     verificationInput: [
-      decodeIdentityPublicKey(senderIdentityPublicKey).signingKey,
+      decodeSigningKey(senderIdentityPublicKey),
       encodeForSigning(encodedHeader, epochKey, body),
       signedBody.subarray(0, SIGNATURE_BYTES),
     ] as const,

@@ -2,6 +2,7 @@ import {
   decodeUtf8,
   encodeBase64,
   encodeFields,
+  encodeTemporaryUtf8,
   encodeUtf8,
 } from '@wardline/protocol';
 import type { KeyValueStore, Platform } from '../../../platform';
@@ -41,7 +42,12 @@ export function createEncryptedStores(
     if (!encrypted) {
       return undefined;
     }
-    const plaintext = decryptBytes(crypto, dbKey, encrypted, encodeUtf8(key));
+    const plaintext = decryptBytes(
+      crypto,
+      dbKey,
+      encrypted,
+      encodeTemporaryUtf8(key),
+    );
     if (!plaintext) {
       throw new Error(`record failed authentication: key=${key}`);
     }
@@ -54,7 +60,7 @@ export function createEncryptedStores(
   ): void {
     getRawStore(storeId).set(
       key,
-      encryptBytes(crypto, dbKey, plaintext, encodeUtf8(key)),
+      encryptBytes(crypto, dbKey, plaintext, encodeTemporaryUtf8(key)),
     );
   }
 

@@ -22,41 +22,35 @@ interface EncodedWrite extends RecordAddress {
   readonly plaintext: Uint8Array;
 }
 
-function encodeWrite({ storeId, key, json = '' }: RecordWrite): EncodedWrite {
-  return { storeId, key, plaintext: encodeUtf8(json) };
-}
-
 /** One line with the addresses, and then one line of JSON for each, which is empty for a removal. */
-function encodeJournal(writes: readonly EncodedWrite[]): Uint8Array {
-  const header = encodeUtf8(
-    JSON.stringify(writes.map(({ storeId, key }) => [storeId, key])),
+function encodeJournal(writes: readonly RecordWrite[]): Uint8Array {
+  const header = JSON.stringify(
+    writes.map(({ storeId, key }) => [storeId, key]),
   );
-  let offset = header.length;
-  const journal = new Uint8Array(
-    writes.reduce((sum, { plaintext }) => sum + 1 + plaintext.length, offset),
+  return encodeUtf8(
+    [header, ...writes.map(({ json = '' }) => json)].join('\n'),
   );
-  journal.set(header);
-  for (const { plaintext } of writes) {
-    journal[offset] = LINE_FEED;
-    journal.set(plaintext, offset + 1);
-    offset += 1 + plaintext.length;
+}
+
+/** By key. Each `plaintext` is a view of `journal`. */
+function decodeJournal(journal: Uint8Array): Map<string, EncodedWrite> {
+  let offset = 0;
+  function readLine(): Uint8Array {
+    const endOffset = journal.indexOf(LINE_FEED, offset);
+    const line = journal.subarray(
+      offset,
+      endOffset < 0 ? undefined : endOffset,
+    );
+    offset += line.length + 1;
+    return line;
   }
-  return journal;
-}
-
-function decodeJournal(journal = '[]'): RecordWrite[] {
-  const [header = '', ...lines] = journal.split('\n');
-  return (JSON.parse(header) as [string, string][]).map(
-    ([storeId, key], index) => ({
-      storeId,
+  const addresses = JSON.parse(decodeUtf8(readLine())) as [string, string][];
+  return new Map(
+    addresses.map(([storeId, key]) => [
       key,
-      json: lines[index] || undefined,
-    }),
+      { storeId, key, plaintext: readLine() },
+    ]),
   );
-}
-
-function indexByKey(writes: readonly EncodedWrite[]) {
-  return new Map(writes.map(write => [write.key, write]));
 }
 
 /**
@@ -68,8 +62,8 @@ function indexByKey(writes: readonly EncodedWrite[]) {
  * Their transaction numbers then differ from the main store's, which the first use of such a store detects.
  */
 export function openJournaledStores(stores: EncryptedStores) {
-  let unappliedWrites = indexByKey(
-    decodeJournal(stores.readJson(JOURNAL_ADDRESS)).map(encodeWrite),
+  let unappliedWrites = decodeJournal(
+    stores.readBytes(JOURNAL_ADDRESS) ?? encodeJournal([]),
   );
   const transactionNumbers = new Map<string, number>();
   /** The stores whose mismatch has yet to be recorded. */
@@ -150,9 +144,10 @@ export function openJournaledStores(stores: EncryptedStores) {
       return writes.forEach(stores.writeJson);
     }
 
-    const encodedWrites = writes.map(encodeWrite);
-    stores.writeBytes(JOURNAL_ADDRESS, encodeJournal(encodedWrites));
-    unappliedWrites = indexByKey(encodedWrites);
+    const journal = encodeJournal(writes);
+    const encodedWrites = decodeJournal(journal);
+    stores.writeBytes(JOURNAL_ADDRESS, journal);
+    unappliedWrites = encodedWrites;
     mismatchedStoreIds.clear();
     nextNumbers.forEach((transactionNumber, storeId) =>
       transactionNumbers.set(storeId, transactionNumber),
