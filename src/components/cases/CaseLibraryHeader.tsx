@@ -17,16 +17,16 @@ interface CaseLibraryHeaderProps {
   onSelect: (conversationId: string | null) => void;
 }
 
-/** The library's conversation filter, and New case. */
-export function CaseLibraryHeader({
+/** Reads the title of every conversation that has a case, so it is mounted only while it is on screen. */
+function ConversationFilterSheet({
   conversationId,
   onSelect,
-}: CaseLibraryHeaderProps) {
-  const { composer } = useSession();
-  const navigation = useMainNavigation();
-  const isReadOnly = useIsReadOnly();
-  const openCaseForm = useOpenCaseForm('push');
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  ...sheetProps
+}: CaseLibraryHeaderProps & {
+  isOpen: boolean;
+  onClose: () => void;
+  onDidClose: () => void;
+}) {
   const options = useLiveQuery(({ cases, conversationActivity, names }) => {
     const idsWithCases = new Set(cases.listCaseConversationIds());
     return [
@@ -37,6 +37,30 @@ export function CaseLibraryHeader({
         .map(id => ({ id, label: names.getConversationTitle(id) })),
     ];
   }, []);
+  return (
+    <ActionSheet
+      {...sheetProps}
+      label={t('cases.library.chatFilter')}
+      title={t('cases.library.chatFilter')}
+      actions={options.map(({ id, label }) => ({
+        label,
+        isSelected: id === conversationId,
+        onPress: () => onSelect(id),
+      }))}
+    />
+  );
+}
+
+/** The library's conversation filter, and New case. */
+export function CaseLibraryHeader({
+  conversationId,
+  onSelect,
+}: CaseLibraryHeaderProps) {
+  const { composer } = useSession();
+  const navigation = useMainNavigation();
+  const isReadOnly = useIsReadOnly();
+  const openCaseForm = useOpenCaseForm('push');
+  const [sheet, setSheet] = useState<{ isOpen: boolean }>();
   const selectedLabel = useLiveQuery(
     ({ names }) =>
       conversationId
@@ -53,7 +77,7 @@ export function CaseLibraryHeader({
           icon={ListFilter}
           label={selectedLabel}
           isSelected={conversationId !== null}
-          onPress={() => setIsSheetOpen(true)}
+          onPress={() => setSheet({ isOpen: true })}
           testID="case-chat-filter"
         />
       </View>
@@ -70,17 +94,15 @@ export function CaseLibraryHeader({
           }
         />
       </CompactTextScope>
-      <ActionSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        label={t('cases.library.chatFilter')}
-        title={t('cases.library.chatFilter')}
-        actions={options.map(({ id, label }) => ({
-          label,
-          isSelected: id === conversationId,
-          onPress: () => onSelect(id),
-        }))}
-      />
+      {sheet && (
+        <ConversationFilterSheet
+          isOpen={sheet.isOpen}
+          conversationId={conversationId}
+          onSelect={onSelect}
+          onClose={() => setSheet({ isOpen: false })}
+          onDidClose={() => setSheet(undefined)}
+        />
+      )}
     </View>
   );
 }
