@@ -1,8 +1,7 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useStartOfToday } from '../../hooks/useStartOfToday';
 import { t } from '../../i18n';
 import { getMessageKey } from '../../services/messaging/model/refs';
@@ -14,7 +13,6 @@ import {
   Notice,
   SectionLabel,
   useAnnouncement,
-  VirtualList,
 } from '../../ui';
 import {
   type ChatResult,
@@ -23,8 +21,10 @@ import {
 } from './SearchResultRows';
 import type { MessageSearchState } from './useMessageSearch';
 
-/** Each keystroke renders every drawn row again, so few are drawn beyond the screen. */
-const DRAW_DISTANCE = 120;
+/** Rows that one task mounts. */
+const BATCH_ROW_COUNT = 3;
+/** In screen heights. Each keystroke renders every mounted row again, so few are mounted beyond the screen. */
+const WINDOW_SIZE = 2;
 
 export type SearchResult = ChatResult | MessageEntry;
 type ResultItem =
@@ -56,13 +56,14 @@ function getItemKey(item: ResultItem): string {
   }
 }
 
+/** Not a `VirtualList`, which mounts a whole screen of rows in one task and so would delay the next keystroke. */
 export function SearchResults({
   search: { terms, results, status, loadNextPage },
   chatResults,
   paddingBottom = 0,
   onSelect,
 }: SearchResultsProps) {
-  const listRef = useRef<FlashListRef<ResultItem>>(null);
+  const listRef = useRef<FlatList<ResultItem>>(null);
   const startOfTodayMs = useStartOfToday();
   const hasQuery = terms.length > 0;
   const isComplete = status === 'complete';
@@ -79,7 +80,7 @@ export function SearchResults({
     : [];
 
   useEffect(() => {
-    listRef.current?.scrollToTop();
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [terms]);
 
   function renderItem({ item }: { item: ResultItem }) {
@@ -138,17 +139,19 @@ export function SearchResults({
         title={t('search.noMatchTitle')}
         body={t('search.noMatchBody')}
       />
-    ) : null;
+    ) : undefined;
   }
 
   return (
-    <VirtualList
+    <FlatList
       ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
-      getItemType={item => item.type}
-      drawDistance={DRAW_DISTANCE}
+      initialNumToRender={BATCH_ROW_COUNT}
+      maxToRenderPerBatch={BATCH_ROW_COUNT}
+      updateCellsBatchingPeriod={0}
+      windowSize={WINDOW_SIZE}
       onEndReached={loadNextPage}
       ListFooterComponent={renderFooter()}
       keyboardDismissMode="on-drag"

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import { matchesTerms } from '../../services/features/search/textMatching';
@@ -21,7 +21,7 @@ export function useChatResults(
           conversationActivity.listConversationIds(),
           conversationId => session.names.getConversationTitle(conversationId),
         )
-        .finally(() => setAreTitlesCached(true)),
+        .finally(() => startTransition(() => setAreTitlesCached(true))),
     );
   }, [session]);
 

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { startTransition, useEffect, useMemo, useRef, useState } from 'react';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useSession } from '../../hooks/useServices';
 import {
@@ -22,7 +22,7 @@ export function useMessageSearch(query: string, conversationId?: string) {
     const search = startMessageSearch(
       session,
       { terms, conversationId },
-      update => setProgress({ ...update, terms }),
+      update => startTransition(() => setProgress({ ...update, terms })),
     );
     searchRef.current = search;
     return search.cancelSearch;
