@@ -14,16 +14,35 @@ export const QuerySchedulerContext = createContext((listener: () => void) =>
   listener(),
 );
 
+const deferredListeners = new Set<() => void>();
+
+function flushDeferredListeners(): void {
+  const listeners = [...deferredListeners];
+  deferredListeners.clear();
+  listeners.forEach(listener => listener());
+}
+
+function deferListener(listener: () => void): void {
+  if (deferredListeners.size === 0) {
+    setTimeout(flushDeferredListeners, 0);
+  }
+  deferredListeners.add(listener);
+}
+
 /**
  * Returns the result of `runQuery`, and renders again when a record or signal that it read changes the result.
  * `runQuery` must be synchronous and return plain data: objects, arrays and primitives.
+ * `isDeferred` runs it again in the task after the change: for a query of every row, which most changes leave equal.
  */
 export function useLiveQuery<Value>(
   runQuery: (session: ScreenSession) => Value,
   dependencies: DependencyList,
+  { isDeferred = false } = {},
 ): Value {
   const session = useSession();
-  const scheduleListener = use(QuerySchedulerContext);
+  const scheduleListener = isDeferred
+    ? deferListener
+    : use(QuerySchedulerContext);
   const liveQuery = useMemo(
     () => {
       const { subscribe, getSnapshot } = session.changeTracker.createLiveQuery(

@@ -23,7 +23,6 @@ import { ChatsSearchResults } from '../components/search/ChatsSearchResults';
 import { LibraryList } from '../components/teachingLibrary/LibraryLinks';
 import { UrgentBanners } from '../components/urgency/UrgentBanners';
 import { useLiveQuery } from '../hooks/useLiveQuery';
-import { useMainNavigation } from '../hooks/useMainNavigation';
 import { t } from '../i18n';
 import { createThemedStyles, sizes } from '../theme';
 import {
@@ -51,7 +50,6 @@ const OVERVIEW = (
 
 export function ChatsScreen() {
   const styles = useStyles();
-  const navigation = useMainNavigation();
   const inviteMutation = useInviteMutation();
   const searchFieldRef = useRef<TextInputInstance>(null);
   const [query, setQuery] = useState('');
@@ -116,8 +114,6 @@ export function ChatsScreen() {
   return (
     <TabScreen testID="chats-screen">
       <ChatsHeader
-        onCompose={() => navigation.navigate('NewChat')}
-        onCreateGroup={() => navigation.navigate('NewGroup')}
         searchButton={
           isCollapsed && (
             <Animated.View style={buttonStyle}>

@@ -9,8 +9,8 @@ import {
 import { findDirectionMarks, hasRightToLeftText } from '../text/textDirection';
 import {
   COMPACT_MAX_FONT_SCALE,
+  createThemedStyles,
   typography,
-  useTheme,
   type TextVariant,
   type ThemeColors,
 } from '../theme';
@@ -70,7 +70,7 @@ export function AppText({
   children,
   ...textProps
 }: AppTextProps) {
-  const { colors } = useTheme();
+  const toneStyles = useToneStyles();
   const maxFontScale = useContext(MaxFontScaleContext);
   const { fontSize } = typography[variant];
   const text = getTextContent(children);
@@ -91,7 +91,7 @@ export function AppText({
     style: [
       styles.base,
       styles[variant],
-      { color: colors[TEXT_TONE_COLORS[tone]] },
+      toneStyles[tone],
       weight !== undefined && { fontWeight: weight },
       align !== undefined && { textAlign: align },
       hasTabularNumerals && styles.tabularNumerals,
@@ -112,6 +112,15 @@ export function AppText({
     <Text {...props} />
   );
 }
+
+const useToneStyles = createThemedStyles(({ colors }) =>
+  Object.fromEntries(
+    Object.entries(TEXT_TONE_COLORS).map(([tone, colorName]) => [
+      tone,
+      { color: colors[colorName] },
+    ]),
+  ),
+);
 
 const styles = StyleSheet.create({
   ...typography,

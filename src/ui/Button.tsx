@@ -9,6 +9,7 @@ import { radii, sizes, spacing, useTheme } from '../theme';
 import { AppText, TEXT_TONE_COLORS, type TextTone } from './AppText';
 import { useIsTextLarge } from './CompactTextScope';
 import type { IconComponent } from './iconComponent';
+import { memoizeControl } from './memoizeControl';
 import { PressableScale } from './PressableScale';
 import { useControlColor } from './surface';
 
@@ -32,7 +33,7 @@ export interface ButtonProps {
   testID?: string;
 }
 
-export function Button({
+export const Button = memoizeControl(function Button({
   label,
   onPress,
   variant = 'primary',
@@ -96,7 +97,7 @@ export function Button({
       </View>
     </PressableScale>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: {

@@ -9,6 +9,7 @@ import { AppText } from './AppText';
 import { CountBadge } from './CountBadge';
 import { useHaptics } from './HapticsProvider';
 import type { IconComponent } from './iconComponent';
+import { memoizeControl } from './memoizeControl';
 import { PressableScale } from './PressableScale';
 
 export interface ChipProps {
@@ -22,7 +23,7 @@ export interface ChipProps {
   testID?: string;
 }
 
-export function Chip({
+export const Chip = memoizeControl(function Chip({
   label,
   onPress,
   isSelected,
@@ -62,7 +63,7 @@ export function Chip({
       </View>
     </PressableScale>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors, radii, sizes }) => ({
   target: {

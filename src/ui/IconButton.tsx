@@ -1,8 +1,8 @@
-import { memo } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { pressScales, sizes, useTheme } from '../theme';
 import { IconCircle } from './IconCircle';
 import type { IconComponent } from './iconComponent';
+import { memoizeControl } from './memoizeControl';
 import { PressableScale } from './PressableScale';
 import { useControlColor } from './surface';
 
@@ -28,7 +28,7 @@ export interface IconButtonProps {
   testID?: string;
 }
 
-export const IconButton = memo(function IconButton({
+export const IconButton = memoizeControl(function IconButton({
   icon,
   label,
   onPress,

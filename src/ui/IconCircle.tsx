@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconComponent } from './iconComponent';
 
@@ -11,7 +12,7 @@ interface IconCircleProps {
 }
 
 /** A decorative icon centred on a filled shape. */
-export function IconCircle({
+export const IconCircle = memo(function IconCircle({
   icon: Icon,
   size,
   iconSize,
@@ -30,7 +31,7 @@ export function IconCircle({
       <Icon size={iconSize} color={color} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   shape: { alignItems: 'center', justifyContent: 'center' },

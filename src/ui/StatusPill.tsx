@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   COMPACT_MAX_FONT_SCALE,
@@ -18,7 +19,7 @@ interface StatusPillProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function StatusPill({
+export const StatusPill = memo(function StatusPill({
   label,
   tone = 'neutral',
   icon: Icon,
@@ -43,7 +44,7 @@ export function StatusPill({
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

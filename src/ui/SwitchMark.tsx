@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -8,7 +9,11 @@ import { createThemedStyles, springs } from '../theme';
 const THUMB_TRAVEL = 20;
 
 /** Decorative: the whole Row is the switch, so that it is one target with one label. */
-export function SwitchMark({ isChecked }: { isChecked: boolean }) {
+export const SwitchMark = memo(function SwitchMark({
+  isChecked,
+}: {
+  isChecked: boolean;
+}) {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
     marginStart: withSpring(isChecked ? THUMB_TRAVEL : 0, springs.panel),
@@ -18,7 +23,7 @@ export function SwitchMark({ isChecked }: { isChecked: boolean }) {
       <Animated.View style={[styles.thumb, thumbStyle]} />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
   track: {

@@ -139,6 +139,20 @@ test('list: new messages scroll into view at the end, but do not move a list tha
     .toBe(true);
 });
 
+test('list: a slow press of a button is not taken for a long press', async ({
+  pair: { alice, conversationId },
+  openDevice,
+}) => {
+  appendNumberedHistory(alice, conversationId, 60);
+  const conversation = await openConversation(
+    await openDevice(alice),
+    'Bob Osei',
+  );
+  await scrollUpFromEnd(conversation);
+  await conversation.latestButton.click({ delay: 1000 });
+  await expect(conversation.getBody('Note 59')).toBeInViewport();
+});
+
 test('list: the scroll position is kept under another screen', async ({
   pair: { alice, bob, conversationId },
   openDevice,
@@ -213,6 +227,14 @@ test('list: pages load in both directions without moving the rows on screen', as
       const [text, top] = [...tops].find(
         ([, y]) => y > listTop + 200 && y < listTop + 450,
       )!;
+      await expect
+        .poll(() =>
+          conversation.list.evaluate(
+            ({ scrollHeight, scrollTop, clientHeight }) =>
+              scrollHeight - scrollTop - clientHeight,
+          ),
+        )
+        .toBeGreaterThan(distance);
       await conversation.scrollBy(distance);
       tops = await getMessageTops(conversation);
       expect(

@@ -62,6 +62,50 @@ test('acceptance 7: swiping right quotes a message, and tapping the quote scroll
   await expect(original).toBeInViewport({ ratio: 1 });
 });
 
+test('quotes: a gesture applies only to the message on which it starts', async ({
+  pair: { alice, bob, conversationId },
+  openDevice,
+}) => {
+  const otherQuestion = 'And digoxin?';
+  await bob.sendText(conversationId, QUESTION);
+  await bob.sendText(conversationId, otherQuestion);
+  const { device, list, menu, replyBar, getBody } = await openConversation(
+    await openDevice(alice),
+    'Bob Osei',
+  );
+  const getLeft = async (text: string) =>
+    (await getBody(text).boundingBox())!.x;
+  const initialLeft = await getLeft(otherQuestion);
+
+  for (const [text, otherText] of [
+    [QUESTION, otherQuestion],
+    [otherQuestion, QUESTION],
+  ] as const) {
+    await device.swipe(
+      getBody(text),
+      { x: 120 },
+      {
+        async beforeRelease() {
+          await expect
+            .poll(() => getLeft(text))
+            .toBeGreaterThanOrEqual(initialLeft + 40);
+          expect(await getLeft(otherText)).toBe(initialLeft);
+        },
+      },
+    );
+    await expect(replyBar).toHaveText(`Replying to Bob Osei${text}`);
+    await expect.poll(() => getLeft(text)).toBe(initialLeft);
+  }
+  await replyBar.getByRole('button').click();
+  await expect(replyBar).toBeHidden();
+
+  const datePill = list.getByText('Today');
+  await device.swipe(datePill, { x: 120 });
+  await device.longPress(datePill);
+  await expect(replyBar).toBeHidden();
+  await expect(menu).toBeHidden();
+});
+
 test('acceptance 7: a quote scrolls to an original that is thousands of messages back', async ({
   pair: { alice, bob, conversationId },
   openDevice,

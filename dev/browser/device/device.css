@@ -189,3 +189,8 @@ body {
   display: flex !important;
   content-visibility: hidden;
 }
+
+/* A browser does not apply a gesture detector's `touchAction` inside a scroll view that the detector contains. */
+[data-testid='message-list'] {
+  touch-action: pan-y;
+}

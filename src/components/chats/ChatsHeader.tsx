@@ -1,24 +1,20 @@
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
+import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { AppText, IconButton, Logo } from '../../ui';
 import { OwnAvailabilityButton } from '../availability/OwnAvailabilityButton';
 
-interface ChatsHeaderProps {
-  onCompose: () => void;
-  onCreateGroup: () => void;
-  searchButton: ReactNode;
-}
-
-export function ChatsHeader({
-  onCompose,
-  onCreateGroup,
+export const ChatsHeader = memo(function ChatsHeader({
   searchButton,
-}: ChatsHeaderProps) {
+}: {
+  searchButton: ReactNode;
+}) {
+  const navigation = useMainNavigation();
   const isReadOnly = useIsReadOnly();
   return (
     <View style={styles.header}>
@@ -41,13 +37,13 @@ export function ChatsHeader({
           <IconButton
             icon={UsersRound}
             label={t('groups.newGroup')}
-            onPress={onCreateGroup}
+            onPress={() => navigation.navigate('NewGroup')}
           />
         )}
         <IconButton
           icon={SquarePen}
           label={t('chats.newChat')}
-          onPress={onCompose}
+          onPress={() => navigation.navigate('NewChat')}
         />
       </View>
       <View style={styles.availability}>
@@ -55,7 +51,7 @@ export function ChatsHeader({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

@@ -5,8 +5,8 @@ import {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
-import { useStableCallback } from '../../hooks/useStableCallback';
 import { sizes } from '../../theme';
+import { useStableCallback } from '../../ui';
 
 const SEARCH_FIELD_HEIGHT = sizes.touchTarget;
 

@@ -3,7 +3,6 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import Siren from 'lucide-react-native/icons/siren';
 import {
   type ComponentRef,
-  memo,
   type Ref,
   useDeferredValue,
   useImperativeHandle,
@@ -12,7 +11,6 @@ import {
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTextReview } from '../../hooks/useIdentifierReview';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { useStableCallback } from '../../hooks/useStableCallback';
 import { t } from '../../i18n';
 import { getLatestRevision } from '../../services/messaging/model/messageContent';
 import type {
@@ -27,6 +25,7 @@ import {
 import {
   IconButton,
   InlineError,
+  memoizeControl,
   ScaleInView,
   useHaptics,
   useInputColorProps,
@@ -60,7 +59,7 @@ interface ComposerProps {
 }
 
 /** Memoised, because the composer renders on every keystroke. */
-const SendButton = memo(function SendButton(props: {
+const SendButton = memoizeControl(function SendButton(props: {
   isDisabled: boolean;
   onPress: () => void;
 }) {
@@ -105,7 +104,7 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
     updateDraft,
   );
   const reviewText = useTextReview(conversationId);
-  const markUrgent = useStableCallback(() => updateDraft({ isUrgent: true }));
+  const markUrgent = () => updateDraft({ isUrgent: true });
   const attachmentTiles = useAttachmentTiles(timeline, markUrgent);
   const canSendUrgent = useCanSendUrgent(conversationId);
   const { isRecording, hasVoiceDraft } = useLiveQuery(
@@ -135,10 +134,6 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
       onDidSend();
     }
   }
-
-  const reviewAndSend = useStableCallback(() =>
-    reviewText(draft.text, handleSend),
-  );
 
   function openPhotoSource(source: PhotoSource): void {
     openPhotoMessageFlow(
@@ -234,7 +229,10 @@ export function Composer({ ref, timeline, onDidSend }: ComposerProps) {
           <RecordButton timeline={timeline} isRecording={isRecording} />
         )}
         {hasSendButton && !isRecording && (
-          <SendButton isDisabled={isTooLong} onPress={reviewAndSend} />
+          <SendButton
+            isDisabled={isTooLong}
+            onPress={() => reviewText(draft.text, handleSend)}
+          />
         )}
       </View>
     </View>

@@ -10,16 +10,17 @@ import {
 } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSession } from '../../hooks/useServices';
-import { useStableCallback } from '../../hooks/useStableCallback';
 import type { TimelineRef } from '../../services/messaging/model/types';
 import {
   INTRO_ROW_KEY,
   type TimelineRow,
 } from '../../services/messaging/timelineView/timelineRows';
+import { useStableCallback } from '../../ui';
 import {
   SearchMatchScope,
   type SearchTarget,
 } from '../highlighting/SearchMatchScope';
+import { MessageGestureArea } from '../message/MessageGestureArea';
 import type { MessageHandlers } from '../message/messageHandlers';
 import {
   getDefaultAnchor,
@@ -193,17 +194,19 @@ export const MessageList = memo(function MessageList({
   return (
     <>
       <View style={styles.container} onLayout={handleLayout}>
-        <WindowedList
-          key={windowKey}
-          ref={windowRef}
-          timeline={timeline}
-          anchor={anchor}
-          unreadBoundary={unreadBoundary}
-          renderRow={renderRow}
-          onDisplayedRangeChange={setDisplayedRange}
-          onUnreadOverflow={refreshBoundary}
-          onLatestPress={scrollToLatest}
-        />
+        <MessageGestureArea>
+          <WindowedList
+            key={windowKey}
+            ref={windowRef}
+            timeline={timeline}
+            anchor={anchor}
+            unreadBoundary={unreadBoundary}
+            renderRow={renderRow}
+            onDisplayedRangeChange={setDisplayedRange}
+            onUnreadOverflow={refreshBoundary}
+            onLatestPress={scrollToLatest}
+          />
+        </MessageGestureArea>
       </View>
       {displayedRange && (
         <UnreadBar

@@ -20,12 +20,12 @@ import {
   View,
 } from 'react-native';
 import { useSession } from '../../hooks/useServices';
-import { useStableCallback } from '../../hooks/useStableCallback';
 import type { TimelineRef } from '../../services/messaging/model/types';
 import type {
   TimelineRow,
   UnreadBoundary,
 } from '../../services/messaging/timelineView/timelineRows';
+import { useStableCallback } from '../../ui';
 import { getAnchorAddress, type ListAnchor } from './listAnchor';
 import {
   CONTENT_END_PADDING,
@@ -84,8 +84,8 @@ const RowCell = memo(function RowCell({
 });
 
 /**
- * A scroll view of the rows near the screen, in normal layout and reading order. The window moves by at most one small
- * page per frame, and the platform keeps the visible rows in position.
+ * A scroll view of the rows near the screen, in normal layout and reading order. The window grows by one small page
+ * at a time, and the platform keeps the visible rows in position.
  */
 export function WindowedList({
   ref,
@@ -146,6 +146,7 @@ export function WindowedList({
     const endDistance =
       layout.getContentHeight(rows.at(-1)?.key) - bounds.top - height;
     requestPages({
+      ...scroll.getCurrentState(),
       isNearStart: bounds.top < LOADED_VIEWPORT_COUNT * height,
       isNearEnd: endDistance < LOADED_VIEWPORT_COUNT * height,
       retainedKeys: isOffsetReported

@@ -44,7 +44,8 @@ export function useDisplayedKeys() {
       if (!keys.includes(key)) {
         timers.delete(key);
         if (timer === null) {
-          publishKeys();
+          // An update from a scroll event would restart the render of a page.
+          setTimeout(publishKeys, 0);
         } else {
           clearTimeout(timer);
         }

@@ -140,6 +140,11 @@ export function useTimelineScroll({
     isFollowing,
     isEventCurrent,
     position,
+    /** Includes changes that have not been rendered yet. */
+    getCurrentState: () => ({
+      hasTarget: state.target !== null,
+      isFollowing: state.isFollowing,
+    }),
 
     /** Call after each change of the rows, or of their or the list's size. */
     handleLayoutChange(): void {

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useLocalTime } from '../../hooks/useLocalTime';
 import { useSession } from '../../hooks/useServices';
@@ -9,11 +9,20 @@ import {
 } from '../../services/messaging/timelineView/timelineRows';
 import {
   createWindowAround,
+  extendWindow,
+  isWindowFull,
   type ItemAddress,
-  moveWindow,
   readWindow,
+  trimWindow,
   type WindowDemand,
 } from '../../services/messaging/timelineView/timelineWindow';
+
+interface PageRequest extends WindowDemand {
+  /** The list is waiting for the rows around a scroll target. */
+  readonly hasTarget: boolean;
+  /** New messages scroll into view. */
+  readonly isFollowing: boolean;
+}
 
 /** The rows of a window that starts around `initialAddress`. */
 export function useTimelineWindow(
@@ -35,13 +44,35 @@ export function useTimelineWindow(
     [calendar, content, unreadBoundary],
   );
 
+  /** Calls between two commits add one page in all. A page that nothing on screen waits for is rendered in time slices. */
+  function requestPages({
+    hasTarget,
+    isFollowing,
+    ...demand
+  }: PageRequest): void {
+    const trimmed = trimWindow(session, timeline, window, content, demand);
+    if (trimmed !== window) {
+      return setWindow(trimmed);
+    }
+    const extended = extendWindow(session, timeline, window, content, demand);
+    if (extended === window) {
+      return;
+    }
+    if (hasTarget || (isFollowing && isWindowFull(window, content))) {
+      setWindow(extended);
+    } else {
+      // The condition keeps a page from undoing an update that was queued before it.
+      startTransition(() =>
+        setWindow(current => (current === window ? extended : current)),
+      );
+    }
+  }
+
   return {
     rows,
     items: content.items,
     hasOlderPage: content.previousEntry !== undefined,
     hasNewerPage: content.nextEntry !== undefined,
-    /** Calls between two renders add one page in all. */
-    requestPages: (demand: WindowDemand) =>
-      setWindow(moveWindow(session, timeline, window, content, demand)),
+    requestPages,
   };
 }

@@ -2,10 +2,9 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import type { ScreenSession } from '../../bootstrap/screenServices';
 import { useMainNavigation } from '../../hooks/useMainNavigation';
 import { useSession } from '../../hooks/useServices';
-import { useStableCallback } from '../../hooks/useStableCallback';
 import { t } from '../../i18n';
 import { NOTES_CONVERSATION_ID } from '../../services/messaging/conversations/conversationStore';
-import { useConfirmation } from '../../ui';
+import { useConfirmation, useStableCallback } from '../../ui';
 
 /** While the user is off duty, their open tasks that no pending handover contains. */
 export function countOffDutyTasks({

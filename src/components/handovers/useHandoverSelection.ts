@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { useStableCallback } from '../../hooks/useStableCallback';
 import {
   getChosenItems,
   type HandoverChoice,
   listHandoverChoices,
 } from '../../services/features/handovers/handoverChoices';
 import { isActiveMember } from '../../services/messaging/conversations/membership';
+import { useStableCallback } from '../../ui';
 
 const listConversationIds = (choices: readonly HandoverChoice[]) => [
   ...new Set(choices.map(choice => choice.conversationId)),

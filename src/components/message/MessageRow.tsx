@@ -16,11 +16,11 @@ import { getContentText } from '../payloads/payloadText';
 import { usePayloadViews } from '../payloads/usePayloadViews';
 import { hasAnnotations, MessageAnnotations } from './MessageAnnotations';
 import { MessageBubble } from './MessageBubble';
+import { MessageEntrance } from './MessageEntrance';
 import { MessageFooter } from './MessageFooter';
 import { MessageGestures } from './MessageGestures';
 import type { MessageHandlers } from './messageHandlers';
 import { getSenderCredentials, SenderCredentials } from './SenderCredentials';
-import { useEntranceProgress } from './useEntranceProgress';
 import { useMenuActions } from './useMenuActions';
 import { WarningNote } from './WarningNote';
 import { listWriteTimeNotes } from './writeTime';
@@ -49,7 +49,6 @@ export function MessageRow({
   const styles = useStyles();
   const haptics = useHaptics();
   const bubbleRef = useRef<ComponentRef<typeof View>>(null);
-  const entranceProgress = useEntranceProgress(message);
   const { actions, canReact, runAction } = useMenuActions(message, handlers);
   const {
     isOutgoing,
@@ -105,91 +104,86 @@ export function MessageRow({
       style={isFirstInSequence && styles.sequenceStart}
       testID="message-row"
     >
-      <View
-        style={isHighlighted && styles.highlight}
-        testID={isHighlighted ? 'highlighted-message' : undefined}
-      >
+      <MessageEntrance message={message}>
         <MessageGestures
           canReply={actions.some(action => action.name === 'reply')}
           onReply={() => runAction('reply')}
           onLongPress={openMenu}
-          entranceProgress={entranceProgress}
+          style={isHighlighted && styles.highlight}
+          testID={isHighlighted ? 'highlighted-message' : undefined}
+          contentStyle={[
+            styles.column,
+            isOutgoing && styles.outgoingColumn,
+            showsSender && styles.indentedColumn,
+          ]}
         >
-          <View
-            style={[
-              styles.column,
-              isOutgoing && styles.outgoingColumn,
-              showsSender && styles.indentedColumn,
-            ]}
-          >
-            {showsSender && isFirstInSequence && (
-              <AppText
-                aria-hidden
-                variant="badge"
-                weight="600"
-                tone="secondary"
-                numberOfLines={hasNameDetail ? undefined : 1}
-                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-                style={styles.senderName}
-              >
-                {senderName}
-              </AppText>
-            )}
-            {showsSender && isFirstInSequence && credentials && (
-              <SenderCredentials {...credentials} />
-            )}
-            {message.forwardedFrom && (
-              <ForwardLabel
-                origin={message.forwardedFrom}
-                style={styles.senderName}
-              />
-            )}
-            <View
-              ref={bubbleRef}
-              collapsable={false}
-              style={[styles.bubbleFrame, isBubbleHidden && styles.hidden]}
+          {showsSender && isFirstInSequence && (
+            <AppText
+              aria-hidden
+              variant="badge"
+              weight="600"
+              tone="secondary"
+              numberOfLines={hasNameDetail ? undefined : 1}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              style={styles.senderName}
             >
-              {showsSender && isLastInSequence && (
-                <View style={styles.avatar}>
-                  <Avatar id={senderId} name={senderName} size={28} />
-                </View>
-              )}
-              <MessageBubble
-                row={row}
-                handlers={handlers}
-                accessibilityProps={{
-                  accessible: true,
-                  role: 'article',
-                  'aria-label': label,
-                  accessibilityActions: (canReact
-                    ? [...actions, REACT_ACTION]
-                    : actions
-                  ).map(action => ({
-                    name: action.name,
-                    label: action.getLabel(),
-                  })),
-                  onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
-                    actionName === REACT_ACTION.name
-                      ? openMenu()
-                      : runAction(actionName),
-                }}
-              />
-            </View>
-            {children}
-            {!!(message.forwardedFrom || message.caseId) && (
-              <CopyNotes message={message} />
+              {senderName}
+            </AppText>
+          )}
+          {showsSender && isFirstInSequence && credentials && (
+            <SenderCredentials {...credentials} />
+          )}
+          {message.forwardedFrom && (
+            <ForwardLabel
+              origin={message.forwardedFrom}
+              style={styles.senderName}
+            />
+          )}
+          <View
+            ref={bubbleRef}
+            collapsable={false}
+            style={[styles.bubbleFrame, isBubbleHidden && styles.hidden]}
+          >
+            {showsSender && isLastInSequence && (
+              <View style={styles.avatar}>
+                <Avatar id={senderId} name={senderName} size={28} />
+              </View>
             )}
-            {markPosition === 'line' && <EntryGapNote message={message} />}
-            {message.hasUnsupportedAction && (
-              <WarningNote text={t('message.unsupportedAction')} />
-            )}
-            {hasAnnotations(message) && (
-              <MessageAnnotations message={message} handlers={handlers} />
-            )}
-            <MessageFooter row={row} handlers={handlers} isGroup={isGroup} />
+            <MessageBubble
+              row={row}
+              handlers={handlers}
+              accessibilityProps={{
+                accessible: true,
+                role: 'article',
+                'aria-label': label,
+                accessibilityActions: (canReact
+                  ? [...actions, REACT_ACTION]
+                  : actions
+                ).map(action => ({
+                  name: action.name,
+                  label: action.getLabel(),
+                })),
+                onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
+                  actionName === REACT_ACTION.name
+                    ? openMenu()
+                    : runAction(actionName),
+              }}
+            />
           </View>
+          {children}
+          {!!(message.forwardedFrom || message.caseId) && (
+            <CopyNotes message={message} />
+          )}
+          {markPosition === 'line' && <EntryGapNote message={message} />}
+          {message.hasUnsupportedAction && (
+            <WarningNote text={t('message.unsupportedAction')} />
+          )}
+          {hasAnnotations(message) && (
+            <MessageAnnotations message={message} handlers={handlers} />
+          )}
+          <MessageFooter row={row} handlers={handlers} isGroup={isGroup} />
         </MessageGestures>
-      </View>
+      </MessageEntrance>
     </View>
   );
 }

@@ -18,6 +18,7 @@ export function useMenuActions(
       ),
     }),
     [handlers, message],
+    { isDeferred: true },
   );
   const actions = MENU_ACTIONS.filter((_action, index) => availability[index]);
   return {

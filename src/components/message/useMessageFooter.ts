@@ -98,5 +98,6 @@ export function useMessageFooter({
       };
     },
     [followingMessageId, message],
+    { isDeferred: true },
   );
 }

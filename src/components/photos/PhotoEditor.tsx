@@ -8,7 +8,7 @@ import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import {
@@ -62,6 +62,8 @@ export function PhotoEditor({
   const requestConfirmation = useConfirmation();
   const editor = usePhotoEdits(initialDraft);
   const [tool, setTool] = useState<EditorTool>('cover');
+  // Mounting the colour picker is the slowest part of a change of tool.
+  const optionsTool = useDeferredValue(tool);
   const [colorName, setColorName] = useState<ColorName>('yellow');
   const [selection, setSelection] = useState<Span | null>(null);
   const color = annotationColors[colorName];
@@ -143,7 +145,7 @@ export function PhotoEditor({
         ) : (
           <>
             <View style={styles.toolOptions}>
-              {tool === 'arrow' || tool === 'freehand' ? (
+              {optionsTool === 'arrow' || optionsTool === 'freehand' ? (
                 <ColorPicker selectedName={colorName} onSelect={setColorName} />
               ) : (
                 <AppText
@@ -154,7 +156,7 @@ export function PhotoEditor({
                 >
                   {zoom.isZoomed
                     ? t('photoEditor.zoomedHint')
-                    : t(`photoEditor.hints.${tool}`)}
+                    : t(`photoEditor.hints.${optionsTool}`)}
                 </AppText>
               )}
             </View>

@@ -4,6 +4,7 @@ import {
   AppText,
   IconCircle,
   type IconComponent,
+  memoizeControl,
   PressableScale,
 } from '../../ui';
 
@@ -16,7 +17,7 @@ interface ToolbarButtonProps {
   onPress: () => void;
 }
 
-export function ToolbarButton({
+export const ToolbarButton = memoizeControl(function ToolbarButton({
   icon,
   label,
   isSelected,
@@ -49,7 +50,7 @@ export function ToolbarButton({
       </AppText>
     </PressableScale>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { flex: 1, alignItems: 'center', gap: spacing.xs },

@@ -1,7 +1,6 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { useStableCallback } from '../../hooks/useStableCallback';
 import { t } from '../../i18n';
 import {
   compareByDueTime,
@@ -10,7 +9,7 @@ import {
 import type { TaskFilter } from '../../services/features/tasks/tasks';
 import { getMessageKey } from '../../services/messaging/model/refs';
 import type { MessageRef } from '../../services/messaging/model/types';
-import { EmptyState, VirtualList } from '../../ui';
+import { EmptyState, useStableCallback, VirtualList } from '../../ui';
 import { TaskRow } from './TaskRow';
 
 interface TaskListProps {

@@ -73,7 +73,11 @@ export function getConversationPage(device: BrowserDevice) {
     /** In the order in which a screen reader reads them. */
     listTexts: () => list.getByRole('article').allTextContents(),
 
+    /** Upwards, it first waits until the rows for `distance` are mounted. */
     async scrollBy(distance: number) {
+      await expect
+        .poll(() => list.evaluate(element => element.scrollTop))
+        .toBeGreaterThan(-distance);
       await list.evaluate(
         (element, top) => element.scrollBy({ top }),
         distance,

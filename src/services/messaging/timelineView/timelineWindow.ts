@@ -5,7 +5,7 @@ import type {
   TimelineReader,
 } from './timelineReader';
 
-/** A page is mounted in one task, so this bounds the longest task of a scroll. */
+/** A page is committed and laid out in one task, so this bounds the longest task of a scroll. */
 const PAGE_ITEM_COUNT = 3;
 /** On each side of the item at which a window opens. */
 const INITIAL_ITEM_COUNT = 12;
@@ -112,22 +112,48 @@ export function readWindow(
   };
 }
 
+/** Whether less than a page of capacity is left for newer items. */
+export function isWindowFull(
+  { maxItemCount }: TimelineWindow,
+  { items }: WindowContent,
+): boolean {
+  return maxItemCount - items.length < PAGE_ITEM_COUNT;
+}
+
 /**
- * Adds a page at each edge that the screen is near, and drops distant items. At the end of the timeline, the page is
- * capacity for new messages. Returns `window` itself when it needs no page and would drop only a few items.
+ * Adds a page at each edge that the screen is near. At the end of the timeline, the page is capacity for new messages.
+ * Returns `window` itself when it needs no page.
  */
-export function moveWindow(
+export function extendWindow(
   services: WindowServices,
   timeline: TimelineRef,
   window: TimelineWindow,
-  { items, previousEntry, nextEntry }: WindowContent,
+  content: WindowContent,
+  { isNearStart, isNearEnd }: WindowDemand,
+): TimelineWindow {
+  const olderCount = isNearStart && content.previousEntry ? PAGE_ITEM_COUNT : 0;
+  const newerCount =
+    isNearEnd && isWindowFull(window, content) ? PAGE_ITEM_COUNT : 0;
+  if (olderCount + newerCount === 0) {
+    return window;
+  }
+  return {
+    start:
+      olderCount > 0
+        ? findPageStart(services, timeline, window.start, olderCount)
+        : window.start,
+    maxItemCount: olderCount + window.maxItemCount + newerCount,
+  };
+}
+
+/** Drops distant items. Returns `window` itself when it would drop only a few. */
+export function trimWindow(
+  services: WindowServices,
+  timeline: TimelineRef,
+  window: TimelineWindow,
+  { items, nextEntry }: WindowContent,
   { isNearStart, isNearEnd, retainedKeys }: WindowDemand,
 ): TimelineWindow {
-  const olderCount = isNearStart && previousEntry ? PAGE_ITEM_COUNT : 0;
-  const newerCount =
-    isNearEnd && window.maxItemCount - items.length < PAGE_ITEM_COUNT
-      ? PAGE_ITEM_COUNT
-      : 0;
   const retainedIndexes = items.flatMap(({ key }, itemIndex) =>
     retainedKeys?.has(key) ? itemIndex : [],
   );
@@ -137,19 +163,16 @@ export function moveWindow(
   const lastIndex =
     (isNearEnd ? undefined : retainedIndexes.at(-1)) ?? window.maxItemCount - 1;
   const droppedCount = startIndex + Math.max(0, items.length - 1 - lastIndex);
-  if (olderCount + newerCount === 0 && droppedCount < MIN_DROPPED_COUNT) {
+  if (droppedCount < MIN_DROPPED_COUNT) {
     return window;
   }
-  let { start } = window;
-  if (olderCount > 0) {
-    start = findPageStart(services, timeline, start, olderCount);
-  } else if (startIndex > 0) {
-    start = getLastAddress(
-      readItems(services, timeline, start, startIndex + 1, 1),
-    );
-  }
   return {
-    start,
-    maxItemCount: olderCount + (lastIndex + 1 - startIndex) + newerCount,
+    start:
+      startIndex > 0
+        ? getLastAddress(
+            readItems(services, timeline, window.start, startIndex + 1, 1),
+          )
+        : window.start,
+    maxItemCount: lastIndex + 1 - startIndex,
   };
 }
