@@ -66,3 +66,37 @@ test('a lost setting whose sender missed its commit applies again after a later 
   await syncDevices(groupId, members);
   expect(members.map(getExpiryDays)).toEqual([7, 7]);
 });
+
+test('actions on a lost message are repeated or reported when its sender sends it again', async () => {
+  const members = await createDevices('Alice', 'Bob');
+  const [alice, bob] = members;
+  const groupId = await createGroup(alice, 'Ward 7', [bob]);
+  await syncDevices(groupId, members);
+  const dumpPath = await createBackup();
+  pauseApplying(alice);
+  const messageId = alice.session.tasks.sendTask(
+    { conversationId: groupId, caseId: null },
+    { text: 'Give gentamicin' },
+  );
+  const task = await bob.waitForMessage(groupId, messageId);
+  await restoreBackup(dumpPath);
+  await alice.restartApp();
+  await reconnectDevices(groupId, [bob]);
+  bob.session.tasks.completeTask(task);
+  await createActionSender(groupId, [bob])(bob, {
+    kind: 'reaction',
+    targetMessageId: messageId,
+    emoji: '👍',
+    revision: 0,
+  });
+
+  await reconnectDevices(groupId, [alice]);
+  await syncDevices(groupId, members);
+  await syncDevices(groupId, members);
+  expect(
+    alice.session.timelines.findMessage(groupId, messageId).reactions,
+  ).toMatchObject({ [bob.userId]: { emoji: '👍' } });
+  expect(listNotices(bob, groupId, 'action_dropped')).toMatchObject([
+    { reason: 'not_delivered', targetMessageId: messageId },
+  ]);
+});

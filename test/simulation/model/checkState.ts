@@ -30,7 +30,7 @@ function normalizeValue(value: unknown): unknown {
   return entries.length > 0 ? Object.fromEntries(entries) : undefined;
 }
 
-/** Whether an event about the subject, or about a message that names it, is lost or has not reached the device. */
+/** Whether the subject, or an event about it or about a message that names it, is lost or has not reached the device. */
 function hasMissedEvent(
   { checker, device, conversation }: View,
   { subjectType, subjectId }: DisplayedState,
@@ -41,7 +41,7 @@ function hasMissedEvent(
       ? conversation.messages
       : references.concat(
           subjectType === 'message'
-            ? []
+            ? checker.listCommits(subjectId).filter(commit => commit.isLost)
             : [
                 ...checker.listCommits(subjectId),
                 ...references.flatMap(({ messageId }) =>

@@ -26,7 +26,8 @@ type ActionRepairDependencies = Pick<
 
 /**
  * Follows the delivery of the user's actions. One that a member cannot receive is sent again if it is
- * order-independent, and otherwise reported. Returns the projection that erases retained payloads.
+ * order-independent, and otherwise reported. The projection erases retained payloads, and detects a lost message that
+ * was sent again.
  */
 export function startActionRepair(
   services: ActionRepairDependencies,
@@ -101,6 +102,7 @@ export function startActionRepair(
   function repairAction(
     action: SentAction,
     successor: SentAction | undefined,
+    resentMessageId: string | undefined,
   ): boolean {
     const { conversationId, repetition, userAction } = action;
     const isInLog =
@@ -111,7 +113,7 @@ export function startActionRepair(
     if (isInLog && isCorrection) {
       return false;
     }
-    if (!isUndelivered(action)) {
+    if (!isUndelivered(action) && action.subjectMessageId !== resentMessageId) {
       return !isInLog;
     }
     // An acknowledgement names a revision by its index, so it needs the superseded corrections too. Without its
@@ -151,13 +153,17 @@ export function startActionRepair(
     return true;
   }
 
-  function repairActions(conversationId: string): void {
+  /** A restore had lost `resentMessageId`, so the members that lacked it have ignored the actions on it. */
+  function repairActions(
+    conversationId: string,
+    resentMessageId?: string,
+  ): void {
     const successors = new Map<string, SentAction>();
     for (const { index, action } of sentActions.iterateActions(
       conversationId,
     )) {
       const valueKey = action.valueKey ?? action.messageId;
-      if (repairAction(action, successors.get(valueKey))) {
+      if (repairAction(action, successors.get(valueKey), resentMessageId)) {
         sentActions.removeAction(conversationId, index);
       }
       successors.set(valueKey, action);
@@ -176,5 +182,22 @@ export function startActionRepair(
   });
   delivery.onDeliveryFailure(repairActions);
 
-  return sentActions.projection;
+  return {
+    applyMessageChange({ previous, message }) {
+      const { conversationId, messageId, content, position } = message;
+      if (content.kind === 'deleted') {
+        sentActions.removeActionsOn(message);
+      }
+      if (
+        position &&
+        (previous?.position?.generation ?? Infinity) < position.generation &&
+        !conversations.logStates.get(conversationId).isReplaying &&
+        timelines.getAppliedMessage(message)?.sequence === position.sequence
+      ) {
+        timelines.runAfterProjections(() =>
+          repairActions(conversationId, messageId),
+        );
+      }
+    },
+  };
 }

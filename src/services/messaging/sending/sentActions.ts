@@ -8,7 +8,6 @@ import {
 import { getMessageKey } from '../model/refs';
 import type { DroppedAction, MessageRef } from '../model/types';
 import { isRevisionPayload } from '../outbox/outboxItem';
-import type { Projection } from '../timeline/projections';
 
 /** For each conversation. */
 const MAX_SENT_ACTION_COUNT = 500;
@@ -80,19 +79,13 @@ export function createSentActions({ store }: Pick<SessionContext, 'store'>) {
     }
   }
 
-  const projection: Projection = {
-    applyMessageChange({ message }) {
-      if (message.content.kind === 'deleted') {
-        subjectIndexes
-          .getUncached(getMessageKey(message))
-          .forEach(index => removeAction(message.conversationId, index));
-      }
-    },
-  };
-
   return {
-    projection,
     removeAction,
+
+    removeActionsOn: (subject: MessageRef) =>
+      subjectIndexes
+        .getUncached(getMessageKey(subject))
+        .forEach(index => removeAction(subject.conversationId, index)),
 
     addAction(action: SentAction): void {
       const { conversationId, repetition } = action;

@@ -91,7 +91,7 @@ export const caseRules: Rules = {
     if (
       !record ||
       message.senderId !== origin.senderId ||
-      !state.claimValue(`case/${targetMessageId}`, origin)
+      !state.claimValue(message, 'case', origin)
     ) {
       return;
     }

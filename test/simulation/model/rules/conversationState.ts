@@ -28,7 +28,6 @@ export interface Origin {
 /** What a device that had received every event of the current log would show. */
 export function createConversationState(conversationId: string, kind: string) {
   const subjects = new Map<string, Subject>();
-  const orders = new Map<string, number>();
   const findSubject = (type: string, id = '') => subjects.get(`${type}/${id}`);
 
   function addSubject(type: string, id: string, subject: Subject): Subject {
@@ -48,9 +47,14 @@ export function createConversationState(conversationId: string, kind: string) {
       return message?.isDeleted ? undefined : message;
     },
 
-    /** Returns false when the sender has already written a newer value under `valueId`. */
-    claimValue(valueId: string, { senderId, order }: Origin): boolean {
-      const key = `${valueId}/${senderId}`;
+    /** Returns false when the sender has already written a newer value for `valueName` of `message`. */
+    claimValue(
+      message: Subject,
+      valueName: string,
+      { senderId, order }: Origin,
+    ): boolean {
+      const orders: Map<string, number> = (message.orders ??= new Map());
+      const key = `${valueName}/${senderId}`;
       const isNewer = order > (orders.get(key) ?? -1);
       if (isNewer) {
         orders.set(key, order);

@@ -51,7 +51,7 @@ export const messageRules: Rules = {
     const message = state.findMessage(targetMessageId);
     if (
       message?.senderId === origin.senderId &&
-      state.claimValue(`text/${targetMessageId}`, origin)
+      state.claimValue(message, 'text', origin)
     ) {
       message.text = text;
       message.revision += 1;
@@ -70,7 +70,7 @@ export const messageRules: Rules = {
 
   reaction(state, { targetMessageId, emoji, textHash }, origin) {
     const message = state.findMessage(targetMessageId);
-    if (message && state.claimValue(`reaction/${targetMessageId}`, origin)) {
+    if (message && state.claimValue(message, 'reaction', origin)) {
       message.reactions[origin.senderId] =
         hasTextHash(message, textHash) && emoji;
     }
@@ -78,7 +78,7 @@ export const messageRules: Rules = {
 
   mark_helpful(state, { targetMessageId, isHelpful, textHash }, origin) {
     const message = state.findMessage(targetMessageId);
-    if (message && state.claimValue(`helpful/${targetMessageId}`, origin)) {
+    if (message && state.claimValue(message, 'helpful', origin)) {
       message.helpfulMarks[origin.senderId] =
         hasTextHash(message, textHash) && isHelpful;
     }

@@ -7,7 +7,7 @@ export const pollRules: Rules = {
       poll &&
       (!poll.isPollClosed ||
         poll.voteCounters?.[origin.senderId] === origin.order % 2 ** 32) &&
-      state.claimValue(`vote/${targetMessageId}`, origin)
+      state.claimValue(poll, 'vote', origin)
     ) {
       poll.votes = { ...poll.votes, [origin.senderId]: optionIndexes };
     }

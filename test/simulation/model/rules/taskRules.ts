@@ -9,7 +9,7 @@ function changeTask(
   origin: Origin,
 ): void {
   const task = state.findMessage(taskId);
-  if (!task || !state.claimValue(`task/${taskId}`, origin)) {
+  if (!task || !state.claimValue(task, 'task', origin)) {
     return;
   }
   if (task.status !== 'open') {
