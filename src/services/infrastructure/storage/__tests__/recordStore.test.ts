@@ -177,3 +177,16 @@ test('a live query runs again only for the records that it read', () => {
   expect(snapshots[2]).toBe(snapshots[1]);
   expect(runQuery).toHaveBeenCalledTimes(3);
 });
+
+test('runAfterCommit merges only the calls with an equal key, at the position of the first', () => {
+  const { store } = openTestStore([mainTable]);
+  const calls: string[] = [];
+  const recordCall = () => calls.push('unkeyed');
+  store.runTransaction(() => {
+    store.runAfterCommit(() => calls.push('keyed'), 'key');
+    store.runAfterCommit(recordCall);
+    store.runAfterCommit(() => calls.push('keyed'), 'key');
+    store.runAfterCommit(recordCall);
+  });
+  expect(calls).toEqual(['keyed', 'unkeyed', 'unkeyed']);
+});
