@@ -46,10 +46,10 @@ export function createPartUploader(
     const partIndex = nextIndex++;
     if (partIndex >= uploadedCount) {
       const entries = await loadEntries();
-      // A part's encryption cannot yield, so it does not share a task with a time slice.
+      // A part's encryption cannot yield, so it gets a task of its own.
       await run.scheduler.yieldToEventLoop();
       const body = cipher.encryptPart(partIndex, encodePart(entries));
-      await upload;
+      await Promise.all([upload, run.scheduler.yieldToEventLoop()]);
       upload = uploadPart(partIndex, body);
       // The next call, or `waitForUploads`, rejects with this error.
       upload.catch(() => {});
