@@ -1,6 +1,10 @@
 import { flushCompileCache } from 'node:module';
 import { startDevServer } from '../../../dev/server/startDevServer';
 import { isDatabaseUnavailable } from '../../../server/src/database/connection';
+import {
+  type MediaStore,
+  PARTIAL_SUFFIX,
+} from '../../../server/src/mediaStore/mediaStore';
 import { COMMANDS } from '../../../server/src/operator/commands';
 import { runRetention } from '../../../server/src/retention/runRetention';
 import { createLogger } from '../../../server/src/runtime/logger';
@@ -58,6 +62,13 @@ async function startServer(databaseUrl: string) {
 
 let startingServer = startServer(process.env.DATABASE_URL!);
 
+/** A file has the real time of its write, so by the virtual clock an upload in progress is days old. */
+const hidePartialWrites = (mediaStore: MediaStore): MediaStore => ({
+  ...mediaStore,
+  statObject: async key =>
+    key.endsWith(PARTIAL_SUFFIX) ? null : mediaStore.statObject(key),
+});
+
 /** Repeats the command while the pool hands out connections that the schedule has terminated. */
 async function runCommand(command: ServerCommand): Promise<unknown> {
   if (command.type === 'set_clock') {
@@ -78,7 +89,10 @@ async function runCommand(command: ServerCommand): Promise<unknown> {
   }
   try {
     return await (command.type === 'run_retention'
-      ? runRetention(context)
+      ? runRetention({
+          ...context,
+          mediaStore: hidePartialWrites(context.mediaStore),
+        })
       : COMMANDS.find(({ name }) => name === command.name)!.runCommand(
           { ...context, codeDelivery, options: { yes: true } },
           command.operand,

@@ -43,8 +43,15 @@ export function deleteMessage(
   );
 }
 
-const hasTextHash = ({ text }: Subject, textHash: string | undefined) =>
-  !text || textHash === hash('sha256', text, 'base64');
+/** A sender that has erased the message names the revision only by its index. */
+const namesLatestRevision = (
+  message: Subject,
+  { textHash, revision }: { textHash?: string; revision?: number },
+) =>
+  !message.text ||
+  (textHash
+    ? textHash === hash('sha256', message.text, 'base64')
+    : revision === message.revision);
 
 export const messageRules: Rules = {
   edit(state, { targetMessageId, text }, origin) {
@@ -68,19 +75,19 @@ export const messageRules: Rules = {
     }
   },
 
-  reaction(state, { targetMessageId, emoji, textHash }, origin) {
+  reaction(state, { targetMessageId, emoji, ...target }, origin) {
     const message = state.findMessage(targetMessageId);
     if (message && state.claimValue(message, 'reaction', origin)) {
       message.reactions[origin.senderId] =
-        hasTextHash(message, textHash) && emoji;
+        namesLatestRevision(message, target) && emoji;
     }
   },
 
-  mark_helpful(state, { targetMessageId, isHelpful, textHash }, origin) {
+  mark_helpful(state, { targetMessageId, isHelpful, ...target }, origin) {
     const message = state.findMessage(targetMessageId);
     if (message && state.claimValue(message, 'helpful', origin)) {
       message.helpfulMarks[origin.senderId] =
-        hasTextHash(message, textHash) && isHelpful;
+        namesLatestRevision(message, target) && isHelpful;
     }
   },
 
