@@ -13,8 +13,7 @@ export async function enforceLostRemovals(
   transaction: DatabaseTransaction,
   conversationId: string,
 ): Promise<void> {
-  const endings = await findEndedMemberships(transaction, conversationId);
-  if (endings.size === 0) {
+  if ((await findEndedMemberships(transaction, conversationId)).size === 0) {
     return;
   }
   const conversation = await LockedConversation.acquire(
@@ -22,6 +21,9 @@ export async function enforceLostRemovals(
     transaction,
     conversationId,
   );
+  const endings = await findEndedMemberships(transaction, conversationId, {
+    isUploadRequired: false,
+  });
   endings.keys().forEach(userId => conversation.withholdMessages(userId));
   await conversation.saveChanges();
   if ((await listRemovedUserIds(transaction, conversation)).length > 0) {

@@ -5,11 +5,13 @@ import type { DatabaseTransaction } from '../database/types';
 
 /**
  * Maps each user whose membership a lost event ended, and whom no later event admitted, to true for a removal or
- * departure and to false for the suspension of a device.
+ * departure and to false for the suspension of a device. With `isUploadRequired`, a lost admission counts only once a
+ * device has uploaded it.
  */
 export async function findEndedMemberships(
   transaction: DatabaseTransaction,
   conversationId: string,
+  { isUploadRequired = true } = {},
 ): Promise<ReadonlyMap<string, boolean>> {
   // The time of an uploaded event is that of its upload, so its position decides too.
   // A suspension ends a device, and a lost admission does not put its successor in the chain.
@@ -20,19 +22,27 @@ export async function findEndedMemberships(
     where conversation_id = ${conversationId} and import_state is not null and not details ? 'uploaderId'
       and type in ('remove_members', 'leave_group', 'suspend_membership')
       and not exists (
-        select from audit_events
+        select from audit_events as admission
         where conversation_id = ending.conversation_id and type in ('add_members', 'approve_member')
           and user_id = any(user_ids)
           and (occurred_at, details -> 'chainIndex') > (ending.occurred_at, ending.details -> 'chainIndex')
           and (not details ? 'uploaderId' or details -> 'chainIndex' > ending.details -> 'chainIndex')
-          and (import_state is null or is_removal)
+          and (import_state is null or is_removal and (${!isUploadRequired} or exists (
+            select from audit_events
+            where conversation_id = ending.conversation_id and type = admission.type and user_id = any(user_ids)
+              and import_state is null and details ? 'uploaderId'
+              and details -> 'chainIndex' = admission.details -> 'chainIndex'
+          )))
       )
     group by user_id
   `.execute(transaction);
   return new Map(rows.map(row => [row.user_id, row.is_removal]));
 }
 
-/** The active and suspended members of a group whose removal or departure its chain lacks. */
+/**
+ * The active and suspended members of a group whose removal or departure its chain lacks. Includes those whose
+ * readmission is lost too, because after a fork a device that has applied only the removal sends nothing to them.
+ */
 export async function listRemovedUserIds(
   transaction: DatabaseTransaction,
   conversation: LockedConversation,

@@ -109,7 +109,7 @@ test('withholds a new title from a removed member', async () => {
 });
 
 test('a member that was removed and added again after the backup receives messages', async () => {
-  const { bob, carol, groupId } = await loseRemoval({
+  const { alice, bob, carol, groupId } = await loseRemoval({
     changeGroup: group =>
       group.alice.session.groups.addMembers(group.groupId, [
         group.carol.userId,
@@ -117,6 +117,34 @@ test('a member that was removed and added again after the backup receives messag
   });
   await reconnectDevices(groupId, [bob, carol]);
   await expectWorkingConversation(groupId, [bob, carol]);
+
+  await reconnectDevices(groupId, [alice]);
+  await alice.session.keyRotation.rotateKey(groupId);
+  await reconnectDevices(groupId, [carol]);
+  expect(carol.session.composer.getSendRestriction(groupId)).toBeNull();
+});
+
+test('a fork repeats a lost removal whose readmission is lost, so a member that saw only the removal can send', async () => {
+  const [alice, bob, carol, dave] = await createDevices(
+    'Alice',
+    'Bob',
+    'Carol',
+    'Dave',
+  );
+  const groupId = await createGroup(alice, 'Ward 7', [bob, carol, dave]);
+  const dumpPath = await createBackup();
+  [bob, carol].forEach(device => device.setOnline(false));
+  await alice.session.groups.removeMembers(groupId, [carol.userId]);
+  await waitForMembers(dave, groupId, [alice, bob, dave]);
+  dave.setOnline(false);
+  await alice.session.groups.addMembers(groupId, [carol.userId]);
+  await restoreBackup(dumpPath);
+  await reconnectDevices(groupId, [bob]);
+  await bob.session.keyRotation.rotateKey(groupId);
+
+  await reconnectDevices(groupId, [dave]);
+  expect(dave.session.composer.getSendRestriction(groupId)).toBeNull();
+  await expectWorkingConversation(groupId, [bob, dave]);
 });
 
 test('a member that had not received its lost admission receives it, although the connection is lost too', async () => {
