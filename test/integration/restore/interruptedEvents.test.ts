@@ -1,13 +1,21 @@
-import { createGroup, syncDevices } from '../../../dev/headless/scenarios';
+import {
+  connectDevices,
+  createGroup,
+  syncDevices,
+} from '../../../dev/headless/scenarios';
+import { generatePhone } from '../../support/apiAccount';
 import { waitUntil } from '../../support/waitUntil';
 import { createActionSender } from '../messaging/support';
 import {
+  expectWorkingConversation,
   listNotices,
   reconnectDevices,
   setUpRestorableServer,
+  waitForMembers,
 } from './support';
 
-const { createDevices, createBackup, restoreBackup } = setUpRestorableServer();
+const { createDevice, createDevices, createBackup, restoreBackup } =
+  setUpRestorableServer();
 
 /** `device` receives events, and applies none until `resume` is called. */
 function pauseApplying({ session: { logApplier } }) {
@@ -37,6 +45,76 @@ test('a device that applies a lost event after its next `ready` frame notices th
   pause.resume();
   await bob.session.logSync.waitUntilSynced(groupId);
   expect(listNotices(bob, groupId, 'log_restored')).toHaveLength(1);
+});
+
+test('a device that applies a lost admission after its next `ready` frame notices the restore', async () => {
+  const [alice, bob, carol] = await createDevices('Alice', 'Bob', 'Carol');
+  await connectDevices(alice, carol);
+  const groupId = await createGroup(alice, 'Ward 7', [bob]);
+  const dumpPath = await createBackup();
+  const pause = pauseApplying(carol);
+  await alice.session.groups.addMembers(groupId, [carol.userId]);
+  await waitUntil(() => pause.eventCount > 0);
+  await restoreBackup(dumpPath);
+  carol.setOnline(true);
+  await carol.waitUntil(({ socket }) => socket.isConnected());
+
+  pause.resume();
+  await carol.session.logSync.waitUntilSynced(groupId);
+  expect(listNotices(carol, groupId, 'log_restored')).toHaveLength(1);
+});
+
+test('a device that stopped before its lost admission applies the upload below its cursor', async () => {
+  const [alice, bob, carol] = await createDevices('Alice', 'Bob', 'Carol');
+  await connectDevices(alice, carol);
+  const groupId = await createGroup(alice, 'Ward 7', [bob]);
+  const dumpPath = await createBackup();
+  for (let index = 0; index < 10; index++) {
+    await alice.sendText(groupId, 'lost');
+  }
+  await alice.session.groups.promoteMember(groupId, bob.userId);
+  const lastSequence = alice.session.conversations.getCursorSequence(groupId);
+  const { logApplier } = carol.session;
+  const { applyEvents } = logApplier;
+  logApplier.applyEvents = async events => {
+    await applyEvents(events.filter(event => event.sequence <= lastSequence));
+    await new Promise(() => {});
+  };
+  await alice.session.groups.addMembers(groupId, [carol.userId]);
+  await carol.waitUntil(({ conversations }) =>
+    conversations.isGroupAdmin(groupId, bob.userId),
+  );
+  await restoreBackup(dumpPath);
+  await carol.restartApp();
+  carol.setOnline(true);
+  await carol.waitUntil(({ socket }) => socket.isConnected());
+
+  await reconnectDevices(groupId, [alice]);
+  await waitForMembers(carol, groupId, [alice, bob, carol]);
+  await expectWorkingConversation(groupId, [alice, carol]);
+});
+
+test("a lost direct conversation whose inviter's key was never pinned is replaced for the inviter's new device", async () => {
+  const phone = generatePhone();
+  const alice = await createDevice('Alice', phone);
+  const bob = await createDevice('Bob');
+  const dumpPath = await createBackup();
+  const lostInvite = await bob.session.contacts.createInvite();
+  bob.setOnline(false);
+  await alice.session.contacts.redeemInvite(lostInvite.code);
+  const lostId = await alice.session.directConversations.openDirectConversation(
+    bob.userId,
+  );
+  await restoreBackup(dumpPath);
+  await reconnectDevices(lostId, [alice, bob]);
+  const newAlice = await createDevice('Alice', phone);
+
+  const { code } = await bob.session.contacts.createInvite();
+  await newAlice.session.contacts.redeemInvite(code);
+  const conversationId = await newAlice.waitUntil(({ directConversations }) =>
+    directConversations.findDirectConversation(bob.userId),
+  );
+  await expectWorkingConversation(conversationId, [newAlice, bob]);
 });
 
 test('a lost setting whose sender missed its commit applies again after a later change', async () => {

@@ -49,18 +49,17 @@ export function setUpRestorableServer() {
     await rm(directory, { recursive: true, force: true });
   });
 
-  async function createDevice(fullName) {
-    const device = await registerDevice(server, {
-      fullName,
-      phone: generatePhone(),
-    });
+  async function createDevice(fullName, phone = generatePhone()) {
+    const device = await registerDevice(server, { fullName, phone });
     devices.push(device);
     return device;
   }
 
   return {
     server,
-    createDevices: (...names) => Promise.all(names.map(createDevice)),
+    createDevice,
+    createDevices: (...names) =>
+      Promise.all(names.map(name => createDevice(name))),
 
     runCommand: (name, operand = '', options = {}) =>
       COMMANDS.find(command => command.name === name).runCommand(

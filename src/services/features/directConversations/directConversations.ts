@@ -132,6 +132,21 @@ export function createDirectConversations(
     );
   }
 
+  /**
+   * A conversation from a colleague's earlier device, whose key was never pinned, is unlisted and keeps the colleague's
+   * new device from creating another. Opening it replaces it.
+   */
+  function replaceUntrustedConversations(): void {
+    logSync
+      .listUntrustedInviterIds()
+      .filter(userId => contacts.getContact(userId)?.state === 'accepted')
+      .forEach(userId =>
+        scheduler.runInBackground(() => openDirectConversation(userId)),
+      );
+  }
+
+  logSync.onCompleteSync(replaceUntrustedConversations);
+  contacts.onContactsChange(replaceUntrustedConversations);
   // The conversation is created with the connection, so that the first message can be written offline.
   contacts.onConnectionAccepted(({ userId }) =>
     scheduler.runInBackground(async () =>

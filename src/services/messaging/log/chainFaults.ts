@@ -57,6 +57,9 @@ export function createChainFaults(services: ChainFaultsDependencies) {
       });
     },
 
+    listUntrustedInviterIds: () =>
+      [...untrustedInviters.values()].map(inviter => inviter.userId),
+
     /** Returns each conversation once, after its inviter has become trusted. */
     takeRetryableConversationIds(): string[] {
       const conversationIds = [...untrustedInviters]

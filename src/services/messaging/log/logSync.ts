@@ -166,11 +166,11 @@ export function createLogSync(
     pushedEvents.set(event.conversationId, events);
     events.push(event);
     // Only the `ready` frame shows whether a restore has given the cursor's sequence to another event. It omits a
-    // former member's conversation if the restore has lost that membership.
+    // conversation if the restore has lost an admission that this device has yet to apply, or whose membership has ended.
     if (
       !socket.isConnected() ||
       (!conversations.isMember(event.conversationId) &&
-        conversations.conversationIds.get().includes(event.conversationId))
+        conversations.chains.get(event.conversationId))
     ) {
       staleConversationIds.add(event.conversationId);
     }
@@ -205,13 +205,16 @@ export function createLogSync(
     const listedIds = new Set(
       frame.conversations.map(head => head.conversationId),
     );
-    const unlistedIds = conversations.conversationIds
-      .get()
-      .filter(
-        conversationId =>
-          !listedIds.has(conversationId) &&
-          conversations.isMember(conversationId),
-      );
+    // The events that are still being applied can include a lost admission.
+    const unlistedIds = [
+      ...conversations.conversationIds.get(),
+      ...applyingConversationIds,
+    ].filter(
+      conversationId =>
+        !listedIds.has(conversationId) &&
+        (conversations.isMember(conversationId) ||
+          applyingConversationIds.has(conversationId)),
+    );
     initialSync = {
       frame,
       pendingIds: new Set([...listedIds, ...unlistedIds]),
@@ -246,6 +249,8 @@ export function createLogSync(
       ...staleConversationIds,
       ...fetchingConversationIds,
     ],
+
+    listUntrustedInviterIds: chainFaults.listUntrustedInviterIds,
 
     async waitForSequence(
       conversationId: string,
