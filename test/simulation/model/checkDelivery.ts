@@ -45,11 +45,33 @@ function hasGapLine(
   );
 }
 
-/** Whether the sender's bubble wrongly lets its user believe that `recipientId` has, or will get, the message. */
+/**
+ * Whether the server still waits for a group's lost events before it repeats the end of `device`'s membership. Any new
+ * control event ends the wait.
+ */
+function isRemovalDeferred(
+  { conversations }: Checker,
+  device: DeviceObservation,
+  { conversationId }: LoggedMessage,
+): boolean {
+  const { chain, chains } = conversations.get(conversationId)!;
+  const lostChain = chains.at(-2);
+  return (
+    chain.kind !== 'direct' &&
+    !!lostChain &&
+    !!findMember(chain, device) &&
+    !findMember(lostChain, device) &&
+    chain.controlRows.every(
+      ({ body }, index) => body === lostChain.controlRows[index]?.body,
+    )
+  );
+}
+
+/** Whether the sender's bubble wrongly lets its user believe that `recipient` has, or will get, the message. */
 function isSenderMisled(
   checker: Checker,
   message: LoggedMessage,
-  recipientId: string,
+  recipient: DeviceObservation,
 ): boolean {
   const { conversationId, messageId } = message;
   const sender = findSender(checker, message);
@@ -62,11 +84,12 @@ function isSenderMisled(
   ) {
     return false;
   }
-  const state = displayed.recipientStates[recipientId] ?? 'sent';
+  const state = displayed.recipientStates[recipient.userId] ?? 'sent';
   const getsReceipts =
     !sender!.isReplaced &&
     findMember(checker.conversations.get(conversationId)!.chain, sender!) &&
-    !checker.history.deletedUserIds.has(recipientId);
+    !checker.history.deletedUserIds.has(recipient.userId) &&
+    !isRemovalDeferred(checker, recipient, message);
   return state !== 'not_delivered' && (state !== 'sent' || !!getsReceipts);
 }
 
@@ -180,7 +203,7 @@ function checkBubble(
   if (
     form === 'placeholder' &&
     message.mayLackKey &&
-    isSenderMisled(checker, message, device.userId)
+    isSenderMisled(checker, message, device)
   ) {
     return 'shows a placeholder, and the sender is not told';
   }
@@ -251,7 +274,7 @@ function checkRecipient(
     return isApplied ? 'has erased the message' : 'lacks the message';
   }
   checker.outcomes.incrementCount(`excused_${reason}`);
-  return !isApplied && isSenderMisled(checker, message, device.userId)
+  return !isApplied && isSenderMisled(checker, message, device)
     ? `lacks the message (${reason}), and the sender is not told`
     : null;
 }

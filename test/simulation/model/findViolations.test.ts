@@ -297,6 +297,22 @@ test.each([
     run => sendAfterLostRemoval(run, [run.bob]),
   ],
   [
+    'a withheld message stays sent while the lost removal is deferred',
+    null,
+    run => {
+      sendAfterLostRemoval(run, [run.bob]);
+      run.alice.messages.at(-1).recipientStates = { carol: 'sent' };
+    },
+  ],
+  [
+    'a withheld message shows as delivered',
+    'lost',
+    run => {
+      sendAfterLostRemoval(run, [run.bob]);
+      run.alice.messages.at(-1).recipientStates = { carol: 'delivered' };
+    },
+  ],
+  [
     'a member reads a message after its lost removal',
     'leaked',
     run => {

@@ -179,27 +179,39 @@ export const findMember = (
   { identityPublicKey }: Pick<MemberIdentity, 'identityPublicKey'>,
 ) => members.find(member => member.identityPublicKey === identityPublicKey);
 
+const hasControlRow = (
+  { branches }: ServerLog,
+  isMatch: (row: ControlRow) => boolean,
+) => branches.some(rows => rows.some(row => row.control && isMatch(row)));
+
+const isAdmissionUploaded = (log: ServerLog, { admission }: Member) =>
+  hasControlRow(
+    log,
+    ({ body, eventId }) =>
+      body === admission.body && eventId !== admission.eventId,
+  );
+
+const hasInviterEnded = (log: ServerLog, { admission }: Member) =>
+  hasControlRow(
+    log,
+    ({ sentAt, control: { action } }) =>
+      action.type === 'suspend_membership' &&
+      action.userId === admission.control.authorId &&
+      sentAt >= admission.sentAt,
+  );
+
 /**
  * Before `member`'s device applied its admission, the author's device ended, or a restore lost the event and perhaps
  * their connection. The device then needs a connection who vouches for the admission.
  */
-export function isAdmissionPending(
-  { branches }: ServerLog,
-  { admission }: Member,
+export const isAdmissionPending = (
+  log: ServerLog,
+  member: Member,
   appliedControlBodies: ReadonlyMap<string, number>,
-): boolean {
-  const isCause = ({
-    body,
-    eventId,
-    sentAt,
-    control: { action },
-  }: ControlRow) =>
-    (body === admission.body && eventId !== admission.eventId) ||
-    (action.type === 'suspend_membership' &&
-      action.userId === admission.control.authorId &&
-      sentAt >= admission.sentAt);
-  return (
-    !appliedControlBodies.has(admission.body) &&
-    branches.some(rows => rows.some(row => row.control && isCause(row)))
-  );
-}
+) =>
+  !appliedControlBodies.has(member.admission.body) &&
+  (isAdmissionUploaded(log, member) || hasInviterEnded(log, member));
+
+/** With both causes of a pending admission, a new connection to its author pins another key than the one that signed. */
+export const isAdmissionUnverifiable = (log: ServerLog, member: Member) =>
+  isAdmissionUploaded(log, member) && hasInviterEnded(log, member);

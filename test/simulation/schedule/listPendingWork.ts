@@ -5,6 +5,7 @@ import {
   type ChainModel,
   findMember,
   isAdmissionPending,
+  isAdmissionUnverifiable,
   replayChain,
 } from '../model/replayChain';
 import type { LogRow } from '../model/serverLog';
@@ -157,7 +158,10 @@ export async function listPendingWork(
           member,
           actor.device.records.appliedControlBodies,
         ) &&
-        !actor.session.contacts.getContact(member.admission.control.authorId!)
+        (isAdmissionUnverifiable(log, member) ||
+          !actor.session.contacts.getContact(
+            member.admission.control.authorId!,
+          ))
       ) {
         continue;
       }
