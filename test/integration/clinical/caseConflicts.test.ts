@@ -198,3 +198,23 @@ test('a deleted case leaves the conversation row of a member who never had its c
   expect(getPreviewText()).not.toContain('Chest pain');
   expect(await dumpRecords(dave)).not.toContain('Chest pain');
 });
+
+test("a conclusion's failed correction is not shown as the case's conclusion", async () => {
+  const { alice, bob, ref, conversationId, syncOnlineMembers } =
+    await createWardWithCase();
+  const targetMessageId = resolveCase(bob, ref, '50 mg');
+  await syncOnlineMembers();
+  bob.setOnline(false);
+  bob.session.composer.sendAction(conversationId, {
+    kind: 'edit',
+    targetMessageId,
+    text: '5 mg',
+  });
+  await alice.session.groups.removeMembers(conversationId, [bob.userId]);
+  bob.setOnline(true);
+  await bob.waitUntil(
+    ({ outbox }) => outbox.listItems(conversationId)[0].failure,
+  );
+
+  expectCaseViews([alice, bob], ref, { conclusion: { text: '50 mg' } });
+});

@@ -33,6 +33,7 @@ type LibraryDependencies = Pick<
   | 'outbox'
   | 'payloads'
   | 'timelineReader'
+  | 'timelines'
   | 'userId'
 >;
 
@@ -94,7 +95,7 @@ function* iterateAllCases({
 export async function prefetchCases(
   services: Pick<
     CaseServices,
-    'cases' | 'outbox' | 'scheduler' | 'timelineReader' | 'userId'
+    'cases' | 'outbox' | 'scheduler' | 'timelineReader' | 'timelines' | 'userId'
   >,
   scope: 'recent' | 'all',
 ): Promise<void> {

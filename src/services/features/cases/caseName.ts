@@ -16,7 +16,7 @@ export type CaseName = ThreadLabel;
 
 type CaseNameDependencies = Pick<
   CaseServices,
-  'cases' | 'outbox' | 'timelineReader' | 'userId'
+  'cases' | 'outbox' | 'timelineReader' | 'timelines' | 'userId'
 >;
 
 export function getCaseName(

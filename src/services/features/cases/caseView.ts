@@ -67,11 +67,11 @@ function applyQueuedResolution(
 export function getCaseView(
   services: Pick<
     CaseServices,
-    'cases' | 'outbox' | 'timelineReader' | 'userId'
+    'cases' | 'outbox' | 'timelineReader' | 'timelines' | 'userId'
   >,
   { conversationId, caseId }: CaseRef,
 ): CaseView {
-  const { cases, outbox, timelineReader, userId } = services;
+  const { cases, outbox, timelineReader, timelines, userId } = services;
   const ref = { conversationId, caseId };
   const record = cases.getCase(ref);
   const getMessage = (messageId: string) =>
@@ -83,8 +83,14 @@ export function getCaseView(
     caseMessage?.content.details.title ?? cases.getClaimedTitle(ref);
   const isResolved = applyQueuedResolution(services, ref, !!record?.isResolved);
 
+  /** Omits a failed correction, because only the bubble shows that colleagues lack it. */
   function findConclusion(messageId?: string | null): Conclusion | null {
-    const message = messageId ? getMessage(messageId) : undefined;
+    const displayed = messageId ? getMessage(messageId) : undefined;
+    const message =
+      displayed &&
+      outbox.listItemsOfMessage(displayed).some(item => item.failure)
+        ? timelines.findMessage(conversationId, displayed.messageId)
+        : displayed;
     return message?.content.kind === 'conclusion'
       ? {
           senderId: message.senderId,
@@ -143,6 +149,7 @@ type CaseViewDependencies = Pick<
   | 'outbox'
   | 'pinnedKeys'
   | 'timelineReader'
+  | 'timelines'
   | 'userId'
 >;
 

@@ -26,6 +26,7 @@ type ChoiceServices = Pick<
   | 'outbox'
   | 'tasks'
   | 'timelineReader'
+  | 'timelines'
   | 'userId'
 > & { readonly handovers: Handovers };
 

@@ -20,7 +20,13 @@ type IndexServices = Pick<VaultServices, 'documents' | 'media'>;
 
 type MatchServices = Pick<
   VaultServices,
-  'cases' | 'names' | 'outbox' | 'payloads' | 'timelineReader' | 'userId'
+  | 'cases'
+  | 'names'
+  | 'outbox'
+  | 'payloads'
+  | 'timelineReader'
+  | 'timelines'
+  | 'userId'
 >;
 
 function getIndex({ media, documents }: IndexServices, kind: VaultItemKind) {
