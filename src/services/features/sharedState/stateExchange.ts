@@ -182,7 +182,7 @@ export function createStateExchange(services: ExchangeServices) {
       timers.set(
         conversationId,
         scheduler.startTimer(
-          () => advanceExchange(conversationId),
+          () => logSync.waitUntilSynced(conversationId),
           dueAt - nowMs,
         ),
       );

@@ -126,7 +126,7 @@ export function createLogSync(
 
   function reportIfComplete(sync: InitialSync): void {
     if (sync === initialSync && sync.pendingIds.size === 0) {
-      scheduler.runInBackground(() => completeSyncs.emitEvent(sync.frame));
+      completeSyncs.emitEvent(sync.frame);
     }
   }
 
@@ -262,13 +262,28 @@ export function createLogSync(
       }
     },
 
-    /** A listener's failure is reported and does not affect the sync. */
-    onConversationSynced: (listener: (conversationId: string) => unknown) =>
-      syncedConversations.addListener(conversationId =>
-        scheduler.runInBackground(() => listener(conversationId)),
+    /** A listener's failure does not affect the sync. After a `StorageWriteError`, the call is repeated with backoff. */
+    onConversationSynced(listener: (conversationId: string) => unknown) {
+      async function callListener(conversationId: string): Promise<void> {
+        await listener(conversationId);
+      }
+      const retryListener = createKeyedRetryingTask(services, callListener);
+      return syncedConversations.addListener(conversationId =>
+        scheduler.runInBackground(() =>
+          callListener(conversationId).catch((error: unknown) => {
+            if (!(error instanceof StorageWriteError)) {
+              throw error;
+            }
+            return retryListener(conversationId);
+          }),
+        ),
+      );
+    },
+    /** Fires with the `ready` frame once every conversation has caught up. A listener's failure affects no other. */
+    onCompleteSync: (listener: (frame: ServerFrameOf<'ready'>) => unknown) =>
+      completeSyncs.addListener(frame =>
+        scheduler.runInBackground(() => listener(frame)),
       ),
-    /** Fires with the `ready` frame once every conversation has caught up with it. */
-    onCompleteSync: completeSyncs.addListener,
     onLastPage,
   };
 }
