@@ -69,6 +69,7 @@ export { resendMessageTables } from '../../services/messaging/sending/resendMess
 export { sentActionsTables } from '../../services/messaging/sending/sentActions';
 export { appliedMessagesTables } from '../../services/messaging/timeline/appliedMessages';
 export { conversationActivityTables } from '../../services/messaging/timeline/conversationActivity';
+export { rootExcerptsTables } from '../../services/messaging/timeline/rootExcerpts';
 export { timelineTables } from '../../services/messaging/timeline/timelineStore';
 export { ownWatermarksTables } from '../../services/messaging/unread/ownWatermarks';
 export { unreadIndexTables } from '../../services/messaging/unread/unreadIndex';

@@ -1,4 +1,6 @@
 import { isContentPayload } from '@wardline/protocol';
+import type { AuthorizedOrigin } from '../../messaging/model/types';
+import { listRootExcerpts } from '../../messaging/timeline/rootExcerpts';
 import { canSenderManageCase } from './casePermissions';
 import type { CaseServices } from './caseServices';
 
@@ -27,6 +29,23 @@ export function startCaseDeletion({
       .forEach(item => outbox.updateItem(item, { failure: 'case_not_sent' }));
   }
 
+  /** A device without the case cannot know its author, and would otherwise keep the title of a deleted case. */
+  function deleteExcerpts(origin: AuthorizedOrigin, caseId: string): void {
+    const { conversationId, senderId } = origin;
+    const ref = { conversationId, caseId };
+    const authorId =
+      cases.getCase(ref)?.authorId ??
+      timelines.findMessage(conversationId, caseId)?.senderId;
+    if (authorId && !canSenderManageCase({ authorId }, origin)) {
+      return;
+    }
+    const reason =
+      origin.isGroupAdmin && senderId !== authorId ? 'admin' : 'author';
+    for (const excerpt of listRootExcerpts({ store, timelines }, ref)) {
+      timelines.replaceMessage(payloads.createTombstone(excerpt, reason));
+    }
+  }
+
   outbox.onItemChange(({ item: { conversationId, payload }, change }) => {
     if (change === 'added' && payload.kind === 'delete') {
       failQueuedReplies(conversationId, payload.targetMessageId);
@@ -34,12 +53,11 @@ export function startCaseDeletion({
   });
 
   payloadApplier.onMessageAction(({ origin, action }) => {
-    const record =
-      action.kind === 'delete' &&
-      cases.getCase({
-        conversationId: origin.conversationId,
-        caseId: action.targetMessageId,
-      });
+    if (action.kind !== 'delete') {
+      return;
+    }
+    const record = cases.getCase({ ...origin, caseId: action.targetMessageId });
+    deleteExcerpts(origin, action.targetMessageId);
     if (record && canSenderManageCase(record, origin)) {
       cases.updateCase(record, { claimedTitle: null });
       failQueuedReplies(record.conversationId, record.caseId);

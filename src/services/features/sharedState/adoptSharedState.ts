@@ -6,6 +6,7 @@ import { limitExpiryDays } from '../../account/policy/limitExpiryDays';
 import { getMainTimeline } from '../../messaging/model/refs';
 import type { PayloadOrigin } from '../../messaging/model/types';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
+import { addRootExcerpt } from '../../messaging/timeline/rootExcerpts';
 import {
   adoptMessageCopy,
   hasCopiedText,
@@ -13,7 +14,7 @@ import {
 } from './messageCopies';
 
 type AdoptionServices = MessageCopyServices &
-  Pick<MessagingServices, 'conversationSettings'>;
+  Pick<MessagingServices, 'conversationSettings' | 'store'>;
 
 /** Replaces this device's settings and pinned messages with a manager's, and announces it if they differed. */
 export function adoptSharedState(
@@ -58,13 +59,18 @@ export function adoptSharedState(
     });
   }
   deleteUnpinnedCopies(services, origin, pinnedMessageIds);
-  copies.forEach(copy =>
+  for (const copy of copies) {
+    const { messageId, text, excerptOf } = copy;
     adoptMessageCopy(services, origin, copy, {
       caseId: null,
-      content: { kind: 'text', text: copy.text },
-      ...(copy.excerptOf && { excerptOf: copy.excerptOf }),
-    }),
-  );
+      content: { kind: 'text', text },
+      ...(excerptOf && { excerptOf }),
+    });
+    if (excerptOf?.caseId) {
+      const thread = { conversationId, caseId: excerptOf.caseId };
+      addRootExcerpt(services, thread, messageId);
+    }
+  }
   conversationSettings.updateSettings(conversationId, settings);
   if (state.earlierExpiries) {
     conversationSettings.setEarlierExpiries(

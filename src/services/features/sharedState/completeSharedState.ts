@@ -1,4 +1,5 @@
 import type { DraftOf, PayloadOf } from '@wardline/protocol';
+import type { MessageEntry } from '../../messaging/model/types';
 import type { MessagingServices } from '../../messaging/services/messagingServices';
 import { createPinnedMessageCopy } from './messageCopies';
 
@@ -24,13 +25,21 @@ export function findDirectConversationState(
     : undefined;
 }
 
+/** The text of a shared `case` message is that of its case, which can have another author. */
+const isOwnText = (
+  { payloads, userId }: CompletionServices,
+  { messageId, senderId, content }: MessageEntry,
+) =>
+  senderId === userId &&
+  (payloads.getThreadId(content) ?? messageId) === messageId;
+
 /** Omits the text of a pinned message that is out of date. A review vouches only for the reviewer's own texts. */
 export function completeSharedState(
   services: CompletionServices,
   conversationId: string,
   draft: DraftOf<'shared_state'>,
 ): PayloadOf<'shared_state'> {
-  const { userId, gaps, timelines, conversationSettings } = services;
+  const { gaps, timelines, conversationSettings } = services;
   const settings = conversationSettings.getSettings(conversationId);
   const changedAt = conversationSettings.getChangeTime(conversationId);
   return {
@@ -47,7 +56,7 @@ export function completeSharedState(
       .filter(
         message =>
           !gaps.isEntryOutOfDate(message) ||
-          (draft.isReviewed && message.senderId === userId),
+          (draft.isReviewed && isOwnText(services, message)),
       )
       .flatMap(message => createPinnedMessageCopy(services, message) ?? []),
   };

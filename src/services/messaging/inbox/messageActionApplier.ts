@@ -7,6 +7,7 @@ import type {
   PayloadOrigin,
 } from '../model/types';
 import type { MessageStores } from '../stores/messageStores';
+import { listRootExcerpts } from '../timeline/rootExcerpts';
 import { applyActionToErasedText } from './erasedText';
 import { storeCorrection } from './storeCorrection';
 
@@ -18,10 +19,10 @@ export interface AppliedMessageAction {
 type MessageActionApplierDependencies = Pick<
   MessageStores,
   | 'contacts'
-  | 'conversationSettings'
   | 'gaps'
   | 'ownWatermarks'
   | 'payloads'
+  | 'store'
   | 'threads'
   | 'timelines'
   | 'unread'
@@ -169,23 +170,14 @@ export function createMessageActionApplier(
   ): void {
     const { conversationId, senderId } = origin;
     const { targetMessageId: caseId, changedFields, isByMember } = action;
-    const { pinnedMessageIds } =
-      services.conversationSettings.getSettings(conversationId);
+    const thread = { conversationId, caseId };
     if (!action.details || changedFields?.includes('title') === false) {
       return;
     }
-    for (const messageId of new Set([caseId, ...pinnedMessageIds])) {
-      const excerpt = timelines.findMessage(conversationId, messageId);
-      if (excerpt?.excerptOf?.caseId !== caseId) {
-        continue;
-      }
+    for (const excerpt of listRootExcerpts(services, thread)) {
       const isAuthorized =
         excerpt.senderId === senderId ||
-        (threads.canCorrectRoot(
-          { conversationId, caseId },
-          senderId,
-          isByMember,
-        ) &&
+        (threads.canCorrectRoot(thread, senderId, isByMember) &&
           !contacts.isBlocked(senderId));
       const corrected = isAuthorized
         ? correctRoot(origin, excerpt, action)

@@ -33,6 +33,7 @@ type PayloadApplierDependencies = Pick<
   | 'getPolicy'
   | 'ownWatermarks'
   | 'payloads'
+  | 'store'
   | 'threads'
   | 'timelines'
   | 'unread'
