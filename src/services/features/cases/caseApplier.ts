@@ -21,6 +21,8 @@ export interface StatusChangeEvent {
   readonly kind: StatusChange['kind'];
   /** A stale change leaves the status and the conclusion as they are. */
   readonly isStale: boolean;
+  /** A reopening that is inferred from the deletion of this device's conclusion, which may be out of date. */
+  readonly isInferred?: boolean;
 }
 
 /** Applies messages, conclusions and reopenings to the record of their case. */
@@ -72,14 +74,16 @@ export function createCaseApplier(
     if (!record || !canChangeStatus(record, origin)) {
       return;
     }
+    const { senderId, position } = origin;
+    const isStale = isChangeStale(payload, origin, record.lastChange);
     if (record.isResolved) {
-      applyStatusChange(record, {
-        origin,
-        kind: payload.kind,
-        isStale: isChangeStale(payload, origin, record.lastChange),
-      });
+      applyStatusChange(record, { origin, kind: payload.kind, isStale });
     } else {
-      updateCase(record, { ignoredReopeningPosition: origin.position });
+      // Other devices can have had the case as resolved, and all must agree on whether the next change is stale.
+      updateCase(record, {
+        ignoredReopeningPosition: position,
+        ...(!isStale && { lastChange: { senderId, position } }),
+      });
     }
   }
 

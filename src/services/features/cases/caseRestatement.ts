@@ -18,7 +18,7 @@ type RestatementServices = MessageCopyServices &
 function restateDetails(
   services: RestatementServices,
   { conversationId, senderId, sentAt, position }: PayloadOrigin,
-  { caseId, cardMessageIds }: CaseRecord,
+  { caseId, authorId, cardMessageIds }: CaseRecord,
   details: CaseDetails,
 ): void {
   const { gaps, payloads, timelines } = services;
@@ -28,6 +28,16 @@ function restateDetails(
       continue;
     }
     const hasChanged = !isEqual(stored.content.details, details);
+    // After a restore, the sender can be the one who lacks a correction.
+    if (
+      hasChanged &&
+      senderId !== (stored.edit?.editorId ?? authorId) &&
+      stored.edit?.earlierRevisions.some(revision =>
+        isEqual(revision.details, details),
+      )
+    ) {
+      continue;
+    }
     const order = (stored.edit?.order ?? -1) + 1;
     const { content, edit, urgency } = hasChanged
       ? payloads.correctThreadRoot(
@@ -164,7 +174,12 @@ export const caseRestatementRule: EnvelopeRule<RestatementServices> = {
   admitContent(services, origin, payload) {
     const { cases, gaps, timelines } = services;
     const claim = payload.kind === 'case' ? payload.sharedCase : payload.thread;
-    const record = claim && cases.getCase({ ...origin, caseId: claim.caseId });
+    // The user's own case starts inside a gap if this device missed its commit.
+    const caseId =
+      claim?.caseId ??
+      (!gaps.isAfterLastGap(origin.conversationId, origin.position) &&
+        origin.messageId);
+    const record = caseId && cases.getCase({ ...origin, caseId });
     if (!record) {
       return payload;
     }
@@ -208,8 +223,8 @@ export function startStatusConfirmation({
   cases,
   gaps,
 }: Pick<CaseServices, 'cases' | 'gaps'>): void {
-  cases.onStatusChange(({ origin, caseId, isStale }) => {
-    if (!isStale) {
+  cases.onStatusChange(({ origin, caseId, isStale, isInferred }) => {
+    if (!isStale && !isInferred) {
       gaps.confirmState({ ...origin, caseId }, origin.position);
     }
   });

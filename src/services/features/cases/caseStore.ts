@@ -42,7 +42,7 @@ export interface CaseRecord extends CaseRef {
   readonly conclusionMessageId: string | null;
   /** From then on, this device knows `isResolved` from the log. */
   readonly hasAppliedConclusion?: boolean;
-  /** The last conclusion or reopening that took effect. */
+  /** The last conclusion or reopening that was not stale. */
   readonly lastChange?: ChangeOrigin;
   /** Of the last reopening that found the case open, as it does while the conclusion is unsupported. */
   readonly ignoredReopeningPosition?: ChangeOrigin['position'];

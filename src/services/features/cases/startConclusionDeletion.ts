@@ -35,6 +35,7 @@ export function startConclusionDeletion({
         origin,
         kind: 'reopen_case',
         isStale: false,
+        isInferred: true,
       });
     }
   });

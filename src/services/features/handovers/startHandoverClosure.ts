@@ -117,11 +117,14 @@ export function startHandoverClosure(
       return;
     }
     const closure = isHandoverMessage(target) && target.content.closure;
+    const lastGap = services.gaps.listGaps(ref.conversationId).at(-1);
     if (closure && isSameStep(closure, origin)) {
       applyClosure(origin, action, target, closure);
     } else if (
       // Its sender moves the items even if the handover has ended, so every device must.
       action.mayBeOutOfDate ||
+      // A restore has lost that closure, because an acceptance that knows of one lists no items.
+      (closure && lastGap && closure.sentAt <= lastGap.endedAt) ||
       // This device joined after the handover, or has erased it for a deletion that is later in the log.
       endingActionIds.get(targetKey) === origin.messageId ||
       outbox.findUnsentChange(ref) === 'delete'

@@ -27,6 +27,8 @@ declare module '../../messaging/model/types' {
   interface MessageEntry {
     /** The member who supplied this copy of a message that the device never received. */
     readonly sharedBy?: string;
+    /** When an out-of-date copy arrived. Its earlier changes need not be in the log. */
+    readonly unconfirmedAt?: number;
     readonly sharedRevision?: SharedRevision;
   }
 }
@@ -111,6 +113,13 @@ function applyDifferingText(
   const { gaps, payloads, timelines } = services;
   const { messageId, senderId, edit } = stored;
   const isOutOfDate = gaps.isEntryOutOfDate(stored);
+  // After a restore, the sender can be the one who lacks a correction.
+  if (
+    senderId !== sharedBy &&
+    edit?.earlierRevisions.some(revision => revision.text === text)
+  ) {
+    return;
+  }
   if (stored.sharedBy === sharedBy || (isOutOfDate && senderId === sharedBy)) {
     // Order 0 is superseded by any correction from the author, and the other by any later one.
     const order = isOutOfDate ? (edit?.order ?? -1) + 1 : 0;
@@ -122,11 +131,7 @@ function applyDifferingText(
     if (corrected !== stored) {
       storeCorrection(services, gaps.restateText(corrected, position), sentAt);
     }
-  } else if (
-    isOutOfDate &&
-    // After a restore, the sender can be the one who lacks a correction.
-    !edit?.earlierRevisions.some(revision => revision.text === text)
-  ) {
+  } else if (isOutOfDate) {
     const baseRevision = getLatestRevision(stored);
     timelines.replaceMessage({
       ...stored,
@@ -150,6 +155,7 @@ export function adoptMessageCopy(
     | 'excerptOf'
     | 'isUnconfirmedCopy'
     | 'mentionedUserIds'
+    | 'unconfirmedAt'
   >,
 ): void {
   const { userId, gaps, payloads, timelines } = services;

@@ -37,6 +37,7 @@ function addTaskCopy(
     content: { ...fields, status, initialAssigneeId, steps },
     mentionedUserIds: assigneeId ? [assigneeId] : [],
     isUnconfirmedCopy: copy.isOutOfDate,
+    ...(copy.isOutOfDate && { unconfirmedAt: origin.sentAt }),
   });
 }
 
@@ -95,7 +96,10 @@ function adoptTaskCopy(
       step.sentAt >= lastSentAt &&
       !copy.steps.some(other => isSameStep(other, step)),
   );
-  const gapEndedAt = gaps.listGaps(conversationId).at(-1)?.endedAt ?? 0;
+  const gapEndedAt = Math.max(
+    gaps.listGaps(conversationId).at(-1)?.endedAt ?? 0,
+    stored.unconfirmedAt ?? 0,
+  );
   // A restore has removed that step from the log, so the devices differ until a user confirms the task.
   if (!isReviewed && laterSteps.some(step => step.sentAt <= gapEndedAt)) {
     return true;
