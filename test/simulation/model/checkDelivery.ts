@@ -122,6 +122,37 @@ function explainMissedMessage(
   return null;
 }
 
+/** Whether `device` missed `message`, and a manager supplied it as a pinned message and later a state without it. */
+function isUnpinnedCopy(
+  checker: Checker,
+  device: DeviceObservation,
+  message: LoggedMessage,
+): boolean {
+  const states = checker.conversations
+    .get(message.conversationId)!
+    .messages.flatMap(({ messageId, senderId, plaintext }) =>
+      plaintext?.payload.kind === 'shared_state' &&
+      device.appliedMessageIds.has(messageId)
+        ? {
+            senderId,
+            isPinned: plaintext.payload.pinnedMessageIds?.includes(
+              message.messageId,
+            ),
+          }
+        : [],
+    );
+  return (
+    !!explainMissedMessage(checker, device, message) &&
+    states.some(
+      ({ senderId, isPinned }, index) =>
+        isPinned &&
+        states
+          .slice(index)
+          .some(later => later.senderId === senderId && !later.isPinned),
+    )
+  );
+}
+
 /** Why `device` no longer shows a message that it has received, or null. */
 function explainErasure(
   checker: Checker,
@@ -153,6 +184,9 @@ function explainErasure(
       );
   if (expiryDays && isOlderThan(checker, firstCommit!, expiryDays)) {
     return 'expired_on_device';
+  }
+  if (isUnpinnedCopy(checker, device, message)) {
+    return 'unpinned_copy';
   }
   return expected.isVoid &&
     hasRestrictedPosting(checker.conversations.get(conversationId)!)

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Checker } from './checker';
+import type { Plaintext } from './messageDecryptor';
 import type { DeviceObservation, DisplayedState } from './observation';
 import { findMember } from './replayChain';
 import type { ConversationModel } from './replayLog';
@@ -40,14 +41,12 @@ function hasMissedEvent(
     subjectId === conversation.conversationId
       ? conversation.messages
       : references.concat(
+          checker.listCommits(subjectId),
           subjectType === 'message'
-            ? checker.listCommits(subjectId).filter(commit => commit.isLost)
-            : [
-                ...checker.listCommits(subjectId),
-                ...references.flatMap(({ messageId }) =>
-                  checker.listReferences(messageId),
-                ),
-              ],
+            ? []
+            : references.flatMap(({ messageId }) =>
+                checker.listReferences(messageId),
+              ),
         );
   return events.some(
     event =>
@@ -55,6 +54,37 @@ function hasMissedEvent(
       !device.appliedMessageIds.has(event.messageId) ||
       device.copiedMessageIds.has(event.messageId) ||
       checker.isAppliedLate(device, event),
+  );
+}
+
+/** Whether a member who had missed the subject's deletion, as the device has, stated its text or status after it. */
+function isRestatedAfterDeletion(
+  { checker, device }: View,
+  subjectId: string,
+): boolean {
+  const changes = checker.listChanges(subjectId);
+  const deletions = changes.filter(
+    ({ plaintext }) => plaintext!.payload.kind === 'delete',
+  );
+  const hasMissedDeletion = ({ appliedMessageIds }: DeviceObservation) =>
+    deletions.length > 0 &&
+    deletions.every(({ messageId }) => !appliedMessageIds.has(messageId));
+  const isRestatement = ({ payload }: Plaintext) =>
+    ['edit', 'conclusion', 'reopen_case'].includes(payload.kind) ||
+    (payload.kind === 'case' && payload.restatement?.areDetailsCurrent) ||
+    (payload.kind === 'shared_state' && payload.isReviewed);
+  return (
+    hasMissedDeletion(device) &&
+    changes.some(
+      change =>
+        change.commitIndex > deletions[0]!.commitIndex &&
+        isRestatement(change.plaintext!) &&
+        checker.devices.some(
+          sender =>
+            findMember(change, sender)?.userId === change.senderId &&
+            hasMissedDeletion(sender),
+        ),
+    )
   );
 }
 
@@ -72,6 +102,12 @@ function explainDifference(
   }
   if (checker.findDisplayed(device, subjectId)?.isUnsent) {
     return 'own_change_shown_as_failed';
+  }
+  if (
+    (expected.isDeleted || expected.status === 'deleted') &&
+    isRestatedAfterDeletion(view, subjectId)
+  ) {
+    return 'restated_after_missed_deletion';
   }
   if (displayed.subjectType !== 'message') {
     return null;
@@ -118,21 +154,21 @@ function listExpectedPinnedIds(
     if (displayed || device.appliedMessageIds.has(messageId)) {
       return displayed?.form === 'content';
     }
-    const pinning = checker
-      .listReferences(messageId)
-      .findLast(({ plaintext }) => plaintext!.payload.kind === 'pin');
     const source = manager && checker.findDisplayed(manager, messageId);
+    if (!source?.text || source.isCopy) {
+      return false;
+    }
+    const laterKinds = checker
+      .listChanges(messageId)
+      .filter(({ commitIndex }) => commitIndex > sharing!.commitIndex)
+      .map(({ plaintext }) => plaintext!.payload.kind);
+    const markedStates = manager!.conversations
+      .get(conversation.conversationId)!
+      .states.filter(state => state.subjectId === messageId && state.isMarked);
+    // A text from before the manager's gap line may have been restated only after the sharing.
     return (
-      !!source?.text &&
-      !source.isCopy &&
-      pinning!.commitIndex < sharing!.commitIndex &&
-      manager!.conversations
-        .get(conversation.conversationId)!
-        .states.every(
-          state =>
-            state.subjectId !== messageId ||
-            !(state.isMarked && state.values.text),
-        )
+      !laterKinds.includes('pin') &&
+      !markedStates.some(({ values }) => values.text || laterKinds.length > 0)
     );
   });
 }

@@ -8,6 +8,9 @@ import type { DeviceObservation } from './observation';
 import { findMember } from './replayChain';
 import type { LoggedMessage } from './replayLog';
 
+/** Within this time of a change of `expiryDays`, the sequence decides whether a message precedes it. */
+const MAX_SERVER_CLOCK_SKEW_MS = 5000;
+
 function findAppliedState(
   device: DeviceObservation,
   { plaintext, messageId }: LoggedMessage,
@@ -83,7 +86,7 @@ export function listBackfilledExpiryDays(
   device: DeviceObservation,
   messageId: string,
 ): number[] {
-  const { conversationId, commitIndex, plaintext, sentAt } =
+  const { conversationId, commitIndex, plaintext, sentAt, sequence } =
     checker.listCommits(messageId)[0]!;
   if (
     (plaintext!.payload as ContentPayload).expiryDays ||
@@ -98,8 +101,10 @@ export function listBackfilledExpiryDays(
     .map(
       state =>
         (
-          state.earlierExpiries?.find(
-            ({ endedAt }) => sentAt.getTime() < endedAt,
+          state.earlierExpiries?.find(({ endedAt, endSequence }) =>
+            Math.abs(sentAt.getTime() - endedAt) < MAX_SERVER_CLOCK_SKEW_MS
+              ? sequence < endSequence
+              : sentAt.getTime() < endedAt,
           ) ?? state
         ).expiryDays,
     );

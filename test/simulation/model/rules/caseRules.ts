@@ -26,7 +26,9 @@ const canManageCase = ({ authorId }: Subject, { senderId, isAdmin }: Origin) =>
   isAdmin || authorId === senderId;
 
 function setConclusion(record: Subject, conclusion: Subject | null): void {
-  record.status = conclusion ? 'resolved' : 'open';
+  if (record.status !== 'deleted') {
+    record.status = conclusion ? 'resolved' : 'open';
+  }
   record.conclusion = conclusion;
   record.conclusionText = conclusion?.text;
 }
@@ -44,7 +46,6 @@ function changeStatus(
     lastChange.senderId !== origin.senderId &&
     lastChange.position > origin.syncedPosition;
   if (
-    record.status !== 'deleted' &&
     !origin.isLost &&
     !isStale &&
     !isOvertaken &&
@@ -80,7 +81,7 @@ export const caseRules: Rules = {
 
   reopen_case(state, payload, origin) {
     const record = state.findSubject('case', payload.caseId);
-    if (record?.status === 'resolved') {
+    if (record) {
       changeStatus(state, record, payload, origin, null);
     }
   },
@@ -112,16 +113,20 @@ export const caseRules: Rules = {
 
   delete(state, { targetMessageId }, origin) {
     const message = state.findMessage(targetMessageId);
-    const record = message?.caseRecord;
-    if (!record || !canManageCase({ authorId: message.senderId }, origin)) {
+    // A repetition of an original's deletion also deletes the copies that have posted the case again.
+    const original = state.findSubject('case', targetMessageId);
+    const record = original ?? message?.caseRecord;
+    if (
+      !record ||
+      !canManageCase(original ?? { authorId: message!.senderId }, origin)
+    ) {
       return;
     }
-    if (record.conclusion === message && record.status === 'resolved') {
+    if (message && record.conclusion === message) {
       setConclusion(record, null);
       record.lastChange = origin;
-    } else if (record.cardIds.includes(targetMessageId)) {
-      const isOriginal = record === state.findSubject('case', targetMessageId);
-      (isOriginal ? record.cardIds : [targetMessageId]).forEach(
+    } else if (original || record.cardIds.includes(targetMessageId)) {
+      (original ? record.cardIds : [targetMessageId]).forEach(
         (cardId: string) => deleteMessage(state, cardId),
       );
       record.cardIds = record.cardIds.filter(state.findMessage);
