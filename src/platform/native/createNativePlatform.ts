@@ -11,7 +11,7 @@ import { camera } from './camera';
 import { createCrashReporter } from './createCrashReporter';
 import { createCryptoProvider } from './createCryptoProvider';
 import { createFileStorage } from './createFileStorage';
-import { createCipherSuite, createKeySealer } from './createKeySealer';
+import { createKeySealer, createWebCryptoSuite } from './createKeySealer';
 import { createNetworkMonitor } from './createNetworkMonitor';
 import { createPushChannel } from './createPushChannel';
 import { createXhrTransport } from './createXhrTransport';
@@ -56,7 +56,7 @@ export function createNativePlatform({
   return {
     crypto: createCryptoProvider(
       QuickCrypto,
-      createKeySealer(createCipherSuite(QuickCrypto)),
+      createKeySealer(createWebCryptoSuite()),
     ),
     secureStorage: createSecureStorage(KEYCHAIN_NAMESPACE),
     biometricStorage: createBiometricStorage(KEYCHAIN_NAMESPACE),

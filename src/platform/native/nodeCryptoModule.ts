@@ -17,10 +17,6 @@ export interface NodeCryptoModule {
   createHash(algorithm: 'sha256'): {
     update(data: Uint8Array): { digest(): Uint8Array };
   };
-  createHmac(
-    algorithm: 'sha256',
-    key: Uint8Array,
-  ): { update(data: Uint8Array): { digest(): Uint8Array } };
   hkdfSync(
     digest: 'sha256',
     inputKey: Uint8Array,
