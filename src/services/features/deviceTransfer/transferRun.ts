@@ -22,8 +22,6 @@ const MIN_POLL_INTERVAL_MS = 25;
 const MAX_POLL_INTERVAL_MS = SECOND_MS;
 /** Limits the backoff to 4 seconds, because the user is waiting. */
 const MAX_BACKOFF_FAILURE_COUNT = 4;
-/** Half the default, because a cipher for each record causes long garbage collections, which add to a slice. */
-const TIME_SLICE_MS = 8;
 
 export interface TransferContext extends AppContext {
   readonly catalogue: TableCatalogue;
@@ -75,7 +73,7 @@ export function createTransferRun(
   { platform, appStore }: TransferContext,
   runExclusively: LimitFunction,
 ) {
-  const scheduler = createScheduler(platform, TIME_SLICE_MS);
+  const scheduler = createScheduler(platform);
   const estimateProgress = createProgressEstimator();
 
   function assertRunning(): void {

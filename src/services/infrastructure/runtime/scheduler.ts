@@ -4,7 +4,7 @@ import { NetworkError } from './errors';
 
 const INITIAL_BACKOFF_MS = 500;
 const MAX_BACKOFF_MS = 30 * SECOND_MS;
-const DEFAULT_TIME_SLICE_MS = 16;
+const TIME_SLICE_MS = 16;
 
 /** Exponential backoff with jitter, or the delay that the server specified in `error`. */
 export function getRetryDelayMs(failureCount: number, error?: unknown): number {
@@ -19,10 +19,10 @@ export function getRetryDelayMs(failureCount: number, error?: unknown): number {
 }
 
 /** Owns a session's timers and background tasks, so that none starts after a wipe. */
-export function createScheduler(
-  { clock, crashReporter }: Pick<Platform, 'clock' | 'crashReporter'>,
-  timeSliceMs = DEFAULT_TIME_SLICE_MS,
-) {
+export function createScheduler({
+  clock,
+  crashReporter,
+}: Pick<Platform, 'clock' | 'crashReporter'>) {
   const cleanups = new Set<() => void>();
   const startTasks: (() => unknown)[] = [];
   let isStopped = false;
@@ -59,7 +59,7 @@ export function createScheduler(
 
   /** The returned function tells a long computation whether it may continue before it yields. */
   function startTimeSlice(): () => boolean {
-    const deadlineMs = clock.getMonotonicTimeMs() + timeSliceMs;
+    const deadlineMs = clock.getMonotonicTimeMs() + TIME_SLICE_MS;
     return () => clock.getMonotonicTimeMs() < deadlineMs;
   }
 
