@@ -329,6 +329,20 @@ describe('the pinned messages are the same on every device', () => {
     ward.expectPinnedIds(remainingIds);
   });
 
+  test('after one was deleted while its `pin` was queued', async () => {
+    const ward = await createFullList();
+    const { alice, bob, carol, conversationId } = ward;
+    const { messageId } = await bob.sendText(conversationId, '6');
+    await ward.syncMembers();
+    ward.deleteForMe(carol, messageId);
+    alice.setOnline(false);
+    await ward.setPinned(alice, messageId);
+    await ward.sendAction(bob, { kind: 'delete', targetMessageId: messageId });
+    await reconnectDevice(alice);
+    await ward.syncMembers();
+    ward.expectPinnedIds(ward.messageIds);
+  });
+
   test('after an admin pins one in the position of an expired one', async () => {
     const ward = await createFullList();
     const { alice, bob, conversationId, messageIds } = ward;

@@ -39,6 +39,12 @@ export const pinnedMessageDefinitions: DefinitionsOf<
     getAlertHint: getSilentAlertHint,
     getSubjectMessageId: action => action.messageId,
 
+    /** A device that lacks the message cannot tell that it was deleted, and would drop another pinned message for it. */
+    completeDraft: (services, conversationId, draft) =>
+      isDeletedInLog(services, { conversationId, messageId: draft.messageId })
+        ? { ...draft, isPinned: false }
+        : draft,
+
     findDropReason: (
       { conversationSettings, timelines },
       conversationId,
