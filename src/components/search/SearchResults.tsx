@@ -21,7 +21,9 @@ import {
 } from './SearchResultRows';
 import type { MessageSearchState } from './useMessageSearch';
 
-/** Rows that one task mounts. */
+/** About one screen, which is rendered in time slices with the results. */
+const INITIAL_ROW_COUNT = 8;
+/** Rows beyond the screen that one task mounts. */
 const BATCH_ROW_COUNT = 3;
 /** In screen heights. Each keystroke renders every mounted row again, so few are mounted beyond the screen. */
 const WINDOW_SIZE = 2;
@@ -56,7 +58,7 @@ function getItemKey(item: ResultItem): string {
   }
 }
 
-/** Not a `VirtualList`, which mounts a whole screen of rows in one task and so would delay the next keystroke. */
+/** Not a `VirtualList`, which renders its rows from a layout effect, in one task, and so would delay the next keystroke. */
 export function SearchResults({
   search: { terms, results, status, loadNextPage },
   chatResults,
@@ -148,7 +150,7 @@ export function SearchResults({
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
-      initialNumToRender={BATCH_ROW_COUNT}
+      initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={BATCH_ROW_COUNT}
       updateCellsBatchingPeriod={0}
       windowSize={WINDOW_SIZE}
