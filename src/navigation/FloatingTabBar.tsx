@@ -22,11 +22,12 @@ import {
   useHaptics,
   useTabBarOffset,
 } from '../ui';
+import { useTabBadgeCount } from './useTabBadgeCount';
 
 const ICON_SIZE = 24;
 const INDICATOR_TIMING = { duration: durationsMs.transition };
 
-/** Pass as `tabBar={props => <FloatingTabBar {...props} />}`. Reads `title`, `tabBarIcon` and a numeric `tabBarBadge`. */
+/** Pass as `tabBar={props => <FloatingTabBar {...props} />}`. Reads `title` and `tabBarIcon`. */
 export function FloatingTabBar({
   state,
   descriptors,
@@ -59,7 +60,7 @@ export function FloatingTabBar({
             key={route.key}
             title={options?.title ?? route.name}
             renderIcon={options?.tabBarIcon}
-            badgeCount={Number(options?.tabBarBadge ?? 0)}
+            routeName={route.name}
             isSelected={isSelected}
             onPress={selectTab}
           />
@@ -72,7 +73,7 @@ export function FloatingTabBar({
 interface TabItemProps {
   title: string;
   renderIcon: BottomTabNavigationOptions['tabBarIcon'];
-  badgeCount: number;
+  routeName: string;
   isSelected: boolean;
   onPress: () => void;
 }
@@ -80,12 +81,13 @@ interface TabItemProps {
 function TabItem({
   title,
   renderIcon,
-  badgeCount,
+  routeName,
   isSelected,
   onPress,
 }: TabItemProps) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const badgeCount = useTabBadgeCount(routeName);
   const color = isSelected ? colors.accentText : colors.textPrimary;
   const indicatorStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isSelected ? 1 : 0, INDICATOR_TIMING),

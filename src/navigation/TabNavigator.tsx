@@ -17,18 +17,15 @@ import type { IconComponent } from '../ui';
 import { CoveredQueryScope } from './CoveredQueryScope';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabParamList } from './routes/types';
-import { useTabBadges } from './useTabBadges';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 function getTabOptions(
   title: string,
   Icon: IconComponent,
-  badgeCount = 0,
 ): BottomTabNavigationOptions {
   return {
     title,
-    tabBarBadge: badgeCount,
     tabBarIcon: ({ focused, color, size }) => (
       <Icon color={color} size={size} strokeWidth={focused ? 2.3 : 1.9} />
     ),
@@ -41,7 +38,6 @@ function getTabOptions(
  */
 export function TabNavigator() {
   const language = useLanguage();
-  const badgeCounts = useTabBadges();
   return (
     <Tab.Navigator
       layout={({ children }) => (
@@ -58,20 +54,12 @@ export function TabNavigator() {
       <Tab.Screen
         name="Chats"
         component={ChatsScreen}
-        options={getTabOptions(
-          t('app.chatsTab'),
-          MessageCircle,
-          badgeCounts.chats,
-        )}
+        options={getTabOptions(t('app.chatsTab'), MessageCircle)}
       />
       <Tab.Screen
         name="Contacts"
         component={ContactsScreen}
-        options={getTabOptions(
-          t('app.contactsTab'),
-          Users,
-          badgeCounts.contacts,
-        )}
+        options={getTabOptions(t('app.contactsTab'), Users)}
       />
       <Tab.Screen
         name="Vault"
