@@ -87,3 +87,26 @@ test('a restore during a transfer aborts it on both devices', async () => {
     target: 'ended',
   });
 });
+
+test('a restore that loses the last parts aborts the transfer', async () => {
+  const scenario = await createScenario();
+  const { source, target } = scenario;
+  const pause = pauseAtRequest(scenario, 'PUT parts/1');
+  await beginTransfer(source, target);
+  const resumeUpload = await pause;
+  const backup = await createBackup();
+  const commitPause = pauseAtRequest(scenario, 'POST commit');
+  resumeUpload();
+  const resumeCommit = await commitPause;
+  await restoreBackup(backup);
+
+  await waitForState(
+    source,
+    ({ transfer }) => transfer.step.kind === 'aborted',
+  );
+  resumeCommit();
+  expect(await expectAbort(scenario)).toEqual({
+    source: 'corrupted',
+    target: 'ended',
+  });
+});

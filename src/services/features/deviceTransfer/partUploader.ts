@@ -32,7 +32,7 @@ export function createPartUploader(
         'unavailable',
       );
     });
-    // Only a restore makes the server lose parts.
+    // A restore has lost the acceptance.
     if (transfer.partCount <= partIndex) {
       throw new TransferError(
         'corrupted',

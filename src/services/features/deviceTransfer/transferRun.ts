@@ -17,6 +17,7 @@ import {
 } from '../../infrastructure/runtime/scheduler';
 import type { TableCatalogue } from '../../infrastructure/storage/tableDefinition';
 import { createProgressEstimator } from './progressEstimator';
+import { TransferError } from './transferError';
 
 const MIN_POLL_INTERVAL_MS = 25;
 const MAX_POLL_INTERVAL_MS = SECOND_MS;
@@ -75,6 +76,7 @@ export function createTransferRun(
 ) {
   const scheduler = createScheduler(platform);
   const estimateProgress = createProgressEstimator();
+  let maxPartCount = 0;
 
   function assertRunning(): void {
     if (scheduler.isStopped()) {
@@ -125,10 +127,19 @@ export function createTransferRun(
     sendOnce: () => Promise<Transfer>,
     canRetry = isTransientError,
   ): Promise<Transfer> {
+    const expectedPartCount = maxPartCount;
     const transfer = await sendRequest(sendOnce, canRetry);
     if (transfer.state === 'committed' || transfer.state === 'aborted') {
       throw new TransferEndedError(transfer);
     }
+    // Only a restore makes the server lose parts, and no device would upload them again.
+    if (transfer.partCount < expectedPartCount) {
+      throw new TransferError(
+        'corrupted',
+        `partCount=${transfer.partCount} expected=${expectedPartCount}`,
+      );
+    }
+    maxPartCount = Math.max(maxPartCount, transfer.partCount);
     return transfer;
   }
 
