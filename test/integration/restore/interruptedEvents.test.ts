@@ -178,3 +178,22 @@ test('actions on a lost message are repeated or reported when its sender sends i
     { reason: 'not_delivered', targetMessageId: messageId },
   ]);
 });
+
+test('a failed deletion is still shown as failed after a restore', async () => {
+  const [alice, bob] = await createDevices('Alice', 'Bob');
+  const groupId = await createGroup(alice, 'Ward 7', [bob]);
+  const message = await bob.sendText(groupId, 'Wrong patient');
+  const dumpPath = await createBackup();
+  bob.setOnline(false);
+  bob.session.messageDeletion.deleteForEveryone(message);
+  await alice.session.groups.closeGroup(groupId);
+  await reconnectDevices(groupId, [bob]);
+  await bob.waitForDeliveryState(message, 'failed');
+  await alice.session.groups.leaveGroup(groupId);
+  await reconnectDevices(groupId, [bob]);
+  await restoreBackup(dumpPath);
+
+  await reconnectDevices(groupId, [bob]);
+  expect(listNotices(bob, groupId, 'log_restored')).toHaveLength(1);
+  expect(bob.session.delivery.getDeliveryStatus(message).state).toBe('failed');
+});

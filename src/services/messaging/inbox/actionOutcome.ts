@@ -1,4 +1,5 @@
 import { isContentPayload } from '@wardline/protocol';
+import isEqual from 'fast-deep-equal';
 import { isLocallyDeleted } from '../model/messageContent';
 import type {
   DroppedAction,
@@ -127,8 +128,12 @@ export function createObsoleteItemProjection(
   }
 
   return {
-    applyMessageChange({ message }) {
-      if (message.content.kind === 'deleted') {
+    applyMessageChange({ previous, message }) {
+      // A restore gives a tombstone a new position, which must not remove its failed deletion.
+      if (
+        message.content.kind === 'deleted' &&
+        !isEqual(message.content, previous?.content)
+      ) {
         timelines.runAfterProjections(() => discardObsoleteItems(message));
       }
     },
