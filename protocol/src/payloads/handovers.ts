@@ -44,6 +44,8 @@ export const handoverKinds = [
       cases: itemsSchema,
       tasks: itemsSchema,
       syncedSequence: countSchema,
+      /** The handover had ended on the sender's device, so this closes nothing. */
+      isStale: z.boolean().optional(),
       /** The handover precedes a gap in the sender's log, in which it may have ended. The items move regardless. */
       mayBeOutOfDate: z.boolean().optional(),
     },

@@ -149,5 +149,37 @@ describe('a member who never saw a lost change', () => {
     await ward.syncMembers();
 
     expectCaseOwner([alice, bob], ref, alice);
+    expect(bob.session.handovers.findHandover(refs[0]).content).toMatchObject({
+      closure: { outcome: 'accepted' },
+    });
+  });
+
+  test('ignores a closure whose sender had seen a lost one', async () => {
+    const ward = await createWard();
+    const { alice, bob, carol, conversationId } = ward;
+    await ward.addCarol();
+    const ref = await queueCase(bob, conversationId, { title: 'Bed 4' });
+    const refs = bob.session.handovers.sendHandover({
+      recipientId: carol.userId,
+      cases: [ref],
+      tasks: [],
+    });
+    await ward.loseChange(
+      () => bob.session.handovers.closeHandover(refs, 'withdrawn'),
+      [alice],
+    );
+    // As if it had been queued before the withdrawal arrived.
+    carol.session.composer.sendAction(conversationId, {
+      kind: 'close_handover',
+      targetMessageId: refs[0].messageId,
+      outcome: 'accepted',
+      note: '',
+    });
+    await reconnectDevices(conversationId, [carol]);
+    await ward.syncMembers();
+
+    expect(
+      alice.session.handovers.findHandover(refs[0]).content.closure,
+    ).toBeUndefined();
   });
 });

@@ -1,4 +1,3 @@
-import type { PayloadOf } from '@wardline/protocol';
 import { isActiveMember } from '../../messaging/conversations/membership';
 import { findTargetDropReason } from '../../messaging/payloads/actionRules';
 import {
@@ -8,7 +7,12 @@ import {
 import type { DefinitionsOf } from '../../messaging/payloads/payloadDefinition';
 import { getLoggedCaseOwnerId } from '../cases/caseOwner';
 import type { CaseServices } from '../cases/caseServices';
-import { type HandoverItems, isHandoverMessage } from './handoverModel';
+import {
+  closeHandoverMessage,
+  type HandoverItems,
+  type HandoverMessage,
+  isHandoverMessage,
+} from './handoverModel';
 import {
   listOpenItems,
   transferCase,
@@ -25,13 +29,9 @@ const getUserAlertHint = (userId: string | null | undefined) =>
 /** The open items that no third member has taken since the handover was written. */
 function listAcceptedItems(
   services: TransferServices,
-  conversationId: string,
-  messageId: string,
-): HandoverItems & Pick<PayloadOf<'close_handover'>, 'mayBeOutOfDate'> {
-  const handover = services.timelines.findMessage(conversationId, messageId);
-  if (!isHandoverMessage(handover) || handover.content.closure) {
-    return NO_ITEMS;
-  }
+  handover: HandoverMessage,
+): HandoverItems {
+  const { conversationId } = handover;
   const { cases, tasks } = listOpenItems(
     services,
     conversationId,
@@ -50,7 +50,6 @@ function listAcceptedItems(
     tasks: selectItems(tasks).filter(({ id }) =>
       services.tasks.findTask({ conversationId, messageId: id }),
     ),
-    ...(services.gaps.isEntryOutOfDate(handover) && { mayBeOutOfDate: true }),
   };
 }
 
@@ -106,26 +105,31 @@ export const handoverDefinitions: DefinitionsOf<
       !message.content.closure &&
       [message.senderId, message.content.recipientId].includes(senderId),
 
-    completeDraft: (services, conversationId, draft) => ({
-      ...draft,
-      ...(draft.outcome === 'accepted'
-        ? listAcceptedItems(services, conversationId, draft.targetMessageId)
-        : NO_ITEMS),
-      syncedSequence: services.conversations.getCursorSequence(conversationId),
-    }),
-
-    reduceMessage(message, { outcome, note }, { senderId, order, sentAt }) {
-      if (!isHandoverMessage(message)) {
-        return message;
-      }
-      const { content } = message;
-      const closure = { outcome, note, senderId, order, sentAt };
-      const allowedUserId =
-        outcome === 'withdrawn' ? message.senderId : content.recipientId;
-      return senderId === allowedUserId
-        ? { ...message, content: { ...content, closure } }
-        : message;
+    completeDraft(services, conversationId, draft) {
+      const { conversations, gaps, timelines } = services;
+      const target = timelines.findMessage(
+        conversationId,
+        draft.targetMessageId,
+      );
+      const payload = {
+        ...draft,
+        ...NO_ITEMS,
+        syncedSequence: conversations.getCursorSequence(conversationId),
+      };
+      return isHandoverMessage(target) && !target.content.closure
+        ? {
+            ...payload,
+            ...(draft.outcome === 'accepted' &&
+              listAcceptedItems(services, target)),
+            ...(gaps.isEntryOutOfDate(target) && { mayBeOutOfDate: true }),
+          }
+        : { ...payload, isStale: true };
     },
+
+    reduceMessage: (message, action, origin) =>
+      isHandoverMessage(message)
+        ? closeHandoverMessage(message, action, origin)
+        : message,
 
     findDropReason: (target, { outcome }) =>
       findTargetDropReason(

@@ -1,6 +1,10 @@
-import type { DraftOf } from '@wardline/protocol';
+import type { DraftOf, PayloadOf } from '@wardline/protocol';
 import type { HandoverItem } from '@wardline/protocol/payloads/handovers';
-import type { MessageEntry, MessageOf } from '../../messaging/model/types';
+import type {
+  MessageEntry,
+  MessageOf,
+  PayloadOrigin,
+} from '../../messaging/model/types';
 
 export type HandoverOutcome = DraftOf<'close_handover'>['outcome'];
 
@@ -70,3 +74,26 @@ export type HandoverMessage = MessageOf<'handover'>;
 export const isHandoverMessage = (
   message: MessageEntry | null | undefined,
 ): message is HandoverMessage => message?.content.kind === 'handover';
+
+/** Returns `handover` itself for a stale action, and unless its author withdraws it or its recipient responds. */
+export function closeHandoverMessage(
+  handover: HandoverMessage,
+  {
+    outcome,
+    note,
+    isStale,
+  }: Pick<PayloadOf<'close_handover'>, 'isStale' | 'note' | 'outcome'>,
+  {
+    senderId,
+    order,
+    sentAt,
+  }: Pick<PayloadOrigin, 'order' | 'senderId' | 'sentAt'>,
+): HandoverMessage {
+  const { content } = handover;
+  const closure = { outcome, note, senderId, order, sentAt };
+  const allowedUserId =
+    outcome === 'withdrawn' ? handover.senderId : content.recipientId;
+  return senderId === allowedUserId && !isStale
+    ? { ...handover, content: { ...content, closure } }
+    : handover;
+}

@@ -5,7 +5,11 @@ import { getMessageKey } from '../../messaging/model/refs';
 import type { PayloadOrigin } from '../../messaging/model/types';
 import type { TaskServices } from '../tasks/tasks';
 import { isSameStep } from '../tasks/taskState';
-import { type HandoverMessage, isHandoverMessage } from './handoverModel';
+import {
+  closeHandoverMessage,
+  type HandoverMessage,
+  isHandoverMessage,
+} from './handoverModel';
 import {
   listOpenItems,
   transferCase,
@@ -103,8 +107,31 @@ export function startHandoverClosure(
     }
   }
 
+  /** A restore has lost a closure from before this device's gap, if a sender with a current handover lacks it. */
+  function replaceLostClosure(
+    origin: PayloadOrigin,
+    action: Closure,
+    handover: HandoverMessage,
+  ): HandoverMessage {
+    const { closure } = handover.content;
+    const lastGap = services.gaps.listGaps(origin.conversationId).at(-1);
+    return closure &&
+      closure.sentAt <= (lastGap?.endedAt ?? 0) &&
+      !isSameStep(closure, origin) &&
+      !action.mayBeOutOfDate
+      ? closeHandoverMessage(
+          { ...handover, isClosureAnnounced: false },
+          action,
+          origin,
+        )
+      : handover;
+  }
+
   services.payloadApplier.onMessageAction(({ origin, action }) => {
     if (action.kind !== 'close_handover' && action.kind !== 'delete') {
+      return;
+    }
+    if (action.kind === 'close_handover' && action.isStale) {
       return;
     }
     const ref = { ...origin, messageId: action.targetMessageId };
@@ -116,15 +143,14 @@ export function startHandoverClosure(
     if (action.kind === 'delete') {
       return;
     }
-    const closure = isHandoverMessage(target) && target.content.closure;
-    const lastGap = services.gaps.listGaps(ref.conversationId).at(-1);
+    const handover =
+      isHandoverMessage(target) && replaceLostClosure(origin, action, target);
+    const closure = handover && handover.content.closure;
     if (closure && isSameStep(closure, origin)) {
-      applyClosure(origin, action, target, closure);
+      applyClosure(origin, action, handover, closure);
     } else if (
       // Its sender moves the items even if the handover has ended, so every device must.
       action.mayBeOutOfDate ||
-      // A restore has lost that closure, because an acceptance that knows of one lists no items.
-      (closure && lastGap && closure.sentAt <= lastGap.endedAt) ||
       // This device joined after the handover, or has erased it for a deletion that is later in the log.
       endingActionIds.get(targetKey) === origin.messageId ||
       outbox.findUnsentChange(ref) === 'delete'

@@ -28,9 +28,9 @@ export const lostActionRules: Rules = {
   take_case: (state, { caseId }, origin) =>
     recordLostOwner(state, caseId, origin),
 
-  close_handover(state, { targetMessageId, outcome, cases }, origin) {
+  close_handover(state, { targetMessageId, outcome, cases, isStale }, origin) {
     const handover = state.findMessage(targetMessageId);
-    if (handover) {
+    if (handover && !isStale) {
       handover.lostOutcome ??= outcome;
     }
     cases.forEach(({ id }) => recordLostOwner(state, id, origin));

@@ -59,7 +59,7 @@ export const taskRules: Rules = {
   close_handover(state, payload, origin) {
     const { targetMessageId, outcome, cases, tasks } = payload;
     const handover = state.findMessage(targetMessageId);
-    if (handover && !handover.outcome) {
+    if (handover && !handover.outcome && !payload.isStale) {
       handover.outcome = outcome;
     } else if (!payload.mayBeOutOfDate) {
       return;
