@@ -227,9 +227,12 @@ export function startMessageExpiry(
 
   async function expireDueMessages(): Promise<void> {
     const expireWithinTimeSlice = () => {
+      // A step's cost is mostly its commit, which a time slice inside the transaction would not count.
+      if (threadScans.continueScan()) {
+        return false;
+      }
       const hasTimeLeft = scheduler.startTimeSlice();
       while (
-        threadScans.continueScan() ||
         TIMED_QUEUES.some(processTimedQueue) ||
         undeliveredConversationIds.get().some(processUndeliveredQueue) ||
         startCountdownOfDismissedMessage()
