@@ -6,7 +6,6 @@ import { getSendRestriction } from '../conversations/sendRestriction';
 import { settleItem } from '../inbox/actionOutcome';
 import { isPostingRestricted } from '../inbox/postingRestriction';
 import type { LogServices } from '../log/logServices';
-import { isLocallyDeleted } from '../model/messageContent';
 import type { LogPosition } from '../model/types';
 import { getSenderOrder } from '../model/senderOrder';
 import { completePayload } from '../outbox/completePayload';
