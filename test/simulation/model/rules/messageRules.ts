@@ -61,6 +61,7 @@ export const messageRules: Rules = {
       state.claimValue(message, 'text', origin)
     ) {
       message.text = text;
+      message.lostText = undefined;
       message.revision += 1;
       message.reactions = {};
       message.helpfulMarks = {};

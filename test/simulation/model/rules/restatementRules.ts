@@ -16,8 +16,11 @@ function recordLostOwner(
 export const lostActionRules: Rules = {
   edit(state, { targetMessageId, text }) {
     const record = state.findSubject('case', targetMessageId);
+    const message = state.findMessage(targetMessageId);
     if (record) {
       (record.lostTitles ??= []).push(text);
+    } else if (message) {
+      message.lostText = text;
     }
   },
 
@@ -48,6 +51,15 @@ export const restatementRules: Rules = {
       record.title = details.title;
       for (const cardId of record.cardIds) {
         state.findMessage(cardId)!.text = details.title;
+      }
+    }
+  },
+
+  shared_state(state, { pinnedMessages }, { senderId, isManager }) {
+    for (const { messageId, text } of isManager ? pinnedMessages : []) {
+      const message = state.findMessage(messageId);
+      if (message?.senderId === senderId && message.lostText === text) {
+        message.text = text;
       }
     }
   },
