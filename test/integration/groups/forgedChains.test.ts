@@ -136,6 +136,7 @@ test('the server cannot admit a first device to an invented group by suspending 
   const { crypto, identity, conversations } = recipient.session;
   const conversationId = randomUUID();
   const admin = generateIdentity(randomUUID());
+  const events = [];
   let chain = null;
   for (const [author, action] of [
     [
@@ -159,11 +160,28 @@ test('the server cannot admit a first device to an invented group by suspending 
   ]) {
     const control = signControlEvent(conversationId, chain, author, action);
     chain = applyControlEvent(chain, control, crypto).chain;
-    await injectEvent(recipient, conversationId, {
+    events.push({
       type: 'member_changed',
+      conversationId,
+      sequence: chain.length,
+      eventId: randomUUID(),
+      sentAt: Date.now(),
       control,
     });
   }
+  recipient.interceptor.mapServerFrame = frame =>
+    frame.type === 'log_reset'
+      ? {
+          type: 'sync_page',
+          requestId: frame.requestId,
+          events,
+          cursor: events.at(-1),
+          hasMore: false,
+          delivered: [],
+          read: [],
+        }
+      : frame;
+  await recipient.session.logSync.syncConversation(conversationId);
   expect(conversations.getConversation(conversationId).fault).toBe(
     'untrusted_inviter',
   );
