@@ -10,21 +10,26 @@ const encodingBuffer = new Uint8Array(3 * MAX_BUFFERED_TEXT_LENGTH);
 export const encodeBase64: (bytes: Uint8Array) => string = fromByteArray;
 export const decodeBase64: (text: string) => Uint8Array = toByteArray;
 
-const fillEncodingBuffer = (text: string) =>
-  textEncoder.encodeInto(text, encodingBuffer).written;
-
-/** Allocates no buffer for a short `text`. The next encoding overwrites the result. */
+/** Allocates no buffer for a short `text`. The result stays in memory until the next encoding overwrites it. */
 export function encodeTemporaryUtf8(text: string): Uint8Array {
   return text.length > MAX_BUFFERED_TEXT_LENGTH
     ? textEncoder.encode(text)
-    : encodingBuffer.subarray(0, fillEncodingBuffer(text));
+    : encodingBuffer.subarray(
+        0,
+        textEncoder.encodeInto(text, encodingBuffer).written,
+      );
 }
 
 /** For a short `text`, the allocation in `TextEncoder.encode` costs several times as much as the encoding. */
 export function encodeUtf8(text: string): Uint8Array {
-  return text.length > MAX_BUFFERED_TEXT_LENGTH
-    ? textEncoder.encode(text)
-    : encodingBuffer.slice(0, fillEncodingBuffer(text));
+  const bytes = encodeTemporaryUtf8(text);
+  if (bytes.buffer !== encodingBuffer.buffer) {
+    return bytes;
+  }
+  const copy = bytes.slice();
+  // `text` can be a PIN or a message, and `encodingBuffer` outlives the lock.
+  bytes.fill(0);
+  return copy;
 }
 
 export function decodeUtf8(bytes: Uint8Array): string {

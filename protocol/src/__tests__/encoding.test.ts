@@ -1,4 +1,4 @@
-import { encodeUtf8 } from '../encoding';
+import { encodeTemporaryUtf8, encodeUtf8 } from '../encoding';
 
 test('encodeUtf8 equals TextEncoder on both sides of its buffer size, and its results share no memory', () => {
   const texts = ['a', 'é', '患', '👍', '\ud83d'].flatMap(character =>
@@ -9,4 +9,10 @@ test('encodeUtf8 equals TextEncoder on both sides of its buffer size, and its re
   expect(texts.map(encodeUtf8).map(toHex)).toEqual(
     texts.map(text => toHex(new TextEncoder().encode(text))),
   );
+});
+
+test('encodeUtf8 leaves no copy of its text in the shared buffer', () => {
+  encodeUtf8('482916');
+  const sharedBuffer = Buffer.from(encodeTemporaryUtf8('').buffer);
+  expect(sharedBuffer.includes('482916')).toBe(false);
 });
